@@ -1,0 +1,67 @@
+/** `YYYY-MM-DD`. Text, so that no time zone can move it to the day before. */
+export type CalendarDate = string;
+
+/** RFC 3339 with the offset where it was recorded: `2027-01-05T23:30:00-08:00`. */
+export type Instant = string;
+
+const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+const MINUTE = 60_000;
+
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+/** The instant in this device's time zone, to the second. */
+export function instantOf(date: Date): Instant {
+  const offset = -Math.round(date.getTimezoneOffset());
+  const wallClock = new Date(date.getTime() + offset * MINUTE).toISOString().slice(0, 19);
+  const size = Math.abs(offset);
+  return `${wallClock}${offset < 0 ? '-' : '+'}${twoDigits(Math.floor(size / 60))}:${twoDigits(size % 60)}`;
+}
+
+export const epochOf = (instant: Instant): number => Date.parse(instant);
+
+/** The day on the wall clock where the instant was recorded. */
+export const dayOf = (instant: Instant): CalendarDate => instant.slice(0, 10);
+
+/** `HH:mm` on the wall clock where the instant was recorded. */
+export const timeOf = (instant: Instant): string => instant.slice(11, 16);
+
+export const offsetOf = (instant: Instant): string => instant.slice(19);
+
+/** Forms show minutes, so hidden seconds must not decide which entry is the latest. */
+export const toMinute = (instant: Instant): Instant =>
+  `${instant.slice(0, 16)}:00${offsetOf(instant)}`;
+
+/** The local `Date` whose wall clock reads that day and time. */
+export function localDate(day: CalendarDate, time = '12:00'): Date {
+  const [year = 0, month = 1, date = 1] = day.split('-').map(Number);
+  const [hours = 0, minutes = 0] = time.split(':').map(Number);
+  return new Date(year, month - 1, date, hours, minutes);
+}
+
+/**
+ * Corrects an instant's day and time. One recorded in another time zone stays in that zone; one
+ * recorded here takes the offset in force on the new day.
+ */
+export function withWallClock(instant: Instant, day: CalendarDate, time: string): Instant {
+  const recordedHere = offsetOf(instantOf(new Date(instant))) === offsetOf(instant);
+  return recordedHere ? instantOf(localDate(day, time)) : `${day}T${time}:00${offsetOf(instant)}`;
+}
+
+export function addDays(day: CalendarDate, days: number): CalendarDate {
+  return new Date(Date.parse(day) + days * 24 * 60 * MINUTE).toISOString().slice(0, 10);
+}
+
+/** `5 Jan 2027`: a spelled month reads the same on both sides of the Atlantic. */
+export function formatDate(day: CalendarDate): string {
+  return `${Number(day.slice(8, 10))} ${MONTHS[Number(day.slice(5, 7)) - 1]} ${day.slice(0, 4)}`;
+}
+
+/** `5 Jan 2027, 23:30` */
+export const formatInstant = (instant: Instant): string =>
+  `${formatDate(dayOf(instant))}, ${timeOf(instant)}`;
+
+/** `UTC−08:00` */
+export function formatOffset(instant: Instant): string {
+  const offset = offsetOf(instant);
+  return offset === '+00:00' ? 'UTC' : `UTC${offset.replace('-', '−')}`;
+}

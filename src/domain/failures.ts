@@ -1,0 +1,31 @@
+/** Something the app declines to do, with a message written for the user. */
+export class Refusal extends Error {
+  constructor(
+    message: string,
+    /** The form field that the message belongs beside. */
+    readonly field?: string,
+  ) {
+    super(message);
+  }
+}
+
+export const LOW_STORAGE =
+  'Not enough storage. Free some space on this device and try again. Nothing you entered is lost.';
+
+// How browsers, SQLite, Android and iOS each say it.
+const OUT_OF_SPACE =
+  /QuotaExceeded|SQLITE_FULL|disk is full|ENOSPC|No space left|enough space|out of space/i;
+
+function causesOf(error: unknown): unknown[] {
+  return error instanceof Error && error.cause ? [error, ...causesOf(error.cause)] : [error];
+}
+
+/** What to tell the user about anything that was thrown. */
+export function describeFailure(error: unknown): string {
+  if (error instanceof Refusal) return error.message;
+  // Only the root cause: a database error's wrapper quotes the user's own text.
+  const root = causesOf(error).at(-1);
+  if (OUT_OF_SPACE.test(String(root))) return LOW_STORAGE;
+  const detail = root instanceof Error ? root.message : String(root);
+  return `That did not work, and nothing was changed. Try again. (${detail})`;
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { toMinute } from '../dates';
+import { instant, optionalDate, optionalId, optionalText, text } from './fields';
+
+const dimensionInput = z
+  .object({ label: text(), value: text(), unit: text() })
+  .refine((row) => row.label === '' || row.value !== '', {
+    path: ['value'],
+    error: 'Enter the value, or remove this row.',
+  })
+  .refine((row) => row.value === '' || row.label !== '', {
+    path: ['label'],
+    error: 'Say what was measured.',
+  });
+
+export const photoInput = z.object({
+  path: z.string(),
+  smallPath: z.string(),
+  widthPx: z.int().positive(),
+  heightPx: z.int().positive(),
+  takenAt: instant.nullable(),
+  caption: optionalText,
+});
+
+export type PhotoInput = z.input<typeof photoInput>;
+
+export const entryInput = z.object({
+  kind: z.enum(['initial', 'reinspection']),
+  performedAt: instant.transform(toMinute),
+  observation: optionalText,
+  dispositionId: optionalId,
+  specRef: optionalText,
+  followUpDate: optionalDate,
+  notes: optionalText,
+  dimensions: z.array(dimensionInput).transform((rows) => rows.filter((row) => row.value !== '')),
+  photos: z.array(photoInput),
+});
+
+export type EntryInput = z.input<typeof entryInput>;
+export type ValidEntry = z.output<typeof entryInput>;

@@ -1,0 +1,76 @@
+/** Ink as one stroked SVG path, cropped to a box of its own. */
+export interface Signature {
+  width: number;
+  height: number;
+  strokeWidth: number;
+  path: string;
+}
+
+export type Stroke = readonly { x: number; y: number }[];
+
+const STROKE_WIDTH = 3;
+/** Less ink than this is a slip of the glove, not a signature. */
+const LEAST_INK = 24;
+
+const round = (value: number): number => Math.round(value * 10) / 10;
+
+/** Curves through the midpoints, which smooths a finger's coarse samples. */
+export function strokePath(stroke: Stroke): string {
+  return stroke
+    .map(({ x, y }, index) => {
+      const here = `${round(x)} ${round(y)}`;
+      const next = stroke[index + 1];
+      if (index === 0) return `M${here}L${here}`;
+      return next ? `Q${here} ${round((x + next.x) / 2)} ${round((y + next.y) / 2)}` : `L${here}`;
+    })
+    .join('');
+}
+
+export interface InkBox {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export function inkBox(strokes: readonly Stroke[]): InkBox {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of strokes.flat()) {
+    [left, right] = [Math.min(left, x), Math.max(right, x)];
+    [top, bottom] = [Math.min(top, y), Math.max(bottom, y)];
+  }
+  return { left, top, width: right - left, height: bottom - top };
+}
+
+/** Null for a pad that is empty, or as good as empty. */
+export function signatureOf(strokes: readonly Stroke[]): Signature | null {
+  const { left, top, width, height } = inkBox(strokes);
+  if (Math.max(width, height) < LEAST_INK) return null;
+  const cropped = strokes.map((stroke) =>
+    stroke.map(({ x, y }) => ({ x: x - left + STROKE_WIDTH, y: y - top + STROKE_WIDTH })),
+  );
+  return {
+    width: Math.ceil(width + 2 * STROKE_WIDTH),
+    height: Math.ceil(height + 2 * STROKE_WIDTH),
+    strokeWidth: STROKE_WIDTH,
+    path: cropped.map(strokePath).join(''),
+  };
+}
+
+export function signatureToSvg({ width, height, strokeWidth, path }: Signature): Uint8Array {
+  return new TextEncoder().encode(
+    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">` +
+      `<path fill="none" stroke="#000" stroke-linecap="round" stroke-linejoin="round" ` +
+      `stroke-width="${strokeWidth}" d="${path}"/></svg>`,
+  );
+}
+
+/** Reads back what `signatureToSvg` wrote, and no other SVG. */
+export function signatureFromSvg(svg: Uint8Array): Signature {
+  const [, width, height, strokeWidth, path] =
+    /viewBox="0 0 (\d+) (\d+)".*stroke-width="([\d.]+)" d="([MLQ\d .-]+)"/.exec(
+      new TextDecoder().decode(svg),
+    ) ?? [];
+  if (!path) throw new Error('The signature file is damaged.');
+  return { width: Number(width), height: Number(height), strokeWidth: Number(strokeWidth), path };
+}

@@ -1,0 +1,11 @@
+const MEGABYTE = 1024 * 1024;
+
+export const MAX_IMAGE_BYTES = 50 * MEGABYTE;
+export const MAX_IMAGE_PIXELS = 200_000_000;
+export const MAX_PDF_BYTES = 150 * MEGABYTE;
+export const MAX_PDF_PAGES = 2000;
+
+export const MAX_TEXT_LENGTH = 20_000;
+export const MAX_PROJECT_NAME_LENGTH = 120;
+/** A weld ID has to fit a pin and a table column. */
+export const MAX_WELD_ID_LENGTH = 60;

@@ -1,0 +1,80 @@
+const FIRST_WELD_ID = 'W-001';
+
+const DASHES = /[\u2010-\u2015\u2212]/g;
+const SPACES = /[\s\u00AD\u200B-\u200F\u2060]/g;
+const REPAIR_SUFFIX = /(\d)[\s\-\u2010-\u2015\u2212_./]*R[\s-]?\d+$/i;
+const NUMBERED = /^(.*?)(\d+)\D*$/;
+const LETTERED = /^(|.*[^A-Za-z])([A-Za-z]{1,2})$/;
+
+/** Two weld IDs are the same when their keys are: case, spaces and kind of dash do not count. */
+export function weldIdKey(code: string): string {
+  return code.normalize('NFKC').replace(SPACES, '').replace(DASHES, '-').toUpperCase();
+}
+
+/** Text whose plain order is the IDs' natural one, so that SQLite can sort by an index. */
+export function weldIdSortKey(code: string): string {
+  const key = weldIdKey(code);
+  const sized = key.replace(/0*(\d+)/g, (_, digits: string) => {
+    return String(digits.length).padStart(2, '0') + digits;
+  });
+  return `${sized} ${key}`;
+}
+
+/** A run of IDs that count up behind one prefix. */
+interface Series {
+  prefix: string;
+  position: bigint;
+  isLettered: boolean;
+  spell: (position: bigint) => string;
+}
+
+function lettersToPosition(letters: string): bigint {
+  return [...letters.toUpperCase()].reduce(
+    (sum, l) => sum * 26n + BigInt(l.charCodeAt(0) - 64),
+    0n,
+  );
+}
+
+function positionToLetters(position: bigint): string {
+  if (position === 0n) return '';
+  const last = String.fromCharCode(65 + Number((position - 1n) % 26n));
+  return positionToLetters((position - 1n) / 26n) + last;
+}
+
+function seriesOf(code: string): Series {
+  const base = code.trim().replace(REPAIR_SUFFIX, '$1');
+  const [, beforeDigits = '', digits] = NUMBERED.exec(base) ?? [];
+  if (digits) {
+    const spell = (position: bigint): string => String(position).padStart(digits.length, '0');
+    return { prefix: beforeDigits, position: BigInt(digits), isLettered: false, spell };
+  }
+  const [, beforeLetters = '', letters] = LETTERED.exec(base) ?? [];
+  if (letters) {
+    const isLower = letters === letters.toLowerCase();
+    const spell = (position: bigint): string =>
+      isLower ? positionToLetters(position).toLowerCase() : positionToLetters(position);
+    return { prefix: beforeLetters, position: lettersToPosition(letters), isLettered: true, spell };
+  }
+  return { prefix: `${base}-`, position: 0n, isLettered: false, spell: String };
+}
+
+/** The prefix of an ID's series, as a key: every ID in the series has a key that starts with it. */
+export const seriesKey = (code: string): string => weldIdKey(seriesOf(code).prefix);
+
+/** Within the prefix used last: the highest number plus one, with the same padding. */
+export function nextWeldId(lastUsed: string | undefined, taken: readonly string[]): string {
+  if (lastUsed === undefined) return FIRST_WELD_ID;
+  const series = seriesOf(lastUsed);
+  const prefixKey = weldIdKey(series.prefix);
+  let highest = series.position;
+  for (const code of taken) {
+    const other = seriesOf(code);
+    const isHigher = other.position > highest && other.isLettered === series.isLettered;
+    if (isHigher && weldIdKey(other.prefix) === prefixKey) highest = other.position;
+  }
+  const takenKeys = new Set(taken.map(weldIdKey));
+  let next: string;
+  do next = series.prefix + series.spell(++highest);
+  while (takenKeys.has(weldIdKey(next)));
+  return next;
+}
