@@ -1,0 +1,184 @@
+CREATE TABLE `branding` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`logoPath` text,
+	`companyName` text,
+	`footerText` text
+);
+--> statement-breakpoint
+CREATE TABLE `dimensions` (
+	`entryId` text NOT NULL,
+	`sortOrder` integer NOT NULL,
+	`label` text NOT NULL,
+	`value` text NOT NULL,
+	`unit` text NOT NULL,
+	PRIMARY KEY(`entryId`, `sortOrder`),
+	FOREIGN KEY (`entryId`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `dispositions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`statusId` text,
+	`sortOrder` integer NOT NULL,
+	`isHidden` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`statusId`) REFERENCES `status_labels`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `drawings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`title` text NOT NULL,
+	`number` text,
+	`revision` text,
+	`imagePath` text NOT NULL,
+	`thumbnailPath` text NOT NULL,
+	`pdfPath` text,
+	`widthPx` integer NOT NULL,
+	`heightPx` integer NOT NULL,
+	`sourceType` text NOT NULL,
+	`sourcePage` integer,
+	`sortOrder` integer NOT NULL,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `drawings_by_project` ON `drawings` (`projectId`,`sortOrder`);--> statement-breakpoint
+CREATE TABLE `entitlement` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`isPro` integer NOT NULL,
+	`plan` text,
+	`checkedAt` text
+);
+--> statement-breakpoint
+CREATE TABLE `entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`weldId` text NOT NULL,
+	`sequence` integer NOT NULL,
+	`kind` text NOT NULL,
+	`method` text NOT NULL,
+	`performedAt` text NOT NULL,
+	`observation` text,
+	`dispositionId` text,
+	`specRef` text,
+	`followUpDate` text,
+	`notes` text,
+	`inspectorId` text NOT NULL,
+	`createdAt` text NOT NULL,
+	`editedAt` text,
+	`dispositionName` text,
+	`statusId` text,
+	`statusName` text,
+	`inspectorName` text NOT NULL,
+	`inspectorCert` text,
+	`welderId` text,
+	`drawingRevision` text,
+	FOREIGN KEY (`weldId`) REFERENCES `welds`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`dispositionId`) REFERENCES `dispositions`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`inspectorId`) REFERENCES `inspectors`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`statusId`) REFERENCES `status_labels`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `entries_by_weld` ON `entries` (`weldId`);--> statement-breakpoint
+CREATE TABLE `hand_statuses` (
+	`id` text PRIMARY KEY NOT NULL,
+	`weldId` text NOT NULL,
+	`sequence` integer NOT NULL,
+	`statusId` text NOT NULL,
+	`statusName` text NOT NULL,
+	`setAt` text NOT NULL,
+	`hasEnded` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`weldId`) REFERENCES `welds`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`statusId`) REFERENCES `status_labels`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `hand_statuses_by_weld` ON `hand_statuses` (`weldId`);--> statement-breakpoint
+CREATE TABLE `inspectors` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`certNumber` text,
+	`certExpiry` text,
+	`company` text,
+	`signaturePath` text,
+	`isSample` integer DEFAULT false NOT NULL,
+	`isArchived` integer DEFAULT false NOT NULL,
+	`createdAt` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `loose_files` (
+	`path` text PRIMARY KEY NOT NULL,
+	`isReleased` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`entryId` text NOT NULL,
+	`sortOrder` integer NOT NULL,
+	`path` text NOT NULL,
+	`smallPath` text NOT NULL,
+	`widthPx` integer NOT NULL,
+	`heightPx` integer NOT NULL,
+	`takenAt` text,
+	`caption` text,
+	FOREIGN KEY (`entryId`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `photos_by_entry` ON `photos` (`entryId`,`sortOrder`);--> statement-breakpoint
+CREATE TABLE `projects` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`client` text,
+	`site` text,
+	`jobNumber` text,
+	`inspectorId` text NOT NULL,
+	`startDate` text,
+	`scopeNotes` text,
+	`isSample` integer DEFAULT false NOT NULL,
+	`createdAt` text NOT NULL,
+	`updatedAt` text NOT NULL,
+	FOREIGN KEY (`inspectorId`) REFERENCES `inspectors`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `reports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`generatedAt` text NOT NULL,
+	`pdfPath` text,
+	`pageCount` integer NOT NULL,
+	`includedDrawingIds` text NOT NULL,
+	`signaturePath` text,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `reports_by_project` ON `reports` (`projectId`);--> statement-breakpoint
+CREATE TABLE `status_labels` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`colorHex` text NOT NULL,
+	`mark` text NOT NULL,
+	`sortOrder` integer NOT NULL,
+	`isHidden` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `welds` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`drawingId` text,
+	`code` text NOT NULL,
+	`codeKey` text NOT NULL,
+	`sortKey` text NOT NULL,
+	`pinX` real,
+	`pinY` real,
+	`jointType` text,
+	`process` text,
+	`welderId` text,
+	`specRef` text,
+	`size` text,
+	`statusId` text NOT NULL,
+	`createdAt` text NOT NULL,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`drawingId`) REFERENCES `drawings`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`statusId`) REFERENCES `status_labels`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `welds_by_code` ON `welds` (`projectId`,`codeKey`);--> statement-breakpoint
+CREATE INDEX `welds_in_order` ON `welds` (`projectId`,`sortKey`);--> statement-breakpoint
+CREATE INDEX `welds_by_drawing` ON `welds` (`drawingId`);

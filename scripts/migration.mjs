@@ -1,0 +1,27 @@
+// Turns a change to src/data/schema.ts into a migration, then gathers all migrations for the app.
+// Arguments go to drizzle-kit: `--name weld_heats`, or `--custom` for SQL written by hand.
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+
+const options = ['--dialect', 'sqlite', '--schema', 'src/data/schema.ts', '--out', 'migrations'];
+execFileSync(
+  process.execPath,
+  ['node_modules/drizzle-kit/bin.cjs', 'generate', ...options, ...process.argv.slice(2)],
+  { stdio: 'inherit' },
+);
+
+const migrations = readdirSync('migrations')
+  .filter((name) => name.endsWith('.sql'))
+  .sort()
+  .map((name) =>
+    readFileSync(`migrations/${name}`, 'utf8')
+      .split('--> statement-breakpoint')
+      .map((statement) =>
+        statement
+          .replace(/^--.*$/gm, '')
+          .replace(/\s+/g, ' ')
+          .trim(),
+      )
+      .filter(Boolean),
+  );
+writeFileSync('src/data/migrations.json', `${JSON.stringify(migrations, null, 2)}\n`);

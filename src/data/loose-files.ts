@@ -1,0 +1,63 @@
+// A file is listed in `loose_files` before it is written, and again when a record lets go of it.
+// The sweep removes the released ones that no record names. So a crash at any point leaves
+// nothing that the next launch does not clear, and a shared photo goes with its last entry.
+import { and, eq, getTableName, notInArray, sql } from 'drizzle-orm';
+
+import type { StoredPath } from '@/domain/records';
+import type { SqlConnection } from '@/platform/database/types';
+import type { FileStore } from '@/platform/files/types';
+
+import { isOneOf } from './conditions';
+import { FILE_COLUMNS, looseFiles } from './schema';
+import type { Db } from './store';
+
+/** Triggers, because they also see the rows that a cascade deletes. */
+export async function watchFileColumns(connection: SqlConnection): Promise<void> {
+  // Android gives SQLite no folder for temporary files.
+  await connection.run('PRAGMA temp_store = MEMORY');
+  for (const { table: owner, name } of FILE_COLUMNS) {
+    const table = getTableName(owner);
+    for (const [suffix, event] of [
+      ['gone', 'DELETE'],
+      ['replaced', `UPDATE OF ${name}`],
+    ]) {
+      await connection.run(
+        `CREATE TEMP TRIGGER IF NOT EXISTS ${table}_${name}_${suffix} AFTER ${event} ON ${table}
+         WHEN old.${name} IS NOT NULL BEGIN
+           INSERT INTO loose_files (path, isReleased) VALUES (old.${name}, 1)
+           ON CONFLICT DO UPDATE SET isReleased = 1;
+         END`,
+      );
+    }
+  }
+}
+
+export async function holdFile(db: Db, path: StoredPath): Promise<void> {
+  await db.insert(looseFiles).values({ path, isReleased: false });
+}
+
+export async function releaseFiles(db: Db, paths: readonly StoredPath[]): Promise<void> {
+  await db.update(looseFiles).set({ isReleased: true }).where(isOneOf(looseFiles.path, paths));
+}
+
+/** At launch no form is open, so nothing holds a file. */
+export async function releaseAllFiles(db: Db): Promise<void> {
+  await db.update(looseFiles).set({ isReleased: true });
+}
+
+const NAMED_PATHS = sql`(${sql.join(
+  FILE_COLUMNS.map((column) => sql`SELECT ${column} FROM ${column.table} WHERE ${column} NOT NULL`),
+  sql` UNION ALL `,
+)})`;
+
+export async function sweepFiles(db: Db, files: FileStore): Promise<void> {
+  const isReleased = eq(looseFiles.isReleased, true);
+  if (!(await db.select().from(looseFiles).where(isReleased).limit(1).get())) return;
+  const unnamed = await db
+    .select({ path: looseFiles.path })
+    .from(looseFiles)
+    .where(and(isReleased, notInArray(looseFiles.path, NAMED_PATHS)));
+  const stuck: StoredPath[] = [];
+  for (const { path } of unnamed) await files.remove(path).catch(() => stuck.push(path));
+  await db.delete(looseFiles).where(and(isReleased, sql`NOT ${isOneOf(looseFiles.path, stuck)}`));
+}

@@ -1,0 +1,66 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { Instant } from '@/domain/dates';
+import type { Id } from '@/domain/records';
+import type { SqlConnection } from '@/platform/database/types';
+import type { FileStore } from '@/platform/files/types';
+
+import { releaseAllFiles, sweepFiles, watchFileColumns } from './loose-files';
+import { migrate } from './migrate';
+import { inTransaction } from './transaction';
+
+export type Db = SqliteRemoteDatabase;
+
+export interface StoreServices {
+  connection: SqlConnection;
+  files: FileStore;
+  newId(): Id;
+  now(): Instant;
+}
+
+/**
+ * A query is `(db, …) => rows` and runs through `read`. A command is `(store, input) => result`
+ * and calls `write` once. Neither may call the store from inside its turn, which would hang.
+ */
+export interface Store extends Omit<StoreServices, 'connection'> {
+  read<Result>(query: (db: Db) => Promise<Result>): Promise<Result>;
+  /** One transaction. Files that it leaves without a record are removed afterwards. */
+  write<Result>(change: (db: Db) => Promise<Result>): Promise<Result>;
+}
+
+function databaseOver(connection: SqlConnection): Db {
+  return drizzle(async (sql, params, method) => {
+    if (method === 'run') return connection.run(sql, params).then(() => ({ rows: [] }));
+    const rows = await connection.rows(sql, params);
+    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+  });
+}
+
+export async function openStore({ connection, ...services }: StoreServices): Promise<Store> {
+  const db = databaseOver(connection);
+  await migrate(connection);
+  await watchFileColumns(connection);
+
+  // One queue: a statement sent during another's transaction would join it.
+  let lastTurn: Promise<unknown> = Promise.resolve();
+  function takeTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const turn = lastTurn.then(work);
+    lastTurn = turn.catch(() => undefined);
+    return turn;
+  }
+
+  const store: Store = {
+    ...services,
+    read: (query) => takeTurn(() => query(db)),
+    write: (change) =>
+      takeTurn(async () => {
+        const result = await inTransaction(connection, () => change(db));
+        // The change is saved whatever happens here; the next sweep finishes the job.
+        await sweepFiles(db, services.files).catch(() => undefined);
+        return result;
+      }),
+  };
+  // A full disk must not keep the records from opening.
+  await store.write(releaseAllFiles).catch(() => undefined);
+  return store;
+}

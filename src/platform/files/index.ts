@@ -1,0 +1,63 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import type { StoredPath } from '@/domain/records';
+
+import type { FileStore } from './types';
+
+const fileAt = (path: StoredPath): File =>
+  new File(new Directory(Paths.document, 'files'), ...path.split('/'));
+
+const partOf = (path: StoredPath): File => fileAt(`${path}.part`);
+
+async function remove(path: StoredPath): Promise<void> {
+  for (const file of [partOf(path), fileAt(path)]) if (file.exists) file.delete();
+}
+
+export const fileStore: FileStore = {
+  async create(path) {
+    const part = partOf(path);
+    part.create({ intermediates: true, overwrite: true });
+    const handle = part.open(FileMode.Truncate);
+    let isOpen = true;
+    const close = (): void => {
+      if (isOpen) handle.close();
+      isOpen = false;
+    };
+    return {
+      write: async (chunk) => handle.writeBytes(chunk),
+      async commit() {
+        close();
+        await part.move(fileAt(path));
+      },
+      async abandon() {
+        close();
+        await remove(path);
+      },
+    };
+  },
+
+  read: (path) => fileAt(path).bytes(),
+
+  async readRange(path, start, end) {
+    const handle = fileAt(path).open(FileMode.ReadOnly);
+    try {
+      handle.offset = start;
+      return handle.readBytes(end - start);
+    } finally {
+      handle.close();
+    }
+  },
+
+  async size(path) {
+    const file = fileAt(path);
+    return file.exists ? file.size : null;
+  },
+
+  remove,
+
+  async link(path) {
+    const file = fileAt(path);
+    if (!file.exists) throw new Error(`${path} is missing.`);
+    return { uri: file.uri, release: () => undefined };
+  },
+};

@@ -1,0 +1,60 @@
+import type { StoredPath } from '@/domain/records';
+
+import type { FileStore } from './types';
+
+async function locate(
+  path: StoredPath,
+  create: boolean,
+): Promise<[folder: FileSystemDirectoryHandle, name: string]> {
+  const folders = ['files', ...path.split('/')];
+  const name = folders.pop() ?? '';
+  let folder = await navigator.storage.getDirectory();
+  for (const step of folders) folder = await folder.getDirectoryHandle(step, { create });
+  return [folder, name];
+}
+
+async function fileAt(path: StoredPath): Promise<File> {
+  const [folder, name] = await locate(path, false);
+  return (await folder.getFileHandle(name)).getFile();
+}
+
+function nullIfMissing(error: unknown): null {
+  if (error instanceof DOMException && error.name === 'NotFoundError') return null;
+  throw error;
+}
+
+async function remove(path: StoredPath): Promise<void> {
+  await locate(path, false)
+    .then(([folder, name]) => folder.removeEntry(name))
+    .catch(nullIfMissing);
+}
+
+export const fileStore: FileStore = {
+  async create(path) {
+    const [folder, name] = await locate(path, true);
+    // The browser itself writes to a temporary file, and swaps it in on close.
+    const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
+    return {
+      write: (chunk) => stream.write(chunk as Uint8Array<ArrayBuffer>),
+      commit: () => stream.close(),
+      async abandon() {
+        await stream.abort();
+        await remove(path);
+      },
+    };
+  },
+
+  read: async (path) => new Uint8Array(await (await fileAt(path)).arrayBuffer()),
+
+  readRange: async (path, start, end) =>
+    new Uint8Array(await (await fileAt(path)).slice(start, end).arrayBuffer()),
+
+  size: (path) => fileAt(path).then((file) => file.size, nullIfMissing),
+
+  remove,
+
+  async link(path) {
+    const uri = URL.createObjectURL(await fileAt(path));
+    return { uri, release: () => URL.revokeObjectURL(uri) };
+  },
+};

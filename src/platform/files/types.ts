@@ -1,0 +1,28 @@
+import type { StoredPath } from '@/domain/records';
+
+/** Writes under a temporary name: the file exists whole after `commit`, or not at all. */
+export interface FileWriter {
+  write(chunk: Uint8Array): Promise<void>;
+  commit(): Promise<void>;
+  abandon(): Promise<void>;
+}
+
+/** An address that the platform's own views and share sheet can load. */
+export interface FileLink {
+  uri: string;
+  release(): void;
+}
+
+/** The app's private, lasting folder. Files are written once and never changed. */
+export interface FileStore {
+  create(path: StoredPath): Promise<FileWriter>;
+  read(path: StoredPath): Promise<Uint8Array>;
+  /** From `start` up to but not including `end`, or to the end of a shorter file. */
+  readRange(path: StoredPath, start: number, end: number): Promise<Uint8Array>;
+  /** In bytes; null where there is no such file. */
+  size(path: StoredPath): Promise<number | null>;
+  /** Also removes what a write cut short left behind. A missing file is no error. */
+  remove(path: StoredPath): Promise<void>;
+  /** Rejects where there is no such file. */
+  link(path: StoredPath): Promise<FileLink>;
+}

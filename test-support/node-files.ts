@@ -1,0 +1,46 @@
+import { mkdir, open, readFile, rename, rm, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import type { FileStore } from '@/platform/files/types';
+
+/** The file store over a real folder, for tests and benchmarks. */
+export function nodeFiles(root: string): FileStore {
+  const at = (path: string) => join(root, path);
+  const remove = async (path: string) => {
+    await rm(at(`${path}.part`), { force: true });
+    await rm(at(path), { force: true });
+  };
+  return {
+    async create(path) {
+      await mkdir(dirname(at(path)), { recursive: true });
+      const handle = await open(at(`${path}.part`), 'w');
+      return {
+        write: (chunk) => handle.appendFile(chunk),
+        commit: () => handle.close().then(() => rename(at(`${path}.part`), at(path))),
+        abandon: () => handle.close().then(() => remove(path)),
+      };
+    },
+    async read(path) {
+      // A plain Uint8Array, as on a phone: Buffer's extra methods must not be relied on.
+      const { buffer, byteOffset, length } = await readFile(at(path));
+      return new Uint8Array(buffer, byteOffset, length);
+    },
+    async readRange(path, start, end) {
+      const handle = await open(at(path));
+      const bytes = new Uint8Array(end - start);
+      const { bytesRead } = await handle
+        .read(bytes, 0, bytes.length, start)
+        .finally(() => handle.close());
+      return bytes.subarray(0, bytesRead);
+    },
+    size: (path) =>
+      stat(at(path)).then(
+        ({ size }) => size,
+        () => null,
+      ),
+    remove,
+    link: (path) =>
+      stat(at(path)).then(() => ({ uri: pathToFileURL(at(path)).href, release() {} })),
+  };
+}

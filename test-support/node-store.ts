@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, relative, sep } from 'node:path';
+
+import Database from 'better-sqlite3';
+
+import { openStore, type Store, type StoreServices } from '@/data/store';
+import { instantOf } from '@/domain/dates';
+import type { SqlConnection } from '@/platform/database/types';
+
+import { nodeFiles } from './node-files';
+
+export interface NodeStore extends Store {
+  folder: string;
+  sqlite: Database.Database;
+  /** Every file in the file store, as sorted stored paths. */
+  storedPaths(): string[];
+  /** Closes the database and removes the folder. */
+  destroy(): void;
+}
+
+export function nodeConnection(sqlite: Database.Database): SqlConnection {
+  // Phones and browsers start with it off; leaving it on would hide a missing pragma.
+  sqlite.pragma('foreign_keys = OFF');
+  return {
+    rows: async (sql, params = []) => sqlite.prepare(sql).raw().all(params) as unknown[][],
+    run: async (sql, params = []) => void sqlite.prepare(sql).run(params),
+  };
+}
+
+/** The app's store on real SQLite and a real folder. Opening a folder again is a relaunch. */
+export async function openNodeStore(
+  folder = mkdtempSync(join(tmpdir(), 'weld-store-')),
+  adapt = (services: StoreServices): StoreServices => services,
+): Promise<NodeStore> {
+  const sqlite = new Database(join(folder, 'records.sqlite'));
+  sqlite.pragma('synchronous = OFF');
+  const root = join(folder, 'files');
+  const store = await openStore(
+    adapt({
+      connection: nodeConnection(sqlite),
+      files: nodeFiles(root),
+      newId: randomUUID,
+      now: () => instantOf(new Date()),
+    }),
+  );
+  return {
+    ...store,
+    folder,
+    sqlite,
+    storedPaths: () =>
+      (existsSync(root) ? readdirSync(root, { recursive: true, withFileTypes: true }) : [])
+        .filter((entry) => entry.isFile())
+        .map((entry) => relative(root, join(entry.parentPath, entry.name)).replaceAll(sep, '/'))
+        .sort(),
+    destroy() {
+      sqlite.close();
+      rmSync(folder, { recursive: true, force: true });
+    },
+  };
+}
