@@ -1,0 +1,27 @@
+import type { Page } from '@playwright/test';
+
+type Name = string | RegExp;
+
+const byRole = (role: Parameters<Page['getByRole']>[0]) => (page: Page, name: Name) =>
+  page.getByRole(role, { name, exact: true });
+
+export const button = byRole('button');
+export const tab = byRole('tab');
+export const radio = byRole('radio');
+export const checkbox = byRole('checkbox');
+export const toggle = byRole('switch');
+export const field = byRole('textbox');
+export const heading = byRole('heading');
+
+/** Screens behind the one in front stay in the page, hidden. */
+export const text = (page: Page, words: Name) => page.getByText(words).filter({ visible: true });
+
+export const press = (page: Page, name: Name) => button(page, name).click();
+
+/** Presses a button of the open question or menu. */
+export const answer = (page: Page, name: Name) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+
+export async function fill(page: Page, values: Record<string, string>) {
+  for (const [name, value] of Object.entries(values)) await field(page, name).fill(value);
+}

@@ -1,0 +1,37 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { TroubleScreen } from '@/features/shell/trouble-screen';
+import { useLaunch } from '@/features/shell/use-launch';
+import { StoreContext } from '@/features/store/store-context';
+import { AskHost } from '@/ui/ask';
+import { FONT_ASSETS } from '@/ui/fonts';
+import { ToastHost } from '@/ui/toast';
+
+export { ErrorBoundary } from '@/features/shell/trouble-screen';
+
+export default function RootLayout(): ReactElement | null {
+  const [hasFonts, fontError] = useFonts(FONT_ASSETS);
+  const launch = useLaunch();
+  if (!launch || !(hasFonts || fontError)) return null;
+  if ('trouble' in launch) return <TroubleScreen {...launch.trouble} />;
+  return (
+    <StoreContext value={launch.store}>
+      <QueryClientProvider client={launch.queryClient}>
+        <GestureHandlerRootView>
+          <KeyboardProvider>
+            <StatusBar style="dark" />
+            <Stack screenOptions={{ headerShown: false }} />
+            <ToastHost />
+            <AskHost />
+          </KeyboardProvider>
+        </GestureHandlerRootView>
+      </QueryClientProvider>
+    </StoreContext>
+  );
+}

@@ -1,0 +1,110 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  FormProvider,
+  useFormState,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+
+import { describeFailure, Refusal } from '@/domain/failures';
+import { Button } from '@/ui/button';
+import { goBack, type HeaderProps } from '@/ui/header';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { ScrollBody } from '@/ui/scroll-body';
+
+import { pastPaywall, useAction } from '../store/use-action';
+import { useLeaveGuard } from './use-leave-guard';
+
+interface Props<Values extends FieldValues, Result> extends HeaderProps {
+  form: UseFormReturn<Values>;
+  /** Work that Save waits for, such as photos still being processed. */
+  beforeSave?: () => Promise<void>;
+  onSave: (values: Values) => Promise<Result>;
+  /** Goes back by default. */
+  onSaved?: (result: Result) => void;
+  /** A button at the end of the form. `remove` gives whether the record is gone. */
+  removal?: { label: string; remove: () => Promise<boolean>; onRemoved?: () => void };
+  /** Shown just above Save. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Every form: one record for any number of taps on Save, and nothing lost when saving fails. */
+export function FormScreen<Values extends FieldValues, Result>({
+  form,
+  beforeSave,
+  onSave,
+  onSaved = goBack,
+  removal,
+  footer,
+  children,
+  ...header
+}: Props<Values, Result>): ReactElement {
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const [isSaving, setSaving] = useState(false);
+  const [failure, setFailure] = useState<string>();
+  const isSettled = useRef(false);
+  useLeaveGuard(isDirty, isSettled);
+
+  async function saveValid(values: Values): Promise<void> {
+    const saved = await pastPaywall(() => onSave(values));
+    if (!saved) return;
+    isSettled.current = true;
+    onSaved(saved.result);
+  }
+
+  const save = useAction(async () => {
+    if (isSettled.current) return;
+    setSaving(true);
+    setFailure(undefined);
+    try {
+      await beforeSave?.();
+      await form.handleSubmit(saveValid)();
+    } catch (error) {
+      if (error instanceof Refusal && error.field) {
+        form.setError(
+          error.field as Path<Values>,
+          { message: error.message },
+          { shouldFocus: true },
+        );
+      } else setFailure(describeFailure(error));
+    }
+    setSaving(false);
+  });
+
+  const remove = useAction(async () => {
+    if (!(await removal?.remove())) return;
+    isSettled.current = true;
+    (removal?.onRemoved ?? goBack)();
+  });
+
+  // The marked field may be scrolled out of sight.
+  const unsaved = Object.keys(errors).length > 0 ? 'Not saved yet. Check the marked field.' : null;
+
+  return (
+    <FormProvider {...form}>
+      <Screen {...header}>
+        <ScrollBody
+          actions={
+            <>
+              <Notice kind="error" message={failure} />
+              <Notice kind="warning" message={unsaved} />
+              {footer}
+              <Button kind="main" label="Save" isBusy={isSaving} onPress={save} />
+            </>
+          }
+        >
+          {children}
+          {removal && (
+            <Button kind="danger" label={removal.label} onPress={remove} style={REMOVAL} />
+          )}
+        </ScrollBody>
+      </Screen>
+    </FormProvider>
+  );
+}
+
+/** Delete sits away from Save. */
+const REMOVAL = { alignSelf: 'flex-start', marginVertical: 32 } as const;

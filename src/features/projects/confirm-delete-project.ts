@@ -1,0 +1,14 @@
+import { deleteProject } from '@/data/commands/projects';
+import type { Store } from '@/data/store';
+import type { Project } from '@/domain/records';
+import { confirm } from '@/ui/ask';
+
+export async function confirmDeleteProject(store: Store, project: Project): Promise<boolean> {
+  const isSure = await confirm(
+    `Delete ${project.name}?`,
+    'Its drawings, welds, entries, photos and reports are removed from this device. This cannot be undone.',
+    'Delete',
+  );
+  if (isSure) await deleteProject(store, project.id);
+  return isSure;
+}

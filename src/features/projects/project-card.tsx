@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ProjectSummary } from '@/data/queries/projects';
+import { dayOf, formatDate } from '@/domain/dates';
+import { countOf, joinParts } from '@/domain/wording';
+import { layout, Row, Stack } from '@/ui/layout';
+import { Tag } from '@/ui/tag';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+import { color, size, space } from '@/ui/tokens';
+
+import { StatusTally } from '../statuses/status-tally';
+import type { Statuses } from '../statuses/use-statuses';
+
+export function ProjectCard({
+  project,
+  statuses,
+}: {
+  project: ProjectSummary;
+  statuses: Statuses;
+}): ReactElement {
+  const welds = countOf(
+    Object.values(project.weldsByStatus).reduce((sum, count) => sum + count, 0),
+    'weld',
+  );
+  const modified = `Modified ${formatDate(dayOf(project.updatedAt))}`;
+  const forWhom = joinParts(project.client, project.site);
+  return (
+    <Tappable
+      aria-label={[project.name, project.client, welds, modified].filter(Boolean).join(', ')}
+      onPress={() => router.push(`/projects/${project.id}`)}
+      style={styles.card}
+    >
+      <Stack gap="xs" style={layout.padded}>
+        <Row style={styles.top}>
+          <Text variant="title" numberOfLines={3} style={layout.fill}>
+            {project.name}
+          </Text>
+          {project.isSample && <Tag label="Sample" />}
+        </Row>
+        {forWhom !== '' && (
+          <Text tone="inkSoft" numberOfLines={2}>
+            {forWhom}
+          </Text>
+        )}
+        <StatusTally counts={project.weldsByStatus} statuses={statuses} />
+      </Stack>
+      <Row style={styles.foot}>
+        <Text variant="label">{welds}</Text>
+        <Text variant="small" tone="inkSoft">
+          {modified}
+        </Text>
+      </Row>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderWidth: size.line, borderColor: color.ink },
+  top: { alignItems: 'flex-start' },
+  foot: {
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    borderTopWidth: 1,
+    borderColor: color.border,
+  },
+});

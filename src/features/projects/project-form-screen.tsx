@@ -1,0 +1,75 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { createProject, updateProject } from '@/data/commands/projects';
+import { listInspectors } from '@/data/queries/inspectors';
+import { getProject } from '@/data/queries/projects';
+import { projectInput } from '@/domain/inputs/project-input';
+import type { Inspector, Project } from '@/domain/records';
+
+import { FormDate, FormText } from '../forms/form-fields';
+import { FormScreen } from '../forms/form-screen';
+import { asFormText, useCheckedForm } from '../forms/use-checked-form';
+import { AbsentScreen } from '../shell/absent-screen';
+import { useStore } from '../store/store-context';
+import { useRead } from '../store/use-read';
+import { confirmDeleteProject } from './confirm-delete-project';
+import { InspectorPicker } from './inspector-picker';
+
+export function NewProjectScreen(): ReactElement {
+  const inspectors = useRead(listInspectors);
+  return inspectors ? <ProjectForm inspectors={inspectors} /> : <AbsentScreen noun="project" />;
+}
+
+export function EditProjectScreen(): ReactElement {
+  const { projectId } = useLocalSearchParams<{ projectId: string }>();
+  const project = useRead(getProject, projectId);
+  const inspectors = useRead(listInspectors);
+  if (!project || !inspectors) return <AbsentScreen noun="project" record={project} />;
+  return <ProjectForm project={project} inspectors={inspectors} />;
+}
+
+function ProjectForm({
+  project,
+  inspectors,
+}: {
+  project?: Project;
+  inspectors: Inspector[];
+}): ReactElement {
+  const store = useStore();
+  const offered = inspectors.filter(
+    ({ id, isArchived }) => !isArchived || id === project?.inspectorId,
+  );
+  const onlyInspector = offered.length === 1 ? offered[0] : undefined;
+  const form = useCheckedForm(projectInput, {
+    ...asFormText(project, ['name', 'client', 'site', 'jobNumber', 'startDate', 'scopeNotes']),
+    inspectorId: project?.inspectorId ?? onlyInspector?.id ?? '',
+    newInspector: null,
+  });
+
+  return (
+    <FormScreen
+      title={project ? 'Edit project' : 'New project'}
+      form={form}
+      onSave={async (values) =>
+        project ? updateProject(store, project.id, values) : createProject(store, values)
+      }
+      onSaved={project ? undefined : (id) => router.replace(`/projects/${id}`)}
+      removal={
+        project && {
+          label: 'Delete project',
+          remove: () => confirmDeleteProject(store, project),
+          onRemoved: () => router.dismissTo('/'),
+        }
+      }
+    >
+      <FormText name="name" label="Project name" autoFocus={!project} autoCapitalize="words" />
+      {!project?.isSample && <InspectorPicker inspectors={offered} />}
+      <FormText name="client" label="Client" autoCapitalize="words" />
+      <FormText name="site" label="Site" autoCapitalize="words" />
+      <FormText name="jobNumber" label="Job number" isCode />
+      <FormDate name="startDate" label="Start date" />
+      <FormText name="scopeNotes" label="Scope notes" multiline />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { getProject } from '@/data/queries/projects';
+import type { Project } from '@/domain/records';
+import { joinParts } from '@/domain/wording';
+import { ask } from '@/ui/ask';
+import { IconButton } from '@/ui/icon-button';
+import { Screen } from '@/ui/screen';
+import { Tabs } from '@/ui/tabs';
+
+import { DrawingsTab } from '../drawings/drawings-tab';
+import { ReportTab } from '../reports/report-tab';
+import { AbsentScreen } from '../shell/absent-screen';
+import { useStore } from '../store/store-context';
+import { useAction } from '../store/use-action';
+import { useRead } from '../store/use-read';
+import { WeldsTab } from '../welds/welds-tab';
+import { confirmDeleteProject } from './confirm-delete-project';
+
+const TABS = { drawings: 'Drawings', welds: 'Welds', report: 'Report' };
+
+export function ProjectScreen(): ReactElement {
+  const params = useLocalSearchParams<{ projectId: string; tab?: string }>();
+  const tab = params.tab === 'welds' || params.tab === 'report' ? params.tab : 'drawings';
+  const store = useStore();
+  const project = useRead(getProject, params.projectId);
+
+  const openMenu = useAction(async (shown: Project) => {
+    const choice = await ask({
+      title: shown.name,
+      answers: [
+        { value: 'edit', label: 'Edit project', icon: Pencil },
+        { value: 'delete', label: 'Delete project', icon: Trash, kind: 'danger' },
+      ],
+    });
+    if (choice === 'edit') router.push(`/projects/${shown.id}/edit`);
+    if (choice === 'delete' && (await confirmDeleteProject(store, shown))) router.dismissTo('/');
+  });
+
+  if (!project) return <AbsentScreen noun="project" record={project} />;
+  return (
+    <Screen
+      title={project.name}
+      subtitle={joinParts(project.isSample && 'Sample', project.jobNumber, project.client)}
+      actions={
+        <IconButton label="Project options" icon={Ellipsis} onPress={() => openMenu(project)} />
+      }
+    >
+      <Tabs tabs={TABS} current={tab} onChange={(next) => router.setParams({ tab: next })} />
+      {tab === 'drawings' && <DrawingsTab project={project} />}
+      {tab === 'welds' && <WeldsTab project={project} />}
+      {tab === 'report' && <ReportTab project={project} />}
+    </Screen>
+  );
+}

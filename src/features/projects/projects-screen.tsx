@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+
+import { listProjects } from '@/data/queries/projects';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { IconButton } from '@/ui/icon-button';
+import { Screen } from '@/ui/screen';
+import { ScrollBody } from '@/ui/scroll-body';
+
+import { useWithinLimit } from '../paywall/use-within-limit';
+import { useStatuses } from '../statuses/use-statuses';
+import { useRead } from '../store/use-read';
+import { ProjectCard } from './project-card';
+
+export function ProjectsScreen(): ReactElement {
+  const projects = useRead(listProjects);
+  const statuses = useStatuses();
+  const withinLimit = useWithinLimit();
+  const isEmpty = projects?.length === 0;
+
+  return (
+    <Screen
+      title="Projects"
+      onBack={null}
+      actions={
+        <>
+          <IconButton
+            label="Inspector profiles"
+            icon={UserRound}
+            onPress={() => router.navigate('/inspectors')}
+          />
+          <IconButton
+            label="Settings"
+            icon={Settings}
+            onPress={() => router.navigate('/settings')}
+          />
+        </>
+      }
+    >
+      {projects && statuses && (
+        <ScrollBody
+          actions={
+            <Button
+              kind="main"
+              icon={Plus}
+              label={isEmpty ? 'Create project' : 'New project'}
+              onPress={() =>
+                withinLimit({ limit: 'projects' }, () => router.navigate('/projects/new'))
+              }
+            />
+          }
+        >
+          {isEmpty && <EmptyState title="No projects yet" advice="Create a project." />}
+          {projects.map((project) => (
+            <ProjectCard key={project.id} project={project} statuses={statuses} />
+          ))}
+        </ScrollBody>
+      )}
+    </Screen>
+  );
+}

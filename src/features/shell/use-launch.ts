@@ -1,0 +1,49 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+
+import { openStore, type Store } from '@/data/store';
+import { instantOf } from '@/domain/dates';
+import { describeFailure } from '@/domain/failures';
+import { openDatabase } from '@/platform/database';
+import { fileStore } from '@/platform/files';
+
+import { createQueryClient, refreshing } from '../store/query-client';
+
+interface Launched {
+  store: Store;
+  queryClient: QueryClient;
+}
+
+type Launch = Launched | { trouble: { title: string; advice: string } };
+
+const OTHER_TAB = {
+  title: 'Open in another tab',
+  advice: 'The app runs in one tab at a time. Close the other tab and this one takes over.',
+};
+
+async function launch(onBusy: () => void): Promise<Launched> {
+  const queryClient = createQueryClient();
+  const store = await openStore({
+    connection: await openDatabase(onBusy),
+    files: fileStore,
+    newId: randomUUID,
+    now: () => instantOf(new Date()),
+  });
+  return { store: refreshing(store, queryClient), queryClient };
+}
+
+// Outlives the layout, which mounts again after an error: the database opens once.
+let launching: Promise<Launched> | undefined;
+
+/** Opens the records. Undefined until there is something to show. */
+export function useLaunch(): Launch | undefined {
+  const [state, setState] = useState<Launch>();
+  useEffect(() => {
+    launching ??= launch(() => setState({ trouble: OTHER_TAB }));
+    launching.then(setState, (error: unknown) =>
+      setState({ trouble: { title: 'Your records did not open', advice: describeFailure(error) } }),
+    );
+  }, []);
+  return state;
+}

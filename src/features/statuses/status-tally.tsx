@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Id } from '@/domain/records';
+import { Row, Stack } from '@/ui/layout';
+import { StatusDot } from '@/ui/status-badge';
+import { Text } from '@/ui/text';
+import { color, space } from '@/ui/tokens';
+
+import type { Statuses } from './use-statuses';
+
+/** How many welds have each status, as a bar and in words. */
+export function StatusTally({
+  counts,
+  statuses,
+}: {
+  counts: Record<Id, number>;
+  statuses: Statuses;
+}): ReactElement | null {
+  const present = statuses.all.filter(({ id }) => counts[id]);
+  if (present.length === 0) return null;
+  return (
+    <Stack gap="s" style={styles.tally}>
+      <View style={styles.bar}>
+        {present.map(({ id, colorHex }) => (
+          <View key={id} style={{ flex: counts[id], minWidth: 3, backgroundColor: colorHex }} />
+        ))}
+      </View>
+      <View style={styles.words}>
+        {present.map((status) => (
+          <Row key={status.id} gap="xs">
+            <StatusDot status={status} size={18} />
+            <Text variant="small">
+              {counts[status.id]} {status.name}
+            </Text>
+          </Row>
+        ))}
+      </View>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  tally: { paddingTop: space.s },
+  bar: {
+    flexDirection: 'row',
+    gap: 1,
+    height: 12,
+    borderWidth: 1,
+    borderColor: color.ink,
+    backgroundColor: color.ink,
+  },
+  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.m, rowGap: space.xs },
+});

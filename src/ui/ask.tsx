@@ -1,0 +1,81 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard, Platform } from 'react-native';
+
+import { Button, type ButtonKind } from './button';
+import { Sheet } from './sheet';
+import { Text } from './text';
+
+export interface Answer<Value> {
+  value: Value;
+  label: string;
+  kind?: ButtonKind;
+  icon?: LucideIcon;
+}
+
+export interface Question<Value> {
+  title: string;
+  message?: string;
+  answers: readonly Answer<Value>[];
+  cancelLabel?: string;
+}
+
+interface Asked {
+  question: Question<unknown>;
+  resolve: (value: unknown) => void;
+  /** Set once the user has answered, while the sheet is on its way out. */
+  given?: { value: unknown };
+}
+
+let present: ((asked: Asked) => void) | undefined;
+
+/** A menu or a question. Gives null when the user backs out. */
+export function ask<Value>(question: Question<Value>): Promise<Value | null> {
+  Keyboard.dismiss();
+  return new Promise((resolve) => present?.({ question, resolve: resolve as Asked['resolve'] }));
+}
+
+/** For what cannot be undone. `action` names the button that does it. */
+export async function confirm(title: string, message: string, action: string): Promise<boolean> {
+  return (
+    (await ask({ title, message, answers: [{ value: true, label: action, kind: 'danger' }] })) ??
+    false
+  );
+}
+
+/** Mounted once, in the root layout. */
+export function AskHost(): ReactElement | null {
+  const [asked, setAsked] = useState<Asked | null>(null);
+  useEffect(() => {
+    present = (next) =>
+      setAsked((previous) => {
+        previous?.resolve(null);
+        return next;
+      });
+  }, []);
+  if (!asked) return null;
+
+  const finish = (value: unknown): void => {
+    setAsked(null);
+    asked.resolve(value);
+  };
+  // iOS cannot present a picker or another sheet until this one has gone.
+  const answer = (value: unknown): void =>
+    Platform.OS === 'ios' ? setAsked({ ...asked, given: { value } }) : finish(value);
+  const { title, message, answers, cancelLabel = 'Cancel' } = asked.question;
+
+  return (
+    <Sheet
+      title={title}
+      visible={!asked.given}
+      onClose={() => answer(null)}
+      onDismiss={() => asked.given && finish(asked.given.value)}
+    >
+      {message ? <Text>{message}</Text> : null}
+      {answers.map(({ value, ...button }, index) => (
+        <Button key={index} {...button} onPress={() => answer(value)} />
+      ))}
+      <Button kind="quiet" label={cancelLabel} onPress={() => answer(null)} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Tappable, type TappableProps } from './tappable';
+import { Text } from './text';
+import { color, size, space } from './tokens';
+
+interface Props extends Omit<TappableProps, 'children'> {
+  label: string;
+  /** Given for a chip that stays on; it is then a checkbox unless `role` says otherwise. */
+  isOn?: boolean;
+  leading?: ReactNode;
+  count?: number;
+}
+
+export function Chip({ label, isOn, leading, count, style, ...props }: Props): ReactElement {
+  return (
+    <Tappable
+      role={isOn === undefined ? 'button' : 'checkbox'}
+      aria-label={label}
+      aria-checked={isOn}
+      {...props}
+      style={[styles.chip, isOn && styles.on, style]}
+    >
+      {leading}
+      <Text variant="label" tone={isOn ? 'action' : 'ink'} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+      {count !== undefined && (
+        <Text variant="small" tone="inkSoft">
+          {count}
+        </Text>
+      )}
+    </Tappable>
+  );
+}
+
+/** One line of chips that scrolls sideways, out to the edges of a padded parent. */
+export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+    paddingHorizontal: space.m,
+    borderRadius: size.radius,
+    borderWidth: size.line,
+    borderColor: color.ground,
+    backgroundColor: color.ground,
+  },
+  on: { borderColor: color.action, backgroundColor: color.actionTint },
+  label: { maxWidth: 240 },
+  row: { flexGrow: 0, marginHorizontal: -space.l },
+  rowContent: { gap: space.s, paddingHorizontal: space.l },
+});

@@ -1,0 +1,7 @@
+export interface ClockInputProps {
+  label: string;
+  mode: 'date' | 'time';
+  /** `YYYY-MM-DD` or `HH:mm`; empty when not set. */
+  value: string;
+  onChange: (value: string) => void;
+}

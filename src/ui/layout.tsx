@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { Text } from './text';
+import { color, size, space } from './tokens';
+
+interface GroupProps extends ViewProps {
+  gap?: keyof typeof space;
+}
+
+export function Stack({ gap = 'l', style, ...props }: GroupProps): ReactElement {
+  return <View {...props} style={[{ gap: space[gap] }, style]} />;
+}
+
+export function Row({ gap = 's', style, ...props }: GroupProps): ReactElement {
+  return <View {...props} style={[styles.row, { gap: space[gap] }, style]} />;
+}
+
+export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <Stack gap="m">
+      <View style={styles.heading}>
+        <Text role="heading" aria-level={2} variant="title">
+          {title}
+        </Text>
+      </View>
+      {children}
+    </Stack>
+  );
+}
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  wrap: { flexWrap: 'wrap' },
+  /** Shares a wrapping row equally, and drops to its own line when the text is large. */
+  share: { flexGrow: 1, flexBasis: 136 },
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  padded: { padding: space.l },
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  heading: {
+    borderBottomWidth: 1,
+    borderColor: color.ink,
+    paddingTop: space.s,
+    paddingBottom: space.xs,
+  },
+});

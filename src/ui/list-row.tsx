@@ -1,0 +1,68 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from './layout';
+import { Tappable, type TappableProps } from './tappable';
+import { Text } from './text';
+import { color, size, space } from './tokens';
+
+interface Props extends Omit<TappableProps, 'children'> {
+  title: string;
+  detail?: string | null;
+  leading?: ReactNode;
+  /** In place of the chevron. */
+  trailing?: ReactNode;
+  /** A control of its own at the row's end, outside the row's tap area. */
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  detail,
+  leading,
+  trailing,
+  action,
+  children,
+  ...props
+}: Props): ReactElement {
+  return (
+    <View style={styles.ruled}>
+      <Tappable aria-label={title} {...props} style={styles.row}>
+        {leading}
+        <View style={layout.fill}>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          {detail ? (
+            <Text variant="small" tone="inkSoft" numberOfLines={2}>
+              {detail}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+        {trailing ?? (action ? null : <ChevronRight color={color.border} size={size.icon} />)}
+      </Tappable>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ruled: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderColor: color.rule,
+  },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: size.mainTarget,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+  },
+});

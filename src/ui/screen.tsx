@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Header, type HeaderProps } from './header';
+import { layout } from './layout';
+import { color } from './tokens';
+
+/** A header over a body that fills the rest, clear of notches and the home bar. */
+export function Screen({
+  children,
+  ...header
+}: HeaderProps & { children?: ReactNode }): ReactElement {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const insets = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+  return (
+    <View style={[styles.screen, insets]}>
+      <Header {...header} />
+      <View role="main" style={layout.fill}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: color.paper } });

@@ -1,0 +1,34 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { ActionBar } from './action-bar';
+import { layout, Stack } from './layout';
+import { space } from './tokens';
+
+interface Props {
+  children: ReactNode;
+  /** Stays at the bottom while the rest scrolls. */
+  actions?: ReactNode;
+  /** False for rows that run from edge to edge. */
+  isPadded?: boolean;
+}
+
+export function ScrollBody({ children, actions, isPadded = true }: Props): ReactElement {
+  const [barHeight, setBarHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        style={layout.fill}
+        bottomOffset={barHeight + space.xl}
+        keyboardShouldPersistTaps="handled"
+      >
+        <Stack style={[layout.column, isPadded ? layout.padded : { gap: 0 }]}>{children}</Stack>
+      </KeyboardAwareScrollView>
+      {actions ? (
+        <ActionBar onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}>
+          {actions}
+        </ActionBar>
+      ) : null}
+    </>
+  );
+}

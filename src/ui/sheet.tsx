@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View, type ModalProps } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layout, Stack } from './layout';
+import { Text } from './text';
+import { color, space } from './tokens';
+
+/** iOS holds a modal to portrait unless told otherwise. */
+export const ANY_ORIENTATION: ModalProps['supportedOrientations'] = [
+  'portrait',
+  'portrait-upside-down',
+  'landscape',
+];
+
+interface Props extends Pick<ModalProps, 'visible' | 'onDismiss'> {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A panel over the screen, at the bottom where the thumb is. */
+export function Sheet({ title, onClose, children, ...modal }: Props): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      {...modal}
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={ANY_ORIENTATION}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: top + space.xl }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.panel, { paddingBottom: bottom }]}>
+          <ScrollView keyboardShouldPersistTaps="handled">
+            <Stack gap="m" style={layout.padded}>
+              <Text role="heading" aria-level={2} variant="title">
+                {title}
+              </Text>
+              {children}
+            </Stack>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    backgroundColor: color.scrim,
+  },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    borderTopWidth: 4,
+    borderColor: color.ink,
+    backgroundColor: color.paper,
+  },
+});

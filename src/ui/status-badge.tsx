@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import type { StatusLabel } from '@/domain/records';
+import { inkOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/status-marks';
+
+import { Row } from './layout';
+import { Text } from './text';
+import { color, type } from './tokens';
+
+type Look = Pick<StatusLabel, 'colorHex' | 'mark'>;
+
+const MARGIN = 3.5;
+const SIDE = MARK_BOX + 2 * MARGIN;
+
+/** A status's colour and mark, without its name. */
+export function StatusDot({ status, size = 26 }: { status: Look; size?: number }): ReactElement {
+  return (
+    <Svg
+      width={size}
+      height={size}
+      viewBox={`${-MARGIN} ${-MARGIN} ${SIDE} ${SIDE}`}
+      aria-hidden
+      style={styles.dot}
+    >
+      <Circle
+        cx={MARK_BOX / 2}
+        cy={MARK_BOX / 2}
+        r={SIDE / 2 - 0.5}
+        fill={status.colorHex}
+        stroke={color.ink}
+      />
+      <Path
+        d={STATUS_MARKS[status.mark]}
+        fill="none"
+        stroke={inkOn(status.colorHex)}
+        strokeWidth={MARK_STROKE}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}
+
+interface Props {
+  status: Look & Pick<StatusLabel, 'name'>;
+  variant?: keyof typeof type;
+}
+
+export function StatusBadge({ status, variant = 'label' }: Props): ReactElement {
+  return (
+    <Row style={styles.shrink}>
+      <StatusDot status={status} size={type[variant].lineHeight + 4} />
+      <Text variant={variant} style={styles.shrink}>
+        {status.name}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ dot: { flexShrink: 0 }, shrink: { flexShrink: 1 } });

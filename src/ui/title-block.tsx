@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './text';
+import { color, space } from './tokens';
+
+export type Fact = readonly [label: string, value: string | null | undefined];
+
+const LONG_VALUE = 28;
+
+/** Facts in ruled cells, like the corner of a drawing. Empty ones are left out. */
+export function TitleBlock({ facts }: { facts: readonly Fact[] }): ReactElement | null {
+  const filled = facts.filter(([, value]) => value);
+  if (filled.length === 0) return null;
+  return (
+    <View style={styles.block}>
+      {filled.map(([label, value], index) => (
+        <View key={index} style={[styles.cell, (value?.length ?? 0) > LONG_VALUE && styles.wide]}>
+          <Text variant="caption" tone="inkSoft">
+            {label}
+          </Text>
+          <Text selectable>{value}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderTopWidth: 1,
+    borderLeftWidth: 1,
+    borderColor: color.border,
+  },
+  cell: {
+    flexGrow: 1,
+    flexBasis: '50%',
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderRightWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: color.border,
+  },
+  wide: { flexBasis: '100%' },
+});

@@ -1,0 +1,52 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from './text';
+import { color, size, space } from './tokens';
+
+const SHOWN_MS = 4000;
+
+let present: ((toast: { message: string }) => void) | undefined;
+
+/** A passing word that needs no answer. A failure belongs in a `Notice` or a question instead. */
+export function toast(message: string): void {
+  AccessibilityInfo.announceForAccessibility(message);
+  present?.({ message });
+}
+
+/** Mounted once, in the root layout. */
+export function ToastHost(): ReactElement {
+  const [shown, setShown] = useState<{ message: string } | null>(null);
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    present = setShown;
+    const timer = setTimeout(() => setShown(null), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [shown]);
+  return (
+    <View role="status" style={[styles.host, { top: top + size.mainTarget + space.s }]}>
+      {shown && (
+        <View style={styles.toast}>
+          <Text tone="paper">{shown.message}</Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: space.l,
+    right: space.l,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    borderRadius: size.radius,
+    backgroundColor: color.ink,
+  },
+});
