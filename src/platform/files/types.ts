@@ -26,3 +26,13 @@ export interface FileStore {
   /** Rejects where there is no such file. */
   link(path: StoredPath): Promise<FileLink>;
 }
+
+/** A file that the user handed over through a picker or the camera, outside the file store. */
+export interface PickedFile {
+  name: string;
+  size: number;
+  uri: string;
+  readRange(start: number, end: number): Promise<Uint8Array>;
+  /** Removes the picker's temporary copy, never the user's own file. */
+  release(): Promise<void>;
+}
