@@ -1,0 +1,50 @@
+import type { Page } from '@playwright/test';
+
+export interface Spot {
+  x: number;
+  y: number;
+}
+
+const STEPS = 12;
+
+/** Real touches, through the browser's own input pipeline. */
+export async function fingers(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  let held: Spot[] = [];
+  const send = (type: 'touchStart' | 'touchMove' | 'touchEnd', spots: Spot[]) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: spots.map((spot, id) => ({ ...spot, id })),
+    });
+  return {
+    down: (...spots: Spot[]) => send('touchStart', (held = spots)),
+    async slide(...ends: Spot[]) {
+      for (let step = 1; step <= STEPS; step++) {
+        const between = (from: number, to: number) => from + ((to - from) * step) / STEPS;
+        await send(
+          'touchMove',
+          held.map(({ x, y }, n) => ({ x: between(x, ends[n]!.x), y: between(y, ends[n]!.y) })),
+        );
+      }
+      held = ends;
+    },
+    up: () => send('touchEnd', []),
+  };
+}
+
+export async function drag(page: Page, from: Spot, to: Spot) {
+  const hand = await fingers(page);
+  await hand.down(from);
+  await hand.slide(to);
+  await hand.up();
+}
+
+/** Two fingers either side of `centre`, from one distance apart to another. */
+export async function pinch(page: Page, centre: Spot, from: number, to: number) {
+  const apart = (gap: number) =>
+    [-1, 1].map((side) => ({ ...centre, x: centre.x + (side * gap) / 2 }));
+  const hand = await fingers(page);
+  await hand.down(...apart(from));
+  await hand.slide(...apart(to));
+  await hand.up();
+}

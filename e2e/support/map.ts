@@ -1,0 +1,53 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { button, field, fill, press } from './controls';
+import { fingers, type Spot } from './fingers';
+
+export const sheet = (page: Page) => page.getByTestId('sheet').filter({ visible: true });
+
+/** `name` is like `Weld W-001, Pending`. */
+export const pin = (page: Page, name: string | RegExp) => button(page, name);
+
+export async function boxOf(locator: Locator) {
+  await locator.waitFor();
+  return (await locator.boundingBox())!;
+}
+
+export async function middleOf(locator: Locator): Promise<Spot> {
+  const { x, y, width, height } = await boxOf(locator);
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Where a fraction of the sheet is on the screen. */
+export async function spotOnSheet(page: Page, x: number, y: number): Promise<Spot> {
+  const box = await boxOf(sheet(page));
+  return { x: box.x + x * box.width, y: box.y + y * box.height };
+}
+
+/** The fraction of the sheet at which a weld's dot is drawn. */
+export async function dotPlace(page: Page, id: string): Promise<Spot> {
+  const dot = await middleOf(page.getByTestId(`dot ${id}`).filter({ visible: true }));
+  const box = await boxOf(sheet(page));
+  return { x: (dot.x - box.x) / box.width, y: (dot.y - box.y) / box.height };
+}
+
+/** Holds a finger on a fraction of the sheet until the map answers with another screen. */
+export async function longPress(page: Page, x: number, y: number) {
+  const [hand, address] = [await fingers(page), page.url()];
+  await hand.down(await spotOnSheet(page, x, y));
+  await page.waitForFunction(
+    (before) => location.href !== before || document.querySelector('[role=dialog]'),
+    address,
+  );
+  await hand.up();
+}
+
+/** From the map back to the map, with one more weld. Gives the weld's ID. */
+export async function pinWeld(page: Page, x: number, y: number, id?: string) {
+  await longPress(page, x, y);
+  if (id) await fill(page, { 'Weld ID': id });
+  const saved = await field(page, 'Weld ID').inputValue();
+  await press(page, 'Save');
+  await page.getByTestId(`dot ${saved}`).filter({ visible: true }).waitFor();
+  return saved;
+}

@@ -1,0 +1,116 @@
+import { BalloonRoom } from './balloon-room';
+import { balloonShape, leaderEnd, PIN } from './pin-shape';
+import { sharedPrefix } from './pin-text';
+import { pointOn, type Box, type Point } from './plane';
+
+export interface Pinnable {
+  code: string;
+  pinX: number | null;
+  pinY: number | null;
+  balloonX?: number | null;
+  balloonY?: number | null;
+}
+
+/** All in the units of the sheet's box. Draw every leader, then every dot, then every balloon. */
+export interface Pin<Weld> {
+  weld: Weld;
+  /** On the joint: exactly the weld's stored place. */
+  dot: Point;
+  /** The leader runs from the dot to here, on the balloon's outline. */
+  leaderEnd: Point;
+  /** A circle or a pill: its corner radius is half its height. */
+  balloon: Box;
+  text: string;
+  /** The middle of the text's baseline, in IBM Plex Sans SemiBold. */
+  textAt: Point;
+  /** Where the status mark's own square is drawn. */
+  mark: Box;
+  /** No free place was near, so the balloon overlaps something. A smaller scale makes room. */
+  isCrowded: boolean;
+}
+
+export interface PinLayout<Weld> {
+  /** In the order of the welds, less those that have no pin. */
+  pins: Pin<Weld>[];
+  /** Left off every pin's text; `prefixNote` words it for the legend. */
+  prefix: string;
+  fontSize: number;
+  dotRadius: number;
+  outline: number;
+  halo: number;
+}
+
+export interface PinOptions {
+  /** 1 is the size on screen: a 36-unit circle with 14-unit text. */
+  scale?: number;
+  /** Where balloons may go; the sheet itself unless given. */
+  bounds?: Box;
+  /** Given when the welds are only some of the sheet's. */
+  prefix?: string;
+}
+
+export function pinPlace({ pinX: x, pinY: y }: Pinnable): Point | null {
+  return x === null || y === null ? null : { x, y };
+}
+
+/** Null unless the user has dragged the balloon. */
+export function balloonPlace({ balloonX: x = null, balloonY: y = null }: Pinnable): Point | null {
+  return x === null || y === null ? null : { x, y };
+}
+
+/** The one pin geometry of screen and PDF, for a sheet drawn in the box `sheet`. */
+export function layOutPins<Weld extends Pinnable>(
+  welds: readonly Weld[],
+  sheet: Box,
+  options: PinOptions = {},
+): PinLayout<Weld> {
+  const { scale = 1, bounds = sheet } = options;
+  const prefix = options.prefix ?? sharedPrefix(welds.map(({ code }) => code));
+  const placed = welds.flatMap((weld) => {
+    const place = pinPlace(weld);
+    const text = weld.code.slice(prefix.length);
+    return place
+      ? { weld, text, dot: pointOn(sheet, place), shape: balloonShape(text, scale) }
+      : [];
+  });
+  const room = new BalloonRoom(
+    placed.map(({ dot }) => dot),
+    bounds,
+    scale,
+  );
+
+  // Dragged balloons go first, and yield only to one another.
+  const dragged = placed.map(({ weld, dot, shape }) => {
+    const place = balloonPlace(weld);
+    const balloon = place && room.chosen(dot, shape, pointOn(sheet, place));
+    if (!balloon || room.meetsBalloon(balloon)) return null;
+    room.take(dot, balloon);
+    return balloon;
+  });
+
+  const pins = placed.map(({ weld, text, dot, shape }, index): Pin<Weld> => {
+    const found = dragged[index] ?? room.free(dot, shape);
+    if (found && !dragged[index]) room.take(dot, found);
+    const balloon = found ?? room.nearest(dot, shape);
+    const onBalloon = ({ x, y }: Point): Point => ({ x: balloon.x + x, y: balloon.y + y });
+    return {
+      weld,
+      dot,
+      leaderEnd: leaderEnd(balloon, dot),
+      balloon,
+      text,
+      textAt: onBalloon(shape.textAt),
+      mark: { ...shape.mark, ...onBalloon(shape.mark) },
+      isCrowded: !found,
+    };
+  });
+
+  return {
+    pins,
+    prefix,
+    fontSize: PIN.fontSize * scale,
+    dotRadius: PIN.dotRadius * scale,
+    outline: PIN.outline * scale,
+    halo: PIN.halo * scale,
+  };
+}

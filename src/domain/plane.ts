@@ -1,0 +1,64 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** `x` and `y` are its top left corner; y grows downwards, on screen and in the PDF alike. */
+export interface Box extends Point, Size {}
+
+/** Where a fraction of the sheet falls when the sheet is drawn in `box`. */
+export function pointOn(box: Box, fraction: Point): Point {
+  'worklet';
+  return { x: box.x + fraction.x * box.width, y: box.y + fraction.y * box.height };
+}
+
+/** The fraction of the sheet at `point`, or at the nearest edge if the point is off the sheet. */
+export function fractionAt(box: Box, point: Point): Point {
+  'worklet';
+  return {
+    x: Math.min(1, Math.max(0, (point.x - box.x) / box.width)),
+    y: Math.min(1, Math.max(0, (point.y - box.y) / box.height)),
+  };
+}
+
+export function contains(box: Box, { x, y }: Point): boolean {
+  'worklet';
+  return x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
+}
+
+/** The largest box of that shape that fits in `frame`, centred. */
+export function fitInside(frame: Box, shape: Size): Box {
+  'worklet';
+  const ratio = Math.min(frame.width / shape.width, frame.height / shape.height);
+  const width = shape.width * ratio;
+  const height = shape.height * ratio;
+  const x = frame.x + (frame.width - width) / 2;
+  return { x, y: frame.y + (frame.height - height) / 2, width, height };
+}
+
+/** Larger by `margin` on every side; smaller if that is negative. */
+export function grown(box: Box, margin: number): Box {
+  'worklet';
+  const [width, height] = [box.width + 2 * margin, box.height + 2 * margin];
+  return { x: box.x - margin, y: box.y - margin, width, height };
+}
+
+export function boxAround(centre: Point, { width, height }: Size): Box {
+  'worklet';
+  return { x: centre.x - width / 2, y: centre.y - height / 2, width, height };
+}
+
+export function centreOf(box: Box): Point {
+  'worklet';
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+export function distance(a: Point, b: Point): number {
+  'worklet';
+  return Math.hypot(a.x - b.x, a.y - b.y);
+}
