@@ -1,8 +1,11 @@
 import { defineConfig } from '@playwright/test';
 
+import { findBrowser } from './scripts/lib/find-browser.mjs';
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
   workers: 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -14,8 +17,10 @@ export default defineConfig({
     isMobile: true,
     actionTimeout: 20_000,
     permissions: ['camera'],
+    // Otherwise every test would first copy the whole app into its cache. See `goOffline`.
+    serviceWorkers: 'block',
     launchOptions: {
-      executablePath: process.env.CHROMIUM ?? '/usr/bin/chromium',
+      executablePath: findBrowser(),
       args: ['--use-fake-device-for-media-stream', '--disable-quic'],
     },
   },

@@ -7,6 +7,7 @@ import { instantOf } from '@/domain/dates';
 import { describeFailure } from '@/domain/failures';
 import { openDatabase } from '@/platform/database';
 import { fileStore } from '@/platform/files';
+import { keepOffline } from '@/platform/offline';
 
 import { createQueryClient, refreshing } from '../store/query-client';
 
@@ -25,7 +26,7 @@ const OTHER_TAB = {
 async function launch(onBusy: () => void): Promise<Launched> {
   const queryClient = createQueryClient();
   const store = await openStore({
-    connection: await openDatabase(onBusy),
+    connection: await keepOffline(openDatabase(onBusy)),
     files: fileStore,
     newId: randomUUID,
     now: () => instantOf(new Date()),

@@ -1,0 +1,112 @@
+const { readdirSync } = require('node:fs');
+const { builtinModules } = require('node:module');
+
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const typescript = require('typescript-eslint');
+
+const TESTS = ['**/*.test.{ts,tsx}'];
+
+/** These run in plain Node as well as on a phone, and are handed the platform's services. */
+const CORE = ['domain', 'data', 'report', 'exchange'];
+
+/** Imports point down: app → features → ui, data, report, exchange → domain. */
+const MAY_NOT_IMPORT = {
+  features: ['app'],
+  ui: ['app', 'features', 'data', 'report', 'exchange'],
+  platform: ['app', 'features', 'data', 'report', 'exchange'],
+  report: ['app', 'features', 'ui'],
+  exchange: ['app', 'features', 'ui'],
+  data: ['app', 'features', 'ui'],
+  domain: ['app', 'features', 'ui', 'data', 'report', 'exchange'],
+};
+
+const zones = [
+  ...Object.entries(MAY_NOT_IMPORT).map(([layer, above]) => ({
+    target: `src/${layer}`,
+    from: above.map((name) => `src/${name}`),
+    message: 'Imports point down: app → features → ui, data, report, exchange → domain.',
+  })),
+  {
+    target: CORE.map((layer) => `src/${layer}`),
+    from: 'src/platform',
+    except: readdirSync(`${__dirname}/src/platform`).map((service) => `./${service}/types.ts`),
+    message: 'This layer is handed platform services, and may import only their types.',
+  },
+  { target: 'src', from: ['test-support', 'e2e', 'scripts', 'bench'] },
+];
+
+const NODE = {
+  regex: `^(node:.*|${builtinModules.join('|')})$`,
+  message: "Phones and browsers have none of Node's modules.",
+};
+const REACT = {
+  regex: '^(@?react|@?expo|@op-engineering|@tanstack|@shopify|lucide)',
+  message: 'This layer runs in plain Node, without React or Expo.',
+};
+const SQL = { regex: '^drizzle-orm|/data/schema$', message: 'SQL belongs in src/data.' };
+const ALL_ICONS = {
+  regex: '^lucide-react-native$',
+  allowTypeImports: true,
+  message: 'Import icons singly, or all of them are bundled: lucide-react-native/icons/<name>.',
+};
+
+const forbid = (files, patterns) => ({
+  files,
+  ignores: TESTS,
+  rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+});
+
+module.exports = defineConfig(
+  globalIgnores(['dist', '.expo', 'android', 'ios', 'test-results']),
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    // TypeScript checks these, and far sooner.
+    rules: {
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{js,mjs,cjs}'],
+    languageOptions: {
+      globals: { __dirname: 'readonly', Buffer: 'readonly', jest: 'readonly' },
+    },
+    // Only code that Metro bundles has its variables inlined.
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    extends: [typescript.configs.recommended],
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', varsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      // Metro takes assets, and Jest its stand-ins, through require.
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+  {
+    // Playwright reads a fixture's needs from its destructured argument, even when there are none.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: false }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+    },
+  },
+  forbid(['src/**/*.{ts,tsx}'], [NODE, SQL, ALL_ICONS]),
+  forbid([`src/{${CORE}}/**/*.ts`], [NODE, SQL, REACT]),
+  forbid(['src/data/**/*.ts'], [NODE, REACT]),
+);
