@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { PictureHost } from '@/features/pictures/picture-host';
 import { TroubleScreen } from '@/features/shell/trouble-screen';
 import { useLaunch } from '@/features/shell/use-launch';
 import { StoreContext } from '@/features/store/store-context';
@@ -27,6 +28,7 @@ export default function RootLayout(): ReactElement | null {
           <KeyboardProvider>
             <StatusBar style="dark" />
             <Stack screenOptions={{ headerShown: false }} />
+            <PictureHost />
             <ToastHost />
             <AskHost />
           </KeyboardProvider>

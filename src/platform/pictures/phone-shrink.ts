@@ -1,0 +1,62 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+
+import { LOW_STORAGE, Refusal } from '@/domain/failures';
+
+import { fitWithin, largestOf } from './fit';
+import { Undecodable, type PictureCopy, type Pictures } from './types';
+import { flattenOnWhite } from './white-canvas-host';
+
+const ALWAYS_OPAQUE = ['jpg', 'heic'];
+
+async function encodeOpaque(image: ImageRef, quality: number): Promise<Uint8Array> {
+  const saved = new File(
+    (await image.saveAsync({ format: SaveFormat.JPEG, compress: quality })).uri,
+  );
+  const bytes = await saved.bytes().finally(() => saved.delete());
+  // Android reports success for a write that a full disk cut short.
+  if (bytes.at(-2) !== 0xff || bytes.at(-1) !== 0xd9) throw new Refusal(LOW_STORAGE);
+  return bytes;
+}
+
+/** Saved straight as a JPEG, transparency would turn black on Android. */
+async function encodeOnWhite(image: ImageRef, quality: number): Promise<Uint8Array> {
+  const { uri, base64 } = await image.saveAsync({ format: SaveFormat.PNG, base64: true });
+  new File(uri).delete();
+  return fromBase64(await flattenOnWhite({ png: base64 ?? '', quality }));
+}
+
+export const shrinkOnPhone: Pictures['shrink'] = async (file, { format }, sizes) => {
+  const encode = ALWAYS_OPAQUE.includes(format) ? encodeOpaque : encodeOnWhite;
+  const held: { release(): void }[] = [];
+  try {
+    // The manipulator decodes at full size; expo-image shrinks while decoding, and turns upright.
+    const limit = largestOf(sizes);
+    const decoded = await Image.loadAsync(file.uri, { maxWidth: limit, maxHeight: limit }).catch(
+      (cause: unknown) => Promise.reject(new Undecodable(file.name, { cause })),
+    );
+    held.push(decoded);
+    const render = async (size?: { width: number; height: number }): Promise<ImageRef> => {
+      const context = ImageManipulator.manipulate(decoded);
+      held.push(context);
+      const image = await (size ? context.resize(size) : context).renderAsync();
+      held.push(image);
+      return image;
+    };
+    // expo-image gives its size in points; the manipulator gives pixels.
+    const { width, height } = await render();
+    const copies: PictureCopy[] = [];
+    for (const { longestSide, quality } of sizes) {
+      const size = fitWithin({ widthPx: width, heightPx: height }, longestSide);
+      const image = await render({ width: size.widthPx, height: size.heightPx });
+      copies.push({ ...size, bytes: await encode(image, quality) });
+    }
+    return copies;
+  } finally {
+    for (const reference of held) reference.release();
+    // Its caches would keep the original, GPS tags and all, and answer for a reused file name.
+    await Promise.allSettled([Image.clearDiskCache(), Image.clearMemoryCache()]);
+  }
+};
