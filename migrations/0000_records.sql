@@ -46,7 +46,9 @@ CREATE TABLE `entitlement` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`isPro` integer NOT NULL,
 	`plan` text,
-	`checkedAt` text
+	`checkedAt` text,
+	`missingSince` text,
+	`simulation` text
 );
 --> statement-breakpoint
 CREATE TABLE `entries` (

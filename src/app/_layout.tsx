@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { PictureHost } from '@/features/pictures/picture-host';
+import { EntitlementChecks } from '@/features/paywall/use-entitlements';
 import { TroubleScreen } from '@/features/shell/trouble-screen';
 import { useLaunch } from '@/features/shell/use-launch';
 import { StoreContext } from '@/features/store/store-context';
@@ -31,6 +32,7 @@ export default function RootLayout(): ReactElement | null {
             <PictureHost />
             <ToastHost />
             <AskHost />
+            <EntitlementChecks />
           </KeyboardProvider>
         </GestureHandlerRootView>
       </QueryClientProvider>

@@ -8,6 +8,7 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 
+import type { Simulation } from '@/domain/entitlement';
 import type { StatusMark } from '@/domain/status-marks';
 
 const CASCADE = { onDelete: 'cascade' } as const;
@@ -222,6 +223,9 @@ export const entitlement = sqliteTable('entitlement', {
   isPro: integer(BOOLEAN).notNull(),
   plan: text({ enum: ['monthly', 'yearly'] }),
   checkedAt: text(),
+  missingSince: text(),
+  /** Used by the local service alone. */
+  simulation: text({ mode: 'json' }).$type<Simulation>(),
 });
 
 /** Files that may have no record: see `loose-files.ts`. */

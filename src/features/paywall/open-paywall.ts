@@ -1,8 +1,16 @@
-import { FREE_LIMIT_MESSAGES, type FreeLimit } from '@/domain/free-limits';
-import { ask } from '@/ui/ask';
+import { router } from 'expo-router';
 
-/** Resolves when the user comes back, with whether they now have a subscription. */
-export async function openPaywall(limit: FreeLimit): Promise<boolean> {
-  await ask({ title: 'Free limit', message: FREE_LIMIT_MESSAGES[limit], answers: [] });
-  return false;
+import type { Placement } from '@/domain/entitlement';
+
+const waiting: ((isSubscribed: boolean | Promise<boolean>) => void)[] = [];
+
+/** Resolves once the Paywall has left the stack, with whether the user now has a subscription. */
+export function openPaywall(placement: Placement): Promise<boolean> {
+  router.navigate({ pathname: '/paywall', params: { placement } });
+  return new Promise((resolve) => waiting.push(resolve));
+}
+
+/** Called by the Paywall as it goes, however it was left. */
+export function settlePaywall(isSubscribed: Promise<boolean>): void {
+  for (const resolve of waiting.splice(0)) resolve(isSubscribed);
 }

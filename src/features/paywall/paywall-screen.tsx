@@ -1,0 +1,86 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { isPro } from '@/data/free-limits';
+import { STORE_UNAVAILABLE, type Plan } from '@/domain/entitlement';
+import { FREE_LIMIT_MESSAGES } from '@/domain/free-limits';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { goBack } from '@/ui/header';
+import { Notice } from '@/ui/notice';
+import { Progress } from '@/ui/progress';
+import { Screen } from '@/ui/screen';
+import { ScrollBody } from '@/ui/scroll-body';
+import { Text } from '@/ui/text';
+
+import { useRead } from '../store/use-read';
+import { PaywallTerms } from './paywall-terms';
+import { chargeOf, PlanChoices } from './plan-choices';
+import { TierTable } from './tier-table';
+import { useCheckout } from './use-checkout';
+import { useEntitlements } from './use-entitlements';
+import { useOffers } from './use-offers';
+
+const TITLE = 'Upgrade to Pro';
+const REASONS = new Map<string | undefined, string>(Object.entries(FREE_LIMIT_MESSAGES));
+
+export function PaywallScreen(): ReactElement {
+  const { placement } = useLocalSearchParams<{ placement?: string }>();
+  const { terms, simulator } = useEntitlements();
+  const { offers, askAgain } = useOffers();
+  const { request, busyWith, setback } = useCheckout();
+  const [plan, setPlan] = useState<Plan>();
+  const offer = offers?.find((offered) => offered.plan === plan) ?? offers?.[0];
+
+  // A pending purchase can be approved while this is open.
+  if (useRead(isPro) && !busyWith) {
+    return (
+      <Screen title={TITLE}>
+        <ScrollBody actions={<Button kind="main" label="Continue" onPress={goBack} />}>
+          <EmptyState title="You are subscribed" advice="The free limits no longer apply." />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={TITLE}
+      actions={
+        <Button
+          kind="quiet"
+          label="Restore"
+          isBusy={busyWith === 'restore'}
+          onPress={() => request('restore')}
+        />
+      }
+    >
+      <ScrollBody
+        actions={
+          <>
+            <Notice kind="warning" message={offers === null ? STORE_UNAVAILABLE : setback} />
+            {offer && <Text variant="label">{chargeOf(offer)}</Text>}
+            {offers === null ? (
+              <Button kind="main" label="Try again" onPress={askAgain} />
+            ) : (
+              <Button
+                kind="main"
+                label="Purchase"
+                disabled={!offer}
+                isBusy={busyWith !== undefined && busyWith !== 'restore'}
+                onPress={() => offer && request(offer.plan)}
+              />
+            )}
+          </>
+        }
+      >
+        <Text variant="title">{REASONS.get(placement) ?? 'Any size of job, under your name.'}</Text>
+        <Notice message={simulator?.notice} />
+        {offers === undefined && <Progress label="Asking the store for prices" />}
+        {offers && offer && <PlanChoices offers={offers} value={offer.plan} onChange={setPlan} />}
+        <TierTable marked={placement} />
+        <PaywallTerms terms={terms} />
+      </ScrollBody>
+    </Screen>
+  );
+}

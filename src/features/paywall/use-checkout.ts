@@ -1,0 +1,46 @@
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import type { Plan } from '@/domain/entitlement';
+import { goBack } from '@/ui/header';
+import { toast } from '@/ui/toast';
+
+import { useAction } from '../store/use-action';
+import { settlePaywall } from './open-paywall';
+import { OUTCOME_WORDS } from './outcome-words';
+import { useEntitlements } from './use-entitlements';
+
+type Request = Plan | 'restore';
+
+interface Checkout {
+  request(what: Request): void;
+  busyWith?: Request;
+  /** Why the Paywall is still open after a request. */
+  setback?: string;
+}
+
+export function useCheckout(): Checkout {
+  const service = useEntitlements();
+  const navigation = useNavigation();
+  const [state, setState] = useState<Omit<Checkout, 'request'>>({});
+
+  useEffect(() => () => settlePaywall(service.getStatus().then(({ active }) => active)), [service]);
+
+  const request = useAction(async (what: Request) => {
+    setState({ busyWith: what });
+    const asking = what === 'restore' ? service.restore() : service.purchase(what);
+    const outcome = await asking.catch((error: unknown) => {
+      setState({});
+      throw error;
+    });
+    const staysOpen = what === 'restore' ? outcome !== 'restored' : outcome === 'unavailable';
+    // The user may have left while the store was at work.
+    const isInFront = navigation.isFocused();
+    if (staysOpen && isInFront) return setState({ setback: OUTCOME_WORDS[outcome] });
+    toast(OUTCOME_WORDS[outcome]);
+    if (isInFront) goBack();
+    else setState({});
+  });
+
+  return { ...state, request };
+}

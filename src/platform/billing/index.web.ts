@@ -1,0 +1,1 @@
+export { localBilling as openBilling } from './local-billing';
