@@ -8,7 +8,7 @@ export interface Signature {
 
 export type Stroke = readonly { x: number; y: number }[];
 
-const STROKE_WIDTH = 3;
+export const STROKE_WIDTH = 3;
 /** Less ink than this is a slip of the glove, not a signature. */
 const LEAST_INK = 24;
 
@@ -26,20 +26,34 @@ export function strokePath(stroke: Stroke): string {
     .join('');
 }
 
-export interface InkBox {
+interface InkBox {
   left: number;
   top: number;
   width: number;
   height: number;
 }
 
-export function inkBox(strokes: readonly Stroke[]): InkBox {
+function inkBox(strokes: readonly Stroke[]): InkBox {
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const { x, y } of strokes.flat()) {
     [left, right] = [Math.min(left, x), Math.max(right, x)];
     [top, bottom] = [Math.min(top, y), Math.max(bottom, y)];
   }
   return { left, top, width: right - left, height: bottom - top };
+}
+
+/** Brings all of the ink back into view when the pad changes shape, as on turning the phone. */
+export function fitInk(strokes: Stroke[], pad: { width: number; height: number }): Stroke[] {
+  const { left, top, width, height } = inkBox(strokes);
+  const isInView = left + width <= pad.width && top + height <= pad.height;
+  if (strokes.length === 0 || isInView || pad.width === 0 || pad.height === 0) return strokes;
+  const scale = Math.min(1, (0.9 * pad.width) / width, (0.9 * pad.height) / height);
+  return strokes.map((stroke) =>
+    stroke.map(({ x, y }) => ({
+      x: pad.width / 2 + (x - left - width / 2) * scale,
+      y: pad.height / 2 + (y - top - height / 2) * scale,
+    })),
+  );
 }
 
 /** Null for a pad that is empty, or as good as empty. */

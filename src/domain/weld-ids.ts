@@ -61,9 +61,6 @@ function seriesOf(code: string): Series {
 /** What comes before the part of an ID that counts up: `W-` for `W-001-R1`. */
 export const seriesPrefix = (code: string): string => seriesOf(code).prefix;
 
-/** The prefix of an ID's series, as a key: every ID in the series has a key that starts with it. */
-export const seriesKey = (code: string): string => weldIdKey(seriesPrefix(code));
-
 /** Within the prefix used last: the highest number plus one, with the same padding. */
 export function nextWeldId(lastUsed: string | undefined, taken: readonly string[]): string {
   if (lastUsed === undefined) return FIRST_WELD_ID;

@@ -3,6 +3,7 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from './button';
 import { Field, type FieldProps } from './field';
 import { layout } from './layout';
 import { Tappable } from './tappable';
@@ -23,6 +24,8 @@ export interface ChoicesProps<Value> extends FieldProps {
   onChange: (value: Value) => void;
   /** Side by side, for short labels. */
   isCompact?: boolean;
+  /** Shows a button that takes the choice back. */
+  onClear?: () => void;
 }
 
 /** A radio group. */
@@ -31,6 +34,7 @@ export function Choices<Value extends string | number>({
   value,
   onChange,
   isCompact,
+  onClear,
   ...field
 }: ChoicesProps<Value>): ReactElement {
   return (
@@ -70,11 +74,16 @@ export function Choices<Value extends string | number>({
           );
         })}
       </View>
+      {onClear && (
+        <Button kind="quiet" label="Clear choice" onPress={onClear} style={styles.clear} />
+      )}
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
+  // Beside the label, so that the form does not jump when it appears.
+  clear: { position: 'absolute', right: -space.m, top: -space.xl, paddingTop: space.l },
   group: { gap: space.s },
   compact: { flexDirection: 'row', flexWrap: 'wrap' },
   choice: {

@@ -35,6 +35,8 @@ export const layout = StyleSheet.create({
   /** Shares a wrapping row equally, and drops to its own line when the text is large. */
   share: { flexGrow: 1, flexBasis: 136 },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  /** Keeps a Delete button away from the main action. */
+  apart: { alignSelf: 'flex-start', marginVertical: space.xl },
   padded: { padding: space.l },
 });
 

@@ -11,7 +11,7 @@ export async function getWeld(db: Db, id: Id): Promise<Weld | null> {
 }
 
 /** In the natural order of their IDs. */
-export async function listWelds(db: Db, projectId: Id): Promise<Weld[]> {
+export async function listWelds(db: Db, projectId: Id): Promise<(Weld & { codeKey: string })[]> {
   return db.select().from(welds).where(eq(welds.projectId, projectId)).orderBy(welds.sortKey);
 }
 

@@ -10,6 +10,7 @@ import {
 import { describeFailure, Refusal } from '@/domain/failures';
 import { Button } from '@/ui/button';
 import { goBack, type HeaderProps } from '@/ui/header';
+import { layout } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
@@ -98,13 +99,10 @@ export function FormScreen<Values extends FieldValues, Result>({
         >
           {children}
           {removal && (
-            <Button kind="danger" label={removal.label} onPress={remove} style={REMOVAL} />
+            <Button kind="danger" label={removal.label} onPress={remove} style={layout.apart} />
           )}
         </ScrollBody>
       </Screen>
     </FormProvider>
   );
 }
-
-/** Delete sits away from Save. */
-const REMOVAL = { alignSelf: 'flex-start', marginVertical: 32 } as const;

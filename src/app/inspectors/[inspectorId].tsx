@@ -1,0 +1,1 @@
+export { EditInspectorScreen as default } from '@/features/inspectors/inspector-form-screen';

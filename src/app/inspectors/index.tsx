@@ -1,0 +1,1 @@
+export { InspectorsScreen as default } from '@/features/inspectors/inspectors-screen';

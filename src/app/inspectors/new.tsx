@@ -1,0 +1,1 @@
+export { NewInspectorScreen as default } from '@/features/inspectors/inspector-form-screen';

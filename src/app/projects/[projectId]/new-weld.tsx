@@ -1,0 +1,1 @@
+export { NewWeldScreen as default } from '@/features/welds/weld-form-screen';

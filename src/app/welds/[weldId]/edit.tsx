@@ -1,0 +1,1 @@
+export { EditWeldScreen as default } from '@/features/welds/weld-form-screen';

@@ -1,0 +1,1 @@
+export { WeldScreen as default } from '@/features/welds/weld-screen';

@@ -1,0 +1,76 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDate, formatInstant } from '@/domain/dates';
+import { ENTRY_KIND_NAMES } from '@/domain/history';
+import type { FullEntry } from '@/domain/records';
+import { joinParts, measurement } from '@/domain/wording';
+import { ask } from '@/ui/ask';
+import { IconButton } from '@/ui/icon-button';
+import { layout, Row, Stack } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { TitleBlock } from '@/ui/title-block';
+import { space } from '@/ui/tokens';
+
+import { useStore } from '../store/store-context';
+import { useAction } from '../store/use-action';
+import { confirmDeleteEntry } from './confirm-delete-entry';
+import { openEntryForm } from './open-entry-form';
+
+export function EntryCard({ entry }: { entry: FullEntry }): ReactElement {
+  const store = useStore();
+  const kind = ENTRY_KIND_NAMES[entry.kind];
+  const when = formatInstant(entry.performedAt);
+
+  const openMenu = useAction(async () => {
+    const choice = await ask({
+      title: joinParts(kind, when),
+      answers: [
+        { value: 'edit', label: 'Edit entry', icon: Pencil },
+        { value: 'delete', label: 'Delete entry', icon: Trash, kind: 'danger' },
+      ],
+    });
+    if (choice === 'edit') openEntryForm(entry.weldId, entry.id);
+    if (choice === 'delete') await confirmDeleteEntry(store, entry);
+  });
+
+  return (
+    <Stack gap="s">
+      <Row style={styles.heading}>
+        <View style={layout.fill}>
+          <Text variant="strong">{entry.dispositionName ?? 'No disposition'}</Text>
+          <Text variant="small" tone="inkSoft">
+            {joinParts(kind, when)}
+          </Text>
+        </View>
+        <IconButton label="Entry options" icon={Ellipsis} onPress={openMenu} style={styles.menu} />
+      </Row>
+      {entry.observation !== null && <Text selectable>{entry.observation}</Text>}
+      <TitleBlock
+        facts={[
+          ...entry.dimensions.map(
+            (dimension) => [dimension.label, measurement(dimension)] as const,
+          ),
+          ['Specification reference', entry.specRef],
+          ['Follow-up date', entry.followUpDate && formatDate(entry.followUpDate)],
+          ['Notes', entry.notes],
+        ]}
+      />
+      <Text variant="small" tone="inkSoft">
+        {joinParts(
+          entry.inspectorName,
+          entry.inspectorCert,
+          entry.editedAt && `edited ${formatInstant(entry.editedAt)}`,
+        )}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'flex-start' },
+  menu: { marginVertical: -space.s, marginRight: -space.s },
+});

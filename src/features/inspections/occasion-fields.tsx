@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import { epochOf, formatOffset, instantOf, offsetOf } from '@/domain/dates';
+import type { EntryInput } from '@/domain/inputs/entry-input';
+import { InstantField } from '@/ui/instant-field';
+import { Notice } from '@/ui/notice';
+
+import { FormChoices } from '../forms/form-fields';
+import { useStore } from '../store/store-context';
+
+const KINDS = [
+  { value: 'initial', label: 'Initial' },
+  { value: 'reinspection', label: 'Reinspection' },
+];
+
+/** When the inspection took place, and whether it was the first. */
+export function OccasionFields(): ReactElement {
+  const { field, fieldState } = useController<EntryInput, 'performedAt'>({ name: 'performedAt' });
+  const { value } = field;
+  const isAhead = epochOf(value) > epochOf(useStore().now());
+  const isElsewhere = value !== '' && offsetOf(value) !== offsetOf(instantOf(new Date(value)));
+  return (
+    <>
+      <InstantField
+        label="Inspected on"
+        hint={isElsewhere ? `In ${formatOffset(value)}, where it was recorded.` : undefined}
+        initial={value}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+      />
+      {isAhead && (
+        <Notice
+          kind="warning"
+          message="That time is still to come. Until then, this entry outranks every new one."
+        />
+      )}
+      <FormChoices name="kind" label="Type" choices={KINDS} isCompact />
+    </>
+  );
+}

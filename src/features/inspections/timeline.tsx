@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { History } from '@/data/queries/entries';
+import { formatInstant } from '@/domain/dates';
+import { weldHistory } from '@/domain/history';
+import type { FullEntry, StatusLabel } from '@/domain/records';
+import { layout, Section } from '@/ui/layout';
+import { StatusDot } from '@/ui/status-badge';
+import { Text } from '@/ui/text';
+import { color, space } from '@/ui/tokens';
+
+import type { Statuses } from '../statuses/use-statuses';
+import { EntryCard } from './entry-card';
+
+const NO_STATUS = { colorHex: color.paper, mark: 'dash' } as const;
+
+/** A weld's history, newest first. */
+export function Timeline({
+  history,
+  statuses,
+}: {
+  history: History<FullEntry>;
+  statuses: Statuses;
+}): ReactElement {
+  const lines = weldHistory(history.entries, history.byHand).reverse();
+  return (
+    <Section title="History">
+      {lines.length === 0 ? (
+        <Text tone="inkSoft">Not inspected yet.</Text>
+      ) : (
+        <View role="list">
+          {lines.map(({ id, entry, hand }, index) => {
+            const { statusId } = entry ?? hand;
+            return (
+              <Stop
+                key={id}
+                status={statusId ? statuses.of(statusId) : NO_STATUS}
+                isLast={index === lines.length - 1}
+              >
+                {entry ? (
+                  <EntryCard entry={entry} />
+                ) : (
+                  <>
+                    <Text variant="strong">Set by hand to {hand.statusName}</Text>
+                    <Text variant="small" tone="inkSoft">
+                      {formatInstant(hand.setAt)}
+                    </Text>
+                  </>
+                )}
+              </Stop>
+            );
+          })}
+        </View>
+      )}
+    </Section>
+  );
+}
+
+interface StopProps {
+  status: Pick<StatusLabel, 'colorHex' | 'mark'>;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+function Stop({ status, isLast, children }: StopProps): ReactElement {
+  return (
+    <View role="listitem" style={styles.stop}>
+      <View style={styles.rail}>
+        <StatusDot status={status} />
+        {!isLast && <View style={styles.line} />}
+      </View>
+      <View style={[layout.fill, !isLast && styles.gap]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stop: { flexDirection: 'row', gap: space.m },
+  rail: { alignItems: 'center' },
+  line: { flex: 1, width: 2, backgroundColor: color.border },
+  gap: { paddingBottom: space.xl },
+});

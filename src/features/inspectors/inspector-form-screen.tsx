@@ -1,0 +1,101 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+
+import {
+  createInspector,
+  removeInspector,
+  restoreInspector,
+  updateInspector,
+} from '@/data/commands/inspectors';
+import { getInspector, isInspectorInUse } from '@/data/queries/inspectors';
+import { expiryWarning } from '@/domain/certificate';
+import { dayOf } from '@/domain/dates';
+import { inspectorInput } from '@/domain/inputs/inspector-input';
+import type { Id, Inspector } from '@/domain/records';
+import { confirm } from '@/ui/ask';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+
+import { FormDate, FormText } from '../forms/form-fields';
+import { FormScreen } from '../forms/form-screen';
+import { asFormText, useCheckedForm } from '../forms/use-checked-form';
+import { AbsentScreen } from '../shell/absent-screen';
+import { SignatureField } from '../signatures/signature-field';
+import { useStore } from '../store/store-context';
+import { useAction } from '../store/use-action';
+import { useRead } from '../store/use-read';
+
+const REMOVAL = {
+  used: {
+    verb: 'Archive',
+    effect: 'Its projects and entries keep this name. It is no longer offered for new projects.',
+  },
+  unused: {
+    verb: 'Delete',
+    effect: 'The profile and its signature are removed. This cannot be undone.',
+  },
+};
+
+export function NewInspectorScreen(): ReactElement {
+  return <InspectorForm />;
+}
+
+export function EditInspectorScreen(): ReactElement {
+  const { inspectorId } = useLocalSearchParams<{ inspectorId: Id }>();
+  const inspector = useRead(getInspector, inspectorId);
+  const isInUse = useRead(isInspectorInUse, inspectorId);
+  if (!inspector || isInUse === undefined)
+    return <AbsentScreen noun="inspector" record={inspector} />;
+  return <InspectorForm inspector={inspector} isInUse={isInUse} />;
+}
+
+function InspectorForm({
+  inspector,
+  isInUse,
+}: {
+  inspector?: Inspector;
+  isInUse?: boolean;
+}): ReactElement {
+  const store = useStore();
+  const form = useCheckedForm(inspectorInput, {
+    ...asFormText(inspector, ['name', 'certNumber', 'certExpiry', 'company']),
+    signaturePath: inspector?.signaturePath ?? null,
+  });
+  const certExpiry = useWatch({ control: form.control, name: 'certExpiry' });
+  const signature = useController({ control: form.control, name: 'signaturePath' }).field;
+  const restore = useAction((id: Id) => restoreInspector(store, id));
+  const { verb, effect } = isInUse ? REMOVAL.used : REMOVAL.unused;
+
+  async function remove({ id, name }: Inspector): Promise<boolean> {
+    const isSure = await confirm(`${verb} ${name}?`, effect, verb);
+    if (isSure) await removeInspector(store, id);
+    return isSure;
+  }
+
+  const isRemovable = inspector && !inspector.isSample && !(inspector.isArchived && isInUse);
+  return (
+    <FormScreen
+      title={inspector ? 'Inspector profile' : 'New inspector'}
+      form={form}
+      onSave={async (values) =>
+        inspector ? updateInspector(store, inspector.id, values) : createInspector(store, values)
+      }
+      removal={
+        isRemovable ? { label: `${verb} profile`, remove: () => remove(inspector) } : undefined
+      }
+    >
+      {inspector?.isArchived && (
+        <Notice message="This profile is archived, and is not offered for new projects.">
+          <Button label="Use profile again" onPress={() => restore(inspector.id)} />
+        </Notice>
+      )}
+      <FormText name="name" label="Inspector name" autoFocus={!inspector} autoCapitalize="words" />
+      <FormText name="certNumber" label="Certification number" isCode />
+      <FormDate name="certExpiry" label="Certification expiry" />
+      <Notice kind="warning" message={expiryWarning({ certExpiry }, dayOf(store.now()))} />
+      <FormText name="company" label="Company" autoCapitalize="words" />
+      <SignatureField label="Signature" path={signature.value} onChange={signature.onChange} />
+    </FormScreen>
+  );
+}

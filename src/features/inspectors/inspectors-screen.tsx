@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+
+import { listInspectors } from '@/data/queries/inspectors';
+import { expiryWarning } from '@/domain/certificate';
+import { dayOf } from '@/domain/dates';
+import { joinParts } from '@/domain/wording';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { ScrollBody } from '@/ui/scroll-body';
+import { Tag } from '@/ui/tag';
+import { Text } from '@/ui/text';
+
+import { useWithinLimit } from '../paywall/use-within-limit';
+import { useStore } from '../store/store-context';
+import { useRead } from '../store/use-read';
+
+export function InspectorsScreen(): ReactElement {
+  const today = dayOf(useStore().now());
+  const inspectors = useRead(listInspectors);
+  const withinLimit = useWithinLimit();
+  const add = (): void =>
+    withinLimit({ limit: 'inspectors' }, () => router.navigate('/inspectors/new'));
+
+  return (
+    <Screen title="Inspector profiles">
+      <ScrollBody
+        isPadded={false}
+        actions={<Button kind="main" icon={UserPlus} label="New inspector" onPress={add} />}
+      >
+        {inspectors?.length === 0 && (
+          <EmptyState
+            icon={UserRound}
+            title="No profiles yet"
+            advice="Add your name, certificate and signature once, and every report carries them."
+          />
+        )}
+        {inspectors?.map((inspector) => {
+          const warning = expiryWarning(inspector, today);
+          return (
+            <ListRow
+              key={inspector.id}
+              title={inspector.name}
+              detail={joinParts(
+                inspector.certNumber,
+                inspector.company,
+                !inspector.signaturePath && 'No signature yet',
+              )}
+              trailing={inspector.isArchived ? <Tag label="Archived" /> : undefined}
+              onPress={() => router.navigate(`/inspectors/${inspector.id}`)}
+            >
+              {warning && (
+                <Text variant="label" tone="warning">
+                  {warning}
+                </Text>
+              )}
+            </ListRow>
+          );
+        })}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import { listDrawings } from '@/data/queries/drawings';
+import type { WeldInput } from '@/domain/inputs/weld-input';
+import type { Id } from '@/domain/records';
+import { drawingReference } from '@/domain/wording';
+import { Button } from '@/ui/button';
+import { Stack } from '@/ui/layout';
+
+import { FormChoices } from '../forms/form-fields';
+import { useRead } from '../store/use-read';
+
+/** More than this, and only the weld's own drawing shows until the user asks for the rest. */
+const SHOWN_AT_ONCE = 4;
+
+export function DrawingPicker({ projectId }: { projectId: Id }): ReactElement | null {
+  const drawings = useRead(listDrawings, projectId);
+  const { field, fieldState } = useController<WeldInput, 'drawingId'>({ name: 'drawingId' });
+  const [isUnfolded, setUnfolded] = useState(false);
+  if (!drawings?.length) return null;
+  const isFolded = !isUnfolded && drawings.length > SHOWN_AT_ONCE;
+  return (
+    <Stack gap="s">
+      <FormChoices
+        name="drawingId"
+        label="Drawing"
+        hint={fieldState.isDirty ? 'After saving, you pick its place on that drawing.' : undefined}
+        choices={drawings
+          .filter(({ id }) => !isFolded || id === field.value)
+          .map((drawing) => ({
+            value: drawing.id,
+            label: drawing.title,
+            detail: drawingReference(drawing),
+          }))}
+      />
+      {isFolded && <Button label="Choose a drawing" onPress={() => setUnfolded(true)} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { deleteWeld } from '@/data/commands/welds';
+import { getDrawing } from '@/data/queries/drawings';
+import { getFullHistory } from '@/data/queries/entries';
+import type { Weld } from '@/domain/records';
+import { DISCLAIMER } from '@/domain/status';
+import { countOf, drawingReference, joinParts } from '@/domain/wording';
+import { confirm } from '@/ui/ask';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { layout } from '@/ui/layout';
+import { ScrollBody } from '@/ui/scroll-body';
+import { Text } from '@/ui/text';
+import { TitleBlock } from '@/ui/title-block';
+
+import { openEntryForm } from '../inspections/open-entry-form';
+import { Timeline } from '../inspections/timeline';
+import { useStatuses } from '../statuses/use-statuses';
+import { useStore } from '../store/store-context';
+import { useAction } from '../store/use-action';
+import { useRead } from '../store/use-read';
+import { CurrentStatus } from './current-status';
+
+export function EditWeldButton({ weld }: { weld: Weld }): ReactElement {
+  return (
+    <IconButton
+      label="Edit weld"
+      icon={Pencil}
+      onPress={() => router.navigate(`/welds/${weld.id}/edit`)}
+    />
+  );
+}
+
+interface Props {
+  weld: Weld;
+  onDeleted: () => void;
+  isBesideMap?: boolean;
+}
+
+/** The body of Weld detail. */
+export function WeldRecord({ weld, onDeleted, isBesideMap }: Props): ReactElement | null {
+  const store = useStore();
+  const history = useRead(getFullHistory, weld.id);
+  const drawing = useRead(getDrawing, weld.drawingId ?? '');
+  const statuses = useStatuses();
+  const entryCount = history?.entries.length ?? 0;
+
+  const remove = useAction(async () => {
+    const lost =
+      entryCount > 0
+        ? `Its pin and ${countOf(entryCount, 'entry', 'entries')}, with any photos, go`
+        : 'Its pin goes';
+    if (
+      !(await confirm(
+        `Delete weld ${weld.code}?`,
+        `${lost} with it. This cannot be undone.`,
+        'Delete',
+      ))
+    )
+      return;
+    await deleteWeld(store, weld.id);
+    onDeleted();
+  });
+
+  if (!history || !statuses || drawing === undefined) return null;
+  const isPinned = weld.pinX !== null;
+  return (
+    <ScrollBody
+      actions={
+        <Button
+          kind="main"
+          icon={Plus}
+          label={entryCount > 0 ? 'Add reinspection' : 'Add inspection'}
+          onPress={() => openEntryForm(weld.id)}
+        />
+      }
+    >
+      <CurrentStatus weld={weld} entries={history.entries} statuses={statuses} />
+      <TitleBlock
+        facts={[
+          ['Joint type', weld.jointType],
+          ['Process', weld.process],
+          ['Welder ID', weld.welderId],
+          ['Size / length', weld.size],
+          ['Specification reference', weld.specRef],
+          ['Drawing', drawing && joinParts(drawing.title, drawingReference(drawing))],
+        ]}
+      />
+      {drawing && !isBesideMap && (
+        <Button
+          icon={MapPin}
+          label={isPinned ? 'Show on map' : 'Place on map'}
+          onPress={() =>
+            router.push(`/drawings/${drawing.id}?${isPinned ? 'show' : 'place'}=${weld.id}`)
+          }
+        />
+      )}
+      <Timeline history={history} statuses={statuses} />
+      <Text variant="small" tone="inkSoft">
+        {DISCLAIMER}
+      </Text>
+      <Button kind="danger" label="Delete weld" onPress={remove} style={layout.apart} />
+    </ScrollBody>
+  );
+}
