@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 
 import { listProjects } from '@/data/queries/projects';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
@@ -15,6 +14,7 @@ import { useWithinLimit } from '../paywall/use-within-limit';
 import { useStatuses } from '../statuses/use-statuses';
 import { useRead } from '../store/use-read';
 import { ProjectCard } from './project-card';
+import { Welcome } from './welcome';
 
 export function ProjectsScreen(): ReactElement {
   const projects = useRead(listProjects);
@@ -54,7 +54,7 @@ export function ProjectsScreen(): ReactElement {
             />
           }
         >
-          {isEmpty && <EmptyState title="No projects yet" advice="Create a project." />}
+          {isEmpty && <Welcome />}
           {projects.map((project) => (
             <ProjectCard key={project.id} project={project} statuses={statuses} />
           ))}

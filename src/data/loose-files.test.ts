@@ -1,0 +1,97 @@
+import { cpSync } from 'node:fs';
+
+import { describeFailure, LOW_STORAGE } from '@/domain/failures';
+
+import {
+  entryValues,
+  openSmallJob,
+  openTestStore,
+  stagePhoto,
+  weldValues,
+} from '../../test-support/small-job';
+import { deleteDrawing } from './commands/drawings';
+import { addEntry, deleteEntry, updateEntry } from './commands/entries';
+import { deleteProject } from './commands/projects';
+import { createWeld } from './commands/welds';
+import { getFullHistory } from './queries/entries';
+import { discardStaged, stageStream } from './staged-files';
+
+const photosIn = (paths: string[]) => paths.filter((path) => path.startsWith('photos/'));
+
+test.each(['drawing', 'project'])('deleting a %s removes all that hangs from it', async (what) => {
+  const { store, projectId, drawingId, weldId } = await openSmallJob();
+  await addEntry(store, weldId, entryValues({ photos: [await stagePhoto(store)] }));
+  await (what === 'drawing' ? deleteDrawing(store, drawingId) : deleteProject(store, projectId));
+  expect(store.storedPaths()).toEqual([]);
+  for (const table of ['welds', 'entries', 'photos', 'loose_files']) {
+    expect(store.sqlite.prepare(`SELECT * FROM ${table}`).all()).toEqual([]);
+  }
+});
+
+test('a photo on several welds goes with the last of them', async () => {
+  const { store, projectId, weldId } = await openSmallJob();
+  const values = entryValues({ photos: [await stagePhoto(store)] });
+  const first = await addEntry(store, weldId, values);
+  const second = await addEntry(
+    store,
+    await createWeld(store, projectId, weldValues({ code: 'W-002' })),
+    values,
+  );
+  await deleteEntry(store, first);
+  expect(photosIn(store.storedPaths())).toHaveLength(2);
+  await deleteEntry(store, second);
+  expect(photosIn(store.storedPaths())).toEqual([]);
+});
+
+test('a correction keeps the photos left on the entry and removes the rest', async () => {
+  const { store, weldId } = await openSmallJob();
+  const [kept, dropped] = [await stagePhoto(store), await stagePhoto(store)];
+  const id = await addEntry(store, weldId, entryValues({ photos: [kept, dropped] }));
+  await updateEntry(store, id, entryValues({ photos: [kept] }));
+  expect(photosIn(store.storedPaths())).toEqual([kept.path, kept.smallPath].sort());
+});
+
+test('a form that closes discards only what it did not save', async () => {
+  const { store, weldId } = await openSmallJob();
+  const [saved, unsaved] = [await stagePhoto(store), await stagePhoto(store)];
+  await addEntry(store, weldId, entryValues({ photos: [saved] }));
+  await discardStaged(
+    store,
+    [saved, unsaved].flatMap(({ path, smallPath }) => [path, smallPath]),
+  );
+  expect(photosIn(store.storedPaths())).toEqual([saved.path, saved.smallPath].sort());
+});
+
+test('the next launch clears what a crash left, also from a data folder that has moved', async () => {
+  const { store, weldId } = await openSmallJob();
+  const saved = await stagePhoto(store);
+  await addEntry(store, weldId, entryValues({ photos: [saved] }));
+  await stagePhoto(store);
+  cpSync(store.folder, `${store.folder}-moved`, { recursive: true });
+
+  const relaunched = await openTestStore(`${store.folder}-moved`);
+  expect(photosIn(relaunched.storedPaths())).toEqual([saved.path, saved.smallPath].sort());
+  expect(await relaunched.files.read(saved.path)).toEqual(Uint8Array.of(1, 2, 3));
+});
+
+test('a write that fails half way leaves no file', async () => {
+  const store = await openTestStore();
+  const writing = stageStream(store, 'reports', 'pdf', async (write) => {
+    await write(Uint8Array.of(1));
+    throw new Error('ENOSPC: no space left on device');
+  });
+  expect(await writing.catch(describeFailure)).toBe(LOW_STORAGE);
+  expect(store.storedPaths()).toEqual([]);
+});
+
+test('on a full database a save says so, changes nothing, and works once there is room', async () => {
+  const { store, weldId } = await openSmallJob();
+  const values = entryValues({ notes: 'x'.repeat(20_000), photos: [await stagePhoto(store)] });
+  store.sqlite.pragma('max_page_count = 1');
+  expect(await addEntry(store, weldId, values).catch(describeFailure)).toBe(LOW_STORAGE);
+  expect((await store.read((db) => getFullHistory(db, weldId))).entries).toEqual([]);
+
+  store.sqlite.pragma('max_page_count = 100000');
+  await addEntry(store, weldId, values);
+  expect(photosIn(store.storedPaths())).toHaveLength(2);
+});

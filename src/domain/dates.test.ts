@@ -1,0 +1,41 @@
+import fc from 'fast-check';
+
+import { expiryWarning } from './certificate';
+import {
+  dayOf,
+  epochOf,
+  formatInstant,
+  formatOffset,
+  instantOf,
+  localDate,
+  withWallClock,
+} from './dates';
+
+test('an instant prints on the wall clock where it was recorded', () => {
+  expect(formatInstant('2027-01-05T23:30:00-08:00')).toBe('5 Jan 2027, 23:30');
+  expect(formatOffset('2027-01-05T23:30:00-08:00')).toBe('UTC−08:00');
+});
+
+test('an instant is the moment it was made from, and a day stays its day', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1e9, max: 3e9 }), (seconds) => {
+      const instant = instantOf(new Date(seconds * 1000));
+      expect(epochOf(instant)).toBe(seconds * 1000);
+      expect(dayOf(instantOf(localDate(dayOf(instant))))).toBe(dayOf(instant));
+    }),
+    { seed: 4 },
+  );
+});
+
+test('correcting an entry from another time zone keeps that zone', () => {
+  expect(withWallClock('2027-01-05T10:00:00-09:30', '2027-01-04', '08:15')).toBe(
+    '2027-01-04T08:15:00-09:30',
+  );
+});
+
+test('a certificate is valid through its expiry day', () => {
+  expect(expiryWarning({ certExpiry: '2027-01-05' }, '2027-01-05')).toBeNull();
+  expect(expiryWarning({ certExpiry: '2027-01-05' }, '2027-01-06')).toBe(
+    'Certification expired on 5 Jan 2027.',
+  );
+});

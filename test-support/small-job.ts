@@ -1,0 +1,95 @@
+import { addDrawing } from '@/data/commands/drawings';
+import { createProject } from '@/data/commands/projects';
+import { createWeld } from '@/data/commands/welds';
+import { stageFile } from '@/data/staged-files';
+import type { Store } from '@/data/store';
+import type { EntryInput, PhotoInput } from '@/domain/inputs/entry-input';
+import { BLANK_INSPECTOR } from '@/domain/inputs/inspector-input';
+import type { ProjectInput } from '@/domain/inputs/project-input';
+import type { WeldInput } from '@/domain/inputs/weld-input';
+
+import { openNodeStore, type NodeStore } from './node-store';
+
+// Inputs as the forms hand them over. The files hold a few bytes, not pictures.
+
+export const projectValues = (values: Partial<ProjectInput> = {}): ProjectInput => ({
+  name: 'Bay 3 Columns',
+  client: '',
+  site: '',
+  jobNumber: '',
+  inspectorId: '',
+  newInspector: { ...BLANK_INSPECTOR, name: 'Dana Ortiz', certNumber: 'CWI 1' },
+  startDate: '',
+  scopeNotes: '',
+  ...values,
+});
+
+export const weldValues = (values: Partial<WeldInput> = {}): WeldInput => ({
+  code: 'W-001',
+  drawingId: '',
+  jointType: '',
+  process: '',
+  welderId: '',
+  specRef: '',
+  size: '',
+  ...values,
+});
+
+export const entryValues = (values: Partial<EntryInput> = {}): EntryInput => ({
+  kind: 'initial',
+  performedAt: '2027-01-05T10:00:00+00:00',
+  observation: '',
+  dispositionId: '',
+  specRef: '',
+  followUpDate: '',
+  notes: '',
+  dimensions: [],
+  photos: [],
+  ...values,
+});
+
+const BYTES = Uint8Array.of(1, 2, 3);
+
+export async function stagePhoto(store: Store): Promise<PhotoInput> {
+  return {
+    path: await stageFile(store, 'photos', 'jpg', BYTES),
+    smallPath: await stageFile(store, 'photos', 'jpg', BYTES),
+    widthPx: 4,
+    heightPx: 3,
+    takenAt: null,
+    caption: '',
+  };
+}
+
+export async function addSmallDrawing(store: Store, projectId: string, revision = 'A') {
+  const sheet = {
+    imagePath: await stageFile(store, 'drawings', 'png', BYTES),
+    thumbnailPath: await stageFile(store, 'drawings', 'jpg', BYTES),
+    pdfPath: null,
+    widthPx: 4,
+    heightPx: 3,
+    sourceType: 'image',
+    sourcePage: null,
+  } as const;
+  return addDrawing(store, projectId, sheet, { title: 'Plan', number: 'S-101', revision });
+}
+
+const opened: NodeStore[] = [];
+afterEach(() => opened.splice(0).forEach((store) => store.destroy()));
+
+/** A store that is removed after the test. */
+export async function openTestStore(...args: Parameters<typeof openNodeStore>) {
+  const store = await openNodeStore(...args);
+  opened.push(store);
+  return store;
+}
+
+/** One project, with one drawing and weld W-001 by welder 07 on it. */
+export async function openSmallJob(...args: Parameters<typeof openNodeStore>) {
+  const store = await openTestStore(...args);
+  const projectId = await createProject(store, projectValues());
+  const drawingId = await addSmallDrawing(store, projectId);
+  const weld = weldValues({ drawingId, welderId: '07' });
+  const weldId = await createWeld(store, projectId, weld, { x: 0.25, y: 0.5 });
+  return { store, projectId, drawingId, weldId };
+}
