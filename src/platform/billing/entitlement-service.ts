@@ -84,7 +84,7 @@ export function entitlementService({ billing, row, now, openPaywall }: Parts): E
   async function check(): Promise<void> {
     await askStore().catch(() => undefined);
   }
-  billing.watch(check);
+  billing.watch((holding) => (holding ? record(++questionsAsked, holding) : check()));
 
   return {
     terms: billing.terms,

@@ -68,7 +68,7 @@ export function storeBilling(): Billing {
         packageNameAndroid: Constants.expoConfig?.android?.package,
       }),
     watch(onChange) {
-      purchaseUpdatedListener((purchase) => void finish(purchase).then(onChange));
+      purchaseUpdatedListener((purchase) => void finish(purchase).then(() => onChange()));
     },
   };
 }

@@ -33,6 +33,8 @@ export interface Simulator {
   notice: string;
   read(): Promise<Simulation>;
   change(changes: Partial<Simulation>): Promise<void>;
+  /** Ends the subscription at once, whether or not the simulated store can be reached. */
+  end(): Promise<void>;
 }
 
 /** The last step to a store. Each call rejects when the store cannot be reached. */
@@ -47,8 +49,8 @@ export interface Billing {
   sync(): Promise<boolean>;
   /** Opens the store's own page for changing or cancelling. */
   manage?(plan: Plan): Promise<void>;
-  /** For renewals, approvals and anything else that arrives unasked. */
-  watch(onChange: () => unknown): void;
+  /** For renewals, approvals and anything else that arrives unasked, with the holding if known. */
+  watch(onChange: (holding?: Holding) => Promise<void>): void;
 }
 
 /** The Entitlement row, which is all that is kept about a subscription. */

@@ -1,0 +1,1 @@
+export { DispositionFormScreen as default } from '@/features/settings/disposition-form-screen';

@@ -1,0 +1,1 @@
+export { DispositionsScreen as default } from '@/features/settings/dispositions-screen';

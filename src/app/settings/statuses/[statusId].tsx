@@ -1,0 +1,1 @@
+export { StatusFormScreen as default } from '@/features/settings/status-form-screen';

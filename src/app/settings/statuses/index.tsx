@@ -1,0 +1,1 @@
+export { StatusesScreen as default } from '@/features/settings/statuses-screen';

@@ -1,0 +1,1 @@
+export { SimulatedStoreScreen as default } from '@/features/settings/simulated-store-screen';

@@ -1,0 +1,61 @@
+import { useRef, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import { saveBranding } from '@/data/commands/branding';
+import { getBranding } from '@/data/queries/branding';
+import { brandingInput } from '@/domain/inputs/branding-input';
+import type { Branding } from '@/domain/records';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Screen } from '@/ui/screen';
+
+import { FormText } from '../forms/form-fields';
+import { FormScreen } from '../forms/form-screen';
+import { asFormText, useCheckedForm } from '../forms/use-checked-form';
+import { openPaywall } from '../paywall/open-paywall';
+import { useStore } from '../store/store-context';
+import { useRead } from '../store/use-read';
+import { LogoField } from './logo-field';
+
+export function BrandingScreen(): ReactElement {
+  const branding = useRead(getBranding);
+  if (branding) return <BrandingForm branding={branding} />;
+  return (
+    <Screen title="Branding">
+      {branding === null && (
+        <EmptyState
+          title="Branding is for subscribers"
+          advice="Put your logo, company name and footer on every report, in place of the app’s credit."
+        >
+          <Button label="Upgrade" onPress={() => void openPaywall('upgrade')} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+function BrandingForm({ branding }: { branding: Branding }): ReactElement {
+  const store = useStore();
+  const form = useCheckedForm(brandingInput, {
+    ...asFormText(branding, ['companyName', 'footerText']),
+    logoPath: branding.logoPath,
+  });
+  const { value, onChange } = useController({ control: form.control, name: 'logoPath' }).field;
+  const logoWork = useRef(Promise.resolve());
+  return (
+    <FormScreen
+      title="Branding"
+      form={form}
+      beforeSave={() => logoWork.current}
+      onSave={(values) => saveBranding(store, values)}
+    >
+      <LogoField path={value} onChange={onChange} onWork={(work) => (logoWork.current = work)} />
+      <FormText name="companyName" label="Company name" autoCapitalize="words" />
+      <FormText
+        name="footerText"
+        label="Footer text"
+        hint="At the foot of every page, in place of the app’s credit."
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,96 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import {
+  createDisposition,
+  deleteDisposition,
+  updateDisposition,
+} from '@/data/commands/dispositions';
+import { whyDispositionStays } from '@/data/queries/label-uses';
+import { getDisposition } from '@/data/queries/labels';
+import { dispositionInput } from '@/domain/inputs/label-input';
+import type { Disposition } from '@/domain/records';
+import { PENDING } from '@/domain/status';
+import { Notice } from '@/ui/notice';
+import { StatusDot } from '@/ui/status-badge';
+
+import { FormChoices, FormText } from '../forms/form-fields';
+import { FormScreen } from '../forms/form-screen';
+import { asFormText, useCheckedForm } from '../forms/use-checked-form';
+import { AbsentScreen } from '../shell/absent-screen';
+import { useStatuses, type Statuses } from '../statuses/use-statuses';
+import { useStore } from '../store/store-context';
+import { useRead } from '../store/use-read';
+import { confirmDeleteLabel, HiddenSwitch } from './label-form-parts';
+
+export function DispositionFormScreen(): ReactElement {
+  const { dispositionId } = useLocalSearchParams<{ dispositionId: string }>();
+  const disposition = useRead(getDisposition, dispositionId);
+  const whyItStays = useRead(whyDispositionStays, dispositionId);
+  const statuses = useStatuses();
+  if (!statuses || whyItStays === undefined) return <AbsentScreen noun="disposition" />;
+  if (!disposition && dispositionId !== 'new') {
+    return <AbsentScreen noun="disposition" record={disposition} />;
+  }
+  return <DispositionForm disposition={disposition} statuses={statuses} whyItStays={whyItStays} />;
+}
+
+interface Props {
+  disposition?: Disposition | null;
+  statuses: Statuses;
+  whyItStays: string | null;
+}
+
+function DispositionForm({ disposition, statuses, whyItStays }: Props): ReactElement {
+  const store = useStore();
+  const form = useCheckedForm(dispositionInput, {
+    ...asFormText(disposition, ['name', 'statusId']),
+    isHidden: disposition?.isHidden ?? false,
+  });
+  const links = statuses.all
+    .filter(({ id, isHidden }) => !isHidden || id === disposition?.statusId)
+    .map((status) => ({
+      value: status.id,
+      label: status.name,
+      badge: <StatusDot status={status} />,
+    }));
+  const noLink = {
+    value: '',
+    label: 'No link',
+    detail: `The weld is ${statuses.of(PENDING).name} unless you set its status by hand.`,
+  };
+  return (
+    <FormScreen
+      title={disposition ? 'Edit disposition' : 'New disposition'}
+      form={form}
+      onSave={async (values) =>
+        disposition
+          ? updateDisposition(store, disposition.id, values)
+          : createDisposition(store, values)
+      }
+      removal={
+        disposition && !whyItStays
+          ? {
+              label: 'Delete disposition',
+              remove: () =>
+                confirmDeleteLabel(disposition.name, () =>
+                  deleteDisposition(store, disposition.id),
+                ),
+            }
+          : undefined
+      }
+    >
+      <FormText
+        name="name"
+        label="Disposition name"
+        autoFocus={!disposition}
+        hint={
+          disposition ? 'Changes apply to new entries. Saved ones stay as they are.' : undefined
+        }
+      />
+      <FormChoices name="statusId" label="Sets the weld’s status to" choices={[...links, noLink]} />
+      {disposition && <HiddenSwitch />}
+      <Notice message={whyItStays} />
+    </FormScreen>
+  );
+}

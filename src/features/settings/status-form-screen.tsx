@@ -1,0 +1,78 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import {
+  createStatusLabel,
+  deleteStatusLabel,
+  updateStatusLabel,
+} from '@/data/commands/status-labels';
+import { whyStatusStays } from '@/data/queries/label-uses';
+import { statusLabelInput } from '@/domain/inputs/label-input';
+import { unusedLook } from '@/domain/labels';
+import type { StatusLabel } from '@/domain/records';
+import { PENDING } from '@/domain/status';
+import { Notice } from '@/ui/notice';
+
+import { FormText } from '../forms/form-fields';
+import { FormScreen } from '../forms/form-screen';
+import { useCheckedForm } from '../forms/use-checked-form';
+import { AbsentScreen } from '../shell/absent-screen';
+import { useStatuses } from '../statuses/use-statuses';
+import { useStore } from '../store/store-context';
+import { useRead } from '../store/use-read';
+import { confirmDeleteLabel, HiddenSwitch } from './label-form-parts';
+import { LookFields } from './look-fields';
+
+export function StatusFormScreen(): ReactElement {
+  const { statusId } = useLocalSearchParams<{ statusId: string }>();
+  const all = useStatuses()?.all;
+  const whyItStays = useRead(whyStatusStays, statusId);
+  if (!all || whyItStays === undefined) return <AbsentScreen noun="status" />;
+  const status = all.find(({ id }) => id === statusId);
+  if (!status && statusId !== 'new') return <AbsentScreen noun="status" record={null} />;
+  const others = all.filter((other) => other !== status);
+  return <StatusForm status={status} others={others} whyItStays={whyItStays} />;
+}
+
+interface Props {
+  status?: StatusLabel;
+  others: StatusLabel[];
+  whyItStays: string | null;
+}
+
+function StatusForm({ status, others, whyItStays }: Props): ReactElement {
+  const store = useStore();
+  const isPending = status?.id === PENDING;
+  const form = useCheckedForm(
+    statusLabelInput,
+    status ?? { name: '', isHidden: false, ...unusedLook(others) },
+  );
+  return (
+    <FormScreen
+      title={status ? 'Edit status' : 'New status'}
+      form={form}
+      onSave={async (values) =>
+        status ? updateStatusLabel(store, status.id, values) : createStatusLabel(store, values)
+      }
+      removal={
+        status && !whyItStays
+          ? {
+              label: 'Delete status',
+              remove: () =>
+                confirmDeleteLabel(status.name, () => deleteStatusLabel(store, status.id)),
+            }
+          : undefined
+      }
+    >
+      <FormText
+        name="name"
+        label="Status name"
+        autoFocus={!status}
+        hint={status && 'Pins and lists take a new name. Saved entries keep the old one.'}
+      />
+      <LookFields others={others} isMarkFixed={isPending} />
+      {status && !isPending && <HiddenSwitch />}
+      <Notice message={whyItStays} />
+    </FormScreen>
+  );
+}
