@@ -169,6 +169,8 @@ CREATE TABLE `welds` (
 	`sortKey` text NOT NULL,
 	`pinX` real,
 	`pinY` real,
+	`balloonX` real,
+	`balloonY` real,
 	`jointType` text,
 	`process` text,
 	`welderId` text,

@@ -94,6 +94,8 @@ export const welds = sqliteTable(
     sortKey: text().notNull(),
     pinX: real(),
     pinY: real(),
+    balloonX: real(),
+    balloonY: real(),
     jointType: text(),
     process: text(),
     welderId: text(),

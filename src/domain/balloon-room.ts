@@ -3,12 +3,15 @@ import { gapTo, leaderEnd, PIN } from './pin-shape';
 import { boxAround, centreOf, distance, grown, type Box, type Point, type Size } from './plane';
 
 /** Lengths of leader to try, at scale 1. */
-const LEADERS = [14, 28, 46, 68, 94, 124];
+const LEADERS = [14, 28, 46, 68, 94, 124, 160, 200];
 const DIRECTIONS = 16;
 const STEP = (2 * Math.PI) / DIRECTIONS;
 const UP_AND_RIGHT = -Math.PI / 4;
 /** 0, +1, -1, +2, … steps from the favoured direction. */
 const TURNS = Array.from({ length: DIRECTIONS }, (_, n) => Math.ceil(n / 2) * (n % 2 ? 1 : -1));
+/** Far from the dot, a step is wide enough to miss a gap. */
+const FINE_TURNS = TURNS.flatMap((turn) => [turn, turn + 0.5]);
+const FAR = 60;
 
 const CLEARANCE = 3;
 const LEADER_SAMPLE = 6;
@@ -63,7 +66,7 @@ export class BalloonRoom {
     const favoured = this.awayFromNeighbours(dot);
     let secondBest: Box | null = null;
     for (const leader of LEADERS) {
-      for (const turn of TURNS) {
+      for (const turn of leader > FAR ? FINE_TURNS : TURNS) {
         const balloon = balloonToward(dot, size, favoured + turn * STEP, leader * this.scale);
         if (this.inBounds(balloon) !== balloon || this.meets(this.dots, balloon)) continue;
         if (this.meetsBalloon(balloon)) continue;

@@ -1,14 +1,11 @@
 import { BalloonRoom } from './balloon-room';
+import { balloonPlace, pinPlace, type PinColumns } from './pin-arrangement';
 import { balloonShape, leaderEnd, PIN } from './pin-shape';
 import { sharedPrefix } from './pin-text';
 import { pointOn, type Box, type Point } from './plane';
 
-export interface Pinnable {
+export interface Pinnable extends PinColumns {
   code: string;
-  pinX: number | null;
-  pinY: number | null;
-  balloonX?: number | null;
-  balloonY?: number | null;
 }
 
 /** All in the units of the sheet's box. Draw every leader, then every dot, then every balloon. */
@@ -47,15 +44,6 @@ export interface PinOptions {
   bounds?: Box;
   /** Given when the welds are only some of the sheet's. */
   prefix?: string;
-}
-
-export function pinPlace({ pinX: x, pinY: y }: Pinnable): Point | null {
-  return x === null || y === null ? null : { x, y };
-}
-
-/** Null unless the user has dragged the balloon. */
-export function balloonPlace({ balloonX: x = null, balloonY: y = null }: Pinnable): Point | null {
-  return x === null || y === null ? null : { x, y };
 }
 
 /** The one pin geometry of screen and PDF, for a sheet drawn in the box `sheet`. */

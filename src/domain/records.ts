@@ -62,6 +62,9 @@ export interface Weld {
   /** Fractions of the sheet from its top left; null until the weld is placed. */
   pinX: number | null;
   pinY: number | null;
+  /** Where the user dragged the pin's balloon, in the same fractions; null lets it find room. */
+  balloonX: number | null;
+  balloonY: number | null;
   jointType: string | null;
   process: string | null;
   welderId: string | null;

@@ -2,7 +2,14 @@ import { and, eq, ne } from 'drizzle-orm';
 
 import { Refusal } from '@/domain/failures';
 import { validate } from '@/domain/inputs/fields';
-import { pinInput, weldInput, type PinInput, type WeldInput } from '@/domain/inputs/weld-input';
+import {
+  arrangementInput,
+  pinInput,
+  weldInput,
+  type PinInput,
+  type WeldInput,
+} from '@/domain/inputs/weld-input';
+import { pinColumns, type Arrangement } from '@/domain/pin-arrangement';
 import type { Id, Weld } from '@/domain/records';
 import { PENDING } from '@/domain/status';
 import { weldIdKey, weldIdSortKey } from '@/domain/weld-ids';
@@ -16,15 +23,10 @@ import { welds } from '../schema';
 import type { Db, Store } from '../store';
 import { touchProject } from './touch-project';
 
-const NO_PIN = { pinX: null, pinY: null };
+const NO_PIN = { pinX: null, pinY: null, balloonX: null, balloonY: null };
 
 export function keysOf(code: string): { codeKey: string; sortKey: string } {
   return { codeKey: weldIdKey(code), sortKey: weldIdSortKey(code) };
-}
-
-function pinColumns(pin: PinInput): Pick<Weld, 'pinX' | 'pinY'> {
-  const { x, y } = validate(pinInput, pin);
-  return { pinX: x, pinY: y };
 }
 
 async function checkPlaceInProject(
@@ -53,7 +55,8 @@ export async function createWeld(
   pin?: PinInput,
 ): Promise<Id> {
   const fields = validate(weldInput, input);
-  const place = pin && fields.drawingId ? pinColumns(pin) : NO_PIN;
+  const place =
+    pin && fields.drawingId ? pinColumns({ pin: validate(pinInput, pin), balloon: null }) : NO_PIN;
   return store.write(async (db) => {
     existing(await getProject(db, projectId), 'project');
     await requireRoomFor(db, { limit: 'welds', projectId });
@@ -80,9 +83,14 @@ export async function updateWeld(store: Store, id: Id, input: WeldInput): Promis
   });
 }
 
-/** Moves a weld's pin, or gives it its first. */
-export async function placePin(store: Store, id: Id, pin: PinInput): Promise<void> {
-  const place = pinColumns(pin);
+/** Moves a weld's pin, or gives it its first. Its balloon finds room beside the new place. */
+export function placePin(store: Store, id: Id, pin: PinInput): Promise<void> {
+  return arrangePin(store, id, { pin, balloon: null });
+}
+
+/** Sets a weld's dot and balloon together, so that it can also undo either's move. */
+export async function arrangePin(store: Store, id: Id, arrangement: Arrangement): Promise<void> {
+  const place = pinColumns(validate(arrangementInput, arrangement));
   await store.write(async (db) => {
     const { projectId, drawingId } = existing(await getWeld(db, id), 'weld');
     if (!drawingId) throw new Refusal('Choose a drawing for this weld first.');

@@ -23,3 +23,8 @@ const fraction = z.number().min(0, 'That is off the sheet.').max(1, 'That is off
 export const pinInput = z.object({ x: fraction, y: fraction });
 
 export type PinInput = z.input<typeof pinInput>;
+
+export const arrangementInput = z.object({
+  pin: pinInput.nullable(),
+  balloon: pinInput.nullable(),
+});
