@@ -10,6 +10,7 @@ import { PictureHost } from '@/features/pictures/picture-host';
 import { EntitlementChecks } from '@/features/paywall/use-entitlements';
 import { TroubleScreen } from '@/features/shell/trouble-screen';
 import { useLaunch } from '@/features/shell/use-launch';
+import { useSplashUntil } from '@/features/shell/use-splash-until';
 import { StoreContext } from '@/features/store/store-context';
 import { AskHost } from '@/ui/ask';
 import { FONT_ASSETS } from '@/ui/fonts';
@@ -20,7 +21,9 @@ export { ErrorBoundary } from '@/features/shell/trouble-screen';
 export default function RootLayout(): ReactElement | null {
   const [hasFonts, fontError] = useFonts(FONT_ASSETS);
   const launch = useLaunch();
-  if (!launch || !(hasFonts || fontError)) return null;
+  const isReady = launch !== undefined && (hasFonts || fontError !== null);
+  useSplashUntil(isReady);
+  if (!isReady) return null;
   if ('trouble' in launch) return <TroubleScreen {...launch.trouble} />;
   return (
     <StoreContext value={launch.store}>

@@ -3,7 +3,10 @@ import { open } from '@op-engineering/op-sqlite';
 import { connectionTo, DATABASE_NAME } from './connection';
 import type { SqlConnection } from './types';
 
+/** A folder of its own, which plugins/ios-no-backup.js keeps out of iCloud. */
+const FOLDER = 'records';
+
 /** `onBusy` is for browsers, where another tab can hold the database. */
 export async function openDatabase(_onBusy: () => void): Promise<SqlConnection> {
-  return connectionTo(open({ name: DATABASE_NAME }));
+  return connectionTo(open({ name: DATABASE_NAME, location: FOLDER }));
 }

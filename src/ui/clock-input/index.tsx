@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
@@ -19,8 +19,16 @@ export function ClockInput({ label, mode, value, onChange }: ClockInputProps): R
 
   function open(): void {
     Keyboard.dismiss();
-    if (value === '') setPicked(new Date());
-    else setPicked(mode === 'date' ? localDate(value) : localDate('2000-01-15', value));
+    const start =
+      value === ''
+        ? new Date()
+        : mode === 'date'
+          ? localDate(value)
+          : localDate('2000-01-15', value);
+    if (Platform.OS === 'ios') setPicked(start);
+    // As a component, Android's dialog would jump back to its start at every render of the form.
+    else
+      DateTimePickerAndroid.open({ mode, value: start, onValueChange: (_, date) => accept(date) });
   }
 
   function accept(date: Date): void {
@@ -38,15 +46,7 @@ export function ClockInput({ label, mode, value, onChange }: ClockInputProps): R
       >
         <Text tone={value ? 'ink' : 'inkSoft'}>{shown}</Text>
       </Tappable>
-      {picked && Platform.OS === 'android' && (
-        <DateTimePicker
-          mode={mode}
-          value={picked}
-          onValueChange={(_, date) => accept(date)}
-          onDismiss={close}
-        />
-      )}
-      {picked && Platform.OS === 'ios' && (
+      {picked && (
         <Sheet title={label} onClose={close}>
           <DateTimePicker
             mode={mode}

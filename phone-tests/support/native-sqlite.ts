@@ -1,0 +1,39 @@
+// Stands in for op-sqlite's C++ side (cpp/OPSqlite.cpp), so that its own JavaScript runs on top.
+import { mkdirSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+
+import { deviceFolder } from './device-folder';
+
+const opened: Sqlite.Database[] = [];
+
+export const closeDatabases = () => opened.splice(0).forEach((database) => database.close());
+
+function open({ name, location = '' }: { name: string; location?: string }) {
+  const folder = resolve(deviceFolder, 'Library', location);
+  mkdirSync(folder, { recursive: true });
+  const database = new Sqlite(join(folder, name));
+  opened.push(database);
+  // On by default in better-sqlite3, but not on phones.
+  database.pragma('foreign_keys = OFF');
+
+  async function executeRaw(sql: string, params: unknown[] = []) {
+    try {
+      const statement = database.prepare(sql);
+      // The bridge binds a whole number as an integer.
+      const bound = params.map((it) => (Number.isInteger(it) ? BigInt(it as number) : it));
+      if (!statement.reader) {
+        return { rowsAffected: statement.run(bound).changes, rawRows: [], columnNames: [] };
+      }
+      const columnNames = statement.columns().map((column) => column.name);
+      return { rowsAffected: 0, rawRows: statement.raw().all(bound), columnNames };
+    } catch (error) {
+      // The bridge passes on SQLite's words, but not its error code.
+      throw new Error(`[op-sqlite] statement execution error: ${(error as Error).message}`);
+    }
+  }
+  return { executeRaw, execute: executeRaw, close: () => database.close() };
+}
+
+export const nativeSqlite = { open };
