@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import type { PinPart } from '@/domain/pin-arrangement';
+import type { Pin } from '@/domain/pin-geometry';
+import { leaderEnd } from '@/domain/pin-shape';
+import { boxAround, pointOn, type Box, type Point } from '@/domain/plane';
+import type { StatusLabel, Weld } from '@/domain/records';
+
+import { Balloon, leaderTransform, PinDot, pinStyles } from './pin-parts';
+
+const ORIGIN = { x: 0, y: 0 };
+
+interface Props {
+  pin: Pin<Weld>;
+  status: StatusLabel;
+  part: PinPart;
+  sheet: Box;
+  place: SharedValue<Point>;
+}
+
+function shiftTo({ x, y }: Point): { transform: [{ translateX: number }, { translateY: number }] } {
+  'worklet';
+  return { transform: [{ translateX: x }, { translateY: y }] };
+}
+
+/** The pin under the finger during a drag. */
+export function HeldPin({
+  pin: { dot, balloon, text },
+  status,
+  part,
+  sheet,
+  place,
+}: Props): ReactElement {
+  const now = useDerivedValue(() => {
+    const to = pointOn(sheet, place.get());
+    if (part === 'balloon') return { dot, balloon: boxAround(to, balloon) };
+    const corner = { x: balloon.x + to.x - dot.x, y: balloon.y + to.y - dot.y };
+    return { dot: to, balloon: { ...balloon, ...corner } };
+  });
+  const atLeader = useAnimatedStyle(() => {
+    const held = now.get();
+    return leaderTransform(held.dot, leaderEnd(held.balloon, held.dot));
+  });
+  const atDot = useAnimatedStyle(() => shiftTo(now.get().dot));
+  const atBalloon = useAnimatedStyle(() => shiftTo(now.get().balloon));
+  return (
+    <View aria-hidden style={pinStyles.anchor}>
+      <Animated.View style={[pinStyles.leader, atLeader]} />
+      <Animated.View style={[pinStyles.anchor, atDot]}>
+        <PinDot at={ORIGIN} code="in hand" />
+      </Animated.View>
+      <Animated.View style={[pinStyles.anchor, atBalloon]}>
+        <Balloon at={ORIGIN} text={text} status={status} isFeatured />
+      </Animated.View>
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import Scan from 'lucide-react-native/icons/scan';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import type { Stage } from '@/domain/map-view';
+import { IconButton } from '@/ui/icon-button';
+import { Text } from '@/ui/text';
+import { color, size, space } from '@/ui/tokens';
+
+import type { Behaviour } from './modes/mode';
+import type { Camera } from './use-camera';
+
+const ZOOM_STEP = 2;
+const CROSSHAIR_SIDE = 96;
+/** Open in the middle, so that the joint shows. */
+const CROSSHAIR = 'M48 3V42M48 54V93M3 48H42M54 48H93M48 24A24 24 0 0 1 48 72A24 24 0 0 1 48 24';
+
+interface Props extends Pick<Behaviour, 'hint' | 'hasCrosshair' | 'offer'> {
+  stage: Stage;
+  camera: Camera;
+}
+
+/** What floats over the drawing. Only its buttons take a touch. */
+export function MapOverlay({ hint, hasCrosshair, offer, stage, camera }: Props): ReactElement {
+  return (
+    <>
+      {hasCrosshair && (
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.middle]}>
+          <Svg testID="crosshair" width={CROSSHAIR_SIDE} height={CROSSHAIR_SIDE}>
+            <Path
+              d={CROSSHAIR}
+              fill="none"
+              stroke={color.paper}
+              strokeWidth={5}
+              strokeLinecap="round"
+            />
+            <Path d={CROSSHAIR} fill="none" stroke={color.action} strokeWidth={2} />
+          </Svg>
+        </View>
+      )}
+      <View aria-live="polite" style={styles.top}>
+        {hint && (
+          <View style={styles.hint}>
+            <Text variant="small" tone="paper">
+              {hint}
+            </Text>
+          </View>
+        )}
+      </View>
+      <View style={styles.bottom}>
+        <View style={styles.offer}>{offer}</View>
+        <View style={styles.zoom}>
+          <IconButton
+            label="Zoom out"
+            icon={Minus}
+            onPress={() => camera.zoomBy(stage, 1 / ZOOM_STEP)}
+          />
+          <IconButton label="Fit drawing" icon={Scan} onPress={camera.fit} />
+          <IconButton label="Zoom in" icon={Plus} onPress={() => camera.zoomBy(stage, ZOOM_STEP)} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const across = { position: 'absolute', left: space.m, right: space.m } as const;
+
+const styles = StyleSheet.create({
+  middle: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  top: { ...across, top: space.s, alignItems: 'center', pointerEvents: 'none' },
+  hint: {
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderRadius: size.radius,
+    backgroundColor: color.ink,
+  },
+  bottom: {
+    ...across,
+    bottom: space.s,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: space.s,
+    pointerEvents: 'box-none',
+  },
+  offer: { flexShrink: 1 },
+  zoom: {
+    flexDirection: 'row',
+    borderWidth: size.line,
+    borderColor: color.border,
+    borderRadius: size.radius,
+    backgroundColor: color.paper,
+  },
+});

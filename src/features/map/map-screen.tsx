@@ -1,0 +1,71 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { getDrawing } from '@/data/queries/drawings';
+import { listWeldsOnDrawing } from '@/data/queries/welds';
+import type { Id } from '@/domain/records';
+import { drawingReference } from '@/domain/wording';
+import { IconButton } from '@/ui/icon-button';
+import { Screen } from '@/ui/screen';
+import { color, size } from '@/ui/tokens';
+
+import { AbsentScreen } from '../shell/absent-screen';
+import { useStatuses } from '../statuses/use-statuses';
+import { useRead } from '../store/use-read';
+import { WeldPanel } from '../welds/weld-panel';
+import { DrawingMap } from './drawing-map';
+
+export function MapScreen(): ReactElement {
+  const { drawingId, show, place } = useLocalSearchParams<{
+    drawingId: string;
+    show?: string;
+    place?: string;
+  }>();
+  const drawing = useRead(getDrawing, drawingId);
+  const welds = useRead(listWeldsOnDrawing, drawingId);
+  const statuses = useStatuses();
+  const isWide = useWindowDimensions().width >= size.wideWindow;
+  const [tappedId, setTappedId] = useState<Id | null>(null);
+
+  if (!drawing) return <AbsentScreen noun="drawing" record={drawing} />;
+  const openId = isWide && welds?.some(({ id }) => id === tappedId) ? tappedId : null;
+  return (
+    <Screen
+      title={drawing.title}
+      subtitle={drawingReference(drawing)}
+      actions={
+        <IconButton
+          label="Edit drawing"
+          icon={Pencil}
+          onPress={() => router.push(`/drawings/${drawingId}/edit`)}
+        />
+      }
+    >
+      <View style={styles.sideBySide}>
+        {welds && statuses && (
+          <DrawingMap
+            drawing={drawing}
+            storedWelds={welds}
+            statuses={statuses}
+            showId={show}
+            placeId={place}
+            openId={openId}
+            onOpen={({ id }) => (isWide ? setTappedId(id) : router.navigate(`/welds/${id}`))}
+          />
+        )}
+        {openId && (
+          <View style={styles.panel}>
+            <WeldPanel key={openId} weldId={openId} onClose={() => setTappedId(null)} />
+          </View>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBySide: { flex: 1, flexDirection: 'row' },
+  panel: { width: 400, borderLeftWidth: 2, borderColor: color.ink },
+});

@@ -1,0 +1,89 @@
+import { useCallback, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { weldsAt, type Scene } from '@/domain/map-scene';
+import { sheetBox, zoomed, type Stage } from '@/domain/map-view';
+import type { PinPart } from '@/domain/pin-arrangement';
+import { contains, fractionAt, pointOn, type Point } from '@/domain/plane';
+import type { Drawing, Id, Weld } from '@/domain/records';
+
+import type { Statuses } from '../statuses/use-statuses';
+import { PinsLayer } from './pins-layer';
+import { SheetLayer } from './sheet-layer';
+import type { Camera } from './use-camera';
+import { useMapGestures } from './use-map-gestures';
+import { usePinDrag } from './use-pin-drag';
+import { useSettling } from './use-settling';
+import { useSteadyCallback } from './use-steady-callback';
+import { useWheel } from './use-wheel';
+
+export interface Touch {
+  /** The fraction of the sheet, or null on the desk around it. */
+  place: Point | null;
+  /** Those that the finger may mean, nearest first. */
+  welds: Weld[];
+}
+
+/** What a mode makes of the fingers. Pan and zoom work in every mode. */
+export interface MapInput {
+  onTap(touch: Touch): void;
+  onHold?(touch: Touch): void;
+  drag?: { part: PinPart; onDrop(id: Id, place: Point): void };
+}
+
+interface Props {
+  drawing: Drawing;
+  stage: Stage;
+  camera: Camera;
+  scene: Scene<Weld>;
+  statuses: Statuses;
+  featuredId: Id | null;
+  input: MapInput;
+}
+
+export function MapSurface({ drawing, camera, input, ...shown }: Props): ReactElement {
+  const { stage, scene } = shown;
+  const { live } = camera;
+
+  const touchAt = (point: Point): Touch => {
+    const sheet = sheetBox(stage, live.get());
+    // A balloon may lie on the desk, so this is not held to the sheet as `fractionAt` is.
+    const exact = { x: (point.x - sheet.x) / sheet.width, y: (point.y - sheet.y) / sheet.height };
+    const place = contains(sheet, point) ? fractionAt(sheet, point) : null;
+    return { place, welds: weldsAt(scene, pointOn(scene.sheet, exact)) };
+  };
+  const onTap = useSteadyCallback((point: Point) => input.onTap(touchAt(point)));
+  const onHold = useSteadyCallback((point: Point) => input.onHold?.(touchAt(point)));
+  const onDrop = useSteadyCallback((id: Id, place: Point) => input.drag?.onDrop(id, place));
+  const onActivate = useSteadyCallback((id: Id) => {
+    const welds = scene.pins.map(({ weld }) => weld).filter((weld) => weld.id === id);
+    input.onTap({ place: null, welds });
+  });
+
+  const part = input.drag?.part ?? null;
+  const drag = usePinDrag({ stage, live, scene, part, onDrop });
+  const canHold = input.onHold !== undefined;
+  const gesture = useMapGestures({ stage, live, drag: drag.gesture, canHold, onTap, onHold });
+  useSettling(camera, stage);
+
+  const surface = useRef<View>(null);
+  useWheel(
+    surface,
+    useCallback(
+      (factor, focus) => live.set(zoomed(stage, live.get(), factor, focus)),
+      [live, stage],
+    ),
+  );
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View ref={surface} collapsable={false} style={[StyleSheet.absoluteFill, styles.surface]}>
+        <SheetLayer drawing={drawing} stage={stage} live={live} />
+        <PinsLayer {...shown} live={live} drag={drag} part={part} onActivate={onActivate} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ surface: { overflow: 'hidden' } });

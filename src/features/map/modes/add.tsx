@@ -1,0 +1,27 @@
+import X from 'lucide-react-native/icons/x';
+
+import { Button } from '@/ui/button';
+import { layout } from '@/ui/layout';
+
+import { ToolButton } from '../map-bar';
+import { BROWSE, type Behaviour, type MapTools } from './mode';
+
+/** A new weld by crosshair, which no glove hides. */
+export function add(map: MapTools): Behaviour {
+  return {
+    hint: 'Slide the drawing until the crosshair is on the joint.',
+    hasCrosshair: true,
+    input: { onTap: ({ place }) => place && map.camera.centreOn(place) },
+    bar: (
+      <>
+        <ToolButton label="Cancel" icon={X} onPress={() => map.setMode(BROWSE)} />
+        <Button
+          kind="main"
+          label="Add weld here"
+          style={layout.fill}
+          onPress={() => map.addWeld(map.camera.middle())}
+        />
+      </>
+    ),
+  };
+}

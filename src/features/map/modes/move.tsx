@@ -1,0 +1,85 @@
+import Spline from 'lucide-react-native/icons/spline';
+import Undo from 'lucide-react-native/icons/undo-2';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import X from 'lucide-react-native/icons/x';
+
+import { arrangementOf, moved, type PinPart } from '@/domain/pin-arrangement';
+import type { Weld } from '@/domain/records';
+import { Button } from '@/ui/button';
+import { layout } from '@/ui/layout';
+
+import { ToolButton } from '../map-bar';
+import { BROWSE, type Behaviour, type MapTools } from './mode';
+
+const HINTS = {
+  pin: 'Drag a pin, or tap it to move it by crosshair.',
+  balloon: 'Drag a balloon, or tap it. Its dot stays on the joint.',
+};
+
+export function move(map: MapTools, part: PinPart): Behaviour {
+  const aimAt = (weld: Weld): void => {
+    const now = arrangementOf(weld);
+    const from = now[part] ?? now.pin;
+    if (from) map.camera.centreOn(from);
+    map.setMode({ kind: 'aim', part, weldId: weld.id });
+  };
+  return {
+    hint: HINTS[part],
+    input: {
+      onTap: (touch) => map.pickAt(touch, aimAt),
+      drag: {
+        part,
+        onDrop(id, place) {
+          const weld = map.welds.find((other) => other.id === id);
+          if (weld) void map.arrange(weld, moved(arrangementOf(weld), part, place));
+        },
+      },
+    },
+    bar: (
+      <>
+        <ToolButton label="Undo" icon={Undo} disabled={!map.undo} onPress={() => map.undo?.()} />
+        <ToolButton
+          label="Balloon only"
+          icon={Spline}
+          isOn={part === 'balloon'}
+          onPress={() => map.setMode({ kind: 'move', part: part === 'pin' ? 'balloon' : 'pin' })}
+        />
+        <Button kind="main" label="Done" style={layout.fill} onPress={() => map.setMode(BROWSE)} />
+      </>
+    ),
+  };
+}
+
+/** Move mode's way for gloves and keyboards: one weld, by crosshair. */
+export function aim(map: MapTools, part: PinPart, weld: Weld): Behaviour {
+  const now = arrangementOf(weld);
+  const leave = (): void => map.setMode({ kind: 'move', part });
+  const finish = (to: typeof now): void => {
+    void map.arrange(weld, to);
+    leave();
+  };
+  return {
+    hint: `Slide the drawing to the new place for ${part === 'pin' ? '' : 'the balloon of '}${weld.code}.`,
+    hasCrosshair: true,
+    featuredId: weld.id,
+    input: { onTap: ({ place }) => place && map.camera.centreOn(place) },
+    bar: (
+      <>
+        <ToolButton label="Cancel" icon={X} onPress={leave} />
+        {part === 'balloon' && now.balloon && (
+          <ToolButton
+            label="Automatic"
+            icon={WandSparkles}
+            onPress={() => finish({ ...now, balloon: null })}
+          />
+        )}
+        <Button
+          kind="main"
+          label="Move here"
+          style={layout.fill}
+          onPress={() => finish(moved(now, part, map.camera.middle()))}
+        />
+      </>
+    ),
+  };
+}

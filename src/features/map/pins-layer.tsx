@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import type { Scene } from '@/domain/map-scene';
+import { sheetBox, type MapView, type Stage } from '@/domain/map-view';
+import type { PinPart } from '@/domain/pin-arrangement';
+import type { Id, Weld } from '@/domain/records';
+
+import type { Statuses } from '../statuses/use-statuses';
+import { DotsLayer } from './dots-layer';
+import { HeldPin } from './held-pin';
+import { MapPin } from './map-pin';
+import type { PinDrag } from './use-pin-drag';
+
+interface Props {
+  stage: Stage;
+  live: SharedValue<MapView>;
+  scene: Scene<Weld>;
+  statuses: Statuses;
+  featuredId: Id | null;
+  drag: PinDrag;
+  part: PinPart | null;
+  onActivate: (id: Id) => void;
+}
+
+/** Drops the last digits, which differ from zoom to zoom where nothing else does. */
+const steady = (value: number, digits: number): number => Number(value.toFixed(digits));
+
+/** A pan moves this one view. Only a zoom moves the pins within it. */
+export function PinsLayer({
+  stage,
+  live,
+  scene,
+  statuses,
+  featuredId,
+  drag,
+  part,
+  onActivate,
+}: Props): ReactElement {
+  const sheetWidth = useDerivedValue(() => sheetBox(stage, live.get()).width);
+  const position = useAnimatedStyle(() => {
+    const { x, y } = sheetBox(stage, live.get());
+    return { transform: [{ translateX: x }, { translateY: y }] };
+  });
+  const { sheet, area, pins } = scene;
+  const held = pins.find(({ weld }) => weld.id === drag.heldId);
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, styles.layer, position]}>
+      {scene.dots.length > 0 && (
+        <DotsLayer
+          // A new one starts with the right transform; an updated one would get it a frame late.
+          key={[sheet.width, area.x, area.y].join()}
+          scene={scene}
+          statuses={statuses}
+          sheetWidth={sheetWidth}
+        />
+      )}
+      {pins.map(({ weld, text, dot, balloon }) => (
+        <MapPin
+          key={weld.id}
+          id={weld.id}
+          code={weld.code}
+          text={text}
+          status={statuses.of(weld.statusId)}
+          unitX={steady(dot.x / sheet.width, 8)}
+          unitY={steady(dot.y / sheet.width, 8)}
+          offsetX={steady(balloon.x - dot.x, 2)}
+          offsetY={steady(balloon.y - dot.y, 2)}
+          sheetWidth={sheetWidth}
+          isFeatured={weld.id === featuredId}
+          isHeld={weld.id === drag.heldId}
+          onActivate={onActivate}
+        />
+      ))}
+      {held && part && (
+        <HeldPin
+          pin={held}
+          status={statuses.of(held.weld.statusId)}
+          part={part}
+          sheet={sheet}
+          place={drag.place}
+        />
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({ layer: { pointerEvents: 'box-none' } });

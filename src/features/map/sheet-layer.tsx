@@ -1,0 +1,53 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import { sheetBox, type MapView, type Stage } from '@/domain/map-view';
+import type { Drawing } from '@/domain/records';
+import { color } from '@/ui/tokens';
+
+import { StoredImage } from '../store/stored-image';
+
+/** Phones round a view's size to whole pixels, and zoom magnifies the error; so it starts large. */
+const LAID_OUT_SIDE = 1024;
+
+interface Props {
+  drawing: Drawing;
+  stage: Stage;
+  live: SharedValue<MapView>;
+}
+
+/** The drawing. Zoom is a transform, so its view never outgrows what a phone can hold. */
+export const SheetLayer = memo(function SheetLayer({ drawing, stage, live }: Props): ReactElement {
+  const ratio = LAID_OUT_SIDE / Math.max(drawing.widthPx, drawing.heightPx);
+  const width = Math.ceil(drawing.widthPx * ratio);
+  const height = Math.ceil(drawing.heightPx * ratio);
+  const position = useAnimatedStyle(() => {
+    const box = sheetBox(stage, live.get());
+    return {
+      transform: [
+        { translateX: box.x + (box.width - width) / 2 },
+        { translateY: box.y + (box.height - height) / 2 },
+        { scaleX: box.width / width },
+        { scaleY: box.height / height },
+      ],
+    };
+  });
+  return (
+    <Animated.View testID="sheet" style={[styles.sheet, { width, height }, position]}>
+      <StoredImage
+        path={drawing.imagePath}
+        alt={`Drawing: ${drawing.title}`}
+        contentFit="fill"
+        // Else phones decode it at the view's size, and zoom shows a blur.
+        allowDownscaling={false}
+        style={styles.image}
+      />
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({
+  sheet: { position: 'absolute', left: 0, top: 0, backgroundColor: color.paper },
+  image: { flex: 1, pointerEvents: 'none' },
+});

@@ -1,0 +1,65 @@
+import { useMemo, useState } from 'react';
+
+import { arrangePin } from '@/data/commands/welds';
+import { arrangementOf, pinColumns, type Arrangement } from '@/domain/pin-arrangement';
+import type { Id, Weld } from '@/domain/records';
+
+import { useStore } from '../store/store-context';
+import { showFailure } from '../store/use-action';
+
+interface Change {
+  id: Id;
+  to: Arrangement;
+}
+
+export interface Arranging {
+  /** With the latest move in it already, so that a dropped pin does not spring back for a moment. */
+  welds: Weld[];
+  /** Gives false, after showing why, if it could not be saved. */
+  arrange(weld: Weld, to: Arrangement): Promise<boolean>;
+  /** Null when there is nothing to undo. Gives the weld that it put back. */
+  undo: (() => Id) | null;
+}
+
+export function useArranging(stored: Weld[]): Arranging {
+  const store = useStore();
+  const [unread, setUnread] = useState<(Change & { over: Weld[] }) | null>(null);
+  const [undoings, setUndoings] = useState<Change[]>([]);
+
+  const welds = useMemo(() => {
+    if (unread?.over !== stored) return stored;
+    return stored.map((weld) =>
+      weld.id === unread.id ? { ...weld, ...pinColumns(unread.to) } : weld,
+    );
+  }, [stored, unread]);
+
+  const save = async (change: Change): Promise<boolean> => {
+    setUnread({ ...change, over: stored });
+    try {
+      await arrangePin(store, change.id, change.to);
+      return true;
+    } catch (error) {
+      setUnread(null);
+      await showFailure(error);
+      return false;
+    }
+  };
+
+  // A weld may have been deleted or taken to another drawing since it was moved.
+  const last = undoings.findLast(({ id }) => stored.some((weld) => weld.id === id));
+  const undo = (change: Change): Id => {
+    setUndoings(undoings.filter((other) => other !== change));
+    void save(change).then((isSaved) => isSaved || setUndoings((rest) => [...rest, change]));
+    return change.id;
+  };
+
+  return {
+    welds,
+    async arrange(weld, to) {
+      const isSaved = await save({ id: weld.id, to });
+      if (isSaved) setUndoings((earlier) => [...earlier, { id: weld.id, to: arrangementOf(weld) }]);
+      return isSaved;
+    },
+    undo: last ? () => undo(last) : null,
+  };
+}

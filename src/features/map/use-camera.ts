@@ -1,0 +1,49 @@
+import { useMemo, useState } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+
+import { sheetBox, WHOLE_VIEW, zoomed, type MapView, type Stage } from '@/domain/map-view';
+import { centreOf, contains, grown, pointOn, type Point } from '@/domain/plane';
+
+/** A pin nearer than this to the window's edge may have its balloon outside. */
+const EDGE = 8;
+
+export interface Camera {
+  /** Follows the fingers on the UI thread. */
+  live: SharedValue<MapView>;
+  /** Tells React of a view, so that it draws the pins for it. */
+  settle(view: MapView): void;
+  /** The fraction of the sheet under the crosshair. */
+  middle(): Point;
+  fit(): void;
+  centreOn(place: Point, leastZoom?: number): void;
+  zoomBy(stage: Stage, factor: number): void;
+  /** Pans only if the place is out of view. */
+  reveal(stage: Stage, place: Point): void;
+}
+
+/** Gives the camera, and the view that it last came to rest on. */
+export function useCamera(): [Camera, MapView] {
+  const live = useSharedValue(WHOLE_VIEW);
+  const [settled, settle] = useState(WHOLE_VIEW);
+  const camera = useMemo((): Camera => {
+    const show = (view: MapView): void => {
+      live.set(view);
+      settle(view);
+    };
+    const centreOn = ({ x, y }: Point, leastZoom = 1): void =>
+      show({ x, y, zoom: Math.max(leastZoom, live.get().zoom) });
+    return {
+      live,
+      settle,
+      centreOn,
+      middle: () => ({ x: live.get().x, y: live.get().y }),
+      fit: () => show(WHOLE_VIEW),
+      zoomBy: (stage, factor) => show(zoomed(stage, live.get(), factor, centreOf(stage.frame))),
+      reveal(stage, place) {
+        const point = pointOn(sheetBox(stage, live.get()), place);
+        if (!contains(grown(stage.frame, -EDGE), point)) centreOn(place);
+      },
+    };
+  }, [live]);
+  return [camera, settled];
+}

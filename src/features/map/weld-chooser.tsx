@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Weld } from '@/domain/records';
+import { weldIdKey } from '@/domain/weld-ids';
+import { countOf, weldName } from '@/domain/wording';
+import { Button } from '@/ui/button';
+import { ListRow } from '@/ui/list-row';
+import { Sheet } from '@/ui/sheet';
+import { StatusDot } from '@/ui/status-badge';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+
+import type { Statuses } from '../statuses/use-statuses';
+
+const MOST_ROWS = 12;
+
+export interface Choice {
+  title: string;
+  welds: Weld[];
+  onPick: (weld: Weld) => void;
+}
+
+interface Props extends Choice {
+  statuses: Statuses;
+  onClose: () => void;
+}
+
+export function WeldChooser({ title, welds, statuses, onPick, onClose }: Props): ReactElement {
+  const [search, setSearch] = useState('');
+  const key = weldIdKey(search);
+  const found = welds.filter(({ code }) => weldIdKey(code).includes(key));
+  const more = found.length - MOST_ROWS;
+  return (
+    <Sheet visible title={title} onClose={onClose}>
+      {welds.length > MOST_ROWS && (
+        <TextField label="Search" value={search} onChangeText={setSearch} />
+      )}
+      <View>
+        {found.slice(0, MOST_ROWS).map((weld) => {
+          const status = statuses.of(weld.statusId);
+          return (
+            <ListRow
+              key={weld.id}
+              aria-label={weldName(weld.code, status.name)}
+              title={weld.code}
+              detail={status.name}
+              leading={<StatusDot status={status} />}
+              onPress={() => {
+                onClose();
+                onPick(weld);
+              }}
+            />
+          );
+        })}
+      </View>
+      {found.length === 0 && <Text tone="inkSoft">No weld ID here contains that.</Text>}
+      {more > 0 && <Text tone="inkSoft">Search to reach {countOf(more, 'more weld')}.</Text>}
+      <Button label="Cancel" kind="quiet" onPress={onClose} />
+    </Sheet>
+  );
+}
