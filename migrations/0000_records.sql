@@ -145,6 +145,8 @@ CREATE TABLE `reports` (
 	`generatedAt` text NOT NULL,
 	`pdfPath` text,
 	`pageCount` integer NOT NULL,
+	`byteCount` integer NOT NULL,
+	`basis` text,
 	`includedDrawingIds` text NOT NULL,
 	`signaturePath` text,
 	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade

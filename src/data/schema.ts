@@ -205,6 +205,9 @@ export const reports = sqliteTable(
     generatedAt: text().notNull(),
     pdfPath: text(),
     pageCount: integer().notNull(),
+    byteCount: integer().notNull(),
+    /** What `basisOf` gave when the report was made; null once a record in it has changed. */
+    basis: text(),
     includedDrawingIds: text({ mode: 'json' }).$type<string[]>().notNull(),
     signaturePath: text(),
   },

@@ -6,14 +6,29 @@ import type { Store } from './store';
 
 export type FileFolder = 'drawings' | 'photos' | 'signatures' | 'reports' | 'branding';
 
+type Produce = (write: FileWriter['write']) => Promise<void>;
+
 /** Streams a new file. It stays until it is discarded with no record naming it, or the app restarts. */
-export async function stageStream(
+export function stageStream(
   store: Store,
   folder: FileFolder,
   extension: string,
-  produce: (write: FileWriter['write']) => Promise<void>,
+  produce: Produce,
 ): Promise<StoredPath> {
-  const path = `${folder}/${store.newId()}.${extension}`;
+  return stageAt(store, `${folder}/${store.newId()}.${extension}`, produce);
+}
+
+/** For a file to be shared, since a share sheet shows its own name. It gets a folder to itself. */
+export function stageNamedStream(
+  store: Store,
+  folder: FileFolder,
+  name: string,
+  produce: Produce,
+): Promise<StoredPath> {
+  return stageAt(store, `${folder}/${store.newId()}/${name}`, produce);
+}
+
+async function stageAt(store: Store, path: StoredPath, produce: Produce): Promise<StoredPath> {
   await store.write((db) => holdFile(db, path));
   let writer: FileWriter | undefined;
   try {

@@ -3,10 +3,12 @@ import { eq } from 'drizzle-orm';
 import type { Instant } from '@/domain/dates';
 import type { Id } from '@/domain/records';
 
-import { projects } from '../schema';
+import { projects, reports } from '../schema';
 import type { Db } from '../store';
 
 /** Every command that changes a project's records moves its last-modified date. */
 export async function touchProject(db: Db, projectId: Id, updatedAt: Instant): Promise<void> {
   await db.update(projects).set({ updatedAt }).where(eq(projects.id, projectId));
+  // The date alone would miss a second change within the same second.
+  await db.update(reports).set({ basis: null }).where(eq(reports.projectId, projectId));
 }

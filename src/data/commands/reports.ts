@@ -1,0 +1,57 @@
+import { eq } from 'drizzle-orm';
+
+import type { Id } from '@/domain/records';
+import { reportFileName, type ReportSnapshot } from '@/domain/report';
+import type { FileWriter } from '@/platform/files/types';
+
+import { existing } from '../existing';
+import { getProject } from '../queries/projects';
+import { basisOf } from '../queries/reports';
+import { reports } from '../schema';
+import { discardStaged, stageNamedStream } from '../staged-files';
+import type { Store } from '../store';
+
+/** Streams the PDF, and gives its number of pages. */
+export type WritePdf = (write: FileWriter['write']) => Promise<number>;
+
+/** Replaces the project's draft. If `writePdf` throws, the last draft stays and nothing is added. */
+export async function saveDraft(
+  store: Store,
+  snapshot: ReportSnapshot,
+  writePdf: WritePdf,
+): Promise<Id> {
+  const projectId = snapshot.project.id;
+  let [pageCount, byteCount] = [0, 0];
+  const pdfPath = await stageNamedStream(
+    store,
+    'reports',
+    reportFileName(snapshot),
+    async (write) => {
+      pageCount = await writePdf((chunk) => {
+        byteCount += chunk.length;
+        return write(chunk);
+      });
+    },
+  );
+  try {
+    return await store.write(async (db) => {
+      existing(await getProject(db, projectId), 'project');
+      await db.delete(reports).where(eq(reports.projectId, projectId));
+      const id = store.newId();
+      await db.insert(reports).values({
+        id,
+        projectId,
+        generatedAt: snapshot.generatedAt,
+        pdfPath,
+        pageCount,
+        byteCount,
+        includedDrawingIds: snapshot.drawings.map((drawing) => drawing.id),
+        signaturePath: snapshot.choices.signature?.path,
+        basis: basisOf(snapshot),
+      });
+      return id;
+    });
+  } finally {
+    await discardStaged(store, [pdfPath]);
+  }
+}

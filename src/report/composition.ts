@@ -1,0 +1,40 @@
+import type { Drawing, Id, StatusLabel } from '@/domain/records';
+import type { ReportSnapshot } from '@/domain/report';
+import type { Signature } from '@/domain/signature';
+
+import type { Styles } from './house-style';
+import type { Flow } from './layout/flow';
+import type { Bookmark, PdfFile } from './pdf/pdf-file';
+import type { LoadPicture } from './pdf/pictures';
+
+/** What every section is handed. */
+export interface Composition {
+  snapshot: ReportSnapshot;
+  file: PdfFile;
+  flow: Flow;
+  type: Styles;
+  /** Of the text on an upright page. */
+  width: number;
+  /** The sections after the cover. */
+  contents: readonly Section[];
+  signature: Signature | null;
+  picture: LoadPicture;
+  status(id: Id): StatusLabel;
+  drawing(id: Id | null): Drawing | undefined;
+  /** Counts work as done, and lets the disk, the screen and Cancel have a turn. */
+  advance(work: number): Promise<void>;
+}
+
+export interface Section {
+  /** Also the name of the link target at its start. */
+  title: string;
+  /** Left out of the report and its contents where this is false. */
+  isWanted?(snapshot: ReportSnapshot): boolean;
+  /** The sum of what `write` passes to `advance`; a table row counts 1. */
+  work(snapshot: ReportSnapshot): number;
+  bookmarks?(snapshot: ReportSnapshot): Bookmark[];
+  write(composition: Composition): Promise<void>;
+}
+
+export const recordTarget = (weldId: Id): string => `weld ${weldId}`;
+export const mapTarget = (drawingId: Id): string => `map ${drawingId}`;

@@ -1,0 +1,52 @@
+// Every colour, rule and size of type in the report. Colour is kept for statuses, and for one
+// blue that still reads as dark in greyscale.
+import type { Pen, TextStyle } from './pdf/canvas';
+import type { Typeface, Weight } from './pdf/typeface';
+
+export const APP_NAME = 'Welding Inspection Report';
+export const REPORT_TITLE = 'Weld inspection report';
+
+export const COLOR = {
+  paper: '#FFFFFF',
+  ground: '#EEF1F5',
+  ink: '#111820',
+  inkSoft: '#4A5563',
+  accent: '#0B4A8F',
+} as const;
+
+export const RULE = {
+  heavy: { color: COLOR.ink, width: 1.1 },
+  plain: { color: '#6B7785', width: 0.5 },
+  hair: { color: '#C3CBD5', width: 0.4 },
+} as const satisfies Record<string, Pen>;
+
+export const MARGIN = 48;
+/** Between a cell's edge and its text. */
+export const INSET = 6;
+export const SECTION_GAP = 22;
+
+const TYPE = {
+  title: ['strong', 25, 31, COLOR.ink],
+  longTitle: ['strong', 17, 22, COLOR.ink],
+  figure: ['strong', 17, 21, COLOR.ink],
+  heading: ['strong', 13, 18, COLOR.accent],
+  subheading: ['strong', 11, 15, COLOR.ink],
+  lead: ['regular', 10, 13.5, COLOR.ink],
+  body: ['regular', 8.5, 11.5, COLOR.ink],
+  strong: ['strong', 8.5, 11.5, COLOR.ink],
+  soft: ['regular', 8.5, 11.5, COLOR.inkSoft],
+  label: ['strong', 7, 10, COLOR.inkSoft],
+  caption: ['regular', 7.5, 10, COLOR.ink],
+  small: ['regular', 7.5, 10, COLOR.inkSoft],
+  footer: ['regular', 7, 9.5, COLOR.inkSoft],
+} as const satisfies Record<string, [Weight, size: number, leading: number, color: string]>;
+
+export type Styles = Record<keyof typeof TYPE, TextStyle>;
+
+export function stylesOf(typeface: Typeface): Styles {
+  const styles = Object.entries(TYPE).map(([name, [weight, size, leading, color]]) => [
+    name,
+    { face: typeface[weight], size, leading, color },
+  ]);
+  return Object.fromEntries(styles) as Styles;
+}

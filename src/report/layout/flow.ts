@@ -1,0 +1,102 @@
+import type { Box, Size } from '@/domain/plane';
+
+import { Canvas } from '../pdf/canvas';
+import type { PdfFile } from '../pdf/pdf-file';
+import { drawRow, rowHeight, rowsHeight, splitRow, type Row } from './rows';
+
+/** Rows up to this height move to the next page whole. Taller ones break, and leave no hole. */
+const TALLEST_KEPT = 230;
+/** A tall row starts on this page only if this much of it can. */
+const LEAST_STARTED = 60;
+
+/** The header and the footer. */
+export interface PageFrame {
+  /** What they leave of a page. */
+  body(size: Size): Box;
+  draw(canvas: Canvas, size: Size, pageNumber: number): void;
+}
+
+/** Puts rows down the page, and writes each page out as soon as it is full. */
+export class Flow {
+  canvas = new Canvas();
+  body: Box;
+  y: number;
+  /** Drawn at the top of each further page, such as a table's head. */
+  continuation: readonly Row[] = [];
+  private size: Size;
+  private firstY: number;
+
+  constructor(
+    private readonly file: PdfFile,
+    private readonly frame: PageFrame,
+    readonly paper: Size,
+  ) {
+    this.size = paper;
+    this.body = frame.body(paper);
+    this.y = this.firstY = this.body.y;
+  }
+
+  get room(): number {
+    return this.body.y + this.body.height - this.y;
+  }
+
+  newPage(size = this.paper): void {
+    this.finishPage();
+    this.canvas = new Canvas();
+    this.size = size;
+    this.body = this.frame.body(size);
+    this.y = this.body.y;
+    for (const row of this.continuation) this.draw(row);
+    this.firstY = this.y;
+  }
+
+  finishPage(): void {
+    this.frame.draw(this.canvas, this.size, this.file.pageCount + 1);
+    this.file.addPage(this.size, this.canvas);
+  }
+
+  /** White space, except at the top of a page. */
+  skip(height: number): void {
+    if (this.y > this.firstY) this.y += height;
+  }
+
+  /** Turns the page unless the rows can stand together, or can at least begin well, on this one. */
+  keep(rows: readonly Row[]): void {
+    const height = rowsHeight(rows);
+    const lead = rowsHeight(rows.slice(0, -1));
+    const last = height - lead;
+    const needed = last > TALLEST_KEPT ? lead + LEAST_STARTED : height;
+    if (Math.min(needed, this.body.height / 2) > this.room && this.y > this.firstY) this.newPage();
+  }
+
+  /** The rows stay together as `keep` has it, so a heading goes in with what follows it. */
+  add(...rows: Row[]): void {
+    if (rows.length > 1) this.keep(rows);
+    for (let row of rows) {
+      if (rowHeight(row) > this.room) this.keep([row]);
+      while (rowHeight(row) > this.room) {
+        const [first, rest] = splitRow(row, this.room);
+        if (rowHeight(first) <= this.room || this.y === this.firstY) {
+          this.draw(first);
+          row = rest;
+        }
+        this.newPage();
+      }
+      this.draw(row);
+    }
+  }
+
+  /** Adds `opening` as one, then has `more` add the rest with `continuation` atop each new page. */
+  async block(opening: Row[], continuation: Row[], more: () => Promise<void>): Promise<void> {
+    this.keep(opening);
+    this.continuation = continuation;
+    for (const row of opening) this.add(row);
+    await more();
+    this.continuation = [];
+  }
+
+  /** Right here, whether or not it fits. */
+  draw(row: Row): void {
+    this.y += drawRow(this.canvas, row, this.body.x, this.y, this.body.width);
+  }
+}

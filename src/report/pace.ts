@@ -1,0 +1,22 @@
+/** Long enough that pausing costs little, short enough that a tap is answered at once. */
+const SLICE_MS = 50;
+
+export interface Watcher {
+  signal?: AbortSignal;
+  /** `fraction` runs from 0 to 1 over the whole report. */
+  onProgress?(fraction: number, sectionTitle: string): void;
+}
+
+/** Gives a pause to await often. Now and then it lets the screen draw; it throws once cancelled. */
+export function pacer(signal: AbortSignal | undefined, onPause: () => void): () => Promise<void> {
+  let due = 0;
+  return async () => {
+    if (Date.now() >= due) {
+      onPause();
+      // On a phone the files answer at once, so only a timer lets a tap through.
+      await new Promise((resume) => setTimeout(resume, 0));
+      due = Date.now() + SLICE_MS;
+    }
+    if (signal?.aborted) throw new Error('The report was cancelled.');
+  };
+}

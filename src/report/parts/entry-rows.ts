@@ -1,0 +1,99 @@
+import { formatDate, formatInstant } from '@/domain/dates';
+import { ENTRY_KIND_NAMES } from '@/domain/history';
+import type { Dimension, FullEntry, HandStatus } from '@/domain/records';
+import type { ReportWeld } from '@/domain/report';
+import { joinParts, measurement } from '@/domain/wording';
+
+import type { Composition } from '../composition';
+import { INSET, RULE } from '../house-style';
+import type { Row } from '../layout/rows';
+import { beside, paragraph, spaced, type Strip } from '../layout/strips';
+import { statusKey } from './status-key';
+import { instantInFull, NO_DISPOSITION, SET_BY_HAND } from './wording';
+
+/** Who and when, what was found, what was decided: on the sixths that the weld's facts use. */
+function columnsOf(width: number): Record<'who' | 'found' | 'decided', number> {
+  const room = (sixths: number): number => (width * sixths) / 6 - 2 * INSET;
+  return { who: room(2), found: room(3), decided: room(1) + INSET };
+}
+
+function historyRow(width: number, who: Strip[], found: Strip[], decided: Strip[]): Row {
+  const cells = [
+    { x: INSET, strips: who },
+    { x: width / 3 + INSET, strips: found },
+    { x: (width * 5) / 6 + INSET, strips: decided },
+  ];
+  return { cells, padding: 5, ruleAbove: RULE.hair };
+}
+
+function findings(composition: Composition, entry: FullEntry, weld: ReportWeld): Strip[] {
+  const { type, width, drawing } = composition;
+  const room = columnsOf(width).found;
+  const third = width / 6;
+  const pair = (label: string, value: string | null | false, style = type.body): Strip[] =>
+    value
+      ? beside(
+          paragraph(label, type.soft, third - INSET),
+          third,
+          paragraph(value, style, room - third),
+        )
+      : [];
+  const measured = (dimension: Dimension): Strip[] =>
+    pair(dimension.label, measurement(dimension), type.strong);
+  const revision = drawing(weld.drawingId)?.revision ?? null;
+  return spaced(
+    3,
+    paragraph(entry.observation, type.body, room),
+    entry.dimensions.flatMap(measured),
+    [
+      ...pair('Reference', entry.specRef),
+      // The entry's own copies, where the weld or its drawing has changed since.
+      ...pair('Welder then', entry.welderId !== weld.welderId && entry.welderId),
+      ...pair('Revision then', entry.drawingRevision !== revision && entry.drawingRevision),
+      ...pair('Follow-up', entry.followUpDate && formatDate(entry.followUpDate)),
+    ],
+    entry.notes
+      ? [...paragraph('Notes', type.label, room), ...paragraph(entry.notes, type.body, room)]
+      : [],
+  );
+}
+
+export function entryRow(composition: Composition, entry: FullEntry, weld: ReportWeld): Row {
+  const { type, width, status } = composition;
+  const { who, decided } = columnsOf(width);
+  const { statusId, statusName, dispositionName, editedAt } = entry;
+  return historyRow(
+    width,
+    [
+      ...paragraph(joinParts(ENTRY_KIND_NAMES[entry.kind], entry.method), type.strong, who),
+      ...paragraph(instantInFull(entry.performedAt), type.body, who),
+      ...paragraph(joinParts(entry.inspectorName, entry.inspectorCert), type.small, who),
+      ...paragraph(editedAt && `Edited ${formatInstant(editedAt)}`, type.small, who),
+    ],
+    findings(composition, entry, weld),
+    [
+      ...paragraph(
+        dispositionName ?? NO_DISPOSITION,
+        dispositionName ? type.strong : type.soft,
+        decided,
+      ),
+      ...(statusId && statusName
+        ? statusKey(composition, status(statusId), decided, { words: statusName })
+        : []),
+    ],
+  );
+}
+
+export function handStatusRow(composition: Composition, hand: HandStatus): Row {
+  const { type, width, status } = composition;
+  const { who, decided } = columnsOf(width);
+  return historyRow(
+    width,
+    [
+      ...paragraph(SET_BY_HAND, type.strong, who),
+      ...paragraph(instantInFull(hand.setAt), type.body, who),
+    ],
+    [],
+    statusKey(composition, status(hand.statusId), decided, { words: hand.statusName }),
+  );
+}

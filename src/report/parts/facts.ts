@@ -1,0 +1,45 @@
+import type { Composition } from '../composition';
+import { INSET, RULE } from '../house-style';
+import { widthOf } from '../layout/lines';
+import type { Row } from '../layout/rows';
+import { paragraph } from '../layout/strips';
+import type { TextStyle } from '../pdf/canvas';
+
+export type Fact = readonly [label: string, value: string | null | undefined, link?: string];
+
+interface Grid {
+  columns: number;
+  style: TextStyle;
+  /** Ruled like a title block, with each row's last cell running to the edge. */
+  isBoxed?: boolean;
+}
+
+/** Labels over values on a grid. A long value takes more columns, and an empty one none. */
+export function factRows(
+  { type, width }: Composition,
+  facts: readonly Fact[],
+  { columns, style, isBoxed }: Grid,
+): Row[] {
+  const step = width / columns;
+  const lines: { fact: Fact; start: number; end: number }[][] = [];
+  for (const fact of facts) {
+    if (!fact[1]) continue;
+    const span = Math.min(columns, Math.ceil((widthOf(fact[1], style) + 2 * INSET + 1) / step));
+    const start = lines.at(-1)?.at(-1)?.end ?? columns;
+    if (start + span > columns) lines.push([{ fact, start: 0, end: span }]);
+    else lines.at(-1)?.push({ fact, start, end: start + span });
+  }
+  return lines.map((line) => ({
+    cells: line.map(({ fact: [label, value, link], start, end }) => {
+      const room = (end - start) * step - 2 * INSET;
+      const strips = [...paragraph(label, type.label, room), ...paragraph(value, style, room)];
+      return { x: start * step + INSET, strips, link };
+    }),
+    padding: isBoxed ? 4.5 : 3.5,
+    ...(isBoxed && {
+      ruleAbove: RULE.plain,
+      ruleBelow: RULE.plain,
+      uprights: { at: [...line.map(({ start }) => start * step), width], pen: RULE.plain },
+    }),
+  }));
+}

@@ -1,0 +1,82 @@
+import type { Box, Size } from '@/domain/plane';
+import type { ReportSnapshot } from '@/domain/report';
+import { DISCLAIMER } from '@/domain/status';
+import { joinParts } from '@/domain/wording';
+
+import { APP_NAME, COLOR, MARGIN, REPORT_TITLE, RULE, type Styles } from '../house-style';
+import type { PageFrame } from '../layout/flow';
+import { shorten, widthOf } from '../layout/lines';
+import { drawRow, plainRow } from '../layout/rows';
+import { heightOf, paragraph, type Strip } from '../layout/strips';
+import type { Canvas } from '../pdf/canvas';
+import type { PdfFile } from '../pdf/pdf-file';
+
+export const CREDIT = `Made with the ${APP_NAME} app`;
+export const SAMPLE_MARK = 'SAMPLE · NOT A REAL INSPECTION';
+
+const HEADER_BASELINE = 38;
+const HEADER_RULE = 45;
+const BODY_TOP = 58;
+const FOOT = 26;
+const PAGE_NUMBER_WIDTH = 90;
+
+/** The header and the footer: one stamp for each page size, and one for each page's number. */
+export function pageFrame(snapshot: ReportSnapshot, file: PdfFile, type: Styles): PageFrame {
+  const { project, branding } = snapshot;
+
+  function footer(width: number): Strip[] {
+    const ownLine = (branding ? branding.footerText : CREDIT)?.replace(/\s+/g, ' ');
+    return [
+      ...paragraph(DISCLAIMER, type.footer, width),
+      // A blank line where there is no text, since the page number stands beside it.
+      ...paragraph(ownLine || ' ', type.footer, width - PAGE_NUMBER_WIDTH),
+    ];
+  }
+
+  const footerRule = ({ width, height }: Size): number =>
+    height - FOOT - heightOf(footer(width - 2 * MARGIN)) - 4;
+
+  function drawFooter(canvas: Canvas, size: Size): void {
+    const [top, width] = [footerRule(size), size.width - 2 * MARGIN];
+    canvas.line(MARGIN, top, MARGIN + width, top, RULE.hair);
+    drawRow(canvas, plainRow(footer(width)), MARGIN, top + 4, width);
+  }
+
+  function drawHeader(canvas: Canvas, { width }: Size): void {
+    const half = width / 2 - MARGIN - (project.isSample ? 84 : 12);
+    const owner = shorten(branding?.companyName ?? REPORT_TITLE, type.strong, half);
+    const job = shorten(joinParts(project.jobNumber, project.name), type.soft, half);
+    canvas.text(owner, MARGIN, HEADER_BASELINE, type.strong);
+    canvas.text(job, width - MARGIN, HEADER_BASELINE, type.soft, 'right');
+    canvas.line(MARGIN, HEADER_RULE, width - MARGIN, HEADER_RULE, RULE.plain);
+  }
+
+  function drawSampleMark(canvas: Canvas, size: Size): void {
+    const [width, middle] = [widthOf(SAMPLE_MARK, type.label) + 14, size.width / 2];
+    const tag = { x: middle - width / 2, y: HEADER_BASELINE - 9.5, width, height: 13 };
+    canvas.rectangle(tag, { fill: COLOR.ink });
+    const style = { ...type.label, color: COLOR.paper };
+    canvas.text(SAMPLE_MARK, middle, HEADER_BASELINE - 0.5, style, 'centre');
+  }
+
+  return {
+    body(size): Box {
+      const height = footerRule(size) - 10 - BODY_TOP;
+      return { x: MARGIN, y: BODY_TOP, width: size.width - 2 * MARGIN, height };
+    },
+    draw(page, size, pageNumber) {
+      const isCover = pageNumber === 1;
+      const frame = file.stamp(`frame ${size.width} ${size.height} ${isCover}`, (canvas) => {
+        if (!isCover) drawHeader(canvas, size);
+        if (project.isSample) drawSampleMark(canvas, size);
+        drawFooter(canvas, size);
+      });
+      const number = file.stamp(`page ${pageNumber}`, (canvas) => {
+        const style = { ...type.strong, size: 7.5 };
+        canvas.text(`Page ${pageNumber} of ${file.pageCount}`, 0, 0, style, 'right');
+      });
+      page.stamp(frame, 0, 0);
+      page.stamp(number, size.width - MARGIN, size.height - FOOT - 2.3);
+    },
+  };
+}

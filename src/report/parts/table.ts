@@ -1,0 +1,110 @@
+import type { Composition } from '../composition';
+import { COLOR, INSET, RULE, SECTION_GAP } from '../house-style';
+import { widthOf } from '../layout/lines';
+import type { Row } from '../layout/rows';
+import { paragraph, type Strip } from '../layout/strips';
+import type { Align, TextStyle } from '../pdf/canvas';
+import { continued, heading, writeEmptySection } from './headings';
+
+export interface Column<Item> {
+  head: string;
+  /** Sets the column's width. A column with no text in any row is left out. */
+  text(item: Item): string | null | undefined;
+  style?: TextStyle;
+  align?: Align;
+  /** For a cell that is more than its text; `extraWidth` is what that takes besides. */
+  cell?(item: Item, width: number): Strip[];
+  extraWidth?: number;
+}
+
+export interface Table<Item> {
+  title: string;
+  note?: string;
+  /** Printed in place of a table with no rows. */
+  whenEmpty: string;
+  items: readonly Item[];
+  columns: readonly Column<Item>[];
+  link?(item: Item): string;
+}
+
+/** Measuring only the longest few keeps a long table cheap; wider text still wraps. */
+const MEASURED_TEXTS = 12;
+
+/** Zero for an empty column. */
+function wantedWidth<Item>(
+  { type }: Composition,
+  column: Column<Item>,
+  items: readonly Item[],
+): number {
+  const texts = [...new Set(items.map(column.text))].filter((text): text is string => !!text);
+  if (texts.length === 0) return 0;
+  const widths = texts
+    .sort((a, b) => b.length - a.length)
+    .slice(0, MEASURED_TEXTS)
+    .map((text) => widthOf(text, column.style ?? type.body) + (column.extraWidth ?? 0));
+  return Math.max(widthOf(column.head, type.label), ...widths) + 2 * INSET + 1;
+}
+
+/** Spare room is shared by all; too little is taken from the widest, so short values never wrap. */
+export function shareWidth(wanted: readonly number[], width: number): number[] {
+  let left = width;
+  let cap = Infinity;
+  for (const [index, each] of [...wanted].sort((a, b) => a - b).entries()) {
+    const fair = left / (wanted.length - index);
+    if (each > fair) cap = Math.min(cap, fair);
+    left -= Math.min(each, cap);
+  }
+  return wanted.map((each) => Math.min(each, cap) + (left * each) / (width - left));
+}
+
+/** A section that is one table, with its head repeated on every page. Each row counts as 1. */
+export async function writeTable<Item>(
+  composition: Composition,
+  table: Table<Item>,
+): Promise<void> {
+  const { flow, type, width, advance } = composition;
+  const { title, items } = table;
+  const [first] = items;
+  if (first === undefined) return writeEmptySection(composition, title, table.whenEmpty);
+
+  const filled = table.columns
+    .map((column) => ({ column, wanted: wantedWidth(composition, column, items) }))
+    .filter(({ wanted }) => wanted > 0);
+  const widths = shareWidth(
+    filled.map(({ wanted }) => Math.min(wanted, width)),
+    width,
+  );
+  let edge = 0;
+  const columns = filled.map(({ column }, index) => {
+    const [x, outer] = [edge + INSET, widths[index] ?? 0];
+    edge += outer;
+    return { ...column, x, width: outer - 2 * INSET };
+  });
+
+  const head: Row = {
+    cells: columns.map(({ x, head: words, width: room, align }) => {
+      return { x, strips: paragraph(words, type.label, room, align) };
+    }),
+    padding: 3.5,
+    fill: COLOR.ground,
+    ruleAbove: RULE.heavy,
+  };
+  const rowOf = (item: Item): Row => ({
+    cells: columns.map(({ x, width: room, cell, text, style = type.body, align }) => {
+      return { x, strips: cell?.(item, room) ?? paragraph(text(item), style, room, align) };
+    }),
+    padding: 3,
+    ruleBelow: RULE.hair,
+    link: table.link?.(item),
+  });
+
+  flow.skip(SECTION_GAP);
+  const opening = [heading(composition, title, table.note), head, rowOf(first)];
+  await flow.block(opening, [continued(composition, title), head], async () => {
+    await advance(1);
+    for (const item of items.slice(1)) {
+      flow.add(rowOf(item));
+      await advance(1);
+    }
+  });
+}

@@ -1,0 +1,132 @@
+import type { Box } from '@/domain/plane';
+
+import type { PdfObject } from './pdfkit';
+import type { Face } from './typeface';
+
+export interface TextStyle {
+  face: Face;
+  size: number;
+  leading: number;
+  color: string;
+}
+
+export interface Pen {
+  color: string;
+  width: number;
+}
+
+export interface Paint {
+  fill?: string;
+  pen?: Pen;
+}
+
+/** How far along a text its x lies. */
+export const ALIGN = { left: 0, centre: 0.5, right: 1 } as const;
+export type Align = keyof typeof ALIGN;
+
+/** The distance of a Bézier handle from its end, for a quarter circle of radius 1. */
+const HANDLE = 0.5523;
+
+const short = (value: number): number => Math.round(value * 100) / 100;
+
+const colors = new Map<string, string>();
+
+function rgb(hex: string): string {
+  let operands = colors.get(hex);
+  if (!operands) {
+    const channel = (at: number): string => (parseInt(hex.slice(at, at + 2), 16) / 255).toFixed(3);
+    colors.set(hex, (operands = `${channel(1)} ${channel(3)} ${channel(5)}`));
+  }
+  return operands;
+}
+
+/** What is drawn on one page or stamp, kept as PDF operators. In points, from the top left. */
+export class Canvas {
+  readonly objects: Record<string, PdfObject> = {};
+  readonly links: { box: Box; target: string }[] = [];
+  readonly targets: { name: string; y: number }[] = [];
+  hasPictures = false;
+  private readonly operators = ['1 J 1 j'];
+  private fillColor = '';
+
+  text(text: string, x: number, baseline: number, style: TextStyle, align: Align = 'left'): void {
+    const { face, size } = style;
+    const { width, codes } = face.glyphs(text);
+    if (!codes) return;
+    const place = `${short(x - width * size * ALIGN[align])} ${short(baseline)}`;
+    this.fillWith(style.color);
+    this.operators.push(`BT/${face.font.id} 1 Tf ${size} 0 0 -${size} ${place} Tm<${codes}>Tj ET`);
+  }
+
+  line(x1: number, y1: number, x2: number, y2: number, pen: Pen): void {
+    this.shape(`${short(x1)} ${short(y1)} m ${short(x2)} ${short(y2)} l`, { pen });
+  }
+
+  rectangle({ x, y, width, height }: Box, paint: Paint): void {
+    this.shape(`${short(x)} ${short(y)} ${short(width)} ${short(height)} re`, paint);
+  }
+
+  /** A box with round ends; a circle where it is square. */
+  pill({ x, y, width, height }: Box, paint: Paint): void {
+    const radius = height / 2;
+    const reach = radius * HANDLE;
+    const [left, right, middle, bottom] = [x + radius, x + width - radius, y + radius, y + height];
+    const curve = (...points: number[]): string => `${points.map(short).join(' ')} c`;
+    const outline = [
+      `${short(left)} ${short(y)} m ${short(right)} ${short(y)} l`,
+      curve(right + reach, y, x + width, middle - reach, x + width, middle),
+      curve(x + width, middle + reach, right + reach, bottom, right, bottom),
+      `${short(left)} ${short(bottom)} l`,
+      curve(left - reach, bottom, x, middle + reach, x, middle),
+      curve(x, middle - reach, left - reach, y, left, y),
+    ];
+    this.shape(`${outline.join(' ')} h`, paint);
+  }
+
+  /** Strokes path operators, moved and scaled together with the pen. */
+  strokes(path: string, x: number, y: number, scale: number, pen: Pen): void {
+    const size = scale.toFixed(4);
+    this.operators.push(`q ${size} 0 0 ${size} ${short(x)} ${short(y)} cm`);
+    this.shape(path, { pen });
+    this.operators.push('Q');
+  }
+
+  picture(picture: PdfObject, { x, y, width, height }: Box): void {
+    this.hasPictures = true;
+    this.place(picture, `${short(width)} 0 0 ${short(-height)} ${short(x)} ${short(y + height)}`);
+  }
+
+  stamp(stamp: PdfObject, x: number, y: number, scale = 1): void {
+    this.place(stamp, `${short(scale)} 0 0 ${short(scale)} ${short(x)} ${short(y)}`);
+  }
+
+  /** The target may lie on a page that is not drawn yet. */
+  link(box: Box, target: string): void {
+    this.links.push({ box, target });
+  }
+
+  target(name: string, y: number): void {
+    this.targets.push({ name, y });
+  }
+
+  content(): Uint8Array {
+    return new TextEncoder().encode(this.operators.join('\n'));
+  }
+
+  private place(object: PdfObject, matrix: string): void {
+    this.objects[`X${object.id}`] = object;
+    this.operators.push(`q ${matrix} cm/X${object.id} Do Q`);
+  }
+
+  private shape(path: string, { fill, pen }: Paint): void {
+    if (fill) this.fillWith(fill);
+    this.operators.push(
+      pen ? `${rgb(pen.color)} RG ${short(pen.width)} w ${path} ${fill ? 'B' : 'S'}` : `${path} f`,
+    );
+  }
+
+  private fillWith(color: string): void {
+    if (color !== this.fillColor) this.operators.push(`${rgb(color)} rg`);
+    this.fillColor = color;
+  }
+}

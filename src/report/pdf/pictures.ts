@@ -1,0 +1,46 @@
+import type { StoredPath } from '@/domain/records';
+
+import type { PdfDocument, PdfObject } from './pdfkit';
+
+export interface Picture {
+  object: PdfObject;
+  width: number;
+  height: number;
+}
+
+export type ReadFile = (path: StoredPath) => Promise<Uint8Array>;
+
+/** Null for a file that is missing or damaged. */
+export type LoadPicture = (path: StoredPath) => Promise<Picture | null>;
+
+const JPEG_END = '\xFF\xD9';
+const PNG_END = 'IEND';
+const TAIL_BYTES = 64;
+
+/** A file cut short still has a good header, and would print as half a picture. */
+function isWhole(bytes: Uint8Array): boolean {
+  const tail = String.fromCharCode(...bytes.subarray(-TAIL_BYTES));
+  return tail.includes(bytes[0] === 0xff ? JPEG_END : PNG_END);
+}
+
+/** Each file is written once, as it is, and its bytes are let go straight away. */
+export function pictureLoader(document: PdfDocument, read: ReadFile): LoadPicture {
+  const pictures = new Map<StoredPath, Promise<Picture | null>>();
+
+  function embed(bytes: Uint8Array): Picture | null {
+    const image = isWhole(bytes) ? document.openImage(bytes) : null;
+    if (!image?.width || !image.height) return null;
+    image.embed(document);
+    return { object: image.obj, width: image.width, height: image.height };
+  }
+
+  return (path) => {
+    const picture =
+      pictures.get(path) ??
+      read(path)
+        .then(embed)
+        .catch(() => null);
+    pictures.set(path, picture);
+    return picture;
+  };
+}

@@ -1,0 +1,157 @@
+import { dayOf, formatDate } from '@/domain/dates';
+import { openFollowUps } from '@/domain/history';
+import type { ReportSnapshot } from '@/domain/report';
+import { countOf, joinParts } from '@/domain/wording';
+
+import type { Composition, Section } from '../composition';
+import { INSET, REPORT_TITLE, RULE, SECTION_GAP } from '../house-style';
+import { widthOf } from '../layout/lines';
+import { sizeToFit } from '../layout/paper';
+import { plainRow, type Row } from '../layout/rows';
+import { beside, gap, paragraph, type Strip } from '../layout/strips';
+import { factRows, type Fact } from '../parts/facts';
+import { heading } from '../parts/headings';
+import { pageReference } from '../parts/page-reference';
+import { totalRows } from '../parts/totals';
+import { fullDrawingName, instantInFull } from '../parts/wording';
+import { printedLines, printedPhotos } from '../printed-lines';
+
+const TITLE = 'Cover';
+const LOGO = { width: 170, height: 52 };
+const CONTENTS_COLUMNS = 3;
+
+/** A subscriber's logo and company name. */
+async function letterhead({ snapshot, type, width, picture }: Composition): Promise<Row[]> {
+  const { logoPath, companyName } = snapshot.branding ?? {};
+  const logo = logoPath ? await picture(logoPath) : null;
+  if (!logo && !companyName) return [];
+  const size = logo ? sizeToFit(logo, LOGO) : { width: 0, height: 0 };
+  const mark: Strip = {
+    height: size.height,
+    draw: (canvas, x, y) => logo && canvas.picture(logo.object, { x, y, ...size }),
+  };
+  const start = logo ? size.width + 16 : 0;
+  const name = paragraph(companyName, type.subheading, width - start, logo ? 'right' : 'left');
+  const centring = gap(Math.max(0, size.height - name.length * type.subheading.leading) / 2);
+  const cells = [
+    { x: 0, strips: [mark] },
+    { x: start, strips: [centring, ...name] },
+  ];
+  return [{ cells }, { ...plainRow([gap(10)]), ruleBelow: RULE.heavy }, plainRow([gap(16)])];
+}
+
+function period({ welds }: ReportSnapshot): string | null {
+  const days = welds.flatMap((weld) => weld.entries.map((e) => dayOf(e.performedAt))).sort();
+  const [first, last] = [days[0], days.at(-1)];
+  if (!first || !last) return null;
+  return first === last ? formatDate(first) : `${formatDate(first)} to ${formatDate(last)}`;
+}
+
+function titleBlock(composition: Composition): Row[] {
+  const { snapshot, type } = composition;
+  const { project, inspector } = snapshot;
+  const expiry = inspector.certExpiry && formatDate(inspector.certExpiry);
+  const facts: Fact[] = [
+    ['Client', project.client],
+    ['Site', project.site],
+    ['Job number', project.jobNumber],
+    ['Project start', project.startDate && formatDate(project.startDate)],
+    ['Inspections', period(snapshot)],
+    ['Report date', instantInFull(snapshot.generatedAt)],
+  ];
+  const inspectorFacts: Fact[] = [
+    ['Inspector', inspector.name],
+    ['Certification', inspector.certNumber],
+    ['Certification expiry', expiry],
+    ['Inspector’s company', inspector.company],
+  ];
+  return [
+    ...factRows(composition, facts, { columns: 3, style: type.lead, isBoxed: true }),
+    ...factRows(composition, inspectorFacts, { columns: 4, style: type.lead, isBoxed: true }),
+    ...factRows(composition, [['Scope', project.scopeNotes]], {
+      columns: 1,
+      style: type.body,
+      isBoxed: true,
+    }),
+  ];
+}
+
+function extent({ welds, choices }: ReportSnapshot): string {
+  const entries = welds.flatMap((w) =>
+    printedLines(w, choices).flatMap((line) => line.entry ?? []),
+  );
+  const photos = entries.reduce((sum, entry) => sum + printedPhotos(entry, choices).length, 0);
+  const followUps = welds.reduce((sum, weld) => sum + openFollowUps(weld.entries).length, 0);
+  return joinParts(
+    countOf(entries.length, 'inspection entry', 'inspection entries'),
+    photos > 0 && countOf(photos, 'photo'),
+    followUps > 0 && countOf(followUps, 'open follow-up'),
+  );
+}
+
+/** So that a part of the job can never be taken for the whole. */
+function omissions({ choices, omitted }: ReportSnapshot): string {
+  const names = omitted.drawings.map(fullDrawingName).join('; ');
+  const drawings = countOf(omitted.drawings.length, 'drawing');
+  return [
+    names && `${drawings} with ${countOf(omitted.weldCount, 'weld')}: ${names}.`,
+    !choices.hasPhotos && 'Photos.',
+    !choices.hasHistory && 'Inspection history: each weld shows its latest entry of each method.',
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+/** Down each column and then across. */
+function contentsRows(composition: Composition): Row[] {
+  const { contents, type, width } = composition;
+  const depth = Math.ceil(contents.length / CONTENTS_COLUMNS);
+  const step = (width + 3 * INSET) / CONTENTS_COLUMNS;
+  const room = step - 5 * INSET;
+  return Array.from({ length: depth }, (_, line) => ({
+    cells: contents
+      .filter((__, index) => index % depth === line)
+      .map(({ title }, column) => ({
+        x: column * step + INSET,
+        link: title,
+        strips: beside(paragraph(title, type.body, room), 0, [
+          pageReference(composition, title, room),
+        ]),
+      })),
+    padding: 3,
+    ruleAbove: line === 0 ? RULE.heavy : undefined,
+    ruleBelow: RULE.hair,
+  }));
+}
+
+export const cover: Section = {
+  title: TITLE,
+  work: () => 1,
+  async write(composition) {
+    const { snapshot, flow, type, width } = composition;
+    const { name } = snapshot.project;
+    const style = widthOf(name, type.title) > 1.6 * width ? type.longTitle : type.title;
+    flow.canvas.target(TITLE, 0);
+    flow.add(...(await letterhead(composition)));
+    flow.add(plainRow([...paragraph(REPORT_TITLE, type.heading, width), gap(2)]));
+    flow.add(plainRow([...paragraph(name, style, width), gap(12)]));
+    for (const row of titleBlock(composition)) flow.add(row);
+
+    if (snapshot.welds.length > 0) {
+      flow.skip(SECTION_GAP);
+      flow.add(heading(composition, 'Summary', extent(snapshot)), ...totalRows(composition));
+    }
+    const leftOut: Fact = ['Left out of this report', omissions(snapshot)];
+    for (const row of factRows(composition, [leftOut], {
+      columns: 1,
+      style: type.body,
+      isBoxed: true,
+    })) {
+      flow.skip(SECTION_GAP / 2);
+      flow.add(row);
+    }
+    flow.skip(SECTION_GAP);
+    flow.add(heading(composition, 'Contents'), ...contentsRows(composition));
+    await composition.advance(1);
+  },
+};

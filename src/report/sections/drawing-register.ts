@@ -1,0 +1,34 @@
+import { mapTarget, type Section } from '../composition';
+import { pageReference } from '../parts/page-reference';
+import { writeTable } from '../parts/table';
+
+const TITLE = 'Drawing register';
+
+export const drawingRegister: Section = {
+  title: TITLE,
+  work: ({ drawings }) => drawings.length,
+  write(composition) {
+    const { snapshot, type } = composition;
+    return writeTable(composition, {
+      title: TITLE,
+      whenEmpty: 'This report has no drawings.',
+      items: snapshot.drawings.map((drawing) => ({
+        ...drawing,
+        weldCount: snapshot.welds.filter((weld) => weld.drawingId === drawing.id).length,
+      })),
+      link: ({ id }) => mapTarget(id),
+      columns: [
+        { head: 'Number', text: ({ number }) => number, style: type.strong },
+        { head: 'Title', text: ({ title }) => title },
+        { head: 'Revision', text: ({ revision }) => revision },
+        { head: 'Welds', text: ({ weldCount }) => String(weldCount), align: 'right' },
+        {
+          head: 'Map page',
+          text: () => '0000',
+          align: 'right',
+          cell: ({ id }, width) => [pageReference(composition, mapTarget(id), width)],
+        },
+      ],
+    });
+  },
+};

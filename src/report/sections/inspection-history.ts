@@ -1,0 +1,53 @@
+import { epochOf } from '@/domain/dates';
+import { ENTRY_KIND_NAMES, weldHistory } from '@/domain/history';
+import { joinParts } from '@/domain/wording';
+
+import { recordTarget, type Section } from '../composition';
+import { KEY_WIDTH, statusKey } from '../parts/status-key';
+import { writeTable } from '../parts/table';
+import { instantInFull, SET_BY_HAND } from '../parts/wording';
+
+const TITLE = 'Inspection history';
+
+/** The job as a log in order of time, where the records tell it weld by weld. */
+export const inspectionHistory: Section = {
+  title: TITLE,
+  isWanted: ({ choices }) => choices.hasHistory,
+  work: ({ welds }) => welds.reduce((sum, w) => sum + w.entries.length + w.byHand.length, 0),
+  write(composition) {
+    const { snapshot, type, status } = composition;
+    const items = snapshot.welds
+      .flatMap((weld) =>
+        weldHistory(weld.entries, weld.byHand).map(({ performedAt, entry, hand }) => {
+          const { statusId, statusName } = entry ?? hand;
+          const [epoch, when] = [epochOf(performedAt), instantInFull(performedAt)];
+          return { weld, entry, epoch, when, statusId, statusName };
+        }),
+      )
+      .sort((a, b) => a.epoch - b.epoch);
+    return writeTable(composition, {
+      title: TITLE,
+      whenEmpty: 'No inspections were recorded.',
+      items,
+      link: ({ weld }) => recordTarget(weld.id),
+      columns: [
+        { head: 'Date and time', text: ({ when }) => when },
+        { head: 'Weld', text: ({ weld }) => weld.code, style: type.strong },
+        {
+          head: 'Entry',
+          text: ({ entry }) =>
+            entry ? joinParts(ENTRY_KIND_NAMES[entry.kind], entry.method) : SET_BY_HAND,
+        },
+        { head: 'Inspector', text: ({ entry }) => entry?.inspectorName },
+        { head: 'Disposition', text: ({ entry }) => entry?.dispositionName },
+        {
+          head: 'Status',
+          text: ({ statusName }) => statusName,
+          cell: ({ statusId, statusName: words }, width) =>
+            statusId && words ? statusKey(composition, status(statusId), width, { words }) : [],
+          extraWidth: KEY_WIDTH,
+        },
+      ],
+    });
+  },
+};

@@ -1,0 +1,36 @@
+import type { ReportSnapshot } from '@/domain/report';
+
+import type { Section } from '../composition';
+import { writeTable } from '../parts/table';
+import { printedLines } from '../printed-lines';
+
+const TITLE = 'References';
+
+/** Each reference as typed, with the welds whose record gives it. */
+function citations({ welds, choices }: ReportSnapshot): [reference: string, codes: string[]][] {
+  const cited = new Map<string, string[]>();
+  for (const weld of welds) {
+    const ofEntries = printedLines(weld, choices).map(({ entry }) => entry?.specRef);
+    for (const reference of new Set([weld.specRef, ...ofEntries])) {
+      if (!reference) continue;
+      if (!cited.has(reference)) cited.set(reference, []);
+      cited.get(reference)?.push(weld.code);
+    }
+  }
+  return [...cited].sort(([a], [b]) => (a < b ? -1 : 1));
+}
+
+export const references: Section = {
+  title: TITLE,
+  work: (snapshot) => citations(snapshot).length,
+  write: (composition) =>
+    writeTable(composition, {
+      title: TITLE,
+      whenEmpty: 'No specification references were recorded.',
+      items: citations(composition.snapshot),
+      columns: [
+        { head: 'Reference', text: ([reference]) => reference, style: composition.type.strong },
+        { head: 'Cited for', text: ([, codes]) => codes.join(', ') },
+      ],
+    }),
+};

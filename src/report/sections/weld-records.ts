@@ -1,0 +1,112 @@
+import { pinPlace } from '@/domain/pin-arrangement';
+import type { ReportChoices, ReportWeld } from '@/domain/report';
+import { joinParts } from '@/domain/wording';
+
+import { mapTarget, recordTarget, type Composition, type Section } from '../composition';
+import { COLOR, INSET, RULE, SECTION_GAP } from '../house-style';
+import { widthOf } from '../layout/lines';
+import type { Row } from '../layout/rows';
+import { paragraph } from '../layout/strips';
+import { entryRow, handStatusRow } from '../parts/entry-rows';
+import { factRows, type Fact } from '../parts/facts';
+import { continued, heading } from '../parts/headings';
+import { photoGroups, photoRow } from '../parts/photo-rows';
+import { KEY_WIDTH, statusKey } from '../parts/status-key';
+import { shortDrawingName } from '../parts/wording';
+import { printedLines, printedPhotos } from '../printed-lines';
+
+const TITLE = 'Weld records';
+const RECORD_GAP = 10;
+const RECORD_WORK = 3;
+const PHOTO_WORK = 3;
+
+function workOf(weld: ReportWeld, choices: ReportChoices): number {
+  const lines = printedLines(weld, choices);
+  const photos = lines.flatMap(({ entry }) => (entry ? printedPhotos(entry, choices) : []));
+  return RECORD_WORK + photos.length * PHOTO_WORK;
+}
+
+/** The weld's ID and its status now. */
+function band(composition: Composition, weld: ReportWeld): Row {
+  const { type, width } = composition;
+  const status = composition.status(weld.statusId);
+  const style = { ...type.strong, leading: type.subheading.leading };
+  const wanted = widthOf(status.name, style) + KEY_WIDTH + INSET + 1;
+  const room = Math.min(width / 2, Math.max(width / 6 - INSET, wanted));
+  return {
+    cells: [
+      { x: INSET, strips: paragraph(weld.code, type.subheading, width - room - 2 * INSET) },
+      { x: width - room, strips: statusKey(composition, status, room - INSET, { style }) },
+    ],
+    padding: 2.5,
+    fill: COLOR.ground,
+    ruleAbove: RULE.heavy,
+    target: recordTarget(weld.id),
+  };
+}
+
+function weldFacts(composition: Composition, weld: ReportWeld): Row[] {
+  const drawing = composition.drawing(weld.drawingId);
+  const place: Fact = drawing
+    ? [
+        joinParts('Drawing', !pinPlace(weld) && 'no pin'),
+        shortDrawingName(drawing),
+        mapTarget(drawing.id),
+      ]
+    : ['Drawing', 'Not on a drawing'];
+  const facts: Fact[] = [
+    place,
+    ['Joint', weld.jointType],
+    ['Process', weld.process],
+    ['Size', weld.size],
+    ['Welder', weld.welderId],
+    ['Reference', weld.specRef],
+  ];
+  return factRows(composition, facts, { columns: 6, style: composition.type.body });
+}
+
+/** The record in the groups that stay together: each line with its first photos, then the rest. */
+async function groupsOfRecord(composition: Composition, weld: ReportWeld): Promise<Row[][]> {
+  const { snapshot, type, width, advance } = composition;
+  const groups: Row[][] = [];
+  for (const { entry, hand } of printedLines(weld, snapshot.choices)) {
+    groups.push([entry ? entryRow(composition, entry, weld) : handStatusRow(composition, hand)]);
+    const photos = photoGroups(entry ? printedPhotos(entry, snapshot.choices) : []);
+    for (const some of photos) {
+      const row = await photoRow(composition, some, Math.max(3, photos[0]?.length ?? 0));
+      if (some === photos[0]) groups.at(-1)?.push(row);
+      else groups.push([row]);
+      await advance(some.length * PHOTO_WORK);
+    }
+  }
+  if (groups.length > 0) return groups;
+  const strips = paragraph('No inspection recorded.', type.soft, width);
+  return [[{ cells: [{ x: INSET, strips }], padding: 4, ruleAbove: RULE.hair }]];
+}
+
+async function writeRecord(
+  composition: Composition,
+  weld: ReportWeld,
+  above: Row[],
+): Promise<void> {
+  const { flow } = composition;
+  const [first = [], ...rest] = await groupsOfRecord(composition, weld);
+  const opening = [...above, band(composition, weld), ...weldFacts(composition, weld), ...first];
+  await flow.block(opening, [continued(composition, weld.code)], async () => {
+    for (const group of rest) flow.add(...group);
+  });
+}
+
+export const weldRecords: Section = {
+  title: TITLE,
+  isWanted: ({ welds }) => welds.length > 0,
+  work: ({ welds, choices }) => welds.reduce((sum, weld) => sum + workOf(weld, choices), 0),
+  async write(composition) {
+    const { snapshot, flow, advance } = composition;
+    for (const [index, weld] of snapshot.welds.entries()) {
+      flow.skip(index === 0 ? SECTION_GAP : RECORD_GAP);
+      await writeRecord(composition, weld, index === 0 ? [heading(composition, TITLE)] : []);
+      await advance(RECORD_WORK);
+    }
+  },
+};

@@ -1,0 +1,106 @@
+import { Refusal } from '@/domain/failures';
+import type { Size } from '@/domain/plane';
+import type { ReportSnapshot } from '@/domain/report';
+import { signatureFromSvg, type Signature } from '@/domain/signature';
+import { joinParts } from '@/domain/wording';
+
+import type { Composition, Section } from './composition';
+import { APP_NAME, MARGIN, REPORT_TITLE, stylesOf } from './house-style';
+import { Flow } from './layout/flow';
+import { US_LETTER } from './layout/paper';
+import { pacer, type Watcher } from './pace';
+import { pageFrame } from './parts/page-frame';
+import type { WriteBytes } from './pdf/output';
+import { PdfFile } from './pdf/pdf-file';
+import { pictureLoader, type ReadFile } from './pdf/pictures';
+import type { FontFiles } from './pdf/typeface';
+import { cover } from './sections/cover';
+import { drawingRegister } from './sections/drawing-register';
+import { inspectionHistory } from './sections/inspection-history';
+import { references } from './sections/references';
+import { signatures } from './sections/signatures';
+import { weldIndex } from './sections/weld-index';
+import { weldMaps } from './sections/weld-maps';
+import { weldRecords } from './sections/weld-records';
+
+const SECTIONS: readonly Section[] = [
+  cover,
+  drawingRegister,
+  weldMaps,
+  weldIndex,
+  weldRecords,
+  inspectionHistory,
+  references,
+  signatures,
+];
+
+export interface ReportServices extends Watcher {
+  /** From `chooseFonts`. */
+  fonts: FontFiles;
+  read: ReadFile;
+  write: WriteBytes;
+  paper?: Size;
+}
+
+/** Unlike a lost photo this stops the report, which must not go out unsigned by accident. */
+function readSignature(path: string, read: ReadFile): Promise<Signature> {
+  return read(path)
+    .then(signatureFromSvg)
+    .catch(() => {
+      throw new Refusal('The signature could not be read. Sign again, or choose No signature.');
+    });
+}
+
+/** Streams the report to `write`, and gives its number of pages. */
+export async function writeReport(
+  snapshot: ReportSnapshot,
+  { fonts, read, write, paper = US_LETTER, signal, onProgress }: ReportServices,
+): Promise<number> {
+  const { project, inspector, choices } = snapshot;
+  const info = {
+    Title: joinParts(REPORT_TITLE, project.name),
+    Author: inspector.name,
+    Creator: snapshot.branding?.companyName ?? APP_NAME,
+    CreationDate: new Date(snapshot.generatedAt),
+  };
+  const file = new PdfFile(info, fonts, write);
+  const type = stylesOf(file.typeface);
+  const sections = SECTIONS.filter((section) => section.isWanted?.(snapshot) ?? true);
+  const statuses = new Map(snapshot.statuses.map((status) => [status.id, status]));
+  const drawings = new Map(snapshot.drawings.map((drawing) => [drawing.id, drawing]));
+
+  const total = sections.reduce((sum, section) => sum + section.work(snapshot), 0);
+  let [done, current] = [0, cover];
+  const pause = pacer(signal, () => onProgress?.(done / total, current.title));
+
+  const composition: Composition = {
+    snapshot,
+    file,
+    type,
+    flow: new Flow(file, pageFrame(snapshot, file, type), paper),
+    width: paper.width - 2 * MARGIN,
+    contents: sections.slice(1),
+    signature: choices.signature && (await readSignature(choices.signature.path, read)),
+    picture: pictureLoader(file.document, read),
+    status(id) {
+      const status = statuses.get(id);
+      if (!status) throw new Error('A weld has a status that no longer exists.');
+      return status;
+    },
+    drawing: (id) => drawings.get(id ?? ''),
+    async advance(work) {
+      done += work;
+      await file.output.drain();
+      await pause();
+    },
+  };
+
+  for (current of sections) await current.write(composition);
+  composition.flow.finishPage();
+  const bookmarks = sections.map(({ title, bookmarks: children }) => {
+    return { title, target: title, children: children?.(snapshot) };
+  });
+  await file.close(bookmarks, pause);
+  onProgress?.(done / total, current.title);
+  return file.pageCount;
+}
