@@ -12,6 +12,7 @@ import { TroubleScreen } from '@/features/shell/trouble-screen';
 import { useLaunch } from '@/features/shell/use-launch';
 import { useSplashUntil } from '@/features/shell/use-splash-until';
 import { StoreContext } from '@/features/store/store-context';
+import { PdfHost } from '@/platform/pdf-pages/pdf-host';
 import { AskHost } from '@/ui/ask';
 import { FONT_ASSETS } from '@/ui/fonts';
 import { ToastHost } from '@/ui/toast';
@@ -33,6 +34,7 @@ export default function RootLayout(): ReactElement | null {
             <StatusBar style="dark" />
             <Stack screenOptions={{ headerShown: false }} />
             <PictureHost />
+            <PdfHost />
             <ToastHost />
             <AskHost />
             <EntitlementChecks />

@@ -2,6 +2,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { StoredPath } from '@/domain/records';
 
+import { readRangeOf } from './read-range';
 import type { FileStore } from './types';
 
 const fileAt = (path: StoredPath): File =>
@@ -38,15 +39,7 @@ export const fileStore: FileStore = {
 
   read: (path) => fileAt(path).bytes(),
 
-  async readRange(path, start, end) {
-    const handle = fileAt(path).open(FileMode.ReadOnly);
-    try {
-      handle.offset = start;
-      return handle.readBytes(end - start);
-    } finally {
-      handle.close();
-    }
-  },
+  readRange: (path, start, end) => readRangeOf(fileAt(path), start, end),
 
   async size(path) {
     const file = fileAt(path);

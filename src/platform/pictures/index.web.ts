@@ -1,4 +1,4 @@
-import type { PickedFile } from '../files/types';
+import { pickedFrom } from '../files/browser-file';
 import { takePicture } from './browser-camera';
 import { jpegOnWhite } from './canvas';
 import { fitWithin, largestOf } from './fit';
@@ -15,20 +15,11 @@ function chooseFiles(multiple: boolean): Promise<File[]> {
   }).finally(() => input.remove());
 }
 
-function pickedFrom(file: File): PickedFile {
-  const uri = URL.createObjectURL(file);
-  return {
-    name: file.name,
-    size: file.size,
-    uri,
-    readRange: async (start, end) => new Uint8Array(await file.slice(start, end).arrayBuffer()),
-    release: async () => URL.revokeObjectURL(uri),
-  };
-}
-
 export const pictures: Pictures = {
   pick: async (source, multiple) =>
-    (await (source === 'camera' ? takePicture() : chooseFiles(multiple))).map(pickedFrom),
+    (await (source === 'camera' ? takePicture() : chooseFiles(multiple))).map((file) =>
+      pickedFrom(file),
+    ),
 
   async shrink(file, facts, sizes) {
     const blob = new Blob([(await file.readRange(0, file.size)) as Uint8Array<ArrayBuffer>]);

@@ -1,9 +1,10 @@
-import { File, FileMode, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import ImagePicker, { type Image } from 'react-native-image-crop-picker';
 
 import { Refusal } from '@/domain/failures';
 
+import { readRangeOf } from '../files/read-range';
 import type { PickedFile } from '../files/types';
 import { AccessDenied, type Pictures } from './types';
 
@@ -47,15 +48,7 @@ function pickedFrom(image: Image, index: number): PickedFile {
     name: (Platform.OS === 'ios' && image.filename) || `Picture ${index + 1}`,
     size: file.size,
     uri: file.uri,
-    async readRange(start, end) {
-      const handle = file.open(FileMode.ReadOnly);
-      try {
-        handle.offset = start;
-        return handle.readBytes(end - start);
-      } finally {
-        handle.close();
-      }
-    },
+    readRange: (start, end) => readRangeOf(file, start, end),
     async release() {
       // `clean` would miss camera originals.
       const copies = [...new Set([given, path])].filter(isCopy);

@@ -1,0 +1,1 @@
+export { EditDrawingScreen as default } from '@/features/drawings/edit-drawing-screen';

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { RegisteredDrawing } from '@/data/queries/drawings';
+import { countOf, drawingReference } from '@/domain/wording';
+import { ask } from '@/ui/ask';
+import { IconButton } from '@/ui/icon-button';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { color } from '@/ui/tokens';
+
+import { useStore } from '../store/store-context';
+import { StoredImage } from '../store/stored-image';
+import { useAction } from '../store/use-action';
+import { confirmDeleteDrawing } from './confirm-delete-drawing';
+
+export function DrawingRow({ drawing }: { drawing: RegisteredDrawing }): ReactElement {
+  const store = useStore();
+  const reference = drawingReference(drawing);
+  const welds = countOf(drawing.weldCount, 'weld');
+
+  const openMenu = useAction(async () => {
+    const choice = await ask({
+      title: drawing.title,
+      answers: [
+        { value: 'edit', label: 'Edit drawing', icon: Pencil },
+        { value: 'delete', label: 'Delete drawing', icon: Trash, kind: 'danger' },
+      ],
+    });
+    if (choice === 'edit') router.navigate(`/drawings/${drawing.id}/edit`);
+    if (choice === 'delete') await confirmDeleteDrawing(store, drawing);
+  });
+
+  return (
+    <ListRow
+      aria-label={[drawing.title, reference, welds].filter(Boolean).join(', ')}
+      title={drawing.title}
+      detail={reference}
+      leading={
+        <StoredImage
+          path={drawing.thumbnailPath}
+          alt=""
+          contentFit="contain"
+          style={styles.thumbnail}
+        />
+      }
+      action={
+        <IconButton label={`Options for ${drawing.title}`} icon={Ellipsis} onPress={openMenu} />
+      }
+      onPress={() => router.navigate(`/drawings/${drawing.id}`)}
+    >
+      <Text variant="small" tone="inkSoft">
+        {welds}
+      </Text>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: {
+    width: 96,
+    height: 72,
+    borderWidth: 1,
+    borderColor: color.border,
+    backgroundColor: color.ground,
+  },
+});

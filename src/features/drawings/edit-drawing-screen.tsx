@@ -1,0 +1,46 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { updateDrawing } from '@/data/commands/drawings';
+import { getDrawing } from '@/data/queries/drawings';
+import { drawingInput } from '@/domain/inputs/drawing-input';
+import type { Drawing } from '@/domain/records';
+
+import { FormScreen } from '../forms/form-screen';
+import { asFormText, useCheckedForm } from '../forms/use-checked-form';
+import { AbsentScreen } from '../shell/absent-screen';
+import { useStore } from '../store/store-context';
+import { useRead } from '../store/use-read';
+import { confirmDeleteDrawing } from './confirm-delete-drawing';
+import { DrawingFields } from './drawing-fields';
+import { SheetPreview } from './sheet-preview';
+
+export function EditDrawingScreen(): ReactElement {
+  const { drawingId } = useLocalSearchParams<{ drawingId: string }>();
+  const drawing = useRead(getDrawing, drawingId);
+  return drawing ? (
+    <DrawingForm drawing={drawing} />
+  ) : (
+    <AbsentScreen noun="drawing" record={drawing} />
+  );
+}
+
+function DrawingForm({ drawing }: { drawing: Drawing }): ReactElement {
+  const store = useStore();
+  const form = useCheckedForm(drawingInput, asFormText(drawing, ['title', 'number', 'revision']));
+  return (
+    <FormScreen
+      title="Edit drawing"
+      form={form}
+      onSave={(values) => updateDrawing(store, drawing.id, values)}
+      removal={{
+        label: 'Delete drawing',
+        remove: () => confirmDeleteDrawing(store, drawing),
+        onRemoved: () => router.dismissTo(`/projects/${drawing.projectId}`),
+      }}
+    >
+      <SheetPreview sheet={drawing} />
+      <DrawingFields />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,103 @@
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+
+import { addDrawing } from '@/data/commands/drawings';
+import { listDrawings } from '@/data/queries/drawings';
+import { suggestTitle } from '@/domain/drawing-title';
+import { drawingInput, type DrawingInput } from '@/domain/inputs/drawing-input';
+import type { Id } from '@/domain/records';
+import { joinParts } from '@/domain/wording';
+import { goBack } from '@/ui/header';
+
+import { FormScreen } from '../forms/form-screen';
+import { useCheckedForm } from '../forms/use-checked-form';
+import { AbsentScreen } from '../shell/absent-screen';
+import { useStore } from '../store/store-context';
+import { useRead } from '../store/use-read';
+import { DrawingFields } from './drawing-fields';
+import type { DrawingSource } from './drawing-source';
+import { useHandedSource } from './handed-source';
+import { PagePicker } from './page-picker';
+import { SheetPreview, SheetUnderWay } from './sheet-preview';
+import { useStagedSheet } from './use-staged-sheet';
+
+interface ImportProps {
+  projectId: Id;
+  source: DrawingSource;
+}
+
+export function ImportScreen(): ReactElement {
+  const { projectId } = useLocalSearchParams<{ projectId: string }>();
+  const source = useHandedSource();
+  const drawings = useRead(listDrawings, projectId);
+  if (!source) return <Redirect href={`/projects/${projectId}`} />;
+  if (!drawings) return <AbsentScreen noun="drawing" />;
+  return <ImportSteps projectId={projectId} source={source} position={drawings.length + 1} />;
+}
+
+/** The form's values live here, so that choosing another page keeps what was typed. */
+function ImportSteps({ position, ...props }: ImportProps & { position: number }): ReactElement {
+  const { file, pdf } = props.source;
+  const hasPages = pdf !== null && pdf.pageCount > 1;
+  const [pageNumber, setPageNumber] = useState(1);
+  const [isChoosing, setChoosing] = useState(hasPages);
+  const blank = (page?: number): DrawingInput => ({
+    title: suggestTitle(file.name, position, page),
+    number: '',
+    revision: '',
+  });
+  const form = useCheckedForm(drawingInput, blank());
+
+  function choose(page: number): void {
+    form.reset(blank(page), { keepDirtyValues: true });
+    setPageNumber(page);
+    setChoosing(false);
+  }
+
+  return pdf && isChoosing ? (
+    <PagePicker pdf={pdf} fileName={file.name} firstShown={pageNumber} onChoose={choose} />
+  ) : (
+    <NewDrawingForm
+      {...props}
+      form={form}
+      pageNumber={pageNumber}
+      subtitle={joinParts(hasPages && `Page ${pageNumber}`, file.name)}
+      onBack={hasPages ? () => setChoosing(true) : goBack}
+    />
+  );
+}
+
+interface FormProps extends ImportProps {
+  form: UseFormReturn<DrawingInput>;
+  pageNumber: number;
+  subtitle: string;
+  onBack: () => void;
+}
+
+function NewDrawingForm({ projectId, source, pageNumber, ...screen }: FormProps): ReactElement {
+  const store = useStore();
+  const { finish, sheet, fraction, failure } = useStagedSheet(source, pageNumber);
+  // Once Save has been pressed, the form itself gives the cause.
+  const [isSubmitted, setSubmitted] = useState(false);
+  return (
+    <FormScreen
+      {...screen}
+      title="New drawing"
+      beforeSave={async () => setSubmitted(true)}
+      onSave={async (values) => addDrawing(store, projectId, await finish(), values)}
+      onSaved={(id) => router.replace(`/drawings/${id}`)}
+    >
+      {sheet ? (
+        <SheetPreview sheet={sheet} />
+      ) : (
+        <SheetUnderWay
+          fraction={fraction}
+          failure={failure && isSubmitted ? 'The drawing could not be prepared.' : failure}
+          onCancel={screen.onBack}
+        />
+      )}
+      <DrawingFields />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,93 @@
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { countOf, joinParts } from '@/domain/wording';
+import type { OpenPdf } from '@/platform/pdf-pages/types';
+import { layout } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+import { color, space, type } from '@/ui/tokens';
+
+import { PagePicture } from '../pdf-preview/page-picture';
+
+const NARROWEST_CELL = 170;
+/** Up to this many pages, scrolling is quicker than typing. */
+const SHORT_FILE = 24;
+
+interface Props {
+  pdf: OpenPdf;
+  fileName: string;
+  firstShown: number;
+  onChoose: (pageNumber: number) => void;
+}
+
+export function PagePicker({ pdf, fileName, firstShown, onChoose }: Props): ReactElement {
+  const { fontScale, scale } = useWindowDimensions();
+  const [width, setWidth] = useState(0);
+  const list = useRef<FlatList<number>>(null);
+  const pages = useMemo(() => Array.from({ length: pdf.pageCount }, (_, at) => at + 1), [pdf]);
+
+  const columns = Math.max(2, Math.min(5, Math.floor(width / NARROWEST_CELL)));
+  const cellWidth = width / columns;
+  const side = cellWidth - 2 * space.m;
+  const rowHeight = Math.ceil(cellWidth + type.label.lineHeight * fontScale + space.xs);
+  const rowOf = (page: number): number => Math.floor((page - 1) / columns);
+
+  function goTo(typed: string): void {
+    const page = Math.min(Number(typed), pdf.pageCount);
+    if (page >= 1)
+      list.current?.scrollToOffset({ offset: rowOf(page) * rowHeight, animated: false });
+  }
+
+  return (
+    <Screen title="Choose a page" subtitle={joinParts(countOf(pdf.pageCount, 'page'), fileName)}>
+      {pdf.pageCount > SHORT_FILE && (
+        <View style={[layout.column, layout.padded]}>
+          <TextField label="Go to page" inputMode="numeric" onChangeText={goTo} />
+        </View>
+      )}
+      <View style={styles.desk} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        {width > 0 && (
+          <FlatList
+            key={columns}
+            ref={list}
+            data={pages}
+            numColumns={columns}
+            keyExtractor={String}
+            getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
+            initialScrollIndex={pdf.pageCount > SHORT_FILE ? rowOf(firstShown) : 0}
+            initialNumToRender={4}
+            windowSize={5}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            renderItem={({ item: page }) => (
+              <Tappable
+                aria-label={`Page ${page}`}
+                onPress={() => onChoose(page)}
+                style={[styles.cell, { width: cellWidth, height: rowHeight }]}
+              >
+                <PagePicture
+                  pdf={pdf}
+                  pageNumber={page}
+                  box={{ width: side, height: side }}
+                  density={scale}
+                  alt=""
+                />
+                <Text variant="label" tone="action">
+                  Page {page}
+                </Text>
+              </Tappable>
+            )}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  desk: { flex: 1, backgroundColor: color.ground },
+  cell: { alignItems: 'center', justifyContent: 'center', gap: space.xs },
+});

@@ -1,0 +1,81 @@
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Sheet } from '@/domain/records';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { layout, Stack } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Progress } from '@/ui/progress';
+import { color, size, space } from '@/ui/tokens';
+
+import { StoredImage } from '../store/stored-image';
+import type { Staging } from './use-staged-sheet';
+
+const HEIGHT = 240;
+/** How much of the sheet's longer side a title block takes, at most. */
+const TITLE_BLOCK = 0.4;
+
+/** The sheet, or its bottom right corner, where the number and revision to type in are printed. */
+export function SheetPreview({ sheet }: { sheet: Sheet }): ReactElement {
+  const [isEnlarged, setEnlarged] = useState(false);
+  const aspectRatio = sheet.widthPx / sheet.heightPx;
+  const width = `${(100 / TITLE_BLOCK) * Math.min(1, aspectRatio ** 2)}%` as const;
+  return (
+    <View style={styles.frame}>
+      <StoredImage
+        path={sheet.imagePath}
+        alt="Preview of the drawing"
+        contentFit="contain"
+        style={isEnlarged ? [styles.corner, { width, aspectRatio }] : styles.whole}
+      />
+      <IconButton
+        label={isEnlarged ? 'Show the whole sheet' : 'Enlarge the title block'}
+        icon={isEnlarged ? ZoomOut : ZoomIn}
+        onPress={() => setEnlarged(!isEnlarged)}
+        style={styles.zoom}
+      />
+    </View>
+  );
+}
+
+/** Holds the preview's place while the sheet is being made. */
+export function SheetUnderWay({
+  fraction,
+  failure,
+  onCancel,
+}: Staging & { onCancel: () => void }): ReactElement {
+  return (
+    <Stack style={[styles.frame, layout.padded, styles.waiting]}>
+      {failure ? (
+        <Notice kind="error" message={failure} />
+      ) : (
+        <Progress label="Preparing the drawing" fraction={fraction} />
+      )}
+      <Button label="Cancel" onPress={onCancel} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    minHeight: HEIGHT,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: color.border,
+    backgroundColor: color.ground,
+  },
+  waiting: { justifyContent: 'center' },
+  whole: { flex: 1, margin: space.s },
+  corner: { position: 'absolute', right: 0, bottom: 0 },
+  zoom: {
+    position: 'absolute',
+    top: space.s,
+    left: space.s,
+    borderWidth: size.line,
+    borderColor: color.action,
+    backgroundColor: color.paper,
+  },
+});

@@ -1,0 +1,102 @@
+import { discardStaged, stageFile, stageStream } from '@/data/staged-files';
+import type { Store } from '@/data/store';
+import type { Sheet, StoredPath } from '@/domain/records';
+import type { PickedFile } from '@/platform/files/types';
+import type { OpenPdf, Size, Watch } from '@/platform/pdf-pages/types';
+
+import { shrinkPicture } from '../pictures/shrink-picture';
+import type { DrawingSource } from './drawing-source';
+
+const PIXELS_PER_POINT = 2;
+const LONGEST_SIDE = 4096;
+const THUMBNAIL_SIDE = 320;
+
+const square = (side: number): Size => ({ width: side, height: side });
+
+type Track = (staging: Promise<StoredPath>) => Promise<StoredPath>;
+
+async function sheetOfPicture(store: Store, file: PickedFile, track: Track): Promise<Sheet> {
+  const [image, thumbnail] = (
+    await shrinkPicture(file, [
+      // Finer than a photo, since JPEG smudges thin lines and small print.
+      { longestSide: LONGEST_SIDE, quality: 0.9 },
+      { longestSide: THUMBNAIL_SIDE, quality: 0.8 },
+    ])
+  ).copies;
+  return {
+    imagePath: await track(stageFile(store, 'drawings', 'jpg', image.bytes)),
+    thumbnailPath: await track(stageFile(store, 'drawings', 'jpg', thumbnail.bytes)),
+    pdfPath: null,
+    widthPx: image.widthPx,
+    heightPx: image.heightPx,
+    sourceType: 'image',
+    sourcePage: null,
+  };
+}
+
+async function sheetOfPage(
+  store: Store,
+  pdf: OpenPdf,
+  pageNumber: number,
+  track: Track,
+  { signal, onProgress }: Watch,
+): Promise<Sheet> {
+  let size = square(0);
+  let hasCopy = false;
+  const imagePath = await track(
+    stageStream(store, 'drawings', 'png', async (write) => {
+      const view = { pageNumber, within: square(LONGEST_SIDE), maxScale: PIXELS_PER_POINT };
+      size = await pdf.render({ ...view, format: 'png' }, { write, signal });
+    }),
+  );
+  onProgress?.(0.4);
+  const thumbnailPath = await track(
+    stageStream(store, 'drawings', 'jpg', async (write) => {
+      const view = { pageNumber, within: square(THUMBNAIL_SIDE) };
+      await pdf.render({ ...view, format: 'jpeg' }, { write, signal });
+    }),
+  );
+  onProgress?.(0.5);
+  const pdfPath = await track(
+    stageStream(store, 'drawings', 'pdf', async (write) => {
+      const onRead = (fraction: number): void => onProgress?.(0.5 + 0.4 * fraction);
+      hasCopy = await pdf.extract(pageNumber, { write, signal, onProgress: onRead });
+    }),
+  );
+  if (!hasCopy) await discardStaged(store, [pdfPath]);
+  return {
+    imagePath,
+    thumbnailPath,
+    pdfPath: hasCopy ? pdfPath : null,
+    widthPx: size.width,
+    heightPx: size.height,
+    sourceType: 'pdfPage',
+    sourcePage: pageNumber,
+  };
+}
+
+export const filesOf = ({ imagePath, thumbnailPath, pdfPath }: Sheet): StoredPath[] =>
+  pdfPath ? [imagePath, thumbnailPath, pdfPath] : [imagePath, thumbnailPath];
+
+/** Makes and stages the files of one drawing. When it fails or is cancelled, none is left. */
+export async function stageSheet(
+  store: Store,
+  { file, pdf }: DrawingSource,
+  pageNumber: number,
+  watch: Watch = {},
+): Promise<Sheet> {
+  const staged: StoredPath[] = [];
+  const track: Track = async (staging) => {
+    const path = await staging;
+    staged.push(path);
+    return path;
+  };
+  try {
+    return await (pdf
+      ? sheetOfPage(store, pdf, pageNumber, track, watch)
+      : sheetOfPicture(store, file, track));
+  } catch (error) {
+    await discardStaged(store, staged);
+    throw error;
+  }
+}

@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+
+import { describeFailure } from '@/domain/failures';
+import type { Sheet } from '@/domain/records';
+
+import { useStore } from '../store/store-context';
+import { useStagedFiles } from '../store/use-staged-files';
+import type { DrawingSource } from './drawing-source';
+import { filesOf, stageSheet } from './stage-sheet';
+
+export interface Staging {
+  sheet?: Sheet;
+  fraction?: number;
+  failure?: string;
+}
+
+/**
+ * Makes the sheet while the user fills in the form. `finish` waits for it, and after a failure
+ * tries again. The page is that of the first render.
+ */
+export function useStagedSheet(
+  source: DrawingSource,
+  pageNumber: number,
+): Staging & { finish: () => Promise<Sheet> } {
+  const store = useStore();
+  const hold = useStagedFiles();
+  const [staging, setStaging] = useState<Staging>({});
+  const [{ controller, finish }] = useState(() => {
+    const controller = new AbortController();
+    let attempt: Promise<Sheet> | undefined;
+    async function stage(): Promise<Sheet> {
+      setStaging({});
+      try {
+        const sheet = await stageSheet(store, source, pageNumber, {
+          signal: controller.signal,
+          onProgress: (fraction) => setStaging({ fraction }),
+        });
+        hold(...filesOf(sheet));
+        setStaging({ sheet });
+        return sheet;
+      } catch (error) {
+        attempt = undefined;
+        setStaging({ failure: describeFailure(error) });
+        throw error;
+      }
+    }
+    return { controller, finish: () => (attempt ??= stage()) };
+  });
+  useEffect(() => {
+    finish().catch(() => undefined);
+    return () => controller.abort();
+  }, [controller, finish]);
+  return { ...staging, finish };
+}

@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+
+import { describeFailure, Refusal } from '@/domain/failures';
+import type { StoredPath } from '@/domain/records';
+import { openPdf } from '@/platform/pdf-pages';
+import type { OpenPdf, Size } from '@/platform/pdf-pages/types';
+
+import { useStore } from '../store/store-context';
+
+type Opened = { pdf: OpenPdf; firstPage: Size } | { failure: string };
+
+/** Keeps a stored PDF open while the caller is mounted. Undefined while it opens. */
+export function useStoredPdf(path: StoredPath): Opened | undefined {
+  const { files } = useStore();
+  const [opened, setOpened] = useState<Opened>();
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    async function open(): Promise<Opened> {
+      const size = await files.size(path);
+      if (size === null) throw new Refusal('This file is no longer on this device.');
+      const readRange = (start: number, end: number): Promise<Uint8Array> =>
+        files.readRange(path, start, end);
+      const pdf = await openPdf({ size, readRange }, { signal });
+      if (signal.aborted) pdf.close();
+      else signal.addEventListener('abort', pdf.close);
+      return { pdf, firstPage: await pdf.measure(1) };
+    }
+    void open()
+      .catch((error: unknown) => ({ failure: describeFailure(error) }))
+      .then((result) => signal.aborted || setOpened(result));
+    return () => controller.abort();
+  }, [files, path]);
+  return opened;
+}

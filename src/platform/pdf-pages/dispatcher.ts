@@ -1,0 +1,149 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+
+import { Refusal } from '@/domain/failures';
+
+import type { Bridge, Fault, Order, TaskInput, TaskName, TaskResult } from './protocol';
+import type { ByteSource, Watch } from './types';
+
+export const CANNOT_OPEN = "This PDF can't be opened.";
+
+const FAULTS: Record<Fault, string> = {
+  password: `${CANNOT_OPEN} It needs a password. Ask for a copy without one.`,
+  damaged: `${CANNOT_OPEN} It is empty, damaged or not a PDF.`,
+  picture: `${CANNOT_OPEN} A picture on this page is damaged, or too large for this device.`,
+};
+
+const ENGINE_LOST = 'This device ran out of memory for the file. Close other apps and try again.';
+
+export interface JobOptions extends Watch {
+  onPiece?: (base64: string) => Promise<void> | void;
+}
+
+interface Pending extends JobOptions {
+  sourceId: number;
+  resolve(result: unknown): void;
+  reject(reason: unknown): void;
+}
+
+/** The app's end of the bridge: it holds the sources, and turns jobs into promises. */
+export class Dispatcher {
+  private readonly sources = new Map<number, ByteSource>();
+  private readonly jobs = new Map<number, Pending>();
+  private readonly listeners = new Set<() => void>();
+  private orders: Order[] = [];
+  private handOver?: (orders: Order[]) => void;
+  private lastId = 0;
+  private engineId: number | null = null;
+
+  /** Null while no engine is needed. A new number asks for a new engine. */
+  readonly wantedEngine = (): number | null => this.engineId;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** The system ended the web view. Open files stay open, and the next job starts another. */
+  readonly loseEngine = (): void => this.stopEngine(new Refusal(ENGINE_LOST));
+
+  readonly bridge: Bridge = {
+    takeOrders: () =>
+      new Promise((resolve) => {
+        this.handOver = resolve;
+        this.flush();
+      }),
+    read: async (sourceId, start, end) => {
+      try {
+        const source = this.sources.get(sourceId);
+        if (!source) throw new Error('The file is closed.');
+        return toBase64(await source.readRange(start, end));
+      } catch (error) {
+        this.failJobs(error, sourceId);
+        throw error;
+      }
+    },
+    deliver: async (jobId, piece) => {
+      try {
+        await this.jobs.get(jobId)?.onPiece?.(piece);
+      } catch (error) {
+        this.cancel(jobId, error);
+      }
+    },
+    advance: async (jobId, fraction) => this.jobs.get(jobId)?.onProgress?.(fraction),
+    finish: async (jobId, outcome) => {
+      const job = this.jobs.get(jobId);
+      this.jobs.delete(jobId);
+      if ('result' in outcome) job?.resolve(outcome.result);
+      else
+        job?.reject(Object.assign(new Refusal(FAULTS[outcome.fault]), { cause: outcome.detail }));
+    },
+  };
+
+  attach(source: ByteSource): number {
+    this.sources.set(++this.lastId, source);
+    return this.lastId;
+  }
+
+  detach(sourceId: number): void {
+    if (!this.sources.delete(sourceId)) return;
+    const reason = new Error('The file is closed.');
+    this.failJobs(reason, sourceId);
+    if (this.sources.size === 0) this.stopEngine(reason);
+    else this.send({ kind: 'close', sourceId });
+  }
+
+  run<Name extends TaskName>(
+    sourceId: number,
+    task: Name,
+    input: TaskInput<Name>,
+    options: JobOptions = {},
+  ): Promise<TaskResult<Name>> {
+    const jobId = ++this.lastId;
+    const cancel = (): void => this.cancel(jobId, new Error('Cancelled.'));
+    return new Promise<TaskResult<Name>>((resolve, reject) => {
+      const source = this.sources.get(sourceId);
+      if (!source || options.signal?.aborted) throw new Error('Cancelled.');
+      options.signal?.addEventListener('abort', cancel);
+      this.jobs.set(jobId, { ...options, sourceId, resolve, reject });
+      if (this.engineId === null) this.setEngine(jobId);
+      this.send({ kind: 'job', jobId, sourceId, sourceSize: source.size, task, input });
+    }).finally(() => options.signal?.removeEventListener('abort', cancel));
+  }
+
+  /** Fails whatever is under way with `reason`. */
+  stopEngine(reason: unknown): void {
+    this.failJobs(reason);
+    this.orders = [];
+    this.handOver = undefined;
+    this.setEngine(null);
+  }
+
+  private cancel(jobId: number, reason: unknown): void {
+    this.jobs.get(jobId)?.reject(reason);
+    if (this.jobs.delete(jobId)) this.send({ kind: 'cancel', jobId });
+  }
+
+  private failJobs(reason: unknown, ofSource?: number): void {
+    for (const [jobId, { sourceId }] of this.jobs) {
+      if (sourceId === (ofSource ?? sourceId)) this.cancel(jobId, reason);
+    }
+  }
+
+  private send(order: Order): void {
+    this.orders.push(order);
+    this.flush();
+  }
+
+  private flush(): void {
+    if (!this.handOver || this.orders.length === 0) return;
+    this.handOver(this.orders.splice(0));
+    this.handOver = undefined;
+  }
+
+  private setEngine(engineId: number | null): void {
+    this.engineId = engineId;
+    for (const listener of this.listeners) listener();
+  }
+}
+
+export const dispatcher = new Dispatcher();

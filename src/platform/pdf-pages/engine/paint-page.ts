@@ -1,0 +1,64 @@
+import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+import type { PageView } from '../types';
+import { blankCanvas } from './canvas';
+import { PictureLost } from './faults';
+
+const WHOLE = { x: 0, y: 0, width: 1, height: 1 };
+
+/** Not public in pdf.js, which is why its version is pinned. */
+interface RenderInternals {
+  _useRequestAnimationFrame: boolean;
+  operatorList: { fnArray: number[]; argsArray: string[][] };
+}
+
+/** pdf.js leaves out a picture that it cannot decode, and notes it as null. */
+function hasLostPicture(page: PDFPageProxy, { operatorList }: RenderInternals): boolean {
+  const isLost = (id: string): boolean =>
+    [page.objs, page.commonObjs].some((objects) => objects.has(id) && objects.get(id) === null);
+  return operatorList.fnArray.some(
+    (operator, at) => operator === OPS.dependency && operatorList.argsArray[at]?.some(isLost),
+  );
+}
+
+/** A view that is out of sight gets no animation frames and slow timers, but does get messages. */
+function afterOtherEvents(resume: () => void): void {
+  const { port1, port2 } = new MessageChannel();
+  port1.onmessage = () => {
+    port1.close();
+    resume();
+  };
+  port2.postMessage(null);
+}
+
+export async function paintPage(
+  page: PDFPageProxy,
+  { region = WHOLE, within, maxScale = Infinity }: Omit<PageView, 'pageNumber' | 'format'>,
+  signal: AbortSignal,
+): Promise<CanvasRenderingContext2D> {
+  signal.throwIfAborted();
+  const points = page.getViewport({ scale: 1 });
+  const [partWidth, partHeight] = [points.width * region.width, points.height * region.height];
+  const scale = Math.min(maxScale, within.width / partWidth, within.height / partHeight);
+  const context = blankCanvas({ width: partWidth * scale, height: partHeight * scale });
+  // Stretched by less than a pixel, so that a fraction of the picture is that fraction of the page.
+  const [pageWidth, pageHeight] = [
+    context.canvas.width / region.width,
+    context.canvas.height / region.height,
+  ];
+  const viewport = page.getViewport({ scale });
+  const [across, down] = [pageWidth / viewport.width, pageHeight / viewport.height];
+  const task = page.render({
+    canvas: null,
+    canvasContext: context,
+    viewport,
+    transform: [across, 0, 0, down, -region.x * pageWidth, -region.y * pageHeight],
+  });
+  const internals = task._internalRenderTask as unknown as RenderInternals;
+  internals._useRequestAnimationFrame = false;
+  task.onContinue = afterOtherEvents;
+  signal.addEventListener('abort', () => task.cancel());
+  await task.promise;
+  if (hasLostPicture(page, internals)) throw new PictureLost();
+  return context;
+}

@@ -1,0 +1,91 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import {
+  getDocument,
+  PDFDataRangeTransport,
+  PDFWorker,
+  VerbosityLevel,
+  type PDFDocumentProxy,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
+// eslint-disable-next-line import/no-unresolved -- metro.config.js resolves it
+import { files, worker as workerSource } from 'pdfjs-resources';
+
+import type { ByteSource } from '../types';
+
+const WORKER_URL = URL.createObjectURL(new Blob([workerSource], { type: 'text/javascript' }));
+
+class PackedFiles {
+  async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
+    const packed = files[filename];
+    if (!packed) throw new Error(`${filename} is not packed with the app.`);
+    return fromBase64(packed);
+  }
+}
+
+/** One open file. It has a worker of its own, so closing it frees all that it took. */
+export class Reading {
+  private opened?: { document: Promise<PDFDocumentProxy>; end(): void };
+  private lastTurn: Promise<unknown> = Promise.resolve();
+
+  constructor(readonly source: ByteSource) {}
+
+  get document(): Promise<PDFDocumentProxy> {
+    return (this.opened ??= this.open()).document;
+  }
+
+  /** One job at a time, which bounds the memory. A cancelled job gives up its turn at once. */
+  inTurn<Result>(work: () => Promise<Result>, signal: AbortSignal): Promise<Result> {
+    const turn = this.lastTurn.then(() => {
+      signal.throwIfAborted();
+      return new Promise<Result>((resolve, reject) => {
+        signal.addEventListener('abort', () => reject(signal.reason));
+        work().then(resolve, reject);
+      });
+    });
+    this.lastTurn = turn.catch(() => undefined);
+    return turn;
+  }
+
+  /** The next job opens the file again. */
+  close(): void {
+    this.opened?.end();
+    this.opened = undefined;
+  }
+
+  private open(): NonNullable<Reading['opened']> {
+    if (this.source.size === 0) throw new Error('The file is empty.');
+    const range = new PDFDataRangeTransport(this.source.size, null);
+    let isOpen = true;
+    range.requestDataRange = (start, end) =>
+      void this.source.readRange(start, end).then(
+        (bytes) => isOpen && range.onDataRange(start, bytes),
+        // The app has failed the jobs already, and pdf.js would wait for these bytes for ever.
+        () => isOpen && this.close(),
+      );
+    const port = new Worker(WORKER_URL);
+    const verbosity = VerbosityLevel.ERRORS;
+    const loading = getDocument({
+      range,
+      worker: PDFWorker.create({ port, verbosity }),
+      verbosity,
+      disableAutoFetch: true,
+      disableStream: true,
+      BinaryDataFactory: PackedFiles,
+      useWorkerFetch: false,
+      // The packed fonts give the same picture on every device.
+      useSystemFonts: false,
+      isEvalSupported: false,
+    });
+    return {
+      document: loading.promise,
+      end() {
+        isOpen = false;
+        // A worker that is stuck in a page never answers, so it is not waited for.
+        void loading
+          .destroy()
+          .catch(() => undefined)
+          .finally(() => port.terminate());
+        setTimeout(() => port.terminate(), 1000);
+      },
+    };
+  }
+}

@@ -1,0 +1,63 @@
+import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+import type { TaskInput, TaskName, TaskResult } from '../protocol';
+import { encodeCanvas } from './canvas';
+import { faithfulCopy } from './faithful-copy';
+import { paintPage } from './paint-page';
+import type { Reading } from './reading';
+
+export interface Work {
+  reading: Reading;
+  signal: AbortSignal;
+  advance(fraction: number): void;
+  send(bytes: Uint8Array): Promise<void>;
+}
+
+/** Lets go of the page's decoded pictures afterwards, so that memory stays flat in a long file. */
+async function withPage<Result>(
+  { reading }: Work,
+  pageNumber: number,
+  act: (page: PDFPageProxy) => Promise<Result>,
+): Promise<Result> {
+  const page = await (await reading.document).getPage(pageNumber);
+  return act(page).finally(() => page.cleanup());
+}
+
+const TASKS: {
+  [Name in TaskName]: (input: TaskInput<Name>, work: Work) => Promise<TaskResult<Name>>;
+} = {
+  async countPages(_, { reading }) {
+    const { numPages } = await reading.document;
+    if (numPages < 1) throw new Error('The file has no pages.');
+    return numPages;
+  },
+
+  measure: (pageNumber, work) =>
+    withPage(work, pageNumber, async (page) => {
+      const { width, height } = page.getViewport({ scale: 1 });
+      return { width, height };
+    }),
+
+  render: (view, work) =>
+    withPage(work, view.pageNumber, async (page) => {
+      const context = await paintPage(page, view, work.signal);
+      const { width, height } = context.canvas;
+      await work.send(await encodeCanvas(context, view.format));
+      return { width, height };
+    }),
+
+  extract: (pageNumber, work) =>
+    withPage(work, pageNumber, async (page) => {
+      const copy = await faithfulCopy(page, work);
+      if (copy) await work.send(copy);
+      return copy !== null;
+    }),
+};
+
+export function runTask<Name extends TaskName>(
+  task: Name,
+  input: TaskInput<Name>,
+  work: Work,
+): Promise<TaskResult<Name>> {
+  return TASKS[task](input, work);
+}

@@ -1,0 +1,33 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+
+import { dispatcher, type JobOptions } from './dispatcher';
+import type { ByteSource, OpenPdf, Output, Watch } from './types';
+
+const writingTo = ({ write, ...watch }: Output): JobOptions => ({
+  ...watch,
+  onPiece: (piece) => write(fromBase64(piece)),
+});
+
+/** Rejects with a `Refusal` that names the cause. The caller closes what it opens. */
+export async function openPdf(source: ByteSource, watch?: Watch): Promise<OpenPdf> {
+  const id = dispatcher.attach(source);
+  const close = (): void => dispatcher.detach(id);
+  try {
+    return {
+      pageCount: await dispatcher.run(id, 'countPages', null, watch),
+      measure: (pageNumber) => dispatcher.run(id, 'measure', pageNumber),
+      render: (view, output) => dispatcher.run(id, 'render', view, writingTo(output)),
+      async picture(view, options) {
+        let uri = `data:image/${view.format};base64,`;
+        const onPiece = (piece: string): void => void (uri += piece);
+        const size = await dispatcher.run(id, 'render', view, { ...options, onPiece });
+        return { ...size, uri };
+      },
+      extract: (pageNumber, output) => dispatcher.run(id, 'extract', pageNumber, writingTo(output)),
+      close,
+    };
+  } catch (error) {
+    close();
+    throw error;
+  }
+}

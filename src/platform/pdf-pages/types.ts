@@ -1,0 +1,54 @@
+import type { FileWriter, PickedFile } from '../files/types';
+
+/** Anything that can be read in parts: a picked file, or one in the file store. */
+export type ByteSource = Pick<PickedFile, 'size' | 'readRange'>;
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Fractions of the page as the user sees it, from its top left. */
+export interface Region extends Size {
+  x: number;
+  y: number;
+}
+
+export interface PageView {
+  /** From 1. */
+  pageNumber: number;
+  /** The whole page by default. */
+  region?: Region;
+  /** In pixels. The picture is as large as fits this box. */
+  within: Size;
+  /** In pixels per point, where the picture should be smaller than the box allows. */
+  maxScale?: number;
+  /** Both are opaque: a PNG has no alpha channel. */
+  format: 'png' | 'jpeg';
+}
+
+export interface Watch {
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
+}
+
+export interface Output extends Watch {
+  write: FileWriter['write'];
+}
+
+/** A PDF that is open for reading. Pages are rotated and cropped, with their annotations drawn. */
+export interface OpenPdf {
+  pageCount: number;
+  /** In points. */
+  measure(pageNumber: number): Promise<Size>;
+  /** Writes an image file, and gives its size in pixels. */
+  render(view: PageView, output: Output): Promise<Size>;
+  /** The same image as a data address, for showing. */
+  picture(view: PageView, watch?: Watch): Promise<Size & { uri: string }>;
+  /**
+   * Writes one page as a PDF of its own. Writes nothing and gives false where the copy would
+   * not look like the page.
+   */
+  extract(pageNumber: number, output: Output): Promise<boolean>;
+  close(): void;
+}
