@@ -15,6 +15,7 @@ const FAR = 60;
 
 const CLEARANCE = 3;
 const LEADER_SAMPLE = 6;
+const CLUSTER = 12;
 const NEIGHBOURHOOD = 48;
 const NEIGHBOURS_HEEDED = 12;
 const NO_SIZE = { width: 0, height: 0 };
@@ -88,6 +89,11 @@ export class BalloonRoom {
     for (const point of this.along(dot, balloon)) this.leaders.add(point);
   }
 
+  /** How many dots are on or right beside this one. */
+  crowdAt(dot: Point): number {
+    return this.neighbours(dot, CLUSTER * this.scale).size;
+  }
+
   meetsBalloon(shape: Box): boolean {
     return this.meets(this.balloons, shape);
   }
@@ -114,14 +120,19 @@ export class BalloonRoom {
     });
   }
 
-  /** Pointing out of a cluster keeps its leaders from crossing. */
-  private awayFromNeighbours(dot: Point): number {
-    const reach = NEIGHBOURHOOD * this.scale;
+  private neighbours(dot: Point, reach: number): Set<Box> {
     const near = new Set<Box>();
     this.dots.some({ ...dot, ...NO_SIZE }, reach, (other) => {
       if (gapTo(other, dot) < reach) near.add(other);
       return near.size > NEIGHBOURS_HEEDED;
     });
+    return near;
+  }
+
+  /** Pointing out of a cluster keeps its leaders from crossing. */
+  private awayFromNeighbours(dot: Point): number {
+    const cluster = this.neighbours(dot, CLUSTER * this.scale);
+    const near = cluster.size > 1 ? cluster : this.neighbours(dot, NEIGHBOURHOOD * this.scale);
     const away = { x: 0, y: 0 };
     for (const other of near) {
       away.x += dot.x - centreOf(other).x;

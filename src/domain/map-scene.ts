@@ -19,6 +19,8 @@ export const OVERSCAN = 160;
 const AREA_PER_BALLOON = 5000;
 const FEWEST_BALLOONS = 30;
 const MOST_BALLOONS = 80;
+/** Along the window's top and bottom, where hints and buttons float. */
+const BUTTON_STRIP = 72;
 
 /** Half a gloved fingertip. */
 export const REACH = 28;
@@ -72,7 +74,10 @@ export function composeScene<Weld extends Pinnable>(
   if (featured && !chosen.includes(featured)) chosen.unshift(featured);
 
   // The desk around a small sheet is room too. It does not depend on the pan, so balloons stay put.
-  const desk = { width: Math.max(width, seen.width), height: Math.max(height, seen.height) };
+  const desk = {
+    width: Math.max(width, seen.width),
+    height: Math.max(height, seen.height - 2 * BUTTON_STRIP),
+  };
   const laidOut = layOutPins(chosen, sheet, { prefix, bounds: boxAround(centreOf(sheet), desk) });
   const pins = laidOut.pins.filter((pin) => !pin.isCrowded || pin.weld === featured);
   const shown = new Set(pins.map(({ weld }) => weld));

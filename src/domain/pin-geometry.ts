@@ -68,17 +68,25 @@ export function layOutPins<Weld extends Pinnable>(
   );
 
   // Dragged balloons go first, and yield only to one another.
-  const dragged = placed.map(({ weld, dot, shape }) => {
-    const place = balloonPlace(weld);
-    const balloon = place && room.chosen(dot, shape, pointOn(sheet, place));
-    if (!balloon || room.meetsBalloon(balloon)) return null;
+  const balloons = new Map<Weld, Box>();
+  const give = ({ weld, dot }: (typeof placed)[number], balloon: Box | null): void => {
+    if (!balloon || room.meetsBalloon(balloon)) return;
     room.take(dot, balloon);
-    return balloon;
-  });
+    balloons.set(weld, balloon);
+  };
+  for (const each of placed) {
+    const place = balloonPlace(each.weld);
+    if (place) give(each, room.chosen(each.dot, each.shape, pointOn(sheet, place)));
+  }
+  // Then those in clusters, which have the fewest places to choose from.
+  const waiting = placed
+    .filter(({ weld }) => !balloons.has(weld))
+    .map((each, index) => ({ each, index, crowd: room.crowdAt(each.dot) }))
+    .sort((a, b) => b.crowd - a.crowd || a.index - b.index);
+  for (const { each } of waiting) give(each, room.free(each.dot, each.shape));
 
-  const pins = placed.map(({ weld, text, dot, shape }, index): Pin<Weld> => {
-    const found = dragged[index] ?? room.free(dot, shape);
-    if (found && !dragged[index]) room.take(dot, found);
+  const pins = placed.map(({ weld, text, dot, shape }): Pin<Weld> => {
+    const found = balloons.get(weld);
     const balloon = found ?? room.nearest(dot, shape);
     const onBalloon = ({ x, y }: Point): Point => ({ x: balloon.x + x, y: balloon.y + y });
     return {

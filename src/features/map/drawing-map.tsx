@@ -11,7 +11,6 @@ import { layout } from '@/ui/layout';
 import { useWithinLimit } from '../paywall/use-within-limit';
 import type { Statuses } from '../statuses/use-statuses';
 import { Legend } from './legend';
-import { MapBar } from './map-bar';
 import { MapWindow } from './map-window';
 import { behaviourOf } from './modes/behaviour-of';
 import { BROWSE, type MapTools, type Mode } from './modes/mode';
@@ -90,7 +89,6 @@ export function DrawingMap({
         {...{ drawing, welds, statuses, prefix, camera, view, behaviour }}
         featuredId={behaviour.featuredId ?? openId ?? showId ?? null}
       />
-      <MapBar>{behaviour.bar}</MapBar>
       {choice && <WeldChooser {...choice} statuses={statuses} onClose={() => setChoice(null)} />}
     </View>
   );

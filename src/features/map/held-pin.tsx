@@ -12,7 +12,7 @@ import { leaderEnd } from '@/domain/pin-shape';
 import { boxAround, pointOn, type Box, type Point } from '@/domain/plane';
 import type { StatusLabel, Weld } from '@/domain/records';
 
-import { Balloon, leaderTransform, PinDot, pinStyles } from './pin-parts';
+import { Balloon, leaderTransform, PinDot, pinStyles, TOP_PIN } from './pin-parts';
 
 const ORIGIN = { x: 0, y: 0 };
 
@@ -50,7 +50,7 @@ export function HeldPin({
   const atDot = useAnimatedStyle(() => shiftTo(now.get().dot));
   const atBalloon = useAnimatedStyle(() => shiftTo(now.get().balloon));
   return (
-    <View aria-hidden style={pinStyles.anchor}>
+    <View aria-hidden style={[pinStyles.anchor, { zIndex: TOP_PIN }]}>
       <Animated.View style={[pinStyles.leader, atLeader]} />
       <Animated.View style={[pinStyles.anchor, atDot]}>
         <PinDot at={ORIGIN} code="in hand" />

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { prefixNote } from '@/domain/pin-text';
 import type { Id, Weld } from '@/domain/records';
 import { Row } from '@/ui/layout';
 import { StatusDot } from '@/ui/status-badge';
@@ -35,7 +34,7 @@ export const Legend = memo(function Legend({ welds, statuses, prefix }: Props): 
       ))}
       {prefix !== '' && (
         <Text variant="small" tone="inkSoft" maxFontSizeMultiplier={LARGEST_TEXT}>
-          {prefixNote(prefix)}
+          Pins omit “{prefix}”
         </Text>
       )}
     </View>

@@ -1,30 +1,23 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
-import Scan from 'lucide-react-native/icons/scan';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Stage } from '@/domain/map-view';
-import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
 
 import type { Behaviour } from './modes/mode';
-import type { Camera } from './use-camera';
 
-const ZOOM_STEP = 2;
 const CROSSHAIR_SIDE = 96;
 /** Open in the middle, so that the joint shows. */
 const CROSSHAIR = 'M48 3V42M48 54V93M3 48H42M54 48H93M48 24A24 24 0 0 1 48 72A24 24 0 0 1 48 24';
 
-interface Props extends Pick<Behaviour, 'hint' | 'hasCrosshair' | 'offer'> {
-  stage: Stage;
-  camera: Camera;
+interface Props extends Pick<Behaviour, 'hint' | 'hasCrosshair'> {
+  /** Buttons along the bottom edge. */
+  children: ReactNode;
 }
 
 /** What floats over the drawing. Only its buttons take a touch. */
-export function MapOverlay({ hint, hasCrosshair, offer, stage, camera }: Props): ReactElement {
+export function MapOverlay({ hint, hasCrosshair, children }: Props): ReactElement {
   return (
     <>
       {hasCrosshair && (
@@ -50,18 +43,7 @@ export function MapOverlay({ hint, hasCrosshair, offer, stage, camera }: Props):
           </View>
         )}
       </View>
-      <View style={styles.bottom}>
-        <View style={styles.offer}>{offer}</View>
-        <View style={styles.zoom}>
-          <IconButton
-            label="Zoom out"
-            icon={Minus}
-            onPress={() => camera.zoomBy(stage, 1 / ZOOM_STEP)}
-          />
-          <IconButton label="Fit drawing" icon={Scan} onPress={camera.fit} />
-          <IconButton label="Zoom in" icon={Plus} onPress={() => camera.zoomBy(stage, ZOOM_STEP)} />
-        </View>
-      </View>
+      <View style={styles.bottom}>{children}</View>
     </>
   );
 }
@@ -85,13 +67,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.s,
     pointerEvents: 'box-none',
-  },
-  offer: { flexShrink: 1 },
-  zoom: {
-    flexDirection: 'row',
-    borderWidth: size.line,
-    borderColor: color.border,
-    borderRadius: size.radius,
-    backgroundColor: color.paper,
   },
 });

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { balloonShape, leaderEnd } from '@/domain/pin-shape';
-import { grown } from '@/domain/plane';
+import { distance, grown } from '@/domain/plane';
 import type { Id, StatusLabel } from '@/domain/records';
 import { weldName } from '@/domain/wording';
 import { size } from '@/ui/tokens';
 
-import { Balloon, leaderTransform, PinDot, pinStyles, rounded } from './pin-parts';
+import { Balloon, leaderTransform, PinDot, pinStyles, rounded, TOP_PIN } from './pin-parts';
 
 const ACTIVATE = [{ name: 'activate' }];
 
@@ -41,6 +41,9 @@ export const MapPin = memo(function MapPin(props: Props): ReactElement {
   const target = grown({ x: offsetX, y: offsetY, width, height }, margin);
   const dot = { x: -target.x, y: -target.y };
   const balloon = { x: margin, y: margin, width, height };
+  const end = leaderEnd(balloon, dot);
+  // A long leader passes under the balloons nearer in, not across their text.
+  const zIndex = Math.max(1, TOP_PIN - Math.round(distance(dot, end)));
   // In a browser, a click that no pointer made has a count of 0.
   const keyboard = { onClick: ({ detail }: { detail?: number }) => detail === 0 && onActivate(id) };
   return (
@@ -52,10 +55,10 @@ export const MapPin = memo(function MapPin(props: Props): ReactElement {
       aria-current={props.isFeatured || undefined}
       accessibilityActions={ACTIVATE}
       onAccessibilityAction={() => onActivate(id)}
-      style={[rounded(target), props.isHeld && styles.leftBehind, position]}
+      style={[rounded(target), { zIndex }, props.isHeld && styles.leftBehind, position]}
     >
       <View style={pinStyles.anchor}>
-        <View style={[pinStyles.leader, leaderTransform(dot, leaderEnd(balloon, dot))]} />
+        <View style={[pinStyles.leader, leaderTransform(dot, end)]} />
         <PinDot at={dot} code={code} />
         <Balloon at={balloon} text={text} status={status} isFeatured={props.isFeatured} />
       </View>

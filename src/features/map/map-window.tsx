@@ -1,19 +1,21 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { composeScene } from '@/domain/map-scene';
 import { stageFor, type MapView, type Stage } from '@/domain/map-view';
 import { pinPlace } from '@/domain/pin-arrangement';
 import type { Size } from '@/domain/plane';
 import type { Drawing, Id, Weld } from '@/domain/records';
-import { color } from '@/ui/tokens';
+import { color, size } from '@/ui/tokens';
 
 import type { Statuses } from '../statuses/use-statuses';
+import { MapBar } from './map-bar';
 import { MapOverlay } from './map-overlay';
 import { MapSurface } from './map-surface';
 import type { Behaviour } from './modes/mode';
 import type { Camera } from './use-camera';
 import { useSteadyCallback } from './use-steady-callback';
+import { ZoomButtons } from './zoom-buttons';
 
 const CROWDED = 'Zoom in to read the weld IDs.';
 
@@ -28,7 +30,7 @@ interface Props {
   featuredId: Id | null;
 }
 
-/** The desk that the drawing lies on. */
+/** The desk that the drawing lies on, and its buttons. They float only where the bar is too narrow. */
 export function MapWindow(props: Props): ReactElement {
   const [frame, setFrame] = useState<Size | null>(null);
   const { widthPx, heightPx } = props.drawing;
@@ -36,21 +38,30 @@ export function MapWindow(props: Props): ReactElement {
     () => frame && stageFor(frame, { width: widthPx, height: heightPx }),
     [frame, widthPx, heightPx],
   );
+  const measure = ({ nativeEvent }: LayoutChangeEvent): void => {
+    const { width, height } = nativeEvent.layout;
+    const isNew = width !== frame?.width || height !== frame.height;
+    // In a browser, a screen behind another measures nothing.
+    if (isNew && width > 0 && height > 0) setFrame({ width, height });
+  };
+  const { camera, behaviour } = props;
+  const fitsInBar = frame !== null && frame.width >= size.column;
+  const buttons = stage && (
+    <>
+      {(behaviour.offer || !fitsInBar) && <View style={styles.offer}>{behaviour.offer}</View>}
+      <ZoomButtons stage={stage} camera={camera} />
+    </>
+  );
   return (
-    <View
-      style={styles.desk}
-      onLayout={({
-        nativeEvent: {
-          layout: { width, height },
-        },
-      }) => {
-        // In a browser, a screen behind another measures nothing.
-        const isNew = width !== frame?.width || height !== frame.height;
-        if (isNew && width > 0 && height > 0) setFrame({ width, height });
-      }}
-    >
-      {stage && <StagedMap {...props} stage={stage} />}
-    </View>
+    <>
+      <View style={styles.desk} onLayout={measure}>
+        {stage && <StagedMap {...props} stage={stage} floating={!fitsInBar && buttons} />}
+      </View>
+      <MapBar>
+        {fitsInBar && buttons}
+        {behaviour.bar}
+      </MapBar>
+    </>
   );
 }
 
@@ -59,8 +70,9 @@ function StagedMap({
   prefix,
   view,
   behaviour,
+  floating,
   ...shown
-}: Props & { stage: Stage }): ReactElement {
+}: Props & { stage: Stage; floating: ReactNode }): ReactElement {
   const { stage, camera, featuredId } = shown;
   const featured = welds.find(({ id }) => id === featuredId);
   const scene = useMemo(
@@ -79,9 +91,14 @@ function StagedMap({
   return (
     <>
       <MapSurface {...shown} scene={scene} input={behaviour.input} />
-      <MapOverlay {...behaviour} hint={hint} stage={stage} camera={camera} />
+      <MapOverlay hint={hint} hasCrosshair={behaviour.hasCrosshair}>
+        {floating}
+      </MapOverlay>
     </>
   );
 }
 
-const styles = StyleSheet.create({ desk: { flex: 1, backgroundColor: color.ground } });
+const styles = StyleSheet.create({
+  desk: { flex: 1, backgroundColor: color.ground },
+  offer: { flexShrink: 1, flexDirection: 'row' },
+});

@@ -10,9 +10,14 @@ import { inkOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/status-mark
 import { color, font } from '@/ui/tokens';
 
 const LINE_HEIGHT = 20;
-const LEADER_WIDTH = PIN.outline + 2 * PIN.halo;
+/** A whole number, since browsers round a border's width down. */
+const LEADER_HALO = 1;
+const LEADER_WIDTH = PIN.outline + 2 * LEADER_HALO;
 const LEADER_LENGTH = 64;
 const RING = 4;
+
+/** The stacking order that no pin at rest reaches. */
+export const TOP_PIN = 500;
 
 function placed({ x, y, width, height }: Box): ViewStyle {
   return { position: 'absolute', left: x, top: y, width, height };
@@ -63,11 +68,7 @@ export function Balloon({ at, text, status, isFeatured }: BalloonProps): ReactEl
     <>
       {isFeatured && <View style={[rounded(grown(box, PIN.halo + RING)), pinStyles.ring]} />}
       <View style={[rounded(box), pinStyles.balloon, { backgroundColor: status.colorHex }]} />
-      <Text
-        allowFontScaling={false}
-        numberOfLines={1}
-        style={[pinStyles.text, line, { color: ink }]}
-      >
+      <Text allowFontScaling={false} style={[pinStyles.text, line, { color: ink }]}>
         {text}
       </Text>
       <Svg
@@ -99,8 +100,8 @@ export const pinStyles = StyleSheet.create({
       width: LEADER_LENGTH,
       height: LEADER_WIDTH,
     }),
-    borderTopWidth: PIN.halo,
-    borderBottomWidth: PIN.halo,
+    borderTopWidth: LEADER_HALO,
+    borderBottomWidth: LEADER_HALO,
     borderColor: color.paper,
     backgroundColor: color.ink,
   },

@@ -1,0 +1,33 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import Scan from 'lucide-react-native/icons/scan';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Stage } from '@/domain/map-view';
+import { IconButton } from '@/ui/icon-button';
+import { color, size } from '@/ui/tokens';
+
+import type { Camera } from './use-camera';
+
+const STEP = 2;
+
+export function ZoomButtons({ stage, camera }: { stage: Stage; camera: Camera }): ReactElement {
+  return (
+    <View style={styles.group}>
+      <IconButton label="Zoom out" icon={Minus} onPress={() => camera.zoomBy(stage, 1 / STEP)} />
+      <IconButton label="Fit drawing" icon={Scan} onPress={camera.fit} />
+      <IconButton label="Zoom in" icon={Plus} onPress={() => camera.zoomBy(stage, STEP)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {
+    flexDirection: 'row',
+    borderWidth: size.line,
+    borderColor: color.border,
+    borderRadius: size.radius,
+    backgroundColor: color.paper,
+  },
+});
