@@ -35,7 +35,10 @@ test('leaving a changed form asks first', async ({ page }) => {
 test('the browser’s own Back asks first too', async ({ page }) => {
   await press(page, 'Create project');
   await fill(page, { 'Project name': 'Half typed' });
-  await page.goBack();
+  // Not page.goBack(), which waits for a navigation that must not happen.
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1]!.id });
   await answer(page, 'Keep editing');
   await expect(field(page, 'Project name')).toHaveValue('Half typed');
 });

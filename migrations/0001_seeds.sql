@@ -1,5 +1,5 @@
 INSERT INTO `status_labels` (`id`, `name`, `colorHex`, `mark`, `sortOrder`) VALUES
-	('pending', 'Pending', '#E5E7EB', 'ring', 1),
+	('pending', 'Pending', '#E5E7EB', 'dots', 1),
 	('accepted', 'Accepted', '#007A5E', 'tick', 2),
 	('rejected', 'Rejected', '#8B0000', 'cross', 3),
 	('repair-required', 'Repair required', '#E68A00', 'exclamation', 4),

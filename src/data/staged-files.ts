@@ -29,7 +29,7 @@ export function stageNamedStream(
 }
 
 async function stageAt(store: Store, path: StoredPath, produce: Produce): Promise<StoredPath> {
-  await store.write((db) => holdFile(db, path));
+  await store.writeUnseen((db) => holdFile(db, path));
   let writer: FileWriter | undefined;
   try {
     writer = await store.files.create(path);
@@ -55,5 +55,5 @@ export function stageFile(
 /** Safe to call after a save, since a file that a record names is kept. Never rejects. */
 export async function discardStaged(store: Store, paths: readonly StoredPath[]): Promise<void> {
   if (paths.length === 0) return;
-  await store.write((db) => releaseFiles(db, paths)).catch(() => undefined);
+  await store.writeUnseen((db) => releaseFiles(db, paths)).catch(() => undefined);
 }

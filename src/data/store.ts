@@ -26,6 +26,8 @@ export interface Store extends Omit<StoreServices, 'connection'> {
   read<Result>(query: (db: Db) => Promise<Result>): Promise<Result>;
   /** One transaction. Files that it leaves without a record are removed afterwards. */
   write<Result>(change: (db: Db) => Promise<Result>): Promise<Result>;
+  /** A `write` that changes nothing a screen shows, so none reads again. */
+  writeUnseen: Store['write'];
 }
 
 function databaseOver(connection: SqlConnection): Db {
@@ -49,18 +51,15 @@ export async function openStore({ connection, ...services }: StoreServices): Pro
     return turn;
   }
 
-  const store: Store = {
-    ...services,
-    read: (query) => takeTurn(() => query(db)),
-    write: (change) =>
-      takeTurn(async () => {
-        const result = await inTransaction(connection, () => change(db));
-        // The change is saved whatever happens here; the next sweep finishes the job.
-        await sweepFiles(db, services.files).catch(() => undefined);
-        return result;
-      }),
-  };
+  const write: Store['write'] = (change) =>
+    takeTurn(async () => {
+      const result = await inTransaction(connection, () => change(db));
+      // The change is saved whatever happens here; the next sweep finishes the job.
+      await sweepFiles(db, services.files).catch(() => undefined);
+      return result;
+    });
+
   // A full disk must not keep the records from opening.
-  await store.write(releaseAllFiles).catch(() => undefined);
-  return store;
+  await write(releaseAllFiles).catch(() => undefined);
+  return { ...services, read: (query) => takeTurn(() => query(db)), write, writeUnseen: write };
 }

@@ -1,5 +1,6 @@
 /** Stroked SVG paths in a 10 × 10 box, so that colour is never a status's only cue. */
 export const STATUS_MARKS = {
+  dots: 'M1.8 5L1.9 5M4.95 5L5.05 5M8.1 5L8.2 5',
   ring: 'M5 2.2A2.8 2.8 0 0 1 5 7.8A2.8 2.8 0 0 1 5 2.2Z',
   tick: 'M1.8 5.4L4.1 7.6L8.2 2.7',
   cross: 'M2.4 2.4L7.6 7.6M7.6 2.4L2.4 7.6',

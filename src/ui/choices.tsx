@@ -83,7 +83,7 @@ export function Choices<Value extends string | number>({
 
 const styles = StyleSheet.create({
   // Beside the label, so that the form does not jump when it appears.
-  clear: { position: 'absolute', right: -space.m, top: -space.xl, paddingTop: space.l },
+  clear: { position: 'absolute', right: -space.m, top: -space.xxl, paddingTop: space.xl },
   group: { gap: space.s },
   compact: { flexDirection: 'row', flexWrap: 'wrap' },
   choice: {

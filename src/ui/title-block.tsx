@@ -6,7 +6,8 @@ import { color, space } from './tokens';
 
 export type Fact = readonly [label: string, value: string | null | undefined];
 
-const LONG_VALUE = 28;
+/** More characters than half a phone's width holds. */
+const LONG = 18;
 
 /** Facts in ruled cells, like the corner of a drawing. Empty ones are left out. */
 export function TitleBlock({ facts }: { facts: readonly Fact[] }): ReactElement | null {
@@ -15,7 +16,10 @@ export function TitleBlock({ facts }: { facts: readonly Fact[] }): ReactElement 
   return (
     <View style={styles.block}>
       {filled.map(([label, value], index) => (
-        <View key={index} style={[styles.cell, (value?.length ?? 0) > LONG_VALUE && styles.wide]}>
+        <View
+          key={index}
+          style={[styles.cell, Math.max(label.length, value?.length ?? 0) > LONG && styles.wide]}
+        >
           <Text variant="caption" tone="inkSoft">
             {label}
           </Text>

@@ -11,13 +11,13 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-/** The same store, with every screen refreshed after each write. */
+/** The same store, with each write done only once the screens have read its result. */
 export function refreshing(store: Store, client: QueryClient): Store {
   return {
     ...store,
     async write(change) {
       const result = await store.write(change);
-      void client.invalidateQueries();
+      await client.invalidateQueries();
       return result;
     },
   };

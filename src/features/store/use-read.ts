@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useNavigationState, useRoute } from 'expo-router/react-navigation';
 
 import type { Db } from '@/data/store';
 
@@ -13,19 +13,22 @@ function keyOf(query: unknown): number {
 }
 
 /**
- * The live result of a query from `src/data`; undefined until first read. A screen behind
- * another keeps its result, and reads again when it comes back.
+ * The live result of a query from `src/data`; undefined until first read. The screen in front and
+ * the one that Back leads to stay current; those further behind catch up as they come nearer.
  */
 export function useRead<Args extends unknown[], Result>(
   query: (db: Db, ...args: Args) => Promise<Result>,
   ...args: Args
 ): Result | undefined {
   const store = useStore();
-  const isFocused = useIsFocused();
+  const { key } = useRoute();
+  const isNear = useNavigationState(({ routes }) =>
+    routes.slice(0, -2).every((route) => route.key !== key),
+  );
   return useQuery({
     queryKey: [keyOf(query), ...args],
     queryFn: () => store.read((db) => query(db, ...args)),
-    enabled: (cached) => isFocused || cached.state.data === undefined,
+    enabled: (cached) => isNear || cached.state.data === undefined,
     throwOnError: true,
   }).data;
 }
