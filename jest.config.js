@@ -39,6 +39,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/src/**/*.test.ts'],
       moduleNameMapper: SOURCE,
+      transformIgnorePatterns: ['/node_modules/(?!expo-iap/|expo/virtual/)'],
     },
     phone('ios'),
     phone('android'),

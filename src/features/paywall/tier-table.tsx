@@ -7,8 +7,8 @@ import { color, space } from '@/ui/tokens';
 
 const ROWS = [
   ['projects', 'Projects', FREE_LIMITS.projects, 'No limit'],
-  ['drawings', 'Drawings a project', FREE_LIMITS.drawings, 'No limit'],
-  ['welds', 'Welds a project', FREE_LIMITS.welds, 'No limit'],
+  ['drawings', 'Drawings per project', FREE_LIMITS.drawings, 'No limit'],
+  ['welds', 'Welds per project', FREE_LIMITS.welds, 'No limit'],
   ['inspectors', 'Inspector profiles', FREE_LIMITS.inspectors, 'No limit'],
   ['branding', 'Your logo, no app credit', 'No', 'Yes'],
 ] as const;

@@ -29,14 +29,21 @@ const PLAY_TERMS: Terms = {
   url: 'https://play.google.com/about/play-terms/',
 };
 
-/** Before every call: Play drops its connection when it updates, and a second one costs nothing. */
-async function connect(): Promise<void> {
-  await requireNetwork();
-  if (!(await initConnection())) throw new Error(STORE_UNAVAILABLE);
-}
-
 /** The App Store or Google Play, through expo-iap. */
 export function storeBilling(): Billing {
+  let onChange: (() => Promise<void>) | undefined;
+  let listening: unknown;
+
+  /** Before every call: Play drops its connection when it updates, and a second costs nothing. */
+  async function connect(): Promise<void> {
+    await requireNetwork();
+    // First, because connecting delivers whatever was left unfinished.
+    listening ??= purchaseUpdatedListener(
+      (purchase) => void finish(purchase).then(() => onChange?.()),
+    );
+    if (!(await initConnection())) throw new Error(STORE_UNAVAILABLE);
+  }
+
   return {
     terms: Platform.OS === 'ios' ? APP_STORE_TERMS : PLAY_TERMS,
     offers: () => connect().then(fetchOffers),
@@ -67,8 +74,8 @@ export function storeBilling(): Billing {
         skuAndroid: PRODUCT_IDS[plan],
         packageNameAndroid: Constants.expoConfig?.android?.package,
       }),
-    watch(onChange) {
-      purchaseUpdatedListener((purchase) => void finish(purchase).then(() => onChange()));
+    watch(listener) {
+      onChange = listener;
     },
   };
 }
