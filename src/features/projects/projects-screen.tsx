@@ -11,6 +11,7 @@ import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 
 import { useWithinLimit } from '../paywall/use-within-limit';
+import { OpenSampleButton } from '../sample/open-sample-button';
 import { useStatuses } from '../statuses/use-statuses';
 import { useRead } from '../store/use-read';
 import { ProjectCard } from './project-card';
@@ -58,6 +59,7 @@ export function ProjectsScreen(): ReactElement {
           {projects.map((project) => (
             <ProjectCard key={project.id} project={project} statuses={statuses} />
           ))}
+          {!projects.some((project) => project.isSample) && <OpenSampleButton />}
         </ScrollBody>
       )}
     </Screen>

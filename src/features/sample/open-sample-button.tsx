@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { useState, type ReactElement } from 'react';
+
+import { createSampleProject } from '@/data/commands/sample-project';
+import { Button } from '@/ui/button';
+
+import { useStore } from '../store/store-context';
+import { useAction } from '../store/use-action';
+import { readBundledFile } from './bundled-files';
+
+export function OpenSampleButton(): ReactElement {
+  const store = useStore();
+  const [isBusy, setBusy] = useState(false);
+  const open = useAction(async () => {
+    setBusy(true);
+    const id = await createSampleProject(store, readBundledFile).finally(() => setBusy(false));
+    router.push(`/projects/${id}`);
+  });
+  return <Button label="Open sample project" icon={FolderOpen} isBusy={isBusy} onPress={open} />;
+}
