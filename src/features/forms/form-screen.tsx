@@ -22,6 +22,8 @@ interface Props<Values extends FieldValues, Result> extends HeaderProps {
   form: UseFormReturn<Values>;
   /** Work that Save waits for, such as photos still being processed. */
   beforeSave?: () => Promise<void>;
+  /** Such work counts as a change, so that leaving asks first. */
+  hasWorkInHand?: boolean;
   onSave: (values: Values) => Promise<Result>;
   /** Goes back by default. */
   onSaved?: (result: Result) => void;
@@ -36,6 +38,7 @@ interface Props<Values extends FieldValues, Result> extends HeaderProps {
 export function FormScreen<Values extends FieldValues, Result>({
   form,
   beforeSave,
+  hasWorkInHand = false,
   onSave,
   onSaved = goBack,
   removal,
@@ -47,7 +50,7 @@ export function FormScreen<Values extends FieldValues, Result>({
   const [isSaving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string>();
   const isSettled = useRef(false);
-  useLeaveGuard(isDirty, isSettled);
+  useLeaveGuard(isDirty || hasWorkInHand, isSettled);
 
   async function saveValid(values: Values): Promise<void> {
     const saved = await pastPaywall(() => onSave(values));

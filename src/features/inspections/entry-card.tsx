@@ -15,6 +15,7 @@ import { Text } from '@/ui/text';
 import { TitleBlock } from '@/ui/title-block';
 import { space } from '@/ui/tokens';
 
+import { PhotoStrip } from '../photos/photo-strip';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
 import { confirmDeleteEntry } from './confirm-delete-entry';
@@ -49,6 +50,7 @@ export function EntryCard({ entry }: { entry: FullEntry }): ReactElement {
         <IconButton label="Entry options" icon={Ellipsis} onPress={openMenu} style={styles.menu} />
       </Row>
       {entry.observation !== null && <Text selectable>{entry.observation}</Text>}
+      <PhotoStrip photos={entry.photos} />
       <TitleBlock
         facts={[
           ...entry.dimensions.map(

@@ -11,6 +11,8 @@ import { Section } from '@/ui/layout';
 import { FormDate, FormText } from '../forms/form-fields';
 import { FormScreen } from '../forms/form-screen';
 import { useCheckedForm } from '../forms/use-checked-form';
+import { PhotoSection } from '../photos/photo-section';
+import { usePhotoIntake } from '../photos/use-photo-intake';
 import { AbsentScreen } from '../shell/absent-screen';
 import { useStore } from '../store/store-context';
 import { useRead } from '../store/use-read';
@@ -45,6 +47,7 @@ function EntryForm({ weld, history, entry }: Props): ReactElement {
     entryInput,
     entry ? savedEntryValues(entry) : newEntryValues(weld, history.entries, store.now()),
   );
+  const photos = usePhotoIntake(form);
   const isFirst = form.formState.defaultValues?.kind === 'initial';
 
   return (
@@ -52,6 +55,8 @@ function EntryForm({ weld, history, entry }: Props): ReactElement {
       title={entry ? 'Edit entry' : isFirst ? 'New inspection' : 'New reinspection'}
       subtitle={`Weld ${weld.code}`}
       form={form}
+      hasWorkInHand={photos.waiting > 0}
+      beforeSave={photos.settle}
       onSave={async (values) =>
         entry ? updateEntry(store, entry.id, values) : addEntry(store, weld.id, values)
       }
@@ -60,6 +65,7 @@ function EntryForm({ weld, history, entry }: Props): ReactElement {
     >
       <DispositionField entry={entry} />
       <FormText name="observation" label="Observation" multiline />
+      <PhotoSection intake={photos} />
       <DimensionRows />
       <Section title="Details">
         <OccasionFields />

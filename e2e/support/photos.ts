@@ -1,0 +1,115 @@
+import type { Page } from '@playwright/test';
+
+import { button, press } from './controls';
+import { readStored, storedPaths } from './stored-files';
+import { expect } from './test';
+
+export interface Upload {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+export const upload = (name: string, buffer: Buffer): Upload => ({
+  name,
+  mimeType: 'image/jpeg',
+  buffer,
+});
+
+/** In the entry form, or in the timeline. */
+export const thumbnails = (page: Page) => button(page, /^Photo \d+/);
+
+export const placeholders = (page: Page) => page.getByRole('progressbar', { name: 'Adding photo' });
+
+/** Presses the shutter of the open viewfinder. */
+export async function capture(page: Page) {
+  await press(page, 'Capture');
+  await button(page, 'Capture').waitFor({ state: 'detached' });
+}
+
+/** In the entry form: one more photo, from the browser's fake camera. */
+export async function takePhoto(page: Page) {
+  const before = await thumbnails(page).count();
+  await press(page, 'Take photo');
+  await capture(page);
+  await expect(thumbnails(page)).toHaveCount(before + 1);
+}
+
+/** In the entry form. The photos may still be in progress afterwards, which Save allows for. */
+export async function choosePhotos(page: Page, files: string[] | Upload[]) {
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Choose photos');
+  await (await chooser).setFiles(files);
+}
+
+export const QUARTERS = ['red', 'lime', 'blue', 'yellow'];
+
+/** A picture in four colours, in reading order. */
+export async function paint(
+  page: Page,
+  width: number,
+  height: number,
+  { colours = QUARTERS, type = 'image/jpeg' } = {},
+) {
+  const dataUrl = await page.evaluate(
+    (picture) => {
+      const canvas = document.createElement('canvas');
+      Object.assign(canvas, { width: picture.width, height: picture.height });
+      const pen = canvas.getContext('2d')!;
+      pen.scale(picture.width / 2, picture.height / 2);
+      picture.colours.forEach((colour, quarter) => {
+        pen.fillStyle = colour;
+        pen.fillRect(quarter % 2, quarter >> 1, 1, 1);
+      });
+      return canvas.toDataURL(picture.type);
+    },
+    { width, height, colours, type },
+  );
+  return Buffer.from(dataUrl.split(',')[1]!, 'base64');
+}
+
+/** A picture's size, and its red, green and blue averaged over a square grid, on white. */
+export function lookAt(page: Page, picture: Buffer, cells: number) {
+  return page.evaluate(
+    async ([base64, side]) => {
+      const image = new Image();
+      image.src = `data:image/jpeg;base64,${base64}`;
+      await image.decode();
+      const pen = new OffscreenCanvas(side, side).getContext('2d')!;
+      Object.assign(pen, { fillStyle: 'white', imageSmoothingQuality: 'high' });
+      pen.fillRect(0, 0, side, side);
+      pen.drawImage(image, 0, 0, side, side);
+      const levels = [...pen.getImageData(0, 0, side, side).data].filter((_, at) => at % 4 < 3);
+      return { size: [image.naturalWidth, image.naturalHeight], levels };
+    },
+    [picture.toString('base64'), cells] as const,
+  );
+}
+
+/** The mean difference between two pictures, from 0 to 255. */
+export async function difference(page: Page, one: Buffer, other: Buffer) {
+  const [a, b] = [await lookAt(page, one, 32), await lookAt(page, other, 32)];
+  return (
+    a.levels.reduce((sum, level, at) => sum + Math.abs(level - b.levels[at]!), 0) / a.levels.length
+  );
+}
+
+/** Adds one photo in the entry form, and gives the two files stored for it. */
+export async function addAndRead(page: Page, file: Upload) {
+  const [before, count] = [await storedPaths(page), await thumbnails(page).count()];
+  await choosePhotos(page, [file]);
+  await expect(thumbnails(page)).toHaveCount(count + 1);
+  const added = (await storedPaths(page)).filter((path) => !before.includes(path));
+  expect(added).toHaveLength(2);
+  const copies = await Promise.all(added.map((path) => readStored(page, path)));
+  const [small, large] = copies.sort((a, b) => a.length - b.length);
+  return { small: small!, large: large! };
+}
+
+/** The markers before a JPEG's pixels. EXIF and XMP are E1, IPTC is ED and a comment is FE. */
+export function metadataMarkers(jpeg: Buffer) {
+  const markers: number[] = [];
+  for (let at = 2; jpeg[at + 1] !== 0xda; at += 2 + jpeg.readUInt16BE(at + 2))
+    markers.push(jpeg[at + 1]!);
+  return markers.filter((marker) => [0xe1, 0xed, 0xfe].includes(marker));
+}

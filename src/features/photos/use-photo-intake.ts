@@ -1,0 +1,126 @@
+import { useEffect, useRef, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+
+import type { Instant } from '@/domain/dates';
+import { describeFailure, Refusal } from '@/domain/failures';
+import type { PhotoInput } from '@/domain/inputs/entry-input';
+import type { PickedFile } from '@/platform/files/types';
+import type { PictureSource } from '@/platform/pictures/types';
+
+import { pickPictures } from '../pictures/pick-pictures';
+import { useStore } from '../store/store-context';
+import { useAction } from '../store/use-action';
+import { useStagedFiles } from '../store/use-staged-files';
+import { stagePhoto } from './stage-photo';
+
+export interface WithPhotos {
+  photos: PhotoInput[];
+}
+
+interface Job {
+  file: PickedFile;
+  /** For a photo taken just now, whose file may give no time. */
+  shotAt: Instant | null;
+}
+
+export interface PhotoIntake {
+  /** How many photos are still being processed. */
+  waiting: number;
+  /** Why each photo that was not added was not. */
+  failures: string[];
+  /** Present while a photo that failed through no fault of its own is kept for another try. */
+  retry: (() => void) | null;
+  dismissFailures(): void;
+  add(source: PictureSource): void;
+  /** For `beforeSave`: waits for the photos, and stops the save if one of them is missing. */
+  settle(): Promise<void>;
+}
+
+interface Failure {
+  message: string;
+  /** A camera photo exists nowhere else, so a full disk must not cost it. */
+  kept: Job | null;
+}
+
+/** Takes pictures into a form's `photos`, one at a time, in the order they were picked. */
+export function usePhotoIntake<Values extends WithPhotos>(
+  owner: UseFormReturn<Values>,
+): PhotoIntake {
+  const form = owner as unknown as UseFormReturn<WithPhotos>;
+  const store = useStore();
+  const hold = useStagedFiles();
+  const [waiting, setWaiting] = useState(0);
+  const [failures, setFailures] = useState<Failure[]>([]);
+  const line = useRef({ last: Promise.resolve(), failures: [] as Failure[], isOpen: true });
+
+  useEffect(() => {
+    const state = line.current;
+    state.isOpen = true;
+    return () => {
+      state.isOpen = false;
+      for (const { kept } of state.failures) void kept?.file.release();
+    };
+  }, []);
+
+  function showFailures(next: Failure[]): void {
+    line.current.failures = next;
+    setFailures(next);
+  }
+
+  async function process(job: Job): Promise<void> {
+    let kept: Job | null = null;
+    try {
+      if (!line.current.isOpen) return;
+      const files = await stagePhoto(store, job.file);
+      hold(files.path, files.smallPath);
+      const photo = { ...files, takenAt: files.takenAt ?? job.shotAt, caption: '' };
+      form.setValue('photos', [...form.getValues('photos'), photo], { shouldDirty: true });
+    } catch (error) {
+      const isBadFile = error instanceof Refusal;
+      if (!isBadFile && line.current.isOpen) kept = job;
+      const message = isBadFile
+        ? error.message
+        : `“${job.file.name}” was not added. ${describeFailure(error)}`;
+      showFailures([...line.current.failures, { message, kept }]);
+    } finally {
+      setWaiting((count) => count - 1);
+      if (!kept) void job.file.release();
+    }
+  }
+
+  function enqueue(jobs: Job[]): void {
+    setWaiting((count) => count + jobs.length);
+    for (const job of jobs) line.current.last = line.current.last.then(() => process(job));
+  }
+
+  function takeKept(): Job[] {
+    const jobs = line.current.failures.flatMap(({ kept }) => kept ?? []);
+    showFailures([]);
+    return jobs;
+  }
+
+  const add = useAction(async (source: PictureSource) => {
+    const files = await pickPictures(source, { multiple: true });
+    const shotAt = source === 'camera' ? store.now() : null;
+    enqueue(files.map((file) => ({ file, shotAt })));
+  });
+
+  async function settle(): Promise<void> {
+    const seen = line.current.failures;
+    if (seen.some(({ kept }) => kept)) enqueue(takeKept());
+    // A photo may be added while Save waits.
+    for (let awaited; awaited !== line.current.last;) await (awaited = line.current.last);
+    const missed = line.current.failures.find((failure) => !seen.includes(failure));
+    if (missed) throw new Refusal(`Not saved yet. ${missed.message}`);
+    if (!line.current.isOpen) throw new Refusal('The form was closed.');
+  }
+
+  return {
+    waiting,
+    failures: failures.map(({ message }) => message),
+    retry: failures.some(({ kept }) => kept) ? () => enqueue(takeKept()) : null,
+    dismissFailures: () => takeKept().forEach(({ file }) => void file.release()),
+    add,
+    settle,
+  };
+}
