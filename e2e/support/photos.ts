@@ -75,12 +75,26 @@ export function lookAt(page: Page, picture: Buffer, cells: number) {
       const image = new Image();
       image.src = `data:image/jpeg;base64,${base64}`;
       await image.decode();
-      const pen = new OffscreenCanvas(side, side).getContext('2d')!;
-      Object.assign(pen, { fillStyle: 'white', imageSmoothingQuality: 'high' });
-      pen.fillRect(0, 0, side, side);
-      pen.drawImage(image, 0, 0, side, side);
-      const levels = [...pen.getImageData(0, 0, side, side).data].filter((_, at) => at % 4 < 3);
-      return { size: [image.naturalWidth, image.naturalHeight], levels };
+      const { naturalWidth: width, naturalHeight: height } = image;
+      const pen = new OffscreenCanvas(width, height).getContext('2d')!;
+      pen.fillStyle = 'white';
+      pen.fillRect(0, 0, width, height);
+      pen.drawImage(image, 0, 0);
+      // Averaged here, because the browser's own scaling skips pixels.
+      const { data } = pen.getImageData(0, 0, width, height);
+      const [sums, counts] = [new Float64Array(3 * side * side), new Float64Array(side * side)];
+      for (let y = 0; y < height; y++) {
+        for (let x = 0; x < width; x++) {
+          const cell = Math.floor((y * side) / height) * side + Math.floor((x * side) / width);
+          counts[cell]!++;
+          for (let band = 0; band < 3; band++)
+            sums[3 * cell + band]! += data[4 * (y * width + x) + band]!;
+        }
+      }
+      return {
+        size: [width, height],
+        levels: [...sums].map((sum, at) => sum / counts[Math.floor(at / 3)]!),
+      };
     },
     [picture.toString('base64'), cells] as const,
   );

@@ -106,17 +106,15 @@ async function insertSample(store: Store, db: Db, files: Files): Promise<Id> {
   const dispositions = await listDispositions(db);
   for (const weld of SAMPLE_WELDS) {
     const id = store.newId();
-    await db
-      .insert(welds)
-      .values({
-        ...weld,
-        ...keysOf(weld.code),
-        id,
-        projectId,
-        drawingId,
-        statusId: PENDING,
-        createdAt,
-      });
+    await db.insert(welds).values({
+      ...weld,
+      ...keysOf(weld.code),
+      id,
+      projectId,
+      drawingId,
+      statusId: PENDING,
+      createdAt,
+    });
     for (const [index, entry] of (SAMPLE_ENTRIES[weld.code] ?? []).entries()) {
       await insertEntry(store, db, id, {
         ...datedEntry(entry, createdAt, dispositions, files.pictures),

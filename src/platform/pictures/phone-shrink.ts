@@ -3,8 +3,6 @@ import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
-import { LOW_STORAGE, Refusal } from '@/domain/failures';
-
 import { fitWithin, largestOf } from './fit';
 import { Undecodable, type PictureCopy, type Pictures } from './types';
 import { flattenOnWhite } from './white-canvas-host';
@@ -17,7 +15,7 @@ async function encodeOpaque(image: ImageRef, quality: number): Promise<Uint8Arra
   );
   const bytes = await saved.bytes().finally(() => saved.delete());
   // Android reports success for a write that a full disk cut short.
-  if (bytes.at(-2) !== 0xff || bytes.at(-1) !== 0xd9) throw new Refusal(LOW_STORAGE);
+  if (bytes.at(-2) !== 0xff || bytes.at(-1) !== 0xd9) throw new Error('No space left on device');
   return bytes;
 }
 
