@@ -46,6 +46,8 @@ export function StoredImage({ path, style, ...image }: Props): ReactElement {
           <Image
             {...image}
             source={{ uri }}
+            // In a browser, expo-image drops `alt`.
+            accessibilityLabel={image.alt}
             // A disk cache would keep a copy of a photo after its deletion.
             cachePolicy="memory"
             draggable={false}
