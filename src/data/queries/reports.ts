@@ -6,9 +6,9 @@ import type { Id, StoredPath } from '@/domain/records';
 import type { ReportChoices, ReportSnapshot, ReportWeld } from '@/domain/report';
 
 import { existing } from '../existing';
-import { isPro } from '../free-limits';
-import { branding, entries, handStatuses, reports, welds } from '../schema';
+import { entries, handStatuses, reports, welds } from '../schema';
 import type { Db } from '../store';
+import { getBranding } from './branding';
 import { listDrawings } from './drawings';
 import { listFullEntries } from './entries';
 import { getProjectInspector } from './inspectors';
@@ -20,11 +20,10 @@ import { listWelds } from './welds';
 type Setting = Pick<ReportSnapshot, 'project' | 'inspector' | 'branding' | 'statuses'>;
 
 async function readSetting(db: Db, projectId: Id): Promise<Setting> {
-  const unset = { logoPath: null, companyName: null, footerText: null };
   return {
     project: existing(await getProject(db, projectId), 'project'),
     inspector: existing(await getProjectInspector(db, projectId), 'inspector'),
-    branding: (await isPro(db)) ? ((await db.select().from(branding).get()) ?? unset) : null,
+    branding: await getBranding(db),
     statuses: await listStatusLabels(db),
   };
 }
