@@ -1,61 +1,62 @@
-import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { FlatList, PixelRatio, ScrollView, StyleSheet, View } from 'react-native';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { FlatList, PixelRatio, ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import type { OpenPdf, Size } from '@/platform/pdf-pages/types';
 import { layout } from '@/ui/layout';
 import { size, space } from '@/ui/tokens';
 
 import { PagePicture } from './page-picture';
+import { offsetOf, placeAt, slotsOf, type Slot } from './page-slots';
 import { PinchArea } from './pinch-area';
 import { PreviewBar } from './preview-bar';
 
 const MAX_ZOOM = 4;
-/** On a phone, one step makes 8 pt print about as large as it is on paper. */
 const ZOOM_STEP = 2;
 /** About 280 dpi on US Letter, and 30 MB for a page in memory. */
 const MOST_PIXELS_ACROSS = 2400;
 
 interface Props {
   pdf: OpenPdf;
-  /** Every page gets a slot of this shape, so no other has to be read to lay out the list. */
-  firstPage: Size;
+  pages: Size[];
   room: Size;
 }
 
-export function PageList({ pdf, firstPage, room }: Props): ReactElement {
+export function PageList({ pdf, pages, room }: Props): ReactElement {
   const [zoom, setZoom] = useState(1);
   const [pageNumber, setPageNumber] = useState(1);
-  const pages = useMemo(() => Array.from({ length: pdf.pageCount }, (_, at) => at + 1), [pdf]);
-  const list = useRef<FlatList<number>>(null);
+  const list = useRef<FlatList<Slot>>(null);
   const sideways = useRef<ScrollView>(null);
 
-  const slotWidth = Math.min(room.width, size.wideWindow) * zoom;
-  const width = slotWidth - 2 * space.s;
-  const box = { width, height: (width * firstPage.height) / firstPage.width };
-  const slotHeight = Math.round(box.height + space.s);
-  const listWidth = Math.max(room.width, slotWidth);
-  const density = Math.min(PixelRatio.get(), MOST_PIXELS_ACROSS / width);
+  const columnWidth = Math.min(room.width, size.wideWindow) * zoom;
+  const listWidth = Math.max(room.width, columnWidth);
+  const pageWidth = columnWidth - 2 * space.s;
+  const slots = useMemo(() => slotsOf(pages, pageWidth, space.s), [pages, pageWidth]);
+  const density = Math.min(PixelRatio.get(), MOST_PIXELS_ACROSS / pageWidth);
 
-  // The place being read, in slots down and list widths across, which a new size must keep.
-  const place = useRef({ down: 0, across: 0 });
-  const kept = useRef<typeof place.current>(null);
-  useLayoutEffect(() => {
-    kept.current = { ...place.current };
-  }, [slotHeight]);
+  // The place being read. Until a new size is laid out, scroll events say nothing about it.
+  const reading = useRef({ place: 1, across: 0, slots });
+  const scrollTo = (place: number): void =>
+    list.current?.scrollToOffset({ offset: offsetOf(slots, place), animated: false });
+
   function returnToPlace(): void {
-    if (!kept.current) return;
-    const { down, across } = kept.current;
-    kept.current = null;
-    list.current?.scrollToOffset({ offset: down * slotHeight, animated: false });
-    sideways.current?.scrollTo({ x: across * listWidth, animated: false });
+    if (reading.current.slots === slots) return;
+    reading.current.slots = slots;
+    scrollTo(reading.current.place);
+    sideways.current?.scrollTo({ x: reading.current.across * listWidth, animated: false });
   }
 
-  function follow(offset: number, viewHeight: number): void {
-    if (kept.current) return;
-    place.current.down = offset / slotHeight;
-    const isAtEnd = offset > 0 && offset + viewHeight >= pdf.pageCount * slotHeight;
-    const reading = Math.floor((offset + Math.min(viewHeight, slotHeight) / 2) / slotHeight) + 1;
-    setPageNumber(isAtEnd ? pdf.pageCount : Math.max(1, Math.min(pdf.pageCount, reading)));
+  function follow({ contentOffset: { y }, layoutMeasurement, contentSize }: NativeScrollEvent): void {
+    if (reading.current.slots !== slots) return;
+    reading.current.place = placeAt(slots, y);
+    const isAtEnd = y > 0 && y + layoutMeasurement.height >= contentSize.height - 1;
+    const eye = y + Math.min(layoutMeasurement.height, pageWidth) / 2;
+    setPageNumber(isAtEnd ? pages.length : Math.floor(placeAt(slots, eye)));
+  }
+
+  function turnTo(page: number): void {
+    // The last pages may share the screen, and so never reach its top.
+    const isBack = page < pageNumber;
+    scrollTo(isBack ? Math.min(page, Math.max(1, Math.ceil(reading.current.place) - 1)) : page);
   }
 
   const zoomBy = (factor: number): void => setZoom(Math.max(1, Math.min(MAX_ZOOM, zoom * factor)));
@@ -68,22 +69,18 @@ export function PageList({ pdf, firstPage, room }: Props): ReactElement {
           horizontal
           style={layout.fill}
           scrollEventThrottle={32}
-          onScroll={({ nativeEvent }) => {
-            place.current.across = nativeEvent.contentOffset.x / listWidth;
+          onScroll={({ nativeEvent: { contentOffset } }) => {
+            if (reading.current.slots === slots) reading.current.across = contentOffset.x / listWidth;
           }}
         >
           <FlatList
             ref={list}
+            role="group"
             aria-label="Pages"
             tabIndex={0}
-            data={pages}
-            extraData={slotHeight}
-            keyExtractor={String}
-            getItemLayout={(_, index) => ({
-              index,
-              length: slotHeight,
-              offset: slotHeight * index,
-            })}
+            data={slots}
+            keyExtractor={(slot) => String(slot.pageNumber)}
+            getItemLayout={(_, index) => ({ offset: 0, length: 0, ...slots[index], index })}
             initialNumToRender={2}
             maxToRenderPerBatch={2}
             windowSize={3}
@@ -91,17 +88,15 @@ export function PageList({ pdf, firstPage, room }: Props): ReactElement {
             contentContainerStyle={styles.pages}
             scrollEventThrottle={32}
             onContentSizeChange={returnToPlace}
-            onScroll={({ nativeEvent }) =>
-              follow(nativeEvent.contentOffset.y, nativeEvent.layoutMeasurement.height)
-            }
+            onScroll={({ nativeEvent }) => follow(nativeEvent)}
             renderItem={({ item }) => (
-              <View style={{ height: slotHeight }}>
+              <View style={styles.slot}>
                 <PagePicture
                   pdf={pdf}
-                  pageNumber={item}
-                  box={box}
+                  pageNumber={item.pageNumber}
+                  box={item.box}
                   density={density}
-                  alt={`Page ${item}`}
+                  alt={`Page ${item.pageNumber}`}
                 />
               </View>
             )}
@@ -110,10 +105,8 @@ export function PageList({ pdf, firstPage, room }: Props): ReactElement {
       </PinchArea>
       <PreviewBar
         pageNumber={pageNumber}
-        pageCount={pdf.pageCount}
-        onTurnTo={(page) =>
-          list.current?.scrollToOffset({ offset: (page - 1) * slotHeight, animated: false })
-        }
+        pageCount={pages.length}
+        onTurnTo={turnTo}
         onZoomOut={zoom > 1 ? () => zoomBy(1 / ZOOM_STEP) : null}
         onZoomIn={zoom < MAX_ZOOM ? () => zoomBy(ZOOM_STEP) : null}
       />
@@ -121,4 +114,7 @@ export function PageList({ pdf, firstPage, room }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ pages: { alignItems: 'center', paddingTop: space.s } });
+const styles = StyleSheet.create({
+  pages: { paddingBottom: space.s },
+  slot: { alignItems: 'center', paddingTop: space.s },
+});

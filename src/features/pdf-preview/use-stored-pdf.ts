@@ -7,7 +7,7 @@ import type { OpenPdf, Size } from '@/platform/pdf-pages/types';
 
 import { useStore } from '../store/store-context';
 
-type Opened = { pdf: OpenPdf; firstPage: Size } | { failure: string };
+type Opened = { pdf: OpenPdf; pages: Size[] } | { failure: string };
 
 /** Keeps a stored PDF open while the caller is mounted. Undefined while it opens. */
 export function useStoredPdf(path: StoredPath): Opened | undefined {
@@ -24,7 +24,7 @@ export function useStoredPdf(path: StoredPath): Opened | undefined {
       const pdf = await openPdf({ size, readRange }, { signal });
       if (signal.aborted) pdf.close();
       else signal.addEventListener('abort', pdf.close);
-      return { pdf, firstPage: await pdf.measure(1) };
+      return { pdf, pages: await pdf.measure() };
     }
     void open()
       .catch((error: unknown) => ({ failure: describeFailure(error) }))

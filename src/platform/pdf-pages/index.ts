@@ -15,7 +15,7 @@ export async function openPdf(source: ByteSource, watch?: Watch): Promise<OpenPd
   try {
     return {
       pageCount: await dispatcher.run(id, 'countPages', null, watch),
-      measure: (pageNumber) => dispatcher.run(id, 'measure', pageNumber),
+      measure: () => dispatcher.run(id, 'measure', null),
       render: (view, output) => dispatcher.run(id, 'render', view, writingTo(output)),
       async picture(view, options) {
         let uri = `data:image/${view.format};base64,`;

@@ -7,7 +7,7 @@ export const PIECE_BYTES = 3 * 256 * 1024;
 
 export interface Tasks {
   countPages(input: null): number;
-  measure(pageNumber: number): Size;
+  measure(input: null): Size[];
   render(view: PageView): Size;
   extract(pageNumber: number): boolean;
 }

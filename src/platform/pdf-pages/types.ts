@@ -39,8 +39,8 @@ export interface Output extends Watch {
 /** A PDF that is open for reading. Pages are rotated and cropped, with their annotations drawn. */
 export interface OpenPdf {
   pageCount: number;
-  /** In points. */
-  measure(pageNumber: number): Promise<Size>;
+  /** Every page, in points. */
+  measure(): Promise<Size[]>;
   /** Writes an image file, and gives its size in pixels. */
   render(view: PageView, output: Output): Promise<Size>;
   /** The same image as a data address, for showing. */

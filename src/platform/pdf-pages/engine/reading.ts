@@ -67,6 +67,8 @@ export class Reading {
       range,
       worker: PDFWorker.create({ port, verbosity }),
       verbosity,
+      // Small, because opening a file reads the entry of every page, and they lie far apart.
+      rangeChunkSize: 8192,
       disableAutoFetch: true,
       disableStream: true,
       BinaryDataFactory: PackedFiles,

@@ -32,11 +32,15 @@ const TASKS: {
     return numPages;
   },
 
-  measure: (pageNumber, work) =>
-    withPage(work, pageNumber, async (page) => {
-      const { width, height } = page.getViewport({ scale: 1 });
-      return { width, height };
-    }),
+  async measure(_, { reading }) {
+    const pdf = await reading.document;
+    return Promise.all(
+      Array.from({ length: pdf.numPages }, async (_, index) => {
+        const { width, height } = (await pdf.getPage(index + 1)).getViewport({ scale: 1 });
+        return { width, height };
+      }),
+    );
+  },
 
   render: (view, work) =>
     withPage(work, view.pageNumber, async (page) => {

@@ -1,0 +1,159 @@
+import { decodePDFRawStream, PDFDocument, PDFName, PDFRawStream, PDFString } from '@cantoo/pdf-lib';
+import type { Page } from '@playwright/test';
+
+import { button, press } from './support/controls';
+import { asPdfFile, chooseDrawingFile, drawingPdf, importDrawing } from './support/drawings';
+import { createProject } from './support/projects';
+import { redSpot, squeezed, storedSheet } from './support/sheets';
+import { storedPaths } from './support/stored-files';
+import { expect, test } from './support/test';
+
+test.beforeEach(({ page }) => createProject(page));
+
+const near = (x: number, y: number) => ({ x: expect.closeTo(x, 2), y: expect.closeTo(y, 2) });
+
+/** The fixture's dot is at (100, 450), which in this crop is 0.1 across and 0.25 down. */
+const CROP: [number, number, number, number] = [40, 150, 600, 400];
+
+for (const [rotate, width, height, x, y] of [
+  [0, 1200, 800, 0.1, 0.25],
+  [90, 800, 1200, 0.75, 0.1],
+  [180, 1200, 800, 0.9, 0.75],
+  [270, 800, 1200, 0.25, 0.9],
+] as const) {
+  test(`a cropped page turned by ${rotate}° is stored as it is seen, at 2×`, async ({ page }) => {
+    await importDrawing(page, await drawingPdf({ rotate, crop: CROP }));
+    const { image, pdf } = await storedSheet(page);
+    expect(await squeezed(page, image, 1)).toMatchObject({ width, height });
+    expect(await redSpot(page, image)).toEqual(near(x, y));
+    const [bitDepth, colourType, , , interlace] = image.subarray(24, 29);
+    expect({ bitDepth, colourType, interlace }).toEqual({ bitDepth: 8, colourType: 2, interlace: 0 });
+
+    const copy = (await PDFDocument.load(pdf!)).getPage(0);
+    expect(copy.getRotation().angle).toBe(rotate);
+    expect(Object.values(copy.getCropBox())).toEqual(CROP);
+  });
+}
+
+test('an A0 sheet stops at 4096 pixels', async ({ page }) => {
+  const pdf = await PDFDocument.create();
+  pdf.addPage([3370, 2384]).drawText('A0');
+  await importDrawing(page, asPdfFile(await pdf.save()));
+  const { image } = await storedSheet(page);
+  expect([image.readUInt32BE(16), image.readUInt32BE(20)]).toEqual([4096, 2898]);
+});
+
+/** Page 1 shows one red stamp, in the middle. All else that is red is hidden or on page 2. */
+async function markedUpPdf() {
+  const pdf = await PDFDocument.create();
+  const { context } = pdf;
+  const form = (content: string, more = {}) =>
+    context.register(context.stream(content, { Subtype: 'Form', BBox: [0, 0, 10, 10], ...more }));
+  const red = (note = '') => `1 0 0 rg 0 0 10 10 re f % ${note}`;
+  const layer = context.register(context.obj({ Type: 'OCG', Name: PDFString.of('Superseded') }));
+  pdf.catalog.set(PDFName.of('OCProperties'), context.obj({ OCGs: [layer], D: { OFF: [layer] } }));
+  const shared = context.register(
+    context.obj({ XObject: { Old: form(red(), { OC: layer }), Other: form(red('SECRET')) } }),
+  );
+  const [first, second] = [pdf.addPage([400, 400]), pdf.addPage([400, 400])];
+  const streams = (...parts: string[]) => context.obj(parts.map((part) => context.register(context.stream(part))));
+  for (const { node } of [first, second]) node.set(PDFName.Resources, shared);
+  first.node.set(PDFName.Contents, streams('/Old Do 20 20 360', '360 re S 2 0 0 2 0 0 cm'));
+  second.node.set(PDFName.Contents, streams('/Other Do % SECRET'));
+  const stamp = (Rect: number[], more: object, appearance: ReturnType<typeof form>) =>
+    context.register(context.obj({ Type: 'Annot', Subtype: 'Stamp', Rect, AP: { N: appearance }, ...more }));
+  const annotations = [
+    stamp([180, 190, 220, 210], { P: first.ref }, form(red(), { Matrix: [0, 1, -1, 0, 5, 5] })),
+    stamp([40, 40, 80, 80], { F: 2 }, form(red('SECRET'))),
+    stamp([40, 300, 80, 340], { OC: layer }, form(red())),
+    context.obj({ Subtype: 'Link', Rect: [0, 0, 9, 9], Border: [0, 0, 0], Dest: [second.ref, 'Fit'] }),
+  ];
+  first.node.set(PDFName.Annots, context.obj(annotations));
+  await pdf.attach(Buffer.from('SECRET'), 'prices.txt');
+  pdf.addJavaScript('greet', 'app.alert("SECRET")');
+  return asPdfFile(await pdf.save());
+}
+
+test('the stored page keeps its stamps and hidden layers, and nothing else of the file', async ({ page }) => {
+  await importDrawing(page, await markedUpPdf());
+  const { image, pdf } = await storedSheet(page);
+  expect(await redSpot(page, image)).toEqual(near(0.5, 0.5));
+
+  const copy = await PDFDocument.load(pdf!);
+  expect(copy.getPageCount()).toBe(1);
+  const contents = copy.getPage(0).node.lookup(PDFName.Contents) as PDFRawStream;
+  expect(contents.dict.get(PDFName.of('Filter'))).toBe(PDFName.of('FlateDecode'));
+  const everything = copy.context
+    .enumerateIndirectObjects()
+    .map(([, each]) => (each instanceof PDFRawStream ? Buffer.from(decodePDFRawStream(each).decode()) : each))
+    .join('\n');
+  expect(everything).toContain('Superseded');
+  expect(everything).not.toMatch(/SECRET|JavaScript|prices/);
+});
+
+test('a redline that a copy of the page would lose leaves the drawing as a picture', async ({ page }) => {
+  const pdf = await PDFDocument.create();
+  const square = { Subtype: 'Square', Rect: [180, 180, 220, 220], C: [1, 0, 0], BS: { W: 3 } };
+  pdf.addPage([400, 400]).node.addAnnot(pdf.context.register(pdf.context.obj(square)));
+  await importDrawing(page, asPdfFile(await pdf.save()));
+  const { image, paths } = await storedSheet(page);
+  expect(await redSpot(page, image)).toEqual(near(0.5, 0.5));
+  expect(paths.map((path) => path.slice(-3)).sort()).toEqual(['jpg', 'png']);
+});
+
+async function expectRefusal(page: Page, reason: RegExp) {
+  await expect(page.getByRole('alert')).toContainText(reason);
+  await expect.poll(() => storedPaths(page)).toEqual([]);
+}
+
+test('an empty, junk or cut-off file is refused, and the next import works', async ({ page }) => {
+  const { buffer } = await drawingPdf({ pages: 3 });
+  const noPages = await (await PDFDocument.create()).save({ addDefaultPage: false });
+  for (const bytes of [Buffer.of(), Buffer.from('Not a PDF'), buffer.subarray(0, 900), noPages]) {
+    await chooseDrawingFile(page, asPdfFile(bytes));
+    await expectRefusal(page, /This PDF can't be opened\. It is empty, damaged or not a PDF/);
+  }
+  await importDrawing(page, await drawingPdf());
+});
+
+const GREY = { ColorSpace: 'DeviceGray', BitsPerComponent: 8 };
+for (const [kind, entries] of Object.entries({
+  JPEG: { Filter: 'DCTDecode', ...GREY },
+  'JPEG 2000': { Filter: 'JPXDecode', ...GREY },
+  JBIG2: { Filter: 'JBIG2Decode', ...GREY, BitsPerComponent: 1 },
+  'JBIG2 mask': { Filter: 'JBIG2Decode', ImageMask: true },
+  deflated: { Filter: 'FlateDecode', ...GREY },
+})) {
+  test(`a ${kind} scan that cannot be decoded is refused, not stored blank`, async ({ page }) => {
+    const pdf = await PDFDocument.create();
+    const { context } = pdf;
+    const { node } = pdf.addPage([400, 400]);
+    const scan = context.stream('no picture '.repeat(40), { Subtype: 'Image', Width: 800, Height: 800, ...entries });
+    node.setXObject(PDFName.of('Scan'), context.register(scan));
+    node.set(PDFName.Contents, context.register(context.stream('400 0 0 400 0 0 cm /Scan Do')));
+    await chooseDrawingFile(page, asPdfFile(await pdf.save()));
+    await expectRefusal(page, /This PDF can't be opened\./);
+    await press(page, 'Cancel');
+    await expect(button(page, 'Import drawing')).toBeVisible();
+  });
+}
+
+async function numberedPages(count: number) {
+  const pdf = await PDFDocument.create();
+  for (let n = 1; n <= count; n++) pdf.addPage([n === count ? 300 : 200, 200]).drawText(`${n}`);
+  return asPdfFile(await pdf.save());
+}
+
+test('the last of 2,000 pages can be chosen, and one page more is refused', async ({ page }) => {
+  await chooseDrawingFile(page, await numberedPages(2001));
+  await expectRefusal(page, /more than 2,000 pages/);
+
+  const file = await numberedPages(2000);
+  await chooseDrawingFile(page, file);
+  await button(page, 'Page 1').locator('img').waitFor();
+  expect(await button(page, /^Page \d+$/).count()).toBeLessThan(60);
+  await press(page, 'Back');
+
+  await importDrawing(page, file, { pageNumber: 2000 });
+  expect((await storedSheet(page)).image.readUInt32BE(16)).toBe(600);
+});
