@@ -10,7 +10,7 @@ export const CANNOT_OPEN = "This PDF can't be opened.";
 const FAULTS: Record<Fault, string> = {
   password: `${CANNOT_OPEN} It needs a password. Ask for a copy without one.`,
   damaged: `${CANNOT_OPEN} It is empty, damaged or not a PDF.`,
-  picture: `${CANNOT_OPEN} A picture on this page is damaged, or too large for this device.`,
+  picture: `${CANNOT_OPEN} A part of this page is damaged, or too large for this device.`,
 };
 
 const ENGINE_LOST = 'This device ran out of memory for the file. Close other apps and try again.';

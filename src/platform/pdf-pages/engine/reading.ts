@@ -11,7 +11,10 @@ import { files, worker as workerSource } from 'pdfjs-resources';
 
 import type { ByteSource } from '../types';
 
-const WORKER_URL = URL.createObjectURL(new Blob([workerSource], { type: 'text/javascript' }));
+/** A warning is all the sign that pdf.js gives of having skipped a damaged part. */
+const PASS_ON_WARNINGS = 'console.warn = (warning) => postMessage({ warning: String(warning) });';
+
+const WORKER_URL = URL.createObjectURL(new Blob([PASS_ON_WARNINGS, workerSource], { type: 'text/javascript' }));
 
 class PackedFiles {
   async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
@@ -23,6 +26,8 @@ class PackedFiles {
 
 /** One open file. It has a worker of its own, so closing it frees all that it took. */
 export class Reading {
+  /** Those of the job that is under way. */
+  readonly warnings: string[] = [];
   private opened?: { document: Promise<PDFDocumentProxy>; end(): void };
   private lastTurn: Promise<unknown> = Promise.resolve();
 
@@ -36,6 +41,7 @@ export class Reading {
   inTurn<Result>(work: () => Promise<Result>, signal: AbortSignal): Promise<Result> {
     const turn = this.lastTurn.then(() => {
       signal.throwIfAborted();
+      this.warnings.length = 0;
       return new Promise<Result>((resolve, reject) => {
         signal.addEventListener('abort', () => reject(signal.reason));
         work().then(resolve, reject);
@@ -62,11 +68,11 @@ export class Reading {
         () => isOpen && this.close(),
       );
     const port = new Worker(WORKER_URL);
-    const verbosity = VerbosityLevel.ERRORS;
+    port.addEventListener('message', ({ data }) => data.warning && this.warnings.push(data.warning));
     const loading = getDocument({
       range,
-      worker: PDFWorker.create({ port, verbosity }),
-      verbosity,
+      worker: PDFWorker.create({ port, verbosity: VerbosityLevel.WARNINGS }),
+      verbosity: VerbosityLevel.ERRORS,
       // Small, because opening a file reads the entry of every page, and they lie far apart.
       rangeChunkSize: 8192,
       disableAutoFetch: true,
@@ -77,8 +83,9 @@ export class Reading {
       useSystemFonts: false,
       isEvalSupported: false,
     });
+    const crash = new Promise<never>((_, reject) => port.addEventListener('error', reject));
     return {
-      document: loading.promise,
+      document: Promise.race([loading.promise, crash]),
       end() {
         isOpen = false;
         // A worker that is stuck in a page never answers, so it is not waited for.

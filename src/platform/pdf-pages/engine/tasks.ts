@@ -5,6 +5,7 @@ import { encodeCanvas } from './canvas';
 import { faithfulCopy } from './faithful-copy';
 import { paintPage } from './paint-page';
 import type { Reading } from './reading';
+import { requireWhole } from './require-whole';
 
 export interface Work {
   reading: Reading;
@@ -45,6 +46,8 @@ const TASKS: {
   render: (view, work) =>
     withPage(work, view.pageNumber, async (page) => {
       const context = await paintPage(page, view, work.signal);
+      // A part of a sound page may well be blank.
+      if (!view.region) requireWhole(context, work.reading.warnings);
       const { width, height } = context.canvas;
       await work.send(await encodeCanvas(context, view.format));
       return { width, height };
