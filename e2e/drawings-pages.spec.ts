@@ -27,7 +27,11 @@ for (const [rotate, width, height, x, y] of [
     expect(await squeezed(page, image, 1)).toMatchObject({ width, height });
     expect(await redSpot(page, image)).toEqual(near(x, y));
     const [bitDepth, colourType, , , interlace] = image.subarray(24, 29);
-    expect({ bitDepth, colourType, interlace }).toEqual({ bitDepth: 8, colourType: 2, interlace: 0 });
+    expect({ bitDepth, colourType, interlace }).toEqual({
+      bitDepth: 8,
+      colourType: 2,
+      interlace: 0,
+    });
 
     const copy = (await PDFDocument.load(pdf!)).getPage(0);
     expect(copy.getRotation().angle).toBe(rotate);
@@ -56,17 +60,29 @@ async function markedUpPdf() {
     context.obj({ XObject: { Old: form(red(), { OC: layer }), Other: form(red('SECRET')) } }),
   );
   const [first, second] = [pdf.addPage([400, 400]), pdf.addPage([400, 400])];
-  const streams = (...parts: string[]) => context.obj(parts.map((part) => context.register(context.stream(part))));
+  const streams = (...parts: string[]) =>
+    context.obj(parts.map((part) => context.register(context.stream(part))));
   for (const { node } of [first, second]) node.set(PDFName.Resources, shared);
-  first.node.set(PDFName.Contents, streams('/Old Do 20 20 360', '360 re S 2 0 0 2 0 0 cm'));
+  first.node.set(PDFName.Contents, streams('/Old Do 20 20 360 ', '360 re S 2 0 0 2 0 0 cm'));
   second.node.set(PDFName.Contents, streams('/Other Do % SECRET'));
   const stamp = (Rect: number[], more: object, appearance: ReturnType<typeof form>) =>
-    context.register(context.obj({ Type: 'Annot', Subtype: 'Stamp', Rect, AP: { N: appearance }, ...more }));
+    context.register(
+      context.obj({ Type: 'Annot', Subtype: 'Stamp', Rect, AP: { N: appearance }, ...more }),
+    );
   const annotations = [
-    stamp([180, 190, 220, 210], { P: first.ref }, form(red(), { Matrix: [0, 1, -1, 0, 5, 5] })),
+    stamp(
+      [180.1, 190.15, 219.9, 209.85],
+      { P: first.ref },
+      form(red(), { Matrix: [0, 1, -1, 0, 5, 5] }),
+    ),
     stamp([40, 40, 80, 80], { F: 2 }, form(red('SECRET'))),
     stamp([40, 300, 80, 340], { OC: layer }, form(red())),
-    context.obj({ Subtype: 'Link', Rect: [0, 0, 9, 9], Border: [0, 0, 0], Dest: [second.ref, 'Fit'] }),
+    context.obj({
+      Subtype: 'Link',
+      Rect: [0, 0, 9, 9],
+      Border: [0, 0, 0],
+      Dest: [second.ref, 'Fit'],
+    }),
   ];
   first.node.set(PDFName.Annots, context.obj(annotations));
   await pdf.attach(Buffer.from('SECRET'), 'prices.txt');
@@ -74,7 +90,9 @@ async function markedUpPdf() {
   return asPdfFile(await pdf.save());
 }
 
-test('the stored page keeps its stamps and hidden layers, and nothing else of the file', async ({ page }) => {
+test('the stored page keeps its stamps and hidden layers, and nothing else of the file', async ({
+  page,
+}) => {
   await importDrawing(page, await markedUpPdf());
   const { image, pdf } = await storedSheet(page);
   expect(await redSpot(page, image)).toEqual(near(0.5, 0.5));
@@ -85,13 +103,17 @@ test('the stored page keeps its stamps and hidden layers, and nothing else of th
   expect(contents.dict.get(PDFName.of('Filter'))).toBe(PDFName.of('FlateDecode'));
   const everything = copy.context
     .enumerateIndirectObjects()
-    .map(([, each]) => (each instanceof PDFRawStream ? Buffer.from(decodePDFRawStream(each).decode()) : each))
+    .map(([, each]) =>
+      each instanceof PDFRawStream ? Buffer.from(decodePDFRawStream(each).decode()) : each,
+    )
     .join('\n');
   expect(everything).toContain('Superseded');
   expect(everything).not.toMatch(/SECRET|JavaScript|prices/);
 });
 
-test('a redline that a copy of the page would lose leaves the drawing as a picture', async ({ page }) => {
+test('a redline that a copy of the page would lose leaves the drawing as a picture', async ({
+  page,
+}) => {
   const pdf = await PDFDocument.create();
   const square = { Subtype: 'Square', Rect: [180, 180, 220, 220], C: [1, 0, 0], BS: { W: 3 } };
   pdf.addPage([400, 400]).node.addAnnot(pdf.context.register(pdf.context.obj(square)));
@@ -128,7 +150,12 @@ for (const [kind, entries] of Object.entries({
     const pdf = await PDFDocument.create();
     const { context } = pdf;
     const { node } = pdf.addPage([400, 400]);
-    const scan = context.stream('no picture '.repeat(40), { Subtype: 'Image', Width: 800, Height: 800, ...entries });
+    const scan = context.stream('no picture '.repeat(40), {
+      Subtype: 'Image',
+      Width: 800,
+      Height: 800,
+      ...entries,
+    });
     node.setXObject(PDFName.of('Scan'), context.register(scan));
     node.set(PDFName.Contents, context.register(context.stream('400 0 0 400 0 0 cm /Scan Do')));
     await chooseDrawingFile(page, asPdfFile(await pdf.save()));

@@ -49,10 +49,19 @@ for (const name of samples.filter((each) => each.endsWith('.pdf') && !REFUSED[ea
       const { image, pdf } = await storedSheet(page);
       const side = Math.max(image.readUInt32BE(16), image.readUInt32BE(20));
       const expected = popplerPage(readFileSync(samplePath(name)), pageNumber, side);
-      console.log('DBG', name, side, image.length, pdf?.length, await likeness(page, image, expected), pdf && await likeness(page, popplerPage(pdf, 1, side), expected));
+      console.log(
+        'DBG',
+        name,
+        side,
+        image.length,
+        pdf?.length,
+        await likeness(page, image, expected),
+        pdf && (await likeness(page, popplerPage(pdf, 1, side), expected)),
+      );
       expect(await likeness(page, image, expected)).toBeGreaterThan(0.95);
       if (PICTURE_ONLY.includes(name)) expect(pdf).toBeUndefined();
-      else expect(await likeness(page, popplerPage(pdf!, 1, side), expected)).toBeGreaterThan(0.999);
+      else
+        expect(await likeness(page, popplerPage(pdf!, 1, side), expected)).toBeGreaterThan(0.999);
     });
   }
 }
@@ -62,9 +71,15 @@ for (const name of samples.filter((each) => !each.endsWith('.pdf') && !REFUSED[e
     test.skip(!hasProgram('convert') || process.platform === 'win32', 'Needs ImageMagick.');
     await importDrawing(page, samplePath(name));
     const { image } = await storedSheet(page);
-    const steps = '-auto-orient -colorspace sRGB -background white -alpha remove -resize 4096x4096> -strip jpg:-';
-    const expected = execFileSync('convert', [samplePath(name), ...steps.split(' ')], { maxBuffer: 2 ** 28 });
-    const [stored, { width, height }] = [await squeezed(page, image, 1), await squeezed(page, expected, 1)];
+    const steps =
+      '-auto-orient -colorspace sRGB -background white -alpha remove -resize 4096x4096> -strip jpg:-';
+    const expected = execFileSync('convert', [samplePath(name), ...steps.split(' ')], {
+      maxBuffer: 2 ** 28,
+    });
+    const [stored, { width, height }] = [
+      await squeezed(page, image, 1),
+      await squeezed(page, expected, 1),
+    ];
     expect(stored).toMatchObject({ width, height });
     expect(await likeness(page, image, expected)).toBeGreaterThan(0.95);
     expect(image.includes('Exif')).toBe(false);

@@ -51,7 +51,9 @@ test('a double tap on Save makes one drawing', async ({ page }) => {
   expect(await storedPaths(page)).toHaveLength(3);
 });
 
-test('a full disk keeps the form and no file, and Save works once there is room', async ({ page }) => {
+test('a full disk keeps the form and no file, and Save works once there is room', async ({
+  page,
+}) => {
   await page.evaluate(() => {
     const { createWritable } = FileSystemFileHandle.prototype;
     FileSystemFileHandle.prototype.createWritable = async function () {
@@ -81,10 +83,15 @@ test('a photo of a paper print becomes a drawing', async ({ page }) => {
   await expect(field(page, 'Title')).toHaveValue('Drawing 1');
   await press(page, 'Save');
   await page.waitForURL(/\/drawings\//);
-  expect(await storedPaths(page)).toEqual([expect.stringMatching(/\.jpg$/), expect.stringMatching(/\.jpg$/)]);
+  expect(await storedPaths(page)).toEqual([
+    expect.stringMatching(/\.jpg$/),
+    expect.stringMatching(/\.jpg$/),
+  ]);
 });
 
-test('a cancelled picker is no error, and a reload during an import leads to the project', async ({ page }) => {
+test('a cancelled picker is no error, and a reload during an import leads to the project', async ({
+  page,
+}) => {
   await press(page, 'Import drawing');
   const chooser = page.waitForEvent('filechooser');
   await answer(page, 'PDF file');

@@ -4,7 +4,9 @@ import { createProject } from '../support/projects';
 import { redSpot } from '../support/sheets';
 import { expect, test } from '../support/test';
 
-test('check 4: page 3 of a 5-page PDF becomes the drawing, listed with title and revision', async ({ page }) => {
+test('check 4: page 3 of a 5-page PDF becomes the drawing, listed with title and revision', async ({
+  page,
+}) => {
   await createProject(page);
   await chooseDrawingFile(page, await drawingPdf({ pages: 5, name: 'Bay_3_frames.pdf' }));
   await expect(button(page, /^Page \d$/)).toHaveCount(5);

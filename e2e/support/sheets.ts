@@ -7,7 +7,9 @@ import { readStored, storedPaths } from './stored-files';
 /** The stored files of the only drawing. */
 export async function storedSheet(page: Page) {
   const paths = await storedPaths(page, 'drawings/');
-  const files = await Promise.all(paths.map(async (path) => ({ path, bytes: await readStored(page, path) })));
+  const files = await Promise.all(
+    paths.map(async (path) => ({ path, bytes: await readStored(page, path) })),
+  );
   const ofType = (extension: string) =>
     files
       .filter(({ path }) => path.endsWith(extension))
@@ -72,6 +74,8 @@ export const hasProgram = (name: string) => !spawnSync(name, ['-v']).error;
 export const popplerPage = (pdf: Buffer, pageNumber: number, longestSide: number) =>
   execFileSync(
     'pdftoppm',
-    `-png -cropbox -scale-to ${longestSide} -f ${pageNumber} -l ${pageNumber} -`.split(' '),
+    `-jpeg -jpegopt quality=95 -cropbox -scale-to ${longestSide} -f ${pageNumber} -l ${pageNumber} -`.split(
+      ' ',
+    ),
     { input: pdf, maxBuffer: 2 ** 28, stdio: 'pipe' },
   );

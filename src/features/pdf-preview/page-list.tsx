@@ -1,5 +1,12 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { FlatList, PixelRatio, ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import {
+  FlatList,
+  PixelRatio,
+  ScrollView,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+} from 'react-native';
 
 import type { OpenPdf, Size } from '@/platform/pdf-pages/types';
 import { layout } from '@/ui/layout';
@@ -45,7 +52,11 @@ export function PageList({ pdf, pages, room }: Props): ReactElement {
     sideways.current?.scrollTo({ x: reading.current.across * listWidth, animated: false });
   }
 
-  function follow({ contentOffset: { y }, layoutMeasurement, contentSize }: NativeScrollEvent): void {
+  function follow({
+    contentOffset: { y },
+    layoutMeasurement,
+    contentSize,
+  }: NativeScrollEvent): void {
     if (reading.current.slots !== slots) return;
     reading.current.place = placeAt(slots, y);
     const isAtEnd = y > 0 && y + layoutMeasurement.height >= contentSize.height - 1;
@@ -70,7 +81,8 @@ export function PageList({ pdf, pages, room }: Props): ReactElement {
           style={layout.fill}
           scrollEventThrottle={32}
           onScroll={({ nativeEvent: { contentOffset } }) => {
-            if (reading.current.slots === slots) reading.current.across = contentOffset.x / listWidth;
+            if (reading.current.slots === slots)
+              reading.current.across = contentOffset.x / listWidth;
           }}
         >
           <FlatList

@@ -13,11 +13,17 @@ test('a landscape page takes less of the column than a portrait one', () => {
 
 test('the place being read is the same at any zoom', () => {
   fc.assert(
-    fc.property(pages, fc.nat(), fc.integer({ min: 1, max: 99 }), side, (sizes, n, percent, width) => {
-      const place = 1 + (n % sizes.length) + percent / 100;
-      const slots = slotsOf(sizes, width, 8);
-      expect(placeAt(slots, offsetOf(slots, place))).toBeCloseTo(place);
-    }),
+    fc.property(
+      pages,
+      fc.nat(),
+      fc.integer({ min: 1, max: 99 }),
+      side,
+      (sizes, n, percent, width) => {
+        const place = 1 + (n % sizes.length) + percent / 100;
+        const slots = slotsOf(sizes, width, 8);
+        expect(placeAt(slots, offsetOf(slots, place))).toBeCloseTo(place);
+      },
+    ),
     { seed: 1 },
   );
 });

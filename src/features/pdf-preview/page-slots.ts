@@ -13,7 +13,12 @@ export function slotsOf(pages: readonly Size[], width: number, gap: number): Slo
   let end = 0;
   return pages.map((page, index) => {
     const height = Math.round((width * page.height) / page.width);
-    const slot = { pageNumber: index + 1, offset: end, length: height + gap, box: { width, height } };
+    const slot = {
+      pageNumber: index + 1,
+      offset: end,
+      length: height + gap,
+      box: { width, height },
+    };
     end += slot.length;
     return slot;
   });

@@ -77,7 +77,8 @@ export function drawAppearances(
     const form = context.flateStream(`${place}\n${drawObject('Appearance')}`, {
       Type: 'XObject',
       Subtype: 'Form',
-      BBox: [to.x, to.y, to.x + to.width, to.y + to.height],
+      // With room to spare: the appearance clips itself, and a second clip would thin its edge.
+      BBox: [to.x - 9, to.y - 9, to.x + to.width + 9, to.y + to.height + 9],
       Resources: { XObject: { Appearance: copier.copy(ref) } },
     });
     copier.copyEntry(annotation, form.dict, 'OC');

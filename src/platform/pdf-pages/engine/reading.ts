@@ -14,7 +14,9 @@ import type { ByteSource } from '../types';
 /** A warning is all the sign that pdf.js gives of having skipped a damaged part. */
 const PASS_ON_WARNINGS = 'console.warn = (warning) => postMessage({ warning: String(warning) });';
 
-const WORKER_URL = URL.createObjectURL(new Blob([PASS_ON_WARNINGS, workerSource], { type: 'text/javascript' }));
+const WORKER_URL = URL.createObjectURL(
+  new Blob([PASS_ON_WARNINGS, workerSource], { type: 'text/javascript' }),
+);
 
 class PackedFiles {
   async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
@@ -68,7 +70,10 @@ export class Reading {
         () => isOpen && this.close(),
       );
     const port = new Worker(WORKER_URL);
-    port.addEventListener('message', ({ data }) => data.warning && this.warnings.push(data.warning));
+    port.addEventListener(
+      'message',
+      ({ data }) => data.warning && this.warnings.push(data.warning),
+    );
     const loading = getDocument({
       range,
       worker: PDFWorker.create({ port, verbosity: VerbosityLevel.WARNINGS }),
