@@ -49,15 +49,6 @@ for (const name of samples.filter((each) => each.endsWith('.pdf') && !REFUSED[ea
       const { image, pdf } = await storedSheet(page);
       const side = Math.max(image.readUInt32BE(16), image.readUInt32BE(20));
       const expected = popplerPage(readFileSync(samplePath(name)), pageNumber, side);
-      console.log(
-        'DBG',
-        name,
-        side,
-        image.length,
-        pdf?.length,
-        await likeness(page, image, expected),
-        pdf && (await likeness(page, popplerPage(pdf, 1, side), expected)),
-      );
       expect(await likeness(page, image, expected)).toBeGreaterThan(0.95);
       if (PICTURE_ONLY.includes(name)) expect(pdf).toBeUndefined();
       else

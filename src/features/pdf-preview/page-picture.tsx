@@ -20,7 +20,7 @@ interface Props {
   alt: string;
 }
 
-/** One page, centred in its box. At a new size the old picture stays until the sharper one comes. */
+/** One page, fitted to its box. At a new size the old picture stays until the sharper one comes. */
 export function PagePicture({ pdf, pageNumber, box, density, alt }: Props): ReactElement {
   const [picture, setPicture] = useState<(Size & { uri: string }) | null>();
   const [width, height] = [Math.round(box.width * density), Math.round(box.height * density)];
@@ -64,6 +64,12 @@ export function PagePicture({ pdf, pageNumber, box, density, alt }: Props): Reac
 
 const styles = StyleSheet.create({
   box: { alignItems: 'center', justifyContent: 'center' },
-  paper: { borderWidth: 1, borderColor: color.border, backgroundColor: color.paper },
+  // At the foot of its box, where a label follows.
+  paper: {
+    marginTop: 'auto',
+    borderWidth: 1,
+    borderColor: color.border,
+    backgroundColor: color.paper,
+  },
   failure: { textAlign: 'center' },
 });
