@@ -26,8 +26,8 @@ export const INSET = 6;
 export const SECTION_GAP = 22;
 
 const TYPE = {
-  title: ['strong', 25, 31, COLOR.ink],
-  longTitle: ['strong', 17, 22, COLOR.ink],
+  title: ['strong', 30, 36, COLOR.ink],
+  longTitle: ['strong', 19, 24, COLOR.ink],
   figure: ['strong', 17, 21, COLOR.ink],
   heading: ['strong', 13, 18, COLOR.accent],
   subheading: ['strong', 11, 15, COLOR.ink],

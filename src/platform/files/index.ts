@@ -3,6 +3,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { StoredPath } from '@/domain/records';
 
 import { readRangeOf } from './read-range';
+import { hasOwnFolder } from './own-folder';
 import type { FileStore } from './types';
 
 const fileAt = (path: StoredPath): File =>
@@ -12,6 +13,8 @@ const partOf = (path: StoredPath): File => fileAt(`${path}.part`);
 
 async function remove(path: StoredPath): Promise<void> {
   for (const file of [partOf(path), fileAt(path)]) if (file.exists) file.delete();
+  const folder = fileAt(path).parentDirectory;
+  if (hasOwnFolder(path) && folder.exists && folder.list().length === 0) folder.delete();
 }
 
 export const fileStore: FileStore = {

@@ -1,5 +1,6 @@
 import type { StoredPath } from '@/domain/records';
 
+import { hasOwnFolder } from './own-folder';
 import type { FileStore } from './types';
 
 async function locate(
@@ -27,6 +28,8 @@ async function remove(path: StoredPath): Promise<void> {
   await locate(path, false)
     .then(([folder, name]) => folder.removeEntry(name))
     .catch(nullIfMissing);
+  // A folder that is not empty refuses to go, which is as it should be.
+  if (hasOwnFolder(path)) await remove(path.slice(0, path.lastIndexOf('/'))).catch(() => undefined);
 }
 
 export const fileStore: FileStore = {

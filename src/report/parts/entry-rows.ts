@@ -48,8 +48,8 @@ function findings(composition: Composition, entry: FullEntry, weld: ReportWeld):
     [
       ...pair('Reference', entry.specRef),
       // The entry's own copies, where the weld or its drawing has changed since.
-      ...pair('Welder then', entry.welderId !== weld.welderId && entry.welderId),
-      ...pair('Revision then', entry.drawingRevision !== revision && entry.drawingRevision),
+      ...pair('Welder at the time', entry.welderId !== weld.welderId && entry.welderId),
+      ...pair('Drawing revision', entry.drawingRevision !== revision && entry.drawingRevision),
       ...pair('Follow-up', entry.followUpDate && formatDate(entry.followUpDate)),
     ],
     entry.notes

@@ -15,7 +15,7 @@ export function heading({ type, width }: Composition, title: string, note?: stri
 
 /** Atop the further pages of a section or record. */
 export const continued = ({ type, width }: Composition, title: string): Row =>
-  plainRow([...paragraph(`${title}, continued`, type.label, width), gap(4)]);
+  plainRow([...paragraph(`${title}, continued`, type.strong, width), gap(4)]);
 
 /** For a section with nothing in it, so that the reader knows that nothing was lost. */
 export function writeEmptySection(composition: Composition, title: string, why: string): void {

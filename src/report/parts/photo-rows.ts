@@ -1,41 +1,72 @@
+import type { Size } from '@/domain/plane';
 import type { Photo } from '@/domain/records';
 
 import type { Composition } from '../composition';
 import { INSET, RULE } from '../house-style';
 import { sizeToFit } from '../layout/paper';
-import type { Row } from '../layout/rows';
+import { rowHeight, type Row } from '../layout/rows';
 import { gap, paragraph, type Strip } from '../layout/strips';
+import type { Picture } from '../pdf/pictures';
 import { drawLostPicture } from './lost-picture';
 import { groupsOf } from './tally';
 import { instantInFull } from './wording';
 
-const GUTTER = 8;
+const GUTTER = 6;
+const [LOWEST, TALLEST] = [88, 132];
+/** A sliver of a photo still leaves room for its caption, and a panorama for its neighbours. */
+const [NARROWEST, WIDEST] = [0.75, 1.8];
+const LOST_SHAPE: Size = { width: 4, height: 3 };
 
-/** Three to a row, or four where that fills the rows better. */
+/** Three to a row, or four where that saves a row. */
 export const photoGroups = (photos: readonly Photo[]): Photo[][] =>
   groupsOf(photos, Math.ceil(photos.length / 4) < Math.ceil(photos.length / 3) ? 4 : 3);
 
-/** One row of photos, uncropped, with their captions. Each photo's file is written on the way. */
+interface Shown {
+  photo: Photo;
+  loaded: Picture | null;
+  shape: Size;
+  aspect: number;
+}
+
+/** A row for the room that is left on the page. It is taller than that if it cannot fit. */
+export type PhotoRow = (room: number) => Row;
+
+/** Photos at one height, uncropped, with their captions. Their files are written on the way. */
 export async function photoRow(
-  { type, width, picture }: Composition,
+  composition: Composition,
   photos: readonly Photo[],
-  perRow: number,
-): Promise<Row> {
-  const step = (width - 2 * INSET + GUTTER) / perRow;
-  const room = step - GUTTER;
+): Promise<PhotoRow> {
   const shown = await Promise.all(
-    photos.map(async (photo) => {
-      const loaded = await picture(photo.path);
-      const size = sizeToFit(loaded ?? { width: 4, height: 3 }, { width: room, height: room });
-      return { photo, loaded, size };
+    photos.map(async (photo): Promise<Shown> => {
+      const loaded = await composition.picture(photo.path);
+      const shape = loaded ?? LOST_SHAPE;
+      const aspect = Math.min(WIDEST, Math.max(NARROWEST, shape.width / shape.height));
+      return { photo, loaded, shape, aspect };
     }),
   );
-  const height = Math.max(...shown.map(({ size }) => size.height));
-  const cells = shown.map(({ photo, loaded, size }, column) => {
+  const across = composition.width - 2 * INSET - GUTTER * (shown.length - 1);
+  const height = Math.min(TALLEST, across / shown.reduce((sum, { aspect }) => sum + aspect, 0));
+  const full = rowAt(composition, shown, height);
+  return (room) => {
+    let [row, smaller] = [full, height];
+    // Somewhat smaller beside their entry is better than on the next page. Captions may wrap anew.
+    while (rowHeight(row) > room) {
+      smaller -= rowHeight(row) - room + 1;
+      if (smaller < LOWEST) return full;
+      row = rowAt(composition, shown, smaller);
+    }
+    return row;
+  };
+}
+
+function rowAt({ type }: Composition, shown: readonly Shown[], height: number): Row {
+  let edge = INSET;
+  const cells = shown.map(({ photo, loaded, shape, aspect }) => {
+    const room = aspect * height;
+    const size = sizeToFit(shape, { width: room, height });
     const frame: Strip = {
       height,
       draw(canvas, x, top) {
-        // On the captions, which then share one line.
         const box = { x, y: top + height - size.height, ...size };
         if (!loaded) return drawLostPicture(canvas, box, 'Photo', type);
         canvas.picture(loaded.object, box);
@@ -47,9 +78,11 @@ export async function photoRow(
       gap(2),
       ...paragraph(photo.caption, type.caption, room),
       ...paragraph(photo.takenAt && instantInFull(photo.takenAt), type.footer, room),
-      gap(6),
+      gap(5),
     ];
-    return { x: INSET + column * step, strips };
+    const x = edge;
+    edge += room + GUTTER;
+    return { x, strips };
   });
   return { cells };
 }

@@ -7,7 +7,7 @@ import type { Composition, Section } from '../composition';
 import { INSET, REPORT_TITLE, RULE, SECTION_GAP } from '../house-style';
 import { widthOf } from '../layout/lines';
 import { sizeToFit } from '../layout/paper';
-import { plainRow, type Row } from '../layout/rows';
+import { plainRow, spacer, type Row } from '../layout/rows';
 import { beside, gap, paragraph, type Strip } from '../layout/strips';
 import { factRows, type Fact } from '../parts/facts';
 import { heading } from '../parts/headings';
@@ -18,13 +18,13 @@ import { printedLines, printedPhotos } from '../printed-lines';
 
 const TITLE = 'Cover';
 const LOGO = { width: 170, height: 52 };
-const CONTENTS_COLUMNS = 3;
+const CONTENTS_COLUMNS = 2;
 
 /** A subscriber's logo and company name. */
 async function letterhead({ snapshot, type, width, picture }: Composition): Promise<Row[]> {
   const { logoPath, companyName } = snapshot.branding ?? {};
   const logo = logoPath ? await picture(logoPath) : null;
-  if (!logo && !companyName) return [];
+  if (!logo && !companyName) return [spacer(36)];
   const size = logo ? sizeToFit(logo, LOGO) : { width: 0, height: 0 };
   const mark: Strip = {
     height: size.height,
@@ -37,7 +37,7 @@ async function letterhead({ snapshot, type, width, picture }: Composition): Prom
     { x: 0, strips: [mark] },
     { x: start, strips: [centring, ...name] },
   ];
-  return [{ cells }, { ...plainRow([gap(10)]), ruleBelow: RULE.heavy }, plainRow([gap(16)])];
+  return [{ cells }, { ...spacer(10), ruleBelow: RULE.heavy }, spacer(18)];
 }
 
 function period({ welds }: ReportSnapshot): string | null {
@@ -134,7 +134,7 @@ export const cover: Section = {
     flow.canvas.target(TITLE, 0);
     flow.add(...(await letterhead(composition)));
     flow.add(plainRow([...paragraph(REPORT_TITLE, type.heading, width), gap(2)]));
-    flow.add(plainRow([...paragraph(name, style, width), gap(12)]));
+    flow.add(plainRow([...paragraph(name, style, width), gap(16)]));
     for (const row of titleBlock(composition)) flow.add(row);
 
     if (snapshot.welds.length > 0) {

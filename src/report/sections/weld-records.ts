@@ -5,18 +5,19 @@ import { joinParts } from '@/domain/wording';
 import { mapTarget, recordTarget, type Composition, type Section } from '../composition';
 import { COLOR, INSET, RULE, SECTION_GAP } from '../house-style';
 import { widthOf } from '../layout/lines';
-import type { Row } from '../layout/rows';
+import { rowsHeight, type Row } from '../layout/rows';
 import { paragraph } from '../layout/strips';
 import { entryRow, handStatusRow } from '../parts/entry-rows';
 import { factRows, type Fact } from '../parts/facts';
 import { continued, heading } from '../parts/headings';
-import { photoGroups, photoRow } from '../parts/photo-rows';
+import { photoGroups, photoRow, type PhotoRow } from '../parts/photo-rows';
 import { KEY_WIDTH, statusKey } from '../parts/status-key';
 import { shortDrawingName } from '../parts/wording';
 import { printedLines, printedPhotos } from '../printed-lines';
 
 const TITLE = 'Weld records';
 const RECORD_GAP = 10;
+const LARGEST_HOLE = 200;
 const RECORD_WORK = 3;
 const PHOTO_WORK = 3;
 
@@ -65,23 +66,30 @@ function weldFacts(composition: Composition, weld: ReportWeld): Row[] {
   return factRows(composition, facts, { columns: 6, style: composition.type.body });
 }
 
-/** The record in the groups that stay together: each line with its first photos, then the rest. */
-async function groupsOfRecord(composition: Composition, weld: ReportWeld): Promise<Row[][]> {
-  const { snapshot, type, width, advance } = composition;
-  const groups: Row[][] = [];
+/** An entry or a hand-set status, with the rows of its photos. */
+interface Line {
+  row: Row;
+  photos: PhotoRow[];
+}
+
+async function linesOf(composition: Composition, weld: ReportWeld): Promise<Line[]> {
+  const { snapshot, advance } = composition;
+  const lines: Line[] = [];
   for (const { entry, hand } of printedLines(weld, snapshot.choices)) {
-    groups.push([entry ? entryRow(composition, entry, weld) : handStatusRow(composition, hand)]);
-    const photos = photoGroups(entry ? printedPhotos(entry, snapshot.choices) : []);
-    for (const some of photos) {
-      const row = await photoRow(composition, some, Math.max(3, photos[0]?.length ?? 0));
-      if (some === photos[0]) groups.at(-1)?.push(row);
-      else groups.push([row]);
+    const row = entry ? entryRow(composition, entry, weld) : handStatusRow(composition, hand);
+    const photos: PhotoRow[] = [];
+    for (const some of photoGroups(entry ? printedPhotos(entry, snapshot.choices) : [])) {
+      photos.push(await photoRow(composition, some));
       await advance(some.length * PHOTO_WORK);
     }
+    lines.push({ row, photos });
   }
-  if (groups.length > 0) return groups;
+  return lines;
+}
+
+function notInspected({ type, width }: Composition): Line {
   const strips = paragraph('No inspection recorded.', type.soft, width);
-  return [[{ cells: [{ x: INSET, strips }], padding: 4, ruleAbove: RULE.hair }]];
+  return { row: { cells: [{ x: INSET, strips }], padding: 4, ruleAbove: RULE.hair }, photos: [] };
 }
 
 async function writeRecord(
@@ -90,10 +98,22 @@ async function writeRecord(
   above: Row[],
 ): Promise<void> {
   const { flow } = composition;
-  const [first = [], ...rest] = await groupsOfRecord(composition, weld);
-  const opening = [...above, band(composition, weld), ...weldFacts(composition, weld), ...first];
+  const [first = notInspected(composition), ...rest] = await linesOf(composition, weld);
+  // Photos take their entry to the next page with them, unless that would leave a hole.
+  function keepWithPhotos(rows: Row[], [photos]: PhotoRow[]): void {
+    if (!photos || flow.room > LARGEST_HOLE) return;
+    flow.keep([...rows, photos(flow.room - rowsHeight(rows))]);
+  }
+
+  const opening = [...above, band(composition, weld), ...weldFacts(composition, weld), first.row];
+  keepWithPhotos(opening, first.photos);
   await flow.block(opening, [continued(composition, weld.code)], async () => {
-    for (const group of rest) flow.add(...group);
+    for (const photos of first.photos) flow.add(photos(flow.room));
+    for (const line of rest) {
+      keepWithPhotos([line.row], line.photos);
+      flow.add(line.row);
+      for (const photos of line.photos) flow.add(photos(flow.room));
+    }
   });
 }
 

@@ -1,0 +1,128 @@
+import { describeFailure, LOW_STORAGE } from '@/domain/failures';
+import { FULL_REPORT, reportFileName, type ReportChoices } from '@/domain/report';
+import { chooseFonts, writeReport, type Watcher } from '@/report';
+
+import { loadFont } from '../../../test-support/report-job';
+import { addSmallDrawing, entryValues, openSmallJob, weldValues } from '../../../test-support/small-job';
+import { getDraft, getReportSnapshot } from '../queries/reports';
+import { addEntry } from './entries';
+import { deleteProject } from './projects';
+import { saveDraft } from './reports';
+import { createWeld } from './welds';
+
+const NOW = '2027-01-06T10:00:00+00:00';
+
+/** The clock stands still, so that nothing can rest on two times being different. */
+async function openJob() {
+  const job = await openSmallJob(undefined, (services) => ({ ...services, now: () => NOW }));
+  const { store, projectId } = job;
+  const snapshot = (choices: Partial<ReportChoices> = {}) =>
+    store.read((db) => getReportSnapshot(db, projectId, { ...FULL_REPORT, ...choices }, NOW));
+  async function generate(watcher: Watcher = {}) {
+    const records = await snapshot();
+    const { fonts } = await chooseFonts(records, loadFont);
+    return saveDraft(store, records, (write) => writeReport(records, { ...watcher, fonts, read: store.files.read, write }));
+  }
+  const draft = () => store.read((db) => getDraft(db, projectId));
+  const files = () => store.storedPaths().filter((path) => path.startsWith('reports/'));
+  return { ...job, snapshot, generate, draft, files };
+}
+
+test('the next report replaces the draft, and deleting the project removes it', async () => {
+  const { store, projectId, generate, draft, files } = await openJob();
+  await generate();
+  const id = await generate();
+  const { pdfPath, ...second } = (await draft())!;
+  expect(second).toMatchObject({ id, isCurrent: true, byteCount: await store.files.size(pdfPath) });
+  expect(files()).toEqual([pdfPath]);
+  expect(pdfPath).toMatch(/\/Bay-3-Columns_Weld-report_2027-01-06\.pdf$/);
+  await deleteProject(store, projectId);
+  expect(files()).toEqual([]);
+});
+
+test('progress rises from nothing to exactly all', async () => {
+  const { store, weldId, generate } = await openJob();
+  await addEntry(store, weldId, entryValues({ specRef: 'D1.1' }));
+  const seen: number[] = [];
+  await generate({ onProgress: (fraction) => seen.push(fraction) });
+  expect(seen).toEqual([...seen].sort((a, b) => a - b));
+  expect(seen[0]).toBeLessThan(0.1);
+  expect(seen.at(-1)).toBe(1);
+});
+
+test('a cancelled report leaves no file or row, and the last draft stays', async () => {
+  const { generate, draft, files } = await openJob();
+  const cancelled = () => {
+    const control = new AbortController();
+    return generate({ signal: control.signal, onProgress: () => control.abort() });
+  };
+  await expect(cancelled()).rejects.toThrow('cancelled');
+  expect([await draft(), files()]).toEqual([null, []]);
+  const id = await generate();
+  await expect(cancelled()).rejects.toThrow('cancelled');
+  expect(await draft()).toMatchObject({ id, pdfPath: files().join() });
+});
+
+test('a full disk is named, and leaves no file or row', async () => {
+  const { store, generate, draft, files } = await openJob();
+  const { create } = store.files;
+  store.files.create = async (path) => ({
+    ...(await create(path)),
+    write: () => Promise.reject(new Error('ENOSPC: no space left on device')),
+  });
+  expect(await generate().catch(describeFailure)).toBe(LOW_STORAGE);
+  expect([await draft(), files()]).toEqual([null, []]);
+});
+
+test('a draft is stale after a new entry', async () => {
+  const { store, weldId, generate, draft } = await openJob();
+  await generate();
+  await addEntry(store, weldId, entryValues());
+  expect(await draft()).toMatchObject({ isCurrent: false });
+});
+
+test.each([
+  "UPDATE projects SET client = 'Another'",
+  "UPDATE inspectors SET certNumber = '2'",
+  "UPDATE status_labels SET name = 'Open' WHERE id = 'pending'",
+  'UPDATE entitlement SET isPro = 1',
+])('a draft is stale after %s', async (change) => {
+  const { store, generate, draft } = await openJob();
+  await generate();
+  store.sqlite.exec(change);
+  expect(await draft()).toMatchObject({ isCurrent: false });
+});
+
+test('branding is printed only while the subscription lasts', async () => {
+  const { store, snapshot } = await openJob();
+  store.sqlite.exec("UPDATE branding SET companyName = 'Ortiz'; UPDATE entitlement SET isPro = 1");
+  expect((await snapshot()).branding).toMatchObject({ companyName: 'Ortiz' });
+  store.sqlite.exec('UPDATE entitlement SET isPro = 0');
+  expect((await snapshot()).branding).toBeNull();
+});
+
+test('a drawing left out takes its welds, and a weld with no drawing stays', async () => {
+  const { store, projectId, drawingId, snapshot } = await openJob();
+  const kept = await addSmallDrawing(store, projectId);
+  await createWeld(store, projectId, weldValues({ code: 'W-10', drawingId: kept }));
+  await createWeld(store, projectId, weldValues({ code: 'W-9' }));
+  const { welds, drawings, omitted } = await snapshot({ omittedDrawingIds: [drawingId] });
+  expect(welds.map(({ code }) => code)).toEqual(['W-9', 'W-10']);
+  expect(drawings).toMatchObject([{ id: kept }]);
+  expect(omitted).toMatchObject({ drawings: [{ id: drawingId }], weldCount: 1 });
+});
+
+test('another inspector’s signature is refused', async () => {
+  const { snapshot } = await openJob();
+  const signature = { path: 'signatures/a.svg', inspectorId: 'someone else' };
+  await expect(snapshot({ signature })).rejects.toThrow('not Dana Ortiz’s');
+});
+
+test.each([
+  [{ jobNumber: 'J/22 #7', name: 'Bay' }, 'J-22-7_'],
+  [{ jobNumber: null, name: '../../Süd: "A"?%' }, 'Süd-A_'],
+  [{ jobNumber: '***', name: '///' }, ''],
+  [{ jobNumber: null, name: 'x'.repeat(120) }, `${'x'.repeat(40)}_`],
+])('the file for %j starts with %j', (project, start) => {
+  expect(reportFileName({ project, generatedAt: '2027-01-05T23:30:00-08:00' } as never)).toBe(`${start}Weld-report_2027-01-05.pdf`);
+});

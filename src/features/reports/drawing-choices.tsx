@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { RegisteredDrawing } from '@/data/queries/drawings';
+import { countOf, drawingReference, joinParts } from '@/domain/wording';
+import { Button } from '@/ui/button';
+import { Section } from '@/ui/layout';
+import { Toggle } from '@/ui/toggle';
+
+import type { Choosing } from './use-report-choices';
+
+const FEW_DRAWINGS = 3;
+
+interface Props {
+  drawings: readonly RegisteredDrawing[];
+  choosing: Choosing;
+}
+
+/** A drawing that is left out takes its welds with it. */
+export function DrawingChoices({ drawings, choosing }: Props): ReactElement | null {
+  const omitted = choosing.choices.omittedDrawingIds;
+  const omit = (omittedDrawingIds: string[]): void => choosing.change({ omittedDrawingIds });
+  const hasAll = drawings.every(({ id }) => !omitted.includes(id));
+  if (drawings.length === 0) return null;
+  return (
+    <Section title="Drawings and their welds">
+      {drawings.length > FEW_DRAWINGS && (
+        <Button
+          label={hasAll ? 'Select none' : 'Select all'}
+          onPress={() => omit(hasAll ? drawings.map(({ id }) => id) : [])}
+        />
+      )}
+      <View>
+        {drawings.map(({ id, ...drawing }) => (
+          <Toggle
+            key={id}
+            role="checkbox"
+            label={drawing.title}
+            detail={joinParts(drawingReference(drawing), countOf(drawing.weldCount, 'weld'))}
+            isOn={!omitted.includes(id)}
+            onChange={(isOn) => omit(isOn ? omitted.filter((o) => o !== id) : [...omitted, id])}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}

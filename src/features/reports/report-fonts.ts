@@ -1,0 +1,12 @@
+import { readAsset } from '@/platform/assets';
+import type { FontName } from '@/report';
+import { FONT_ASSETS } from '@/ui/fonts';
+import { font } from '@/ui/tokens';
+
+const FILES: Record<FontName, number> = {
+  regular: FONT_ASSETS[font.regular],
+  strong: FONT_ASSETS[font.strong],
+  symbols: require('dejavu-fonts-ttf/ttf/DejaVuSans.ttf'),
+};
+
+export const loadReportFont = (name: FontName): Promise<Uint8Array> => readAsset(FILES[name]);

@@ -1,0 +1,60 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { describeFailure } from '@/domain/failures';
+import type { Id } from '@/domain/records';
+import type { ReportChoices } from '@/domain/report';
+
+import { useStore } from '../store/store-context';
+import { generateDraft } from './generate-draft';
+
+export interface Step {
+  label: string;
+  fraction?: number;
+}
+
+interface Generation {
+  /** Null unless a report is being made. */
+  step: Step | null;
+  failure: string | null;
+  start(choices: ReportChoices): void;
+  cancel(): void;
+}
+
+/** One report at a time. Leaving the screen cancels it. */
+export function useGeneration(projectId: Id, onDone: (draftId: Id) => void): Generation {
+  const store = useStore();
+  const running = useRef<AbortController | null>(null);
+  const [step, setStep] = useState<Step | null>(null);
+  const [failure, setFailure] = useState<string | null>(null);
+  useEffect(() => () => running.current?.abort(), []);
+
+  async function run(choices: ReportChoices, signal: AbortSignal): Promise<void> {
+    setFailure(null);
+    setStep({ label: 'Reading the records' });
+    try {
+      const draftId = await generateDraft(store, projectId, choices, {
+        signal,
+        onProgress: (fraction, label) => signal.aborted || setStep({ label, fraction }),
+      });
+      if (draftId && !signal.aborted) onDone(draftId);
+    } catch (error) {
+      if (!signal.aborted) setFailure(describeFailure(error));
+    }
+    running.current = null;
+    setStep(null);
+  }
+
+  return {
+    step,
+    failure,
+    start(choices) {
+      if (running.current) return;
+      running.current = new AbortController();
+      void run(choices, running.current.signal);
+    },
+    cancel() {
+      running.current?.abort();
+      setStep((current) => current && { label: 'Cancelling' });
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { readPdf } from '../../test-support/read-pdf';
+import { anEntry, aSnapshot, aWeld, loadFont, reportOf } from '../../test-support/report-job';
+import { chooseFonts } from './choose-fonts';
+
+const saying = (observation: string) => aSnapshot({ welds: [aWeld('W-9', { entries: [anEntry({ observation })] })] });
+
+test.each([
+  ['1-1/4” at 37.5°, Muñoz, Жук, Nguyễn', ['regular', 'strong']],
+  ['⌀ 6', ['regular', 'strong', 'symbols']],
+])('%s loads %j', async (text, names) => {
+  const load = jest.fn(loadFont);
+  expect((await chooseFonts(saying(text), load)).unprintable).toEqual([]);
+  expect(load.mock.calls.flat()).toEqual(names);
+});
+
+test('symbols, accents and PDF syntax print as typed', async () => {
+  const { text } = readPdf(await reportOf(saying('⌀ 6″ ≤ 1¼ ≥ ✓ Mun\u0303oz\t(a\\b) <41>Tj')));
+  expect(text).toContain('⌀ 6″ ≤ 1¼ ≥ ✓ Muñoz (a\\b) <41>Tj');
+});
+
+test('a character that cannot be printed is named with its record, and prints as its code', async () => {
+  const snapshot = saying('焊 🔥 م');
+  expect((await chooseFonts(snapshot, loadFont)).unprintable).toEqual([
+    { character: '焊', code: 'U+710A', record: 'Weld W-9' },
+    { character: '🔥', code: 'U+1F525', record: 'Weld W-9' },
+    { character: 'م', code: 'U+0645', record: 'Weld W-9' },
+  ]);
+  expect(readPdf(await reportOf(snapshot)).text).toContain('[U+710A] [U+1F525] [U+0645]');
+});

@@ -1,0 +1,75 @@
+// Reads the PDF on standard input with pdf.js, and prints what `read-pdf.ts` describes.
+// A program of its own, because neither test runner can load pdf.js's ES modules.
+import { buffer } from 'node:stream/consumers';
+
+import { getDocument, OPS, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+const probes = JSON.parse(process.argv[2] ?? '[]');
+const data = new Uint8Array(await buffer(process.stdin));
+const pdf = await getDocument({ data, verbosity: 0, stopAtErrors: true }).promise;
+
+async function placeOf([reference, , , top]) {
+  const index = await pdf.getPageIndex(reference);
+  return { page: index + 1, y: (await pdf.getPage(index + 1)).view[3] - top };
+}
+
+async function picturesOn(page, height) {
+  const { fnArray, argsArray } = await page.getOperatorList();
+  const [pictures, saved] = [[], []];
+  let matrix = [1, 0, 0, -1, 0, height];
+  fnArray.forEach((operator, index) => {
+    const args = argsArray[index];
+    if (operator === OPS.save) saved.push(matrix);
+    if (operator === OPS.restore) matrix = saved.pop();
+    if (operator === OPS.transform) matrix = Util.transform(matrix, args);
+    if (operator !== OPS.paintImageXObject) return;
+    const [width, , , up, x, bottom] = matrix;
+    pictures.push({ x, y: bottom + up, width, height: -up, widthPx: args[1], heightPx: args[2] });
+  });
+  return pictures;
+}
+
+async function darkest({ page: number, x, y, width, height }) {
+  const page = await pdf.getPage(number);
+  const viewport = page.getViewport({ scale: 2 });
+  const { canvas, context } = pdf.canvasFactory.create(viewport.width, viewport.height);
+  await page.render({ canvas, viewport }).promise;
+  const area = [x, y, width, height].map((value) => Math.round(value * 2));
+  const pixels = context.getImageData(...area).data;
+  let found = [255, 255, 255];
+  for (let at = 0; at < pixels.length; at += 4) {
+    const color = [...pixels.subarray(at, at + 3)];
+    if (color[0] + color[1] + color[2] < found[0] + found[1] + found[2]) found = color;
+  }
+  return found;
+}
+
+async function contentsOf(number) {
+  const page = await pdf.getPage(number);
+  const [, , width, height] = page.view;
+  const texts = (await page.getTextContent({ disableNormalization: true })).items
+    .filter(({ str }) => str.trim())
+    .map(({ str, transform: [size, , , , x, baseline], width: across }) => {
+      return { text: str, x, y: height - baseline - size * 0.7, width: across, height: size * 0.7 };
+    });
+  const links = [];
+  for (const { rect, dest } of await page.getAnnotations()) {
+    const [x, bottom, right, top] = rect;
+    links.push({ x, y: height - top, width: right - x, height: top - bottom, to: await placeOf(dest) });
+  }
+  const text = texts.map((item) => item.text).join(' ');
+  return { number, width, height, text, texts, links, pictures: await picturesOn(page, height) };
+}
+
+const pages = [];
+for (let number = 1; number <= pdf.numPages; number++) pages.push(await contentsOf(number));
+const bookmarks = [];
+for (const { title, dest } of (await pdf.getOutline()) ?? []) {
+  bookmarks.push({ title, ...(await placeOf(dest)) });
+}
+const colors = [];
+for (const probe of probes) colors.push(await darkest(probe));
+const { info } = await pdf.getMetadata();
+const text = pages.map((page) => page.text).join('\n');
+process.stdout.write(JSON.stringify({ pages, text, bookmarks, info, colors }));
+await pdf.destroy();
