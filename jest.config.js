@@ -1,4 +1,13 @@
-const SOURCE = { '^@/(.*)$': '<rootDir>/src/$1' };
+const SOURCE = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  // The builds that phones and browsers get, which have none of Node's modules to lean on.
+  '^pdfkit$': '<rootDir>/node_modules/pdfkit/js/pdfkit.browser.mjs',
+  '^fontkit$': '<rootDir>/node_modules/fontkit/dist/browser/index.js',
+  '^#binary-trie$': '<rootDir>/node_modules/unicode-properties/binaryTrie.browser.js',
+};
+
+/** pdfkit and what it imports, which come only as ES modules. */
+const PDFKIT = 'pdfkit|fontkit|restructure|linebreak|png-js|unicode-|dfa|brotli|@exodus';
 
 /** Packages that give React Native ES modules, beyond those that the preset knows. */
 const UNCOMPILED = [
@@ -13,6 +22,7 @@ const UNCOMPILED = [
   'flatqueue',
   'lucide-react-native',
   'pdfjs-dist',
+  PDFKIT,
 ];
 
 /** The real routes and the phone's platform files, over stand-ins for the native modules. */
@@ -43,7 +53,7 @@ module.exports = {
       moduleNameMapper: SOURCE,
       transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
       transformIgnorePatterns: [
-        '/node_modules/(?!exifreader/|image-meta/|expo-iap/|expo/virtual/)',
+        `/node_modules/(?!exifreader/|image-meta/|expo-iap/|expo/virtual/|${PDFKIT})`,
       ],
     },
     phone('ios'),

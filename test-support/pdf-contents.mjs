@@ -55,7 +55,13 @@ async function contentsOf(number) {
   const links = [];
   for (const { rect, dest } of await page.getAnnotations()) {
     const [x, bottom, right, top] = rect;
-    links.push({ x, y: height - top, width: right - x, height: top - bottom, to: await placeOf(dest) });
+    links.push({
+      x,
+      y: height - top,
+      width: right - x,
+      height: top - bottom,
+      to: await placeOf(dest),
+    });
   }
   const text = texts.map((item) => item.text).join(' ');
   return { number, width, height, text, texts, links, pictures: await picturesOn(page, height) };

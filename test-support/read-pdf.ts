@@ -61,7 +61,12 @@ export function layoutFaults({ pages }: PdfContents): string[] {
     const pictures = isMap ? [] : page.pictures.map((box) => ({ ...box, text: 'a picture' }));
     const all = [...page.texts, ...pictures];
     return all.flatMap((item, index) => {
-      const edges = [item.x, item.y, page.width - item.x - item.width, page.height - item.y - item.height];
+      const edges = [
+        item.x,
+        item.y,
+        page.width - item.x - item.width,
+        page.height - item.y - item.height,
+      ];
       const faults = all
         .slice(index + 1)
         .filter((other) => overlap(item, other))

@@ -70,6 +70,13 @@ class FileSystemDirectory extends Entry {
     if (this.exists) throw new Error(`Directory already exists: ${this.uri}`);
     fs.mkdirSync(this.path, { recursive: intermediates });
   }
+
+  listAsRecords() {
+    return fs.readdirSync(this.path, { withFileTypes: true }).map((entry) => ({
+      isDirectory: entry.isDirectory(),
+      uri: pathToFileURL(join(this.path, entry.name)).href,
+    }));
+  }
 }
 
 class FileSystemFile extends Entry {

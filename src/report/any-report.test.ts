@@ -1,7 +1,16 @@
 import fc from 'fast-check';
 
 import { layoutFaults, readPdf } from '../../test-support/read-pdf';
-import { aDrawing, anEntry, aPhoto, aSnapshot, aWeld, jpeg, reportOf, STATUSES } from '../../test-support/report-job';
+import {
+  aDrawing,
+  anEntry,
+  aPhoto,
+  aSnapshot,
+  aWeld,
+  jpeg,
+  reportOf,
+  STATUSES,
+} from '../../test-support/report-job';
 
 const word = fc.oneof(
   { weight: 12, arbitrary: fc.stringMatching(/^[a-zA-Z0-9]{1,10}$/) },
@@ -18,14 +27,19 @@ const entries = fc.array(
     observation: anyText,
     notes: anyText,
     dimensions: fc.array(words(3), { maxLength: 4 }),
-    photos: fc.array(fc.record({ caption: words(12), height: fc.integer({ min: 8, max: 200 }) }), { maxLength: 6 }),
+    photos: fc.array(fc.record({ caption: words(12), height: fc.integer({ min: 8, max: 200 }) }), {
+      maxLength: 6,
+    }),
   }),
   { maxLength: 3 },
 );
 const jobs = fc.record({
   scope: anyText,
   client: words(12),
-  drawings: fc.array(fc.record({ title: words(20), heightPx: fc.integer({ min: 80, max: 900 }) }), { minLength: 1, maxLength: 3 }),
+  drawings: fc.array(fc.record({ title: words(20), heightPx: fc.integer({ min: 80, max: 900 }) }), {
+    minLength: 1,
+    maxLength: 3,
+  }),
   welds: fc.array(
     fc.record({
       suffix: fc.constantFrom('', '', '-R1', '-ISO-2207-SPOOL-14-FIELD-WELD'),
@@ -47,7 +61,9 @@ function build(job: Job) {
   const [tags, photoWidths] = [[] as string[], [] as number[]];
   const files: Record<string, Uint8Array> = {};
   const tagged = (text: string) => `${text} ${tags[tags.push(`#${tags.length}#`) - 1]}`.trim();
-  const drawings = job.drawings.map(({ title, heightPx }, at) => aDrawing({ id: `sheet ${at}`, title: tagged(title), heightPx }));
+  const drawings = job.drawings.map(({ title, heightPx }, at) =>
+    aDrawing({ id: `sheet ${at}`, title: tagged(title), heightPx }),
+  );
   const photoOf = ({ caption, height }: { caption: string; height: number }) => {
     const width = 40 + photoWidths.length;
     photoWidths.push(width);
@@ -67,7 +83,11 @@ function build(job: Job) {
         anEntry({
           observation: tagged(entry.observation),
           notes: tagged(entry.notes),
-          dimensions: entry.dimensions.map((text) => ({ label: tagged(text), value: tagged(text), unit: 'in' })),
+          dimensions: entry.dimensions.map((text) => ({
+            label: tagged(text),
+            value: tagged(text),
+            unit: 'in',
+          })),
           photos: entry.photos.map(photoOf),
         }),
       ),
@@ -91,7 +111,9 @@ test('every record appears, nothing overprints or leaves its page, and links fin
 
       const landsOn = ({ to }: { to: { page: number; y: number } }) =>
         pdf.pages[to.page - 1].texts.find(({ y }) => y > to.y && y < to.y + 12)?.text;
-      const pins = pdf.pages.slice(pageOf('Weld maps') - 1, pageOf('Weld index') - 1).flatMap((page) => page.links);
+      const pins = pdf.pages
+        .slice(pageOf('Weld maps') - 1, pageOf('Weld index') - 1)
+        .flatMap((page) => page.links);
       const pinned = snapshot.welds.filter((weld) => weld.drawingId && weld.pinX !== null);
       expect(pins.map(landsOn).sort()).toEqual(pinned.map((weld) => weld.code));
       // A row that runs over the page has a link on each.

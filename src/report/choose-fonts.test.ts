@@ -2,7 +2,8 @@ import { readPdf } from '../../test-support/read-pdf';
 import { anEntry, aSnapshot, aWeld, loadFont, reportOf } from '../../test-support/report-job';
 import { chooseFonts } from './choose-fonts';
 
-const saying = (observation: string) => aSnapshot({ welds: [aWeld('W-9', { entries: [anEntry({ observation })] })] });
+const saying = (observation: string) =>
+  aSnapshot({ welds: [aWeld('W-9', { entries: [anEntry({ observation })] })] });
 
 test.each([
   ['1-1/4” at 37.5°, Muñoz, Жук, Nguyễn', ['regular', 'strong']],

@@ -1,7 +1,15 @@
 import { DISCLAIMER } from '@/domain/status';
 
 import { checkWithQpdf, hasQpdf, layoutFaults, readPdf } from '../../test-support/read-pdf';
-import { aDrawing, anEntry, aPhoto, aSnapshot, aWeld, jpeg, reportOf } from '../../test-support/report-job';
+import {
+  aDrawing,
+  anEntry,
+  aPhoto,
+  aSnapshot,
+  aWeld,
+  jpeg,
+  reportOf,
+} from '../../test-support/report-job';
 import { CREDIT, SAMPLE_MARK } from './parts/page-frame';
 
 const REJECT = { dispositionName: 'Reject', statusId: 'rejected', statusName: 'Rejected' };
@@ -65,7 +73,10 @@ describe('a signed report of a repaired weld', () => {
   });
 
   test('names its title and author, and is small', () => {
-    expect(pdf.info).toMatchObject({ Title: 'Weld inspection report · Bay 3 Columns', Author: 'Dana Ortiz' });
+    expect(pdf.info).toMatchObject({
+      Title: 'Weld inspection report · Bay 3 Columns',
+      Author: 'Dana Ortiz',
+    });
     expect(bytes.length).toBeLessThan(60_000);
   });
 
@@ -92,7 +103,11 @@ test('a pin’s dot is at its fraction of the sheet, in its status’s colour', 
 });
 
 test('a subscriber’s report has the logo, the company and the footer text, and no credit', async () => {
-  const branding = { logoPath: 'logo.jpg', companyName: 'Ortiz Testing', footerText: '14 Dock Road' };
+  const branding = {
+    logoPath: 'logo.jpg',
+    companyName: 'Ortiz Testing',
+    footerText: '14 Dock Road',
+  };
   const pdf = await read(aSnapshot({ branding }), { 'logo.jpg': jpeg(301, 100) });
   expect(pdf.pages[0].pictures).toMatchObject([{ widthPx: 301 }]);
   for (const { text } of pdf.pages) expect(text).toMatch(/Ortiz Testing.*14 Dock Road/);
@@ -106,7 +121,14 @@ test('a sample is marked on every page', async () => {
 
 test('what is left out is absent, and the cover says so', async () => {
   const weld = repaired();
-  weld.entries.push(anEntry({ ...REJECT, method: 'RT', performedAt: '2027-01-01T08:00:00+00:00', observation: 'Slag line' }));
+  weld.entries.push(
+    anEntry({
+      ...REJECT,
+      method: 'RT',
+      performedAt: '2027-01-01T08:00:00+00:00',
+      observation: 'Slag line',
+    }),
+  );
   const pdf = await read(
     aSnapshot({
       welds: [weld],
@@ -121,9 +143,19 @@ test('what is left out is absent, and the cover says so', async () => {
 });
 
 test('history keeps its own words, and has the statuses set by hand', async () => {
-  const entry = anEntry({ statusName: 'Passed', inspectorId: 'lee', inspectorName: 'Lee Park', welderId: 'W11', drawingRevision: 'A' });
+  const entry = anEntry({
+    statusName: 'Passed',
+    inspectorId: 'lee',
+    inspectorName: 'Lee Park',
+    welderId: 'W11',
+    drawingRevision: 'A',
+  });
   const hand = { statusId: 'hold', statusName: 'Waiting', setAt: '2027-01-02T10:00:00+00:00' };
-  const weld = aWeld('W-1', { welderId: 'W07', entries: [entry], byHand: [{ ...hand, id: 'h', weldId: '', sequence: 0, hasEnded: true }] });
+  const weld = aWeld('W-1', {
+    welderId: 'W07',
+    entries: [entry],
+    byHand: [{ ...hand, id: 'h', weldId: '', sequence: 0, hasEnded: true }],
+  });
   const { text } = await read(aSnapshot({ welds: [weld] }));
   expect(text).toContain('Welder at the time W11 Drawing revision A');
   expect(text).toContain('2 Jan 2027, 10:00 UTC W-1 Status set by hand Waiting');
@@ -132,14 +164,19 @@ test('history keeps its own words, and has the statuses set by hand', async () =
 });
 
 test('a lost, cut or foreign picture prints as such and stops nothing', async () => {
-  const photos = ['gone.jpg', 'cut.jpg', 'junk.jpg', 'empty.jpg', 'photo.jpg'].map((path) => aPhoto({ path }));
+  const photos = ['gone.jpg', 'cut.jpg', 'junk.jpg', 'empty.jpg', 'photo.jpg'].map((path) =>
+    aPhoto({ path }),
+  );
   const files = {
     'cut.jpg': jpeg(400, 300).slice(0, -100),
     'junk.jpg': Uint8Array.of(0xff, 0xd8, 0xff, 0xd9),
     'empty.jpg': new Uint8Array(),
   };
   const welds = [aWeld('W-1', { entries: [anEntry({ photos })] })];
-  const pdf = await read(aSnapshot({ welds, drawings: [aDrawing({ imagePath: 'gone.png' })] }), files);
+  const pdf = await read(
+    aSnapshot({ welds, drawings: [aDrawing({ imagePath: 'gone.png' })] }),
+    files,
+  );
   expect(timesIn(pdf.text, 'Photo missing or damaged')).toBe(4);
   expect(pdf.pages[1].text).toContain('Drawing missing or damaged');
   expect(pdf.pages.flatMap((page) => page.pictures)).toHaveLength(1);
@@ -151,7 +188,9 @@ test('a signature that cannot be read stops the report', async () => {
 });
 
 test('a photo shared by entries is shown for each and stored once', async () => {
-  const welds = ['A', 'B', 'C'].map((code) => aWeld(code, { drawingId: null, entries: [anEntry({ photos: [aPhoto()] })] }));
+  const welds = ['A', 'B', 'C'].map((code) =>
+    aWeld(code, { drawingId: null, entries: [anEntry({ photos: [aPhoto()] })] }),
+  );
   const bytes = await reportOf(aSnapshot({ welds, drawings: [] }));
   expect(readPdf(bytes).pages.flatMap((page) => page.pictures)).toHaveLength(3);
   expect(timesIn(bytes.toString('latin1'), '/DCTDecode')).toBe(1);

@@ -101,6 +101,8 @@ export async function writeReport(
     return { title, target: title, children: children?.(snapshot) };
   });
   await file.close(bookmarks, pause);
+  // A Cancel during the last write counts too.
+  await pause();
   onProgress?.(done / total, current.title);
   return file.pageCount;
 }

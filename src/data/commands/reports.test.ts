@@ -3,7 +3,12 @@ import { FULL_REPORT, reportFileName, type ReportChoices } from '@/domain/report
 import { chooseFonts, writeReport, type Watcher } from '@/report';
 
 import { loadFont } from '../../../test-support/report-job';
-import { addSmallDrawing, entryValues, openSmallJob, weldValues } from '../../../test-support/small-job';
+import {
+  addSmallDrawing,
+  entryValues,
+  openSmallJob,
+  weldValues,
+} from '../../../test-support/small-job';
 import { getDraft, getReportSnapshot } from '../queries/reports';
 import { addEntry } from './entries';
 import { deleteProject } from './projects';
@@ -21,7 +26,9 @@ async function openJob() {
   async function generate(watcher: Watcher = {}) {
     const records = await snapshot();
     const { fonts } = await chooseFonts(records, loadFont);
-    return saveDraft(store, records, (write) => writeReport(records, { ...watcher, fonts, read: store.files.read, write }));
+    return saveDraft(store, records, (write) =>
+      writeReport(records, { ...watcher, fonts, read: store.files.read, write }),
+    );
   }
   const draft = () => store.read((db) => getDraft(db, projectId));
   const files = () => store.storedPaths().filter((path) => path.startsWith('reports/'));
@@ -124,5 +131,7 @@ test.each([
   [{ jobNumber: '***', name: '///' }, ''],
   [{ jobNumber: null, name: 'x'.repeat(120) }, `${'x'.repeat(40)}_`],
 ])('the file for %j starts with %j', (project, start) => {
-  expect(reportFileName({ project, generatedAt: '2027-01-05T23:30:00-08:00' } as never)).toBe(`${start}Weld-report_2027-01-05.pdf`);
+  expect(reportFileName({ project, generatedAt: '2027-01-05T23:30:00-08:00' } as never)).toBe(
+    `${start}Weld-report_2027-01-05.pdf`,
+  );
 });

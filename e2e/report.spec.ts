@@ -1,0 +1,117 @@
+import type { Page } from '@playwright/test';
+
+import { readPdf } from '../test-support/read-pdf';
+import { answer, button, checkbox, press, radio, tab, text, toggle } from './support/controls';
+import { drawingPdf, importDrawing } from './support/drawings';
+import { createProject } from './support/projects';
+import { generateReport, shareReport } from './support/report';
+import { drawSignature } from './support/signature';
+import { storedPaths } from './support/stored-files';
+import { expect, test } from './support/test';
+import { addWeld } from './support/welds';
+
+test.beforeEach(({ page }) => createProject(page));
+
+function isSigned(bytes: Buffer) {
+  const last = readPdf(bytes).pages.at(-1)!;
+  const { x, y } = last.texts.find((item) => item.text === 'Signature')!;
+  const { colors } = readPdf(bytes, [{ page: last.number, x, y: y - 45, width: 150, height: 35 }]);
+  return colors[0]![0] < 100;
+}
+
+/** Makes writes to a PDF fail, or wait until the test says `resume()`. */
+const meddleWithWrites = (page: Page, how: 'fail' | 'wait') =>
+  page.evaluate((way) => {
+    const { write } = FileSystemWritableFileStream.prototype;
+    const resumed = new Promise((resume) => Object.assign(window, { resume }));
+    FileSystemWritableFileStream.prototype.write = async function (chunk) {
+      if (way === 'fail') throw new DOMException('Full', 'QuotaExceededError');
+      Object.assign(window, { isWriting: true });
+      await resumed;
+      return write.call(this, chunk);
+    };
+  }, how);
+
+test('the draft outlasts a restart, goes stale with a change, and is then replaced', async ({
+  page,
+}) => {
+  const first = await generateReport(page);
+  await page.reload();
+  await press(page, 'Open last report');
+  const again = await shareReport(page);
+  expect(again.name).toMatch(/^Bay-3-Columns_Weld-report_\d{4}-\d\d-\d\d\.pdf$/);
+  expect(again.bytes.equals(first)).toBe(true);
+
+  await addWeld(page, { 'Weld ID': 'FW-12' });
+  await tab(page, 'Report').click();
+  await expect(text(page, 'The records have changed')).toBeVisible();
+  await expect(button(page, 'Open last report')).toBeHidden();
+  expect(readPdf(await generateReport(page)).text).toContain('FW-12');
+  expect(await storedPaths(page, 'reports')).toHaveLength(1);
+});
+
+test('the builder’s choices and a signature made there reach the PDF', async ({ page }) => {
+  await importDrawing(page, await drawingPdf(), { title: 'Portal frame' });
+  await press(page, 'Back');
+  await tab(page, 'Report').click();
+  await checkbox(page, 'Portal frame').click();
+  await toggle(page, 'Photos').click();
+  await radio(page, 'Sign this report').click();
+  await drawSignature(page);
+  await press(page, 'Save');
+  await expect(text(page, 'Signed by Dana Ortiz')).toBeVisible();
+  const signed = await generateReport(page);
+  expect(readPdf(signed).text).toContain('1 drawing with 0 welds: Portal frame. Photos.');
+  expect(isSigned(signed)).toBe(true);
+
+  await press(page, 'Options');
+  await radio(page, 'No signature').click();
+  expect(isSigned(await generateReport(page))).toBe(false);
+  expect(await storedPaths(page, 'signatures')).toEqual([]);
+});
+
+test('a character that cannot be printed is named before anything is generated', async ({
+  page,
+}) => {
+  await addWeld(page, { 'Weld ID': 'W-🔥' });
+  await tab(page, 'Report').click();
+  await press(page, 'Generate');
+  await expect(text(page, 'Weld W-🔥: 🔥 (U+1F525)')).toBeVisible();
+  expect(await storedPaths(page, 'reports')).toEqual([]);
+  await answer(page, 'Generate anyway');
+  expect(readPdf((await shareReport(page)).bytes).text).toContain('W-[U+1F525]');
+});
+
+test('Cancel leaves no file, even during the last write', async ({ page }) => {
+  await meddleWithWrites(page, 'wait');
+  await tab(page, 'Report').click();
+  await press(page, 'Generate');
+  await page.waitForFunction('window.isWriting');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await press(page, 'Cancel');
+  await page.evaluate('resume()');
+  await button(page, 'Generate').waitFor();
+  expect(await storedPaths(page, 'reports')).toEqual([]);
+});
+
+test('low storage is named, the choices are kept, and no file is left', async ({ page }) => {
+  await meddleWithWrites(page, 'fail');
+  await tab(page, 'Report').click();
+  await toggle(page, 'Inspection history').click();
+  await press(page, 'Generate');
+  await expect(page.getByRole('alert')).toContainText('Not enough storage');
+  await expect(toggle(page, 'Inspection history')).not.toBeChecked();
+  expect(await storedPaths(page, 'reports')).toEqual([]);
+});
+
+test('a browser that can share files is handed the PDF itself', async ({ page }) => {
+  await page.evaluate(() => {
+    const share = async ({ files: [file] }: { files: File[] }) =>
+      Object.assign(window, { shared: [file!.type, await file!.slice(0, 5).text()] });
+    Object.assign(navigator, { canShare: () => true, share });
+  });
+  await tab(page, 'Report').click();
+  await press(page, 'Generate');
+  await press(page, 'Share');
+  await expect.poll(() => page.evaluate('window.shared')).toEqual(['application/pdf', '%PDF-']);
+});
