@@ -68,8 +68,8 @@ async function drawSheet(page) {
 
 async function drawPicture(page, name) {
   const [large, small] = await page.evaluate(
-    async (scene) => (await import('/weld-picture.mjs')).weldPicture(scene, [1280, 640]),
-    SCENES[name],
+    async ([module, scene]) => (await import(module)).weldPicture(scene, [1280, 640]),
+    ['/weld-picture.mjs', SCENES[name]],
   );
   writeFileSync(`assets/sample/${name}.jpg`, Uint8Array.from(large));
   writeFileSync(`assets/sample/${name}-small.jpg`, Uint8Array.from(small));

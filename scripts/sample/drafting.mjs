@@ -1,11 +1,14 @@
 // A draughtsman's marks as SVG. Points are [x, y] on a sheet of 612 × 792 units.
 const STROKES = {
   heavy: 'stroke-width="1.3"',
-  object: 'stroke-width="0.8"',
+  object: 'stroke-width="0.9"',
   thin: 'stroke-width="0.35"',
   hidden: 'stroke-width="0.4" stroke-dasharray="2.5 1.5"',
   centre: 'stroke-width="0.25" stroke-dasharray="11 2 2 2"',
 };
+
+/** Hides what lies behind: white, or grey inside `shaded`. */
+const SOLID = 'var(--solid, #fff)';
 
 const pen = (stroke, fill) =>
   `stroke="#000" stroke-linejoin="round" ${STROKES[stroke]} fill="${fill}"`;
@@ -13,10 +16,10 @@ const pen = (stroke, fill) =>
 export const line = (points, stroke = 'thin') =>
   `<polyline points="${points.join(' ')}" ${pen(stroke, 'none')}/>`;
 
-export const shape = (points, fill = '#fff', stroke = 'object') =>
+export const shape = (points, fill = SOLID, stroke = 'object') =>
   `<polygon points="${points.join(' ')}" ${pen(stroke, fill)}/>`;
 
-export const box = (x, y, width, height, fill = '#fff', stroke = 'object') =>
+export const box = (x, y, width, height, fill = SOLID, stroke = 'object') =>
   `<rect x="${x}" y="${y}" width="${width}" height="${height}" ${pen(stroke, fill)}/>`;
 
 export const circle = ([x, y], radius, stroke = 'thin', fill = 'none') =>
@@ -29,6 +32,8 @@ export const centred = (at, words, options) => text(at, words, { anchor: 'middle
 
 export const group = (transform, parts) =>
   `<g transform="${transform}">${parts.flat(Infinity).join('')}</g>`;
+
+export const shaded = (parts) => `<g style="--solid:#c5cdd7">${parts.flat(Infinity).join('')}</g>`;
 
 /** Draws `parts` along a line: x runs from `from` towards `to`. */
 export function along([x, y], [toX, toY], parts) {

@@ -8,6 +8,7 @@ import {
   group,
   line,
   note,
+  shaded,
   shape,
   text,
   viewTitle,
@@ -209,7 +210,7 @@ const symbols = () => [
 ];
 
 export const elevation = () => [
-  steel(),
+  shaded(steel()),
   sizes(),
   labels(),
   symbols(),

@@ -23,9 +23,11 @@ async function flatten({ quality, read, write }: Props): Promise<void> {
   let png = '';
   for (let piece; (piece = await read(png.length, PIECE_LENGTH));) png += piece;
   const image = new Image();
-  await new Promise((onload, onerror) =>
-    Object.assign(image, { onload, onerror, src: `data:image/png;base64,${png}` }),
-  );
+  await new Promise((resolve, reject) => {
+    image.onload = resolve;
+    image.onerror = () => reject(new Error('The picture could not be laid on white.'));
+    image.src = `data:image/png;base64,${png}`;
+  });
   const size = { widthPx: image.naturalWidth, heightPx: image.naturalHeight };
   const blob = await jpegOnWhite(image, size, quality);
   const jpeg = toBase64(new Uint8Array(await blob.arrayBuffer()));
@@ -39,7 +41,7 @@ export default function WhiteCanvas(props: Props): null {
   useEffect(() => {
     flatten(props).then(
       () => props.finish(null),
-      (error: unknown) => props.finish(String(error)),
+      (error: Error) => props.finish(error.message),
     );
     // eslint-disable-next-line react-hooks/exhaustive-deps -- mounted once per picture
   }, []);
