@@ -1,7 +1,9 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { button, field, fill, press } from './controls';
+import { drawingPdf, importDrawing } from './drawings';
 import { fingers, type Spot } from './fingers';
+import { createProject } from './projects';
 
 export const sheet = (page: Page) => page.getByTestId('sheet').filter({ visible: true });
 
@@ -50,4 +52,22 @@ export async function pinWeld(page: Page, x: number, y: number, id?: string) {
   await press(page, 'Save');
   await page.getByTestId(`dot ${saved}`).filter({ visible: true }).waitFor();
   return saved;
+}
+
+/** Within a pixel or so of where it should be, however far the sheet is zoomed. */
+export async function expectDotAt(page: Page, id: string, x: number, y: number) {
+  const pixelsOff = async () => {
+    const [place, box] = [await dotPlace(page, id), await boxOf(sheet(page))];
+    return Math.hypot((place.x - x) * box.width, (place.y - y) * box.height);
+  };
+  await expect.poll(pixelsOff).toBeLessThan(1.5);
+}
+
+export const sheetWidth = async (page: Page) => (await boxOf(sheet(page))).width;
+
+/** From the empty state to the map of a new drawing. */
+export async function openNewMap(page: Page) {
+  await createProject(page);
+  await importDrawing(page, await drawingPdf());
+  await sheet(page).waitFor();
 }

@@ -62,21 +62,27 @@ export class BalloonRoom {
     return this.inBounds(balloonToward(dot, size, angle, shortest));
   }
 
-  /** The nearest free place. A leader passes under another balloon only if it must. */
+  /** The nearest free place, going a little further for one whose leader crosses nothing. */
   free(dot: Point, size: Size): Box | null {
     const favoured = this.awayFromNeighbours(dot);
-    let secondBest: Box | null = null;
+    let crossingLines: Box | null = null;
+    let underBalloon: Box | null = null;
     for (const leader of LEADERS) {
+      const nearer = crossingLines;
       for (const turn of leader > FAR ? FINE_TURNS : TURNS) {
         const balloon = balloonToward(dot, size, favoured + turn * STEP, leader * this.scale);
         if (this.inBounds(balloon) !== balloon || this.meets(this.dots, balloon)) continue;
         if (this.meetsBalloon(balloon)) continue;
-        secondBest ??= balloon;
+        underBalloon ??= balloon;
         if (this.meets(this.leaders, balloon)) continue;
-        if (!this.along(dot, balloon).some((point) => this.meetsBalloon(point))) return balloon;
+        const path = this.along(dot, balloon);
+        if (path.some((point) => this.meetsBalloon(point))) continue;
+        if (!path.some((point) => this.crossesLineOrDot(dot, point))) return balloon;
+        crossingLines ??= balloon;
       }
+      if (nearer) return nearer;
     }
-    return secondBest;
+    return crossingLines ?? underBalloon;
   }
 
   /** For a balloon with no free place. */
@@ -96,6 +102,12 @@ export class BalloonRoom {
 
   meetsBalloon(shape: Box): boolean {
     return this.meets(this.balloons, shape);
+  }
+
+  /** A leader over another weld's dot would seem to be that weld's. In a cluster it cannot be helped. */
+  private crossesLineOrDot(dot: Point, point: Box): boolean {
+    if (distance(dot, point) <= CLUSTER * this.scale) return false;
+    return this.meets(this.dots, point) || this.meets(this.leaders, point);
   }
 
   private meets(grid: BoxGrid, shape: Box): boolean {
