@@ -35,7 +35,7 @@ test('pinch and wheel zoom about the point they are on, and the buttons do as mu
   const fitted = await sheetWidth(page);
   const spot = await spotOnSheet(page, 0.4, 0.7);
   await pinch(page, spot, 80, 240);
-  await expect.poll(() => sheetWidth(page)).toBeGreaterThan(2 * fitted);
+  await expect.poll(() => sheetWidth(page)).toBeCloseTo(3 * fitted, -1);
   await expectUnder(page, spot, 0.4, 0.7);
 
   await press(page, 'Fit drawing');

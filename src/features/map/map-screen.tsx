@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -16,6 +16,9 @@ import { useStatuses } from '../statuses/use-statuses';
 import { useRead } from '../store/use-read';
 import { WeldPanel } from '../welds/weld-panel';
 import { DrawingMap } from './drawing-map';
+
+/** From iOS 26 a swipe anywhere goes back, which on a map is a pan. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
 export function MapScreen(): ReactElement {
   const { drawingId, show, place } = useLocalSearchParams<{
@@ -43,6 +46,7 @@ export function MapScreen(): ReactElement {
         />
       }
     >
+      <Stack.Screen options={EDGE_SWIPE_ONLY} />
       <View style={styles.sideBySide}>
         {welds && statuses && (
           <DrawingMap

@@ -90,4 +90,7 @@ export function PinsLayer({
   );
 }
 
-const styles = StyleSheet.create({ layer: { pointerEvents: 'box-none' } });
+// Lets a browser pan the pins without painting them again; phones ignore it.
+const OWN_LAYER = { willChange: 'transform' };
+
+const styles = StyleSheet.create({ layer: { ...OWN_LAYER, pointerEvents: 'box-none' } });

@@ -8,7 +8,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { panned, zoomed, type MapView, type Stage } from '@/domain/map-view';
-import type { Point } from '@/domain/plane';
+import { distance, type Point } from '@/domain/plane';
 
 import type { PinDrag } from './use-pin-drag';
 
@@ -26,6 +26,17 @@ interface Options {
   onHold: (point: Point) => void;
 }
 
+/** The point between two fingers, and how far apart they are. */
+interface Spread extends Point {
+  span: number;
+}
+
+function spreadOf({ allTouches: [one, two] }: GestureTouchEvent): Spread | null {
+  'worklet';
+  if (!one || !two) return null;
+  return { x: (one.x + two.x) / 2, y: (one.y + two.y) / 2, span: Math.max(1, distance(one, two)) };
+}
+
 /** Every callback here runs on the UI thread. Points count from the window's top left. */
 export function useMapGestures({
   stage,
@@ -35,29 +46,34 @@ export function useMapGestures({
   onTap,
   onHold,
 }: Options): ComposedGesture {
-  const focus = useSharedValue<Point>({ x: 0, y: 0 });
+  const lastSpread = useSharedValue<Spread | null>(null);
   return useMemo(() => {
-    // A pinch's own focal point counts from the page in a browser, and from the view on phones.
-    const trackFocus = ({ allTouches: [one, two] }: GestureTouchEvent): void => {
+    // Two fingers are followed here, not by a pinch gesture: that one starts late, and its focal
+    // point counts from the page in a browser but from the view on phones.
+    const pinch = (touches: GestureTouchEvent): void => {
       'worklet';
-      if (one && two) focus.set({ x: (one.x + two.x) / 2, y: (one.y + two.y) / 2 });
+      const before = lastSpread.get();
+      const now = spreadOf(touches);
+      lastSpread.set(now);
+      if (!before || !now) return;
+      const view = zoomed(stage, live.get(), now.span / before.span, before);
+      live.set(panned(stage, view, { x: now.x - before.x, y: now.y - before.y }));
     };
     const pan = Gesture.Pan()
       .minDistance(SLOP)
       .averageTouches(true)
       .onTouchesDown((touches) => {
-        trackFocus(touches);
+        lastSpread.set(spreadOf(touches));
         if (touches.numberOfTouches > 1) drag.drop(false);
       })
-      .onTouchesMove(trackFocus)
+      .onTouchesMove(pinch)
+      .onTouchesUp(() => lastSpread.set(null))
       .onBegin(({ x, y }) => drag.touch({ x, y }))
-      .onChange(({ x, y, changeX, changeY }) => {
-        if (!drag.follow({ x, y })) live.set(panned(stage, live.get(), { x: changeX, y: changeY }));
+      .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
+        if (numberOfPointers > 1 || drag.follow({ x, y })) return;
+        live.set(panned(stage, live.get(), { x: changeX, y: changeY }));
       })
       .onFinalize((_, isComplete) => drag.drop(isComplete));
-    const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
-      live.set(zoomed(stage, live.get(), scaleChange, focus.get()));
-    });
     const hold = Gesture.LongPress()
       .enabled(canHold)
       .minDuration(HOLD_MS)
@@ -72,6 +88,6 @@ export function useMapGestures({
       .onEnd(({ x, y }, isComplete) => {
         if (isComplete) scheduleOnRN(onTap, { x, y });
       });
-    return Gesture.Race(Gesture.Simultaneous(pan, pinch), hold, tap);
-  }, [stage, live, focus, drag, canHold, onTap, onHold]);
+    return Gesture.Race(pan, hold, tap);
+  }, [stage, live, lastSpread, drag, canHold, onTap, onHold]);
 }

@@ -5,14 +5,16 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { REACH, type Scene } from '@/domain/map-scene';
 import { sheetBox, type MapView, type Stage } from '@/domain/map-view';
 import type { PinPart } from '@/domain/pin-arrangement';
+import type { Pin } from '@/domain/pin-geometry';
 import { gapTo } from '@/domain/pin-shape';
-import { centreOf, distance, fractionAt, type Box, type Point } from '@/domain/plane';
+import { centreOf, distance, fractionAt, pointOn, type Box, type Point } from '@/domain/plane';
 import type { Id, Weld } from '@/domain/records';
 
-/** As in the scene: from the sheet's top left. */
+/** Holds at any zoom, so a pin can be taken before the scene has caught up with a pinch. */
 interface Handle {
   id: Id;
-  dot: Point;
+  place: Point;
+  /** Counted from the dot. */
   balloon: Box;
 }
 
@@ -45,14 +47,22 @@ interface Options {
   onDrop: (id: Id, place: Point) => void;
 }
 
-function handleAt(handles: Handle[], point: Point): Handle | null {
+function handleOf({ weld, dot, balloon }: Pin<Weld>, sheet: Box): Handle {
+  const fromDot = { ...balloon, x: balloon.x - dot.x, y: balloon.y - dot.y };
+  return { id: weld.id, place: fractionAt(sheet, dot), balloon: fromDot };
+}
+
+function gripAt(handles: Handle[], sheet: Box, finger: Point, part: PinPart | null): Grip | null {
   'worklet';
-  let nearest: Handle | null = null;
+  let nearest: Grip | null = null;
   let least = REACH;
-  for (const handle of handles) {
-    const gap = Math.min(gapTo(handle.balloon, point), distance(handle.dot, point));
+  for (const { id, place, balloon } of handles) {
+    const dot = pointOn(sheet, place);
+    const point = { x: finger.x - dot.x, y: finger.y - dot.y };
+    const gap = Math.min(gapTo(balloon, point), distance(dot, finger));
     if (gap >= least) continue;
-    nearest = handle;
+    const from = part === 'balloon' ? centreOf(balloon) : { x: 0, y: 0 };
+    nearest = { id, offset: { x: from.x - point.x, y: from.y - point.y }, isMoving: false };
     least = gap;
   }
   return nearest;
@@ -64,9 +74,7 @@ export function usePinDrag({ stage, live, scene, part, onDrop }: Options): PinDr
   const grip = useSharedValue<Grip | null>(null);
   const handles = useSharedValue<Handle[]>([]);
   useEffect(() => {
-    handles.set(
-      part ? scene.pins.map(({ weld, dot, balloon }) => ({ id: weld.id, dot, balloon })) : [],
-    );
+    handles.set(part ? scene.pins.map((pin) => handleOf(pin, scene.sheet)) : []);
   }, [handles, scene, part]);
 
   const gesture = useMemo((): PinDrag['gesture'] => {
@@ -76,13 +84,7 @@ export function usePinDrag({ stage, live, scene, part, onDrop }: Options): PinDr
     };
     const touch = (finger: Point): void => {
       'worklet';
-      const sheet = sheetBox(stage, live.get());
-      const point = { x: finger.x - sheet.x, y: finger.y - sheet.y };
-      const handle = handleAt(handles.get(), point);
-      if (!handle) return grip.set(null);
-      const from = part === 'balloon' ? centreOf(handle.balloon) : handle.dot;
-      const offset = { x: from.x - point.x, y: from.y - point.y };
-      grip.set({ id: handle.id, offset, isMoving: false });
+      grip.set(gripAt(handles.get(), sheetBox(stage, live.get()), finger, part));
     };
     const follow = (finger: Point): boolean => {
       'worklet';

@@ -23,10 +23,11 @@ export function useSettling({ live, settle }: Camera, { fitted }: Stage): void {
   const onMove = useCallback(
     (view: MapView, isStale: boolean): void => {
       clearTimeout(timer.current);
-      if (isStale) return startTransition(() => settle(view));
+      const redraw = (): void => startTransition(() => settle(view));
+      if (isStale) return redraw();
       timer.current = setTimeout(() => {
         drawn.set(view);
-        settle(view);
+        redraw();
       }, REST_MS);
     },
     [drawn, settle],

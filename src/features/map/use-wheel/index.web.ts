@@ -27,7 +27,7 @@ export const useWheel: UseWheel = (surface, onZoom) => {
     // Else the click that follows a tap lands on the screen that the tap has opened.
     element.addEventListener('touchend', (end) => end.cancelable && end.preventDefault(), options);
     // A box that only hides its overflow still scrolls to a pin that takes the keyboard's focus.
-    element.style.overflow = 'clip';
+    element.style.setProperty('overflow', 'clip');
     return () => listening.abort();
   }, [surface, onZoom]);
 };
