@@ -53,7 +53,7 @@ module.exports = {
       moduleNameMapper: SOURCE,
       transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
       transformIgnorePatterns: [
-        `/node_modules/(?!exifreader/|image-meta/|expo-iap/|expo/virtual/|${PDFKIT})`,
+        `/node_modules/(?!@exodus/|exifreader/|image-meta/|expo-iap/|expo/virtual/|${PDFKIT})`,
       ],
     },
     phone('ios'),

@@ -105,3 +105,30 @@ test('a cancelled picker is no error, and a reload during an import leads to the
   await expect(heading(page, 'No drawings yet')).toBeVisible();
   await expect.poll(() => storedPaths(page)).toEqual([]);
 });
+
+test('Cancel while Save waits for the picture leaves no drawing and no file', async ({ page }) => {
+  const picture = { name: 'print.png', mimeType: 'image/png', buffer: await page.screenshot() };
+  const decoder = await page.evaluateHandle(() => {
+    const [decode, { createWritable }] = [
+      createImageBitmap.bind(window),
+      FileSystemFileHandle.prototype,
+    ];
+    const state = { resume: () => {}, filesBegun: 0 };
+    const resumed = new Promise<void>((resolve) => (state.resume = resolve));
+    window.createImageBitmap = (blob: ImageBitmapSource) => resumed.then(() => decode(blob));
+    FileSystemFileHandle.prototype.createWritable = function () {
+      state.filesBegun++;
+      return createWritable.call(this);
+    };
+    return state;
+  });
+  await chooseDrawingFile(page, picture);
+  await press(page, 'Save');
+  await press(page, 'Cancel');
+  await heading(page, 'No drawings yet').waitFor();
+  await decoder.evaluate((state) => state.resume());
+  await page.waitForFunction((state) => state.filesBegun === 2, decoder);
+  await expect.poll(() => storedPaths(page)).toEqual([]);
+  await page.reload();
+  await expect(heading(page, 'No drawings yet')).toBeVisible();
+});

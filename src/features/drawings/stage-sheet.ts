@@ -92,9 +92,12 @@ export async function stageSheet(
     return path;
   };
   try {
-    return await (pdf
+    const sheet = await (pdf
       ? sheetOfPage(store, pdf, pageNumber, track, watch)
       : sheetOfPicture(store, file, track));
+    // A Save that is still waiting must not record a sheet that the user has cancelled.
+    if (watch.signal?.aborted) throw new Error('Cancelled.');
+    return sheet;
   } catch (error) {
     await discardStaged(store, staged);
     throw error;

@@ -5,7 +5,7 @@ import { Refusal } from '@/domain/failures';
 import type { Bridge, Fault, Order, TaskInput, TaskName, TaskResult } from './protocol';
 import type { ByteSource, Watch } from './types';
 
-export const CANNOT_OPEN = "This PDF can't be opened.";
+const CANNOT_OPEN = "This PDF can't be opened.";
 
 const FAULTS: Record<Fault, string> = {
   password: `${CANNOT_OPEN} It needs a password. Ask for a copy without one.`,
@@ -13,7 +13,11 @@ const FAULTS: Record<Fault, string> = {
   picture: `${CANNOT_OPEN} A part of this page is damaged, or too large for this device.`,
 };
 
-const ENGINE_LOST = 'This device ran out of memory for the file. Close other apps and try again.';
+export class EngineLost extends Refusal {
+  constructor() {
+    super('This device ran out of memory for the file. Close other apps and try again.');
+  }
+}
 
 export interface JobOptions extends Watch {
   onPiece?: (base64: string) => Promise<void> | void;
@@ -44,7 +48,7 @@ export class Dispatcher {
   };
 
   /** The system ended the web view. Open files stay open, and the next job starts another. */
-  readonly loseEngine = (): void => this.stopEngine(new Refusal(ENGINE_LOST));
+  readonly loseEngine = (): void => this.stopEngine(new EngineLost());
 
   readonly bridge: Bridge = {
     takeOrders: () =>

@@ -1,6 +1,6 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
-import { dispatcher, type JobOptions } from './dispatcher';
+import { dispatcher, EngineLost, type JobOptions } from './dispatcher';
 import type { ByteSource, OpenPdf, Output, Watch } from './types';
 
 const writingTo = ({ write, ...watch }: Output): JobOptions => ({
@@ -23,7 +23,12 @@ export async function openPdf(source: ByteSource, watch?: Watch): Promise<OpenPd
         const size = await dispatcher.run(id, 'render', view, { ...options, onPiece });
         return { ...size, uri };
       },
-      extract: (pageNumber, output) => dispatcher.run(id, 'extract', pageNumber, writingTo(output)),
+      extract: (pageNumber, output) =>
+        dispatcher.run(id, 'extract', pageNumber, writingTo(output)).catch((error: unknown) => {
+          // The one job that needs the whole file in memory.
+          if (error instanceof EngineLost) return false;
+          throw error;
+        }),
       close,
     };
   } catch (error) {

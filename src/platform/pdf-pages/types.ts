@@ -46,8 +46,8 @@ export interface OpenPdf {
   /** The same image as a data address, for showing. */
   picture(view: PageView, watch?: Watch): Promise<Size & { uri: string }>;
   /**
-   * Writes one page as a PDF of its own. Writes nothing and gives false where the copy would
-   * not look like the page.
+   * Writes one page as a PDF of its own. False where the copy would not look like the page, or
+   * the device lacks the memory to make it: whatever was written is then of no use.
    */
   extract(pageNumber: number, output: Output): Promise<boolean>;
   close(): void;
