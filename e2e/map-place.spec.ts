@@ -1,0 +1,51 @@
+import type { Page } from '@playwright/test';
+
+import { answer, button, fill, press, radio, tab, text } from './support/controls';
+import { expectDotAt, openNewMap, pin, spotOnSheet } from './support/map';
+import { expect, test } from './support/test';
+
+/** From the Welds tab and back to it: a weld of the drawing whose placing is put off. */
+async function addUnpinned(page: Page, id: string) {
+  await press(page, 'New weld');
+  await fill(page, { 'Weld ID': id });
+  await radio(page, /^Frame/).click();
+  await press(page, 'Save');
+  await expect(text(page, `joint of weld ${id}`)).toBeVisible();
+  await press(page, 'Cancel');
+}
+
+async function tapSheet(page: Page, x: number, y: number) {
+  const spot = await spotOnSheet(page, x, y);
+  await page.touchscreen.tap(spot.x, spot.y);
+}
+
+test('welds with no pin are placed one after another, in any order, with Undo', async ({
+  page,
+}) => {
+  await openNewMap(page);
+  const map = page.url();
+  await press(page, 'Back');
+  await tab(page, 'Welds').click();
+  for (const id of ['W-1', 'W-2', 'W-3']) await addUnpinned(page, id);
+  await page.goto(map);
+
+  await press(page, 'Place 3 welds');
+  await tapSheet(page, 0.2, 0.2);
+  await expectDotAt(page, 'W-1', 0.2, 0.2);
+  await expect(text(page, 'joint of weld W-2')).toBeVisible();
+
+  await press(page, 'Undo');
+  await expect(pin(page, 'Weld W-1, Pending')).toBeHidden();
+  await expect(text(page, 'joint of weld W-1')).toBeVisible();
+
+  await press(page, 'Another weld');
+  await answer(page, 'Weld W-3, Pending');
+  await press(page, 'Place here');
+  await expectDotAt(page, 'W-3', 0.5, 0.5);
+  await tapSheet(page, 0.8, 0.3);
+  await expectDotAt(page, 'W-1', 0.8, 0.3);
+  await tapSheet(page, 0.3, 0.8);
+  await expectDotAt(page, 'W-2', 0.3, 0.8);
+  await expect(button(page, 'Add weld')).toBeVisible();
+  await expect(button(page, /^Place/)).toBeHidden();
+});
