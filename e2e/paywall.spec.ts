@@ -143,6 +143,7 @@ test('after a lapse every project still opens, but no more can be made', async (
   await endSubscription(page);
 
   await press(page, /^Tank 7,/);
+  await press(page, 'Project options');
   await press(page, 'Edit project');
   await fill(page, { 'Project name': 'Tank 8' });
   await press(page, 'Save');
