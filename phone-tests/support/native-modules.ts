@@ -15,6 +15,37 @@ jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () => ({
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
+jest.mock('../../node_modules/react-native-image-crop-picker/src/NativeImageCropPicker', () => ({
+  __esModule: true,
+  default: require('./native-pictures').nativePicker,
+}));
+jest.mock('../../node_modules/expo-image-manipulator/src/NativeImageManipulatorModule', () => ({
+  __esModule: true,
+  default: require('./native-pictures').nativeManipulator,
+}));
+jest.mock('../../node_modules/expo-image/src/ImageModule', () => ({
+  __esModule: true,
+  default: require('./native-pictures').nativeImage,
+}));
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: require('./native-modal').NativeModal,
+}));
+
+// Airplane mode. The store's answers are tested in src/platform/billing.
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: async () => ({
+    type: 'NONE',
+    isConnected: false,
+    isInternetReachable: false,
+  }),
+  addNetworkStateListener: () => ({ remove() {} }),
+}));
+jest.mock('../../node_modules/expo-iap/build/ExpoIapModule', () => {
+  const store = { addListener: () => ({ remove() {} }) };
+  return { __esModule: true, default: store, getNativeModule: () => store, NATIVE_ERROR_CODES: {} };
+});
+
 // The libraries' own stand-ins.
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>

@@ -18,7 +18,8 @@ function install(withTools) {
   if (satisfiesLock(withTools)) return;
   console.log('Installing packages…');
   const command = existsSync(installed('')) ? ['install', '--no-save'] : ['ci'];
-  const scope = withTools || existsSync(installed('jest')) ? '--include=dev' : '--omit=dev';
+  const scope =
+    withTools || existsSync(installed('@playwright/test')) ? '--include=dev' : '--omit=dev';
   npm([...command, scope, '--ignore-scripts', '--prefer-offline', '--no-audit', '--no-fund']);
 }
 

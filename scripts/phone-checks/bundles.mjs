@@ -8,7 +8,7 @@ const HERMES_MAGIC = 'c61fbc03c103191f';
 
 /** DOM components are bundled apart, for a web view, and may use all of these. */
 const BROWSER_ONLY = [
-  /\.web\.[jt]sx?$/,
+  /^\/src\/.*\.web\.tsx?$/,
   /node_modules\/(react-native-web|react-dom|pdfjs-dist|@sqlite\.org|workbox-[^/]+)\//,
   /src\/platform\/.*\/browser-[^/]+$/,
   // A release must have no way to switch to the billing that charges nothing.

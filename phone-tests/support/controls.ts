@@ -1,0 +1,23 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+type Name = string | RegExp;
+
+/** Timers are fake, so this is a number of tries rather than a wait. */
+const PATIENCE = { timeout: 10_000, interval: 100 };
+
+export const find = (role: string, name: Name) => screen.findByRole(role, { name }, PATIENCE);
+
+export const press = async (name: Name, role = 'button') => userEvent.press(await find(role, name));
+
+export async function fill(values: Record<string, string>) {
+  for (const [name, value] of Object.entries(values)) {
+    await userEvent.paste(await screen.findByLabelText(name, {}, PATIENCE), value);
+  }
+}
+
+/** Nothing is laid out here, so views that wait for their size are told a phone's. */
+export function layOut() {
+  const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 600 } };
+  const views = screen.root.findAll((view) => view.type === 'View' && view.props.onLayout);
+  for (const view of views) fireEvent(view, 'layout', { nativeEvent });
+}
