@@ -115,3 +115,17 @@ test('a browser that can share files is handed the PDF itself', async ({ page })
   await press(page, 'Share');
   await expect.poll(() => page.evaluate('window.shared')).toEqual(['application/pdf', '%PDF-']);
 });
+
+test('an expired certificate is warned of, and blocks nothing', async ({ page }) => {
+  await press(page, 'Back');
+  await press(page, 'Inspector profiles');
+  await press(page, 'Dana Ortiz');
+  await page.getByLabel('Certification expiry', { exact: true }).fill('2020-03-01');
+  await press(page, 'Save');
+  await button(page, 'New inspector').waitFor();
+  await press(page, 'Back');
+  await press(page, /Bay 3 Columns/);
+  await tab(page, 'Report').click();
+  await expect(text(page, 'Certification expired on 1 Mar 2020.')).toBeVisible();
+  expect(readPdf(await generateReport(page)).text).toContain('Expired 1 Mar 2020');
+});

@@ -23,15 +23,19 @@ async function store(bytes: Uint8Array) {
   return outgoingFile(fileStore, PATH, 'application/pdf');
 }
 
-test('a report is written over Expo’s UTF-8-only decoder, and shared under its own name', async () => {
+test('a report is written with no Buffer and Expo’s UTF-8-only decoder, and shared by name', async () => {
   expect(() => new TextDecoder('ascii')).toThrow();
+  const { Buffer } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined });
   const { aSnapshot, aWeld, reportOf } = require('../test-support/report-job');
-  await sharing.share(await store(await reportOf(aSnapshot({ welds: [aWeld('W-⌀7')] }))));
+  const bytes = await reportOf(aSnapshot({ welds: [aWeld('W-007', { size: '⌀ 6' })] }));
+  Object.assign(globalThis, { Buffer });
+  await sharing.share(await store(bytes));
 
   const shared = fileURLToPath(jest.mocked(shareAsync).mock.calls[0][0]);
   expect(basename(shared)).toBe('Süd-3_Weld-report_2027-01-06.pdf');
   expect(shared).not.toContain('Caches');
-  expect(readPdf(readFileSync(shared)).text).toContain('W-⌀7');
+  expect(readPdf(readFileSync(shared)).text).toMatch(/W-007 .*⌀ 6/);
   await fileStore.remove(PATH);
   expect(existsSync(dirname(shared))).toBe(false);
 });

@@ -1,4 +1,5 @@
 // A generated job for the report's tests and benchmarks: records and files, with no database.
+import { Buffer } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 
 import { createCanvas } from '@napi-rs/canvas';

@@ -114,6 +114,13 @@ test('a subscriber’s report has the logo, the company and the footer text, and
   expect(pdf.text).not.toContain(CREDIT);
 });
 
+test.each([
+  ['2027-01-06', 'Valid through 6 Jan 2027'],
+  ['2027-01-05', 'Expired 5 Jan 2027'],
+])('a certificate that ends on %s reads “%s”', async (certExpiry, words) => {
+  expect((await read(aSnapshot({ inspector: { certExpiry } }))).pages[0].text).toContain(words);
+});
+
 test('a sample is marked on every page', async () => {
   const { pages } = await read(aSnapshot({ project: { isSample: true }, welds: [repaired()] }));
   expect(pages.filter(({ text }) => !text.includes(SAMPLE_MARK))).toEqual([]);

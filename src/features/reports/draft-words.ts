@@ -7,6 +7,6 @@ function fileSize(bytes: number): string {
   return kilobytes < 1000 ? `${kilobytes} KB` : `${(kilobytes / 1000).toFixed(1)} MB`;
 }
 
-/** `6 Jan 2027, 15:30 · 12 pages · 4.3 MB` */
+/** `6 Jan 2027, 15:30`, and on a second line `12 pages · 4.3 MB`. */
 export const describeDraft = ({ generatedAt, pageCount, byteCount }: Draft): string =>
-  joinParts(formatInstant(generatedAt), countOf(pageCount, 'page'), fileSize(byteCount));
+  `${formatInstant(generatedAt)}\n${joinParts(countOf(pageCount, 'page'), fileSize(byteCount))}`;

@@ -7,6 +7,9 @@ import type { TextStyle } from '../pdf/canvas';
 
 export type Fact = readonly [label: string, value: string | null | undefined, link?: string];
 
+/** A value up to this many columns long wraps within one, which keeps the grid regular. */
+const WRAPPED_LENGTH = 1.8;
+
 interface Grid {
   columns: number;
   style: TextStyle;
@@ -24,7 +27,8 @@ export function factRows(
   const lines: { fact: Fact; start: number; end: number }[][] = [];
   for (const fact of facts) {
     if (!fact[1]) continue;
-    const span = Math.min(columns, Math.ceil((widthOf(fact[1], style) + 2 * INSET + 1) / step));
+    const lengthInColumns = widthOf(fact[1], style) / (step - 2 * INSET);
+    const span = Math.min(columns, Math.ceil(lengthInColumns / WRAPPED_LENGTH) || 1);
     const start = lines.at(-1)?.at(-1)?.end ?? columns;
     if (start + span > columns) lines.push([{ fact, start: 0, end: span }]);
     else lines.at(-1)?.push({ fact, start, end: start + span });

@@ -8,8 +8,8 @@ import { recordTarget, type Composition } from '../composition';
 import { COLOR } from '../house-style';
 import { drawMark } from './status-key';
 
-/** From 8.4 pt text down. A smaller balloon can be zoomed into, and a covered one cannot. */
-const SCALES = [0.6, 0.5, 0.42, 0.34];
+/** From 7.7 pt text down. A smaller balloon can be zoomed into, and a covered one cannot. */
+const SCALES = [0.55, 0.5, 0.42, 0.34];
 
 export const isCrowded = ({ pins }: PinLayout<Weld>): boolean => pins.some((pin) => pin.isCrowded);
 

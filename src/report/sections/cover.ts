@@ -1,3 +1,4 @@
+import { expiryWarning } from '@/domain/certificate';
 import { dayOf, formatDate } from '@/domain/dates';
 import { openFollowUps } from '@/domain/history';
 import type { ReportSnapshot } from '@/domain/report';
@@ -50,7 +51,9 @@ function period({ welds }: ReportSnapshot): string | null {
 function titleBlock(composition: Composition): Row[] {
   const { snapshot, type } = composition;
   const { project, inspector } = snapshot;
-  const expiry = inspector.certExpiry && formatDate(inspector.certExpiry);
+  const { certNumber, certExpiry } = inspector;
+  const verb = expiryWarning(inspector, dayOf(snapshot.generatedAt)) ? 'Expired' : 'Valid through';
+  const certification = [certNumber, certExpiry && `${verb} ${formatDate(certExpiry)}`];
   const facts: Fact[] = [
     ['Client', project.client],
     ['Site', project.site],
@@ -61,13 +64,12 @@ function titleBlock(composition: Composition): Row[] {
   ];
   const inspectorFacts: Fact[] = [
     ['Inspector', inspector.name],
-    ['Certification', inspector.certNumber],
-    ['Certification expiry', expiry],
+    ['Certification', certification.filter(Boolean).join('\n')],
     ['Inspector’s company', inspector.company],
   ];
   return [
     ...factRows(composition, facts, { columns: 3, style: type.lead, isBoxed: true }),
-    ...factRows(composition, inspectorFacts, { columns: 4, style: type.lead, isBoxed: true }),
+    ...factRows(composition, inspectorFacts, { columns: 3, style: type.lead, isBoxed: true }),
     ...factRows(composition, [['Scope', project.scopeNotes]], {
       columns: 1,
       style: type.body,

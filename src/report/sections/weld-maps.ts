@@ -66,7 +66,7 @@ async function writeMap(composition: Composition, drawing: Drawing): Promise<voi
   const sheet = fitInside(bounds, shape);
   const image = await picture(drawing.imagePath);
   if (image) flow.canvas.picture(image.object, sheet);
-  flow.canvas.rectangle(bounds, { pen: RULE.plain });
+  flow.canvas.rectangle(bounds, { pen: RULE.hair });
   if (!image) drawLostPicture(flow.canvas, sheet, 'Drawing', type);
   const layout = await fitPins(composition, welds, sheet, bounds);
   drawPins(composition, layout);
