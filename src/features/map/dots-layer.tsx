@@ -9,7 +9,7 @@ import type { Id, Weld } from '@/domain/records';
 import { color } from '@/ui/tokens';
 
 import type { Statuses } from '../statuses/use-statuses';
-import { pinStyles } from './pin-parts';
+import { OWN_LAYER, pinStyles } from './pin-parts';
 
 const DIAMETER = 2 * PIN.dotRadius;
 
@@ -64,7 +64,7 @@ export const DotsLayer = memo(function DotsLayer({
     <Animated.View
       testID="dots"
       aria-hidden
-      style={[pinStyles.anchor, { width, height }, position]}
+      style={[pinStyles.anchor, { ...OWN_LAYER, width, height }, position]}
     >
       <Svg width={width} height={height}>
         {byRarity.flatMap(([id, d]) => [

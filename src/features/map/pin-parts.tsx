@@ -19,6 +19,9 @@ const RING = 4;
 /** The stacking order that no pin at rest reaches. */
 export const TOP_PIN = 500;
 
+/** Lets a browser move a view without painting it again, as phones do anyway. */
+export const OWN_LAYER = { willChange: 'transform' };
+
 function placed({ x, y, width, height }: Box): ViewStyle {
   return { position: 'absolute', left: x, top: y, width, height };
 }

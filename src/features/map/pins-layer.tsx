@@ -15,6 +15,7 @@ import type { Statuses } from '../statuses/use-statuses';
 import { DotsLayer } from './dots-layer';
 import { HeldPin } from './held-pin';
 import { MapPin } from './map-pin';
+import { OWN_LAYER } from './pin-parts';
 import type { PinDrag } from './use-pin-drag';
 
 interface Props {
@@ -89,8 +90,5 @@ export function PinsLayer({
     </Animated.View>
   );
 }
-
-// Lets a browser pan the pins without painting them again; phones ignore it.
-const OWN_LAYER = { willChange: 'transform' };
 
 const styles = StyleSheet.create({ layer: { ...OWN_LAYER, pointerEvents: 'box-none' } });
