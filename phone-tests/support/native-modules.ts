@@ -56,3 +56,13 @@ afterAll(() => {
   closeDatabases();
   rmSync(deviceFolder, { recursive: true });
 });
+
+// Android's date and time dialogs, which no test opens.
+for (const name of [
+  'RNCDatePicker',
+  'RNCTimePicker',
+  'RNCMaterialDatePicker',
+  'RNCMaterialTimePicker',
+]) {
+  NativeModules[name] = {};
+}
