@@ -9,6 +9,11 @@ import { closeDatabases, nativeSqlite } from './native-sqlite';
 Object.assign(globalThis, { __OPSQLiteProxy: nativeSqlite });
 NativeModules.OPSQLite = { getConstants: () => ({}) };
 
+// Android's date dialogs are looked up at import. No test opens one.
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  NativeModules[`RNC${dialog}`] = {};
+}
+
 jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () => ({
   __esModule: true,
   default: require('./native-file-system').nativeFileSystem,
