@@ -18,6 +18,7 @@ import { printedLines, printedPhotos } from '../printed-lines';
 const TITLE = 'Weld records';
 const RECORD_GAP = 10;
 const LARGEST_HOLE = 200;
+const LABEL_WIDTH = 62;
 const RECORD_WORK = 3;
 const PHOTO_WORK = 3;
 
@@ -27,16 +28,19 @@ function workOf(weld: ReportWeld, choices: ReportChoices): number {
   return RECORD_WORK + photos.length * PHOTO_WORK;
 }
 
-/** The weld's ID and its status now. */
+/** The weld's ID and its status now, which the entries under it may not share. */
 function band(composition: Composition, weld: ReportWeld): Row {
   const { type, width } = composition;
   const status = composition.status(weld.statusId);
   const style = { ...type.strong, leading: type.subheading.leading };
   const wanted = widthOf(status.name, style) + KEY_WIDTH + INSET + 1;
   const room = Math.min(width / 2, Math.max(width / 6 - INSET, wanted));
+  const label = { ...type.label, leading: style.leading };
+  const labelAt = width - room - LABEL_WIDTH;
   return {
     cells: [
-      { x: INSET, strips: paragraph(weld.code, type.subheading, width - room - 2 * INSET) },
+      { x: INSET, strips: paragraph(weld.code, type.subheading, labelAt - INSET) },
+      { x: labelAt, strips: paragraph('Current status', label, LABEL_WIDTH - INSET, 'right') },
       { x: width - room, strips: statusKey(composition, status, room - INSET, { style }) },
     ],
     padding: 2.5,
