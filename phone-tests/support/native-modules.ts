@@ -71,3 +71,6 @@ for (const name of [
 ]) {
   NativeModules[name] = {};
 }
+
+// The preset's asset transformer does not reach into this package.
+jest.mock('dejavu-fonts-ttf/ttf/DejaVuSans.ttf', () => 1);
