@@ -19,27 +19,24 @@ export async function storedSheet(page: Page) {
 }
 
 /** An image's size, and its RGB values when squeezed into a square of `side` pixels. */
-export function squeezed(page: Page, image: Buffer, side: number) {
-  return page.evaluate(
+export async function squeezed(page: Page, image: Buffer, side: number) {
+  const json = await page.evaluate(
     async ([base64, side]) => {
       const bytes = Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0));
       const bitmap = await createImageBitmap(new Blob([bytes]));
       const { width, height } = bitmap;
-      const context = new OffscreenCanvas(width, height).getContext('2d')!;
-      context.drawImage(bitmap, 0, 0);
-      const { data } = context.getImageData(0, 0, width, height);
-      const sums = new Float64Array(side * side * 3);
-      const counts = new Float64Array(side * side);
-      for (let at = 0; at < width * height; at++) {
-        const row = Math.floor((Math.floor(at / width) * side) / height);
-        const cell = row * side + Math.floor(((at % width) * side) / width);
-        counts[cell]!++;
-        for (let c = 0; c < 3; c++) sums[cell * 3 + c]! += data[at * 4 + c]!;
-      }
-      return { width, height, rgb: [...sums].map((sum, at) => sum / counts[Math.floor(at / 3)]!) };
+      const context = new OffscreenCanvas(side, side).getContext('2d', {
+        willReadFrequently: true,
+      })!;
+      context.imageSmoothingQuality = 'high';
+      context.drawImage(bitmap, 0, 0, side, side);
+      const { data } = context.getImageData(0, 0, side, side);
+      // As text, which Playwright passes far sooner than a long array.
+      return JSON.stringify({ width, height, rgb: [...data].filter((_, at) => at % 4 < 3) });
     },
     [image.toString('base64'), side] as const,
   );
+  return JSON.parse(json) as { width: number; height: number; rgb: number[] };
 }
 
 /** The middle of what is red in an image, as fractions from its top left; null without any. */
