@@ -10,6 +10,7 @@ CREATE TABLE `dimensions` (
 	`sortOrder` integer NOT NULL,
 	`label` text NOT NULL,
 	`value` text NOT NULL,
+	`required` text NOT NULL,
 	`unit` text NOT NULL,
 	PRIMARY KEY(`entryId`, `sortOrder`),
 	FOREIGN KEY (`entryId`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
@@ -57,6 +58,9 @@ CREATE TABLE `entries` (
 	`sequence` integer NOT NULL,
 	`kind` text NOT NULL,
 	`method` text NOT NULL,
+	`reportNumber` text,
+	`discontinuities` text NOT NULL,
+	`repair` text,
 	`performedAt` text NOT NULL,
 	`observation` text,
 	`dispositionId` text,
@@ -71,7 +75,7 @@ CREATE TABLE `entries` (
 	`statusName` text,
 	`inspectorName` text NOT NULL,
 	`inspectorCert` text,
-	`welderId` text,
+	`welders` text NOT NULL,
 	`drawingRevision` text,
 	FOREIGN KEY (`weldId`) REFERENCES `welds`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`dispositionId`) REFERENCES `dispositions`(`id`) ON UPDATE no action ON DELETE no action,
@@ -124,6 +128,11 @@ CREATE TABLE `photos` (
 );
 --> statement-breakpoint
 CREATE INDEX `photos_by_entry` ON `photos` (`entryId`,`sortOrder`);--> statement-breakpoint
+CREATE TABLE `pick_lists` (
+	`name` text PRIMARY KEY NOT NULL,
+	`words` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `projects` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -133,9 +142,11 @@ CREATE TABLE `projects` (
 	`inspectorId` text NOT NULL,
 	`startDate` text,
 	`scopeNotes` text,
+	`weldIdScope` text DEFAULT 'project' NOT NULL,
 	`isSample` integer DEFAULT false NOT NULL,
 	`createdAt` text NOT NULL,
 	`updatedAt` text NOT NULL,
+	`changeCount` integer DEFAULT 0 NOT NULL,
 	FOREIGN KEY (`inspectorId`) REFERENCES `inspectors`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
@@ -167,24 +178,46 @@ CREATE TABLE `welds` (
 	`projectId` text NOT NULL,
 	`drawingId` text,
 	`code` text NOT NULL,
-	`codeKey` text NOT NULL,
-	`sortKey` text NOT NULL,
 	`pinX` real,
 	`pinY` real,
 	`balloonX` real,
 	`balloonY` real,
 	`jointType` text,
 	`process` text,
-	`welderId` text,
-	`specRef` text,
+	`welders` text NOT NULL,
 	`size` text,
-	`statusId` text NOT NULL,
+	`specRef` text,
+	`weldType` text,
+	`wps` text,
+	`heatNumbers` text NOT NULL,
+	`weldDate` text,
+	`spool` text,
+	`location` text,
+	`shopOrField` text,
+	`material` text,
+	`thickness` text,
+	`cutOutOn` text,
+	`replacesId` text,
 	`createdAt` text NOT NULL,
+	`codeKey` text NOT NULL,
+	`sortKey` text NOT NULL,
+	`searchKey` text NOT NULL,
+	`welderKeys` text NOT NULL,
+	`statusMethod` text,
+	`otherResults` text NOT NULL,
+	`followUpDue` text,
+	`listedUnder` text NOT NULL,
+	`statusId` text NOT NULL,
 	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`drawingId`) REFERENCES `drawings`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`replacesId`) REFERENCES `welds`(`id`) ON UPDATE no action ON DELETE set null,
 	FOREIGN KEY (`statusId`) REFERENCES `status_labels`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `welds_by_code` ON `welds` (`projectId`,`codeKey`);--> statement-breakpoint
+CREATE UNIQUE INDEX `welds_by_code` ON `welds` (`projectId`,`codeKey`,`drawingId`);--> statement-breakpoint
+CREATE INDEX `welds_by_age` ON `welds` (`projectId`);--> statement-breakpoint
+CREATE INDEX `welds_by_standing` ON `welds` (`projectId`,`listedUnder`,`drawingId`);--> statement-breakpoint
+CREATE INDEX `welds_by_follow_up` ON `welds` (`projectId`,`followUpDue`);--> statement-breakpoint
+CREATE INDEX `welds_by_replaced` ON `welds` (`replacesId`);--> statement-breakpoint
 CREATE INDEX `welds_in_order` ON `welds` (`projectId`,`sortKey`);--> statement-breakpoint
-CREATE INDEX `welds_by_drawing` ON `welds` (`drawingId`);
+CREATE INDEX `welds_by_drawing` ON `welds` (`drawingId`,`sortKey`);

@@ -7,6 +7,7 @@ import { createCanvas } from '@napi-rs/canvas';
 import type { Drawing, FullEntry, Photo, StatusLabel } from '@/domain/records';
 import { FULL_REPORT, type ReportSnapshot, type ReportWeld } from '@/domain/report';
 import { signatureOf, signatureToSvg } from '@/domain/signature';
+import { NO_FACTS } from '@/domain/weld-facts';
 import { chooseFonts, writeReport, type FontName } from '@/report';
 
 const PLEX = 'node_modules/@expo-google-fonts/ibm-plex-sans';
@@ -95,7 +96,10 @@ export const anEntry = (fields: Partial<FullEntry> = {}): FullEntry => ({
   statusName: 'Accepted',
   inspectorName: 'Dana Ortiz',
   inspectorCert: 'CWI 21071234',
-  welderId: null,
+  welders: [],
+  reportNumber: null,
+  discontinuities: [],
+  repair: null,
   drawingRevision: 'B',
   dimensions: [],
   photos: [],
@@ -114,7 +118,8 @@ export const aWeld = (code: string, fields: Partial<ReportWeld> = {}) =>
     createdAt: NOW,
     entries: [],
     byHand: [],
-    ...{ jointType: null, process: null, welderId: null, specRef: null, size: null },
+    ...NO_FACTS,
+    ...{ statusMethod: null, otherResults: [], listedUnder: [fields.statusId ?? 'accepted'] },
     ...fields,
   }) as ReportWeld;
 

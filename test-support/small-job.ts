@@ -6,7 +6,9 @@ import type { Store } from '@/data/store';
 import type { EntryInput, PhotoInput } from '@/domain/inputs/entry-input';
 import { BLANK_INSPECTOR } from '@/domain/inputs/inspector-input';
 import type { ProjectInput } from '@/domain/inputs/project-input';
+import { factsAsInput } from '@/domain/inputs/weld-facts-input';
 import type { WeldInput } from '@/domain/inputs/weld-input';
+import { NO_FACTS } from '@/domain/weld-facts';
 
 import { openNodeStore, type NodeStore } from './node-store';
 
@@ -21,22 +23,23 @@ export const projectValues = (values: Partial<ProjectInput> = {}): ProjectInput 
   newInspector: { ...BLANK_INSPECTOR, name: 'Dana Ortiz', certNumber: 'CWI 1' },
   startDate: '',
   scopeNotes: '',
+  weldIdScope: 'project',
   ...values,
 });
 
 export const weldValues = (values: Partial<WeldInput> = {}): WeldInput => ({
   code: 'W-001',
   drawingId: '',
-  jointType: '',
-  process: '',
-  welderId: '',
-  specRef: '',
-  size: '',
+  ...factsAsInput(NO_FACTS),
   ...values,
 });
 
 export const entryValues = (values: Partial<EntryInput> = {}): EntryInput => ({
   kind: 'initial',
+  method: 'VT',
+  reportNumber: '',
+  discontinuities: [],
+  repair: null,
   performedAt: '2027-01-05T10:00:00+00:00',
   observation: '',
   dispositionId: '',
@@ -89,7 +92,7 @@ export async function openSmallJob(...args: Parameters<typeof openNodeStore>) {
   const store = await openTestStore(...args);
   const projectId = await createProject(store, projectValues());
   const drawingId = await addSmallDrawing(store, projectId);
-  const weld = weldValues({ drawingId, welderId: '07' });
+  const weld = weldValues({ drawingId, welders: [{ id: '07', pass: '' }] });
   const weldId = await createWeld(store, projectId, weld, { x: 0.25, y: 0.5 });
   return { store, projectId, drawingId, weldId };
 }

@@ -4,3 +4,8 @@ import { sql, type Column, type SQL } from 'drizzle-orm';
 export function isOneOf(column: Column, values: readonly string[]): SQL {
   return sql`(${column} IN (SELECT value FROM json_each(${JSON.stringify(values)})))`;
 }
+
+/** For a column that holds a JSON list. */
+export function holdsAny(column: Column, values: readonly string[]): SQL {
+  return sql`EXISTS (SELECT 1 FROM json_each(${column}) WHERE value IN ${values})`;
+}

@@ -6,13 +6,16 @@ import {
   sqliteTable,
   text,
   uniqueIndex,
+  type AnySQLiteColumn,
 } from 'drizzle-orm/sqlite-core';
 
 import type { Simulation } from '@/domain/entitlement';
+import type { Id, MethodResult, Repair, Welder } from '@/domain/records';
 import type { StatusMark } from '@/domain/status-marks';
 
 const CASCADE = { onDelete: 'cascade' } as const;
 const BOOLEAN = { mode: 'boolean' } as const;
+const JSON_TEXT = { mode: 'json' } as const;
 
 export const inspectors = sqliteTable('inspectors', {
   id: text().primaryKey(),
@@ -37,9 +40,13 @@ export const projects = sqliteTable('projects', {
     .references(() => inspectors.id),
   startDate: text(),
   scopeNotes: text(),
+  weldIdScope: text({ enum: ['project', 'drawing'] })
+    .notNull()
+    .default('project'),
   isSample: integer(BOOLEAN).notNull().default(false),
   createdAt: text().notNull(),
   updatedAt: text().notNull(),
+  changeCount: integer().notNull().default(0),
 });
 
 export const drawings = sqliteTable(
@@ -90,26 +97,48 @@ export const welds = sqliteTable(
       .references(() => projects.id, CASCADE),
     drawingId: text().references(() => drawings.id, CASCADE),
     code: text().notNull(),
-    codeKey: text().notNull(),
-    sortKey: text().notNull(),
     pinX: real(),
     pinY: real(),
     balloonX: real(),
     balloonY: real(),
     jointType: text(),
     process: text(),
-    welderId: text(),
-    specRef: text(),
+    welders: text(JSON_TEXT).$type<Welder[]>().notNull(),
     size: text(),
+    specRef: text(),
+    weldType: text(),
+    wps: text(),
+    heatNumbers: text(JSON_TEXT).$type<string[]>().notNull(),
+    weldDate: text(),
+    spool: text(),
+    location: text(),
+    shopOrField: text(),
+    material: text(),
+    thickness: text(),
+    cutOutOn: text(),
+    replacesId: text().references((): AnySQLiteColumn => welds.id, { onDelete: 'set null' }),
+    createdAt: text().notNull(),
+    // The rest follow from the weld and its history: see `derivedColumns`.
+    codeKey: text().notNull(),
+    sortKey: text().notNull(),
+    searchKey: text().notNull(),
+    welderKeys: text(JSON_TEXT).$type<string[]>().notNull(),
+    statusMethod: text(),
+    otherResults: text(JSON_TEXT).$type<MethodResult[]>().notNull(),
+    followUpDue: text(),
+    listedUnder: text(JSON_TEXT).$type<Id[]>().notNull(),
     statusId: text()
       .notNull()
       .references(() => statusLabels.id),
-    createdAt: text().notNull(),
   },
   (table) => [
-    uniqueIndex('welds_by_code').on(table.projectId, table.codeKey),
+    uniqueIndex('welds_by_code').on(table.projectId, table.codeKey, table.drawingId),
+    index('welds_by_age').on(table.projectId),
+    index('welds_by_standing').on(table.projectId, table.listedUnder, table.drawingId),
+    index('welds_by_follow_up').on(table.projectId, table.followUpDue),
+    index('welds_by_replaced').on(table.replacesId),
     index('welds_in_order').on(table.projectId, table.sortKey),
-    index('welds_by_drawing').on(table.drawingId),
+    index('welds_by_drawing').on(table.drawingId, table.sortKey),
   ],
 );
 
@@ -123,6 +152,9 @@ export const entries = sqliteTable(
     sequence: integer().notNull(),
     kind: text({ enum: ['initial', 'reinspection'] }).notNull(),
     method: text().notNull(),
+    reportNumber: text(),
+    discontinuities: text(JSON_TEXT).$type<string[]>().notNull(),
+    repair: text(JSON_TEXT).$type<Repair>(),
     performedAt: text().notNull(),
     observation: text(),
     dispositionId: text().references(() => dispositions.id),
@@ -139,7 +171,7 @@ export const entries = sqliteTable(
     statusName: text(),
     inspectorName: text().notNull(),
     inspectorCert: text(),
-    welderId: text(),
+    welders: text(JSON_TEXT).$type<Welder[]>().notNull(),
     drawingRevision: text(),
   },
   (table) => [index('entries_by_weld').on(table.weldId)],
@@ -154,6 +186,7 @@ export const dimensions = sqliteTable(
     sortOrder: integer().notNull(),
     label: text().notNull(),
     value: text().notNull(),
+    required: text().notNull(),
     unit: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.entryId, table.sortOrder] })],
@@ -213,6 +246,12 @@ export const reports = sqliteTable(
   },
   (table) => [index('reports_by_project').on(table.projectId)],
 );
+
+/** Only the lists that the user has edited. */
+export const pickLists = sqliteTable('pick_lists', {
+  name: text().primaryKey(),
+  words: text(JSON_TEXT).$type<string[]>().notNull(),
+});
 
 /** One row. */
 export const branding = sqliteTable('branding', {

@@ -11,6 +11,9 @@ import { inTransaction } from './transaction';
 
 export type Db = SqliteRemoteDatabase;
 
+/** Takes back the command that gave it, as one more command. */
+export type Undo = () => Promise<void>;
+
 export interface StoreServices {
   connection: SqlConnection;
   files: FileStore;

@@ -18,6 +18,8 @@ export interface Inspector {
   createdAt: Instant;
 }
 
+export type WeldIdScope = 'project' | 'drawing';
+
 export interface Project {
   id: Id;
   name: string;
@@ -27,9 +29,13 @@ export interface Project {
   inspectorId: Id;
   startDate: CalendarDate | null;
   scopeNotes: string | null;
+  /** Within what a weld ID is unique. */
+  weldIdScope: WeldIdScope;
   isSample: boolean;
   createdAt: Instant;
   updatedAt: Instant;
+  /** Goes up with every change to the project's records, whatever the clock says. */
+  changeCount: number;
 }
 
 /** The files that an import makes of a picture or a PDF page. */
@@ -53,7 +59,50 @@ export interface Drawing extends Sheet {
   sortOrder: number;
 }
 
-export interface Weld {
+export interface Welder {
+  id: string;
+  /** Such as root or cap; empty for the whole weld. */
+  pass: string;
+}
+
+/** What the user says about a weld, all of it optional. `weld-facts.ts` names and prints them. */
+export interface WeldFacts {
+  jointType: string | null;
+  process: string | null;
+  welders: Welder[];
+  size: string | null;
+  specRef: string | null;
+  weldType: string | null;
+  wps: string | null;
+  heatNumbers: string[];
+  weldDate: CalendarDate | null;
+  spool: string | null;
+  location: string | null;
+  shopOrField: string | null;
+  material: string | null;
+  thickness: string | null;
+}
+
+export interface MethodResult {
+  method: string;
+  dispositionName: string;
+  statusId: Id | null;
+}
+
+/** What `standingOf` makes of a weld's history, kept by every command that can change it. */
+export interface Standing {
+  statusId: Id;
+  /** The method of the entry that decides the status, unless that is VT. */
+  statusMethod: string | null;
+  /** The latest disposition of each method that disagrees with the status. */
+  otherResults: MethodResult[];
+  /** The earliest open follow-up. */
+  followUpDue: CalendarDate | null;
+  /** The status filters that match the weld. Totals count it under the first. */
+  listedUnder: Id[];
+}
+
+export interface Weld extends WeldFacts, Standing {
   id: Id;
   projectId: Id;
   drawingId: Id | null;
@@ -65,13 +114,9 @@ export interface Weld {
   /** Where the user dragged the pin's balloon, in the same fractions; null lets it find room. */
   balloonX: number | null;
   balloonY: number | null;
-  jointType: string | null;
-  process: string | null;
-  welderId: string | null;
-  specRef: string | null;
-  size: string | null;
-  /** What `weldStatus` gives, kept by every command that can change it. */
-  statusId: Id;
+  cutOutOn: CalendarDate | null;
+  /** The cut-out weld that this one replaces. */
+  replacesId: Id | null;
   createdAt: Instant;
 }
 
@@ -79,6 +124,8 @@ export interface Dimension {
   label: string;
   /** As typed: `5/16`, `6,5`, `<1/32`. */
   value: string;
+  /** What was called for, beside what was measured; empty if not given. */
+  required: string;
   unit: string;
 }
 
@@ -99,13 +146,25 @@ export interface Photo extends PhotoFiles {
 
 export type EntryKind = 'initial' | 'reinspection';
 
+/** The repair that an entry inspects. The weld's own welders stay as they were. */
+export interface Repair {
+  number: string;
+  welder: string | null;
+  date: CalendarDate | null;
+}
+
 export interface Entry {
   id: Id;
   weldId: Id;
   /** The order in which a weld's entries and hand-set statuses were first saved. */
   sequence: number;
   kind: EntryKind;
+  /** A method or stage, such as VT, RT or fit-up. */
   method: string;
+  /** The number of that method's own report. */
+  reportNumber: string | null;
+  discontinuities: string[];
+  repair: Repair | null;
   performedAt: Instant;
   observation: string | null;
   dispositionId: Id | null;
@@ -121,7 +180,7 @@ export interface Entry {
   statusName: string | null;
   inspectorName: string;
   inspectorCert: string | null;
-  welderId: string | null;
+  welders: Welder[];
   drawingRevision: string | null;
 }
 

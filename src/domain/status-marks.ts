@@ -10,6 +10,8 @@ export const STATUS_MARKS = {
   plus: 'M5 1.8L5 8.2M1.8 5L8.2 5',
   triangle: 'M5 2L8.2 7.6L1.8 7.6Z',
   arrow: 'M1.8 5L8 5M5.4 2.3L8.1 5L5.4 7.7',
+  unequal: 'M1.8 3.6L8.2 3.6M1.8 6.4L8.2 6.4M6.6 1.4L3.4 8.6',
+  slash: 'M8 2L2 8',
 } as const;
 
 export type StatusMark = keyof typeof STATUS_MARKS;

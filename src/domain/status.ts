@@ -1,15 +1,19 @@
 import { epochOf } from './dates';
 import type { Entry, HandStatus, Id } from './records';
+import { weldIdKey } from './weld-ids';
 
 /** The one status with a fixed key. No code matches on a label's name. */
 export const PENDING: Id = 'pending';
 
 export const DEFAULT_METHOD = 'VT';
 
+export const isSameMethod = (a: string, b: string): boolean =>
+  a === b || weldIdKey(a) === weldIdKey(b);
+
 export const DISCLAIMER =
   'Statuses and dispositions are the inspector’s own entries. The app does not judge code compliance, acceptance or fitness for service.';
 
-type Ordered = Pick<Entry, 'performedAt' | 'sequence'>;
+export type Ordered = Pick<Entry, 'performedAt' | 'sequence'>;
 export type StatusEntry = Ordered & Pick<Entry, 'statusId'>;
 type SetByHand = Pick<HandStatus, 'statusId' | 'setAt' | 'sequence' | 'hasEnded'>;
 
@@ -47,20 +51,4 @@ export function weldStatus(entries: readonly StatusEntry[], byHand: readonly Set
 
 export function nextSequence(...histories: (readonly { sequence: number }[])[]): number {
   return 1 + Math.max(0, ...histories.flat().map((line) => line.sequence));
-}
-
-export interface StatusForecast {
-  statusId: Id;
-  /** A later entry exists, so this one decides nothing. */
-  isBackdated: boolean;
-}
-
-/** The status that saving `entry` beside the weld's other entries will give. */
-export function forecastStatus(
-  entry: StatusEntry,
-  others: readonly StatusEntry[],
-  byHand: readonly SetByHand[],
-): StatusForecast {
-  const entries = [...others, entry];
-  return { statusId: weldStatus(entries, byHand), isBackdated: latestEntry(entries) !== entry };
 }

@@ -1,28 +1,20 @@
-import type { Id, Weld } from './records';
-import { weldIdKey } from './weld-ids';
+import type { CalendarDate } from './dates';
+import type { Id } from './records';
 
+/** Which of a project's welds to show, export or report. Every part that is given must match. */
 export interface WeldFilter {
-  search: string;
-  /** Empty for every status. */
-  statusIds: readonly Id[];
+  search?: string;
+  /** Statuses, or lines of their own; a weld listed under any of them matches. */
+  statusIds?: readonly Id[];
+  drawingId?: Id;
+  welder?: string;
+  /** Open follow-ups that are overdue on that day, or not yet. */
+  followUp?: { isOverdue: boolean; on: CalendarDate };
+  isUnplaced?: boolean;
 }
 
-export const NO_FILTER: WeldFilter = { search: '', statusIds: [] };
+export const NO_FILTER: WeldFilter = {};
 
-export function filterWelds<W extends Pick<Weld, 'statusId'> & { codeKey: string }>(
-  welds: readonly W[],
-  { search, statusIds }: WeldFilter,
-): W[] {
-  const sought = weldIdKey(search);
-  return welds.filter(
-    (weld) =>
-      weld.codeKey.includes(sought) &&
-      (statusIds.length === 0 || statusIds.includes(weld.statusId)),
-  );
-}
-
-export function countByStatus(welds: readonly Pick<Weld, 'statusId'>[]): Record<Id, number> {
-  const counts: Record<Id, number> = {};
-  for (const { statusId } of welds) counts[statusId] = (counts[statusId] ?? 0) + 1;
-  return counts;
+export function isFiltering({ statusIds = [], ...rest }: WeldFilter): boolean {
+  return statusIds.length > 0 || Object.values(rest).some(Boolean);
 }

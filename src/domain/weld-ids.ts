@@ -1,3 +1,6 @@
+import { Refusal } from './failures';
+import type { WeldIdScope } from './records';
+
 const FIRST_WELD_ID = 'W-001';
 
 const DASHES = /[\u2010-\u2015\u2212]/g;
@@ -45,7 +48,8 @@ function seriesOf(code: string): Series {
   const base = code.trim().replace(REPAIR_SUFFIX, '$1');
   const [, beforeDigits = '', digits] = NUMBERED.exec(base) ?? [];
   if (digits) {
-    const spell = (position: bigint): string => String(position).padStart(digits.length, '0');
+    const width = digits.startsWith('0') ? digits.length : 0;
+    const spell = (position: bigint): string => String(position).padStart(width, '0');
     return { prefix: beforeDigits, position: BigInt(digits), isLettered: false, spell };
   }
   const [, beforeLetters = '', letters] = LETTERED.exec(base) ?? [];
@@ -61,9 +65,24 @@ function seriesOf(code: string): Series {
 /** What comes before the part of an ID that counts up: `W-` for `W-001-R1`. */
 export const seriesPrefix = (code: string): string => seriesOf(code).prefix;
 
+/** The start of the series that `like` is in, for a drawing on which the numbers restart. */
+export function firstWeldId(like: string | undefined): string {
+  if (like === undefined) return FIRST_WELD_ID;
+  const { prefix, spell } = seriesOf(like);
+  return prefix + spell(1n);
+}
+
+/** The sort keys between which lies every ID that `nextWeldId` has to know of after `lastUsed`. */
+export function seriesRange(lastUsed: string): { from: string; to: string } {
+  const { prefix, position, isLettered } = seriesOf(lastUsed);
+  const stem = (code: string): string => weldIdSortKey(code).split(' ')[0] ?? '';
+  // Letters do not sort by their count, and a prefix that ends in a digit runs into the number.
+  if (isLettered || /\d$/.test(weldIdKey(prefix))) return { from: '', to: '\u{10FFFF}' };
+  return { from: stem(`${prefix}${position}`), to: `${stem(prefix)}:` };
+}
+
 /** Within the prefix used last: the highest number plus one, with the same padding. */
-export function nextWeldId(lastUsed: string | undefined, taken: readonly string[]): string {
-  if (lastUsed === undefined) return FIRST_WELD_ID;
+export function nextWeldId(lastUsed: string, taken: readonly string[]): string {
   const series = seriesOf(lastUsed);
   const prefixKey = weldIdKey(series.prefix);
   let highest = series.position;
@@ -77,4 +96,16 @@ export function nextWeldId(lastUsed: string | undefined, taken: readonly string[
   do next = series.prefix + series.spell(++highest);
   while (takenKeys.has(weldIdKey(next)));
   return next;
+}
+
+export class DuplicateWeldId extends Refusal {
+  constructor(
+    readonly code: string,
+    scope: WeldIdScope,
+    /** Making IDs unique per drawing would then allow both. */
+    readonly isOnAnotherDrawing: boolean,
+  ) {
+    const where = scope === 'drawing' ? 'on this drawing' : 'in this project';
+    super(`Weld ${code} already exists ${where}. Use another ID.`, 'code');
+  }
 }

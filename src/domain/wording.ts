@@ -18,10 +18,12 @@ export function drawingReference({
   return joinParts(number, revision && `Rev ${revision}`);
 }
 
-/** `5/16 in`, `37.5°` */
-export function measurement({ value, unit }: Dimension): string {
-  return unit === '' || unit === '°' ? value + unit : `${value} ${unit}`;
+/** `5/16 in`, `37.5°`, `1/4 in (required 5/16 in)` */
+export function measurement({ value, required, unit }: Dimension): string {
+  const withUnit = (amount: string): string =>
+    unit === '' || unit === '°' ? amount + unit : `${amount} ${unit}`;
+  return required ? `${withUnit(value)} (required ${withUnit(required)})` : withUnit(value);
 }
 
 /** How a pin and a list row are named to a screen reader. */
-export const weldName = (code: string, statusName: string): string => `Weld ${code}, ${statusName}`;
+export const weldName = (code: string, standing: string): string => `Weld ${code}, ${standing}`;

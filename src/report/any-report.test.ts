@@ -77,7 +77,7 @@ function build(job: Job) {
       pinY: weld.pin?.[1] ?? null,
       statusId: weld.status.id,
       jointType: tagged(weld.jointType),
-      welderId: tagged(weld.welderId),
+      welders: [{ id: tagged(weld.welderId), pass: '' }],
       specRef: tagged(weld.specRef),
       entries: weld.entries.map((entry) =>
         anEntry({
@@ -86,6 +86,7 @@ function build(job: Job) {
           dimensions: entry.dimensions.map((text) => ({
             label: tagged(text),
             value: tagged(text),
+            required: '',
             unit: 'in',
           })),
           photos: entry.photos.map(photoOf),

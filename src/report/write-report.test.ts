@@ -18,7 +18,7 @@ const SIGNED = { signature: { path: 'signature.svg', inspectorId: 'dana' } };
 const repaired = () =>
   aWeld('W-001', {
     specRef: 'AWS D1.1',
-    welderId: 'W07',
+    welders: [{ id: 'W07', pass: '' }],
     entries: [
       anEntry({ ...REJECT, observation: 'Undersize', photos: [aPhoto({ caption: 'East end' })] }),
       anEntry({
@@ -154,12 +154,12 @@ test('history keeps its own words, and has the statuses set by hand', async () =
     statusName: 'Passed',
     inspectorId: 'lee',
     inspectorName: 'Lee Park',
-    welderId: 'W11',
+    welders: [{ id: 'W11', pass: '' }],
     drawingRevision: 'A',
   });
   const hand = { statusId: 'hold', statusName: 'Waiting', setAt: '2027-01-02T10:00:00+00:00' };
   const weld = aWeld('W-1', {
-    welderId: 'W07',
+    welders: [{ id: 'W07', pass: '' }],
     entries: [entry],
     byHand: [{ ...hand, id: 'h', weldId: '', sequence: 0, hasEnded: true }],
   });

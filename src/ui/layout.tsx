@@ -16,7 +16,13 @@ export function Row({ gap = 's', style, ...props }: GroupProps): ReactElement {
   return <View {...props} style={[styles.row, { gap: space[gap] }, style]} />;
 }
 
-export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+export function Section({
+  title,
+  children,
+}: {
+  title: string;
+  children?: ReactNode;
+}): ReactElement {
   return (
     <Stack gap="m">
       <View style={styles.heading}>
@@ -31,6 +37,8 @@ export function Section({ title, children }: { title: string; children: ReactNod
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  /** For a row of buttons of one height. */
+  even: { alignItems: 'stretch' },
   wrap: { flexWrap: 'wrap' },
   /** Shares a wrapping row equally, and drops to its own line when the text is large. */
   share: { flexGrow: 1, flexBasis: 136 },

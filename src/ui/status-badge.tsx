@@ -5,9 +5,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import type { StatusLabel } from '@/domain/records';
 import { inkOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/status-marks';
 
-import { Row } from './layout';
-import { Text } from './text';
-import { color, type } from './tokens';
+import { color } from './tokens';
 
 type Look = Pick<StatusLabel, 'colorHex' | 'mark'>;
 
@@ -43,20 +41,4 @@ export function StatusDot({ status, size = 26 }: { status: Look; size?: number }
   );
 }
 
-interface Props {
-  status: Look & Pick<StatusLabel, 'name'>;
-  variant?: keyof typeof type;
-}
-
-export function StatusBadge({ status, variant = 'label' }: Props): ReactElement {
-  return (
-    <Row style={styles.shrink}>
-      <StatusDot status={status} size={type[variant].lineHeight + 4} />
-      <Text variant={variant} style={styles.shrink}>
-        {status.name}
-      </Text>
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({ dot: { flexShrink: 0 }, shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({ dot: { flexShrink: 0 } });

@@ -41,7 +41,7 @@ test('history keeps its words, even through a correction', async () => {
 
   await updateInspector(store, inspector!.id, { ...BLANK_INSPECTOR, name: 'D. Other' });
   await updateDrawing(store, drawingId, { title: 'Plan', number: '', revision: 'B' });
-  await updateWeld(store, weldId, weldValues({ drawingId, welderId: '12' }));
+  await updateWeld(store, weldId, weldValues({ drawingId, welders: [{ id: '12', pass: '' }] }));
   store.sqlite.exec(
     `UPDATE dispositions SET name = 'Fine', statusId = 'accepted' WHERE id = 'reject'`,
   );
@@ -54,7 +54,7 @@ test('history keeps its words, even through a correction', async () => {
       statusName: 'Rejected',
       inspectorName: 'Dana Ortiz',
       inspectorCert: 'CWI 1',
-      welderId: '07',
+      welders: [{ id: '07', pass: '' }],
       drawingRevision: 'A',
     },
   ]);
@@ -66,12 +66,13 @@ test('dimensions are stored exactly as typed, and blank rows are dropped', async
   const typed = ['5/16', '1-1/4"', '6,5', '<1/32', '.280', '007', '1¼'].map((value) => ({
     label: 'Leg',
     value,
+    required: '',
     unit: 'in',
   }));
   await addEntry(
     store,
     weldId,
-    entryValues({ dimensions: [...typed, { label: '', value: '', unit: 'in' }] }),
+    entryValues({ dimensions: [...typed, { label: '', value: '', required: '', unit: 'in' }] }),
   );
   expect((await entriesOf(store, weldId))[0]?.dimensions).toEqual(typed);
 });

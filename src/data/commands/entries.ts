@@ -1,20 +1,21 @@
 import { eq } from 'drizzle-orm';
 
+import { usualKind } from '@/domain/history';
 import { entryInput, type EntryInput, type ValidEntry } from '@/domain/inputs/entry-input';
 import { validate } from '@/domain/inputs/fields';
 import type { Entry, Id } from '@/domain/records';
-import { DEFAULT_METHOD, nextSequence } from '@/domain/status';
+import { nextSequence } from '@/domain/status';
 
+import { insertRows, updateRows } from '../bulk';
+import { isOneOf } from '../conditions';
 import { existing } from '../existing';
-import { getDrawing } from '../queries/drawings';
-import { getEntry, getStatusHistory } from '../queries/entries';
+import { getEntry, listHistories } from '../queries/entries';
 import { getProjectInspector } from '../queries/inspectors';
 import { getDisposition, getStatusLabel } from '../queries/labels';
-import { getWeld } from '../queries/welds';
-import { dimensions, entries, photos } from '../schema';
-import type { Db, Store } from '../store';
-import { touchProject } from './touch-project';
-import { refreshStatus } from './weld-status';
+import { requireWelds } from '../queries/welds';
+import { dimensions, drawings, entries, handStatuses, photos } from '../schema';
+import type { Db, Store, Undo } from '../store';
+import { settleWelds } from './settle-welds';
 
 type DispositionWords = Pick<Entry, 'dispositionName' | 'statusId' | 'statusName'>;
 
@@ -28,76 +29,106 @@ async function dispositionWords(db: Db, dispositionId: Id | null): Promise<Dispo
 async function insertParts(
   store: Store,
   db: Db,
-  entryId: Id,
+  entryIds: readonly Id[],
   parts: Pick<ValidEntry, 'dimensions' | 'photos'>,
 ): Promise<void> {
-  for (const [sortOrder, dimension] of parts.dimensions.entries()) {
-    await db.insert(dimensions).values({ ...dimension, entryId, sortOrder });
-  }
-  for (const [sortOrder, photo] of parts.photos.entries()) {
-    await db.insert(photos).values({ ...photo, id: store.newId(), entryId, sortOrder });
-  }
+  const onEach = <Part>(list: Part[]): (Part & { entryId: Id; sortOrder: number })[] =>
+    entryIds.flatMap((entryId) => list.map((part, sortOrder) => ({ ...part, entryId, sortOrder })));
+  await insertRows(db, dimensions, onEach(parts.dimensions));
+  await insertRows(
+    db,
+    photos,
+    onEach(parts.photos).map((photo) => ({ ...photo, id: store.newId() })),
+  );
 }
 
-/** Writes an entry in the name of the project's inspector, inside the caller's transaction. */
-export async function insertEntry(
+/** With no `kind`, each weld's history says whether this is its first entry of that method. */
+type NewEntry = Omit<ValidEntry, 'kind'> & Partial<Pick<ValidEntry, 'kind'>>;
+
+/** The same entry on each of a project's welds, in its inspector's name, inside the caller's transaction. */
+export async function insertEntries(
   store: Store,
   db: Db,
-  weldId: Id,
-  entry: ValidEntry,
-): Promise<Id> {
-  const weld = existing(await getWeld(db, weldId), 'weld');
-  const inspector = existing(await getProjectInspector(db, weld.projectId), 'inspector');
-  const drawing = weld.drawingId ? await getDrawing(db, weld.drawingId) : null;
-  const history = await getStatusHistory(db, weldId);
-  const [id, createdAt] = [store.newId(), store.now()];
-  await db.insert(entries).values({
+  weldIds: readonly Id[],
+  entry: NewEntry,
+): Promise<{ entryIds: Id[]; endedByHand: Id[] }> {
+  const welds = await requireWelds(db, weldIds);
+  const { projectId } = existing(welds[0], 'weld');
+  const inspector = existing(await getProjectInspector(db, projectId), 'inspector');
+  const sheets = await db
+    .select({ id: drawings.id, revision: drawings.revision })
+    .from(drawings)
+    .where(eq(drawings.projectId, projectId));
+  const revisions = new Map<Id | null, string | null>(
+    sheets.map(({ id, revision }) => [id, revision]),
+  );
+  const historyOf = await listHistories(db, weldIds);
+  const shared = {
     ...entry,
     ...(await dispositionWords(db, entry.dispositionId)),
-    id,
-    weldId,
-    createdAt,
-    sequence: nextSequence(history.entries, history.byHand),
-    method: DEFAULT_METHOD,
+    createdAt: store.now(),
     inspectorId: inspector.id,
     inspectorName: inspector.name,
     inspectorCert: inspector.certNumber,
-    welderId: weld.welderId,
-    drawingRevision: drawing?.revision ?? null,
+  };
+  const rows = welds.map((weld) => {
+    const history = historyOf(weld.id);
+    return {
+      ...shared,
+      id: store.newId(),
+      weldId: weld.id,
+      kind: entry.kind ?? usualKind(entry.method, history.entries),
+      sequence: nextSequence(history.entries, history.byHand),
+      welders: weld.welders,
+      drawingRevision: revisions.get(weld.drawingId) ?? null,
+    };
   });
-  await insertParts(store, db, id, entry);
-  await refreshStatus(db, weldId);
-  await touchProject(db, weld.projectId, createdAt);
-  return id;
+  const entryIds = rows.map(({ id }) => id);
+  await insertRows(db, entries, rows);
+  await insertParts(store, db, entryIds, entry);
+  return { entryIds, endedByHand: await settleWelds(store, db, weldIds) };
 }
 
 export async function addEntry(store: Store, weldId: Id, input: EntryInput): Promise<Id> {
   const entry = validate(entryInput, input);
-  return store.write((db) => insertEntry(store, db, weldId, entry));
+  const { entryIds } = await store.write((db) => insertEntries(store, db, [weldId], entry));
+  return existing(entryIds[0], 'entry');
 }
 
-async function settleWeld(store: Store, db: Db, weldId: Id): Promise<void> {
-  await refreshStatus(db, weldId);
-  await touchProject(db, existing(await getWeld(db, weldId), 'weld').projectId, store.now());
+/** One entry on each weld, or on none. */
+export async function addEntryToEach(
+  store: Store,
+  weldIds: readonly Id[],
+  input: EntryInput,
+): Promise<Undo> {
+  const entry = { ...validate(entryInput, input), kind: undefined };
+  const { entryIds, endedByHand } = await store.write((db) =>
+    insertEntries(store, db, weldIds, entry),
+  );
+  return () =>
+    store.write(async (db) => {
+      await db.delete(entries).where(isOneOf(entries.id, entryIds));
+      await updateRows(
+        db,
+        handStatuses,
+        endedByHand.map((id) => ({ id, hasEnded: false })),
+      );
+      await settleWelds(store, db, weldIds);
+    });
 }
 
 /** The entry keeps the words it copied, unless the user picks another disposition. */
 export async function updateEntry(store: Store, id: Id, input: EntryInput): Promise<void> {
-  const { dimensions: newDimensions, photos: newPhotos, ...fields } = validate(entryInput, input);
+  const entry = validate(entryInput, input);
   await store.write(async (db) => {
     const { weldId, dispositionId } = existing(await getEntry(db, id), 'entry');
     const words =
-      fields.dispositionId === dispositionId
-        ? {}
-        : await dispositionWords(db, fields.dispositionId);
-    await db
-      .update(entries)
-      .set({ ...fields, ...words, editedAt: store.now() })
-      .where(eq(entries.id, id));
+      entry.dispositionId === dispositionId ? {} : await dispositionWords(db, entry.dispositionId);
+    await updateRows(db, entries, [{ ...entry, ...words, id, editedAt: store.now() }]);
     await db.delete(dimensions).where(eq(dimensions.entryId, id));
     await db.delete(photos).where(eq(photos.entryId, id));
-    await insertParts(store, db, id, { dimensions: newDimensions, photos: newPhotos });
-    await settleWeld(store, db, weldId);
+    await insertParts(store, db, [id], entry);
+    await settleWelds(store, db, [weldId]);
   });
 }
 
@@ -105,6 +136,6 @@ export function deleteEntry(store: Store, id: Id): Promise<void> {
   return store.write(async (db) => {
     const { weldId } = existing(await getEntry(db, id), 'entry');
     await db.delete(entries).where(eq(entries.id, id));
-    await settleWeld(store, db, weldId);
+    await settleWelds(store, db, [weldId]);
   });
 }

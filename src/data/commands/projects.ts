@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { count, eq, gt } from 'drizzle-orm';
 
+import { Refusal } from '@/domain/failures';
 import { validate } from '@/domain/inputs/fields';
 import { projectInput, type ProjectInput } from '@/domain/inputs/project-input';
 import type { Id } from '@/domain/records';
@@ -7,9 +8,10 @@ import type { Id } from '@/domain/records';
 import { existing } from '../existing';
 import { requireRoomFor } from '../free-limits';
 import { getProject } from '../queries/projects';
-import { inspectors, projects } from '../schema';
-import type { Store } from '../store';
+import { inspectors, projects, welds } from '../schema';
+import type { Db, Store } from '../store';
 import { insertInspector } from './inspectors';
+import { touchProject } from './touch-project';
 
 export async function createProject(store: Store, input: ProjectInput): Promise<Id> {
   const { newInspector, ...fields } = validate(projectInput, input);
@@ -22,15 +24,38 @@ export async function createProject(store: Store, input: ProjectInput): Promise<
   });
 }
 
+async function requireDistinctIds(db: Db, projectId: Id): Promise<void> {
+  const repeated = await db
+    .select({ code: welds.code })
+    .from(welds)
+    .where(eq(welds.projectId, projectId))
+    .groupBy(welds.codeKey)
+    .having(gt(count(), 1))
+    .get();
+  if (repeated) {
+    throw new Refusal(
+      `Weld ${repeated.code} is on more than one drawing. Rename such welds first.`,
+      'weldIdScope',
+    );
+  }
+}
+
 export async function updateProject(store: Store, id: Id, input: ProjectInput): Promise<void> {
   const { newInspector, ...fields } = validate(projectInput, input);
   await store.write(async (db) => {
     existing(await getProject(db, id), 'project');
     if (newInspector) fields.inspectorId = await insertInspector(store, db, newInspector);
-    await db
-      .update(projects)
-      .set({ ...fields, updatedAt: store.now() })
-      .where(eq(projects.id, id));
+    if (fields.weldIdScope === 'project') await requireDistinctIds(db, id);
+    await db.update(projects).set(fields).where(eq(projects.id, id));
+    await touchProject(db, id, store.now());
+  });
+}
+
+/** What the duplicate error offers. */
+export function makeIdsUniquePerDrawing(store: Store, id: Id): Promise<void> {
+  return store.write(async (db) => {
+    await db.update(projects).set({ weldIdScope: 'drawing' }).where(eq(projects.id, id));
+    await touchProject(db, id, store.now());
   });
 }
 

@@ -17,7 +17,7 @@ test('the sample has 20 welds in all five statuses, and one repair story', async
   const id = await addSampleProject(store);
   const [project] = await store.read(listProjects);
   expect(project).toMatchObject({ id, isSample: true });
-  expect(project?.weldsByStatus).toEqual({
+  expect(project?.tally).toEqual({
     pending: 4,
     accepted: 12,
     rejected: 1,
@@ -82,7 +82,7 @@ test("it takes the user's labels as they are, renamed or deleted", async () => {
     DELETE FROM status_labels WHERE id = 'hold'`);
   await addSampleProject(store);
   const [project] = await store.read(listProjects);
-  expect(project?.weldsByStatus).toEqual({ pending: 6, accepted: 12, 'repair-required': 2 });
+  expect(project?.tally).toEqual({ pending: 6, accepted: 12, 'repair-required': 2 });
   const names = (sql: string) => store.sqlite.prepare(sql).pluck().all().sort();
   expect(names('SELECT name FROM dispositions')).toEqual(['OK', 'Repair']);
   expect(names('SELECT DISTINCT dispositionName FROM entries')).toEqual(['OK', 'Repair', null]);

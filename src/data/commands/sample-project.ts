@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { addDays, dayOf, withWallClock, type Instant } from '@/domain/dates';
 import type { ValidEntry } from '@/domain/inputs/entry-input';
 import type { Disposition, Id, PhotoFiles, Sheet, StoredPath } from '@/domain/records';
-import { PENDING } from '@/domain/status';
+import { DEFAULT_METHOD } from '@/domain/status';
 
 import { listDispositions } from '../queries/labels';
 import { SAMPLE_ENTRIES, type SampleEntry } from '../sample/sample-entries';
@@ -21,11 +21,11 @@ import {
   SAMPLE_WELDS,
 } from '../sample/sample-records';
 import { sampleSignature } from '../sample/sample-signature';
-import { drawings, inspectors, projects, welds } from '../schema';
+import { drawings, inspectors, projects } from '../schema';
 import { discardStaged, stageFile, type FileFolder } from '../staged-files';
 import type { Db, Store } from '../store';
-import { insertEntry } from './entries';
-import { keysOf } from './welds';
+import { insertEntries } from './entries';
+import { insertWelds } from './new-welds';
 
 type Stage = (folder: FileFolder, extension: string, bytes: Uint8Array) => Promise<StoredPath>;
 
@@ -57,7 +57,7 @@ async function stageFiles(stage: Stage, read: ReadSampleFile): Promise<Files> {
 
 /** Dated back from today, so that its follow-ups are always due soon. */
 function datedEntry(
-  { statusId, daysAgo, time, photos = {}, followUpDaysLater, ...words }: SampleEntry,
+  { statusId, daysAgo, time, photos = {}, followUpDaysLater, repairWelder, ...words }: SampleEntry,
   now: Instant,
   dispositions: readonly Disposition[],
   pictures: Files['pictures'],
@@ -65,6 +65,10 @@ function datedEntry(
   const day = addDays(dayOf(now), -daysAgo);
   const performedAt = withWallClock(now, day, time);
   return {
+    method: DEFAULT_METHOD,
+    reportNumber: null,
+    discontinuities: [],
+    repair: repairWelder ? { number: '1', welder: repairWelder, date: day } : null,
     notes: null,
     dimensions: [],
     ...words,
@@ -104,23 +108,16 @@ async function insertSample(store: Store, db: Db, files: Files): Promise<Id> {
     .insert(drawings)
     .values({ ...SAMPLE_DRAWING, ...files.sheet, id: drawingId, projectId, sortOrder: 1 });
   const dispositions = await listDispositions(db);
-  for (const weld of SAMPLE_WELDS) {
-    const id = store.newId();
-    await db.insert(welds).values({
-      ...weld,
-      ...keysOf(weld.code),
-      id,
-      projectId,
-      drawingId,
-      statusId: PENDING,
-      createdAt,
-    });
-    for (const [index, entry] of (SAMPLE_ENTRIES[weld.code] ?? []).entries()) {
-      await insertEntry(store, db, id, {
-        ...datedEntry(entry, createdAt, dispositions, files.pictures),
-        kind: index === 0 ? 'initial' : 'reinspection',
-        specRef: weld.specRef,
-      });
+  const ids = await insertWelds(
+    store,
+    db,
+    projectId,
+    SAMPLE_WELDS.map((weld) => ({ ...weld, drawingId })),
+  );
+  for (const [index, { code, specRef }] of SAMPLE_WELDS.entries()) {
+    for (const entry of SAMPLE_ENTRIES[code] ?? []) {
+      const dated = datedEntry(entry, createdAt, dispositions, files.pictures);
+      await insertEntries(store, db, ids.slice(index, index + 1), { ...dated, specRef });
     }
   }
   return projectId;

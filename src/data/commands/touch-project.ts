@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Instant } from '@/domain/dates';
 import type { Id } from '@/domain/records';
@@ -8,7 +8,10 @@ import type { Db } from '../store';
 
 /** Every command that changes a project's records moves its last-modified date. */
 export async function touchProject(db: Db, projectId: Id, updatedAt: Instant): Promise<void> {
-  await db.update(projects).set({ updatedAt }).where(eq(projects.id, projectId));
+  await db
+    .update(projects)
+    .set({ updatedAt, changeCount: sql`${projects.changeCount} + 1` })
+    .where(eq(projects.id, projectId));
   // The date alone would miss a second change within the same second.
   await db.update(reports).set({ basis: null }).where(eq(reports.projectId, projectId));
 }

@@ -1,5 +1,6 @@
 import { addSmallDrawing, openSmallJob, weldValues } from '../../../test-support/small-job';
-import { getWeld, listWelds, suggestWeldId } from '../queries/welds';
+import { listWelds } from '../queries/filtered-welds';
+import { getWeld, suggestWeldId } from '../queries/welds';
 import { createWeld, placePin, updateWeld } from './welds';
 
 test('a weld ID that differs only in case, spaces or dash is a duplicate', async () => {

@@ -1,7 +1,8 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { Refusal } from '@/domain/failures';
 import { validate } from '@/domain/inputs/fields';
+import { weldFactsInput, type WeldFactsInput } from '@/domain/inputs/weld-facts-input';
 import {
   arrangementInput,
   pinInput,
@@ -10,43 +11,18 @@ import {
   type WeldInput,
 } from '@/domain/inputs/weld-input';
 import { pinColumns, type Arrangement } from '@/domain/pin-arrangement';
-import type { Id, Weld } from '@/domain/records';
-import { PENDING } from '@/domain/status';
-import { weldIdKey, weldIdSortKey } from '@/domain/weld-ids';
+import type { Id, WeldFacts } from '@/domain/records';
+import { pickFacts } from '@/domain/weld-facts';
+import { weldIdKey } from '@/domain/weld-ids';
 
+import { updateRows } from '../bulk';
 import { existing } from '../existing';
-import { requireRoomFor } from '../free-limits';
-import { getDrawing } from '../queries/drawings';
-import { getProject } from '../queries/projects';
-import { getWeld } from '../queries/welds';
+import { getWeld, requireWelds } from '../queries/welds';
 import { welds } from '../schema';
-import type { Db, Store } from '../store';
+import type { Db, Store, Undo } from '../store';
+import { checkIdentities, insertWelds, NO_PIN } from './new-welds';
+import { settleWelds } from './settle-welds';
 import { touchProject } from './touch-project';
-
-const NO_PIN = { pinX: null, pinY: null, balloonX: null, balloonY: null };
-
-export function keysOf(code: string): { codeKey: string; sortKey: string } {
-  return { codeKey: weldIdKey(code), sortKey: weldIdSortKey(code) };
-}
-
-async function checkPlaceInProject(
-  db: Db,
-  { id, projectId, drawingId, code }: Pick<Weld, 'id' | 'projectId' | 'drawingId' | 'code'>,
-): Promise<void> {
-  if (drawingId && (await getDrawing(db, drawingId))?.projectId !== projectId) {
-    throw new Refusal('That drawing is not in this project.', 'drawingId');
-  }
-  const twin = await db
-    .select({ code: welds.code })
-    .from(welds)
-    .where(
-      and(eq(welds.projectId, projectId), eq(welds.codeKey, weldIdKey(code)), ne(welds.id, id)),
-    )
-    .get();
-  if (twin) {
-    throw new Refusal(`Weld ${twin.code} already exists in this project. Use another ID.`, 'code');
-  }
-}
 
 export async function createWeld(
   store: Store,
@@ -57,15 +33,10 @@ export async function createWeld(
   const fields = validate(weldInput, input);
   const place =
     pin && fields.drawingId ? pinColumns({ pin: validate(pinInput, pin), balloon: null }) : NO_PIN;
-  return store.write(async (db) => {
-    existing(await getProject(db, projectId), 'project');
-    await requireRoomFor(db, { limit: 'welds', projectId });
-    const weld = { ...fields, ...place, id: store.newId(), projectId, createdAt: store.now() };
-    await checkPlaceInProject(db, weld);
-    await db.insert(welds).values({ ...weld, ...keysOf(weld.code), statusId: PENDING });
-    await touchProject(db, projectId, weld.createdAt);
-    return weld.id;
-  });
+  const [id] = await store.write((db) =>
+    insertWelds(store, db, projectId, [{ ...fields, ...place }]),
+  );
+  return existing(id, 'weld');
 }
 
 /** A weld moved to another drawing loses its pin, which meant nothing there. */
@@ -73,13 +44,35 @@ export async function updateWeld(store: Store, id: Id, input: WeldInput): Promis
   const fields = validate(weldInput, input);
   await store.write(async (db) => {
     const { projectId, drawingId } = existing(await getWeld(db, id), 'weld');
-    await checkPlaceInProject(db, { ...fields, id, projectId });
+    await checkIdentities(db, projectId, [{ ...fields, id }]);
     const place = fields.drawingId === drawingId ? {} : NO_PIN;
-    await db
-      .update(welds)
-      .set({ ...fields, ...keysOf(fields.code), ...place })
-      .where(eq(welds.id, id));
-    await touchProject(db, projectId, store.now());
+    // The key goes with the drawing, or the unique index would see the old ID on the new sheet.
+    await updateRows(db, welds, [{ id, ...fields, ...place, codeKey: weldIdKey(fields.code) }]);
+    await settleWelds(store, db, [id]);
+  });
+}
+
+/** Sets the given facts on every weld, and leaves their others as they are. */
+export async function updateWelds(
+  store: Store,
+  ids: readonly Id[],
+  input: Partial<WeldFactsInput>,
+): Promise<Undo> {
+  const changes = validate(weldFactsInput.partial(), input);
+  const keys = Object.keys(changes) as (keyof WeldFacts)[];
+  const set =
+    (rows: (Partial<WeldFacts> & { id: Id })[]) =>
+    async (db: Db): Promise<void> => {
+      await updateRows(db, welds, rows);
+      await settleWelds(store, db, ids);
+    };
+  return store.write(async (db) => {
+    const before = (await requireWelds(db, ids)).map((weld) => ({
+      id: weld.id,
+      ...pickFacts(weld, keys),
+    }));
+    await set(ids.map((id) => ({ id, ...changes })))(db);
+    return () => store.write(set(before));
   });
 }
 

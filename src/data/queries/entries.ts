@@ -2,6 +2,7 @@ import { eq, inArray, type SQL } from 'drizzle-orm';
 
 import type { Entry, FullEntry, HandStatus, Id } from '@/domain/records';
 
+import { isOneOf } from '../conditions';
 import { dimensions, entries, handStatuses, photos } from '../schema';
 import type { Db } from '../store';
 
@@ -26,8 +27,8 @@ export async function listFullEntries(db: Db, condition: SQL): Promise<FullEntry
     .from(dimensions)
     .where(inArray(dimensions.entryId, ids))
     .orderBy(dimensions.sortOrder);
-  for (const { entryId, label, value, unit } of dimensionRows) {
-    byId.get(entryId)?.dimensions.push({ label, value, unit });
+  for (const { entryId, label, value, required, unit } of dimensionRows) {
+    byId.get(entryId)?.dimensions.push({ label, value, required, unit });
   }
   const photoRows = await db
     .select()
@@ -38,20 +39,29 @@ export async function listFullEntries(db: Db, condition: SQL): Promise<FullEntry
   return [...byId.values()];
 }
 
-async function listHandStatuses(db: Db, weldId: Id): Promise<HandStatus[]> {
-  return db.select().from(handStatuses).where(eq(handStatuses.weldId, weldId));
-}
-
-export async function getStatusHistory(db: Db, weldId: Id): Promise<History<Entry>> {
-  return {
-    entries: await db.select().from(entries).where(eq(entries.weldId, weldId)),
-    byHand: await listHandStatuses(db, weldId),
-  };
+/** Gives the look-up of those welds' histories, without dimensions and photos. */
+export async function listHistories(
+  db: Db,
+  weldIds: readonly Id[],
+): Promise<(weldId: Id) => History<Entry>> {
+  const histories = new Map<Id, History<Entry>>(
+    weldIds.map((id) => [id, { entries: [], byHand: [] }]),
+  );
+  for (const entry of await db.select().from(entries).where(isOneOf(entries.weldId, weldIds))) {
+    histories.get(entry.weldId)?.entries.push(entry);
+  }
+  for (const hand of await db
+    .select()
+    .from(handStatuses)
+    .where(isOneOf(handStatuses.weldId, weldIds))) {
+    histories.get(hand.weldId)?.byHand.push(hand);
+  }
+  return (weldId) => histories.get(weldId) ?? { entries: [], byHand: [] };
 }
 
 export async function getFullHistory(db: Db, weldId: Id): Promise<History<FullEntry>> {
   return {
     entries: await listFullEntries(db, eq(entries.weldId, weldId)),
-    byHand: await listHandStatuses(db, weldId),
+    byHand: await db.select().from(handStatuses).where(eq(handStatuses.weldId, weldId)),
   };
 }

@@ -2,27 +2,25 @@ import { count, eq } from 'drizzle-orm';
 
 import { epochOf } from '@/domain/dates';
 import type { Id, Project } from '@/domain/records';
+import { talliesBy, type Tally } from '@/domain/standing';
 
 import { projects, welds } from '../schema';
 import type { Db } from '../store';
 
 export interface ProjectSummary extends Project {
-  weldsByStatus: Record<Id, number>;
+  tally: Tally;
 }
 
 /** Last modified first. */
 export async function listProjects(db: Db): Promise<ProjectSummary[]> {
-  const tallies = await db
-    .select({ projectId: welds.projectId, statusId: welds.statusId, welds: count() })
-    .from(welds)
-    .groupBy(welds.projectId, welds.statusId);
+  const tallies = talliesBy(
+    await db
+      .select({ key: welds.projectId, listedUnder: welds.listedUnder, count: count() })
+      .from(welds)
+      .groupBy(welds.projectId, welds.listedUnder),
+  );
   return (await db.select().from(projects))
-    .map((project) => ({
-      ...project,
-      weldsByStatus: Object.fromEntries(
-        tallies.filter((t) => t.projectId === project.id).map((t) => [t.statusId, t.welds]),
-      ),
-    }))
+    .map((project) => ({ ...project, tally: tallies[project.id] ?? {} }))
     .sort((a, b) => epochOf(b.updatedAt) - epochOf(a.updatedAt));
 }
 

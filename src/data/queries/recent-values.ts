@@ -1,37 +1,27 @@
-import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 
-import type { Dimension, Id } from '@/domain/records';
+import type { Dimension, Id, WeldFacts } from '@/domain/records';
+import { pickFacts, WELD_FACT_KEYS } from '@/domain/weld-facts';
 
 import { dimensions, welds } from '../schema';
 import type { Db } from '../store';
 
-const OFFERED = 6;
-const NEWEST_FIRST = desc(sql`max(rowid)`);
+/** How far back suggestions look, so that a form opens as fast in a large project. */
+const LOOKED_AT = 40;
+const NEWEST_FIRST = desc(sql`rowid`);
 
-export type RememberedField = 'jointType' | 'process' | 'welderId' | 'specRef' | 'size';
-
-/** What the project's welds have in that field, last used first. */
-export async function listRecentValues(
-  db: Db,
-  projectId: Id,
-  field: RememberedField,
-): Promise<string[]> {
-  const rows = await db
-    .select({ value: welds[field] })
+/** The facts of the project's newest welds, newest first. */
+export async function listRecentFacts(db: Db, projectId: Id): Promise<WeldFacts[]> {
+  const recent = await db
+    .select()
     .from(welds)
-    .where(and(eq(welds.projectId, projectId), isNotNull(welds[field])))
-    .groupBy(welds[field])
+    .where(eq(welds.projectId, projectId))
     .orderBy(NEWEST_FIRST)
-    .limit(OFFERED);
-  return rows.flatMap((row) => row.value ?? []);
+    .limit(LOOKED_AT);
+  return recent.map((weld) => pickFacts(weld, WELD_FACT_KEYS));
 }
 
-/** What was measured lately, each with the unit it had last. */
-export async function listRecentDimensions(db: Db): Promise<Omit<Dimension, 'value'>[]> {
-  return db
-    .select({ label: dimensions.label, unit: dimensions.unit })
-    .from(dimensions)
-    .groupBy(dimensions.label)
-    .orderBy(NEWEST_FIRST)
-    .limit(OFFERED);
+/** What was measured lately, newest first. */
+export async function listRecentDimensions(db: Db): Promise<Dimension[]> {
+  return db.select().from(dimensions).orderBy(NEWEST_FIRST).limit(LOOKED_AT);
 }

@@ -11,10 +11,10 @@ import type { Db } from '../store';
 import { getBranding } from './branding';
 import { listDrawings } from './drawings';
 import { listFullEntries } from './entries';
+import { listWelds } from './filtered-welds';
 import { getProjectInspector } from './inspectors';
 import { listStatusLabels } from './labels';
 import { getProject } from './projects';
-import { listWelds } from './welds';
 
 /** What a report takes from outside the project's drawings and welds. */
 type Setting = Pick<ReportSnapshot, 'project' | 'inspector' | 'branding' | 'statuses'>;

@@ -1,42 +1,100 @@
-import { desc, eq, sql } from 'drizzle-orm';
+import { and, between, desc, eq, isNull, sql } from 'drizzle-orm';
 
+import { Refusal } from '@/domain/failures';
 import type { Id, Weld } from '@/domain/records';
-import { nextWeldId } from '@/domain/weld-ids';
+import { firstWeldId, nextWeldId, seriesRange } from '@/domain/weld-ids';
 
+import { isOneOf } from '../conditions';
 import { welds } from '../schema';
 import type { Db } from '../store';
+import { getProject } from './projects';
+
+const NEWEST_FIRST = desc(sql`rowid`);
 
 export async function getWeld(db: Db, id: Id): Promise<Weld | null> {
   return (await db.select().from(welds).where(eq(welds.id, id)).get()) ?? null;
 }
 
-/** In the natural order of their IDs. */
-export async function listWelds(db: Db, projectId: Id): Promise<(Weld & { codeKey: string })[]> {
-  return db.select().from(welds).where(eq(welds.projectId, projectId)).orderBy(welds.sortKey);
+export async function listWeldsById(db: Db, ids: readonly Id[]): Promise<Weld[]> {
+  return db.select().from(welds).where(isOneOf(welds.id, ids)).orderBy(welds.sortKey);
+}
+
+/** For a command, which acts on all of them or on none. */
+export async function requireWelds(db: Db, ids: readonly Id[]): Promise<Weld[]> {
+  const found = await listWeldsById(db, ids);
+  if (found.length < new Set(ids).size) {
+    throw new Refusal(
+      ids.length === 1 ? 'This weld no longer exists.' : 'Some of these welds no longer exist.',
+    );
+  }
+  return found;
+}
+
+export async function firstExistingWeld(db: Db, ids: readonly Id[]): Promise<Weld | null> {
+  for (const id of ids) {
+    const weld = await getWeld(db, id);
+    if (weld) return weld;
+  }
+  return null;
 }
 
 export async function listWeldsOnDrawing(db: Db, drawingId: Id): Promise<Weld[]> {
   return db.select().from(welds).where(eq(welds.drawingId, drawingId)).orderBy(welds.sortKey);
 }
 
+export async function listWeldsWithKeys(
+  db: Db,
+  projectId: Id,
+  codeKeys: readonly string[],
+): Promise<Pick<Weld, 'id' | 'code' | 'drawingId'>[]> {
+  return db
+    .select({ id: welds.id, code: welds.code, drawingId: welds.drawingId })
+    .from(welds)
+    .where(and(eq(welds.projectId, projectId), isOneOf(welds.codeKey, codeKeys)));
+}
+
+export async function listReplacements(db: Db, id: Id): Promise<Weld[]> {
+  return db.select().from(welds).where(eq(welds.replacesId, id)).orderBy(welds.sortKey);
+}
+
 export async function getLastCreatedWeld(db: Db, projectId: Id): Promise<Weld | null> {
-  const ofProject = db.select().from(welds).where(eq(welds.projectId, projectId));
   return (
-    (await ofProject
-      .orderBy(desc(sql`rowid`))
+    (await db
+      .select()
+      .from(welds)
+      .where(eq(welds.projectId, projectId))
+      .orderBy(NEWEST_FIRST)
       .limit(1)
       .get()) ?? null
   );
 }
 
-export async function suggestWeldId(db: Db, projectId: Id): Promise<string> {
-  const last = await getLastCreatedWeld(db, projectId);
-  const taken = await db
-    .select({ code: welds.code })
+/** Where IDs are unique per drawing, each drawing counts for itself, from one. */
+export async function suggestWeldId(
+  db: Db,
+  projectId: Id,
+  drawingId: Id | null = null,
+): Promise<string> {
+  const restarts = (await getProject(db, projectId))?.weldIdScope === 'drawing';
+  const onDrawing = drawingId ? eq(welds.drawingId, drawingId) : isNull(welds.drawingId);
+  const inScope = and(eq(welds.projectId, projectId), restarts ? onDrawing : undefined);
+  const code = { code: welds.code };
+  const last = await db
+    .select(code)
     .from(welds)
-    .where(eq(welds.projectId, projectId));
+    .where(inScope)
+    .orderBy(NEWEST_FIRST)
+    .limit(1)
+    .get();
+  if (!last) return firstWeldId((await getLastCreatedWeld(db, projectId))?.code);
+  // Read only the IDs that can matter, so that a tap costs the same among thousands of welds.
+  const { from, to } = seriesRange(last.code);
+  const rivals = await db
+    .select(code)
+    .from(welds)
+    .where(and(inScope, between(welds.sortKey, from, to)));
   return nextWeldId(
-    last?.code,
-    taken.map((weld) => weld.code),
+    last.code,
+    rivals.map((rival) => rival.code),
   );
 }

@@ -8,6 +8,8 @@ export interface SampleEntry {
   daysAgo: number;
   time: string;
   observation: string;
+  discontinuities?: string[];
+  repairWelder?: string;
   dimensions?: Dimension[];
   photos?: Partial<Record<SamplePicture, string>>;
   followUpDaysLater?: number;
@@ -15,7 +17,7 @@ export interface SampleEntry {
 }
 
 const inches = (rows: Record<string, string>): Dimension[] =>
-  Object.entries(rows).map(([label, value]) => ({ label, value, unit: 'in' }));
+  Object.entries(rows).map(([label, value]) => ({ label, value, required: '', unit: 'in' }));
 
 const soundFillet = (daysAgo: number, time: string, leg: string): SampleEntry => ({
   statusId: 'accepted',
@@ -39,6 +41,7 @@ const REPAIR_STORY: SampleEntry[] = [
     daysAgo: 5,
     time: '10:20',
     observation: 'Undercut along the gusset toe, near side, about mid-length. Marked in yellow.',
+    discontinuities: ['Undercut'],
     dimensions: inches({
       'Leg size': '5/16',
       'Undercut depth': '1/16',
@@ -63,6 +66,7 @@ const REPAIR_STORY: SampleEntry[] = [
     daysAgo: 2,
     time: '14:05',
     observation: 'Repair pass blends into the plate and the first weld. No undercut remains.',
+    repairWelder: 'M2',
     dimensions: inches({ 'Leg size': '5/16', 'Repair length': '1-3/4' }),
     photos: { repaired: 'Repair pass, wire brushed', gauge: '5/16 gauge beside the repair' },
   },

@@ -1,4 +1,5 @@
-import type { Weld } from '@/domain/records';
+import type { WeldFacts } from '@/domain/records';
+import { NO_FACTS } from '@/domain/weld-facts';
 
 import JOINTS from './joints.json';
 
@@ -19,19 +20,27 @@ export const SAMPLE_INSPECTOR = {
 
 export const SAMPLE_DRAWING = { title: 'Pipe rack bent PB-3', number: 'S-301', revision: 'B' };
 
-type Procedure = Pick<Weld, 'jointType' | 'process' | 'size' | 'specRef'>;
+type Procedure = Partial<WeldFacts>;
 
-const procedure = (jointType: string, size: string, process: string, wps: number): Procedure => ({
+const procedure = (
+  jointType: string,
+  weldType: string,
+  size: string,
+  process: string,
+  wps: number,
+): Procedure => ({
   jointType,
+  weldType,
   size,
   process,
-  specRef: `Spec 05 12 00, WPS ${wps}`,
+  wps: `WPS-${wps}`,
+  specRef: 'Spec 05 12 00',
 });
 
-const HEAVY_FILLET = procedure('T-joint, fillet', '5/16', 'FCAW', 101);
-const LIGHT_FILLET = procedure('T-joint, fillet', '1/4', 'GMAW', 102);
-const LAP_FILLET = procedure('Lap, fillet', '1/4 × 9', 'GMAW', 102);
-const GROOVE = procedure('T-joint, bevel groove', 'CJP', 'FCAW', 204);
+const HEAVY_FILLET = procedure('T', 'Fillet', '5/16', 'FCAW', 101);
+const LIGHT_FILLET = procedure('T', 'Fillet', '1/4', 'GMAW', 102);
+const LAP_FILLET = procedure('Lap', 'Fillet', '1/4 × 9', 'GMAW', 102);
+const GROOVE = procedure('T', 'CJP', '1/2 bevel', 'FCAW', 204);
 
 const WELDS: [joint: keyof typeof JOINTS, Procedure, welderId: string][] = [
   ['capLeft', LIGHT_FILLET, 'K7'],
@@ -59,6 +68,7 @@ const WELDS: [joint: keyof typeof JOINTS, Procedure, welderId: string][] = [
 export const SAMPLE_WELDS = WELDS.map(([joint, howWelded, welderId], index) => ({
   code: `W-${String(index + 1).padStart(3, '0')}`,
   ...JOINTS[joint],
+  ...NO_FACTS,
   ...howWelded,
-  welderId,
+  welders: [{ id: welderId, pass: '' }],
 }));

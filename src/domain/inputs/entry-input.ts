@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
 import { toMinute } from '../dates';
-import { instant, optionalDate, optionalId, optionalText, text } from './fields';
+import { MAX_METHOD_LENGTH } from '../size-limits';
+import { instant, optionalDate, optionalId, optionalText, requiredText, text } from './fields';
 
 const dimensionInput = z
-  .object({ label: text(), value: text(), unit: text() })
-  .refine((row) => row.label === '' || row.value !== '', {
+  .object({ label: text(), value: text(), required: text(), unit: text() })
+  .refine((row) => (row.label === '' && row.required === '') || row.value !== '', {
     path: ['value'],
     error: 'Enter the value, or remove this row.',
   })
@@ -27,6 +28,16 @@ export type PhotoInput = z.input<typeof photoInput>;
 
 export const entryInput = z.object({
   kind: z.enum(['initial', 'reinspection']),
+  method: requiredText('Enter a method or stage, such as VT.', MAX_METHOD_LENGTH),
+  reportNumber: optionalText,
+  discontinuities: z.array(text()),
+  repair: z
+    .object({
+      number: requiredText('Enter the repair’s number.'),
+      welder: optionalText,
+      date: optionalDate,
+    })
+    .nullable(),
   performedAt: instant.transform(toMinute),
   observation: optionalText,
   dispositionId: optionalId,

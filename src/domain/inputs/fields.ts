@@ -18,6 +18,10 @@ export const requiredText = (whenMissing: string, longest?: number): z.ZodString
 
 export const optionalText = text().transform(emptyToNull);
 
+/** Typed as one text, kept as a list. */
+export const wordList = (separator: RegExp): z.ZodType<string[], string> =>
+  text().transform((typed) => typed.split(separator).flatMap((word) => word.trim() || []));
+
 export const optionalId = z.string().transform(emptyToNull);
 
 export const optionalDate = z

@@ -15,6 +15,7 @@ export const projectInput = z
     newInspector: inspectorInput.nullable(),
     startDate: optionalDate,
     scopeNotes: optionalText,
+    weldIdScope: z.enum(['project', 'drawing']),
   })
   .refine((project) => project.inspectorId !== '' || project.newInspector !== null, {
     path: ['inspectorId'],

@@ -2,19 +2,17 @@ import { z } from 'zod';
 
 import { MAX_WELD_ID_LENGTH } from '../size-limits';
 import { weldIdKey } from '../weld-ids';
-import { optionalId, optionalText, requiredText } from './fields';
+import { optionalId, requiredText } from './fields';
+import { weldFactsInput } from './weld-facts-input';
 
 const NO_WELD_ID = 'Enter a weld ID.';
 
-export const weldInput = z.object({
-  code: requiredText(NO_WELD_ID, MAX_WELD_ID_LENGTH).refine((c) => weldIdKey(c) !== '', NO_WELD_ID),
-  drawingId: optionalId,
-  jointType: optionalText,
-  process: optionalText,
-  welderId: optionalText,
-  specRef: optionalText,
-  size: optionalText,
-});
+export const weldIdInput = requiredText(NO_WELD_ID, MAX_WELD_ID_LENGTH).refine(
+  (code) => weldIdKey(code) !== '',
+  NO_WELD_ID,
+);
+
+export const weldInput = weldFactsInput.extend({ code: weldIdInput, drawingId: optionalId });
 
 export type WeldInput = z.input<typeof weldInput>;
 

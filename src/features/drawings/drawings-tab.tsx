@@ -8,6 +8,7 @@ import { ActionBar } from '@/ui/action-bar';
 import { EmptyState } from '@/ui/empty-state';
 import { layout } from '@/ui/layout';
 
+import { OverviewLink } from '../overview/overview-link';
 import { useRead } from '../store/use-read';
 import { DrawingRow } from './drawing-row';
 import { ImportAction } from './import-action';
@@ -22,6 +23,7 @@ export function DrawingsTab({ project }: { project: Project }): ReactElement {
         renderItem={({ item }) => <DrawingRow drawing={item} />}
         style={layout.fill}
         contentContainerStyle={layout.column}
+        ListHeaderComponent={<OverviewLink projectId={project.id} />}
         ListEmptyComponent={
           drawings && (
             <EmptyState

@@ -10,7 +10,7 @@ import {
 import { describeFailure, Refusal } from '@/domain/failures';
 import { Button } from '@/ui/button';
 import { goBack, type HeaderProps } from '@/ui/header';
-import { layout } from '@/ui/layout';
+import { layout, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
@@ -27,6 +27,8 @@ interface Props<Values extends FieldValues, Result> extends HeaderProps {
   onSave: (values: Values) => Promise<Result>;
   /** Goes back by default. */
   onSaved?: (result: Result) => void;
+  /** A second button that saves, and then goes elsewhere. */
+  otherSave?: { label: string; onSaved: (result: Result) => void };
   /** A button at the end of the form. `remove` gives whether the record is gone. */
   removal?: { label: string; remove: () => Promise<boolean>; onRemoved?: () => void };
   /** Shown just above Save. */
@@ -41,6 +43,7 @@ export function FormScreen<Values extends FieldValues, Result>({
   hasWorkInHand = false,
   onSave,
   onSaved = goBack,
+  otherSave,
   removal,
   footer,
   children,
@@ -52,20 +55,20 @@ export function FormScreen<Values extends FieldValues, Result>({
   const isSettled = useRef(false);
   useLeaveGuard(isDirty || hasWorkInHand, isSettled);
 
-  async function saveValid(values: Values): Promise<void> {
+  async function saveValid(values: Values, goOn: typeof onSaved): Promise<void> {
     const saved = await pastPaywall(() => onSave(values));
     if (!saved) return;
     isSettled.current = true;
-    onSaved(saved.result);
+    goOn(saved.result);
   }
 
-  const save = useAction(async () => {
+  const save = useAction(async (goOn: typeof onSaved) => {
     if (isSettled.current) return;
     setSaving(true);
     setFailure(undefined);
     try {
       await beforeSave?.();
-      await form.handleSubmit(saveValid)();
+      await form.handleSubmit((values) => saveValid(values, goOn))();
     } catch (error) {
       if (error instanceof Refusal && error.field) {
         form.setError(
@@ -96,7 +99,22 @@ export function FormScreen<Values extends FieldValues, Result>({
               <Notice kind="error" message={failure} />
               <Notice kind="warning" message={unsaved} />
               {footer}
-              <Button kind="main" label="Save" isBusy={isSaving} onPress={save} />
+              <Row style={layout.even}>
+                {otherSave && (
+                  <Button
+                    label={otherSave.label}
+                    onPress={() => save(otherSave.onSaved)}
+                    style={layout.fill}
+                  />
+                )}
+                <Button
+                  kind="main"
+                  label="Save"
+                  isBusy={isSaving}
+                  onPress={() => save(onSaved)}
+                  style={layout.fill}
+                />
+              </Row>
             </>
           }
         >

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { getPickLists } from '@/data/queries/pick-lists';
 import { listRecentDimensions } from '@/data/queries/recent-values';
 import type { EntryInput } from '@/domain/inputs/entry-input';
-import { PICK_LISTS } from '@/domain/pick-lists';
 import { Chip, ChipRow } from '@/ui/chip';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row, Section, Stack } from '@/ui/layout';
@@ -14,6 +14,7 @@ import { color, size, space } from '@/ui/tokens';
 
 import { FormText } from '../forms/form-fields';
 import { useRead } from '../store/use-read';
+import type { TypedField } from './fraction-keys';
 
 // The full keyboard: a number pad cannot type 5/16, <1/32 or, in some countries, a point.
 const AS_TYPED = {
@@ -22,17 +23,23 @@ const AS_TYPED = {
   keyboardType: 'numbers-and-punctuation',
 } as const;
 
-export function DimensionRows(): ReactElement {
+const MEASURES = [
+  ['value', 'Value'],
+  ['required', 'Required'],
+] as const;
+
+export function DimensionRows({ typed }: { typed: TypedField }): ReactElement {
   const { fields, append, remove } = useFieldArray<EntryInput, 'dimensions'>({
     name: 'dimensions',
   });
   const recent = useRead(listRecentDimensions) ?? [];
-  const labels = new Set([...recent.map(({ label }) => label), ...PICK_LISTS.dimension]);
+  const listed = useRead(getPickLists)?.dimension ?? [];
+  const labels = new Set([...recent.map(({ label }) => label), ...listed]);
 
   function add(label: string): void {
     const unit = (recent.find((used) => used.label === label) ?? recent[0])?.unit ?? '';
     append(
-      { label, value: '', unit },
+      { label, value: '', required: '', unit },
       { focusName: `dimensions.${fields.length}.${label ? 'value' : 'label'}` },
     );
   }
@@ -54,14 +61,25 @@ export function DimensionRows(): ReactElement {
             <IconButton
               label="Remove dimension"
               icon={X}
-              onPress={() => remove(index)}
+              onPress={() => {
+                // Its field goes without losing the focus, and the fraction keys must not outlive it.
+                typed.stop();
+                remove(index);
+              }}
               style={styles.remove}
             />
           </Row>
           <Row style={styles.top}>
-            <View style={styles.value}>
-              <FormText name={`dimensions.${index}.value`} label="Value" {...AS_TYPED} />
-            </View>
+            {MEASURES.map(([key, label]) => (
+              <View key={key} style={styles.value}>
+                <FormText
+                  name={`dimensions.${index}.${key}`}
+                  label={label}
+                  {...AS_TYPED}
+                  {...typed.watch(`dimensions.${index}.${key}`)}
+                />
+              </View>
+            ))}
             <View style={layout.fill}>
               <FormText
                 name={`dimensions.${index}.unit`}
@@ -91,5 +109,5 @@ const styles = StyleSheet.create({
   row: { padding: space.m, borderRadius: size.radius, backgroundColor: color.ground },
   top: { alignItems: 'flex-start' },
   remove: { marginTop: space.xl, marginRight: -space.s },
-  value: { flex: 2 },
+  value: { flex: 1.4 },
 });

@@ -1,12 +1,14 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDate, formatInstant } from '@/domain/dates';
 import { ENTRY_KIND_NAMES } from '@/domain/history';
-import type { FullEntry } from '@/domain/records';
+import type { FullEntry, Weld } from '@/domain/records';
+import { repairText, weldersText } from '@/domain/weld-facts';
 import { joinParts, measurement } from '@/domain/wording';
 import { ask } from '@/ui/ask';
 import { IconButton } from '@/ui/icon-button';
@@ -21,20 +23,23 @@ import { useAction } from '../store/use-action';
 import { confirmDeleteEntry } from './confirm-delete-entry';
 import { openEntryForm } from './open-entry-form';
 
-export function EntryCard({ entry }: { entry: FullEntry }): ReactElement {
+export function EntryCard({ entry, weld }: { entry: FullEntry; weld: Weld }): ReactElement {
   const store = useStore();
   const kind = ENTRY_KIND_NAMES[entry.kind];
+  const welders = weldersText(entry.welders);
   const when = formatInstant(entry.performedAt);
 
   const openMenu = useAction(async () => {
     const choice = await ask({
       title: joinParts(kind, when),
       answers: [
+        { value: 'follow', label: 'Reinspect by this method', icon: RotateCw },
         { value: 'edit', label: 'Edit entry', icon: Pencil },
         { value: 'delete', label: 'Delete entry', icon: Trash, kind: 'danger' },
       ],
     });
-    if (choice === 'edit') openEntryForm(entry.weldId, entry.id);
+    if (choice === 'follow') openEntryForm(entry.weldId, { followsId: entry.id });
+    if (choice === 'edit') openEntryForm(entry.weldId, { entryId: entry.id });
     if (choice === 'delete') await confirmDeleteEntry(store, entry);
   });
 
@@ -42,20 +47,26 @@ export function EntryCard({ entry }: { entry: FullEntry }): ReactElement {
     <Stack gap="s">
       <Row style={styles.heading}>
         <View style={layout.fill}>
-          <Text variant="strong">{entry.dispositionName ?? 'No disposition'}</Text>
+          <Text variant="strong">
+            {joinParts(entry.dispositionName ?? 'No disposition', entry.method)}
+          </Text>
           <Text variant="small" tone="inkSoft">
             {joinParts(kind, when)}
           </Text>
         </View>
         <IconButton label="Entry options" icon={Ellipsis} onPress={openMenu} style={styles.menu} />
       </Row>
+      {entry.repair && <Text variant="label">{repairText(entry.repair)}</Text>}
       {entry.observation !== null && <Text selectable>{entry.observation}</Text>}
       <PhotoStrip photos={entry.photos} />
       <TitleBlock
         facts={[
+          ['Discontinuities', entry.discontinuities.join(', ')],
           ...entry.dimensions.map(
             (dimension) => [dimension.label, measurement(dimension)] as const,
           ),
+          ['Report number', entry.reportNumber],
+          ['Welder at the time', welders !== weldersText(weld.welders) ? welders : null],
           ['Specification reference', entry.specRef],
           ['Follow-up date', entry.followUpDate && formatDate(entry.followUpDate)],
           ['Notes', entry.notes],

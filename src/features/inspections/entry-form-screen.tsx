@@ -5,49 +5,63 @@ import { addEntry, updateEntry } from '@/data/commands/entries';
 import { getFullHistory, type History } from '@/data/queries/entries';
 import { getWeld } from '@/data/queries/welds';
 import { entryInput } from '@/domain/inputs/entry-input';
-import type { FullEntry, Id, Weld } from '@/domain/records';
-import { Section } from '@/ui/layout';
+import type { Entry, FullEntry, Id, Weld } from '@/domain/records';
+import { latestEntry } from '@/domain/status';
 
-import { FormDate, FormText } from '../forms/form-fields';
 import { FormScreen } from '../forms/form-screen';
 import { useCheckedForm } from '../forms/use-checked-form';
-import { PhotoSection } from '../photos/photo-section';
 import { usePhotoIntake } from '../photos/use-photo-intake';
 import { AbsentScreen } from '../shell/absent-screen';
 import { useStore } from '../store/store-context';
 import { useRead } from '../store/use-read';
-import { RememberedText } from '../welds/remembered-text';
 import { confirmDeleteEntry } from './confirm-delete-entry';
-import { DimensionRows } from './dimension-rows';
-import { DispositionField } from './disposition-field';
+import { EntryFields } from './entry-fields';
 import { newEntryValues, savedEntryValues } from './entry-values';
-import { OccasionFields } from './occasion-fields';
+import { FractionKeys, useTypedField } from './fraction-keys';
 import { StatusForecast } from './status-forecast';
+import { useNextWeld } from './use-next-weld';
 
 export function EntryFormScreen(): ReactElement {
-  const { weldId, entryId } = useLocalSearchParams<{ weldId: Id; entryId?: Id }>();
+  const { weldId, entryId, followsId } = useLocalSearchParams<{
+    weldId: Id;
+    entryId?: Id;
+    followsId?: Id;
+  }>();
   const weld = useRead(getWeld, weldId);
   const history = useRead(getFullHistory, weldId);
   if (!weld || !history) return <AbsentScreen noun="weld" record={weld} />;
   const entry = history.entries.find(({ id }) => id === entryId);
   if (entryId && !entry) return <AbsentScreen noun="entry" record={null} />;
+  const followed =
+    history.entries.find(({ id }) => id === followsId) ?? latestEntry(history.entries);
   // The key: nothing typed or photographed for one record may show up on another.
-  return <EntryForm key={entryId ?? weldId} weld={weld} history={history} entry={entry} />;
+  return (
+    <EntryForm
+      key={entryId ?? weldId}
+      weld={weld}
+      history={history}
+      entry={entry}
+      followed={followed}
+    />
+  );
 }
 
 interface Props {
   weld: Weld;
   history: History<FullEntry>;
   entry: FullEntry | undefined;
+  followed: Entry | undefined;
 }
 
-function EntryForm({ weld, history, entry }: Props): ReactElement {
+function EntryForm({ weld, history, entry, followed }: Props): ReactElement {
   const store = useStore();
   const form = useCheckedForm(
     entryInput,
-    entry ? savedEntryValues(entry) : newEntryValues(weld, history.entries, store.now()),
+    entry ? savedEntryValues(entry) : newEntryValues(store.now(), weld.specRef, followed),
   );
   const photos = usePhotoIntake(form);
+  const typed = useTypedField();
+  const goToNext = useNextWeld(weld.id);
   const isFirst = form.formState.defaultValues?.kind === 'initial';
 
   return (
@@ -60,19 +74,23 @@ function EntryForm({ weld, history, entry }: Props): ReactElement {
       onSave={async (values) =>
         entry ? updateEntry(store, entry.id, values) : addEntry(store, weld.id, values)
       }
+      otherSave={goToNext && !entry ? { label: 'Save and next', onSaved: goToNext } : undefined}
       removal={entry && { label: 'Delete entry', remove: () => confirmDeleteEntry(store, entry) }}
-      footer={<StatusForecast history={history} entry={entry} />}
+      footer={
+        typed.name ? (
+          <FractionKeys name={typed.name} />
+        ) : (
+          <StatusForecast weldIds={[weld.id]} entry={entry} />
+        )
+      }
     >
-      <DispositionField entry={entry} />
-      <FormText name="observation" label="Observation" multiline />
-      <PhotoSection intake={photos} />
-      <DimensionRows />
-      <Section title="Details">
-        <OccasionFields />
-        <RememberedText projectId={weld.projectId} name="specRef" label="Specification reference" />
-        <FormDate name="followUpDate" label="Follow-up date" />
-        <FormText name="notes" label="Notes" multiline />
-      </Section>
+      <EntryFields
+        projectId={weld.projectId}
+        photos={photos}
+        typed={typed}
+        earlier={history.entries.filter(({ id }) => id !== entry?.id)}
+        entry={entry}
+      />
     </FormScreen>
   );
 }

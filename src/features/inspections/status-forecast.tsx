@@ -1,61 +1,61 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import type { History } from '@/data/queries/entries';
+import { listHistories } from '@/data/queries/entries';
 import { listDispositions } from '@/data/queries/labels';
+import { forecast, forecastWords } from '@/domain/forecast';
 import type { EntryInput } from '@/domain/inputs/entry-input';
-import type { Entry } from '@/domain/records';
-import { forecastStatus, nextSequence, PENDING } from '@/domain/status';
+import type { Entry, Id } from '@/domain/records';
 import { layout, Row } from '@/ui/layout';
-import { StatusDot } from '@/ui/status-badge';
 import { Text } from '@/ui/text';
 
+import { StandingDots } from '../statuses/standing-dots';
 import { useStatuses } from '../statuses/use-statuses';
 import { useRead } from '../store/use-read';
 
-/** Says what status the weld will have once this form is saved. */
+/** Says what status the welds will have once this form is saved. */
 export function StatusForecast({
-  history,
+  weldIds,
   entry,
 }: {
-  history: History<Entry>;
+  weldIds: readonly Id[];
   entry?: Entry;
 }): ReactElement | null {
-  const [dispositionId, performedAt] = useWatch<EntryInput, ['dispositionId', 'performedAt']>({
-    name: ['dispositionId', 'performedAt'],
+  const [dispositionId, performedAt, method] = useWatch<
+    EntryInput,
+    ['dispositionId', 'performedAt', 'method']
+  >({
+    name: ['dispositionId', 'performedAt', 'method'],
   });
+  const historyOf = useRead(listHistories, weldIds);
   const dispositions = useRead(listDispositions);
   const statuses = useStatuses();
-  if (!dispositions || !statuses || performedAt === '') return null;
+  if (!historyOf || !dispositions || !statuses || performedAt === '') return null;
 
-  const chosen =
+  const chosen = dispositions.find(({ id }) => id === dispositionId);
+  const result =
     entry?.dispositionId === dispositionId
       ? entry
-      : dispositions.find(({ id }) => id === dispositionId);
-  const { statusId, isBackdated } = forecastStatus(
-    {
-      performedAt,
-      statusId: chosen?.statusId ?? null,
-      sequence: entry?.sequence ?? nextSequence(history.entries, history.byHand),
-    },
-    history.entries.filter(({ id }) => id !== entry?.id),
-    history.byHand,
-  );
-  const status = statuses.of(statusId);
-
-  function reason(): string {
-    if (isBackdated) return ': a later entry decides it';
-    if (chosen?.statusId) return '';
-    if (statusId !== PENDING) return ', as set by hand';
-    return chosen ? ': this disposition is linked to none' : ': no disposition is chosen';
-  }
+      : { dispositionName: chosen?.name ?? null, statusId: chosen?.statusId ?? null };
+  const draft = {
+    ...result,
+    id: entry?.id,
+    sequence: entry?.sequence,
+    performedAt,
+    method,
+    followUpDate: null,
+  };
+  const outcomes = weldIds.map((id) => forecast(draft, historyOf(id)));
+  const { words, reason, isUniform } = forecastWords(draft, outcomes, (id) => statuses.of(id).name);
 
   return (
-    <Row aria-live="polite">
-      <StatusDot status={status} size={22} />
+    <Row gap="m" aria-live="polite">
+      {isUniform && outcomes[0] && (
+        <StandingDots weld={outcomes[0]} statuses={statuses} size={22} />
+      )}
       <Text variant="small" style={layout.fill}>
-        Status will be <Text variant="label">{status.name}</Text>
-        {reason()}.
+        Status will be <Text variant="label">{words}</Text>
+        {reason}.
       </Text>
     </Row>
   );

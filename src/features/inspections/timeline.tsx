@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { History } from '@/data/queries/entries';
 import { formatInstant } from '@/domain/dates';
 import { weldHistory } from '@/domain/history';
-import type { FullEntry, StatusLabel } from '@/domain/records';
+import type { FullEntry, StatusLabel, Weld } from '@/domain/records';
 import { layout, Section } from '@/ui/layout';
 import { StatusDot } from '@/ui/status-badge';
 import { Text } from '@/ui/text';
@@ -15,14 +15,14 @@ import { EntryCard } from './entry-card';
 
 const NO_STATUS = { colorHex: color.paper, mark: 'dash' } as const;
 
-/** A weld's history, newest first. */
-export function Timeline({
-  history,
-  statuses,
-}: {
+interface Props {
+  weld: Weld;
   history: History<FullEntry>;
   statuses: Statuses;
-}): ReactElement {
+}
+
+/** A weld's history, newest first. */
+export function Timeline({ weld, history, statuses }: Props): ReactElement {
   const lines = weldHistory(history.entries, history.byHand).reverse();
   return (
     <Section title="History">
@@ -39,7 +39,7 @@ export function Timeline({
                 isLast={index === lines.length - 1}
               >
                 {entry ? (
-                  <EntryCard entry={entry} />
+                  <EntryCard entry={entry} weld={weld} />
                 ) : (
                   <>
                     <Text variant="strong">Set by hand to {hand.statusName}</Text>

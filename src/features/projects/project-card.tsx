@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ProjectSummary } from '@/data/queries/projects';
 import { dayOf, formatDate } from '@/domain/dates';
+import { totalOf } from '@/domain/standing';
 import { countOf, joinParts } from '@/domain/wording';
 import { layout, Row, Stack } from '@/ui/layout';
 import { Tag } from '@/ui/tag';
@@ -21,10 +22,7 @@ export function ProjectCard({
   project: ProjectSummary;
   statuses: Statuses;
 }): ReactElement {
-  const welds = countOf(
-    Object.values(project.weldsByStatus).reduce((sum, count) => sum + count, 0),
-    'weld',
-  );
+  const welds = countOf(totalOf(project.tally), 'weld');
   const modified = `Modified ${formatDate(dayOf(project.updatedAt))}`;
   const forWhom = joinParts(project.client, project.site);
   return (
@@ -45,7 +43,7 @@ export function ProjectCard({
             {forWhom}
           </Text>
         )}
-        <StatusTally counts={project.weldsByStatus} statuses={statuses} />
+        <StatusTally tally={project.tally} statuses={statuses} />
       </Stack>
       <Row style={styles.foot}>
         <Text variant="label">{welds}</Text>

@@ -7,7 +7,7 @@ import { getProject } from '@/data/queries/projects';
 import { projectInput } from '@/domain/inputs/project-input';
 import type { Inspector, Project } from '@/domain/records';
 
-import { FormDate, FormText } from '../forms/form-fields';
+import { FormChoices, FormDate, FormText } from '../forms/form-fields';
 import { FormScreen } from '../forms/form-screen';
 import { asFormText, useCheckedForm } from '../forms/use-checked-form';
 import { AbsentScreen } from '../shell/absent-screen';
@@ -15,6 +15,11 @@ import { useStore } from '../store/store-context';
 import { useRead } from '../store/use-read';
 import { confirmDeleteProject } from './confirm-delete-project';
 import { InspectorPicker } from './inspector-picker';
+
+const ID_SCOPES = [
+  { value: 'project', label: 'Unique in the project' },
+  { value: 'drawing', label: 'Unique per drawing', detail: 'Numbers restart on each sheet' },
+];
 
 export function NewProjectScreen(): ReactElement {
   const inspectors = useRead(listInspectors);
@@ -45,6 +50,7 @@ function ProjectForm({
     ...asFormText(project, ['name', 'client', 'site', 'jobNumber', 'startDate', 'scopeNotes']),
     inspectorId: project?.inspectorId ?? onlyInspector?.id ?? '',
     newInspector: null,
+    weldIdScope: project?.weldIdScope ?? 'project',
   });
 
   return (
@@ -70,6 +76,7 @@ function ProjectForm({
       <FormText name="jobNumber" label="Job number" isCode />
       <FormDate name="startDate" label="Start date" />
       <FormText name="scopeNotes" label="Scope notes" multiline />
+      <FormChoices name="weldIdScope" label="Weld IDs" choices={ID_SCOPES} />
     </FormScreen>
   );
 }

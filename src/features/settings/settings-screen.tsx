@@ -5,6 +5,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Stamp from 'lucide-react-native/icons/stamp';
+import Tags from 'lucide-react-native/icons/tags';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -64,6 +65,12 @@ export function SettingsScreen(): ReactElement {
               detail="Your choices, and what each sets"
               icon={ListChecks}
               href="/settings/dispositions"
+            />
+            <Page
+              title="Pick-lists"
+              detail="The words offered as chips"
+              icon={Tags}
+              href="/settings/pick-lists"
             />
             <Page
               title="Inspector profiles"

@@ -1,5 +1,5 @@
 import { Redirect, Stack as Navigator } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 
 import { stageFile } from '@/data/staged-files';
 import { signatureOf, signatureToSvg, type Stroke } from '@/domain/signature';
@@ -12,25 +12,26 @@ import { Screen } from '@/ui/screen';
 
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
-import { finishCapture, isCapturing } from './capture-signature';
+import { signing } from './capture-signature';
 import { SignaturePad } from './signature-pad';
 
 export function SignatureScreen(): ReactElement {
   const store = useStore();
-  const [wasAskedFor] = useState(isCapturing);
+  const call = signing.useCall();
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [wasRefused, setRefused] = useState(false);
-  useEffect(() => () => finishCapture(null), []);
+  const isSigned = useRef(false);
 
   const save = useAction(async () => {
     const signature = signatureOf(strokes);
     setRefused(!signature);
-    if (!signature || !isCapturing()) return;
-    finishCapture(await stageFile(store, 'signatures', 'svg', signatureToSvg(signature)));
+    if (!signature || isSigned.current) return;
+    call?.finish(await stageFile(store, 'signatures', 'svg', signatureToSvg(signature)));
+    isSigned.current = true;
     goBack();
   });
 
-  if (!wasAskedFor) return <Redirect href="/" />;
+  if (!call) return <Redirect href="/" />;
   return (
     <Screen title="Signature">
       {/* A stroke to the right must not swipe the screen away. */}
@@ -40,13 +41,11 @@ export function SignatureScreen(): ReactElement {
         {wasRefused && (
           <Notice kind="error" message="The pad is empty. Sign above the line first." />
         )}
-        <Row>
-          <Button label="Clear" onPress={() => setStrokes([])} style={[layout.fill, STRETCH]} />
+        <Row style={layout.even}>
+          <Button label="Clear" onPress={() => setStrokes([])} style={layout.fill} />
           <Button kind="main" label="Save" onPress={save} style={layout.fill} />
         </Row>
       </ActionBar>
     </Screen>
   );
 }
-
-const STRETCH = { alignSelf: 'stretch' } as const;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Id } from '@/domain/records';
+import type { Tally } from '@/domain/standing';
 import { Row, Stack } from '@/ui/layout';
 import { StatusDot } from '@/ui/status-badge';
 import { Text } from '@/ui/text';
@@ -11,19 +11,19 @@ import type { Statuses } from './use-statuses';
 
 /** How many welds have each status, as a bar and in words. */
 export function StatusTally({
-  counts,
+  tally,
   statuses,
 }: {
-  counts: Record<Id, number>;
+  tally: Tally;
   statuses: Statuses;
 }): ReactElement | null {
-  const present = statuses.all.filter(({ id }) => counts[id]);
+  const present = statuses.lines.filter(({ id }) => tally[id]);
   if (present.length === 0) return null;
   return (
     <Stack gap="s" style={styles.tally}>
       <View style={styles.bar}>
         {present.map(({ id, colorHex }) => (
-          <View key={id} style={{ flex: counts[id], minWidth: 3, backgroundColor: colorHex }} />
+          <View key={id} style={{ flex: tally[id], minWidth: 3, backgroundColor: colorHex }} />
         ))}
       </View>
       <View style={styles.words}>
@@ -31,7 +31,7 @@ export function StatusTally({
           <Row key={status.id} gap="xs">
             <StatusDot status={status} size={18} />
             <Text variant="small">
-              {counts[status.id]} {status.name}
+              {tally[status.id]} {status.name}
             </Text>
           </Row>
         ))}

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useNavigationState, useRoute } from 'expo-router/react-navigation';
 
 import type { Db } from '@/data/store';
@@ -12,13 +12,12 @@ function keyOf(query: unknown): number {
   return queryKeys.get(query) ?? 0;
 }
 
-/**
- * The live result of a query from `src/data`; undefined until first read. The screen in front and
- * the one that Back leads to stay current; those further behind catch up as they come nearer.
- */
-export function useRead<Args extends unknown[], Result>(
-  query: (db: Db, ...args: Args) => Promise<Result>,
-  ...args: Args
+type Query<Args extends unknown[], Result> = (db: Db, ...args: Args) => Promise<Result>;
+
+function useLive<Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  args: Args,
+  isSteady: boolean,
 ): Result | undefined {
   const store = useStore();
   const { key } = useRoute();
@@ -29,6 +28,26 @@ export function useRead<Args extends unknown[], Result>(
     queryKey: [keyOf(query), ...args],
     queryFn: () => store.read((db) => query(db, ...args)),
     enabled: (cached) => isNear || cached.state.data === undefined,
+    placeholderData: isSteady ? keepPreviousData : undefined,
     throwOnError: true,
   }).data;
+}
+
+/**
+ * The live result of a query from `src/data`; undefined until first read. The screen in front and
+ * the one that Back leads to stay current; those further behind catch up as they come nearer.
+ */
+export function useRead<Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  return useLive(query, args, false);
+}
+
+/** As `useRead`, but when the arguments change the last result stays until the next is read. */
+export function useReadSteadily<Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  return useLive(query, args, true);
 }

@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { setStatusByHand } from '@/data/commands/weld-status';
 import { dayOf, formatDate } from '@/domain/dates';
 import { openFollowUps } from '@/domain/history';
 import type { Entry, Weld } from '@/domain/records';
+import { standingWords } from '@/domain/standing';
 import { canSetStatusByHand } from '@/domain/status';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
-import { Row, Stack } from '@/ui/layout';
+import { layout, Row, Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
-import { StatusBadge } from '@/ui/status-badge';
+import { Text } from '@/ui/text';
 
 import { openEntryForm } from '../inspections/open-entry-form';
+import { StandingDots } from '../statuses/standing-dots';
 import type { Statuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
@@ -49,11 +50,16 @@ export function CurrentStatus({ weld, entries, statuses }: Props): ReactElement 
 
   return (
     <Stack gap="s">
-      <Row style={styles.line}>
-        <StatusBadge status={statuses.of(weld.statusId)} variant="title" />
+      <Row>
+        <Row gap="m" style={layout.fill}>
+          <StandingDots weld={weld} statuses={statuses} size={32} />
+          <Text variant="title" style={layout.fill}>
+            {standingWords(weld, statuses.of(weld.statusId).name)}
+          </Text>
+        </Row>
         <Button kind="quiet" label="Set status" onPress={setStatus} />
       </Row>
-      {openFollowUps(entries).map((due, index) => (
+      {(weld.cutOutOn ? [] : openFollowUps(entries)).map((due, index) => (
         <Notice
           key={index}
           kind={due < today ? 'warning' : 'info'}
@@ -63,5 +69,3 @@ export function CurrentStatus({ weld, entries, statuses }: Props): ReactElement 
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ line: { flexWrap: 'wrap', justifyContent: 'space-between' } });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { countMatches } from '@/data/queries/filtered-welds';
 import type { Id } from '@/domain/records';
 import type { WeldFilter } from '@/domain/weld-filter';
 import { Chip, ChipRow } from '@/ui/chip';
@@ -9,17 +10,20 @@ import { SearchField } from '@/ui/search-field';
 import { StatusDot } from '@/ui/status-badge';
 import { color, space } from '@/ui/tokens';
 
-import type { Statuses } from '../statuses/use-statuses';
+import { useStatuses } from '../statuses/use-statuses';
+import { useReadSteadily } from '../store/use-read';
 
 interface Props {
+  projectId: Id;
   filter: WeldFilter;
   onChange: (filter: WeldFilter) => void;
-  statuses: Statuses;
-  counts: Record<Id, number>;
 }
 
-export function WeldFilterBar({ filter, onChange, statuses, counts }: Props): ReactElement {
-  const { statusIds } = filter;
+/** Search and statuses, for the list and the map alike. */
+export function WeldFilterBar({ projectId, filter, onChange }: Props): ReactElement {
+  const { search = '', statusIds = [], ...base } = filter;
+  const lines = useStatuses()?.lines ?? [];
+  const counts = useReadSteadily(countMatches, projectId, { ...base, search }) ?? {};
   const toggle = (id: Id): void =>
     onChange({
       ...filter,
@@ -31,13 +35,13 @@ export function WeldFilterBar({ filter, onChange, statuses, counts }: Props): Re
   return (
     <Stack gap="s" style={styles.bar}>
       <SearchField
-        placeholder="Search by weld ID"
-        value={filter.search}
-        onChange={(search) => onChange({ ...filter, search })}
+        placeholder="Weld ID, welder, heat, WPS…"
+        value={search}
+        onChange={(typed) => onChange({ ...filter, search: typed })}
       />
       <ChipRow>
-        {statuses.all
-          .filter(({ id, isHidden }) => !isHidden || counts[id])
+        {lines
+          .filter(({ id, isHidden }) => !isHidden || counts[id] || statusIds.includes(id))
           .map((status) => (
             <Chip
               key={status.id}

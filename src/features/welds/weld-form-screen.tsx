@@ -1,21 +1,27 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { makeIdsUniquePerDrawing } from '@/data/commands/projects';
 import { createWeld, updateWeld } from '@/data/commands/welds';
 import { getLastCreatedWeld, getWeld, suggestWeldId } from '@/data/queries/welds';
+import { factsAsInput } from '@/domain/inputs/weld-facts-input';
 import { weldInput, type PinInput, type WeldInput } from '@/domain/inputs/weld-input';
 import type { Id } from '@/domain/records';
+import { carriedFacts } from '@/domain/weld-facts';
+import { DuplicateWeldId } from '@/domain/weld-ids';
+import { Button } from '@/ui/button';
 import { goBack } from '@/ui/header';
+import { Notice } from '@/ui/notice';
 
+import { FormText } from '../forms/form-fields';
 import { FormScreen } from '../forms/form-screen';
-import { asFormText, useCheckedForm } from '../forms/use-checked-form';
+import { useCheckedForm } from '../forms/use-checked-form';
 import { AbsentScreen } from '../shell/absent-screen';
 import { useStore } from '../store/store-context';
+import { useAction } from '../store/use-action';
 import { useRead } from '../store/use-read';
-import { WeldFields } from './weld-fields';
-
-/** Not the welder: who made a weld is never assumed. */
-const CARRIED_OVER = ['jointType', 'process', 'specRef', 'size'] as const;
+import { DrawingPicker } from './drawing-picker';
+import { FactFields } from './fact-fields';
 
 export function NewWeldScreen(): ReactElement {
   const {
@@ -25,14 +31,14 @@ export function NewWeldScreen(): ReactElement {
     y,
   } = useLocalSearchParams<{ projectId: Id; drawingId?: Id; x?: string; y?: string }>();
   const store = useStore();
-  const code = useRead(suggestWeldId, projectId);
+  const code = useRead(suggestWeldId, projectId, drawingId);
   const last = useRead(getLastCreatedWeld, projectId);
   if (code === undefined || last === undefined) return <AbsentScreen noun="weld" />;
   return (
     <WeldForm
       title="New weld"
       projectId={projectId}
-      initial={{ ...asFormText(last, CARRIED_OVER), code, drawingId, welderId: '' }}
+      initial={{ ...factsAsInput(carriedFacts(last)), code, drawingId }}
       pin={x && y ? { x: Number(x), y: Number(y) } : null}
       save={(values, pin) => createWeld(store, projectId, values, pin)}
     />
@@ -48,7 +54,7 @@ export function EditWeldScreen(): ReactElement {
     <WeldForm
       title="Edit weld"
       projectId={weld.projectId}
-      initial={asFormText(weld, [...CARRIED_OVER, 'code', 'drawingId', 'welderId'])}
+      initial={{ ...factsAsInput(weld), code: weld.code, drawingId: weld.drawingId ?? '' }}
       pin={null}
       save={(values) => updateWeld(store, weldId, values).then(() => weldId)}
     />
@@ -65,21 +71,42 @@ interface Props {
 }
 
 function WeldForm({ title, projectId, initial, pin, save }: Props): ReactElement {
+  const store = useStore();
   const form = useCheckedForm(weldInput, initial);
+  const [isOnAnotherDrawing, setOnAnotherDrawing] = useState(false);
+
+  async function saveWeld(values: WeldInput): Promise<string | null> {
+    const isMoved = values.drawingId !== form.formState.defaultValues?.drawingId;
+    try {
+      const id = await save(values, pin && !isMoved ? pin : undefined);
+      return isMoved && values.drawingId ? `/drawings/${values.drawingId}?place=${id}` : null;
+    } catch (error) {
+      setOnAnotherDrawing(error instanceof DuplicateWeldId && error.isOnAnotherDrawing);
+      throw error;
+    }
+  }
+
+  const allowRepeats = useAction(async () => {
+    await makeIdsUniquePerDrawing(store, projectId);
+    setOnAnotherDrawing(false);
+    form.clearErrors('code');
+  });
+
   return (
     <FormScreen
       title={title}
       form={form}
-      onSave={async (values) => {
-        const isMoved = values.drawingId !== form.formState.defaultValues?.drawingId;
-        const id = await save(values, pin && !isMoved ? pin : undefined);
-        return { id, drawingToPlaceOn: isMoved && values.drawingId };
-      }}
-      onSaved={({ id, drawingToPlaceOn }) =>
-        drawingToPlaceOn ? router.replace(`/drawings/${drawingToPlaceOn}?place=${id}`) : goBack()
-      }
+      onSave={saveWeld}
+      onSaved={(placing) => (placing ? router.replace(placing) : goBack())}
     >
-      <WeldFields projectId={projectId} />
+      <FormText name="code" label="Weld ID" isCode />
+      {isOnAnotherDrawing && (
+        <Notice message="That weld is on another drawing. If this job’s numbers restart on each drawing, the project can allow it.">
+          <Button label="Make IDs unique per drawing" onPress={allowRepeats} />
+        </Notice>
+      )}
+      <FactFields projectId={projectId} />
+      <DrawingPicker projectId={projectId} />
     </FormScreen>
   );
 }

@@ -9,6 +9,7 @@ import { getDrawing } from '@/data/queries/drawings';
 import { getFullHistory } from '@/data/queries/entries';
 import type { Weld } from '@/domain/records';
 import { DISCLAIMER } from '@/domain/status';
+import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/weld-facts';
 import { countOf, drawingReference, joinParts } from '@/domain/wording';
 import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
@@ -25,6 +26,7 @@ import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
 import { useRead } from '../store/use-read';
 import { CurrentStatus } from './current-status';
+import { CutOutButton, Lineage } from './lineage';
 
 export function EditWeldButton({ weld }: { weld: Weld }): ReactElement {
   return (
@@ -81,13 +83,10 @@ export function WeldRecord({ weld, onDeleted, isBesideMap }: Props): ReactElemen
       }
     >
       <CurrentStatus weld={weld} entries={history.entries} statuses={statuses} />
+      <Lineage weld={weld} />
       <TitleBlock
         facts={[
-          ['Joint type', weld.jointType],
-          ['Process', weld.process],
-          ['Welder ID', weld.welderId],
-          ['Size / length', weld.size],
-          ['Specification reference', weld.specRef],
+          ...WELD_FACT_KEYS.map((key) => [WELD_FACT_NAMES[key], factText(weld, key)] as const),
           ['Drawing', drawing && joinParts(drawing.title, drawingReference(drawing))],
         ]}
       />
@@ -100,10 +99,11 @@ export function WeldRecord({ weld, onDeleted, isBesideMap }: Props): ReactElemen
           }
         />
       )}
-      <Timeline history={history} statuses={statuses} />
+      <Timeline weld={weld} history={history} statuses={statuses} />
       <Text variant="small" tone="inkSoft">
         {DISCLAIMER}
       </Text>
+      <CutOutButton weld={weld} />
       <Button kind="danger" label="Delete weld" onPress={remove} style={layout.apart} />
     </ScrollBody>
   );

@@ -1,41 +1,63 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Drawing, StatusLabel, Weld } from '@/domain/records';
+import type { Drawing, Id, Weld } from '@/domain/records';
+import { standingWords } from '@/domain/standing';
+import { weldersText } from '@/domain/weld-facts';
 import { joinParts, weldName } from '@/domain/wording';
 import { ListRow } from '@/ui/list-row';
-import { StatusDot } from '@/ui/status-badge';
 import { Text } from '@/ui/text';
+import { CheckBox } from '@/ui/toggle';
+
+import { StandingDots } from '../statuses/standing-dots';
+import type { Statuses } from '../statuses/use-statuses';
 
 interface Props {
   weld: Weld;
-  status: StatusLabel;
+  statuses: Statuses;
   drawing: Drawing | undefined;
+  /** Given while welds are being selected. */
+  isSelected?: boolean;
+  onPress: (id: Id) => void;
 }
 
-export function WeldRow({ weld, status, drawing }: Props): ReactElement {
+export const WeldRow = memo(function WeldRow({
+  weld,
+  statuses,
+  drawing,
+  isSelected,
+  onPress,
+}: Props): ReactElement {
+  const standing = standingWords(weld, statuses.of(weld.statusId).name);
+  const isSelecting = isSelected !== undefined;
   return (
     <ListRow
-      aria-label={weldName(weld.code, status.name)}
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      aria-label={weldName(weld.code, standing)}
       title={weld.code}
       detail={joinParts(
         drawing?.number ?? drawing?.title,
         weld.pinX === null && 'No pin yet',
-        weld.jointType,
         weld.size,
+        weldersText(weld.welders),
       )}
-      leading={<StatusDot status={status} size={32} />}
+      leading={
+        <>
+          {isSelecting && <CheckBox isOn={isSelected} />}
+          <StandingDots weld={weld} statuses={statuses} size={32} />
+        </>
+      }
       trailing={
         <View style={styles.status}>
           <Text variant="label" style={styles.words}>
-            {status.name}
+            {standing}
           </Text>
         </View>
       }
-      onPress={() => router.navigate(`/welds/${weld.id}`)}
+      onPress={() => onPress(weld.id)}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ status: { maxWidth: '40%' }, words: { textAlign: 'right' } });

@@ -2,6 +2,7 @@ import { formatDate, formatInstant } from '@/domain/dates';
 import { ENTRY_KIND_NAMES } from '@/domain/history';
 import type { Dimension, FullEntry, HandStatus } from '@/domain/records';
 import type { ReportWeld } from '@/domain/report';
+import { weldersText } from '@/domain/weld-facts';
 import { joinParts, measurement } from '@/domain/wording';
 
 import type { Composition } from '../composition';
@@ -48,7 +49,10 @@ function findings(composition: Composition, entry: FullEntry, weld: ReportWeld):
     [
       ...pair('Reference', entry.specRef),
       // The entry's own copies, where the weld or its drawing has changed since.
-      ...pair('Welder at the time', entry.welderId !== weld.welderId && entry.welderId),
+      ...pair(
+        'Welder at the time',
+        weldersText(entry.welders) !== weldersText(weld.welders) && weldersText(entry.welders),
+      ),
       ...pair('Drawing revision', entry.drawingRevision !== revision && entry.drawingRevision),
       ...pair('Follow-up', entry.followUpDate && formatDate(entry.followUpDate)),
     ],

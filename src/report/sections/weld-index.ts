@@ -1,3 +1,4 @@
+import { weldersText } from '@/domain/weld-facts';
 import { dayOf, formatDate } from '@/domain/dates';
 import { openFollowUps } from '@/domain/history';
 import { latestEntry } from '@/domain/status';
@@ -36,7 +37,7 @@ export const weldIndex: Section = {
         { head: 'Weld', text: ({ weld }) => weld.code, style: type.strong },
         { head: 'Drawing', text: ({ drawing }) => drawing },
         { head: 'Joint', text: ({ weld }) => weld.jointType },
-        { head: 'Welder', text: ({ weld }) => weld.welderId },
+        { head: 'Welder', text: ({ weld }) => weldersText(weld.welders) },
         { head: 'Last entry', text: ({ inspected }) => inspected },
         {
           head: 'Status',

@@ -1,5 +1,6 @@
 import { pinPlace } from '@/domain/pin-arrangement';
 import type { ReportChoices, ReportWeld } from '@/domain/report';
+import { weldersText } from '@/domain/weld-facts';
 import { joinParts } from '@/domain/wording';
 
 import { mapTarget, recordTarget, type Composition, type Section } from '../composition';
@@ -64,7 +65,7 @@ function weldFacts(composition: Composition, weld: ReportWeld): Row[] {
     ['Joint', weld.jointType],
     ['Process', weld.process],
     ['Size', weld.size],
-    ['Welder', weld.welderId],
+    ['Welder', weldersText(weld.welders)],
     ['Reference', weld.specRef],
   ];
   return factRows(composition, facts, { columns: 6, style: composition.type.body });

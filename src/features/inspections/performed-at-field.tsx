@@ -6,16 +6,9 @@ import type { EntryInput } from '@/domain/inputs/entry-input';
 import { InstantField } from '@/ui/instant-field';
 import { Notice } from '@/ui/notice';
 
-import { FormChoices } from '../forms/form-fields';
 import { useStore } from '../store/store-context';
 
-const KINDS = [
-  { value: 'initial', label: 'Initial' },
-  { value: 'reinspection', label: 'Reinspection' },
-];
-
-/** When the inspection took place, and whether it was the first. */
-export function OccasionFields(): ReactElement {
+export function PerformedAtField(): ReactElement {
   const { field, fieldState } = useController<EntryInput, 'performedAt'>({ name: 'performedAt' });
   const { value } = field;
   const isAhead = epochOf(value) > epochOf(useStore().now());
@@ -35,7 +28,6 @@ export function OccasionFields(): ReactElement {
           message="That time is still to come. Until then, this entry outranks every new one."
         />
       )}
-      <FormChoices name="kind" label="Type" choices={KINDS} isCompact />
     </>
   );
 }

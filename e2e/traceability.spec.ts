@@ -1,0 +1,120 @@
+import {
+  button,
+  checkbox,
+  field,
+  fill,
+  heading,
+  press,
+  radio,
+  text,
+  toggle,
+} from './support/controls';
+import { createProject } from './support/projects';
+import { expect, test } from './support/test';
+import { addWeld, openWeld, saveEntry, startEntry, timeline } from './support/welds';
+
+test.beforeEach(({ page }) => createProject(page));
+
+test('an RT Reject followed by a VT Accept still appears under Rejected', async ({ page }) => {
+  await addWeld(page);
+  await addWeld(page);
+  await openWeld(page, 'W-001');
+  await startEntry(page);
+  await checkbox(page, 'RT').click();
+  await fill(page, { 'Report number': 'RT-0412' });
+  await radio(page, 'Reject').click();
+  await checkbox(page, 'Porosity').click();
+  await saveEntry(page);
+
+  await startEntry(page);
+  await expect(checkbox(page, 'RT')).toBeChecked();
+  await checkbox(page, 'VT').click();
+  await radio(page, 'Accept').click();
+  await expect(text(page, 'Status will be Accepted · RT Reject.')).toBeVisible();
+  await saveEntry(page);
+  await expect(timeline(page)).toHaveText([
+    /^Accept · VTInitial/,
+    /^Reject · RT.*Porosity.*RT-0412/,
+  ]);
+
+  await press(page, 'Back');
+  await checkbox(page, 'Rejected').click();
+  await expect(button(page, /^Weld .*,/)).toHaveAccessibleName('Weld W-001, Accepted · RT Reject');
+  await press(page, 'Back');
+  await expect(button(page, /Bay 3/)).toContainText('1 Pending1 Results differ');
+});
+
+test('a repair, a second reject and a cut-out lose nothing', async ({ page }) => {
+  await addWeld(page, { 'Weld ID': '12', 'Welder ID': '07' });
+  await openWeld(page, '12');
+  await startEntry(page);
+  await radio(page, 'Reject').click();
+  await saveEntry(page);
+  await startEntry(page);
+  await radio(page, 'Reject').click();
+  await toggle(page, 'After a repair').click();
+  await fill(page, { 'Repair welder': '31' });
+  await page.getByLabel('Date repaired').fill('2027-01-04');
+  await saveEntry(page);
+  await press(page, 'Cut out and replace');
+  await press(page, 'Add a new weld');
+  await press(page, 'Save');
+
+  await expect(text(page, 'Rejected · cut out')).toBeVisible();
+  await expect(timeline(page)).toHaveText([/Repair 1 · welder 31 · 4 Jan 2027/, /^Reject/]);
+  await expect(text(page, /^07$/)).toBeVisible();
+  await page.getByRole('link', { name: 'Weld 14' }).click();
+  await expect(heading(page, 'Weld 14')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Weld 12' })).toBeVisible();
+
+  await press(page, 'Back');
+  await press(page, 'Back');
+  await expect(button(page, /^Weld .*,/)).toHaveCount(3);
+  await fill(page, { Search: '31' });
+  await expect(button(page, /^Weld .*,/)).toHaveAccessibleName('Weld 12, Rejected · cut out');
+});
+
+test('Search finds a weld by its cap welder or a heat number', async ({ page }) => {
+  await addWeld(page);
+  await press(page, 'New weld');
+  await fill(page, { 'Welder ID': 'K7' });
+  await press(page, 'Add welder');
+  await fill(page, { Pass: 'root', 'Welder ID 2': 'M2', 'Pass 2': 'cap' });
+  await press(page, 'Traceability');
+  await fill(page, { 'Heat numbers': '12E45, 88A' });
+  await press(page, 'Save');
+  await expect(button(page, /^Weld W-002/)).toContainText('K7 (root), M2 (cap)');
+  for (const sought of ['m2', '12e45']) {
+    await fill(page, { Search: sought });
+    await expect(button(page, /^Weld .*,/)).toHaveAccessibleName(/W-002/);
+  }
+});
+
+test('fraction keys fill the required and the measured size', async ({ page }) => {
+  await addWeld(page);
+  await openWeld(page, 'W-001');
+  await startEntry(page);
+  await press(page, 'Leg');
+  await press(page, '1/4');
+  await field(page, 'Required').click();
+  await press(page, '5/16');
+  await saveEntry(page);
+  await expect(timeline(page)).toContainText('1/4 (required 5/16)');
+});
+
+test('an edited pick-list is what the forms offer', async ({ page }) => {
+  await press(page, 'Back');
+  await press(page, 'Settings');
+  await press(page, 'Pick-lists');
+  await press(page, 'Processes');
+  await fill(page, { 'Words, one to a line': '111\n\n141\n' });
+  await press(page, 'Save');
+  await expect(button(page, 'Processes')).toContainText('111, 141');
+  await page.goto('/');
+  await press(page, /Bay 3/);
+  await addWeld(page);
+  await press(page, 'New weld');
+  await checkbox(page, '141').click();
+  await checkbox(page, '111').click();
+  await expect(field(page, 'Process')).toHaveValue('141, 111');
+});

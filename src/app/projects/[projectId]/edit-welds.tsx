@@ -1,0 +1,1 @@
+export { EditWeldsScreen as default } from '@/features/welds/edit-welds-screen';

@@ -1,0 +1,1 @@
+export { BulkEntryScreen as default } from '@/features/inspections/bulk-entry-screen';

@@ -1,0 +1,1 @@
+export { WeldListScreen as default } from '@/features/welds/weld-list-screen';

@@ -1,0 +1,1 @@
+export { PickListScreen as default } from '@/features/settings/pick-list-screens';

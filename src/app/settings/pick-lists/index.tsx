@@ -1,0 +1,1 @@
+export { PickListsScreen as default } from '@/features/settings/pick-list-screens';

@@ -1,0 +1,1 @@
+export { CutOutScreen as default } from '@/features/welds/cut-out-screen';

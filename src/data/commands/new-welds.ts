@@ -1,0 +1,84 @@
+import { eq } from 'drizzle-orm';
+
+import { Refusal } from '@/domain/failures';
+import type { Id, Weld, WeldFacts } from '@/domain/records';
+import { DuplicateWeldId, weldIdKey } from '@/domain/weld-ids';
+
+import { insertRows } from '../bulk';
+import { existing } from '../existing';
+import { requireRoomFor } from '../free-limits';
+import { getProject } from '../queries/projects';
+import { listWeldsWithKeys } from '../queries/welds';
+import { drawings, welds } from '../schema';
+import type { Db, Store } from '../store';
+import { derivedColumns } from './settle-welds';
+import { touchProject } from './touch-project';
+
+export const NO_PIN = { pinX: null, pinY: null, balloonX: null, balloonY: null };
+
+type Named = Pick<Weld, 'id' | 'code' | 'drawingId'>;
+
+/** Each weld is on a drawing of this project, under an ID that no other weld in its scope has. */
+export async function checkIdentities(
+  db: Db,
+  projectId: Id,
+  named: readonly Named[],
+): Promise<void> {
+  const { weldIdScope } = existing(await getProject(db, projectId), 'project');
+  const own = await db
+    .select({ id: drawings.id })
+    .from(drawings)
+    .where(eq(drawings.projectId, projectId));
+  const drawingIds = new Set(own.map(({ id }) => id));
+  const scopedKey = ({ code, drawingId }: Named): string =>
+    `${weldIdScope === 'drawing' ? drawingId : ''} ${weldIdKey(code)}`;
+
+  const checkedIds = new Set(named.map(({ id }) => id));
+  const alike = await listWeldsWithKeys(
+    db,
+    projectId,
+    named.map(({ code }) => weldIdKey(code)),
+  );
+  const taken = new Map(
+    alike.filter(({ id }) => !checkedIds.has(id)).map((weld) => [scopedKey(weld), weld]),
+  );
+  for (const weld of named) {
+    if (weld.drawingId && !drawingIds.has(weld.drawingId)) {
+      throw new Refusal('That drawing is not in this project.', 'drawingId');
+    }
+    const twin = taken.get(scopedKey(weld));
+    if (twin) throw new DuplicateWeldId(twin.code, weldIdScope, twin.drawingId !== weld.drawingId);
+    taken.set(scopedKey(weld), weld);
+  }
+}
+
+export type NewWeld = WeldFacts &
+  Pick<Weld, 'code' | 'drawingId'> &
+  Partial<Pick<Weld, keyof typeof NO_PIN | 'replacesId'>>;
+
+/** Adds welds inside the caller's transaction. The free limit is checked for all of them at once. */
+export async function insertWelds(
+  store: Store,
+  db: Db,
+  projectId: Id,
+  added: readonly NewWeld[],
+): Promise<Id[]> {
+  if (added.length === 0) return [];
+  await requireRoomFor(db, { limit: 'welds', projectId, count: added.length });
+  const createdAt = store.now();
+  const rows = added.map((weld) => ({
+    ...weld,
+    id: store.newId(),
+    projectId,
+    createdAt,
+    cutOutOn: null,
+  }));
+  await checkIdentities(db, projectId, rows);
+  await insertRows(
+    db,
+    welds,
+    rows.map((weld) => ({ ...weld, ...derivedColumns(weld) })),
+  );
+  await touchProject(db, projectId, createdAt);
+  return rows.map(({ id }) => id);
+}

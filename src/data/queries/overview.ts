@@ -1,0 +1,65 @@
+import { count, eq, sql } from 'drizzle-orm';
+
+import type { CalendarDate } from '@/domain/dates';
+import type { Id } from '@/domain/records';
+import { matchesOf, talliesBy, tallyOf, type Tally } from '@/domain/standing';
+import type { WeldFilter } from '@/domain/weld-filter';
+import { weldIdSortKey } from '@/domain/weld-ids';
+
+import { welds } from '../schema';
+import type { Db } from '../store';
+import { weldCondition } from './filtered-welds';
+
+const COUNTED = { listedUnder: welds.listedUnder, count: count() };
+
+export interface WorkLeft {
+  tally: Tally;
+  matches: Tally;
+  overdue: number;
+  due: number;
+  unplaced: number;
+}
+
+export async function getWorkLeft(db: Db, projectId: Id, on: CalendarDate): Promise<WorkLeft> {
+  const countOf = (filter: WeldFilter): Promise<number> =>
+    db.$count(welds, weldCondition(projectId, filter));
+  const counted = await db
+    .select(COUNTED)
+    .from(welds)
+    .where(eq(welds.projectId, projectId))
+    .groupBy(welds.listedUnder);
+  return {
+    tally: tallyOf(counted),
+    matches: matchesOf(counted),
+    overdue: await countOf({ followUp: { isOverdue: true, on } }),
+    due: await countOf({ followUp: { isOverdue: false, on } }),
+    unplaced: await countOf({ isUnplaced: true }),
+  };
+}
+
+export async function tallyByDrawing(db: Db, projectId: Id): Promise<Record<Id, Tally>> {
+  return talliesBy(
+    await db
+      .select({ ...COUNTED, key: welds.drawingId })
+      .from(welds)
+      .where(eq(welds.projectId, projectId))
+      .groupBy(welds.drawingId, welds.listedUnder),
+  );
+}
+
+/** A weld counts for everyone who touched it, repairs included. */
+export async function tallyByWelder(
+  db: Db,
+  projectId: Id,
+): Promise<{ welder: string; tally: Tally }[]> {
+  const key = sql<string>`welder.value`;
+  const rows = await db
+    .select({ ...COUNTED, key })
+    .from(welds)
+    .crossJoin(sql`json_each(${welds.welderKeys}) AS welder`)
+    .where(eq(welds.projectId, projectId))
+    .groupBy(key, welds.listedUnder);
+  return Object.entries(talliesBy(rows))
+    .map(([welder, tally]) => ({ welder, tally }))
+    .sort((a, b) => (weldIdSortKey(a.welder) < weldIdSortKey(b.welder) ? -1 : 1));
+}

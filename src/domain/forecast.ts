@@ -1,0 +1,52 @@
+// What saving an entry will make of a weld's status, said before it is saved.
+import type { Entry, HandStatus, Id, Standing } from './records';
+import { standingOf, standingWords, type StandingEntry } from './standing';
+import { latestEntry, nextSequence, PENDING } from './status';
+
+/** With the `id` and `sequence` of the entry it corrects, if any. */
+type Draft = Omit<StandingEntry, 'sequence'> & Partial<Pick<Entry, 'id' | 'sequence'>>;
+
+export interface Outcome extends Standing {
+  /** A later entry exists, so this one does not decide the status. */
+  isBackdated: boolean;
+}
+
+export function forecast(
+  draft: Draft,
+  { entries, byHand }: { entries: readonly Entry[]; byHand: readonly HandStatus[] },
+): Outcome {
+  const saved = { ...draft, sequence: draft.sequence ?? nextSequence(entries, byHand) };
+  const after = [...entries.filter(({ id }) => id !== draft.id), saved];
+  return {
+    ...standingOf({ cutOutOn: null }, after, byHand),
+    isBackdated: latestEntry(after) !== saved,
+  };
+}
+
+function reasonFor(draft: Draft, outcomes: readonly Outcome[]): string {
+  const backdated = outcomes.filter(({ isBackdated }) => isBackdated).length;
+  if (backdated === outcomes.length) return ': a later entry decides it';
+  if (backdated > 0) return `: a later entry decides it on ${backdated}`;
+  if (draft.statusId) return '';
+  if (outcomes.every(({ statusId }) => statusId !== PENDING)) return ', as set by hand';
+  return draft.dispositionName
+    ? ': this disposition is linked to none'
+    : ': no disposition is chosen';
+}
+
+export function forecastWords(
+  draft: Draft,
+  outcomes: readonly Outcome[],
+  nameOf: (statusId: Id) => string,
+): { words: string; reason: string; isUniform: boolean } {
+  const counts = new Map<string, number>();
+  for (const outcome of outcomes) {
+    const words = standingWords(outcome, nameOf(outcome.statusId));
+    counts.set(words, (counts.get(words) ?? 0) + 1);
+  }
+  const isUniform = counts.size === 1;
+  const words = [...counts].map(([standing, count]) =>
+    isUniform ? standing : `${standing} on ${count}`,
+  );
+  return { words: words.join(', '), reason: reasonFor(draft, outcomes), isUniform };
+}

@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+import { optionalDate } from './fields';
+import { weldIdInput } from './weld-input';
+
+export const cutOutInput = z.object({
+  cutOutOn: optionalDate.refine((day) => day !== null, 'Enter the day it was cut out.'),
+  replacements: z.array(z.object({ code: weldIdInput })),
+});
+
+export type CutOutInput = z.input<typeof cutOutInput>;

@@ -1,0 +1,71 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { addEntryToEach } from '@/data/commands/entries';
+import { listWeldsById } from '@/data/queries/welds';
+import { entryInput } from '@/domain/inputs/entry-input';
+import type { Id, Weld } from '@/domain/records';
+import { countOf } from '@/domain/wording';
+import { goBack } from '@/ui/header';
+
+import { FormScreen } from '../forms/form-screen';
+import { useCheckedForm } from '../forms/use-checked-form';
+import { usePhotoIntake } from '../photos/use-photo-intake';
+import { bulkWork, type Done } from '../selection/bulk-errand';
+import { SelectedWelds } from '../selection/selected-welds';
+import { AbsentScreen } from '../shell/absent-screen';
+import { useStore } from '../store/store-context';
+import { useRead } from '../store/use-read';
+import { EntryFields } from './entry-fields';
+import { newEntryValues } from './entry-values';
+import { FractionKeys, useTypedField } from './fraction-keys';
+import { StatusForecast } from './status-forecast';
+
+export function BulkEntryScreen(): ReactElement {
+  const { projectId } = useLocalSearchParams<{ projectId: Id }>();
+  const call = bulkWork.useCall();
+  const welds = useRead(listWeldsById, call?.input ?? []);
+  if (!call) return <Redirect href={`/projects/${projectId}?tab=welds`} />;
+  if (!welds) return <AbsentScreen noun="welds" />;
+  return (
+    <BulkEntryForm projectId={projectId} weldIds={call.input} welds={welds} onDone={call.finish} />
+  );
+}
+
+interface Props {
+  projectId: Id;
+  weldIds: readonly Id[];
+  welds: Weld[];
+  onDone: (done: Done) => void;
+}
+
+function BulkEntryForm({ projectId, weldIds, welds, onDone }: Props): ReactElement {
+  const store = useStore();
+  const specRef = welds[0]?.specRef ?? null;
+  const isShared = welds.every((weld) => weld.specRef === specRef);
+  const form = useCheckedForm(entryInput, newEntryValues(store.now(), isShared ? specRef : null));
+  const photos = usePhotoIntake(form);
+  const typed = useTypedField();
+  const counted = countOf(welds.length, 'weld');
+
+  return (
+    <FormScreen
+      title={`Inspect ${counted}`}
+      subtitle="Each gets this entry"
+      form={form}
+      hasWorkInHand={photos.waiting > 0}
+      beforeSave={photos.settle}
+      onSave={(values) => addEntryToEach(store, weldIds, values)}
+      onSaved={(undo) => {
+        onDone({ message: `Entry saved on ${counted}.`, undo });
+        goBack();
+      }}
+      footer={
+        typed.name ? <FractionKeys name={typed.name} /> : <StatusForecast weldIds={weldIds} />
+      }
+    >
+      <SelectedWelds welds={welds} />
+      <EntryFields projectId={projectId} photos={photos} typed={typed} />
+    </FormScreen>
+  );
+}

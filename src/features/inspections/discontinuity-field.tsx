@@ -1,0 +1,29 @@
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import { getPickLists } from '@/data/queries/pick-lists';
+import type { EntryInput } from '@/domain/inputs/entry-input';
+import { Chip, ChipRow } from '@/ui/chip';
+import { Field } from '@/ui/field';
+
+import { useRead } from '../store/use-read';
+
+export function DiscontinuityField(): ReactElement | null {
+  const { value, onChange } = useController<EntryInput, 'discontinuities'>({
+    name: 'discontinuities',
+  }).field;
+  const [saved] = useState(value);
+  const offered = new Set([...saved, ...(useRead(getPickLists)?.discontinuity ?? [])]);
+  const toggle = (word: string): void =>
+    onChange(value.includes(word) ? value.filter((other) => other !== word) : [...value, word]);
+  return (
+    // The chosen ones are repeated in the label, since their chips may be scrolled out of sight.
+    <Field label={value.length > 0 ? `Discontinuities: ${value.join(', ')}` : 'Discontinuities'}>
+      <ChipRow>
+        {[...offered].map((word) => (
+          <Chip key={word} label={word} isOn={value.includes(word)} onPress={() => toggle(word)} />
+        ))}
+      </ChipRow>
+    </Field>
+  );
+}

@@ -1,0 +1,74 @@
+import type { WorkLeft } from '@/data/queries/overview';
+import type { CalendarDate } from '@/domain/dates';
+import type { Drawing, Id, StatusLabel } from '@/domain/records';
+import { totalOf, type Tally } from '@/domain/standing';
+import type { WeldFilter } from '@/domain/weld-filter';
+import { drawingReference } from '@/domain/wording';
+
+/** A count, and the filter that lists its welds. */
+export interface CountLine {
+  title: string;
+  count: number;
+  filter: WeldFilter;
+  detail?: string;
+  status?: StatusLabel;
+  tally?: Tally;
+}
+
+interface Counts {
+  work: WorkLeft;
+  today: CalendarDate;
+  lines: StatusLabel[];
+  drawings: Drawing[];
+  byDrawing: Record<Id, Tally>;
+  byWelder: { welder: string; tally: Tally }[];
+}
+
+/** Headings and their counts. What counts nothing is left out. */
+export function overviewLines({
+  work,
+  today,
+  lines,
+  drawings,
+  byDrawing,
+  byWelder,
+}: Counts): (string | CountLine)[] {
+  const sections: Record<string, CountLine[]> = {
+    Waiting: [
+      {
+        title: 'Follow-ups overdue',
+        count: work.overdue,
+        filter: { followUp: { isOverdue: true, on: today } },
+      },
+      {
+        title: 'Follow-ups due',
+        count: work.due,
+        filter: { followUp: { isOverdue: false, on: today } },
+      },
+      { title: 'To place on a drawing', count: work.unplaced, filter: { isUnplaced: true } },
+    ],
+    'By status': lines.map((status) => {
+      const count = work.tally[status.id] ?? 0;
+      const more = (work.matches[status.id] ?? 0) - count;
+      const detail = more > 0 ? `Its list also has ${more} whose results differ` : undefined;
+      return { title: status.name, status, count, detail, filter: { statusIds: [status.id] } };
+    }),
+    'By drawing': drawings.map((drawing) => {
+      const tally = byDrawing[drawing.id] ?? {};
+      return {
+        title: drawing.title,
+        detail: drawingReference(drawing),
+        tally,
+        count: totalOf(tally),
+        filter: { drawingId: drawing.id },
+      };
+    }),
+    'By welder': byWelder.map(({ welder, tally }) => {
+      return { title: `Welder ${welder}`, tally, count: totalOf(tally), filter: { welder } };
+    }),
+  };
+  return Object.entries(sections).flatMap(([heading, all]) => {
+    const counted = all.filter(({ count, status, detail }) => count > 0 || (status && detail));
+    return counted.length > 0 ? [heading, ...counted] : [];
+  });
+}

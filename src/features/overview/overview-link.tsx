@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { getWorkLeft } from '@/data/queries/overview';
+import { dayOf } from '@/domain/dates';
+import type { Id } from '@/domain/records';
+import { totalOf } from '@/domain/standing';
+import { countOf, joinParts } from '@/domain/wording';
+import { ListRow } from '@/ui/list-row';
+
+import { StatusTally } from '../statuses/status-tally';
+import { useStatuses } from '../statuses/use-statuses';
+import { useStore } from '../store/store-context';
+import { useRead } from '../store/use-read';
+
+/** The project at a glance, at the head of its first tab. */
+export function OverviewLink({ projectId }: { projectId: Id }): ReactElement | null {
+  const work = useRead(getWorkLeft, projectId, dayOf(useStore().now()));
+  const statuses = useStatuses();
+  if (!work || !statuses || totalOf(work.tally) === 0) return null;
+  return (
+    <ListRow
+      title="What is left to do"
+      detail={joinParts(
+        work.overdue > 0 && `${countOf(work.overdue, 'follow-up')} overdue`,
+        work.due > 0 && `${countOf(work.due, 'follow-up')} due`,
+        work.unplaced > 0 && `${work.unplaced} to place`,
+      )}
+      onPress={() => router.navigate(`/projects/${projectId}/overview`)}
+    >
+      <StatusTally tally={work.tally} statuses={statuses} />
+    </ListRow>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Weld } from '@/domain/records';
+import { tallyOf } from '@/domain/standing';
+import { Text } from '@/ui/text';
+import { color, size, space } from '@/ui/tokens';
+
+import { StatusTally } from '../statuses/status-tally';
+import { useStatuses } from '../statuses/use-statuses';
+
+const NAMED = 12;
+
+/** Which welds a form is about to change, and their statuses as they are now. */
+export function SelectedWelds({ welds }: { welds: readonly Weld[] }): ReactElement {
+  const statuses = useStatuses();
+  const named = welds.slice(0, NAMED).map(({ code }) => code);
+  return (
+    <View role="group" aria-label="Present statuses" style={styles.box}>
+      <Text variant="small">
+        {named.join(', ')}
+        {welds.length > NAMED && ` and ${welds.length - NAMED} more`}
+      </Text>
+      {statuses && <StatusTally tally={tallyOf(welds)} statuses={statuses} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { padding: space.m, borderRadius: size.radius, backgroundColor: color.ground },
+});

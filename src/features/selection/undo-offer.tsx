@@ -1,0 +1,46 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactElement } from 'react';
+
+import { getProject } from '@/data/queries/projects';
+import type { Id } from '@/domain/records';
+import { Button } from '@/ui/button';
+import { layout, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+import { useStore } from '../store/store-context';
+import { useAction } from '../store/use-action';
+import { useRead } from '../store/use-read';
+import type { Done } from './bulk-errand';
+
+export interface UndoOffer {
+  offer(done: Done): void;
+  /** The line with its Undo button, for an action bar; null when there is nothing to undo. */
+  line: ReactElement | null;
+}
+
+/** The offer stands until anything else in the project changes, so Undo never takes later work. */
+export function useUndoOffer(projectId: Id): UndoOffer {
+  const store = useStore();
+  const changeCount = useRead(getProject, projectId)?.changeCount ?? 0;
+  const [last, setLast] = useState<Done & { changeCount: number }>();
+  const offer = useAction(async (done: Done) => {
+    const project = await store.read((db) => getProject(db, projectId));
+    if (project) setLast({ ...done, changeCount: project.changeCount });
+  });
+  const undo = useAction(async () => {
+    await last?.undo();
+    setLast(undefined);
+  });
+  if (!last || changeCount > last.changeCount) return { offer, line: null };
+  return {
+    offer,
+    line: (
+      <Row>
+        <Text role="status" variant="label" style={layout.fill}>
+          {last.message}
+        </Text>
+        <Button kind="quiet" label="Undo" icon={Undo2} onPress={undo} />
+      </Row>
+    ),
+  };
+}

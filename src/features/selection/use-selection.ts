@@ -1,0 +1,24 @@
+import { useCallback, useState } from 'react';
+
+import type { Id } from '@/domain/records';
+
+export interface Selection {
+  /** Null unless the user is selecting. */
+  ids: ReadonlySet<Id> | null;
+  /** Starts, replaces or, with null, ends the selection. */
+  set(ids: Iterable<Id> | null): void;
+  toggle(id: Id): void;
+}
+
+export function useSelection(): Selection {
+  const [ids, setIds] = useState<ReadonlySet<Id> | null>(null);
+  const set = useCallback((next: Iterable<Id> | null) => setIds(next && new Set(next)), []);
+  const toggle = useCallback((id: Id) => {
+    setIds((before) => {
+      const after = new Set(before);
+      if (!after.delete(id)) after.add(id);
+      return after;
+    });
+  }, []);
+  return { ids, set, toggle };
+}

@@ -1,0 +1,73 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { savePickList } from '@/data/commands/pick-lists';
+import { getPickLists } from '@/data/queries/pick-lists';
+import { pickListInput } from '@/domain/inputs/pick-list-input';
+import { isPickList, PICK_LISTS, type PickList } from '@/domain/pick-lists';
+import { Button } from '@/ui/button';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { ScrollBody } from '@/ui/scroll-body';
+
+import { FormText } from '../forms/form-fields';
+import { FormScreen } from '../forms/form-screen';
+import { useCheckedForm } from '../forms/use-checked-form';
+import { AbsentScreen } from '../shell/absent-screen';
+import { useStore } from '../store/store-context';
+import { useRead } from '../store/use-read';
+
+export function PickListsScreen(): ReactElement {
+  const lists = useRead(getPickLists);
+  return (
+    <Screen title="Pick-lists">
+      <ScrollBody isPadded={false}>
+        {Object.keys(PICK_LISTS)
+          .filter(isPickList)
+          .map((list) => (
+            <ListRow
+              key={list}
+              title={PICK_LISTS[list].name}
+              detail={lists?.[list].join(', ')}
+              onPress={() => router.navigate(`/settings/pick-lists/${list}`)}
+            />
+          ))}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export function PickListScreen(): ReactElement {
+  const { list } = useLocalSearchParams<{ list: string }>();
+  const lists = useRead(getPickLists);
+  if (!isPickList(list)) return <AbsentScreen noun="list" record={null} />;
+  return lists ? <PickListForm list={list} words={lists[list]} /> : <AbsentScreen noun="list" />;
+}
+
+function PickListForm({ list, words }: { list: PickList; words: string[] }): ReactElement {
+  const store = useStore();
+  const form = useCheckedForm(pickListInput, { words: words.join('\n') });
+  const usual = PICK_LISTS[list];
+  return (
+    <FormScreen
+      title={usual.name}
+      form={form}
+      onSave={(values) => savePickList(store, list, values)}
+    >
+      <FormText
+        name="words"
+        label="Words, one to a line"
+        hint="Offered as chips, in this order. Records keep the words they were saved with."
+        multiline
+        autoCorrect={false}
+        style={TALL}
+      />
+      <Button
+        label="Use the original list"
+        onPress={() => form.setValue('words', usual.words.join('\n'), { shouldDirty: true })}
+      />
+    </FormScreen>
+  );
+}
+
+const TALL = { minHeight: 280 };

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Standing } from '@/domain/records';
+import { secondLook } from '@/domain/standing';
+import { StatusDot } from '@/ui/status-badge';
+
+import type { Statuses } from './use-statuses';
+
+interface Props {
+  weld: Pick<Standing, 'statusId' | 'listedUnder'>;
+  statuses: Statuses;
+  size: number;
+}
+
+/** A weld's status, with a smaller dot for a result that disagrees or for a cut-out. */
+export function StandingDots({ weld, statuses, size }: Props): ReactElement {
+  const second = secondLook(weld);
+  return (
+    <View>
+      <StatusDot status={statuses.of(weld.statusId)} size={size} />
+      {second && (
+        <View style={styles.second}>
+          <StatusDot status={statuses.of(second)} size={size * 0.65} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ second: { position: 'absolute', right: -7, bottom: -7 } });

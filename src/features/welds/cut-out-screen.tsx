@@ -1,0 +1,85 @@
+import { useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useFieldArray } from 'react-hook-form';
+
+import { cutOutWeld } from '@/data/commands/cut-out';
+import { getWeld, suggestWeldId } from '@/data/queries/welds';
+import { dayOf } from '@/domain/dates';
+import { cutOutInput } from '@/domain/inputs/cut-out-input';
+import type { Id, Weld } from '@/domain/records';
+import { nextWeldId } from '@/domain/weld-ids';
+import { Button } from '@/ui/button';
+import { layout, Row, Section } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+import { FormDate, FormText } from '../forms/form-fields';
+import { FormScreen } from '../forms/form-screen';
+import { useCheckedForm } from '../forms/use-checked-form';
+import { AbsentScreen } from '../shell/absent-screen';
+import { useStore } from '../store/store-context';
+import { useRead } from '../store/use-read';
+
+export function CutOutScreen(): ReactElement {
+  const { weldId } = useLocalSearchParams<{ weldId: Id }>();
+  const weld = useRead(getWeld, weldId);
+  return weld ? <WithNextId weld={weld} /> : <AbsentScreen noun="weld" record={weld} />;
+}
+
+function WithNextId({ weld }: { weld: Weld }): ReactElement {
+  const nextId = useRead(suggestWeldId, weld.projectId, weld.drawingId);
+  return nextId ? <CutOutForm weld={weld} nextId={nextId} /> : <AbsentScreen noun="weld" />;
+}
+
+function CutOutForm({ weld, nextId }: { weld: Weld; nextId: string }): ReactElement {
+  const store = useStore();
+  const form = useCheckedForm(cutOutInput, {
+    cutOutOn: dayOf(store.now()),
+    replacements: [{ code: nextId }],
+  });
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'replacements' });
+
+  function addReplacement(): void {
+    const typed = form.getValues('replacements').flatMap(({ code }) => code || []);
+    const last = typed.at(-1);
+    append({ code: last ? nextWeldId(last, typed) : nextId });
+  }
+
+  return (
+    <FormScreen
+      title="Cut out and replace"
+      subtitle={`Weld ${weld.code}`}
+      form={form}
+      onSave={(values) => cutOutWeld(store, weld.id, values)}
+    >
+      <Text>
+        Weld {weld.code} stays in the records and the report with its whole history. The new welds
+        start as Pending at its place on the map, linked to it.
+      </Text>
+      <FormDate name="cutOutOn" label="Cut out on" />
+      <Section title="Replaced by">
+        {fields.map(({ id }, index) => (
+          <FormText
+            key={id}
+            name={`replacements.${index}.code`}
+            label={`New weld ${index + 1}`}
+            isCode
+          />
+        ))}
+        {fields.length === 0 && <Text tone="inkSoft">No weld replaces it.</Text>}
+        <Row style={layout.wrap}>
+          <Button icon={Plus} label="Add a new weld" onPress={addReplacement} />
+          {fields.length > 0 && (
+            <Button
+              kind="quiet"
+              icon={X}
+              label="Remove last"
+              onPress={() => remove(fields.length - 1)}
+            />
+          )}
+        </Row>
+      </Section>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,70 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { updateWelds } from '@/data/commands/welds';
+import { listWeldsById } from '@/data/queries/welds';
+import { changedFacts, factsAsInput, weldFactsInput } from '@/domain/inputs/weld-facts-input';
+import type { Id, Weld } from '@/domain/records';
+import { commonFacts } from '@/domain/weld-facts';
+import { countOf } from '@/domain/wording';
+import { goBack } from '@/ui/header';
+
+import { FormScreen } from '../forms/form-screen';
+import { useCheckedForm } from '../forms/use-checked-form';
+import { bulkWork, type Done } from '../selection/bulk-errand';
+import { SelectedWelds } from '../selection/selected-welds';
+import { AbsentScreen } from '../shell/absent-screen';
+import { useStore } from '../store/store-context';
+import { useRead } from '../store/use-read';
+import { FactFields } from './fact-fields';
+
+export function EditWeldsScreen(): ReactElement {
+  const { projectId } = useLocalSearchParams<{ projectId: Id }>();
+  const call = bulkWork.useCall();
+  const welds = useRead(listWeldsById, call?.input ?? []);
+  if (!call) return <Redirect href={`/projects/${projectId}?tab=welds`} />;
+  return welds ? (
+    <EditWeldsForm projectId={projectId} welds={welds} onDone={call.finish} />
+  ) : (
+    <AbsentScreen noun="welds" />
+  );
+}
+
+interface Props {
+  projectId: Id;
+  welds: Weld[];
+  onDone: (done: Done | null) => void;
+}
+
+function EditWeldsForm({ projectId, welds, onDone }: Props): ReactElement {
+  const store = useStore();
+  const [{ facts, mixed }] = useState(() => commonFacts(welds));
+  const form = useCheckedForm(weldFactsInput, factsAsInput(facts));
+  const counted = countOf(welds.length, 'weld');
+  return (
+    <FormScreen
+      title={`Edit ${counted}`}
+      subtitle="Only what you change is set on each"
+      form={form}
+      onSave={async (values) => {
+        const changes = changedFacts(factsAsInput(facts), values);
+        if (Object.keys(changes).length === 0) return null;
+        return {
+          message: `${counted} edited.`,
+          undo: await updateWelds(
+            store,
+            welds.map(({ id }) => id),
+            changes,
+          ),
+        };
+      }}
+      onSaved={(done) => {
+        onDone(done);
+        goBack();
+      }}
+    >
+      <SelectedWelds welds={welds} />
+      <FactFields projectId={projectId} mixed={mixed} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { withdrawCutOut } from '@/data/commands/cut-out';
+import { getWeld, listReplacements } from '@/data/queries/welds';
+import { formatDate } from '@/domain/dates';
+import type { Weld } from '@/domain/records';
+import { confirm } from '@/ui/ask';
+import { Button } from '@/ui/button';
+import { layout, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+
+import { useStore } from '../store/store-context';
+import { useAction } from '../store/use-action';
+import { useRead } from '../store/use-read';
+
+function Links({ welds }: { welds: Weld[] }): ReactElement {
+  return (
+    <Row style={layout.wrap}>
+      {welds.map(({ id, code }) => (
+        <Button
+          key={id}
+          role="link"
+          label={`Weld ${code}`}
+          onPress={() => router.push(`/welds/${id}`)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+/** The links between a weld that was cut out and those that replace it. */
+export function Lineage({ weld }: { weld: Weld }): ReactElement {
+  const replaced = useRead(getWeld, weld.replacesId ?? '');
+  const replacements = useRead(listReplacements, weld.id) ?? [];
+  return (
+    <>
+      {weld.cutOutOn && (
+        <Notice
+          message={`Cut out on ${formatDate(weld.cutOutOn)}${replacements.length > 0 ? ' and replaced by:' : '.'}`}
+        >
+          {replacements.length > 0 && <Links welds={replacements} />}
+        </Notice>
+      )}
+      {replaced && (
+        <Notice message="Replaces a weld that was cut out:">
+          <Links welds={[replaced]} />
+        </Notice>
+      )}
+    </>
+  );
+}
+
+export function CutOutButton({ weld }: { weld: Weld }): ReactElement {
+  const store = useStore();
+  const withdraw = useAction(async () => {
+    const effect =
+      'For one recorded by mistake. Any welds that replaced it stay, without their link to it.';
+    if (await confirm('Withdraw the cut-out?', effect, 'Withdraw'))
+      await withdrawCutOut(store, weld.id);
+  });
+  return weld.cutOutOn ? (
+    <Button label="Withdraw cut-out" onPress={withdraw} />
+  ) : (
+    <Button
+      label="Cut out and replace"
+      onPress={() => router.navigate(`/welds/${weld.id}/cut-out`)}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+// The welds that the list or the map showed when one was opened, for "Save and next".
+import type { Id } from '@/domain/records';
+
+let walk: readonly Id[] = [];
+
+/** Fixed from here on, since inspecting a weld may take it out of the filter. */
+export function startWalk(weldIds: readonly Id[]): void {
+  walk = weldIds;
+}
+
+export function weldsAfter(weldId: Id): readonly Id[] {
+  const place = walk.indexOf(weldId);
+  return place < 0 ? [] : walk.slice(place + 1);
+}

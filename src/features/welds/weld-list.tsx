@@ -1,0 +1,121 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { listDrawings } from '@/data/queries/drawings';
+import { listWeldIds, listWelds } from '@/data/queries/filtered-welds';
+import type { Id } from '@/domain/records';
+import { isFiltering, NO_FILTER, type WeldFilter } from '@/domain/weld-filter';
+import { ActionBar } from '@/ui/action-bar';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { layout, Row } from '@/ui/layout';
+
+import { useSteadyCallback } from '../map/use-steady-callback';
+import { SelectionActions } from '../selection/selection-actions';
+import { useUndoOffer } from '../selection/undo-offer';
+import { useSelection } from '../selection/use-selection';
+import { useStatuses } from '../statuses/use-statuses';
+import { useStore } from '../store/store-context';
+import { useRead, useReadSteadily } from '../store/use-read';
+import { startWalk } from './walk';
+import { WeldFilterBar } from './weld-filter-bar';
+import { WeldRow } from './weld-row';
+
+const FIRST_PAGE = 40;
+
+interface Props {
+  projectId: Id;
+  /** What the list is of. The user's own search and statuses narrow it further. */
+  base?: WeldFilter;
+  /** Shown beside Select. */
+  action?: ReactNode;
+}
+
+export function WeldList({ projectId, base = NO_FILTER, action }: Props): ReactElement | null {
+  const store = useStore();
+  const [{ filter, most }, setView] = useState({ filter: base, most: FIRST_PAGE });
+  const welds = useReadSteadily(listWelds, projectId, filter, most);
+  const drawings = useRead(listDrawings, projectId);
+  const statuses = useStatuses();
+  const selection = useSelection();
+  const undo = useUndoOffer(projectId);
+
+  const setFilter = (next: WeldFilter): void => setView({ filter: next, most: FIRST_PAGE });
+  const listAll = (): Promise<Id[]> => store.read((db) => listWeldIds(db, projectId, filter));
+  const open = useSteadyCallback((id: Id) => {
+    router.navigate(`/welds/${id}`);
+    startWalk([]);
+    // After the weld's own reads, which must not wait for it.
+    setTimeout(() => void listAll().then(startWalk));
+  });
+
+  if (!welds || !drawings || !statuses) return null;
+  const isEmpty = welds.length === 0 && !isFiltering(filter);
+  return (
+    <>
+      <View style={[layout.fill, layout.column]}>
+        {!isEmpty && <WeldFilterBar projectId={projectId} filter={filter} onChange={setFilter} />}
+        <FlashList
+          data={welds}
+          extraData={selection.ids}
+          keyExtractor={(weld) => weld.id}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReachedThreshold={2}
+          onEndReached={() => welds.length === most && setView({ filter, most: most * 2 })}
+          renderItem={({ item }) => (
+            <WeldRow
+              weld={item}
+              statuses={statuses}
+              drawing={drawings.find(({ id }) => id === item.drawingId)}
+              isSelected={selection.ids?.has(item.id)}
+              onPress={selection.ids ? selection.toggle : open}
+            />
+          )}
+          ListEmptyComponent={
+            isEmpty ? (
+              <EmptyState
+                icon={ListChecks}
+                title="No welds yet"
+                advice="Open a drawing and press and hold on a joint to pin a weld there."
+              />
+            ) : (
+              <EmptyState title="No weld matches" advice="Try another search or status.">
+                <Button label="Show all welds" onPress={() => setFilter(NO_FILTER)} />
+              </EmptyState>
+            )
+          }
+        />
+      </View>
+      <ActionBar>
+        {selection.ids ? (
+          <SelectionActions
+            projectId={projectId}
+            selection={selection}
+            listAll={listAll}
+            onDone={undo.offer}
+          />
+        ) : (
+          <>
+            {undo.line}
+            <Row>
+              {action}
+              {!isEmpty && (
+                <Button
+                  icon={ListChecks}
+                  label="Select"
+                  onPress={() => selection.set([])}
+                  style={layout.fill}
+                />
+              )}
+            </Row>
+          </>
+        )}
+      </ActionBar>
+    </>
+  );
+}

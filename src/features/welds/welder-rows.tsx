@@ -1,0 +1,70 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useFieldArray } from 'react-hook-form';
+
+import { getPickLists } from '@/data/queries/pick-lists';
+import type { WeldFactsInput } from '@/domain/inputs/weld-facts-input';
+import { Button } from '@/ui/button';
+import { layout, Row, Stack } from '@/ui/layout';
+
+import { SuggestedText } from '../forms/suggested-text';
+import { useRead } from '../store/use-read';
+
+/** One welder, or several with their passes. */
+export function WelderRows({
+  suggestions,
+  hint,
+}: {
+  suggestions: string[];
+  hint?: string;
+}): ReactElement {
+  const { fields, append, remove } = useFieldArray<WeldFactsInput, 'welders', 'key'>({
+    name: 'welders',
+    keyName: 'key',
+  });
+  const passes = useRead(getPickLists)?.pass ?? [];
+  const hasPasses = fields.length > 1 || fields[0]?.pass !== '';
+  const numbered = (label: string, index: number): string =>
+    index === 0 ? label : `${label} ${index + 1}`;
+  return (
+    <Stack gap="s">
+      {fields.map(({ key }, index) => (
+        <Stack key={key} gap="s">
+          <SuggestedText
+            name={`welders.${index}.id`}
+            label={numbered('Welder ID', index)}
+            hint={hint}
+            suggestions={suggestions}
+            isCode
+          />
+          {hasPasses && (
+            <SuggestedText
+              name={`welders.${index}.pass`}
+              label={numbered('Pass', index)}
+              suggestions={passes}
+              isList
+              autoCapitalize="none"
+            />
+          )}
+        </Stack>
+      ))}
+      <Row style={layout.wrap}>
+        <Button
+          kind="quiet"
+          icon={Plus}
+          label="Add welder"
+          onPress={() => append({ id: '', pass: '' })}
+        />
+        {fields.length > 1 && (
+          <Button
+            kind="quiet"
+            icon={X}
+            label={`Remove welder ${fields.length}`}
+            onPress={() => remove(fields.length - 1)}
+          />
+        )}
+      </Row>
+    </Stack>
+  );
+}
