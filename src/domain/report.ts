@@ -1,4 +1,4 @@
-import { dayOf, type Instant } from './dates';
+import { dayOf, type CalendarDate, type Instant } from './dates';
 import type {
   Branding,
   Drawing,
@@ -12,20 +12,48 @@ import type {
   Weld,
 } from './records';
 
+/** Which welds and entries a report is about, before any filter. */
+export type Preset =
+  | { kind: 'full' }
+  /** Both days count, each as it was where the entry was recorded. */
+  | { kind: 'daily'; from: CalendarDate; to: CalendarDate }
+  | { kind: 'open'; statusIds: readonly Id[]; hasFollowUpsDue: boolean };
+
 /** What the user decides in the builder. */
 export interface ReportChoices {
+  preset: Preset;
   /** Those left out, so that a drawing added later is in unless the user says otherwise. */
   omittedDrawingIds: readonly Id[];
+  /** Only welds listed under one of these; none means any. */
+  statusIds: readonly Id[];
+  welder: string | null;
   hasPhotos: boolean;
   hasHistory: boolean;
+  /** Compact gives a record only to a weld with photos, notes or one of `recordStatusIds`. */
+  layout: 'full' | 'compact';
+  recordStatusIds: readonly Id[];
+  paper: 'letter' | 'a4';
+  mapPaper: 'same' | 'tabloid' | 'a3';
+  photosPerRow: 1 | 2 | 4;
+  /** The 1600 px photos, or their 640 px copies. */
+  photoSize: 'full' | 'small';
   /** With its owner, so that it can never stand over another inspector's name. */
   signature: { path: StoredPath; inspectorId: Id } | null;
 }
 
 export const FULL_REPORT: ReportChoices = {
+  preset: { kind: 'full' },
   omittedDrawingIds: [],
+  statusIds: [],
+  welder: null,
   hasPhotos: true,
   hasHistory: true,
+  layout: 'full',
+  recordStatusIds: [],
+  paper: 'letter',
+  mapPaper: 'same',
+  photosPerRow: 2,
+  photoSize: 'full',
   signature: null,
 };
 
