@@ -46,6 +46,7 @@ test('welds with no pin are placed one after another, in any order, with Undo', 
   await expectDotAt(page, 'W-1', 0.8, 0.3);
   await tapSheet(page, 0.3, 0.8);
   await expectDotAt(page, 'W-2', 0.3, 0.8);
+  await press(page, 'Done');
   await expect(button(page, 'Add weld')).toBeVisible();
   await expect(button(page, /^Place/)).toBeHidden();
 });

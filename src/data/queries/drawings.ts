@@ -1,4 +1,4 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 
 import type { Drawing, Id } from '@/domain/records';
 
@@ -7,6 +7,7 @@ import type { Db } from '../store';
 
 export interface RegisteredDrawing extends Drawing {
   weldCount: number;
+  unplacedCount: number;
 }
 
 export async function listDrawings(db: Db, projectId: Id): Promise<RegisteredDrawing[]> {
@@ -14,6 +15,7 @@ export async function listDrawings(db: Db, projectId: Id): Promise<RegisteredDra
     .select({
       ...getTableColumns(drawings),
       weldCount: db.$count(welds, eq(welds.drawingId, drawings.id)),
+      unplacedCount: db.$count(welds, and(eq(welds.drawingId, drawings.id), isNull(welds.pinX))),
     })
     .from(drawings)
     .where(eq(drawings.projectId, projectId))

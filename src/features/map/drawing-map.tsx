@@ -16,6 +16,7 @@ import { behaviourOf } from './modes/behaviour-of';
 import { BROWSE, type MapTools, type Mode } from './modes/mode';
 import { useArranging } from './use-arranging';
 import { useCamera } from './use-camera';
+import { usePlaceQueue } from './use-place-queue';
 import { useSteadyCallback } from './use-steady-callback';
 import { WeldChooser, type Choice } from './weld-chooser';
 
@@ -30,6 +31,8 @@ interface Props {
   showId?: Id;
   /** A weld whose place the map was opened to ask for. */
   placeId?: Id;
+  /** Opens at the queue of welds to place. */
+  startsQueue?: boolean;
   /** The weld that is open beside the map. */
   openId: Id | null;
   onOpen: (weld: Weld) => void;
@@ -41,15 +44,17 @@ export function DrawingMap({
   statuses,
   showId,
   placeId,
+  startsQueue,
   openId,
   onOpen,
 }: Props): ReactElement {
   const [mode, setMode] = useState<Mode>(
-    placeId ? { kind: 'place', weldId: placeId, isErrand: true } : BROWSE,
+    placeId ? { kind: 'place', weldId: placeId } : startsQueue ? { kind: 'queue' } : BROWSE,
   );
   const [choice, setChoice] = useState<Choice | null>(null);
   const [camera, view] = useCamera();
   const arranging = useArranging(storedWelds);
+  const placer = usePlaceQueue(drawing.id, storedWelds);
   const withinLimit = useWithinLimit();
   const { welds } = arranging;
   const prefix = useMemo(() => sharedPrefix(storedWelds.map(({ code }) => code)), [storedWelds]);
@@ -67,6 +72,7 @@ export function DrawingMap({
     ...arranging,
     camera,
     unpinned,
+    placer,
     setMode,
     openWeld: onOpen,
     addWeld: ({ x, y }) =>

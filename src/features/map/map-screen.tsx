@@ -21,10 +21,11 @@ import { DrawingMap } from './drawing-map';
 const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
 export function MapScreen(): ReactElement {
-  const { drawingId, show, place } = useLocalSearchParams<{
+  const { drawingId, show, place, queue } = useLocalSearchParams<{
     drawingId: string;
     show?: string;
     place?: string;
+    queue?: string;
   }>();
   const drawing = useRead(getDrawing, drawingId);
   const welds = useRead(listWeldsOnDrawing, drawingId);
@@ -55,6 +56,7 @@ export function MapScreen(): ReactElement {
             statuses={statuses}
             showId={show}
             placeId={place}
+            startsQueue={queue !== undefined}
             openId={openId}
             onOpen={({ id }) => (isWide ? setTappedId(id) : router.navigate(`/welds/${id}`))}
           />

@@ -91,7 +91,7 @@ function StagedMap({
   return (
     <>
       <MapSurface {...shown} scene={scene} input={behaviour.input} />
-      <MapOverlay hint={hint} hasCrosshair={behaviour.hasCrosshair}>
+      <MapOverlay headline={behaviour.headline} hint={hint} hasCrosshair={behaviour.hasCrosshair}>
         {floating}
       </MapOverlay>
     </>

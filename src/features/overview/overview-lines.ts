@@ -1,3 +1,4 @@
+import type { RegisteredDrawing } from '@/data/queries/drawings';
 import type { WorkLeft } from '@/data/queries/overview';
 import type { CalendarDate } from '@/domain/dates';
 import type { Drawing, Id, StatusLabel } from '@/domain/records';
@@ -13,13 +14,15 @@ export interface CountLine {
   detail?: string;
   status?: StatusLabel;
   tally?: Tally;
+  /** Leads to the queue of one of these drawings, in place of the list. */
+  placeOn?: Drawing[];
 }
 
 interface Counts {
   work: WorkLeft;
   today: CalendarDate;
   lines: StatusLabel[];
-  drawings: Drawing[];
+  drawings: RegisteredDrawing[];
   byDrawing: Record<Id, Tally>;
   byWelder: { welder: string; tally: Tally }[];
 }
@@ -33,6 +36,7 @@ export function overviewLines({
   byDrawing,
   byWelder,
 }: Counts): (string | CountLine)[] {
+  const onDrawings = drawings.reduce((sum, { unplacedCount }) => sum + unplacedCount, 0);
   const sections: Record<string, CountLine[]> = {
     Waiting: [
       {
@@ -46,6 +50,21 @@ export function overviewLines({
         filter: { followUp: { isOverdue: false, on: today } },
       },
       { title: 'To place on a drawing', count: work.unplaced, filter: { isUnplaced: true } },
+    ],
+    'Place on the map': [
+      ...drawings.map((drawing) => ({
+        title: `Place on ${drawing.title}`,
+        detail: drawingReference(drawing),
+        count: drawing.unplacedCount,
+        filter: {},
+        placeOn: [drawing],
+      })),
+      {
+        title: 'Place welds that have no drawing',
+        count: drawings.length > 0 ? work.unplaced - onDrawings : 0,
+        filter: {},
+        placeOn: drawings,
+      },
     ],
     'By status': lines.map((status) => {
       const count = work.tally[status.id] ?? 0;

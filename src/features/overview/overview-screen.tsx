@@ -14,6 +14,7 @@ import { StatusDot } from '@/ui/status-badge';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
+import { openQueue } from '../map/open-queue';
 import { StatusTally } from '../statuses/status-tally';
 import { useStatuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';
@@ -57,7 +58,11 @@ export function OverviewScreen(): ReactElement {
                   detail={line.detail}
                   leading={line.status && <StatusDot status={line.status} />}
                   trailing={<Text variant="title">{line.count}</Text>}
-                  onPress={() => openWeldList(projectId, line.title, line.filter)}
+                  onPress={() =>
+                    line.placeOn
+                      ? openQueue(line.placeOn)
+                      : openWeldList(projectId, line.title, line.filter)
+                  }
                 >
                   {line.tally && <StatusTally tally={line.tally} statuses={statuses} />}
                 </ListRow>

@@ -11,7 +11,7 @@ import type { Behaviour, MapTools } from './mode';
 const FIRST_STEP = 'Press and hold a joint to pin a weld, or tap Add weld.';
 
 export function browse(map: MapTools): Behaviour {
-  const [next] = map.unpinned;
+  const toPlace = map.placer.queue?.order.length ?? 0;
   const hasPins = map.welds.length > map.unpinned.length;
   return {
     hint: hasPins ? undefined : FIRST_STEP,
@@ -19,10 +19,10 @@ export function browse(map: MapTools): Behaviour {
       onTap: (touch) => map.pickAt(touch, map.openWeld),
       onHold: ({ place }) => place && map.addWeld(place),
     },
-    offer: next && (
+    offer: toPlace > 0 && (
       <Button
-        label={`Place ${countOf(map.unpinned.length, 'weld')}`}
-        onPress={() => map.setMode({ kind: 'place', weldId: next.id, isErrand: false })}
+        label={`Place ${countOf(toPlace, 'weld')}`}
+        onPress={() => map.setMode({ kind: 'queue' })}
       />
     ),
     bar: (

@@ -7,13 +7,15 @@ import type { Id, Weld } from '@/domain/records';
 import type { MapInput, Touch } from '../map-surface';
 import type { Arranging } from '../use-arranging';
 import type { Camera } from '../use-camera';
+import type { Placer } from '../use-place-queue';
 
 export type Mode =
   | { kind: 'browse' }
   | { kind: 'add' }
   | { kind: 'move'; part: PinPart }
   | { kind: 'aim'; part: PinPart; weldId: Id }
-  | { kind: 'place'; weldId: Id; isErrand: boolean };
+  | { kind: 'queue' }
+  | { kind: 'place'; weldId: Id };
 
 export const BROWSE: Mode = { kind: 'browse' };
 
@@ -21,6 +23,7 @@ export const BROWSE: Mode = { kind: 'browse' };
 export interface MapTools extends Arranging {
   camera: Camera;
   unpinned: Weld[];
+  placer: Placer;
   setMode(mode: Mode): void;
   openWeld(weld: Weld): void;
   addWeld(place: Point): void;
@@ -36,6 +39,8 @@ export interface Behaviour {
   bar: ReactNode;
   /** A button that floats beside those for zoom. */
   offer?: ReactNode;
+  /** Above the hint, and large enough to read at a glance. */
+  headline?: string;
   hint?: string;
   hasCrosshair?: boolean;
   featuredId?: Id;

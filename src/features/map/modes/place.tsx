@@ -1,8 +1,11 @@
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Undo from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 
+import { waitingIn } from '@/domain/place-queue';
 import type { Point } from '@/domain/plane';
-import type { Id, Weld } from '@/domain/records';
+import type { Weld } from '@/domain/records';
+import { countOf, joinParts } from '@/domain/wording';
 import { Button } from '@/ui/button';
 import { goBack } from '@/ui/header';
 import { layout } from '@/ui/layout';
@@ -10,51 +13,81 @@ import { layout } from '@/ui/layout';
 import { ToolButton } from '../map-bar';
 import { BROWSE, type Behaviour, type MapTools } from './mode';
 
-/** Asks for a weld's place. On an errand it then goes back; otherwise on to the next with no pin. */
-export function place(map: MapTools, weld: Weld, isErrand: boolean): Behaviour {
-  const turnTo = (weldId: Id): void => map.setMode({ kind: 'place', weldId, isErrand });
-  const others = map.unpinned.filter(({ id }) => id !== weld.id);
-  const next = others[map.unpinned.indexOf(weld)] ?? others[0];
-
+/** Asks for the place of the one weld that the map was opened for, and goes back. */
+export function place(map: MapTools, weld: Weld): Behaviour {
   const put = async (pin: Point): Promise<void> => {
-    // Leaving the mode at once keeps a second tap from placing it, or going back, twice.
-    if (next && !isErrand) turnTo(next.id);
-    else map.setMode(BROWSE);
-    if (!(await map.arrange(weld, { pin, balloon: null }))) turnTo(weld.id);
-    else if (isErrand) goBack();
+    // Leaving the mode at once keeps a second tap from going back twice.
+    map.setMode(BROWSE);
+    if (await map.arrange(weld, { pin, balloon: null })) goBack();
+    else map.setMode({ kind: 'place', weldId: weld.id });
   };
-
   return {
     hint: `Tap the joint of weld ${weld.code}, or use the crosshair.`,
     hasCrosshair: true,
     featuredId: weld.id,
     input: { onTap: (touch) => touch.place && void put(touch.place) },
-    offer: next && !isErrand && (
-      <Button
-        label="Another weld"
-        onPress={() => map.pickFrom('Welds with no pin', map.unpinned, ({ id }) => turnTo(id))}
-      />
-    ),
     bar: (
       <>
-        <ToolButton
-          label={isErrand ? 'Cancel' : 'Stop'}
-          icon={X}
-          onPress={isErrand ? goBack : () => map.setMode(BROWSE)}
-        />
-        {!isErrand && (
-          <ToolButton
-            label="Undo"
-            icon={Undo}
-            disabled={!map.undo}
-            onPress={() => map.undo && turnTo(map.undo())}
-          />
-        )}
+        <ToolButton label="Cancel" icon={X} onPress={goBack} />
         <Button
           kind="main"
           label="Place here"
           style={layout.fill}
           onPress={() => void put(map.camera.middle())}
+        />
+      </>
+    ),
+  };
+}
+
+/** Names each weld that has no pin in turn, and one tap places it. */
+export function queue({ placer, ...map }: MapTools): Behaviour {
+  const waiting = placer.queue ? waitingIn(placer.queue) : [];
+  const weld = placer.queue?.current;
+  const last = placer.queue?.placed.at(-1);
+  const stop = (): void => {
+    placer.end();
+    map.setMode(BROWSE);
+  };
+  const undo = <ToolButton label="Undo" icon={Undo} disabled={!last} onPress={placer.undo} />;
+
+  if (!weld) {
+    return {
+      hint: placer.queue && 'No weld is left to place on this drawing.',
+      featuredId: last?.id,
+      input: { onTap: () => undefined },
+      bar: (
+        <>
+          {undo}
+          <Button kind="main" label="Done" style={layout.fill} onPress={stop} />
+        </>
+      ),
+    };
+  }
+  const hasOthers = waiting.length > 1;
+  const newcomer = weld.drawingId ? '' : ' It is on no drawing yet.';
+  return {
+    headline: joinParts(weld.code, countOf(waiting.length, 'left', 'left')),
+    hint: `Tap the joint of weld ${weld.code}, or use the crosshair.${newcomer}`,
+    hasCrosshair: true,
+    featuredId: last?.id,
+    input: { onTap: (touch) => touch.place && placer.put(touch.place) },
+    offer: hasOthers && (
+      <Button
+        label="Another weld"
+        onPress={() => map.pickFrom('Welds to place', waiting, ({ id }) => placer.turnTo(id))}
+      />
+    ),
+    bar: (
+      <>
+        <ToolButton label="Stop" icon={X} onPress={stop} />
+        {undo}
+        <ToolButton label="Skip" icon={SkipForward} disabled={!hasOthers} onPress={placer.skip} />
+        <Button
+          kind="main"
+          label="Place here"
+          style={layout.fill}
+          onPress={() => placer.put(map.camera.middle())}
         />
       </>
     ),

@@ -1,0 +1,29 @@
+import { eq } from 'drizzle-orm';
+
+import { validate } from '@/domain/inputs/fields';
+import { pinInput, type PinInput } from '@/domain/inputs/weld-input';
+import { pinColumns } from '@/domain/pin-arrangement';
+import type { Id } from '@/domain/records';
+
+import { existing } from '../existing';
+import { getWeld } from '../queries/welds';
+import { welds } from '../schema';
+import type { Store } from '../store';
+import { checkIdentities } from './new-welds';
+import { settleWelds } from './settle-welds';
+
+/** With no pin, the weld is back in the queue: that of its drawing, or of the whole project. */
+export type Placing = { drawingId: Id; pin: PinInput } | { drawingId: Id | null; pin: null };
+
+export async function placeWeld(store: Store, id: Id, { drawingId, pin }: Placing): Promise<void> {
+  const place = pinColumns({ pin: pin && validate(pinInput, pin), balloon: null });
+  await store.write(async (db) => {
+    const { projectId, code } = existing(await getWeld(db, id), 'weld');
+    await checkIdentities(db, projectId, [{ id, code, drawingId }]);
+    await db
+      .update(welds)
+      .set({ ...place, drawingId })
+      .where(eq(welds.id, id));
+    await settleWelds(store, db, [id]);
+  });
+}
