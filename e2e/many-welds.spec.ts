@@ -13,7 +13,7 @@ import { takePhoto } from './support/photos';
 import { createProject } from './support/projects';
 import { storedPaths } from './support/stored-files';
 import { expect, test } from './support/test';
-import { addWeld, openWeld, recordEntry, startEntry, timeline } from './support/welds';
+import { addWeld, expectWelds, openWeld, recordEntry, startEntry, timeline } from './support/welds';
 
 test.beforeEach(async ({ page }) => {
   await createProject(page);
@@ -93,8 +93,8 @@ test('each count of what is left to do opens its list', async ({ page }) => {
   await tab(page, 'Drawings').click();
   await press(page, 'What is left to do');
   await press(page, 'Follow-ups overdue, 1');
-  await expect(button(page, /^Weld .*,/)).toHaveAccessibleName('Weld W-002, Pending');
+  await expectWelds(page, 'W-002, Pending');
   await press(page, 'Back');
   await press(page, 'Welder 07, 1');
-  await expect(button(page, /^Weld .*,/)).toHaveAccessibleName('Weld W-001, Pending');
+  await expectWelds(page, 'W-001, Pending');
 });

@@ -11,7 +11,7 @@ import {
 } from './support/controls';
 import { createProject } from './support/projects';
 import { expect, test } from './support/test';
-import { addWeld, openWeld, saveEntry, startEntry, timeline } from './support/welds';
+import { addWeld, expectWelds, openWeld, saveEntry, startEntry, timeline } from './support/welds';
 
 test.beforeEach(({ page }) => createProject(page));
 
@@ -39,7 +39,7 @@ test('an RT Reject followed by a VT Accept still appears under Rejected', async 
 
   await press(page, 'Back');
   await checkbox(page, 'Rejected').click();
-  await expect(button(page, /^Weld .*,/)).toHaveAccessibleName('Weld W-001, Accepted · RT Reject');
+  await expectWelds(page, 'W-001, Accepted · RT Reject');
   await press(page, 'Back');
   await expect(button(page, /Bay 3/)).toContainText('1 Pending1 Results differ');
 });
@@ -71,7 +71,7 @@ test('a repair, a second reject and a cut-out lose nothing', async ({ page }) =>
   await press(page, 'Back');
   await expect(button(page, /^Weld .*,/)).toHaveCount(3);
   await fill(page, { Search: '31' });
-  await expect(button(page, /^Weld .*,/)).toHaveAccessibleName('Weld 12, Rejected · cut out');
+  await expectWelds(page, '12, Rejected · cut out');
 });
 
 test('Search finds a weld by its cap welder or a heat number', async ({ page }) => {
@@ -86,7 +86,9 @@ test('Search finds a weld by its cap welder or a heat number', async ({ page }) 
   await expect(button(page, /^Weld W-002/)).toContainText('K7 (root), M2 (cap)');
   for (const sought of ['m2', '12e45']) {
     await fill(page, { Search: sought });
-    await expect(button(page, /^Weld .*,/)).toHaveAccessibleName(/W-002/);
+    await expectWelds(page, 'W-002, Pending');
+    await press(page, 'Clear');
+    await expectWelds(page, 'W-001, Pending', 'W-002, Pending');
   }
 });
 

@@ -1,7 +1,15 @@
 import { answer, button, checkbox, field, fill, press, radio, text } from './support/controls';
 import { createProject } from './support/projects';
 import { expect, test } from './support/test';
-import { addWeld, openWeld, recordEntry, saveEntry, startEntry, timeline } from './support/welds';
+import {
+  addWeld,
+  expectWelds,
+  openWeld,
+  recordEntry,
+  saveEntry,
+  startEntry,
+  timeline,
+} from './support/welds';
 
 test.beforeEach(({ page }) => createProject(page));
 
@@ -26,7 +34,7 @@ test('the list is searched by weld ID and filtered by status', async ({ page }) 
   await fill(page, { Search: 'w –' });
   await expect(rows).toHaveCount(2);
   await checkbox(page, 'Rejected').click();
-  await expect(rows).toHaveAccessibleName('Weld W-9, Rejected');
+  await expectWelds(page, 'W-9, Rejected');
 
   await fill(page, { Search: '%' });
   await press(page, 'Show all welds');

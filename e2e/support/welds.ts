@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { button, fill, heading, press, radio, tab } from './controls';
 
@@ -33,3 +33,10 @@ export async function recordEntry(page: Page, disposition: string, observation =
 }
 
 export const timeline = (page: Page) => page.getByRole('listitem');
+
+/** Waits until the list or the map shows exactly these welds, each like `W-001, Pending`. */
+export async function expectWelds(page: Page, ...names: string[]) {
+  const shown = () =>
+    button(page, /^Weld .*,/).evaluateAll((welds) => welds.map((weld) => weld.ariaLabel).sort());
+  await expect.poll(shown).toEqual(names.map((name) => `Weld ${name}`).sort());
+}

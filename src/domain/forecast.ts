@@ -1,6 +1,6 @@
 // What saving an entry will make of a weld's status, said before it is saved.
 import type { Entry, HandStatus, Id, Standing } from './records';
-import { standingOf, standingWords, type StandingEntry } from './standing';
+import { standingOf, standingWords, tallyOf, type StandingEntry } from './standing';
 import { latestEntry, nextSequence, PENDING } from './status';
 
 /** With the `id` and `sequence` of the entry it corrects, if any. */
@@ -39,14 +39,19 @@ export function forecastWords(
   outcomes: readonly Outcome[],
   nameOf: (statusId: Id) => string,
 ): { words: string; reason: string; isUniform: boolean } {
-  const counts = new Map<string, number>();
-  for (const outcome of outcomes) {
-    const words = standingWords(outcome, nameOf(outcome.statusId));
-    counts.set(words, (counts.get(words) ?? 0) + 1);
-  }
-  const isUniform = counts.size === 1;
-  const words = [...counts].map(([standing, count]) =>
-    isUniform ? standing : `${standing} on ${count}`,
+  const reason = reasonFor(draft, outcomes);
+  const [only, other] = new Set(
+    outcomes.map((outcome) => standingWords(outcome, nameOf(outcome.statusId))),
   );
-  return { words: words.join(', '), reason: reasonFor(draft, outcomes), isUniform };
+  if (only && !other) return { words: only, reason, isUniform: true };
+
+  const tally = Object.entries(
+    tallyOf(outcomes.map(({ statusId }) => ({ listedUnder: [statusId] }))),
+  );
+  const words = tally.map(([id, count]) =>
+    tally.length > 1 ? `${nameOf(id)} on ${count}` : nameOf(id),
+  );
+  const differing = outcomes.filter(({ otherResults }) => otherResults.length > 0).length;
+  if (differing > 0) words.push(`with another result showing on ${differing}`);
+  return { words: words.join(', '), reason, isUniform: false };
 }

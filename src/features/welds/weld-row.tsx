@@ -51,7 +51,7 @@ export const WeldRow = memo(function WeldRow({
       trailing={
         <View style={styles.status}>
           <Text variant="label" style={styles.words}>
-            {standing}
+            {standing.replaceAll(' · ', '\n')}
           </Text>
         </View>
       }
