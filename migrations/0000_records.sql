@@ -124,6 +124,7 @@ CREATE TABLE `photos` (
 	`heightPx` integer NOT NULL,
 	`takenAt` text,
 	`caption` text,
+	`markup` text DEFAULT '[]' NOT NULL,
 	FOREIGN KEY (`entryId`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint

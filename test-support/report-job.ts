@@ -73,6 +73,7 @@ export const aPhoto = (fields: Partial<Photo> = {}): Photo => ({
   heightPx: 48,
   takenAt: null,
   caption: null,
+  markup: [],
   ...fields,
 });
 

@@ -61,6 +61,7 @@ export async function stagePhoto(store: Store): Promise<PhotoInput> {
     heightPx: 3,
     takenAt: null,
     caption: '',
+    markup: [],
   };
 }
 

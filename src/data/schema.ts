@@ -10,6 +10,7 @@ import {
 } from 'drizzle-orm/sqlite-core';
 
 import type { Simulation } from '@/domain/entitlement';
+import type { Mark } from '@/domain/markup';
 import type { Id, MethodResult, Repair, Welder } from '@/domain/records';
 import type { StatusMark } from '@/domain/status-marks';
 
@@ -206,6 +207,7 @@ export const photos = sqliteTable(
     heightPx: integer().notNull(),
     takenAt: text(),
     caption: text(),
+    markup: text(JSON_TEXT).$type<Mark[]>().notNull().default([]),
   },
   (table) => [index('photos_by_entry').on(table.entryId, table.sortOrder)],
 );

@@ -1,4 +1,5 @@
 import type { CalendarDate, Instant } from './dates';
+import type { Mark } from './markup';
 import type { StatusMark } from './status-marks';
 
 export type Id = string;
@@ -142,6 +143,8 @@ export interface PhotoFiles {
 export interface Photo extends PhotoFiles {
   id: Id;
   caption: string | null;
+  /** Drawn over the picture wherever it is shown. Its file is never changed. */
+  markup: Mark[];
 }
 
 export type EntryKind = 'initial' | 'reinspection';

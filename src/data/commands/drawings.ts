@@ -2,8 +2,10 @@ import { eq, max } from 'drizzle-orm';
 
 import { drawingInput, type DrawingInput } from '@/domain/inputs/drawing-input';
 import { validate } from '@/domain/inputs/fields';
+import { moved, type Step } from '@/domain/labels';
 import type { Id, Sheet } from '@/domain/records';
 
+import { insertRows, updateRows } from '../bulk';
 import { existing } from '../existing';
 import { requireRoomFor } from '../free-limits';
 import { getDrawing } from '../queries/drawings';
@@ -12,26 +14,67 @@ import { drawings } from '../schema';
 import type { Store } from '../store';
 import { touchProject } from './touch-project';
 
-/** The sheet's files are staged already. */
+export interface NewDrawing {
+  /** Its files are staged already. */
+  sheet: Sheet;
+  input: DrawingInput;
+}
+
+/** At the end of the register, in the order given: all of them, or none. */
+export async function addDrawings(
+  store: Store,
+  projectId: Id,
+  added: readonly NewDrawing[],
+): Promise<Id[]> {
+  const valid = added.map(({ sheet, input }) => ({ ...sheet, ...validate(drawingInput, input) }));
+  return store.write(async (db) => {
+    existing(await getProject(db, projectId), 'project');
+    await requireRoomFor(db, { limit: 'drawings', projectId, count: valid.length });
+    const last = await db
+      .select({ sortOrder: max(drawings.sortOrder) })
+      .from(drawings)
+      .where(eq(drawings.projectId, projectId))
+      .get();
+    const rows = valid.map((fields, index) => {
+      const sortOrder = (last?.sortOrder ?? 0) + 1 + index;
+      return { ...fields, id: store.newId(), projectId, sortOrder };
+    });
+    await insertRows(db, drawings, rows);
+    await touchProject(db, projectId, store.now());
+    return rows.map(({ id }) => id);
+  });
+}
+
 export async function addDrawing(
   store: Store,
   projectId: Id,
   sheet: Sheet,
   input: DrawingInput,
 ): Promise<Id> {
-  const fields = validate(drawingInput, input);
+  const [id] = await addDrawings(store, projectId, [{ sheet, input }]);
+  return existing(id, 'drawing');
+}
+
+/** The register's order is also the report's. */
+export function moveDrawing(store: Store, id: Id, step: Step): Promise<void> {
   return store.write(async (db) => {
-    existing(await getProject(db, projectId), 'project');
-    await requireRoomFor(db, { limit: 'drawings', projectId });
-    const last = await db
-      .select({ sortOrder: max(drawings.sortOrder) })
+    const { projectId } = existing(await getDrawing(db, id), 'drawing');
+    const register = await db
+      .select({ id: drawings.id })
       .from(drawings)
       .where(eq(drawings.projectId, projectId))
-      .get();
-    const [id, sortOrder] = [store.newId(), (last?.sortOrder ?? 0) + 1];
-    await db.insert(drawings).values({ ...sheet, ...fields, id, projectId, sortOrder });
+      .orderBy(drawings.sortOrder);
+    const order = moved(
+      register.map((drawing) => drawing.id),
+      id,
+      step,
+    );
+    await updateRows(
+      db,
+      drawings,
+      order.map((each, index) => ({ id: each, sortOrder: index + 1 })),
+    );
     await touchProject(db, projectId, store.now());
-    return id;
   });
 }
 

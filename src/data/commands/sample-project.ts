@@ -6,7 +6,7 @@ import type { Disposition, Id, PhotoFiles, Sheet, StoredPath } from '@/domain/re
 import { DEFAULT_METHOD } from '@/domain/status';
 
 import { listDispositions } from '../queries/labels';
-import { SAMPLE_ENTRIES, type SampleEntry } from '../sample/sample-entries';
+import { SAMPLE_ENTRIES, SAMPLE_MARKUP, type SampleEntry } from '../sample/sample-entries';
 import {
   PICTURE_SIZE,
   SAMPLE_PICTURES,
@@ -78,7 +78,8 @@ function datedEntry(
     followUpDate: followUpDaysLater ? addDays(day, followUpDaysLater) : null,
     photos: Object.entries(photos).flatMap(([name, caption]) => {
       const files = pictures.get(name);
-      return files ? { ...files, caption, takenAt: performedAt } : [];
+      const markup = SAMPLE_MARKUP[name] ?? [];
+      return files ? { ...files, caption, markup, takenAt: performedAt } : [];
     }),
   };
 }

@@ -1,3 +1,4 @@
+import type { Mark } from '@/domain/markup';
 import type { Dimension, Id } from '@/domain/records';
 
 import type { SamplePicture } from './sample-files';
@@ -34,6 +35,20 @@ const soundGroove = (time: string): SampleEntry => ({
   observation: 'Groove filled, with smooth toes. Access holes free of notches.',
   dimensions: inches({ Reinforcement: '1/16' }),
 });
+
+/** By picture. */
+export const SAMPLE_MARKUP: Record<string, Mark[]> = {
+  undercut: [
+    {
+      tool: 'arrow',
+      color: 'red',
+      points: [
+        { x: 0.62, y: 0.8 },
+        { x: 0.47, y: 0.47 },
+      ],
+    },
+  ],
+};
 
 const REPAIR_STORY: SampleEntry[] = [
   {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { toMinute } from '../dates';
+import { MARK_COLORS, MARK_TOOLS } from '../markup';
 import { MAX_METHOD_LENGTH } from '../size-limits';
 import { instant, optionalDate, optionalId, optionalText, requiredText, text } from './fields';
 
@@ -15,6 +16,14 @@ const dimensionInput = z
     error: 'Say what was measured.',
   });
 
+const fraction = z.number().min(0).max(1);
+
+const markInput = z.object({
+  tool: z.enum(MARK_TOOLS),
+  color: z.enum(MARK_COLORS),
+  points: z.array(z.object({ x: fraction, y: fraction })).min(2),
+});
+
 export const photoInput = z.object({
   path: z.string(),
   smallPath: z.string(),
@@ -22,6 +31,7 @@ export const photoInput = z.object({
   heightPx: z.int().positive(),
   takenAt: instant.nullable(),
   caption: optionalText,
+  markup: z.array(markInput),
 });
 
 export type PhotoInput = z.input<typeof photoInput>;

@@ -26,3 +26,5 @@ const styles = StyleSheet.create({
   number: { flexGrow: 2, flexBasis: 190 },
   revision: { flexGrow: 1, flexBasis: 96 },
 });
+
+export const referenceLayout = styles;

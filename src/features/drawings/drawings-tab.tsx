@@ -1,21 +1,27 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { listDrawings } from '@/data/queries/drawings';
 import type { Project } from '@/domain/records';
 import { ActionBar } from '@/ui/action-bar';
+import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { layout } from '@/ui/layout';
 
 import { OverviewLink } from '../overview/overview-link';
 import { useRead } from '../store/use-read';
+import { DrawingOrder } from './drawing-order';
 import { DrawingRow } from './drawing-row';
 import { ImportAction } from './import-action';
 
 /** The drawing register. */
 export function DrawingsTab({ project }: { project: Project }): ReactElement {
   const drawings = useRead(listDrawings, project.id);
+  const [isOrdering, setOrdering] = useState(false);
+  if (drawings && isOrdering)
+    return <DrawingOrder drawings={drawings} onDone={() => setOrdering(false)} />;
   return (
     <>
       <FlatList
@@ -24,6 +30,16 @@ export function DrawingsTab({ project }: { project: Project }): ReactElement {
         style={layout.fill}
         contentContainerStyle={layout.column}
         ListHeaderComponent={<OverviewLink projectId={project.id} />}
+        ListFooterComponent={
+          drawings && drawings.length > 1 ? (
+            <Button
+              kind="quiet"
+              icon={ArrowUpDown}
+              label="Reorder drawings"
+              onPress={() => setOrdering(true)}
+            />
+          ) : null
+        }
         ListEmptyComponent={
           drawings && (
             <EmptyState

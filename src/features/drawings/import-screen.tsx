@@ -18,7 +18,7 @@ import { useRead } from '../store/use-read';
 import { DrawingFields } from './drawing-fields';
 import type { DrawingSource } from './drawing-source';
 import { useHandedSource } from './handed-source';
-import { PagePicker } from './page-picker';
+import { PageSteps } from './page-steps';
 import { SheetPreview, SheetUnderWay } from './sheet-preview';
 import { useStagedSheet } from './use-staged-sheet';
 
@@ -56,14 +56,14 @@ function ImportSteps({ position, ...props }: ImportProps & { position: number })
   }
 
   return pdf && isChoosing ? (
-    <PagePicker pdf={pdf} fileName={file.name} firstShown={pageNumber} onChoose={choose} />
+    <PageSteps {...props} pdf={pdf} position={position} firstShown={pageNumber} onChoose={choose} />
   ) : (
     <NewDrawingForm
       {...props}
       form={form}
       pageNumber={pageNumber}
       subtitle={joinParts(hasPages && `Page ${pageNumber}`, file.name)}
-      onBack={hasPages ? () => setChoosing(true) : goBack}
+      onStepBack={hasPages ? () => setChoosing(true) : undefined}
     />
   );
 }
@@ -72,7 +72,7 @@ interface FormProps extends ImportProps {
   form: UseFormReturn<DrawingInput>;
   pageNumber: number;
   subtitle: string;
-  onBack: () => void;
+  onStepBack?: () => void;
 }
 
 function NewDrawingForm({ projectId, source, pageNumber, ...screen }: FormProps): ReactElement {
@@ -94,7 +94,7 @@ function NewDrawingForm({ projectId, source, pageNumber, ...screen }: FormProps)
         <SheetUnderWay
           fraction={fraction}
           failure={failure && isSubmitted ? 'The drawing could not be prepared.' : failure}
-          onCancel={screen.onBack}
+          onCancel={goBack}
         />
       )}
       <DrawingFields />

@@ -24,6 +24,8 @@ interface Props<Values extends FieldValues, Result> extends HeaderProps {
   beforeSave?: () => Promise<void>;
   /** Such work counts as a change, so that leaving asks first. */
   hasWorkInHand?: boolean;
+  /** For a form that is a later step of its screen: where every kind of Back leads. */
+  onStepBack?: () => void;
   onSave: (values: Values) => Promise<Result>;
   /** Goes back by default. */
   onSaved?: (result: Result) => void;
@@ -41,6 +43,7 @@ export function FormScreen<Values extends FieldValues, Result>({
   form,
   beforeSave,
   hasWorkInHand = false,
+  onStepBack,
   onSave,
   onSaved = goBack,
   otherSave,
@@ -53,7 +56,7 @@ export function FormScreen<Values extends FieldValues, Result>({
   const [isSaving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string>();
   const isSettled = useRef(false);
-  useLeaveGuard(isDirty || hasWorkInHand, isSettled);
+  useLeaveGuard(isDirty || hasWorkInHand, isSettled, onStepBack);
 
   async function saveValid(values: Values, goOn: typeof onSaved): Promise<void> {
     const saved = await pastPaywall(() => onSave(values));

@@ -6,12 +6,21 @@ import { holdPage } from '@/platform/leaving';
 import { ask } from '@/ui/ask';
 import { goBack } from '@/ui/header';
 
-/** Asks before a changed form is left, by whichever way: button, swipe or the system's Back. */
-export function useLeaveGuard(isChanged: boolean, isSettled: RefObject<boolean>): void {
+/**
+ * Asks before a changed form is left, by whichever way: button, swipe or the system's Back.
+ * Where the screen has an earlier step, those ways lead to `stepBack` instead.
+ */
+export function useLeaveGuard(
+  isChanged: boolean,
+  isSettled: RefObject<boolean>,
+  stepBack?: () => void,
+): void {
   const navigation = useNavigation();
-  const isHeld = useIsFocused() && isChanged;
+  const isGuarded = isChanged || stepBack !== undefined;
+  const isHeld = useIsFocused() && isGuarded;
   useEffect(() => (isHeld ? holdPage(goBack) : undefined), [isHeld]);
-  usePreventRemove(isChanged, async ({ data }) => {
+  usePreventRemove(isGuarded, async ({ data }) => {
+    if (stepBack && !isSettled.current) return stepBack();
     const mayLeave =
       isSettled.current ||
       (await ask({

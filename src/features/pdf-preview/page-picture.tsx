@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import type { OpenPdf, Size } from '@/platform/pdf-pages/types';
+import type { OpenPdf, Region, Size } from '@/platform/pdf-pages/types';
 import { Text } from '@/ui/text';
 import { color } from '@/ui/tokens';
 
@@ -12,6 +12,8 @@ const SETTLE_MS = 60;
 interface Props {
   pdf: OpenPdf;
   pageNumber: number;
+  /** The whole page by default. A constant, or the page is drawn at every render. */
+  region?: Region;
   /** The room on screen. */
   box: Size;
   /** Pixels drawn for each point of the box. */
@@ -21,7 +23,7 @@ interface Props {
 }
 
 /** One page, fitted to its box. At a new size the old picture stays until the sharper one comes. */
-export function PagePicture({ pdf, pageNumber, box, density, alt }: Props): ReactElement {
+export function PagePicture({ pdf, pageNumber, region, box, density, alt }: Props): ReactElement {
   const [picture, setPicture] = useState<(Size & { uri: string }) | null>();
   const [width, height] = [Math.round(box.width * density), Math.round(box.height * density)];
   useEffect(() => {
@@ -29,14 +31,14 @@ export function PagePicture({ pdf, pageNumber, box, density, alt }: Props): Reac
     const { signal } = controller;
     const timer = setTimeout(() => {
       pdf
-        .picture({ pageNumber, within: { width, height }, format: 'jpeg' }, { signal })
+        .picture({ pageNumber, region, within: { width, height }, format: 'jpeg' }, { signal })
         .then(setPicture, () => signal.aborted || setPicture(null));
     }, SETTLE_MS);
     return () => {
       clearTimeout(timer);
       controller.abort();
     };
-  }, [pdf, pageNumber, width, height]);
+  }, [pdf, pageNumber, region, width, height]);
 
   const scale = picture ? Math.min(box.width / picture.width, box.height / picture.height) : 0;
   return (

@@ -73,7 +73,7 @@ export function usePhotoIntake<Values extends WithPhotos>(
       if (!line.current.isOpen) return;
       const files = await stagePhoto(store, job.file);
       hold(files.path, files.smallPath);
-      const photo = { ...files, takenAt: files.takenAt ?? job.shotAt, caption: '' };
+      const photo = { ...files, takenAt: files.takenAt ?? job.shotAt, caption: '', markup: [] };
       form.setValue('photos', [...form.getValues('photos'), photo], { shouldDirty: true });
     } catch (error) {
       const isBadFile = error instanceof Refusal;

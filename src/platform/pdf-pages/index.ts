@@ -16,6 +16,7 @@ export async function openPdf(source: ByteSource, watch?: Watch): Promise<OpenPd
     return {
       pageCount: await dispatcher.run(id, 'countPages', null, watch),
       measure: () => dispatcher.run(id, 'measure', null),
+      bookmarks: () => dispatcher.run(id, 'bookmarks', null),
       render: (view, output) => dispatcher.run(id, 'render', view, writingTo(output)),
       async picture(view, options) {
         let uri = `data:image/${view.format};base64,`;

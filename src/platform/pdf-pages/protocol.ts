@@ -8,6 +8,7 @@ export const PIECE_BYTES = 3 * 256 * 1024;
 export interface Tasks {
   countPages(input: null): number;
   measure(input: null): Size[];
+  bookmarks(input: null): Record<number, string>;
   render(view: PageView): Size;
   extract(pageNumber: number): boolean;
 }

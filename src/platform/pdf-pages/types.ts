@@ -41,6 +41,8 @@ export interface OpenPdf {
   pageCount: number;
   /** Every page, in points. */
   measure(): Promise<Size[]>;
+  /** By page number, for the pages that have one. Drawing sets name their sheets this way. */
+  bookmarks(): Promise<Record<number, string>>;
   /** Writes an image file, and gives its size in pixels. */
   render(view: PageView, output: Output): Promise<Size>;
   /** The same image as a data address, for showing. */

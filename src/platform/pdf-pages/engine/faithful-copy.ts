@@ -1,3 +1,4 @@
+import { ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { PIECE_BYTES } from '../protocol';
@@ -19,6 +20,18 @@ async function readWhole({ reading: { source }, signal, advance }: Work): Promis
     advance(at / source.size);
   }
   return bytes;
+}
+
+/** Kept while the file is open, so that many pages cost one parse. Null where that failed. */
+const parsedFiles = new WeakMap<Reading, Promise<PDFDocument | null>>();
+
+async function parsed(work: Work): Promise<PDFDocument | null> {
+  if (!parsedFiles.has(work.reading)) {
+    const options = { password: '', updateMetadata: false, parseSpeed: ParseSpeeds.Fast };
+    const parsing = PDFDocument.load(await readWhole(work), options).catch(() => null);
+    parsedFiles.set(work.reading, parsing);
+  }
+  return parsedFiles.get(work.reading) ?? null;
 }
 
 async function looksLike(
@@ -57,7 +70,9 @@ export async function faithfulCopy(page: PDFPageProxy, work: Work): Promise<Uint
   const { ref, view, rotate, userUnit } = page;
   if (!ref) return null;
   try {
-    const copy = await singlePagePdf(await readWhole(work), { ref, view, rotate, userUnit });
+    const source = await parsed(work);
+    if (!source) return null;
+    const copy = await singlePagePdf(source, { ref, view, rotate, userUnit });
     return (await looksLike(page, copy, work.signal)) ? copy : null;
   } catch {
     return null;

@@ -1,5 +1,4 @@
 import {
-  ParseSpeeds,
   PDFArray,
   PDFDocument,
   PDFName,
@@ -33,12 +32,7 @@ function joinedContent(page: PDFPageLeaf): Uint8Array {
  * One page as an unencrypted PDF, built up from only what is drawn. Its content is one
  * compressed stream, with the visible annotations drawn in, so the report can embed it as it is.
  */
-export async function singlePagePdf(file: Uint8Array, frame: PageFrame): Promise<Uint8Array> {
-  const source = await PDFDocument.load(file, {
-    password: '',
-    updateMetadata: false,
-    parseSpeed: ParseSpeeds.Fast,
-  });
+export async function singlePagePdf(source: PDFDocument, frame: PageFrame): Promise<Uint8Array> {
   const original = source.context.lookup(PDFRef.of(frame.ref.num, frame.ref.gen));
   if (!(original instanceof PDFPageLeaf)) throw new Error('The page is not in the file.');
 

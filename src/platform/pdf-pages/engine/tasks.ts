@@ -1,6 +1,7 @@
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import type { TaskInput, TaskName, TaskResult } from '../protocol';
+import { bookmarksOf } from './bookmarks';
 import { encodeCanvas } from './canvas';
 import { faithfulCopy } from './faithful-copy';
 import { paintPage } from './paint-page';
@@ -42,6 +43,8 @@ const TASKS: {
       }),
     );
   },
+
+  bookmarks: async (_, { reading }) => bookmarksOf(await reading.document),
 
   render: (view, work) =>
     withPage(work, view.pageNumber, async (page) => {

@@ -1,0 +1,107 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+
+import { detailsOfSet, type TypedDetails } from '@/domain/drawing-set';
+import { suggestTitle } from '@/domain/drawing-title';
+import type { Id } from '@/domain/records';
+import type { OpenPdf } from '@/platform/pdf-pages/types';
+import { ActionBar } from '@/ui/action-bar';
+import { Button } from '@/ui/button';
+import { goBack } from '@/ui/header';
+import { layout, Row } from '@/ui/layout';
+
+import { useLeaveGuard } from '../forms/use-leave-guard';
+import { useWithinLimit } from '../paywall/use-within-limit';
+import type { DrawingSource } from './drawing-source';
+import { PagePicker } from './page-picker';
+import { SetForm } from './set-form';
+
+interface Props {
+  projectId: Id;
+  source: DrawingSource;
+  pdf: OpenPdf;
+  /** Of the first new drawing in the register. */
+  position: number;
+  firstShown: number;
+  /** One page, by a plain tap. */
+  onChoose: (pageNumber: number) => void;
+}
+
+/** The page picker, and the steps that follow it when several pages are wanted. */
+export function PageSteps({
+  projectId,
+  source,
+  position,
+  onChoose,
+  ...picker
+}: Props): ReactElement {
+  const { pdf } = picker;
+  const fileName = source.file.name;
+  const withinLimit = useWithinLimit();
+  const [step, setStep] = useState<'one' | 'several' | 'details'>('one');
+  const [ticked, setTicked] = useState<ReadonlySet<number>>(new Set());
+  const [typed, setTyped] = useState<TypedDetails>({});
+  const bookmarks = useBookmarks(pdf, step !== 'one');
+  const isSaved = useRef(false);
+  const stepBack = (): void => setStep(step === 'details' ? 'several' : 'one');
+  useLeaveGuard(Object.keys(typed).length > 0, isSaved, step === 'one' ? undefined : stepBack);
+
+  function tick(page: number): void {
+    const next = new Set(ticked);
+    if (!next.delete(page)) next.add(page);
+    setTicked(next);
+  }
+
+  if (step === 'details') {
+    const pages = detailsOfSet(
+      [...ticked].sort((a, b) => a - b),
+      typed,
+      (page, index) => bookmarks[page] ?? suggestTitle(fileName, position + index, page),
+    );
+    const onSaved = (): void => {
+      isSaved.current = true;
+      goBack();
+    };
+    return <SetForm {...{ projectId, source, pdf, pages, typed, onSaved }} onType={setTyped} />;
+  }
+
+  const hasAll = ticked.size === pdf.pageCount;
+  const tickAll = (): void =>
+    setTicked(new Set(Array.from({ length: hasAll ? 0 : pdf.pageCount }, (_, at) => at + 1)));
+  const goOn = (): void =>
+    withinLimit({ limit: 'drawings', projectId, count: ticked.size }, () => setStep('details'));
+  const mode = step === 'one' ? { onChoose } : { onChoose: tick, ticked };
+  return (
+    <PagePicker {...picker} {...mode} fileName={fileName}>
+      <ActionBar>
+        {step === 'one' ? (
+          <Button label="Several pages" icon={ListChecks} onPress={() => setStep('several')} />
+        ) : (
+          <Row style={layout.even}>
+            <Button
+              label={hasAll ? 'Select none' : 'Select all'}
+              onPress={tickAll}
+              style={layout.fill}
+            />
+            <Button
+              kind="main"
+              label="Continue"
+              disabled={ticked.size === 0}
+              onPress={goOn}
+              style={layout.fill}
+            />
+          </Row>
+        )}
+      </ActionBar>
+    </PagePicker>
+  );
+}
+
+function useBookmarks(pdf: OpenPdf, isWanted: boolean): Record<number, string> {
+  const [bookmarks, setBookmarks] = useState<Record<number, string>>({});
+  useEffect(() => {
+    // Without them, the file's name gives the titles.
+    if (isWanted) pdf.bookmarks().then(setBookmarks, () => undefined);
+  }, [pdf, isWanted]);
+  return bookmarks;
+}

@@ -1,0 +1,121 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import type { PageDetails, TypedDetails } from '@/domain/drawing-set';
+import { describeFailure } from '@/domain/failures';
+import type { Id } from '@/domain/records';
+import { countOf, joinParts } from '@/domain/wording';
+import type { OpenPdf } from '@/platform/pdf-pages/types';
+import { ActionBar } from '@/ui/action-bar';
+import { Button } from '@/ui/button';
+import { layout, Stack } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Progress } from '@/ui/progress';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { size, space } from '@/ui/tokens';
+
+import { useStore } from '../store/store-context';
+import { pastPaywall, useAction } from '../store/use-action';
+import type { DrawingSource } from './drawing-source';
+import { importPages } from './import-pages';
+import { SetRow } from './set-row';
+
+interface Props {
+  projectId: Id;
+  source: DrawingSource;
+  pdf: OpenPdf;
+  pages: PageDetails[];
+  typed: TypedDetails;
+  onType: (typed: TypedDetails) => void;
+  onSaved: () => void;
+}
+
+const aboveKeyboard = (props: ScrollViewProps): ReactElement<ScrollViewProps> => (
+  <KeyboardAwareScrollView {...props} bottomOffset={size.mainTarget + 2 * space.xl} />
+);
+
+/** Names several pages, and imports them. Leaving it cancels the work. */
+export function SetForm({
+  projectId,
+  source,
+  pdf,
+  pages,
+  typed,
+  onType,
+  onSaved,
+}: Props): ReactElement {
+  const store = useStore();
+  const [done, setDone] = useState<number | null>(null);
+  const [failure, setFailure] = useState<string>();
+  const work = useRef<AbortController>(null);
+  const cancel = (): void => work.current?.abort();
+  useEffect(() => () => work.current?.abort(), []);
+
+  const save = useAction(async () => {
+    work.current = new AbortController();
+    const watch = { signal: work.current.signal, onProgress: setDone };
+    setFailure(undefined);
+    try {
+      if (await pastPaywall(() => importPages(store, projectId, source, pages, watch)))
+        return onSaved();
+    } catch (error) {
+      if (!watch.signal.aborted) setFailure(describeFailure(error));
+    }
+    setDone(null);
+  });
+
+  return (
+    <Screen
+      title="New drawings"
+      subtitle={joinParts(countOf(pages.length, 'page'), source.file.name)}
+    >
+      {done === null ? (
+        <FlatList
+          data={pages}
+          keyExtractor={({ pageNumber }) => String(pageNumber)}
+          renderItem={({ item }) => (
+            <SetRow
+              pdf={pdf}
+              page={item}
+              typedTitle={typed[item.pageNumber]?.title}
+              onType={(change) =>
+                onType({ ...typed, [item.pageNumber]: { ...typed[item.pageNumber], ...change } })
+              }
+            />
+          )}
+          ListHeaderComponent={
+            <Text variant="small" tone="inkSoft">
+              A number that you type counts on down the pages, and a revision repeats. Check them
+              against each title block.
+            </Text>
+          }
+          renderScrollComponent={aboveKeyboard}
+          initialNumToRender={3}
+          windowSize={5}
+          removeClippedSubviews={false}
+          keyboardShouldPersistTaps="handled"
+          style={layout.fill}
+          contentContainerStyle={[layout.column, layout.padded]}
+        />
+      ) : (
+        <Stack style={[layout.column, layout.padded, styles.waiting]}>
+          <Progress
+            label={`Preparing drawing ${done + 1} of ${pages.length}`}
+            fraction={done / pages.length}
+          />
+          <Text tone="inkSoft">Keep the app open until this is done.</Text>
+        </Stack>
+      )}
+      <ActionBar>
+        <Notice kind="error" message={failure} />
+        {/* Apart from Save, so that a second tap on that cannot cancel. */}
+        {done !== null && <Button label="Cancel" onPress={cancel} />}
+        <Button kind="main" label="Save" isBusy={done !== null} onPress={save} />
+      </ActionBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ waiting: { flex: 1, justifyContent: 'center' } });
