@@ -7,6 +7,7 @@ import { sharedPrefix } from '@/domain/pin-text';
 import type { Drawing, Id, Weld } from '@/domain/records';
 import { countOf } from '@/domain/wording';
 import { layout } from '@/ui/layout';
+import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import { useWithinLimit } from '../paywall/use-within-limit';
 import type { Statuses } from '../statuses/use-statuses';
@@ -17,7 +18,6 @@ import { BROWSE, type MapTools, type Mode } from './modes/mode';
 import { useArranging } from './use-arranging';
 import { useCamera } from './use-camera';
 import { usePlaceQueue } from './use-place-queue';
-import { useSteadyCallback } from './use-steady-callback';
 import { WeldChooser, type Choice } from './weld-chooser';
 
 /** Near enough to tell the joint, far enough to tell where on the sheet it is. */

@@ -7,6 +7,7 @@ import { sheetBox, zoomed, type Stage } from '@/domain/map-view';
 import type { PinPart } from '@/domain/pin-arrangement';
 import { contains, fractionAt, pointOn, type Point } from '@/domain/plane';
 import type { Drawing, Id, Weld } from '@/domain/records';
+import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import type { Statuses } from '../statuses/use-statuses';
 import { PinsLayer } from './pins-layer';
@@ -15,7 +16,6 @@ import type { Camera } from './use-camera';
 import { useMapGestures } from './use-map-gestures';
 import { usePinDrag } from './use-pin-drag';
 import { useSettling } from './use-settling';
-import { useSteadyCallback } from './use-steady-callback';
 import { useWheel } from './use-wheel';
 
 export interface Touch {

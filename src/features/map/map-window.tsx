@@ -7,6 +7,7 @@ import { pinPlace } from '@/domain/pin-arrangement';
 import type { Size } from '@/domain/plane';
 import type { Drawing, Id, Weld } from '@/domain/records';
 import { color, size } from '@/ui/tokens';
+import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import type { Statuses } from '../statuses/use-statuses';
 import { MapBar } from './map-bar';
@@ -14,7 +15,6 @@ import { MapOverlay } from './map-overlay';
 import { MapSurface } from './map-surface';
 import type { Behaviour } from './modes/mode';
 import type { Camera } from './use-camera';
-import { useSteadyCallback } from './use-steady-callback';
 import { ZoomButtons } from './zoom-buttons';
 
 const CROWDED = 'Zoom in to read the weld IDs.';

@@ -12,8 +12,8 @@ import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { layout, Row } from '@/ui/layout';
+import { useSteadyCallback } from '@/ui/use-steady-callback';
 
-import { useSteadyCallback } from '../map/use-steady-callback';
 import { SelectionActions } from '../selection/selection-actions';
 import { useUndoOffer } from '../selection/undo-offer';
 import { useSelection } from '../selection/use-selection';
