@@ -165,6 +165,37 @@ CREATE TABLE `reports` (
 );
 --> statement-breakpoint
 CREATE INDEX `reports_by_project` ON `reports` (`projectId`);--> statement-breakpoint
+CREATE TABLE `revision_pins` (
+	`revisionId` text NOT NULL,
+	`weldId` text NOT NULL,
+	`pinX` real,
+	`pinY` real,
+	`balloonX` real,
+	`balloonY` real,
+	PRIMARY KEY(`revisionId`, `weldId`),
+	FOREIGN KEY (`revisionId`) REFERENCES `revisions`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`weldId`) REFERENCES `welds`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `revision_pins_by_weld` ON `revision_pins` (`weldId`);--> statement-breakpoint
+CREATE TABLE `revisions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`drawingId` text NOT NULL,
+	`sequence` integer NOT NULL,
+	`revision` text,
+	`imagePath` text NOT NULL,
+	`thumbnailPath` text NOT NULL,
+	`pdfPath` text,
+	`widthPx` integer NOT NULL,
+	`heightPx` integer NOT NULL,
+	`sourceType` text NOT NULL,
+	`sourcePage` integer,
+	`endedAt` text NOT NULL,
+	`toNext` text,
+	FOREIGN KEY (`drawingId`) REFERENCES `drawings`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `revisions_by_drawing` ON `revisions` (`drawingId`,`sequence`);--> statement-breakpoint
 CREATE TABLE `status_labels` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

@@ -9,6 +9,7 @@ import {
   type AnySQLiteColumn,
 } from 'drizzle-orm/sqlite-core';
 
+import type { Alignment } from '@/domain/alignment';
 import type { Simulation } from '@/domain/entitlement';
 import type { Mark } from '@/domain/markup';
 import type { Id, MethodResult, Repair, Welder } from '@/domain/records';
@@ -50,6 +51,16 @@ export const projects = sqliteTable('projects', {
   changeCount: integer().notNull().default(0),
 });
 
+const sheetColumns = {
+  imagePath: text().notNull(),
+  thumbnailPath: text().notNull(),
+  pdfPath: text(),
+  widthPx: integer().notNull(),
+  heightPx: integer().notNull(),
+  sourceType: text({ enum: ['image', 'pdfPage'] }).notNull(),
+  sourcePage: integer(),
+};
+
 export const drawings = sqliteTable(
   'drawings',
   {
@@ -60,13 +71,7 @@ export const drawings = sqliteTable(
     title: text().notNull(),
     number: text(),
     revision: text(),
-    imagePath: text().notNull(),
-    thumbnailPath: text().notNull(),
-    pdfPath: text(),
-    widthPx: integer().notNull(),
-    heightPx: integer().notNull(),
-    sourceType: text({ enum: ['image', 'pdfPage'] }).notNull(),
-    sourcePage: integer(),
+    ...sheetColumns,
     sortOrder: integer().notNull(),
   },
   (table) => [index('drawings_by_project').on(table.projectId, table.sortOrder)],
@@ -140,6 +145,44 @@ export const welds = sqliteTable(
     index('welds_by_replaced').on(table.replacesId),
     index('welds_in_order').on(table.projectId, table.sortKey),
     index('welds_by_drawing').on(table.drawingId, table.sortKey),
+  ],
+);
+
+/** The sheets that a drawing no longer shows: see `PastRevision`. */
+export const revisions = sqliteTable(
+  'revisions',
+  {
+    id: text().primaryKey(),
+    drawingId: text()
+      .notNull()
+      .references(() => drawings.id, CASCADE),
+    sequence: integer().notNull(),
+    revision: text(),
+    ...sheetColumns,
+    endedAt: text().notNull(),
+    toNext: text(JSON_TEXT).$type<Alignment>(),
+  },
+  (table) => [index('revisions_by_drawing').on(table.drawingId, table.sequence)],
+);
+
+/** Where each pin was when its revision ended. */
+export const revisionPins = sqliteTable(
+  'revision_pins',
+  {
+    revisionId: text()
+      .notNull()
+      .references(() => revisions.id, CASCADE),
+    weldId: text()
+      .notNull()
+      .references(() => welds.id, CASCADE),
+    pinX: real(),
+    pinY: real(),
+    balloonX: real(),
+    balloonY: real(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.revisionId, table.weldId] }),
+    index('revision_pins_by_weld').on(table.weldId),
   ],
 );
 
@@ -286,6 +329,9 @@ export const FILE_COLUMNS = [
   drawings.imagePath,
   drawings.thumbnailPath,
   drawings.pdfPath,
+  revisions.imagePath,
+  revisions.thumbnailPath,
+  revisions.pdfPath,
   photos.path,
   photos.smallPath,
   reports.pdfPath,

@@ -1,0 +1,222 @@
+import fc from 'fast-check';
+
+import { carry, type PointMatch } from '@/domain/alignment';
+import { FreeLimitReached } from '@/domain/free-limits';
+import { arrangementOf } from '@/domain/pin-arrangement';
+import type { Sheet } from '@/domain/records';
+import { alignmentToCurrent, nextRevision } from '@/domain/revisions';
+
+import {
+  addSmallDrawing,
+  entryValues,
+  openSmallJob,
+  weldValues,
+} from '../../../test-support/small-job';
+import { getDrawing } from '../queries/drawings';
+import { getEntry } from '../queries/entries';
+import { listPastRevisions, listWeldsOnRevision } from '../queries/revisions';
+import { getWeld } from '../queries/welds';
+import { discardStaged, stageFile } from '../staged-files';
+import { deleteDrawing } from './drawings';
+import { addEntry } from './entries';
+import { addRevision, deleteRevision, revertTo } from './revisions';
+import { arrangePin, createWeld, deleteWeld, placePin, updateWeld } from './welds';
+
+const shift = (x: number): PointMatch => [
+  { from: { x: 0.25, y: 0.25 }, to: { x: 0.25 + x, y: 0.25 } },
+  { from: { x: 0.5, y: 0.75 }, to: { x: 0.5 + x, y: 0.75 } },
+];
+
+async function openJob() {
+  const job = await openSmallJob();
+  const { store, projectId, drawingId } = job;
+  const past = () => store.read((db) => listPastRevisions(db, drawingId));
+  return {
+    ...job,
+    past,
+    drawing: async () => (await store.read((db) => getDrawing(db, drawingId)))!,
+    placeOf: async (id: string) => arrangementOf((await store.read((db) => getWeld(db, id)))!),
+    addWeld: (code: string, pin?: { x: number; y: number }) =>
+      createWeld(store, projectId, weldValues({ code, drawingId }), pin),
+    revert: async () => revertTo(store, (await past()).findLast(({ toNext }) => toNext)!.id),
+    /** Lets go of the staged files afterwards, as the screen does. */
+    async revise(revision: string, match: PointMatch | null = null) {
+      const stage = (type: string) => stageFile(store, 'drawings', type, Uint8Array.of(1));
+      const files = {
+        imagePath: await stage('png'),
+        thumbnailPath: await stage('jpg'),
+        pdfPath: await stage('pdf'),
+      };
+      const sheet: Sheet = {
+        ...files,
+        widthPx: 8,
+        heightPx: 6,
+        sourceType: 'pdfPage',
+        sourcePage: 2,
+      };
+      await addRevision(store, drawingId, sheet, { revision }, match).finally(() =>
+        discardStaged(store, Object.values(files)),
+      );
+      return sheet;
+    },
+  };
+}
+
+test('a revision keeps every weld: pins and balloons follow, and what falls off waits', async () => {
+  const { store, weldId, addWeld, revise, placeOf, drawing, past } = await openJob();
+  await arrangePin(store, weldId, { pin: { x: 0.25, y: 0.5 }, balloon: { x: 0.5, y: 0.25 } });
+  const edge = await addWeld('W-002', { x: 0.875, y: 0.5 });
+  const unplaced = await addWeld('W-003');
+  const before = await drawing();
+
+  const sheet = await revise('B', shift(0.25));
+
+  expect(await drawing()).toEqual({ ...before, ...sheet, revision: 'B' });
+  expect(await placeOf(weldId)).toEqual({ pin: { x: 0.5, y: 0.5 }, balloon: { x: 0.75, y: 0.25 } });
+  expect((await placeOf(edge)).pin).toBeNull();
+  expect((await placeOf(unplaced)).pin).toBeNull();
+  const [first] = await past();
+  expect(first).toMatchObject({ revision: 'A', imagePath: before.imagePath, widthPx: 4 });
+  expect(store.storedPaths()).toContain(before.imagePath);
+  expect(await store.read((db) => listWeldsOnRevision(db, first!.id))).toMatchObject([
+    { code: 'W-001', pinX: 0.25, balloonX: 0.5 },
+    { code: 'W-002', pinX: 0.875 },
+  ]);
+});
+
+test('a revert returns old pins exactly, and carries back those placed since', async () => {
+  const { store, weldId, addWeld, revise, revert, placeOf, drawing } = await openJob();
+  const edge = await addWeld('W-002', { x: 0.875, y: 0.5 });
+  const before = await drawing();
+  await revise('B', shift(0.25));
+  await placePin(store, weldId, { x: 0.9, y: 0.9 });
+  const added = await addWeld('W-003', { x: 0.75, y: 0.25 });
+  const outside = await addWeld('W-004', { x: 0.125, y: 0.25 });
+
+  await revert();
+
+  expect(await drawing()).toEqual(before);
+  expect((await placeOf(weldId)).pin).toEqual({ x: 0.25, y: 0.5 });
+  expect((await placeOf(edge)).pin).toEqual({ x: 0.875, y: 0.5 });
+  expect((await placeOf(added)).pin).toEqual({ x: 0.5, y: 0.25 });
+  expect((await placeOf(outside)).pin).toBeNull();
+});
+
+test('any pin returns to the last digit, after any two revisions are reverted', async () => {
+  const { store, weldId, revise, revert, placeOf } = await openJob();
+  const fraction = fc.noBias(fc.integer({ min: 0, max: 99991 })).map((step) => step / 99991);
+  const point = fc.record({ x: fraction, y: fraction });
+  await fc.assert(
+    fc.asyncProperty(point, point, fraction, async (pin, balloon, far) => {
+      await arrangePin(store, weldId, { pin, balloon });
+      await revise('B', [shift(far / 3)[0], shift(0.1)[1]]);
+      await revise('C', shift(-far / 5));
+      await revert();
+      await revert();
+      expect(await placeOf(weldId)).toEqual({ pin, balloon });
+    }),
+    { seed: 6, numRuns: 25 },
+  );
+});
+
+test('a revert leaves alone a weld that has gone to another drawing, or was deleted', async () => {
+  const { store, projectId, weldId, addWeld, revise, revert, placeOf } = await openJob();
+  const deleted = await addWeld('W-002', { x: 0.1, y: 0.1 });
+  await revise('B');
+  await updateWeld(
+    store,
+    weldId,
+    weldValues({ drawingId: await addSmallDrawing(store, projectId) }),
+  );
+  await placePin(store, weldId, { x: 0.75, y: 0.75 });
+  await deleteWeld(store, deleted);
+  await revert();
+  expect((await placeOf(weldId)).pin).toEqual({ x: 0.75, y: 0.75 });
+});
+
+test('entries keep their revision, and a reverted sheet with an entry is never lost', async () => {
+  const { store, weldId, revise, revert, past } = await openJob();
+  const inspect = () => addEntry(store, weldId, entryValues());
+  const ids = [await inspect()];
+  const sheet = await revise('B');
+  ids.push(await inspect());
+  await revert();
+  ids.push(await inspect());
+
+  const saved = await Promise.all(ids.map((id) => store.read((db) => getEntry(db, id))));
+  expect(saved.map((entry) => entry?.drawingRevision)).toEqual(['A', 'B', 'A']);
+  const [reverted] = await past();
+  expect(reverted).toMatchObject({ ...sheet, revision: 'B', toNext: null });
+  await expect(deleteRevision(store, reverted!.id)).rejects.toThrow('part of the record');
+  expect(store.storedPaths()).toEqual(expect.arrayContaining([sheet.imagePath, sheet.pdfPath]));
+});
+
+test('a sheet added by mistake can be deleted once reverted, and a superseded one cannot', async () => {
+  const { store, revise, revert, past } = await openJob();
+  const files = store.storedPaths();
+  await revise('B');
+  await expect(deleteRevision(store, (await past())[0]!.id)).rejects.toThrow('part of the record');
+  await revert();
+  await deleteRevision(store, (await past())[0]!.id);
+  expect(store.storedPaths()).toEqual(files);
+});
+
+test('revisions go back one at a time, and the first lines up with the last', async () => {
+  const { store, weldId, revise, past, placeOf } = await openJob();
+  await revise('B', shift(0.25));
+  await revise('C', shift(0.125));
+  const all = await past();
+  expect(carry(alignmentToCurrent(all[0]!, all), { x: 0.25, y: 0.5 })).toEqual(
+    (await placeOf(weldId)).pin,
+  );
+  await expect(revertTo(store, all[0]!.id)).rejects.toThrow('Only the latest');
+  await revertTo(store, all[1]!.id);
+  await expect(revertTo(store, all[1]!.id)).rejects.toThrow('no longer exists');
+});
+
+test('a revision that is refused, or fails halfway, leaves nothing behind', async () => {
+  const { store, weldId, revise, past, drawing, placeOf } = await openJob();
+  const state = async () => [
+    await drawing(),
+    await past(),
+    await placeOf(weldId),
+    store.storedPaths(),
+  ];
+  const before = await state();
+  await expect(revise(' a ')).rejects.toThrow('already has revision A');
+  await expect(revise('')).rejects.toThrow('Enter the revision');
+  await expect(revise('B', [shift(0)[0], shift(0.01)[0]])).rejects.toThrow('too close');
+  await expect(revise('B', shift(NaN))).rejects.toThrow('number');
+  store.sqlite.exec(
+    `CREATE TEMP TRIGGER full BEFORE UPDATE ON welds BEGIN SELECT RAISE(ABORT, 'full'); END`,
+  );
+  await expect(revise('B', shift(0.25))).rejects.toThrow('UPDATE "welds"');
+  expect(await state()).toEqual(before);
+});
+
+test('revisions do not count against the free limit on drawings', async () => {
+  const { store, projectId, revise, drawing } = await openJob();
+  await revise('B');
+  await addSmallDrawing(store, projectId);
+  await expect(addSmallDrawing(store, projectId)).rejects.toThrow(FreeLimitReached);
+  await revise('C');
+  expect((await drawing()).revision).toBe('C');
+});
+
+test('deleting a drawing removes the files of all its revisions', async () => {
+  const { store, drawingId, revise, revert } = await openJob();
+  await revise('B');
+  await revise('C');
+  await revert();
+  await deleteDrawing(store, drawingId);
+  expect(store.storedPaths()).toEqual([]);
+});
+
+test.each([
+  ['A', 'B'],
+  ['Z', 'AA'],
+  ['0', '1'],
+  ['P09', 'P10'],
+  ['R1', 'R2'],
+  [null, 'A'],
+])('after revision %s comes %s', (revision, next) => expect(nextRevision({ revision })).toBe(next));

@@ -1,0 +1,65 @@
+import { chained, UNMOVED, type Alignment } from './alignment';
+import { dayOf, formatDate, type Instant } from './dates';
+import type { Drawing, Entry, Id, Sheet } from './records';
+import { nextWeldId, weldIdKey } from './weld-ids';
+
+/** A sheet that its drawing no longer shows. The current one is in the drawing's own record. */
+export interface PastRevision extends Sheet {
+  id: Id;
+  drawingId: Id;
+  /** The order in which a drawing's sheets stopped being current. */
+  sequence: number;
+  revision: string | null;
+  endedAt: Instant;
+  /** Onto the revision that superseded it. Null for one that was reverted. */
+  toNext: Alignment | null;
+}
+
+type Labelled = Pick<Drawing, 'revision'>;
+
+export const isSuperseded = (past: PastRevision): past is PastRevision & { toNext: Alignment } =>
+  past.toNext !== null;
+
+export function sheetOf(source: Sheet): Sheet {
+  const { imagePath, thumbnailPath, pdfPath, widthPx, heightPx, sourceType, sourcePage } = source;
+  return { imagePath, thumbnailPath, pdfPath, widthPx, heightPx, sourceType, sourcePage };
+}
+
+export const revisionName = ({ revision }: Labelled): string =>
+  revision ? `Rev ${revision}` : 'Unmarked';
+
+/** `superseded 6 Jan 2027` */
+export const revisionFate = (past: PastRevision): string =>
+  `${isSuperseded(past) ? 'superseded' : 'reverted'} ${formatDate(dayOf(past.endedAt))}`;
+
+/** A → B, 0 → 1, P09 → P10: revisions count up as weld IDs do. */
+export const nextRevision = ({ revision }: Labelled): string =>
+  revision ? nextWeldId(revision, []) : 'A';
+
+/** Entries name a revision by its label, so two that stand may not share one. */
+export function takenLabelError(
+  label: string,
+  drawing: Labelled,
+  past: readonly PastRevision[],
+): string | null {
+  const twin = [drawing, ...past.filter(isSuperseded)].find(
+    ({ revision }) => revision !== null && weldIdKey(revision) === weldIdKey(label),
+  );
+  return twin ? `This drawing already has revision ${twin.revision}. Enter another.` : null;
+}
+
+/** From a superseded revision onto the current one, through all between. `all` is oldest first. */
+export function alignmentToCurrent(from: PastRevision, all: readonly PastRevision[]): Alignment {
+  return all
+    .filter(isSuperseded)
+    .filter(({ sequence }) => sequence >= from.sequence)
+    .reduce((so, { toNext }) => chained(so, toNext), UNMOVED);
+}
+
+/** A reverted sheet is part of the record only if an entry was made on it. */
+export function isOnRecord(
+  past: PastRevision,
+  entries: readonly Pick<Entry, 'drawingRevision'>[],
+): boolean {
+  return isSuperseded(past) || entries.some((entry) => entry.drawingRevision === past.revision);
+}
