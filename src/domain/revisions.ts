@@ -32,6 +32,12 @@ export const revisionName = ({ revision }: Labelled): string =>
 export const revisionFate = (past: PastRevision): string =>
   `${isSuperseded(past) ? 'superseded' : 'reverted'} ${formatDate(dayOf(past.endedAt))}`;
 
+/** `Supersedes Rev B, Rev A`; null for a drawing's first sheet. */
+export function earlierRevisions(past: readonly PastRevision[]): string | null {
+  const names = past.filter(isSuperseded).map(revisionName).reverse();
+  return names.length > 0 ? `Supersedes ${names.join(', ')}` : null;
+}
+
 /** A → B, 0 → 1, P09 → P10: revisions count up as weld IDs do. */
 export const nextRevision = ({ revision }: Labelled): string =>
   revision ? nextWeldId(revision, []) : 'A';

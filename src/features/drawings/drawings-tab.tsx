@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { listDrawings } from '@/data/queries/drawings';
+import { listProjectRevisions } from '@/data/queries/revisions';
 import type { Project } from '@/domain/records';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
@@ -19,6 +20,7 @@ import { ImportAction } from './import-action';
 /** The drawing register. */
 export function DrawingsTab({ project }: { project: Project }): ReactElement {
   const drawings = useRead(listDrawings, project.id);
+  const past = useRead(listProjectRevisions, project.id) ?? [];
   const [isOrdering, setOrdering] = useState(false);
   if (drawings && isOrdering)
     return <DrawingOrder drawings={drawings} onDone={() => setOrdering(false)} />;
@@ -26,7 +28,9 @@ export function DrawingsTab({ project }: { project: Project }): ReactElement {
     <>
       <FlatList
         data={drawings}
-        renderItem={({ item }) => <DrawingRow drawing={item} />}
+        renderItem={({ item }) => (
+          <DrawingRow drawing={item} past={past.filter(({ drawingId }) => drawingId === item.id)} />
+        )}
         style={layout.fill}
         contentContainerStyle={layout.column}
         ListHeaderComponent={<OverviewLink projectId={project.id} />}

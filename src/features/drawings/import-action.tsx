@@ -1,70 +1,18 @@
-import { router } from 'expo-router';
-import Camera from 'lucide-react-native/icons/camera';
-import FileText from 'lucide-react-native/icons/file-text';
-import Images from 'lucide-react-native/icons/images';
-import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { describeFailure } from '@/domain/failures';
 import type { Id } from '@/domain/records';
-import { ask, type Answer } from '@/ui/ask';
-import { Button } from '@/ui/button';
-import { Notice } from '@/ui/notice';
-import { Progress } from '@/ui/progress';
 
 import { useWithinLimit } from '../paywall/use-within-limit';
-import { openSource, pickDrawingFile, type DrawingOrigin } from './drawing-source';
-import { handOver } from './handed-source';
+import { SourceButton } from './source-button';
 
-const ORIGINS: Answer<DrawingOrigin>[] = [
-  { value: 'library', label: 'Photo library', icon: Images },
-  { value: 'camera', label: 'Camera', icon: Camera },
-  { value: 'pdf', label: 'PDF file', icon: FileText },
-];
-
-/** The Import drawing button, and in its place the progress of opening the file. */
 export function ImportAction({ projectId }: { projectId: Id }): ReactElement {
   const withinLimit = useWithinLimit();
-  const [opening, setOpening] = useState<AbortController>();
-  const [failure, setFailure] = useState<string>();
-  useEffect(() => () => opening?.abort(), [opening]);
-
-  async function pickAndOpen(origin: DrawingOrigin): Promise<void> {
-    const controller = new AbortController();
-    try {
-      const file = await pickDrawingFile(origin);
-      if (!file) return;
-      setOpening(controller);
-      handOver(await openSource(origin, file, controller.signal));
-      router.push(`/projects/${projectId}/import`);
-    } catch (error) {
-      if (!controller.signal.aborted) setFailure(describeFailure(error));
-    } finally {
-      setOpening((current) => (current === controller ? undefined : current));
-    }
-  }
-
-  async function start(): Promise<void> {
-    setFailure(undefined);
-    const origin = await ask({ title: 'Import a drawing from', answers: ORIGINS });
-    // Not awaited: a browser may never say that its picker was closed.
-    if (origin) void pickAndOpen(origin);
-  }
-
-  return opening ? (
-    <>
-      <Progress label="Opening the file" />
-      <Button label="Cancel" onPress={() => setOpening(undefined)} />
-    </>
-  ) : (
-    <>
-      <Notice kind="error" message={failure} />
-      <Button
-        kind="main"
-        icon={Plus}
-        label="Import drawing"
-        onPress={() => withinLimit({ limit: 'drawings', projectId }, start)}
-      />
-    </>
+  return (
+    <SourceButton
+      label="Import drawing"
+      question="Import a drawing from"
+      next={`/projects/${projectId}/import`}
+      gate={(start) => withinLimit({ limit: 'drawings', projectId }, start)}
+    />
   );
 }

@@ -1,4 +1,5 @@
 import { router, Stack, useLocalSearchParams } from 'expo-router';
+import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -16,9 +17,7 @@ import { useStatuses } from '../statuses/use-statuses';
 import { useRead } from '../store/use-read';
 import { WeldPanel } from '../welds/weld-panel';
 import { DrawingMap } from './drawing-map';
-
-/** From iOS 26 a swipe anywhere goes back, which on a map is a pan. */
-const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+import { EDGE_SWIPE_ONLY } from './edge-swipe';
 
 export function MapScreen(): ReactElement {
   const { drawingId, show, place, queue } = useLocalSearchParams<{
@@ -40,17 +39,26 @@ export function MapScreen(): ReactElement {
       title={drawing.title}
       subtitle={drawingReference(drawing)}
       actions={
-        <IconButton
-          label="Edit drawing"
-          icon={Pencil}
-          onPress={() => router.push(`/drawings/${drawingId}/edit`)}
-        />
+        <>
+          <IconButton
+            label="Revisions"
+            icon={Layers}
+            onPress={() => router.navigate(`/drawings/${drawingId}/revisions`)}
+          />
+          <IconButton
+            label="Edit drawing"
+            icon={Pencil}
+            onPress={() => router.push(`/drawings/${drawingId}/edit`)}
+          />
+        </>
       }
     >
       <Stack.Screen options={EDGE_SWIPE_ONLY} />
       <View style={styles.sideBySide}>
         {welds && statuses && (
           <DrawingMap
+            // Moves to undo, and the view, mean nothing on another revision.
+            key={drawing.imagePath}
             drawing={drawing}
             storedWelds={welds}
             statuses={statuses}

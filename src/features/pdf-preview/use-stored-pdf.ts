@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
 
-import { describeFailure, Refusal } from '@/domain/failures';
+import { describeFailure } from '@/domain/failures';
 import type { StoredPath } from '@/domain/records';
 import { openPdf } from '@/platform/pdf-pages';
 import type { OpenPdf, Size } from '@/platform/pdf-pages/types';
 
 import { useStore } from '../store/store-context';
+import { storedSource } from '../store/stored-source';
 
 type Opened = { pdf: OpenPdf; pages: Size[] } | { failure: string };
 
@@ -17,11 +18,7 @@ export function useStoredPdf(path: StoredPath): Opened | undefined {
     const controller = new AbortController();
     const { signal } = controller;
     async function open(): Promise<Opened> {
-      const size = await files.size(path);
-      if (size === null) throw new Refusal('This file is no longer on this device.');
-      const readRange = (start: number, end: number): Promise<Uint8Array> =>
-        files.readRange(path, start, end);
-      const pdf = await openPdf({ size, readRange }, { signal });
+      const pdf = await openPdf(await storedSource(files, path), { signal });
       if (signal.aborted) pdf.close();
       else signal.addEventListener('abort', pdf.close);
       return { pdf, pages: await pdf.measure() };

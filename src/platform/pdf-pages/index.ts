@@ -1,7 +1,7 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import { dispatcher, EngineLost, type JobOptions } from './dispatcher';
-import type { ByteSource, OpenPdf, Output, Watch } from './types';
+import type { ByteSource, Comparison, OpenPdf, Output, Watch } from './types';
 
 const writingTo = ({ write, ...watch }: Output): JobOptions => ({
   ...watch,
@@ -36,4 +36,25 @@ export async function openPdf(source: ByteSource, watch?: Watch): Promise<OpenPd
     close();
     throw error;
   }
+}
+
+/** Writes a PNG of two pictures' differences. Gives the indexes of the spots where much changed. */
+export function comparePictures(
+  older: ByteSource,
+  newer: ByteSource,
+  comparison: Comparison,
+  output: Output,
+): Promise<number[]> {
+  const olderBytes = older.size;
+  // A job has one source. The engine reads each picture apart, so no range spans both.
+  const id = dispatcher.attach({
+    size: olderBytes + newer.size,
+    readRange: (start, end) =>
+      start < olderBytes
+        ? older.readRange(start, end)
+        : newer.readRange(start - olderBytes, end - olderBytes),
+  });
+  return dispatcher
+    .run(id, 'compare', { ...comparison, olderBytes }, writingTo(output))
+    .finally(() => dispatcher.detach(id));
 }

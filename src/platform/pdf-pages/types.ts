@@ -1,3 +1,6 @@
+import type { Alignment } from '@/domain/alignment';
+import type { Point } from '@/domain/plane';
+
 import type { FileWriter, PickedFile } from '../files/types';
 
 /** Anything that can be read in parts: a picked file, or one in the file store. */
@@ -53,4 +56,17 @@ export interface OpenPdf {
    */
   extract(pageNumber: number, output: Output): Promise<boolean>;
   close(): void;
+}
+
+/** How to lay an older sheet's picture over a newer one's. */
+export interface Comparison {
+  alignment: Alignment;
+  /** Of the picture that is made, in pixels. It has the newer sheet's shape. */
+  longestSide: number;
+  /** How many pixels a line may be out and still be the same line. */
+  slack: number;
+  /** As `#RRGGBB`. */
+  colors: { removed: string; added: string };
+  /** Fractions of the newer sheet to report on. */
+  spots: Point[];
 }

@@ -3,6 +3,7 @@ import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { TaskInput, TaskName, TaskResult } from '../protocol';
 import { bookmarksOf } from './bookmarks';
 import { encodeCanvas } from './canvas';
+import { compare } from './compare';
 import { faithfulCopy } from './faithful-copy';
 import { paintPage } from './paint-page';
 import type { Reading } from './reading';
@@ -62,6 +63,8 @@ const TASKS: {
       if (copy) await work.send(copy);
       return copy !== null;
     }),
+
+  compare,
 };
 
 export function runTask<Name extends TaskName>(

@@ -1,0 +1,1 @@
+export { PastRevisionScreen as default } from '@/features/revisions/past-revision-screen';

@@ -1,0 +1,1 @@
+export { RevisionsScreen as default } from '@/features/revisions/revisions-screen';

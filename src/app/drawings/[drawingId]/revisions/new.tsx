@@ -1,0 +1,1 @@
+export { NewRevisionScreen as default } from '@/features/revisions/new-revision-screen';

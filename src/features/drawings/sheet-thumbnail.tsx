@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Sheet } from '@/domain/records';
+import { color } from '@/ui/tokens';
+
+import { StoredImage } from '../store/stored-image';
+
+export function SheetThumbnail({ sheet }: { sheet: Sheet }): ReactElement {
+  return (
+    <StoredImage path={sheet.thumbnailPath} alt="" contentFit="contain" style={styles.thumbnail} />
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: {
+    width: 96,
+    height: 72,
+    borderWidth: 1,
+    borderColor: color.border,
+    backgroundColor: color.ground,
+  },
+});

@@ -1,0 +1,76 @@
+import { router, type Href } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import Images from 'lucide-react-native/icons/images';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { describeFailure } from '@/domain/failures';
+import { ask, type Answer } from '@/ui/ask';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { Progress } from '@/ui/progress';
+
+import { openSource, pickDrawingFile, type DrawingOrigin } from './drawing-source';
+import { handOver } from './handed-source';
+
+const ORIGINS: Answer<DrawingOrigin>[] = [
+  { value: 'library', label: 'Photo library', icon: Images },
+  { value: 'camera', label: 'Camera', icon: Camera },
+  { value: 'pdf', label: 'PDF file', icon: FileText },
+];
+
+interface Props {
+  label: string;
+  question: string;
+  /** The screen that is handed the file. */
+  next: Href;
+  /** Decides whether to start at all. */
+  gate?: (start: () => Promise<void>) => void;
+}
+
+/** A button that picks a sheet's file, and in its place the progress of opening it. */
+export function SourceButton({ label, question, next, gate }: Props): ReactElement {
+  const [opening, setOpening] = useState<AbortController>();
+  const [failure, setFailure] = useState<string>();
+  useEffect(() => () => opening?.abort(), [opening]);
+
+  async function pickAndOpen(origin: DrawingOrigin): Promise<void> {
+    const controller = new AbortController();
+    try {
+      const file = await pickDrawingFile(origin);
+      if (!file) return;
+      setOpening(controller);
+      handOver(await openSource(origin, file, controller.signal));
+      router.push(next);
+    } catch (error) {
+      if (!controller.signal.aborted) setFailure(describeFailure(error));
+    } finally {
+      setOpening((current) => (current === controller ? undefined : current));
+    }
+  }
+
+  async function start(): Promise<void> {
+    setFailure(undefined);
+    const origin = await ask({ title: question, answers: ORIGINS });
+    // Not awaited: a browser may never say that its picker was closed.
+    if (origin) void pickAndOpen(origin);
+  }
+
+  return opening ? (
+    <>
+      <Progress label="Opening the file" />
+      <Button label="Cancel" onPress={() => setOpening(undefined)} />
+    </>
+  ) : (
+    <>
+      <Notice kind="error" message={failure} />
+      <Button
+        kind="main"
+        icon={Plus}
+        label={label}
+        onPress={() => (gate ? gate(start) : start())}
+      />
+    </>
+  );
+}

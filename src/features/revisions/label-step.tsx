@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { FormProvider, type UseFormReturn } from 'react-hook-form';
+
+import type { RevisionInput } from '@/domain/inputs/revision-input';
+import type { Drawing } from '@/domain/records';
+import { drawingReference, joinParts } from '@/domain/wording';
+import { Button } from '@/ui/button';
+import { goBack } from '@/ui/header';
+import { Screen } from '@/ui/screen';
+import { ScrollBody } from '@/ui/scroll-body';
+
+import { SheetPreview, SheetUnderWay } from '../drawings/sheet-preview';
+import type { Staging } from '../drawings/use-staged-sheet';
+import { FormText } from '../forms/form-fields';
+import { useAction } from '../store/use-action';
+
+interface Props {
+  drawing: Drawing;
+  form: UseFormReturn<RevisionInput>;
+  staging: Staging;
+  onContinue: (values: RevisionInput) => Promise<void>;
+}
+
+export function LabelStep({ drawing, form, staging, onContinue }: Props): ReactElement {
+  const goOn = useAction(() => form.handleSubmit(onContinue)());
+  return (
+    <FormProvider {...form}>
+      <Screen title="New revision" subtitle={joinParts(drawing.title, drawingReference(drawing))}>
+        <ScrollBody actions={<Button kind="main" label="Continue" onPress={() => goOn()} />}>
+          {staging.sheet ? (
+            <SheetPreview sheet={staging.sheet} />
+          ) : (
+            <SheetUnderWay {...staging} onCancel={goBack} />
+          )}
+          <FormText name="revision" label="Revision" isCode selectTextOnFocus />
+        </ScrollBody>
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,59 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { getDrawing } from '@/data/queries/drawings';
+import { listPastRevisions } from '@/data/queries/revisions';
+import { listWeldsOnDrawing } from '@/data/queries/welds';
+import { revisionInput } from '@/domain/inputs/revision-input';
+import { nextRevision, type PastRevision } from '@/domain/revisions';
+
+import type { DrawingSource } from '../drawings/drawing-source';
+import { useHandedSource } from '../drawings/handed-source';
+import { PagePicker } from '../drawings/page-picker';
+import { useCheckedForm } from '../forms/use-checked-form';
+import { AbsentScreen } from '../shell/absent-screen';
+import { useRead } from '../store/use-read';
+import { RevisionSteps } from './revision-steps';
+import type { ShownSheet } from './sheet-view';
+
+export function NewRevisionScreen(): ReactElement {
+  const { drawingId } = useLocalSearchParams<{ drawingId: string }>();
+  const source = useHandedSource();
+  const drawing = useRead(getDrawing, drawingId);
+  const welds = useRead(listWeldsOnDrawing, drawingId);
+  const past = useRead(listPastRevisions, drawingId);
+  if (!source) return <Redirect href={`/drawings/${drawingId}/revisions`} />;
+  if (!drawing || !welds || !past)
+    return <AbsentScreen noun="drawing" record={drawing && undefined} />;
+  return <PageChoice current={{ drawing, welds }} past={past} source={source} />;
+}
+
+interface Props {
+  current: ShownSheet;
+  past: PastRevision[];
+  source: DrawingSource;
+}
+
+function PageChoice({ current, past, source }: Props): ReactElement {
+  // Saving changes the drawing while this screen still shows, and would start another comparison.
+  const [older] = useState(current);
+  const { file, pdf } = source;
+  const pageCount = pdf?.pageCount ?? 1;
+  const [pageNumber, setPageNumber] = useState(Math.min(pageCount, older.drawing.sourcePage ?? 1));
+  const [isChoosing, setChoosing] = useState(pageCount > 1);
+  const form = useCheckedForm(revisionInput, { revision: nextRevision(older.drawing) });
+
+  function choose(page: number): void {
+    setPageNumber(page);
+    setChoosing(false);
+  }
+
+  return pdf && isChoosing ? (
+    <PagePicker pdf={pdf} fileName={file.name} firstShown={pageNumber} onChoose={choose} />
+  ) : (
+    <RevisionSteps
+      {...{ older, past, source, pageNumber, form }}
+      onOtherPage={pageCount > 1 ? () => setChoosing(true) : undefined}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+
+import { getDrawing } from '@/data/queries/drawings';
+import { listPastRevisions, listWeldsOnRevision } from '@/data/queries/revisions';
+import { listWeldsOnDrawing } from '@/data/queries/welds';
+import {
+  alignmentToCurrent,
+  isSuperseded,
+  revisionFate,
+  revisionName,
+  sheetOf,
+  type PastRevision,
+} from '@/domain/revisions';
+import { Button } from '@/ui/button';
+import { goBack } from '@/ui/header';
+import { layout } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+
+import { useCamera } from '../map/use-camera';
+import { AbsentScreen } from '../shell/absent-screen';
+import { useRead } from '../store/use-read';
+import { SheetComparison } from './sheet-comparison';
+import { ONLY_LOOKING, SheetView, type ShownSheet } from './sheet-view';
+import { useDifferences } from './use-differences';
+
+const DONE = <Button kind="main" label="Done" style={layout.fill} onPress={goBack} />;
+
+export function PastRevisionScreen(): ReactElement {
+  const { drawingId, revisionId } = useLocalSearchParams<{
+    drawingId: string;
+    revisionId: string;
+  }>();
+  const drawing = useRead(getDrawing, drawingId);
+  const welds = useRead(listWeldsOnDrawing, drawingId);
+  const all = useRead(listPastRevisions, drawingId);
+  const weldsThen = useRead(listWeldsOnRevision, revisionId);
+  const past = all && (all.find(({ id }) => id === revisionId) ?? null);
+  if (!drawing || !welds || !all || !past || !weldsThen) {
+    return <AbsentScreen noun="revision" record={past && undefined} />;
+  }
+  const then = {
+    drawing: { ...drawing, ...sheetOf(past), revision: past.revision },
+    welds: weldsThen,
+  };
+  return (
+    <Screen title={drawing.title} subtitle={`${revisionName(past)}, ${revisionFate(past)}`}>
+      <Notice
+        message={`${revisionName(past)} is not the current sheet. Its pins are where they were, with today’s statuses.`}
+      />
+      {isSuperseded(past) ? (
+        <Superseded then={then} now={{ drawing, welds }} past={past} all={all} />
+      ) : (
+        <Reverted {...then} />
+      )}
+    </Screen>
+  );
+}
+
+interface Props {
+  then: ShownSheet;
+  now: ShownSheet;
+  past: PastRevision;
+  all: PastRevision[];
+}
+
+function Superseded({ then, now, past, all }: Props): ReactElement {
+  const newerPath = now.drawing.imagePath;
+  const pair = useMemo(
+    () => ({
+      olderPath: past.imagePath,
+      newerPath,
+      alignment: alignmentToCurrent(past, all),
+      welds: [],
+    }),
+    [past, all, newerPath],
+  );
+  const differences = useDifferences(pair);
+  return (
+    <SheetComparison
+      older={then}
+      newer={now}
+      alignment={pair.alignment}
+      differences={differences}
+      firstTab="older"
+      bar={DONE}
+    />
+  );
+}
+
+function Reverted(shown: ShownSheet): ReactElement {
+  const [camera, view] = useCamera();
+  return (
+    <SheetView
+      {...shown}
+      camera={camera}
+      view={view}
+      behaviour={{ input: ONLY_LOOKING, bar: DONE }}
+    />
+  );
+}

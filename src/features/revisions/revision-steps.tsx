@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+
+import { addRevision } from '@/data/commands/revisions';
+import type { PointMatch } from '@/domain/alignment';
+import type { RevisionInput } from '@/domain/inputs/revision-input';
+import { takenLabelError, type PastRevision } from '@/domain/revisions';
+
+import type { DrawingSource } from '../drawings/drawing-source';
+import { useStagedSheet } from '../drawings/use-staged-sheet';
+import { useLeaveGuard } from '../forms/use-leave-guard';
+import { useStore } from '../store/store-context';
+import { AlignStep } from './align-step';
+import { LabelStep } from './label-step';
+import { MatchStep } from './match-step';
+import type { ShownSheet } from './sheet-view';
+
+interface Props {
+  older: ShownSheet;
+  past: PastRevision[];
+  source: DrawingSource;
+  pageNumber: number;
+  form: UseFormReturn<RevisionInput>;
+  /** Given for a file with other pages. */
+  onOtherPage?: () => void;
+}
+
+/** From a chosen page to a saved revision. Its files go with these steps unless they are saved. */
+export function RevisionSteps({
+  older,
+  past,
+  source,
+  pageNumber,
+  form,
+  onOtherPage,
+}: Props): ReactElement {
+  const store = useStore();
+  const { drawing } = older;
+  const { finish, ...staging } = useStagedSheet(source, pageNumber);
+  const [step, setStep] = useState<'label' | 'align' | 'match'>('label');
+  const [revision, setRevision] = useState('');
+  const [match, setMatch] = useState<PointMatch | null>(null);
+  const newer = useMemo(
+    () => staging.sheet && { ...drawing, ...staging.sheet, revision },
+    [drawing, staging.sheet, revision],
+  );
+
+  const isSaved = useRef(false);
+  const stepBack = {
+    label: onOtherPage,
+    align: () => setStep('label'),
+    match: () => setStep('align'),
+  }[step];
+  useLeaveGuard(match !== null, isSaved, stepBack);
+
+  async function acceptLabel(values: RevisionInput): Promise<void> {
+    const message = takenLabelError(values.revision, drawing, past);
+    if (message) return form.setError('revision', { message }, { shouldFocus: true });
+    // A failure shows in the preview's place.
+    if (!(await finish().catch(() => null))) return;
+    setRevision(values.revision.trim());
+    setStep('align');
+  }
+
+  if (step === 'label' || !newer)
+    return <LabelStep {...{ drawing, form, staging }} onContinue={acceptLabel} />;
+  if (step === 'match') {
+    const onMatch = (points: PointMatch): void => {
+      setMatch(points);
+      setStep('align');
+    };
+    return (
+      <MatchStep
+        older={drawing}
+        newer={newer}
+        onMatch={onMatch}
+        onCancel={() => setStep('align')}
+      />
+    );
+  }
+  const save = async (): Promise<void> => {
+    if (isSaved.current) return;
+    await addRevision(store, drawing.id, newer, { revision }, match);
+    isSaved.current = true;
+    router.dismissTo(`/drawings/${drawing.id}`);
+  };
+  return <AlignStep {...{ older, newer, match }} onMatch={() => setStep('match')} onSave={save} />;
+}

@@ -1,0 +1,112 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { deleteRevision, revertTo } from '@/data/commands/revisions';
+import { getDrawing } from '@/data/queries/drawings';
+import { listEntryRevisions, listPastRevisions } from '@/data/queries/revisions';
+import {
+  isOnRecord,
+  isSuperseded,
+  revisionFate,
+  revisionName,
+  type PastRevision,
+} from '@/domain/revisions';
+import { joinParts } from '@/domain/wording';
+import { confirm } from '@/ui/ask';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { layout } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { ScrollBody } from '@/ui/scroll-body';
+import { Text } from '@/ui/text';
+
+import { SheetThumbnail } from '../drawings/sheet-thumbnail';
+import { SourceButton } from '../drawings/source-button';
+import { AbsentScreen } from '../shell/absent-screen';
+import { useStore } from '../store/store-context';
+import { useAction } from '../store/use-action';
+import { useRead } from '../store/use-read';
+
+const REVERTING =
+  'Pins go back to where they were, and those placed since are carried over. Every weld and entry stays, and so does the newer sheet.';
+
+export function RevisionsScreen(): ReactElement {
+  const { drawingId } = useLocalSearchParams<{ drawingId: string }>();
+  const store = useStore();
+  const drawing = useRead(getDrawing, drawingId);
+  const all = useRead(listPastRevisions, drawingId);
+  const entries = useRead(listEntryRevisions, drawingId);
+
+  const revert = useAction(async (past: PastRevision) => {
+    if (await confirm(`Revert to ${revisionName(past)}?`, REVERTING, 'Revert'))
+      await revertTo(store, past.id);
+  });
+  const remove = useAction(async (past: PastRevision) => {
+    const message = 'No entry was made on this sheet. This cannot be undone.';
+    if (await confirm(`Delete ${revisionName(past)}?`, message, 'Delete'))
+      await deleteRevision(store, past.id);
+  });
+
+  if (!drawing || !all || !entries)
+    return <AbsentScreen noun="drawing" record={drawing && undefined} />;
+  const previous = all.findLast(isSuperseded);
+  return (
+    <Screen title="Revisions" subtitle={joinParts(drawing.title, drawing.number)}>
+      <ScrollBody
+        isPadded={false}
+        actions={
+          <SourceButton
+            label="Add revision"
+            question="Add a revision from"
+            next={`/drawings/${drawingId}/revisions/new`}
+          />
+        }
+      >
+        <ListRow
+          aria-label={`${revisionName(drawing)}, current`}
+          title={revisionName(drawing)}
+          detail="current"
+          leading={<SheetThumbnail sheet={drawing} />}
+          onPress={() => router.dismissTo(`/drawings/${drawingId}`)}
+        />
+        {[...all].reverse().map((past) => (
+          <ListRow
+            key={past.id}
+            aria-label={`${revisionName(past)}, ${revisionFate(past)}`}
+            title={revisionName(past)}
+            detail={revisionFate(past)}
+            leading={<SheetThumbnail sheet={past} />}
+            action={
+              !isOnRecord(past, entries) && (
+                <IconButton
+                  label={`Delete ${revisionName(past)}`}
+                  icon={Trash}
+                  onPress={() => remove(past)}
+                />
+              )
+            }
+            onPress={() => router.navigate(`/drawings/${drawingId}/revisions/${past.id}`)}
+          />
+        ))}
+        <View style={layout.padded}>
+          {previous ? (
+            <Button
+              label={`Revert to ${revisionName(previous)}`}
+              icon={Undo}
+              onPress={() => revert(previous)}
+            />
+          ) : (
+            <Text tone="inkSoft">
+              When this sheet is reissued, add the revision here. You see what changed, and every
+              weld is kept.
+            </Text>
+          )}
+        </View>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { Stack } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+
+import type { MapView } from '@/domain/map-view';
+import { sharedPrefix } from '@/domain/pin-text';
+import type { Drawing, Weld } from '@/domain/records';
+
+import { EDGE_SWIPE_ONLY } from '../map/edge-swipe';
+import { MapWindow } from '../map/map-window';
+import type { Behaviour } from '../map/modes/mode';
+import type { Camera } from '../map/use-camera';
+import { useStatuses } from '../statuses/use-statuses';
+
+export const NO_WELDS: Weld[] = [];
+export const ONLY_LOOKING: Behaviour['input'] = { onTap: () => undefined };
+
+/** A drawing with one of its sheets, and the welds at their places on that sheet. */
+export interface ShownSheet {
+  drawing: Drawing;
+  welds: Weld[];
+}
+
+interface Props extends ShownSheet {
+  camera: Camera;
+  view: MapView;
+  behaviour: Behaviour;
+}
+
+/** The map's window on a sheet whose pins cannot be changed. */
+export function SheetView(props: Props): ReactElement | null {
+  const statuses = useStatuses();
+  const prefix = useMemo(() => sharedPrefix(props.welds.map(({ code }) => code)), [props.welds]);
+  if (!statuses) return null;
+  return (
+    <>
+      <Stack.Screen options={EDGE_SWIPE_ONLY} />
+      <MapWindow {...props} statuses={statuses} prefix={prefix} featuredId={null} />
+    </>
+  );
+}

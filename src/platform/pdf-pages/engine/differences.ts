@@ -1,0 +1,104 @@
+import type { Point } from '@/domain/plane';
+
+import type { Comparison } from '../types';
+import { blankPlane, valueAt, type Plane } from './ink';
+
+/** Fainter than this is shading, a fold or the edge of a line. */
+const LEAST_INK = 80;
+/** Resampling thins a line. It has gone only if less than this share of it is left. */
+const LEAST_LEFT = 0.3;
+/** Changes are counted in square cells, this many along the longer side. */
+const CELLS = 96;
+/** Of the ink in and around a pin's cell. */
+const MUCH_CHANGED = 0.2;
+const KEPT_SHADE = 0.5;
+const HALO_SHADE = 0.2;
+
+type Rgb = readonly [number, number, number];
+
+const rgbOf = (hex: string): Rgb => {
+  const value = parseInt(hex.slice(1), 16);
+  return [value >> 16, (value >> 8) & 255, value & 255];
+};
+
+/** The ink that has none near it on the other sheet. */
+function inkOnlyIn({ width, height, values }: Plane, other: Plane, slack: number): Plane {
+  const only = blankPlane({ width, height });
+  const isAnswered = (x: number, y: number, least: number): boolean => {
+    for (let row = Math.max(0, y - slack); row <= Math.min(height - 1, y + slack); row++)
+      for (let col = Math.max(0, x - slack); col <= Math.min(width - 1, x + slack); col++)
+        if ((other.values[row * width + col] ?? 0) >= least) return true;
+    return false;
+  };
+  for (let at = 0; at < values.length; at++) {
+    const ink = values[at] ?? 0;
+    if (ink >= LEAST_INK && !isAnswered(at % width, Math.floor(at / width), ink * LEAST_LEFT))
+      only.values[at] = ink;
+  }
+  return only;
+}
+
+/** How much of each cell is inked, from 0 to 255. */
+function coverOf({ width, height, values }: Plane): Plane {
+  const side = Math.max(width, height) / CELLS;
+  const cover = blankPlane({ width: Math.ceil(width / side), height: Math.ceil(height / side) });
+  const counts = new Uint32Array(cover.values.length);
+  for (let at = 0; at < values.length; at++) {
+    if ((values[at] ?? 0) < LEAST_INK) continue;
+    const row = Math.floor((Math.floor(at / width) * cover.height) / height);
+    const cell = row * cover.width + Math.floor(((at % width) * cover.width) / width);
+    counts[cell] = (counts[cell] ?? 0) + 1;
+  }
+  cover.values.set(counts.map((count) => Math.min(255, (255 * count) / side ** 2)));
+  return cover;
+}
+
+function coverAround(covers: Plane[], { x, y }: Point): number {
+  let sum = 0;
+  for (const cover of covers)
+    for (const across of [-1, 0, 1])
+      for (const down of [-1, 0, 1])
+        sum += valueAt(cover, x + across / cover.width, y + down / cover.height);
+  return sum;
+}
+
+/**
+ * Paints two sheets of one size as one: what both have in grey, the rest in colour, with a halo
+ * that shows at any zoom. Gives the indexes of the spots around which much has changed.
+ */
+export function paintDifferences(
+  older: Plane,
+  newer: Plane,
+  { slack, colors, spots }: Pick<Comparison, 'slack' | 'colors' | 'spots'>,
+  rgba: Uint8ClampedArray,
+): number[] {
+  const { width, height } = newer;
+  const changes = [
+    { ink: inkOnlyIn(older, newer, slack), rgb: rgbOf(colors.removed) },
+    { ink: inkOnlyIn(newer, older, slack), rgb: rgbOf(colors.added) },
+  ].map((change) => ({ ...change, cover: coverOf(change.ink) }));
+  const tint = (at: number, rgb: Rgb, share: number): void => {
+    for (let channel = 0; channel < 3 && share > 0; channel++) {
+      const was = rgba[4 * at + channel] ?? 0;
+      rgba[4 * at + channel] = was + ((rgb[channel] ?? 0) - was) * share;
+    }
+  };
+
+  for (let at = 0; at < newer.values.length; at++) {
+    rgba[4 * at] = rgba[4 * at + 1] = rgba[4 * at + 2] = 255 - KEPT_SHADE * (newer.values[at] ?? 0);
+    rgba[4 * at + 3] = 255;
+  }
+  for (const { ink, rgb, cover } of changes) {
+    for (let y = 0, at = 0; y < height; y++) {
+      for (let x = 0; x < width; x++, at++) {
+        if (ink.values[at]) tint(at, rgb, 1);
+        else tint(at, rgb, HALO_SHADE * Math.min(1, valueAt(cover, x / width, y / height) / 4));
+      }
+    }
+  }
+
+  const [changed, all] = [changes.map(({ cover }) => cover), [older, newer].map(coverOf)];
+  return spots.flatMap((spot, index) =>
+    coverAround(changed, spot) > MUCH_CHANGED * coverAround(all, spot) ? [index] : [],
+  );
+}
