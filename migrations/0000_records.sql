@@ -84,6 +84,17 @@ CREATE TABLE `entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `entries_by_weld` ON `entries` (`weldId`);--> statement-breakpoint
+CREATE TABLE `form_draft_files` (
+	`draftKey` text NOT NULL,
+	`path` text NOT NULL,
+	FOREIGN KEY (`draftKey`) REFERENCES `form_drafts`(`key`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `form_drafts` (
+	`key` text PRIMARY KEY NOT NULL,
+	`draft` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `hand_statuses` (
 	`id` text PRIMARY KEY NOT NULL,
 	`weldId` text NOT NULL,

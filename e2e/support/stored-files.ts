@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 /** Every path in the app's real file store, sorted. */
 export function storedPaths(page: Page, folder = ''): Promise<string[]> {
@@ -28,4 +28,23 @@ export async function readStored(page: Page, path: string): Promise<Buffer> {
     return new Promise<string>((done) => (reader.onload = () => done(reader.result as string)));
   }, `files/${path}`.split('/'));
   return Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
+}
+
+/** Waits until the database's file holds that text, and no transaction is under way. */
+export async function untilStored(page: Page, words: string) {
+  const isStored = () =>
+    page.evaluate(async (sought) => {
+      let folder = await navigator.storage.getDirectory();
+      for (const step of ['.opsqlite-opfs-sahpool', '.opaque'])
+        folder = await folder.getDirectoryHandle(step);
+      const files: string[] = [];
+      for await (const file of folder.values()) {
+        if (file.kind === 'file') files.push(await (await file.getFile()).text());
+      }
+      // Each file of the pool starts with the name that SQLite knows it by.
+      const named = (name: string) => files.find((file) => file.startsWith(`/${name}\0`));
+      return named('records.sqlite')?.includes(sought) && !named('records.sqlite-journal');
+    }, words);
+  // A file that changes while it is read throws.
+  await expect.poll(() => isStored().catch(() => false)).toBe(true);
 }

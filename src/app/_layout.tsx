@@ -6,6 +6,8 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { followStack } from '@/features/drafts/draft-book';
+import { ResumeDraft } from '@/features/drafts/resume-draft';
 import { PictureHost } from '@/features/pictures/picture-host';
 import { EntitlementChecks } from '@/features/paywall/use-entitlements';
 import { TroubleScreen } from '@/features/shell/trouble-screen';
@@ -32,12 +34,18 @@ export default function RootLayout(): ReactElement | null {
         <GestureHandlerRootView>
           <KeyboardProvider>
             <StatusBar style="dark" />
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack
+              screenOptions={{ headerShown: false }}
+              screenListeners={{
+                state: ({ data }) => followStack(launch.store, data.state.routes),
+              }}
+            />
             <PictureHost />
             <PdfHost />
             <ToastHost />
             <AskHost />
             <EntitlementChecks />
+            <ResumeDraft />
           </KeyboardProvider>
         </GestureHandlerRootView>
       </QueryClientProvider>

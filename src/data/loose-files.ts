@@ -8,7 +8,7 @@ import type { SqlConnection } from '@/platform/database/types';
 import type { FileStore } from '@/platform/files/types';
 
 import { isOneOf } from './conditions';
-import { FILE_COLUMNS, looseFiles } from './schema';
+import { FILE_COLUMNS, formDraftFiles, looseFiles } from './schema';
 import type { Db } from './store';
 
 /** Triggers, because they also see the rows that a cascade deletes. */
@@ -17,6 +17,8 @@ export async function watchFileColumns(connection: SqlConnection): Promise<void>
   await connection.run('PRAGMA temp_store = MEMORY');
   for (const { table: owner, name } of FILE_COLUMNS) {
     const table = getTableName(owner);
+    // A draft's going must not take a file from the form that is still open.
+    const ifListed = owner === formDraftFiles ? 'NOTHING' : 'UPDATE SET isReleased = 1';
     for (const [suffix, event] of [
       ['gone', 'DELETE'],
       ['replaced', `UPDATE OF ${name}`],
@@ -25,15 +27,19 @@ export async function watchFileColumns(connection: SqlConnection): Promise<void>
         `CREATE TEMP TRIGGER IF NOT EXISTS ${table}_${name}_${suffix} AFTER ${event} ON ${table}
          WHEN old.${name} IS NOT NULL BEGIN
            INSERT INTO loose_files (path, isReleased) VALUES (old.${name}, 1)
-           ON CONFLICT DO UPDATE SET isReleased = 1;
+           ON CONFLICT DO ${ifListed};
          END`,
       );
     }
   }
 }
 
-export async function holdFile(db: Db, path: StoredPath): Promise<void> {
-  await db.insert(looseFiles).values({ path, isReleased: false });
+export async function holdFiles(db: Db, paths: readonly StoredPath[]): Promise<void> {
+  if (paths.length === 0) return;
+  await db
+    .insert(looseFiles)
+    .values(paths.map((path) => ({ path, isReleased: false })))
+    .onConflictDoUpdate({ target: looseFiles.path, set: { isReleased: false } });
 }
 
 export async function releaseFiles(db: Db, paths: readonly StoredPath[]): Promise<void> {

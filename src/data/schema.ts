@@ -9,6 +9,7 @@ import {
   type AnySQLiteColumn,
 } from 'drizzle-orm/sqlite-core';
 
+import type { FormDraft } from '@/domain/form-draft';
 import type { Alignment } from '@/domain/alignment';
 import type { Simulation } from '@/domain/entitlement';
 import type { Mark } from '@/domain/markup';
@@ -317,6 +318,19 @@ export const entitlement = sqliteTable('entitlement', {
   simulation: text({ mode: 'json' }).$type<Simulation>(),
 });
 
+/** What was typed into a form and not saved yet, by the form's place. */
+export const formDrafts = sqliteTable('form_drafts', {
+  key: text().primaryKey(),
+  draft: text(JSON_TEXT).$type<FormDraft>().notNull(),
+});
+
+export const formDraftFiles = sqliteTable('form_draft_files', {
+  draftKey: text()
+    .notNull()
+    .references(() => formDrafts.key, CASCADE),
+  path: text().notNull(),
+});
+
 /** Files that may have no record: see `loose-files.ts`. */
 export const looseFiles = sqliteTable('loose_files', {
   path: text().primaryKey(),
@@ -337,4 +351,5 @@ export const FILE_COLUMNS = [
   reports.pdfPath,
   reports.signaturePath,
   branding.logoPath,
+  formDraftFiles.path,
 ];

@@ -1,7 +1,7 @@
 import type { StoredPath } from '@/domain/records';
 import type { FileWriter } from '@/platform/files/types';
 
-import { holdFile, releaseFiles } from './loose-files';
+import { holdFiles, releaseFiles } from './loose-files';
 import type { Store } from './store';
 
 export type FileFolder = 'drawings' | 'photos' | 'signatures' | 'reports' | 'branding';
@@ -29,7 +29,7 @@ export function stageNamedStream(
 }
 
 async function stageAt(store: Store, path: StoredPath, produce: Produce): Promise<StoredPath> {
-  await store.writeUnseen((db) => holdFile(db, path));
+  await store.writeUnseen((db) => holdFiles(db, [path]));
   let writer: FileWriter | undefined;
   try {
     writer = await store.files.create(path);

@@ -14,6 +14,8 @@ export type Db = SqliteRemoteDatabase;
 /** Takes back the command that gave it, as one more command. */
 export type Undo = () => Promise<void>;
 
+type Rider = (db: Db) => Promise<void>;
+
 export interface StoreServices {
   connection: SqlConnection;
   files: FileStore;
@@ -31,6 +33,8 @@ export interface Store extends Omit<StoreServices, 'connection'> {
   write<Result>(change: (db: Db) => Promise<Result>): Promise<Result>;
   /** A `write` that changes nothing a screen shows, so none reads again. */
   writeUnseen: Store['write'];
+  /** Runs a command with `rider` added to its `write`, so that both happen or neither does. */
+  alongWith<Result>(rider: Rider, command: () => Promise<Result>): Promise<Result>;
 }
 
 function databaseOver(connection: SqlConnection): Db {
@@ -54,7 +58,7 @@ export async function openStore({ connection, ...services }: StoreServices): Pro
     return turn;
   }
 
-  const write: Store['write'] = (change) =>
+  const writeUnseen: Store['write'] = (change) =>
     takeTurn(async () => {
       const result = await inTransaction(connection, () => change(db));
       // The change is saved whatever happens here; the next sweep finishes the job.
@@ -62,7 +66,29 @@ export async function openStore({ connection, ...services }: StoreServices): Pro
       return result;
     });
 
+  const riders = new Set<Rider>();
+
   // A full disk must not keep the records from opening.
-  await write(releaseAllFiles).catch(() => undefined);
-  return { ...services, read: (query) => takeTurn(() => query(db)), write, writeUnseen: write };
+  await writeUnseen(releaseAllFiles).catch(() => undefined);
+  return {
+    ...services,
+    read: (query) => takeTurn(() => query(db)),
+    writeUnseen,
+    write(change) {
+      const riding = [...riders];
+      return writeUnseen(async () => {
+        const result = await change(db);
+        for (const rider of riding) await rider(db);
+        return result;
+      });
+    },
+    async alongWith(rider, command) {
+      riders.add(rider);
+      try {
+        return await command();
+      } finally {
+        riders.delete(rider);
+      }
+    },
+  };
 }

@@ -10,6 +10,7 @@ import type { Id } from '@/domain/records';
 import { joinParts } from '@/domain/wording';
 import { goBack } from '@/ui/header';
 
+import { useHandedBefore } from '../drafts/use-draft';
 import { FormScreen } from '../forms/form-screen';
 import { useCheckedForm } from '../forms/use-checked-form';
 import { AbsentScreen } from '../shell/absent-screen';
@@ -19,6 +20,7 @@ import { DrawingFields } from './drawing-fields';
 import type { DrawingSource } from './drawing-source';
 import { useHandedSource } from './handed-source';
 import { PageSteps } from './page-steps';
+import { ResumedImport, type ImportSoFar } from './resumed-import';
 import { SheetPreview, SheetUnderWay } from './sheet-preview';
 import { useStagedSheet } from './use-staged-sheet';
 
@@ -31,6 +33,8 @@ export function ImportScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const source = useHandedSource();
   const drawings = useRead(listDrawings, projectId);
+  const { fileName = '', sheet } = useHandedBefore<ImportSoFar>() ?? {};
+  if (!source && sheet) return <ResumedImport {...{ projectId, fileName, sheet }} />;
   if (!source) return <Redirect href={`/projects/${projectId}`} />;
   if (!drawings) return <AbsentScreen noun="drawing" />;
   return <ImportSteps projectId={projectId} source={source} position={drawings.length + 1} />;
@@ -84,6 +88,7 @@ function NewDrawingForm({ projectId, source, pageNumber, ...screen }: FormProps)
     <FormScreen
       {...screen}
       title="New drawing"
+      handed={{ fileName: source.file.name, sheet } satisfies ImportSoFar}
       beforeSave={async () => setSubmitted(true)}
       onSave={async (values) => addDrawing(store, projectId, await finish(), values)}
       onSaved={(id) => router.replace(`/drawings/${id}`)}

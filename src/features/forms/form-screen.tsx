@@ -15,6 +15,7 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 
+import { useDraft } from '../drafts/use-draft';
 import { pastPaywall, useAction } from '../store/use-action';
 import { useLeaveGuard } from './use-leave-guard';
 
@@ -26,6 +27,8 @@ interface Props<Values extends FieldValues, Result> extends HeaderProps {
   hasWorkInHand?: boolean;
   /** For a form that is a later step of its screen: where every kind of Back leads. */
   onStepBack?: () => void;
+  /** What the form acts on that its address does not say. Kept with its draft. */
+  handed?: unknown;
   onSave: (values: Values) => Promise<Result>;
   /** Goes back by default. */
   onSaved?: (result: Result) => void;
@@ -38,12 +41,13 @@ interface Props<Values extends FieldValues, Result> extends HeaderProps {
   children: ReactNode;
 }
 
-/** Every form: one record for any number of taps on Save, and nothing lost when saving fails. */
+/** Every form: one record for any number of taps on Save, and nothing lost to a failure or a crash. */
 export function FormScreen<Values extends FieldValues, Result>({
   form,
   beforeSave,
   hasWorkInHand = false,
   onStepBack,
+  handed,
   onSave,
   onSaved = goBack,
   otherSave,
@@ -55,11 +59,12 @@ export function FormScreen<Values extends FieldValues, Result>({
   const { isDirty, errors } = useFormState({ control: form.control });
   const [isSaving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string>();
+  const draft = useDraft(form, handed);
   const isSettled = useRef(false);
   useLeaveGuard(isDirty || hasWorkInHand, isSettled, onStepBack);
 
   async function saveValid(values: Values, goOn: typeof onSaved): Promise<void> {
-    const saved = await pastPaywall(() => onSave(values));
+    const saved = await pastPaywall(() => draft.saving(() => onSave(values)));
     if (!saved) return;
     isSettled.current = true;
     goOn(saved.result);
@@ -121,7 +126,7 @@ export function FormScreen<Values extends FieldValues, Result>({
             </>
           }
         >
-          {children}
+          {draft.isReady && children}
           {removal && (
             <Button kind="danger" label={removal.label} onPress={remove} style={layout.apart} />
           )}

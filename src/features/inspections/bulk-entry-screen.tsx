@@ -11,7 +11,7 @@ import { goBack } from '@/ui/header';
 import { FormScreen } from '../forms/form-screen';
 import { useCheckedForm } from '../forms/use-checked-form';
 import { usePhotoIntake } from '../photos/use-photo-intake';
-import { bulkWork, type Done } from '../selection/bulk-errand';
+import { useBulkCall, type Done } from '../selection/bulk-errand';
 import { SelectedWelds } from '../selection/selected-welds';
 import { AbsentScreen } from '../shell/absent-screen';
 import { useStore } from '../store/store-context';
@@ -23,7 +23,7 @@ import { StatusForecast } from './status-forecast';
 
 export function BulkEntryScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: Id }>();
-  const call = bulkWork.useCall();
+  const call = useBulkCall();
   const welds = useRead(listWeldsById, call?.input ?? []);
   if (!call) return <Redirect href={`/projects/${projectId}?tab=welds`} />;
   if (!welds) return <AbsentScreen noun="welds" />;
@@ -53,6 +53,7 @@ function BulkEntryForm({ projectId, weldIds, welds, onDone }: Props): ReactEleme
       title={`Inspect ${counted}`}
       subtitle="Each gets this entry"
       form={form}
+      handed={weldIds}
       hasWorkInHand={photos.waiting > 0}
       beforeSave={photos.settle}
       onSave={(values) => addEntryToEach(store, weldIds, values)}

@@ -5,6 +5,8 @@ import { pictures } from '@/platform/pictures';
 import { AccessDenied, type PictureSource } from '@/platform/pictures/types';
 import { ask } from '@/ui/ask';
 
+import { keepDraftsNow } from '../drafts/use-draft';
+
 const DENIED = {
   camera: {
     title: 'The camera is not allowed',
@@ -41,6 +43,7 @@ export async function pickPictures(
   source: PictureSource,
   { multiple = false }: { multiple?: boolean } = {},
 ): Promise<PickedFile[]> {
+  await keepDraftsNow();
   try {
     return await pictures.pick(source, multiple);
   } catch (error) {

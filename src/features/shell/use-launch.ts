@@ -9,6 +9,7 @@ import { openDatabase } from '@/platform/database';
 import { fileStore } from '@/platform/files';
 import { keepOffline } from '@/platform/offline';
 
+import { loadDrafts } from '../drafts/draft-book';
 import { createQueryClient, refreshing } from '../store/query-client';
 
 interface Launched {
@@ -31,6 +32,7 @@ async function launch(onBusy: () => void): Promise<Launched> {
     newId: randomUUID,
     now: () => instantOf(new Date()),
   });
+  await loadDrafts(store);
   return { store: refreshing(store, queryClient), queryClient };
 }
 

@@ -8,17 +8,17 @@ import { useStore } from './store-context';
 /** Gives `hold`, which keeps staged files until the screen closes. Those not saved by then go. */
 export function useStagedFiles(): (...paths: StoredPath[]) => void {
   const store = useStore();
-  const held = useRef<StoredPath[] | null>(null);
+  const held = useRef<Set<StoredPath> | null>(null);
   useEffect(() => {
-    const paths: StoredPath[] = [];
+    const paths = new Set<StoredPath>();
     held.current = paths;
     return () => {
       held.current = null;
-      void discardStaged(store, paths);
+      void discardStaged(store, [...paths]);
     };
   }, [store]);
   return (...paths) => {
-    if (held.current) held.current.push(...paths);
+    if (held.current) for (const path of paths) held.current.add(path);
     else void discardStaged(store, paths);
   };
 }

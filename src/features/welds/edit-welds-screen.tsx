@@ -11,7 +11,7 @@ import { goBack } from '@/ui/header';
 
 import { FormScreen } from '../forms/form-screen';
 import { useCheckedForm } from '../forms/use-checked-form';
-import { bulkWork, type Done } from '../selection/bulk-errand';
+import { useBulkCall, type Done } from '../selection/bulk-errand';
 import { SelectedWelds } from '../selection/selected-welds';
 import { AbsentScreen } from '../shell/absent-screen';
 import { useStore } from '../store/store-context';
@@ -20,11 +20,11 @@ import { FactFields } from './fact-fields';
 
 export function EditWeldsScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: Id }>();
-  const call = bulkWork.useCall();
+  const call = useBulkCall();
   const welds = useRead(listWeldsById, call?.input ?? []);
   if (!call) return <Redirect href={`/projects/${projectId}?tab=welds`} />;
   return welds ? (
-    <EditWeldsForm projectId={projectId} welds={welds} onDone={call.finish} />
+    <EditWeldsForm projectId={projectId} weldIds={call.input} welds={welds} onDone={call.finish} />
   ) : (
     <AbsentScreen noun="welds" />
   );
@@ -32,11 +32,12 @@ export function EditWeldsScreen(): ReactElement {
 
 interface Props {
   projectId: Id;
+  weldIds: readonly Id[];
   welds: Weld[];
   onDone: (done: Done | null) => void;
 }
 
-function EditWeldsForm({ projectId, welds, onDone }: Props): ReactElement {
+function EditWeldsForm({ projectId, weldIds, welds, onDone }: Props): ReactElement {
   const store = useStore();
   const [{ facts, mixed }] = useState(() => commonFacts(welds));
   const form = useCheckedForm(weldFactsInput, factsAsInput(facts));
@@ -46,16 +47,13 @@ function EditWeldsForm({ projectId, welds, onDone }: Props): ReactElement {
       title={`Edit ${counted}`}
       subtitle="Only what you change is set on each"
       form={form}
+      handed={weldIds}
       onSave={async (values) => {
         const changes = changedFacts(factsAsInput(facts), values);
         if (Object.keys(changes).length === 0) return null;
         return {
           message: `${counted} edited.`,
-          undo: await updateWelds(
-            store,
-            welds.map(({ id }) => id),
-            changes,
-          ),
+          undo: await updateWelds(store, weldIds, changes),
         };
       }}
       onSaved={(done) => {

@@ -2,10 +2,7 @@
 declare const navigation: EventTarget | undefined;
 type NavigateEvent = Event & { userInitiated?: boolean; navigationType?: string };
 
-/**
- * The browser's Back button and closing the tab go around the navigator. Until released, the
- * first calls `onBack` instead, and the second makes the browser ask.
- */
+/** The browser's Back button goes around the navigator. Until released, it calls `onBack` instead. */
 export function holdPage(onBack: () => void): () => void {
   const listeners = new AbortController();
   const options = { signal: listeners.signal };
@@ -17,6 +14,5 @@ export function holdPage(onBack: () => void): () => void {
   }
 
   if (typeof navigation !== 'undefined') navigation.addEventListener('navigate', turnBack, options);
-  window.addEventListener('beforeunload', (event) => event.preventDefault(), options);
   return () => listeners.abort();
 }

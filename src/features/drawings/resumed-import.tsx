@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { addDrawing } from '@/data/commands/drawings';
+import { drawingInput } from '@/domain/inputs/drawing-input';
+import type { Id, Sheet } from '@/domain/records';
+
+import { FormScreen } from '../forms/form-screen';
+import { useCheckedForm } from '../forms/use-checked-form';
+import { useStore } from '../store/store-context';
+import { DrawingFields } from './drawing-fields';
+import { SheetPreview } from './sheet-preview';
+
+/** What an import's draft keeps. The picked file is gone after a restart, but its sheet is not. */
+export interface ImportSoFar {
+  fileName: string;
+  sheet?: Sheet;
+}
+
+export function ResumedImport({
+  projectId,
+  ...soFar
+}: Required<ImportSoFar> & { projectId: Id }): ReactElement {
+  const store = useStore();
+  const form = useCheckedForm(drawingInput, { title: '', number: '', revision: '' });
+  return (
+    <FormScreen
+      title="New drawing"
+      subtitle={soFar.fileName}
+      form={form}
+      handed={soFar}
+      onSave={(values) => addDrawing(store, projectId, soFar.sheet, values)}
+      onSaved={(id) => router.replace(`/drawings/${id}`)}
+    >
+      <SheetPreview sheet={soFar.sheet} />
+      <DrawingFields />
+    </FormScreen>
+  );
+}
