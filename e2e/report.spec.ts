@@ -39,7 +39,7 @@ test('the draft outlasts a restart, goes stale with a change, and is then replac
   await page.reload();
   await press(page, 'Open last report');
   const again = await shareReport(page);
-  expect(again.name).toMatch(/^Bay-3-Columns_Weld-report_\d{4}-\d\d-\d\d\.pdf$/);
+  expect(again.name).toMatch(/^Bay-3-Columns_Weld-report-001_\d{4}-\d\d-\d\d\.pdf$/);
   expect(again.bytes.equals(first)).toBe(true);
 
   await addWeld(page, { 'Weld ID': 'FW-12' });

@@ -1,3 +1,20 @@
+CREATE TABLE `amendments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`weldId` text NOT NULL,
+	`weldCode` text NOT NULL,
+	`drawingId` text,
+	`drawingName` text,
+	`entryName` text,
+	`madeAt` text NOT NULL,
+	`isDeletion` integer NOT NULL,
+	`changes` text NOT NULL,
+	`reportNumbers` text NOT NULL,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `amendments_by_project` ON `amendments` (`projectId`);--> statement-breakpoint
+CREATE INDEX `amendments_by_weld` ON `amendments` (`weldId`);--> statement-breakpoint
 CREATE TABLE `branding` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`logoPath` text,
@@ -145,6 +162,16 @@ CREATE TABLE `pick_lists` (
 	`words` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `printed_records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`weldId` text NOT NULL,
+	`reportNumbers` text NOT NULL,
+	`record` text NOT NULL,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `printed_records_by_project` ON `printed_records` (`projectId`);--> statement-breakpoint
 CREATE TABLE `projects` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -154,6 +181,7 @@ CREATE TABLE `projects` (
 	`inspectorId` text NOT NULL,
 	`startDate` text,
 	`scopeNotes` text,
+	`examination` text DEFAULT '{}' NOT NULL,
 	`weldIdScope` text DEFAULT 'project' NOT NULL,
 	`isSample` integer DEFAULT false NOT NULL,
 	`createdAt` text NOT NULL,
@@ -165,13 +193,17 @@ CREATE TABLE `projects` (
 CREATE TABLE `reports` (
 	`id` text PRIMARY KEY NOT NULL,
 	`projectId` text NOT NULL,
+	`number` text NOT NULL,
+	`title` text NOT NULL,
 	`generatedAt` text NOT NULL,
+	`issuedAt` text,
 	`pdfPath` text,
 	`pageCount` integer NOT NULL,
 	`byteCount` integer NOT NULL,
 	`basis` text,
 	`includedDrawingIds` text NOT NULL,
 	`signaturePath` text,
+	`printedIds` text NOT NULL,
 	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint

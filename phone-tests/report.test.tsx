@@ -14,7 +14,7 @@ import { readPdf } from '../test-support/read-pdf';
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 
-const PATH = 'reports/one/Süd-3_Weld-report_2027-01-06.pdf';
+const PATH = 'reports/one/Süd-3_Weld-report-001_2027-01-06.pdf';
 
 async function store(bytes: Uint8Array) {
   const writer = await fileStore.create(PATH);
@@ -33,7 +33,7 @@ test('a report is written with no Buffer and Expo’s UTF-8-only decoder, and sh
   await sharing.share(await store(bytes));
 
   const shared = fileURLToPath(jest.mocked(shareAsync).mock.calls[0][0]);
-  expect(basename(shared)).toBe('Süd-3_Weld-report_2027-01-06.pdf');
+  expect(basename(shared)).toBe('Süd-3_Weld-report-001_2027-01-06.pdf');
   expect(shared).not.toContain('Caches');
   expect(readPdf(readFileSync(shared)).text).toMatch(/W-007 .*⌀ 6/);
   await fileStore.remove(PATH);

@@ -126,17 +126,27 @@ export const aWeld = (code: string, fields: Partial<ReportWeld> = {}) =>
 
 type Overrides = { [Key in keyof ReportSnapshot]?: Partial<ReportSnapshot[Key]> };
 
-export const aSnapshot = ({ project, inspector, choices, ...rest }: Overrides = {}) =>
+export const aSnapshot = ({ project, inspector, choices, omitted, ...rest }: Overrides = {}) =>
   ({
+    number: '001',
     generatedAt: NOW,
     choices: { ...FULL_REPORT, ...choices },
-    project: { id: 'job', name: 'Bay 3 Columns', inspectorId: 'dana', ...project },
+    project: { id: 'job', name: 'Bay 3 Columns', inspectorId: 'dana', examination: {}, ...project },
     inspector: { id: 'dana', name: 'Dana Ortiz', certNumber: 'CWI 21071234', ...inspector },
     branding: null,
     statuses: STATUSES,
     drawings: [aDrawing()],
     welds: [],
-    omitted: { drawings: [], weldCount: 0 },
+    lineage: [],
+    amendments: [],
+    omitted: {
+      drawings: [],
+      weldCount: 0,
+      bareDrawings: [],
+      unmatchedCount: 0,
+      amendmentCount: 0,
+      ...omitted,
+    },
     ...rest,
   }) as ReportSnapshot;
 

@@ -5,6 +5,7 @@ import type { Id } from '@/domain/records';
 import type { SqlConnection } from '@/platform/database/types';
 import type { FileStore } from '@/platform/files/types';
 
+import { recordAmendments, watchPrintedRecords } from './amendments';
 import { releaseAllFiles, sweepFiles, watchFileColumns } from './loose-files';
 import { migrate } from './migrate';
 import { inTransaction } from './transaction';
@@ -29,7 +30,7 @@ export interface StoreServices {
  */
 export interface Store extends Omit<StoreServices, 'connection'> {
   read<Result>(query: (db: Db) => Promise<Result>): Promise<Result>;
-  /** One transaction. Files that it leaves without a record are removed afterwards. */
+  /** One transaction, with any amendments that it calls for. Files that it leaves without a record are removed afterwards. */
   write<Result>(change: (db: Db) => Promise<Result>): Promise<Result>;
   /** A `write` that changes nothing a screen shows, so none reads again. */
   writeUnseen: Store['write'];
@@ -49,6 +50,7 @@ export async function openStore({ connection, ...services }: StoreServices): Pro
   const db = databaseOver(connection);
   await migrate(connection);
   await watchFileColumns(connection);
+  await watchPrintedRecords(connection);
 
   // One queue: a statement sent during another's transaction would join it.
   let lastTurn: Promise<unknown> = Promise.resolve();
@@ -60,7 +62,11 @@ export async function openStore({ connection, ...services }: StoreServices): Pro
 
   const writeUnseen: Store['write'] = (change) =>
     takeTurn(async () => {
-      const result = await inTransaction(connection, () => change(db));
+      const result = await inTransaction(connection, async () => {
+        const changed = await change(db);
+        await recordAmendments(db, services);
+        return changed;
+      });
       // The change is saved whatever happens here; the next sweep finishes the job.
       await sweepFiles(db, services.files).catch(() => undefined);
       return result;

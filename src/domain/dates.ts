@@ -65,3 +65,7 @@ export function formatOffset(instant: Instant): string {
   const offset = offsetOf(instant);
   return offset === '+00:00' ? 'UTC' : `UTC${offset.replace('-', '−')}`;
 }
+
+/** `5 Jan 2027, 23:30 UTC−08:00` */
+export const instantInFull = (instant: Instant): string =>
+  `${formatInstant(instant)} ${formatOffset(instant)}`;

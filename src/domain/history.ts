@@ -7,6 +7,8 @@ export const ENTRY_KIND_NAMES: Record<EntryKind, string> = {
   reinspection: 'Reinspection',
 };
 
+export const SET_BY_HAND = 'Status set by hand';
+
 export type HistoryLine<E extends Entry> = Pick<Entry, 'id' | 'performedAt' | 'sequence'> &
   ({ entry: E; hand?: undefined } | { hand: HandStatus; entry?: undefined });
 

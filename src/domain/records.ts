@@ -1,5 +1,6 @@
 import type { CalendarDate, Instant } from './dates';
 import type { Mark } from './markup';
+import type { Examination } from './examination';
 import type { StatusMark } from './status-marks';
 
 export type Id = string;
@@ -30,6 +31,7 @@ export interface Project {
   inspectorId: Id;
   startDate: CalendarDate | null;
   scopeNotes: string | null;
+  examination: Examination;
   /** Within what a weld ID is unique. */
   weldIdScope: WeldIdScope;
   isSample: boolean;

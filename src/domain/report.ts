@@ -1,4 +1,5 @@
-import { dayOf, type CalendarDate, type Instant } from './dates';
+import type { Amendment } from './amendment';
+import { dayOf, formatDate, type CalendarDate, type Instant } from './dates';
 import type {
   Branding,
   Drawing,
@@ -11,6 +12,7 @@ import type {
   StoredPath,
   Weld,
 } from './records';
+import { joinParts } from './wording';
 
 /** Which welds and entries a report is about, before any filter. */
 export type Preset =
@@ -21,6 +23,8 @@ export type Preset =
 
 /** What the user decides in the builder. */
 export interface ReportChoices {
+  /** Empty for the next in the project's series. */
+  number: string;
   preset: Preset;
   /** Those left out, so that a drawing added later is in unless the user says otherwise. */
   omittedDrawingIds: readonly Id[];
@@ -34,6 +38,7 @@ export interface ReportChoices {
   recordStatusIds: readonly Id[];
   paper: 'letter' | 'a4';
   mapPaper: 'same' | 'tabloid' | 'a3';
+  /** At most. */
   photosPerRow: 1 | 2 | 4;
   /** The 1600 px photos, or their 640 px copies. */
   photoSize: 'full' | 'small';
@@ -42,6 +47,7 @@ export interface ReportChoices {
 }
 
 export const FULL_REPORT: ReportChoices = {
+  number: '',
   preset: { kind: 'full' },
   omittedDrawingIds: [],
   statusIds: [],
@@ -52,7 +58,7 @@ export const FULL_REPORT: ReportChoices = {
   recordStatusIds: [],
   paper: 'letter',
   mapPaper: 'same',
-  photosPerRow: 2,
+  photosPerRow: 4,
   photoSize: 'full',
   signature: null,
 };
@@ -62,8 +68,11 @@ export interface ReportWeld extends Weld {
   byHand: HandStatus[];
 }
 
+export type Relative = Pick<Weld, 'id' | 'code' | 'drawingId' | 'replacesId'>;
+
 /** Everything that a report prints, read at one moment. */
 export interface ReportSnapshot {
+  number: string;
   generatedAt: Instant;
   choices: ReportChoices;
   project: Project;
@@ -72,23 +81,85 @@ export interface ReportSnapshot {
   branding: Branding | null;
   statuses: StatusLabel[];
   drawings: Drawing[];
-  /** In the natural order of their IDs. */
+  /** In the order of the weld list. */
   welds: ReportWeld[];
-  omitted: { drawings: Drawing[]; weldCount: number };
+  /** Every weld of the project that was cut out or replaces one, in the report or not. */
+  lineage: Relative[];
+  amendments: Amendment[];
+  omitted: {
+    /** Those that the user left out, and the number of welds on them. */
+    drawings: Drawing[];
+    weldCount: number;
+    /** Those with no weld that matches the preset and filters, and the welds that do not. */
+    bareDrawings: Drawing[];
+    unmatchedCount: number;
+    amendmentCount: number;
+  };
+}
+
+export const PRESET_NAMES: Record<Preset['kind'], string> = {
+  full: 'Full',
+  daily: 'Daily',
+  open: 'Open items',
+};
+
+export const periodText = (from: CalendarDate, to: CalendarDate): string =>
+  from === to ? formatDate(from) : `${formatDate(from)} to ${formatDate(to)}`;
+
+const isNarrowed = ({ preset, statusIds, welder }: ReportChoices): boolean =>
+  preset.kind !== 'full' || statusIds.length > 0 || welder !== null;
+
+/** `Full`, `Daily · 5 Jan 2027`, `Full · filtered`: what tells issued reports apart in their list. */
+export function describeChoices(choices: ReportChoices): string {
+  const { preset, statusIds, welder, omittedDrawingIds } = choices;
+  return joinParts(
+    PRESET_NAMES[preset.kind],
+    preset.kind === 'daily' && periodText(preset.from, preset.to),
+    welder && `welder ${welder}`,
+    statusIds.length + omittedDrawingIds.length > 0 && 'filtered',
+  );
+}
+
+/** Why no report can be made of these choices. */
+export function choicesFault({ preset }: ReportChoices): string | null {
+  if (preset.kind === 'daily') {
+    if (!preset.from || !preset.to) return 'Enter the first and the last day.';
+    if (preset.to < preset.from) return 'The last day is before the first.';
+  }
+  return preset.kind === 'open' && preset.statusIds.length === 0 && !preset.hasFollowUpsDue
+    ? 'Choose a status, or follow-ups due.'
+    : null;
+}
+
+/** A report of some welds has no map of a drawing on which none of them lies. */
+export function sortDrawings<D extends Drawing>(
+  drawings: readonly D[],
+  welds: readonly Pick<Weld, 'drawingId'>[],
+  choices: ReportChoices,
+): Record<'shown' | 'unchosen' | 'bare', D[]> {
+  const used = new Set(welds.map(({ drawingId }) => drawingId));
+  const sorted: Record<'shown' | 'unchosen' | 'bare', D[]> = { shown: [], unchosen: [], bare: [] };
+  for (const drawing of drawings) {
+    if (choices.omittedDrawingIds.includes(drawing.id)) sorted.unchosen.push(drawing);
+    else sorted[isNarrowed(choices) && !used.has(drawing.id) ? 'bare' : 'shown'].push(drawing);
+  }
+  return sorted;
 }
 
 const LONGEST_NAME_PART = 40;
 
-/** `J-2207_Weld-report_2027-01-06.pdf`, with nothing in it that a file system or a mailer reads. */
+/** `J-2207_Weld-report-001_2027-01-06.pdf`, with nothing in it that a file system or a mailer reads. */
 export function reportFileName({
   project,
+  number,
   generatedAt,
-}: Pick<ReportSnapshot, 'project' | 'generatedAt'>): string {
+}: Pick<ReportSnapshot, 'project' | 'number' | 'generatedAt'>): string {
   const plain = (text: string): string =>
     [...text.normalize('NFC').replace(/[^\p{L}\p{N}]+/gu, '-')]
       .slice(0, LONGEST_NAME_PART)
       .join('')
       .replace(/^-|-$/g, '');
   const job = plain(project.jobNumber ?? '') || plain(project.name);
-  return `${[job, 'Weld-report', dayOf(generatedAt)].filter(Boolean).join('_')}.pdf`;
+  const report = ['Weld-report', plain(number)].filter(Boolean).join('-');
+  return `${[job, report, dayOf(generatedAt)].filter(Boolean).join('_')}.pdf`;
 }

@@ -18,6 +18,14 @@ export function drawingReference({
   return joinParts(number, revision && `Rev ${revision}`);
 }
 
+/** `S-101 · Rev B`, with the title in place of a missing number. */
+export const shortDrawingName = ({ number, title, revision }: Drawing): string =>
+  drawingReference({ number: number ?? title, revision });
+
+/** `S-101 · Rev B · Column splices` */
+export const fullDrawingName = (drawing: Drawing): string =>
+  drawing.number ? joinParts(drawingReference(drawing), drawing.title) : shortDrawingName(drawing);
+
 /** `5/16 in`, `37.5°`, `1/4 in (required 5/16 in)` */
 export function measurement({ value, required, unit }: Dimension): string {
   const withUnit = (amount: string): string =>

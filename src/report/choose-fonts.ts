@@ -2,7 +2,7 @@ import type { ReportSnapshot } from '@/domain/report';
 
 import { createDocument } from './pdf/pdfkit';
 import { canPrint, codePointName, openFont, type FontFiles } from './pdf/typeface';
-import { printedLines, printedPhotos } from './printed-lines';
+import { printedLines, printedPhotos } from '@/domain/report-lines';
 
 /** In the order in which they are tried. */
 const FALLBACKS = ['symbols'] as const;

@@ -4,6 +4,7 @@ import type { Signature } from '@/domain/signature';
 
 import type { Styles } from './house-style';
 import type { Flow } from './layout/flow';
+import type { Names } from './parts/names';
 import type { Bookmark, PdfFile } from './pdf/pdf-file';
 import type { LoadPicture } from './pdf/pictures';
 
@@ -19,6 +20,10 @@ export interface Composition {
   contents: readonly Section[];
   signature: Signature | null;
   picture: LoadPicture;
+  names: Names;
+  /** Whether a link can lead to that weld. */
+  hasWeld(id: Id): boolean;
+  /** A status, or a line of its own. */
   status(id: Id): StatusLabel;
   drawing(id: Id | null): Drawing | undefined;
   /** Counts work as done, and lets the disk, the screen and Cancel have a turn. */
@@ -36,5 +41,6 @@ export interface Section {
   write(composition: Composition): Promise<void>;
 }
 
+/** The weld's record, or its row of the index where it has none. */
 export const recordTarget = (weldId: Id): string => `weld ${weldId}`;
 export const mapTarget = (drawingId: Id): string => `map ${drawingId}`;

@@ -1,10 +1,19 @@
 // Every colour, rule and size of type in the report. Colour is kept for statuses, and for one
 // blue that still reads as dark in greyscale.
+import type { Preset, ReportChoices } from '@/domain/report';
+
 import type { Pen, TextStyle } from './pdf/canvas';
 import type { Typeface, Weight } from './pdf/typeface';
 
 export const APP_NAME = 'Welding Inspection Report';
-export const REPORT_TITLE = 'Weld inspection report';
+
+const TITLES: Record<Preset['kind'], string> = {
+  full: 'Weld inspection report',
+  daily: 'Daily weld inspection report',
+  open: 'Open items report',
+};
+
+export const reportTitle = ({ preset }: ReportChoices): string => TITLES[preset.kind];
 
 export const COLOR = {
   paper: '#FFFFFF',

@@ -74,7 +74,7 @@ describe('a signed report of a repaired weld', () => {
 
   test('names its title and author, and is small', () => {
     expect(pdf.info).toMatchObject({
-      Title: 'Weld inspection report · Bay 3 Columns',
+      Title: 'Weld inspection report 001 · Bay 3 Columns',
       Author: 'Dana Ortiz',
     });
     expect(bytes.length).toBeLessThan(60_000);

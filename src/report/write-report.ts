@@ -1,19 +1,21 @@
 import { Refusal } from '@/domain/failures';
-import type { Size } from '@/domain/plane';
 import type { ReportSnapshot } from '@/domain/report';
 import { signatureFromSvg, type Signature } from '@/domain/signature';
+import { tallyLines } from '@/domain/standing';
 import { joinParts } from '@/domain/wording';
 
 import type { Composition, Section } from './composition';
-import { APP_NAME, MARGIN, REPORT_TITLE, stylesOf } from './house-style';
+import { APP_NAME, MARGIN, reportTitle, stylesOf } from './house-style';
 import { Flow } from './layout/flow';
-import { US_LETTER } from './layout/paper';
+import { paperOf } from './layout/paper';
 import { pacer, type Watcher } from './pace';
+import { namesIn } from './parts/names';
 import { pageFrame } from './parts/page-frame';
 import type { WriteBytes } from './pdf/output';
 import { PdfFile } from './pdf/pdf-file';
 import { pictureLoader, type ReadFile } from './pdf/pictures';
 import type { FontFiles } from './pdf/typeface';
+import { amendments } from './sections/amendments';
 import { cover } from './sections/cover';
 import { drawingRegister } from './sections/drawing-register';
 import { inspectionHistory } from './sections/inspection-history';
@@ -30,6 +32,7 @@ const SECTIONS: readonly Section[] = [
   weldIndex,
   weldRecords,
   inspectionHistory,
+  amendments,
   references,
   signatures,
 ];
@@ -39,7 +42,6 @@ export interface ReportServices extends Watcher {
   fonts: FontFiles;
   read: ReadFile;
   write: WriteBytes;
-  paper?: Size;
 }
 
 /** Unlike a lost photo this stops the report, which must not go out unsigned by accident. */
@@ -54,11 +56,12 @@ function readSignature(path: string, read: ReadFile): Promise<Signature> {
 /** Streams the report to `write`, and gives its number of pages. */
 export async function writeReport(
   snapshot: ReportSnapshot,
-  { fonts, read, write, paper = US_LETTER, signal, onProgress }: ReportServices,
+  { fonts, read, write, signal, onProgress }: ReportServices,
 ): Promise<number> {
   const { project, inspector, choices } = snapshot;
+  const paper = paperOf(choices);
   const info = {
-    Title: joinParts(REPORT_TITLE, project.name),
+    Title: joinParts(`${reportTitle(choices)} ${snapshot.number}`, project.name),
     Author: inspector.name,
     Creator: snapshot.branding?.companyName ?? APP_NAME,
     CreationDate: new Date(snapshot.generatedAt),
@@ -66,8 +69,9 @@ export async function writeReport(
   const file = new PdfFile(info, fonts, write);
   const type = stylesOf(file.typeface);
   const sections = SECTIONS.filter((section) => section.isWanted?.(snapshot) ?? true);
-  const statuses = new Map(snapshot.statuses.map((status) => [status.id, status]));
+  const statuses = new Map(tallyLines(snapshot.statuses).map((status) => [status.id, status]));
   const drawings = new Map(snapshot.drawings.map((drawing) => [drawing.id, drawing]));
+  const weldIds = new Set(snapshot.welds.map(({ id }) => id));
 
   const total = sections.reduce((sum, section) => sum + section.work(snapshot), 0);
   let [done, current] = [0, cover];
@@ -82,6 +86,8 @@ export async function writeReport(
     contents: sections.slice(1),
     signature: choices.signature && (await readSignature(choices.signature.path, read)),
     picture: pictureLoader(file.document, read),
+    names: namesIn(snapshot),
+    hasWeld: (id) => weldIds.has(id),
     status(id) {
       const status = statuses.get(id);
       if (!status) throw new Error('A weld has a status that no longer exists.');

@@ -1,6 +1,7 @@
 import { count, eq, gt } from 'drizzle-orm';
 
 import { Refusal } from '@/domain/failures';
+import { examinationInput, type ExaminationInput } from '@/domain/inputs/examination-input';
 import { validate } from '@/domain/inputs/fields';
 import { projectInput, type ProjectInput } from '@/domain/inputs/project-input';
 import type { Id } from '@/domain/records';
@@ -47,6 +48,19 @@ export async function updateProject(store: Store, id: Id, input: ProjectInput): 
     if (newInspector) fields.inspectorId = await insertInspector(store, db, newInspector);
     if (fields.weldIdScope === 'project') await requireDistinctIds(db, id);
     await db.update(projects).set(fields).where(eq(projects.id, id));
+    await touchProject(db, id, store.now());
+  });
+}
+
+export async function saveExamination(
+  store: Store,
+  id: Id,
+  input: ExaminationInput,
+): Promise<void> {
+  const examination = validate(examinationInput, input);
+  await store.write(async (db) => {
+    existing(await getProject(db, id), 'project');
+    await db.update(projects).set({ examination }).where(eq(projects.id, id));
     await touchProject(db, id, store.now());
   });
 }

@@ -9,7 +9,8 @@ import {
   openSmallJob,
   weldValues,
 } from '../../../test-support/small-job';
-import { getDraft, getReportSnapshot } from '../queries/reports';
+import { getReportSnapshot } from '../queries/report-snapshot';
+import { getDraft } from '../queries/reports';
 import { addEntry } from './entries';
 import { deleteProject } from './projects';
 import { saveDraft } from './reports';
@@ -42,7 +43,7 @@ test('the next report replaces the draft, and deleting the project removes it', 
   const { pdfPath, ...second } = (await draft())!;
   expect(second).toMatchObject({ id, isCurrent: true, byteCount: await store.files.size(pdfPath) });
   expect(files()).toEqual([pdfPath]);
-  expect(pdfPath).toMatch(/\/Bay-3-Columns_Weld-report_2027-01-06\.pdf$/);
+  expect(pdfPath).toMatch(/\/Bay-3-Columns_Weld-report-001_2027-01-06\.pdf$/);
   await deleteProject(store, projectId);
   expect(files()).toEqual([]);
 });
@@ -131,7 +132,7 @@ test.each([
   [{ jobNumber: '***', name: '///' }, ''],
   [{ jobNumber: null, name: 'x'.repeat(120) }, `${'x'.repeat(40)}_`],
 ])('the file for %j starts with %j', (project, start) => {
-  expect(reportFileName({ project, generatedAt: '2027-01-05T23:30:00-08:00' } as never)).toBe(
-    `${start}Weld-report_2027-01-05.pdf`,
-  );
+  expect(
+    reportFileName({ project, number: '001', generatedAt: '2027-01-05T23:30:00-08:00' } as never),
+  ).toBe(`${start}Weld-report-001_2027-01-05.pdf`);
 });

@@ -1,18 +1,22 @@
-import { eq } from 'drizzle-orm';
-
 import type { Id } from '@/domain/records';
-import { reportFileName, type ReportSnapshot } from '@/domain/report';
+import { describeChoices, reportFileName, type ReportSnapshot } from '@/domain/report';
+import { printedLines } from '@/domain/report-lines';
 import type { FileWriter } from '@/platform/files/types';
 
 import { existing } from '../existing';
 import { getProject } from '../queries/projects';
-import { basisOf } from '../queries/reports';
+import { basisOf, isDraftOf } from '../queries/reports';
 import { reports } from '../schema';
 import { discardStaged, stageNamedStream } from '../staged-files';
 import type { Store } from '../store';
 
 /** Streams the PDF, and gives its number of pages. */
 export type WritePdf = (write: FileWriter['write']) => Promise<number>;
+
+const printedIdsOf = ({ welds, choices }: ReportSnapshot): Record<Id, Id[]> =>
+  Object.fromEntries(
+    welds.map((weld) => [weld.id, printedLines(weld, choices).map(({ id }) => id)]),
+  );
 
 /** Replaces the project's draft. If `writePdf` throws, the last draft stays and nothing is added. */
 export async function saveDraft(
@@ -36,11 +40,14 @@ export async function saveDraft(
   try {
     return await store.write(async (db) => {
       existing(await getProject(db, projectId), 'project');
-      await db.delete(reports).where(eq(reports.projectId, projectId));
+      await db.delete(reports).where(isDraftOf(projectId));
       const id = store.newId();
       await db.insert(reports).values({
         id,
         projectId,
+        number: snapshot.number,
+        title: describeChoices(snapshot.choices),
+        printedIds: printedIdsOf(snapshot),
         generatedAt: snapshot.generatedAt,
         pdfPath,
         pageCount,

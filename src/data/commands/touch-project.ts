@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Instant } from '@/domain/dates';
 import type { Id } from '@/domain/records';
 
-import { projects, reports } from '../schema';
+import { projects } from '../schema';
 import type { Db } from '../store';
 
 /** Every command that changes a project's records moves its last-modified date. */
@@ -12,6 +12,4 @@ export async function touchProject(db: Db, projectId: Id, updatedAt: Instant): P
     .update(projects)
     .set({ updatedAt, changeCount: sql`${projects.changeCount} + 1` })
     .where(eq(projects.id, projectId));
-  // The date alone would miss a second change within the same second.
-  await db.update(reports).set({ basis: null }).where(eq(reports.projectId, projectId));
 }

@@ -1,17 +1,14 @@
-import { eq, inArray } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Instant } from '@/domain/dates';
-import { Refusal } from '@/domain/failures';
 import type { Id, StoredPath } from '@/domain/records';
-import type { ReportChoices, ReportSnapshot, ReportWeld } from '@/domain/report';
+import type { ReportSnapshot } from '@/domain/report';
+import { weldIdSortKey } from '@/domain/weld-ids';
 
 import { existing } from '../existing';
-import { entries, handStatuses, reports, welds } from '../schema';
+import { reports } from '../schema';
 import type { Db } from '../store';
 import { getBranding } from './branding';
-import { listDrawings } from './drawings';
-import { listFullEntries } from './entries';
-import { listWelds } from './filtered-welds';
 import { getProjectInspector } from './inspectors';
 import { listStatusLabels } from './labels';
 import { getProject } from './projects';
@@ -19,7 +16,7 @@ import { getProject } from './projects';
 /** What a report takes from outside the project's drawings and welds. */
 type Setting = Pick<ReportSnapshot, 'project' | 'inspector' | 'branding' | 'statuses'>;
 
-async function readSetting(db: Db, projectId: Id): Promise<Setting> {
+export async function readSetting(db: Db, projectId: Id): Promise<Setting> {
   return {
     project: existing(await getProject(db, projectId), 'project'),
     inspector: existing(await getProjectInspector(db, projectId), 'inspector'),
@@ -28,69 +25,64 @@ async function readSetting(db: Db, projectId: Id): Promise<Setting> {
   };
 }
 
-/** Differs once anything that the report printed does, since a change to a weld moves `updatedAt`. */
+/** Differs once anything that the report printed does, since every change moves `changeCount`. */
 export const basisOf = ({ project, inspector, branding: own, statuses }: Setting): string =>
   JSON.stringify([project, inspector, own, statuses]);
 
-async function listReportWelds(db: Db, projectId: Id): Promise<ReportWeld[]> {
-  const byId = new Map<Id, ReportWeld>();
-  for (const weld of await listWelds(db, projectId)) {
-    byId.set(weld.id, { ...weld, entries: [], byHand: [] });
-  }
-  const ids = db.select({ id: welds.id }).from(welds).where(eq(welds.projectId, projectId));
-  for (const entry of await listFullEntries(db, inArray(entries.weldId, ids))) {
-    byId.get(entry.weldId)?.entries.push(entry);
-  }
-  for (const hand of await db
-    .select()
-    .from(handStatuses)
-    .where(inArray(handStatuses.weldId, ids))) {
-    byId.get(hand.weldId)?.byHand.push(hand);
-  }
-  return [...byId.values()];
-}
-
-export async function getReportSnapshot(
-  db: Db,
-  projectId: Id,
-  choices: ReportChoices,
-  generatedAt: Instant,
-): Promise<ReportSnapshot> {
-  const setting = await readSetting(db, projectId);
-  if (choices.signature && choices.signature.inspectorId !== setting.inspector.id) {
-    throw new Refusal(`That signature is not ${setting.inspector.name}’s. Sign again.`);
-  }
-  const omittedIds = new Set<Id | null>(choices.omittedDrawingIds);
-  const allDrawings = await listDrawings(db, projectId);
-  const allWelds = await listReportWelds(db, projectId);
-  const included = allWelds.filter((weld) => !omittedIds.has(weld.drawingId));
-  return {
-    ...setting,
-    generatedAt,
-    choices,
-    drawings: allDrawings.filter(({ id }) => !omittedIds.has(id)),
-    welds: included,
-    omitted: {
-      drawings: allDrawings.filter(({ id }) => omittedIds.has(id)),
-      weldCount: allWelds.length - included.length,
-    },
-  };
-}
-
-export interface Draft {
+export interface Report {
   id: Id;
+  number: string;
+  /** Such as `Daily · 5 Jan 2027`. */
+  title: string;
   generatedAt: Instant;
-  pdfPath: StoredPath;
+  /** Null for a draft. */
+  issuedAt: Instant | null;
+  /** Null once the file of an issued report has been removed. */
+  pdfPath: StoredPath | null;
   pageCount: number;
   byteCount: number;
+}
+
+export interface Draft extends Report {
   /** False once the records have changed; such a draft is not to be shown or shared. */
   isCurrent: boolean;
 }
 
+const { id, number, title, generatedAt, issuedAt, pdfPath, pageCount, byteCount } = reports;
+const REPORT = { id, number, title, generatedAt, issuedAt, pdfPath, pageCount, byteCount };
+
+export const isDraftOf = (projectId: Id): SQL | undefined =>
+  and(eq(reports.projectId, projectId), isNull(issuedAt));
+
 export async function getDraft(db: Db, projectId: Id): Promise<Draft | null> {
-  const row = await db.select().from(reports).where(eq(reports.projectId, projectId)).get();
-  if (!row?.pdfPath) return null;
-  const { id, generatedAt, pdfPath, pageCount, byteCount, basis } = row;
-  const isCurrent = basis === basisOf(await readSetting(db, projectId));
-  return { id, generatedAt, pdfPath, pageCount, byteCount, isCurrent };
+  const row = await db
+    .select({ ...REPORT, basis: reports.basis })
+    .from(reports)
+    .where(isDraftOf(projectId))
+    .get();
+  if (!row) return null;
+  const { basis, ...report } = row;
+  return { ...report, isCurrent: basis === basisOf(await readSetting(db, projectId)) };
+}
+
+const inOrderOfIssue = async (db: Db, projectId: Id): Promise<Report[]> =>
+  db
+    .select(REPORT)
+    .from(reports)
+    .where(and(eq(reports.projectId, projectId), isNotNull(issuedAt)))
+    .orderBy(sql`rowid`);
+
+/** In the order of issue. */
+export const listIssuedNumbers = async (db: Db, projectId: Id): Promise<string[]> =>
+  (await inOrderOfIssue(db, projectId)).map((report) => report.number);
+
+/** The draft, and the issued reports with the highest number first. One read, so they agree. */
+export async function listReports(
+  db: Db,
+  projectId: Id,
+): Promise<{ draft: Draft | null; issued: Report[] }> {
+  const issued = (await inOrderOfIssue(db, projectId)).sort((a, b) =>
+    weldIdSortKey(a.number) < weldIdSortKey(b.number) ? 1 : -1,
+  );
+  return { draft: await getDraft(db, projectId), issued };
 }

@@ -26,7 +26,7 @@ interface Props {
 export function DraftPreview({ draft, onClose }: Props): ReactElement {
   const { files } = useStore();
   const send = useAction(async (way: 'share' | 'print') =>
-    sharing[way](await outgoingFile(files, draft.pdfPath, 'application/pdf')),
+    sharing[way](await outgoingFile(files, draft.pdfPath ?? '', 'application/pdf')),
   );
   return (
     <>
@@ -37,7 +37,7 @@ export function DraftPreview({ draft, onClose }: Props): ReactElement {
         <Button kind="quiet" icon={SlidersHorizontal} label="Options" onPress={onClose} />
       </Row>
       <View style={layout.fill}>
-        <PdfPreview path={draft.pdfPath} />
+        <PdfPreview path={draft.pdfPath ?? ''} />
       </View>
       <ActionBar>
         <Row style={[layout.wrap, styles.actions]}>

@@ -1,5 +1,5 @@
 import { saveDraft } from '@/data/commands/reports';
-import { getReportSnapshot } from '@/data/queries/reports';
+import { getReportSnapshot } from '@/data/queries/report-snapshot';
 import type { Store } from '@/data/store';
 import type { Id } from '@/domain/records';
 import type { ReportChoices } from '@/domain/report';

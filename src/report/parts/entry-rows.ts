@@ -1,8 +1,8 @@
-import { formatDate, formatInstant } from '@/domain/dates';
-import { ENTRY_KIND_NAMES } from '@/domain/history';
+import { formatDate, formatInstant, instantInFull } from '@/domain/dates';
+import { ENTRY_KIND_NAMES, SET_BY_HAND } from '@/domain/history';
 import type { Dimension, FullEntry, HandStatus } from '@/domain/records';
 import type { ReportWeld } from '@/domain/report';
-import { weldersText } from '@/domain/weld-facts';
+import { repairText, weldersText } from '@/domain/weld-facts';
 import { joinParts, measurement } from '@/domain/wording';
 
 import type { Composition } from '../composition';
@@ -10,7 +10,8 @@ import { INSET, RULE } from '../house-style';
 import type { Row } from '../layout/rows';
 import { beside, paragraph, spaced, type Strip } from '../layout/strips';
 import { statusKey } from './status-key';
-import { instantInFull, NO_DISPOSITION, SET_BY_HAND } from './wording';
+
+const NO_DISPOSITION = 'No disposition';
 
 /** Who and when, what was found, what was decided: on the sixths that the weld's facts use. */
 function columnsOf(width: number): Record<'who' | 'found' | 'decided', number> {
@@ -44,9 +45,14 @@ function findings(composition: Composition, entry: FullEntry, weld: ReportWeld):
   const revision = drawing(weld.drawingId)?.revision ?? null;
   return spaced(
     3,
+    paragraph(entry.repair && repairText(entry.repair), type.strong, room),
     paragraph(entry.observation, type.body, room),
-    entry.dimensions.flatMap(measured),
     [
+      ...pair('Discontinuities', entry.discontinuities.join(', '), type.strong),
+      ...entry.dimensions.flatMap(measured),
+    ],
+    [
+      ...pair(`${entry.method} report`, entry.reportNumber),
       ...pair('Reference', entry.specRef),
       // The entry's own copies, where the weld or its drawing has changed since.
       ...pair(

@@ -1,5 +1,5 @@
 import type { Composition } from '../composition';
-import { INSET, RULE } from '../house-style';
+import { COLOR, INSET, RULE } from '../house-style';
 import { widthOf } from '../layout/lines';
 import type { Row } from '../layout/rows';
 import { paragraph } from '../layout/strips';
@@ -23,6 +23,7 @@ export function factRows(
   facts: readonly Fact[],
   { columns, style, isBoxed }: Grid,
 ): Row[] {
+  const linked = { ...style, color: COLOR.accent };
   const step = width / columns;
   const lines: { fact: Fact; start: number; end: number }[][] = [];
   for (const fact of facts) {
@@ -36,7 +37,10 @@ export function factRows(
   return lines.map((line) => ({
     cells: line.map(({ fact: [label, value, link], start, end }) => {
       const room = (end - start) * step - 2 * INSET;
-      const strips = [...paragraph(label, type.label, room), ...paragraph(value, style, room)];
+      const strips = [
+        ...paragraph(label, type.label, room),
+        ...paragraph(value, link ? linked : style, room),
+      ];
       return { x: start * step + INSET, strips, link };
     }),
     padding: isBoxed ? 4.5 : 3.5,

@@ -3,7 +3,7 @@ import type { ReportSnapshot } from '@/domain/report';
 import { DISCLAIMER } from '@/domain/status';
 import { joinParts } from '@/domain/wording';
 
-import { APP_NAME, COLOR, MARGIN, REPORT_TITLE, RULE, type Styles } from '../house-style';
+import { APP_NAME, COLOR, MARGIN, reportTitle, RULE, type Styles } from '../house-style';
 import type { PageFrame } from '../layout/flow';
 import { shorten, widthOf } from '../layout/lines';
 import { drawRow, plainRow } from '../layout/rows';
@@ -44,8 +44,13 @@ export function pageFrame(snapshot: ReportSnapshot, file: PdfFile, type: Styles)
 
   function drawHeader(canvas: Canvas, { width }: Size): void {
     const half = width / 2 - MARGIN - (project.isSample ? 84 : 12);
-    const owner = shorten(branding?.companyName ?? REPORT_TITLE, type.strong, half);
-    const job = shorten(joinParts(project.jobNumber, project.name), type.soft, half);
+    const owner = shorten(
+      branding?.companyName ?? reportTitle(snapshot.choices),
+      type.strong,
+      half,
+    );
+    const report = `Report ${snapshot.number}`;
+    const job = shorten(joinParts(report, project.jobNumber, project.name), type.soft, half);
     canvas.text(owner, MARGIN, HEADER_BASELINE, type.strong);
     canvas.text(job, width - MARGIN, HEADER_BASELINE, type.soft, 'right');
     canvas.line(MARGIN, HEADER_RULE, width - MARGIN, HEADER_RULE, RULE.plain);

@@ -1,5 +1,7 @@
 import type { Size } from '@/domain/plane';
 import type { Photo } from '@/domain/records';
+import type { ReportChoices } from '@/domain/report';
+import { printedFile } from '@/domain/report-lines';
 
 import type { Composition } from '../composition';
 import { INSET, RULE } from '../house-style';
@@ -12,14 +14,20 @@ import { groupsOf } from './tally';
 import { instantInFull } from './wording';
 
 const GUTTER = 6;
-const [LOWEST, TALLEST] = [88, 132];
+/** The least and the greatest height of a row's photos, by the most that share it. */
+const HEIGHTS = { 1: [190, 300], 2: [120, 190], 4: [80, 132] } as const;
 /** A sliver of a photo still leaves room for its caption, and a panorama for its neighbours. */
 const [NARROWEST, WIDEST] = [0.75, 1.8];
 const LOST_SHAPE: Size = { width: 4, height: 3 };
 
-/** Three to a row, or four where that saves a row. */
-export const photoGroups = (photos: readonly Photo[]): Photo[][] =>
-  groupsOf(photos, Math.ceil(photos.length / 4) < Math.ceil(photos.length / 3) ? 4 : 3);
+/** Where four may share a row, three do unless the fourth saves a row. */
+export const photoGroups = (photos: readonly Photo[], { photosPerRow }: ReportChoices): Photo[][] =>
+  groupsOf(
+    photos,
+    photosPerRow === 4 && Math.ceil(photos.length / 4) === Math.ceil(photos.length / 3)
+      ? 3
+      : photosPerRow,
+  );
 
 interface Shown {
   photo: Photo;
@@ -36,23 +44,25 @@ export async function photoRow(
   composition: Composition,
   photos: readonly Photo[],
 ): Promise<PhotoRow> {
+  const { choices } = composition.snapshot;
+  const [lowest, tallest] = HEIGHTS[choices.photosPerRow];
   const shown = await Promise.all(
     photos.map(async (photo): Promise<Shown> => {
-      const loaded = await composition.picture(photo.path);
+      const loaded = await composition.picture(printedFile(photo, choices));
       const shape = loaded ?? LOST_SHAPE;
       const aspect = Math.min(WIDEST, Math.max(NARROWEST, shape.width / shape.height));
       return { photo, loaded, shape, aspect };
     }),
   );
   const across = composition.width - 2 * INSET - GUTTER * (shown.length - 1);
-  const height = Math.min(TALLEST, across / shown.reduce((sum, { aspect }) => sum + aspect, 0));
+  const height = Math.min(tallest, across / shown.reduce((sum, { aspect }) => sum + aspect, 0));
   const full = rowAt(composition, shown, height);
   return (room) => {
     let [row, smaller] = [full, height];
     // Somewhat smaller beside their entry is better than on the next page. Captions may wrap anew.
     while (rowHeight(row) > room) {
       smaller -= rowHeight(row) - room + 1;
-      if (smaller < LOWEST) return full;
+      if (smaller < lowest) return full;
       row = rowAt(composition, shown, smaller);
     }
     return row;

@@ -24,7 +24,8 @@ export interface Table<Item> {
   whenEmpty: string;
   items: readonly Item[];
   columns: readonly Column<Item>[];
-  link?(item: Item): string;
+  link?(item: Item): string | undefined;
+  target?(item: Item): string | undefined;
 }
 
 /** Measuring only the longest few keeps a long table cheap; wider text still wraps. */
@@ -57,6 +58,20 @@ export function shareWidth(wanted: readonly number[], width: number): number[] {
   return wanted.map((each) => Math.min(each, cap) + (left * each) / (width - left));
 }
 
+export function tableHead(
+  { type }: Composition,
+  columns: readonly { x: number; head: string; width: number; align?: Align }[],
+): Row {
+  return {
+    cells: columns.map(({ x, head, width, align }) => {
+      return { x, strips: paragraph(head, type.label, width, align) };
+    }),
+    padding: 3.5,
+    fill: COLOR.ground,
+    ruleAbove: RULE.heavy,
+  };
+}
+
 /** A section that is one table, with its head repeated on every page. Each row counts as 1. */
 export async function writeTable<Item>(
   composition: Composition,
@@ -81,14 +96,7 @@ export async function writeTable<Item>(
     return { ...column, x, width: outer - 2 * INSET };
   });
 
-  const head: Row = {
-    cells: columns.map(({ x, head: words, width: room, align }) => {
-      return { x, strips: paragraph(words, type.label, room, align) };
-    }),
-    padding: 3.5,
-    fill: COLOR.ground,
-    ruleAbove: RULE.heavy,
-  };
+  const head = tableHead(composition, columns);
   const rowOf = (item: Item): Row => ({
     cells: columns.map(({ x, width: room, cell, text, style = type.body, align }) => {
       return { x, strips: cell?.(item, room) ?? paragraph(text(item), style, room, align) };
@@ -96,6 +104,7 @@ export async function writeTable<Item>(
     padding: 3,
     ruleBelow: RULE.hair,
     link: table.link?.(item),
+    target: table.target?.(item),
   });
 
   flow.skip(SECTION_GAP);

@@ -1,14 +1,16 @@
 import type { StatusLabel, Weld } from '@/domain/records';
+import { tallyLines, tallyOf as countLines } from '@/domain/standing';
 
 export interface Tally {
   status: StatusLabel;
   count: number;
 }
 
-/** In the statuses' own order. A hidden status is listed only while a weld has it. */
+/** The statuses in their order, then the lines of their own. A hidden one is listed only while a weld has it. */
 export function tallyOf(statuses: readonly StatusLabel[], welds: readonly Weld[]): Tally[] {
-  return statuses
-    .map((status) => ({ status, count: welds.filter((w) => w.statusId === status.id).length }))
+  const counts = countLines(welds);
+  return tallyLines(statuses)
+    .map((status) => ({ status, count: counts[status.id] ?? 0 }))
     .filter(({ status, count }) => count > 0 || !status.isHidden);
 }
 

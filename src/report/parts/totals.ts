@@ -5,7 +5,7 @@ import { gap, paragraph, type Strip } from '../layout/strips';
 import { statusKey } from './status-key';
 import { groupsOf, tallyOf, type Tally } from './tally';
 
-const MOST_IN_A_ROW = 6;
+const [FEWEST_COLUMNS, MOST_COLUMNS] = [6, 8];
 const BAR_HEIGHT = 6;
 
 /** Each status's share of the welds, in the order of the figures above it. */
@@ -28,13 +28,14 @@ export function totalRows(composition: Composition): Row[] {
   const { snapshot, type, width } = composition;
   const total = snapshot.welds.length;
   const tally = tallyOf(snapshot.statuses, snapshot.welds);
-  const step = width / MOST_IN_A_ROW;
+  const columns = Math.min(MOST_COLUMNS, Math.max(FEWEST_COLUMNS, tally.length + 1));
+  const step = width / columns;
   const room = step - INSET;
   const tiles = [
     { count: total, words: paragraph(total === 1 ? 'Weld' : 'Welds', type.strong, room) },
     ...tally.map(({ status, count }) => ({ count, words: statusKey(composition, status, room) })),
   ];
-  const rows = groupsOf(tiles, MOST_IN_A_ROW).map((group, index): Row => {
+  const rows = groupsOf(tiles, columns).map((group, index): Row => {
     const cells = group.map(({ count, words }, column) => ({
       x: column * step + INSET,
       strips: [...paragraph(String(count), type.figure, room), ...words],

@@ -1,21 +1,21 @@
 import { expiryWarning } from '@/domain/certificate';
-import { dayOf, formatDate } from '@/domain/dates';
-import { openFollowUps } from '@/domain/history';
-import type { ReportSnapshot } from '@/domain/report';
+import { dayOf, formatDate, instantInFull } from '@/domain/dates';
+import { EXAMINATION_KEYS, EXAMINATION_NAMES } from '@/domain/examination';
+import { periodText, type ReportSnapshot } from '@/domain/report';
 import { countOf, joinParts } from '@/domain/wording';
 
 import type { Composition, Section } from '../composition';
-import { INSET, REPORT_TITLE, RULE, SECTION_GAP } from '../house-style';
+import { INSET, reportTitle, RULE, SECTION_GAP } from '../house-style';
 import { widthOf } from '../layout/lines';
 import { sizeToFit } from '../layout/paper';
 import { plainRow, spacer, type Row } from '../layout/rows';
 import { beside, gap, paragraph, type Strip } from '../layout/strips';
 import { factRows, type Fact } from '../parts/facts';
 import { heading } from '../parts/headings';
+import { omissions, selection } from '../parts/omissions';
 import { pageReference } from '../parts/page-reference';
 import { totalRows } from '../parts/totals';
-import { fullDrawingName, instantInFull } from '../parts/wording';
-import { printedLines, printedPhotos } from '../printed-lines';
+import { printedEntries, printedPhotos } from '@/domain/report-lines';
 
 const TITLE = 'Cover';
 const LOGO = { width: 170, height: 52 };
@@ -41,11 +41,11 @@ async function letterhead({ snapshot, type, width, picture }: Composition): Prom
   return [{ cells }, { ...spacer(10), ruleBelow: RULE.heavy }, spacer(18)];
 }
 
-function period({ welds }: ReportSnapshot): string | null {
+function period({ welds, choices }: ReportSnapshot): string | null {
+  if (choices.preset.kind === 'daily') return periodText(choices.preset.from, choices.preset.to);
   const days = welds.flatMap((weld) => weld.entries.map((e) => dayOf(e.performedAt))).sort();
   const [first, last] = [days[0], days.at(-1)];
-  if (!first || !last) return null;
-  return first === last ? formatDate(first) : `${formatDate(first)} to ${formatDate(last)}`;
+  return first && last ? periodText(first, last) : null;
 }
 
 function titleBlock(composition: Composition): Row[] {
@@ -54,54 +54,48 @@ function titleBlock(composition: Composition): Row[] {
   const { certNumber, certExpiry } = inspector;
   const verb = expiryWarning(inspector, dayOf(snapshot.generatedAt)) ? 'Expired' : 'Valid through';
   const certification = [certNumber, certExpiry && `${verb} ${formatDate(certExpiry)}`];
-  const facts: Fact[] = [
-    ['Client', project.client],
-    ['Site', project.site],
-    ['Job number', project.jobNumber],
-    ['Project start', project.startDate && formatDate(project.startDate)],
-    ['Inspections', period(snapshot)],
-    ['Report date', instantInFull(snapshot.generatedAt)],
-  ];
-  const inspectorFacts: Fact[] = [
-    ['Inspector', inspector.name],
-    ['Certification', certification.filter(Boolean).join('\n')],
-    ['Inspector’s company', inspector.company],
-  ];
+  const { examination } = project;
+  const grid = (facts: Fact[], style = type.lead, columns = 3): Row[] =>
+    factRows(composition, facts, { columns, style, isBoxed: true });
   return [
-    ...factRows(composition, facts, { columns: 3, style: type.lead, isBoxed: true }),
-    ...factRows(composition, inspectorFacts, { columns: 3, style: type.lead, isBoxed: true }),
-    ...factRows(composition, [['Scope', project.scopeNotes]], {
-      columns: 1,
-      style: type.body,
-      isBoxed: true,
-    }),
+    ...grid([
+      ['Report number', snapshot.number],
+      ['Report date', instantInFull(snapshot.generatedAt)],
+      ['Inspections', period(snapshot)],
+    ]),
+    ...grid([
+      ['Client', project.client],
+      [EXAMINATION_NAMES.contractor, examination.contractor],
+      ['Site', project.site],
+      ['Job number', project.jobNumber],
+      ['Project start', project.startDate && formatDate(project.startDate)],
+    ]),
+    ...grid([
+      ['Inspector', inspector.name],
+      ['Certification', certification.filter(Boolean).join('\n')],
+      ['Inspector’s company', inspector.company],
+    ]),
+    ...grid(
+      EXAMINATION_KEYS.filter((key) => key !== 'contractor').map((key) => [
+        EXAMINATION_NAMES[key],
+        examination[key],
+      ]),
+      type.body,
+    ),
+    ...grid([['Scope', project.scopeNotes]], type.body, 1),
   ];
 }
 
-function extent({ welds, choices }: ReportSnapshot): string {
-  const entries = welds.flatMap((w) =>
-    printedLines(w, choices).flatMap((line) => line.entry ?? []),
-  );
+function extent({ welds, choices, amendments }: ReportSnapshot): string {
+  const entries = welds.flatMap((weld) => printedEntries(weld.entries, choices));
   const photos = entries.reduce((sum, entry) => sum + printedPhotos(entry, choices).length, 0);
-  const followUps = welds.reduce((sum, weld) => sum + openFollowUps(weld.entries).length, 0);
+  const followUps = welds.filter(({ followUpDue }) => followUpDue).length;
   return joinParts(
     countOf(entries.length, 'inspection entry', 'inspection entries'),
     photos > 0 && countOf(photos, 'photo'),
-    followUps > 0 && countOf(followUps, 'open follow-up'),
+    followUps > 0 && `${countOf(followUps, 'weld')} with a follow-up due`,
+    amendments.length > 0 && countOf(amendments.length, 'amendment'),
   );
-}
-
-/** So that a part of the job can never be taken for the whole. */
-function omissions({ choices, omitted }: ReportSnapshot): string {
-  const names = omitted.drawings.map(fullDrawingName).join('; ');
-  const drawings = countOf(omitted.drawings.length, 'drawing');
-  return [
-    names && `${drawings} with ${countOf(omitted.weldCount, 'weld')}: ${names}.`,
-    !choices.hasPhotos && 'Photos.',
-    !choices.hasHistory && 'Inspection history: each weld shows its latest entry of each method.',
-  ]
-    .filter(Boolean)
-    .join('\n');
 }
 
 /** Down each column and then across. */
@@ -135,7 +129,7 @@ export const cover: Section = {
     const style = widthOf(name, type.title) > 1.6 * width ? type.longTitle : type.title;
     flow.canvas.target(TITLE, 0);
     flow.add(...(await letterhead(composition)));
-    flow.add(plainRow([...paragraph(REPORT_TITLE, type.heading, width), gap(2)]));
+    flow.add(plainRow([...paragraph(reportTitle(snapshot.choices), type.heading, width), gap(2)]));
     flow.add(plainRow([...paragraph(name, style, width), gap(16)]));
     for (const row of titleBlock(composition)) flow.add(row);
 
@@ -143,15 +137,16 @@ export const cover: Section = {
       flow.skip(SECTION_GAP);
       flow.add(heading(composition, 'Summary', extent(snapshot)), ...totalRows(composition));
     }
-    const leftOut: Fact = ['Left out of this report', omissions(snapshot)];
-    for (const row of factRows(composition, [leftOut], {
-      columns: 1,
-      style: type.body,
-      isBoxed: true,
-    })) {
-      flow.skip(SECTION_GAP / 2);
-      flow.add(row);
-    }
+    const limits = factRows(
+      composition,
+      [
+        ['Included in this report', selection(snapshot)],
+        ['Left out of this report', omissions(snapshot)],
+      ],
+      { columns: 1, style: type.body, isBoxed: true },
+    );
+    if (limits.length > 0) flow.skip(SECTION_GAP / 2);
+    for (const row of limits) flow.add(row);
     flow.skip(SECTION_GAP);
     flow.add(heading(composition, 'Contents'), ...contentsRows(composition));
     await composition.advance(1);

@@ -1,11 +1,11 @@
-import { epochOf } from '@/domain/dates';
-import { ENTRY_KIND_NAMES, weldHistory } from '@/domain/history';
+import { epochOf, instantInFull } from '@/domain/dates';
+import { ENTRY_KIND_NAMES, SET_BY_HAND } from '@/domain/history';
+import { printedLines } from '@/domain/report-lines';
 import { joinParts } from '@/domain/wording';
 
 import { recordTarget, type Section } from '../composition';
 import { KEY_WIDTH, statusKey } from '../parts/status-key';
 import { writeTable } from '../parts/table';
-import { instantInFull, SET_BY_HAND } from '../parts/wording';
 
 const TITLE = 'Inspection history';
 
@@ -13,12 +13,13 @@ const TITLE = 'Inspection history';
 export const inspectionHistory: Section = {
   title: TITLE,
   isWanted: ({ choices }) => choices.hasHistory,
-  work: ({ welds }) => welds.reduce((sum, w) => sum + w.entries.length + w.byHand.length, 0),
+  work: ({ welds, choices }) =>
+    welds.reduce((sum, weld) => sum + printedLines(weld, choices).length, 0),
   write(composition) {
-    const { snapshot, type, status } = composition;
+    const { snapshot, type, status, names } = composition;
     const items = snapshot.welds
       .flatMap((weld) =>
-        weldHistory(weld.entries, weld.byHand).map(({ performedAt, entry, hand }) => {
+        printedLines(weld, snapshot.choices).map(({ performedAt, entry, hand }) => {
           const { statusId, statusName } = entry ?? hand;
           const [epoch, when] = [epochOf(performedAt), instantInFull(performedAt)];
           return { weld, entry, epoch, when, statusId, statusName };
@@ -32,7 +33,7 @@ export const inspectionHistory: Section = {
       link: ({ weld }) => recordTarget(weld.id),
       columns: [
         { head: 'Date and time', text: ({ when }) => when },
-        { head: 'Weld', text: ({ weld }) => weld.code, style: type.strong },
+        { head: 'Weld', text: ({ weld }) => names.weld(weld), style: type.strong },
         {
           head: 'Entry',
           text: ({ entry }) =>

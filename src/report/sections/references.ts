@@ -1,20 +1,23 @@
 import type { ReportSnapshot } from '@/domain/report';
 
 import type { Section } from '../composition';
+import { namesIn } from '../parts/names';
 import { writeTable } from '../parts/table';
-import { printedLines } from '../printed-lines';
+import { printedLines } from '@/domain/report-lines';
 
 const TITLE = 'References';
 
 /** Each reference as typed, with the welds whose record gives it. */
-function citations({ welds, choices }: ReportSnapshot): [reference: string, codes: string[]][] {
+function citations(snapshot: ReportSnapshot): [reference: string, codes: string[]][] {
+  const { welds, choices } = snapshot;
+  const names = namesIn(snapshot);
   const cited = new Map<string, string[]>();
   for (const weld of welds) {
     const ofEntries = printedLines(weld, choices).map(({ entry }) => entry?.specRef);
     for (const reference of new Set([weld.specRef, ...ofEntries])) {
       if (!reference) continue;
       if (!cited.has(reference)) cited.set(reference, []);
-      cited.get(reference)?.push(weld.code);
+      cited.get(reference)?.push(names.weld(weld));
     }
   }
   return [...cited].sort(([a], [b]) => (a < b ? -1 : 1));

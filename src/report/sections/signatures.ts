@@ -1,5 +1,6 @@
 import { dayOf, formatDate } from '@/domain/dates';
 import type { ReportSnapshot } from '@/domain/report';
+import { printedEntries } from '@/domain/report-lines';
 import type { Signature } from '@/domain/signature';
 import { joinParts } from '@/domain/wording';
 
@@ -24,8 +25,10 @@ interface Signer {
 }
 
 /** Those who made entries besides the project's inspector, as the entries name them. */
-function otherInspectors({ welds, inspector }: ReportSnapshot): Signer[] {
-  const others = welds.flatMap((w) => w.entries).filter((e) => e.inspectorId !== inspector.id);
+function otherInspectors({ welds, inspector, choices }: ReportSnapshot): Signer[] {
+  const others = welds
+    .flatMap((w) => printedEntries(w.entries, choices))
+    .filter((e) => e.inspectorId !== inspector.id);
   return [...new Map(others.map((entry) => [entry.inspectorId, entry])).values()].map((entry) => {
     return { role: 'Inspector', name: entry.inspectorName, detail: entry.inspectorCert };
   });

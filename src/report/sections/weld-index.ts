@@ -1,58 +1,62 @@
-import { weldersText } from '@/domain/weld-facts';
 import { dayOf, formatDate } from '@/domain/dates';
-import { openFollowUps } from '@/domain/history';
+import type { ReportWeld } from '@/domain/report';
+import { hasRecord } from '@/domain/report-lines';
 import { latestEntry } from '@/domain/status';
+import { weldersText } from '@/domain/weld-facts';
 
-import { recordTarget, type Section } from '../composition';
+import { recordTarget, type Composition, type Section } from '../composition';
 import { pageReference } from '../parts/page-reference';
-import { KEY_WIDTH, statusKey } from '../parts/status-key';
-import { writeTable } from '../parts/table';
-import { shortDrawingName } from '../parts/wording';
+import { keysWidth, standingKey, standingText } from '../parts/standing-key';
+import { writeTable, type Column } from '../parts/table';
 
 const TITLE = 'Weld index';
+
+function columnsOf(composition: Composition): Column<ReportWeld>[] {
+  const { snapshot, type, names } = composition;
+  const { choices, welds } = snapshot;
+  return [
+    { head: 'Weld', text: ({ code }) => code, style: type.strong },
+    { head: 'Drawing', text: ({ drawingId }) => names.drawing(drawingId) },
+    { head: 'Joint', text: ({ jointType }) => jointType },
+    { head: 'Welder', text: ({ welders }) => weldersText(welders) },
+    // Otherwise every record has it.
+    { head: 'WPS', text: ({ wps }) => (choices.layout === 'compact' ? wps : null) },
+    {
+      head: 'Last entry',
+      text({ entries }) {
+        const latest = latestEntry(entries);
+        return latest && formatDate(dayOf(latest.performedAt));
+      },
+    },
+    {
+      head: 'Current status',
+      text: (weld) => standingText(composition, weld),
+      cell: (weld, width) => standingKey(composition, weld, width),
+      extraWidth: welds.reduce((widest, weld) => Math.max(widest, keysWidth(weld)), 0),
+    },
+    { head: 'Follow-up', text: ({ followUpDue }) => followUpDue && formatDate(followUpDue) },
+    {
+      head: 'Page',
+      text: (weld) => (hasRecord(weld, choices) ? '0000' : null),
+      align: 'right',
+      cell: (weld, width) =>
+        hasRecord(weld, choices) ? [pageReference(composition, recordTarget(weld.id), width)] : [],
+    },
+  ];
+}
 
 export const weldIndex: Section = {
   title: TITLE,
   work: ({ welds }) => welds.length,
   write(composition) {
-    const { snapshot, type } = composition;
-    const items = snapshot.welds.map((weld) => {
-      const drawing = composition.drawing(weld.drawingId);
-      const latest = latestEntry(weld.entries);
-      const [followUp] = openFollowUps(weld.entries);
-      return {
-        weld,
-        status: composition.status(weld.statusId),
-        drawing: drawing && shortDrawingName(drawing),
-        inspected: latest && formatDate(dayOf(latest.performedAt)),
-        followUp: followUp && formatDate(followUp),
-      };
-    });
+    const { welds, choices } = composition.snapshot;
     return writeTable(composition, {
       title: TITLE,
       whenEmpty: 'This report has no welds.',
-      items,
-      link: ({ weld }) => recordTarget(weld.id),
-      columns: [
-        { head: 'Weld', text: ({ weld }) => weld.code, style: type.strong },
-        { head: 'Drawing', text: ({ drawing }) => drawing },
-        { head: 'Joint', text: ({ weld }) => weld.jointType },
-        { head: 'Welder', text: ({ weld }) => weldersText(weld.welders) },
-        { head: 'Last entry', text: ({ inspected }) => inspected },
-        {
-          head: 'Status',
-          text: ({ status }) => status.name,
-          cell: ({ status }, width) => statusKey(composition, status, width),
-          extraWidth: KEY_WIDTH,
-        },
-        { head: 'Follow-up', text: ({ followUp }) => followUp },
-        {
-          head: 'Page',
-          text: () => '0000',
-          align: 'right',
-          cell: ({ weld }, width) => [pageReference(composition, recordTarget(weld.id), width)],
-        },
-      ],
+      items: welds,
+      link: (weld) => (hasRecord(weld, choices) ? recordTarget(weld.id) : undefined),
+      target: (weld) => (hasRecord(weld, choices) ? undefined : recordTarget(weld.id)),
+      columns: columnsOf(composition),
     });
   },
 };

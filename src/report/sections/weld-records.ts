@@ -1,25 +1,20 @@
-import { pinPlace } from '@/domain/pin-arrangement';
-import type { ReportChoices, ReportWeld } from '@/domain/report';
-import { weldersText } from '@/domain/weld-facts';
-import { joinParts } from '@/domain/wording';
+import type { ReportChoices, ReportSnapshot, ReportWeld } from '@/domain/report';
+import { hasRecord, printedLines, printedPhotos } from '@/domain/report-lines';
 
-import { mapTarget, recordTarget, type Composition, type Section } from '../composition';
-import { COLOR, INSET, RULE, SECTION_GAP } from '../house-style';
-import { widthOf } from '../layout/lines';
+import { recordTarget, type Composition, type Section } from '../composition';
+import { INSET, RULE, SECTION_GAP } from '../house-style';
 import { rowsHeight, type Row } from '../layout/rows';
 import { paragraph } from '../layout/strips';
 import { entryRow, handStatusRow } from '../parts/entry-rows';
-import { factRows, type Fact } from '../parts/facts';
+import { factRows } from '../parts/facts';
 import { continued, heading } from '../parts/headings';
+import { namesIn } from '../parts/names';
 import { photoGroups, photoRow, type PhotoRow } from '../parts/photo-rows';
-import { KEY_WIDTH, statusKey } from '../parts/status-key';
-import { shortDrawingName } from '../parts/wording';
-import { printedLines, printedPhotos } from '../printed-lines';
+import { band, weldFacts } from '../parts/record-head';
 
 const TITLE = 'Weld records';
 const RECORD_GAP = 10;
-const LARGEST_HOLE = 200;
-const LABEL_WIDTH = 62;
+const LARGEST_HOLE = 130;
 const RECORD_WORK = 3;
 const PHOTO_WORK = 3;
 
@@ -29,47 +24,8 @@ function workOf(weld: ReportWeld, choices: ReportChoices): number {
   return RECORD_WORK + photos.length * PHOTO_WORK;
 }
 
-/** The weld's ID and its status now, which the entries under it may not share. */
-function band(composition: Composition, weld: ReportWeld): Row {
-  const { type, width } = composition;
-  const status = composition.status(weld.statusId);
-  const style = { ...type.strong, leading: type.subheading.leading };
-  const wanted = widthOf(status.name, style) + KEY_WIDTH + INSET + 1;
-  const room = Math.min(width / 2, Math.max(width / 6 - INSET, wanted));
-  const label = { ...type.label, leading: style.leading };
-  const labelAt = width - room - LABEL_WIDTH;
-  return {
-    cells: [
-      { x: INSET, strips: paragraph(weld.code, type.subheading, labelAt - INSET) },
-      { x: labelAt, strips: paragraph('Current status', label, LABEL_WIDTH - INSET, 'right') },
-      { x: width - room, strips: statusKey(composition, status, room - INSET, { style }) },
-    ],
-    padding: 2.5,
-    fill: COLOR.ground,
-    ruleAbove: RULE.heavy,
-    target: recordTarget(weld.id),
-  };
-}
-
-function weldFacts(composition: Composition, weld: ReportWeld): Row[] {
-  const drawing = composition.drawing(weld.drawingId);
-  const place: Fact = drawing
-    ? [
-        joinParts('Drawing', !pinPlace(weld) && 'no pin'),
-        shortDrawingName(drawing),
-        mapTarget(drawing.id),
-      ]
-    : ['Drawing', 'Not on a drawing'];
-  const facts: Fact[] = [
-    place,
-    ['Joint', weld.jointType],
-    ['Process', weld.process],
-    ['Size', weld.size],
-    ['Welder', weldersText(weld.welders)],
-    ['Reference', weld.specRef],
-  ];
-  return factRows(composition, facts, { columns: 6, style: composition.type.body });
-}
+const recorded = ({ welds, choices }: ReportSnapshot): ReportWeld[] =>
+  welds.filter((weld) => hasRecord(weld, choices));
 
 /** An entry or a hand-set status, with the rows of its photos. */
 interface Line {
@@ -83,7 +39,10 @@ async function linesOf(composition: Composition, weld: ReportWeld): Promise<Line
   for (const { entry, hand } of printedLines(weld, snapshot.choices)) {
     const row = entry ? entryRow(composition, entry, weld) : handStatusRow(composition, hand);
     const photos: PhotoRow[] = [];
-    for (const some of photoGroups(entry ? printedPhotos(entry, snapshot.choices) : [])) {
+    for (const some of photoGroups(
+      entry ? printedPhotos(entry, snapshot.choices) : [],
+      snapshot.choices,
+    )) {
       photos.push(await photoRow(composition, some));
       await advance(some.length * PHOTO_WORK);
     }
@@ -92,8 +51,9 @@ async function linesOf(composition: Composition, weld: ReportWeld): Promise<Line
   return lines;
 }
 
-function notInspected({ type, width }: Composition): Line {
-  const strips = paragraph('No inspection recorded.', type.soft, width);
+function notInspected({ snapshot, type, width }: Composition): Line {
+  const when = snapshot.choices.preset.kind === 'daily' ? ' in this period' : '';
+  const strips = paragraph(`No inspection recorded${when}.`, type.soft, width);
   return { row: { cells: [{ x: INSET, strips }], padding: 4, ruleAbove: RULE.hair }, photos: [] };
 }
 
@@ -102,7 +62,7 @@ async function writeRecord(
   weld: ReportWeld,
   above: Row[],
 ): Promise<void> {
-  const { flow } = composition;
+  const { flow, type, names } = composition;
   const [first = notInspected(composition), ...rest] = await linesOf(composition, weld);
   // Photos take their entry to the next page with them, unless that would leave a hole.
   function keepWithPhotos(rows: Row[], [photos]: PhotoRow[]): void {
@@ -110,9 +70,13 @@ async function writeRecord(
     flow.keep([...rows, photos(flow.room - rowsHeight(rows))]);
   }
 
-  const opening = [...above, band(composition, weld), ...weldFacts(composition, weld), first.row];
+  const facts = factRows(composition, weldFacts(composition, weld), {
+    columns: 6,
+    style: type.body,
+  });
+  const opening = [...above, band(composition, weld), ...facts, first.row];
   keepWithPhotos(opening, first.photos);
-  await flow.block(opening, [continued(composition, weld.code)], async () => {
+  await flow.block(opening, [continued(composition, names.weld(weld))], async () => {
     for (const photos of first.photos) flow.add(photos(flow.room));
     for (const line of rest) {
       keepWithPhotos([line.row], line.photos);
@@ -124,11 +88,19 @@ async function writeRecord(
 
 export const weldRecords: Section = {
   title: TITLE,
-  isWanted: ({ welds }) => welds.length > 0,
-  work: ({ welds, choices }) => welds.reduce((sum, weld) => sum + workOf(weld, choices), 0),
+  isWanted: ({ welds, choices }) => welds.some((weld) => hasRecord(weld, choices)),
+  work: (snapshot) =>
+    recorded(snapshot).reduce((sum, weld) => sum + workOf(weld, snapshot.choices), 0),
+  bookmarks(snapshot) {
+    const names = namesIn(snapshot);
+    return recorded(snapshot).map((weld) => ({
+      title: names.weld(weld),
+      target: recordTarget(weld.id),
+    }));
+  },
   async write(composition) {
     const { snapshot, flow, advance } = composition;
-    for (const [index, weld] of snapshot.welds.entries()) {
+    for (const [index, weld] of recorded(snapshot).entries()) {
       flow.skip(index === 0 ? SECTION_GAP : RECORD_GAP);
       await writeRecord(composition, weld, index === 0 ? [heading(composition, TITLE)] : []);
       await advance(RECORD_WORK);

@@ -1,0 +1,85 @@
+// Issuing a report keeps the values of each record that it printed. Triggers note such a record when
+// anything changes it, cascades included, and every transaction ends by comparing it with what was
+// kept. So no command has to know of amendments, and none can miss one.
+import { getTableName, inArray, sql } from 'drizzle-orm';
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { changesBetween, type Amendment } from '@/domain/amendment';
+import { PRINTED_WELD_COLUMNS } from '@/domain/printed-record';
+import type { SqlConnection } from '@/platform/database/types';
+
+import { insertRows, updateRows } from './bulk';
+import { isOneOf } from './conditions';
+import { describeRecords } from './queries/printed-records';
+import {
+  amendments,
+  dimensions,
+  entries,
+  handStatuses,
+  photos,
+  printedRecords,
+  welds,
+} from './schema';
+import type { Db, StoreServices } from './store';
+
+/** Temporary, and empty between transactions. */
+const touched = sqliteTable('touched_records', { id: text().primaryKey() });
+
+const WATCHED = [
+  [welds, 'id', ['DELETE', `UPDATE OF ${PRINTED_WELD_COLUMNS.join(', ')}`]],
+  [entries, 'id', ['DELETE', 'UPDATE']],
+  [handStatuses, 'id', ['DELETE', 'UPDATE']],
+  [dimensions, 'entryId', ['DELETE', 'UPDATE', 'INSERT']],
+  [photos, 'entryId', ['DELETE', 'UPDATE', 'INSERT']],
+] as const;
+
+export async function watchPrintedRecords(connection: SqlConnection): Promise<void> {
+  await connection.run('CREATE TEMP TABLE IF NOT EXISTS touched_records (id TEXT PRIMARY KEY)');
+  for (const [owner, column, events] of WATCHED) {
+    const table = getTableName(owner);
+    for (const [index, event] of events.entries()) {
+      await connection.run(
+        `CREATE TEMP TRIGGER IF NOT EXISTS ${table}_amended_${index} AFTER ${event} ON ${table} BEGIN
+           INSERT INTO touched_records SELECT id FROM printed_records
+           WHERE id = ${event === 'INSERT' ? 'new' : 'old'}.${column} ON CONFLICT DO NOTHING;
+         END`,
+      );
+    }
+  }
+}
+
+/** Ends every transaction. A save that changed no value leaves nothing. */
+export async function recordAmendments(
+  db: Db,
+  services: Pick<StoreServices, 'newId' | 'now'>,
+): Promise<void> {
+  if (!(await db.select().from(touched).limit(1).get())) return;
+  const kept = await db
+    .select()
+    .from(printedRecords)
+    .where(inArray(printedRecords.id, db.select().from(touched)))
+    .orderBy(sql`rowid`);
+  await db.delete(touched);
+
+  const current = await describeRecords(db, [...new Set(kept.map(({ weldId }) => weldId))]);
+  const madeAt = services.now();
+  const made = kept.flatMap(({ id, record: before, ...printed }): Amendment[] => {
+    const after = current.get(id)?.record;
+    const changes = changesBetween(before, after);
+    if (changes.length === 0) return [];
+    // Named as the weld is now, or as it last was.
+    const { weldCode, drawingId, drawingName } = current.get(printed.weldId)?.record ?? before;
+    const names = { weldCode, drawingId, drawingName, entryName: before.entryName };
+    return [{ ...printed, ...names, id: services.newId(), madeAt, isDeletion: !after, changes }];
+  });
+  await insertRows(db, amendments, made);
+
+  const gone = kept.flatMap(({ id }) => (current.has(id) ? [] : id));
+  await db.delete(printedRecords).where(isOneOf(printedRecords.id, gone));
+  // Those of a renamed weld's entries too, so that a later deletion names it rightly.
+  await updateRows(
+    db,
+    printedRecords,
+    [...current].map(([id, { record }]) => ({ id, record })),
+  );
+}

@@ -1,0 +1,73 @@
+import { and, eq, isNotNull } from 'drizzle-orm';
+
+import { Refusal } from '@/domain/failures';
+import type { Id } from '@/domain/records';
+
+import { insertRows } from '../bulk';
+import { isOneOf } from '../conditions';
+import { existing } from '../existing';
+import { describeRecords } from '../queries/printed-records';
+import { basisOf, readSetting } from '../queries/reports';
+import { printedRecords, reports } from '../schema';
+import type { Db, Store } from '../store';
+
+const WELDS_AT_ONCE = 250;
+
+type ReportRow = typeof reports.$inferSelect;
+
+/** Keeps what the report says of each record, for `recordAmendments` to compare. */
+async function keepPrinted(db: Db, { projectId, number, printedIds }: ReportRow): Promise<void> {
+  const weldIds = Object.keys(printedIds);
+  for (let start = 0; start < weldIds.length; start += WELDS_AT_ONCE) {
+    const some = weldIds.slice(start, start + WELDS_AT_ONCE);
+    const described = await describeRecords(db, some);
+    const ids = some.flatMap((weldId) => [weldId, ...(printedIds[weldId] ?? [])]);
+    const before = await db
+      .delete(printedRecords)
+      .where(isOneOf(printedRecords.id, ids))
+      .returning({ id: printedRecords.id, numbers: printedRecords.reportNumbers });
+    const earlier = new Map(before.map(({ id, numbers }) => [id, numbers]));
+    await insertRows(
+      db,
+      printedRecords,
+      ids.map((id) => ({
+        ...existing(described.get(id), 'record'),
+        id,
+        projectId,
+        reportNumbers: [...(earlier.get(id) ?? []), number],
+      })),
+    );
+  }
+}
+
+/**
+ * To be called before the file leaves the app, since no share sheet says whether it was sent.
+ * A report that is already issued stays as it is.
+ */
+export function issueReport(store: Store, id: Id): Promise<void> {
+  return store.write(async (db) => {
+    const report = existing(
+      await db.select().from(reports).where(eq(reports.id, id)).get(),
+      'report',
+    );
+    if (report.issuedAt) return;
+    if (report.basis !== basisOf(await readSetting(db, report.projectId))) {
+      throw new Refusal('The records have changed since this report was made. Generate it again.');
+    }
+    await keepPrinted(db, report);
+    await db
+      .update(reports)
+      .set({ issuedAt: store.now(), basis: null, printedIds: {} })
+      .where(eq(reports.id, id));
+  });
+}
+
+/** Frees the space. The report's line stays, and so do amendments to what it printed. */
+export function removeReportFile(store: Store, id: Id): Promise<void> {
+  return store.write(async (db) => {
+    await db
+      .update(reports)
+      .set({ pdfPath: null })
+      .where(and(eq(reports.id, id), isNotNull(reports.issuedAt)));
+  });
+}

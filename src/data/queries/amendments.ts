@@ -1,0 +1,26 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { Amendment } from '@/domain/amendment';
+import type { Id } from '@/domain/records';
+
+import { amendments } from '../schema';
+import type { Db } from '../store';
+
+/** Oldest first. */
+export const listAmendments = async (db: Db, projectId: Id): Promise<Amendment[]> =>
+  db
+    .select()
+    .from(amendments)
+    .where(eq(amendments.projectId, projectId))
+    .orderBy(sql`rowid`);
+
+/** Newest first, like the weld's timeline. */
+export const listWeldAmendments = async (db: Db, weldId: Id): Promise<Amendment[]> =>
+  db
+    .select()
+    .from(amendments)
+    .where(eq(amendments.weldId, weldId))
+    .orderBy(sql`rowid DESC`);
+
+export const countAmendments = async (db: Db, projectId: Id): Promise<number> =>
+  db.$count(amendments, eq(amendments.projectId, projectId));

@@ -1,0 +1,121 @@
+import { and, eq, inArray, isNotNull, or, type SQL } from 'drizzle-orm';
+
+import type { Amendment } from '@/domain/amendment';
+import type { Instant } from '@/domain/dates';
+import { Refusal } from '@/domain/failures';
+import type { Id } from '@/domain/records';
+import {
+  choicesFault,
+  sortDrawings,
+  type ReportChoices,
+  type ReportSnapshot,
+  type ReportWeld,
+} from '@/domain/report';
+import { isInPeriod } from '@/domain/report-lines';
+import { reportNumberOf } from '@/domain/report-number';
+
+import { entries, handStatuses, welds } from '../schema';
+import type { Db } from '../store';
+import { listAmendments } from './amendments';
+import { listDrawings } from './drawings';
+import { listFullEntries } from './entries';
+import { weldOrder } from './filtered-welds';
+import { filterCondition, reportCondition } from './report-scope';
+import { listIssuedNumbers, readSetting } from './reports';
+
+async function listReportWelds(
+  db: Db,
+  projectId: Id,
+  condition: SQL | undefined,
+): Promise<ReportWeld[]> {
+  const byId = new Map<Id, ReportWeld>();
+  const order = await weldOrder(db, projectId);
+  for (const weld of await db
+    .select()
+    .from(welds)
+    .where(condition)
+    .orderBy(...order)) {
+    byId.set(weld.id, { ...weld, entries: [], byHand: [] });
+  }
+  const ids = db.select({ id: welds.id }).from(welds).where(condition);
+  for (const entry of await listFullEntries(db, inArray(entries.weldId, ids))) {
+    byId.get(entry.weldId)?.entries.push(entry);
+  }
+  for (const hand of await db
+    .select()
+    .from(handStatuses)
+    .where(inArray(handStatuses.weldId, ids))) {
+    byId.get(hand.weldId)?.byHand.push(hand);
+  }
+  return [...byId.values()];
+}
+
+/** Those of the report's welds, those of deleted welds, and in a daily report those of its days. */
+async function chooseAmendments(
+  db: Db,
+  projectId: Id,
+  choices: ReportChoices,
+  all: readonly Amendment[],
+): Promise<Amendment[]> {
+  if (all.length === 0) return [];
+  const idsWhere = async (condition: SQL | undefined): Promise<Set<Id>> =>
+    new Set((await db.select({ id: welds.id }).from(welds).where(condition)).map(({ id }) => id));
+  const living = await idsWhere(eq(welds.projectId, projectId));
+  const filtered = await idsWhere(filterCondition(projectId, choices));
+  const included = await idsWhere(reportCondition(db, projectId, choices));
+  return all.filter(({ weldId, drawingId, madeAt }) => {
+    if (included.has(weldId)) return true;
+    if (!isInPeriod(madeAt, choices)) return false;
+    return living.has(weldId)
+      ? choices.preset.kind === 'daily' && filtered.has(weldId)
+      : !choices.omittedDrawingIds.includes(drawingId ?? '');
+  });
+}
+
+export async function getReportSnapshot(
+  db: Db,
+  projectId: Id,
+  choices: ReportChoices,
+  generatedAt: Instant,
+): Promise<ReportSnapshot> {
+  const setting = await readSetting(db, projectId);
+  if (choices.signature && choices.signature.inspectorId !== setting.inspector.id) {
+    throw new Refusal(`That signature is not ${setting.inspector.name}’s. Sign again.`);
+  }
+  const fault = choicesFault(choices);
+  if (fault) throw new Refusal(fault);
+  const number = reportNumberOf(choices.number, await listIssuedNumbers(db, projectId));
+
+  const ofProject = eq(welds.projectId, projectId);
+  const included = await listReportWelds(db, projectId, reportCondition(db, projectId, choices));
+  const { shown, unchosen, bare } = sortDrawings(
+    await listDrawings(db, projectId),
+    included,
+    choices,
+  );
+  const weldCount = unchosen.reduce((sum, drawing) => sum + drawing.weldCount, 0);
+  const allAmendments = await listAmendments(db, projectId);
+  const amendments = await chooseAmendments(db, projectId, choices, allAmendments);
+  const { id, code, drawingId, replacesId } = welds;
+  return {
+    ...setting,
+    number,
+    generatedAt,
+    choices,
+    drawings: shown,
+    welds: included,
+    lineage: await db
+      .select({ id, code, drawingId, replacesId })
+      .from(welds)
+      .where(and(ofProject, or(isNotNull(welds.cutOutOn), isNotNull(replacesId))))
+      .orderBy(welds.sortKey),
+    amendments,
+    omitted: {
+      drawings: unchosen,
+      weldCount,
+      bareDrawings: bare,
+      unmatchedCount: (await db.$count(welds, ofProject)) - weldCount - included.length,
+      amendmentCount: allAmendments.length - amendments.length,
+    },
+  };
+}

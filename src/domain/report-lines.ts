@@ -1,0 +1,54 @@
+// Which of a weld's entries and photos a report prints.
+import { dayOf, type Instant } from './dates';
+import { latestPerMethod, weldHistory, type HistoryLine } from './history';
+import type { Entry, FullEntry, Photo, StoredPath } from './records';
+import type { ReportChoices, ReportWeld } from './report';
+import { handStatusHasEnded } from './status';
+
+/** By the day on the clock where it was recorded, whatever the time zone here. */
+export const isInPeriod = (instant: Instant, { preset }: ReportChoices): boolean =>
+  preset.kind !== 'daily' || (preset.from <= dayOf(instant) && dayOf(instant) <= preset.to);
+
+/** Without history, the latest of each method, since a visual Accept must not hide an RT Reject. */
+export function printedEntries<E extends Pick<Entry, 'performedAt' | 'sequence' | 'method'>>(
+  entries: readonly E[],
+  choices: ReportChoices,
+): E[] {
+  const ofPeriod = entries.filter(({ performedAt }) => isInPeriod(performedAt, choices));
+  return choices.hasHistory ? ofPeriod : latestPerMethod(ofPeriod);
+}
+
+/** Oldest first. Without history, a hand-set status shows only while it is in force. */
+export function printedLines(
+  { entries, byHand }: ReportWeld,
+  choices: ReportChoices,
+): HistoryLine<FullEntry>[] {
+  const ofPeriod = byHand
+    .filter(({ setAt }) => isInPeriod(setAt, choices))
+    .sort((a, b) => a.sequence - b.sequence);
+  return weldHistory(
+    printedEntries(entries, choices),
+    choices.hasHistory
+      ? ofPeriod
+      : ofPeriod.slice(-1).filter((hand) => !handStatusHasEnded(hand, entries)),
+  );
+}
+
+export const printedPhotos = (entry: FullEntry, { hasPhotos }: ReportChoices): Photo[] =>
+  hasPhotos ? entry.photos : [];
+
+export const printedFile = (
+  photo: Pick<Photo, 'path' | 'smallPath'>,
+  { photoSize }: ReportChoices,
+): StoredPath => (photoSize === 'small' ? photo.smallPath : photo.path);
+
+/** Whether the weld gets a record, besides its row in the index. */
+export function hasRecord(weld: ReportWeld, choices: ReportChoices): boolean {
+  return (
+    choices.layout === 'full' ||
+    weld.listedUnder.some((id) => choices.recordStatusIds.includes(id)) ||
+    printedEntries(weld.entries, choices).some(
+      (entry) => entry.notes || printedPhotos(entry, choices).length > 0,
+    )
+  );
+}

@@ -1,0 +1,27 @@
+import { Refusal } from './failures';
+import { nextWeldId, weldIdKey } from './weld-ids';
+
+const FIRST_NUMBER = '001';
+export const LONGEST_REPORT_NUMBER = 40;
+
+/** Counts on from the last issued, as weld IDs do: `VT-014` is followed by `VT-015`. */
+export function nextReportNumber(issued: readonly string[]): string {
+  const last = issued.at(-1);
+  return last === undefined ? FIRST_NUMBER : nextWeldId(last, issued);
+}
+
+export function reportNumberFault(typed: string, issued: readonly string[]): string | null {
+  if (typed.trim().length > LONGEST_REPORT_NUMBER) {
+    return `Use at most ${LONGEST_REPORT_NUMBER} characters for the report number.`;
+  }
+  const twin = issued.find((number) => weldIdKey(number) === weldIdKey(typed));
+  return twin ? `Report ${twin} has been issued. Use another number.` : null;
+}
+
+/** What the user typed, or else the next. `issued` is in the order of issue. */
+export function reportNumberOf(typed: string, issued: readonly string[]): string {
+  if (!typed.trim()) return nextReportNumber(issued);
+  const fault = reportNumberFault(typed, issued);
+  if (fault) throw new Refusal(fault, 'number');
+  return typed.trim();
+}

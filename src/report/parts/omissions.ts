@@ -1,0 +1,59 @@
+import { periodText, type ReportSnapshot } from '@/domain/report';
+import { hasRecord, isInPeriod } from '@/domain/report-lines';
+import type { Id } from '@/domain/records';
+import { tallyLines } from '@/domain/standing';
+import { countOf, fullDrawingName } from '@/domain/wording';
+
+const either = (words: readonly string[]): string =>
+  [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' or ');
+
+function statusNames({ statuses }: ReportSnapshot, ids: readonly Id[]): string[] {
+  return tallyLines(statuses).flatMap(({ id, name }) => (ids.includes(id) ? name : []));
+}
+
+/** What a weld had to be, to be in the report. Empty where every weld is. */
+export function selection(snapshot: ReportSnapshot): string {
+  const { preset, statusIds, welder } = snapshot.choices;
+  const listed = (ids: readonly Id[]): string[] =>
+    ids.length > 0 ? [`listed under ${either(statusNames(snapshot, ids))}`] : [];
+  const tests = [
+    preset.kind === 'daily' &&
+      `with an entry ${preset.from === preset.to ? 'on' : 'from'} ${periodText(preset.from, preset.to)}`,
+    preset.kind === 'open' &&
+      [
+        ...listed(preset.statusIds),
+        ...(preset.hasFollowUpsDue ? ['with a follow-up due'] : []),
+      ].join(', or '),
+    ...listed(statusIds),
+    welder && `welded or repaired by ${welder}`,
+  ].filter(Boolean);
+  return tests.length > 0 ? `Only welds ${tests.join('; and ')}.` : '';
+}
+
+/** So that a part of the job can never be taken for the whole. */
+export function omissions(snapshot: ReportSnapshot): string {
+  const { choices, omitted, welds } = snapshot;
+  const names = omitted.drawings.map(fullDrawingName).join('; ');
+  const drawings = countOf(omitted.drawings.length, 'drawing');
+  const bare = omitted.bareDrawings.length;
+  const otherDays = welds.reduce(
+    (sum, { entries }) => sum + entries.filter((e) => !isInPeriod(e.performedAt, choices)).length,
+    0,
+  );
+  const indexed = welds.filter((weld) => !hasRecord(weld, choices)).length;
+  const recorded = either(['photos', 'notes', ...statusNames(snapshot, choices.recordStatusIds)]);
+  return [
+    names && `${drawings} with ${countOf(omitted.weldCount, 'weld')}: ${names}.`,
+    omitted.unmatchedCount > 0 && `${countOf(omitted.unmatchedCount, 'other weld')}.`,
+    bare > 0 && `${countOf(bare, 'drawing')} with none of this report’s welds.`,
+    otherDays > 0 &&
+      `${countOf(otherDays, 'entry', 'entries')} of other days. Current statuses take account of them.`,
+    omitted.amendmentCount > 0 && `${countOf(omitted.amendmentCount, 'amendment')} to other welds.`,
+    indexed > 0 &&
+      `Full records of ${countOf(indexed, 'weld')} without ${recorded}. The weld index lists them.`,
+    !choices.hasPhotos && 'Photos.',
+    !choices.hasHistory && 'Inspection history: each weld shows its latest entry of each method.',
+  ]
+    .filter(Boolean)
+    .join('\n');
+}

@@ -1,0 +1,72 @@
+// What opens a weld's record: its band, its facts, and what it replaced or was replaced by.
+import { formatDate } from '@/domain/dates';
+import { pinPlace } from '@/domain/pin-arrangement';
+import type { WeldFacts } from '@/domain/records';
+import type { Relative, ReportWeld } from '@/domain/report';
+import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/weld-facts';
+import { joinParts } from '@/domain/wording';
+
+import { mapTarget, recordTarget, type Composition } from '../composition';
+import { COLOR, INSET, RULE } from '../house-style';
+import { widthOf } from '../layout/lines';
+import type { Row } from '../layout/rows';
+import { paragraph } from '../layout/strips';
+import type { Fact } from './facts';
+import { NO_DRAWING } from './names';
+import { keysWidth, standingKey, standingText } from './standing-key';
+
+const LABEL_WIDTH = 62;
+/** The form's own name for it is wider than a column. */
+const FACT_NAMES: Record<keyof WeldFacts, string> = { ...WELD_FACT_NAMES, specRef: 'Reference' };
+
+/** The weld's ID and its status now, which the entries under it may not share. */
+export function band(composition: Composition, weld: ReportWeld): Row {
+  const { type, width, names } = composition;
+  const style = { ...type.strong, leading: type.subheading.leading };
+  const wanted = widthOf(standingText(composition, weld), style) + keysWidth(weld) + INSET + 1;
+  const room = Math.min(width / 2, Math.max(width / 6 - INSET, wanted));
+  const label = { ...type.label, leading: style.leading };
+  const labelAt = width - room - LABEL_WIDTH;
+  return {
+    cells: [
+      { x: INSET, strips: paragraph(names.weld(weld), type.subheading, labelAt - INSET) },
+      { x: labelAt, strips: paragraph('Current status', label, LABEL_WIDTH - INSET, 'right') },
+      { x: width - room, strips: standingKey(composition, weld, room - INSET, style) },
+    ],
+    padding: 2.5,
+    fill: COLOR.ground,
+    ruleAbove: RULE.heavy,
+    target: recordTarget(weld.id),
+  };
+}
+
+function lineage({ snapshot, names, hasWeld }: Composition, weld: ReportWeld): Fact[] {
+  if (!weld.cutOutOn && !weld.replacesId) return [];
+  const fact = (label: string, other: Relative): Fact => {
+    const name = other.drawingId === weld.drawingId ? other.code : names.weld(other);
+    return hasWeld(other.id)
+      ? [label, name, recordTarget(other.id)]
+      : [label, `${name} (not in this report)`];
+  };
+  return [
+    ...snapshot.lineage.filter(({ id }) => id === weld.replacesId).map((o) => fact('Replaces', o)),
+    ['Cut out', weld.cutOutOn && formatDate(weld.cutOutOn)],
+    ...snapshot.lineage.filter((o) => o.replacesId === weld.id).map((o) => fact('Replaced by', o)),
+  ];
+}
+
+export function weldFacts(composition: Composition, weld: ReportWeld): Fact[] {
+  const drawing = composition.drawing(weld.drawingId);
+  const place: Fact = drawing
+    ? [
+        joinParts('Drawing', !pinPlace(weld) && 'no pin'),
+        composition.names.drawing(drawing.id),
+        mapTarget(drawing.id),
+      ]
+    : ['Drawing', NO_DRAWING];
+  return [
+    place,
+    ...WELD_FACT_KEYS.map((key): Fact => [FACT_NAMES[key], factText(weld, key)]),
+    ...lineage(composition, weld),
+  ];
+}

@@ -1,0 +1,98 @@
+import { amendmentTitle, NO_VALUE, printedIn, type Amendment } from '@/domain/amendment';
+import { instantInFull } from '@/domain/dates';
+import { joinParts } from '@/domain/wording';
+
+import { recordTarget, type Composition, type Section } from '../composition';
+import { INSET, RULE, SECTION_GAP } from '../house-style';
+import type { Row } from '../layout/rows';
+import { gap, paragraph, type Strip } from '../layout/strips';
+import { continued, heading } from '../parts/headings';
+import { tableHead } from '../parts/table';
+
+const TITLE = 'Amendments';
+const NOTE = 'Changes to welds and entries that an issued report had printed, oldest first.';
+/** Where each column starts, in sixths of the width. */
+const COLUMNS = { record: 0, field: 2, was: 3, now: 4.5 };
+
+const start = ({ width }: Composition, column: keyof typeof COLUMNS): number =>
+  (width * COLUMNS[column]) / 6 + INSET;
+
+/** Lines of one height side by side, so that a long value can break across pages. */
+function changeStrips(composition: Composition, { changes, isDeletion }: Amendment): Strip[] {
+  const { type, width } = composition;
+  const room = width / 4 - 2 * INSET;
+  const offsets = (['field', 'was', 'now'] as const).map(
+    (column) => start(composition, column) - start(composition, 'field'),
+  );
+  return changes.flatMap(({ field, was, now }, index) => {
+    const texts = [
+      paragraph(field, type.soft, width / 6 - INSET),
+      paragraph(was || NO_VALUE, was ? type.body : type.soft, room),
+      isDeletion
+        ? paragraph(index === 0 && 'Deleted', type.strong, room)
+        : paragraph(now || NO_VALUE, now ? type.body : type.soft, room),
+    ];
+    const depth = Math.max(...texts.map((lines) => lines.length));
+    return Array.from({ length: depth }, (_, line): Strip => {
+      return {
+        height: type.body.leading,
+        draw: (canvas, x, top) =>
+          texts.forEach((lines, at) => lines[line]?.draw(canvas, x + (offsets[at] ?? 0), top)),
+      };
+    });
+  });
+}
+
+function amendmentRow(composition: Composition, amendment: Amendment): Row {
+  const { type, width, hasWeld } = composition;
+  const { weldId, weldCode, drawingName, entryName, madeAt } = amendment;
+  const room = width / 3 - 2 * INSET;
+  const record = [
+    ...paragraph(joinParts(weldCode, drawingName), type.strong, room),
+    ...paragraph(entryName, type.small, room),
+    gap(2),
+    ...paragraph(amendmentTitle(amendment), type.body, room),
+    ...paragraph(instantInFull(madeAt), type.small, room),
+    ...paragraph(printedIn(amendment), type.small, room),
+  ];
+  return {
+    cells: [
+      { x: INSET, strips: record },
+      { x: start(composition, 'field'), strips: changeStrips(composition, amendment) },
+    ],
+    padding: 4,
+    ruleBelow: RULE.hair,
+    link: hasWeld(weldId) ? recordTarget(weldId) : undefined,
+  };
+}
+
+export const amendments: Section = {
+  title: TITLE,
+  isWanted: (snapshot) => snapshot.amendments.length > 0,
+  work: (snapshot) => snapshot.amendments.length,
+  async write(composition) {
+    const { snapshot, flow, width, advance } = composition;
+    const head = tableHead(
+      composition,
+      (
+        [
+          ['record', 'Record'],
+          ['field', 'Field'],
+          ['was', 'Earlier value'],
+          ['now', 'New value'],
+        ] as const
+      ).map(([column, words]) => ({ x: start(composition, column), head: words, width })),
+    );
+    const [first, ...rest] = snapshot.amendments;
+    if (!first) return;
+    flow.skip(SECTION_GAP);
+    const opening = [heading(composition, TITLE, NOTE), head, amendmentRow(composition, first)];
+    await flow.block(opening, [continued(composition, TITLE), head], async () => {
+      await advance(1);
+      for (const amendment of rest) {
+        flow.add(amendmentRow(composition, amendment));
+        await advance(1);
+      }
+    });
+  },
+};
