@@ -13,12 +13,27 @@ async function placeOf([reference, , , top]) {
   return { page: index + 1, y: (await pdf.getPage(index + 1)).view[3] - top };
 }
 
+/** A close-up repeats a whole sheet behind a small window, and is marked as an artifact. */
+function lessExcerpts(items, tagOf, isEnd) {
+  const open = [];
+  return items.filter((item) => {
+    if (isEnd(item)) open.pop();
+    else if (tagOf(item) !== undefined) open.push(tagOf(item));
+    return !open.includes('Artifact');
+  });
+}
+
 async function picturesOn(page, height) {
   const { fnArray, argsArray } = await page.getOperatorList();
   const [pictures, saved] = [[], []];
   let matrix = [1, 0, 0, -1, 0, height];
-  fnArray.forEach((operator, index) => {
-    const args = argsArray[index];
+  const begins = [OPS.beginMarkedContent, OPS.beginMarkedContentProps];
+  const steps = lessExcerpts(
+    fnArray.map((operator, index) => ({ operator, args: argsArray[index] })),
+    ({ operator, args }) => (begins.includes(operator) ? (args[0].name ?? args[0]) : undefined),
+    ({ operator }) => operator === OPS.endMarkedContent,
+  );
+  steps.forEach(({ operator, args }) => {
     if (operator === OPS.save) saved.push(matrix);
     if (operator === OPS.restore) matrix = saved.pop();
     if (operator === OPS.transform) matrix = Util.transform(matrix, args);
@@ -47,8 +62,16 @@ async function darkest({ page: number, x, y, width, height }) {
 async function contentsOf(number) {
   const page = await pdf.getPage(number);
   const [, , width, height] = page.view;
-  const texts = (await page.getTextContent({ disableNormalization: true })).items
-    .filter(({ str }) => str.trim())
+  const { items } = await page.getTextContent({
+    disableNormalization: true,
+    includeMarkedContent: true,
+  });
+  const texts = lessExcerpts(
+    items,
+    ({ tag }) => tag,
+    ({ type }) => type === 'endMarkedContent',
+  )
+    .filter(({ str }) => str?.trim())
     .map(({ str, transform: [size, , , , x, baseline], width: across }) => {
       return { text: str, x, y: height - baseline - size * 0.7, width: across, height: size * 0.7 };
     });

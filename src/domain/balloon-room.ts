@@ -95,6 +95,11 @@ export class BalloonRoom {
     for (const point of this.along(dot, balloon)) this.leaders.add(point);
   }
 
+  /** Keeps balloons and leaders off a box, which counts as having round ends. */
+  block(box: Box): void {
+    this.balloons.add(box);
+  }
+
   /** How many dots are on or right beside this one. */
   crowdAt(dot: Point): number {
     return this.neighbours(dot, CLUSTER * this.scale).size;

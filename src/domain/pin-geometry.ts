@@ -1,6 +1,6 @@
 import { BalloonRoom } from './balloon-room';
 import { balloonPlace, pinPlace, type PinColumns } from './pin-arrangement';
-import { balloonShape, leaderEnd, PIN } from './pin-shape';
+import { balloonShape, leaderEnd, PIN, type BalloonShape } from './pin-shape';
 import { sharedPrefix } from './pin-text';
 import { pointOn, type Box, type Point } from './plane';
 
@@ -37,35 +37,40 @@ export interface PinLayout<Weld> {
   halo: number;
 }
 
-export interface PinOptions {
+export interface PinOptions<Weld = Pinnable> {
   /** 1 is the size on screen: a 36-unit circle with 14-unit text. */
   scale?: number;
   /** Where balloons may go; the sheet itself unless given. */
   bounds?: Box;
   /** Given when the welds are only some of the sheet's. */
   prefix?: string;
+  /** Whatever else is on the sheet, which balloons must leave in view. */
+  obstacles?: readonly Box[];
+  /** For balloons that hold more than their text. */
+  shapeOf?(weld: Weld): BalloonShape;
 }
 
 /** The one pin geometry of screen and PDF, for a sheet drawn in the box `sheet`. */
 export function layOutPins<Weld extends Pinnable>(
   welds: readonly Weld[],
   sheet: Box,
-  options: PinOptions = {},
+  options: PinOptions<Weld> = {},
 ): PinLayout<Weld> {
-  const { scale = 1, bounds = sheet } = options;
+  const { scale = 1, bounds = sheet, obstacles = [], shapeOf } = options;
   const prefix = options.prefix ?? sharedPrefix(welds.map(({ code }) => code));
   const placed = welds.flatMap((weld) => {
     const place = pinPlace(weld);
     const text = weld.code.slice(prefix.length);
-    return place
-      ? { weld, text, dot: pointOn(sheet, place), shape: balloonShape(text, scale) }
-      : [];
+    if (!place) return [];
+    const shape = shapeOf?.(weld) ?? balloonShape(text, scale);
+    return { weld, text, dot: pointOn(sheet, place), shape };
   });
   const room = new BalloonRoom(
     placed.map(({ dot }) => dot),
     bounds,
     scale,
   );
+  for (const obstacle of obstacles) room.block(obstacle);
 
   // Dragged balloons go first, and yield only to one another.
   const balloons = new Map<Weld, Box>();

@@ -29,8 +29,11 @@ export interface BalloonShape extends Size {
 }
 
 /** A circle with the mark under the text, or for longer text a pill with the mark before it. */
-export function balloonShape(text: string, scale = 1): BalloonShape {
-  const textWidth = pinTextWidth(text, PIN.fontSize);
+export function balloonShape(
+  text: string,
+  scale = 1,
+  textWidth = pinTextWidth(text, PIN.fontSize),
+): BalloonShape {
   const isCircle = textWidth <= WIDEST_IN_CIRCLE;
   const textStart = PILL_PADDING + PIN.mark + MARK_GAP;
   const width = isCircle ? PIN.circle : textStart + textWidth + PILL_PADDING + 1;

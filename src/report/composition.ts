@@ -4,9 +4,10 @@ import type { Signature } from '@/domain/signature';
 
 import type { Styles } from './house-style';
 import type { Flow } from './layout/flow';
+import type { MapPlace } from './maps/close-up';
 import type { Names } from './parts/names';
 import type { Bookmark, PdfFile } from './pdf/pdf-file';
-import type { LoadPicture } from './pdf/pictures';
+import type { LoadPicture, ReadFile } from './pdf/pictures';
 
 /** What every section is handed. */
 export interface Composition {
@@ -19,7 +20,10 @@ export interface Composition {
   /** The sections after the cover. */
   contents: readonly Section[];
   signature: Signature | null;
+  read: ReadFile;
   picture: LoadPicture;
+  /** Where each pinned weld has its balloon. The maps fill it in, for the sections after them. */
+  mapPlaces: Map<Id, MapPlace>;
   names: Names;
   /** Whether a link can lead to that weld. */
   hasWeld(id: Id): boolean;

@@ -86,6 +86,8 @@ export async function writeReport(
     contents: sections.slice(1),
     signature: choices.signature && (await readSignature(choices.signature.path, read)),
     picture: pictureLoader(file.document, read),
+    read,
+    mapPlaces: new Map(),
     names: namesIn(snapshot),
     hasWeld: (id) => weldIds.has(id),
     status(id) {

@@ -1,61 +1,76 @@
-import { layOutPins, type PinLayout } from '@/domain/pin-geometry';
-import { pinTextWidth } from '@/domain/pin-text';
-import { grown, type Box } from '@/domain/plane';
-import type { Weld } from '@/domain/records';
+import type { Pin } from '@/domain/pin-geometry';
+import { PIN } from '@/domain/pin-shape';
+import { grown, pointOn, type Box, type Point } from '@/domain/plane';
+import type { Id, StatusLabel } from '@/domain/records';
+import { secondLook } from '@/domain/standing';
 import { inkOn } from '@/domain/status-marks';
 
 import { recordTarget, type Composition } from '../composition';
 import { COLOR } from '../house-style';
+import { BALLOON_TEXT_SIZE, PIN_SCALE, SECOND_DISC, type Spot } from '../maps/balloons';
+import type { PdfObject } from '../pdf/pdfkit';
 import { drawMark } from './status-key';
 
-/** From 7.7 pt text down. A smaller balloon can be zoomed into, and a covered one cannot. */
-const SCALES = [0.55, 0.5, 0.42, 0.34];
+const PEN = { color: COLOR.ink, width: PIN.outline * PIN_SCALE };
+const HALO = { color: COLOR.paper, width: (PIN.outline + 2 * PIN.halo) * PIN_SCALE };
+const DOT_RADIUS = PIN.dotRadius * PIN_SCALE;
+/** Less, for a dot with no balloon, since such dots stand close. */
+const BARE_DOT = 0.75;
 
-export const isCrowded = ({ pins }: PinLayout<Weld>): boolean => pins.some((pin) => pin.isCrowded);
+const disc = (centre: Point, radius: number): Box =>
+  grown({ ...centre, width: 0, height: 0 }, radius);
 
-/** At the largest size at which no balloon covers another. */
-export async function fitPins(
-  { advance }: Composition,
-  welds: readonly Weld[],
-  sheet: Box,
-  bounds: Box,
-): Promise<PinLayout<Weld>> {
-  const [largest, ...smaller] = SCALES;
-  let layout = layOutPins(welds, sheet, { scale: largest, bounds });
-  for (const scale of smaller) {
-    if (!isCrowded(layout)) break;
-    await advance(0);
-    layout = layOutPins(welds, sheet, { scale, bounds });
-  }
-  return layout;
+const dotStamp = ({ file, status }: Composition, statusId: Id): PdfObject =>
+  file.stamp(`dot ${statusId}`, (stamp) =>
+    stamp.pill(disc({ x: 0, y: 0 }, DOT_RADIUS), { fill: status(statusId).colorHex, pen: PEN }),
+  );
+
+/** All of a balloon but its text. A second result, or a cut-out, is a disc at its far end. */
+function balloonStamp(composition: Composition, { weld, shape }: Spot): PdfObject {
+  const { file, status } = composition;
+  const secondId = secondLook(weld);
+  const name = `balloon ${weld.statusId} ${secondId} ${shape.width.toFixed(1)} ${shape.height}`;
+  return file.stamp(name, (stamp) => {
+    const { width, height } = shape;
+    const paint = (label: StatusLabel, box: Box, mark: Box): void => {
+      stamp.pill(box, { fill: label.colorHex, pen: PEN });
+      drawMark(file, stamp, label, mark);
+    };
+    paint(status(weld.statusId), { x: 0, y: 0, width, height }, shape.mark);
+    if (!secondId) return;
+    const centre = { x: width - height / 2, y: height / 2 };
+    const box = disc(centre, (SECOND_DISC * PIN_SCALE) / 2);
+    // A white rim parts two dark colours in greyscale.
+    stamp.pill(grown(box, 1.2), { fill: COLOR.paper });
+    paint(status(secondId), box, disc(centre, 3.4));
+  });
 }
 
-export function drawPins(composition: Composition, layout: PinLayout<Weld>): void {
-  const { file, flow, type, status } = composition;
-  const { canvas } = flow;
-  const { pins, outline, halo, dotRadius, fontSize } = layout;
-  const pen = { color: COLOR.ink, width: outline };
-  const haloPen = { color: COLOR.paper, width: outline + 2 * halo };
-  const dotOf = (pin: (typeof pins)[number]): Box =>
-    grown({ ...pin.dot, width: 0, height: 0 }, dotRadius);
-
-  for (const pin of pins) {
-    canvas.line(pin.dot.x, pin.dot.y, pin.leaderEnd.x, pin.leaderEnd.y, haloPen);
-    canvas.pill(dotOf(pin), { pen: haloPen });
-    canvas.pill(pin.balloon, { pen: haloPen });
+/** For welds whose balloons are in another view. Dots that would hide each other are drawn once. */
+export function drawDots(composition: Composition, spots: readonly Spot[], sheet: Box): void {
+  const drawn = new Set<string>();
+  for (const { weld, place } of spots) {
+    const { x, y } = pointOn(sheet, place);
+    const name = `${Math.round(x * 2)} ${Math.round(y * 2)}`;
+    if (drawn.has(name)) continue;
+    drawn.add(name);
+    composition.flow.canvas.stamp(dotStamp(composition, weld.statusId), x, y, BARE_DOT);
   }
-  for (const { dot, leaderEnd } of pins) canvas.line(dot.x, dot.y, leaderEnd.x, leaderEnd.y, pen);
-  for (const pin of pins)
-    canvas.pill(dotOf(pin), { fill: status(pin.weld.statusId).colorHex, pen });
-  for (const { weld, balloon, mark, text, textAt } of pins) {
-    const label = status(weld.statusId);
-    canvas.pill(balloon, { fill: label.colorHex, pen });
-    drawMark(file, canvas, label, mark);
-    // A character from a fallback font can be wider than the geometry allowed for.
-    const fit = Math.min(1, pinTextWidth(text, 1) / type.strong.face.glyphs(text).width || 1);
-    const size = Math.round(fontSize * fit * 100) / 100;
-    const style = { ...type.strong, size, color: inkOn(label.colorHex) };
+}
+
+export function drawPins(composition: Composition, pins: readonly Pin<Spot>[]): void {
+  const { flow, type, status } = composition;
+  const { canvas } = flow;
+  for (const pen of [HALO, PEN]) {
+    for (const { dot, leaderEnd } of pins) canvas.line(dot.x, dot.y, leaderEnd.x, leaderEnd.y, pen);
+  }
+  for (const { weld: spot, dot, balloon, text, textAt } of pins) {
+    const { id, statusId } = spot.weld;
+    canvas.stamp(dotStamp(composition, statusId), dot.x, dot.y);
+    canvas.stamp(balloonStamp(composition, spot), balloon.x, balloon.y);
+    const color = inkOn(status(statusId).colorHex);
+    const style = { ...type.strong, size: BALLOON_TEXT_SIZE, color };
     canvas.text(text, textAt.x, textAt.y, style, 'centre');
-    canvas.link(balloon, recordTarget(weld.id));
+    canvas.link(balloon, recordTarget(id));
   }
 }

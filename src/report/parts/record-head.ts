@@ -61,7 +61,7 @@ export function weldFacts(composition: Composition, weld: ReportWeld): Fact[] {
     ? [
         joinParts('Drawing', !pinPlace(weld) && 'no pin'),
         composition.names.drawing(drawing.id),
-        mapTarget(drawing.id),
+        composition.mapPlaces.get(weld.id)?.target ?? mapTarget(drawing.id),
       ]
     : ['Drawing', NO_DRAWING];
   return [

@@ -96,6 +96,16 @@ export class Canvas {
     this.place(picture, `${short(width)} 0 0 ${short(-height)} ${short(x)} ${short(y + height)}`);
   }
 
+  /** The part of a picture that falls in `window`, marked as a repeat of what is shown elsewhere. */
+  excerpt(picture: PdfObject, box: Box, window: Box): void {
+    const { x, y, width, height } = window;
+    const clip = `${short(x)} ${short(y)} ${short(width)} ${short(height)} re W n`;
+    // Without the empty text, a search would find all the sheet's words in each excerpt.
+    this.operators.push(`q ${clip}/Artifact BMC/Span<</ActualText()>>BDC`);
+    this.picture(picture, box);
+    this.operators.push('EMC EMC Q');
+  }
+
   stamp(stamp: PdfObject, x: number, y: number, scale = 1): void {
     this.place(stamp, `${short(scale)} 0 0 ${short(scale)} ${short(x)} ${short(y)}`);
   }

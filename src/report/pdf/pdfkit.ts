@@ -29,6 +29,8 @@ export interface PdfDocument {
   /** For the objects made from here on. */
   compress: boolean;
   outline: PdfOutline;
+  /** The catalog. */
+  _root: { data: Record<string, unknown> };
   page: {
     dictionary: PdfObject;
     resources: { data: Record<string, unknown> };

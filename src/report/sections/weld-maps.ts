@@ -1,88 +1,117 @@
-import { pinPlace } from '@/domain/pin-arrangement';
-import { prefixNote } from '@/domain/pin-text';
-import { fitInside } from '@/domain/plane';
-import type { Drawing, Weld } from '@/domain/records';
+import { prefixNote, sharedPrefix } from '@/domain/pin-text';
+import { fitInside, type Size } from '@/domain/plane';
+import type { Drawing, Id, Weld } from '@/domain/records';
+import { secondLook } from '@/domain/standing';
 import { countOf, joinParts } from '@/domain/wording';
 
 import { mapTarget, type Composition, type Section } from '../composition';
-import { RULE } from '../house-style';
 import { shorten, widthOf } from '../layout/lines';
-import { landscape } from '../layout/paper';
-import { rowsHeight, type Cell, type Row } from '../layout/rows';
+import { landscape, mapPaperOf } from '../layout/paper';
+import { plainRow, rowsHeight, type Row } from '../layout/rows';
 import { beside, gap, paragraph } from '../layout/strips';
-import { drawLostPicture } from '../parts/lost-picture';
-import { drawPins, fitPins, isCrowded } from '../parts/pins';
-import { KEY_WIDTH, statusKey } from '../parts/status-key';
-import { tallyOf } from '../parts/tally';
+import { spotsOf } from '../maps/balloons';
+import type { View } from '../maps/detail-view';
+import { legend } from '../maps/legend';
+import { detailTarget, drawDetail, drawOverview, type PlannedMap } from '../maps/map-pages';
+import { planMap } from '../maps/map-plan';
+import { loadSheet } from '../maps/sheet';
 import { fullDrawingName } from '../parts/wording';
 
 const TITLE = 'Weld maps';
 const MAP_WORK = 100;
-const LEGEND_GAP = 18;
-const LONGEST_STATUS = 160;
-const NOTE_HEIGHT = 12;
+const FOOT_GAP = 6;
+/** Of the sheet's natural size: a close-up shows enough around the weld to know the place again. */
+const CLOSE_UP = { usual: 0.7, closest: 1.5 };
 
-function mapHeading({ flow, type }: Composition, drawing: Drawing): Row {
-  const words = 'Weld map';
+function mapHeading({ flow, type }: Composition, words: string, drawing: Drawing): Row {
   const start = widthOf(words, type.heading) + 12;
   const room = flow.body.width - start;
   const style = { ...type.heading, color: type.body.color };
   const name = paragraph(shorten(fullDrawingName(drawing), style, room - 1), style, room);
-  const strips = [...beside(paragraph(words, type.heading, start), start, name), gap(5)];
-  return { cells: [{ x: 0, strips }], target: mapTarget(drawing.id) };
+  return plainRow([...beside(paragraph(words, type.heading, start), start, name), gap(5)]);
 }
 
-function legend(composition: Composition, welds: readonly Weld[]): Row[] {
-  const { snapshot, flow, type } = composition;
-  const lines: Cell[][] = [];
-  let x = Infinity;
-  for (const { status, count } of tallyOf(snapshot.statuses, welds)) {
-    const words = shorten(status.name, type.body, LONGEST_STATUS);
-    const keyWidth = KEY_WIDTH + widthOf(words, type.body) + 5;
-    const countWidth = widthOf(String(count), type.strong) + LEGEND_GAP;
-    if (x + keyWidth + countWidth > flow.body.width) {
-      lines.push([]);
-      x = 0;
+/** The legend, then what a reader must know about the balloons, then one line more. */
+function footOf(
+  composition: Composition,
+  welds: readonly Weld[],
+  notes: string,
+  last: string,
+): Row[] {
+  const { flow, type } = composition;
+  const strips = [notes, last || ' '].flatMap((text) =>
+    paragraph(text, type.small, flow.body.width),
+  );
+  return [plainRow([gap(FOOT_GAP)]), ...legend(composition, welds), plainRow(strips)];
+}
+
+function notePlaces({ mapPlaces }: Composition, map: PlannedMap): void {
+  const { natural, object } = map.sheet;
+  function note({ pins, sheet }: Pick<View, 'pins' | 'sheet'>, target: string, name: string): void {
+    const shown = Math.min(CLOSE_UP.closest, sheet.width / natural.width);
+    const scale = Math.max(CLOSE_UP.usual, shown, map.overview.sheet.width / natural.width);
+    const size: Size = { width: natural.width * scale, height: natural.height * scale };
+    for (const { weld, place } of pins.map((pin) => pin.weld)) {
+      mapPlaces.set(weld.id, { target, name, place, sheet: object, size });
     }
-    const key = statusKey(composition, status, keyWidth, { words });
-    const strips = beside(key, keyWidth, paragraph(String(count), type.strong, countWidth));
-    lines.at(-1)?.push({ x, strips });
-    x += keyWidth + countWidth;
   }
-  return lines.map((cells) => ({ cells, padding: 2 }));
+  note({ pins: map.plan.pins, sheet: map.overview.sheet }, map.target, 'Map');
+  for (const detail of map.plan.detailPages.flat()) {
+    note(detail, detailTarget(map, detail), `Detail ${detail.letter}`);
+  }
 }
 
-async function writeMap(composition: Composition, drawing: Drawing): Promise<void> {
-  const { snapshot, flow, type, picture } = composition;
-  const welds = snapshot.welds.filter((weld) => weld.drawingId === drawing.id);
-  const shape = { width: drawing.widthPx, height: drawing.heightPx };
-  flow.newPage(shape.width > shape.height ? landscape(flow.paper) : flow.paper);
+async function writeMap(composition: Composition, drawing: Drawing, welds: Weld[]): Promise<void> {
+  const { snapshot, flow, type, advance } = composition;
+  const sheet = await loadSheet(composition, drawing);
+  const upright = mapPaperOf(snapshot.choices);
+  const paper = drawing.widthPx > drawing.heightPx ? landscape(upright) : upright;
+  const target = mapTarget(drawing.id);
+  flow.newPage(paper);
   if (drawing === snapshot.drawings[0]) flow.canvas.target(TITLE, 0);
-  flow.draw(mapHeading(composition, drawing));
+  flow.draw({ ...mapHeading(composition, 'Weld map', drawing), target });
 
-  const keys = legend(composition, welds);
-  const height = flow.room - rowsHeight(keys) - NOTE_HEIGHT - 6;
-  const bounds = { x: flow.body.x, y: flow.y, width: flow.body.width, height };
-  const sheet = fitInside(bounds, shape);
-  const image = await picture(drawing.imagePath);
-  if (image) flow.canvas.picture(image.object, sheet);
-  flow.canvas.rectangle(bounds, { pen: RULE.hair });
-  if (!image) drawLostPicture(flow.canvas, sheet, 'Drawing', type);
-  const layout = await fitPins(composition, welds, sheet, bounds);
-  drawPins(composition, layout);
-
-  flow.y += height + 6;
-  for (const row of keys) flow.draw(row);
-  const unpinned = welds.filter((weld) => !pinPlace(weld)).length;
-  const note = joinParts(
+  const prefix = sharedPrefix(welds.map(({ code }) => code));
+  const spots = spotsOf(welds, prefix, type.strong);
+  const unpinned = welds.length - spots.length;
+  const notes = joinParts(
     countOf(welds.length, 'weld'),
     unpinned > 0 && `${unpinned} with no pin, listed in the weld index`,
-    isCrowded(layout) && 'Some pins overlap',
-    prefixNote(layout.prefix),
+    prefixNote(prefix),
+    welds.some(secondLook) && 'A second mark on a balloon is a result that differs, or a cut-out',
   );
-  flow.canvas.text(shorten(note, type.small, bounds.width), bounds.x, flow.y + 9, type.small);
-  // Nothing else goes on a map's page.
-  flow.y = Infinity;
+  const height = flow.room - rowsHeight(footOf(composition, welds, notes, ''));
+  const bounds = { x: flow.body.x, y: flow.y, width: flow.body.width, height };
+  const box = fitInside(bounds, sheet.natural);
+  const overview = {
+    sheet: box,
+    bounds,
+    naturalZoom: sheet.natural.width / box.width,
+    greatestZoom: sheet.widest / box.width,
+  };
+  const plan = await planMap(spots, overview, () => advance(0));
+  const map: PlannedMap = { target, sheet, overview, spots, plan };
+  function finishPage(counted: readonly Weld[], ...words: [string, string]): void {
+    flow.y = bounds.y + height;
+    for (const row of footOf(composition, counted, ...words)) flow.draw(row);
+    // Nothing else goes on a map's page.
+    flow.y = Infinity;
+  }
+
+  const enlarged = spots.length - plan.pins.length;
+  const hint = `The lettered details that follow have the balloons of ${countOf(enlarged, 'weld')}.`;
+  drawOverview(composition, map);
+  finishPage(welds, notes, enlarged > 0 ? hint : '');
+  for (const details of plan.detailPages) {
+    flow.newPage(paper);
+    flow.draw(mapHeading(composition, 'Weld map details', drawing));
+    for (const detail of details) drawDetail(composition, map, detail);
+    const shown = details.flatMap(({ pins }) => pins.map((pin) => pin.weld.weld));
+    const here = joinParts(`${countOf(shown.length, 'weld')} on this page`, prefixNote(prefix));
+    finishPage(shown, here, 'A dot with no balloon has it on the map or in another detail.');
+    await advance(0);
+  }
+  notePlaces(composition, map);
 }
 
 export const weldMaps: Section = {
@@ -92,8 +121,11 @@ export const weldMaps: Section = {
   bookmarks: ({ drawings }) =>
     drawings.map((drawing) => ({ title: fullDrawingName(drawing), target: mapTarget(drawing.id) })),
   async write(composition) {
-    for (const drawing of composition.snapshot.drawings) {
-      await writeMap(composition, drawing);
+    const { drawings, welds } = composition.snapshot;
+    const byDrawing = new Map<Id | null, Weld[]>(drawings.map(({ id }) => [id, []]));
+    for (const weld of welds) byDrawing.get(weld.drawingId)?.push(weld);
+    for (const drawing of drawings) {
+      await writeMap(composition, drawing, byDrawing.get(drawing.id) ?? []);
       await composition.advance(MAP_WORK);
     }
   },

@@ -5,6 +5,7 @@ import { recordTarget, type Composition, type Section } from '../composition';
 import { INSET, RULE, SECTION_GAP } from '../house-style';
 import { rowsHeight, type Row } from '../layout/rows';
 import { paragraph } from '../layout/strips';
+import { withCloseUp } from '../maps/close-up';
 import { entryRow, handStatusRow } from '../parts/entry-rows';
 import { factRows } from '../parts/facts';
 import { continued, heading } from '../parts/headings';
@@ -15,6 +16,7 @@ import { band, weldFacts } from '../parts/record-head';
 const TITLE = 'Weld records';
 const RECORD_GAP = 10;
 const LARGEST_HOLE = 130;
+const FACT_WIDTH = 85;
 const RECORD_WORK = 3;
 const PHOTO_WORK = 3;
 
@@ -70,9 +72,9 @@ async function writeRecord(
     flow.keep([...rows, photos(flow.room - rowsHeight(rows))]);
   }
 
-  const facts = factRows(composition, weldFacts(composition, weld), {
-    columns: 6,
-    style: type.body,
+  const facts = withCloseUp(composition, weld, (narrowed) => {
+    const columns = Math.round(narrowed.width / FACT_WIDTH);
+    return factRows(narrowed, weldFacts(composition, weld), { columns, style: type.body });
   });
   const opening = [...above, band(composition, weld), ...facts, first.row];
   keepWithPhotos(opening, first.photos);

@@ -8,6 +8,8 @@ import {
   mergeIntoTypedArray,
 } from '@cantoo/pdf-lib';
 
+import { sealed } from '@/domain/page-seal';
+
 import { drawAppearances } from './appearances';
 import { contentOf, PageCopier } from './page-copier';
 
@@ -52,5 +54,5 @@ export async function singlePagePdf(source: PDFDocument, frame: PageFrame): Prom
   if (frame.userUnit !== 1) page.set(PDFName.of('UserUnit'), context.obj(frame.userUnit));
   copier.copyEntry(original, page, 'Group');
   copier.copyEntry(source.catalog, target.catalog, 'OCProperties');
-  return target.save({ useObjectStreams: false, updateFieldAppearances: false });
+  return sealed(await target.save({ useObjectStreams: false, updateFieldAppearances: false }));
 }

@@ -1,0 +1,126 @@
+import { gapBetween } from '@/domain/balloon-room';
+import { balloonPlace } from '@/domain/pin-arrangement';
+import type { Pin } from '@/domain/pin-geometry';
+import { PIN } from '@/domain/pin-shape';
+import { grown, pointOn, type Box } from '@/domain/plane';
+
+import { isReadable, PIN_SCALE, placeBalloons, type Spot } from './balloons';
+import { coversTooMuch, crowdedSpots, spanOf } from './crowding';
+import type { Overview, View } from './detail-view';
+import { planDetails, viewIn, type Detail } from './details';
+import { letterOf, placeTags } from './key-tags';
+import { packTiles, windowOf } from './tiles';
+
+const MOST_ON_ONE_PLACE = 2;
+/** A sheet shrunk more than this has lettering too small to read. */
+const MOST_SHRUNK = 2.4;
+/** Of such a sheet's width and height: a part no larger is shown enlarged. */
+const SMALL_PART = 0.5;
+/** Beyond this share in details, the few balloons left would only puzzle. */
+const MOST_IN_DETAILS = 0.6;
+
+export interface LetteredDetail extends View {
+  letter: string;
+  /** On the overview: its outline, and the box of its letter. */
+  key: Box;
+  tag: Box;
+}
+
+/** Each spot has one balloon: on the overview, or in one detail. */
+export interface MapPlan {
+  pins: Pin<Spot>[];
+  detailPages: LetteredDetail[][];
+}
+
+const dotBoxes = (spots: readonly Spot[], sheet: Box): Box[] =>
+  spots.map(({ place }) =>
+    grown({ ...pointOn(sheet, place), width: 0, height: 0 }, PIN.dotRadius * PIN_SCALE),
+  );
+
+function without(spots: readonly Spot[], some: readonly Spot[]): Spot[] {
+  const gone = new Set(some.map(({ weld }) => weld));
+  return spots.filter(({ weld }) => !gone.has(weld));
+}
+
+function needingDetails(spots: readonly Spot[], overview: Overview): readonly Spot[] {
+  const { sheet, bounds, naturalZoom } = overview;
+  const span = spanOf(spots, sheet);
+  const isSmallPart =
+    spots.length > 1 &&
+    naturalZoom > MOST_SHRUNK &&
+    Math.max(span.width / sheet.width, span.height / sheet.height) <= SMALL_PART;
+  if (isSmallPart || coversTooMuch(spots, bounds)) return spots;
+  const crowded = crowdedSpots(spots, sheet, MOST_ON_ONE_PLACE);
+  return crowded.length > MOST_IN_DETAILS * spots.length ? spots : crowded;
+}
+
+/** A balloon stays where the user dragged it, unless at this size it would hide a dot. */
+function overviewPins(
+  spots: readonly Spot[],
+  { sheet, bounds }: Overview,
+  obstacles: Box[],
+): Pin<Spot>[] {
+  const dots = dotBoxes(spots, sheet);
+  let asked = spots.map((spot): Spot => {
+    const dragged = balloonPlace(spot.weld);
+    return dragged ? { ...spot, balloonX: dragged.x, balloonY: dragged.y } : spot;
+  });
+  for (;;) {
+    const pins = placeBalloons(asked, sheet, { bounds, obstacles });
+    const hidesDot = ({ weld, balloon }: Pin<Spot>): boolean =>
+      typeof weld.balloonX === 'number' && dots.some((dot) => gapBetween(balloon, dot) < 0);
+    if (!pins.some(hidesDot)) return pins;
+    asked = pins.map((pin) => (hidesDot(pin) ? { ...pin.weld, balloonX: null } : pin.weld));
+  }
+}
+
+/** In rows down the sheet, so that the letters run roughly as one reads. */
+function inReadingOrder(details: readonly Detail[], { sheet }: Overview): Detail[] {
+  const row = ({ key }: Detail): number => Math.round(((key.y - sheet.y) / sheet.height) * 4);
+  return [...details].sort((a, b) => row(a) - row(b) || a.key.x - b.key.x);
+}
+
+export async function planMap(
+  spots: readonly Spot[],
+  overview: Overview,
+  pause: () => Promise<void>,
+): Promise<MapPlan> {
+  const { sheet, bounds } = overview;
+  const details: Detail[] = [];
+  let [staying, needy] = [spots, needingDetails(spots, overview)];
+  for (;;) {
+    const more = await planDetails(needy, without(staying, needy), overview, pause);
+    details.push(...more);
+    staying = without(
+      staying,
+      more.flatMap((detail) => detail.spots),
+    );
+
+    const pages = packTiles(inReadingOrder(details, overview), ({ size }) => size);
+    const packed = pages.flat();
+    const tags = placeTags(
+      packed.map(({ item }) => item.key),
+      dotBoxes(staying, sheet),
+      bounds,
+    );
+    const obstacles = [
+      ...tags.map((tag) => grown(tag, 1.5)),
+      ...dotBoxes(without(spots, staying), sheet),
+    ];
+    const pins = overviewPins(staying, overview, obstacles);
+    const unreadable = pins.filter((pin) => !isReadable(pin)).map((pin) => pin.weld);
+    needy = without(staying, without(staying, unreadable));
+    if (needy.length > 0) continue;
+
+    let index = 0;
+    const detailPages = pages.map((page) =>
+      page.map(({ item, tile }) => ({
+        ...viewIn(item, windowOf(tile, bounds), overview),
+        key: item.key,
+        tag: tags[index] as Box,
+        letter: letterOf(index++),
+      })),
+    );
+    return { pins, detailPages };
+  }
+}

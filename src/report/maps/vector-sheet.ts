@@ -1,0 +1,89 @@
+import { ParseSpeeds, PDFArray, PDFDocument, PDFName, PDFRawStream } from '@cantoo/pdf-lib';
+
+import { isIntact } from '@/domain/page-seal';
+import type { Box, Size } from '@/domain/plane';
+
+import type { PdfDocument, PdfObject } from '../pdf/pdfkit';
+import { keepLayers } from './layers';
+import { ObjectCopier } from './object-copier';
+
+/** The picture's sides are rounded to whole pixels. */
+const PIXELS_OFF = 2;
+
+/** A page starts on white, with black square-ended lines, whatever the report drew last. */
+const FRESH_PAGE = '1 g 0 0 1 1 re f 0 g 0 G 1 w 0 J 0 j';
+
+/** Takes the crop box, turned clockwise, to the unit square. */
+function toUnitSquare({ x, y, width, height }: Box, quarterTurns: number): number[] {
+  const [across, up, left, bottom] = [1 / width, 1 / height, x / width, y / height];
+  if (quarterTurns === 1) return [0, -across, up, 0, -bottom, 1 + left];
+  if (quarterTurns === 2) return [-across, 0, 0, -up, 1 + left, 1 + bottom];
+  if (quarterTurns === 3) return [0, across, -up, 0, 1 + bottom, -left];
+  return [across, 0, 0, up, -left, -bottom];
+}
+
+function hasShapeOf({ width, height }: Size, pixels: Size): boolean {
+  const scale = Math.max(pixels.width, pixels.height) / Math.max(width, height);
+  return Math.hypot(width * scale - pixels.width, height * scale - pixels.height) <= PIXELS_OFF;
+}
+
+/** Throws unless this is the page of a picture of that size, with its content in one stream. */
+async function readPage(bytes: Uint8Array, pixels: Size): Promise<StoredPage> {
+  if (!isIntact(bytes)) throw new Error('The page is damaged.');
+  const pdf = await PDFDocument.load(bytes, {
+    updateMetadata: false,
+    throwOnInvalidObject: true,
+    parseSpeed: ParseSpeeds.Fastest,
+  });
+  const page = pdf.getPage(0);
+  const crop = page.getCropBox();
+  const quarterTurns = (page.getRotation().angle / 90) & 3;
+  const seen = quarterTurns % 2 ? { width: crop.height, height: crop.width } : crop;
+  const contents = page.node.Contents();
+  const content =
+    contents instanceof PDFArray && contents.size() === 1 ? contents.lookup(0) : contents;
+  if (!(content instanceof PDFRawStream && hasShapeOf(seen, pixels))) {
+    throw new Error('The page is not that of the drawing.');
+  }
+  return { pdf, crop, quarterTurns, content };
+}
+
+interface StoredPage {
+  pdf: PDFDocument;
+  crop: Box;
+  quarterTurns: number;
+  content: PDFRawStream;
+}
+
+/**
+ * Writes a stored page into the report as a form that fills the unit square, as a picture does.
+ * It writes nothing where it throws.
+ */
+export async function embedPage(
+  document: PdfDocument,
+  bytes: Uint8Array,
+  pixels: Size,
+): Promise<PdfObject> {
+  const { pdf, crop, quarterTurns, content } = await readPage(bytes, pixels);
+  const { node } = pdf.getPage(0);
+  const resources = node.Resources();
+  const copier = new ObjectCopier(pdf.context, document);
+  keepLayers(pdf.catalog, copier, document);
+  const Page = copier.copyStream(content, {
+    Type: 'XObject',
+    Subtype: 'Form',
+    BBox: [crop.x, crop.y, crop.x + crop.width, crop.y + crop.height],
+    Resources: copier.copy(resources) ?? {},
+    Group: copier.copy(node.get(PDFName.of('Group'))),
+  });
+  const matrix = toUnitSquare(crop, quarterTurns).map((value) => value.toFixed(12));
+  const sheet = document.ref({
+    Type: 'XObject',
+    Subtype: 'Form',
+    BBox: [0, 0, 1, 1],
+    Resources: { XObject: { Page } },
+  });
+  sheet.compress = false;
+  sheet.end(new TextEncoder().encode(`${FRESH_PAGE} ${matrix.join(' ')} cm/Page Do`));
+  return sheet;
+}
