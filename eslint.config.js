@@ -5,7 +5,18 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescript = require('typescript-eslint');
 
+const phone = require('./scripts/phone-checks/lint-rules.cjs');
+const { MISSING_GLOBALS } = require('./scripts/phone-checks/missing-built-ins.cjs');
+
 const TESTS = ['**/*.test.{ts,tsx}'];
+
+/** These run only in a browser or a web view. */
+const WITH_DOM = [
+  '**/*.web.{ts,tsx}',
+  'src/platform/*/browser-*',
+  'src/platform/pdf-pages/engine/**',
+  'src/platform/pictures/canvas.ts',
+];
 
 /** These run in plain Node as well as on a phone, and are handed the platform's services. */
 const CORE = ['domain', 'data', 'report', 'exchange'];
@@ -104,6 +115,17 @@ module.exports = defineConfig(
       '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: false }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, ...WITH_DOM],
+    plugins: { phone },
+    rules: {
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS, 'navigator', 'window'],
+      'phone/built-ins': 'error',
+      'phone/text-in-text': 'error',
+      'phone/worklet-calls': 'error',
     },
   },
   forbid(['src/**/*.{ts,tsx}'], [NODE, SQL, ALL_ICONS]),

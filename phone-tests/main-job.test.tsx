@@ -1,14 +1,26 @@
-import { existsSync, readdirSync } from 'node:fs';
-import { join } from 'node:path';
+import './support/phone-globals';
 
+import { copyFileSync, existsSync, readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { printAsync } from 'expo-print';
 import { renderRouter } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
 
-import { fill, find, layOut, press } from './support/controls';
+import { readPdf } from '../test-support/read-pdf';
+import { fill, find, findText, layOut, press } from './support/controls';
 import { deviceFolder } from './support/device-folder';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 
 async function createProject() {
   await press('Create project');
-  await fill({ 'Project name': 'Bay 3 Columns' });
+  await fill({ 'Project name': 'Süd 3 Columns' });
   await press('New inspector');
   await fill({ 'Inspector name': 'Dana Ortiz', 'Certification number': 'CWI 21071234' });
   await press('Save');
@@ -19,6 +31,19 @@ async function importDrawing() {
   await press('Photo library');
   await fill({ Title: 'Frame' });
   await press('Save');
+}
+
+async function importPdf() {
+  const copy = join(deviceFolder, 'Caches/picked.pdf');
+  copyFileSync('assets/sample/drawing-vector.pdf', copy);
+  const asset = { name: 'Élévation B.pdf', uri: pathToFileURL(copy).href, lastModified: 0 };
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+  await press('Import drawing');
+  await press('PDF file');
+  await press('Save');
+  await find('heading', /Élévation B/);
+  await press('Back');
+  expect(existsSync(copy)).toBe(false);
 }
 
 async function pinWeld() {
@@ -35,18 +60,59 @@ async function inspectWeld() {
   await press(/^Weld W-001, Pending/);
   await press('Add inspection');
   await press('Accept', 'radio');
-  await fill({ Observation: 'Même cordon, 8 mm' });
+  await fill({ Observation: 'Même cordon, ⌀ 8 mm' });
   await press('Take photo');
   await press('Save');
   await find('button', 'Add reinspection');
 }
 
-test('the main job runs on the phone’s platform files, from launch to an entry with a photo', async () => {
+async function signAndGenerate() {
+  await press('Back');
+  await press('Report', 'tab');
+  await press('Sign this report', 'radio');
+  const pad = await screen.findByTestId('signature-pad');
+  for (let step = 0; step < 20; step++) {
+    const touch = {
+      locationX: 40 + 12 * step,
+      locationY: 200 + 30 * Math.sin(step),
+      touches: [{}],
+    };
+    fireEvent(pad, step === 0 ? 'responderGrant' : 'responderMove', { nativeEvent: touch });
+  }
+  await press('Save');
+  await findText('Signed by Dana Ortiz');
+  await press('Generate');
+  await find('button', 'Share');
+}
+
+test('the main job runs from launch to a shared and printed report, with only a phone’s globals', async () => {
+  expect([typeof Buffer, typeof WebAssembly, typeof crypto]).toEqual(Array(3).fill('undefined'));
   renderRouter('src/app');
   await createProject();
+  await importPdf();
   await importDrawing();
   await pinWeld();
   await inspectWeld();
   expect(existsSync(join(deviceFolder, 'Library/records/records.sqlite'))).toBe(true);
   expect(readdirSync(join(deviceFolder, 'Documents/files/photos'))).toHaveLength(2);
+
+  // Expo's decoder, which knows only UTF-8, is the one that the report's code first meets.
+  expect(() => new TextDecoder('ascii')).toThrow();
+  await signAndGenerate();
+  await press('Share');
+  await press('Print');
+  const [uri] = jest.mocked(shareAsync).mock.calls[0];
+  expect(printAsync).toHaveBeenCalledWith({ uri });
+  expect(basename(fileURLToPath(uri))).toMatch(/^Süd-3-Columns_.*\.pdf$/);
+
+  const { text, pages } = readPdf(readFileSync(fileURLToPath(uri)));
+  for (const words of ['Süd 3 Columns', 'Élévation B', 'W-001', 'Même cordon, ⌀ 8 mm']) {
+    expect(text).toContain(words);
+  }
+  const widths = pages.flatMap(({ pictures }) => pictures.map(({ widthPx }) => widthPx));
+  expect(widths).toContain(2000);
+  expect(widths.some((width) => width === 1600 || width === 640)).toBe(true);
+
+  layOut();
+  await findText(`Page 1 of ${pages.length}`);
 });

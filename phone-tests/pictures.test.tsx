@@ -17,6 +17,7 @@ import { pngHeader } from '../test-support/exif';
 import { deviceFolder } from './support/device-folder';
 
 const mockSave = jest.fn();
+const mockResize = jest.fn();
 jest.mock('@/ui/ask', () => ({ ask: jest.fn() }));
 jest.mock('@/platform/pictures/white-canvas-host', () => ({ flattenOnWhite: jest.fn() }));
 jest.mock('react-native-image-crop-picker', () => ({
@@ -33,7 +34,7 @@ jest.mock('expo-image', () => ({
 }));
 jest.mock('expo-image-manipulator', () => {
   const context = (size: object) => ({
-    resize: context,
+    resize: mockResize,
     renderAsync: async () => ({ ...size, saveAsync: mockSave, release() {} }),
     release() {},
   });
@@ -139,6 +140,13 @@ test('a picture is shrunk while decoding, never enlarged, and no cache keeps it'
   ]);
   expect(Image.clearDiskCache).toHaveBeenCalled();
   expect(fs.existsSync(saved)).toBe(false);
+});
+
+test('a picture is never shrunk by more than half in one step', async () => {
+  saveAs(JPEG);
+  mockResize.mockClear();
+  await shrinkPicture(await pick(place('Caches/a.jpg')), [{ longestSide: 100, quality: 0.7 }]);
+  expect(mockResize.mock.calls.map(([{ width }]) => width)).toEqual([400, 200, 100]);
 });
 
 test('a write that was cut short is reported as low storage', async () => {

@@ -20,7 +20,10 @@ const CHECKS = {
   Autolinking: checkAutolinking,
   Codegen: checkCodegen,
   'Hermes bundles, with no browser-only module': checkBundles,
-  'The app under the iOS and Android presets': runPhoneTests,
+  // For a run that `npm test` follows, which has these tests too.
+  ...(!process.argv.includes('--no-tests') && {
+    'The app under the iOS and Android presets': runPhoneTests,
+  }),
 };
 
 await main(async () => {

@@ -7,6 +7,8 @@ const PATIENCE = { timeout: 10_000, interval: 100 };
 
 export const find = (role: string, name: Name) => screen.findByRole(role, { name }, PATIENCE);
 
+export const findText = (text: Name) => screen.findByText(text, {}, PATIENCE);
+
 export const press = async (name: Name, role = 'button') => userEvent.press(await find(role, name));
 
 export async function fill(values: Record<string, string>) {

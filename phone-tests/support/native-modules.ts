@@ -37,6 +37,12 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
   default: require('./native-modal').NativeModal,
 }));
 
+jest.mock('@expo/dom-webview', () => require('./native-web-view'));
+jest.mock('../../node_modules/expo/src/dom/base', () => ({ getBaseURL: () => 'www.bundle' }));
+jest.mock('../../node_modules/expo-asset/build/ExpoAsset', () => ({
+  downloadAsync: async (uri: string) => uri,
+}));
+
 // Airplane mode. The store's answers are tested in src/platform/billing.
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({
@@ -61,16 +67,3 @@ afterAll(() => {
   closeDatabases();
   rmSync(deviceFolder, { recursive: true });
 });
-
-// Android's date and time dialogs, which no test opens.
-for (const name of [
-  'RNCDatePicker',
-  'RNCTimePicker',
-  'RNCMaterialDatePicker',
-  'RNCMaterialTimePicker',
-]) {
-  NativeModules[name] = {};
-}
-
-// The preset's asset transformer does not reach into this package.
-jest.mock('dejavu-fonts-ttf/ttf/DejaVuSans.ttf', () => 1);

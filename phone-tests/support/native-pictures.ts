@@ -5,7 +5,7 @@ import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import { createCanvas, loadImage, type Canvas, type Image } from '@napi-rs/canvas';
+import { createCanvas, Image, type Canvas } from '@napi-rs/canvas';
 import { Platform } from 'react-native';
 
 import { deviceFolder } from './device-folder';
@@ -38,6 +38,7 @@ function takePicture() {
 export const nativePicker = {
   openCamera: async () => takePicture(),
   openPicker: async ({ multiple = false }) => (multiple ? [takePicture()] : takePicture()),
+  clean: async () => undefined,
   cleanSingle: async (path: string) => rmSync(path.replace('file://', '')),
 };
 
@@ -71,7 +72,8 @@ class ImageRef {
 export const nativeImage = {
   Image: ImageRef,
   async loadAsync({ uri }: { uri: string }, { maxWidth = Infinity, maxHeight = Infinity } = {}) {
-    const image = await loadImage(readFileSync(fileURLToPath(uri)));
+    const image = Object.assign(new Image(), { src: readFileSync(fileURLToPath(uri)) });
+    await image.decode();
     const scale = Math.min(1, maxWidth / image.width, maxHeight / image.height);
     const [width, height] = [Math.round(image.width * scale), Math.round(image.height * scale)];
     return new ImageRef(scaled(image, { width, height }));

@@ -1,4 +1,5 @@
 // Stands in for op-sqlite's C++ side (cpp/OPSqlite.cpp), so that its own JavaScript runs on top.
+import { Buffer } from 'node:buffer';
 import { mkdirSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
@@ -13,7 +14,11 @@ export const closeDatabases = () => opened.splice(0).forEach((database) => datab
 function open({ name, location = '' }: { name: string; location?: string }) {
   const folder = resolve(deviceFolder, 'Library', location);
   mkdirSync(folder, { recursive: true });
+  // better-sqlite3 needs the global, and only while it opens a file.
+  const before = { Buffer: globalThis.Buffer };
+  Object.assign(globalThis, { Buffer });
   const database = new Sqlite(join(folder, name));
+  Object.assign(globalThis, before);
   opened.push(database);
   // On by default in better-sqlite3, but not on phones.
   database.pragma('foreign_keys = OFF');
@@ -21,8 +26,8 @@ function open({ name, location = '' }: { name: string; location?: string }) {
   async function executeRaw(sql: string, params: unknown[] = []) {
     try {
       const statement = database.prepare(sql);
-      // The bridge binds a whole number as an integer.
-      const bound = params.map((it) => (Number.isInteger(it) ? BigInt(it as number) : it));
+      // The bridge binds a whole number of up to 32 bits as an integer.
+      const bound = params.map((it) => (it === (Number(it) | 0) ? BigInt(it as number) : it));
       if (!statement.reader) {
         return { rowsAffected: statement.run(bound).changes, rawRows: [], columnNames: [] };
       }

@@ -13,6 +13,7 @@ const BROWSER_ONLY = [
   /src\/platform\/.*\/browser-[^/]+$/,
   // A release must have no way to switch to the billing that charges nothing.
   /src\/platform\/billing\/local-billing/,
+  /src\/features\/settings\/simulated-store-screen/,
 ];
 
 export function checkBundles(scratch) {

@@ -1,1 +1,1 @@
-export { SimulatedStoreScreen as default } from '@/features/settings/simulated-store-screen';
+export { SimulatedStoreScreen as default } from '@/features/settings/simulated-store-route';

@@ -7,6 +7,7 @@ import { instantOf } from '@/domain/dates';
 import { describeFailure } from '@/domain/failures';
 import { openDatabase } from '@/platform/database';
 import { fileStore } from '@/platform/files';
+import { clearLeftovers } from '@/platform/leftovers';
 import { keepOffline } from '@/platform/offline';
 
 import { loadDrafts } from '../drafts/draft-book';
@@ -25,6 +26,7 @@ const OTHER_TAB = {
 };
 
 async function launch(onBusy: () => void): Promise<Launched> {
+  void clearLeftovers();
   const queryClient = createQueryClient();
   const store = await openStore({
     connection: await keepOffline(openDatabase(onBusy)),

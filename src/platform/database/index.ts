@@ -8,5 +8,9 @@ const FOLDER = 'records';
 
 /** `onBusy` is for browsers, where another tab can hold the database. */
 export async function openDatabase(_onBusy: () => void): Promise<SqlConnection> {
-  return connectionTo(open({ name: DATABASE_NAME, location: FOLDER }));
+  const connection = connectionTo(open({ name: DATABASE_NAME, location: FOLDER }));
+  // By default a power cut can undo the last commit, and on iOS a sync stops at the disk's cache.
+  await connection.run('PRAGMA synchronous = EXTRA');
+  await connection.run('PRAGMA fullfsync = ON');
+  return connection;
 }

@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
 import { fitWithin, largestOf } from './fit';
-import { Undecodable, type PictureCopy, type Pictures } from './types';
+import { Undecodable, type PictureCopy, type Pictures, type PixelSize } from './types';
 import { flattenOnWhite } from './white-canvas-host';
 
 const ALWAYS_OPAQUE = ['jpg', 'heic'];
@@ -26,6 +26,15 @@ async function encodeOnWhite(image: ImageRef, quality: number): Promise<Uint8Arr
   return fromBase64(await flattenOnWhite({ png: base64 ?? '', quality }));
 }
 
+/** Android samples four pixels for each new one, so a longer step would drop thin lines. */
+function stepsDown(from: PixelSize, longestSide: number): PixelSize[] {
+  const steps = [fitWithin(from, longestSide)];
+  for (let side = 2 * longestSide; side < Math.max(from.widthPx, from.heightPx); side *= 2) {
+    steps.unshift(fitWithin(from, side));
+  }
+  return steps;
+}
+
 export const shrinkOnPhone: Pictures['shrink'] = async (file, { format }, sizes) => {
   const encode = ALWAYS_OPAQUE.includes(format) ? encodeOpaque : encodeOnWhite;
   const held: { release(): void }[] = [];
@@ -36,20 +45,22 @@ export const shrinkOnPhone: Pictures['shrink'] = async (file, { format }, sizes)
       (cause: unknown) => Promise.reject(new Undecodable(file.name, { cause })),
     );
     held.push(decoded);
-    const render = async (size?: { width: number; height: number }): Promise<ImageRef> => {
+    const render = async (steps: readonly PixelSize[]): Promise<ImageRef> => {
       const context = ImageManipulator.manipulate(decoded);
       held.push(context);
-      const image = await (size ? context.resize(size) : context).renderAsync();
+      for (const { widthPx, heightPx } of steps)
+        context.resize({ width: widthPx, height: heightPx });
+      const image = await context.renderAsync();
       held.push(image);
       return image;
     };
     // expo-image gives its size in points; the manipulator gives pixels.
-    const { width, height } = await render();
+    const { width, height } = await render([]);
+    const whole = { widthPx: width, heightPx: height };
     const copies: PictureCopy[] = [];
     for (const { longestSide, quality } of sizes) {
-      const size = fitWithin({ widthPx: width, heightPx: height }, longestSide);
-      const image = await render({ width: size.widthPx, height: size.heightPx });
-      copies.push({ ...size, bytes: await encode(image, quality) });
+      const image = await render(stepsDown(whole, longestSide));
+      copies.push({ ...fitWithin(whole, longestSide), bytes: await encode(image, quality) });
     }
     return copies;
   } finally {

@@ -1,0 +1,2 @@
+/** A browser's pickers make no copies. */
+export async function clearLeftovers(): Promise<void> {}
