@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { answer, button, fill, press, radio, tab, text } from './support/controls';
-import { expectDotAt, openNewMap, pin, spotOnSheet } from './support/map';
+import { expectDotAt, openNewMap, pin, tapSheet } from './support/map';
 import { expect, test } from './support/test';
 
 /** From the Welds tab and back to it: a weld of the drawing whose placing is put off. */
@@ -12,11 +12,6 @@ async function addUnpinned(page: Page, id: string) {
   await press(page, 'Save');
   await expect(text(page, `joint of weld ${id}`)).toBeVisible();
   await press(page, 'Cancel');
-}
-
-async function tapSheet(page: Page, x: number, y: number) {
-  const spot = await spotOnSheet(page, x, y);
-  await page.touchscreen.tap(spot.x, spot.y);
 }
 
 test('welds with no pin are placed one after another, in any order, with Undo', async ({

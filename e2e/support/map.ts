@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { button, field, fill, press } from './controls';
+import { button, field, fill, press, toggle } from './controls';
 import { drawingPdf, importDrawing } from './drawings';
 import { fingers, type Spot } from './fingers';
 import { createProject } from './projects';
@@ -32,6 +32,20 @@ export async function dotPlace(page: Page, id: string): Promise<Spot> {
   const box = await boxOf(sheet(page));
   return { x: (dot.x - box.x) / box.width, y: (dot.y - box.y) / box.height };
 }
+
+export async function tapSheet(page: Page, x: number, y: number) {
+  const spot = await spotOnSheet(page, x, y);
+  await page.touchscreen.tap(spot.x, spot.y);
+}
+
+/** From the map back to it, with a weld at each place. */
+export async function quickPin(page: Page, ...places: [x: number, y: number][]) {
+  await toggle(page, 'Quick pin').click();
+  for (const [x, y] of places) await tapSheet(page, x, y);
+  await toggle(page, 'Quick pin').click();
+}
+
+export const legend = (page: Page) => page.getByRole('group', { name: 'Legend' });
 
 /** Holds a finger on a fraction of the sheet until the map answers with another screen. */
 export async function longPress(page: Page, x: number, y: number) {

@@ -62,3 +62,10 @@ export function distance(a: Point, b: Point): number {
   'worklet';
   return Math.hypot(a.x - b.x, a.y - b.y);
 }
+
+/** The box that has these two points as opposite corners. */
+export function boxBetween(a: Point, b: Point): Box {
+  'worklet';
+  const [width, height] = [Math.abs(a.x - b.x), Math.abs(a.y - b.y)];
+  return { x: Math.min(a.x, b.x), y: Math.min(a.y, b.y), width, height };
+}

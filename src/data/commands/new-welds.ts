@@ -54,7 +54,7 @@ export async function checkIdentities(
 
 export type NewWeld = WeldFacts &
   Pick<Weld, 'code' | 'drawingId'> &
-  Partial<Pick<Weld, keyof typeof NO_PIN | 'replacesId'>>;
+  Partial<Pick<Weld, keyof typeof NO_PIN | 'id' | 'replacesId'>>;
 
 /** Adds welds inside the caller's transaction. The free limit is checked for all of them at once. */
 export async function insertWelds(
@@ -68,7 +68,7 @@ export async function insertWelds(
   const createdAt = store.now();
   const rows = added.map((weld) => ({
     ...weld,
-    id: store.newId(),
+    id: weld.id ?? store.newId(),
     projectId,
     createdAt,
     cutOutOn: null,

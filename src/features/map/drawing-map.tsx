@@ -4,28 +4,39 @@ import { View } from 'react-native';
 
 import { pinPlace } from '@/domain/pin-arrangement';
 import { sharedPrefix } from '@/domain/pin-text';
-import type { Drawing, Id, Weld } from '@/domain/records';
+import type { MapWeld } from '@/domain/map-weld';
+import type { Drawing, Id } from '@/domain/records';
+import { NO_FILTER } from '@/domain/weld-filter';
 import { countOf } from '@/domain/wording';
 import { layout } from '@/ui/layout';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import { useWithinLimit } from '../paywall/use-within-limit';
+import { useUndoOffer } from '../selection/undo-offer';
+import { useSelection } from '../selection/use-selection';
 import type { Statuses } from '../statuses/use-statuses';
+import { startWalk } from '../welds/walk';
 import { Legend } from './legend';
+import { MapFilter } from './map-filter';
+import { MapStrip } from './map-strip';
 import { MapWindow } from './map-window';
 import { behaviourOf } from './modes/behaviour-of';
 import { BROWSE, type MapTools, type Mode } from './modes/mode';
+import { useQuickPin } from './quick-pin/use-quick-pin';
 import { useArranging } from './use-arranging';
 import { useCamera } from './use-camera';
+import { useMapFilter } from './use-map-filter';
 import { usePlaceQueue } from './use-place-queue';
 import { WeldChooser, type Choice } from './weld-chooser';
 
 /** Near enough to tell the joint, far enough to tell where on the sheet it is. */
 const SHOWING_ZOOM = 3;
+/** These show every weld, since a joint whose pin is hidden would be pinned twice. */
+const PINNING: Mode['kind'][] = ['add', 'quickPin', 'queue', 'place'];
 
 interface Props {
   drawing: Drawing;
-  storedWelds: Weld[];
+  storedWelds: MapWeld[];
   statuses: Statuses;
   /** A weld to centre on. */
   showId?: Id;
@@ -35,7 +46,7 @@ interface Props {
   startsQueue?: boolean;
   /** The weld that is open beside the map. */
   openId: Id | null;
-  onOpen: (weld: Weld) => void;
+  onOpen: (weld: MapWeld) => void;
 }
 
 export function DrawingMap({
@@ -48,21 +59,32 @@ export function DrawingMap({
   openId,
   onOpen,
 }: Props): ReactElement {
-  const [mode, setMode] = useState<Mode>(
+  const [mode, changeMode] = useState<Mode>(
     placeId ? { kind: 'place', weldId: placeId } : startsQueue ? { kind: 'queue' } : BROWSE,
   );
   const [choice, setChoice] = useState<Choice | null>(null);
   const [camera, view] = useCamera();
-  const arranging = useArranging(storedWelds);
+  const quickPin = useQuickPin(drawing, storedWelds);
+  const arranging = useArranging(quickPin.welds);
+  const selection = useSelection();
+  const undoOffer = useUndoOffer(drawing.projectId);
   const placer = usePlaceQueue(drawing.id, storedWelds);
   const withinLimit = useWithinLimit();
   const { welds } = arranging;
-  const prefix = useMemo(() => sharedPrefix(storedWelds.map(({ code }) => code)), [storedWelds]);
-  const unpinned = useMemo(() => welds.filter((weld) => !pinPlace(weld)), [welds]);
+  const { filter, setFilter, shown } = useMapFilter(drawing, welds);
+  const prefix = useMemo(() => sharedPrefix(welds.map(({ code }) => code)), [welds]);
+
+  function setMode(next: Mode): void {
+    if (next.kind !== 'select') selection.set(null);
+    if (PINNING.includes(next.kind)) setFilter(NO_FILTER);
+    if (mode.kind === 'quickPin') quickPin.run.end();
+    if (next.kind === 'quickPin') quickPin.run.begin();
+    changeMode(next);
+  }
 
   const centreOnShown = useSteadyCallback(() => {
-    const shown = welds.find(({ id }) => id === showId);
-    const place = shown && pinPlace(shown);
+    const weld = welds.find(({ id }) => id === showId);
+    const place = weld && pinPlace(weld);
     if (place) camera.centreOn(place, SHOWING_ZOOM);
   });
   useEffect(centreOnShown, [centreOnShown, showId]);
@@ -70,14 +92,18 @@ export function DrawingMap({
   const { id: drawingId, projectId } = drawing;
   const tools: MapTools = {
     ...arranging,
-    camera,
-    unpinned,
+    ...{ drawing, camera, shown, quickPin, selection, undoOffer },
+    hasPins: welds.some(pinPlace),
     placer,
     setMode,
-    openWeld: onOpen,
+    openWeld(weld) {
+ startWalk(shown.map(({ id }) => id));
+ onOpen(weld);
+},
     addWeld: ({ x, y }) =>
       withinLimit({ limit: 'welds', projectId }, () => {
         setMode(BROWSE);
+ setFilter(NO_FILTER);
         router.push(`/projects/${projectId}/new-weld?drawingId=${drawingId}&x=${x}&y=${y}`);
       }),
     pickFrom: (title, some, onPick) => setChoice({ title, welds: some, onPick }),
@@ -87,13 +113,17 @@ export function DrawingMap({
     },
   };
   const behaviour = behaviourOf(mode, tools);
+  const featuredId = behaviour.featuredId ?? openId ?? showId;
 
   return (
     <View style={layout.fill}>
-      <Legend welds={storedWelds} statuses={statuses} prefix={prefix} />
+      <MapStrip>
+        {behaviour.strip ?? (<><Legend welds={shown} statuses={statuses} prefix={prefix} />{!PINNING.includes(mode.kind) && <MapFilter drawing={drawing} filter={filter} onChange={setFilter} shownCount={shown.length} count={welds.length} />}</>)}
+      </MapStrip>
       <MapWindow
-        {...{ drawing, welds, statuses, prefix, camera, view, behaviour }}
-        featuredId={behaviour.featuredId ?? openId ?? showId ?? null}
+        {...{ drawing, statuses, prefix, camera, view, behaviour }}
+        welds={shown}
+ featured={welds.find(({ id }) => id === featuredId)}
       />
       {choice && <WeldChooser {...choice} statuses={statuses} onClose={() => setChoice(null)} />}
     </View>

@@ -10,15 +10,17 @@ import type { PinPart } from '@/domain/pin-arrangement';
 import type { Pin } from '@/domain/pin-geometry';
 import { leaderEnd } from '@/domain/pin-shape';
 import { boxAround, pointOn, type Box, type Point } from '@/domain/plane';
-import type { StatusLabel, Weld } from '@/domain/records';
+import type { MapWeld } from '@/domain/map-weld';
+import type { StatusLabel } from '@/domain/records';
 
 import { Balloon, leaderTransform, PinDot, pinStyles, TOP_PIN } from './pin-parts';
 
 const ORIGIN = { x: 0, y: 0 };
 
 interface Props {
-  pin: Pin<Weld>;
+  pin: Pin<MapWeld>;
   status: StatusLabel;
+  badge: StatusLabel | undefined;
   part: PinPart;
   sheet: Box;
   place: SharedValue<Point>;
@@ -33,6 +35,7 @@ function shiftTo({ x, y }: Point): { transform: [{ translateX: number }, { trans
 export function HeldPin({
   pin: { dot, balloon, text },
   status,
+  badge,
   part,
   sheet,
   place,
@@ -56,7 +59,7 @@ export function HeldPin({
         <PinDot at={ORIGIN} code="in hand" />
       </Animated.View>
       <Animated.View style={[pinStyles.anchor, atBalloon]}>
-        <Balloon at={ORIGIN} text={text} status={status} isFeatured />
+        <Balloon at={ORIGIN} text={text} status={status} badge={badge} isFeatured />
       </Animated.View>
     </View>
   );

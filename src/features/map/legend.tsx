@@ -1,56 +1,57 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { Id, Weld } from '@/domain/records';
+import type { MapWeld } from '@/domain/map-weld';
+import { tallyOf } from '@/domain/standing';
 import { Row } from '@/ui/layout';
 import { StatusDot } from '@/ui/status-badge';
 import { Text } from '@/ui/text';
-import { color, space } from '@/ui/tokens';
+import { space } from '@/ui/tokens';
 
 import type { Statuses } from '../statuses/use-statuses';
-
-const LARGEST_TEXT = 1.5;
+import { LARGEST_STRIP_TEXT } from './map-strip';
 
 interface Props {
-  welds: Weld[];
+  welds: MapWeld[];
   statuses: Statuses;
   prefix: string;
 }
 
-/** Lists statuses that no weld has as well, so that it keeps its height as the work goes on. */
+const small = { variant: 'small', maxFontSizeMultiplier: LARGEST_STRIP_TEXT } as const;
+
+/** The statuses that the shown welds have, two to a column. */
 export const Legend = memo(function Legend({ welds, statuses, prefix }: Props): ReactElement {
-  const counts = new Map<Id, number>();
-  for (const { statusId } of welds) counts.set(statusId, (counts.get(statusId) ?? 0) + 1);
-  const listed = statuses.all.filter(({ id, isHidden }) => !isHidden || counts.has(id));
-  return (
-    <View role="group" aria-label="Legend" style={styles.legend}>
-      {listed.map((status) => (
-        <Row key={status.id} gap="xs" style={styles.item}>
-          <StatusDot status={status} size={18} />
-          <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={LARGEST_TEXT}>
-            {counts.get(status.id) ?? 0} {status.name}
-          </Text>
-        </Row>
-      ))}
-      {prefix !== '' && (
-        <Text variant="small" tone="inkSoft" maxFontSizeMultiplier={LARGEST_TEXT}>
-          Pins omit “{prefix}”
+  const tally = tallyOf(welds);
+  const items = statuses.lines
+    .filter(({ id }) => tally[id])
+    .map((status) => (
+      <Row key={status.id} gap="xs">
+        <StatusDot status={status} size={18} />
+        <Text {...small}>
+          {tally[status.id]} {status.name}
         </Text>
-      )}
-    </View>
+      </Row>
+    ));
+  const note = welds.length === 0 ? 'No welds' : prefix && `Pins omit “${prefix}”`;
+  if (note) {
+    items.push(
+      <Text key="note" {...small} tone="inkSoft">
+        {note}
+      </Text>,
+    );
+  }
+  return (
+    <ScrollView horizontal role="group" aria-label="Legend" contentContainerStyle={styles.legend}>
+      {Array.from({ length: Math.ceil(items.length / 2) }, (_, column) => (
+        <View key={column} style={styles.column}>
+          {items.slice(2 * column, 2 * column + 2)}
+        </View>
+      ))}
+    </ScrollView>
   );
 });
 
 const styles = StyleSheet.create({
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.m,
-    rowGap: 2,
-    paddingHorizontal: space.m,
-    paddingVertical: space.s,
-    borderBottomWidth: 1,
-    borderColor: color.rule,
-  },
-  item: { maxWidth: '100%' },
+  legend: { gap: space.m, paddingHorizontal: space.m, paddingTop: 7 },
+  column: { gap: 2 },
 });

@@ -11,7 +11,7 @@ import { color, size, space } from '@/ui/tokens';
 export function MapBar({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={styles.bar}>
-      <Row style={[layout.column, styles.row]}>{children}</Row>
+      <Row gap="xs" style={[layout.column, styles.row]}>{children}</Row>
     </View>
   );
 }
@@ -42,12 +42,13 @@ export function ToolButton({ label, icon: Icon, isOn, ...props }: Props): ReactE
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, borderColor: color.rule, backgroundColor: color.paper },
-  row: { alignItems: 'stretch', paddingHorizontal: space.m, paddingVertical: space.s },
+  row: { alignItems: 'stretch', padding: space.s },
   tool: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 76,
-    paddingHorizontal: space.s,
+    minWidth: 60,
+    paddingHorizontal: 6,
+ backgroundColor: color.paper,
     borderWidth: size.line,
     borderColor: color.action,
     borderRadius: size.radius,

@@ -17,7 +17,10 @@ interface Props {
   id: Id;
   code: string;
   text: string;
+  /** The status in words, with all that stands beside it. */
+  standing: string;
   status: StatusLabel;
+  badge: StatusLabel | undefined;
   /** The dot's place on a sheet one unit wide. */
   unitX: number;
   unitY: number;
@@ -26,6 +29,8 @@ interface Props {
   offsetY: number;
   sheetWidth: SharedValue<number>;
   isFeatured: boolean;
+  /** Given while welds are being selected. */
+  isSelected: boolean | undefined;
   isHeld: boolean;
   onActivate: (id: Id) => void;
 }
@@ -33,6 +38,7 @@ interface Props {
 /** Fingers reach it through the map's own gestures; keyboards and screen readers press it. */
 export const MapPin = memo(function MapPin(props: Props): ReactElement {
   const { id, code, text, status, unitX, unitY, offsetX, offsetY, sheetWidth, onActivate } = props;
+  const { badge, isFeatured, isSelected } = props;
   const position = useAnimatedStyle(() => ({
     transform: [{ translateX: unitX * sheetWidth.get() }, { translateY: unitY * sheetWidth.get() }],
   }));
@@ -51,8 +57,10 @@ export const MapPin = memo(function MapPin(props: Props): ReactElement {
       {...keyboard}
       accessible
       role="button"
-      aria-label={weldName(code, status.name)}
-      aria-current={props.isFeatured || undefined}
+      aria-label={weldName(code, props.standing)}
+      aria-pressed={isSelected}
+      accessibilityState={{ selected: isSelected }}
+      aria-current={isFeatured || undefined}
       accessibilityActions={ACTIVATE}
       onAccessibilityAction={() => onActivate(id)}
       style={[rounded(target), { zIndex }, props.isHeld && styles.leftBehind, position]}
@@ -60,7 +68,13 @@ export const MapPin = memo(function MapPin(props: Props): ReactElement {
       <View style={pinStyles.anchor}>
         <View style={[pinStyles.leader, leaderTransform(dot, end)]} />
         <PinDot at={dot} code={code} />
-        <Balloon at={balloon} text={text} status={status} isFeatured={props.isFeatured} />
+        <Balloon
+          at={balloon}
+          text={text}
+          status={status}
+          badge={badge}
+          isFeatured={isSelected ?? isFeatured}
+        />
       </View>
     </Animated.View>
   );

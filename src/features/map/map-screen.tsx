@@ -1,11 +1,11 @@
 import { router, Stack, useLocalSearchParams } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getDrawing } from '@/data/queries/drawings';
-import { listWeldsOnDrawing } from '@/data/queries/welds';
+import { listMapWelds } from '@/data/queries/map-welds';
 import type { Id } from '@/domain/records';
 import { drawingReference } from '@/domain/wording';
 import { IconButton } from '@/ui/icon-button';
@@ -20,20 +20,22 @@ import { DrawingMap } from './drawing-map';
 import { EDGE_SWIPE_ONLY } from './edge-swipe';
 
 export function MapScreen(): ReactElement {
-  const { drawingId, show, place, queue } = useLocalSearchParams<{
+  const { drawingId, show, place, queue, weldId } = useLocalSearchParams<{
     drawingId: string;
     show?: string;
     place?: string;
     queue?: string;
+    /** The weld beside the map. It is in the address so that "Save and next" can turn it. */
+    weldId?: string;
   }>();
   const drawing = useRead(getDrawing, drawingId);
-  const welds = useRead(listWeldsOnDrawing, drawingId);
+  const welds = useRead(listMapWelds, drawingId);
   const statuses = useStatuses();
   const isWide = useWindowDimensions().width >= size.wideWindow;
-  const [tappedId, setTappedId] = useState<Id | null>(null);
+  const showBeside = (id?: Id): void => router.setParams({ weldId: id });
 
   if (!drawing) return <AbsentScreen noun="drawing" record={drawing} />;
-  const openId = isWide && welds?.some(({ id }) => id === tappedId) ? tappedId : null;
+  const openId = (isWide && welds?.find(({ id }) => id === weldId)?.id) || null;
   return (
     <Screen
       title={drawing.title}
@@ -66,12 +68,12 @@ export function MapScreen(): ReactElement {
             placeId={place}
             startsQueue={queue !== undefined}
             openId={openId}
-            onOpen={({ id }) => (isWide ? setTappedId(id) : router.navigate(`/welds/${id}`))}
+            onOpen={({ id }) => (isWide ? showBeside(id) : router.navigate(`/welds/${id}`))}
           />
         )}
         {openId && (
           <View style={styles.panel}>
-            <WeldPanel key={openId} weldId={openId} onClose={() => setTappedId(null)} />
+            <WeldPanel key={openId} weldId={openId} onClose={() => showBeside()} />
           </View>
         )}
       </View>

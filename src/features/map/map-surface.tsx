@@ -5,12 +5,14 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { weldsAt, type Scene } from '@/domain/map-scene';
 import { sheetBox, zoomed, type Stage } from '@/domain/map-view';
 import type { PinPart } from '@/domain/pin-arrangement';
-import { contains, fractionAt, pointOn, type Point } from '@/domain/plane';
-import type { Drawing, Id, Weld } from '@/domain/records';
+import { boxBetween, contains, fractionAt, pointOn, type Box, type Point } from '@/domain/plane';
+import type { MapWeld } from '@/domain/map-weld';
+import type { Drawing, Id } from '@/domain/records';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import type { Statuses } from '../statuses/use-statuses';
 import { PinsLayer } from './pins-layer';
+import { SelectionBox, useBoxDrag } from './selection-box';
 import { SheetLayer } from './sheet-layer';
 import type { Camera } from './use-camera';
 import { useMapGestures } from './use-map-gestures';
@@ -22,13 +24,15 @@ export interface Touch {
   /** The fraction of the sheet, or null on the desk around it. */
   place: Point | null;
   /** Those that the finger may mean, nearest first. */
-  welds: Weld[];
+  welds: MapWeld[];
 }
 
 /** What a mode makes of the fingers. Pan and zoom work in every mode. */
 export interface MapInput {
   onTap(touch: Touch): void;
   onHold?(touch: Touch): void;
+  /** Given, one finger draws a box in place of panning. In fractions of the sheet. */
+  onBox?(box: Box): void;
   drag?: { part: PinPart; onDrop(id: Id, place: Point): void };
 }
 
@@ -36,9 +40,10 @@ interface Props {
   drawing: Drawing;
   stage: Stage;
   camera: Camera;
-  scene: Scene<Weld>;
+  scene: Scene<MapWeld>;
   statuses: Statuses;
   featuredId: Id | null;
+  selectedIds?: ReadonlySet<Id>;
   input: MapInput;
 }
 
@@ -46,16 +51,21 @@ export function MapSurface({ drawing, camera, input, ...shown }: Props): ReactEl
   const { stage, scene } = shown;
   const { live } = camera;
 
+  // Balloons and boxes may lie on the desk, so this is not held to the sheet as `fractionAt` is.
+  const exactAt = ({ x, y }: Point): Point => {
+    const sheet = sheetBox(stage, live.get());
+    return { x: (x - sheet.x) / sheet.width, y: (y - sheet.y) / sheet.height };
+  };
   const touchAt = (point: Point): Touch => {
     const sheet = sheetBox(stage, live.get());
-    // A balloon may lie on the desk, so this is not held to the sheet as `fractionAt` is.
-    const exact = { x: (point.x - sheet.x) / sheet.width, y: (point.y - sheet.y) / sheet.height };
     const place = contains(sheet, point) ? fractionAt(sheet, point) : null;
-    return { place, welds: weldsAt(scene, pointOn(scene.sheet, exact)) };
+    return { place, welds: weldsAt(scene, pointOn(scene.sheet, exactAt(point))) };
   };
   const onTap = useSteadyCallback((point: Point) => input.onTap(touchAt(point)));
   const onHold = useSteadyCallback((point: Point) => input.onHold?.(touchAt(point)));
   const onDrop = useSteadyCallback((id: Id, place: Point) => input.drag?.onDrop(id, place));
+  const onBox = useSteadyCallback((box: Box) =>
+ input.onBox?.(boxBetween(exactAt(box), exactAt(pointOn(box, { x: 1, y: 1 })))));
   const onActivate = useSteadyCallback((id: Id) => {
     const welds = scene.pins.map(({ weld }) => weld).filter((weld) => weld.id === id);
     input.onTap({ place: null, welds });
@@ -63,8 +73,10 @@ export function MapSurface({ drawing, camera, input, ...shown }: Props): ReactEl
 
   const part = input.drag?.part ?? null;
   const drag = usePinDrag({ stage, live, scene, part, onDrop });
+  const boxing = useBoxDrag(onBox);
+  const oneFinger = input.onBox ? boxing.gesture : drag.gesture;
   const canHold = input.onHold !== undefined;
-  const gesture = useMapGestures({ stage, live, drag: drag.gesture, canHold, onTap, onHold });
+  const gesture = useMapGestures({ stage, live, drag: oneFinger, canHold, onTap, onHold });
   useSettling(camera, stage);
 
   const surface = useRef<View>(null);
@@ -81,6 +93,7 @@ export function MapSurface({ drawing, camera, input, ...shown }: Props): ReactEl
       <View ref={surface} collapsable={false} style={[StyleSheet.absoluteFill, styles.surface]}>
         <SheetLayer drawing={drawing} stage={stage} live={live} />
         <PinsLayer {...shown} live={live} drag={drag} part={part} onActivate={onActivate} />
+{input.onBox && <SelectionBox box={boxing.box} />}
       </View>
     </GestureDetector>
   );

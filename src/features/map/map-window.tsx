@@ -5,7 +5,8 @@ import { composeScene } from '@/domain/map-scene';
 import { stageFor, type MapView, type Stage } from '@/domain/map-view';
 import { pinPlace } from '@/domain/pin-arrangement';
 import type { Size } from '@/domain/plane';
-import type { Drawing, Id, Weld } from '@/domain/records';
+import type { MapWeld } from '@/domain/map-weld';
+import type { Drawing } from '@/domain/records';
 import { color, size } from '@/ui/tokens';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
@@ -21,13 +22,14 @@ const CROWDED = 'Zoom in to read the weld IDs.';
 
 interface Props {
   drawing: Drawing;
-  welds: Weld[];
+  welds: MapWeld[];
   statuses: Statuses;
   prefix: string;
   camera: Camera;
   view: MapView;
   behaviour: Behaviour;
-  featuredId: Id | null;
+  /** Shown whatever the filter. */
+  featured: MapWeld | undefined;
 }
 
 /** The desk that the drawing lies on, and its buttons. They float only where the bar is too narrow. */
@@ -71,27 +73,28 @@ function StagedMap({
   view,
   behaviour,
   floating,
+  featured,
   ...shown
 }: Props & { stage: Stage; floating: ReactNode }): ReactElement {
-  const { stage, camera, featuredId } = shown;
-  const featured = welds.find(({ id }) => id === featuredId);
+  const { stage, camera } = shown;
+  const featuredId = featured?.id ?? null;
   const scene = useMemo(
     () => composeScene(welds, stage, view, { prefix, featured }),
     [welds, stage, view, prefix, featured],
   );
 
-  // The weld's panel narrows the window, and must not push its pin out.
+  // The weld's panel narrows the window and turns to other welds, and its pin must stay in view.
   const revealFeatured = useSteadyCallback(() => {
     const place = featured && pinPlace(featured);
     if (place && !behaviour.hasCrosshair) camera.reveal(stage, place);
   });
-  useEffect(revealFeatured, [revealFeatured, stage.frame.width]);
+  useEffect(revealFeatured, [revealFeatured, stage.frame.width, featuredId]);
 
   const hint = behaviour.hint ?? (scene.hasDotsInView ? CROWDED : undefined);
   return (
     <>
-      <MapSurface {...shown} scene={scene} input={behaviour.input} />
-      <MapOverlay headline={behaviour.headline} hint={hint} hasCrosshair={behaviour.hasCrosshair}>
+      <MapSurface {...shown} featuredId={featuredId} scene={scene} input={behaviour.input} selectedIds={behaviour.selectedIds} />
+      <MapOverlay {...behaviour} hint={hint}>
         {floating}
       </MapOverlay>
     </>
@@ -100,5 +103,5 @@ function StagedMap({
 
 const styles = StyleSheet.create({
   desk: { flex: 1, backgroundColor: color.ground },
-  offer: { flexShrink: 1, flexDirection: 'row' },
+  offer: { flexShrink: 1, flexDirection: 'row', alignSelf: 'flex-end' },
 });

@@ -6,7 +6,9 @@ import { balloonShape, PIN } from '@/domain/pin-shape';
 import { CAP_HEIGHT } from '@/domain/pin-text';
 import { distance, grown, type Box, type Point } from '@/domain/plane';
 import type { StatusLabel } from '@/domain/records';
+import { CUT_OUT } from '@/domain/standing';
 import { inkOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/status-marks';
+import { StatusDot } from '@/ui/status-badge';
 import { color, font } from '@/ui/tokens';
 
 const LINE_HEIGHT = 20;
@@ -15,6 +17,7 @@ const LEADER_HALO = 1;
 const LEADER_WIDTH = PIN.outline + 2 * LEADER_HALO;
 const LEADER_LENGTH = 64;
 const RING = 4;
+const BADGE = 20;
 
 /** The stacking order that no pin at rest reaches. */
 export const TOP_PIN = 500;
@@ -54,11 +57,13 @@ interface BalloonProps {
   at: Point;
   text: string;
   status: StatusLabel;
+  /** A result that disagrees with the status. */
+  badge?: StatusLabel;
   isFeatured: boolean;
 }
 
 /** Plain views and one small mark, because phones keep a bitmap for the whole area of each SVG. */
-export function Balloon({ at, text, status, isFeatured }: BalloonProps): ReactElement {
+export function Balloon({ at, text, status, badge, isFeatured }: BalloonProps): ReactElement {
   const { width, height, textAt, mark } = balloonShape(text);
   const box = { ...at, width, height };
   const ink = inkOn(status.colorHex);
@@ -67,11 +72,20 @@ export function Balloon({ at, text, status, isFeatured }: BalloonProps): ReactEl
     top: at.y + textAt.y - (PIN.fontSize * CAP_HEIGHT + LINE_HEIGHT) / 2,
     width: 2 * width,
   };
+  const corner = {
+    x: at.x + width - BADGE / 2,
+    y: at.y + height - BADGE * 0.75,
+    width: BADGE,
+    height: BADGE,
+  };
   return (
     <>
       {isFeatured && <View style={[rounded(grown(box, PIN.halo + RING)), pinStyles.ring]} />}
       <View style={[rounded(box), pinStyles.balloon, { backgroundColor: status.colorHex }]} />
-      <Text allowFontScaling={false} style={[pinStyles.text, line, { color: ink }]}>
+      <Text
+        allowFontScaling={false}
+        style={[pinStyles.text, line, { color: ink }, status === CUT_OUT && pinStyles.struck]}
+      >
         {text}
       </Text>
       <Svg
@@ -89,6 +103,11 @@ export function Balloon({ at, text, status, isFeatured }: BalloonProps): ReactEl
           strokeLinejoin="round"
         />
       </Svg>
+      {badge && (
+        <View style={[rounded(corner), pinStyles.badge]}>
+          <StatusDot status={badge} size={BADGE} />
+        </View>
+      )}
     </>
   );
 }
@@ -117,6 +136,8 @@ export const pinStyles = StyleSheet.create({
     outlineWidth: PIN.halo,
     outlineColor: color.paper,
   },
+  badge: { outlineStyle: 'solid', outlineWidth: PIN.halo, outlineColor: color.paper },
+  struck: { textDecorationLine: 'line-through' },
   text: {
     position: 'absolute',
     fontFamily: font.strong,

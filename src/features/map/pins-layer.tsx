@@ -8,8 +8,10 @@ import Animated, {
 
 import type { Scene } from '@/domain/map-scene';
 import { sheetBox, type MapView, type Stage } from '@/domain/map-view';
+import { pinLook, type MapWeld } from '@/domain/map-weld';
 import type { PinPart } from '@/domain/pin-arrangement';
-import type { Id, Weld } from '@/domain/records';
+import type { Id, StatusLabel } from '@/domain/records';
+import { standingWords } from '@/domain/standing';
 
 import type { Statuses } from '../statuses/use-statuses';
 import { DotsLayer } from './dots-layer';
@@ -21,9 +23,10 @@ import type { PinDrag } from './use-pin-drag';
 interface Props {
   stage: Stage;
   live: SharedValue<MapView>;
-  scene: Scene<Weld>;
+  scene: Scene<MapWeld>;
   statuses: Statuses;
   featuredId: Id | null;
+  selectedIds?: ReadonlySet<Id>;
   drag: PinDrag;
   part: PinPart | null;
   onActivate: (id: Id) => void;
@@ -39,6 +42,7 @@ export function PinsLayer({
   scene,
   statuses,
   featuredId,
+  selectedIds,
   drag,
   part,
   onActivate,
@@ -48,6 +52,10 @@ export function PinsLayer({
     const { x, y } = sheetBox(stage, live.get());
     return { transform: [{ translateX: x }, { translateY: y }] };
   });
+  const labelsOf = (weld: MapWeld): { status: StatusLabel; badge: StatusLabel | undefined } => {
+    const { faceId, badgeId } = pinLook(weld);
+    return { status: statuses.of(faceId), badge: badgeId ? statuses.of(badgeId) : undefined };
+  };
   const { sheet, area, pins } = scene;
   const held = pins.find(({ weld }) => weld.id === drag.heldId);
   return (
@@ -58,6 +66,7 @@ export function PinsLayer({
           key={[sheet.width, area.x, area.y].join()}
           scene={scene}
           statuses={statuses}
+          selectedIds={selectedIds}
           sheetWidth={sheetWidth}
         />
       )}
@@ -67,25 +76,21 @@ export function PinsLayer({
           id={weld.id}
           code={weld.code}
           text={text}
-          status={statuses.of(weld.statusId)}
+          standing={standingWords(weld, statuses.of(weld.statusId).name)}
+          {...labelsOf(weld)}
           unitX={steady(dot.x / sheet.width, 8)}
           unitY={steady(dot.y / sheet.width, 8)}
           offsetX={steady(balloon.x - dot.x, 2)}
           offsetY={steady(balloon.y - dot.y, 2)}
           sheetWidth={sheetWidth}
           isFeatured={weld.id === featuredId}
+          isSelected={selectedIds?.has(weld.id)}
           isHeld={weld.id === drag.heldId}
           onActivate={onActivate}
         />
       ))}
       {held && part && (
-        <HeldPin
-          pin={held}
-          status={statuses.of(held.weld.statusId)}
-          part={part}
-          sheet={sheet}
-          place={drag.place}
-        />
+        <HeldPin pin={held} {...labelsOf(held.weld)} part={part} sheet={sheet} place={drag.place} />
       )}
     </Animated.View>
   );

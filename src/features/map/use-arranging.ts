@@ -2,7 +2,8 @@ import { useMemo, useState } from 'react';
 
 import { arrangePin } from '@/data/commands/welds';
 import { arrangementOf, pinColumns, type Arrangement } from '@/domain/pin-arrangement';
-import type { Id, Weld } from '@/domain/records';
+import type { MapWeld } from '@/domain/map-weld';
+import type { Id } from '@/domain/records';
 
 import { useStore } from '../store/store-context';
 import { showFailure } from '../store/use-action';
@@ -14,16 +15,16 @@ interface Change {
 
 export interface Arranging {
   /** With the latest move in it already, so that a dropped pin does not spring back for a moment. */
-  welds: Weld[];
+  welds: MapWeld[];
   /** Gives false, after showing why, if it could not be saved. */
-  arrange(weld: Weld, to: Arrangement): Promise<boolean>;
+  arrange(weld: MapWeld, to: Arrangement): Promise<boolean>;
   /** Null when there is nothing to undo. Gives the weld that it put back. */
   undo: (() => Id) | null;
 }
 
-export function useArranging(stored: Weld[]): Arranging {
+export function useArranging(stored: MapWeld[]): Arranging {
   const store = useStore();
-  const [unread, setUnread] = useState<(Change & { over: Weld[] }) | null>(null);
+  const [unread, setUnread] = useState<(Change & { over: MapWeld[] }) | null>(null);
   const [undoings, setUndoings] = useState<Change[]>([]);
 
   const welds = useMemo(() => {

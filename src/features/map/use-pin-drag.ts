@@ -8,7 +8,8 @@ import type { PinPart } from '@/domain/pin-arrangement';
 import type { Pin } from '@/domain/pin-geometry';
 import { gapTo } from '@/domain/pin-shape';
 import { centreOf, distance, fractionAt, pointOn, type Box, type Point } from '@/domain/plane';
-import type { Id, Weld } from '@/domain/records';
+import type { MapWeld } from '@/domain/map-weld';
+import type { Id } from '@/domain/records';
 
 /** Holds at any zoom, so a pin can be taken before the scene has caught up with a pinch. */
 interface Handle {
@@ -41,13 +42,13 @@ export interface PinDrag {
 interface Options {
   stage: Stage;
   live: SharedValue<MapView>;
-  scene: Scene<Weld>;
+  scene: Scene<MapWeld>;
   /** Null outside Move mode. */
   part: PinPart | null;
   onDrop: (id: Id, place: Point) => void;
 }
 
-function handleOf({ weld, dot, balloon }: Pin<Weld>, sheet: Box): Handle {
+function handleOf({ weld, dot, balloon }: Pin<MapWeld>, sheet: Box): Handle {
   const fromDot = { ...balloon, x: balloon.x - dot.x, y: balloon.y - dot.y };
   return { id: weld.id, place: fractionAt(sheet, dot), balloon: fromDot };
 }

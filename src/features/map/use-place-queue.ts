@@ -5,13 +5,14 @@ import { listWeldsToTakeOn } from '@/data/queries/to-place';
 import { pinPlace } from '@/domain/pin-arrangement';
 import { advanced, queueOf, skipped, turnedTo, type PlaceQueue } from '@/domain/place-queue';
 import type { Point } from '@/domain/plane';
-import type { Id, Weld } from '@/domain/records';
+import type { MapWeld } from '@/domain/map-weld';
+import type { Id } from '@/domain/records';
 
 import { useStore } from '../store/store-context';
 import { showFailure } from '../store/use-action';
 import { useRead } from '../store/use-read';
 
-type Queue = PlaceQueue<Weld>;
+type Queue = PlaceQueue<MapWeld & { drawingId: Id | null }>;
 
 export interface Placer {
   /** Undefined until it has been read. */
@@ -24,13 +25,13 @@ export interface Placer {
 }
 
 /** The drawing's own welds with no pin come first, then those that are on no drawing. */
-export function usePlaceQueue(drawingId: Id, stored: Weld[]): Placer {
+export function usePlaceQueue(drawingId: Id, stored: MapWeld[]): Placer {
   const store = useStore();
   const others = useRead(listWeldsToTakeOn, drawingId);
-  const fresh = useMemo(
-    () => others && queueOf([...stored.filter((weld) => !pinPlace(weld)), ...others]),
-    [stored, others],
-  );
+  const fresh = useMemo(() => {
+    const own = stored.filter((weld) => !pinPlace(weld)).map((weld) => ({ ...weld, drawingId }));
+    return others && queueOf([...own, ...others]);
+  }, [stored, others, drawingId]);
   const [round, setRound] = useState<Queue>();
   // Two taps may arrive before one render, and the second must already mean the next weld.
   const latest = useRef<Queue>(undefined);

@@ -1,24 +1,25 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Weld } from '@/domain/records';
+import type { MapWeld } from '@/domain/map-weld';
+import { standingWords } from '@/domain/standing';
 import { weldIdKey } from '@/domain/weld-ids';
 import { countOf, weldName } from '@/domain/wording';
 import { Button } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
-import { StatusDot } from '@/ui/status-badge';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 
+import { StandingDots } from '../statuses/standing-dots';
 import type { Statuses } from '../statuses/use-statuses';
 
 const MOST_ROWS = 12;
 
 export interface Choice {
   title: string;
-  welds: Weld[];
-  onPick: (weld: Weld) => void;
+  welds: MapWeld[];
+  onPick: (weld: MapWeld) => void;
 }
 
 interface Props extends Choice {
@@ -38,14 +39,14 @@ export function WeldChooser({ title, welds, statuses, onPick, onClose }: Props):
       )}
       <View>
         {found.slice(0, MOST_ROWS).map((weld) => {
-          const status = statuses.of(weld.statusId);
+          const standing = standingWords(weld, statuses.of(weld.statusId).name);
           return (
             <ListRow
               key={weld.id}
-              aria-label={weldName(weld.code, status.name)}
+              aria-label={weldName(weld.code, standing)}
               title={weld.code}
-              detail={status.name}
-              leading={<StatusDot status={status} />}
+              detail={standing}
+              leading={<StandingDots weld={weld} statuses={statuses} size={32} />}
               onPress={() => {
                 onClose();
                 onPick(weld);

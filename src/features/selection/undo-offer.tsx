@@ -14,6 +14,7 @@ import type { Done } from './bulk-errand';
 
 export interface UndoOffer {
   offer(done: Done): void;
+  withdraw(): void;
   /** The line with its Undo button, for an action bar; null when there is nothing to undo. */
   line: ReactElement | null;
 }
@@ -31,9 +32,11 @@ export function useUndoOffer(projectId: Id): UndoOffer {
     await last?.undo();
     setLast(undefined);
   });
-  if (!last || changeCount > last.changeCount) return { offer, line: null };
+  const withdraw = (): void => setLast(undefined);
+  if (!last || changeCount > last.changeCount) return { offer, withdraw, line: null };
   return {
     offer,
+ withdraw,
     line: (
       <Row>
         <Text role="status" variant="label" style={layout.fill}>

@@ -1,20 +1,24 @@
-import Crosshair from 'lucide-react-native/icons/crosshair';
 import Move from 'lucide-react-native/icons/move';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
 
 import { countOf } from '@/domain/wording';
 import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
 import { layout } from '@/ui/layout';
 
 import { ToolButton } from '../map-bar';
 import type { Behaviour, MapTools } from './mode';
+import { WorkTools } from './work-tools';
 
-const FIRST_STEP = 'Press and hold a joint to pin a weld, or tap Add weld.';
+const FIRST_STEP = 'Press and hold a joint to pin a weld. For many, use Quick pin.';
 
 export function browse(map: MapTools): Behaviour {
   const toPlace = map.placer.queue?.order.length ?? 0;
-  const hasPins = map.welds.length > map.unpinned.length;
+  const { hasPins, undoOffer } = map;
   return {
     hint: hasPins ? undefined : FIRST_STEP,
+    notice: undoOffer.line && (<><View style={layout.fill}>{undoOffer.line}</View><IconButton label="Dismiss" icon={X} onPress={undoOffer.withdraw} /></>),
     input: {
       onTap: (touch) => map.pickAt(touch, map.openWeld),
       onHold: ({ place }) => place && map.addWeld(place),
@@ -33,10 +37,10 @@ export function browse(map: MapTools): Behaviour {
           disabled={!hasPins}
           onPress={() => map.setMode({ kind: 'move', part: 'pin' })}
         />
+        <WorkTools map={map} isPinning={false} />
         <Button
           kind="main"
           label="Add weld"
-          icon={Crosshair}
           style={layout.fill}
           onPress={() => map.setMode({ kind: 'add' })}
         />

@@ -2,9 +2,13 @@ import type { ReactNode } from 'react';
 
 import type { PinPart } from '@/domain/pin-arrangement';
 import type { Point } from '@/domain/plane';
-import type { Id, Weld } from '@/domain/records';
+import type { MapWeld } from '@/domain/map-weld';
+import type { Drawing, Id } from '@/domain/records';
 
+import type { UndoOffer } from '../../selection/undo-offer';
+import type { Selection } from '../../selection/use-selection';
 import type { MapInput, Touch } from '../map-surface';
+import type { QuickPin } from '../quick-pin/use-quick-pin';
 import type { Arranging } from '../use-arranging';
 import type { Camera } from '../use-camera';
 import type { Placer } from '../use-place-queue';
@@ -12,6 +16,8 @@ import type { Placer } from '../use-place-queue';
 export type Mode =
   | { kind: 'browse' }
   | { kind: 'add' }
+  | { kind: 'quickPin' }
+  | { kind: 'select'; isBoxing: boolean }
   | { kind: 'move'; part: PinPart }
   | { kind: 'aim'; part: PinPart; weldId: Id }
   | { kind: 'queue' }
@@ -21,15 +27,21 @@ export const BROWSE: Mode = { kind: 'browse' };
 
 /** What the map offers its modes. */
 export interface MapTools extends Arranging {
+  drawing: Drawing;
   camera: Camera;
-  unpinned: Weld[];
+  /** The welds that the filter lets through. */
+  shown: MapWeld[];
+  hasPins: boolean;
+  quickPin: QuickPin;
+  selection: Selection;
+  undoOffer: UndoOffer;
   placer: Placer;
   setMode(mode: Mode): void;
-  openWeld(weld: Weld): void;
+  openWeld(weld: MapWeld): void;
   addWeld(place: Point): void;
   /** Settles which of the welds under a finger is meant, asking if there are several. */
-  pickAt(touch: Touch, then: (weld: Weld) => void): void;
-  pickFrom(title: string, welds: Weld[], then: (weld: Weld) => void): void;
+  pickAt(touch: Touch, then: (weld: MapWeld) => void): void;
+  pickFrom(title: string, welds: MapWeld[], then: (weld: MapWeld) => void): void;
 }
 
 /** All that differs from mode to mode. */
@@ -42,6 +54,11 @@ export interface Behaviour {
   /** Above the hint, and large enough to read at a glance. */
   headline?: string;
   hint?: string;
+  /** In place of the legend and the filter. */
+  strip?: ReactNode;
+  /** A line with buttons that floats at the top, in place of the hint. */
+  notice?: ReactNode;
+  selectedIds?: ReadonlySet<Id>;
   hasCrosshair?: boolean;
   featuredId?: Id;
 }

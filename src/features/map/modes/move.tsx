@@ -4,7 +4,7 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import X from 'lucide-react-native/icons/x';
 
 import { arrangementOf, moved, type PinPart } from '@/domain/pin-arrangement';
-import type { Weld } from '@/domain/records';
+import type { MapWeld } from '@/domain/map-weld';
 import { Button } from '@/ui/button';
 import { layout } from '@/ui/layout';
 
@@ -17,7 +17,7 @@ const HINTS = {
 };
 
 export function move(map: MapTools, part: PinPart): Behaviour {
-  const aimAt = (weld: Weld): void => {
+  const aimAt = (weld: MapWeld): void => {
     const now = arrangementOf(weld);
     const from = now[part] ?? now.pin;
     if (from) map.camera.centreOn(from);
@@ -51,7 +51,7 @@ export function move(map: MapTools, part: PinPart): Behaviour {
 }
 
 /** Move mode's way for gloves and keyboards: one weld, by crosshair. */
-export function aim(map: MapTools, part: PinPart, weld: Weld): Behaviour {
+export function aim(map: MapTools, part: PinPart, weld: MapWeld): Behaviour {
   const now = arrangementOf(weld);
   const leave = (): void => map.setMode({ kind: 'move', part });
   const finish = (to: typeof now): void => {

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 
 import { waitingIn } from '@/domain/place-queue';
 import type { Point } from '@/domain/plane';
-import type { Weld } from '@/domain/records';
+import type { MapWeld } from '@/domain/map-weld';
 import { countOf, joinParts } from '@/domain/wording';
 import { Button } from '@/ui/button';
 import { goBack } from '@/ui/header';
@@ -14,7 +14,7 @@ import { ToolButton } from '../map-bar';
 import { BROWSE, type Behaviour, type MapTools } from './mode';
 
 /** Asks for the place of the one weld that the map was opened for, and goes back. */
-export function place(map: MapTools, weld: Weld): Behaviour {
+export function place(map: MapTools, weld: MapWeld): Behaviour {
   const put = async (pin: Point): Promise<void> => {
     // Leaving the mode at once keeps a second tap from going back twice.
     map.setMode(BROWSE);

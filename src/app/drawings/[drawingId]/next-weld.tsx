@@ -1,0 +1,1 @@
+export { NextWeldScreen as default } from '@/features/map/quick-pin/next-weld-screen';

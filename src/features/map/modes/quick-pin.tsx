@@ -1,0 +1,34 @@
+import Undo from 'lucide-react-native/icons/undo-2';
+
+import { Button } from '@/ui/button';
+import { layout } from '@/ui/layout';
+
+import { ToolButton } from '../map-bar';
+import { NextWeldStrip } from '../quick-pin/next-weld-strip';
+import type { Behaviour, MapTools } from './mode';
+import { WorkTools } from './work-tools';
+
+/** One tap a weld. Its bar is laid out like Browse's, so nothing moves as it starts. */
+export function quickPin(map: MapTools): Behaviour {
+  const { run, next, pins } = map.quickPin;
+  const last = pins.at(-1);
+  return {
+    hint: last ? undefined : 'Tap each joint, or aim the crosshair and press Pin here.',
+    hasCrosshair: true,
+    featuredId: last?.id,
+    input: { onTap: ({ place }) => place && run.pin(place) },
+    strip: next && <NextWeldStrip drawing={map.drawing} run={run} next={next} />,
+    bar: (
+      <>
+        <ToolButton label="Undo" icon={Undo} disabled={!last} onPress={() => run.undo()} />
+        <WorkTools map={map} isPinning />
+        <Button
+          kind="main"
+          label="Pin here"
+          style={layout.fill}
+          onPress={() => run.pin(map.camera.middle())}
+        />
+      </>
+    ),
+  };
+}

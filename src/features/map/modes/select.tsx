@@ -1,0 +1,57 @@
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
+
+import { pinPlace } from '@/domain/pin-arrangement';
+import { contains, type Box } from '@/domain/plane';
+import type { Id } from '@/domain/records';
+import { layout, Stack } from '@/ui/layout';
+
+import { SelectionActions } from '../../selection/selection-actions';
+import type { Selection } from '../../selection/use-selection';
+import { ToolButton } from '../map-bar';
+import { BROWSE, type Behaviour, type MapTools } from './mode';
+
+const WHOLE_SHEET = { x: 0, y: 0, width: 1, height: 1 };
+
+export function select(map: MapTools, isBoxing: boolean): Behaviour {
+  // A pin that Quick pin could not save is gone, and must not be counted.
+  const chosen = map.welds.filter(({ id }) => map.selection.ids?.has(id));
+  const ids = new Set(chosen.map(({ id }) => id));
+  const selection: Selection = {
+    ...map.selection,
+    ids,
+    set: (next) => (next ? map.selection.set(next) : map.setMode(BROWSE)),
+  };
+  /** Never a weld that the filter hides or that has no pin: it would be inspected unseen. */
+  const idsIn = (box: Box): Id[] =>
+    map.shown.flatMap((weld) => {
+      const place = pinPlace(weld);
+      return place && contains(box, place) ? weld.id : [];
+    });
+  const advice = isBoxing ? 'Tap welds, or drag a box around their dots.' : 'Tap welds.';
+  return {
+    hint: ids.size > 0 ? undefined : advice,
+    selectedIds: ids,
+    input: {
+      onTap: (touch) => map.pickAt(touch, ({ id }) => selection.toggle(id)),
+      onBox: isBoxing ? (box) => selection.set([...ids, ...idsIn(box)]) : undefined,
+    },
+    offer: (
+      <ToolButton
+        label="Drag a box"
+        icon={SquareDashed}
+        isOn={isBoxing}
+        onPress={() => map.setMode({ kind: 'select', isBoxing: !isBoxing })}
+      />
+    ),
+    bar: (
+      <Stack gap="s" style={layout.fill}>
+        <SelectionActions
+          projectId={map.drawing.projectId}
+          selection={selection}
+          listAll={() => map.quickPin.run.settled().then(() => idsIn(WHOLE_SHEET))}
+          onDone={map.undoOffer.offer}
+        />
+      </Stack>
+    ),
+  };
+}

@@ -1,0 +1,89 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { checkIdentities } from '@/data/commands/new-welds';
+import { getLastCreatedWeld } from '@/data/queries/welds';
+import { factsAsInput } from '@/domain/inputs/weld-facts-input';
+import { weldInput, type WeldInput } from '@/domain/inputs/weld-input';
+import type { Id } from '@/domain/records';
+import { factText, NO_FACTS, PERSONAL_FACTS, pickFacts, WELD_FACT_KEYS } from '@/domain/weld-facts';
+import { goBack } from '@/ui/header';
+import { Toggle } from '@/ui/toggle';
+
+import { FormText } from '../../forms/form-fields';
+import { FormScreen } from '../../forms/form-screen';
+import { useCheckedForm } from '../../forms/use-checked-form';
+import { useStore } from '../../store/store-context';
+import { useRead } from '../../store/use-read';
+import { FactFields } from '../../welds/fact-fields';
+import { nextWeldErrand } from './next-weld-errand';
+import type { NextWeld } from './pin-run';
+
+export function NextWeldScreen(): ReactElement {
+  const { drawingId } = useLocalSearchParams<{ drawingId: Id }>();
+  const call = nextWeldErrand.useCall();
+  if (!call) return <Redirect href={`/drawings/${drawingId}`} />;
+  return <NextWeldForm {...call.input} drawingId={drawingId} onDone={call.finish} />;
+}
+
+interface Props {
+  projectId: Id;
+  drawingId: Id;
+  next: NextWeld;
+  onDone: (next: NextWeld) => void;
+}
+
+function NextWeldForm({ projectId, drawingId, next, onDone }: Props): ReactElement {
+  const store = useStore();
+  const last = useRead(getLastCreatedWeld, projectId);
+  const initial = { ...factsAsInput(next.facts), code: next.code, drawingId };
+  const form = useCheckedForm(weldInput, initial);
+  const [withPersonal, setWithPersonal] = useState(next.withPersonal);
+  const [refills, setRefills] = useState(0);
+
+  /** On fills in the last weld's; off takes them out again. What the user typed here stays. */
+  function switchPersonal(isOn: boolean): void {
+    setWithPersonal(isOn);
+    const now = weldInput.safeParse(form.getValues()).data;
+    if (!last || !now) return;
+    const keys = PERSONAL_FACTS.filter(
+      (key) => factText(now, key) === (isOn ? '' : factText(last, key)),
+    );
+    const facts = { ...now, ...pickFacts(isOn ? last : NO_FACTS, keys) };
+    form.reset({ ...form.getValues(), ...factsAsInput(facts) }, { keepDefaultValues: true });
+    setRefills(refills + 1);
+  }
+
+  async function check(values: WeldInput): Promise<NextWeld> {
+    const weld = weldInput.parse(values);
+    const { code } = weld;
+    await store.read((db) => checkIdentities(db, projectId, [{ id: '', code, drawingId }]));
+    const isCodeChosen = next.isCodeChosen || code !== next.code;
+    return { code, isCodeChosen, facts: pickFacts(weld, WELD_FACT_KEYS), withPersonal };
+  }
+
+  return (
+    <FormScreen
+      title="Next weld"
+      subtitle="Quick pin goes on from here"
+      form={form}
+      hasWorkInHand={withPersonal !== next.withPersonal}
+      onSave={check}
+      onSaved={(changed) => {
+        onDone(changed);
+        goBack();
+      }}
+    >
+      <FormText name="code" label="Weld ID" isCode />
+      <Toggle
+        role="switch"
+        label="Carry over welders, heat numbers and date"
+        detail={withPersonal ? 'Every new pin gets them.' : 'Only the next pin gets any entered here.'}
+        isOn={withPersonal}
+        onChange={switchPersonal}
+      />
+      {/* The key opens the fold over values that the switch has just filled in. */}
+      <FactFields key={refills} projectId={projectId} />
+    </FormScreen>
+  );
+}

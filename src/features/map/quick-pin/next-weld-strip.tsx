@@ -1,0 +1,68 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Drawing, WeldFacts } from '@/domain/records';
+import { factText, PERSONAL_FACTS, WELD_FACT_KEYS } from '@/domain/weld-facts';
+import { joinParts } from '@/domain/wording';
+import { layout } from '@/ui/layout';
+import { Tappable } from '@/ui/tappable';
+import { Text } from '@/ui/text';
+import { color, size, space } from '@/ui/tokens';
+
+import { useAction } from '../../store/use-action';
+import { LARGEST_STRIP_TEXT } from '../map-strip';
+import { nextWeldErrand } from './next-weld-errand';
+import type { NextWeld, PinRun } from './pin-run';
+
+type Fact = keyof WeldFacts;
+
+const PERSONAL: readonly Fact[] = PERSONAL_FACTS;
+const SHARED = WELD_FACT_KEYS.filter((key) => !PERSONAL.includes(key));
+const LEAD: Partial<Record<Fact, string>> = { welders: 'welder ', heatNumbers: 'heat ' };
+
+const wordsFor = (facts: WeldFacts, keys: readonly Fact[]): string =>
+  joinParts(...keys.map((key) => factText(facts, key) && (LEAD[key] ?? '') + factText(facts, key)));
+
+const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: LARGEST_STRIP_TEXT };
+
+interface Props {
+  drawing: Drawing;
+  run: PinRun;
+  next: NextWeld;
+}
+
+/** What the next tap records, so that nothing is carried over unseen. */
+export function NextWeldStrip({ drawing: { id, projectId }, run, next }: Props): ReactElement {
+  const change = useAction(async () => {
+    const changed = await nextWeldErrand.send(`/drawings/${id}/next-weld`, { projectId, next });
+    if (changed) run.setNext(changed);
+  });
+  const personal = wordsFor(next.facts, PERSONAL);
+  return (
+    <Tappable aria-label="Change next weld" onPress={change} style={styles.strip}>
+      <View style={layout.fill}>
+        <Text variant="strong" {...oneLine}>
+          Next {next.code}
+          {personal !== '' && <Text variant="small" {...oneLine}> · {personal}</Text>}
+        </Text>
+        <Text variant="small" tone="inkSoft" {...oneLine}>
+          {wordsFor(next.facts, SHARED) || 'Tap here to set joint type, process, size'}
+        </Text>
+      </View>
+      <Pencil color={color.action} size={size.icon} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingLeft: space.m,
+    paddingRight: space.l,
+    backgroundColor: color.actionTint,
+  },
+});

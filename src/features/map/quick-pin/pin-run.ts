@@ -1,0 +1,142 @@
+import { quickPin } from '@/data/commands/quick-pin';
+import { deleteWeld } from '@/data/commands/welds';
+import { getLastCreatedWeld, suggestWeldId } from '@/data/queries/welds';
+import type { Store } from '@/data/store';
+import { factsAsInput } from '@/domain/inputs/weld-facts-input';
+import type { Point } from '@/domain/plane';
+import type { Drawing, Id, WeldFacts } from '@/domain/records';
+import { carriedFacts } from '@/domain/weld-facts';
+import { nextWeldId } from '@/domain/weld-ids';
+
+/** What the next tap will make. */
+export interface NextWeld {
+  /** A forecast unless the user chose it: the transaction has the last word. */
+  code: string;
+  isCodeChosen: boolean;
+  facts: WeldFacts;
+  /** Whether welders, heat numbers and the date go on to the weld after it. */
+  withPersonal: boolean;
+}
+
+export interface Tapped extends NextWeld {
+  id: Id;
+  place: Point;
+}
+
+export interface RunState {
+  next: NextWeld | null;
+  /** This run's pins, oldest first, saved or about to be. */
+  pins: readonly Tapped[];
+  /** Taken back, and perhaps not yet deleted. */
+  undoneIds: readonly Id[];
+}
+
+export interface RunServices {
+  store: Store;
+  /** Gives null where a free limit stopped the work and the user bought nothing. */
+  pastPaywall<Result>(work: () => Promise<Result>): Promise<{ result: Result } | null>;
+  showFailure(error: unknown): Promise<void>;
+}
+
+/** Quick pin's taps: each shows at once and is saved in its turn, however fast they come. */
+export class PinRun {
+  state: RunState = { next: null, pins: [], undoneIds: [] };
+  private readonly savedIds = new Set<Id>();
+  private begun: Promise<void> = Promise.resolve();
+  private saving: Promise<void> = Promise.resolve();
+
+  constructor(
+    private readonly services: RunServices,
+    private readonly drawing: Pick<Drawing, 'id' | 'projectId'>,
+    private readonly onChange: (state: RunState) => void,
+  ) {}
+
+  begin(): void {
+    const { id, projectId } = this.drawing;
+    const withPersonal = this.state.next?.withPersonal ?? false;
+    const read = async (): Promise<void> => {
+      const { code, last } = await this.services.store.read(async (db) => ({
+        code: await suggestWeldId(db, projectId, id),
+        last: await getLastCreatedWeld(db, projectId),
+      }));
+      const facts = carriedFacts(last, withPersonal);
+      this.set({ next: { code, isCodeChosen: false, facts, withPersonal } });
+    };
+    this.begun = this.begun.then(read).catch(this.services.showFailure);
+  }
+
+  /** Undo ends here, since the welds can now be opened and given entries. */
+  end(): void {
+    this.begun = this.settled().then(() => this.set({ pins: [], undoneIds: [] }));
+  }
+
+  /** Resolves once every tap so far is saved or refused. */
+  settled(): Promise<void> {
+    return this.begun.then(() => this.saving);
+  }
+
+  setNext(next: NextWeld): void {
+    this.set({ next });
+  }
+
+  pin(place: Point): void {
+    void this.begun.then(() => {
+      const { next, pins } = this.state;
+      if (!next) return;
+      const tapped = { ...next, id: this.services.store.newId(), place };
+      const facts = carriedFacts(next.facts, next.withPersonal);
+      const code = nextWeldId(next.code, []);
+      this.set({ pins: [...pins, tapped], next: { ...next, code, isCodeChosen: false, facts } });
+      this.inTurn(() => this.save(tapped));
+    });
+  }
+
+  undo(): void {
+    const last = this.state.pins.at(-1);
+    if (!last) return;
+    this.backTo(last.id);
+    this.set({ undoneIds: [...this.state.undoneIds, last.id] });
+    this.inTurn(async () => {
+      try {
+        if (this.savedIds.has(last.id)) await deleteWeld(this.services.store, last.id);
+      } catch (error) {
+        this.set({ undoneIds: this.state.undoneIds.filter((id) => id !== last.id) });
+        throw error;
+      }
+    });
+  }
+
+  private async save({ id, place, facts, code, isCodeChosen }: Tapped): Promise<void> {
+    if (!this.state.pins.some((pin) => pin.id === id)) return;
+    const input = { id, pin: place, facts: factsAsInput(facts), code: isCodeChosen ? code : null };
+    const saved = await this.services
+      .pastPaywall(() => quickPin(this.services.store, this.drawing, input))
+      .catch((error: unknown) => {
+        this.backTo(id);
+        throw error;
+      });
+    // The taps behind a refused one go with it, so that the user is told once.
+    if (!saved) return this.backTo(id);
+    this.savedIds.add(id);
+    const { next, pins } = this.state;
+    const { nextCode } = saved.result;
+    const isForecastWrong = pins.at(-1)?.id === id && next?.code !== nextCode;
+    if (next && isForecastWrong && !next.isCodeChosen) this.setNext({ ...next, code: nextCode });
+  }
+
+  /** To how things stood just before that pin. */
+  private backTo(id: Id): void {
+    const { pins } = this.state;
+    const index = pins.findIndex((pin) => pin.id === id);
+    if (index >= 0) this.set({ pins: pins.slice(0, index), next: pins[index] });
+  }
+
+  private inTurn(work: () => Promise<void>): void {
+    this.saving = this.saving.then(work).catch(this.services.showFailure);
+  }
+
+  private set(change: Partial<RunState>): void {
+    this.state = { ...this.state, ...change };
+    this.onChange(this.state);
+  }
+}

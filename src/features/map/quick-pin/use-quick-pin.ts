@@ -1,0 +1,41 @@
+import { useMemo, useState } from 'react';
+
+import type { MapWeld } from '@/domain/map-weld';
+import { pinColumns } from '@/domain/pin-arrangement';
+import type { Drawing } from '@/domain/records';
+import { standingOf } from '@/domain/standing';
+
+import { useStore } from '../../store/store-context';
+import { pastPaywall, showFailure } from '../../store/use-action';
+import { PinRun, type RunState } from './pin-run';
+
+const UNINSPECTED = standingOf({ cutOutOn: null }, [], []);
+
+export interface QuickPin extends RunState {
+  run: PinRun;
+  /** The stored welds as they will be once every tap is saved. */
+  welds: MapWeld[];
+}
+
+export function useQuickPin({ id, projectId }: Drawing, stored: MapWeld[]): QuickPin {
+  const store = useStore();
+  const [changed, setChanged] = useState<RunState>();
+  const [run] = useState(
+    () => new PinRun({ store, pastPaywall, showFailure }, { id, projectId }, setChanged),
+  );
+  const { next, pins, undoneIds } = changed ?? run.state;
+  const welds = useMemo(() => {
+    if (pins.length + undoneIds.length === 0) return stored;
+    const storedIds = new Set(stored.map((weld) => weld.id));
+    const unsaved = pins
+      .filter((pin) => !storedIds.has(pin.id))
+      .map((pin) => ({
+        ...UNINSPECTED,
+        ...pinColumns({ pin: pin.place, balloon: null }),
+        id: pin.id,
+        code: pin.code,
+      }));
+    return [...stored.filter((weld) => !undoneIds.includes(weld.id)), ...unsaved];
+  }, [stored, pins, undoneIds]);
+  return { run, next, pins, undoneIds, welds };
+}

@@ -1,0 +1,26 @@
+import { useMemo, useState } from 'react';
+
+import { listMatchingIds } from '@/data/queries/map-welds';
+import type { MapWeld } from '@/domain/map-weld';
+import type { Drawing } from '@/domain/records';
+import { isFiltering, NO_FILTER, type WeldFilter } from '@/domain/weld-filter';
+
+import { useReadSteadily } from '../store/use-read';
+
+interface MapFiltering {
+  filter: WeldFilter;
+  setFilter(filter: WeldFilter): void;
+  shown: MapWeld[];
+}
+
+export function useMapFilter({ id, projectId }: Drawing, welds: MapWeld[]): MapFiltering {
+  const [filter, setFilter] = useState(NO_FILTER);
+  const matching = useReadSteadily(listMatchingIds, projectId, id, filter);
+  const isOn = isFiltering(filter);
+  const shown = useMemo(() => {
+    if (!isOn || !matching) return welds;
+    const ids = new Set(matching);
+    return welds.filter((weld) => ids.has(weld.id));
+  }, [welds, matching, isOn]);
+  return { filter, setFilter, shown };
+}
