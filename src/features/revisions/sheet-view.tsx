@@ -34,7 +34,7 @@ export function SheetView(props: Props): ReactElement | null {
   return (
     <>
       <Stack.Screen options={EDGE_SWIPE_ONLY} />
-      <MapWindow {...props} statuses={statuses} prefix={prefix} featuredId={null} />
+      <MapWindow {...props} statuses={statuses} prefix={prefix} featured={undefined} />
     </>
   );
 }
