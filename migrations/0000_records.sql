@@ -200,6 +200,7 @@ CREATE TABLE `reports` (
 	`pdfPath` text,
 	`pageCount` integer NOT NULL,
 	`byteCount` integer NOT NULL,
+	`format` text NOT NULL,
 	`basis` text,
 	`includedDrawingIds` text NOT NULL,
 	`signaturePath` text,

@@ -16,6 +16,7 @@ import type { Simulation } from '@/domain/entitlement';
 import type { Examination } from '@/domain/examination';
 import type { Mark } from '@/domain/markup';
 import type { Id, MethodResult, Repair, Welder } from '@/domain/records';
+import type { ReportFormat } from '@/domain/report';
 import type { StatusMark } from '@/domain/status-marks';
 
 const CASCADE = { onDelete: 'cascade' } as const;
@@ -292,6 +293,7 @@ export const reports = sqliteTable(
     pdfPath: text(),
     pageCount: integer().notNull(),
     byteCount: integer().notNull(),
+    format: text(JSON_TEXT).$type<ReportFormat>().notNull(),
     /** What `basisOf` gave when the report was made; null once it is issued. */
     basis: text(),
     includedDrawingIds: text({ mode: 'json' }).$type<string[]>().notNull(),

@@ -30,7 +30,7 @@ export interface StoreServices {
  */
 export interface Store extends Omit<StoreServices, 'connection'> {
   read<Result>(query: (db: Db) => Promise<Result>): Promise<Result>;
-  /** One transaction, with any amendments that it calls for. Files that it leaves without a record are removed afterwards. */
+  /** One transaction, amendments included. Files that it leaves without a record go afterwards. */
   write<Result>(change: (db: Db) => Promise<Result>): Promise<Result>;
   /** A `write` that changes nothing a screen shows, so none reads again. */
   writeUnseen: Store['write'];

@@ -4,7 +4,7 @@ import { formatDate, formatInstant, instantInFull } from './dates';
 import { ENTRY_KIND_NAMES, SET_BY_HAND } from './history';
 import type { FullEntry, HandStatus, Photo, Weld } from './records';
 import { factText, repairText, WELD_FACT_KEYS, WELD_FACT_NAMES } from './weld-facts';
-import { joinParts, measurement } from './wording';
+import { countOf, joinParts, measurement } from './wording';
 
 type Values = PrintedRecord['values'];
 type Given = [key: string, field: string, text: string | null, identity?: string | null];
@@ -48,13 +48,14 @@ export function weldValues(
   ]);
 }
 
-function photoValue({ path, caption, takenAt }: Photo, index: number): Given {
+function photoValue({ path, caption, takenAt, markup }: Photo, index: number): Given {
   const text = joinParts(
     `Photo ${index + 1}`,
     caption,
     takenAt && `taken ${formatInstant(takenAt)}`,
+    markup.length > 0 && countOf(markup.length, 'mark'),
   );
-  return [`photo ${path}`, 'Photo', text, JSON.stringify([caption, takenAt])];
+  return [`photo ${path}`, 'Photo', text, JSON.stringify([caption, takenAt, markup])];
 }
 
 export function entryValues(entry: FullEntry): Values {

@@ -7,7 +7,8 @@ import { handStatusHasEnded } from './status';
 
 /** By the day on the clock where it was recorded, whatever the time zone here. */
 export const isInPeriod = (instant: Instant, { preset }: ReportChoices): boolean =>
-  preset.kind !== 'daily' || (preset.from <= dayOf(instant) && dayOf(instant) <= preset.to);
+  preset.kind !== 'daily' ||
+  (preset.from <= dayOf(instant) && dayOf(instant) <= (preset.to ?? preset.from));
 
 /** Without history, the latest of each method, since a visual Accept must not hide an RT Reject. */
 export function printedEntries<E extends Pick<Entry, 'performedAt' | 'sequence' | 'method'>>(

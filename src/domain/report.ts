@@ -17,8 +17,8 @@ import { joinParts } from './wording';
 /** Which welds and entries a report is about, before any filter. */
 export type Preset =
   | { kind: 'full' }
-  /** Both days count, each as it was where the entry was recorded. */
-  | { kind: 'daily'; from: CalendarDate; to: CalendarDate }
+  /** One day, or a range that includes both, by the clock where each entry was recorded. */
+  | { kind: 'daily'; from: CalendarDate; to: CalendarDate | null }
   | { kind: 'open'; statusIds: readonly Id[]; hasFollowUpsDue: boolean };
 
 /** What the user decides in the builder. */
@@ -45,6 +45,9 @@ export interface ReportChoices {
   /** With its owner, so that it can never stand over another inspector's name. */
   signature: { path: StoredPath; inspectorId: Id } | null;
 }
+
+/** What a project's next report takes over from its last. */
+export type ReportFormat = Pick<ReportChoices, 'paper' | 'mapPaper' | 'photosPerRow'>;
 
 export const FULL_REPORT: ReportChoices = {
   number: '',
@@ -103,8 +106,24 @@ export const PRESET_NAMES: Record<Preset['kind'], string> = {
   open: 'Open items',
 };
 
-export const periodText = (from: CalendarDate, to: CalendarDate): string =>
-  from === to ? formatDate(from) : `${formatDate(from)} to ${formatDate(to)}`;
+/** The keys of the statuses that the app starts with. Only a first choice, which the user sees. */
+const USUALLY_OPEN: readonly Id[] = ['rejected', 'repair-required', 'hold'];
+
+export const openStatusIds = (statuses: readonly StatusLabel[]): Id[] =>
+  statuses.flatMap(({ id }) => (USUALLY_OPEN.includes(id) ? id : []));
+
+export function presetOf(
+  kind: Preset['kind'],
+  today: CalendarDate,
+  statuses: readonly StatusLabel[],
+): Preset {
+  if (kind === 'daily') return { kind, from: today, to: null };
+  if (kind === 'open') return { kind, statusIds: openStatusIds(statuses), hasFollowUpsDue: true };
+  return { kind };
+}
+
+export const periodText = (from: CalendarDate, to: CalendarDate | null): string =>
+  !to || from === to ? formatDate(from) : `${formatDate(from)} to ${formatDate(to)}`;
 
 const isNarrowed = ({ preset, statusIds, welder }: ReportChoices): boolean =>
   preset.kind !== 'full' || statusIds.length > 0 || welder !== null;
@@ -123,8 +142,8 @@ export function describeChoices(choices: ReportChoices): string {
 /** Why no report can be made of these choices. */
 export function choicesFault({ preset }: ReportChoices): string | null {
   if (preset.kind === 'daily') {
-    if (!preset.from || !preset.to) return 'Enter the first and the last day.';
-    if (preset.to < preset.from) return 'The last day is before the first.';
+    if (!preset.from) return 'Enter the day of the report.';
+    if (preset.to && preset.to < preset.from) return 'The last day is before the first.';
   }
   return preset.kind === 'open' && preset.statusIds.length === 0 && !preset.hasFollowUpsDue
     ? 'Choose a status, or follow-ups due.'

@@ -10,7 +10,7 @@ import {
   weldValues,
 } from '../../../test-support/small-job';
 import { getReportSnapshot } from '../queries/report-snapshot';
-import { getDraft } from '../queries/reports';
+import { getLastReport } from '../queries/reports';
 import { addEntry } from './entries';
 import { deleteProject } from './projects';
 import { saveDraft } from './reports';
@@ -31,7 +31,7 @@ async function openJob() {
       writeReport(records, { ...watcher, fonts, read: store.files.read, write }),
     );
   }
-  const draft = () => store.read((db) => getDraft(db, projectId));
+  const draft = () => store.read((db) => getLastReport(db, projectId));
   const files = () => store.storedPaths().filter((path) => path.startsWith('reports/'));
   return { ...job, snapshot, generate, draft, files };
 }
@@ -41,7 +41,11 @@ test('the next report replaces the draft, and deleting the project removes it', 
   await generate();
   const id = await generate();
   const { pdfPath, ...second } = (await draft())!;
-  expect(second).toMatchObject({ id, isCurrent: true, byteCount: await store.files.size(pdfPath) });
+  expect(second).toMatchObject({
+    id,
+    isWithdrawn: false,
+    byteCount: await store.files.size(pdfPath),
+  });
   expect(files()).toEqual([pdfPath]);
   expect(pdfPath).toMatch(/\/Bay-3-Columns_Weld-report-001_2027-01-06\.pdf$/);
   await deleteProject(store, projectId);
@@ -86,7 +90,7 @@ test('a draft is stale after a new entry', async () => {
   const { store, weldId, generate, draft } = await openJob();
   await generate();
   await addEntry(store, weldId, entryValues());
-  expect(await draft()).toMatchObject({ isCurrent: false });
+  expect(await draft()).toMatchObject({ isWithdrawn: true });
 });
 
 test.each([
@@ -98,7 +102,7 @@ test.each([
   const { store, generate, draft } = await openJob();
   await generate();
   store.sqlite.exec(change);
-  expect(await draft()).toMatchObject({ isCurrent: false });
+  expect(await draft()).toMatchObject({ isWithdrawn: true });
 });
 
 test('branding is printed only while the subscription lasts', async () => {

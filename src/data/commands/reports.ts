@@ -1,3 +1,5 @@
+import { and, eq, isNull } from 'drizzle-orm';
+
 import type { Id } from '@/domain/records';
 import { describeChoices, reportFileName, type ReportSnapshot } from '@/domain/report';
 import { printedLines } from '@/domain/report-lines';
@@ -5,7 +7,7 @@ import type { FileWriter } from '@/platform/files/types';
 
 import { existing } from '../existing';
 import { getProject } from '../queries/projects';
-import { basisOf, isDraftOf } from '../queries/reports';
+import { basisOf } from '../queries/reports';
 import { reports } from '../schema';
 import { discardStaged, stageNamedStream } from '../staged-files';
 import type { Store } from '../store';
@@ -25,6 +27,7 @@ export async function saveDraft(
   writePdf: WritePdf,
 ): Promise<Id> {
   const projectId = snapshot.project.id;
+  const { paper, mapPaper, photosPerRow } = snapshot.choices;
   let [pageCount, byteCount] = [0, 0];
   const pdfPath = await stageNamedStream(
     store,
@@ -40,7 +43,9 @@ export async function saveDraft(
   try {
     return await store.write(async (db) => {
       existing(await getProject(db, projectId), 'project');
-      await db.delete(reports).where(isDraftOf(projectId));
+      await db
+        .delete(reports)
+        .where(and(eq(reports.projectId, projectId), isNull(reports.issuedAt)));
       const id = store.newId();
       await db.insert(reports).values({
         id,
@@ -50,6 +55,7 @@ export async function saveDraft(
         printedIds: printedIdsOf(snapshot),
         generatedAt: snapshot.generatedAt,
         pdfPath,
+        format: { paper, mapPaper, photosPerRow },
         pageCount,
         byteCount,
         includedDrawingIds: snapshot.drawings.map((drawing) => drawing.id),

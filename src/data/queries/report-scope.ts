@@ -8,6 +8,12 @@ import { entries, handStatuses, welds } from '../schema';
 import type { Db } from '../store';
 import { weldCondition } from './filtered-welds';
 
+/** An instant begins with its day where it was recorded. */
+export const isOnDays = (
+  instant: Column | SQL,
+  { from, to }: Extract<Preset, { kind: 'daily' }>,
+): SQL => between(sql`substr(${instant}, 1, 10)`, from, to ?? from);
+
 function presetCondition(db: Db, projectId: Id, preset: Preset): SQL | undefined {
   if (preset.kind === 'full') return undefined;
   if (preset.kind === 'open') {
@@ -17,9 +23,7 @@ function presetCondition(db: Db, projectId: Id, preset: Preset): SQL | undefined
       hasFollowUpsDue ? isNotNull(welds.followUpDue) : undefined,
     );
   }
-  // An instant begins with its day where it was recorded.
-  const inPeriod = (column: Column): SQL =>
-    between(sql`substr(${column}, 1, 10)`, preset.from, preset.to);
+  const inPeriod = (column: Column): SQL => isOnDays(column, preset);
   return or(
     inPeriod(welds.cutOutOn),
     inArray(

@@ -1,8 +1,8 @@
-import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Instant } from '@/domain/dates';
 import type { Id, StoredPath } from '@/domain/records';
-import type { ReportSnapshot } from '@/domain/report';
+import type { ReportFormat, ReportSnapshot } from '@/domain/report';
 import { weldIdSortKey } from '@/domain/weld-ids';
 
 import { existing } from '../existing';
@@ -41,48 +41,45 @@ export interface Report {
   pdfPath: StoredPath | null;
   pageCount: number;
   byteCount: number;
+  format: ReportFormat;
+  /** A draft whose records have changed. It is not to be shown or shared. */
+  isWithdrawn?: boolean;
 }
 
-export interface Draft extends Report {
-  /** False once the records have changed; such a draft is not to be shown or shared. */
-  isCurrent: boolean;
-}
+const { id, number, title, generatedAt, issuedAt, pdfPath, pageCount, byteCount, format } = reports;
+const REPORT = { id, number, title, generatedAt, issuedAt, pdfPath, pageCount, byteCount, format };
 
-const { id, number, title, generatedAt, issuedAt, pdfPath, pageCount, byteCount } = reports;
-const REPORT = { id, number, title, generatedAt, issuedAt, pdfPath, pageCount, byteCount };
-
-export const isDraftOf = (projectId: Id): SQL | undefined =>
-  and(eq(reports.projectId, projectId), isNull(issuedAt));
-
-export async function getDraft(db: Db, projectId: Id): Promise<Draft | null> {
+/** The draft, or else the report issued last. */
+export async function getLastReport(db: Db, projectId: Id): Promise<Report | null> {
   const row = await db
     .select({ ...REPORT, basis: reports.basis })
     .from(reports)
-    .where(isDraftOf(projectId))
+    .where(eq(reports.projectId, projectId))
+    .orderBy(sql`rowid DESC`)
+    .limit(1)
     .get();
   if (!row) return null;
   const { basis, ...report } = row;
-  return { ...report, isCurrent: basis === basisOf(await readSetting(db, projectId)) };
+  const isWithdrawn = !report.issuedAt && basis !== basisOf(await readSetting(db, projectId));
+  return { ...report, isWithdrawn };
 }
 
-const inOrderOfIssue = async (db: Db, projectId: Id): Promise<Report[]> =>
+const listIssued = async (db: Db, condition: SQL): Promise<Report[]> =>
   db
     .select(REPORT)
     .from(reports)
-    .where(and(eq(reports.projectId, projectId), isNotNull(issuedAt)))
+    .where(and(condition, isNotNull(issuedAt)))
     .orderBy(sql`rowid`);
+
+export const getIssuedReport = async (db: Db, reportId: Id): Promise<Report | null> =>
+  (await listIssued(db, eq(id, reportId)))[0] ?? null;
 
 /** In the order of issue. */
 export const listIssuedNumbers = async (db: Db, projectId: Id): Promise<string[]> =>
-  (await inOrderOfIssue(db, projectId)).map((report) => report.number);
+  (await listIssued(db, eq(reports.projectId, projectId))).map((report) => report.number);
 
-/** The draft, and the issued reports with the highest number first. One read, so they agree. */
-export async function listReports(
-  db: Db,
-  projectId: Id,
-): Promise<{ draft: Draft | null; issued: Report[] }> {
-  const issued = (await inOrderOfIssue(db, projectId)).sort((a, b) =>
+/** The highest number first. */
+export const listIssuedReports = async (db: Db, projectId: Id): Promise<Report[]> =>
+  (await listIssued(db, eq(reports.projectId, projectId))).sort((a, b) =>
     weldIdSortKey(a.number) < weldIdSortKey(b.number) ? 1 : -1,
   );
-  return { draft: await getDraft(db, projectId), issued };
-}

@@ -2,11 +2,13 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { RegisteredDrawing } from '@/data/queries/drawings';
-import type { Draft } from '@/data/queries/reports';
+import { listDrawings } from '@/data/queries/drawings';
+import { listIssuedNumbers, type Report } from '@/data/queries/reports';
 import { expiryWarning } from '@/domain/certificate';
 import { dayOf } from '@/domain/dates';
-import type { Inspector } from '@/domain/records';
+import type { Inspector, Project } from '@/domain/records';
+import { fileSize } from '@/domain/report-size';
+import { countOf, joinParts } from '@/domain/wording';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -14,51 +16,63 @@ import { ScrollBody } from '@/ui/scroll-body';
 import { Text } from '@/ui/text';
 import { Toggle } from '@/ui/toggle';
 
+import { useStatuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';
-import { describeDraft } from './draft-words';
+import { useRead } from '../store/use-read';
+import { CoverChoices } from './cover-choices';
 import { DrawingChoices } from './drawing-choices';
+import { EarlierReports } from './earlier-reports';
+import { FilterChoices } from './filter-choices';
+import { LayoutChoices } from './layout-choices';
+import { PresetChoices } from './preset-choices';
 import { SignatureChoice } from './signature-choice';
+import { SizeOffer } from './size-offer';
+import { useEstimate } from './use-estimate';
 import type { Choosing } from './use-report-choices';
 
 interface Props {
+  project: Project;
   inspector: Inspector;
-  drawings: readonly RegisteredDrawing[];
-  draft: Draft | null;
+  last: Report | null;
   choosing: Choosing;
   failure: string | null;
-  onOpenDraft: () => void;
+  onOpenLast: () => void;
   onGenerate: () => void;
 }
 
-export function ReportBuilder(props: Props): ReactElement {
-  const { inspector, drawings, draft, choosing, failure, onOpenDraft, onGenerate } = props;
+export function ReportBuilder(props: Props): ReactElement | null {
+  const { project, inspector, last, choosing, failure, onOpenLast, onGenerate } = props;
   const { choices, change } = choosing;
   const today = dayOf(useStore().now());
+  const drawings = useRead(listDrawings, project.id);
+  const issued = useRead(listIssuedNumbers, project.id);
+  const lines = useStatuses()?.lines;
+  const estimate = useEstimate(project.id, choices);
+  if (!drawings || !issued || !lines) return null;
   return (
     <ScrollBody
       actions={
         <>
           <Notice kind="error" message={failure} />
-          <Text variant="small" tone="inkSoft" numberOfLines={1}>
-            {choices.signature ? `Signed by ${inspector.name}` : 'Unsigned'}
+          <Text variant="small" tone="inkSoft" numberOfLines={2}>
+            {joinParts(
+              estimate && countOf(estimate.weldCount, 'weld'),
+              estimate && `about ${fileSize(estimate.bytes[choices.photoSize])}`,
+              choices.signature ? `Signed by ${inspector.name}` : 'Unsigned',
+            )}
           </Text>
           <Button kind="main" icon={FileText} label="Generate" onPress={onGenerate} />
         </>
       }
     >
       <Notice kind="warning" message={expiryWarning(inspector, today)} />
-      {draft?.isCurrent && (
-        <Notice message={`Last report: ${describeDraft(draft)}`}>
-          <Button label="Open last report" onPress={onOpenDraft} />
-        </Notice>
-      )}
-      {draft?.isCurrent === false && (
-        <Notice message="The records have changed since the last report. Generate it again." />
-      )}
+      <SizeOffer estimate={estimate} choosing={choosing} />
+      <PresetChoices {...{ today, lines, choosing }} />
       <View>
         <Toggle
           role="switch"
           label="Photos"
+          detail={choices.hasPhotos && choices.photoSize === 'small' ? 'At 640 px' : null}
           isOn={choices.hasPhotos}
           onChange={(hasPhotos) => change({ hasPhotos })}
         />
@@ -70,9 +84,17 @@ export function ReportBuilder(props: Props): ReactElement {
           onChange={(hasHistory) => change({ hasHistory })}
         />
       </View>
+      <EarlierReports
+        projectId={project.id}
+        issuedCount={issued.length}
+        {...{ last, onOpenLast }}
+      />
       <Section title="Signature">
         <SignatureChoice inspector={inspector} choosing={choosing} />
       </Section>
+      <CoverChoices {...{ project, issued, choosing }} />
+      <LayoutChoices {...{ lines, choosing }} />
+      <FilterChoices projectId={project.id} {...{ lines, choosing }} />
       <DrawingChoices drawings={drawings} choosing={choosing} />
     </ScrollBody>
   );

@@ -1,50 +1,61 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
 
-import { listDrawings } from '@/data/queries/drawings';
 import { getProjectInspector } from '@/data/queries/inspectors';
-import { getDraft } from '@/data/queries/reports';
+import { getLastReport, type Report } from '@/data/queries/reports';
 import type { Id, Inspector, Project } from '@/domain/records';
+import { Button } from '@/ui/button';
 
 import { useRead } from '../store/use-read';
-import { DraftPreview } from './draft-preview';
 import { GenerationProgress } from './generation-progress';
 import { ReportBuilder } from './report-builder';
+import { ReportPreview } from './report-preview';
 import { useGeneration } from './use-generation';
 import { useReportChoices } from './use-report-choices';
 
 export function ReportTab({ project }: { project: Project }): ReactElement | null {
   const inspector = useRead(getProjectInspector, project.id);
+  const last = useRead(getLastReport, project.id);
+  if (!inspector || last === undefined) return null;
   // The key: what was signed for one inspector is forgotten when the project gets another.
-  return inspector ? (
-    <Report key={inspector.id} projectId={project.id} inspector={inspector} />
-  ) : null;
+  return <Reporting key={inspector.id} {...{ project, inspector, last }} />;
 }
 
-function Report({
-  projectId,
-  inspector,
-}: {
-  projectId: Id;
+interface Props {
+  project: Project;
   inspector: Inspector;
-}): ReactElement | null {
-  const drawings = useRead(listDrawings, projectId);
-  const draft = useRead(getDraft, projectId);
-  const choosing = useReportChoices(inspector);
-  const [openDraftId, setOpenDraftId] = useState<Id | null>(null);
-  const { step, failure, start, cancel } = useGeneration(projectId, setOpenDraftId);
+  last: Report | null;
+}
+
+function Reporting({ project, inspector, last }: Props): ReactElement | null {
+  const choosing = useReportChoices(inspector, last?.format);
+  const [openId, setOpenId] = useState<Id | null>(null);
+  const { step, failure, start, cancel } = useGeneration(project.id, setOpenId);
 
   if (step) return <GenerationProgress step={step} onCancel={cancel} />;
   // A draft just made shows once it has been read back; the one before it must not flash up.
-  if (!drawings || draft === undefined || (openDraftId && openDraftId !== draft?.id)) return null;
-  if (openDraftId && draft?.isCurrent) {
-    return <DraftPreview draft={draft} onClose={() => setOpenDraftId(null)} />;
+  if (openId && openId !== last?.id) return null;
+  if (openId && last?.pdfPath && !last.isWithdrawn) {
+    const close = (): void => {
+      if (last.issuedAt && choosing.choices.number.trim() === last.number) {
+        choosing.change({ number: '' });
+      }
+      setOpenId(null);
+    };
+    return (
+      <ReportPreview
+        report={last}
+        path={last.pdfPath}
+        action={<Button kind="quiet" icon={SlidersHorizontal} label="Options" onPress={close} />}
+      />
+    );
   }
   return (
     <ReportBuilder
-      {...{ inspector, drawings, draft, choosing, failure }}
-      onOpenDraft={() => setOpenDraftId(draft?.id ?? null)}
+      {...{ project, inspector, last, choosing, failure }}
+      onOpenLast={() => setOpenId(last?.id ?? null)}
       onGenerate={() => {
-        setOpenDraftId(null);
+        setOpenId(null);
         start(choosing.choices);
       }}
     />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { Inspector } from '@/domain/records';
-import { FULL_REPORT, type ReportChoices } from '@/domain/report';
+import { FULL_REPORT, type ReportChoices, type ReportFormat } from '@/domain/report';
 
 import { captureSignature } from '../signatures/capture-signature';
 import { useAction } from '../store/use-action';
@@ -18,9 +18,9 @@ export interface Choosing {
 }
 
 /** The builder's state. The signature in `choices` is always the one that the builder shows. */
-export function useReportChoices(inspector: Inspector): Choosing {
+export function useReportChoices(inspector: Inspector, format?: ReportFormat): Choosing {
   const hold = useStagedFiles();
-  const [rest, setRest] = useState(FULL_REPORT);
+  const [rest, setRest] = useState({ ...FULL_REPORT, ...format });
   const [chosen, setChosen] = useState<{ signing: Signing; path?: string }>({ signing: 'saved' });
   const path = (chosen.signing === 'saved' ? inspector.signaturePath : chosen.path) ?? null;
 

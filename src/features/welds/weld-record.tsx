@@ -21,6 +21,7 @@ import { TitleBlock } from '@/ui/title-block';
 
 import { openEntryForm } from '../inspections/open-entry-form';
 import { Timeline } from '../inspections/timeline';
+import { WeldAmendments } from '../reports/weld-amendments';
 import { useStatuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
@@ -100,6 +101,7 @@ export function WeldRecord({ weld, onDeleted, isBesideMap }: Props): ReactElemen
         />
       )}
       <Timeline weld={weld} history={history} statuses={statuses} />
+      <WeldAmendments weldId={weld.id} />
       <Text variant="small" tone="inkSoft">
         {DISCLAIMER}
       </Text>

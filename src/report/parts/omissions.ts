@@ -18,7 +18,7 @@ export function selection(snapshot: ReportSnapshot): string {
     ids.length > 0 ? [`listed under ${either(statusNames(snapshot, ids))}`] : [];
   const tests = [
     preset.kind === 'daily' &&
-      `with an entry ${preset.from === preset.to ? 'on' : 'from'} ${periodText(preset.from, preset.to)}`,
+      `with an entry ${preset.to && preset.to !== preset.from ? 'from' : 'on'} ${periodText(preset.from, preset.to)}`,
     preset.kind === 'open' &&
       [
         ...listed(preset.statusIds),

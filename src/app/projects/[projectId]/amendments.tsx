@@ -1,0 +1,1 @@
+export { AmendmentsScreen as default } from '@/features/reports/amendments-screen';

@@ -1,0 +1,1 @@
+export { ExaminationScreen as default } from '@/features/reports/examination-screen';

@@ -1,0 +1,1 @@
+export { IssuedReportsScreen as default } from '@/features/reports/issued-reports-screen';

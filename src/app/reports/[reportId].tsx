@@ -1,0 +1,1 @@
+export { IssuedReportScreen as default } from '@/features/reports/issued-report-screen';

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { amendmentTitle, NO_VALUE, printedIn, type Amendment } from '@/domain/amendment';
+import { formatInstant } from '@/domain/dates';
+import { joinParts } from '@/domain/wording';
+import { Stack } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { color, space } from '@/ui/tokens';
+
+interface Props {
+  amendment: Amendment;
+  /** In the project's list, where the weld is not known from the screen. */
+  namesWeld?: boolean;
+}
+
+export function AmendmentCard({ amendment, namesWeld }: Props): ReactElement {
+  const { weldCode, drawingName, entryName, madeAt, isDeletion, changes } = amendment;
+  return (
+    <Stack gap="s" style={styles.card}>
+      <View>
+        <Text variant="strong">{joinParts(namesWeld && weldCode, amendmentTitle(amendment))}</Text>
+        <Text variant="small" tone="inkSoft">
+          {[
+            joinParts(formatInstant(madeAt), printedIn(amendment)),
+            namesWeld && drawingName,
+            entryName,
+          ]
+            .filter(Boolean)
+            .join('\n')}
+        </Text>
+      </View>
+      {changes.map(({ field, was, now }, index) => (
+        <View key={index}>
+          <Text variant="caption" tone="inkSoft">
+            {field}
+          </Text>
+          <Text selectable>
+            {isDeletion ? was : `Was: ${was || NO_VALUE}\nNow: ${now || NO_VALUE}`}
+          </Text>
+        </View>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: space.m, borderBottomWidth: 1, borderColor: color.rule },
+});

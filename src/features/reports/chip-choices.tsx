@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Chip } from '@/ui/chip';
+import { Field, type FieldProps } from '@/ui/field';
+import { layout, Row } from '@/ui/layout';
+
+interface Props<Value> extends FieldProps {
+  choices: readonly (readonly [value: Value, label: string])[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A radio group of a few short words, on one line where they fit. */
+export function ChipChoices<Value>({
+  choices,
+  value,
+  onChange,
+  ...field
+}: Props<Value>): ReactElement {
+  return (
+    <Field {...field}>
+      <Row role="radiogroup" aria-label={field.label} style={layout.wrap}>
+        {choices.map(([each, label]) => (
+          <Chip
+            key={label}
+            role="radio"
+            label={label}
+            isOn={each === value}
+            onPress={() => onChange(each)}
+            style={styles.chip}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ chip: { flexGrow: 1 } });

@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+
+import { EXAMINATION_KEYS, EXAMINATION_NAMES } from '@/domain/examination';
+import type { Project } from '@/domain/records';
+import { nextReportNumber, reportNumberFault } from '@/domain/report-number';
+import { countOf, joinParts } from '@/domain/wording';
+import { Button } from '@/ui/button';
+import { Fold } from '@/ui/fold';
+import { TextField } from '@/ui/text-field';
+import { TitleBlock } from '@/ui/title-block';
+
+import type { Choosing } from './use-report-choices';
+
+interface Props {
+  project: Project;
+  /** The numbers of the issued reports. */
+  issued: readonly string[];
+  choosing: Choosing;
+}
+
+export function CoverChoices({ project, issued, choosing }: Props): ReactElement {
+  const { number } = choosing.choices;
+  const next = nextReportNumber(issued);
+  const given = EXAMINATION_KEYS.filter((key) => project.examination[key]);
+  return (
+    <Fold
+      title="Number and details"
+      summary={joinParts(
+        `Report ${number.trim() || next}`,
+        given.length > 0 ? countOf(given.length, 'examination detail') : 'No examination details',
+      )}
+    >
+      <TextField
+        isCode
+        label="Report number"
+        hint={`Left empty, it is ${next}.`}
+        value={number}
+        error={reportNumberFault(number, issued) ?? undefined}
+        onChangeText={(typed) => choosing.change({ number: typed })}
+      />
+      <TitleBlock facts={given.map((key) => [EXAMINATION_NAMES[key], project.examination[key]])} />
+      <Button
+        icon={Pencil}
+        label="Examination details"
+        onPress={() => router.navigate(`/projects/${project.id}/examination`)}
+      />
+    </Fold>
+  );
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { countAmendments } from '@/data/queries/amendments';
+import type { Report } from '@/data/queries/reports';
+import type { Id } from '@/domain/records';
+import { countOf, joinParts } from '@/domain/wording';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { color, space } from '@/ui/tokens';
+
+import { useRead } from '../store/use-read';
+import { reportName, reportState } from './report-words';
+
+interface Props {
+  projectId: Id;
+  last: Report | null;
+  issuedCount: number;
+  onOpenLast: () => void;
+}
+
+/** Nothing until the project has a report. */
+export function EarlierReports({
+  projectId,
+  last,
+  issuedCount,
+  onOpenLast,
+}: Props): ReactElement | null {
+  const amendmentCount = useRead(countAmendments, projectId) ?? 0;
+  if (!last) return null;
+  const canOpen = last.pdfPath !== null && !last.isWithdrawn;
+  return (
+    <>
+      {last.isWithdrawn && (
+        <Notice message="The records have changed since the last draft. Generate it again." />
+      )}
+      {(canOpen || issuedCount > 0) && (
+        <View style={styles.rows}>
+          {canOpen && (
+            <ListRow
+              title="Open last report"
+              detail={joinParts(reportName(last), reportState(last))}
+              onPress={onOpenLast}
+            />
+          )}
+          {issuedCount > 0 && (
+            <ListRow
+              title="Issued reports"
+              detail={countOf(issuedCount, 'report')}
+              onPress={() => router.navigate(`/projects/${projectId}/reports`)}
+            />
+          )}
+          {amendmentCount > 0 && (
+            <ListRow
+              title="Amendments"
+              detail={`${countOf(amendmentCount, 'change')} to what was issued`}
+              onPress={() => router.navigate(`/projects/${projectId}/amendments`)}
+            />
+          )}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { marginHorizontal: -space.l, borderTopWidth: 1, borderColor: color.rule },
+});

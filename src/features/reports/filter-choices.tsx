@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+
+import { tallyByWelder } from '@/data/queries/overview';
+import type { Id, StatusLabel } from '@/domain/records';
+import { joinParts } from '@/domain/wording';
+import { Fold } from '@/ui/fold';
+
+import { useRead } from '../store/use-read';
+import { ChipChoices } from './chip-choices';
+import { StatusChips } from './status-chips';
+import type { Choosing } from './use-report-choices';
+
+interface Props {
+  projectId: Id;
+  lines: readonly StatusLabel[];
+  choosing: Choosing;
+}
+
+export function FilterChoices({ projectId, lines, choosing }: Props): ReactElement {
+  const { statusIds, welder } = choosing.choices;
+  const names = lines.flatMap(({ id, name }) => (statusIds.includes(id) ? name : []));
+  return (
+    <Fold
+      title="Filters"
+      summary={joinParts(
+        names.join(', ') || 'Any status',
+        welder ? `Welder ${welder}` : 'Any welder',
+      )}
+    >
+      <StatusChips
+        label="Only these statuses"
+        lines={lines}
+        chosen={statusIds}
+        onChange={(chosen) => choosing.change({ statusIds: chosen })}
+      />
+      <WelderChoice projectId={projectId} choosing={choosing} />
+    </Fold>
+  );
+}
+
+function WelderChoice({ projectId, choosing }: Omit<Props, 'lines'>): ReactElement | null {
+  const welders = useRead(tallyByWelder, projectId);
+  if (!welders?.length) return null;
+  return (
+    <ChipChoices<string | null>
+      label="Only this welder"
+      hint="Repairs count too."
+      choices={[[null, 'Any welder'], ...welders.map(({ welder }) => [welder, welder] as const)]}
+      value={choosing.choices.welder}
+      onChange={(welder) => choosing.change({ welder })}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { getIssuedReport } from '@/data/queries/reports';
+import type { Id } from '@/domain/records';
+import { EmptyState } from '@/ui/empty-state';
+import { Screen } from '@/ui/screen';
+
+import { AbsentScreen } from '../shell/absent-screen';
+import { useRead } from '../store/use-read';
+import { ReportPreview } from './report-preview';
+import { reportName, reportState } from './report-words';
+
+export function IssuedReportScreen(): ReactElement {
+  const report = useRead(getIssuedReport, useLocalSearchParams<{ reportId: Id }>().reportId);
+  if (!report) return <AbsentScreen noun="report" record={report} />;
+  return (
+    <Screen title="Issued report" subtitle={report.title}>
+      {report.pdfPath ? (
+        <ReportPreview report={report} path={report.pdfPath} />
+      ) : (
+        <EmptyState
+          title={`${reportName(report)} has no file here`}
+          advice={`${reportState(report)}. Its file was removed, so use the copy that was sent.`}
+        />
+      )}
+    </Screen>
+  );
+}

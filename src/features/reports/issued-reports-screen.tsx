@@ -1,0 +1,63 @@
+import { FlashList } from '@shopify/flash-list';
+import { router, useLocalSearchParams } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { removeReportFile } from '@/data/commands/issue-report';
+import { listIssuedReports, type Report } from '@/data/queries/reports';
+import type { Id } from '@/domain/records';
+import { fileSize } from '@/domain/report-size';
+import { confirm } from '@/ui/ask';
+import { IconButton } from '@/ui/icon-button';
+import { layout } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { useStore } from '../store/store-context';
+import { useAction } from '../store/use-action';
+import { useRead } from '../store/use-read';
+import { reportBulk, reportName, reportState } from './report-words';
+
+export function IssuedReportsScreen(): ReactElement {
+  const store = useStore();
+  const reports = useRead(listIssuedReports, useLocalSearchParams<{ projectId: Id }>().projectId);
+  const removeFile = useAction(async (report: Report) => {
+    const isSure = await confirm(
+      `Remove the file of report ${report.number}?`,
+      `This frees ${fileSize(report.byteCount)}. The report stays in this list, but cannot be opened or shared again.`,
+      'Remove file',
+    );
+    if (isSure) await removeReportFile(store, report.id);
+  });
+  return (
+    <Screen title="Issued reports">
+      <View style={[layout.fill, layout.column]}>
+        <FlashList
+          data={reports}
+          renderItem={({ item: report }) => (
+            <ListRow
+              title={reportName(report)}
+              detail={report.title}
+              onPress={() => router.navigate(`/reports/${report.id}`)}
+              action={
+                report.pdfPath && (
+                  <IconButton
+                    label={`Remove the file of report ${report.number}`}
+                    icon={Trash}
+                    onPress={() => removeFile(report)}
+                  />
+                )
+              }
+            >
+              <Text variant="small" tone="inkSoft">
+                {`${reportState(report)}\n${reportBulk(report)}`}
+              </Text>
+            </ListRow>
+          )}
+        />
+      </View>
+    </Screen>
+  );
+}

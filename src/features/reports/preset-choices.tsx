@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+
+import type { CalendarDate } from '@/domain/dates';
+import type { StatusLabel } from '@/domain/records';
+import { choicesFault, PRESET_NAMES, presetOf, type Preset } from '@/domain/report';
+import { DateField } from '@/ui/date-field';
+import { Toggle } from '@/ui/toggle';
+
+import { ChipChoices } from './chip-choices';
+import { StatusChips } from './status-chips';
+import type { Choosing } from './use-report-choices';
+
+const KINDS = Object.entries(PRESET_NAMES) as [Preset['kind'], string][];
+
+interface Props {
+  today: CalendarDate;
+  lines: readonly StatusLabel[];
+  choosing: Choosing;
+}
+
+export function PresetChoices({ today, lines, choosing }: Props): ReactElement {
+  const { preset } = choosing.choices;
+  const set = (next: Preset): void => choosing.change({ preset: next });
+  const fault = choicesFault(choosing.choices) ?? undefined;
+  return (
+    <>
+      <ChipChoices
+        label="Kind of report"
+        choices={KINDS}
+        value={preset.kind}
+        onChange={(kind) => kind !== preset.kind && set(presetOf(kind, today, lines))}
+      />
+      {preset.kind === 'daily' && (
+        <>
+          <DateField
+            label="Day"
+            value={preset.from}
+            error={preset.from ? undefined : fault}
+            onChange={(from) => set({ ...preset, from })}
+          />
+          <DateField
+            label="Last day"
+            hint="For a range of days."
+            value={preset.to ?? ''}
+            error={preset.from ? fault : undefined}
+            onChange={(to) => set({ ...preset, to: to || null })}
+          />
+        </>
+      )}
+      {preset.kind === 'open' && (
+        <>
+          <StatusChips
+            label="Statuses that are open"
+            error={fault}
+            lines={lines}
+            chosen={preset.statusIds}
+            onChange={(statusIds) => set({ ...preset, statusIds })}
+          />
+          <Toggle
+            role="switch"
+            label="Follow-ups due"
+            detail="Overdue ones too, whatever the status"
+            isOn={preset.hasFollowUpsDue}
+            onChange={(hasFollowUpsDue) => set({ ...preset, hasFollowUpsDue })}
+          />
+        </>
+      )}
+    </>
+  );
+}

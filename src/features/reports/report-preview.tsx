@@ -1,0 +1,76 @@
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { issueReport } from '@/data/commands/issue-report';
+import type { Report } from '@/data/queries/reports';
+import type { StoredPath } from '@/domain/records';
+import { joinParts } from '@/domain/wording';
+import { sharing } from '@/platform/sharing';
+import { ActionBar } from '@/ui/action-bar';
+import { Button } from '@/ui/button';
+import { layout, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { PdfPreview } from '../pdf-preview/pdf-preview';
+import { outgoingFile } from '../store/outgoing-file';
+import { useStore } from '../store/store-context';
+import { useAction } from '../store/use-action';
+import { reportBulk, reportName, reportState } from './report-words';
+
+interface Props {
+  report: Report;
+  path: StoredPath;
+  /** Beside the report's name. */
+  action?: ReactNode;
+}
+
+export function ReportPreview({ report, path, action }: Props): ReactElement {
+  const store = useStore();
+  const send = useAction(async (way: 'share' | 'print') => {
+    // A file that cannot be opened cannot be sent, and then nothing is issued.
+    const file = await outgoingFile(store.files, path, 'application/pdf');
+    await issueReport(store, report.id).catch((error: unknown) => {
+      file.link.release();
+      throw error;
+    });
+    await sharing[way](file);
+  });
+  return (
+    <>
+      <Row style={[layout.column, styles.summary]}>
+        <View style={layout.fill}>
+          <Text variant="label">{reportName(report)}</Text>
+          <Text variant="small" tone="inkSoft">
+            {joinParts(!report.issuedAt && 'Draft', reportBulk(report))}
+          </Text>
+        </View>
+        {action}
+      </Row>
+      <View style={layout.fill}>
+        <PdfPreview path={path} />
+      </View>
+      <ActionBar>
+        <Text variant="small" tone="inkSoft">
+          {report.issuedAt ? reportState(report) : 'Sharing or printing issues this report.'}
+        </Text>
+        <Row style={[layout.wrap, layout.even]}>
+          <Button icon={Printer} label="Print" onPress={() => send('print')} style={layout.share} />
+          <Button
+            kind="main"
+            icon={Share}
+            label="Share"
+            onPress={() => send('share')}
+            style={layout.share}
+          />
+        </Row>
+      </ActionBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingLeft: space.l, paddingRight: space.xs },
+});

@@ -1,0 +1,14 @@
+import type { Report } from '@/data/queries/reports';
+import { formatInstant } from '@/domain/dates';
+import { fileSize } from '@/domain/report-size';
+import { countOf, joinParts } from '@/domain/wording';
+
+export const reportName = ({ number }: Report): string => `Report ${number}`;
+
+/** `Draft of 6 Jan 2027, 15:30`, `Issued 6 Jan 2027, 15:32` */
+export const reportState = ({ issuedAt, generatedAt }: Report): string =>
+  issuedAt ? `Issued ${formatInstant(issuedAt)}` : `Draft of ${formatInstant(generatedAt)}`;
+
+/** `12 pages · 4.3 MB` */
+export const reportBulk = ({ pdfPath, pageCount, byteCount }: Report): string =>
+  joinParts(countOf(pageCount, 'page'), pdfPath ? fileSize(byteCount) : 'file removed');

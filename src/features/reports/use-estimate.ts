@@ -1,0 +1,40 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { getReportExtent } from '@/data/queries/report-extent';
+import type { Id, StoredPath } from '@/domain/records';
+import { FULL_REPORT, type ReportChoices } from '@/domain/report';
+import { estimateBytes } from '@/domain/report-size';
+
+import { useStore } from '../store/store-context';
+import { useReadSteadily } from '../store/use-read';
+
+export interface Estimate {
+  weldCount: number;
+  bytes: Record<ReportChoices['photoSize'], number>;
+}
+
+/** Undefined at first. Generate never waits for it. */
+export function useEstimate(projectId: Id, choices: ReportChoices): Estimate | undefined {
+  const { files } = useStore();
+  // Stored files never change.
+  const [sizes] = useState(() => new Map<StoredPath, number | null>());
+  async function sizeOf(path: StoredPath): Promise<number | null> {
+    if (!sizes.has(path)) sizes.set(path, await files.size(path));
+    return sizes.get(path) ?? null;
+  }
+  // Without the choices that change no count, so that typing a number reads nothing.
+  const { number, signature, photoSize } = FULL_REPORT;
+  const counted = { ...choices, number, signature, photoSize };
+  const extent = useReadSteadily(getReportExtent, projectId, counted);
+  return (
+    useQuery({
+      queryKey: ['report size', extent],
+      queryFn: async () =>
+        extent
+          ? { weldCount: extent.counts.welds, bytes: await estimateBytes(extent, sizeOf) }
+          : null,
+      placeholderData: keepPreviousData,
+    }).data ?? undefined
+  );
+}
