@@ -1,4 +1,5 @@
-import { mkdir, open, readFile, rename, rm, stat } from 'node:fs/promises';
+import { appendFileSync, readFileSync } from 'node:fs';
+import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
@@ -16,14 +17,15 @@ export function nodeFiles(root: string): FileStore {
       await mkdir(dirname(at(path)), { recursive: true });
       const handle = await open(at(`${path}.part`), 'w');
       return {
-        write: (chunk) => handle.appendFile(chunk),
+        // On the calling thread, as on a phone.
+        write: async (chunk) => appendFileSync(handle.fd, chunk),
         commit: () => handle.close().then(() => rename(at(`${path}.part`), at(path))),
         abandon: () => handle.close().then(() => remove(path)),
       };
     },
     async read(path) {
       // A plain Uint8Array, as on a phone: Buffer's extra methods must not be relied on.
-      const { buffer, byteOffset, length } = await readFile(at(path));
+      const { buffer, byteOffset, length } = readFileSync(at(path));
       return new Uint8Array(buffer, byteOffset, length);
     },
     async readRange(path, start, end) {

@@ -7,8 +7,8 @@ import Database from 'better-sqlite3';
 
 import { openStore, type Store, type StoreServices } from '@/data/store';
 import { instantOf } from '@/domain/dates';
-import type { SqlConnection } from '@/platform/database/types';
 
+import { nodeConnection } from './node-connection';
 import { nodeFiles } from './node-files';
 
 export interface NodeStore extends Store {
@@ -18,15 +18,6 @@ export interface NodeStore extends Store {
   storedPaths(): string[];
   /** Closes the database and removes the folder. */
   destroy(): void;
-}
-
-export function nodeConnection(sqlite: Database.Database): SqlConnection {
-  // Phones and browsers start with it off; leaving it on would hide a missing pragma.
-  sqlite.pragma('foreign_keys = OFF');
-  return {
-    rows: async (sql, params = []) => sqlite.prepare(sql).raw().all(params) as unknown[][],
-    run: async (sql, params = []) => void sqlite.prepare(sql).run(params),
-  };
 }
 
 /** The app's store on real SQLite and a real folder. Opening a folder again is a relaunch. */

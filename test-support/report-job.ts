@@ -1,6 +1,5 @@
 // A generated job for the report's tests and benchmarks: records and files, with no database.
 import { Buffer } from 'node:buffer';
-import { readFileSync } from 'node:fs';
 
 import { createCanvas } from '@napi-rs/canvas';
 
@@ -8,16 +7,11 @@ import type { Drawing, FullEntry, Photo, StatusLabel } from '@/domain/records';
 import { FULL_REPORT, type ReportSnapshot, type ReportWeld } from '@/domain/report';
 import { signatureOf, signatureToSvg } from '@/domain/signature';
 import { NO_FACTS } from '@/domain/weld-facts';
-import { chooseFonts, writeReport, type FontName } from '@/report';
+import { chooseFonts, writeReport } from '@/report';
 
-const PLEX = 'node_modules/@expo-google-fonts/ibm-plex-sans';
-const FONT_FILES: Record<FontName, string> = {
-  regular: `${PLEX}/400Regular/IBMPlexSans_400Regular.ttf`,
-  strong: `${PLEX}/600SemiBold/IBMPlexSans_600SemiBold.ttf`,
-  symbols: 'node_modules/dejavu-fonts-ttf/ttf/DejaVuSans.ttf',
-};
+import { loadFont } from './report-fonts';
 
-export const loadFont = async (name: FontName) => new Uint8Array(readFileSync(FONT_FILES[name]));
+export { loadFont };
 
 export function jpeg(width: number, height: number, color = '#8A939B'): Uint8Array {
   const canvas = createCanvas(width, height);

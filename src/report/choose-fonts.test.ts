@@ -8,6 +8,9 @@ const saying = (observation: string) =>
 test.each([
   ['1-1/4” at 37.5°, Muñoz, Жук, Nguyễn', ['regular', 'strong']],
   ['⌀ 6', ['regular', 'strong', 'symbols']],
+  ['لحام', ['regular', 'strong', 'arabic']],
+  ['용접', ['regular', 'strong', 'korean']],
+  ['焊缝，溶接ビード。', ['regular', 'strong', 'chinese']],
 ])('%s loads %j', async (text, names) => {
   const load = jest.fn(loadFont);
   expect((await chooseFonts(saying(text), load)).unprintable).toEqual([]);
@@ -20,11 +23,18 @@ test('symbols, accents and PDF syntax print as typed', async () => {
 });
 
 test('a character that cannot be printed is named with its record, and prints as its code', async () => {
-  const snapshot = saying('焊 🔥 م');
+  const snapshot = saying('ก 🔥 \u0007');
   expect((await chooseFonts(snapshot, loadFont)).unprintable).toEqual([
-    { character: '焊', code: 'U+710A', record: 'Weld W-9' },
+    { character: 'ก', code: 'U+0E01', record: 'Weld W-9' },
     { character: '🔥', code: 'U+1F525', record: 'Weld W-9' },
-    { character: 'م', code: 'U+0645', record: 'Weld W-9' },
+    { character: '\u0007', code: 'U+0007', record: 'Weld W-9' },
   ]);
-  expect(readPdf(await reportOf(snapshot)).text).toContain('[U+710A] [U+1F525] [U+0645]');
+  expect(readPdf(await reportOf(snapshot)).text).toContain('[U+0E01] [U+1F525] [U+0007]');
+});
+
+test('text inside a list, such as a welder’s ID, gets its font too', async () => {
+  const weld = aWeld('W-9', { welders: [{ id: '王', pass: '' }], heatNumbers: ['ก'] });
+  const { fonts, unprintable } = await chooseFonts(aSnapshot({ welds: [weld] }), loadFont);
+  expect(fonts.fallbacks).toHaveLength(1);
+  expect(unprintable).toEqual([{ character: 'ก', code: 'U+0E01', record: 'Weld W-9' }]);
 });

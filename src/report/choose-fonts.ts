@@ -1,13 +1,21 @@
 import type { ReportSnapshot } from '@/domain/report';
 
+import { Output } from './pdf/output';
 import { createDocument } from './pdf/pdfkit';
 import { canPrint, codePointName, openFont, type FontFiles } from './pdf/typeface';
 import { printedLines, printedPhotos } from '@/domain/report-lines';
 
-/** In the order in which they are tried. */
-const FALLBACKS = ['symbols'] as const;
+/** In the order in which they are tried, each with the characters that it is worth loading for. */
+const FALLBACKS = {
+  arabic: /[\u0600-\u08FF\uFB50-\uFDFF\uFE70-\uFEFC]/,
+  symbols: /[^\u1100-\u11FF\u2E80-\u4DBF\u4E00-\u9FFF\uAC00-\uD7A3\uF900-\uFAFF\uFF00-\uFFEF]/,
+  // With Japanese, and Korean's hanja.
+  chinese:
+    /[\u2000-\u3130\u318F-\u9FFF\uF900-\uFAFF\uFE10-\uFE6F\uFF00-\uFFEF\u{20000}-\u{3FFFF}]/u,
+  korean: /[\u1100-\u11FF\u3131-\u318E\uAC00-\uD7A3]/,
+};
 
-export type FontName = 'regular' | 'strong' | (typeof FALLBACKS)[number];
+export type FontName = 'regular' | 'strong' | keyof typeof FALLBACKS;
 
 /** A character that no font has, and the first record that holds it. It prints as `[code]`. */
 export interface Unprintable {
@@ -16,19 +24,23 @@ export interface Unprintable {
   record: string;
 }
 
+/** In JSON, which spells control characters out. */
+const HAS_RARE = /[^ -~]|\\[ubf]/;
 const BEYOND_ASCII = /[^\n -~]/;
 
 /** Each character beyond ASCII, with the first record in which it stands. */
 function rareCharacters(snapshot: ReportSnapshot): Map<string, string> {
   const found = new Map<string, string>();
-  // Every text field, so that one added later cannot be missed.
-  function search(name: string, record: object | null): void {
-    for (const value of Object.values(record ?? {})) {
-      if (typeof value !== 'string' || !BEYOND_ASCII.test(value)) continue;
+  // Every text at any depth, so that a field added later cannot be missed.
+  function search(name: string, record: unknown): void {
+    if (!HAS_RARE.test(JSON.stringify(record))) return;
+    JSON.stringify(record, (_, value: unknown) => {
+      if (typeof value !== 'string' || !BEYOND_ASCII.test(value)) return value;
       for (const character of value.normalize('NFC')) {
         if (!found.has(character) && BEYOND_ASCII.test(character)) found.set(character, name);
       }
-    }
+      return value;
+    });
   }
 
   search('Project details', snapshot.project);
@@ -39,15 +51,12 @@ function rareCharacters(snapshot: ReportSnapshot): Map<string, string> {
     search(`Drawing ${drawing.title}`, drawing);
   }
   for (const weld of snapshot.welds) {
-    const name = `Weld ${weld.code}`;
-    search(name, weld);
-    for (const { entry, hand } of printedLines(weld, snapshot.choices)) {
-      search(name, entry ?? hand);
-      if (!entry) continue;
-      for (const dimension of entry.dimensions) search(name, dimension);
-      for (const photo of printedPhotos(entry, snapshot.choices)) search(name, photo);
-    }
+    const lines = printedLines(weld, snapshot.choices).map(
+      ({ entry, hand }) => hand ?? { ...entry, photos: printedPhotos(entry, snapshot.choices) },
+    );
+    search(`Weld ${weld.code}`, { ...weld, entries: lines, byHand: null });
   }
+  search('Report options', { ...snapshot, welds: null });
   return found;
 }
 
@@ -60,16 +69,16 @@ export async function chooseFonts(
   const fonts: FontFiles = { regular, strong, fallbacks: [] };
   let wanting = [...rareCharacters(snapshot)];
   function supply(file: Uint8Array): boolean {
-    const font = openFont(createDocument(), file);
+    const font = openFont(createDocument(new Output(async () => undefined)), file);
     const before = wanting.length;
     wanting = wanting.filter(([character]) => !canPrint(font, character));
     return wanting.length < before;
   }
 
-  supply(regular);
-  for (const name of FALLBACKS) {
-    if (wanting.length === 0) break;
-    const file = await load(name);
+  if (wanting.length > 0) supply(regular);
+  for (const [name, mayHave] of Object.entries(FALLBACKS)) {
+    if (!wanting.some(([character]) => mayHave.test(character))) continue;
+    const file = await load(name as FontName);
     if (supply(file)) fonts.fallbacks.push(file);
   }
   const unprintable = wanting.map(([character, record]) => {

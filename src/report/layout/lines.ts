@@ -1,6 +1,12 @@
+import { LineBreaker } from 'linebreak';
+
+import { keepDirection } from '../pdf/bidi';
 import type { TextStyle } from '../pdf/canvas';
 
 const LINE_END = /\r\n|[\n\r\v\f\u2028\u2029]/;
+/** Chinese and Japanese, which have no spaces. Korean has. */
+const UNSPACED = /[\u2E80-\u312F\u3190-\u9FFF\uF900-\uFAFF\uFF01-\uFF9F\uD840-\uD8BF]/;
+const PLAIN = /^[ -\u058F]*$/;
 
 export const widthOf = (text: string, { face, size }: TextStyle): number =>
   face.glyphs(text).width * size;
@@ -21,29 +27,53 @@ function breakWord(word: string, style: TextStyle, width: number): string[] {
   return [...pieces, piece];
 }
 
-/** Breaks at spaces only, so that `5/16` and `W-100-R1` stay whole wherever they can. */
-export function breakLines(text: string, style: TextStyle, width: number): string[] {
+/** A word's parts, cut where Unicode allows a break beside a Chinese or Japanese character. */
+function partsOf(word: string): string[] {
+  const parts: string[] = [];
+  const breaker = new LineBreaker(word);
+  let start = 0;
+  for (let next = breaker.nextBreak(); next; next = breaker.nextBreak()) {
+    const { position } = next;
+    if (position < word.length && !UNSPACED.test(word.slice(position - 1, position + 1))) continue;
+    parts.push(word.slice(start, position));
+    start = position;
+  }
+  return parts;
+}
+
+function wrap(paragraph: string, style: TextStyle, width: number): string[] {
   const lines: string[] = [];
   const space = widthOf(' ', style);
-  for (const paragraph of text.split(LINE_END)) {
-    let line: string | undefined;
-    let used = 0;
-    for (const word of paragraph.split(' ')) {
-      const advance = widthOf(word, style);
-      if (line !== undefined && used + space + advance <= width) {
-        line += ` ${word}`;
-        used += space + advance;
-        continue;
-      }
-      if (line !== undefined) lines.push(line);
-      const pieces = advance > width ? breakWord(word, style, width) : [word];
-      line = pieces.pop() ?? '';
-      used = widthOf(line, style);
-      for (const piece of pieces) lines.push(piece);
+  const hasUnspaced = UNSPACED.test(paragraph);
+  let line: string | undefined;
+  let used = 0;
+  function add(part: string, joint: string): void {
+    const advance = widthOf(part, style);
+    const wanted = used + (joint ? space : 0) + advance;
+    if (line !== undefined && wanted <= width) {
+      line += joint + part;
+      used = wanted;
+      return;
     }
-    lines.push(line ?? '');
+    if (line !== undefined) lines.push(line);
+    const pieces = advance > width ? breakWord(part, style, width) : [part];
+    line = pieces.pop() ?? '';
+    used = widthOf(line, style);
+    for (const piece of pieces) lines.push(piece);
   }
-  return lines;
+
+  for (const word of paragraph.split(' ')) {
+    if (hasUnspaced && word) partsOf(word).forEach((part, at) => add(part, at === 0 ? ' ' : ''));
+    else add(word, ' ');
+  }
+  lines.push(line ?? '');
+  return keepDirection(paragraph, lines);
+}
+
+/** Breaks at spaces where a script has them, so that `5/16` and `W-100-R1` stay whole. */
+export function breakLines(text: string, style: TextStyle, width: number): string[] {
+  if (PLAIN.test(text) && widthOf(text, style) <= width) return [text];
+  return text.split(LINE_END).flatMap((paragraph) => wrap(paragraph, style, width));
 }
 
 /** One line, ending in … where there is more. Only for text that is printed in full elsewhere. */

@@ -1,4 +1,5 @@
 import { ALIGN, type Align, type Canvas, type TextStyle } from '../pdf/canvas';
+import { isRightToLeft } from '../pdf/bidi';
 import { breakLines } from './lines';
 
 /** The least that a page break leaves whole: a line of text, a picture. */
@@ -30,11 +31,14 @@ export function paragraph(
 ): Strip[] {
   if (!text) return [];
   const baseline = baselineAt(style.leading / 2, style.size);
-  return breakLines(text, style, width).map((line) => ({
-    height: style.leading,
-    draw: (canvas, x, top) =>
-      canvas.text(line, x + width * ALIGN[align], top + baseline, style, align),
-  }));
+  return breakLines(text, style, width).map((line) => {
+    const side = align === 'left' && isRightToLeft(line) ? 'right' : align;
+    return {
+      height: style.leading,
+      draw: (canvas, x, top) =>
+        canvas.text(line, x + width * ALIGN[side], top + baseline, style, side),
+    };
+  });
 }
 
 /** Two columns of strips of one height as one column, with `right` starting `offset` further on. */

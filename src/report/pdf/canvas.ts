@@ -1,6 +1,6 @@
 import type { Box } from '@/domain/plane';
 
-import type { PdfObject } from './pdfkit';
+import type { Numbered } from './pdfkit';
 import type { Face } from './typeface';
 
 export interface TextStyle {
@@ -27,7 +27,18 @@ export type Align = keyof typeof ALIGN;
 /** The distance of a Bézier handle from its end, for a quarter circle of radius 1. */
 const HANDLE = 0.5523;
 
-const short = (value: number): number => Math.round(value * 100) / 100;
+const MOST_NUMBERS = 20_000;
+const numbers = new Map<number, string>();
+
+/** To a hundredth. Pages repeat their measures, and turning a fraction into digits is slow. */
+export function short(value: number): string {
+  let digits = numbers.get(value);
+  if (digits === undefined) {
+    if (numbers.size >= MOST_NUMBERS) numbers.clear();
+    numbers.set(value, (digits = `${Math.round(value * 100) / 100}`));
+  }
+  return digits;
+}
 
 const colors = new Map<string, string>();
 
@@ -42,7 +53,7 @@ function rgb(hex: string): string {
 
 /** What is drawn on one page or stamp, kept as PDF operators. In points, from the top left. */
 export class Canvas {
-  readonly objects: Record<string, PdfObject> = {};
+  readonly objects: Record<string, Numbered> = {};
   readonly links: { box: Box; target: string }[] = [];
   readonly targets: { name: string; y: number }[] = [];
   hasPictures = false;
@@ -55,7 +66,10 @@ export class Canvas {
     if (!codes) return;
     const place = `${short(x - width * size * ALIGN[align])} ${short(baseline)}`;
     this.fillWith(style.color);
-    this.operators.push(`BT/${face.font.id} 1 Tf ${size} 0 0 -${size} ${place} Tm<${codes}>Tj ET`);
+    const scale = short(size);
+    this.operators.push(
+      `BT/${face.font.id} 1 Tf ${scale} 0 0 -${scale} ${place} Tm<${codes}>Tj ET`,
+    );
   }
 
   line(x1: number, y1: number, x2: number, y2: number, pen: Pen): void {
@@ -91,13 +105,13 @@ export class Canvas {
     this.operators.push('Q');
   }
 
-  picture(picture: PdfObject, { x, y, width, height }: Box): void {
+  picture(picture: Numbered, { x, y, width, height }: Box): void {
     this.hasPictures = true;
     this.place(picture, `${short(width)} 0 0 ${short(-height)} ${short(x)} ${short(y + height)}`);
   }
 
   /** The part of a picture that falls in `window`, marked as a repeat of what is shown elsewhere. */
-  excerpt(picture: PdfObject, box: Box, window: Box): void {
+  excerpt(picture: Numbered, box: Box, window: Box): void {
     const { x, y, width, height } = window;
     const clip = `${short(x)} ${short(y)} ${short(width)} ${short(height)} re W n`;
     // Without the empty text, a search would find all the sheet's words in each excerpt.
@@ -106,7 +120,7 @@ export class Canvas {
     this.operators.push('EMC EMC Q');
   }
 
-  stamp(stamp: PdfObject, x: number, y: number, scale = 1): void {
+  stamp(stamp: Numbered, x: number, y: number, scale = 1): void {
     this.place(stamp, `${short(scale)} 0 0 ${short(scale)} ${short(x)} ${short(y)}`);
   }
 
@@ -119,11 +133,11 @@ export class Canvas {
     this.targets.push({ name, y });
   }
 
-  content(): Uint8Array {
-    return new TextEncoder().encode(this.operators.join('\n'));
+  content(): string {
+    return this.operators.join('\n');
   }
 
-  private place(object: PdfObject, matrix: string): void {
+  private place(object: Numbered, matrix: string): void {
     this.objects[`X${object.id}`] = object;
     this.operators.push(`q ${matrix} cm/X${object.id} Do Q`);
   }

@@ -1,45 +1,52 @@
-import type { PdfDocument } from './pdfkit';
-
 export type WriteBytes = (chunk: Uint8Array) => Promise<void>;
 
-const BATCH_BYTES = 1024 * 1024;
+const BATCH_BYTES = 256 * 1024;
 
-export interface Output {
-  /** Writes what has gathered, once it is worth a trip to the disk. */
-  drain(): Promise<void>;
-  /** Ends the document and writes the rest. */
-  close(): Promise<void>;
-}
+/** The file's bytes in order. Text is gathered, and a photo is passed on without being copied. */
+export class Output {
+  /** How many bytes the file has so far. */
+  size = 0;
+  private sent = 0;
+  private pieces: Uint8Array[] = [];
+  private texts: string[] = [];
+  private writing: Promise<void> = Promise.resolve();
+  private readonly encoder = new TextEncoder();
 
-/** pdfkit gives its bytes in many small pieces, and never waits for the disk. */
-export function collectOutput(document: PdfDocument, write: WriteBytes): Output {
-  let pieces: Uint8Array[] = [];
-  let size = 0;
-  document.on('data', (piece) => {
-    pieces.push(piece);
-    size += piece.length;
-  });
-  const ended = new Promise((resolve) => document.on('end', resolve));
+  constructor(private readonly write: WriteBytes) {}
 
-  function flush(): Promise<void> {
-    const batch = new Uint8Array(size);
-    let offset = 0;
-    for (const piece of pieces) {
-      batch.set(piece, offset);
-      offset += piece.length;
-    }
-    [pieces, size] = [[], 0];
-    return write(batch);
+  /** ASCII only, so that its length is its size. */
+  text(text: string): void {
+    this.texts.push(text);
+    this.size += text.length;
   }
 
-  return {
-    async drain() {
-      if (size >= BATCH_BYTES) await flush();
-    },
-    async close() {
-      document.end();
-      await ended;
-      await flush();
-    },
-  };
+  bytes(bytes: Uint8Array): void {
+    this.encodeTexts();
+    this.pieces.push(bytes);
+    this.size += bytes.length;
+  }
+
+  /** Starts writing what has gathered, and waits only for the batch before it. */
+  async drain(least = BATCH_BYTES): Promise<void> {
+    if (this.size - this.sent < least) return;
+    this.encodeTexts();
+    const { pieces, writing: earlier } = this;
+    [this.pieces, this.sent] = [[], this.size];
+    this.writing = earlier.then(async () => {
+      for (const piece of pieces) await this.write(piece);
+    });
+    // A failure is thrown by whoever waits next.
+    this.writing.catch(() => undefined);
+    await earlier;
+  }
+
+  async flush(): Promise<void> {
+    await this.drain(0);
+    await this.writing;
+  }
+
+  private encodeTexts(): void {
+    if (this.texts.length > 0) this.pieces.push(this.encoder.encode(this.texts.join('')));
+    this.texts = [];
+  }
 }

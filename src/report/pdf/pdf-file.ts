@@ -1,12 +1,14 @@
+import { zlibSync } from 'fflate';
+
 import type { Size } from '@/domain/plane';
 
-import { Canvas } from './canvas';
-import { collectOutput, type Output, type WriteBytes } from './output';
+import { Canvas, short } from './canvas';
+import { Output, type WriteBytes } from './output';
 import {
   createDocument,
   type DocumentInfo,
+  type Numbered,
   type PdfDocument,
-  type PdfObject,
   type PdfOutline,
 } from './pdfkit';
 import { openTypeface, type FontFiles, type Typeface } from './typeface';
@@ -17,14 +19,15 @@ export interface Bookmark {
   children?: Bookmark[];
 }
 
-interface Target {
-  object: PdfObject;
+interface Target extends Numbered {
   pageNumber: number;
   y: number;
 }
 
 /** Wider than any paper, so that a stamp is never clipped. */
-const STAMP_BOUNDS = [-2000, -2000, 2000, 2000];
+const STAMP = '/Subtype/Form/BBox[-2000 -2000 2000 2000]';
+/** Shorter drawings gain nothing from being deflated. */
+const LEAST_DEFLATED = 1000;
 
 /** A PDF written a page at a time. No page is kept, yet a page can refer to those after it. */
 export class PdfFile {
@@ -32,25 +35,28 @@ export class PdfFile {
   readonly typeface: Typeface;
   readonly output: Output;
   pageCount = 0;
-  private readonly fonts: PdfObject;
+  /** Off where photos are nearly all of the file, since deflating is slow without a JIT. */
+  deflatesText = true;
+  private readonly fontsId: number;
   private readonly targets = new Map<string, Target>();
-  private readonly stamps = new Map<string, [PdfObject, (canvas: Canvas) => void]>();
+  private readonly stamps = new Map<string, Numbered & { draw(canvas: Canvas): void }>();
 
   constructor(info: DocumentInfo, fontFiles: FontFiles, write: WriteBytes) {
-    this.document = createDocument(info);
-    this.output = collectOutput(this.document, write);
+    this.output = new Output(write);
+    this.document = createDocument(this.output, info);
     this.typeface = openTypeface(this.document, fontFiles);
-    this.fonts = this.add(Object.fromEntries(this.typeface.fonts.map((f) => [f.id, f.ref()])));
+    const fonts = this.typeface.fonts.map((font) => `/${font.id} ${font.ref().id} 0 R`);
+    this.fontsId = this.add(`<<${fonts.join('')}>>`);
   }
 
   /**
    * A drawing that is stored once for its key. It is drawn after the last page, so it can hold
    * the page count or the page of any target.
    */
-  stamp(key: string, draw: (canvas: Canvas) => void): PdfObject {
+  stamp(key: string, draw: (canvas: Canvas) => void): Numbered {
     let stamp = this.stamps.get(key);
-    if (!stamp) this.stamps.set(key, (stamp = [this.document.ref(), draw]));
-    return stamp[0];
+    if (!stamp) this.stamps.set(key, (stamp = { id: this.document.reserve(), draw }));
+    return stamp;
   }
 
   /** From 1. Known only inside a stamp. */
@@ -60,41 +66,48 @@ export class PdfFile {
 
   addPage({ width, height }: Size, canvas: Canvas): void {
     const { document } = this;
-    // Beside a picture the text weighs nothing, and deflating it is slow without a JIT.
-    document.compress = !canvas.hasPictures;
-    document.addPage({ size: [width, height], margin: 0 });
-    document.compress = true;
+    const [id, contentId] = [document.reservePage(height), document.reserve()];
     this.pageCount++;
-    const { page } = document;
-    Object.assign(page.resources.data, this.resourcesOf(canvas));
-    page.write(canvas.content());
+    const content = `1 0 0 -1 0 ${short(height)} cm\n${canvas.content()}`;
+    this.putContent(contentId, '', content, this.deflatesText && !canvas.hasPictures);
     for (const { name, y } of canvas.targets) {
-      const { object } = Object.assign(this.target(name), { pageNumber: this.pageCount, y });
-      object.data = [page.dictionary, 'XYZ', null, height - y, null];
-      object.end();
+      const target = Object.assign(this.target(name), { pageNumber: this.pageCount, y });
+      document.put(target.id, `[${id} 0 R/XYZ null ${short(height - y)} null]`);
     }
-    for (const { box, target } of canvas.links) {
-      const Rect = [box.x, height - box.y - box.height, box.x + box.width, height - box.y];
-      const Dest = this.target(target).object;
-      page.annotations.push(this.add({ Subtype: 'Link', Rect, Border: [0, 0, 0], Dest }));
-    }
+    const links = canvas.links.map(({ box, target }) => {
+      const [top, right] = [height - box.y, box.x + box.width];
+      const area = `${short(box.x)} ${short(top - box.height)} ${short(right)} ${short(top)}`;
+      const place = this.target(target).id;
+      return `${this.add(`<</Subtype/Link/Rect[${area}]/Border[0 0 0]/Dest ${place} 0 R>>`)} 0 R`;
+    });
+    const entries = [
+      `/Type/Page/Parent ${document.pageTreeId} 0 R/MediaBox[0 0 ${short(width)} ${short(height)}]`,
+      `/Contents ${contentId} 0 R/Annots[${links.join(' ')}]${this.resourcesOf(canvas)}`,
+    ];
+    document.put(id, `<<${entries.join('')}>>`);
   }
 
   async close(bookmarks: readonly Bookmark[], pause: () => Promise<void>): Promise<void> {
-    // pdfkit would wait for such an object for ever.
     for (const [name, { pageNumber }] of this.targets) {
       if (!pageNumber) throw new Error(`The report refers to ${name}, which it does not hold.`);
     }
-    for (const [object, draw] of this.stamps.values()) {
+    for (const { id, draw } of this.stamps.values()) {
       const canvas = new Canvas();
       draw(canvas);
-      object.data = { Subtype: 'Form', BBox: STAMP_BOUNDS, Resources: this.resourcesOf(canvas) };
-      object.compress = false;
-      object.end(canvas.content());
+      this.putContent(id, STAMP + this.resourcesOf(canvas), canvas.content(), this.deflatesText);
       await pause();
     }
     this.addBookmarks(this.document.outline, bookmarks);
-    await this.output.close();
+    this.document.end();
+    await this.output.flush();
+  }
+
+  private putContent(id: number, entries: string, content: string, mayDeflate: boolean): void {
+    if (!mayDeflate || content.length < LEAST_DEFLATED) {
+      return this.document.putStream(id, entries, content);
+    }
+    const deflated = zlibSync(new TextEncoder().encode(content), { level: 3 });
+    this.document.putStream(id, `${entries}/Filter/FlateDecode`, deflated);
   }
 
   private addBookmarks(parent: PdfOutline, bookmarks: readonly Bookmark[]): void {
@@ -105,19 +118,22 @@ export class PdfFile {
     }
   }
 
-  private resourcesOf(canvas: Canvas): object {
-    return { Font: this.fonts, XObject: canvas.objects };
+  private resourcesOf({ objects }: Canvas): string {
+    let named = '';
+    for (const name in objects) named += `/${name} ${objects[name]?.id} 0 R`;
+    return `/Resources<</Font ${this.fontsId} 0 R/XObject<<${named}>>>>`;
   }
 
   private target(name: string): Target {
-    const target = this.targets.get(name) ?? { object: this.document.ref(), pageNumber: 0, y: 0 };
-    this.targets.set(name, target);
+    let target = this.targets.get(name);
+    if (!target)
+      this.targets.set(name, (target = { id: this.document.reserve(), pageNumber: 0, y: 0 }));
     return target;
   }
 
-  private add(data: object): PdfObject {
-    const object = this.document.ref(data);
-    object.end();
-    return object;
+  private add(syntax: string): number {
+    const id = this.document.reserve();
+    this.document.put(id, syntax);
+    return id;
   }
 }

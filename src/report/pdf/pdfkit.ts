@@ -2,11 +2,18 @@
 // `Canvas`, because pdfkit's own text layout is many times slower on an engine without a JIT.
 import './text-decoder';
 
+import type { Font, Subset } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
-/** An object of the file. Others can point at it before it is written by `end`. */
-export interface PdfObject {
+import type { Output } from './output';
+
+/** Enough of an object to point at it from a page. */
+export interface Numbered {
   id: number;
+}
+
+/** An object of the file. Others can point at it before it is written by `end`. */
+export interface PdfObject extends Numbered {
   data: unknown;
   compress: boolean;
   end(stream?: Uint8Array): void;
@@ -14,10 +21,13 @@ export interface PdfObject {
 
 export interface PdfFont {
   id: string;
-  font: { hasGlyphForCodePoint(codePoint: number): boolean };
+  font: Font;
+  /** The glyphs to embed. The next two lists go by their numbers in it. */
+  subset: Subset;
+  /** Per 1,000 of the size. */
+  widths: number[];
+  unicode: number[][];
   ref(): PdfObject;
-  /** Adds the glyphs to the embedded subset. Gives their codes in hex, and advances per 1000. */
-  encode(text: string): [codes: string[], positions: { advanceWidth: number }[]];
 }
 
 export interface PdfOutline {
@@ -31,23 +41,27 @@ export interface PdfDocument {
   outline: PdfOutline;
   /** The catalog. */
   _root: { data: Record<string, unknown> };
-  page: {
-    dictionary: PdfObject;
-    resources: { data: Record<string, unknown> };
-    annotations: PdfObject[];
-    write(content: Uint8Array): void;
-  };
+  pageTreeId: number;
   /** In `data`, a plain string is a PDF name and a `String` object is text. */
   ref(data?: unknown): PdfObject;
-  addPage(options: { size: [number, number]; margin: 0 }): void;
+  /** A number for an object that `put` will write. */
+  reserve(): number;
+  /** The same for the next page, which bookmarks can then lead to. */
+  reservePage(height: number): number;
+  /** Writes an object from its PDF syntax, in a fraction of the time that `end` takes. */
+  put(id: number, syntax: string): void;
+  /** `entries` are those of the stream's dictionary, without its length. */
+  putStream(id: number, entries: string, stream: string | Uint8Array): void;
   font(bytes: Uint8Array): { _font: PdfFont };
   openImage(bytes: Uint8Array): {
     width: number;
     height: number;
+    /** Only a JPEG has these two. */
+    bits?: number;
+    colorSpace?: string;
     obj: PdfObject;
     embed(document: PdfDocument): void;
   };
-  on(event: 'data' | 'end', listener: (chunk: Uint8Array) => void): void;
   end(): void;
 }
 
@@ -58,10 +72,67 @@ export interface DocumentInfo {
   CreationDate: Date;
 }
 
-export function createDocument(info?: DocumentInfo): PdfDocument {
+interface Internals {
+  _offset: number;
+  _offsets: (number | null)[];
+  _waiting: number;
+  _root: { data: { Pages: Numbered & { data: { Kids: PdfObject[]; Count: number } } } };
+  ref(data: unknown): PdfObject;
+  end(): void;
+}
+
+const Base = PDFDocument as unknown as new (options: object) => Internals;
+const BEYOND_ASCII = /[\x80-\xFF]/;
+
+/** Writes to `output` as it goes, where pdfkit's own stream would queue many small copies. */
+export function createDocument(output: Output, info?: DocumentInfo): PdfDocument {
+  class Document extends Base {
+    _write(data: string | Uint8Array): void {
+      if (typeof data !== 'string') output.bytes(data);
+      else if (!BEYOND_ASCII.test(data)) output.text(`${data}\n`);
+      else output.bytes(Uint8Array.from(`${data}\n`, (byte) => byte.charCodeAt(0)));
+      this._offset = output.size;
+    }
+
+    reserve(): number {
+      return this._offsets.push(null);
+    }
+
+    get pageTreeId(): number {
+      return this._root.data.Pages.id;
+    }
+
+    reservePage(height: number): number {
+      const page = this.ref({ MediaBox: [0, 0, 0, height] });
+      const tree = this._root.data.Pages.data;
+      tree.Count = tree.Kids.push(page);
+      this._waiting--;
+      return page.id;
+    }
+
+    put(id: number, syntax: string): void {
+      this._offsets[id - 1] = output.size;
+      output.text(`${id} 0 obj\n${syntax}\nendobj\n`);
+      this._offset = output.size;
+    }
+
+    putStream(id: number, entries: string, stream: string | Uint8Array): void {
+      const head = `<<${entries}/Length ${stream.length}>>\nstream\n`;
+      if (typeof stream === 'string') return this.put(id, `${head}${stream}\nendstream`);
+      this._offsets[id - 1] = output.size;
+      output.text(`${id} 0 obj\n${head}`);
+      output.bytes(stream);
+      this._write('\nendstream\nendobj');
+    }
+
+    override end(): void {
+      super.end();
+      if (this._waiting > 0) throw new Error('The report refers to a part that it does not hold.');
+    }
+  }
   // Without `font: null` it loads Helvetica, whose metrics only its Node build has.
   const options = { font: null, autoFirstPage: false, pdfVersion: '1.7', lang: 'en', info };
-  return new PDFDocument({ ...options, displayTitle: true } as never) as unknown as PdfDocument;
+  return new Document({ ...options, displayTitle: true }) as unknown as PdfDocument;
 }
 
 /** SVG path data as PDF path operators. */

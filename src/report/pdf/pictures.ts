@@ -1,9 +1,9 @@
 import type { StoredPath } from '@/domain/records';
 
-import type { PdfDocument, PdfObject } from './pdfkit';
+import type { Numbered, PdfDocument } from './pdfkit';
 
 export interface Picture {
-  object: PdfObject;
+  object: Numbered;
   width: number;
   height: number;
 }
@@ -30,8 +30,16 @@ export function pictureLoader(document: PdfDocument, read: ReadFile): LoadPictur
   function embed(bytes: Uint8Array): Picture | null {
     const image = isWhole(bytes) ? document.openImage(bytes) : null;
     if (!image?.width || !image.height) return null;
-    image.embed(document);
-    return { object: image.obj, width: image.width, height: image.height };
+    const { width, height, bits, colorSpace } = image;
+    if (colorSpace !== 'DeviceRGB') {
+      image.embed(document);
+      return { object: { id: image.obj.id }, width, height };
+    }
+    // A photo: pdfkit would copy its bytes first.
+    const id = document.reserve();
+    const shape = `/Width ${width}/Height ${height}/BitsPerComponent ${bits}`;
+    document.putStream(id, `/Subtype/Image${shape}/ColorSpace/DeviceRGB/Filter/DCTDecode`, bytes);
+    return { object: { id }, width, height };
   }
 
   return (path) => {

@@ -1,4 +1,6 @@
+import { RIGHT_TO_LEFT, visualRuns } from './bidi';
 import type { PdfDocument, PdfFont } from './pdfkit';
+import { plainGlyph, shapedGlyphs, type FontGlyphs, type Glyphs } from './shaping';
 
 export type Weight = 'regular' | 'strong';
 
@@ -7,19 +9,18 @@ export interface FontFiles extends Record<Weight, Uint8Array> {
   fallbacks: Uint8Array[];
 }
 
-/** Text turned into glyphs: their width at size 1, and their codes as they stand in `<…>Tj`. */
-export interface Glyphs {
-  width: number;
-  codes: string;
-}
-
-const NOTHING: Glyphs = { width: 0, codes: '' };
 const MOST_CACHED = 4000;
 
-const INVISIBLE = /[\p{Cf}\uFE00-\uFE0F]/u;
+/** Latin text that the typeface itself has, a glyph to each character. */
+const SIMPLE = /^[ -~\u00A0-\u00FF\u2013\u2014\u2018\u2019\u201C\u201D\u2026\u2212]*$/;
+const INVISIBLE = /[\p{Cf}\uFE00-\uFE0F\u{E0100}-\u{E01EF}]/u;
 const BLANK = /\s/;
-// Scripts written right to left or with joined letters would come out wrong one glyph at a time.
-const NEEDS_SHAPING = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+const WITH_MARKS = /[^][\p{M}\u200C\u200D]*/gu;
+const WORD_OR_WITH_MARKS = new RegExp(
+  `[${RIGHT_TO_LEFT}][${RIGHT_TO_LEFT}\\u200C\\u200D]*|${WITH_MARKS.source}`,
+  WITH_MARKS.flags,
+);
+const DIRECTION_MARKS = /[\u061C\u200E\u200F]/g;
 
 export const codePointName = (character: string): string =>
   `U+${(character.codePointAt(0) ?? 0).toString(16).toUpperCase().padStart(4, '0')}`;
@@ -27,52 +28,95 @@ export const codePointName = (character: string): string =>
 export function canPrint({ font }: PdfFont, character: string): boolean {
   if (INVISIBLE.test(character) || BLANK.test(character)) return true;
   const codePoint = character.codePointAt(0) ?? 0;
-  return (
-    codePoint >= 0x20 && !NEEDS_SHAPING.test(character) && font.hasGlyphForCodePoint(codePoint)
-  );
+  return codePoint >= 0x20 && font.hasGlyphForCodePoint(codePoint);
 }
 
 /** One weight with its fallbacks. Each character is looked up once, and then only added up. */
 export class Face {
-  private readonly characters = new Map<string, Glyphs>();
+  private readonly characters = new Map<string, FontGlyphs>();
   private readonly texts = new Map<string, Glyphs>();
+  private readonly clusters = new Map<string, FontGlyphs[]>();
 
   constructor(
     readonly font: PdfFont,
     private readonly fallbacks: readonly PdfFont[],
   ) {}
 
+  /** Of one line, from left to right. */
   glyphs(text: string): Glyphs {
     let glyphs = this.texts.get(text);
     if (glyphs) return glyphs;
-    glyphs = { width: 0, codes: '' };
-    for (const character of text.normalize('NFC')) {
-      const glyph = this.characters.get(character) ?? this.learn(character);
-      glyphs.width += glyph.width;
-      glyphs.codes += glyph.codes;
-    }
+    glyphs = SIMPLE.test(text) ? this.simple(text) : this.complex(text.normalize('NFC'));
     if (this.texts.size >= MOST_CACHED) this.texts.clear();
     this.texts.set(text, glyphs);
     return glyphs;
   }
 
-  private learn(character: string): Glyphs {
-    const glyph = this.lookUp(character);
-    this.characters.set(character, glyph);
+  private simple(text: string): Glyphs {
+    let width = 0;
+    let codes = '';
+    for (let at = 0; at < text.length; at++) {
+      const glyph = this.characters.get(text[at]!) ?? this.character(text[at]!);
+      width += glyph.width;
+      codes += glyph.codes;
+    }
+    return { width, codes };
+  }
+
+  private complex(text: string): Glyphs {
+    const line = { width: 0, codes: '' };
+    let current = this.font;
+    function add({ font, width, codes }: FontGlyphs): void {
+      line.width += width;
+      line.codes += font === current ? codes : `>Tj/${font.id} 1 Tf<${codes}`;
+      current = font;
+    }
+
+    for (const { text: run, isBackward } of visualRuns(text)) {
+      const visible = run.replace(DIRECTION_MARKS, '');
+      const clusters = visible.match(isBackward ? WORD_OR_WITH_MARKS : WITH_MARKS) ?? [];
+      for (const cluster of isBackward ? clusters.reverse() : clusters) {
+        // A reader puts backward words in order only as far as they are in one font.
+        if (isBackward && cluster === ' ') add(plainGlyph(current, 0x20));
+        else this.cluster(cluster, isBackward).forEach(add);
+      }
+    }
+    return line;
+  }
+
+  private cluster(cluster: string, isBackward: boolean): FontGlyphs[] {
+    if (cluster.length === 1) return [this.character(cluster)];
+    let glyphs = this.clusters.get(cluster);
+    if (glyphs) return glyphs;
+    const characters = [...cluster].filter((each) => !INVISIBLE.test(each));
+    const font = characters.length > 1 && !BLANK.test(cluster) && this.fontFor(characters);
+    if (isBackward) characters.reverse();
+    glyphs = font
+      ? [shapedGlyphs(font, cluster, isBackward)]
+      : characters.map((each) => this.character(each));
+    if (this.clusters.size >= MOST_CACHED) this.clusters.clear();
+    this.clusters.set(cluster, glyphs);
+    return glyphs;
+  }
+
+  private character(character: string): FontGlyphs {
+    let glyph = this.characters.get(character);
+    if (!glyph) this.characters.set(character, (glyph = this.lookUp(character)));
     return glyph;
   }
 
-  private lookUp(character: string): Glyphs {
-    if (INVISIBLE.test(character)) return NOTHING;
-    const font = [this.font, ...this.fallbacks].find((each) => canPrint(each, character));
+  private lookUp(character: string): FontGlyphs {
+    if (INVISIBLE.test(character)) return { font: this.font, width: 0, codes: '' };
+    const font = this.fontFor([character]);
     // Its number says exactly what was typed, where a box would say nothing.
-    if (!font) return this.glyphs(`[${codePointName(character)}]`);
-    const [codes, positions] = font.encode(BLANK.test(character) ? ' ' : character);
-    const hex = codes.join('');
-    return {
-      width: positions.reduce((sum, { advanceWidth }) => sum + advanceWidth, 0) / 1000,
-      codes: font === this.font ? hex : `>Tj/${font.id} 1 Tf<${hex}>Tj/${this.font.id} 1 Tf<`,
-    };
+    if (!font) return { font: this.font, ...this.simple(`[${codePointName(character)}]`) };
+    return plainGlyph(font, BLANK.test(character) ? 0x20 : (character.codePointAt(0) ?? 0));
+  }
+
+  private fontFor(characters: readonly string[]): PdfFont | undefined {
+    return [this.font, ...this.fallbacks].find((font) =>
+      characters.every((character) => canPrint(font, character)),
+    );
   }
 }
 

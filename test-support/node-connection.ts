@@ -1,0 +1,12 @@
+import type Database from 'better-sqlite3';
+
+import type { SqlConnection } from '@/platform/database/types';
+
+export function nodeConnection(sqlite: Database.Database): SqlConnection {
+  // Phones and browsers start with it off; leaving it on would hide a missing pragma.
+  sqlite.pragma('foreign_keys = OFF');
+  return {
+    rows: async (sql, params = []) => sqlite.prepare(sql).raw().all(params) as unknown[][],
+    run: async (sql, params = []) => void sqlite.prepare(sql).run(params),
+  };
+}
