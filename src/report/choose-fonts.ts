@@ -1,9 +1,9 @@
 import type { ReportSnapshot } from '@/domain/report';
+import { printedLines, printedPhotos } from '@/domain/report-lines';
 
 import { Output } from './pdf/output';
 import { createDocument } from './pdf/pdfkit';
 import { canPrint, codePointName, openFont, type FontFiles } from './pdf/typeface';
-import { printedLines, printedPhotos } from '@/domain/report-lines';
 
 /** In the order in which they are tried, each with the characters that it is worth loading for. */
 const FALLBACKS = {

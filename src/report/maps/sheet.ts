@@ -2,7 +2,7 @@ import type { Size } from '@/domain/plane';
 import type { Drawing } from '@/domain/records';
 
 import type { Composition } from '../composition';
-import type { PdfObject } from '../pdf/pdfkit';
+import type { Numbered } from '../pdf/pdfkit';
 import { embedPage } from './vector-sheet';
 
 /** As drawings from PDFs are stored. A photo is taken to be the same. */
@@ -13,7 +13,7 @@ const MOST_ENLARGED = { vector: 5, picture: 2 };
 /** A drawing as the report stores it: once, however often it is shown. */
 export interface Sheet {
   /** Null where its files are missing or damaged. */
-  object: PdfObject | null;
+  object: Numbered | null;
   /** In points: about the size at which its lettering was meant to be read. */
   natural: Size;
   /** The greatest width at which it is worth drawing. */

@@ -8,7 +8,7 @@ import { inkOn } from '@/domain/status-marks';
 import { recordTarget, type Composition } from '../composition';
 import { COLOR } from '../house-style';
 import { BALLOON_TEXT_SIZE, PIN_SCALE, SECOND_DISC, type Spot } from '../maps/balloons';
-import type { PdfObject } from '../pdf/pdfkit';
+import type { Numbered } from '../pdf/pdfkit';
 import { drawMark } from './status-key';
 
 const PEN = { color: COLOR.ink, width: PIN.outline * PIN_SCALE };
@@ -20,13 +20,13 @@ const BARE_DOT = 0.75;
 const disc = (centre: Point, radius: number): Box =>
   grown({ ...centre, width: 0, height: 0 }, radius);
 
-const dotStamp = ({ file, status }: Composition, statusId: Id): PdfObject =>
+const dotStamp = ({ file, status }: Composition, statusId: Id): Numbered =>
   file.stamp(`dot ${statusId}`, (stamp) =>
     stamp.pill(disc({ x: 0, y: 0 }, DOT_RADIUS), { fill: status(statusId).colorHex, pen: PEN }),
   );
 
 /** All of a balloon but its text. A second result, or a cut-out, is a disc at its far end. */
-function balloonStamp(composition: Composition, { weld, shape }: Spot): PdfObject {
+function balloonStamp(composition: Composition, { weld, shape }: Spot): Numbered {
   const { file, status } = composition;
   const secondId = secondLook(weld);
   const name = `balloon ${weld.statusId} ${secondId} ${shape.width.toFixed(1)} ${shape.height}`;
