@@ -131,6 +131,7 @@ export const aSnapshot = ({ project, inspector, choices, omitted, ...rest }: Ove
     statuses: STATUSES,
     drawings: [aDrawing()],
     welds: [],
+    pastRevisions: [],
     lineage: [],
     amendments: [],
     omitted: {

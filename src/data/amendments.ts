@@ -6,6 +6,7 @@ import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { changesBetween, type Amendment } from '@/domain/amendment';
 import { PRINTED_WELD_COLUMNS } from '@/domain/printed-record';
+import type { Id } from '@/domain/records';
 import type { SqlConnection } from '@/platform/database/types';
 
 import { insertRows, updateRows } from './bulk';
@@ -48,6 +49,35 @@ export async function watchPrintedRecords(connection: SqlConnection): Promise<vo
   }
 }
 
+/**
+ * Takes the welds' present values as the printed ones. For pins that only followed their joints to
+ * another revision of the sheet: the drawing register says that once, for all of them.
+ */
+export async function acceptAsPrinted(db: Db, weldIds: readonly Id[]): Promise<void> {
+  const printed = await db
+    .select({ id: printedRecords.id })
+    .from(printedRecords)
+    .where(isOneOf(printedRecords.id, weldIds));
+  await keepAsPrinted(
+    db,
+    await describeRecords(
+      db,
+      printed.map(({ id }) => id),
+    ),
+  );
+}
+
+function keepAsPrinted(
+  db: Db,
+  current: Awaited<ReturnType<typeof describeRecords>>,
+): Promise<void> {
+  return updateRows(
+    db,
+    printedRecords,
+    [...current].map(([id, { record }]) => ({ id, record })),
+  );
+}
+
 /** Ends every transaction. A save that changed no value leaves nothing. */
 export async function recordAmendments(
   db: Db,
@@ -77,9 +107,5 @@ export async function recordAmendments(
   const gone = kept.flatMap(({ id }) => (current.has(id) ? [] : id));
   await db.delete(printedRecords).where(isOneOf(printedRecords.id, gone));
   // Those of a renamed weld's entries too, so that a later deletion names it rightly.
-  await updateRows(
-    db,
-    printedRecords,
-    [...current].map(([id, { record }]) => ({ id, record })),
-  );
+  await keepAsPrinted(db, current);
 }

@@ -12,6 +12,7 @@ import type {
   StoredPath,
   Weld,
 } from './records';
+import type { PastRevision } from './revisions';
 import { joinParts } from './wording';
 
 /** Which welds and entries a report is about, before any filter. */
@@ -84,6 +85,8 @@ export interface ReportSnapshot {
   branding: Branding | null;
   statuses: StatusLabel[];
   drawings: Drawing[];
+  /** The earlier sheets of the project's drawings, oldest first. */
+  pastRevisions: PastRevision[];
   /** In the order of the weld list. */
   welds: ReportWeld[];
   /** Every weld of the project that was cut out or replaces one, in the report or not. */

@@ -62,7 +62,7 @@ export function alignmentToCurrent(from: PastRevision, all: readonly PastRevisio
     .reduce((so, { toNext }) => chained(so, toNext), UNMOVED);
 }
 
-/** A reverted sheet is part of the record only if an entry was made on it. */
+/** Whether it must be kept. A reverted sheet on which no entry was made need not be. */
 export function isOnRecord(
   past: PastRevision,
   entries: readonly Pick<Entry, 'drawingRevision'>[],

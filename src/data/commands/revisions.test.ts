@@ -4,6 +4,7 @@ import { carry, type PointMatch } from '@/domain/alignment';
 import { FreeLimitReached } from '@/domain/free-limits';
 import { arrangementOf } from '@/domain/pin-arrangement';
 import type { Sheet } from '@/domain/records';
+import { FULL_REPORT } from '@/domain/report';
 import { alignmentToCurrent, nextRevision } from '@/domain/revisions';
 
 import {
@@ -14,11 +15,14 @@ import {
 } from '../../../test-support/small-job';
 import { getDrawing } from '../queries/drawings';
 import { getEntry } from '../queries/entries';
+import { getReportSnapshot } from '../queries/report-snapshot';
 import { listPastRevisions, listWeldsOnRevision } from '../queries/revisions';
 import { getWeld } from '../queries/welds';
 import { discardStaged, stageFile } from '../staged-files';
 import { deleteDrawing } from './drawings';
 import { addEntry } from './entries';
+import { issueReport } from './issue-report';
+import { saveDraft } from './reports';
 import { addRevision, deleteRevision, revertTo } from './revisions';
 import { arrangePin, createWeld, deleteWeld, placePin, updateWeld } from './welds';
 
@@ -192,6 +196,29 @@ test('a revision that is refused, or fails halfway, leaves nothing behind', asyn
   );
   await expect(revise('B', shift(0.25))).rejects.toThrow('UPDATE "welds"');
   expect(await state()).toEqual(before);
+});
+
+test('pins that follow a revision leave no amendments, and a later move still does', async () => {
+  const { store, projectId, weldId, addWeld, revise, revert } = await openJob();
+  await addWeld('W-002', { x: 0.875, y: 0.5 });
+  const snapshot = () =>
+    store.read((db) => getReportSnapshot(db, projectId, FULL_REPORT, store.now()));
+  const writePdf = (write: (bytes: Uint8Array) => Promise<void>) =>
+    write(Uint8Array.of(1)).then(() => 1);
+  await issueReport(store, await saveDraft(store, await snapshot(), writePdf));
+
+  await revise('B', shift(0.25));
+  await revert();
+  await revise('C', shift(0.25));
+  expect(await snapshot()).toMatchObject({
+    amendments: [],
+    pastRevisions: [{ revision: 'B' }, { revision: 'A' }],
+  });
+
+  await placePin(store, weldId, { x: 0.75, y: 0.5 });
+  expect((await snapshot()).amendments).toMatchObject([
+    { changes: [{ was: '50.00% across, 50.00% down', now: '75.00% across, 50.00% down' }] },
+  ]);
 });
 
 test('revisions do not count against the free limit on drawings', async () => {

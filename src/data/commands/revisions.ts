@@ -20,6 +20,7 @@ import {
   type PastRevision,
 } from '@/domain/revisions';
 
+import { acceptAsPrinted } from '../amendments';
 import { insertRows, updateRows } from '../bulk';
 import { existing } from '../existing';
 import { getDrawing } from '../queries/drawings';
@@ -78,6 +79,10 @@ async function show(
     .set({ ...sheetOf(sheet), revision: sheet.revision })
     .where(eq(drawings.id, drawing.id));
   await updateRows(db, welds, pins);
+  await acceptAsPrinted(
+    db,
+    pins.map(({ id }) => id),
+  );
   await touchProject(db, drawing.projectId, store.now());
 }
 

@@ -22,6 +22,7 @@ import { listFullEntries } from './entries';
 import { weldOrder } from './filtered-welds';
 import { filterCondition, reportCondition } from './report-scope';
 import { listIssuedNumbers, readSetting } from './reports';
+import { listProjectRevisions } from './revisions';
 
 async function listReportWelds(
   db: Db,
@@ -103,6 +104,7 @@ export async function getReportSnapshot(
     generatedAt,
     choices,
     drawings: shown,
+    pastRevisions: await listProjectRevisions(db, projectId),
     welds: included,
     lineage: await db
       .select({ id, code, drawingId, replacesId })

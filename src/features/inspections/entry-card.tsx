@@ -76,6 +76,7 @@ export function EntryCard({ entry, weld }: { entry: FullEntry; weld: Weld }): Re
         {joinParts(
           entry.inspectorName,
           entry.inspectorCert,
+          entry.drawingRevision && `on drawing Rev ${entry.drawingRevision}`,
           entry.editedAt && `edited ${formatInstant(entry.editedAt)}`,
         )}
       </Text>

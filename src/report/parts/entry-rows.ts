@@ -43,6 +43,11 @@ function findings(composition: Composition, entry: FullEntry, weld: ReportWeld):
   const measured = (dimension: Dimension): Strip[] =>
     pair(dimension.label, measurement(dimension), type.strong);
   const revision = drawing(weld.drawingId)?.revision ?? null;
+  // Silence would say that the entry was made on the current sheet.
+  const wasRevised = composition.snapshot.pastRevisions.some(
+    (past) => past.drawingId === weld.drawingId,
+  );
+  const revisionThen = entry.drawingRevision ?? (wasRevised && 'Not recorded');
   return spaced(
     3,
     paragraph(entry.repair && repairText(entry.repair), type.strong, room),
@@ -59,7 +64,7 @@ function findings(composition: Composition, entry: FullEntry, weld: ReportWeld):
         'Welder at the time',
         weldersText(entry.welders) !== weldersText(weld.welders) && weldersText(entry.welders),
       ),
-      ...pair('Drawing revision', entry.drawingRevision !== revision && entry.drawingRevision),
+      ...pair('Drawing revision', entry.drawingRevision !== revision && revisionThen),
       ...pair('Follow-up', entry.followUpDate && formatDate(entry.followUpDate)),
     ],
     entry.notes

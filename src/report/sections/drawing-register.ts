@@ -1,3 +1,5 @@
+import { revisionFate, revisionName } from '@/domain/revisions';
+
 import { mapTarget, type Section } from '../composition';
 import { pageReference } from '../parts/page-reference';
 import { writeTable } from '../parts/table';
@@ -14,6 +16,10 @@ export const drawingRegister: Section = {
       whenEmpty: 'This report has no drawings.',
       items: snapshot.drawings.map((drawing) => ({
         ...drawing,
+        others: snapshot.pastRevisions
+          .filter(({ drawingId }) => drawingId === drawing.id)
+          .map((past) => `${revisionName(past)}, ${revisionFate(past)}`)
+          .reverse(),
         weldCount: snapshot.welds.filter((weld) => weld.drawingId === drawing.id).length,
       })),
       link: ({ id }) => mapTarget(id),
@@ -21,6 +27,7 @@ export const drawingRegister: Section = {
         { head: 'Number', text: ({ number }) => number, style: type.strong },
         { head: 'Title', text: ({ title }) => title },
         { head: 'Revision', text: ({ revision }) => revision },
+        { head: 'Other revisions', text: ({ others }) => others.join('\n'), style: type.soft },
         { head: 'Welds', text: ({ weldCount }) => String(weldCount), align: 'right' },
         {
           head: 'Map page',
