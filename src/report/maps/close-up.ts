@@ -6,7 +6,7 @@ import { COLOR, RULE } from '../house-style';
 import { widthOf } from '../layout/lines';
 import { rowsHeight, spacer, type Row } from '../layout/rows';
 import type { Canvas } from '../pdf/canvas';
-import type { PdfObject } from '../pdf/pdfkit';
+import type { Numbered } from '../pdf/pdfkit';
 import { sheetBehind } from './detail-view';
 
 const SIZE: Size = { width: 104, height: 58 };
@@ -21,7 +21,7 @@ export interface MapPlace {
   name: string;
   /** A fraction of the sheet. */
   place: Point;
-  sheet: PdfObject | null;
+  sheet: Numbered | null;
   size: Size;
 }
 
