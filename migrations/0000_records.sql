@@ -84,7 +84,8 @@ CREATE TABLE `entries` (
 	`specRef` text,
 	`followUpDate` text,
 	`notes` text,
-	`inspectorId` text NOT NULL,
+	`inspectorId` text,
+	`importedFrom` text,
 	`createdAt` text NOT NULL,
 	`editedAt` text,
 	`dispositionName` text,
@@ -135,6 +136,17 @@ CREATE TABLE `inspectors` (
 	`isSample` integer DEFAULT false NOT NULL,
 	`isArchived` integer DEFAULT false NOT NULL,
 	`createdAt` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `log_mappings` (
+	`headingsKey` text PRIMARY KEY NOT NULL,
+	`mapping` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `logged_welds` (
+	`id` text PRIMARY KEY NOT NULL,
+	`last` text NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `welds`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `loose_files` (
@@ -272,6 +284,8 @@ CREATE TABLE `welds` (
 	`shopOrField` text,
 	`material` text,
 	`thickness` text,
+	`remarks` text,
+	`loggedDrawing` text,
 	`cutOutOn` text,
 	`replacesId` text,
 	`createdAt` text NOT NULL,

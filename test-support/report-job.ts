@@ -91,6 +91,7 @@ export const anEntry = (fields: Partial<FullEntry> = {}): FullEntry => ({
   statusName: 'Accepted',
   inspectorName: 'Dana Ortiz',
   inspectorCert: 'CWI 21071234',
+  importedFrom: null,
   welders: [],
   reportNumber: null,
   discontinuities: [],

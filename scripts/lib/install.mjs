@@ -16,15 +16,19 @@ function satisfiesLock(withTools) {
 
 function install(withTools) {
   if (satisfiesLock(withTools)) return;
-  console.log('Installing packages…');
+  // On standard error, since a tool's own output may be piped.
+  console.error('Installing packages…');
   const command = existsSync(installed('')) ? ['install', '--no-save'] : ['ci'];
   const scope =
     withTools || existsSync(installed('@playwright/test')) ? '--include=dev' : '--omit=dev';
-  npm([...command, scope, '--ignore-scripts', '--prefer-offline', '--no-audit', '--no-fund']);
+  npm([...command, scope, '--ignore-scripts', '--prefer-offline', '--no-audit', '--no-fund'], { stdio: ['inherit', 2, 2] });
 }
 
 /** What building and serving the app takes. Compiles nothing. */
 export const installApp = () => install(false);
+
+/** For a tool that needs no database. Compiles nothing. */
+export const installPackages = () => install(true);
 
 /** The app's packages, the development tools, and the SQLite addon that tests run on. */
 export function installTools() {

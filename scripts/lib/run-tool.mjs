@@ -5,9 +5,9 @@ import { installTools } from './install.mjs';
 import { main, ROOT } from './run.mjs';
 
 /** Installs what is missing, then hands the arguments to a TypeScript file's default export. */
-export const runTool = (path) =>
+export const runTool = (path, install = installTools) =>
   main(async () => {
-    installTools();
+    install();
     process.chdir(ROOT);
     // tsx applies the `@/` paths only to the files that its configuration includes.
     process.env.TSX_TSCONFIG_PATH = join(ROOT, 'bench/tsconfig.json');

@@ -18,6 +18,7 @@ import type { Mark } from '@/domain/markup';
 import type { Id, MethodResult, Repair, Welder } from '@/domain/records';
 import type { ReportFormat } from '@/domain/report';
 import type { StatusMark } from '@/domain/status-marks';
+import type { LastLogged, SavedMapping } from '@/domain/weld-log';
 
 const CASCADE = { onDelete: 'cascade' } as const;
 const BOOLEAN = { mode: 'boolean' } as const;
@@ -126,6 +127,8 @@ export const welds = sqliteTable(
     shopOrField: text(),
     material: text(),
     thickness: text(),
+    remarks: text(),
+    loggedDrawing: text(),
     cutOutOn: text(),
     replacesId: text().references((): AnySQLiteColumn => welds.id, { onDelete: 'set null' }),
     createdAt: text().notNull(),
@@ -210,9 +213,8 @@ export const entries = sqliteTable(
     specRef: text(),
     followUpDate: text(),
     notes: text(),
-    inspectorId: text()
-      .notNull()
-      .references(() => inspectors.id),
+    inspectorId: text().references(() => inspectors.id),
+    importedFrom: text(),
     createdAt: text().notNull(),
     editedAt: text(),
     dispositionName: text(),
@@ -342,6 +344,19 @@ export const amendments = sqliteTable(
     index('amendments_by_weld').on(table.weldId),
   ],
 );
+
+/** Apart from the welds, since only an import reads it. */
+export const loggedWelds = sqliteTable('logged_welds', {
+  id: text()
+    .primaryKey()
+    .references(() => welds.id, CASCADE),
+  last: text(JSON_TEXT).$type<LastLogged>().notNull(),
+});
+
+export const logMappings = sqliteTable('log_mappings', {
+  headingsKey: text().primaryKey(),
+  mapping: text(JSON_TEXT).$type<SavedMapping>().notNull(),
+});
 
 /** Only the lists that the user has edited. */
 export const pickLists = sqliteTable('pick_lists', {

@@ -4,7 +4,7 @@ import type { FileWriter } from '@/platform/files/types';
 import { holdFiles, releaseFiles } from './loose-files';
 import type { Store } from './store';
 
-export type FileFolder = 'drawings' | 'photos' | 'signatures' | 'reports' | 'branding';
+export type FileFolder = 'drawings' | 'photos' | 'signatures' | 'reports' | 'branding' | 'exports';
 
 type Produce = (write: FileWriter['write']) => Promise<void>;
 

@@ -4,6 +4,9 @@ export type CalendarDate = string;
 /** RFC 3339 with the offset where it was recorded: `2027-01-05T23:30:00-08:00`. */
 export type Instant = string;
 
+/** The time of an imported entry whose log gave no date: before every other. */
+export const UNDATED: Instant = '0001-01-01T00:00:00+00:00';
+
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 const MINUTE = 60_000;
 

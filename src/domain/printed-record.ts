@@ -1,7 +1,8 @@
 // What an amendment compares and quotes. A field that reports print belongs here too.
 import type { PrintedRecord, PrintedValue } from './amendment';
-import { formatDate, formatInstant, instantInFull } from './dates';
+import { formatDate, instantInFull } from './dates';
 import { ENTRY_KIND_NAMES, SET_BY_HAND } from './history';
+import { whenPerformed } from './imported-entries';
 import type { FullEntry, HandStatus, Photo, Weld } from './records';
 import { factText, repairText, WELD_FACT_KEYS, WELD_FACT_NAMES } from './weld-facts';
 import { countOf, joinParts, measurement } from './wording';
@@ -61,7 +62,7 @@ function photoValue({ path, caption, takenAt, markup }: Photo, index: number): G
 export function entryValues(entry: FullEntry): Values {
   const measured = entry.dimensions.map((each) => `${each.label} ${measurement(each)}`.trim());
   return valuesOf([
-    ['performedAt', 'Date and time', instantInFull(entry.performedAt)],
+    ['performedAt', 'Date and time', whenPerformed(entry, instantInFull)],
     ['kind', 'Type', ENTRY_KIND_NAMES[entry.kind]],
     ['method', 'Method', entry.method],
     ['reportNumber', 'Method’s report', entry.reportNumber],
@@ -79,8 +80,8 @@ export function entryValues(entry: FullEntry): Values {
   ]);
 }
 
-export const entryName = ({ kind, method, performedAt }: FullEntry): string =>
-  joinParts(ENTRY_KIND_NAMES[kind], method, formatInstant(performedAt));
+export const entryName = (entry: FullEntry): string =>
+  joinParts(ENTRY_KIND_NAMES[entry.kind], entry.method, whenPerformed(entry));
 
 export const handValues = ({ statusName }: HandStatus): Values =>
   valuesOf([['status', 'Status', statusName]]);

@@ -84,6 +84,7 @@ export interface WeldFacts {
   shopOrField: string | null;
   material: string | null;
   thickness: string | null;
+  remarks: string | null;
 }
 
 export interface MethodResult {
@@ -109,6 +110,8 @@ export interface Weld extends WeldFacts, Standing {
   id: Id;
   projectId: Id;
   drawingId: Id | null;
+  /** The drawing number that a weld log gave, by which the weld finds its drawing. */
+  loggedDrawing: string | null;
   /** The weld ID as the user typed it. */
   code: string;
   /** Fractions of the sheet from its top left; null until the weld is placed. */
@@ -176,7 +179,9 @@ export interface Entry {
   specRef: string | null;
   followUpDate: CalendarDate | null;
   notes: string | null;
-  inspectorId: Id;
+  /** Null for an entry from a weld log, whose file `importedFrom` names. */
+  inspectorId: Id | null;
+  importedFrom: string | null;
   createdAt: Instant;
   editedAt: Instant | null;
   // Copied when the entry is saved, so that later changes elsewhere do not rewrite history.

@@ -4,6 +4,9 @@ export const MAX_IMAGE_BYTES = 50 * MEGABYTE;
 export const MAX_IMAGE_PIXELS = 200_000_000;
 export const MAX_PDF_BYTES = 150 * MEGABYTE;
 export const MAX_PDF_PAGES = 2000;
+export const MAX_LOG_BYTES = 25 * MEGABYTE;
+export const MAX_UNPACKED_LOG_BYTES = 250 * MEGABYTE;
+export const MAX_LOG_WELDS = 50_000;
 
 export const MAX_TEXT_LENGTH = 20_000;
 export const MAX_PROJECT_NAME_LENGTH = 120;

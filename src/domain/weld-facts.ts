@@ -19,6 +19,7 @@ export const WELD_FACT_NAMES: Record<keyof WeldFacts, string> = {
   shopOrField: 'Shop or field',
   material: 'Material',
   thickness: 'Thickness',
+  remarks: 'Remarks',
 };
 
 export const WELD_FACT_KEYS = Object.keys(WELD_FACT_NAMES) as (keyof WeldFacts)[];
@@ -38,6 +39,7 @@ export const NO_FACTS: WeldFacts = {
   shopOrField: null,
   material: null,
   thickness: null,
+  remarks: null,
 };
 
 export function pickFacts<Key extends keyof WeldFacts>(
@@ -50,11 +52,11 @@ export function pickFacts<Key extends keyof WeldFacts>(
 /** Who made a weld, from what and when, is never assumed of the next one. */
 export const PERSONAL_FACTS = ['welders', 'heatNumbers', 'weldDate'] as const;
 
-/** What a new weld takes over from the last. Its location is its own. */
+/** What a new weld takes over from the last. Its location and remarks are its own. */
 export function carriedFacts(last: WeldFacts | null, withPersonal = false): WeldFacts {
   if (!last) return NO_FACTS;
   const personal = pickFacts(withPersonal ? last : NO_FACTS, PERSONAL_FACTS);
-  return { ...pickFacts(last, WELD_FACT_KEYS), ...personal, location: null };
+  return { ...pickFacts(last, WELD_FACT_KEYS), ...personal, location: null, remarks: null };
 }
 
 /** `07 (root), 12 (cap)` */

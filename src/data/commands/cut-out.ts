@@ -19,8 +19,16 @@ export async function cutOutWeld(store: Store, id: Id, input: CutOutInput): Prom
   return store.write(async (db) => {
     const weld = existing(await getWeld(db, id), 'weld');
     if (weld.cutOutOn) throw new Refusal(`Weld ${weld.code} is already cut out.`);
-    const { projectId, drawingId, pinX, pinY, location } = weld;
-    const inherited = { ...carriedFacts(weld), drawingId, pinX, pinY, location, replacesId: id };
+    const { projectId, drawingId, pinX, pinY, location, loggedDrawing } = weld;
+    const inherited = {
+      ...carriedFacts(weld),
+      drawingId,
+      pinX,
+      pinY,
+      location,
+      loggedDrawing,
+      replacesId: id,
+    };
     const added = await insertWelds(
       store,
       db,

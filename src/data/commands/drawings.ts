@@ -12,6 +12,7 @@ import { getDrawing } from '../queries/drawings';
 import { getProject } from '../queries/projects';
 import { drawings } from '../schema';
 import type { Store } from '../store';
+import { attachLoggedWelds } from './attach-welds';
 import { touchProject } from './touch-project';
 
 export interface NewDrawing {
@@ -40,6 +41,7 @@ export async function addDrawings(
       return { ...fields, id: store.newId(), projectId, sortOrder };
     });
     await insertRows(db, drawings, rows);
+    await attachLoggedWelds(db, projectId);
     await touchProject(db, projectId, store.now());
     return rows.map(({ id }) => id);
   });
@@ -81,8 +83,10 @@ export function moveDrawing(store: Store, id: Id, step: Step): Promise<void> {
 export async function updateDrawing(store: Store, id: Id, input: DrawingInput): Promise<void> {
   const fields = validate(drawingInput, input);
   await store.write(async (db) => {
-    const { projectId } = existing(await getDrawing(db, id), 'drawing');
+    const former = existing(await getDrawing(db, id), 'drawing');
+    const { projectId } = former;
     await db.update(drawings).set(fields).where(eq(drawings.id, id));
+    await attachLoggedWelds(db, projectId, former);
     await touchProject(db, projectId, store.now());
   });
 }

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import { Refusal } from '@/domain/failures';
 import { usualKind } from '@/domain/history';
 import { entryInput, type EntryInput, type ValidEntry } from '@/domain/inputs/entry-input';
 import { validate } from '@/domain/inputs/fields';
@@ -19,7 +20,10 @@ import { settleWelds } from './settle-welds';
 
 type DispositionWords = Pick<Entry, 'dispositionName' | 'statusId' | 'statusName'>;
 
-async function dispositionWords(db: Db, dispositionId: Id | null): Promise<DispositionWords> {
+export async function dispositionWords(
+  db: Db,
+  dispositionId: Id | null,
+): Promise<DispositionWords> {
   if (!dispositionId) return { dispositionName: null, statusId: null, statusName: null };
   const { name, statusId } = existing(await getDisposition(db, dispositionId), 'disposition');
   const status = statusId ? await getStatusLabel(db, statusId) : null;
@@ -121,7 +125,10 @@ export async function addEntryToEach(
 export async function updateEntry(store: Store, id: Id, input: EntryInput): Promise<void> {
   const entry = validate(entryInput, input);
   await store.write(async (db) => {
-    const { weldId, dispositionId } = existing(await getEntry(db, id), 'entry');
+    const { weldId, dispositionId, importedFrom } = existing(await getEntry(db, id), 'entry');
+    if (importedFrom !== null) {
+      throw new Refusal('An imported entry stays as its log gave it. Add a reinspection instead.');
+    }
     const words =
       entry.dispositionId === dispositionId ? {} : await dispositionWords(db, entry.dispositionId);
     await updateRows(db, entries, [{ ...entry, ...words, id, editedAt: store.now() }]);

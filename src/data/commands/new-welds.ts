@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import { drawingKeyOf, type OnDrawing } from '@/domain/drawing-numbers';
 import { Refusal } from '@/domain/failures';
 import type { Id, Weld, WeldFacts } from '@/domain/records';
 import { DuplicateWeldId, weldIdKey } from '@/domain/weld-ids';
@@ -16,7 +17,7 @@ import { touchProject } from './touch-project';
 
 export const NO_PIN = { pinX: null, pinY: null, balloonX: null, balloonY: null };
 
-type Named = Pick<Weld, 'id' | 'code' | 'drawingId'>;
+type Named = Pick<Weld, 'id' | 'code'> & OnDrawing;
 
 /** Each weld is on a drawing of this project, under an ID that no other weld in its scope has. */
 export async function checkIdentities(
@@ -30,8 +31,8 @@ export async function checkIdentities(
     .from(drawings)
     .where(eq(drawings.projectId, projectId));
   const drawingIds = new Set(own.map(({ id }) => id));
-  const scopedKey = ({ code, drawingId }: Named): string =>
-    `${weldIdScope === 'drawing' ? drawingId : ''} ${weldIdKey(code)}`;
+  const scopedKey = (weld: Named): string =>
+    `${weldIdScope === 'drawing' ? drawingKeyOf(weld) : ''} ${weldIdKey(weld.code)}`;
 
   const checkedIds = new Set(named.map(({ id }) => id));
   const alike = await listWeldsWithKeys(
@@ -39,7 +40,7 @@ export async function checkIdentities(
     projectId,
     named.map(({ code }) => weldIdKey(code)),
   );
-  const taken = new Map(
+  const taken = new Map<string, Named>(
     alike.filter(({ id }) => !checkedIds.has(id)).map((weld) => [scopedKey(weld), weld]),
   );
   for (const weld of named) {
@@ -47,14 +48,15 @@ export async function checkIdentities(
       throw new Refusal('That drawing is not in this project.', 'drawingId');
     }
     const twin = taken.get(scopedKey(weld));
-    if (twin) throw new DuplicateWeldId(twin.code, weldIdScope, twin.drawingId !== weld.drawingId);
+    if (twin)
+      throw new DuplicateWeldId(twin.code, weldIdScope, drawingKeyOf(twin) !== drawingKeyOf(weld));
     taken.set(scopedKey(weld), weld);
   }
 }
 
 export type NewWeld = WeldFacts &
   Pick<Weld, 'code' | 'drawingId'> &
-  Partial<Pick<Weld, keyof typeof NO_PIN | 'id' | 'replacesId'>>;
+  Partial<Pick<Weld, keyof typeof NO_PIN | 'id' | 'replacesId' | 'loggedDrawing' | 'cutOutOn'>>;
 
 /** Adds welds inside the caller's transaction. The free limit is checked for all of them at once. */
 export async function insertWelds(
@@ -71,7 +73,7 @@ export async function insertWelds(
     id: weld.id ?? store.newId(),
     projectId,
     createdAt,
-    cutOutOn: null,
+    cutOutOn: weld.cutOutOn ?? null,
   }));
   await checkIdentities(db, projectId, rows);
   await insertRows(

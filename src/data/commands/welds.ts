@@ -43,8 +43,8 @@ export async function createWeld(
 export async function updateWeld(store: Store, id: Id, input: WeldInput): Promise<void> {
   const fields = validate(weldInput, input);
   await store.write(async (db) => {
-    const { projectId, drawingId } = existing(await getWeld(db, id), 'weld');
-    await checkIdentities(db, projectId, [{ ...fields, id }]);
+    const { projectId, drawingId, loggedDrawing } = existing(await getWeld(db, id), 'weld');
+    await checkIdentities(db, projectId, [{ ...fields, id, loggedDrawing }]);
     const place = fields.drawingId === drawingId ? {} : NO_PIN;
     // The key goes with the drawing, or the unique index would see the old ID on the new sheet.
     await updateRows(db, welds, [{ id, ...fields, ...place, codeKey: weldIdKey(fields.code) }]);

@@ -39,7 +39,12 @@ export async function weldOrder(
     .where(eq(drawings.id, welds.drawingId));
   return [
     ...(sought ? [sql`NOT instr(${welds.codeKey}, ${sought})`] : []),
-    ...(restarts ? [sql`(${sheetOrder}) NULLS LAST`] : []),
+    ...(restarts
+      ? [
+          sql`(${sheetOrder}) NULLS LAST`,
+          sql`iif(${welds.drawingId} IS NULL, upper(${welds.loggedDrawing}), '')`,
+        ]
+      : []),
     sql`${welds.sortKey}`,
   ];
 }

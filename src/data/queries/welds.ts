@@ -46,9 +46,14 @@ export async function listWeldsWithKeys(
   db: Db,
   projectId: Id,
   codeKeys: readonly string[],
-): Promise<Pick<Weld, 'id' | 'code' | 'drawingId'>[]> {
+): Promise<Pick<Weld, 'id' | 'code' | 'drawingId' | 'loggedDrawing'>[]> {
   return db
-    .select({ id: welds.id, code: welds.code, drawingId: welds.drawingId })
+    .select({
+      id: welds.id,
+      code: welds.code,
+      drawingId: welds.drawingId,
+      loggedDrawing: welds.loggedDrawing,
+    })
     .from(welds)
     .where(and(eq(welds.projectId, projectId), isOneOf(welds.codeKey, codeKeys)));
 }

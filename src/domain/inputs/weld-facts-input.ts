@@ -26,6 +26,7 @@ export const weldFactsInput = z.object({
   shopOrField: optionalText,
   material: optionalText,
   thickness: optionalText,
+  remarks: optionalText,
 });
 
 export type WeldFactsInput = z.input<typeof weldFactsInput>;

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDate, formatInstant } from '@/domain/dates';
 import { ENTRY_KIND_NAMES } from '@/domain/history';
+import { whenPerformed } from '@/domain/imported-entries';
 import type { FullEntry, Weld } from '@/domain/records';
 import { repairText, weldersText } from '@/domain/weld-facts';
 import { joinParts, measurement } from '@/domain/wording';
@@ -27,14 +28,16 @@ export function EntryCard({ entry, weld }: { entry: FullEntry; weld: Weld }): Re
   const store = useStore();
   const kind = ENTRY_KIND_NAMES[entry.kind];
   const welders = weldersText(entry.welders);
-  const when = formatInstant(entry.performedAt);
+  const when = whenPerformed(entry);
 
   const openMenu = useAction(async () => {
     const choice = await ask({
       title: joinParts(kind, when),
       answers: [
         { value: 'follow', label: 'Reinspect by this method', icon: RotateCw },
-        { value: 'edit', label: 'Edit entry', icon: Pencil },
+        ...(entry.importedFrom === null
+          ? [{ value: 'edit', label: 'Edit entry', icon: Pencil }]
+          : []),
         { value: 'delete', label: 'Delete entry', icon: Trash, kind: 'danger' },
       ],
     });
@@ -77,6 +80,7 @@ export function EntryCard({ entry, weld }: { entry: FullEntry; weld: Weld }): Re
           entry.inspectorName,
           entry.inspectorCert,
           entry.drawingRevision && `on drawing Rev ${entry.drawingRevision}`,
+          entry.importedFrom,
           entry.editedAt && `edited ${formatInstant(entry.editedAt)}`,
         )}
       </Text>

@@ -6,7 +6,7 @@ import type { Id, WeldFacts } from '@/domain/records';
 import { WELD_FACT_NAMES } from '@/domain/weld-facts';
 import { Fold } from '@/ui/fold';
 
-import { FormDate } from '../forms/form-fields';
+import { FormDate, FormText } from '../forms/form-fields';
 import { SuggestedText } from '../forms/suggested-text';
 import { useSuggestions } from './use-suggestions';
 import { WelderRows } from './welder-rows';
@@ -24,6 +24,7 @@ const TRACEABILITY: Fact[] = [
   'shopOrField',
   'material',
   'thickness',
+  'remarks',
 ];
 const LISTS: Fact[] = ['process', 'heatNumbers'];
 const CODES: Fact[] = ['process', 'wps', 'heatNumbers', 'spool', 'material'];
@@ -47,6 +48,7 @@ export function FactFields({ projectId, mixed = [] }: Props): ReactElement {
     if (fact === 'welders')
       return <WelderRows key={fact} suggestions={suggest(fact)} hint={hint} />;
     if (fact === 'weldDate') return <FormDate key={fact} {...field} />;
+    if (fact === 'remarks') return <FormText key={fact} {...field} multiline />;
     return (
       <SuggestedText
         key={fact}

@@ -88,7 +88,12 @@ export function WeldRecord({ weld, onDeleted, isBesideMap }: Props): ReactElemen
       <TitleBlock
         facts={[
           ...WELD_FACT_KEYS.map((key) => [WELD_FACT_NAMES[key], factText(weld, key)] as const),
-          ['Drawing', drawing && joinParts(drawing.title, drawingReference(drawing))],
+          [
+            'Drawing',
+            drawing
+              ? joinParts(drawing.title, drawingReference(drawing))
+              : weld.loggedDrawing && `${weld.loggedDrawing} (not imported yet)`,
+          ],
         ]}
       />
       {drawing && !isBesideMap && (

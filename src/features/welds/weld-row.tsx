@@ -37,7 +37,7 @@ export const WeldRow = memo(function WeldRow({
       aria-label={weldName(weld.code, standing)}
       title={weld.code}
       detail={joinParts(
-        drawing?.number ?? drawing?.title,
+        drawing?.number ?? drawing?.title ?? weld.loggedDrawing,
         weld.pinX === null && 'No pin yet',
         weld.size,
         weldersText(weld.welders),

@@ -1,5 +1,6 @@
 import { formatDate, formatInstant, instantInFull } from '@/domain/dates';
 import { ENTRY_KIND_NAMES, SET_BY_HAND } from '@/domain/history';
+import { whenPerformed } from '@/domain/imported-entries';
 import type { Dimension, FullEntry, HandStatus } from '@/domain/records';
 import type { ReportWeld } from '@/domain/report';
 import { repairText, weldersText } from '@/domain/weld-facts';
@@ -81,8 +82,12 @@ export function entryRow(composition: Composition, entry: FullEntry, weld: Repor
     width,
     [
       ...paragraph(joinParts(ENTRY_KIND_NAMES[entry.kind], entry.method), type.strong, who),
-      ...paragraph(instantInFull(entry.performedAt), type.body, who),
-      ...paragraph(joinParts(entry.inspectorName, entry.inspectorCert), type.small, who),
+      ...paragraph(whenPerformed(entry, instantInFull), type.body, who),
+      ...paragraph(
+        joinParts(entry.inspectorName, entry.inspectorCert, entry.importedFrom),
+        type.small,
+        who,
+      ),
       ...paragraph(editedAt && `Edited ${formatInstant(editedAt)}`, type.small, who),
     ],
     findings(composition, entry, weld),

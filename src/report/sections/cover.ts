@@ -43,7 +43,9 @@ async function letterhead({ snapshot, type, width, picture }: Composition): Prom
 
 function period({ welds, choices }: ReportSnapshot): string | null {
   if (choices.preset.kind === 'daily') return periodText(choices.preset.from, choices.preset.to);
-  const days = welds.flatMap((weld) => weld.entries.map((e) => dayOf(e.performedAt))).sort();
+  // What a weld log reports was not inspected under this report.
+  const own = welds.flatMap((weld) => weld.entries.filter((e) => e.importedFrom === null));
+  const days = own.map((entry) => dayOf(entry.performedAt)).sort();
   const [first, last] = [days[0], days.at(-1)];
   return first && last ? periodText(first, last) : null;
 }

@@ -1,5 +1,6 @@
 import { epochOf, instantInFull } from '@/domain/dates';
 import { ENTRY_KIND_NAMES, SET_BY_HAND } from '@/domain/history';
+import { whenPerformed } from '@/domain/imported-entries';
 import { printedLines } from '@/domain/report-lines';
 import { joinParts } from '@/domain/wording';
 
@@ -21,7 +22,8 @@ export const inspectionHistory: Section = {
       .flatMap((weld) =>
         printedLines(weld, snapshot.choices).map(({ performedAt, entry, hand }) => {
           const { statusId, statusName } = entry ?? hand;
-          const [epoch, when] = [epochOf(performedAt), instantInFull(performedAt)];
+          const epoch = epochOf(performedAt);
+          const when = entry ? whenPerformed(entry, instantInFull) : instantInFull(performedAt);
           return { weld, entry, epoch, when, statusId, statusName };
         }),
       )

@@ -28,7 +28,7 @@ interface Signer {
 function otherInspectors({ welds, inspector, choices }: ReportSnapshot): Signer[] {
   const others = welds
     .flatMap((w) => printedEntries(w.entries, choices))
-    .filter((e) => e.inspectorId !== inspector.id);
+    .filter((e) => e.inspectorId !== null && e.inspectorId !== inspector.id);
   return [...new Map(others.map((entry) => [entry.inspectorId, entry])).values()].map((entry) => {
     return { role: 'Inspector', name: entry.inspectorName, detail: entry.inspectorCert };
   });
