@@ -1,6 +1,6 @@
 // What an amendment compares and quotes. A field that reports print belongs here too.
 import type { PrintedRecord, PrintedValue } from './amendment';
-import { formatDate, instantInFull } from './dates';
+import { formatDate, formatInstant, instantInFull } from './dates';
 import { ENTRY_KIND_NAMES, SET_BY_HAND } from './history';
 import { whenPerformed } from './imported-entries';
 import type { FullEntry, HandStatus, Photo, Weld } from './records';

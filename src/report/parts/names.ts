@@ -6,7 +6,7 @@ export interface Names {
   /** The shortest name that no other drawing of the project has. */
   drawing(id: Id | null): string | undefined;
   /** With its drawing, where IDs restart on each. */
-  weld(weld: Pick<Weld, 'code' | 'drawingId'>): string;
+  weld(weld: Pick<Weld, 'code' | 'drawingId'> & Partial<Pick<Weld, 'loggedDrawing'>>): string;
 }
 
 export const NO_DRAWING = 'Not on a drawing';
@@ -33,7 +33,9 @@ export function namesIn({ project, drawings, omitted }: ReportSnapshot): Names {
   const names = distinctNames(all.sort((a, b) => a.sortOrder - b.sortOrder));
   return {
     drawing: (id) => names.get(id),
-    weld: ({ code, drawingId }) =>
-      project.weldIdScope === 'drawing' ? joinParts(code, names.get(drawingId)) : code,
+    weld: ({ code, drawingId, loggedDrawing }) =>
+      project.weldIdScope === 'drawing'
+        ? joinParts(code, names.get(drawingId) ?? loggedDrawing)
+        : code,
   };
 }

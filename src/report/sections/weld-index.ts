@@ -1,4 +1,5 @@
-import { dayOf, formatDate } from '@/domain/dates';
+import { formatDate } from '@/domain/dates';
+import { dayPerformed } from '@/domain/imported-entries';
 import type { ReportWeld } from '@/domain/report';
 import { hasRecord } from '@/domain/report-lines';
 import { latestEntry } from '@/domain/status';
@@ -16,7 +17,7 @@ function columnsOf(composition: Composition): Column<ReportWeld>[] {
   const { choices, welds } = snapshot;
   return [
     { head: 'Weld', text: ({ code }) => code, style: type.strong },
-    { head: 'Drawing', text: ({ drawingId }) => names.drawing(drawingId) },
+    { head: 'Drawing', text: (weld) => names.drawing(weld.drawingId) ?? weld.loggedDrawing },
     { head: 'Joint', text: ({ jointType }) => jointType },
     { head: 'Welder', text: ({ welders }) => weldersText(welders) },
     // Otherwise every record has it.
@@ -25,7 +26,8 @@ function columnsOf(composition: Composition): Column<ReportWeld>[] {
       head: 'Last entry',
       text({ entries }) {
         const latest = latestEntry(entries);
-        return latest && formatDate(dayOf(latest.performedAt));
+        const day = latest && dayPerformed(latest);
+        return day && formatDate(day);
       },
     },
     {

@@ -1,0 +1,92 @@
+import type { ColumnRole } from '@/domain/weld-log';
+
+import {
+  METHODS,
+  MOST_WORDS,
+  PASSES,
+  plainWords,
+  RESULT_SPELLINGS,
+  SPELLINGS,
+  type Spelled,
+} from './spellings';
+
+/** What a heading says by itself. `bare` is a method's name with nothing after it. */
+export interface Meaning extends Omit<ColumnRole, 'field'> {
+  field: Spelled | 'bare';
+  rank: number;
+}
+
+const RESULT_FIELDS = ['method', 'resultDate', 'reportNumber', 'result'] as const;
+const REPAIR = PASSES[0]![1];
+
+function passesIn(words: string): string | undefined {
+  const named = PASSES.filter(([, spellings]) => spellings.test(words));
+  return named.map(([pass]) => pass).join(', ') || undefined;
+}
+
+function resultMeaning(words: string): Meaning | null {
+  const [method, spelling] = METHODS.find(([, pattern]) => pattern.test(words)) ?? [];
+  const rest = [spelling, /\b(nde|ndt)\b/, REPAIR]
+    .reduce<string>((left, pattern) => (pattern ? left.replace(pattern, '') : left), words)
+    .replace(/ +/g, ' ')
+    .trim();
+  const round = [REPAIR.test(words) && 'repair', /\d/.exec(rest)?.[0]].filter(Boolean).join(' ');
+  const field = RESULT_FIELDS.find((name) => RESULT_SPELLINGS[name].test(rest));
+  const role = { method, pass: round || undefined, rank: 2 };
+  if (!field) return method && RESULT_SPELLINGS.bare.test(rest) ? { ...role, field: 'bare' } : null;
+  // `RT type` is the source or the technique; `NDE type` names the method.
+  if (field === 'method' && method && method !== 'NDE') return null;
+  const needsContext = field === 'resultDate' || field === 'method';
+  const hasContext = method || RESULT_SPELLINGS.aboutChecks.test(rest) || rest === 'method';
+  return needsContext && !hasContext ? null : { ...role, field };
+}
+
+function meaningOfWords(words: string): Meaning | null {
+  if (words === '' || words.split(' ').length > MOST_WORDS) return null;
+  const [field, rank = 0] = SPELLINGS.find(([, , pattern]) => pattern.test(words)) ?? [];
+  if (!field) return resultMeaning(words);
+  const isWelder = field === 'welders' || field === 'welderName';
+  return { field, rank, pass: isWelder ? passesIn(words) : undefined };
+}
+
+const LONGEST_HEADING = 120;
+
+/** The whole heading or, for one in two languages or with a note in brackets, a part of it. */
+export function meaningOf(heading: string): Meaning | null {
+  if (heading.length > LONGEST_HEADING || !/\p{L}|#/u.test(heading)) return null;
+  const whole = meaningOfWords(plainWords(heading));
+  if (whole) return whole;
+  const unbracketed = heading.replace(/[([].*?[)\]]/gs, ' ');
+  const parts = [unbracketed, ...unbracketed.split(/\s\/\s|\/(?=.{5})|\||\n(?=.*\s)/)];
+  const inOtherScript = heading.replace(/[^\p{Script=Latin}\d\s#./-]/gu, ' ');
+  const [first, ...others] = [...new Set([inOtherScript, ...parts])]
+    .filter((part) => part !== heading)
+    .flatMap((part) => meaningOfWords(plainWords(part)) ?? []);
+  if (!first || others.some(({ field }) => field !== first.field)) return null;
+  // `Weld / Length` is not a weld ID, though its first half alone would be.
+  const isLoose = first.field === 'code' && first.rank < 3 && others.length === 0;
+  return isLoose ? null : first;
+}
+
+/** Words that mean nothing without the heading above them. */
+const DEPENDENT = /^(date|no|id|type|name|status|result|report( no)?|size|[ab]|\d+)$/;
+
+/** `upper` is a heading that spans several columns, such as RT over Date, Report and Result. */
+export function meaningUnder(upper: string, lower: string): Meaning | null {
+  if (upper === '' || lower === '') return meaningOf(upper || lower);
+  const [joint, own] = [meaningOf(`${upper} ${lower}`), meaningOf(lower)];
+  if (joint) return joint;
+  if (!own) return null;
+  if (RESULT_FIELDS.some((field) => field === own.field) || own.field === 'date') {
+    const [method] = METHODS.find(([, pattern]) => pattern.test(plainWords(upper))) ?? [];
+    const field = own.field === 'date' ? 'resultDate' : own.field;
+    if (method) return { ...own, field, method: own.method ?? method };
+    // Such as a pressure test's, whose result must not pass for another's.
+    if (own.field !== 'date' && !own.method && upper.length <= 30) return { ...own, method: upper };
+  }
+  if (own.field === 'date' && /^weld(ing)?\b/.test(plainWords(upper))) {
+    return { field: 'weldDate', rank: 2 };
+  }
+  const isFiller = own.field === 'heatNumbers' && /filler|consumable|electrode/i.test(upper);
+  return isFiller || (own.rank < 2 && DEPENDENT.test(plainWords(lower))) ? null : own;
+}

@@ -1,0 +1,58 @@
+import type { CalendarDate } from '@/domain/dates';
+import { Refusal } from '@/domain/failures';
+import { planImport, type ImportTarget } from '@/domain/import-plan';
+import type { ColumnRole, LoggedFacts, LoggedResult, RowRemark } from '@/domain/weld-log';
+
+import { hasIdColumn, NO_ID_COLUMN, rankLayouts } from './layout';
+import { dateQuestionText, idQuestionText, wordQuestionText } from './questions';
+import { byRow, readLog } from './read-log';
+import type { Table } from './table';
+
+const EMPTY_PROJECT: ImportTarget = { weldIdScope: 'project', drawings: [], welds: [] };
+
+interface DescribedWeld extends Omit<LoggedFacts, 'welders'> {
+  weldId: string;
+  drawing: string | null;
+  welders: string[];
+  passes: string[];
+  results: Omit<LoggedResult, 'wordKey'>[];
+}
+
+export interface LogDescription {
+  sheet: string | null;
+  headerRow: number | undefined;
+  columns: ({ heading: string } & Partial<ColumnRole>)[];
+  welds: DescribedWeld[];
+  questions: string[];
+  skipped: RowRemark[];
+  warnings: RowRemark[];
+}
+
+/** What the import would propose for an empty project, before the user changes anything. */
+export function describeLog(tables: readonly Table[], today: CalendarDate): LogDescription {
+  const [layout] = rankLayouts(tables);
+  if (!layout || !hasIdColumn(layout)) throw new Refusal(NO_ID_COLUMN);
+  const { table, header, columns } = layout;
+  const { welds, dateQuestion, words, skipped, warnings } = readLog(layout, { today });
+  const plan = planImport(welds, EMPTY_PROJECT, { meanings: {} });
+  return {
+    sheet: table.name || null,
+    headerRow: table.rows[header.index]?.number,
+    columns: header.headings.flatMap((heading, at) => (heading ? { heading, ...columns[at] } : [])),
+    welds: plan.added.map(({ logged: { code, drawing, facts, results } }) => ({
+      weldId: code,
+      drawing,
+      ...facts,
+      welders: facts.welders.map(({ id }) => id),
+      passes: facts.welders.map(({ pass }) => pass),
+      results: results.map(({ wordKey: _, ...result }) => result),
+    })),
+    questions: [
+      ...(dateQuestion ? [dateQuestionText(dateQuestion)] : []),
+      ...(plan.idClash ? [idQuestionText(plan.idClash)] : []),
+      ...(words.length > 0 ? [wordQuestionText(words)] : []),
+    ],
+    skipped: [...skipped, ...plan.skipped].sort(byRow),
+    warnings,
+  };
+}

@@ -1,0 +1,28 @@
+import { Refusal } from '@/domain/failures';
+import { MAX_LOG_BYTES, MAX_LOG_WELDS, MAX_UNPACKED_LOG_BYTES } from '@/domain/size-limits';
+import { countOf } from '@/domain/wording';
+
+/** Leaves room for titles, totals and rows that are numbered ahead. */
+export const MAX_ROWS = 2 * MAX_LOG_WELDS;
+
+const SPLIT_IT = 'Save the part that you need as a smaller file, and import that.';
+const megabytes = (bytes: number): string => `${bytes / 2 ** 20} MB`;
+
+export const tooLarge = (): Refusal =>
+  new Refusal(`This file is over ${megabytes(MAX_LOG_BYTES)}. ${SPLIT_IT}`);
+
+export const tooLargeUnpacked = (): Refusal =>
+  new Refusal(`This workbook unpacks to over ${megabytes(MAX_UNPACKED_LOG_BYTES)}. ${SPLIT_IT}`);
+
+export const tooManyWelds = (): Refusal =>
+  new Refusal(`This file has rows for more than ${countOf(MAX_LOG_WELDS, 'weld')}. ${SPLIT_IT}`);
+
+export const notASpreadsheet = (): Refusal =>
+  new Refusal(
+    'This file is not a spreadsheet, or it is damaged. Choose an .xlsx, .xls, CSV or tab-separated file.',
+  );
+
+export const locked = (): Refusal =>
+  new Refusal('This workbook needs a password. Save a copy without one, and import that.');
+
+export const empty = (): Refusal => new Refusal('This file is empty.');

@@ -1,0 +1,48 @@
+import type { Welder } from '@/domain/records';
+import { weldIdKey } from '@/domain/weld-ids';
+
+const DASHES = /^[-–—_.\/\\?\s]*$/;
+const NOT_GIVEN = /^(#?n[./ ]?a\.?|tb[acd]|nil|none|null|nan|#(ref|value|name|div\/0|num)[!?])$/i;
+const DITTO = /^(["“”〃]|''|-do-|ditto|same as above)$/i;
+const WITH_PASS = /^(.+?)\s*\((root|hot|fill|cap|tack|repair)\)$/i;
+
+export const isDash = (text: string): boolean => DASHES.test(text);
+
+/** Not for a result, where NA can also mean "not accepted". */
+export const saysNothing = (text: string): boolean => isDash(text) || NOT_GIVEN.test(text);
+
+export const isDitto = (text: string): boolean => DITTO.test(text);
+
+const listed = (text: string, separator: RegExp): string[] =>
+  text
+    .replace(/\bn\/a\b/gi, '')
+    .split(separator)
+    .map((part) => part.trim())
+    .filter((part) => !saysNothing(part));
+
+/** A slash with no space around it can be part of one heat number. */
+export const heatsIn = (text: string): string[] => listed(text, /[,;\n]|\s[/&+]\s/);
+
+/** `07/11`, `07 & 11`, `07 (root), 11 (cap)`; but `Ortiz, Dana` is one welder. */
+export function weldersIn(text: string, pass = ''): Welder[] {
+  const isName = /^\p{L}{3,}, ?\p{Lu}(\p{Ll}+|\.)$/u.test(text);
+  return (isName ? [text] : listed(text, /[,;\n/&+]|\sand\s/i)).map((welder) => {
+    const [, id = welder, own] = WITH_PASS.exec(welder) ?? [];
+    return { id, pass: own?.toLowerCase() ?? pass };
+  });
+}
+
+/** Each welder once, with all the passes that they welded. */
+export function distinctWelders(welders: readonly Welder[]): Welder[] {
+  if (welders.length < 2) return [...welders];
+  const byKey = new Map<string, Welder>();
+  for (const { id, pass } of welders) {
+    const earlier = byKey.get(weldIdKey(id));
+    const passes = new Set([earlier?.pass ?? '', pass].flatMap((p) => p.split(', ')));
+    byKey.set(weldIdKey(id), {
+      id: earlier?.id ?? id,
+      pass: [...passes].filter(Boolean).join(', '),
+    });
+  }
+  return [...byKey.values()];
+}

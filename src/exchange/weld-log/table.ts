@@ -1,0 +1,37 @@
+import type { CalendarDate } from '@/domain/dates';
+
+/** The text that a spreadsheet shows. One that holds a real date gives that too. */
+export type Cell = string | { text: string; day: CalendarDate | null };
+
+export interface TableRow {
+  /** As the spreadsheet numbers it, from 1. */
+  number: number;
+  cells: (Cell | undefined)[];
+  /** The columns whose cell is merged with the one above, and repeats it. */
+  continued?: number[];
+  /** For a column whose cell is merged with others to its left, the first of them. */
+  spans?: Map<number, number>;
+}
+
+/** A sheet, or a text file. */
+export interface Table {
+  name: string;
+  /** Only those that hold something. */
+  rows: TableRow[];
+  isHidden: boolean;
+  /** In a text file, a stray separator shifts the rest of its row. */
+  isText: boolean;
+  /** Where the workbook counts its dates from 1904. */
+  is1904?: boolean;
+}
+
+export const textOf = (cell: Cell | undefined): string =>
+  typeof cell === 'object' ? cell.text : (cell ?? '');
+
+/** `A`, `B`, … `AA` */
+export const columnLetter = (index: number): string =>
+  (index >= 26 ? columnLetter(Math.floor(index / 26) - 1) : '') +
+  String.fromCharCode(65 + (index % 26));
+
+/** Lets the screen draw and show how far the work is. It throws once the work is cancelled. */
+export type Pause = (fraction: number) => Promise<void>;
