@@ -1,4 +1,14 @@
-import { answer, button, field, fill, heading, press, tab, text } from './support/controls';
+import {
+  answer,
+  browserBack,
+  button,
+  field,
+  fill,
+  heading,
+  press,
+  tab,
+  text,
+} from './support/controls';
 import { createProject } from './support/projects';
 import { expect, test } from './support/test';
 
@@ -35,10 +45,7 @@ test('leaving a changed form asks first', async ({ page }) => {
 test('the browser’s own Back asks first too', async ({ page }) => {
   await press(page, 'Create project');
   await fill(page, { 'Project name': 'Half typed' });
-  // Not page.goBack(), which waits for a navigation that must not happen.
-  const browser = await page.context().newCDPSession(page);
-  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
-  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1]!.id });
+  await browserBack(page);
   await answer(page, 'Keep editing');
   await expect(field(page, 'Project name')).toHaveValue('Half typed');
 });

@@ -44,11 +44,18 @@ async function picturesOn(page, height) {
   return pictures;
 }
 
-async function darkest({ page: number, x, y, width, height }) {
+async function render(number) {
   const page = await pdf.getPage(number);
   const viewport = page.getViewport({ scale: 2 });
   const { canvas, context } = pdf.canvasFactory.create(viewport.width, viewport.height);
   await page.render({ canvas, viewport }).promise;
+  return context;
+}
+
+const rendered = {};
+
+async function darkest({ page, x, y, width, height }) {
+  const context = await (rendered[page] ??= render(page));
   const area = [x, y, width, height].map((value) => Math.round(value * 2));
   const pixels = context.getImageData(...area).data;
   let found = [255, 255, 255];

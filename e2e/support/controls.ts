@@ -25,3 +25,10 @@ export const answer = (page: Page, name: Name) =>
 export async function fill(page: Page, values: Record<string, string>) {
   for (const [name, value] of Object.entries(values)) await field(page, name).fill(value);
 }
+
+/** Not `page.goBack()`, which waits for a navigation that the app may hold back. */
+export async function browserBack(page: Page) {
+  const browser = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1]!.id });
+}

@@ -1,15 +1,18 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { type SharedValue } from 'react-native-reanimated';
 
-import { sheetBox, type MapView, type Stage } from '@/domain/map-view';
+import type { MapView, Stage } from '@/domain/map-view';
 import type { Drawing } from '@/domain/records';
 import { color } from '@/ui/tokens';
 
 import { StoredImage } from '../store/stored-image';
+import { DetailLayer } from './detail-layer';
+import { usePlacement } from './use-placement';
 
 /** Phones round a view's size to whole pixels, and zoom magnifies the error; so it starts large. */
 const LAID_OUT_SIDE = 1024;
+const WHOLE_SHEET = { x: 0, y: 0, width: 1, height: 1 };
 
 interface Props {
   drawing: Drawing;
@@ -22,28 +25,24 @@ export const SheetLayer = memo(function SheetLayer({ drawing, stage, live }: Pro
   const ratio = LAID_OUT_SIDE / Math.max(drawing.widthPx, drawing.heightPx);
   const width = Math.ceil(drawing.widthPx * ratio);
   const height = Math.ceil(drawing.heightPx * ratio);
-  const position = useAnimatedStyle(() => {
-    const box = sheetBox(stage, live.get());
-    return {
-      transform: [
-        { translateX: box.x + (box.width - width) / 2 },
-        { translateY: box.y + (box.height - height) / 2 },
-        { scaleX: box.width / width },
-        { scaleY: box.height / height },
-      ],
-    };
-  });
+  const position = usePlacement(stage, live, WHOLE_SHEET, { width, height });
+  const { pdfPath, widthPx } = drawing;
   return (
-    <Animated.View testID="sheet" style={[styles.sheet, { width, height }, position]}>
-      <StoredImage
-        path={drawing.imagePath}
-        alt={`Drawing: ${drawing.title}`}
-        contentFit="fill"
-        // Else phones decode it at the view's size, and zoom shows a blur.
-        allowDownscaling={false}
-        style={styles.image}
-      />
-    </Animated.View>
+    <>
+      <Animated.View testID="sheet" style={[styles.sheet, { width, height }, position]}>
+        <StoredImage
+          path={drawing.imagePath}
+          alt={`Drawing: ${drawing.title}`}
+          contentFit="fill"
+          // Else phones decode it at the view's size, and zoom shows a blur.
+          allowDownscaling={false}
+          style={styles.image}
+        />
+      </Animated.View>
+      {pdfPath && (
+        <DetailLayer key={pdfPath} {...{ pdfPath, stage, live }} pictureWidth={widthPx} />
+      )}
+    </>
   );
 });
 

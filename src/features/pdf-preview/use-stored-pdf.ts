@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { describeFailure } from '@/domain/failures';
 import type { StoredPath } from '@/domain/records';
+import type { FileStore } from '@/platform/files/types';
 import { openPdf } from '@/platform/pdf-pages';
 import type { OpenPdf, Size } from '@/platform/pdf-pages/types';
 
@@ -9,6 +10,18 @@ import { useStore } from '../store/store-context';
 import { storedSource } from '../store/stored-source';
 
 type Opened = { pdf: OpenPdf; pages: Size[] } | { failure: string };
+
+/** Open until `signal` is aborted. */
+export async function openStoredPdf(
+  files: FileStore,
+  path: StoredPath,
+  signal: AbortSignal,
+): Promise<OpenPdf> {
+  const pdf = await openPdf(await storedSource(files, path), { signal });
+  if (signal.aborted) pdf.close();
+  else signal.addEventListener('abort', pdf.close);
+  return pdf;
+}
 
 /** Keeps a stored PDF open while the caller is mounted. Undefined while it opens. */
 export function useStoredPdf(path: StoredPath): Opened | undefined {
@@ -18,9 +31,7 @@ export function useStoredPdf(path: StoredPath): Opened | undefined {
     const controller = new AbortController();
     const { signal } = controller;
     async function open(): Promise<Opened> {
-      const pdf = await openPdf(await storedSource(files, path), { signal });
-      if (signal.aborted) pdf.close();
-      else signal.addEventListener('abort', pdf.close);
+      const pdf = await openStoredPdf(files, path, signal);
       return { pdf, pages: await pdf.measure() };
     }
     void open()

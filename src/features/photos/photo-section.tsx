@@ -55,6 +55,11 @@ export function PhotoSection({ intake }: { intake: PhotoIntake }): ReactElement 
           />
         </Row>
       ))}
+      {photos.length > 0 && (
+        <Text variant="small" tone="inkSoft">
+          Tap a photo to enlarge it or mark it up.
+        </Text>
+      )}
       {Array.from({ length: intake.waiting }, (_, place) => (
         <Row key={place} gap="m" role="progressbar" aria-label="Adding photo">
           <View style={[thumbnailFrame, styles.thumbnail, styles.placeholder]}>
@@ -87,7 +92,14 @@ export function PhotoSection({ intake }: { intake: PhotoIntake }): ReactElement 
           style={styles.source}
         />
       </Row>
-      <PhotoViewer photos={photos} index={shown} onShow={setShown} />
+      <PhotoViewer
+        photos={photos}
+        index={shown}
+        onShow={setShown}
+        onMarkUp={(index, marks) =>
+          form.setValue(`photos.${index}.markup`, marks, { shouldDirty: true })
+        }
+      />
     </Section>
   );
 }

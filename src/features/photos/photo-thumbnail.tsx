@@ -6,6 +6,7 @@ import { Tappable } from '@/ui/tappable';
 import { color } from '@/ui/tokens';
 
 import { StoredImage } from '../store/stored-image';
+import { MarkupLayer } from './markup-layer';
 
 /** A saved photo, or one that is still in a form. */
 export type ShownPhoto = Omit<Photo, 'id'>;
@@ -31,6 +32,7 @@ export function PhotoThumbnail({ photo, number, onPress, style }: Props): ReactE
         contentFit="cover"
         style={StyleSheet.absoluteFill}
       />
+      <MarkupLayer marks={photo.markup} widthPx={photo.widthPx} heightPx={photo.heightPx} />
     </Tappable>
   );
 }

@@ -1,24 +1,27 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
-import Scan from 'lucide-react-native/icons/scan';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { formatInstant } from '@/domain/dates';
 import { stageFor } from '@/domain/map-view';
+import type { Mark } from '@/domain/markup';
 import type { Size } from '@/domain/plane';
+import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
-import { layout, Row } from '@/ui/layout';
+import { layout, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { ANY_ORIENTATION } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
 
 import { useCamera } from '../map/use-camera';
+import { MarkupTools, TOOLS } from './markup-tools';
 import type { ShownPhoto } from './photo-thumbnail';
+import { useMarking } from './use-marking';
+import { ViewerControls } from './viewer-controls';
 import { ZoomablePhoto } from './zoomable-photo';
 
 interface Props {
@@ -26,9 +29,11 @@ interface Props {
   /** Null while the viewer is closed. */
   index: number | null;
   onShow: (index: number | null) => void;
+  /** Only in a form, since markup is part of the entry and changes as that does. */
+  onMarkUp?: (index: number, marks: Mark[]) => void;
 }
 
-export function PhotoViewer({ photos, index, onShow }: Props): ReactElement | null {
+export function PhotoViewer({ photos, index, onShow, onMarkUp }: Props): ReactElement | null {
   const photo = index === null ? undefined : photos[index];
   if (index === null || !photo) return null;
   return (
@@ -41,19 +46,19 @@ export function PhotoViewer({ photos, index, onShow }: Props): ReactElement | nu
     >
       {/* On Android a modal lies outside the root layout's gestures. */}
       <GestureHandlerRootView>
-        <OpenPhoto photo={photo} index={index} count={photos.length} onShow={onShow} />
+        <OpenPhoto photo={photo} index={index} count={photos.length} {...{ onShow, onMarkUp }} />
       </GestureHandlerRootView>
     </Modal>
   );
 }
 
-interface OpenProps extends Pick<Props, 'onShow'> {
+interface OpenProps extends Pick<Props, 'onShow' | 'onMarkUp'> {
   photo: ShownPhoto;
   index: number;
   count: number;
 }
 
-function OpenPhoto({ photo, index, count, onShow }: OpenProps): ReactElement {
+function OpenPhoto({ photo, index, count, onShow, onMarkUp }: OpenProps): ReactElement {
   const [camera] = useCamera();
   const [frame, setFrame] = useState<Size | null>(null);
   const { widthPx, heightPx, caption, takenAt } = photo;
@@ -61,45 +66,58 @@ function OpenPhoto({ photo, index, count, onShow }: OpenProps): ReactElement {
     () => frame && stageFor(frame, { width: widthPx, height: heightPx }),
     [frame, widthPx, heightPx],
   );
+  const [showsMarkup, showMarkup] = useState(true);
+  const marking = useMarking(photo.markup, (marks) => onMarkUp?.(index, marks));
+  const { pen } = marking;
+  const markUp = (): void => {
+    showMarkup(true);
+    marking.begin();
+  };
   const zoomBy = (factor: number): void => void (stage && camera.zoomBy(stage, factor));
   const step = (by: number): void => {
     camera.fit();
+    showMarkup(true);
     onShow(index + by);
   };
 
   return (
     <Screen
       title={`Photo ${index + 1} of ${count}`}
-      subtitle={takenAt && `Taken ${formatInstant(takenAt)}`}
+      subtitle={
+        pen
+          ? `${TOOLS[pen.tool].advice}. Pinch to zoom.`
+          : takenAt && `Taken ${formatInstant(takenAt)}`
+      }
       onBack={() => onShow(null)}
+      actions={
+        !pen &&
+        photo.markup.length > 0 && (
+          <IconButton
+            label={showsMarkup ? 'Hide markup' : 'Show markup'}
+            icon={showsMarkup ? EyeOff : Eye}
+            onPress={() => showMarkup(!showsMarkup)}
+          />
+        )
+      }
     >
       <View style={styles.desk} onLayout={(event) => setFrame(event.nativeEvent.layout)}>
-        {stage && <ZoomablePhoto photo={photo} stage={stage} live={camera.live} />}
+        {stage && <ZoomablePhoto {...{ photo, showsMarkup, pen, stage }} live={camera.live} />}
       </View>
-      {caption ? (
+      {caption && !pen ? (
         <ScrollView style={styles.caption}>
           <Text selectable style={[layout.column, styles.words]}>
             {caption}
           </Text>
         </ScrollView>
       ) : null}
-      <Row style={[layout.column, styles.controls]}>
-        <IconButton
-          label="Previous photo"
-          icon={ChevronLeft}
-          disabled={index === 0}
-          onPress={() => step(-1)}
-        />
-        <IconButton label="Zoom out" icon={Minus} onPress={() => zoomBy(1 / 2)} />
-        <IconButton label="Fit photo" icon={Scan} onPress={camera.fit} />
-        <IconButton label="Zoom in" icon={Plus} onPress={() => zoomBy(2)} />
-        <IconButton
-          label="Next photo"
-          icon={ChevronRight}
-          disabled={index === count - 1}
-          onPress={() => step(1)}
-        />
-      </Row>
+      {pen ? (
+        <MarkupTools pen={pen} marking={marking} />
+      ) : (
+        <Stack gap="s" style={[layout.column, styles.controls]}>
+          <ViewerControls {...{ index, count }} onStep={step} onZoom={zoomBy} onFit={camera.fit} />
+          {onMarkUp && <Button kind="main" icon={PenLine} label="Mark up" onPress={markUp} />}
+        </Stack>
+      )}
     </Screen>
   );
 }
@@ -108,5 +126,5 @@ const styles = StyleSheet.create({
   desk: { flex: 1, backgroundColor: color.ink },
   caption: { flexGrow: 0, maxHeight: '25%', borderBottomWidth: 1, borderColor: color.rule },
   words: { paddingHorizontal: space.l, paddingVertical: space.m },
-  controls: { justifyContent: 'space-between', gap: 0, padding: space.s },
+  controls: { padding: space.s },
 });

@@ -9,31 +9,26 @@ import { color } from '@/ui/tokens';
 import { useMapGestures } from '../map/use-map-gestures';
 import { useWheel } from '../map/use-wheel';
 import { StoredImage } from '../store/stored-image';
+import { MarkupLayer } from './markup-layer';
 import type { ShownPhoto } from './photo-thumbnail';
-
-function nothing(): boolean {
-  'worklet';
-  return false;
-}
+import { usePen, type Pen } from './use-pen';
 
 const ignore = (): void => undefined;
-
-const PAN_AND_ZOOM_ONLY = {
-  drag: { touch: nothing, follow: nothing, drop: nothing },
-  canHold: false,
-  onTap: ignore,
-  onHold: ignore,
-};
+const NO_TAPS = { canHold: false, onTap: ignore, onHold: ignore };
 
 interface Props {
   photo: ShownPhoto;
+  showsMarkup: boolean;
+  pen: Pen | null;
   stage: Stage;
   live: SharedValue<MapView>;
 }
 
 /** A photo answers the fingers and the wheel just as a drawing does. */
-export function ZoomablePhoto({ photo, stage, live }: Props): ReactElement {
-  const gesture = useMapGestures({ ...PAN_AND_ZOOM_ONLY, stage, live });
+export function ZoomablePhoto({ photo, showsMarkup, pen, stage, live }: Props): ReactElement {
+  const { draft, gesture: drag } = usePen(pen, stage, live);
+  const { widthPx, heightPx } = photo;
+  const gesture = useMapGestures({ ...NO_TAPS, drag, stage, live });
   const surface = useRef<View>(null);
   useWheel(
     surface,
@@ -58,6 +53,8 @@ export function ZoomablePhoto({ photo, stage, live }: Props): ReactElement {
             allowDownscaling={false}
             style={styles.image}
           />
+          {showsMarkup && <MarkupLayer marks={photo.markup} {...{ widthPx, heightPx }} />}
+          {draft && <MarkupLayer marks={[draft]} {...{ widthPx, heightPx }} />}
         </Animated.View>
       </View>
     </GestureDetector>

@@ -10,6 +10,7 @@ import { rowHeight, type Row } from '../layout/rows';
 import { gap, paragraph, type Strip } from '../layout/strips';
 import type { Picture } from '../pdf/pictures';
 import { drawLostPicture } from './lost-picture';
+import { drawMarkup } from './photo-markup';
 import { groupsOf } from './tally';
 import { instantInFull } from './wording';
 
@@ -80,6 +81,7 @@ function rowAt({ type }: Composition, shown: readonly Shown[], height: number): 
         const box = { x, y: top + height - size.height, ...size };
         if (!loaded) return drawLostPicture(canvas, box, 'Photo', type);
         canvas.picture(loaded.object, box);
+        drawMarkup(canvas, photo.markup, box);
         canvas.rectangle(box, { pen: RULE.hair });
       },
     };

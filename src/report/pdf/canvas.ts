@@ -105,6 +105,15 @@ export class Canvas {
     this.operators.push('Q');
   }
 
+  /** What `draw` puts outside the box is cut off. */
+  clipped(box: Box, draw: () => void): void {
+    const { fillColor } = this;
+    this.operators.push(`q ${[box.x, box.y, box.width, box.height].map(short).join(' ')} re W n`);
+    draw();
+    this.operators.push('Q');
+    this.fillColor = fillColor;
+  }
+
   picture(picture: Numbered, { x, y, width, height }: Box): void {
     this.hasPictures = true;
     this.place(picture, `${short(width)} 0 0 ${short(-height)} ${short(x)} ${short(y + height)}`);
@@ -112,12 +121,12 @@ export class Canvas {
 
   /** The part of a picture that falls in `window`, marked as a repeat of what is shown elsewhere. */
   excerpt(picture: Numbered, box: Box, window: Box): void {
-    const { x, y, width, height } = window;
-    const clip = `${short(x)} ${short(y)} ${short(width)} ${short(height)} re W n`;
-    // Without the empty text, a search would find all the sheet's words in each excerpt.
-    this.operators.push(`q ${clip}/Artifact BMC/Span<</ActualText()>>BDC`);
-    this.picture(picture, box);
-    this.operators.push('EMC EMC Q');
+    this.clipped(window, () => {
+      // Without the empty text, a search would find all the sheet's words in each excerpt.
+      this.operators.push('/Artifact BMC/Span<</ActualText()>>BDC');
+      this.picture(picture, box);
+      this.operators.push('EMC EMC');
+    });
   }
 
   stamp(stamp: Numbered, x: number, y: number, scale = 1): void {

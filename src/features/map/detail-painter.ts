@@ -1,0 +1,62 @@
+import type { Detail } from '@/domain/sheet-detail';
+import type { OpenPdf } from '@/platform/pdf-pages/types';
+
+/** Longer than the pins wait, so that they are drawn first, and a pause between swipes starts nothing. */
+const REST_MS = 250;
+
+export interface Tile extends Detail {
+  id: number;
+  uri: string;
+}
+
+interface Options {
+  open(signal: AbortSignal): Promise<Pick<OpenPdf, 'picture'>>;
+  /** Null once the stored picture is sharp enough again. */
+  show(tile: Tile | null): void;
+}
+
+/** Renders the part of a page that is in view, whenever the view rests. */
+export class DetailPainter {
+  private readonly life = new AbortController();
+  private job?: AbortController;
+  private timer?: ReturnType<typeof setTimeout>;
+  private opening?: ReturnType<Options['open']>;
+  private lastId = 0;
+  private hasFailed = false;
+
+  constructor(private readonly options: Options) {}
+
+  /** The view has moved, which ends any work for the last one. `wanted` is asked when it rests. */
+  follow(wanted: () => Detail | null): void {
+    this.cancel();
+    this.timer = setTimeout(() => void this.paint(wanted()), REST_MS);
+  }
+
+  close(): void {
+    this.cancel();
+    this.life.abort();
+  }
+
+  private cancel(): void {
+    clearTimeout(this.timer);
+    this.job?.abort();
+  }
+
+  private async paint(detail: Detail | null): Promise<void> {
+    if (!detail || this.hasFailed) return this.options.show(null);
+    const { signal } = (this.job = new AbortController());
+    try {
+      // Not before it is needed, so that opening a sheet loads no PDF code.
+      const pdf = await (this.opening ??= this.options.open(this.life.signal));
+      const { region, pixels: within } = detail;
+      const { uri } = await pdf.picture(
+        { pageNumber: 1, region, within, format: 'jpeg' },
+        { signal },
+      );
+      if (!signal.aborted) this.options.show({ ...detail, id: ++this.lastId, uri });
+    } catch {
+      // The stored picture shows the same drawing, and a page that ran out of memory would again.
+      if (!signal.aborted) this.hasFailed = true;
+    }
+  }
+}
