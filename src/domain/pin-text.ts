@@ -1,5 +1,6 @@
 import { seriesPrefix } from './weld-ids';
 
+const LAST_DIGITS = /\d+$/;
 const UP_TO_LAST_SEPARATOR = /^.*[\s\-\u2010-\u2015_./#]/;
 
 /** Advance widths of IBM Plex Sans SemiBold from the space to the tilde, per 1,000 of its size. */
@@ -27,7 +28,9 @@ export function pinTextWidth(text: string, fontSize: number): number {
  * characters go from each ID, so two IDs never get the same text.
  */
 export function sharedPrefix(codes: readonly string[]): string {
-  const prefixes = [...new Set(codes.map(seriesPrefix))];
+  // A sheet's IDs differ mostly in their last digits, which no prefix depends on.
+  const patterns = new Set(codes.map((code) => code.replace(LAST_DIGITS, '0')));
+  const prefixes = [...new Set([...patterns].map(seriesPrefix))];
   let shared = prefixes[0] ?? '';
   for (const prefix of prefixes) while (!prefix.startsWith(shared)) shared = shared.slice(0, -1);
   if (prefixes.length > 1) shared = UP_TO_LAST_SEPARATOR.exec(shared)?.[0] ?? '';

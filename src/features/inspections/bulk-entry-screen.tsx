@@ -15,7 +15,7 @@ import { useBulkCall, type Done } from '../selection/bulk-errand';
 import { SelectedWelds } from '../selection/selected-welds';
 import { AbsentScreen } from '../shell/absent-screen';
 import { useStore } from '../store/store-context';
-import { useRead } from '../store/use-read';
+import { useReadOnce } from '../store/use-read';
 import { EntryFields } from './entry-fields';
 import { newEntryValues } from './entry-values';
 import { FractionKeys, useTypedField } from './fraction-keys';
@@ -24,7 +24,7 @@ import { StatusForecast } from './status-forecast';
 export function BulkEntryScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: Id }>();
   const call = useBulkCall();
-  const welds = useRead(listWeldsById, call?.input ?? []);
+  const welds = useReadOnce(listWeldsById, call?.input ?? []);
   if (!call) return <Redirect href={`/projects/${projectId}?tab=welds`} />;
   if (!welds) return <AbsentScreen noun="welds" />;
   return (

@@ -11,7 +11,7 @@ import { Text } from '@/ui/text';
 
 import { StandingDots } from '../statuses/standing-dots';
 import { useStatuses } from '../statuses/use-statuses';
-import { useRead } from '../store/use-read';
+import { useRead, useReadOnce } from '../store/use-read';
 
 /** Says what status the welds will have once this form is saved. */
 export function StatusForecast({
@@ -27,7 +27,7 @@ export function StatusForecast({
   >({
     name: ['dispositionId', 'performedAt', 'method'],
   });
-  const historyOf = useRead(listHistories, weldIds);
+  const historyOf = useReadOnce(listHistories, weldIds);
   const dispositions = useRead(listDispositions);
   const statuses = useStatuses();
   if (!historyOf || !dispositions || !statuses || performedAt === '') return null;

@@ -11,13 +11,13 @@ const CROSSHAIR_SIDE = 96;
 /** Open in the middle, so that the joint shows. */
 const CROSSHAIR = 'M48 3V42M48 54V93M3 48H42M54 48H93M48 24A24 24 0 0 1 48 72A24 24 0 0 1 48 24';
 
-interface Props extends Pick<Behaviour, 'headline' | 'hint' | 'notice' | 'hasCrosshair'> {
+interface Props extends Pick<Behaviour, 'headline' | 'hint' | 'hasCrosshair'> {
   /** Buttons along the bottom edge. */
   children: ReactNode;
 }
 
 /** What floats over the drawing. Only its buttons take a touch. */
-export function MapOverlay({ headline, hint, notice, hasCrosshair, children }: Props): ReactElement {
+export function MapOverlay({ headline, hint, hasCrosshair, children }: Props): ReactElement {
   return (
     <>
       {hasCrosshair && (
@@ -35,7 +35,7 @@ export function MapOverlay({ headline, hint, notice, hasCrosshair, children }: P
         </View>
       )}
       <View aria-live="polite" style={styles.top}>
-        {hint && !notice && (
+        {hint && (
           <View style={styles.hint}>
             {headline && (
               <Text variant="title" tone="paper">
@@ -48,7 +48,6 @@ export function MapOverlay({ headline, hint, notice, hasCrosshair, children }: P
           </View>
         )}
       </View>
-      {notice && <View style={styles.notice}>{notice}</View>}
       <View style={styles.bottom}>{children}</View>
     </>
   );
@@ -65,7 +64,6 @@ const styles = StyleSheet.create({
     borderRadius: size.radius,
     backgroundColor: color.ink,
   },
-  notice: { position: 'absolute', left: 0, right: 0, flexDirection: 'row', alignItems: 'center', paddingLeft: space.m, borderBottomWidth: 1, borderColor: color.rule, backgroundColor: color.paper },
   bottom: {
     ...across,
     bottom: space.s,

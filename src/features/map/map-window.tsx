@@ -7,7 +7,7 @@ import { pinPlace } from '@/domain/pin-arrangement';
 import type { Size } from '@/domain/plane';
 import type { MapWeld } from '@/domain/map-weld';
 import type { Drawing } from '@/domain/records';
-import { color, size } from '@/ui/tokens';
+import { color, size, space } from '@/ui/tokens';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import type { Statuses } from '../statuses/use-statuses';
@@ -93,7 +93,13 @@ function StagedMap({
   const hint = behaviour.hint ?? (scene.hasDotsInView ? CROWDED : undefined);
   return (
     <>
-      <MapSurface {...shown} featuredId={featuredId} scene={scene} input={behaviour.input} selectedIds={behaviour.selectedIds} />
+      <MapSurface
+        {...shown}
+        featuredId={featuredId}
+        scene={scene}
+        input={behaviour.input}
+        selectedIds={behaviour.selectedIds}
+      />
       <MapOverlay {...behaviour} hint={hint}>
         {floating}
       </MapOverlay>
@@ -103,5 +109,5 @@ function StagedMap({
 
 const styles = StyleSheet.create({
   desk: { flex: 1, backgroundColor: color.ground },
-  offer: { flexShrink: 1, flexDirection: 'row', alignSelf: 'flex-end' },
+  offer: { flexShrink: 1, flexDirection: 'row', alignSelf: 'flex-end', gap: space.xs },
 });

@@ -25,6 +25,8 @@ export function ZoomButtons({ stage, camera }: { stage: Stage; camera: Camera })
 const styles = StyleSheet.create({
   group: {
     flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-end',
     borderWidth: size.line,
     borderColor: color.border,
     borderRadius: size.radius,

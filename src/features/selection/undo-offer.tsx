@@ -14,7 +14,8 @@ import type { Done } from './bulk-errand';
 
 export interface UndoOffer {
   offer(done: Done): void;
-  withdraw(): void;
+  /** For a button of one's own; null when there is nothing to undo. */
+  undo: (() => void) | null;
   /** The line with its Undo button, for an action bar; null when there is nothing to undo. */
   line: ReactElement | null;
 }
@@ -32,11 +33,10 @@ export function useUndoOffer(projectId: Id): UndoOffer {
     await last?.undo();
     setLast(undefined);
   });
-  const withdraw = (): void => setLast(undefined);
-  if (!last || changeCount > last.changeCount) return { offer, withdraw, line: null };
+  if (!last || changeCount > last.changeCount) return { offer, undo: null, line: null };
   return {
     offer,
- withdraw,
+    undo,
     line: (
       <Row>
         <Text role="status" variant="label" style={layout.fill}>

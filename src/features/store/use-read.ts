@@ -17,7 +17,7 @@ type Query<Args extends unknown[], Result> = (db: Db, ...args: Args) => Promise<
 function useLive<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   args: Args,
-  isSteady: boolean,
+  { isSteady = false, isFixed = false } = {},
 ): Result | undefined {
   const store = useStore();
   const { key } = useRoute();
@@ -29,6 +29,7 @@ function useLive<Args extends unknown[], Result>(
     queryFn: () => store.read((db) => query(db, ...args)),
     enabled: (cached) => isNear || cached.state.data === undefined,
     placeholderData: isSteady ? keepPreviousData : undefined,
+    staleTime: isFixed ? 'static' : Infinity,
     throwOnError: true,
   }).data;
 }
@@ -41,7 +42,7 @@ export function useRead<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   ...args: Args
 ): Result | undefined {
-  return useLive(query, args, false);
+  return useLive(query, args);
 }
 
 /** As `useRead`, but when the arguments change the last result stays until the next is read. */
@@ -49,5 +50,13 @@ export function useReadSteadily<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   ...args: Args
 ): Result | undefined {
-  return useLive(query, args, true);
+  return useLive(query, args, { isSteady: true });
+}
+
+/** For a form's view of the records that it is about to change, so that Save reads none again. */
+export function useReadOnce<Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  return useLive(query, args, { isFixed: true });
 }

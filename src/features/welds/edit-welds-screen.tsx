@@ -15,13 +15,13 @@ import { useBulkCall, type Done } from '../selection/bulk-errand';
 import { SelectedWelds } from '../selection/selected-welds';
 import { AbsentScreen } from '../shell/absent-screen';
 import { useStore } from '../store/store-context';
-import { useRead } from '../store/use-read';
+import { useReadOnce } from '../store/use-read';
 import { FactFields } from './fact-fields';
 
 export function EditWeldsScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: Id }>();
   const call = useBulkCall();
-  const welds = useRead(listWeldsById, call?.input ?? []);
+  const welds = useReadOnce(listWeldsById, call?.input ?? []);
   if (!call) return <Redirect href={`/projects/${projectId}?tab=welds`} />;
   return welds ? (
     <EditWeldsForm projectId={projectId} weldIds={call.input} welds={welds} onDone={call.finish} />

@@ -1,10 +1,8 @@
 import Move from 'lucide-react-native/icons/move';
-import X from 'lucide-react-native/icons/x';
-import { View } from 'react-native';
+import Undo from 'lucide-react-native/icons/undo-2';
 
 import { countOf } from '@/domain/wording';
 import { Button } from '@/ui/button';
-import { IconButton } from '@/ui/icon-button';
 import { layout } from '@/ui/layout';
 
 import { ToolButton } from '../map-bar';
@@ -18,16 +16,21 @@ export function browse(map: MapTools): Behaviour {
   const { hasPins, undoOffer } = map;
   return {
     hint: hasPins ? undefined : FIRST_STEP,
-    notice: undoOffer.line && (<><View style={layout.fill}>{undoOffer.line}</View><IconButton label="Dismiss" icon={X} onPress={undoOffer.withdraw} /></>),
     input: {
       onTap: (touch) => map.pickAt(touch, map.openWeld),
       onHold: ({ place }) => place && map.addWeld(place),
     },
-    offer: toPlace > 0 && (
-      <Button
-        label={`Place ${countOf(toPlace, 'weld')}`}
-        onPress={() => map.setMode({ kind: 'queue' })}
-      />
+    offer: (undoOffer.undo || toPlace > 0) && (
+      <>
+        {undoOffer.undo && <ToolButton label="Undo" icon={Undo} onPress={undoOffer.undo} />}
+        {toPlace > 0 && (
+          <Button
+            label={`Place ${countOf(toPlace, 'weld')}`}
+            onPress={() => map.setMode({ kind: 'queue' })}
+            style={{ flexShrink: 1 }}
+          />
+        )}
+      </>
     ),
     bar: (
       <>

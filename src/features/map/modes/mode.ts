@@ -56,8 +56,6 @@ export interface Behaviour {
   hint?: string;
   /** In place of the legend and the filter. */
   strip?: ReactNode;
-  /** A line with buttons that floats at the top, in place of the hint. */
-  notice?: ReactNode;
   selectedIds?: ReadonlySet<Id>;
   hasCrosshair?: boolean;
   featuredId?: Id;

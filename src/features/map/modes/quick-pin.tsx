@@ -13,7 +13,7 @@ export function quickPin(map: MapTools): Behaviour {
   const { run, next, pins } = map.quickPin;
   const last = pins.at(-1);
   return {
-    hint: last ? undefined : 'Tap each joint, or aim the crosshair and press Pin here.',
+    hint: last ? undefined : 'Each tap pins a weld.',
     hasCrosshair: true,
     featuredId: last?.id,
     input: { onTap: ({ place }) => place && run.pin(place) },

@@ -4,6 +4,7 @@ import { pinPlace } from '@/domain/pin-arrangement';
 import { contains, type Box } from '@/domain/plane';
 import type { Id } from '@/domain/records';
 import { layout, Stack } from '@/ui/layout';
+import { toast } from '@/ui/toast';
 
 import { SelectionActions } from '../../selection/selection-actions';
 import type { Selection } from '../../selection/use-selection';
@@ -27,9 +28,7 @@ export function select(map: MapTools, isBoxing: boolean): Behaviour {
       const place = pinPlace(weld);
       return place && contains(box, place) ? weld.id : [];
     });
-  const advice = isBoxing ? 'Tap welds, or drag a box around their dots.' : 'Tap welds.';
   return {
-    hint: ids.size > 0 ? undefined : advice,
     selectedIds: ids,
     input: {
       onTap: (touch) => map.pickAt(touch, ({ id }) => selection.toggle(id)),
@@ -49,7 +48,10 @@ export function select(map: MapTools, isBoxing: boolean): Behaviour {
           projectId={map.drawing.projectId}
           selection={selection}
           listAll={() => map.quickPin.run.settled().then(() => idsIn(WHOLE_SHEET))}
-          onDone={map.undoOffer.offer}
+          onDone={(done) => {
+            toast(done.message);
+            map.undoOffer.offer(done);
+          }}
         />
       </Stack>
     ),

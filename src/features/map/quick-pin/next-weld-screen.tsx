@@ -78,7 +78,7 @@ function NextWeldForm({ projectId, drawingId, next, onDone }: Props): ReactEleme
       <Toggle
         role="switch"
         label="Carry over welders, heat numbers and date"
-        detail={withPersonal ? 'Every new pin gets them.' : 'Only the next pin gets any entered here.'}
+        detail={withPersonal ? 'Every new pin gets them.' : 'They go on the next pin only.'}
         isOn={withPersonal}
         onChange={switchPersonal}
       />
