@@ -1,8 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { answer, button, fill, press, radio, tab, text } from './support/controls';
-import { expectDotAt, openNewMap, pin, tapSheet } from './support/map';
+import { drawingPdf, importDrawing } from './support/drawings';
+import { fingers } from './support/fingers';
+import { expectDotAt, openNewMap, pin, spotOnSheet, tapSheet } from './support/map';
+import { createProject } from './support/projects';
 import { expect, test } from './support/test';
+import { addWeld } from './support/welds';
 
 /** From the Welds tab and back to it: a weld of the drawing whose placing is put off. */
 async function addUnpinned(page: Page, id: string) {
@@ -44,4 +48,31 @@ test('welds with no pin are placed one after another, in any order, with Undo', 
   await press(page, 'Done');
   await expect(button(page, 'Add weld')).toBeVisible();
   await expect(button(page, /^Place/)).toBeHidden();
+});
+
+test('welds on no drawing are placed from What is left to do, with Skip, and no fast tap is lost', async ({
+  page,
+}) => {
+  await createProject(page);
+  for (const id of ['W-10', 'W-2', 'W-1', 'W-9']) await addWeld(page, { 'Weld ID': id });
+  await tab(page, 'Drawings').click();
+  await importDrawing(page, await drawingPdf());
+  await expect(button(page, 'Place 4 welds')).toBeVisible();
+  await press(page, 'Back');
+  await press(page, /^What is left to do/);
+  await press(page, 'Place welds that have no drawing, 4');
+  await expect(text(page, 'W-1 · 4 left')).toBeVisible();
+  await press(page, 'Skip');
+  await expect(text(page, 'W-2 · 4 left')).toBeVisible();
+
+  const across = { 'W-2': 0.2, 'W-9': 0.4, 'W-10': 0.6, 'W-1': 0.8 };
+  const spots = await Promise.all(Object.values(across).map((x) => spotOnSheet(page, x, 0.3)));
+  const hand = await fingers(page);
+  await Promise.all(spots.flatMap((spot) => [hand.down(spot), hand.up()]));
+  for (const [id, x] of Object.entries(across)) await expectDotAt(page, id, x, 0.3);
+
+  await press(page, 'Undo');
+  await expect(text(page, 'W-1 · 1 left')).toBeVisible();
+  await press(page, 'Back');
+  await expect(button(page, 'Place welds that have no drawing, 1')).toBeVisible();
 });

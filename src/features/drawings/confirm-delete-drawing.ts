@@ -1,4 +1,5 @@
 import { deleteDrawing } from '@/data/commands/drawings';
+import { listPastRevisions } from '@/data/queries/revisions';
 import { listWeldsOnDrawing } from '@/data/queries/welds';
 import type { Store } from '@/data/store';
 import type { Drawing } from '@/domain/records';
@@ -11,9 +12,12 @@ export async function confirmDeleteDrawing(store: Store, drawing: Drawing): Prom
     length === 0
       ? 'It has no welds.'
       : `This also deletes its ${countOf(length, 'weld')}, with all entries and photos.`;
+  const past = await store.read((db) => listPastRevisions(db, drawing.id));
+  const sheets =
+    past.length > 0 ? ` It takes ${countOf(past.length, 'other revision')} with it.` : '';
   const isSure = await confirm(
     `Delete ${drawing.title}?`,
-    `${loss} This cannot be undone.`,
+    `${loss}${sheets} This cannot be undone.`,
     'Delete',
   );
   if (isSure) await deleteDrawing(store, drawing.id);

@@ -33,8 +33,7 @@ export function AlignStep({ older, newer, match, onMatch, onSave }: Props): Reac
   const { outcome, pair } = useMemo(() => {
     const alignment = alignmentOf(older.drawing, newer, match);
     const outcome = outcomeOf(older.welds, alignment);
-    const paths = { olderPath: older.drawing.imagePath, newerPath: newer.imagePath };
-    return { outcome, pair: { ...paths, alignment, welds: outcome.following } };
+    return { outcome, pair: { older: older.drawing, newer, alignment, welds: outcome.following } };
   }, [older.drawing, older.welds, newer, match]);
   const differences = useDifferences(pair);
 

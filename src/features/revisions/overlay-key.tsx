@@ -7,22 +7,22 @@ import { color, space } from '@/ui/tokens';
 
 const LINES = { Removed: color.removed, Added: color.added, Unchanged: color.border };
 
-/** Keeps its room while hidden, so that the sheet does not jump from tab to tab. */
-export function OverlayKey({ isShown }: { isShown: boolean }): ReactElement {
+/** A caption takes the key's place for a single sheet, so that the view does not jump between tabs. */
+export function OverlayKey({ caption }: { caption: string | null }): ReactElement {
   return (
-    <Row
-      gap="l"
-      role="group"
-      aria-label="Key to the changes"
-      aria-hidden={!isShown}
-      style={[layout.wrap, styles.key]}
-    >
-      {Object.entries(LINES).map(([name, backgroundColor]) => (
-        <Row key={name} gap="xs" style={!isShown && styles.hidden}>
-          <View style={[styles.line, { backgroundColor }]} />
-          <Text variant="small">{name}</Text>
-        </Row>
-      ))}
+    <Row gap="l" style={[layout.wrap, styles.key]}>
+      {caption ? (
+        <Text variant="small" tone="inkSoft">
+          {caption}
+        </Text>
+      ) : (
+        Object.entries(LINES).map(([name, backgroundColor]) => (
+          <Row key={name} gap="xs">
+            <View style={[styles.line, { backgroundColor }]} />
+            <Text variant="small">{name}</Text>
+          </Row>
+        ))
+      )}
     </Row>
   );
 }
@@ -35,6 +35,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: color.rule,
   },
-  hidden: { opacity: 0 },
   line: { width: 20, height: 6 },
 });

@@ -66,15 +66,15 @@ interface Props {
 }
 
 function Superseded({ then, now, past, all }: Props): ReactElement {
-  const newerPath = now.drawing.imagePath;
+  const newer = now.drawing;
   const pair = useMemo(
     () => ({
-      olderPath: past.imagePath,
-      newerPath,
+      older: past,
+      newer,
       alignment: alignmentToCurrent(past, all),
       welds: [],
     }),
-    [past, all, newerPath],
+    [past, all, newer],
   );
   const differences = useDifferences(pair);
   return (

@@ -12,6 +12,8 @@ import type { Differences } from './use-differences';
 
 type Tab = 'older' | 'changes' | 'newer';
 
+const CAPTIONS = { older: 'The older sheet alone', changes: null, newer: 'The newer sheet alone' };
+
 interface Props {
   older: ShownSheet;
   newer: ShownSheet;
@@ -59,7 +61,7 @@ export function SheetComparison({
         current={tab}
         onChange={turnTo}
       />
-      <OverlayKey isShown={tab === 'changes'} />
+      <OverlayKey caption={CAPTIONS[tab]} />
       <SheetView
         drawing={shown.drawing}
         welds={hasPins ? shown.welds : NO_WELDS}

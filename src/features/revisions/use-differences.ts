@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 
 import { discardStaged, stageStream } from '@/data/staged-files';
 import type { Store } from '@/data/store';
-import type { Alignment } from '@/domain/alignment';
+import { UNMOVED, type Alignment } from '@/domain/alignment';
 import { describeFailure, LOW_STORAGE } from '@/domain/failures';
 import { pinPlace } from '@/domain/pin-arrangement';
-import type { StoredPath, Weld } from '@/domain/records';
+import type { Sheet, StoredPath, Weld } from '@/domain/records';
 import { comparePictures } from '@/platform/pdf-pages';
 import { color } from '@/ui/tokens';
 
@@ -14,13 +14,11 @@ import { storedSource } from '../store/stored-source';
 
 /** A 3 mm letter on an A1 sheet is still 11 pixels high, at little over half the memory of 4096. */
 const LONGEST_SIDE = 3072;
-/** In pixels. Two scans of one line, matched by hand, lie about this far apart. */
-const SLACK = 2;
 const NOT_COMPARED = 'The sheets could not be overlaid: a picture is damaged, or memory is short.';
 
 export interface SheetPair {
-  olderPath: StoredPath;
-  newerPath: StoredPath;
+  older: Sheet;
+  newer: Sheet;
   alignment: Alignment;
   /** At their places on the newer sheet. */
   welds: readonly Weld[];
@@ -36,6 +34,12 @@ export interface Differences {
 
 const UNDER_WAY: Differences = { affected: [] };
 
+/** In pixels. Lines that were rescaled or matched by hand lie further apart than those of a reprint. */
+function slackFor({ older, newer, alignment }: SheetPair): number {
+  const isUnmoved = alignment.every((term, at) => term === UNMOVED[at]);
+  return isUnmoved && older.widthPx === newer.widthPx ? 1 : 2;
+}
+
 async function stageDifferences(
   store: Store,
   pair: SheetPair,
@@ -45,12 +49,12 @@ async function stageDifferences(
   const comparison = {
     alignment: pair.alignment,
     longestSide: LONGEST_SIDE,
-    slack: SLACK,
+    slack: slackFor(pair),
     colors: { removed: color.removed, added: color.added },
     spots: pinned.flatMap((weld) => pinPlace(weld) ?? []),
   };
-  const older = await storedSource(store.files, pair.olderPath);
-  const newer = await storedSource(store.files, pair.newerPath);
+  const older = await storedSource(store.files, pair.older.imagePath);
+  const newer = await storedSource(store.files, pair.newer.imagePath);
   let changed: number[] = [];
   const path = await stageStream(store, 'drawings', 'png', async (write) => {
     changed = await comparePictures(older, newer, comparison, { write, signal });

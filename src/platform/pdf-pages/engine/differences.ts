@@ -11,8 +11,10 @@ const LEAST_LEFT = 0.3;
 const CELLS = 96;
 /** Of the ink in and around a pin's cell. */
 const MUCH_CHANGED = 0.2;
-const KEPT_SHADE = 0.5;
-const HALO_SHADE = 0.2;
+const KEPT_SHADE = 0.6;
+const HALO_SHADE = 0.16;
+/** Fewer changed pixels in a cell are specks; a changed digit has more. */
+const LEAST_CHANGE = 12;
 
 type Rgb = readonly [number, number, number];
 
@@ -38,7 +40,7 @@ function inkOnlyIn({ width, height, values }: Plane, other: Plane, slack: number
   return only;
 }
 
-/** How much of each cell is inked, from 0 to 255. */
+/** The inked pixels of each cell, counted in fours so that a cell of thin lines fits a byte. */
 function coverOf({ width, height, values }: Plane): Plane {
   const side = Math.max(width, height) / CELLS;
   const cover = blankPlane({ width: Math.ceil(width / side), height: Math.ceil(height / side) });
@@ -49,7 +51,7 @@ function coverOf({ width, height, values }: Plane): Plane {
     const cell = row * cover.width + Math.floor(((at % width) * cover.width) / width);
     counts[cell] = (counts[cell] ?? 0) + 1;
   }
-  cover.values.set(counts.map((count) => Math.min(255, (255 * count) / side ** 2)));
+  cover.values.set(counts.map((count) => Math.min(255, count / 4)));
   return cover;
 }
 
@@ -60,6 +62,20 @@ function coverAround(covers: Plane[], { x, y }: Point): number {
       for (const down of [-1, 0, 1])
         sum += valueAt(cover, x + across / cover.width, y + down / cover.height);
   return sum;
+}
+
+/** Full in and around each cell that has a change, so that one digit shows on a whole sheet. */
+function haloOf(cover: Plane): Plane {
+  const halo = blankPlane(cover);
+  cover.values.forEach((fours, at) => {
+    if (4 * fours < LEAST_CHANGE) return;
+    const [x, y] = [at % cover.width, Math.floor(at / cover.width)];
+    for (let row = Math.max(0, y - 1); row <= y + 1; row++) {
+      const start = row * cover.width;
+      halo.values.fill(255, start + Math.max(0, x - 1), start + Math.min(cover.width, x + 2));
+    }
+  });
+  return halo;
 }
 
 /**
@@ -88,14 +104,15 @@ export function paintDifferences(
     rgba[4 * at] = rgba[4 * at + 1] = rgba[4 * at + 2] = 255 - KEPT_SHADE * (newer.values[at] ?? 0);
     rgba[4 * at + 3] = 255;
   }
-  for (const { ink, rgb, cover } of changes) {
+  for (const { rgb, cover } of changes) {
+    const halo = haloOf(cover);
     for (let y = 0, at = 0; y < height; y++) {
       for (let x = 0; x < width; x++, at++) {
-        if (ink.values[at]) tint(at, rgb, 1);
-        else tint(at, rgb, HALO_SHADE * Math.min(1, valueAt(cover, x / width, y / height) / 4));
+        tint(at, rgb, (HALO_SHADE * valueAt(halo, x / width, y / height)) / 255);
       }
     }
   }
+  for (const { ink, rgb } of changes) ink.values.forEach((value, at) => value && tint(at, rgb, 1));
 
   const [changed, all] = [changes.map(({ cover }) => cover), [older, newer].map(coverOf)];
   return spots.flatMap((spot, index) =>
