@@ -69,3 +69,13 @@ export function boxBetween(a: Point, b: Point): Box {
   const [width, height] = [Math.abs(a.x - b.x), Math.abs(a.y - b.y)];
   return { x: Math.min(a.x, b.x), y: Math.min(a.y, b.y), width, height };
 }
+
+export const overlap = (a: Box, b: Box): boolean =>
+  a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+
+/** What two boxes that overlap have in common. */
+export function sharedPart(a: Box, b: Box): Box {
+  const [x, y] = [Math.max(a.x, b.x), Math.max(a.y, b.y)];
+  const width = Math.min(a.x + a.width, b.x + b.width) - x;
+  return { x, y, width, height: Math.min(a.y + a.height, b.y + b.height) - y };
+}

@@ -1,7 +1,7 @@
 import { layOutPins, type Pin, type PinOptions } from '@/domain/pin-geometry';
 import { pinPlace } from '@/domain/pin-arrangement';
-import { balloonShape, PIN, type BalloonShape } from '@/domain/pin-shape';
-import { distance, type Box, type Point } from '@/domain/plane';
+import { balloonShape, gapTo, PIN, type BalloonShape } from '@/domain/pin-shape';
+import { contains, distance, type Box, type Point } from '@/domain/plane';
 import type { Weld } from '@/domain/records';
 import { secondLook } from '@/domain/standing';
 
@@ -18,6 +18,7 @@ export const SECOND_DISC = 20;
 const WIDEST_TEXT = 430;
 /** The eye loses a longer leader among the drawing's own lines. */
 const LONGEST_LEADER = 52;
+const LEADER_STEP = 4;
 
 /** A pinned weld, with its balloon measured in the report's own fonts. */
 export interface Spot {
@@ -62,6 +63,30 @@ export function placeBalloons(
   return layOutPins(spots, sheet, { ...options, ...fixed }).pins;
 }
 
+/** A leader that runs under another balloon would seem to be that one's. */
+function runsUnder(
+  { dot, leaderEnd, balloon: own }: Pin<Spot>,
+  pins: readonly Pin<Spot>[],
+): boolean {
+  const length = distance(dot, leaderEnd);
+  for (let along = LEADER_STEP; along < length - LEADER_STEP; along += LEADER_STEP) {
+    const share = along / length;
+    const x = dot.x + (leaderEnd.x - dot.x) * share;
+    const point = { x, y: dot.y + (leaderEnd.y - dot.y) * share };
+    const isOver = ({ balloon }: Pin<Spot>): boolean =>
+      contains(balloon, point) && balloon !== own && gapTo(balloon, point) < 0;
+    if (pins.some(isOver)) return true;
+  }
+  return false;
+}
+
 /** A leader is as long as the user likes where they dragged the balloon. */
-export const isReadable = ({ isCrowded, weld, dot, leaderEnd }: Pin<Spot>): boolean =>
-  !isCrowded && (typeof weld.balloonX === 'number' || distance(dot, leaderEnd) <= LONGEST_LEADER);
+export const unreadable = (pins: readonly Pin<Spot>[]): Pin<Spot>[] =>
+  pins.filter(
+    (pin) =>
+      pin.isCrowded ||
+      (!isDragged(pin) && distance(pin.dot, pin.leaderEnd) > LONGEST_LEADER) ||
+      runsUnder(pin, pins),
+  );
+
+export const isDragged = ({ weld }: Pin<Spot>): boolean => typeof weld.balloonX === 'number';

@@ -1,18 +1,22 @@
 import type { Pin } from '@/domain/pin-geometry';
 import { centreOf, type Box, type Point, type Size } from '@/domain/plane';
 
-import { isReadable, placeBalloons, type Spot } from './balloons';
+import { placeBalloons, unreadable, type Spot } from './balloons';
 import { coversTooMuch, crowdedSpots, spanOf } from './crowding';
 
 /** Around a detail's dots, for their balloons. */
 const SURROUND = 26;
+/** So that the balloons of a knot at the sheet's edge can still fan out all round. */
+const BEYOND_SHEET = 70;
 /** A detail that enlarges less is not worth turning to. */
 const LEAST_ZOOM = 1.5;
 const USUAL_ZOOM = 3;
 const USUAL_OVER_NATURAL = 1.25;
 /** A few touching dots do not warrant another page. */
 const MOST_CROWDED = 0.15;
-const MOST_ON_ONE_PLACE = 16;
+const MOST_ON_ONE_PLACE = 12;
+/** Where enlarging can do no more, the balloons of so many may still fan out. */
+const MOST_INSEPARABLE = 16;
 
 /** The map of a whole sheet, from which details are taken. */
 export interface Overview {
@@ -45,7 +49,7 @@ export function sheetBehind(window: Box, size: Size, focus: Point, beyond: numbe
 
 export function viewAt(spots: readonly Spot[], window: Box, size: Size): Omit<View, 'pins'> {
   const focus = centreOf(spanOf(spots, { x: 0, y: 0, width: 1, height: 1 }));
-  return { window, sheet: sheetBehind(window, size, focus, SURROUND) };
+  return { window, sheet: sheetBehind(window, size, focus, BEYOND_SHEET) };
 }
 
 /** The widest look at the spots in which they are all readable, if `window` allows one. */
@@ -67,10 +71,10 @@ export function detailView(spots: readonly Spot[], window: Box, overview: Overvi
     const size = { width: whole.width * zoom, height: whole.height * zoom };
     const { sheet } = viewAt(spots, window, size);
     const crowded = crowdedSpots(spots, sheet, MOST_ON_ONE_PLACE).length;
-    const isClosest = zoom === greatest && spots.length <= 4 * MOST_ON_ONE_PLACE;
+    const isClosest = zoom === greatest && crowded <= MOST_INSEPARABLE;
     if (crowded <= MOST_CROWDED * spots.length || isClosest) {
       const pins = placeBalloons(spots, sheet, { bounds: window });
-      if (pins.every(isReadable)) return { window, sheet, pins };
+      if (unreadable(pins).length === 0) return { window, sheet, pins };
     }
     if (zoom === fitting) return null;
   }

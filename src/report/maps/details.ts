@@ -1,4 +1,4 @@
-import { contains, grown, pointOn, type Box, type Size } from '@/domain/plane';
+import { contains, grown, pointOn, sharedPart, type Box, type Size } from '@/domain/plane';
 
 import { placeBalloons, type Spot } from './balloons';
 import { spanOf } from './crowding';
@@ -70,7 +70,7 @@ export async function planDetails(
 ): Promise<Detail[]> {
   if (needy.length === 0) return [];
   await pause();
-  const key = grown(spanOf(needy, overview.sheet), KEY_MARGIN);
+  const key = sharedPart(grown(spanOf(needy, overview.sheet), KEY_MARGIN), overview.bounds);
   const among = others.filter(({ place }) => contains(key, pointOn(overview.sheet, place)));
   const spots = [...needy, ...among];
   const cut = cutThrough(needy, overview);

@@ -1,10 +1,13 @@
 import { BoxGrid } from '@/domain/box-grid';
-import { contains, grown, type Box, type Point } from '@/domain/plane';
+import { centreOf, contains, grown, overlap, type Box, type Point } from '@/domain/plane';
 
 export const TAG_HEIGHT = 11;
 const LETTER_WIDTH = 7.5;
 const STEP = TAG_HEIGHT + 2;
 const MOST_RINGS = 60;
+const ROOMY = 4 * TAG_HEIGHT;
+/** So many more places are tried for one that is clear of the other outlines. */
+const FURTHER_TRIES = 12;
 
 /** I and O are passed over, as on drawings, where they would read as digits. */
 const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
@@ -17,17 +20,19 @@ export const letterOf = (index: number): string =>
 
 export const tagWidth = (letter: string): number => 4 + LETTER_WIDTH * letter.length;
 
-const overlap = (a: Box, b: Box): boolean =>
-  a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
-
-/** At the corners of the outline, outside before inside, and then ever further from it. */
+/** In a corner of a large outline, or at a corner of a small one, and then ever further from it. */
 function* placesNear(key: Box, width: number): Generator<Point> {
   const [right, bottom] = [key.x + key.width, key.y + key.height];
-  const columns = [key.x, right - width];
-  for (const y of [key.y - TAG_HEIGHT, bottom]) for (const x of columns) yield { x, y };
-  for (const y of [key.y, bottom - TAG_HEIGHT]) {
-    for (const x of [key.x - width, right, ...columns]) yield { x, y };
-  }
+  const corners = (xs: number[], ys: number[]): Point[] =>
+    ys.flatMap((y) => xs.map((x) => ({ x, y })));
+  const [columns, rows] = [
+    [key.x, right - width],
+    [key.y, bottom - TAG_HEIGHT],
+  ];
+  if (Math.min(key.width, key.height) > ROOMY) yield* corners(columns, rows);
+  yield* corners(columns, [key.y - TAG_HEIGHT, bottom]);
+  yield* corners([key.x - width, right], rows);
+  yield* corners(columns, rows);
   for (let ring = 1; ring < MOST_RINGS; ring++) {
     for (let row = -ring; row <= ring; row++) {
       const stride = Math.abs(row) === ring ? 1 : 2 * ring;
@@ -45,19 +50,19 @@ export function placeTags(keys: readonly Box[], dots: readonly Box[], bounds: Bo
   for (const dot of dots) taken.add(dot);
   const isFree = (tag: Box): boolean =>
     contains(bounds, tag) &&
-    contains(bounds, { x: tag.x + width, y: tag.y + TAG_HEIGHT }) &&
+    contains(grown(bounds, 0.01), { x: tag.x + width, y: tag.y + TAG_HEIGHT }) &&
     !taken.some(tag, 0, (other) => overlap(tag, other));
 
   return keys.map((key) => {
     // Inside another outline, the letter would seem to be that one's.
-    const neighbours = keys.filter((other) => other !== key && !overlap(grown(key, -4), other));
+    const neighbours = keys.filter((other) => !contains(other, centreOf(key)));
     let found: Box | undefined;
     let tries = 0;
     for (const place of placesNear(key, width)) {
       const tag = { ...place, width, height: TAG_HEIGHT };
-      if (found && ++tries > 12) break;
+      if (found && ++tries > FURTHER_TRIES) break;
       if (!isFree(tag)) continue;
-      const isOwn = !neighbours.some((other) => overlap(tag, other));
+      const isOwn = !neighbours.some((other) => contains(other, centreOf(tag)));
       if (isOwn || !found) found = tag;
       if (isOwn) break;
     }

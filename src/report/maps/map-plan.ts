@@ -4,7 +4,7 @@ import type { Pin } from '@/domain/pin-geometry';
 import { PIN } from '@/domain/pin-shape';
 import { grown, pointOn, type Box } from '@/domain/plane';
 
-import { isReadable, PIN_SCALE, placeBalloons, type Spot } from './balloons';
+import { isDragged, PIN_SCALE, placeBalloons, unreadable, type Spot } from './balloons';
 import { coversTooMuch, crowdedSpots, spanOf } from './crowding';
 import type { Overview, View } from './detail-view';
 import { planDetails, viewIn, type Detail } from './details';
@@ -67,8 +67,8 @@ function overviewPins(
   });
   for (;;) {
     const pins = placeBalloons(asked, sheet, { bounds, obstacles });
-    const hidesDot = ({ weld, balloon }: Pin<Spot>): boolean =>
-      typeof weld.balloonX === 'number' && dots.some((dot) => gapBetween(balloon, dot) < 0);
+    const hidesDot = (pin: Pin<Spot>): boolean =>
+      isDragged(pin) && dots.some((dot) => gapBetween(pin.balloon, dot) < 0);
     if (!pins.some(hidesDot)) return pins;
     asked = pins.map((pin) => (hidesDot(pin) ? { ...pin.weld, balloonX: null } : pin.weld));
   }
@@ -108,8 +108,8 @@ export async function planMap(
       ...dotBoxes(without(spots, staying), sheet),
     ];
     const pins = overviewPins(staying, overview, obstacles);
-    const unreadable = pins.filter((pin) => !isReadable(pin)).map((pin) => pin.weld);
-    needy = without(staying, without(staying, unreadable));
+    const failed = new Set(unreadable(pins).map((pin) => pin.weld.weld));
+    needy = staying.filter(({ weld }) => failed.has(weld));
     if (needy.length > 0) continue;
 
     let index = 0;

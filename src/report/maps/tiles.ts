@@ -1,4 +1,4 @@
-import type { Box, Size } from '@/domain/plane';
+import { overlap, type Box, type Size } from '@/domain/plane';
 
 /** A page of details has two columns and two rows, and a detail takes one, two or all four cells. */
 export type Tile = Box;
@@ -28,9 +28,6 @@ export function windowOf(tile: Tile, area: Box): Box {
     height: tile.height * down - GUTTER - CAPTION_HEIGHT,
   };
 }
-
-const overlap = (a: Tile, b: Tile): boolean =>
-  a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 
 const freeTiles = ({ width, height }: Size, taken: readonly Tile[]): Tile[] =>
   CELLS.map((cell) => ({ ...cell, width, height })).filter(

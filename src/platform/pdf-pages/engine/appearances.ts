@@ -1,27 +1,21 @@
 import {
   concatTransformationMatrix,
   drawObject,
-  PDFArray,
   PDFDict,
   PDFName,
   PDFNumber,
   PDFRawStream,
   PDFRef,
+  type PDFContext,
   type PDFPageLeaf,
 } from '@cantoo/pdf-lib';
 
+import { entry, numbersAt } from './entries';
 import type { PageCopier } from './page-copier';
+import { plainMarkup } from './plain-markup';
 
 /** The flags Invisible, Hidden and NoView. */
 const NOT_SHOWN = 1 | 2 | 32;
-
-const entry = (dict: PDFDict, key: string): unknown => dict.lookup(PDFName.of(key));
-
-function numbersAt(dict: PDFDict, key: string): number[] {
-  const list = entry(dict, key);
-  if (!(list instanceof PDFArray)) return [];
-  return list.asArray().map((_, index) => list.lookup(index, PDFNumber).asNumber());
-}
 
 /** The upright box around a rectangle that has been through a matrix. */
 function boundsOf(
@@ -34,14 +28,45 @@ function boundsOf(
   return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
 }
 
-function shownAppearance(annotation: PDFDict): unknown {
-  const [flags, appearances, state] = ['F', 'AP', 'AS'].map((key) => entry(annotation, key));
-  if (flags instanceof PDFNumber && flags.asNumber() & NOT_SHOWN) return undefined;
-  if (!(appearances instanceof PDFDict) || entry(annotation, 'Subtype') === PDFName.of('Popup'))
-    return undefined;
+function isShown(annotation: PDFDict): boolean {
+  const flags = entry(annotation, 'F');
+  if (flags instanceof PDFNumber && flags.asNumber() & NOT_SHOWN) return false;
+  return entry(annotation, 'Subtype') !== PDFName.of('Popup');
+}
+
+function storedAppearance(annotation: PDFDict): unknown {
+  const [appearances, state] = ['AP', 'AS'].map((key) => entry(annotation, key));
+  if (!(appearances instanceof PDFDict)) return undefined;
   const byState = entry(appearances, 'N');
   if (!(byState instanceof PDFDict)) return appearances.get(PDFName.of('N'));
   return state instanceof PDFName ? byState.get(state) : undefined;
+}
+
+/** A form that draws the annotation's own appearance in its place on the page. */
+function placedAppearance(
+  annotation: PDFDict,
+  ref: PDFRef,
+  context: PDFContext,
+  copier: PageCopier,
+): PDFRawStream | null {
+  const appearance = annotation.context.lookup(ref);
+  if (!(appearance instanceof PDFRawStream)) return null;
+  const from = boundsOf(numbersAt(appearance.dict, 'BBox'), numbersAt(appearance.dict, 'Matrix'));
+  const to = boundsOf(numbersAt(annotation, 'Rect'));
+  if (from.width === 0 || from.height === 0) return null;
+
+  // An appearance may leave out that it is a form.
+  appearance.dict.set(PDFName.of('Subtype'), PDFName.of('Form'));
+  const [across, down] = [to.width / from.width, to.height / from.height];
+  const [x, y] = [to.x - from.x * across, to.y - from.y * down];
+  const place = concatTransformationMatrix(across, 0, 0, down, x, y);
+  return context.flateStream(`${place}\n${drawObject('Appearance')}`, {
+    Type: 'XObject',
+    Subtype: 'Form',
+    // With room to spare: the appearance clips itself, and a second clip would thin its edge.
+    BBox: [to.x - 9, to.y - 9, to.x + to.width + 9, to.y + to.height + 9],
+    Resources: { XObject: { Appearance: copier.copy(ref) } },
+  });
 }
 
 /** Adds the stamps and redlines of `original` to the resources of `page`, and gives what draws them. */
@@ -54,33 +79,13 @@ export function drawAppearances(
   const operators: string[] = [];
   for (const each of original.Annots()?.asArray() ?? []) {
     const annotation = original.context.lookup(each);
-    if (!(annotation instanceof PDFDict)) continue;
-    const ref = shownAppearance(annotation);
-    if (!(ref instanceof PDFRef)) continue;
-    const appearance = original.context.lookup(ref);
-    if (!(appearance instanceof PDFRawStream)) continue;
-    const from = boundsOf(numbersAt(appearance.dict, 'BBox'), numbersAt(appearance.dict, 'Matrix'));
-    const to = boundsOf(numbersAt(annotation, 'Rect'));
-    if (from.width === 0 || from.height === 0) continue;
-
-    // An appearance may leave out that it is a form, and its layer is on the annotation.
-    appearance.dict.set(PDFName.of('Subtype'), PDFName.of('Form'));
-    const [across, down] = [to.width / from.width, to.height / from.height];
-    const place = concatTransformationMatrix(
-      across,
-      0,
-      0,
-      down,
-      to.x - from.x * across,
-      to.y - from.y * down,
-    );
-    const form = context.flateStream(`${place}\n${drawObject('Appearance')}`, {
-      Type: 'XObject',
-      Subtype: 'Form',
-      // With room to spare: the appearance clips itself, and a second clip would thin its edge.
-      BBox: [to.x - 9, to.y - 9, to.x + to.width + 9, to.y + to.height + 9],
-      Resources: { XObject: { Appearance: copier.copy(ref) } },
-    });
+    if (!(annotation instanceof PDFDict) || !isShown(annotation)) continue;
+    const ref = storedAppearance(annotation);
+    const form =
+      ref instanceof PDFRef
+        ? placedAppearance(annotation, ref, context, copier)
+        : plainMarkup(annotation, context);
+    if (!form) continue;
     copier.copyEntry(annotation, form.dict, 'OC');
     const name = PDFName.of(`Annotation.${operators.length}`);
     page.setXObject(name, context.register(form));

@@ -1,0 +1,65 @@
+import { createCanvas } from '@napi-rs/canvas';
+
+import { withExif } from '../test-support/exif';
+import { redSpots, sheetsIn } from '../test-support/map-pixels';
+import { readPdf } from '../test-support/read-pdf';
+import { press } from './support/controls';
+import { drawingPdf, importDrawing } from './support/drawings';
+import { expectDotAt, pinWeld, sheet } from './support/map';
+import { createProject } from './support/projects';
+import { generateReport } from './support/report';
+import { redSpot } from './support/sheets';
+import { expect, test } from './support/test';
+
+/** Pending's fill, which is the darkest colour in the middle of a new weld's dot. */
+const PENDING = [229, 231, 235];
+
+function turnedPhoto() {
+  const canvas = createCanvas(1200, 800);
+  const context = canvas.getContext('2d');
+  context.fillStyle = '#FFFFFF';
+  context.fillRect(0, 0, 1200, 800);
+  context.fillStyle = '#FF0000';
+  context.arc(300, 240, 16, 0, 2 * Math.PI);
+  context.fill();
+  const buffer = withExif(canvas.encodeSync('jpeg', 95), { orientation: 6 });
+  return { name: 'sketch.jpg', mimeType: 'image/jpeg', buffer };
+}
+
+const SHEETS = {
+  'an upright page': () => drawingPdf(),
+  'a page turned 90°': () => drawingPdf({ rotate: 90 }),
+  'a page turned 180°': () => drawingPdf({ rotate: 180 }),
+  'a page turned 270°': () => drawingPdf({ rotate: 270 }),
+  'a turned page with an offset crop': () => drawingPdf({ rotate: 90, crop: [40, 120, 600, 440] }),
+  'a photo with EXIF orientation 6': turnedPhoto,
+};
+
+for (const [name, make] of Object.entries(SHEETS)) {
+  test(`on ${name}, a pin is on the same feature in the report as on screen`, async ({ page }) => {
+    const file = await make();
+    await createProject(page);
+    await importDrawing(page, file);
+    const redOnScreen = async () => redSpot(page, await sheet(page).screenshot());
+    await expect.poll(redOnScreen).not.toBeNull();
+    const { x, y } = (await redOnScreen())!;
+    await expectDotAt(page, await pinWeld(page, x, y), x, y);
+    await press(page, 'Back');
+
+    const report = await generateReport(page);
+    const map = sheetsIn(report)[1]!;
+    expect(map.isVector).toBe(file.mimeType === 'application/pdf');
+    const record = readPdf(report).pages.find(({ text }) => text.includes('Map, page 2'))!;
+    const closeUp = record.links.find(({ height, to }) => to.page === 2 && height > 50)!;
+    const [onMap, inCloseUp] = redSpots(report, [
+      { ...map, page: 2 },
+      { ...closeUp, page: record.number },
+    ]);
+    // The red mark has the pin's dot at its middle, and in the close-up the ring's blue dot.
+    const { colors } = readPdf(report, [
+      { page: 2, x: onMap!.x - 0.25, y: onMap!.y - 0.25, width: 0.5, height: 0.5 },
+      { page: record.number, x: inCloseUp!.x - 1, y: inCloseUp!.y - 1, width: 2, height: 2 },
+    ]);
+    expect(colors).toEqual([PENDING, [11, 74, 143]]);
+  });
+}
