@@ -100,8 +100,8 @@ async function contentsOf(number) {
 const pages = [];
 for (let number = 1; number <= pdf.numPages; number++) pages.push(await contentsOf(number));
 const bookmarks = [];
-for (const { title, dest } of (await pdf.getOutline()) ?? []) {
-  bookmarks.push({ title, ...(await placeOf(dest)) });
+for (const { title, dest, items } of (await pdf.getOutline()) ?? []) {
+  bookmarks.push({ title, children: items.map((item) => item.title), ...(await placeOf(dest)) });
 }
 const colors = [];
 for (const probe of probes) colors.push(await darkest(probe));

@@ -19,7 +19,7 @@ export interface PdfPage {
 export interface PdfContents {
   pages: PdfPage[];
   text: string;
-  bookmarks: { title: string; page: number; y: number }[];
+  bookmarks: { title: string; page: number; y: number; children: string[] }[];
   info: Record<string, string>;
   /** For each probe, the darkest pixel of that part of the rendered page. */
   colors: [red: number, green: number, blue: number][];

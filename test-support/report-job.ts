@@ -3,6 +3,7 @@ import { Buffer } from 'node:buffer';
 
 import { createCanvas } from '@napi-rs/canvas';
 
+import type { Amendment, Change } from '@/domain/amendment';
 import type { Drawing, FullEntry, Photo, StatusLabel } from '@/domain/records';
 import { FULL_REPORT, type ReportSnapshot, type ReportWeld } from '@/domain/report';
 import { signatureOf, signatureToSvg } from '@/domain/signature';
@@ -118,6 +119,20 @@ export const aWeld = (code: string, fields: Partial<ReportWeld> = {}) =>
     ...{ statusMethod: null, otherResults: [], listedUnder: [fields.statusId ?? 'accepted'] },
     ...fields,
   }) as ReportWeld;
+
+export const anAmendment = (weld: ReportWeld, ...changes: Change[]): Amendment => ({
+  id: `amendment ${++serial}`,
+  projectId: 'job',
+  weldId: weld.id,
+  weldCode: weld.code,
+  drawingId: weld.drawingId,
+  drawingName: null,
+  entryName: null,
+  madeAt: NOW,
+  isDeletion: false,
+  changes,
+  reportNumbers: ['001'],
+});
 
 type Overrides = { [Key in keyof ReportSnapshot]?: Partial<ReportSnapshot[Key]> };
 

@@ -1,8 +1,16 @@
 import fc from 'fast-check';
 
+import { EXAMINATION_KEYS } from '@/domain/examination';
+import type { Box } from '@/domain/plane';
+import type { FullEntry } from '@/domain/records';
+import type { ReportChoices } from '@/domain/report';
+import { standingOf } from '@/domain/standing';
+import { NO_FACTS, WELD_FACT_KEYS } from '@/domain/weld-facts';
+
 import { layoutFaults, readPdf } from '../../test-support/read-pdf';
 import {
   aDrawing,
+  anAmendment,
   anEntry,
   aPhoto,
   aSnapshot,
@@ -11,6 +19,12 @@ import {
   reportOf,
   STATUSES,
 } from '../../test-support/report-job';
+
+const SHEET_WIDTH = aDrawing().widthPx;
+const TEXT_FACTS = WELD_FACT_KEYS.filter((key) => NO_FACTS[key] === null && key !== 'weldDate');
+
+const holds = (box: Box, { x, y }: Box) =>
+  x >= box.x - 1 && x < box.x + box.width && y >= box.y && y < box.y + box.height;
 
 const word = fc.oneof(
   { weight: 12, arbitrary: fc.stringMatching(/^[a-zA-Z0-9]{1,10}$/) },
@@ -22,13 +36,20 @@ const words = (maxLength: number) =>
 const anyText = fc.oneof({ weight: 6, arbitrary: words(4) }, { weight: 1, arbitrary: words(200) });
 const fraction = fc.integer({ min: 0, max: 100 }).map((n) => n / 100);
 
+const some = <Value>(...values: Value[]) => fc.constantFrom(...values);
+const DAYS = ['2027-01-04', '2027-01-05', '2027-01-06'];
+
 const entries = fc.array(
   fc.record({
+    day: some(...DAYS),
+    method: some('VT', 'VT', 'RT', 'fit-up'),
+    status: some(...STATUSES),
     observation: anyText,
-    notes: anyText,
+    notes: fc.option(anyText, { freq: 2 }),
+    short: words(3),
     dimensions: fc.array(words(3), { maxLength: 4 }),
     photos: fc.array(fc.record({ caption: words(12), height: fc.integer({ min: 8, max: 200 }) }), {
-      maxLength: 6,
+      maxLength: 5,
     }),
   }),
   { maxLength: 3 },
@@ -42,85 +63,155 @@ const jobs = fc.record({
   }),
   welds: fc.array(
     fc.record({
-      suffix: fc.constantFrom('', '', '-R1', '-ISO-2207-SPOOL-14-FIELD-WELD'),
+      suffix: some('', '', '-R1', '-ISO-2207-SPOOL-14-FIELD-WELD'),
       sheet: fc.nat(3),
       pin: fc.option(fc.tuple(fraction, fraction)),
-      status: fc.constantFrom(...STATUSES),
-      jointType: words(6),
+      facts: fc.dictionary(some(...TEXT_FACTS), words(5)),
       welderId: words(2),
-      specRef: words(5),
+      isCutOut: some(false, false, false, true),
+      amended: fc.option(anyText, { freq: 2 }),
       entries,
     }),
-    { minLength: 1, maxLength: 24, size: 'max' },
+    { minLength: 4, maxLength: 14, size: 'max' },
   ),
+  format: fc.record({
+    paper: some('letter', 'a4'),
+    mapPaper: some('same', 'tabloid', 'a3'),
+    photosPerRow: some(1, 2, 4),
+  }),
 });
 type Job = typeof jobs extends fc.Arbitrary<infer Value> ? Value : never;
 
 /** Each text ends in a tag of its own, and each photo has its own width, so that none can hide. */
-function build(job: Job) {
-  const [tags, photoWidths] = [[] as string[], [] as number[]];
+function build(job: Job, choices: Partial<ReportChoices>) {
+  let serial = 0;
+  const tagged = (text: string) => `${text} #${++serial}#`.trim();
   const files: Record<string, Uint8Array> = {};
-  const tagged = (text: string) => `${text} ${tags[tags.push(`#${tags.length}#`) - 1]}`.trim();
   const drawings = job.drawings.map(({ title, heightPx }, at) =>
     aDrawing({ id: `sheet ${at}`, title: tagged(title), heightPx }),
   );
   const photoOf = ({ caption, height }: { caption: string; height: number }) => {
-    const width = 40 + photoWidths.length;
-    photoWidths.push(width);
-    files[`${width}.jpg`] = jpeg(width, height);
-    return aPhoto({ path: `${width}.jpg`, caption: tagged(caption) });
+    const widthPx = 40 + Object.keys(files).length;
+    files[`${widthPx}.jpg`] = jpeg(widthPx, height);
+    return aPhoto({ path: `${widthPx}.jpg`, widthPx, heightPx: height, caption: tagged(caption) });
   };
-  const welds = job.welds.map((weld, at) =>
-    aWeld(`W-${100 + at}${weld.suffix}`, {
+  const entryOf = (entry: Job['welds'][0]['entries'][0]) =>
+    anEntry({
+      performedAt: `${entry.day}T23:30:00-08:00`,
+      method: entry.method,
+      statusId: entry.status.id,
+      observation: tagged(entry.observation),
+      notes: entry.notes === null ? null : tagged(entry.notes),
+      reportNumber: tagged(entry.short),
+      discontinuities: [tagged(entry.short)],
+      repair: { number: '1', welder: tagged(entry.short), date: null },
+      dimensions: entry.dimensions.map((text) => {
+        return { label: tagged(text), value: tagged(text), required: tagged(text), unit: 'in' };
+      }),
+      photos: entry.photos.map(photoOf),
+    });
+  const welds = job.welds.map((weld, at) => {
+    const history = weld.entries.toSorted((a, b) => a.day.localeCompare(b.day)).map(entryOf);
+    const cutOutOn = weld.isCutOut ? DAYS[1] : null;
+    return aWeld(`W-${100 + at}${weld.suffix}`, {
+      id: `weld ${at}`,
       drawingId: drawings[weld.sheet]?.id ?? null,
       pinX: weld.pin?.[0] ?? null,
       pinY: weld.pin?.[1] ?? null,
-      statusId: weld.status.id,
-      jointType: tagged(weld.jointType),
-      welders: [{ id: tagged(weld.welderId), pass: '' }],
-      specRef: tagged(weld.specRef),
-      entries: weld.entries.map((entry) =>
-        anEntry({
-          observation: tagged(entry.observation),
-          notes: tagged(entry.notes),
-          dimensions: entry.dimensions.map((text) => ({
-            label: tagged(text),
-            value: tagged(text),
-            required: '',
-            unit: 'in',
-          })),
-          photos: entry.photos.map(photoOf),
-        }),
-      ),
-    }),
+      ...Object.fromEntries(Object.entries(weld.facts).map(([key, text]) => [key, tagged(text)])),
+      welders: [{ id: tagged(weld.welderId), pass: 'root' }],
+      heatNumbers: [tagged('H')],
+      cutOutOn,
+      replacesId: job.welds[at - 1]?.isCutOut ? `weld ${at - 1}` : null,
+      entries: history,
+      ...standingOf({ cutOutOn }, history, []),
+    });
+  });
+  const amendments = job.welds.flatMap(({ amended }, at) =>
+    amended === null
+      ? []
+      : anAmendment(welds[at], { field: 'WPS', was: tagged(amended), now: tagged(amended) }),
   );
-  const project = { scopeNotes: tagged(job.scope), client: tagged(job.client) };
-  return { snapshot: aSnapshot({ project, drawings, welds }), files, tags, photoWidths };
+  const examination = Object.fromEntries(EXAMINATION_KEYS.map((key) => [key, tagged(job.client)]));
+  const project = { scopeNotes: tagged(job.scope), client: tagged(job.client), examination };
+  const all = { project, drawings, welds, lineage: welds, amendments };
+  return { snapshot: aSnapshot({ ...all, choices: { ...job.format, ...choices } }), files };
 }
 
-test('every record appears, nothing overprints or leaves its page, and links find their weld', async () => {
-  await fc.assert(
-    fc.asyncProperty(jobs, async (job) => {
-      const { snapshot, files, tags, photoWidths } = build(job);
+const tagsIn = (records: unknown) => JSON.stringify(records).match(/#\d+#/g) ?? [];
+
+const CASES: Record<string, Partial<ReportChoices>> = {
+  Full: {},
+  Daily: { preset: { kind: 'daily', from: DAYS[1], to: DAYS[2] } },
+  'compact Open items': {
+    preset: { kind: 'open', statusIds: ['rejected'], hasFollowUpsDue: true },
+    layout: 'compact',
+    recordStatusIds: ['rejected'],
+  },
+};
+
+test.each(Object.entries(CASES))(
+  '%s: every record appears, nothing overprints or leaves its page, and links find their weld',
+  async (name, choices) => {
+    const check = async (job: Job) => {
+      const { snapshot, files } = build(job, choices);
       const pdf = readPdf(await reportOf(snapshot, files));
       expect(layoutFaults(pdf)).toEqual([]);
-      expect(tags.filter((tag) => !pdf.text.includes(tag))).toEqual([]);
+
+      const { project, drawings, amendments, welds } = snapshot;
+      const isShown = (entry: FullEntry) => name !== 'Daily' || entry.performedAt > DAYS[1];
+      const recorded = welds
+        .filter(
+          (weld) =>
+            choices.layout !== 'compact' ||
+            weld.listedUnder.includes('rejected') ||
+            weld.entries.some((entry) => entry.notes || entry.photos.length > 0),
+        )
+        .map((weld) => ({ ...weld, entries: weld.entries.filter(isShown) }));
+      const printed = (tag: string) => pdf.text.includes(tag);
+      expect(
+        tagsIn([project, drawings, amendments, recorded]).filter((tag) => !printed(tag)),
+      ).toEqual([]);
+      const otherDays = welds.flatMap((weld) => weld.entries.filter((entry) => !isShown(entry)));
+      expect(tagsIn(otherDays).filter(printed)).toEqual([]);
 
       const pageOf = (title: string) => pdf.bookmarks.find((mark) => mark.title === title)!.page;
       const afterMaps = pdf.pages.slice(pageOf('Weld index') - 1);
-      expect(afterMaps.flatMap((page) => page.pictures.map((p) => p.widthPx))).toEqual(photoWidths);
+      const photos = recorded.flatMap((weld) => weld.entries.flatMap((entry) => entry.photos));
+      expect(
+        afterMaps
+          .flatMap((page) => page.pictures.map((p) => p.widthPx))
+          .filter((w) => w !== SHEET_WIDTH),
+      ).toEqual(photos.map(({ widthPx }) => widthPx));
 
+      // The first line of a record's band, or of an index row, begins with the weld's number.
+      const numberOf = (text = '') => /^W-\d+/.exec(text)?.[0];
       const landsOn = ({ to }: { to: { page: number; y: number } }) =>
-        pdf.pages[to.page - 1].texts.find(({ y }) => y > to.y && y < to.y + 12)?.text;
+        to.page < pageOf('Weld index')
+          ? []
+          : numberOf(pdf.pages[to.page - 1].texts.find(({ y }) => y > to.y && y < to.y + 12)?.text);
       const pins = pdf.pages
         .slice(pageOf('Weld maps') - 1, pageOf('Weld index') - 1)
-        .flatMap((page) => page.links);
-      const pinned = snapshot.welds.filter((weld) => weld.drawingId && weld.pinX !== null);
-      expect(pins.map(landsOn).sort()).toEqual(pinned.map((weld) => weld.code));
-      // A row that runs over the page has a link on each.
-      const rows = [...new Set(afterMaps.flatMap((page) => page.links.map(landsOn)))];
-      expect(rows.slice(0, snapshot.welds.length)).toEqual(snapshot.welds.map((weld) => weld.code));
-    }),
-    { seed: 2027, numRuns: Number(process.env.REPORT_RUNS ?? 6), endOnFailure: true },
-  );
-});
+        .flatMap((page) => page.links.flatMap(landsOn));
+      const pinned = welds.filter((weld) => weld.drawingId && weld.pinX !== null);
+      expect([...new Set(pins)].sort()).toEqual(pinned.map(({ code }) => numberOf(code)));
+
+      // Rows of the index, history and amendments, and the names in a cut-out, say where they lead.
+      const named = afterMaps.flatMap(({ links, texts }) =>
+        links.flatMap((link) => {
+          const text = texts.find((item) => numberOf(item.text) && holds(link, item))?.text;
+          return text ? [[numberOf(text), landsOn(link)]] : [];
+        }),
+      );
+      expect(named.filter(([says, lands]) => says !== lands)).toEqual([]);
+      expect(named.map(([says]) => says)).toEqual(
+        expect.arrayContaining(recorded.map(({ code }) => numberOf(code))),
+      );
+    };
+    await fc.assert(fc.asyncProperty(jobs, check), {
+      seed: 2027 + name.length,
+      numRuns: Number(process.env.REPORT_RUNS ?? 3),
+      endOnFailure: true,
+    });
+  },
+);

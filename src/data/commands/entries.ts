@@ -4,13 +4,14 @@ import { Refusal } from '@/domain/failures';
 import { usualKind } from '@/domain/history';
 import { entryInput, type EntryInput, type ValidEntry } from '@/domain/inputs/entry-input';
 import { validate } from '@/domain/inputs/fields';
-import type { Entry, Id } from '@/domain/records';
+import { entryValues } from '@/domain/printed-record';
+import type { Entry, FullEntry, Id } from '@/domain/records';
 import { nextSequence } from '@/domain/status';
 
 import { insertRows, updateRows } from '../bulk';
 import { isOneOf } from '../conditions';
 import { existing } from '../existing';
-import { getEntry, listHistories } from '../queries/entries';
+import { getEntry, listFullEntries, listHistories } from '../queries/entries';
 import { getProjectInspector } from '../queries/inspectors';
 import { getDisposition, getStatusLabel } from '../queries/labels';
 import { requireWelds } from '../queries/welds';
@@ -121,20 +122,32 @@ export async function addEntryToEach(
     });
 }
 
-/** The entry keeps the words it copied, unless the user picks another disposition. */
+const readEntry = async (db: Db, id: Id): Promise<FullEntry> =>
+  existing((await listFullEntries(db, eq(entries.id, id)))[0], 'entry');
+
+/**
+ * The entry keeps the words it copied, unless the user picks another disposition. It counts as
+ * edited only if a value has changed.
+ */
 export async function updateEntry(store: Store, id: Id, input: EntryInput): Promise<void> {
   const entry = validate(entryInput, input);
   await store.write(async (db) => {
-    const { weldId, dispositionId, importedFrom } = existing(await getEntry(db, id), 'entry');
+    const before = await readEntry(db, id);
+    const { weldId, dispositionId, importedFrom } = before;
     if (importedFrom !== null) {
       throw new Refusal('An imported entry stays as its log gave it. Add a reinspection instead.');
     }
     const words =
       entry.dispositionId === dispositionId ? {} : await dispositionWords(db, entry.dispositionId);
-    await updateRows(db, entries, [{ ...entry, ...words, id, editedAt: store.now() }]);
+    await updateRows(db, entries, [{ ...entry, ...words, id }]);
     await db.delete(dimensions).where(eq(dimensions.entryId, id));
     await db.delete(photos).where(eq(photos.entryId, id));
     await insertParts(store, db, [id], entry);
+    if (
+      JSON.stringify(entryValues(before)) !== JSON.stringify(entryValues(await readEntry(db, id)))
+    ) {
+      await updateRows(db, entries, [{ id, editedAt: store.now() }]);
+    }
     await settleWelds(store, db, [weldId]);
   });
 }

@@ -18,7 +18,7 @@ export function selection(snapshot: ReportSnapshot): string {
     ids.length > 0 ? [`listed under ${either(statusNames(snapshot, ids))}`] : [];
   const tests = [
     preset.kind === 'daily' &&
-      `with an entry ${preset.to && preset.to !== preset.from ? 'from' : 'on'} ${periodText(preset.from, preset.to)}`,
+      `with an entry or a cut-out ${preset.to && preset.to !== preset.from ? 'from' : 'on'} ${periodText(preset.from, preset.to)}`,
     preset.kind === 'open' &&
       [
         ...listed(preset.statusIds),
@@ -41,7 +41,8 @@ export function omissions(snapshot: ReportSnapshot): string {
     0,
   );
   const indexed = welds.filter((weld) => !hasRecord(weld, choices)).length;
-  const recorded = either(['photos', 'notes', ...statusNames(snapshot, choices.recordStatusIds)]);
+  const chosen = either(statusNames(snapshot, choices.recordStatusIds));
+  const recorded = chosen ? `photos, notes or status ${chosen}` : 'photos or notes';
   return [
     names && `${drawings} with ${countOf(omitted.weldCount, 'weld')}: ${names}.`,
     omitted.unmatchedCount > 0 && `${countOf(omitted.unmatchedCount, 'other weld')}.`,
@@ -55,5 +56,5 @@ export function omissions(snapshot: ReportSnapshot): string {
     !choices.hasHistory && 'Inspection history: each weld shows its latest entry of each method.',
   ]
     .filter(Boolean)
-    .join('\n');
+    .join(' ');
 }

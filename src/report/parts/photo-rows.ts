@@ -1,3 +1,4 @@
+import { instantInFull } from '@/domain/dates';
 import type { Size } from '@/domain/plane';
 import type { Photo } from '@/domain/records';
 import type { ReportChoices } from '@/domain/report';
@@ -12,7 +13,6 @@ import type { Picture } from '../pdf/pictures';
 import { drawLostPicture } from './lost-picture';
 import { drawMarkup } from './photo-markup';
 import { groupsOf } from './tally';
-import { instantInFull } from './wording';
 
 const GUTTER = 6;
 /** The least and the greatest height of a row's photos, by the most that share it. */

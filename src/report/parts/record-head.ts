@@ -11,7 +11,7 @@ import { COLOR, INSET, RULE } from '../house-style';
 import { widthOf } from '../layout/lines';
 import type { Row } from '../layout/rows';
 import { paragraph } from '../layout/strips';
-import type { Fact } from './facts';
+import { factRows, type Fact } from './facts';
 import { NO_DRAWING } from './names';
 import { keysWidth, standingKey, standingText } from './standing-key';
 
@@ -40,19 +40,24 @@ export function band(composition: Composition, weld: ReportWeld): Row {
   };
 }
 
-function lineage({ snapshot, names, hasWeld }: Composition, weld: ReportWeld): Fact[] {
+/** Each name leads to that weld's record. */
+export function lineageRows(composition: Composition, weld: ReportWeld): Row[] {
   if (!weld.cutOutOn && !weld.replacesId) return [];
+  const { snapshot, type, names, hasWeld } = composition;
   const fact = (label: string, other: Relative): Fact => {
     const name = other.drawingId === weld.drawingId ? other.code : names.weld(other);
     return hasWeld(other.id)
       ? [label, name, recordTarget(other.id)]
       : [label, `${name} (not in this report)`];
   };
-  return [
+  const facts: Fact[] = [
     ...snapshot.lineage.filter(({ id }) => id === weld.replacesId).map((o) => fact('Replaces', o)),
     ['Cut out', weld.cutOutOn && formatDate(weld.cutOutOn)],
     ...snapshot.lineage.filter((o) => o.replacesId === weld.id).map((o) => fact('Replaced by', o)),
   ];
+  return factRows(composition, facts, { columns: 4, style: type.strong }).map((row, index) => {
+    return index === 0 ? { ...row, ruleAbove: RULE.hair } : row;
+  });
 }
 
 export function weldFacts(composition: Composition, weld: ReportWeld): Fact[] {
@@ -64,9 +69,5 @@ export function weldFacts(composition: Composition, weld: ReportWeld): Fact[] {
         composition.mapPlaces.get(weld.id)?.target ?? mapTarget(drawing.id),
       ]
     : ['Drawing', NO_DRAWING];
-  return [
-    place,
-    ...WELD_FACT_KEYS.map((key): Fact => [FACT_NAMES[key], factText(weld, key)]),
-    ...lineage(composition, weld),
-  ];
+  return [place, ...WELD_FACT_KEYS.map((key): Fact => [FACT_NAMES[key], factText(weld, key)])];
 }

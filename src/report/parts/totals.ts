@@ -1,11 +1,14 @@
 import type { Composition } from '../composition';
 import { COLOR, INSET, RULE } from '../house-style';
+import { widthOf } from '../layout/lines';
 import { plainRow, type Row } from '../layout/rows';
 import { gap, paragraph, type Strip } from '../layout/strips';
-import { statusKey } from './status-key';
+import { KEY_WIDTH, statusKey } from './status-key';
+import { shareWidth } from './table';
 import { groupsOf, tallyOf, type Tally } from './tally';
 
-const [FEWEST_COLUMNS, MOST_COLUMNS] = [6, 8];
+const MOST_IN_A_ROW = 8;
+const NARROWEST = 54;
 const BAR_HEIGHT = 6;
 
 /** Each status's share of the welds, in the order of the figures above it. */
@@ -28,18 +31,25 @@ export function totalRows(composition: Composition): Row[] {
   const { snapshot, type, width } = composition;
   const total = snapshot.welds.length;
   const tally = tallyOf(snapshot.statuses, snapshot.welds);
-  const columns = Math.min(MOST_COLUMNS, Math.max(FEWEST_COLUMNS, tally.length + 1));
-  const step = width / columns;
-  const room = step - INSET;
   const tiles = [
-    { count: total, words: paragraph(total === 1 ? 'Weld' : 'Welds', type.strong, room) },
-    ...tally.map(({ status, count }) => ({ count, words: statusKey(composition, status, room) })),
+    { count: total, name: total === 1 ? 'Weld' : 'Welds', status: undefined },
+    ...tally.map(({ status, count }) => ({ count, name: status.name, status })),
   ];
-  const rows = groupsOf(tiles, columns).map((group, index): Row => {
-    const cells = group.map(({ count, words }, column) => ({
-      x: column * step + INSET,
-      strips: [...paragraph(String(count), type.figure, room), ...words],
-    }));
+  const lineCount = Math.ceil(tiles.length / MOST_IN_A_ROW);
+  const rows = groupsOf(tiles, Math.ceil(tiles.length / lineCount)).map((group, index): Row => {
+    const wanted = group.map(({ name }) =>
+      Math.max(NARROWEST, widthOf(name, type.body) + KEY_WIDTH + 2 * INSET),
+    );
+    const widths = shareWidth(wanted, width);
+    let edge = 0;
+    const cells = group.map(({ count, name, status }, column) => {
+      const [x, room] = [edge + INSET, (widths[column] ?? 0) - INSET];
+      edge += room + INSET;
+      const words = status
+        ? statusKey(composition, status, room)
+        : paragraph(name, type.strong, room);
+      return { x, strips: [...paragraph(String(count), type.figure, room), ...words] };
+    });
     return { cells, padding: 4, ruleAbove: index === 0 ? RULE.heavy : undefined };
   });
   return [...rows, plainRow([gap(4), shareBar(tally, total, width)])];

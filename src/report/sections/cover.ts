@@ -19,13 +19,13 @@ import { printedEntries, printedPhotos } from '@/domain/report-lines';
 
 const TITLE = 'Cover';
 const LOGO = { width: 170, height: 52 };
-const CONTENTS_COLUMNS = 2;
+const CONTENTS_COLUMNS = 3;
 
 /** A subscriber's logo and company name. */
 async function letterhead({ snapshot, type, width, picture }: Composition): Promise<Row[]> {
   const { logoPath, companyName } = snapshot.branding ?? {};
   const logo = logoPath ? await picture(logoPath) : null;
-  if (!logo && !companyName) return [spacer(36)];
+  if (!logo && !companyName) return [spacer(8)];
   const size = logo ? sizeToFit(logo, LOGO) : { width: 0, height: 0 };
   const mark: Strip = {
     height: size.height,
@@ -132,23 +132,23 @@ export const cover: Section = {
     flow.canvas.target(TITLE, 0);
     flow.add(...(await letterhead(composition)));
     flow.add(plainRow([...paragraph(reportTitle(snapshot.choices), type.heading, width), gap(2)]));
-    flow.add(plainRow([...paragraph(name, style, width), gap(16)]));
+    const about = paragraph(selection(snapshot), type.lead, width);
+    flow.add(plainRow([...paragraph(name, style, width), ...about, gap(12)]));
     for (const row of titleBlock(composition)) flow.add(row);
 
     if (snapshot.welds.length > 0) {
       flow.skip(SECTION_GAP);
       flow.add(heading(composition, 'Summary', extent(snapshot)), ...totalRows(composition));
     }
-    const limits = factRows(
-      composition,
-      [
-        ['Included in this report', selection(snapshot)],
-        ['Left out of this report', omissions(snapshot)],
-      ],
-      { columns: 1, style: type.body, isBoxed: true },
-    );
-    if (limits.length > 0) flow.skip(SECTION_GAP / 2);
-    for (const row of limits) flow.add(row);
+    const leftOut: Fact = ['Left out of this report', omissions(snapshot)];
+    for (const row of factRows(composition, [leftOut], {
+      columns: 1,
+      style: type.body,
+      isBoxed: true,
+    })) {
+      flow.skip(SECTION_GAP / 2);
+      flow.add(row);
+    }
     flow.skip(SECTION_GAP);
     flow.add(heading(composition, 'Contents'), ...contentsRows(composition));
     await composition.advance(1);

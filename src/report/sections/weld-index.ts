@@ -15,13 +15,18 @@ const TITLE = 'Weld index';
 function columnsOf(composition: Composition): Column<ReportWeld>[] {
   const { snapshot, type, names } = composition;
   const { choices, welds } = snapshot;
+  // Otherwise every weld's record has its passes and its WPS.
+  const isCompact = choices.layout === 'compact';
   return [
     { head: 'Weld', text: ({ code }) => code, style: type.strong },
     { head: 'Drawing', text: (weld) => names.drawing(weld.drawingId) ?? weld.loggedDrawing },
     { head: 'Joint', text: ({ jointType }) => jointType },
-    { head: 'Welder', text: ({ welders }) => weldersText(welders) },
-    // Otherwise every record has it.
-    { head: 'WPS', text: ({ wps }) => (choices.layout === 'compact' ? wps : null) },
+    {
+      head: 'Welder',
+      text: ({ welders }) =>
+        isCompact ? weldersText(welders) : [...new Set(welders.map(({ id }) => id))].join(', '),
+    },
+    { head: 'WPS', text: ({ wps }) => (isCompact ? wps : null) },
     {
       head: 'Last entry',
       text({ entries }) {

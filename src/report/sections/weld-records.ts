@@ -11,11 +11,11 @@ import { factRows } from '../parts/facts';
 import { continued, heading } from '../parts/headings';
 import { namesIn } from '../parts/names';
 import { photoGroups, photoRow, type PhotoRow } from '../parts/photo-rows';
-import { band, weldFacts } from '../parts/record-head';
+import { band, lineageRows, weldFacts } from '../parts/record-head';
 
 const TITLE = 'Weld records';
 const RECORD_GAP = 10;
-const LARGEST_HOLE = 130;
+const LARGEST_HOLE = 140;
 const FACT_WIDTH = 85;
 const RECORD_WORK = 3;
 const PHOTO_WORK = 3;
@@ -66,22 +66,23 @@ async function writeRecord(
 ): Promise<void> {
   const { flow, type, names } = composition;
   const [first = notInspected(composition), ...rest] = await linesOf(composition, weld);
-  // Photos take their entry to the next page with them, unless that would leave a hole.
-  function keepWithPhotos(rows: Row[], [photos]: PhotoRow[]): void {
-    if (!photos || flow.room > LARGEST_HOLE) return;
-    flow.keep([...rows, photos(flow.room - rowsHeight(rows))]);
+  // An entry goes to the next page with its photos and its weld's head, unless that leaves a hole.
+  function keepTogether(before: Row[], { row, photos: [photos] }: Line): void {
+    const rows = [...before, row];
+    const height = rowsHeight(rows);
+    if (flow.room > LARGEST_HOLE) return;
+    flow.keep(photos ? [...rows, photos(flow.room - height)] : rows);
   }
 
   const facts = withCloseUp(composition, weld, (narrowed) => {
     const columns = Math.round(narrowed.width / FACT_WIDTH);
     return factRows(narrowed, weldFacts(composition, weld), { columns, style: type.body });
   });
-  const opening = [...above, band(composition, weld), ...facts, first.row];
-  keepWithPhotos(opening, first.photos);
-  await flow.block(opening, [continued(composition, names.weld(weld))], async () => {
-    for (const photos of first.photos) flow.add(photos(flow.room));
-    for (const line of rest) {
-      keepWithPhotos([line.row], line.photos);
+  const head = [...above, band(composition, weld), ...facts, ...lineageRows(composition, weld)];
+  keepTogether(head, first);
+  await flow.block(head, [continued(composition, names.weld(weld))], async () => {
+    for (const line of [first, ...rest]) {
+      if (line !== first) keepTogether([], line);
       flow.add(line.row);
       for (const photos of line.photos) flow.add(photos(flow.room));
     }

@@ -1,0 +1,160 @@
+import { standingOf } from '@/domain/standing';
+
+import { readPdf } from '../../test-support/read-pdf';
+import {
+  aDrawing,
+  anAmendment,
+  anEntry,
+  aPhoto,
+  aSnapshot,
+  aWeld,
+  jpeg,
+  reportOf,
+} from '../../test-support/report-job';
+
+const REJECT = { dispositionName: 'Reject', statusId: 'rejected', statusName: 'Rejected' };
+
+const read = async (...args: Parameters<typeof reportOf>) => readPdf(await reportOf(...args));
+
+function settled(...[code, fields = {}]: Parameters<typeof aWeld>) {
+  const standing = standingOf({ cutOutOn: fields.cutOutOn ?? null }, fields.entries ?? [], []);
+  return aWeld(code, { ...fields, ...standing });
+}
+
+/** Rejected by RT on the 4th, and accepted by eye on the 5th. */
+const disputed = () =>
+  settled('W-1', {
+    entries: [
+      anEntry({
+        ...REJECT,
+        method: 'RT',
+        performedAt: '2027-01-04T09:00:00-08:00',
+        observation: 'Slag line',
+      }),
+      anEntry({ performedAt: '2027-01-05T23:30:00-08:00', observation: 'Even profile' }),
+    ],
+  });
+
+test('a visual Accept hides no RT Reject, even in a daily report that lacks the RT entry', async () => {
+  const preset = { kind: 'daily', from: '2027-01-05', to: null } as const;
+  const pdf = await read(aSnapshot({ welds: [disputed()], choices: { preset } }));
+  expect(pdf.pages[0].text).toMatch(/Daily weld inspection report.*on 5 Jan 2027/);
+  expect(pdf.pages[0].text).toMatch(/0 Accepted .* 1 Results differ.* 1 entry of other days/);
+  // In the index and in the record.
+  expect(pdf.text.match(/Accepted · RT Reject/g)).toHaveLength(2);
+  expect(pdf.text).toContain('Even profile');
+  expect(pdf.text).not.toContain('Slag line');
+});
+
+test('a record has the facts that were given, and no label or column for the others', async () => {
+  const entry = anEntry({
+    method: 'UT',
+    reportNumber: 'UT-88',
+    discontinuities: ['porosity', 'slag'],
+    repair: { number: '2', welder: '12', date: '2027-01-04' },
+    dimensions: [{ label: 'Leg', value: '1/4', required: '5/16', unit: 'in' }],
+  });
+  const weld = settled('W-1', { heatNumbers: ['H1', 'H2'], wps: 'P-7', entries: [entry] });
+  const project = { examination: { standard: 'D1.1:2020', gauges: null } };
+  const { text } = await read(aSnapshot({ project, welds: [weld], number: 'VT-14' }));
+  for (const words of [
+    'Report number VT-14',
+    'Acceptance standard and edition D1.1:2020',
+    'Accepted · UT',
+    'WPS P-7 Heat numbers H1, H2',
+    'Repair 2 · welder 12 · 4 Jan 2027',
+    'Discontinuities porosity, slag',
+    'Leg 1/4 in (required 5/16 in)',
+    'UT report UT-88',
+  ]) {
+    expect(text).toContain(words);
+  }
+  expect(text).not.toMatch(/Welder|Joint|Material|Follow-up|Gauges|Contractor|Left out|Amendments/);
+});
+
+test('a cut-out and its replacements name each other, in the report or not', async () => {
+  const old = settled('12', { cutOutOn: '2027-01-05' });
+  const [first, second] = ['12A', '12B'].map((code) => settled(code, { replacesId: old.id }));
+  const { text } = await read(aSnapshot({ welds: [old, first], lineage: [old, first, second] }));
+  expect(text).toContain('Cut out 5 Jan 2027 Replaced by 12A Replaced by 12B (not in this report)');
+  expect(text).toContain('Replaces 12 ');
+  expect(text).toContain('1 Cut out');
+});
+
+test('weld 1 of each drawing is told apart, even on drawings of one name', async () => {
+  const drawings = [
+    aDrawing({ id: 'a', number: 'ISO-1', revision: null }),
+    aDrawing({ id: 'b', number: 'ISO-2', revision: null }),
+    aDrawing({ id: 'c', number: 'ISO-2', revision: null }),
+  ];
+  const welds = drawings.map(({ id }) => {
+    return settled('1', { drawingId: id, specRef: 'B31.3', entries: [anEntry()] });
+  });
+  const bytes = await reportOf(aSnapshot({ project: { weldIdScope: 'drawing' }, drawings, welds }));
+  const { text } = readPdf(bytes);
+  const names = ['1 · ISO-1', '1 · ISO-2 (2)', '1 · ISO-2 (3)'];
+  for (const name of names) {
+    expect(text).toContain(`${name.replace(' ·', '')} 5 Jan 2027`);
+    expect(text).toContain(`${name} Current status`);
+    expect(text).toContain(`${name} Initial inspection`);
+  }
+  expect(text).toContain(`B31.3 ${names.join(', ')}`);
+  expect(readPdf(bytes).bookmarks.find(({ title }) => title === 'Weld records')?.children).toEqual(
+    names,
+  );
+});
+
+test('the cover says how the welds were chosen and what that left out', async () => {
+  const { pages } = await read(
+    aSnapshot({
+      welds: [disputed(), settled('W-2')],
+      choices: {
+        preset: { kind: 'open', statusIds: ['hold', 'rejected'], hasFollowUpsDue: true },
+        welder: '07',
+        layout: 'compact',
+        recordStatusIds: ['rejected'],
+      },
+      omitted: { unmatchedCount: 280, bareDrawings: [aDrawing({ id: 'other' })] },
+    }),
+  );
+  for (const words of [
+    'Only welds listed under Rejected or Hold, or with a follow-up due; and welded or repaired by 07.',
+    '280 other welds. 1 drawing with none of this report’s welds.',
+    'Full records of 1 weld without photos, notes or status Rejected.',
+  ]) {
+    expect(pages[0].text).toContain(words);
+  }
+});
+
+test('amendments print with their date and earlier values, for a deleted weld too', async () => {
+  const weld = settled('W-1');
+  const amendments = [
+    anAmendment(weld, { field: 'WPS', was: '', now: 'P-7' }),
+    { ...anAmendment(aWeld('W-2'), { field: 'Welder ID', was: '07', now: '' }), isDeletion: true },
+  ];
+  const { text } = await read(aSnapshot({ welds: [weld], amendments }));
+  expect(text).toContain(
+    'W-1 Weld edited 6 Jan 2027, 15:30 UTC−08:00 Printed in report 001 WPS (none) P-7',
+  );
+  expect(text).toMatch(/W-2 Weld deleted .* Welder ID 07 Deleted/);
+});
+
+test.each([
+  [1, [1, 1, 1, 1]],
+  [2, [2, 2]],
+  [4, [4]],
+] as const)('A4 with %i to a row has rows of %j small photos', async (photosPerRow, rows) => {
+  const photos = Array.from({ length: 4 }, () => aPhoto({ smallPath: 'small.jpg' }));
+  const welds = [settled('W-1', { drawingId: null, entries: [anEntry({ photos })] })];
+  const choices = { paper: 'a4', photosPerRow, photoSize: 'small' } as const;
+  const { pages } = await read(aSnapshot({ drawings: [], welds, choices }), {
+    'small.jpg': jpeg(32, 24),
+  });
+  const shown = pages.flatMap(({ number, pictures }) => pictures.map((p) => ({ ...p, number })));
+  const places = shown.map(({ number, y }) => `${number} ${y}`);
+  expect([...new Set(places)].map((place) => places.filter((p) => p === place).length)).toEqual(
+    rows,
+  );
+  expect(shown.map(({ widthPx }) => widthPx)).toEqual([32, 32, 32, 32]);
+  expect(pages[0]).toMatchObject({ width: 595.28, height: 841.89 });
+});
