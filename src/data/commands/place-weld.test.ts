@@ -1,4 +1,5 @@
 import { advanced, queueOf, skipped, turnedTo, waitingIn } from '@/domain/place-queue';
+import { NO_FACTS } from '@/domain/weld-facts';
 
 import {
   addSmallDrawing,
@@ -8,6 +9,7 @@ import {
 } from '../../../test-support/small-job';
 import { listDrawings } from '../queries/drawings';
 import { listWeldsToTakeOn } from '../queries/to-place';
+import { insertWelds } from './new-welds';
 import { placeWeld } from './place-weld';
 import { createProject } from './projects';
 import { createWeld } from './welds';
@@ -49,6 +51,15 @@ test('a weld whose ID is taken on the drawing is neither offered nor placed', as
   expect(await store.read((db) => listDrawings(db, projectId))).toMatchObject([
     { weldCount: 1, unplacedCount: 1 },
   ]);
+});
+
+test('a weld whose log names another drawing waits for that one', async () => {
+  const { store, projectId, offered } = await openJob();
+  const logged = Object.entries({ 'W-1': 'S-102', 'W-2': 's – 101', 'W-3': null }).map(
+    ([code, loggedDrawing]) => ({ ...NO_FACTS, code, drawingId: null, loggedDrawing }),
+  );
+  await store.write((db) => insertWelds(store, db, projectId, logged));
+  expect(await offered()).toEqual(['W-2', 'W-3']);
 });
 
 test('a skipped weld comes round again, and one that is undone is next', () => {

@@ -18,8 +18,8 @@ export type Placing = { drawingId: Id; pin: PinInput } | { drawingId: Id | null;
 export async function placeWeld(store: Store, id: Id, { drawingId, pin }: Placing): Promise<void> {
   const place = pinColumns({ pin: pin && validate(pinInput, pin), balloon: null });
   await store.write(async (db) => {
-    const { projectId, code } = existing(await getWeld(db, id), 'weld');
-    await checkIdentities(db, projectId, [{ id, code, drawingId }]);
+    const { projectId, code, loggedDrawing } = existing(await getWeld(db, id), 'weld');
+    await checkIdentities(db, projectId, [{ id, code, drawingId, loggedDrawing }]);
     await db
       .update(welds)
       .set({ ...place, drawingId })

@@ -1,4 +1,4 @@
-import { count, eq, sql } from 'drizzle-orm';
+import { and, count, eq, isNull, sql } from 'drizzle-orm';
 
 import type { CalendarDate } from '@/domain/dates';
 import type { Id } from '@/domain/records';
@@ -18,6 +18,8 @@ export interface WorkLeft {
   overdue: number;
   due: number;
   unplaced: number;
+  /** On no drawing, and waiting for none that a log named. */
+  unassigned: number;
 }
 
 export async function getWorkLeft(db: Db, projectId: Id, on: CalendarDate): Promise<WorkLeft> {
@@ -34,6 +36,10 @@ export async function getWorkLeft(db: Db, projectId: Id, on: CalendarDate): Prom
     overdue: await countOf({ followUp: { isOverdue: true, on } }),
     due: await countOf({ followUp: { isOverdue: false, on } }),
     unplaced: await countOf({ isUnplaced: true }),
+    unassigned: await db.$count(
+      welds,
+      and(eq(welds.projectId, projectId), isNull(welds.drawingId), isNull(welds.loggedDrawing)),
+    ),
   };
 }
 

@@ -1,15 +1,24 @@
-import { and, eq, isNull, notInArray } from 'drizzle-orm';
+import { and, eq, isNull, notInArray, or } from 'drizzle-orm';
 
+import { drawingFinder } from '@/domain/drawing-numbers';
 import type { Id, Weld } from '@/domain/records';
 
+import { isOneOf } from '../conditions';
 import { welds } from '../schema';
 import type { Db } from '../store';
 import { getDrawing } from './drawings';
 
-/** The project's welds that are on no drawing, and whose IDs are free on this one. */
+/** The project's welds that are on no drawing, whose log names no other, and whose IDs are free here. */
 export async function listWeldsToTakeOn(db: Db, drawingId: Id): Promise<Weld[]> {
   const drawing = await getDrawing(db, drawingId);
   if (!drawing) return [];
+  const isOnNone = and(eq(welds.projectId, drawing.projectId), isNull(welds.drawingId));
+  const logged = await db
+    .selectDistinct({ number: welds.loggedDrawing })
+    .from(welds)
+    .where(isOnNone);
+  const findDrawing = drawingFinder([drawing]);
+  const ownNumbers = logged.flatMap(({ number }) => (number && findDrawing(number) ? number : []));
   const taken = db
     .select({ codeKey: welds.codeKey })
     .from(welds)
@@ -19,8 +28,8 @@ export async function listWeldsToTakeOn(db: Db, drawingId: Id): Promise<Weld[]> 
     .from(welds)
     .where(
       and(
-        eq(welds.projectId, drawing.projectId),
-        isNull(welds.drawingId),
+        isOnNone,
+        or(isNull(welds.loggedDrawing), isOneOf(welds.loggedDrawing, ownNumbers)),
         notInArray(welds.codeKey, taken),
       ),
     )

@@ -36,7 +36,6 @@ export function overviewLines({
   byDrawing,
   byWelder,
 }: Counts): (string | CountLine)[] {
-  const onDrawings = drawings.reduce((sum, { unplacedCount }) => sum + unplacedCount, 0);
   const sections: Record<string, CountLine[]> = {
     Waiting: [
       {
@@ -61,7 +60,7 @@ export function overviewLines({
       })),
       {
         title: 'Place welds that have no drawing',
-        count: drawings.length > 0 ? work.unplaced - onDrawings : 0,
+        count: drawings.length > 0 ? work.unassigned : 0,
         filter: {},
         placeOn: drawings,
       },
