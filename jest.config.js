@@ -2,6 +2,7 @@ const SOURCE = {
   '^@/(.*)$': '<rootDir>/src/$1',
   // The builds that phones and browsers get, which have none of Node's modules to lean on.
   '^pdfkit$': '<rootDir>/node_modules/pdfkit/js/pdfkit.browser.mjs',
+  '^@zip.js/zip.js/(.*)$': '<rootDir>/node_modules/@zip.js/zip.js/$1',
   '^fontkit$': '<rootDir>/node_modules/fontkit/dist/browser/index.js',
   '^#binary-trie$': '<rootDir>/node_modules/unicode-properties/binaryTrie.browser.js',
 };
@@ -16,6 +17,7 @@ const UNCOMPILED = [
   '@op-engineering',
   '@shopify',
   '@tanstack',
+  '@zip.js',
   'dejavu-fonts-ttf',
   'exifreader',
   'image-meta',
@@ -61,7 +63,7 @@ module.exports = {
       moduleNameMapper: SOURCE,
       transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
       transformIgnorePatterns: [
-        `/node_modules/(?!@exodus/|exifreader/|image-meta/|expo-iap/|expo/virtual/|${PDFKIT})`,
+        `/node_modules/(?!@exodus/|@zip.js/|exifreader/|image-meta/|expo-iap/|expo/virtual/|${PDFKIT})`,
       ],
     },
     phone('ios'),

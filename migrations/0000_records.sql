@@ -138,6 +138,13 @@ CREATE TABLE `inspectors` (
 	`createdAt` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `last_backups` (
+	`projectId` text PRIMARY KEY NOT NULL,
+	`backedUpAt` text NOT NULL,
+	`changeCount` integer NOT NULL,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `log_mappings` (
 	`headingsKey` text PRIMARY KEY NOT NULL,
 	`mapping` text NOT NULL

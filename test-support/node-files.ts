@@ -1,5 +1,5 @@
 import { appendFileSync, readFileSync } from 'node:fs';
-import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, rename, rm, stat, statfs } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
@@ -42,6 +42,7 @@ export function nodeFiles(root: string): FileStore {
         () => null,
       ),
     remove,
+    freeBytes: () => statfs(dirname(root)).then(({ bavail, bsize }) => bavail * bsize),
     link: (path) =>
       stat(at(path)).then(() => ({ uri: pathToFileURL(at(path)).href, release() {} })),
   };

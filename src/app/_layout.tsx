@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { LongJobHost } from '@/features/backup/long-job';
 import { followStack } from '@/features/drafts/draft-book';
 import { ResumeDraft } from '@/features/drafts/resume-draft';
 import { PictureHost } from '@/features/pictures/picture-host';
@@ -42,6 +43,7 @@ export default function RootLayout(): ReactElement | null {
             />
             <PictureHost />
             <PdfHost />
+            <LongJobHost />
             <ToastHost />
             <AskHost />
             <EntitlementChecks />

@@ -7,6 +7,7 @@ import type { StoredPath } from '@/domain/records';
 import type { SqlConnection } from '@/platform/database/types';
 import type { FileStore } from '@/platform/files/types';
 
+import { insertRows } from './bulk';
 import { isOneOf } from './conditions';
 import { FILE_COLUMNS, formDraftFiles, looseFiles } from './schema';
 import type { Db } from './store';
@@ -35,11 +36,12 @@ export async function watchFileColumns(connection: SqlConnection): Promise<void>
 }
 
 export async function holdFiles(db: Db, paths: readonly StoredPath[]): Promise<void> {
-  if (paths.length === 0) return;
-  await db
-    .insert(looseFiles)
-    .values(paths.map((path) => ({ path, isReleased: false })))
-    .onConflictDoUpdate({ target: looseFiles.path, set: { isReleased: false } });
+  await db.delete(looseFiles).where(isOneOf(looseFiles.path, paths));
+  await insertRows(
+    db,
+    looseFiles,
+    paths.map((path) => ({ path, isReleased: false })),
+  );
 }
 
 export async function releaseFiles(db: Db, paths: readonly StoredPath[]): Promise<void> {

@@ -383,6 +383,15 @@ export const entitlement = sqliteTable('entitlement', {
   simulation: text({ mode: 'json' }).$type<Simulation>(),
 });
 
+/** How far a project had got when it was last backed up. */
+export const lastBackups = sqliteTable('last_backups', {
+  projectId: text()
+    .primaryKey()
+    .references(() => projects.id, CASCADE),
+  backedUpAt: text().notNull(),
+  changeCount: integer().notNull(),
+});
+
 /** What was typed into a form and not saved yet, by the form's place. */
 export const formDrafts = sqliteTable('form_drafts', {
   key: text().primaryKey(),

@@ -4,7 +4,8 @@ import type { FileWriter } from '@/platform/files/types';
 import { holdFiles, releaseFiles } from './loose-files';
 import type { Store } from './store';
 
-export type FileFolder = 'drawings' | 'photos' | 'signatures' | 'reports' | 'branding' | 'exports';
+export type FileFolder =
+  'drawings' | 'photos' | 'signatures' | 'reports' | 'branding' | 'exports' | 'backups';
 
 type Produce = (write: FileWriter['write']) => Promise<void>;
 
@@ -29,16 +30,28 @@ export function stageNamedStream(
 }
 
 async function stageAt(store: Store, path: StoredPath, produce: Produce): Promise<StoredPath> {
-  await store.writeUnseen((db) => holdFiles(db, [path]));
+  await stageAll(store, [[path, produce]]);
+  return path;
+}
+
+/** Streams files to paths where there are none, one after another. If one fails, none stays. */
+export async function stageAll(
+  store: Store,
+  files: readonly [StoredPath, Produce][],
+): Promise<void> {
+  const paths = files.map(([path]) => path);
+  await store.writeUnseen((db) => holdFiles(db, paths));
   let writer: FileWriter | undefined;
   try {
-    writer = await store.files.create(path);
-    await produce(writer.write);
-    await writer.commit();
-    return path;
+    for (const [path, produce] of files) {
+      writer = await store.files.create(path);
+      await produce(writer.write);
+      await writer.commit();
+      writer = undefined;
+    }
   } catch (error) {
     await writer?.abandon().catch(() => undefined);
-    await discardStaged(store, [path]);
+    await discardStaged(store, paths);
     throw error;
   }
 }

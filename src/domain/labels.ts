@@ -35,7 +35,8 @@ export function unusedLook(labels: readonly Look[]): Look {
   };
 }
 
-const nameKey = (name: string): string => name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
+export const nameKey = (name: string): string =>
+  name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
 
 /** Hidden labels count, since old records still show them. */
 export function requireUniqueName(labels: readonly Label[], name: string, ownId?: Id): void {

@@ -1,5 +1,6 @@
 import type { Amendment } from './amendment';
 import { dayOf, formatDate, type CalendarDate, type Instant } from './dates';
+import { fileNameFor } from './file-name';
 import type {
   Branding,
   Drawing,
@@ -168,20 +169,10 @@ export function sortDrawings<D extends Drawing>(
   return sorted;
 }
 
-const LONGEST_NAME_PART = 40;
-
-/** `J-2207_Weld-report-001_2027-01-06.pdf`, with nothing in it that a file system or a mailer reads. */
 export function reportFileName({
   project,
   number,
   generatedAt,
 }: Pick<ReportSnapshot, 'project' | 'number' | 'generatedAt'>): string {
-  const plain = (text: string): string =>
-    [...text.normalize('NFC').replace(/[^\p{L}\p{N}]+/gu, '-')]
-      .slice(0, LONGEST_NAME_PART)
-      .join('')
-      .replace(/^-|-$/g, '');
-  const job = plain(project.jobNumber ?? '') || plain(project.name);
-  const report = ['Weld-report', plain(number)].filter(Boolean).join('-');
-  return `${[job, report, dayOf(generatedAt)].filter(Boolean).join('_')}.pdf`;
+  return fileNameFor(project, [`Weld report ${number}`, dayOf(generatedAt)], 'pdf');
 }

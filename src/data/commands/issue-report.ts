@@ -10,6 +10,7 @@ import { describeRecords } from '../queries/printed-records';
 import { basisOf, readSetting } from '../queries/reports';
 import { printedRecords, reports } from '../schema';
 import type { Db, Store } from '../store';
+import { countChange } from './touch-project';
 
 const WELDS_AT_ONCE = 250;
 
@@ -55,6 +56,7 @@ export function issueReport(store: Store, id: Id): Promise<void> {
       throw new Refusal('The records have changed since this report was made. Generate it again.');
     }
     await keepPrinted(db, report);
+    await countChange(db, report.projectId);
     await db
       .update(reports)
       .set({ issuedAt: store.now(), basis: null, printedIds: {} })

@@ -8,6 +8,7 @@ import type { Id } from '@/domain/records';
 
 import { existing } from '../existing';
 import { requireRoomFor } from '../free-limits';
+import { isInspectorInUse } from '../queries/inspectors';
 import { getProject } from '../queries/projects';
 import { inspectors, projects, welds } from '../schema';
 import type { Db, Store } from '../store';
@@ -77,6 +78,9 @@ export function deleteProject(store: Store, id: Id): Promise<void> {
   return store.write(async (db) => {
     const project = await getProject(db, id);
     await db.delete(projects).where(eq(projects.id, id));
-    if (project?.isSample) await db.delete(inspectors).where(eq(inspectors.isSample, true));
+    // A restored copy of the sample may still need its inspector.
+    if (project?.isSample && !(await isInspectorInUse(db, project.inspectorId))) {
+      await db.delete(inspectors).where(eq(inspectors.id, project.inspectorId));
+    }
   });
 }

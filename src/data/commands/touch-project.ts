@@ -6,10 +6,17 @@ import type { Id } from '@/domain/records';
 import { projects } from '../schema';
 import type { Db } from '../store';
 
+const ONE_MORE = { changeCount: sql`${projects.changeCount} + 1` };
+
 /** Every command that changes a project's records moves its last-modified date. */
 export async function touchProject(db: Db, projectId: Id, updatedAt: Instant): Promise<void> {
   await db
     .update(projects)
-    .set({ updatedAt, changeCount: sql`${projects.changeCount} + 1` })
+    .set({ ...ONE_MORE, updatedAt })
     .where(eq(projects.id, projectId));
+}
+
+/** For work that the next backup must hold, though it modifies no record. */
+export async function countChange(db: Db, projectId: Id): Promise<void> {
+  await db.update(projects).set(ONE_MORE).where(eq(projects.id, projectId));
 }

@@ -11,6 +11,7 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { layout } from '@/ui/layout';
 
+import { BackupLine } from '../backup/backup-controls';
 import { OverviewLink } from '../overview/overview-link';
 import { useRead } from '../store/use-read';
 import { DrawingOrder } from './drawing-order';
@@ -35,14 +36,19 @@ export function DrawingsTab({ project }: { project: Project }): ReactElement {
         contentContainerStyle={layout.column}
         ListHeaderComponent={<OverviewLink projectId={project.id} />}
         ListFooterComponent={
-          drawings && drawings.length > 1 ? (
-            <Button
-              kind="quiet"
-              icon={ArrowUpDown}
-              label="Reorder drawings"
-              onPress={() => setOrdering(true)}
-            />
-          ) : null
+          drawings && (
+            <>
+              {drawings.length > 1 && (
+                <Button
+                  kind="quiet"
+                  icon={ArrowUpDown}
+                  label="Reorder drawings"
+                  onPress={() => setOrdering(true)}
+                />
+              )}
+              <BackupLine projectId={project.id} />
+            </>
+          )
         }
         ListEmptyComponent={
           drawings && (

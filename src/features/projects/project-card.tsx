@@ -12,6 +12,7 @@ import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
 
+import { BackupReminder } from '../backup/backup-controls';
 import { StatusTally } from '../statuses/status-tally';
 import type { Statuses } from '../statuses/use-statuses';
 
@@ -44,6 +45,7 @@ export function ProjectCard({
           </Text>
         )}
         <StatusTally tally={project.tally} statuses={statuses} />
+        <BackupReminder projectId={project.id} />
       </Stack>
       <Row style={styles.foot}>
         <Text variant="label">{welds}</Text>

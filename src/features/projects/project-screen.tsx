@@ -12,6 +12,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
 import { Tabs } from '@/ui/tabs';
 
+import { BackUpButton } from '../backup/backup-controls';
 import { DrawingsTab } from '../drawings/drawings-tab';
 import { ReportTab } from '../reports/report-tab';
 import { AbsentScreen } from '../shell/absent-screen';
@@ -47,7 +48,10 @@ export function ProjectScreen(): ReactElement {
       title={project.name}
       subtitle={joinParts(project.isSample && 'Sample', project.jobNumber, project.client)}
       actions={
-        <IconButton label="Project options" icon={Ellipsis} onPress={() => openMenu(project)} />
+        <>
+          <BackUpButton projectId={project.id} />
+          <IconButton label="Project options" icon={Ellipsis} onPress={() => openMenu(project)} />
+        </>
       }
     >
       <Tabs tabs={TABS} current={tab} onChange={(next) => router.setParams({ tab: next })} />

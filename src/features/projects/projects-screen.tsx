@@ -10,6 +10,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 
+import { RestoreButton } from '../backup/restore-button';
 import { useWithinLimit } from '../paywall/use-within-limit';
 import { OpenSampleButton } from '../sample/open-sample-button';
 import { useStatuses } from '../statuses/use-statuses';
@@ -60,6 +61,7 @@ export function ProjectsScreen(): ReactElement {
             <ProjectCard key={project.id} project={project} statuses={statuses} />
           ))}
           {!projects.some((project) => project.isSample) && <OpenSampleButton />}
+          <RestoreButton />
         </ScrollBody>
       )}
     </Screen>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -17,6 +18,7 @@ import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 import { color, size, space } from '@/ui/tokens';
 
+import { useBackUp } from '../backup/use-back-up';
 import { useEntitlements } from '../paywall/use-entitlements';
 import { useRead } from '../store/use-read';
 import { SubscriptionSection } from './subscription-section';
@@ -48,6 +50,7 @@ function Page({ icon: Icon, href, ...row }: PageProps): ReactElement {
 
 export function SettingsScreen(): ReactElement {
   const { simulator } = useEntitlements();
+  const backUpEverything = useBackUp(null);
   const isSubscribed = useRead(isPro);
   return (
     <Screen title="Settings">
@@ -86,6 +89,14 @@ export function SettingsScreen(): ReactElement {
                 href="/settings/branding"
               />
             )}
+          </Group>
+          <Group title="Your data">
+            <ListRow
+              title="Back up everything"
+              detail="All projects, profiles and settings in one file"
+              leading={<HardDriveDownload color={color.action} size={size.icon} />}
+              onPress={backUpEverything}
+            />
           </Group>
           <SubscriptionSection />
           <Group title="This app">

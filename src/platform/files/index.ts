@@ -51,6 +51,8 @@ export const fileStore: FileStore = {
 
   remove,
 
+  freeBytes: async () => Paths.availableDiskSpace,
+
   async link(path) {
     const file = fileAt(path);
     if (!file.exists) throw new Error(`${path} is missing.`);

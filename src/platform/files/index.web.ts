@@ -56,6 +56,11 @@ export const fileStore: FileStore = {
 
   remove,
 
+  async freeBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+
   async link(path) {
     const uri = URL.createObjectURL(await fileAt(path));
     return { uri, release: () => URL.revokeObjectURL(uri) };

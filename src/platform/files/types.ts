@@ -23,6 +23,8 @@ export interface FileStore {
   size(path: StoredPath): Promise<number | null>;
   /** Also removes what a write cut short left behind. A missing file is no error. */
   remove(path: StoredPath): Promise<void>;
+  /** As the system reports it, which is a hint: a write can still fail. */
+  freeBytes(): Promise<number>;
   /** Rejects where there is no such file. */
   link(path: StoredPath): Promise<FileLink>;
 }

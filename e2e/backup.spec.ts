@@ -1,0 +1,56 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+
+import { answer, button, heading, press, tab, text } from './support/controls';
+import { takePhoto, thumbnails } from './support/photos';
+import { createProject } from './support/projects';
+import { storedPaths } from './support/stored-files';
+import { expect, test } from './support/test';
+import { addWeld, openWeld, saveEntry, startEntry } from './support/welds';
+
+async function restore(page: Page, name: string, buffer: Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Restore backup');
+  await (await chooser).setFiles({ name, mimeType: 'application/zip', buffer });
+}
+
+test('one file moves a job to another device', async ({ page, browser, baseURL }) => {
+  await createProject(page);
+  await addWeld(page);
+  await openWeld(page, 'W-001');
+  await startEntry(page);
+  await takePhoto(page);
+  await saveEntry(page);
+  await press(page, 'Back');
+  await tab(page, 'Drawings').click();
+  await expect(text(page, 'Not backed up yet.')).toBeVisible();
+  const starting = page.waitForEvent('download');
+  await press(page, 'Back up project');
+  const download = await starting;
+  expect(download.suggestedFilename()).toMatch(
+    /^Bay-3-Columns_Weld-backup_\d{4}-\d\d-\d\d_\d{4}\.zip$/,
+  );
+  await expect(text(page, /^Backed up /)).toBeVisible();
+  const zip = await readFile(await download.path());
+
+  const other = await browser.newPage({ baseURL });
+  await other.goto('/');
+  await restore(other, 'half.zip', zip.subarray(0, zip.length / 2));
+  await expect(text(other, '“half.zip” is cut short or damaged.')).toBeVisible();
+  await answer(other, 'Close');
+  await restore(other, 'job.zip', zip);
+  await expect(heading(other, 'Bay 3 Columns')).toBeVisible();
+  await tab(other, 'Welds').click();
+  await openWeld(other, 'W-001');
+  await expect(thumbnails(other)).toHaveCount(1);
+  expect(await storedPaths(other)).toEqual(await storedPaths(page, 'photos'));
+
+  await other.goto('/');
+  await restore(other, 'job.zip', zip);
+  await answer(other, 'Keep both');
+  await expect(heading(other, 'Bay 3 Columns (restored)')).toBeVisible();
+  await press(other, 'Back');
+  await expect(button(other, /^Bay 3 Columns.*1 weld/)).toHaveCount(2);
+  await other.close();
+});

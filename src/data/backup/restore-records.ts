@@ -1,0 +1,131 @@
+import { and, eq, getTableName, isNull, sql } from 'drizzle-orm';
+
+import type { BackupContents, BackupRecords } from '@/domain/backup';
+import { mergeDispositions, mergeStatuses } from '@/domain/label-merge';
+import type { Entry, HandStatus, Id, Project } from '@/domain/records';
+import { MAX_PROJECT_NAME_LENGTH } from '@/domain/size-limits';
+
+import { insertRows } from '../bulk';
+import { derivedColumns } from '../commands/settle-welds';
+import { isOneOf } from '../conditions';
+import { listDispositions, listStatusLabels } from '../queries/labels';
+import {
+  branding,
+  dispositions,
+  entries,
+  handStatuses,
+  inspectors,
+  projects,
+  statusLabels,
+  welds,
+} from '../schema';
+import type { Db, Store } from '../store';
+import { noteBackup } from './last-backup';
+import { renamed } from './rename';
+import { PROJECT_TABLES, rowsOf, SETTINGS_TABLES } from './tables';
+
+const COPY = ' (restored)';
+
+/** What to do where a restored project is on the device already. */
+export type Clash = 'keep both' | 'replace';
+
+/** The device's own copies of the backup's projects. */
+export async function listClashes(db: Db, records: BackupRecords): Promise<Project[]> {
+  const ids = rowsOf(records, projects).map(({ id }) => id);
+  return db.select().from(projects).where(isOneOf(projects.id, ids));
+}
+
+/** Adds the labels that the device lacks, and gives the records in the device's own IDs. */
+async function mergeLabels(
+  store: Store,
+  db: Db,
+  { records, scope }: BackupContents,
+): Promise<BackupRecords> {
+  const users = [...rowsOf(records, entries), ...rowsOf(records, handStatuses)];
+  const isWanted =
+    (ids: Set<unknown>) =>
+    ({ id }: { id: Id }): boolean =>
+      scope === 'everything' || ids.has(id);
+  const wantedDispositions = rowsOf(records, dispositions).filter(
+    isWanted(new Set(users.map((row) => row.dispositionId))),
+  );
+  const statusIds = new Set([...users, ...wantedDispositions].map((row) => row.statusId));
+
+  const statuses = mergeStatuses(
+    await listStatusLabels(db),
+    rowsOf(records, statusLabels).filter(isWanted(statusIds)),
+    store.newId,
+  );
+  const relinked = wantedDispositions.map((one) => ({
+    ...one,
+    statusId: statuses.ids.get(one.statusId ?? '') ?? one.statusId,
+  }));
+  const results = mergeDispositions(await listDispositions(db), relinked, store.newId);
+  await insertRows(db, statusLabels, statuses.added);
+  await insertRows(db, dispositions, results.added);
+  const ids = new Map([
+    ['statusId', statuses.ids],
+    ['dispositionId', results.ids],
+  ]);
+  return renamed(records, (id, field) => ids.get(field)?.get(id));
+}
+
+function withDerivedColumns(records: BackupRecords): BackupRecords {
+  const histories = new Map(
+    rowsOf(records, welds).map(({ id }) => [id, [[], []] as [Entry[], HandStatus[]]]),
+  );
+  for (const entry of rowsOf(records, entries)) histories.get(entry.weldId)?.[0].push(entry);
+  for (const hand of rowsOf(records, handStatuses)) histories.get(hand.weldId)?.[1].push(hand);
+  const derived = rowsOf(records, welds).map((weld) => ({
+    ...weld,
+    ...derivedColumns(weld, ...(histories.get(weld.id) ?? [[], []])),
+  }));
+  return { ...records, [getTableName(welds)]: derived };
+}
+
+/** New IDs throughout, so that the copy shares no record with the project on the device. */
+function asCopies(store: Store, records: BackupRecords, clashing: readonly Id[]): BackupRecords {
+  const ids = PROJECT_TABLES.flatMap((table) => rowsOf(records, table).map((row) => row.id));
+  const newIds = new Map(ids.map((id) => [id, store.newId()]));
+  const copies = renamed(records, (text) => newIds.get(text));
+  const copyIds = new Set(clashing.map((id) => newIds.get(id)));
+  for (const project of rowsOf(copies, projects)) {
+    if (copyIds.has(project.id))
+      project.name = project.name.slice(0, MAX_PROJECT_NAME_LENGTH - COPY.length) + COPY;
+  }
+  return copies;
+}
+
+/** The device's own settings and profiles stay as they are; a backup only fills in what is not there. */
+async function fillInSettings(db: Db, records: BackupRecords): Promise<void> {
+  for (const table of [inspectors, ...SETTINGS_TABLES]) {
+    for (const row of rowsOf(records, table))
+      await db.insert(table).values(row).onConflictDoNothing();
+  }
+  const isUnset = and(
+    isNull(branding.logoPath),
+    isNull(branding.companyName),
+    isNull(branding.footerText),
+  );
+  for (const row of rowsOf(records, branding))
+    await db
+      .update(branding)
+      .set(row)
+      .where(and(eq(branding.id, row.id), isUnset));
+}
+
+/** One transaction, never gated by a free limit. The records are checked and their files staged. */
+export function restoreRecords(store: Store, backup: BackupContents, clash: Clash): Promise<Id[]> {
+  return store.write(async (db) => {
+    await db.run(sql`PRAGMA defer_foreign_keys = ON`);
+    const clashing = (await listClashes(db, backup.records)).map(({ id }) => id);
+    let records = withDerivedColumns(await mergeLabels(store, db, backup));
+    if (clash === 'replace') await db.delete(projects).where(isOneOf(projects.id, clashing));
+    else if (clashing.length > 0) records = asCopies(store, records, clashing);
+
+    await fillInSettings(db, records);
+    for (const table of PROJECT_TABLES) await insertRows(db, table, rowsOf(records, table));
+    await noteBackup(db, records, backup.madeAt);
+    return rowsOf(records, projects).map(({ id }) => id);
+  });
+}

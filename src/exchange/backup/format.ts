@@ -1,0 +1,71 @@
+// The layout of a backup, as docs/backups.md describes it.
+import { configure, Reader } from '@zip.js/zip.js/lib/zip-core-native.js';
+import { z } from 'zod';
+
+// Phones have no workers, and photos do not compress.
+configure({ useWebWorkers: false, chunkSize: 1024 * 1024 });
+
+export const FORMAT = 'welding-inspection-report backup';
+export const MANIFEST = 'backup.json';
+
+export const recordsMember = (table: string): string => `records/${table}.json`;
+export const fileMember = (path: string): string => `files/${path}`;
+
+export const manifestShape = z.object({
+  format: z.literal(FORMAT),
+  version: z.int().positive(),
+  scope: z.enum(['project', 'everything']),
+  madeAt: z.iso.datetime({ offset: true }),
+  tables: z.array(z.string()),
+  /** Files that records name, but that the device no longer had. */
+  missingFiles: z.array(z.string()),
+  members: z.record(z.string(), z.object({ size: z.int().nonnegative(), crc32: z.int() })),
+});
+
+export type Manifest = z.infer<typeof manifestShape>;
+
+export const READ_ME = `This is a backup made by the Welding Inspection Report app.
+
+To use it, keep it as it is and choose Restore backup in the app, on any device.
+
+To read it without the app:
+  records/     The records, one JSON file to a kind and one record to a line. Records point to
+               each other by id: an entry has a weldId, a photo has an entryId.
+  files/       Drawings, photos, signatures and issued reports, under the paths that records give.
+  backup.json  The format's version, and the size and CRC-32 of every other file here.
+
+A pin's place (pinX, pinY) is a fraction of its drawing's width and height, from the top left.
+Times carry the UTC offset of the place where they were recorded.
+`;
+
+export interface Ranges {
+  size: number;
+  readRange(start: number, end: number): Promise<Uint8Array>;
+}
+
+/** Lets the zip library read a file a piece at a time. */
+export class RangeReader extends Reader<Ranges> {
+  constructor(private readonly source: Ranges) {
+    super(source);
+    this.size = source.size;
+  }
+
+  override readUint8Array(start: number, length: number): Promise<Uint8Array> {
+    return this.source.readRange(start, Math.min(start + length, this.size));
+  }
+}
+
+export interface Watch {
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
+}
+
+/** Counts bytes towards `total`, and is where a cancelled job stops. */
+export function meter(total: number, { signal, onProgress }: Watch): (bytes: number) => void {
+  let done = 0;
+  return (bytes) => {
+    if (signal?.aborted) throw new Error('Cancelled.');
+    done += bytes;
+    onProgress?.(Math.min(1, done / total));
+  };
+}

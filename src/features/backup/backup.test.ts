@@ -1,0 +1,319 @@
+import { getTableName } from 'drizzle-orm';
+import fc from 'fast-check';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { crc32 } from 'node:zlib';
+
+import { readBackupRecords } from '@/data/backup/read-records';
+import type { Clash } from '@/data/backup/restore-records';
+import { PROJECT_TABLES } from '@/data/backup/tables';
+import { updateDisposition } from '@/data/commands/dispositions';
+import { addEntry } from '@/data/commands/entries';
+import { deleteProject } from '@/data/commands/projects';
+import { updateStatusLabel } from '@/data/commands/status-labels';
+import { deleteWeld } from '@/data/commands/welds';
+import { getBackupState } from '@/data/queries/backups';
+import { listDispositions, listStatusLabels } from '@/data/queries/labels';
+import { listProjects } from '@/data/queries/projects';
+import { discardStaged } from '@/data/staged-files';
+
+import { generateProject } from '../../../test-support/generated/project';
+import { addLivedInJob } from '../../../test-support/lived-in-job';
+import type { NodeStore } from '../../../test-support/node-store';
+import {
+  entryValues,
+  openSmallJob,
+  openTestStore,
+  stagePhoto,
+} from '../../../test-support/small-job';
+import { makeBackup } from './make-backup';
+import { restoreBackup } from './restore-backup';
+
+async function backUp(store: NodeStore, projectId: string | null) {
+  const { path, noteSent } = await makeBackup(store, projectId);
+  const bytes = await store.files.read(path);
+  await noteSent();
+  await discardStaged(store, [path]);
+  return bytes;
+}
+
+const restore = (
+  store: NodeStore,
+  bytes: Uint8Array,
+  clash: Clash | null = null,
+  signal?: AbortSignal,
+) =>
+  restoreBackup(
+    store,
+    {
+      name: 'job.zip',
+      size: bytes.length,
+      readRange: async (start, end) => bytes.slice(start, end),
+    },
+    { onClash: async () => clash, signal },
+  );
+
+const rowsIn = (store: NodeStore, table: string) =>
+  store.sqlite.prepare(`SELECT * FROM ${table} ORDER BY rowid`).all();
+
+/** Every column of every project's rows, and the checksum of every file. */
+async function contentsOf(store: NodeStore) {
+  const files = await Promise.all(
+    store.storedPaths().map(async (path) => [path, crc32(await store.files.read(path))]),
+  );
+  const tables = [
+    ...PROJECT_TABLES.map(getTableName),
+    'inspectors',
+    'status_labels',
+    'dispositions',
+  ];
+  return { files, ...Object.fromEntries(tables.map((table) => [table, rowsIn(store, table)])) };
+}
+
+async function openLivedIn() {
+  const store = await openTestStore();
+  const job = await addLivedInJob(store);
+  return { store, ...job, bytes: await backUp(store, job.projectId) };
+}
+
+test('a backup restores on another device to equal records and byte-equal files', async () => {
+  const shape = fc.record({
+    welds: fc.integer({ min: 1, max: 40 }),
+    photos: fc.nat(4),
+    drawings: fc.integer({ min: 1, max: 3 }),
+    seed: fc.nat(),
+  });
+  await fc.assert(
+    fc.asyncProperty(shape, async (size) => {
+      const [phone, tablet] = [await openTestStore(), await openTestStore()];
+      const projectId = await generateProject(phone, size);
+      expect(await restore(tablet, await backUp(phone, projectId))).toEqual([projectId]);
+      expect(await contentsOf(tablet)).toEqual(await contentsOf(phone));
+    }),
+    { seed: 7, numRuns: 4 },
+  );
+});
+
+test('it holds revisions, markup, amendments, labels and issued reports, and never the subscription', async () => {
+  const { store, bytes } = await openLivedIn();
+  const other = await openTestStore();
+  await restore(other, bytes);
+  expect(await contentsOf(other)).toEqual(await contentsOf(store));
+  for (const table of ['revisions', 'amendments', 'reports', 'hand_statuses'])
+    expect(rowsIn(other, table)).toHaveLength(1);
+  expect(rowsIn(other, 'entitlement')).toMatchObject([{ isPro: 0 }]);
+  expect(Object.keys(unzipSync(await backUp(store, null))).join()).not.toMatch(/entitlement|draft/);
+});
+
+test('a backup of everything brings the settings too, and is not held to the free limits', async () => {
+  const { store } = await openLivedIn();
+  const { store: other } = await openSmallJob();
+  await restore(other, await backUp(store, null));
+  expect(await other.read(listProjects)).toHaveLength(2);
+  for (const table of ['branding', 'pick_lists'])
+    expect(rowsIn(other, table)).toEqual(rowsIn(store, table));
+});
+
+describe('where the project is on the device already', () => {
+  test('backing out changes nothing', async () => {
+    const { store, bytes } = await openLivedIn();
+    const before = await contentsOf(store);
+    expect(await restore(store, bytes, null)).toBeNull();
+    expect(await contentsOf(store)).toEqual(before);
+  });
+
+  test('keeping both gives a copy that shares nothing with it', async () => {
+    const { store, projectId, bytes } = await openLivedIn();
+    const original = await store.read((db) => readBackupRecords(db, projectId));
+    const fileCount = store.storedPaths().length;
+    const [copyId] = (await restore(store, bytes, 'keep both'))!;
+    expect(await store.read((db) => readBackupRecords(db, projectId))).toEqual(original);
+
+    await deleteProject(store, projectId);
+    const copy = await store.read((db) => readBackupRecords(db, copyId!));
+    expect(copy.projects).toMatchObject([{ name: 'Pipe Rack 3 (restored)' }]);
+    expect(Object.values(copy).map((rows) => rows.length)).toEqual(
+      Object.values(original).map((rows) => rows.length),
+    );
+    expect(store.storedPaths()).toHaveLength(fileCount);
+
+    // The copy's issued report still answers for the copy's own records.
+    await deleteWeld(store, copy.welds![3]!.id as string);
+    expect(rowsIn(store, 'amendments').length).toBeGreaterThan(1);
+  });
+
+  test('replacing goes back to the backup, with no file left over and no amendment made up', async () => {
+    const { store, weldIds, bytes } = await openLivedIn();
+    const before = await contentsOf(store);
+    await deleteWeld(store, weldIds[13]!);
+    await restore(store, bytes, 'replace');
+    const after = await contentsOf(store);
+    for (const table of ['welds', 'entries', 'amendments'])
+      expect(after[table]).toEqual(before[table]);
+    expect(after.files.map(([, sum]) => sum).sort()).toEqual(
+      before.files.map(([, sum]) => sum).sort(),
+    );
+  });
+});
+
+test('labels merge without changing the meaning of anything on the device', async () => {
+  const { store, projectId, weldId } = await openSmallJob();
+  await addEntry(store, weldId, entryValues({ dispositionId: 'reject' }));
+  const bytes = await backUp(store, projectId);
+
+  const other = await openTestStore();
+  await updateStatusLabel(other, 'rejected', {
+    name: 'For review',
+    colorHex: '#8B0000',
+    mark: 'cross',
+    isHidden: false,
+  });
+  await updateDisposition(other, 'reject', { name: 'Reject', statusId: 'hold', isHidden: false });
+  const [statuses, dispositions] = [
+    await other.read(listStatusLabels),
+    await other.read(listDispositions),
+  ];
+  await restore(other, bytes);
+  await restore(other, bytes, 'keep both');
+
+  const rejected = (await other.read(listStatusLabels)).at(-1)!;
+  expect(await other.read(listStatusLabels)).toEqual([
+    ...statuses,
+    { ...rejected, name: 'Rejected' },
+  ]);
+  expect(await other.read(listDispositions)).toMatchObject([
+    ...dispositions,
+    { name: 'Reject (2)', statusId: rejected.id },
+  ]);
+  expect((await other.read(listProjects)).map(({ tally }) => tally)).toEqual([
+    { [rejected.id]: 1 },
+    { [rejected.id]: 1 },
+  ]);
+});
+
+test('the project knows whether a backup holds all of its work', async () => {
+  const { store, projectId, weldId } = await openSmallJob();
+  const state = () => store.read((db) => getBackupState(db, projectId));
+  expect(await state()).toEqual({ backedUpAt: null, isBehind: true });
+  await backUp(store, projectId);
+  expect(await state()).toEqual({ backedUpAt: expect.any(String), isBehind: false });
+  await addEntry(store, weldId, entryValues());
+  expect(await state()).toMatchObject({ isBehind: true });
+});
+
+test('a photo that the device has lost stops neither the backup nor the restore', async () => {
+  const { store, projectId, weldId } = await openSmallJob();
+  const photo = await stagePhoto(store);
+  await addEntry(store, weldId, entryValues({ photos: [photo] }));
+  await store.files.remove(photo.path);
+  expect((await makeBackup(store, projectId)).missingFiles).toEqual([photo.path]);
+  const other = await openTestStore();
+  await restore(other, await backUp(store, projectId));
+  expect(rowsIn(other, 'photos')).toEqual(rowsIn(store, 'photos'));
+});
+
+describe('a backup that is not as it was made', () => {
+  type Members = Record<string, Uint8Array>;
+  const rezipped = (change: (members: Members) => void) => (bytes: Uint8Array) => {
+    const members = unzipSync(bytes);
+    change(members);
+    return zipSync(members);
+  };
+  const rewrite = (members: Members, name: string, change: (text: string) => string) => {
+    members[name] = strToU8(change(strFromU8(members[name]!)));
+  };
+  /** An edit whose author also put the list of contents right. */
+  const forged = (name: string, change: (text: string) => string) =>
+    rezipped((members) => {
+      rewrite(members, name, change);
+      const manifest = JSON.parse(strFromU8(members['backup.json']!));
+      manifest.members[name] = { size: members[name]!.length, crc32: crc32(members[name]!) };
+      members['backup.json'] = strToU8(JSON.stringify(manifest));
+    });
+  const lastFile = (members: Members) =>
+    Object.keys(members).findLast((name) => name.startsWith('files/'))!;
+
+  async function setUp() {
+    const { store, projectId, weldId } = await openSmallJob();
+    const photo = await stagePhoto(store);
+    await addEntry(store, weldId, entryValues({ dispositionId: 'reject', photos: [photo] }));
+    const other = await openTestStore();
+    return { other, bytes: await backUp(store, projectId), before: await contentsOf(other) };
+  }
+
+  test.each<[string, (bytes: Uint8Array) => Uint8Array, string]>([
+    ['truncated', (bytes) => bytes.slice(0, -200), 'is cut short'],
+    ['empty', () => new Uint8Array(), 'is not a backup made by this app'],
+    ['no zip', () => strToU8('Weld ID,Welder\nW-1,07'), 'is not a backup made by this app'],
+    [
+      'another zip',
+      () => zipSync({ 'notes.txt': strToU8('hello') }),
+      'is not a backup made by this app',
+    ],
+    [
+      'newer',
+      rezipped((all) =>
+        rewrite(all, 'backup.json', (t) => t.replace(/"version": \d+/, '"version": 999')),
+      ),
+      'newer version',
+    ],
+    [
+      'a result edited',
+      rezipped((all) => rewrite(all, 'records/entries.json', (t) => t.replace('Reject', 'Accept'))),
+      'entries.json has changed',
+    ],
+    ['a file taken out', rezipped((all) => delete all[lastFile(all)]), 'is missing'],
+    [
+      'a file that grows',
+      rezipped((all) => (all[lastFile(all)] = new Uint8Array(5e6))),
+      'unpacks to more than it declares',
+    ],
+    [
+      'a member outside its folder',
+      rezipped((all) => (all['../outside.jpg'] = new Uint8Array(1))),
+      'leaves its folder',
+    ],
+    [
+      'a record that points outside',
+      forged('records/photos.json', (t) => t.replace('"photos/', '"photos/../../')),
+      'leaves its folder',
+    ],
+    [
+      'a record of the wrong shape',
+      forged('records/welds.json', (t) => t.replace('"pinX":0.25', '"pinX":"left"')),
+      'wrong pinX',
+    ],
+    ['a record that leads nowhere', forged('records/welds.json', () => '[]'), 'leads nowhere'],
+    [
+      'a flipped bit in its last file',
+      (bytes) => {
+        const at = Buffer.from(bytes).lastIndexOf(Uint8Array.of(1, 2, 3, 0x50, 0x4b));
+        return bytes.with(at, 9);
+      },
+      'is not what it declares',
+    ],
+  ])('%s: refused by name, with nothing changed', async (_, spoil, cause) => {
+    const { other, bytes, before } = await setUp();
+    await expect(restore(other, spoil(bytes))).rejects.toThrow(
+      new RegExp(`^“job.zip” .*${cause}.*Nothing was changed`),
+    );
+    expect(await contentsOf(other)).toEqual(before);
+  });
+
+  test('one with no room, or cancelled, changes nothing either', async () => {
+    const { other, bytes, before } = await setUp();
+    await expect(restore(other, bytes, null, AbortSignal.abort())).rejects.toThrow('Cancelled');
+    other.files.freeBytes = async () => 5;
+    await expect(restore(other, bytes)).rejects.toThrow(/“job.zip” needs .* free/);
+    expect(await contentsOf(other)).toEqual(before);
+  });
+
+  test('one that was unpacked and zipped again, folder and all, still restores', async () => {
+    const { other, bytes } = await setUp();
+    expect(
+      await restore(
+        other,
+        zipSync({ 'My backup': unzipSync(bytes), '__MACOSX/._x': strToU8('x') }),
+      ),
+    ).toHaveLength(1);
+  });
+});

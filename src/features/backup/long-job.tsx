@@ -1,0 +1,72 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useState, type ReactElement } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
+
+import type { Watch } from '@/exchange/backup/format';
+import { Button } from '@/ui/button';
+import { layout, Stack } from '@/ui/layout';
+import { Progress } from '@/ui/progress';
+import { color, size } from '@/ui/tokens';
+
+interface Running {
+  label: string;
+  fraction?: number;
+  cancel: () => void;
+}
+
+let present: ((running: Running | null) => void) | undefined;
+
+/** Shows progress over the whole app, so that no record changes meanwhile. Null if cancelled. */
+export async function runLongJob<Result>(
+  label: string,
+  work: (watch: Watch) => Promise<Result>,
+): Promise<Result | null> {
+  const job = new AbortController();
+  const cancel = (): void => job.abort();
+  let shownPercent = -1;
+  function onProgress(fraction: number): void {
+    const percent = Math.floor(fraction * 100);
+    if (percent > shownPercent) present?.({ label, fraction, cancel });
+    shownPercent = percent;
+  }
+  present?.({ label, cancel });
+  try {
+    return await work({ signal: job.signal, onProgress });
+  } catch (error) {
+    if (job.signal.aborted) return null;
+    throw error;
+  } finally {
+    present?.(null);
+  }
+}
+
+/** Mounted once, in the root layout. No modal: iOS could not show a question or a share sheet over one. */
+export function LongJobHost(): ReactElement | null {
+  const [running, setRunning] = useState<Running | null>(null);
+  useEffect(() => {
+    present = setRunning;
+  }, []);
+  return running && <Overlay {...running} />;
+}
+
+function Overlay({ label, fraction, cancel }: Running): ReactElement {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useEffect(() => {
+    if (process.env.EXPO_OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => back.remove();
+  }, []);
+  return (
+    <View aria-modal style={[StyleSheet.absoluteFill, layout.padded, styles.scrim]}>
+      <Stack style={[layout.padded, styles.panel]}>
+        <Progress label={label} fraction={fraction} />
+        <Button label="Cancel" onPress={cancel} />
+      </Stack>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { alignItems: 'center', justifyContent: 'center', backgroundColor: color.scrim },
+  panel: { width: '100%', maxWidth: 440, borderRadius: size.radius, backgroundColor: color.paper },
+});

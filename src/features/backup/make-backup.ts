@@ -1,0 +1,46 @@
+import { noteBackup } from '@/data/backup/last-backup';
+import { readBackupRecords } from '@/data/backup/read-records';
+import { pathsOf } from '@/data/backup/tables';
+import { getProject } from '@/data/queries/projects';
+import { stageNamedStream } from '@/data/staged-files';
+import type { Store } from '@/data/store';
+import type { BackupContents } from '@/domain/backup';
+import { dayOf, timeOf } from '@/domain/dates';
+import { fileNameFor } from '@/domain/file-name';
+import type { Id, StoredPath } from '@/domain/records';
+import type { Watch } from '@/exchange/backup/format';
+import { writeBackup } from '@/exchange/backup/write-backup';
+
+export interface MadeBackup {
+  /** Staged: the caller discards it once it has gone out. */
+  path: StoredPath;
+  missingFiles: StoredPath[];
+  /** Call once it has been handed over. */
+  noteSent(): Promise<void>;
+}
+
+/** Backs up one project, or for null everything. */
+export async function makeBackup(
+  store: Store,
+  projectId: Id | null,
+  watch?: Watch,
+): Promise<MadeBackup> {
+  const madeAt = store.now();
+  const project = await store.read((db) => getProject(db, projectId ?? ''));
+  const records = await store.read((db) => readBackupRecords(db, projectId));
+  const contents: BackupContents = { scope: projectId ? 'project' : 'everything', madeAt, records };
+  const name = fileNameFor(
+    project,
+    ['Weld backup', dayOf(madeAt), timeOf(madeAt).replace(':', '')],
+    'zip',
+  );
+  let missingFiles: StoredPath[] = [];
+  const path = await stageNamedStream(store, 'backups', name, async (write) => {
+    missingFiles = await writeBackup(contents, pathsOf(records), store.files, write, watch);
+  });
+  return {
+    path,
+    missingFiles,
+    noteSent: () => store.write((db) => noteBackup(db, records, madeAt)),
+  };
+}

@@ -1,0 +1,87 @@
+import { checkRecords } from '@/data/backup/check-records';
+import { renamed } from '@/data/backup/rename';
+import { listClashes, restoreRecords, type Clash } from '@/data/backup/restore-records';
+import { pathsOf } from '@/data/backup/tables';
+import { discardStaged, stageAll } from '@/data/staged-files';
+import type { Store } from '@/data/store';
+import { UnsoundBackup } from '@/domain/backup';
+import type { Instant } from '@/domain/dates';
+import { Refusal } from '@/domain/failures';
+import type { Id, Project, StoredPath } from '@/domain/records';
+import { fileSize } from '@/domain/report-size';
+import { meter, type Ranges, type Watch } from '@/exchange/backup/format';
+import { openBackup, type OpenBackup } from '@/exchange/backup/open-backup';
+
+export interface RestoreWatch extends Watch {
+  /** Asked where the device has a project of the backup's already. Null gives up. */
+  onClash(own: Project[], madeAt: Instant): Promise<Clash | null>;
+}
+
+/** Where each file will go: its own path, unless a file is there. Nothing is ever overwritten. */
+async function planFiles(
+  store: Store,
+  backup: OpenBackup,
+): Promise<{ places: Map<StoredPath, StoredPath>; bytes: number }> {
+  const places = new Map<StoredPath, StoredPath>();
+  let bytes = 0;
+  for (const path of pathsOf(backup.records)) {
+    const size = backup.sizeOf(path);
+    if (size === null) continue;
+    bytes += size;
+    const isFree = (await store.files.size(path)) === null;
+    places.set(path, isFree ? path : path.replace(/\/[^/.]+/, `/${store.newId()}`));
+  }
+  const room = await store.files.freeBytes();
+  if (bytes > room) {
+    throw new UnsoundBackup(
+      `needs ${fileSize(bytes)}, and this device has ${fileSize(room)} free. Free some space and try again`,
+    );
+  }
+  return { places, bytes };
+}
+
+async function restore(store: Store, source: Ranges, watch: RestoreWatch): Promise<Id[] | null> {
+  const backup = await openBackup(source);
+  checkRecords(backup.records);
+  const { places, bytes } = await planFiles(store, backup);
+  const own = await store.read((db) => listClashes(db, backup.records));
+  const clash = own.length > 0 ? await watch.onClash(own, backup.madeAt) : 'keep both';
+  if (!clash) return null;
+
+  const advance = meter(bytes, watch);
+  try {
+    await stageAll(
+      store,
+      [...places].map(([path, place]) => [
+        place,
+        (write) =>
+          backup.unpack(path, async (chunk) => {
+            advance(chunk.length);
+            await write(chunk);
+          }),
+      ]),
+    );
+    // A path also ends the keys under which an issued report's photos are kept.
+    const records = renamed(backup.records, (text) => {
+      const start = text.lastIndexOf(' ') + 1;
+      const place = places.get(text.slice(start));
+      return place && text.slice(0, start) + place;
+    });
+    return await restoreRecords(store, { ...backup, records }, clash);
+  } finally {
+    await discardStaged(store, [...places.values()]);
+  }
+}
+
+/** Nothing changes until the whole backup has been checked. Gives the restored projects. */
+export function restoreBackup(
+  store: Store,
+  file: Ranges & { name: string },
+  watch: RestoreWatch,
+): Promise<Id[] | null> {
+  return restore(store, file, watch).catch((error: unknown) => {
+    if (error instanceof UnsoundBackup)
+      throw new Refusal(`“${file.name}” ${error.message}. Nothing was changed.`);
+    throw error;
+  });
+}
