@@ -76,6 +76,14 @@ test('each tool draws under a finger, and Undo takes back a mark or a Clear', as
   await expect(marks).toHaveCount(2);
 });
 
+test('a tap straight after a quick stroke is not lost', async ({ page }) => {
+  for (const tool of ['Circle', 'Freehand', 'Arrow', 'Circle', 'Freehand']) {
+    await draw(page, [0.02, 0.98], [0.98, 0.02]);
+    await radio(page, tool).tap();
+    await expect(radio(page, tool)).toBeChecked();
+  }
+});
+
 test('a mark made while zoomed stays on its spot through saving and editing, on an untouched file', async ({
   page,
 }) => {

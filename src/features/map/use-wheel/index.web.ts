@@ -24,8 +24,11 @@ export const useWheel: UseWheel = (surface, onZoom) => {
       });
     };
     element.addEventListener('wheel', turn, options);
+    const claim = (touch: TouchEvent): void => void (touch.cancelable && touch.preventDefault());
+    // Else Chromium takes a quick stroke for a fling, and spends the next tap on stopping it.
+    element.addEventListener('touchmove', claim, options);
     // Else the click that follows a tap lands on the screen that the tap has opened.
-    element.addEventListener('touchend', (end) => end.cancelable && end.preventDefault(), options);
+    element.addEventListener('touchend', claim, options);
     // A box that only hides its overflow still scrolls to a pin that takes the keyboard's focus.
     element.style.setProperty('overflow', 'clip');
     return () => listening.abort();
