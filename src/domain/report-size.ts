@@ -7,19 +7,28 @@ export const EMAIL_BYTES = 20_000_000;
 /** The rest are taken to be like them, since asking for thousands of sizes is slow. */
 export const PHOTOS_WEIGHED = 200;
 
+/** Up to this many welds a report is deflated whatever it holds, which takes little time. */
+const SMALL_REPORT_WELDS = 30;
+
+/** With a photo to a weld or more, all the text together is about a hundredth of the file. */
+export const isMostlyPhotos = ({ photos, welds }: Record<'photos' | 'welds', number>): boolean =>
+  welds > SMALL_REPORT_WELDS && photos >= welds;
+
 /** What each adds to the file, besides pictures. Fitted to real reports; a test holds them to it. */
 const BYTES = {
-  welds: 700,
-  records: 500,
+  welds: 430,
+  records: 1420,
   entries: 100,
-  historyLines: 200,
+  historyLines: 220,
   characters: 1,
-  dimensions: 20,
-  photos: 250,
-  amendments: 300,
+  dimensions: 40,
+  photos: 300,
+  amendments: 400,
 };
-const BYTES_OF_EMPTY_REPORT = 25_000;
-const BYTES_OF_MAP = 3000;
+const BYTES_OF_MAP = 3500;
+/** Mostly the fonts, which grow with the letters in use. */
+const BYTES_TO_START = { empty: 26_500, withWelds: 36_000 };
+const GROWTH_UNDEFLATED = 3.3;
 
 export interface ReportExtent {
   drawings: Drawing[];
@@ -39,9 +48,13 @@ export async function estimateBytes(
     for (const path of paths) bytes += (await sizeOf(path)) ?? 0;
     return bytes;
   }
-  let rest = BYTES_OF_EMPTY_REPORT + drawings.length * BYTES_OF_MAP;
-  for (const key of Object.keys(BYTES) as (keyof typeof BYTES)[]) rest += counts[key] * BYTES[key];
-  rest += await weigh(drawings.map(({ pdfPath, imagePath }) => pdfPath ?? imagePath));
+  const keys = Object.keys(BYTES) as (keyof typeof BYTES)[];
+  const text = keys.reduce((sum, key) => sum + counts[key] * BYTES[key], 0);
+  const rest =
+    BYTES_TO_START[counts.welds > 0 ? 'withWelds' : 'empty'] +
+    text * (isMostlyPhotos(counts) ? GROWTH_UNDEFLATED : 1) +
+    drawings.length * BYTES_OF_MAP +
+    (await weigh(drawings.map(({ pdfPath, imagePath }) => pdfPath ?? imagePath)));
   const share = photoFileCount / (somePhotos.length || 1);
   return {
     full: rest + share * (await weigh(somePhotos.map(({ path }) => path))),

@@ -1,6 +1,7 @@
 import { Refusal } from '@/domain/failures';
 import type { ReportSnapshot } from '@/domain/report';
 import { printedLines, printedPhotos } from '@/domain/report-lines';
+import { isMostlyPhotos } from '@/domain/report-size';
 import { signatureFromSvg, type Signature } from '@/domain/signature';
 import { tallyLines } from '@/domain/standing';
 import { joinParts } from '@/domain/wording';
@@ -38,9 +39,6 @@ const SECTIONS: readonly Section[] = [
   signatures,
 ];
 
-/** Below this a report is small whatever it holds, and deflating it takes no time. */
-const SMALL_REPORT_PHOTOS = 30;
-
 export interface ReportServices extends Watcher {
   /** From `chooseFonts`. */
   fonts: FontFiles;
@@ -57,15 +55,14 @@ function readSignature(path: string, read: ReadFile): Promise<Signature> {
     });
 }
 
-/** With a photo to a weld or more, all the text together is about a hundredth of the file. */
-function isMostlyPhotos({ welds, choices }: ReportSnapshot): boolean {
+function countPhotos({ welds, choices }: ReportSnapshot): number {
   let photos = 0;
   for (const weld of welds) {
     for (const { entry } of printedLines(weld, choices)) {
       if (entry) photos += printedPhotos(entry, choices).length;
     }
   }
-  return photos >= Math.max(welds.length, SMALL_REPORT_PHOTOS);
+  return photos;
 }
 
 /** Streams the report to `write`, and gives its number of pages. */
@@ -82,7 +79,10 @@ export async function writeReport(
     CreationDate: new Date(snapshot.generatedAt),
   };
   const file = new PdfFile(info, fonts, write);
-  file.deflatesText = !isMostlyPhotos(snapshot);
+  file.deflatesText = !isMostlyPhotos({
+    photos: countPhotos(snapshot),
+    welds: snapshot.welds.length,
+  });
   const type = stylesOf(file.typeface);
   const sections = SECTIONS.filter((section) => section.isWanted?.(snapshot) ?? true);
   const statuses = new Map(tallyLines(snapshot.statuses).map((status) => [status.id, status]));

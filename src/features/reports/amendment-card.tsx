@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { amendmentTitle, NO_VALUE, printedIn, type Amendment } from '@/domain/amendment';
 import { formatInstant } from '@/domain/dates';
 import { joinParts } from '@/domain/wording';
 import { Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { color, space } from '@/ui/tokens';
+import { TitleBlock } from '@/ui/title-block';
 
 interface Props {
   amendment: Amendment;
@@ -17,7 +17,7 @@ interface Props {
 export function AmendmentCard({ amendment, namesWeld }: Props): ReactElement {
   const { weldCode, drawingName, entryName, madeAt, isDeletion, changes } = amendment;
   return (
-    <Stack gap="s" style={styles.card}>
+    <Stack gap="s">
       <View>
         <Text variant="strong">{joinParts(namesWeld && weldCode, amendmentTitle(amendment))}</Text>
         <Text variant="small" tone="inkSoft">
@@ -30,20 +30,12 @@ export function AmendmentCard({ amendment, namesWeld }: Props): ReactElement {
             .join('\n')}
         </Text>
       </View>
-      {changes.map(({ field, was, now }, index) => (
-        <View key={index}>
-          <Text variant="caption" tone="inkSoft">
-            {field}
-          </Text>
-          <Text selectable>
-            {isDeletion ? was : `Was: ${was || NO_VALUE}\nNow: ${now || NO_VALUE}`}
-          </Text>
-        </View>
-      ))}
+      <TitleBlock
+        facts={changes.map(({ field, was, now }) => [
+          field,
+          isDeletion ? was : `Was: ${was || NO_VALUE}\nNow: ${now || NO_VALUE}`,
+        ])}
+      />
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingBottom: space.m, borderBottomWidth: 1, borderColor: color.rule },
-});

@@ -37,4 +37,6 @@ export function AmendmentsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ item: { paddingHorizontal: space.l, paddingTop: space.m } });
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: space.l, paddingVertical: space.m },
+});

@@ -56,7 +56,6 @@ export class Canvas {
   readonly objects: Record<string, Numbered> = {};
   readonly links: { box: Box; target: string }[] = [];
   readonly targets: { name: string; y: number }[] = [];
-  hasPictures = false;
   private readonly operators = ['1 J 1 j'];
   private fillColor = '';
 
@@ -115,7 +114,6 @@ export class Canvas {
   }
 
   picture(picture: Numbered, { x, y, width, height }: Box): void {
-    this.hasPictures = true;
     this.place(picture, `${short(width)} 0 0 ${short(-height)} ${short(x)} ${short(y + height)}`);
   }
 

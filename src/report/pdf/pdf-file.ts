@@ -69,7 +69,7 @@ export class PdfFile {
     const [id, contentId] = [document.reservePage(height), document.reserve()];
     this.pageCount++;
     const content = `1 0 0 -1 0 ${short(height)} cm\n${canvas.content()}`;
-    this.putContent(contentId, '', content, this.deflatesText && !canvas.hasPictures);
+    this.putContent(contentId, '', content);
     for (const { name, y } of canvas.targets) {
       const target = Object.assign(this.target(name), { pageNumber: this.pageCount, y });
       document.put(target.id, `[${id} 0 R/XYZ null ${short(height - y)} null]`);
@@ -94,7 +94,7 @@ export class PdfFile {
     for (const { id, draw } of this.stamps.values()) {
       const canvas = new Canvas();
       draw(canvas);
-      this.putContent(id, STAMP + this.resourcesOf(canvas), canvas.content(), this.deflatesText);
+      this.putContent(id, STAMP + this.resourcesOf(canvas), canvas.content());
       await pause();
     }
     this.addBookmarks(this.document.outline, bookmarks);
@@ -102,8 +102,8 @@ export class PdfFile {
     await this.output.flush();
   }
 
-  private putContent(id: number, entries: string, content: string, mayDeflate: boolean): void {
-    if (!mayDeflate || content.length < LEAST_DEFLATED) {
+  private putContent(id: number, entries: string, content: string): void {
+    if (!this.deflatesText || content.length < LEAST_DEFLATED) {
       return this.document.putStream(id, entries, content);
     }
     const deflated = zlibSync(new TextEncoder().encode(content), { level: 3 });

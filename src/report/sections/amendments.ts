@@ -12,7 +12,7 @@ import { tableHead } from '../parts/table';
 const TITLE = 'Amendments';
 const NOTE = 'Changes to welds and entries that an issued report had printed, oldest first.';
 /** Where each column starts, in sixths of the width. */
-const COLUMNS = { record: 0, field: 2, was: 3, now: 4.5 };
+const COLUMNS = { record: 0, field: 1.8, was: 3, now: 4.5 };
 
 const start = ({ width }: Composition, column: keyof typeof COLUMNS): number =>
   (width * COLUMNS[column]) / 6 + INSET;
@@ -26,7 +26,7 @@ function changeStrips(composition: Composition, { changes, isDeletion }: Amendme
   );
   return changes.flatMap(({ field, was, now }, index) => {
     const texts = [
-      paragraph(field, type.soft, width / 6 - INSET),
+      paragraph(field, type.soft, start(composition, 'was') - start(composition, 'field') - INSET),
       paragraph(was || NO_VALUE, was ? type.body : type.soft, room),
       isDeletion
         ? paragraph(index === 0 && 'Deleted', type.strong, room)
@@ -46,7 +46,7 @@ function changeStrips(composition: Composition, { changes, isDeletion }: Amendme
 function amendmentRow(composition: Composition, amendment: Amendment): Row {
   const { type, width, hasWeld } = composition;
   const { weldId, weldCode, drawingName, entryName, madeAt } = amendment;
-  const room = width / 3 - 2 * INSET;
+  const room = start(composition, 'field') - 3 * INSET;
   const record = [
     ...paragraph(joinParts(weldCode, drawingName), type.strong, room),
     ...paragraph(entryName, type.small, room),

@@ -2,7 +2,7 @@ import { prefixNote, sharedPrefix } from '@/domain/pin-text';
 import { fitInside, type Size } from '@/domain/plane';
 import type { Drawing, Id, Weld } from '@/domain/records';
 import { secondLook } from '@/domain/standing';
-import { countOf, joinParts } from '@/domain/wording';
+import { countOf, fullDrawingName, joinParts } from '@/domain/wording';
 
 import { mapTarget, type Composition, type Section } from '../composition';
 import { shorten, widthOf } from '../layout/lines';
@@ -15,7 +15,6 @@ import { legend } from '../maps/legend';
 import { detailTarget, drawDetail, drawOverview, type PlannedMap } from '../maps/map-pages';
 import { planMap } from '../maps/map-plan';
 import { loadSheet } from '../maps/sheet';
-import { fullDrawingName } from '../parts/wording';
 
 const TITLE = 'Weld maps';
 const MAP_WORK = 100;

@@ -1,2 +1,0 @@
-export { instantInFull } from '@/domain/dates';
-export { fullDrawingName, shortDrawingName } from '@/domain/wording';

@@ -1,0 +1,37 @@
+import { getReportExtent } from '@/data/queries/report-extent';
+import { FULL_REPORT, type ReportChoices } from '@/domain/report';
+import { estimateBytes } from '@/domain/report-size';
+
+import { generateProject } from '../../test-support/generated/project';
+import { openNodeStore, type NodeStore } from '../../test-support/node-store';
+import { generateStored } from '../../test-support/stored-report';
+
+let store: NodeStore;
+let projectId: string;
+
+beforeAll(async () => {
+  store = await openNodeStore();
+  projectId = await generateProject(store, { welds: 25, photos: 3, drawings: 2, seed: 5 });
+});
+afterAll(() => store.destroy());
+
+test.each<Partial<ReportChoices>>([
+  {},
+  { photoSize: 'small' },
+  { hasPhotos: false },
+  { hasPhotos: false, hasHistory: false, layout: 'compact' },
+  { preset: { kind: 'open', statusIds: ['pending'], hasFollowUpsDue: true } },
+  { preset: { kind: 'daily', from: '2020-01-01', to: null } },
+])(
+  'with %j the estimate is within 15%%, and all but the pictures is under 200 KB',
+  async (some) => {
+    const choices = { ...FULL_REPORT, ...some };
+    const extent = await store.read((db) => getReportExtent(db, projectId, choices));
+    const estimate = (await estimateBytes(extent, store.files.size))[choices.photoSize];
+    const { byteCount } = await generateStored(store, projectId, choices);
+    expect(Math.abs(estimate / byteCount - 1)).toBeLessThan(0.15);
+
+    const pictures = estimate - (await estimateBytes(extent, async () => 0)).full;
+    expect(byteCount - pictures).toBeLessThan(200_000);
+  },
+);
