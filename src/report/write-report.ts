@@ -1,4 +1,5 @@
 import { Refusal } from '@/domain/failures';
+import { pacer, type Watcher } from '@/domain/pace';
 import type { ReportSnapshot } from '@/domain/report';
 import { printedLines, printedPhotos } from '@/domain/report-lines';
 import { isMostlyPhotos } from '@/domain/report-size';
@@ -10,7 +11,6 @@ import type { Composition, Section } from './composition';
 import { APP_NAME, MARGIN, reportTitle, stylesOf } from './house-style';
 import { Flow } from './layout/flow';
 import { paperOf } from './layout/paper';
-import { pacer, type Watcher } from './pace';
 import { namesIn } from './parts/names';
 import { pageFrame } from './parts/page-frame';
 import type { WriteBytes } from './pdf/output';

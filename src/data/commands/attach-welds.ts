@@ -34,18 +34,26 @@ export async function attachLoggedWelds(
     await db.select().from(drawings).where(eq(drawings.projectId, projectId)),
   );
   const findFormer = drawingFinder(former ? [{ ...former, sortOrder: 0 }] : []);
+  const moving = loose.filter(({ drawingId, number }) => {
+    const wasPutThereByHand = drawingId !== null && !findFormer(number);
+    return find(number) !== drawingId && !wasPutThereByHand;
+  });
+  // All leave before any joins, since the same IDs may be on both sides.
+  await updateRows(
+    db,
+    welds,
+    moving.flatMap(({ id, drawingId }) => (drawingId ? { id, drawingId: null } : [])),
+  );
+
   const all = await db.select(identity).from(welds).where(ofProject);
   const taken = new Set(all.map(({ drawingId, codeKey }) => `${drawingId} ${codeKey}`));
-
-  const moves = loose.flatMap((weld) => {
-    const drawingId = find(weld.number);
-    const wasPutThereByHand = weld.drawingId !== null && !findFormer(weld.number);
-    if (drawingId === weld.drawingId || wasPutThereByHand) return [];
-    const place = `${drawingId} ${weld.codeKey}`;
-    // A weld whose ID is taken on that drawing waits until the user renames one of them.
-    const isFree = drawingId !== null && !taken.has(place);
+  const joining = moving.flatMap(({ id, number, codeKey }) => {
+    const drawingId = find(number);
+    const place = `${drawingId} ${codeKey}`;
+    // A weld whose ID is taken on that drawing stays off it, for the user to rename and place.
+    if (drawingId === null || taken.has(place)) return [];
     taken.add(place);
-    return { id: weld.id, drawingId: isFree ? drawingId : null };
+    return { id, drawingId };
   });
-  await updateRows(db, welds, moves);
+  await updateRows(db, welds, joining);
 }

@@ -1,7 +1,7 @@
 // Where a file's welds are, and what each column holds.
-import type { ColumnRole, ColumnRoles } from '@/domain/weld-log';
+import type { ColumnRole, ColumnRoles, SavedMapping } from '@/domain/weld-log';
 
-import { findHeader, headerAt, type Header } from './columns/header';
+import { findHeader, HEADER_SEARCH_ROWS, headerAt, type Header } from './columns/header';
 import { proposeColumns, SINGLE_FIELDS } from './columns/propose-columns';
 import { isOwnLayout } from './own-layout';
 import { weldRows } from './rows/weld-rows';
@@ -19,32 +19,54 @@ export const NO_ID_COLUMN =
 export const hasIdColumn = ({ columns }: Layout): boolean =>
   columns.some((role) => role?.field === 'code');
 
-export function layoutAt(table: Table, headerIndex: number): Layout {
+type Saved = ReadonlyMap<string, SavedMapping>;
+
+/** The columns are as the user settled them for these headings before, or else as proposed. */
+export function layoutAt(table: Table, headerIndex: number, saved: Saved): Layout {
   const header = headerAt(table.rows, headerIndex);
-  return { table, header, columns: proposeColumns(header, table.rows) };
+  const settled = saved.get(headingsKey(header))?.columns;
+  const columns = settled
+    ? header.headings.map((_, column) => settled[column] ?? null)
+    : proposeColumns(header, table.rows);
+  return { table, header, columns };
 }
 
 /** With no header that it knows, the first of the fullest rows is offered for the user to map. */
-export function layoutOf(table: Table): Layout {
-  const counts = table.rows.slice(0, 30).map(({ cells }) => cells.filter(Boolean).length);
-  return layoutAt(table, findHeader(table.rows)?.index ?? counts.indexOf(Math.max(...counts)));
+function headerIndexOf({ rows }: Table, saved: Saved): number {
+  const top = rows.slice(0, HEADER_SEARCH_ROWS);
+  const found = findHeader(rows);
+  if (found && saved.has(headingsKey(found))) return found.index;
+  const remembered = top.findIndex(({ cells }, index) => {
+    // A key holds its row's last heading, which rules most rows out cheaply.
+    const last = textOf(cells.findLast(Boolean)).replace(/\s+/g, ' ').toUpperCase();
+    return (
+      [...saved.keys()].some((key) => key.includes(last)) &&
+      saved.has(headingsKey(headerAt(rows, index)))
+    );
+  });
+  const counts = top.map(({ cells }) => cells.filter(Boolean).length);
+  return remembered >= 0 ? remembered : (found?.index ?? counts.indexOf(Math.max(...counts)));
 }
 
+export interface RankedLayout extends Layout {
+  weldCount: number;
+}
+
+const ASIDE = /example|sample|template|instruction/i;
+
 /** Each sheet's layout, the likeliest log first: not a blank form, an example or a list of repairs. */
-export function rankLayouts(tables: readonly Table[]): (Layout & { weldCount: number })[] {
+export function rankLayouts(tables: readonly Table[], saved: Saved = new Map()): RankedLayout[] {
   return tables
     .map((table) => {
-      const layout = layoutOf(table);
+      const layout = layoutAt(table, headerIndexOf(table, saved), saved);
       const { header, columns } = layout;
-      const rows = header.score > 0 ? weldRows(table, header, columns, {}).rows : [];
+      const rows = hasIdColumn(layout) ? weldRows(table, header, columns, {}).rows : [];
       const sample = rows.slice(0, 200);
       const filled = columns.filter((role, at) => role && sample.some(({ cells }) => cells[at]));
-      const id = columns.findIndex((role) => role?.field === 'code');
-      const ids = new Set(rows.map(({ cells }) => textOf(cells[id])));
-      const isAside = table.isHidden || /example|sample|template|instruction/i.test(table.name);
-      const weight =
-        (filled.length ** 1.5 * Math.log2(1 + ids.size + rows.length)) / (isAside ? 8 : 1);
-      const merit = isOwnLayout(header.headings) ? Number.MAX_VALUE : weight + header.score / 1000;
+      const weight = filled.length * Math.log2(1 + rows.length) + header.score / 1000;
+      const isAside = table.isHidden || ASIDE.test(table.name);
+      const favour = isAside ? 1 / 8 : saved.has(headingsKey(header)) ? 8 : 1;
+      const merit = isOwnLayout(header.headings) ? Number.MAX_VALUE : weight * favour;
       return { ...layout, weldCount: rows.length, merit };
     })
     .sort((a, b) => b.merit - a.merit);

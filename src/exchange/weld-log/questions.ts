@@ -9,7 +9,7 @@ import type { ResultWord } from './read-log';
 import type { DateQuestion } from './rows/date-order';
 
 export const dateQuestionText = ({ example, choices }: DateQuestion): string =>
-  `Is ${example} ${choices.map(({ day }) => formatDate(day)).join(' or ')}?`;
+  `Does “${example}” mean ${choices.map(({ day }) => formatDate(day)).join(' or ')}?`;
 
 export const idQuestionText = ({ code, drawings }: IdClash): string =>
   `Weld ${code} is on ${drawings.map((name) => name ?? 'no drawing').join(' and on ')}. Are these different welds?`;

@@ -1,11 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileInput from 'lucide-react-native/icons/file-input';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { getProject } from '@/data/queries/projects';
 import type { Project } from '@/domain/records';
+import { NO_FILTER } from '@/domain/weld-filter';
 import { joinParts } from '@/domain/wording';
 import { ask } from '@/ui/ask';
 import { IconButton } from '@/ui/icon-button';
@@ -15,10 +18,12 @@ import { Tabs } from '@/ui/tabs';
 import { BackUpButton } from '../backup/backup-controls';
 import { DrawingsTab } from '../drawings/drawings-tab';
 import { ReportTab } from '../reports/report-tab';
+import { useUndoOffer } from '../selection/undo-offer';
 import { AbsentScreen } from '../shell/absent-screen';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
 import { useRead } from '../store/use-read';
+import { startLogImport, useLogExport } from '../weld-log/use-log-actions';
 import { WeldsTab } from '../welds/welds-tab';
 import { confirmDeleteProject } from './confirm-delete-project';
 
@@ -29,16 +34,23 @@ export function ProjectScreen(): ReactElement {
   const tab = params.tab === 'welds' || params.tab === 'report' ? params.tab : 'drawings';
   const store = useStore();
   const project = useRead(getProject, params.projectId);
+  // Here, so that an import can still be undone after a look at another tab.
+  const undo = useUndoOffer(params.projectId);
+  const logExport = useLogExport(params.projectId);
 
   const openMenu = useAction(async (shown: Project) => {
     const choice = await ask({
       title: shown.name,
       answers: [
         { value: 'edit', label: 'Edit project', icon: Pencil },
+        { value: 'import', label: 'Import weld log', icon: FileInput },
+        { value: 'export', label: 'Export weld log', icon: FileOutput },
         { value: 'delete', label: 'Delete project', icon: Trash, kind: 'danger' },
       ],
     });
     if (choice === 'edit') router.push(`/projects/${shown.id}/edit`);
+    if (choice === 'import') startLogImport(shown.id, undo.offer);
+    if (choice === 'export') logExport.start('xlsx', NO_FILTER);
     if (choice === 'delete' && (await confirmDeleteProject(store, shown))) router.dismissTo('/');
   });
 
@@ -56,7 +68,7 @@ export function ProjectScreen(): ReactElement {
     >
       <Tabs tabs={TABS} current={tab} onChange={(next) => router.setParams({ tab: next })} />
       {tab === 'drawings' && <DrawingsTab project={project} />}
-      {tab === 'welds' && <WeldsTab project={project} />}
+      {tab === 'welds' && <WeldsTab project={project} undo={undo} />}
       {tab === 'report' && <ReportTab project={project} />}
     </Screen>
   );

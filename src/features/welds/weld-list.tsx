@@ -15,11 +15,12 @@ import { layout, Row } from '@/ui/layout';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import { SelectionActions } from '../selection/selection-actions';
-import { useUndoOffer } from '../selection/undo-offer';
+import { useUndoOffer, type UndoOffer } from '../selection/undo-offer';
 import { useSelection } from '../selection/use-selection';
 import { useStatuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';
 import { useRead, useReadSteadily } from '../store/use-read';
+import { LogButtons } from '../weld-log/log-buttons';
 import { startWalk } from './walk';
 import { WeldFilterBar } from './weld-filter-bar';
 import { WeldRow } from './weld-row';
@@ -32,16 +33,25 @@ interface Props {
   base?: WeldFilter;
   /** Shown beside Select. */
   action?: ReactNode;
+  /** Given by a screen that has work of its own to offer for undoing. */
+  undo?: UndoOffer;
+  onImport?: () => void;
 }
 
-export function WeldList({ projectId, base = NO_FILTER, action }: Props): ReactElement | null {
+export function WeldList({
+  projectId,
+  base = NO_FILTER,
+  action,
+  ...props
+}: Props): ReactElement | null {
   const store = useStore();
   const [{ filter, most }, setView] = useState({ filter: base, most: FIRST_PAGE });
   const welds = useReadSteadily(listWelds, projectId, filter, most);
   const drawings = useRead(listDrawings, projectId);
   const statuses = useStatuses();
   const selection = useSelection();
-  const undo = useUndoOffer(projectId);
+  const ownUndo = useUndoOffer(projectId);
+  const { undo = ownUndo, onImport } = props;
 
   const setFilter = (next: WeldFilter): void => setView({ filter: next, most: FIRST_PAGE });
   const listAll = (): Promise<Id[]> => store.read((db) => listWeldIds(db, projectId, filter));
@@ -76,12 +86,15 @@ export function WeldList({ projectId, base = NO_FILTER, action }: Props): ReactE
               onPress={selection.ids ? selection.toggle : open}
             />
           )}
+          ListHeaderComponent={
+            <LogButtons projectId={projectId} filter={filter} onImport={onImport} />
+          }
           ListEmptyComponent={
             isEmpty ? (
               <EmptyState
                 icon={ListChecks}
                 title="No welds yet"
-                advice="Open a drawing and press and hold on a joint to pin a weld there."
+                advice="Open a drawing and press and hold on a joint to pin a weld there, or import the contractor’s weld log."
               />
             ) : (
               <EmptyState title="No weld matches" advice="Try another search or status.">

@@ -7,9 +7,11 @@ import { Button } from '@/ui/button';
 import { layout } from '@/ui/layout';
 
 import { useWithinLimit } from '../paywall/use-within-limit';
+import type { UndoOffer } from '../selection/undo-offer';
+import { startLogImport } from '../weld-log/use-log-actions';
 import { WeldList } from './weld-list';
 
-export function WeldsTab({ project }: { project: Project }): ReactElement {
+export function WeldsTab({ project, undo }: { project: Project; undo: UndoOffer }): ReactElement {
   const withinLimit = useWithinLimit();
   const addWeld = (): void =>
     withinLimit({ limit: 'welds', projectId: project.id }, () =>
@@ -18,6 +20,8 @@ export function WeldsTab({ project }: { project: Project }): ReactElement {
   return (
     <WeldList
       projectId={project.id}
+      undo={undo}
+      onImport={() => startLogImport(project.id, undo.offer)}
       action={<Button icon={Plus} label="New weld" onPress={addWeld} style={layout.fill} />}
     />
   );

@@ -68,6 +68,6 @@ export function weldFacts(composition: Composition, weld: ReportWeld): Fact[] {
         composition.names.drawing(drawing.id),
         composition.mapPlaces.get(weld.id)?.target ?? mapTarget(drawing.id),
       ]
-    : ['Drawing', NO_DRAWING];
+    : ['Drawing', weld.loggedDrawing ?? NO_DRAWING];
   return [place, ...WELD_FACT_KEYS.map((key): Fact => [FACT_NAMES[key], factText(weld, key)])];
 }

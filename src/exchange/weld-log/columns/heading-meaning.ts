@@ -50,10 +50,13 @@ function meaningOfWords(words: string): Meaning | null {
 }
 
 const LONGEST_HEADING = 120;
+/** `No. of welds` and `Drawing Rev` are made of the words of other headings. */
+const COUNT_OR_REVISION = /^(no|number|#)\W* of \w+s$|^\w+[\W_]+rev(ision)?\W*(no\W*)?$/i;
 
 /** The whole heading or, for one in two languages or with a note in brackets, a part of it. */
 export function meaningOf(heading: string): Meaning | null {
   if (heading.length > LONGEST_HEADING || !/\p{L}|#/u.test(heading)) return null;
+  if (COUNT_OR_REVISION.test(heading)) return null;
   const whole = meaningOfWords(plainWords(heading));
   if (whole) return whole;
   const unbracketed = heading.replace(/[([].*?[)\]]/gs, ' ');

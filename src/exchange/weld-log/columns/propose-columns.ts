@@ -69,8 +69,11 @@ function roleOf(
   const { field, method, pass } = meaning;
   const has = (...fields: string[]): boolean => meanings.some((m) => m && fields.includes(m.field));
   switch (field) {
-    case 'sheet':
-      return null;
+    case 'sheet': {
+      // Structural drawings are called sheets: S-101.
+      const isNamed = valuesIn(rows, column).some((sheet) => /^\p{L}.*\d/u.test(sheet));
+      return isNamed && !has('drawing') ? { field: 'drawing' } : null;
+    }
     case 'line':
       return { field: 'location' };
     case 'welderName':
@@ -99,6 +102,7 @@ function roleOf(
 
 /** What each column holds, by its heading and, where that is not enough, by its cells. */
 export function proposeColumns(header: Header, allRows: readonly TableRow[]): ColumnRoles {
+  if (header.score === 0) return header.headings.map(() => null);
   const rows = allRows.slice(header.index + 1, header.index + 1 + SAMPLED_ROWS);
   const bestFor = (field: string, among: (Meaning | null)[]): number => {
     const ranks = among.map((meaning, column) => {
@@ -113,7 +117,8 @@ export function proposeColumns(header: Header, allRows: readonly TableRow[]): Co
   const roles = meanings.map((meaning, column) => {
     const isOutranked = (best.get(meaning?.field ?? '') ?? column) !== column;
     const role = isOutranked ? null : roleOf(column, meanings, rows);
-    return ownRole(header.headings, column) ?? role;
+    const own = ownRole(header.headings, column);
+    return own === undefined ? role : own;
   });
   const restart = restartColumn(rows, roles, meanings);
   if (restart !== undefined) roles[restart] = { field: 'drawing' };

@@ -84,6 +84,7 @@ export const SPELLINGS: [field: Spelled, rank: number, pattern: RegExp][] = [
     ),
   ],
   ['drawing', 3, madeOf([DRAWING], `${ID}|name|shop|piping|erection|fab|assembly`)],
+  ['sheet', 1, /^(drawing|dwg|iso) (sheet|sht)( no)?$/],
   ['drawing', 2, madeOf([DRAWING], `${ID}|line|spool|sheet|sht|rev|and|or`)],
   ['drawing', 1, madeOf(['weld map|map|document|doc'], ID)],
   ['sheet', 1, madeOf(['sheet|sht|sh|blatt|folio|hoja|folha'], ID)],

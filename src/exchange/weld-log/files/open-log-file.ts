@@ -13,7 +13,7 @@ import { readWorkbook } from './workbook';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 const OLD_EXCEL = [0xd0, 0xcf, 0x11, 0xe0];
-const BINARY = /^%PDF|[\0-\x08]/;
+const BINARY = /^%PDF|(?:[\0-\x08][^\0-\x08]*){8}/;
 /** Many programs export a web page or XML under the name .xls. */
 const MARKUP = /^\s*<(\?xml|!doctype|html|table|meta|head|style)/i;
 

@@ -13,7 +13,7 @@ const TEXT_FORMULA = /^="(.*)"$/s;
 
 function rowsOf(records: string[][]): TableRow[] {
   return records.flatMap((record, index) => {
-    const cells = record.map((cell) => cell.trim().replace(TEXT_FORMULA, '$1'));
+    const cells = record.map((cell) => cell.replace(TEXT_FORMULA, '$1').trim());
     return cells.some(Boolean) ? { number: index + 1, cells } : [];
   });
 }
@@ -25,16 +25,21 @@ function separatorOf(text: string): string {
     const splitRows = rows.filter(({ cells }) => cells.length > 1).length;
     return { delimiter, score: findHeader(rows)?.score ?? 0, splitRows };
   });
-  // A single column has no separator, and its commas are not to be taken for tabs.
   return tried.sort((a, b) => b.score - a.score || b.splitRows - a.splitRows)[0]?.delimiter ?? ',';
 }
 
+/** Typed by hand, with a space after each separator, which would hide an opening quotation mark. */
+function isSpaced(text: string, separator: string): boolean {
+  const count = (sought: string): number => text.slice(0, SAMPLE_LENGTH).split(sought).length;
+  return count(`${separator} `) > 0.75 * count(separator);
+}
+
 export function readTextTable(typed: string): Table {
-  const text = typed.replace(/\r\n?/g, '\n').replace(/\x1a$/, '');
+  const text = typed.replace(/\r\n?/g, '\n').replace(/[\0\x1a]/g, '');
   const delimiter = separatorOf(text);
-  // Typed by hand, a space may stand between a separator and its opening quotation mark.
-  const isSpaced = /^[^"\n]*(?:"[^"\n]*"[^"\n]*?)*[,;] +"[^"\n]/.test(text);
-  const tight = isSpaced ? text.replace(/([,;]) +"(?!")/g, '$1"') : text;
+  const tight = isSpaced(text, delimiter)
+    ? text.replaceAll(`${delimiter} "`, `${delimiter}"`)
+    : text;
   const { data, errors } = Papa.parse<string[]>(tight, { delimiter, newline: '\n' });
   const [broken] = errors;
   if (broken) {

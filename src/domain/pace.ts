@@ -3,7 +3,7 @@ const SLICE_MS = 50;
 
 export interface Watcher {
   signal?: AbortSignal;
-  /** `fraction` runs from 0 to 1 over the whole report. */
+  /** `fraction` runs from 0 to 1 over the whole work. */
   onProgress?(fraction: number, sectionTitle: string): void;
 }
 
@@ -17,6 +17,6 @@ export function pacer(signal: AbortSignal | undefined, onPause: () => void): () 
       await new Promise((resume) => setTimeout(resume, 0));
       due = Date.now() + SLICE_MS;
     }
-    if (signal?.aborted) throw new Error('The report was cancelled.');
+    if (signal?.aborted) throw new Error('Cancelled.');
   };
 }

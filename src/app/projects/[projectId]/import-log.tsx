@@ -1,0 +1,1 @@
+export { ImportLogScreen as default } from '@/features/weld-log/import-log-screen';

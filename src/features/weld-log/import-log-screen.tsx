@@ -1,0 +1,40 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { lazy, Suspense, useEffect, type ReactElement } from 'react';
+
+import type { Id } from '@/domain/records';
+import { goBack } from '@/ui/header';
+import { Progress } from '@/ui/progress';
+import { Screen } from '@/ui/screen';
+import { ScrollBody } from '@/ui/scroll-body';
+
+import { logErrand } from './log-errand';
+
+const LogImport = lazy(async () => ({ default: (await import('./spreadsheet-code')).LogImport }));
+
+export function ImportLogScreen(): ReactElement {
+  const { projectId } = useLocalSearchParams<{ projectId: Id }>();
+  const call = logErrand.useCall();
+  // If this fails, the system clears its cache folder in the end.
+  useEffect(() => () => void call?.input.release().catch(() => undefined), [call]);
+  if (!call) return <Redirect href={`/projects/${projectId}?tab=welds`} />;
+  return (
+    <Screen title="Import weld log" subtitle={call.input.name}>
+      <Suspense
+        fallback={
+          <ScrollBody>
+            <Progress label="Reading the file" fraction={0} />
+          </ScrollBody>
+        }
+      >
+        <LogImport
+          projectId={projectId}
+          file={call.input}
+          onDone={(done) => {
+            call.finish(done);
+            goBack();
+          }}
+        />
+      </Suspense>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Id } from '@/domain/records';
+import type { WeldFilter } from '@/domain/weld-filter';
+import { Button } from '@/ui/button';
+import { layout, Row } from '@/ui/layout';
+import { color, space } from '@/ui/tokens';
+
+import { useLogExport } from './use-log-actions';
+
+interface Props {
+  projectId: Id;
+  /** The list's, which an export follows. */
+  filter: WeldFilter;
+  onImport?: () => void;
+}
+
+/** At the head of a list of welds, and scrolling away with it. */
+export function LogButtons({ projectId, filter, onImport }: Props): ReactElement {
+  const { start, busyWith } = useLogExport(projectId);
+  const look = { kind: 'quiet', style: styles.button } as const;
+  return (
+    <Row style={[layout.wrap, styles.row]}>
+      {onImport && <Button {...look} label="Import weld log" onPress={onImport} />}
+      <Button
+        {...look}
+        label="Export weld log"
+        isBusy={busyWith === 'xlsx'}
+        onPress={() => start('xlsx', filter)}
+      />
+      <Button
+        {...look}
+        label="CSV"
+        aria-label="Export as CSV"
+        isBusy={busyWith === 'csv'}
+        onPress={() => start('csv', filter)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 0, paddingHorizontal: space.xs, borderBottomWidth: 1, borderColor: color.rule },
+  button: { flexGrow: 1, paddingHorizontal: space.s },
+});

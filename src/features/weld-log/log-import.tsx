@@ -1,0 +1,48 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { describeFailure } from '@/domain/failures';
+import type { Id } from '@/domain/records';
+import type { PickedFile } from '@/platform/files/types';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { goBack } from '@/ui/header';
+import { Progress } from '@/ui/progress';
+import { ScrollBody } from '@/ui/scroll-body';
+
+import type { Done } from '../selection/bulk-errand';
+import { useStore } from '../store/store-context';
+import { LogPreview } from './log-preview';
+import { openLog, type OpenedLog } from './open-log';
+import { paced } from './paced';
+
+interface Props {
+  projectId: Id;
+  file: PickedFile;
+  onDone(done: Done | null): void;
+}
+
+export function LogImport({ projectId, file, onDone }: Props): ReactElement {
+  const store = useStore();
+  const [fraction, setFraction] = useState(0);
+  const [log, setLog] = useState<OpenedLog>();
+  const [failure, setFailure] = useState<string>();
+  useEffect(() => {
+    const controller = new AbortController();
+    openLog(store, projectId, file, paced(controller.signal, setFraction)).then(setLog, (error) => {
+      if (!controller.signal.aborted) setFailure(describeFailure(error));
+    });
+    return () => controller.abort();
+  }, [store, projectId, file]);
+
+  if (log) return <LogPreview projectId={projectId} log={log} onDone={onDone} />;
+  return (
+    <ScrollBody actions={<Button label={failure ? 'Close' : 'Cancel'} onPress={goBack} />}>
+      {failure ? (
+        <EmptyState icon={FileX} title="Nothing was imported" advice={failure} />
+      ) : (
+        <Progress label="Reading the file" fraction={fraction} />
+      )}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,103 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { importLog, saveMapping } from '@/data/commands/import-log';
+import type { Id } from '@/domain/records';
+import { countOf, joinParts } from '@/domain/wording';
+import { hasIdColumn, headingsKey, NO_ID_COLUMN } from '@/exchange/weld-log/layout';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { Progress } from '@/ui/progress';
+import { ScrollBody } from '@/ui/scroll-body';
+import { Text } from '@/ui/text';
+
+import type { Done } from '../selection/bulk-errand';
+import { useStore } from '../store/store-context';
+import { useAction } from '../store/use-action';
+import { ColumnMapping } from './column-mapping';
+import { LogQuestions } from './log-questions';
+import type { OpenedLog } from './open-log';
+import { paced } from './paced';
+import { PlanDetails } from './plan-details';
+import { PlanSummary } from './plan-summary';
+import { useLogDraft } from './use-log-draft';
+
+interface Props {
+  projectId: Id;
+  log: OpenedLog;
+  onDone(done: Done | null): void;
+}
+
+export function LogPreview({ projectId, log, onDone }: Props): ReactElement {
+  const store = useStore();
+  const draft = useLogDraft(log);
+  const { layout, choices, reading, plan, openQuestions } = draft;
+  const [running, setRunning] = useState<AbortController>();
+  const [fraction, setFraction] = useState(0);
+  useEffect(() => () => running?.abort(), [running]);
+  const hasWork = plan.added.length + plan.changed.length > 0;
+
+  const finish = useAction(async () => {
+    const controller = new AbortController();
+    setRunning(controller);
+    try {
+      if (reading.welds.length > 0) {
+        const mapping = { columns: layout.columns, meanings: choices.meanings };
+        await saveMapping(store, headingsKey(layout.header), mapping);
+      }
+      const input = { ...choices, welds: reading.welds, fileName: log.fileName };
+      const { added, changed, undo } = await importLog(
+        store,
+        projectId,
+        input,
+        paced(controller.signal, setFraction),
+      );
+      const message = joinParts(
+        added > 0 && `${countOf(added, 'weld')} added`,
+        changed > 0 && `${countOf(changed, 'weld')} changed`,
+      );
+      onDone(message ? { message, undo } : null);
+    } catch (error) {
+      if (!controller.signal.aborted) throw error;
+    } finally {
+      setRunning(undefined);
+    }
+  });
+
+  const actions = running ? (
+    <>
+      <Progress label="Importing" fraction={fraction} />
+      <Button label="Cancel" onPress={() => running.abort()} />
+    </>
+  ) : (
+    <>
+      {openQuestions > 0 && (
+        <Text role="status" variant="label">
+          {countOf(openQuestions, 'question')} to answer first
+        </Text>
+      )}
+      <Button
+        kind="main"
+        label={hasWork || openQuestions > 0 ? 'Import' : 'Close'}
+        disabled={openQuestions > 0}
+        onPress={finish}
+      />
+    </>
+  );
+  return (
+    <ScrollBody actions={actions}>
+      {hasIdColumn(layout) ? (
+        <>
+          <LogQuestions draft={draft} dispositions={log.dispositions} />
+          <PlanSummary draft={draft} layouts={log.layouts} />
+          <PlanDetails draft={draft} dispositions={log.dispositions} />
+        </>
+      ) : (
+        <Notice
+          kind="error"
+          message={`${NO_ID_COLUMN} If this is one, choose that column below.`}
+        />
+      )}
+      <ColumnMapping draft={draft} log={log} />
+    </ScrollBody>
+  );
+}

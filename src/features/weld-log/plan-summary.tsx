@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+
+import { countOf } from '@/domain/wording';
+import type { RankedLayout } from '@/exchange/weld-log/layout';
+import { ONLY_AN_ID } from '@/exchange/weld-log/rows/weld-rows';
+import { Section } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { TitleBlock, type Fact } from '@/ui/title-block';
+import { Toggle } from '@/ui/toggle';
+
+import type { LogDraft } from './use-log-draft';
+
+const count = (label: string, amount: number, noun: string): Fact => [
+  label,
+  amount > 0 ? countOf(amount, noun) : null,
+];
+
+function firstOf(names: string[]): string {
+  const distinct = [...new Set(names)];
+  const more = distinct.length > 3 ? ` and ${distinct.length - 3} more` : '';
+  return distinct.slice(0, 3).join(', ') + more;
+}
+
+function outcome({ reading, plan, openQuestions }: LogDraft): string | null {
+  if (reading.welds.length === 0)
+    return 'No row holds a weld. Check the sheet and its columns below.';
+  const isSettled = plan.added.length + plan.changed.length + openQuestions === 0;
+  return isSettled ? 'Nothing to import: the project has all that this log can add.' : null;
+}
+
+export function PlanSummary({
+  draft,
+  layouts,
+}: {
+  draft: LogDraft;
+  layouts: RankedLayout[];
+}): ReactElement {
+  const { layout, reading, plan, options, choices } = draft;
+  const touched = [...plan.added, ...plan.changed];
+  const edited = [...plan.changed, ...plan.unchanged].filter((weld) => weld.edited.length > 0);
+  const awaited = touched.flatMap(({ placement }) =>
+    placement?.drawingId ? [] : (placement?.loggedDrawing ?? []),
+  );
+  const otherLogs = layouts.filter(({ table, weldCount }) => {
+    return table !== layout.table && weldCount > 0 && !table.isHidden;
+  });
+  const bare = reading.skipped.filter(({ reason }) => reason === ONLY_AN_ID).length;
+  const hasBlankDrawings =
+    reading.welds.some(({ drawing }) => drawing) && reading.welds.some(({ drawing }) => !drawing);
+  return (
+    <Section title="What will happen">
+      <Notice message={outcome(draft)} />
+      <TitleBlock
+        facts={[
+          count('Added', plan.added.length, 'weld'),
+          count('Changed', plan.changed.length, 'weld'),
+          count('Unchanged', plan.unchanged.length, 'weld'),
+          count(
+            'Imported entries',
+            touched.reduce((sum, { results }) => sum + results.length, 0),
+            'result',
+          ),
+          count('Skipped', reading.skipped.length + plan.skipped.length, 'row'),
+          ['Drawings to import later', firstOf(awaited)],
+        ]}
+      />
+      {otherLogs.length > 0 && (
+        <Notice
+          message={`This is the sheet ${layout.table.name}. Weld IDs are also on ${firstOf(otherLogs.map(({ table }) => table.name))}: choose another sheet under Columns.`}
+        />
+      )}
+      {edited.length > 0 && (
+        <Toggle
+          role="switch"
+          label="Keep my edits"
+          detail={`On ${countOf(edited.length, 'weld')} the log differs from what you entered`}
+          isOn={!choices.overwritesEdits}
+          onChange={(isOn) => draft.setChoices({ overwritesEdits: !isOn })}
+        />
+      )}
+      {(bare > 0 || options.takesBareIds) && (
+        <Toggle
+          role="switch"
+          label="Add rows that hold only a number"
+          detail={bare > 0 ? `${countOf(bare, 'such row is', 'such rows are')} skipped` : null}
+          isOn={options.takesBareIds ?? false}
+          onChange={(takesBareIds) => draft.setOptions({ takesBareIds })}
+        />
+      )}
+      {(hasBlankDrawings || options.fillsDrawingDown) && (
+        <Toggle
+          role="switch"
+          label="A blank drawing means the one above"
+          isOn={options.fillsDrawingDown ?? false}
+          onChange={(fillsDrawingDown) => draft.setOptions({ fillsDrawingDown })}
+        />
+      )}
+    </Section>
+  );
+}
