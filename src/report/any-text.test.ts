@@ -39,7 +39,7 @@ test('each script can be found in the report as it was typed, composed or not', 
   expect(pdf.text).not.toContain('[U+');
   const map = pdf.pages.find(({ texts }) => texts.some(({ text }) => /^Weld map( |$)/.test(text)))!;
   for (const text of ['لحام', '焊', '용접', '大桥']) expect(map.text).toContain(text);
-  expect(pdf.bookmarks.some(({ title }) => title.includes('平面图'))).toBe(true);
+  expect(pdf.bookmarks.find(({ title }) => title === 'Weld records')!.children).toEqual(codes);
   expect(layoutFaults(pdf)).toEqual([]);
 });
 

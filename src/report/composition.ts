@@ -6,7 +6,8 @@ import type { Styles } from './house-style';
 import type { Flow } from './layout/flow';
 import type { MapPlace } from './maps/close-up';
 import type { Names } from './parts/names';
-import type { Bookmark, PdfFile } from './pdf/pdf-file';
+import type { Bookmark } from './pdf/bookmarks';
+import type { PdfFile } from './pdf/pdf-file';
 import type { LoadPicture, ReadFile } from './pdf/pictures';
 
 /** What every section is handed. */

@@ -124,7 +124,7 @@ export async function writeReport(
   const bookmarks = sections.map(({ title, bookmarks: children }) => {
     return { title, target: title, children: children?.(snapshot) };
   });
-  await file.close(bookmarks, pause);
+  await file.close(bookmarks, () => composition.advance(0));
   // A Cancel during the last write counts too.
   await pause();
   onProgress?.(done / total, current.title);

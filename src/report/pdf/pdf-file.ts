@@ -2,26 +2,14 @@ import { zlibSync } from 'fflate';
 
 import type { Size } from '@/domain/plane';
 
+import { writeBookmarks, type Bookmark } from './bookmarks';
 import { Canvas, short } from './canvas';
 import { Output, type WriteBytes } from './output';
-import {
-  createDocument,
-  type DocumentInfo,
-  type Numbered,
-  type PdfDocument,
-  type PdfOutline,
-} from './pdfkit';
+import { createDocument, type DocumentInfo, type Numbered, type PdfDocument } from './pdfkit';
 import { openTypeface, type FontFiles, type Typeface } from './typeface';
-
-export interface Bookmark {
-  title: string;
-  target: string;
-  children?: Bookmark[];
-}
 
 interface Target extends Numbered {
   pageNumber: number;
-  y: number;
 }
 
 /** Wider than any paper, so that a stamp is never clipped. */
@@ -66,12 +54,12 @@ export class PdfFile {
 
   addPage({ width, height }: Size, canvas: Canvas): void {
     const { document } = this;
-    const [id, contentId] = [document.reservePage(height), document.reserve()];
+    const [id, contentId] = [document.reservePage(), document.reserve()];
     this.pageCount++;
     const content = `1 0 0 -1 0 ${short(height)} cm\n${canvas.content()}`;
     this.putContent(contentId, '', content);
     for (const { name, y } of canvas.targets) {
-      const target = Object.assign(this.target(name), { pageNumber: this.pageCount, y });
+      const target = Object.assign(this.target(name), { pageNumber: this.pageCount });
       document.put(target.id, `[${id} 0 R/XYZ null ${short(height - y)} null]`);
     }
     const links = canvas.links.map(({ box, target }) => {
@@ -88,16 +76,16 @@ export class PdfFile {
   }
 
   async close(bookmarks: readonly Bookmark[], pause: () => Promise<void>): Promise<void> {
-    for (const [name, { pageNumber }] of this.targets) {
-      if (!pageNumber) throw new Error(`The report refers to ${name}, which it does not hold.`);
-    }
     for (const { id, draw } of this.stamps.values()) {
       const canvas = new Canvas();
       draw(canvas);
       this.putContent(id, STAMP + this.resourcesOf(canvas), canvas.content());
       await pause();
     }
-    this.addBookmarks(this.document.outline, bookmarks);
+    await writeBookmarks(this.document, bookmarks, (name) => this.target(name).id, pause);
+    for (const [name, { pageNumber }] of this.targets) {
+      if (!pageNumber) throw new Error(`The report refers to ${name}, which it does not hold.`);
+    }
     this.document.end();
     await this.output.flush();
   }
@@ -110,14 +98,6 @@ export class PdfFile {
     this.document.putStream(id, `${entries}/Filter/FlateDecode`, deflated);
   }
 
-  private addBookmarks(parent: PdfOutline, bookmarks: readonly Bookmark[]): void {
-    for (const { title, target, children = [] } of bookmarks) {
-      const { pageNumber, y } = this.target(target);
-      const item = parent.addItem(title, { pageNumber: pageNumber - 1, fit: false, top: y });
-      this.addBookmarks(item, children);
-    }
-  }
-
   private resourcesOf({ objects }: Canvas): string {
     let named = '';
     for (const name in objects) named += `/${name} ${objects[name]?.id} 0 R`;
@@ -126,8 +106,7 @@ export class PdfFile {
 
   private target(name: string): Target {
     let target = this.targets.get(name);
-    if (!target)
-      this.targets.set(name, (target = { id: this.document.reserve(), pageNumber: 0, y: 0 }));
+    if (!target) this.targets.set(name, (target = { id: this.document.reserve(), pageNumber: 0 }));
     return target;
   }
 

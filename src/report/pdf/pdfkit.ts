@@ -30,15 +30,10 @@ export interface PdfFont {
   ref(): PdfObject;
 }
 
-export interface PdfOutline {
-  addItem(title: string, place: { pageNumber: number; fit: false; top: number }): PdfOutline;
-}
-
 /** The parts that we use, several of which the published types leave out. */
 export interface PdfDocument {
   /** For the objects made from here on. */
   compress: boolean;
-  outline: PdfOutline;
   /** The catalog. */
   _root: { data: Record<string, unknown> };
   pageTreeId: number;
@@ -46,8 +41,10 @@ export interface PdfDocument {
   ref(data?: unknown): PdfObject;
   /** A number for an object that `put` will write. */
   reserve(): number;
-  /** The same for the next page, which bookmarks can then lead to. */
-  reservePage(height: number): number;
+  /** The same, in a form that can stand in the data of pdfkit's own objects. */
+  reference(): Numbered;
+  /** The same for the next page. */
+  reservePage(): number;
   /** Writes an object from its PDF syntax, in a fraction of the time that `end` takes. */
   put(id: number, syntax: string): void;
   /** `entries` are those of the stream's dictionary, without its length. */
@@ -76,7 +73,7 @@ interface Internals {
   _offset: number;
   _offsets: (number | null)[];
   _waiting: number;
-  _root: { data: { Pages: Numbered & { data: { Kids: PdfObject[]; Count: number } } } };
+  _root: { data: { Pages: Numbered & { data: { Kids: Numbered[]; Count: number } } } };
   ref(data: unknown): PdfObject;
   end(): void;
 }
@@ -102,11 +99,15 @@ export function createDocument(output: Output, info?: DocumentInfo): PdfDocument
       return this._root.data.Pages.id;
     }
 
-    reservePage(height: number): number {
-      const page = this.ref({ MediaBox: [0, 0, 0, height] });
-      const tree = this._root.data.Pages.data;
-      tree.Count = tree.Kids.push(page);
+    reference(): Numbered {
+      const object = this.ref({});
       this._waiting--;
+      return object;
+    }
+
+    reservePage(): number {
+      const [page, tree] = [this.reference(), this._root.data.Pages.data];
+      tree.Count = tree.Kids.push(page);
       return page.id;
     }
 
