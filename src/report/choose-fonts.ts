@@ -1,3 +1,4 @@
+import { pacer } from '@/domain/pace';
 import type { ReportSnapshot } from '@/domain/report';
 import { printedLines, printedPhotos } from '@/domain/report-lines';
 
@@ -29,7 +30,8 @@ const HAS_RARE = /[^ -~]|\\[ubf]/;
 const BEYOND_ASCII = /[^\n -~]/;
 
 /** Each character beyond ASCII, with the first record in which it stands. */
-function rareCharacters(snapshot: ReportSnapshot): Map<string, string> {
+async function rareCharacters(snapshot: ReportSnapshot): Promise<Map<string, string>> {
+  const pause = pacer(undefined, () => undefined);
   const found = new Map<string, string>();
   // Every text at any depth, so that a field added later cannot be missed.
   function search(name: string, record: unknown): void {
@@ -55,6 +57,7 @@ function rareCharacters(snapshot: ReportSnapshot): Map<string, string> {
       ({ entry, hand }) => hand ?? { ...entry, photos: printedPhotos(entry, snapshot.choices) },
     );
     search(`Weld ${weld.code}`, { ...weld, entries: lines, byHand: null });
+    await pause();
   }
   search('Report options', { ...snapshot, welds: null });
   return found;
@@ -67,7 +70,7 @@ export async function chooseFonts(
 ): Promise<{ fonts: FontFiles; unprintable: Unprintable[] }> {
   const [regular, strong] = await Promise.all([load('regular'), load('strong')]);
   const fonts: FontFiles = { regular, strong, fallbacks: [] };
-  let wanting = [...rareCharacters(snapshot)];
+  let wanting = [...(await rareCharacters(snapshot))];
   function supply(file: Uint8Array): boolean {
     const font = openFont(createDocument(new Output(async () => undefined)), file);
     const before = wanting.length;

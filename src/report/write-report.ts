@@ -1,7 +1,8 @@
 import { Refusal } from '@/domain/failures';
 import { pacer, type Watcher } from '@/domain/pace';
+import type { StoredPath } from '@/domain/records';
 import type { ReportSnapshot } from '@/domain/report';
-import { printedLines, printedPhotos } from '@/domain/report-lines';
+import { printedFile, printedLines, printedPhotos } from '@/domain/report-lines';
 import { isMostlyPhotos } from '@/domain/report-size';
 import { signatureFromSvg, type Signature } from '@/domain/signature';
 import { tallyLines } from '@/domain/standing';
@@ -16,6 +17,7 @@ import { pageFrame } from './parts/page-frame';
 import type { WriteBytes } from './pdf/output';
 import { PdfFile } from './pdf/pdf-file';
 import { pictureLoader, type ReadFile } from './pdf/pictures';
+import { readingAhead } from './pdf/read-ahead';
 import type { FontFiles } from './pdf/typeface';
 import { amendments } from './sections/amendments';
 import { cover } from './sections/cover';
@@ -55,14 +57,16 @@ function readSignature(path: string, read: ReadFile): Promise<Signature> {
     });
 }
 
-function countPhotos({ welds, choices }: ReportSnapshot): number {
-  let photos = 0;
+/** In the order in which the records print them. */
+function photoFiles({ welds, choices }: ReportSnapshot): StoredPath[] {
+  const files: StoredPath[] = [];
   for (const weld of welds) {
     for (const { entry } of printedLines(weld, choices)) {
-      if (entry) photos += printedPhotos(entry, choices).length;
+      if (!entry) continue;
+      for (const photo of printedPhotos(entry, choices)) files.push(printedFile(photo, choices));
     }
   }
-  return photos;
+  return files;
 }
 
 /** Streams the report to `write`, and gives its number of pages. */
@@ -79,10 +83,8 @@ export async function writeReport(
     CreationDate: new Date(snapshot.generatedAt),
   };
   const file = new PdfFile(info, fonts, write);
-  file.deflatesText = !isMostlyPhotos({
-    photos: countPhotos(snapshot),
-    welds: snapshot.welds.length,
-  });
+  const photos = photoFiles(snapshot);
+  file.deflatesText = !isMostlyPhotos({ photos: photos.length, welds: snapshot.welds.length });
   const type = stylesOf(file.typeface);
   const sections = SECTIONS.filter((section) => section.isWanted?.(snapshot) ?? true);
   const statuses = new Map(tallyLines(snapshot.statuses).map((status) => [status.id, status]));
@@ -101,7 +103,7 @@ export async function writeReport(
     width: paper.width - 2 * MARGIN,
     contents: sections.slice(1),
     signature: choices.signature && (await readSignature(choices.signature.path, read)),
-    picture: pictureLoader(file.document, read),
+    picture: pictureLoader(file.document, readingAhead(read, [...new Set(photos)])),
     read,
     mapPlaces: new Map(),
     names: namesIn(snapshot),

@@ -27,7 +27,7 @@ export type Align = keyof typeof ALIGN;
 /** The distance of a Bézier handle from its end, for a quarter circle of radius 1. */
 const HANDLE = 0.5523;
 
-const MOST_NUMBERS = 20_000;
+const MOST_NUMBERS = 8000;
 const numbers = new Map<number, string>();
 
 /** To a hundredth. Pages repeat their measures, and turning a fraction into digits is slow. */

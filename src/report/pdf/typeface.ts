@@ -9,7 +9,7 @@ export interface FontFiles extends Record<Weight, Uint8Array> {
   fallbacks: Uint8Array[];
 }
 
-const MOST_CACHED = 4000;
+const MOST_CACHED = 2000;
 
 /** Latin text that the typeface itself has, a glyph to each character. */
 const SIMPLE = /^[ -~\u00A0-\u00FF\u2013\u2014\u2018\u2019\u201C\u201D\u2026\u2212]*$/;
@@ -54,13 +54,16 @@ export class Face {
 
   private simple(text: string): Glyphs {
     let width = 0;
-    let codes = '';
-    for (let at = 0; at < text.length; at++) {
-      const glyph = this.characters.get(text[at]!) ?? this.character(text[at]!);
+    // Joined, since adding up strings leaves a chain many times their size.
+    const codes: string[] = [];
+    const { characters } = this;
+    for (let at = 0, end = text.length; at < end; at++) {
+      const character = text[at] as string;
+      const glyph = characters.get(character) ?? this.character(character);
       width += glyph.width;
-      codes += glyph.codes;
+      codes[at] = glyph.codes;
     }
-    return { width, codes };
+    return { width, codes: codes.join('') };
   }
 
   private complex(text: string): Glyphs {
