@@ -175,11 +175,25 @@ test('only what the report held counts as printed', async () => {
   const { store, projectId, weldId, entryId, changes } = await openJob();
   const other = await addSmallDrawing(store, projectId);
   await createWeld(store, projectId, weldValues({ code: 'W-2', drawingId: other }));
-  await addEntry(store, weldId, entryValues({ performedAt: NOW }));
+  await addEntry(store, weldId, entryValues({ performedAt: NOW, dispositionId: 'accept' }));
   await addIssuedReport(store, projectId, { hasHistory: false, omittedDrawingIds: [other] });
   await deleteEntry(store, entryId);
   await deleteDrawing(store, other);
   expect(await changes()).toEqual([]);
+});
+
+test('an entry of another day counts as printed where it decided the printed status', async () => {
+  const { store, projectId, weldId, entryId, changes } = await openJob();
+  await addEntry(
+    store,
+    weldId,
+    entryValues({ performedAt: NOW, method: 'MT', dispositionId: 'accept' }),
+  );
+  await addIssuedReport(store, projectId, {
+    preset: { kind: 'daily', from: '2027-01-06', to: null },
+  });
+  await deleteEntry(store, entryId);
+  expect(await changes()).toContain('Entry deleted, Disposition: Reject > ');
 });
 
 test('a failed write leaves none, and a relaunch keeps watching', async () => {

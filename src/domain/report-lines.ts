@@ -1,8 +1,8 @@
 // Which of a weld's entries and photos a report prints.
 import { dayOf, type Instant } from './dates';
 import { latestPerMethod, weldHistory, type HistoryLine } from './history';
-import type { Entry, FullEntry, Photo, StoredPath } from './records';
-import type { ReportChoices, ReportWeld } from './report';
+import type { Entry, FullEntry, Id, Photo, StoredPath } from './records';
+import { FULL_REPORT, type ReportChoices, type ReportWeld } from './report';
 import { handStatusHasEnded } from './status';
 
 /** By the day on the clock where it was recorded, whatever the time zone here. */
@@ -33,6 +33,16 @@ export function printedLines(
       ? ofPeriod
       : ofPeriod.slice(-1).filter((hand) => !handStatusHasEnded(hand, entries)),
   );
+}
+
+/** The lines that it prints, and those behind the current status, which every report gives. */
+export function linesVouchedFor(weld: ReportWeld, choices: ReportChoices): Id[] {
+  const lines = [
+    ...printedLines(weld, choices),
+    ...printedLines(weld, { ...FULL_REPORT, hasHistory: false }),
+    ...latestPerMethod(weld.entries.filter(({ dispositionName }) => dispositionName !== null)),
+  ];
+  return [...new Set(lines.map(({ id }) => id))];
 }
 
 export const printedPhotos = (entry: FullEntry, { hasPhotos }: ReportChoices): Photo[] =>

@@ -1,19 +1,18 @@
 import { describeFailure, LOW_STORAGE } from '@/domain/failures';
-import { FULL_REPORT, reportFileName, type ReportChoices } from '@/domain/report';
-import { chooseFonts, writeReport, type Watcher } from '@/report';
+import { reportFileName, type ReportChoices } from '@/domain/report';
+import type { Watcher } from '@/report';
 
-import { loadFont } from '../../../test-support/report-job';
+import { snapshotOf } from '../../../test-support/issued-report';
 import {
   addSmallDrawing,
   entryValues,
   openSmallJob,
   weldValues,
 } from '../../../test-support/small-job';
-import { getReportSnapshot } from '../queries/report-snapshot';
+import { generateStored } from '../../../test-support/stored-report';
 import { getLastReport } from '../queries/reports';
 import { addEntry } from './entries';
 import { deleteProject } from './projects';
-import { saveDraft } from './reports';
 import { createWeld } from './welds';
 
 const NOW = '2027-01-06T10:00:00+00:00';
@@ -22,15 +21,9 @@ const NOW = '2027-01-06T10:00:00+00:00';
 async function openJob() {
   const job = await openSmallJob(undefined, (services) => ({ ...services, now: () => NOW }));
   const { store, projectId } = job;
-  const snapshot = (choices: Partial<ReportChoices> = {}) =>
-    store.read((db) => getReportSnapshot(db, projectId, { ...FULL_REPORT, ...choices }, NOW));
-  async function generate(watcher: Watcher = {}) {
-    const records = await snapshot();
-    const { fonts } = await chooseFonts(records, loadFont);
-    return saveDraft(store, records, (write) =>
-      writeReport(records, { ...watcher, fonts, read: store.files.read, write }),
-    );
-  }
+  const snapshot = (choices?: Partial<ReportChoices>) => snapshotOf(store, projectId, choices);
+  const generate = async (watcher?: Watcher) =>
+    (await generateStored(store, projectId, {}, watcher)).id;
   const draft = () => store.read((db) => getLastReport(db, projectId));
   const files = () => store.storedPaths().filter((path) => path.startsWith('reports/'));
   return { ...job, snapshot, generate, draft, files };

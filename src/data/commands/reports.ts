@@ -2,7 +2,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Id } from '@/domain/records';
 import { describeChoices, reportFileName, type ReportSnapshot } from '@/domain/report';
-import { printedLines } from '@/domain/report-lines';
+import { linesVouchedFor } from '@/domain/report-lines';
 import type { FileWriter } from '@/platform/files/types';
 
 import { existing } from '../existing';
@@ -16,9 +16,7 @@ import type { Store } from '../store';
 export type WritePdf = (write: FileWriter['write']) => Promise<number>;
 
 const printedIdsOf = ({ welds, choices }: ReportSnapshot): Record<Id, Id[]> =>
-  Object.fromEntries(
-    welds.map((weld) => [weld.id, printedLines(weld, choices).map(({ id }) => id)]),
-  );
+  Object.fromEntries(welds.map((weld) => [weld.id, linesVouchedFor(weld, choices)]));
 
 /** Replaces the project's draft. If `writePdf` throws, the last draft stays and nothing is added. */
 export async function saveDraft(

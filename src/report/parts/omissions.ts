@@ -27,7 +27,8 @@ export function selection(snapshot: ReportSnapshot): string {
     ...listed(statusIds),
     welder && `welded or repaired by ${welder}`,
   ].filter(Boolean);
-  return tests.length > 0 ? `Only welds ${tests.join('; and ')}.` : '';
+  if (tests.length === 0) return '';
+  return `Only welds ${tests.join('; and ')}.${snapshot.welds.length > 0 ? '' : ' There are none.'}`;
 }
 
 /** So that a part of the job can never be taken for the whole. */

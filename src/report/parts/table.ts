@@ -1,7 +1,7 @@
 import type { Composition } from '../composition';
 import { COLOR, INSET, RULE, SECTION_GAP } from '../house-style';
 import { widthOf } from '../layout/lines';
-import type { Row } from '../layout/rows';
+import { rowsHeight, type Row } from '../layout/rows';
 import { paragraph, type Strip } from '../layout/strips';
 import type { Align, TextStyle } from '../pdf/canvas';
 import { continued, heading, writeEmptySection } from './headings';
@@ -24,6 +24,8 @@ export interface Table<Item> {
   whenEmpty: string;
   items: readonly Item[];
   columns: readonly Column<Item>[];
+  /** For a short table: it starts a new page rather than run over the end of this one. */
+  avoidsBreak?: boolean;
   link?(item: Item): string | undefined;
   target?(item: Item): string | undefined;
 }
@@ -109,6 +111,9 @@ export async function writeTable<Item>(
 
   flow.skip(SECTION_GAP);
   const opening = [heading(composition, title, table.note), head, rowOf(first)];
+  if (table.avoidsBreak && rowsHeight([...opening, ...items.slice(1).map(rowOf)]) > flow.room) {
+    flow.newPage();
+  }
   await flow.block(opening, [continued(composition, title), head], async () => {
     await advance(1);
     for (const item of items.slice(1)) {

@@ -44,7 +44,7 @@ function changeStrips(composition: Composition, { changes, isDeletion }: Amendme
 }
 
 function amendmentRow(composition: Composition, amendment: Amendment): Row {
-  const { type, width, hasWeld } = composition;
+  const { type, hasWeld } = composition;
   const { weldId, weldCode, drawingName, entryName, madeAt } = amendment;
   const room = start(composition, 'field') - 3 * INSET;
   const record = [

@@ -13,6 +13,7 @@ export const drawingRegister: Section = {
     const { snapshot, type } = composition;
     return writeTable(composition, {
       title: TITLE,
+      avoidsBreak: true,
       whenEmpty: 'This report has no drawings.',
       items: snapshot.drawings.map((drawing) => ({
         ...drawing,

@@ -30,7 +30,7 @@ export const inspectionHistory: Section = {
       .sort((a, b) => a.epoch - b.epoch);
     return writeTable(composition, {
       title: TITLE,
-      whenEmpty: 'No inspections were recorded.',
+      whenEmpty: 'This report has no inspections.',
       items,
       link: ({ weld }) => recordTarget(weld.id),
       columns: [

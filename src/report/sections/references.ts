@@ -29,7 +29,7 @@ export const references: Section = {
   write: (composition) =>
     writeTable(composition, {
       title: TITLE,
-      whenEmpty: 'No specification references were recorded.',
+      whenEmpty: 'This report cites no specification.',
       items: citations(composition.snapshot),
       columns: [
         { head: 'Reference', text: ([reference]) => reference, style: composition.type.strong },
