@@ -1,6 +1,7 @@
+import { rememberingLayOut, type LayOut } from './map-layout-memory';
 import { sheetBox, type MapView, type Stage } from './map-view';
 import { pinPlace } from './pin-arrangement';
-import { layOutPins, type Pin, type Pinnable } from './pin-geometry';
+import type { Pin, Pinnable } from './pin-geometry';
 import { gapTo } from './pin-shape';
 import {
   boxAround,
@@ -47,13 +48,14 @@ interface SceneOptions<Weld> {
   prefix: string;
   /** Keeps its balloon however crowded the sheet is. */
   featured?: Weld;
+  layOut?: LayOut<Weld>;
 }
 
 export function composeScene<Weld extends Pinnable>(
   welds: readonly Weld[],
   stage: Stage,
   view: MapView,
-  { prefix, featured }: SceneOptions<Weld>,
+  { prefix, featured, layOut = rememberingLayOut() }: SceneOptions<Weld>,
 ): Scene<Weld> {
   const { x, y, width, height } = sheetBox(stage, view);
   const sheet = { x: 0, y: 0, width, height };
@@ -78,8 +80,8 @@ export function composeScene<Weld extends Pinnable>(
     width: Math.max(width, seen.width),
     height: Math.max(height, seen.height - 2 * BUTTON_STRIP),
   };
-  const laidOut = layOutPins(chosen, sheet, { prefix, bounds: boxAround(centreOf(sheet), desk) });
-  const pins = laidOut.pins.filter((pin) => !pin.isCrowded || pin.weld === featured);
+  const laidOut = layOut(chosen, sheet, { prefix, bounds: boxAround(centreOf(sheet), desk) });
+  const pins = laidOut.filter((pin) => !pin.isCrowded || pin.weld === featured);
   const shown = new Set(pins.map(({ weld }) => weld));
   const dots = near.filter(({ weld }) => !shown.has(weld));
   return { sheet, area, pins, dots, hasDotsInView: inView.some(({ weld }) => !shown.has(weld)) };

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { Glyph } from './glyph';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
 import { color, size, space } from './tokens';
@@ -21,7 +22,7 @@ interface Props extends Omit<TappableProps, 'children'> {
 export function Button({
   label,
   kind = 'plain',
-  icon: Icon,
+  icon,
   isBusy,
   style,
   ...props
@@ -38,7 +39,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={ink} aria-hidden />
       ) : (
-        Icon && <Icon color={ink} size={size.icon} />
+        icon && <Glyph icon={icon} color={ink} size={size.icon} />
       )}
       <Text variant="strong" tone={INK[kind]} style={styles.label}>
         {label}

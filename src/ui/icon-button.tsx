@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Glyph } from './glyph';
 import { Tappable, type TappableProps } from './tappable';
 import { color, size } from './tokens';
 
@@ -11,16 +12,10 @@ interface Props extends Omit<TappableProps, 'children'> {
   tone?: keyof typeof color;
 }
 
-export function IconButton({
-  label,
-  icon: Icon,
-  tone = 'action',
-  style,
-  ...props
-}: Props): ReactElement {
+export function IconButton({ label, icon, tone = 'action', style, ...props }: Props): ReactElement {
   return (
     <Tappable aria-label={label} {...props} style={[styles.button, style]}>
-      <Icon color={color[tone]} size={size.icon + 2} />
+      <Glyph icon={icon} color={color[tone]} size={size.icon + 2} />
     </Tappable>
   );
 }

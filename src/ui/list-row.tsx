@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Glyph } from './glyph';
 import { layout } from './layout';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
@@ -42,7 +43,8 @@ export function ListRow({
           ) : null}
           {children}
         </View>
-        {trailing ?? (action ? null : <ChevronRight color={color.border} size={size.icon} />)}
+        {trailing ??
+          (action ? null : <Glyph icon={ChevronRight} color={color.border} size={size.icon} />)}
       </Tappable>
       {action}
     </View>

@@ -4,7 +4,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { RegisteredDrawing } from '@/data/queries/drawings';
 import { earlierRevisions, type PastRevision } from '@/domain/revisions';
@@ -22,16 +22,17 @@ import { SheetThumbnail } from './sheet-thumbnail';
 
 interface Props {
   drawing: RegisteredDrawing;
-  past: readonly PastRevision[];
+  /** The whole project's, so that a row is not drawn again when another changes. */
+  past: readonly PastRevision[] | undefined;
 }
 
-export function DrawingRow({ drawing, past }: Props): ReactElement {
+export const DrawingRow = memo(function DrawingRow({ drawing, past = [] }: Props): ReactElement {
   const store = useStore();
   const reference = drawingReference(drawing);
   const { unplacedCount } = drawing;
   const toPlace = unplacedCount > 0 && countOf(unplacedCount, 'to place', 'to place');
   const welds = joinParts(countOf(drawing.weldCount, 'weld'), toPlace);
-  const earlier = earlierRevisions(past);
+  const earlier = earlierRevisions(past.filter(({ drawingId }) => drawingId === drawing.id));
 
   const openMenu = useAction(async () => {
     const choice = await ask({
@@ -70,4 +71,4 @@ export function DrawingRow({ drawing, past }: Props): ReactElement {
       )}
     </ListRow>
   );
-}
+});

@@ -21,7 +21,7 @@ import { ImportAction } from './import-action';
 /** The drawing register. */
 export function DrawingsTab({ project }: { project: Project }): ReactElement {
   const drawings = useRead(listDrawings, project.id);
-  const past = useRead(listProjectRevisions, project.id) ?? [];
+  const past = useRead(listProjectRevisions, project.id);
   const [isOrdering, setOrdering] = useState(false);
   if (drawings && isOrdering)
     return <DrawingOrder drawings={drawings} onDone={() => setOrdering(false)} />;
@@ -29,9 +29,7 @@ export function DrawingsTab({ project }: { project: Project }): ReactElement {
     <>
       <FlatList
         data={drawings}
-        renderItem={({ item }) => (
-          <DrawingRow drawing={item} past={past.filter(({ drawingId }) => drawingId === item.id)} />
-        )}
+        renderItem={({ item }) => <DrawingRow drawing={item} past={past} />}
         style={layout.fill}
         contentContainerStyle={layout.column}
         ListHeaderComponent={<OverviewLink projectId={project.id} />}

@@ -13,7 +13,7 @@ import { layout, Row, Section, Stack } from '@/ui/layout';
 import { color, size, space } from '@/ui/tokens';
 
 import { FormText } from '../forms/form-fields';
-import { useRead } from '../store/use-read';
+import { useReadOnce } from '../store/use-read';
 import type { TypedField } from './fraction-keys';
 
 // The full keyboard: a number pad cannot type 5/16, <1/32 or, in some countries, a point.
@@ -32,8 +32,8 @@ export function DimensionRows({ typed }: { typed: TypedField }): ReactElement {
   const { fields, append, remove } = useFieldArray<EntryInput, 'dimensions'>({
     name: 'dimensions',
   });
-  const recent = useRead(listRecentDimensions) ?? [];
-  const listed = useRead(getPickLists)?.dimension ?? [];
+  const recent = useReadOnce(listRecentDimensions) ?? [];
+  const listed = useReadOnce(getPickLists)?.dimension ?? [];
   const labels = new Set([...recent.map(({ label }) => label), ...listed]);
 
   function add(label: string): void {

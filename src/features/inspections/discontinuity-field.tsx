@@ -6,14 +6,14 @@ import type { EntryInput } from '@/domain/inputs/entry-input';
 import { Chip, ChipRow } from '@/ui/chip';
 import { Field } from '@/ui/field';
 
-import { useRead } from '../store/use-read';
+import { useReadOnce } from '../store/use-read';
 
 export function DiscontinuityField(): ReactElement | null {
   const { value, onChange } = useController<EntryInput, 'discontinuities'>({
     name: 'discontinuities',
   }).field;
   const [saved] = useState(value);
-  const offered = new Set([...saved, ...(useRead(getPickLists)?.discontinuity ?? [])]);
+  const offered = new Set([...saved, ...(useReadOnce(getPickLists)?.discontinuity ?? [])]);
   const toggle = (word: string): void =>
     onChange(value.includes(word) ? value.filter((other) => other !== word) : [...value, word]);
   return (

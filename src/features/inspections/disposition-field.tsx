@@ -8,12 +8,12 @@ import { Choices } from '@/ui/choices';
 import { StatusDot } from '@/ui/status-badge';
 
 import { useStatuses } from '../statuses/use-statuses';
-import { useRead } from '../store/use-read';
+import { useReadOnce } from '../store/use-read';
 
 /** An entry being corrected offers its own disposition in the words it was saved with. */
 export function DispositionField({ entry }: { entry?: Entry }): ReactElement | null {
   const { field } = useController<EntryInput, 'dispositionId'>({ name: 'dispositionId' });
-  const dispositions = useRead(listDispositions);
+  const dispositions = useReadOnce(listDispositions);
   const statuses = useStatuses();
   if (!dispositions || !statuses) return null;
   const offered = dispositions.flatMap((disposition) => {

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { addEntry, updateEntry } from '@/data/commands/entries';
 import { getFullHistory, type History } from '@/data/queries/entries';
@@ -36,7 +36,7 @@ export function EntryFormScreen(): ReactElement {
     history.entries.find(({ id }) => id === followsId) ?? latestEntry(history.entries);
   // The key: nothing typed or photographed for one record may show up on another.
   return (
-    <EntryForm
+    <OpenedEntryForm
       key={entryId ?? weldId}
       weld={weld}
       history={history}
@@ -52,6 +52,9 @@ interface Props {
   entry: FullEntry | undefined;
   followed: Entry | undefined;
 }
+
+/** Keeps the records that it opened with, so that Save does not draw the whole form again. */
+const OpenedEntryForm = memo(EntryForm, () => true);
 
 function EntryForm({ weld, history, entry, followed }: Props): ReactElement {
   const store = useStore();

@@ -10,7 +10,7 @@ import { Chip, ChipRow } from '@/ui/chip';
 import { Field } from '@/ui/field';
 
 import { FormText } from '../forms/form-fields';
-import { useRead } from '../store/use-read';
+import { useReadOnce } from '../store/use-read';
 
 /** Given the weld's earlier entries, the entry's type follows its method. */
 export function MethodField({ earlier }: { earlier?: readonly Entry[] }): ReactElement {
@@ -19,7 +19,7 @@ export function MethodField({ earlier }: { earlier?: readonly Entry[] }): ReactE
   const reportNumber = useWatch<EntryInput, 'reportNumber'>({ name: 'reportNumber' });
   const [first] = useState(field.value);
   const [isTyping, setTyping] = useState(false);
-  const listed = useRead(getPickLists)?.method ?? [];
+  const listed = useReadOnce(getPickLists)?.method ?? [];
   // The form's own method leads, where it cannot be scrolled out of sight.
   const offered = [first, ...listed.filter((method) => !isSameMethod(method, first))];
 

@@ -11,7 +11,7 @@ import { Text } from '@/ui/text';
 
 import { StandingDots } from '../statuses/standing-dots';
 import { useStatuses } from '../statuses/use-statuses';
-import { useRead, useReadOnce } from '../store/use-read';
+import { useReadOnce } from '../store/use-read';
 
 /** Says what status the welds will have once this form is saved. */
 export function StatusForecast({
@@ -28,7 +28,7 @@ export function StatusForecast({
     name: ['dispositionId', 'performedAt', 'method'],
   });
   const historyOf = useReadOnce(listHistories, weldIds);
-  const dispositions = useRead(listDispositions);
+  const dispositions = useReadOnce(listDispositions);
   const statuses = useStatuses();
   if (!historyOf || !dispositions || !statuses || performedAt === '') return null;
 

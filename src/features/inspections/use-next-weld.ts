@@ -4,7 +4,7 @@ import { firstExistingWeld } from '@/data/queries/welds';
 import type { Id } from '@/domain/records';
 import { toast } from '@/ui/toast';
 
-import { useRead } from '../store/use-read';
+import { useReadOnce } from '../store/use-read';
 import { weldsAfter } from '../welds/walk';
 
 /** Enough to step over welds deleted since the walk began. */
@@ -13,7 +13,7 @@ const LOOKED_AHEAD = 25;
 /** Turns the entry form, and the Weld detail behind it, to the next weld. Null after the last. */
 export function useNextWeld(weldId: Id): (() => void) | null {
   const navigation = useNavigation();
-  const next = useRead(firstExistingWeld, weldsAfter(weldId).slice(0, LOOKED_AHEAD));
+  const next = useReadOnce(firstExistingWeld, weldsAfter(weldId).slice(0, LOOKED_AHEAD));
   if (!next) return null;
   return () => {
     for (const { key, params } of navigation.getState()?.routes.slice(-2) ?? []) {

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Glyph } from '@/ui/glyph';
 import { layout, Row } from '@/ui/layout';
 import { Tappable, type TappableProps } from '@/ui/tappable';
 import { Text } from '@/ui/text';
@@ -11,7 +12,9 @@ import { color, size, space } from '@/ui/tokens';
 export function MapBar({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={styles.bar}>
-      <Row gap="xs" style={[layout.column, styles.row]}>{children}</Row>
+      <Row gap="xs" style={[layout.column, styles.row]}>
+        {children}
+      </Row>
     </View>
   );
 }
@@ -23,7 +26,7 @@ interface Props extends Omit<TappableProps, 'children'> {
   isOn?: boolean;
 }
 
-export function ToolButton({ label, icon: Icon, isOn, ...props }: Props): ReactElement {
+export function ToolButton({ label, icon, isOn, ...props }: Props): ReactElement {
   return (
     <Tappable
       role={isOn === undefined ? 'button' : 'switch'}
@@ -32,7 +35,7 @@ export function ToolButton({ label, icon: Icon, isOn, ...props }: Props): ReactE
       {...props}
       style={[styles.tool, isOn && styles.on]}
     >
-      <Icon color={isOn ? color.paper : color.action} size={size.icon} />
+      <Glyph icon={icon} color={isOn ? color.paper : color.action} size={size.icon} />
       <Text variant="label" tone={isOn ? 'paper' : 'action'} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
@@ -48,7 +51,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: 60,
     paddingHorizontal: 6,
- backgroundColor: color.paper,
+    backgroundColor: color.paper,
     borderWidth: size.line,
     borderColor: color.action,
     borderRadius: size.radius,

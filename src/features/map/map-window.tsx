@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
+import { rememberingLayOut } from '@/domain/map-layout-memory';
 import { composeScene } from '@/domain/map-scene';
 import { stageFor, type MapView, type Stage } from '@/domain/map-view';
 import { pinPlace } from '@/domain/pin-arrangement';
@@ -78,9 +79,10 @@ function StagedMap({
 }: Props & { stage: Stage; floating: ReactNode }): ReactElement {
   const { stage, camera } = shown;
   const featuredId = featured?.id ?? null;
+  const [layOut] = useState(rememberingLayOut<MapWeld>);
   const scene = useMemo(
-    () => composeScene(welds, stage, view, { prefix, featured }),
-    [welds, stage, view, prefix, featured],
+    () => composeScene(welds, stage, view, { prefix, featured, layOut }),
+    [welds, stage, view, prefix, featured, layOut],
   );
 
   // The weld's panel narrows the window and turns to other welds, and its pin must stay in view.

@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Scan from 'lucide-react-native/icons/scan';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Stage } from '@/domain/map-view';
@@ -12,7 +12,13 @@ import type { Camera } from './use-camera';
 
 const STEP = 2;
 
-export function ZoomButtons({ stage, camera }: { stage: Stage; camera: Camera }): ReactElement {
+export const ZoomButtons = memo(function ZoomButtons({
+  stage,
+  camera,
+}: {
+  stage: Stage;
+  camera: Camera;
+}): ReactElement {
   return (
     <View style={styles.group}>
       <IconButton label="Zoom out" icon={Minus} onPress={() => camera.zoomBy(stage, 1 / STEP)} />
@@ -20,7 +26,7 @@ export function ZoomButtons({ stage, camera }: { stage: Stage; camera: Camera })
       <IconButton label="Zoom in" icon={Plus} onPress={() => camera.zoomBy(stage, STEP)} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   group: {

@@ -25,7 +25,7 @@ function useLive<Args extends unknown[], Result>(
     routes.slice(0, -2).every((route) => route.key !== key),
   );
   return useQuery({
-    queryKey: [keyOf(query), ...args],
+    queryKey: [keyOf(query), isFixed, ...args],
     queryFn: () => store.read((db) => query(db, ...args)),
     enabled: (cached) => isNear || cached.state.data === undefined,
     placeholderData: isSteady ? keepPreviousData : undefined,
@@ -53,7 +53,7 @@ export function useReadSteadily<Args extends unknown[], Result>(
   return useLive(query, args, { isSteady: true });
 }
 
-/** For a form's view of the records that it is about to change, so that Save reads none again. */
+/** For what a form need not see change, so that Save waits for no reading of it. */
 export function useReadOnce<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   ...args: Args
