@@ -2,7 +2,11 @@ import { pinPlace } from './pin-arrangement';
 import { layOutPins, type Pin, type Pinnable, type PinOptions } from './pin-geometry';
 import type { Box } from './plane';
 
-export type LayOut<Weld> = (welds: readonly Weld[], sheet: Box, options: PinOptions) => Pin<Weld>[];
+export type LayOut<Weld> = (
+  welds: readonly Weld[],
+  sheet: Box,
+  options: Pick<PinOptions, 'prefix' | 'bounds'>,
+) => Pin<Weld>[];
 
 /** Lays pins out again only if a place or an ID has changed; most writes change just a status. */
 export function rememberingLayOut<Weld extends Pinnable>(): LayOut<Weld> {

@@ -1,7 +1,8 @@
+import { addEntry } from '@/data/commands/entries';
 import { listWeldsOnDrawing } from '@/data/queries/welds';
 import { FreeLimitReached } from '@/domain/free-limits';
 
-import { openSmallJob } from '../../../../test-support/small-job';
+import { entryValues, openSmallJob } from '../../../../test-support/small-job';
 import { PinRun } from './pin-run';
 
 /** Quick pin on a drawing that has W-001 by welder 07, for a user who buys nothing. */
@@ -33,7 +34,7 @@ async function startRun() {
   const tap = (count: number) => {
     for (let n = 1; n <= count; n++) run.pin({ x: n / 100, y: 0.5 });
   };
-  return { run, told, saved, tap };
+  return { store, run, told, saved, tap };
 }
 
 test('taps that all come before the first save keep their order, and take no welder', async () => {
@@ -70,7 +71,11 @@ test('a typed welder goes on one weld only, unless carrying over is on', async (
   for (const withPersonal of [false, true]) {
     await saved();
     const next = run.state.next!;
-    run.setNext({ ...next, withPersonal, facts: { ...next.facts, welders: [{ id: 'K', pass: '' }] } });
+    run.setNext({
+      ...next,
+      withPersonal,
+      facts: { ...next.facts, welders: [{ id: 'K', pass: '' }] },
+    });
     tap(2);
   }
   expect((await saved()).slice(1).map(({ welders }) => welders.length)).toEqual([1, 0, 1, 1]);
@@ -93,4 +98,14 @@ test('a tap just before Quick pin ends is saved, and can no longer be undone', a
   await saved();
   run.undo();
   expect(await saved()).toHaveLength(2);
+});
+
+test('Undo leaves a weld that has been inspected since', async () => {
+  const { store, run, told, saved, tap } = await startRun();
+  tap(1);
+  await addEntry(store, (await saved())[1]!.id, entryValues());
+  run.undo();
+  expect(await saved()).toHaveLength(2);
+  expect(run.state.undoneIds).toEqual([]);
+  expect(told).toEqual([expect.stringContaining('has a history')]);
 });

@@ -1,5 +1,4 @@
-import { quickPin } from '@/data/commands/quick-pin';
-import { deleteWeld } from '@/data/commands/welds';
+import { quickPin, undoQuickPin } from '@/data/commands/quick-pin';
 import { getLastCreatedWeld, suggestWeldId } from '@/data/queries/welds';
 import type { Store } from '@/data/store';
 import { factsAsInput } from '@/domain/inputs/weld-facts-input';
@@ -98,7 +97,7 @@ export class PinRun {
     this.set({ undoneIds: [...this.state.undoneIds, last.id] });
     this.inTurn(async () => {
       try {
-        if (this.savedIds.has(last.id)) await deleteWeld(this.services.store, last.id);
+        if (this.savedIds.has(last.id)) await undoQuickPin(this.services.store, last.id);
       } catch (error) {
         this.set({ undoneIds: this.state.undoneIds.filter((id) => id !== last.id) });
         throw error;
