@@ -1,6 +1,14 @@
 // What a weld log says, once its cells have been read.
 import type { CalendarDate } from './dates';
-import type { Drawing, FullEntry, HandStatus, Project, StatusLabel, Weld, WeldFacts } from './records';
+import type {
+  Drawing,
+  FullEntry,
+  HandStatus,
+  Project,
+  StatusLabel,
+  Weld,
+  WeldFacts,
+} from './records';
 import { WELD_FACT_NAMES } from './weld-facts';
 
 /** What a column can hold, in the order that the user chooses from. */
@@ -34,7 +42,8 @@ export type Meanings = Record<string, string>;
 
 /** What the user settled for a set of headings. */
 export interface SavedMapping {
-  columns: ColumnRoles;
+  /** Only where the user corrected them. Otherwise each file's own cells help to decide. */
+  columns?: ColumnRoles;
   meanings: Meanings;
 }
 

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { drawingKeyOf, type OnDrawing } from '@/domain/drawing-numbers';
 import { Refusal } from '@/domain/failures';
-import type { Id, Weld, WeldFacts } from '@/domain/records';
+import type { Entry, Id, Weld, WeldFacts } from '@/domain/records';
 import { DuplicateWeldId, weldIdKey } from '@/domain/weld-ids';
 
 import { insertRows } from '../bulk';
@@ -56,7 +56,10 @@ export async function checkIdentities(
 
 export type NewWeld = WeldFacts &
   Pick<Weld, 'code' | 'drawingId'> &
-  Partial<Pick<Weld, keyof typeof NO_PIN | 'id' | 'replacesId' | 'loggedDrawing' | 'cutOutOn'>>;
+  Partial<Pick<Weld, keyof typeof NO_PIN | 'id' | 'replacesId' | 'loggedDrawing' | 'cutOutOn'>> & {
+    /** Those that the caller inserts next, so that the weld needs no settling. */
+    entries?: readonly Entry[];
+  };
 
 /** Adds welds inside the caller's transaction. The free limit is checked for all of them at once. */
 export async function insertWelds(
@@ -79,7 +82,7 @@ export async function insertWelds(
   await insertRows(
     db,
     welds,
-    rows.map((weld) => ({ ...weld, ...derivedColumns(weld) })),
+    rows.map((weld) => ({ ...weld, ...derivedColumns(weld, weld.entries) })),
   );
   await touchProject(db, projectId, createdAt);
   return rows.map(({ id }) => id);

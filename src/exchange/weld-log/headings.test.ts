@@ -143,3 +143,25 @@ test('numbers that restart on each line are different welds', async () => {
   ]);
   expect(questions).toHaveLength(1);
 });
+
+test('a plain Date is the result’s before it, unless that has its own', async () => {
+  const { welds, questions } = await proposalFor(
+    'Joint,Fit-up Date,Fit-up Report,Date,Visual,Inspector,Date,R1 RT Result,R1 Date,PWHT\n1,2026-12-01,F1,2026-12-02,OK,JD,2026-12-03,OK,2026-12-04,No',
+  );
+  expect(welds).toMatchObject([
+    {
+      weldDate: '2026-12-02',
+      results: [
+        { method: 'VT', day: '2026-12-03' },
+        { method: 'RT', day: '2026-12-04' },
+      ],
+    },
+  ]);
+  expect(questions).toEqual(['What do these results mean: “OK”?']);
+});
+
+test('a second table of welds beside the first is pointed out', async () => {
+  const { welds, warnings } = await proposalFor('Weld No,Welder,,Weld No,Welder\n1,K7,,26,M2');
+  expect(welds).toMatchObject([{ weldId: '1', welders: ['K7'] }]);
+  expect(warnings).toEqual([{ row: 1, reason: expect.stringContaining('column D') }]);
+});

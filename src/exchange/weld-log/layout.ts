@@ -11,6 +11,8 @@ export interface Layout {
   table: Table;
   header: Header;
   columns: ColumnRoles;
+  /** Set once the user has corrected it, for this file or an earlier one. */
+  isCorrected?: boolean;
 }
 
 export const NO_ID_COLUMN =
@@ -28,7 +30,7 @@ export function layoutAt(table: Table, headerIndex: number, saved: Saved): Layou
   const columns = settled
     ? header.headings.map((_, column) => settled[column] ?? null)
     : proposeColumns(header, table.rows);
-  return { table, header, columns };
+  return { table, header, columns, isCorrected: Boolean(settled) };
 }
 
 /** With no header that it knows, the first of the fullest rows is offered for the user to map. */

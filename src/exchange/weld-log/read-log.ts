@@ -9,7 +9,7 @@ import type { DateOrder } from './rows/log-dates';
 import { joinRepeats } from './rows/repeated-rows';
 import { weldReader } from './rows/weld-reader';
 import { weldRows, type RowOptions } from './rows/weld-rows';
-import type { TableRow } from './table';
+import { columnLetter, type TableRow } from './table';
 
 export interface ReadOptions extends RowOptions {
   today: CalendarDate;
@@ -54,6 +54,16 @@ function swappedDates(rows: TableRow[], column: number): RowRemark[] {
   return real.map(({ row }) => ({ row, reason }));
 }
 
+/** A printed form may carry on in a second set of columns. */
+function secondTable({ table, header }: Layout, id: number): RowRemark[] {
+  const { headings, index } = header;
+  const twin = headings.findIndex(
+    (heading, at) => at !== id && heading !== '' && heading === headings[id],
+  );
+  const reason = `column ${columnLetter(Math.max(twin, 0))} has the heading of the weld IDs too, and its table is not read`;
+  return twin < 0 ? [] : [{ row: table.rows[index]?.number ?? 1, reason }];
+}
+
 function wordsOf(welds: readonly LoggedWeld[]): ResultWord[] {
   const words = new Map<string, ResultWord>();
   for (const { wordKey: key, word } of welds.flatMap(({ results }) => results)) {
@@ -77,6 +87,7 @@ export function readLog({ table, header, columns }: Layout, options: ReadOptions
     { answer, today, is1904: table.is1904 },
   );
   const warnings = dated.flatMap((column) => swappedDates(rows, column));
+  warnings.push(...secondTable({ table, header, columns }, id));
   const warn = (remark: RowRemark): void => void warnings.push(remark);
   const continued = rows.filter((row) => row.continued?.includes(id)).map((row) => row.number);
   const joined = joinRepeats(

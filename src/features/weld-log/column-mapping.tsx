@@ -51,7 +51,8 @@ export function ColumnMapping({ draft, log }: { draft: LogDraft; log: OpenedLog 
   const chooseColumn = useAction(async (column: number, name: string) => {
     const methods = new Set([...columns.flatMap((role) => role?.method ?? []), ...log.methods]);
     const role = await chooseRole(name, [...methods]);
-    if (role !== undefined) setLayout({ ...layout, columns: withRole(columns, column, role) });
+    if (role !== undefined)
+      setLayout({ ...layout, columns: withRole(columns, column, role), isCorrected: true });
   });
 
   const names = unread

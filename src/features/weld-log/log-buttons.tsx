@@ -18,7 +18,7 @@ interface Props {
 
 /** At the head of a list of welds, and scrolling away with it. */
 export function LogButtons({ projectId, filter, onImport }: Props): ReactElement {
-  const { start, busyWith } = useLogExport(projectId);
+  const { start, isBusy } = useLogExport(projectId);
   const look = { kind: 'quiet', style: styles.button } as const;
   return (
     <Row style={[layout.wrap, styles.row]}>
@@ -26,14 +26,14 @@ export function LogButtons({ projectId, filter, onImport }: Props): ReactElement
       <Button
         {...look}
         label="Export weld log"
-        isBusy={busyWith === 'xlsx'}
+        disabled={isBusy}
         onPress={() => start('xlsx', filter)}
       />
       <Button
         {...look}
         label="CSV"
         aria-label="Export as CSV"
-        isBusy={busyWith === 'csv'}
+        disabled={isBusy}
         onPress={() => start('csv', filter)}
       />
     </Row>

@@ -41,7 +41,8 @@ export function LogPreview({ projectId, log, onDone }: Props): ReactElement {
     setRunning(controller);
     try {
       if (reading.welds.length > 0) {
-        const mapping = { columns: layout.columns, meanings: choices.meanings };
+        const columns = layout.isCorrected ? layout.columns : undefined;
+        const mapping = { columns, meanings: choices.meanings };
         await saveMapping(store, headingsKey(layout.header), mapping);
       }
       const input = { ...choices, welds: reading.welds, fileName: log.fileName };

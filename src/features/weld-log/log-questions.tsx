@@ -53,8 +53,7 @@ function ResultWords({ draft, dispositions }: Props): ReactElement {
       <Paged items={reading.words} first={12}>
         {({ key, word, count }) => (
           <Choices
-            label={`What does “${word}” mean?`}
-            hint={`In ${countOf(count, 'cell')}`}
+            label={`What does “${word}” mean? (${countOf(count, 'time')})`}
             isCompact
             choices={[
               ...dispositions

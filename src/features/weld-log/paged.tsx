@@ -1,6 +1,5 @@
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 
-import { countOf } from '@/domain/wording';
 import { Button } from '@/ui/button';
 
 interface Props<Item> {
@@ -23,7 +22,7 @@ export function Paged<Item>({ items, first, children }: Props<Item>): ReactEleme
       {left > 0 && (
         <Button
           kind="quiet"
-          label={`Show more (${countOf(left, 'left', 'left')})`}
+          label={`Show ${Math.min(left, MORE)} more`}
           onPress={() => setShown(shown + MORE)}
         />
       )}

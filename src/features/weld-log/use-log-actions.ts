@@ -43,15 +43,14 @@ export function startLogImport(projectId: Id, onDone: (done: Done) => void): voi
 
 export interface LogExport {
   start(format: LogFormat, filter: WeldFilter): void;
-  /** The format that is being written. */
-  busyWith: LogFormat | null;
+  isBusy: boolean;
 }
 
 export function useLogExport(projectId: Id): LogExport {
   const store = useStore();
-  const [busyWith, setBusyWith] = useState<LogFormat | null>(null);
+  const [isBusy, setBusy] = useState(false);
   const start = useAction(async (format: LogFormat, filter: WeldFilter) => {
-    setBusyWith(format);
+    setBusy(true);
     try {
       const [{ exportLog }, snapshot] = await Promise.all([
         import('./spreadsheet-code'),
@@ -66,11 +65,11 @@ export function useLogExport(projectId: Id): LogExport {
       const name = fileNameFor(snapshot.project, [kind, dayOf(store.now())], format);
       // It stays until the next launch, since another app may read it long after the share sheet closes.
       const path = await stageNamedStream(store, 'exports', name, (write) => write(bytes));
-      toast(`Weld log of ${countOf(snapshot.welds.length, 'weld')}`);
+      toast(`${countOf(snapshot.welds.length, 'weld')} exported`);
       await sharing.share(await outgoingFile(store.files, path, MIME_TYPES[format]));
     } finally {
-      setBusyWith(null);
+      setBusy(false);
     }
   });
-  return { start, busyWith };
+  return { start, isBusy };
 }

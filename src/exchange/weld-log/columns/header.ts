@@ -74,11 +74,20 @@ export function headerAt(rows: readonly TableRow[], index: number): Header {
   return best;
 }
 
+/** A quick way past the rows of a sheet that is no log, since weighing a heading takes long. */
+function isMostlyValues({ cells }: TableRow): boolean {
+  const texts = cells.filter(Boolean).map(textOf);
+  return (
+    texts.filter((text) => /\d/.test(text) && !/\p{L}{4}/u.test(text)).length > texts.length / 2
+  );
+}
+
 export function findHeader(rows: readonly TableRow[]): Header | null {
   let best: Header | null = null;
   for (let index = 0; index < Math.min(rows.length, HEADER_SEARCH_ROWS); index++) {
     // Rows of welds follow a convincing header, and a header repeated among them is no better.
     if (best && best.score >= 8 && index > best.index + 12) break;
+    if (isMostlyValues(rows[index]!)) continue;
     const header = headerAt(rows, index);
     const idColumn = header.meanings.findIndex((meaning) => meaning?.field === 'code');
     const isWeld = /^\d+$/.test(textOf(rows[index]?.cells[idColumn]));

@@ -54,7 +54,7 @@ const LONGEST_HEADING = 120;
 const COUNT_OR_REVISION = /^(no|number|#)\W* of \w+s$|^\w+[\W_]+rev(ision)?\W*(no\W*)?$/i;
 
 /** The whole heading or, for one in two languages or with a note in brackets, a part of it. */
-export function meaningOf(heading: string): Meaning | null {
+function weigh(heading: string): Meaning | null {
   if (heading.length > LONGEST_HEADING || !/\p{L}|#/u.test(heading)) return null;
   if (COUNT_OR_REVISION.test(heading)) return null;
   const whole = meaningOfWords(plainWords(heading));
@@ -69,6 +69,16 @@ export function meaningOf(heading: string): Meaning | null {
   // `Weld / Length` is not a weld ID, though its first half alone would be.
   const isLoose = first.field === 'code' && first.rank < 3 && others.length === 0;
   return isLoose ? null : first;
+}
+
+const MOST_REMEMBERED = 5000;
+const remembered = new Map<string, Meaning | null>();
+
+/** The search for a header meets each text several times. */
+export function meaningOf(heading: string): Meaning | null {
+  if (remembered.size > MOST_REMEMBERED) remembered.clear();
+  if (!remembered.has(heading)) remembered.set(heading, weigh(heading));
+  return remembered.get(heading) ?? null;
 }
 
 /** Words that mean nothing without the heading above them. */

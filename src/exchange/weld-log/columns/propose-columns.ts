@@ -23,16 +23,23 @@ export const SINGLE_FIELDS: LogField[] = [
 
 const SAMPLED_ROWS = 2000;
 const MOST_RESULT_WORDS = 12;
+const REQUIREMENT = /^(y|n|yes|no|n\/a|-+|(not )?req(uired|'?d)?)$/i;
 
 const valuesIn = (rows: readonly TableRow[], column: number): string[] =>
   rows.flatMap(({ cells }) => textOf(cells[column]) || []);
 
 /** A column headed only `RT` may hold results, dates, report numbers or the extent required. */
-function fieldByContent(rows: readonly TableRow[], column: number): LogField | null {
+function fieldByContent(
+  rows: readonly TableRow[],
+  column: number,
+  method?: string,
+): LogField | null {
   const cells = rows.flatMap((row) => row.cells[column] || []);
   const words = [...new Set(cells.map(textOf))];
   const mostly = (count: number): boolean => count > cells.length / 2;
   if (words.some((word) => RESULT_WORD.test(word))) return 'result';
+  if (method !== 'VT' && words.length > 0 && words.every((word) => REQUIREMENT.test(word)))
+    return null;
   if (mostly(cells.filter(looksLikeDate).length)) return 'resultDate';
   if (mostly(cells.filter((cell) => /^[\d.,]+ ?%$/.test(textOf(cell))).length)) return null;
   if (mostly(cells.filter((cell) => /^(RT|UT|MT|PT|VT)\b\D*$/i.test(textOf(cell))).length)) {
@@ -57,6 +64,16 @@ function restartColumn(
   return (drawing < 0 ? ['sheet', 'line', 'spool'] : ['sheet'])
     .map((field) => meanings.findIndex((meaning) => meaning?.field === field))
     .find((column) => column >= 0 && repeats(id, drawing, column) < unresolved / 2);
+}
+
+/** The result that a plain `Date` follows, with at most one column, such as Inspector, between. */
+function undatedResultBefore(column: number, meanings: (Meaning | null)[]): Meaning | null {
+  const before = meanings[column - 1] ?? meanings[column - 2];
+  if (!before || !['result', 'bare', 'reportNumber'].includes(before.field)) return null;
+  const isDated = meanings.some((m) => {
+    return m?.field === 'resultDate' && m.method === before.method && m.pass === before.pass;
+  });
+  return isDated ? null : before;
 }
 
 function roleOf(
@@ -84,16 +101,19 @@ function roleOf(
     }
     case 'bare': {
       const hasOwn = meanings.some((m) => m?.field === 'result' && m.method === method);
-      const found = fieldByContent(rows, column);
+      const found = fieldByContent(rows, column, method);
       return !found || (found === 'result' && hasOwn) ? null : { field: found, method, pass };
     }
-    case 'date': {
-      const before = meanings[column - 1];
-      if (before && ['result', 'bare', 'reportNumber'].includes(before.field)) {
-        return { field: 'resultDate', method: before.method, pass: before.pass };
+    case 'date':
+    case 'laterDate': {
+      const owner = undatedResultBefore(column, meanings);
+      if (owner && (field === 'date' || owner.pass)) {
+        return { field: 'resultDate', method: owner.method, pass: owner.pass };
       }
-      const isFirst = meanings.findIndex((m) => m?.field === 'date') === column;
-      return isFirst && !has('weldDate') ? { field: 'weldDate' } : null;
+      const firstFree = meanings.findIndex(
+        (m, at) => m?.field === 'date' && !undatedResultBefore(at, meanings),
+      );
+      return firstFree === column && !has('weldDate') ? { field: 'weldDate' } : null;
     }
     default:
       return { field, method, pass };

@@ -66,7 +66,7 @@ function madeOf(needed: string[], others = ''): RegExp {
 export const MOST_WORDS = 7;
 
 /** `sheet` and `line` can also tell welds of one number apart. */
-export type Spelled = LogField | 'sheet' | 'line' | 'date' | 'status' | 'welderName';
+export type Spelled = LogField | 'sheet' | 'line' | 'date' | 'laterDate' | 'status' | 'welderName';
 
 /** The first match counts. Of two columns for one value, the higher `rank` wins. */
 export const SPELLINGS: [field: Spelled, rank: number, pattern: RegExp][] = [
@@ -115,6 +115,7 @@ export const SPELLINGS: [field: Spelled, rank: number, pattern: RegExp][] = [
     /^(welded on|(schweiss|las|svets|sveise) ?(datum|dato)|geschweisst am|焊接日期)$/,
   ],
   ['weldDate', 2, madeOf([DATE, 'completed?|completion'])],
+  ['laterDate', 1, /^(r \d|re ?shoot|re ?test) date$/],
   ['date', 1, madeOf([DATE])],
   [
     'shopOrField',

@@ -9,6 +9,7 @@ import { fixedParts, MAIN, sheetPath, STYLE } from './xlsx-parts';
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 const [DAY_MS, SERIAL_OF_1970] = [86_400_000, 25_569];
 const [NARROWEST, WIDEST, FILTER_BUTTON] = [9, 50, 4];
+const [LINE_HEIGHT, TALLEST_ROW] = [15, 409];
 const LONGEST_CELL = 32_767;
 
 const hex = (character: string): string =>
@@ -34,11 +35,26 @@ function widthOf({ heading, values }: Column): number {
   );
 }
 
+/** Not every program makes a row tall enough for its wrapped text by itself. */
+function heightOf(values: Value[], widths: number[]): string {
+  const lines = values.reduce<number>((most, value, column) => {
+    if (typeof value !== 'string') return most;
+    const room = (widths[column] ?? WIDEST) - 2;
+    const wrapped = value.split('\n').map(({ length }) => Math.ceil(length / room) || 1);
+    return Math.max(
+      most,
+      wrapped.reduce((sum, count) => sum + count),
+    );
+  }, 1);
+  return lines > 1 ? ` ht="${Math.min(TALLEST_ROW, lines * LINE_HEIGHT)}" customHeight="1"` : '';
+}
+
 const rangeOf = ({ columns }: OutSheet): string =>
   `$A$1:$${columnLetter(columns.length - 1)}$${(columns[0]?.values.length ?? 0) + 1}`;
 
 function sheetXml(sheet: OutSheet, indexOf: (text: string) => number): string {
   const letters = sheet.columns.map((_, at) => columnLetter(at));
+  const widths = sheet.columns.map(widthOf);
   function cell(value: Value, place: string, isHeading: boolean): string {
     if (isEmpty(value)) return `<c r="${place}" s="${STYLE.text}"/>`;
     if (typeof value === 'number') return `<c r="${place}" s="${STYLE.number}"><v>${value}</v></c>`;
@@ -53,15 +69,14 @@ function sheetXml(sheet: OutSheet, indexOf: (text: string) => number): string {
     const cells = values.map((value, column) =>
       cell(value, `${letters[column]}${at + 1}`, at === 0),
     );
-    return `<row r="${at + 1}">${cells.join('')}</row>`;
+    return `<row r="${at + 1}"${heightOf(values, widths)}>${cells.join('')}</row>`;
   });
-  const widths = sheet.columns.map(
-    (column, at) =>
-      `<col min="${at + 1}" max="${at + 1}" width="${widthOf(column)}" customWidth="1"/>`,
+  const columns = widths.map(
+    (width, at) => `<col min="${at + 1}" max="${at + 1}" width="${width}" customWidth="1"/>`,
   );
   return `<worksheet ${MAIN}><sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>
 <sheetViews><sheetView workbookViewId="0"><pane xSplit="1" ySplit="1" topLeftCell="B2" activePane="bottomRight" state="frozen"/></sheetView></sheetViews>
-<cols>${widths.join('')}</cols><sheetData>${rows.join('')}</sheetData>
+<cols>${columns.join('')}</cols><sheetData>${rows.join('')}</sheetData>
 <autoFilter ref="${rangeOf(sheet).replaceAll('$', '')}"/><pageSetup orientation="landscape" fitToHeight="0"/></worksheet>`;
 }
 

@@ -113,7 +113,8 @@ export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
           facts[field] = dayIn(row, column);
           break;
         case 'welders':
-          if (!isOwn) facts.welders.push(...weldersIn(text, pass));
+          // A 0 is what a formula makes of an empty cell.
+          if (!isOwn) facts.welders.push(...(text === '0' ? [] : weldersIn(text, pass)));
           else
             facts.welders.push({ id: text, pass: textOf(row.cells[passColumn(headings, column)]) });
           break;
@@ -133,6 +134,14 @@ export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
       facts.heatNumbers = [...new Set(facts.heatNumbers)];
     }
     weld.results = groups.flatMap((group) => resultIn(row, group));
+    const isOutranked = ({ method, day }: LoggedResult, index: number): boolean =>
+      !day && weld.results.slice(0, index).some((first) => first.day && first.method === method);
+    if (weld.results.some(isOutranked)) {
+      warn({
+        row: row.number,
+        reason: 'a second result has no date, so it counts as older than the first',
+      });
+    }
     return weld;
   };
 }
