@@ -11,8 +11,9 @@ import { generateReport } from './support/report';
 import { redSpot } from './support/sheets';
 import { expect, test } from './support/test';
 
-/** Pending's fill, which is the darkest colour in the middle of a new weld's dot. */
+/** The fills of a new weld's dot, and of the dot in the ring of its close-up. */
 const PENDING = [229, 231, 235];
+const RING = [11, 74, 143];
 
 function turnedPhoto() {
   const canvas = createCanvas(1200, 800);
@@ -51,15 +52,21 @@ for (const [name, make] of Object.entries(SHEETS)) {
     expect(map.isVector).toBe(file.mimeType === 'application/pdf');
     const record = readPdf(report).pages.find(({ text }) => text.includes('Map, page 2'))!;
     const closeUp = record.links.find(({ height, to }) => to.page === 2 && height > 50)!;
-    const [onMap, inCloseUp] = redSpots(report, [
-      { ...map, page: 2 },
-      { ...closeUp, page: record.number },
-    ]);
-    // The red mark has the pin's dot at its middle, and in the close-up the ring's blue dot.
+    const red = redSpots(report, [{ ...map, page: 2 }])[0]!;
+    const ring = { x: closeUp.x + closeUp.width / 2, y: closeUp.y + closeUp.height / 2 };
+    const probe = (number: number, at: typeof ring, dx = 0, dy = 0) => {
+      return { page: number, x: at.x + dx - 0.25, y: at.y + dy - 0.25, width: 0.5, height: 0.5 };
+    };
+    // On the map the pin's dot is in the middle of the red mark; in the close-up the ring is full of it.
     const { colors } = readPdf(report, [
-      { page: 2, x: onMap!.x - 0.25, y: onMap!.y - 0.25, width: 0.5, height: 0.5 },
-      { page: record.number, x: inCloseUp!.x - 1, y: inCloseUp!.y - 1, width: 2, height: 2 },
+      probe(2, red),
+      probe(record.number, ring),
+      ...[-2.5, 2.5].flatMap((off) => [
+        probe(record.number, ring, off),
+        probe(record.number, ring, 0, off),
+      ]),
     ]);
-    expect(colors).toEqual([PENDING, [11, 74, 143]]);
+    expect(colors.slice(0, 2)).toEqual([PENDING, RING]);
+    expect(colors.slice(2).filter(([r, g]) => r > 200 && g < 70)).toHaveLength(4);
   });
 }

@@ -9,7 +9,7 @@ import type { Canvas } from '../pdf/canvas';
 import type { Numbered } from '../pdf/pdfkit';
 import { sheetBehind } from './detail-view';
 
-const SIZE: Size = { width: 104, height: 58 };
+const SIZE: Size = { width: 124, height: 58 };
 const GAP = 3;
 const RING = 5.5;
 const LABEL_HEIGHT = 10;

@@ -20,7 +20,7 @@ const TITLE = 'Weld maps';
 const MAP_WORK = 100;
 const FOOT_GAP = 6;
 /** Of the sheet's natural size: a close-up shows enough around the weld to know the place again. */
-const CLOSE_UP = { usual: 0.7, closest: 1.5 };
+const CLOSE_UP = { usual: 0.5, closest: 1 };
 
 function mapHeading({ flow, type }: Composition, words: string, drawing: Drawing): Row {
   const start = widthOf(words, type.heading) + 12;

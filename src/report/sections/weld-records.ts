@@ -16,7 +16,7 @@ import { band, lineageRows, weldFacts } from '../parts/record-head';
 const TITLE = 'Weld records';
 const RECORD_GAP = 10;
 const LARGEST_HOLE = 140;
-const FACT_WIDTH = 85;
+const FACT_WIDTH = 90;
 const RECORD_WORK = 3;
 const PHOTO_WORK = 3;
 
