@@ -10,11 +10,11 @@ export function askPdfjs(pdf: Uint8Array, ...words: string[]) {
   return JSON.parse(execFileSync(process.execPath, program, { input: pdf }).toString());
 }
 
-function withFile<Result>(bytes: Uint8Array, use: (path: string, folder: string) => Result) {
+function withFile<Result>(bytes: Uint8Array, act: (path: string, folder: string) => Result) {
   const folder = mkdtempSync(join(tmpdir(), 'weld-map-'));
   try {
     writeFileSync(join(folder, 'file.pdf'), bytes);
-    return use(join(folder, 'file.pdf'), folder);
+    return act(join(folder, 'file.pdf'), folder);
   } finally {
     rmSync(folder, { recursive: true });
   }
