@@ -3,14 +3,23 @@ import type { StoredPath } from '@/domain/records';
 import { hasOwnFolder } from './own-folder';
 import type { FileStore } from './types';
 
+/** Each write is a trip to another process, which costs more than its bytes do. */
+const BATCH_BYTES = 4 * 1024 * 1024;
+
+/** The top folders, which are never removed. Finding one takes as long as reading a photo. */
+const topFolders = new Map<string, FileSystemDirectoryHandle>();
+
 async function locate(
   path: StoredPath,
   create: boolean,
 ): Promise<[folder: FileSystemDirectoryHandle, name: string]> {
   const folders = ['files', ...path.split('/')];
   const name = folders.pop() ?? '';
+  const known = !create && topFolders.get(folders.join('/'));
+  if (known) return [known, name];
   let folder = await navigator.storage.getDirectory();
   for (const step of folders) folder = await folder.getDirectoryHandle(step, { create });
+  if (folders.length === 2) topFolders.set(folders.join('/'), folder);
   return [folder, name];
 }
 
@@ -37,9 +46,20 @@ export const fileStore: FileStore = {
     const [folder, name] = await locate(path, true);
     // The browser itself writes to a temporary file, and swaps it in on close.
     const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
+    const batch = new Uint8Array(BATCH_BYTES);
+    let size = 0;
+    async function flush(): Promise<void> {
+      if (size > 0) await stream.write(batch.subarray(0, size));
+      size = 0;
+    }
     return {
-      write: (chunk) => stream.write(chunk as Uint8Array<ArrayBuffer>),
-      commit: () => stream.close(),
+      async write(chunk) {
+        if (size + chunk.length > BATCH_BYTES) await flush();
+        if (chunk.length > BATCH_BYTES) return stream.write(chunk as Uint8Array<ArrayBuffer>);
+        batch.set(chunk, size);
+        size += chunk.length;
+      },
+      commit: () => flush().then(() => stream.close()),
       async abandon() {
         await stream.abort();
         await remove(path);

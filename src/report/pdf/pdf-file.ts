@@ -26,6 +26,8 @@ export class PdfFile {
   /** Off where photos are nearly all of the file, since deflating is slow without a JIT. */
   deflatesText = true;
   private readonly fontsId: number;
+  /** Written together at the end: a viewer reads them all as it opens the file. */
+  private readonly pageEntries = new Map<number, string>();
   private readonly targets = new Map<string, Target>();
   private readonly stamps = new Map<string, Numbered & { draw(canvas: Canvas): void }>();
 
@@ -68,24 +70,29 @@ export class PdfFile {
       const place = this.target(target).id;
       return `${this.add(`<</Subtype/Link/Rect[${area}]/Border[0 0 0]/Dest ${place} 0 R>>`)} 0 R`;
     });
+    const [linksId, resourcesId] = [
+      this.add(`[${links.join(' ')}]`),
+      this.add(this.resourcesOf(canvas)),
+    ];
     const entries = [
       `/Type/Page/Parent ${document.pageTreeId} 0 R/MediaBox[0 0 ${short(width)} ${short(height)}]`,
-      `/Contents ${contentId} 0 R/Annots[${links.join(' ')}]${this.resourcesOf(canvas)}`,
+      `/Contents ${contentId} 0 R/Annots ${linksId} 0 R/Resources ${resourcesId} 0 R`,
     ];
-    document.put(id, `<<${entries.join('')}>>`);
+    this.pageEntries.set(id, entries.join(''));
   }
 
   async close(bookmarks: readonly Bookmark[], pause: () => Promise<void>): Promise<void> {
     for (const { id, draw } of this.stamps.values()) {
       const canvas = new Canvas();
       draw(canvas);
-      this.putContent(id, STAMP + this.resourcesOf(canvas), canvas.content());
+      this.putContent(id, `${STAMP}/Resources${this.resourcesOf(canvas)}`, canvas.content());
       await pause();
     }
     await writeBookmarks(this.document, bookmarks, (name) => this.target(name).id, pause);
     for (const [name, { pageNumber }] of this.targets) {
       if (!pageNumber) throw new Error(`The report refers to ${name}, which it does not hold.`);
     }
+    for (const [id, entries] of this.pageEntries) this.document.put(id, `<<${entries}>>`);
     this.document.end();
     await this.output.flush();
   }
@@ -101,7 +108,7 @@ export class PdfFile {
   private resourcesOf({ objects }: Canvas): string {
     let named = '';
     for (const name in objects) named += `/${name} ${objects[name]?.id} 0 R`;
-    return `/Resources<</Font ${this.fontsId} 0 R/XObject<<${named}>>>>`;
+    return `<</Font ${this.fontsId} 0 R/XObject<<${named}>>>>`;
   }
 
   private target(name: string): Target {
