@@ -49,7 +49,7 @@ export const fileStore: FileStore = {
     const batch = new Uint8Array(BATCH_BYTES);
     let size = 0;
     async function flush(): Promise<void> {
-      if (size > 0) await stream.write(batch.subarray(0, size));
+      if (size > 0) await stream.write(batch.slice(0, size));
       size = 0;
     }
     return {
