@@ -61,10 +61,10 @@ test('a cancelled report leaves no file or row, and the last draft stays', async
     const control = new AbortController();
     return generate({ signal: control.signal, onProgress: () => control.abort() });
   };
-  await expect(cancelled()).rejects.toThrow('cancelled');
+  await expect(cancelled()).rejects.toThrow('Cancelled');
   expect([await draft(), files()]).toEqual([null, []]);
   const id = await generate();
-  await expect(cancelled()).rejects.toThrow('cancelled');
+  await expect(cancelled()).rejects.toThrow('Cancelled');
   expect(await draft()).toMatchObject({ id, pdfPath: files().join() });
 });
 
