@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 import { Button, type ButtonKind } from './button';
+import { useHasOpenSheet } from './open-sheets';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
@@ -53,7 +54,9 @@ export function AskHost(): ReactElement | null {
         return next;
       });
   }, []);
-  if (!asked) return null;
+  // iOS would refuse to show it beside another modal, and React Native would never try again.
+  const mustWait = useHasOpenSheet();
+  if (!asked || mustWait) return null;
 
   const finish = (value: unknown): void => {
     setAsked(null);
@@ -66,6 +69,7 @@ export function AskHost(): ReactElement | null {
 
   return (
     <Sheet
+      isQuestion
       title={title}
       visible={!asked.given}
       onClose={() => answer(null)}

@@ -1,9 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View, type ModalProps } from 'react-native';
+import {
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ModalProps,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, Stack } from './layout';
+import { useCountAsOpen } from './open-sheets';
 import { Text } from './text';
 import { color, space } from './tokens';
 
@@ -16,12 +25,15 @@ export const ANY_ORIENTATION: ModalProps['supportedOrientations'] = [
 
 interface Props extends Pick<ModalProps, 'visible' | 'onDismiss'> {
   title: string;
+  /** On iOS a question waits until every other sheet has gone. */
+  isQuestion?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A panel over the screen, at the bottom where the thumb is. */
-export function Sheet({ title, onClose, children, ...modal }: Props): ReactElement {
+export function Sheet({ title, isQuestion, onClose, children, ...modal }: Props): ReactElement {
+  useCountAsOpen(Platform.OS === 'ios' && !isQuestion && modal.visible !== false);
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
