@@ -80,7 +80,7 @@ async function signAndGenerate() {
     fireEvent(pad, step === 0 ? 'responderGrant' : 'responderMove', { nativeEvent: touch });
   }
   await press('Save');
-  await findText('Signed by Dana Ortiz');
+  await findText(/Signed by Dana Ortiz/i);
   await press('Generate');
   await find('button', 'Share');
 }
@@ -109,6 +109,8 @@ test('the main job runs from launch to a shared and printed report, with only a 
   for (const words of ['Süd 3 Columns', 'Élévation B', 'W-001', 'Même cordon, ⌀ 8 mm']) {
     expect(text).toContain(words);
   }
+  // A note on the sheet, which is text only if the page was embedded and not its picture.
+  expect(text).toContain('TYP');
   const widths = pages.flatMap(({ pictures }) => pictures.map(({ widthPx }) => widthPx));
   expect(widths).toContain(2000);
   expect(widths.some((width) => width === 1600 || width === 640)).toBe(true);
