@@ -10,6 +10,8 @@ import {
   stagePhoto,
   weldValues,
 } from '../../test-support/small-job';
+import { renamed } from './backup/rename';
+import { updateRows } from './bulk';
 import { cutOutWeld, withdrawCutOut } from './commands/cut-out';
 import { deleteDrawing, updateDrawing } from './commands/drawings';
 import { addEntry, addEntryToEach, deleteEntry, updateEntry } from './commands/entries';
@@ -25,7 +27,7 @@ import {
 } from './commands/welds';
 import { getEntry } from './queries/entries';
 import { listAmendments } from './queries/amendments';
-import { dimensions, welds } from './schema';
+import { dimensions, photos, printedRecords, welds } from './schema';
 
 const NOW = '2027-01-06T10:00:00+00:00';
 const LEG = { label: 'Leg', value: '1/4', required: '5/16', unit: 'in' };
@@ -205,6 +207,19 @@ test('a failed write leaves none, and a relaunch keeps watching', async () => {
   await expect(failing).rejects.toThrow('Stopped');
   await updateWelds(await openTestStore(store.folder), [weldId], { size: '6' });
   expect(await changes()).toEqual(['Weld edited, Size / length:  > 6']);
+});
+
+test('the new paths that a restore gives to photos are no change', async () => {
+  const { store, entry, all } = await openIssuedJob();
+  const rows = await store.read((db) => db.select().from(printedRecords));
+  const moved = renamed({ rows }, (text) =>
+    text === entry.photos[0].path ? 'new.jpg' : undefined,
+  );
+  await store.write(async (db) => {
+    await db.update(photos).set({ path: 'new.jpg' });
+    await updateRows(db, printedRecords, moved.rows);
+  });
+  expect(await all()).toEqual([]);
 });
 
 test('deleting the project leaves nothing of it', async () => {

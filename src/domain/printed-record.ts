@@ -56,7 +56,8 @@ function photoValue({ path, caption, takenAt, markup }: Photo, index: number): G
     takenAt && `taken ${formatInstant(takenAt)}`,
     markup.length > 0 && countOf(markup.length, 'mark'),
   );
-  return [`photo ${path}`, 'Photo', text, JSON.stringify([caption, takenAt, markup])];
+  // The bare path as its key, so that a restore, which gives files new paths, renames it too.
+  return [path, 'Photo', text, JSON.stringify([caption, takenAt, markup])];
 }
 
 export function entryValues(entry: FullEntry): Values {
