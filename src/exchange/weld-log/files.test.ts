@@ -81,6 +81,16 @@ test.each([
   await expect(proposalFor(make())).rejects.toThrow(cause);
 });
 
+test('an accent far down a long file still decides its encoding', async () => {
+  const plain = Array.from({ length: 300 }, (_, n) => `W${n},K7,${'x'.repeat(300)}`);
+  const text = ['Weld No,Welder,Remarks', ...plain, 'Last,Muñoz,'].join('\n');
+  for (const encoding of ['utf8', 'latin1'] as const) {
+    expect((await proposalFor(Buffer.from(text, encoding))).welds.at(-1)?.welders).toEqual([
+      'Muñoz',
+    ]);
+  }
+});
+
 test('a file over 25 MB is refused unread', async () => {
   const readRange = jest.fn();
   await expect(openLogFile({ size: 26 * 2 ** 20, readRange })).rejects.toThrow('over 25 MB');

@@ -1,5 +1,5 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-browser.js';
-import { detect } from 'chardet';
+import { analyse } from 'chardet';
 
 import { Refusal } from '@/domain/failures';
 import { MAX_LOG_BYTES } from '@/domain/size-limits';
@@ -17,6 +17,18 @@ const BINARY = /^%PDF|(?:[\0-\x08][^\0-\x08]*){8}/;
 /** Many programs export a web page or XML under the name .xls. */
 const MARKUP = /^\s*<(\?xml|!doctype|html|table|meta|head|style)/i;
 
+const SAMPLE_BYTES = 64 * 1024;
+
+/** Codes are no language, so one ñ among them makes a weak case for Japanese. */
+const LEAST_CONFIDENCE = 25;
+
+function encodingOf(bytes: Uint8Array): string {
+  // Detection is slow, and learns nothing from the plain ASCII before this.
+  const start = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - 1024) & ~1;
+  const [likeliest] = analyse(bytes.subarray(start, start + SAMPLE_BYTES));
+  return likeliest && likeliest.confidence >= LEAST_CONFIDENCE ? likeliest.name : 'windows-1252';
+}
+
 async function readTables(bytes: Uint8Array, pause: Pause): Promise<Table[]> {
   const startsWith = (mark: number[]): boolean => mark.every((byte, at) => bytes[at] === byte);
   const workbook = async (data: Uint8Array | string): Promise<Table[]> => {
@@ -25,7 +37,7 @@ async function readTables(bytes: Uint8Array, pause: Pause): Promise<Table[]> {
   };
   if (startsWith(ZIP)) return workbook(await slimWorkbook(bytes, (done) => pause(done * 0.4)));
   if (startsWith(OLD_EXCEL)) return workbook(bytes);
-  const text = legacyHookDecode(bytes, detect(bytes) ?? undefined);
+  const text = legacyHookDecode(bytes, encodingOf(bytes));
   if (BINARY.test(text.slice(0, 1000))) throw notASpreadsheet();
   if (MARKUP.test(text)) return workbook(text);
   await pause(0.5);

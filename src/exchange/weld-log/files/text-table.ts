@@ -11,17 +11,28 @@ const SAMPLE_LENGTH = 30_000;
 /** How other programs keep Excel from turning 007 into 7. */
 const TEXT_FORMULA = /^="(.*)"$/s;
 
-function rowsOf(records: string[][]): TableRow[] {
-  return records.flatMap((record, index) => {
-    const cells = record.map((cell) => cell.replace(TEXT_FORMULA, '$1').trim());
-    return cells.some(Boolean) ? { number: index + 1, cells } : [];
+/** Stops at the limit, without reading the rest. */
+function parse(text: string, delimiter: string): { rows: TableRow[]; brokenRow?: number } {
+  const rows: TableRow[] = [];
+  let number = 0;
+  let brokenRow: number | undefined;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step({ data, errors }) {
+      number++;
+      if (errors.length > 0) brokenRow ??= number;
+      const cells = data.map((cell) => cell.replace(TEXT_FORMULA, '$1').trim());
+      if (cells.some(Boolean) && rows.push({ number, cells }) > MAX_ROWS) throw tooManyWelds();
+    },
   });
+  return { rows, brokenRow };
 }
 
 /** The one under which the headings make most sense. Counting them fails on titles and on `1,5`. */
 function separatorOf(text: string): string {
   const tried = SEPARATORS.map((delimiter) => {
-    const rows = rowsOf(Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), { delimiter }).data);
+    const { rows } = parse(text.slice(0, SAMPLE_LENGTH), delimiter);
     const splitRows = rows.filter(({ cells }) => cells.length > 1).length;
     return { delimiter, score: findHeader(rows)?.score ?? 0, splitRows };
   });
@@ -40,14 +51,11 @@ export function readTextTable(typed: string): Table {
   const tight = isSpaced(text, delimiter)
     ? text.replaceAll(`${delimiter} "`, `${delimiter}"`)
     : text;
-  const { data, errors } = Papa.parse<string[]>(tight, { delimiter, newline: '\n' });
-  const [broken] = errors;
-  if (broken) {
+  const { rows, brokenRow } = parse(tight, delimiter);
+  if (brokenRow) {
     throw new Refusal(
-      `Row ${(broken.row ?? 0) + 1} has a quotation mark that is not closed, so its cells cannot be told apart. Mend it, or save the log as .xlsx.`,
+      `Row ${brokenRow} has a quotation mark that is not closed, so its cells cannot be told apart. Mend it, or save the log as .xlsx.`,
     );
   }
-  const rows = rowsOf(data);
-  if (rows.length > MAX_ROWS) throw tooManyWelds();
   return { name: '', rows, isHidden: false, isText: true };
 }
