@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { MapWeld } from '@/domain/map-weld';
 import { tallyOf } from '@/domain/standing';
@@ -17,41 +17,41 @@ interface Props {
   prefix: string;
 }
 
-const small = { variant: 'small', maxFontSizeMultiplier: LARGEST_STRIP_TEXT } as const;
+const words = { variant: 'caption', maxFontSizeMultiplier: LARGEST_STRIP_TEXT } as const;
 
-/** The statuses that the shown welds have, two to a column. */
+/** The statuses that the shown welds have. Three lines fit the strip; more would scroll. */
 export const Legend = memo(function Legend({ welds, statuses, prefix }: Props): ReactElement {
   const tally = tallyOf(welds);
-  const items = statuses.lines
-    .filter(({ id }) => tally[id])
-    .map((status) => (
-      <Row key={status.id} gap="xs">
-        <StatusDot status={status} size={18} />
-        <Text {...small}>
-          {tally[status.id]} {status.name}
-        </Text>
-      </Row>
-    ));
   const note = welds.length === 0 ? 'No welds' : prefix && `Pins omit “${prefix}”`;
-  if (note) {
-    items.push(
-      <Text key="note" {...small} tone="inkSoft">
-        {note}
-      </Text>,
-    );
-  }
   return (
-    <ScrollView horizontal role="group" aria-label="Legend" contentContainerStyle={styles.legend}>
-      {Array.from({ length: Math.ceil(items.length / 2) }, (_, column) => (
-        <View key={column} style={styles.column}>
-          {items.slice(2 * column, 2 * column + 2)}
-        </View>
-      ))}
+    <ScrollView role="group" aria-label="Legend" tabIndex={0} contentContainerStyle={styles.legend}>
+      {statuses.lines
+        .filter(({ id }) => tally[id])
+        .map((status) => (
+          <Row key={status.id} gap="xs">
+            <StatusDot status={status} size={16} />
+            <Text {...words} style={styles.tight}>
+              {tally[status.id]} {status.name}
+            </Text>
+          </Row>
+        ))}
+      {note !== '' && (
+        <Text {...words} tone="inkSoft" style={styles.tight}>
+          {note}
+        </Text>
+      )}
     </ScrollView>
   );
 });
 
 const styles = StyleSheet.create({
-  legend: { gap: space.m, paddingHorizontal: space.m, paddingTop: 7 },
-  column: { gap: 2 },
+  legend: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: space.s,
+    paddingLeft: space.m,
+  },
+  tight: { letterSpacing: 0 },
 });

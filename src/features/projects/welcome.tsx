@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { Stack } from '@/ui/layout';
@@ -15,7 +15,12 @@ const BALLOONS = [
 export function Welcome(): ReactElement {
   return (
     <Stack gap="m" style={styles.welcome}>
-      <Svg width="100%" height={176} viewBox="0 0 280 160" aria-hidden>
+      <Svg
+        width="100%"
+        height={Math.min(176, useWindowDimensions().height / 5)}
+        viewBox="0 0 280 160"
+        aria-hidden
+      >
         <G stroke={color.ink} strokeWidth={2} strokeLinejoin="round">
           <Rect x={30} y={118} width={220} height={20} fill={color.ground} />
           <Rect x={131} y={14} width={18} height={104} fill={color.ground} />
@@ -44,14 +49,13 @@ export function Welcome(): ReactElement {
         No projects yet
       </Text>
       <Text tone="inkSoft" style={styles.centred}>
-        Create a project, pin its welds on a drawing, and hand over a signed report. It all stays on
-        this device, and works with no signal.
+        Pin welds on a drawing, inspect them and hand over a signed report, with no signal.
       </Text>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  welcome: { alignSelf: 'center', maxWidth: 420, paddingTop: space.xl },
+  welcome: { alignSelf: 'center', maxWidth: 420, paddingTop: space.l },
   centred: { textAlign: 'center' },
 });

@@ -1,0 +1,42 @@
+// `npm run pictures`: the README's pictures, from the sample project in the running app.
+import { execFileSync } from 'node:child_process';
+
+import { button, press, tab } from '../../e2e/support/controls';
+import { pin } from '../../e2e/support/map';
+import { thumbnails } from '../../e2e/support/photos';
+import { generateReport } from '../../e2e/support/report';
+import { test } from '../../e2e/support/test';
+import { openWeld } from '../../e2e/support/welds';
+import { readPdf } from '../../test-support/read-pdf';
+
+test.use({ viewport: { width: 390, height: 800 }, deviceScaleFactor: 1.5 });
+
+test('the map, a weld and the report', async ({ page }) => {
+  async function take(name: string) {
+    await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+    await page.screenshot({ path: `docs/pictures/${name}.png`, animations: 'disabled' });
+  }
+  await press(page, 'Open sample project');
+  await press(page, /^Pipe rack bent/);
+  await pin(page, /^Weld W-014/).waitFor();
+  await page.getByTestId('sheet').locator('img').first().waitFor();
+  await take('map');
+
+  await openWeld(page, 'W-014');
+  await thumbnails(page).last().locator('img').waitFor();
+  await button(page, 'Entry options')
+    .nth(1)
+    .evaluate((entry) => entry.scrollIntoView());
+  await take('weld');
+  await press(page, 'Back');
+  await press(page, 'Back');
+
+  await tab(page, 'Report').waitFor();
+  const input = await generateReport(page);
+  const record = readPdf(input).pages.find(({ text }) => text.includes('as found'))!.number;
+  // Needs Poppler.
+  const range = ['-f', `${record}`, '-l', `${record}`, '-singlefile'];
+  execFileSync('pdftoppm', [...range, '-png', '-scale-to', '1200', '-', 'docs/pictures/report'], {
+    input,
+  });
+});
