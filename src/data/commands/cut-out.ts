@@ -5,6 +5,7 @@ import { cutOutInput, type CutOutInput } from '@/domain/inputs/cut-out-input';
 import { validate } from '@/domain/inputs/fields';
 import type { Id } from '@/domain/records';
 import { carriedFacts } from '@/domain/weld-facts';
+import { DuplicateWeldId, weldIdKey } from '@/domain/weld-ids';
 
 import { existing } from '../existing';
 import { getWeld } from '../queries/welds';
@@ -34,7 +35,13 @@ export async function cutOutWeld(store: Store, id: Id, input: CutOutInput): Prom
       db,
       projectId,
       replacements.map(({ code }) => ({ ...inherited, code })),
-    );
+    ).catch((error: unknown) => {
+      if (!(error instanceof DuplicateWeldId)) throw error;
+      const index = replacements.findLastIndex(
+        ({ code }) => weldIdKey(code) === weldIdKey(error.code),
+      );
+      throw new Refusal(error.message, `replacements.${index}.code`);
+    });
     await db.update(welds).set({ cutOutOn }).where(eq(welds.id, id));
     await settleWelds(store, db, [id]);
     return added;

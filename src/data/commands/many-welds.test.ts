@@ -74,6 +74,20 @@ test('the replacements of a cut-out are checked against the free limit whole', a
   expect(await all()).toEqual(before);
 });
 
+test('a replacement whose ID is taken is refused beside its own field', async () => {
+  const { store, weldId } = await openSmallJob();
+  const cutOut = (...codes: string[]) =>
+    cutOutWeld(store, weldId, {
+      cutOutOn: '2027-01-06',
+      replacements: codes.map((code) => ({ code })),
+    });
+  await expect(cutOut('W-002', 'w-001', 'W-003')).rejects.toMatchObject({
+    message: expect.stringContaining('W-001 already exists'),
+    field: 'replacements.1.code',
+  });
+  await expect(cutOut('W-002', 'W-002')).rejects.toMatchObject({ field: 'replacements.1.code' });
+});
+
 test('weld 1 can be on two isometrics once IDs are unique per drawing', async () => {
   const { store, projectId, drawingId, all } = await openJobOf(1);
   const second = await addSmallDrawing(store, projectId);
