@@ -33,6 +33,29 @@ test('correcting an entry from another time zone keeps that zone', () => {
   );
 });
 
+describe('on the night that the clocks go back from 02:00 to 01:00', () => {
+  const CHANGE = Date.parse('2027-11-07T09:00:00Z');
+  const offsetAt = (epoch: number) => (epoch < CHANGE ? 420 : 480);
+  beforeEach(() => {
+    jest.spyOn(Date.prototype, 'getTimezoneOffset').mockImplementation(function (this: Date) {
+      return offsetAt(this.getTime());
+    });
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each(['-07:00', '-08:00'])('a corrected time stays in its own hour, at %s', (offset) => {
+    expect(withWallClock(`2027-11-07T01:30:00${offset}`, '2027-11-07', '01:35')).toBe(
+      `2027-11-07T01:35:00${offset}`,
+    );
+  });
+});
+
+test('a time can be given where a form was left with none', () => {
+  expect(withWallClock('', '2027-01-04', '08:15')).toBe(
+    instantOf(localDate('2027-01-04', '08:15')),
+  );
+});
+
 test('a certificate is valid through its expiry day', () => {
   expect(expiryWarning({ certExpiry: '2027-01-05' }, '2027-01-05')).toBeNull();
   expect(expiryWarning({ certExpiry: '2027-01-05' }, '2027-01-06')).toBe(

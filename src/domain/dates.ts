@@ -41,13 +41,18 @@ export function localDate(day: CalendarDate, time = '12:00'): Date {
   return new Date(year, month - 1, date, hours, minutes);
 }
 
+const isInThisZone = (instant: Instant): boolean =>
+  offsetOf(instantOf(new Date(instant))) === offsetOf(instant);
+
 /**
  * Corrects an instant's day and time. One recorded in another time zone stays in that zone; one
- * recorded here takes the offset in force on the new day.
+ * recorded here takes the offset in force on the new day, and its own in the hour that comes twice.
+ * A form's draft may hold no instant.
  */
-export function withWallClock(instant: Instant, day: CalendarDate, time: string): Instant {
-  const recordedHere = offsetOf(instantOf(new Date(instant))) === offsetOf(instant);
-  return recordedHere ? instantOf(localDate(day, time)) : `${day}T${time}:00${offsetOf(instant)}`;
+export function withWallClock(instant: Instant | '', day: CalendarDate, time: string): Instant {
+  const kept = `${day}T${time}:00${offsetOf(instant)}`;
+  const keepsOffset = instant !== '' && (!isInThisZone(instant) || isInThisZone(kept));
+  return keepsOffset ? kept : instantOf(localDate(day, time));
 }
 
 export function addDays(day: CalendarDate, days: number): CalendarDate {
