@@ -10,6 +10,7 @@ import { derivedColumns } from '../commands/settle-welds';
 import { isOneOf } from '../conditions';
 import { listDispositions, listStatusLabels } from '../queries/labels';
 import {
+  amendments,
   branding,
   dispositions,
   entries,
@@ -22,7 +23,7 @@ import {
 import type { Db, Store } from '../store';
 import { noteBackup } from './last-backup';
 import { renamed } from './rename';
-import { PROJECT_TABLES, rowsOf, SETTINGS_TABLES } from './tables';
+import { PROJECT_TABLES, rowsOf, rowsOfProjects, SETTINGS_TABLES } from './tables';
 
 const COPY = ' (restored)';
 
@@ -83,9 +84,18 @@ function withDerivedColumns(records: BackupRecords): BackupRecords {
   return { ...records, [getTableName(welds)]: derived };
 }
 
-/** New IDs throughout, so that the copy shares no record with the project on the device. */
+/**
+ * New IDs throughout the clashing projects, so that a copy shares no record with the project on the
+ * device. The others keep theirs, by which the next restore knows them.
+ */
 function asCopies(store: Store, records: BackupRecords, clashing: readonly Id[]): BackupRecords {
-  const ids = PROJECT_TABLES.flatMap((table) => rowsOf(records, table).map((row) => row.id));
+  const ids = [
+    ...PROJECT_TABLES.flatMap((table) => rowsOfProjects(records, table, clashing)).map(
+      ({ id }) => id,
+    ),
+    // The device may still have a weld that is deleted in the backup.
+    ...rowsOfProjects(records, amendments, clashing).map(({ weldId }) => weldId),
+  ];
   const newIds = new Map(ids.map((id) => [id, store.newId()]));
   const copies = renamed(records, (text) => newIds.get(text));
   const copyIds = new Set(clashing.map((id) => newIds.get(id)));

@@ -83,6 +83,21 @@ export const rowsOf = <Table extends SQLiteTable>(
   table: Table,
 ): (Table['$inferSelect'] & BackupRow)[] => records[getTableName(table)] ?? [];
 
+/** As `ofProjects`, among a backup's rows. */
+export function rowsOfProjects(
+  records: BackupRecords,
+  table: SQLiteTable,
+  projectIds: readonly Id[],
+): BackupRow[] {
+  const owner = referencesOf(table).find(({ isOwner }) => isOwner);
+  const owners = new Set<unknown>(
+    owner
+      ? rowsOfProjects(records, owner.target.table, projectIds).map((row) => row[owner.target.name])
+      : projectIds,
+  );
+  return rowsOf(records, table).filter((row) => owners.has(row[owner?.column.name ?? 'id']));
+}
+
 /** Each file that the records name, once. */
 export function pathsOf(records: BackupRecords): StoredPath[] {
   const named = schema.FILE_COLUMNS.flatMap(({ table, name }) =>

@@ -11,6 +11,7 @@ import { addEntry } from '@/data/commands/entries';
 import { deleteProject } from '@/data/commands/projects';
 import { updateStatusLabel } from '@/data/commands/status-labels';
 import { deleteWeld } from '@/data/commands/welds';
+import { listWeldAmendments } from '@/data/queries/amendments';
 import { getBackupState } from '@/data/queries/backups';
 import { listDispositions, listStatusLabels } from '@/data/queries/labels';
 import { listProjects } from '@/data/queries/projects';
@@ -139,6 +140,35 @@ describe('where the project is on the device already', () => {
     // The copy's issued report still answers for the copy's own records.
     await deleteWeld(store, copy.welds![3]!.id as string);
     expect(rowsIn(store, 'amendments').length).toBeGreaterThan(1);
+  });
+
+  test('keeping both leaves the backup’s other projects as they are, so they are known next time', async () => {
+    const { store, projectId } = await openLivedIn();
+    const otherId = await generateProject(store, { welds: 3, photos: 1, drawings: 1, seed: 1 });
+    const other = await store.read((db) => readBackupRecords(db, otherId));
+    const bytes = await backUp(store, null);
+    await deleteProject(store, otherId);
+
+    const restored = await restore(store, bytes, 'keep both');
+    expect(restored).toContain(otherId);
+    expect(restored).not.toContain(projectId);
+    expect(await store.read((db) => readBackupRecords(db, otherId))).toEqual(other);
+    await restore(store, bytes, 'replace');
+    expect(await store.read(listProjects)).toHaveLength(3);
+  });
+
+  test('a copy’s amendment of a deleted weld never shows on the weld that the device still has', async () => {
+    const { store, projectId, weldIds, bytes } = await openLivedIn();
+    const weldId = weldIds[3]!;
+    const amendments = () => store.read((db) => listWeldAmendments(db, weldId));
+    const tablet = await openTestStore();
+    await restore(tablet, bytes);
+    await deleteWeld(tablet, weldId);
+    expect(await tablet.read((db) => listWeldAmendments(db, weldId))).not.toEqual([]);
+
+    const before = await amendments();
+    await restore(store, await backUp(tablet, projectId), 'keep both');
+    expect(await amendments()).toEqual(before);
   });
 
   test('replacing goes back to the backup, with no file left over and no amendment made up', async () => {
