@@ -21,7 +21,6 @@ async function chooseLog(name: string, content: string, encoding: 'latin1' | 'ba
   writeFileSync(copy, content, encoding);
   const asset = { name, uri: pathToFileURL(copy).href, lastModified: 0 };
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
-  await press('Project options');
   await press('Import weld log');
 }
 
@@ -33,6 +32,7 @@ test('a phone imports a CSV, shares the log as a workbook, and reads that back',
   await fill({ 'Inspector name': 'Dana Ortiz' });
   await press('Save');
 
+  await press('Project options');
   await chooseLog('log.csv', 'Weld No;Welder\n007;Muñoz\n', 'latin1');
   await findText('Welder ID: Muñoz');
   await press('Import');

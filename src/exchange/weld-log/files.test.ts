@@ -65,6 +65,11 @@ test.each([
   ['a PDF', () => '%PDF-1.7\n', /not a spreadsheet/],
   ['another kind of archive', () => zipSync({ 'a.txt': strToU8('a') }), /not a spreadsheet/],
   ['half a workbook', () => workbookOf({ Log: sheetOf(ROWS) }).slice(0, 9000), /damaged/],
+  [
+    'prose about welds',
+    () => 'Open the map | Map, Weld\nthen add one, Save',
+    /No column of weld IDs/,
+  ],
   ['another table', () => 'No,Name,Date,Price\n1,Bolt,2026-01-01,4', /No column of weld IDs/],
   [
     'an unclosed quotation mark',

@@ -37,6 +37,8 @@ function scoreOf(meanings: (Meaning | null)[]): number {
   // A column headed only `No` is a weld's where the rest is plainly about welding.
   const isWelding = known.some(({ field }) => ['welders', 'wps', 'weldDate'].includes(field));
   if (idRank === 0 || (idRank === 1 && !(isWelding && kinds.size > 3))) return 0;
+  // `Weld` or `Joint` alone is also a word of ordinary prose.
+  if (idRank === 2 && kinds.size === 1 && meanings.length > 1) return 0;
   const withMethod = known.filter(({ method, field }) => method && field !== 'bare').length;
   return idRank + kinds.size + known.length / 10 + withMethod / 2;
 }
