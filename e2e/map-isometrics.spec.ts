@@ -3,7 +3,9 @@ import { drawingPdf, importDrawing } from './support/drawings';
 import { expectDotAt, longPress, openNewMap, pinWeld, sheet, tapSheet } from './support/map';
 import { expect, test } from './support/test';
 
-test('weld 1 can be on two isometrics once the duplicate error’s offer is taken', async ({ page }) => {
+test('weld 1 can be on two isometrics once the duplicate error’s offer is taken', async ({
+  page,
+}) => {
   await openNewMap(page);
   await pinWeld(page, 0.3, 0.3, '1');
   await pinWeld(page, 0.6, 0.3, '2');

@@ -43,7 +43,9 @@ test('a box and taps select welds, and with the box off a drag pans', async ({ p
   await expect(pin(page, 'Weld W-002, Pending')).toBeVisible();
 });
 
-test('a filter hides pins and says so, and Select all takes only what it shows', async ({ page }) => {
+test('a filter hides pins and says so, and Select all takes only what it shows', async ({
+  page,
+}) => {
   await openWeld(page, 'W-002');
   await recordEntry(page, 'Reject');
   await press(page, 'Back');

@@ -42,7 +42,8 @@ test('twenty welds are pinned and accepted in 26 taps, on a sheet that never mov
 
   await expect(legend(page)).toContainText('20 Accepted');
   expect(taps).toBe(26);
-  for (const n of [0, 7, 19]) await expectDotAt(page, `W-${String(n + 1).padStart(3, '0')}`, ...joint(n));
+  for (const n of [0, 7, 19])
+    await expectDotAt(page, `W-${String(n + 1).padStart(3, '0')}`, ...joint(n));
   await press(page, 'Undo');
   await expect(legend(page)).toContainText('20 Pending');
 });

@@ -68,7 +68,6 @@ async function drawSheet(page) {
 
 async function drawPicture(page, name) {
   const [large, small] = await page.evaluate(
-    // eslint-disable-next-line import/no-unresolved -- an address on the page's own server
     async ([module, scene]) => (await import(module)).weldPicture(scene, [1280, 640]),
     ['/weld-picture.mjs', SCENES[name]],
   );

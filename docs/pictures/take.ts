@@ -25,7 +25,7 @@ test('the map, a weld and the report', async ({ page }) => {
   await openWeld(page, 'W-014');
   await thumbnails(page).last().locator('img').waitFor();
   await button(page, 'Entry options')
-    .nth(1)
+    .last()
     .evaluate((entry) => entry.scrollIntoView());
   await take('weld');
   await press(page, 'Back');

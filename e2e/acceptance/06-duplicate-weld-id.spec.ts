@@ -2,7 +2,9 @@ import { answer, field, fill, press, text } from '../support/controls';
 import { legend, longPress, openNewMap, pinWeld } from '../support/map';
 import { expect, test } from '../support/test';
 
-test('acceptance check 6: a second W-001 gets an inline error and is not saved', async ({ page }) => {
+test('acceptance check 6: a second W-001 gets an inline error and is not saved', async ({
+  page,
+}) => {
   await openNewMap(page);
   const map = page.url();
   await pinWeld(page, 0.3, 0.3, 'W-001');

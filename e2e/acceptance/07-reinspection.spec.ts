@@ -10,11 +10,14 @@ async function colourOf(page: Page, name: string) {
   const { x, y } = await middleOf(pin(page, name));
   const clip = { x: Math.round(x) - 10, y: Math.round(y) + 8, width: 1, height: 1 };
   const picture = await page.screenshot({ clip });
-  return page.evaluate(async (bytes) => {
-    const pen = new OffscreenCanvas(1, 1).getContext('2d')!;
-    pen.drawImage(await createImageBitmap(new Blob([Uint8Array.from(bytes)])), 0, 0);
-    return [...pen.getImageData(0, 0, 1, 1).data.slice(0, 3)];
-  }, [...picture]);
+  return page.evaluate(
+    async (bytes) => {
+      const pen = new OffscreenCanvas(1, 1).getContext('2d')!;
+      pen.drawImage(await createImageBitmap(new Blob([Uint8Array.from(bytes)])), 0, 0);
+      return [...pen.getImageData(0, 0, 1, 1).data.slice(0, 3)];
+    },
+    [...picture],
+  );
 }
 
 test('acceptance check 7: an accepted reinspection keeps both entries and turns the pin green', async ({

@@ -21,7 +21,9 @@ function install(withTools) {
   const command = existsSync(installed('')) ? ['install', '--no-save'] : ['ci'];
   const scope =
     withTools || existsSync(installed('@playwright/test')) ? '--include=dev' : '--omit=dev';
-  npm([...command, scope, '--ignore-scripts', '--prefer-offline', '--no-audit', '--no-fund'], { stdio: ['inherit', 2, 2] });
+  npm([...command, scope, '--ignore-scripts', '--prefer-offline', '--no-audit', '--no-fund'], {
+    stdio: ['inherit', 2, 2],
+  });
 }
 
 /** What building and serving the app takes. Compiles nothing. */

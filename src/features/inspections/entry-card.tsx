@@ -79,7 +79,7 @@ export function EntryCard({ entry, weld }: { entry: FullEntry; weld: Weld }): Re
         {joinParts(
           entry.inspectorName,
           entry.inspectorCert,
-          entry.drawingRevision && `on drawing Rev ${entry.drawingRevision}`,
+          entry.drawingRevision && `Rev ${entry.drawingRevision}`,
           entry.importedFrom,
           entry.editedAt && `edited ${formatInstant(entry.editedAt)}`,
         )}
