@@ -58,6 +58,10 @@ test('a repair, a second reject and a cut-out lose nothing', async ({ page }) =>
   await saveEntry(page);
   await press(page, 'Cut out and replace');
   await press(page, 'Add a new weld');
+  await fill(page, { 'New weld 2': '12' });
+  await press(page, 'Save');
+  await expect(text(page, 'Weld 12 already exists')).toBeVisible();
+  await fill(page, { 'New weld 2': '14' });
   await press(page, 'Save');
 
   await expect(text(page, 'Rejected · cut out')).toBeVisible();
