@@ -83,6 +83,24 @@ test('Save and next walks through the filtered welds, each with a clean form', a
   await expect(timeline(page)).toHaveText([/^Reject/]);
 });
 
+test('the second of two taps on Save and next saves nothing on the next weld', async ({ page }) => {
+  await openWeld(page, 'W-001');
+  await startEntry(page);
+  await radio(page, 'Accept').click();
+  const now = Date.now();
+  await page.clock.setFixedTime(now);
+  await press(page, 'Save and next');
+  await expect(text(page, 'Now weld W-002')).toBeVisible();
+  await expect(radio(page, 'Accept')).not.toBeChecked();
+  await press(page, 'Save and next');
+
+  // A moment later it is meant, even on an empty form.
+  await page.clock.setFixedTime(now + 1000);
+  await press(page, 'Save');
+  await expect(heading(page, 'Weld W-002')).toBeVisible();
+  await expect(timeline(page)).toHaveText([/^No disposition/]);
+});
+
 test('each count of what is left to do opens its list', async ({ page }) => {
   await openWeld(page, 'W-002');
   await startEntry(page);

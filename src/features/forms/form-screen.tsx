@@ -41,6 +41,18 @@ interface Props<Values extends FieldValues, Result> extends HeaderProps {
   children: ReactNode;
 }
 
+/** The second of two taps on the other Save lands on the next form, and must not save it empty. */
+const DOUBLE_TAP_MS = 700;
+let wentOnAt = 0;
+const hasJustGoneOn = (): boolean => Math.abs(Date.now() - wentOnAt) < DOUBLE_TAP_MS;
+
+function goingOn<Result>(onSaved: (result: Result) => void): (result: Result) => void {
+  return (result) => {
+    wentOnAt = Date.now();
+    onSaved(result);
+  };
+}
+
 /** Every form: one record for any number of taps on Save, and nothing lost to a failure or a crash. */
 export function FormScreen<Values extends FieldValues, Result>({
   form,
@@ -61,7 +73,8 @@ export function FormScreen<Values extends FieldValues, Result>({
   const [failure, setFailure] = useState<string>();
   const draft = useDraft(form, handed);
   const isSettled = useRef(false);
-  useLeaveGuard(isDirty || hasWorkInHand, isSettled, onStepBack);
+  const isChanged = isDirty || hasWorkInHand;
+  useLeaveGuard(isChanged, isSettled, onStepBack);
 
   async function saveValid(values: Values, goOn: typeof onSaved): Promise<void> {
     const saved = await pastPaywall(() => draft.saving(() => onSave(values)));
@@ -71,7 +84,7 @@ export function FormScreen<Values extends FieldValues, Result>({
   }
 
   const save = useAction(async (goOn: typeof onSaved) => {
-    if (isSettled.current) return;
+    if (isSettled.current || (!isChanged && hasJustGoneOn())) return;
     setSaving(true);
     setFailure(undefined);
     try {
@@ -111,7 +124,7 @@ export function FormScreen<Values extends FieldValues, Result>({
                 {otherSave && (
                   <Button
                     label={otherSave.label}
-                    onPress={() => save(otherSave.onSaved)}
+                    onPress={() => save(goingOn(otherSave.onSaved))}
                     style={layout.fill}
                   />
                 )}
