@@ -164,3 +164,13 @@ test('low storage shows the error, and loses neither the form nor the photo', as
   await expect(timeline(page)).toContainText('Undercut at the toe');
   await expect(thumbnails(page)).toHaveCount(1);
 });
+
+test('leaving asks first while a photo waits for room', async ({ page }) => {
+  await fillDisk(page, 1);
+  await press(page, 'Take photo');
+  await capture(page);
+  await expect(page.getByRole('alert')).toContainText('Not enough storage');
+  await press(page, 'Back');
+  await press(page, 'Keep editing');
+  await expect(page.getByRole('alert')).toContainText('Not enough storage');
+});

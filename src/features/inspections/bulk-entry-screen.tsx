@@ -54,7 +54,7 @@ function BulkEntryForm({ projectId, weldIds, welds, onDone }: Props): ReactEleme
       subtitle="Each gets this entry"
       form={form}
       handed={weldIds}
-      hasWorkInHand={photos.waiting > 0}
+      hasWorkInHand={photos.hasWorkInHand}
       beforeSave={photos.settle}
       onSave={(values) => addEntryToEach(store, weldIds, values)}
       onSaved={(undo) => {

@@ -72,7 +72,7 @@ function EntryForm({ weld, history, entry, followed }: Props): ReactElement {
       title={entry ? 'Edit entry' : isFirst ? 'New inspection' : 'New reinspection'}
       subtitle={`Weld ${weld.code}`}
       form={form}
-      hasWorkInHand={photos.waiting > 0}
+      hasWorkInHand={photos.hasWorkInHand}
       beforeSave={photos.settle}
       onSave={async (values) =>
         entry ? updateEntry(store, entry.id, values) : addEntry(store, weld.id, values)

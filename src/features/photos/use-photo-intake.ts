@@ -26,6 +26,8 @@ interface Job {
 export interface PhotoIntake {
   /** How many photos are still being processed. */
   waiting: number;
+  /** A photo is not in the form yet, and would be lost with it. */
+  hasWorkInHand: boolean;
   /** Why each photo that was not added was not. */
   failures: string[];
   /** Present while a photo that failed through no fault of its own is kept for another try. */
@@ -115,10 +117,12 @@ export function usePhotoIntake<Values extends WithPhotos>(
     if (!line.current.isOpen) throw new Refusal('The form was closed.');
   }
 
+  const hasKept = failures.some(({ kept }) => kept);
   return {
     waiting,
+    hasWorkInHand: waiting > 0 || hasKept,
     failures: failures.map(({ message }) => message),
-    retry: failures.some(({ kept }) => kept) ? () => enqueue(takeKept()) : null,
+    retry: hasKept ? () => enqueue(takeKept()) : null,
     dismissFailures: () => takeKept().forEach(({ file }) => void file.release()),
     add,
     settle,
