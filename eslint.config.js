@@ -55,7 +55,7 @@ const REACT = {
   regex: '^(@?react|@?expo|@op-engineering|@tanstack|@shopify|lucide)',
   message: 'This layer runs in plain Node, without React or Expo.',
 };
-const SQL = { regex: '^drizzle-orm|/data/schema$', message: 'SQL belongs in src/data.' };
+const SQL = { regex: '^drizzle-orm|/data/schema', message: 'SQL belongs in src/data.' };
 const ALL_ICONS = {
   regex: '^lucide-react-native$',
   allowTypeImports: true,

@@ -1,9 +1,16 @@
-// Turns a change to src/data/schema.ts into a migration, then gathers all migrations for the app.
+// Turns a change in src/data/schema into a migration, then gathers all migrations for the app.
 // Arguments go to drizzle-kit: `--name weld_heats`, or `--custom` for SQL written by hand.
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 
-const options = ['--dialect', 'sqlite', '--schema', 'src/data/schema.ts', '--out', 'migrations'];
+const options = [
+  '--dialect',
+  'sqlite',
+  '--schema',
+  'src/data/schema/index.ts',
+  '--out',
+  'migrations',
+];
 execFileSync(
   process.execPath,
   ['node_modules/drizzle-kit/bin.cjs', 'generate', ...options, ...process.argv.slice(2)],

@@ -1,0 +1,46 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { Simulation } from '@/domain/entitlement';
+import type { FormDraft } from '@/domain/form-draft';
+
+import { BOOLEAN, CASCADE, JSON_TEXT } from './options';
+import { projects } from './projects';
+
+/** One row: what the store last said. */
+export const entitlement = sqliteTable('entitlement', {
+  id: integer().primaryKey(),
+  isPro: integer(BOOLEAN).notNull(),
+  plan: text({ enum: ['monthly', 'yearly'] }),
+  checkedAt: text(),
+  missingSince: text(),
+  /** Used by the local service alone. */
+  simulation: text({ mode: 'json' }).$type<Simulation>(),
+});
+
+/** How far a project had got when it was last backed up. */
+export const lastBackups = sqliteTable('last_backups', {
+  projectId: text()
+    .primaryKey()
+    .references(() => projects.id, CASCADE),
+  backedUpAt: text().notNull(),
+  changeCount: integer().notNull(),
+});
+
+/** What was typed into a form and not saved yet, by the form's place. */
+export const formDrafts = sqliteTable('form_drafts', {
+  key: text().primaryKey(),
+  draft: text(JSON_TEXT).$type<FormDraft>().notNull(),
+});
+
+export const formDraftFiles = sqliteTable('form_draft_files', {
+  draftKey: text()
+    .notNull()
+    .references(() => formDrafts.key, CASCADE),
+  path: text().notNull(),
+});
+
+/** Files that may have no record: see `loose-files.ts`. */
+export const looseFiles = sqliteTable('loose_files', {
+  path: text().primaryKey(),
+  isReleased: integer(BOOLEAN).notNull(),
+});

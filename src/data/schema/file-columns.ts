@@ -1,0 +1,23 @@
+import { formDraftFiles } from './device';
+import { drawings, revisions } from './drawings';
+import { photos } from './entries';
+import { inspectors } from './projects';
+import { reports } from './reports';
+import { branding } from './settings';
+
+/** Every column that holds a stored path. A file lives while one of these names it. */
+export const FILE_COLUMNS = [
+  inspectors.signaturePath,
+  drawings.imagePath,
+  drawings.thumbnailPath,
+  drawings.pdfPath,
+  revisions.imagePath,
+  revisions.thumbnailPath,
+  revisions.pdfPath,
+  photos.path,
+  photos.smallPath,
+  reports.pdfPath,
+  reports.signaturePath,
+  branding.logoPath,
+  formDraftFiles.path,
+];

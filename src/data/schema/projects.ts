@@ -1,0 +1,38 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { Examination } from '@/domain/examination';
+
+import { BOOLEAN, JSON_TEXT } from './options';
+
+export const inspectors = sqliteTable('inspectors', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  certNumber: text(),
+  certExpiry: text(),
+  company: text(),
+  signaturePath: text(),
+  isSample: integer(BOOLEAN).notNull().default(false),
+  isArchived: integer(BOOLEAN).notNull().default(false),
+  createdAt: text().notNull(),
+});
+
+export const projects = sqliteTable('projects', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  client: text(),
+  site: text(),
+  jobNumber: text(),
+  inspectorId: text()
+    .notNull()
+    .references(() => inspectors.id),
+  startDate: text(),
+  scopeNotes: text(),
+  examination: text(JSON_TEXT).$type<Examination>().notNull().default({}),
+  weldIdScope: text({ enum: ['project', 'drawing'] })
+    .notNull()
+    .default('project'),
+  isSample: integer(BOOLEAN).notNull().default(false),
+  createdAt: text().notNull(),
+  updatedAt: text().notNull(),
+  changeCount: integer().notNull().default(0),
+});

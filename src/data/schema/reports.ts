@@ -1,0 +1,73 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { Change, PrintedRecord } from '@/domain/amendment';
+import type { Id } from '@/domain/records';
+import type { ReportFormat } from '@/domain/report';
+
+import { BOOLEAN, CASCADE, JSON_TEXT } from './options';
+import { projects } from './projects';
+
+export const reports = sqliteTable(
+  'reports',
+  {
+    id: text().primaryKey(),
+    projectId: text()
+      .notNull()
+      .references(() => projects.id, CASCADE),
+    number: text().notNull(),
+    title: text().notNull(),
+    generatedAt: text().notNull(),
+    /** Null for a draft. */
+    issuedAt: text(),
+    pdfPath: text(),
+    pageCount: integer().notNull(),
+    byteCount: integer().notNull(),
+    format: text(JSON_TEXT).$type<ReportFormat>().notNull(),
+    /** What `basisOf` gave when the report was made; null once it is issued. */
+    basis: text(),
+    includedDrawingIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+    signaturePath: text(),
+    /** A draft's welds, each with the entries and hand-set statuses that it prints. */
+    printedIds: text(JSON_TEXT).$type<Record<Id, Id[]>>().notNull(),
+  },
+  (table) => [index('reports_by_project').on(table.projectId)],
+);
+
+/** Each weld, entry and hand-set status that an issued report printed: see `amendments.ts`. */
+export const printedRecords = sqliteTable(
+  'printed_records',
+  {
+    id: text().primaryKey(),
+    projectId: text()
+      .notNull()
+      .references(() => projects.id, CASCADE),
+    weldId: text().notNull(),
+    reportNumbers: text(JSON_TEXT).$type<string[]>().notNull(),
+    record: text(JSON_TEXT).$type<PrintedRecord>().notNull(),
+  },
+  (table) => [index('printed_records_by_project').on(table.projectId)],
+);
+
+/** They outlast their weld and its drawing, so those IDs are no foreign keys. */
+export const amendments = sqliteTable(
+  'amendments',
+  {
+    id: text().primaryKey(),
+    projectId: text()
+      .notNull()
+      .references(() => projects.id, CASCADE),
+    weldId: text().notNull(),
+    weldCode: text().notNull(),
+    drawingId: text(),
+    drawingName: text(),
+    entryName: text(),
+    madeAt: text().notNull(),
+    isDeletion: integer(BOOLEAN).notNull(),
+    changes: text(JSON_TEXT).$type<Change[]>().notNull(),
+    reportNumbers: text(JSON_TEXT).$type<string[]>().notNull(),
+  },
+  (table) => [
+    index('amendments_by_project').on(table.projectId),
+    index('amendments_by_weld').on(table.weldId),
+  ],
+);

@@ -1,0 +1,102 @@
+import {
+  index,
+  primaryKey,
+  real,
+  sqliteTable,
+  text,
+  uniqueIndex,
+  type AnySQLiteColumn,
+} from 'drizzle-orm/sqlite-core';
+
+import type { Id, MethodResult, Welder } from '@/domain/records';
+import type { LastLogged } from '@/domain/weld-log';
+
+import { drawings, revisions } from './drawings';
+import { CASCADE, JSON_TEXT } from './options';
+import { projects } from './projects';
+import { statusLabels } from './settings';
+
+export const welds = sqliteTable(
+  'welds',
+  {
+    id: text().primaryKey(),
+    projectId: text()
+      .notNull()
+      .references(() => projects.id, CASCADE),
+    drawingId: text().references(() => drawings.id, CASCADE),
+    code: text().notNull(),
+    pinX: real(),
+    pinY: real(),
+    balloonX: real(),
+    balloonY: real(),
+    jointType: text(),
+    process: text(),
+    welders: text(JSON_TEXT).$type<Welder[]>().notNull(),
+    size: text(),
+    specRef: text(),
+    weldType: text(),
+    wps: text(),
+    heatNumbers: text(JSON_TEXT).$type<string[]>().notNull(),
+    weldDate: text(),
+    spool: text(),
+    location: text(),
+    shopOrField: text(),
+    material: text(),
+    thickness: text(),
+    remarks: text(),
+    loggedDrawing: text(),
+    cutOutOn: text(),
+    replacesId: text().references((): AnySQLiteColumn => welds.id, { onDelete: 'set null' }),
+    createdAt: text().notNull(),
+    // The rest follow from the weld and its history: see `derivedColumns`.
+    codeKey: text().notNull(),
+    sortKey: text().notNull(),
+    searchKey: text().notNull(),
+    welderKeys: text(JSON_TEXT).$type<string[]>().notNull(),
+    statusMethod: text(),
+    otherResults: text(JSON_TEXT).$type<MethodResult[]>().notNull(),
+    followUpDue: text(),
+    listedUnder: text(JSON_TEXT).$type<Id[]>().notNull(),
+    statusId: text()
+      .notNull()
+      .references(() => statusLabels.id),
+  },
+  (table) => [
+    uniqueIndex('welds_by_code').on(table.projectId, table.codeKey, table.drawingId),
+    index('welds_by_age').on(table.projectId),
+    index('welds_by_standing').on(table.projectId, table.listedUnder, table.drawingId),
+    index('welds_by_follow_up').on(table.projectId, table.followUpDue),
+    index('welds_by_replaced').on(table.replacesId),
+    index('welds_in_order').on(table.projectId, table.sortKey),
+    index('welds_by_drawing').on(table.drawingId, table.sortKey),
+  ],
+);
+
+/** Where each pin was when its revision ended. */
+export const revisionPins = sqliteTable(
+  'revision_pins',
+  {
+    revisionId: text()
+      .notNull()
+      .references(() => revisions.id, CASCADE),
+    weldId: text()
+      .notNull()
+      .references(() => welds.id, CASCADE),
+    pinX: real(),
+    pinY: real(),
+    balloonX: real(),
+    balloonY: real(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.revisionId, table.weldId] }),
+    index('revision_pins_by_weld').on(table.weldId),
+  ],
+);
+
+/** Apart from the welds, since only an import reads it. */
+export const loggedWelds = sqliteTable('logged_welds', {
+  id: text()
+    .primaryKey()
+    .references(() => welds.id, CASCADE),
+  last: text(JSON_TEXT).$type<LastLogged>().notNull(),
+});
