@@ -74,6 +74,13 @@ test('a repair, a second reject and a cut-out lose nothing', async ({ page }) =>
   await press(page, 'Back');
   await press(page, 'Back');
   await expect(button(page, /^Weld .*,/)).toHaveCount(3);
+  await press(page, 'Select');
+  await press(page, 'Select all');
+  await press(page, 'Inspect selected');
+  await expect(text(page, 'Left out: 1 cut-out weld.')).toBeVisible();
+  await radio(page, 'Accept').click();
+  await press(page, 'Save');
+  await expectWelds(page, '12, Rejected · cut out', '13, Accepted', '14, Accepted');
   await fill(page, { Search: '31' });
   await expectWelds(page, '12, Rejected · cut out');
 });

@@ -62,6 +62,13 @@ export type Shown = Pick<Standing, 'statusMethod' | 'otherResults' | 'listedUnde
 export const isCutOut = ({ listedUnder }: Pick<Standing, 'listedUnder'>): boolean =>
   listedUnder[0] === CUT_OUT.id;
 
+/** A cut-out weld lies under its replacement, and gets no entry that was meant for that. */
+export function toInspectTogether<W extends Pick<Standing, 'listedUnder'>>(
+  selected: readonly W[],
+): readonly W[] {
+  return selected.every(isCutOut) ? selected : selected.filter((weld) => !isCutOut(weld));
+}
+
 /** The line whose colour and mark go beside the status's own, where one alone would mislead. */
 export function secondLook({
   statusId,

@@ -10,7 +10,7 @@ import {
 import { countMatches, listWelds } from '../queries/filtered-welds';
 import { tallyByWelder } from '../queries/overview';
 import { getProject } from '../queries/projects';
-import { suggestWeldId } from '../queries/welds';
+import { firstExistingWeld, suggestWeldId } from '../queries/welds';
 import { cutOutWeld } from './cut-out';
 import { addEntry, addEntryToEach } from './entries';
 import { makeIdsUniquePerDrawing, updateProject } from './projects';
@@ -86,6 +86,12 @@ test('a replacement whose ID is taken is refused beside its own field', async ()
     field: 'replacements.1.code',
   });
   await expect(cutOut('W-002', 'W-002')).rejects.toMatchObject({ field: 'replacements.1.code' });
+});
+
+test('Save and next steps over a cut-out weld', async () => {
+  const { store, ids } = await openJobOf(2);
+  await cutOutWeld(store, ids[0]!, { cutOutOn: '2027-01-06', replacements: [] });
+  expect(await store.read((db) => firstExistingWeld(db, ids))).toMatchObject({ code: 'W-2' });
 });
 
 test('weld 1 can be on two isometrics once IDs are unique per drawing', async () => {

@@ -30,10 +30,11 @@ export async function requireWelds(db: Db, ids: readonly Id[]): Promise<Weld[]> 
   return found;
 }
 
+/** Steps over those that were deleted or cut out. */
 export async function firstExistingWeld(db: Db, ids: readonly Id[]): Promise<Weld | null> {
   for (const id of ids) {
     const weld = await getWeld(db, id);
-    if (weld) return weld;
+    if (weld && !weld.cutOutOn) return weld;
   }
   return null;
 }

@@ -5,8 +5,10 @@ import { addEntryToEach } from '@/data/commands/entries';
 import { listWeldsById } from '@/data/queries/welds';
 import { entryInput } from '@/domain/inputs/entry-input';
 import type { Id, Weld } from '@/domain/records';
+import { toInspectTogether } from '@/domain/standing';
 import { countOf } from '@/domain/wording';
 import { goBack } from '@/ui/header';
+import { Notice } from '@/ui/notice';
 
 import { FormScreen } from '../forms/form-screen';
 import { useCheckedForm } from '../forms/use-checked-form';
@@ -28,19 +30,27 @@ export function BulkEntryScreen(): ReactElement {
   if (!call) return <Redirect href={`/projects/${projectId}?tab=welds`} />;
   if (!welds) return <AbsentScreen noun="welds" />;
   return (
-    <BulkEntryForm projectId={projectId} weldIds={call.input} welds={welds} onDone={call.finish} />
+    <BulkEntryForm
+      projectId={projectId}
+      selectedIds={call.input}
+      selected={welds}
+      onDone={call.finish}
+    />
   );
 }
 
 interface Props {
   projectId: Id;
-  weldIds: readonly Id[];
-  welds: Weld[];
+  selectedIds: readonly Id[];
+  selected: Weld[];
   onDone: (done: Done) => void;
 }
 
-function BulkEntryForm({ projectId, weldIds, welds, onDone }: Props): ReactElement {
+function BulkEntryForm({ projectId, selectedIds, selected, onDone }: Props): ReactElement {
   const store = useStore();
+  const welds = toInspectTogether(selected);
+  const weldIds = welds.map(({ id }) => id);
+  const leftOut = selected.length - welds.length;
   const specRef = welds[0]?.specRef ?? null;
   const isShared = welds.every((weld) => weld.specRef === specRef);
   const form = useCheckedForm(entryInput, newEntryValues(store.now(), isShared ? specRef : null));
@@ -53,7 +63,7 @@ function BulkEntryForm({ projectId, weldIds, welds, onDone }: Props): ReactEleme
       title={`Inspect ${counted}`}
       subtitle="Each gets this entry"
       form={form}
-      handed={weldIds}
+      handed={selectedIds}
       hasWorkInHand={photos.hasWorkInHand}
       beforeSave={photos.settle}
       onSave={(values) => addEntryToEach(store, weldIds, values)}
@@ -66,6 +76,7 @@ function BulkEntryForm({ projectId, weldIds, welds, onDone }: Props): ReactEleme
       }
     >
       <SelectedWelds welds={welds} />
+      {leftOut > 0 && <Notice message={`Left out: ${countOf(leftOut, 'cut-out weld')}.`} />}
       <EntryFields projectId={projectId} photos={photos} typed={typed} />
     </FormScreen>
   );

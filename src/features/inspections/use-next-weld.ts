@@ -7,7 +7,7 @@ import { toast } from '@/ui/toast';
 import { useReadOnce } from '../store/use-read';
 import { weldsAfter } from '../welds/walk';
 
-/** Enough to step over welds deleted since the walk began. */
+/** Enough to step over welds that are deleted or cut out. */
 const LOOKED_AHEAD = 25;
 
 /** Turns the entry form, and the Weld detail behind it, to the next weld. Null after the last. */
