@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { button, press } from './support/controls';
 import { asPdfFile, chooseDrawingFile, drawingPdf, importDrawing } from './support/drawings';
+import { lookAt } from './support/photos';
 import { createProject } from './support/projects';
 import { redSpot, squeezed, storedSheet } from './support/sheets';
 import { storedPaths } from './support/stored-files';
@@ -38,6 +39,36 @@ for (const [rotate, width, height, x, y] of [
     expect(Object.values(copy.getCropBox())).toEqual(CROP);
   });
 }
+
+test('a 36 × 48 in scan of 69 million pixels comes in with its ink in place', async ({ page }) => {
+  const [Width, Height] = [9600, 7200];
+  // One bit to a pixel: white, but for a black top-left quarter.
+  const bits = new Uint8Array((Width / 8) * Height).fill(255);
+  for (let row = 0; row < Height / 2; row++)
+    bits.fill(0, (row * Width) / 8, ((row + 0.5) * Width) / 8);
+  const pdf = await PDFDocument.create();
+  const picture = {
+    Subtype: 'Image',
+    Width,
+    Height,
+    BitsPerComponent: 1,
+    ColorSpace: 'DeviceGray',
+  };
+  const sheet = pdf.addPage([48 * 72, 36 * 72]);
+  const name = sheet.node.newXObject(
+    'Scan',
+    pdf.context.register(pdf.context.flateStream(bits, picture)),
+  );
+  const drawing = pdf.context.stream(`${48 * 72} 0 0 ${36 * 72} 0 0 cm ${name} Do`);
+  sheet.node.addContentStream(pdf.context.register(drawing));
+  await importDrawing(page, asPdfFile(await pdf.save()));
+  const { size, levels } = await lookAt(page, (await storedSheet(page)).image, 2);
+  expect(size).toEqual([4096, 3072]);
+  expect(levels.map((level) => level > 128)).toEqual([
+    ...Array(3).fill(false),
+    ...Array(9).fill(true),
+  ]);
+});
 
 test('an A0 sheet stops at 4096 pixels', async ({ page }) => {
   const pdf = await PDFDocument.create();

@@ -96,6 +96,17 @@ test('Cancel leaves no file, even during the last write', async ({ page }) => {
   expect(await storedPaths(page, 'reports')).toEqual([]);
 });
 
+test('a signature that was drawn before the phone turned is ink in the PDF', async ({ page }) => {
+  await tab(page, 'Report').click();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await radio(page, 'Sign this report').click();
+  await drawSignature(page);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await press(page, 'Save');
+  await text(page, 'Signed by Dana Ortiz').waitFor();
+  expect(isSigned(await generateReport(page))).toBe(true);
+});
+
 test('low storage is named, the choices are kept, and no file is left', async ({ page }) => {
   await meddleWithWrites(page, 'fail');
   await tab(page, 'Report').click();

@@ -16,9 +16,9 @@ import { getReportSnapshot } from '@/data/queries/report-snapshot';
 import { discardStaged, stageFile } from '@/data/staged-files';
 import { FULL_REPORT } from '@/domain/report';
 
+import { entryValues } from './entry-values';
 import type { NodeStore } from './node-store';
 import { addSampleProject } from './sample-project';
-import { entryValues } from './small-job';
 
 export async function addLivedInJob(store: NodeStore) {
   const projectId = await addSampleProject(store);

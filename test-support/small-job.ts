@@ -3,7 +3,7 @@ import { createProject } from '@/data/commands/projects';
 import { createWeld } from '@/data/commands/welds';
 import { stageFile } from '@/data/staged-files';
 import type { Store } from '@/data/store';
-import type { EntryInput, PhotoInput } from '@/domain/inputs/entry-input';
+import type { PhotoInput } from '@/domain/inputs/entry-input';
 import { BLANK_INSPECTOR } from '@/domain/inputs/inspector-input';
 import type { ProjectInput } from '@/domain/inputs/project-input';
 import { factsAsInput } from '@/domain/inputs/weld-facts-input';
@@ -34,22 +34,7 @@ export const weldValues = (values: Partial<WeldInput> = {}): WeldInput => ({
   ...values,
 });
 
-export const entryValues = (values: Partial<EntryInput> = {}): EntryInput => ({
-  kind: 'initial',
-  method: 'VT',
-  reportNumber: '',
-  discontinuities: [],
-  repair: null,
-  performedAt: '2027-01-05T10:00:00+00:00',
-  observation: '',
-  dispositionId: '',
-  specRef: '',
-  followUpDate: '',
-  notes: '',
-  dimensions: [],
-  photos: [],
-  ...values,
-});
+export { entryValues } from './entry-values';
 
 const BYTES = Uint8Array.of(1, 2, 3);
 

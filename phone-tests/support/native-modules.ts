@@ -4,10 +4,10 @@ import { rmSync } from 'node:fs';
 import { NativeModules } from 'react-native';
 
 import { deviceFolder } from './device-folder';
-import { closeDatabases, nativeSqlite } from './native-sqlite';
+import { closeDatabases, nativeSqlite, sqliteFolders } from './native-sqlite';
 
 Object.assign(globalThis, { __OPSQLiteProxy: nativeSqlite });
-NativeModules.OPSQLite = { getConstants: () => ({}) };
+NativeModules.OPSQLite = { getConstants: () => sqliteFolders };
 
 // Android's date dialogs are looked up at import. No test opens one.
 for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {

@@ -42,3 +42,5 @@ function open({ name, location = '' }: { name: string; location?: string }) {
 }
 
 export const nativeSqlite = { open };
+
+export const sqliteFolders = { IOS_LIBRARY_PATH: join(deviceFolder, 'Library') };

@@ -7,7 +7,7 @@ import { main, ROOT } from './run.mjs';
 /** Installs what is missing, then hands the arguments to a TypeScript file's default export. */
 export const runTool = (path, install = installTools) =>
   main(async () => {
-    install();
+    await install();
     process.chdir(ROOT);
     // tsx applies the `@/` paths only to the files that its configuration includes.
     process.env.TSX_TSCONFIG_PATH = join(ROOT, 'bench/tsconfig.json');

@@ -20,7 +20,7 @@ import { AskHost } from '@/ui/ask';
 import { FONT_ASSETS } from '@/ui/fonts';
 import { ToastHost } from '@/ui/toast';
 
-export { ErrorBoundary } from '@/features/shell/trouble-screen';
+export { ErrorBoundary } from '@/features/shell/error-boundary';
 
 export default function RootLayout(): ReactElement | null {
   const [hasFonts, fontError] = useFonts(FONT_ASSETS);

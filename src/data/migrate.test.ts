@@ -1,7 +1,12 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { getTableColumns, getTableName, is, Table } from 'drizzle-orm';
 
-import { openTestStore } from '../../test-support/small-job';
+import { openSmallJob, openTestStore } from '../../test-support/small-job';
+import MIGRATIONS from './migrations.json';
 import * as schema from './schema';
+import { UPGRADE_COPY } from './upgrade-copy';
 
 const tables = Object.values(schema).filter((value) => is(value, Table));
 
@@ -27,9 +32,37 @@ test('every column that holds a path is watched', () => {
   expect(named(schema.FILE_COLUMNS)).toEqual(named(pathColumns));
 });
 
-test('records from a newer version are left untouched', async () => {
-  const { sqlite, folder } = await openTestStore();
-  sqlite.pragma('user_version = 999');
-  await expect(openTestStore(folder)).rejects.toThrow('newer version');
-  expect(sqlite.pragma('user_version', { simple: true })).toBe(999);
+const bytesIn = (folder: string) => readFileSync(join(folder, 'records.sqlite'));
+
+test.each([
+  ['from a newer version', 'newer version', (bytes: Buffer) => bytes.writeUInt32BE(999, 60)],
+  ['that are no database', 'not a database', (bytes: Buffer) => bytes.fill('junk')],
+  ['whose list of tables is damaged', 'malformed', (bytes: Buffer) => bytes.fill(255, 100, 4096)],
+])('records %s are left untouched, and so are their files', async (_, words, alter) => {
+  const { store } = await openSmallJob();
+  const [bytes, paths] = [bytesIn(store.folder), store.storedPaths()];
+  store.sqlite.close();
+  alter(bytes);
+  writeFileSync(join(store.folder, 'records.sqlite'), bytes);
+  await expect(openTestStore(store.folder)).rejects.toMatchObject({
+    message: expect.stringContaining(words),
+  });
+  expect(bytesIn(store.folder).equals(bytes)).toBe(true);
+  expect(readdirSync(store.folder).sort()).toEqual(['files', 'records.sqlite']);
+  expect(store.storedPaths()).toEqual(paths);
+});
+
+test('records are copied before an upgrade, and the copy goes once they have opened again', async () => {
+  const { store } = await openSmallJob();
+  const before = bytesIn(store.folder);
+  MIGRATIONS.push(['CREATE TABLE later (id text)']);
+  try {
+    await openTestStore(store.folder);
+    expect(before.equals(await store.files.read(UPGRADE_COPY))).toBe(true);
+    expect(bytesIn(store.folder).equals(before)).toBe(false);
+    await openTestStore(store.folder);
+    expect(store.storedPaths()).not.toContain(UPGRADE_COPY);
+  } finally {
+    MIGRATIONS.pop();
+  }
 });

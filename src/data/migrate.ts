@@ -1,15 +1,23 @@
 import { Refusal } from '@/domain/failures';
 import type { SqlConnection } from '@/platform/database/types';
+import type { FileStore } from '@/platform/files/types';
 
 import MIGRATIONS from './migrations.json';
 import { inTransaction } from './transaction';
+import { copyDatabase } from './upgrade-copy';
 
-export async function migrate(connection: SqlConnection): Promise<void> {
-  const version = Number((await connection.rows('PRAGMA user_version'))[0]?.[0]);
-  if (version > MIGRATIONS.length) {
-    throw new Refusal('These records were saved by a newer version. Update the app to open them.');
+export class NewerRecords extends Refusal {
+  constructor() {
+    super('Your records were saved by a newer version, and are unchanged. Update to open them.');
   }
+}
+
+/** Writes nothing until it has read the version and kept a copy. Gives whether it changed anything. */
+export async function migrate(connection: SqlConnection, files: FileStore): Promise<boolean> {
+  const version = Number((await connection.rows('PRAGMA user_version'))[0]?.[0]);
+  if (version > MIGRATIONS.length) throw new NewerRecords();
   if (version < MIGRATIONS.length) {
+    if (version > 0) await copyDatabase(connection, files);
     // With foreign keys on, rebuilding a table would delete its children.
     await connection.run('PRAGMA foreign_keys = OFF');
     await inTransaction(connection, async () => {
@@ -21,4 +29,5 @@ export async function migrate(connection: SqlConnection): Promise<void> {
   }
   // Off by default on phones and in browsers.
   await connection.run('PRAGMA foreign_keys = ON');
+  return version < MIGRATIONS.length;
 }

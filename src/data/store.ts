@@ -9,6 +9,7 @@ import { recordAmendments, watchPrintedRecords } from './amendments';
 import { releaseAllFiles, sweepFiles, watchFileColumns } from './loose-files';
 import { migrate } from './migrate';
 import { inTransaction } from './transaction';
+import { removeRescueFiles } from './upgrade-copy';
 
 export type Db = SqliteRemoteDatabase;
 
@@ -48,7 +49,7 @@ function databaseOver(connection: SqlConnection): Db {
 
 export async function openStore({ connection, ...services }: StoreServices): Promise<Store> {
   const db = databaseOver(connection);
-  await migrate(connection);
+  const wasMigrated = await migrate(connection, services.files);
   await watchFileColumns(connection);
   await watchPrintedRecords(connection);
 
@@ -76,6 +77,7 @@ export async function openStore({ connection, ...services }: StoreServices): Pro
 
   // A full disk must not keep the records from opening.
   await writeUnseen(releaseAllFiles).catch(() => undefined);
+  if (!wasMigrated) await removeRescueFiles(services.files);
   return {
     ...services,
     read: (query) => takeTurn(() => query(db)),

@@ -14,18 +14,21 @@ export const LOW_STORAGE =
 
 // How browsers, SQLite, Android and iOS each say it.
 const OUT_OF_SPACE =
-  /QuotaExceeded|SQLITE_FULL|disk is full|ENOSPC|No space left|enough space|out of space/i;
+  /QuotaExceeded|storage quota|SQLITE_FULL|disk is full|ENOSPC|No space left|enough space|out of space/i;
 
 function causesOf(error: unknown): unknown[] {
   return error instanceof Error && error.cause ? [error, ...causesOf(error.cause)] : [error];
 }
 
+/** Only the root cause: a database error's wrapper quotes the user's own text. */
+export function rootMessage(error: unknown): string {
+  const root = causesOf(error).at(-1);
+  return root instanceof Error ? root.message : String(root);
+}
+
 /** What to tell the user about anything that was thrown. */
 export function describeFailure(error: unknown): string {
   if (error instanceof Refusal) return error.message;
-  // Only the root cause: a database error's wrapper quotes the user's own text.
-  const root = causesOf(error).at(-1);
-  if (OUT_OF_SPACE.test(String(root))) return LOW_STORAGE;
-  const detail = root instanceof Error ? root.message : String(root);
-  return `That did not work, and nothing was changed. Try again. (${detail})`;
+  if (OUT_OF_SPACE.test(String(causesOf(error).at(-1)))) return LOW_STORAGE;
+  return `That did not work, and nothing was changed. Try again. (${rootMessage(error)})`;
 }

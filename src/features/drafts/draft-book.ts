@@ -10,6 +10,8 @@ interface Route {
 
 let drafts = new Map<string, FormDraft>();
 let stack: Place[] = [];
+/** The drafts that a form has asked for. One that throws as it opens never reaches the stack. */
+const opened = new Set<string>();
 
 export function placeOf({ name, params = {} }: Route): Place {
   // The router keeps notes of its own among the parameters.
@@ -21,9 +23,13 @@ export async function loadDrafts(store: Store): Promise<void> {
   drafts = new Map((await store.read(listFormDrafts)).map(({ key, draft }) => [key, draft]));
 }
 
-export const draftAt = (key: string): FormDraft | undefined => drafts.get(key);
+export function draftAt(key: string): FormDraft | undefined {
+  if (drafts.has(key)) opened.add(key);
+  return drafts.get(key);
+}
 
-export const latestDraft = (): FormDraft | undefined => [...drafts.values()].at(-1);
+export const latestDraft = (): FormDraft | undefined =>
+  [...drafts.values()].filter((draft) => draft.stack.length > 0).at(-1);
 
 /** Never rejects: on a full disk the form carries on, and its Save says what is wrong. */
 export async function keepDraft(
@@ -35,6 +41,7 @@ export async function keepDraft(
   if (depth < 0) return;
   const draft = { ...contents, stack: stack.slice(0, depth + 1) };
   drafts.set(key, draft);
+  opened.add(key);
   await saveFormDraft(store, key, draft).catch(() => undefined);
 }
 
@@ -48,4 +55,21 @@ export function followStack(store: Store, routes: readonly Route[]): void {
   stack = routes.map(placeOf);
   const open = new Set(stack.map(placeKey));
   for (const key of before.map(placeKey)) if (!open.has(key)) dropDraft(store, key);
+}
+
+const openKeys = (): string[] => [...opened].filter((key) => drafts.has(key));
+
+export const hasOpenDraft = (): boolean => openKeys().length > 0;
+
+/** Each stays for its own form, but with no way back to it the next launch resumes none. */
+export async function setDraftsAside(store: Store): Promise<void> {
+  for (const [key, draft] of [...drafts]) await saveFormDraft(store, key, { ...draft, stack: [] });
+}
+
+export async function discardOpenDrafts(store: Store): Promise<void> {
+  for (const key of openKeys()) {
+    drafts.delete(key);
+    await discardFormDraft(store, key);
+  }
+  await setDraftsAside(store);
 }

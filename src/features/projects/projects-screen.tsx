@@ -14,6 +14,7 @@ import { RestoreButton } from '../backup/restore-button';
 import { useWithinLimit } from '../paywall/use-within-limit';
 import { OpenSampleButton } from '../sample/open-sample-button';
 import { useStatuses } from '../statuses/use-statuses';
+import { UnprotectedNotice } from '../storage/unprotected-notice';
 import { useRead } from '../store/use-read';
 import { ProjectCard } from './project-card';
 import { Welcome } from './welcome';
@@ -62,6 +63,7 @@ export function ProjectsScreen(): ReactElement {
           ))}
           {!projects.some((project) => project.isSample) && <OpenSampleButton />}
           <RestoreButton />
+          {projects.some((project) => !project.isSample) && <UnprotectedNotice />}
         </ScrollBody>
       )}
     </Screen>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -96,6 +97,12 @@ export function SettingsScreen(): ReactElement {
               detail="All projects, profiles and settings in one file"
               leading={<HardDriveDownload color={color.action} size={size.icon} />}
               onPress={backUpEverything}
+            />
+            <Page
+              title="Storage"
+              detail="Free space and the size of each project"
+              icon={HardDrive}
+              href="/settings/storage"
             />
           </Group>
           <SubscriptionSection />

@@ -1,39 +1,71 @@
-import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { Button } from '@/ui/button';
+import { describeFailure } from '@/domain/failures';
+import { Button, type ButtonKind } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { color } from '@/ui/tokens';
+import { Stack } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { color, space } from '@/ui/tokens';
 
-interface Props {
+export interface WayOut {
+  label: string;
+  kind?: ButtonKind;
+  take(): Promise<unknown>;
+}
+
+export interface Trouble {
   title: string;
   advice: string;
-  onRetry?: () => void;
+  /** The error's own words, for whoever is asked to help. */
+  detail?: string;
+  waysOut?: WayOut[];
 }
 
 /** Fills the window when the app cannot carry on. Needs no store and no navigator. */
-export function TroubleScreen({ title, advice, onRetry }: Props): ReactElement {
-  return (
-    <View role="main" style={styles.screen}>
-      <EmptyState icon={TriangleAlert} title={title} advice={advice}>
-        {onRetry && <Button label="Try again" onPress={onRetry} />}
-      </EmptyState>
-    </View>
-  );
-}
+export function TroubleScreen({ title, advice, detail, waysOut = [] }: Trouble): ReactElement {
+  const [busyWith, setBusyWith] = useState<string>();
+  const [failure, setFailure] = useState<string>();
 
-export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
+  function follow({ label, take }: WayOut): void {
+    if (busyWith) return;
+    setBusyWith(label);
+    setFailure(undefined);
+    void take()
+      .catch((error: unknown) => setFailure(describeFailure(error)))
+      .finally(() => setBusyWith(undefined));
+  }
+
   return (
-    <TroubleScreen
-      title="Something went wrong"
-      advice={`Your saved records are untouched. (${error.message})`}
-      onRetry={retry}
-    />
+    <ScrollView role="main" style={styles.screen} contentContainerStyle={styles.body}>
+      <EmptyState icon={TriangleAlert} title={title} advice={advice}>
+        <Stack gap="m" style={styles.ways}>
+          <Notice kind="error" message={failure} />
+          {waysOut.map((way) => (
+            <Button
+              key={way.label}
+              label={way.label}
+              kind={way.kind}
+              isBusy={busyWith === way.label}
+              onPress={() => follow(way)}
+            />
+          ))}
+        </Stack>
+        {detail ? (
+          <Text variant="small" tone="inkSoft" numberOfLines={4} selectable style={styles.detail}>
+            {detail}
+          </Text>
+        ) : null}
+      </EmptyState>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'center', backgroundColor: color.paper },
+  screen: { backgroundColor: color.paper },
+  body: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.xxl },
+  ways: { alignSelf: 'stretch', marginTop: space.s },
+  detail: { textAlign: 'center' },
 });

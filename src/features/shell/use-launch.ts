@@ -4,7 +4,6 @@ import { useEffect, useState } from 'react';
 
 import { openStore, type Store } from '@/data/store';
 import { instantOf } from '@/domain/dates';
-import { describeFailure } from '@/domain/failures';
 import { openDatabase } from '@/platform/database';
 import { fileStore } from '@/platform/files';
 import { clearLeftovers } from '@/platform/leftovers';
@@ -12,18 +11,15 @@ import { keepOffline } from '@/platform/offline';
 
 import { loadDrafts } from '../drafts/draft-book';
 import { createQueryClient, refreshing } from '../store/query-client';
+import { OTHER_TAB, troubleOf } from './launch-trouble';
+import type { Trouble } from './trouble-screen';
 
 interface Launched {
   store: Store;
   queryClient: QueryClient;
 }
 
-type Launch = Launched | { trouble: { title: string; advice: string } };
-
-const OTHER_TAB = {
-  title: 'Open in another tab',
-  advice: 'The app runs in one tab at a time. Close the other tab and this one takes over.',
-};
+type Launch = Launched | { trouble: Trouble };
 
 async function launch(onBusy: () => void): Promise<Launched> {
   void clearLeftovers();
@@ -41,14 +37,14 @@ async function launch(onBusy: () => void): Promise<Launched> {
 // Outlives the layout, which mounts again after an error: the database opens once.
 let launching: Promise<Launched> | undefined;
 
+export const launched = (): Promise<Launched> | undefined => launching;
+
 /** Opens the records. Undefined until there is something to show. */
 export function useLaunch(): Launch | undefined {
   const [state, setState] = useState<Launch>();
   useEffect(() => {
     launching ??= launch(() => setState({ trouble: OTHER_TAB }));
-    launching.then(setState, (error: unknown) =>
-      setState({ trouble: { title: 'Your records did not open', advice: describeFailure(error) } }),
-    );
+    launching.then(setState, (error: unknown) => setState({ trouble: troubleOf(error) }));
   }, []);
   return state;
 }

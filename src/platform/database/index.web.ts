@@ -1,10 +1,40 @@
+/// <reference lib="dom.asynciterable" />
 import { openAsync } from '@op-engineering/op-sqlite';
 
 import { connectionTo, DATABASE_NAME } from './connection';
-import type { SqlConnection } from './types';
+import type { DatabaseFile, SqlConnection } from './types';
 
 /** A reload frees the lock a moment after the new page asks for it. */
 const RELOAD_GRACE_MS = 600;
+
+/** SQLite keeps its files in a pool, each behind a header that starts with its name. */
+const POOL = ['.opsqlite-opfs-sahpool', '.opaque'];
+const HEADER_BYTES = 4096;
+
+export async function databaseFiles(): Promise<DatabaseFile[]> {
+  let folder = await navigator.storage.getDirectory();
+  for (const step of POOL) folder = await folder.getDirectoryHandle(step);
+  const found: DatabaseFile[] = [];
+  for await (const handle of folder.values()) {
+    if (handle.kind !== 'file') continue;
+    const file = await (handle as FileSystemFileHandle).getFile();
+    const [name = ''] = (await file.slice(1, HEADER_BYTES).text()).split('\0');
+    if (!name.startsWith(DATABASE_NAME)) continue;
+    const body = file.slice(HEADER_BYTES);
+    found.push({
+      name,
+      size: body.size,
+      readRange: async (start, end) => new Uint8Array(await body.slice(start, end).arrayBuffer()),
+    });
+  }
+  return found;
+}
+
+/** The pool holds its files open, so it is the quota that fails them; SQLite drops that name. */
+const explain = (error: unknown): unknown =>
+  String(error).includes('SQLITE_IOERR')
+    ? new DOMException(String(error), 'QuotaExceededError')
+    : error;
 
 /** Only one tab can hold the database. Another waits, and takes over when that one closes. */
 export async function openDatabase(onBusy: () => void): Promise<SqlConnection> {
@@ -14,5 +44,5 @@ export async function openDatabase(onBusy: () => void): Promise<SqlConnection> {
     navigator.locks.request(DATABASE_NAME, holdUntilClosed).catch(refused);
   });
   clearTimeout(busyTimer);
-  return connectionTo(await openAsync({ name: DATABASE_NAME }));
+  return connectionTo(await openAsync({ name: DATABASE_NAME }), databaseFiles, explain);
 }

@@ -1,8 +1,16 @@
 export type SqlValue = string | number | null;
 
+/** The database or its journal, read as bytes and without SQLite. */
+export interface DatabaseFile {
+  name: string;
+  size: number;
+  readRange(start: number, end: number): Promise<Uint8Array>;
+}
+
 /** One SQLite connection. Each call runs exactly one statement. */
 export interface SqlConnection {
   /** Runs a statement that gives rows, each as its columns in order. */
   rows(sql: string, params?: SqlValue[]): Promise<unknown[][]>;
   run(sql: string, params?: SqlValue[]): Promise<void>;
+  files(): Promise<DatabaseFile[]>;
 }

@@ -29,3 +29,5 @@ export async function keepOffline<Database>(opening: Promise<Database>): Promise
   navigator.storage.persist().catch(console.warn);
   return database;
 }
+
+export const isStorageLasting = (): Promise<boolean> => navigator.storage.persisted();

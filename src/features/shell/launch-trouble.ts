@@ -1,0 +1,39 @@
+import { NewerRecords } from '@/data/migrate';
+import { describeFailure, LOW_STORAGE, rootMessage } from '@/domain/failures';
+import { databaseFiles } from '@/platform/database';
+import { fileStore } from '@/platform/files';
+import { restart } from '@/platform/restart';
+import { sharing } from '@/platform/sharing';
+
+import { outgoingFile } from '../store/outgoing-file';
+import type { Trouble, WayOut } from './trouble-screen';
+
+export const OTHER_TAB: Trouble = {
+  title: 'Open in another tab',
+  advice: 'The app runs in one tab at a time. Close the other tab and this one takes over.',
+};
+
+export const EXPORT_RECORDS: WayOut = {
+  label: 'Export records',
+  async take() {
+    const { exportRecords } = await import('../backup/backup-jobs');
+    const path = await exportRecords(await databaseFiles(), fileStore);
+    await sharing.share(await outgoingFile(fileStore, path, 'application/zip'));
+  },
+};
+
+const KEEP_THE_APP = 'Do not remove the app or clear its data: that would erase them.';
+
+export function troubleOf(error: unknown): Trouble {
+  const waysOut: WayOut[] = [{ label: 'Try again', kind: 'main', take: restart }, EXPORT_RECORDS];
+  if (error instanceof NewerRecords)
+    return { title: 'Update the app', advice: `${error.message} ${KEEP_THE_APP}`, waysOut };
+  const title = 'Your records did not open';
+  if (describeFailure(error) === LOW_STORAGE) return { title, advice: LOW_STORAGE, waysOut };
+  return {
+    title,
+    advice: `They were left exactly as they are. If trying again does not help, export them, so that they can be repaired. ${KEEP_THE_APP}`,
+    detail: rootMessage(error),
+    waysOut,
+  };
+}

@@ -1,0 +1,76 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { listProjects } from '@/data/queries/projects';
+import type { Project } from '@/domain/records';
+import { fileSize } from '@/domain/report-size';
+import { Section } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { ScrollBody } from '@/ui/scroll-body';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { useStore } from '../store/store-context';
+import { useRead } from '../store/use-read';
+import { projectBytes } from './project-bytes';
+import { UnprotectedNotice } from './unprotected-notice';
+
+function useSize(key: string, measure: (signal: AbortSignal) => Promise<number>): string {
+  const { data, isError } = useQuery({
+    queryKey: ['size', key],
+    queryFn: ({ signal }) => measure(signal),
+  });
+  if (data === undefined && !isError) return 'Measuring…';
+  return data !== undefined && Number.isFinite(data) ? fileSize(data) : 'Not known';
+}
+
+function ProjectRow({ project: { id, name, client } }: { project: Project }): ReactElement {
+  const store = useStore();
+  const size = useSize(id, (signal) => projectBytes(store, id, signal));
+  return (
+    <ListRow
+      title={name}
+      detail={client}
+      aria-label={`${name}, ${size}`}
+      trailing={<Text variant="strong">{size}</Text>}
+      // Left open behind it, this screen would measure again at every save.
+      onPress={() => router.replace(`/projects/${id}`)}
+    />
+  );
+}
+
+export function StorageScreen(): ReactElement {
+  const { files } = useStore();
+  const projects = useRead(listProjects);
+  const free = useSize('free', files.freeBytes);
+  return (
+    <Screen title="Storage">
+      {projects && (
+        <ScrollBody>
+          <Section title="Free space">
+            <Text variant="title">{free}</Text>
+          </Section>
+          <Section title="Projects">
+            <View style={styles.rows}>
+              {projects.map((project) => (
+                <ProjectRow key={project.id} project={project} />
+              ))}
+            </View>
+            <Text variant="small" tone="inkSoft">
+              {projects.length === 0
+                ? 'No projects yet. Each will be listed here with its size.'
+                : 'Sizes count drawings, photos and reports. To free space, back up a finished project and then delete it.'}{' '}
+              Temporary files are cleared each time the app starts.
+            </Text>
+          </Section>
+          {projects.some(({ isSample }) => !isSample) && <UnprotectedNotice />}
+        </ScrollBody>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { marginHorizontal: -space.l, marginTop: -space.m } });
