@@ -33,7 +33,7 @@ export async function finishImport(page: Page) {
 }
 
 /** On the Welds tab. */
-export async function downloadLog(page: Page, control = 'Export weld log') {
+export async function downloadLog(page: Page, control: string | RegExp = 'Export weld log') {
   const started = page.waitForEvent('download');
   await press(page, control);
   const download = await started;

@@ -11,10 +11,15 @@ import { color, size } from './tokens';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
+  /** For a control that appears under the finger, where a browser gives it a double tap's second half. */
+  ignoresSecondTap?: boolean;
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
+
+const tapCount = (event?: object): number =>
+  (event as { detail?: number } | undefined)?.detail ?? 1;
 
 /** What every control is made of: a gloved thumb's size, a role, and a visible press. */
 export function Tappable({
@@ -22,6 +27,7 @@ export function Tappable({
   style,
   pressedStyle = styles.pressed,
   onPress,
+  ignoresSecondTap,
   ...props
 }: TappableProps): ReactElement {
   // react-native-web lets Space press buttons only; phones ignore this property.
@@ -37,7 +43,7 @@ export function Tappable({
       {...props}
       {...keyboard}
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => (ignoresSecondTap && tapCount(event) > 1) || onPress()}
       style={({ pressed }) => [
         styles.base,
         style,

@@ -1,8 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { toast } from '@/ui/toast';
-
 import { latestDraft } from './draft-book';
 
 /** At launch, goes back to the form that was open when the app was cut short. */
@@ -15,7 +13,6 @@ export function ResumeDraft(): null {
     for (const { name, params } of draft.stack) {
       if (name !== 'index') router.push({ pathname: `/${name.replace(/\/index$/, '')}`, params });
     }
-    toast('Your unsaved form is back.');
   }, [draft]);
   return null;
 }

@@ -4,6 +4,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { deleteFormDraft } from '@/data/commands/form-drafts';
 import { pathsIn, placeKey } from '@/domain/form-draft';
+import { toast } from '@/ui/toast';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import { useStore } from '../store/store-context';
@@ -93,6 +94,7 @@ export function useDraft<Values extends FieldValues>(
     // Over the form's own values, in case an update has given it more fields since.
     form.reset({ ...form.getValues(), ...found.values }, { keepDefaultValues: true });
     setFound(undefined);
+    toast('Your unsaved form is back.');
   });
   useLayoutEffect(restore, [restore]);
 

@@ -132,6 +132,7 @@ export function FormScreen<Values extends FieldValues, Result>({
                   kind="main"
                   label="Save"
                   isBusy={isSaving}
+                  ignoresSecondTap={!isChanged}
                   onPress={() => save(onSaved)}
                   style={layout.fill}
                 />
