@@ -14,6 +14,7 @@ import { EntitlementChecks } from '@/features/paywall/use-entitlements';
 import { TroubleScreen } from '@/features/shell/trouble-screen';
 import { useLaunch } from '@/features/shell/use-launch';
 import { useSplashUntil } from '@/features/shell/use-splash-until';
+import { followNearScreens } from '@/features/store/near-screens';
 import { StoreContext } from '@/features/store/store-context';
 import { PdfHost } from '@/platform/pdf-pages/pdf-host';
 import { AskHost } from '@/ui/ask';
@@ -38,7 +39,10 @@ export default function RootLayout(): ReactElement | null {
             <Stack
               screenOptions={{ headerShown: false }}
               screenListeners={{
-                state: ({ data }) => followStack(launch.store, data.state.routes),
+                state({ data }) {
+                  followStack(launch.store, data.state.routes);
+                  followNearScreens(launch.queryClient, data.state.routes);
+                },
               }}
             />
             <PictureHost />

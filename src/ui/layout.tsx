@@ -9,11 +9,11 @@ interface GroupProps extends ViewProps {
 }
 
 export function Stack({ gap = 'l', style, ...props }: GroupProps): ReactElement {
-  return <View {...props} style={[{ gap: space[gap] }, style]} />;
+  return <View {...props} style={[gaps[gap], style]} />;
 }
 
 export function Row({ gap = 's', style, ...props }: GroupProps): ReactElement {
-  return <View {...props} style={[styles.row, { gap: space[gap] }, style]} />;
+  return <View {...props} style={[styles.row, gaps[gap], style]} />;
 }
 
 export function Section({
@@ -47,6 +47,10 @@ export const layout = StyleSheet.create({
   apart: { alignSelf: 'flex-start', marginVertical: space.xl },
   padded: { padding: space.l },
 });
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { color, type } from './tokens';
 
@@ -9,5 +9,11 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', tone = 'ink', style, ...props }: Props): ReactElement {
-  return <NativeText {...props} style={[type[variant], { color: color[tone] }, style]} />;
+  return <NativeText {...props} style={[variants[variant], tones[tone], style]} />;
 }
+
+// Made once: a style written in place is worked out again for every text that is drawn.
+const variants = StyleSheet.create(type);
+const tones = StyleSheet.create(
+  Object.fromEntries(Object.entries(color).map(([name, value]) => [name, { color: value }])),
+);

@@ -1,11 +1,11 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { listDrawings } from '@/data/queries/drawings';
 import { listProjectRevisions } from '@/data/queries/revisions';
-import type { Project } from '@/domain/records';
+import type { Id } from '@/domain/records';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -19,9 +19,13 @@ import { DrawingRow } from './drawing-row';
 import { ImportAction } from './import-action';
 
 /** The drawing register. */
-export function DrawingsTab({ project }: { project: Project }): ReactElement {
-  const drawings = useRead(listDrawings, project.id);
-  const past = useRead(listProjectRevisions, project.id);
+export const DrawingsTab = memo(function DrawingsTab({
+  projectId,
+}: {
+  projectId: Id;
+}): ReactElement {
+  const drawings = useRead(listDrawings, projectId);
+  const past = useRead(listProjectRevisions, projectId);
   const [isOrdering, setOrdering] = useState(false);
   if (drawings && isOrdering)
     return <DrawingOrder drawings={drawings} onDone={() => setOrdering(false)} />;
@@ -32,7 +36,7 @@ export function DrawingsTab({ project }: { project: Project }): ReactElement {
         renderItem={({ item }) => <DrawingRow drawing={item} past={past} />}
         style={layout.fill}
         contentContainerStyle={layout.column}
-        ListHeaderComponent={<OverviewLink projectId={project.id} />}
+        ListHeaderComponent={<OverviewLink projectId={projectId} />}
         ListFooterComponent={
           drawings && (
             <>
@@ -44,7 +48,7 @@ export function DrawingsTab({ project }: { project: Project }): ReactElement {
                   onPress={() => setOrdering(true)}
                 />
               )}
-              <BackupLine projectId={project.id} />
+              <BackupLine projectId={projectId} />
             </>
           )
         }
@@ -59,8 +63,8 @@ export function DrawingsTab({ project }: { project: Project }): ReactElement {
         }
       />
       <ActionBar>
-        <ImportAction projectId={project.id} />
+        <ImportAction projectId={projectId} />
       </ActionBar>
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { Entry, Id } from '@/domain/records';
 import { Section } from '@/ui/layout';
@@ -33,29 +33,73 @@ interface Props {
 
 /** The fields of `entryInput`, the most used first. */
 export function EntryFields({ projectId, photos, typed, earlier, entry }: Props): ReactElement {
-  const suggest = useSuggestions(projectId);
+  return (
+    <>
+      <Findings projectId={projectId} earlier={earlier} entry={entry} />
+      <PhotoSection intake={photos} />
+      <Dimensions typed={typed} />
+      <Details projectId={projectId} hasKind={earlier !== undefined} />
+    </>
+  );
+}
+
+// Each part follows the form by itself, and is not drawn again with the screen around it.
+const Dimensions = memo(DimensionRows);
+
+const Findings = memo(function Findings({
+  projectId,
+  earlier,
+  entry,
+}: Omit<Props, 'photos' | 'typed'>): ReactElement {
   return (
     <>
       <MethodField earlier={entry ? undefined : earlier} />
       <DispositionField entry={entry} />
       {earlier && (earlier.length > 0 || entry?.repair) && (
-        <RepairFields earlier={earlier} welders={suggest('welders')} />
+        <Repair projectId={projectId} earlier={earlier} />
       )}
       <FormText name="observation" label="Observation" multiline />
       <DiscontinuityField />
-      <PhotoSection intake={photos} />
-      <DimensionRows typed={typed} />
-      <Section title="Details">
-        <PerformedAtField />
-        {earlier && <FormChoices name="kind" label="Type" choices={KINDS} isCompact />}
-        <SuggestedText
-          name="specRef"
-          label="Specification reference"
-          suggestions={suggest('specRef')}
-        />
-        <FormDate name="followUpDate" label="Follow-up date" />
-        <FormText name="notes" label="Notes" multiline />
-      </Section>
     </>
+  );
+});
+
+const Details = memo(function Details({
+  projectId,
+  hasKind,
+}: {
+  projectId: Id;
+  hasKind: boolean;
+}): ReactElement {
+  return (
+    <Section title="Details">
+      <PerformedAtField />
+      {hasKind && <FormChoices name="kind" label="Type" choices={KINDS} isCompact />}
+      <SpecRef projectId={projectId} />
+      <FormDate name="followUpDate" label="Follow-up date" />
+      <FormText name="notes" label="Notes" multiline />
+    </Section>
+  );
+});
+
+function Repair({
+  projectId,
+  earlier,
+}: {
+  projectId: Id;
+  earlier: readonly Entry[];
+}): ReactElement {
+  const suggest = useSuggestions(projectId);
+  return <RepairFields earlier={earlier} welders={suggest('welders')} />;
+}
+
+function SpecRef({ projectId }: { projectId: Id }): ReactElement {
+  const suggest = useSuggestions(projectId);
+  return (
+    <SuggestedText
+      name="specRef"
+      label="Specification reference"
+      suggestions={suggest('specRef')}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 
 import { addEntry, updateEntry } from '@/data/commands/entries';
 import { getFullHistory, type History } from '@/data/queries/entries';
@@ -65,6 +65,10 @@ function EntryForm({ weld, history, entry, followed }: Props): ReactElement {
   const photos = usePhotoIntake(form);
   const typed = useTypedField();
   const goToNext = useNextWeld(weld.id);
+  const earlier = useMemo(
+    () => history.entries.filter(({ id }) => id !== entry?.id),
+    [history, entry],
+  );
   const isFirst = form.formState.defaultValues?.kind === 'initial';
 
   return (
@@ -91,7 +95,7 @@ function EntryForm({ weld, history, entry, followed }: Props): ReactElement {
         projectId={weld.projectId}
         photos={photos}
         typed={typed}
-        earlier={history.entries.filter(({ id }) => id !== entry?.id)}
+        earlier={earlier}
         entry={entry}
       />
     </FormScreen>

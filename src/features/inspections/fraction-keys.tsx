@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -14,14 +14,17 @@ export interface TypedField {
 
 export function useTypedField(): TypedField {
   const [name, setName] = useState<string | null>(null);
-  return {
-    name,
-    stop: () => setName(null),
-    watch: (watched) => ({
-      onFocus: () => setName(watched),
-      onBlur: () => setName((current) => (current === watched ? null : current)),
+  return useMemo(
+    () => ({
+      name,
+      stop: () => setName(null),
+      watch: (watched) => ({
+        onFocus: () => setName(watched),
+        onBlur: () => setName((current) => (current === watched ? null : current)),
+      }),
     }),
-  };
+    [name],
+  );
 }
 
 /** In a browser, pressing a key would take the focus from the field. Phones ignore this. */

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { getWorkLeft } from '@/data/queries/overview';
 import { dayOf } from '@/domain/dates';
@@ -14,7 +14,11 @@ import { useStore } from '../store/store-context';
 import { useRead } from '../store/use-read';
 
 /** The project at a glance, at the head of its first tab. */
-export function OverviewLink({ projectId }: { projectId: Id }): ReactElement | null {
+export const OverviewLink = memo(function OverviewLink({
+  projectId,
+}: {
+  projectId: Id;
+}): ReactElement | null {
   const work = useRead(getWorkLeft, projectId, dayOf(useStore().now()));
   const statuses = useStatuses();
   if (!work || !statuses || totalOf(work.tally) === 0) return null;
@@ -31,4 +35,4 @@ export function OverviewLink({ projectId }: { projectId: Id }): ReactElement | n
       <StatusTally tally={work.tally} statuses={statuses} />
     </ListRow>
   );
-}
+});

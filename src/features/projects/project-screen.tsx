@@ -67,7 +67,7 @@ export function ProjectScreen(): ReactElement {
       }
     >
       <Tabs tabs={TABS} current={tab} onChange={(next) => router.setParams({ tab: next })} />
-      {tab === 'drawings' && <DrawingsTab project={project} />}
+      {tab === 'drawings' && <DrawingsTab projectId={project.id} />}
       {tab === 'welds' && <WeldsTab project={project} undo={undo} />}
       {tab === 'report' && <ReportTab project={project} />}
     </Screen>

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { defaultScheduler, notifyManager, QueryClient } from '@tanstack/react-query';
 
 import type { Store } from '@/data/store';
 
@@ -11,13 +11,25 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/** Results come one by one. Shown as they come, each would draw its screen once more. */
+async function showTogether(read: () => Promise<void>): Promise<void> {
+  const held: (() => void)[] = [];
+  notifyManager.setScheduler((show) => held.push(show));
+  try {
+    await read();
+  } finally {
+    notifyManager.setScheduler(defaultScheduler);
+    for (const show of held) show();
+  }
+}
+
 /** The same store, with each write done only once the screens have read its result. */
 export function refreshing(store: Store, client: QueryClient): Store {
   return {
     ...store,
     async write(change) {
       const result = await store.write(change);
-      await client.invalidateQueries();
+      await showTogether(() => client.invalidateQueries());
       return result;
     },
   };

@@ -1,8 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useNavigationState, useRoute } from 'expo-router/react-navigation';
+import { useRoute } from 'expo-router/react-navigation';
 
 import type { Db } from '@/data/store';
 
+import { isNear } from './near-screens';
 import { useStore } from './store-context';
 
 const queryKeys = new Map<unknown, number>();
@@ -21,13 +22,10 @@ function useLive<Args extends unknown[], Result>(
 ): Result | undefined {
   const store = useStore();
   const { key } = useRoute();
-  const isNear = useNavigationState(({ routes }) =>
-    routes.slice(0, -2).every((route) => route.key !== key),
-  );
   return useQuery({
     queryKey: [keyOf(query), isFixed, ...args],
     queryFn: () => store.read((db) => query(db, ...args)),
-    enabled: (cached) => isNear || cached.state.data === undefined,
+    enabled: (cached) => isNear(key) || cached.state.data === undefined,
     placeholderData: isSteady ? keepPreviousData : undefined,
     staleTime: isFixed ? 'static' : Infinity,
     throwOnError: true,

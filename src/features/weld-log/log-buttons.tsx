@@ -12,12 +12,12 @@ import { useLogExport } from './use-log-actions';
 interface Props {
   projectId: Id;
   /** The list's, which an export follows. */
-  filter: WeldFilter;
+  getFilter: () => WeldFilter;
   onImport?: () => void;
 }
 
 /** At the head of a list of welds, and scrolling away with it. */
-export function LogButtons({ projectId, filter, onImport }: Props): ReactElement {
+export function LogButtons({ projectId, getFilter, onImport }: Props): ReactElement {
   const { start, isBusy } = useLogExport(projectId);
   const look = { kind: 'quiet', style: styles.button } as const;
   return (
@@ -27,14 +27,14 @@ export function LogButtons({ projectId, filter, onImport }: Props): ReactElement
         {...look}
         label="Export weld log"
         disabled={isBusy}
-        onPress={() => start('xlsx', filter)}
+        onPress={() => start('xlsx', getFilter())}
       />
       <Button
         {...look}
         label="CSV"
         aria-label="Export as CSV"
         disabled={isBusy}
-        onPress={() => start('csv', filter)}
+        onPress={() => start('csv', getFilter())}
       />
     </Row>
   );

@@ -1,14 +1,15 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { countMatches } from '@/data/queries/filtered-welds';
-import type { Id } from '@/domain/records';
+import type { Id, StatusLabel } from '@/domain/records';
 import type { WeldFilter } from '@/domain/weld-filter';
 import { Chip, ChipRow } from '@/ui/chip';
 import { Stack } from '@/ui/layout';
 import { SearchField } from '@/ui/search-field';
 import { StatusDot } from '@/ui/status-badge';
 import { color, space } from '@/ui/tokens';
+import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import { useStatuses } from '../statuses/use-statuses';
 import { useReadSteadily } from '../store/use-read';
@@ -24,13 +25,14 @@ export function WeldFilterBar({ projectId, filter, onChange }: Props): ReactElem
   const { search = '', statusIds = [], ...base } = filter;
   const lines = useStatuses()?.lines ?? [];
   const counts = useReadSteadily(countMatches, projectId, { ...base, search }) ?? {};
-  const toggle = (id: Id): void =>
+  const toggle = useSteadyCallback((id: Id) =>
     onChange({
       ...filter,
       statusIds: statusIds.includes(id)
         ? statusIds.filter((other) => other !== id)
         : [...statusIds, id],
-    });
+    }),
+  );
 
   return (
     <Stack gap="s" style={styles.bar}>
@@ -43,19 +45,36 @@ export function WeldFilterBar({ projectId, filter, onChange }: Props): ReactElem
         {lines
           .filter(({ id, isHidden }) => !isHidden || counts[id] || statusIds.includes(id))
           .map((status) => (
-            <Chip
+            <StatusChip
               key={status.id}
-              label={status.name}
+              status={status}
               count={counts[status.id] ?? 0}
-              leading={<StatusDot status={status} size={20} />}
               isOn={statusIds.includes(status.id)}
-              onPress={() => toggle(status.id)}
+              onPress={toggle}
             />
           ))}
       </ChipRow>
     </Stack>
   );
 }
+
+interface ChipProps {
+  status: StatusLabel;
+  count: number;
+  isOn: boolean;
+  onPress: (id: Id) => void;
+}
+
+const StatusChip = memo(function StatusChip({ status, onPress, ...chip }: ChipProps): ReactElement {
+  return (
+    <Chip
+      {...chip}
+      label={status.name}
+      leading={<StatusDot status={status} size={20} />}
+      onPress={() => onPress(status.id)}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   bar: {

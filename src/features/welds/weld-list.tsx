@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { listDrawings } from '@/data/queries/drawings';
 import { listWeldIds, listWelds } from '@/data/queries/filtered-welds';
-import type { Id } from '@/domain/records';
+import type { Id, Weld } from '@/domain/records';
 import { isFiltering, NO_FILTER, type WeldFilter } from '@/domain/weld-filter';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
@@ -62,6 +62,27 @@ export function WeldList({
     setTimeout(() => void listAll().then(startWalk));
   });
 
+  // The rows and the head stay as they are while a key is typed, until its results come.
+  const getFilter = useSteadyCallback(() => filter);
+  const head = useMemo(
+    () => <LogButtons projectId={projectId} getFilter={getFilter} onImport={onImport} />,
+    [projectId, getFilter, onImport],
+  );
+  const { ids: selectedIds, toggle } = selection;
+  const renderRow = useCallback(
+    ({ item }: { item: Weld }) =>
+      statuses ? (
+        <WeldRow
+          weld={item}
+          statuses={statuses}
+          drawing={drawings?.find(({ id }) => id === item.drawingId)}
+          isSelected={selectedIds?.has(item.id)}
+          onPress={selectedIds ? toggle : open}
+        />
+      ) : null,
+    [statuses, drawings, selectedIds, toggle, open],
+  );
+
   if (!welds || !drawings || !statuses) return null;
   const isEmpty = welds.length === 0 && !isFiltering(filter);
   return (
@@ -70,25 +91,14 @@ export function WeldList({
         {!isEmpty && <WeldFilterBar projectId={projectId} filter={filter} onChange={setFilter} />}
         <FlashList
           data={welds}
-          extraData={selection.ids}
           keyExtractor={(weld) => weld.id}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{ disabled: true }}
           onEndReachedThreshold={2}
           onEndReached={() => welds.length === most && setView({ filter, most: most * 2 })}
-          renderItem={({ item }) => (
-            <WeldRow
-              weld={item}
-              statuses={statuses}
-              drawing={drawings.find(({ id }) => id === item.drawingId)}
-              isSelected={selection.ids?.has(item.id)}
-              onPress={selection.ids ? selection.toggle : open}
-            />
-          )}
-          ListHeaderComponent={
-            <LogButtons projectId={projectId} filter={filter} onImport={onImport} />
-          }
+          renderItem={renderRow}
+          ListHeaderComponent={head}
           ListEmptyComponent={
             isEmpty ? (
               <EmptyState
