@@ -1,9 +1,4 @@
-import {
-  ERR_UNSAFE_FILENAME,
-  Uint8ArrayWriter,
-  ZipReader,
-  type FileEntry,
-} from '@zip.js/zip.js/lib/zip-core-native.js';
+import { Uint8ArrayWriter, type FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { z } from 'zod';
 
 import {
@@ -21,39 +16,20 @@ import {
   FORMAT,
   MANIFEST,
   manifestShape,
-  RangeReader,
   recordsMember,
   type Manifest,
   type Ranges,
 } from './format';
+import { entryTaker, FOREIGN, listEntries } from './zip-entries';
 
 /** Records are read whole. This is room for some 200,000 entries. */
 const LARGEST_JSON = 200 * 1024 * 1024;
-
-const FOREIGN = 'is not a backup made by this app';
 
 export interface OpenBackup extends BackupContents {
   /** In bytes. Null for a file that was already missing when the backup was made. */
   sizeOf(path: StoredPath): number | null;
   /** Streams one file out, and rejects if it is not what the backup declares. */
   unpack(path: StoredPath, write: FileWriter['write']): Promise<void>;
-}
-
-async function listEntries(source: Ranges): Promise<FileEntry[]> {
-  try {
-    const zip = new ZipReader(new RangeReader(source), {
-      checkCrc32: true,
-      checkOverlappingEntry: true,
-    });
-    return (await zip.getEntries()).filter((entry) => !entry.directory);
-  } catch (error) {
-    if ((error as Error).message === ERR_UNSAFE_FILENAME)
-      throw new UnsoundBackup('holds a path that leaves its folder');
-    const [p, k] = await source.readRange(0, Math.min(2, source.size));
-    throw new UnsoundBackup(
-      p === 0x50 && k === 0x4b ? 'is cut short or damaged. Copy it again' : FOREIGN,
-    );
-  }
 }
 
 async function readJson(entry: FileEntry): Promise<unknown> {
@@ -79,30 +55,33 @@ async function readManifest(entry: FileEntry): Promise<Manifest> {
 
 /** Checks the archive against its own list of contents, and reads the records. */
 export async function openBackup(source: Ranges): Promise<OpenBackup> {
-  const entries = await listEntries(source);
+  const { listed, jsonEntries } = await listEntries(source);
   // One that was unpacked and zipped again has everything inside one more folder.
-  const manifestEntry = entries.find(
+  const manifestEntry = [...jsonEntries.values()].find(
     ({ filename }) => filename.replace(/^[^/]+\//, '') === MANIFEST,
   );
   if (!manifestEntry) throw new UnsoundBackup(FOREIGN);
   const root = manifestEntry.filename.slice(0, -MANIFEST.length);
   const { scope, madeAt, tables, missingFiles, members } = await readManifest(manifestEntry);
-  const byName = new Map(entries.map((entry) => [entry.filename, entry]));
+  const takeEntry = entryTaker(source);
 
-  function member(name: string): FileEntry {
-    const [entry, declared] = [byName.get(root + name), members[name]];
+  /** Gives the member's size, if it is as declared. */
+  function check(name: string): number {
+    const [entry, declared] = [listed.get(root + name), members[name]];
     if (!entry || !declared) throw altered(`${name} is missing`);
     if (entry.uncompressedSize > declared.size)
       throw altered(`${name} unpacks to more than it declares`);
     if (entry.uncompressedSize !== declared.size || entry.crc32 !== declared.crc32)
       throw altered(`${name} has changed`);
-    return entry;
+    return declared.size;
   }
 
   const records: BackupRecords = {};
   for (const table of tables) {
     const name = recordsMember(table);
-    const rows = z.array(z.looseObject({})).safeParse(await readJson(member(name))).data;
+    check(name);
+    const entry = jsonEntries.get(root + name);
+    const rows = z.array(z.looseObject({})).safeParse(entry && (await readJson(entry))).data;
     if (!rows) throw altered(`${name} holds no records`);
     records[table] = rows;
   }
@@ -112,7 +91,7 @@ export async function openBackup(source: Ranges): Promise<OpenBackup> {
     scope,
     madeAt,
     records,
-    sizeOf: (path) => (missing.has(path) ? null : member(fileMember(path)).uncompressedSize),
+    sizeOf: (path) => (missing.has(path) ? null : check(fileMember(path))),
     async unpack(path, write) {
       // The library stops at the declared size. A failed write is the device's fault, not the backup's.
       let writeFailure: unknown;
@@ -122,8 +101,9 @@ export async function openBackup(source: Ranges): Promise<OpenBackup> {
             throw (writeFailure = error);
           }),
       });
-      await member(fileMember(path))
-        .getData(sink)
+      check(fileMember(path));
+      await takeEntry(root + fileMember(path))
+        .then((entry) => entry.getData(sink))
         .catch(() => {
           throw writeFailure ?? altered(`${fileMember(path)} is not what it declares`);
         });

@@ -31,10 +31,13 @@ export async function databaseFiles(): Promise<DatabaseFile[]> {
 }
 
 /** The pool holds its files open, so it is the quota that fails them; SQLite drops that name. */
-const explain = (error: unknown): unknown =>
-  String(error).includes('SQLITE_IOERR')
-    ? new DOMException(String(error), 'QuotaExceededError')
-    : error;
+function explain(error: unknown): Error {
+  // op-sqlite starts every message with the same advice for developers.
+  const words = String(error).replace(/^.*Original error: /, '');
+  return words.includes('SQLITE_IOERR')
+    ? new DOMException(words, 'QuotaExceededError')
+    : new Error(words);
+}
 
 /** Only one tab can hold the database. Another waits, and takes over when that one closes. */
 export async function openDatabase(onBusy: () => void): Promise<SqlConnection> {

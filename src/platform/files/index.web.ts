@@ -33,10 +33,15 @@ function nullIfMissing(error: unknown): null {
   throw error;
 }
 
-async function remove(path: StoredPath): Promise<void> {
-  await locate(path, false)
+const removeEntry = (path: StoredPath): Promise<unknown> =>
+  locate(path, false)
     .then(([folder, name]) => folder.removeEntry(name))
     .catch(nullIfMissing);
+
+async function remove(path: StoredPath): Promise<void> {
+  await removeEntry(path);
+  // Chromium's temporary file, which stays if the browser dies during a write.
+  await removeEntry(`${path}.crswap`).catch(() => undefined);
   // A folder that is not empty refuses to go, which is as it should be.
   if (hasOwnFolder(path)) await remove(path.slice(0, path.lastIndexOf('/'))).catch(() => undefined);
 }

@@ -1,0 +1,61 @@
+// The zip library's description of an entry takes some kilobytes, so few are held at a time.
+import {
+  ERR_UNSAFE_FILENAME,
+  ZipReader,
+  type FileEntry,
+} from '@zip.js/zip.js/lib/zip-core-native.js';
+
+import { UnsoundBackup } from '@/domain/backup';
+
+import { RangeReader, type Ranges } from './format';
+
+export const FOREIGN = 'is not a backup made by this app';
+
+interface Listing {
+  listed: Map<string, Pick<FileEntry, 'uncompressedSize' | 'crc32'>>;
+  jsonEntries: Map<string, FileEntry>;
+}
+
+export async function listEntries(source: Ranges): Promise<Listing> {
+  const listing: Listing = { listed: new Map(), jsonEntries: new Map() };
+  try {
+    const zip = new ZipReader(new RangeReader(source), {
+      checkCrc32: true,
+      checkOverlappingEntry: true,
+    });
+    for await (const entry of zip.getEntriesGenerator()) {
+      if (entry.directory) continue;
+      const { filename, uncompressedSize, crc32 } = entry;
+      // The one that was checked must be the one that is unpacked.
+      if (listing.listed.has(filename)) throw new Error('A name occurs twice.');
+      listing.listed.set(filename, { uncompressedSize, crc32 });
+      if (filename.endsWith('.json')) listing.jsonEntries.set(filename, entry);
+    }
+    return listing;
+  } catch (error) {
+    if ((error as Error).message === ERR_UNSAFE_FILENAME)
+      throw new UnsoundBackup('holds a path that leaves its folder');
+    const [p, k] = await source.readRange(0, Math.min(2, source.size));
+    throw new UnsoundBackup(
+      p === 0x50 && k === 0x4b ? 'is cut short or damaged. Copy it again' : FOREIGN,
+    );
+  }
+}
+
+/** Gives each entry once. Taken in the order that they were written, none has to be held. */
+export function entryTaker(source: Ranges): (name: string) => Promise<FileEntry> {
+  const entries = new ZipReader(new RangeReader(source), {
+    checkCrc32: true,
+  }).getEntriesGenerator();
+  const passed = new Map<string, FileEntry>();
+  return async (name) => {
+    for (;;) {
+      const found = passed.get(name);
+      passed.delete(name);
+      if (found) return found;
+      const next = await entries.next();
+      if (next.done) throw new Error(`${name} is missing.`);
+      if (!next.value.directory) passed.set(next.value.filename, next.value);
+    }
+  };
+}
