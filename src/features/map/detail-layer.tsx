@@ -12,6 +12,7 @@ import { useSteadyCallback } from '@/ui/use-steady-callback';
 import { openStoredPdf } from '../pdf-preview/use-stored-pdf';
 import { useStore } from '../store/store-context';
 import { DetailPainter, type Tile } from './detail-painter';
+import { OWN_LAYER } from './pin-parts';
 import { usePlacement } from './use-placement';
 
 interface Placed {
@@ -88,5 +89,5 @@ function TilePicture({
 }
 
 const styles = StyleSheet.create({
-  tile: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
+  tile: { ...OWN_LAYER, position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
 });

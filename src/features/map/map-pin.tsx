@@ -8,7 +8,15 @@ import type { Id, StatusLabel } from '@/domain/records';
 import { weldName } from '@/domain/wording';
 import { size } from '@/ui/tokens';
 
-import { Balloon, leaderTransform, PinDot, pinStyles, rounded, TOP_PIN } from './pin-parts';
+import {
+  Balloon,
+  leaderTransform,
+  OWN_LAYER,
+  PinDot,
+  pinStyles,
+  rounded,
+  TOP_PIN,
+} from './pin-parts';
 
 const ACTIVATE = [{ name: 'activate' }];
 
@@ -63,7 +71,7 @@ export const MapPin = memo(function MapPin(props: Props): ReactElement {
       aria-current={isFeatured || undefined}
       accessibilityActions={ACTIVATE}
       onAccessibilityAction={() => onActivate(id)}
-      style={[rounded(target), { zIndex }, props.isHeld && styles.leftBehind, position]}
+      style={[styles.pin, rounded(target), { zIndex }, props.isHeld && styles.leftBehind, position]}
     >
       <View style={pinStyles.anchor}>
         <View style={[pinStyles.leader, leaderTransform(dot, end)]} />
@@ -80,4 +88,7 @@ export const MapPin = memo(function MapPin(props: Props): ReactElement {
   );
 });
 
-const styles = StyleSheet.create({ leftBehind: { opacity: 0.3 } });
+const styles = StyleSheet.create({
+  pin: { ...OWN_LAYER, position: 'absolute' },
+  leftBehind: { opacity: 0.3 },
+});
