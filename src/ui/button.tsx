@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Glyph } from './glyph';
+import { steadyControl } from './steady-control';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
 import { color, size, space } from './tokens';
@@ -19,7 +20,7 @@ interface Props extends Omit<TappableProps, 'children'> {
   isBusy?: boolean;
 }
 
-export function Button({
+export const Button = steadyControl(function Button({
   label,
   kind = 'plain',
   icon,
@@ -46,7 +47,7 @@ export function Button({
       </Text>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   base: {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { steadyControl } from './steady-control';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
 import { color, size, space } from './tokens';
@@ -13,7 +14,14 @@ interface Props extends Omit<TappableProps, 'children'> {
   count?: number;
 }
 
-export function Chip({ label, isOn, leading, count, style, ...props }: Props): ReactElement {
+export const Chip = steadyControl(function Chip({
+  label,
+  isOn,
+  leading,
+  count,
+  style,
+  ...props
+}: Props): ReactElement {
   return (
     <Tappable
       role={isOn === undefined ? 'button' : 'checkbox'}
@@ -33,7 +41,7 @@ export function Chip({ label, isOn, leading, count, style, ...props }: Props): R
       )}
     </Tappable>
   );
-}
+});
 
 /** One line of chips that scrolls sideways, out to the edges of a padded parent. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {

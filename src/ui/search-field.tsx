@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { inputStyles } from './field';
+import { Glyph } from './glyph';
 import { IconButton } from './icon-button';
 import { color, size, space } from './tokens';
 
@@ -29,7 +30,7 @@ export function SearchField({ placeholder, value, onChange }: Props): ReactEleme
         style={[inputStyles.box, inputStyles.text, styles.input]}
       />
       <View style={styles.lens}>
-        <Search color={color.inkSoft} size={size.icon} />
+        <Glyph icon={Search} color={color.inkSoft} size={size.icon} />
       </View>
       {value !== '' && (
         <IconButton label="Clear" icon={X} onPress={() => onChange('')} style={styles.clear} />

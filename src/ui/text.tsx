@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { color, type } from './tokens';
@@ -8,9 +8,14 @@ interface Props extends TextProps {
   tone?: keyof typeof color;
 }
 
-export function Text({ variant = 'body', tone = 'ink', style, ...props }: Props): ReactElement {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'ink',
+  style,
+  ...props
+}: Props): ReactElement {
   return <NativeText {...props} style={[variants[variant], tones[tone], style]} />;
-}
+});
 
 // Made once: a style written in place is worked out again for every text that is drawn.
 const variants = StyleSheet.create(type);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Glyph } from '@/ui/glyph';
 import { layout, Row } from '@/ui/layout';
+import { steadyControl } from '@/ui/steady-control';
 import { Tappable, type TappableProps } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
@@ -26,7 +27,12 @@ interface Props extends Omit<TappableProps, 'children'> {
   isOn?: boolean;
 }
 
-export function ToolButton({ label, icon, isOn, ...props }: Props): ReactElement {
+export const ToolButton = steadyControl(function ToolButton({
+  label,
+  icon,
+  isOn,
+  ...props
+}: Props): ReactElement {
   return (
     <Tappable
       role={isOn === undefined ? 'button' : 'switch'}
@@ -41,7 +47,7 @@ export function ToolButton({ label, icon, isOn, ...props }: Props): ReactElement
       </Text>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, borderColor: color.rule, backgroundColor: color.paper },

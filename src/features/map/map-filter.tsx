@@ -7,6 +7,7 @@ import type { Drawing } from '@/domain/records';
 import { isFiltering, NO_FILTER, type WeldFilter } from '@/domain/weld-filter';
 import { countOf } from '@/domain/wording';
 import { Button } from '@/ui/button';
+import { Glyph } from '@/ui/glyph';
 import { IconButton } from '@/ui/icon-button';
 import { Sheet } from '@/ui/sheet';
 import { Tappable } from '@/ui/tappable';
@@ -32,7 +33,7 @@ export function MapFilter({ drawing, filter, onChange, shownCount, count }: Prop
   return (
     <View style={[styles.filter, isOn && styles.on]}>
       <Tappable aria-label="Filter" onPress={() => setOpen(true)} style={styles.button}>
-        <Funnel color={color[tone]} size={size.icon - 4} />
+        <Glyph icon={Funnel} color={color[tone]} size={size.icon - 4} />
         <Text variant="label" tone={tone} maxFontSizeMultiplier={LARGEST_STRIP_TEXT}>
           {isOn ? `${shownCount} of ${count}` : 'Filter'}
         </Text>

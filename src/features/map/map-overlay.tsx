@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -20,20 +20,7 @@ interface Props extends Pick<Behaviour, 'headline' | 'hint' | 'hasCrosshair'> {
 export function MapOverlay({ headline, hint, hasCrosshair, children }: Props): ReactElement {
   return (
     <>
-      {hasCrosshair && (
-        <View aria-hidden style={[StyleSheet.absoluteFill, styles.middle]}>
-          <Svg testID="crosshair" width={CROSSHAIR_SIDE} height={CROSSHAIR_SIDE}>
-            <Path
-              d={CROSSHAIR}
-              fill="none"
-              stroke={color.paper}
-              strokeWidth={5}
-              strokeLinecap="round"
-            />
-            <Path d={CROSSHAIR} fill="none" stroke={color.action} strokeWidth={2} />
-          </Svg>
-        </View>
-      )}
+      {hasCrosshair && <Crosshair />}
       <View aria-live="polite" style={styles.top}>
         {hint && (
           <View style={styles.hint}>
@@ -52,6 +39,23 @@ export function MapOverlay({ headline, hint, hasCrosshair, children }: Props): R
     </>
   );
 }
+
+const Crosshair = memo(function Crosshair(): ReactElement {
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.middle]}>
+      <Svg testID="crosshair" width={CROSSHAIR_SIDE} height={CROSSHAIR_SIDE}>
+        <Path
+          d={CROSSHAIR}
+          fill="none"
+          stroke={color.paper}
+          strokeWidth={5}
+          strokeLinecap="round"
+        />
+        <Path d={CROSSHAIR} fill="none" stroke={color.action} strokeWidth={2} />
+      </Svg>
+    </View>
+  );
+});
 
 const across = { position: 'absolute', left: space.m, right: space.m } as const;
 

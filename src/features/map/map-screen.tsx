@@ -19,6 +19,9 @@ import { WeldPanel } from '../welds/weld-panel';
 import { DrawingMap } from './drawing-map';
 import { EDGE_SWIPE_ONLY } from './edge-swipe';
 
+/** One element for good: each time that it is drawn, the whole navigator may be too. */
+const SCREEN_OPTIONS = <Stack.Screen options={EDGE_SWIPE_ONLY} />;
+
 export function MapScreen(): ReactElement {
   const { drawingId, show, place, queue, weldId } = useLocalSearchParams<{
     drawingId: string;
@@ -55,7 +58,7 @@ export function MapScreen(): ReactElement {
         </>
       }
     >
-      <Stack.Screen options={EDGE_SWIPE_ONLY} />
+      {SCREEN_OPTIONS}
       <View style={styles.sideBySide}>
         {welds && statuses && (
           <DrawingMap

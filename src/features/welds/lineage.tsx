@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { withdrawCutOut } from '@/data/commands/cut-out';
 import { getWeld, listReplacements } from '@/data/queries/welds';
 import { formatDate } from '@/domain/dates';
-import type { Weld } from '@/domain/records';
+import type { Id, Weld } from '@/domain/records';
 import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/layout';
@@ -29,9 +29,18 @@ function Links({ welds }: { welds: Weld[] }): ReactElement {
   );
 }
 
+function Replaced({ id }: { id: Id }): ReactElement | null {
+  const replaced = useRead(getWeld, id);
+  if (!replaced) return null;
+  return (
+    <Notice message="Replaces a weld that was cut out:">
+      <Links welds={[replaced]} />
+    </Notice>
+  );
+}
+
 /** The links between a weld that was cut out and those that replace it. */
 export function Lineage({ weld }: { weld: Weld }): ReactElement {
-  const replaced = useRead(getWeld, weld.replacesId ?? '');
   const replacements = useRead(listReplacements, weld.id) ?? [];
   return (
     <>
@@ -42,11 +51,7 @@ export function Lineage({ weld }: { weld: Weld }): ReactElement {
           {replacements.length > 0 && <Links welds={replacements} />}
         </Notice>
       )}
-      {replaced && (
-        <Notice message="Replaces a weld that was cut out:">
-          <Links welds={[replaced]} />
-        </Notice>
-      )}
+      {weld.replacesId && <Replaced id={weld.replacesId} />}
     </>
   );
 }

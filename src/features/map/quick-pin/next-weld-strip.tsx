@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Drawing, WeldFacts } from '@/domain/records';
 import { factText, PERSONAL_FACTS, WELD_FACT_KEYS } from '@/domain/weld-facts';
 import { joinParts } from '@/domain/wording';
+import { Glyph } from '@/ui/glyph';
 import { layout } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
@@ -44,13 +45,18 @@ export function NextWeldStrip({ drawing: { id, projectId }, run, next }: Props):
       <View style={layout.fill}>
         <Text variant="strong" {...oneLine}>
           Next {next.code}
-          {personal !== '' && <Text variant="small" {...oneLine}> · {personal}</Text>}
+          {personal !== '' && (
+            <Text variant="small" {...oneLine}>
+              {' '}
+              · {personal}
+            </Text>
+          )}
         </Text>
         <Text variant="small" tone="inkSoft" {...oneLine}>
           {wordsFor(next.facts, SHARED) || 'Tap here to set joint type, process, size'}
         </Text>
       </View>
-      <Pencil color={color.action} size={size.icon} />
+      <Glyph icon={Pencil} color={color.action} size={size.icon} />
     </Tappable>
   );
 }
