@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findBrowser } from './scripts/lib/find-browser.mjs';
@@ -6,7 +8,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.min(4, Math.max(2, availableParallelism() - 1)),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -29,7 +29,8 @@ test('acceptance check 9: in airplane mode, three camera photos reach the report
   const pdf = readPdf(await generateReport(page));
   const [, map, ...rest] = pdf.pages;
   expect(map!.text).toMatch(/Weld map S-101 · Portal frame .*001.* Accepted 1/);
-  expect(map!.pictures).toHaveLength(1);
+  // The drawing's own lettering, since it goes in as vectors.
+  expect(map!.text).toContain('SHEET 1');
   expect(rest[0]!.text).toMatch(/Weld index .*W-001 .*Accepted/);
   expect(rest.flatMap(({ pictures }) => pictures)).toHaveLength(3);
   expect(pdf.text).toContain('Full size all round the ⌀ 6″ pipe');
