@@ -4,6 +4,20 @@ import { defineConfig } from '@playwright/test';
 
 import { findBrowser } from './scripts/lib/find-browser.mjs';
 
+// This list replaces Playwright's own, so it repeats those that matter here.
+const UNWANTED_FEATURES = [
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  // Chromium otherwise spends a second on its address bar for every test.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -23,7 +37,11 @@ export default defineConfig({
     serviceWorkers: 'block',
     launchOptions: {
       executablePath: findBrowser(),
-      args: ['--use-fake-device-for-media-stream', '--disable-quic'],
+      args: [
+        '--use-fake-device-for-media-stream',
+        '--disable-quic',
+        `--disable-features=${UNWANTED_FEATURES}`,
+      ],
     },
   },
 });

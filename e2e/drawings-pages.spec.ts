@@ -146,8 +146,10 @@ test('a redline that a copy of the page would lose leaves the drawing as a pictu
   page,
 }) => {
   const pdf = await PDFDocument.create();
-  const square = { Subtype: 'Square', Rect: [180, 180, 220, 220], C: [1, 0, 0], BS: { W: 3 } };
-  pdf.addPage([400, 400]).node.addAnnot(pdf.context.register(pdf.context.obj(square)));
+  // A squiggle with no stored look, which the reader draws along the foot of its box.
+  const QuadPoints = [180, 230, 220, 230, 180, 197, 220, 197];
+  const squiggle = { Subtype: 'Squiggly', Rect: [180, 190, 220, 230], QuadPoints, C: [1, 0, 0] };
+  pdf.addPage([400, 400]).node.addAnnot(pdf.context.register(pdf.context.obj(squiggle)));
   await importDrawing(page, asPdfFile(await pdf.save()));
   const { image, paths } = await storedSheet(page);
   expect(await redSpot(page, image)).toEqual(near(0.5, 0.5));

@@ -21,8 +21,8 @@ const PAGES: Record<string, number[]> = {
   'pdf-forms/rotated-pages.pdf': [1, 2, 3],
 };
 
-/** Its annotations have no appearance of their own, so each reader draws them in its own way. */
-const DRAWN_BY_READER = ['pdf-forms/annotations.pdf'];
+/** Its annotations have no look of their own and lie outside their boxes; no copy draws the same. */
+const KEPT_AS_PICTURE = ['pdf-forms/annotations.pdf'];
 
 const samples = ['drawings', 'pdf-forms', 'photos'].flatMap((folder) =>
   hasSamples ? readdirSync(samplePath(folder)).map((name) => `${folder}/${name}`) : [],
@@ -50,15 +50,15 @@ for (const name of samples.filter((each) => each.endsWith('.pdf') && !REFUSED[ea
       const side = Math.max(image.readUInt32BE(16), image.readUInt32BE(20));
       const expected = popplerPage(readFileSync(samplePath(name)), pageNumber, side);
       expect(await likeness(page, image, expected)).toBeGreaterThan(0.95);
-      const least = DRAWN_BY_READER.includes(name) ? 0.95 : 0.999;
-      expect(await likeness(page, popplerPage(pdf!, 1, side), expected)).toBeGreaterThan(least);
+      if (KEPT_AS_PICTURE.includes(name)) return expect(pdf).toBeFalsy();
+      expect(await likeness(page, popplerPage(pdf!, 1, side), expected)).toBeGreaterThan(0.999);
     });
   }
 }
 
 for (const name of samples.filter((each) => !each.endsWith('.pdf') && !REFUSED[each])) {
   test(`${name} is stored upright and on white, as ImageMagick draws it`, async ({ page }) => {
-    test.skip(!hasProgram('convert') || process.platform === 'win32', 'Needs ImageMagick.');
+    test.skip(!hasProgram('identify') || process.platform === 'win32', 'Needs ImageMagick.');
     await importDrawing(page, samplePath(name));
     const { image } = await storedSheet(page);
     const steps =
