@@ -113,6 +113,6 @@ test('an update leaves a running page and its form alone, and comes at the next 
   stop();
   await page.close();
   await expect(second.locator('#new-build')).toBeAttached();
-  await expect(button(second, 'Create project')).toBeVisible();
+  await expect(field(second, 'Project name')).toHaveValue('Half typed');
   expect(await cachedPaths(second)).not.toContain('/icons/512.png');
 });

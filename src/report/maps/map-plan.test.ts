@@ -101,6 +101,10 @@ test('a part that fills a tenth of a 24 × 36 in sheet is shown at its own size 
   expect(details.map(({ sheet }) => sheet.width >= 2592)).toEqual([true]);
 });
 
+test('three welds that stand apart on such a sheet keep their balloons', async () => {
+  expect((await planned(scattered(3, 0.3, 0.4), overviewOf(2592, 1728))).details).toEqual([]);
+});
+
 test('four knots share one page', async () => {
   const knots = [0.1, 0.35, 0.6, 0.85].flatMap((start) => scattered(5, start, 0.01));
   expect((await planned(knots)).detailPages.map((page) => page.length)).toEqual([4]);

@@ -16,6 +16,8 @@ const MOST_ON_ONE_PLACE = 2;
 const MOST_SHRUNK = 2.4;
 /** Of such a sheet's width and height: a part no larger is shown enlarged. */
 const SMALL_PART = 0.5;
+/** Fewer say nothing of the part's size, and each has its close-up anyway. */
+const FEWEST_IN_A_PART = 6;
 /** Beyond this share in details, the few balloons left would only puzzle. */
 const MOST_IN_DETAILS = 0.6;
 
@@ -46,7 +48,7 @@ function needingDetails(spots: readonly Spot[], overview: Overview): readonly Sp
   const { sheet, bounds, naturalZoom } = overview;
   const span = spanOf(spots, sheet);
   const isSmallPart =
-    spots.length > 1 &&
+    spots.length >= FEWEST_IN_A_PART &&
     naturalZoom > MOST_SHRUNK &&
     Math.max(span.width / sheet.width, span.height / sheet.height) <= SMALL_PART;
   if (isSmallPart || coversTooMuch(spots, bounds)) return spots;
