@@ -23,6 +23,7 @@ export async function saveDraft(
   store: Store,
   snapshot: ReportSnapshot,
   writePdf: WritePdf,
+  signal?: AbortSignal,
 ): Promise<Id> {
   const projectId = snapshot.project.id;
   const { paper, mapPaper, photosPerRow } = snapshot.choices;
@@ -39,6 +40,8 @@ export async function saveDraft(
     },
   );
   try {
+    // Closing the file can take a while after the last byte was handed over.
+    if (signal?.aborted) throw new Error('Cancelled.');
     return await store.write(async (db) => {
       existing(await getProject(db, projectId), 'project');
       await db

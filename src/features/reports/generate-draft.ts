@@ -21,7 +21,10 @@ export async function generateDraft(
   ]);
   const { fonts, unprintable } = await chooseFonts(snapshot, loadReportFont);
   if (watcher.signal?.aborted || !(await confirmUnprintable(unprintable))) return null;
-  return saveDraft(store, snapshot, (write) =>
-    writeReport(snapshot, { ...watcher, fonts, read: store.files.read, write }),
+  return saveDraft(
+    store,
+    snapshot,
+    (write) => writeReport(snapshot, { ...watcher, fonts, read: store.files.read, write }),
+    watcher.signal,
   );
 }
