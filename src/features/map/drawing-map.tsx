@@ -97,13 +97,13 @@ export function DrawingMap({
     placer,
     setMode,
     openWeld(weld) {
- startWalk(shown.map(({ id }) => id));
- onOpen(weld);
-},
+      startWalk(shown.map(({ id }) => id));
+      onOpen(weld);
+    },
     addWeld: ({ x, y }) =>
       withinLimit({ limit: 'welds', projectId }, () => {
         setMode(BROWSE);
- setFilter(NO_FILTER);
+        setFilter(NO_FILTER);
         router.push(`/projects/${projectId}/new-weld?drawingId=${drawingId}&x=${x}&y=${y}`);
       }),
     pickFrom: (title, some, onPick) => setChoice({ title, welds: some, onPick }),
@@ -118,12 +118,25 @@ export function DrawingMap({
   return (
     <View style={layout.fill}>
       <MapStrip>
-        {behaviour.strip ?? (<><Legend welds={shown} statuses={statuses} prefix={prefix} />{!PINNING.includes(mode.kind) && <MapFilter drawing={drawing} filter={filter} onChange={setFilter} shownCount={shown.length} count={welds.length} />}</>)}
+        {behaviour.strip ?? (
+          <>
+            <Legend welds={shown} statuses={statuses} prefix={prefix} />
+            {!PINNING.includes(mode.kind) && (
+              <MapFilter
+                drawing={drawing}
+                filter={filter}
+                onChange={setFilter}
+                shownCount={shown.length}
+                count={welds.length}
+              />
+            )}
+          </>
+        )}
       </MapStrip>
       <MapWindow
         {...{ drawing, statuses, prefix, camera, view, behaviour }}
         welds={shown}
- featured={welds.find(({ id }) => id === featuredId)}
+        featured={welds.find(({ id }) => id === featuredId)}
       />
       {choice && <WeldChooser {...choice} statuses={statuses} onClose={() => setChoice(null)} />}
     </View>

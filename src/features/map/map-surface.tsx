@@ -65,7 +65,8 @@ export function MapSurface({ drawing, camera, input, ...shown }: Props): ReactEl
   const onHold = useSteadyCallback((point: Point) => input.onHold?.(touchAt(point)));
   const onDrop = useSteadyCallback((id: Id, place: Point) => input.drag?.onDrop(id, place));
   const onBox = useSteadyCallback((box: Box) =>
- input.onBox?.(boxBetween(exactAt(box), exactAt(pointOn(box, { x: 1, y: 1 })))));
+    input.onBox?.(boxBetween(exactAt(box), exactAt(pointOn(box, { x: 1, y: 1 })))),
+  );
   const onActivate = useSteadyCallback((id: Id) => {
     const welds = scene.pins.map(({ weld }) => weld).filter((weld) => weld.id === id);
     input.onTap({ place: null, welds });
@@ -93,7 +94,7 @@ export function MapSurface({ drawing, camera, input, ...shown }: Props): ReactEl
       <View ref={surface} collapsable={false} style={[StyleSheet.absoluteFill, styles.surface]}>
         <SheetLayer drawing={drawing} stage={stage} live={live} />
         <PinsLayer {...shown} live={live} drag={drag} part={part} onActivate={onActivate} />
-{input.onBox && <SelectionBox box={boxing.box} />}
+        {input.onBox && <SelectionBox box={boxing.box} />}
       </View>
     </GestureDetector>
   );
