@@ -33,8 +33,8 @@ export function ImportScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const source = useHandedSource();
   const drawings = useRead(listDrawings, projectId);
-  const { fileName = '', sheet } = useHandedBefore<ImportSoFar>() ?? {};
-  if (!source && sheet) return <ResumedImport {...{ projectId, fileName, sheet }} />;
+  const { fileName = '', pageNumber = 1, sheet } = useHandedBefore<ImportSoFar>() ?? {};
+  if (!source && sheet) return <ResumedImport {...{ projectId, fileName, pageNumber, sheet }} />;
   if (!source) return <Redirect href={`/projects/${projectId}`} />;
   if (!drawings) return <AbsentScreen noun="drawing" />;
   return <ImportSteps projectId={projectId} source={source} position={drawings.length + 1} />;
@@ -88,7 +88,7 @@ function NewDrawingForm({ projectId, source, pageNumber, ...screen }: FormProps)
     <FormScreen
       {...screen}
       title="New drawing"
-      handed={{ fileName: source.file.name, sheet } satisfies ImportSoFar}
+      handed={{ fileName: source.file.name, pageNumber, sheet } satisfies ImportSoFar}
       beforeSave={async () => setSubmitted(true)}
       onSave={async (values) => addDrawing(store, projectId, await finish(), values)}
       onSaved={(id) => router.replace(`/drawings/${id}`)}

@@ -14,6 +14,7 @@ import { SheetPreview } from './sheet-preview';
 /** What an import's draft keeps. The picked file is gone after a restart, but its sheet is not. */
 export interface ImportSoFar {
   fileName: string;
+  pageNumber: number;
   sheet?: Sheet;
 }
 
