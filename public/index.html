@@ -29,6 +29,20 @@
         overflow: hidden;
         overscroll-behavior: none;
       }
+      /* Ink inside white, so that it shows on a blue button, on paper and on a photo. */
+      :focus-visible {
+        outline: 3px solid #111820;
+        outline-offset: -3px;
+      }
+      [role][tabindex='0']:focus-visible::after {
+        content: '';
+        position: absolute;
+        inset: 0;
+        z-index: 1;
+        border: 3px solid #111820;
+        box-shadow: inset 0 0 0 2px #ffffff;
+        pointer-events: none;
+      }
       /* The splash, until the first screen covers it. */
       #root {
         display: flex;

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { layout, Row, Stack } from './layout';
 import { Text } from './text';
+import { atTextScale } from './text-scale';
 import { color, size, space, type } from './tokens';
 
 export interface FieldProps {
@@ -55,7 +56,11 @@ export const inputStyles = StyleSheet.create({
     backgroundColor: color.paper,
   },
   // No line height: iOS then sets a single line off centre.
-  text: { fontFamily: type.body.fontFamily, fontSize: type.body.fontSize, color: color.ink },
+  text: {
+    fontFamily: type.body.fontFamily,
+    fontSize: atTextScale(type.body).fontSize,
+    color: color.ink,
+  },
   invalid: { borderColor: color.danger, borderWidth: 2.5 },
 });
 

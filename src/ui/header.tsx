@@ -3,7 +3,9 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ON_ESCAPE } from './escape';
 import { IconButton } from './icon-button';
+import { IS_TEXT_LARGE, LARGEST_BAR_TEXT } from './large-text';
 import { Text } from './text';
 import { color, size, space } from './tokens';
 
@@ -24,18 +26,24 @@ export interface HeaderProps {
 export function Header({ title, subtitle, onBack = goBack, actions }: HeaderProps): ReactElement {
   return (
     <View role="banner" style={styles.header}>
-      {onBack && <IconButton label="Back" icon={ArrowLeft} onPress={onBack} />}
+      {onBack && <IconButton {...ON_ESCAPE} label="Back" icon={ArrowLeft} onPress={onBack} />}
       <View style={[styles.titles, !onBack && styles.homeTitle]}>
         <Text
           role="heading"
           aria-level={1}
           variant={onBack ? 'title' : 'display'}
-          numberOfLines={subtitle ? 1 : 2}
+          numberOfLines={subtitle && !IS_TEXT_LARGE ? 1 : 2}
+          maxFontSizeMultiplier={LARGEST_BAR_TEXT}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" tone="inkSoft" numberOfLines={1}>
+          <Text
+            variant="small"
+            tone="inkSoft"
+            numberOfLines={IS_TEXT_LARGE ? 2 : 1}
+            maxFontSizeMultiplier={LARGEST_BAR_TEXT}
+          >
             {subtitle}
           </Text>
         ) : null}

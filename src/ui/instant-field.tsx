@@ -6,6 +6,7 @@ import { dayOf, timeOf, withWallClock, type Instant } from '@/domain/dates';
 import { ClockInput } from './clock-input';
 import { Field, type FieldProps } from './field';
 import { layout, Row } from './layout';
+import { TEXT_SCALE } from './text-scale';
 
 interface Props extends FieldProps {
   initial: Instant;
@@ -51,4 +52,4 @@ export function InstantField({ initial, onChange, ...field }: Props): ReactEleme
   );
 }
 
-const DAY_WIDTH = { flexBasis: 168 };
+const DAY_WIDTH = { flexBasis: 168 * TEXT_SCALE };

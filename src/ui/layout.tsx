@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Text } from './text';
+import { TEXT_SCALE } from './text-scale';
 import { color, size, space } from './tokens';
 
 interface GroupProps extends ViewProps {
@@ -41,7 +42,7 @@ export const layout = StyleSheet.create({
   even: { alignItems: 'stretch' },
   wrap: { flexWrap: 'wrap' },
   /** Shares a wrapping row equally, and drops to its own line when the text is large. */
-  share: { flexGrow: 1, flexBasis: 136 },
+  share: { flexGrow: 1, flexShrink: 1, flexBasis: 136 * TEXT_SCALE },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   /** Keeps a Delete button away from the main action. */
   apart: { alignSelf: 'flex-start', marginVertical: space.xl },

@@ -8,6 +8,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { describeFailure } from '@/domain/failures';
 import { ask, type Answer } from '@/ui/ask';
 import { Button } from '@/ui/button';
+import { ON_ESCAPE } from '@/ui/escape';
 import { Notice } from '@/ui/notice';
 import { Progress } from '@/ui/progress';
 
@@ -60,7 +61,7 @@ export function SourceButton({ label, question, next, gate }: Props): ReactEleme
   return opening ? (
     <>
       <Progress label="Opening the file" />
-      <Button label="Cancel" onPress={() => setOpening(undefined)} />
+      <Button {...ON_ESCAPE} label="Cancel" onPress={() => setOpening(undefined)} />
     </>
   ) : (
     <>

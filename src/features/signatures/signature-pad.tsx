@@ -2,7 +2,9 @@ import type { Dispatch, ReactElement, SetStateAction } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import type { Point } from '@/domain/plane';
 import { fitInk, STROKE_WIDTH, strokePath, type Stroke } from '@/domain/signature';
+import { KeyPen } from '@/ui/key-pen';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
 
@@ -11,30 +13,32 @@ interface Props {
   onChange: Dispatch<SetStateAction<Stroke[]>>;
 }
 
-export function SignaturePad({ strokes, onChange }: Props): ReactElement {
-  function start({ nativeEvent: { locationX: x, locationY: y } }: GestureResponderEvent): void {
-    onChange((drawn) => [...drawn, [{ x, y }]]);
-  }
+const placeOf = ({ nativeEvent }: GestureResponderEvent): Point => ({
+  x: nativeEvent.locationX,
+  y: nativeEvent.locationY,
+});
 
-  function extend({
-    nativeEvent: { locationX: x, locationY: y, touches },
-  }: GestureResponderEvent): void {
+export function SignaturePad({ strokes, onChange }: Props): ReactElement {
+  const start = (at: Point): void => onChange((drawn) => [...drawn, [at]]);
+  const extend = (to: Point): void =>
+    onChange((drawn) => [...drawn.slice(0, -1), [...(drawn.at(-1) ?? []), to]]);
+
+  function follow(event: GestureResponderEvent): void {
     // A second touch is the side of a hand, and would draw a line across the pad.
-    if (touches.length > 1) return;
-    onChange((drawn) => [...drawn.slice(0, -1), [...(drawn.at(-1) ?? []), { x, y }]]);
+    if (event.nativeEvent.touches.length <= 1) extend(placeOf(event));
   }
 
   return (
     <View
       testID="signature-pad"
-      role="img"
+      role="group"
       aria-label="Signature pad"
       style={[styles.pad, NO_PANNING]}
       onLayout={({ nativeEvent: { layout } }) => onChange((drawn) => fitInk(drawn, layout))}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={start}
-      onResponderMove={extend}
+      onResponderGrant={(event) => start(placeOf(event))}
+      onResponderMove={follow}
     >
       <View style={styles.face}>
         <View style={styles.line}>
@@ -48,6 +52,7 @@ export function SignaturePad({ strokes, onChange }: Props): ReactElement {
           ))}
         </Svg>
       </View>
+      <KeyPen onStart={start} onMove={extend} />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { CSSProperties, ReactElement } from 'react';
 
+import { atTextScale } from '../text-scale';
 import { color, size, space, type } from '../tokens';
 import type { ClockInputProps } from './types';
 
@@ -21,11 +22,11 @@ const STYLE: CSSProperties = {
   boxSizing: 'border-box',
   width: '100%',
   minWidth: 0,
-  height: size.target,
+  minHeight: size.target,
   padding: `0 ${space.m}px`,
   border: `${size.line}px solid ${color.border}`,
   borderRadius: size.radius,
   background: color.paper,
   color: color.ink,
-  font: `${type.body.fontSize}px ${type.body.fontFamily}`,
+  font: `${atTextScale(type.body).fontSize}px ${type.body.fontFamily}`,
 };
