@@ -2,7 +2,7 @@ import { Buffer } from 'node:buffer';
 
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 
-import { SAMPLE_PICTURES } from '@/data/sample/sample-files';
+import { SAMPLE_PICTURES, type SamplePicture } from '@/data/sample/sample-files';
 
 import { readSampleFile } from '../sample-project';
 import type { Dice } from './dice';
@@ -28,8 +28,7 @@ function variantOf(jpeg: Buffer, serial: number): Uint8Array {
   return bytes;
 }
 
-async function encode(name: (typeof SAMPLE_PICTURES)[number], dice: Dice) {
-  const { widthPx, heightPx } = PHOTO_SIZE;
+export async function scene(name: SamplePicture, dice: Dice, { widthPx, heightPx } = PHOTO_SIZE) {
   const canvas = createCanvas(widthPx, heightPx);
   const context = canvas.getContext('2d');
   context.drawImage(await loadImage(await readSampleFile(`${name}.jpg`)), 0, 0, widthPx, heightPx);
@@ -42,7 +41,12 @@ async function encode(name: (typeof SAMPLE_PICTURES)[number], dice: Dice) {
     data[at + 2]! += noise;
   }
   context.putImageData(pixels, 0, 0);
-  const small = createCanvas(SMALL_WIDTH, (SMALL_WIDTH * heightPx) / widthPx);
+  return canvas;
+}
+
+async function encode(name: SamplePicture, dice: Dice) {
+  const canvas = await scene(name, dice);
+  const small = createCanvas(SMALL_WIDTH, (SMALL_WIDTH * canvas.height) / canvas.width);
   small.getContext('2d').drawImage(canvas, 0, 0, small.width, small.height);
   return { full: canvas.encodeSync('jpeg', QUALITY), small: small.encodeSync('jpeg', QUALITY) };
 }
@@ -52,9 +56,9 @@ export function camera(dice: Dice) {
   const scenes: Awaited<ReturnType<typeof encode>>[] = [];
   let taken = 0;
   return async () => {
-    const scene = taken % SAMPLE_PICTURES.length;
+    const at = taken % SAMPLE_PICTURES.length;
     const serial = Math.floor(taken++ / SAMPLE_PICTURES.length);
-    const { full, small } = (scenes[scene] ??= await encode(SAMPLE_PICTURES[scene]!, dice));
+    const { full, small } = (scenes[at] ??= await encode(SAMPLE_PICTURES[at]!, dice));
     return { full: variantOf(full, serial), small: variantOf(small, serial) };
   };
 }
