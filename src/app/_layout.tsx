@@ -4,7 +4,6 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { LongJobHost } from '@/features/backup/long-job';
 import { followStack } from '@/features/drafts/draft-book';
@@ -14,11 +13,14 @@ import { EntitlementChecks } from '@/features/paywall/use-entitlements';
 import { TroubleScreen } from '@/features/shell/trouble-screen';
 import { useLaunch } from '@/features/shell/use-launch';
 import { useSplashUntil } from '@/features/shell/use-splash-until';
+import { LabelsProvider } from '@/features/store/labels';
 import { followNearScreens } from '@/features/store/near-screens';
 import { StoreContext } from '@/features/store/store-context';
 import { PdfHost } from '@/platform/pdf-pages/pdf-host';
+import { STACKING } from '@/platform/screens';
 import { AskHost } from '@/ui/ask';
 import { FONT_ASSETS } from '@/ui/fonts';
+import { KeyboardProvider } from '@/ui/keyboard';
 import { ToastHost } from '@/ui/toast';
 
 export { ErrorBoundary } from '@/features/shell/error-boundary';
@@ -36,15 +38,17 @@ export default function RootLayout(): ReactElement | null {
         <GestureHandlerRootView>
           <KeyboardProvider>
             <StatusBar style="dark" />
-            <Stack
-              screenOptions={{ headerShown: false }}
-              screenListeners={{
-                state({ data }) {
-                  followStack(launch.store, data.state.routes);
-                  followNearScreens(launch.queryClient, data.state.routes);
-                },
-              }}
-            />
+            <LabelsProvider>
+              <Stack
+                {...STACKING}
+                screenListeners={{
+                  state({ data }) {
+                    followStack(launch.store, data.state.routes);
+                    followNearScreens(launch.queryClient, data.state.routes);
+                  },
+                }}
+              />
+            </LabelsProvider>
             <PictureHost />
             <PdfHost />
             <LongJobHost />

@@ -11,6 +11,7 @@ import type { SqlConnection } from '@/platform/database/types';
 
 import { insertRows, updateRows } from './bulk';
 import { isOneOf } from './conditions';
+import { allRows } from './prepared';
 import { describeRecords } from './queries/printed-records';
 import {
   amendments,
@@ -25,6 +26,8 @@ import type { Db, StoreServices } from './store';
 
 /** Temporary, and empty between transactions. */
 const touched = sqliteTable('touched_records', { id: text().primaryKey() });
+
+const firstTouched = allRows((db) => db.select().from(touched).limit(1));
 
 const WATCHED = [
   [welds, 'id', ['DELETE', `UPDATE OF ${PRINTED_WELD_COLUMNS.join(', ')}`]],
@@ -83,7 +86,7 @@ export async function recordAmendments(
   db: Db,
   services: Pick<StoreServices, 'newId' | 'now'>,
 ): Promise<void> {
-  if (!(await db.select().from(touched).limit(1).get())) return;
+  if ((await firstTouched(db)).length === 0) return;
   const kept = await db
     .select()
     .from(printedRecords)

@@ -1,8 +1,9 @@
-import { sql, type Column, type SQL } from 'drizzle-orm';
+import { Placeholder, sql, type Column, type SQL } from 'drizzle-orm';
 
 /** `IN` with one parameter, so that a list of any length stays under SQLite's limit on them. */
-export function isOneOf(column: Column, values: readonly string[]): SQL {
-  return sql`(${column} IN (SELECT value FROM json_each(${JSON.stringify(values)})))`;
+export function isOneOf(column: Column, values: readonly string[] | Placeholder): SQL {
+  const list = values instanceof Placeholder ? values : JSON.stringify(values);
+  return sql`(${column} IN (SELECT value FROM json_each(${list})))`;
 }
 
 /** For a column that holds a JSON list. */

@@ -9,6 +9,7 @@ import type { FileStore } from '@/platform/files/types';
 
 import { insertRows } from './bulk';
 import { isOneOf } from './conditions';
+import { allRows } from './prepared';
 import { FILE_COLUMNS, formDraftFiles, looseFiles } from './schema';
 import type { Db } from './store';
 
@@ -58,9 +59,11 @@ const NAMED_PATHS = sql`(${sql.join(
   sql` UNION ALL `,
 )})`;
 
+const isReleased = eq(looseFiles.isReleased, true);
+const firstReleased = allRows((db) => db.select().from(looseFiles).where(isReleased).limit(1));
+
 export async function sweepFiles(db: Db, files: FileStore): Promise<void> {
-  const isReleased = eq(looseFiles.isReleased, true);
-  if (!(await db.select().from(looseFiles).where(isReleased).limit(1).get())) return;
+  if ((await firstReleased(db)).length === 0) return;
   const unnamed = await db
     .select({ path: looseFiles.path })
     .from(looseFiles)

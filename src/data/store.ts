@@ -9,6 +9,7 @@ import { recordAmendments, watchPrintedRecords } from './amendments';
 import { releaseAllFiles, sweepFiles, watchFileColumns } from './loose-files';
 import { migrate } from './migrate';
 import { inTransaction } from './transaction';
+import { takingTurns } from './turns';
 import { removeRescueFiles } from './upgrade-copy';
 
 export type Db = SqliteRemoteDatabase;
@@ -28,6 +29,7 @@ export interface StoreServices {
 /**
  * A query is `(db, …) => rows` and runs through `read`. A command is `(store, input) => result`
  * and calls `write` once. Neither may call the store from inside its turn, which would hang.
+ * Either may send its reads together; writes go one by one, so that none follows a rollback.
  */
 export interface Store extends Omit<StoreServices, 'connection'> {
   read<Result>(query: (db: Db) => Promise<Result>): Promise<Result>;
@@ -53,16 +55,10 @@ export async function openStore({ connection, ...services }: StoreServices): Pro
   await watchFileColumns(connection);
   await watchPrintedRecords(connection);
 
-  // One queue: a statement sent during another's transaction would join it.
-  let lastTurn: Promise<unknown> = Promise.resolve();
-  function takeTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const turn = lastTurn.then(work);
-    lastTurn = turn.catch(() => undefined);
-    return turn;
-  }
+  const turns = takingTurns();
 
   const writeUnseen: Store['write'] = (change) =>
-    takeTurn(async () => {
+    turns.alone(async () => {
       const result = await inTransaction(connection, async () => {
         const changed = await change(db);
         await recordAmendments(db, services);
@@ -80,7 +76,7 @@ export async function openStore({ connection, ...services }: StoreServices): Pro
   if (!wasMigrated) await removeRescueFiles(services.files);
   return {
     ...services,
-    read: (query) => takeTurn(() => query(db)),
+    read: (query) => turns.shared(() => query(db)),
     writeUnseen,
     write(change) {
       const riding = [...riders];

@@ -1,25 +1,21 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
+import { AboveKeyboard } from './keyboard';
+import type { AboveKeyboardProps } from './keyboard/types';
 import { layout, Stack } from './layout';
 import { color, space } from './tokens';
 
 /** The main actions, under the thumb and above the keyboard. */
-export function ActionBar({
-  children,
-  onLayout,
-}: Pick<ViewProps, 'children' | 'onLayout'>): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+export function ActionBar({ children, onHeight }: AboveKeyboardProps): ReactElement {
   return (
-    <KeyboardStickyView offset={{ opened: bottom }}>
-      <View style={styles.bar} onLayout={onLayout}>
+    <AboveKeyboard onHeight={onHeight}>
+      <View style={styles.bar}>
         <Stack gap="s" style={[layout.column, styles.content]}>
           {children}
         </Stack>
       </View>
-    </KeyboardStickyView>
+    </AboveKeyboard>
   );
 }
 

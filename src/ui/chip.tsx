@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useIsLater } from './later';
 import { steadyControl } from './steady-control';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
@@ -43,8 +44,13 @@ export const Chip = steadyControl(function Chip({
   );
 });
 
+/** About what a phone's width holds. */
+const IN_SIGHT = 4;
+
 /** One line of chips that scrolls sideways, out to the edges of a padded parent. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  const chips = Children.toArray(children);
+  const isWhole = useIsLater();
   return (
     <ScrollView
       horizontal
@@ -53,7 +59,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
-      {children}
+      {isWhole ? chips : chips.slice(0, IN_SIGHT)}
     </ScrollView>
   );
 }

@@ -1,11 +1,10 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from './button';
 import { Field, type FieldProps } from './field';
 import { layout } from './layout';
+import { steadyControl } from './steady-control';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import { color, size, space } from './tokens';
@@ -28,6 +27,42 @@ export interface ChoicesProps<Value> extends FieldProps {
   onClear?: () => void;
 }
 
+interface RadioProps extends Omit<Choice<unknown>, 'value'> {
+  isChosen: boolean;
+  isCompact?: boolean;
+  onPress: () => void;
+}
+
+const Radio = steadyControl(function Radio({
+  label,
+  detail,
+  badge,
+  isChosen,
+  isCompact,
+  onPress,
+}: RadioProps): ReactElement {
+  return (
+    <Tappable
+      role="radio"
+      aria-label={label}
+      aria-checked={isChosen}
+      onPress={onPress}
+      style={[styles.choice, isCompact && layout.share, isChosen && styles.chosen]}
+    >
+      <View style={[styles.ring, isChosen && styles.chosenRing]} />
+      <View style={layout.fill}>
+        <Text variant={isChosen ? 'strong' : 'body'}>{label}</Text>
+        {detail ? (
+          <Text variant="small" tone="inkSoft">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {badge}
+    </Tappable>
+  );
+});
+
 /** A radio group. */
 export function Choices<Value extends string | number>({
   choices,
@@ -44,35 +79,15 @@ export function Choices<Value extends string | number>({
         aria-label={field.label}
         style={[styles.group, isCompact && styles.compact]}
       >
-        {choices.map((choice) => {
-          const isChosen = choice.value === value;
-          const Radio = isChosen ? CircleDot : Circle;
-          return (
-            <Tappable
-              key={choice.value}
-              role="radio"
-              aria-label={choice.label}
-              aria-checked={isChosen}
-              onPress={() => onChange(choice.value)}
-              style={[styles.choice, isCompact && layout.share, isChosen && styles.chosen]}
-            >
-              <Radio
-                color={isChosen ? color.action : color.border}
-                size={22}
-                strokeWidth={isChosen ? 3 : 2}
-              />
-              <View style={layout.fill}>
-                <Text variant={isChosen ? 'strong' : 'body'}>{choice.label}</Text>
-                {choice.detail ? (
-                  <Text variant="small" tone="inkSoft">
-                    {choice.detail}
-                  </Text>
-                ) : null}
-              </View>
-              {choice.badge}
-            </Tappable>
-          );
-        })}
+        {choices.map(({ value: own, ...choice }) => (
+          <Radio
+            key={own}
+            {...choice}
+            isChosen={own === value}
+            isCompact={isCompact}
+            onPress={() => onChange(own)}
+          />
+        ))}
       </View>
       {onClear && (
         <Button kind="quiet" label="Clear choice" onPress={onClear} style={styles.clear} />
@@ -96,5 +111,14 @@ const styles = StyleSheet.create({
     borderColor: color.border,
     borderRadius: size.radius,
   },
+  ring: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    borderWidth: 2,
+    borderColor: color.border,
+    backgroundColor: color.paper,
+  },
+  chosenRing: { borderWidth: 7, borderColor: color.action },
   chosen: { borderColor: color.action, backgroundColor: color.actionTint },
 });

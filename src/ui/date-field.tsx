@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ClockInput } from './clock-input';
@@ -13,7 +13,11 @@ export interface DateFieldProps extends FieldProps {
   onChange: (value: string) => void;
 }
 
-export function DateField({ value, onChange, ...field }: DateFieldProps): ReactElement {
+export const DateField = memo(function DateField({
+  value,
+  onChange,
+  ...field
+}: DateFieldProps): ReactElement {
   return (
     <Field {...field}>
       <Row gap="xs">
@@ -24,4 +28,4 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactE
       </Row>
     </Field>
   );
-}
+});

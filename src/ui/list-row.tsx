@@ -28,38 +28,41 @@ export function ListRow({
   children,
   ...props
 }: Props): ReactElement {
-  return (
-    <View style={styles.ruled}>
-      <Tappable aria-label={title} {...props} style={styles.row}>
-        {leading}
-        <View style={layout.fill}>
-          <Text variant="strong" numberOfLines={2}>
-            {title}
+  const row = (
+    <Tappable
+      aria-label={title}
+      {...props}
+      style={[styles.row, action ? layout.fill : styles.ruled]}
+    >
+      {leading}
+      <View style={layout.fill}>
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="small" tone="inkSoft" numberOfLines={2}>
+            {detail}
           </Text>
-          {detail ? (
-            <Text variant="small" tone="inkSoft" numberOfLines={2}>
-              {detail}
-            </Text>
-          ) : null}
-          {children}
-        </View>
-        {trailing ??
-          (action ? null : <Glyph icon={ChevronRight} color={color.border} size={size.icon} />)}
-      </Tappable>
+        ) : null}
+        {children}
+      </View>
+      {trailing ??
+        (action ? null : <Glyph icon={ChevronRight} color={color.border} size={size.icon} />)}
+    </Tappable>
+  );
+  if (!action) return row;
+  return (
+    <View style={[styles.withAction, styles.ruled]}>
+      {row}
       {action}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  ruled: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderBottomWidth: 1,
-    borderColor: color.rule,
-  },
+  ruled: { borderBottomWidth: 1, borderColor: color.rule },
+  withAction: { flexDirection: 'row', alignItems: 'center' },
   row: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { ActionBar } from './action-bar';
+import { KeyboardAwareScrollView } from './keyboard';
 import { layout, Stack } from './layout';
 import { space } from './tokens';
 
@@ -24,11 +24,7 @@ export function ScrollBody({ children, actions, isPadded = true }: Props): React
       >
         <Stack style={[layout.column, isPadded ? layout.padded : { gap: 0 }]}>{children}</Stack>
       </KeyboardAwareScrollView>
-      {actions ? (
-        <ActionBar onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}>
-          {actions}
-        </ActionBar>
-      ) : null}
+      {actions ? <ActionBar onHeight={setBarHeight}>{actions}</ActionBar> : null}
     </>
   );
 }

@@ -8,9 +8,9 @@ import {
   View,
   type ModalProps,
 } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardAvoidingView } from './keyboard';
 import { layout, Stack } from './layout';
 import { useCountAsOpen } from './open-sheets';
 import { Text } from './text';

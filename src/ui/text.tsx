@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
+import { atTextScale, TEXT_SCALE } from './text-scale';
 import { color, type } from './tokens';
 
 interface Props extends TextProps {
@@ -14,11 +15,15 @@ export const Text = memo(function Text({
   style,
   ...props
 }: Props): ReactElement {
-  return <NativeText {...props} style={[variants[variant], tones[tone], style]} />;
+  const limit = props.maxFontSizeMultiplier ?? Infinity;
+  const look = limit < TEXT_SCALE ? atTextScale(type[variant], limit) : variants[variant];
+  return <NativeText {...props} style={[look, tones[tone], style]} />;
 });
 
 // Made once: a style written in place is worked out again for every text that is drawn.
-const variants = StyleSheet.create(type);
+const variants = StyleSheet.create(
+  Object.fromEntries(Object.entries(type).map(([name, look]) => [name, atTextScale(look)])),
+);
 const tones = StyleSheet.create(
   Object.fromEntries(Object.entries(color).map(([name, value]) => [name, { color: value }])),
 );

@@ -11,11 +11,12 @@ import { nextSequence } from '@/domain/status';
 import { insertRows, updateRows } from '../bulk';
 import { isOneOf } from '../conditions';
 import { existing } from '../existing';
+import { listRevisionsUnder } from '../queries/drawings';
 import { getEntry, listFullEntries, listHistories } from '../queries/entries';
 import { getProjectInspector } from '../queries/inspectors';
 import { getDisposition, getStatusLabel } from '../queries/labels';
 import { requireWelds } from '../queries/welds';
-import { dimensions, drawings, entries, handStatuses, photos } from '../schema';
+import { dimensions, entries, handStatuses, photos } from '../schema';
 import type { Db, Store, Undo } from '../store';
 import { settleWelds } from './settle-welds';
 
@@ -57,20 +58,20 @@ export async function insertEntries(
   weldIds: readonly Id[],
   entry: NewEntry,
 ): Promise<{ entryIds: Id[]; endedByHand: Id[] }> {
-  const welds = await requireWelds(db, weldIds);
+  const [welds, sheets, historyOf, words] = await Promise.all([
+    requireWelds(db, weldIds),
+    listRevisionsUnder(db, weldIds),
+    listHistories(db, weldIds),
+    dispositionWords(db, entry.dispositionId),
+  ]);
   const { projectId } = existing(welds[0], 'weld');
   const inspector = existing(await getProjectInspector(db, projectId), 'inspector');
-  const sheets = await db
-    .select({ id: drawings.id, revision: drawings.revision })
-    .from(drawings)
-    .where(eq(drawings.projectId, projectId));
   const revisions = new Map<Id | null, string | null>(
     sheets.map(({ id, revision }) => [id, revision]),
   );
-  const historyOf = await listHistories(db, weldIds);
   const shared = {
     ...entry,
-    ...(await dispositionWords(db, entry.dispositionId)),
+    ...words,
     createdAt: store.now(),
     inspectorId: inspector.id,
     inspectorName: inspector.name,
@@ -122,8 +123,14 @@ export async function addEntryToEach(
     });
 }
 
-const readEntry = async (db: Db, id: Id): Promise<FullEntry> =>
-  existing((await listFullEntries(db, eq(entries.id, id)))[0], 'entry');
+async function readEntry(db: Db, id: Id): Promise<FullEntry> {
+  const { weldId } = existing(await getEntry(db, id), 'entry');
+  const all = await listFullEntries(db, [weldId]);
+  return existing(
+    all.find((entry) => entry.id === id),
+    'entry',
+  );
+}
 
 /**
  * The entry keeps the words it copied, unless the user picks another disposition. It counts as

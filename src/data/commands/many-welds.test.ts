@@ -139,3 +139,17 @@ test('a search is text, not a pattern, and a match on the ID comes first', async
   expect(await found("o'c")).toEqual(['W-001']);
   expect(await found('_')).toEqual([]);
 });
+
+test('a search may name the drawing too, and other words stay a phrase', async () => {
+  const { store, projectId, drawingId, all } = await openJobOf(1);
+  const add = (values) => createWeld(store, projectId, weldValues(values));
+  await add({ code: '2', drawingId, location: 'Bay 12' });
+  await add({ code: '12', drawingId, location: 'Bay 2' });
+  await add({ code: '112' });
+  const found = async (search: string) => (await all({ search })).map(({ code }) => code);
+  expect(await found('s-101')).toEqual(['2', '12', 'W-001']);
+  expect(await found('S-101 12')).toEqual(['12', '2']);
+  expect(await found('12 s–101')).toEqual(['12', '2']);
+  expect(await found('S-102 12')).toEqual([]);
+  expect(await found('bay 12')).toEqual(['2']);
+});

@@ -38,8 +38,10 @@ export function derivedColumns(
  * ended, which only an Undo may bring back.
  */
 export async function settleWelds(store: Store, db: Db, weldIds: readonly Id[]): Promise<Id[]> {
-  const rows = await listWeldsById(db, weldIds);
-  const historyOf = await listHistories(db, weldIds);
+  const [rows, historyOf] = await Promise.all([
+    listWeldsById(db, weldIds),
+    listHistories(db, weldIds),
+  ]);
   const ended: Id[] = [];
   const derived = rows.map((weld) => {
     const { entries, byHand } = historyOf(weld.id);

@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Amendment } from '@/domain/amendment';
 import type { Id } from '@/domain/records';
 
+import { rowsBy } from '../prepared';
 import { amendments } from '../schema';
 import type { Db } from '../store';
 
@@ -15,12 +16,13 @@ export const listAmendments = async (db: Db, projectId: Id): Promise<Amendment[]
     .orderBy(sql`rowid`);
 
 /** Newest first, like the weld's timeline. */
-export const listWeldAmendments = async (db: Db, weldId: Id): Promise<Amendment[]> =>
+export const listWeldAmendments = rowsBy<Amendment>((db, weldId) =>
   db
     .select()
     .from(amendments)
     .where(eq(amendments.weldId, weldId))
-    .orderBy(sql`rowid DESC`);
+    .orderBy(sql`rowid DESC`),
+);
 
 export const countAmendments = async (db: Db, projectId: Id): Promise<number> =>
   db.$count(amendments, eq(amendments.projectId, projectId));

@@ -1,8 +1,9 @@
-import { eq, inArray, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 
 import type { Entry, FullEntry, HandStatus, Id } from '@/domain/records';
 
 import { isOneOf } from '../conditions';
+import { rowBy, rowsAmong } from '../prepared';
 import { dimensions, entries, handStatuses, photos } from '../schema';
 import type { Db } from '../store';
 
@@ -11,30 +12,49 @@ export interface History<E extends Entry> {
   byHand: HandStatus[];
 }
 
-export async function getEntry(db: Db, id: Id): Promise<Entry | null> {
-  return (await db.select().from(entries).where(eq(entries.id, id)).get()) ?? null;
-}
+export const getEntry = rowBy<Entry>((db, id) =>
+  db.select().from(entries).where(eq(entries.id, id)),
+);
 
-/** The entries that match, each with its dimensions and photos, in three queries. */
-export async function listFullEntries(db: Db, condition: SQL): Promise<FullEntry[]> {
-  const rows = await db.select().from(entries).where(condition);
+const entriesOf = rowsAmong((db, weldIds) =>
+  db.select().from(entries).where(isOneOf(entries.weldId, weldIds)),
+);
+
+const handStatusesOf = rowsAmong((db, weldIds) =>
+  db.select().from(handStatuses).where(isOneOf(handStatuses.weldId, weldIds)),
+);
+
+const dimensionsOf = rowsAmong((db, weldIds) =>
+  db
+    .select(getTableColumns(dimensions))
+    .from(entries)
+    .innerJoin(dimensions, eq(dimensions.entryId, entries.id))
+    .where(isOneOf(entries.weldId, weldIds))
+    .orderBy(dimensions.sortOrder),
+);
+
+const photosOf = rowsAmong((db, weldIds) =>
+  db
+    .select(getTableColumns(photos))
+    .from(entries)
+    .innerJoin(photos, eq(photos.entryId, entries.id))
+    .where(isOneOf(entries.weldId, weldIds))
+    .orderBy(photos.sortOrder),
+);
+
+/** The entries of those welds, each with its dimensions and photos. */
+export async function listFullEntries(db: Db, weldIds: readonly Id[]): Promise<FullEntry[]> {
+  const [rows, dimensionRows, photoRows] = await Promise.all([
+    entriesOf(db, weldIds),
+    dimensionsOf(db, weldIds),
+    photosOf(db, weldIds),
+  ]);
   const byId = new Map<Id, FullEntry>(
     rows.map((row) => [row.id, { ...row, dimensions: [], photos: [] }]),
   );
-  const ids = db.select({ id: entries.id }).from(entries).where(condition);
-  const dimensionRows = await db
-    .select()
-    .from(dimensions)
-    .where(inArray(dimensions.entryId, ids))
-    .orderBy(dimensions.sortOrder);
   for (const { entryId, label, value, required, unit } of dimensionRows) {
     byId.get(entryId)?.dimensions.push({ label, value, required, unit });
   }
-  const photoRows = await db
-    .select()
-    .from(photos)
-    .where(inArray(photos.entryId, ids))
-    .orderBy(photos.sortOrder);
   for (const photo of photoRows) byId.get(photo.entryId)?.photos.push(photo);
   return [...byId.values()];
 }
@@ -44,24 +64,19 @@ export async function listHistories(
   db: Db,
   weldIds: readonly Id[],
 ): Promise<(weldId: Id) => History<Entry>> {
+  const [rows, byHand] = await Promise.all([entriesOf(db, weldIds), handStatusesOf(db, weldIds)]);
   const histories = new Map<Id, History<Entry>>(
     weldIds.map((id) => [id, { entries: [], byHand: [] }]),
   );
-  for (const entry of await db.select().from(entries).where(isOneOf(entries.weldId, weldIds))) {
-    histories.get(entry.weldId)?.entries.push(entry);
-  }
-  for (const hand of await db
-    .select()
-    .from(handStatuses)
-    .where(isOneOf(handStatuses.weldId, weldIds))) {
-    histories.get(hand.weldId)?.byHand.push(hand);
-  }
+  for (const entry of rows) histories.get(entry.weldId)?.entries.push(entry);
+  for (const hand of byHand) histories.get(hand.weldId)?.byHand.push(hand);
   return (weldId) => histories.get(weldId) ?? { entries: [], byHand: [] };
 }
 
 export async function getFullHistory(db: Db, weldId: Id): Promise<History<FullEntry>> {
-  return {
-    entries: await listFullEntries(db, eq(entries.weldId, weldId)),
-    byHand: await db.select().from(handStatuses).where(eq(handStatuses.weldId, weldId)),
-  };
+  const [full, byHand] = await Promise.all([
+    listFullEntries(db, [weldId]),
+    handStatusesOf(db, [weldId]),
+  ]);
+  return { entries: full, byHand };
 }

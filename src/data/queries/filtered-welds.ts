@@ -1,6 +1,6 @@
 import { and, count, eq, gte, isNull, lt, sql, type SQL } from 'drizzle-orm';
 
-import type { Id, Weld } from '@/domain/records';
+import type { Id, Project, Weld } from '@/domain/records';
 import { matchesOf, type Tally } from '@/domain/standing';
 import type { WeldFilter } from '@/domain/weld-filter';
 import { weldIdKey } from '@/domain/weld-ids';
@@ -9,14 +9,14 @@ import { holdsAny } from '../conditions';
 import { drawings, welds } from '../schema';
 import type { Db } from '../store';
 import { getProject } from './projects';
+import { bestMatchesFirst, searchCondition } from './weld-search';
 
 /** The one meaning of a filter, for the list, the map, the log and the report. */
 export function weldCondition(projectId: Id, filter: WeldFilter): SQL | undefined {
   const { search = '', statusIds = [], drawingId, welder, followUp, isUnplaced } = filter;
-  const sought = weldIdKey(search);
   return and(
     eq(welds.projectId, projectId),
-    sought ? sql`instr(${welds.searchKey}, ${sought})` : undefined,
+    searchCondition(projectId, search),
     statusIds.length > 0 ? holdsAny(welds.listedUnder, statusIds) : undefined,
     drawingId ? eq(welds.drawingId, drawingId) : undefined,
     welder ? holdsAny(welds.welderKeys, [weldIdKey(welder)]) : undefined,
@@ -25,21 +25,14 @@ export function weldCondition(projectId: Id, filter: WeldFilter): SQL | undefine
   );
 }
 
-/** Natural order; drawing by drawing where IDs restart on each; matches on the ID before others. */
-export async function weldOrder(
-  db: Db,
-  projectId: Id,
-  { search = '' }: WeldFilter = {},
-): Promise<SQL[]> {
-  const sought = weldIdKey(search);
-  const restarts = (await getProject(db, projectId))?.weldIdScope === 'drawing';
-  const sheetOrder = db
-    .select({ sortOrder: drawings.sortOrder })
-    .from(drawings)
-    .where(eq(drawings.id, welds.drawingId));
+type Scope = Project['weldIdScope'] | undefined;
+
+/** Natural order, and drawing by drawing where IDs restart on each. */
+function orderIn(scope: Scope, { search = '' }: WeldFilter): SQL[] {
+  const sheetOrder = sql`SELECT ${drawings.sortOrder} FROM ${drawings} WHERE ${drawings.id} = ${welds.drawingId}`;
   return [
-    ...(sought ? [sql`NOT instr(${welds.codeKey}, ${sought})`] : []),
-    ...(restarts
+    ...bestMatchesFirst(search),
+    ...(scope === 'drawing'
       ? [
           sql`(${sheetOrder}) NULLS LAST`,
           sql`iif(${welds.drawingId} IS NULL, upper(${welds.loggedDrawing}), '')`,
@@ -49,30 +42,61 @@ export async function weldOrder(
   ];
 }
 
-/** A list asks for as many as it has scrolled to; -1 gives all. */
-export async function listWelds(
-  db: Db,
-  projectId: Id,
-  filter: WeldFilter = {},
-  most = -1,
-): Promise<Weld[]> {
+export async function weldOrder(db: Db, projectId: Id, filter: WeldFilter = {}): Promise<SQL[]> {
+  return orderIn((await getProject(db, projectId))?.weldIdScope, filter);
+}
+
+export async function listWelds(db: Db, projectId: Id, filter: WeldFilter = {}): Promise<Weld[]> {
   const order = await weldOrder(db, projectId, filter);
   return db
     .select()
     .from(welds)
     .where(weldCondition(projectId, filter))
-    .orderBy(...order)
+    .orderBy(...order);
+}
+
+const LISTED = {
+  id: welds.id,
+  code: welds.code,
+  pinX: welds.pinX,
+  size: welds.size,
+  welders: welds.welders,
+  statusId: welds.statusId,
+  statusMethod: welds.statusMethod,
+  otherResults: welds.otherResults,
+  listedUnder: welds.listedUnder,
+};
+
+export type ListedWeld = Pick<Weld, keyof typeof LISTED> & { drawingName: string | null };
+
+/** What the rows of a list show, of as many welds as it has scrolled to. */
+export async function listWeldRows(
+  db: Db,
+  projectId: Id,
+  scope: Scope,
+  filter: WeldFilter,
+  most: number,
+): Promise<ListedWeld[]> {
+  const name = sql<
+    string | null
+  >`coalesce(${drawings.number}, ${drawings.title}, ${welds.loggedDrawing})`;
+  return db
+    .select({ ...LISTED, drawingName: name })
+    .from(welds)
+    .leftJoin(drawings, eq(drawings.id, welds.drawingId))
+    .where(weldCondition(projectId, filter))
+    .orderBy(...orderIn(scope, filter))
     .limit(most);
 }
 
 export async function listWeldIds(db: Db, projectId: Id, filter: WeldFilter): Promise<Id[]> {
   const order = await weldOrder(db, projectId, filter);
-  const rows = await db
-    .select({ id: welds.id })
-    .from(welds)
-    .where(weldCondition(projectId, filter))
-    .orderBy(...order);
-  return rows.map(({ id }) => id);
+  // As one value, since thousands of rows take longer to hand over than to find.
+  const ids = sql<string>`json_group_array(${welds.id} ORDER BY ${sql.join(order, sql`, `)})`;
+  const [row] = await db.values<[string]>(
+    sql`SELECT ${ids} FROM ${welds} WHERE ${weldCondition(projectId, filter)}`,
+  );
+  return JSON.parse(row?.[0] ?? '[]');
 }
 
 /** How many welds each status would show, with the rest of the filter as it is. */

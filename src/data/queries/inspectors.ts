@@ -2,6 +2,7 @@ import { eq, getTableColumns } from 'drizzle-orm';
 
 import type { Id, Inspector } from '@/domain/records';
 
+import { rowBy } from '../prepared';
 import { entries, inspectors, projects } from '../schema';
 import type { Db } from '../store';
 
@@ -18,15 +19,13 @@ export async function getInspector(db: Db, id: Id): Promise<Inspector | null> {
   return (await db.select().from(inspectors).where(eq(inspectors.id, id)).get()) ?? null;
 }
 
-export async function getProjectInspector(db: Db, projectId: Id): Promise<Inspector | null> {
-  const inspector = await db
+export const getProjectInspector = rowBy<Inspector>((db, projectId) =>
+  db
     .select(getTableColumns(inspectors))
     .from(projects)
     .innerJoin(inspectors, eq(inspectors.id, projects.inspectorId))
-    .where(eq(projects.id, projectId))
-    .get();
-  return inspector ?? null;
-}
+    .where(eq(projects.id, projectId)),
+);
 
 export async function isInspectorInUse(db: Db, id: Id): Promise<boolean> {
   return (

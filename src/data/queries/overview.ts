@@ -25,22 +25,18 @@ export interface WorkLeft {
 export async function getWorkLeft(db: Db, projectId: Id, on: CalendarDate): Promise<WorkLeft> {
   const countOf = (filter: WeldFilter): Promise<number> =>
     db.$count(welds, weldCondition(projectId, filter));
-  const counted = await db
-    .select(COUNTED)
-    .from(welds)
-    .where(eq(welds.projectId, projectId))
-    .groupBy(welds.listedUnder);
-  return {
-    tally: tallyOf(counted),
-    matches: matchesOf(counted),
-    overdue: await countOf({ followUp: { isOverdue: true, on } }),
-    due: await countOf({ followUp: { isOverdue: false, on } }),
-    unplaced: await countOf({ isUnplaced: true }),
-    unassigned: await db.$count(
+  const [counted, overdue, due, unplaced, unassigned] = await Promise.all([
+    db.select(COUNTED).from(welds).where(eq(welds.projectId, projectId)).groupBy(welds.listedUnder),
+    countOf({ followUp: { isOverdue: true, on } }),
+    countOf({ followUp: { isOverdue: false, on } }),
+    countOf({ isUnplaced: true }),
+    db.$count(
       welds,
       and(eq(welds.projectId, projectId), isNull(welds.drawingId), isNull(welds.loggedDrawing)),
     ),
-  };
+  ]);
+  const [tally, matches] = [tallyOf(counted), matchesOf(counted)];
+  return { tally, matches, overdue, due, unplaced, unassigned };
 }
 
 export async function tallyByDrawing(db: Db, projectId: Id): Promise<Record<Id, Tally>> {

@@ -43,7 +43,7 @@ export async function describeRecords(db: Db, weldIds: readonly Id[]): Promise<M
     const weld = described.get(weldId)?.record;
     if (weld) described.set(id, { weldId, record: { ...weld, entryName: name, values } });
   }
-  for (const entry of await listFullEntries(db, isOneOf(entries.weldId, weldIds))) {
+  for (const entry of await listFullEntries(db, weldIds)) {
     addLine(entry.id, entry.weldId, entryName(entry), entryValues(entry));
   }
   const byHand = await db.select().from(handStatuses).where(isOneOf(handStatuses.weldId, weldIds));

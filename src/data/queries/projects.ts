@@ -1,9 +1,10 @@
 import { count, eq } from 'drizzle-orm';
 
 import { epochOf } from '@/domain/dates';
-import type { Id, Project } from '@/domain/records';
+import type { Project } from '@/domain/records';
 import { talliesBy, type Tally } from '@/domain/standing';
 
+import { rowBy } from '../prepared';
 import { projects, welds } from '../schema';
 import type { Db } from '../store';
 
@@ -13,17 +14,19 @@ export interface ProjectSummary extends Project {
 
 /** Last modified first. */
 export async function listProjects(db: Db): Promise<ProjectSummary[]> {
-  const tallies = talliesBy(
-    await db
+  const [counted, all] = await Promise.all([
+    db
       .select({ key: welds.projectId, listedUnder: welds.listedUnder, count: count() })
       .from(welds)
       .groupBy(welds.projectId, welds.listedUnder),
-  );
-  return (await db.select().from(projects))
+    db.select().from(projects),
+  ]);
+  const tallies = talliesBy(counted);
+  return all
     .map((project) => ({ ...project, tally: tallies[project.id] ?? {} }))
     .sort((a, b) => epochOf(b.updatedAt) - epochOf(a.updatedAt));
 }
 
-export async function getProject(db: Db, id: Id): Promise<Project | null> {
-  return (await db.select().from(projects).where(eq(projects.id, id)).get()) ?? null;
-}
+export const getProject = rowBy<Project>((db, id) =>
+  db.select().from(projects).where(eq(projects.id, id)),
+);

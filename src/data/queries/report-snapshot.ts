@@ -39,7 +39,7 @@ async function listReportWelds(
     byId.set(weld.id, { ...weld, entries: [], byHand: [] });
   }
   const ids = db.select({ id: welds.id }).from(welds).where(condition);
-  for (const entry of await listFullEntries(db, inArray(entries.weldId, ids))) {
+  for (const entry of await listFullEntries(db, [...byId.keys()])) {
     byId.get(entry.weldId)?.entries.push(entry);
   }
   for (const hand of await db

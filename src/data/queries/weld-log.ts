@@ -54,7 +54,7 @@ export async function getLogSnapshot(
   );
   const codes = new Map<Id | null, string>(replaced.map(({ id, code }) => [id, code]));
   const historyOf = await listHistories(db, ids);
-  const full = await listFullEntries(db, isOneOf(entries.weldId, ids));
+  const full = await listFullEntries(db, ids);
   const fullById = new Map(full.map((entry) => [entry.id, entry]));
   return {
     project: existing(await getProject(db, projectId), 'project'),

@@ -5,19 +5,18 @@ import type { Id, Weld } from '@/domain/records';
 import { firstWeldId, nextWeldId, seriesRange } from '@/domain/weld-ids';
 
 import { isOneOf } from '../conditions';
+import { rowBy, rowsAmong } from '../prepared';
 import { welds } from '../schema';
 import type { Db } from '../store';
 import { getProject } from './projects';
 
 const NEWEST_FIRST = desc(sql`rowid`);
 
-export async function getWeld(db: Db, id: Id): Promise<Weld | null> {
-  return (await db.select().from(welds).where(eq(welds.id, id)).get()) ?? null;
-}
+export const getWeld = rowBy<Weld>((db, id) => db.select().from(welds).where(eq(welds.id, id)));
 
-export async function listWeldsById(db: Db, ids: readonly Id[]): Promise<Weld[]> {
-  return db.select().from(welds).where(isOneOf(welds.id, ids)).orderBy(welds.sortKey);
-}
+export const listWeldsById = rowsAmong<Weld>((db, ids) =>
+  db.select().from(welds).where(isOneOf(welds.id, ids)).orderBy(welds.sortKey),
+);
 
 /** For a command, which acts on all of them or on none. */
 export async function requireWelds(db: Db, ids: readonly Id[]): Promise<Weld[]> {
@@ -63,17 +62,9 @@ export async function listReplacements(db: Db, id: Id): Promise<Weld[]> {
   return db.select().from(welds).where(eq(welds.replacesId, id)).orderBy(welds.sortKey);
 }
 
-export async function getLastCreatedWeld(db: Db, projectId: Id): Promise<Weld | null> {
-  return (
-    (await db
-      .select()
-      .from(welds)
-      .where(eq(welds.projectId, projectId))
-      .orderBy(NEWEST_FIRST)
-      .limit(1)
-      .get()) ?? null
-  );
-}
+export const getLastCreatedWeld = rowBy<Weld>((db, projectId) =>
+  db.select().from(welds).where(eq(welds.projectId, projectId)).orderBy(NEWEST_FIRST).limit(1),
+);
 
 /** Where IDs are unique per drawing, each drawing counts for itself, from one. */
 export async function suggestWeldId(

@@ -1,5 +1,10 @@
 // The drafts, held in memory as well so that a form can open on its own without waiting.
-import { discardFormDraft, listFormDrafts, saveFormDraft } from '@/data/commands/form-drafts';
+import {
+  deleteFormDraft,
+  discardFormDraft,
+  listFormDrafts,
+  saveFormDraft,
+} from '@/data/commands/form-drafts';
 import type { Store } from '@/data/store';
 import { placeKey, type FormDraft, type Place } from '@/domain/form-draft';
 
@@ -47,6 +52,23 @@ export async function keepDraft(
 
 export function dropDraft(store: Store, key: string): void {
   if (drafts.delete(key)) discardFormDraft(store, key).catch(() => undefined);
+}
+
+/** Runs a save so that the record arrives and the draft goes in one transaction. */
+export async function endingDraft<Result>(
+  store: Store,
+  key: string,
+  save: () => Promise<Result>,
+): Promise<Result> {
+  let isDeleted = false;
+  const result = await store.alongWith(async (db) => {
+    await deleteFormDraft(db, key);
+    isDeleted = true;
+  }, save);
+  // Some forms only hand their values on, and write nothing.
+  if (isDeleted) drafts.delete(key);
+  else dropDraft(store, key);
+  return result;
 }
 
 /** A form that leaves the stack was saved or given up, whichever way it went. */

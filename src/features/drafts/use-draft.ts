@@ -2,14 +2,13 @@ import { useRoute } from 'expo-router/react-navigation';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { deleteFormDraft } from '@/data/commands/form-drafts';
 import { pathsIn, placeKey } from '@/domain/form-draft';
 import { toast } from '@/ui/toast';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import { useStore } from '../store/store-context';
 import { useStagedFiles } from '../store/use-staged-files';
-import { draftAt, dropDraft, keepDraft, placeOf } from './draft-book';
+import { draftAt, dropDraft, endingDraft, keepDraft, placeOf } from './draft-book';
 
 /** With the write itself, this stays under the half second of typing that a crash may cost. */
 const WRITE_EVERY_MS = 250;
@@ -103,9 +102,7 @@ export function useDraft<Values extends FieldValues>(
     async saving(save) {
       state.current.isPaused = true;
       try {
-        const result = await store.alongWith((db) => deleteFormDraft(db, key), save);
-        dropDraft(store, key);
-        return result;
+        return await endingDraft(store, key, save);
       } catch (error) {
         state.current.isPaused = false;
         keepSoon();

@@ -18,6 +18,9 @@ import { DrawingOrder } from './drawing-order';
 import { DrawingRow } from './drawing-row';
 import { ImportAction } from './import-action';
 
+/** By default a list draws twenty-one screens of rows, each with a picture to load. */
+const A_FEW_SCREENS = { initialNumToRender: 6, maxToRenderPerBatch: 3, windowSize: 5 };
+
 /** The drawing register. */
 export const DrawingsTab = memo(function DrawingsTab({
   projectId,
@@ -34,6 +37,7 @@ export const DrawingsTab = memo(function DrawingsTab({
       <FlatList
         data={drawings}
         renderItem={({ item }) => <DrawingRow drawing={item} past={past} />}
+        {...A_FEW_SCREENS}
         style={layout.fill}
         contentContainerStyle={layout.column}
         ListHeaderComponent={<OverviewLink projectId={projectId} />}

@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import type { PageDetails, TypedDetails } from '@/domain/drawing-set';
 import { describeFailure } from '@/domain/failures';
@@ -9,6 +8,7 @@ import { countOf, joinParts } from '@/domain/wording';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
+import { KeyboardAwareScrollView } from '@/ui/keyboard';
 import { layout, Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Progress } from '@/ui/progress';

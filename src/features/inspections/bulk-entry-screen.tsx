@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { addEntryToEach } from '@/data/commands/entries';
+import { listHistories } from '@/data/queries/entries';
 import { listWeldsById } from '@/data/queries/welds';
 import { entryInput } from '@/domain/inputs/entry-input';
 import type { Id, Weld } from '@/domain/records';
@@ -56,6 +57,7 @@ function BulkEntryForm({ projectId, selectedIds, selected, onDone }: Props): Rea
   const form = useCheckedForm(entryInput, newEntryValues(store.now(), isShared ? specRef : null));
   const photos = usePhotoIntake(form);
   const typed = useTypedField();
+  const historyOf = useReadOnce(listHistories, weldIds);
   const counted = countOf(welds.length, 'weld');
 
   return (
@@ -72,7 +74,11 @@ function BulkEntryForm({ projectId, selectedIds, selected, onDone }: Props): Rea
         goBack();
       }}
       footer={
-        typed.name ? <FractionKeys name={typed.name} /> : <StatusForecast weldIds={weldIds} />
+        typed.name ? (
+          <FractionKeys name={typed.name} />
+        ) : (
+          historyOf && <StatusForecast histories={weldIds.map(historyOf)} />
+        )
       }
     >
       <SelectedWelds welds={welds} />

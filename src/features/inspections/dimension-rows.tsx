@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { getPickLists } from '@/data/queries/pick-lists';
 import { listRecentDimensions } from '@/data/queries/recent-values';
 import type { EntryInput } from '@/domain/inputs/entry-input';
 import { Chip, ChipRow } from '@/ui/chip';
@@ -13,6 +12,7 @@ import { layout, Row, Section, Stack } from '@/ui/layout';
 import { color, size, space } from '@/ui/tokens';
 
 import { FormText } from '../forms/form-fields';
+import { useLabels } from '../store/labels';
 import { useReadOnce } from '../store/use-read';
 import type { TypedField } from './fraction-keys';
 
@@ -33,7 +33,7 @@ export function DimensionRows({ typed }: { typed: TypedField }): ReactElement {
     name: 'dimensions',
   });
   const recent = useReadOnce(listRecentDimensions) ?? [];
-  const listed = useReadOnce(getPickLists)?.dimension ?? [];
+  const listed = useLabels().pickLists.dimension;
   const labels = new Set([...recent.map(({ label }) => label), ...listed]);
 
   function add(label: string): void {

@@ -1,19 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { getPickLists } from '@/data/queries/pick-lists';
 import type { EntryInput } from '@/domain/inputs/entry-input';
 import { Chip, ChipRow } from '@/ui/chip';
 import { Field } from '@/ui/field';
 
-import { useReadOnce } from '../store/use-read';
+import { useLabels } from '../store/labels';
 
 export function DiscontinuityField(): ReactElement | null {
   const { value, onChange } = useController<EntryInput, 'discontinuities'>({
     name: 'discontinuities',
   }).field;
   const [saved] = useState(value);
-  const offered = new Set([...saved, ...(useReadOnce(getPickLists)?.discontinuity ?? [])]);
+  const offered = new Set([...saved, ...useLabels().pickLists.discontinuity]);
   const toggle = (word: string): void =>
     onChange(value.includes(word) ? value.filter((other) => other !== word) : [...value, word]);
   return (

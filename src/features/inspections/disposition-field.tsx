@@ -1,21 +1,17 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { listDispositions } from '@/data/queries/labels';
 import type { EntryInput } from '@/domain/inputs/entry-input';
 import type { Entry } from '@/domain/records';
 import { Choices } from '@/ui/choices';
 import { StatusDot } from '@/ui/status-badge';
 
-import { useStatuses } from '../statuses/use-statuses';
-import { useReadOnce } from '../store/use-read';
+import { useLabels } from '../store/labels';
 
 /** An entry being corrected offers its own disposition in the words it was saved with. */
-export function DispositionField({ entry }: { entry?: Entry }): ReactElement | null {
+export function DispositionField({ entry }: { entry?: Entry }): ReactElement {
   const { field } = useController<EntryInput, 'dispositionId'>({ name: 'dispositionId' });
-  const dispositions = useReadOnce(listDispositions);
-  const statuses = useStatuses();
-  if (!dispositions || !statuses) return null;
+  const { dispositions, statuses } = useLabels();
   const offered = dispositions.flatMap((disposition) => {
     if (entry && disposition.id === entry.dispositionId) {
       return {

@@ -2,7 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDate, formatInstant } from '@/domain/dates';
@@ -24,7 +24,13 @@ import { useAction } from '../store/use-action';
 import { confirmDeleteEntry } from './confirm-delete-entry';
 import { openEntryForm } from './open-entry-form';
 
-export function EntryCard({ entry, weld }: { entry: FullEntry; weld: Weld }): ReactElement {
+interface Props {
+  entry: FullEntry;
+  /** The weld's, as they are now. */
+  weldersNow: Weld['welders'];
+}
+
+export const EntryCard = memo(function EntryCard({ entry, weldersNow }: Props): ReactElement {
   const store = useStore();
   const kind = ENTRY_KIND_NAMES[entry.kind];
   const welders = weldersText(entry.welders);
@@ -69,7 +75,7 @@ export function EntryCard({ entry, weld }: { entry: FullEntry; weld: Weld }): Re
             (dimension) => [dimension.label, measurement(dimension)] as const,
           ),
           ['Report number', entry.reportNumber],
-          ['Welder at the time', welders !== weldersText(weld.welders) ? welders : null],
+          ['Welder at the time', welders !== weldersText(weldersNow) ? welders : null],
           ['Specification reference', entry.specRef],
           ['Follow-up date', entry.followUpDate && formatDate(entry.followUpDate)],
           ['Notes', entry.notes],
@@ -86,7 +92,7 @@ export function EntryCard({ entry, weld }: { entry: FullEntry; weld: Weld }): Re
       </Text>
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'flex-start' },

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import type { Entry, Id } from '@/domain/records';
+import { Later } from '@/ui/later';
 import { Section } from '@/ui/layout';
 
 import { FormChoices, FormDate, FormText } from '../forms/form-fields';
@@ -36,14 +37,18 @@ export function EntryFields({ projectId, photos, typed, earlier, entry }: Props)
   return (
     <>
       <Findings projectId={projectId} earlier={earlier} entry={entry} />
-      <PhotoSection intake={photos} />
-      <Dimensions typed={typed} />
-      <Details projectId={projectId} hasKind={earlier !== undefined} />
+      <Later>
+        <Discontinuities />
+        <PhotoSection intake={photos} />
+        <Dimensions typed={typed} />
+        <Details projectId={projectId} hasKind={earlier !== undefined} />
+      </Later>
     </>
   );
 }
 
 // Each part follows the form by itself, and is not drawn again with the screen around it.
+const Discontinuities = memo(DiscontinuityField);
 const Dimensions = memo(DimensionRows);
 
 const Findings = memo(function Findings({
@@ -59,7 +64,6 @@ const Findings = memo(function Findings({
         <Repair projectId={projectId} earlier={earlier} />
       )}
       <FormText name="observation" label="Observation" multiline />
-      <DiscontinuityField />
     </>
   );
 });

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { memo, useMemo, type ReactElement } from 'react';
 
 import { addEntry, updateEntry } from '@/data/commands/entries';
-import { getFullHistory, type History } from '@/data/queries/entries';
-import { getWeld } from '@/data/queries/welds';
+import type { History } from '@/data/queries/entries';
+import { getWeldDetail } from '@/data/queries/weld-detail';
 import { entryInput } from '@/domain/inputs/entry-input';
 import type { Entry, FullEntry, Id, Weld } from '@/domain/records';
 import { latestEntry } from '@/domain/status';
@@ -27,9 +27,9 @@ export function EntryFormScreen(): ReactElement {
     entryId?: Id;
     followsId?: Id;
   }>();
-  const weld = useRead(getWeld, weldId);
-  const history = useRead(getFullHistory, weldId);
-  if (!weld || !history) return <AbsentScreen noun="weld" record={weld} />;
+  const detail = useRead(getWeldDetail, weldId);
+  if (!detail) return <AbsentScreen noun="weld" record={detail} />;
+  const { weld, history } = detail;
   const entry = history.entries.find(({ id }) => id === entryId);
   if (entryId && !entry) return <AbsentScreen noun="entry" record={null} />;
   const followed =
@@ -87,7 +87,7 @@ function EntryForm({ weld, history, entry, followed }: Props): ReactElement {
         typed.name ? (
           <FractionKeys name={typed.name} />
         ) : (
-          <StatusForecast weldIds={[weld.id]} entry={entry} />
+          <StatusForecast histories={[history]} entry={entry} />
         )
       }
     >

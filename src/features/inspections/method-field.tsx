@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 
-import { getPickLists } from '@/data/queries/pick-lists';
 import { usualKind } from '@/domain/history';
 import type { EntryInput } from '@/domain/inputs/entry-input';
 import type { Entry } from '@/domain/records';
@@ -10,7 +9,7 @@ import { Chip, ChipRow } from '@/ui/chip';
 import { Field } from '@/ui/field';
 
 import { FormText } from '../forms/form-fields';
-import { useReadOnce } from '../store/use-read';
+import { useLabels } from '../store/labels';
 
 /** Given the weld's earlier entries, the entry's type follows its method. */
 export function MethodField({ earlier }: { earlier?: readonly Entry[] }): ReactElement {
@@ -19,7 +18,7 @@ export function MethodField({ earlier }: { earlier?: readonly Entry[] }): ReactE
   const reportNumber = useWatch<EntryInput, 'reportNumber'>({ name: 'reportNumber' });
   const [first] = useState(field.value);
   const [isTyping, setTyping] = useState(false);
-  const listed = useReadOnce(getPickLists)?.method ?? [];
+  const listed = useLabels().pickLists.method;
   // The form's own method leads, where it cannot be scrolled out of sight.
   const offered = [first, ...listed.filter((method) => !isSameMethod(method, first))];
 

@@ -1,24 +1,22 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { listHistories } from '@/data/queries/entries';
-import { listDispositions } from '@/data/queries/labels';
+import type { History } from '@/data/queries/entries';
 import { forecast, forecastWords } from '@/domain/forecast';
 import type { EntryInput } from '@/domain/inputs/entry-input';
-import type { Entry, Id } from '@/domain/records';
+import type { Entry } from '@/domain/records';
 import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
 import { StandingDots } from '../statuses/standing-dots';
-import { useStatuses } from '../statuses/use-statuses';
-import { useReadOnce } from '../store/use-read';
+import { useLabels } from '../store/labels';
 
 /** Says what status the welds will have once this form is saved. */
 export function StatusForecast({
-  weldIds,
+  histories,
   entry,
 }: {
-  weldIds: readonly Id[];
+  histories: readonly History<Entry>[];
   entry?: Entry;
 }): ReactElement | null {
   const [dispositionId, performedAt, method] = useWatch<
@@ -27,10 +25,8 @@ export function StatusForecast({
   >({
     name: ['dispositionId', 'performedAt', 'method'],
   });
-  const historyOf = useReadOnce(listHistories, weldIds);
-  const dispositions = useReadOnce(listDispositions);
-  const statuses = useStatuses();
-  if (!historyOf || !dispositions || !statuses || performedAt === '') return null;
+  const { dispositions, statuses } = useLabels();
+  if (performedAt === '') return null;
 
   const chosen = dispositions.find(({ id }) => id === dispositionId);
   const result =
@@ -45,7 +41,7 @@ export function StatusForecast({
     method,
     followUpDate: null,
   };
-  const outcomes = weldIds.map((id) => forecast(draft, historyOf(id)));
+  const outcomes = histories.map((history) => forecast(draft, history));
   const { words, reason, isUniform } = forecastWords(draft, outcomes, (id) => statuses.of(id).name);
 
   return (

@@ -39,7 +39,7 @@ export function Timeline({ weld, history, statuses }: Props): ReactElement {
                 isLast={index === lines.length - 1}
               >
                 {entry ? (
-                  <EntryCard entry={entry} weld={weld} />
+                  <EntryCard entry={entry} weldersNow={weld.welders} />
                 ) : (
                   <>
                     <Text variant="strong">Set by hand to {hand.statusName}</Text>

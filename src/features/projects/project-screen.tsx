@@ -4,7 +4,7 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import { getProject } from '@/data/queries/projects';
 import type { Project } from '@/domain/records';
@@ -32,15 +32,17 @@ const TABS = { drawings: 'Drawings', welds: 'Welds', report: 'Report' };
 export function ProjectScreen(): ReactElement {
   const params = useLocalSearchParams<{ projectId: string; tab?: string }>();
   const tab = params.tab === 'welds' || params.tab === 'report' ? params.tab : 'drawings';
+  // The tab is marked at once, and its contents follow.
+  const shown = useDeferredValue(tab);
   const store = useStore();
   const project = useRead(getProject, params.projectId);
   // Here, so that an import can still be undone after a look at another tab.
   const undo = useUndoOffer(params.projectId);
   const logExport = useLogExport(params.projectId);
 
-  const openMenu = useAction(async (shown: Project) => {
+  const openMenu = useAction(async (opened: Project) => {
     const choice = await ask({
-      title: shown.name,
+      title: opened.name,
       answers: [
         { value: 'edit', label: 'Edit project', icon: Pencil },
         { value: 'import', label: 'Import weld log', icon: FileInput },
@@ -48,10 +50,10 @@ export function ProjectScreen(): ReactElement {
         { value: 'delete', label: 'Delete project', icon: Trash, kind: 'danger' },
       ],
     });
-    if (choice === 'edit') router.push(`/projects/${shown.id}/edit`);
-    if (choice === 'import') startLogImport(shown.id, undo.offer);
+    if (choice === 'edit') router.push(`/projects/${opened.id}/edit`);
+    if (choice === 'import') startLogImport(opened.id, undo.offer);
     if (choice === 'export') logExport.start('xlsx', NO_FILTER);
-    if (choice === 'delete' && (await confirmDeleteProject(store, shown))) router.dismissTo('/');
+    if (choice === 'delete' && (await confirmDeleteProject(store, opened))) router.dismissTo('/');
   });
 
   if (!project) return <AbsentScreen noun="project" record={project} />;
@@ -67,9 +69,9 @@ export function ProjectScreen(): ReactElement {
       }
     >
       <Tabs tabs={TABS} current={tab} onChange={(next) => router.setParams({ tab: next })} />
-      {tab === 'drawings' && <DrawingsTab projectId={project.id} />}
-      {tab === 'welds' && <WeldsTab project={project} undo={undo} />}
-      {tab === 'report' && <ReportTab project={project} />}
+      {shown === 'drawings' && <DrawingsTab projectId={project.id} />}
+      {shown === 'welds' && <WeldsTab project={project} undo={undo} />}
+      {shown === 'report' && <ReportTab project={project} />}
     </Screen>
   );
 }

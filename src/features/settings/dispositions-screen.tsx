@@ -2,31 +2,25 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { moveDisposition } from '@/data/commands/dispositions';
-import { listDispositions } from '@/data/queries/labels';
 import { PENDING } from '@/domain/status';
 import { StatusDot } from '@/ui/status-badge';
 
-import { useStatuses } from '../statuses/use-statuses';
+import { useLabels } from '../store/labels';
 import { useStore } from '../store/store-context';
-import { useRead } from '../store/use-read';
 import { LabelList } from './label-list';
 
 export function DispositionsScreen(): ReactElement {
   const store = useStore();
-  const statuses = useStatuses();
-  const dispositions = useRead(listDispositions);
+  const { statuses, dispositions } = useLabels();
   return (
     <LabelList
       title="Dispositions"
       explanation="Tap a disposition to change it. The entry form offers them in this order, and the one you choose there sets the weld’s status."
-      items={
-        statuses &&
-        dispositions?.map(({ statusId, ...disposition }) => ({
-          ...disposition,
-          leading: <StatusDot status={statuses.of(statusId ?? PENDING)} size={32} />,
-          detail: statusId ? `Sets ${statuses.of(statusId).name}` : 'No link',
-        }))
-      }
+      items={dispositions.map(({ statusId, ...disposition }) => ({
+        ...disposition,
+        leading: <StatusDot status={statuses.of(statusId ?? PENDING)} size={32} />,
+        detail: statusId ? `Sets ${statuses.of(statusId).name}` : 'No link',
+      }))}
       addLabel="Add disposition"
       onOpen={(id = 'new') => router.navigate(`/settings/dispositions/${id}`)}
       onMove={(id, step) => moveDisposition(store, id, step)}

@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { savePickList } from '@/data/commands/pick-lists';
-import { getPickLists } from '@/data/queries/pick-lists';
 import { pickListInput } from '@/domain/inputs/pick-list-input';
 import { isPickList, PICK_LISTS, type PickList } from '@/domain/pick-lists';
 import { Button } from '@/ui/button';
@@ -14,11 +13,11 @@ import { FormText } from '../forms/form-fields';
 import { FormScreen } from '../forms/form-screen';
 import { useCheckedForm } from '../forms/use-checked-form';
 import { AbsentScreen } from '../shell/absent-screen';
+import { useLabels } from '../store/labels';
 import { useStore } from '../store/store-context';
-import { useRead } from '../store/use-read';
 
 export function PickListsScreen(): ReactElement {
-  const lists = useRead(getPickLists);
+  const lists = useLabels().pickLists;
   return (
     <Screen title="Pick-lists">
       <ScrollBody isPadded={false}>
@@ -28,7 +27,7 @@ export function PickListsScreen(): ReactElement {
             <ListRow
               key={list}
               title={PICK_LISTS[list].name}
-              detail={lists?.[list].join(', ')}
+              detail={lists[list].join(', ')}
               onPress={() => router.navigate(`/settings/pick-lists/${list}`)}
             />
           ))}
@@ -39,9 +38,9 @@ export function PickListsScreen(): ReactElement {
 
 export function PickListScreen(): ReactElement {
   const { list } = useLocalSearchParams<{ list: string }>();
-  const lists = useRead(getPickLists);
+  const lists = useLabels().pickLists;
   if (!isPickList(list)) return <AbsentScreen noun="list" record={null} />;
-  return lists ? <PickListForm list={list} words={lists[list]} /> : <AbsentScreen noun="list" />;
+  return <PickListForm list={list} words={lists[list]} />;
 }
 
 function PickListForm({ list, words }: { list: PickList; words: string[] }): ReactElement {

@@ -10,6 +10,7 @@ import { clearLeftovers } from '@/platform/leftovers';
 import { keepOffline } from '@/platform/offline';
 
 import { loadDrafts } from '../drafts/draft-book';
+import { loadLabels } from '../store/labels';
 import { createQueryClient, refreshing } from '../store/query-client';
 import { OTHER_TAB, troubleOf } from './launch-trouble';
 import type { Trouble } from './trouble-screen';
@@ -30,7 +31,7 @@ async function launch(onBusy: () => void): Promise<Launched> {
     newId: randomUUID,
     now: () => instantOf(new Date()),
   });
-  await loadDrafts(store);
+  await Promise.all([loadDrafts(store), loadLabels(store, queryClient)]);
   return { store: refreshing(store, queryClient), queryClient };
 }
 

@@ -16,14 +16,14 @@ interface Props {
 /** A weld's status, with a smaller dot for a result that disagrees or for a cut-out. */
 export function StandingDots({ weld, statuses, size }: Props): ReactElement {
   const second = secondLook(weld);
+  const first = <StatusDot status={statuses.of(weld.statusId)} size={size} />;
+  if (!second) return first;
   return (
     <View>
-      <StatusDot status={statuses.of(weld.statusId)} size={size} />
-      {second && (
-        <View style={styles.second}>
-          <StatusDot status={statuses.of(second)} size={size * 0.65} />
-        </View>
-      )}
+      {first}
+      <View style={styles.second}>
+        <StatusDot status={statuses.of(second)} size={size * 0.65} />
+      </View>
     </View>
   );
 }

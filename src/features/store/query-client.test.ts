@@ -27,7 +27,11 @@ test('a write waits for the two nearest screens, and one further behind catches 
   await store.write(async () => undefined);
   expect(shown()).toEqual([0, 1, 1]);
 
+  jest.useFakeTimers();
   followNearScreens(client, routes('map', 'weld'));
+  expect(client.isFetching()).toBe(0);
+  jest.runOnlyPendingTimers();
+  jest.useRealTimers();
   await client.getQueryCache().find({ queryKey: ['map'] })?.promise;
   expect(shown()).toEqual([1, 1, 1]);
   for (const unsubscribe of leave) unsubscribe();

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { withdrawCutOut } from '@/data/commands/cut-out';
-import { getWeld, listReplacements } from '@/data/queries/welds';
+import type { WeldDetail } from '@/data/queries/weld-detail';
 import { formatDate } from '@/domain/dates';
-import type { Id, Weld } from '@/domain/records';
+import type { Weld } from '@/domain/records';
 import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/layout';
@@ -12,7 +12,6 @@ import { Notice } from '@/ui/notice';
 
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
-import { useRead } from '../store/use-read';
 
 function Links({ welds }: { welds: Weld[] }): ReactElement {
   return (
@@ -29,19 +28,8 @@ function Links({ welds }: { welds: Weld[] }): ReactElement {
   );
 }
 
-function Replaced({ id }: { id: Id }): ReactElement | null {
-  const replaced = useRead(getWeld, id);
-  if (!replaced) return null;
-  return (
-    <Notice message="Replaces a weld that was cut out:">
-      <Links welds={[replaced]} />
-    </Notice>
-  );
-}
-
 /** The links between a weld that was cut out and those that replace it. */
-export function Lineage({ weld }: { weld: Weld }): ReactElement {
-  const replacements = useRead(listReplacements, weld.id) ?? [];
+export function Lineage({ weld, replaced, replacements }: WeldDetail): ReactElement {
   return (
     <>
       {weld.cutOutOn && (
@@ -51,7 +39,11 @@ export function Lineage({ weld }: { weld: Weld }): ReactElement {
           {replacements.length > 0 && <Links welds={replacements} />}
         </Notice>
       )}
-      {weld.replacesId && <Replaced id={weld.replacesId} />}
+      {replaced && (
+        <Notice message="Replaces a weld that was cut out:">
+          <Links welds={[replaced]} />
+        </Notice>
+      )}
     </>
   );
 }

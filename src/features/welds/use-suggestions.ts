@@ -1,9 +1,9 @@
-import { getPickLists } from '@/data/queries/pick-lists';
 import { listRecentFacts } from '@/data/queries/recent-values';
 import { isPickList } from '@/domain/pick-lists';
 import type { Id, WeldFacts } from '@/domain/records';
 
-import { useRead } from '../store/use-read';
+import { useLabels } from '../store/labels';
+import { useReadOnce } from '../store/use-read';
 
 const RECENT_OFFERED = 6;
 
@@ -11,13 +11,13 @@ export type Suggest = (fact: keyof WeldFacts) => string[];
 
 /** For each fact: what the project's newest welds have, then its pick-list. */
 export function useSuggestions(projectId: Id): Suggest {
-  const recent = useRead(listRecentFacts, projectId) ?? [];
-  const pickLists = useRead(getPickLists);
+  const recent = useReadOnce(listRecentFacts, projectId) ?? [];
+  const { pickLists } = useLabels();
   return (fact) => {
     const used = recent.flatMap((weld) =>
       fact === 'welders' ? weld.welders.map(({ id }) => id) : (weld[fact] ?? []),
     );
-    const listed = pickLists && isPickList(fact) ? pickLists[fact] : [];
+    const listed = isPickList(fact) ? pickLists[fact] : [];
     return [...[...new Set(used)].slice(0, RECENT_OFFERED), ...listed];
   };
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { countMatches } from '@/data/queries/filtered-welds';
@@ -23,8 +23,10 @@ interface Props {
 /** Search and statuses, for the list and the map alike. */
 export function WeldFilterBar({ projectId, filter, onChange }: Props): ReactElement {
   const { search = '', statusIds = [], ...base } = filter;
-  const lines = useStatuses()?.lines ?? [];
-  const counts = useReadSteadily(countMatches, projectId, { ...base, search }) ?? {};
+  const lines = useStatuses().lines;
+  // The welds that match come first.
+  const counted = useDeferredValue(search);
+  const counts = useReadSteadily(countMatches, projectId, { ...base, search: counted }) ?? {};
   const toggle = useSteadyCallback((id: Id) =>
     onChange({
       ...filter,
@@ -37,7 +39,7 @@ export function WeldFilterBar({ projectId, filter, onChange }: Props): ReactElem
   return (
     <Stack gap="s" style={styles.bar}>
       <SearchField
-        placeholder="Weld ID, welder, heat, WPS…"
+        placeholder="Weld ID, drawing, welder, heat…"
         value={search}
         onChange={(typed) => onChange({ ...filter, search: typed })}
       />

@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { listDrawings } from '@/data/queries/drawings';
-import { listWeldIds, listWelds } from '@/data/queries/filtered-welds';
-import type { Id, Weld } from '@/domain/records';
+import { listWeldIds, listWeldRows } from '@/data/queries/filtered-welds';
+import { getProject } from '@/data/queries/projects';
+import type { Id } from '@/domain/records';
 import { isFiltering, NO_FILTER, type WeldFilter } from '@/domain/weld-filter';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
@@ -17,15 +16,14 @@ import { useSteadyCallback } from '@/ui/use-steady-callback';
 import { SelectionActions } from '../selection/selection-actions';
 import { useUndoOffer, type UndoOffer } from '../selection/undo-offer';
 import { useSelection } from '../selection/use-selection';
-import { useStatuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';
 import { useRead, useReadSteadily } from '../store/use-read';
 import { LogButtons } from '../weld-log/log-buttons';
 import { startWalk } from './walk';
 import { WeldFilterBar } from './weld-filter-bar';
-import { WeldRow } from './weld-row';
+import { WeldRows } from './weld-rows';
 
-const FIRST_PAGE = 40;
+const FIRST_PAGE = 24;
 
 interface Props {
   projectId: Id;
@@ -46,14 +44,18 @@ export function WeldList({
 }: Props): ReactElement | null {
   const store = useStore();
   const [{ filter, most }, setView] = useState({ filter: base, most: FIRST_PAGE });
-  const welds = useReadSteadily(listWelds, projectId, filter, most);
-  const drawings = useRead(listDrawings, projectId);
-  const statuses = useStatuses();
+  const scope = useRead(getProject, projectId)?.weldIdScope;
+  const welds = useReadSteadily(listWeldRows, projectId, scope, filter, most);
   const selection = useSelection();
   const ownUndo = useUndoOffer(projectId);
   const { undo = ownUndo, onImport } = props;
 
-  const setFilter = (next: WeldFilter): void => setView({ filter: next, most: FIRST_PAGE });
+  const setFilter = useSteadyCallback((next: WeldFilter) =>
+    setView({ filter: next, most: FIRST_PAGE }),
+  );
+  const showMore = useSteadyCallback(() => {
+    if (welds?.length === most) setView({ filter, most: most * 2 });
+  });
   const listAll = (): Promise<Id[]> => store.read((db) => listWeldIds(db, projectId, filter));
   const open = useSteadyCallback((id: Id) => {
     router.navigate(`/welds/${id}`);
@@ -62,56 +64,40 @@ export function WeldList({
     setTimeout(() => void listAll().then(startWalk));
   });
 
-  // The rows and the head stay as they are while a key is typed, until its results come.
   const getFilter = useSteadyCallback(() => filter);
   const head = useMemo(
     () => <LogButtons projectId={projectId} getFilter={getFilter} onImport={onImport} />,
     [projectId, getFilter, onImport],
   );
-  const { ids: selectedIds, toggle } = selection;
-  const renderRow = useCallback(
-    ({ item }: { item: Weld }) =>
-      statuses ? (
-        <WeldRow
-          weld={item}
-          statuses={statuses}
-          drawing={drawings?.find(({ id }) => id === item.drawingId)}
-          isSelected={selectedIds?.has(item.id)}
-          onPress={selectedIds ? toggle : open}
+  const isEmpty = welds?.length === 0 && !isFiltering(filter);
+  const empty = useMemo(
+    () =>
+      isEmpty ? (
+        <EmptyState
+          icon={ListChecks}
+          title="No welds yet"
+          advice="Open a drawing and press and hold on a joint to pin a weld there, or import the contractor’s weld log."
         />
-      ) : null,
-    [statuses, drawings, selectedIds, toggle, open],
+      ) : (
+        <EmptyState title="No weld matches" advice="Try another search or status.">
+          <Button label="Show all welds" onPress={() => setFilter(NO_FILTER)} />
+        </EmptyState>
+      ),
+    [isEmpty, setFilter],
   );
 
-  if (!welds || !drawings || !statuses) return null;
-  const isEmpty = welds.length === 0 && !isFiltering(filter);
+  if (!welds) return null;
   return (
     <>
       <View style={[layout.fill, layout.column]}>
         {!isEmpty && <WeldFilterBar projectId={projectId} filter={filter} onChange={setFilter} />}
-        <FlashList
-          data={welds}
-          keyExtractor={(weld) => weld.id}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
-          onEndReachedThreshold={2}
-          onEndReached={() => welds.length === most && setView({ filter, most: most * 2 })}
-          renderItem={renderRow}
-          ListHeaderComponent={head}
-          ListEmptyComponent={
-            isEmpty ? (
-              <EmptyState
-                icon={ListChecks}
-                title="No welds yet"
-                advice="Open a drawing and press and hold on a joint to pin a weld there, or import the contractor’s weld log."
-              />
-            ) : (
-              <EmptyState title="No weld matches" advice="Try another search or status.">
-                <Button label="Show all welds" onPress={() => setFilter(NO_FILTER)} />
-              </EmptyState>
-            )
-          }
+        <WeldRows
+          welds={welds}
+          selectedIds={selection.ids}
+          onPress={selection.ids ? selection.toggle : open}
+          onNearEnd={showMore}
+          head={head}
+          empty={empty}
         />
       </View>
       <ActionBar>

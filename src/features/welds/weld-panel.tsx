@@ -2,8 +2,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getWeld } from '@/data/queries/welds';
+import { getWeldDetail } from '@/data/queries/weld-detail';
 import type { Id } from '@/domain/records';
+import { ON_ESCAPE } from '@/ui/escape';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -20,8 +21,9 @@ export function WeldPanel({
   weldId: Id;
   onClose: () => void;
 }): ReactElement | null {
-  const weld = useRead(getWeld, weldId);
-  if (!weld) return null;
+  const detail = useRead(getWeldDetail, weldId);
+  if (!detail) return null;
+  const { weld } = detail;
   return (
     <View style={layout.fill}>
       <Row gap="xs" style={styles.heading}>
@@ -29,9 +31,9 @@ export function WeldPanel({
           Weld {weld.code}
         </Text>
         <EditWeldButton weld={weld} />
-        <IconButton label="Close weld" icon={X} onPress={onClose} />
+        <IconButton {...ON_ESCAPE} label="Close weld" icon={X} onPress={onClose} />
       </Row>
-      <WeldRecord weld={weld} onDeleted={onClose} isBesideMap />
+      <WeldRecord detail={detail} onDeleted={onClose} isBesideMap />
     </View>
   );
 }

@@ -5,8 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { deleteWeld } from '@/data/commands/welds';
-import { getDrawing } from '@/data/queries/drawings';
-import { getFullHistory } from '@/data/queries/entries';
+import type { WeldDetail } from '@/data/queries/weld-detail';
 import type { Weld } from '@/domain/records';
 import { DISCLAIMER } from '@/domain/status';
 import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/weld-facts';
@@ -14,6 +13,7 @@ import { countOf, drawingReference, joinParts } from '@/domain/wording';
 import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
+import { Later } from '@/ui/later';
 import { layout } from '@/ui/layout';
 import { ScrollBody } from '@/ui/scroll-body';
 import { Text } from '@/ui/text';
@@ -21,13 +21,12 @@ import { TitleBlock } from '@/ui/title-block';
 
 import { openEntryForm } from '../inspections/open-entry-form';
 import { Timeline } from '../inspections/timeline';
-import { WeldAmendments } from '../reports/weld-amendments';
 import { useStatuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
-import { useRead } from '../store/use-read';
 import { CurrentStatus } from './current-status';
 import { CutOutButton, Lineage } from './lineage';
+import { WeldAmendments } from './weld-amendments';
 
 export function EditWeldButton({ weld }: { weld: Weld }): ReactElement {
   return (
@@ -40,18 +39,17 @@ export function EditWeldButton({ weld }: { weld: Weld }): ReactElement {
 }
 
 interface Props {
-  weld: Weld;
+  detail: WeldDetail;
   onDeleted: () => void;
   isBesideMap?: boolean;
 }
 
 /** The body of Weld detail. */
-export function WeldRecord({ weld, onDeleted, isBesideMap }: Props): ReactElement | null {
+export function WeldRecord({ detail, onDeleted, isBesideMap }: Props): ReactElement {
   const store = useStore();
-  const history = useRead(getFullHistory, weld.id);
-  const drawing = useRead(getDrawing, weld.drawingId ?? '');
+  const { weld, history, drawing, amendments } = detail;
   const statuses = useStatuses();
-  const entryCount = history?.entries.length ?? 0;
+  const entryCount = history.entries.length;
 
   const remove = useAction(async () => {
     const lost =
@@ -70,7 +68,6 @@ export function WeldRecord({ weld, onDeleted, isBesideMap }: Props): ReactElemen
     onDeleted();
   });
 
-  if (!history || !statuses || drawing === undefined) return null;
   const isPinned = weld.pinX !== null;
   return (
     <ScrollBody
@@ -84,7 +81,7 @@ export function WeldRecord({ weld, onDeleted, isBesideMap }: Props): ReactElemen
       }
     >
       <CurrentStatus weld={weld} entries={history.entries} statuses={statuses} />
-      <Lineage weld={weld} />
+      <Lineage {...detail} />
       <TitleBlock
         facts={[
           ...WELD_FACT_KEYS.map((key) => [WELD_FACT_NAMES[key], factText(weld, key)] as const),
@@ -96,22 +93,24 @@ export function WeldRecord({ weld, onDeleted, isBesideMap }: Props): ReactElemen
           ],
         ]}
       />
-      {drawing && !isBesideMap && (
-        <Button
-          icon={MapPin}
-          label={isPinned ? 'Show on map' : 'Place on map'}
-          onPress={() =>
-            router.push(`/drawings/${drawing.id}?${isPinned ? 'show' : 'place'}=${weld.id}`)
-          }
-        />
-      )}
-      <Timeline weld={weld} history={history} statuses={statuses} />
-      <WeldAmendments weldId={weld.id} />
-      <Text variant="small" tone="inkSoft">
-        {DISCLAIMER}
-      </Text>
-      <CutOutButton weld={weld} />
-      <Button kind="danger" label="Delete weld" onPress={remove} style={layout.apart} />
+      <Later>
+        {drawing && !isBesideMap && (
+          <Button
+            icon={MapPin}
+            label={isPinned ? 'Show on map' : 'Place on map'}
+            onPress={() =>
+              router.push(`/drawings/${drawing.id}?${isPinned ? 'show' : 'place'}=${weld.id}`)
+            }
+          />
+        )}
+        <Timeline weld={weld} history={history} statuses={statuses} />
+        <WeldAmendments amendments={amendments} />
+        <Text variant="small" tone="inkSoft">
+          {DISCLAIMER}
+        </Text>
+        <CutOutButton weld={weld} />
+        <Button kind="danger" label="Delete weld" onPress={remove} style={layout.apart} />
+      </Later>
     </ScrollBody>
   );
 }

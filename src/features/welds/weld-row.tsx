@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import type { Drawing, Id, Weld } from '@/domain/records';
+import type { ListedWeld } from '@/data/queries/filtered-welds';
+import type { Id } from '@/domain/records';
 import { standingWords } from '@/domain/standing';
 import { weldersText } from '@/domain/weld-facts';
 import { joinParts, weldName } from '@/domain/wording';
@@ -10,24 +11,17 @@ import { Text } from '@/ui/text';
 import { CheckBox } from '@/ui/toggle';
 
 import { StandingDots } from '../statuses/standing-dots';
-import type { Statuses } from '../statuses/use-statuses';
+import { useStatuses } from '../statuses/use-statuses';
 
 interface Props {
-  weld: Weld;
-  statuses: Statuses;
-  drawing: Drawing | undefined;
+  weld: ListedWeld;
   /** Given while welds are being selected. */
   isSelected?: boolean;
   onPress: (id: Id) => void;
 }
 
-export const WeldRow = memo(function WeldRow({
-  weld,
-  statuses,
-  drawing,
-  isSelected,
-  onPress,
-}: Props): ReactElement {
+export const WeldRow = memo(function WeldRow({ weld, isSelected, onPress }: Props): ReactElement {
+  const statuses = useStatuses();
   const standing = standingWords(weld, statuses.of(weld.statusId).name);
   const isSelecting = isSelected !== undefined;
   return (
@@ -37,7 +31,7 @@ export const WeldRow = memo(function WeldRow({
       aria-label={weldName(weld.code, standing)}
       title={weld.code}
       detail={joinParts(
-        drawing?.number ?? drawing?.title ?? weld.loggedDrawing,
+        weld.drawingName,
         weld.pinX === null && 'No pin yet',
         weld.size,
         weldersText(weld.welders),
@@ -49,15 +43,15 @@ export const WeldRow = memo(function WeldRow({
         </>
       }
       trailing={
-        <View style={styles.status}>
-          <Text variant="label" style={styles.words}>
-            {standing.replaceAll(' · ', '\n')}
-          </Text>
-        </View>
+        <Text variant="label" style={styles.status}>
+          {standing.replaceAll(' · ', '\n')}
+        </Text>
       }
       onPress={() => onPress(weld.id)}
     />
   );
 });
 
-const styles = StyleSheet.create({ status: { maxWidth: '40%' }, words: { textAlign: 'right' } });
+const styles = StyleSheet.create({
+  status: { maxWidth: '40%', flexShrink: 0, textAlign: 'right' },
+});

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { getWeld } from '@/data/queries/welds';
+import { getWeldDetail } from '@/data/queries/weld-detail';
 import type { Id } from '@/domain/records';
 import { goBack } from '@/ui/header';
 import { Screen } from '@/ui/screen';
@@ -12,11 +12,12 @@ import { EditWeldButton, WeldRecord } from './weld-record';
 
 export function WeldScreen(): ReactElement {
   const { weldId } = useLocalSearchParams<{ weldId: Id }>();
-  const weld = useRead(getWeld, weldId);
-  if (!weld) return <AbsentScreen noun="weld" record={weld} />;
+  const detail = useRead(getWeldDetail, weldId);
+  if (!detail) return <AbsentScreen noun="weld" record={detail} />;
+  const { weld } = detail;
   return (
     <Screen title={`Weld ${weld.code}`} actions={<EditWeldButton weld={weld} />}>
-      <WeldRecord weld={weld} onDeleted={goBack} />
+      <WeldRecord detail={detail} onDeleted={goBack} />
     </Screen>
   );
 }

@@ -3,13 +3,12 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
-import { getPickLists } from '@/data/queries/pick-lists';
 import type { WeldFactsInput } from '@/domain/inputs/weld-facts-input';
 import { Button } from '@/ui/button';
 import { layout, Row, Stack } from '@/ui/layout';
 
 import { SuggestedText } from '../forms/suggested-text';
-import { useRead } from '../store/use-read';
+import { useLabels } from '../store/labels';
 
 /** One welder, or several with their passes. */
 export function WelderRows({
@@ -23,7 +22,7 @@ export function WelderRows({
     name: 'welders',
     keyName: 'key',
   });
-  const passes = useRead(getPickLists)?.pass ?? [];
+  const passes = useLabels().pickLists.pass;
   const hasPasses = fields.length > 1 || fields[0]?.pass !== '';
   const numbered = (label: string, index: number): string =>
     index === 0 ? label : `${label} ${index + 1}`;

@@ -1,0 +1,34 @@
+import type { Amendment } from '@/domain/amendment';
+import type { Drawing, FullEntry, Id, Weld } from '@/domain/records';
+
+import type { Db } from '../store';
+import { listWeldAmendments } from './amendments';
+import { getDrawingOfWeld } from './drawings';
+import { getFullHistory, type History } from './entries';
+import { getWeld, listReplacements } from './welds';
+
+export interface WeldDetail {
+  weld: Weld;
+  history: History<FullEntry>;
+  amendments: Amendment[];
+  drawing: Drawing | null;
+  /** The cut-out weld that this one replaces. */
+  replaced: Weld | null;
+  replacements: Weld[];
+}
+
+/** All that Weld detail and the entry form show, so that each is drawn once. */
+export async function getWeldDetail(db: Db, id: Id): Promise<WeldDetail | null> {
+  const [weld, history, amendments, drawing] = await Promise.all([
+    getWeld(db, id),
+    getFullHistory(db, id),
+    listWeldAmendments(db, id),
+    getDrawingOfWeld(db, id),
+  ]);
+  if (!weld) return null;
+  const [replaced, replacements] = await Promise.all([
+    weld.replacesId ? getWeld(db, weld.replacesId) : null,
+    weld.cutOutOn ? listReplacements(db, id) : [],
+  ]);
+  return { weld, history, amendments, drawing, replaced, replacements };
+}

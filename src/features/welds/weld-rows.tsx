@@ -1,0 +1,52 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo, useCallback, type ReactElement } from 'react';
+
+import type { ListedWeld } from '@/data/queries/filtered-welds';
+import type { Id } from '@/domain/records';
+
+import { WeldRow } from './weld-row';
+
+interface Props {
+  welds: ListedWeld[];
+  /** Given while welds are being selected. */
+  selectedIds: ReadonlySet<Id> | null;
+  onPress: (id: Id) => void;
+  onNearEnd: () => void;
+  head: ReactElement;
+  empty: ReactElement;
+}
+
+const NO_ANCHOR = { disabled: true };
+const idOf = ({ id }: ListedWeld): Id => id;
+
+/** Each drawing of the list measures its rows, so it stays as it is while a key is typed. */
+export const WeldRows = memo(function WeldRows({
+  welds,
+  selectedIds,
+  onPress,
+  onNearEnd,
+  head,
+  empty,
+}: Props): ReactElement {
+  const renderRow = useCallback(
+    ({ item }: { item: ListedWeld }) => (
+      <WeldRow weld={item} isSelected={selectedIds?.has(item.id)} onPress={onPress} />
+    ),
+    [selectedIds, onPress],
+  );
+  return (
+    <FlashList
+      data={welds}
+      keyExtractor={idOf}
+      renderItem={renderRow}
+      drawDistance={120}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={NO_ANCHOR}
+      onEndReachedThreshold={1}
+      onEndReached={onNearEnd}
+      ListHeaderComponent={head}
+      ListEmptyComponent={empty}
+    />
+  );
+});

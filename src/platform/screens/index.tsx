@@ -1,0 +1,3 @@
+import type { Stacking } from './types';
+
+export const STACKING: Stacking = { screenOptions: { headerShown: false } };
