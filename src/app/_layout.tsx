@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { LongJobHost } from '@/features/backup/long-job';
@@ -13,6 +13,7 @@ import { EntitlementChecks } from '@/features/paywall/use-entitlements';
 import { TroubleScreen } from '@/features/shell/trouble-screen';
 import { useLaunch } from '@/features/shell/use-launch';
 import { useSplashUntil } from '@/features/shell/use-splash-until';
+import { warmUp } from '@/features/shell/warm-up';
 import { LabelsProvider } from '@/features/store/labels';
 import { followNearScreens } from '@/features/store/near-screens';
 import { StoreContext } from '@/features/store/store-context';
@@ -30,6 +31,7 @@ export default function RootLayout(): ReactElement | null {
   const launch = useLaunch();
   const isReady = launch !== undefined && (hasFonts || fontError !== null);
   useSplashUntil(isReady);
+  useEffect(() => (isReady ? warmUp() : undefined), [isReady]);
   if (!isReady) return null;
   if ('trouble' in launch) return <TroubleScreen {...launch.trouble} />;
   return (

@@ -7,7 +7,6 @@ import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { changesBetween, type Amendment } from '@/domain/amendment';
 import { PRINTED_WELD_COLUMNS } from '@/domain/printed-record';
 import type { Id } from '@/domain/records';
-import type { SqlConnection } from '@/platform/database/types';
 
 import { insertRows, updateRows } from './bulk';
 import { isOneOf } from './conditions';
@@ -37,20 +36,19 @@ const WATCHED = [
   [photos, 'entryId', ['DELETE', 'UPDATE', 'INSERT']],
 ] as const;
 
-export async function watchPrintedRecords(connection: SqlConnection): Promise<void> {
-  await connection.run('CREATE TEMP TABLE IF NOT EXISTS touched_records (id TEXT PRIMARY KEY)');
-  for (const [owner, column, events] of WATCHED) {
-    const table = getTableName(owner);
-    for (const [index, event] of events.entries()) {
-      await connection.run(
-        `CREATE TEMP TRIGGER IF NOT EXISTS ${table}_amended_${index} AFTER ${event} ON ${table} BEGIN
-           INSERT INTO touched_records SELECT id FROM printed_records
-           WHERE id = ${event === 'INSERT' ? 'new' : 'old'}.${column} ON CONFLICT DO NOTHING;
-         END`,
-      );
-    }
-  }
-}
+export const TOUCHED_TABLE =
+  'CREATE TEMP TABLE IF NOT EXISTS touched_records (id TEXT PRIMARY KEY)';
+
+export const AMENDMENT_TRIGGERS = WATCHED.flatMap(([owner, column, events]) => {
+  const table = getTableName(owner);
+  return events.map(
+    (event, index) =>
+      `CREATE TEMP TRIGGER IF NOT EXISTS ${table}_amended_${index} AFTER ${event} ON ${table} BEGIN
+         INSERT INTO touched_records SELECT id FROM printed_records
+         WHERE id = ${event === 'INSERT' ? 'new' : 'old'}.${column} ON CONFLICT DO NOTHING;
+       END`,
+  );
+});
 
 /**
  * Takes the welds' present values as the printed ones. For pins that only followed their joints to

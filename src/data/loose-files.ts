@@ -4,7 +4,6 @@
 import { and, eq, getTableName, notInArray, sql } from 'drizzle-orm';
 
 import type { StoredPath } from '@/domain/records';
-import type { SqlConnection } from '@/platform/database/types';
 import type { FileStore } from '@/platform/files/types';
 
 import { insertRows } from './bulk';
@@ -14,27 +13,19 @@ import { FILE_COLUMNS, formDraftFiles, looseFiles } from './schema';
 import type { Db } from './store';
 
 /** Triggers, because they also see the rows that a cascade deletes. */
-export async function watchFileColumns(connection: SqlConnection): Promise<void> {
-  // Android gives SQLite no folder for temporary files.
-  await connection.run('PRAGMA temp_store = MEMORY');
-  for (const { table: owner, name } of FILE_COLUMNS) {
-    const table = getTableName(owner);
-    // A draft's going must not take a file from the form that is still open.
-    const ifListed = owner === formDraftFiles ? 'NOTHING' : 'UPDATE SET isReleased = 1';
-    for (const [suffix, event] of [
-      ['gone', 'DELETE'],
-      ['replaced', `UPDATE OF ${name}`],
-    ]) {
-      await connection.run(
-        `CREATE TEMP TRIGGER IF NOT EXISTS ${table}_${name}_${suffix} AFTER ${event} ON ${table}
-         WHEN old.${name} IS NOT NULL BEGIN
-           INSERT INTO loose_files (path, isReleased) VALUES (old.${name}, 1)
-           ON CONFLICT DO ${ifListed};
-         END`,
-      );
-    }
-  }
-}
+export const FILE_TRIGGERS = FILE_COLUMNS.flatMap(({ table: owner, name }) => {
+  const table = getTableName(owner);
+  // A draft's going must not take a file from the form that is still open.
+  const ifListed = owner === formDraftFiles ? 'NOTHING' : 'UPDATE SET isReleased = 1';
+  return Object.entries({ gone: 'DELETE', replaced: `UPDATE OF ${name}` }).map(
+    ([suffix, event]) =>
+      `CREATE TEMP TRIGGER IF NOT EXISTS ${table}_${name}_${suffix} AFTER ${event} ON ${table}
+       WHEN old.${name} IS NOT NULL BEGIN
+         INSERT INTO loose_files (path, isReleased) VALUES (old.${name}, 1)
+         ON CONFLICT DO ${ifListed};
+       END`,
+  );
+});
 
 export async function holdFiles(db: Db, paths: readonly StoredPath[]): Promise<void> {
   await db.delete(looseFiles).where(isOneOf(looseFiles.path, paths));

@@ -5,8 +5,8 @@ import type { Id } from '@/domain/records';
 import type { SqlConnection } from '@/platform/database/types';
 import type { FileStore } from '@/platform/files/types';
 
-import { recordAmendments, watchPrintedRecords } from './amendments';
-import { releaseAllFiles, sweepFiles, watchFileColumns } from './loose-files';
+import { AMENDMENT_TRIGGERS, recordAmendments, TOUCHED_TABLE } from './amendments';
+import { FILE_TRIGGERS, releaseAllFiles, sweepFiles } from './loose-files';
 import { migrate } from './migrate';
 import { inTransaction } from './transaction';
 import { takingTurns } from './turns';
@@ -49,11 +49,17 @@ function databaseOver(connection: SqlConnection): Db {
   });
 }
 
+async function watchRecords(connection: SqlConnection): Promise<void> {
+  // Android gives SQLite no folder for temporary files.
+  await connection.run('PRAGMA temp_store = MEMORY');
+  await connection.run(TOUCHED_TABLE);
+  await Promise.all([...FILE_TRIGGERS, ...AMENDMENT_TRIGGERS].map((sql) => connection.run(sql)));
+}
+
 export async function openStore({ connection, ...services }: StoreServices): Promise<Store> {
   const db = databaseOver(connection);
   const wasMigrated = await migrate(connection, services.files);
-  await watchFileColumns(connection);
-  await watchPrintedRecords(connection);
+  await watchRecords(connection);
 
   const turns = takingTurns();
 
