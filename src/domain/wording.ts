@@ -35,3 +35,11 @@ export function measurement({ value, required, unit }: Dimension): string {
 
 /** How a pin and a list row are named to a screen reader. */
 export const weldName = (code: string, standing: string): string => `Weld ${code}, ${standing}`;
+
+/** `140 KB`, `4.3 MB`, `212 MB`, `1.2 GB` */
+export function fileSize(bytes: number): string {
+  const kilobytes = Math.ceil(bytes / 1000);
+  if (kilobytes < 1000) return `${kilobytes} KB`;
+  if (kilobytes >= 1e6) return `${(kilobytes / 1e6).toFixed(1)} GB`;
+  return `${(kilobytes / 1000).toFixed(kilobytes < 100_000 ? 1 : 0)} MB`;
+}

@@ -1,5 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
+import { stopIfCancelled } from '@/domain/pace';
 import type { Id } from '@/domain/records';
 import { describeChoices, reportFileName, type ReportSnapshot } from '@/domain/report';
 import { linesVouchedFor } from '@/domain/report-lines';
@@ -41,7 +42,7 @@ export async function saveDraft(
   );
   try {
     // Closing the file can take a while after the last byte was handed over.
-    if (signal?.aborted) throw new Error('Cancelled.');
+    stopIfCancelled(signal);
     return await store.write(async (db) => {
       existing(await getProject(db, projectId), 'project');
       await db

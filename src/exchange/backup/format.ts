@@ -1,9 +1,5 @@
 // The layout of a backup, as docs/backups.md describes it.
-import { configure, Reader } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { z } from 'zod';
-
-// Phones have no workers, and photos do not compress.
-configure({ useWebWorkers: false, chunkSize: 1024 * 1024 });
 
 export const FORMAT = 'welding-inspection-report backup';
 export const MANIFEST = 'backup.json';
@@ -37,35 +33,3 @@ To read it without the app:
 A pin's place (pinX, pinY) is a fraction of its drawing's width and height, from the top left.
 Times carry the UTC offset of the place where they were recorded.
 `;
-
-export interface Ranges {
-  size: number;
-  readRange(start: number, end: number): Promise<Uint8Array>;
-}
-
-/** Lets the zip library read a file a piece at a time. */
-export class RangeReader extends Reader<Ranges> {
-  constructor(private readonly source: Ranges) {
-    super(source);
-    this.size = source.size;
-  }
-
-  override readUint8Array(start: number, length: number): Promise<Uint8Array> {
-    return this.source.readRange(start, Math.min(start + length, this.size));
-  }
-}
-
-export interface Watch {
-  signal?: AbortSignal;
-  onProgress?: (fraction: number) => void;
-}
-
-/** Counts bytes towards `total`, and is where a cancelled job stops. */
-export function meter(total: number, { signal, onProgress }: Watch): (bytes: number) => void {
-  let done = 0;
-  return (bytes) => {
-    if (signal?.aborted) throw new Error('Cancelled.');
-    done += bytes;
-    onProgress?.(Math.min(1, done / total));
-  };
-}

@@ -9,7 +9,7 @@ import {
   type BackupRecords,
 } from '@/domain/backup';
 import type { StoredPath } from '@/domain/records';
-import type { FileWriter } from '@/platform/files/types';
+import type { ByteSource, FileWriter } from '@/platform/files/types';
 
 import {
   fileMember,
@@ -18,7 +18,6 @@ import {
   manifestShape,
   recordsMember,
   type Manifest,
-  type Ranges,
 } from './format';
 import { entryTaker, FOREIGN, listEntries } from './zip-entries';
 
@@ -54,7 +53,7 @@ async function readManifest(entry: FileEntry): Promise<Manifest> {
 }
 
 /** Checks the archive against its own list of contents, and reads the records. */
-export async function openBackup(source: Ranges): Promise<OpenBackup> {
+export async function openBackup(source: ByteSource): Promise<OpenBackup> {
   const { listed, jsonEntries } = await listEntries(source);
   // One that was unpacked and zipped again has everything inside one more folder.
   const manifestEntry = [...jsonEntries.values()].find(

@@ -1,23 +1,15 @@
-import { Uint8ArrayReader, ZipWriter, type Reader } from '@zip.js/zip.js/lib/zip-core-native.js';
-
 import { BACKUP_VERSION, type BackupContents, type BackupRow } from '@/domain/backup';
+import { meter, type Watch } from '@/domain/pace';
 import type { StoredPath } from '@/domain/records';
-import type { FileStore, FileWriter } from '@/platform/files/types';
+import type { ByteSource, FileStore, FileWriter } from '@/platform/files/types';
 
-import {
-  fileMember,
-  FORMAT,
-  MANIFEST,
-  meter,
-  RangeReader,
-  READ_ME,
-  recordsMember,
-  type Manifest,
-  type Watch,
-} from './format';
+import { fileMember, FORMAT, MANIFEST, READ_ME, recordsMember, type Manifest } from './format';
+import { zipWriter } from './zip-writer';
 
-const textReader = (text: string): Reader<Uint8Array> =>
-  new Uint8ArrayReader(new TextEncoder().encode(text));
+function textSource(text: string): ByteSource {
+  const bytes = new TextEncoder().encode(text);
+  return { size: bytes.length, readRange: async (start, end) => bytes.subarray(start, end) };
+}
 
 const oneToALine = (rows: readonly BackupRow[]): string =>
   `[\n${rows.map((row) => JSON.stringify(row)).join(',\n')}\n]\n`;
@@ -42,25 +34,21 @@ export async function writeBackup(
     [...sizes.values()].reduce((sum, size) => sum + size, 1),
     watch,
   );
-  const zip = new ZipWriter(new WritableStream<Uint8Array>({ write }), {
-    level: 0,
-    lastModDate: new Date(about.madeAt),
-  });
+  const zip = zipWriter((piece) => {
+    advance(piece.length);
+    return write(piece);
+  }, new Date(about.madeAt));
   const members: Manifest['members'] = {};
-  async function add(name: string, reader: Reader<unknown>): Promise<void> {
-    const { uncompressedSize: size, crc32 = 0 } = await zip.add(name, reader);
-    members[name] = { size, crc32 };
+  async function add(name: string, source: ByteSource): Promise<void> {
+    members[name] = { size: source.size, crc32: await zip.add(name, source) };
   }
 
-  await add('README.txt', textReader(READ_ME));
+  await add('README.txt', textSource(READ_ME));
   for (const [table, rows] of Object.entries(records))
-    await add(recordsMember(table), textReader(oneToALine(rows)));
+    await add(recordsMember(table), textSource(oneToALine(rows)));
   for (const [path, size] of sizes) {
-    const readRange = (start: number, end: number): Promise<Uint8Array> => {
-      advance(end - start);
-      return files.readRange(path, start, end);
-    };
-    await add(fileMember(path), new RangeReader({ size, readRange }));
+    const readRange: ByteSource['readRange'] = (start, end) => files.readRange(path, start, end);
+    await add(fileMember(path), { size, readRange });
   }
   const tables = Object.keys(records);
   const manifest: Manifest = {
@@ -71,7 +59,7 @@ export async function writeBackup(
     missingFiles,
     members,
   };
-  await zip.add(MANIFEST, textReader(JSON.stringify(manifest, null, 1)));
+  await zip.add(MANIFEST, textSource(JSON.stringify(manifest, null, 1)));
   await zip.close();
   return missingFiles;
 }

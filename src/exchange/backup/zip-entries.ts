@@ -1,22 +1,39 @@
 // The zip library's description of an entry takes some kilobytes, so few are held at a time.
 import {
+  configure,
   ERR_UNSAFE_FILENAME,
+  Reader,
   ZipReader,
   type FileEntry,
 } from '@zip.js/zip.js/lib/zip-core-native.js';
 
 import { UnsoundBackup } from '@/domain/backup';
+import type { ByteSource } from '@/platform/files/types';
 
-import { RangeReader, type Ranges } from './format';
+import { PIECE_BYTES } from './zip-writer';
+
+// Phones have no workers.
+configure({ useWebWorkers: false, chunkSize: PIECE_BYTES });
 
 export const FOREIGN = 'is not a backup made by this app';
+
+class RangeReader extends Reader<ByteSource> {
+  constructor(private readonly source: ByteSource) {
+    super(source);
+    this.size = source.size;
+  }
+
+  override readUint8Array(start: number, length: number): Promise<Uint8Array> {
+    return this.source.readRange(start, Math.min(start + length, this.size));
+  }
+}
 
 interface Listing {
   listed: Map<string, Pick<FileEntry, 'uncompressedSize' | 'crc32'>>;
   jsonEntries: Map<string, FileEntry>;
 }
 
-export async function listEntries(source: Ranges): Promise<Listing> {
+export async function listEntries(source: ByteSource): Promise<Listing> {
   const listing: Listing = { listed: new Map(), jsonEntries: new Map() };
   try {
     const zip = new ZipReader(new RangeReader(source), {
@@ -43,7 +60,7 @@ export async function listEntries(source: Ranges): Promise<Listing> {
 }
 
 /** Gives each entry once. Taken in the order that they were written, none has to be held. */
-export function entryTaker(source: Ranges): (name: string) => Promise<FileEntry> {
+export function entryTaker(source: ByteSource): (name: string) => Promise<FileEntry> {
   const entries = new ZipReader(new RangeReader(source), {
     checkCrc32: true,
   }).getEntriesGenerator();

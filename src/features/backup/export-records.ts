@@ -1,6 +1,6 @@
 import { replaceFile, RESCUE_EXPORT, UPGRADE_COPY } from '@/data/upgrade-copy';
 import type { StoredPath } from '@/domain/records';
-import { zipFiles } from '@/exchange/backup/zip-files';
+import { zipWriter } from '@/exchange/backup/zip-writer';
 import type { DatabaseFile } from '@/platform/database/types';
 import type { FileStore } from '@/platform/files/types';
 
@@ -17,6 +17,10 @@ export async function exportRecords(
     members.push({ name: 'before-upgrade.sqlite', size, readRange });
   }
   if (members.length === 0) throw new Error('No database was found on this device.');
-  await replaceFile(files, RESCUE_EXPORT, (write) => zipFiles(members, write));
+  await replaceFile(files, RESCUE_EXPORT, async (write) => {
+    const zip = zipWriter(write, new Date());
+    for (const member of members) await zip.add(member.name, member);
+    await zip.close();
+  });
   return RESCUE_EXPORT;
 }

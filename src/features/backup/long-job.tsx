@@ -2,7 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactElement } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
-import type { Watch } from '@/exchange/backup/format';
+import type { Watch } from '@/domain/pace';
 import { Button } from '@/ui/button';
 import { layout, Stack } from '@/ui/layout';
 import { Progress } from '@/ui/progress';

@@ -7,8 +7,8 @@ import type { Store } from '@/data/store';
 import type { BackupContents } from '@/domain/backup';
 import { dayOf, timeOf } from '@/domain/dates';
 import { fileNameFor } from '@/domain/file-name';
+import type { Watch } from '@/domain/pace';
 import type { Id, StoredPath } from '@/domain/records';
-import type { Watch } from '@/exchange/backup/format';
 import { writeBackup } from '@/exchange/backup/write-backup';
 
 export interface MadeBackup {

@@ -7,10 +7,11 @@ import type { Store } from '@/data/store';
 import { UnsoundBackup } from '@/domain/backup';
 import type { Instant } from '@/domain/dates';
 import { Refusal } from '@/domain/failures';
+import { meter, type Watch } from '@/domain/pace';
 import type { Id, Project, StoredPath } from '@/domain/records';
-import { fileSize } from '@/domain/report-size';
-import { meter, type Ranges, type Watch } from '@/exchange/backup/format';
+import { fileSize } from '@/domain/wording';
 import { openBackup, type OpenBackup } from '@/exchange/backup/open-backup';
+import type { ByteSource } from '@/platform/files/types';
 
 export interface RestoreWatch extends Watch {
   /** Asked where the device has a project of the backup's already. Null gives up. */
@@ -40,7 +41,11 @@ async function planFiles(
   return { places, bytes };
 }
 
-async function restore(store: Store, source: Ranges, watch: RestoreWatch): Promise<Id[] | null> {
+async function restore(
+  store: Store,
+  source: ByteSource,
+  watch: RestoreWatch,
+): Promise<Id[] | null> {
   const backup = await openBackup(source);
   checkRecords(backup.records);
   const { places, bytes } = await planFiles(store, backup);
@@ -76,7 +81,7 @@ async function restore(store: Store, source: Ranges, watch: RestoreWatch): Promi
 /** Nothing changes until the whole backup has been checked. Gives the restored projects. */
 export function restoreBackup(
   store: Store,
-  file: Ranges & { name: string },
+  file: ByteSource & { name: string },
   watch: RestoreWatch,
 ): Promise<Id[] | null> {
   return restore(store, file, watch).catch((error: unknown) => {

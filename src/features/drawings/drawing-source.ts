@@ -1,4 +1,5 @@
 import { Refusal } from '@/domain/failures';
+import { stopIfCancelled } from '@/domain/pace';
 import { MAX_PDF_BYTES, MAX_PDF_PAGES } from '@/domain/size-limits';
 import { countOf } from '@/domain/wording';
 import { pickDocument } from '@/platform/documents';
@@ -50,7 +51,7 @@ export async function openSource(
   try {
     if (origin === 'pdf') return { file, pdf: await openWithinLimits(file, signal) };
     await inspectImage(file);
-    if (signal.aborted) throw new Error('Cancelled.');
+    stopIfCancelled(signal);
     return { file, pdf: null };
   } catch (error) {
     closeSource({ file, pdf: null });

@@ -1,8 +1,9 @@
 import { discardStaged, stageFile, stageStream } from '@/data/staged-files';
 import type { Store } from '@/data/store';
+import { stopIfCancelled, type Watch } from '@/domain/pace';
 import type { Sheet, StoredPath } from '@/domain/records';
 import type { PickedFile } from '@/platform/files/types';
-import type { OpenPdf, Size, Watch } from '@/platform/pdf-pages/types';
+import type { OpenPdf, Size } from '@/platform/pdf-pages/types';
 
 import { shrinkPicture } from '../pictures/shrink-picture';
 import type { DrawingSource } from './drawing-source';
@@ -96,7 +97,7 @@ export async function stageSheet(
       ? sheetOfPage(store, pdf, pageNumber, track, watch)
       : sheetOfPicture(store, file, track));
     // A Save that is still waiting must not record a sheet that the user has cancelled.
-    if (watch.signal?.aborted) throw new Error('Cancelled.');
+    stopIfCancelled(watch.signal);
     return sheet;
   } catch (error) {
     await discardStaged(store, staged);

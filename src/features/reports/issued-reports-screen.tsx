@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { removeReportFile } from '@/data/commands/issue-report';
 import { listIssuedReports, type Report } from '@/data/queries/reports';
 import type { Id } from '@/domain/records';
-import { fileSize } from '@/domain/report-size';
+import { fileSize } from '@/domain/wording';
 import { confirm } from '@/ui/ask';
 import { IconButton } from '@/ui/icon-button';
 import { layout } from '@/ui/layout';

@@ -1,7 +1,6 @@
 import type { Report } from '@/data/queries/reports';
 import { formatInstant } from '@/domain/dates';
-import { fileSize } from '@/domain/report-size';
-import { countOf, joinParts } from '@/domain/wording';
+import { countOf, fileSize, joinParts } from '@/domain/wording';
 
 export const reportName = ({ number }: Report): string => `Report ${number}`;
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { EMAIL_BYTES, fileSize } from '@/domain/report-size';
+import { EMAIL_BYTES } from '@/domain/report-size';
+import { fileSize } from '@/domain/wording';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { listProjects } from '@/data/queries/projects';
 import type { Project } from '@/domain/records';
-import { fileSize } from '@/domain/report-size';
+import { fileSize } from '@/domain/wording';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';

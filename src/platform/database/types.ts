@@ -1,10 +1,10 @@
+import type { ByteSource } from '../files/types';
+
 export type SqlValue = string | number | null;
 
 /** The database or its journal, read as bytes and without SQLite. */
-export interface DatabaseFile {
+export interface DatabaseFile extends ByteSource {
   name: string;
-  size: number;
-  readRange(start: number, end: number): Promise<Uint8Array>;
 }
 
 /** One SQLite connection. Each call runs exactly one statement. */

@@ -1,6 +1,12 @@
 import { FileMode, type File } from 'expo-file-system';
 
+import { pacer } from '@/domain/pace';
+
+/** A handle reads on the calling thread, so a job made of reads alone would never let a tap through. */
+const pause = pacer(undefined, () => undefined);
+
 export async function readRangeOf(file: File, start: number, end: number): Promise<Uint8Array> {
+  await pause();
   const handle = file.open(FileMode.ReadOnly);
   try {
     handle.offset = start;

@@ -29,12 +29,16 @@ export interface FileStore {
   link(path: StoredPath): Promise<FileLink>;
 }
 
-/** A file that the user handed over through a picker or the camera, outside the file store. */
-export interface PickedFile {
-  name: string;
+/** A file that is read a piece at a time. */
+export interface ByteSource {
   size: number;
-  uri: string;
   readRange(start: number, end: number): Promise<Uint8Array>;
+}
+
+/** A file that the user handed over through a picker or the camera, outside the file store. */
+export interface PickedFile extends ByteSource {
+  name: string;
+  uri: string;
   /** Removes the picker's temporary copy, never the user's own file. */
   release(): Promise<void>;
 }
