@@ -34,6 +34,11 @@
         outline: 3px solid #111820;
         outline-offset: -3px;
       }
+      /* Outside a field, whose own border may be marking an error. */
+      :is(input, textarea):focus-visible {
+        outline-color: #0b4a8f;
+        outline-offset: 0;
+      }
       [role][tabindex='0']:focus-visible::after {
         content: '';
         position: absolute;

@@ -21,11 +21,19 @@ export interface HeaderProps {
   /** Null on the home screen. */
   onBack?: (() => void) | null;
   actions?: ReactNode;
+  /** In a modal, where the screen behind already holds the page's landmarks. */
+  isModal?: boolean;
 }
 
-export function Header({ title, subtitle, onBack = goBack, actions }: HeaderProps): ReactElement {
+export function Header({
+  title,
+  subtitle,
+  onBack = goBack,
+  actions,
+  isModal,
+}: HeaderProps): ReactElement {
   return (
-    <View role="banner" style={styles.header}>
+    <View role={isModal ? undefined : 'banner'} style={styles.header}>
       {onBack && <IconButton {...ON_ESCAPE} label="Back" icon={ArrowLeft} onPress={onBack} />}
       <View style={[styles.titles, !onBack && styles.homeTitle]}>
         <Text

@@ -16,7 +16,7 @@ export function Screen({
   return (
     <View style={[styles.screen, insets]}>
       <Header {...header} />
-      <View role="main" style={layout.fill}>
+      <View role={header.isModal ? undefined : 'main'} style={layout.fill}>
         {children}
       </View>
     </View>

@@ -23,6 +23,9 @@ export const ANY_ORIENTATION: ModalProps['supportedOrientations'] = [
   'landscape',
 ];
 
+/** With -1, a browser would open the sheet with the focus on its backdrop. */
+const NEVER_FOCUSED = null as never;
+
 interface Props extends Pick<ModalProps, 'visible' | 'onDismiss'> {
   title: string;
   /** On iOS a question waits until every other sheet has gone. */
@@ -49,7 +52,12 @@ export function Sheet({ title, isQuestion, onClose, children, ...modal }: Props)
         behavior="padding"
         style={[styles.scrim, { paddingTop: top + space.xl }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={NEVER_FOCUSED}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={[styles.panel, { paddingBottom: bottom }]}>
           <ScrollView keyboardShouldPersistTaps="handled">
             <Stack gap="m" style={layout.padded}>

@@ -82,6 +82,7 @@ function OpenPhoto({ photo, index, count, onShow, onMarkUp }: OpenProps): ReactE
 
   return (
     <Screen
+      isModal
       title={`Photo ${index + 1} of ${count}`}
       subtitle={
         pen

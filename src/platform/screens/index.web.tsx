@@ -1,17 +1,31 @@
 // The router takes a covered screen out of the page's layout, so that its lists measure themselves
 // again on the way out and on the way back. Under a "transparent" screen it leaves that to us.
 import { useIsFocused } from 'expo-router';
-import type { CSSProperties, ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type CSSProperties, type ReactElement, type ReactNode } from 'react';
 
+import { leaveOnEscape } from './browser-escape';
+import { followFocus, takeFocus } from './browser-focus';
 import type { Stacking } from './types';
 
 const IN_FRONT: CSSProperties = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 };
 const COVERED: CSSProperties = { ...IN_FRONT, contentVisibility: 'hidden' };
 
+const FOCUS_AFTER_MS = 100;
+
+followFocus();
+leaveOnEscape();
+
 function Stacked({ children }: { children: ReactNode }): ReactElement {
   const isInFront = useIsFocused();
+  const screen = useRef<HTMLDivElement>(null);
+  useEffect(() => {
+    if (!isInFront) return;
+    // After the first picture, since taking the focus makes the browser lay the page out.
+    const timer = setTimeout(() => screen.current && takeFocus(screen.current), FOCUS_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [isInFront]);
   return (
-    <div inert={!isInFront} style={isInFront ? IN_FRONT : COVERED}>
+    <div ref={screen} data-screen inert={!isInFront} style={isInFront ? IN_FRONT : COVERED}>
       {children}
     </div>
   );

@@ -1,0 +1,75 @@
+// Keeps the keyboard's focus on the screen in front, and on something that is there.
+
+const CONTROLS = 'input, textarea, [tabindex="0"]:not(:disabled, [role=none])';
+
+export const hasDialog = (): boolean => document.querySelector('[role=dialog]') !== null;
+
+/** Each screen's control that had the focus last, to which Back returns. */
+const lastFocused = new WeakMap<Element, HTMLElement>();
+
+/** For a screen that has come to the front: the control that led away from it, or else its title. */
+export function takeFocus(screen: HTMLElement): void {
+  if (hasDialog() || screen.contains(document.activeElement)) return;
+  const last = lastFocused.get(screen);
+  // A field would bring up a phone's keyboard.
+  if (last?.matches('[role]')) last.focus({ preventScroll: true });
+  if (screen.contains(document.activeElement)) return;
+  const title = screen.querySelector('h1');
+  title?.setAttribute('tabindex', '-1');
+  title?.focus({ preventScroll: true });
+}
+
+/** Where the focus was, in case that control goes away or is disabled. */
+let held: { layer: HTMLElement; ancestors: Element[]; place: DOMRect } | undefined;
+let isByKeyboard = false;
+
+function remember(control: HTMLElement): void {
+  const layer = control.closest<HTMLElement>('[data-screen], [role=dialog]');
+  if (!layer) return;
+  lastFocused.set(layer, control);
+  if (!isByKeyboard) return;
+  const ancestors: Element[] = [];
+  for (let box = control.parentElement; box && layer.contains(box); box = box.parentElement)
+    ancestors.push(box);
+  held = { layer, ancestors, place: control.getBoundingClientRect() };
+}
+
+/** Passes a lost focus to the control that now stands in its place, or else to the nearest one. */
+function recoverFocus(): void {
+  const { activeElement, body } = document;
+  const isLost = activeElement === body || activeElement?.matches(':disabled');
+  if (!held || !isLost) return;
+  const { layer, ancestors, place } = held;
+  if (!layer.isConnected || layer.inert) {
+    const front = document.querySelector<HTMLElement>('[data-screen]:not([inert])');
+    return void (front && takeFocus(front));
+  }
+  const successor = document
+    .elementFromPoint(place.x + place.width / 2, place.y + place.height / 2)
+    ?.closest<HTMLElement>(CONTROLS);
+  const [nearest] = ancestors.flatMap(
+    (box) => (box.isConnected && box.querySelector<HTMLElement>(CONTROLS)) || [],
+  );
+  (successor ?? nearest)?.focus();
+}
+
+/** Watches only from a press of Tab to the next touch, so that fingers pay nothing for it. */
+export function followFocus(): void {
+  const changes = new MutationObserver(() => requestAnimationFrame(recoverFocus));
+  const watched = { subtree: true, childList: true, attributeFilter: ['disabled', 'inert'] };
+  const onKey = ({ key, target }: KeyboardEvent): void => {
+    // The control may have been scrolled since it took the focus.
+    if (isByKeyboard && key === 'Enter') remember(target as HTMLElement);
+    if (key !== 'Tab') return;
+    isByKeyboard = true;
+    changes.observe(document.body, watched);
+  };
+  const onPointer = (): void => {
+    isByKeyboard = false;
+    held = undefined;
+    changes.disconnect();
+  };
+  addEventListener('keydown', onKey, true);
+  addEventListener('pointerdown', onPointer, true);
+  addEventListener('focusin', ({ target }) => remember(target as HTMLElement));
+}
