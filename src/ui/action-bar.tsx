@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AboveKeyboard } from './keyboard';
 import type { AboveKeyboardProps } from './keyboard/types';
+import { BarText } from './large-text';
 import { layout, Stack } from './layout';
 import { color, space } from './tokens';
 
@@ -12,7 +13,7 @@ export function ActionBar({ children, onHeight }: AboveKeyboardProps): ReactElem
     <AboveKeyboard onHeight={onHeight}>
       <View style={styles.bar}>
         <Stack gap="s" style={[layout.column, styles.content]}>
-          {children}
+          <BarText>{children}</BarText>
         </Stack>
       </View>
     </AboveKeyboard>

@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { IS_TEXT_LARGE } from './large-text';
 import { useIsLater } from './later';
 import { steadyControl } from './steady-control';
 import { Tappable, type TappableProps } from './tappable';
@@ -77,7 +78,7 @@ const styles = StyleSheet.create({
     backgroundColor: color.ground,
   },
   on: { borderColor: color.action, backgroundColor: color.actionTint },
-  label: { maxWidth: 240 },
+  label: { maxWidth: IS_TEXT_LARGE ? 280 : 240 },
   row: { flexGrow: 0, marginHorizontal: -space.l },
   rowContent: { gap: space.s, paddingHorizontal: space.l },
 });

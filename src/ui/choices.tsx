@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from './button';
 import { Field, type FieldProps } from './field';
+import { IS_TEXT_LARGE } from './large-text';
 import { layout } from './layout';
 import { steadyControl } from './steady-control';
 import { Tappable } from './tappable';
@@ -90,7 +91,12 @@ export function Choices<Value extends string | number>({
         ))}
       </View>
       {onClear && (
-        <Button kind="quiet" label="Clear choice" onPress={onClear} style={styles.clear} />
+        <Button
+          kind="quiet"
+          label="Clear choice"
+          onPress={onClear}
+          style={IS_TEXT_LARGE ? styles.clearBelow : styles.clear}
+        />
       )}
     </Field>
   );
@@ -99,6 +105,7 @@ export function Choices<Value extends string | number>({
 const styles = StyleSheet.create({
   // Beside the label, so that the form does not jump when it appears.
   clear: { position: 'absolute', right: -space.m, top: -space.xxl, paddingTop: space.xl },
+  clearBelow: { alignSelf: 'flex-start' },
   group: { gap: space.s },
   compact: { flexDirection: 'row', flexWrap: 'wrap' },
   choice: {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ON_ESCAPE } from './escape';
 import { IconButton } from './icon-button';
-import { IS_TEXT_LARGE, LARGEST_BAR_TEXT } from './large-text';
+import { BarText } from './large-text';
 import { Text } from './text';
 import { color, size, space } from './tokens';
 
@@ -33,31 +33,27 @@ export function Header({
   isModal,
 }: HeaderProps): ReactElement {
   return (
-    <View role={isModal ? undefined : 'banner'} style={styles.header}>
-      {onBack && <IconButton {...ON_ESCAPE} label="Back" icon={ArrowLeft} onPress={onBack} />}
-      <View style={[styles.titles, !onBack && styles.homeTitle]}>
-        <Text
-          role="heading"
-          aria-level={1}
-          variant={onBack ? 'title' : 'display'}
-          numberOfLines={subtitle && !IS_TEXT_LARGE ? 1 : 2}
-          maxFontSizeMultiplier={LARGEST_BAR_TEXT}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
+    <BarText>
+      <View role={isModal ? undefined : 'banner'} style={styles.header}>
+        {onBack && <IconButton {...ON_ESCAPE} label="Back" icon={ArrowLeft} onPress={onBack} />}
+        <View style={[styles.titles, !onBack && styles.homeTitle]}>
           <Text
-            variant="small"
-            tone="inkSoft"
-            numberOfLines={IS_TEXT_LARGE ? 2 : 1}
-            maxFontSizeMultiplier={LARGEST_BAR_TEXT}
+            role="heading"
+            aria-level={1}
+            variant={onBack ? 'title' : 'display'}
+            numberOfLines={subtitle ? 1 : 2}
           >
-            {subtitle}
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="small" tone="inkSoft" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
       </View>
-      {actions}
-    </View>
+    </BarText>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { IS_TEXT_LARGE } from './large-text';
 import { Text } from './text';
 import { TEXT_SCALE } from './text-scale';
 import { color, size, space } from './tokens';
@@ -43,6 +44,10 @@ export const layout = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
   /** Shares a wrapping row equally, and drops to its own line when the text is large. */
   share: { flexGrow: 1, flexShrink: 1, flexBasis: 136 * TEXT_SCALE },
+  /** For a row that becomes a column when the text is large. */
+  stackedIfLarge: IS_TEXT_LARGE ? { flexDirection: 'column', alignItems: 'stretch' } : {},
+  /** In such a row, in place of `fill`. */
+  grow: IS_TEXT_LARGE ? {} : { flex: 1 },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   /** Keeps a Delete button away from the main action. */
   apart: { alignSelf: 'flex-start', marginVertical: space.xl },

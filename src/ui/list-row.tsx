@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Glyph } from './glyph';
+import { IS_TEXT_LARGE } from './large-text';
 import { layout } from './layout';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
@@ -18,6 +19,8 @@ interface Props extends Omit<TappableProps, 'children'> {
   action?: ReactNode;
   children?: ReactNode;
 }
+
+const MOST_LINES = IS_TEXT_LARGE ? 4 : 2;
 
 export function ListRow({
   title,
@@ -36,11 +39,11 @@ export function ListRow({
     >
       {leading}
       <View style={layout.fill}>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={MOST_LINES}>
           {title}
         </Text>
         {detail ? (
-          <Text variant="small" tone="inkSoft" numberOfLines={2}>
+          <Text variant="small" tone="inkSoft" numberOfLines={MOST_LINES}>
             {detail}
           </Text>
         ) : null}

@@ -11,6 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAvoidingView } from './keyboard';
+import { FullText } from './large-text';
 import { layout, Stack } from './layout';
 import { useCountAsOpen } from './open-sheets';
 import { Text } from './text';
@@ -60,12 +61,14 @@ export function Sheet({ title, isQuestion, onClose, children, ...modal }: Props)
         />
         <View style={[styles.panel, { paddingBottom: bottom }]}>
           <ScrollView keyboardShouldPersistTaps="handled">
-            <Stack gap="m" style={layout.padded}>
-              <Text role="heading" aria-level={2} variant="title">
-                {title}
-              </Text>
-              {children}
-            </Stack>
+            <FullText>
+              <Stack gap="m" style={layout.padded}>
+                <Text role="heading" aria-level={2} variant="title">
+                  {title}
+                </Text>
+                {children}
+              </Stack>
+            </FullText>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BarText } from './large-text';
 import { layout } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
@@ -15,27 +16,29 @@ interface Props<Tab extends string> {
 export function Tabs<Tab extends string>({ tabs, current, onChange }: Props<Tab>): ReactElement {
   return (
     <View style={styles.bar}>
-      <View role="tablist" style={[layout.column, styles.tabs]}>
-        {(Object.keys(tabs) as Tab[]).map((tab) => (
-          <Tappable
-            key={tab}
-            role="tab"
-            aria-label={tabs[tab]}
-            aria-selected={tab === current}
-            onPress={() => onChange(tab)}
-            style={[styles.tab, tab === current && styles.current]}
-          >
-            <Text
-              variant={tab === current ? 'strong' : 'body'}
-              tone={tab === current ? 'action' : 'ink'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
+      <BarText>
+        <View role="tablist" style={[layout.column, styles.tabs]}>
+          {(Object.keys(tabs) as Tab[]).map((tab) => (
+            <Tappable
+              key={tab}
+              role="tab"
+              aria-label={tabs[tab]}
+              aria-selected={tab === current}
+              onPress={() => onChange(tab)}
+              style={[styles.tab, tab === current && styles.current]}
             >
-              {tabs[tab]}
-            </Text>
-          </Tappable>
-        ))}
-      </View>
+              <Text
+                variant={tab === current ? 'strong' : 'body'}
+                tone={tab === current ? 'action' : 'ink'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {tabs[tab]}
+              </Text>
+            </Tappable>
+          ))}
+        </View>
+      </BarText>
     </View>
   );
 }

@@ -8,7 +8,9 @@ import { color, space } from './tokens';
 export function Tag({ label }: { label: string }): ReactElement {
   return (
     <View style={styles.tag}>
-      <Text variant="caption">{label}</Text>
+      <Text variant="caption" maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
+import { useTextLimit } from './large-text';
 import { atTextScale, TEXT_SCALE } from './text-scale';
 import { color, type } from './tokens';
 
@@ -15,9 +16,10 @@ export const Text = memo(function Text({
   style,
   ...props
 }: Props): ReactElement {
-  const limit = props.maxFontSizeMultiplier ?? Infinity;
-  const look = limit < TEXT_SCALE ? atTextScale(type[variant], limit) : variants[variant];
-  return <NativeText {...props} style={[look, tones[tone], style]} />;
+  const inherited = useTextLimit();
+  const limit = props.maxFontSizeMultiplier ?? inherited;
+  const look = limit && limit < TEXT_SCALE ? atTextScale(type[variant], limit) : variants[variant];
+  return <NativeText {...props} maxFontSizeMultiplier={limit} style={[look, tones[tone], style]} />;
 });
 
 // Made once: a style written in place is worked out again for every text that is drawn.

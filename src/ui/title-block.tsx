@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './text';
+import { TEXT_SCALE } from './text-scale';
 import { color, space } from './tokens';
 
 export type Fact = readonly [label: string, value: string | null | undefined];
 
 /** More characters than half a phone's width holds. */
-const LONG = 18;
+const LONG = 18 / TEXT_SCALE;
 
 /** Facts in ruled cells, like the corner of a drawing. Empty ones are left out. */
 export function TitleBlock({ facts }: { facts: readonly Fact[] }): ReactElement | null {

@@ -8,6 +8,7 @@ import { listRecentDimensions } from '@/data/queries/recent-values';
 import type { EntryInput } from '@/domain/inputs/entry-input';
 import { Chip, ChipRow } from '@/ui/chip';
 import { IconButton } from '@/ui/icon-button';
+import { IS_TEXT_LARGE } from '@/ui/large-text';
 import { layout, Row, Section, Stack } from '@/ui/layout';
 import { color, size, space } from '@/ui/tokens';
 
@@ -69,7 +70,7 @@ export function DimensionRows({ typed }: { typed: TypedField }): ReactElement {
               style={styles.remove}
             />
           </Row>
-          <Row style={styles.top}>
+          <Row style={[styles.top, layout.stackedIfLarge]}>
             {MEASURES.map(([key, label]) => (
               <View key={key} style={styles.value}>
                 <FormText
@@ -80,7 +81,7 @@ export function DimensionRows({ typed }: { typed: TypedField }): ReactElement {
                 />
               </View>
             ))}
-            <View style={layout.fill}>
+            <View style={layout.grow}>
               <FormText
                 name={`dimensions.${index}.unit`}
                 label="Unit"
@@ -109,5 +110,5 @@ const styles = StyleSheet.create({
   row: { padding: space.m, borderRadius: size.radius, backgroundColor: color.ground },
   top: { alignItems: 'flex-start' },
   remove: { marginTop: space.xl, marginRight: -space.s },
-  value: { flex: 1.4 },
+  value: IS_TEXT_LARGE ? {} : { flex: 1.4 },
 });

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/ui/icon-button';
+import { BarText } from '@/ui/large-text';
 import { layout } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { color } from '@/ui/tokens';
@@ -41,9 +42,11 @@ export function PreviewBar({
           disabled={pageNumber >= pageCount}
           onPress={() => onTurnTo(pageNumber + 1)}
         />
-        <Text variant="label" style={styles.indicator}>
-          Page {pageNumber} of {pageCount}
-        </Text>
+        <BarText>
+          <Text variant="label" style={styles.indicator}>
+            Page {pageNumber} of {pageCount}
+          </Text>
+        </BarText>
         <IconButton
           label="Zoom out"
           icon={ZoomOut}

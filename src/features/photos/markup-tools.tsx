@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MARK_COLORS, MARK_INKS, MARK_TOOLS, type MarkColor, type MarkTool } from '@/domain/markup';
 import { Button } from '@/ui/button';
+import { BarText } from '@/ui/large-text';
 import { layout, Row, Stack } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
@@ -33,61 +34,63 @@ const COLOR_NAMES: Record<MarkColor, string> = {
 export function MarkupTools({ pen, marking }: { pen: Pen; marking: Marking }): ReactElement {
   const { undo, clear } = marking;
   return (
-    <Stack gap="s" style={[layout.column, styles.bar]}>
-      <Row style={[layout.wrap, layout.even]}>
-        <Row role="radiogroup" aria-label="Tool" style={[layout.even, styles.group]}>
-          {MARK_TOOLS.map((tool) => {
-            const { name, icon: Icon } = TOOLS[tool];
-            const isOn = tool === pen.tool;
-            return (
-              <Tappable
-                key={tool}
-                role="radio"
-                aria-label={name}
-                aria-checked={isOn}
-                onPress={() => marking.setTool(tool)}
-                style={[styles.choice, isOn && styles.chosen]}
-              >
-                <Icon color={isOn ? color.action : color.ink} size={size.icon} />
-                <Text variant="label" tone={isOn ? 'action' : 'ink'}>
-                  {name}
-                </Text>
-              </Tappable>
-            );
-          })}
+    <BarText>
+      <Stack gap="s" style={[layout.column, styles.bar]}>
+        <Row style={[layout.wrap, layout.even]}>
+          <Row role="radiogroup" aria-label="Tool" style={[layout.even, styles.group]}>
+            {MARK_TOOLS.map((tool) => {
+              const { name, icon: Icon } = TOOLS[tool];
+              const isOn = tool === pen.tool;
+              return (
+                <Tappable
+                  key={tool}
+                  role="radio"
+                  aria-label={name}
+                  aria-checked={isOn}
+                  onPress={() => marking.setTool(tool)}
+                  style={[styles.choice, isOn && styles.chosen]}
+                >
+                  <Icon color={isOn ? color.action : color.ink} size={size.icon} />
+                  <Text variant="label" tone={isOn ? 'action' : 'ink'}>
+                    {name}
+                  </Text>
+                </Tappable>
+              );
+            })}
+          </Row>
+          <Row role="radiogroup" aria-label="Colour" style={[layout.even, styles.group]}>
+            {MARK_COLORS.map((ink) => {
+              const isOn = ink === pen.color;
+              return (
+                <Tappable
+                  key={ink}
+                  role="radio"
+                  aria-label={COLOR_NAMES[ink]}
+                  aria-checked={isOn}
+                  onPress={() => marking.setColor(ink)}
+                  style={[styles.choice, isOn && styles.chosen]}
+                >
+                  <View style={[styles.swatch, { backgroundColor: MARK_INKS[ink].line }]}>
+                    {isOn && <Check color={MARK_INKS[ink].casing} size={20} strokeWidth={3} />}
+                  </View>
+                </Tappable>
+              );
+            })}
+          </Row>
         </Row>
-        <Row role="radiogroup" aria-label="Colour" style={[layout.even, styles.group]}>
-          {MARK_COLORS.map((ink) => {
-            const isOn = ink === pen.color;
-            return (
-              <Tappable
-                key={ink}
-                role="radio"
-                aria-label={COLOR_NAMES[ink]}
-                aria-checked={isOn}
-                onPress={() => marking.setColor(ink)}
-                style={[styles.choice, isOn && styles.chosen]}
-              >
-                <View style={[styles.swatch, { backgroundColor: MARK_INKS[ink].line }]}>
-                  {isOn && <Check color={MARK_INKS[ink].casing} size={20} strokeWidth={3} />}
-                </View>
-              </Tappable>
-            );
-          })}
+        <Row style={layout.even}>
+          <Button label="Clear" disabled={!clear} onPress={() => clear?.()} style={styles.action} />
+          <Button
+            label="Undo"
+            icon={Undo2}
+            disabled={!undo}
+            onPress={() => undo?.()}
+            style={styles.action}
+          />
+          <Button kind="main" label="Done" onPress={marking.finish} style={styles.action} />
         </Row>
-      </Row>
-      <Row style={layout.even}>
-        <Button label="Clear" disabled={!clear} onPress={() => clear?.()} style={styles.action} />
-        <Button
-          label="Undo"
-          icon={Undo2}
-          disabled={!undo}
-          onPress={() => undo?.()}
-          style={styles.action}
-        />
-        <Button kind="main" label="Done" onPress={marking.finish} style={styles.action} />
-      </Row>
-    </Stack>
+      </Stack>
+    </BarText>
   );
 }
 

@@ -5,6 +5,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { captureFrame, viewfinder } from '@/platform/pictures/browser-camera';
 import type { HostRequest } from '@/platform/pictures/host-channel';
 import { Button } from '@/ui/button';
+import { BarText } from '@/ui/large-text';
 import { layout, Row } from '@/ui/layout';
 import { color, space } from '@/ui/tokens';
 
@@ -44,17 +45,19 @@ function Viewfinder({
           style={VIDEO}
         />
       </View>
-      <Row gap="m" style={[layout.column, layout.padded]}>
-        <Button kind="quiet" label="Cancel" onPress={() => resolve(null)} style={styles.cancel} />
-        <Button
-          kind="main"
-          label="Capture"
-          icon={Camera}
-          disabled={!isLive}
-          onPress={shoot}
-          style={styles.shutter}
-        />
-      </Row>
+      <BarText>
+        <Row gap="m" style={[layout.column, layout.padded]}>
+          <Button kind="quiet" label="Cancel" onPress={() => resolve(null)} style={styles.cancel} />
+          <Button
+            kind="main"
+            label="Capture"
+            icon={Camera}
+            disabled={!isLive}
+            onPress={shoot}
+            style={styles.shutter}
+          />
+        </Row>
+      </BarText>
     </Modal>
   );
 }

@@ -8,6 +8,7 @@ import { outcomeOf, outcomeWords, seemsOutOfLine } from '@/domain/revision-outco
 import { drawingReference } from '@/domain/wording';
 import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
+import { BarText } from '@/ui/large-text';
 import { layout } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -50,39 +51,41 @@ export function AlignStep({ older, newer, match, onMatch, onSave }: Props): Reac
   });
 
   return (
-    <Screen title="Check the pins" subtitle={drawingReference(newer)}>
-      <View aria-live="polite">
-        <Notice
-          kind={needsMatch || outcome.fallen.length > 0 ? 'warning' : 'info'}
-          message={needsMatch ? OUT_OF_LINE : outcomeWords(outcome, differences.affected)}
+    <BarText>
+      <Screen title="Check the pins" subtitle={drawingReference(newer)}>
+        <View aria-live="polite">
+          <Notice
+            kind={needsMatch || outcome.fallen.length > 0 ? 'warning' : 'info'}
+            message={needsMatch ? OUT_OF_LINE : outcomeWords(outcome, differences.affected)}
+          />
+        </View>
+        <SheetComparison
+          older={older}
+          newer={{ drawing: newer, welds: outcome.following }}
+          alignment={pair.alignment}
+          differences={differences}
+          firstTab="changes"
+          bar={
+            <>
+              <Button
+                kind={needsMatch ? 'main' : 'plain'}
+                label="Match points"
+                icon={Crosshair}
+                style={layout.fill}
+                onPress={onMatch}
+              />
+              <Button
+                kind={needsMatch ? 'plain' : 'main'}
+                label="Save"
+                disabled={isChecking}
+                isBusy={isChecking}
+                style={layout.fill}
+                onPress={save}
+              />
+            </>
+          }
         />
-      </View>
-      <SheetComparison
-        older={older}
-        newer={{ drawing: newer, welds: outcome.following }}
-        alignment={pair.alignment}
-        differences={differences}
-        firstTab="changes"
-        bar={
-          <>
-            <Button
-              kind={needsMatch ? 'main' : 'plain'}
-              label="Match points"
-              icon={Crosshair}
-              style={layout.fill}
-              onPress={onMatch}
-            />
-            <Button
-              kind={needsMatch ? 'plain' : 'main'}
-              label="Save"
-              disabled={isChecking}
-              isBusy={isChecking}
-              style={layout.fill}
-              onPress={save}
-            />
-          </>
-        }
-      />
-    </Screen>
+      </Screen>
+    </BarText>
   );
 }

@@ -9,6 +9,8 @@ import type { Point } from '@/domain/plane';
 import type { Drawing } from '@/domain/records';
 import { revisionName } from '@/domain/revisions';
 import { Button } from '@/ui/button';
+import { ON_ESCAPE } from '@/ui/escape';
+import { BarText } from '@/ui/large-text';
 import { layout, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -71,50 +73,52 @@ export function MatchStep({ older, newer, onMatch, onCancel }: Props): ReactElem
   }
 
   return (
-    <Screen title="Match two points" subtitle={`Step ${points.length + 1} of ${ADVICE.length}`}>
-      <View style={styles.strip}>
-        <Row gap="m" style={[layout.column, styles.advice]}>
-          <View aria-live="polite" style={layout.fill}>
-            <Text variant="strong">
-              Point {points.length < 2 ? 1 : 2} on {revisionName(drawing)}
-            </Text>
-            <Text
-              variant="small"
-              tone={refusal ? 'danger' : 'inkSoft'}
-              role={refusal ? 'alert' : undefined}
-            >
-              {refusal ?? ADVICE[points.length]}
-            </Text>
-          </View>
-          {sought && <PointReminder sheet={older} point={sought} />}
-        </Row>
-      </View>
-      <SheetView
-        {...{ drawing, camera, view }}
-        welds={NO_WELDS}
-        behaviour={{
-          hasCrosshair: true,
-          input: { onTap: ({ place }) => place && camera.centreOn(place, AIMING_ZOOM) },
-          bar: (
-            <>
-              <ToolButton label="Cancel" icon={X} onPress={onCancel} />
-              <ToolButton
-                label="Undo"
-                icon={Undo}
-                disabled={points.length === 0}
-                onPress={() => goOn(points.slice(0, -1))}
-              />
-              <Button
-                kind="main"
-                label={view.zoom === 1 ? 'Zoom to aim' : 'Set point'}
-                style={layout.fill}
-                onPress={setPoint}
-              />
-            </>
-          ),
-        }}
-      />
-    </Screen>
+    <BarText>
+      <Screen title="Match two points" subtitle={`Step ${points.length + 1} of ${ADVICE.length}`}>
+        <View style={styles.strip}>
+          <Row gap="m" style={[layout.column, styles.advice]}>
+            <View aria-live="polite" style={layout.fill}>
+              <Text variant="strong">
+                Point {points.length < 2 ? 1 : 2} on {revisionName(drawing)}
+              </Text>
+              <Text
+                variant="small"
+                tone={refusal ? 'danger' : 'inkSoft'}
+                role={refusal ? 'alert' : undefined}
+              >
+                {refusal ?? ADVICE[points.length]}
+              </Text>
+            </View>
+            {sought && <PointReminder sheet={older} point={sought} />}
+          </Row>
+        </View>
+        <SheetView
+          {...{ drawing, camera, view }}
+          welds={NO_WELDS}
+          behaviour={{
+            hasCrosshair: true,
+            input: { onTap: ({ place }) => place && camera.centreOn(place, AIMING_ZOOM) },
+            bar: (
+              <>
+                <ToolButton {...ON_ESCAPE} label="Cancel" icon={X} onPress={onCancel} />
+                <ToolButton
+                  label="Undo"
+                  icon={Undo}
+                  disabled={points.length === 0}
+                  onPress={() => goOn(points.slice(0, -1))}
+                />
+                <Button
+                  kind="main"
+                  label={view.zoom === 1 ? 'Zoom to aim' : 'Set point'}
+                  style={layout.fill}
+                  onPress={setPoint}
+                />
+              </>
+            ),
+          }}
+        />
+      </Screen>
+    </BarText>
   );
 }
 

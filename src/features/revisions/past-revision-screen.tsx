@@ -14,6 +14,7 @@ import {
 } from '@/domain/revisions';
 import { Button } from '@/ui/button';
 import { goBack } from '@/ui/header';
+import { BarText } from '@/ui/large-text';
 import { layout } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -45,16 +46,18 @@ export function PastRevisionScreen(): ReactElement {
     welds: weldsThen,
   };
   return (
-    <Screen title={drawing.title} subtitle={`${revisionName(past)}, ${revisionFate(past)}`}>
-      <Notice
-        message={`${revisionName(past)} is not the current sheet. Its pins are where they were, with today’s statuses.`}
-      />
-      {isSuperseded(past) ? (
-        <Superseded then={then} now={{ drawing, welds }} past={past} all={all} />
-      ) : (
-        <Reverted {...then} />
-      )}
-    </Screen>
+    <BarText>
+      <Screen title={drawing.title} subtitle={`${revisionName(past)}, ${revisionFate(past)}`}>
+        <Notice
+          message={`${revisionName(past)} is not the current sheet. Its pins are where they were, with today’s statuses.`}
+        />
+        {isSuperseded(past) ? (
+          <Superseded then={then} now={{ drawing, welds }} past={past} all={all} />
+        ) : (
+          <Reverted {...then} />
+        )}
+      </Screen>
+    </BarText>
   );
 }
 

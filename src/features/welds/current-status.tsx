@@ -50,8 +50,8 @@ export function CurrentStatus({ weld, entries, statuses }: Props): ReactElement 
 
   return (
     <Stack gap="s">
-      <Row>
-        <Row gap="m" style={layout.fill}>
+      <Row style={layout.stackedIfLarge}>
+        <Row gap="m" style={layout.grow}>
           <StandingDots weld={weld} statuses={statuses} size={32} />
           <Text variant="title" style={layout.fill}>
             {standingWords(weld, statuses.of(weld.statusId).name)}

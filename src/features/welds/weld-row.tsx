@@ -6,6 +6,7 @@ import type { Id } from '@/domain/records';
 import { standingWords } from '@/domain/standing';
 import { weldersText } from '@/domain/weld-facts';
 import { joinParts, weldName } from '@/domain/wording';
+import { IS_TEXT_LARGE } from '@/ui/large-text';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { CheckBox } from '@/ui/toggle';
@@ -24,6 +25,11 @@ export const WeldRow = memo(function WeldRow({ weld, isSelected, onPress }: Prop
   const statuses = useStatuses();
   const standing = standingWords(weld, statuses.of(weld.statusId).name);
   const isSelecting = isSelected !== undefined;
+  const words = (
+    <Text variant="label" style={!IS_TEXT_LARGE && styles.status}>
+      {standing.replaceAll(' · ', '\n')}
+    </Text>
+  );
   return (
     <ListRow
       role={isSelecting ? 'checkbox' : 'button'}
@@ -42,13 +48,11 @@ export const WeldRow = memo(function WeldRow({ weld, isSelected, onPress }: Prop
           <StandingDots weld={weld} statuses={statuses} size={32} />
         </>
       }
-      trailing={
-        <Text variant="label" style={styles.status}>
-          {standing.replaceAll(' · ', '\n')}
-        </Text>
-      }
+      trailing={!IS_TEXT_LARGE && words}
       onPress={() => onPress(weld.id)}
-    />
+    >
+      {IS_TEXT_LARGE && words}
+    </ListRow>
   );
 });
 
