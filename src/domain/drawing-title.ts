@@ -1,6 +1,8 @@
-/** What cameras, scanners and pickers call a file, which says nothing about the drawing. */
+/** What cameras, scanners and CAD programs call a file or a page, which says nothing about the drawing. */
 const MACHINE_NAME =
-  /^((img|image|dsc|dscn|pxl|photo|picture|camera picture|scan|screenshot|document|untitled)[\d\s().-]*|[\da-f]{8}-[\da-f-]{27})$/i;
+  /^((img|image|dsc|dscn|pxl|photo|picture|camera picture|scan|screenshot|document|untitled|sheet|page|layout)[\d\s().-]*|[\da-f]{8}-[\da-f-]{27})$/i;
+
+export const namesNothing = (name: string): boolean => name === '' || MACHINE_NAME.test(name);
 
 /** A first title for an imported file. `position` is its place in the register, from 1. */
 export function suggestTitle(fileName: string, position: number, pageOfMany?: number): string {
@@ -8,6 +10,6 @@ export function suggestTitle(fileName: string, position: number, pageOfMany?: nu
     .replace(/\.(pdf|jpe?g|png|hei[cf]|webp|avif|gif|bmp|tiff?)$/i, '')
     .replace(/[_\s]+/g, ' ')
     .trim();
-  if (name === '' || MACHINE_NAME.test(name)) return `Drawing ${position}`;
+  if (namesNothing(name)) return `Drawing ${position}`;
   return pageOfMany ? `${name}, page ${pageOfMany}` : name;
 }

@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import type { DrawingInput } from '@/domain/inputs/drawing-input';
+import type { Id } from '@/domain/records';
 import { layout, Row } from '@/ui/layout';
 
 import { FormText } from '../forms/form-fields';
+import { AwaitedNumbers } from './awaited-numbers';
 
-export function DrawingFields(): ReactElement {
+export function DrawingFields({ projectId }: { projectId: Id }): ReactElement {
+  const { field } = useController<DrawingInput, 'number'>({ name: 'number' });
   return (
     <>
       <FormText name="title" label="Title" selectTextOnFocus />
@@ -17,6 +22,7 @@ export function DrawingFields(): ReactElement {
           <FormText name="revision" label="Revision" isCode />
         </View>
       </Row>
+      <AwaitedNumbers projectId={projectId} number={field.value ?? ''} onChoose={field.onChange} />
     </>
   );
 }

@@ -40,7 +40,7 @@ function DrawingForm({ drawing }: { drawing: Drawing }): ReactElement {
       }}
     >
       <SheetPreview sheet={drawing} />
-      <DrawingFields />
+      <DrawingFields projectId={drawing.projectId} />
     </FormScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { addDrawing } from '@/data/commands/drawings';
@@ -23,6 +23,7 @@ import { PageSteps } from './page-steps';
 import { ResumedImport, type ImportSoFar } from './resumed-import';
 import { SheetPreview, SheetUnderWay } from './sheet-preview';
 import { useStagedSheet } from './use-staged-sheet';
+import { titleBlockOf } from './use-title-blocks';
 
 interface ImportProps {
   projectId: Id;
@@ -52,6 +53,17 @@ function ImportSteps({ position, ...props }: ImportProps & { position: number })
     revision: '',
   });
   const form = useCheckedForm(drawingInput, blank());
+
+  // A layout effect, so that the words are read before the sheet is drawn, which takes longer.
+  useLayoutEffect(() => {
+    if (!pdf || isChoosing) return;
+    const work = new AbortController();
+    void titleBlockOf(pdf, pageNumber, work.signal).then((block) => {
+      if (work.signal.aborted || !block.number) return;
+      form.reset({ ...form.formState.defaultValues, ...block }, { keepDirtyValues: true });
+    });
+    return () => work.abort();
+  }, [pdf, isChoosing, pageNumber, form]);
 
   function choose(page: number): void {
     form.reset(blank(page), { keepDirtyValues: true });
@@ -102,7 +114,7 @@ function NewDrawingForm({ projectId, source, pageNumber, ...screen }: FormProps)
           onCancel={goBack}
         />
       )}
-      <DrawingFields />
+      <DrawingFields projectId={projectId} />
     </FormScreen>
   );
 }

@@ -1,20 +1,26 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 
+import { listAwaitedDrawings } from '@/data/queries/awaited-drawings';
 import { detailsOfSet, type TypedDetails } from '@/domain/drawing-set';
-import { suggestTitle } from '@/domain/drawing-title';
+import { namesNothing, suggestTitle } from '@/domain/drawing-title';
 import type { Id } from '@/domain/records';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
 import { goBack } from '@/ui/header';
 import { layout, Row } from '@/ui/layout';
+import { Progress } from '@/ui/progress';
+import { Screen } from '@/ui/screen';
+import { ScrollBody } from '@/ui/scroll-body';
 
 import { useLeaveGuard } from '../forms/use-leave-guard';
 import { useWithinLimit } from '../paywall/use-within-limit';
+import { useRead } from '../store/use-read';
 import type { DrawingSource } from './drawing-source';
 import { PagePicker } from './page-picker';
 import { SetForm } from './set-form';
+import { useTitleBlocks } from './use-title-blocks';
 
 interface Props {
   projectId: Id;
@@ -38,12 +44,15 @@ export function PageSteps({
   const { pdf } = picker;
   const fileName = source.file.name;
   const withinLimit = useWithinLimit();
-  const [step, setStep] = useState<'one' | 'several' | 'details'>('one');
+  const [step, setStep] = useState<'one' | 'several' | 'reading' | 'details'>('one');
   const [ticked, setTicked] = useState<ReadonlySet<number>>(new Set());
   const [typed, setTyped] = useState<TypedDetails>({});
   const bookmarks = useBookmarks(pdf, step !== 'one');
+  const chosen = [...ticked].sort((a, b) => a - b);
+  const printed = useTitleBlocks(pdf, step === 'reading' ? chosen : []);
+  const awaited = useRead(listAwaitedDrawings, projectId);
   const isSaved = useRef(false);
-  const stepBack = (): void => setStep(step === 'details' ? 'several' : 'one');
+  const stepBack = (): void => setStep(step === 'several' ? 'one' : 'several');
   useLeaveGuard(Object.keys(typed).length > 0, isSaved, step === 'one' ? undefined : stepBack);
 
   function tick(page: number): void {
@@ -52,12 +61,25 @@ export function PageSteps({
     setTicked(next);
   }
 
-  if (step === 'details') {
-    const pages = detailsOfSet(
-      [...ticked].sort((a, b) => a - b),
-      typed,
-      (page, index) => bookmarks[page] ?? suggestTitle(fileName, position + index, page),
+  const readCount = chosen.filter((page) => printed[page]).length;
+  if (step === 'reading' && readCount < chosen.length) {
+    return (
+      <Screen title="Reading title blocks" subtitle={fileName}>
+        <ScrollBody actions={<Button label="Skip" onPress={() => setStep('details')} />}>
+          <Progress
+            label={`Page ${readCount + 1} of ${chosen.length}`}
+            fraction={readCount / chosen.length}
+          />
+        </ScrollBody>
+      </Screen>
     );
+  }
+  if (step === 'reading' || step === 'details') {
+    const suggestedTitle = (page: number, index: number): string => {
+      const bookmark = bookmarks[page] ?? '';
+      return namesNothing(bookmark) ? suggestTitle(fileName, position + index, page) : bookmark;
+    };
+    const pages = detailsOfSet(chosen, typed, { suggestedTitle, printed, awaited });
     const onSaved = (): void => {
       isSaved.current = true;
       goBack();
@@ -69,7 +91,7 @@ export function PageSteps({
   const tickAll = (): void =>
     setTicked(new Set(Array.from({ length: hasAll ? 0 : pdf.pageCount }, (_, at) => at + 1)));
   const goOn = (): void =>
-    withinLimit({ limit: 'drawings', projectId, count: ticked.size }, () => setStep('details'));
+    withinLimit({ limit: 'drawings', projectId, count: ticked.size }, () => setStep('reading'));
   const mode = step === 'one' ? { onChoose } : { onChoose: tick, ticked };
   return (
     <PagePicker {...picker} {...mode} fileName={fileName}>

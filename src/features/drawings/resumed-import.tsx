@@ -34,7 +34,7 @@ export function ResumedImport({
       onSaved={(id) => router.replace(`/drawings/${id}`)}
     >
       <SheetPreview sheet={soFar.sheet} />
-      <DrawingFields />
+      <DrawingFields projectId={projectId} />
     </FormScreen>
   );
 }

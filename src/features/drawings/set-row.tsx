@@ -1,14 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { PageDetails } from '@/domain/drawing-set';
 import type { DrawingInput } from '@/domain/inputs/drawing-input';
+import type { Id } from '@/domain/records';
 import type { OpenPdf, Region } from '@/platform/pdf-pages/types';
 import { layout, Row, Section } from '@/ui/layout';
 import { TextField, type TextFieldProps } from '@/ui/text-field';
 import { color, size, space } from '@/ui/tokens';
 
 import { PagePicture } from '../pdf-preview/page-picture';
+import { AwaitedNumbers } from './awaited-numbers';
 import { referenceLayout } from './drawing-fields';
 
 /** Where a title block is usually printed. */
@@ -25,6 +28,7 @@ interface Props {
 
 /** One page's details, under the corner that they are read from. */
 export function SetRow({ pdf, page, typedTitle, onType }: Props): ReactElement {
+  const { projectId } = useLocalSearchParams<{ projectId: Id }>();
   const window = useWindowDimensions();
   const width = Math.min(window.width, size.column) - 2 * space.l;
   const { pageNumber } = page;
@@ -60,6 +64,11 @@ export function SetRow({ pdf, page, typedTitle, onType }: Props): ReactElement {
             <TextField {...field('revision', 'Revision')} isCode />
           </View>
         </Row>
+        <AwaitedNumbers
+          projectId={projectId}
+          number={page.number ?? ''}
+          onChoose={(number) => onType({ number })}
+        />
       </Section>
     </View>
   );

@@ -17,6 +17,8 @@ export async function openPdf(source: ByteSource, watch?: Watch): Promise<OpenPd
       pageCount: await dispatcher.run(id, 'countPages', null, watch),
       measure: () => dispatcher.run(id, 'measure', null),
       bookmarks: () => dispatcher.run(id, 'bookmarks', null),
+      words: (pageNumber, region, options) =>
+        dispatcher.run(id, 'words', { pageNumber, region }, options),
       render: (view, output) => dispatcher.run(id, 'render', view, writingTo(output)),
       async picture(view, options) {
         let uri = `data:image/${view.format};base64,`;

@@ -1,6 +1,8 @@
 // What passes between the app and the engine. On a phone the engine is in a web view, so
 // everything here is JSON, and bytes are base64.
-import type { Comparison, PageView, Size } from './types';
+import type { PrintedText } from '@/domain/title-block';
+
+import type { Comparison, PageView, Region, Size } from './types';
 
 /** A multiple of three, so that pieces of base64 can be joined as text. */
 export const PIECE_BYTES = 3 * 256 * 1024;
@@ -9,6 +11,7 @@ export interface Tasks {
   countPages(input: null): number;
   measure(input: null): Size[];
   bookmarks(input: null): Record<number, string>;
+  words(input: { pageNumber: number; region: Region }): PrintedText[];
   render(view: PageView): Size;
   extract(pageNumber: number): boolean;
   compare(input: Comparison & { olderBytes: number }): number[];

@@ -1,5 +1,6 @@
 import type { Alignment } from '@/domain/alignment';
 import type { Point } from '@/domain/plane';
+import type { PrintedText } from '@/domain/title-block';
 
 import type { FileWriter, PickedFile } from '../files/types';
 
@@ -46,6 +47,8 @@ export interface OpenPdf {
   measure(): Promise<Size[]>;
   /** By page number, for the pages that have one. Drawing sets name their sheets this way. */
   bookmarks(): Promise<Record<number, string>>;
+  /** The text that is printed level in a part of a page. */
+  words(pageNumber: number, region: Region, watch?: Watch): Promise<PrintedText[]>;
   /** Writes an image file, and gives its size in pixels. */
   render(view: PageView, output: Output): Promise<Size>;
   /** The same image as a data address, for showing. */

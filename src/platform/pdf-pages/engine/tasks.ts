@@ -8,6 +8,7 @@ import { faithfulCopy } from './faithful-copy';
 import { paintPage } from './paint-page';
 import type { Reading } from './reading';
 import { requireWhole } from './require-whole';
+import { wordsOf } from './words';
 
 export interface Work {
   reading: Reading;
@@ -46,6 +47,9 @@ const TASKS: {
   },
 
   bookmarks: async (_, { reading }) => bookmarksOf(await reading.document),
+
+  words: ({ pageNumber, region }, work) =>
+    withPage(work, pageNumber, (page) => wordsOf(page, region)),
 
   render: (view, work) =>
     withPage(work, view.pageNumber, async (page) => {

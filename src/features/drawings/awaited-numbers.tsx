@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { listAwaitedDrawings } from '@/data/queries/awaited-drawings';
+import type { Id } from '@/domain/records';
+import { weldIdKey } from '@/domain/weld-ids';
+import { countOf } from '@/domain/wording';
+import { Chip, ChipRow } from '@/ui/chip';
+import { Stack } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+import { useRead } from '../store/use-read';
+
+const MOST_OFFERED = 8;
+
+interface Props {
+  projectId: Id;
+  /** As it stands in the field. */
+  number: string;
+  onChoose: (number: string) => void;
+}
+
+/** Under a drawing's number: the logged welds that it will get, or the numbers that have some. */
+export function AwaitedNumbers({ projectId, number, onChoose }: Props): ReactElement | null {
+  const awaited = useRead(listAwaitedDrawings, projectId);
+  if (!awaited?.length) return null;
+  const sought = weldIdKey(number);
+  const match = awaited.find(({ key }) => key === sought);
+  if (match) {
+    return (
+      <Text variant="small" tone="inkSoft">
+        Gets {countOf(match.weldCount, 'weld')} from the weld log.
+      </Text>
+    );
+  }
+  const alike = awaited.filter(({ key }) => key.includes(sought));
+  return (
+    <Stack gap="xs">
+      <Text variant="small" tone="inkSoft">
+        The weld log’s welds wait for these numbers:
+      </Text>
+      <ChipRow>
+        {(alike.length > 0 ? alike : awaited).slice(0, MOST_OFFERED).map((drawing) => (
+          <Chip key={drawing.key} label={drawing.number} onPress={() => onChoose(drawing.number)} />
+        ))}
+      </ChipRow>
+    </Stack>
+  );
+}
