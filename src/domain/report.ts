@@ -169,10 +169,19 @@ export function sortDrawings<D extends Drawing>(
   return sorted;
 }
 
+const FILE_NAMES: Record<Preset['kind'], string> = {
+  full: 'Weld report',
+  daily: 'Daily report',
+  open: 'Open items',
+};
+
+/** Tells apart the reports that go in one email. */
 export function reportFileName({
   project,
   number,
   generatedAt,
-}: Pick<ReportSnapshot, 'project' | 'number' | 'generatedAt'>): string {
-  return fileNameFor(project, [`Weld report ${number}`, dayOf(generatedAt)], 'pdf');
+  choices: { preset, welder },
+}: Pick<ReportSnapshot, 'project' | 'number' | 'generatedAt' | 'choices'>): string {
+  const kind = `${FILE_NAMES[preset.kind]} ${number}`;
+  return fileNameFor(project, [kind, welder ? `Welder ${welder}` : '', dayOf(generatedAt)], 'pdf');
 }

@@ -1,5 +1,5 @@
 import { describeFailure, LOW_STORAGE } from '@/domain/failures';
-import { reportFileName, type ReportChoices } from '@/domain/report';
+import { FULL_REPORT, reportFileName, type ReportChoices } from '@/domain/report';
 import type { Watcher } from '@/report';
 
 import { snapshotOf } from '../../../test-support/issued-report';
@@ -130,6 +130,11 @@ test.each([
   [{ jobNumber: null, name: 'x'.repeat(120) }, `${'x'.repeat(40)}_`],
 ])('the file for %j starts with %j', (project, start) => {
   expect(
-    reportFileName({ project, number: '001', generatedAt: '2027-01-05T23:30:00-08:00' } as never),
+    reportFileName({
+      project,
+      number: '001',
+      generatedAt: '2027-01-05T23:30:00-08:00',
+      choices: FULL_REPORT,
+    } as never),
   ).toBe(`${start}Weld-report-001_2027-01-05.pdf`);
 });

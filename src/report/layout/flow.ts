@@ -69,6 +69,12 @@ export class Flow {
     if (Math.min(needed, this.body.height / 2) > this.room && this.y > this.firstY) this.newPage();
   }
 
+  /** Turns the page if it has less room than this, unless that is over a `share` of any page. */
+  makeRoom(height: number, share = 0.6): void {
+    if (height > this.room && height <= share * this.body.height && this.y > this.firstY)
+      this.newPage();
+  }
+
   /** The rows stay together as `keep` has it, so a heading goes in with what follows it. */
   add(...rows: Row[]): void {
     if (rows.length > 1) this.keep(rows);

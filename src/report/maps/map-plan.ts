@@ -11,7 +11,8 @@ import { planDetails, viewIn, type Detail } from './details';
 import { letterOf, placeTags } from './key-tags';
 import { packTiles, windowOf } from './tiles';
 
-const MOST_ON_ONE_PLACE = 2;
+/** Two flanges and a web, or a cut-out weld and its replacements, are no crowd. */
+const MOST_ON_ONE_PLACE = 4;
 /** A sheet shrunk more than this has lettering too small to read. */
 const MOST_SHRUNK = 2.4;
 /** Of such a sheet's width and height: a part no larger is shown enlarged. */

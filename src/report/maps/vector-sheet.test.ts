@@ -55,7 +55,7 @@ describe('a sheet with layers, transparency, a stamp and redlines', () => {
   });
 
   test('is stored once for its map, details and close-ups, with nothing else of its file', async () => {
-    const welds = ['A', 'B', 'C'].map((code) => aWeld(code, { drawingId: '0' }));
+    const welds = [...'ABCDE'].map((code) => aWeld(code, { drawingId: '0' }));
     const report = await reportOf(
       aSnapshot({ drawings: [stored.drawings[0]], welds }),
       stored.files,

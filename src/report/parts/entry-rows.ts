@@ -76,7 +76,10 @@ function findings(composition: Composition, entry: FullEntry, weld: ReportWeld):
 
 export function entryRow(composition: Composition, entry: FullEntry, weld: ReportWeld): Row {
   const { type, width, status } = composition;
-  const { who, decided } = columnsOf(width);
+  const columns = columnsOf(width);
+  const found = findings(composition, entry, weld);
+  // With nothing found, a long name has the room to stay on one line.
+  const [who, decided] = [columns.who + (found.length > 0 ? 0 : columns.found), columns.decided];
   const { statusId, statusName, dispositionName, editedAt } = entry;
   return historyRow(
     width,
@@ -90,7 +93,7 @@ export function entryRow(composition: Composition, entry: FullEntry, weld: Repor
       ),
       ...paragraph(editedAt && `Edited ${formatInstant(editedAt)}`, type.small, who),
     ],
-    findings(composition, entry, weld),
+    found,
     [
       ...paragraph(
         dispositionName ?? NO_DISPOSITION,

@@ -24,14 +24,19 @@ export interface Table<Item> {
   whenEmpty: string;
   items: readonly Item[];
   columns: readonly Column<Item>[];
-  /** For a short table: it starts a new page rather than run over the end of this one. */
+  /** If one page can hold it, it starts a new page rather than run over the end of this one. */
   avoidsBreak?: boolean;
+  /** The height of what follows and should not start a page without the table's last rows. */
+  leadsInto?: number;
   link?(item: Item): string | undefined;
   target?(item: Item): string | undefined;
 }
 
 /** Measuring only the longest few keeps a long table cheap; wider text still wraps. */
 const MEASURED_TEXTS = 12;
+
+/** A table leaves no fewer rows than this at the foot of a page, or for the top of the next. */
+const FEWEST_ROWS = 3;
 
 /** Zero for an empty column. */
 function wantedWidth<Item>(
@@ -110,14 +115,22 @@ export async function writeTable<Item>(
   });
 
   flow.skip(SECTION_GAP);
-  const opening = [heading(composition, title, table.note), head, rowOf(first)];
-  if (table.avoidsBreak && rowsHeight([...opening, ...items.slice(1).map(rowOf)]) > flow.room) {
-    flow.newPage();
-  }
+  const top = [heading(composition, title, table.note), head];
+  const opening = [...top, rowOf(first)];
+  const lastFrom = items.length < 2 * FEWEST_ROWS ? 0 : items.length - FEWEST_ROWS;
+  const last = items.slice(lastFrom).map(rowOf);
+  const ending = rowsHeight(last) + (table.leadsInto ?? 0);
+  if (table.avoidsBreak) flow.makeRoom(rowsHeight([...top, ...items.map(rowOf)]), 1);
+  flow.makeRoom(
+    rowsHeight(top) +
+      (lastFrom === 0 ? ending : rowsHeight(items.slice(0, FEWEST_ROWS).map(rowOf))),
+  );
   await flow.block(opening, [continued(composition, title), head], async () => {
     await advance(1);
-    for (const item of items.slice(1)) {
-      flow.add(rowOf(item));
+    for (const [index, item] of items.entries()) {
+      if (index === 0) continue;
+      if (index === lastFrom) flow.makeRoom(ending);
+      flow.add(last[index - lastFrom] ?? rowOf(item));
       await advance(1);
     }
   });

@@ -2,6 +2,8 @@ import { expiryWarning } from '@/domain/certificate';
 import { dayOf, formatDate, instantInFull } from '@/domain/dates';
 import { EXAMINATION_KEYS, EXAMINATION_NAMES } from '@/domain/examination';
 import { periodText, type ReportSnapshot } from '@/domain/report';
+import { printedEntries, printedPhotos } from '@/domain/report-lines';
+import { RESULTS_DIFFER } from '@/domain/standing';
 import { countOf, joinParts } from '@/domain/wording';
 
 import type { Composition, Section } from '../composition';
@@ -10,12 +12,12 @@ import { widthOf } from '../layout/lines';
 import { sizeToFit } from '../layout/paper';
 import { plainRow, spacer, type Row } from '../layout/rows';
 import { beside, gap, paragraph, type Strip } from '../layout/strips';
+import { differingResults, importedEntries } from '../parts/cover-notes';
 import { factRows, type Fact } from '../parts/facts';
 import { heading } from '../parts/headings';
 import { omissions, selection } from '../parts/omissions';
 import { pageReference } from '../parts/page-reference';
 import { totalRows } from '../parts/totals';
-import { printedEntries, printedPhotos } from '@/domain/report-lines';
 
 const TITLE = 'Cover';
 const LOGO = { width: 170, height: 52 };
@@ -140,15 +142,14 @@ export const cover: Section = {
       flow.skip(SECTION_GAP);
       flow.add(heading(composition, 'Summary', extent(snapshot)), ...totalRows(composition));
     }
-    const leftOut: Fact = ['Left out of this report', omissions(snapshot)];
-    for (const row of factRows(composition, [leftOut], {
-      columns: 1,
-      style: type.body,
-      isBoxed: true,
-    })) {
-      flow.skip(SECTION_GAP / 2);
-      flow.add(row);
-    }
+    const notes: Fact[] = [
+      [RESULTS_DIFFER.name, differingResults(composition)],
+      ['From a weld log', importedEntries(snapshot)],
+      ['Left out of this report', omissions(snapshot)],
+    ];
+    const noteRows = factRows(composition, notes, { columns: 1, style: type.body, isBoxed: true });
+    if (noteRows.length > 0) flow.skip(SECTION_GAP / 2);
+    for (const row of noteRows) flow.add(row);
     flow.skip(SECTION_GAP);
     flow.add(heading(composition, 'Contents'), ...contentsRows(composition));
     await composition.advance(1);

@@ -7,6 +7,7 @@ import { joinParts } from '@/domain/wording';
 import { recordTarget, type Section } from '../composition';
 import { KEY_WIDTH, statusKey } from '../parts/status-key';
 import { writeTable } from '../parts/table';
+import { closingHeight } from './references';
 
 const TITLE = 'Inspection history';
 
@@ -32,6 +33,7 @@ export const inspectionHistory: Section = {
       title: TITLE,
       whenEmpty: 'This report has no inspections.',
       items,
+      leadsInto: closingHeight(composition),
       link: ({ weld }) => recordTarget(weld.id),
       columns: [
         { head: 'Date and time', text: ({ when }) => when },

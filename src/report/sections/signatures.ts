@@ -2,12 +2,12 @@ import { dayOf, formatDate } from '@/domain/dates';
 import type { ReportSnapshot } from '@/domain/report';
 import { printedEntries } from '@/domain/report-lines';
 import type { Signature } from '@/domain/signature';
-import { joinParts } from '@/domain/wording';
+import { countOf, joinParts } from '@/domain/wording';
 
 import type { Composition, Section } from '../composition';
-import { COLOR, INSET, RULE, SECTION_GAP } from '../house-style';
+import { COLOR, INSET, reportTitle, RULE, SECTION_GAP } from '../house-style';
 import { sizeToFit } from '../layout/paper';
-import type { Row } from '../layout/rows';
+import { rowsHeight, type Row } from '../layout/rows';
 import { gap, paragraph, type Strip } from '../layout/strips';
 import { continued, heading } from '../parts/headings';
 import { pathOperators } from '../pdf/pdfkit';
@@ -72,25 +72,41 @@ function signerRow({ snapshot, type, width }: Composition, signer: Signer): Row 
   return { cells, padding: 7, ruleBelow: RULE.hair };
 }
 
+function signatureRows(composition: Composition): Row[] {
+  const { snapshot, signature } = composition;
+  const { inspector, project } = snapshot;
+  const detail = joinParts(inspector.certNumber, inspector.company);
+  const own = signerRow(composition, {
+    role: 'Inspector',
+    name: inspector.name,
+    detail,
+    signature,
+  });
+  const others = [
+    ...otherInspectors(snapshot),
+    { role: 'Received for the client', name: project.client },
+  ].map((signer) => signerRow(composition, signer));
+  // So that this page, on its own, says what was signed.
+  const signedFor = joinParts(
+    `${reportTitle(snapshot.choices)} ${snapshot.number}`,
+    project.name,
+    countOf(snapshot.welds.length, 'weld'),
+  );
+  return [heading(composition, TITLE, signedFor), { ...own, ruleAbove: RULE.heavy }, ...others];
+}
+
+/** For the sections before it, which send their last rows along if it would stand alone. */
+export const signaturesHeight = (composition: Composition): number =>
+  SECTION_GAP + rowsHeight(signatureRows(composition));
+
 export const signatures: Section = {
   title: TITLE,
   work: () => 1,
   async write(composition) {
-    const { snapshot, flow, signature } = composition;
-    const { inspector, project } = snapshot;
-    const detail = joinParts(inspector.certNumber, inspector.company);
-    const own = signerRow(composition, {
-      role: 'Inspector',
-      name: inspector.name,
-      detail,
-      signature,
-    });
-    const others = [
-      ...otherInspectors(snapshot),
-      { role: 'Received for the client', name: project.client },
-    ].map((signer) => signerRow(composition, signer));
+    const { flow } = composition;
     flow.skip(SECTION_GAP);
-    const opening = [heading(composition, TITLE), { ...own, ruleAbove: RULE.heavy }, ...others];
-    await flow.block(opening, [continued(composition, TITLE)], () => composition.advance(1));
+    await flow.block(signatureRows(composition), [continued(composition, TITLE)], () =>
+      composition.advance(1),
+    );
   },
 };

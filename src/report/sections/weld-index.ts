@@ -1,7 +1,7 @@
 import { formatDate } from '@/domain/dates';
 import { dayPerformed } from '@/domain/imported-entries';
 import type { ReportWeld } from '@/domain/report';
-import { hasRecord } from '@/domain/report-lines';
+import { hasRecord, printedEntries } from '@/domain/report-lines';
 import { latestEntry } from '@/domain/status';
 import { weldersText } from '@/domain/weld-facts';
 
@@ -9,6 +9,7 @@ import { recordTarget, type Composition, type Section } from '../composition';
 import { pageReference } from '../parts/page-reference';
 import { keysWidth, standingKey, standingText } from '../parts/standing-key';
 import { writeTable, type Column } from '../parts/table';
+import { closingHeight } from './references';
 
 const TITLE = 'Weld index';
 
@@ -23,8 +24,13 @@ function columnsOf(composition: Composition): Column<ReportWeld>[] {
     { head: 'Joint', text: ({ jointType }) => jointType },
     {
       head: 'Welder',
-      text: ({ welders }) =>
-        isCompact ? weldersText(welders) : [...new Set(welders.map(({ id }) => id))].join(', '),
+      text({ welders, entries }) {
+        const made = isCompact ? [weldersText(welders)] : welders.map(({ id }) => id);
+        const repaired = printedEntries(entries, choices).map(
+          ({ repair }) => repair?.welder && `${repair.welder} (repair)`,
+        );
+        return [...new Set([...made, ...repaired])].filter(Boolean).join(', ');
+      },
     },
     { head: 'WPS', text: ({ wps }) => (isCompact ? wps : null) },
     {
@@ -57,10 +63,12 @@ export const weldIndex: Section = {
   work: ({ welds }) => welds.length,
   write(composition) {
     const { welds, choices } = composition.snapshot;
+    const isLast = !choices.hasHistory && !welds.some((weld) => hasRecord(weld, choices));
     return writeTable(composition, {
       title: TITLE,
       whenEmpty: 'This report has no welds.',
       items: welds,
+      leadsInto: isLast ? closingHeight(composition) : 0,
       link: (weld) => (hasRecord(weld, choices) ? recordTarget(weld.id) : undefined),
       target: (weld) => (hasRecord(weld, choices) ? undefined : recordTarget(weld.id)),
       columns: columnsOf(composition),
