@@ -22,7 +22,7 @@ test('sharing issues a report, which never changes, and whose line outlasts its 
   expect(readPdf(first).pages[0]!.text).toMatch(/Report number VT-014.*Lighting 1,000 lux/);
   await expect(text(page, /^Issued /)).toBeVisible();
 
-  await press(page, 'Options');
+  await press(page, 'New report');
   await press(page, 'Number and details');
   await expect(field(page, 'Report number')).toHaveValue('');
   await fill(page, { 'Report number': 'vt-014' });
@@ -30,7 +30,7 @@ test('sharing issues a report, which never changes, and whose line outlasts its 
   await addWeld(page, { 'Weld ID': 'FW-12' });
   expect(readPdf(await generateReport(page)).text).toMatch(/VT-015.*1,000 lux.*FW-12/s);
 
-  await press(page, 'Options');
+  await press(page, 'New report');
   await press(page, 'Issued reports');
   await press(page, 'Report VT-014');
   expect((await shareReport(page)).bytes.equals(first)).toBe(true);

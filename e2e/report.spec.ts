@@ -67,7 +67,7 @@ test('the builder’s choices and a signature made there reach the PDF', async (
   expect(readPdf(signed).text).toContain('1 drawing with 0 welds: Portal frame. Photos.');
   expect(isSigned(signed)).toBe(true);
 
-  await press(page, 'Options');
+  await press(page, 'New report');
   await radio(page, 'No signature').click();
   expect(isSigned(await generateReport(page))).toBe(false);
 });

@@ -12,6 +12,8 @@ export const RESULTS_DIFFER: StatusLabel = {
   ...OWN_LINE,
   id: 'results-differ',
   name: 'Results differ',
+  // Dark, since a white part of a bar reads as nothing, and this may be a reject.
+  colorHex: '#111820',
   mark: 'unequal',
 };
 export const CUT_OUT: StatusLabel = { ...OWN_LINE, id: 'cut-out', name: 'Cut out', mark: 'slash' };
@@ -78,12 +80,17 @@ export function secondLook({
   return line === statusId ? null : (firstOther ?? line);
 }
 
-/** `Accepted · fit-up`, `Accepted · RT Reject`, `Rejected · cut out`: wherever a status shows. */
+/** `Accepted · fit-up`, `Accepted · RT Reject`, `Rejected · UT (VT Accept)`: wherever a status shows. */
 export function standingWords(weld: Shown, statusName: string): string {
   const others = weld.otherResults.map(
     ({ method, dispositionName }) => `${method} ${dispositionName}`,
   );
-  return joinParts(statusName, weld.statusMethod, ...others, isCutOut(weld) && 'cut out');
+  // After the status's own method, another would read as belonging to it.
+  const results =
+    weld.statusMethod && others.length > 0
+      ? [`${weld.statusMethod} (${others.join(', ')})`]
+      : [weld.statusMethod, ...others];
+  return joinParts(statusName, ...results, isCutOut(weld) && 'cut out');
 }
 
 /** Welds to a line, where a line is a status's ID or that of a line of its own. */

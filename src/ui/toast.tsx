@@ -25,7 +25,7 @@ export function ToastHost(): ReactElement {
     return () => clearTimeout(timer);
   }, [shown]);
   return (
-    <View role="status" style={[styles.host, { top: top + size.mainTarget + space.s }]}>
+    <View role="status" style={[styles.host, { top: top + space.s }]}>
       {shown && (
         <View style={styles.toast}>
           <Text tone="paper">{shown.message}</Text>
@@ -38,9 +38,10 @@ export function ToastHost(): ReactElement {
 const styles = StyleSheet.create({
   host: {
     position: 'absolute',
-    left: space.l,
-    right: space.l,
-    alignItems: 'center',
+    // Over the title, where it hides neither Back nor the tabs and strips under the header.
+    left: size.target + space.xs,
+    right: space.s,
+    alignItems: 'flex-start',
     pointerEvents: 'none',
   },
   toast: {

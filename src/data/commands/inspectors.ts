@@ -3,7 +3,7 @@ import type { z } from 'zod';
 
 import { validate } from '@/domain/inputs/fields';
 import { inspectorInput, type InspectorInput } from '@/domain/inputs/inspector-input';
-import type { Id } from '@/domain/records';
+import type { Id, StoredPath } from '@/domain/records';
 
 import { existing } from '../existing';
 import { requireRoomFor } from '../free-limits';
@@ -32,6 +32,17 @@ export async function updateInspector(store: Store, id: Id, input: InspectorInpu
   await store.write(async (db) => {
     existing(await getInspector(db, id), 'inspector');
     await db.update(inspectors).set(fields).where(eq(inspectors.id, id));
+  });
+}
+
+/** Puts a signature that was made for a report on its owner's profile. */
+export function keepSignature(
+  store: Store,
+  { inspectorId, path }: { inspectorId: Id; path: StoredPath },
+): Promise<void> {
+  return store.write(async (db) => {
+    existing(await getInspector(db, inspectorId), 'inspector');
+    await db.update(inspectors).set({ signaturePath: path }).where(eq(inspectors.id, inspectorId));
   });
 }
 

@@ -5,18 +5,24 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { RegisteredDrawing } from '@/data/queries/drawings';
+import { tallyByDrawing } from '@/data/queries/overview';
 import { earlierRevisions, type PastRevision } from '@/domain/revisions';
 import { countOf, drawingReference, joinParts } from '@/domain/wording';
 import { ask } from '@/ui/ask';
 import { IconButton } from '@/ui/icon-button';
+import { layout, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
 import { openQueue } from '../map/open-queue';
+import { StatusCounts } from '../statuses/status-tally';
+import { useStatuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
+import { useRead } from '../store/use-read';
 import { confirmDeleteDrawing } from './confirm-delete-drawing';
 import { SheetThumbnail } from './sheet-thumbnail';
 
@@ -28,6 +34,8 @@ interface Props {
 
 export const DrawingRow = memo(function DrawingRow({ drawing, past = [] }: Props): ReactElement {
   const store = useStore();
+  const tally = useRead(tallyByDrawing, drawing.projectId)?.[drawing.id];
+  const statuses = useStatuses();
   const reference = drawingReference(drawing);
   const { unplacedCount } = drawing;
   const toPlace = unplacedCount > 0 && countOf(unplacedCount, 'to place', 'to place');
@@ -61,9 +69,12 @@ export const DrawingRow = memo(function DrawingRow({ drawing, past = [] }: Props
       }
       onPress={() => router.navigate(`/drawings/${drawing.id}`)}
     >
-      <Text variant="small" tone="inkSoft">
-        {welds}
-      </Text>
+      <Row gap="m" style={[layout.wrap, styles.counts]}>
+        <Text variant="small" tone="inkSoft">
+          {welds}
+        </Text>
+        {tally && statuses && <StatusCounts tally={tally} statuses={statuses} />}
+      </Row>
       {earlier && (
         <Text variant="small" tone="inkSoft" numberOfLines={2}>
           {earlier}
@@ -72,3 +83,5 @@ export const DrawingRow = memo(function DrawingRow({ drawing, past = [] }: Props
     </ListRow>
   );
 });
+
+const styles = StyleSheet.create({ counts: { rowGap: 0 } });

@@ -50,6 +50,16 @@ export function overviewLines({
       },
       { title: 'To place on a drawing', count: work.unplaced, filter: { isUnplaced: true } },
     ],
+    'By status': lines.map((status) => {
+      const count = work.tally[status.id] ?? 0;
+      const more = (work.matches[status.id] ?? 0) - count;
+      const detail = more > 0 ? `Its list also has ${more} whose results differ` : undefined;
+      return { title: status.name, status, count, detail, filter: { statusIds: [status.id] } };
+    }),
+    'By welder': byWelder.map(({ welder, tally }) => {
+      return { title: `Welder ${welder}`, tally, count: totalOf(tally), filter: { welder } };
+    }),
+    // Last, since these two have a line for each of what may be hundreds of drawings.
     'Place on the map': [
       ...drawings.map((drawing) => ({
         title: `Place on ${drawing.title}`,
@@ -65,12 +75,6 @@ export function overviewLines({
         placeOn: drawings,
       },
     ],
-    'By status': lines.map((status) => {
-      const count = work.tally[status.id] ?? 0;
-      const more = (work.matches[status.id] ?? 0) - count;
-      const detail = more > 0 ? `Its list also has ${more} whose results differ` : undefined;
-      return { title: status.name, status, count, detail, filter: { statusIds: [status.id] } };
-    }),
     'By drawing': drawings.map((drawing) => {
       const tally = byDrawing[drawing.id] ?? {};
       return {
@@ -80,9 +84,6 @@ export function overviewLines({
         count: totalOf(tally),
         filter: { drawingId: drawing.id },
       };
-    }),
-    'By welder': byWelder.map(({ welder, tally }) => {
-      return { title: `Welder ${welder}`, tally, count: totalOf(tally), filter: { welder } };
     }),
   };
   return Object.entries(sections).flatMap(([heading, all]) => {

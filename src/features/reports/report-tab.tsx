@@ -1,3 +1,4 @@
+import FilePlus from 'lucide-react-native/icons/file-plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
 
@@ -46,7 +47,14 @@ function Reporting({ project, inspector, last }: Props): ReactElement | null {
       <ReportPreview
         report={last}
         path={last.pdfPath}
-        action={<Button kind="quiet" icon={SlidersHorizontal} label="Options" onPress={close} />}
+        action={
+          <Button
+            kind="quiet"
+            icon={last.issuedAt ? FilePlus : SlidersHorizontal}
+            label={last.issuedAt ? 'New report' : 'Options'}
+            onPress={close}
+          />
+        }
       />
     );
   }

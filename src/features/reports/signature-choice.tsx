@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { keepSignature } from '@/data/commands/inspectors';
 import type { Inspector } from '@/domain/records';
+import { Button } from '@/ui/button';
 import { Choices, type Choice } from '@/ui/choices';
 
 import { SignatureView } from '../signatures/signature-view';
+import { useStore } from '../store/store-context';
+import { useAction } from '../store/use-action';
 import type { Choosing, Signing } from './use-report-choices';
 
 interface Props {
@@ -14,9 +18,18 @@ interface Props {
 export function SignatureChoice({ inspector, choosing }: Props): ReactElement {
   const { choices, signing, setSigning } = choosing;
   const saved: Choice<Signing>[] = [{ value: 'saved', label: 'Saved signature' }];
+  const store = useStore();
+  const keep = useAction(async () => {
+    if (!choices.signature) return;
+    await keepSignature(store, choices.signature);
+    setSigning('saved');
+  });
   return (
     <>
       {choices.signature && <SignatureView path={choices.signature.path} />}
+      {signing === 'here' && !inspector.signaturePath && (
+        <Button label="Keep for later reports" onPress={keep} />
+      )}
       <Choices
         label={`For ${inspector.name}`}
         value={signing}

@@ -4,12 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import type { Id } from '@/domain/records';
 import { Button } from '@/ui/button';
+import { ON_ESCAPE } from '@/ui/escape';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
 
 import { useAction } from '../store/use-action';
 import { bulkWork, type Done } from './bulk-errand';
+import { SelectionCount } from './selection-count';
 import type { Selection } from './use-selection';
 
 interface Props {
@@ -33,10 +34,13 @@ export function SelectionActions({ projectId, selection, listAll, onDone }: Prop
   return (
     <>
       <Row>
-        <IconButton label="End selection" icon={X} onPress={() => selection.set(null)} />
-        <Text variant="strong" aria-live="polite" style={layout.fill}>
-          {ids.length} selected
-        </Text>
+        <IconButton
+          label="End selection"
+          icon={X}
+          onPress={() => selection.set(null)}
+          {...ON_ESCAPE}
+        />
+        <SelectionCount selection={selection} listAll={listAll} />
         <Button label="Select all" onPress={selectAll} />
       </Row>
       <Row style={layout.even}>

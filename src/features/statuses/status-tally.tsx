@@ -9,14 +9,25 @@ import { color, space } from '@/ui/tokens';
 
 import type { Statuses } from './use-statuses';
 
-/** How many welds have each status, as a bar and in words. */
-export function StatusTally({
-  tally,
-  statuses,
-}: {
+interface Props {
   tally: Tally;
   statuses: Statuses;
-}): ReactElement | null {
+}
+
+/** The marks and counts alone, for a row that has no room for more. */
+export function StatusCounts({ tally, statuses }: Props): ReactElement[] {
+  return statuses.lines
+    .filter(({ id }) => tally[id])
+    .map((status) => (
+      <Row key={status.id} gap="xs">
+        <StatusDot status={status} size={18} />
+        <Text variant="small">{tally[status.id]}</Text>
+      </Row>
+    ));
+}
+
+/** How many welds have each status, as a bar and in words. */
+export function StatusTally({ tally, statuses }: Props): ReactElement | null {
   const present = statuses.lines.filter(({ id }) => tally[id]);
   if (present.length === 0) return null;
   return (

@@ -13,9 +13,8 @@ import { WelderRows } from './welder-rows';
 
 type Fact = keyof WeldFacts;
 
-const USUAL: Fact[] = ['jointType', 'process', 'welders', 'specRef', 'size'];
+const USUAL: Fact[] = ['jointType', 'weldType', 'process', 'welders', 'specRef', 'size'];
 const TRACEABILITY: Fact[] = [
-  'weldType',
   'wps',
   'heatNumbers',
   'weldDate',
