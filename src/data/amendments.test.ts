@@ -1,4 +1,5 @@
 import { amendmentTitle } from '@/domain/amendment';
+import { copyPath } from '@/domain/stored-path';
 import { WELD_FACT_KEYS } from '@/domain/weld-facts';
 
 import { addDraft, addIssuedReport, snapshotOf } from '../../test-support/issued-report';
@@ -10,8 +11,6 @@ import {
   stagePhoto,
   weldValues,
 } from '../../test-support/small-job';
-import { renamed } from './backup/rename';
-import { updateRows } from './bulk';
 import { cutOutWeld, withdrawCutOut } from './commands/cut-out';
 import { deleteDrawing, updateDrawing } from './commands/drawings';
 import { addEntry, addEntryToEach, deleteEntry, updateEntry } from './commands/entries';
@@ -27,7 +26,7 @@ import {
 } from './commands/welds';
 import { getEntry } from './queries/entries';
 import { listAmendments } from './queries/amendments';
-import { dimensions, photos, printedRecords, welds } from './schema';
+import { dimensions, photos, welds } from './schema';
 
 const NOW = '2027-01-06T10:00:00+00:00';
 const LEG = { label: 'Leg', value: '1/4', required: '5/16', unit: 'in' };
@@ -211,14 +210,8 @@ test('a failed write leaves none, and a relaunch keeps watching', async () => {
 
 test('the new paths that a restore gives to photos are no change', async () => {
   const { store, entry, all } = await openIssuedJob();
-  const rows = await store.read((db) => db.select().from(printedRecords));
-  const moved = renamed({ rows }, (text) =>
-    text === entry.photos[0].path ? 'new.jpg' : undefined,
-  );
-  await store.write(async (db) => {
-    await db.update(photos).set({ path: 'new.jpg' });
-    await updateRows(db, printedRecords, moved.rows);
-  });
+  const path = copyPath(entry.photos[0].path, store.newId());
+  await store.write(async (db) => void (await db.update(photos).set({ path })));
   expect(await all()).toEqual([]);
 });
 

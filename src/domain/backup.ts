@@ -1,6 +1,5 @@
 import { formatInstant, type Instant } from './dates';
 import { Refusal } from './failures';
-import type { StoredPath } from './records';
 
 /** Goes up with any change to what a backup holds; older ones are then upgraded as they are read. */
 export const BACKUP_VERSION = 1;
@@ -22,13 +21,6 @@ export class UnsoundBackup extends Refusal {}
 
 export const altered = (what: string): UnsoundBackup =>
   new UnsoundBackup(`is damaged or has been altered: ${what}`);
-
-/** One of the file store's own folders, then one or two plain names. */
-const STORED_PATH =
-  /^(drawings|photos|signatures|reports|branding)(\/[\p{L}\p{N}_-][\p{L}\p{N}_.-]{0,200}){1,2}$/u;
-
-export const isStoredPath = (path: unknown): path is StoredPath =>
-  typeof path === 'string' && STORED_PATH.test(path);
 
 export interface BackupState {
   backedUpAt: Instant | null;

@@ -1,24 +1,26 @@
 // What saving an entry will make of a weld's status, said before it is saved.
-import type { Entry, HandStatus, Id, Standing } from './records';
-import { standingOf, standingWords, tallyOf, type StandingEntry } from './standing';
+import type { Entry, HandStatus, Id, Standing, Weld } from './records';
+import { isCutOut, standingOf, standingWords, tallyOf, type StandingEntry } from './standing';
 import { latestEntry, nextSequence, PENDING } from './status';
 
 /** With the `id` and `sequence` of the entry it corrects, if any. */
 type Draft = Omit<StandingEntry, 'sequence'> & Partial<Pick<Entry, 'id' | 'sequence'>>;
+
+export interface WeldSoFar extends Pick<Weld, 'cutOutOn'> {
+  entries: readonly Entry[];
+  byHand: readonly HandStatus[];
+}
 
 export interface Outcome extends Standing {
   /** A later entry exists, so this one does not decide the status. */
   isBackdated: boolean;
 }
 
-export function forecast(
-  draft: Draft,
-  { entries, byHand }: { entries: readonly Entry[]; byHand: readonly HandStatus[] },
-): Outcome {
+export function forecast(draft: Draft, { cutOutOn, entries, byHand }: WeldSoFar): Outcome {
   const saved = { ...draft, sequence: draft.sequence ?? nextSequence(entries, byHand) };
   const after = [...entries.filter(({ id }) => id !== draft.id), saved];
   return {
-    ...standingOf({ cutOutOn: null }, after, byHand),
+    ...standingOf({ cutOutOn }, after, byHand),
     isBackdated: latestEntry(after) !== saved,
   };
 }
@@ -53,5 +55,7 @@ export function forecastWords(
   );
   const differing = outcomes.filter(({ otherResults }) => otherResults.length > 0).length;
   if (differing > 0) words.push(`with another result showing on ${differing}`);
+  const cutOut = outcomes.filter(isCutOut).length;
+  if (cutOut > 0) words.push(`with ${cutOut} cut out`);
   return { words: words.join(', '), reason, isUniform: false };
 }

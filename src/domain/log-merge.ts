@@ -32,7 +32,12 @@ const NOTHING: LoggedFacts = { ...NO_FACTS, cutOutOn: null };
 export const loggedText = (facts: LoggedFacts, key: LoggedFact): string =>
   key === 'cutOutOn' ? (facts.cutOutOn ? formatDate(facts.cutOutOn) : '') : factText(facts, key);
 
-const resultKey = ({ method, dispositionId, day, reportNumber }: NewResult): string =>
+const resultKey = ({
+  method,
+  dispositionId,
+  day,
+  reportNumber,
+}: LastLogged['results'][number]): string =>
   JSON.stringify([method, dispositionId, day, reportNumber]);
 
 /** An entry of that method and day says the same or, for a result with no date, its latest does. */
@@ -69,7 +74,7 @@ export function mergeLogged(
   // One that an earlier import brought is not brought again, even if the user has deleted it.
   const earlier = before?.results ?? [];
   const results = keyed
-    .filter(([key]) => !earlier.some((result) => result.key === key))
+    .filter(([key]) => !earlier.some((result) => resultKey(result) === key))
     .map(([, result]) => result)
     .filter((result, index, fresh) => {
       // Reject, then Accept, with no dates: the Accept is needed once the Reject has been added.
@@ -91,7 +96,12 @@ export function mergeLogged(
       facts,
       results: [
         ...earlier.filter(({ method }) => !meant.some((result) => result.method === method)),
-        ...keyed.map(([key, { method }]) => ({ method, key })),
+        ...keyed.map(([, { method, dispositionId, day, reportNumber }]) => ({
+          method,
+          dispositionId,
+          day,
+          reportNumber,
+        })),
       ],
     },
   };

@@ -4,6 +4,7 @@ import { formatDate, formatInstant, instantInFull } from './dates';
 import { ENTRY_KIND_NAMES, SET_BY_HAND } from './history';
 import { whenPerformed } from './imported-entries';
 import type { FullEntry, HandStatus, Photo, Weld } from './records';
+import { originalPath } from './stored-path';
 import { factText, repairText, WELD_FACT_KEYS, WELD_FACT_NAMES } from './weld-facts';
 import { countOf, joinParts, measurement } from './wording';
 
@@ -56,8 +57,7 @@ function photoValue({ path, caption, takenAt, markup }: Photo, index: number): G
     takenAt && `taken ${formatInstant(takenAt)}`,
     markup.length > 0 && countOf(markup.length, 'mark'),
   );
-  // The bare path as its key, so that a restore, which gives files new paths, renames it too.
-  return [path, 'Photo', text, JSON.stringify([caption, takenAt, markup])];
+  return [originalPath(path), 'Photo', text, JSON.stringify([caption, takenAt, markup])];
 }
 
 export function entryValues(entry: FullEntry): Values {

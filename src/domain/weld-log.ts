@@ -4,6 +4,7 @@ import type {
   Drawing,
   FullEntry,
   HandStatus,
+  Id,
   Project,
   StatusLabel,
   Weld,
@@ -82,7 +83,7 @@ export interface LastLogged {
   code: string;
   drawing: string | null;
   facts: Partial<LoggedFacts>;
-  results: { method: string; key: string }[];
+  results: (Omit<LoggedResult, 'word' | 'wordKey'> & { dispositionId: Id })[];
 }
 
 export interface ExportedWeld extends Weld {

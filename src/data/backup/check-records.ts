@@ -1,7 +1,8 @@
 import { getTableName } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { altered, isStoredPath, UnsoundBackup, type BackupRecords } from '@/domain/backup';
+import { altered, UnsoundBackup, type BackupRecords } from '@/domain/backup';
+import { isStoredPath } from '@/domain/stored-path';
 
 import {
   BACKED_UP_TABLES,

@@ -9,9 +9,7 @@ export function renamed(records: BackupRecords, rename: Renaming): BackupRecords
     if (typeof value === 'string') return rename(value, field) ?? value;
     if (Array.isArray(value)) return value.map((item) => visit(item, field));
     if (value === null || typeof value !== 'object') return value;
-    return Object.fromEntries(
-      Object.entries(value).map(([key, item]) => [rename(key, '') ?? key, visit(item, key)]),
-    );
+    return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, visit(item, key)]));
   }
   return visit(records, '') as BackupRecords;
 }

@@ -1,27 +1,28 @@
 import { and, eq, getTableName, isNull, sql } from 'drizzle-orm';
 
 import type { BackupContents, BackupRecords } from '@/domain/backup';
-import { mergeDispositions, mergeStatuses } from '@/domain/label-merge';
 import type { Entry, HandStatus, Id, Project } from '@/domain/records';
 import { MAX_PROJECT_NAME_LENGTH } from '@/domain/size-limits';
 
 import { insertRows } from '../bulk';
+import { shareSeries, takeNumber } from '../commands/issued-numbers';
 import { derivedColumns } from '../commands/settle-welds';
+import { countChange } from '../commands/touch-project';
 import { isOneOf } from '../conditions';
-import { listDispositions, listStatusLabels } from '../queries/labels';
 import {
   amendments,
   branding,
-  dispositions,
   entries,
   handStatuses,
   inspectors,
   projects,
-  statusLabels,
+  reports,
   welds,
 } from '../schema';
 import type { Db, Store } from '../store';
 import { noteBackup } from './last-backup';
+import { withLaterReports } from './later-reports';
+import { mergeLabels } from './merge-labels';
 import { renamed } from './rename';
 import { PROJECT_TABLES, rowsOf, rowsOfProjects, SETTINGS_TABLES } from './tables';
 
@@ -34,41 +35,6 @@ export type Clash = 'keep both' | 'replace';
 export async function listClashes(db: Db, records: BackupRecords): Promise<Project[]> {
   const ids = rowsOf(records, projects).map(({ id }) => id);
   return db.select().from(projects).where(isOneOf(projects.id, ids));
-}
-
-/** Adds the labels that the device lacks, and gives the records in the device's own IDs. */
-async function mergeLabels(
-  store: Store,
-  db: Db,
-  { records, scope }: BackupContents,
-): Promise<BackupRecords> {
-  const users = [...rowsOf(records, entries), ...rowsOf(records, handStatuses)];
-  const isWanted =
-    (ids: Set<unknown>) =>
-    ({ id }: { id: Id }): boolean =>
-      scope === 'everything' || ids.has(id);
-  const wantedDispositions = rowsOf(records, dispositions).filter(
-    isWanted(new Set(users.map((row) => row.dispositionId))),
-  );
-  const statusIds = new Set([...users, ...wantedDispositions].map((row) => row.statusId));
-
-  const statuses = mergeStatuses(
-    await listStatusLabels(db),
-    rowsOf(records, statusLabels).filter(isWanted(statusIds)),
-    store.newId,
-  );
-  const relinked = wantedDispositions.map((one) => ({
-    ...one,
-    statusId: statuses.ids.get(one.statusId ?? '') ?? one.statusId,
-  }));
-  const results = mergeDispositions(await listDispositions(db), relinked, store.newId);
-  await insertRows(db, statusLabels, statuses.added);
-  await insertRows(db, dispositions, results.added);
-  const ids = new Map([
-    ['statusId', statuses.ids],
-    ['dispositionId', results.ids],
-  ]);
-  return renamed(records, (id, field) => ids.get(field)?.get(id));
 }
 
 function withDerivedColumns(records: BackupRecords): BackupRecords {
@@ -88,7 +54,12 @@ function withDerivedColumns(records: BackupRecords): BackupRecords {
  * New IDs throughout the clashing projects, so that a copy shares no record with the project on the
  * device. The others keep theirs, by which the next restore knows them.
  */
-function asCopies(store: Store, records: BackupRecords, clashing: readonly Id[]): BackupRecords {
+async function asCopies(
+  store: Store,
+  db: Db,
+  records: BackupRecords,
+  clashing: readonly Id[],
+): Promise<BackupRecords> {
   const ids = [
     ...PROJECT_TABLES.flatMap((table) => rowsOfProjects(records, table, clashing)).map(
       ({ id }) => id,
@@ -103,6 +74,7 @@ function asCopies(store: Store, records: BackupRecords, clashing: readonly Id[])
     if (copyIds.has(project.id))
       project.name = project.name.slice(0, MAX_PROJECT_NAME_LENGTH - COPY.length) + COPY;
   }
+  for (const id of clashing) await shareSeries(db, id, newIds.get(id) ?? id);
   return copies;
 }
 
@@ -130,12 +102,20 @@ export function restoreRecords(store: Store, backup: BackupContents, clash: Clas
     await db.run(sql`PRAGMA defer_foreign_keys = ON`);
     const clashing = (await listClashes(db, backup.records)).map(({ id }) => id);
     let records = withDerivedColumns(await mergeLabels(store, db, backup));
-    if (clash === 'replace') await db.delete(projects).where(isOneOf(projects.id, clashing));
-    else if (clashing.length > 0) records = asCopies(store, records, clashing);
+    let ahead = new Set<Id>();
+    if (clash === 'replace') {
+      ({ records, ahead } = await withLaterReports(db, records, clashing));
+      // The welds first, so that their triggers still find what was printed of them.
+      await db.delete(welds).where(isOneOf(welds.projectId, [...ahead]));
+      await db.delete(projects).where(isOneOf(projects.id, clashing));
+    } else if (clashing.length > 0) records = await asCopies(store, db, records, clashing);
 
     await fillInSettings(db, records);
     for (const table of PROJECT_TABLES) await insertRows(db, table, rowsOf(records, table));
+    for (const { projectId, number } of rowsOf(records, reports))
+      await takeNumber(db, projectId, number);
     await noteBackup(db, records, backup.madeAt);
+    for (const projectId of ahead) await countChange(db, projectId);
     return rowsOf(records, projects).map(({ id }) => id);
   });
 }

@@ -46,6 +46,8 @@ export const DEVICE_TABLES: SQLiteTable[] = [
   schema.formDrafts,
   schema.formDraftFiles,
   schema.lastBackups,
+  schema.issuedNumbers,
+  schema.projectCopies,
 ];
 
 export const PROJECT_TABLES = ALL_TABLES.filter(

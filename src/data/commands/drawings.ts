@@ -1,15 +1,18 @@
 import { eq, max } from 'drizzle-orm';
 
+import { Refusal } from '@/domain/failures';
 import { drawingInput, type DrawingInput } from '@/domain/inputs/drawing-input';
 import { validate } from '@/domain/inputs/fields';
 import { moved, type Step } from '@/domain/labels';
 import type { Id, Sheet } from '@/domain/records';
+import { takenLabelError } from '@/domain/revisions';
 
 import { insertRows, updateRows } from '../bulk';
 import { existing } from '../existing';
 import { requireRoomFor } from '../free-limits';
 import { getDrawing } from '../queries/drawings';
 import { getProject } from '../queries/projects';
+import { listPastRevisions } from '../queries/revisions';
 import { drawings } from '../schema';
 import type { Store } from '../store';
 import { attachLoggedWelds } from './attach-welds';
@@ -85,6 +88,11 @@ export async function updateDrawing(store: Store, id: Id, input: DrawingInput): 
   await store.write(async (db) => {
     const former = existing(await getDrawing(db, id), 'drawing');
     const { projectId } = former;
+    if (fields.revision !== former.revision) {
+      const past = await listPastRevisions(db, id);
+      const error = fields.revision && takenLabelError(fields.revision, { revision: null }, past);
+      if (error) throw new Refusal(error, 'revision');
+    }
     await db.update(drawings).set(fields).where(eq(drawings.id, id));
     await attachLoggedWelds(db, projectId, former);
     await touchProject(db, projectId, store.now());

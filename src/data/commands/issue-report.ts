@@ -7,9 +7,10 @@ import { insertRows } from '../bulk';
 import { isOneOf } from '../conditions';
 import { existing } from '../existing';
 import { describeRecords } from '../queries/printed-records';
-import { basisOf, readSetting } from '../queries/reports';
+import { whyWithdrawn } from '../queries/reports';
 import { printedRecords, reports } from '../schema';
 import type { Db, Store } from '../store';
+import { takeNumber } from './issued-numbers';
 import { countChange } from './touch-project';
 
 const WELDS_AT_ONCE = 250;
@@ -52,9 +53,9 @@ export function issueReport(store: Store, id: Id): Promise<void> {
       'report',
     );
     if (report.issuedAt) return;
-    if (report.basis !== basisOf(await readSetting(db, report.projectId))) {
-      throw new Refusal('The records have changed since this report was made. Generate it again.');
-    }
+    const reason = await whyWithdrawn(db, report.projectId, report);
+    if (reason) throw new Refusal(reason);
+    await takeNumber(db, report.projectId, report.number);
     await keepPrinted(db, report);
     await countChange(db, report.projectId);
     await db

@@ -19,7 +19,7 @@ import { getReportSnapshot } from '../queries/report-snapshot';
 import { listPastRevisions, listWeldsOnRevision } from '../queries/revisions';
 import { getWeld } from '../queries/welds';
 import { discardStaged, stageFile } from '../staged-files';
-import { deleteDrawing } from './drawings';
+import { deleteDrawing, updateDrawing } from './drawings';
 import { addEntry } from './entries';
 import { issueReport } from './issue-report';
 import { saveDraft } from './reports';
@@ -247,3 +247,13 @@ test.each([
   ['R1', 'R2'],
   [null, 'A'],
 ])('after revision %s comes %s', (revision, next) => expect(nextRevision({ revision })).toBe(next));
+
+test('a drawing cannot be relabelled as an earlier revision, which entries name', async () => {
+  const { store, drawingId, revise, drawing } = await openJob();
+  await revise('B');
+  const relabel = (revision: string) =>
+    updateDrawing(store, drawingId, { title: 'Frame', number: 'S-101', revision });
+  await expect(relabel('a')).rejects.toThrow('already has revision A');
+  await relabel('B1');
+  expect((await drawing()).revision).toBe('B1');
+});

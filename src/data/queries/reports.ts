@@ -3,10 +3,11 @@ import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Instant } from '@/domain/dates';
 import type { Id, StoredPath } from '@/domain/records';
 import type { ReportFormat, ReportSnapshot } from '@/domain/report';
+import { reportNumberFault } from '@/domain/report-number';
 import { weldIdSortKey } from '@/domain/weld-ids';
 
 import { existing } from '../existing';
-import { reports } from '../schema';
+import { issuedNumbers, projectCopies, reports } from '../schema';
 import type { Db } from '../store';
 import { getBranding } from './branding';
 import { getProjectInspector } from './inspectors';
@@ -42,7 +43,7 @@ export interface Report {
   pageCount: number;
   byteCount: number;
   format: ReportFormat;
-  /** A draft whose records have changed. It is not to be shown or shared. */
+  /** A draft whose records have changed or whose number is taken. It is not to be shown or shared. */
   isWithdrawn?: boolean;
 }
 
@@ -60,7 +61,8 @@ export async function getLastReport(db: Db, projectId: Id): Promise<Report | nul
     .get();
   if (!row) return null;
   const { basis, ...report } = row;
-  const isWithdrawn = !report.issuedAt && basis !== basisOf(await readSetting(db, projectId));
+  const isWithdrawn =
+    !report.issuedAt && (await whyWithdrawn(db, projectId, { ...report, basis })) !== null;
   return { ...report, isWithdrawn };
 }
 
@@ -74,9 +76,33 @@ const listIssued = async (db: Db, condition: SQL): Promise<Report[]> =>
 export const getIssuedReport = async (db: Db, reportId: Id): Promise<Report | null> =>
   (await listIssued(db, eq(id, reportId)))[0] ?? null;
 
-/** In the order of issue. */
-export const listIssuedNumbers = async (db: Db, projectId: Id): Promise<string[]> =>
-  (await listIssued(db, eq(reports.projectId, projectId))).map((report) => report.number);
+export const seriesOf = async (db: Db, projectId: Id): Promise<Id> =>
+  (await db.select().from(projectCopies).where(eq(projectCopies.id, projectId)).get())?.seriesId ??
+  projectId;
+
+/** Those of the project and of its restored copies, in the order of issue. */
+export async function listIssuedNumbers(db: Db, projectId: Id): Promise<string[]> {
+  const rows = await db
+    .select()
+    .from(issuedNumbers)
+    .where(eq(issuedNumbers.seriesId, await seriesOf(db, projectId)))
+    .orderBy(sql`rowid`);
+  return rows.map((row) => row.number);
+}
+
+export const countIssuedReports = async (db: Db, projectId: Id): Promise<number> =>
+  db.$count(reports, and(eq(reports.projectId, projectId), isNotNull(issuedAt)));
+
+/** Why a draft may no longer be issued; null where it may. */
+export async function whyWithdrawn(
+  db: Db,
+  projectId: Id,
+  draft: { number: string; basis: string | null },
+): Promise<string | null> {
+  if (draft.basis !== basisOf(await readSetting(db, projectId)))
+    return 'The records have changed since this report was made. Generate it again.';
+  return reportNumberFault(draft.number, await listIssuedNumbers(db, projectId));
+}
 
 /** The highest number first. */
 export const listIssuedReports = async (db: Db, projectId: Id): Promise<Report[]> =>

@@ -1,4 +1,4 @@
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Simulation } from '@/domain/entitlement';
 import type { FormDraft } from '@/domain/form-draft';
@@ -24,6 +24,19 @@ export const lastBackups = sqliteTable('last_backups', {
     .references(() => projects.id, CASCADE),
   backedUpAt: text().notNull(),
   changeCount: integer().notNull(),
+});
+
+/** Every report number that this device has seen issued. It outlasts the project. */
+export const issuedNumbers = sqliteTable(
+  'issued_numbers',
+  { seriesId: text().notNull(), number: text().notNull() },
+  (table) => [primaryKey({ columns: [table.seriesId, table.number] })],
+);
+
+/** A project's series of report numbers has its own ID, unless it is a restored copy of another. */
+export const projectCopies = sqliteTable('project_copies', {
+  id: text().primaryKey(),
+  seriesId: text().notNull(),
 });
 
 /** What was typed into a form and not saved yet, by the form's place. */

@@ -4,7 +4,6 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { crc32 } from 'node:zlib';
 
 import { readBackupRecords } from '@/data/backup/read-records';
-import type { Clash } from '@/data/backup/restore-records';
 import { PROJECT_TABLES } from '@/data/backup/tables';
 import { updateDisposition } from '@/data/commands/dispositions';
 import { addEntry } from '@/data/commands/entries';
@@ -15,8 +14,8 @@ import { listWeldAmendments } from '@/data/queries/amendments';
 import { getBackupState } from '@/data/queries/backups';
 import { listDispositions, listStatusLabels } from '@/data/queries/labels';
 import { listProjects } from '@/data/queries/projects';
-import { discardStaged } from '@/data/staged-files';
 
+import { backUp, restore } from '../../../test-support/backups';
 import { generateProject } from '../../../test-support/generated/project';
 import { addLivedInJob } from '../../../test-support/lived-in-job';
 import type { NodeStore } from '../../../test-support/node-store';
@@ -27,31 +26,6 @@ import {
   stagePhoto,
 } from '../../../test-support/small-job';
 import { makeBackup } from './make-backup';
-import { restoreBackup } from './restore-backup';
-
-async function backUp(store: NodeStore, projectId: string | null) {
-  const { path, noteSent } = await makeBackup(store, projectId);
-  const bytes = await store.files.read(path);
-  await noteSent();
-  await discardStaged(store, [path]);
-  return bytes;
-}
-
-const restore = (
-  store: NodeStore,
-  bytes: Uint8Array,
-  clash: Clash | null = null,
-  signal?: AbortSignal,
-) =>
-  restoreBackup(
-    store,
-    {
-      name: 'job.zip',
-      size: bytes.length,
-      readRange: async (start, end) => bytes.slice(start, end),
-    },
-    { onClash: async () => clash, signal },
-  );
 
 const rowsIn = (store: NodeStore, table: string) =>
   store.sqlite.prepare(`SELECT * FROM ${table} ORDER BY rowid`).all();

@@ -12,11 +12,11 @@ import { getReportSnapshot } from '@/data/queries/report-snapshot';
 import { BACKUP_VERSION } from '@/domain/backup';
 import { FULL_REPORT } from '@/domain/report';
 
+import { restore } from '../../../test-support/backups';
 import { backedUpColumns, FORMATS } from '../../../test-support/formats/kept-formats';
 import type { NodeStore } from '../../../test-support/node-store';
 import { openTestStore } from '../../../test-support/small-job';
 import { damageIn, namedPaths } from '../../../test-support/store-state';
-import { restoreBackup } from './restore-backup';
 
 const KEPT = readdirSync(FORMATS).filter((name) => name.startsWith('database-'));
 
@@ -52,10 +52,8 @@ describe.each(KEPT)('%s', (kept) => {
   });
 
   test('its backup restores whole', async () => {
-    const [store, bytes] = [await openTestStore(), unpacked(kept, 'backup.zip')];
-    const readRange = async (start: number, end: number) => bytes.slice(start, end);
-    const file = { name: 'kept.zip', size: bytes.length, readRange };
-    await restoreBackup(store, file, { onClash: async () => null });
+    const store = await openTestStore();
+    await restore(store, unpacked(kept, 'backup.zip'));
     await expectWhole(store, kept);
     expect(store.storedPaths()).toEqual(namedPaths(store.sqlite));
     for (const path of store.storedPaths())

@@ -9,6 +9,7 @@ import type { Instant } from '@/domain/dates';
 import { Refusal } from '@/domain/failures';
 import { meter, type Watch } from '@/domain/pace';
 import type { Id, Project, StoredPath } from '@/domain/records';
+import { copyPath } from '@/domain/stored-path';
 import { fileSize } from '@/domain/wording';
 import { openBackup, type OpenBackup } from '@/exchange/backup/open-backup';
 import type { ByteSource } from '@/platform/files/types';
@@ -30,7 +31,7 @@ async function planFiles(
     if (size === null) continue;
     bytes += size;
     const isFree = (await store.files.size(path)) === null;
-    places.set(path, isFree ? path : path.replace(/\/[^/.]+/, `/${store.newId()}`));
+    places.set(path, isFree ? path : copyPath(path, store.newId()));
   }
   const room = await store.files.freeBytes();
   if (bytes > room) {
@@ -66,12 +67,7 @@ async function restore(
           }),
       ]),
     );
-    // A path also ends the keys under which an issued report's photos are kept.
-    const records = renamed(backup.records, (text) => {
-      const start = text.lastIndexOf(' ') + 1;
-      const place = places.get(text.slice(start));
-      return place && text.slice(0, start) + place;
-    });
+    const records = renamed(backup.records, (text) => places.get(text));
     return await restoreRecords(store, { ...backup, records }, clash);
   } finally {
     await discardStaged(store, [...places.values()]);

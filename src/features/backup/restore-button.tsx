@@ -24,7 +24,7 @@ function askAboutClash(own: Project[], madeAt: Instant): Promise<Clash | null> {
     .join('; ');
   return ask<Clash>({
     title: own.length === 1 ? 'This project is already here' : 'These projects are already here',
-    message: `On this device: ${here}. The backup was made ${formatInstant(madeAt)}. Replace removes whatever was recorded or issued here that the backup does not hold.`,
+    message: `On this device: ${here}. The backup was made ${formatInstant(madeAt)}. Replace removes whatever was recorded here that the backup does not hold. Issued reports stay.`,
     answers: [
       { value: 'keep both', label: 'Keep both', kind: 'main' },
       { value: 'replace', label: 'Replace', kind: 'danger' },

@@ -77,7 +77,11 @@ function BulkEntryForm({ projectId, selectedIds, selected, onDone }: Props): Rea
         typed.name ? (
           <FractionKeys name={typed.name} />
         ) : (
-          historyOf && <StatusForecast histories={weldIds.map(historyOf)} />
+          historyOf && (
+            <StatusForecast
+              welds={welds.map(({ id, cutOutOn }) => ({ ...historyOf(id), cutOutOn }))}
+            />
+          )
         )
       }
     >

@@ -87,7 +87,7 @@ function EntryForm({ weld, history, entry, followed }: Props): ReactElement {
         typed.name ? (
           <FractionKeys name={typed.name} />
         ) : (
-          <StatusForecast histories={[history]} entry={entry} />
+          <StatusForecast welds={[{ ...history, cutOutOn: weld.cutOutOn }]} entry={entry} />
         )
       }
     >

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import type { History } from '@/data/queries/entries';
-import { forecast, forecastWords } from '@/domain/forecast';
+import { forecast, forecastWords, type WeldSoFar } from '@/domain/forecast';
 import type { EntryInput } from '@/domain/inputs/entry-input';
 import type { Entry } from '@/domain/records';
 import { layout, Row } from '@/ui/layout';
@@ -13,10 +12,10 @@ import { useLabels } from '../store/labels';
 
 /** Says what status the welds will have once this form is saved. */
 export function StatusForecast({
-  histories,
+  welds,
   entry,
 }: {
-  histories: readonly History<Entry>[];
+  welds: readonly WeldSoFar[];
   entry?: Entry;
 }): ReactElement | null {
   const [dispositionId, performedAt, method] = useWatch<
@@ -41,7 +40,7 @@ export function StatusForecast({
     method,
     followUpDate: null,
   };
-  const outcomes = histories.map((history) => forecast(draft, history));
+  const outcomes = welds.map((weld) => forecast(draft, weld));
   const { words, reason, isUniform } = forecastWords(draft, outcomes, (id) => statuses.of(id).name);
 
   return (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { countAmendments } from '@/data/queries/amendments';
-import type { Report } from '@/data/queries/reports';
+import { countIssuedReports, type Report } from '@/data/queries/reports';
 import type { Id } from '@/domain/records';
 import { countOf, joinParts } from '@/domain/wording';
 import { ListRow } from '@/ui/list-row';
@@ -16,18 +16,13 @@ import { reportName, reportState } from './report-words';
 interface Props {
   projectId: Id;
   last: Report | null;
-  issuedCount: number;
   onOpenLast: () => void;
 }
 
 /** Nothing until the project has a report. */
-export function EarlierReports({
-  projectId,
-  last,
-  issuedCount,
-  onOpenLast,
-}: Props): ReactElement | null {
+export function EarlierReports({ projectId, last, onOpenLast }: Props): ReactElement | null {
   const amendmentCount = useRead(countAmendments, projectId) ?? 0;
+  const issuedCount = useRead(countIssuedReports, projectId) ?? 0;
   if (!last) return null;
   const canOpen = last.pdfPath !== null && !last.isWithdrawn;
   return (

@@ -83,11 +83,7 @@ export function ReportBuilder(props: Props): ReactElement | null {
           onChange={(hasHistory) => change({ hasHistory })}
         />
       </View>
-      <EarlierReports
-        projectId={project.id}
-        issuedCount={issued.length}
-        {...{ last, onOpenLast }}
-      />
+      <EarlierReports projectId={project.id} {...{ last, onOpenLast }} />
       <Section title="Signature">
         <SignatureChoice inspector={inspector} choosing={choosing} />
       </Section>
