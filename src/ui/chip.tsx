@@ -1,5 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IS_TEXT_LARGE } from './large-text';
 import { useIsLater } from './later';
@@ -33,7 +33,12 @@ export const Chip = steadyControl(function Chip({
       style={[styles.chip, isOn && styles.on, style]}
     >
       {leading}
-      <Text variant="label" tone={isOn ? 'action' : 'ink'} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="label"
+        tone={isOn ? 'action' : 'ink'}
+        numberOfLines={IS_TEXT_LARGE ? 2 : 1}
+        style={styles.label}
+      >
         {label}
       </Text>
       {count !== undefined && (
@@ -48,10 +53,13 @@ export const Chip = steadyControl(function Chip({
 /** About what a phone's width holds. */
 const IN_SIGHT = 4;
 
-/** One line of chips that scrolls sideways, out to the edges of a padded parent. */
+/** One line of chips that scrolls sideways, out to the edges of a padded parent. Wide windows wrap it. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   const chips = Children.toArray(children);
   const isWhole = useIsLater();
+  const { width } = useWindowDimensions();
+  // A mouse cannot scroll sideways.
+  if (width >= size.wideWindow) return <View style={styles.wrapped}>{chips}</View>;
   return (
     <ScrollView
       horizontal
@@ -80,5 +88,6 @@ const styles = StyleSheet.create({
   on: { borderColor: color.action, backgroundColor: color.actionTint },
   label: { maxWidth: IS_TEXT_LARGE ? 280 : 240 },
   row: { flexGrow: 0, marginHorizontal: -space.l },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   rowContent: { gap: space.s, paddingHorizontal: space.l },
 });

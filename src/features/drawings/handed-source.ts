@@ -1,21 +1,14 @@
-// An open file cannot travel in an address, so the Drawings tab leaves it here for the next screen.
-import { useEffect, useState } from 'react';
+import type { Href } from 'expo-router';
 
+import { createErrand } from '../shell/errand';
 import { closeSource, type DrawingSource } from './drawing-source';
 
-let handed: DrawingSource | null = null;
+const errand = createErrand<DrawingSource, never>();
 
-export function handOver(source: DrawingSource): void {
-  if (handed) closeSource(handed);
-  handed = source;
+/** Opens the screen that works on the file, and closes the file when that screen goes. */
+export function handOver(source: DrawingSource, screen: Href): void {
+  void errand.send(screen, source).then(() => closeSource(source));
 }
 
-/** Closed when the screen goes. Null on a screen that was reached by its address alone. */
-export function useHandedSource(): DrawingSource | null {
-  const [source] = useState(handed);
-  useEffect(() => {
-    handed = null;
-    return () => void (source && closeSource(source));
-  }, [source]);
-  return source;
-}
+/** Null on a screen that was reached by its address alone. */
+export const useHandedSource = (): DrawingSource | null => errand.useCall()?.input ?? null;

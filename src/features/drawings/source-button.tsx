@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
@@ -42,8 +42,7 @@ export function SourceButton({ label, question, next, gate }: Props): ReactEleme
       const file = await pickDrawingFile(origin);
       if (!file) return;
       setOpening(controller);
-      handOver(await openSource(origin, file, controller.signal));
-      router.push(next);
+      handOver(await openSource(origin, file, controller.signal), next);
     } catch (error) {
       if (!controller.signal.aborted) setFailure(describeFailure(error));
     } finally {

@@ -7,16 +7,14 @@ export const hasDialog = (): boolean => document.querySelector('[role=dialog]') 
 /** Each screen's control that had the focus last, to which Back returns. */
 const lastFocused = new WeakMap<Element, HTMLElement>();
 
-/** For a screen that has come to the front: the control that led away from it, or else its title. */
+/** For a screen that has come to the front: the control that led away from it, or else its top. */
 export function takeFocus(screen: HTMLElement): void {
   if (hasDialog() || screen.contains(document.activeElement)) return;
   const last = lastFocused.get(screen);
   // A field would bring up a phone's keyboard.
   if (last?.matches('[role]')) last.focus({ preventScroll: true });
-  if (screen.contains(document.activeElement)) return;
-  const title = screen.querySelector('h1');
-  title?.setAttribute('tabindex', '-1');
-  title?.focus({ preventScroll: true });
+  // Not the title, which is replaced once the screen's record has been read.
+  if (!screen.contains(document.activeElement)) screen.focus({ preventScroll: true });
 }
 
 /** Where the focus was, in case that control goes away or is disabled. */

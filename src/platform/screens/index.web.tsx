@@ -7,7 +7,13 @@ import { leaveOnEscape } from './browser-escape';
 import { followFocus, takeFocus } from './browser-focus';
 import type { Stacking } from './types';
 
-const IN_FRONT: CSSProperties = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 };
+const IN_FRONT: CSSProperties = {
+  display: 'flex',
+  flexDirection: 'column',
+  flex: 1,
+  minHeight: 0,
+  outline: 'none',
+};
 const COVERED: CSSProperties = { ...IN_FRONT, contentVisibility: 'hidden' };
 
 const FOCUS_AFTER_MS = 100;
@@ -25,7 +31,13 @@ function Stacked({ children }: { children: ReactNode }): ReactElement {
     return () => clearTimeout(timer);
   }, [isInFront]);
   return (
-    <div ref={screen} data-screen inert={!isInFront} style={isInFront ? IN_FRONT : COVERED}>
+    <div
+      ref={screen}
+      data-screen
+      tabIndex={-1}
+      inert={!isInFront}
+      style={isInFront ? IN_FRONT : COVERED}
+    >
       {children}
     </div>
   );
