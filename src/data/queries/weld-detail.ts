@@ -1,5 +1,6 @@
 import type { Amendment } from '@/domain/amendment';
 import type { Drawing, FullEntry, Id, Weld } from '@/domain/records';
+import { shortDrawingName } from '@/domain/wording';
 
 import type { Db } from '../store';
 import { listWeldAmendments } from './amendments';
@@ -16,6 +17,10 @@ export interface WeldDetail {
   replaced: Weld | null;
   replacements: Weld[];
 }
+
+/** Where IDs restart on each drawing, a weld's ID alone does not say which it is. */
+export const drawingNameOf = ({ weld, drawing }: WeldDetail): string | null =>
+  drawing ? shortDrawingName(drawing) : weld.loggedDrawing;
 
 /** All that Weld detail and the entry form show, so that each is drawn once. */
 export async function getWeldDetail(db: Db, id: Id): Promise<WeldDetail | null> {

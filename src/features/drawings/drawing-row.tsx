@@ -8,8 +8,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { RegisteredDrawing } from '@/data/queries/drawings';
-import { tallyByDrawing } from '@/data/queries/overview';
 import { earlierRevisions, type PastRevision } from '@/domain/revisions';
+import type { Tally } from '@/domain/standing';
 import { countOf, drawingReference, joinParts } from '@/domain/wording';
 import { ask } from '@/ui/ask';
 import { IconButton } from '@/ui/icon-button';
@@ -22,7 +22,6 @@ import { StatusCounts } from '../statuses/status-tally';
 import { useStatuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
-import { useRead } from '../store/use-read';
 import { confirmDeleteDrawing } from './confirm-delete-drawing';
 import { SheetThumbnail } from './sheet-thumbnail';
 
@@ -30,11 +29,15 @@ interface Props {
   drawing: RegisteredDrawing;
   /** The whole project's, so that a row is not drawn again when another changes. */
   past: readonly PastRevision[] | undefined;
+  tally: Tally | undefined;
 }
 
-export const DrawingRow = memo(function DrawingRow({ drawing, past = [] }: Props): ReactElement {
+export const DrawingRow = memo(function DrawingRow({
+  drawing,
+  past = [],
+  tally,
+}: Props): ReactElement {
   const store = useStore();
-  const tally = useRead(tallyByDrawing, drawing.projectId)?.[drawing.id];
   const statuses = useStatuses();
   const reference = drawingReference(drawing);
   const { unplacedCount } = drawing;
@@ -73,7 +76,7 @@ export const DrawingRow = memo(function DrawingRow({ drawing, past = [] }: Props
         <Text variant="small" tone="inkSoft">
           {welds}
         </Text>
-        {tally && statuses && <StatusCounts tally={tally} statuses={statuses} />}
+        {tally && <StatusCounts tally={tally} statuses={statuses} />}
       </Row>
       {earlier && (
         <Text variant="small" tone="inkSoft" numberOfLines={2}>

@@ -4,6 +4,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { listDrawings } from '@/data/queries/drawings';
+import { tallyByDrawing } from '@/data/queries/overview';
 import { listProjectRevisions } from '@/data/queries/revisions';
 import type { Id } from '@/domain/records';
 import { ActionBar } from '@/ui/action-bar';
@@ -29,6 +30,7 @@ export const DrawingsTab = memo(function DrawingsTab({
 }): ReactElement {
   const drawings = useRead(listDrawings, projectId);
   const past = useRead(listProjectRevisions, projectId);
+  const tallies = useRead(tallyByDrawing, projectId);
   const [isOrdering, setOrdering] = useState(false);
   if (drawings && isOrdering)
     return <DrawingOrder drawings={drawings} onDone={() => setOrdering(false)} />;
@@ -36,7 +38,9 @@ export const DrawingsTab = memo(function DrawingsTab({
     <>
       <FlatList
         data={drawings}
-        renderItem={({ item }) => <DrawingRow drawing={item} past={past} />}
+        renderItem={({ item }) => (
+          <DrawingRow drawing={item} past={past} tally={tallies?.[item.id]} />
+        )}
         {...A_FEW_SCREENS}
         style={layout.fill}
         contentContainerStyle={layout.column}

@@ -77,6 +77,7 @@ export function SetForm({
           keyExtractor={({ pageNumber }) => String(pageNumber)}
           renderItem={({ item }) => (
             <SetRow
+              projectId={projectId}
               pdf={pdf}
               page={item}
               typedTitle={typed[item.pageNumber]?.title}
@@ -87,8 +88,8 @@ export function SetForm({
           )}
           ListHeaderComponent={
             <Text variant="small" tone="inkSoft">
-              A number that you type counts on down the pages, and a revision repeats. Check them
-              against each title block.
+              Check each against its title block. Where that could not be read, a number that you
+              type goes on down the pages, and a revision repeats.
             </Text>
           }
           renderScrollComponent={aboveKeyboard}

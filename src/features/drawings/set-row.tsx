@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -19,6 +18,7 @@ const CORNER: Region = { x: 0.55, y: 0.75, width: 0.45, height: 0.25 };
 const CORNER_SHAPE = 2.6;
 
 interface Props {
+  projectId: Id;
   pdf: OpenPdf;
   page: PageDetails;
   /** As typed, which may be blank for a moment. */
@@ -27,8 +27,7 @@ interface Props {
 }
 
 /** One page's details, under the corner that they are read from. */
-export function SetRow({ pdf, page, typedTitle, onType }: Props): ReactElement {
-  const { projectId } = useLocalSearchParams<{ projectId: Id }>();
+export function SetRow({ projectId, pdf, page, typedTitle, onType }: Props): ReactElement {
   const window = useWindowDimensions();
   const width = Math.min(window.width, size.column) - 2 * space.l;
   const { pageNumber } = page;

@@ -59,9 +59,12 @@ export const EntryCard = memo(function EntryCard({ entry, weldersNow }: Props): 
           <Text variant="strong">
             {joinParts(entry.dispositionName ?? 'No disposition', entry.method)}
           </Text>
-          <Text variant="small" tone="inkSoft">
-            {joinParts(kind, when)}
-          </Text>
+          <View style={styles.when}>
+            <Text variant="small" tone="inkSoft">{`${kind} · `}</Text>
+            <Text variant="small" tone="inkSoft">
+              {when}
+            </Text>
+          </View>
         </View>
         <IconButton label="Entry options" icon={Ellipsis} onPress={openMenu} style={styles.menu} />
       </Row>
@@ -95,6 +98,8 @@ export const EntryCard = memo(function EntryCard({ entry, weldersNow }: Props): 
 });
 
 const styles = StyleSheet.create({
+  // A narrow screen breaks the line before the date, not inside it.
+  when: { flexDirection: 'row', flexWrap: 'wrap' },
   heading: { alignItems: 'flex-start' },
   menu: { marginVertical: -space.s, marginRight: -space.s },
 });

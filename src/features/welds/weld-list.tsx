@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { listWeldIds, listWeldRows } from '@/data/queries/filtered-welds';
 import { getProject } from '@/data/queries/projects';
@@ -11,6 +11,7 @@ import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { layout, Row } from '@/ui/layout';
+import { size } from '@/ui/tokens';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import { SelectionActions } from '../selection/selection-actions';
@@ -21,6 +22,7 @@ import { useRead, useReadSteadily } from '../store/use-read';
 import { LogButtons } from '../weld-log/log-buttons';
 import { startWalk } from './walk';
 import { WeldFilterBar } from './weld-filter-bar';
+import { WeldPanel } from './weld-panel';
 import { WeldRows } from './weld-rows';
 
 const FIRST_PAGE = 24;
@@ -49,6 +51,11 @@ export function WeldList({
   const selection = useSelection();
   const ownUndo = useUndoOffer(projectId);
   const { undo = ownUndo, onImport } = props;
+  const isWide = useWindowDimensions().width >= size.wideWindow;
+  // In the address, so that "Save and next" can turn it.
+  const { weldId } = useLocalSearchParams<{ weldId?: Id }>();
+  const openId = isWide ? weldId : undefined;
+  const showBeside = (id?: Id): void => router.setParams({ weldId: id });
 
   const setFilter = useSteadyCallback((next: WeldFilter) =>
     setView({ filter: next, most: FIRST_PAGE }),
@@ -58,7 +65,8 @@ export function WeldList({
   });
   const listAll = (): Promise<Id[]> => store.read((db) => listWeldIds(db, projectId, filter));
   const open = useSteadyCallback((id: Id) => {
-    router.navigate(`/welds/${id}`);
+    if (isWide) showBeside(id);
+    else router.navigate(`/welds/${id}`);
     startWalk([]);
     // After the weld's own reads, which must not wait for it.
     setTimeout(() => void listAll().then(startWalk));
@@ -87,12 +95,13 @@ export function WeldList({
   );
 
   if (!welds) return null;
-  return (
-    <>
+  const list = (
+    <View style={layout.fill}>
       <View style={[layout.fill, layout.column]}>
         {!isEmpty && <WeldFilterBar projectId={projectId} filter={filter} onChange={setFilter} />}
         <WeldRows
           welds={welds}
+          openId={openId}
           selectedIds={selection.ids}
           onPress={selection.ids ? selection.toggle : open}
           onNearEnd={showMore}
@@ -125,6 +134,16 @@ export function WeldList({
           </>
         )}
       </ActionBar>
-    </>
+    </View>
+  );
+  return (
+    <View style={styles.sideBySide}>
+      {list}
+      {openId && (
+        <WeldPanel key={openId} weldId={openId} onClose={() => showBeside()} isBesideMap={false} />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ sideBySide: { flex: 1, flexDirection: 'row' } });

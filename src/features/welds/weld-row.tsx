@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ListedWeld } from '@/data/queries/filtered-welds';
 import type { Id } from '@/domain/records';
@@ -10,18 +10,25 @@ import { IS_TEXT_LARGE } from '@/ui/large-text';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { CheckBox } from '@/ui/toggle';
+import { color } from '@/ui/tokens';
 
 import { StandingDots } from '../statuses/standing-dots';
 import { useStatuses } from '../statuses/use-statuses';
 
 interface Props {
   weld: ListedWeld;
+  isOpen: boolean;
   /** Given while welds are being selected. */
   isSelected?: boolean;
   onPress: (id: Id) => void;
 }
 
-export const WeldRow = memo(function WeldRow({ weld, isSelected, onPress }: Props): ReactElement {
+export const WeldRow = memo(function WeldRow({
+  weld,
+  isOpen,
+  isSelected,
+  onPress,
+}: Props): ReactElement {
   const statuses = useStatuses();
   const standing = standingWords(weld, statuses.of(weld.statusId).name);
   const isSelecting = isSelected !== undefined;
@@ -35,6 +42,7 @@ export const WeldRow = memo(function WeldRow({ weld, isSelected, onPress }: Prop
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelected}
       aria-label={weldName(weld.code, standing)}
+      aria-current={isOpen || undefined}
       title={weld.code}
       detail={joinParts(
         weld.drawingName,
@@ -44,6 +52,7 @@ export const WeldRow = memo(function WeldRow({ weld, isSelected, onPress }: Prop
       )}
       leading={
         <>
+          {isOpen && <View style={styles.open} />}
           {isSelecting && <CheckBox isOn={isSelected} />}
           <StandingDots weld={weld} statuses={statuses} size={32} />
         </>
@@ -57,5 +66,13 @@ export const WeldRow = memo(function WeldRow({ weld, isSelected, onPress }: Prop
 });
 
 const styles = StyleSheet.create({
+  open: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: 6,
+    backgroundColor: color.action,
+  },
   status: { maxWidth: '40%', flexShrink: 0, textAlign: 'right' },
 });

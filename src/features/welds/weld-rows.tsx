@@ -8,6 +8,8 @@ import { WeldRow } from './weld-row';
 
 interface Props {
   welds: ListedWeld[];
+  /** The weld that is shown beside the list. */
+  openId?: Id;
   /** Given while welds are being selected. */
   selectedIds: ReadonlySet<Id> | null;
   onPress: (id: Id) => void;
@@ -22,6 +24,7 @@ const idOf = ({ id }: ListedWeld): Id => id;
 /** Each drawing of the list measures its rows, so it stays as it is while a key is typed. */
 export const WeldRows = memo(function WeldRows({
   welds,
+  openId,
   selectedIds,
   onPress,
   onNearEnd,
@@ -30,9 +33,14 @@ export const WeldRows = memo(function WeldRows({
 }: Props): ReactElement {
   const renderRow = useCallback(
     ({ item }: { item: ListedWeld }) => (
-      <WeldRow weld={item} isSelected={selectedIds?.has(item.id)} onPress={onPress} />
+      <WeldRow
+        weld={item}
+        isOpen={item.id === openId}
+        isSelected={selectedIds?.has(item.id)}
+        onPress={onPress}
+      />
     ),
-    [selectedIds, onPress],
+    [openId, selectedIds, onPress],
   );
   return (
     <FlashList

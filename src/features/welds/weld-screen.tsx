@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { getWeldDetail } from '@/data/queries/weld-detail';
+import { drawingNameOf, getWeldDetail } from '@/data/queries/weld-detail';
 import type { Id } from '@/domain/records';
 import { goBack } from '@/ui/header';
 import { Screen } from '@/ui/screen';
@@ -16,7 +16,11 @@ export function WeldScreen(): ReactElement {
   if (!detail) return <AbsentScreen noun="weld" record={detail} />;
   const { weld } = detail;
   return (
-    <Screen title={`Weld ${weld.code}`} actions={<EditWeldButton weld={weld} />}>
+    <Screen
+      title={`Weld ${weld.code}`}
+      subtitle={drawingNameOf(detail)}
+      actions={<EditWeldButton weld={weld} />}
+    >
       <WeldRecord detail={detail} onDeleted={goBack} />
     </Screen>
   );
