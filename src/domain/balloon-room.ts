@@ -18,7 +18,8 @@ const LEADER_SAMPLE = 6;
 const CLUSTER = 12;
 const NEIGHBOURHOOD = 48;
 const NEIGHBOURS_HEEDED = 12;
-const NO_SIZE = { width: 0, height: 0 };
+
+const speck = (x: number, y: number): Box => ({ x, y, width: 0, height: 0 });
 
 /** Between the outlines of two balloons, dots or points; negative where they overlap. */
 export function gapBetween(a: Box, b: Box): number {
@@ -42,6 +43,7 @@ export class BalloonRoom {
   private readonly dots: BoxGrid;
   private readonly balloons: BoxGrid;
   private readonly leaders: BoxGrid;
+  private readonly isTooNear: (a: Box, b: Box) => boolean;
 
   constructor(
     dots: readonly Point[],
@@ -50,7 +52,8 @@ export class BalloonRoom {
   ) {
     const grid = (): BoxGrid => new BoxGrid(NEIGHBOURHOOD * scale);
     [this.dots, this.balloons, this.leaders] = [grid(), grid(), grid()];
-    for (const dot of dots) this.dots.add(grown({ ...dot, ...NO_SIZE }, PIN.dotRadius * scale));
+    this.isTooNear = (a, b) => gapBetween(b, a) < CLEARANCE * scale;
+    for (const { x, y } of dots) this.dots.add(grown(speck(x, y), PIN.dotRadius * scale));
   }
 
   /** Where the user dragged it, but never over its own dot, however small the sheet is drawn. */
@@ -71,13 +74,14 @@ export class BalloonRoom {
       const nearer = crossingLines;
       for (const turn of leader > FAR ? FINE_TURNS : TURNS) {
         const balloon = balloonToward(dot, size, favoured + turn * STEP, leader * this.scale);
-        if (this.inBounds(balloon) !== balloon || this.meets(this.dots, balloon)) continue;
-        if (this.meetsBalloon(balloon)) continue;
+        if (this.meetsBalloon(balloon) || this.meets(this.dots, balloon)) continue;
+        if (this.inBounds(balloon) !== balloon) continue;
         underBalloon ??= balloon;
         if (this.meets(this.leaders, balloon)) continue;
-        const path = this.along(dot, balloon);
-        if (path.some((point) => this.meetsBalloon(point))) continue;
-        if (!path.some((point) => this.crossesLineOrDot(dot, point))) return balloon;
+        if (this.someAlong(dot, balloon, (point) => this.meetsBalloon(point))) continue;
+        if (!this.someAlong(dot, balloon, (point) => this.crossesLineOrDot(dot, point))) {
+          return balloon;
+        }
         crossingLines ??= balloon;
       }
       if (nearer) return nearer;
@@ -92,7 +96,7 @@ export class BalloonRoom {
 
   take(dot: Point, balloon: Box): void {
     this.balloons.add(balloon);
-    for (const point of this.along(dot, balloon)) this.leaders.add(point);
+    this.someAlong(dot, balloon, (point) => this.leaders.add(point));
   }
 
   /** Keeps balloons and leaders off a box, which counts as having round ends. */
@@ -116,8 +120,7 @@ export class BalloonRoom {
   }
 
   private meets(grid: BoxGrid, shape: Box): boolean {
-    const clearance = CLEARANCE * this.scale;
-    return grid.some(shape, clearance, (other) => gapBetween(shape, other) < clearance);
+    return grid.some(shape, CLEARANCE * this.scale, this.isTooNear);
   }
 
   /** The same box if it is within bounds already. */
@@ -128,18 +131,21 @@ export class BalloonRoom {
     return x === box.x && y === box.y ? box : { ...box, x, y };
   }
 
-  private along(dot: Point, balloon: Box): Box[] {
+  /** Goes along the leader, outwards, until `test` holds. */
+  private someAlong(dot: Point, balloon: Box, test: (point: Box) => boolean | void): boolean {
     const end = leaderEnd(balloon, dot);
     const count = Math.ceil(distance(dot, end) / (LEADER_SAMPLE * this.scale));
-    return Array.from({ length: count }, (_, index) => {
-      const share = (index + 1) / count;
-      return { x: dot.x + (end.x - dot.x) * share, y: dot.y + (end.y - dot.y) * share, ...NO_SIZE };
-    });
+    for (let step = 1; step <= count; step++) {
+      const share = step / count;
+      if (test(speck(dot.x + (end.x - dot.x) * share, dot.y + (end.y - dot.y) * share)))
+        return true;
+    }
+    return false;
   }
 
   private neighbours(dot: Point, reach: number): Set<Box> {
     const near = new Set<Box>();
-    this.dots.some({ ...dot, ...NO_SIZE }, reach, (other) => {
+    this.dots.some(speck(dot.x, dot.y), reach, (other) => {
       if (gapTo(other, dot) < reach) near.add(other);
       return near.size > NEIGHBOURS_HEEDED;
     });

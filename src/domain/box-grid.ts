@@ -9,25 +9,32 @@ export class BoxGrid {
   constructor(private readonly cellSize: number) {}
 
   add(box: Box): void {
-    this.someCell(box, 0, (key) => {
-      const cell = this.cells.get(key);
-      if (cell) cell.push(box);
-      else this.cells.set(key, [box]);
-      return false;
-    });
-  }
-
-  /** Tries at least every box within `margin` of `area`, and some more than once. */
-  some(area: Box, margin: number, test: (box: Box) => boolean): boolean {
-    return this.someCell(area, margin, (key) => this.cells.get(key)?.some(test) ?? false);
-  }
-
-  private someCell(area: Box, margin: number, visit: (key: number) => boolean): boolean {
     const { cellSize } = this;
-    const [right, bottom] = [area.x + area.width + margin, area.y + area.height + margin];
+    const right = box.x + box.width;
+    const bottom = box.y + box.height;
+    for (let row = Math.floor(box.y / cellSize); row * cellSize <= bottom; row++) {
+      for (let at = Math.floor(box.x / cellSize); at * cellSize <= right; at++) {
+        const cell = this.cells.get(row * COLUMNS + at);
+        if (cell) cell.push(box);
+        else this.cells.set(row * COLUMNS + at, [box]);
+      }
+    }
+  }
+
+  /**
+   * Tries at least every box within `margin` of `area`, and some more than once. Laying out pins
+   * is mostly this loop, so it makes no object and no function.
+   */
+  some(area: Box, margin: number, test: (box: Box, area: Box) => boolean): boolean {
+    const { cellSize, cells } = this;
+    const first = Math.floor((area.x - margin) / cellSize);
+    const right = area.x + area.width + margin;
+    const bottom = area.y + area.height + margin;
     for (let row = Math.floor((area.y - margin) / cellSize); row * cellSize <= bottom; row++) {
-      for (let at = Math.floor((area.x - margin) / cellSize); at * cellSize <= right; at++) {
-        if (visit(row * COLUMNS + at)) return true;
+      for (let at = first; at * cellSize <= right; at++) {
+        const cell = cells.get(row * COLUMNS + at);
+        if (!cell) continue;
+        for (let n = 0; n < cell.length; n++) if (test(cell[n] as Box, area)) return true;
       }
     }
     return false;

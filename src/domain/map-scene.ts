@@ -3,16 +3,7 @@ import { sheetBox, type MapView, type Stage } from './map-view';
 import { pinPlace } from './pin-arrangement';
 import type { Pin, Pinnable } from './pin-geometry';
 import { gapTo } from './pin-shape';
-import {
-  boxAround,
-  centreOf,
-  contains,
-  distance,
-  grown,
-  pointOn,
-  type Box,
-  type Point,
-} from './plane';
+import { boxAround, centreOf, contains, grown, pointOn, type Box, type Point } from './plane';
 
 /** Drawn beyond the window's edges, so that a pan has something to bring in. */
 export const OVERSCAN = 160;
@@ -42,6 +33,11 @@ export interface Scene<Weld> {
   /** Welds with no room for a balloon at this zoom. */
   dots: Dot<Weld>[];
   hasDotsInView: boolean;
+}
+
+interface Gap<Weld> {
+  weld: Weld;
+  gap: number;
 }
 
 interface SceneOptions<Weld> {
@@ -87,13 +83,27 @@ export function composeScene<Weld extends Pinnable>(
   return { sheet, area, pins, dots, hasDotsInView: inView.some(({ weld }) => !shown.has(weld)) };
 }
 
-/** The welds that a finger at `point` may mean: one where that is plain, nearest first otherwise. */
-export function weldsAt<Weld>({ pins, dots }: Scene<Weld>, point: Point): Weld[] {
-  const within = (gaps: { weld: Weld; gap: number }[]): typeof gaps =>
-    gaps.filter(({ gap }) => gap <= REACH).sort((a, b) => a.gap - b.gap);
-  const [balloon] = within(pins.map(({ weld, balloon }) => ({ weld, gap: gapTo(balloon, point) })));
-  const byDot = within(
-    [...pins, ...dots].map(({ weld, dot }) => ({ weld, gap: distance(dot, point) })),
+/**
+ * The welds that a finger at `point` may mean: one where that is plain, nearest first otherwise.
+ * `sheet` is where the sheet lies now, which may be at another zoom than the scene's.
+ */
+export function weldsAt<Weld>(scene: Scene<Weld>, sheet: Box, point: Point): Weld[] {
+  const stretch = sheet.width / scene.sheet.width;
+  const finger = { x: point.x - sheet.x, y: point.y - sheet.y };
+  const within = <Each extends Dot<Weld>>(
+    some: Each[],
+    gapOf: (each: Each) => number,
+  ): Gap<Weld>[] =>
+    some
+      .filter((each) => gapOf(each) <= REACH)
+      .map((each) => ({ weld: each.weld, gap: gapOf(each) }))
+      .sort((a, b) => a.gap - b.gap);
+  // A balloon keeps its distance from its dot.
+  const [balloon] = within(scene.pins, ({ dot, balloon: box }) =>
+    gapTo(box, { x: finger.x - dot.x * (stretch - 1), y: finger.y - dot.y * (stretch - 1) }),
+  );
+  const byDot = within([...scene.pins, ...scene.dots], ({ dot }) =>
+    Math.hypot(dot.x * stretch - finger.x, dot.y * stretch - finger.y),
   );
   const nearest = byDot[0]?.gap ?? Infinity;
   if (balloon && balloon.gap < nearest) return [balloon.weld];

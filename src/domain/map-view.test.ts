@@ -73,9 +73,39 @@ test('a tap on a balloon means its weld, and a tap on a shared spot means them a
   const stacked = ['A', 'B', 'C'].map((code) => ({ code, pinX: 0.5, pinY: 0.5 }));
   const scene = composeScene(stacked, STAGE, WHOLE_VIEW, { prefix: '' });
   for (const { weld, balloon } of scene.pins)
-    expect(weldsAt(scene, centreOf(balloon))).toEqual([weld]);
-  expect(weldsAt(scene, centreOf(scene.sheet))).toEqual(stacked);
-  expect(weldsAt(scene, { x: 0, y: 0 })).toEqual([]);
+    expect(weldsAt(scene, scene.sheet, centreOf(balloon))).toEqual([weld]);
+  expect(weldsAt(scene, scene.sheet, centreOf(scene.sheet))).toEqual(stacked);
+  expect(weldsAt(scene, scene.sheet, { x: 0, y: 0 })).toEqual([]);
+});
+
+test('a tap finds a balloon after a zoom that the scene has not caught up with', () => {
+  const scene = composeScene([{ code: 'A', pinX: 0.8, pinY: 0.3 }], STAGE, WHOLE_VIEW, {
+    prefix: '',
+  });
+  const { weld, dot, balloon } = scene.pins[0]!;
+  const sheet = sheetBox(STAGE, { x: 0.8, y: 0.3, zoom: 6 });
+  const { x, y } = pointOn(sheet, { x: 0.8, y: 0.3 });
+  const farEdge = { x: x + balloon.x + balloon.width - dot.x, y: y + balloon.y - dot.y };
+  expect(weldsAt(scene, sheet, farEdge)).toEqual([weld]);
+  expect(weldsAt(scene, sheet, { x: x + 140, y: y - 140 })).toEqual([]);
+});
+
+test('a fitted sheet of any shape stays clear of the buttons, and is centred if it can be', () => {
+  const [frame, corner] = [
+    { width: 360, height: 420 },
+    { width: 190, height: 76 },
+  ];
+  fc.assert(
+    fc.property(between(0.2, 5), (ratio) => {
+      const pixels = { width: 1000 * ratio, height: 1000 };
+      const [plain, stage] = [stageFor(frame, pixels), stageFor(frame, pixels, corner)];
+      const sheet = sheetBox(stage, WHOLE_VIEW);
+      expect(sheet.y + sheet.height).toBeLessThan(frame.height - corner.height + 1e-6);
+      expect(sheet.y).toBeGreaterThan(0);
+      if (ratio > 1.3) expect(stage).toEqual(plain);
+    }),
+    SEEDED,
+  );
 });
 
 test('a dragged balloon goes along with its pin, and stays on the sheet', () => {

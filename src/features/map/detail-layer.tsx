@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import Animated, { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { MapView, Stage } from '@/domain/map-view';
+import type { Stage } from '@/domain/map-view';
 import type { StoredPath } from '@/domain/records';
 import { detailInView } from '@/domain/sheet-detail';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
@@ -12,12 +12,13 @@ import { useSteadyCallback } from '@/ui/use-steady-callback';
 import { openStoredPdf } from '../pdf-preview/use-stored-pdf';
 import { useStore } from '../store/store-context';
 import { DetailPainter, type Tile } from './detail-painter';
-import { OWN_LAYER } from './pin-parts';
+import { ANCHORED, OWN_LAYER } from './placing';
+import type { Camera } from './use-camera';
 import { usePlacement } from './use-placement';
 
 interface Placed {
   stage: Stage;
-  live: SharedValue<MapView>;
+  camera: Camera;
 }
 
 interface Props extends Placed {
@@ -26,7 +27,8 @@ interface Props extends Placed {
 }
 
 /** Keeps a PDF drawing sharp: the part in view, from the kept page, over the stored picture. */
-export function DetailLayer({ pdfPath, pictureWidth, stage, live }: Props): ReactElement {
+export function DetailLayer({ pdfPath, pictureWidth, stage, camera }: Props): ReactElement {
+  const { live, isTouched } = camera;
   const { files } = useStore();
   const { scale: density } = useWindowDimensions();
   const [tiles, setTiles] = useState<Tile[]>([]);
@@ -46,18 +48,20 @@ export function DetailLayer({ pdfPath, pictureWidth, stage, live }: Props): Reac
     painter.current?.follow(() => detailInView(stage, live.get(), pictureWidth, density)),
   );
   useEffect(follow, [follow, stage, density]);
+  // In a browser the painting shares a thread with the fingers, so it gives way to them.
+  const pause = useSteadyCallback(() => painter.current?.cancel());
   useAnimatedReaction(
-    () => live.get(),
+    () => (isTouched.get() ? null : live.get()),
     (view, previous) => {
-      if (previous && view !== previous) scheduleOnRN(follow);
+      if (view !== previous) scheduleOnRN(view ? follow : pause);
     },
-    [follow],
+    [follow, pause],
   );
 
   return (
     <>
       {tiles.map((tile) => (
-        <TilePicture key={tile.id} {...{ tile, stage, live, density }} />
+        <TilePicture key={tile.id} {...{ tile, stage, camera, density }} />
       ))}
     </>
   );
@@ -66,14 +70,14 @@ export function DetailLayer({ pdfPath, pictureWidth, stage, live }: Props): Reac
 function TilePicture({
   tile,
   stage,
-  live,
+  camera,
   density,
 }: Placed & { tile: Tile; density: number }): ReactElement {
   const size = {
     width: Math.round(tile.pixels.width / density),
     height: Math.round(tile.pixels.height / density),
   };
-  const position = usePlacement(stage, live, tile.region, size);
+  const position = usePlacement(stage, camera.live, tile.region, size);
   return (
     <Animated.View testID="sheet-detail" aria-hidden style={[styles.tile, size, position]}>
       <Image
@@ -89,5 +93,5 @@ function TilePicture({
 }
 
 const styles = StyleSheet.create({
-  tile: { ...OWN_LAYER, position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
+  tile: { ...ANCHORED, ...OWN_LAYER },
 });

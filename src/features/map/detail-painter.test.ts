@@ -45,6 +45,24 @@ test('moving on cancels the render, whose late picture is not shown', async () =
   expect(show.mock.calls).toEqual([[expect.objectContaining({ uri: 'new' })]]);
 });
 
+test('a touch stops the render, and one that moves nothing does not cause another', async () => {
+  const { painter, jobs } = painting();
+  const touch = async () => {
+    painter.cancel();
+    await rest();
+    painter.follow(detail(0.1));
+    await rest();
+  };
+  painter.follow(detail(0.1));
+  await rest();
+  await touch();
+  expect(jobs.map(({ signal }) => signal.aborted)).toEqual([true, false]);
+  jobs[1].resolve({ uri: 'sharp' });
+  await rest();
+  await touch();
+  expect(jobs).toHaveLength(2);
+});
+
 test('a page that fails is not tried again', async () => {
   const { painter, jobs } = painting();
   painter.follow(detail(0.1));

@@ -21,6 +21,7 @@ export class DetailPainter {
   private job?: AbortController;
   private timer?: ReturnType<typeof setTimeout>;
   private opening?: ReturnType<Options['open']>;
+  private shown = '';
   private lastId = 0;
   private hasFailed = false;
 
@@ -37,13 +38,21 @@ export class DetailPainter {
     this.life.abort();
   }
 
-  private cancel(): void {
+  /** Nothing is painted until the next `follow`. */
+  cancel(): void {
     clearTimeout(this.timer);
     this.job?.abort();
+    this.job = undefined;
   }
 
   private async paint(detail: Detail | null): Promise<void> {
-    if (!detail || this.hasFailed) return this.options.show(null);
+    const key = JSON.stringify(detail);
+    if (key === this.shown) return;
+    const show = (tile: Tile | null): void => {
+      this.shown = key;
+      this.options.show(tile);
+    };
+    if (!detail || this.hasFailed) return show(null);
     const { signal } = (this.job = new AbortController());
     try {
       // Not before it is needed, so that opening a sheet loads no PDF code.
@@ -53,7 +62,7 @@ export class DetailPainter {
         { pageNumber: 1, region, within, format: 'jpeg' },
         { signal },
       );
-      if (!signal.aborted) this.options.show({ ...detail, id: ++this.lastId, uri });
+      if (!signal.aborted) show({ ...detail, id: ++this.lastId, uri });
     } catch {
       // The stored picture shows the same drawing, and a page that ran out of memory would again.
       if (!signal.aborted) this.hasFailed = true;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
@@ -13,9 +13,10 @@ import { boxAround, pointOn, type Box, type Point } from '@/domain/plane';
 import type { MapWeld } from '@/domain/map-weld';
 import type { StatusLabel } from '@/domain/records';
 
-import { Balloon, leaderTransform, PinDot, pinStyles, TOP_PIN } from './pin-parts';
-
-const ORIGIN = { x: 0, y: 0 };
+import { Balloon, Ring } from './balloon';
+import { TOP_PIN } from './map-pin';
+import { ANCHORED } from './placing';
+import { leaderTransform, stemStyles } from './stem';
 
 interface Props {
   pin: Pin<MapWeld>;
@@ -53,14 +54,15 @@ export function HeldPin({
   const atDot = useAnimatedStyle(() => shiftTo(now.get().dot));
   const atBalloon = useAnimatedStyle(() => shiftTo(now.get().balloon));
   return (
-    <View aria-hidden style={[pinStyles.anchor, { zIndex: TOP_PIN }]}>
-      <Animated.View style={[pinStyles.leader, atLeader]} />
-      <Animated.View style={[pinStyles.anchor, atDot]}>
-        <PinDot at={ORIGIN} code="in hand" />
-      </Animated.View>
-      <Animated.View style={[pinStyles.anchor, atBalloon]}>
-        <Balloon at={ORIGIN} text={text} status={status} badge={badge} isFeatured />
+    <View aria-hidden style={styles.held}>
+      <Animated.View style={[stemStyles.leader, atLeader]} />
+      <Animated.View testID="dot in hand" style={[stemStyles.dot, atDot]} />
+      <Animated.View style={[styles.balloon, atBalloon]}>
+        <Ring around={{ ...balloon, x: 0, y: 0 }} />
+        <Balloon inset={0} text={text} status={status} badge={badge} />
       </Animated.View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ held: { ...ANCHORED, zIndex: TOP_PIN }, balloon: ANCHORED });

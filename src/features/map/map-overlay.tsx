@@ -2,25 +2,29 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import type { Stage } from '@/domain/map-view';
+import { boxAround, centreOf } from '@/domain/plane';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
 
 import type { Behaviour } from './modes/mode';
+import { spanning } from './placing';
 
 const CROSSHAIR_SIDE = 96;
 /** Open in the middle, so that the joint shows. */
 const CROSSHAIR = 'M48 3V42M48 54V93M3 48H42M54 48H93M48 24A24 24 0 0 1 48 72A24 24 0 0 1 48 24';
 
 interface Props extends Pick<Behaviour, 'headline' | 'hint' | 'hasCrosshair'> {
+  stage: Stage;
   /** Buttons along the bottom edge. */
   children: ReactNode;
 }
 
 /** What floats over the drawing. Only its buttons take a touch. */
-export function MapOverlay({ headline, hint, hasCrosshair, children }: Props): ReactElement {
+export function MapOverlay({ stage, headline, hint, hasCrosshair, children }: Props): ReactElement {
   return (
     <>
-      {hasCrosshair && <Crosshair />}
+      {hasCrosshair && <Crosshair stage={stage} />}
       <View aria-live="polite" style={styles.top}>
         {hint && (
           <View style={styles.hint}>
@@ -40,9 +44,13 @@ export function MapOverlay({ headline, hint, hasCrosshair, children }: Props): R
   );
 }
 
-const Crosshair = memo(function Crosshair(): ReactElement {
+const Crosshair = memo(function Crosshair({ stage }: Pick<Props, 'stage'>): ReactElement {
+  const square = boxAround(centreOf(stage.fitted), {
+    width: CROSSHAIR_SIDE,
+    height: CROSSHAIR_SIDE,
+  });
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.middle]}>
+    <View aria-hidden style={[styles.middle, spanning(square)]}>
       <Svg testID="crosshair" width={CROSSHAIR_SIDE} height={CROSSHAIR_SIDE}>
         <Path
           d={CROSSHAIR}
@@ -60,7 +68,7 @@ const Crosshair = memo(function Crosshair(): ReactElement {
 const across = { position: 'absolute', left: space.m, right: space.m } as const;
 
 const styles = StyleSheet.create({
-  middle: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  middle: { position: 'absolute', pointerEvents: 'none' },
   top: { ...across, top: space.s, alignItems: 'center', pointerEvents: 'none' },
   hint: {
     paddingHorizontal: space.m,

@@ -1,22 +1,17 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { balloonShape, leaderEnd } from '@/domain/pin-shape';
 import { distance, grown } from '@/domain/plane';
 import type { Id, StatusLabel } from '@/domain/records';
-import { weldName } from '@/domain/wording';
 import { size } from '@/ui/tokens';
 
-import {
-  Balloon,
-  leaderTransform,
-  OWN_LAYER,
-  PinDot,
-  pinStyles,
-  rounded,
-  TOP_PIN,
-} from './pin-parts';
+import { Balloon, Ring } from './balloon';
+import { OWN_LAYER } from './placing';
+import { Stem } from './stem';
+
+/** The stacking order that no pin at rest reaches. */
+export const TOP_PIN = 500;
 
 const ACTIVATE = [{ name: 'activate' }];
 
@@ -25,17 +20,16 @@ interface Props {
   id: Id;
   code: string;
   text: string;
-  /** The status in words, with all that stands beside it. */
-  standing: string;
+  /** For screen readers: the ID and the status, with all that stands beside it. */
+  name: string;
   status: StatusLabel;
   badge: StatusLabel | undefined;
-  /** The dot's place on a sheet one unit wide. */
-  unitX: number;
-  unitY: number;
+  /** The dot's place on the sheet. */
+  left: `${number}%`;
+  top: `${number}%`;
   /** From the dot to the balloon's top left. */
   offsetX: number;
   offsetY: number;
-  sheetWidth: SharedValue<number>;
   isFeatured: boolean;
   /** Given while welds are being selected. */
   isSelected: boolean | undefined;
@@ -45,50 +39,51 @@ interface Props {
 
 /** Fingers reach it through the map's own gestures; keyboards and screen readers press it. */
 export const MapPin = memo(function MapPin(props: Props): ReactElement {
-  const { id, code, text, status, unitX, unitY, offsetX, offsetY, sheetWidth, onActivate } = props;
-  const { badge, isFeatured, isSelected } = props;
-  const position = useAnimatedStyle(() => ({
-    transform: [{ translateX: unitX * sheetWidth.get() }, { translateY: unitY * sheetWidth.get() }],
-  }));
+  const { id, code, text, status, badge, isFeatured, isSelected, onActivate } = props;
   const { width, height } = balloonShape(text);
-  const margin = (size.target - height) / 2;
-  const target = grown({ x: offsetX, y: offsetY, width, height }, margin);
+  const inset = (size.target - height) / 2;
+  const target = grown({ x: props.offsetX, y: props.offsetY, width, height }, inset);
+  const balloon = { x: inset, y: inset, width, height };
   const dot = { x: -target.x, y: -target.y };
-  const balloon = { x: margin, y: margin, width, height };
   const end = leaderEnd(balloon, dot);
-  // A long leader passes under the balloons nearer in, not across their text.
-  const zIndex = Math.max(1, TOP_PIN - Math.round(distance(dot, end)));
+  const place: ViewStyle = {
+    left: props.left,
+    top: props.top,
+    marginLeft: target.x,
+    marginTop: target.y,
+    width: target.width,
+    // A long leader passes under the balloons nearer in, not across their text.
+    zIndex: Math.max(1, TOP_PIN - Math.round(distance(dot, end))),
+  };
   // In a browser, a click that no pointer made has a count of 0.
   const keyboard = { onClick: ({ detail }: { detail?: number }) => detail === 0 && onActivate(id) };
   return (
-    <Animated.View
+    <View
       {...keyboard}
       accessible
       role="button"
-      aria-label={weldName(code, props.standing)}
+      aria-label={props.name}
       aria-pressed={isSelected}
       accessibilityState={{ selected: isSelected }}
       aria-current={isFeatured || undefined}
       accessibilityActions={ACTIVATE}
       onAccessibilityAction={() => onActivate(id)}
-      style={[styles.pin, rounded(target), { zIndex }, props.isHeld && styles.leftBehind, position]}
+      style={[styles.pin, place, props.isHeld && styles.leftBehind]}
     >
-      <View style={pinStyles.anchor}>
-        <View style={[pinStyles.leader, leaderTransform(dot, end)]} />
-        <PinDot at={dot} code={code} />
-        <Balloon
-          at={balloon}
-          text={text}
-          status={status}
-          badge={badge}
-          isFeatured={isSelected ?? isFeatured}
-        />
-      </View>
-    </Animated.View>
+      <Stem code={code} dotX={dot.x} dotY={dot.y} endX={end.x} endY={end.y} />
+      {(isSelected ?? isFeatured) && <Ring around={balloon} />}
+      <Balloon inset={inset} text={text} status={status} badge={badge} />
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  pin: { ...OWN_LAYER, position: 'absolute' },
+  pin: {
+    ...OWN_LAYER,
+    position: 'absolute',
+    height: size.target,
+    borderRadius: size.target / 2,
+    pointerEvents: 'box-only',
+  },
   leftBehind: { opacity: 0.3 },
 });

@@ -1,9 +1,9 @@
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { weldsAt, type Scene } from '@/domain/map-scene';
-import { sheetBox, zoomed, type Stage } from '@/domain/map-view';
+import { sheetBox, type Stage } from '@/domain/map-view';
 import type { PinPart } from '@/domain/pin-arrangement';
 import { boxBetween, contains, fractionAt, pointOn, type Box, type Point } from '@/domain/plane';
 import type { MapWeld } from '@/domain/map-weld';
@@ -11,6 +11,7 @@ import type { Drawing, Id } from '@/domain/records';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import type { Statuses } from '../statuses/use-statuses';
+import { DotsLayer } from './dots-layer';
 import { PinsLayer } from './pins-layer';
 import { SelectionBox, useBoxDrag } from './selection-box';
 import { SheetLayer } from './sheet-layer';
@@ -18,7 +19,7 @@ import type { Camera } from './use-camera';
 import { useMapGestures } from './use-map-gestures';
 import { usePinDrag } from './use-pin-drag';
 import { useSettling } from './use-settling';
-import { useWheel } from './use-wheel';
+import { useWheelAndKeys } from './use-wheel-and-keys';
 
 export interface Touch {
   /** The fraction of the sheet, or null on the desk around it. */
@@ -47,11 +48,11 @@ interface Props {
   input: MapInput;
 }
 
-export function MapSurface({ drawing, camera, input, ...shown }: Props): ReactElement {
+export function MapSurface({ drawing, camera, input, featuredId, ...shown }: Props): ReactElement {
   const { stage, scene } = shown;
-  const { live } = camera;
+  const { live, isTouched } = camera;
 
-  // Balloons and boxes may lie on the desk, so this is not held to the sheet as `fractionAt` is.
+  // A box may reach onto the desk, so this is not held to the sheet as `fractionAt` is.
   const exactAt = ({ x, y }: Point): Point => {
     const sheet = sheetBox(stage, live.get());
     return { x: (x - sheet.x) / sheet.width, y: (y - sheet.y) / sheet.height };
@@ -59,7 +60,7 @@ export function MapSurface({ drawing, camera, input, ...shown }: Props): ReactEl
   const touchAt = (point: Point): Touch => {
     const sheet = sheetBox(stage, live.get());
     const place = contains(sheet, point) ? fractionAt(sheet, point) : null;
-    return { place, welds: weldsAt(scene, pointOn(scene.sheet, exactAt(point))) };
+    return { place, welds: weldsAt(scene, sheet, point) };
   };
   const onTap = useSteadyCallback((point: Point) => input.onTap(touchAt(point)));
   const onHold = useSteadyCallback((point: Point) => input.onHold?.(touchAt(point)));
@@ -77,23 +78,26 @@ export function MapSurface({ drawing, camera, input, ...shown }: Props): ReactEl
   const boxing = useBoxDrag(onBox);
   const oneFinger = input.onBox ? boxing.gesture : drag.gesture;
   const canHold = input.onHold !== undefined;
-  const gesture = useMapGestures({ stage, live, drag: oneFinger, canHold, onTap, onHold });
+  const gesture = useMapGestures({
+    stage,
+    live,
+    isTouched,
+    drag: oneFinger,
+    canHold,
+    onTap,
+    onHold,
+  });
   useSettling(camera, stage);
 
   const surface = useRef<View>(null);
-  useWheel(
-    surface,
-    useCallback(
-      (factor, focus) => live.set(zoomed(stage, live.get(), factor, focus)),
-      [live, stage],
-    ),
-  );
+  useWheelAndKeys(surface, stage, live);
 
   return (
     <GestureDetector gesture={gesture}>
       <View ref={surface} collapsable={false} style={[StyleSheet.absoluteFill, styles.surface]}>
-        <SheetLayer drawing={drawing} stage={stage} live={live} />
-        <PinsLayer {...shown} live={live} drag={drag} part={part} onActivate={onActivate} />
+        <SheetLayer drawing={drawing} stage={stage} camera={camera} />
+        <DotsLayer {...shown} live={live} />
+        <PinsLayer {...shown} {...{ live, featuredId, drag, onActivate }} />
         {input.onBox && <SelectionBox box={boxing.box} />}
       </View>
     </GestureDetector>

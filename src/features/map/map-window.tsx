@@ -17,7 +17,7 @@ import { MapOverlay } from './map-overlay';
 import { MapSurface } from './map-surface';
 import type { Behaviour } from './modes/mode';
 import type { Camera } from './use-camera';
-import { ZoomButtons } from './zoom-buttons';
+import { ZOOM_CORNER, ZoomButtons } from './zoom-buttons';
 
 const CROWDED = 'Zoom in to read the weld IDs.';
 
@@ -37,9 +37,11 @@ interface Props {
 export function MapWindow(props: Props): ReactElement {
   const [frame, setFrame] = useState<Size | null>(null);
   const { widthPx, heightPx } = props.drawing;
+  const fitsInBar = frame !== null && frame.width >= size.column;
+  const corner = fitsInBar ? undefined : ZOOM_CORNER;
   const stage = useMemo(
-    () => frame && stageFor(frame, { width: widthPx, height: heightPx }),
-    [frame, widthPx, heightPx],
+    () => frame && stageFor(frame, { width: widthPx, height: heightPx }, corner),
+    [frame, widthPx, heightPx, corner],
   );
   const measure = ({ nativeEvent }: LayoutChangeEvent): void => {
     const { width, height } = nativeEvent.layout;
@@ -48,7 +50,6 @@ export function MapWindow(props: Props): ReactElement {
     if (isNew && width > 0 && height > 0) setFrame({ width, height });
   };
   const { camera, behaviour } = props;
-  const fitsInBar = frame !== null && frame.width >= size.column;
   const buttons = stage && (
     <>
       {(behaviour.offer || !fitsInBar) && <View style={styles.offer}>{behaviour.offer}</View>}
@@ -102,7 +103,7 @@ function StagedMap({
         input={behaviour.input}
         selectedIds={behaviour.selectedIds}
       />
-      <MapOverlay {...behaviour} hint={hint}>
+      <MapOverlay {...behaviour} stage={stage} hint={hint}>
         {floating}
       </MapOverlay>
     </>

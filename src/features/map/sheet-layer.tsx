@@ -1,13 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { type SharedValue } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
-import type { MapView, Stage } from '@/domain/map-view';
+import type { Stage } from '@/domain/map-view';
 import type { Drawing } from '@/domain/records';
 import { color } from '@/ui/tokens';
 
 import { StoredImage } from '../store/stored-image';
 import { DetailLayer } from './detail-layer';
+import type { Camera } from './use-camera';
 import { usePlacement } from './use-placement';
 
 /** Phones round a view's size to whole pixels, and zoom magnifies the error; so it starts large. */
@@ -17,15 +18,19 @@ const WHOLE_SHEET = { x: 0, y: 0, width: 1, height: 1 };
 interface Props {
   drawing: Drawing;
   stage: Stage;
-  live: SharedValue<MapView>;
+  camera: Camera;
 }
 
 /** The drawing. Zoom is a transform, so its view never outgrows what a phone can hold. */
-export const SheetLayer = memo(function SheetLayer({ drawing, stage, live }: Props): ReactElement {
+export const SheetLayer = memo(function SheetLayer({
+  drawing,
+  stage,
+  camera,
+}: Props): ReactElement {
   const ratio = LAID_OUT_SIDE / Math.max(drawing.widthPx, drawing.heightPx);
   const width = Math.ceil(drawing.widthPx * ratio);
   const height = Math.ceil(drawing.heightPx * ratio);
-  const position = usePlacement(stage, live, WHOLE_SHEET, { width, height });
+  const position = usePlacement(stage, camera.live, WHOLE_SHEET, { width, height });
   const { pdfPath, widthPx } = drawing;
   return (
     <>
@@ -40,7 +45,7 @@ export const SheetLayer = memo(function SheetLayer({ drawing, stage, live }: Pro
         />
       </Animated.View>
       {pdfPath && (
-        <DetailLayer key={pdfPath} {...{ pdfPath, stage, live }} pictureWidth={widthPx} />
+        <DetailLayer key={pdfPath} {...{ pdfPath, stage, camera }} pictureWidth={widthPx} />
       )}
     </>
   );

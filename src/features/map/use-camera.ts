@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { sheetBox, WHOLE_VIEW, zoomed, type MapView, type Stage } from '@/domain/map-view';
@@ -10,6 +10,7 @@ const EDGE = 8;
 export interface Camera {
   /** Follows the fingers on the UI thread. */
   live: SharedValue<MapView>;
+  isTouched: SharedValue<boolean>;
   /** Tells React of a view, so that it draws the pins for it. */
   settle(view: MapView): void;
   /** The fraction of the sheet under the crosshair. */
@@ -24,8 +25,11 @@ export interface Camera {
 /** Gives the camera, and the view that it last came to rest on. */
 export function useCamera(): [Camera, MapView] {
   const live = useSharedValue(WHOLE_VIEW);
-  const [settled, settle] = useState(WHOLE_VIEW);
+  const isTouched = useSharedValue(false);
+  const [settled, setSettled] = useState(WHOLE_VIEW);
   const camera = useMemo((): Camera => {
+    // The sheet and its pins have moved already, so drawing them anew must hold up no frame.
+    const settle = (view: MapView): void => startTransition(() => setSettled(view));
     const show = (view: MapView): void => {
       live.set(view);
       settle(view);
@@ -34,16 +38,17 @@ export function useCamera(): [Camera, MapView] {
       show({ x, y, zoom: Math.max(leastZoom, live.get().zoom) });
     return {
       live,
+      isTouched,
       settle,
       centreOn,
       middle: () => ({ x: live.get().x, y: live.get().y }),
       fit: () => show(WHOLE_VIEW),
-      zoomBy: (stage, factor) => show(zoomed(stage, live.get(), factor, centreOf(stage.frame))),
+      zoomBy: (stage, factor) => show(zoomed(stage, live.get(), factor, centreOf(stage.fitted))),
       reveal(stage, place) {
         const point = pointOn(sheetBox(stage, live.get()), place);
         if (!contains(grown(stage.frame, -EDGE), point)) centreOn(place);
       },
     };
-  }, [live]);
+  }, [live, isTouched]);
   return [camera, settled];
 }

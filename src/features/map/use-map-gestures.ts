@@ -20,6 +20,8 @@ interface Options {
   stage: Stage;
   live: SharedValue<MapView>;
   drag: PinDrag['gesture'];
+  /** Kept true for as long as a finger is down. */
+  isTouched?: SharedValue<boolean>;
   /** While false, a slow tap is still a tap, and a pause before a drag does no harm. */
   canHold: boolean;
   onTap: (point: Point) => void;
@@ -42,12 +44,24 @@ export function useMapGestures({
   stage,
   live,
   drag,
+  isTouched,
   canHold,
   onTap,
   onHold,
 }: Options): ComposedGesture {
   const lastSpread = useSharedValue<Spread | null>(null);
+  /** What the fingers have done since the last frame. */
+  const stretch = useSharedValue<{ from: Spread; to: Spread } | null>(null);
   return useMemo(() => {
+    const zoom = (): void => {
+      'worklet';
+      const done = stretch.get();
+      stretch.set(null);
+      if (!done) return;
+      const { from, to } = done;
+      const view = zoomed(stage, live.get(), to.span / from.span, from);
+      live.set(panned(stage, view, { x: to.x - from.x, y: to.y - from.y }));
+    };
     // Two fingers are followed here, not by a pinch gesture: that one starts late, and its focal
     // point counts from the page in a browser but from the view on phones.
     const pinch = (touches: GestureTouchEvent): void => {
@@ -56,8 +70,10 @@ export function useMapGestures({
       const now = spreadOf(touches);
       lastSpread.set(now);
       if (!before || !now) return;
-      const view = zoomed(stage, live.get(), now.span / before.span, before);
-      live.set(panned(stage, view, { x: now.x - before.x, y: now.y - before.y }));
+      // Each finger may report by itself, and the pins should move only once a frame.
+      const earlier = stretch.get();
+      stretch.set({ from: earlier?.from ?? before, to: now });
+      if (!earlier) requestAnimationFrame(zoom);
     };
     const pan = Gesture.Pan()
       .minDistance(SLOP)
@@ -68,12 +84,18 @@ export function useMapGestures({
       })
       .onTouchesMove(pinch)
       .onTouchesUp(() => lastSpread.set(null))
-      .onBegin(({ x, y }) => drag.touch({ x, y }))
+      .onBegin(({ x, y }) => {
+        isTouched?.set(true);
+        drag.touch({ x, y });
+      })
       .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
         if (numberOfPointers > 1 || drag.follow({ x, y })) return;
         live.set(panned(stage, live.get(), { x: changeX, y: changeY }));
       })
-      .onFinalize((_, isComplete) => drag.drop(isComplete));
+      .onFinalize((_, isComplete) => {
+        isTouched?.set(false);
+        drag.drop(isComplete);
+      });
     const hold = Gesture.LongPress()
       .enabled(canHold)
       .minDuration(HOLD_MS)
@@ -89,5 +111,5 @@ export function useMapGestures({
         if (isComplete) scheduleOnRN(onTap, { x, y });
       });
     return Gesture.Race(pan, hold, tap);
-  }, [stage, live, lastSpread, drag, canHold, onTap, onHold]);
+  }, [stage, live, lastSpread, stretch, drag, isTouched, canHold, onTap, onHold]);
 }

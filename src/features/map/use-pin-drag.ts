@@ -28,6 +28,7 @@ interface Grip {
 
 export interface PinDrag {
   heldId: Id | null;
+  part: PinPart | null;
   /** The fraction of the sheet that the held part is at. */
   place: SharedValue<Point>;
   /** Worklets, for the pan gesture. */
@@ -108,5 +109,5 @@ export function usePinDrag({ stage, live, scene, part, onDrop }: Options): PinDr
     return { touch, follow, drop };
   }, [stage, live, part, onDrop, grip, handles, place]);
 
-  return { heldId, place, gesture };
+  return useMemo(() => ({ heldId, part, place, gesture }), [heldId, part, place, gesture]);
 }

@@ -1,4 +1,4 @@
-import { startTransition, useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -12,27 +12,39 @@ const STALE_ZOOM = 2.5;
 const STALE_PAN = 2 * OVERSCAN;
 
 /**
- * Pins are drawn for one view and then only shifted. This has them drawn again when the view
- * rests, or has gone far from that one, and so never once a frame.
+ * Pins are drawn for one view and then only shifted. This has them drawn again when the fingers
+ * lift or rest, or the view has gone far from that one, and so never once a frame.
  */
-export function useSettling({ live, settle }: Camera, { fitted }: Stage): void {
+export function useSettling({ live, isTouched, settle }: Camera, { fitted }: Stage): void {
   const drawn = useSharedValue<MapView | null>(null);
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(timer.current), []);
+  const waiting = useRef<{ view: MapView; timer: ReturnType<typeof setTimeout> }>(undefined);
+  useEffect(() => () => clearTimeout(waiting.current?.timer), []);
+
+  const onRest = useCallback((): void => {
+    if (!waiting.current) return;
+    const { view, timer } = waiting.current;
+    waiting.current = undefined;
+    clearTimeout(timer);
+    drawn.set(view);
+    settle(view);
+  }, [drawn, settle]);
 
   const onMove = useCallback(
     (view: MapView, isStale: boolean): void => {
-      clearTimeout(timer.current);
-      const redraw = (): void => startTransition(() => settle(view));
-      if (isStale) return redraw();
-      timer.current = setTimeout(() => {
-        drawn.set(view);
-        redraw();
-      }, REST_MS);
+      clearTimeout(waiting.current?.timer);
+      waiting.current = { view, timer: setTimeout(onRest, REST_MS) };
+      if (isStale) onRest();
     },
-    [drawn, settle],
+    [onRest],
   );
 
+  useAnimatedReaction(
+    () => isTouched.get(),
+    (isDown) => {
+      if (!isDown) scheduleOnRN(onRest);
+    },
+    [onRest],
+  );
   useAnimatedReaction(
     () => live.get(),
     (view, previous) => {

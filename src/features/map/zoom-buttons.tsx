@@ -6,11 +6,17 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Stage } from '@/domain/map-view';
 import { IconButton } from '@/ui/icon-button';
-import { color, size } from '@/ui/tokens';
+import { color, size, space } from '@/ui/tokens';
 
 import type { Camera } from './use-camera';
 
 const STEP = 2;
+
+/** What the buttons take of the window's corner where they float, with a gap around them. */
+export const ZOOM_CORNER = {
+  width: 3 * size.target + 2 * size.line + space.m + space.xs,
+  height: size.target + 2 * size.line + space.s + space.xs,
+};
 
 export const ZoomButtons = memo(function ZoomButtons({
   stage,

@@ -1,13 +1,13 @@
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { sheetBox, zoomed, type MapView, type Stage } from '@/domain/map-view';
+import { sheetBox, type MapView, type Stage } from '@/domain/map-view';
 import { color } from '@/ui/tokens';
 
 import { useMapGestures } from '../map/use-map-gestures';
-import { useWheel } from '../map/use-wheel';
+import { useWheelAndKeys } from '../map/use-wheel-and-keys';
 import { StoredImage } from '../store/stored-image';
 import { MarkupLayer } from './markup-layer';
 import type { ShownPhoto } from './photo-thumbnail';
@@ -30,13 +30,7 @@ export function ZoomablePhoto({ photo, showsMarkup, pen, stage, live }: Props): 
   const { widthPx, heightPx } = photo;
   const gesture = useMapGestures({ ...NO_TAPS, drag, stage, live });
   const surface = useRef<View>(null);
-  useWheel(
-    surface,
-    useCallback(
-      (factor, focus) => live.set(zoomed(stage, live.get(), factor, focus)),
-      [live, stage],
-    ),
-  );
+  useWheelAndKeys(surface, stage, live);
   const { width, height } = stage.fitted;
   const position = useAnimatedStyle(() => {
     const { x, y } = sheetBox(stage, live.get());

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 
 import { Button } from '@/ui/button';
+import { ON_ESCAPE } from '@/ui/escape';
 import { layout } from '@/ui/layout';
 
 import { ToolButton } from '../map-bar';
@@ -14,7 +15,7 @@ export function add(map: MapTools): Behaviour {
     input: { onTap: ({ place }) => place && map.camera.centreOn(place) },
     bar: (
       <>
-        <ToolButton label="Cancel" icon={X} onPress={() => map.setMode(BROWSE)} />
+        <ToolButton {...ON_ESCAPE} label="Cancel" icon={X} onPress={() => map.setMode(BROWSE)} />
         <Button
           kind="main"
           label="Add weld here"

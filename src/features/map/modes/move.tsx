@@ -6,6 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { arrangementOf, moved, type PinPart } from '@/domain/pin-arrangement';
 import type { MapWeld } from '@/domain/map-weld';
 import { Button } from '@/ui/button';
+import { ON_ESCAPE } from '@/ui/escape';
 import { layout } from '@/ui/layout';
 
 import { ToolButton } from '../map-bar';
@@ -44,7 +45,13 @@ export function move(map: MapTools, part: PinPart): Behaviour {
           isOn={part === 'balloon'}
           onPress={() => map.setMode({ kind: 'move', part: part === 'pin' ? 'balloon' : 'pin' })}
         />
-        <Button kind="main" label="Done" style={layout.fill} onPress={() => map.setMode(BROWSE)} />
+        <Button
+          {...ON_ESCAPE}
+          kind="main"
+          label="Done"
+          style={layout.fill}
+          onPress={() => map.setMode(BROWSE)}
+        />
       </>
     ),
   };
@@ -65,7 +72,7 @@ export function aim(map: MapTools, part: PinPart, weld: MapWeld): Behaviour {
     input: { onTap: ({ place }) => place && map.camera.centreOn(place) },
     bar: (
       <>
-        <ToolButton label="Cancel" icon={X} onPress={leave} />
+        <ToolButton {...ON_ESCAPE} label="Cancel" icon={X} onPress={leave} />
         {part === 'balloon' && now.balloon && (
           <ToolButton
             label="Automatic"

@@ -7,6 +7,7 @@ import type { Point } from '@/domain/plane';
 import type { MapWeld } from '@/domain/map-weld';
 import { countOf, joinParts } from '@/domain/wording';
 import { Button } from '@/ui/button';
+import { ON_ESCAPE } from '@/ui/escape';
 import { goBack } from '@/ui/header';
 import { layout } from '@/ui/layout';
 
@@ -28,7 +29,7 @@ export function place(map: MapTools, weld: MapWeld): Behaviour {
     input: { onTap: (touch) => touch.place && void put(touch.place) },
     bar: (
       <>
-        <ToolButton label="Cancel" icon={X} onPress={goBack} />
+        <ToolButton {...ON_ESCAPE} label="Cancel" icon={X} onPress={goBack} />
         <Button
           kind="main"
           label="Place here"
@@ -80,7 +81,7 @@ export function queue({ placer, ...map }: MapTools): Behaviour {
     ),
     bar: (
       <>
-        <ToolButton label="Stop" icon={X} onPress={stop} />
+        <ToolButton {...ON_ESCAPE} label="Stop" icon={X} onPress={stop} />
         {undo}
         <ToolButton label="Skip" icon={SkipForward} disabled={!hasOthers} onPress={placer.skip} />
         <Button

@@ -2,6 +2,8 @@ import SquareDashed from 'lucide-react-native/icons/square-dashed-mouse-pointer'
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 
+import { ON_ESCAPE } from '@/ui/escape';
+
 import { ToolButton } from '../map-bar';
 import { BROWSE, type MapTools } from './mode';
 
@@ -16,6 +18,7 @@ export function WorkTools({ map, isPinning }: { map: MapTools; isPinning: boolea
         onPress={() => map.setMode({ kind: 'select', isBoxing: true })}
       />
       <ToolButton
+        {...(isPinning && ON_ESCAPE)}
         label="Quick pin"
         icon={Zap}
         isOn={isPinning}

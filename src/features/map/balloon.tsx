@@ -1,0 +1,96 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { balloonShape, PIN } from '@/domain/pin-shape';
+import { CAP_HEIGHT } from '@/domain/pin-text';
+import { grown, type Box } from '@/domain/plane';
+import type { StatusLabel } from '@/domain/records';
+import { CUT_OUT } from '@/domain/standing';
+import { inkOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/status-marks';
+import { StatusDot } from '@/ui/status-badge';
+import { color, font } from '@/ui/tokens';
+
+import { ROUND, spanning } from './placing';
+
+const LINE_HEIGHT = 20;
+const RING = 4;
+const BADGE = 20;
+
+/** Goes under the balloon of a weld that is selected or featured. */
+export function Ring({ around }: { around: Box }): ReactElement {
+  return <View style={[styles.ring, spanning(grown(around, PIN.halo + RING))]} />;
+}
+
+interface Props {
+  /** From its parent's top, and from its left. */
+  inset: number;
+  text: string;
+  status: StatusLabel;
+  /** A result that disagrees with the status. */
+  badge: StatusLabel | undefined;
+}
+
+/** Plain views and one small mark, because phones keep a bitmap for the whole area of each SVG. */
+export const Balloon = memo(function Balloon({ inset, text, status, badge }: Props): ReactElement {
+  const { width, height, textAt, mark } = balloonShape(text);
+  const ink = inkOn(status.colorHex);
+  const face = { left: inset, top: inset, width, height, backgroundColor: status.colorHex };
+  const line = {
+    left: inset + textAt.x - width,
+    top: inset + textAt.y - (PIN.fontSize * CAP_HEIGHT + LINE_HEIGHT) / 2,
+    width: 2 * width,
+    color: ink,
+  };
+  const corner = { left: inset + width - BADGE / 2, top: inset + height - BADGE * 0.75 };
+  return (
+    <>
+      <View style={[styles.face, face]} />
+      <Text
+        allowFontScaling={false}
+        style={[styles.text, line, status === CUT_OUT && styles.struck]}
+      >
+        {text}
+      </Text>
+      <Svg
+        width={mark.width}
+        height={mark.height}
+        viewBox={`0 0 ${MARK_BOX} ${MARK_BOX}`}
+        style={[styles.mark, { left: inset + mark.x, top: inset + mark.y }]}
+      >
+        <Path
+          d={STATUS_MARKS[status.mark]}
+          fill="none"
+          stroke={ink}
+          strokeWidth={MARK_STROKE}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+      {badge && (
+        <View style={[styles.badge, corner]}>
+          <StatusDot status={badge} size={BADGE} />
+        </View>
+      )}
+    </>
+  );
+});
+
+const halo = { outlineStyle: 'solid', outlineWidth: PIN.halo, outlineColor: color.paper } as const;
+
+const styles = StyleSheet.create({
+  ring: { ...ROUND, backgroundColor: color.action },
+  face: { ...ROUND, ...halo, borderWidth: PIN.outline, borderColor: color.ink },
+  text: {
+    position: 'absolute',
+    fontFamily: font.strong,
+    fontSize: PIN.fontSize,
+    lineHeight: LINE_HEIGHT,
+    textAlign: 'center',
+    includeFontPadding: false,
+  },
+  struck: { textDecorationLine: 'line-through' },
+  // Chromium paints a clipped SVG again on every frame of a zoom.
+  mark: { position: 'absolute', overflow: 'visible' },
+  badge: { ...ROUND, ...halo },
+});
