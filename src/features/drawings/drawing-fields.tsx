@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DrawingInput } from '@/domain/inputs/drawing-input';
 import type { Id } from '@/domain/records';
 import { layout, Row } from '@/ui/layout';
+import { TEXT_SCALE } from '@/ui/text-scale';
 
 import { FormText } from '../forms/form-fields';
 import { AwaitedNumbers } from './awaited-numbers';
@@ -29,8 +30,8 @@ export function DrawingFields({ projectId }: { projectId: Id }): ReactElement {
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },
-  number: { flexGrow: 2, flexBasis: 190 },
-  revision: { flexGrow: 1, flexBasis: 96 },
+  number: { flexGrow: 2, flexShrink: 1, flexBasis: 190 * TEXT_SCALE },
+  revision: { flexGrow: 1, flexBasis: 96 * TEXT_SCALE },
 });
 
 export const referenceLayout = styles;

@@ -8,6 +8,7 @@ import { Screen } from '@/ui/screen';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
+import { TEXT_SCALE } from '@/ui/text-scale';
 import { CheckBox } from '@/ui/toggle';
 import { color, space, type } from '@/ui/tokens';
 
@@ -38,7 +39,7 @@ export function PagePicker({
   ticked,
   children,
 }: Props): ReactElement {
-  const { fontScale, scale } = useWindowDimensions();
+  const { scale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const list = useRef<FlatList<number>>(null);
   const pages = useMemo(() => Array.from({ length: pdf.pageCount }, (_, at) => at + 1), [pdf]);
@@ -46,7 +47,9 @@ export function PagePicker({
   const columns = Math.max(2, Math.min(5, Math.floor(width / NARROWEST_CELL)));
   const cellWidth = width / columns;
   const side = cellWidth - 2 * space.m;
-  const rowHeight = Math.ceil(cellWidth + Math.max(NAME_HEIGHT, type.label.lineHeight * fontScale));
+  const rowHeight = Math.ceil(
+    cellWidth + Math.max(NAME_HEIGHT, type.label.lineHeight * TEXT_SCALE),
+  );
   const rowOf = (page: number): number => Math.floor((page - 1) / columns);
 
   const length = countOf(pdf.pageCount, 'page');

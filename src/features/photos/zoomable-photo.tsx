@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { sheetBox, type MapView, type Stage } from '@/domain/map-view';
+import { KeyPen } from '@/ui/key-pen';
 import { color } from '@/ui/tokens';
 
 import { useMapGestures } from '../map/use-map-gestures';
@@ -37,21 +38,25 @@ export function ZoomablePhoto({ photo, showsMarkup, pen, stage, live }: Props): 
     return { transform: [{ translateX: x }, { translateY: y }, { scale: live.get().zoom }] };
   });
   return (
-    <GestureDetector gesture={gesture}>
-      <View ref={surface} collapsable={false} style={styles.surface}>
-        <Animated.View testID="photo" style={[styles.photo, { width, height }, position]}>
-          <StoredImage
-            path={photo.path}
-            alt={photo.caption || 'Photo with no caption'}
-            contentFit="fill"
-            allowDownscaling={false}
-            style={styles.image}
-          />
-          {showsMarkup && <MarkupLayer marks={photo.markup} {...{ widthPx, heightPx }} />}
-          {draft && <MarkupLayer marks={[draft]} {...{ widthPx, heightPx }} />}
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <>
+      <GestureDetector gesture={gesture}>
+        <View ref={surface} collapsable={false} style={styles.surface}>
+          <Animated.View testID="photo" style={[styles.photo, { width, height }, position]}>
+            <StoredImage
+              path={photo.path}
+              alt={photo.caption || 'Photo with no caption'}
+              contentFit="fill"
+              allowDownscaling={false}
+              style={styles.image}
+            />
+            {showsMarkup && <MarkupLayer marks={photo.markup} {...{ widthPx, heightPx }} />}
+            {draft && <MarkupLayer marks={[draft]} {...{ widthPx, heightPx }} />}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      {/* Outside the detector, which would take Space for a touch. */}
+      {pen && <KeyPen onStart={drag.touch} onMove={drag.follow} onEnd={() => drag.drop(true)} />}
+    </>
   );
 }
 

@@ -10,6 +10,7 @@ import { joinParts } from '@/domain/wording';
 import { sharing } from '@/platform/sharing';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
+import { BarText } from '@/ui/large-text';
 import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
@@ -40,15 +41,17 @@ export function ReportPreview({ report, path, action }: Props): ReactElement {
   });
   return (
     <>
-      <Row style={[layout.column, styles.summary]}>
-        <View style={layout.fill}>
-          <Text variant="label">{reportName(report)}</Text>
-          <Text variant="small" tone="inkSoft">
-            {joinParts(!report.issuedAt && 'Draft', reportBulk(report))}
-          </Text>
-        </View>
-        {action}
-      </Row>
+      <BarText>
+        <Row style={[layout.column, styles.summary]}>
+          <View style={layout.fill}>
+            <Text variant="label">{reportName(report)}</Text>
+            <Text variant="small" tone="inkSoft">
+              {joinParts(!report.issuedAt && 'Draft', reportBulk(report))}
+            </Text>
+          </View>
+          {action}
+        </Row>
+      </BarText>
       <View style={layout.fill}>
         <PdfPreview path={path} />
       </View>
@@ -56,14 +59,14 @@ export function ReportPreview({ report, path, action }: Props): ReactElement {
         <Text variant="small" tone="inkSoft">
           {report.issuedAt ? reportState(report) : 'Sharing or printing issues this report.'}
         </Text>
-        <Row style={[layout.wrap, layout.even]}>
-          <Button icon={Printer} label="Print" onPress={() => send('print')} style={layout.share} />
+        <Row style={layout.even}>
+          <Button icon={Printer} label="Print" onPress={() => send('print')} style={layout.fill} />
           <Button
             kind="main"
             icon={Share}
             label="Share"
             onPress={() => send('share')}
-            style={layout.share}
+            style={layout.fill}
           />
         </Row>
       </ActionBar>
