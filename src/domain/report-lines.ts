@@ -59,7 +59,11 @@ export function hasRecord(weld: ReportWeld, choices: ReportChoices): boolean {
     choices.layout === 'full' ||
     weld.listedUnder.some((id) => choices.recordStatusIds.includes(id)) ||
     printedEntries(weld.entries, choices).some(
-      (entry) => entry.notes || printedPhotos(entry, choices).length > 0,
+      (entry) =>
+        // A reject that was repaired or cut out since is still the story that the reader wants.
+        choices.recordStatusIds.includes(entry.statusId ?? '') ||
+        entry.notes ||
+        printedPhotos(entry, choices).length > 0,
     )
   );
 }

@@ -35,7 +35,7 @@ export interface ReportChoices {
   welder: string | null;
   hasPhotos: boolean;
   hasHistory: boolean;
-  /** Compact gives a record only to a weld with photos, notes or one of `recordStatusIds`. */
+  /** Compact gives a record only to a weld with photos, notes or, now or earlier, one of `recordStatusIds`. */
   layout: 'full' | 'compact';
   recordStatusIds: readonly Id[];
   paper: 'letter' | 'a4';

@@ -41,10 +41,12 @@ const styles = StyleSheet.create({
     // Over the title, where it hides neither Back nor the tabs and strips under the header.
     left: size.target + space.xs,
     right: space.s,
-    alignItems: 'flex-start',
+    alignItems: 'center',
     pointerEvents: 'none',
   },
   toast: {
+    width: '100%',
+    maxWidth: 400,
     paddingHorizontal: space.l,
     paddingVertical: space.m,
     borderRadius: size.radius,

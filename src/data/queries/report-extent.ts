@@ -36,6 +36,7 @@ export async function getReportExtent(
   const ofPhotos = choices.hasPhotos ? inArray(photos.entryId, entryIds) : sql`0`;
 
   const noteworthy = or(
+    inArray(entries.statusId, [...choices.recordStatusIds]),
     sql`${entries.notes} NOT NULL`,
     inArray(entries.id, db.select({ id: photos.entryId }).from(photos).where(ofPhotos)),
   );

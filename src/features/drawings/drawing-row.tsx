@@ -65,13 +65,13 @@ export const DrawingRow = memo(function DrawingRow({
     <ListRow
       aria-label={[drawing.title, reference, welds, earlier].filter(Boolean).join(', ')}
       title={drawing.title}
-      detail={reference}
       leading={<SheetThumbnail sheet={drawing} />}
       action={
         <IconButton label={`Options for ${drawing.title}`} icon={Ellipsis} onPress={openMenu} />
       }
       onPress={() => router.navigate(`/drawings/${drawing.id}`)}
     >
+      {reference !== '' && <Text variant="label">{reference}</Text>}
       <Row gap="m" style={[layout.wrap, styles.counts]}>
         <Text variant="small" tone="inkSoft">
           {welds}

@@ -1,6 +1,9 @@
 import { memo, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 
+import type { EntryInput } from '@/domain/inputs/entry-input';
 import type { Entry, Id } from '@/domain/records';
+import { DEFAULT_METHOD, isSameMethod } from '@/domain/status';
 import { Later } from '@/ui/later';
 import { Section } from '@/ui/layout';
 
@@ -60,6 +63,7 @@ const Findings = memo(function Findings({
     <>
       <MethodField earlier={entry ? undefined : earlier} />
       <DispositionField entry={entry} />
+      <PerformedAt forVisual={false} />
       {earlier && (earlier.length > 0 || entry?.repair) && (
         <Repair projectId={projectId} earlier={earlier} />
       )}
@@ -77,7 +81,7 @@ const Details = memo(function Details({
 }): ReactElement {
   return (
     <Section title="Details">
-      <PerformedAtField />
+      <PerformedAt forVisual />
       {hasKind && <FormChoices name="kind" label="Type" choices={KINDS} isCompact />}
       <SpecRef projectId={projectId} />
       <FormDate name="followUpDate" label="Follow-up date" />
@@ -85,6 +89,12 @@ const Details = memo(function Details({
     </Section>
   );
 });
+
+/** A look is recorded on the spot. A test's result often comes days later, so its date is in sight. */
+function PerformedAt({ forVisual }: { forVisual: boolean }): ReactElement | null {
+  const method = useWatch<EntryInput, 'method'>({ name: 'method' });
+  return isSameMethod(method, DEFAULT_METHOD) === forVisual ? <PerformedAtField /> : null;
+}
 
 function Repair({
   projectId,

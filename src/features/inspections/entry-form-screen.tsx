@@ -3,10 +3,11 @@ import { memo, useMemo, type ReactElement } from 'react';
 
 import { addEntry, updateEntry } from '@/data/commands/entries';
 import type { History } from '@/data/queries/entries';
-import { getWeldDetail } from '@/data/queries/weld-detail';
+import { drawingNameOf, getWeldDetail } from '@/data/queries/weld-detail';
 import { entryInput } from '@/domain/inputs/entry-input';
 import type { Entry, FullEntry, Id, Weld } from '@/domain/records';
 import { latestEntry } from '@/domain/status';
+import { joinParts } from '@/domain/wording';
 
 import { FormScreen } from '../forms/form-screen';
 import { useCheckedForm } from '../forms/use-checked-form';
@@ -39,6 +40,7 @@ export function EntryFormScreen(): ReactElement {
     <OpenedEntryForm
       key={entryId ?? weldId}
       weld={weld}
+      drawingName={drawingNameOf(detail)}
       history={history}
       entry={entry}
       followed={followed}
@@ -48,6 +50,7 @@ export function EntryFormScreen(): ReactElement {
 
 interface Props {
   weld: Weld;
+  drawingName: string | null;
   history: History<FullEntry>;
   entry: FullEntry | undefined;
   followed: Entry | undefined;
@@ -56,7 +59,7 @@ interface Props {
 /** Keeps the records that it opened with, so that Save does not draw the whole form again. */
 const OpenedEntryForm = memo(EntryForm, () => true);
 
-function EntryForm({ weld, history, entry, followed }: Props): ReactElement {
+function EntryForm({ weld, drawingName, history, entry, followed }: Props): ReactElement {
   const store = useStore();
   const form = useCheckedForm(
     entryInput,
@@ -74,7 +77,7 @@ function EntryForm({ weld, history, entry, followed }: Props): ReactElement {
   return (
     <FormScreen
       title={entry ? 'Edit entry' : isFirst ? 'New inspection' : 'New reinspection'}
-      subtitle={`Weld ${weld.code}`}
+      subtitle={joinParts(`Weld ${weld.code}`, drawingName)}
       form={form}
       hasWorkInHand={photos.hasWorkInHand}
       beforeSave={photos.settle}

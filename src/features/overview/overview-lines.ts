@@ -4,7 +4,7 @@ import type { CalendarDate } from '@/domain/dates';
 import type { Drawing, Id, StatusLabel } from '@/domain/records';
 import { totalOf, type Tally } from '@/domain/standing';
 import type { WeldFilter } from '@/domain/weld-filter';
-import { drawingReference } from '@/domain/wording';
+import { shortDrawingName } from '@/domain/wording';
 
 /** A count, and the filter that lists its welds. */
 export interface CountLine {
@@ -26,6 +26,9 @@ interface Counts {
   byDrawing: Record<Id, Tally>;
   byWelder: { welder: string; tally: Tally }[];
 }
+
+/** The number leads, since a set of isometrics may share one title. */
+const titleUnder = ({ number, title }: Drawing): string | undefined => (number ? title : undefined);
 
 /** Headings and their counts. What counts nothing is left out. */
 export function overviewLines({
@@ -62,8 +65,8 @@ export function overviewLines({
     // Last, since these two have a line for each of what may be hundreds of drawings.
     'Place on the map': [
       ...drawings.map((drawing) => ({
-        title: `Place on ${drawing.title}`,
-        detail: drawingReference(drawing),
+        title: `Place on ${shortDrawingName(drawing)}`,
+        detail: titleUnder(drawing),
         count: drawing.unplacedCount,
         filter: {},
         placeOn: [drawing],
@@ -78,8 +81,8 @@ export function overviewLines({
     'By drawing': drawings.map((drawing) => {
       const tally = byDrawing[drawing.id] ?? {};
       return {
-        title: drawing.title,
-        detail: drawingReference(drawing),
+        title: shortDrawingName(drawing),
+        detail: titleUnder(drawing),
         tally,
         count: totalOf(tally),
         filter: { drawingId: drawing.id },

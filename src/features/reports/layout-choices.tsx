@@ -1,13 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { StatusLabel } from '@/domain/records';
-import { openStatusIds } from '@/domain/report';
 import { joinParts } from '@/domain/wording';
 import { Fold } from '@/ui/fold';
-import { Toggle } from '@/ui/toggle';
 
 import { ChipChoices } from './chip-choices';
-import { StatusChips } from './status-chips';
 import type { Choosing } from './use-report-choices';
 
 const PAPERS = [
@@ -32,13 +28,11 @@ const PHOTO_SIZES = [
 const labelOf = <Value,>(choices: readonly (readonly [Value, string])[], value: Value): string =>
   choices.find(([each]) => each === value)?.[1] ?? '';
 
-interface Props {
-  lines: readonly StatusLabel[];
+export function LayoutChoices({
+  choosing: { choices, change },
+}: {
   choosing: Choosing;
-}
-
-export function LayoutChoices({ lines, choosing: { choices, change } }: Props): ReactElement {
-  const isCompact = choices.layout === 'compact';
+}): ReactElement {
   return (
     <Fold
       title="Paper and layout"
@@ -46,7 +40,6 @@ export function LayoutChoices({ lines, choosing: { choices, change } }: Props): 
         labelOf(PAPERS, choices.paper),
         choices.mapPaper !== 'same' && `Maps on ${labelOf(MAP_PAPERS, choices.mapPaper)}`,
         choices.hasPhotos && `${labelOf(PHOTOS_PER_ROW, choices.photosPerRow)} to a row`,
-        isCompact && 'Compact',
       )}
     >
       <ChipChoices
@@ -76,23 +69,6 @@ export function LayoutChoices({ lines, choosing: { choices, change } }: Props): 
             onChange={(photoSize) => change({ photoSize })}
           />
         </>
-      )}
-      <Toggle
-        role="switch"
-        label="Compact layout"
-        detail="Full records only for welds with photos, notes or chosen statuses"
-        isOn={isCompact}
-        onChange={(isOn) =>
-          change({ layout: isOn ? 'compact' : 'full', recordStatusIds: openStatusIds(lines) })
-        }
-      />
-      {isCompact && (
-        <StatusChips
-          label="Statuses with a full record"
-          lines={lines}
-          chosen={choices.recordStatusIds}
-          onChange={(recordStatusIds) => change({ recordStatusIds })}
-        />
       )}
     </Fold>
   );

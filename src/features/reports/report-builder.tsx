@@ -1,6 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { listDrawings } from '@/data/queries/drawings';
 import { listIssuedNumbers, type Report } from '@/data/queries/reports';
@@ -13,11 +12,11 @@ import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { ScrollBody } from '@/ui/scroll-body';
 import { Text } from '@/ui/text';
-import { Toggle } from '@/ui/toggle';
 
 import { useStatuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';
 import { useRead } from '../store/use-read';
+import { ContentChoices } from './content-choices';
 import { CoverChoices } from './cover-choices';
 import { DrawingChoices } from './drawing-choices';
 import { EarlierReports } from './earlier-reports';
@@ -41,7 +40,7 @@ interface Props {
 
 export function ReportBuilder(props: Props): ReactElement | null {
   const { project, inspector, last, choosing, failure, onOpenLast, onGenerate } = props;
-  const { choices, change } = choosing;
+  const { choices } = choosing;
   const today = dayOf(useStore().now());
   const drawings = useRead(listDrawings, project.id);
   const issued = useRead(listIssuedNumbers, project.id);
@@ -56,6 +55,8 @@ export function ReportBuilder(props: Props): ReactElement | null {
           <Text variant="small" tone="inkSoft" numberOfLines={2}>
             {joinParts(
               estimate && countOf(estimate.weldCount, 'weld'),
+              choices.welder && `welder ${choices.welder}`,
+              choices.statusIds.length > 0 && 'filtered',
               estimate && `about ${fileSize(estimate.bytes[choices.photoSize])}`,
               choices.signature ? `Signed by ${inspector.name}` : 'Unsigned',
             )}
@@ -67,28 +68,13 @@ export function ReportBuilder(props: Props): ReactElement | null {
       <Notice kind="warning" message={expiryWarning(inspector, today)} />
       <SizeOffer estimate={estimate} choosing={choosing} />
       <PresetChoices {...{ today, lines, choosing }} />
-      <View>
-        <Toggle
-          role="switch"
-          label="Photos"
-          detail={choices.hasPhotos && choices.photoSize === 'small' ? 'At 640 px' : null}
-          isOn={choices.hasPhotos}
-          onChange={(hasPhotos) => change({ hasPhotos })}
-        />
-        <Toggle
-          role="switch"
-          label="Inspection history"
-          detail={choices.hasHistory ? 'Every entry of each weld' : 'Latest entries only'}
-          isOn={choices.hasHistory}
-          onChange={(hasHistory) => change({ hasHistory })}
-        />
-      </View>
+      <ContentChoices {...{ lines, choosing }} />
       <EarlierReports projectId={project.id} {...{ last, onOpenLast }} />
       <Section title="Signature">
         <SignatureChoice inspector={inspector} choosing={choosing} />
       </Section>
       <CoverChoices {...{ project, issued, choosing }} />
-      <LayoutChoices {...{ lines, choosing }} />
+      <LayoutChoices choosing={choosing} />
       <FilterChoices projectId={project.id} {...{ lines, choosing }} />
       <DrawingChoices drawings={drawings} choosing={choosing} />
     </ScrollBody>

@@ -71,6 +71,8 @@ export function WeldRecord({ detail, onDeleted, isBesideMap }: Props): ReactElem
   const isPinned = weld.pinX !== null;
   return (
     <ScrollBody
+      // A cut-out is asked for at the foot, and shows at the top.
+      key={weld.cutOutOn}
       actions={
         <Button
           kind="main"

@@ -11,9 +11,14 @@ export interface Names {
 
 export const NO_DRAWING = 'Not on a drawing';
 
-function distinctNames(drawings: readonly Drawing[]): Map<Id | null, string> {
+const NAMES = [shortDrawingName, fullDrawingName];
+
+function distinctNames(
+  drawings: readonly Drawing[],
+  shortestFirst = NAMES,
+): Map<Id | null, string> {
   const names = new Map<Id | null, string>();
-  for (const nameOf of [shortDrawingName, fullDrawingName]) {
+  for (const nameOf of shortestFirst) {
     const uses = new Map<string, number>();
     for (const name of drawings.map(nameOf)) uses.set(name, (uses.get(name) ?? 0) + 1);
     for (const drawing of drawings) {
@@ -31,11 +36,13 @@ function distinctNames(drawings: readonly Drawing[]): Map<Id | null, string> {
 export function namesIn({ project, drawings, omitted }: ReportSnapshot): Names {
   const all = [...drawings, ...omitted.drawings, ...omitted.bareDrawings];
   const names = distinctNames(all.sort((a, b) => a.sortOrder - b.sortOrder));
+  // A weld outlives its drawing's revisions, so its name has one only to tell two drawings apart.
+  const ofWelds = distinctNames(all, [({ number, title }) => number ?? title, ...NAMES]);
   return {
     drawing: (id) => names.get(id),
     weld: ({ code, drawingId, loggedDrawing }) =>
       project.weldIdScope === 'drawing'
-        ? joinParts(code, names.get(drawingId) ?? loggedDrawing)
+        ? joinParts(code, ofWelds.get(drawingId) ?? loggedDrawing)
         : code,
   };
 }
