@@ -13,5 +13,5 @@ export default async function printLog([name, ...more]: string[]): Promise<void>
   if (!found?.isFile()) throw new Error(`There is no file ${path}.`);
   const readRange = async (): Promise<Uint8Array> => new Uint8Array(readFileSync(path));
   const tables = await openLogFile({ size: found.size, readRange });
-  console.log(JSON.stringify(describeLog(tables, dayOf(instantOf(new Date()))), null, 2));
+  console.log(JSON.stringify(await describeLog(tables, dayOf(instantOf(new Date()))), null, 2));
 }

@@ -38,8 +38,8 @@ export async function importFile(
   choices: Partial<LogImport> = {},
   pause?: Parameters<typeof importLog>[3],
 ) {
-  const layout = rankLayouts(await openLog(file))[0]!;
-  const { welds } = readLog(layout, { today: TODAY });
+  const layout = (await rankLayouts(await openLog(file)))[0]!;
+  const { welds } = await readLog(layout, { today: TODAY });
   const meanings = knownMeanings(
     layout,
     { ACC: 'accept', REJ: 'reject' },

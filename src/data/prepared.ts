@@ -1,6 +1,6 @@
 // Building a statement takes longer than running it, most of all without a JIT. Those that a tap
 // waits for are built once.
-import { sql, type Placeholder } from 'drizzle-orm';
+import { getTableColumns, sql, type Column, type Placeholder, type Table } from 'drizzle-orm';
 
 import type { Db } from './store';
 
@@ -43,4 +43,28 @@ export function rowsAmong<Row>(
 ): (db: Db, keys: readonly string[]) => Promise<Row[]> {
   const read = rowsBy(select);
   return (db, keys) => read(db, JSON.stringify(keys));
+}
+
+/**
+ * The same, for a query of all of one table's columns that may give thousands of rows. Drizzle
+ * works out each cell's kind anew, which without a JIT takes several times as long as the query.
+ */
+export function tableRowsAmong<Of extends Table>(
+  table: Of,
+  select: (
+    db: Db,
+    key: Placeholder,
+  ) => { prepare(): { values(values: { key: string }): Promise<unknown> } },
+): (db: Db, keys: readonly string[]) => Promise<Of['$inferSelect'][]> {
+  const statement = prepared((db) => select(db, sql.placeholder('key')));
+  const columns = Object.entries<Column>(getTableColumns(table));
+  function rowOf(cells: unknown[]): Of['$inferSelect'] {
+    const row: Record<string, unknown> = {};
+    columns.forEach((column, at) => {
+      row[column[0]] = cells[at] === null ? null : column[1].mapFromDriverValue(cells[at]);
+    });
+    return row;
+  }
+  return async (db, keys) =>
+    ((await statement(db).values({ key: JSON.stringify(keys) })) as unknown[][]).map(rowOf);
 }

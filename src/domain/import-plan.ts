@@ -2,6 +2,7 @@
 import { drawingFinder, drawingKeyOf, type NumberedDrawing } from './drawing-numbers';
 import { mergeLogged, type Merge, type ProjectWeld } from './log-merge';
 import type { Id, WeldIdScope } from './records';
+import { during, mapInSlices, noPause, type Pause } from './slices';
 import { weldIdKey } from './weld-ids';
 import type { LoggedWeld, Meanings, RowRemark } from './weld-log';
 
@@ -43,23 +44,26 @@ export interface ImportPlan {
   makesIdsPerDrawing: boolean;
 }
 
-function groupBy<Item>(
+/** An item with no key is in no group. */
+async function groupBy<Item>(
   items: readonly Item[],
-  keysOf: (item: Item) => string[],
-): Map<string, Item[]> {
+  pause: Pause,
+  keyOf: (item: Item) => string | null,
+): Promise<Map<string, Item[]>> {
   const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    for (const key of new Set(keysOf(item)))
-      if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
+  await mapInSlices(items, pause, (item) => {
+    const key = keyOf(item);
+    if (key !== null && !groups.get(key)?.push(item)) groups.set(key, [item]);
+  });
   return groups;
 }
 
-export function planImport(
+export async function planImport(
   log: readonly LoggedWeld[],
   target: ImportTarget,
   choices: ImportChoices,
-): ImportPlan {
+  pause = noPause,
+): Promise<ImportPlan> {
   const findDrawing = drawingFinder(target.drawings);
   const names = new Map(target.drawings.map(({ id, number, title }) => [id, number ?? title]));
   const drawingOf = (weld: ProjectWeld): string | null =>
@@ -68,19 +72,22 @@ export function planImport(
     `${weldIdKey(drawing ?? '')} ${weldIdKey(code)}`;
 
   // A weld that the user has renamed or moved is still found by what the log called it.
-  const byPlace = groupBy(target.welds, (weld) => [keyOf(drawingOf(weld), weld.code)]);
-  const byLogged = groupBy(target.welds, ({ last }) =>
-    last ? [keyOf(last.drawing, last.code)] : [],
+  const wait = during(pause, 0, 0);
+  const byPlace = await groupBy(target.welds, wait, (weld) => keyOf(drawingOf(weld), weld.code));
+  const byLogged = await groupBy(
+    target.welds,
+    wait,
+    ({ last }) => last && keyOf(last.drawing, last.code),
   );
-  const byCode = groupBy(target.welds, ({ code }) => [weldIdKey(code)]);
-  const rowsByCode = groupBy(log, ({ code }) => [weldIdKey(code)]);
+  const byCode = await groupBy(target.welds, wait, ({ code }) => weldIdKey(code));
+  const rowsByCode = await groupBy(log, wait, ({ code }) => weldIdKey(code));
   const claimed = new Set<ProjectWeld>();
   const claim = (welds: ProjectWeld[] = []): ProjectWeld | undefined => {
     const weld = welds.find((one) => !claimed.has(one));
     if (weld) claimed.add(weld);
     return weld;
   };
-  const keys = log.map(({ drawing, code }) => keyOf(drawing, code));
+  const keys = await mapInSlices(log, wait, ({ drawing, code }) => keyOf(drawing, code));
   const exact = keys
     .map((key) => claim(byLogged.get(key)))
     .map((weld, index) => weld ?? claim(byPlace.get(keys[index] ?? '')));
@@ -94,7 +101,7 @@ export function planImport(
   const restarts = isPerDrawing || choices.idsRestart !== false;
   const addedCodes = new Map<string, LoggedWeld>();
 
-  log.forEach((logged, index) => {
+  await mapInSlices(log, pause, (logged, index) => {
     const { row, code, drawing } = logged;
     const skip = (reason: string): void => void plan.skipped.push({ row, reason });
     let current = exact[index];

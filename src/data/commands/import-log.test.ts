@@ -24,7 +24,7 @@ async function openJob() {
     ...job,
     all,
     weld: async (code: string) => (await all()).find((weld) => weld.code === code)!,
-    load: (rows: string[], choices = {}, pause?: () => Promise<void>) =>
+    load: (rows: string[], choices = {}, pause?: (fraction: number) => Promise<void>) =>
       importFile(store, projectId, [HEADINGS, ...rows].join('\n'), choices, pause),
     dump: () =>
       ['welds', 'entries', 'hand_statuses', 'logged_welds'].map((table) =>
@@ -123,10 +123,9 @@ test('a log past the free limit, or one cancelled half way, adds nothing', async
   const rows = (length: number) => Array.from({ length }, (_, n) => `P-1,J${n},K7,,ACC,`);
   await expect(load(rows(25))).rejects.toThrow(FreeLimitReached);
   store.sqlite.exec('UPDATE entitlement SET isPro = 1');
-  const pause = jest
-    .fn()
-    .mockResolvedValueOnce(undefined)
-    .mockRejectedValue(new Error('Cancelled.'));
+  const pause = async (fraction: number) => {
+    if (fraction > 0.8) throw new Error('Cancelled.');
+  };
   await expect(load(rows(1500), {}, pause)).rejects.toThrow('Cancelled.');
   expect(await all()).toHaveLength(1);
 });

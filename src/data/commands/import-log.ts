@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { Refusal } from '@/domain/failures';
 import { planImport, type ImportChoices, type PlannedWeld } from '@/domain/import-plan';
 import type { Id, WeldIdScope } from '@/domain/records';
+import { during, noPause } from '@/domain/slices';
 import type { LoggedWeld, SavedMapping } from '@/domain/weld-log';
 
 import { updateRows } from '../bulk';
@@ -21,7 +22,7 @@ import {
 import { settleWelds } from './settle-welds';
 import { touchProject } from './touch-project';
 
-const WELDS_AT_ONCE = 1000;
+const WELDS_AT_ONCE = 200;
 
 export interface LogImport extends ImportChoices {
   fileName: string;
@@ -81,14 +82,15 @@ export function importLog(
   store: Store,
   projectId: Id,
   log: LogImport,
-  pause: (fraction: number) => Promise<void> = async () => undefined,
+  pause = noPause,
 ): Promise<Imported> {
   const withId = (weld: PlannedWeld): ImportedWeld => ({
     ...weld,
     id: weld.current?.id ?? store.newId(),
   });
   return store.write(async (db) => {
-    const plan = planImport(log.welds, await getImportTarget(db, projectId), log);
+    const target = await getImportTarget(db, projectId, during(pause, 0, 0.1));
+    const plan = await planImport(log.welds, target, log, during(pause, 0.1, 0.2));
     if (plan.idClash && log.idsRestart === undefined) {
       throw new Refusal('Say first whether welds of one ID on two drawings are different welds.');
     }
@@ -101,7 +103,7 @@ export function importLog(
     const planned = [...changed, ...added];
     const [entryIds, endedByHand]: [Id[], Id[]] = [[], []];
     for (let start = 0; start < planned.length; start += WELDS_AT_ONCE) {
-      await pause(start / planned.length);
+      await pause(0.2 + (0.8 * start) / planned.length);
       const part = planned.slice(start, start + WELDS_AT_ONCE);
       const wrote = await writeLoggedWelds(store, db, { projectId, fileName: log.fileName }, part);
       entryIds.push(...wrote.entryIds);

@@ -3,7 +3,7 @@ import { eq, getTableColumns } from 'drizzle-orm';
 import type { Entry, FullEntry, HandStatus, Id } from '@/domain/records';
 
 import { isOneOf } from '../conditions';
-import { rowBy, rowsAmong } from '../prepared';
+import { rowBy, tableRowsAmong } from '../prepared';
 import { dimensions, entries, handStatuses, photos } from '../schema';
 import type { Db } from '../store';
 
@@ -16,15 +16,15 @@ export const getEntry = rowBy<Entry>((db, id) =>
   db.select().from(entries).where(eq(entries.id, id)),
 );
 
-const entriesOf = rowsAmong((db, weldIds) =>
+const entriesOf = tableRowsAmong(entries, (db, weldIds) =>
   db.select().from(entries).where(isOneOf(entries.weldId, weldIds)),
 );
 
-const handStatusesOf = rowsAmong((db, weldIds) =>
+export const handStatusesOf = tableRowsAmong(handStatuses, (db, weldIds) =>
   db.select().from(handStatuses).where(isOneOf(handStatuses.weldId, weldIds)),
 );
 
-const dimensionsOf = rowsAmong((db, weldIds) =>
+const dimensionsOf = tableRowsAmong(dimensions, (db, weldIds) =>
   db
     .select(getTableColumns(dimensions))
     .from(entries)
@@ -33,7 +33,7 @@ const dimensionsOf = rowsAmong((db, weldIds) =>
     .orderBy(dimensions.sortOrder),
 );
 
-const photosOf = rowsAmong((db, weldIds) =>
+const photosOf = tableRowsAmong(photos, (db, weldIds) =>
   db
     .select(getTableColumns(photos))
     .from(entries)
@@ -50,7 +50,7 @@ export async function listFullEntries(db: Db, weldIds: readonly Id[]): Promise<F
     photosOf(db, weldIds),
   ]);
   const byId = new Map<Id, FullEntry>(
-    rows.map((row) => [row.id, { ...row, dimensions: [], photos: [] }]),
+    rows.map((row) => [row.id, Object.assign(row, { dimensions: [], photos: [] })]),
   );
   for (const { entryId, label, value, required, unit } of dimensionRows) {
     byId.get(entryId)?.dimensions.push({ label, value, required, unit });

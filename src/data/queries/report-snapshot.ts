@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, or, type SQL } from 'drizzle-orm';
 
 import type { Amendment } from '@/domain/amendment';
 import type { Instant } from '@/domain/dates';
@@ -14,12 +14,12 @@ import {
 import { isInPeriod } from '@/domain/report-lines';
 import { reportNumberOf } from '@/domain/report-number';
 
-import { entries, handStatuses, welds } from '../schema';
+import { welds } from '../schema';
 import type { Db } from '../store';
 import { listAmendments } from './amendments';
 import { listDrawings } from './drawings';
-import { listFullEntries } from './entries';
 import { weldOrder } from './filtered-welds';
+import { listFullWelds } from './full-welds';
 import { filterCondition, reportCondition } from './report-scope';
 import { listIssuedNumbers, readSetting } from './reports';
 import { listProjectRevisions } from './revisions';
@@ -29,26 +29,16 @@ async function listReportWelds(
   projectId: Id,
   condition: SQL | undefined,
 ): Promise<ReportWeld[]> {
-  const byId = new Map<Id, ReportWeld>();
   const order = await weldOrder(db, projectId);
-  for (const weld of await db
-    .select()
+  const rows = await db
+    .select({ id: welds.id })
     .from(welds)
     .where(condition)
-    .orderBy(...order)) {
-    byId.set(weld.id, { ...weld, entries: [], byHand: [] });
-  }
-  const ids = db.select({ id: welds.id }).from(welds).where(condition);
-  for (const entry of await listFullEntries(db, [...byId.keys()])) {
-    byId.get(entry.weldId)?.entries.push(entry);
-  }
-  for (const hand of await db
-    .select()
-    .from(handStatuses)
-    .where(inArray(handStatuses.weldId, ids))) {
-    byId.get(hand.weldId)?.byHand.push(hand);
-  }
-  return [...byId.values()];
+    .orderBy(...order);
+  return listFullWelds(
+    db,
+    rows.map(({ id }) => id),
+  );
 }
 
 /** Those of the report's welds, those of deleted welds, and in a daily report those of its days. */

@@ -29,12 +29,15 @@ export interface LogDescription {
 }
 
 /** What the import would propose for an empty project, before the user changes anything. */
-export function describeLog(tables: readonly Table[], today: CalendarDate): LogDescription {
-  const [layout] = rankLayouts(tables);
+export async function describeLog(
+  tables: readonly Table[],
+  today: CalendarDate,
+): Promise<LogDescription> {
+  const [layout] = await rankLayouts(tables);
   if (!layout || !hasIdColumn(layout)) throw new Refusal(NO_ID_COLUMN);
   const { table, header, columns } = layout;
-  const { welds, dateQuestion, words, skipped, warnings } = readLog(layout, { today });
-  const plan = planImport(welds, EMPTY_PROJECT, { meanings: {} });
+  const { welds, dateQuestion, words, skipped, warnings } = await readLog(layout, { today });
+  const plan = await planImport(welds, EMPTY_PROJECT, { meanings: {} });
   return {
     sheet: table.name || null,
     headerRow: table.rows[header.index]?.number,

@@ -1,4 +1,5 @@
 // Where a file's welds are, and what each column holds.
+import { during, noPause } from '@/domain/slices';
 import type { ColumnRole, ColumnRoles, SavedMapping } from '@/domain/weld-log';
 
 import { findHeader, HEADER_SEARCH_ROWS, headerAt, type Header } from './columns/header';
@@ -57,21 +58,27 @@ export interface RankedLayout extends Layout {
 const ASIDE = /example|sample|template|instruction/i;
 
 /** Each sheet's layout, the likeliest log first: not a blank form, an example or a list of repairs. */
-export function rankLayouts(tables: readonly Table[], saved: Saved = new Map()): RankedLayout[] {
-  return tables
-    .map((table) => {
-      const layout = layoutAt(table, headerIndexOf(table, saved), saved);
-      const { header, columns } = layout;
-      const rows = hasIdColumn(layout) ? weldRows(table, header, columns, {}).rows : [];
-      const sample = rows.slice(0, 200);
-      const filled = columns.filter((role, at) => role && sample.some(({ cells }) => cells[at]));
-      const weight = filled.length * Math.log2(1 + rows.length) + header.score / 1000;
-      const isAside = table.isHidden || ASIDE.test(table.name);
-      const favour = isAside ? 1 / 8 : saved.has(headingsKey(header)) ? 8 : 1;
-      const merit = isOwnLayout(header.headings) ? Number.MAX_VALUE : weight * favour;
-      return { ...layout, weldCount: rows.length, merit };
-    })
-    .sort((a, b) => b.merit - a.merit);
+export async function rankLayouts(
+  tables: readonly Table[],
+  saved: Saved = new Map(),
+  pause = noPause,
+): Promise<RankedLayout[]> {
+  const ranked: (RankedLayout & { merit: number })[] = [];
+  for (const [at, table] of tables.entries()) {
+    const step = during(pause, at / tables.length, (at + 1) / tables.length);
+    await step(0);
+    const layout = layoutAt(table, headerIndexOf(table, saved), saved);
+    const { header, columns } = layout;
+    const rows = hasIdColumn(layout) ? (await weldRows(table, header, columns, {}, step)).rows : [];
+    const sample = rows.slice(0, 200);
+    const filled = columns.filter((role, at) => role && sample.some(({ cells }) => cells[at]));
+    const weight = filled.length * Math.log2(1 + rows.length) + header.score / 1000;
+    const isAside = table.isHidden || ASIDE.test(table.name);
+    const favour = isAside ? 1 / 8 : saved.has(headingsKey(header)) ? 8 : 1;
+    const merit = isOwnLayout(header.headings) ? Number.MAX_VALUE : weight * favour;
+    ranked.push({ ...layout, weldCount: rows.length, merit });
+  }
+  return ranked.sort((a, b) => b.merit - a.merit);
 }
 
 /** The same for every file with those headings, so that what the user settled can be found again. */

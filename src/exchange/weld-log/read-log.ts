@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@/domain/dates';
 import { MAX_LOG_WELDS } from '@/domain/size-limits';
+import { during, mapInSlices, noPause } from '@/domain/slices';
 import type { ColumnRoles, LoggedWeld, RowRemark } from '@/domain/weld-log';
 
 import { tooManyWelds } from './files/refusals';
@@ -74,10 +75,14 @@ function wordsOf(welds: readonly LoggedWeld[]): ResultWord[] {
 }
 
 /** What the log says, read by that layout. It knows nothing of the project. */
-export function readLog({ table, header, columns }: Layout, options: ReadOptions): Reading {
+export async function readLog(
+  { table, header, columns }: Layout,
+  options: ReadOptions,
+  pause = noPause,
+): Promise<Reading> {
   const id = columns.findIndex((role) => role?.field === 'code');
   if (id < 0) return { welds: [], skipped: [], warnings: [], dateQuestion: null, words: [] };
-  const { rows, skipped } = weldRows(table, header, columns, options);
+  const { rows, skipped } = await weldRows(table, header, columns, options, during(pause, 0, 0.3));
   if (rows.length > MAX_LOG_WELDS) throw tooManyWelds();
 
   const { today, dateOrder: answer } = options;
@@ -90,10 +95,9 @@ export function readLog({ table, header, columns }: Layout, options: ReadOptions
   warnings.push(...secondTable({ table, header, columns }, id));
   const warn = (remark: RowRemark): void => void warnings.push(remark);
   const continued = rows.filter((row) => row.continued?.includes(id)).map((row) => row.number);
-  const joined = joinRepeats(
-    rows.map(weldReader({ headings: header.headings, columns, dates, today, warn })),
-    new Set(continued),
-  );
+  const readRow = weldReader({ headings: header.headings, columns, dates, today, warn });
+  const welds = await mapInSlices(rows, during(pause, 0.3, 0.9), readRow);
+  const joined = await joinRepeats(welds, new Set(continued), during(pause, 0.9, 1));
   return {
     welds: joined.welds,
     skipped: [...skipped, ...joined.skipped].sort(byRow),

@@ -32,6 +32,3 @@ export const textOf = (cell: Cell | undefined): string =>
 export const columnLetter = (index: number): string =>
   (index >= 26 ? columnLetter(Math.floor(index / 26) - 1) : '') +
   String.fromCharCode(65 + (index % 26));
-
-/** Lets the screen draw and show how far the work is. It throws once the work is cancelled. */
-export type Pause = (fraction: number) => Promise<void>;

@@ -18,22 +18,16 @@ interface Props {
 
 /** At the head of a list of welds, and scrolling away with it. */
 export function LogButtons({ projectId, getFilter, onImport }: Props): ReactElement {
-  const { start, isBusy } = useLogExport(projectId);
+  const { start } = useLogExport(projectId);
   const look = { kind: 'quiet', style: styles.button } as const;
   return (
     <Row style={[layout.wrap, styles.row]}>
       {onImport && <Button {...look} label="Import weld log" onPress={onImport} />}
-      <Button
-        {...look}
-        label="Export weld log"
-        disabled={isBusy}
-        onPress={() => start('xlsx', getFilter())}
-      />
+      <Button {...look} label="Export weld log" onPress={() => start('xlsx', getFilter())} />
       <Button
         {...look}
         label="CSV"
         aria-label="Export as CSV"
-        disabled={isBusy}
         onPress={() => start('csv', getFilter())}
       />
     </Row>

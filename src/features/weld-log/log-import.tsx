@@ -29,7 +29,8 @@ export function LogImport({ projectId, file, onDone }: Props): ReactElement {
   const [failure, setFailure] = useState<string>();
   useEffect(() => {
     const controller = new AbortController();
-    openLog(store, projectId, file, paced(controller.signal, setFraction)).then(setLog, (error) => {
+    const pause = paced({ signal: controller.signal, onProgress: setFraction });
+    openLog(store, projectId, file, pause).then(setLog, (error) => {
       if (!controller.signal.aborted) setFailure(describeFailure(error));
     });
     return () => controller.abort();

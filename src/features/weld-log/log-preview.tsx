@@ -1,4 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 
 import { importLog, saveMapping } from '@/data/commands/import-log';
 import type { Id } from '@/domain/records';
@@ -27,17 +34,25 @@ interface Props {
   onDone(done: Done | null): void;
 }
 
+/** It holds its own fraction, since drawing the preview again goes through every row of the plan. */
+function Importing({ ref }: { ref: Ref<(fraction: number) => void> }): ReactElement {
+  const [fraction, setFraction] = useState(0);
+  useImperativeHandle(ref, () => setFraction, []);
+  return <Progress label="Importing" fraction={fraction} />;
+}
+
 export function LogPreview({ projectId, log, onDone }: Props): ReactElement {
   const store = useStore();
   const draft = useLogDraft(log);
-  const { layout, choices, reading, plan, openQuestions } = draft;
+  const { layout, choices, reading, plan, openQuestions, isBehind, failure } = draft;
   const [running, setRunning] = useState<AbortController>();
-  const [fraction, setFraction] = useState(0);
+  const bar = useRef<(fraction: number) => void>(null);
   useEffect(() => () => running?.abort(), [running]);
   const hasWork = plan.added.length + plan.changed.length > 0;
 
   const finish = useAction(async () => {
     const controller = new AbortController();
+    const onProgress = (fraction: number): void => bar.current?.(fraction);
     setRunning(controller);
     try {
       if (reading.welds.length > 0) {
@@ -50,7 +65,7 @@ export function LogPreview({ projectId, log, onDone }: Props): ReactElement {
         store,
         projectId,
         input,
-        paced(controller.signal, setFraction),
+        paced({ signal: controller.signal, onProgress }),
       );
       const message = joinParts(
         added > 0 && `${countOf(added, 'weld')} added`,
@@ -66,11 +81,12 @@ export function LogPreview({ projectId, log, onDone }: Props): ReactElement {
 
   const actions = running ? (
     <>
-      <Progress label="Importing" fraction={fraction} />
+      <Importing ref={bar} />
       <Button label="Cancel" onPress={() => running.abort()} />
     </>
   ) : (
     <>
+      <Notice kind="error" message={failure} />
       {openQuestions > 0 && (
         <Text role="status" variant="label">
           {countOf(openQuestions, 'question')} to answer first
@@ -79,7 +95,8 @@ export function LogPreview({ projectId, log, onDone }: Props): ReactElement {
       <Button
         kind="main"
         label={hasWork || openQuestions > 0 ? 'Import' : 'Close'}
-        disabled={openQuestions > 0}
+        disabled={openQuestions > 0 || isBehind}
+        isBusy={isBehind && !failure}
         onPress={finish}
       />
     </>

@@ -5,13 +5,15 @@ import type { Store } from '@/data/store';
 import { dayOf, type CalendarDate } from '@/domain/dates';
 import type { ImportTarget } from '@/domain/import-plan';
 import type { Disposition, Id } from '@/domain/records';
+import { during, type Pause } from '@/domain/slices';
 import type { SavedMapping } from '@/domain/weld-log';
 import { openLogFile } from '@/exchange/weld-log/files/open-log-file';
 import { rankLayouts, type RankedLayout } from '@/exchange/weld-log/layout';
-import type { Pause } from '@/exchange/weld-log/table';
 import type { PickedFile } from '@/platform/files/types';
 
-export interface OpenedLog {
+import { noAnswers, workOut, type Outcome } from './work-out';
+
+export interface KnownLog {
   fileName: string;
   /** One for each sheet, the likeliest first. */
   layouts: RankedLayout[];
@@ -22,6 +24,11 @@ export interface OpenedLog {
   today: CalendarDate;
 }
 
+export interface OpenedLog extends KnownLog {
+  /** For the likeliest sheet, before any answer. */
+  first: Outcome;
+}
+
 /** The project is read once: the import plans again inside its own transaction. */
 export async function openLog(
   store: Store,
@@ -29,15 +36,14 @@ export async function openLog(
   file: PickedFile,
   pause: Pause,
 ): Promise<OpenedLog> {
-  const [tables, known] = await Promise.all([
-    openLogFile(file, pause),
-    store.read(async (db) => ({
-      target: await getImportTarget(db, projectId),
-      saved: await listSavedMappings(db),
-      dispositions: await listDispositions(db),
-      methods: (await getPickLists(db)).method,
-    })),
-  ]);
-  const layouts = rankLayouts(tables, known.saved);
-  return { ...known, fileName: file.name, layouts, today: dayOf(store.now()) };
+  const tables = await openLogFile(file, during(pause, 0, 0.45));
+  const known = await store.read(async (db) => ({
+    target: await getImportTarget(db, projectId, during(pause, 0.45, 0.55)),
+    saved: await listSavedMappings(db),
+    dispositions: await listDispositions(db),
+    methods: (await getPickLists(db)).method,
+  }));
+  const layouts = await rankLayouts(tables, known.saved, during(pause, 0.55, 0.65));
+  const log = { ...known, fileName: file.name, layouts, today: dayOf(store.now()) };
+  return { ...log, first: await workOut(log, noAnswers(layouts[0]!), during(pause, 0.65, 1)) };
 }

@@ -1,11 +1,11 @@
-import { pacer } from '@/domain/pace';
-import type { Pause } from '@/exchange/weld-log/table';
+import { pacer, type Watch } from '@/domain/pace';
+import type { Pause } from '@/domain/slices';
 
-export function paced(signal: AbortSignal | undefined, show: (fraction: number) => void): Pause {
+export function paced({ signal, onProgress }: Watch): Pause {
   let reached = 0;
-  const pause = pacer(signal, () => show(reached));
+  const pause = pacer(signal, () => onProgress?.(reached));
   return (fraction) => {
-    reached = fraction;
+    reached = Math.max(reached, fraction);
     return pause();
   };
 }

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 
 import { getLogSnapshot } from '@/data/queries/weld-log';
 import { stageNamedStream } from '@/data/staged-files';
 import { dayOf } from '@/domain/dates';
 import { fileNameFor } from '@/domain/file-name';
 import type { Id } from '@/domain/records';
+import { during } from '@/domain/slices';
 import { isFiltering, type WeldFilter } from '@/domain/weld-filter';
 import { countOf } from '@/domain/wording';
 import type { LogFormat } from '@/exchange/weld-log/export/export-log';
@@ -13,6 +13,7 @@ import { pickDocument } from '@/platform/documents';
 import { sharing } from '@/platform/sharing';
 import { toast } from '@/ui/toast';
 
+import { runLongJob } from '../backup/long-job';
 import type { Done } from '../selection/bulk-errand';
 import { outgoingFile } from '../store/outgoing-file';
 import { useStore } from '../store/store-context';
@@ -41,35 +42,27 @@ export function startLogImport(projectId: Id, onDone: (done: Done) => void): voi
     .catch(showFailure);
 }
 
-export interface LogExport {
+export function useLogExport(projectId: Id): {
   start(format: LogFormat, filter: WeldFilter): void;
-  isBusy: boolean;
-}
-
-export function useLogExport(projectId: Id): LogExport {
+} {
   const store = useStore();
-  const [isBusy, setBusy] = useState(false);
   const start = useAction(async (format: LogFormat, filter: WeldFilter) => {
-    setBusy(true);
-    try {
+    const made = await runLongJob('Exporting the weld log', async (watch) => {
+      const pause = paced(watch);
       const [{ exportLog }, snapshot] = await Promise.all([
         import('./spreadsheet-code'),
-        store.read((db) => getLogSnapshot(db, projectId, filter)),
+        store.read((db) => getLogSnapshot(db, projectId, filter, during(pause, 0, 0.3))),
       ]);
-      const bytes = await exportLog(
-        snapshot,
-        format,
-        paced(undefined, () => undefined),
-      );
+      const bytes = await exportLog(snapshot, format, during(pause, 0.3, 1));
       const kind = isFiltering(filter) ? 'Weld-log-filtered' : 'Weld-log';
       const name = fileNameFor(snapshot.project, [kind, dayOf(store.now())], format);
       // It stays until the next launch, since another app may read it long after the share sheet closes.
       const path = await stageNamedStream(store, 'exports', name, (write) => write(bytes));
-      toast(`${countOf(snapshot.welds.length, 'weld')} exported`);
-      await sharing.share(await outgoingFile(store.files, path, MIME_TYPES[format]));
-    } finally {
-      setBusy(false);
-    }
+      return { path, count: snapshot.welds.length };
+    });
+    if (!made) return;
+    toast(`${countOf(made.count, 'weld')} exported`);
+    await sharing.share(await outgoingFile(store.files, made.path, MIME_TYPES[format]));
   });
-  return { start, isBusy };
+  return { start };
 }

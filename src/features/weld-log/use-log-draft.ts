@@ -1,47 +1,43 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { planImport, type ImportChoices, type ImportPlan } from '@/domain/import-plan';
-import { headingsKey, type Layout } from '@/exchange/weld-log/layout';
-import { knownMeanings } from '@/exchange/weld-log/questions';
-import { readLog, type Reading, type ReadOptions } from '@/exchange/weld-log/read-log';
+import { describeFailure } from '@/domain/failures';
+import type { ImportChoices } from '@/domain/import-plan';
+import type { Layout } from '@/exchange/weld-log/layout';
 
 import type { OpenedLog } from './open-log';
-
-type Options = Omit<ReadOptions, 'today'>;
+import { paced } from './paced';
+import { choicesOf, noAnswers, workOut, type Answers, type Outcome } from './work-out';
 
 /** A log as the user has corrected it so far, and what importing that would do. */
-export interface LogDraft {
-  layout: Layout;
-  options: Options;
+export interface LogDraft extends Omit<Answers, 'given'>, Omit<Outcome, 'answers'> {
   choices: ImportChoices;
-  reading: Reading;
-  plan: ImportPlan;
+  /** An answer shows at once, and the reading and the plan of a long log follow. */
+  isBehind: boolean;
+  /** Why they cannot follow. */
+  failure?: string;
   openQuestions: number;
   setLayout(layout: Layout): void;
-  setOptions(options: Options): void;
+  setOptions(options: Answers['options']): void;
   setChoices(choices: Partial<ImportChoices>): void;
 }
 
-export function useLogDraft({ layouts, target, saved, dispositions, today }: OpenedLog): LogDraft {
-  const [layout, setLayout] = useState<Layout>(layouts[0]!);
-  const [options, setOptions] = useState<Options>({});
-  const [given, setGiven] = useState<ImportChoices>({ meanings: {} });
+export function useLogDraft(log: OpenedLog): LogDraft {
+  const [answers, setAnswers] = useState(log.first.answers);
+  const [outcome, setOutcome] = useState(log.first);
+  const [failed, setFailed] = useState<{ answers: Answers; cause: string }>();
+  useEffect(() => {
+    if (outcome.answers === answers) return;
+    const controller = new AbortController();
+    const { signal } = controller;
+    workOut(log, answers, paced({ signal }), outcome).then(
+      (next) => signal.aborted || setOutcome(next),
+      (error) => signal.aborted || setFailed({ answers, cause: describeFailure(error) }),
+    );
+    return () => controller.abort();
+  }, [log, answers, outcome]);
 
-  const choices = useMemo(() => {
-    const earlier = saved.get(headingsKey(layout.header))?.meanings ?? {};
-    return {
-      ...given,
-      meanings: { ...knownMeanings(layout, earlier, dispositions), ...given.meanings },
-    };
-  }, [given, layout, saved, dispositions]);
-  const reading = useMemo(() => readLog(layout, { ...options, today }), [layout, options, today]);
-  // So that an answer shows at once, and the counts of a long log follow.
-  const planned = useDeferredValue(choices);
-  const plan = useMemo(
-    () => planImport(reading.welds, target, planned),
-    [reading, target, planned],
-  );
-
+  const [{ layout, options }, { reading, plan }] = [answers, outcome];
+  const choices = choicesOf(log, answers);
   const unanswered = [
     reading.dateQuestion &&
       !reading.dateQuestion.choices.some(({ order }) => order === options.dateOrder),
@@ -49,26 +45,21 @@ export function useLogDraft({ layouts, target, saved, dispositions, today }: Ope
     ...reading.words.map(({ key }) => choices.meanings[key] === undefined),
   ];
   return {
-    layout,
-    options,
-    choices,
-    reading,
-    plan,
+    ...{ layout, options, choices, reading, plan },
+    isBehind: outcome.answers !== answers,
+    failure: failed?.answers === answers ? failed.cause : undefined,
     openQuestions: unanswered.filter(Boolean).length,
-    setLayout(next) {
-      // Answers about one sheet say nothing of another.
-      if (next.table !== layout.table) {
-        setOptions({});
-        setGiven({ meanings: {} });
-      }
-      setLayout(next);
-    },
-    setOptions: (changed) => setOptions((before) => ({ ...before, ...changed })),
+    // Answers about one sheet say nothing of another.
+    setLayout: (next) =>
+      setAnswers((old) =>
+        next.table === old.layout.table ? { ...old, layout: next } : noAnswers(next),
+      ),
+    setOptions: (changed) =>
+      setAnswers((old) => ({ ...old, options: { ...old.options, ...changed } })),
     setChoices: (changed) =>
-      setGiven((before) => ({
-        ...before,
-        ...changed,
-        meanings: { ...before.meanings, ...changed.meanings },
-      })),
+      setAnswers(({ given, ...old }) => {
+        const meanings = { ...given.meanings, ...changed.meanings };
+        return { ...old, given: { ...given, ...changed, meanings } };
+      }),
   };
 }

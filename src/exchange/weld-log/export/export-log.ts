@@ -1,6 +1,6 @@
+import { during, noPause } from '@/domain/slices';
 import type { LogSnapshot } from '@/domain/weld-log';
 
-import type { Pause } from '../table';
 import { historySheet } from './history-sheet';
 import { weldersSheet } from './welders-sheet';
 import { weldsSheet } from './welds-sheet';
@@ -13,10 +13,15 @@ export type LogFormat = 'xlsx' | 'csv';
 export async function exportLog(
   snapshot: LogSnapshot,
   format: LogFormat,
-  pause: Pause = async () => undefined,
+  pause = noPause,
 ): Promise<Uint8Array> {
-  await pause(0);
-  const welds = weldsSheet(snapshot);
-  if (format === 'csv') return writeCsv(welds);
-  return writeXlsx([welds, historySheet(snapshot), weldersSheet(snapshot)], pause);
+  if (format === 'csv') {
+    return writeCsv(await weldsSheet(snapshot, during(pause, 0, 0.5)), during(pause, 0.5, 1));
+  }
+  const sheets = [
+    await weldsSheet(snapshot, during(pause, 0, 0.1)),
+    await historySheet(snapshot, during(pause, 0.1, 0.2)),
+    await weldersSheet(snapshot, during(pause, 0.2, 0.2)),
+  ];
+  return writeXlsx(sheets, during(pause, 0.2, 1));
 }

@@ -1,55 +1,52 @@
 import { formatOffset, timeOf } from '@/domain/dates';
 import { ENTRY_KIND_NAMES, weldHistory } from '@/domain/history';
 import { dayPerformed } from '@/domain/imported-entries';
+import { during, mapInSlices, type Pause } from '@/domain/slices';
 import { repairText, weldersText } from '@/domain/weld-facts';
 import type { LogSnapshot } from '@/domain/weld-log';
 import { measurement } from '@/domain/wording';
 
-import { asDate, columnsOver, inUse, type OutSheet } from './sheet';
+import { asDate, columnsFor, sheetOf, type OutSheet } from './sheet';
 import { drawingsOf } from './welds-sheet';
 
 /** Every entry and every status set by hand, weld by weld, oldest first. */
-export function historySheet(snapshot: LogSnapshot): OutSheet {
+export async function historySheet(snapshot: LogSnapshot, pause: Pause): Promise<OutSheet> {
   const drawingOf = drawingsOf(snapshot);
-  const column = columnsOver(
-    snapshot.welds.flatMap((weld) =>
-      weldHistory(weld.entries, weld.byHand).map((line) => {
-        return { ...line, weld, hasTime: !line.entry?.importedFrom };
-      }),
-    ),
+  const histories = await mapInSlices(snapshot.welds, during(pause, 0, 0.3), (weld) =>
+    weldHistory(weld.entries, weld.byHand).map((line) => {
+      return { ...line, weld, hasTime: !line.entry?.importedFrom };
+    }),
   );
-  return {
-    name: 'History',
-    columns: inUse([
-      column('Weld ID', ({ weld }) => weld.code),
-      column('Drawing', ({ weld }) => drawingOf(weld).number),
-      column('Revision then', ({ entry }) => entry?.drawingRevision),
-      column('Date', (line) => {
-        const day = dayPerformed(line);
-        return day && { day, time: line.hasTime ? timeOf(line.performedAt) : undefined };
-      }),
-      column('Time zone', ({ hasTime, performedAt }) =>
-        hasTime ? formatOffset(performedAt) : null,
-      ),
-      column('Entry', ({ entry }) => (entry ? ENTRY_KIND_NAMES[entry.kind] : 'Status set by hand')),
-      column('Method', ({ entry }) => entry?.method),
-      column('Disposition', ({ entry }) => entry?.dispositionName),
-      column('Status given', ({ entry, hand }) => (entry ?? hand).statusName),
-      column('Observation', ({ entry }) => entry?.observation),
-      column('Discontinuities', ({ entry }) => entry?.discontinuities.join(', ')),
-      column('Dimensions', ({ entry }) =>
-        entry?.dimensions.map((one) => `${one.label}: ${measurement(one)}`).join('\n'),
-      ),
-      column('Repair', ({ entry }) => entry?.repair && repairText(entry.repair)),
-      column('Report number', ({ entry }) => entry?.reportNumber),
-      column('Specification reference', ({ entry }) => entry?.specRef),
-      column('Follow-up date', ({ entry }) => asDate(entry?.followUpDate)),
-      column('Welders then', ({ entry }) => entry && weldersText(entry.welders)),
-      column('Photos', ({ entry }) => entry?.photos.length || null),
-      column('Notes', ({ entry }) => entry?.notes),
-      column('Inspector', ({ entry }) => (entry?.importedFrom ? null : entry?.inspectorName)),
-      column('Certification number', ({ entry }) => entry?.inspectorCert),
-      column('Imported from', ({ entry }) => entry?.importedFrom),
-    ]),
-  };
+  const lines = histories.flat();
+  const column = columnsFor<(typeof lines)[number]>();
+  const columns = [
+    column('Weld ID', ({ weld }) => weld.code),
+    column('Drawing', ({ weld }) => drawingOf(weld).number),
+    column('Revision then', ({ entry }) => entry?.drawingRevision),
+    column('Date', (line) => {
+      const day = dayPerformed(line);
+      return day && { day, time: line.hasTime ? timeOf(line.performedAt) : undefined };
+    }),
+    column('Time zone', ({ hasTime, performedAt }) => (hasTime ? formatOffset(performedAt) : null)),
+    column('Entry', ({ entry }) => (entry ? ENTRY_KIND_NAMES[entry.kind] : 'Status set by hand')),
+    column('Method', ({ entry }) => entry?.method),
+    column('Disposition', ({ entry }) => entry?.dispositionName),
+    column('Status given', ({ entry, hand }) => (entry ?? hand).statusName),
+    column('Observation', ({ entry }) => entry?.observation),
+    column('Discontinuities', ({ entry }) => entry?.discontinuities.join(', ')),
+    column('Dimensions', ({ entry }) =>
+      entry?.dimensions.map((one) => `${one.label}: ${measurement(one)}`).join('\n'),
+    ),
+    column('Repair', ({ entry }) => entry?.repair && repairText(entry.repair)),
+    column('Report number', ({ entry }) => entry?.reportNumber),
+    column('Specification reference', ({ entry }) => entry?.specRef),
+    column('Follow-up date', ({ entry }) => asDate(entry?.followUpDate)),
+    column('Welders then', ({ entry }) => entry && weldersText(entry.welders)),
+    column('Photos', ({ entry }) => entry?.photos.length || null),
+    column('Notes', ({ entry }) => entry?.notes),
+    column('Inspector', ({ entry }) => (entry?.importedFrom ? null : entry?.inspectorName)),
+    column('Certification number', ({ entry }) => entry?.inspectorCert),
+    column('Imported from', ({ entry }) => entry?.importedFrom),
+  ];
+  return sheetOf('History', lines, columns, during(pause, 0.3, 1));
 }

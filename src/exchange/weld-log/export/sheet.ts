@@ -1,16 +1,20 @@
 import type { CalendarDate } from '@/domain/dates';
+import { mapInSlices, type Pause } from '@/domain/slices';
 
 /** A string is always text, whatever it looks like. */
 export type Value = string | number | { day: CalendarDate; time?: string } | null | undefined;
 
-export interface Column {
+export interface Column<Row> {
   heading: string;
-  values: Value[];
+  valueOf(row: Row): Value;
+  /** A client is not sent other columns with nothing in them. */
+  isAlwaysThere?: boolean;
 }
 
 export interface OutSheet {
   name: string;
-  columns: Column[];
+  /** The first holds the headings. */
+  rows: Value[][];
 }
 
 export const asDate = (day: CalendarDate | null | undefined): Value => (day ? { day } : null);
@@ -18,19 +22,23 @@ export const asDate = (day: CalendarDate | null | undefined): Value => (day ? { 
 export const isEmpty = (value: Value): value is '' | null | undefined =>
   value == null || value === '';
 
-/** Gives the function that makes a column of these rows. */
-export const columnsOver =
-  <Row>(rows: readonly Row[]) =>
-  (heading: string, valueOf: (row: Row) => Value): Column => ({
-    heading,
-    values: rows.map(valueOf),
+/** Gives the function that makes a column for such rows. */
+export const columnsFor =
+  <Row>() =>
+  (heading: string, valueOf: (row: Row) => Value): Column<Row> => ({ heading, valueOf });
+
+export async function sheetOf<Row>(
+  name: string,
+  items: readonly Row[],
+  columns: Column<Row>[],
+  pause: Pause,
+): Promise<OutSheet> {
+  const rows = await mapInSlices(items, pause, (item) =>
+    columns.map(({ valueOf }) => valueOf(item)),
+  );
+  const isUsed = columns.map(({ isAlwaysThere }, at) => {
+    return isAlwaysThere || rows.length === 0 || rows.some((row) => !isEmpty(row[at]));
   });
-
-/** A client is not sent columns with nothing in them. */
-export const inUse = (columns: Column[]): Column[] =>
-  columns.filter(({ values }) => values.length === 0 || !values.every(isEmpty));
-
-export const rowsOf = ({ columns }: OutSheet): Value[][] => [
-  columns.map(({ heading }) => heading),
-  ...(columns[0]?.values ?? []).map((_, row) => columns.map(({ values }) => values[row])),
-];
+  const all = [columns.map(({ heading }) => heading), ...rows];
+  return { name, rows: all.map((row) => row.filter((_, at) => isUsed[at])) };
+}

@@ -1,15 +1,19 @@
+import { mapInSlices, type Pause } from '@/domain/slices';
 import { tallyLines, tallyOf } from '@/domain/standing';
 import { weldIdKey, weldIdSortKey } from '@/domain/weld-ids';
 import type { ExportedWeld, LogSnapshot } from '@/domain/weld-log';
 
-import { columnsOver, type OutSheet } from './sheet';
+import { columnsFor, sheetOf, type OutSheet } from './sheet';
 
 const NOBODY = 'No welder given';
 
 /** A weld counts once for everyone who touched it, repairs included. */
-export function weldersSheet({ welds, statuses }: LogSnapshot): OutSheet {
+export async function weldersSheet(
+  { welds, statuses }: LogSnapshot,
+  pause: Pause,
+): Promise<OutSheet> {
   const welders = new Map<string, { name: string; own: Set<ExportedWeld> }>();
-  for (const weld of welds) {
+  await mapInSlices(welds, pause, (weld) => {
     const repairers = weld.entries.flatMap(({ repair }) => repair?.welder ?? []);
     const names = [...weld.welders.map(({ id }) => id), ...repairers];
     for (const name of names.length > 0 ? names : [NOBODY]) {
@@ -17,21 +21,19 @@ export function weldersSheet({ welds, statuses }: LogSnapshot): OutSheet {
       welders.set(weldIdKey(name), welder);
       welder.own.add(weld);
     }
-  }
+  });
   const place = (name: string): string => (name === NOBODY ? '\uFFFF' : weldIdSortKey(name));
   const rows = [...welders.values()]
     .sort((a, b) => (place(a.name) < place(b.name) ? -1 : 1))
     .map(({ name, own }) => ({ name, count: own.size, tally: tallyOf([...own]) }));
-  const column = columnsOver(rows);
+  const column = columnsFor<(typeof rows)[number]>();
   const lines = tallyLines(statuses).filter(
     ({ id, isHidden }) => !isHidden || rows.some(({ tally }) => tally[id]),
   );
-  return {
-    name: 'Welders',
-    columns: [
-      column('Welder', ({ name }) => name),
-      column('Welds welded or repaired', ({ count }) => count),
-      ...lines.map(({ id, name }) => column(name, ({ tally }) => tally[id] ?? 0)),
-    ],
-  };
+  const columns = [
+    column('Welder', ({ name }) => name),
+    column('Welds welded or repaired', ({ count }) => count),
+    ...lines.map(({ id, name }) => column(name, ({ tally }) => tally[id] ?? 0)),
+  ];
+  return sheetOf('Welders', rows, columns, pause);
 }

@@ -1,7 +1,9 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import Papa from 'papaparse';
 
-import { rowsOf, type OutSheet, type Value } from './sheet';
+import { mapInSlices, type Pause } from '@/domain/slices';
+
+import type { OutSheet, Value } from './sheet';
 
 /** Without it Excel reads UTF-8 as Windows-1252. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -19,11 +21,10 @@ function textOf(value: Value): string {
   return isAtRisk ? `\t${value}` : value;
 }
 
-export function writeCsv(sheet: OutSheet): Uint8Array {
+export async function writeCsv({ rows }: OutSheet, pause: Pause): Promise<Uint8Array> {
   // All in quotes, or a spreadsheet that splits at semicolons would find a formula after one.
-  const text = Papa.unparse(
-    rowsOf(sheet).map((row) => row.map(textOf)),
-    { quotes: true },
+  const lines = await mapInSlices(rows, pause, (row) =>
+    Papa.unparse([row.map(textOf)], { quotes: true }),
   );
-  return utf8fromStringLoose(`${BYTE_ORDER_MARK}${text}\r\n`);
+  return utf8fromStringLoose(`${BYTE_ORDER_MARK}${lines.join('\r\n')}\r\n`);
 }

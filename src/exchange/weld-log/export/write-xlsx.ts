@@ -1,9 +1,12 @@
 // SheetJS's free edition writes no bold, frozen or wrapping cells, and a two-line note needs the last.
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import { zipSync } from 'fflate';
+import { Zip, ZipDeflate } from 'fflate';
 
-import { columnLetter, type Pause } from '../table';
-import { isEmpty, rowsOf, type Column, type OutSheet, type Value } from './sheet';
+import { during, mapInSlices, type Pause } from '@/domain/slices';
+
+import { joined } from '../joined';
+import { columnLetter } from '../table';
+import { isEmpty, type OutSheet, type Value } from './sheet';
 import { fixedParts, MAIN, sheetPath, STYLE } from './xlsx-parts';
 
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
@@ -11,6 +14,8 @@ const [DAY_MS, SERIAL_OF_1970] = [86_400_000, 25_569];
 const [NARROWEST, WIDEST, FILTER_BUTTON] = [9, 50, 4];
 const [LINE_HEIGHT, TALLEST_ROW] = [15, 409];
 const LONGEST_CELL = 32_767;
+/** Of XML, packed between two pauses. */
+const PIECE_BYTES = 32 * 1024;
 
 const hex = (character: string): string =>
   `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`;
@@ -23,23 +28,30 @@ const escaped = (text: string): string =>
     .replace(/</g, '&lt;')
     .replace(/>/g, '&gt;');
 
-function widthOf({ heading, values }: Column): number {
-  const widest = values.reduce<number>((most, value) => {
-    if (isEmpty(value)) return most;
-    if (typeof value === 'object') return Math.max(most, value.time ? 17 : 11);
-    return `${value}`.split('\n').reduce((longest, { length }) => Math.max(longest, length), most);
-  }, 0);
-  return Math.min(
-    WIDEST,
-    Math.max(NARROWEST, heading.length + FILTER_BUTTON, Math.ceil(widest * 1.15) + 2),
+function lengthOf(value: Value): number {
+  if (isEmpty(value)) return 0;
+  if (typeof value === 'object') return value.time ? 17 : 11;
+  const text = `${value}`;
+  if (!text.includes('\n')) return text.length;
+  return text.split('\n').reduce((longest, { length }) => Math.max(longest, length), 0);
+}
+
+async function widthsOf([headings = [], ...rows]: Value[][], pause: Pause): Promise<number[]> {
+  const longest = headings.map(() => 0);
+  await mapInSlices(rows, pause, (row) =>
+    row.forEach((value, at) => (longest[at] = Math.max(longest[at] ?? 0, lengthOf(value)))),
   );
+  return longest.map((length, at) => {
+    const heading = lengthOf(headings[at]) + FILTER_BUTTON;
+    return Math.min(WIDEST, Math.max(NARROWEST, heading, Math.ceil(length * 1.15) + 2));
+  });
 }
 
 /** Not every program makes a row tall enough for its wrapped text by itself. */
 function heightOf(values: Value[], widths: number[]): string {
   const lines = values.reduce<number>((most, value, column) => {
-    if (typeof value !== 'string') return most;
     const room = (widths[column] ?? WIDEST) - 2;
+    if (typeof value !== 'string' || (value.length <= room && !value.includes('\n'))) return most;
     const wrapped = value.split('\n').map(({ length }) => Math.ceil(length / room) || 1);
     return Math.max(
       most,
@@ -49,12 +61,16 @@ function heightOf(values: Value[], widths: number[]): string {
   return lines > 1 ? ` ht="${Math.min(TALLEST_ROW, lines * LINE_HEIGHT)}" customHeight="1"` : '';
 }
 
-const rangeOf = ({ columns }: OutSheet): string =>
-  `$A$1:$${columnLetter(columns.length - 1)}$${(columns[0]?.values.length ?? 0) + 1}`;
+const rangeOf = ({ rows }: OutSheet): string =>
+  `$A$1:$${columnLetter((rows[0]?.length ?? 0) - 1)}$${rows.length}`;
 
-function sheetXml(sheet: OutSheet, indexOf: (text: string) => number): string {
-  const letters = sheet.columns.map((_, at) => columnLetter(at));
-  const widths = sheet.columns.map(widthOf);
+async function sheetXml(
+  sheet: OutSheet,
+  indexOf: (text: string) => number,
+  pause: Pause,
+): Promise<string> {
+  const widths = await widthsOf(sheet.rows, during(pause, 0, 0.2));
+  const letters = widths.map((_, at) => columnLetter(at));
   function cell(value: Value, place: string, isHeading: boolean): string {
     if (isEmpty(value)) return `<c r="${place}" s="${STYLE.text}"/>`;
     if (typeof value === 'number') return `<c r="${place}" s="${STYLE.number}"><v>${value}</v></c>`;
@@ -65,7 +81,7 @@ function sheetXml(sheet: OutSheet, indexOf: (text: string) => number): string {
       Date.parse(`${value.day}T${value.time ?? '00:00'}:00Z`) / DAY_MS + SERIAL_OF_1970;
     return `<c r="${place}" s="${value.time ? STYLE.dateTime : STYLE.date}"><v>${serial}</v></c>`;
   }
-  const rows = rowsOf(sheet).map((values, at) => {
+  const rows = await mapInSlices(sheet.rows, during(pause, 0.2, 1), (values, at) => {
     const cells = values.map((value, column) =>
       cell(value, `${letters[column]}${at + 1}`, at === 0),
     );
@@ -80,6 +96,30 @@ function sheetXml(sheet: OutSheet, indexOf: (text: string) => number): string {
 <autoFilter ref="${rangeOf(sheet).replaceAll('$', '')}"/><pageSetup orientation="landscape" fitToHeight="0"/></worksheet>`;
 }
 
+async function zipped(parts: Record<string, string>, pause: Pause): Promise<Uint8Array> {
+  const pieces: Uint8Array[] = [];
+  const archive = new Zip((error, piece) => {
+    if (error) throw error;
+    pieces.push(piece);
+  });
+  const total = Object.values(parts).reduce((sum, { length }) => sum + length, 0);
+  let done = 0;
+  for (const [path, xml] of Object.entries(parts)) {
+    const [part, bytes] = [
+      new ZipDeflate(path, { level: 1 }),
+      utf8fromStringLoose(DECLARATION + xml),
+    ];
+    archive.add(part);
+    for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
+      await pause(Math.min(1, (done + at) / total));
+      part.push(bytes.subarray(at, at + PIECE_BYTES), at + PIECE_BYTES >= bytes.length);
+    }
+    done += xml.length;
+  }
+  archive.end();
+  return joined(pieces);
+}
+
 export async function writeXlsx(sheets: OutSheet[], pause: Pause): Promise<Uint8Array> {
   const strings = new Map<string, number>();
   const indexOf = (text: string): number => {
@@ -88,16 +128,14 @@ export async function writeXlsx(sheets: OutSheet[], pause: Pause): Promise<Uint8
   };
   const parts = fixedParts(sheets.map((sheet) => ({ name: sheet.name, range: rangeOf(sheet) })));
   for (const [index, sheet] of sheets.entries()) {
-    parts[`xl/${sheetPath(index)}`] = sheetXml(sheet, indexOf);
-    await pause((index + 1) / (sheets.length + 1));
+    const step = during(pause, (0.3 * index) / sheets.length, (0.3 * (index + 1)) / sheets.length);
+    parts[`xl/${sheetPath(index)}`] = await sheetXml(sheet, indexOf, step);
   }
-  const items = [...strings.keys()].map(
+  const items = await mapInSlices(
+    [...strings.keys()],
+    during(pause, 0.3, 0.3),
     (text) => `<si><t xml:space="preserve">${escaped(text)}</t></si>`,
   );
   parts['xl/sharedStrings.xml'] = `<sst ${MAIN}>${items.join('')}</sst>`;
-  const files = Object.entries(parts).map(([path, xml]) => [
-    path,
-    utf8fromStringLoose(DECLARATION + xml),
-  ]);
-  return zipSync(Object.fromEntries(files), { level: 1 });
+  return zipped(parts, during(pause, 0.3, 1));
 }

@@ -3,9 +3,10 @@ import { analyse } from 'chardet';
 
 import { Refusal } from '@/domain/failures';
 import { MAX_LOG_BYTES } from '@/domain/size-limits';
+import { during, noPause, type Pause } from '@/domain/slices';
 import type { PickedFile } from '@/platform/files/types';
 
-import type { Pause, Table } from '../table';
+import type { Table } from '../table';
 import { empty, notASpreadsheet, tooLarge } from './refusals';
 import { readTextTable } from './text-table';
 import { slimWorkbook } from './unpack';
@@ -17,37 +18,43 @@ const BINARY = /^%PDF|(?:[\0-\x08][^\0-\x08]*){8}/;
 /** Many programs export a web page or XML under the name .xls. */
 const MARKUP = /^\s*<(\?xml|!doctype|html|table|meta|head|style)/i;
 
-const SAMPLE_BYTES = 64 * 1024;
+const [SAMPLE_BYTES, CONTEXT_BYTES] = [4096, 24];
 
 /** Codes are no language, so one ñ among them makes a weak case for Japanese. */
 const LEAST_CONFIDENCE = 25;
 
+/** Detection is slow, and learns nothing from plain ASCII, so it gets the words around the rest. */
+function sampleOf(bytes: Uint8Array): Uint8Array {
+  const sample: number[] = [];
+  for (let at = 0, next = 0; at < bytes.length && sample.length < SAMPLE_BYTES; at++) {
+    if ((bytes[at] ?? 0) <= 0x7f) continue;
+    sample.push(...bytes.subarray(Math.max(next, at - CONTEXT_BYTES), (next = at + CONTEXT_BYTES)));
+  }
+  return sample.length > 0 ? Uint8Array.from(sample) : bytes.subarray(0, SAMPLE_BYTES / 8);
+}
+
 function encodingOf(bytes: Uint8Array): string {
-  // Detection is slow, and learns nothing from the plain ASCII before this.
-  const start = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - 1024) & ~1;
-  const [likeliest] = analyse(bytes.subarray(start, start + SAMPLE_BYTES));
+  const [likeliest] = analyse(sampleOf(bytes));
   return likeliest && likeliest.confidence >= LEAST_CONFIDENCE ? likeliest.name : 'windows-1252';
 }
 
 async function readTables(bytes: Uint8Array, pause: Pause): Promise<Table[]> {
   const startsWith = (mark: number[]): boolean => mark.every((byte, at) => bytes[at] === byte);
-  const workbook = async (data: Uint8Array | string): Promise<Table[]> => {
-    await pause(0.5);
-    return readWorkbook(data);
-  };
-  if (startsWith(ZIP)) return workbook(await slimWorkbook(bytes, (done) => pause(done * 0.4)));
-  if (startsWith(OLD_EXCEL)) return workbook(bytes);
+  if (startsWith(ZIP)) {
+    return readWorkbook(await slimWorkbook(bytes, during(pause, 0, 0.8)), during(pause, 0.8, 1));
+  }
+  if (startsWith(OLD_EXCEL)) return readWorkbook({ data: bytes }, pause);
   const text = legacyHookDecode(bytes, encodingOf(bytes));
   if (BINARY.test(text.slice(0, 1000))) throw notASpreadsheet();
-  if (MARKUP.test(text)) return workbook(text);
-  await pause(0.5);
-  return [readTextTable(text)];
+  if (MARKUP.test(text)) return readWorkbook({ data: text }, pause);
+  await pause(0.2);
+  return [await readTextTable(text, during(pause, 0.4, 1))];
 }
 
 /** The file's sheets that hold something. Its content says what kind it is, not its name. */
 export async function openLogFile(
   file: Pick<PickedFile, 'size' | 'readRange'>,
-  pause: Pause = async () => undefined,
+  pause = noPause,
 ): Promise<Table[]> {
   if (file.size > MAX_LOG_BYTES) throw tooLarge();
   if (file.size === 0) throw empty();
@@ -55,7 +62,7 @@ export async function openLogFile(
   const tables = await readTables(await file.readRange(0, file.size), pause).catch((error) => {
     throw error instanceof Refusal ? error : Object.assign(notASpreadsheet(), { cause: error });
   });
-  await pause(0.9);
+  await pause(1);
   const filled = tables.filter(({ rows }) => rows.length > 0);
   if (filled.length === 0) throw empty();
   return filled;

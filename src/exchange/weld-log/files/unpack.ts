@@ -2,39 +2,26 @@ import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 
 import { MAX_UNPACKED_LOG_BYTES } from '@/domain/size-limits';
+import { during, type Pause } from '@/domain/slices';
 
-import type { Pause } from '../table';
-import { MAX_ROWS, notASpreadsheet, tooLargeUnpacked, tooManyWelds } from './refusals';
+import { joined } from '../joined';
+import { notASpreadsheet, tooLargeUnpacked } from './refusals';
+import { sharedTexts, siftSheet, type SiftedRows } from './sift-sheet';
 
 /** Deflate grows a thousandfold at most, so one piece overshoots the limit by little. */
-const PIECE = 16 * 1024;
-const UNREAD = /\/(media|embeddings|printerSettings)\/|vbaProject|thumbnail/i;
-const SHEET = /worksheets\/[^/]+\.xml$/;
-const EMPTY_CELL = /<c r="[^<>]*\/>|<c r="[^<>]*><\/c>/g;
-const EMPTY_ROW = /<row r="[^<>]*(?:\/>|><\/row>)/g;
+const PIECE = 4 * 1024;
+const UNREAD = /\/(media|embeddings|printerSettings|pivotCache)\/|calcChain|vbaProject|thumbnail/i;
+const [SHEET, SHARED_TEXTS] = [/<(\w+:)?worksheet\b/, /<(\w+:)?sst\b/];
+const HEAD_BYTES = 2000;
 
-function joined(pieces: Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(pieces.reduce((sum, { length }) => sum + length, 0));
-  let at = 0;
-  for (const piece of pieces) {
-    whole.set(piece, at);
-    at += piece.length;
-  }
-  return whole;
+/** A workbook with little left in it, and by each sheet's mark the rows that were taken out. */
+export interface SlimWorkbook {
+  data: Uint8Array | string;
+  sifted?: Map<string, SiftedRows>;
 }
 
-/** Formatting a whole column can write a million rows that hold nothing. */
-function withoutEmptyRows(sheet: Uint8Array): Uint8Array {
-  const xml = utf8toStringLoose(sheet).replace(EMPTY_CELL, '').replace(EMPTY_ROW, '');
-  if (xml.split('</row>', MAX_ROWS + 2).length > MAX_ROWS + 1) throw tooManyWelds();
-  return utf8fromStringLoose(xml);
-}
-
-/**
- * The workbook again, uncompressed and with only what there is to read. Its size is counted as it
- * unpacks, since the sizes that an archive declares can be false.
- */
-export async function slimWorkbook(bytes: Uint8Array, pause: Pause): Promise<Uint8Array> {
+/** Its size is counted as it unpacks, since the sizes that an archive declares can be false. */
+async function unpack(bytes: Uint8Array, pause: Pause): Promise<Map<string, Uint8Array>> {
   const parts = new Map<string, Uint8Array[]>();
   let [unpacked, unfinished] = [0, 0];
   const archive = new Unzip((part) => {
@@ -58,9 +45,28 @@ export async function slimWorkbook(bytes: Uint8Array, pause: Pause): Promise<Uin
     await pause(at / bytes.length);
   }
   if (unfinished > 0) throw notASpreadsheet();
-  const slim = [...parts].map(([name, pieces]) => {
-    const part = joined(pieces.splice(0));
-    return [name, SHEET.test(name) ? withoutEmptyRows(part) : part] as const;
+  return new Map([...parts].map(([name, pieces]) => [name, joined(pieces.splice(0))]));
+}
+
+export async function slimWorkbook(bytes: Uint8Array, pause: Pause): Promise<SlimWorkbook> {
+  const parts = await unpack(bytes, during(pause, 0, 0.3));
+  // Programs name the parts as they like.
+  const starting = (root: RegExp): [string, Uint8Array][] =>
+    [...parts].filter(([, part]) => root.test(utf8toStringLoose(part.subarray(0, HEAD_BYTES))));
+  const shared = starting(SHARED_TEXTS).flatMap(([name, part]) => {
+    parts.set(name, utf8fromStringLoose('<sst></sst>'));
+    return sharedTexts(utf8toStringLoose(part));
   });
-  return zipSync(Object.fromEntries(slim), { level: 0 });
+  const sheets = starting(SHEET);
+  const size = sheets.reduce((sum, [, { length }]) => sum + length, 0);
+  const sifted = new Map<string, SiftedRows>();
+  let reached = 0.3;
+  for (const [name, part] of sheets) {
+    const step = during(pause, reached, (reached += (0.7 * part.length) / size));
+    const mark = `sheet ${sifted.size}`;
+    const { remaining, rows } = await siftSheet(mark, utf8toStringLoose(part), shared, step);
+    parts.set(name, utf8fromStringLoose(remaining));
+    sifted.set(mark, rows);
+  }
+  return { data: zipSync(Object.fromEntries(parts), { level: 0 }), sifted };
 }

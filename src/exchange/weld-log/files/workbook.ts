@@ -1,16 +1,21 @@
 import { read, SSF, type CellObject, type Range, type WorkBook } from '@e965/xlsx';
 
+import { during, mapInSlices, type Pause } from '@/domain/slices';
+
 import { dayOfSerial } from '../rows/log-dates';
 import type { Cell, Table, TableRow } from '../table';
 import { locked, MAX_ROWS, tooManyWelds } from './refusals';
+import type { SlimWorkbook } from './unpack';
 
 /** Merged cells further apart than this are decoration. */
 const WIDEST_SPAN = 64;
 
+const tidied = (text: string): string => text.replace(/\r\n?/g, '\n').trim();
+
 function cellOf({ t, v, w, z, f }: CellObject, is1904: boolean): Cell {
   // An error, and the 0 that a formula makes of an empty cell, say nothing about a weld.
   if (t === 'e' || t === 'z' || (f !== undefined && v === 0)) return '';
-  if (t === 's') return String(v).replace(/\r\n?/g, '\n').trim();
+  if (t === 's') return tidied(String(v));
   const text = (w ?? String(v)).trim().replace(/ {2,}/g, ' ');
   if (typeof v !== 'number') return text;
   if (z && SSF.is_date(z)) return { text, day: dayOfSerial(v, is1904) };
@@ -44,20 +49,32 @@ function parse(data: Uint8Array | string): WorkBook {
   }
 }
 
-export function readWorkbook(data: Uint8Array | string): Table[] {
+export async function readWorkbook({ data, sifted }: SlimWorkbook, pause: Pause): Promise<Table[]> {
+  await pause(0);
   const { SheetNames, Sheets, Workbook } = parse(data);
   const is1904 = Boolean(Workbook?.WBProps?.date1904);
-  return SheetNames.map((name, position) => {
+  const tables: Table[] = [];
+  for (const [position, name] of SheetNames.entries()) {
+    const step = during(pause, position / SheetNames.length, (position + 1) / SheetNames.length);
     const sheet = Sheets[name];
-    const rows = new Map<number, TableRow>();
     // The arrays are sparse, and forEach and map pass over their holes.
-    (sheet?.['!data'] as CellObject[][] | undefined)?.forEach((stored, index) => {
-      const cells = stored.map((cell) => cellOf(cell, is1904));
-      if (cells.some(Boolean)) rows.set(index, { number: index + 1, cells });
-    });
+    const parsed = ((sheet?.['!data'] ?? []) as CellObject[][]).map((stored) =>
+      stored.map((cell) => cellOf(cell, is1904)),
+    );
+    const rows = new Map<number, TableRow>();
+    const keep = (cells: Cell[], index: number): unknown =>
+      cells.some(Boolean) && rows.set(index, { number: index + 1, cells });
+    const putBack = (cell: string | number): Cell =>
+      typeof cell === 'string' ? tidied(cell) : (parsed[cell]?.[0] ?? '');
+    const taken = sifted?.get(String(parsed[0]?.[0]));
+    if (taken)
+      await mapInSlices(taken, step, ({ index, cells }) => keep(cells.map(putBack), index));
+    else parsed.forEach(keep);
     if (rows.size > MAX_ROWS) throw tooManyWelds();
     applyMerges(rows, sheet?.['!merges'] ?? []);
     const isHidden = Boolean(Workbook?.Sheets?.[position]?.Hidden);
-    return { name, rows: [...rows.values()], isHidden, isText: false, is1904 };
-  });
+    const inOrder = [...rows.values()].sort((a, b) => a.number - b.number);
+    tables.push({ name, rows: inOrder, isHidden, isText: false, is1904 });
+  }
+  return tables;
 }

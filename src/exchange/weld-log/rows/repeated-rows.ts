@@ -1,3 +1,4 @@
+import { mapInSlices, type Pause } from '@/domain/slices';
 import { WELD_FACT_KEYS, factText, WELD_FACT_NAMES } from '@/domain/weld-facts';
 import { weldIdKey } from '@/domain/weld-ids';
 import type { LoggedWeld, RowRemark } from '@/domain/weld-log';
@@ -8,18 +9,19 @@ import { distinctWelders } from './cell-values';
  * One weld for each ID on a drawing. A later row for it, such as a second radiograph's, adds to the
  * first, unless the two disagree. `continued` are the rows whose ID cell is merged with the last.
  */
-export function joinRepeats(
+export async function joinRepeats(
   welds: readonly LoggedWeld[],
   continued: ReadonlySet<number>,
-): { welds: LoggedWeld[]; skipped: RowRemark[]; warnings: RowRemark[] } {
+  pause: Pause,
+): Promise<{ welds: LoggedWeld[]; skipped: RowRemark[]; warnings: RowRemark[] }> {
   const firsts = new Map<string, LoggedWeld>();
   const [skipped, warnings]: [RowRemark[], RowRemark[]] = [[], []];
-  for (const weld of welds) {
+  await mapInSlices(welds, pause, (weld) => {
     const key = `${weldIdKey(weld.drawing ?? '')} ${weldIdKey(weld.code)}`;
     const first = firsts.get(key);
     if (!first) {
       firsts.set(key, weld);
-      continue;
+      return;
     }
     const { row, facts } = weld;
     const given = WELD_FACT_KEYS.filter((fact) => factText(facts, fact) !== '');
@@ -30,7 +32,7 @@ export function joinRepeats(
     if (clash && !continued.has(row)) {
       const reason = `weld ${weld.code} is in row ${first.row} too, where ${WELD_FACT_NAMES[clash]} differs`;
       skipped.push({ row, reason });
-      continue;
+      return;
     }
     for (const fact of given) {
       const [was, is] = [first.facts, facts];
@@ -44,6 +46,6 @@ export function joinRepeats(
     if (!continued.has(row)) {
       warnings.push({ row, reason: `taken as more about weld ${first.code} of row ${first.row}` });
     }
-  }
+  });
   return { welds: [...firsts.values()], skipped, warnings };
 }

@@ -1,4 +1,5 @@
 import { MAX_TEXT_LENGTH, MAX_WELD_ID_LENGTH } from '@/domain/size-limits';
+import { during, mapInSlices, type Pause } from '@/domain/slices';
 import { weldIdKey } from '@/domain/weld-ids';
 import type { ColumnRoles, RowRemark } from '@/domain/weld-log';
 import { countOf } from '@/domain/wording';
@@ -23,9 +24,14 @@ export interface RowOptions {
 }
 
 /** Fills in what a row leaves to the one above. */
-function carriedDown(rows: TableRow[], columns: ColumnRoles, options: RowOptions): TableRow[] {
+function carriedDown(
+  rows: TableRow[],
+  columns: ColumnRoles,
+  options: RowOptions,
+  pause: Pause,
+): Promise<TableRow[]> {
   const above: (Cell | undefined)[] = [];
-  return rows.map((row) => {
+  return mapInSlices(rows, pause, (row) => {
     let { cells } = row;
     columns.forEach((role, column) => {
       if (!role || role.field === 'code') return;
@@ -40,12 +46,13 @@ function carriedDown(rows: TableRow[], columns: ColumnRoles, options: RowOptions
 }
 
 /** Sorts the rows under the header into those that are welds and those that are not. */
-export function weldRows(
+export async function weldRows(
   table: Table,
   header: Header,
   columns: ColumnRoles,
   options: RowOptions,
-): { rows: TableRow[]; skipped: RowRemark[] } {
+  pause: Pause,
+): Promise<{ rows: TableRow[]; skipped: RowRemark[] }> {
   const isOwn = isOwnLayout(header.headings);
   const id = columns.findIndex((role) => role?.field === 'code');
   const others = columns.flatMap((role, column) => (role && column !== id ? column : []));
@@ -86,11 +93,12 @@ export function weldRows(
     return isListOfIds || options.takesBareIds ? null : ONLY_AN_ID;
   }
 
-  const skipped: RowRemark[] = [];
-  const rows = body.filter((row) => {
+  const [rows, skipped]: [TableRow[], RowRemark[]] = [[], []];
+  await mapInSlices(body, during(pause, 0, 0.8), (row) => {
     const reason = objection(row);
     if (reason) skipped.push({ row: row.number, reason });
-    return reason === null;
+    if (reason === null) rows.push(row);
   });
-  return { rows: isOwn ? rows : carriedDown(rows, columns, options), skipped };
+  if (isOwn) return { rows, skipped };
+  return { rows: await carriedDown(rows, columns, options, during(pause, 0.8, 1)), skipped };
 }
