@@ -7,12 +7,6 @@ export interface Watch {
   onProgress?: (fraction: number) => void;
 }
 
-export interface Watcher {
-  signal?: AbortSignal;
-  /** `fraction` runs from 0 to 1 over the whole work. */
-  onProgress?(fraction: number, sectionTitle: string): void;
-}
-
 export function stopIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new Error('Cancelled.');
 }

@@ -1,4 +1,4 @@
 // Load this with `import()`: it brings pdfkit, which launch must not pay for.
 export { chooseFonts, type FontName, type Unprintable } from './choose-fonts';
-export type { Watcher } from '@/domain/pace';
+export type { Watcher } from './write-report';
 export { writeReport } from './write-report';

@@ -1,5 +1,5 @@
 import { Refusal } from '@/domain/failures';
-import { pacer, type Watcher } from '@/domain/pace';
+import { pacer } from '@/domain/pace';
 import type { StoredPath } from '@/domain/records';
 import type { ReportSnapshot } from '@/domain/report';
 import { printedFile, printedLines, printedPhotos } from '@/domain/report-lines';
@@ -40,6 +40,12 @@ const SECTIONS: readonly Section[] = [
   references,
   signatures,
 ];
+
+export interface Watcher {
+  signal?: AbortSignal;
+  /** `fraction` runs from 0 to 1 over the whole work. */
+  onProgress?(fraction: number, sectionTitle: string): void;
+}
 
 export interface ReportServices extends Watcher {
   /** From `chooseFonts`. */

@@ -110,7 +110,8 @@ export class Dispatcher {
       options.signal?.addEventListener('abort', cancel);
       this.jobs.set(jobId, { ...options, sourceId, resolve, reject });
       if (this.engineId === null) this.setEngine(jobId);
-      this.send({ kind: 'job', jobId, sourceId, sourceSize: source.size, task, input });
+      const { size: sourceSize, chunkBytes } = source;
+      this.send({ kind: 'job', jobId, sourceId, sourceSize, chunkBytes, task, input });
     }).finally(() => options.signal?.removeEventListener('abort', cancel));
   }
 

@@ -8,6 +8,9 @@ const writingTo = ({ write, ...watch }: Output): JobOptions => ({
   onPiece: (piece) => write(fromBase64(piece)),
 });
 
+/** For while the user is busy elsewhere, since in a browser the engine's code takes a second to load. */
+export const expectPdf = (): void => void import('./pdf-engine').catch(() => undefined);
+
 /** Rejects with a `Refusal` that names the cause. The caller closes what it opens. */
 export async function openPdf(source: ByteSource, watch?: Watch): Promise<OpenPdf> {
   const id = dispatcher.attach(source);
@@ -15,7 +18,7 @@ export async function openPdf(source: ByteSource, watch?: Watch): Promise<OpenPd
   try {
     return {
       pageCount: await dispatcher.run(id, 'countPages', null, watch),
-      measure: () => dispatcher.run(id, 'measure', null),
+      measure: (first, count) => dispatcher.run(id, 'measure', { first, count }),
       bookmarks: () => dispatcher.run(id, 'bookmarks', null),
       words: (pageNumber, region, options) =>
         dispatcher.run(id, 'words', { pageNumber, region }, options),

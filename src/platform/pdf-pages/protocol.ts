@@ -9,7 +9,7 @@ export const PIECE_BYTES = 3 * 256 * 1024;
 
 export interface Tasks {
   countPages(input: null): number;
-  measure(input: null): Size[];
+  measure(input: { first: number; count: number }): Size[];
   bookmarks(input: null): Record<number, string>;
   words(input: { pageNumber: number; region: Region }): PrintedText[];
   render(view: PageView): Size;
@@ -27,6 +27,7 @@ export interface Job<Name extends TaskName = TaskName> {
   jobId: number;
   sourceId: number;
   sourceSize: number;
+  chunkBytes?: number;
   task: Name;
   input: TaskInput<Name>;
 }

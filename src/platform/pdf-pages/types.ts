@@ -5,7 +5,10 @@ import type { PrintedText } from '@/domain/title-block';
 import type { FileWriter, PickedFile } from '../files/types';
 
 /** Anything that can be read in parts: a picked file, or one in the file store. */
-export type ByteSource = Pick<PickedFile, 'size' | 'readRange'>;
+export type ByteSource = Pick<PickedFile, 'size' | 'readRange'> & {
+  /** How much of a PDF to read at a time, if the entries of its pages lie close together. */
+  chunkBytes?: number;
+};
 
 export interface Size {
   width: number;
@@ -43,8 +46,8 @@ export interface Output extends Watch {
 /** A PDF that is open for reading. Pages are rotated and cropped, with their annotations drawn. */
 export interface OpenPdf {
   pageCount: number;
-  /** Every page, in points. */
-  measure(): Promise<Size[]>;
+  /** Up to `count` pages from that number on, in points. */
+  measure(first: number, count: number): Promise<Size[]>;
   /** By page number, for the pages that have one. Drawing sets name their sheets this way. */
   bookmarks(): Promise<Record<number, string>>;
   /** The text that is printed level in a part of a page. */

@@ -56,7 +56,7 @@ export class PdfFile {
 
   addPage({ width, height }: Size, canvas: Canvas): void {
     const { document } = this;
-    const [id, contentId] = [document.reservePage(), document.reserve()];
+    const [{ id, parentId }, contentId] = [document.reservePage(), document.reserve()];
     this.pageCount++;
     const content = `1 0 0 -1 0 ${short(height)} cm\n${canvas.content()}`;
     this.putContent(contentId, '', content);
@@ -75,7 +75,7 @@ export class PdfFile {
       this.add(this.resourcesOf(canvas)),
     ];
     const entries = [
-      `/Type/Page/Parent ${document.pageTreeId} 0 R/MediaBox[0 0 ${short(width)} ${short(height)}]`,
+      `/Type/Page/Parent ${parentId} 0 R/MediaBox[0 0 ${short(width)} ${short(height)}]`,
       `/Contents ${contentId} 0 R/Annots ${linksId} 0 R/Resources ${resourcesId} 0 R`,
     ];
     this.pageEntries.set(id, entries.join(''));

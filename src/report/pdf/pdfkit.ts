@@ -36,15 +36,14 @@ export interface PdfDocument {
   compress: boolean;
   /** The catalog. */
   _root: { data: Record<string, unknown> };
-  pageTreeId: number;
   /** In `data`, a plain string is a PDF name and a `String` object is text. */
   ref(data?: unknown): PdfObject;
   /** A number for an object that `put` will write. */
   reserve(): number;
   /** The same, in a form that can stand in the data of pdfkit's own objects. */
   reference(): Numbered;
-  /** The same for the next page. */
-  reservePage(): number;
+  /** The same for the next page, with the number of its branch of the page tree. */
+  reservePage(): { id: number; parentId: number };
   /** Writes an object from its PDF syntax, in a fraction of the time that `end` takes. */
   put(id: number, syntax: string): void;
   /** `entries` are those of the stream's dictionary, without its length. */
@@ -79,10 +78,13 @@ interface Internals {
 }
 
 const Base = PDFDocument as unknown as new (options: object) => Internals;
+/** A viewer finds a page by going through those before it, but passes over a whole branch. */
+const PAGES_A_BRANCH = 64;
 const BEYOND_ASCII = /[\x80-\xFF]/;
 
 /** Writes to `output` as it goes, where pdfkit's own stream would queue many small copies. */
 export function createDocument(output: Output, info?: DocumentInfo): PdfDocument {
+  const branches: (Numbered & { kids: string[] })[] = [];
   class Document extends Base {
     _write(data: string | Uint8Array): void {
       if (typeof data !== 'string') output.bytes(data);
@@ -95,20 +97,22 @@ export function createDocument(output: Output, info?: DocumentInfo): PdfDocument
       return this._offsets.push(null);
     }
 
-    get pageTreeId(): number {
-      return this._root.data.Pages.id;
-    }
-
     reference(): Numbered {
       const object = this.ref({});
       this._waiting--;
       return object;
     }
 
-    reservePage(): number {
-      const [page, tree] = [this.reference(), this._root.data.Pages.data];
-      tree.Count = tree.Kids.push(page);
-      return page.id;
+    reservePage(): { id: number; parentId: number } {
+      const tree = this._root.data.Pages.data;
+      if (tree.Count++ % PAGES_A_BRANCH === 0) {
+        const branch = this.reference();
+        tree.Kids.push(branch);
+        branches.push({ id: branch.id, kids: [] });
+      }
+      const [id, parent] = [this.reserve(), branches.at(-1)!];
+      parent.kids.push(`${id} 0 R`);
+      return { id, parentId: parent.id };
     }
 
     put(id: number, syntax: string): void {
@@ -127,6 +131,13 @@ export function createDocument(output: Output, info?: DocumentInfo): PdfDocument
     }
 
     override end(): void {
+      const root = this._root.data.Pages.id;
+      for (const { id, kids } of branches) {
+        this.put(
+          id,
+          `<</Type/Pages/Parent ${root} 0 R/Count ${kids.length}/Kids[${kids.join(' ')}]>>`,
+        );
+      }
       super.end();
       if (this._waiting > 0) throw new Error('The report refers to a part that it does not hold.');
     }

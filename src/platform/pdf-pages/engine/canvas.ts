@@ -1,7 +1,6 @@
-import { encode } from 'fast-png';
-
 import type { PageView, Size } from '../types';
 import { PictureLost } from './faults';
+import { opaquePng } from './opaque-png';
 
 const JPEG_QUALITY = 0.9;
 
@@ -29,23 +28,6 @@ export function takePixels(context: CanvasRenderingContext2D): ImageData {
   // A canvas that got no memory reads as transparent.
   if (pixels.data[3] === 0) throw new PictureLost();
   return pixels;
-}
-
-function isGrey(rgba: Uint8ClampedArray): boolean {
-  for (let at = 0; at < rgba.length; at += 4) {
-    if (rgba[at] !== rgba[at + 1] || rgba[at] !== rgba[at + 2]) return false;
-  }
-  return true;
-}
-
-/** A canvas's own PNG has an alpha channel, which the report could not embed without decoding. */
-function opaquePng({ width, height, data: rgba }: ImageData): Uint8Array {
-  const channels = isGrey(rgba) ? 1 : 3;
-  let length = 0;
-  for (let at = 0; at < rgba.length; at += 4) {
-    for (let channel = 0; channel < channels; channel++) rgba[length++] = rgba[at + channel] ?? 0;
-  }
-  return encode({ width, height, channels, data: rgba.subarray(0, length) });
 }
 
 /** Uses up the canvas. */

@@ -2,9 +2,11 @@ import { inverseOf } from '@/domain/alignment';
 
 import type { TaskInput } from '../protocol';
 import type { Size } from '../types';
-import { blankCanvas, encodeCanvas, takePixels } from './canvas';
+import { blankCanvas, takePixels } from './canvas';
 import { paintDifferences } from './differences';
 import { inkOf, laidOver, type Plane } from './ink';
+import { opaquePng } from './opaque-png';
+import { otherEvents } from './other-events';
 import type { Work } from './tasks';
 
 /** The canvas does any shrinking, which it does without dropping thin lines. */
@@ -14,7 +16,9 @@ async function readInk(bytes: Uint8Array, sizeFor: (own: Size) => Size): Promise
     const context = blankCanvas(sizeFor(picture));
     context.imageSmoothingQuality = 'high';
     context.drawImage(picture, 0, 0, context.canvas.width, context.canvas.height);
-    return inkOf(takePixels(context));
+    const pixels = takePixels(context);
+    await otherEvents();
+    return inkOf(pixels);
   } finally {
     picture.close();
   }
@@ -41,9 +45,9 @@ export async function compare(
   signal.throwIfAborted();
   const pixels = new ImageData(size.width, size.height);
   const laid = laidOver(older, size, inverseOf(alignment));
+  await otherEvents();
+  signal.throwIfAborted();
   const changedSpots = paintDifferences(laid, newer, comparison, pixels.data);
-  const context = blankCanvas(size);
-  context.putImageData(pixels, 0, 0);
-  await send(await encodeCanvas(context, 'png'));
+  await send(await opaquePng(pixels));
   return changedSpots;
 }

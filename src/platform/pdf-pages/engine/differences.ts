@@ -78,6 +78,40 @@ function haloOf(cover: Plane): Plane {
   return halo;
 }
 
+function tint(rgba: Uint8ClampedArray, at: number, rgb: Rgb, share: number): void {
+  for (let channel = 0; channel < 3; channel++) {
+    const was = rgba[4 * at + channel] ?? 0;
+    rgba[4 * at + channel] = was + ((rgb[channel] ?? 0) - was) * share;
+  }
+}
+
+function paintKept({ values }: Plane, rgba: Uint8ClampedArray): void {
+  const shades = Uint8ClampedArray.from({ length: 4 * 256 }, (_, at) =>
+    at % 4 === 3 ? 255 : 255 - KEPT_SHADE * (at >> 2),
+  );
+  // A pixel at a time, not a channel.
+  const [shadeOf, pixels] = [new Uint32Array(shades.buffer), new Uint32Array(rgba.buffer)];
+  for (let at = 0; at < values.length; at++) pixels[at] = shadeOf[values[at] ?? 0] ?? 0;
+}
+
+function paintHalo(halo: Plane, { width, height }: Plane, rgb: Rgb, rgba: Uint8ClampedArray): void {
+  // No halo is narrower than a cell, so a shorter stretch with none at its ends has none between.
+  const stretch = Math.ceil(width / halo.width / 2);
+  for (let y = 0; y < height; y++) {
+    const shadeAt = (x: number): number => valueAt(halo, x / width, y / height);
+    for (let start = 0; start < width; start += stretch) {
+      if (shadeAt(start) === 0 && shadeAt(start + stretch) === 0) continue;
+      for (let x = start; x < Math.min(width, start + stretch); x++) {
+        tint(rgba, y * width + x, rgb, (HALO_SHADE * shadeAt(x)) / 255);
+      }
+    }
+  }
+}
+
+function paintInk({ values }: Plane, rgb: Rgb, rgba: Uint8ClampedArray): void {
+  for (let at = 0; at < values.length; at++) if (values[at]) tint(rgba, at, rgb, 1);
+}
+
 /**
  * Paints two sheets of one size as one: what both have in grey, the rest in colour, with a halo
  * that shows at any zoom. Gives the indexes of the spots around which much has changed.
@@ -88,31 +122,13 @@ export function paintDifferences(
   { slack, colors, spots }: Pick<Comparison, 'slack' | 'colors' | 'spots'>,
   rgba: Uint8ClampedArray,
 ): number[] {
-  const { width, height } = newer;
   const changes = [
     { ink: inkOnlyIn(older, newer, slack), rgb: rgbOf(colors.removed) },
     { ink: inkOnlyIn(newer, older, slack), rgb: rgbOf(colors.added) },
   ].map((change) => ({ ...change, cover: coverOf(change.ink) }));
-  const tint = (at: number, rgb: Rgb, share: number): void => {
-    for (let channel = 0; channel < 3 && share > 0; channel++) {
-      const was = rgba[4 * at + channel] ?? 0;
-      rgba[4 * at + channel] = was + ((rgb[channel] ?? 0) - was) * share;
-    }
-  };
-
-  for (let at = 0; at < newer.values.length; at++) {
-    rgba[4 * at] = rgba[4 * at + 1] = rgba[4 * at + 2] = 255 - KEPT_SHADE * (newer.values[at] ?? 0);
-    rgba[4 * at + 3] = 255;
-  }
-  for (const { rgb, cover } of changes) {
-    const halo = haloOf(cover);
-    for (let y = 0, at = 0; y < height; y++) {
-      for (let x = 0; x < width; x++, at++) {
-        tint(at, rgb, (HALO_SHADE * valueAt(halo, x / width, y / height)) / 255);
-      }
-    }
-  }
-  for (const { ink, rgb } of changes) ink.values.forEach((value, at) => value && tint(at, rgb, 1));
+  paintKept(newer, rgba);
+  for (const { rgb, cover } of changes) paintHalo(haloOf(cover), newer, rgb, rgba);
+  for (const { rgb, ink } of changes) paintInk(ink, rgb, rgba);
 
   const [changed, all] = [changes.map(({ cover }) => cover), [older, newer].map(coverOf)];
   return spots.flatMap((spot, index) =>

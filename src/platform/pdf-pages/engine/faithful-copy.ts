@@ -4,7 +4,7 @@ import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { PIECE_BYTES } from '../protocol';
 import { takePixels } from './canvas';
 import { paintPage } from './paint-page';
-import { Reading } from './reading';
+import type { Reading } from './reading';
 import { singlePagePdf } from './single-page';
 import type { Work } from './tasks';
 
@@ -34,31 +34,29 @@ async function parsed(work: Work): Promise<PDFDocument | null> {
   return parsedFiles.get(work.reading) ?? null;
 }
 
+function areAlike({ data: one }: ImageData, { data: other }: ImageData): boolean {
+  for (let at = 0; at < one.length; at++) {
+    if (Math.abs((one[at] ?? 0) - (other[at] ?? 0)) >= VISIBLE_DIFFERENCE) return false;
+  }
+  return true;
+}
+
 async function looksLike(
   page: PDFPageProxy,
   copy: Uint8Array,
-  signal: AbortSignal,
+  { reading, signal }: Work,
 ): Promise<boolean> {
-  const reading = new Reading({
-    size: copy.length,
-    readRange: async (start, end) => copy.slice(start, end),
-  });
-  try {
-    const [copied, original] = (await Promise.all(
-      [await (await reading.document).getPage(1), page].map(async (each) =>
-        takePixels(await paintPage(each, PROOF, signal)),
-      ),
-    )) as [ImageData, ImageData];
-    return (
-      copied.width === original.width &&
-      copied.height === original.height &&
-      copied.data.every(
-        (value, at) => Math.abs(value - (original.data[at] ?? 0)) < VISIBLE_DIFFERENCE,
-      )
-    );
-  } finally {
-    reading.close();
-  }
+  const pixelsOf = async (each: PDFPageProxy): Promise<ImageData> =>
+    takePixels(await paintPage(each, PROOF, signal));
+  const [copied, original] = await Promise.all([
+    reading.beside(copy, async (pdf) => pixelsOf(await pdf.getPage(1))),
+    pixelsOf(page),
+  ]);
+  return (
+    copied.width === original.width &&
+    copied.height === original.height &&
+    areAlike(copied, original)
+  );
 }
 
 /**
@@ -73,7 +71,7 @@ export async function faithfulCopy(page: PDFPageProxy, work: Work): Promise<Uint
     const source = await parsed(work);
     if (!source) return null;
     const copy = await singlePagePdf(source, { ref, view, rotate, userUnit });
-    return (await looksLike(page, copy, work.signal)) ? copy : null;
+    return (await looksLike(page, copy, work)) ? copy : null;
   } catch {
     return null;
   }

@@ -1,4 +1,4 @@
-import { carry, type Alignment } from '@/domain/alignment';
+import { carry, UNMOVED, type Alignment } from '@/domain/alignment';
 
 import type { Size } from '../types';
 
@@ -36,22 +36,24 @@ export function inkOf({ width, height, data }: Size & { data: Uint8ClampedArray 
   const ink = blankPlane({ width, height });
   const paper = blankPlane({ width: TILES, height: TILES });
   paper.values.fill(DARKEST_PAPER);
+  const tileOf = Uint8Array.from({ length: width }, (_, x) => (x * TILES) / width);
+  // Against white first, which is the whole answer for a sheet that was never on paper.
+  const [darkness, brightest] = [ink.values, paper.values];
   for (let y = 0, at = 0; y < height; y++) {
     const row = Math.floor((y * TILES) / height) * TILES;
     for (let x = 0; x < width; x++, at++) {
       const light = Math.min(data[4 * at] ?? 0, data[4 * at + 1] ?? 0, data[4 * at + 2] ?? 0);
-      const tile = row + Math.floor((x * TILES) / width);
-      ink.values[at] = light;
-      if (light > (paper.values[tile] ?? 0)) paper.values[tile] = light;
+      const tile = row + (tileOf[x] ?? 0);
+      darkness[at] = 255 - light;
+      if (light > (brightest[tile] ?? 0)) brightest[tile] = light;
     }
   }
+  if (brightest.every((light) => light === 255)) return ink;
   for (let y = 0, at = 0; y < height; y++) {
     for (let x = 0; x < width; x++, at++) {
-      const light = ink.values[at] ?? 0;
-      ink.values[at] =
-        light === 255
-          ? 0
-          : Math.max(0, 255 - (255 * light) / valueAt(paper, x / width, y / height));
+      const light = 255 - (darkness[at] ?? 0);
+      if (light === 255) continue;
+      darkness[at] = Math.max(0, 255 - (255 * light) / valueAt(paper, x / width, y / height));
     }
   }
   return ink;
@@ -59,12 +61,18 @@ export function inkOf({ width, height, data }: Size & { data: Uint8ClampedArray 
 
 /** The ink as it lies on another sheet. `back` leads from that sheet to the ink's own. */
 export function laidOver(ink: Plane, size: Size, back: Alignment): Plane {
+  const { width, height } = size;
+  const isUnmoved = back.every((term, at) => term === UNMOVED[at]);
+  if (isUnmoved && ink.width === width && ink.height === height) return ink;
   const laid = blankPlane(size);
-  for (let y = 0, at = 0; y < size.height; y++) {
-    for (let x = 0; x < size.width; x++, at++) {
-      const from = carry(back, { x: (x + 0.5) / size.width, y: (y + 0.5) / size.height });
-      const isOnSheet = from.x >= 0 && from.x <= 1 && from.y >= 0 && from.y <= 1;
-      if (isOnSheet) laid.values[at] = valueAt(ink, from.x, from.y);
+  const [stepX, stepY] = [back[0] / width, back[1] / width];
+  for (let y = 0, at = 0; y < height; y++) {
+    const start = carry(back, { x: 0.5 / width, y: (y + 0.5) / height });
+    for (let x = 0; x < width; x++, at++) {
+      const across = start.x + x * stepX;
+      const down = start.y + x * stepY;
+      const isOnSheet = across >= 0 && across <= 1 && down >= 0 && down <= 1;
+      if (isOnSheet) laid.values[at] = valueAt(ink, across, down);
     }
   }
   return laid;

@@ -3,6 +3,7 @@ import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { PageView } from '../types';
 import { blankCanvas } from './canvas';
 import { PictureLost } from './faults';
+import { afterOtherEvents } from './other-events';
 
 const WHOLE = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -19,16 +20,6 @@ function hasLostPicture(page: PDFPageProxy, { operatorList }: RenderInternals): 
   return operatorList.fnArray.some(
     (operator, at) => operator === OPS.dependency && operatorList.argsArray[at]?.some(isLost),
   );
-}
-
-/** A view that is out of sight gets no animation frames and slow timers, but does get messages. */
-function afterOtherEvents(resume: () => void): void {
-  const { port1, port2 } = new MessageChannel();
-  port1.onmessage = () => {
-    port1.close();
-    resume();
-  };
-  port2.postMessage(null);
 }
 
 export async function paintPage(

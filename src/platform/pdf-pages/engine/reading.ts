@@ -26,17 +26,47 @@ class PackedFiles {
   }
 }
 
+const OPTIONS = {
+  verbosity: VerbosityLevel.ERRORS,
+  BinaryDataFactory: PackedFiles,
+  useWorkerFetch: false,
+  // The packed fonts give the same picture on every device.
+  useSystemFonts: false,
+  isEvalSupported: false,
+};
+
+interface Opened {
+  document: Promise<PDFDocumentProxy>;
+  worker: PDFWorker;
+  end(): void;
+}
+
 /** One open file. It has a worker of its own, so closing it frees all that it took. */
 export class Reading {
   /** Those of the job that is under way. */
   readonly warnings: string[] = [];
-  private opened?: { document: Promise<PDFDocumentProxy>; end(): void };
+  private opened?: Opened;
   private lastTurn: Promise<unknown> = Promise.resolve();
 
   constructor(readonly source: ByteSource) {}
 
   get document(): Promise<PDFDocumentProxy> {
     return (this.opened ??= this.open()).document;
+  }
+
+  /** Opens another PDF in this one's worker, since starting a worker takes longer than drawing a page. */
+  async beside<Result>(
+    bytes: Uint8Array,
+    act: (other: PDFDocumentProxy) => Promise<Result>,
+  ): Promise<Result> {
+    const { worker } = (this.opened ??= this.open());
+    // The worker takes the bytes that it is given.
+    const loading = getDocument({ ...OPTIONS, worker, data: bytes.slice() });
+    const own = this.warnings.length;
+    return loading.promise.then(act).finally(() => {
+      this.warnings.splice(own);
+      return loading.destroy();
+    });
   }
 
   /** One job at a time, which bounds the memory. A cancelled job gives up its turn at once. */
@@ -59,7 +89,7 @@ export class Reading {
     this.opened = undefined;
   }
 
-  private open(): NonNullable<Reading['opened']> {
+  private open(): Opened {
     if (this.source.size === 0) throw new Error('The file is empty.');
     const range = new PDFDataRangeTransport(this.source.size, null);
     let isOpen = true;
@@ -74,23 +104,20 @@ export class Reading {
       'message',
       ({ data }) => data.warning && this.warnings.push(data.warning),
     );
+    const worker = PDFWorker.create({ port, verbosity: VerbosityLevel.WARNINGS });
     const loading = getDocument({
+      ...OPTIONS,
       range,
-      worker: PDFWorker.create({ port, verbosity: VerbosityLevel.WARNINGS }),
-      verbosity: VerbosityLevel.ERRORS,
-      // Small, because opening a file reads the entry of every page, and they lie far apart.
-      rangeChunkSize: 8192,
+      worker,
+      // Small, because opening a file reads the entry of every page, and most keep them far apart.
+      rangeChunkSize: this.source.chunkBytes ?? 8192,
       disableAutoFetch: true,
       disableStream: true,
-      BinaryDataFactory: PackedFiles,
-      useWorkerFetch: false,
-      // The packed fonts give the same picture on every device.
-      useSystemFonts: false,
-      isEvalSupported: false,
     });
     const crash = new Promise<never>((_, reject) => port.addEventListener('error', reject));
     return {
       document: Promise.race([loading.promise, crash]),
+      worker,
       end() {
         isOpen = false;
         // A worker that is stuck in a page never answers, so it is not waited for.

@@ -6,9 +6,10 @@ import { faultOf } from './faults';
 import { Reading } from './reading';
 import { runTask } from './tasks';
 
-function sourceAcross(bridge: Bridge, { sourceId, sourceSize }: Job): ByteSource {
+function sourceAcross(bridge: Bridge, { sourceId, sourceSize, chunkBytes }: Job): ByteSource {
   return {
     size: sourceSize,
+    chunkBytes,
     async readRange(start, end) {
       const bytes = new Uint8Array(end - start);
       for (let at = start; at < end; at += PIECE_BYTES) {

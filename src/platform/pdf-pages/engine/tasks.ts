@@ -1,10 +1,9 @@
-import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-
 import type { TaskInput, TaskName, TaskResult } from '../protocol';
 import { bookmarksOf } from './bookmarks';
 import { encodeCanvas } from './canvas';
 import { compare } from './compare';
 import { faithfulCopy } from './faithful-copy';
+import { withPage } from './kept-page';
 import { paintPage } from './paint-page';
 import type { Reading } from './reading';
 import { requireWhole } from './require-whole';
@@ -17,16 +16,6 @@ export interface Work {
   send(bytes: Uint8Array): Promise<void>;
 }
 
-/** Lets go of the page's decoded pictures afterwards, so that memory stays flat in a long file. */
-async function withPage<Result>(
-  { reading }: Work,
-  pageNumber: number,
-  act: (page: PDFPageProxy) => Promise<Result>,
-): Promise<Result> {
-  const page = await (await reading.document).getPage(pageNumber);
-  return act(page).finally(() => page.cleanup());
-}
-
 const TASKS: {
   [Name in TaskName]: (input: TaskInput<Name>, work: Work) => Promise<TaskResult<Name>>;
 } = {
@@ -36,11 +25,11 @@ const TASKS: {
     return numPages;
   },
 
-  async measure(_, { reading }) {
+  async measure({ first, count }, { reading }) {
     const pdf = await reading.document;
     return Promise.all(
-      Array.from({ length: pdf.numPages }, async (_, index) => {
-        const { width, height } = (await pdf.getPage(index + 1)).getViewport({ scale: 1 });
+      Array.from({ length: Math.min(count, pdf.numPages + 1 - first) }, async (_, index) => {
+        const { width, height } = (await pdf.getPage(first + index)).getViewport({ scale: 1 });
         return { width, height };
       }),
     );
@@ -48,11 +37,11 @@ const TASKS: {
 
   bookmarks: async (_, { reading }) => bookmarksOf(await reading.document),
 
-  words: ({ pageNumber, region }, work) =>
-    withPage(work, pageNumber, (page) => wordsOf(page, region)),
+  words: async ({ pageNumber, region }, { reading }) =>
+    wordsOf(await (await reading.document).getPage(pageNumber), region),
 
   render: (view, work) =>
-    withPage(work, view.pageNumber, async (page) => {
+    withPage(work.reading, view.pageNumber, async (page) => {
       const context = await paintPage(page, view, work.signal);
       // A part of a sound page may well be blank.
       if (!view.region) requireWhole(context, work.reading.warnings);
@@ -62,7 +51,7 @@ const TASKS: {
     }),
 
   extract: (pageNumber, work) =>
-    withPage(work, pageNumber, async (page) => {
+    withPage(work.reading, pageNumber, async (page) => {
       const copy = await faithfulCopy(page, work);
       if (copy) await work.send(copy);
       return copy !== null;
