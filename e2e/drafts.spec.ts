@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { answer, button, field, fill, heading, press, radio, tab, text } from './support/controls';
-import { chooseDrawingFile, drawingPdf } from './support/drawings';
+import { chooseDrawingFile, drawingPdf, importDrawing } from './support/drawings';
+import { dotPlace, pinWeld } from './support/map';
 import { takePhoto, thumbnails } from './support/photos';
 import { createProject } from './support/projects';
+import { chooseRevisionFile, FEATURES, issueOfFrame, setPoint } from './support/revisions';
 import { storedPaths, untilStored } from './support/stored-files';
 import { expect, test } from './support/test';
 import { addWeld, expectWelds, openWeld, saveEntry, startEntry, timeline } from './support/welds';
@@ -95,4 +97,45 @@ test('a drawing that was being named comes back with its sheet', async ({ page }
   await press(page, 'Save');
   await expect(page.getByTestId('sheet')).toBeVisible();
   expect(await storedPaths(page, 'drawings')).toHaveLength(3);
+});
+
+test('several pages that were being named come back, and their file goes once they are saved', async ({
+  page,
+}) => {
+  await chooseDrawingFile(page, await drawingPdf({ pages: 3 }));
+  await press(page, 'Several pages');
+  await press(page, 'Select all');
+  await page.getByRole('checkbox', { name: 'Page 2' }).click();
+  await press(page, 'Continue');
+  await fill(page, { 'Drawing number, page 1': 'S-109', 'Title, page 3': 'Gable' });
+  await untilStored(page, 'Gable');
+  await relaunch(page);
+  await expect(field(page, 'Title, page 3')).toHaveValue('Gable');
+  await press(page, 'Save');
+  await expect(button(page, /, 0 welds$/)).toContainText([/S-109/, /Gable.*S-111/]);
+  await expect.poll(() => storedPaths(page, 'imports')).toEqual([]);
+  await relaunch(page);
+  await expect(heading(page, 'Projects')).toBeVisible();
+});
+
+test('a revision comes back with its sheet, its label and its matched points', async ({ page }) => {
+  const [a, b] = [await issueOfFrame(), await issueOfFrame({ shift: { x: 60, y: -40 } })];
+  await importDrawing(page, a.file, { number: 'S-101', revision: 'A' });
+  const joint = a.placeOf(FEATURES.leftKnee);
+  await pinWeld(page, joint.x, joint.y, 'W-1');
+  await chooseRevisionFile(page, b.file);
+  await fill(page, { Revision: 'IFC' });
+  await press(page, 'Continue');
+  await press(page, 'Match points');
+  for (const feature of [FEATURES.leftFoot, FEATURES.rightTop])
+    for (const issue of [a, b]) await setPoint(page, issue.placeOf(feature));
+  await untilStored(page, '"match":[');
+  await relaunch(page);
+  await expect(field(page, 'Revision')).toHaveValue('IFC');
+  await press(page, 'Continue');
+  await press(page, 'Save');
+  await expect(text(page, 'S-101 · Rev IFC')).toBeVisible();
+  await expect
+    .poll(async () => (await dotPlace(page, 'W-1')).x)
+    .toBeCloseTo(b.placeOf(FEATURES.leftKnee).x, 2);
 });

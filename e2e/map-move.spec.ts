@@ -19,7 +19,7 @@ test.beforeEach(async ({ page }) => {
   await pinWeld(page, 0.5, 0.5);
 });
 
-test('at 6× zoom a dragged pin keeps to the finger, is stored there, and can be put back', async ({
+test('at 6× zoom and panned, a dragged pin keeps to the finger, is stored there, and can be put back', async ({
   page,
 }) => {
   const [fitted, start] = [await sheetWidth(page), await dotPlace(page, 'W-001')];
@@ -29,6 +29,14 @@ test('at 6× zoom a dragged pin keeps to the finger, is stored there, and can be
     await page.mouse.wheel(0, -100);
     expect(await sheetWidth(page)).toBeGreaterThan(6 * fitted);
   }).toPass({ intervals: [20] });
+  await drag(
+    page,
+    { x: middle.x - 80, y: middle.y + 150 },
+    { x: middle.x - 30, y: middle.y + 100 },
+  );
+  await expect
+    .poll(async () => (await spotOnSheet(page, start.x, start.y)).x)
+    .toBeGreaterThan(middle.x + 20);
   await press(page, 'Move');
   const dot = await middleOf(page.getByTestId('dot W-001'));
   const from = await middleOf(pin(page, FIRST));

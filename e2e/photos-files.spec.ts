@@ -9,7 +9,7 @@ import {
   lookAt,
   metadataMarkers,
   paint,
-  QUARTERS,
+  paintTurned,
   thumbnails,
   upload,
 } from './support/photos';
@@ -25,16 +25,10 @@ test.beforeEach(async ({ page }) => {
   await startEntry(page);
 });
 
-/** For each EXIF orientation, which quarters of the upright picture the file holds, in reading order. */
-const STORED_QUARTERS = ['0123', '1032', '3210', '2301', '0213', '1302', '3120', '2031'];
-
 test('all eight orientations are stored upright, in two sizes, without GPS', async ({ page }) => {
   const upright = await paint(page, 400, 300);
-  for (const [index, quarters] of STORED_QUARTERS.entries()) {
-    const orientation = index + 1;
-    const [width, height] = orientation >= 5 ? [1500, 2000] : [2000, 1500];
-    const colours = [...quarters].map((quarter) => QUARTERS[Number(quarter)]!);
-    const tagged = withExif(await paint(page, width, height, { colours }), { orientation });
+  for (let orientation = 1; orientation <= 8; orientation++) {
+    const tagged = await paintTurned(page, 2000, 1500, orientation);
     expect(metadataMarkers(tagged)).toEqual([0xe1]);
     const { large, small } = await addAndRead(page, upload('camera.jpg', tagged));
     expect((await lookAt(page, large, 1)).size).toEqual([1600, 1200]);

@@ -2,7 +2,7 @@ import { createCanvas } from '@napi-rs/canvas';
 
 import { withExif } from '../test-support/exif';
 import { redSpots, sheetsIn } from '../test-support/map-pixels';
-import { readPdf } from '../test-support/read-pdf';
+import { layoutFaults, readPdf } from '../test-support/read-pdf';
 import { press } from './support/controls';
 import { drawingPdf, importDrawing } from './support/drawings';
 import { expectDotAt, pinWeld, sheet } from './support/map';
@@ -70,3 +70,17 @@ for (const [name, make] of Object.entries(SHEETS)) {
     expect(colors.slice(2).filter(([r, g]) => r > 200 && g < 70)).toHaveLength(4);
   });
 }
+
+test('three welds on one spot each have a balloon of their own in the report', async ({ page }) => {
+  await createProject(page);
+  await importDrawing(page, await drawingPdf());
+  const ids = ['TOP', 'WEB', 'BOT'];
+  for (const id of ids) await pinWeld(page, 0.5, 0.5, id);
+  await press(page, 'Back');
+  const pdf = readPdf(await generateReport(page));
+  const onMaps = pdf.pages.filter(({ text }) => /Weld map/.test(text) && !/Contents/.test(text));
+  expect(onMaps.flatMap(({ texts }) => texts.map(({ text }) => text))).toEqual(
+    expect.arrayContaining(ids),
+  );
+  expect(layoutFaults(pdf)).toEqual([]);
+});

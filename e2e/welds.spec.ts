@@ -72,7 +72,9 @@ test.describe('on one weld', () => {
     await fill(page, { Value: '5/16', Unit: 'in' });
     await press(page, 'Add dimension');
     const second = page.getByRole('group', { name: 'Dimension 2' });
-    await second.getByLabel('Value').fill('6,5');
+    // A number pad has no slash, and only one of comma and point.
+    await expect(second.getByLabel('Value')).not.toHaveAttribute('inputmode', /numeric|decimal/);
+    await second.getByLabel('Value').pressSequentially('6,5');
     await press(page, 'Save');
     await expect(text(page, 'Say what was measured.')).toBeVisible();
     await second.getByLabel('Label').fill('Throat');

@@ -1,6 +1,6 @@
 import './support/phone-globals';
 
-import { copyFileSync, existsSync, readdirSync, readFileSync } from 'node:fs';
+import { copyFileSync, existsSync, mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
@@ -99,6 +99,9 @@ test('the main job runs from launch to a shared and printed report, with only a 
   // Expo's decoder, which knows only UTF-8, is the one that the report's code first meets.
   expect(() => new TextDecoder('ascii')).toThrow();
   await signAndGenerate();
+  // The system may purge the cache at any moment.
+  rmSync(join(deviceFolder, 'Caches'), { recursive: true });
+  mkdirSync(join(deviceFolder, 'Caches'));
   await press('Share');
   await press('Print');
   const [uri] = jest.mocked(shareAsync).mock.calls[0];

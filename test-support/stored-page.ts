@@ -7,12 +7,12 @@ import { askPdfjs } from './map-pixels';
 import { aDrawing } from './report-job';
 
 /** How pdf.js reads each page. */
-export const pageFrames = (pdf: Uint8Array): PageFrame[] => askPdfjs(pdf, 'frames');
+const pageFrames = (pdf: Uint8Array): PageFrame[] => askPdfjs(pdf, 'frames');
 
 const parsed = new WeakMap<Uint8Array, Promise<PDFDocument>>();
 
 /** The drawing and its one file. It has no picture, so a report can only show it as vectors. */
-export async function storedPage(pdf: Uint8Array, frame: PageFrame, id = 'sheet') {
+async function storedPage(pdf: Uint8Array, frame: PageFrame, id = 'sheet') {
   const [left = 0, bottom = 0, right = 0, top = 0] = frame.view;
   const sides = [right - left, top - bottom].map((side) => side * frame.userUnit);
   const [width = 0, height = 0] = frame.rotate % 180 ? sides.reverse() : sides;

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { withExif } from '../../test-support/exif';
 import { button, press } from './controls';
 import { readStored, storedPaths } from './stored-files';
 import { expect } from './test';
@@ -42,7 +43,7 @@ export async function choosePhotos(page: Page, files: string[] | Upload[]) {
   await (await chooser).setFiles(files);
 }
 
-export const QUARTERS = ['red', 'lime', 'blue', 'yellow'];
+const QUARTERS = ['red', 'lime', 'blue', 'yellow'];
 
 /** A picture in four colours, in reading order. */
 export async function paint(
@@ -126,4 +127,16 @@ export function metadataMarkers(jpeg: Buffer) {
   for (let at = 2; jpeg[at + 1] !== 0xda; at += 2 + jpeg.readUInt16BE(at + 2))
     markers.push(jpeg[at + 1]!);
   return markers.filter((marker) => [0xe1, 0xed, 0xfe].includes(marker));
+}
+
+/** For each EXIF orientation, which quarters of the upright picture the file holds, in reading order. */
+const STORED_QUARTERS = ['0123', '1032', '3210', '2301', '0213', '1302', '3120', '2031'];
+
+/** What `paint` gives, as a camera held that way would store and tag it. */
+export async function paintTurned(page: Page, width: number, height: number, orientation: number) {
+  const [across, down] = orientation >= 5 ? [height, width] : [width, height];
+  const colours = [...STORED_QUARTERS[orientation - 1]!].map(
+    (quarter) => QUARTERS[Number(quarter)]!,
+  );
+  return withExif(await paint(page, across, down, { colours }), { orientation });
 }

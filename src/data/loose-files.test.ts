@@ -1,4 +1,4 @@
-import { cpSync } from 'node:fs';
+import { renameSync } from 'node:fs';
 
 import { describeFailure, LOW_STORAGE } from '@/domain/failures';
 
@@ -10,9 +10,9 @@ import {
   weldValues,
 } from '../../test-support/small-job';
 import { deleteDrawing } from './commands/drawings';
-import { addEntry, deleteEntry, updateEntry } from './commands/entries';
+import { addEntry, addEntryToEach, deleteEntry, updateEntry } from './commands/entries';
 import { deleteProject } from './commands/projects';
-import { createWeld } from './commands/welds';
+import { createWeld, deleteWeld } from './commands/welds';
 import { getFullHistory } from './queries/entries';
 import { discardStaged, stageStream } from './staged-files';
 
@@ -28,18 +28,21 @@ test.each(['drawing', 'project'])('deleting a %s removes all that hangs from it'
   }
 });
 
-test('a photo on several welds goes with the last of them', async () => {
+test('a photo on three welds goes with the last of them', async () => {
   const { store, projectId, weldId } = await openSmallJob();
-  const values = entryValues({ photos: [await stagePhoto(store)] });
-  const first = await addEntry(store, weldId, values);
-  const second = await addEntry(
-    store,
-    await createWeld(store, projectId, weldValues({ code: 'W-002' })),
-    values,
-  );
-  await deleteEntry(store, first);
+  const photo = await stagePhoto(store);
+  const other = (code: string) => createWeld(store, projectId, weldValues({ code }));
+  const weldIds = [weldId, await other('W-002'), await other('W-003')];
+  await addEntryToEach(store, weldIds, entryValues({ photos: [photo] }));
+  await discardStaged(store, [photo.path, photo.smallPath]);
+  const entryOn = async (id: string) =>
+    (await store.read((db) => getFullHistory(db, id))).entries[0];
+
+  await deleteWeld(store, weldIds[1]);
+  await deleteEntry(store, (await entryOn(weldIds[2])).id);
+  expect((await entryOn(weldId)).photos).toMatchObject([{ path: photo.path }]);
   expect(photosIn(store.storedPaths())).toHaveLength(2);
-  await deleteEntry(store, second);
+  await deleteEntry(store, (await entryOn(weldId)).id);
   expect(photosIn(store.storedPaths())).toEqual([]);
 });
 
@@ -67,7 +70,8 @@ test('the next launch clears what a crash left, also from a data folder that has
   const saved = await stagePhoto(store);
   await addEntry(store, weldId, entryValues({ photos: [saved] }));
   await stagePhoto(store);
-  cpSync(store.folder, `${store.folder}-moved`, { recursive: true });
+  store.sqlite.close();
+  renameSync(store.folder, `${store.folder}-moved`);
 
   const relaunched = await openTestStore(`${store.folder}-moved`);
   expect(photosIn(relaunched.storedPaths())).toEqual([saved.path, saved.smallPath].sort());

@@ -1,13 +1,30 @@
+import { inLanes } from '@/domain/lanes';
 import type { StoredPath } from '@/domain/records';
-import type { FileWriter } from '@/platform/files/types';
+import type { FileStore, FileWriter } from '@/platform/files/types';
 
 import { holdFiles, releaseFiles } from './loose-files';
 import type { Store } from './store';
 
 export type FileFolder =
-  'drawings' | 'photos' | 'signatures' | 'reports' | 'branding' | 'exports' | 'backups';
+  'drawings' | 'photos' | 'signatures' | 'reports' | 'branding' | 'imports' | 'exports' | 'backups';
 
-type Produce = (write: FileWriter['write']) => Promise<void>;
+export type Produce = (write: FileWriter['write']) => Promise<void>;
+
+/** Leaves the whole file, or nothing. */
+export async function writeWhole(
+  files: FileStore,
+  path: StoredPath,
+  produce: Produce,
+): Promise<void> {
+  const writer = await files.create(path);
+  try {
+    await produce(writer.write);
+    await writer.commit();
+  } catch (error) {
+    await writer.abandon().catch(() => undefined);
+    throw error;
+  }
+}
 
 /** Streams a new file. It stays until it is discarded with no record naming it, or the app restarts. */
 export function stageStream(
@@ -34,23 +51,16 @@ async function stageAt(store: Store, path: StoredPath, produce: Produce): Promis
   return path;
 }
 
-/** Streams files to paths where there are none, one after another. If one fails, none stays. */
+/** Streams files to paths where there are none. If one fails, none stays. */
 export async function stageAll(
   store: Store,
   files: readonly [StoredPath, Produce][],
 ): Promise<void> {
   const paths = files.map(([path]) => path);
   await store.writeUnseen((db) => holdFiles(db, paths));
-  let writer: FileWriter | undefined;
   try {
-    for (const [path, produce] of files) {
-      writer = await store.files.create(path);
-      await produce(writer.write);
-      await writer.commit();
-      writer = undefined;
-    }
+    await inLanes(files, ([path, produce]) => writeWhole(store.files, path, produce));
   } catch (error) {
-    await writer?.abandon().catch(() => undefined);
     await discardStaged(store, paths);
     throw error;
   }

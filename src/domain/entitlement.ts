@@ -28,7 +28,7 @@ export interface Entitlement {
 export type Holding = Plan | 'none' | 'unlisted';
 
 /** Long enough that a launch and the return from a system sheet do not count as two checks. */
-export const LAPSE_CONFIRMED_AFTER_MS = 60 * 60 * 1000;
+const LAPSE_CONFIRMED_AFTER_MS = 60 * 60 * 1000;
 
 export function afterCheck(cached: Entitlement, holding: Holding, now: Instant): Entitlement {
   if (holding !== 'none' && holding !== 'unlisted') {

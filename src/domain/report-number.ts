@@ -2,7 +2,7 @@ import { Refusal } from './failures';
 import { nextWeldId, weldIdKey } from './weld-ids';
 
 const FIRST_NUMBER = '001';
-export const LONGEST_REPORT_NUMBER = 40;
+const LONGEST_REPORT_NUMBER = 40;
 
 /** Counts on from the last issued, as weld IDs do: `VT-014` is followed by `VT-015`. */
 export function nextReportNumber(issued: readonly string[]): string {

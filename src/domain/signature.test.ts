@@ -21,3 +21,11 @@ test('ink from a wide pad fits a narrow one', () => {
   const xs = fitInk([stroke], { width: 300, height: 600 })[0]!.map(({ x }) => Math.round(x));
   expect(xs).toEqual([15, 150, 285]);
 });
+
+test.each(['M1 2Q3 4', 'L1 2', 'M1 2L3 -', 'M1 2L3..4 5'])(
+  'a path damaged to %s is never drawn',
+  (path) => {
+    const svg = signatureToSvg({ width: 9, height: 9, strokeWidth: 3, path });
+    expect(() => signatureFromSvg(svg)).toThrow('damaged');
+  },
+);

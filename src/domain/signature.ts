@@ -79,12 +79,17 @@ export function signatureToSvg({ width, height, strokeWidth, path }: Signature):
   );
 }
 
+const SEGMENT = /[ML]-?\d+(\.\d+)? -?\d+(\.\d+)?|Q-?\d+(\.\d+)?( -?\d+(\.\d+)?){3}/g;
+
+/** Android's SVG view ends the app on a path that it cannot parse. */
+const isSound = (path: string): boolean => path.startsWith('M') && path.replace(SEGMENT, '') === '';
+
 /** Reads back what `signatureToSvg` wrote, and no other SVG. */
 export function signatureFromSvg(svg: Uint8Array): Signature {
   const [, width, height, strokeWidth, path] =
     /viewBox="0 0 (\d+) (\d+)".*stroke-width="([\d.]+)" d="([MLQ\d .-]+)"/.exec(
       new TextDecoder().decode(svg),
     ) ?? [];
-  if (!path) throw new Error('The signature file is damaged.');
+  if (!path || !isSound(path)) throw new Error('The signature file is damaged.');
   return { width: Number(width), height: Number(height), strokeWidth: Number(strokeWidth), path };
 }

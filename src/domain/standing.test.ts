@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
+import type { HandStatus } from './records';
 import { standingOf, standingWords, tallyOf, totalOf } from './standing';
 
 const STATUS_OF = { Accept: 'accepted', Reject: 'rejected', Monitor: null };
 type Result = [method: string, disposition: keyof typeof STATUS_OF | null, followUp?: string];
 
-const standing = (results: Result[], cutOutOn: string | null = null) =>
+const standing = (results: Result[], cutOutOn: string | null = null, byHand: HandStatus[] = []) =>
   standingOf(
     { cutOutOn },
     results.map(([method, dispositionName, followUpDate = null], index) => ({
@@ -16,7 +17,7 @@ const standing = (results: Result[], cutOutOn: string | null = null) =>
       sequence: index + 1,
       performedAt: '2027-01-05T10:00:00+00:00',
     })),
-    [],
+    byHand,
   );
 
 test('a visual Accept does not hide an RT Reject', () => {
@@ -43,6 +44,18 @@ test('only a later disposition of the same method answers a result', () => {
       ['VT', 'Accept'],
     ]).listedUnder,
   ).toContain('rejected');
+});
+
+test('a status set by hand does not hide the latest entry’s unlinked disposition', () => {
+  const hand = {
+    statusId: 'accepted',
+    sequence: 9,
+    setAt: '2027-01-05T11:00:00+00:00',
+  } as HandStatus;
+  const weld = standing([['RT', 'Monitor']], null, [hand]);
+  expect(standingWords(weld, 'Accepted')).toBe('Accepted · RT Monitor');
+  expect(weld.listedUnder).toEqual(['results-differ', 'accepted']);
+  expect(standing([['RT', 'Monitor']]).listedUnder).toEqual(['pending']);
 });
 
 test('a status names its method unless that is VT', () => {

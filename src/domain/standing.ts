@@ -2,7 +2,7 @@
 // judges nothing: a visual Accept must never hide an RT Reject.
 import { latestPerMethod, openFollowUps } from './history';
 import type { Entry, HandStatus, Id, Standing, StatusLabel, Weld } from './records';
-import { DEFAULT_METHOD, isSameMethod, latestEntry, weldStatus } from './status';
+import { DEFAULT_METHOD, isSameMethod, latestEntry, PENDING, weldStatus } from './status';
 import { joinParts } from './wording';
 
 const OWN_LINE = { colorHex: '#FFFFFF', sortOrder: Infinity, isHidden: true } as const;
@@ -37,7 +37,8 @@ export function standingOf(
   const statusId = weldStatus(entries, byHand);
   const latest = latestEntry(entries);
   const otherResults = latestPerMethod(entries.filter((entry) => entry.dispositionName !== null))
-    .filter((entry) => entry !== latest && entry.statusId !== statusId)
+    // Pending speaks for a latest entry whose disposition is unlinked. A status set by hand does not.
+    .filter((entry) => entry.statusId !== statusId && (entry !== latest || statusId !== PENDING))
     .map((entry) => ({
       method: entry.method,
       dispositionName: entry.dispositionName ?? '',

@@ -37,10 +37,10 @@ export function ofProjects(table: SQLiteTable, projectIds: readonly Id[]): SQL |
     : null;
 }
 
-export const ALL_TABLES = Object.values<unknown>(schema).filter((value) => is(value, SQLiteTable));
+const ALL_TABLES = Object.values<unknown>(schema).filter((value) => is(value, SQLiteTable));
 
 /** About this device alone. The subscription above all never travels. */
-export const DEVICE_TABLES: SQLiteTable[] = [
+const DEVICE_TABLES: SQLiteTable[] = [
   schema.entitlement,
   schema.looseFiles,
   schema.formDrafts,
@@ -69,7 +69,7 @@ export const SETTINGS_TABLES = ALL_TABLES.filter(
 export const BACKED_UP_TABLES = [...SHARED_TABLES, ...PROJECT_TABLES, ...SETTINGS_TABLES];
 
 /** Left out, and worked out again on restoring, so that how the app indexes is no part of the format. */
-export const DERIVED_COLUMNS: SQLiteColumn[] = [
+const DERIVED_COLUMNS: SQLiteColumn[] = [
   schema.welds.codeKey,
   schema.welds.sortKey,
   schema.welds.searchKey,

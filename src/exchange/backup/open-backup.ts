@@ -8,8 +8,9 @@ import {
   type BackupContents,
   type BackupRecords,
 } from '@/domain/backup';
+import type { ByteSource } from '@/domain/pieces';
 import type { StoredPath } from '@/domain/records';
-import type { ByteSource, FileWriter } from '@/platform/files/types';
+import type { FileWriter } from '@/platform/files/types';
 
 import {
   fileMember,

@@ -1,7 +1,8 @@
 import { BACKUP_VERSION, type BackupContents, type BackupRow } from '@/domain/backup';
 import { meter, type Watch } from '@/domain/pace';
+import type { ByteSource } from '@/domain/pieces';
 import type { StoredPath } from '@/domain/records';
-import type { ByteSource, FileStore, FileWriter } from '@/platform/files/types';
+import type { FileStore, FileWriter } from '@/platform/files/types';
 
 import { fileMember, FORMAT, MANIFEST, READ_ME, recordsMember, type Manifest } from './format';
 import { zipWriter } from './zip-writer';

@@ -8,9 +8,7 @@ import {
 } from '@zip.js/zip.js/lib/zip-core-native.js';
 
 import { UnsoundBackup } from '@/domain/backup';
-import type { ByteSource } from '@/platform/files/types';
-
-import { PIECE_BYTES } from './zip-writer';
+import { PIECE_BYTES, type ByteSource } from '@/domain/pieces';
 
 // Phones have no workers.
 configure({ useWebWorkers: false, chunkSize: PIECE_BYTES });
@@ -71,8 +69,9 @@ export function entryTaker(source: ByteSource): (name: string) => Promise<FileEn
       passed.delete(name);
       if (found) return found;
       const next = await entries.next();
-      if (next.done) throw new Error(`${name} is missing.`);
-      if (!next.value.directory) passed.set(next.value.filename, next.value);
+      // Another taker may have passed this one meanwhile.
+      if (next.done && !passed.has(name)) throw new Error(`${name} is missing.`);
+      if (!next.done && !next.value.directory) passed.set(next.value.filename, next.value);
     }
   };
 }

@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import { unzipSync } from 'fflate';
 import { crc32 } from 'node:zlib';
 
-import type { ByteSource } from '@/platform/files/types';
+import { PIECE_BYTES, type ByteSource } from '@/domain/pieces';
 
 import { entryTaker, listEntries } from './zip-entries';
-import { PIECE_BYTES, zipWriter } from './zip-writer';
+import { zipWriter } from './zip-writer';
 
 const sourceOf = (bytes: Uint8Array): ByteSource => ({
   size: bytes.length,

@@ -2,9 +2,8 @@
 // until the end, nor fflate's, which stops at 4 GB.
 import { buf as crc32Of } from 'crc-32';
 
-import type { ByteSource, FileWriter } from '@/platform/files/types';
-
-export const PIECE_BYTES = 1024 * 1024;
+import { eachPiece, type ByteSource } from '@/domain/pieces';
+import type { FileWriter } from '@/platform/files/types';
 
 /** A 16 or 32-bit field that is full says that the true value stands in a Zip64 record. */
 const [FULL_16, FULL_32] = [0xffff, 0xffffffff];
@@ -84,15 +83,6 @@ function endRecords(count: number, start: number, end: number): number[] {
   const zip64 = u16(ZIP64_VERSION, ZIP64_VERSION).concat(u32(0, 0), u64(count, count, size, start));
   const locator = u32(0x07064b50, 0).concat(u64(end), u32(1));
   return u32(0x06064b50).concat(u64(zip64.length), zip64, locator, plain);
-}
-
-async function eachPiece(source: ByteSource, take: (piece: Uint8Array) => unknown): Promise<void> {
-  for (let start = 0; start < source.size; start += PIECE_BYTES) {
-    const end = Math.min(start + PIECE_BYTES, source.size);
-    const piece = await source.readRange(start, end);
-    if (piece.length !== end - start) throw new Error('A file ended before its stated size.');
-    await take(piece);
-  }
 }
 
 export function zipWriter(write: FileWriter['write'], madeAt: Date): ZipWriter {

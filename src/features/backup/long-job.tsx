@@ -4,6 +4,7 @@ import { BackHandler, StyleSheet, View } from 'react-native';
 
 import type { Watch } from '@/domain/pace';
 import { Button } from '@/ui/button';
+import { Cover } from '@/ui/cover';
 import { layout, Stack } from '@/ui/layout';
 import { Progress } from '@/ui/progress';
 import { color, size } from '@/ui/tokens';
@@ -40,7 +41,7 @@ export async function runLongJob<Result>(
   }
 }
 
-/** Mounted once, in the root layout. No modal: iOS could not show a question or a share sheet over one. */
+/** Mounted once, in the root layout. */
 export function LongJobHost(): ReactElement | null {
   const [running, setRunning] = useState<Running | null>(null);
   useEffect(() => {
@@ -57,12 +58,14 @@ function Overlay({ label, fraction, cancel }: Running): ReactElement {
     return () => back.remove();
   }, []);
   return (
-    <View aria-modal style={[StyleSheet.absoluteFill, layout.padded, styles.scrim]}>
-      <Stack style={[layout.padded, styles.panel]}>
-        <Progress label={label} fraction={fraction} />
-        <Button label="Cancel" onPress={cancel} />
-      </Stack>
-    </View>
+    <Cover label={label} onEscape={cancel}>
+      <View style={[layout.fill, layout.padded, styles.scrim]}>
+        <Stack style={[layout.padded, styles.panel]}>
+          <Progress label={label} fraction={fraction} />
+          <Button label="Cancel" onPress={cancel} />
+        </Stack>
+      </View>
+    </Cover>
   );
 }
 

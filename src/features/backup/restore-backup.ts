@@ -7,12 +7,13 @@ import type { Store } from '@/data/store';
 import { UnsoundBackup } from '@/domain/backup';
 import type { Instant } from '@/domain/dates';
 import { Refusal } from '@/domain/failures';
+import { inLanes } from '@/domain/lanes';
 import { meter, type Watch } from '@/domain/pace';
+import type { ByteSource } from '@/domain/pieces';
 import type { Id, Project, StoredPath } from '@/domain/records';
 import { copyPath } from '@/domain/stored-path';
 import { fileSize } from '@/domain/wording';
 import { openBackup, type OpenBackup } from '@/exchange/backup/open-backup';
-import type { ByteSource } from '@/platform/files/types';
 
 export interface RestoreWatch extends Watch {
   /** Asked where the device has a project of the backup's already. Null gives up. */
@@ -24,15 +25,12 @@ async function planFiles(
   store: Store,
   backup: OpenBackup,
 ): Promise<{ places: Map<StoredPath, StoredPath>; bytes: number }> {
-  const places = new Map<StoredPath, StoredPath>();
-  let bytes = 0;
-  for (const path of pathsOf(backup.records)) {
-    const size = backup.sizeOf(path);
-    if (size === null) continue;
-    bytes += size;
-    const isFree = (await store.files.size(path)) === null;
-    places.set(path, isFree ? path : copyPath(path, store.newId()));
-  }
+  const paths = pathsOf(backup.records).filter((path) => backup.sizeOf(path) !== null);
+  const bytes = paths.reduce((sum, path) => sum + (backup.sizeOf(path) ?? 0), 0);
+  const places = new Map(paths.map((path) => [path, path]));
+  await inLanes(paths, async (path) => {
+    if ((await store.files.size(path)) !== null) places.set(path, copyPath(path, store.newId()));
+  });
   const room = await store.files.freeBytes();
   if (bytes > room) {
     throw new UnsoundBackup(

@@ -1,15 +1,17 @@
 import { Refusal } from '@/domain/failures';
 import { stopIfCancelled } from '@/domain/pace';
+import type { StoredPath } from '@/domain/records';
 import { MAX_PDF_BYTES, MAX_PDF_PAGES } from '@/domain/size-limits';
 import { countOf } from '@/domain/wording';
 import { pickDocument } from '@/platform/documents';
-import type { PickedFile } from '@/platform/files/types';
+import type { FileStore, PickedFile } from '@/platform/files/types';
 import { openPdf } from '@/platform/pdf-pages';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 import type { PictureSource } from '@/platform/pictures/types';
 
 import { inspectImage } from '../pictures/inspect-image';
 import { pickPictures } from '../pictures/pick-pictures';
+import { storedSource } from '../store/stored-source';
 
 export type DrawingOrigin = PictureSource | 'pdf';
 
@@ -57,4 +59,16 @@ export async function openSource(
     closeSource({ file, pdf: null });
     throw error;
   }
+}
+
+/** A PDF that a draft kept, as though it had been picked again. */
+export async function reopenSource(
+  files: FileStore,
+  path: StoredPath,
+  name: string,
+): Promise<DrawingSource & { pdf: OpenPdf }> {
+  const bytes = await storedSource(files, path);
+  const pdf = await openPdf(bytes);
+  const { uri, release } = await files.link(path);
+  return { file: { ...bytes, name, uri, release: async () => release() }, pdf };
 }

@@ -19,8 +19,9 @@ import { useRead } from '../store/use-read';
 import { DrawingFields } from './drawing-fields';
 import type { DrawingSource } from './drawing-source';
 import { useHandedSource } from './handed-source';
-import { PageSteps } from './page-steps';
+import { PageSteps, type SetSoFar } from './page-steps';
 import { ResumedImport, type ImportSoFar } from './resumed-import';
+import { ResumedSet } from './resumed-set';
 import { SheetPreview, SheetUnderWay } from './sheet-preview';
 import { useStagedSheet } from './use-staged-sheet';
 import { titleBlockOf } from './use-title-blocks';
@@ -34,11 +35,13 @@ export function ImportScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const source = useHandedSource();
   const drawings = useRead(listDrawings, projectId);
-  const { fileName = '', pageNumber = 1, sheet } = useHandedBefore<ImportSoFar>() ?? {};
-  if (!source && sheet) return <ResumedImport {...{ projectId, fileName, pageNumber, sheet }} />;
-  if (!source) return <Redirect href={`/projects/${projectId}`} />;
+  const soFar = useHandedBefore<ImportSoFar | Required<SetSoFar>>();
   if (!drawings) return <AbsentScreen noun="drawing" />;
-  return <ImportSteps projectId={projectId} source={source} position={drawings.length + 1} />;
+  const position = drawings.length + 1;
+  if (source) return <ImportSteps {...{ projectId, source, position }} />;
+  if (soFar && 'sourcePath' in soFar) return <ResumedSet {...{ projectId, position, soFar }} />;
+  if (soFar?.sheet) return <ResumedImport {...soFar} projectId={projectId} sheet={soFar.sheet} />;
+  return <Redirect href={`/projects/${projectId}`} />;
 }
 
 /** The form's values live here, so that choosing another page keeps what was typed. */

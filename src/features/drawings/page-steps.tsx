@@ -4,7 +4,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { listAwaitedDrawings } from '@/data/queries/awaited-drawings';
 import { detailsOfSet, type TypedDetails } from '@/domain/drawing-set';
 import { namesNothing, suggestTitle } from '@/domain/drawing-title';
-import type { Id } from '@/domain/records';
+import type { Id, StoredPath } from '@/domain/records';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
@@ -14,13 +14,23 @@ import { Progress } from '@/ui/progress';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 
+import { useStepsDraft } from '../drafts/use-draft';
 import { useLeaveGuard } from '../forms/use-leave-guard';
 import { useWithinLimit } from '../paywall/use-within-limit';
 import { useRead } from '../store/use-read';
 import type { DrawingSource } from './drawing-source';
 import { PagePicker } from './page-picker';
 import { SetForm } from './set-form';
+import { useSourceCopy } from './use-source-copy';
 import { useTitleBlocks } from './use-title-blocks';
+
+/** What the draft of several pages keeps. */
+export interface SetSoFar {
+  fileName: string;
+  sourcePath?: StoredPath;
+  chosen: number[];
+  typed: TypedDetails;
+}
 
 interface Props {
   projectId: Id;
@@ -29,8 +39,9 @@ interface Props {
   /** Of the first new drawing in the register. */
   position: number;
   firstShown: number;
-  /** One page, by a plain tap. */
-  onChoose: (pageNumber: number) => void;
+  /** One page, by a plain tap. Absent for a resumed set, which stays a set. */
+  onChoose?: (pageNumber: number) => void;
+  resumed?: Required<SetSoFar>;
 }
 
 /** The page picker, and the steps that follow it when several pages are wanted. */
@@ -39,21 +50,34 @@ export function PageSteps({
   source,
   position,
   onChoose,
+  resumed,
   ...picker
 }: Props): ReactElement {
   const { pdf } = picker;
   const fileName = source.file.name;
   const withinLimit = useWithinLimit();
-  const [step, setStep] = useState<'one' | 'several' | 'reading' | 'details'>('one');
-  const [ticked, setTicked] = useState<ReadonlySet<number>>(new Set());
-  const [typed, setTyped] = useState<TypedDetails>({});
+  const [step, setStep] = useState<'one' | 'several' | 'reading' | 'details'>(
+    resumed ? 'reading' : 'one',
+  );
+  const [ticked, setTicked] = useState<ReadonlySet<number>>(new Set(resumed?.chosen));
+  const [typed, setTyped] = useState<TypedDetails>(resumed?.typed ?? {});
   const bookmarks = useBookmarks(pdf, step !== 'one');
   const chosen = [...ticked].sort((a, b) => a - b);
   const printed = useTitleBlocks(pdf, step === 'reading' ? chosen : []);
   const awaited = useRead(listAwaitedDrawings, projectId);
   const isSaved = useRef(false);
   const stepBack = (): void => setStep(step === 'several' ? 'one' : 'several');
-  useLeaveGuard(Object.keys(typed).length > 0, isSaved, step === 'one' ? undefined : stepBack);
+  const isChanged = Object.keys(typed).length > 0;
+  useLeaveGuard(isChanged, isSaved, step === (resumed ? 'several' : 'one') ? undefined : stepBack);
+  const copy = useSourceCopy(
+    source.file,
+    !resumed && (isChanged || step === 'reading' || step === 'details'),
+  );
+  const sourcePath = resumed?.sourcePath ?? copy;
+  const saving = useStepsDraft({ fileName, sourcePath, chosen, typed } satisfies SetSoFar, {
+    isChanged: isChanged && sourcePath !== undefined,
+    isResumed: resumed !== undefined,
+  });
 
   function tick(page: number): void {
     const next = new Set(ticked);
@@ -84,7 +108,9 @@ export function PageSteps({
       isSaved.current = true;
       goBack();
     };
-    return <SetForm {...{ projectId, source, pdf, pages, typed, onSaved }} onType={setTyped} />;
+    return (
+      <SetForm {...{ projectId, source, pdf, pages, typed, saving, onSaved }} onType={setTyped} />
+    );
   }
 
   const hasAll = ticked.size === pdf.pageCount;
@@ -92,7 +118,7 @@ export function PageSteps({
     setTicked(new Set(Array.from({ length: hasAll ? 0 : pdf.pageCount }, (_, at) => at + 1)));
   const goOn = (): void =>
     withinLimit({ limit: 'drawings', projectId, count: ticked.size }, () => setStep('reading'));
-  const mode = step === 'one' ? { onChoose } : { onChoose: tick, ticked };
+  const mode = step === 'one' && onChoose ? { onChoose } : { onChoose: tick, ticked };
   return (
     <PagePicker {...picker} {...mode} fileName={fileName}>
       <ActionBar>

@@ -16,6 +16,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { size, space } from '@/ui/tokens';
 
+import type { Saving } from '../drafts/use-draft-writer';
 import { useStore } from '../store/store-context';
 import { pastPaywall, useAction } from '../store/use-action';
 import type { DrawingSource } from './drawing-source';
@@ -29,6 +30,7 @@ interface Props {
   pages: PageDetails[];
   typed: TypedDetails;
   onType: (typed: TypedDetails) => void;
+  saving: Saving;
   onSaved: () => void;
 }
 
@@ -44,6 +46,7 @@ export function SetForm({
   pages,
   typed,
   onType,
+  saving,
   onSaved,
 }: Props): ReactElement {
   const store = useStore();
@@ -58,7 +61,9 @@ export function SetForm({
     const watch = { signal: work.current.signal, onProgress: setDone };
     setFailure(undefined);
     try {
-      if (await pastPaywall(() => importPages(store, projectId, source, pages, watch)))
+      if (
+        await pastPaywall(() => saving(() => importPages(store, projectId, source, pages, watch)))
+      )
         return onSaved();
     } catch (error) {
       if (!watch.signal.aborted) setFailure(describeFailure(error));

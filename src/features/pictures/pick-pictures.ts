@@ -5,7 +5,7 @@ import { pictures } from '@/platform/pictures';
 import { AccessDenied, type PictureSource } from '@/platform/pictures/types';
 import { ask } from '@/ui/ask';
 
-import { keepDraftsNow } from '../drafts/use-draft';
+import { keepDraftsNow } from '../drafts/use-draft-writer';
 
 const DENIED = {
   camera: {

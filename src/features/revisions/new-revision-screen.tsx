@@ -5,15 +5,18 @@ import { getDrawing } from '@/data/queries/drawings';
 import { listPastRevisions } from '@/data/queries/revisions';
 import { listWeldsOnDrawing } from '@/data/queries/welds';
 import { revisionInput } from '@/domain/inputs/revision-input';
+import type { Sheet } from '@/domain/records';
 import { nextRevision, type PastRevision } from '@/domain/revisions';
 
+import { useHandedBefore } from '../drafts/use-draft';
 import type { DrawingSource } from '../drawings/drawing-source';
 import { useHandedSource } from '../drawings/handed-source';
 import { PagePicker } from '../drawings/page-picker';
+import { useStagedSheet } from '../drawings/use-staged-sheet';
 import { useCheckedForm } from '../forms/use-checked-form';
 import { AbsentScreen } from '../shell/absent-screen';
 import { useRead } from '../store/use-read';
-import { RevisionSteps } from './revision-steps';
+import { RevisionSteps, type RevisionSoFar, type RevisionStepsProps } from './revision-steps';
 import type { ShownSheet } from './sheet-view';
 
 export function NewRevisionScreen(): ReactElement {
@@ -22,19 +25,33 @@ export function NewRevisionScreen(): ReactElement {
   const drawing = useRead(getDrawing, drawingId);
   const welds = useRead(listWeldsOnDrawing, drawingId);
   const past = useRead(listPastRevisions, drawingId);
-  if (!source) return <Redirect href={`/drawings/${drawingId}/revisions`} />;
+  const soFar = useHandedBefore<RevisionSoFar>();
   if (!drawing || !welds || !past)
     return <AbsentScreen noun="drawing" record={drawing && undefined} />;
-  return <PageChoice current={{ drawing, welds }} past={past} source={source} />;
+  const current = { drawing, welds };
+  if (source) return <PageChoice {...{ current, past, source }} />;
+  if (soFar?.sheet) return <ResumedRevision {...{ current, past, soFar }} sheet={soFar.sheet} />;
+  return <Redirect href={`/drawings/${drawingId}/revisions`} />;
 }
 
 interface Props {
   current: ShownSheet;
   past: PastRevision[];
-  source: DrawingSource;
 }
 
-function PageChoice({ current, past, source }: Props): ReactElement {
+function ResumedRevision({
+  current,
+  past,
+  soFar,
+  sheet,
+}: Props & { soFar: RevisionSoFar; sheet: Sheet }): ReactElement {
+  const [older] = useState(current);
+  const form = useCheckedForm(revisionInput, { revision: soFar.revision });
+  const staged = { sheet, finish: async () => sheet };
+  return <RevisionSteps {...{ older, past, staged, form }} resumed={soFar} />;
+}
+
+function PageChoice({ current, past, source }: Props & { source: DrawingSource }): ReactElement {
   // Saving changes the drawing while this screen still shows, and would start another comparison.
   const [older] = useState(current);
   const { file, pdf } = source;
@@ -51,9 +68,20 @@ function PageChoice({ current, past, source }: Props): ReactElement {
   return pdf && isChoosing ? (
     <PagePicker pdf={pdf} fileName={file.name} firstShown={pageNumber} onChoose={choose} />
   ) : (
-    <RevisionSteps
+    <PickedRevision
       {...{ older, past, source, pageNumber, form }}
       onOtherPage={pageCount > 1 ? () => setChoosing(true) : undefined}
     />
   );
+}
+
+function PickedRevision({
+  source,
+  pageNumber,
+  ...steps
+}: Omit<RevisionStepsProps, 'staged'> & {
+  source: DrawingSource;
+  pageNumber: number;
+}): ReactElement {
+  return <RevisionSteps {...steps} staged={useStagedSheet(source, pageNumber)} />;
 }

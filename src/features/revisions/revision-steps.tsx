@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { addRevision } from '@/data/commands/revisions';
 import type { PointMatch } from '@/domain/alignment';
 import type { RevisionInput } from '@/domain/inputs/revision-input';
+import type { Sheet } from '@/domain/records';
 import { takenLabelError, type PastRevision } from '@/domain/revisions';
 
-import type { DrawingSource } from '../drawings/drawing-source';
-import { useStagedSheet } from '../drawings/use-staged-sheet';
+import { useStepsDraft } from '../drafts/use-draft';
+import type { Staging } from '../drawings/use-staged-sheet';
 import { useLeaveGuard } from '../forms/use-leave-guard';
 import { useStore } from '../store/store-context';
 import { AlignStep } from './align-step';
@@ -16,11 +17,17 @@ import { LabelStep } from './label-step';
 import { MatchStep } from './match-step';
 import type { ShownSheet } from './sheet-view';
 
-interface Props {
+/** What a revision's draft keeps. The picked file is gone after a restart, but its sheet is not. */
+export interface RevisionSoFar extends RevisionInput {
+  sheet?: Sheet;
+  match: PointMatch | null;
+}
+
+export interface RevisionStepsProps {
   older: ShownSheet;
   past: PastRevision[];
-  source: DrawingSource;
-  pageNumber: number;
+  staged: Staging & { finish: () => Promise<Sheet> };
+  resumed?: RevisionSoFar;
   form: UseFormReturn<RevisionInput>;
   /** Given for a file with other pages. */
   onOtherPage?: () => void;
@@ -30,17 +37,16 @@ interface Props {
 export function RevisionSteps({
   older,
   past,
-  source,
-  pageNumber,
+  staged: { finish, ...staging },
+  resumed,
   form,
   onOtherPage,
-}: Props): ReactElement {
+}: RevisionStepsProps): ReactElement {
   const store = useStore();
   const { drawing } = older;
-  const { finish, ...staging } = useStagedSheet(source, pageNumber);
   const [step, setStep] = useState<'label' | 'align' | 'match'>('label');
   const [revision, setRevision] = useState('');
-  const [match, setMatch] = useState<PointMatch | null>(null);
+  const [match, setMatch] = useState(resumed?.match ?? null);
   const newer = useMemo(
     () => staging.sheet && { ...drawing, ...staging.sheet, revision },
     [drawing, staging.sheet, revision],
@@ -52,7 +58,16 @@ export function RevisionSteps({
     align: () => setStep('label'),
     match: () => setStep('align'),
   }[step];
-  useLeaveGuard(match !== null, isSaved, stepBack);
+  const typed = useWatch({ control: form.control, name: 'revision' });
+  const isChanged = match !== null || typed !== form.formState.defaultValues?.revision;
+  useLeaveGuard(isChanged, isSaved, stepBack);
+  const saving = useStepsDraft(
+    { revision: typed, sheet: staging.sheet, match } satisfies RevisionSoFar,
+    {
+      isChanged: isChanged || resumed !== undefined,
+      isResumed: resumed !== undefined,
+    },
+  );
 
   async function acceptLabel(values: RevisionInput): Promise<void> {
     const message = takenLabelError(values.revision, drawing, past);
@@ -81,7 +96,7 @@ export function RevisionSteps({
   }
   const save = async (): Promise<void> => {
     if (isSaved.current) return;
-    await addRevision(store, drawing.id, newer, { revision }, match);
+    await saving(() => addRevision(store, drawing.id, newer, { revision }, match));
     isSaved.current = true;
     router.dismissTo(`/drawings/${drawing.id}`);
   };

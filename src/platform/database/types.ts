@@ -1,4 +1,4 @@
-import type { ByteSource } from '../files/types';
+import type { ByteSource } from '@/domain/pieces';
 
 export type SqlValue = string | number | null;
 

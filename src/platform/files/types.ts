@@ -1,3 +1,4 @@
+import type { ByteSource } from '@/domain/pieces';
 import type { StoredPath } from '@/domain/records';
 
 /** Writes under a temporary name: the file exists whole after `commit`, or not at all. */
@@ -27,12 +28,6 @@ export interface FileStore {
   freeBytes(): Promise<number>;
   /** Rejects where there is no such file. */
   link(path: StoredPath): Promise<FileLink>;
-}
-
-/** A file that is read a piece at a time. */
-export interface ByteSource {
-  size: number;
-  readRange(start: number, end: number): Promise<Uint8Array>;
 }
 
 /** A file that the user handed over through a picker or the camera, outside the file store. */

@@ -1,0 +1,19 @@
+/** A file that is read a piece at a time. */
+export interface ByteSource {
+  size: number;
+  readRange(start: number, end: number): Promise<Uint8Array>;
+}
+
+export const PIECE_BYTES = 1024 * 1024;
+
+export async function eachPiece(
+  source: ByteSource,
+  take: (piece: Uint8Array) => unknown,
+): Promise<void> {
+  for (let start = 0; start < source.size; start += PIECE_BYTES) {
+    const end = Math.min(start + PIECE_BYTES, source.size);
+    const piece = await source.readRange(start, end);
+    if (piece.length !== end - start) throw new Error('A file ended before its stated size.');
+    await take(piece);
+  }
+}

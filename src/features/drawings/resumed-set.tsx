@@ -1,0 +1,36 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { describeFailure } from '@/domain/failures';
+import type { Id } from '@/domain/records';
+import type { OpenPdf } from '@/platform/pdf-pages/types';
+import { EmptyState } from '@/ui/empty-state';
+import { Screen } from '@/ui/screen';
+
+import { useStore } from '../store/store-context';
+import { closeSource, reopenSource, type DrawingSource } from './drawing-source';
+import { PageSteps, type SetSoFar } from './page-steps';
+
+interface Props {
+  projectId: Id;
+  position: number;
+  soFar: Required<SetSoFar>;
+}
+
+/** Several pages that were being named when the app was cut short. */
+export function ResumedSet({ soFar, ...props }: Props): ReactElement {
+  const { files } = useStore();
+  const [source, setSource] = useState<DrawingSource & { pdf: OpenPdf }>();
+  const [failure, setFailure] = useState<string>();
+  useEffect(() => {
+    const opening = reopenSource(files, soFar.sourcePath, soFar.fileName);
+    opening.then(setSource, (error: unknown) => setFailure(describeFailure(error)));
+    return () => void opening.then(closeSource, () => undefined);
+  }, [files, soFar]);
+  if (source)
+    return <PageSteps {...props} source={source} pdf={source.pdf} firstShown={1} resumed={soFar} />;
+  return (
+    <Screen title="New drawings" subtitle={soFar.fileName}>
+      {failure && <EmptyState title="Import this file again" advice={failure} />}
+    </Screen>
+  );
+}

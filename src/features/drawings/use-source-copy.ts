@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+
+import { stageStream } from '@/data/staged-files';
+import { stopIfCancelled } from '@/domain/pace';
+import { eachPiece } from '@/domain/pieces';
+import type { StoredPath } from '@/domain/records';
+import type { PickedFile } from '@/platform/files/types';
+import { useSteadyCallback } from '@/ui/use-steady-callback';
+
+import { useStore } from '../store/store-context';
+import { useStagedFiles } from '../store/use-staged-files';
+
+/** A picked file is gone after a restart, so a draft needs a copy. Without room there is none. */
+export function useSourceCopy(file: PickedFile, isWanted: boolean): StoredPath | undefined {
+  const store = useStore();
+  const hold = useSteadyCallback(useStagedFiles());
+  const [path, setPath] = useState<StoredPath>();
+  const isDue = isWanted && !path;
+  useEffect(() => {
+    if (!isDue) return;
+    const work = new AbortController();
+    stageStream(store, 'imports', 'pdf', (write) =>
+      eachPiece(file, (piece) => {
+        stopIfCancelled(work.signal);
+        return write(piece);
+      }),
+    ).then(
+      (copy) => {
+        hold(copy);
+        setPath(copy);
+      },
+      () => undefined,
+    );
+    return () => work.abort();
+  }, [store, file, isDue, hold]);
+  return path;
+}
