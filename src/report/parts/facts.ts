@@ -29,7 +29,9 @@ export function factRows(
   for (const fact of facts) {
     if (!fact[1]) continue;
     const lengthInColumns = widthOf(fact[1], style) / (step - 2 * INSET);
-    const span = Math.min(columns, Math.ceil(lengthInColumns / WRAPPED_LENGTH) || 1);
+    // A link is a name, which reads badly in two parts.
+    const wanted = Math.ceil(lengthInColumns / (fact[2] ? 1 : WRAPPED_LENGTH));
+    const span = Math.min(columns, wanted || 1);
     const start = lines.at(-1)?.at(-1)?.end ?? columns;
     if (start + span > columns) lines.push([{ fact, start: 0, end: span }]);
     else lines.at(-1)?.push({ fact, start, end: start + span });
