@@ -1,24 +1,21 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { LongJobHost } from '@/features/backup/long-job';
-import { followStack } from '@/features/drafts/draft-book';
 import { ResumeDraft } from '@/features/drafts/resume-draft';
 import { PictureHost } from '@/features/pictures/picture-host';
 import { EntitlementChecks } from '@/features/paywall/use-entitlements';
+import { Screens } from '@/features/shell/screens';
 import { TroubleScreen } from '@/features/shell/trouble-screen';
 import { useLaunch } from '@/features/shell/use-launch';
 import { useSplashUntil } from '@/features/shell/use-splash-until';
 import { warmUp } from '@/features/shell/warm-up';
 import { LabelsProvider } from '@/features/store/labels';
-import { followNearScreens } from '@/features/store/near-screens';
 import { StoreContext } from '@/features/store/store-context';
 import { PdfHost } from '@/platform/pdf-pages/pdf-host';
-import { STACKING } from '@/platform/screens';
 import { AskHost } from '@/ui/ask';
 import { FONT_ASSETS } from '@/ui/fonts';
 import { KeyboardProvider } from '@/ui/keyboard';
@@ -41,15 +38,7 @@ export default function RootLayout(): ReactElement | null {
           <KeyboardProvider>
             <StatusBar style="dark" />
             <LabelsProvider>
-              <Stack
-                {...STACKING}
-                screenListeners={{
-                  state({ data }) {
-                    followStack(launch.store, data.state.routes);
-                    followNearScreens(launch.queryClient, data.state.routes);
-                  },
-                }}
-              />
+              <Screens />
             </LabelsProvider>
             <PictureHost />
             <PdfHost />

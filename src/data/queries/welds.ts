@@ -18,6 +18,18 @@ export const listWeldsById = rowsAmong<Weld>((db, ids) =>
   db.select().from(welds).where(isOneOf(welds.id, ids)).orderBy(welds.sortKey),
 );
 
+export type SelectedWeld = Pick<Weld, 'id' | 'code' | 'specRef' | 'listedUnder' | 'cutOutOn'>;
+
+/** As much of each as the form that inspects them together needs. */
+export const listSelectedWelds = rowsAmong<SelectedWeld>((db, ids) => {
+  const { id, code, specRef, listedUnder, cutOutOn } = welds;
+  return db
+    .select({ id, code, specRef, listedUnder, cutOutOn })
+    .from(welds)
+    .where(isOneOf(id, ids))
+    .orderBy(welds.sortKey);
+});
+
 /** For a command, which acts on all of them or on none. */
 export async function requireWelds(db: Db, ids: readonly Id[]): Promise<Weld[]> {
   const found = await listWeldsById(db, ids);

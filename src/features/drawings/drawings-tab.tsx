@@ -3,9 +3,8 @@ import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
 import { memo, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
-import { listDrawings } from '@/data/queries/drawings';
-import { tallyByDrawing } from '@/data/queries/overview';
-import { listProjectRevisions } from '@/data/queries/revisions';
+import { getRegister } from '@/data/queries/register';
+import { dayOf } from '@/domain/dates';
 import type { Id } from '@/domain/records';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
@@ -14,60 +13,56 @@ import { layout } from '@/ui/layout';
 
 import { BackupLine } from '../backup/backup-controls';
 import { OverviewLink } from '../overview/overview-link';
-import { useRead } from '../store/use-read';
+import { useStore } from '../store/store-context';
+import { useReadSteadily } from '../store/use-read';
 import { DrawingOrder } from './drawing-order';
 import { DrawingRow } from './drawing-row';
 import { ImportAction } from './import-action';
 
 /** By default a list draws twenty-one screens of rows, each with a picture to load. */
-const A_FEW_SCREENS = { initialNumToRender: 6, maxToRenderPerBatch: 3, windowSize: 5 };
+const A_FEW_SCREENS = { initialNumToRender: 5, maxToRenderPerBatch: 3, windowSize: 5 };
 
 /** The drawing register. */
 export const DrawingsTab = memo(function DrawingsTab({
   projectId,
 }: {
   projectId: Id;
-}): ReactElement {
-  const drawings = useRead(listDrawings, projectId);
-  const past = useRead(listProjectRevisions, projectId);
-  const tallies = useRead(tallyByDrawing, projectId);
+}): ReactElement | null {
+  const register = useReadSteadily(getRegister, projectId, dayOf(useStore().now()));
   const [isOrdering, setOrdering] = useState(false);
-  if (drawings && isOrdering)
-    return <DrawingOrder drawings={drawings} onDone={() => setOrdering(false)} />;
+  if (!register) return null;
+  const { drawings, past, tallies, work } = register;
+  if (isOrdering) return <DrawingOrder drawings={drawings} onDone={() => setOrdering(false)} />;
   return (
     <>
       <FlatList
         data={drawings}
         renderItem={({ item }) => (
-          <DrawingRow drawing={item} past={past} tally={tallies?.[item.id]} />
+          <DrawingRow drawing={item} past={past} tally={tallies[item.id]} />
         )}
         {...A_FEW_SCREENS}
         style={layout.fill}
         contentContainerStyle={layout.column}
-        ListHeaderComponent={<OverviewLink projectId={projectId} />}
+        ListHeaderComponent={<OverviewLink projectId={projectId} work={work} />}
         ListFooterComponent={
-          drawings && (
-            <>
-              {drawings.length > 1 && (
-                <Button
-                  kind="quiet"
-                  icon={ArrowUpDown}
-                  label="Reorder drawings"
-                  onPress={() => setOrdering(true)}
-                />
-              )}
-              <BackupLine projectId={projectId} />
-            </>
-          )
+          <>
+            {drawings.length > 1 && (
+              <Button
+                kind="quiet"
+                icon={ArrowUpDown}
+                label="Reorder drawings"
+                onPress={() => setOrdering(true)}
+              />
+            )}
+            <BackupLine projectId={projectId} />
+          </>
         }
         ListEmptyComponent={
-          drawings && (
-            <EmptyState
-              icon={DraftingCompass}
-              title="No drawings yet"
-              advice="Import a page of a PDF, a picture, or a photo of a paper print. Then pin the welds on it."
-            />
-          )
+          <EmptyState
+            icon={DraftingCompass}
+            title="No drawings yet"
+            advice="Import a page of a PDF, a picture, or a photo of a paper print. Then pin the welds on it."
+          />
         }
       />
       <ActionBar>

@@ -1,14 +1,14 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { addEntryToEach } from '@/data/commands/entries';
-import { listHistories } from '@/data/queries/entries';
-import { listWeldsById } from '@/data/queries/welds';
+import { listSelectedWelds, type SelectedWeld } from '@/data/queries/welds';
 import { entryInput } from '@/domain/inputs/entry-input';
-import type { Id, Weld } from '@/domain/records';
+import type { Id } from '@/domain/records';
 import { toInspectTogether } from '@/domain/standing';
 import { countOf } from '@/domain/wording';
 import { goBack } from '@/ui/header';
+import { Later } from '@/ui/later';
 import { Notice } from '@/ui/notice';
 
 import { FormScreen } from '../forms/form-screen';
@@ -19,15 +19,15 @@ import { SelectedWelds } from '../selection/selected-welds';
 import { AbsentScreen } from '../shell/absent-screen';
 import { useStore } from '../store/store-context';
 import { useReadOnce } from '../store/use-read';
+import { BulkForecast } from './bulk-forecast';
 import { EntryFields } from './entry-fields';
 import { newEntryValues } from './entry-values';
 import { FractionKeys, useTypedField } from './fraction-keys';
-import { StatusForecast } from './status-forecast';
 
 export function BulkEntryScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: Id }>();
   const call = useBulkCall();
-  const welds = useReadOnce(listWeldsById, call?.input ?? []);
+  const welds = useReadOnce(listSelectedWelds, call?.input ?? []);
   if (!call) return <Redirect href={`/projects/${projectId}?tab=welds`} />;
   if (!welds) return <AbsentScreen noun="welds" />;
   return (
@@ -43,13 +43,13 @@ export function BulkEntryScreen(): ReactElement {
 interface Props {
   projectId: Id;
   selectedIds: readonly Id[];
-  selected: Weld[];
+  selected: SelectedWeld[];
   onDone: (done: Done) => void;
 }
 
 function BulkEntryForm({ projectId, selectedIds, selected, onDone }: Props): ReactElement {
   const store = useStore();
-  const welds = toInspectTogether(selected);
+  const welds = useMemo(() => toInspectTogether(selected), [selected]);
   const weldIds = welds.map(({ id }) => id);
   const leftOut = selected.length - welds.length;
   const specRef = welds[0]?.specRef ?? null;
@@ -57,7 +57,6 @@ function BulkEntryForm({ projectId, selectedIds, selected, onDone }: Props): Rea
   const form = useCheckedForm(entryInput, newEntryValues(store.now(), isShared ? specRef : null));
   const photos = usePhotoIntake(form);
   const typed = useTypedField();
-  const historyOf = useReadOnce(listHistories, weldIds);
   const counted = countOf(welds.length, 'weld');
 
   return (
@@ -74,15 +73,12 @@ function BulkEntryForm({ projectId, selectedIds, selected, onDone }: Props): Rea
         goBack();
       }}
       footer={
-        typed.name ? (
-          <FractionKeys name={typed.name} />
-        ) : (
-          historyOf && (
-            <StatusForecast
-              welds={welds.map(({ id, cutOutOn }) => ({ ...historyOf(id), cutOutOn }))}
-            />
-          )
-        )
+        <>
+          {typed.name && <FractionKeys name={typed.name} />}
+          <Later>
+            <BulkForecast welds={welds} isHidden={Boolean(typed.name)} />
+          </Later>
+        </>
       }
     >
       <SelectedWelds welds={welds} />

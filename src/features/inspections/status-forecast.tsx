@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { forecast, forecastWords, type WeldSoFar } from '@/domain/forecast';
@@ -10,20 +10,27 @@ import { Text } from '@/ui/text';
 import { StandingDots } from '../statuses/standing-dots';
 import { useLabels } from '../store/labels';
 
-/** Says what status the welds will have once this form is saved. */
-export function StatusForecast({
-  welds,
-  entry,
-}: {
+interface Props {
   welds: readonly WeldSoFar[];
   entry?: Entry;
-}): ReactElement | null {
-  const [dispositionId, performedAt, method] = useWatch<
-    EntryInput,
-    ['dispositionId', 'performedAt', 'method']
-  >({
-    name: ['dispositionId', 'performedAt', 'method'],
-  });
+}
+
+const DECIDING = ['dispositionId', 'performedAt', 'method'] as const;
+
+/** Says what status the welds will have once this form is saved. The tapped choice shows first. */
+export function StatusForecast(props: Props): ReactElement {
+  const typed = useWatch<EntryInput, typeof DECIDING>({ name: DECIDING });
+  const [dispositionId, performedAt, method] = useDeferredValue(typed);
+  return <Forecast {...props} {...{ dispositionId, performedAt, method }} />;
+}
+
+const Forecast = memo(function Forecast({
+  welds,
+  entry,
+  dispositionId,
+  performedAt,
+  method,
+}: Props & Pick<EntryInput, (typeof DECIDING)[number]>): ReactElement | null {
   const { dispositions, statuses } = useLabels();
   if (performedAt === '') return null;
 
@@ -54,4 +61,4 @@ export function StatusForecast({
       </Text>
     </Row>
   );
-}
+});

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
-import { getWorkLeft } from '@/data/queries/overview';
-import { dayOf } from '@/domain/dates';
+import type { WorkLeft } from '@/data/queries/overview';
 import type { Id } from '@/domain/records';
 import { totalOf } from '@/domain/standing';
 import { countOf, joinParts } from '@/domain/wording';
@@ -10,18 +9,17 @@ import { ListRow } from '@/ui/list-row';
 
 import { StatusTally } from '../statuses/status-tally';
 import { useStatuses } from '../statuses/use-statuses';
-import { useStore } from '../store/store-context';
-import { useRead } from '../store/use-read';
 
 /** The project at a glance, at the head of its first tab. */
 export const OverviewLink = memo(function OverviewLink({
   projectId,
+  work,
 }: {
   projectId: Id;
+  work: WorkLeft;
 }): ReactElement | null {
-  const work = useRead(getWorkLeft, projectId, dayOf(useStore().now()));
   const statuses = useStatuses();
-  if (!work || !statuses || totalOf(work.tally) === 0) return null;
+  if (totalOf(work.tally) === 0) return null;
   return (
     <ListRow
       title="What is left to do"

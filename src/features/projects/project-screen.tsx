@@ -4,7 +4,7 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { getProject } from '@/data/queries/projects';
 import type { Project } from '@/domain/records';
@@ -32,8 +32,6 @@ const TABS = { drawings: 'Drawings', welds: 'Welds', report: 'Report' };
 export function ProjectScreen(): ReactElement {
   const params = useLocalSearchParams<{ projectId: string; tab?: string }>();
   const tab = params.tab === 'welds' || params.tab === 'report' ? params.tab : 'drawings';
-  // The tab is marked at once, and its contents follow.
-  const shown = useDeferredValue(tab);
   const store = useStore();
   const project = useRead(getProject, params.projectId);
   // Here, so that an import can still be undone after a look at another tab.
@@ -69,9 +67,9 @@ export function ProjectScreen(): ReactElement {
       }
     >
       <Tabs tabs={TABS} current={tab} onChange={(next) => router.setParams({ tab: next })} />
-      {shown === 'drawings' && <DrawingsTab projectId={project.id} />}
-      {shown === 'welds' && <WeldsTab project={project} undo={undo} />}
-      {shown === 'report' && <ReportTab project={project} />}
+      {tab === 'drawings' && <DrawingsTab projectId={project.id} />}
+      {tab === 'welds' && <WeldsTab project={project} undo={undo} />}
+      {tab === 'report' && <ReportTab project={project} />}
     </Screen>
   );
 }

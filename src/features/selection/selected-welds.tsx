@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Weld } from '@/domain/records';
+import type { SelectedWeld } from '@/data/queries/welds';
 import { tallyOf } from '@/domain/standing';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
@@ -12,7 +12,7 @@ import { useStatuses } from '../statuses/use-statuses';
 const NAMED = 12;
 
 /** Which welds a form is about to change, and their statuses as they are now. */
-export function SelectedWelds({ welds }: { welds: readonly Weld[] }): ReactElement {
+export function SelectedWelds({ welds }: { welds: readonly SelectedWeld[] }): ReactElement {
   const statuses = useStatuses();
   const named = welds.slice(0, NAMED).map(({ code }) => code);
   return (
@@ -21,7 +21,7 @@ export function SelectedWelds({ welds }: { welds: readonly Weld[] }): ReactEleme
         {named.join(', ')}
         {welds.length > NAMED && ` and ${welds.length - NAMED} more`}
       </Text>
-      {statuses && <StatusTally tally={tallyOf(welds)} statuses={statuses} />}
+      <StatusTally tally={tallyOf(welds)} statuses={statuses} />
     </View>
   );
 }

@@ -1,4 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { createContext } from 'react';
+
+/** The route's key alone: `useRoute` would draw every reader again when a parameter changes. */
+export const RouteKey = createContext('');
 
 /** Time for the screen in front to be drawn. */
 const CATCH_UP_MS = 200;

@@ -1,9 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useRoute } from 'expo-router/react-navigation';
+import { use } from 'react';
 
 import type { Db } from '@/data/store';
 
-import { isNear } from './near-screens';
+import { isNear, RouteKey } from './near-screens';
 import { useStore } from './store-context';
 
 const queryKeys = new Map<unknown, number>();
@@ -21,7 +21,7 @@ function useLive<Args extends unknown[], Result>(
   { isSteady = false, isFixed = false } = {},
 ): Result | undefined {
   const store = useStore();
-  const { key } = useRoute();
+  const key = use(RouteKey);
   return useQuery({
     queryKey: [keyOf(query), isFixed, ...args],
     queryFn: () => store.read((db) => query(db, ...args)),

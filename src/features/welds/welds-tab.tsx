@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import type { Project } from '@/domain/records';
 import { Button } from '@/ui/button';
 import { layout } from '@/ui/layout';
+import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import { useWithinLimit } from '../paywall/use-within-limit';
 import type { UndoOffer } from '../selection/undo-offer';
@@ -17,11 +18,12 @@ export function WeldsTab({ project, undo }: { project: Project; undo: UndoOffer 
     withinLimit({ limit: 'welds', projectId: project.id }, () =>
       router.navigate(`/projects/${project.id}/new-weld`),
     );
+  const importLog = useSteadyCallback(() => startLogImport(project.id, undo.offer));
   return (
     <WeldList
       projectId={project.id}
       undo={undo}
-      onImport={() => startLogImport(project.id, undo.offer)}
+      onImport={importLog}
       action={<Button icon={Plus} label="New weld" onPress={addWeld} style={layout.fill} />}
     />
   );
