@@ -7,6 +7,7 @@ import {
   fractionAt,
   grown,
   pointOn,
+  WHOLE_SHEET,
   type Box,
   type Point,
 } from './plane';
@@ -31,7 +32,6 @@ export const UNMOVED: Alignment = [1, 0, 0, 1, 0, 0];
 const LEAST_SPREAD = 0.1;
 /** Pixels are whole, so one page rendered at two sizes differs a little in shape. */
 const SAME_SHAPE = 0.002;
-const WHOLE_SHEET = { x: 0, y: 0, width: 1, height: 1 };
 /** Rounding must not push a pin off the very edge. */
 const WITHIN_ROUNDING = grown(WHOLE_SHEET, 1e-9);
 

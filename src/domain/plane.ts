@@ -79,3 +79,6 @@ export function sharedPart(a: Box, b: Box): Box {
   const width = Math.min(a.x + a.width, b.x + b.width) - x;
   return { x, y, width, height: Math.min(a.y + a.height, b.y + b.height) - y };
 }
+
+/** In fractions of a sheet, as pins are. */
+export const WHOLE_SHEET: Box = { x: 0, y: 0, width: 1, height: 1 };

@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 export const MAX_IMAGE_BYTES = 50 * MEGABYTE;
 export const MAX_IMAGE_PIXELS = 200_000_000;

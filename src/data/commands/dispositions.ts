@@ -11,7 +11,7 @@ import { whyDispositionStays } from '../queries/label-uses';
 import { getDisposition, getStatusLabel, listDispositions } from '../queries/labels';
 import { dispositions } from '../schema';
 import type { Db, Store } from '../store';
-import { placeAfter, saveOrder } from './label-order';
+import { placeAfter, saveOrder } from './sort-order';
 
 async function requireStatus(db: Db, statusId: Id | null): Promise<void> {
   if (statusId) existing(await getStatusLabel(db, statusId), 'status');

@@ -1,21 +1,22 @@
-import { eq, max } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { Refusal } from '@/domain/failures';
 import { drawingInput, type DrawingInput } from '@/domain/inputs/drawing-input';
 import { validate } from '@/domain/inputs/fields';
 import { moved, type Step } from '@/domain/labels';
-import type { Id, Sheet } from '@/domain/records';
+import type { Drawing, Id, Sheet } from '@/domain/records';
 import { takenLabelError } from '@/domain/revisions';
 
-import { insertRows, updateRows } from '../bulk';
+import { insertRows } from '../bulk';
 import { existing } from '../existing';
 import { requireRoomFor } from '../free-limits';
 import { getDrawing } from '../queries/drawings';
 import { getProject } from '../queries/projects';
 import { listPastRevisions } from '../queries/revisions';
 import { drawings } from '../schema';
-import type { Store } from '../store';
+import type { Db, Store } from '../store';
 import { attachLoggedWelds } from './attach-welds';
+import { placeAfter, saveOrder } from './sort-order';
 import { touchProject } from './touch-project';
 
 export interface NewDrawing {
@@ -23,6 +24,13 @@ export interface NewDrawing {
   sheet: Sheet;
   input: DrawingInput;
 }
+
+const listRegister = async (db: Db, projectId: Id): Promise<Pick<Drawing, 'id' | 'sortOrder'>[]> =>
+  db
+    .select({ id: drawings.id, sortOrder: drawings.sortOrder })
+    .from(drawings)
+    .where(eq(drawings.projectId, projectId))
+    .orderBy(drawings.sortOrder);
 
 /** At the end of the register, in the order given: all of them, or none. */
 export async function addDrawings(
@@ -34,15 +42,13 @@ export async function addDrawings(
   return store.write(async (db) => {
     existing(await getProject(db, projectId), 'project');
     await requireRoomFor(db, { limit: 'drawings', projectId, count: valid.length });
-    const last = await db
-      .select({ sortOrder: max(drawings.sortOrder) })
-      .from(drawings)
-      .where(eq(drawings.projectId, projectId))
-      .get();
-    const rows = valid.map((fields, index) => {
-      const sortOrder = (last?.sortOrder ?? 0) + 1 + index;
-      return { ...fields, id: store.newId(), projectId, sortOrder };
-    });
+    const first = placeAfter(await listRegister(db, projectId));
+    const rows = valid.map((fields, index) => ({
+      ...fields,
+      id: store.newId(),
+      projectId,
+      sortOrder: first + index,
+    }));
     await insertRows(db, drawings, rows);
     await attachLoggedWelds(db, projectId);
     await touchProject(db, projectId, store.now());
@@ -64,21 +70,8 @@ export async function addDrawing(
 export function moveDrawing(store: Store, id: Id, step: Step): Promise<void> {
   return store.write(async (db) => {
     const { projectId } = existing(await getDrawing(db, id), 'drawing');
-    const register = await db
-      .select({ id: drawings.id })
-      .from(drawings)
-      .where(eq(drawings.projectId, projectId))
-      .orderBy(drawings.sortOrder);
-    const order = moved(
-      register.map((drawing) => drawing.id),
-      id,
-      step,
-    );
-    await updateRows(
-      db,
-      drawings,
-      order.map((each, index) => ({ id: each, sortOrder: index + 1 })),
-    );
+    const ids = (await listRegister(db, projectId)).map((drawing) => drawing.id);
+    await saveOrder(db, drawings, moved(ids, id, step));
     await touchProject(db, projectId, store.now());
   });
 }

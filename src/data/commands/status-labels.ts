@@ -12,7 +12,7 @@ import { whyStatusStays } from '../queries/label-uses';
 import { getStatusLabel, listStatusLabels } from '../queries/labels';
 import { statusLabels } from '../schema';
 import type { Store } from '../store';
-import { placeAfter, saveOrder } from './label-order';
+import { placeAfter, saveOrder } from './sort-order';
 
 export async function createStatusLabel(store: Store, input: StatusLabelInput): Promise<Id> {
   const fields = validate(statusLabelInput, input);

@@ -10,6 +10,7 @@ import {
 } from '@/domain/backup';
 import type { ByteSource } from '@/domain/pieces';
 import type { StoredPath } from '@/domain/records';
+import { MEGABYTE } from '@/domain/size-limits';
 import type { FileWriter } from '@/platform/files/types';
 
 import {
@@ -23,7 +24,7 @@ import {
 import { entryTaker, FOREIGN, listEntries } from './zip-entries';
 
 /** Records are read whole. This is room for some 200,000 entries. */
-const LARGEST_JSON = 200 * 1024 * 1024;
+const LARGEST_JSON = 200 * MEGABYTE;
 
 export interface OpenBackup extends BackupContents {
   /** In bytes. Null for a file that was already missing when the backup was made. */

@@ -1,5 +1,4 @@
-// An uncompressed zip, after PKWARE's APPNOTE. Not zip.js's writer, which holds 5 KB for each member
-// until the end, nor fflate's, which stops at 4 GB.
+// An uncompressed zip, after PKWARE's APPNOTE. docs/architecture.md says why no library writes it.
 import { buf as crc32Of } from 'crc-32';
 
 import { eachPiece, type ByteSource } from '@/domain/pieces';

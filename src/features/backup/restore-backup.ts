@@ -27,10 +27,13 @@ async function planFiles(
 ): Promise<{ places: Map<StoredPath, StoredPath>; bytes: number }> {
   const paths = pathsOf(backup.records).filter((path) => backup.sizeOf(path) !== null);
   const bytes = paths.reduce((sum, path) => sum + (backup.sizeOf(path) ?? 0), 0);
-  const places = new Map(paths.map((path) => [path, path]));
+  const taken = new Set<StoredPath>();
   await inLanes(paths, async (path) => {
-    if ((await store.files.size(path)) !== null) places.set(path, copyPath(path, store.newId()));
+    if ((await store.files.size(path)) !== null) taken.add(path);
   });
+  const places = new Map(
+    paths.map((path) => [path, taken.has(path) ? copyPath(path, store.newId()) : path]),
+  );
   const room = await store.files.freeBytes();
   if (bytes > room) {
     throw new UnsoundBackup(

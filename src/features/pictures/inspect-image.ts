@@ -1,7 +1,7 @@
 import { imageMeta, type ImageMeta } from 'image-meta';
 
 import { Refusal } from '@/domain/failures';
-import { MAX_IMAGE_BYTES, MAX_IMAGE_PIXELS } from '@/domain/size-limits';
+import { MAX_IMAGE_BYTES, MAX_IMAGE_PIXELS, MEGABYTE } from '@/domain/size-limits';
 import type { PickedFile } from '@/platform/files/types';
 import type { PictureFacts } from '@/platform/pictures/types';
 
@@ -10,7 +10,6 @@ import { readCameraTags, type CameraTags } from './camera-tags';
 export type ImageHeader = PictureFacts & CameraTags;
 
 const FORMATS = ['jpg', 'png', 'heic', 'webp', 'avif', 'gif', 'bmp', 'tiff'];
-const MEGABYTE = 1024 * 1024;
 
 function metaOf(bytes: Uint8Array): ImageMeta | null {
   try {

@@ -1,3 +1,4 @@
+import { takingTurns } from '@/data/turns';
 import { Refusal } from '@/domain/failures';
 import type { PickedFile } from '@/platform/files/types';
 import { pictures } from '@/platform/pictures';
@@ -33,7 +34,7 @@ async function shrinkNow<Sizes extends readonly CopySize[]>(
   }
 }
 
-let lastTurn: Promise<unknown> = Promise.resolve();
+const turns = takingTurns();
 
 /**
  * Checks a picked file and makes one JPEG per size: upright, opaque, without metadata and never
@@ -44,7 +45,5 @@ export function shrinkPicture<const Sizes extends readonly CopySize[]>(
   file: PickedFile,
   sizes: Sizes,
 ): Promise<Shrunk<Sizes>> {
-  const turn = lastTurn.then(() => shrinkNow(file, sizes));
-  lastTurn = turn.catch(() => undefined).then(() => undefined);
-  return turn;
+  return turns.alone(() => shrinkNow(file, sizes));
 }
