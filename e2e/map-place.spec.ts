@@ -9,10 +9,10 @@ import { expect, test } from './support/test';
 import { addWeld } from './support/welds';
 
 /** From the Welds tab and back to it: a weld of the drawing whose placing is put off. */
-async function addUnpinned(page: Page, id: string) {
+async function addUnpinned(page: Page, id: string, drawing = /^Frame/) {
   await press(page, 'New weld');
   await fill(page, { 'Weld ID': id });
-  await radio(page, /^Frame/).click();
+  await radio(page, drawing).click();
   await press(page, 'Save');
   await expect(text(page, `joint of weld ${id}`)).toBeVisible();
   await press(page, 'Cancel');
@@ -61,9 +61,9 @@ test('welds on no drawing are placed from What is left to do, with Skip, and no 
   await press(page, 'Back');
   await press(page, /^What is left to do/);
   await press(page, 'Place welds that have no drawing, 4');
-  await expect(text(page, 'W-1 · 4 left')).toBeVisible();
+  await expect(text(page, 'Weld W-1 · 4 left')).toBeVisible();
   await press(page, 'Skip');
-  await expect(text(page, 'W-2 · 4 left')).toBeVisible();
+  await expect(text(page, 'Weld W-2 · 4 left')).toBeVisible();
 
   const across = { 'W-2': 0.2, 'W-9': 0.4, 'W-10': 0.6, 'W-1': 0.8 };
   const spots = await Promise.all(Object.values(across).map((x) => spotOnSheet(page, x, 0.3)));
@@ -72,7 +72,31 @@ test('welds on no drawing are placed from What is left to do, with Skip, and no 
   for (const [id, x] of Object.entries(across)) await expectDotAt(page, id, x, 0.3);
 
   await press(page, 'Undo');
-  await expect(text(page, 'W-1 · 1 left')).toBeVisible();
+  await expect(text(page, 'Weld W-1 · 1 left')).toBeVisible();
   await press(page, 'Back');
   await expect(button(page, 'Place welds that have no drawing, 1')).toBeVisible();
+});
+
+test('once its welds are placed, a drawing leads on to the next that has some waiting', async ({
+  page,
+}) => {
+  await openNewMap(page);
+  const map = page.url();
+  await press(page, 'Back');
+  await importDrawing(page, await drawingPdf(), { title: 'Stair' });
+  await press(page, 'Back');
+  await tab(page, 'Welds').click();
+  await addUnpinned(page, 'W-1');
+  await addUnpinned(page, 'W-2', /^Stair/);
+  await page.goto(map);
+
+  await expect(text(page, '1 weld to pin here')).toBeVisible();
+  await press(page, 'Place 1 weld');
+  await press(page, 'Place here');
+  await press(page, 'Next drawing');
+  await expect(text(page, 'Weld W-2 · 1 left')).toBeVisible();
+  await press(page, 'Place here');
+  await expectDotAt(page, 'W-2', 0.5, 0.5);
+  await expect(button(page, 'Done')).toBeVisible();
+  await expect(button(page, 'Next drawing')).toBeHidden();
 });

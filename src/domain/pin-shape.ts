@@ -54,7 +54,7 @@ export function balloonShape(
 }
 
 /** The point of a balloon's middle line, between its round ends, that is nearest to `point`. */
-export function nearestOnSpine(balloon: Box, point: Point): Point {
+function nearestOnSpine(balloon: Box, point: Point): Point {
   'worklet';
   const radius = balloon.height / 2;
   const x = Math.min(balloon.x + balloon.width - radius, Math.max(balloon.x + radius, point.x));

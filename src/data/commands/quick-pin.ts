@@ -20,21 +20,25 @@ export interface QuickPinInput {
   code: string | null;
 }
 
-/** Gives the ID that the weld got, and the one that the next would get. */
+/** Saves all of the pins or none. Gives the ID that the next would get. */
 export async function quickPin(
   store: Store,
   { id: drawingId, projectId }: Pick<Drawing, 'id' | 'projectId'>,
-  input: QuickPinInput,
-): Promise<{ code: string; nextCode: string }> {
-  const facts = validate(weldFactsInput, input.facts);
-  const place = pinColumns({ pin: validate(pinInput, input.pin), balloon: null });
-  const chosen = input.code === null ? null : validate(weldIdInput, input.code);
+  ...inputs: QuickPinInput[]
+): Promise<string> {
+  const pins = inputs.map(({ id, pin, facts, code }) => ({
+    ...validate(weldFactsInput, facts),
+    ...pinColumns({ pin: validate(pinInput, pin), balloon: null }),
+    id,
+    drawingId,
+    code: code === null ? null : validate(weldIdInput, code),
+  }));
   return store.write(async (db) => {
-    const code = chosen ?? (await suggestWeldId(db, projectId, drawingId));
-    await insertWelds(store, db, projectId, [
-      { id: input.id, code, drawingId, ...facts, ...place },
-    ]);
-    return { code, nextCode: await suggestWeldId(db, projectId, drawingId) };
+    for (const pin of pins) {
+      const code = pin.code ?? (await suggestWeldId(db, projectId, drawingId));
+      await insertWelds(store, db, projectId, [{ ...pin, code }]);
+    }
+    return suggestWeldId(db, projectId, drawingId);
   });
 }
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { pinPlace } from '@/domain/pin-arrangement';
@@ -14,7 +14,7 @@ import { useSteadyCallback } from '@/ui/use-steady-callback';
 import { useWithinLimit } from '../paywall/use-within-limit';
 import { useUndoOffer } from '../selection/undo-offer';
 import { useSelection } from '../selection/use-selection';
-import type { Statuses } from '../statuses/use-statuses';
+import { useStatuses } from '../statuses/use-statuses';
 import { startWalk } from '../welds/walk';
 import { Legend } from './legend';
 import { MapFilter } from './map-filter';
@@ -37,7 +37,6 @@ const PINNING: Mode['kind'][] = ['add', 'quickPin', 'queue', 'place'];
 interface Props {
   drawing: Drawing;
   storedWelds: MapWeld[];
-  statuses: Statuses;
   /** A weld to centre on. */
   showId?: Id;
   /** A weld whose place the map was opened to ask for. */
@@ -46,13 +45,12 @@ interface Props {
   startsQueue?: boolean;
   /** The weld that is open beside the map. */
   openId: Id | null;
-  onOpen: (weld: MapWeld) => void;
+  onOpen: (id: Id) => void;
 }
 
-export function DrawingMap({
+export const DrawingMap = memo(function DrawingMap({
   drawing,
   storedWelds,
-  statuses,
   showId,
   placeId,
   startsQueue,
@@ -62,13 +60,15 @@ export function DrawingMap({
   const [mode, changeMode] = useState<Mode>(
     placeId ? { kind: 'place', weldId: placeId } : startsQueue ? { kind: 'queue' } : BROWSE,
   );
+  const statuses = useStatuses();
   const [choice, setChoice] = useState<Choice | null>(null);
   const [camera, view] = useCamera();
-  const quickPin = useQuickPin(drawing, storedWelds);
+  // Each lays its unsaved changes over the welds of the one before.
+  const placer = usePlaceQueue(drawing.id, storedWelds);
+  const quickPin = useQuickPin(drawing, placer.welds);
   const arranging = useArranging(quickPin.welds);
   const selection = useSelection();
   const undoOffer = useUndoOffer(drawing.projectId);
-  const placer = usePlaceQueue(drawing.id, storedWelds);
   const withinLimit = useWithinLimit();
   const { welds } = arranging;
   const { filter, setFilter, shown } = useMapFilter(drawing, welds);
@@ -98,7 +98,7 @@ export function DrawingMap({
     setMode,
     openWeld(weld) {
       startWalk(shown.map(({ id }) => id));
-      onOpen(weld);
+      onOpen(weld.id);
     },
     addWeld: ({ x, y }) =>
       withinLimit({ limit: 'welds', projectId }, () => {
@@ -141,4 +141,4 @@ export function DrawingMap({
       {choice && <WeldChooser {...choice} statuses={statuses} onClose={() => setChoice(null)} />}
     </View>
   );
-}
+});

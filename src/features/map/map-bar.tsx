@@ -42,7 +42,7 @@ export const ToolButton = steadyControl(function ToolButton({
       style={[styles.tool, isOn && styles.on]}
     >
       <Glyph icon={icon} color={isOn ? color.paper : color.action} size={size.icon} />
-      <Text variant="label" tone={isOn ? 'paper' : 'action'} maxFontSizeMultiplier={1.3}>
+      <Text variant="label" tone={isOn ? 'paper' : 'action'}>
         {label}
       </Text>
     </Tappable>

@@ -10,10 +10,10 @@ import type { Id } from '@/domain/records';
 import { drawingReference } from '@/domain/wording';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
-import { color, size } from '@/ui/tokens';
+import { size } from '@/ui/tokens';
+import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import { AbsentScreen } from '../shell/absent-screen';
-import { useStatuses } from '../statuses/use-statuses';
 import { useRead } from '../store/use-read';
 import { WeldPanel } from '../welds/weld-panel';
 import { DrawingMap } from './drawing-map';
@@ -33,9 +33,11 @@ export function MapScreen(): ReactElement {
   }>();
   const drawing = useRead(getDrawing, drawingId);
   const welds = useRead(listMapWelds, drawingId);
-  const statuses = useStatuses();
   const isWide = useWindowDimensions().width >= size.wideWindow;
   const showBeside = (id?: Id): void => router.setParams({ weldId: id });
+  const open = useSteadyCallback((id: Id) =>
+    isWide ? showBeside(id) : router.navigate(`/welds/${id}`),
+  );
 
   if (!drawing) return <AbsentScreen noun="drawing" record={drawing} />;
   const openId = (isWide && welds?.find(({ id }) => id === weldId)?.id) || null;
@@ -60,25 +62,20 @@ export function MapScreen(): ReactElement {
     >
       {SCREEN_OPTIONS}
       <View style={styles.sideBySide}>
-        {welds && statuses && (
+        {welds && (
           <DrawingMap
             // Moves to undo, and the view, mean nothing on another revision.
             key={drawing.imagePath}
             drawing={drawing}
             storedWelds={welds}
-            statuses={statuses}
             showId={show}
             placeId={place}
             startsQueue={queue !== undefined}
             openId={openId}
-            onOpen={({ id }) => (isWide ? showBeside(id) : router.navigate(`/welds/${id}`))}
+            onOpen={open}
           />
         )}
-        {openId && (
-          <View style={styles.panel}>
-            <WeldPanel key={openId} weldId={openId} onClose={() => showBeside()} />
-          </View>
-        )}
+        {openId && <WeldPanel key={openId} weldId={openId} onClose={() => showBeside()} />}
       </View>
     </Screen>
   );
@@ -86,5 +83,4 @@ export function MapScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   sideBySide: { flex: 1, flexDirection: 'row' },
-  panel: { width: 400, borderLeftWidth: 2, borderColor: color.ink },
 });

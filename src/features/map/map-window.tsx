@@ -8,6 +8,7 @@ import { pinPlace } from '@/domain/pin-arrangement';
 import type { Size } from '@/domain/plane';
 import type { MapWeld } from '@/domain/map-weld';
 import type { Drawing } from '@/domain/records';
+import { BarText } from '@/ui/large-text';
 import { color, size, space } from '@/ui/tokens';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
@@ -57,7 +58,7 @@ export function MapWindow(props: Props): ReactElement {
     </>
   );
   return (
-    <>
+    <BarText>
       <View style={styles.desk} onLayout={measure}>
         {stage && <StagedMap {...props} stage={stage} floating={!fitsInBar && buttons} />}
       </View>
@@ -65,7 +66,7 @@ export function MapWindow(props: Props): ReactElement {
         {fitsInBar && buttons}
         {behaviour.bar}
       </MapBar>
-    </>
+    </BarText>
   );
 }
 

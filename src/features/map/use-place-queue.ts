@@ -1,8 +1,8 @@
 import { useMemo, useRef, useState } from 'react';
 
-import { placeWeld } from '@/data/commands/place-weld';
+import { placeWeld, type Placing } from '@/data/commands/place-weld';
 import { listWeldsToTakeOn } from '@/data/queries/to-place';
-import { pinPlace } from '@/domain/pin-arrangement';
+import { pinColumns } from '@/domain/pin-arrangement';
 import { advanced, queueOf, skipped, turnedTo, type PlaceQueue } from '@/domain/place-queue';
 import type { Point } from '@/domain/plane';
 import type { MapWeld } from '@/domain/map-weld';
@@ -12,9 +12,12 @@ import { useStore } from '../store/store-context';
 import { showFailure } from '../store/use-action';
 import { useRead } from '../store/use-read';
 
-type Queue = PlaceQueue<MapWeld & { drawingId: Id | null }>;
+type Queued = MapWeld & { drawingId: Id | null };
+type Queue = PlaceQueue<Queued>;
 
 export interface Placer {
+  /** The stored welds as they will be once every tap is saved. */
+  welds: MapWeld[];
   /** Undefined until it has been read. */
   queue: Queue | undefined;
   put(pin: Point): void;
@@ -28,10 +31,15 @@ export interface Placer {
 export function usePlaceQueue(drawingId: Id, stored: MapWeld[]): Placer {
   const store = useStore();
   const others = useRead(listWeldsToTakeOn, drawingId);
-  const fresh = useMemo(() => {
-    const own = stored.filter((weld) => !pinPlace(weld)).map((weld) => ({ ...weld, drawingId }));
-    return others && queueOf([...own, ...others]);
-  }, [stored, others, drawingId]);
+  const [unsaved, setUnsaved] = useState<Queued[]>([]);
+  const { welds, fresh } = useMemo(() => {
+    const changed = new Map(unsaved.map((weld) => [weld.id, weld]));
+    const isKept = ({ id }: MapWeld): boolean => !changed.has(id);
+    const here = [...changed.values()].filter((weld) => weld.drawingId === drawingId);
+    const all = changed.size > 0 ? [...stored.filter(isKept), ...here] : stored;
+    const own = all.filter((weld) => weld.pinX === null).map((weld) => ({ ...weld, drawingId }));
+    return { welds: all, fresh: others && queueOf([...own, ...others.filter(isKept)]) };
+  }, [stored, others, unsaved, drawingId]);
   const [round, setRound] = useState<Queue>();
   // Two taps may arrive before one render, and the second must already mean the next weld.
   const latest = useRef<Queue>(undefined);
@@ -41,7 +49,21 @@ export function usePlaceQueue(drawingId: Id, stored: MapWeld[]): Placer {
     set(queue && step(queue));
   };
 
+  async function save(weld: Queued, placing: Placing, onFailure: () => void): Promise<void> {
+    const place = pinColumns({ pin: placing.pin, balloon: null });
+    const shown = { ...weld, ...place, drawingId: placing.drawingId };
+    setUnsaved((earlier) => [...earlier, shown]);
+    try {
+      await placeWeld(store, weld.id, placing);
+    } catch (error) {
+      onFailure();
+      void showFailure(error);
+    }
+    setUnsaved((all) => all.filter((other) => other !== shown));
+  }
+
   return {
+    welds,
     queue: round ?? fresh,
     skip: () => change(skipped),
     turnTo: (id) => change((queue) => turnedTo(queue, id)),
@@ -50,22 +72,16 @@ export function usePlaceQueue(drawingId: Id, stored: MapWeld[]): Placer {
       const weld = (latest.current ?? fresh)?.current;
       if (!weld) return;
       change(advanced);
-      placeWeld(store, weld.id, { drawingId, pin }).catch((error: unknown) => {
-        set(latest.current && turnedTo(latest.current, weld.id));
-        return showFailure(error);
-      });
+      void save(weld, { drawingId, pin }, () =>
+        set(latest.current && turnedTo(latest.current, weld.id)),
+      );
     },
     undo() {
       const weld = latest.current?.placed.at(-1);
       if (!weld) return;
       change((queue) => turnedTo(queue, weld.id));
-      placeWeld(store, weld.id, { drawingId: weld.drawingId, pin: null }).catch(
-        (error: unknown) => {
-          // The pin is still there, so the round starts again from what is saved.
-          set(undefined);
-          return showFailure(error);
-        },
-      );
+      // If the pin is still there, the round starts again from what is saved.
+      void save(weld, { drawingId: weld.drawingId, pin: null }, () => set(undefined));
     },
   };
 }

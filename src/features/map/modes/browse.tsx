@@ -14,8 +14,13 @@ const FIRST_STEP = 'Press and hold a joint to pin a weld. For many, use Quick pi
 export function browse(map: MapTools): Behaviour {
   const toPlace = map.placer.queue?.order.length ?? 0;
   const { hasPins, undoOffer } = map;
+  // Pinning a weld that the log has brought already would make a second one.
+  const firstStep =
+    toPlace > 0
+      ? `${countOf(toPlace, 'weld')} to pin here. Tap Place, then each joint.`
+      : FIRST_STEP;
   return {
-    hint: hasPins ? undefined : FIRST_STEP,
+    hint: hasPins ? undefined : firstStep,
     input: {
       onTap: (touch) => map.pickAt(touch, map.openWeld),
       onHold: ({ place }) => place && map.addWeld(place),

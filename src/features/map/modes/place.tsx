@@ -13,6 +13,7 @@ import { layout } from '@/ui/layout';
 
 import { ToolButton } from '../map-bar';
 import { BROWSE, type Behaviour, type MapTools } from './mode';
+import { QueueEnd } from './queue-end';
 
 /** Asks for the place of the one weld that the map was opened for, and goes back. */
 export function place(map: MapTools, weld: MapWeld): Behaviour {
@@ -60,7 +61,7 @@ export function queue({ placer, ...map }: MapTools): Behaviour {
       bar: (
         <>
           {undo}
-          <Button kind="main" label="Done" style={layout.fill} onPress={stop} />
+          <QueueEnd drawing={map.drawing} onDone={stop} />
         </>
       ),
     };
@@ -68,7 +69,7 @@ export function queue({ placer, ...map }: MapTools): Behaviour {
   const hasOthers = waiting.length > 1;
   const newcomer = weld.drawingId ? '' : ' It is on no drawing yet.';
   return {
-    headline: joinParts(weld.code, countOf(waiting.length, 'left', 'left')),
+    headline: joinParts(`Weld ${weld.code}`, countOf(waiting.length, 'left', 'left')),
     hint: `Tap the joint of weld ${weld.code}, or use the crosshair.${newcomer}`,
     hasCrosshair: true,
     featuredId: last?.id,

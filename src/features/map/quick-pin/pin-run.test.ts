@@ -9,23 +9,25 @@ import { PinRun } from './pin-run';
 async function startRun() {
   const { store, projectId, drawingId } = await openSmallJob();
   const told: unknown[] = [];
-  const run = new PinRun(
-    {
-      store,
-      pastPaywall: (work) =>
-        work().then(
-          (result) => ({ result }),
-          (error) => {
-            if (!(error instanceof FreeLimitReached)) throw error;
-            told.push('paywall');
-            return null;
-          },
-        ),
-      showFailure: async (error) => void told.push((error as Error).message),
-    },
-    { id: drawingId, projectId },
-    () => undefined,
-  );
+  const newRun = () =>
+    new PinRun(
+      {
+        store,
+        pastPaywall: (work) =>
+          work().then(
+            (result) => ({ result }),
+            (error) => {
+              if (!(error instanceof FreeLimitReached)) throw error;
+              told.push('paywall');
+              return null;
+            },
+          ),
+        showFailure: async (error) => void told.push((error as Error).message),
+      },
+      { id: drawingId, projectId },
+      () => undefined,
+    );
+  const run = newRun();
   run.begin();
   const saved = async () => {
     await run.settled();
@@ -34,7 +36,7 @@ async function startRun() {
   const tap = (count: number) => {
     for (let n = 1; n <= count; n++) run.pin({ x: n / 100, y: 0.5 });
   };
-  return { store, run, told, saved, tap };
+  return { store, run, newRun, told, saved, tap };
 }
 
 test('taps that all come before the first save keep their order, and take no welder', async () => {
@@ -45,6 +47,34 @@ test('taps that all come before the first save keep their order, and take no wel
     { code: 'W-003', pinX: 0.02, welders: [] },
     { code: 'W-004', pinX: 0.03, welders: [] },
   ]);
+});
+
+test('taps that outrun the saves share a transaction, and a later run waits for them', async () => {
+  const { store, run, newRun, saved, tap } = await startRun();
+  await saved();
+  const write = jest.spyOn(store, 'write');
+  tap(5);
+  await Promise.resolve();
+  const later = newRun();
+  later.begin();
+  later.pin({ x: 0.9, y: 0.9 });
+  await later.settled();
+  const shown = [...run.state.pins, ...later.state.pins].map(({ id, code }) => ({ id, code }));
+  expect((await saved()).slice(1)).toMatchObject(shown);
+  expect(shown.at(-1)?.code).toBe('W-007');
+  expect(write).toHaveBeenCalledTimes(2);
+});
+
+test('a tap after Undo gets the ID that was given back, whatever is still being saved', async () => {
+  const { run, saved, tap } = await startRun();
+  tap(1);
+  await saved();
+  tap(1);
+  await Promise.resolve();
+  run.undo();
+  run.undo();
+  run.pin({ x: 0.9, y: 0.9 });
+  expect((await saved()).slice(1)).toMatchObject([{ code: 'W-002', pinX: 0.9 }]);
 });
 
 test('a burst of taps past the free limit stops at it, and asks once', async () => {

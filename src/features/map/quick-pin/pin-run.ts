@@ -1,4 +1,4 @@
-import { quickPin, undoQuickPin } from '@/data/commands/quick-pin';
+import { quickPin, undoQuickPin, type QuickPinInput } from '@/data/commands/quick-pin';
 import { getLastCreatedWeld, suggestWeldId } from '@/data/queries/welds';
 import type { Store } from '@/data/store';
 import { factsAsInput } from '@/domain/inputs/weld-facts-input';
@@ -37,12 +37,26 @@ export interface RunServices {
   showFailure(error: unknown): Promise<void>;
 }
 
+/** The save starts only once the pin has had the time to be drawn. */
+const DRAWING_MS = 50;
+
+/** All runs save in one line, so that the IDs of a sheet follow those of the sheet before. */
+const lastTurns = new WeakMap<Store, Promise<void>>();
+
+const inputOf = ({ id, place, facts, code, isCodeChosen }: Tapped): QuickPinInput => ({
+  id,
+  pin: place,
+  facts: factsAsInput(facts),
+  code: isCodeChosen ? code : null,
+});
+
 /** Quick pin's taps: each shows at once and is saved in its turn, however fast they come. */
 export class PinRun {
   state: RunState = { next: null, pins: [], undoneIds: [] };
   private readonly savedIds = new Set<Id>();
   private begun: Promise<void> = Promise.resolve();
-  private saving: Promise<void> = Promise.resolve();
+  /** Taps that will share the next transaction. */
+  private waiting?: Tapped[];
 
   constructor(
     private readonly services: RunServices,
@@ -61,7 +75,7 @@ export class PinRun {
       const facts = carriedFacts(last, withPersonal);
       this.set({ next: { code, isCodeChosen: false, facts, withPersonal } });
     };
-    this.begun = this.begun.then(read).catch(this.services.showFailure);
+    this.begun = this.settled().then(read).catch(this.services.showFailure);
   }
 
   /** Undo ends here, since the welds can now be opened and given entries. */
@@ -71,7 +85,7 @@ export class PinRun {
 
   /** Resolves once every tap so far is saved or refused. */
   settled(): Promise<void> {
-    return this.begun.then(() => this.saving);
+    return this.begun.then(() => lastTurns.get(this.services.store));
   }
 
   setNext(next: NextWeld): void {
@@ -86,13 +100,15 @@ export class PinRun {
       const facts = carriedFacts(next.facts, next.withPersonal);
       const code = nextWeldId(next.code, []);
       this.set({ pins: [...pins, tapped], next: { ...next, code, isCodeChosen: false, facts } });
-      this.inTurn(() => this.save(tapped));
+      this.saveSoon(tapped);
     });
   }
 
   undo(): void {
     const last = this.state.pins.at(-1);
     if (!last) return;
+    // A later tap may take this one's ID, and so must be saved after it has gone.
+    this.waiting = undefined;
     this.backTo(last.id);
     this.set({ undoneIds: [...this.state.undoneIds, last.id] });
     this.inTurn(async () => {
@@ -105,21 +121,35 @@ export class PinRun {
     });
   }
 
-  private async save({ id, place, facts, code, isCodeChosen }: Tapped): Promise<void> {
-    if (!this.state.pins.some((pin) => pin.id === id)) return;
-    const input = { id, pin: place, facts: factsAsInput(facts), code: isCodeChosen ? code : null };
-    const saved = await this.services
-      .pastPaywall(() => quickPin(this.services.store, this.drawing, input))
-      .catch((error: unknown) => {
-        this.backTo(id);
-        throw error;
-      });
-    // The taps behind a refused one go with it, so that the user is told once.
-    if (!saved) return this.backTo(id);
-    this.savedIds.add(id);
+  private saveSoon(tapped: Tapped): void {
+    if (this.waiting) return void this.waiting.push(tapped);
+    const batch = (this.waiting = [tapped]);
+    const drawn = new Promise((resolve) => setTimeout(resolve, DRAWING_MS));
+    this.inTurn(async () => {
+      await drawn;
+      if (this.waiting === batch) this.waiting = undefined;
+      // If one of them is refused, those before it must still be saved.
+      if (batch.length > 1) await this.save(batch).catch(() => undefined);
+      for (const each of batch) await this.saveOrTakeBack(each);
+    });
+  }
+
+  /** The taps behind a refused one go with it, so that the user is told once. */
+  private async saveOrTakeBack(tapped: Tapped): Promise<void> {
+    try {
+      await this.services.pastPaywall(() => this.save([tapped]));
+    } finally {
+      if (!this.savedIds.has(tapped.id)) this.backTo(tapped.id);
+    }
+  }
+
+  private async save(taps: Tapped[]): Promise<void> {
+    const due = taps.filter((tap) => this.state.pins.includes(tap) && !this.savedIds.has(tap.id));
+    if (due.length === 0) return;
+    const nextCode = await quickPin(this.services.store, this.drawing, ...due.map(inputOf));
+    for (const { id } of due) this.savedIds.add(id);
     const { next, pins } = this.state;
-    const { nextCode } = saved.result;
-    const isForecastWrong = pins.at(-1)?.id === id && next?.code !== nextCode;
+    const isForecastWrong = pins.at(-1) === due.at(-1) && next?.code !== nextCode;
     if (next && isForecastWrong && !next.isCodeChosen) this.setNext({ ...next, code: nextCode });
   }
 
@@ -131,7 +161,8 @@ export class PinRun {
   }
 
   private inTurn(work: () => Promise<void>): void {
-    this.saving = this.saving.then(work).catch(this.services.showFailure);
+    const { store, showFailure } = this.services;
+    lastTurns.set(store, Promise.resolve(lastTurns.get(store)).then(work).catch(showFailure));
   }
 
   private set(change: Partial<RunState>): void {
