@@ -52,6 +52,35 @@ test('pinch and wheel zoom about the point they are on, and the buttons do as mu
   await expect.poll(() => sheetWidth(page)).toBeCloseTo(fitted, 1);
 });
 
+test('a pin keeps its size and its joint while the fingers are still pinching', async ({
+  page,
+}) => {
+  await pinWeld(page, 0.45, 0.55);
+  const balloon = pin(page, 'Weld W-001, Pending');
+  const [before, fitted] = [await boxOf(balloon), await sheetWidth(page)];
+  const { x, y } = await spotOnSheet(page, 0.5, 0.5);
+  const apart = (half: number) => [-half, half].map((by) => ({ x: x + by, y }));
+  const hand = await fingers(page);
+  await hand.down(...apart(60));
+  await hand.slide(...apart(120));
+  await expect.poll(() => sheetWidth(page)).toBeCloseTo(2 * fitted, -1);
+  await expectDotAt(page, 'W-001', 0.45, 0.55);
+  expect((await boxOf(balloon)).width).toBeCloseTo(before.width, 1);
+  await hand.up();
+});
+
+test('on a small phone the fitted sheet is clear of the zoom buttons, and under the crosshair', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 540 });
+  const gap = async () =>
+    (await boxOf(button(page, 'Zoom in'))).y - (await spotOnSheet(page, 1, 1)).y;
+  await expect.poll(() => sheetWidth(page)).toBeLessThan(336);
+  expect(await gap()).toBeGreaterThan(0);
+  await press(page, 'Add weld');
+  await expectUnder(page, await middleOf(page.getByTestId('crosshair')), 0.5, 0.5);
+});
+
 test('a pan from a pin moves the sheet, not the pin, and cannot lose the sheet', async ({
   page,
 }) => {

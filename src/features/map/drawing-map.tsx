@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { MapWeld } from '@/domain/map-weld';
 import { pinPlace } from '@/domain/pin-arrangement';
 import { sharedPrefix } from '@/domain/pin-text';
-import type { MapWeld } from '@/domain/map-weld';
 import type { Drawing, Id } from '@/domain/records';
 import { NO_FILTER } from '@/domain/weld-filter';
 import { countOf } from '@/domain/wording';

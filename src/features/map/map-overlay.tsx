@@ -26,21 +26,25 @@ export function MapOverlay({ stage, headline, hint, hasCrosshair, children }: Pr
     <>
       {hasCrosshair && <Crosshair stage={stage} />}
       <View aria-live="polite" style={styles.top}>
-        {hint && (
-          <View style={styles.hint}>
-            {headline && (
-              <Text variant="title" tone="paper">
-                {headline}
-              </Text>
-            )}
-            <Text variant="small" tone="paper">
-              {hint}
-            </Text>
-          </View>
-        )}
+        {hint && <Hint headline={headline} hint={hint} />}
       </View>
       <View style={styles.bottom}>{children}</View>
     </>
+  );
+}
+
+export function Hint({ headline, hint }: Pick<Props, 'headline' | 'hint'>): ReactElement {
+  return (
+    <View style={styles.hint}>
+      {headline && (
+        <Text variant="title" tone="paper">
+          {headline}
+        </Text>
+      )}
+      <Text variant="small" tone="paper">
+        {hint}
+      </Text>
+    </View>
   );
 }
 
@@ -71,6 +75,8 @@ const styles = StyleSheet.create({
   middle: { position: 'absolute', pointerEvents: 'none' },
   top: { ...across, top: space.s, alignItems: 'center', pointerEvents: 'none' },
   hint: {
+    flexShrink: 1,
+    pointerEvents: 'none',
     paddingHorizontal: space.m,
     paddingVertical: space.s,
     borderRadius: size.radius,

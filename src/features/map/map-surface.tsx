@@ -4,17 +4,17 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { weldsAt, type Scene } from '@/domain/map-scene';
 import { sheetBox, type Stage } from '@/domain/map-view';
+import type { MapWeld } from '@/domain/map-weld';
 import type { PinPart } from '@/domain/pin-arrangement';
 import { boxBetween, contains, fractionAt, pointOn, type Box, type Point } from '@/domain/plane';
-import type { MapWeld } from '@/domain/map-weld';
 import type { Drawing, Id } from '@/domain/records';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import type { Statuses } from '../statuses/use-statuses';
-import { DotsLayer } from './dots-layer';
-import { PinsLayer } from './pins-layer';
+import { DotsLayer } from './pins/dots-layer';
+import { PinsLayer } from './pins/pins-layer';
 import { SelectionBox, useBoxDrag } from './selection-box';
-import { SheetLayer } from './sheet-layer';
+import { SheetLayer } from './sheet/sheet-layer';
 import type { Camera } from './use-camera';
 import { useMapGestures } from './use-map-gestures';
 import { usePinDrag } from './use-pin-drag';

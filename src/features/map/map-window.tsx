@@ -1,12 +1,12 @@
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { rememberingLayOut } from '@/domain/map-layout-memory';
 import { composeScene } from '@/domain/map-scene';
 import { stageFor, type MapView, type Stage } from '@/domain/map-view';
+import type { MapWeld } from '@/domain/map-weld';
 import { pinPlace } from '@/domain/pin-arrangement';
 import type { Size } from '@/domain/plane';
-import type { MapWeld } from '@/domain/map-weld';
 import type { Drawing } from '@/domain/records';
 import { BarText } from '@/ui/large-text';
 import { color, size, space } from '@/ui/tokens';
@@ -14,7 +14,7 @@ import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import type { Statuses } from '../statuses/use-statuses';
 import { MapBar } from './map-bar';
-import { MapOverlay } from './map-overlay';
+import { Hint, MapOverlay } from './map-overlay';
 import { MapSurface } from './map-surface';
 import type { Behaviour } from './modes/mode';
 import type { Camera } from './use-camera';
@@ -47,23 +47,22 @@ export function MapWindow(props: Props): ReactElement {
   const measure = ({ nativeEvent }: LayoutChangeEvent): void => {
     const { width, height } = nativeEvent.layout;
     const isNew = width !== frame?.width || height !== frame.height;
-    // In a browser, a screen behind another measures nothing.
+    // A window with no room has no stage.
     if (isNew && width > 0 && height > 0) setFrame({ width, height });
   };
   const { camera, behaviour } = props;
-  const buttons = stage && (
-    <>
-      {(behaviour.offer || !fitsInBar) && <View style={styles.offer}>{behaviour.offer}</View>}
-      <ZoomButtons stage={stage} camera={camera} />
-    </>
-  );
   return (
     <BarText>
       <View style={styles.desk} onLayout={measure}>
-        {stage && <StagedMap {...props} stage={stage} floating={!fitsInBar && buttons} />}
+        {stage && <StagedMap {...props} stage={stage} hasButtons={!fitsInBar} />}
       </View>
       <MapBar>
-        {fitsInBar && buttons}
+        {stage && fitsInBar && (
+          <>
+            {behaviour.offer && <View style={styles.offer}>{behaviour.offer}</View>}
+            <ZoomButtons stage={stage} camera={camera} />
+          </>
+        )}
         {behaviour.bar}
       </MapBar>
     </BarText>
@@ -75,10 +74,10 @@ function StagedMap({
   prefix,
   view,
   behaviour,
-  floating,
+  hasButtons,
   featured,
   ...shown
-}: Props & { stage: Stage; floating: ReactNode }): ReactElement {
+}: Props & { stage: Stage; hasButtons: boolean }): ReactElement {
   const { stage, camera } = shown;
   const featuredId = featured?.id ?? null;
   const [layOut] = useState(rememberingLayOut<MapWeld>);
@@ -94,7 +93,10 @@ function StagedMap({
   });
   useEffect(revealFeatured, [revealFeatured, stage.frame.width, featuredId]);
 
-  const hint = behaviour.hint ?? (scene.hasDotsInView ? CROWDED : undefined);
+  // This hint stays for as long as the sheet is crowded, so it keeps off the sheet where it can.
+  const crowded = scene.hasDotsInView && !behaviour.hint ? CROWDED : undefined;
+  const isBesideZoom = hasButtons && !behaviour.offer;
+  const hint = behaviour.hint ?? (isBesideZoom ? undefined : crowded);
   return (
     <>
       <MapSurface
@@ -105,7 +107,14 @@ function StagedMap({
         selectedIds={behaviour.selectedIds}
       />
       <MapOverlay {...behaviour} stage={stage} hint={hint}>
-        {floating}
+        {hasButtons && (
+          <>
+            <View style={styles.offer}>
+              {behaviour.offer || (crowded && <Hint hint={crowded} />)}
+            </View>
+            <ZoomButtons stage={stage} camera={camera} />
+          </>
+        )}
       </MapOverlay>
     </>
   );
@@ -113,5 +122,11 @@ function StagedMap({
 
 const styles = StyleSheet.create({
   desk: { flex: 1, backgroundColor: color.ground },
-  offer: { flexShrink: 1, flexDirection: 'row', alignSelf: 'flex-end', gap: space.xs },
+  offer: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignSelf: 'flex-end',
+    gap: space.xs,
+    pointerEvents: 'box-none',
+  },
 });

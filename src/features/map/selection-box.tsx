@@ -10,6 +10,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { boxBetween, type Box, type Point } from '@/domain/plane';
 import { color } from '@/ui/tokens';
 
+import { ANCHORED, OWN_LAYER } from './placing';
 import type { PinDrag } from './use-pin-drag';
 
 interface BoxDrag {
@@ -55,10 +56,10 @@ export function SelectionBox({ box }: Pick<BoxDrag, 'box'>): ReactElement {
 
 const styles = StyleSheet.create({
   box: {
-    position: 'absolute',
+    ...ANCHORED,
+    ...OWN_LAYER,
     borderWidth: 2,
     borderColor: color.action,
     backgroundColor: `${color.action}22`,
-    pointerEvents: 'none',
   },
 });

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 
 import { arrangePin } from '@/data/commands/welds';
-import { arrangementOf, pinColumns, type Arrangement } from '@/domain/pin-arrangement';
 import type { MapWeld } from '@/domain/map-weld';
+import { arrangementOf, pinColumns, type Arrangement } from '@/domain/pin-arrangement';
 import type { Id } from '@/domain/records';
 
 import { useStore } from '../store/store-context';

@@ -4,11 +4,11 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { REACH, type Scene } from '@/domain/map-scene';
 import { sheetBox, type MapView, type Stage } from '@/domain/map-view';
+import type { MapWeld } from '@/domain/map-weld';
 import type { PinPart } from '@/domain/pin-arrangement';
 import type { Pin } from '@/domain/pin-geometry';
 import { gapTo } from '@/domain/pin-shape';
 import { centreOf, distance, fractionAt, pointOn, type Box, type Point } from '@/domain/plane';
-import type { MapWeld } from '@/domain/map-weld';
 import type { Id } from '@/domain/records';
 
 /** Holds at any zoom, so a pin can be taken before the scene has caught up with a pinch. */

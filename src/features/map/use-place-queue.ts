@@ -2,10 +2,10 @@ import { useMemo, useRef, useState } from 'react';
 
 import { placeWeld, type Placing } from '@/data/commands/place-weld';
 import { listWeldsToTakeOn } from '@/data/queries/to-place';
+import type { MapWeld } from '@/domain/map-weld';
 import { pinColumns } from '@/domain/pin-arrangement';
 import { advanced, queueOf, skipped, turnedTo, type PlaceQueue } from '@/domain/place-queue';
 import type { Point } from '@/domain/plane';
-import type { MapWeld } from '@/domain/map-weld';
 import type { Id } from '@/domain/records';
 
 import { useStore } from '../store/store-context';

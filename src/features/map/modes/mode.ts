@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import type { MapWeld } from '@/domain/map-weld';
 import type { PinPart } from '@/domain/pin-arrangement';
 import type { Point } from '@/domain/plane';
-import type { MapWeld } from '@/domain/map-weld';
 import type { Drawing, Id } from '@/domain/records';
 
 import type { UndoOffer } from '../../selection/undo-offer';

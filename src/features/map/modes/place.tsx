@@ -2,9 +2,9 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Undo from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 
+import type { MapWeld } from '@/domain/map-weld';
 import { waitingIn } from '@/domain/place-queue';
 import type { Point } from '@/domain/plane';
-import type { MapWeld } from '@/domain/map-weld';
 import { countOf, joinParts } from '@/domain/wording';
 import { Button } from '@/ui/button';
 import { ON_ESCAPE } from '@/ui/escape';

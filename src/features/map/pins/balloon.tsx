@@ -11,7 +11,7 @@ import { inkOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/status-mark
 import { StatusDot } from '@/ui/status-badge';
 import { color, font } from '@/ui/tokens';
 
-import { ROUND, spanning } from './placing';
+import { ROUND, spanning } from '../placing';
 
 const LINE_HEIGHT = 20;
 const RING = 4;

@@ -5,7 +5,7 @@ import { PIN } from '@/domain/pin-shape';
 import { distance, type Point } from '@/domain/plane';
 import { color } from '@/ui/tokens';
 
-import { ROUND } from './placing';
+import { ROUND } from '../placing';
 
 /** A whole number, since browsers round a border's width down. */
 const LEADER_HALO = 1;

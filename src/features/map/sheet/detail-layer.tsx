@@ -9,12 +9,12 @@ import type { StoredPath } from '@/domain/records';
 import { detailInView } from '@/domain/sheet-detail';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
-import { openStoredPdf } from '../pdf-preview/use-stored-pdf';
-import { useStore } from '../store/store-context';
+import { openStoredPdf } from '../../pdf-preview/use-stored-pdf';
+import { useStore } from '../../store/store-context';
+import { ANCHORED, OWN_LAYER } from '../placing';
+import type { Camera } from '../use-camera';
+import { usePlacement } from '../use-placement';
 import { DetailPainter, type Tile } from './detail-painter';
-import { ANCHORED, OWN_LAYER } from './placing';
-import type { Camera } from './use-camera';
-import { usePlacement } from './use-placement';
 
 interface Placed {
   stage: Stage;

@@ -6,8 +6,8 @@ import { distance, grown } from '@/domain/plane';
 import type { Id, StatusLabel } from '@/domain/records';
 import { size } from '@/ui/tokens';
 
+import { OWN_LAYER } from '../placing';
 import { Balloon, Ring } from './balloon';
-import { OWN_LAYER } from './placing';
 import { Stem } from './stem';
 
 /** The stacking order that no pin at rest reaches. */

@@ -11,9 +11,9 @@ import { grown, sharedPart, type Box } from '@/domain/plane';
 import type { Id } from '@/domain/records';
 import { color } from '@/ui/tokens';
 
-import type { Statuses } from '../statuses/use-statuses';
-import { ANCHORED, OWN_LAYER } from './placing';
-import { usePlacement } from './use-placement';
+import type { Statuses } from '../../statuses/use-statuses';
+import { ANCHORED, OWN_LAYER } from '../placing';
+import { usePlacement } from '../use-placement';
 
 const DIAMETER = 2 * PIN.dotRadius;
 const RINGED = DIAMETER + 12;

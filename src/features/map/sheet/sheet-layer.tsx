@@ -6,10 +6,10 @@ import type { Stage } from '@/domain/map-view';
 import type { Drawing } from '@/domain/records';
 import { color } from '@/ui/tokens';
 
-import { StoredImage } from '../store/stored-image';
+import { StoredImage } from '../../store/stored-image';
+import type { Camera } from '../use-camera';
+import { usePlacement } from '../use-placement';
 import { DetailLayer } from './detail-layer';
-import type { Camera } from './use-camera';
-import { usePlacement } from './use-placement';
 
 /** Phones round a view's size to whole pixels, and zoom magnifies the error; so it starts large. */
 const LAID_OUT_SIDE = 1024;

@@ -6,16 +6,16 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import type { MapWeld } from '@/domain/map-weld';
 import type { PinPart } from '@/domain/pin-arrangement';
 import type { Pin } from '@/domain/pin-geometry';
 import { leaderEnd } from '@/domain/pin-shape';
 import { boxAround, pointOn, type Box, type Point } from '@/domain/plane';
-import type { MapWeld } from '@/domain/map-weld';
 import type { StatusLabel } from '@/domain/records';
 
+import { ANCHORED } from '../placing';
 import { Balloon, Ring } from './balloon';
 import { TOP_PIN } from './map-pin';
-import { ANCHORED } from './placing';
 import { leaderTransform, stemStyles } from './stem';
 
 interface Props {
