@@ -26,6 +26,7 @@ async function readAcross(call: Call, { sourceId, sourceSize }: Job) {
 function perform({ task, input }: Job, { bytes, pages }) {
   if (task === 'countPages') return { result: pages.length };
   if (task === 'measure') return { result: pages.slice(input.first - 1).slice(0, input.count) };
+  if (task === 'words') return { result: [] };
   if (task === 'extract') return { result: true, output: bytes };
   const page = pages[input.pageNumber - 1];
   const scale = Math.min(1, input.within.width / page.width, input.within.height / page.height);

@@ -4,7 +4,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { LongJobHost } from '@/features/backup/long-job';
 import { ResumeDraft } from '@/features/drafts/resume-draft';
 import { PictureHost } from '@/features/pictures/picture-host';
 import { EntitlementChecks } from '@/features/paywall/use-entitlements';
@@ -19,6 +18,7 @@ import { PdfHost } from '@/platform/pdf-pages/pdf-host';
 import { AskHost } from '@/ui/ask';
 import { FONT_ASSETS } from '@/ui/fonts';
 import { KeyboardProvider } from '@/ui/keyboard';
+import { LongJobHost } from '@/ui/long-job';
 import { ToastHost } from '@/ui/toast';
 
 export { ErrorBoundary } from '@/features/shell/error-boundary';

@@ -9,11 +9,11 @@ import { countOf } from '@/domain/wording';
 import { pickDocument } from '@/platform/documents';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
+import { runLongJob } from '@/ui/long-job';
 import { toast } from '@/ui/toast';
 
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
-import { runLongJob } from './long-job';
 
 // Mail and chat apps hand a zip over under any of these.
 const ZIP_TYPES = ['application/zip', 'application/x-zip-compressed', 'application/octet-stream'];

@@ -3,11 +3,11 @@ import type { Id, StoredPath } from '@/domain/records';
 import { countOf } from '@/domain/wording';
 import { sharing } from '@/platform/sharing';
 import { ask } from '@/ui/ask';
+import { runLongJob } from '@/ui/long-job';
 
 import { outgoingFile } from '../store/outgoing-file';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
-import { runLongJob } from './long-job';
 
 /** Kept until the next backup or launch, since a mail app may read it long after the sheet closes. */
 let lastSent: StoredPath[] = [];

@@ -11,9 +11,9 @@ import { countOf } from '@/domain/wording';
 import type { LogFormat } from '@/exchange/weld-log/export/export-log';
 import { pickDocument } from '@/platform/documents';
 import { sharing } from '@/platform/sharing';
+import { runLongJob } from '@/ui/long-job';
 import { toast } from '@/ui/toast';
 
-import { runLongJob } from '../backup/long-job';
 import type { Done } from '../selection/bulk-errand';
 import { outgoingFile } from '../store/outgoing-file';
 import { useStore } from '../store/store-context';

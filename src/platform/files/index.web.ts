@@ -39,9 +39,8 @@ const removeEntry = (path: StoredPath): Promise<unknown> =>
     .catch(nullIfMissing);
 
 async function remove(path: StoredPath): Promise<void> {
-  await removeEntry(path);
-  // Chromium's temporary file, which stays if the browser dies during a write.
-  await removeEntry(`${path}.crswap`).catch(() => undefined);
+  // The second is Chromium's temporary file, which stays if the browser dies during a write.
+  await Promise.all([removeEntry(path), removeEntry(`${path}.crswap`).catch(() => undefined)]);
   // A folder that is not empty refuses to go, which is as it should be.
   if (hasOwnFolder(path)) await remove(path.slice(0, path.lastIndexOf('/'))).catch(() => undefined);
 }
@@ -51,18 +50,19 @@ export const fileStore: FileStore = {
     const [folder, name] = await locate(path, true);
     // The browser itself writes to a temporary file, and swaps it in on close.
     const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
-    const batch = new Uint8Array(BATCH_BYTES);
-    let size = 0;
+    let [chunks, size]: [Uint8Array[], number] = [[], 0];
     async function flush(): Promise<void> {
-      if (size > 0) await stream.write(batch.slice(0, size));
-      size = 0;
+      const batch = new Uint8Array(size);
+      let at = 0;
+      for (const chunk of chunks) batch.set(chunk, (at += chunk.length) - chunk.length);
+      [chunks, size] = [[], 0];
+      if (batch.length > 0) await stream.write(batch);
     }
     return {
       async write(chunk) {
-        if (size + chunk.length > BATCH_BYTES) await flush();
-        if (chunk.length > BATCH_BYTES) return stream.write(chunk as Uint8Array<ArrayBuffer>);
-        batch.set(chunk, size);
+        chunks.push(chunk);
         size += chunk.length;
+        if (size >= BATCH_BYTES) await flush();
       },
       commit: () => flush().then(() => stream.close()),
       async abandon() {

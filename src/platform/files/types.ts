@@ -3,6 +3,7 @@ import type { StoredPath } from '@/domain/records';
 
 /** Writes under a temporary name: the file exists whole after `commit`, or not at all. */
 export interface FileWriter {
+  /** The chunk may be held for a while, so the caller does not change it afterwards. */
   write(chunk: Uint8Array): Promise<void>;
   commit(): Promise<void>;
   abandon(): Promise<void>;

@@ -3,11 +3,12 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
 import type { Watch } from '@/domain/pace';
-import { Button } from '@/ui/button';
-import { Cover } from '@/ui/cover';
-import { layout, Stack } from '@/ui/layout';
-import { Progress } from '@/ui/progress';
-import { color, size } from '@/ui/tokens';
+
+import { Button } from './button';
+import { Cover } from './cover';
+import { layout, Stack } from './layout';
+import { Progress } from './progress';
+import { color, size } from './tokens';
 
 interface Running {
   label: string;
