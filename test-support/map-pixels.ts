@@ -5,10 +5,7 @@ import { join } from 'node:path';
 
 import type { Box, Point } from '@/domain/plane';
 
-export function askPdfjs(pdf: Uint8Array, ...words: string[]) {
-  const program = ['test-support/pdf-pixels.mjs', ...words];
-  return JSON.parse(execFileSync(process.execPath, program, { input: pdf }).toString());
-}
+import { askPdfjs } from './ask-pdfjs';
 
 function withFile<Result>(bytes: Uint8Array, act: (path: string, folder: string) => Result) {
   const folder = mkdtempSync(join(tmpdir(), 'weld-map-'));
@@ -29,12 +26,11 @@ export const compareMaps = (
   source: Uint8Array,
   report: Uint8Array,
   pairs: [sourcePage: number, reportPage: number][],
-): { inked: number; differing: number }[] =>
-  withFile(source, (path) => askPdfjs(report, 'compare', path, JSON.stringify(pairs)));
+): { inked: number; differing: number }[] => askPdfjs(report, 'compare', source, pairs);
 
 /** The middle of what is pure red in each box. */
 export const redSpots = (report: Uint8Array, boxes: (Box & { page: number })[]): (Point | null)[] =>
-  askPdfjs(report, 'redSpots', JSON.stringify(boxes));
+  askPdfjs(report, 'redSpots', boxes);
 
 const READERS = {
   pdftoppm: (path: string, out: string, page: string) => [

@@ -1,14 +1,7 @@
-// Reads the PDF on standard input with pdf.js, and prints what `read-pdf.ts` describes.
-// A program of its own, because neither test runner can load pdf.js's ES modules.
-import { buffer } from 'node:stream/consumers';
-
+// Finds with pdf.js what `read-pdf.ts` describes.
 import { getDocument, OPS, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-const probes = JSON.parse(process.argv[2] ?? '[]');
-const data = new Uint8Array(await buffer(process.stdin));
-const pdf = await getDocument({ data, verbosity: 0, stopAtErrors: true }).promise;
-
-async function placeOf([reference, , , top]) {
+async function placeOf(pdf, [reference, , , top]) {
   const index = await pdf.getPageIndex(reference);
   return { page: index + 1, y: (await pdf.getPage(index + 1)).view[3] - top };
 }
@@ -44,7 +37,7 @@ async function picturesOn(page, height) {
   return pictures;
 }
 
-async function render(number) {
+async function render(pdf, number) {
   const page = await pdf.getPage(number);
   const viewport = page.getViewport({ scale: 2 });
   const { canvas, context } = pdf.canvasFactory.create(viewport.width, viewport.height);
@@ -52,10 +45,7 @@ async function render(number) {
   return context;
 }
 
-const rendered = {};
-
-async function darkest({ page, x, y, width, height }) {
-  const context = await (rendered[page] ??= render(page));
+function darkest(context, { x, y, width, height }) {
   const area = [x, y, width, height].map((value) => Math.round(value * 2));
   const pixels = context.getImageData(...area).data;
   let found = [255, 255, 255];
@@ -66,7 +56,7 @@ async function darkest({ page, x, y, width, height }) {
   return found;
 }
 
-async function contentsOf(number) {
+async function contentsOf(pdf, number) {
   const page = await pdf.getPage(number);
   const [, , width, height] = page.view;
   const { items } = await page.getTextContent({
@@ -90,22 +80,29 @@ async function contentsOf(number) {
       y: height - top,
       width: right - x,
       height: top - bottom,
-      to: await placeOf(dest),
+      to: await placeOf(pdf, dest),
     });
   }
   const text = texts.map((item) => item.text).join(' ');
   return { number, width, height, text, texts, links, pictures: await picturesOn(page, height) };
 }
 
-const pages = [];
-for (let number = 1; number <= pdf.numPages; number++) pages.push(await contentsOf(number));
-const bookmarks = [];
-for (const { title, dest, items } of (await pdf.getOutline()) ?? []) {
-  bookmarks.push({ title, children: items.map((item) => item.title), ...(await placeOf(dest)) });
+export async function contents(data, probes) {
+  const pdf = await getDocument({ data, verbosity: 0, stopAtErrors: true }).promise;
+  const pages = [];
+  for (let number = 1; number <= pdf.numPages; number++) pages.push(await contentsOf(pdf, number));
+  const bookmarks = [];
+  for (const { title, dest, items } of (await pdf.getOutline()) ?? []) {
+    bookmarks.push({
+      title,
+      children: items.map((item) => item.title),
+      ...(await placeOf(pdf, dest)),
+    });
+  }
+  const [colors, rendered] = [[], {}];
+  for (const probe of probes)
+    colors.push(darkest((rendered[probe.page] ??= await render(pdf, probe.page)), probe));
+  const { info } = await pdf.getMetadata();
+  await pdf.destroy();
+  return { pages, text: pages.map((page) => page.text).join('\n'), bookmarks, info, colors };
 }
-const colors = [];
-for (const probe of probes) colors.push(await darkest(probe));
-const { info } = await pdf.getMetadata();
-const text = pages.map((page) => page.text).join('\n');
-process.stdout.write(JSON.stringify({ pages, text, bookmarks, info, colors }));
-await pdf.destroy();

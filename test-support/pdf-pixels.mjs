@@ -1,8 +1,4 @@
-// Draws PDFs with pdf.js, for `stored-page.ts` and `map-pixels.ts`. A program of its own, because
-// neither test runner can load pdf.js's ES modules.
-import { readFileSync } from 'node:fs';
-import { buffer } from 'node:stream/consumers';
-
+// Draws PDFs with pdf.js, for `stored-page.ts` and `map-pixels.ts`.
 import { getDocument, OPS, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 const PDFJS = 'node_modules/pdfjs-dist';
@@ -48,10 +44,10 @@ async function paint(pdf, page, box, [width, height]) {
   return context.getImageData(EDGE, EDGE, width - 2 * EDGE, height - 2 * EDGE).data;
 }
 
-async function compare(report, sourcePath, pairs) {
-  const source = await open(readFileSync(sourcePath));
+async function compare(report, sourceBytes, pairs) {
+  const source = await open(sourceBytes);
   const results = [];
-  for (const [sourceNumber, reportNumber] of JSON.parse(pairs)) {
+  for (const [sourceNumber, reportNumber] of pairs) {
     const [original, map] = [
       await source.getPage(sourceNumber),
       await report.getPage(reportNumber),
@@ -69,13 +65,14 @@ async function compare(report, sourcePath, pairs) {
     }
     results.push({ inked, differing });
   }
+  await source.destroy();
   return results;
 }
 
 /** The middle of what is pure red in each box, in points. */
 async function redSpots(pdf, boxes) {
   const spots = [];
-  for (const box of JSON.parse(boxes)) {
+  for (const box of boxes) {
     const size = [box.width, box.height].map((side) => Math.round(side * 2));
     const pixels = await paint(pdf, await pdf.getPage(box.page), box, size);
     const columns = size[0] - 2 * EDGE;
@@ -105,7 +102,9 @@ const TASKS = {
   redSpots,
 };
 
-const [task, ...words] = process.argv.slice(2);
-const pdf = await open(await buffer(process.stdin));
-process.stdout.write(JSON.stringify(await TASKS[task](pdf, ...words)));
-await pdf.destroy();
+export async function pixels(bytes, task, ...words) {
+  const pdf = await open(bytes);
+  const answer = await TASKS[task](pdf, ...words);
+  await pdf.destroy();
+  return answer;
+}

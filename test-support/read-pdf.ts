@@ -5,6 +5,8 @@ import { join } from 'node:path';
 
 import type { Box } from '@/domain/plane';
 
+import { askPdfjs } from './ask-pdfjs';
+
 /** Boxes are in points from the page's top left. A text's box runs from capitals to baseline. */
 export interface PdfPage {
   number: number;
@@ -27,9 +29,7 @@ export interface PdfContents {
 
 /** What a reader finds in a PDF, by pdf.js. */
 export function readPdf(bytes: Uint8Array, probes: (Box & { page: number })[] = []): PdfContents {
-  const program = ['test-support/pdf-contents.mjs', JSON.stringify(probes)];
-  const json = execFileSync(process.execPath, program, { input: bytes, maxBuffer: 2 ** 28 });
-  return JSON.parse(json.toString());
+  return askPdfjs(bytes, 'contents', probes);
 }
 
 export const hasQpdf = !spawnSync('qpdf', ['--version']).error;

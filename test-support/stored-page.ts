@@ -3,7 +3,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 
 import { singlePagePdf, type PageFrame } from '@/platform/pdf-pages/engine/single-page';
 
-import { askPdfjs } from './map-pixels';
+import { askPdfjs } from './ask-pdfjs';
 import { aDrawing } from './report-job';
 
 /** How pdf.js reads each page. */
