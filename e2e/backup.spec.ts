@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 import { answer, button, heading, press, tab, text } from './support/controls';
+import { download, pickFiles } from './support/files';
 import { takePhoto, thumbnails } from './support/photos';
 import { createProject } from './support/projects';
 import { storedPaths } from './support/stored-files';
@@ -10,9 +9,7 @@ import { expect, test } from './support/test';
 import { addWeld, openWeld, saveEntry, startEntry } from './support/welds';
 
 async function restore(page: Page, name: string, buffer: Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Restore backup');
-  await (await chooser).setFiles({ name, mimeType: 'application/zip', buffer });
+  await pickFiles(page, 'Restore backup', { name, mimeType: 'application/zip', buffer });
 }
 
 test('one file moves a job to another device', async ({ page, browser, baseURL }) => {
@@ -25,14 +22,9 @@ test('one file moves a job to another device', async ({ page, browser, baseURL }
   await press(page, 'Back');
   await tab(page, 'Drawings').click();
   await expect(text(page, 'Not backed up yet.')).toBeVisible();
-  const starting = page.waitForEvent('download');
-  await press(page, 'Back up project');
-  const download = await starting;
-  expect(download.suggestedFilename()).toMatch(
-    /^Bay-3-Columns_Weld-backup_\d{4}-\d\d-\d\d_\d{4}\.zip$/,
-  );
+  const { name, bytes: zip } = await download(page, 'Back up project');
+  expect(name).toMatch(/^Bay-3-Columns_Weld-backup_\d{4}-\d\d-\d\d_\d{4}\.zip$/);
   await expect(text(page, /^Backed up /)).toBeVisible();
-  const zip = await readFile(await download.path());
 
   const other = await browser.newPage({ baseURL });
   await other.goto('/');

@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 
 import { button, field, fill, heading, press, radio, tab, text } from './support/controls';
+import { download } from './support/files';
 import { capture, takePhoto, thumbnails } from './support/photos';
 import { createProject } from './support/projects';
 import { alterDatabase, leaveApp, readPool, writeDatabase } from './support/stored-database';
@@ -16,9 +15,7 @@ test.beforeEach(({ page }) => createProject(page));
 async function expectLeftAloneAndExported(page: Page, title: string, bytes: Buffer) {
   await page.goto('/');
   await expect(heading(page, title)).toBeVisible();
-  const starting = page.waitForEvent('download');
-  await press(page, 'Export records');
-  const zip = unzipSync(await readFile(await (await starting).path()));
+  const zip = unzipSync((await download(page, 'Export records')).bytes);
   expect(bytes.equals(zip['records.sqlite']!)).toBe(true);
   await leaveApp(page);
   const pool = await readPool(page);
@@ -163,9 +160,7 @@ test('Storage gives each project’s size, and a sent backup is cleared at the n
   await takePhoto(page);
   await saveEntry(page);
   await press(page, 'Back');
-  const starting = page.waitForEvent('download');
-  await press(page, 'Back up project');
-  await starting;
+  await download(page, 'Back up project');
   expect(await storedPaths(page, 'backups')).toHaveLength(1);
 
   await page.goto('/settings');

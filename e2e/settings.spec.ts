@@ -13,6 +13,7 @@ import {
   text,
   toggle,
 } from './support/controls';
+import { pickFiles } from './support/files';
 import { chooseLogo, purchase } from './support/paywall';
 import { createProject } from './support/projects';
 import { readStored, storedPaths } from './support/stored-files';
@@ -125,11 +126,11 @@ test('branding is for subscribers, and keeps one logo, on white', async ({ page 
   await purchase(page);
   await press(page, 'Branding');
 
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose logo');
-  await (
-    await chooser
-  ).setFiles({ name: 'notes.png', mimeType: 'image/png', buffer: Buffer.from('no') });
+  await pickFiles(page, 'Choose logo', {
+    name: 'notes.png',
+    mimeType: 'image/png',
+    buffer: Buffer.from('no'),
+  });
   await expect(text(page, '“notes.png” is not a picture')).toBeVisible();
   await chooseLogo(page);
   await button(page, 'Remove logo').waitFor();

@@ -6,6 +6,7 @@ import { checkWithQpdf, hasQpdf, layoutFaults, readPdf } from '../test-support/r
 import { hasSamples, samplePath } from '../test-support/samples';
 import { button, checkbox, fill, press, radio, tab, text } from './support/controls';
 import { drawingPdf, importDrawing, type TestFile } from './support/drawings';
+import { download } from './support/files';
 import { legend, quickPin } from './support/map';
 import { choosePhotos, takePhoto } from './support/photos';
 import { createProject } from './support/projects';
@@ -98,9 +99,7 @@ test.describe('with its service worker', () => {
     await doTheJob(page, await drawingPdf(), () => takePhoto(page));
     await tab(page, 'Welds').click();
     await downloadLog(page);
-    const backup = page.waitForEvent('download');
-    await press(page, 'Back up project');
-    await backup;
+    await download(page, 'Back up project');
     await press(page, 'Back');
     await press(page, 'New project');
     await button(page, 'Purchase').waitFor();

@@ -1,7 +1,8 @@
 import { degrees, PDFDocument, rgb, StandardFonts } from '@cantoo/pdf-lib';
 import type { Page } from '@playwright/test';
 
-import { answer, button, field, fill, press } from './controls';
+import { button, field, fill, press } from './controls';
+import { pickFiles } from './files';
 
 /** A path, or a file made in the test. */
 export type TestFile = string | { name: string; mimeType: string; buffer: Buffer };
@@ -42,13 +43,16 @@ export async function drawingPdf({ pages = 1, rotate = 0, crop, name }: DrawingP
   return asPdfFile(await pdf.save(), name);
 }
 
+/** Answers the open question of where a sheet comes from. */
+export function pickSheetFile(page: Page, file: TestFile) {
+  const isPdf = /\.pdf$/i.test(typeof file === 'string' ? file : file.name);
+  return pickFiles(page, isPdf ? 'PDF file' : 'Photo library', file);
+}
+
 /** From the Drawings tab, as far as handing the file over. */
 export async function chooseDrawingFile(page: Page, file: TestFile) {
-  const isPdf = /\.pdf$/i.test(typeof file === 'string' ? file : file.name);
   await press(page, 'Import drawing');
-  const chooser = page.waitForEvent('filechooser');
-  await answer(page, isPdf ? 'PDF file' : 'Photo library');
-  await (await chooser).setFiles(file);
+  await pickSheetFile(page, file);
 }
 
 interface Details {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { heading, press, radio } from './controls';
+import { pickFiles } from './files';
 
 export const paywall = (page: Page) => heading(page, 'Upgrade to Pro');
 
@@ -50,7 +51,5 @@ export async function chooseLogo(page: Page) {
     return canvas.toDataURL();
   });
   const buffer = Buffer.from(address.split(',')[1]!, 'base64');
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose logo');
-  await (await chooser).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
+  await pickFiles(page, 'Choose logo', { name: 'logo.png', mimeType: 'image/png', buffer });
 }

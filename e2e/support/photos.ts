@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { withExif } from '../../test-support/exif';
 import { button, press } from './controls';
+import { pickFiles } from './files';
 import { readStored, storedPaths } from './stored-files';
 import { expect } from './test';
 
@@ -38,9 +39,7 @@ export async function takePhoto(page: Page) {
 
 /** In the entry form. The photos may still be in progress afterwards, which Save allows for. */
 export async function choosePhotos(page: Page, files: string[] | Upload[]) {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose photos');
-  await (await chooser).setFiles(files);
+  await pickFiles(page, 'Choose photos', files);
 }
 
 const QUARTERS = ['red', 'lime', 'blue', 'yellow'];

@@ -1,8 +1,8 @@
 import { concatTransformationMatrix, PDFDocument, rgb, StandardFonts } from '@cantoo/pdf-lib';
 import { expect, type Page } from '@playwright/test';
 
-import { answer, button, press } from './controls';
-import { asPdfFile, type TestFile } from './drawings';
+import { button, press } from './controls';
+import { asPdfFile, pickSheetFile, type TestFile } from './drawings';
 import type { Spot } from './fingers';
 import { spotOnSheet } from './map';
 
@@ -63,12 +63,7 @@ export async function issueOfFrame({
 export async function chooseRevisionFile(page: Page, file: TestFile) {
   await press(page, 'Revisions');
   await press(page, 'Add revision');
-  const chooser = page.waitForEvent('filechooser');
-  await answer(
-    page,
-    /\.pdf$/i.test(typeof file === 'string' ? file : file.name) ? 'PDF file' : 'Photo library',
-  );
-  await (await chooser).setFiles(file);
+  await pickSheetFile(page, file);
 }
 
 /** As a finger does it: a rough tap that zooms in, then a closer one on a whole pixel. */

@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 import { heading, press, tab } from './controls';
 import type { TestFile } from './drawings';
+import { download, pickFiles } from './files';
 
 export const csvFile = (lines: string[], name = 'log.csv') => ({
   name,
@@ -14,9 +13,7 @@ export const csvFile = (lines: string[], name = 'log.csv') => ({
 /** From Project detail to the import's preview. */
 export async function chooseLog(page: Page, file: TestFile) {
   await tab(page, 'Welds').click();
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Import weld log');
-  await (await chooser).setFiles(file);
+  await pickFiles(page, 'Import weld log', file);
   await heading(page, 'Import weld log').waitFor();
 }
 
@@ -34,8 +31,6 @@ export async function finishImport(page: Page) {
 
 /** On the Welds tab. */
 export async function downloadLog(page: Page, control: string | RegExp = 'Export weld log') {
-  const started = page.waitForEvent('download');
-  await press(page, control);
-  const download = await started;
-  return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
+  const { name, bytes } = await download(page, control);
+  return { name, buffer: bytes };
 }

@@ -13,7 +13,7 @@ export interface FieldProps {
   error?: string;
 }
 
-export function FieldError({ message }: { message?: string }): ReactElement | null {
+function FieldError({ message }: { message?: string }): ReactElement | null {
   if (!message) return null;
   return (
     <Row role="alert" style={styles.error}>
