@@ -3,6 +3,8 @@
 // nothing that the next launch does not clear, and a shared photo goes with its last entry.
 import { and, eq, getTableName, notInArray, sql } from 'drizzle-orm';
 
+import { inLanes } from '@/domain/lanes';
+import { pacer } from '@/domain/pace';
 import type { StoredPath } from '@/domain/records';
 import type { FileStore } from '@/platform/files/types';
 
@@ -50,6 +52,7 @@ const NAMED_PATHS = sql`(${sql.join(
   sql` UNION ALL `,
 )})`;
 
+const FEW_FILES = 20;
 const isReleased = eq(looseFiles.isReleased, true);
 const firstReleased = allRows((db) => db.select().from(looseFiles).where(isReleased).limit(1));
 
@@ -60,6 +63,11 @@ export async function sweepFiles(db: Db, files: FileStore): Promise<void> {
     .from(looseFiles)
     .where(and(isReleased, notInArray(looseFiles.path, NAMED_PATHS)));
   const stuck: StoredPath[] = [];
-  for (const { path } of unnamed) await files.remove(path).catch(() => stuck.push(path));
+  // A phone removes a file on the calling thread, and a deleted project may leave thousands.
+  const pause = unnamed.length > FEW_FILES ? pacer(undefined, () => undefined) : undefined;
+  await inLanes(unnamed, async ({ path }) => {
+    await pause?.();
+    await files.remove(path).catch(() => stuck.push(path));
+  });
   await db.delete(looseFiles).where(and(isReleased, sql`NOT ${isOneOf(looseFiles.path, stuck)}`));
 }

@@ -10,9 +10,13 @@ export const PHOTOS_WEIGHED = 200;
 /** Up to this many welds a report is deflated whatever it holds, which takes little time. */
 const SMALL_REPORT_WELDS = 30;
 
-/** With a photo to a weld or more, all the text together is about a hundredth of the file. */
-export const isMostlyPhotos = ({ photos, welds }: Record<'photos' | 'welds', number>): boolean =>
-  welds > SMALL_REPORT_WELDS && photos >= welds;
+/** From so many photos a weld, the text is a small share of the file even undeflated. */
+const MANY_PHOTOS = { full: 1 / 3, small: 1 };
+
+export const isMostlyPhotos = (
+  { photos, welds }: Record<'photos' | 'welds', number>,
+  size: ReportChoices['photoSize'],
+): boolean => welds > SMALL_REPORT_WELDS && photos >= MANY_PHOTOS[size] * welds;
 
 /** What each adds to the file, besides pictures. Fitted to real reports; a test holds them to it. */
 const BYTES = {
@@ -28,7 +32,7 @@ const BYTES = {
 const BYTES_OF_MAP = 3500;
 /** Mostly the fonts, which grow with the letters in use. */
 const BYTES_TO_START = { empty: 26_500, withWelds: 36_000 };
-const GROWTH_UNDEFLATED = 3.3;
+const GROWTH_UNDEFLATED = 3;
 
 export interface ReportExtent {
   drawings: Drawing[];
@@ -52,12 +56,15 @@ export async function estimateBytes(
   const text = keys.reduce((sum, key) => sum + counts[key] * BYTES[key], 0);
   const rest =
     BYTES_TO_START[counts.welds > 0 ? 'withWelds' : 'empty'] +
-    text * (isMostlyPhotos(counts) ? GROWTH_UNDEFLATED : 1) +
     drawings.length * BYTES_OF_MAP +
     (await weigh(drawings.map(({ pdfPath, imagePath }) => pdfPath ?? imagePath)));
   const share = photoFileCount / (somePhotos.length || 1);
-  return {
-    full: rest + share * (await weigh(somePhotos.map(({ path }) => path))),
-    small: rest + share * (await weigh(somePhotos.map(({ smallPath }) => smallPath))),
-  };
+  async function withPhotos(
+    size: ReportChoices['photoSize'],
+    file: 'path' | 'smallPath',
+  ): Promise<number> {
+    const photos = share * (await weigh(somePhotos.map((photo) => photo[file])));
+    return rest + text * (isMostlyPhotos(counts, size) ? GROWTH_UNDEFLATED : 1) + photos;
+  }
+  return { full: await withPhotos('full', 'path'), small: await withPhotos('small', 'smallPath') };
 }

@@ -90,7 +90,10 @@ export async function writeReport(
   };
   const file = new PdfFile(info, fonts, write);
   const photos = photoFiles(snapshot);
-  file.deflatesText = !isMostlyPhotos({ photos: photos.length, welds: snapshot.welds.length });
+  file.deflatesText = !isMostlyPhotos(
+    { photos: photos.length, welds: snapshot.welds.length },
+    choices.photoSize,
+  );
   const type = stylesOf(file.typeface);
   const sections = SECTIONS.filter((section) => section.isWanted?.(snapshot) ?? true);
   const statuses = new Map(tallyLines(snapshot.statuses).map((status) => [status.id, status]));

@@ -5,7 +5,7 @@ import { MAX_PDF_BYTES, MAX_PDF_PAGES } from '@/domain/size-limits';
 import { countOf } from '@/domain/wording';
 import { pickDocument } from '@/platform/documents';
 import type { FileStore, PickedFile } from '@/platform/files/types';
-import { openPdf } from '@/platform/pdf-pages';
+import { expectPdf, openPdf } from '@/platform/pdf-pages';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 import type { PictureSource } from '@/platform/pictures/types';
 
@@ -35,8 +35,10 @@ async function openWithinLimits(file: PickedFile, signal: AbortSignal): Promise<
 }
 
 export async function pickDrawingFile(origin: DrawingOrigin): Promise<PickedFile | null> {
-  if (origin === 'pdf') return pickDocument(['application/pdf']);
-  return (await pickPictures(origin))[0] ?? null;
+  if (origin !== 'pdf') return (await pickPictures(origin))[0] ?? null;
+  const picking = pickDocument(['application/pdf']);
+  expectPdf();
+  return picking;
 }
 
 export function closeSource({ file, pdf }: DrawingSource): void {

@@ -1,14 +1,17 @@
 import type { Alignment } from '@/domain/alignment';
+import type { Watch } from '@/domain/pace';
+import type { ByteSource as Bytes } from '@/domain/pieces';
 import type { Point } from '@/domain/plane';
 import type { PrintedText } from '@/domain/title-block';
 
-import type { FileWriter, PickedFile } from '../files/types';
+import type { FileWriter } from '../files/types';
 
-/** Anything that can be read in parts: a picked file, or one in the file store. */
-export type ByteSource = Pick<PickedFile, 'size' | 'readRange'> & {
+export type { Watch };
+
+export interface ByteSource extends Bytes {
   /** How much of a PDF to read at a time, if the entries of its pages lie close together. */
   chunkBytes?: number;
-};
+}
 
 export interface Size {
   width: number;
@@ -32,11 +35,6 @@ export interface PageView {
   maxScale?: number;
   /** Both are opaque: a PNG has no alpha channel. */
   format: 'png' | 'jpeg';
-}
-
-export interface Watch {
-  signal?: AbortSignal;
-  onProgress?: (fraction: number) => void;
 }
 
 export interface Output extends Watch {

@@ -1,7 +1,7 @@
 import { fitInside, type Size } from '@/domain/plane';
 import type { ReportChoices } from '@/domain/report';
 
-export const US_LETTER: Size = { width: 612, height: 792 };
+const US_LETTER: Size = { width: 612, height: 792 };
 
 /** Upright, in points. */
 const PAPERS = {

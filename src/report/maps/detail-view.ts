@@ -75,6 +75,8 @@ export function detailView(spots: readonly Spot[], window: Box, overview: Overvi
     if (crowded <= MOST_CROWDED * spots.length || isClosest) {
       const pins = placeBalloons(spots, sheet, { bounds: window });
       if (unreadable(pins).length === 0) return { window, sheet, pins };
+      // No closer look parts dots on one place, and a layout that fails is the slowest kind.
+      if (Math.max(span.width, span.height) * fitting < 1) return null;
     }
     if (zoom === fitting) return null;
   }

@@ -11,7 +11,7 @@ import {
 import type { PdfDocument, PdfObject } from '../pdf/pdfkit';
 
 /** PDF syntax that pdfkit writes as it is, where it would round a number or re-encode a text. */
-export class Verbatim {
+class Verbatim {
   constructor(private readonly syntax: string) {}
 
   get [Symbol.toStringTag](): string {

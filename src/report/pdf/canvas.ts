@@ -57,7 +57,8 @@ export class Canvas {
   readonly links: { box: Box; target: string }[] = [];
   readonly targets: { name: string; y: number }[] = [];
   private readonly operators = ['1 J 1 j'];
-  private fillColor = '';
+  /** What the operators so far have set, so that none is repeated. */
+  private state = { fill: '', stroke: '', width: '' };
 
   text(text: string, x: number, baseline: number, style: TextStyle, align: Align = 'left'): void {
     const { face, size } = style;
@@ -99,18 +100,12 @@ export class Canvas {
   /** Strokes path operators, moved and scaled together with the pen. */
   strokes(path: string, x: number, y: number, scale: number, pen: Pen): void {
     const size = scale.toFixed(4);
-    this.operators.push(`q ${size} 0 0 ${size} ${short(x)} ${short(y)} cm`);
-    this.shape(path, { pen });
-    this.operators.push('Q');
+    this.within(`${size} 0 0 ${size} ${short(x)} ${short(y)} cm`, () => this.shape(path, { pen }));
   }
 
   /** What `draw` puts outside the box is cut off. */
   clipped(box: Box, draw: () => void): void {
-    const { fillColor } = this;
-    this.operators.push(`q ${[box.x, box.y, box.width, box.height].map(short).join(' ')} re W n`);
-    draw();
-    this.operators.push('Q');
-    this.fillColor = fillColor;
+    this.within(`${[box.x, box.y, box.width, box.height].map(short).join(' ')} re W n`, draw);
   }
 
   picture(picture: Numbered, { x, y, width, height }: Box): void {
@@ -149,15 +144,26 @@ export class Canvas {
     this.operators.push(`q ${matrix} cm/X${object.id} Do Q`);
   }
 
+  /** The setting, and whatever `draw` sets, ends with it. */
+  private within(setting: string, draw: () => void): void {
+    const before = { ...this.state };
+    this.operators.push(`q ${setting}`);
+    draw();
+    this.operators.push('Q');
+    this.state = before;
+  }
+
   private shape(path: string, { fill, pen }: Paint): void {
+    const { operators, state } = this;
     if (fill) this.fillWith(fill);
-    this.operators.push(
-      pen ? `${rgb(pen.color)} RG ${short(pen.width)} w ${path} ${fill ? 'B' : 'S'}` : `${path} f`,
-    );
+    if (!pen) return void operators.push(`${path} f`);
+    const width = short(pen.width);
+    if (pen.color !== state.stroke) operators.push(`${rgb((state.stroke = pen.color))} RG`);
+    if (width !== state.width) operators.push(`${(state.width = width)} w`);
+    operators.push(`${path} ${fill ? 'B' : 'S'}`);
   }
 
   private fillWith(color: string): void {
-    if (color !== this.fillColor) this.operators.push(`${rgb(color)} rg`);
-    this.fillColor = color;
+    if (color !== this.state.fill) this.operators.push(`${rgb((this.state.fill = color))} rg`);
   }
 }

@@ -1,4 +1,6 @@
-export type WriteBytes = (chunk: Uint8Array) => Promise<void>;
+import type { FileWriter } from '@/platform/files/types';
+
+export type WriteBytes = FileWriter['write'];
 
 const BATCH_BYTES = 256 * 1024;
 

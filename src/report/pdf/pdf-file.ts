@@ -101,7 +101,7 @@ export class PdfFile {
     if (!this.deflatesText || content.length < LEAST_DEFLATED) {
       return this.document.putStream(id, entries, content);
     }
-    const deflated = zlibSync(new TextEncoder().encode(content), { level: 3 });
+    const deflated = zlibSync(new TextEncoder().encode(content), { level: 1 });
     this.document.putStream(id, `${entries}/Filter/FlateDecode`, deflated);
   }
 
