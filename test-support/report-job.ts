@@ -26,7 +26,7 @@ const loops = Array.from({ length: 90 }, (_, at) => ({
   x: at * 3 + 16 * Math.cos(at / 1.7),
   y: 40 + (38 - at / 3) * Math.sin(at / 1.7),
 }));
-export const SIGNATURE_FILE = signatureToSvg(signatureOf([loops])!);
+const SIGNATURE_FILE = signatureToSvg(signatureOf([loops])!);
 
 export const STATUSES: StatusLabel[] = (
   [

@@ -13,7 +13,7 @@ import { color, size } from './tokens';
 interface Running {
   label: string;
   fraction?: number;
-  cancel: () => void;
+  cancel?: () => void;
 }
 
 let present: ((running: Running | null) => void) | undefined;
@@ -42,6 +42,12 @@ export async function runLongJob<Result>(
   }
 }
 
+/** For work that may take long, and can be neither measured nor stopped. */
+export function waitFor(label: string, work: () => Promise<void>): Promise<void> {
+  present?.({ label });
+  return work().finally(() => present?.(null));
+}
+
 /** Mounted once, in the root layout. */
 export function LongJobHost(): ReactElement | null {
   const [running, setRunning] = useState<Running | null>(null);
@@ -59,11 +65,11 @@ function Overlay({ label, fraction, cancel }: Running): ReactElement {
     return () => back.remove();
   }, []);
   return (
-    <Cover label={label} onEscape={cancel}>
+    <Cover label={label} onEscape={() => cancel?.()}>
       <View style={[layout.fill, layout.padded, styles.scrim]}>
         <Stack style={[layout.padded, styles.panel]}>
           <Progress label={label} fraction={fraction} />
-          <Button label="Cancel" onPress={cancel} />
+          {cancel && <Button label="Cancel" onPress={cancel} />}
         </Stack>
       </View>
     </Cover>

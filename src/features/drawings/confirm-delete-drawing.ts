@@ -5,6 +5,7 @@ import type { Store } from '@/data/store';
 import type { Drawing } from '@/domain/records';
 import { countOf } from '@/domain/wording';
 import { confirm } from '@/ui/ask';
+import { waitFor } from '@/ui/long-job';
 
 export async function confirmDeleteDrawing(store: Store, drawing: Drawing): Promise<boolean> {
   const { length } = await store.read((db) => listWeldsOnDrawing(db, drawing.id));
@@ -20,6 +21,6 @@ export async function confirmDeleteDrawing(store: Store, drawing: Drawing): Prom
     `${loss}${sheets} This cannot be undone.`,
     'Delete',
   );
-  if (isSure) await deleteDrawing(store, drawing.id);
+  if (isSure) await waitFor('Deleting the drawing', () => deleteDrawing(store, drawing.id));
   return isSure;
 }

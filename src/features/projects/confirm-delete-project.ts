@@ -2,6 +2,7 @@ import { deleteProject } from '@/data/commands/projects';
 import type { Store } from '@/data/store';
 import type { Project } from '@/domain/records';
 import { confirm } from '@/ui/ask';
+import { waitFor } from '@/ui/long-job';
 
 export async function confirmDeleteProject(store: Store, project: Project): Promise<boolean> {
   const isSure = await confirm(
@@ -9,6 +10,6 @@ export async function confirmDeleteProject(store: Store, project: Project): Prom
     'Its drawings, welds, entries, photos and reports are removed from this device. This cannot be undone.',
     'Delete',
   );
-  if (isSure) await deleteProject(store, project.id);
+  if (isSure) await waitFor('Deleting the project', () => deleteProject(store, project.id));
   return isSure;
 }

@@ -2,7 +2,7 @@ import { LOG_FIELD_NAMES, type ColumnRole, type LogField } from '@/domain/weld-l
 import { joinParts } from '@/domain/wording';
 import { ask } from '@/ui/ask';
 
-export const NOT_IMPORTED = 'Not imported';
+const NOT_IMPORTED = 'Not imported';
 
 const BY_METHOD: LogField[] = ['result', 'resultDate', 'reportNumber'];
 

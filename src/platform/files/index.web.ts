@@ -1,3 +1,4 @@
+import { joined } from '@/domain/pieces';
 import type { StoredPath } from '@/domain/records';
 
 import { hasOwnFolder } from './own-folder';
@@ -15,7 +16,7 @@ async function locate(
 ): Promise<[folder: FileSystemDirectoryHandle, name: string]> {
   const folders = ['files', ...path.split('/')];
   const name = folders.pop() ?? '';
-  const known = !create && topFolders.get(folders.join('/'));
+  const known = topFolders.get(folders.join('/'));
   if (known) return [known, name];
   let folder = await navigator.storage.getDirectory();
   for (const step of folders) folder = await folder.getDirectoryHandle(step, { create });
@@ -52,9 +53,7 @@ export const fileStore: FileStore = {
     const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
     let [chunks, size]: [Uint8Array[], number] = [[], 0];
     async function flush(): Promise<void> {
-      const batch = new Uint8Array(size);
-      let at = 0;
-      for (const chunk of chunks) batch.set(chunk, (at += chunk.length) - chunk.length);
+      const batch = joined(chunks);
       [chunks, size] = [[], 0];
       if (batch.length > 0) await stream.write(batch);
     }

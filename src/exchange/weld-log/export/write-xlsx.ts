@@ -2,9 +2,9 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { Zip, ZipDeflate } from 'fflate';
 
+import { joined } from '@/domain/pieces';
 import { during, mapInSlices, type Pause } from '@/domain/slices';
 
-import { joined } from '../joined';
 import { columnLetter } from '../table';
 import { isEmpty, type OutSheet, type Value } from './sheet';
 import { fixedParts, MAIN, sheetPath, STYLE } from './xlsx-parts';

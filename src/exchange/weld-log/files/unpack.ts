@@ -1,10 +1,10 @@
 import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 
+import { joined } from '@/domain/pieces';
 import { MAX_UNPACKED_LOG_BYTES } from '@/domain/size-limits';
 import { during, type Pause } from '@/domain/slices';
 
-import { joined } from '../joined';
 import { notASpreadsheet, tooLargeUnpacked } from './refusals';
 import { sharedTexts, siftSheet, type SiftedRows } from './sift-sheet';
 

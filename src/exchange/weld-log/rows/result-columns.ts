@@ -3,7 +3,7 @@ import type { ColumnRole, ColumnRoles, LogField } from '@/domain/weld-log';
 import { plainWords, RESULT_SPELLINGS } from '../columns/spellings';
 
 /** The method of a result whose log names none. Calling it VT would be a guess. */
-export const UNNAMED_METHOD = 'log';
+const UNNAMED_METHOD = 'log';
 
 /** A column of results, and those that give its date, report and method; -1 for none. */
 export interface ResultColumns {
