@@ -28,13 +28,16 @@ const UNCOMPILED = [
   PDFKIT,
 ];
 
+/** In Jest's sandbox each use of a global is a call into Node, unless it is handed to the module. */
+const BUSY_GLOBALS = ['Array', 'Infinity', 'Math', 'Number', 'Object', 'String', 'Uint8Array'];
+
 /** Metro does this to `import()` in a release build. */
 const IMPORT_AS_REQUIRE = '@babel/plugin-transform-dynamic-import';
 
 /** The real routes and the phone's platform files, over stand-ins for the native modules. */
 function phone(platform) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const [babel, options] = preset.transform['\\.[jt]sx?$'];
+  const [, options] = preset.transform['\\.[jt]sx?$'];
   return {
     ...preset,
     displayName: platform,
@@ -42,7 +45,10 @@ function phone(platform) {
     moduleNameMapper: { ...SOURCE, ...preset.moduleNameMapper },
     transform: {
       '\\.(jpg|pdf|png|ttf|xml)$': '<rootDir>/phone-tests/support/asset-transformer.js',
-      '\\.m?[jt]sx?$': [babel, { ...options, plugins: [IMPORT_AS_REQUIRE] }],
+      '\\.m?[jt]sx?$': [
+        '<rootDir>/phone-tests/support/babel-once.js',
+        { ...options, plugins: [IMPORT_AS_REQUIRE] },
+      ],
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${UNCOMPILED.join('|')}|`),
@@ -55,13 +61,17 @@ function phone(platform) {
 module.exports = {
   // The first phone test compiles the whole app.
   testTimeout: 600_000,
+  // Jest keeps much of each phone test's app in memory, so its worker is replaced from time to time.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       displayName: 'core',
       testEnvironment: 'node',
+      roots: ['<rootDir>/src'],
+      sandboxInjectedGlobals: BUSY_GLOBALS,
       testMatch: ['<rootDir>/src/**/*.test.ts'],
       moduleNameMapper: SOURCE,
-      transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+      transform: { '\\.(m?js|tsx?)$': '<rootDir>/test-support/quick-transformer.js' },
       transformIgnorePatterns: [
         `/node_modules/(?!@exodus/|@zip.js/|exifreader/|image-meta/|expo-iap/|expo/virtual/|${PDFKIT})`,
       ],
