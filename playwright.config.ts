@@ -13,6 +13,7 @@ const UNWANTED_FEATURES = [
   'OptimizationHints',
   'PaintHolding',
   'PreconnectToSearch',
+  'SpareRendererForSitePerProcess',
   // Chromium otherwise spends a second on its address bar for every test.
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxPopup',

@@ -1,6 +1,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
 import { serve } from '../../scripts/lib/server.mjs';
+import { PageKeeper } from './page-keeper';
 
 export { expect };
 
@@ -26,10 +27,12 @@ interface Fixtures {
    *     });
    */
   goOffline: () => Promise<void>;
+  /** The browser's font size setting, where 1 is the usual one. As on a phone, only text grows. */
+  textScale: number;
 }
 
 /** Each test starts on the Projects list of a fresh install, and fails on any uncaught error. */
-export const test = base.extend<Fixtures, { address: string }>({
+export const test = base.extend<Fixtures, { address: string; keeper: PageKeeper }>({
   address: [
     async ({}, provide) => {
       const { address, stop } = await serve('dist', 0);
@@ -39,7 +42,36 @@ export const test = base.extend<Fixtures, { address: string }>({
     { scope: 'worker' },
   ],
   baseURL: ({ address }, provide) => provide(address),
-  page: async ({ page }, provide) => {
+  textScale: [1, { option: true }],
+  keeper: [({ browser }, provide) => provide(new PageKeeper(browser)), { scope: 'worker' }],
+  context: async (
+    {
+      keeper,
+      viewport,
+      deviceScaleFactor,
+      hasTouch,
+      isMobile,
+      locale,
+      timezoneId,
+      permissions,
+      serviceWorkers,
+      textScale,
+    },
+    provide,
+    info,
+  ) => {
+    const device = [viewport, deviceScaleFactor, hasTouch, isMobile];
+    const settings = [locale, timezoneId, permissions, serviceWorkers, textScale];
+    await provide((await keeper.take(JSON.stringify([device, settings]))).context());
+    const mayKeep = info.status === 'passed' && serviceWorkers === 'block' && textScale === 1;
+    await (mayKeep ? keeper.putBack() : keeper.discard());
+  },
+  page: async ({ context, textScale }, provide) => {
+    const page = context.pages()[0]!;
+    if (textScale !== 1) {
+      const browser = await context.newCDPSession(page);
+      await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+    }
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
     await page.goto('/');
