@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import { GPS_TEXT, pngHeader, withExif } from '../test-support/exif';
+import { GPS_TEXT, pngHeader } from '../test-support/exif';
 import { hasSamples, samplePath } from '../test-support/samples';
 import {
   addAndRead,

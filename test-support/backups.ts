@@ -1,8 +1,14 @@
+import { getTableName } from 'drizzle-orm';
+import { crc32 } from 'node:zlib';
+
 import type { Clash } from '@/data/backup/restore-records';
+import { PROJECT_TABLES } from '@/data/backup/tables';
 import { discardStaged } from '@/data/staged-files';
 import type { Store } from '@/data/store';
 import { makeBackup } from '@/features/backup/make-backup';
 import { restoreBackup } from '@/features/backup/restore-backup';
+
+import type { NodeStore } from './node-store';
 
 export async function backUp(store: Store, projectId: string | null) {
   const { path, noteSent } = await makeBackup(store, projectId);
@@ -21,4 +27,21 @@ export function restore(
   const readRange = async (start: number, end: number) => bytes.slice(start, end);
   const file = { name: 'job.zip', size: bytes.length, readRange };
   return restoreBackup(store, file, { onClash: async () => clash, signal });
+}
+
+export const rowsIn = (store: NodeStore, table: string) =>
+  store.sqlite.prepare(`SELECT * FROM ${table} ORDER BY rowid`).all();
+
+/** Every column of every project's rows, and the checksum of every file. */
+export async function contentsOf(store: NodeStore) {
+  const files = await Promise.all(
+    store.storedPaths().map(async (path) => [path, crc32(await store.files.read(path))]),
+  );
+  const tables = [
+    ...PROJECT_TABLES.map(getTableName),
+    'inspectors',
+    'status_labels',
+    'dispositions',
+  ];
+  return { files, ...Object.fromEntries(tables.map((table) => [table, rowsIn(store, table)])) };
 }

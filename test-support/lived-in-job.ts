@@ -3,6 +3,7 @@ import { saveBranding } from '@/data/commands/branding';
 import { cutOutWeld } from '@/data/commands/cut-out';
 import { createDisposition } from '@/data/commands/dispositions';
 import { addEntry } from '@/data/commands/entries';
+import { saveMapping } from '@/data/commands/import-log';
 import { issueReport } from '@/data/commands/issue-report';
 import { savePickList } from '@/data/commands/pick-lists';
 import { saveDraft } from '@/data/commands/reports';
@@ -19,6 +20,7 @@ import { FULL_REPORT } from '@/domain/report';
 import { entryValues } from './entry-values';
 import type { NodeStore } from './node-store';
 import { addSampleProject } from './sample-project';
+import { importFile } from './weld-logs';
 
 export async function addLivedInJob(store: NodeStore) {
   const projectId = await addSampleProject(store);
@@ -49,6 +51,9 @@ export async function addLivedInJob(store: NodeStore) {
     cutOutOn: '2027-01-05',
     replacements: [{ code: 'W-021' }],
   });
+  const log = 'Weld No,UT Result,UT Date\nW-003,ACC,2027-01-04';
+  await importFile(store, projectId, log);
+  await saveMapping(store, 'weld no|ut result|ut date', { meanings: { ACC: 'accept' } });
   await savePickList(store, 'process', { words: '111\n141' });
   await saveBranding(store, { logoPath: null, companyName: 'Ortiz Inspection', footerText: '' });
 

@@ -1,10 +1,7 @@
-import { getTableName } from 'drizzle-orm';
 import fc from 'fast-check';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import { crc32 } from 'node:zlib';
+import { unzipSync } from 'fflate';
 
 import { readBackupRecords } from '@/data/backup/read-records';
-import { PROJECT_TABLES } from '@/data/backup/tables';
 import { updateDisposition } from '@/data/commands/dispositions';
 import { addEntry } from '@/data/commands/entries';
 import { deleteProject } from '@/data/commands/projects';
@@ -15,10 +12,9 @@ import { getBackupState } from '@/data/queries/backups';
 import { listDispositions, listStatusLabels } from '@/data/queries/labels';
 import { listProjects } from '@/data/queries/projects';
 
-import { backUp, restore } from '../../../test-support/backups';
+import { backUp, contentsOf, restore, rowsIn } from '../../../test-support/backups';
 import { generateProject } from '../../../test-support/generated/project';
 import { addLivedInJob } from '../../../test-support/lived-in-job';
-import type { NodeStore } from '../../../test-support/node-store';
 import {
   entryValues,
   openSmallJob,
@@ -26,23 +22,6 @@ import {
   stagePhoto,
 } from '../../../test-support/small-job';
 import { makeBackup } from './make-backup';
-
-const rowsIn = (store: NodeStore, table: string) =>
-  store.sqlite.prepare(`SELECT * FROM ${table} ORDER BY rowid`).all();
-
-/** Every column of every project's rows, and the checksum of every file. */
-async function contentsOf(store: NodeStore) {
-  const files = await Promise.all(
-    store.storedPaths().map(async (path) => [path, crc32(await store.files.read(path))]),
-  );
-  const tables = [
-    ...PROJECT_TABLES.map(getTableName),
-    'inspectors',
-    'status_labels',
-    'dispositions',
-  ];
-  return { files, ...Object.fromEntries(tables.map((table) => [table, rowsIn(store, table)])) };
-}
 
 async function openLivedIn() {
   const store = await openTestStore();
@@ -73,7 +52,7 @@ test('it holds revisions, markup, amendments, labels and issued reports, and nev
   const other = await openTestStore();
   await restore(other, bytes);
   expect(await contentsOf(other)).toEqual(await contentsOf(store));
-  for (const table of ['revisions', 'amendments', 'reports', 'hand_statuses'])
+  for (const table of ['revisions', 'amendments', 'reports', 'hand_statuses', 'logged_welds'])
     expect(rowsIn(other, table)).toHaveLength(1);
   expect(rowsIn(other, 'entitlement')).toMatchObject([{ isPro: 0 }]);
   expect(Object.keys(unzipSync(await backUp(store, null))).join()).not.toMatch(/entitlement|draft/);
@@ -84,7 +63,7 @@ test('a backup of everything brings the settings too, and is not held to the fre
   const { store: other } = await openSmallJob();
   await restore(other, await backUp(store, null));
   expect(await other.read(listProjects)).toHaveLength(2);
-  for (const table of ['branding', 'pick_lists'])
+  for (const table of ['branding', 'pick_lists', 'log_mappings'])
     expect(rowsIn(other, table)).toEqual(rowsIn(store, table));
 });
 
@@ -213,111 +192,4 @@ test('a photo that the device has lost stops neither the backup nor the restore'
   const other = await openTestStore();
   await restore(other, await backUp(store, projectId));
   expect(rowsIn(other, 'photos')).toEqual(rowsIn(store, 'photos'));
-});
-
-describe('a backup that is not as it was made', () => {
-  type Members = Record<string, Uint8Array>;
-  const rezipped = (change: (members: Members) => void) => (bytes: Uint8Array) => {
-    const members = unzipSync(bytes);
-    change(members);
-    return zipSync(members);
-  };
-  const rewrite = (members: Members, name: string, change: (text: string) => string) => {
-    members[name] = strToU8(change(strFromU8(members[name]!)));
-  };
-  /** An edit whose author also put the list of contents right. */
-  const forged = (name: string, change: (text: string) => string) =>
-    rezipped((members) => {
-      rewrite(members, name, change);
-      const manifest = JSON.parse(strFromU8(members['backup.json']!));
-      manifest.members[name] = { size: members[name]!.length, crc32: crc32(members[name]!) };
-      members['backup.json'] = strToU8(JSON.stringify(manifest));
-    });
-  const lastFile = (members: Members) =>
-    Object.keys(members).findLast((name) => name.startsWith('files/'))!;
-
-  async function setUp() {
-    const { store, projectId, weldId } = await openSmallJob();
-    const photo = await stagePhoto(store);
-    await addEntry(store, weldId, entryValues({ dispositionId: 'reject', photos: [photo] }));
-    const other = await openTestStore();
-    return { other, bytes: await backUp(store, projectId), before: await contentsOf(other) };
-  }
-
-  test.each<[string, (bytes: Uint8Array) => Uint8Array, string]>([
-    ['truncated', (bytes) => bytes.slice(0, -200), 'is cut short'],
-    ['empty', () => new Uint8Array(), 'is not a backup made by this app'],
-    ['no zip', () => strToU8('Weld ID,Welder\nW-1,07'), 'is not a backup made by this app'],
-    [
-      'another zip',
-      () => zipSync({ 'notes.txt': strToU8('hello') }),
-      'is not a backup made by this app',
-    ],
-    [
-      'newer',
-      rezipped((all) =>
-        rewrite(all, 'backup.json', (t) => t.replace(/"version": \d+/, '"version": 999')),
-      ),
-      'newer version',
-    ],
-    [
-      'a result edited',
-      rezipped((all) => rewrite(all, 'records/entries.json', (t) => t.replace('Reject', 'Accept'))),
-      'entries.json has changed',
-    ],
-    ['a file taken out', rezipped((all) => delete all[lastFile(all)]), 'is missing'],
-    [
-      'a file that grows',
-      rezipped((all) => (all[lastFile(all)] = new Uint8Array(5e6))),
-      'unpacks to more than it declares',
-    ],
-    [
-      'a member outside its folder',
-      rezipped((all) => (all['../outside.jpg'] = new Uint8Array(1))),
-      'leaves its folder',
-    ],
-    [
-      'a record that points outside',
-      forged('records/photos.json', (t) => t.replace('"photos/', '"photos/../../')),
-      'leaves its folder',
-    ],
-    [
-      'a record of the wrong shape',
-      forged('records/welds.json', (t) => t.replace('"pinX":0.25', '"pinX":"left"')),
-      'wrong pinX',
-    ],
-    ['a record that leads nowhere', forged('records/welds.json', () => '[]'), 'leads nowhere'],
-    [
-      'a flipped bit in its last file',
-      (bytes) => {
-        const at = Buffer.from(bytes).lastIndexOf(Uint8Array.of(1, 2, 3, 0x50, 0x4b));
-        return bytes.with(at, 9);
-      },
-      'is not what it declares',
-    ],
-  ])('%s: refused by name, with nothing changed', async (_, spoil, cause) => {
-    const { other, bytes, before } = await setUp();
-    await expect(restore(other, spoil(bytes))).rejects.toThrow(
-      new RegExp(`^“job.zip” .*${cause}.*Nothing was changed`),
-    );
-    expect(await contentsOf(other)).toEqual(before);
-  });
-
-  test('one with no room, or cancelled, changes nothing either', async () => {
-    const { other, bytes, before } = await setUp();
-    await expect(restore(other, bytes, null, AbortSignal.abort())).rejects.toThrow('Cancelled');
-    other.files.freeBytes = async () => 5;
-    await expect(restore(other, bytes)).rejects.toThrow(/“job.zip” needs .* free/);
-    expect(await contentsOf(other)).toEqual(before);
-  });
-
-  test('one that was unpacked and zipped again, folder and all, still restores', async () => {
-    const { other, bytes } = await setUp();
-    expect(
-      await restore(
-        other,
-        zipSync({ 'My backup': unzipSync(bytes), '__MACOSX/._x': strToU8('x') }),
-      ),
-    ).toHaveLength(1);
-  });
 });
