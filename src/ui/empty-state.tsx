@@ -11,14 +11,22 @@ interface Props {
   title: string;
   /** What to do next. */
   advice: string;
+  /** 1 where no header stands above it. */
+  level?: 1 | 2;
   children?: ReactNode;
 }
 
-export function EmptyState({ icon: Icon, title, advice, children }: Props): ReactElement {
+export function EmptyState({
+  icon: Icon,
+  title,
+  advice,
+  level = 2,
+  children,
+}: Props): ReactElement {
   return (
     <Stack gap="m" style={styles.state}>
       {Icon && <Icon color={color.border} size={48} strokeWidth={1.5} />}
-      <Text role="heading" aria-level={2} variant="title" style={styles.centred}>
+      <Text role="heading" aria-level={level} variant="title" style={styles.centred}>
         {title}
       </Text>
       <Text tone="inkSoft" style={styles.centred}>

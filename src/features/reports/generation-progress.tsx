@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/ui/button';
+import { ON_ESCAPE } from '@/ui/escape';
 import { layout, Stack } from '@/ui/layout';
 import { Progress } from '@/ui/progress';
 import { Text } from '@/ui/text';
@@ -24,7 +25,7 @@ export function GenerationProgress({ step, onCancel }: Props): ReactElement {
         Generating the report
       </Text>
       <Progress {...step} />
-      <Button label="Cancel" onPress={onCancel} />
+      <Button {...ON_ESCAPE} label="Cancel" onPress={onCancel} />
     </Stack>
   );
 }
