@@ -2,7 +2,7 @@ import type { StoredPath } from '@/domain/records';
 import type { FileStore } from '@/platform/files/types';
 import type { OutgoingFile } from '@/platform/sharing/types';
 
-export const fileNameOf = (path: StoredPath): string => path.slice(path.lastIndexOf('/') + 1);
+const fileNameOf = (path: StoredPath): string => path.slice(path.lastIndexOf('/') + 1);
 
 /** For a file made by `stageNamedStream`, whose own name is the one to show. */
 export async function outgoingFile(

@@ -1,6 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { StoredPath } from '@/domain/records';
@@ -9,7 +9,7 @@ import { color, size } from '@/ui/tokens';
 import { useStore } from './store-context';
 
 /** An address for a stored file: undefined while it is looked up, null if the file is missing. */
-export function useFileUri(path: StoredPath): string | null | undefined {
+function useFileUri(path: StoredPath): string | null | undefined {
   const { files } = useStore();
   const [found, setFound] = useState<{ path: StoredPath; uri: string | null }>();
   useEffect(() => {
@@ -31,7 +31,12 @@ interface Props extends Pick<ImageProps, 'contentFit' | 'allowDownscaling'> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function StoredImage({ path, style, ...image }: Props): ReactElement {
+/** Not drawn again with its row: in a browser, expo-image lays the page out each time. */
+export const StoredImage = memo(function StoredImage({
+  path,
+  style,
+  ...image
+}: Props): ReactElement {
   const uri = useFileUri(path);
   const [damagedUri, setDamagedUri] = useState<string>();
   const isLost = uri === null || (uri !== undefined && uri === damagedUri);
@@ -58,7 +63,7 @@ export function StoredImage({ path, style, ...image }: Props): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
