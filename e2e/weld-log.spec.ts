@@ -1,6 +1,7 @@
 import { read, utils } from '@e965/xlsx';
 
-import { answer, button, fill, press, tab, text } from './support/controls';
+import { sheetOf, workbookOf } from '../test-support/weld-logs';
+import { answer, button, fill, press, tab, text, toggle } from './support/controls';
 import { drawingPdf, importDrawing } from './support/drawings';
 import { expectDotAt, spotOnSheet } from './support/map';
 import { createProject } from './support/projects';
@@ -107,4 +108,19 @@ test('a file that is no log, or a log past the free limit, changes nothing', asy
   await page.goBack();
   await press(page, 'Back');
   await expect(text(page, 'No welds yet')).toBeVisible();
+});
+
+test('a workbook with a sheet for each isometric comes in at once', async ({ page }) => {
+  const rows = (welder: string) =>
+    sheetOf([
+      ['Weld No', 'Welder'],
+      [1, welder],
+      [2, welder],
+    ]);
+  const buffer = Buffer.from(workbookOf({ 'P-1': rows('07'), 'P-2': rows('11') }));
+  await chooseLog(page, { name: 'log.xlsx', mimeType: 'application/zip', buffer });
+  await toggle(page, 'Read all 2 sheets with these headings').click();
+  await answerLogQuestion(page, /different welds/, 'Different welds');
+  await finishImport(page);
+  await expect(button(page, 'Weld 2, Pending')).toHaveText([/P-1.*07/, /P-2.*11/]);
 });

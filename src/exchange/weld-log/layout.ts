@@ -55,7 +55,8 @@ export interface RankedLayout extends Layout {
   weldCount: number;
 }
 
-const ASIDE = /example|sample|template|instruction/i;
+export const isAside = ({ isHidden, name }: Table): boolean =>
+  isHidden || /example|sample|template|instruction/i.test(name);
 
 /** Each sheet's layout, the likeliest log first: not a blank form, an example or a list of repairs. */
 export async function rankLayouts(
@@ -73,8 +74,7 @@ export async function rankLayouts(
     const sample = rows.slice(0, 200);
     const filled = columns.filter((role, at) => role && sample.some(({ cells }) => cells[at]));
     const weight = filled.length * Math.log2(1 + rows.length) + header.score / 1000;
-    const isAside = table.isHidden || ASIDE.test(table.name);
-    const favour = isAside ? 1 / 8 : saved.has(headingsKey(header)) ? 8 : 1;
+    const favour = isAside(table) ? 1 / 8 : saved.has(headingsKey(header)) ? 8 : 1;
     const merit = isOwnLayout(header.headings) ? Number.MAX_VALUE : weight * favour;
     ranked.push({ ...layout, weldCount: rows.length, merit });
   }

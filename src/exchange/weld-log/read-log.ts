@@ -97,7 +97,7 @@ export async function readLog(
   const continued = rows.filter((row) => row.continued?.includes(id)).map((row) => row.number);
   const readRow = weldReader({ headings: header.headings, columns, dates, today, warn });
   const welds = await mapInSlices(rows, during(pause, 0.3, 0.9), readRow);
-  const joined = await joinRepeats(welds, new Set(continued), during(pause, 0.9, 1));
+  const joined = await joinRepeats(welds, table, new Set(continued), during(pause, 0.9, 1));
   return {
     welds: joined.welds,
     skipped: [...skipped, ...joined.skipped].sort(byRow),

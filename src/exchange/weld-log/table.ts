@@ -23,6 +23,18 @@ export interface Table {
   isText: boolean;
   /** Where the workbook counts its dates from 1904. */
   is1904?: boolean;
+  /** Of several sheets taken as one, their names. Each adds a `SHEET_SPAN` to its rows' numbers. */
+  parts?: string[];
+}
+
+/** More than a sheet has rows. */
+export const SHEET_SPAN = 2 ** 21;
+
+/** `12`, or among several sheets `12 of June`; with `last`, `12–15 of June`. */
+export function rowPlace(row: number, { parts }: Pick<Table, 'parts'>, last = row): string {
+  const numbers = [...new Set([row % SHEET_SPAN, last % SHEET_SPAN])].join('–');
+  const sheet = parts?.[Math.floor(row / SHEET_SPAN) - 1];
+  return sheet ? `${numbers} of ${sheet}` : numbers;
 }
 
 export const textOf = (cell: Cell | undefined): string =>

@@ -106,7 +106,7 @@ export function LogPreview({ projectId, log, onDone }: Props): ReactElement {
       {hasIdColumn(layout) ? (
         <>
           <LogQuestions draft={draft} dispositions={log.dispositions} />
-          <PlanSummary draft={draft} layouts={log.layouts} />
+          <PlanSummary draft={draft} log={log} />
           <PlanDetails draft={draft} dispositions={log.dispositions} />
         </>
       ) : (

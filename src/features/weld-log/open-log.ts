@@ -8,7 +8,8 @@ import type { Disposition, Id } from '@/domain/records';
 import { during, type Pause } from '@/domain/slices';
 import type { SavedMapping } from '@/domain/weld-log';
 import { openLogFile } from '@/exchange/weld-log/files/open-log-file';
-import { rankLayouts, type RankedLayout } from '@/exchange/weld-log/layout';
+import { rankLayouts, type Layout, type RankedLayout } from '@/exchange/weld-log/layout';
+import { sheetsTogether } from '@/exchange/weld-log/sheets-together';
 import type { PickedFile } from '@/platform/files/types';
 
 import { noAnswers, workOut, type Outcome } from './work-out';
@@ -17,6 +18,8 @@ export interface KnownLog {
   fileName: string;
   /** One for each sheet, the likeliest first. */
   layouts: RankedLayout[];
+  /** That sheet with all others of its headings, if there are any. */
+  together: Layout | null;
   target: ImportTarget;
   saved: ReadonlyMap<string, SavedMapping>;
   dispositions: Disposition[];
@@ -44,6 +47,7 @@ export async function openLog(
     methods: (await getPickLists(db)).method,
   }));
   const layouts = await rankLayouts(tables, known.saved, during(pause, 0.55, 0.65));
-  const log = { ...known, fileName: file.name, layouts, today: dayOf(store.now()) };
+  const together = sheetsTogether(tables, layouts);
+  const log = { ...known, fileName: file.name, layouts, together, today: dayOf(store.now()) };
   return { ...log, first: await workOut(log, noAnswers(layouts[0]!), during(pause, 0.65, 1)) };
 }

@@ -46,11 +46,14 @@ interface Props {
   dispositions: readonly Disposition[];
 }
 
-export function PlanDetails({ draft: { reading, plan }, dispositions }: Props): ReactElement {
+export function PlanDetails({
+  draft: { layout, reading, plan },
+  dispositions,
+}: Props): ReactElement {
   const ofWeld = (weld: PlannedWeld): Line => weldLine(weld, dispositions);
   const asItIs = (line: Line): Line => line;
-  const warnings = remarkLines([...reading.warnings, ...plan.warnings].sort(byRow));
-  const skipped = remarkLines([...reading.skipped, ...plan.skipped].sort(byRow));
+  const warnings = remarkLines([...reading.warnings, ...plan.warnings].sort(byRow), layout.table);
+  const skipped = remarkLines([...reading.skipped, ...plan.skipped].sort(byRow), layout.table);
   const kept = plan.unchanged.filter(({ edited }) => edited.length > 0);
   return (
     <>

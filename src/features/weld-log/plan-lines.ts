@@ -5,6 +5,7 @@ import { loggedText } from '@/domain/log-merge';
 import type { Disposition } from '@/domain/records';
 import { LOG_FIELD_NAMES, type RowRemark } from '@/domain/weld-log';
 import { joinParts } from '@/domain/wording';
+import { rowPlace, type Table } from '@/exchange/weld-log/table';
 
 export interface Line {
   title: string;
@@ -38,7 +39,7 @@ export function weldLine(weld: PlannedWeld, dispositions: readonly Disposition[]
 const MOST_RANGES = 12;
 
 /** `Rows 4–303, 310` for each reason. */
-export function remarkLines(remarks: readonly RowRemark[]): Line[] {
+export function remarkLines(remarks: readonly RowRemark[], table: Table): Line[] {
   const byReason = new Map<string, [from: number, to: number][]>();
   for (const { row, reason } of remarks) {
     const ranges = byReason.get(reason) ?? [];
@@ -48,10 +49,8 @@ export function remarkLines(remarks: readonly RowRemark[]): Line[] {
     else ranges.push([row, row]);
   }
   return [...byReason].map(([reason, ranges]) => {
-    const rows = ranges
-      .slice(0, MOST_RANGES)
-      .map(([from, to]) => (from === to ? from : `${from}–${to}`));
-    const noun = rows.length === 1 && typeof rows[0] === 'number' ? 'Row' : 'Rows';
+    const rows = ranges.slice(0, MOST_RANGES).map(([from, to]) => rowPlace(from, table, to));
+    const noun = ranges.length === 1 && ranges[0]?.[0] === ranges[0]?.[1] ? 'Row' : 'Rows';
     return {
       title: `${noun} ${rows.join(', ')}${ranges.length > MOST_RANGES ? ' and more' : ''}`,
       details: [reason.charAt(0).toUpperCase() + reason.slice(1)],

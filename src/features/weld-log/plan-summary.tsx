@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { countOf } from '@/domain/wording';
-import type { RankedLayout } from '@/exchange/weld-log/layout';
 import { ONLY_AN_ID } from '@/exchange/weld-log/rows/weld-rows';
 import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { TitleBlock, type Fact } from '@/ui/title-block';
 import { Toggle } from '@/ui/toggle';
 
+import type { KnownLog } from './open-log';
 import type { LogDraft } from './use-log-draft';
 
 const count = (label: string, amount: number, noun: string): Fact => [
@@ -28,21 +28,19 @@ function outcome({ reading, plan, openQuestions }: LogDraft): string | null {
   return isSettled ? 'Nothing to import: the project has all that this log can add.' : null;
 }
 
-export function PlanSummary({
-  draft,
-  layouts,
-}: {
-  draft: LogDraft;
-  layouts: RankedLayout[];
-}): ReactElement {
+export function PlanSummary({ draft, log }: { draft: LogDraft; log: KnownLog }): ReactElement {
   const { layout, reading, plan, options, choices } = draft;
   const touched = [...plan.added, ...plan.changed];
   const edited = [...plan.changed, ...plan.unchanged].filter((weld) => weld.edited.length > 0);
   const awaited = touched.flatMap(({ placement }) =>
     placement?.drawingId ? [] : (placement?.loggedDrawing ?? []),
   );
+  const { layouts, together } = log;
+  const parts = together?.table.parts ?? [];
   const otherLogs = layouts.filter(({ table, weldCount }) => {
-    return table !== layout.table && weldCount > 0 && !table.isHidden;
+    return (
+      table !== layout.table && weldCount > 0 && !table.isHidden && !parts.includes(table.name)
+    );
   });
   const bare = reading.skipped.filter(({ reason }) => reason === ONLY_AN_ID).length;
   const hasBlankDrawings =
@@ -64,9 +62,18 @@ export function PlanSummary({
           ['Drawings to import later', firstOf(awaited)],
         ]}
       />
+      {together && (
+        <Toggle
+          role="switch"
+          label={`Read all ${parts.length} sheets with these headings`}
+          detail={layout.table.parts ? firstOf(parts) : `Only ${layout.table.name} is read now`}
+          isOn={layout.table === together.table}
+          onChange={(isOn) => draft.setLayout(isOn ? together : layouts[0]!)}
+        />
+      )}
       {otherLogs.length > 0 && (
         <Notice
-          message={`This is the sheet ${layout.table.name}. Weld IDs are also on ${firstOf(otherLogs.map(({ table }) => table.name))}: choose another sheet under Columns.`}
+          message={`${layout.table.parts ? '' : `This is the sheet ${layout.table.name}. `}Weld IDs are also on ${firstOf(otherLogs.map(({ table }) => table.name))}: choose another sheet under Columns.`}
         />
       )}
       {edited.length > 0 && (

@@ -54,7 +54,8 @@ export function useLogExport(projectId: Id): {
         store.read((db) => getLogSnapshot(db, projectId, filter, during(pause, 0, 0.3))),
       ]);
       const bytes = await exportLog(snapshot, format, during(pause, 0.3, 1));
-      const kind = isFiltering(filter) ? 'Weld-log-filtered' : 'Weld-log';
+      const part = filter.welder ? `welder ${filter.welder}` : isFiltering(filter) && 'filtered';
+      const kind = part ? `Weld log ${part}` : 'Weld log';
       const name = fileNameFor(snapshot.project, [kind, dayOf(store.now())], format);
       // It stays until the next launch, since another app may read it long after the share sheet closes.
       const path = await stageNamedStream(store, 'exports', name, (write) => write(bytes));

@@ -3,6 +3,7 @@ import { WELD_FACT_KEYS, factText, WELD_FACT_NAMES } from '@/domain/weld-facts';
 import { weldIdKey } from '@/domain/weld-ids';
 import type { LoggedWeld, RowRemark } from '@/domain/weld-log';
 
+import { rowPlace, type Table } from '../table';
 import { distinctWelders } from './cell-values';
 
 /**
@@ -11,6 +12,7 @@ import { distinctWelders } from './cell-values';
  */
 export async function joinRepeats(
   welds: readonly LoggedWeld[],
+  table: Table,
   continued: ReadonlySet<number>,
   pause: Pause,
 ): Promise<{ welds: LoggedWeld[]; skipped: RowRemark[]; warnings: RowRemark[] }> {
@@ -30,7 +32,7 @@ export async function joinRepeats(
     });
     const clash = differing.find((fact) => fact !== 'remarks');
     if (clash && !continued.has(row)) {
-      const reason = `weld ${weld.code} is in row ${first.row} too, where ${WELD_FACT_NAMES[clash]} differs`;
+      const reason = `weld ${weld.code} is in row ${rowPlace(first.row, table)} too, where ${WELD_FACT_NAMES[clash]} differs`;
       skipped.push({ row, reason });
       return;
     }
@@ -44,7 +46,10 @@ export async function joinRepeats(
     }
     first.results.push(...weld.results);
     if (!continued.has(row)) {
-      warnings.push({ row, reason: `taken as more about weld ${first.code} of row ${first.row}` });
+      warnings.push({
+        row,
+        reason: `taken as more about weld ${first.code} of row ${rowPlace(first.row, table)}`,
+      });
     }
   });
   return { welds: [...firsts.values()], skipped, warnings };
