@@ -1,10 +1,12 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { Locator, Page } from '@playwright/test';
 
+import { size } from '../../src/ui/tokens';
 import { layoutFaults, type PdfContents } from '../../test-support/read-pdf';
 import { button, field, press, tab } from '../support/controls';
+import { download } from '../support/files';
 import type { Spot } from '../support/fingers';
 import { boxOf, sheet } from '../support/map';
 import { expect, test as base } from '../support/test';
@@ -12,7 +14,6 @@ import { keptIn, screen } from './settings';
 
 /** An inspector's day at the app: what they do, what it costs them, and what they send out. */
 class Day {
-  private taps = 0;
   private pictures = 0;
   private readonly costs: string[] = [];
 
@@ -23,9 +24,8 @@ class Day {
 
   async begin() {
     if (this.folder) await mkdir(this.folder, { recursive: true });
-    await this.page.exposeFunction('countTap', () => this.taps++);
     // Not on the window, where a tap that Playwright takes back and repeats would count twice.
-    await this.page.evaluate("document.addEventListener('pointerdown', () => countTap(), true)");
+    await this.page.evaluate("taps = 0; document.addEventListener('pointerdown', () => taps++, true)");
   }
 
   /** Moves the clock on, to a time on the site. */
@@ -36,13 +36,12 @@ class Day {
   /** Does a task, which must take exactly so many taps. Scrolling and the keys typed are not counted. */
   task<Result>(name: string, taps: number, work: () => Promise<Result>) {
     return base.step(name, async () => {
-      const before = this.taps;
+      await this.page.evaluate('taps = 0');
       const result = await work();
       await this.look();
-      // The counts arrive in order with this answer.
-      await this.page.evaluate('0');
-      expect.soft(this.taps - before, `Taps to ${name}`).toBe(taps);
-      this.costs.push(`${this.taps - before}\t${name}\n`);
+      const counted = await this.page.evaluate('taps');
+      expect.soft(counted, `Taps to ${name}`).toBe(taps);
+      this.costs.push(`${counted}\t${name}\n`);
       await this.keep('taps.tsv', this.costs.join(''));
       return result;
     });
@@ -65,12 +64,14 @@ class Day {
       await this.page.touchscreen.tap(box.x + x * box.width, box.y + y * box.height);
   }
 
+  /** Back to where the weld was opened from, which on a wide screen is still in view. */
+  async closeWeld() {
+    await press(this.page, screen.viewport.width < size.wideWindow ? 'Back' : 'Close weld');
+  }
+
   /** Presses a button that sends a file out. */
   async send(control: string) {
-    const starting = this.page.waitForEvent('download');
-    await press(this.page, control);
-    const download = await starting;
-    const [name, buffer] = [download.suggestedFilename(), await readFile(await download.path())];
+    const { name, bytes: buffer } = await download(this.page, control);
     await this.keep(name, buffer);
     return { name, buffer };
   }

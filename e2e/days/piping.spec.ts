@@ -63,12 +63,18 @@ test('Piping: 600 welds on 40 isometrics, from the contractor’s log and back t
     await day.until(button(page, /P-1201-01 .*15 welds · 15 to place/));
   });
 
-  await day.task('place an isometric’s 15 welds', 15 + 3, async () => {
-    await press(page, new RegExp(`${ISOMETRIC} .*15 to place`));
+  await day.task('place the 30 welds of two isometrics', 30 + 4, async () => {
+    await press(page, /P-1201-02 .*15 to place/);
     await button(page, 'Place 15 welds').waitFor();
     await day.look();
     await press(page, 'Place 15 welds');
-    await text(page, '15 left').waitFor();
+    await text(page, 'Weld 1 · 15 left').waitFor();
+    await day.tapJoints(JOINTS);
+    await button(page, 'Next drawing').waitFor();
+    await day.look();
+    await press(page, 'Next drawing');
+    await text(page, `${ISOMETRIC} · Rev 0`).waitFor();
+    await text(page, 'Weld 1 · 15 left').waitFor();
     await day.look();
     await day.tapJoints(JOINTS);
     await expectDotAt(page, '15', JOINTS[14]!.x, JOINTS[14]!.y);
@@ -77,15 +83,20 @@ test('Piping: 600 welds on 40 isometrics, from the contractor’s log and back t
   });
 
   await day.at('2027-01-06T09:00');
-  await day.task('type in Monday’s radiograph', 8, async () => {
+  await day.task('type in Monday’s radiograph', 11, async () => {
+    await press(page, 'Back');
+    await tab(page, 'Welds').click();
+    await day.type({ Search: '1201-03 12' });
+    await expect(button(page, /^Weld \d+,/).first()).toContainText(`12${ISOMETRIC}`);
+    await day.look();
     await openWeld(page, '12');
     await day.look();
     await startEntry(page);
     await checkbox(page, 'RT').click();
     await day.type({ 'Report number': 'RT-0412' });
     await radio(page, 'Reject').click();
-    await checkbox(page, 'Porosity').click();
     await day.type({ Date: '2027-01-04' });
+    await checkbox(page, 'Porosity').click();
     await day.look();
     await saveEntry(page);
     await expect(timeline(page)).toHaveText([/^Reject · RT.*4 Jan 2027/, /^Accept · VT.*Imported/]);
@@ -112,15 +123,16 @@ test('Piping: 600 welds on 40 isometrics, from the contractor’s log and back t
     await press(page, 'Save');
     await expect(page.getByRole('link', { name: 'Weld 17' })).toBeVisible();
     await day.look();
-    await button(page, 'Close weld').or(button(page, 'Back')).last().click();
+    await press(page, 'Show on map');
     for (const name of ['12, Rejected · RT (VT Accept) · cut out', '16, Pending', '17, Pending'])
       await expect(pin(page, `Weld ${name}`)).toBeVisible();
   });
 
   await day.at('2027-01-06T15:30');
-  const log = await day.task('send the log back', 3, async () => {
+  const log = await day.task('send the log back', 4, async () => {
     await press(page, 'Back');
-    await tab(page, 'Welds').click();
+    await day.closeWeld();
+    await press(page, 'Clear');
     return day.send('Export weld log');
   });
   const touched = await day.task('send what welder 07 touched, in Excel', 4, async () => {
@@ -171,6 +183,7 @@ test('Piping: 600 welds on 40 isometrics, from the contractor’s log and back t
     ({ isometric, id, root, cap }) =>
       root === '07' || cap === '07' || (isometric === ISOMETRIC && id === '12'),
   );
+  expect(touched.name).toContain('Weld-log-welder-07');
   expect(rowsOf(touched.buffer, 'Welds').map((row) => `${row.Drawing} ${row['Weld ID']}`)).toEqual(
     by07.map(({ isometric, id }) => `${isometric} ${id}`),
   );

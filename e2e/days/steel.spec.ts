@@ -14,6 +14,7 @@ import {
   toggle,
 } from '../support/controls';
 import { chooseDrawingFile } from '../support/drawings';
+import { pickFiles } from '../support/files';
 import { drag } from '../support/fingers';
 import { boxOf, expectDotAt, legend, pin } from '../support/map';
 import { purchase } from '../support/paywall';
@@ -41,11 +42,6 @@ async function scrollTo(page: Page, row: ReturnType<typeof button>) {
     await page.mouse.wheel(0, 400);
     await row.waitFor({ timeout: 300 });
   }).toPass({ intervals: [0], timeout: 60_000 });
-}
-
-/** Back to where the weld was opened from, which on a wide screen is still in view. */
-async function closeWeld(page: Page) {
-  await button(page, 'Close weld').or(button(page, 'Back')).last().click();
 }
 
 async function markWithArrow(page: Page) {
@@ -157,7 +153,7 @@ test('Steel: 300 welds on 12 sheets, from one PDF to the reports and a backup', 
 
   await day.at('2027-01-06T11:00');
   await day.task('take in revision B', 6, async () => {
-    await closeWeld(page);
+    await day.closeWeld();
     await chooseRevisionFile(page, await revisionB(THIRD.page));
     await expect(field(page, 'Revision')).toHaveValue('B');
     await press(page, 'Continue');
@@ -181,12 +177,12 @@ test('Steel: 300 welds on 12 sheets, from one PDF to the reports and a backup', 
     await day.type({ 'Report number': 'UT-0031', Observation: 'Indication 3/8 deep, 2 in long.' });
     await day.look();
     await saveEntry(page);
-    await expect(text(page, /^Rejected · UT \(VT Accept\)$/)).toBeVisible();
+    await expect(text(page, /^Rejected · UT\s\(VT Accept\)$/)).toBeVisible();
   });
 
   await day.at('2027-01-06T15:30');
   const daily = await day.task('sign and send today’s report', 10, async () => {
-    await closeWeld(page);
+    await day.closeWeld();
     await day.look();
     await press(page, 'Back');
     await day.look();
@@ -234,9 +230,7 @@ test('Steel: 300 welds on 12 sheets, from one PDF to the reports and a backup', 
   await test.step('the phone is lost, and a new one has everything', async () => {
     const phone = await browser.newPage({ baseURL });
     await phone.goto('/');
-    const chooser = phone.waitForEvent('filechooser');
-    await press(phone, 'Restore backup');
-    await (await chooser).setFiles({ ...backup, mimeType: 'application/zip' });
+    await pickFiles(phone, 'Restore backup', { ...backup, mimeType: 'application/zip' });
     await day.until(heading(phone, 'Riverside Depot'));
     await expect(button(phone, 'What is left to do')).toContainText(
       '239 Pending59 Accepted1 Rejected1 Results differ',

@@ -54,7 +54,7 @@ export function CurrentStatus({ weld, entries, statuses }: Props): ReactElement 
         <Row gap="m" style={layout.grow}>
           <StandingDots weld={weld} statuses={statuses} size={32} />
           <Text variant="title" style={layout.fill}>
-            {standingWords(weld, statuses.of(weld.statusId).name)}
+            {standingWords(weld, statuses.of(weld.statusId).name).replace(' (', '\n(')}
           </Text>
         </Row>
         <Button kind="quiet" label="Set status" onPress={setStatus} />

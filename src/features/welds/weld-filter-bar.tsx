@@ -39,7 +39,7 @@ export function WeldFilterBar({ projectId, filter, onChange }: Props): ReactElem
   return (
     <Stack gap="s" style={styles.bar}>
       <SearchField
-        placeholder="Weld ID, drawing, welder, heat…"
+        placeholder="Weld, drawing, welder…"
         value={search}
         onChange={(typed) => onChange({ ...filter, search: typed })}
       />

@@ -66,12 +66,13 @@ async function writeRecord(
 ): Promise<void> {
   const { flow, type, names } = composition;
   const [first = notInspected(composition), ...rest] = await linesOf(composition, weld);
-  // An entry goes to the next page with its photos and its weld's head, unless that leaves a hole.
+  // A weld's head goes to the next page with its first entry, and an entry with its photos unless
+  // that leaves a hole.
   function keepTogether(before: Row[], { row, photos: [photos] }: Line): void {
     const rows = [...before, row];
     const height = rowsHeight(rows);
-    if (flow.room > LARGEST_HOLE) return;
-    flow.keep(photos ? [...rows, photos(flow.room - height)] : rows);
+    if (flow.room <= LARGEST_HOLE) flow.keep(photos ? [...rows, photos(flow.room - height)] : rows);
+    else if (before.length > 0) flow.makeRoom(height, 1 / 3);
   }
 
   const facts = withCloseUp(composition, weld, (narrowed) => {
