@@ -25,7 +25,9 @@ class Day {
   async begin() {
     if (this.folder) await mkdir(this.folder, { recursive: true });
     // Not on the window, where a tap that Playwright takes back and repeats would count twice.
-    await this.page.evaluate("taps = 0; document.addEventListener('pointerdown', () => taps++, true)");
+    await this.page.evaluate(
+      "taps = 0; document.addEventListener('pointerdown', () => taps++, true)",
+    );
   }
 
   /** Moves the clock on, to a time on the site. */
@@ -131,5 +133,3 @@ export const test = base.extend<{ day: Day }>({
 /** A balloon may lie over a drawing's own lettering, so the maps are left out. */
 export const faultsIn = (pdf: PdfContents) =>
   layoutFaults({ ...pdf, pages: pdf.pages.filter(({ text }) => !text.startsWith('Weld map')) });
-
-export { screen };

@@ -18,8 +18,9 @@ import { purchase } from '../support/paywall';
 import { expect } from '../support/test';
 import { chooseLog } from '../support/weld-log';
 import { openWeld, saveEntry, startEntry, timeline } from '../support/welds';
-import { faultsIn, screen, test } from './day';
+import { faultsIn, test } from './day';
 import { contractorsLog, isometrics, JOINTS, LOGGED_WELDS } from './piping-papers';
+import { screen } from './settings';
 
 test.use(screen);
 

@@ -7,21 +7,21 @@ const SCREENS = {
   desktop: { viewport: { width: 1600, height: 900 }, isMobile: false },
 };
 
-const { DAY_SCREEN = 'small', DAY_SAMPLES, DAY_FOLDER } = process.env;
+const device = process.env.DAY_SCREEN ?? 'small';
 
-if (!(DAY_SCREEN in SCREENS))
+/** `DAY_SAMPLES=1` works the steel day on real drawings and photos. */
+export const usesSamples = Boolean(process.env.DAY_SAMPLES);
+
+if (!(device in SCREENS))
   throw new Error(`DAY_SCREEN is one of ${Object.keys(SCREENS).join(', ')}.`);
-if (DAY_SAMPLES && !hasSamples) throw new Error('DAY_SAMPLES needs the sample files.');
+if (usesSamples && !hasSamples) throw new Error('DAY_SAMPLES needs the sample files.');
 
 /** `DAY_SCREEN` chooses the device. */
 export const screen = {
-  ...SCREENS[DAY_SCREEN as keyof typeof SCREENS],
+  ...SCREENS[device as keyof typeof SCREENS],
   deviceScaleFactor: 1,
   timezoneId: 'America/Chicago',
 };
 
-/** `DAY_SAMPLES=1` works the days on real drawings and photos. */
-export const usesSamples = Boolean(DAY_SAMPLES);
-
 /** `DAY_FOLDER` gets a picture of each screen, the files that the day sent out, and its taps. */
-export const keptIn = DAY_FOLDER;
+export const keptIn = process.env.DAY_FOLDER;

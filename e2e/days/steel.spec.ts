@@ -23,8 +23,8 @@ import { chooseRevisionFile } from '../support/revisions';
 import { drawSignature } from '../support/signature';
 import { expect } from '../support/test';
 import { openWeld, saveEntry, startEntry, timeline } from '../support/welds';
-import { faultsIn, screen, test } from './day';
-import { usesSamples } from './settings';
+import { faultsIn, test } from './day';
+import { screen, usesSamples } from './settings';
 import { JOINTS, revisionB, SHEETS, steelSet } from './steel-papers';
 
 test.use(screen);
