@@ -1,6 +1,4 @@
-import { fractionAt, type Point } from './plane';
-
-const WHOLE_SHEET = { x: 0, y: 0, width: 1, height: 1 };
+import { fractionAt, WHOLE_SHEET, type Point } from './plane';
 
 export interface PinColumns {
   pinX: number | null;

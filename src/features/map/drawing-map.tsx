@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Activity, memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { MapWeld } from '@/domain/map-weld';
@@ -118,20 +118,19 @@ export const DrawingMap = memo(function DrawingMap({
   return (
     <View style={layout.fill}>
       <MapStrip>
-        {behaviour.strip ?? (
-          <>
-            <Legend welds={shown} statuses={statuses} prefix={prefix} />
-            {!PINNING.includes(mode.kind) && (
-              <MapFilter
-                drawing={drawing}
-                filter={filter}
-                onChange={setFilter}
-                shownCount={shown.length}
-                count={welds.length}
-              />
-            )}
-          </>
-        )}
+        {behaviour.strip}
+        <Activity mode={behaviour.strip ? 'hidden' : 'visible'}>
+          <Legend welds={shown} statuses={statuses} prefix={prefix} />
+          {!PINNING.includes(mode.kind) && (
+            <MapFilter
+              drawing={drawing}
+              filter={filter}
+              onChange={setFilter}
+              shownCount={shown.length}
+              count={welds.length}
+            />
+          )}
+        </Activity>
       </MapStrip>
       <MapWindow
         {...{ drawing, statuses, prefix, camera, view, behaviour }}

@@ -1,7 +1,7 @@
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 
 import { pinPlace } from '@/domain/pin-arrangement';
-import { contains, type Box } from '@/domain/plane';
+import { contains, WHOLE_SHEET, type Box } from '@/domain/plane';
 import type { Id } from '@/domain/records';
 import { layout, Stack } from '@/ui/layout';
 import { toast } from '@/ui/toast';
@@ -10,8 +10,6 @@ import { SelectionActions } from '../../selection/selection-actions';
 import type { Selection } from '../../selection/use-selection';
 import { ToolButton } from '../map-bar';
 import { BROWSE, type Behaviour, type MapTools } from './mode';
-
-const WHOLE_SHEET = { x: 0, y: 0, width: 1, height: 1 };
 
 export function select(map: MapTools, isBoxing: boolean): Behaviour {
   // A pin that Quick pin could not save is gone, and must not be counted.

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import type { Stage } from '@/domain/map-view';
+import { WHOLE_SHEET } from '@/domain/plane';
 import type { Drawing } from '@/domain/records';
 import { color } from '@/ui/tokens';
 
@@ -13,7 +14,6 @@ import { DetailLayer } from './detail-layer';
 
 /** Phones round a view's size to whole pixels, and zoom magnifies the error; so it starts large. */
 const LAID_OUT_SIDE = 1024;
-const WHOLE_SHEET = { x: 0, y: 0, width: 1, height: 1 };
 
 interface Props {
   drawing: Drawing;
