@@ -4,7 +4,7 @@ import type { Id } from '@/domain/records';
 import { shortDrawingName } from '@/domain/wording';
 
 import { isOneOf } from '../conditions';
-import { drawings, entries, handStatuses } from '../schema';
+import { drawings, handStatuses } from '../schema';
 import type { Db } from '../store';
 import { listFullEntries } from './entries';
 import { listWeldsById } from './welds';

@@ -40,7 +40,7 @@ export function TroubleScreen({ title, advice, detail, waysOut = [] }: Trouble):
 
   return (
     <ScrollView role="main" style={styles.screen} contentContainerStyle={styles.body}>
-      <EmptyState icon={TriangleAlert} title={title} advice={advice}>
+      <EmptyState level={1} icon={TriangleAlert} title={title} advice={advice}>
         <Stack gap="m" style={styles.ways}>
           <Notice kind="error" message={failure} />
           {waysOut.map((way) => (

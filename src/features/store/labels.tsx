@@ -1,4 +1,4 @@
-import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query';
+import { useQuery, type FetchQueryOptions, type QueryClient } from '@tanstack/react-query';
 import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { getLabels, type Labels } from '@/data/queries/labels';
@@ -11,13 +11,11 @@ type AtHand = Omit<Labels, 'statuses'> & { statuses: Statuses };
 
 const LabelsContext = createContext<AtHand | null>(null);
 
-const labelsIn = (store: Store) =>
-  queryOptions({
-    queryKey: ['labels'],
-    queryFn: () => store.read(getLabels),
-    gcTime: Infinity,
-    throwOnError: true,
-  });
+const labelsIn = (store: Store): FetchQueryOptions<Labels> => ({
+  queryKey: ['labels'],
+  queryFn: () => store.read(getLabels),
+  gcTime: Infinity,
+});
 
 /** At launch, so that no screen waits for them. */
 export async function loadLabels(store: Store, client: QueryClient): Promise<void> {
@@ -25,7 +23,7 @@ export async function loadLabels(store: Store, client: QueryClient): Promise<voi
 }
 
 export function LabelsProvider({ children }: { children: ReactNode }): ReactElement | null {
-  const { data } = useQuery(labelsIn(useStore()));
+  const { data } = useQuery({ ...labelsIn(useStore()), throwOnError: true });
   const labels = useMemo(() => data && { ...data, statuses: statusesOf(data.statuses) }, [data]);
   return labels ? <LabelsContext value={labels}>{children}</LabelsContext> : null;
 }
