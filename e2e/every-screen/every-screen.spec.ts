@@ -3,12 +3,15 @@ import { readdirSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { text } from '../support/controls';
+import { button, press, tab, text } from '../support/controls';
+import { pin } from '../support/map';
 import { expect, test } from '../support/test';
+import { openWeld } from '../support/welds';
 import { layoutFaults } from './layout-faults';
 import { MAP_TOURS } from './map-tours';
 import { PROJECT_TOURS } from './project-tours';
 import { SETTINGS_TOURS } from './settings-tours';
+import { openSample } from './tour';
 
 test.use({ viewport: { width: 360, height: 640 } });
 
@@ -56,18 +59,34 @@ for (const [textScale, claim] of [
           await landmark.first().waitFor();
           seen.add(routeOf(page));
           // With SCREENS set to a folder, a picture of each screen is saved there.
-          const { SCREENS } = process.env;
-          if (SCREENS) await page.screenshot({ path: `${SCREENS}/${screen}@${textScale}.png` });
+          const folder = process.env.SCREENS;
+          if (folder) await page.screenshot({ path: `${folder}/${screen}@${textScale}.png` });
           expect.soft(await page.evaluate(layoutFaults), screen).toEqual([]);
           const width = await page.evaluate(() => document.documentElement.scrollWidth);
           expect.soft(width, screen).toBe(360);
           if (textScale === 1) expect.soft(await violations(page), screen).toEqual([]);
         });
         const duty = ROUTES.filter(
-          (route) => TOURS.find(({ covers }) => covers.test(route)) === tour,
+          (route) => TOURS.find(({ covers }) => covers?.test(route)) === tour,
         );
         expect(duty.filter((route) => !seen.has(route))).toEqual([]);
       });
     }
   });
 }
+
+test.describe('on a desktop', () => {
+  test.use({ viewport: { width: 1280, height: 800 }, deviceScaleFactor: 1, isMobile: false });
+
+  test('a weld beside the map, and beside the list, passes axe', async ({ page }) => {
+    await openSample(page);
+    await press(page, /^Pipe rack bent/);
+    await pin(page, /^Weld W-017/).press('Enter');
+    await button(page, 'Add reinspection').waitFor();
+    expect(await violations(page)).toEqual([]);
+    await press(page, 'Back');
+    await tab(page, 'Welds').click();
+    await openWeld(page, 'W-002');
+    expect(await violations(page)).toEqual([]);
+  });
+});

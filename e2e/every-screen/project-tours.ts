@@ -11,6 +11,7 @@ import {
 } from '../support/controls';
 import { capture, thumbnails } from '../support/photos';
 import { shareReport } from '../support/report';
+import { alterDatabase } from '../support/stored-database';
 import { chooseLog, csvFile } from '../support/weld-log';
 import { openWeld, startEntry } from '../support/welds';
 import { dialog, openSample, unfold, type Tour } from './tour';
@@ -60,6 +61,23 @@ export const PROJECT_TOURS: Tour[] = [
       await press(page, 'Back');
       await press(page, 'Cut out and replace');
       await see('cut-out', field(page, 'New weld 1'));
+    },
+  },
+  {
+    name: 'long work and a launch that fails',
+    async walk(page, see) {
+      await openSample(page);
+      // Each job waits for its code, and so stays on the screen.
+      await page.route(/\.js$/, () => {});
+      await tab(page, 'Report').click();
+      await press(page, 'Generate');
+      await see('report-progress', heading(page, 'Generating the report'));
+      await press(page, 'Back up project');
+      await see('long-job', dialog(page));
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
+      await alterDatabase(page, 'PRAGMA user_version = 999');
+      await page.goto('/');
+      await see('trouble', button(page, 'Export records'));
     },
   },
   {

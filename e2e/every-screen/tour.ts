@@ -8,7 +8,7 @@ type See = (screen: string, landmark: Locator) => Promise<void>;
 export interface Tour {
   name: string;
   /** The routes that it must show. */
-  covers: RegExp;
+  covers?: RegExp;
   walk(page: Page, see: See): Promise<void>;
 }
 
