@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import type { EntryInput } from '@/domain/inputs/entry-input';
 import type { Entry } from '@/domain/records';
 import { Choices } from '@/ui/choices';
-import { StatusDot } from '@/ui/status-badge';
+import { StatusDot } from '@/ui/status-dot';
 
 import { useLabels } from '../store/labels';
 

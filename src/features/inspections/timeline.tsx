@@ -6,7 +6,7 @@ import { formatInstant } from '@/domain/dates';
 import { weldHistory } from '@/domain/history';
 import type { FullEntry, StatusLabel, Weld } from '@/domain/records';
 import { layout, Section } from '@/ui/layout';
-import { StatusDot } from '@/ui/status-badge';
+import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
 

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { MapWeld } from '@/domain/map-weld';
 import { tallyOf } from '@/domain/standing';
 import { Row } from '@/ui/layout';
-import { StatusDot } from '@/ui/status-badge';
+import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 

@@ -10,7 +10,7 @@ import type { Id } from '@/domain/records';
 import { layout, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
-import { StatusDot } from '@/ui/status-badge';
+import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 

@@ -4,7 +4,7 @@ import type { Id, StatusLabel } from '@/domain/records';
 import { Chip } from '@/ui/chip';
 import { Field, type FieldProps } from '@/ui/field';
 import { layout, Row } from '@/ui/layout';
-import { StatusDot } from '@/ui/status-badge';
+import { StatusDot } from '@/ui/status-dot';
 
 interface Props extends FieldProps {
   lines: readonly StatusLabel[];

@@ -12,7 +12,7 @@ import { dispositionInput } from '@/domain/inputs/label-input';
 import type { Disposition } from '@/domain/records';
 import { PENDING } from '@/domain/status';
 import { Notice } from '@/ui/notice';
-import { StatusDot } from '@/ui/status-badge';
+import { StatusDot } from '@/ui/status-dot';
 
 import { FormChoices, FormText } from '../forms/form-fields';
 import { FormScreen } from '../forms/form-screen';

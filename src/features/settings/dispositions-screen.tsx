@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { moveDisposition } from '@/data/commands/dispositions';
 import { PENDING } from '@/domain/status';
-import { StatusDot } from '@/ui/status-badge';
+import { StatusDot } from '@/ui/status-dot';
 
 import { useLabels } from '../store/labels';
 import { useStore } from '../store/store-context';

@@ -8,7 +8,7 @@ import type { StatusLabel } from '@/domain/records';
 import { STATUS_MARKS, type StatusMark } from '@/domain/status-marks';
 import { Field } from '@/ui/field';
 import { Notice } from '@/ui/notice';
-import { StatusDot } from '@/ui/status-badge';
+import { StatusDot } from '@/ui/status-dot';
 import { Tappable } from '@/ui/tappable';
 import { color, size, space } from '@/ui/tokens';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { moveStatusLabel } from '@/data/commands/status-labels';
 import { PENDING } from '@/domain/status';
-import { StatusDot } from '@/ui/status-badge';
+import { StatusDot } from '@/ui/status-dot';
 
 import { useStatuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Standing } from '@/domain/records';
 import { secondLook } from '@/domain/standing';
-import { StatusDot } from '@/ui/status-badge';
+import { StatusDot } from '@/ui/status-dot';
 
 import type { Statuses } from './use-statuses';
 

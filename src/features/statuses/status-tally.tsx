@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tally } from '@/domain/standing';
 import { Row, Stack } from '@/ui/layout';
-import { StatusDot } from '@/ui/status-badge';
+import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
 

@@ -7,7 +7,7 @@ import type { WeldFilter } from '@/domain/weld-filter';
 import { Chip, ChipRow } from '@/ui/chip';
 import { Stack } from '@/ui/layout';
 import { SearchField } from '@/ui/search-field';
-import { StatusDot } from '@/ui/status-badge';
+import { StatusDot } from '@/ui/status-dot';
 import { color, space } from '@/ui/tokens';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 

@@ -109,7 +109,11 @@ export class Dispatcher {
       if (!source || options.signal?.aborted) throw new Error('Cancelled.');
       options.signal?.addEventListener('abort', cancel);
       this.jobs.set(jobId, { ...options, sourceId, resolve, reject });
-      if (this.engineId === null) this.setEngine(jobId);
+      if (this.engineId === null) {
+        // An engine that was stopped may have asked for more on its way out.
+        this.handOver = undefined;
+        this.setEngine(jobId);
+      }
       const { size: sourceSize, chunkBytes } = source;
       this.send({ kind: 'job', jobId, sourceId, sourceSize, chunkBytes, task, input });
     }).finally(() => options.signal?.removeEventListener('abort', cancel));

@@ -8,7 +8,7 @@ import { grown, type Box } from '@/domain/plane';
 import type { StatusLabel } from '@/domain/records';
 import { CUT_OUT } from '@/domain/standing';
 import { inkOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/status-marks';
-import { StatusDot } from '@/ui/status-badge';
+import { StatusDot } from '@/ui/status-dot';
 import { color, font } from '@/ui/tokens';
 
 import { ROUND, spanning } from '../placing';
