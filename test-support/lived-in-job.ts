@@ -12,11 +12,11 @@ import { createStatusLabel } from '@/data/commands/status-labels';
 import { setStatusByHand } from '@/data/commands/weld-status';
 import { updateWelds } from '@/data/commands/welds';
 import { listDrawings } from '@/data/queries/drawings';
-import { listWelds } from '@/data/queries/filtered-welds';
 import { getReportSnapshot } from '@/data/queries/report-snapshot';
 import { discardStaged, stageFile } from '@/data/staged-files';
 import { FULL_REPORT } from '@/domain/report';
 
+import { listWelds } from './list-welds';
 import { entryValues } from './entry-values';
 import type { NodeStore } from './node-store';
 import { addSampleProject } from './sample-project';

@@ -21,6 +21,7 @@ export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
   useEffect(() => {
     present = setShown;
+    if (!shown) return;
     const timer = setTimeout(() => setShown(null), SHOWN_MS);
     return () => clearTimeout(timer);
   }, [shown]);

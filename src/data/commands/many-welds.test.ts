@@ -1,5 +1,6 @@
 import { FreeLimitReached } from '@/domain/free-limits';
 
+import { listWelds } from '../../../test-support/list-welds';
 import {
   addSmallDrawing,
   entryValues,
@@ -7,7 +8,7 @@ import {
   projectValues,
   weldValues,
 } from '../../../test-support/small-job';
-import { countMatches, listWelds } from '../queries/filtered-welds';
+import { countMatches } from '../queries/filtered-welds';
 import { tallyByWelder } from '../queries/overview';
 import { getProject } from '../queries/projects';
 import { firstExistingWeld, suggestWeldId } from '../queries/welds';

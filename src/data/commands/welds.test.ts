@@ -1,5 +1,5 @@
 import { addSmallDrawing, openSmallJob, weldValues } from '../../../test-support/small-job';
-import { listWelds } from '../queries/filtered-welds';
+import { listWelds } from '../../../test-support/list-welds';
 import { getWeld, suggestWeldId } from '../queries/welds';
 import { createWeld, placePin, updateWeld } from './welds';
 

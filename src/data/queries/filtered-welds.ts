@@ -46,15 +46,6 @@ export async function weldOrder(db: Db, projectId: Id, filter: WeldFilter = {}):
   return orderIn((await getProject(db, projectId))?.weldIdScope, filter);
 }
 
-export async function listWelds(db: Db, projectId: Id, filter: WeldFilter = {}): Promise<Weld[]> {
-  const order = await weldOrder(db, projectId, filter);
-  return db
-    .select()
-    .from(welds)
-    .where(weldCondition(projectId, filter))
-    .orderBy(...order);
-}
-
 const LISTED = {
   id: welds.id,
   code: welds.code,

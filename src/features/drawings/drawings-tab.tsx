@@ -20,7 +20,7 @@ import { DrawingRow } from './drawing-row';
 import { ImportAction } from './import-action';
 
 /** By default a list draws twenty-one screens of rows, each with a picture to load. */
-const A_FEW_SCREENS = { initialNumToRender: 5, maxToRenderPerBatch: 3, windowSize: 5 };
+const A_FEW_SCREENS = { initialNumToRender: 5, maxToRenderPerBatch: 3, windowSize: 3 };
 
 /** The drawing register. */
 export const DrawingsTab = memo(function DrawingsTab({

@@ -10,7 +10,7 @@ import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
 
-import type { Statuses } from '../statuses/use-statuses';
+import type { Statuses } from '../statuses/statuses';
 import { EntryCard } from './entry-card';
 
 const NO_STATUS = { colorHex: color.paper, mark: 'dash' } as const;

@@ -8,7 +8,7 @@ import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import type { Statuses } from '../statuses/use-statuses';
+import type { Statuses } from '../statuses/statuses';
 import { LARGEST_STRIP_TEXT } from './map-strip';
 
 interface Props {

@@ -10,7 +10,7 @@ import { boxBetween, contains, fractionAt, pointOn, type Box, type Point } from 
 import type { Drawing, Id } from '@/domain/records';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
-import type { Statuses } from '../statuses/use-statuses';
+import type { Statuses } from '../statuses/statuses';
 import { DotsLayer } from './pins/dots-layer';
 import { PinsLayer } from './pins/pins-layer';
 import { SelectionBox, useBoxDrag } from './selection-box';

@@ -12,7 +12,7 @@ import { BarText } from '@/ui/large-text';
 import { color, size, space } from '@/ui/tokens';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
-import type { Statuses } from '../statuses/use-statuses';
+import type { Statuses } from '../statuses/statuses';
 import { MapBar } from './map-bar';
 import { Hint, MapOverlay } from './map-overlay';
 import { MapSurface } from './map-surface';

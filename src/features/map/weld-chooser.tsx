@@ -12,7 +12,7 @@ import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 
 import { StandingDots } from '../statuses/standing-dots';
-import type { Statuses } from '../statuses/use-statuses';
+import type { Statuses } from '../statuses/statuses';
 
 const MOST_ROWS = 12;
 

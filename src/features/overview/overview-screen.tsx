@@ -30,7 +30,7 @@ export function OverviewScreen(): ReactElement {
   const byDrawing = useRead(tallyByDrawing, projectId);
   const byWelder = useRead(tallyByWelder, projectId);
   const statuses = useStatuses();
-  const isRead = work && drawings && byDrawing && byWelder && statuses;
+  const isRead = work && drawings && byDrawing && byWelder;
 
   return (
     <Screen title="What is left to do">

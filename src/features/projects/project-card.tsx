@@ -14,7 +14,7 @@ import { color, size, space } from '@/ui/tokens';
 
 import { BackupReminder } from '../backup/backup-controls';
 import { StatusTally } from '../statuses/status-tally';
-import type { Statuses } from '../statuses/use-statuses';
+import type { Statuses } from '../statuses/statuses';
 
 export function ProjectCard({
   project,

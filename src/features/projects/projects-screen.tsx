@@ -44,7 +44,7 @@ export function ProjectsScreen(): ReactElement {
         </>
       }
     >
-      {projects && statuses && (
+      {projects && (
         <ScrollBody
           actions={
             <Button

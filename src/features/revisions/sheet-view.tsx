@@ -30,7 +30,6 @@ interface Props extends ShownSheet {
 export function SheetView(props: Props): ReactElement | null {
   const statuses = useStatuses();
   const prefix = useMemo(() => sharedPrefix(props.welds.map(({ code }) => code)), [props.welds]);
-  if (!statuses) return null;
   return (
     <>
       <Stack.Screen options={EDGE_SWIPE_ONLY} />

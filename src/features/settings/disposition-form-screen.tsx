@@ -18,7 +18,8 @@ import { FormChoices, FormText } from '../forms/form-fields';
 import { FormScreen } from '../forms/form-screen';
 import { asFormText, useCheckedForm } from '../forms/use-checked-form';
 import { AbsentScreen } from '../shell/absent-screen';
-import { useStatuses, type Statuses } from '../statuses/use-statuses';
+import type { Statuses } from '../statuses/statuses';
+import { useStatuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';
 import { useRead } from '../store/use-read';
 import { confirmDeleteLabel, HiddenSwitch } from './label-form-parts';
@@ -28,7 +29,7 @@ export function DispositionFormScreen(): ReactElement {
   const disposition = useRead(getDisposition, dispositionId);
   const whyItStays = useRead(whyDispositionStays, dispositionId);
   const statuses = useStatuses();
-  if (!statuses || whyItStays === undefined) return <AbsentScreen noun="disposition" />;
+  if (whyItStays === undefined) return <AbsentScreen noun="disposition" />;
   if (!disposition && dispositionId !== 'new') {
     return <AbsentScreen noun="disposition" record={disposition} />;
   }

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { STACKING } from '@/platform/screens';
+import { PRESENTATION, Stacked } from '@/platform/screens';
 
 import { followStack } from '../drafts/draft-book';
 import { followNearScreens, RouteKey } from '../store/near-screens';
@@ -14,10 +14,10 @@ export function Screens(): ReactElement {
   const client = useQueryClient();
   return (
     <Stack
-      screenOptions={STACKING.screenOptions}
-      screenLayout={(screen) => (
-        <RouteKey value={screen.route.key}>
-          {STACKING.screenLayout?.(screen) ?? screen.children}
+      screenOptions={{ headerShown: false, presentation: PRESENTATION }}
+      screenLayout={({ route, children }) => (
+        <RouteKey value={route.key}>
+          <Stacked>{children}</Stacked>
         </RouteKey>
       )}
       screenListeners={{

@@ -1,6 +1,5 @@
 // A screen's code first runs when the screen is first opened, which makes that tap the slowest.
 // Those of the day's work run once the launch is over, one at a time with room for taps between.
-/* eslint-disable @typescript-eslint/no-require-imports */
 const SCREENS = [
   (): unknown => require('../welds/weld-screen'),
   (): unknown => require('../projects/project-screen'),

@@ -5,7 +5,7 @@ import type { Standing } from '@/domain/records';
 import { secondLook } from '@/domain/standing';
 import { StatusDot } from '@/ui/status-dot';
 
-import type { Statuses } from './use-statuses';
+import type { Statuses } from './statuses';
 
 interface Props {
   weld: Pick<Standing, 'statusId' | 'listedUnder'>;

@@ -7,7 +7,7 @@ import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
 
-import type { Statuses } from './use-statuses';
+import type { Statuses } from './statuses';
 
 interface Props {
   tally: Tally;

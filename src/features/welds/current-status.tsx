@@ -14,7 +14,7 @@ import { Text } from '@/ui/text';
 
 import { openEntryForm } from '../inspections/open-entry-form';
 import { StandingDots } from '../statuses/standing-dots';
-import type { Statuses } from '../statuses/use-statuses';
+import type { Statuses } from '../statuses/statuses';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
 

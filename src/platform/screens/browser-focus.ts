@@ -7,19 +7,20 @@ export const hasDialog = (): boolean => document.querySelector('[role=dialog]') 
 /** Each screen's control that had the focus last, to which Back returns. */
 const lastFocused = new WeakMap<Element, HTMLElement>();
 
+let isByKeyboard = false;
+
 /** For a screen that has come to the front: the control that led away from it, or else its top. */
 export function takeFocus(screen: HTMLElement): void {
   if (hasDialog() || screen.contains(document.activeElement)) return;
   const last = lastFocused.get(screen);
   // A field would bring up a phone's keyboard.
-  if (last?.matches('[role]')) last.focus({ preventScroll: true });
+  if (isByKeyboard || last?.matches('[role]')) last?.focus({ preventScroll: true });
   // Not the title, which is replaced once the screen's record has been read.
   if (!screen.contains(document.activeElement)) screen.focus({ preventScroll: true });
 }
 
 /** Where the focus was, in case that control goes away or is disabled. */
 let held: { layer: HTMLElement; ancestors: Element[]; place: DOMRect } | undefined;
-let isByKeyboard = false;
 
 function remember(control: HTMLElement): void {
   const layer = control.closest<HTMLElement>('[data-screen], [role=dialog]');

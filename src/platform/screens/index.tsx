@@ -1,3 +1,3 @@
-import type { Stacking } from './types';
+export { Fragment as Stacked } from 'react';
 
-export const STACKING: Stacking = { screenOptions: { headerShown: false } };
+export const PRESENTATION = 'card';

@@ -5,7 +5,6 @@ import { useEffect, useRef, type CSSProperties, type ReactElement, type ReactNod
 
 import { leaveOnEscape } from './browser-escape';
 import { followFocus, takeFocus } from './browser-focus';
-import type { Stacking } from './types';
 
 const IN_FRONT: CSSProperties = {
   display: 'flex',
@@ -21,7 +20,7 @@ const FOCUS_AFTER_MS = 100;
 followFocus();
 leaveOnEscape();
 
-function Stacked({ children }: { children: ReactNode }): ReactElement {
+export function Stacked({ children }: { children: ReactNode }): ReactElement {
   const isInFront = useIsFocused();
   const screen = useRef<HTMLDivElement>(null);
   useEffect(() => {
@@ -43,7 +42,4 @@ function Stacked({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export const STACKING: Stacking = {
-  screenOptions: { headerShown: false, presentation: 'transparentModal' },
-  screenLayout: ({ children }) => <Stacked>{children}</Stacked>,
-};
+export const PRESENTATION = 'transparentModal';

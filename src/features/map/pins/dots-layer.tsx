@@ -11,7 +11,7 @@ import { grown, sharedPart, type Box } from '@/domain/plane';
 import type { Id } from '@/domain/records';
 import { color } from '@/ui/tokens';
 
-import type { Statuses } from '../../statuses/use-statuses';
+import type { Statuses } from '../../statuses/statuses';
 import { ANCHORED, OWN_LAYER } from '../placing';
 import { usePlacement } from '../use-placement';
 

@@ -9,7 +9,7 @@ import type { Id, StatusLabel } from '@/domain/records';
 import { standingWords } from '@/domain/standing';
 import { weldName } from '@/domain/wording';
 
-import type { Statuses } from '../../statuses/use-statuses';
+import type { Statuses } from '../../statuses/statuses';
 import { ANCHORED, OWN_LAYER } from '../placing';
 import type { PinDrag } from '../use-pin-drag';
 import { HeldPin } from './held-pin';

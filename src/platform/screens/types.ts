@@ -1,4 +1,0 @@
-import type { Stack } from 'expo-router';
-import type { ComponentProps } from 'react';
-
-export type Stacking = Pick<ComponentProps<typeof Stack>, 'screenOptions' | 'screenLayout'>;
