@@ -46,6 +46,8 @@ test('a form keeps what was typed while the Paywall is open', async ({ page }) =
   await paywall(page).waitFor();
   await page.goBack();
   await expect(field(page, 'Project name')).toHaveValue('Tank 7');
+  // The first Save is busy until it has heard that nothing was bought, and ignores taps till then.
+  await expect(button(page, 'Save')).not.toHaveAttribute('aria-busy', 'true');
   await press(page, 'Save');
   await purchase(page);
   await expect(heading(page, 'Tank 7')).toBeVisible();
