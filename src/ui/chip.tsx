@@ -1,5 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { IS_TEXT_LARGE } from './large-text';
 import { useIsLater } from './later';
@@ -7,6 +7,7 @@ import { steadyControl } from './steady-control';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
 import { color, size, space } from './tokens';
+import { useIsWide } from './use-is-wide';
 
 interface Props extends Omit<TappableProps, 'children'> {
   label: string;
@@ -57,9 +58,9 @@ const IN_SIGHT = 4;
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   const chips = Children.toArray(children);
   const isWhole = useIsLater();
-  const { width } = useWindowDimensions();
+  const isWide = useIsWide();
   // A mouse cannot scroll sideways.
-  if (width >= size.wideWindow) return <View style={styles.wrapped}>{chips}</View>;
+  if (isWide) return <View style={styles.wrapped}>{chips}</View>;
   return (
     <ScrollView
       horizontal

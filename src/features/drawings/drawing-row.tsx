@@ -19,7 +19,6 @@ import { Text } from '@/ui/text';
 
 import { openQueue } from '../map/open-queue';
 import { StatusCounts } from '../statuses/status-tally';
-import { useStatuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
 import { confirmDeleteDrawing } from './confirm-delete-drawing';
@@ -38,7 +37,6 @@ export const DrawingRow = memo(function DrawingRow({
   tally,
 }: Props): ReactElement {
   const store = useStore();
-  const statuses = useStatuses();
   const reference = drawingReference(drawing);
   const { unplacedCount } = drawing;
   const toPlace = unplacedCount > 0 && countOf(unplacedCount, 'to place', 'to place');
@@ -76,7 +74,7 @@ export const DrawingRow = memo(function DrawingRow({
         <Text variant="small" tone="inkSoft">
           {welds}
         </Text>
-        {tally && <StatusCounts tally={tally} statuses={statuses} />}
+        {tally && <StatusCounts tally={tally} />}
       </Row>
       {earlier && (
         <Text variant="small" tone="inkSoft" numberOfLines={2}>

@@ -10,7 +10,7 @@ import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
 
-import type { Statuses } from '../statuses/statuses';
+import { useStatuses } from '../statuses/use-statuses';
 import { EntryCard } from './entry-card';
 
 const NO_STATUS = { colorHex: color.paper, mark: 'dash' } as const;
@@ -18,11 +18,11 @@ const NO_STATUS = { colorHex: color.paper, mark: 'dash' } as const;
 interface Props {
   weld: Weld;
   history: History<FullEntry>;
-  statuses: Statuses;
 }
 
 /** A weld's history, newest first. */
-export function Timeline({ weld, history, statuses }: Props): ReactElement {
+export function Timeline({ weld, history }: Props): ReactElement {
+  const statuses = useStatuses();
   const lines = weldHistory(history.entries, history.byHand).reverse();
   return (
     <Section title="History">

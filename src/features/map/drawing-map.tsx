@@ -14,7 +14,6 @@ import { useSteadyCallback } from '@/ui/use-steady-callback';
 import { useWithinLimit } from '../paywall/use-within-limit';
 import { useUndoOffer } from '../selection/undo-offer';
 import { useSelection } from '../selection/use-selection';
-import { useStatuses } from '../statuses/use-statuses';
 import { startWalk } from '../welds/walk';
 import { Legend } from './legend';
 import { MapFilter } from './map-filter';
@@ -60,7 +59,6 @@ export const DrawingMap = memo(function DrawingMap({
   const [mode, changeMode] = useState<Mode>(
     placeId ? { kind: 'place', weldId: placeId } : startsQueue ? { kind: 'queue' } : BROWSE,
   );
-  const statuses = useStatuses();
   const [choice, setChoice] = useState<Choice | null>(null);
   const [camera, view] = useCamera();
   // Each lays its unsaved changes over the welds of the one before.
@@ -120,7 +118,7 @@ export const DrawingMap = memo(function DrawingMap({
       <MapStrip>
         {behaviour.strip}
         <Activity mode={behaviour.strip ? 'hidden' : 'visible'}>
-          <Legend welds={shown} statuses={statuses} prefix={prefix} />
+          <Legend welds={shown} prefix={prefix} />
           {!PINNING.includes(mode.kind) && (
             <MapFilter
               drawing={drawing}
@@ -133,11 +131,11 @@ export const DrawingMap = memo(function DrawingMap({
         </Activity>
       </MapStrip>
       <MapWindow
-        {...{ drawing, statuses, prefix, camera, view, behaviour }}
+        {...{ drawing, prefix, camera, view, behaviour }}
         welds={shown}
         featured={welds.find(({ id }) => id === featuredId)}
       />
-      {choice && <WeldChooser {...choice} statuses={statuses} onClose={() => setChoice(null)} />}
+      {choice && <WeldChooser {...choice} onClose={() => setChoice(null)} />}
     </View>
   );
 });

@@ -8,19 +8,19 @@ import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import type { Statuses } from '../statuses/statuses';
+import { useStatuses } from '../statuses/use-statuses';
 import { LARGEST_STRIP_TEXT } from './map-strip';
 
 interface Props {
   welds: MapWeld[];
-  statuses: Statuses;
   prefix: string;
 }
 
 const words = { variant: 'caption', maxFontSizeMultiplier: LARGEST_STRIP_TEXT } as const;
 
 /** The statuses that the shown welds have. Three lines fit the strip; more would scroll. */
-export const Legend = memo(function Legend({ welds, statuses, prefix }: Props): ReactElement {
+export const Legend = memo(function Legend({ welds, prefix }: Props): ReactElement {
+  const statuses = useStatuses();
   const tally = tallyOf(welds);
   const note = welds.length === 0 ? 'No welds' : prefix && `Pins omit “${prefix}”`;
   return (

@@ -10,7 +10,6 @@ import { boxBetween, contains, fractionAt, pointOn, type Box, type Point } from 
 import type { Drawing, Id } from '@/domain/records';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
-import type { Statuses } from '../statuses/statuses';
 import { DotsLayer } from './pins/dots-layer';
 import { PinsLayer } from './pins/pins-layer';
 import { SelectionBox, useBoxDrag } from './selection-box';
@@ -42,7 +41,6 @@ interface Props {
   stage: Stage;
   camera: Camera;
   scene: Scene<MapWeld>;
-  statuses: Statuses;
   featuredId: Id | null;
   selectedIds?: ReadonlySet<Id>;
   input: MapInput;

@@ -12,7 +12,6 @@ import { BarText } from '@/ui/large-text';
 import { color, size, space } from '@/ui/tokens';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
-import type { Statuses } from '../statuses/statuses';
 import { MapBar } from './map-bar';
 import { Hint, MapOverlay } from './map-overlay';
 import { MapSurface } from './map-surface';
@@ -25,7 +24,6 @@ const CROWDED = 'Zoom in to read the weld IDs.';
 interface Props {
   drawing: Drawing;
   welds: MapWeld[];
-  statuses: Statuses;
   prefix: string;
   camera: Camera;
   view: MapView;

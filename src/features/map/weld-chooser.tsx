@@ -12,7 +12,7 @@ import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 
 import { StandingDots } from '../statuses/standing-dots';
-import type { Statuses } from '../statuses/statuses';
+import { useStatuses } from '../statuses/use-statuses';
 
 const MOST_ROWS = 12;
 
@@ -23,11 +23,11 @@ export interface Choice {
 }
 
 interface Props extends Choice {
-  statuses: Statuses;
   onClose: () => void;
 }
 
-export function WeldChooser({ title, welds, statuses, onPick, onClose }: Props): ReactElement {
+export function WeldChooser({ title, welds, onPick, onClose }: Props): ReactElement {
+  const statuses = useStatuses();
   const [search, setSearch] = useState('');
   const key = weldIdKey(search);
   const found = welds.filter(({ code }) => weldIdKey(code).includes(key));

@@ -8,7 +8,6 @@ import { countOf, joinParts } from '@/domain/wording';
 import { ListRow } from '@/ui/list-row';
 
 import { StatusTally } from '../statuses/status-tally';
-import { useStatuses } from '../statuses/use-statuses';
 
 /** The project at a glance, at the head of its first tab. */
 export const OverviewLink = memo(function OverviewLink({
@@ -18,7 +17,6 @@ export const OverviewLink = memo(function OverviewLink({
   projectId: Id;
   work: WorkLeft;
 }): ReactElement | null {
-  const statuses = useStatuses();
   if (totalOf(work.tally) === 0) return null;
   return (
     <ListRow
@@ -30,7 +28,7 @@ export const OverviewLink = memo(function OverviewLink({
       )}
       onPress={() => router.navigate(`/projects/${projectId}/overview`)}
     >
-      <StatusTally tally={work.tally} statuses={statuses} />
+      <StatusTally tally={work.tally} />
     </ListRow>
   );
 });

@@ -64,7 +64,7 @@ export function OverviewScreen(): ReactElement {
                       : openWeldList(projectId, line.title, line.filter)
                   }
                 >
-                  {line.tally && <StatusTally tally={line.tally} statuses={statuses} />}
+                  {line.tally && <StatusTally tally={line.tally} />}
                 </ListRow>
               )
             }

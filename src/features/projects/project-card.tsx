@@ -14,15 +14,8 @@ import { color, size, space } from '@/ui/tokens';
 
 import { BackupReminder } from '../backup/backup-controls';
 import { StatusTally } from '../statuses/status-tally';
-import type { Statuses } from '../statuses/statuses';
 
-export function ProjectCard({
-  project,
-  statuses,
-}: {
-  project: ProjectSummary;
-  statuses: Statuses;
-}): ReactElement {
+export function ProjectCard({ project }: { project: ProjectSummary }): ReactElement {
   const welds = countOf(totalOf(project.tally), 'weld');
   const modified = `Modified ${formatDate(dayOf(project.updatedAt))}`;
   const forWhom = joinParts(project.client, project.site);
@@ -44,7 +37,7 @@ export function ProjectCard({
             {forWhom}
           </Text>
         )}
-        <StatusTally tally={project.tally} statuses={statuses} />
+        <StatusTally tally={project.tally} />
         <BackupReminder projectId={project.id} />
       </Stack>
       <Row style={styles.foot}>

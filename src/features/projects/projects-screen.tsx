@@ -13,7 +13,6 @@ import { ScrollBody } from '@/ui/scroll-body';
 import { RestoreButton } from '../backup/restore-button';
 import { useWithinLimit } from '../paywall/use-within-limit';
 import { OpenSampleButton } from '../sample/open-sample-button';
-import { useStatuses } from '../statuses/use-statuses';
 import { UnprotectedNotice } from '../storage/unprotected-notice';
 import { useRead } from '../store/use-read';
 import { ProjectCard } from './project-card';
@@ -21,7 +20,6 @@ import { Welcome } from './welcome';
 
 export function ProjectsScreen(): ReactElement {
   const projects = useRead(listProjects);
-  const statuses = useStatuses();
   const withinLimit = useWithinLimit();
   const isEmpty = projects?.length === 0;
 
@@ -59,7 +57,7 @@ export function ProjectsScreen(): ReactElement {
         >
           {isEmpty && <Welcome />}
           {projects.map((project) => (
-            <ProjectCard key={project.id} project={project} statuses={statuses} />
+            <ProjectCard key={project.id} project={project} />
           ))}
           {!projects.some((project) => project.isSample) && <OpenSampleButton />}
           <RestoreButton />

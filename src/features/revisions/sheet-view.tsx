@@ -9,7 +9,6 @@ import { EDGE_SWIPE_ONLY } from '../map/edge-swipe';
 import { MapWindow } from '../map/map-window';
 import type { Behaviour } from '../map/modes/mode';
 import type { Camera } from '../map/use-camera';
-import { useStatuses } from '../statuses/use-statuses';
 
 export const NO_WELDS: Weld[] = [];
 export const ONLY_LOOKING: Behaviour['input'] = { onTap: () => undefined };
@@ -27,13 +26,12 @@ interface Props extends ShownSheet {
 }
 
 /** The map's window on a sheet whose pins cannot be changed. */
-export function SheetView(props: Props): ReactElement | null {
-  const statuses = useStatuses();
+export function SheetView(props: Props): ReactElement {
   const prefix = useMemo(() => sharedPrefix(props.welds.map(({ code }) => code)), [props.welds]);
   return (
     <>
       <Stack.Screen options={EDGE_SWIPE_ONLY} />
-      <MapWindow {...props} statuses={statuses} prefix={prefix} featured={undefined} />
+      <MapWindow {...props} prefix={prefix} featured={undefined} />
     </>
   );
 }

@@ -7,13 +7,11 @@ import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
 
 import { StatusTally } from '../statuses/status-tally';
-import { useStatuses } from '../statuses/use-statuses';
 
 const NAMED = 12;
 
 /** Which welds a form is about to change, and their statuses as they are now. */
 export function SelectedWelds({ welds }: { welds: readonly SelectedWeld[] }): ReactElement {
-  const statuses = useStatuses();
   const named = welds.slice(0, NAMED).map(({ code }) => code);
   return (
     <View role="group" aria-label="Present statuses" style={styles.box}>
@@ -21,7 +19,7 @@ export function SelectedWelds({ welds }: { welds: readonly SelectedWeld[] }): Re
         {named.join(', ')}
         {welds.length > NAMED && ` and ${welds.length - NAMED} more`}
       </Text>
-      <StatusTally tally={tallyOf(welds)} statuses={statuses} />
+      <StatusTally tally={tallyOf(welds)} />
     </View>
   );
 }

@@ -18,7 +18,6 @@ import { FormChoices, FormText } from '../forms/form-fields';
 import { FormScreen } from '../forms/form-screen';
 import { asFormText, useCheckedForm } from '../forms/use-checked-form';
 import { AbsentScreen } from '../shell/absent-screen';
-import type { Statuses } from '../statuses/statuses';
 import { useStatuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';
 import { useRead } from '../store/use-read';
@@ -28,21 +27,20 @@ export function DispositionFormScreen(): ReactElement {
   const { dispositionId } = useLocalSearchParams<{ dispositionId: string }>();
   const disposition = useRead(getDisposition, dispositionId);
   const whyItStays = useRead(whyDispositionStays, dispositionId);
-  const statuses = useStatuses();
   if (whyItStays === undefined) return <AbsentScreen noun="disposition" />;
   if (!disposition && dispositionId !== 'new') {
     return <AbsentScreen noun="disposition" record={disposition} />;
   }
-  return <DispositionForm disposition={disposition} statuses={statuses} whyItStays={whyItStays} />;
+  return <DispositionForm disposition={disposition} whyItStays={whyItStays} />;
 }
 
 interface Props {
   disposition?: Disposition | null;
-  statuses: Statuses;
   whyItStays: string | null;
 }
 
-function DispositionForm({ disposition, statuses, whyItStays }: Props): ReactElement {
+function DispositionForm({ disposition, whyItStays }: Props): ReactElement {
+  const statuses = useStatuses();
   const store = useStore();
   const form = useCheckedForm(dispositionInput, {
     ...asFormText(disposition, ['name', 'statusId']),

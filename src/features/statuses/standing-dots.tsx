@@ -9,6 +9,7 @@ import type { Statuses } from './statuses';
 
 interface Props {
   weld: Pick<Standing, 'statusId' | 'listedUnder'>;
+  /** Handed in, since every row of a list has them already. */
   statuses: Statuses;
   size: number;
 }

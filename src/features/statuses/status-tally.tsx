@@ -7,17 +7,16 @@ import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
 
-import type { Statuses } from './statuses';
+import { useStatuses } from './use-statuses';
 
 interface Props {
   tally: Tally;
-  statuses: Statuses;
 }
 
 /** The marks and counts alone, for a row that has no room for more. */
-export function StatusCounts({ tally, statuses }: Props): ReactElement[] {
-  return statuses.lines
-    .filter(({ id }) => tally[id])
+export function StatusCounts({ tally }: Props): ReactElement[] {
+  return useStatuses()
+    .lines.filter(({ id }) => tally[id])
     .map((status) => (
       <Row key={status.id} gap="xs">
         <StatusDot status={status} size={18} />
@@ -27,8 +26,8 @@ export function StatusCounts({ tally, statuses }: Props): ReactElement[] {
 }
 
 /** How many welds have each status, as a bar and in words. */
-export function StatusTally({ tally, statuses }: Props): ReactElement | null {
-  const present = statuses.lines.filter(({ id }) => tally[id]);
+export function StatusTally({ tally }: Props): ReactElement | null {
+  const present = useStatuses().lines.filter(({ id }) => tally[id]);
   if (present.length === 0) return null;
   return (
     <Stack gap="s" style={styles.tally}>

@@ -14,17 +14,17 @@ import { Text } from '@/ui/text';
 
 import { openEntryForm } from '../inspections/open-entry-form';
 import { StandingDots } from '../statuses/standing-dots';
-import type { Statuses } from '../statuses/statuses';
+import { useStatuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
 
 interface Props {
   weld: Weld;
   entries: readonly Entry[];
-  statuses: Statuses;
 }
 
-export function CurrentStatus({ weld, entries, statuses }: Props): ReactElement {
+export function CurrentStatus({ weld, entries }: Props): ReactElement {
+  const statuses = useStatuses();
   const store = useStore();
   const today = dayOf(store.now());
 

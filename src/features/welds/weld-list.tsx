@@ -1,7 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { listWeldIds, listWeldRows } from '@/data/queries/filtered-welds';
 import { getProject } from '@/data/queries/projects';
@@ -11,7 +10,6 @@ import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { layout, Row } from '@/ui/layout';
-import { size } from '@/ui/tokens';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import { SelectionActions } from '../selection/selection-actions';
@@ -20,6 +18,7 @@ import { useSelection } from '../selection/use-selection';
 import { useStore } from '../store/store-context';
 import { useRead, useReadSteadily } from '../store/use-read';
 import { LogButtons } from '../weld-log/log-buttons';
+import { useOpenWeld } from './use-open-weld';
 import { startWalk } from './walk';
 import { WeldFilterBar } from './weld-filter-bar';
 import { WeldPanel } from './weld-panel';
@@ -51,11 +50,7 @@ export function WeldList({
   const selection = useSelection();
   const ownUndo = useUndoOffer(projectId);
   const { undo = ownUndo, onImport } = props;
-  const isWide = useWindowDimensions().width >= size.wideWindow;
-  // In the address, so that "Save and next" can turn it.
-  const { weldId } = useLocalSearchParams<{ weldId?: Id }>();
-  const openId = isWide ? weldId : undefined;
-  const showBeside = (id?: Id): void => router.setParams({ weldId: id });
+  const { besideId: openId, open: openWeld, close } = useOpenWeld();
 
   const setFilter = useSteadyCallback((next: WeldFilter) =>
     setView({ filter: next, most: FIRST_PAGE }),
@@ -65,8 +60,7 @@ export function WeldList({
   });
   const listAll = (): Promise<Id[]> => store.read((db) => listWeldIds(db, projectId, filter));
   const open = useSteadyCallback((id: Id) => {
-    if (isWide) showBeside(id);
-    else router.navigate(`/welds/${id}`);
+    openWeld(id);
     startWalk([]);
     // After the weld's own reads, which must not wait for it.
     setTimeout(() => void listAll().then(startWalk));
@@ -139,9 +133,7 @@ export function WeldList({
   return (
     <View style={styles.sideBySide}>
       {list}
-      {openId && (
-        <WeldPanel key={openId} weldId={openId} onClose={() => showBeside()} isBesideMap={false} />
-      )}
+      {openId && <WeldPanel key={openId} weldId={openId} onClose={close} isBesideMap={false} />}
     </View>
   );
 }

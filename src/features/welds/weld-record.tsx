@@ -21,7 +21,6 @@ import { TitleBlock } from '@/ui/title-block';
 
 import { openEntryForm } from '../inspections/open-entry-form';
 import { Timeline } from '../inspections/timeline';
-import { useStatuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
 import { CurrentStatus } from './current-status';
@@ -48,7 +47,6 @@ interface Props {
 export function WeldRecord({ detail, onDeleted, isBesideMap }: Props): ReactElement {
   const store = useStore();
   const { weld, history, drawing, amendments } = detail;
-  const statuses = useStatuses();
   const entryCount = history.entries.length;
 
   const remove = useAction(async () => {
@@ -82,7 +80,7 @@ export function WeldRecord({ detail, onDeleted, isBesideMap }: Props): ReactElem
         />
       }
     >
-      <CurrentStatus weld={weld} entries={history.entries} statuses={statuses} />
+      <CurrentStatus weld={weld} entries={history.entries} />
       <Lineage {...detail} />
       <TitleBlock
         facts={[
@@ -105,7 +103,7 @@ export function WeldRecord({ detail, onDeleted, isBesideMap }: Props): ReactElem
             }
           />
         )}
-        <Timeline weld={weld} history={history} statuses={statuses} />
+        <Timeline weld={weld} history={history} />
         <WeldAmendments amendments={amendments} />
         <Text variant="small" tone="inkSoft">
           {DISCLAIMER}

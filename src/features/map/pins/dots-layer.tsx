@@ -12,6 +12,7 @@ import type { Id } from '@/domain/records';
 import { color } from '@/ui/tokens';
 
 import type { Statuses } from '../../statuses/statuses';
+import { useStatuses } from '../../statuses/use-statuses';
 import { ANCHORED, OWN_LAYER } from '../placing';
 import { usePlacement } from '../use-placement';
 
@@ -24,7 +25,6 @@ interface Props {
   stage: Stage;
   live: SharedValue<MapView>;
   scene: Scene<MapWeld>;
-  statuses: Statuses;
   selectedIds?: ReadonlySet<Id>;
 }
 
@@ -42,14 +42,8 @@ export const DotsLayer = memo(function DotsLayer(props: Props): ReactElement | n
   );
 });
 
-function Patch({
-  stage,
-  live,
-  scene,
-  statuses,
-  selectedIds,
-  box,
-}: Props & { box: Box }): ReactElement {
+function Patch({ stage, live, scene, selectedIds, box }: Props & { box: Box }): ReactElement {
+  const statuses = useStatuses();
   const { sheet, dots } = scene;
   const { x, y, width, height } = box;
   const region = {

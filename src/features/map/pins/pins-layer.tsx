@@ -9,7 +9,7 @@ import type { Id, StatusLabel } from '@/domain/records';
 import { standingWords } from '@/domain/standing';
 import { weldName } from '@/domain/wording';
 
-import type { Statuses } from '../../statuses/statuses';
+import { useStatuses } from '../../statuses/use-statuses';
 import { ANCHORED, OWN_LAYER } from '../placing';
 import type { PinDrag } from '../use-pin-drag';
 import { HeldPin } from './held-pin';
@@ -19,7 +19,6 @@ interface Props {
   stage: Stage;
   live: SharedValue<MapView>;
   scene: Scene<MapWeld>;
-  statuses: Statuses;
   featuredId: Id | null;
   selectedIds?: ReadonlySet<Id>;
   drag: PinDrag;
@@ -39,12 +38,12 @@ export const PinsLayer = memo(function PinsLayer({
   stage,
   live,
   scene,
-  statuses,
   featuredId,
   selectedIds,
   drag,
   onActivate,
 }: Props): ReactElement {
+  const statuses = useStatuses();
   const position = useAnimatedStyle(() => {
     const { x, y, width, height } = sheetBox(stage, live.get());
     return { width, height, transform: [{ translateX: x }, { translateY: y }] };
