@@ -36,6 +36,7 @@ export async function openNodeStore(
       now: () => instantOf(new Date()),
     }),
   );
+  await store.clearUp();
   return {
     ...store,
     folder,

@@ -28,7 +28,10 @@ export default function RootLayout(): ReactElement | null {
   const launch = useLaunch();
   const isReady = launch !== undefined && (hasFonts || fontError !== null);
   useSplashUntil(isReady);
-  useEffect(() => (isReady ? warmUp() : undefined), [isReady]);
+  useEffect(
+    () => (isReady && 'store' in launch ? warmUp(launch.store) : undefined),
+    [isReady, launch],
+  );
   if (!isReady) return null;
   if ('trouble' in launch) return <TroubleScreen {...launch.trouble} />;
   return (

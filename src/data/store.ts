@@ -37,6 +37,8 @@ export interface Store extends Omit<StoreServices, 'connection'> {
   write<Result>(change: (db: Db) => Promise<Result>): Promise<Result>;
   /** A `write` that changes nothing a screen shows, so none reads again. */
   writeUnseen: Store['write'];
+  /** Clears what an earlier run left behind. The first write does, if nothing has asked before. */
+  clearUp(): Promise<void>;
   /** Runs a command with `rider` added to its `write`, so that both happen or neither does. */
   alongWith<Result>(rider: Rider, command: () => Promise<Result>): Promise<Result>;
 }
@@ -59,30 +61,41 @@ async function watchRecords(connection: SqlConnection): Promise<void> {
 export async function openStore({ connection, ...services }: StoreServices): Promise<Store> {
   const db = databaseOver(connection);
   const wasMigrated = await migrate(connection, services.files);
-  await watchRecords(connection);
-
+  if (!wasMigrated) await removeRescueFiles(services.files);
   const turns = takingTurns();
+
+  const transact: Store['write'] = async (change) => {
+    const result = await inTransaction(connection, async () => {
+      const changed = await change(db);
+      await recordAmendments(db, services);
+      return changed;
+    });
+    // The change is saved whatever happens here; the next sweep finishes the job.
+    await sweepFiles(db, services.files).catch(() => undefined);
+    return result;
+  };
+
+  // Reading needs none of this, so the first screen does not wait for it.
+  let isReadyToWrite = false;
+  async function getReadyToWrite(): Promise<void> {
+    if (isReadyToWrite) return;
+    await watchRecords(connection);
+    isReadyToWrite = true;
+    // A full disk must not keep the user from deleting something.
+    await transact(releaseAllFiles).catch(() => undefined);
+  }
 
   const writeUnseen: Store['write'] = (change) =>
     turns.alone(async () => {
-      const result = await inTransaction(connection, async () => {
-        const changed = await change(db);
-        await recordAmendments(db, services);
-        return changed;
-      });
-      // The change is saved whatever happens here; the next sweep finishes the job.
-      await sweepFiles(db, services.files).catch(() => undefined);
-      return result;
+      await getReadyToWrite();
+      return transact(change);
     });
 
   const riders = new Set<Rider>();
-
-  // A full disk must not keep the records from opening.
-  await writeUnseen(releaseAllFiles).catch(() => undefined);
-  if (!wasMigrated) await removeRescueFiles(services.files);
   return {
     ...services,
     read: (query) => turns.shared(() => query(db)),
+    clearUp: () => turns.alone(getReadyToWrite),
     writeUnseen,
     write(change) {
       const riding = [...riders];

@@ -14,6 +14,7 @@ import { useSteadyCallback } from '@/ui/use-steady-callback';
 import { useWithinLimit } from '../paywall/use-within-limit';
 import { useUndoOffer } from '../selection/undo-offer';
 import { useSelection } from '../selection/use-selection';
+import { useStaying } from '../store/near-screens';
 import { startWalk } from '../welds/walk';
 import { Legend } from './legend';
 import { MapFilter } from './map-filter';
@@ -32,6 +33,8 @@ import { WeldChooser, type Choice } from './weld-chooser';
 const SHOWING_ZOOM = 3;
 /** These show every weld, since a joint whose pin is hidden would be pinned twice. */
 const PINNING: Mode['kind'][] = ['add', 'quickPin', 'queue', 'place'];
+/** In these each tap is a write, and the next tap must not wait for the screen behind. */
+const RUNS: Mode['kind'][] = ['quickPin', 'queue', 'move', 'aim'];
 
 interface Props {
   drawing: Drawing;
@@ -59,6 +62,7 @@ export const DrawingMap = memo(function DrawingMap({
   const [mode, changeMode] = useState<Mode>(
     placeId ? { kind: 'place', weldId: placeId } : startsQueue ? { kind: 'queue' } : BROWSE,
   );
+  useStaying(RUNS.includes(mode.kind));
   const [choice, setChoice] = useState<Choice | null>(null);
   const [camera, view] = useCamera();
   // Each lays its unsaved changes over the welds of the one before.

@@ -1,4 +1,4 @@
-import { router, Stack, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
@@ -15,10 +15,6 @@ import { useRead } from '../store/use-read';
 import { useOpenWeld } from '../welds/use-open-weld';
 import { WeldPanel } from '../welds/weld-panel';
 import { DrawingMap } from './drawing-map';
-import { EDGE_SWIPE_ONLY } from './edge-swipe';
-
-/** One element for good: each time that it is drawn, the whole navigator may be too. */
-const SCREEN_OPTIONS = <Stack.Screen options={EDGE_SWIPE_ONLY} />;
 
 export function MapScreen(): ReactElement {
   const { drawingId, show, place, queue } = useLocalSearchParams<{
@@ -52,7 +48,6 @@ export function MapScreen(): ReactElement {
         </>
       }
     >
-      {SCREEN_OPTIONS}
       <View style={styles.sideBySide}>
         {welds && (
           <DrawingMap

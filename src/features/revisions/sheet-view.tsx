@@ -1,11 +1,9 @@
-import { Stack } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
 import type { MapView } from '@/domain/map-view';
 import { sharedPrefix } from '@/domain/pin-text';
 import type { Drawing, Weld } from '@/domain/records';
 
-import { EDGE_SWIPE_ONLY } from '../map/edge-swipe';
 import { MapWindow } from '../map/map-window';
 import type { Behaviour } from '../map/modes/mode';
 import type { Camera } from '../map/use-camera';
@@ -28,10 +26,5 @@ interface Props extends ShownSheet {
 /** The map's window on a sheet whose pins cannot be changed. */
 export function SheetView(props: Props): ReactElement {
   const prefix = useMemo(() => sharedPrefix(props.welds.map(({ code }) => code)), [props.welds]);
-  return (
-    <>
-      <Stack.Screen options={EDGE_SWIPE_ONLY} />
-      <MapWindow {...props} prefix={prefix} featured={undefined} />
-    </>
-  );
+  return <MapWindow {...props} prefix={prefix} featured={undefined} />;
 }

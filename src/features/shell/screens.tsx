@@ -8,13 +8,17 @@ import { followStack } from '../drafts/draft-book';
 import { followNearScreens, RouteKey } from '../store/near-screens';
 import { useStore } from '../store/store-context';
 
+const OPTIONS = { headerShown: false, presentation: PRESENTATION } as const;
+/** From iOS 26 a swipe anywhere goes back, which on a sheet is a pan. */
+const OVER_A_SHEET = { ...OPTIONS, fullScreenGestureEnabled: false };
+
 /** The stack of screens, which the drafts and the live reads follow. */
 export function Screens(): ReactElement {
   const store = useStore();
   const client = useQueryClient();
   return (
     <Stack
-      screenOptions={{ headerShown: false, presentation: PRESENTATION }}
+      screenOptions={({ route }) => (route.name.startsWith('drawings/') ? OVER_A_SHEET : OPTIONS)}
       screenLayout={({ route, children }) => (
         <RouteKey value={route.key}>
           <Stacked>{children}</Stacked>

@@ -1,5 +1,6 @@
+import type { Store } from '@/data/store';
+
 // A screen's code first runs when the screen is first opened, which makes that tap the slowest.
-// Those of the day's work run once the launch is over, one at a time with room for taps between.
 const SCREENS = [
   (): unknown => require('../welds/weld-screen'),
   (): unknown => require('../projects/project-screen'),
@@ -9,8 +10,12 @@ const SCREENS = [
 
 const PAUSE_MS = 200;
 
-/** Gives the way to stop it. */
-export function warmUp(): () => void {
-  const timers = SCREENS.map((load, place) => setTimeout(load, (place + 1) * PAUSE_MS));
+/** Does what the first screen need not wait for, with room for taps between. Gives the way to stop. */
+export function warmUp(store: Store): () => void {
+  // If this fails, the first write tries again and shows why.
+  const clearUp = (): unknown => store.clearUp().catch(() => undefined);
+  const timers = [...SCREENS, clearUp].map((step, place) =>
+    setTimeout(step, (place + 1) * PAUSE_MS),
+  );
   return () => timers.forEach(clearTimeout);
 }

@@ -1,5 +1,5 @@
-import type { QueryClient } from '@tanstack/react-query';
-import { createContext } from 'react';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { createContext, use, useEffect } from 'react';
 
 /** The route's key alone: `useRoute` would draw every reader again when a parameter changes. */
 export const RouteKey = createContext('');
@@ -7,11 +7,13 @@ export const RouteKey = createContext('');
 /** Time for the screen in front to be drawn. */
 const CATCH_UP_MS = 200;
 
-/** Kept outside React, so that a screen is not drawn again merely for being covered. */
+// Kept outside React, so that a screen is not drawn again merely for being covered.
+let stackKeys: string[] = [];
 let farKeys: string[] = [];
+const stayingKeys = new Set<string>();
 let catchingUp: ReturnType<typeof setTimeout> | undefined;
 
-/** Whether a route is the one in front, or the one that Back leads to. */
+/** Whether a route is the one in front, or the one that a save may lead back to. */
 export const isNear = (routeKey: string): boolean => !farKeys.includes(routeKey);
 
 function keepFar(client: QueryClient, keys: string[]): void {
@@ -23,11 +25,31 @@ function keepFar(client: QueryClient, keys: string[]): void {
 }
 
 /** Screens that have come near read what was written while they were far, the one in front first. */
-export function followNearScreens(client: QueryClient, routes: readonly { key: string }[]): void {
-  const covered = routes.slice(0, -1).map(({ key }) => key);
-  const far = covered.slice(0, -1);
-  const isWaiting = covered.slice(-1).some((key) => !isNear(key));
+function sortNearFromFar(client: QueryClient): void {
+  const covered = stackKeys.slice(0, -1);
+  const far = stayingKeys.has(stackKeys.at(-1) ?? '') ? covered : covered.slice(0, -1);
+  const isWaiting = covered.some((key) => !isNear(key) && !far.includes(key));
   clearTimeout(catchingUp);
   keepFar(client, isWaiting ? covered : far);
   if (isWaiting) catchingUp = setTimeout(() => keepFar(client, far), CATCH_UP_MS);
+}
+
+export function followNearScreens(client: QueryClient, routes: readonly { key: string }[]): void {
+  stackKeys = routes.map(({ key }) => key);
+  sortNearFromFar(client);
+}
+
+/** For a run of writes that do not leave the screen: the one behind reads once, when the run ends. */
+export function useStaying(isStaying: boolean): void {
+  const client = useQueryClient();
+  const key = use(RouteKey);
+  useEffect(() => {
+    if (!isStaying) return;
+    stayingKeys.add(key);
+    sortNearFromFar(client);
+    return () => {
+      stayingKeys.delete(key);
+      sortNearFromFar(client);
+    };
+  }, [client, key, isStaying]);
 }

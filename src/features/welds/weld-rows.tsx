@@ -19,6 +19,8 @@ interface Props {
 }
 
 const NO_ANCHOR = { disabled: true };
+/** By default the list is drawn and measured anew for every two rows, until the screen is full. */
+const A_SCREEN_AT_ONCE = { initialDrawBatchSize: 8 };
 const idOf = ({ id }: ListedWeld): Id => id;
 
 /** Each drawing of the list measures its rows, so it stays as it is while a key is typed. */
@@ -47,6 +49,7 @@ export const WeldRows = memo(function WeldRows({
       data={welds}
       keyExtractor={idOf}
       renderItem={renderRow}
+      overrideProps={A_SCREEN_AT_ONCE}
       drawDistance={120}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
