@@ -83,11 +83,14 @@ test('a revision that is shifted, rotated and scaled takes each pin along, and c
   await expect(button(page, /^Place/)).toBeHidden();
 });
 
-test('a revision in the same place needs no matching, and the register lists both', async ({
+test('a revision is named from its title block, needs no matching in the same place, and is listed', async ({
   page,
 }) => {
   const a = await openFirstIssue(page, { 'W-1': FEATURES.leftKnee });
-  await chooseRevisionFile(page, (await issueOfFrame({ isRevised: true })).file);
+  const titleBlock = { number: 'S-104', revision: 'C' };
+  await chooseRevisionFile(page, (await issueOfFrame({ isRevised: true, titleBlock })).file);
+  await expect(field(page, 'Revision')).toHaveValue('C');
+  await expect(text(page, 'Its title block reads S-104, not S-101')).toBeVisible();
   await fill(page, { Revision: 'a' });
   await press(page, 'Continue');
   await expect(text(page, 'already has revision A')).toBeVisible();

@@ -24,6 +24,8 @@ class Day {
 
   async begin() {
     if (this.folder) await mkdir(this.folder, { recursive: true });
+    // Setting the clock replaces the page's timers, which must not happen halfway through a launch.
+    await button(this.page, 'Create project').waitFor();
     // Not on the window, where a tap that Playwright takes back and repeats would count twice.
     await this.page.evaluate(
       "taps = 0; document.addEventListener('pointerdown', () => taps++, true)",
@@ -93,7 +95,6 @@ class Day {
 
   /** From an empty install to the new project. */
   async createProject(name: string, client: string) {
-    await button(this.page, 'Create project').waitFor();
     await this.look();
     await press(this.page, 'Create project');
     await expect(field(this.page, 'Project name')).toBeFocused();
@@ -112,6 +113,15 @@ class Day {
 
   async look() {
     if (!this.folder) return;
+    // For the picture's sake: pages and previews are drawn a moment after their screen.
+    await this.page
+      .waitForFunction(
+        `![...document.querySelectorAll('[role=progressbar], [aria-busy=true]')].some((each) => each.checkVisibility()) &&
+          [...document.images].every((image) => image.complete)`,
+        null,
+        { timeout: 10_000, polling: 400 },
+      )
+      .catch(() => undefined);
     const name = `${String(++this.pictures).padStart(2, '0')}.png`;
     await this.keep(name, await this.page.screenshot({ animations: 'disabled' }));
   }

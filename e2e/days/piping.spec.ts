@@ -100,12 +100,14 @@ test('Piping: 600 welds on 40 isometrics, from the contractor’s log and back t
     await checkbox(page, 'Porosity').click();
     await day.look();
     await saveEntry(page);
+    await expect(text(page, 'Latest entry: 4 Jan 2027, 09:00 · Porosity')).toBeVisible();
     await expect(timeline(page)).toHaveText([/^Reject · RT.*4 Jan 2027/, /^Accept · VT.*Imported/]);
   });
 
   await day.at('2027-01-06T13:00');
   await day.task('reject the repair by welder 07', 7, async () => {
     await startEntry(page);
+    await expect(heading(page, 'New reinspection')).toBeVisible();
     await day.type({ 'Report number': 'RT-0419' });
     await radio(page, 'Reject').click();
     await toggle(page, 'After a repair').click();

@@ -24,8 +24,8 @@ const COLUMNS = GRID.y.flatMap((y) => GRID.x.map((x) => ({ x, y })));
 /** 25 to a sheet. The last three are the top flange, web and bottom flange of one connection. */
 export const JOINTS = [...COLUMNS.slice(0, 22), ...Array(3).fill(COLUMNS[22])].map(onSheet);
 
-function drawPlan(page: PDFPage, font: PDFFont, level: number) {
-  drawFrame(page, font, `LEVEL ${level} FRAMING PLAN`, `S-${100 + level}`, 'A');
+function drawPlan(page: PDFPage, font: PDFFont, level: number, revision = 'A') {
+  drawFrame(page, font, `LEVEL ${level} FRAMING PLAN`, `S-${100 + level}`, revision);
   for (const { x, y } of COLUMNS) {
     page.drawRectangle({ x: x - 6, y: y - 6, width: 12, height: 12, ...OUTLINE });
     if (y !== GRID.y[0]) page.drawLine({ start: { x, y: y + 9 }, end: { x, y: y + 121 } });
@@ -51,8 +51,9 @@ export async function steelSet() {
 /** One sheet of the set again, with a brace added. */
 export async function revisionB(pageNumber: number) {
   const pdf = await PDFDocument.create();
-  const set = await PDFDocument.load((await steelSet()).buffer);
-  const page = pdf.addPage((await pdf.copyPages(set, [pageNumber - 1]))[0]);
+  const set = usesSamples && (await PDFDocument.load((await steelSet()).buffer));
+  const page = pdf.addPage(set ? (await pdf.copyPages(set, [pageNumber - 1]))[0] : SHEET);
+  if (!set) drawPlan(page, await pdf.embedFont(StandardFonts.Helvetica), pageNumber, 'B');
   page.drawLine({ start: { x: 570, y: 428 }, end: { x: 750, y: 542 }, thickness: 4 });
   page.drawText('REV B: BRACE ADDED', { x: 640, y: 450, size: 11 });
   return asPdfFile(await pdf.save(), 'S-103 rev B.pdf');

@@ -156,6 +156,7 @@ test('Steel: 300 welds on 12 sheets, from one PDF to the reports and a backup', 
     await day.closeWeld();
     await chooseRevisionFile(page, await revisionB(THIRD.page));
     await expect(field(page, 'Revision')).toHaveValue('B');
+    await day.look();
     await press(page, 'Continue');
     await day.until(text(page, '25 pins follow'));
     await day.look();

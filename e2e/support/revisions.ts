@@ -25,6 +25,7 @@ interface Issue {
   scale?: number;
   shift?: Spot;
   isRevised?: boolean;
+  titleBlock?: { number: string; revision: string };
 }
 
 /** A frame drawn on a sheet at any angle, scale and place, and where each of its points then is. */
@@ -34,6 +35,7 @@ export async function issueOfFrame({
   scale = 1,
   shift = { x: 0, y: 0 },
   isRevised = false,
+  titleBlock,
 }: Issue = {}) {
   const pdf = await PDFDocument.create();
   const page = pdf.addPage(size);
@@ -49,6 +51,10 @@ export async function issueOfFrame({
   if (isRevised)
     page.drawLine({ start: { x: 400, y: 130 }, end: { x: 400, y: 360 }, thickness: 6 });
   else page.drawLine({ start: { x: 190, y: 240 }, end: { x: 310, y: 360 }, thickness: 6 });
+  if (titleBlock) {
+    page.drawText(`DWG NO: ${titleBlock.number}`, { x: 650, y: 45, size: 10, font });
+    page.drawText(`REV: ${titleBlock.revision}`, { x: 650, y: 30, size: 10, font });
+  }
   return {
     file: asPdfFile(await pdf.save()),
     shape: size[1] / size[0],

@@ -16,14 +16,7 @@ import { deleteDrawing, updateDrawing } from './commands/drawings';
 import { addEntry, addEntryToEach, deleteEntry, updateEntry } from './commands/entries';
 import { deleteProject } from './commands/projects';
 import { setStatusByHand } from './commands/weld-status';
-import {
-  arrangePin,
-  createWeld,
-  deleteWeld,
-  placePin,
-  updateWeld,
-  updateWelds,
-} from './commands/welds';
+import { arrangePin, createWeld, deleteWeld, updateWeld, updateWelds } from './commands/welds';
 import { getEntry } from './queries/entries';
 import { listAmendments } from './queries/amendments';
 import { dimensions, photos, welds } from './schema';
@@ -99,7 +92,7 @@ test.each<[string, (job: Job) => Promise<unknown>, string[]]>([
   ],
   [
     'moving a pin',
-    ({ store, weldId }) => placePin(store, weldId, { x: 0.3, y: 0.5 }),
+    ({ store, weldId }) => arrangePin(store, weldId, { pin: { x: 0.3, y: 0.5 }, balloon: null }),
     ['Weld edited, Pin: 25.00% across, 50.00% down > 30.00% across, 50.00% down'],
   ],
   [

@@ -1,6 +1,7 @@
 import { chained, UNMOVED, type Alignment } from './alignment';
 import { dayOf, formatDate, type Instant } from './dates';
 import type { Drawing, Entry, Id, Sheet } from './records';
+import type { TitleBlock } from './title-block';
 import { nextWeldId, weldIdKey } from './weld-ids';
 
 /** A sheet that its drawing no longer shows. The current one is in the drawing's own record. */
@@ -52,6 +53,29 @@ export function takenLabelError(
     ({ revision }) => revision !== null && weldIdKey(revision) === weldIdKey(label),
   );
   return twin ? `This drawing already has revision ${twin.revision}. Enter another.` : null;
+}
+
+/** The label that a new sheet prints, since a revision may be skipped; failing that, the next. */
+export const proposedRevision = (
+  { revision }: TitleBlock,
+  drawing: Labelled,
+  past: readonly PastRevision[],
+): string =>
+  revision && !takenLabelError(revision, drawing, past) ? revision : nextRevision(drawing);
+
+/** Where a new sheet's title block says that it is another drawing, or no new revision. */
+export function wrongSheetWarning(
+  printed: TitleBlock,
+  drawing: Pick<Drawing, 'number' | 'revision'>,
+  past: readonly PastRevision[],
+): string | null {
+  const [read, own] = [weldIdKey(printed.number ?? ''), weldIdKey(drawing.number ?? '')];
+  // A register may leave out a prefix that the sheet prints, or add one.
+  if (!read.endsWith(own) && !own.endsWith(read))
+    return `Its title block reads ${printed.number}, not ${drawing.number}. Check that this is the right sheet.`;
+  return printed.revision && takenLabelError(printed.revision, drawing, past)
+    ? `Its title block reads Rev ${printed.revision}, which this drawing has already. Check that this is the new sheet.`
+    : null;
 }
 
 /** From a superseded revision onto the current one, through all between. `all` is oldest first. */

@@ -54,3 +54,14 @@ test('an empty cell gives nothing, and nor does a sheet with no words', () => {
   expect(read(['DWG NO.', 960, 750, 6], ['SCALE 1:10', 960, 768, 6])).toEqual({});
   expect(read()).toEqual({});
 });
+
+test('the head of an empty table of revisions gives no revision', () => {
+  expect(
+    read(
+      ['REV', 800, 760, 8],
+      ['BY', 830, 760, 8],
+      ['DWG NO.', 960, 750, 6],
+      ['P-1201-01', 960, 768, 12],
+    ),
+  ).toEqual({ number: 'P-1201-01' });
+});

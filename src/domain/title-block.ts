@@ -26,7 +26,10 @@ const BLOCK_REACH = 16;
 const isNumber = (text: string): boolean => text.length <= 60 && /\d/.test(text);
 const isSheetNumber = (text: string): boolean => /^[A-Z]{1,3}[- .]?\d[\d.]*[A-Z]?$/.test(text);
 const isTitle = (text: string): boolean => text.length <= 120 && /\p{L}{3}/u.test(text);
-const isRevision = (text: string): boolean => /^[A-Z\d]{1,3}$/.test(text);
+/** Beside REV in the head of a table stand other short words. */
+const COLUMN_HEAD = /^(?:BY|NO|OF|SH|SHT|DRN|DWN|DR|CHK|CKD|APP|APR|APD|ENG|EC[NO]|QTY)$/;
+const isRevision = (text: string): boolean =>
+  /^[A-Z\d]{1,3}$/.test(text) && !COLUMN_HEAD.test(text);
 
 /** What a label heads: the rest of its run, or else the text under it, or else that beside it. */
 function valueOf(label: PrintedText, name: RegExp, texts: readonly PrintedText[]): PrintedText[] {

@@ -104,7 +104,13 @@ export function Choices<Value extends string | number>({
 
 const styles = StyleSheet.create({
   // Beside the label, so that the form does not jump when it appears.
-  clear: { position: 'absolute', right: -space.m, top: -space.xxl, paddingTop: space.xl },
+  clear: {
+    position: 'absolute',
+    right: -space.m,
+    top: -space.xxl,
+    paddingTop: space.xl + space.xs,
+    paddingBottom: 0,
+  },
   clearBelow: { alignSelf: 'flex-start' },
   group: { gap: space.s },
   compact: { flexDirection: 'row', flexWrap: 'wrap' },

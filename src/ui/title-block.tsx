@@ -7,8 +7,9 @@ import { color, space } from './tokens';
 
 export type Fact = readonly [label: string, value: string | null | undefined];
 
-/** More characters than half a phone's width holds. */
-const LONG = 18 / TEXT_SCALE;
+/** More characters than half a phone's width holds. A label is set smaller than its value. */
+const isLong = (label: string, value: string): boolean =>
+  Math.max(0.9 * label.length, value.length) * TEXT_SCALE > 18;
 
 /** Facts in ruled cells, like the corner of a drawing. Empty ones are left out. */
 export function TitleBlock({ facts }: { facts: readonly Fact[] }): ReactElement | null {
@@ -17,10 +18,7 @@ export function TitleBlock({ facts }: { facts: readonly Fact[] }): ReactElement 
   return (
     <View style={styles.block}>
       {filled.map(([label, value], index) => (
-        <View
-          key={index}
-          style={[styles.cell, Math.max(label.length, value?.length ?? 0) > LONG && styles.wide]}
-        >
+        <View key={index} style={[styles.cell, isLong(label, value ?? '') && styles.wide]}>
           <Text variant="caption" tone="inkSoft">
             {label}
           </Text>

@@ -42,8 +42,8 @@ export const size = {
   icon: 24,
   radius: 4,
   line: 1.5,
-  /** Forms and lists stop growing here. */
-  column: 720,
+  /** Forms and lists stop growing here, where the usual chips fit on one line. */
+  column: 820,
   /** From this window width the map and the weld sit side by side. */
   wideWindow: 900,
 } as const;

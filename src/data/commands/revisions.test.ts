@@ -24,7 +24,7 @@ import { addEntry } from './entries';
 import { issueReport } from './issue-report';
 import { saveDraft } from './reports';
 import { addRevision, deleteRevision, revertTo } from './revisions';
-import { arrangePin, createWeld, deleteWeld, placePin, updateWeld } from './welds';
+import { arrangePin, createWeld, deleteWeld, updateWeld } from './welds';
 
 const shift = (x: number): PointMatch => [
   { from: { x: 0.25, y: 0.25 }, to: { x: 0.25 + x, y: 0.25 } },
@@ -93,7 +93,7 @@ test('a revert returns old pins exactly, and carries back those placed since', a
   const edge = await addWeld('W-002', { x: 0.875, y: 0.5 });
   const before = await drawing();
   await revise('B', shift(0.25));
-  await placePin(store, weldId, { x: 0.9, y: 0.9 });
+  await arrangePin(store, weldId, { pin: { x: 0.9, y: 0.9 }, balloon: null });
   const added = await addWeld('W-003', { x: 0.75, y: 0.25 });
   const outside = await addWeld('W-004', { x: 0.125, y: 0.25 });
 
@@ -132,7 +132,7 @@ test('a revert leaves alone a weld that has gone to another drawing, or was dele
     weldId,
     weldValues({ drawingId: await addSmallDrawing(store, projectId) }),
   );
-  await placePin(store, weldId, { x: 0.75, y: 0.75 });
+  await arrangePin(store, weldId, { pin: { x: 0.75, y: 0.75 }, balloon: null });
   await deleteWeld(store, deleted);
   await revert();
   expect((await placeOf(weldId)).pin).toEqual({ x: 0.75, y: 0.75 });
@@ -215,7 +215,7 @@ test('pins that follow a revision leave no amendments, and a later move still do
     pastRevisions: [{ revision: 'B' }, { revision: 'A' }],
   });
 
-  await placePin(store, weldId, { x: 0.75, y: 0.5 });
+  await arrangePin(store, weldId, { pin: { x: 0.75, y: 0.5 }, balloon: null });
   expect((await snapshot()).amendments).toMatchObject([
     { changes: [{ was: '50.00% across, 50.00% down', now: '75.00% across, 50.00% down' }] },
   ]);

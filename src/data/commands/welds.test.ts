@@ -1,7 +1,7 @@
 import { addSmallDrawing, openSmallJob, weldValues } from '../../../test-support/small-job';
 import { listWelds } from '../../../test-support/list-welds';
 import { getWeld, suggestWeldId } from '../queries/welds';
-import { createWeld, placePin, updateWeld } from './welds';
+import { arrangePin, createWeld, updateWeld } from './welds';
 
 test('a weld ID that differs only in case, spaces or dash is a duplicate', async () => {
   const { store, projectId } = await openSmallJob();
@@ -45,5 +45,7 @@ test('a weld keeps its pin through an edit, and loses it on another drawing', as
 
 test('a pin off the sheet is refused', async () => {
   const { store, weldId } = await openSmallJob();
-  await expect(placePin(store, weldId, { x: 1.2, y: 0 })).rejects.toThrow('off the sheet');
+  await expect(arrangePin(store, weldId, { pin: { x: 1.2, y: 0 }, balloon: null })).rejects.toThrow(
+    'off the sheet',
+  );
 });

@@ -76,11 +76,6 @@ export async function updateWelds(
   });
 }
 
-/** Moves a weld's pin, or gives it its first. Its balloon finds room beside the new place. */
-export function placePin(store: Store, id: Id, pin: PinInput): Promise<void> {
-  return arrangePin(store, id, { pin, balloon: null });
-}
-
 /** Sets a weld's dot and balloon together, so that it can also undo either's move. */
 export async function arrangePin(store: Store, id: Id, arrangement: Arrangement): Promise<void> {
   const place = pinColumns(validate(arrangementInput, arrangement));

@@ -61,7 +61,7 @@ export const DrawingsTab = memo(function DrawingsTab({
           <EmptyState
             icon={DraftingCompass}
             title="No drawings yet"
-            advice="Import a page of a PDF, a picture, or a photo of a paper print. Then pin the welds on it."
+            advice="Import a page of a PDF, a picture, or a photo of a paper print. Then pin the welds on it. If they are in a spreadsheet already, start on the Welds tab."
           />
         }
       />

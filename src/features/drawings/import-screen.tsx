@@ -1,5 +1,5 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { addDrawing } from '@/data/commands/drawings';
@@ -24,7 +24,7 @@ import { ResumedImport, type ImportSoFar } from './resumed-import';
 import { ResumedSet } from './resumed-set';
 import { SheetPreview, SheetUnderWay } from './sheet-preview';
 import { useStagedSheet } from './use-staged-sheet';
-import { titleBlockOf } from './use-title-blocks';
+import { useTitleBlock } from './use-title-blocks';
 
 interface ImportProps {
   projectId: Id;
@@ -57,16 +57,10 @@ function ImportSteps({ position, ...props }: ImportProps & { position: number })
   });
   const form = useCheckedForm(drawingInput, blank());
 
-  // A layout effect, so that the words are read before the sheet is drawn, which takes longer.
-  useLayoutEffect(() => {
-    if (!pdf || isChoosing) return;
-    const work = new AbortController();
-    void titleBlockOf(pdf, pageNumber, work.signal).then((block) => {
-      if (work.signal.aborted || !block.number) return;
+  useTitleBlock(isChoosing ? null : pdf, pageNumber, (block) => {
+    if (block.number)
       form.reset({ ...form.formState.defaultValues, ...block }, { keepDirtyValues: true });
-    });
-    return () => work.abort();
-  }, [pdf, isChoosing, pageNumber, form]);
+  });
 
   function choose(page: number): void {
     form.reset(blank(page), { keepDirtyValues: true });

@@ -1,11 +1,13 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { forecast, forecastWords, type WeldSoFar } from '@/domain/forecast';
 import type { EntryInput } from '@/domain/inputs/entry-input';
 import type { Entry } from '@/domain/records';
 import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 
 import { StandingDots } from '../statuses/standing-dots';
 import { useLabels } from '../store/labels';
@@ -51,7 +53,7 @@ const Forecast = memo(function Forecast({
   const { words, reason, isUniform } = forecastWords(draft, outcomes, (id) => statuses.of(id).name);
 
   return (
-    <Row gap="m" aria-live="polite">
+    <Row gap="m" aria-live="polite" style={styles.line}>
       {isUniform && outcomes[0] && (
         <StandingDots weld={outcomes[0]} statuses={statuses} size={22} />
       )}
@@ -62,3 +64,6 @@ const Forecast = memo(function Forecast({
     </Row>
   );
 });
+
+// Room for a second dot, which hangs below the first.
+const styles = StyleSheet.create({ line: { marginBottom: space.xs } });

@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: space.s,
     paddingLeft: space.m,
+    paddingRight: space.xs,
   },
   tight: { letterSpacing: 0 },
 });

@@ -20,6 +20,8 @@ import type { Camera } from './use-camera';
 import { ZOOM_CORNER, ZoomButtons } from './zoom-buttons';
 
 const CROWDED = 'Zoom in to read the weld IDs.';
+/** A bar this wide holds the zoom buttons too. */
+const ROOM_FOR_ALL = 720;
 
 interface Props {
   drawing: Drawing;
@@ -36,7 +38,7 @@ interface Props {
 export function MapWindow(props: Props): ReactElement {
   const [frame, setFrame] = useState<Size | null>(null);
   const { widthPx, heightPx } = props.drawing;
-  const fitsInBar = frame !== null && frame.width >= size.column;
+  const fitsInBar = frame !== null && frame.width >= ROOM_FOR_ALL;
   const corner = fitsInBar ? undefined : ZOOM_CORNER;
   const stage = useMemo(
     () => frame && stageFor(frame, { width: widthPx, height: heightPx }, corner),
@@ -56,10 +58,10 @@ export function MapWindow(props: Props): ReactElement {
       </View>
       <MapBar>
         {stage && fitsInBar && (
-          <>
-            {behaviour.offer && <View style={styles.offer}>{behaviour.offer}</View>}
+          <View style={[styles.offer, styles.inBar]}>
+            {behaviour.offer}
             <ZoomButtons stage={stage} camera={camera} />
-          </>
+          </View>
         )}
         {behaviour.bar}
       </MapBar>
@@ -91,10 +93,8 @@ function StagedMap({
   });
   useEffect(revealFeatured, [revealFeatured, stage.frame.width, featuredId]);
 
-  // This hint stays for as long as the sheet is crowded, so it keeps off the sheet where it can.
-  const crowded = scene.hasDotsInView && !behaviour.hint ? CROWDED : undefined;
-  const isBesideZoom = hasButtons && !behaviour.offer;
-  const hint = behaviour.hint ?? (isBesideZoom ? undefined : crowded);
+  // This hint stays for as long as the sheet is crowded, so it takes only a corner that is free.
+  const crowded = scene.hasDotsInView && !behaviour.hint && <Hint hint={CROWDED} />;
   return (
     <>
       <MapSurface
@@ -104,15 +104,9 @@ function StagedMap({
         input={behaviour.input}
         selectedIds={behaviour.selectedIds}
       />
-      <MapOverlay {...behaviour} stage={stage} hint={hint}>
-        {hasButtons && (
-          <>
-            <View style={styles.offer}>
-              {behaviour.offer || (crowded && <Hint hint={crowded} />)}
-            </View>
-            <ZoomButtons stage={stage} camera={camera} />
-          </>
-        )}
+      <MapOverlay {...behaviour} stage={stage}>
+        <View style={styles.offer}>{(hasButtons && behaviour.offer) || crowded}</View>
+        {hasButtons && <ZoomButtons stage={stage} camera={camera} />}
       </MapOverlay>
     </>
   );
@@ -127,4 +121,5 @@ const styles = StyleSheet.create({
     gap: space.xs,
     pointerEvents: 'box-none',
   },
+  inBar: { minHeight: size.mainTarget },
 });

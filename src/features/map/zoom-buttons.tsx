@@ -38,7 +38,6 @@ const styles = StyleSheet.create({
   group: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'flex-end',
     borderWidth: size.line,
     borderColor: color.border,
     borderRadius: size.radius,

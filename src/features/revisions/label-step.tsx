@@ -6,6 +6,7 @@ import type { Drawing } from '@/domain/records';
 import { drawingReference, joinParts } from '@/domain/wording';
 import { Button } from '@/ui/button';
 import { goBack } from '@/ui/header';
+import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 
@@ -18,15 +19,17 @@ interface Props {
   drawing: Drawing;
   form: UseFormReturn<RevisionInput>;
   staging: Staging;
+  warning?: string | null;
   onContinue: (values: RevisionInput) => Promise<void>;
 }
 
-export function LabelStep({ drawing, form, staging, onContinue }: Props): ReactElement {
+export function LabelStep({ drawing, form, staging, warning, onContinue }: Props): ReactElement {
   const goOn = useAction(() => form.handleSubmit(onContinue)());
   return (
     <FormProvider {...form}>
       <Screen title="New revision" subtitle={joinParts(drawing.title, drawingReference(drawing))}>
         <ScrollBody actions={<Button kind="main" label="Continue" onPress={() => goOn()} />}>
+          <Notice kind="warning" message={warning} />
           {staging.sheet ? (
             <SheetPreview sheet={staging.sheet} />
           ) : (

@@ -6,13 +6,19 @@ import { listPastRevisions } from '@/data/queries/revisions';
 import { listWeldsOnDrawing } from '@/data/queries/welds';
 import { revisionInput } from '@/domain/inputs/revision-input';
 import type { Sheet } from '@/domain/records';
-import { nextRevision, type PastRevision } from '@/domain/revisions';
+import {
+  nextRevision,
+  proposedRevision,
+  wrongSheetWarning,
+  type PastRevision,
+} from '@/domain/revisions';
 
 import { useHandedBefore } from '../drafts/use-draft';
 import type { DrawingSource } from '../drawings/drawing-source';
 import { useHandedSource } from '../drawings/handed-source';
 import { PagePicker } from '../drawings/page-picker';
 import { useStagedSheet } from '../drawings/use-staged-sheet';
+import { useTitleBlock } from '../drawings/use-title-blocks';
 import { useCheckedForm } from '../forms/use-checked-form';
 import { AbsentScreen } from '../shell/absent-screen';
 import { useRead } from '../store/use-read';
@@ -83,5 +89,13 @@ function PickedRevision({
   source: DrawingSource;
   pageNumber: number;
 }): ReactElement {
-  return <RevisionSteps {...steps} staged={useStagedSheet(source, pageNumber)} />;
+  const { older, past, form } = steps;
+  const [warning, setWarning] = useState<string | null>(null);
+  useTitleBlock(source.pdf, pageNumber, (printed) => {
+    const revision = proposedRevision(printed, older.drawing, past);
+    if (revision !== form.formState.defaultValues?.revision)
+      form.reset({ revision }, { keepDirtyValues: true });
+    setWarning(wrongSheetWarning(printed, older.drawing, past));
+  });
+  return <RevisionSteps {...steps} warning={warning} staged={useStagedSheet(source, pageNumber)} />;
 }

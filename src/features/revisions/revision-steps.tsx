@@ -29,6 +29,8 @@ export interface RevisionStepsProps {
   staged: Staging & { finish: () => Promise<Sheet> };
   resumed?: RevisionSoFar;
   form: UseFormReturn<RevisionInput>;
+  /** A reason to doubt that this is the drawing's new sheet. */
+  warning?: string | null;
   /** Given for a file with other pages. */
   onOtherPage?: () => void;
 }
@@ -40,6 +42,7 @@ export function RevisionSteps({
   staged: { finish, ...staging },
   resumed,
   form,
+  warning,
   onOtherPage,
 }: RevisionStepsProps): ReactElement {
   const store = useStore();
@@ -79,7 +82,7 @@ export function RevisionSteps({
   }
 
   if (step === 'label' || !newer)
-    return <LabelStep {...{ drawing, form, staging }} onContinue={acceptLabel} />;
+    return <LabelStep {...{ drawing, form, staging, warning }} onContinue={acceptLabel} />;
   if (step === 'match') {
     const onMatch = (points: PointMatch): void => {
       setMatch(points);

@@ -10,9 +10,12 @@ import { StatusTally } from '../statuses/status-tally';
 
 const NAMED = 12;
 
+/** A word joiner after each dash, where a line would otherwise break inside an ID. */
+const unbroken = (code: string): string => code.replaceAll('-', '-\u2060');
+
 /** Which welds a form is about to change, and their statuses as they are now. */
 export function SelectedWelds({ welds }: { welds: readonly SelectedWeld[] }): ReactElement {
-  const named = welds.slice(0, NAMED).map(({ code }) => code);
+  const named = welds.slice(0, NAMED).map(({ code }) => unbroken(code));
   return (
     <View role="group" aria-label="Present statuses" style={styles.box}>
       <Text variant="small">

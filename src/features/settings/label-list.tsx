@@ -28,7 +28,7 @@ interface Item {
 interface Props {
   title: string;
   explanation: string;
-  items: readonly Item[] | undefined;
+  items: readonly Item[];
   addLabel: string;
   /** Without an ID, to add one. */
   onOpen: (id?: Id) => void;
@@ -48,7 +48,7 @@ export function LabelList({
     <IconButton
       label={`Move ${item.name} ${step < 0 ? 'up' : 'down'}`}
       icon={step < 0 ? ArrowUp : ArrowDown}
-      disabled={!items?.[index + step] || items[index + step]?.isFixed}
+      disabled={!items[index + step] || items[index + step]?.isFixed}
       onPress={() => void onMove(item.id, step).catch(showFailure)}
     />
   );
@@ -58,7 +58,7 @@ export function LabelList({
         isPadded={false}
         actions={<Button kind="main" icon={Plus} label={addLabel} onPress={() => onOpen()} />}
       >
-        {items?.map((item, index) => (
+        {items.map((item, index) => (
           <ListRow
             key={item.id}
             title={item.name}

@@ -25,9 +25,9 @@ import { LookFields } from './look-fields';
 
 export function StatusFormScreen(): ReactElement {
   const { statusId } = useLocalSearchParams<{ statusId: string }>();
-  const all = useStatuses()?.all;
+  const { all } = useStatuses();
   const whyItStays = useRead(whyStatusStays, statusId);
-  if (!all || whyItStays === undefined) return <AbsentScreen noun="status" />;
+  if (whyItStays === undefined) return <AbsentScreen noun="status" />;
   const status = all.find(({ id }) => id === statusId);
   if (!status && statusId !== 'new') return <AbsentScreen noun="status" record={null} />;
   const others = all.filter((other) => other !== status);

@@ -15,7 +15,7 @@ export function StatusesScreen(): ReactElement {
     <LabelList
       title="Status labels"
       explanation="Tap a status to change it. Legends and filters follow this order. A status is your own label: the app gives it no meaning."
-      items={useStatuses()?.all.map((status) => ({
+      items={useStatuses().all.map((status) => ({
         ...status,
         leading: <StatusDot status={status} size={32} />,
         isFixed: status.id === PENDING,

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { setStatusByHand } from '@/data/commands/weld-status';
 import { dayOf, formatDate } from '@/domain/dates';
 import { openFollowUps } from '@/domain/history';
+import { whenPerformed } from '@/domain/imported-entries';
 import type { Entry, Weld } from '@/domain/records';
 import { standingWords } from '@/domain/standing';
-import { canSetStatusByHand } from '@/domain/status';
+import { canSetStatusByHand, latestEntry } from '@/domain/status';
+import { joinParts } from '@/domain/wording';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { layout, Row, Stack } from '@/ui/layout';
@@ -27,6 +29,7 @@ export function CurrentStatus({ weld, entries }: Props): ReactElement {
   const statuses = useStatuses();
   const store = useStore();
   const today = dayOf(store.now());
+  const latest = latestEntry(entries);
 
   const setStatus = useAction(async () => {
     if (canSetStatusByHand(entries)) {
@@ -54,11 +57,19 @@ export function CurrentStatus({ weld, entries }: Props): ReactElement {
         <Row gap="m" style={layout.grow}>
           <StandingDots weld={weld} statuses={statuses} size={32} />
           <Text variant="title" style={layout.fill}>
-            {standingWords(weld, statuses.of(weld.statusId).name).replace(' (', '\n(')}
+            {standingWords(weld, statuses.of(weld.statusId).name)
+              .replace(' (', '\n(')
+              .replace(') · ', ')\n')}
           </Text>
         </Row>
         <Button kind="quiet" label="Set status" onPress={setStatus} />
       </Row>
+      {/* The history itself is a screen or more below. */}
+      {latest && (
+        <Text variant="small" tone="inkSoft" numberOfLines={2}>
+          {joinParts(`Latest entry: ${whenPerformed(latest)}`, latest.discontinuities.join(', '))}
+        </Text>
+      )}
       {(weld.cutOutOn ? [] : openFollowUps(entries)).map((due, index) => (
         <Notice
           key={index}

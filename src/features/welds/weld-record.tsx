@@ -9,7 +9,7 @@ import type { WeldDetail } from '@/data/queries/weld-detail';
 import type { Weld } from '@/domain/records';
 import { DISCLAIMER } from '@/domain/status';
 import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/weld-facts';
-import { countOf, drawingReference, joinParts } from '@/domain/wording';
+import { countOf, drawingReference } from '@/domain/wording';
 import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
@@ -88,7 +88,7 @@ export function WeldRecord({ detail, onDeleted, isBesideMap }: Props): ReactElem
           [
             'Drawing',
             drawing
-              ? joinParts(drawing.title, drawingReference(drawing))
+              ? `${drawing.title}\n${drawingReference(drawing)}`.trimEnd()
               : weld.loggedDrawing && `${weld.loggedDrawing} (not imported yet)`,
           ],
         ]}

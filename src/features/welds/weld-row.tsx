@@ -23,6 +23,13 @@ interface Props {
   onPress: (id: Id) => void;
 }
 
+/** Several welders get a line of their own, so that none is parted from its pass. */
+function detailOf({ drawingName, size, pinX, welders }: ListedWeld): string {
+  const place = joinParts(drawingName, size, pinX === null && 'No\u00a0pin\u00a0yet');
+  if (welders.length > 1) return `${place}\nWelders ${weldersText(welders)}`.trimStart();
+  return joinParts(place, welders[0] && `Welder\u00a0${weldersText(welders)}`);
+}
+
 export const WeldRow = memo(function WeldRow({
   weld,
   isOpen,
@@ -44,12 +51,7 @@ export const WeldRow = memo(function WeldRow({
       aria-label={weldName(weld.code, standing)}
       aria-current={isOpen || undefined}
       title={weld.code}
-      detail={joinParts(
-        weld.drawingName,
-        weld.pinX === null && 'No pin yet',
-        weld.size,
-        weldersText(weld.welders),
-      )}
+      detail={detailOf(weld)}
       leading={
         <>
           {isOpen && <View style={styles.open} />}

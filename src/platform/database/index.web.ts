@@ -41,11 +41,16 @@ function explain(error: unknown): Error {
 
 /** Only one tab can hold the database. Another waits, and takes over when that one closes. */
 export async function openDatabase(onBusy: () => void): Promise<SqlConnection> {
-  const busyTimer = setTimeout(onBusy, RELOAD_GRACE_MS);
+  let isWaiting = true;
+  // On a slow device the time may pass before a free lock is handed over, so the browser is asked.
+  setTimeout(async () => {
+    const { pending = [] } = await navigator.locks.query();
+    if (isWaiting && pending.length > 0) onBusy();
+  }, RELOAD_GRACE_MS);
   await new Promise<void>((granted, refused) => {
     const holdUntilClosed = (): Promise<never> => new Promise(() => granted());
     navigator.locks.request(DATABASE_NAME, holdUntilClosed).catch(refused);
   });
-  clearTimeout(busyTimer);
+  isWaiting = false;
   return connectionTo(await openAsync({ name: DATABASE_NAME }), databaseFiles, explain);
 }
