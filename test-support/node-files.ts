@@ -12,7 +12,7 @@ export function nodeFiles(root: string): FileStore {
     await rm(at(`${path}.part`), { force: true });
     await rm(at(path), { force: true });
   };
-  return {
+  const files: FileStore = {
     async create(path) {
       await mkdir(dirname(at(path)), { recursive: true });
       const handle = await open(at(`${path}.part`), 'w');
@@ -36,6 +36,11 @@ export function nodeFiles(root: string): FileStore {
         .finally(() => handle.close());
       return bytes.subarray(0, bytesRead);
     },
+    async open(path) {
+      const size = await files.size(path);
+      if (size === null) return null;
+      return { size, readRange: (start, end) => files.readRange(path, start, end) };
+    },
     size: (path) =>
       stat(at(path)).then(
         ({ size }) => size,
@@ -46,4 +51,5 @@ export function nodeFiles(root: string): FileStore {
     link: (path) =>
       stat(at(path)).then(() => ({ uri: pathToFileURL(at(path)).href, release() {} })),
   };
+  return files;
 }

@@ -46,9 +46,22 @@ export function rowsAmong<Row>(
 }
 
 /**
- * The same, for a query of all of one table's columns that may give thousands of rows. Drizzle
- * works out each cell's kind anew, which without a JIT takes several times as long as the query.
+ * Makes a row of those columns' cells. Drizzle works out each cell's kind anew, which without a JIT
+ * takes several times as long as the query.
  */
+export function rowMaker(
+  columns: readonly Column[],
+): (cells: unknown[]) => Record<string, unknown> {
+  return (cells) => {
+    const row: Record<string, unknown> = {};
+    columns.forEach((column, at) => {
+      row[column.name] = cells[at] === null ? null : column.mapFromDriverValue(cells[at]);
+    });
+    return row;
+  };
+}
+
+/** As `rowsAmong`, for a query of all of one table's columns that may give thousands of rows. */
 export function tableRowsAmong<Of extends Table>(
   table: Of,
   select: (
@@ -57,14 +70,7 @@ export function tableRowsAmong<Of extends Table>(
   ) => { prepare(): { values(values: { key: string }): Promise<unknown> } },
 ): (db: Db, keys: readonly string[]) => Promise<Of['$inferSelect'][]> {
   const statement = prepared((db) => select(db, sql.placeholder('key')));
-  const columns = Object.entries<Column>(getTableColumns(table));
-  function rowOf(cells: unknown[]): Of['$inferSelect'] {
-    const row: Record<string, unknown> = {};
-    columns.forEach((column, at) => {
-      row[column[0]] = cells[at] === null ? null : column[1].mapFromDriverValue(cells[at]);
-    });
-    return row;
-  }
+  const rowOf = rowMaker(Object.values<Column>(getTableColumns(table)));
   return async (db, keys) =>
     ((await statement(db).values({ key: JSON.stringify(keys) })) as unknown[][]).map(rowOf);
 }

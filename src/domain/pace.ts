@@ -1,3 +1,5 @@
+import type { Pause } from './slices';
+
 /** Long enough that pausing costs little, short enough that a tap is answered at once. */
 const SLICE_MS = 50;
 
@@ -11,16 +13,6 @@ export function stopIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new Error('Cancelled.');
 }
 
-/** Counts work towards `total`, and is where a cancelled job stops. */
-export function meter(total: number, { signal, onProgress }: Watch): (amount: number) => void {
-  let done = 0;
-  return (amount) => {
-    stopIfCancelled(signal);
-    done += amount;
-    onProgress?.(Math.min(1, done / total));
-  };
-}
-
 /** Gives a pause to await often. Now and then it lets the screen draw; it throws once cancelled. */
 export function pacer(signal: AbortSignal | undefined, onPause: () => void): () => Promise<void> {
   let due = 0;
@@ -32,5 +24,15 @@ export function pacer(signal: AbortSignal | undefined, onPause: () => void): () 
       due = Date.now() + SLICE_MS;
     }
     stopIfCancelled(signal);
+  };
+}
+
+/** The pause for a job that is watched. Its progress never goes back. */
+export function paced({ signal, onProgress }: Watch): Pause {
+  let reached = 0;
+  const pause = pacer(signal, () => onProgress?.(reached));
+  return (fraction) => {
+    reached = Math.max(reached, fraction);
+    return pause();
   };
 }

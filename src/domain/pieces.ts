@@ -9,9 +9,10 @@ export const PIECE_BYTES = 1024 * 1024;
 export async function eachPiece(
   source: ByteSource,
   take: (piece: Uint8Array) => unknown,
+  pieceBytes = PIECE_BYTES,
 ): Promise<void> {
-  for (let start = 0; start < source.size; start += PIECE_BYTES) {
-    const end = Math.min(start + PIECE_BYTES, source.size);
+  for (let start = 0; start < source.size; start += pieceBytes) {
+    const end = Math.min(start + pieceBytes, source.size);
     const piece = await source.readRange(start, end);
     if (piece.length !== end - start) throw new Error('A file ended before its stated size.');
     await take(piece);

@@ -4,6 +4,9 @@ export type Pause = (fraction: number) => Promise<void>;
 /** A few milliseconds of work on a phone, and enough that waiting costs nothing beside it. */
 const ITEMS_AT_ONCE = 50;
 
+/** Of rows to a statement: few enough to prepare, or to take in, between two frames. */
+const ITEMS_TO_A_BATCH = 200;
+
 export const noPause: Pause = async () => undefined;
 
 /** For a step that takes the work from one fraction to another. */
@@ -11,6 +14,14 @@ export const during =
   (pause: Pause, from: number, to: number): Pause =>
   (fraction) =>
     pause(from + fraction * (to - from));
+
+/** A pause that is told how much more has been done. */
+export type Advance = (amount: number) => Promise<void>;
+
+export function meter(total: number, pause: Pause): Advance {
+  let done = 0;
+  return (amount) => pause((done += amount) < total ? done / total : 1);
+}
 
 /** `map`, for a list so long that the screen must draw meanwhile. */
 export async function mapInSlices<Item, Result>(
@@ -24,4 +35,16 @@ export async function mapInSlices<Item, Result>(
     results.push(work(items[at] as Item, at));
   }
   return results;
+}
+
+/** For a list that goes to the database, or comes from it. */
+export async function inBatches<Item>(
+  items: readonly Item[],
+  pause: Pause,
+  work: (batch: Item[]) => Promise<unknown>,
+): Promise<void> {
+  for (let at = 0; at < items.length; at += ITEMS_TO_A_BATCH) {
+    await pause(at / items.length);
+    await work(items.slice(at, at + ITEMS_TO_A_BATCH));
+  }
 }

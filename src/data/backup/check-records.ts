@@ -1,7 +1,8 @@
 import { getTableName } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { altered, UnsoundBackup, type BackupRecords } from '@/domain/backup';
+import { altered, UnsoundBackup, type BackupRecords, type BackupRow } from '@/domain/backup';
+import type { Pause } from '@/domain/slices';
 import { isStoredPath } from '@/domain/stored-path';
 
 import {
@@ -14,23 +15,26 @@ import {
   SHARED_TABLES,
 } from './tables';
 
-function fits(column: SQLiteColumn, value: unknown): boolean {
-  if (value === null) return !column.notNull;
-  if (column.enumValues) return column.enumValues.includes(value as string);
-  return typeof value === (column.dataType === 'json' ? 'object' : column.dataType);
+function allFit(rows: readonly BackupRow[], column: SQLiteColumn): boolean {
+  const { name, notNull, enumValues, dataType } = column;
+  const type = dataType === 'json' ? 'object' : dataType;
+  return rows.every(({ [name]: value }) => {
+    if (value === null) return !notNull;
+    return enumValues ? enumValues.includes(value as string) : typeof value === type;
+  });
 }
 
 /** Every row has its table's shape, and all that it points to is in the backup too. */
-export function checkRecords(records: BackupRecords): void {
+export async function checkRecords(records: BackupRecords, pause: Pause): Promise<void> {
   const absent = [...SHARED_TABLES, ...PROJECT_TABLES]
     .map(getTableName)
     .find((name) => !records[name]);
   if (absent) throw altered(`its ${absent} are missing`);
-  for (const table of BACKED_UP_TABLES) {
+  for (const [at, table] of BACKED_UP_TABLES.entries()) {
     const [name, rows] = [getTableName(table), rowsOf(records, table)];
     for (const column of columnsOf(table)) {
-      if (!rows.every((row) => fits(column, row[column.name])))
-        throw altered(`one of its ${name} has a wrong ${column.name}`);
+      await pause(at / BACKED_UP_TABLES.length);
+      if (!allFit(rows, column)) throw altered(`one of its ${name} has a wrong ${column.name}`);
       if (column.primary && new Set(rows.map((row) => row[column.name])).size < rows.length)
         throw altered(`two of its ${name} have one ${column.name}`);
     }

@@ -3,6 +3,7 @@ import { getTableName } from 'drizzle-orm';
 import type { BackupContents, BackupRecords } from '@/domain/backup';
 import { mergeDispositions, mergeStatuses } from '@/domain/label-merge';
 import type { Id } from '@/domain/records';
+import type { Pause } from '@/domain/slices';
 
 import { insertRows } from '../bulk';
 import { listDispositions, listStatusLabels } from '../queries/labels';
@@ -34,6 +35,7 @@ export async function mergeLabels(
   store: Store,
   db: Db,
   { records, scope }: BackupContents,
+  pause: Pause,
 ): Promise<BackupRecords> {
   const users = [...rowsOf(records, entries), ...rowsOf(records, handStatuses)];
   const logged = rowsOf(records, loggedWelds).flatMap(({ last }) => last.results);
@@ -62,8 +64,9 @@ export async function mergeLabels(
     ['statusId', statuses.ids],
     ['dispositionId', results.ids],
   ]);
+  const isAnyNew = [...statuses.ids, ...results.ids].some(([theirs, own]) => theirs !== own);
   return {
-    ...renamed(records, (id, field) => ids.get(field)?.get(id)),
+    ...(isAnyNew ? await renamed(records, pause, (id, field) => ids.get(field)?.get(id)) : records),
     ...mappingsIn(records, results.ids),
   };
 }

@@ -3,6 +3,7 @@ import { and, eq, getTableName, isNull, sql } from 'drizzle-orm';
 import type { BackupContents, BackupRecords } from '@/domain/backup';
 import type { Entry, HandStatus, Id, Project } from '@/domain/records';
 import { MAX_PROJECT_NAME_LENGTH } from '@/domain/size-limits';
+import { during, inBatches, mapInSlices, meter, type Pause } from '@/domain/slices';
 
 import { insertRows } from '../bulk';
 import { shareSeries, takeNumber } from '../commands/issued-numbers';
@@ -37,13 +38,13 @@ export async function listClashes(db: Db, records: BackupRecords): Promise<Proje
   return db.select().from(projects).where(isOneOf(projects.id, ids));
 }
 
-function withDerivedColumns(records: BackupRecords): BackupRecords {
+async function withDerivedColumns(records: BackupRecords, pause: Pause): Promise<BackupRecords> {
   const histories = new Map(
     rowsOf(records, welds).map(({ id }) => [id, [[], []] as [Entry[], HandStatus[]]]),
   );
   for (const entry of rowsOf(records, entries)) histories.get(entry.weldId)?.[0].push(entry);
   for (const hand of rowsOf(records, handStatuses)) histories.get(hand.weldId)?.[1].push(hand);
-  const derived = rowsOf(records, welds).map((weld) => ({
+  const derived = await mapInSlices(rowsOf(records, welds), pause, (weld) => ({
     ...weld,
     ...derivedColumns(weld, ...(histories.get(weld.id) ?? [[], []])),
   }));
@@ -59,6 +60,7 @@ async function asCopies(
   db: Db,
   records: BackupRecords,
   clashing: readonly Id[],
+  pause: Pause,
 ): Promise<BackupRecords> {
   const ids = [
     ...PROJECT_TABLES.flatMap((table) => rowsOfProjects(records, table, clashing)).map(
@@ -67,8 +69,8 @@ async function asCopies(
     // The device may still have a weld that is deleted in the backup.
     ...rowsOfProjects(records, amendments, clashing).map(({ weldId }) => weldId),
   ];
-  const newIds = new Map(ids.map((id) => [id, store.newId()]));
-  const copies = renamed(records, (text) => newIds.get(text));
+  const newIds = new Map(await mapInSlices(ids, pause, (id) => [id, store.newId()] as const));
+  const copies = await renamed(records, pause, (text) => newIds.get(text));
   const copyIds = new Set(clashing.map((id) => newIds.get(id)));
   for (const project of rowsOf(copies, projects)) {
     if (copyIds.has(project.id))
@@ -97,21 +99,37 @@ async function fillInSettings(db: Db, records: BackupRecords): Promise<void> {
 }
 
 /** One transaction, never gated by a free limit. The records are checked and their files staged. */
-export function restoreRecords(store: Store, backup: BackupContents, clash: Clash): Promise<Id[]> {
+export function restoreRecords(
+  store: Store,
+  backup: BackupContents,
+  clash: Clash,
+  pause: Pause,
+): Promise<Id[]> {
   return store.write(async (db) => {
     await db.run(sql`PRAGMA defer_foreign_keys = ON`);
     const clashing = (await listClashes(db, backup.records)).map(({ id }) => id);
-    let records = withDerivedColumns(await mergeLabels(store, db, backup));
+    const merged = await mergeLabels(store, db, backup, during(pause, 0, 0.1));
+    let records = await withDerivedColumns(merged, during(pause, 0.1, 0.3));
     let ahead = new Set<Id>();
     if (clash === 'replace') {
       ({ records, ahead } = await withLaterReports(db, records, clashing));
       // The welds first, so that their triggers still find what was printed of them.
       await db.delete(welds).where(isOneOf(welds.projectId, [...ahead]));
       await db.delete(projects).where(isOneOf(projects.id, clashing));
-    } else if (clashing.length > 0) records = await asCopies(store, db, records, clashing);
+    } else if (clashing.length > 0) {
+      records = await asCopies(store, db, records, clashing, during(pause, 0.3, 0.3));
+    }
 
     await fillInSettings(db, records);
-    for (const table of PROJECT_TABLES) await insertRows(db, table, rowsOf(records, table));
+    const advance = meter(PROJECT_TABLES.length, during(pause, 0.3, 1));
+    for (const table of PROJECT_TABLES) {
+      await inBatches(
+        rowsOf(records, table),
+        () => advance(0),
+        (rows) => insertRows(db, table, rows),
+      );
+      await advance(1);
+    }
     for (const { projectId, number } of rowsOf(records, reports))
       await takeNumber(db, projectId, number);
     await noteBackup(db, records, backup.madeAt);

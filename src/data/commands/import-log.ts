@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { Refusal } from '@/domain/failures';
 import { planImport, type ImportChoices, type PlannedWeld } from '@/domain/import-plan';
 import type { Id, WeldIdScope } from '@/domain/records';
-import { during, noPause } from '@/domain/slices';
+import { during, inBatches, noPause } from '@/domain/slices';
 import type { LoggedWeld, SavedMapping } from '@/domain/weld-log';
 
 import { updateRows } from '../bulk';
@@ -21,8 +21,6 @@ import {
 } from './logged-welds';
 import { settleWelds } from './settle-welds';
 import { touchProject } from './touch-project';
-
-const WELDS_AT_ONCE = 200;
 
 export interface LogImport extends ImportChoices {
   fileName: string;
@@ -102,13 +100,11 @@ export function importLog(
 
     const planned = [...changed, ...added];
     const [entryIds, endedByHand]: [Id[], Id[]] = [[], []];
-    for (let start = 0; start < planned.length; start += WELDS_AT_ONCE) {
-      await pause(0.2 + (0.8 * start) / planned.length);
-      const part = planned.slice(start, start + WELDS_AT_ONCE);
+    await inBatches(planned, during(pause, 0.2, 1), async (part) => {
       const wrote = await writeLoggedWelds(store, db, { projectId, fileName: log.fileName }, part);
       entryIds.push(...wrote.entryIds);
       endedByHand.push(...wrote.endedByHand);
-    }
+    });
     await linkReplacements(db, [...planned, ...plan.unchanged.map(withId)]);
     await pause(1);
 

@@ -1,11 +1,32 @@
 // The layout of a backup, as docs/backups.md describes it.
 import { z } from 'zod';
 
+import type { BackupRow } from '@/domain/backup';
+import { mapInSlices, type Pause } from '@/domain/slices';
+
 export const FORMAT = 'welding-inspection-report backup';
 export const MANIFEST = 'backup.json';
 
 export const recordsMember = (table: string): string => `records/${table}.json`;
 export const fileMember = (path: string): string => `files/${path}`;
+
+const BETWEEN_ROWS = ',\n';
+
+export async function recordsText(rows: readonly BackupRow[], pause: Pause): Promise<string> {
+  const lines = await mapInSlices(rows, pause, (row) => JSON.stringify(row));
+  return `[\n${lines.join(BETWEEN_ROWS)}\n]\n`;
+}
+
+/** A line at a time, since a whole table would hold the screen. Throws a SyntaxError for other text. */
+export function recordsIn(text: string, pause: Pause): Promise<BackupRow[]> {
+  const list = text.trim();
+  if (!list.startsWith('[') || !list.endsWith(']')) throw new SyntaxError('No list.');
+  const lines = list.slice(1, -1).trim();
+  return mapInSlices(lines ? lines.split(BETWEEN_ROWS) : [], pause, (line) => {
+    if (!line.startsWith('{')) throw new SyntaxError('No record.');
+    return JSON.parse(line) as BackupRow;
+  });
+}
 
 export const manifestShape = z.object({
   format: z.literal(FORMAT),

@@ -1,5 +1,5 @@
-import { Uint8ArrayWriter, type FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
-import { z } from 'zod';
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 
 import {
   altered,
@@ -8,9 +8,10 @@ import {
   type BackupContents,
   type BackupRecords,
 } from '@/domain/backup';
-import type { ByteSource } from '@/domain/pieces';
+import { joined, type ByteSource } from '@/domain/pieces';
 import type { StoredPath } from '@/domain/records';
 import { MEGABYTE } from '@/domain/size-limits';
+import { during, type Pause } from '@/domain/slices';
 import type { FileWriter } from '@/platform/files/types';
 
 import {
@@ -18,9 +19,11 @@ import {
   FORMAT,
   MANIFEST,
   manifestShape,
+  recordsIn,
   recordsMember,
   type Manifest,
 } from './format';
+import { readInBlocks } from './read-in-blocks';
 import { entryTaker, FOREIGN, listEntries } from './zip-entries';
 
 /** Records are read whole. This is room for some 200,000 entries. */
@@ -33,37 +36,59 @@ export interface OpenBackup extends BackupContents {
   unpack(path: StoredPath, write: FileWriter['write']): Promise<void>;
 }
 
-async function readJson(entry: FileEntry): Promise<unknown> {
+/** The library stops at the declared size. A failed write is the device's fault, not the backup's. */
+async function pour(entry: FileEntry, write: FileWriter['write']): Promise<void> {
+  let writeFailure: unknown;
+  const sink = new WritableStream<Uint8Array>({
+    write: (chunk) =>
+      write(chunk).catch((error: unknown) => {
+        throw (writeFailure = error);
+      }),
+  });
+  await entry.getData(sink).catch(() => {
+    throw writeFailure ?? altered(`${entry.filename} is not what it declares`);
+  });
+}
+
+async function readJson<Json>(
+  entry: FileEntry,
+  wait: Pause,
+  parse: (text: string, wait: Pause) => Json | Promise<Json>,
+): Promise<Json> {
   if (entry.uncompressedSize > LARGEST_JSON)
     throw new UnsoundBackup('holds more records than the app can read');
+  const pieces: Uint8Array[] = [];
+  await pour(entry, (piece) => wait(0).then(() => void pieces.push(piece)));
   try {
-    return JSON.parse(new TextDecoder().decode(await entry.getData(new Uint8ArrayWriter())));
-  } catch {
-    throw altered(`${entry.filename} cannot be read`);
+    return await parse(utf8toStringLoose(joined(pieces.splice(0))), wait);
+  } catch (error) {
+    throw error instanceof SyntaxError ? altered(`${entry.filename} cannot be read`) : error;
   }
 }
 
-async function readManifest(entry: FileEntry): Promise<Manifest> {
-  const json = await readJson(entry);
+async function readManifest(entry: FileEntry, wait: Pause): Promise<Manifest> {
+  const json = await readJson<unknown>(entry, wait, (text) => JSON.parse(text));
   const { format, version } = (json ?? {}) as Partial<Manifest>;
   if (format !== FORMAT) throw new UnsoundBackup(FOREIGN);
   if (Number(version) > BACKUP_VERSION)
     throw new UnsoundBackup('was made by a newer version. Update the app to restore it');
+  await wait(0);
   const manifest = manifestShape.safeParse(json).data;
   if (!manifest) throw altered(`${MANIFEST} is incomplete`);
   return manifest;
 }
 
 /** Checks the archive against its own list of contents, and reads the records. */
-export async function openBackup(source: ByteSource): Promise<OpenBackup> {
-  const { listed, jsonEntries } = await listEntries(source);
+export async function openBackup(file: ByteSource, pause: Pause): Promise<OpenBackup> {
+  const [source, wait] = [readInBlocks(file), during(pause, 0, 0)];
+  const { listed, jsonEntries } = await listEntries(source, wait);
   // One that was unpacked and zipped again has everything inside one more folder.
   const manifestEntry = [...jsonEntries.values()].find(
     ({ filename }) => filename.replace(/^[^/]+\//, '') === MANIFEST,
   );
   if (!manifestEntry) throw new UnsoundBackup(FOREIGN);
   const root = manifestEntry.filename.slice(0, -MANIFEST.length);
-  const { scope, madeAt, tables, missingFiles, members } = await readManifest(manifestEntry);
+  const { scope, madeAt, tables, missingFiles, members } = await readManifest(manifestEntry, wait);
   const takeEntry = entryTaker(source);
 
   /** Gives the member's size, if it is as declared. */
@@ -78,13 +103,11 @@ export async function openBackup(source: ByteSource): Promise<OpenBackup> {
   }
 
   const records: BackupRecords = {};
-  for (const table of tables) {
+  for (const [at, table] of tables.entries()) {
     const name = recordsMember(table);
     check(name);
-    const entry = jsonEntries.get(root + name);
-    const rows = z.array(z.looseObject({})).safeParse(entry && (await readJson(entry))).data;
-    if (!rows) throw altered(`${name} holds no records`);
-    records[table] = rows;
+    const step = during(pause, at / tables.length, (at + 1) / tables.length);
+    records[table] = await readJson(jsonEntries.get(root + name)!, step, recordsIn);
   }
 
   const missing = new Set(missingFiles);
@@ -94,20 +117,8 @@ export async function openBackup(source: ByteSource): Promise<OpenBackup> {
     records,
     sizeOf: (path) => (missing.has(path) ? null : check(fileMember(path))),
     async unpack(path, write) {
-      // The library stops at the declared size. A failed write is the device's fault, not the backup's.
-      let writeFailure: unknown;
-      const sink = new WritableStream<Uint8Array>({
-        write: (chunk) =>
-          write(chunk).catch((error: unknown) => {
-            throw (writeFailure = error);
-          }),
-      });
       check(fileMember(path));
-      await takeEntry(root + fileMember(path))
-        .then((entry) => entry.getData(sink))
-        .catch(() => {
-          throw writeFailure ?? altered(`${fileMember(path)} is not what it declares`);
-        });
+      await pour(await takeEntry(root + fileMember(path)), write);
     },
   };
 }

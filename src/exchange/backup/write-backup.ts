@@ -1,66 +1,77 @@
-import { BACKUP_VERSION, type BackupContents, type BackupRow } from '@/domain/backup';
-import { meter, type Watch } from '@/domain/pace';
-import type { ByteSource } from '@/domain/pieces';
+import { BACKUP_VERSION, type BackupContents } from '@/domain/backup';
+import { inLanes } from '@/domain/lanes';
+import { PIECE_BYTES, type ByteSource } from '@/domain/pieces';
 import type { StoredPath } from '@/domain/records';
+import { during, meter, type Pause } from '@/domain/slices';
 import type { FileStore, FileWriter } from '@/platform/files/types';
 
-import { fileMember, FORMAT, MANIFEST, READ_ME, recordsMember, type Manifest } from './format';
-import { zipWriter } from './zip-writer';
+import { textSource, zipWriter } from '../zip-writer';
+import {
+  fileMember,
+  FORMAT,
+  MANIFEST,
+  READ_ME,
+  recordsMember,
+  recordsText,
+  type Manifest,
+} from './format';
 
-function textSource(text: string): ByteSource {
-  const bytes = new TextEncoder().encode(text);
-  return { size: bytes.length, readRange: async (start, end) => bytes.subarray(start, end) };
+const FILES_AHEAD = 4;
+
+type Member = [name: string, source: ByteSource];
+
+/** Its first piece is read now, while the files before it are written. */
+function begun([name, { size, readRange }]: Member): Member {
+  const first = readRange(0, Math.min(size, PIECE_BYTES));
+  // Whoever asks for it hears of a failure.
+  first.catch(() => undefined);
+  return [name, { size, readRange: (start, end) => (start > 0 ? readRange(start, end) : first) }];
 }
 
-const oneToALine = (rows: readonly BackupRow[]): string =>
-  `[\n${rows.map((row) => JSON.stringify(row)).join(',\n')}\n]\n`;
-
-/** Streams the zip, holding one piece of one file at a time. Gives the files that were missing. */
+/** Streams the zip, holding a piece of a few files at a time. Gives the files that were missing. */
 export async function writeBackup(
   { records, ...about }: BackupContents,
   paths: readonly StoredPath[],
   files: FileStore,
   write: FileWriter['write'],
-  watch: Watch = {},
+  pause: Pause,
 ): Promise<StoredPath[]> {
-  const sizes = new Map<StoredPath, number>();
-  const missingFiles: StoredPath[] = [];
-  for (const path of paths) {
-    const size = await files.size(path);
-    if (size === null) missingFiles.push(path);
-    else sizes.set(path, size);
-  }
+  const sources = new Map<StoredPath, ByteSource | null>();
+  await inLanes(paths, async (path) => {
+    await pause((0.1 * sources.size) / paths.length);
+    sources.set(path, await files.open(path));
+  });
+  const present = paths.flatMap((path): Member[] => {
+    const source = sources.get(path);
+    return source ? [[fileMember(path), source]] : [];
+  });
 
-  const advance = meter(
-    [...sizes.values()].reduce((sum, size) => sum + size, 1),
-    watch,
-  );
-  const zip = zipWriter((piece) => {
-    advance(piece.length);
-    return write(piece);
-  }, new Date(about.madeAt));
+  const zip = zipWriter(write, 'stored', new Date(about.madeAt));
   const members: Manifest['members'] = {};
-  async function add(name: string, source: ByteSource): Promise<void> {
-    members[name] = { size: source.size, crc32: await zip.add(name, source) };
+  const wait = during(pause, 0.1, 0.1);
+  async function add([name, source]: Member, advance = wait): Promise<void> {
+    members[name] = { size: source.size, crc32: await zip.add(name, source, advance) };
   }
 
-  await add('README.txt', textSource(READ_ME));
+  await add(['README.txt', textSource(READ_ME)]);
   for (const [table, rows] of Object.entries(records))
-    await add(recordsMember(table), textSource(oneToALine(rows)));
-  for (const [path, size] of sizes) {
-    const readRange: ByteSource['readRange'] = (start, end) => files.readRange(path, start, end);
-    await add(fileMember(path), { size, readRange });
-  }
-  const tables = Object.keys(records);
+    await add([recordsMember(table), textSource(await recordsText(rows, wait))]);
+  const bytes = present.reduce((sum, [, { size }]) => sum + size, 0);
+  const advance = meter(bytes, during(pause, 0.1, 1));
+  const ahead: Member[] = [];
+  for (const member of present)
+    if (ahead.push(begun(member)) > FILES_AHEAD) await add(ahead.shift()!, advance);
+  for (const member of ahead) await add(member, advance);
+
   const manifest: Manifest = {
     format: FORMAT,
     version: BACKUP_VERSION,
     ...about,
-    tables,
-    missingFiles,
+    tables: Object.keys(records),
+    missingFiles: paths.filter((path) => !sources.get(path)),
     members,
   };
   await zip.add(MANIFEST, textSource(JSON.stringify(manifest, null, 1)));
   await zip.close();
-  return missingFiles;
+  return manifest.missingFiles;
 }

@@ -9,6 +9,7 @@ import {
 
 import { UnsoundBackup } from '@/domain/backup';
 import { PIECE_BYTES, type ByteSource } from '@/domain/pieces';
+import type { Pause } from '@/domain/slices';
 
 // Phones have no workers.
 configure({ useWebWorkers: false, chunkSize: PIECE_BYTES });
@@ -31,7 +32,7 @@ interface Listing {
   jsonEntries: Map<string, FileEntry>;
 }
 
-export async function listEntries(source: ByteSource): Promise<Listing> {
+export async function listEntries(source: ByteSource, wait: Pause): Promise<Listing> {
   const listing: Listing = { listed: new Map(), jsonEntries: new Map() };
   try {
     const zip = new ZipReader(new RangeReader(source), {
@@ -39,6 +40,7 @@ export async function listEntries(source: ByteSource): Promise<Listing> {
       checkOverlappingEntry: true,
     });
     for await (const entry of zip.getEntriesGenerator()) {
+      await wait(0);
       if (entry.directory) continue;
       const { filename, uncompressedSize, crc32 } = entry;
       // The one that was checked must be the one that is unpacked.
@@ -48,6 +50,8 @@ export async function listEntries(source: ByteSource): Promise<Listing> {
     }
     return listing;
   } catch (error) {
+    // Throws again if the cause was that the work is cancelled.
+    await wait(0);
     if ((error as Error).message === ERR_UNSAFE_FILENAME)
       throw new UnsoundBackup('holds a path that leaves its folder');
     const [p, k] = await source.readRange(0, Math.min(2, source.size));

@@ -7,8 +7,9 @@ import type { Store } from '@/data/store';
 import type { BackupContents } from '@/domain/backup';
 import { dayOf, timeOf } from '@/domain/dates';
 import { fileNameFor } from '@/domain/file-name';
-import type { Watch } from '@/domain/pace';
+import { paced, type Watch } from '@/domain/pace';
 import type { Id, StoredPath } from '@/domain/records';
+import { during } from '@/domain/slices';
 import { writeBackup } from '@/exchange/backup/write-backup';
 
 export interface MadeBackup {
@@ -23,11 +24,13 @@ export interface MadeBackup {
 export async function makeBackup(
   store: Store,
   projectId: Id | null,
-  watch?: Watch,
+  watch: Watch = {},
 ): Promise<MadeBackup> {
-  const madeAt = store.now();
+  const [madeAt, pause] = [store.now(), paced(watch)];
   const project = await store.read((db) => getProject(db, projectId ?? ''));
-  const records = await store.read((db) => readBackupRecords(db, projectId));
+  const records = await store.read((db) =>
+    readBackupRecords(db, projectId, during(pause, 0, 0.05)),
+  );
   const contents: BackupContents = { scope: projectId ? 'project' : 'everything', madeAt, records };
   const name = fileNameFor(
     project,
@@ -36,7 +39,8 @@ export async function makeBackup(
   );
   let missingFiles: StoredPath[] = [];
   const path = await stageNamedStream(store, 'backups', name, async (write) => {
-    missingFiles = await writeBackup(contents, pathsOf(records), store.files, write, watch);
+    const step = during(pause, 0.05, 1);
+    missingFiles = await writeBackup(contents, pathsOf(records), store.files, write, step);
   });
   return {
     path,

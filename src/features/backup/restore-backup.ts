@@ -2,15 +2,16 @@ import { checkRecords } from '@/data/backup/check-records';
 import { renamed } from '@/data/backup/rename';
 import { listClashes, restoreRecords, type Clash } from '@/data/backup/restore-records';
 import { pathsOf } from '@/data/backup/tables';
-import { discardStaged, stageAll } from '@/data/staged-files';
+import { discardStaged, stageAll, type Produce } from '@/data/staged-files';
 import type { Store } from '@/data/store';
 import { UnsoundBackup } from '@/domain/backup';
 import type { Instant } from '@/domain/dates';
 import { Refusal } from '@/domain/failures';
 import { inLanes } from '@/domain/lanes';
-import { meter, type Watch } from '@/domain/pace';
+import { paced, type Watch } from '@/domain/pace';
 import type { ByteSource } from '@/domain/pieces';
 import type { Id, Project, StoredPath } from '@/domain/records';
+import { during, meter, type Pause } from '@/domain/slices';
 import { copyPath } from '@/domain/stored-path';
 import { fileSize } from '@/domain/wording';
 import { openBackup, type OpenBackup } from '@/exchange/backup/open-backup';
@@ -20,27 +21,29 @@ export interface RestoreWatch extends Watch {
   onClash(own: Project[], madeAt: Instant): Promise<Clash | null>;
 }
 
-/** Where each file will go: its own path, unless a file is there. Nothing is ever overwritten. */
+/** A file goes to its own path unless one is there. Nothing is ever overwritten. */
 async function planFiles(
   store: Store,
   backup: OpenBackup,
-): Promise<{ places: Map<StoredPath, StoredPath>; bytes: number }> {
+  pause: Pause,
+): Promise<{ paths: StoredPath[]; moved: Map<StoredPath, StoredPath>; bytes: number }> {
   const paths = pathsOf(backup.records).filter((path) => backup.sizeOf(path) !== null);
   const bytes = paths.reduce((sum, path) => sum + (backup.sizeOf(path) ?? 0), 0);
-  const taken = new Set<StoredPath>();
-  await inLanes(paths, async (path) => {
-    if ((await store.files.size(path)) !== null) taken.add(path);
-  });
-  const places = new Map(
-    paths.map((path) => [path, taken.has(path) ? copyPath(path, store.newId()) : path]),
-  );
   const room = await store.files.freeBytes();
   if (bytes > room) {
     throw new UnsoundBackup(
       `needs ${fileSize(bytes)}, and this device has ${fileSize(room)} free. Free some space and try again`,
     );
   }
-  return { places, bytes };
+  const [taken, advance] = [new Set<StoredPath>(), meter(paths.length, pause)];
+  await inLanes(paths, async (path) => {
+    await advance(1);
+    if ((await store.files.size(path)) !== null) taken.add(path);
+  });
+  const moved = new Map(
+    paths.filter((path) => taken.has(path)).map((path) => [path, copyPath(path, store.newId())]),
+  );
+  return { paths, moved, bytes };
 }
 
 async function restore(
@@ -48,30 +51,30 @@ async function restore(
   source: ByteSource,
   watch: RestoreWatch,
 ): Promise<Id[] | null> {
-  const backup = await openBackup(source);
-  checkRecords(backup.records);
-  const { places, bytes } = await planFiles(store, backup);
+  const pause = paced(watch);
+  const backup = await openBackup(source, during(pause, 0, 0.04));
+  await checkRecords(backup.records, during(pause, 0.04, 0.05));
+  const { paths, moved, bytes } = await planFiles(store, backup, during(pause, 0.05, 0.1));
   const own = await store.read((db) => listClashes(db, backup.records));
   const clash = own.length > 0 ? await watch.onClash(own, backup.madeAt) : 'keep both';
   if (!clash) return null;
 
-  const advance = meter(bytes, watch);
+  const advance = meter(bytes, during(pause, 0.1, 0.9));
+  const files = paths.map((path): [StoredPath, Produce] => [
+    moved.get(path) ?? path,
+    (write) => backup.unpack(path, (chunk) => advance(chunk.length).then(() => write(chunk))),
+  ]);
   try {
-    await stageAll(
-      store,
-      [...places].map(([path, place]) => [
-        place,
-        (write) =>
-          backup.unpack(path, async (chunk) => {
-            advance(chunk.length);
-            await write(chunk);
-          }),
-      ]),
-    );
-    const records = renamed(backup.records, (text) => places.get(text));
-    return await restoreRecords(store, { ...backup, records }, clash);
+    await stageAll(store, files);
+    let { records } = backup;
+    if (moved.size > 0)
+      records = await renamed(records, during(pause, 0.9, 0.9), (text) => moved.get(text));
+    return await restoreRecords(store, { ...backup, records }, clash, during(pause, 0.9, 1));
   } finally {
-    await discardStaged(store, [...places.values()]);
+    await discardStaged(
+      store,
+      files.map(([place]) => place),
+    );
   }
 }
 

@@ -2,6 +2,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { describeFailure } from '@/domain/failures';
+import { paced } from '@/domain/pace';
 import type { Id } from '@/domain/records';
 import type { PickedFile } from '@/platform/files/types';
 import { Button } from '@/ui/button';
@@ -14,7 +15,6 @@ import type { Done } from '../selection/bulk-errand';
 import { useStore } from '../store/store-context';
 import { LogPreview } from './log-preview';
 import { openLog, type OpenedLog } from './open-log';
-import { paced } from './paced';
 
 interface Props {
   projectId: Id;

@@ -8,6 +8,7 @@ import {
 } from 'react';
 
 import { importLog, saveMapping } from '@/data/commands/import-log';
+import { paced } from '@/domain/pace';
 import type { Id } from '@/domain/records';
 import { countOf, joinParts } from '@/domain/wording';
 import { hasIdColumn, headingsKey, NO_ID_COLUMN } from '@/exchange/weld-log/layout';
@@ -23,7 +24,6 @@ import { useAction } from '../store/use-action';
 import { ColumnMapping } from './column-mapping';
 import { LogQuestions } from './log-questions';
 import type { OpenedLog } from './open-log';
-import { paced } from './paced';
 import { PlanDetails } from './plan-details';
 import { PlanSummary } from './plan-summary';
 import { useLogDraft } from './use-log-draft';

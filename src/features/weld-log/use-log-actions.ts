@@ -4,6 +4,7 @@ import { getLogSnapshot } from '@/data/queries/weld-log';
 import { stageNamedStream } from '@/data/staged-files';
 import { dayOf } from '@/domain/dates';
 import { fileNameFor } from '@/domain/file-name';
+import { paced } from '@/domain/pace';
 import type { Id } from '@/domain/records';
 import { during } from '@/domain/slices';
 import { isFiltering, type WeldFilter } from '@/domain/weld-filter';
@@ -19,7 +20,6 @@ import { outgoingFile } from '../store/outgoing-file';
 import { useStore } from '../store/store-context';
 import { showFailure, useAction } from '../store/use-action';
 import { logErrand } from './log-errand';
-import { paced } from './paced';
 
 const MIME_TYPES: Record<LogFormat, string> = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',

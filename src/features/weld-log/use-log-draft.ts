@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 
 import { describeFailure } from '@/domain/failures';
 import type { ImportChoices } from '@/domain/import-plan';
+import { paced } from '@/domain/pace';
 import type { Layout } from '@/exchange/weld-log/layout';
 
 import type { OpenedLog } from './open-log';
-import { paced } from './paced';
 import { choicesOf, noAnswers, workOut, type Answers, type Outcome } from './work-out';
 
 /** A log as the user has corrected it so far, and what importing that would do. */

@@ -17,6 +17,11 @@ async function remove(path: StoredPath): Promise<void> {
   if (hasOwnFolder(path) && folder.exists && folder.list().length === 0) folder.delete();
 }
 
+async function size(path: StoredPath): Promise<number | null> {
+  const file = fileAt(path);
+  return file.exists ? file.size : null;
+}
+
 export const fileStore: FileStore = {
   async create(path) {
     const part = partOf(path);
@@ -44,10 +49,13 @@ export const fileStore: FileStore = {
 
   readRange: (path, start, end) => readRangeOf(fileAt(path), start, end),
 
-  async size(path) {
-    const file = fileAt(path);
-    return file.exists ? file.size : null;
+  async open(path) {
+    const bytes = await size(path);
+    if (bytes === null) return null;
+    return { size: bytes, readRange: (start, end) => readRangeOf(fileAt(path), start, end) };
   },
+
+  size,
 
   remove,
 

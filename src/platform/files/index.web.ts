@@ -1,6 +1,7 @@
 import { joined } from '@/domain/pieces';
 import type { StoredPath } from '@/domain/records';
 
+import { sourceOf } from './browser-file';
 import { hasOwnFolder } from './own-folder';
 import type { FileStore } from './types';
 
@@ -75,6 +76,8 @@ export const fileStore: FileStore = {
 
   readRange: async (path, start, end) =>
     new Uint8Array(await (await fileAt(path)).slice(start, end).arrayBuffer()),
+
+  open: (path) => fileAt(path).then(sourceOf, nullIfMissing),
 
   size: (path) => fileAt(path).then((file) => file.size, nullIfMissing),
 

@@ -19,6 +19,8 @@ export interface FileLink {
 export interface FileStore {
   create(path: StoredPath): Promise<FileWriter>;
   read(path: StoredPath): Promise<Uint8Array>;
+  /** To be read in parts; null where there is no such file. */
+  open(path: StoredPath): Promise<ByteSource | null>;
   /** From `start` up to but not including `end`, or to the end of a shorter file. */
   readRange(path: StoredPath, start: number, end: number): Promise<Uint8Array>;
   /** In bytes; null where there is no such file. */

@@ -1,10 +1,8 @@
 // SheetJS's free edition writes no bold, frozen or wrapping cells, and a two-line note needs the last.
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import { Zip, ZipDeflate } from 'fflate';
-
 import { joined } from '@/domain/pieces';
-import { during, mapInSlices, type Pause } from '@/domain/slices';
+import { during, mapInSlices, meter, type Pause } from '@/domain/slices';
 
+import { textSource, zipWriter } from '../../zip-writer';
 import { columnLetter } from '../table';
 import { isEmpty, type OutSheet, type Value } from './sheet';
 import { fixedParts, MAIN, sheetPath, STYLE } from './xlsx-parts';
@@ -14,8 +12,6 @@ const [DAY_MS, SERIAL_OF_1970] = [86_400_000, 25_569];
 const [NARROWEST, WIDEST, FILTER_BUTTON] = [9, 50, 4];
 const [LINE_HEIGHT, TALLEST_ROW] = [15, 409];
 const LONGEST_CELL = 32_767;
-/** Of XML, packed between two pauses. */
-const PIECE_BYTES = 32 * 1024;
 
 const hex = (character: string): string =>
   `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`;
@@ -72,7 +68,7 @@ async function sheetXml(
   const widths = await widthsOf(sheet.rows, during(pause, 0, 0.2));
   const letters = widths.map((_, at) => columnLetter(at));
   function cell(value: Value, place: string, isHeading: boolean): string {
-    if (isEmpty(value)) return `<c r="${place}" s="${STYLE.text}"/>`;
+    if (isEmpty(value)) return '';
     if (typeof value === 'number') return `<c r="${place}" s="${STYLE.number}"><v>${value}</v></c>`;
     if (typeof value === 'string') {
       return `<c r="${place}" s="${isHeading ? STYLE.heading : STYLE.text}" t="s"><v>${indexOf(value)}</v></c>`;
@@ -88,35 +84,23 @@ async function sheetXml(
     return `<row r="${at + 1}"${heightOf(values, widths)}>${cells.join('')}</row>`;
   });
   const columns = widths.map(
-    (width, at) => `<col min="${at + 1}" max="${at + 1}" width="${width}" customWidth="1"/>`,
+    (width, at) =>
+      `<col min="${at + 1}" max="${at + 1}" width="${width}" customWidth="1" style="${STYLE.text}"/>`,
   );
   return `<worksheet ${MAIN}><sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>
 <sheetViews><sheetView workbookViewId="0"><pane xSplit="1" ySplit="1" topLeftCell="B2" activePane="bottomRight" state="frozen"/></sheetView></sheetViews>
 <cols>${columns.join('')}</cols><sheetData>${rows.join('')}</sheetData>
-<autoFilter ref="${rangeOf(sheet).replaceAll('$', '')}"/><pageSetup orientation="landscape" fitToHeight="0"/></worksheet>`;
+<autoFilter ref="${rangeOf(sheet).replaceAll('$', '')}"/><printOptions gridLines="1"/><pageSetup orientation="landscape" fitToHeight="0"/></worksheet>`;
 }
 
 async function zipped(parts: Record<string, string>, pause: Pause): Promise<Uint8Array> {
   const pieces: Uint8Array[] = [];
-  const archive = new Zip((error, piece) => {
-    if (error) throw error;
-    pieces.push(piece);
-  });
+  const zip = zipWriter(async (piece) => void pieces.push(piece), 'deflated');
   const total = Object.values(parts).reduce((sum, { length }) => sum + length, 0);
-  let done = 0;
-  for (const [path, xml] of Object.entries(parts)) {
-    const [part, bytes] = [
-      new ZipDeflate(path, { level: 1 }),
-      utf8fromStringLoose(DECLARATION + xml),
-    ];
-    archive.add(part);
-    for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
-      await pause(Math.min(1, (done + at) / total));
-      part.push(bytes.subarray(at, at + PIECE_BYTES), at + PIECE_BYTES >= bytes.length);
-    }
-    done += xml.length;
-  }
-  archive.end();
+  const advance = meter(total, pause);
+  for (const [path, xml] of Object.entries(parts))
+    await zip.add(path, textSource(DECLARATION + xml), advance);
+  await zip.close();
   return joined(pieces);
 }
 

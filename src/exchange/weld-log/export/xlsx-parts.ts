@@ -9,12 +9,9 @@ export const MAIN = `xmlns="${OFFICE}/spreadsheetml/2006/main"`;
 export const STYLE = { heading: 1, text: 2, number: 3, date: 4, dateTime: 5 } as const;
 
 function style(format: number, { font = 0, fill = 0, align = 'left' } = {}): string {
-  return `<xf numFmtId="${format}" fontId="${font}" fillId="${fill}" borderId="1" xfId="0" applyNumberFormat="1" applyFont="1" applyFill="1" applyBorder="1" applyAlignment="1"><alignment horizontal="${align}" vertical="top" wrapText="1"/></xf>`;
+  return `<xf numFmtId="${format}" fontId="${font}" fillId="${fill}" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1" applyFill="1" applyAlignment="1"><alignment horizontal="${align}" vertical="top" wrapText="1"/></xf>`;
 }
 
-const RULES = ['left', 'right', 'top', 'bottom']
-  .map((side) => `<${side} style="thin"><color rgb="FFCFD6DE"/></${side}>`)
-  .join('');
 const FONT = '<sz val="11"/><name val="Calibri"/><family val="2"/>';
 const TEXT_FORMAT = 49;
 
@@ -22,7 +19,7 @@ const STYLES = `<styleSheet ${MAIN}>
 <numFmts count="2"><numFmt numFmtId="164" formatCode="d mmm yyyy"/><numFmt numFmtId="165" formatCode="d mmm yyyy hh:mm"/></numFmts>
 <fonts count="2"><font>${FONT}</font><font><b/>${FONT}</font></fonts>
 <fills count="3"><fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill><fill><patternFill patternType="solid"><fgColor rgb="FFE2ECF8"/></patternFill></fill></fills>
-<borders count="2"><border/><border>${RULES}</border></borders>
+<borders count="1"><border/></borders>
 <cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
 <cellXfs count="6"><xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0"/>${style(TEXT_FORMAT, { font: 1, fill: 2 })}${style(TEXT_FORMAT)}${style(1, { align: 'right' })}${style(164)}${style(165)}</cellXfs>
 <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>

@@ -45,8 +45,11 @@ test('any cells read as SheetJS reads the whole workbook', async () => {
     fc.constantFrom(null, true, 7, 0.25, { t: 'n', v: 0, f: 'A9' }, { t: 'e', v: 7 }),
     fc.record({
       t: fc.constant('n'),
-      v: fc.integer({ min: 0, max: 47_000 }),
-      z: fc.constantFrom('000', 'd/m/yy', '0%'),
+      v: fc.oneof(
+        fc.integer({ min: -9, max: 47_000 }),
+        fc.double({ noNaN: true, min: -1e16, max: 1e16 }),
+      ),
+      z: fc.constantFrom('General', '000', 'd/m/yy', 'h:mm', '0%', '# ?/16'),
     }),
   );
   const rows = fc.array(fc.array(cell, { maxLength: 5 }), { maxLength: 5 });

@@ -5,6 +5,7 @@ import { during, mapInSlices, type Pause } from '@/domain/slices';
 import { dayOfSerial } from '../rows/log-dates';
 import type { Cell, Table, TableRow } from '../table';
 import { locked, MAX_ROWS, tooManyWelds } from './refusals';
+import type { SiftedCell } from './sift-sheet';
 import type { SlimWorkbook } from './unpack';
 
 /** Merged cells further apart than this are decoration. */
@@ -21,6 +22,27 @@ function cellOf({ t, v, w, z, f }: CellObject, is1904: boolean): Cell {
   if (z && SSF.is_date(z)) return { text, day: dayOfSerial(v, is1904) };
   // With no format of its own, a long heat number would lose its last digits.
   return (z ?? 'General') === 'General' && Number.isSafeInteger(v) ? String(v) : text;
+}
+
+/** Gives the function that makes a cell of one that was sifted out. `left` is what remained. */
+function restorer(left: CellObject[][], is1904: boolean): (cell: SiftedCell) => Cell {
+  const known = new Map<string, Cell>();
+  function restored(like: CellObject, number?: number): Cell {
+    if (number === undefined) return cellOf(like, is1904);
+    const cell = { ...like, v: number, w: undefined };
+    // As when SheetJS reads it, a format that cannot be applied leaves the bare number.
+    try {
+      return cellOf({ ...cell, w: SSF.format(like.z ?? 0, number, { date1904: is1904 }) }, is1904);
+    } catch {
+      return cellOf(cell, is1904);
+    }
+  }
+  return (cell) => {
+    if (typeof cell === 'string') return tidied(cell);
+    const [key, like] = [`${cell.row} ${cell.number}`, left[cell.row]?.at(-1)];
+    if (like && !known.has(key)) known.set(key, restored(like, cell.number));
+    return known.get(key) ?? '';
+  };
 }
 
 function applyMerges(rows: Map<number, TableRow>, merges: Range[]): void {
@@ -57,19 +79,19 @@ export async function readWorkbook({ data, sifted }: SlimWorkbook, pause: Pause)
   for (const [position, name] of SheetNames.entries()) {
     const step = during(pause, position / SheetNames.length, (position + 1) / SheetNames.length);
     const sheet = Sheets[name];
-    // The arrays are sparse, and forEach and map pass over their holes.
-    const parsed = ((sheet?.['!data'] ?? []) as CellObject[][]).map((stored) =>
-      stored.map((cell) => cellOf(cell, is1904)),
-    );
+    const parsed = (sheet?.['!data'] ?? []) as CellObject[][];
     const rows = new Map<number, TableRow>();
     const keep = (cells: Cell[], index: number): unknown =>
       cells.some(Boolean) && rows.set(index, { number: index + 1, cells });
-    const putBack = (cell: string | number): Cell =>
-      typeof cell === 'string' ? tidied(cell) : (parsed[cell]?.[0] ?? '');
-    const taken = sifted?.get(String(parsed[0]?.[0]));
-    if (taken)
-      await mapInSlices(taken, step, ({ index, cells }) => keep(cells.map(putBack), index));
-    else parsed.forEach(keep);
+    const taken = sifted?.get(String(parsed[0]?.[0]?.v));
+    // The arrays are sparse, and forEach and map pass over their holes.
+    if (taken) {
+      const restore = restorer(parsed, is1904);
+      await mapInSlices(taken, step, ({ index, cells }) => keep(cells.map(restore), index));
+    } else {
+      const read = (cell: CellObject): Cell => cellOf(cell, is1904);
+      parsed.forEach((cells, index) => keep(cells.map(read), index));
+    }
     if (rows.size > MAX_ROWS) throw tooManyWelds();
     applyMerges(rows, sheet?.['!merges'] ?? []);
     const isHidden = Boolean(Workbook?.Sheets?.[position]?.Hidden);
