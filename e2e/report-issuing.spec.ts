@@ -27,6 +27,7 @@ test('sharing issues a report, which never changes, and whose line outlasts its 
   await expect(field(page, 'Report number')).toHaveValue('');
   await fill(page, { 'Report number': 'vt-014' });
   await expect(text(page, 'Report VT-014 has been issued.')).toBeVisible();
+  await fill(page, { 'Report number': '' });
   await addWeld(page, { 'Weld ID': 'FW-12' });
   expect(readPdf(await generateReport(page)).text).toMatch(/VT-015.*1,000 lux.*FW-12/s);
 

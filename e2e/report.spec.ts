@@ -1,8 +1,19 @@
 import type { Page } from '@playwright/test';
 
 import { readPdf } from '../test-support/read-pdf';
-import { answer, button, checkbox, press, radio, tab, text, toggle } from './support/controls';
+import {
+  answer,
+  button,
+  checkbox,
+  fill,
+  press,
+  radio,
+  tab,
+  text,
+  toggle,
+} from './support/controls';
 import { drawingPdf, importDrawing } from './support/drawings';
+import { subscribe } from './support/paywall';
 import { createProject } from './support/projects';
 import { generateReport, shareReport } from './support/report';
 import { drawSignature } from './support/signature';
@@ -63,6 +74,8 @@ test('the builder’s choices and a signature made there reach the PDF', async (
   await drawSignature(page);
   await press(page, 'Save');
   await expect(text(page, 'Signed by Dana Ortiz')).toBeVisible();
+  // They outlast a look at another tab.
+  await tab(page, 'Welds').click();
   const signed = await generateReport(page);
   expect(readPdf(signed).text).toContain('1 drawing with 0 welds: Portal frame. Photos.');
   expect(isSigned(signed)).toBe(true);
@@ -70,6 +83,43 @@ test('the builder’s choices and a signature made there reach the PDF', async (
   await press(page, 'New report');
   await radio(page, 'No signature').click();
   expect(isSigned(await generateReport(page))).toBe(false);
+});
+
+test('what was chosen and signed passes to no other inspector or project', async ({ page }) => {
+  async function chooseAndSign() {
+    await tab(page, 'Report').click();
+    await radio(page, 'Daily').click();
+    await radio(page, 'Sign this report').click();
+    await drawSignature(page);
+    await press(page, 'Save');
+    await text(page, 'Signed by').waitFor();
+    await tab(page, 'Drawings').click();
+  }
+  async function expectForgotten() {
+    await tab(page, 'Report').click();
+    await expect(text(page, 'Unsigned')).toBeVisible();
+    await expect(radio(page, 'Full').first()).toBeChecked();
+    await expect.poll(() => storedPaths(page, 'signatures')).toEqual([]);
+  }
+
+  await press(page, 'Back');
+  await subscribe(page);
+  await press(page, /^Bay 3 Columns/);
+  await chooseAndSign();
+  await press(page, 'Project options');
+  await press(page, 'Edit project');
+  await press(page, 'New inspector');
+  await fill(page, { 'Inspector name': 'Lee Park', 'Certification number': 'CWI 19050001' });
+  await press(page, 'Save');
+  await expectForgotten();
+
+  await chooseAndSign();
+  await press(page, 'Back');
+  await press(page, 'New project');
+  await fill(page, { 'Project name': 'Bay 4 Columns' });
+  await radio(page, /^Lee Park/).click();
+  await press(page, 'Save');
+  await expectForgotten();
 });
 
 test('a character that cannot be printed is named before anything is generated', async ({

@@ -69,7 +69,7 @@ export function ProjectScreen(): ReactElement {
       <Tabs tabs={TABS} current={tab} onChange={(next) => router.setParams({ tab: next })} />
       {tab === 'drawings' && <DrawingsTab projectId={project.id} />}
       {tab === 'welds' && <WeldsTab project={project} undo={undo} />}
-      {tab === 'report' && <ReportTab project={project} />}
+      <ReportTab project={project} isShown={tab === 'report'} />
     </Screen>
   );
 }

@@ -39,14 +39,17 @@ export function FilterChoices({ projectId, lines, choosing }: Props): ReactEleme
 }
 
 function WelderChoice({ projectId, choosing }: Omit<Props, 'lines'>): ReactElement | null {
-  const welders = useRead(tallyByWelder, projectId);
-  if (!welders?.length) return null;
+  const chosen = choosing.choices.welder;
+  const working = useRead(tallyByWelder, projectId)?.map(({ welder }) => welder) ?? [];
+  // The chosen welder's last weld may have gone since, and the filter must still show.
+  const welders = chosen && !working.includes(chosen) ? [...working, chosen] : working;
+  if (welders.length === 0) return null;
   return (
     <ChipChoices<string | null>
       label="Only this welder"
       hint="Repairs count too."
-      choices={[[null, 'Any welder'], ...welders.map(({ welder }) => [welder, welder] as const)]}
-      value={choosing.choices.welder}
+      choices={[[null, 'Any welder'], ...welders.map((welder) => [welder, welder] as const)]}
+      value={chosen}
       onChange={(welder) => choosing.change({ welder })}
     />
   );

@@ -8,6 +8,7 @@ import { dayOf } from '@/domain/dates';
 import type { Inspector, Project } from '@/domain/records';
 import { countOf, fileSize, joinParts } from '@/domain/wording';
 import { Button } from '@/ui/button';
+import { Later } from '@/ui/later';
 import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { ScrollBody } from '@/ui/scroll-body';
@@ -73,10 +74,12 @@ export function ReportBuilder(props: Props): ReactElement | null {
       <Section title="Signature">
         <SignatureChoice inspector={inspector} choosing={choosing} />
       </Section>
-      <CoverChoices {...{ project, issued, choosing }} />
-      <LayoutChoices choosing={choosing} />
-      <FilterChoices projectId={project.id} {...{ lines, choosing }} />
-      <DrawingChoices drawings={drawings} choosing={choosing} />
+      <Later>
+        <CoverChoices {...{ project, issued, choosing }} />
+        <LayoutChoices choosing={choosing} />
+        <FilterChoices projectId={project.id} {...{ lines, choosing }} />
+        <DrawingChoices drawings={drawings} choosing={choosing} />
+      </Later>
     </ScrollBody>
   );
 }

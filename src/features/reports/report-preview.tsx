@@ -26,9 +26,10 @@ interface Props {
   path: StoredPath;
   /** Beside the report's name. */
   action?: ReactNode;
+  onIssued?: () => void;
 }
 
-export function ReportPreview({ report, path, action }: Props): ReactElement {
+export function ReportPreview({ report, path, action, onIssued }: Props): ReactElement {
   const store = useStore();
   const send = useAction(async (way: 'share' | 'print') => {
     // A file that cannot be opened cannot be sent, and then nothing is issued.
@@ -37,6 +38,7 @@ export function ReportPreview({ report, path, action }: Props): ReactElement {
       file.link.release();
       throw error;
     });
+    onIssued?.();
     await sharing[way](file);
   });
   return (

@@ -3,8 +3,8 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
 
 import { getProjectInspector } from '@/data/queries/inspectors';
-import { getLastReport, type Report } from '@/data/queries/reports';
-import type { Id, Inspector, Project } from '@/domain/records';
+import { getLastReport } from '@/data/queries/reports';
+import type { Id, Project } from '@/domain/records';
 import { Button } from '@/ui/button';
 
 import { useRead } from '../store/use-read';
@@ -12,47 +12,55 @@ import { GenerationProgress } from './generation-progress';
 import { ReportBuilder } from './report-builder';
 import { ReportPreview } from './report-preview';
 import { useGeneration } from './use-generation';
-import { useReportChoices } from './use-report-choices';
+import { useReportChoices, type ChoosingFor } from './use-report-choices';
 
-export function ReportTab({ project }: { project: Project }): ReactElement | null {
-  const inspector = useRead(getProjectInspector, project.id);
-  const last = useRead(getLastReport, project.id);
-  if (!inspector || last === undefined) return null;
-  // The key: what was signed for one inspector is forgotten when the project gets another.
-  return <Reporting key={inspector.id} {...{ project, inspector, last }} />;
+/** It stays mounted behind the other tabs, where it keeps the choices and reads nothing. */
+export function ReportTab({
+  project,
+  isShown,
+}: {
+  project: Project;
+  isShown: boolean;
+}): ReactElement {
+  // The key: nothing chosen or signed passes to another project or inspector.
+  return <KeptChoices key={`${project.id} ${project.inspectorId}`} {...{ project, isShown }} />;
+}
+
+function KeptChoices({ project, isShown }: Parameters<typeof ReportTab>[0]): ReactElement | null {
+  const choosingFor = useReportChoices();
+  return isShown ? <Reporting {...{ project, choosingFor }} /> : null;
 }
 
 interface Props {
   project: Project;
-  inspector: Inspector;
-  last: Report | null;
+  choosingFor: ChoosingFor;
 }
 
-function Reporting({ project, inspector, last }: Props): ReactElement | null {
-  const choosing = useReportChoices(inspector, last?.format);
+function Reporting({ project, choosingFor }: Props): ReactElement | null {
+  const inspector = useRead(getProjectInspector, project.id);
+  const last = useRead(getLastReport, project.id);
   const [openId, setOpenId] = useState<Id | null>(null);
   const { step, failure, start, cancel } = useGeneration(project.id, setOpenId);
+  if (!inspector || last === undefined) return null;
+  const choosing = choosingFor(inspector, last?.format);
 
   if (step) return <GenerationProgress step={step} onCancel={cancel} />;
   // A draft just made shows once it has been read back; the one before it must not flash up.
   if (openId && openId !== last?.id) return null;
   if (openId && last?.pdfPath && !last.isWithdrawn) {
-    const close = (): void => {
-      if (last.issuedAt && choosing.choices.number.trim() === last.number) {
-        choosing.change({ number: '' });
-      }
-      setOpenId(null);
-    };
     return (
       <ReportPreview
         report={last}
         path={last.pdfPath}
+        onIssued={() =>
+          choosing.choices.number.trim() === last.number && choosing.change({ number: '' })
+        }
         action={
           <Button
             kind="quiet"
             icon={last.issuedAt ? FilePlus : SlidersHorizontal}
             label={last.issuedAt ? 'New report' : 'Options'}
-            onPress={close}
+            onPress={() => setOpenId(null)}
           />
         }
       />
