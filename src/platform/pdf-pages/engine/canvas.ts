@@ -1,14 +1,19 @@
 import type { PageView, Size } from '../types';
+import type { Pixels } from './bands';
 import { PictureLost } from './faults';
 import { opaquePng } from './opaque-png';
 
 const JPEG_QUALITY = 0.9;
 
-/** White, and at least a pixel each way. */
-export function blankCanvas({ width, height }: Size): CanvasRenderingContext2D {
-  const canvas = document.createElement('canvas');
-  canvas.width = Math.max(1, Math.round(width));
-  canvas.height = Math.max(1, Math.round(height));
+/** At least one each way. */
+export const wholePixels = ({ width, height }: Size): Size => ({
+  width: Math.max(1, Math.round(width)),
+  height: Math.max(1, Math.round(height)),
+});
+
+/** White. */
+export function blankCanvas(size: Size): CanvasRenderingContext2D {
+  const canvas = Object.assign(document.createElement('canvas'), wholePixels(size));
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) throw new PictureLost();
   context.fillStyle = 'white';
@@ -17,29 +22,38 @@ export function blankCanvas({ width, height }: Size): CanvasRenderingContext2D {
 }
 
 /** Safari counts a canvas against its memory limit until it is emptied. */
-function release(canvas: HTMLCanvasElement): void {
+export function release({ canvas }: CanvasRenderingContext2D): void {
   canvas.width = canvas.height = 0;
 }
 
-/** Uses up the canvas. */
-export function takePixels(context: CanvasRenderingContext2D): ImageData {
-  const pixels = context.getImageData(0, 0, context.canvas.width, context.canvas.height);
-  release(context.canvas);
-  // A canvas that got no memory reads as transparent.
-  if (pixels.data[3] === 0) throw new PictureLost();
-  return pixels;
+/** Read from the canvas as they are asked for, so that no second copy of it is made. */
+export function pixelsOf(context: CanvasRenderingContext2D): Pixels {
+  const { width, height } = context.canvas;
+  return {
+    width,
+    height,
+    rows(top, bottom) {
+      const { data } = context.getImageData(0, top, width, bottom - top);
+      // A canvas that got no memory reads as transparent.
+      if (data[3] === 0) throw new PictureLost();
+      return data;
+    },
+  };
+}
+
+async function jpegOf({ canvas }: CanvasRenderingContext2D): Promise<Uint8Array> {
+  const jpeg = await new Promise<Blob | null>((resolve) =>
+    canvas.toBlob(resolve, 'image/jpeg', JPEG_QUALITY),
+  );
+  if (!jpeg) throw new PictureLost();
+  return new Uint8Array(await jpeg.arrayBuffer());
 }
 
 /** Uses up the canvas. */
-export async function encodeCanvas(
+export function encodeCanvas(
   context: CanvasRenderingContext2D,
   format: PageView['format'],
 ): Promise<Uint8Array> {
-  if (format === 'png') return opaquePng(takePixels(context));
-  const jpeg = await new Promise<Blob | null>((resolve) =>
-    context.canvas.toBlob(resolve, 'image/jpeg', JPEG_QUALITY),
-  );
-  release(context.canvas);
-  if (!jpeg) throw new PictureLost();
-  return new Uint8Array(await jpeg.arrayBuffer());
+  const encoding = format === 'png' ? opaquePng(pixelsOf(context)) : jpegOf(context);
+  return encoding.finally(() => release(context));
 }

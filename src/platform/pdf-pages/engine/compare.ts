@@ -2,33 +2,33 @@ import { inverseOf } from '@/domain/alignment';
 
 import type { TaskInput } from '../protocol';
 import type { Size } from '../types';
-import { blankCanvas, takePixels } from './canvas';
-import { paintDifferences } from './differences';
+import { blankCanvas, pixelsOf, release, wholePixels } from './canvas';
+import { differencesOf } from './differences';
 import { inkOf, laidOver, type Plane } from './ink';
 import { opaquePng } from './opaque-png';
-import { otherEvents } from './other-events';
+import { overlayOf } from './overlay';
 import type { Work } from './tasks';
 
 /** The canvas does any shrinking, which it does without dropping thin lines. */
 async function readInk(bytes: Uint8Array, sizeFor: (own: Size) => Size): Promise<Plane> {
   const picture = await createImageBitmap(new Blob([bytes as Uint8Array<ArrayBuffer>]));
-  try {
-    const context = blankCanvas(sizeFor(picture));
-    context.imageSmoothingQuality = 'high';
-    context.drawImage(picture, 0, 0, context.canvas.width, context.canvas.height);
-    const pixels = takePixels(context);
-    await otherEvents();
-    return inkOf(pixels);
-  } finally {
-    picture.close();
+  const { width, height } = wholePixels(sizeFor(picture));
+  function rows(top: number, bottom: number): Uint8ClampedArray {
+    const band = blankCanvas({ width, height: bottom - top });
+    band.imageSmoothingQuality = 'high';
+    band.drawImage(picture, 0, -top, width, height);
+    const data = pixelsOf(band).rows(0, bottom - top);
+    release(band);
+    return data;
   }
+  return inkOf({ width, height, rows }).finally(() => picture.close());
 }
 
 function shrunk({ width, height }: Size, scale: number): Size {
   return { width: width * Math.min(1, scale), height: height * Math.min(1, scale) };
 }
 
-/** The job's source is the older picture and then the newer. Only one is in colour at a time. */
+/** The job's source is the older picture and then the newer. */
 export async function compare(
   { olderBytes, alignment, longestSide, ...comparison }: TaskInput<'compare'>,
   { reading: { source }, signal, send }: Work,
@@ -43,11 +43,9 @@ export async function compare(
     shrunk(own, Math.sqrt(areaOnNewer / (own.width * own.height))),
   );
   signal.throwIfAborted();
-  const pixels = new ImageData(size.width, size.height);
-  const laid = laidOver(older, size, inverseOf(alignment));
-  await otherEvents();
+  const laid = await laidOver(older, size, inverseOf(alignment));
+  const differences = await differencesOf(laid, newer, comparison);
   signal.throwIfAborted();
-  const changedSpots = paintDifferences(laid, newer, comparison, pixels.data);
-  await send(await opaquePng(pixels));
-  return changedSpots;
+  await send(await opaquePng(overlayOf(newer, differences, comparison.colors)));
+  return differences.changedSpots;
 }

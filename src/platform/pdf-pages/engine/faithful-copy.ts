@@ -2,7 +2,8 @@ import { ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { PIECE_BYTES } from '../protocol';
-import { takePixels } from './canvas';
+import { everyBand } from './bands';
+import { pixelsOf, release } from './canvas';
 import { paintPage } from './paint-page';
 import type { Reading } from './reading';
 import { singlePagePdf } from './single-page';
@@ -27,14 +28,14 @@ const parsedFiles = new WeakMap<Reading, Promise<PDFDocument | null>>();
 
 async function parsed(work: Work): Promise<PDFDocument | null> {
   if (!parsedFiles.has(work.reading)) {
-    const options = { password: '', updateMetadata: false, parseSpeed: ParseSpeeds.Fast };
+    const options = { password: '', updateMetadata: false, parseSpeed: ParseSpeeds.Medium };
     const parsing = PDFDocument.load(await readWhole(work), options).catch(() => null);
     parsedFiles.set(work.reading, parsing);
   }
   return parsedFiles.get(work.reading) ?? null;
 }
 
-function areAlike({ data: one }: ImageData, { data: other }: ImageData): boolean {
+function areAlike(one: Uint8ClampedArray, other: Uint8ClampedArray): boolean {
   for (let at = 0; at < one.length; at++) {
     if (Math.abs((one[at] ?? 0) - (other[at] ?? 0)) >= VISIBLE_DIFFERENCE) return false;
   }
@@ -46,17 +47,19 @@ async function looksLike(
   copy: Uint8Array,
   { reading, signal }: Work,
 ): Promise<boolean> {
-  const pixelsOf = async (each: PDFPageProxy): Promise<ImageData> =>
-    takePixels(await paintPage(each, PROOF, signal));
-  const [copied, original] = await Promise.all([
-    reading.beside(copy, async (pdf) => pixelsOf(await pdf.getPage(1))),
-    pixelsOf(page),
+  const canvases = await Promise.all([
+    reading.beside(copy, async (pdf) => paintPage(await pdf.getPage(1), PROOF, signal)),
+    paintPage(page, PROOF, signal),
   ]);
-  return (
-    copied.width === original.width &&
-    copied.height === original.height &&
-    areAlike(copied, original)
-  );
+  const [copied, original] = [pixelsOf(canvases[0]), pixelsOf(canvases[1])];
+  try {
+    if (copied.width !== original.width || copied.height !== original.height) return false;
+    return await everyBand(original, (...band) =>
+      areAlike(copied.rows(...band), original.rows(...band)),
+    );
+  } finally {
+    canvases.forEach(release);
+  }
 }
 
 /**

@@ -1,6 +1,7 @@
 import { carry, UNMOVED, type Alignment } from '@/domain/alignment';
 
 import type { Size } from '../types';
+import { inBands, type Pixels } from './bands';
 
 /** One value to a pixel, row by row. For ink, 0 is bare paper and 255 is black. */
 export interface Plane extends Size {
@@ -32,48 +33,55 @@ export function valueAt({ width, height, values }: Plane, across: number, down: 
 }
 
 /** A line in any colour counts as ink. */
-export function inkOf({ width, height, data }: Size & { data: Uint8ClampedArray }): Plane {
+export async function inkOf({ width, height, rows }: Pixels): Promise<Plane> {
   const ink = blankPlane({ width, height });
   const paper = blankPlane({ width: TILES, height: TILES });
   paper.values.fill(DARKEST_PAPER);
   const tileOf = Uint8Array.from({ length: width }, (_, x) => (x * TILES) / width);
   // Against white first, which is the whole answer for a sheet that was never on paper.
   const [darkness, brightest] = [ink.values, paper.values];
-  for (let y = 0, at = 0; y < height; y++) {
-    const row = Math.floor((y * TILES) / height) * TILES;
-    for (let x = 0; x < width; x++, at++) {
-      const light = Math.min(data[4 * at] ?? 0, data[4 * at + 1] ?? 0, data[4 * at + 2] ?? 0);
-      const tile = row + (tileOf[x] ?? 0);
-      darkness[at] = 255 - light;
-      if (light > (brightest[tile] ?? 0)) brightest[tile] = light;
+  await inBands(ink, (top, bottom) => {
+    const data = rows(top, bottom);
+    for (let y = top, at = top * width, from = 0; y < bottom; y++) {
+      const row = Math.floor((y * TILES) / height) * TILES;
+      for (let x = 0; x < width; x++, at++, from += 4) {
+        const light = Math.min(data[from] ?? 0, data[from + 1] ?? 0, data[from + 2] ?? 0);
+        const tile = row + (tileOf[x] ?? 0);
+        darkness[at] = 255 - light;
+        if (light > (brightest[tile] ?? 0)) brightest[tile] = light;
+      }
     }
-  }
+  });
   if (brightest.every((light) => light === 255)) return ink;
-  for (let y = 0, at = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, at++) {
-      const light = 255 - (darkness[at] ?? 0);
-      if (light === 255) continue;
-      darkness[at] = Math.max(0, 255 - (255 * light) / valueAt(paper, x / width, y / height));
+  await inBands(ink, (top, bottom) => {
+    for (let y = top, at = top * width; y < bottom; y++) {
+      for (let x = 0; x < width; x++, at++) {
+        const light = 255 - (darkness[at] ?? 0);
+        if (light === 255) continue;
+        darkness[at] = Math.max(0, 255 - (255 * light) / valueAt(paper, x / width, y / height));
+      }
     }
-  }
+  });
   return ink;
 }
 
 /** The ink as it lies on another sheet. `back` leads from that sheet to the ink's own. */
-export function laidOver(ink: Plane, size: Size, back: Alignment): Plane {
+export async function laidOver(ink: Plane, size: Size, back: Alignment): Promise<Plane> {
   const { width, height } = size;
   const isUnmoved = back.every((term, at) => term === UNMOVED[at]);
   if (isUnmoved && ink.width === width && ink.height === height) return ink;
   const laid = blankPlane(size);
   const [stepX, stepY] = [back[0] / width, back[1] / width];
-  for (let y = 0, at = 0; y < height; y++) {
-    const start = carry(back, { x: 0.5 / width, y: (y + 0.5) / height });
-    for (let x = 0; x < width; x++, at++) {
-      const across = start.x + x * stepX;
-      const down = start.y + x * stepY;
-      const isOnSheet = across >= 0 && across <= 1 && down >= 0 && down <= 1;
-      if (isOnSheet) laid.values[at] = valueAt(ink, across, down);
+  await inBands(size, (top, bottom) => {
+    for (let y = top, at = top * width; y < bottom; y++) {
+      const start = carry(back, { x: 0.5 / width, y: (y + 0.5) / height });
+      for (let x = 0; x < width; x++, at++) {
+        const across = start.x + x * stepX;
+        const down = start.y + x * stepY;
+        const isOnSheet = across >= 0 && across <= 1 && down >= 0 && down <= 1;
+        if (isOnSheet) laid.values[at] = valueAt(ink, across, down);
+      }
     }
-  }
+  });
   return laid;
 }

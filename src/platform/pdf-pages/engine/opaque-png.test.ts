@@ -12,7 +12,8 @@ test.each([
   const data = Uint8ClampedArray.from({ length: 4 * width * height }, (_, at) =>
     at % 4 === 3 ? 255 : ((kind === 'grey' ? at >> 2 : at) * 7) % 256,
   );
-  const png = await opaquePng({ width, height, data });
+  const rows = (top: number, bottom: number) => data.subarray(4 * width * top, 4 * width * bottom);
+  const png = await opaquePng({ width, height, rows });
   const context = createCanvas(width, height).getContext('2d');
   context.drawImage(await loadImage(png), 0, 0);
   expect([...context.getImageData(0, 0, width, height).data]).toEqual([...data]);

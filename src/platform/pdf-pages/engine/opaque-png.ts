@@ -1,16 +1,12 @@
-// A canvas's own PNG has an alpha channel, which the report could not embed without decoding. The
-// encoders written in JavaScript take seconds over a sheet, so the system's own deflate does the work.
+// A canvas's own PNG has an alpha channel, which the report could not embed without decoding, and
+// the PNG libraries deflate in JavaScript, which holds the screen for seconds.
 import { buf as crc32Of } from 'crc-32';
 
-import type { Size } from '../types';
-import { otherEvents } from './other-events';
-
-type Bytes = Uint8Array<ArrayBuffer>;
-type Pixels = Size & { data: Uint8ClampedArray };
+import { everyBand, inBands, type Pixels } from './bands';
+import { deflated, type Bytes } from './deflate';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const [BITS, GREY, RGB] = [8, 0, 2];
-const ROWS_AT_ONCE = 64;
 
 const bigEndian = (value: number): number[] => [value >>> 24, value >>> 16, value >>> 8, value];
 
@@ -20,7 +16,7 @@ function chunk(type: string, data: Bytes): Bytes[] {
   return [Uint8Array.from(bigEndian(data.length)), name, data, Uint8Array.from(bigEndian(check))];
 }
 
-function isGrey({ data }: Pixels): boolean {
+function isGrey(data: Uint8ClampedArray): boolean {
   for (let at = 0; at < data.length; at += 4) {
     if (data[at] !== data[at + 1] || data[at] !== data[at + 2]) return false;
   }
@@ -28,9 +24,10 @@ function isGrey({ data }: Pixels): boolean {
 }
 
 /** Each row starts with a zero, which says that it is not filtered. */
-function scanlines({ width, data }: Pixels, top: number, count: number, channels: number): Bytes {
+function scanlines(data: Uint8ClampedArray, width: number, channels: number): Bytes {
+  const count = data.length / (4 * width);
   const lines = new Uint8Array(count * (1 + width * channels));
-  for (let row = 0, to = 0, from = 4 * width * top; row < count; row++) {
+  for (let row = 0, to = 0, from = 0; row < count; row++) {
     to++;
     for (let x = 0; x < width; x++, from += 4) {
       lines[to++] = data[from] ?? 0;
@@ -44,24 +41,13 @@ function scanlines({ width, data }: Pixels, top: number, count: number, channels
 
 /** Grey where the picture has no colour. */
 export async function opaquePng(pixels: Pixels): Promise<Uint8Array> {
-  const { width, height } = pixels;
-  const [channels, kind] = isGrey(pixels) ? [1, GREY] : [3, RGB];
-  let top = 0;
-  const lines = new ReadableStream<BufferSource>({
-    async pull(stream) {
-      await otherEvents();
-      stream.enqueue(scanlines(pixels, top, Math.min(ROWS_AT_ONCE, height - top), channels));
-      if ((top += ROWS_AT_ONCE) >= height) stream.close();
-    },
-  });
-  const deflated = await new Response(
-    lines.pipeThrough(new CompressionStream('deflate')),
-  ).arrayBuffer();
+  const { width, height, rows } = pixels;
+  const hasNoColour = await everyBand(pixels, (top, bottom) => isGrey(rows(top, bottom)));
+  const [channels, kind] = hasNoColour ? [1, GREY] : [3, RGB];
+  const lines = await deflated((write) =>
+    inBands(pixels, (top, bottom) => write(scanlines(rows(top, bottom), width, channels))),
+  );
   const header = Uint8Array.of(...bigEndian(width), ...bigEndian(height), BITS, kind, 0, 0, 0);
-  const chunks = [
-    chunk('IHDR', header),
-    chunk('IDAT', new Uint8Array(deflated)),
-    chunk('IEND', new Uint8Array()),
-  ];
+  const chunks = [chunk('IHDR', header), chunk('IDAT', lines), chunk('IEND', new Uint8Array())];
   return new Uint8Array(await new Blob([SIGNATURE, ...chunks.flat()]).arrayBuffer());
 }

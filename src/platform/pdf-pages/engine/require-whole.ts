@@ -1,18 +1,20 @@
+import { everyBand, type Pixels } from './bands';
 import { PictureLost } from './faults';
 
 /** Something that the page draws was there, and could not be read. */
 const SKIPPED = /^(?!.*should be a stream).* - ignoring (XObject|errors|sub-stream)/;
 
-function isBlank(context: CanvasRenderingContext2D): boolean {
-  const { width, height } = context.canvas;
-  const { data } = context.getImageData(0, 0, width, height);
-  const pixels = new Uint32Array(data.buffer);
-  return pixels.every((pixel) => pixel === pixels[0]);
+function isBlank(pixels: Pixels): Promise<boolean> {
+  const [first] = new Uint32Array(pixels.rows(0, 1).buffer);
+  return everyBand(pixels, (top, bottom) =>
+    new Uint32Array(pixels.rows(top, bottom).buffer).every((pixel) => pixel === first),
+  );
 }
 
 /** Sound files cause warnings too, so most count only where they left the page blank. */
-export function requireWhole(context: CanvasRenderingContext2D, warnings: readonly string[]): void {
-  if (warnings.some((each) => SKIPPED.test(each)) || (warnings.length > 0 && isBlank(context))) {
+export async function requireWhole(pixels: Pixels, warnings: readonly string[]): Promise<void> {
+  if (warnings.length === 0) return;
+  if (warnings.some((each) => SKIPPED.test(each)) || (await isBlank(pixels))) {
     throw new PictureLost(warnings.join('\n'));
   }
 }

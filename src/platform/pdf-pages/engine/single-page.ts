@@ -11,6 +11,7 @@ import {
 import { sealed } from '@/domain/page-seal';
 
 import { drawAppearances } from './appearances';
+import { deflated, type Bytes } from './deflate';
 import { contentOf, PageCopier } from './page-copier';
 
 /** Which page, and how it is shown: as pdf.js reads it, with what it inherits resolved. */
@@ -46,7 +47,10 @@ export async function singlePagePdf(source: PDFDocument, frame: PageFrame): Prom
   page.set(PDFName.Resources, copier.usedResources(original.Resources(), content));
   const appearances = drawAppearances(original, page, copier);
   const whole = appearances ? mergeIntoTypedArray('q\n', content, 'Q\n', appearances) : content;
-  page.set(PDFName.Contents, context.register(context.flateStream(whole)));
+  const stream = context.stream(await deflated((write) => write(whole as Bytes)), {
+    Filter: 'FlateDecode',
+  });
+  page.set(PDFName.Contents, context.register(stream));
   page.delete(PDFName.Annots);
   page.set(PDFName.MediaBox, context.obj(frame.view));
   page.set(PDFName.CropBox, context.obj(frame.view));

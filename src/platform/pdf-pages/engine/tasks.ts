@@ -1,6 +1,6 @@
 import type { TaskInput, TaskName, TaskResult } from '../protocol';
 import { bookmarksOf } from './bookmarks';
-import { encodeCanvas } from './canvas';
+import { encodeCanvas, pixelsOf } from './canvas';
 import { compare } from './compare';
 import { faithfulCopy } from './faithful-copy';
 import { withPage } from './kept-page';
@@ -44,7 +44,7 @@ const TASKS: {
     withPage(work.reading, view.pageNumber, async (page) => {
       const context = await paintPage(page, view, work.signal);
       // A part of a sound page may well be blank.
-      if (!view.region) requireWhole(context, work.reading.warnings);
+      if (!view.region) await requireWhole(pixelsOf(context), work.reading.warnings);
       const { width, height } = context.canvas;
       await work.send(await encodeCanvas(context, view.format));
       return { width, height };

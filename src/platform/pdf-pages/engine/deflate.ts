@@ -1,0 +1,14 @@
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+/** What `produce` writes, by the system's own deflate: one in JavaScript takes seconds over a sheet. */
+export async function deflated(
+  produce: (write: (bytes: Bytes) => Promise<void>) => Promise<void>,
+): Promise<Bytes> {
+  const { writable, readable } = new CompressionStream('deflate');
+  const writer = writable.getWriter();
+  const [whole] = await Promise.all([
+    new Response(readable).arrayBuffer(),
+    produce((bytes) => writer.write(bytes)).then(() => writer.close()),
+  ]);
+  return new Uint8Array(whole);
+}
