@@ -2,18 +2,12 @@ import type { Id } from '@/domain/records';
 import type { ReportWeld } from '@/domain/report';
 import { noPause } from '@/domain/slices';
 
-import { isOneOf } from '../conditions';
-import { tableRowsAmong } from '../prepared';
-import { welds } from '../schema';
 import type { Db } from '../store';
 import { handStatusesOf, listFullEntries } from './entries';
+import { listWeldsById } from './welds';
 
 /** An answer is taken in all at once, and a whole project's would hold the screen for seconds. */
 const WELDS_AT_ONCE = 200;
-
-const weldsOf = tableRowsAmong(welds, (db, ids) =>
-  db.select().from(welds).where(isOneOf(welds.id, ids)),
-);
 
 /** In the order given, each with its whole history. */
 export async function listFullWelds(
@@ -26,7 +20,7 @@ export async function listFullWelds(
     await pause(start / ids.length);
     const some = ids.slice(start, start + WELDS_AT_ONCE);
     const [rows, entries, byHand] = await Promise.all([
-      weldsOf(db, some),
+      listWeldsById(db, some),
       listFullEntries(db, some),
       handStatusesOf(db, some),
     ]);

@@ -1,14 +1,17 @@
-import { and, count, countDistinct, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Id } from '@/domain/records';
 import { sortDrawings, type ReportChoices } from '@/domain/report';
 import { PHOTOS_WEIGHED, type ReportExtent } from '@/domain/report-size';
 
-import { holdsAny } from '../conditions';
-import { amendments, dimensions, entries, photos, welds } from '../schema';
+import { holdsAny, isOneOf } from '../conditions';
+import { amendments, entries, photos, welds } from '../schema';
 import type { Db } from '../store';
 import { listDrawings } from './drawings';
 import { isOnDays, reportCondition } from './report-scope';
+
+/** The text of the rest is taken to be like theirs. */
+const WELDS_READ = 400;
 
 /** `printedEntries` in SQL, near enough for a count. */
 function entryCondition({ preset, hasHistory }: ReportChoices): SQL | undefined {
@@ -23,22 +26,19 @@ function entryCondition({ preset, hasHistory }: ReportChoices): SQL | undefined 
   return and(inPeriod(sql`entries.performedAt`), hasHistory ? undefined : isLatest);
 }
 
-/** How much a report would hold, without reading its records. */
-export async function getReportExtent(
-  db: Db,
-  projectId: Id,
-  choices: ReportChoices,
-): Promise<ReportExtent> {
-  const ofWelds = reportCondition(db, projectId, choices);
-  const weldIds = db.select({ id: welds.id }).from(welds).where(ofWelds);
-  const ofEntries = and(inArray(entries.weldId, weldIds), entryCondition(choices));
-  const entryIds = db.select({ id: entries.id }).from(entries).where(ofEntries);
-  const ofPhotos = choices.hasPhotos ? inArray(photos.entryId, entryIds) : sql`0`;
+type Counts = ReportExtent['counts'];
 
+/** Of some welds: what each adds in text. */
+async function countText(
+  db: Db,
+  weldIds: readonly Id[],
+  choices: ReportChoices,
+): Promise<Pick<Counts, 'records' | 'entries' | 'characters' | 'dimensions'>> {
+  const ofEntries = and(isOneOf(entries.weldId, weldIds), entryCondition(choices));
   const noteworthy = or(
     inArray(entries.statusId, [...choices.recordStatusIds]),
-    sql`${entries.notes} NOT NULL`,
-    inArray(entries.id, db.select({ id: photos.entryId }).from(photos).where(ofPhotos)),
+    sql`entries.notes NOT NULL`,
+    choices.hasPhotos ? sql`EXISTS (SELECT 1 FROM photos WHERE entryId = entries.id)` : undefined,
   );
   const hasRecord = or(
     holdsAny(welds.listedUnder, choices.recordStatusIds),
@@ -47,39 +47,84 @@ export async function getReportExtent(
       db.select({ id: entries.weldId }).from(entries).where(and(ofEntries, noteworthy)),
     ),
   );
-  const byDrawing = await db
-    .select({ drawingId: welds.drawingId, count: count() })
-    .from(welds)
-    .where(ofWelds)
-    .groupBy(welds.drawingId);
-  const weldCount = byDrawing.reduce((sum, each) => sum + each.count, 0);
-  const textLength = sql<number>`total(length(${entries.observation})) + total(length(${entries.notes}))`;
-  const [written] = await db.select({ count: count(), textLength }).from(entries).where(ofEntries);
-  const [shown] = await db
-    .select({ count: count(), files: countDistinct(photos.path) })
-    .from(photos)
-    .where(ofPhotos);
+  const [written] = await db
+    .select({
+      entries: count(),
+      characters: sql<number>`total(length(observation)) + total(length(notes))`,
+      dimensions: sql<number>`total((SELECT count(*) FROM dimensions WHERE entryId = entries.id))`,
+    })
+    .from(entries)
+    .where(ofEntries);
+  const records =
+    choices.layout === 'full'
+      ? weldIds.length
+      : await db.$count(welds, and(isOneOf(welds.id, weldIds), hasRecord));
+  return { entries: 0, characters: 0, dimensions: 0, ...written, records };
+}
 
+/** All are counted: a few welds may hold them all, and they are most of the file. */
+async function countPhotos(
+  db: Db,
+  ofWelds: SQL | undefined,
+  choices: ReportChoices,
+): Promise<Pick<ReportExtent, 'photoFileCount' | 'somePhotos'> & { shown: number }> {
+  if (!choices.hasPhotos) return { shown: 0, photoFileCount: 0, somePhotos: [] };
+  // Files have random names, so the first by name are a fair sample.
+  const some = await db
+    .select({
+      path: photos.path,
+      smallPath: photos.smallPath,
+      files: sql<number>`count(*) OVER ()`,
+      shown: sql<number>`sum(count(*)) OVER ()`,
+    })
+    .from(welds)
+    .innerJoin(entries, eq(entries.weldId, welds.id))
+    .innerJoin(photos, eq(photos.entryId, entries.id))
+    .where(and(ofWelds, entryCondition(choices)))
+    .groupBy(photos.path)
+    .orderBy(photos.path)
+    .limit(PHOTOS_WEIGHED);
+  return { shown: some[0]?.shown ?? 0, photoFileCount: some[0]?.files ?? 0, somePhotos: some };
+}
+
+/** How much a report would hold, without reading its records. */
+export async function getReportExtent(
+  db: Db,
+  projectId: Id,
+  choices: ReportChoices,
+): Promise<ReportExtent> {
+  const ofWelds = reportCondition(db, projectId, choices);
+  const [byDrawing, someWelds, drawings, { shown, ...files }, amendmentCount] = await Promise.all([
+    db
+      .select({ drawingId: welds.drawingId, count: count() })
+      .from(welds)
+      .where(ofWelds)
+      .groupBy(welds.drawingId),
+    // IDs are random too.
+    db.select({ id: welds.id }).from(welds).where(ofWelds).orderBy(welds.id).limit(WELDS_READ),
+    listDrawings(db, projectId),
+    countPhotos(db, ofWelds, choices),
+    db.$count(amendments, eq(amendments.projectId, projectId)),
+  ]);
+  const weldCount = byDrawing.reduce((sum, each) => sum + each.count, 0);
+  const text = await countText(
+    db,
+    someWelds.map(({ id }) => id),
+    choices,
+  );
+  const share = weldCount / (someWelds.length || 1);
   return {
-    drawings: sortDrawings(await listDrawings(db, projectId), byDrawing, choices).shown,
+    ...files,
+    drawings: sortDrawings(drawings, byDrawing, choices).shown,
     counts: {
       welds: weldCount,
-      records:
-        choices.layout === 'full' ? weldCount : await db.$count(welds, and(ofWelds, hasRecord)),
-      entries: written?.count ?? 0,
-      historyLines: choices.hasHistory ? (written?.count ?? 0) : 0,
-      characters: written?.textLength ?? 0,
-      dimensions: await db.$count(dimensions, inArray(dimensions.entryId, entryIds)),
-      photos: shown?.count ?? 0,
-      amendments: await db.$count(amendments, eq(amendments.projectId, projectId)),
+      records: share * text.records,
+      entries: share * text.entries,
+      historyLines: choices.hasHistory ? share * text.entries : 0,
+      characters: share * text.characters,
+      dimensions: share * text.dimensions,
+      photos: shown,
+      amendments: amendmentCount,
     },
-    photoFileCount: shown?.files ?? 0,
-    // Files have random names, so the first by name are a fair sample.
-    somePhotos: await db
-      .selectDistinct({ path: photos.path, smallPath: photos.smallPath })
-      .from(photos)
-      .where(ofPhotos)
-      .orderBy(photos.path)
-      .limit(PHOTOS_WEIGHED),
   };
 }

@@ -5,7 +5,7 @@ import type { Id, Weld } from '@/domain/records';
 import { firstWeldId, nextWeldId, seriesRange } from '@/domain/weld-ids';
 
 import { isOneOf } from '../conditions';
-import { rowBy, rowsAmong } from '../prepared';
+import { rowBy, rowsAmong, tableRowsAmong } from '../prepared';
 import { welds } from '../schema';
 import type { Db } from '../store';
 import { getProject } from './projects';
@@ -14,7 +14,7 @@ const NEWEST_FIRST = desc(sql`rowid`);
 
 export const getWeld = rowBy<Weld>((db, id) => db.select().from(welds).where(eq(welds.id, id)));
 
-export const listWeldsById = rowsAmong<Weld>((db, ids) =>
+export const listWeldsById = tableRowsAmong(welds, (db, ids) =>
   db.select().from(welds).where(isOneOf(welds.id, ids)).orderBy(welds.sortKey),
 );
 
