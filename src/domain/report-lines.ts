@@ -19,11 +19,10 @@ export function printedEntries<E extends Pick<Entry, 'performedAt' | 'sequence' 
   return choices.hasHistory ? ofPeriod : latestPerMethod(ofPeriod);
 }
 
-/** Oldest first. Without history, a hand-set status shows only while it is in force. */
-export function printedLines(
-  { entries, byHand }: ReportWeld,
-  choices: ReportChoices,
-): HistoryLine<FullEntry>[] {
+type Lines = readonly HistoryLine<FullEntry>[];
+
+/** Without history, a hand-set status shows only while it is in force. */
+function linesUnder({ entries, byHand }: ReportWeld, choices: ReportChoices): Lines {
   const ofPeriod = byHand
     .filter(({ setAt }) => isInPeriod(setAt, choices))
     .sort((a, b) => a.sequence - b.sequence);
@@ -35,11 +34,25 @@ export function printedLines(
   );
 }
 
+/** Nearly every section asks, and a snapshot never changes. */
+const lastAsked = new WeakMap<ReportWeld, { choices: ReportChoices; lines: Lines }>();
+
+/** Oldest first. */
+export function printedLines(weld: ReportWeld, choices: ReportChoices): Lines {
+  const last = lastAsked.get(weld);
+  if (last?.choices === choices) return last.lines;
+  const lines = linesUnder(weld, choices);
+  lastAsked.set(weld, { choices, lines });
+  return lines;
+}
+
+const BEHIND_THE_STATUS: ReportChoices = { ...FULL_REPORT, hasHistory: false };
+
 /** The lines that it prints, and those behind the current status, which every report gives. */
 export function linesVouchedFor(weld: ReportWeld, choices: ReportChoices): Id[] {
   const lines = [
     ...printedLines(weld, choices),
-    ...printedLines(weld, { ...FULL_REPORT, hasHistory: false }),
+    ...linesUnder(weld, BEHIND_THE_STATUS),
     ...latestPerMethod(weld.entries.filter(({ dispositionName }) => dispositionName !== null)),
   ];
   return [...new Set(lines.map(({ id }) => id))];

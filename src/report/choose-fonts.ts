@@ -2,9 +2,8 @@ import { pacer } from '@/domain/pace';
 import type { ReportSnapshot } from '@/domain/report';
 import { printedLines, printedPhotos } from '@/domain/report-lines';
 
-import { Output } from './pdf/output';
-import { createDocument } from './pdf/pdfkit';
-import { canPrint, codePointName, openFont, type FontFiles } from './pdf/typeface';
+import { readFont } from './pdf/pdfkit';
+import { canPrint, codePointName, type FontFiles } from './pdf/typeface';
 
 /** In the order in which they are tried, each with the characters that it is worth loading for. */
 const FALLBACKS = {
@@ -72,7 +71,7 @@ export async function chooseFonts(
   const fonts: FontFiles = { regular, strong, fallbacks: [] };
   let wanting = [...(await rareCharacters(snapshot))];
   function supply(file: Uint8Array): boolean {
-    const font = openFont(createDocument(new Output(async () => undefined)), file);
+    const font = readFont(file);
     const before = wanting.length;
     wanting = wanting.filter(([character]) => !canPrint(font, character));
     return wanting.length < before;

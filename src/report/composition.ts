@@ -1,9 +1,10 @@
-import type { Drawing, Id, StatusLabel } from '@/domain/records';
+import type { Id } from '@/domain/records';
 import type { ReportSnapshot } from '@/domain/report';
 import type { Signature } from '@/domain/signature';
 
 import type { Styles } from './house-style';
 import type { Flow } from './layout/flow';
+import type { LookUps } from './look-ups';
 import type { MapPlace } from './maps/close-up';
 import type { Names } from './parts/names';
 import type { Bookmark } from './pdf/bookmarks';
@@ -11,7 +12,7 @@ import type { PdfFile } from './pdf/pdf-file';
 import type { LoadPicture, ReadFile } from './pdf/pictures';
 
 /** What every section is handed. */
-export interface Composition {
+export interface Composition extends LookUps {
   snapshot: ReportSnapshot;
   file: PdfFile;
   flow: Flow;
@@ -26,13 +27,12 @@ export interface Composition {
   /** Where each pinned weld has its balloon. The maps fill it in, for the sections after them. */
   mapPlaces: Map<Id, MapPlace>;
   names: Names;
-  /** Whether a link can lead to that weld. */
-  hasWeld(id: Id): boolean;
-  /** A status, or a line of its own. */
-  status(id: Id): StatusLabel;
-  drawing(id: Id | null): Drawing | undefined;
+  /** The height of the closing sections, if only they follow the one being written; else 0. */
+  closingHeight(): number;
   /** Counts work as done, and lets the disk, the screen and Cancel have a turn. */
   advance(work: number): Promise<void>;
+  /** The same turn, amid work that is not counted. */
+  pause(): Promise<void>;
 }
 
 export interface Section {
@@ -42,6 +42,8 @@ export interface Section {
   isWanted?(snapshot: ReportSnapshot): boolean;
   /** The sum of what `write` passes to `advance`; a table row counts 1. */
   work(snapshot: ReportSnapshot): number;
+  /** For a section too slight to start the last page: what comes before it leads into it. */
+  closingHeight?(composition: Composition): number;
   bookmarks?(snapshot: ReportSnapshot): Bookmark[];
   write(composition: Composition): Promise<void>;
 }

@@ -161,6 +161,39 @@ test.each([
   expect(pages[0]).toMatchObject({ width: 595.28, height: 841.89 });
 });
 
+const lastPageOf = async (...args: Parameters<typeof aSnapshot>) =>
+  (await read(aSnapshot(...args))).pages.at(-1)!.text;
+
+const unpinned = (count: number, fields = {}) =>
+  Array.from({ length: count }, (_, at) =>
+    aWeld(`W-${at + 1}`, { drawingId: null, entries: [anEntry()], ...fields }),
+  );
+
+test('without history, the last record goes with the signatures', async () => {
+  for (const count of [4, 5, 6, 7, 8]) {
+    const text = await lastPageOf({ welds: unpinned(count), choices: { hasHistory: false } });
+    expect(text).toMatch(new RegExp(`W-${count} Current status.*References.*Signatures`, 's'));
+  }
+});
+
+test('the last amendment goes with the signatures', async () => {
+  const welds = unpinned(1);
+  for (const count of [4, 6, 8]) {
+    const amendments = Array.from({ length: count }, () =>
+      anAmendment(welds[0], { field: 'WPS', was: 'P1', now: 'P2' }),
+    );
+    expect(await lastPageOf({ welds, amendments })).toMatch(/WPS P1 P2.*Signatures/s);
+  }
+});
+
+test('a reference that fills pages sends its last lines on with the signatures', async () => {
+  for (const words of [400, 550, 700, 850]) {
+    const welds = unpinned(1, { specRef: `${'clause '.repeat(words)}END` });
+    const choices = { hasHistory: false, layout: 'compact' as const };
+    expect(await lastPageOf({ welds, choices })).toMatch(/END.*Signatures/s);
+  }
+});
+
 test('the signatures never start the last page, and a table leaves no lone row', async () => {
   // From a history that ends well up a page to one that runs just over it.
   for (const count of [18, 24, 28, 31, 34]) {

@@ -5,13 +5,13 @@ import type { ReportSnapshot } from '@/domain/report';
 import { printedFile, printedLines, printedPhotos } from '@/domain/report-lines';
 import { isMostlyPhotos } from '@/domain/report-size';
 import { signatureFromSvg, type Signature } from '@/domain/signature';
-import { tallyLines } from '@/domain/standing';
 import { joinParts } from '@/domain/wording';
 
 import type { Composition, Section } from './composition';
 import { APP_NAME, MARGIN, reportTitle, stylesOf } from './house-style';
 import { Flow } from './layout/flow';
 import { paperOf } from './layout/paper';
+import { lookUpsIn } from './look-ups';
 import { namesIn } from './parts/names';
 import { pageFrame } from './parts/page-frame';
 import type { WriteBytes } from './pdf/output';
@@ -96,15 +96,16 @@ export async function writeReport(
   );
   const type = stylesOf(file.typeface);
   const sections = SECTIONS.filter((section) => section.isWanted?.(snapshot) ?? true);
-  const statuses = new Map(tallyLines(snapshot.statuses).map((status) => [status.id, status]));
-  const drawings = new Map(snapshot.drawings.map((drawing) => [drawing.id, drawing]));
-  const weldIds = new Set(snapshot.welds.map(({ id }) => id));
 
-  const total = sections.reduce((sum, section) => sum + section.work(snapshot), 0);
-  let [done, current] = [0, cover];
-  const pause = pacer(signal, () => onProgress?.(done / total, current.title));
+  let [done, total, current] = [0, 0, cover];
+  const pause = pacer(signal, () => onProgress?.(done && done / total, current.title));
+  for (const section of sections) {
+    await pause();
+    total += section.work(snapshot);
+  }
 
   const composition: Composition = {
+    ...lookUpsIn(snapshot),
     snapshot,
     file,
     type,
@@ -116,13 +117,12 @@ export async function writeReport(
     read,
     mapPlaces: new Map(),
     names: namesIn(snapshot),
-    hasWeld: (id) => weldIds.has(id),
-    status(id) {
-      const status = statuses.get(id);
-      if (!status) throw new Error('A weld has a status that no longer exists.');
-      return status;
+    closingHeight() {
+      const rest = sections.slice(sections.indexOf(current) + 1);
+      if (!rest.every((section) => section.closingHeight)) return 0;
+      return rest.reduce((sum, section) => sum + section.closingHeight!(composition), 0);
     },
-    drawing: (id) => drawings.get(id ?? ''),
+    pause: () => composition.advance(0),
     async advance(work) {
       done += work;
       await file.output.drain();
@@ -130,12 +130,15 @@ export async function writeReport(
     },
   };
 
-  for (current of sections) await current.write(composition);
+  for (current of sections) {
+    await pause();
+    await current.write(composition);
+  }
   composition.flow.finishPage();
   const bookmarks = sections.map(({ title, bookmarks: children }) => {
     return { title, target: title, children: children?.(snapshot) };
   });
-  await file.close(bookmarks, () => composition.advance(0));
+  await file.close(bookmarks, composition.pause);
   // A Cancel during the last write counts too.
   await pause();
   onProgress?.(done / total, current.title);

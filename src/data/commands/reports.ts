@@ -1,9 +1,10 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
-import { stopIfCancelled } from '@/domain/pace';
+import { pacer, stopIfCancelled } from '@/domain/pace';
 import type { Id } from '@/domain/records';
 import { describeChoices, reportFileName, type ReportSnapshot } from '@/domain/report';
 import { linesVouchedFor } from '@/domain/report-lines';
+import { mapInSlices } from '@/domain/slices';
 import type { FileWriter } from '@/platform/files/types';
 
 import { existing } from '../existing';
@@ -16,8 +17,15 @@ import type { Store } from '../store';
 /** Streams the PDF, and gives its number of pages. */
 export type WritePdf = (write: FileWriter['write']) => Promise<number>;
 
-const printedIdsOf = ({ welds, choices }: ReportSnapshot): Record<Id, Id[]> =>
-  Object.fromEntries(welds.map((weld) => [weld.id, linesVouchedFor(weld, choices)]));
+async function printedIdsOf(
+  { welds, choices }: ReportSnapshot,
+  signal?: AbortSignal,
+): Promise<Record<Id, Id[]>> {
+  const pause = pacer(signal, () => undefined);
+  return Object.fromEntries(
+    await mapInSlices(welds, pause, (weld) => [weld.id, linesVouchedFor(weld, choices)]),
+  );
+}
 
 /** Replaces the project's draft. If `writePdf` throws, the last draft stays and nothing is added. */
 export async function saveDraft(
@@ -41,6 +49,7 @@ export async function saveDraft(
     },
   );
   try {
+    const printedIds = await printedIdsOf(snapshot, signal);
     // Closing the file can take a while after the last byte was handed over.
     stopIfCancelled(signal);
     return await store.write(async (db) => {
@@ -54,7 +63,7 @@ export async function saveDraft(
         projectId,
         number: snapshot.number,
         title: describeChoices(snapshot.choices),
-        printedIds: printedIdsOf(snapshot),
+        printedIds,
         generatedAt: snapshot.generatedAt,
         pdfPath,
         format: { paper, mapPaper, photosPerRow },

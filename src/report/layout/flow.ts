@@ -8,7 +8,6 @@ import { drawRow, rowHeight, rowsHeight, splitRow, type Row } from './rows';
 const TALLEST_KEPT = 230;
 /** A tall row starts on this page only if this much of it can. */
 const LEAST_STARTED = 60;
-
 /** The header and the footer. */
 export interface PageFrame {
   /** What they leave of a page. */
@@ -78,18 +77,25 @@ export class Flow {
   /** The rows stay together as `keep` has it, so a heading goes in with what follows it. */
   add(...rows: Row[]): void {
     if (rows.length > 1) this.keep(rows);
-    for (let row of rows) {
-      if (rowHeight(row) > this.room) this.keep([row]);
-      while (rowHeight(row) > this.room) {
-        const [first, rest] = splitRow(row, this.room);
-        if (rowHeight(first) <= this.room || this.y === this.firstY) {
-          this.draw(first);
-          row = rest;
-        }
-        this.newPage();
+    for (const row of rows) this.addRow(row);
+  }
+
+  /** A tall row sends its last lines on, if the `after` points that follow it would not fit. */
+  addRow(whole: Row, after = 0): void {
+    let row = whole;
+    if (rowHeight(row) > this.room) this.keep([row]);
+    const sendsOn = (): boolean =>
+      after > 0 && rowHeight(row) >= 2 * LEAST_STARTED && rowHeight(row) + after > this.room;
+    while (rowHeight(row) > this.room || sendsOn()) {
+      const most = sendsOn() ? rowHeight(row) - LEAST_STARTED : Infinity;
+      const [first, rest] = splitRow(row, Math.min(this.room, most));
+      if (rowHeight(first) <= this.room || this.y === this.firstY) {
+        this.draw(first);
+        row = rest;
       }
-      this.draw(row);
+      this.newPage();
     }
+    this.draw(row);
   }
 
   /** Adds `opening` as one, then has `more` add the rest with `continuation` atop each new page. */

@@ -116,14 +116,18 @@ export async function planMap(
     if (needy.length > 0) continue;
 
     let index = 0;
-    const detailPages = pages.map((page) =>
-      page.map(({ item, tile }) => ({
-        ...viewIn(item, windowOf(tile, bounds), overview),
-        key: item.key,
-        tag: tags[index] as Box,
-        letter: letterOf(index++),
-      })),
-    );
+    const detailPages: LetteredDetail[][] = [];
+    for (const page of pages) {
+      await pause();
+      detailPages.push(
+        page.map(({ item, tile }) => ({
+          ...viewIn(item, windowOf(tile, bounds), overview),
+          key: item.key,
+          tag: tags[index] as Box,
+          letter: letterOf(index++),
+        })),
+      );
+    }
     return { pins, detailPages };
   }
 }

@@ -1,4 +1,12 @@
-import { ParseSpeeds, PDFArray, PDFDocument, PDFName, PDFRawStream } from '@cantoo/pdf-lib';
+// In the app the report has only pdf-lib's core, without `PDFDocument`: see metro.config.js.
+import {
+  PDFArray,
+  PDFCatalog,
+  PDFName,
+  PDFPageLeaf,
+  PDFParser,
+  PDFRawStream,
+} from '@cantoo/pdf-lib';
 
 import { isIntact } from '@/domain/page-seal';
 import type { Box, Size } from '@/domain/plane';
@@ -27,32 +35,31 @@ function hasShapeOf({ width, height }: Size, pixels: Size): boolean {
   return Math.hypot(width * scale - pixels.width, height * scale - pixels.height) <= PIXELS_OFF;
 }
 
+interface StoredPage {
+  catalog: PDFCatalog;
+  page: PDFPageLeaf;
+  crop: Box;
+  quarterTurns: number;
+  content: PDFRawStream;
+}
+
 /** Throws unless this is the page of a picture of that size, with its content in one stream. */
 async function readPage(bytes: Uint8Array, pixels: Size): Promise<StoredPage> {
   if (!isIntact(bytes)) throw new Error('The page is damaged.');
-  const pdf = await PDFDocument.load(bytes, {
-    updateMetadata: false,
-    throwOnInvalidObject: true,
-    parseSpeed: ParseSpeeds.Fastest,
-  });
-  const page = pdf.getPage(0);
-  const crop = page.getCropBox();
-  const quarterTurns = (page.getRotation().angle / 90) & 3;
+  const context = await PDFParser.forBytesWithOptions(bytes, Infinity, true).parseDocument();
+  const catalog = context.lookup(context.trailerInfo.Root);
+  const page = catalog instanceof PDFCatalog && catalog.Pages().Kids().lookup(0);
+  if (!(page instanceof PDFPageLeaf)) throw new Error('The file has no page.');
+  const crop = (page.CropBox() ?? page.MediaBox()).asRectangle();
+  const quarterTurns = ((page.Rotate()?.asNumber() ?? 0) / 90) & 3;
   const seen = quarterTurns % 2 ? { width: crop.height, height: crop.width } : crop;
-  const contents = page.node.Contents();
+  const contents = page.Contents();
   const content =
     contents instanceof PDFArray && contents.size() === 1 ? contents.lookup(0) : contents;
   if (!(content instanceof PDFRawStream && hasShapeOf(seen, pixels))) {
     throw new Error('The page is not that of the drawing.');
   }
-  return { pdf, crop, quarterTurns, content };
-}
-
-interface StoredPage {
-  pdf: PDFDocument;
-  crop: Box;
-  quarterTurns: number;
-  content: PDFRawStream;
+  return { catalog: catalog as PDFCatalog, page, crop, quarterTurns, content };
 }
 
 /**
@@ -64,17 +71,15 @@ export async function embedPage(
   bytes: Uint8Array,
   pixels: Size,
 ): Promise<PdfObject> {
-  const { pdf, crop, quarterTurns, content } = await readPage(bytes, pixels);
-  const { node } = pdf.getPage(0);
-  const resources = node.Resources();
-  const copier = new ObjectCopier(pdf.context, document);
-  keepLayers(pdf.catalog, copier, document);
+  const { catalog, page, crop, quarterTurns, content } = await readPage(bytes, pixels);
+  const copier = new ObjectCopier(page.context, document);
+  keepLayers(catalog, copier, document);
   const Page = copier.copyStream(content, {
     Type: 'XObject',
     Subtype: 'Form',
     BBox: [crop.x, crop.y, crop.x + crop.width, crop.y + crop.height],
-    Resources: copier.copy(resources) ?? {},
-    Group: copier.copy(node.get(PDFName.of('Group'))),
+    Resources: copier.copy(page.Resources()) ?? {},
+    Group: copier.copy(page.get(PDFName.of('Group'))),
   });
   const matrix = toUnitSquare(crop, quarterTurns).map((value) => value.toFixed(12));
   const sheet = document.ref({

@@ -45,10 +45,8 @@ function findings(composition: Composition, entry: FullEntry, weld: ReportWeld):
     pair(dimension.label, measurement(dimension), type.strong);
   const revision = drawing(weld.drawingId)?.revision ?? null;
   // Silence would say that the entry was made on the current sheet.
-  const wasRevised = composition.snapshot.pastRevisions.some(
-    (past) => past.drawingId === weld.drawingId,
-  );
-  const revisionThen = entry.drawingRevision ?? (wasRevised && 'Not recorded');
+  const revisionThen =
+    entry.drawingRevision ?? (composition.wasRevised(weld.drawingId) && 'Not recorded');
   return spaced(
     3,
     paragraph(entry.repair && repairText(entry.repair), type.strong, room),

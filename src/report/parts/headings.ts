@@ -1,6 +1,6 @@
 import type { Composition } from '../composition';
 import { RULE, SECTION_GAP } from '../house-style';
-import { plainRow, type Row } from '../layout/rows';
+import { plainRow, rowsHeight, type Row } from '../layout/rows';
 import { gap, paragraph } from '../layout/strips';
 
 /** A section's heading, which is also where its bookmark leads. */
@@ -20,10 +20,11 @@ export const continued = ({ type, width }: Composition, title: string): Row =>
 /** For a section with nothing in it, so that the reader knows that nothing was lost. */
 export function writeEmptySection(composition: Composition, title: string, why: string): void {
   const { flow, type, width } = composition;
+  const rows = [
+    heading(composition, title),
+    { ...plainRow(paragraph(why, type.soft, width)), padding: 5, ruleAbove: RULE.heavy },
+  ];
   flow.skip(SECTION_GAP);
-  flow.add(heading(composition, title), {
-    ...plainRow(paragraph(why, type.soft, width)),
-    padding: 5,
-    ruleAbove: RULE.heavy,
-  });
+  flow.makeRoom(rowsHeight(rows) + composition.closingHeight());
+  flow.add(...rows);
 }

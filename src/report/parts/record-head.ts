@@ -43,7 +43,8 @@ export function band(composition: Composition, weld: ReportWeld): Row {
 /** Each name leads to that weld's record. */
 export function lineageRows(composition: Composition, weld: ReportWeld): Row[] {
   if (!weld.cutOutOn && !weld.replacesId) return [];
-  const { snapshot, type, names, hasWeld } = composition;
+  const { type, names, hasWeld } = composition;
+  const { replaced, replacements } = composition.relatives(weld);
   const fact = (label: string, other: Relative): Fact => {
     const name = other.drawingId === weld.drawingId ? other.code : names.weld(other);
     return hasWeld(other.id)
@@ -51,9 +52,9 @@ export function lineageRows(composition: Composition, weld: ReportWeld): Row[] {
       : [label, `${name} (not in this report)`];
   };
   const facts: Fact[] = [
-    ...snapshot.lineage.filter(({ id }) => id === weld.replacesId).map((o) => fact('Replaces', o)),
+    ...replaced.map((o) => fact('Replaces', o)),
     ['Cut out', weld.cutOutOn && formatDate(weld.cutOutOn)],
-    ...snapshot.lineage.filter((o) => o.replacesId === weld.id).map((o) => fact('Replaced by', o)),
+    ...replacements.map((o) => fact('Replaced by', o)),
   ];
   return factRows(composition, facts, { columns: 4, style: type.strong }).map((row, index) => {
     return index === 0 ? { ...row, ruleAbove: RULE.hair } : row;

@@ -1,10 +1,13 @@
+import { mapInSlices } from '@/domain/slices';
+
 import type { Composition } from '../composition';
-import { COLOR, INSET, RULE, SECTION_GAP } from '../house-style';
+import { COLOR, INSET, RULE } from '../house-style';
 import { widthOf } from '../layout/lines';
-import { rowsHeight, type Row } from '../layout/rows';
+import type { Row } from '../layout/rows';
 import { paragraph, type Strip } from '../layout/strips';
 import type { Align, TextStyle } from '../pdf/canvas';
-import { continued, heading, writeEmptySection } from './headings';
+import { writeEmptySection } from './headings';
+import { flowTable, type TableRows } from './table-flow';
 
 export interface Column<Item> {
   head: string;
@@ -17,17 +20,10 @@ export interface Column<Item> {
   extraWidth?: number;
 }
 
-export interface Table<Item> {
-  title: string;
-  note?: string;
+export interface Table<Item> extends Omit<TableRows<Item>, 'head' | 'rowOf'> {
   /** Printed in place of a table with no rows. */
   whenEmpty: string;
-  items: readonly Item[];
   columns: readonly Column<Item>[];
-  /** If one page can hold it, it starts a new page rather than run over the end of this one. */
-  avoidsBreak?: boolean;
-  /** The height of what follows and should not start a page without the table's last rows. */
-  leadsInto?: number;
   link?(item: Item): string | undefined;
   target?(item: Item): string | undefined;
 }
@@ -35,16 +31,14 @@ export interface Table<Item> {
 /** Measuring only the longest few keeps a long table cheap; wider text still wraps. */
 const MEASURED_TEXTS = 12;
 
-/** A table leaves no fewer rows than this at the foot of a page, or for the top of the next. */
-const FEWEST_ROWS = 3;
-
 /** Zero for an empty column. */
-function wantedWidth<Item>(
-  { type }: Composition,
+async function wantedWidth<Item>(
+  { type, pause }: Composition,
   column: Column<Item>,
   items: readonly Item[],
-): number {
-  const texts = [...new Set(items.map(column.text))].filter((text): text is string => !!text);
+): Promise<number> {
+  const all = await mapInSlices(items, pause, column.text);
+  const texts = [...new Set(all)].filter((text): text is string => !!text);
   if (texts.length === 0) return 0;
   const widths = texts
     .sort((a, b) => b.length - a.length)
@@ -79,19 +73,20 @@ export function tableHead(
   };
 }
 
-/** A section that is one table, with its head repeated on every page. Each row counts as 1. */
+/** A section that is one table, whose columns are as wide as their texts need. */
 export async function writeTable<Item>(
   composition: Composition,
   table: Table<Item>,
 ): Promise<void> {
-  const { flow, type, width, advance } = composition;
+  const { type, width } = composition;
   const { title, items } = table;
-  const [first] = items;
-  if (first === undefined) return writeEmptySection(composition, title, table.whenEmpty);
+  if (items.length === 0) return writeEmptySection(composition, title, table.whenEmpty);
 
-  const filled = table.columns
-    .map((column) => ({ column, wanted: wantedWidth(composition, column, items) }))
-    .filter(({ wanted }) => wanted > 0);
+  const filled: { column: Column<Item>; wanted: number }[] = [];
+  for (const column of table.columns) {
+    const wanted = await wantedWidth(composition, column, items);
+    if (wanted > 0) filled.push({ column, wanted });
+  }
   const widths = shareWidth(
     filled.map(({ wanted }) => Math.min(wanted, width)),
     width,
@@ -114,24 +109,5 @@ export async function writeTable<Item>(
     target: table.target?.(item),
   });
 
-  flow.skip(SECTION_GAP);
-  const top = [heading(composition, title, table.note), head];
-  const opening = [...top, rowOf(first)];
-  const lastFrom = items.length < 2 * FEWEST_ROWS ? 0 : items.length - FEWEST_ROWS;
-  const last = items.slice(lastFrom).map(rowOf);
-  const ending = rowsHeight(last) + (table.leadsInto ?? 0);
-  if (table.avoidsBreak) flow.makeRoom(rowsHeight([...top, ...items.map(rowOf)]), 1);
-  flow.makeRoom(
-    rowsHeight(top) +
-      (lastFrom === 0 ? ending : rowsHeight(items.slice(0, FEWEST_ROWS).map(rowOf))),
-  );
-  await flow.block(opening, [continued(composition, title), head], async () => {
-    await advance(1);
-    for (const [index, item] of items.entries()) {
-      if (index === 0) continue;
-      if (index === lastFrom) flow.makeRoom(ending);
-      flow.add(last[index - lastFrom] ?? rowOf(item));
-      await advance(1);
-    }
-  });
+  await flowTable(composition, { ...table, head, rowOf });
 }

@@ -10,6 +10,8 @@ import { openTypeface, type FontFiles, type Typeface } from './typeface';
 
 interface Target extends Numbered {
   pageNumber: number;
+  /** Null until its page is written. */
+  destination: string | null;
 }
 
 /** Wider than any paper, so that a stamp is never clipped. */
@@ -26,7 +28,7 @@ export class PdfFile {
   /** Off where photos are nearly all of the file, since deflating is slow without a JIT. */
   deflatesText = true;
   private readonly fontsId: number;
-  /** Written together at the end: a viewer reads them all as it opens the file. */
+  /** Both are written at the end: among the photos, a viewer would need a read for each. */
   private readonly pageEntries = new Map<number, string>();
   private readonly targets = new Map<string, Target>();
   private readonly stamps = new Map<string, Numbered & { draw(canvas: Canvas): void }>();
@@ -61,8 +63,8 @@ export class PdfFile {
     const content = `1 0 0 -1 0 ${short(height)} cm\n${canvas.content()}`;
     this.putContent(contentId, '', content);
     for (const { name, y } of canvas.targets) {
-      const target = Object.assign(this.target(name), { pageNumber: this.pageCount });
-      document.put(target.id, `[${id} 0 R/XYZ null ${short(height - y)} null]`);
+      const destination = `[${id} 0 R/XYZ null ${short(height - y)} null]`;
+      Object.assign(this.target(name), { pageNumber: this.pageCount, destination });
     }
     const links = canvas.links.map(({ box, target }) => {
       const [top, right] = [height - box.y, box.x + box.width];
@@ -89,10 +91,16 @@ export class PdfFile {
       await pause();
     }
     await writeBookmarks(this.document, bookmarks, (name) => this.target(name).id, pause);
-    for (const [name, { pageNumber }] of this.targets) {
-      if (!pageNumber) throw new Error(`The report refers to ${name}, which it does not hold.`);
+    for (const [name, { id, destination }] of this.targets) {
+      if (!destination) throw new Error(`The report refers to ${name}, which it does not hold.`);
+      this.document.put(id, destination);
+    }
+    for (const font of this.typeface.fonts) {
+      await pause();
+      font.finalize();
     }
     for (const [id, entries] of this.pageEntries) this.document.put(id, `<<${entries}>>`);
+    await pause();
     this.document.end();
     await this.output.flush();
   }
@@ -113,7 +121,8 @@ export class PdfFile {
 
   private target(name: string): Target {
     let target = this.targets.get(name);
-    if (!target) this.targets.set(name, (target = { id: this.document.reserve(), pageNumber: 0 }));
+    target ??= { id: this.document.reserve(), pageNumber: 0, destination: null };
+    this.targets.set(name, target);
     return target;
   }
 

@@ -2,7 +2,7 @@
 // `Canvas`, because pdfkit's own text layout is many times slower on an engine without a JIT.
 import './text-decoder';
 
-import type { Font, Subset } from 'fontkit';
+import { create, type Font, type Subset } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
 import type { Output } from './output';
@@ -28,6 +28,8 @@ export interface PdfFont {
   widths: number[];
   unicode: number[][];
   ref(): PdfObject;
+  /** Embeds it, after which it takes no more glyphs. */
+  finalize(): void;
 }
 
 /** The parts that we use, several of which the published types leave out. */
@@ -146,6 +148,9 @@ export function createDocument(output: Output, info?: DocumentInfo): PdfDocument
   const options = { font: null, autoFirstPage: false, pdfVersion: '1.7', lang: 'en', info };
   return new Document({ ...options, displayTitle: true }) as unknown as PdfDocument;
 }
+
+/** For asking which characters it has, which is far less work than opening it in a document. */
+export const readFont = (file: Uint8Array): Font => create(file as Buffer) as Font;
 
 /** SVG path data as PDF path operators. */
 export function pathOperators(svgPath: string): string {

@@ -1,3 +1,5 @@
+import type { Font } from 'fontkit';
+
 import { RIGHT_TO_LEFT, visualRuns } from './bidi';
 import type { PdfDocument, PdfFont } from './pdfkit';
 import { plainGlyph, shapedGlyphs, type FontGlyphs, type Glyphs } from './shaping';
@@ -25,7 +27,7 @@ const DIRECTION_MARKS = /[\u061C\u200E\u200F]/g;
 export const codePointName = (character: string): string =>
   `U+${(character.codePointAt(0) ?? 0).toString(16).toUpperCase().padStart(4, '0')}`;
 
-export function canPrint({ font }: PdfFont, character: string): boolean {
+export function canPrint(font: Font, character: string): boolean {
   if (INVISIBLE.test(character) || BLANK.test(character)) return true;
   const codePoint = character.codePointAt(0) ?? 0;
   return codePoint >= 0x20 && font.hasGlyphForCodePoint(codePoint);
@@ -118,7 +120,7 @@ export class Face {
 
   private fontFor(characters: readonly string[]): PdfFont | undefined {
     return [this.font, ...this.fallbacks].find((font) =>
-      characters.every((character) => canPrint(font, character)),
+      characters.every((character) => canPrint(font.font, character)),
     );
   }
 }
@@ -127,8 +129,7 @@ export interface Typeface extends Record<Weight, Face> {
   fonts: PdfFont[];
 }
 
-export const openFont = (document: PdfDocument, file: Uint8Array): PdfFont =>
-  document.font(file)._font;
+const openFont = (document: PdfDocument, file: Uint8Array): PdfFont => document.font(file)._font;
 
 export function openTypeface(document: PdfDocument, files: FontFiles): Typeface {
   const regular = openFont(document, files.regular);

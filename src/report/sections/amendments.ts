@@ -3,11 +3,11 @@ import { instantInFull } from '@/domain/dates';
 import { joinParts } from '@/domain/wording';
 
 import { recordTarget, type Composition, type Section } from '../composition';
-import { INSET, RULE, SECTION_GAP } from '../house-style';
+import { INSET, RULE } from '../house-style';
 import type { Row } from '../layout/rows';
 import { gap, paragraph, type Strip } from '../layout/strips';
-import { continued, heading } from '../parts/headings';
 import { tableHead } from '../parts/table';
+import { flowTable } from '../parts/table-flow';
 
 const TITLE = 'Amendments';
 const NOTE = 'Changes to welds and entries that an issued report had printed, oldest first.';
@@ -70,8 +70,8 @@ export const amendments: Section = {
   title: TITLE,
   isWanted: (snapshot) => snapshot.amendments.length > 0,
   work: (snapshot) => snapshot.amendments.length,
-  async write(composition) {
-    const { snapshot, flow, width, advance } = composition;
+  write(composition) {
+    const { snapshot, width } = composition;
     const head = tableHead(
       composition,
       (
@@ -83,16 +83,12 @@ export const amendments: Section = {
         ] as const
       ).map(([column, words]) => ({ x: start(composition, column), head: words, width })),
     );
-    const [first, ...rest] = snapshot.amendments;
-    if (!first) return;
-    flow.skip(SECTION_GAP);
-    const opening = [heading(composition, TITLE, NOTE), head, amendmentRow(composition, first)];
-    await flow.block(opening, [continued(composition, TITLE), head], async () => {
-      await advance(1);
-      for (const amendment of rest) {
-        flow.add(amendmentRow(composition, amendment));
-        await advance(1);
-      }
+    return flowTable(composition, {
+      title: TITLE,
+      note: NOTE,
+      head,
+      items: snapshot.amendments,
+      rowOf: (amendment) => amendmentRow(composition, amendment),
     });
   },
 };

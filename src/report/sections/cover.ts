@@ -138,10 +138,12 @@ export const cover: Section = {
     flow.add(plainRow([...paragraph(name, style, width), ...about, gap(12)]));
     for (const row of titleBlock(composition)) flow.add(row);
 
+    await composition.pause();
     if (snapshot.welds.length > 0) {
       flow.skip(SECTION_GAP);
       flow.add(heading(composition, 'Summary', extent(snapshot)), ...totalRows(composition));
     }
+    await composition.pause();
     const notes: Fact[] = [
       [RESULTS_DIFFER.name, differingResults(composition)],
       ['From a weld log', importedEntries(snapshot)],

@@ -21,7 +21,7 @@ export const drawingRegister: Section = {
           .filter(({ drawingId }) => drawingId === drawing.id)
           .map((past) => `${revisionName(past)}, ${revisionFate(past)}`)
           .reverse(),
-        weldCount: snapshot.welds.filter((weld) => weld.drawingId === drawing.id).length,
+        weldCount: composition.weldsOn(drawing.id).length,
       })),
       link: ({ id }) => mapTarget(id),
       columns: [

@@ -2,12 +2,12 @@ import { epochOf, instantInFull } from '@/domain/dates';
 import { ENTRY_KIND_NAMES, SET_BY_HAND } from '@/domain/history';
 import { whenPerformed } from '@/domain/imported-entries';
 import { printedLines } from '@/domain/report-lines';
+import { mapInSlices } from '@/domain/slices';
 import { joinParts } from '@/domain/wording';
 
 import { recordTarget, type Section } from '../composition';
 import { KEY_WIDTH, statusKey } from '../parts/status-key';
 import { writeTable } from '../parts/table';
-import { closingHeight } from './references';
 
 const TITLE = 'Inspection history';
 
@@ -17,23 +17,21 @@ export const inspectionHistory: Section = {
   isWanted: ({ choices }) => choices.hasHistory,
   work: ({ welds, choices }) =>
     welds.reduce((sum, weld) => sum + printedLines(weld, choices).length, 0),
-  write(composition) {
-    const { snapshot, type, status, names } = composition;
-    const items = snapshot.welds
-      .flatMap((weld) =>
-        printedLines(weld, snapshot.choices).map(({ performedAt, entry, hand }) => {
-          const { statusId, statusName } = entry ?? hand;
-          const epoch = epochOf(performedAt);
-          const when = entry ? whenPerformed(entry, instantInFull) : instantInFull(performedAt);
-          return { weld, entry, epoch, when, statusId, statusName };
-        }),
-      )
-      .sort((a, b) => a.epoch - b.epoch);
+  async write(composition) {
+    const { snapshot, type, status, names, pause } = composition;
+    const ofWelds = await mapInSlices(snapshot.welds, pause, (weld) =>
+      printedLines(weld, snapshot.choices).map(({ performedAt, entry, hand }) => {
+        const { statusId, statusName } = entry ?? hand;
+        const epoch = epochOf(performedAt);
+        const when = entry ? whenPerformed(entry, instantInFull) : instantInFull(performedAt);
+        return { weld, entry, epoch, when, statusId, statusName };
+      }),
+    );
+    const items = ofWelds.flat().sort((a, b) => a.epoch - b.epoch);
     return writeTable(composition, {
       title: TITLE,
       whenEmpty: 'This report has no inspections.',
       items,
-      leadsInto: closingHeight(composition),
       link: ({ weld }) => recordTarget(weld.id),
       columns: [
         { head: 'Date and time', text: ({ when }) => when },

@@ -1,10 +1,9 @@
 import type { ReportSnapshot } from '@/domain/report';
 import { printedLines } from '@/domain/report-lines';
 
-import type { Composition, Section } from '../composition';
+import type { Section } from '../composition';
 import { namesIn } from '../parts/names';
 import { writeTable } from '../parts/table';
-import { signaturesHeight } from './signatures';
 
 const TITLE = 'References';
 
@@ -27,18 +26,14 @@ function citations(snapshot: ReportSnapshot): [reference: string, codes: string[
   return [...cited].sort(([a], [b]) => (a < b ? -1 : 1));
 }
 
-/** What ends the report, where no amendments come before it. */
-export const closingHeight = (composition: Composition): number =>
-  composition.snapshot.amendments.length > 0 ? 0 : USUAL_HEIGHT + signaturesHeight(composition);
-
 export const references: Section = {
   title: TITLE,
   work: (snapshot) => citations(snapshot).length,
+  closingHeight: () => USUAL_HEIGHT,
   write: (composition) =>
     writeTable(composition, {
       title: TITLE,
       whenEmpty: 'This report cites no specification.',
-      leadsInto: signaturesHeight(composition),
       items: citations(composition.snapshot),
       columns: [
         { head: 'Reference', text: ([reference]) => reference, style: composition.type.strong },

@@ -95,13 +95,10 @@ function signatureRows(composition: Composition): Row[] {
   return [heading(composition, TITLE, signedFor), { ...own, ruleAbove: RULE.heavy }, ...others];
 }
 
-/** For the sections before it, which send their last rows along if it would stand alone. */
-export const signaturesHeight = (composition: Composition): number =>
-  SECTION_GAP + rowsHeight(signatureRows(composition));
-
 export const signatures: Section = {
   title: TITLE,
   work: () => 1,
+  closingHeight: (composition) => SECTION_GAP + rowsHeight(signatureRows(composition)),
   async write(composition) {
     const { flow } = composition;
     flow.skip(SECTION_GAP);

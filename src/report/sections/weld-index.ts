@@ -9,7 +9,6 @@ import { recordTarget, type Composition, type Section } from '../composition';
 import { pageReference } from '../parts/page-reference';
 import { keysWidth, standingKey, standingText } from '../parts/standing-key';
 import { writeTable, type Column } from '../parts/table';
-import { closingHeight } from './references';
 
 const TITLE = 'Weld index';
 
@@ -63,12 +62,10 @@ export const weldIndex: Section = {
   work: ({ welds }) => welds.length,
   write(composition) {
     const { welds, choices } = composition.snapshot;
-    const isLast = !choices.hasHistory && !welds.some((weld) => hasRecord(weld, choices));
     return writeTable(composition, {
       title: TITLE,
       whenEmpty: 'This report has no welds.',
       items: welds,
-      leadsInto: isLast ? closingHeight(composition) : 0,
       link: (weld) => (hasRecord(weld, choices) ? recordTarget(weld.id) : undefined),
       target: (weld) => (hasRecord(weld, choices) ? undefined : recordTarget(weld.id)),
       columns: columnsOf(composition),

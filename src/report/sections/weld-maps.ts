@@ -1,6 +1,6 @@
 import { prefixNote, sharedPrefix } from '@/domain/pin-text';
 import { fitInside, type Size } from '@/domain/plane';
-import type { Drawing, Id, Weld } from '@/domain/records';
+import type { Drawing, Weld } from '@/domain/records';
 import { secondLook } from '@/domain/standing';
 import { countOf, fullDrawingName, joinParts } from '@/domain/wording';
 
@@ -60,8 +60,9 @@ function notePlaces({ mapPlaces }: Composition, map: PlannedMap): void {
   }
 }
 
-async function writeMap(composition: Composition, drawing: Drawing, welds: Weld[]): Promise<void> {
-  const { snapshot, flow, type, advance } = composition;
+async function writeMap(composition: Composition, drawing: Drawing): Promise<void> {
+  const welds = composition.weldsOn(drawing.id);
+  const { snapshot, flow, type, pause } = composition;
   const sheet = await loadSheet(composition, drawing);
   const upright = mapPaperOf(snapshot.choices);
   const paper = drawing.widthPx > drawing.heightPx ? landscape(upright) : upright;
@@ -88,7 +89,7 @@ async function writeMap(composition: Composition, drawing: Drawing, welds: Weld[
     naturalZoom: sheet.natural.width / box.width,
     greatestZoom: sheet.widest / box.width,
   };
-  const plan = await planMap(spots, overview, () => advance(0));
+  const plan = await planMap(spots, overview, pause);
   const map: PlannedMap = { target, sheet, overview, spots, plan };
   function finishPage(counted: readonly Weld[], ...words: [string, string]): void {
     flow.y = bounds.y + height;
@@ -108,7 +109,7 @@ async function writeMap(composition: Composition, drawing: Drawing, welds: Weld[
     const shown = details.flatMap(({ pins }) => pins.map((pin) => pin.weld.weld));
     const here = joinParts(`${countOf(shown.length, 'weld')} on this page`, prefixNote(prefix));
     finishPage(shown, here, 'A dot with no balloon has it on the map or in another detail.');
-    await advance(0);
+    await pause();
   }
   notePlaces(composition, map);
 }
@@ -120,11 +121,8 @@ export const weldMaps: Section = {
   bookmarks: ({ drawings }) =>
     drawings.map((drawing) => ({ title: fullDrawingName(drawing), target: mapTarget(drawing.id) })),
   async write(composition) {
-    const { drawings, welds } = composition.snapshot;
-    const byDrawing = new Map<Id | null, Weld[]>(drawings.map(({ id }) => [id, []]));
-    for (const weld of welds) byDrawing.get(weld.drawingId)?.push(weld);
-    for (const drawing of drawings) {
-      await writeMap(composition, drawing, byDrawing.get(drawing.id) ?? []);
+    for (const drawing of composition.snapshot.drawings) {
+      await writeMap(composition, drawing);
       await composition.advance(MAP_WORK);
     }
   },

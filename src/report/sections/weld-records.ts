@@ -63,14 +63,19 @@ async function writeRecord(
   composition: Composition,
   weld: ReportWeld,
   above: Row[],
+  after: number,
 ): Promise<void> {
   const { flow, type, names } = composition;
   const [first = notInspected(composition), ...rest] = await linesOf(composition, weld);
   // A weld's head goes to the next page with its first entry, and an entry with its photos unless
   // that leaves a hole.
-  function keepTogether(before: Row[], { row, photos: [photos] }: Line): void {
-    const rows = [...before, row];
+  function keepTogether(before: Row[], line: Line): void {
+    const rows = [...before, line.row];
     const height = rowsHeight(rows);
+    const [photos] = line.photos;
+    if (after > 0 && line === (rest.at(-1) ?? first)) {
+      flow.makeRoom(height + rowsHeight(line.photos.map((each) => each(Infinity))) + after);
+    }
     if (flow.room <= LARGEST_HOLE) flow.keep(photos ? [...rows, photos(flow.room - height)] : rows);
     else if (before.length > 0) flow.makeRoom(height, 1 / 3);
   }
@@ -104,9 +109,12 @@ export const weldRecords: Section = {
   },
   async write(composition) {
     const { snapshot, flow, advance } = composition;
-    for (const [index, weld] of recorded(snapshot).entries()) {
+    const welds = recorded(snapshot);
+    for (const [index, weld] of welds.entries()) {
       flow.skip(index === 0 ? SECTION_GAP : RECORD_GAP);
-      await writeRecord(composition, weld, index === 0 ? [heading(composition, TITLE)] : []);
+      const above = index === 0 ? [heading(composition, TITLE)] : [];
+      const after = index === welds.length - 1 ? composition.closingHeight() : 0;
+      await writeRecord(composition, weld, above, after);
       await advance(RECORD_WORK);
     }
   },

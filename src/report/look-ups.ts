@@ -1,0 +1,53 @@
+import type { Drawing, Id, StatusLabel, Weld } from '@/domain/records';
+import type { Relative, ReportSnapshot } from '@/domain/report';
+import { tallyLines } from '@/domain/standing';
+
+/** A snapshot's records by ID, since a search for each weld would cost the square of the job. */
+export interface LookUps {
+  /** Whether a link can lead to that weld. */
+  hasWeld(id: Id): boolean;
+  /** A status, or a line of its own. */
+  status(id: Id): StatusLabel;
+  drawing(id: Id | null): Drawing | undefined;
+  weldsOn(drawingId: Id): Weld[];
+  wasRevised(drawingId: Id | null): boolean;
+  /** The weld that this one replaced, and those that replace it. */
+  relatives(weld: Weld): Record<'replaced' | 'replacements', Relative[]>;
+}
+
+function groupedBy<Item, Key extends keyof Item>(
+  items: readonly Item[],
+  key: Key,
+): (value: Item[Key] | null) => Item[] {
+  const groups = new Map<Item[Key] | null, Item[]>();
+  for (const item of items) {
+    const group = groups.get(item[key]);
+    if (group) group.push(item);
+    else groups.set(item[key], [item]);
+  }
+  return (value) => groups.get(value) ?? [];
+}
+
+export function lookUpsIn(snapshot: ReportSnapshot): LookUps {
+  const { welds, lineage } = snapshot;
+  const weldIds = new Set(welds.map(({ id }) => id));
+  const statuses = new Map(tallyLines(snapshot.statuses).map((status) => [status.id, status]));
+  const drawings = new Map(snapshot.drawings.map((drawing) => [drawing.id, drawing]));
+  const revisionsOf = groupedBy(snapshot.pastRevisions, 'drawingId');
+  const [withId, replacing] = [groupedBy(lineage, 'id'), groupedBy(lineage, 'replacesId')];
+  return {
+    hasWeld: (id) => weldIds.has(id),
+    status(id) {
+      const status = statuses.get(id);
+      if (!status) throw new Error('A weld has a status that no longer exists.');
+      return status;
+    },
+    drawing: (id) => drawings.get(id ?? ''),
+    weldsOn: groupedBy(welds, 'drawingId'),
+    wasRevised: (id) => revisionsOf(id).length > 0,
+    relatives: ({ id, replacesId }) => ({
+      replaced: withId(replacesId),
+      replacements: replacing(id),
+    }),
+  };
+}
