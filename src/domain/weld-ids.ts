@@ -5,12 +5,15 @@ const FIRST_WELD_ID = 'W-001';
 
 const DASHES = /[\u2010-\u2015\u2212]/g;
 const SPACES = /[\s\u00AD\u200B-\u200F\u2060]/g;
+const PLAIN = /^[!-~]*$/;
 const REPAIR_SUFFIX = /(\d)[\s\-\u2010-\u2015\u2212_./]*R[\s-]?\d+$/i;
 const NUMBERED = /^(.*?)(\d+)\D*$/;
 const LETTERED = /^(|.*[^A-Za-z])([A-Za-z]{1,2})$/;
 
 /** Two weld IDs are the same when their keys are: case, spaces and kind of dash do not count. */
 export function weldIdKey(code: string): string {
+  // Nearly every ID is plain, and a long log asks for tens of thousands of keys.
+  if (PLAIN.test(code)) return code.toUpperCase();
   return code.normalize('NFKC').replace(SPACES, '').replace(DASHES, '-').toUpperCase();
 }
 

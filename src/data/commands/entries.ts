@@ -18,7 +18,7 @@ import { getDisposition, getStatusLabel } from '../queries/labels';
 import { requireWelds } from '../queries/welds';
 import { dimensions, entries, handStatuses, photos } from '../schema';
 import type { Db, Store, Undo } from '../store';
-import { settleWelds } from './settle-welds';
+import { settleAsRead, settleWelds } from './settle-welds';
 
 type DispositionWords = Pick<Entry, 'dispositionName' | 'statusId' | 'statusName'>;
 
@@ -51,13 +51,32 @@ async function insertParts(
 /** With no `kind`, each weld's history says whether this is its first entry of that method. */
 type NewEntry = Omit<ValidEntry, 'kind'> & Partial<Pick<ValidEntry, 'kind'>>;
 
+/** What adding entries did, for an Undo. */
+export interface AddedEntries {
+  entryIds: Id[];
+  endedByHand: Id[];
+}
+
+/** The caller settles their welds. */
+export async function takeBackEntries(
+  db: Db,
+  { entryIds, endedByHand }: AddedEntries,
+): Promise<void> {
+  await db.delete(entries).where(isOneOf(entries.id, entryIds));
+  await updateRows(
+    db,
+    handStatuses,
+    endedByHand.map((id) => ({ id, hasEnded: false })),
+  );
+}
+
 /** The same entry on each of a project's welds, in its inspector's name, inside the caller's transaction. */
 export async function insertEntries(
   store: Store,
   db: Db,
   weldIds: readonly Id[],
   entry: NewEntry,
-): Promise<{ entryIds: Id[]; endedByHand: Id[] }> {
+): Promise<AddedEntries> {
   const [welds, sheets, historyOf, words] = await Promise.all([
     requireWelds(db, weldIds),
     listRevisionsUnder(db, weldIds),
@@ -76,6 +95,8 @@ export async function insertEntries(
     inspectorId: inspector.id,
     inspectorName: inspector.name,
     inspectorCert: inspector.certNumber,
+    importedFrom: null,
+    editedAt: null,
   };
   const rows = welds.map((weld) => {
     const history = historyOf(weld.id);
@@ -92,7 +113,8 @@ export async function insertEntries(
   const entryIds = rows.map(({ id }) => id);
   await insertRows(db, entries, rows);
   await insertParts(store, db, entryIds, entry);
-  return { entryIds, endedByHand: await settleWelds(store, db, weldIds) };
+  for (const row of rows) historyOf(row.weldId).entries.push(row);
+  return { entryIds, endedByHand: await settleAsRead(store, db, welds, historyOf) };
 }
 
 export async function addEntry(store: Store, weldId: Id, input: EntryInput): Promise<Id> {
@@ -108,17 +130,10 @@ export async function addEntryToEach(
   input: EntryInput,
 ): Promise<Undo> {
   const entry = { ...validate(entryInput, input), kind: undefined };
-  const { entryIds, endedByHand } = await store.write((db) =>
-    insertEntries(store, db, weldIds, entry),
-  );
+  const added = await store.write((db) => insertEntries(store, db, weldIds, entry));
   return () =>
     store.write(async (db) => {
-      await db.delete(entries).where(isOneOf(entries.id, entryIds));
-      await updateRows(
-        db,
-        handStatuses,
-        endedByHand.map((id) => ({ id, hasEnded: false })),
-      );
+      await takeBackEntries(db, added);
       await settleWelds(store, db, weldIds);
     });
 }

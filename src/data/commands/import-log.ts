@@ -3,15 +3,16 @@ import { eq } from 'drizzle-orm';
 import { Refusal } from '@/domain/failures';
 import { planImport, type ImportChoices, type PlannedWeld } from '@/domain/import-plan';
 import type { Id, WeldIdScope } from '@/domain/records';
-import { during, inBatches, noPause } from '@/domain/slices';
+import { during, inBatches, mapInSlices, noPause } from '@/domain/slices';
 import type { LoggedWeld, SavedMapping } from '@/domain/weld-log';
 
 import { updateRows } from '../bulk';
 import { isOneOf } from '../conditions';
 import { requireRoomFor } from '../free-limits';
 import { getImportTarget } from '../queries/weld-log';
-import { entries, handStatuses, logMappings, projects, welds } from '../schema';
+import { logMappings, projects, welds } from '../schema';
 import type { Db, Store, Undo } from '../store';
+import { takeBackEntries, type AddedEntries } from './entries';
 import {
   columnsOf,
   linkReplacements,
@@ -33,11 +34,9 @@ export interface Imported {
   undo: Undo;
 }
 
-interface Written {
+interface Written extends AddedEntries {
   addedIds: Id[];
   changed: ImportedWeld[];
-  entryIds: Id[];
-  endedByHand: Id[];
   makesIdsPerDrawing: boolean;
 }
 
@@ -46,20 +45,15 @@ async function setScope(db: Db, projectId: Id, weldIdScope: WeldIdScope): Promis
 }
 
 function undoOf(store: Store, projectId: Id, written: Written): Undo {
-  const { addedIds, changed, entryIds, endedByHand, makesIdsPerDrawing } = written;
+  const { addedIds, changed, makesIdsPerDrawing } = written;
   return () =>
     store.write(async (db) => {
-      await db.delete(entries).where(isOneOf(entries.id, entryIds));
+      await takeBackEntries(db, written);
       await db.delete(welds).where(isOneOf(welds.id, addedIds));
       await updateRows(
         db,
         welds,
         changed.map((weld) => columnsOf(weld, 'before')),
-      );
-      await updateRows(
-        db,
-        handStatuses,
-        endedByHand.map((id) => ({ id, hasEnded: false })),
       );
       await setLastLogged(
         db,
@@ -92,7 +86,9 @@ export function importLog(
     if (plan.idClash && log.idsRestart === undefined) {
       throw new Refusal('Say first whether welds of one ID on two drawings are different welds.');
     }
-    const [added, changed] = [plan.added.map(withId), plan.changed.map(withId)];
+    const withIds = (list: PlannedWeld[]): Promise<ImportedWeld[]> =>
+      mapInSlices(list, during(pause, 0.2, 0.2), withId);
+    const [added, changed] = [await withIds(plan.added), await withIds(plan.changed)];
     if (added.length > 0)
       await requireRoomFor(db, { limit: 'welds', projectId, count: added.length });
     const { makesIdsPerDrawing } = plan;
@@ -105,7 +101,7 @@ export function importLog(
       entryIds.push(...wrote.entryIds);
       endedByHand.push(...wrote.endedByHand);
     });
-    await linkReplacements(db, [...planned, ...plan.unchanged.map(withId)]);
+    await linkReplacements(db, [...planned, ...(await withIds(plan.unchanged))]);
     await pause(1);
 
     const addedIds = added.map(({ id }) => id);

@@ -2,6 +2,7 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 
 import { Refusal } from '@/domain/failures';
 import type { Id } from '@/domain/records';
+import { inBatches, noPause } from '@/domain/slices';
 
 import { insertRows } from '../bulk';
 import { isOneOf } from '../conditions';
@@ -13,15 +14,11 @@ import type { Db, Store } from '../store';
 import { takeNumber } from './issued-numbers';
 import { countChange } from './touch-project';
 
-const WELDS_AT_ONCE = 250;
-
 type ReportRow = typeof reports.$inferSelect;
 
 /** Keeps what the report says of each record, for `recordAmendments` to compare. */
 async function keepPrinted(db: Db, { projectId, number, printedIds }: ReportRow): Promise<void> {
-  const weldIds = Object.keys(printedIds);
-  for (let start = 0; start < weldIds.length; start += WELDS_AT_ONCE) {
-    const some = weldIds.slice(start, start + WELDS_AT_ONCE);
+  await inBatches(Object.keys(printedIds), noPause, async (some) => {
     const described = await describeRecords(db, some);
     const ids = some.flatMap((weldId) => [weldId, ...(printedIds[weldId] ?? [])]);
     const before = await db
@@ -39,7 +36,7 @@ async function keepPrinted(db: Db, { projectId, number, printedIds }: ReportRow)
         reportNumbers: [...(earlier.get(id) ?? []), number],
       })),
     );
-  }
+  });
 }
 
 /**

@@ -8,6 +8,7 @@ import { insertRows, updateRows } from '../bulk';
 import { isOneOf } from '../conditions';
 import { entries, loggedWelds, welds } from '../schema';
 import type { Db, Store } from '../store';
+import type { AddedEntries } from './entries';
 import { loggedEntries } from './logged-entries';
 import { checkIdentities, insertWelds } from './new-welds';
 import { settleWelds } from './settle-welds';
@@ -48,7 +49,7 @@ export async function writeLoggedWelds(
   db: Db,
   { projectId, fileName }: { projectId: Id; fileName: string },
   planned: readonly ImportedWeld[],
-): Promise<{ entryIds: Id[]; endedByHand: Id[] }> {
+): Promise<AddedEntries> {
   const entriesOf = await loggedEntries(store, db, planned, fileName);
   const changed = planned.filter(({ current }) => current);
   const placed = changed.flatMap(({ id, current, placement }) => {

@@ -5,7 +5,7 @@ import { searchKeyOf, welderKeysOf } from '@/domain/weld-facts';
 import { weldIdKey, weldIdSortKey } from '@/domain/weld-ids';
 
 import { updateRows } from '../bulk';
-import { listHistories } from '../queries/entries';
+import { listHistories, type History } from '../queries/entries';
 import { listWeldsById } from '../queries/welds';
 import { handStatuses, welds } from '../schema';
 import type { Db, Store } from '../store';
@@ -42,6 +42,16 @@ export async function settleWelds(store: Store, db: Db, weldIds: readonly Id[]):
     listWeldsById(db, weldIds),
     listHistories(db, weldIds),
   ]);
+  return settleAsRead(store, db, rows, historyOf);
+}
+
+/** For a command that has these welds and their histories at hand, as they now are. */
+export async function settleAsRead(
+  store: Store,
+  db: Db,
+  rows: readonly Weld[],
+  historyOf: (weldId: Id) => History<Entry>,
+): Promise<Id[]> {
   const ended: Id[] = [];
   const derived = rows.map((weld) => {
     const { entries, byHand } = historyOf(weld.id);

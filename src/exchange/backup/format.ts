@@ -2,10 +2,14 @@
 import { z } from 'zod';
 
 import type { BackupRow } from '@/domain/backup';
+import { MEGABYTE } from '@/domain/size-limits';
 import { mapInSlices, type Pause } from '@/domain/slices';
 
 export const FORMAT = 'welding-inspection-report backup';
 export const MANIFEST = 'backup.json';
+
+/** Records are read whole. This is room for some 200,000 entries. */
+export const LARGEST_JSON = 200 * MEGABYTE;
 
 export const recordsMember = (table: string): string => `records/${table}.json`;
 export const fileMember = (path: string): string => `files/${path}`;

@@ -10,13 +10,13 @@ import {
 } from '@/domain/backup';
 import { joined, type ByteSource } from '@/domain/pieces';
 import type { StoredPath } from '@/domain/records';
-import { MEGABYTE } from '@/domain/size-limits';
 import { during, type Pause } from '@/domain/slices';
 import type { FileWriter } from '@/platform/files/types';
 
 import {
   fileMember,
   FORMAT,
+  LARGEST_JSON,
   MANIFEST,
   manifestShape,
   recordsIn,
@@ -25,9 +25,6 @@ import {
 } from './format';
 import { readInBlocks } from './read-in-blocks';
 import { entryTaker, FOREIGN, listEntries } from './zip-entries';
-
-/** Records are read whole. This is room for some 200,000 entries. */
-const LARGEST_JSON = 200 * MEGABYTE;
 
 export interface OpenBackup extends BackupContents {
   /** In bytes. Null for a file that was already missing when the backup was made. */

@@ -1,4 +1,5 @@
 import { BACKUP_VERSION, type BackupContents } from '@/domain/backup';
+import { Refusal } from '@/domain/failures';
 import { inLanes } from '@/domain/lanes';
 import { PIECE_BYTES, type ByteSource } from '@/domain/pieces';
 import type { StoredPath } from '@/domain/records';
@@ -9,6 +10,7 @@ import { textSource, zipWriter } from '../zip-writer';
 import {
   fileMember,
   FORMAT,
+  LARGEST_JSON,
   MANIFEST,
   READ_ME,
   recordsMember,
@@ -54,8 +56,13 @@ export async function writeBackup(
   }
 
   await add(['README.txt', textSource(READ_ME)]);
-  for (const [table, rows] of Object.entries(records))
-    await add([recordsMember(table), textSource(await recordsText(rows, wait))]);
+  for (const [table, rows] of Object.entries(records)) {
+    const source = textSource(await recordsText(rows, wait));
+    // A restore would refuse it, when the device that made it may be gone.
+    if (source.size > LARGEST_JSON)
+      throw new Refusal('These are too many records for one backup. Back up each project alone.');
+    await add([recordsMember(table), source]);
+  }
   const bytes = present.reduce((sum, [, { size }]) => sum + size, 0);
   const advance = meter(bytes, during(pause, 0.1, 1));
   const ahead: Member[] = [];

@@ -1,5 +1,5 @@
 import { formatOffset, timeOf } from '@/domain/dates';
-import { ENTRY_KIND_NAMES, weldHistory } from '@/domain/history';
+import { ENTRY_KIND_NAMES, SET_BY_HAND, weldHistory } from '@/domain/history';
 import { dayPerformed } from '@/domain/imported-entries';
 import { during, mapInSlices, type Pause } from '@/domain/slices';
 import { repairText, weldersText } from '@/domain/weld-facts';
@@ -28,7 +28,7 @@ export async function historySheet(snapshot: LogSnapshot, pause: Pause): Promise
       return day && { day, time: line.hasTime ? timeOf(line.performedAt) : undefined };
     }),
     column('Time zone', ({ hasTime, performedAt }) => (hasTime ? formatOffset(performedAt) : null)),
-    column('Entry', ({ entry }) => (entry ? ENTRY_KIND_NAMES[entry.kind] : 'Status set by hand')),
+    column('Entry', ({ entry }) => (entry ? ENTRY_KIND_NAMES[entry.kind] : SET_BY_HAND)),
     column('Method', ({ entry }) => entry?.method),
     column('Disposition', ({ entry }) => entry?.dispositionName),
     column('Status given', ({ entry, hand }) => (entry ?? hand).statusName),

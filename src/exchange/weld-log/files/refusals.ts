@@ -22,6 +22,11 @@ export const notASpreadsheet = (): Refusal =>
     'This file is not a spreadsheet, or it is damaged. Choose an .xlsx, .xls, CSV or tab-separated file.',
   );
 
+export const unclosedQuote = (row: number): Refusal =>
+  new Refusal(
+    `Row ${row} has a quotation mark that is not closed, so its cells cannot be told apart. Mend it, or save the log as .xlsx.`,
+  );
+
 export const locked = (): Refusal =>
   new Refusal('This workbook needs a password. Save a copy without one, and import that.');
 

@@ -1,72 +1,83 @@
 import Papa from 'papaparse';
 
-import { Refusal } from '@/domain/failures';
-import { mapInSlices, type Pause } from '@/domain/slices';
+import type { Pause } from '@/domain/slices';
 
 import { findHeader } from '../columns/header';
 import type { Table, TableRow } from '../table';
-import { MAX_ROWS, tooManyWelds } from './refusals';
+import { MAX_ROWS, tooManyWelds, unclosedQuote } from './refusals';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-const SAMPLE_LENGTH = 30_000;
+/** Of text: as much as is tried with each separator, and as is split between two pauses. */
+const STRETCH = 30_000;
 /** How other programs keep Excel from turning 007 into 7. */
 const TEXT_FORMULA = /^="(.*)"$/s;
 
 const tidied = (cell: string): string => cell.replace(TEXT_FORMULA, '$1').trim();
 
-/** Stops at the limit, without reading the rest. */
-function parse(
-  text: string,
-  delimiter: string,
-): { lines: [number, string[]][]; brokenRow?: number } {
-  const lines: [number, string[]][] = [];
-  let number = 0;
-  let brokenRow: number | undefined;
+interface Line {
+  cells: string[];
+  isBroken: boolean;
+  /** Where the next begins. */
+  end: number;
+}
+
+function linesOf(text: string, delimiter: string): Line[] {
+  const lines: Line[] = [];
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
-    step({ data, errors }) {
-      number++;
-      if (errors.length > 0) brokenRow ??= number;
-      if (data.some(tidied) && lines.push([number, data]) > MAX_ROWS) throw tooManyWelds();
+    step({ data, errors, meta }) {
+      lines.push({ cells: data.map(tidied), isBroken: errors.length > 0, end: meta.cursor });
     },
   });
-  return { lines, brokenRow };
+  return lines;
 }
 
-const rowOf = ([number, cells]: [number, string[]]): TableRow => ({
-  number,
-  cells: cells.map(tidied),
-});
+/** Those that hold something. `before` lines of the file came first. */
+const rowsOf = (lines: readonly Line[], before = 0): TableRow[] =>
+  lines.flatMap(({ cells }, at) => (cells.some(Boolean) ? { number: before + at + 1, cells } : []));
+
+/** A stretch at a time, less its last line, which may be cut short. Stops at the limit. */
+async function allRows(text: string, delimiter: string, pause: Pause): Promise<TableRow[]> {
+  const rows: TableRow[] = [];
+  for (let start = 0, before = 0, length = STRETCH; start < text.length;) {
+    await pause(start / text.length);
+    const lines = linesOf(text.slice(start, start + length), delimiter);
+    const isLast = start + length >= text.length;
+    if (!isLast) lines.pop();
+    const broken = lines.findIndex(({ isBroken }) => isBroken);
+    if (broken >= 0) throw unclosedQuote(before + broken + 1);
+    for (const row of rowsOf(lines, before)) if (rows.push(row) > MAX_ROWS) throw tooManyWelds();
+    start += isLast ? length : (lines.at(-1)?.end ?? 0);
+    before += lines.length;
+    length = lines.length > 0 ? STRETCH : 2 * length;
+  }
+  return rows;
+}
 
 /** The one under which the headings make most sense. Counting them fails on titles and on `1,5`. */
-function separatorOf(text: string): string {
-  const tried = SEPARATORS.map((delimiter) => {
-    const rows = parse(text.slice(0, SAMPLE_LENGTH), delimiter).lines.map(rowOf);
+async function separatorOf(text: string, pause: Pause): Promise<string> {
+  const tried = [];
+  for (const delimiter of SEPARATORS) {
+    await pause(0);
+    const rows = rowsOf(linesOf(text.slice(0, STRETCH), delimiter));
     const splitRows = rows.filter(({ cells }) => cells.length > 1).length;
-    return { delimiter, score: findHeader(rows)?.score ?? 0, splitRows };
-  });
+    tried.push({ delimiter, score: findHeader(rows)?.score ?? 0, splitRows });
+  }
   return tried.sort((a, b) => b.score - a.score || b.splitRows - a.splitRows)[0]?.delimiter ?? ',';
 }
 
 /** Typed by hand, with a space after each separator, which would hide an opening quotation mark. */
 function isSpaced(text: string, separator: string): boolean {
-  const count = (sought: string): number => text.slice(0, SAMPLE_LENGTH).split(sought).length;
+  const count = (sought: string): number => text.slice(0, STRETCH).split(sought).length;
   return count(`${separator} `) > 0.75 * count(separator);
 }
 
 export async function readTextTable(typed: string, pause: Pause): Promise<Table> {
-  const text = typed.replace(/\r\n?/g, '\n').replace(/[\0\x1a]/g, '');
-  const delimiter = separatorOf(text);
+  const text = typed.replace(/\r\n?/g, '\n').replace(/[\0\x1a\uFEFF]/g, '');
+  const delimiter = await separatorOf(text, pause);
   const tight = isSpaced(text, delimiter)
     ? text.replaceAll(`${delimiter} "`, `${delimiter}"`)
     : text;
-  await pause(0);
-  const { lines, brokenRow } = parse(tight, delimiter);
-  if (brokenRow) {
-    throw new Refusal(
-      `Row ${brokenRow} has a quotation mark that is not closed, so its cells cannot be told apart. Mend it, or save the log as .xlsx.`,
-    );
-  }
-  return { name: '', rows: await mapInSlices(lines, pause, rowOf), isHidden: false, isText: true };
+  return { name: '', rows: await allRows(tight, delimiter, pause), isHidden: false, isText: true };
 }
