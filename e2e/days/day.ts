@@ -5,7 +5,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { size } from '../../src/ui/tokens';
 import { layoutFaults, type PdfContents } from '../../test-support/read-pdf';
-import { button, field, press, tab } from '../support/controls';
+import { button, field, press } from '../support/controls';
 import { download } from '../support/files';
 import type { Spot } from '../support/fingers';
 import { boxOf, sheet } from '../support/map';
@@ -108,7 +108,7 @@ class Day {
     });
     await this.look();
     await press(this.page, 'Save');
-    await tab(this.page, 'Drawings').waitFor();
+    await button(this.page, 'Import drawing').waitFor();
   }
 
   async look() {

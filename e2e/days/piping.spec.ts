@@ -94,6 +94,7 @@ test('Piping: 600 welds on 40 isometrics, from the contractor’s log and back t
     await day.look();
     await startEntry(page);
     await checkbox(page, 'RT').click();
+    await expect(heading(page, 'New inspection')).toBeVisible();
     await day.type({ 'Report number': 'RT-0412' });
     await radio(page, 'Reject').click();
     await day.type({ Date: '2027-01-04' });

@@ -10,6 +10,10 @@ export function joinParts(...parts: (string | null | undefined | false)[]): stri
   return parts.filter(Boolean).join(' · ');
 }
 
+/** For the screen: no line ends inside it, at a space or after a dash. */
+export const unbroken = (text: string): string =>
+  text.replaceAll(' ', '\u00a0').replaceAll('-', '-\u2060');
+
 /** `S-101 · Rev B` */
 export function drawingReference({
   number,

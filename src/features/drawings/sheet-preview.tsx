@@ -1,7 +1,7 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Sheet } from '@/domain/records';
 import { Button } from '@/ui/button';
@@ -10,13 +10,15 @@ import { layout, Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Progress } from '@/ui/progress';
 import { color, size, space } from '@/ui/tokens';
+import { useIsWide } from '@/ui/use-is-wide';
 
 import { StoredImage } from '../store/stored-image';
 import type { Staging } from './use-staged-sheet';
 
-const HEIGHT = 240;
 /** How much of the sheet's longer side a title block takes, at most. */
 const TITLE_BLOCK = 0.4;
+
+const useFrame = (): StyleProp<ViewStyle> => [styles.frame, { minHeight: useIsWide() ? 380 : 240 }];
 
 /** The sheet, or its bottom right corner, where the number and revision to type in are printed. */
 export function SheetPreview({ sheet }: { sheet: Sheet }): ReactElement {
@@ -24,7 +26,7 @@ export function SheetPreview({ sheet }: { sheet: Sheet }): ReactElement {
   const aspectRatio = sheet.widthPx / sheet.heightPx;
   const width = `${(100 / TITLE_BLOCK) * Math.min(1, aspectRatio ** 2)}%` as const;
   return (
-    <View style={styles.frame}>
+    <View style={useFrame()}>
       <StoredImage
         path={sheet.imagePath}
         alt="Preview of the drawing"
@@ -48,7 +50,7 @@ export function SheetUnderWay({
   onCancel,
 }: Staging & { onCancel: () => void }): ReactElement {
   return (
-    <Stack style={[styles.frame, layout.padded, styles.waiting]}>
+    <Stack style={[useFrame(), layout.padded, styles.waiting]}>
       {failure ? (
         <Notice kind="error" message={failure} />
       ) : (
@@ -61,7 +63,6 @@ export function SheetUnderWay({
 
 const styles = StyleSheet.create({
   frame: {
-    minHeight: HEIGHT,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: color.border,

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { memo, useMemo, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { addEntry, updateEntry } from '@/data/commands/entries';
 import type { History } from '@/data/queries/entries';
@@ -72,7 +73,7 @@ function EntryForm({ weld, drawingName, history, entry, followed }: Props): Reac
     () => history.entries.filter(({ id }) => id !== entry?.id),
     [history, entry],
   );
-  const isFirst = form.formState.defaultValues?.kind === 'initial';
+  const isFirst = useWatch({ control: form.control, name: 'kind' }) === 'initial';
 
   return (
     <FormScreen

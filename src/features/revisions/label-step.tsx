@@ -3,7 +3,7 @@ import { FormProvider, type UseFormReturn } from 'react-hook-form';
 
 import type { RevisionInput } from '@/domain/inputs/revision-input';
 import type { Drawing } from '@/domain/records';
-import { drawingReference, joinParts } from '@/domain/wording';
+import { fullDrawingName } from '@/domain/wording';
 import { Button } from '@/ui/button';
 import { goBack } from '@/ui/header';
 import { Notice } from '@/ui/notice';
@@ -27,7 +27,7 @@ export function LabelStep({ drawing, form, staging, warning, onContinue }: Props
   const goOn = useAction(() => form.handleSubmit(onContinue)());
   return (
     <FormProvider {...form}>
-      <Screen title="New revision" subtitle={joinParts(drawing.title, drawingReference(drawing))}>
+      <Screen title="New revision" subtitle={fullDrawingName(drawing)}>
         <ScrollBody actions={<Button kind="main" label="Continue" onPress={() => goOn()} />}>
           <Notice kind="warning" message={warning} />
           {staging.sheet ? (

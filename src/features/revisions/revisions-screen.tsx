@@ -55,7 +55,7 @@ export function RevisionsScreen(): ReactElement {
     return <AbsentScreen noun="drawing" record={drawing && undefined} />;
   const previous = all.findLast(isSuperseded);
   return (
-    <Screen title="Revisions" subtitle={joinParts(drawing.title, drawing.number)}>
+    <Screen title="Revisions" subtitle={joinParts(drawing.number, drawing.title)}>
       <ScrollBody
         isPadded={false}
         actions={

@@ -3,15 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SelectedWeld } from '@/data/queries/welds';
 import { tallyOf } from '@/domain/standing';
+import { unbroken } from '@/domain/wording';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
 
 import { StatusTally } from '../statuses/status-tally';
 
 const NAMED = 12;
-
-/** A word joiner after each dash, where a line would otherwise break inside an ID. */
-const unbroken = (code: string): string => code.replaceAll('-', '-\u2060');
 
 /** Which welds a form is about to change, and their statuses as they are now. */
 export function SelectedWelds({ welds }: { welds: readonly SelectedWeld[] }): ReactElement {

@@ -7,7 +7,7 @@ import { whenPerformed } from '@/domain/imported-entries';
 import type { Entry, Weld } from '@/domain/records';
 import { standingWords } from '@/domain/standing';
 import { canSetStatusByHand, latestEntry } from '@/domain/status';
-import { joinParts } from '@/domain/wording';
+import { joinParts, unbroken } from '@/domain/wording';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { layout, Row, Stack } from '@/ui/layout';
@@ -67,7 +67,10 @@ export function CurrentStatus({ weld, entries }: Props): ReactElement {
       {/* The history itself is a screen or more below. */}
       {latest && (
         <Text variant="small" tone="inkSoft" numberOfLines={2}>
-          {joinParts(`Latest entry: ${whenPerformed(latest)}`, latest.discontinuities.join(', '))}
+          {joinParts(
+            `Latest entry: ${whenPerformed(latest)}`,
+            latest.discontinuities.map(unbroken).join(', '),
+          )}
         </Text>
       )}
       {(weld.cutOutOn ? [] : openFollowUps(entries)).map((due, index) => (
