@@ -18,6 +18,7 @@ import { useStaying } from '../store/near-screens';
 import { startWalk } from '../welds/walk';
 import { Legend } from './legend';
 import { MapFilter } from './map-filter';
+import { MapPrompt } from './map-prompt';
 import { MapStrip } from './map-strip';
 import { MapWindow } from './map-window';
 import { behaviourOf } from './modes/behaviour-of';
@@ -122,7 +123,11 @@ export const DrawingMap = memo(function DrawingMap({
       <MapStrip>
         {behaviour.strip}
         <Activity mode={behaviour.strip ? 'hidden' : 'visible'}>
-          <Legend welds={shown} prefix={prefix} />
+          {behaviour.prompt ? (
+            <MapPrompt {...behaviour.prompt} />
+          ) : (
+            <Legend welds={shown} prefix={prefix} />
+          )}
           {!PINNING.includes(mode.kind) && (
             <MapFilter
               drawing={drawing}

@@ -14,33 +14,28 @@ const CROSSHAIR_SIDE = 96;
 /** Open in the middle, so that the joint shows. */
 const CROSSHAIR = 'M48 3V42M48 54V93M3 48H42M54 48H93M48 24A24 24 0 0 1 48 72A24 24 0 0 1 48 24';
 
-interface Props extends Pick<Behaviour, 'headline' | 'hint' | 'hasCrosshair'> {
+interface Props extends Pick<Behaviour, 'hint' | 'hasCrosshair'> {
   stage: Stage;
   /** Buttons along the bottom edge. */
   children: ReactNode;
 }
 
 /** What floats over the drawing. Only its buttons take a touch. */
-export function MapOverlay({ stage, headline, hint, hasCrosshair, children }: Props): ReactElement {
+export function MapOverlay({ stage, hint, hasCrosshair, children }: Props): ReactElement {
   return (
     <>
       {hasCrosshair && <Crosshair stage={stage} />}
       <View aria-live="polite" style={styles.top}>
-        {hint && <Hint headline={headline} hint={hint} />}
+        {hint && <Hint hint={hint} />}
       </View>
       <View style={styles.bottom}>{children}</View>
     </>
   );
 }
 
-export function Hint({ headline, hint }: Pick<Props, 'headline' | 'hint'>): ReactElement {
+export function Hint({ hint }: Pick<Props, 'hint'>): ReactElement {
   return (
     <View style={styles.hint}>
-      {headline && (
-        <Text variant="title" tone="paper">
-          {headline}
-        </Text>
-      )}
       <Text variant="small" tone="paper">
         {hint}
       </Text>

@@ -10,7 +10,7 @@ import { BROWSE, type Behaviour, type MapTools } from './mode';
 /** A new weld by crosshair, which no glove hides. */
 export function add(map: MapTools): Behaviour {
   return {
-    hint: 'Slide the drawing until the crosshair is on the joint.',
+    prompt: { title: 'Aim at the joint', advice: 'Slide it under the crosshair.' },
     hasCrosshair: true,
     input: { onTap: ({ place }) => place && map.camera.centreOn(place) },
     bar: (

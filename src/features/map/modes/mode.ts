@@ -7,6 +7,7 @@ import type { Drawing, Id } from '@/domain/records';
 
 import type { UndoOffer } from '../../selection/undo-offer';
 import type { Selection } from '../../selection/use-selection';
+import type { Prompt } from '../map-prompt';
 import type { MapInput, Touch } from '../map-surface';
 import type { QuickPin } from '../quick-pin/use-quick-pin';
 import type { Arranging } from '../use-arranging';
@@ -51,9 +52,10 @@ export interface Behaviour {
   bar: ReactNode;
   /** A button that floats beside those for zoom. */
   offer?: ReactNode;
-  /** Above the hint, and large enough to read at a glance. */
-  headline?: string;
+  /** Over the sheet, so only for what soon goes. */
   hint?: string;
+  /** In place of the legend. */
+  prompt?: Prompt;
   /** In place of the legend and the filter. */
   strip?: ReactNode;
   selectedIds?: ReadonlySet<Id>;

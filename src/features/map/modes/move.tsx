@@ -12,9 +12,9 @@ import { layout } from '@/ui/layout';
 import { ToolButton } from '../map-bar';
 import { BROWSE, type Behaviour, type MapTools } from './mode';
 
-const HINTS = {
-  pin: 'Drag a pin, or tap it to move it by crosshair.',
-  balloon: 'Drag a balloon, or tap it. Its dot stays on the joint.',
+const PROMPTS = {
+  pin: { title: 'Drag a pin', advice: 'Or tap it for the crosshair.' },
+  balloon: { title: 'Drag or tap a balloon', advice: 'Its dot stays on the joint.' },
 };
 
 export function move(map: MapTools, part: PinPart): Behaviour {
@@ -25,7 +25,7 @@ export function move(map: MapTools, part: PinPart): Behaviour {
     map.setMode({ kind: 'aim', part, weldId: weld.id });
   };
   return {
-    hint: HINTS[part],
+    prompt: PROMPTS[part],
     input: {
       onTap: (touch) => map.pickAt(touch, aimAt),
       drag: {
@@ -66,7 +66,10 @@ export function aim(map: MapTools, part: PinPart, weld: MapWeld): Behaviour {
     leave();
   };
   return {
-    hint: `Slide the drawing to the new place for ${part === 'pin' ? '' : 'the balloon of '}${weld.code}.`,
+    prompt: {
+      title: `${part === 'pin' ? 'Pin' : 'Balloon'} of ${weld.code}`,
+      advice: 'Aim at its new place.',
+    },
     hasCrosshair: true,
     featuredId: weld.id,
     input: { onTap: ({ place }) => place && map.camera.centreOn(place) },

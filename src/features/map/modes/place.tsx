@@ -15,6 +15,8 @@ import { ToolButton } from '../map-bar';
 import { BROWSE, type Behaviour, type MapTools } from './mode';
 import { QueueEnd } from './queue-end';
 
+const TAP_JOINT = 'Tap its joint, or use the crosshair.';
+
 /** Asks for the place of the one weld that the map was opened for, and goes back. */
 export function place(map: MapTools, weld: MapWeld): Behaviour {
   const put = async (pin: Point): Promise<void> => {
@@ -24,7 +26,7 @@ export function place(map: MapTools, weld: MapWeld): Behaviour {
     else map.setMode({ kind: 'place', weldId: weld.id });
   };
   return {
-    hint: `Tap the joint of weld ${weld.code}, or use the crosshair.`,
+    prompt: { title: `Place weld ${weld.code}`, advice: TAP_JOINT },
     hasCrosshair: true,
     featuredId: weld.id,
     input: { onTap: (touch) => touch.place && void put(touch.place) },
@@ -55,7 +57,10 @@ export function queue({ placer, ...map }: MapTools): Behaviour {
 
   if (!weld) {
     return {
-      hint: placer.queue && 'No weld is left to place on this drawing.',
+      prompt: placer.queue && {
+        title: 'All placed',
+        advice: 'This drawing has no weld left to pin.',
+      },
       featuredId: last?.id,
       input: { onTap: () => undefined },
       bar: (
@@ -67,10 +72,11 @@ export function queue({ placer, ...map }: MapTools): Behaviour {
     };
   }
   const hasOthers = waiting.length > 1;
-  const newcomer = weld.drawingId ? '' : ' It is on no drawing yet.';
   return {
-    headline: joinParts(`Weld ${weld.code}`, countOf(waiting.length, 'left', 'left')),
-    hint: `Tap the joint of weld ${weld.code}, or use the crosshair.${newcomer}`,
+    prompt: {
+      title: joinParts(`Weld ${weld.code}`, countOf(waiting.length, 'left', 'left')),
+      advice: weld.drawingId ? TAP_JOINT : 'On no drawing yet. Tap its joint.',
+    },
     hasCrosshair: true,
     featuredId: last?.id,
     input: { onTap: (touch) => touch.place && placer.put(touch.place) },
