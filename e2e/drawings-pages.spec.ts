@@ -16,27 +16,35 @@ const near = (x: number, y: number) => ({ x: expect.closeTo(x, 2), y: expect.clo
 /** The fixture's dot is at (100, 450), which in this crop is 0.1 across and 0.25 down. */
 const CROP: [number, number, number, number] = [40, 150, 600, 400];
 
-for (const [rotate, width, height, x, y] of [
+const TURNS = [
   [0, 1200, 800, 0.1, 0.25],
   [90, 800, 1200, 0.75, 0.1],
   [180, 1200, 800, 0.9, 0.75],
   [270, 800, 1200, 0.25, 0.9],
-] as const) {
-  test(`a cropped page turned by ${rotate}° is stored as it is seen, at 2×`, async ({ page }) => {
-    await importDrawing(page, await drawingPdf({ rotate, crop: CROP }));
-    const { image, pdf } = await storedSheet(page);
-    expect(await squeezed(page, image, 1)).toMatchObject({ width, height });
-    expect(await redSpot(page, image)).toEqual(near(x, y));
-    const [bitDepth, colourType, , , interlace] = image.subarray(24, 29);
-    expect({ bitDepth, colourType, interlace }).toEqual({
-      bitDepth: 8,
-      colourType: 2,
-      interlace: 0,
-    });
+] as const;
 
-    const copy = (await PDFDocument.load(pdf!)).getPage(0);
-    expect(copy.getRotation().angle).toBe(rotate);
-    expect(Object.values(copy.getCropBox())).toEqual(CROP);
+// Two to a project, which is as many as the free version holds.
+for (const turns of [TURNS.slice(0, 2), TURNS.slice(2)]) {
+  const angles = turns.map(([rotate]) => `${rotate}°`).join(' or ');
+  test(`a cropped page turned by ${angles} is stored as it is seen, at 2×`, async ({ page }) => {
+    for (const [rotate, width, height, x, y] of turns) {
+      const earlier = await storedPaths(page);
+      await importDrawing(page, await drawingPdf({ rotate, crop: CROP }));
+      const { image, pdf } = await storedSheet(page, earlier);
+      expect(await squeezed(page, image, 1)).toMatchObject({ width, height });
+      expect(await redSpot(page, image)).toEqual(near(x, y));
+      const [bitDepth, colourType, , , interlace] = image.subarray(24, 29);
+      expect({ bitDepth, colourType, interlace }).toEqual({
+        bitDepth: 8,
+        colourType: 2,
+        interlace: 0,
+      });
+
+      const copy = (await PDFDocument.load(pdf!)).getPage(0);
+      expect(copy.getRotation().angle).toBe(rotate);
+      expect(Object.values(copy.getCropBox())).toEqual(CROP);
+      await press(page, 'Back');
+    }
   });
 }
 
@@ -172,14 +180,16 @@ test('an empty, junk or cut-off file is refused, and the next import works', asy
 });
 
 const GREY = { ColorSpace: 'DeviceGray', BitsPerComponent: 8 };
-for (const [kind, entries] of Object.entries({
+const SCANS = {
   JPEG: { Filter: 'DCTDecode', ...GREY },
   'JPEG 2000': { Filter: 'JPXDecode', ...GREY },
   JBIG2: { Filter: 'JBIG2Decode', ...GREY, BitsPerComponent: 1 },
   'JBIG2 mask': { Filter: 'JBIG2Decode', ImageMask: true },
   deflated: { Filter: 'FlateDecode', ...GREY },
-})) {
-  test(`a ${kind} scan that cannot be decoded is refused, not stored blank`, async ({ page }) => {
+};
+
+test('a scan of any kind that cannot be decoded is refused, not stored blank', async ({ page }) => {
+  for (const [kind, entries] of Object.entries(SCANS)) {
     const pdf = await PDFDocument.create();
     const { context } = pdf;
     const { node } = pdf.addPage([400, 400]);
@@ -192,11 +202,11 @@ for (const [kind, entries] of Object.entries({
     node.setXObject(PDFName.of('Scan'), context.register(scan));
     node.set(PDFName.Contents, context.register(context.stream('400 0 0 400 0 0 cm /Scan Do')));
     await chooseDrawingFile(page, asPdfFile(await pdf.save()));
-    await expectRefusal(page, /This PDF can't be opened\./);
+    await test.step(kind, () => expectRefusal(page, /This PDF can't be opened\./));
     await press(page, 'Cancel');
     await expect(button(page, 'Import drawing')).toBeVisible();
-  });
-}
+  }
+});
 
 async function numberedPages(count: number) {
   const pdf = await PDFDocument.create();

@@ -16,7 +16,8 @@ function lessExcerpts(items, tagOf, isEnd) {
   });
 }
 
-async function picturesOn(page, height) {
+async function picturesOn(page) {
+  const height = page.view[3];
   const { fnArray, argsArray } = await page.getOperatorList();
   const [pictures, saved] = [[], []];
   let matrix = [1, 0, 0, -1, 0, height];
@@ -84,13 +85,17 @@ async function contentsOf(pdf, number) {
     });
   }
   const text = texts.map((item) => item.text).join(' ');
-  return { number, width, height, text, texts, links, pictures: await picturesOn(page, height) };
+  return { number, width, height, text, texts, links };
 }
 
-export async function contents(data, probes) {
-  const pdf = await getDocument({ data, verbosity: 0, stopAtErrors: true }).promise;
-  const pages = [];
-  for (let number = 1; number <= pdf.numPages; number++) pages.push(await contentsOf(pdf, number));
+async function eachPage(pdf, read) {
+  const answers = [];
+  for (let number = 1; number <= pdf.numPages; number++) answers.push(await read(number));
+  return answers;
+}
+
+async function words(pdf) {
+  const pages = await eachPage(pdf, (number) => contentsOf(pdf, number));
   const bookmarks = [];
   for (const { title, dest, items } of (await pdf.getOutline()) ?? []) {
     bookmarks.push({
@@ -99,10 +104,24 @@ export async function contents(data, probes) {
       ...(await placeOf(pdf, dest)),
     });
   }
-  const [colors, rendered] = [[], {}];
-  for (const probe of probes)
-    colors.push(darkest((rendered[probe.page] ??= await render(pdf, probe.page)), probe));
   const { info } = await pdf.getMetadata();
+  return { pages, text: pages.map((page) => page.text).join('\n'), bookmarks, info };
+}
+
+async function colors(pdf, probes) {
+  const [found, rendered] = [[], {}];
+  for (const probe of probes)
+    found.push(darkest((rendered[probe.page] ??= await render(pdf, probe.page)), probe));
+  return found;
+}
+
+const pictures = (pdf) => eachPage(pdf, async (number) => picturesOn(await pdf.getPage(number)));
+
+export const CONTENTS = { words, pictures, colors };
+
+export async function contents(data, task, ...input) {
+  const pdf = await getDocument({ data, verbosity: 0, stopAtErrors: true }).promise;
+  const answer = await CONTENTS[task](pdf, ...input);
   await pdf.destroy();
-  return { pages, text: pages.map((page) => page.text).join('\n'), bookmarks, info, colors };
+  return answer;
 }

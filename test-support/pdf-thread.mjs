@@ -3,11 +3,9 @@ import { parentPort } from 'node:worker_threads';
 
 parentPort.on('message', async ({ task, bytes, words, port, isAnswered }) => {
   try {
-    const { contents } = await import('./pdf-contents.mjs');
+    const { contents, CONTENTS } = await import('./pdf-contents.mjs');
     const { pixels } = await import('./pdf-pixels.mjs');
-    const answer = await (task === 'contents'
-      ? contents(bytes, ...words)
-      : pixels(bytes, task, ...words));
+    const answer = await (task in CONTENTS ? contents : pixels)(bytes, task, ...words);
     port.postMessage({ json: JSON.stringify(answer) });
   } catch (error) {
     port.postMessage({ failure: String(error) });

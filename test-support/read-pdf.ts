@@ -27,9 +27,38 @@ export interface PdfContents {
   colors: [red: number, green: number, blue: number][];
 }
 
-/** What a reader finds in a PDF, by pdf.js. */
+/** What a reader finds in a PDF, by pdf.js. Each part is read only if the test looks at it. */
 export function readPdf(bytes: Uint8Array, probes: (Box & { page: number })[] = []): PdfContents {
-  return askPdfjs(bytes, 'contents', probes);
+  function lazily<Answer>(task: string, ...words: unknown[]) {
+    let answer: Answer | undefined;
+    return () => (answer ??= askPdfjs<Answer>(bytes, task, ...words));
+  }
+  const pictures = lazily<PdfPage['pictures'][]>('pictures');
+  const colors = lazily<PdfContents['colors']>('colors', probes);
+  const words = lazily<Omit<PdfContents, 'colors'>>('words');
+  let pages: PdfPage[] | undefined;
+  return {
+    get pages() {
+      return (pages ??= words().pages.map((page, at) => ({
+        ...page,
+        get pictures() {
+          return pictures()[at]!;
+        },
+      })));
+    },
+    get text() {
+      return words().text;
+    },
+    get bookmarks() {
+      return words().bookmarks;
+    },
+    get info() {
+      return words().info;
+    },
+    get colors() {
+      return colors();
+    },
+  };
 }
 
 export const hasQpdf = !spawnSync('qpdf', ['--version']).error;

@@ -4,9 +4,9 @@ import type { Page } from '@playwright/test';
 
 import { readStored, storedPaths } from './stored-files';
 
-/** The stored files of the only drawing. */
-export async function storedSheet(page: Page) {
-  const paths = await storedPaths(page, 'drawings/');
+/** The stored files of the only drawing, or of the one that came after the files `earlier`. */
+export async function storedSheet(page: Page, earlier: string[] = []) {
+  const paths = (await storedPaths(page, 'drawings/')).filter((path) => !earlier.includes(path));
   const files = await Promise.all(
     paths.map(async (path) => ({ path, bytes: await readStored(page, path) })),
   );
