@@ -1,4 +1,4 @@
-import type { Drawing, Photo, StoredPath } from './records';
+import type { Photo, StoredPath } from './records';
 import type { ReportChoices } from './report';
 
 /** Most mail servers take this much. */
@@ -35,7 +35,8 @@ const BYTES_TO_START = { empty: 26_500, withWelds: 36_000 };
 const GROWTH_UNDEFLATED = 3;
 
 export interface ReportExtent {
-  drawings: Drawing[];
+  /** The file of each drawing that gets a map. */
+  sheets: StoredPath[];
   counts: Record<keyof typeof BYTES, number>;
   /** A photo that entries share is stored once. */
   photoFileCount: number;
@@ -44,7 +45,7 @@ export interface ReportExtent {
 
 /** The file's size with either size of photo. Pictures go into it as they are stored. */
 export async function estimateBytes(
-  { drawings, counts, photoFileCount, somePhotos }: ReportExtent,
+  { sheets, counts, photoFileCount, somePhotos }: ReportExtent,
   sizeOf: (path: StoredPath) => Promise<number | null>,
 ): Promise<Record<ReportChoices['photoSize'], number>> {
   async function weigh(paths: readonly StoredPath[]): Promise<number> {
@@ -56,8 +57,8 @@ export async function estimateBytes(
   const text = keys.reduce((sum, key) => sum + counts[key] * BYTES[key], 0);
   const rest =
     BYTES_TO_START[counts.welds > 0 ? 'withWelds' : 'empty'] +
-    drawings.length * BYTES_OF_MAP +
-    (await weigh(drawings.map(({ pdfPath, imagePath }) => pdfPath ?? imagePath)));
+    sheets.length * BYTES_OF_MAP +
+    (await weigh(sheets));
   const share = photoFileCount / (somePhotos.length || 1);
   async function withPhotos(
     size: ReportChoices['photoSize'],

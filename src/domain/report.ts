@@ -169,6 +169,17 @@ export function sortDrawings<D extends Drawing>(
   return sorted;
 }
 
+/** Nor of one on which none of them has a pin, though the register lists that drawing. */
+export function mappedDrawings<D extends Drawing>(
+  drawings: readonly D[],
+  welds: readonly Pick<Weld, 'drawingId' | 'pinX'>[],
+  choices: ReportChoices,
+): readonly D[] {
+  if (!isNarrowed(choices)) return drawings;
+  const pinned = new Set(welds.map(({ drawingId, pinX }) => pinX !== null && drawingId));
+  return drawings.filter(({ id }) => pinned.has(id));
+}
+
 const FILE_NAMES: Record<Preset['kind'], string> = {
   full: 'Weld report',
   daily: 'Daily report',

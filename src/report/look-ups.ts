@@ -1,5 +1,5 @@
 import type { Drawing, Id, StatusLabel, Weld } from '@/domain/records';
-import type { Relative, ReportSnapshot } from '@/domain/report';
+import { mappedDrawings, type Relative, type ReportSnapshot } from '@/domain/report';
 import { tallyLines } from '@/domain/standing';
 
 /** A snapshot's records by ID, since a search for each weld would cost the square of the job. */
@@ -9,6 +9,7 @@ export interface LookUps {
   /** A status, or a line of its own. */
   status(id: Id): StatusLabel;
   drawing(id: Id | null): Drawing | undefined;
+  hasMap(drawingId: Id): boolean;
   weldsOn(drawingId: Id): Weld[];
   wasRevised(drawingId: Id | null): boolean;
   /** The weld that this one replaced, and those that replace it. */
@@ -33,6 +34,9 @@ export function lookUpsIn(snapshot: ReportSnapshot): LookUps {
   const weldIds = new Set(welds.map(({ id }) => id));
   const statuses = new Map(tallyLines(snapshot.statuses).map((status) => [status.id, status]));
   const drawings = new Map(snapshot.drawings.map((drawing) => [drawing.id, drawing]));
+  const mapped = new Set(
+    mappedDrawings(snapshot.drawings, welds, snapshot.choices).map(({ id }) => id),
+  );
   const revisionsOf = groupedBy(snapshot.pastRevisions, 'drawingId');
   const [withId, replacing] = [groupedBy(lineage, 'id'), groupedBy(lineage, 'replacesId')];
   return {
@@ -43,6 +47,7 @@ export function lookUpsIn(snapshot: ReportSnapshot): LookUps {
       return status;
     },
     drawing: (id) => drawings.get(id ?? ''),
+    hasMap: (id) => mapped.has(id),
     weldsOn: groupedBy(welds, 'drawingId'),
     wasRevised: (id) => revisionsOf(id).length > 0,
     relatives: ({ id, replacesId }) => ({

@@ -161,6 +161,27 @@ test.each([
   expect(pages[0]).toMatchObject({ width: 595.28, height: 841.89 });
 });
 
+test('a filtered report has no map without a pin, and its register says so', async () => {
+  const drawings = [aDrawing(), aDrawing({ id: 'bare', number: 'S-102' })];
+  const welds = [aWeld('W-1'), aWeld('W-2', { drawingId: 'bare', pinX: null, pinY: null })];
+  const mapsIn = ({ bookmarks }: Awaited<ReturnType<typeof read>>) =>
+    bookmarks.find(({ title }) => title === 'Weld maps')?.children.length ?? 0;
+  const filtered = await read(aSnapshot({ drawings, welds, choices: { welder: '07' } }));
+  expect(filtered.text).toMatch(/S-101 [^#]* 1 2 S-102 [^#]* 1 No pins/);
+  expect(mapsIn(filtered)).toBe(1);
+  expect(mapsIn(await read(aSnapshot({ drawings, welds })))).toBe(2);
+});
+
+test('an entry’s reference is printed where it is not the weld’s', async () => {
+  const entries = ['D1.1', 'B31.3'].map((specRef) => anEntry({ specRef }));
+  const { text } = await read(aSnapshot({ welds: [aWeld('W-1', { specRef: 'D1.1', entries })] }));
+  const record = text.slice(
+    text.lastIndexOf('Weld records'),
+    text.lastIndexOf('Inspection history'),
+  );
+  expect(record.match(/D1\.1|B31\.3/g)).toEqual(['D1.1', 'B31.3']);
+});
+
 const lastPageOf = async (...args: Parameters<typeof aSnapshot>) =>
   (await read(aSnapshot(...args))).pages.at(-1)!.text;
 

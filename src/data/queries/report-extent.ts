@@ -1,7 +1,7 @@
-import { and, count, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, max, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Id } from '@/domain/records';
-import { sortDrawings, type ReportChoices } from '@/domain/report';
+import { mappedDrawings, sortDrawings, type ReportChoices } from '@/domain/report';
 import { PHOTOS_WEIGHED, type ReportExtent } from '@/domain/report-size';
 
 import { holdsAny, isOneOf } from '../conditions';
@@ -96,7 +96,7 @@ export async function getReportExtent(
   const ofWelds = reportCondition(db, projectId, choices);
   const [byDrawing, someWelds, drawings, { shown, ...files }, amendmentCount] = await Promise.all([
     db
-      .select({ drawingId: welds.drawingId, count: count() })
+      .select({ drawingId: welds.drawingId, count: count(), pinX: max(welds.pinX) })
       .from(welds)
       .where(ofWelds)
       .groupBy(welds.drawingId),
@@ -112,10 +112,13 @@ export async function getReportExtent(
     someWelds.map(({ id }) => id),
     choices,
   );
+  const listed = sortDrawings(drawings, byDrawing, choices).shown;
   const share = weldCount / (someWelds.length || 1);
   return {
     ...files,
-    drawings: sortDrawings(drawings, byDrawing, choices).shown,
+    sheets: mappedDrawings(listed, byDrawing, choices).map(
+      (each) => each.pdfPath ?? each.imagePath,
+    ),
     counts: {
       welds: weldCount,
       records: share * text.records,

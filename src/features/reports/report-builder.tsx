@@ -55,10 +55,10 @@ export function ReportBuilder(props: Props): ReactElement | null {
           <Notice kind="error" message={failure} />
           <Text variant="small" tone="inkSoft" numberOfLines={2}>
             {joinParts(
-              estimate && countOf(estimate.weldCount, 'weld'),
+              estimate?.isCurrent && countOf(estimate.weldCount, 'weld'),
               choices.welder && `welder ${choices.welder}`,
               choices.statusIds.length > 0 && 'filtered',
-              estimate && `about ${fileSize(estimate.bytes[choices.photoSize])}`,
+              estimate?.isCurrent && `about ${fileSize(estimate.bytes[choices.photoSize])}`,
               choices.signature ? `Signed by ${inspector.name}` : 'Unsigned',
             )}
           </Text>

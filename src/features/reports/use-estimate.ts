@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { getReportExtent } from '@/data/queries/report-extent';
@@ -7,9 +7,11 @@ import { FULL_REPORT, type ReportChoices } from '@/domain/report';
 import { estimateBytes } from '@/domain/report-size';
 
 import { useStore } from '../store/store-context';
-import { useReadSteadily } from '../store/use-read';
+import { useRead } from '../store/use-read';
 
 export interface Estimate {
+  /** False from a change of the choices until they have been counted. */
+  isCurrent: boolean;
   weldCount: number;
   bytes: Record<ReportChoices['photoSize'], number>;
 }
@@ -26,15 +28,13 @@ export function useEstimate(projectId: Id, choices: ReportChoices): Estimate | u
   // Without the choices that change no count, so that typing a number reads nothing.
   const { number, signature, photoSize } = FULL_REPORT;
   const counted = { ...choices, number, signature, photoSize };
-  const extent = useReadSteadily(getReportExtent, projectId, counted);
-  return (
-    useQuery({
-      queryKey: ['report size', extent],
-      queryFn: async () =>
-        extent
-          ? { weldCount: extent.counts.welds, bytes: await estimateBytes(extent, sizeOf) }
-          : null,
-      placeholderData: keepPreviousData,
-    }).data ?? undefined
-  );
+  const extent = useRead(getReportExtent, projectId, counted);
+  const { data, isPlaceholderData } = useQuery({
+    queryKey: ['report size', extent],
+    queryFn: extent
+      ? async () => ({ weldCount: extent.counts.welds, bytes: await estimateBytes(extent, sizeOf) })
+      : skipToken,
+    placeholderData: keepPreviousData,
+  });
+  return data && { ...data, isCurrent: !isPlaceholderData };
 }

@@ -46,7 +46,6 @@ export class ObjectCopier {
   /** `entries` are added to the stream's own. */
   copyStream(stream: PDFRawStream, entries: object, copy = this.document.ref()): PdfObject {
     copy.data = { ...this.copyDict(stream.dict), ...entries, Length: 0 };
-    copy.compress = false;
     copy.end(stream.contents);
     return copy;
   }

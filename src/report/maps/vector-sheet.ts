@@ -88,7 +88,6 @@ export async function embedPage(
     BBox: [0, 0, 1, 1],
     Resources: { XObject: { Page } },
   });
-  sheet.compress = false;
   sheet.end(new TextEncoder().encode(`${FRESH_PAGE} ${matrix.join(' ')} cm/Page Do`));
   return sheet;
 }

@@ -57,8 +57,8 @@ function findings(composition: Composition, entry: FullEntry, weld: ReportWeld):
     ],
     [
       ...pair(`${entry.method} report`, entry.reportNumber),
-      ...pair('Reference', entry.specRef),
-      // The entry's own copies, where the weld or its drawing has changed since.
+      // The entry's own copies, where they differ from the weld's or its drawing's.
+      ...pair('Reference', entry.specRef !== weld.specRef && entry.specRef),
       ...pair(
         'Welder at the time',
         weldersText(entry.welders) !== weldersText(weld.welders) && weldersText(entry.welders),

@@ -26,11 +26,9 @@ export function pageFrame(snapshot: ReportSnapshot, file: PdfFile, type: Styles)
 
   function footer(width: number): Strip[] {
     const ownLine = (branding ? branding.footerText : CREDIT)?.replace(/\s+/g, ' ');
-    return [
-      ...paragraph(DISCLAIMER, type.footer, width),
-      // A blank line where there is no text, since the page number stands beside it.
-      ...paragraph(ownLine || ' ', type.footer, width - PAGE_NUMBER_WIDTH),
-    ];
+    // The page number stands beside the last line.
+    const last = paragraph(ownLine || DISCLAIMER, type.footer, width - PAGE_NUMBER_WIDTH);
+    return ownLine ? [...paragraph(DISCLAIMER, type.footer, width), ...last] : last;
   }
 
   const footerRule = ({ width, height }: Size): number =>

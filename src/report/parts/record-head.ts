@@ -67,7 +67,8 @@ export function weldFacts(composition: Composition, weld: ReportWeld): Fact[] {
     ? [
         joinParts('Drawing', !pinPlace(weld) && 'no pin'),
         composition.names.drawing(drawing.id),
-        composition.mapPlaces.get(weld.id)?.target ?? mapTarget(drawing.id),
+        composition.mapPlaces.get(weld.id)?.target ??
+          (composition.hasMap(drawing.id) ? mapTarget(drawing.id) : undefined),
       ]
     : ['Drawing', weld.loggedDrawing ?? NO_DRAWING];
   return [place, ...WELD_FACT_KEYS.map((key): Fact => [FACT_NAMES[key], factText(weld, key)])];

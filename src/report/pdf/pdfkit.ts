@@ -15,7 +15,6 @@ export interface Numbered {
 /** An object of the file. Others can point at it before it is written by `end`. */
 export interface PdfObject extends Numbered {
   data: unknown;
-  compress: boolean;
   end(stream?: Uint8Array): void;
 }
 
@@ -34,8 +33,6 @@ export interface PdfFont {
 
 /** The parts that we use, several of which the published types leave out. */
 export interface PdfDocument {
-  /** For the objects made from here on. */
-  compress: boolean;
   /** The catalog. */
   _root: { data: Record<string, unknown> };
   /** In `data`, a plain string is a PDF name and a `String` object is text. */
@@ -146,7 +143,12 @@ export function createDocument(output: Output, info?: DocumentInfo): PdfDocument
   }
   // Without `font: null` it loads Helvetica, whose metrics only its Node build has.
   const options = { font: null, autoFirstPage: false, pdfVersion: '1.7', lang: 'en', info };
-  return new Document({ ...options, displayTitle: true }) as unknown as PdfDocument;
+  // What it would deflate is the fonts, which takes far longer than their 10 KB are worth.
+  return new Document({
+    ...options,
+    displayTitle: true,
+    compress: false,
+  }) as unknown as PdfDocument;
 }
 
 /** For asking which characters it has, which is far less work than opening it in a document. */

@@ -59,13 +59,14 @@ function titleBlock(composition: Composition): Row[] {
   const verb = expiryWarning(inspector, dayOf(snapshot.generatedAt)) ? 'Expired' : 'Valid through';
   const certification = [certNumber, certExpiry && `${verb} ${formatDate(certExpiry)}`];
   const { examination } = project;
+  const hasImported = snapshot.choices.preset.kind !== 'daily' && importedEntries(snapshot) !== '';
   const grid = (facts: Fact[], style = type.lead, columns = 3): Row[] =>
     factRows(composition, facts, { columns, style, isBoxed: true });
   return [
     ...grid([
       ['Report number', snapshot.number],
       ['Report date', instantInFull(snapshot.generatedAt)],
-      ['Inspections', period(snapshot)],
+      [hasImported ? 'Inspector’s own entries' : 'Inspections', period(snapshot)],
     ]),
     ...grid([
       ['Client', project.client],

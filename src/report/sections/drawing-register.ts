@@ -1,6 +1,7 @@
 import { revisionFate, revisionName } from '@/domain/revisions';
 
 import { mapTarget, type Section } from '../composition';
+import { paragraph } from '../layout/strips';
 import { pageReference } from '../parts/page-reference';
 import { writeTable } from '../parts/table';
 
@@ -10,7 +11,7 @@ export const drawingRegister: Section = {
   title: TITLE,
   work: ({ drawings }) => drawings.length,
   write(composition) {
-    const { snapshot, type } = composition;
+    const { snapshot, type, hasMap } = composition;
     return writeTable(composition, {
       title: TITLE,
       avoidsBreak: true,
@@ -23,7 +24,7 @@ export const drawingRegister: Section = {
           .reverse(),
         weldCount: composition.weldsOn(drawing.id).length,
       })),
-      link: ({ id }) => mapTarget(id),
+      link: ({ id }) => (hasMap(id) ? mapTarget(id) : undefined),
       columns: [
         { head: 'Number', text: ({ number }) => number, style: type.strong },
         { head: 'Title', text: ({ title }) => title },
@@ -34,7 +35,10 @@ export const drawingRegister: Section = {
           head: 'Map page',
           text: () => '0000',
           align: 'right',
-          cell: ({ id }, width) => [pageReference(composition, mapTarget(id), width)],
+          cell: ({ id }, width) =>
+            hasMap(id)
+              ? [pageReference(composition, mapTarget(id), width)]
+              : paragraph('No pins', type.soft, width, 'right'),
         },
       ],
     });

@@ -1,6 +1,7 @@
 import { prefixNote, sharedPrefix } from '@/domain/pin-text';
 import { fitInside, type Size } from '@/domain/plane';
 import type { Drawing, Weld } from '@/domain/records';
+import { mappedDrawings, type ReportSnapshot } from '@/domain/report';
 import { secondLook } from '@/domain/standing';
 import { countOf, fullDrawingName, joinParts } from '@/domain/wording';
 
@@ -60,7 +61,11 @@ function notePlaces({ mapPlaces }: Composition, map: PlannedMap): void {
   }
 }
 
-async function writeMap(composition: Composition, drawing: Drawing): Promise<void> {
+async function writeMap(
+  composition: Composition,
+  drawing: Drawing,
+  isFirst: boolean,
+): Promise<void> {
   const welds = composition.weldsOn(drawing.id);
   const { snapshot, flow, type, pause } = composition;
   const sheet = await loadSheet(composition, drawing);
@@ -68,7 +73,7 @@ async function writeMap(composition: Composition, drawing: Drawing): Promise<voi
   const paper = drawing.widthPx > drawing.heightPx ? landscape(upright) : upright;
   const target = mapTarget(drawing.id);
   flow.newPage(paper);
-  if (drawing === snapshot.drawings[0]) flow.canvas.target(TITLE, 0);
+  if (isFirst) flow.canvas.target(TITLE, 0);
   flow.draw({ ...mapHeading(composition, 'Weld map', drawing), target });
 
   const prefix = sharedPrefix(welds.map(({ code }) => code));
@@ -114,15 +119,21 @@ async function writeMap(composition: Composition, drawing: Drawing): Promise<voi
   notePlaces(composition, map);
 }
 
+const mapped = ({ drawings, welds, choices }: ReportSnapshot): readonly Drawing[] =>
+  mappedDrawings(drawings, welds, choices);
+
 export const weldMaps: Section = {
   title: TITLE,
-  isWanted: ({ drawings }) => drawings.length > 0,
-  work: ({ drawings }) => drawings.length * MAP_WORK,
-  bookmarks: ({ drawings }) =>
-    drawings.map((drawing) => ({ title: fullDrawingName(drawing), target: mapTarget(drawing.id) })),
+  isWanted: (snapshot) => mapped(snapshot).length > 0,
+  work: (snapshot) => mapped(snapshot).length * MAP_WORK,
+  bookmarks: (snapshot) =>
+    mapped(snapshot).map((drawing) => ({
+      title: fullDrawingName(drawing),
+      target: mapTarget(drawing.id),
+    })),
   async write(composition) {
-    for (const drawing of composition.snapshot.drawings) {
-      await writeMap(composition, drawing);
+    for (const [index, drawing] of mapped(composition.snapshot).entries()) {
+      await writeMap(composition, drawing, index === 0);
       await composition.advance(MAP_WORK);
     }
   },
