@@ -31,7 +31,7 @@ const BYTES = {
 };
 const BYTES_OF_MAP = 3500;
 /** Mostly the fonts, which grow with the letters in use. */
-const BYTES_TO_START = { empty: 26_500, withWelds: 36_000 };
+const BYTES_TO_START = { empty: 34_000, withWelds: 46_000 };
 const GROWTH_UNDEFLATED = 3;
 
 export interface ReportExtent {

@@ -42,8 +42,8 @@ export interface Section {
   isWanted?(snapshot: ReportSnapshot): boolean;
   /** The sum of what `write` passes to `advance`; a table row counts 1. */
   work(snapshot: ReportSnapshot): number;
-  /** For a section too slight to start the last page: what comes before it leads into it. */
-  closingHeight?(composition: Composition): number;
+  /** Its height, where it is too slight to start the last page without the end of what precedes it. */
+  closingHeight?(composition: Composition): number | null;
   bookmarks?(snapshot: ReportSnapshot): Bookmark[];
   write(composition: Composition): Promise<void>;
 }

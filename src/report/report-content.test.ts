@@ -190,12 +190,20 @@ const unpinned = (count: number, fields = {}) =>
     aWeld(`W-${at + 1}`, { drawingId: null, entries: [anEntry()], ...fields }),
   );
 
-test('without history, the last record goes with the signatures', async () => {
-  for (const count of [4, 5, 6, 7, 8]) {
-    const text = await lastPageOf({ welds: unpinned(count), choices: { hasHistory: false } });
-    expect(text).toMatch(new RegExp(`W-${count} Current status.*References.*Signatures`, 's'));
-  }
-});
+test.each([
+  ['plain', [6, 7, 8], {}],
+  ['citing', [7, 8], { specRef: 'AWS D1.1' }],
+  ['photographed', [3, 4], { entries: [anEntry({ photos: [aPhoto(), aPhoto()] })] }],
+])(
+  'without history, the last of some %s records goes with the signatures',
+  async (_, counts, fields) => {
+    for (const count of counts) {
+      const welds = unpinned(count, { drawingId: 'sheet', ...fields });
+      const text = await lastPageOf({ welds, choices: { hasHistory: false } });
+      expect(text).toMatch(new RegExp(`W-${count} Current status.*References.*Signatures`, 's'));
+    }
+  },
+);
 
 test('the last amendment goes with the signatures', async () => {
   const welds = unpinned(1);

@@ -75,6 +75,17 @@ function photoFiles({ welds, choices }: ReportSnapshot): StoredPath[] {
   return files;
 }
 
+/** Zero unless all of the sections are closing ones. */
+function closingHeightOf(sections: readonly Section[], composition: Composition): number {
+  let sum = 0;
+  for (const section of sections) {
+    const height = section.closingHeight?.(composition);
+    if (!height) return 0;
+    sum += height;
+  }
+  return sum;
+}
+
 /** Streams the report to `write`, and gives its number of pages. */
 export async function writeReport(
   snapshot: ReportSnapshot,
@@ -117,11 +128,8 @@ export async function writeReport(
     read,
     mapPlaces: new Map(),
     names: namesIn(snapshot),
-    closingHeight() {
-      const rest = sections.slice(sections.indexOf(current) + 1);
-      if (!rest.every((section) => section.closingHeight)) return 0;
-      return rest.reduce((sum, section) => sum + section.closingHeight!(composition), 0);
-    },
+    closingHeight: () =>
+      closingHeightOf(sections.slice(sections.indexOf(current) + 1), composition),
     pause: () => composition.advance(0),
     async advance(work) {
       done += work;

@@ -74,6 +74,11 @@ export class Flow {
       this.newPage();
   }
 
+  /** For the report's end, where the room that this leaves would be left on the last page anyway. */
+  makeRoomForEnd(height: number): void {
+    this.makeRoom(height, 0.85);
+  }
+
   /** The rows stay together as `keep` has it, so a heading goes in with what follows it. */
   add(...rows: Row[]): void {
     if (rows.length > 1) this.keep(rows);

@@ -25,6 +25,6 @@ export function writeEmptySection(composition: Composition, title: string, why: 
     { ...plainRow(paragraph(why, type.soft, width)), padding: 5, ruleAbove: RULE.heavy },
   ];
   flow.skip(SECTION_GAP);
-  flow.makeRoom(rowsHeight(rows) + composition.closingHeight());
+  flow.makeRoomForEnd(rowsHeight(rows) + composition.closingHeight());
   flow.add(...rows);
 }

@@ -29,17 +29,20 @@ export async function flowTable<Item>(
   const first = lastFrom === 0 ? last : items.slice(0, FEWEST_ROWS).map(rowOf);
   const closing = composition.closingHeight();
   const ending = rowsHeight(last) + closing;
+  const keepEnding = (): void =>
+    closing > 0 ? flow.makeRoomForEnd(ending) : flow.makeRoom(ending);
 
   flow.skip(SECTION_GAP);
   if (avoidsBreak) flow.makeRoom(rowsHeight([...top, ...items.map(rowOf)]), 1);
-  flow.makeRoom(rowsHeight(top) + (lastFrom === 0 ? ending : rowsHeight(first)));
+  flow.makeRoom(rowsHeight([...top, ...first]));
+  if (closing > 0 && lastFrom === 0) flow.makeRoomForEnd(rowsHeight(top) + ending);
   flow.keep([...top, ...first.slice(0, 1)]);
   await flow.block(top, [continued(composition, title), head], async () => {
     for (const [index, item] of items.entries()) {
       const row = first[index] ?? last[index - lastFrom] ?? rowOf(item);
       const after = index === items.length - 1 ? closing : 0;
-      if (index > 0 && index === lastFrom) flow.makeRoom(ending);
-      if (index > 0 && after > 0) flow.makeRoom(rowHeight(row) + after);
+      if (index > 0 && index === lastFrom) keepEnding();
+      if (index > 0 && after > 0) flow.makeRoomForEnd(rowHeight(row) + after);
       flow.addRow(row, after);
       await advance(1);
     }

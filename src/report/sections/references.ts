@@ -7,8 +7,12 @@ import { writeTable } from '../parts/table';
 
 const TITLE = 'References';
 
-/** Its heading and head, and a line or two. */
-const USUAL_HEIGHT = 96;
+/** With the gap above it: of the empty section, of all before the rows, and of a row's padding. */
+const HEIGHT = { empty: 66.5, head: 62, row: 6 };
+/** In characters. */
+const USUAL_LINE = 70;
+/** With more, it has substance enough to start the last page. */
+const FEW_LINES = 5;
 
 /** Each reference as typed, with the welds whose record gives it. */
 function citations(snapshot: ReportSnapshot): [reference: string, codes: string[]][] {
@@ -29,7 +33,16 @@ function citations(snapshot: ReportSnapshot): [reference: string, codes: string[
 export const references: Section = {
   title: TITLE,
   work: (snapshot) => citations(snapshot).length,
-  closingHeight: () => USUAL_HEIGHT,
+  closingHeight({ snapshot, type }) {
+    const rows = citations(snapshot).map(([, codes]) =>
+      Math.ceil(codes.join(', ').length / USUAL_LINE),
+    );
+    const lines = rows.reduce((sum, each) => sum + each, 0);
+    if (lines > FEW_LINES) return null;
+    return lines === 0
+      ? HEIGHT.empty
+      : HEIGHT.head + rows.length * HEIGHT.row + lines * type.body.leading;
+  },
   write: (composition) =>
     writeTable(composition, {
       title: TITLE,

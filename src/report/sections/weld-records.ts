@@ -3,7 +3,7 @@ import { hasRecord, printedLines, printedPhotos } from '@/domain/report-lines';
 
 import { recordTarget, type Composition, type Section } from '../composition';
 import { INSET, RULE, SECTION_GAP } from '../house-style';
-import { rowsHeight, type Row } from '../layout/rows';
+import { rowHeight, rowsHeight, type Row } from '../layout/rows';
 import { paragraph } from '../layout/strips';
 import { withCloseUp } from '../maps/close-up';
 import { entryRow, handStatusRow } from '../parts/entry-rows';
@@ -59,6 +59,7 @@ function notInspected({ snapshot, type, width }: Composition): Line {
   return { row: { cells: [{ x: INSET, strips }], padding: 4, ruleAbove: RULE.hair }, photos: [] };
 }
 
+/** `after` is the height of the closing sections, which the record's end goes with. */
 async function writeRecord(
   composition: Composition,
   weld: ReportWeld,
@@ -67,14 +68,15 @@ async function writeRecord(
 ): Promise<void> {
   const { flow, type, names } = composition;
   const [first = notInspected(composition), ...rest] = await linesOf(composition, weld);
+  const last = rest.at(-1) ?? first;
   // A weld's head goes to the next page with its first entry, and an entry with its photos unless
   // that leaves a hole.
   function keepTogether(before: Row[], line: Line): void {
     const rows = [...before, line.row];
     const height = rowsHeight(rows);
     const [photos] = line.photos;
-    if (after > 0 && line === (rest.at(-1) ?? first)) {
-      flow.makeRoom(height + rowsHeight(line.photos.map((each) => each(Infinity))) + after);
+    if (after > 0 && line === last) {
+      flow.makeRoomForEnd(height + rowsHeight(line.photos.map((each) => each(Infinity))) + after);
     }
     if (flow.room <= LARGEST_HOLE) flow.keep(photos ? [...rows, photos(flow.room - height)] : rows);
     else if (before.length > 0) flow.makeRoom(height, 1 / 3);
@@ -89,8 +91,12 @@ async function writeRecord(
   await flow.block(head, [continued(composition, names.weld(weld))], async () => {
     for (const line of [first, ...rest]) {
       if (line !== first) keepTogether([], line);
-      flow.add(line.row);
-      for (const photos of line.photos) flow.add(photos(flow.room));
+      flow.addRow(line.row, line === last && line.photos.length === 0 ? after : 0);
+      for (const photos of line.photos) {
+        if (after > 0 && photos === last.photos.at(-1))
+          flow.makeRoomForEnd(rowHeight(photos(Infinity)) + after);
+        flow.add(photos(flow.room));
+      }
     }
   });
 }
