@@ -54,7 +54,7 @@ export const fileStore: FileStore = {
     const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
     let [chunks, size]: [Uint8Array[], number] = [[], 0];
     async function flush(): Promise<void> {
-      const batch = joined(chunks);
+      const batch = chunks.length === 1 ? (chunks[0] as Uint8Array<ArrayBuffer>) : joined(chunks);
       [chunks, size] = [[], 0];
       if (batch.length > 0) await stream.write(batch);
     }
