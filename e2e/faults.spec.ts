@@ -69,25 +69,15 @@ test('a launch that cannot take hold of the database’s files erases nothing', 
   await expect(button(page, /Bay 3/)).toBeVisible();
 });
 
-test.describe('the recovery screen leads out', () => {
-  test.beforeEach(({ page }) => startFirstEntry(page));
+test('the recovery screen leads out', async ({ page }) => {
+  await startFirstEntry(page);
+  await saveEntry(page);
+  const weld = page.url();
 
-  test('of a route that throws', async ({ page }) => {
-    await saveEntry(page);
-    const weld = page.url();
-    await alterDatabase(page, "UPDATE entries SET discontinuities = '{'");
-    await page.goto(weld);
-    await expect(heading(page, 'Something went wrong')).toBeVisible();
-    await expect(button(page, 'Discard unsaved form')).toBeHidden();
-    await press(page, 'Go to Projects');
-    await expect(button(page, /Bay 3/)).toBeVisible();
-  });
-
-  test('of a resumed draft that throws, which goes only when the user says so', async ({
-    page,
-  }) => {
-    const form = page.url();
+  await test.step('of a resumed draft that throws, which goes only when the user says so', async () => {
+    await startEntry(page);
     await fill(page, { Observation: 'Half typed' });
+    const form = page.url();
     await untilStored(page, 'Half typed');
     await alterDatabase(
       page,
@@ -103,50 +93,58 @@ test.describe('the recovery screen leads out', () => {
     await page.goto(form);
     await expect(field(page, 'Observation')).toHaveValue('');
   });
+
+  await test.step('of a route that throws', async () => {
+    await alterDatabase(page, "UPDATE entries SET discontinuities = '{'");
+    await page.goto(weld);
+    await expect(heading(page, 'Something went wrong')).toBeVisible();
+    await expect(button(page, 'Discard unsaved form')).toBeHidden();
+    await press(page, 'Go to Projects');
+    await expect(button(page, /Bay 3/)).toBeVisible();
+  });
 });
 
-test.describe('when the browser’s quota runs out', () => {
-  /** Gives the way to make room again. */
-  async function exhaustQuota(page: Page) {
-    const browser = await page.context().newCDPSession(page);
-    const { origin } = new URL(page.url());
+test('when the browser’s quota runs out, work says so and is kept until there is room', async ({
+  page,
+}) => {
+  const browser = await page.context().newCDPSession(page);
+  const { origin } = new URL(page.url());
+  async function withoutRoom(work: () => Promise<void>) {
+    const lowStorage = page.getByRole('alert').getByText('Not enough storage');
+    await expect(lowStorage).toBeHidden();
     await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
-    return () => browser.send('Storage.overrideQuotaForOrigin', { origin });
+    await work();
+    await expect(lowStorage).toBeVisible();
+    await browser.send('Storage.overrideQuotaForOrigin', { origin });
   }
-  const lowStorage = (page: Page) => page.getByRole('alert').getByText('Not enough storage');
 
-  test('an entry says so, keeps its form, and saves once there is room', async ({ page }) => {
+  await test.step('an entry keeps its form', async () => {
     await startFirstEntry(page);
-    const makeRoom = await exhaustQuota(page);
-    await radio(page, 'Reject').click();
-    await fill(page, { Observation: 'Undercut at the toe' });
-    await press(page, 'Save');
-    await expect(lowStorage(page)).toBeVisible();
+    await withoutRoom(async () => {
+      await radio(page, 'Reject').click();
+      await fill(page, { Observation: 'Undercut at the toe' });
+      await press(page, 'Save');
+    });
     await expect(field(page, 'Observation')).toHaveValue('Undercut at the toe');
-    await makeRoom();
     await saveEntry(page);
     await expect(timeline(page)).toHaveText([/Undercut at the toe/]);
   });
 
-  test('a photo says so, and is kept until there is room', async ({ page }) => {
-    await startFirstEntry(page);
-    const makeRoom = await exhaustQuota(page);
-    await press(page, 'Take photo');
-    await capture(page);
-    await expect(lowStorage(page)).toBeVisible();
-    await makeRoom();
+  await test.step('a photo can be tried again', async () => {
+    await startEntry(page);
+    await withoutRoom(async () => {
+      await press(page, 'Take photo');
+      await capture(page);
+    });
     await press(page, 'Try again');
     await saveEntry(page);
     await expect(thumbnails(page)).toHaveCount(1);
   });
 
-  test('a report says so, and is made once there is room', async ({ page }) => {
-    await addWeld(page);
-    const makeRoom = await exhaustQuota(page);
+  await test.step('a report leaves no file behind', async () => {
+    await press(page, 'Back');
     await tab(page, 'Report').click();
-    await press(page, 'Generate');
-    await expect(lowStorage(page)).toBeVisible();
-    await makeRoom();
+    await withoutRoom(() => press(page, 'Generate'));
     await press(page, 'Generate');
     await expect(button(page, 'Share')).toBeVisible();
     expect(await storedPaths(page, 'reports')).toHaveLength(1);
@@ -165,6 +163,7 @@ test('Storage gives each project’s size, and a sent backup is cleared at the n
 
   await page.goto('/settings');
   await press(page, 'Storage');
+  await expect.poll(() => storedPaths(page, 'backups')).toEqual([]);
   const paths = await storedPaths(page);
   expect(paths).toEqual([expect.stringMatching(/^photos/), expect.stringMatching(/^photos/)]);
   const { length } = Buffer.concat(await Promise.all(paths.map((path) => readStored(page, path))));

@@ -17,7 +17,7 @@ const LASTING = {
 const STORAGE = 'file_systems,indexeddb,local_storage';
 
 /** A file of the app's origin that does not start the app. */
-const IDLE_ADDRESS = '/icons/favicon.png';
+export const IDLE_ADDRESS = '/icons/favicon.png';
 
 function afterCall(owner: object, name: string, notice: (result: unknown) => void) {
   const original = Reflect.get(owner, name) as (...args: unknown[]) => Promise<unknown>;

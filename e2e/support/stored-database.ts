@@ -5,15 +5,15 @@ import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import Database from 'better-sqlite3';
 
+import { IDLE_ADDRESS } from './page-keeper';
+
 /** SQLite keeps its files in a pool, each behind a header that starts with its name. */
 const POOL = ['.opsqlite-opfs-sahpool', '.opaque'];
 const HEADER_BYTES = 4096;
 
 /** Closes the app, and stays at its origin. */
 export async function leaveApp(page: Page) {
-  await page.route('**/closed', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
-  await page.goto('/closed');
-  await page.unroute('**/closed');
+  await page.goto(IDLE_ADDRESS);
 }
 
 /** The database and any journal, by name. */

@@ -1,3 +1,4 @@
+import CRC32 from 'crc-32';
 import fc from 'fast-check';
 import { unzipSync } from 'fflate';
 import { crc32 } from 'node:zlib';
@@ -79,11 +80,17 @@ test('it holds more than 65,535 members', async () => {
 test('it holds a member of over 4 GB, and others after it', async () => {
   const zeros = new Uint8Array(PIECE_BYTES);
   const size = 2 ** 32 + 5;
+  // The long member's checksum would take seconds, and nothing here reads it.
+  const sum = CRC32.buf;
+  const spy = jest
+    .spyOn(CRC32, 'buf')
+    .mockImplementation((piece, seed) => (piece[0] === 0 ? 0 : sum(piece, seed)));
   const zip = await zipOf([
     ['long', { size, readRange: async (start, end) => zeros.subarray(0, end - start) }],
     ['next.json', sourceOf(Uint8Array.of(4))],
     ['last.json', sourceOf(Uint8Array.of(1, 2, 3))],
   ]);
+  spy.mockRestore();
   const { listed, jsonEntries } = await listEntries(zip, noPause);
   expect(listed.get('long')?.uncompressedSize).toBe(size);
   const entries = [await entryTaker(zip)('last.json'), ...jsonEntries.values()];

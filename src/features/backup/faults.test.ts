@@ -1,6 +1,7 @@
 // Fails each write of each command in turn. The folder as it lies at that moment stands for a crash;
 // the run that carries on stands for an error that the app survives.
-import { cpSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { createHash } from 'node:crypto';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -128,6 +129,15 @@ async function reopen(folder: string, launches: number) {
   return JSON.stringify([records, files]);
 }
 
+function digestOf(folder: string) {
+  const hash = createHash('sha1');
+  for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' }).sort()) {
+    const path = join(folder, name);
+    hash.update(name).update(statSync(path).isFile() ? readFileSync(path) : '');
+  }
+  return hash.digest('hex');
+}
+
 /** Without a command, it is the launch that is tried. */
 async function attempt(job: Job, command: Command | null, failAt: number) {
   const folder = copyOf(job.folder);
@@ -167,10 +177,18 @@ async function failEachWrite(job: Job, command: Command | null) {
   ]);
   expect(states.size).toBe(2);
 
+  // Most faults leave a folder that another has left already, byte for byte.
+  const seen = new Map<string, string | undefined>();
+  async function stateOf(folder: string) {
+    const digest = digestOf(folder);
+    if (!seen.has(digest)) seen.set(digest, states.get(await reopen(folder, launches)));
+    return seen.get(digest);
+  }
+
   for (let failAt = 0; failAt < whole.writes; failAt++) {
     const { folder, fault, message } = await attempt(job, command, failAt);
-    const survived = states.get(await reopen(folder, launches));
-    const crashed = states.get(await reopen(fault!.wreck, launches));
+    const survived = await stateOf(folder);
+    const crashed = await stateOf(fault!.wreck);
     // A launch can also fail once its upgrade is saved.
     const isUndone = command ? message !== '' : survived === 'before';
     expect({ write: fault!.what, survived, crashed, message }).toEqual({
@@ -182,12 +200,15 @@ async function failEachWrite(job: Job, command: Command | null) {
   }
 }
 
-test.each(Object.keys(COMMANDS))('%s is all or nothing, whichever write fails', async (name) =>
-  failEachWrite(await makeJob(), COMMANDS[name]!),
+// Each attempt works on a copy of its folder.
+let job: Job;
+beforeAll(async () => (job = await makeJob()));
+
+test.each(Object.keys(COMMANDS))('%s is all or nothing, whichever write fails', (name) =>
+  failEachWrite(job, COMMANDS[name]!),
 );
 
 test('a migration is all or nothing, whichever write fails', async () => {
-  const job = await makeJob();
   MIGRATIONS.push([
     'ALTER TABLE welds ADD later text',
     "UPDATE welds SET later = 'filled in'",
