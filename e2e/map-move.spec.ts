@@ -88,7 +88,7 @@ test('a second finger turns a drag into a pinch, and the pin stays where it was'
 test('a pin can be moved by crosshair, with no drag', async ({ page }) => {
   await press(page, 'Move');
   await pin(page, FIRST).tap();
-  await expect(text(page, 'new place for W-001')).toBeVisible();
+  await expect(text(page, 'Pin of W-001')).toBeVisible();
   const joint = await spotOnSheet(page, 0.25, 0.75);
   await page.touchscreen.tap(joint.x, joint.y);
   await press(page, 'Move here');

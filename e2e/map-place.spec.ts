@@ -14,7 +14,7 @@ async function addUnpinned(page: Page, id: string, drawing = /^Frame/) {
   await fill(page, { 'Weld ID': id });
   await radio(page, drawing).click();
   await press(page, 'Save');
-  await expect(text(page, `joint of weld ${id}`)).toBeVisible();
+  await expect(text(page, `Place weld ${id}`)).toBeVisible();
   await press(page, 'Cancel');
 }
 
@@ -31,11 +31,11 @@ test('welds with no pin are placed one after another, in any order, with Undo', 
   await press(page, 'Place 3 welds');
   await tapSheet(page, 0.2, 0.2);
   await expectDotAt(page, 'W-1', 0.2, 0.2);
-  await expect(text(page, 'joint of weld W-2')).toBeVisible();
+  await expect(text(page, 'Weld W-2 · ')).toBeVisible();
 
   await press(page, 'Undo');
   await expect(pin(page, 'Weld W-1, Pending')).toBeHidden();
-  await expect(text(page, 'joint of weld W-1')).toBeVisible();
+  await expect(text(page, 'Weld W-1 · ')).toBeVisible();
 
   await press(page, 'Another weld');
   await answer(page, 'Weld W-3, Pending');

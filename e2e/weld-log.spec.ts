@@ -44,7 +44,7 @@ test('a log is imported, and its welds are placed, inspected and exported', asyn
     ['1', 0.25],
     ['2', 0.7],
   ] as const) {
-    await expect(text(page, `joint of weld ${id}`)).toBeVisible();
+    await expect(text(page, `Weld ${id} · `)).toBeVisible();
     const spot = await spotOnSheet(page, x, 0.4);
     await page.touchscreen.tap(spot.x, spot.y);
     await expectDotAt(page, id, x, 0.4);
