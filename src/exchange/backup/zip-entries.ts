@@ -11,8 +11,8 @@ import { UnsoundBackup } from '@/domain/backup';
 import { PIECE_BYTES, type ByteSource } from '@/domain/pieces';
 import type { Pause } from '@/domain/slices';
 
-// Phones have no workers.
-configure({ useWebWorkers: false, chunkSize: PIECE_BYTES });
+// Phones have no workers, and the library checks several chunks with no pause between them.
+configure({ useWebWorkers: false, chunkSize: PIECE_BYTES / 4 });
 
 export const FOREIGN = 'is not a backup made by this app';
 
