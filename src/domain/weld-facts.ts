@@ -75,17 +75,18 @@ export function factText(weld: WeldFacts, key: keyof WeldFacts): string {
 export const repairText = ({ number, welder, date }: Repair): string =>
   joinParts(`Repair ${number}`, welder && `welder ${welder}`, date && formatDate(date));
 
-/** Everyone who touched the weld, repairs included, as keys. */
-export function welderKeysOf(
+/** Everyone who touched the weld, repairs included. One who did both is named twice. */
+export const weldersOf = (
   weld: Pick<WeldFacts, 'welders'>,
   entries: readonly Pick<Entry, 'repair'>[],
-): string[] {
-  const ids = [
-    ...weld.welders.map(({ id }) => id),
-    ...entries.flatMap(({ repair }) => repair?.welder ?? []),
-  ];
-  return [...new Set(ids.map(weldIdKey))];
-}
+): string[] => [
+  ...weld.welders.map(({ id }) => id),
+  ...entries.flatMap(({ repair }) => repair?.welder ?? []),
+];
+
+export const welderKeysOf: typeof weldersOf = (weld, entries) => [
+  ...new Set(weldersOf(weld, entries).map(weldIdKey)),
+];
 
 // The rest are the same on most of a project's welds, and would bury a match on an ID.
 const UNSEARCHED: (keyof WeldFacts)[] = ['jointType', 'process', 'size', 'specRef'];

@@ -23,7 +23,8 @@ import { AbsentScreen } from '../shell/absent-screen';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
 import { useRead } from '../store/use-read';
-import { startLogImport, useLogExport } from '../weld-log/use-log-actions';
+import { startLogImport } from '../weld-log/start-log-import';
+import { useLogExport } from '../weld-log/use-log-export';
 import { WeldsTab } from '../welds/welds-tab';
 import { confirmDeleteProject } from './confirm-delete-project';
 

@@ -7,7 +7,7 @@ import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/layout';
 import { color, space } from '@/ui/tokens';
 
-import { useLogExport } from './use-log-actions';
+import { useLogExport } from './use-log-export';
 
 interface Props {
   projectId: Id;

@@ -9,7 +9,7 @@ import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import { useWithinLimit } from '../paywall/use-within-limit';
 import type { UndoOffer } from '../selection/undo-offer';
-import { startLogImport } from '../weld-log/use-log-actions';
+import { startLogImport } from '../weld-log/start-log-import';
 import { WeldList } from './weld-list';
 
 export function WeldsTab({ project, undo }: { project: Project; undo: UndoOffer }): ReactElement {

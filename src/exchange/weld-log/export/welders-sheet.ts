@@ -1,5 +1,6 @@
 import { mapInSlices, type Pause } from '@/domain/slices';
 import { tallyLines, tallyOf } from '@/domain/standing';
+import { weldersOf } from '@/domain/weld-facts';
 import { weldIdKey, weldIdSortKey } from '@/domain/weld-ids';
 import type { ExportedWeld, LogSnapshot } from '@/domain/weld-log';
 
@@ -14,8 +15,7 @@ export async function weldersSheet(
 ): Promise<OutSheet> {
   const welders = new Map<string, { name: string; own: Set<ExportedWeld> }>();
   await mapInSlices(welds, pause, (weld) => {
-    const repairers = weld.entries.flatMap(({ repair }) => repair?.welder ?? []);
-    const names = [...weld.welders.map(({ id }) => id), ...repairers];
+    const names = weldersOf(weld, weld.entries);
     for (const name of names.length > 0 ? names : [NOBODY]) {
       const welder = welders.get(weldIdKey(name)) ?? { name, own: new Set() };
       welders.set(weldIdKey(name), welder);

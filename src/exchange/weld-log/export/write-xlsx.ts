@@ -6,11 +6,10 @@ import { textSource, zipWriter } from '../../zip-writer';
 import { columnLetter } from '../table';
 import { isEmpty, type OutSheet, type Value } from './sheet';
 import { fixedParts, MAIN, sheetPath, STYLE } from './xlsx-parts';
+import { heightOf, widthsOf } from './xlsx-sizes';
 
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 const [DAY_MS, SERIAL_OF_1970] = [86_400_000, 25_569];
-const [NARROWEST, WIDEST, FILTER_BUTTON] = [9, 50, 4];
-const [LINE_HEIGHT, TALLEST_ROW] = [15, 409];
 const LONGEST_CELL = 32_767;
 
 const hex = (character: string): string =>
@@ -23,39 +22,6 @@ const escaped = (text: string): string =>
     .replace(/&/g, '&amp;')
     .replace(/</g, '&lt;')
     .replace(/>/g, '&gt;');
-
-function lengthOf(value: Value): number {
-  if (isEmpty(value)) return 0;
-  if (typeof value === 'object') return value.time ? 17 : 11;
-  const text = `${value}`;
-  if (!text.includes('\n')) return text.length;
-  return text.split('\n').reduce((longest, { length }) => Math.max(longest, length), 0);
-}
-
-async function widthsOf([headings = [], ...rows]: Value[][], pause: Pause): Promise<number[]> {
-  const longest = headings.map(() => 0);
-  await mapInSlices(rows, pause, (row) =>
-    row.forEach((value, at) => (longest[at] = Math.max(longest[at] ?? 0, lengthOf(value)))),
-  );
-  return longest.map((length, at) => {
-    const heading = lengthOf(headings[at]) + FILTER_BUTTON;
-    return Math.min(WIDEST, Math.max(NARROWEST, heading, Math.ceil(length * 1.15) + 2));
-  });
-}
-
-/** Not every program makes a row tall enough for its wrapped text by itself. */
-function heightOf(values: Value[], widths: number[]): string {
-  const lines = values.reduce<number>((most, value, column) => {
-    const room = (widths[column] ?? WIDEST) - 2;
-    if (typeof value !== 'string' || (value.length <= room && !value.includes('\n'))) return most;
-    const wrapped = value.split('\n').map(({ length }) => Math.ceil(length / room) || 1);
-    return Math.max(
-      most,
-      wrapped.reduce((sum, count) => sum + count),
-    );
-  }, 1);
-  return lines > 1 ? ` ht="${Math.min(TALLEST_ROW, lines * LINE_HEIGHT)}" customHeight="1"` : '';
-}
 
 const rangeOf = ({ rows }: OutSheet): string =>
   `$A$1:$${columnLetter((rows[0]?.length ?? 0) - 1)}$${rows.length}`;

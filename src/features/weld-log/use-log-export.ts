@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-
 import { getLogSnapshot } from '@/data/queries/weld-log';
 import { stageNamedStream } from '@/data/staged-files';
 import { dayOf } from '@/domain/dates';
@@ -10,37 +8,18 @@ import { during } from '@/domain/slices';
 import { isFiltering, type WeldFilter } from '@/domain/weld-filter';
 import { countOf } from '@/domain/wording';
 import type { LogFormat } from '@/exchange/weld-log/export/export-log';
-import { pickDocument } from '@/platform/documents';
 import { sharing } from '@/platform/sharing';
 import { runLongJob } from '@/ui/long-job';
 import { toast } from '@/ui/toast';
 
-import type { Done } from '../selection/bulk-errand';
 import { outgoingFile } from '../store/outgoing-file';
 import { useStore } from '../store/store-context';
-import { showFailure, useAction } from '../store/use-action';
-import { logErrand } from './log-errand';
+import { useAction } from '../store/use-action';
 
 const MIME_TYPES: Record<LogFormat, string> = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   csv: 'text/csv',
 };
-
-/** Mail and cloud apps give a CSV many types, and a file of an unlisted one cannot be picked. */
-const ANY_FILE = ['*/*'];
-
-/** From choosing the file to the Welds tab. */
-export function startLogImport(projectId: Id, onDone: (done: Done) => void): void {
-  // Not awaited by a button: a browser may never say that its picker was closed.
-  pickDocument(ANY_FILE)
-    .then(async (file) => {
-      if (!file) return;
-      router.setParams({ tab: 'welds' });
-      const done = await logErrand.send(`/projects/${projectId}/import-log`, file);
-      if (done) onDone(done);
-    })
-    .catch(showFailure);
-}
 
 export function useLogExport(projectId: Id): {
   start(format: LogFormat, filter: WeldFilter): void;

@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+
+import type { Id } from '@/domain/records';
+import { pickDocument } from '@/platform/documents';
+
+import type { Done } from '../selection/bulk-errand';
+import { showFailure } from '../store/use-action';
+import { logErrand } from './log-errand';
+
+/** Mail and cloud apps give a CSV many types, and a file of an unlisted one cannot be picked. */
+const ANY_FILE = ['*/*'];
+
+/** From choosing the file to the Welds tab. */
+export function startLogImport(projectId: Id, onDone: (done: Done) => void): void {
+  // Not awaited by a button: a browser may never say that its picker was closed.
+  pickDocument(ANY_FILE)
+    .then(async (file) => {
+      if (!file) return;
+      router.setParams({ tab: 'welds' });
+      const done = await logErrand.send(`/projects/${projectId}/import-log`, file);
+      if (done) onDone(done);
+    })
+    .catch(showFailure);
+}
