@@ -13,7 +13,7 @@ import { Button } from '@/ui/button';
 import { BarText } from '@/ui/large-text';
 import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { size, space } from '@/ui/tokens';
 
 import { PdfPreview } from '../pdf-preview/pdf-preview';
 import { outgoingFile } from '../store/outgoing-file';
@@ -77,5 +77,5 @@ export function ReportPreview({ report, path, action, onIssued }: Props): ReactE
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingLeft: space.l, paddingRight: space.xs },
+  summary: { minHeight: size.target, paddingLeft: space.l, paddingRight: space.xs },
 });

@@ -1,28 +1,20 @@
 import type { Alignment } from '@/domain/alignment';
 import type { Watch } from '@/domain/pace';
 import type { ByteSource as Bytes } from '@/domain/pieces';
-import type { Point } from '@/domain/plane';
+import type { Box, Point, Size } from '@/domain/plane';
 import type { PrintedText } from '@/domain/title-block';
 
 import type { FileWriter } from '../files/types';
 
-export type { Watch };
+export type { Size, Watch };
 
 export interface ByteSource extends Bytes {
   /** How much of a PDF to read at a time, if the entries of its pages lie close together. */
   chunkBytes?: number;
 }
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
 /** Fractions of the page as the user sees it, from its top left. */
-export interface Region extends Size {
-  x: number;
-  y: number;
-}
+export type Region = Box;
 
 export interface PageView {
   /** From 1. */

@@ -1,9 +1,8 @@
 import type { Size } from '@/domain/plane';
-import type { Drawing } from '@/domain/records';
+import type { Drawing, StoredPath } from '@/domain/records';
 
 import type { Composition } from '../composition';
 import type { Numbered } from '../pdf/pdfkit';
-import { embedPage } from './vector-sheet';
 
 /** As drawings from PDFs are stored. A photo is taken to be the same. */
 const PIXELS_PER_POINT = 2;
@@ -20,18 +19,27 @@ export interface Sheet {
   widest: number;
 }
 
+/** Null where the stored page is lost or damaged. */
+async function vectorOf(
+  { file, read }: Composition,
+  path: StoredPath,
+  pixels: Size,
+): Promise<Numbered | null> {
+  // The parser is a third of the report's code, and loading it all at once would hold the screen.
+  const { embedPage } = await import('./vector-sheet');
+  return read(path)
+    .then((bytes) => embedPage(file.document, bytes, pixels))
+    .catch(() => null);
+}
+
 export async function loadSheet(
-  { file, read, picture }: Composition,
+  composition: Composition,
   { pdfPath, imagePath, widthPx: width, heightPx: height }: Drawing,
 ): Promise<Sheet> {
-  const vector = pdfPath
-    ? await read(pdfPath)
-        .then((bytes) => embedPage(file.document, bytes, { width, height }))
-        .catch(() => null)
-    : null;
+  const vector = pdfPath ? await vectorOf(composition, pdfPath, { width, height }) : null;
   const natural = { width: width / PIXELS_PER_POINT, height: height / PIXELS_PER_POINT };
   return {
-    object: vector ?? (await picture(imagePath))?.object ?? null,
+    object: vector ?? (await composition.picture(imagePath))?.object ?? null,
     natural,
     widest: natural.width * MOST_ENLARGED[vector ? 'vector' : 'picture'],
   };

@@ -6,13 +6,13 @@ import { printedFile } from '@/domain/report-lines';
 
 import type { Composition } from '../composition';
 import { INSET, RULE } from '../house-style';
+import { groupsOf } from '../layout/groups';
 import { sizeToFit } from '../layout/paper';
 import { rowHeight, type Row } from '../layout/rows';
 import { gap, paragraph, type Strip } from '../layout/strips';
 import type { Picture } from '../pdf/pictures';
 import { drawLostPicture } from './lost-picture';
 import { drawMarkup } from './photo-markup';
-import { groupsOf } from './tally';
 
 const GUTTER = 6;
 /** The least and the greatest height of a row's photos, by the most that share it. */

@@ -1,15 +1,31 @@
+import type { StatusLabel, Weld } from '@/domain/records';
+import { tallyLines, tallyOf } from '@/domain/standing';
+
 import type { Composition } from '../composition';
 import { COLOR, INSET, RULE } from '../house-style';
+import { groupsOf } from '../layout/groups';
 import { widthOf } from '../layout/lines';
 import { plainRow, type Row } from '../layout/rows';
 import { gap, paragraph, type Strip } from '../layout/strips';
 import { KEY_WIDTH, statusKey } from './status-key';
 import { shareWidth } from './table';
-import { groupsOf, tallyOf, type Tally } from './tally';
 
 const MOST_IN_A_ROW = 8;
 const NARROWEST = 54;
 const BAR_HEIGHT = 6;
+
+interface Tally {
+  status: StatusLabel;
+  count: number;
+}
+
+/** The statuses in their order, then the lines of their own. A hidden one is listed only while a weld has it. */
+function talliesOf(statuses: readonly StatusLabel[], welds: readonly Weld[]): Tally[] {
+  const counts = tallyOf(welds);
+  return tallyLines(statuses)
+    .map((status) => ({ status, count: counts[status.id] ?? 0 }))
+    .filter(({ status, count }) => count > 0 || !status.isHidden);
+}
 
 /** Each status's share of the welds, in the order of the figures above it. */
 function shareBar(tally: readonly Tally[], total: number, width: number): Strip {
@@ -30,7 +46,7 @@ function shareBar(tally: readonly Tally[], total: number, width: number): Strip 
 export function totalRows(composition: Composition): Row[] {
   const { snapshot, type, width } = composition;
   const total = snapshot.welds.length;
-  const tally = tallyOf(snapshot.statuses, snapshot.welds);
+  const tally = talliesOf(snapshot.statuses, snapshot.welds);
   const tiles = [
     { count: total, name: total === 1 ? 'Weld' : 'Welds', status: undefined },
     ...tally.map(({ status, count }) => ({ count, name: status.name, status })),
