@@ -41,6 +41,8 @@ export default defineConfig({
       args: [
         '--use-fake-device-for-media-stream',
         '--disable-quic',
+        // No test lasts long enough to repay the slowest compilers.
+        '--js-flags=--no-opt --no-wasm-tier-up --no-wasm-dynamic-tiering',
         `--disable-features=${UNWANTED_FEATURES}`,
       ],
     },

@@ -1,5 +1,5 @@
 import { button, fill, press, tab, text, toggle } from './support/controls';
-import { drawingPdf, importDrawing } from './support/drawings';
+import { drawingPicture, importDrawing } from './support/drawings';
 import { expectDotAt, longPress, openNewMap, pinWeld, sheet, tapSheet } from './support/map';
 import { expect, test } from './support/test';
 
@@ -10,7 +10,7 @@ test('weld 1 can be on two isometrics once the duplicate error’s offer is take
   await pinWeld(page, 0.3, 0.3, '1');
   await pinWeld(page, 0.6, 0.3, '2');
   await press(page, 'Back');
-  await importDrawing(page, await drawingPdf(), { title: 'Second isometric' });
+  await importDrawing(page, drawingPicture(), { title: 'Second isometric' });
   await sheet(page).waitFor();
 
   await longPress(page, 0.5, 0.6);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { answer, button, fill, press, radio, tab, text } from './support/controls';
-import { drawingPdf, importDrawing } from './support/drawings';
+import { drawingPicture, importDrawing } from './support/drawings';
 import { fingers } from './support/fingers';
 import { expectDotAt, openNewMap, pin, spotOnSheet, tapSheet } from './support/map';
 import { createProject } from './support/projects';
@@ -56,7 +56,7 @@ test('welds on no drawing are placed from What is left to do, with Skip, and no 
   await createProject(page);
   for (const id of ['W-10', 'W-2', 'W-1', 'W-9']) await addWeld(page, { 'Weld ID': id });
   await tab(page, 'Drawings').click();
-  await importDrawing(page, await drawingPdf());
+  await importDrawing(page, drawingPicture());
   await expect(button(page, 'Place 4 welds')).toBeVisible();
   await press(page, 'Back');
   await press(page, /^What is left to do/);
@@ -83,7 +83,7 @@ test('once its welds are placed, a drawing leads on to the next that has some wa
   await openNewMap(page);
   const map = page.url();
   await press(page, 'Back');
-  await importDrawing(page, await drawingPdf(), { title: 'Stair' });
+  await importDrawing(page, drawingPicture(), { title: 'Stair' });
   await press(page, 'Back');
   await tab(page, 'Welds').click();
   await addUnpinned(page, 'W-1');

@@ -1,5 +1,5 @@
 import { button, press, text } from '../support/controls';
-import { drawingPdf, importDrawing } from '../support/drawings';
+import { drawingPicture, importDrawing } from '../support/drawings';
 import { paywall, purchase } from '../support/paywall';
 import { createProject } from '../support/projects';
 import { expect, test } from '../support/test';
@@ -7,7 +7,7 @@ import { expect, test } from '../support/test';
 test('acceptance check 3: a free project’s third drawing opens the Paywall', async ({ page }) => {
   await createProject(page);
   for (const title of ['North frame', 'South frame']) {
-    await importDrawing(page, await drawingPdf(), { title });
+    await importDrawing(page, drawingPicture(), { title });
     await press(page, 'Back');
   }
   await press(page, 'Import drawing');

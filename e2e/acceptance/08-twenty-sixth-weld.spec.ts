@@ -1,5 +1,5 @@
 import { field, press, tab, text } from '../support/controls';
-import { drawingPdf, importDrawing } from '../support/drawings';
+import { drawingPicture, importDrawing } from '../support/drawings';
 import { dotPlace, longPress } from '../support/map';
 import { paywall, purchase } from '../support/paywall';
 import { createProject } from '../support/projects';
@@ -11,7 +11,7 @@ test('acceptance check 8: a free project’s 26th weld opens the Paywall', async
   await createProject(page);
   for (let count = 0; count < 25; count++) await addWeld(page);
   await tab(page, 'Drawings').click();
-  await importDrawing(page, await drawingPdf());
+  await importDrawing(page, drawingPicture());
   await longPress(page, 0.3, 0.6);
   await expect(paywall(page)).toBeVisible();
   await expect(text(page, 'The free version holds 25 welds in a project.')).toBeVisible();

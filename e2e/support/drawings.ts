@@ -1,5 +1,6 @@
 import { degrees, PDFDocument, rgb, StandardFonts } from '@cantoo/pdf-lib';
 import type { Page } from '@playwright/test';
+import { encode } from 'fast-png';
 
 import { button, field, fill, press } from './controls';
 import { pickFiles } from './files';
@@ -41,6 +42,15 @@ export async function drawingPdf({ pages = 1, rotate = 0, crop, name }: DrawingP
     if (crop) page.setCropBox(...crop);
   }
   return asPdfFile(await pdf.save(), name);
+}
+
+/** A ruled sheet of the same shape, for tests that any drawing serves. It spares them the PDF engine. */
+export function drawingPicture() {
+  const [width, height] = [792, 612];
+  const isRuled = (at: number) => (at % width) % 66 === 0 || Math.floor(at / width) % 68 === 0;
+  const data = new Uint8Array(width * height).map((_, at) => (isRuled(at) ? 0 : 255));
+  const buffer = Buffer.from(encode({ width, height, data, channels: 1 }));
+  return { name: 'frame.png', mimeType: 'image/png', buffer };
 }
 
 /** Answers the open question of where a sheet comes from. */

@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { button, field, fill, press, toggle } from './controls';
-import { drawingPdf, importDrawing } from './drawings';
+import { drawingPicture, importDrawing } from './drawings';
 import { fingers, type Spot } from './fingers';
 import { createProject } from './projects';
 
@@ -82,6 +82,6 @@ export const sheetWidth = async (page: Page) => (await boxOf(sheet(page))).width
 /** From the empty state to the map of a new drawing. */
 export async function openNewMap(page: Page) {
   await createProject(page);
-  await importDrawing(page, await drawingPdf());
+  await importDrawing(page, drawingPicture());
   await sheet(page).waitFor();
 }

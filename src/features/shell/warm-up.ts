@@ -14,7 +14,7 @@ const PAUSE_MS = 200;
 export function warmUp(store: Store): () => void {
   // If this fails, the first write tries again and shows why.
   const clearUp = (): unknown => store.clearUp().catch(() => undefined);
-  const timers = [...SCREENS, clearUp].map((step, place) =>
+  const timers = [clearUp, ...SCREENS].map((step, place) =>
     setTimeout(step, (place + 1) * PAUSE_MS),
   );
   return () => timers.forEach(clearTimeout);
