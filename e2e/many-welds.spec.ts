@@ -57,10 +57,10 @@ test('a bulk edit sets what was changed and leaves each weld the rest', async ({
   await expect(field(page, 'Welder ID')).toHaveValue('');
   await fill(page, { 'Size / length': '3/8' });
   await press(page, 'Save');
-  await expect(button(page, /^Weld W-001/)).toContainText('3/8 · 07');
-  await expect(button(page, /^Weld W-002/)).toContainText('3/8 · 12');
+  await expect(button(page, /^Weld W-001/)).toContainText('3/8 · No pin yet · Welder 07');
+  await expect(button(page, /^Weld W-002/)).toContainText('3/8 · No pin yet · Welder 12');
   await press(page, 'Undo');
-  await expect(button(page, /^Weld W-002/)).toContainText('5/16 · 12');
+  await expect(button(page, /^Weld W-002/)).toContainText('5/16 · No pin yet · Welder 12');
 });
 
 test('Save and next walks through the filtered welds, each with a clean form', async ({ page }) => {
