@@ -19,7 +19,7 @@ export function readInBlocks({ size, readRange }: ByteSource): ByteSource {
       const parts: Uint8Array[] = [];
       for (let at = start - (start % PIECE_BYTES); at < Math.min(end, size); at += PIECE_BYTES)
         parts.push((await blockAt(at)).subarray(Math.max(0, start - at), end - at));
-      return joined(parts);
+      return parts.length === 1 ? parts[0]! : joined(parts);
     },
   };
 }
