@@ -67,6 +67,12 @@ test('a tap on a balloon, a double tap and the crosshair each add, and Undo goes
   await openWeld(page, 'W-002');
   await press(page, 'Back');
   await expect(pin(page, /^Weld W/)).toHaveCount(2);
+
+  // The register, which reads nothing during a run, catches up even if the run is never ended.
+  await toggle(page, 'Quick pin').click();
+  await tapSheet(page, 0.6, 0.2);
+  await press(page, 'Back');
+  await expect(button(page, 'Frame, 3 welds')).toBeVisible();
 });
 
 test('facts carry over in view, and welders only once that is switched on', async ({ page }) => {

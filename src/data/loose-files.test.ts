@@ -2,6 +2,7 @@ import { renameSync } from 'node:fs';
 
 import { describeFailure, LOW_STORAGE } from '@/domain/failures';
 
+import { nodeConnection } from '../../test-support/node-connection';
 import {
   entryValues,
   openSmallJob,
@@ -15,6 +16,7 @@ import { deleteProject } from './commands/projects';
 import { createWeld, deleteWeld } from './commands/welds';
 import { getFullHistory } from './queries/entries';
 import { discardStaged, stageStream } from './staged-files';
+import { openStore } from './store';
 
 const photosIn = (paths: string[]) => paths.filter((path) => path.startsWith('photos/'));
 
@@ -76,6 +78,15 @@ test('the next launch clears what a crash left, also from a data folder that has
   const relaunched = await openTestStore(`${store.folder}-moved`);
   expect(photosIn(relaunched.storedPaths())).toEqual([saved.path, saved.smallPath].sort());
   expect(await relaunched.files.read(saved.path)).toEqual(Uint8Array.of(1, 2, 3));
+});
+
+test('a file staged before the launch has cleared up is kept, and the crash’s are not', async () => {
+  const crashed = await openTestStore();
+  await stagePhoto(crashed);
+  const store = await openStore({ ...crashed, connection: nodeConnection(crashed.sqlite) });
+  const staged = await stagePhoto(store);
+  await store.clearUp();
+  expect(crashed.storedPaths()).toEqual([staged.path, staged.smallPath].sort());
 });
 
 test('a write that fails half way leaves no file', async () => {
