@@ -16,7 +16,7 @@ test('a file exists only once it is committed, and reads back whole or in part',
   await writer.commit();
   expect(namesIn('photos')).toEqual(['a.jpg']);
   expect([...(await fileStore.read('photos/a.jpg'))]).toEqual([1, 2, 3, 4, 5]);
-  expect([...(await fileStore.readRange('photos/a.jpg', 3, 99))]).toEqual([4, 5]);
+  expect([...(await (await fileStore.open('photos/a.jpg'))!.readRange(3, 99))]).toEqual([4, 5]);
 });
 
 test('an abandoned write leaves nothing, and removing a missing file is no error', async () => {

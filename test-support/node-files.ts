@@ -12,6 +12,14 @@ export function nodeFiles(root: string): FileStore {
     await rm(at(`${path}.part`), { force: true });
     await rm(at(path), { force: true });
   };
+  async function readRange(path: string, start: number, end: number) {
+    const handle = await open(at(path));
+    const bytes = new Uint8Array(end - start);
+    const { bytesRead } = await handle
+      .read(bytes, 0, bytes.length, start)
+      .finally(() => handle.close());
+    return bytes.subarray(0, bytesRead);
+  }
   const files: FileStore = {
     async create(path) {
       await mkdir(dirname(at(path)), { recursive: true });
@@ -28,18 +36,10 @@ export function nodeFiles(root: string): FileStore {
       const { buffer, byteOffset, length } = readFileSync(at(path));
       return new Uint8Array(buffer, byteOffset, length);
     },
-    async readRange(path, start, end) {
-      const handle = await open(at(path));
-      const bytes = new Uint8Array(end - start);
-      const { bytesRead } = await handle
-        .read(bytes, 0, bytes.length, start)
-        .finally(() => handle.close());
-      return bytes.subarray(0, bytesRead);
-    },
     async open(path) {
       const size = await files.size(path);
       if (size === null) return null;
-      return { size, readRange: (start, end) => files.readRange(path, start, end) };
+      return { size, readRange: (start, end) => readRange(path, start, end) };
     },
     size: (path) =>
       stat(at(path)).then(

@@ -5,7 +5,7 @@ import type { ByteSource } from '@/platform/pdf-pages/types';
 
 /** A stored file, to be read in parts. */
 export async function storedSource(files: FileStore, path: StoredPath): Promise<ByteSource> {
-  const size = await files.size(path);
-  if (size === null) throw new Refusal('This file is no longer on this device.');
-  return { size, readRange: (start, end) => files.readRange(path, start, end) };
+  const source = await files.open(path);
+  if (!source) throw new Refusal('This file is no longer on this device.');
+  return source;
 }

@@ -47,8 +47,6 @@ export const fileStore: FileStore = {
 
   read: (path) => fileAt(path).bytes(),
 
-  readRange: (path, start, end) => readRangeOf(fileAt(path), start, end),
-
   async open(path) {
     const bytes = await size(path);
     if (bytes === null) return null;

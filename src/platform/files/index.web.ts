@@ -74,9 +74,6 @@ export const fileStore: FileStore = {
 
   read: async (path) => new Uint8Array(await (await fileAt(path)).arrayBuffer()),
 
-  readRange: async (path, start, end) =>
-    new Uint8Array(await (await fileAt(path)).slice(start, end).arrayBuffer()),
-
   open: (path) => fileAt(path).then(sourceOf, nullIfMissing),
 
   size: (path) => fileAt(path).then((file) => file.size, nullIfMissing),

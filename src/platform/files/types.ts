@@ -21,8 +21,6 @@ export interface FileStore {
   read(path: StoredPath): Promise<Uint8Array>;
   /** To be read in parts; null where there is no such file. */
   open(path: StoredPath): Promise<ByteSource | null>;
-  /** From `start` up to but not including `end`, or to the end of a shorter file. */
-  readRange(path: StoredPath, start: number, end: number): Promise<Uint8Array>;
   /** In bytes; null where there is no such file. */
   size(path: StoredPath): Promise<number | null>;
   /** Also removes what a write cut short left behind. A missing file is no error. */
