@@ -172,14 +172,14 @@ test('a filtered report has no map without a pin, and its register says so', asy
   expect(mapsIn(await read(aSnapshot({ drawings, welds })))).toBe(2);
 });
 
-test('an entry’s reference is printed where it is not the weld’s', async () => {
-  const entries = ['D1.1', 'B31.3'].map((specRef) => anEntry({ specRef }));
+test('each entry prints the reference that it cites, and none if it cites none', async () => {
+  const entries = ['D1.1', null, 'B31.3'].map((specRef) => anEntry({ specRef }));
   const { text } = await read(aSnapshot({ welds: [aWeld('W-1', { specRef: 'D1.1', entries })] }));
   const record = text.slice(
     text.lastIndexOf('Weld records'),
     text.lastIndexOf('Inspection history'),
   );
-  expect(record.match(/D1\.1|B31\.3/g)).toEqual(['D1.1', 'B31.3']);
+  expect(record.match(/D1\.1|B31\.3/g)).toEqual(['D1.1', 'D1.1', 'B31.3']);
 });
 
 const lastPageOf = async (...args: Parameters<typeof aSnapshot>) =>

@@ -57,8 +57,9 @@ function findings(composition: Composition, entry: FullEntry, weld: ReportWeld):
     ],
     [
       ...pair(`${entry.method} report`, entry.reportNumber),
-      // The entry's own copies, where they differ from the weld's or its drawing's.
-      ...pair('Reference', entry.specRef !== weld.specRef && entry.specRef),
+      // Even where it is the weld's: an entry may cite none, and must not seem to cite that one.
+      ...pair('Reference', entry.specRef),
+      // The entry's own copies, where the weld or its drawing has changed since.
       ...pair(
         'Welder at the time',
         weldersText(entry.welders) !== weldersText(weld.welders) && weldersText(entry.welders),
