@@ -1,4 +1,4 @@
-import { answer, button, checkbox, field, fill, press, radio, text } from './support/controls';
+import { answer, button, checkbox, field, fill, press, radio, tab, text } from './support/controls';
 import { createProject } from './support/projects';
 import { expect, test } from './support/test';
 import {
@@ -133,5 +133,35 @@ test.describe('on one weld', () => {
     await press(page, 'Delete weld');
     await answer(page, 'Delete');
     await expect(text(page, 'No welds yet')).toBeVisible();
+  });
+});
+
+test.describe('with a keyboard', () => {
+  test.use({ isMobile: false, locale: 'en-US' });
+
+  test('a half-typed or impossible date is not taken for none', async ({ page }) => {
+    await addWeld(page);
+    await openWeld(page, 'W-001');
+    await startEntry(page);
+    const date = page.getByLabel('Follow-up date');
+    for (const typed of ['0120', '02312031']) {
+      await date.click({ position: { x: 24, y: 28 } });
+      await page.keyboard.type(typed);
+      await press(page, 'Save');
+      await expect(text(page, 'Enter a whole date, or clear it.')).toBeVisible();
+      await press(page, 'Clear date');
+      await expect(text(page, 'Enter a whole date, or clear it.')).toBeHidden();
+    }
+    await date.click({ position: { x: 24, y: 28 } });
+    await page.keyboard.type('01202031');
+    await saveEntry(page);
+    await expect(text(page, /20 Jan 2031/).first()).toBeVisible();
+
+    await press(page, 'Back');
+    await tab(page, 'Report').click();
+    await page.getByLabel('Daily').click();
+    await page.getByLabel('Last day').click({ position: { x: 24, y: 28 } });
+    await page.keyboard.type('0120');
+    await expect(text(page, 'Enter the whole last day, or clear it.')).toBeVisible();
   });
 });

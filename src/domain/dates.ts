@@ -7,6 +7,12 @@ export type Instant = string;
 /** The time of an imported entry whose log gave no date: before every other. */
 export const UNDATED: Instant = '0001-01-01T00:00:00+00:00';
 
+/** What a browser's date or time field holds while a part is missing, or for 31 February. */
+export const HALF_TYPED = 'half typed';
+
+/** A browser also reports years 0002, 0020 and 0202 on the way to 2027. */
+export const isWholeDate = (typed: string): boolean => typed !== HALF_TYPED && typed >= '1900';
+
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 const MINUTE = 60_000;
 

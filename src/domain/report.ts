@@ -1,5 +1,5 @@
 import type { Amendment } from './amendment';
-import { dayOf, formatDate, type CalendarDate, type Instant } from './dates';
+import { isWholeDate, dayOf, formatDate, type CalendarDate, type Instant } from './dates';
 import { fileNameFor } from './file-name';
 import type {
   Branding,
@@ -146,7 +146,8 @@ export function describeChoices(choices: ReportChoices): string {
 /** Why no report can be made of these choices. */
 export function choicesFault({ preset }: ReportChoices): string | null {
   if (preset.kind === 'daily') {
-    if (!preset.from) return 'Enter the day of the report.';
+    if (!isWholeDate(preset.from)) return 'Enter the day of the report.';
+    if (preset.to && !isWholeDate(preset.to)) return 'Enter the whole last day, or clear it.';
     if (preset.to && preset.to < preset.from) return 'The last day is before the first.';
   }
   return preset.kind === 'open' && preset.statusIds.length === 0 && !preset.hasFollowUpsDue

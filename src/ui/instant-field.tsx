@@ -1,7 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { dayOf, timeOf, withWallClock, type Instant } from '@/domain/dates';
+import {
+  dayOf,
+  HALF_TYPED,
+  isWholeDate,
+  timeOf,
+  withWallClock,
+  type Instant,
+} from '@/domain/dates';
 
 import { ClockInput } from './clock-input';
 import { Field, type FieldProps } from './field';
@@ -23,8 +30,7 @@ export function InstantField({ initial, onChange, ...field }: Props): ReactEleme
 
   function change(next: typeof clock): void {
     setClock(next);
-    // A browser reports years 0002, 0020 and 0202 on the way to 2027.
-    const isWhole = next.day >= '1900' && next.time !== '';
+    const isWhole = isWholeDate(next.day) && next.time !== '' && next.time !== HALF_TYPED;
     onChange(isWhole ? withWallClock(next.start, next.day, next.time) : '');
   }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isWholeDate } from '../dates';
 import { Refusal } from '../failures';
 import { MAX_TEXT_LENGTH } from '../size-limits';
 import { countOf } from '../wording';
@@ -27,7 +28,7 @@ export const optionalId = z.string().transform(emptyToNull);
 export const optionalDate = z
   .string()
   .refine(
-    (value) => value === '' || (z.iso.date().safeParse(value).success && value >= '1900'),
+    (value) => value === '' || (z.iso.date().safeParse(value).success && isWholeDate(value)),
     'Enter a whole date, or clear it.',
   )
   .transform(emptyToNull);

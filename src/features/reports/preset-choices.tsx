@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { CalendarDate } from '@/domain/dates';
+import { isWholeDate, type CalendarDate } from '@/domain/dates';
 import type { StatusLabel } from '@/domain/records';
 import { choicesFault, PRESET_NAMES, presetOf, type Preset } from '@/domain/report';
 import { DateField } from '@/ui/date-field';
@@ -35,14 +35,14 @@ export function PresetChoices({ today, lines, choosing }: Props): ReactElement {
           <DateField
             label="Day"
             value={preset.from}
-            error={preset.from ? undefined : fault}
+            error={isWholeDate(preset.from) ? undefined : fault}
             onChange={(from) => set({ ...preset, from })}
           />
           <DateField
             label="Last day"
             hint="For a range of days."
             value={preset.to ?? ''}
-            error={preset.from ? fault : undefined}
+            error={isWholeDate(preset.from) ? fault : undefined}
             onChange={(to) => set({ ...preset, to: to || null })}
           />
         </>

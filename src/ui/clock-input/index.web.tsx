@@ -1,4 +1,6 @@
-import type { CSSProperties, ReactElement } from 'react';
+import { useEffect, useRef, type CSSProperties, type ReactElement } from 'react';
+
+import { HALF_TYPED } from '@/domain/dates';
 
 import { atTextScale } from '../text-scale';
 import { color, size, space, type } from '../tokens';
@@ -6,13 +8,25 @@ import type { ClockInputProps } from './types';
 
 /** The browser's own date or time field. */
 export function ClockInput({ label, mode, value, onChange }: ClockInputProps): ReactElement {
+  const input = useRef<HTMLInputElement>(null);
+  // To the page a half-typed field is empty: it sends no change, and React sees nothing to clear.
+  function report({ currentTarget: field }: { currentTarget: HTMLInputElement }): void {
+    const typed = field.validity.badInput ? HALF_TYPED : field.value;
+    if (typed !== value) onChange(typed);
+  }
+  useEffect(() => {
+    if (value === '' && input.current?.validity.badInput) input.current.value = '';
+  }, [value]);
   return (
     <input
+      ref={input}
       type={mode}
       aria-label={label}
-      value={value}
+      value={value === HALF_TYPED ? '' : value}
       max={mode === 'date' ? '9999-12-31' : undefined}
-      onChange={(event) => onChange(event.target.value)}
+      onChange={report}
+      onKeyUp={report}
+      onBlur={report}
       style={STYLE}
     />
   );
