@@ -11,6 +11,9 @@ interface Props<Value> extends FieldProps {
   onChange: (value: Value) => void;
 }
 
+/** More than these wrap, and a last line of one or two would stretch them out of shape. */
+const MOST_TO_A_LINE = 4;
+
 /** A radio group of a few short words, on one line where they fit. */
 export function ChipChoices<Value>({
   choices,
@@ -28,7 +31,7 @@ export function ChipChoices<Value>({
             label={label}
             isOn={each === value}
             onPress={() => onChange(each)}
-            style={styles.chip}
+            style={choices.length <= MOST_TO_A_LINE && styles.filling}
           />
         ))}
       </Row>
@@ -36,4 +39,4 @@ export function ChipChoices<Value>({
   );
 }
 
-const styles = StyleSheet.create({ chip: { flexGrow: 1 } });
+const styles = StyleSheet.create({ filling: { flexGrow: 1 } });
