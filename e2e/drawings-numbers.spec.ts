@@ -19,7 +19,7 @@ test('a page brings what its title block says, and leaves what was typed', async
   await expect(field(page, 'Drawing number')).toHaveValue('S-103');
   await press(page, 'Save');
   await press(page, 'Revisions');
-  await expect(text(page, 'Mezzanine · S-103')).toBeVisible();
+  await expect(text(page, 'S-103 · Mezzanine')).toBeVisible();
   await expect(button(page, /^Rev A/)).toBeVisible();
 });
 

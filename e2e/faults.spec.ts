@@ -104,52 +104,63 @@ test('the recovery screen leads out', async ({ page }) => {
   });
 });
 
-test('when the browser’s quota runs out, work says so and is kept until there is room', async ({
-  page,
-}) => {
-  const browser = await page.context().newCDPSession(page);
-  const { origin } = new URL(page.url());
-  async function withoutRoom(work: () => Promise<void>) {
-    const lowStorage = page.getByRole('alert').getByText('Not enough storage');
-    await expect(lowStorage).toBeHidden();
-    await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
-    await work();
-    await expect(lowStorage).toBeVisible();
-    await browser.send('Storage.overrideQuotaForOrigin', { origin });
-  }
-
-  await test.step('an entry keeps its form', async () => {
-    await startFirstEntry(page);
-    await withoutRoom(async () => {
-      await radio(page, 'Reject').click();
-      await fill(page, { Observation: 'Undercut at the toe' });
-      await press(page, 'Save');
-    });
-    await expect(field(page, 'Observation')).toHaveValue('Undercut at the toe');
-    await saveEntry(page);
-    await expect(timeline(page)).toHaveText([/Undercut at the toe/]);
-  });
-
-  await test.step('a photo can be tried again', async () => {
-    await startEntry(page);
-    await withoutRoom(async () => {
-      await press(page, 'Take photo');
-      await capture(page);
-    });
-    await press(page, 'Try again');
-    await saveEntry(page);
-    await expect(thumbnails(page)).toHaveCount(1);
-  });
-
-  await test.step('a report leaves no file behind', async () => {
-    await press(page, 'Back');
-    await tab(page, 'Report').click();
-    await withoutRoom(() => press(page, 'Generate'));
-    await press(page, 'Generate');
-    await expect(button(page, 'Share')).toBeVisible();
-    expect(await storedPaths(page, 'reports')).toHaveLength(1);
-  });
+// On disk the browser reserves room for the database ahead, and one entry would still fit.
+const testInPrivate = test.extend({
+  context: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    await context.newPage();
+    await provide(context);
+    await context.close();
+  },
 });
+
+testInPrivate(
+  'when the browser’s quota runs out, work says so and is kept until there is room',
+  async ({ page }) => {
+    const browser = await page.context().newCDPSession(page);
+    const { origin } = new URL(page.url());
+    async function withoutRoom(work: () => Promise<void>) {
+      const lowStorage = page.getByRole('alert').getByText('Not enough storage');
+      await expect(lowStorage).toBeHidden();
+      await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
+      await work();
+      await expect(lowStorage).toBeVisible();
+      await browser.send('Storage.overrideQuotaForOrigin', { origin });
+    }
+
+    await test.step('an entry keeps its form', async () => {
+      await startFirstEntry(page);
+      await withoutRoom(async () => {
+        await radio(page, 'Reject').click();
+        await fill(page, { Observation: 'Undercut at the toe' });
+        await press(page, 'Save');
+      });
+      await expect(field(page, 'Observation')).toHaveValue('Undercut at the toe');
+      await saveEntry(page);
+      await expect(timeline(page)).toHaveText([/Undercut at the toe/]);
+    });
+
+    await test.step('a photo can be tried again', async () => {
+      await startEntry(page);
+      await withoutRoom(async () => {
+        await press(page, 'Take photo');
+        await capture(page);
+      });
+      await press(page, 'Try again');
+      await saveEntry(page);
+      await expect(thumbnails(page)).toHaveCount(1);
+    });
+
+    await test.step('a report leaves no file behind', async () => {
+      await press(page, 'Back');
+      await tab(page, 'Report').click();
+      await withoutRoom(() => press(page, 'Generate'));
+      await press(page, 'Generate');
+      await expect(button(page, 'Share')).toBeVisible();
+      expect(await storedPaths(page, 'reports')).toHaveLength(1);
+    });
+  },
+);
 
 test('Storage gives each project’s size, and a sent backup is cleared at the next launch', async ({
   page,

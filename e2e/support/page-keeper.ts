@@ -1,4 +1,8 @@
-import type { Browser, CDPSession, Page } from '@playwright/test';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import type { BrowserType, CDPSession, LaunchOptions, Page } from '@playwright/test';
 
 /** After any of these the page is no longer as a new one would be. */
 const LASTING = {
@@ -29,20 +33,30 @@ function afterCall(owner: object, name: string, notice: (result: unknown) => voi
 }
 
 /**
- * Hands one page from test to test, with its storage erased. A new one would open a window and
- * compile the app again, which is over a third of what a short test costs.
+ * Hands one page from test to test, with its storage erased. A new one would start a browser, which
+ * is over a third of what a short test costs. The profile is on disk, as a user's is: a private
+ * window keeps no compiled code, and sends each of SQLite's writes through another process.
  */
 export class PageKeeper {
   private kept?: { page: Page; options: string; sessions: CDPSession[]; isSpoilt: boolean };
 
-  constructor(private readonly browser: Browser) {}
+  private readonly cache = mkdtempSync(join(tmpdir(), 'weld-browser-cache-'));
+
+  constructor(
+    private readonly browser: BrowserType,
+    private readonly launchOptions: LaunchOptions,
+  ) {}
 
   /** `options` is what the test has set; a new context takes those settings by itself. */
   async take(options: string) {
     if (this.kept?.options === options) return this.kept.page;
     await this.discard();
-    const context = await this.browser.newContext();
-    const page = await context.newPage();
+    // No folder given means a new profile, which goes with its browser.
+    const context = await this.browser.launchPersistentContext('', {
+      ...this.launchOptions,
+      args: [...(this.launchOptions.args ?? []), `--disk-cache-dir=${this.cache}`],
+    });
+    const page = context.pages()[0]!;
     const kept = { page, options, sessions: [] as CDPSession[], isSpoilt: false };
     const owners = { page, context, clock: context.clock };
     for (const [owner, names] of Object.entries(LASTING)) {
@@ -79,5 +93,10 @@ export class PageKeeper {
   async discard() {
     await this.kept?.page.context().close();
     this.kept = undefined;
+  }
+
+  async close() {
+    await this.discard();
+    rmSync(this.cache, { recursive: true, force: true, maxRetries: 3 });
   }
 }

@@ -43,7 +43,14 @@ export const test = base.extend<Fixtures, { address: string; keeper: PageKeeper 
   ],
   baseURL: ({ address }, provide) => provide(address),
   textScale: [1, { option: true }],
-  keeper: [({ browser }, provide) => provide(new PageKeeper(browser)), { scope: 'worker' }],
+  keeper: [
+    async ({ playwright, launchOptions }, provide) => {
+      const keeper = new PageKeeper(playwright.chromium, launchOptions);
+      await provide(keeper);
+      await keeper.close();
+    },
+    { scope: 'worker' },
+  ],
   context: async (
     {
       keeper,
