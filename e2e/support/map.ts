@@ -10,9 +10,13 @@ export const sheet = (page: Page) => page.getByTestId('sheet').filter({ visible:
 /** `name` is like `Weld W-001, Pending`. */
 export const pin = (page: Page, name: string | RegExp) => button(page, name);
 
+/** Asks again if the element was replaced meanwhile, as a map is when its sheet changes. */
 export async function boxOf(locator: Locator) {
-  await locator.waitFor();
-  return (await locator.boundingBox())!;
+  for (;;) {
+    await locator.waitFor();
+    const box = await locator.boundingBox();
+    if (box) return box;
+  }
 }
 
 export async function middleOf(locator: Locator): Promise<Spot> {
