@@ -37,7 +37,7 @@ export const STATUSES: StatusLabel[] = (
     ['hold', 'Hold', '#F0E442', 'pause'],
   ] as const
 ).map(([id, name, colorHex, mark], sortOrder) => {
-  return { id, name, colorHex, mark, sortOrder, isHidden: false };
+  return { id, name, colorHex, mark, sortOrder, isHidden: false, isOpenItem: sortOrder > 1 };
 });
 
 const NOW = '2027-01-06T15:30:00-08:00';
@@ -97,6 +97,7 @@ export const anEntry = (fields: Partial<FullEntry> = {}): FullEntry => ({
   reportNumber: null,
   discontinuities: [],
   repair: null,
+  closes: [],
   drawingRevision: 'B',
   dimensions: [],
   photos: [],
@@ -116,7 +117,8 @@ export const aWeld = (code: string, fields: Partial<ReportWeld> = {}) =>
     entries: [],
     byHand: [],
     ...NO_FACTS,
-    ...{ statusMethod: null, otherResults: [], listedUnder: [fields.statusId ?? 'accepted'] },
+    stages: [],
+    requiredStages: [],
     ...fields,
   }) as ReportWeld;
 

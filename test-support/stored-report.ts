@@ -1,7 +1,7 @@
 import { saveDraft } from '@/data/commands/reports';
 import { getLastReport } from '@/data/queries/reports';
 import type { Store } from '@/data/store';
-import { type ReportChoices } from '@/domain/report';
+import type { ReportChoices } from '@/domain/report';
 import { chooseFonts, writeReport, type Watcher } from '@/report';
 
 import { snapshotOf } from './issued-report';

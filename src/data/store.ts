@@ -60,7 +60,7 @@ async function watchRecords(connection: SqlConnection): Promise<void> {
 
 export async function openStore({ connection, ...services }: StoreServices): Promise<Store> {
   const db = databaseOver(connection);
-  const wasMigrated = await migrate(connection, services.files);
+  const wasMigrated = await migrate(connection, db, services.files);
   if (!wasMigrated) await removeRescueFiles(services.files);
   const turns = takingTurns();
 

@@ -2,7 +2,7 @@ import { formatInstant, type Instant } from './dates';
 import { Refusal } from './failures';
 
 /** Goes up with any change to what a backup holds; older ones are then upgraded as they are read. */
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 
 export type BackupRow = Record<string, unknown>;
 
@@ -10,6 +10,8 @@ export type BackupRow = Record<string, unknown>;
 export type BackupRecords = Record<string, BackupRow[]>;
 
 export interface BackupContents {
+  /** The `BACKUP_VERSION` that made it. */
+  version: number;
   /** Everything also carries the user's settings. */
   scope: 'project' | 'everything';
   madeAt: Instant;

@@ -1,10 +1,11 @@
-import type { CalendarDate } from './dates';
 import type { Entry, EntryKind, HandStatus } from './records';
-import { compareEntries, isSameMethod, type Ordered } from './status';
+import { compareEntries, isNote, type Ordered } from './statuses/entry-order';
+import { isSameStage } from './statuses/stages';
 
 export const ENTRY_KIND_NAMES: Record<EntryKind, string> = {
   initial: 'Initial inspection',
   reinspection: 'Reinspection',
+  note: 'Note',
 };
 
 export const SET_BY_HAND = 'Status set by hand';
@@ -27,29 +28,28 @@ export function weldHistory<E extends Entry>(
   ].sort(compareEntries);
 }
 
-type OfMethod = Ordered & Pick<Entry, 'method'>;
+type OfMethod = Ordered & Pick<Entry, 'method' | 'kind'>;
 
-/** Newest first. */
+/** By date alone, newest first, without notes. `currentResults` says which entries count. */
 export function latestPerMethod<E extends OfMethod>(entries: readonly E[]): E[] {
   const latest: E[] = [];
-  for (const entry of [...entries].sort(compareEntries).reverse()) {
-    if (!latest.some(({ method }) => isSameMethod(method, entry.method))) latest.push(entry);
+  for (const entry of entries
+    .filter((each) => !isNote(each))
+    .sort(compareEntries)
+    .reverse()) {
+    if (!latest.some(({ method }) => isSameStage(method, entry.method))) latest.push(entry);
   }
   return latest;
 }
 
-/** Per method, because a look at the surface does not settle a call for another radiograph. */
-export function openFollowUps(
-  entries: readonly (OfMethod & Pick<Entry, 'followUpDate'>)[],
-): CalendarDate[] {
-  return latestPerMethod(entries)
-    .flatMap((entry) => entry.followUpDate ?? [])
-    .sort();
-}
-
 /** A weld's first entry of a method is that method's initial inspection. */
-export function usualKind(method: string, earlier: readonly Pick<Entry, 'method'>[]): EntryKind {
-  return earlier.some((entry) => isSameMethod(entry.method, method)) ? 'reinspection' : 'initial';
+export function usualKind(
+  method: string,
+  earlier: readonly Pick<Entry, 'method' | 'kind'>[],
+): EntryKind {
+  return earlier.some((entry) => !isNote(entry) && isSameStage(entry.method, method))
+    ? 'reinspection'
+    : 'initial';
 }
 
 export function nextRepairNumber(entries: readonly Pick<Entry, 'repair'>[]): string {

@@ -2,7 +2,7 @@
 // device is renamed, recoloured or relinked.
 import { nameKey } from './labels';
 import type { Disposition, Id, StatusLabel } from './records';
-import { PENDING } from './status';
+import { PENDING } from './statuses/fixed-statuses';
 
 type Label = StatusLabel | Disposition;
 

@@ -1,6 +1,7 @@
 // What one row of a log brings to one weld.
 import { formatDate } from './dates';
-import { compareEntries, isSameMethod } from './status';
+import { compareEntries } from './statuses/entry-order';
+import { isSameStage } from './statuses/stages';
 import { dayPerformed } from './imported-entries';
 import type { Entry, Id, Weld } from './records';
 import { factText, NO_FACTS, WELD_FACT_KEYS } from './weld-facts';
@@ -42,7 +43,7 @@ const resultKey = ({
 
 /** An entry of that method and day says the same or, for a result with no date, its latest does. */
 function isRecorded(result: NewResult, entries: readonly Entry[]): boolean {
-  const ofMethod = entries.filter(({ method }) => isSameMethod(method, result.method));
+  const ofMethod = entries.filter(({ method }) => isSameStage(method, result.method));
   const comparable = result.day
     ? ofMethod.filter((entry) => dayPerformed(entry) === result.day)
     : ofMethod.sort(compareEntries).slice(-1);

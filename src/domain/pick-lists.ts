@@ -10,7 +10,7 @@ export const PICK_LISTS = {
   shopOrField: { name: 'Shop or field', words: ['Shop', 'Field'] },
   method: {
     name: 'Methods and stages',
-    words: ['VT', 'fit-up', 'root', 'MT', 'PT', 'UT', 'RT', 'PMI', 'hardness', 'PWHT'],
+    words: ['Fit-up', 'Root', 'VT', 'MT', 'PT', 'UT', 'RT', 'PMI', 'Hardness', 'PWHT'],
   },
   discontinuity: {
     name: 'Discontinuities',

@@ -69,6 +69,7 @@ export function entryValues(entry: FullEntry): Values {
     ['reportNumber', 'Method’s report', entry.reportNumber],
     ['disposition', 'Disposition', entry.dispositionName],
     ['status', 'Status', entry.statusName],
+    ['closes', 'Closes', entry.closes.map(({ name }) => name).join(', ')],
     ['observation', 'Observation', entry.observation],
     ['discontinuities', 'Discontinuities', entry.discontinuities.join(', ')],
     ['dimensions', 'Dimensions', measured.join('\n')],

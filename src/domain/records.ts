@@ -22,6 +22,13 @@ export interface Inspector {
 
 export type WeldIdScope = 'project' | 'drawing';
 
+/** Welds with that value in that field must have those stages: weld type CJP needs UT. */
+export interface StageRule {
+  field: Exclude<keyof WeldFacts, 'weldDate' | 'remarks'>;
+  value: string;
+  stages: string[];
+}
+
 export interface Project {
   id: Id;
   name: string;
@@ -34,6 +41,11 @@ export interface Project {
   examination: Examination;
   /** Within what a weld ID is unique. */
   weldIdScope: WeldIdScope;
+  /** The stages that every weld must have. */
+  requiredStages: string[];
+  stageRules: StageRule[];
+  /** An upgrade required VT of results that came from a log, and the user has yet to confirm it. */
+  asksRequiredStages: boolean;
   isSample: boolean;
   createdAt: Instant;
   updatedAt: Instant;
@@ -87,26 +99,25 @@ export interface WeldFacts {
   remarks: string | null;
 }
 
-export interface MethodResult {
-  method: string;
-  dispositionName: string;
+export interface StageResult {
+  stage: string;
+  /** Null while the stage is awaited. */
   statusId: Id | null;
+  /** An open item that an entry of another stage has closed. */
+  isClosed?: true;
 }
 
-/** What `standingOf` makes of a weld's history, kept by every command that can change it. */
-export interface Standing {
+/** What `statusSummaryOf` makes of a weld's history, stored by every command that can change it. */
+export interface StatusSummary {
+  /** One of the user's statuses, or Cut out. */
   statusId: Id;
-  /** The method of the entry that decides the status, unless that is VT. */
-  statusMethod: string | null;
-  /** The latest disposition of each method that disagrees with the status. */
-  otherResults: MethodResult[];
+  /** Each stage that is required or has an entry, in the user's order. */
+  stages: StageResult[];
   /** The earliest open follow-up. */
   followUpDue: CalendarDate | null;
-  /** The status filters that match the weld. Totals count it under the first. */
-  listedUnder: Id[];
 }
 
-export interface Weld extends WeldFacts, Standing {
+export interface Weld extends WeldFacts, StatusSummary {
   id: Id;
   projectId: Id;
   drawingId: Id | null;
@@ -120,6 +131,8 @@ export interface Weld extends WeldFacts, Standing {
   /** Where the user dragged the pin's balloon, in the same fractions; null lets it find room. */
   balloonX: number | null;
   balloonY: number | null;
+  /** Required of this weld alone, besides what its project requires. */
+  requiredStages: string[];
   cutOutOn: CalendarDate | null;
   /** The cut-out weld that this one replaces. */
   replacesId: Id | null;
@@ -152,7 +165,14 @@ export interface Photo extends PhotoFiles {
   markup: Mark[];
 }
 
-export type EntryKind = 'initial' | 'reinspection';
+/** A note is a dated line of the history. It changes no status and closes nothing. */
+export type EntryKind = 'initial' | 'reinspection' | 'note';
+
+/** An entry or a hand-set status that the user said is closed, in its words at that time. */
+export interface ClosedItem {
+  id: Id;
+  name: string;
+}
 
 /** The repair that an entry inspects. The weld's own welders stay as they were. */
 export interface Repair {
@@ -167,12 +187,13 @@ export interface Entry {
   /** The order in which a weld's entries and hand-set statuses were first saved. */
   sequence: number;
   kind: EntryKind;
-  /** A method or stage, such as VT, RT or fit-up. */
+  /** A method or stage, such as VT, RT or fit-up. A note may have none. */
   method: string;
   /** The number of that method's own report. */
   reportNumber: string | null;
   discontinuities: string[];
   repair: Repair | null;
+  closes: ClosedItem[];
   performedAt: Instant;
   observation: string | null;
   dispositionId: Id | null;
@@ -217,6 +238,8 @@ export interface StatusLabel {
   mark: StatusMark;
   sortOrder: number;
   isHidden: boolean;
+  /** A weld keeps such a status until that item is closed, whatever its other stages say. */
+  isOpenItem: boolean;
 }
 
 export interface Disposition {

@@ -3,7 +3,7 @@ import { dayOf, type Instant } from './dates';
 import { latestPerMethod, weldHistory, type HistoryLine } from './history';
 import type { Entry, FullEntry, Id, Photo, StoredPath } from './records';
 import { FULL_REPORT, type ReportChoices, type ReportWeld } from './report';
-import { handStatusHasEnded } from './status';
+import { handStatusHasEnded } from './statuses/hand-status';
 
 /** By the day on the clock where it was recorded, whatever the time zone here. */
 export const isInPeriod = (instant: Instant, { preset }: ReportChoices): boolean =>
@@ -11,10 +11,9 @@ export const isInPeriod = (instant: Instant, { preset }: ReportChoices): boolean
   (preset.from <= dayOf(instant) && dayOf(instant) <= (preset.to ?? preset.from));
 
 /** Without history, the latest of each method, since a visual Accept must not hide an RT Reject. */
-export function printedEntries<E extends Pick<Entry, 'performedAt' | 'sequence' | 'method'>>(
-  entries: readonly E[],
-  choices: ReportChoices,
-): E[] {
+export function printedEntries<
+  E extends Pick<Entry, 'performedAt' | 'sequence' | 'method' | 'kind'>,
+>(entries: readonly E[], choices: ReportChoices): E[] {
   const ofPeriod = entries.filter(({ performedAt }) => isInPeriod(performedAt, choices));
   return choices.hasHistory ? ofPeriod : latestPerMethod(ofPeriod);
 }
@@ -70,7 +69,7 @@ export const printedFile = (
 export function hasRecord(weld: ReportWeld, choices: ReportChoices): boolean {
   return (
     choices.layout === 'full' ||
-    weld.listedUnder.some((id) => choices.recordStatusIds.includes(id)) ||
+    choices.recordStatusIds.includes(weld.statusId) ||
     printedEntries(weld.entries, choices).some(
       (entry) =>
         // A reject that was repaired or cut out since is still the story that the reader wants.

@@ -14,6 +14,7 @@ import type {
   Weld,
 } from './records';
 import type { PastRevision } from './revisions';
+import { openStatusIds } from './statuses/fixed-statuses';
 import { joinParts } from './wording';
 
 /** Which welds and entries a report is about, before any filter. */
@@ -30,7 +31,7 @@ export interface ReportChoices {
   preset: Preset;
   /** Those left out, so that a drawing added later is in unless the user says otherwise. */
   omittedDrawingIds: readonly Id[];
-  /** Only welds listed under one of these; none means any. */
+  /** Only welds with one of these; none means any. */
   statusIds: readonly Id[];
   welder: string | null;
   hasPhotos: boolean;
@@ -109,12 +110,6 @@ export const PRESET_NAMES: Record<Preset['kind'], string> = {
   daily: 'Daily',
   open: 'Open items',
 };
-
-/** The keys of the statuses that the app starts with. Only a first choice, which the user sees. */
-const USUALLY_OPEN: readonly Id[] = ['rejected', 'repair-required', 'hold'];
-
-export const openStatusIds = (statuses: readonly StatusLabel[]): Id[] =>
-  statuses.flatMap(({ id }) => (USUALLY_OPEN.includes(id) ? id : []));
 
 export function presetOf(
   kind: Preset['kind'],

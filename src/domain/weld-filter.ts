@@ -4,8 +4,10 @@ import type { Id } from './records';
 /** Which of a project's welds to show, export or report. Every part that is given must match. */
 export interface WeldFilter {
   search?: string;
-  /** Statuses, or lines of their own; a weld listed under any of them matches. */
+  /** A weld with any of them matches. */
   statusIds?: readonly Id[];
+  /** A stage that the weld awaits, whatever its status. */
+  awaiting?: string;
   drawingId?: Id;
   welder?: string;
   /** Open follow-ups that are overdue on that day, or not yet. */

@@ -38,7 +38,7 @@ export function measurement({ value, required, unit }: Dimension): string {
 }
 
 /** How a pin and a list row are named to a screen reader. */
-export const weldName = (code: string, standing: string): string => `Weld ${code}, ${standing}`;
+export const weldName = (code: string, statusName: string): string => `Weld ${code}, ${statusName}`;
 
 /** `140 KB`, `4.3 MB`, `212 MB`, `1.2 GB` */
 export function fileSize(bytes: number): string {

@@ -4,7 +4,6 @@ import { EXAMINATION_KEYS } from '@/domain/examination';
 import type { Box } from '@/domain/plane';
 import type { FullEntry } from '@/domain/records';
 import type { ReportChoices } from '@/domain/report';
-import { standingOf } from '@/domain/standing';
 import { NO_FACTS, WELD_FACT_KEYS } from '@/domain/weld-facts';
 
 import { layoutFaults, readPdf } from '../../test-support/read-pdf';

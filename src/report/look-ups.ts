@@ -1,6 +1,6 @@
 import type { Drawing, Id, StatusLabel, Weld } from '@/domain/records';
 import { mappedDrawings, type Relative, type ReportSnapshot } from '@/domain/report';
-import { tallyLines } from '@/domain/standing';
+import { withCutOut } from '@/domain/statuses/fixed-statuses';
 
 /** A snapshot's records by ID, since a search for each weld would cost the square of the job. */
 export interface LookUps {
@@ -32,7 +32,7 @@ function groupedBy<Item, Key extends keyof Item>(
 export function lookUpsIn(snapshot: ReportSnapshot): LookUps {
   const { welds, lineage } = snapshot;
   const weldIds = new Set(welds.map(({ id }) => id));
-  const statuses = new Map(tallyLines(snapshot.statuses).map((status) => [status.id, status]));
+  const statuses = new Map(withCutOut(snapshot.statuses).map((status) => [status.id, status]));
   const drawings = new Map(snapshot.drawings.map((drawing) => [drawing.id, drawing]));
   const mapped = new Set(
     mappedDrawings(snapshot.drawings, welds, snapshot.choices).map(({ id }) => id),

@@ -1,5 +1,3 @@
-import { standingOf } from '@/domain/standing';
-
 import { readPdf } from '../../test-support/read-pdf';
 import {
   aDrawing,

@@ -1,4 +1,4 @@
-import { DISCLAIMER } from '@/domain/status';
+import { DISCLAIMER } from '@/domain/statuses/fixed-statuses';
 
 import { checkWithQpdf, hasQpdf, layoutFaults, readPdf } from '../../test-support/read-pdf';
 import {

@@ -36,7 +36,7 @@ export function generatedHistory(dice: Dice, weldDate: string, welder: string): 
       specRef: 'Spec 05 12 00',
       followUpDate: dispositionId === 'accept' ? null : addDays(day, 3),
       ...{ reportNumber: null, repair: null, observation: null, notes: null },
-      ...{ discontinuities: [], dimensions: [] },
+      ...{ discontinuities: [], dimensions: [], closesIds: [] },
       ...fields,
     };
   }

@@ -1,15 +1,18 @@
 import { and, eq, getTableName, isNull, sql } from 'drizzle-orm';
 
 import type { BackupContents, BackupRecords } from '@/domain/backup';
-import type { Entry, HandStatus, Id, Project } from '@/domain/records';
+import type { Id, Project } from '@/domain/records';
 import { MAX_PROJECT_NAME_LENGTH } from '@/domain/size-limits';
 import { during, inBatches, mapInSlices, meter, type Pause } from '@/domain/slices';
 
 import { insertRows } from '../bulk';
 import { shareSeries, takeNumber } from '../commands/issued-numbers';
-import { derivedColumns } from '../commands/settle-welds';
+import { derivedColumns } from '../statuses/recompute-statuses';
 import { countChange } from '../commands/touch-project';
 import { isOneOf } from '../conditions';
+import { existing } from '../existing';
+import { historiesIn } from '../queries/entries';
+import { getLabels } from '../queries/labels';
 import {
   amendments,
   branding,
@@ -20,7 +23,9 @@ import {
   reports,
   welds,
 } from '../schema';
+import { statusRulesOf } from '../statuses/status-rules';
 import type { Db, Store } from '../store';
+import { upgradeProjects, upgradesFor } from '../upgrades/upgrades';
 import { noteBackup } from './last-backup';
 import { withLaterReports } from './later-reports';
 import { mergeLabels } from './merge-labels';
@@ -38,15 +43,19 @@ export async function listClashes(db: Db, records: BackupRecords): Promise<Proje
   return db.select().from(projects).where(isOneOf(projects.id, ids));
 }
 
-async function withDerivedColumns(records: BackupRecords, pause: Pause): Promise<BackupRecords> {
-  const histories = new Map(
-    rowsOf(records, welds).map(({ id }) => [id, [[], []] as [Entry[], HandStatus[]]]),
+async function withDerivedColumns(
+  db: Db,
+  records: BackupRecords,
+  pause: Pause,
+): Promise<BackupRecords> {
+  const labels = await getLabels(db);
+  const rules = new Map(
+    rowsOf(records, projects).map((project) => [project.id, statusRulesOf(project, labels)]),
   );
-  for (const entry of rowsOf(records, entries)) histories.get(entry.weldId)?.[0].push(entry);
-  for (const hand of rowsOf(records, handStatuses)) histories.get(hand.weldId)?.[1].push(hand);
+  const historyOf = historiesIn(rowsOf(records, entries), rowsOf(records, handStatuses));
   const derived = await mapInSlices(rowsOf(records, welds), pause, (weld) => ({
     ...weld,
-    ...derivedColumns(weld, ...(histories.get(weld.id) ?? [[], []])),
+    ...derivedColumns(weld, historyOf(weld.id), existing(rules.get(weld.projectId), 'project')),
   }));
   return { ...records, [getTableName(welds)]: derived };
 }
@@ -109,7 +118,7 @@ export function restoreRecords(
     await db.run(sql`PRAGMA defer_foreign_keys = ON`);
     const clashing = (await listClashes(db, backup.records)).map(({ id }) => id);
     const merged = await mergeLabels(store, db, backup, during(pause, 0, 0.1));
-    let records = await withDerivedColumns(merged, during(pause, 0.1, 0.3));
+    let records = await withDerivedColumns(db, merged, during(pause, 0.1, 0.3));
     let ahead = new Set<Id>();
     if (clash === 'replace') {
       ({ records, ahead } = await withLaterReports(db, records, clashing));
@@ -134,6 +143,8 @@ export function restoreRecords(
       await takeNumber(db, projectId, number);
     await noteBackup(db, records, backup.madeAt);
     for (const projectId of ahead) await countChange(db, projectId);
-    return rowsOf(records, projects).map(({ id }) => id);
+    const projectIds = rowsOf(records, projects).map(({ id }) => id);
+    await upgradeProjects(db, upgradesFor('backup', backup.version), projectIds);
+    return projectIds;
   });
 }

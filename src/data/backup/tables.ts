@@ -74,7 +74,7 @@ const DERIVED_COLUMNS: SQLiteColumn[] = [
   schema.welds.sortKey,
   schema.welds.searchKey,
   schema.welds.welderKeys,
-  schema.welds.listedUnder,
+  schema.welds.awaited,
 ];
 
 export const columnsOf = (table: SQLiteTable): SQLiteColumn[] =>

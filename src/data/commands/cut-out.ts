@@ -12,7 +12,7 @@ import { getWeld } from '../queries/welds';
 import { welds } from '../schema';
 import type { Store } from '../store';
 import { insertWelds } from './new-welds';
-import { settleWelds } from './settle-welds';
+import { recomputeStatuses } from '../statuses/recompute-statuses';
 
 /** The weld stays, with its history. Those that replace it start at its place, linked to it. */
 export async function cutOutWeld(store: Store, id: Id, input: CutOutInput): Promise<Id[]> {
@@ -20,7 +20,7 @@ export async function cutOutWeld(store: Store, id: Id, input: CutOutInput): Prom
   return store.write(async (db) => {
     const weld = existing(await getWeld(db, id), 'weld');
     if (weld.cutOutOn) throw new Refusal(`Weld ${weld.code} is already cut out.`);
-    const { projectId, drawingId, pinX, pinY, location, loggedDrawing } = weld;
+    const { projectId, drawingId, pinX, pinY, location, loggedDrawing, requiredStages } = weld;
     const inherited = {
       ...carriedFacts(weld),
       drawingId,
@@ -28,6 +28,7 @@ export async function cutOutWeld(store: Store, id: Id, input: CutOutInput): Prom
       pinY,
       location,
       loggedDrawing,
+      requiredStages,
       replacesId: id,
     };
     const added = await insertWelds(
@@ -43,7 +44,7 @@ export async function cutOutWeld(store: Store, id: Id, input: CutOutInput): Prom
       throw new Refusal(error.message, `replacements.${index}.code`);
     });
     await db.update(welds).set({ cutOutOn }).where(eq(welds.id, id));
-    await settleWelds(store, db, [id]);
+    await recomputeStatuses(store, db, [id]);
     return added;
   });
 }
@@ -53,6 +54,6 @@ export function withdrawCutOut(store: Store, id: Id): Promise<void> {
   return store.write(async (db) => {
     await db.update(welds).set({ cutOutOn: null }).where(eq(welds.id, id));
     await db.update(welds).set({ replacesId: null }).where(eq(welds.replacesId, id));
-    await settleWelds(store, db, [id]);
+    await recomputeStatuses(store, db, [id]);
   });
 }

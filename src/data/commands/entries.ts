@@ -5,8 +5,11 @@ import { usualKind } from '@/domain/history';
 import { entryInput, type EntryInput, type ValidEntry } from '@/domain/inputs/entry-input';
 import { validate } from '@/domain/inputs/fields';
 import { entryValues } from '@/domain/printed-record';
-import type { Entry, FullEntry, Id } from '@/domain/records';
-import { nextSequence } from '@/domain/status';
+import type { ClosedItem, Entry, FullEntry, Id } from '@/domain/records';
+import { saveStatuses, recomputeStatuses } from '../statuses/recompute-statuses';
+import { nextSequence } from '@/domain/statuses/entry-order';
+import { handStatusesAfterEdit } from '@/domain/statuses/forecast';
+import { openItemName } from '@/domain/statuses/status-words';
 
 import { insertRows, updateRows } from '../bulk';
 import { isOneOf } from '../conditions';
@@ -17,8 +20,9 @@ import { getProjectInspector } from '../queries/inspectors';
 import { getDisposition, getStatusLabel } from '../queries/labels';
 import { requireWelds } from '../queries/welds';
 import { dimensions, entries, handStatuses, photos } from '../schema';
+import { getStatusRules } from '../statuses/status-rules';
 import type { Db, Store, Undo } from '../store';
-import { settleAsRead, settleWelds } from './settle-welds';
+import { touchProject } from './touch-project';
 
 type DispositionWords = Pick<Entry, 'dispositionName' | 'statusId' | 'statusName'>;
 
@@ -48,6 +52,20 @@ async function insertParts(
   );
 }
 
+/** A tick that was saved before keeps its words, even if what it names has changed since. */
+function closedItems(
+  ids: readonly Id[],
+  history: readonly Entry[],
+  saved: readonly ClosedItem[] = [],
+): ClosedItem[] {
+  return ids.flatMap((id) => {
+    const item = history.find((entry) => entry.id === id);
+    return (
+      saved.find((closed) => closed.id === id) ?? (item ? { id, name: openItemName(item) } : [])
+    );
+  });
+}
+
 /** With no `kind`, each weld's history says whether this is its first entry of that method. */
 type NewEntry = Omit<ValidEntry, 'kind'> & Partial<Pick<ValidEntry, 'kind'>>;
 
@@ -57,7 +75,7 @@ export interface AddedEntries {
   endedByHand: Id[];
 }
 
-/** The caller settles their welds. */
+/** The caller recomputes their welds' statuses. */
 export async function takeBackEntries(
   db: Db,
   { entryIds, endedByHand }: AddedEntries,
@@ -84,7 +102,11 @@ export async function insertEntries(
     dispositionWords(db, entry.dispositionId),
   ]);
   const { projectId } = existing(welds[0], 'weld');
-  const inspector = existing(await getProjectInspector(db, projectId), 'inspector');
+  const [rules, profile] = await Promise.all([
+    getStatusRules(db, projectId),
+    getProjectInspector(db, projectId),
+  ]);
+  const inspector = existing(profile, 'inspector');
   const revisions = new Map<Id | null, string | null>(
     sheets.map(({ id, revision }) => [id, revision]),
   );
@@ -106,6 +128,7 @@ export async function insertEntries(
       weldId: weld.id,
       kind: entry.kind ?? usualKind(entry.method, history.entries),
       sequence: nextSequence(history.entries, history.byHand),
+      closes: closedItems(entry.closesIds, history.entries),
       welders: weld.welders,
       drawingRevision: revisions.get(weld.drawingId) ?? null,
     };
@@ -114,7 +137,8 @@ export async function insertEntries(
   await insertRows(db, entries, rows);
   await insertParts(store, db, entryIds, entry);
   for (const row of rows) historyOf(row.weldId).entries.push(row);
-  return { entryIds, endedByHand: await settleAsRead(store, db, welds, historyOf) };
+  await touchProject(db, projectId, store.now());
+  return { entryIds, endedByHand: await saveStatuses(db, { projectId, welds, historyOf, rules }) };
 }
 
 export async function addEntry(store: Store, weldId: Id, input: EntryInput): Promise<Id> {
@@ -134,7 +158,7 @@ export async function addEntryToEach(
   return () =>
     store.write(async (db) => {
       await takeBackEntries(db, added);
-      await settleWelds(store, db, weldIds);
+      await recomputeStatuses(store, db, weldIds);
     });
 }
 
@@ -161,7 +185,15 @@ export async function updateEntry(store: Store, id: Id, input: EntryInput): Prom
     }
     const words =
       entry.dispositionId === dispositionId ? {} : await dispositionWords(db, entry.dispositionId);
-    await updateRows(db, entries, [{ ...entry, ...words, id }]);
+    const history = (await listHistories(db, [weldId]))(weldId);
+    const changes = {
+      ...entry,
+      ...words,
+      id,
+      closes: closedItems(entry.closesIds, history.entries, before.closes),
+    };
+    await updateRows(db, entries, [changes]);
+    await updateRows(db, handStatuses, handStatusesAfterEdit(history, { ...before, ...changes }));
     await db.delete(dimensions).where(eq(dimensions.entryId, id));
     await db.delete(photos).where(eq(photos.entryId, id));
     await insertParts(store, db, [id], entry);
@@ -170,7 +202,7 @@ export async function updateEntry(store: Store, id: Id, input: EntryInput): Prom
     ) {
       await updateRows(db, entries, [{ id, editedAt: store.now() }]);
     }
-    await settleWelds(store, db, [weldId]);
+    await recomputeStatuses(store, db, [weldId]);
   });
 }
 
@@ -178,6 +210,6 @@ export function deleteEntry(store: Store, id: Id): Promise<void> {
   return store.write(async (db) => {
     const { weldId } = existing(await getEntry(db, id), 'entry');
     await db.delete(entries).where(eq(entries.id, id));
-    await settleWelds(store, db, [weldId]);
+    await recomputeStatuses(store, db, [weldId]);
   });
 }

@@ -20,7 +20,7 @@ import {
   writeLoggedWelds,
   type ImportedWeld,
 } from './logged-welds';
-import { settleWelds } from './settle-welds';
+import { recomputeStatuses } from '../statuses/recompute-statuses';
 import { touchProject } from './touch-project';
 
 export interface LogImport extends ImportChoices {
@@ -60,7 +60,7 @@ function undoOf(store: Store, projectId: Id, written: Written): Undo {
         changed.map(({ id, current }) => ({ id, last: current?.last ?? null })),
       );
       if (makesIdsPerDrawing) await setScope(db, projectId, 'project');
-      await settleWelds(
+      await recomputeStatuses(
         store,
         db,
         changed.map(({ id }) => id),

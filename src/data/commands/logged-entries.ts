@@ -3,7 +3,7 @@ import { usualKind } from '@/domain/history';
 import type { PlannedWeld } from '@/domain/import-plan';
 import { IMPORTED } from '@/domain/imported-entries';
 import type { Entry, Id } from '@/domain/records';
-import { compareEntries, nextSequence } from '@/domain/status';
+import { compareEntries, nextSequence } from '@/domain/statuses/entry-order';
 
 import { existing } from '../existing';
 import { listHistories } from '../queries/entries';
@@ -39,6 +39,7 @@ export async function loggedEntries(
     const inOrder = results
       .map((result, index) => ({
         ...result,
+        kind: 'initial' as const,
         performedAt: starts.get(result.day) ?? UNDATED,
         sequence: first + index,
       }))
@@ -62,6 +63,7 @@ export async function loggedEntries(
       editedAt: null,
       discontinuities: [],
       repair: null,
+      closes: [],
       observation: null,
       specRef: null,
       followUpDate: null,

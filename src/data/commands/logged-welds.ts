@@ -11,7 +11,7 @@ import type { Db, Store } from '../store';
 import type { AddedEntries } from './entries';
 import { loggedEntries } from './logged-entries';
 import { checkIdentities, insertWelds } from './new-welds';
-import { settleWelds } from './settle-welds';
+import { recomputeStatuses } from '../statuses/recompute-statuses';
 
 export type ImportedWeld = PlannedWeld & { id: Id };
 
@@ -72,7 +72,7 @@ export async function writeLoggedWelds(
   await setLastLogged(db, planned);
   return {
     entryIds: rows.map(({ id }) => id),
-    endedByHand: await settleWelds(
+    endedByHand: await recomputeStatuses(
       store,
       db,
       changed.map(({ id }) => id),

@@ -12,7 +12,8 @@ import { getProject } from '../queries/projects';
 import { listWeldsWithKeys } from '../queries/welds';
 import { drawings, welds } from '../schema';
 import type { Db, Store } from '../store';
-import { derivedColumns } from './settle-welds';
+import { getStatusRules } from '../statuses/status-rules';
+import { derivedColumns } from '../statuses/recompute-statuses';
 import { touchProject } from './touch-project';
 
 export const NO_PIN = { pinX: null, pinY: null, balloonX: null, balloonY: null };
@@ -56,8 +57,13 @@ export async function checkIdentities(
 
 export type NewWeld = WeldFacts &
   Pick<Weld, 'code' | 'drawingId'> &
-  Partial<Pick<Weld, keyof typeof NO_PIN | 'id' | 'replacesId' | 'loggedDrawing' | 'cutOutOn'>> & {
-    /** Those that the caller inserts next, so that the weld needs no settling. */
+  Partial<
+    Pick<
+      Weld,
+      keyof typeof NO_PIN | 'id' | 'replacesId' | 'loggedDrawing' | 'cutOutOn' | 'requiredStages'
+    >
+  > & {
+    /** Those that the caller inserts next, so that its status is worked out once. */
     entries?: readonly Entry[];
   };
 
@@ -77,12 +83,17 @@ export async function insertWelds(
     projectId,
     createdAt,
     cutOutOn: weld.cutOutOn ?? null,
+    requiredStages: weld.requiredStages ?? [],
   }));
+  const rules = await getStatusRules(db, projectId);
   await checkIdentities(db, projectId, rows);
   await insertRows(
     db,
     welds,
-    rows.map((weld) => ({ ...weld, ...derivedColumns(weld, weld.entries) })),
+    rows.map((weld) => ({
+      ...weld,
+      ...derivedColumns(weld, { entries: weld.entries ?? [], byHand: [] }, rules),
+    })),
   );
   await touchProject(db, projectId, createdAt);
   return rows.map(({ id }) => id);

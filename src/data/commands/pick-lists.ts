@@ -3,6 +3,7 @@ import { pickListInput, type PickListInput } from '@/domain/inputs/pick-list-inp
 import type { PickList } from '@/domain/pick-lists';
 
 import { pickLists } from '../schema';
+import { recomputeEveryProject } from '../statuses/recompute-statuses';
 import type { Store } from '../store';
 
 export async function savePickList(
@@ -11,10 +12,12 @@ export async function savePickList(
   input: PickListInput,
 ): Promise<void> {
   const { words } = validate(pickListInput, input);
-  await store.write((db) =>
-    db
+  await store.write(async (db) => {
+    await db
       .insert(pickLists)
       .values({ name, words })
-      .onConflictDoUpdate({ target: pickLists.name, set: { words } }),
-  );
+      .onConflictDoUpdate({ target: pickLists.name, set: { words } });
+    // Each weld stores its stages in this list's order and spelling.
+    if (name === 'method') await recomputeEveryProject(db);
+  });
 }

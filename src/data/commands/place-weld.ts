@@ -10,7 +10,7 @@ import { getWeld } from '../queries/welds';
 import { welds } from '../schema';
 import type { Store } from '../store';
 import { checkIdentities } from './new-welds';
-import { settleWelds } from './settle-welds';
+import { recomputeStatuses } from '../statuses/recompute-statuses';
 
 /** With no pin, the weld is back in the queue: that of its drawing, or of the whole project. */
 export type Placing = { drawingId: Id; pin: PinInput } | { drawingId: Id | null; pin: null };
@@ -24,6 +24,6 @@ export async function placeWeld(store: Store, id: Id, { drawingId, pin }: Placin
       .update(welds)
       .set({ ...place, drawingId })
       .where(eq(welds.id, id));
-    await settleWelds(store, db, [id]);
+    await recomputeStatuses(store, db, [id]);
   });
 }

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { addDays, dayOf, withWallClock, type Instant } from '@/domain/dates';
 import type { ValidEntry } from '@/domain/inputs/entry-input';
 import type { Disposition, Id, PhotoFiles, Sheet, StoredPath } from '@/domain/records';
-import { DEFAULT_METHOD } from '@/domain/status';
+import { DEFAULT_STAGE } from '@/domain/statuses/stages';
 
 import { listDispositions } from '../queries/labels';
 import { SAMPLE_ENTRIES, SAMPLE_MARKUP, type SampleEntry } from '../sample/sample-entries';
@@ -65,11 +65,12 @@ function datedEntry(
   const day = addDays(dayOf(now), -daysAgo);
   const performedAt = withWallClock(now, day, time);
   return {
-    method: DEFAULT_METHOD,
+    method: DEFAULT_STAGE,
     reportNumber: null,
     discontinuities: [],
     repair: repairWelder ? { number: '1', welder: repairWelder, date: day } : null,
     notes: null,
+    closesIds: [],
     dimensions: [],
     ...words,
     performedAt,

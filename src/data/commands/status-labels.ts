@@ -5,12 +5,13 @@ import { validate } from '@/domain/inputs/fields';
 import { statusLabelInput, type StatusLabelInput } from '@/domain/inputs/label-input';
 import { moved, requireUniqueName, type Step } from '@/domain/labels';
 import type { Id } from '@/domain/records';
-import { PENDING } from '@/domain/status';
+import { PENDING } from '@/domain/statuses/fixed-statuses';
 
 import { existing } from '../existing';
 import { whyStatusStays } from '../queries/label-uses';
 import { getStatusLabel, listStatusLabels } from '../queries/labels';
 import { statusLabels } from '../schema';
+import { recomputeEveryProject } from '../statuses/recompute-statuses';
 import type { Store } from '../store';
 import { placeAfter, saveOrder } from './sort-order';
 
@@ -33,20 +34,22 @@ export async function updateStatusLabel(
 ): Promise<void> {
   const fields = validate(statusLabelInput, input);
   await store.write(async (db) => {
-    const { name, mark } = existing(await getStatusLabel(db, id), 'status');
-    if (id === PENDING && (fields.isHidden || fields.mark !== mark)) {
+    const { name, mark, isOpenItem } = existing(await getStatusLabel(db, id), 'status');
+    if (id === PENDING && (fields.isHidden || fields.isOpenItem || fields.mark !== mark)) {
       throw new Refusal(`“${name}” can only be renamed and recoloured.`);
     }
     requireUniqueName(await listStatusLabels(db), fields.name, id);
     await db.update(statusLabels).set(fields).where(eq(statusLabels.id, id));
+    if (fields.isOpenItem !== isOpenItem) await recomputeEveryProject(db);
   });
 }
 
-/** Pending stays first. */
+/** Pending stays first. The order decides between two open items on one weld. */
 export function moveStatusLabel(store: Store, id: Id, step: Step): Promise<void> {
   return store.write(async (db) => {
     const movable = (await listStatusLabels(db)).map((l) => l.id).filter((l) => l !== PENDING);
     await saveOrder(db, statusLabels, [PENDING, ...moved(movable, id, step)]);
+    await recomputeEveryProject(db);
   });
 }
 

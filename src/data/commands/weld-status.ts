@@ -1,32 +1,36 @@
 import { toMinute } from '@/domain/dates';
 import { Refusal } from '@/domain/failures';
 import type { Id } from '@/domain/records';
-import { canSetStatusByHand, nextSequence } from '@/domain/status';
+import { recomputeStatuses } from '../statuses/recompute-statuses';
+import { nextSequence } from '@/domain/statuses/entry-order';
+import { PENDING } from '@/domain/statuses/fixed-statuses';
+import { statusesToSetByHand } from '@/domain/statuses/weld-status';
 
 import { existing } from '../existing';
 import { listHistories } from '../queries/entries';
 import { getStatusLabel } from '../queries/labels';
-import { requireWelds } from '../queries/welds';
+import { getWeld } from '../queries/welds';
 import { handStatuses } from '../schema';
+import { getStatusRules } from '../statuses/status-rules';
 import type { Store } from '../store';
-import { settleWelds } from './settle-welds';
 
 export function setStatusByHand(store: Store, weldId: Id, statusId: Id): Promise<void> {
   return store.write(async (db) => {
-    await requireWelds(db, [weldId]);
+    const weld = existing(await getWeld(db, weldId), 'weld');
     const label = existing(await getStatusLabel(db, statusId), 'status');
-    const { entries, byHand } = (await listHistories(db, [weldId]))(weldId);
-    if (!canSetStatusByHand(entries)) {
-      throw new Refusal('The latest entry decides this status. Add a reinspection to change it.');
+    const history = (await listHistories(db, [weldId]))(weldId);
+    const allowed = statusesToSetByHand(weld, history, await getStatusRules(db, weld.projectId));
+    if (allowed === 'none' || (allowed === 'pending only' && statusId !== PENDING)) {
+      throw new Refusal('The entries decide this status. Add a reinspection to change it.');
     }
     await db.insert(handStatuses).values({
       id: store.newId(),
       weldId,
-      sequence: nextSequence(entries, byHand),
+      sequence: nextSequence(history.entries, history.byHand),
       statusId,
       statusName: label.name,
       setAt: toMinute(store.now()),
     });
-    await settleWelds(store, db, [weldId]);
+    await recomputeStatuses(store, db, [weldId]);
   });
 }

@@ -21,7 +21,7 @@ import { getWeld, requireWelds } from '../queries/welds';
 import { welds } from '../schema';
 import type { Db, Store, Undo } from '../store';
 import { checkIdentities, insertWelds, NO_PIN } from './new-welds';
-import { settleWelds } from './settle-welds';
+import { recomputeStatuses } from '../statuses/recompute-statuses';
 import { touchProject } from './touch-project';
 
 export async function createWeld(
@@ -48,7 +48,7 @@ export async function updateWeld(store: Store, id: Id, input: WeldInput): Promis
     const place = fields.drawingId === drawingId ? {} : NO_PIN;
     // The key goes with the drawing, or the unique index would see the old ID on the new sheet.
     await updateRows(db, welds, [{ id, ...fields, ...place, codeKey: weldIdKey(fields.code) }]);
-    await settleWelds(store, db, [id]);
+    await recomputeStatuses(store, db, [id]);
   });
 }
 
@@ -64,7 +64,7 @@ export async function updateWelds(
     (rows: (Partial<WeldFacts> & { id: Id })[]) =>
     async (db: Db): Promise<void> => {
       await updateRows(db, welds, rows);
-      await settleWelds(store, db, ids);
+      await recomputeStatuses(store, db, ids);
     };
   return store.write(async (db) => {
     const before = (await requireWelds(db, ids)).map((weld) => ({

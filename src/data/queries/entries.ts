@@ -59,18 +59,28 @@ export async function listFullEntries(db: Db, weldIds: readonly Id[]): Promise<F
   return [...byId.values()];
 }
 
+/** The look-up of those lines by their weld. */
+export function historiesIn(
+  rows: readonly Entry[],
+  byHand: readonly HandStatus[],
+): (weldId: Id) => History<Entry> {
+  const histories = new Map<Id, History<Entry>>();
+  function historyOf(weldId: Id): History<Entry> {
+    const history = histories.get(weldId) ?? { entries: [], byHand: [] };
+    histories.set(weldId, history);
+    return history;
+  }
+  for (const entry of rows) historyOf(entry.weldId).entries.push(entry);
+  for (const hand of byHand) historyOf(hand.weldId).byHand.push(hand);
+  return historyOf;
+}
+
 /** Gives the look-up of those welds' histories, without dimensions and photos. */
 export async function listHistories(
   db: Db,
   weldIds: readonly Id[],
 ): Promise<(weldId: Id) => History<Entry>> {
-  const [rows, byHand] = await Promise.all([entriesOf(db, weldIds), handStatusesOf(db, weldIds)]);
-  const histories = new Map<Id, History<Entry>>(
-    weldIds.map((id) => [id, { entries: [], byHand: [] }]),
-  );
-  for (const entry of rows) histories.get(entry.weldId)?.entries.push(entry);
-  for (const hand of byHand) histories.get(hand.weldId)?.byHand.push(hand);
-  return (weldId) => histories.get(weldId) ?? { entries: [], byHand: [] };
+  return historiesIn(...(await Promise.all([entriesOf(db, weldIds), handStatusesOf(db, weldIds)])));
 }
 
 export async function getFullHistory(db: Db, weldId: Id): Promise<History<FullEntry>> {

@@ -1,11 +1,11 @@
 import { and, count, eq, gte, isNull, lt, sql, type SQL } from 'drizzle-orm';
 
 import type { Id, Project, Weld } from '@/domain/records';
-import { matchesOf, type Tally } from '@/domain/standing';
+import { tallyOf, type Tally } from '@/domain/statuses/tally';
 import type { WeldFilter } from '@/domain/weld-filter';
 import { weldIdKey } from '@/domain/weld-ids';
 
-import { holdsAny } from '../conditions';
+import { holdsAny, isOneOf } from '../conditions';
 import { drawings, welds } from '../schema';
 import type { Db } from '../store';
 import { getProject } from './projects';
@@ -13,11 +13,12 @@ import { bestMatchesFirst, searchCondition } from './weld-search';
 
 /** The one meaning of a filter, for the list, the map, the log and the report. */
 export function weldCondition(projectId: Id, filter: WeldFilter): SQL | undefined {
-  const { search = '', statusIds = [], drawingId, welder, followUp, isUnplaced } = filter;
+  const { search = '', statusIds = [], awaiting, drawingId, welder, followUp, isUnplaced } = filter;
   return and(
     eq(welds.projectId, projectId),
     searchCondition(projectId, search),
-    statusIds.length > 0 ? holdsAny(welds.listedUnder, statusIds) : undefined,
+    statusIds.length > 0 ? isOneOf(welds.statusId, statusIds) : undefined,
+    awaiting ? holdsAny(welds.awaited, [awaiting]) : undefined,
     drawingId ? eq(welds.drawingId, drawingId) : undefined,
     welder ? holdsAny(welds.welderKeys, [weldIdKey(welder)]) : undefined,
     followUp && (followUp.isOverdue ? lt : gte)(welds.followUpDue, followUp.on),
@@ -53,9 +54,7 @@ const LISTED = {
   size: welds.size,
   welders: welds.welders,
   statusId: welds.statusId,
-  statusMethod: welds.statusMethod,
-  otherResults: welds.otherResults,
-  listedUnder: welds.listedUnder,
+  stages: welds.stages,
 };
 
 export type ListedWeld = Pick<Weld, keyof typeof LISTED> & { drawingName: string | null };
@@ -92,11 +91,11 @@ export async function listWeldIds(db: Db, projectId: Id, filter: WeldFilter): Pr
 
 /** How many welds each status would show, with the rest of the filter as it is. */
 export async function countMatches(db: Db, projectId: Id, filter: WeldFilter): Promise<Tally> {
-  return matchesOf(
+  return tallyOf(
     await db
-      .select({ listedUnder: welds.listedUnder, count: count() })
+      .select({ statusId: welds.statusId, count: count() })
       .from(welds)
       .where(weldCondition(projectId, { ...filter, statusIds: [] }))
-      .groupBy(welds.listedUnder),
+      .groupBy(welds.statusId),
   );
 }

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { Id } from '@/domain/records';
-import { PENDING } from '@/domain/status';
+import { PENDING } from '@/domain/statuses/fixed-statuses';
 
 import { dispositions, entries, handStatuses, welds } from '../schema';
 import type { Db } from '../store';

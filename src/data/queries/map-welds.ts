@@ -13,8 +13,7 @@ export async function listMapWelds(db: Db, drawingId: Id): Promise<MapWeld[]> {
   const [row] = await db.values<[string]>(sql`
     SELECT json_group_array(json_object(
       'id', id, 'code', code, 'pinX', pinX, 'pinY', pinY, 'balloonX', balloonX, 'balloonY', balloonY,
-      'statusId', statusId, 'statusMethod', statusMethod,
-      'otherResults', json(otherResults), 'listedUnder', json(listedUnder)
+      'statusId', statusId, 'stages', json(stages)
     ) ORDER BY sortKey)
     FROM ${welds} WHERE drawingId = ${drawingId}`);
   return JSON.parse(row?.[0] ?? '[]') as MapWeld[];

@@ -2,7 +2,7 @@ import { and, count, eq, isNull, sql } from 'drizzle-orm';
 
 import type { CalendarDate } from '@/domain/dates';
 import type { Id } from '@/domain/records';
-import { matchesOf, talliesBy, tallyOf, type Tally } from '@/domain/standing';
+import { talliesBy, tallyOf, type Tally } from '@/domain/statuses/tally';
 import type { WeldFilter } from '@/domain/weld-filter';
 import { weldIdSortKey } from '@/domain/weld-ids';
 
@@ -10,11 +10,10 @@ import { welds } from '../schema';
 import type { Db } from '../store';
 import { weldCondition } from './filtered-welds';
 
-const COUNTED = { listedUnder: welds.listedUnder, count: count() };
+const COUNTED = { statusId: welds.statusId, count: count() };
 
 export interface WorkLeft {
   tally: Tally;
-  matches: Tally;
   overdue: number;
   due: number;
   unplaced: number;
@@ -26,7 +25,7 @@ export async function getWorkLeft(db: Db, projectId: Id, on: CalendarDate): Prom
   const countOf = (filter: WeldFilter): Promise<number> =>
     db.$count(welds, weldCondition(projectId, filter));
   const [counted, overdue, due, unplaced, unassigned] = await Promise.all([
-    db.select(COUNTED).from(welds).where(eq(welds.projectId, projectId)).groupBy(welds.listedUnder),
+    db.select(COUNTED).from(welds).where(eq(welds.projectId, projectId)).groupBy(welds.statusId),
     countOf({ followUp: { isOverdue: true, on } }),
     countOf({ followUp: { isOverdue: false, on } }),
     countOf({ isUnplaced: true }),
@@ -35,8 +34,7 @@ export async function getWorkLeft(db: Db, projectId: Id, on: CalendarDate): Prom
       and(eq(welds.projectId, projectId), isNull(welds.drawingId), isNull(welds.loggedDrawing)),
     ),
   ]);
-  const [tally, matches] = [tallyOf(counted), matchesOf(counted)];
-  return { tally, matches, overdue, due, unplaced, unassigned };
+  return { tally: tallyOf(counted), overdue, due, unplaced, unassigned };
 }
 
 export async function tallyByDrawing(db: Db, projectId: Id): Promise<Record<Id, Tally>> {
@@ -45,7 +43,7 @@ export async function tallyByDrawing(db: Db, projectId: Id): Promise<Record<Id, 
       .select({ ...COUNTED, key: welds.drawingId })
       .from(welds)
       .where(eq(welds.projectId, projectId))
-      .groupBy(welds.drawingId, welds.listedUnder),
+      .groupBy(welds.drawingId, welds.statusId),
   );
 }
 
@@ -60,7 +58,7 @@ export async function tallyByWelder(
     .from(welds)
     .crossJoin(sql`json_each(${welds.welderKeys}) AS welder`)
     .where(eq(welds.projectId, projectId))
-    .groupBy(key, welds.listedUnder);
+    .groupBy(key, welds.statusId);
   return Object.entries(talliesBy(rows))
     .map(([welder, tally]) => ({ welder, tally }))
     .sort((a, b) => (weldIdSortKey(a.welder) < weldIdSortKey(b.welder) ? -1 : 1));

@@ -2,7 +2,7 @@ import { count, eq } from 'drizzle-orm';
 
 import { epochOf } from '@/domain/dates';
 import type { Project } from '@/domain/records';
-import { talliesBy, type Tally } from '@/domain/standing';
+import { talliesBy, type Tally } from '@/domain/statuses/tally';
 
 import { rowBy } from '../prepared';
 import { projects, welds } from '../schema';
@@ -16,9 +16,9 @@ export interface ProjectSummary extends Project {
 export async function listProjects(db: Db): Promise<ProjectSummary[]> {
   const [counted, all] = await Promise.all([
     db
-      .select({ key: welds.projectId, listedUnder: welds.listedUnder, count: count() })
+      .select({ key: welds.projectId, statusId: welds.statusId, count: count() })
       .from(welds)
-      .groupBy(welds.projectId, welds.listedUnder),
+      .groupBy(welds.projectId, welds.statusId),
     db.select().from(projects),
   ]);
   const tallies = talliesBy(counted);

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@/domain/dates';
 import type { Id } from '@/domain/records';
 import type { PastRevision } from '@/domain/revisions';
-import type { Tally } from '@/domain/standing';
+import type { Tally } from '@/domain/statuses/tally';
 
 import type { Db } from '../store';
 import { listDrawings, type RegisteredDrawing } from './drawings';

@@ -4,7 +4,7 @@ import type { Id } from '@/domain/records';
 import { mappedDrawings, sortDrawings, type ReportChoices } from '@/domain/report';
 import { PHOTOS_WEIGHED, type ReportExtent } from '@/domain/report-size';
 
-import { holdsAny, isOneOf } from '../conditions';
+import { isOneOf } from '../conditions';
 import { amendments, entries, photos, welds } from '../schema';
 import type { Db } from '../store';
 import { listDrawings } from './drawings';
@@ -41,7 +41,7 @@ async function countText(
     choices.hasPhotos ? sql`EXISTS (SELECT 1 FROM photos WHERE entryId = entries.id)` : undefined,
   );
   const hasRecord = or(
-    holdsAny(welds.listedUnder, choices.recordStatusIds),
+    isOneOf(welds.statusId, choices.recordStatusIds),
     inArray(
       welds.id,
       db.select({ id: entries.weldId }).from(entries).where(and(ofEntries, noteworthy)),

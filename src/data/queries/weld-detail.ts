@@ -1,7 +1,9 @@
 import type { Amendment } from '@/domain/amendment';
 import type { Drawing, FullEntry, Id, Weld } from '@/domain/records';
+import type { StatusRules } from '@/domain/statuses/weld-status';
 import { shortDrawingName } from '@/domain/wording';
 
+import { getStatusRules } from '../statuses/status-rules';
 import type { Db } from '../store';
 import { listWeldAmendments } from './amendments';
 import { getDrawingOfWeld } from './drawings';
@@ -16,6 +18,7 @@ export interface WeldDetail {
   /** The cut-out weld that this one replaces. */
   replaced: Weld | null;
   replacements: Weld[];
+  rules: StatusRules;
 }
 
 /** Where IDs restart on each drawing, a weld's ID alone does not say which it is. */
@@ -31,9 +34,10 @@ export async function getWeldDetail(db: Db, id: Id): Promise<WeldDetail | null> 
     getDrawingOfWeld(db, id),
   ]);
   if (!weld) return null;
-  const [replaced, replacements] = await Promise.all([
+  const [replaced, replacements, rules] = await Promise.all([
     weld.replacesId ? getWeld(db, weld.replacesId) : null,
     weld.cutOutOn ? listReplacements(db, id) : [],
+    getStatusRules(db, weld.projectId),
   ]);
-  return { weld, history, amendments, drawing, replaced, replacements };
+  return { weld, history, amendments, drawing, replaced, replacements, rules };
 }

@@ -18,13 +18,13 @@ export const listWeldsById = tableRowsAmong(welds, (db, ids) =>
   db.select().from(welds).where(isOneOf(welds.id, ids)).orderBy(welds.sortKey),
 );
 
-export type SelectedWeld = Pick<Weld, 'id' | 'code' | 'specRef' | 'listedUnder' | 'cutOutOn'>;
+export type SelectedWeld = Pick<Weld, 'id' | 'code' | 'specRef' | 'statusId' | 'cutOutOn'>;
 
 /** As much of each as the form that inspects them together needs. */
 export const listSelectedWelds = rowsAmong<SelectedWeld>((db, ids) => {
-  const { id, code, specRef, listedUnder, cutOutOn } = welds;
+  const { id, code, specRef, statusId, cutOutOn } = welds;
   return db
-    .select({ id, code, specRef, listedUnder, cutOutOn })
+    .select({ id, code, specRef, statusId, cutOutOn })
     .from(welds)
     .where(isOneOf(id, ids))
     .orderBy(welds.sortKey);

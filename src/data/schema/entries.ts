@@ -1,7 +1,7 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Mark } from '@/domain/markup';
-import type { Repair, Welder } from '@/domain/records';
+import type { ClosedItem, Repair, Welder } from '@/domain/records';
 
 import { BOOLEAN, CASCADE, JSON_TEXT } from './options';
 import { inspectors } from './projects';
@@ -16,11 +16,12 @@ export const entries = sqliteTable(
       .notNull()
       .references(() => welds.id, CASCADE),
     sequence: integer().notNull(),
-    kind: text({ enum: ['initial', 'reinspection'] }).notNull(),
+    kind: text({ enum: ['initial', 'reinspection', 'note'] }).notNull(),
     method: text().notNull(),
     reportNumber: text(),
     discontinuities: text(JSON_TEXT).$type<string[]>().notNull(),
     repair: text(JSON_TEXT).$type<Repair>(),
+    closes: text(JSON_TEXT).$type<ClosedItem[]>().notNull().default([]),
     performedAt: text().notNull(),
     observation: text(),
     dispositionId: text().references(() => dispositions.id),

@@ -1,6 +1,7 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Examination } from '@/domain/examination';
+import type { StageRule } from '@/domain/records';
 
 import { BOOLEAN, JSON_TEXT } from './options';
 
@@ -31,6 +32,9 @@ export const projects = sqliteTable('projects', {
   weldIdScope: text({ enum: ['project', 'drawing'] })
     .notNull()
     .default('project'),
+  requiredStages: text(JSON_TEXT).$type<string[]>().notNull().default(['VT']),
+  stageRules: text(JSON_TEXT).$type<StageRule[]>().notNull().default([]),
+  asksRequiredStages: integer(BOOLEAN).notNull().default(false),
   isSample: integer(BOOLEAN).notNull().default(false),
   createdAt: text().notNull(),
   updatedAt: text().notNull(),

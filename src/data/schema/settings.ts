@@ -10,6 +10,7 @@ export const statusLabels = sqliteTable('status_labels', {
   name: text().notNull(),
   colorHex: text().notNull(),
   mark: text().$type<StatusMark>().notNull(),
+  isOpenItem: integer(BOOLEAN).notNull().default(true),
   sortOrder: integer().notNull(),
   isHidden: integer(BOOLEAN).notNull().default(false),
 });

@@ -8,13 +8,12 @@ import {
   type AnySQLiteColumn,
 } from 'drizzle-orm/sqlite-core';
 
-import type { Id, MethodResult, Welder } from '@/domain/records';
+import type { StageResult, Welder } from '@/domain/records';
 import type { LastLogged } from '@/domain/weld-log';
 
 import { drawings, revisions } from './drawings';
 import { CASCADE, JSON_TEXT } from './options';
 import { projects } from './projects';
-import { statusLabels } from './settings';
 
 export const welds = sqliteTable(
   'welds',
@@ -45,6 +44,7 @@ export const welds = sqliteTable(
     thickness: text(),
     remarks: text(),
     loggedDrawing: text(),
+    requiredStages: text(JSON_TEXT).$type<string[]>().notNull().default([]),
     cutOutOn: text(),
     replacesId: text().references((): AnySQLiteColumn => welds.id, { onDelete: 'set null' }),
     createdAt: text().notNull(),
@@ -53,18 +53,17 @@ export const welds = sqliteTable(
     sortKey: text().notNull(),
     searchKey: text().notNull(),
     welderKeys: text(JSON_TEXT).$type<string[]>().notNull(),
-    statusMethod: text(),
-    otherResults: text(JSON_TEXT).$type<MethodResult[]>().notNull(),
     followUpDue: text(),
-    listedUnder: text(JSON_TEXT).$type<Id[]>().notNull(),
-    statusId: text()
-      .notNull()
-      .references(() => statusLabels.id),
+    /** No foreign key, since Cut out is not one of the user's labels. */
+    statusId: text().notNull(),
+    stages: text(JSON_TEXT).$type<StageResult[]>().notNull().default([]),
+    awaited: text(JSON_TEXT).$type<string[]>().notNull().default([]),
   },
   (table) => [
     uniqueIndex('welds_by_code').on(table.projectId, table.codeKey, table.drawingId),
     index('welds_by_age').on(table.projectId),
-    index('welds_by_standing').on(table.projectId, table.listedUnder, table.drawingId),
+    index('welds_by_status').on(table.projectId, table.statusId, table.drawingId),
+    index('welds_by_awaited').on(table.projectId, table.awaited),
     index('welds_by_follow_up').on(table.projectId, table.followUpDue),
     index('welds_by_replaced').on(table.replacesId),
     index('welds_in_order').on(table.projectId, table.sortKey),

@@ -36,9 +36,9 @@ export const photoInput = z.object({
 
 export type PhotoInput = z.input<typeof photoInput>;
 
-export const entryInput = z.object({
-  kind: z.enum(['initial', 'reinspection']),
-  method: requiredText('Enter a method or stage, such as VT.', MAX_METHOD_LENGTH),
+const entryFields = z.object({
+  kind: z.enum(['initial', 'reinspection', 'note']),
+  method: text(MAX_METHOD_LENGTH),
   reportNumber: optionalText,
   discontinuities: z.array(text()),
   repair: z
@@ -51,12 +51,23 @@ export const entryInput = z.object({
   performedAt: instant.transform(toMinute),
   observation: optionalText,
   dispositionId: optionalId,
+  /** The open items of other stages that the user ticked. */
+  closesIds: z.array(z.string()).default([]),
   specRef: optionalText,
   followUpDate: optionalDate,
   notes: optionalText,
   dimensions: z.array(dimensionInput).transform((rows) => rows.filter((row) => row.value !== '')),
   photos: z.array(photoInput),
 });
+
+export const entryInput = entryFields
+  .refine(({ kind, method }) => kind === 'note' || method !== '', {
+    path: ['method'],
+    error: 'Enter a method or stage, such as VT.',
+  })
+  .transform((entry) =>
+    entry.kind === 'note' ? { ...entry, dispositionId: null, closesIds: [] } : entry,
+  );
 
 export type EntryInput = z.input<typeof entryInput>;
 export type ValidEntry = z.output<typeof entryInput>;

@@ -14,6 +14,7 @@ export const statusLabelInput = z.object({
     .regex(/^#?[0-9a-f]{6}$/i, 'Choose a colour, or enter six hex digits such as #007A5E.')
     .transform((hex) => `#${hex.slice(-6).toUpperCase()}`),
   mark: z.enum(Object.keys(STATUS_MARKS) as StatusMark[], 'Choose a mark.'),
+  isOpenItem: z.boolean().default(true),
   isHidden: z.boolean(),
 });
 

@@ -85,7 +85,10 @@ export async function openBackup(file: ByteSource, pause: Pause): Promise<OpenBa
   );
   if (!manifestEntry) throw new UnsoundBackup(FOREIGN);
   const root = manifestEntry.filename.slice(0, -MANIFEST.length);
-  const { scope, madeAt, tables, missingFiles, members } = await readManifest(manifestEntry, wait);
+  const { version, scope, madeAt, tables, missingFiles, members } = await readManifest(
+    manifestEntry,
+    wait,
+  );
   const takeEntry = entryTaker(source);
 
   /** Gives the member's size, if it is as declared. */
@@ -109,6 +112,7 @@ export async function openBackup(file: ByteSource, pause: Pause): Promise<OpenBa
 
   const missing = new Set(missingFiles);
   return {
+    version,
     scope,
     madeAt,
     records,

@@ -32,7 +32,7 @@ function begun([name, { size, readRange }]: Member): Member {
 
 /** Streams the zip, holding a piece of a few files at a time. Gives the files that were missing. */
 export async function writeBackup(
-  { records, ...about }: BackupContents,
+  { records, ...about }: Omit<BackupContents, 'version'>,
   paths: readonly StoredPath[],
   files: FileStore,
   write: FileWriter['write'],

@@ -23,12 +23,16 @@ const KEPT = readdirSync(FORMATS).filter((name) => name.startsWith('database-'))
 const unpacked = (kept: string, name: string) =>
   new Uint8Array(gunzipSync(readFileSync(join(FORMATS, kept, `${name}.gz`))));
 
+/** What a release made of a weld's history. Today's rule works it out again. */
+const WORKED_OUT = ['statusId', 'statusMethod', 'otherResults', 'stages', 'followUpDue'];
+
 /** Every value that the kept backup holds is in the store, which can also report on it. */
 async function expectWhole(store: NodeStore, kept: string) {
   const members = unzipSync(unpacked(kept, 'backup.zip'));
   const json = (name: string) => JSON.parse(strFromU8(members[name]!));
   const { tables }: { tables: string[] } = json('backup.json');
   const records = Object.fromEntries(tables.map((name) => [name, json(`records/${name}.json`)]));
+  for (const weld of records.welds) for (const column of WORKED_OUT) delete weld[column];
   expect(await store.read((db) => readBackupRecords(db, null))).toMatchObject(records);
   expect(damageIn(store.sqlite)).toEqual([]);
 

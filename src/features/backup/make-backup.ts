@@ -31,7 +31,7 @@ export async function makeBackup(
   const records = await store.read((db) =>
     readBackupRecords(db, projectId, during(pause, 0, 0.05)),
   );
-  const contents: BackupContents = { scope: projectId ? 'project' : 'everything', madeAt, records };
+  const contents: Omit<BackupContents, 'version'> = { scope: projectId ? 'project' : 'everything', madeAt, records };
   const name = fileNameFor(
     project,
     ['Weld backup', dayOf(madeAt), timeOf(madeAt).replace(':', '')],

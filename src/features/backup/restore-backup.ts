@@ -4,6 +4,7 @@ import { listClashes, restoreRecords, type Clash } from '@/data/backup/restore-r
 import { pathsOf } from '@/data/backup/tables';
 import { discardStaged, stageAll, type Produce } from '@/data/staged-files';
 import type { Store } from '@/data/store';
+import { upgradeBackup } from '@/data/upgrades/upgrade-backup';
 import { UnsoundBackup } from '@/domain/backup';
 import type { Instant } from '@/domain/dates';
 import { Refusal } from '@/domain/failures';
@@ -53,6 +54,7 @@ async function restore(
 ): Promise<Id[] | null> {
   const pause = paced(watch);
   const backup = await openBackup(source, during(pause, 0, 0.04));
+  upgradeBackup(backup);
   await checkRecords(backup.records, during(pause, 0.04, 0.05));
   const { paths, moved, bytes } = await planFiles(store, backup, during(pause, 0.05, 0.1));
   const own = await store.read((db) => listClashes(db, backup.records));

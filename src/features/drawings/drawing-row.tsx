@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native';
 
 import type { RegisteredDrawing } from '@/data/queries/drawings';
 import { earlierRevisions, type PastRevision } from '@/domain/revisions';
-import type { Tally } from '@/domain/standing';
+import type { Tally } from '@/domain/statuses/tally';
 import { countOf, drawingReference, joinParts } from '@/domain/wording';
 import { ask } from '@/ui/ask';
 import { IconButton } from '@/ui/icon-button';

@@ -5,7 +5,7 @@ import { addEntryToEach } from '@/data/commands/entries';
 import { listSelectedWelds, type SelectedWeld } from '@/data/queries/welds';
 import { entryInput } from '@/domain/inputs/entry-input';
 import type { Id } from '@/domain/records';
-import { toInspectTogether } from '@/domain/standing';
+import { isCutOut } from '@/domain/statuses/fixed-statuses';
 import { countOf } from '@/domain/wording';
 import { goBack } from '@/ui/header';
 import { Later } from '@/ui/later';
@@ -49,7 +49,10 @@ interface Props {
 
 function BulkEntryForm({ projectId, selectedIds, selected, onDone }: Props): ReactElement {
   const store = useStore();
-  const welds = useMemo(() => toInspectTogether(selected), [selected]);
+  const welds = useMemo(
+    () => (selected.every(isCutOut) ? selected : selected.filter((weld) => !isCutOut(weld))),
+    [selected],
+  );
   const weldIds = welds.map(({ id }) => id);
   const leftOut = selected.length - welds.length;
   const specRef = welds[0]?.specRef ?? null;
@@ -76,7 +79,7 @@ function BulkEntryForm({ projectId, selectedIds, selected, onDone }: Props): Rea
         <>
           {typed.name && <FractionKeys name={typed.name} />}
           <Later>
-            <BulkForecast welds={welds} isHidden={Boolean(typed.name)} />
+            <BulkForecast weldIds={weldIds} isHidden={Boolean(typed.name)} />
           </Later>
         </>
       }

@@ -1,26 +1,23 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { listHistories } from '@/data/queries/entries';
-import type { SelectedWeld } from '@/data/queries/welds';
+import { listWeldsWithHistory } from '@/data/statuses/recompute-statuses';
+import type { Id } from '@/domain/records';
 
 import { useReadOnce } from '../store/use-read';
 import { StatusForecast } from './status-forecast';
 
 /** Reads the histories by itself, so that the form opens without waiting for a thousand of them. */
 export function BulkForecast({
-  welds,
+  weldIds,
   isHidden,
 }: {
-  welds: readonly SelectedWeld[];
+  weldIds: readonly Id[];
   isHidden: boolean;
 }): ReactElement | null {
-  const historyOf = useReadOnce(
-    listHistories,
-    welds.map(({ id }) => id),
-  );
+  const read = useReadOnce(listWeldsWithHistory, weldIds);
   const soFar = useMemo(
-    () => historyOf && welds.map(({ id, cutOutOn }) => ({ ...historyOf(id), cutOutOn })),
-    [welds, historyOf],
+    () => read?.welds.map((weld) => ({ ...weld, ...read.historyOf(weld.id) })),
+    [read],
   );
-  return soFar && !isHidden ? <StatusForecast welds={soFar} /> : null;
+  return read && soFar && !isHidden ? <StatusForecast welds={soFar} rules={read.rules} /> : null;
 }

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import type { EntryInput } from '@/domain/inputs/entry-input';
 import type { Entry, Id } from '@/domain/records';
-import { DEFAULT_METHOD, isSameMethod } from '@/domain/status';
+import { DEFAULT_STAGE, isSameStage } from '@/domain/statuses/stages';
 import { Later } from '@/ui/later';
 import { Section } from '@/ui/layout';
 
@@ -93,7 +93,7 @@ const Details = memo(function Details({
 /** A look is recorded on the spot. A test's result often comes days later, so its date is in sight. */
 function PerformedAt({ forVisual }: { forVisual: boolean }): ReactElement | null {
   const method = useWatch<EntryInput, 'method'>({ name: 'method' });
-  return isSameMethod(method, DEFAULT_METHOD) === forVisual ? <PerformedAtField /> : null;
+  return isSameStage(method, DEFAULT_STAGE) === forVisual ? <PerformedAtField /> : null;
 }
 
 function Repair({

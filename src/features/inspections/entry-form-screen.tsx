@@ -4,10 +4,10 @@ import { useWatch } from 'react-hook-form';
 
 import { addEntry, updateEntry } from '@/data/commands/entries';
 import type { History } from '@/data/queries/entries';
-import { drawingNameOf, getWeldDetail } from '@/data/queries/weld-detail';
+import { drawingNameOf, getWeldDetail, type WeldDetail } from '@/data/queries/weld-detail';
 import { entryInput } from '@/domain/inputs/entry-input';
 import type { Entry, FullEntry, Id, Weld } from '@/domain/records';
-import { latestEntry } from '@/domain/status';
+import { latestEntry } from '@/domain/statuses/entry-order';
 import { joinParts } from '@/domain/wording';
 
 import { FormScreen } from '../forms/form-screen';
@@ -43,6 +43,7 @@ export function EntryFormScreen(): ReactElement {
       weld={weld}
       drawingName={drawingNameOf(detail)}
       history={history}
+      rules={detail.rules}
       entry={entry}
       followed={followed}
     />
@@ -53,6 +54,7 @@ interface Props {
   weld: Weld;
   drawingName: string | null;
   history: History<FullEntry>;
+  rules: WeldDetail['rules'];
   entry: FullEntry | undefined;
   followed: Entry | undefined;
 }
@@ -60,7 +62,7 @@ interface Props {
 /** Keeps the records that it opened with, so that Save does not draw the whole form again. */
 const OpenedEntryForm = memo(EntryForm, () => true);
 
-function EntryForm({ weld, drawingName, history, entry, followed }: Props): ReactElement {
+function EntryForm({ weld, drawingName, history, rules, entry, followed }: Props): ReactElement {
   const store = useStore();
   const form = useCheckedForm(
     entryInput,
@@ -91,7 +93,7 @@ function EntryForm({ weld, drawingName, history, entry, followed }: Props): Reac
         typed.name ? (
           <FractionKeys name={typed.name} />
         ) : (
-          <StatusForecast welds={[{ ...history, cutOutOn: weld.cutOutOn }]} entry={entry} />
+          <StatusForecast welds={[{ ...weld, ...history }]} rules={rules} entry={entry} />
         )
       }
     >

@@ -1,7 +1,7 @@
 import { toMinute, type Instant } from '@/domain/dates';
 import type { EntryInput } from '@/domain/inputs/entry-input';
 import type { Entry, FullEntry } from '@/domain/records';
-import { DEFAULT_METHOD } from '@/domain/status';
+import { DEFAULT_STAGE } from '@/domain/statuses/stages';
 
 import { asFormText } from '../forms/use-checked-form';
 
@@ -19,7 +19,7 @@ export function newEntryValues(now: Instant, specRef: string | null, followed?: 
   return {
     ...asFormText({ specRef: followed?.specRef ?? specRef }, TEXT_FIELDS),
     kind: followed ? 'reinspection' : 'initial',
-    method: followed?.method ?? DEFAULT_METHOD,
+    method: followed?.method ?? DEFAULT_STAGE,
     performedAt: toMinute(now),
     discontinuities: [],
     repair: null,

@@ -4,7 +4,7 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { usualKind } from '@/domain/history';
 import type { EntryInput } from '@/domain/inputs/entry-input';
 import type { Entry } from '@/domain/records';
-import { DEFAULT_METHOD, isSameMethod } from '@/domain/status';
+import { DEFAULT_STAGE, isSameStage } from '@/domain/statuses/stages';
 import { Chip, ChipRow } from '@/ui/chip';
 import { Field } from '@/ui/field';
 
@@ -20,7 +20,7 @@ export function MethodField({ earlier }: { earlier?: readonly Entry[] }): ReactE
   const [isTyping, setTyping] = useState(false);
   const listed = useLabels().pickLists.method;
   // The form's own method leads, where it cannot be scrolled out of sight.
-  const offered = [first, ...listed.filter((method) => !isSameMethod(method, first))];
+  const offered = [first, ...listed.filter((method) => !isSameStage(method, first))];
 
   function choose(method: string): void {
     setTyping(method === '');
@@ -46,7 +46,7 @@ export function MethodField({ earlier }: { earlier?: readonly Entry[] }): ReactE
       {isTyping && (
         <FormText name="method" label="Other method or stage" autoFocus autoCorrect={false} />
       )}
-      {(!isSameMethod(field.value, DEFAULT_METHOD) || reportNumber !== '') && (
+      {(!isSameStage(field.value, DEFAULT_STAGE) || reportNumber !== '') && (
         <FormText name="reportNumber" label="Report number" isCode />
       )}
     </>

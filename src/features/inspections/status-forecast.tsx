@@ -2,18 +2,21 @@ import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { forecast, forecastWords, type WeldSoFar } from '@/domain/forecast';
 import type { EntryInput } from '@/domain/inputs/entry-input';
 import type { Entry } from '@/domain/records';
+import { forecast, type WeldSoFar } from '@/domain/statuses/forecast';
+import { forecastWords } from '@/domain/statuses/forecast-words';
+import type { StatusRules } from '@/domain/statuses/weld-status';
 import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import { StandingDots } from '../statuses/standing-dots';
+import { StatusDot } from '@/ui/status-dot';
 import { useLabels } from '../store/labels';
 
 interface Props {
   welds: readonly WeldSoFar[];
+  rules: StatusRules;
   entry?: Entry;
 }
 
@@ -28,6 +31,7 @@ export function StatusForecast(props: Props): ReactElement {
 
 const Forecast = memo(function Forecast({
   welds,
+  rules,
   entry,
   dispositionId,
   performedAt,
@@ -47,15 +51,15 @@ const Forecast = memo(function Forecast({
     sequence: entry?.sequence,
     performedAt,
     method,
-    followUpDate: null,
+    closes: [],
   };
-  const outcomes = welds.map((weld) => forecast(draft, weld));
+  const outcomes = welds.map((weld) => forecast(draft, weld, rules));
   const { words, reason, isUniform } = forecastWords(draft, outcomes, (id) => statuses.of(id).name);
 
   return (
     <Row gap="m" aria-live="polite" style={styles.line}>
       {isUniform && outcomes[0] && (
-        <StandingDots weld={outcomes[0]} statuses={statuses} size={22} />
+        <StatusDot status={statuses.of(outcomes[0].statusId)} size={22} />
       )}
       <Text variant="small" style={layout.fill}>
         Status will be <Text variant="label">{words}</Text>

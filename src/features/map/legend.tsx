@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { MapWeld } from '@/domain/map-weld';
-import { tallyOf } from '@/domain/standing';
+import { tallyOf } from '@/domain/statuses/tally';
 import { Row } from '@/ui/layout';
 import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';

@@ -2,16 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { MapWeld } from '@/domain/map-weld';
-import { standingWords } from '@/domain/standing';
+import { StatusDot } from '@/ui/status-dot';
+import { awaitingWords } from '@/domain/statuses/status-words';
 import { weldIdKey } from '@/domain/weld-ids';
-import { countOf, weldName } from '@/domain/wording';
+import { countOf, joinParts, weldName } from '@/domain/wording';
 import { Button } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 
-import { StandingDots } from '../statuses/standing-dots';
 import { useStatuses } from '../statuses/use-statuses';
 
 const MOST_ROWS = 12;
@@ -39,14 +39,14 @@ export function WeldChooser({ title, welds, onPick, onClose }: Props): ReactElem
       )}
       <View>
         {found.slice(0, MOST_ROWS).map((weld) => {
-          const standing = standingWords(weld, statuses.of(weld.statusId).name);
+          const status = statuses.of(weld.statusId);
           return (
             <ListRow
               key={weld.id}
-              aria-label={weldName(weld.code, standing)}
+              aria-label={weldName(weld.code, status.name)}
               title={weld.code}
-              detail={standing}
-              leading={<StandingDots weld={weld} statuses={statuses} size={32} />}
+              detail={joinParts(status.name, awaitingWords(weld))}
+              leading={<StatusDot status={status} size={32} />}
               onPress={() => {
                 onClose();
                 onPick(weld);

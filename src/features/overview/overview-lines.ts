@@ -2,7 +2,7 @@ import type { RegisteredDrawing } from '@/data/queries/drawings';
 import type { WorkLeft } from '@/data/queries/overview';
 import type { CalendarDate } from '@/domain/dates';
 import type { Drawing, Id, StatusLabel } from '@/domain/records';
-import { totalOf, type Tally } from '@/domain/standing';
+import { totalOf, type Tally } from '@/domain/statuses/tally';
 import type { WeldFilter } from '@/domain/weld-filter';
 import { shortDrawingName } from '@/domain/wording';
 
@@ -55,9 +55,7 @@ export function overviewLines({
     ],
     'By status': lines.map((status) => {
       const count = work.tally[status.id] ?? 0;
-      const more = (work.matches[status.id] ?? 0) - count;
-      const detail = more > 0 ? `Its list also has ${more} whose results differ` : undefined;
-      return { title: status.name, status, count, detail, filter: { statusIds: [status.id] } };
+      return { title: status.name, status, count, filter: { statusIds: [status.id] } };
     }),
     'By welder': byWelder.map(({ welder, tally }) => {
       return { title: `Welder ${welder}`, tally, count: totalOf(tally), filter: { welder } };
@@ -90,7 +88,7 @@ export function overviewLines({
     }),
   };
   return Object.entries(sections).flatMap(([heading, all]) => {
-    const counted = all.filter(({ count, status, detail }) => count > 0 || (status && detail));
+    const counted = all.filter(({ count }) => count > 0);
     return counted.length > 0 ? [heading, ...counted] : [];
   });
 }

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 
 import type { WorkLeft } from '@/data/queries/overview';
 import type { Id } from '@/domain/records';
-import { totalOf } from '@/domain/standing';
+import { totalOf } from '@/domain/statuses/tally';
 import { countOf, joinParts } from '@/domain/wording';
 import { ListRow } from '@/ui/list-row';
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ProjectSummary } from '@/data/queries/projects';
 import { dayOf, formatDate } from '@/domain/dates';
-import { totalOf } from '@/domain/standing';
+import { totalOf } from '@/domain/statuses/tally';
 import { countOf, joinParts } from '@/domain/wording';
 import { layout, Row, Stack } from '@/ui/layout';
 import { Tag } from '@/ui/tag';

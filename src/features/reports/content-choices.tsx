@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { StatusLabel } from '@/domain/records';
-import { openStatusIds } from '@/domain/report';
+import { openStatusIds } from '@/domain/statuses/fixed-statuses';
 import { Toggle } from '@/ui/toggle';
 
 import { StatusChips } from './status-chips';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SelectedWeld } from '@/data/queries/welds';
-import { tallyOf } from '@/domain/standing';
+import { tallyOf } from '@/domain/statuses/tally';
 import { unbroken } from '@/domain/wording';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { useState, type ReactElement } from 'react';
 
-import { DISCLAIMER } from '@/domain/status';
+import { DISCLAIMER } from '@/domain/statuses/fixed-statuses';
 import { Button } from '@/ui/button';
 import { Section, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';

@@ -10,7 +10,7 @@ import { whyDispositionStays } from '@/data/queries/label-uses';
 import { getDisposition } from '@/data/queries/labels';
 import { dispositionInput } from '@/domain/inputs/label-input';
 import type { Disposition } from '@/domain/records';
-import { PENDING } from '@/domain/status';
+import { PENDING } from '@/domain/statuses/fixed-statuses';
 import { Notice } from '@/ui/notice';
 import { StatusDot } from '@/ui/status-dot';
 

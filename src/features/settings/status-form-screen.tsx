@@ -10,7 +10,7 @@ import { whyStatusStays } from '@/data/queries/label-uses';
 import { statusLabelInput } from '@/domain/inputs/label-input';
 import { unusedLook } from '@/domain/labels';
 import type { StatusLabel } from '@/domain/records';
-import { PENDING } from '@/domain/status';
+import { PENDING } from '@/domain/statuses/fixed-statuses';
 import { Notice } from '@/ui/notice';
 
 import { FormText } from '../forms/form-fields';
@@ -45,7 +45,7 @@ function StatusForm({ status, others, whyItStays }: Props): ReactElement {
   const isPending = status?.id === PENDING;
   const form = useCheckedForm(
     statusLabelInput,
-    status ?? { name: '', isHidden: false, ...unusedLook(others) },
+    status ?? { name: '', isHidden: false, isOpenItem: true, ...unusedLook(others) },
   );
   return (
     <FormScreen

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { moveStatusLabel } from '@/data/commands/status-labels';
-import { PENDING } from '@/domain/status';
+import { PENDING } from '@/domain/statuses/fixed-statuses';
 import { StatusDot } from '@/ui/status-dot';
 
 import { useStatuses } from '../statuses/use-statuses';

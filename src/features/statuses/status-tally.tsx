@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Tally } from '@/domain/standing';
+import type { Tally } from '@/domain/statuses/tally';
 import { Row, Stack } from '@/ui/layout';
 import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';

@@ -1,12 +1,13 @@
 import type { Id, StatusLabel } from '@/domain/records';
-import { tallyLines } from '@/domain/standing';
+import { withCutOut } from '@/domain/statuses/fixed-statuses';
 
 export interface Statuses {
   /** In the user's order, hidden ones included. */
   all: StatusLabel[];
-  /** The statuses, then the lines of their own that totals and filters add. */
+  /** Those, and then Cut out: what totals and filters list. */
   lines: StatusLabel[];
   of(id: Id): StatusLabel;
+  nameOf(id: Id): string;
 }
 
 /** For the moment between a record's arrival and that of a label added with it. */
@@ -16,10 +17,12 @@ const UNREAD = {
   mark: 'ring',
   sortOrder: 0,
   isHidden: true,
+  isOpenItem: false,
 } as const;
 
 export function statusesOf(all: StatusLabel[]): Statuses {
-  const lines = tallyLines(all);
+  const lines = withCutOut(all);
   const byId = new Map(lines.map((label) => [label.id, label]));
-  return { all, lines, of: (id) => byId.get(id) ?? { id, ...UNREAD } };
+  const of = (id: Id): StatusLabel => byId.get(id) ?? { id, ...UNREAD };
+  return { all, lines, of, nameOf: (id) => of(id).name };
 }

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 
 import { setStatusByHand } from '@/data/commands/weld-status';
 import { dayOf, formatDate } from '@/domain/dates';
-import { openFollowUps } from '@/domain/history';
 import { whenPerformed } from '@/domain/imported-entries';
-import type { Entry, Weld } from '@/domain/records';
-import { standingWords } from '@/domain/standing';
-import { canSetStatusByHand, latestEntry } from '@/domain/status';
+import type { WeldDetail } from '@/data/queries/weld-detail';
+import { latestEntry } from '@/domain/statuses/entry-order';
+import { statusesToSetByHand } from '@/domain/statuses/weld-status';
 import { joinParts, unbroken } from '@/domain/wording';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
@@ -15,24 +14,19 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 
 import { openEntryForm } from '../inspections/open-entry-form';
-import { StandingDots } from '../statuses/standing-dots';
+import { StatusDot } from '@/ui/status-dot';
 import { useStatuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
 
-interface Props {
-  weld: Weld;
-  entries: readonly Entry[];
-}
-
-export function CurrentStatus({ weld, entries }: Props): ReactElement {
+export function CurrentStatus({ weld, history, rules }: WeldDetail): ReactElement {
   const statuses = useStatuses();
   const store = useStore();
   const today = dayOf(store.now());
-  const latest = latestEntry(entries);
+  const latest = latestEntry(history.entries);
 
   const setStatus = useAction(async () => {
-    if (canSetStatusByHand(entries)) {
+    if (statusesToSetByHand(weld, history, rules) !== 'none') {
       const statusId = await ask({
         title: 'Set status by hand',
         message: 'It becomes a dated line in this weld’s history.',
@@ -55,11 +49,9 @@ export function CurrentStatus({ weld, entries }: Props): ReactElement {
     <Stack gap="s">
       <Row style={layout.stackedIfLarge}>
         <Row gap="m" style={layout.grow}>
-          <StandingDots weld={weld} statuses={statuses} size={32} />
+          <StatusDot status={statuses.of(weld.statusId)} size={32} />
           <Text variant="title" style={layout.fill}>
-            {standingWords(weld, statuses.of(weld.statusId).name)
-              .replace(' (', '\n(')
-              .replace(') · ', ')\n')}
+            {statuses.nameOf(weld.statusId)}
           </Text>
         </Row>
         <Button kind="quiet" label="Set status" onPress={setStatus} />
@@ -73,7 +65,7 @@ export function CurrentStatus({ weld, entries }: Props): ReactElement {
           )}
         </Text>
       )}
-      {(weld.cutOutOn ? [] : openFollowUps(entries)).map((due, index) => (
+      {(weld.followUpDue ? [weld.followUpDue] : []).map((due, index) => (
         <Notice
           key={index}
           kind={due < today ? 'warning' : 'info'}

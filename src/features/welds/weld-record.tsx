@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { deleteWeld } from '@/data/commands/welds';
 import type { WeldDetail } from '@/data/queries/weld-detail';
 import type { Weld } from '@/domain/records';
-import { DISCLAIMER } from '@/domain/status';
+import { DISCLAIMER } from '@/domain/statuses/fixed-statuses';
 import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/weld-facts';
 import { countOf, drawingReference } from '@/domain/wording';
 import { confirm } from '@/ui/ask';
@@ -80,7 +80,7 @@ export function WeldRecord({ detail, onDeleted, isBesideMap }: Props): ReactElem
         />
       }
     >
-      <CurrentStatus weld={weld} entries={history.entries} />
+      <CurrentStatus {...detail} />
       <Lineage {...detail} />
       <TitleBlock
         facts={[

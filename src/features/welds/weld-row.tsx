@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ListedWeld } from '@/data/queries/filtered-welds';
 import type { Id } from '@/domain/records';
-import { standingWords } from '@/domain/standing';
 import { weldersText } from '@/domain/weld-facts';
 import { joinParts, weldName } from '@/domain/wording';
 import { IS_TEXT_LARGE } from '@/ui/large-text';
@@ -12,7 +11,8 @@ import { Text } from '@/ui/text';
 import { CheckBox } from '@/ui/toggle';
 import { color } from '@/ui/tokens';
 
-import { StandingDots } from '../statuses/standing-dots';
+import { StatusDot } from '@/ui/status-dot';
+import { StageStrip } from '../statuses/stage-strip';
 import { useStatuses } from '../statuses/use-statuses';
 
 interface Props {
@@ -37,18 +37,18 @@ export const WeldRow = memo(function WeldRow({
   onPress,
 }: Props): ReactElement {
   const statuses = useStatuses();
-  const standing = standingWords(weld, statuses.of(weld.statusId).name);
+  const status = statuses.of(weld.statusId);
   const isSelecting = isSelected !== undefined;
   const words = (
     <Text variant="label" style={!IS_TEXT_LARGE && styles.status}>
-      {standing.replaceAll(' · ', '\n')}
+      {status.name}
     </Text>
   );
   return (
     <ListRow
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelected}
-      aria-label={weldName(weld.code, standing)}
+      aria-label={weldName(weld.code, status.name)}
       aria-current={isOpen || undefined}
       title={weld.code}
       detail={detailOf(weld)}
@@ -56,13 +56,14 @@ export const WeldRow = memo(function WeldRow({
         <>
           {isOpen && <View style={styles.open} />}
           {isSelecting && <CheckBox isOn={isSelected} />}
-          <StandingDots weld={weld} statuses={statuses} size={32} />
+          <StatusDot status={status} size={32} />
         </>
       }
       trailing={!IS_TEXT_LARGE && words}
       onPress={() => onPress(weld.id)}
     >
       {IS_TEXT_LARGE && words}
+      <StageStrip stages={weld.stages} />
     </ListRow>
   );
 });

@@ -3,7 +3,6 @@ import { pinPlace } from '@/domain/pin-arrangement';
 import { balloonShape, gapTo, PIN, type BalloonShape } from '@/domain/pin-shape';
 import { contains, distance, type Box, type Point } from '@/domain/plane';
 import type { Weld } from '@/domain/records';
-import { secondLook } from '@/domain/standing';
 
 import { shorten, widthOf } from '../layout/lines';
 import type { TextStyle } from '../pdf/canvas';
@@ -11,8 +10,6 @@ import type { TextStyle } from '../pdf/canvas';
 /** Gives 7.3 pt text. Balloons never shrink: where they do not fit, the drawing is enlarged. */
 export const PIN_SCALE = 0.52;
 export const BALLOON_TEXT_SIZE = 7.28;
-/** Across the disc that shows a second result, at scale 1. */
-export const SECOND_DISC = 20;
 
 /** So that any one balloon fits across any page. */
 const WIDEST_TEXT = 430;
@@ -34,15 +31,8 @@ export interface Spot {
   balloonY?: number | null;
 }
 
-function shapeOf(weld: Weld, text: string, style: TextStyle): BalloonShape {
-  const textWidth = widthOf(text, { ...style, size: PIN.fontSize });
-  if (!secondLook(weld)) return balloonShape(text, PIN_SCALE, textWidth);
-  const shape = balloonShape(text, PIN_SCALE, Math.max(textWidth, 8) + SECOND_DISC);
-  return {
-    ...shape,
-    textAt: { ...shape.textAt, x: shape.textAt.x - (SECOND_DISC * PIN_SCALE) / 2 },
-  };
-}
+const shapeOf = (text: string, style: TextStyle): BalloonShape =>
+  balloonShape(text, PIN_SCALE, widthOf(text, { ...style, size: PIN.fontSize }));
 
 export function spotsOf(welds: readonly Weld[], prefix: string, strong: TextStyle): Spot[] {
   const style = { ...strong, size: BALLOON_TEXT_SIZE };
@@ -50,7 +40,7 @@ export function spotsOf(welds: readonly Weld[], prefix: string, strong: TextStyl
     const place = pinPlace(weld);
     if (!place) return [];
     const code = shorten(weld.code.slice(prefix.length), style, WIDEST_TEXT);
-    return { weld, place, code, shape: shapeOf(weld, code, style), pinX: place.x, pinY: place.y };
+    return { weld, place, code, shape: shapeOf(code, style), pinX: place.x, pinY: place.y };
   });
 }
 

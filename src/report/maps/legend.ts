@@ -1,5 +1,6 @@
 import type { Weld } from '@/domain/records';
-import { secondLook, tallyLines, tallyOf } from '@/domain/standing';
+import { withCutOut } from '@/domain/statuses/fixed-statuses';
+import { tallyOf } from '@/domain/statuses/tally';
 
 import type { Composition } from '../composition';
 import { shorten, widthOf } from '../layout/lines';
@@ -10,16 +11,15 @@ import { KEY_WIDTH, statusKey } from '../parts/status-key';
 const LEGEND_GAP = 18;
 const LONGEST_STATUS = 160;
 
-/** Each weld counts once. A hidden status is listed only while it is counted or on a balloon. */
+/** Each weld counts once. A hidden status is listed only while a weld has it. */
 export function legend(composition: Composition, welds: readonly Weld[]): Row[] {
   const { snapshot, flow, type } = composition;
   const tally = tallyOf(welds);
-  const shown = new Set(welds.flatMap((weld) => [weld.statusId, secondLook(weld)]));
   const lines: Cell[][] = [];
   let x = Infinity;
-  for (const status of tallyLines(snapshot.statuses)) {
+  for (const status of withCutOut(snapshot.statuses)) {
     const count = String(tally[status.id] ?? 0);
-    if (status.isHidden && !tally[status.id] && !shown.has(status.id)) continue;
+    if (status.isHidden && !tally[status.id]) continue;
     const words = shorten(status.name, type.body, LONGEST_STATUS);
     const keyWidth = KEY_WIDTH + widthOf(words, type.body) + 5;
     const countWidth = widthOf(count, type.strong) + LEGEND_GAP;

@@ -1,14 +1,14 @@
 import { periodText, type ReportSnapshot } from '@/domain/report';
+import { withCutOut } from '@/domain/statuses/fixed-statuses';
 import { hasRecord, isInPeriod } from '@/domain/report-lines';
 import type { Id } from '@/domain/records';
-import { tallyLines } from '@/domain/standing';
 import { countOf, fullDrawingName } from '@/domain/wording';
 
 const either = (words: readonly string[]): string =>
   [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' or ');
 
 function statusNames({ statuses }: ReportSnapshot, ids: readonly Id[]): string[] {
-  return tallyLines(statuses).flatMap(({ id, name }) => (ids.includes(id) ? name : []));
+  return withCutOut(statuses).flatMap(({ id, name }) => (ids.includes(id) ? name : []));
 }
 
 /** What a weld had to be, to be in the report. Empty where every weld is. */

@@ -1,6 +1,6 @@
 import type { Box, Size } from '@/domain/plane';
 import type { ReportSnapshot } from '@/domain/report';
-import { DISCLAIMER } from '@/domain/status';
+import { DISCLAIMER } from '@/domain/statuses/fixed-statuses';
 import { joinParts } from '@/domain/wording';
 
 import { APP_NAME, COLOR, MARGIN, reportTitle, RULE, type Styles } from '../house-style';

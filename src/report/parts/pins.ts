@@ -1,13 +1,12 @@
 import type { Pin } from '@/domain/pin-geometry';
 import { PIN } from '@/domain/pin-shape';
 import { grown, pointOn, type Box, type Point } from '@/domain/plane';
-import type { Id, StatusLabel } from '@/domain/records';
-import { secondLook } from '@/domain/standing';
+import type { Id } from '@/domain/records';
 import { inkOn } from '@/domain/status-marks';
 
 import { recordTarget, type Composition } from '../composition';
 import { COLOR } from '../house-style';
-import { BALLOON_TEXT_SIZE, PIN_SCALE, SECOND_DISC, type Spot } from '../maps/balloons';
+import { BALLOON_TEXT_SIZE, PIN_SCALE, type Spot } from '../maps/balloons';
 import type { Numbered } from '../pdf/pdfkit';
 import { drawMark } from './status-key';
 
@@ -25,24 +24,13 @@ const dotStamp = ({ file, status }: Composition, statusId: Id): Numbered =>
     stamp.pill(disc({ x: 0, y: 0 }, DOT_RADIUS), { fill: status(statusId).colorHex, pen: PEN }),
   );
 
-/** All of a balloon but its text. A second result, or a cut-out, is a disc at its far end. */
-function balloonStamp(composition: Composition, { weld, shape }: Spot): Numbered {
-  const { file, status } = composition;
-  const secondId = secondLook(weld);
-  const name = `balloon ${weld.statusId} ${secondId} ${shape.width.toFixed(1)} ${shape.height}`;
-  return file.stamp(name, (stamp) => {
-    const { width, height } = shape;
-    const paint = (label: StatusLabel, box: Box, mark: Box): void => {
-      stamp.pill(box, { fill: label.colorHex, pen: PEN });
-      drawMark(file, stamp, label, mark);
-    };
-    paint(status(weld.statusId), { x: 0, y: 0, width, height }, shape.mark);
-    if (!secondId) return;
-    const centre = { x: width - height / 2, y: height / 2 };
-    const box = disc(centre, (SECOND_DISC * PIN_SCALE) / 2);
-    // A white rim parts two dark colours in greyscale.
-    stamp.pill(grown(box, 1.2), { fill: COLOR.paper });
-    paint(status(secondId), box, disc(centre, 3.4));
+/** All of a balloon but its text. */
+function balloonStamp({ file, status }: Composition, { weld, shape }: Spot): Numbered {
+  const { width, height, mark } = shape;
+  const label = status(weld.statusId);
+  return file.stamp(`balloon ${label.id} ${width.toFixed(1)} ${height}`, (stamp) => {
+    stamp.pill({ x: 0, y: 0, width, height }, { fill: label.colorHex, pen: PEN });
+    drawMark(file, stamp, label, mark);
   });
 }
 

@@ -13,7 +13,8 @@ import type { Row } from '../layout/rows';
 import { paragraph } from '../layout/strips';
 import { factRows, type Fact } from './facts';
 import { NO_DRAWING } from './names';
-import { keysWidth, standingKey, standingText } from './standing-key';
+import { KEY_WIDTH } from './status-key';
+import { weldStatusKey, statusText } from './weld-status-key';
 
 const LABEL_WIDTH = 62;
 /** The form's own name for it is wider than a column. */
@@ -23,7 +24,7 @@ const FACT_NAMES: Record<keyof WeldFacts, string> = { ...WELD_FACT_NAMES, specRe
 export function band(composition: Composition, weld: ReportWeld): Row {
   const { type, width, names } = composition;
   const style = { ...type.strong, leading: type.subheading.leading };
-  const wanted = widthOf(standingText(composition, weld), style) + keysWidth(weld) + INSET + 1;
+  const wanted = widthOf(statusText(composition, weld), style) + KEY_WIDTH + INSET + 1;
   const room = Math.min(width / 2, Math.max(width / 6 - INSET, wanted));
   const label = { ...type.label, leading: style.leading };
   const labelAt = width - room - LABEL_WIDTH;
@@ -31,7 +32,7 @@ export function band(composition: Composition, weld: ReportWeld): Row {
     cells: [
       { x: INSET, strips: paragraph(names.weld(weld), type.subheading, labelAt - INSET) },
       { x: labelAt, strips: paragraph('Current status', label, LABEL_WIDTH - INSET, 'right') },
-      { x: width - room, strips: standingKey(composition, weld, room - INSET, style) },
+      { x: width - room, strips: weldStatusKey(composition, weld, room - INSET, style) },
     ],
     padding: 2.5,
     fill: COLOR.ground,

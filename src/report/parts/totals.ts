@@ -1,5 +1,6 @@
 import type { StatusLabel, Weld } from '@/domain/records';
-import { tallyLines, tallyOf } from '@/domain/standing';
+import { withCutOut } from '@/domain/statuses/fixed-statuses';
+import { tallyOf } from '@/domain/statuses/tally';
 
 import type { Composition } from '../composition';
 import { COLOR, INSET, RULE } from '../house-style';
@@ -22,7 +23,7 @@ interface Tally {
 /** The statuses in their order, then the lines of their own. A hidden one is listed only while a weld has it. */
 function talliesOf(statuses: readonly StatusLabel[], welds: readonly Weld[]): Tally[] {
   const counts = tallyOf(welds);
-  return tallyLines(statuses)
+  return withCutOut(statuses)
     .map((status) => ({ status, count: counts[status.id] ?? 0 }))
     .filter(({ status, count }) => count > 0 || !status.isHidden);
 }

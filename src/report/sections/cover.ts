@@ -3,7 +3,6 @@ import { dayOf, formatDate, instantInFull } from '@/domain/dates';
 import { EXAMINATION_KEYS, EXAMINATION_NAMES } from '@/domain/examination';
 import { periodText, type ReportSnapshot } from '@/domain/report';
 import { printedEntries, printedPhotos } from '@/domain/report-lines';
-import { RESULTS_DIFFER } from '@/domain/standing';
 import { countOf, joinParts } from '@/domain/wording';
 
 import type { Composition, Section } from '../composition';
@@ -12,7 +11,7 @@ import { widthOf } from '../layout/lines';
 import { sizeToFit } from '../layout/paper';
 import { plainRow, spacer, type Row } from '../layout/rows';
 import { beside, gap, paragraph, type Strip } from '../layout/strips';
-import { differingResults, importedEntries } from '../parts/cover-notes';
+import { importedEntries } from '../parts/cover-notes';
 import { factRows, type Fact } from '../parts/facts';
 import { heading } from '../parts/headings';
 import { omissions, selection } from '../parts/omissions';
@@ -146,7 +145,6 @@ export const cover: Section = {
     }
     await composition.pause();
     const notes: Fact[] = [
-      [RESULTS_DIFFER.name, differingResults(composition)],
       ['From a weld log', importedEntries(snapshot)],
       ['Left out of this report', omissions(snapshot)],
     ];

@@ -1,13 +1,14 @@
 import { formatDate } from '@/domain/dates';
 import { dayPerformed } from '@/domain/imported-entries';
 import type { ReportWeld } from '@/domain/report';
+import { latestEntry } from '@/domain/statuses/entry-order';
 import { hasRecord, printedEntries } from '@/domain/report-lines';
-import { latestEntry } from '@/domain/status';
 import { weldersText } from '@/domain/weld-facts';
 
 import { recordTarget, type Composition, type Section } from '../composition';
 import { pageReference } from '../parts/page-reference';
-import { keysWidth, standingKey, standingText } from '../parts/standing-key';
+import { KEY_WIDTH } from '../parts/status-key';
+import { weldStatusKey, statusText } from '../parts/weld-status-key';
 import { writeTable, type Column } from '../parts/table';
 
 const TITLE = 'Weld index';
@@ -42,9 +43,9 @@ function columnsOf(composition: Composition): Column<ReportWeld>[] {
     },
     {
       head: 'Current status',
-      text: (weld) => standingText(composition, weld),
-      cell: (weld, width) => standingKey(composition, weld, width),
-      extraWidth: welds.reduce((widest, weld) => Math.max(widest, keysWidth(weld)), 0),
+      text: (weld) => statusText(composition, weld),
+      cell: (weld, width) => weldStatusKey(composition, weld, width),
+      extraWidth: KEY_WIDTH,
     },
     { head: 'Follow-up', text: ({ followUpDue }) => followUpDue && formatDate(followUpDue) },
     {

@@ -2,7 +2,6 @@ import { prefixNote, sharedPrefix } from '@/domain/pin-text';
 import { fitInside, type Size } from '@/domain/plane';
 import type { Drawing, Weld } from '@/domain/records';
 import { mappedDrawings, type ReportSnapshot } from '@/domain/report';
-import { secondLook } from '@/domain/standing';
 import { countOf, fullDrawingName, joinParts } from '@/domain/wording';
 
 import { mapTarget, type Composition, type Section } from '../composition';
@@ -83,7 +82,6 @@ async function writeMap(
     countOf(welds.length, 'weld'),
     unpinned > 0 && `${unpinned} with no pin, listed in the weld index`,
     prefixNote(prefix),
-    welds.some(secondLook) && 'A second mark on a balloon is a result that differs, or a cut-out',
   );
   const height = flow.room - rowsHeight(footOf(composition, welds, notes, ''));
   const bounds = { x: flow.body.x, y: flow.y, width: flow.body.width, height };

@@ -1,5 +1,6 @@
 import { mapInSlices, type Pause } from '@/domain/slices';
-import { tallyLines, tallyOf } from '@/domain/standing';
+import { withCutOut } from '@/domain/statuses/fixed-statuses';
+import { tallyOf } from '@/domain/statuses/tally';
 import { weldersOf } from '@/domain/weld-facts';
 import { weldIdKey, weldIdSortKey } from '@/domain/weld-ids';
 import type { ExportedWeld, LogSnapshot } from '@/domain/weld-log';
@@ -27,7 +28,7 @@ export async function weldersSheet(
     .sort((a, b) => (place(a.name) < place(b.name) ? -1 : 1))
     .map(({ name, own }) => ({ name, count: own.size, tally: tallyOf([...own]) }));
   const column = columnsFor<(typeof rows)[number]>();
-  const lines = tallyLines(statuses).filter(
+  const lines = withCutOut(statuses).filter(
     ({ id, isHidden }) => !isHidden || rows.some(({ tally }) => tally[id]),
   );
   const columns = [

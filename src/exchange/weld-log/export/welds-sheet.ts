@@ -2,7 +2,7 @@ import { latestPerMethod } from '@/domain/history';
 import { dayPerformed } from '@/domain/imported-entries';
 import type { Drawing, Entry } from '@/domain/records';
 import { during, mapInSlices, type Pause } from '@/domain/slices';
-import { standingWords } from '@/domain/standing';
+import { withCutOut } from '@/domain/statuses/fixed-statuses';
 import { factText, WELD_FACT_KEYS } from '@/domain/weld-facts';
 import { weldIdKey } from '@/domain/weld-ids';
 import { LOG_FIELD_NAMES, type ExportedWeld, type LogSnapshot } from '@/domain/weld-log';
@@ -73,7 +73,7 @@ function welderColumns(welds: readonly ExportedWeld[]): Column<ExportedWeld>[] {
 export async function weldsSheet(snapshot: LogSnapshot, pause: Pause): Promise<OutSheet> {
   const { welds, statuses } = snapshot;
   const drawingOf = drawingsOf(snapshot);
-  const names = new Map(statuses.map(({ id, name }) => [id, name]));
+  const names = new Map(withCutOut(statuses).map(({ id, name }) => [id, name]));
   const [id, drawing, revision, status] = FIRST_HEADINGS;
   const facts = WELD_FACT_KEYS.filter((key) => key !== 'remarks').flatMap((key) => {
     if (key === 'welders') return welderColumns(welds);
@@ -85,7 +85,7 @@ export async function weldsSheet(snapshot: LogSnapshot, pause: Pause): Promise<O
     column(id, ({ code }) => code),
     column(drawing, (weld) => drawingOf(weld).number),
     column(revision, (weld) => drawingOf(weld).revision),
-    column(status, (weld) => standingWords(weld, names.get(weld.statusId) ?? '')),
+    column(status, (weld) => names.get(weld.statusId)),
   ];
   const columns = [
     ...first.map((each) => ({ ...each, isAlwaysThere: true })),

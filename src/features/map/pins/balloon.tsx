@@ -6,16 +6,14 @@ import { balloonShape, PIN } from '@/domain/pin-shape';
 import { CAP_HEIGHT } from '@/domain/pin-text';
 import { grown, type Box } from '@/domain/plane';
 import type { StatusLabel } from '@/domain/records';
-import { CUT_OUT } from '@/domain/standing';
+import { CUT_OUT } from '@/domain/statuses/fixed-statuses';
 import { inkOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/status-marks';
-import { StatusDot } from '@/ui/status-dot';
 import { color, font } from '@/ui/tokens';
 
 import { ROUND, spanning } from '../placing';
 
 const LINE_HEIGHT = 20;
 const RING = 4;
-const BADGE = 20;
 
 /** Goes under the balloon of a weld that is selected or featured. */
 export function Ring({ around }: { around: Box }): ReactElement {
@@ -27,12 +25,10 @@ interface Props {
   inset: number;
   text: string;
   status: StatusLabel;
-  /** A result that disagrees with the status. */
-  badge: StatusLabel | undefined;
 }
 
 /** Plain views and one small mark, because phones keep a bitmap for the whole area of each SVG. */
-export const Balloon = memo(function Balloon({ inset, text, status, badge }: Props): ReactElement {
+export const Balloon = memo(function Balloon({ inset, text, status }: Props): ReactElement {
   const { width, height, textAt, mark } = balloonShape(text);
   const ink = inkOn(status.colorHex);
   const face = { left: inset, top: inset, width, height, backgroundColor: status.colorHex };
@@ -42,7 +38,6 @@ export const Balloon = memo(function Balloon({ inset, text, status, badge }: Pro
     width: 2 * width,
     color: ink,
   };
-  const corner = { left: inset + width - BADGE / 2, top: inset + height - BADGE * 0.75 };
   return (
     <>
       <View style={[styles.face, face]} />
@@ -67,11 +62,6 @@ export const Balloon = memo(function Balloon({ inset, text, status, badge }: Pro
           strokeLinejoin="round"
         />
       </Svg>
-      {badge && (
-        <View style={[styles.badge, corner]}>
-          <StatusDot status={badge} size={BADGE} />
-        </View>
-      )}
     </>
   );
 });
@@ -92,5 +82,4 @@ const styles = StyleSheet.create({
   struck: { textDecorationLine: 'line-through' },
   // Chromium paints a clipped SVG again on every frame of a zoom.
   mark: { position: 'absolute', overflow: 'visible' },
-  badge: { ...ROUND, ...halo },
 });

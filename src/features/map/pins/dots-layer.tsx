@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { Dot, Scene } from '@/domain/map-scene';
 import type { MapView, Stage } from '@/domain/map-view';
-import { pinLook, type MapWeld } from '@/domain/map-weld';
+import type { MapWeld } from '@/domain/map-weld';
 import { PIN } from '@/domain/pin-shape';
 import { grown, sharedPart, type Box } from '@/domain/plane';
 import type { Id } from '@/domain/records';
@@ -85,33 +85,16 @@ const discs = (key: string, d: string, stroke: string, diameter: number): ReactE
 );
 
 function facesOf(dots: Dot<MapWeld>[], statuses: Statuses): ReactElement[] {
-  const [plain, rims, cores] = [
-    new Map<Id, string>(),
-    new Map<Id, string>(),
-    new Map<Id, string>(),
-  ];
-  const extend = (paths: Map<Id, string>, id: Id, disc: string): unknown =>
-    paths.set(id, (paths.get(id) ?? '') + disc);
-  for (const each of dots) {
-    const disc = discAt(each);
-    const { faceId, badgeId } = pinLook(each.weld);
-    // Results that differ share one larger dot, above the plain ones.
-    extend(badgeId ? cores : plain, faceId, disc);
-    if (badgeId) extend(rims, badgeId, disc);
-  }
+  const paths = new Map<Id, string>();
+  for (const each of dots)
+    paths.set(each.weld.statusId, (paths.get(each.weld.statusId) ?? '') + discAt(each));
   // The rarest status goes on top, so that one reject shows among a thousand accepts.
-  const byRarity = (paths: Map<Id, string>, diameter: number): ReactElement[] =>
-    [...paths]
-      .sort(([, a], [, b]) => b.length - a.length)
-      .flatMap(([id, d]) => [
-        discs(`${diameter} ${id} outline`, d, color.ink, diameter + 2),
-        discs(`${diameter} ${id}`, d, statuses.of(id).colorHex, diameter),
-      ]);
-  return [
-    ...byRarity(plain, DIAMETER),
-    ...byRarity(rims, DIAMETER + 6),
-    ...byRarity(cores, DIAMETER - 2),
-  ];
+  return [...paths]
+    .sort(([, a], [, b]) => b.length - a.length)
+    .flatMap(([id, d]) => [
+      discs(`${id} outline`, d, color.ink, DIAMETER + 2),
+      discs(id, d, statuses.of(id).colorHex, DIAMETER),
+    ]);
 }
 
 const styles = StyleSheet.create({ patch: { ...ANCHORED, ...OWN_LAYER } });

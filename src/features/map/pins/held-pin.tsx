@@ -21,7 +21,6 @@ import { leaderTransform, stemStyles } from './stem';
 interface Props {
   pin: Pin<MapWeld>;
   status: StatusLabel;
-  badge: StatusLabel | undefined;
   part: PinPart;
   sheet: Box;
   place: SharedValue<Point>;
@@ -36,7 +35,6 @@ function shiftTo({ x, y }: Point): { transform: [{ translateX: number }, { trans
 export function HeldPin({
   pin: { dot, balloon, text },
   status,
-  badge,
   part,
   sheet,
   place,
@@ -59,7 +57,7 @@ export function HeldPin({
       <Animated.View testID="dot in hand" style={[stemStyles.dot, atDot]} />
       <Animated.View style={[styles.balloon, atBalloon]}>
         <Ring around={{ ...balloon, x: 0, y: 0 }} />
-        <Balloon inset={0} text={text} status={status} badge={badge} />
+        <Balloon inset={0} text={text} status={status} />
       </Animated.View>
     </View>
   );

@@ -20,10 +20,9 @@ interface Props {
   id: Id;
   code: string;
   text: string;
-  /** For screen readers: the ID and the status, with all that stands beside it. */
+  /** For screen readers: the ID and the status. */
   name: string;
   status: StatusLabel;
-  badge: StatusLabel | undefined;
   /** The dot's place on the sheet. */
   left: `${number}%`;
   top: `${number}%`;
@@ -39,7 +38,7 @@ interface Props {
 
 /** Fingers reach it through the map's own gestures; keyboards and screen readers press it. */
 export const MapPin = memo(function MapPin(props: Props): ReactElement {
-  const { id, code, text, status, badge, isFeatured, isSelected, onActivate } = props;
+  const { id, code, text, status, isFeatured, isSelected, onActivate } = props;
   const { width, height } = balloonShape(text);
   const inset = (size.target - height) / 2;
   const target = grown({ x: props.offsetX, y: props.offsetY, width, height }, inset);
@@ -72,7 +71,7 @@ export const MapPin = memo(function MapPin(props: Props): ReactElement {
     >
       <Stem code={code} dotX={dot.x} dotY={dot.y} endX={end.x} endY={end.y} />
       {(isSelected ?? isFeatured) && <Ring around={balloon} />}
-      <Balloon inset={inset} text={text} status={status} badge={badge} />
+      <Balloon inset={inset} text={text} status={status} />
     </View>
   );
 });

@@ -4,9 +4,8 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import type { Scene } from '@/domain/map-scene';
 import { sheetBox, type MapView, type Stage } from '@/domain/map-view';
-import { pinLook, type MapWeld } from '@/domain/map-weld';
-import type { Id, StatusLabel } from '@/domain/records';
-import { standingWords } from '@/domain/standing';
+import type { MapWeld } from '@/domain/map-weld';
+import type { Id } from '@/domain/records';
 import { weldName } from '@/domain/wording';
 
 import { useStatuses } from '../../statuses/use-statuses';
@@ -48,10 +47,6 @@ export const PinsLayer = memo(function PinsLayer({
     const { x, y, width, height } = sheetBox(stage, live.get());
     return { width, height, transform: [{ translateX: x }, { translateY: y }] };
   });
-  const labelsOf = (weld: MapWeld): { status: StatusLabel; badge: StatusLabel | undefined } => {
-    const { faceId, badgeId } = pinLook(weld);
-    return { status: statuses.of(faceId), badge: badgeId ? statuses.of(badgeId) : undefined };
-  };
   const { sheet, pins } = scene;
   const held = pins.find(({ weld }) => weld.id === drag.heldId);
   return (
@@ -62,8 +57,8 @@ export const PinsLayer = memo(function PinsLayer({
           id={weld.id}
           code={weld.code}
           text={text}
-          name={weldName(weld.code, standingWords(weld, statuses.of(weld.statusId).name))}
-          {...labelsOf(weld)}
+          name={weldName(weld.code, statuses.nameOf(weld.statusId))}
+          status={statuses.of(weld.statusId)}
           left={percent(dot.x / sheet.width)}
           top={percent(dot.y / sheet.height)}
           offsetX={steady(balloon.x - dot.x, 2)}
@@ -77,7 +72,7 @@ export const PinsLayer = memo(function PinsLayer({
       {held && drag.part && (
         <HeldPin
           pin={held}
-          {...labelsOf(held.weld)}
+          status={statuses.of(held.weld.statusId)}
           part={drag.part}
           sheet={sheet}
           place={drag.place}

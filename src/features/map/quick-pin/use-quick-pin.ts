@@ -3,13 +3,13 @@ import { useMemo, useState } from 'react';
 import type { MapWeld } from '@/domain/map-weld';
 import { pinColumns } from '@/domain/pin-arrangement';
 import type { Drawing } from '@/domain/records';
-import { standingOf } from '@/domain/standing';
+import { PENDING } from '@/domain/statuses/fixed-statuses';
 
 import { useStore } from '../../store/store-context';
 import { pastPaywall, showFailure } from '../../store/use-action';
 import { PinRun, type RunState } from './pin-run';
 
-const UNINSPECTED = standingOf({ cutOutOn: null }, [], []);
+const UNINSPECTED = { statusId: PENDING, stages: [] };
 
 export interface QuickPin extends RunState {
   run: PinRun;

@@ -1,0 +1,118 @@
+// A weld's status and keys are stored with it, so that lists can page, filter and count in SQL.
+import { eq } from 'drizzle-orm';
+
+import type { Entry, Id, StatusSummary, Weld } from '@/domain/records';
+import { inBatches, noPause } from '@/domain/slices';
+import { handStatusHasEnded } from '@/domain/statuses/hand-status';
+import type { WeldHistory } from '@/domain/statuses/stage-results';
+import {
+  awaitedStages,
+  statusSummaryOf,
+  type StatusRules,
+  type StatusWeld,
+} from '@/domain/statuses/weld-status';
+import { searchKeyOf, welderKeysOf } from '@/domain/weld-facts';
+import { weldIdKey, weldIdSortKey } from '@/domain/weld-ids';
+
+import { updateRows } from '../bulk';
+import { touchProject } from '../commands/touch-project';
+import { listHistories } from '../queries/entries';
+import { listWeldsById } from '../queries/welds';
+import { handStatuses, projects, welds } from '../schema';
+import type { Db, Store } from '../store';
+import { getStatusRules } from './status-rules';
+
+interface DerivedColumns extends StatusSummary {
+  awaited: string[];
+  codeKey: string;
+  sortKey: string;
+  searchKey: string;
+  welderKeys: string[];
+}
+
+/** The columns that follow from a weld, its history and the user's settings. */
+export function derivedColumns(
+  weld: StatusWeld & Pick<Weld, 'code'>,
+  history: WeldHistory<Entry>,
+  rules: StatusRules,
+): DerivedColumns {
+  const summary = statusSummaryOf(weld, history, rules);
+  return {
+    ...summary,
+    awaited: awaitedStages(summary),
+    codeKey: weldIdKey(weld.code),
+    sortKey: weldIdSortKey(weld.code),
+    searchKey: searchKeyOf(weld, history.entries),
+    welderKeys: welderKeysOf(weld, history.entries),
+  };
+}
+
+/** Welds of one project, with all that their statuses depend on. */
+export interface WeldsWithHistory {
+  projectId: Id;
+  welds: readonly Weld[];
+  historyOf(weldId: Id): WeldHistory<Entry>;
+  rules: StatusRules;
+}
+
+/** Null where none of them exists. */
+export async function listWeldsWithHistory(
+  db: Db,
+  weldIds: readonly Id[],
+): Promise<WeldsWithHistory | null> {
+  const [rows, historyOf] = await Promise.all([
+    listWeldsById(db, weldIds),
+    listHistories(db, weldIds),
+  ]);
+  const projectId = rows[0]?.projectId;
+  if (!projectId) return null;
+  return { projectId, welds: rows, historyOf, rules: await getStatusRules(db, projectId) };
+}
+
+/** Gives the hand-set statuses that it ended, which only an Undo may bring back. */
+export async function saveStatuses(db: Db, read: WeldsWithHistory): Promise<Id[]> {
+  const ended: Id[] = [];
+  const derived = read.welds.map((weld) => {
+    const history = read.historyOf(weld.id);
+    for (const hand of history.byHand)
+      if (!hand.hasEnded && handStatusHasEnded(hand, history.entries)) ended.push(hand.id);
+    return { id: weld.id, ...derivedColumns(weld, history, read.rules) };
+  });
+  await updateRows(
+    db,
+    handStatuses,
+    ended.map((id) => ({ id, hasEnded: true })),
+  );
+  await updateRows(db, welds, derived);
+  return ended;
+}
+
+/** Ends every command that changes a project's welds or their history. Gives what `saveStatuses` does. */
+export async function recomputeStatuses(
+  store: Store,
+  db: Db,
+  weldIds: readonly Id[],
+): Promise<Id[]> {
+  const read = await listWeldsWithHistory(db, weldIds);
+  if (!read) return [];
+  await touchProject(db, read.projectId, store.now());
+  return saveStatuses(db, read);
+}
+
+/** After a change to the rules. It does not count as a change to the project. */
+export async function recomputeProject(db: Db, projectId: Id): Promise<void> {
+  const all = await db.select({ id: welds.id }).from(welds).where(eq(welds.projectId, projectId));
+  await inBatches(
+    all.map(({ id }) => id),
+    noPause,
+    async (ids) => {
+      const read = await listWeldsWithHistory(db, ids);
+      if (read) await saveStatuses(db, read);
+    },
+  );
+}
+
+export async function recomputeEveryProject(db: Db): Promise<void> {
+  for (const { id } of await db.select({ id: projects.id }).from(projects))
+    await recomputeProject(db, id);
+}

@@ -1,0 +1,52 @@
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+
+import type { Id } from '@/domain/records';
+import { PENDING } from '@/domain/statuses/fixed-statuses';
+
+import { rowsOf } from '../backup/tables';
+import { isOneOf } from '../conditions';
+import { entries, projects, reports, statusLabels, welds } from '../schema';
+import type { Db } from '../store';
+import type { Upgrade } from './upgrades';
+
+/** Every other status starts as an open item, the user's own too. */
+const NOT_OPEN_ITEMS: Id[] = [PENDING, 'accepted'];
+
+/** A log may hold only radiographs, and then requiring VT turns all its welds Pending. */
+async function askIfLogGaveResults(db: Db, projectId: Id): Promise<void> {
+  const imported = await db
+    .select({ id: entries.id })
+    .from(entries)
+    .innerJoin(welds, eq(welds.id, entries.weldId))
+    .where(and(eq(welds.projectId, projectId), isNotNull(entries.importedFrom)))
+    .limit(1)
+    .get();
+  if (imported)
+    await db.update(projects).set({ asksRequiredStages: true }).where(eq(projects.id, projectId));
+}
+
+/** A draft printed its statuses by the earlier rule, so it must be made again before it goes out. */
+async function outdateDraftReport(db: Db, projectId: Id): Promise<void> {
+  await db
+    .update(reports)
+    .set({ basis: '' })
+    .where(and(eq(reports.projectId, projectId), isNull(reports.issuedAt)));
+}
+
+export const fromVersion1: Upgrade = {
+  from: { database: 2, backup: 1 },
+  async settings(db) {
+    await db
+      .update(statusLabels)
+      .set({ isOpenItem: false })
+      .where(isOneOf(statusLabels.id, NOT_OPEN_ITEMS));
+  },
+  backupSettings(records) {
+    for (const label of rowsOf(records, statusLabels))
+      label.isOpenItem = !NOT_OPEN_ITEMS.includes(label.id);
+  },
+  async project(db, projectId) {
+    await askIfLogGaveResults(db, projectId);
+    await outdateDraftReport(db, projectId);
+  },
+};

@@ -1,0 +1,61 @@
+import { dayOf, epochOf, UNDATED } from '../dates';
+import type { Entry } from '../records';
+import { isSameStage } from './stages';
+
+export type Ordered = Pick<Entry, 'performedAt' | 'sequence'>;
+
+/** As much of an entry as the status rule reads. */
+export type StatusEntry = Ordered &
+  Pick<Entry, 'id' | 'kind' | 'method' | 'statusId' | 'closes' | 'followUpDate' | 'importedFrom'>;
+
+export const isNote = ({ kind }: Pick<Entry, 'kind'>): boolean => kind === 'note';
+
+export const isImported = ({ importedFrom }: Pick<Entry, 'importedFrom'>): boolean =>
+  importedFrom !== null;
+
+/** Oldest first; of two at the same time, the one saved last comes last. */
+export function compareEntries(a: Ordered, b: Ordered): number {
+  return epochOf(a.performedAt) - epochOf(b.performedAt) || a.sequence - b.sequence;
+}
+
+export function latestEntry<E extends Ordered>(entries: readonly E[]): E | undefined {
+  let latest: E | undefined;
+  for (const entry of entries) if (!latest || compareEntries(entry, latest) > 0) latest = entry;
+  return latest;
+}
+
+export function nextSequence(...histories: (readonly { sequence: number }[])[]): number {
+  return 1 + Math.max(0, ...histories.flat().map((line) => line.sequence));
+}
+
+/**
+ * A weld's inspections, oldest first. A log gives at most a day, so an imported result that is undated
+ * or of the same day comes after the one that it succeeds in the log. If it is an open item, it also
+ * comes after what the inspector had recorded: where the order is in doubt, the weld stays open.
+ */
+export function inspectionsInOrder<E extends StatusEntry>(
+  entries: readonly E[],
+  isOpen: (entry: E) => boolean,
+): E[] {
+  const timed = entries
+    .filter((entry) => !isNote(entry))
+    .sort((a, b) => a.sequence - b.sequence)
+    .map((entry) => ({ entry, time: epochOf(entry.performedAt) }));
+  timed.forEach((own, index) => {
+    const { entry } = own;
+    if (!isImported(entry)) return;
+    for (const { entry: earlier, time } of timed.slice(0, index)) {
+      const isInDoubt =
+        entry.performedAt === UNDATED || dayOf(entry.performedAt) === dayOf(earlier.performedAt);
+      if (
+        isInDoubt &&
+        isSameStage(entry.method, earlier.method) &&
+        (isImported(earlier) || isOpen(entry))
+      )
+        own.time = Math.max(own.time, time);
+    }
+  });
+  return timed
+    .sort((a, b) => a.time - b.time || a.entry.sequence - b.entry.sequence)
+    .map(({ entry }) => entry);
+}

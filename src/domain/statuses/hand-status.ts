@@ -1,0 +1,35 @@
+import type { HandStatus } from '../records';
+import { compareEntries, isImported, isNote, type StatusEntry } from './entry-order';
+import { PENDING } from './fixed-statuses';
+import { isSameStage } from './stages';
+
+/**
+ * The inspector's next linked entry does, unless it is dated so far back that it decides nothing.
+ * An imported one does only where the user said so.
+ */
+export function endsHandStatus(
+  entry: StatusEntry,
+  hand: HandStatus,
+  entries: readonly StatusEntry[],
+): boolean {
+  if (isImported(entry)) return entry.closes.some(({ id }) => id === hand.id);
+  if (!entry.statusId || entry.sequence < hand.sequence) return false;
+  const supersedes = (other: StatusEntry): boolean =>
+    !isNote(other) && isSameStage(other.method, entry.method) && compareEntries(other, entry) > 0;
+  return (
+    compareEntries(entry, { performedAt: hand.setAt, sequence: hand.sequence }) > 0 ||
+    !entries.some(supersedes)
+  );
+}
+
+export const handStatusHasEnded = (hand: HandStatus, entries: readonly StatusEntry[]): boolean =>
+  hand.hasEnded || entries.some((entry) => endsHandStatus(entry, hand, entries));
+
+/** The last one set, until it ends. Setting Pending takes back the one before. */
+export function handStatusInForce(
+  entries: readonly StatusEntry[],
+  byHand: readonly HandStatus[],
+): HandStatus | undefined {
+  const [last] = [...byHand].sort((a, b) => b.sequence - a.sequence);
+  return last && last.statusId !== PENDING && !handStatusHasEnded(last, entries) ? last : undefined;
+}

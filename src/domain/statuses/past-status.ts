@@ -1,0 +1,29 @@
+import { dayOf, UNDATED, type CalendarDate } from '../dates';
+import type { Entry, HandStatus, StatusSummary } from '../records';
+import { endsHandStatus } from './hand-status';
+import type { WeldHistory } from './stage-results';
+import { statusSummaryOf, type StatusRules, type StatusWeld } from './weld-status';
+
+/** The weld as it stood at that day's end, under today's rules. Each line goes by its own clock. */
+export function weldAtEndOf<W extends StatusWeld & WeldHistory<Entry>>(
+  day: CalendarDate,
+  weld: W,
+  rules: StatusRules,
+): W & StatusSummary {
+  const entries = weld.entries.filter(
+    ({ performedAt, createdAt }) => dayOf(performedAt === UNDATED ? createdAt : performedAt) <= day,
+  );
+  // The rule finds an ending entry by itself. The flag is needed only where that entry was deleted.
+  const asThen = (hand: HandStatus): HandStatus => ({
+    ...hand,
+    hasEnded:
+      hand.hasEnded && !weld.entries.some((entry) => endsHandStatus(entry, hand, weld.entries)),
+  });
+  const then = {
+    ...weld,
+    entries,
+    byHand: weld.byHand.filter(({ setAt }) => dayOf(setAt) <= day).map(asThen),
+    cutOutOn: weld.cutOutOn && weld.cutOutOn <= day ? weld.cutOutOn : null,
+  };
+  return { ...then, ...statusSummaryOf(then, then, rules) };
+}

@@ -1,0 +1,94 @@
+// Which lines of a weld's history count now.
+import type { CalendarDate } from '../dates';
+import type { HandStatus, Id } from '../records';
+import {
+  compareEntries,
+  inspectionsInOrder,
+  isImported,
+  isNote,
+  type StatusEntry,
+} from './entry-order';
+import { handStatusInForce } from './hand-status';
+import { isSameStage, stageKey } from './stages';
+
+export interface WeldHistory<E extends StatusEntry = StatusEntry> {
+  entries: readonly E[];
+  byHand: readonly HandStatus[];
+}
+
+export interface CurrentResults<E extends StatusEntry> {
+  /** Each stage's result, oldest first. */
+  results: E[];
+  /** Of those, the open items that a tick on an entry of another stage has closed. */
+  closed: E[];
+  /** The status set by hand, while it is in force. */
+  hand: HandStatus | undefined;
+  /** The results and the hand-set status that are open items and not closed, in the user's order. */
+  openItems: (E | HandStatus)[];
+  /** Imported results that would close what the inspector recorded. They are shown, and do not count. */
+  leftOut: E[];
+}
+
+export function currentResults<E extends StatusEntry>(
+  { entries, byHand }: WeldHistory<E>,
+  openStatusIds: readonly Id[],
+): CurrentResults<E> {
+  const rank = ({ statusId }: E | HandStatus): number => openStatusIds.indexOf(statusId ?? '');
+  const isOpen = (line: E | HandStatus): boolean => rank(line) >= 0;
+  const names = (entry: E, item: E): boolean => entry.closes.some(({ id }) => id === item.id);
+  const inspections = inspectionsInOrder(entries, isOpen);
+  const hand = handStatusInForce(entries, byHand);
+
+  const isClosed = (item: E): boolean =>
+    isOpen(item) &&
+    inspections
+      .slice(inspections.indexOf(item) + 1)
+      .some((later) => later.statusId && !isOpen(later) && names(later, item));
+
+  function wouldOverrule(imported: E, result: E | undefined): boolean {
+    if (result && isOpen(result) && !isClosed(result))
+      return !isImported(result) && !names(imported, result);
+    return (
+      hand !== undefined &&
+      imported.sequence > hand.sequence &&
+      !isOpen(imported) &&
+      imported.closes.length === 0
+    );
+  }
+
+  const [byStage, leftOut]: [Map<string, E>, E[]] = [new Map(), []];
+  for (const entry of inspections) {
+    const key = stageKey(entry.method);
+    if (isImported(entry) && wouldOverrule(entry, byStage.get(key))) leftOut.push(entry);
+    else byStage.set(key, entry);
+  }
+  const results = inspections.filter((entry) => byStage.get(stageKey(entry.method)) === entry);
+  const openItems = [...results.filter((result) => !isClosed(result)), ...(hand ? [hand] : [])]
+    .filter(isOpen)
+    .sort((a, b) => rank(a) - rank(b));
+  return { results, closed: results.filter(isClosed), hand, openItems, leftOut };
+}
+
+export const isHandStatus = (line: StatusEntry | HandStatus): line is HandStatus => 'setAt' in line;
+
+/**
+ * Earliest first. Per stage, because a look at the surface does not answer a call for another
+ * radiograph. A note closes none, and may open one.
+ */
+export function openFollowUps<E extends StatusEntry>(
+  entries: readonly E[],
+  { results, closed }: CurrentResults<E>,
+): CalendarDate[] {
+  const isAnswered = (note: E): boolean =>
+    results.some(
+      (result) =>
+        (note.method === '' || isSameStage(note.method, result.method)) &&
+        compareEntries(result, note) > 0,
+    );
+  return [
+    ...results.filter((result) => !closed.includes(result)),
+    ...entries.filter((entry) => isNote(entry) && entry.followUpDate && !isAnswered(entry)),
+  ]
+    .flatMap((entry) => entry.followUpDate ?? [])
+    .sort();
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { StatusSummary } from '@/domain/records';
+import { stagesWords } from '@/domain/statuses/status-words';
+import { Row } from '@/ui/layout';
+import { StatusDot } from '@/ui/status-dot';
+import { Text } from '@/ui/text';
+import { color, space } from '@/ui/tokens';
+
+import { useStatuses } from './use-statuses';
+
+export const NO_STATUS = { colorHex: color.paper, mark: 'dash' } as const;
+
+/** Each stage with the mark of its result: Fit-up ✓ VT ✗ UT –. */
+export function StageStrip({ stages }: Pick<StatusSummary, 'stages'>): ReactElement | null {
+  const statuses = useStatuses();
+  if (stages.length === 0) return null;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={stagesWords({ stages }, statuses.nameOf)}
+      style={styles.strip}
+    >
+      {stages.map(({ stage, statusId, isClosed }) => {
+        const status = statusId ? statuses.of(statusId) : NO_STATUS;
+        return (
+          <Row key={stage} gap="xs" style={styles.stage}>
+            <Text variant="small" numberOfLines={1} style={styles.stage}>
+              {stage}
+            </Text>
+            <StatusDot
+              status={isClosed ? { ...status, colorHex: color.paper } : status}
+              size={18}
+            />
+            {isClosed && (
+              <Text variant="small" tone="inkSoft">
+                closed
+              </Text>
+            )}
+          </Row>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.m, rowGap: 2 },
+  stage: { flexShrink: 1 },
+});
