@@ -61,7 +61,7 @@ test('names are unique, hidden ones included, but a label may keep its own', asy
 
 test('Pending can be renamed and recoloured, and nothing else', async () => {
   const { store } = await openSmallJob();
-  const open = status({ name: 'Open', mark: 'dots' });
+  const open = status({ name: 'Open', mark: 'dots', isOpenItem: false });
   await updateStatusLabel(store, 'pending', open);
   for (const change of [{ isHidden: true }, { mark: 'tick' }]) {
     await expect(updateStatusLabel(store, 'pending', { ...open, ...change })).rejects.toThrow(

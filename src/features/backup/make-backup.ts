@@ -31,7 +31,11 @@ export async function makeBackup(
   const records = await store.read((db) =>
     readBackupRecords(db, projectId, during(pause, 0, 0.05)),
   );
-  const contents: Omit<BackupContents, 'version'> = { scope: projectId ? 'project' : 'everything', madeAt, records };
+  const contents: Omit<BackupContents, 'version'> = {
+    scope: projectId ? 'project' : 'everything',
+    madeAt,
+    records,
+  };
   const name = fileNameFor(
     project,
     ['Weld backup', dayOf(madeAt), timeOf(madeAt).replace(':', '')],
