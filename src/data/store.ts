@@ -17,8 +17,6 @@ export type Db = SqliteRemoteDatabase;
 /** Takes back the command that gave it, as one more command. */
 export type Undo = () => Promise<void>;
 
-type Rider = (db: Db) => Promise<void>;
-
 export interface StoreServices {
   connection: SqlConnection;
   files: FileStore;
@@ -39,8 +37,6 @@ export interface Store extends Omit<StoreServices, 'connection'> {
   writeUnseen: Store['write'];
   /** Clears what an earlier run left behind. The first write does, if nothing has asked before. */
   clearUp(): Promise<void>;
-  /** Runs a command with `rider` added to its `write`, so that both happen or neither does. */
-  alongWith<Result>(rider: Rider, command: () => Promise<Result>): Promise<Result>;
 }
 
 function databaseOver(connection: SqlConnection): Db {
@@ -91,27 +87,11 @@ export async function openStore({ connection, ...services }: StoreServices): Pro
       return transact(change);
     });
 
-  const riders = new Set<Rider>();
   return {
     ...services,
     read: (query) => turns.shared(() => query(db)),
     clearUp: () => turns.alone(getReadyToWrite),
     writeUnseen,
-    write(change) {
-      const riding = [...riders];
-      return writeUnseen(async () => {
-        const result = await change(db);
-        for (const rider of riding) await rider(db);
-        return result;
-      });
-    },
-    async alongWith(rider, command) {
-      riders.add(rider);
-      try {
-        return await command();
-      } finally {
-        riders.delete(rider);
-      }
-    },
+    write: writeUnseen,
   };
 }

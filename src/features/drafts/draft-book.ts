@@ -54,17 +54,26 @@ export function dropDraft(store: Store, key: string): void {
   if (drafts.delete(key)) discardFormDraft(store, key).catch(() => undefined);
 }
 
-/** Runs a save so that the record arrives and the draft goes in one transaction. */
+/**
+ * The record arrives and the draft goes in one transaction. The save gets a store of its own for that,
+ * so that another write which happens meanwhile leaves the draft alone.
+ */
 export async function endingDraft<Result>(
   store: Store,
   key: string,
-  save: () => Promise<Result>,
+  save: (store: Store) => Promise<Result>,
 ): Promise<Result> {
   let isDeleted = false;
-  const result = await store.alongWith(async (db) => {
-    await deleteFormDraft(db, key);
-    isDeleted = true;
-  }, save);
+  const result = await save({
+    ...store,
+    write: (change) =>
+      store.write(async (db) => {
+        const changed = await change(db);
+        await deleteFormDraft(db, key);
+        isDeleted = true;
+        return changed;
+      }),
+  });
   // Some forms only hand their values on, and write nothing.
   if (isDeleted) drafts.delete(key);
   else dropDraft(store, key);

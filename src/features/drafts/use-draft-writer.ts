@@ -1,6 +1,7 @@
 import { useRoute } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';
 
+import type { Store } from '@/data/store';
 import { pathsIn, placeKey, type FormDraft } from '@/domain/form-draft';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
@@ -23,8 +24,8 @@ export function useDraftKey(): string {
   return useState(() => placeKey(placeOf(route)))[0];
 }
 
-/** Runs the save so that the record arrives and the draft goes in one transaction. */
-export type Saving = <Result>(save: () => Promise<Result>) => Promise<Result>;
+/** Gives the save a store through which the record arrives and the draft goes in one transaction. */
+export type Saving = <Result>(save: (store: Store) => Promise<Result>) => Promise<Result>;
 
 /** Soon after each `keepSoon`, stores the screen's draft, or drops it if nothing is changed. */
 export function useDraftWriter(

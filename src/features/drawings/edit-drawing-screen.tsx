@@ -32,7 +32,7 @@ function DrawingForm({ drawing }: { drawing: Drawing }): ReactElement {
     <FormScreen
       title="Edit drawing"
       form={form}
-      onSave={(values) => updateDrawing(store, drawing.id, values)}
+      onSave={(values, store) => updateDrawing(store, drawing.id, values)}
       removal={{
         label: 'Delete drawing',
         remove: () => confirmDeleteDrawing(store, drawing),

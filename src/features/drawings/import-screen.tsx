@@ -14,7 +14,6 @@ import { useHandedBefore } from '../drafts/use-draft';
 import { FormScreen } from '../forms/form-screen';
 import { useCheckedForm } from '../forms/use-checked-form';
 import { AbsentScreen } from '../shell/absent-screen';
-import { useStore } from '../store/store-context';
 import { useRead } from '../store/use-read';
 import { DrawingFields } from './drawing-fields';
 import type { DrawingSource } from './drawing-source';
@@ -89,7 +88,6 @@ interface FormProps extends ImportProps {
 }
 
 function NewDrawingForm({ projectId, source, pageNumber, ...screen }: FormProps): ReactElement {
-  const store = useStore();
   const { finish, sheet, fraction, failure } = useStagedSheet(source, pageNumber);
   // Once Save has been pressed, the form itself gives the cause.
   const [isSubmitted, setSubmitted] = useState(false);
@@ -99,7 +97,7 @@ function NewDrawingForm({ projectId, source, pageNumber, ...screen }: FormProps)
       title="New drawing"
       handed={{ fileName: source.file.name, pageNumber, sheet } satisfies ImportSoFar}
       beforeSave={async () => setSubmitted(true)}
-      onSave={async (values) => addDrawing(store, projectId, await finish(), values)}
+      onSave={async (values, store) => addDrawing(store, projectId, await finish(), values)}
       onSaved={(id) => router.replace(`/drawings/${id}`)}
     >
       {sheet ? (

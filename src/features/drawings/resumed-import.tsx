@@ -7,7 +7,6 @@ import type { Id, Sheet } from '@/domain/records';
 
 import { FormScreen } from '../forms/form-screen';
 import { useCheckedForm } from '../forms/use-checked-form';
-import { useStore } from '../store/store-context';
 import { DrawingFields } from './drawing-fields';
 import { SheetPreview } from './sheet-preview';
 
@@ -22,7 +21,6 @@ export function ResumedImport({
   projectId,
   ...soFar
 }: Required<ImportSoFar> & { projectId: Id }): ReactElement {
-  const store = useStore();
   const form = useCheckedForm(drawingInput, { title: '', number: '', revision: '' });
   return (
     <FormScreen
@@ -30,7 +28,7 @@ export function ResumedImport({
       subtitle={soFar.fileName}
       form={form}
       handed={soFar}
-      onSave={(values) => addDrawing(store, projectId, soFar.sheet, values)}
+      onSave={(values, store) => addDrawing(store, projectId, soFar.sheet, values)}
       onSaved={(id) => router.replace(`/drawings/${id}`)}
     >
       <SheetPreview sheet={soFar.sheet} />

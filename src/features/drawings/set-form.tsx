@@ -17,7 +17,6 @@ import { Text } from '@/ui/text';
 import { size, space } from '@/ui/tokens';
 
 import type { Saving } from '../drafts/use-draft-writer';
-import { useStore } from '../store/store-context';
 import { pastPaywall, useAction } from '../store/use-action';
 import type { DrawingSource } from './drawing-source';
 import { importPages } from './import-pages';
@@ -49,7 +48,6 @@ export function SetForm({
   saving,
   onSaved,
 }: Props): ReactElement {
-  const store = useStore();
   const [done, setDone] = useState<number | null>(null);
   const [failure, setFailure] = useState<string>();
   const work = useRef<AbortController>(null);
@@ -62,7 +60,9 @@ export function SetForm({
     setFailure(undefined);
     try {
       if (
-        await pastPaywall(() => saving(() => importPages(store, projectId, source, pages, watch)))
+        await pastPaywall(() =>
+          saving((store) => importPages(store, projectId, source, pages, watch)),
+        )
       )
         return onSaved();
     } catch (error) {

@@ -1,6 +1,7 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 
+import type { Store } from '@/data/store';
 import { Button } from '@/ui/button';
 import { goBack, type HeaderProps } from '@/ui/header';
 import { layout } from '@/ui/layout';
@@ -11,7 +12,10 @@ import { useDraft } from '../drafts/use-draft';
 import { useAction } from '../store/use-action';
 import { SaveBar, type Saving } from './save-bar';
 
-interface Props<Values extends FieldValues, Result> extends HeaderProps, Saving<Values, Result> {
+interface Props<Values extends FieldValues, Result>
+  extends HeaderProps, Omit<Saving<Values, Result>, 'onSave'> {
+  /** Save through the store that it is given, whose write also deletes the form's draft. */
+  onSave: (values: Values, store: Store) => Promise<Result>;
   /** What the form acts on that its address does not say. Kept with its draft. */
   handed?: unknown;
   /** A button at the end of the form. `remove` gives whether the record is gone. */
@@ -47,7 +51,7 @@ export function FormScreen<Values extends FieldValues, Result>({
           actions={
             <SaveBar
               {...saving}
-              onSave={(values) => draft.saving(() => saving.onSave(values))}
+              onSave={(values) => draft.saving((store) => saving.onSave(values, store))}
               isSettledRef={isSettledRef}
             />
           }

@@ -70,7 +70,7 @@ function BulkEntryForm({ projectId, selectedIds, selected, onDone }: Props): Rea
       handed={selectedIds}
       hasWorkInHand={photos.hasWorkInHand}
       beforeSave={photos.settle}
-      onSave={(values) => addEntryToEach(store, weldIds, values)}
+      onSave={(values, store) => addEntryToEach(store, weldIds, values)}
       onSaved={(undo) => {
         onDone({ message: `Entry saved on ${counted}.`, undo });
         goBack();

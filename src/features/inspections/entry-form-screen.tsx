@@ -84,7 +84,7 @@ function EntryForm({ weld, drawingName, history, rules, entry, followed }: Props
       form={form}
       hasWorkInHand={photos.hasWorkInHand}
       beforeSave={photos.settle}
-      onSave={async (values) =>
+      onSave={async (values, store) =>
         entry ? updateEntry(store, entry.id, values) : addEntry(store, weld.id, values)
       }
       otherSave={goToNext && !entry ? { label: 'Save and next', onSaved: goToNext } : undefined}

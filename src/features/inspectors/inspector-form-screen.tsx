@@ -78,7 +78,7 @@ function InspectorForm({
     <FormScreen
       title={inspector ? 'Inspector profile' : 'New inspector'}
       form={form}
-      onSave={async (values) =>
+      onSave={async (values, store) =>
         inspector ? updateInspector(store, inspector.id, values) : createInspector(store, values)
       }
       removal={

@@ -57,7 +57,7 @@ function ProjectForm({
     <FormScreen
       title={project ? 'Edit project' : 'New project'}
       form={form}
-      onSave={async (values) =>
+      onSave={async (values, store) =>
         project ? updateProject(store, project.id, values) : createProject(store, values)
       }
       onSaved={project ? undefined : (id) => router.replace(`/projects/${id}`)}

@@ -12,7 +12,6 @@ import { FormText } from '../forms/form-fields';
 import { FormScreen } from '../forms/form-screen';
 import { asFormText, useCheckedForm } from '../forms/use-checked-form';
 import { AbsentScreen } from '../shell/absent-screen';
-import { useStore } from '../store/store-context';
 import { useRead } from '../store/use-read';
 
 export function ExaminationScreen(): ReactElement {
@@ -25,13 +24,12 @@ export function ExaminationScreen(): ReactElement {
 }
 
 function ExaminationForm({ project }: { project: Project }): ReactElement {
-  const store = useStore();
   const form = useCheckedForm(examinationInput, asFormText(project.examination, EXAMINATION_KEYS));
   return (
     <FormScreen
       title="Examination details"
       form={form}
-      onSave={(values) => saveExamination(store, project.id, values)}
+      onSave={(values, store) => saveExamination(store, project.id, values)}
     >
       <Text variant="small" tone="inkSoft">
         All optional. They go on the cover of this project’s reports from now on.

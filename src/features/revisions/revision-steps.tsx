@@ -11,7 +11,6 @@ import { takenLabelError, type PastRevision } from '@/domain/revisions';
 import { useStepsDraft } from '../drafts/use-draft';
 import type { Staging } from '../drawings/use-staged-sheet';
 import { useLeaveGuard } from '../forms/use-leave-guard';
-import { useStore } from '../store/store-context';
 import { AlignStep } from './align-step';
 import { LabelStep } from './label-step';
 import { MatchStep } from './match-step';
@@ -45,7 +44,6 @@ export function RevisionSteps({
   warning,
   onOtherPage,
 }: RevisionStepsProps): ReactElement {
-  const store = useStore();
   const { drawing } = older;
   const [step, setStep] = useState<'label' | 'align' | 'match'>('label');
   const [revision, setRevision] = useState('');
@@ -99,7 +97,7 @@ export function RevisionSteps({
   }
   const save = async (): Promise<void> => {
     if (isSaved.current) return;
-    await saving(() => addRevision(store, drawing.id, newer, { revision }, match));
+    await saving((store) => addRevision(store, drawing.id, newer, { revision }, match));
     isSaved.current = true;
     router.dismissTo(`/drawings/${drawing.id}`);
   };

@@ -13,7 +13,6 @@ import { FormText } from '../forms/form-fields';
 import { FormScreen } from '../forms/form-screen';
 import { asFormText, useCheckedForm } from '../forms/use-checked-form';
 import { openPaywall } from '../paywall/open-paywall';
-import { useStore } from '../store/store-context';
 import { useRead } from '../store/use-read';
 import { LogoField } from './logo-field';
 
@@ -35,7 +34,6 @@ export function BrandingScreen(): ReactElement {
 }
 
 function BrandingForm({ branding }: { branding: Branding }): ReactElement {
-  const store = useStore();
   const form = useCheckedForm(brandingInput, {
     ...asFormText(branding, ['companyName', 'footerText']),
     logoPath: branding.logoPath,
@@ -47,7 +45,7 @@ function BrandingForm({ branding }: { branding: Branding }): ReactElement {
       title="Branding"
       form={form}
       beforeSave={() => logoWork.current}
-      onSave={(values) => saveBranding(store, values)}
+      onSave={(values, store) => saveBranding(store, values)}
     >
       <LogoField path={value} onChange={onChange} onWork={(work) => (logoWork.current = work)} />
       <FormText name="companyName" label="Company name" autoCapitalize="words" />

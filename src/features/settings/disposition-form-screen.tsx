@@ -62,7 +62,7 @@ function DispositionForm({ disposition, whyItStays }: Props): ReactElement {
     <FormScreen
       title={disposition ? 'Edit disposition' : 'New disposition'}
       form={form}
-      onSave={async (values) =>
+      onSave={async (values, store) =>
         disposition
           ? updateDisposition(store, disposition.id, values)
           : createDisposition(store, values)

@@ -14,7 +14,6 @@ import { FormScreen } from '../forms/form-screen';
 import { useCheckedForm } from '../forms/use-checked-form';
 import { AbsentScreen } from '../shell/absent-screen';
 import { useLabels } from '../store/labels';
-import { useStore } from '../store/store-context';
 
 export function PickListsScreen(): ReactElement {
   const lists = useLabels().pickLists;
@@ -44,14 +43,13 @@ export function PickListScreen(): ReactElement {
 }
 
 function PickListForm({ list, words }: { list: PickList; words: string[] }): ReactElement {
-  const store = useStore();
   const form = useCheckedForm(pickListInput, { words: words.join('\n') });
   const usual = PICK_LISTS[list];
   return (
     <FormScreen
       title={usual.name}
       form={form}
-      onSave={(values) => savePickList(store, list, values)}
+      onSave={(values, store) => savePickList(store, list, values)}
     >
       <FormText
         name="words"

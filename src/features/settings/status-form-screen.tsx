@@ -51,7 +51,7 @@ function StatusForm({ status, others, whyItStays }: Props): ReactElement {
     <FormScreen
       title={status ? 'Edit status' : 'New status'}
       form={form}
-      onSave={async (values) =>
+      onSave={async (values, store) =>
         status ? updateStatusLabel(store, status.id, values) : createStatusLabel(store, values)
       }
       removal={

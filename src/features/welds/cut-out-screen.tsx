@@ -51,7 +51,7 @@ function CutOutForm({ weld, nextId }: { weld: Weld; nextId: string }): ReactElem
       title="Cut out and replace"
       subtitle={`Weld ${weld.code}`}
       form={form}
-      onSave={(values) => cutOutWeld(store, weld.id, values)}
+      onSave={(values, store) => cutOutWeld(store, weld.id, values)}
     >
       <Text>
         Weld {weld.code} stays in the records and the report with its whole history. The new welds

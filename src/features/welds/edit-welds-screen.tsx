@@ -14,7 +14,6 @@ import { useCheckedForm } from '../forms/use-checked-form';
 import { useBulkCall, type Done } from '../selection/bulk-errand';
 import { SelectedWelds } from '../selection/selected-welds';
 import { AbsentScreen } from '../shell/absent-screen';
-import { useStore } from '../store/store-context';
 import { useReadOnce } from '../store/use-read';
 import { FactFields } from './fact-fields';
 
@@ -38,7 +37,6 @@ interface Props {
 }
 
 function EditWeldsForm({ projectId, weldIds, welds, onDone }: Props): ReactElement {
-  const store = useStore();
   const [{ facts, mixed }] = useState(() => commonFacts(welds));
   const form = useCheckedForm(weldFactsInput, factsAsInput(facts));
   const counted = countOf(welds.length, 'weld');
@@ -48,7 +46,7 @@ function EditWeldsForm({ projectId, weldIds, welds, onDone }: Props): ReactEleme
       subtitle="Only what you change is set on each"
       form={form}
       handed={weldIds}
-      onSave={async (values) => {
+      onSave={async (values, store) => {
         const changes = changedFacts(factsAsInput(facts), values);
         if (Object.keys(changes).length === 0) return null;
         return {
