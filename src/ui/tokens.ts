@@ -46,4 +46,7 @@ export const size = {
   column: 820,
   /** From this window width the map and the weld sit side by side. */
   wideWindow: 900,
+  /** Under this height, and from this width, bars stand beside the content or scroll with it. */
+  shortWindow: 500,
+  sidewaysWindow: 600,
 } as const;
