@@ -53,8 +53,8 @@ test('a bulk edit sets what was changed and leaves each weld the rest', async ({
   await press(page, 'Select all');
   await expect(text(page, '3 selected')).toBeVisible();
   await press(page, 'Edit selected');
-  await expect(field(page, 'Size / length')).toHaveValue('5/16');
-  await expect(field(page, 'Welder ID')).toHaveValue('');
+  await expect(checkbox(page, '5/16')).toBeChecked();
+  for (const welder of ['07', '12']) await expect(checkbox(page, welder)).not.toBeChecked();
   await fill(page, { 'Size / length': '3/8' });
   await press(page, 'Save');
   await expect(button(page, /^Weld W-001/)).toContainText('3/8 · No pin yet · Welder 07');

@@ -1,4 +1,4 @@
-import { button, field, fill, press, radio, text, toggle } from './support/controls';
+import { button, checkbox, fill, press, radio, text, toggle } from './support/controls';
 import {
   boxOf,
   expectDotAt,
@@ -89,7 +89,7 @@ test('facts carry over in view, and welders only once that is switched on', asyn
   await expect(next).toHaveText('Next W-002SMAW');
   await next.click();
   await toggle(page, /^Carry over welders/).click();
-  await expect(field(page, 'Welder ID')).toHaveValue('K7');
+  await expect(checkbox(page, 'K7')).toBeChecked();
   await fill(page, { 'Weld ID': 'w-001', Process: 'GTAW' });
   await press(page, 'Save');
   await expect(text(page, 'Weld W-001 already exists')).toBeVisible();

@@ -129,5 +129,6 @@ test('an edited pick-list is what the forms offer', async ({ page }) => {
   await press(page, 'New weld');
   await checkbox(page, '141').click();
   await checkbox(page, '111').click();
+  await press(page, 'Process: Other');
   await expect(field(page, 'Process')).toHaveValue('141, 111');
 });

@@ -5,7 +5,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { size } from '../../src/ui/tokens';
 import { layoutFaults, type PdfContents } from '../../test-support/read-pdf';
-import { button, field, press } from '../support/controls';
+import { button, field, openField, press } from '../support/controls';
 import { download } from '../support/files';
 import type { Spot } from '../support/fingers';
 import { boxOf, sheet } from '../support/map';
@@ -54,7 +54,7 @@ class Day {
   /** Taps each field that has no caret yet, and types. */
   async type(values: Record<string, string>) {
     for (const [name, value] of Object.entries(values)) {
-      const input = field(this.page, name);
+      const input = await openField(this.page, name);
       if (!(await input.evaluate((element) => element === document.activeElement)))
         await input.click();
       await input.fill(value);

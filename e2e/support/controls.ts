@@ -22,8 +22,17 @@ export const press = (page: Page, name: Name) => button(page, name).click();
 export const answer = (page: Page, name: Name) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 
+/** A field with chips shows its box only after a tap on its Other chip. */
+export async function openField(page: Page, name: string) {
+  const [box, other] = [field(page, name), button(page, `${name}: Other`)];
+  await box.or(other).waitFor();
+  if (await other.isVisible()) await other.click();
+  return box;
+}
+
 export async function fill(page: Page, values: Record<string, string>) {
-  for (const [name, value] of Object.entries(values)) await field(page, name).fill(value);
+  for (const [name, value] of Object.entries(values))
+    await (await openField(page, name)).fill(value);
 }
 
 /** Not `page.goBack()`, which waits for a navigation that the app may hold back. */

@@ -1,9 +1,11 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { Chip, ChipRow } from '@/ui/chip';
+import { Chip } from '@/ui/chip';
+import { Field } from '@/ui/field';
 import { Stack } from '@/ui/layout';
 
+import { ChipsOrOther } from './chips-or-other';
 import { FormText } from './form-fields';
 
 interface Props extends ComponentProps<typeof FormText> {
@@ -12,36 +14,50 @@ interface Props extends ComponentProps<typeof FormText> {
   isList?: boolean;
 }
 
-/** A text field with chips that fill it in one tap. */
+/** Chips that fill a field in one tap. Its box shows only for text that no chip holds. */
 export function SuggestedText({ suggestions, isList, ...text }: Props): ReactElement {
-  const { field } = useController<Record<string, string | undefined>>({ name: text.name });
+  const { field, fieldState } = useController<Record<string, string | undefined>>({
+    name: text.name,
+  });
   const split = (typed: string): string[] =>
     (isList ? typed.split(',') : [typed]).flatMap((word) => word.trim() || []);
   const chosen = split(field.value ?? '');
-  const offered = [...new Set(suggestions.flatMap(split))];
+  const [first] = useState(chosen);
+  const [isTyping, setTyping] = useState(false);
+  const words = suggestions.flatMap(split);
+  // What the form opens with leads, so that no value is saved from a chip that is out of sight.
+  const offered = [...new Set([...first.filter((word) => words.includes(word)), ...words])];
+  const hasBox = isTyping || words.length === 0 || chosen.some((word) => !words.includes(word));
 
   function toggle(word: string): void {
     const others = isList ? chosen.filter((other) => other !== word) : [];
     field.onChange((chosen.includes(word) ? others : [...others, word]).join(', '));
+    setTyping(false);
   }
 
-  // A lone chip that repeats the field would offer nothing.
-  const isWorthShowing = offered.some((word) => !chosen.includes(word)) || offered.length > 1;
+  const chips = offered.length > 0 && (
+    <ChipsOrOther label={text.label} onOther={hasBox ? undefined : () => setTyping(true)}>
+      {offered.map((word) => (
+        <Chip key={word} label={word} isOn={chosen.includes(word)} onPress={() => toggle(word)} />
+      ))}
+    </ChipsOrOther>
+  );
+  if (!hasBox) {
+    return (
+      <Field label={text.label} hint={text.hint} error={fieldState.error?.message}>
+        {chips}
+      </Field>
+    );
+  }
   return (
     <Stack gap="s">
-      <FormText autoCorrect={false} {...text} />
-      {isWorthShowing && (
-        <ChipRow>
-          {offered.map((word) => (
-            <Chip
-              key={word}
-              label={word}
-              isOn={chosen.includes(word)}
-              onPress={() => toggle(word)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <FormText
+        autoCorrect={false}
+        autoFocus={isTyping}
+        {...text}
+        onFocus={() => setTyping(true)}
+      />
+      {chips}
     </Stack>
   );
 }

@@ -8,7 +8,7 @@ import { Fold } from '@/ui/fold';
 
 import { FormDate, FormText } from '../forms/form-fields';
 import { SuggestedText } from '../forms/suggested-text';
-import { useSuggestions } from './use-suggestions';
+import { useRecentFacts, useSuggestions } from './use-suggestions';
 import { WelderRows } from './welder-rows';
 
 type Fact = keyof WeldFacts;
@@ -35,9 +35,10 @@ interface Props {
 }
 
 /** The fields of `weldFactsInput`, for one weld or many. */
-export function FactFields({ projectId, mixed = [] }: Props): ReactElement {
+export function FactFields({ projectId, mixed = [] }: Props): ReactElement | null {
   const suggest = useSuggestions(projectId);
   const { getValues } = useFormContext<WeldFactsInput>();
+  if (!useRecentFacts(projectId)) return null;
 
   function fieldFor(fact: Fact): ReactElement {
     const hint = mixed.includes(fact)

@@ -9,9 +9,13 @@ const RECENT_OFFERED = 6;
 
 export type Suggest = (fact: keyof WeldFacts) => string[];
 
+/** Undefined until read. A form waits for it, or its boxes would turn into chips under the finger. */
+export const useRecentFacts = (projectId: Id): WeldFacts[] | undefined =>
+  useReadOnce(listRecentFacts, projectId);
+
 /** For each fact: what the project's newest welds have, then its pick-list. */
 export function useSuggestions(projectId: Id): Suggest {
-  const recent = useReadOnce(listRecentFacts, projectId) ?? [];
+  const recent = useRecentFacts(projectId) ?? [];
   const { pickLists } = useLabels();
   return (fact) => {
     const used = recent.flatMap((weld) =>

@@ -22,6 +22,7 @@ import { useAction } from '../store/use-action';
 import { useRead } from '../store/use-read';
 import { DrawingPicker } from './drawing-picker';
 import { FactFields } from './fact-fields';
+import { useRecentFacts } from './use-suggestions';
 
 export function NewWeldScreen(): ReactElement {
   const {
@@ -33,7 +34,8 @@ export function NewWeldScreen(): ReactElement {
   const store = useStore();
   const code = useRead(suggestWeldId, projectId, drawingId);
   const last = useRead(getLastCreatedWeld, projectId);
-  if (code === undefined || last === undefined) return <AbsentScreen noun="weld" />;
+  const recent = useRecentFacts(projectId);
+  if (code === undefined || last === undefined || !recent) return <AbsentScreen noun="weld" />;
   return (
     <WeldForm
       title="New weld"
