@@ -1,11 +1,10 @@
-// The picker and the image modules are stand-ins, written from their Java, Kotlin and Swift.
+// The picker and the image modules are stand-ins, written from their Kotlin and Swift.
 import fs from 'node:fs';
-import { basename, dirname, join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { Image } from 'expo-image';
 import { Linking, Platform } from 'react-native';
-import ImagePicker from 'react-native-image-crop-picker';
 
 import { describeFailure, LOW_STORAGE } from '@/domain/failures';
 import { pickPictures } from '@/features/pictures/pick-pictures';
@@ -15,16 +14,12 @@ import { ask } from '@/ui/ask';
 
 import { pngHeader } from '../test-support/exif';
 import { deviceFolder } from './support/device-folder';
+import { COPIES, nativePicturePicker, picker, resetPicker } from './support/native-picture-picker';
 
 const mockSave = jest.fn();
 const mockResize = jest.fn();
 jest.mock('@/ui/ask', () => ({ ask: jest.fn() }));
 jest.mock('@/platform/pictures/white-canvas-host', () => ({ flattenOnWhite: jest.fn() }));
-jest.mock('react-native-image-crop-picker', () => ({
-  openCamera: jest.fn(),
-  openPicker: jest.fn(),
-  cleanSingle: async (path: string) => require('node:fs').unlinkSync(path),
-}));
 jest.mock('expo-image', () => ({
   Image: {
     loadAsync: jest.fn(async () => ({ release() {} })),
@@ -47,21 +42,24 @@ jest.mock('expo-image-manipulator', () => {
 const JPEG = fs.readFileSync('assets/sample/bead-small.jpg');
 const onAndroid = Platform.OS === 'android' ? test : test.skip;
 
-function place(path: string, bytes: Uint8Array = JPEG) {
+function place(path: string, bytes: Uint8Array) {
   const full = join(deviceFolder, path);
   fs.mkdirSync(dirname(full), { recursive: true });
   fs.writeFileSync(full, bytes);
   return full;
 }
 
-/** Answers as the picker does: an unescaped path, which on Android begins with `file://`. */
-async function pick(path: string, filename = basename(path)) {
-  const prefix = Platform.OS === 'android' ? 'file://' : '';
-  jest
-    .mocked(ImagePicker.openPicker)
-    .mockResolvedValue([{ path: prefix + path, filename }] as never);
+async function pick(bytes: Uint8Array = JPEG) {
+  picker.chosen = [{ bytes }];
   return (await pickPictures('library'))[0]!;
 }
+
+const pickSeveral = () => pickPictures('library', { multiple: true });
+
+beforeEach(() => {
+  resetPicker();
+  fs.rmSync(COPIES, { recursive: true, force: true });
+});
 
 function saveAs(bytes: Uint8Array) {
   const path = join(deviceFolder, 'Caches/saved');
@@ -73,7 +71,7 @@ function saveAs(bytes: Uint8Array) {
 }
 
 test('acceptance check 11: a denied camera is explained, with a link to the system settings', async () => {
-  jest.mocked(ImagePicker.openCamera).mockRejectedValue({ code: 'E_NO_CAMERA_PERMISSION' });
+  picker.camera = 'denied';
   jest
     .mocked(ask)
     .mockImplementation(
@@ -83,46 +81,67 @@ test('acceptance check 11: a denied camera is explained, with a link to the syst
   expect(await pickPictures('camera')).toEqual([]);
   expect(ask).toHaveBeenCalledWith(expect.objectContaining({ title: 'The camera is not allowed' }));
   expect(openSettings).toHaveBeenCalledTimes(1);
-  expect((await pick(place('Caches/next.jpg'))).size).toBe(JPEG.length);
+  expect((await pick()).size).toBe(JPEG.length);
 });
 
 test('cancelling is no error', async () => {
-  jest.mocked(ImagePicker.openPicker).mockRejectedValue({ code: 'E_PICKER_CANCELLED' });
+  picker.chosen = [];
   expect(await pickPictures('library')).toEqual([]);
+  expect(await pickPictures('camera')).toEqual([]);
 });
 
 test("one picture is asked for as the original, and the picker's copy is removed", async () => {
-  const path = place('Caches/picker/50% #2.jpg');
-  const file = await pick(path);
-  expect(ImagePicker.openPicker).toHaveBeenLastCalledWith(
-    expect.objectContaining({ multiple: true, maxFiles: 1, compressImageQuality: 1 }),
+  const launch = jest.spyOn(nativePicturePicker, 'launchImageLibraryAsync');
+  const file = await pick();
+  expect(launch).toHaveBeenLastCalledWith(
+    expect.objectContaining({
+      allowsMultipleSelection: false,
+      quality: 1,
+      preferredAssetRepresentationMode: 'current',
+    }),
   );
   expect([...(await file.readRange(0, 2))]).toEqual([0xff, 0xd8]);
   await file.release();
-  expect(fs.existsSync(path)).toBe(false);
+  expect(fs.readdirSync(COPIES)).toEqual([]);
 });
 
-onAndroid("the user's own gallery file is never removed", async () => {
-  const gallery = fs.mkdtempSync(join(dirname(deviceFolder), 'gallery-'));
-  fs.writeFileSync(join(gallery, 'IMG_1.jpg'), JPEG);
-  await (await pick(join(gallery, 'IMG_1.jpg'))).release();
-  expect(fs.readdirSync(gallery)).toEqual(['IMG_1.jpg']);
-  fs.rmSync(gallery, { recursive: true });
+test('several pictures arrive in the order chosen, under names that a user can tell apart', async () => {
+  picker.chosen = [{ bytes: JPEG }, { bytes: JPEG.subarray(0, 9) }];
+  const files = await pickSeveral();
+  expect(files.map(({ size }) => size)).toEqual([JPEG.length, 9]);
+  expect(files[1]!.name).toBe(Platform.OS === 'ios' ? 'IMG_0001.jpeg' : 'Picture 2');
+});
+
+test('a picture that is only in the cloud is named as the cause, and the next choice works', async () => {
+  picker.chosen = [{ bytes: JPEG }, { trouble: 'only in the cloud' }, { bytes: JPEG }];
+  expect(await pickSeveral().catch(describeFailure)).toMatch(
+    Platform.OS === 'ios' ? /none was added.*only in iCloud/ : /none was added.*not on this device/,
+  );
+  expect((await pick()).size).toBe(JPEG.length);
+});
+
+test('a choice that fills the disk says so and leaves nothing, but spares an earlier picture in use', async () => {
+  const earlier = await pick();
+  picker.chosen = [{ bytes: JPEG }, { bytes: JPEG }, { trouble: 'disk full' }];
+  expect(await pickSeveral().catch(describeFailure)).toBe(LOW_STORAGE);
+  expect(fs.readdirSync(COPIES)).toEqual([earlier.uri.split('/').at(-1)]);
 });
 
 onAndroid(
-  'a re-encoded picture is read from its original, and both copies are removed',
+  "the user's own file is never handed on, since it would be removed after use",
   async () => {
-    const copies = [
-      place('files/Pictures/a.jpg'),
-      place('cache/temp/17.webp', Buffer.from('RIFF')),
-    ];
-    const file = await pick(copies[0]!, '17.webp');
-    expect(file.size).toBe(4);
-    await file.release();
-    expect(copies.filter((path) => fs.existsSync(path))).toEqual([]);
+    picker.chosen = [{ untypedUri: 'content://gallery/17' }];
+    await expect(pickSeveral()).rejects.toThrow('could not be read');
   },
 );
+
+onAndroid.each([
+  ['missing', /has no camera/],
+  ['storage denied', /also needs Storage/],
+] as const)('a camera that cannot start says why: %s', async (camera, words) => {
+  picker.camera = camera;
+  expect(await pickPictures('camera').catch(describeFailure)).toMatch(words);
+});
 
 const SIZES = [
   { longestSide: 1600, quality: 0.7 },
@@ -131,7 +150,7 @@ const SIZES = [
 
 test('a picture is shrunk while decoding, never enlarged, and no cache keeps it', async () => {
   const saved = saveAs(JPEG);
-  const file = await pick(place('Caches/a.jpg'));
+  const file = await pick();
   const { copies } = await shrinkPicture(file, SIZES);
   expect(Image.loadAsync).toHaveBeenLastCalledWith(file.uri, { maxWidth: 1600, maxHeight: 1600 });
   expect(copies.map(({ widthPx, heightPx }) => [widthPx, heightPx])).toEqual([
@@ -145,13 +164,13 @@ test('a picture is shrunk while decoding, never enlarged, and no cache keeps it'
 test('a picture is never shrunk by more than half in one step', async () => {
   saveAs(JPEG);
   mockResize.mockClear();
-  await shrinkPicture(await pick(place('Caches/a.jpg')), [{ longestSide: 100, quality: 0.7 }]);
+  await shrinkPicture(await pick(), [{ longestSide: 100, quality: 0.7 }]);
   expect(mockResize.mock.calls.map(([{ width }]) => width)).toEqual([400, 200, 100]);
 });
 
 test('a write that was cut short is reported as low storage', async () => {
   saveAs(JPEG.subarray(0, 4096));
-  const file = await pick(place('Caches/a.jpg'));
+  const file = await pick();
   expect(await shrinkPicture(file, SIZES).catch(describeFailure)).toBe(LOW_STORAGE);
 });
 
@@ -159,7 +178,7 @@ test('a picture that may be transparent is laid on white first', async () => {
   const png = pngHeader(640, 480);
   saveAs(png);
   jest.mocked(flattenOnWhite).mockResolvedValue(JPEG.toString('base64'));
-  const { copies } = await shrinkPicture(await pick(place('Caches/b.jpg', png)), SIZES);
+  const { copies } = await shrinkPicture(await pick(png), SIZES);
   expect(flattenOnWhite).toHaveBeenCalledWith({ png: png.toString('base64'), quality: 0.7 });
   expect(JPEG.equals(copies[0]!.bytes)).toBe(true);
 });

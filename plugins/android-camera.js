@@ -1,7 +1,7 @@
 const { withAndroidManifest } = require('expo/config-plugins');
 
-/** The picture picker asks for storage up to Android 10, and never after. */
-const LAST_API_WITH_STORAGE = '29';
+/** The picture picker asks for storage up to Android 9, and never after. */
+const LAST_API_WITH_STORAGE = '28';
 
 /** The camera permission implies these, and Play would hide the app from tablets without them. */
 const OPTIONAL_HARDWARE = ['android.hardware.camera', 'android.hardware.camera.autofocus'];

@@ -20,9 +20,9 @@ jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () => ({
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
-jest.mock('../../node_modules/react-native-image-crop-picker/src/NativeImageCropPicker', () => ({
+jest.mock('../../node_modules/expo-image-picker/src/ExponentImagePicker', () => ({
   __esModule: true,
-  default: require('./native-pictures').nativePicker,
+  default: require('./native-picture-picker').nativePicturePicker,
 }));
 jest.mock('../../node_modules/expo-image-manipulator/src/NativeImageManipulatorModule', () => ({
   __esModule: true,

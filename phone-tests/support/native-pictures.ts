@@ -1,12 +1,11 @@
-// Stands in for the native sides of the picture picker, expo-image and the image manipulator.
+// Stands in for the native sides of expo-image and the image manipulator.
 // Pictures are really decoded, scaled and encoded.
 import { randomUUID } from 'node:crypto';
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { createCanvas, Image, type Canvas } from '@napi-rs/canvas';
-import { Platform } from 'react-native';
 
 import { deviceFolder } from './device-folder';
 
@@ -22,25 +21,6 @@ function scaled(source: Canvas | Image, { width, height }: Size) {
   canvas.getContext('2d').drawImage(source, 0, 0, width, height);
   return canvas;
 }
-
-function takePicture() {
-  const size = { width: 2000, height: 1500 };
-  const canvas = createCanvas(size.width, size.height);
-  const context = canvas.getContext('2d');
-  context.fillStyle = '#8A939B';
-  context.fillRect(0, 0, size.width, size.height);
-  const path = newCachePath();
-  writeFileSync(path, canvas.encodeSync('jpeg'));
-  // Neither escapes the path, and only Android adds a scheme.
-  return { ...size, mime: 'image/jpeg', path: Platform.OS === 'ios' ? path : `file://${path}` };
-}
-
-export const nativePicker = {
-  openCamera: async () => takePicture(),
-  openPicker: async ({ multiple = false }) => (multiple ? [takePicture()] : takePicture()),
-  clean: async () => undefined,
-  cleanSingle: async (path: string) => rmSync(path.replace('file://', '')),
-};
 
 class ImageRef {
   constructor(private held: Canvas | null) {}

@@ -12,8 +12,8 @@ const PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
   'android.permission.CAMERA',
   'android.permission.INTERNET',
-  'android.permission.READ_EXTERNAL_STORAGE 29',
-  'android.permission.WRITE_EXTERNAL_STORAGE 29',
+  'android.permission.READ_EXTERNAL_STORAGE 28',
+  'android.permission.WRITE_EXTERNAL_STORAGE 28',
   'com.android.vending.BILLING',
 ];
 

@@ -2,7 +2,20 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { ROOT } from '../lib/run.mjs';
+import { installed, ROOT } from '../lib/run.mjs';
+
+/** Built with Xcode 27, an app without the scene life cycle is ended at launch. */
+function checkScenes(info, delegate) {
+  const manifest = info.UIApplicationSceneManifest;
+  assert.ok(manifest, 'Info.plist has no scene manifest.');
+  // A second window would be a second app on the same database.
+  assert.equal(manifest.UIApplicationSupportsMultipleScenes, false);
+  const [scene] = manifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const swift = readFileSync(installed('expo/ios/AppDelegates/ExpoAppSceneDelegate.swift'), 'utf8');
+  assert.ok(swift.includes(`@objc(${scene.UISceneDelegateClassName})`), 'No such scene delegate.');
+  assert.match(delegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(delegate, /startReactNative/, 'The scene starts React Native already.');
+}
 
 export async function checkIosProject(scratch) {
   const { parse } = (await import('plist')).default;
@@ -31,6 +44,7 @@ export async function checkIosProject(scratch) {
   assert.equal(privacy.NSPrivacyAccessedAPITypes.length, 4);
 
   const delegate = read('WeldReport/AppDelegate.swift');
+  checkScenes(info, delegate);
   assert.match(delegate, /keepRecordsOutOfBackups\(\)\s+return super\.application/);
   assert.match(delegate, /isExcludedFromBackup = true/);
   const source = readFileSync(join(ROOT, 'src/platform/database/index.ts'), 'utf8');

@@ -7,28 +7,15 @@ import { ask } from '@/ui/ask';
 
 import { keepDraftsNow } from '../drafts/use-draft-writer';
 
-const DENIED = {
-  camera: {
-    title: 'The camera is not allowed',
-    allow: 'Allow Camera for this app in the system settings, then try again.',
-    instead: 'You can still choose pictures from your library.',
-  },
-  library: {
-    title: 'Photos are not allowed',
-    allow: 'Allow Photos for this app in the system settings, then try again.',
-    instead: 'It is enough to share only the pictures that you need.',
-  },
-};
-
+const ALLOW_ON_PHONE = 'Allow Camera for this app in the system settings, then try again.';
 const ALLOW_IN_BROWSER =
   'Open the site settings from the icon beside the address, set Camera to Allow, then try again.';
 
-async function explainDenial(source: PictureSource): Promise<void> {
-  const { title, allow, instead } = DENIED[source];
+async function explainDenial(): Promise<void> {
   const { openSettings } = pictures;
   const wantsSettings = await ask({
-    title,
-    message: `${openSettings ? allow : ALLOW_IN_BROWSER} ${instead}`,
+    title: 'The camera is not allowed',
+    message: `${openSettings ? ALLOW_ON_PHONE : ALLOW_IN_BROWSER} You can still choose pictures from your library.`,
     answers: openSettings ? [{ value: true, label: 'Open settings', icon: Settings }] : [],
     cancelLabel: 'Close',
   });
@@ -48,7 +35,7 @@ export async function pickPictures(
     return await pictures.pick(source, multiple);
   } catch (error) {
     if (!(error instanceof AccessDenied)) throw error;
-    await explainDenial(error.source);
+    await explainDenial();
     return [];
   }
 }

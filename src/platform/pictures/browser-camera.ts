@@ -15,7 +15,7 @@ async function openCamera(): Promise<MediaStream> {
     });
   } catch (error) {
     const { name } = error as Error;
-    if (name === 'NotAllowedError') throw new AccessDenied('camera');
+    if (name === 'NotAllowedError') throw new AccessDenied();
     throw new Refusal(
       name === 'NotReadableError'
         ? 'The camera is busy. Close the other program that uses it, and try again.'

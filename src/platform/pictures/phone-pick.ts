@@ -1,82 +1,84 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode as Representation,
+  type ImagePickerAsset,
+  type ImagePickerOptions,
+  type ImagePickerResult,
+} from 'expo-image-picker';
 import { Platform } from 'react-native';
-import ImagePicker, { type Image } from 'react-native-image-crop-picker';
 
-import { Refusal } from '@/domain/failures';
+import { LOW_STORAGE, Refusal } from '@/domain/failures';
 
-import { readRangeOf } from '../files/read-range';
+import { pickedCopy } from '../files/picked-copy';
 import type { PickedFile } from '../files/types';
 import { AccessDenied, type Pictures } from './types';
 
-/** The picker's own default is 5, and Android refuses more than 100. */
+/** All are copied before the first is handed over, and Android refuses more than 100. */
 const MOST_AT_ONCE = 50;
 
-const NO_CAMERA = 'This device has no camera that the app can use. Choose a picture instead.';
-const REFUSALS: Record<string, string> = {
-  E_CAMERA_IS_NOT_AVAILABLE: NO_CAMERA,
-  E_CANNOT_LAUNCH_CAMERA: NO_CAMERA,
-  E_PICKER_CANNOT_RUN_CAMERA_ON_SIMULATOR: NO_CAMERA,
-  // Android drops the whole selection for one bad file, and does not say which.
-  E_NO_IMAGE_DATA_FOUND:
-    'A picture could not be read, so none was added. It may be damaged, or not on this device yet. Try them one at a time.',
-  E_CANNOT_SAVE_IMAGE: 'Not enough storage for this picture. Free some space and try again.',
+/** Anything else is re-encoded, which loses the camera's time and turns transparency black. */
+const ORIGINALS: ImagePickerOptions = {
+  mediaTypes: 'images',
+  quality: 1,
+  preferredAssetRepresentationMode: Representation.Current,
 };
 
-/** The picker's paths are not escaped, and only Android's begin with `file://`. */
-const fileAt = (path: string): File =>
-  new File(`file://${path.split('/').map(encodeURIComponent).join('/')}`);
+// Both systems drop the whole selection for one bad picture, and do not say which.
+const UNREADABLE =
+  'A picture could not be read, so none was added. It may be damaged, or not on this device yet. Try them one at a time.';
 
-/** Up to Android 9 the path can be the user's own gallery file. */
-const isCopy = (path: string): boolean =>
-  Platform.OS === 'ios' || path.includes(`/${Paths.cache.parentDirectory.name}/`);
+const REFUSALS: Record<string, string> = {
+  // iOS
+  ERR_FAILED_TO_READ_IMAGE:
+    'A picture could not be fetched, so none was added. One that is only in iCloud needs a connection. Connect and try again, or leave it out.',
+  ERR_FAILED_CREATING_UI_IMAGE: UNREADABLE,
+  ERR_FAILED_TO_WRITE_IMAGE: LOW_STORAGE,
+  // Android. Despite its name, the first is what a picture that cannot be opened gives.
+  ERR_FAILED_TO_WRITE_FILE: UNREADABLE,
+  ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT:
+    'This device has no camera that the app can use. Choose a picture instead.',
+  ERR_USER_REJECTED_PERMISSIONS:
+    'On Android 9 and older the camera also needs Storage. Allow it for this app in the system settings, then try again.',
+};
 
-/**
- * Android re-encodes HEIC and WebP, losing the camera's time and turning transparency black,
- * but leaves its copy of the original in the cache folder next door.
- */
-function originalOf(path: string, name: string | undefined): string {
-  const original = path.replace(/\/files\/Pictures\/[^/]+$/, () => `/cache/temp/${name}`);
-  return fileAt(original).exists ? original : path;
+function listCopies(): (File | Directory)[] {
+  const folder = new Directory(Paths.cache, 'ImagePicker');
+  return folder.exists ? folder.list() : [];
 }
 
-function pickedFrom(image: Image, index: number): PickedFile {
-  const given = image.path.replace(/^file:\/\//, '');
-  const path = originalOf(given, image.filename);
-  const file = fileAt(path);
-  return {
-    // Android names its copies by the clock, which tells the user nothing.
-    name: (Platform.OS === 'ios' && image.filename) || `Picture ${index + 1}`,
-    size: file.size,
-    uri: file.uri,
-    readRange: (start, end) => readRangeOf(file, start, end),
-    async release() {
-      // `clean` would miss camera originals.
-      const copies = [...new Set([given, path])].filter(isCopy);
-      await Promise.allSettled(copies.map((copy) => ImagePicker.cleanSingle(copy)));
-    },
-  };
+function pickedFrom({ type, uri, fileName }: ImagePickerAsset, index: number): PickedFile {
+  // Android does not copy a file of unknown type: its address is that of the user's own file.
+  if (type !== 'image') throw new Refusal(UNREADABLE);
+  // Android's picker names a picture by a number, which tells the user nothing.
+  return pickedCopy(new File(uri), (Platform.OS === 'ios' && fileName) || `Picture ${index + 1}`);
 }
 
-/** With limited photo access, the iOS picker lists the shared items and offers to share more. */
+async function openCamera(): Promise<ImagePickerResult> {
+  if (!(await requestCameraPermissionsAsync()).granted) throw new AccessDenied();
+  return launchCameraAsync(ORIGINALS);
+}
+
+/** The system's own picker, which needs no permission. */
+const openLibrary = (multiple: boolean): Promise<ImagePickerResult> =>
+  launchImageLibraryAsync({
+    ...ORIGINALS,
+    allowsMultipleSelection: multiple,
+    orderedSelection: multiple,
+    selectionLimit: MOST_AT_ONCE,
+  });
+
 export const pickOnPhone: Pictures['pick'] = async (source, multiple) => {
-  // Full quality, and `multiple` even for one picture: anything else is re-encoded.
-  const options = { mediaType: 'photo', compressImageQuality: 1 } as const;
+  const inUse = new Set(listCopies().map(({ name }) => name));
   try {
-    const images =
-      source === 'camera'
-        ? [await ImagePicker.openCamera(options)]
-        : await ImagePicker.openPicker({
-            ...options,
-            multiple: true,
-            maxFiles: multiple ? MOST_AT_ONCE : 1,
-          });
-    return images.map(pickedFrom);
+    const { assets } = await (source === 'camera' ? openCamera() : openLibrary(multiple));
+    return assets?.map(pickedFrom) ?? [];
   } catch (error) {
-    const { code = '' } = error as { code?: string };
-    if (code === 'E_PICKER_CANCELLED') return [];
-    if (code === 'E_NO_CAMERA_PERMISSION') throw new AccessDenied('camera');
-    if (code === 'E_NO_LIBRARY_PERMISSION') throw new AccessDenied('library');
-    const refusal = REFUSALS[code];
+    // The picker leaves what it had copied so far, which may be what filled the disk.
+    for (const copy of listCopies()) if (!inUse.has(copy.name)) copy.delete();
+    const refusal = REFUSALS[(error as { code?: string }).code ?? ''];
     throw refusal ? new Refusal(refusal) : error;
   }
 };

@@ -2,12 +2,8 @@ import type { PickedFile } from '../files/types';
 
 export type PictureSource = 'camera' | 'library';
 
-/** The user, or the system, has not allowed the app to use this source. */
-export class AccessDenied extends Error {
-  constructor(readonly source: PictureSource) {
-    super(`No access to the ${source}.`);
-  }
-}
+/** The user, or the system, has not allowed the app to use the camera. */
+export class AccessDenied extends Error {}
 
 /** This platform cannot turn the file into pixels. */
 export class Undecodable extends Error {}
