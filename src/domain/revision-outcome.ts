@@ -1,5 +1,6 @@
 import { carried, type Alignment } from './alignment';
 import { arrangementOf, pinColumns, pinPlace, type PinColumns } from './pin-arrangement';
+import type { Id } from './records';
 import { countOf } from './wording';
 
 const MOST_NAMED = 3;
@@ -14,15 +15,34 @@ export interface Outcome<Weld> {
   fallen: Weld[];
 }
 
-/** What saving a revision would do to the welds that have pins. */
+export interface ReturnOutcome<Weld> extends Outcome<Weld> {
+  /** At the places that they had on that sheet. The others were pinned since. */
+  returning: readonly Weld[];
+}
+
+/** What another sheet would do to the welds that have pins. With no alignment, none has a place on it. */
 export function outcomeOf<Weld extends PinColumns>(
   welds: readonly Weld[],
-  alignment: Alignment,
+  alignment: Alignment | null,
 ): Outcome<Weld> {
-  const moved = welds
-    .filter(pinPlace)
-    .map((weld) => ({ ...weld, ...pinColumns(carried(alignment, arrangementOf(weld))) }));
+  const moved = welds.filter(pinPlace).map((weld) => ({
+    ...weld,
+    ...pinColumns(
+      alignment ? carried(alignment, arrangementOf(weld)) : { pin: null, balloon: null },
+    ),
+  }));
   return { following: moved.filter(pinPlace), fallen: moved.filter((weld) => !pinPlace(weld)) };
+}
+
+/** The same for going back to a past sheet: pins that were on it return exactly to `then`. */
+export function outcomeOfReturn<Weld extends PinColumns & { id: Id }>(
+  welds: readonly Weld[],
+  then: readonly Weld[],
+  alignment: Alignment | null,
+): ReturnOutcome<Weld> {
+  const returningIds = new Set(then.map(({ id }) => id));
+  const since = welds.filter(({ id }) => !returningIds.has(id));
+  return { ...outcomeOf(since, alignment), returning: then };
 }
 
 export function seemsOutOfLine({ following }: Outcome<Named>, affected: readonly Named[]): boolean {
@@ -44,6 +64,19 @@ export function outcomeWords(
     `${countOf(following.length, 'pin follows', 'pins follow')}.`,
     fallen.length > 0 && `Off the sheet, to place again: ${named(fallen)}.`,
     affected.length > 0 && `The drawing differs at ${named(affected)}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function returnWords({ returning, following, fallen }: ReturnOutcome<Named>): string {
+  return [
+    returning.length > 0 &&
+      `${countOf(returning.length, 'pin goes back to its place', 'pins go back to their places')} on that sheet.`,
+    following.length > 0 &&
+      `${countOf(following.length, 'pin placed since is', 'pins placed since are')} carried over.`,
+    fallen.length > 0 && `Not on that sheet, to place again: ${named(fallen)}.`,
+    'Every weld and entry stays, and so does the present sheet, with its pins.',
   ]
     .filter(Boolean)
     .join(' ');

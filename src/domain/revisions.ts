@@ -1,5 +1,5 @@
-import { chained, UNMOVED, type Alignment } from './alignment';
-import { dayOf, formatDate, type Instant } from './dates';
+import { chained, inverseOf, UNMOVED, type Alignment } from './alignment';
+import { dayOf, epochOf, formatDate, type Instant } from './dates';
 import type { Drawing, Entry, Id, Sheet } from './records';
 import type { TitleBlock } from './title-block';
 import { nextWeldId, weldIdKey } from './weld-ids';
@@ -14,6 +14,8 @@ export interface PastRevision extends Sheet {
   endedAt: Instant;
   /** Onto the revision that superseded it. Null for one that was reverted. */
   toNext: Alignment | null;
+  /** From the current sheet onto a reverted one. Version 1 of the app did not keep it. */
+  fromCurrent: Alignment | null;
 }
 
 type Labelled = Pick<Drawing, 'revision'>;
@@ -43,7 +45,7 @@ export function earlierRevisions(past: readonly PastRevision[]): string | null {
 export const nextRevision = ({ revision }: Labelled): string =>
   revision ? nextWeldId(revision, []) : 'A';
 
-/** Entries name a revision by its label, so two that stand may not share one. */
+/** Reports name a revision by its label, so two that stand may not share one. */
 export function takenLabelError(
   label: string,
   drawing: Labelled,
@@ -86,10 +88,28 @@ export function alignmentToCurrent(from: PastRevision, all: readonly PastRevisio
     .reduce((so, { toNext }) => chained(so, toNext), UNMOVED);
 }
 
+/** From the current sheet onto the one before it, or onto a reverted one. */
+export const alignmentBackTo = (past: PastRevision): Alignment | null =>
+  isSuperseded(past) ? inverseOf(past.toNext) : past.fromCurrent;
+
 /** Whether it must be kept. A reverted sheet on which no entry was made need not be. */
-export function isOnRecord(
-  past: PastRevision,
-  entries: readonly Pick<Entry, 'drawingRevision'>[],
-): boolean {
-  return isSuperseded(past) || entries.some((entry) => entry.drawingRevision === past.revision);
+export const isOnRecord = (past: PastRevision, inspectedIds: readonly Id[]): boolean =>
+  isSuperseded(past) || inspectedIds.includes(past.id);
+
+/**
+ * Which of a drawing's sheets an entry with no link was made on, by when it was saved and the label
+ * that it copied; none for the current one. A revert loses the time at which its sheet came in, so
+ * where no label fits, the reverted sheet is taken: it then cannot be deleted.
+ */
+export function pastRevisionOf(
+  entry: Pick<Entry, 'createdAt' | 'drawingRevision'>,
+  past: readonly PastRevision[],
+  current?: Labelled,
+): PastRevision | undefined {
+  const savedAt = epochOf(entry.createdAt);
+  const since = past.filter(({ endedAt }) => epochOf(endedAt) >= savedAt);
+  const last = since.findIndex((each) => isSuperseded(each) && epochOf(each.endedAt) > savedAt);
+  const possible = last < 0 ? since : since.slice(0, last + 1);
+  const fits = (sheet?: Labelled): boolean => sheet?.revision === entry.drawingRevision;
+  return possible.find(fits) ?? (last < 0 && fits(current) ? undefined : possible[0]);
 }

@@ -16,6 +16,7 @@ import { getLabels } from '../queries/labels';
 import {
   amendments,
   branding,
+  drawings,
   entries,
   handStatuses,
   inspectors,
@@ -75,6 +76,7 @@ async function asCopies(
     ...PROJECT_TABLES.flatMap((table) => rowsOfProjects(records, table, clashing)).map(
       ({ id }) => id,
     ),
+    ...rowsOfProjects(records, drawings, clashing).map(({ revisionId }) => revisionId),
     // The device may still have a weld that is deleted in the backup.
     ...rowsOfProjects(records, amendments, clashing).map(({ weldId }) => weldId),
   ];

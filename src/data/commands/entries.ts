@@ -107,9 +107,7 @@ export async function insertEntries(
     getProjectInspector(db, projectId),
   ]);
   const inspector = existing(profile, 'inspector');
-  const revisions = new Map<Id | null, string | null>(
-    sheets.map(({ id, revision }) => [id, revision]),
-  );
+  const revisions = new Map(sheets.map((sheet) => [sheet.drawingId, sheet]));
   const shared = {
     ...entry,
     ...words,
@@ -130,7 +128,8 @@ export async function insertEntries(
       sequence: nextSequence(history.entries, history.byHand),
       closes: closedItems(entry.closesIds, history.entries),
       welders: weld.welders,
-      drawingRevision: revisions.get(weld.drawingId) ?? null,
+      drawingRevision: revisions.get(weld.drawingId)?.revision ?? null,
+      revisionId: revisions.get(weld.drawingId)?.revisionId ?? null,
     };
   });
   const entryIds = rows.map(({ id }) => id);

@@ -5,25 +5,28 @@ import { FreeLimitReached } from '@/domain/free-limits';
 import { arrangementOf } from '@/domain/pin-arrangement';
 import type { Sheet } from '@/domain/records';
 import { FULL_REPORT } from '@/domain/report';
+import { returnWords } from '@/domain/revision-outcome';
 import { alignmentToCurrent, nextRevision } from '@/domain/revisions';
 
+import { backUp, restore } from '../../../test-support/backups';
 import {
   addSmallDrawing,
   entryValues,
   openSmallJob,
   weldValues,
 } from '../../../test-support/small-job';
-import { getDrawing } from '../queries/drawings';
+import { getDrawing, listDrawings } from '../queries/drawings';
 import { getEntry } from '../queries/entries';
 import { getReportSnapshot } from '../queries/report-snapshot';
-import { listPastRevisions, listWeldsOnRevision } from '../queries/revisions';
+import { getOutcomeOfReturn, listPastRevisions, listWeldsOnRevision } from '../queries/revisions';
 import { getWeld } from '../queries/welds';
 import { discardStaged, stageFile } from '../staged-files';
+import { linkEntriesToRevisions } from '../upgrades/link-entries-to-revisions';
 import { deleteDrawing, updateDrawing } from './drawings';
 import { addEntry } from './entries';
 import { issueReport } from './issue-report';
 import { saveDraft } from './reports';
-import { addRevision, deleteRevision, revertTo } from './revisions';
+import { addRevision, deleteRevision, makeCurrentAgain, revertTo } from './revisions';
 import { arrangePin, createWeld, deleteWeld, updateWeld } from './welds';
 
 const shift = (x: number): PointMatch => [
@@ -75,7 +78,12 @@ test('a revision keeps every weld: pins and balloons follow, and what falls off 
 
   const sheet = await revise('B', shift(0.25));
 
-  expect(await drawing()).toEqual({ ...before, ...sheet, revision: 'B' });
+  expect(await drawing()).toEqual({
+    ...before,
+    ...sheet,
+    revision: 'B',
+    revisionId: expect.any(String),
+  });
   expect(await placeOf(weldId)).toEqual({ pin: { x: 0.5, y: 0.5 }, balloon: { x: 0.75, y: 0.25 } });
   expect((await placeOf(edge)).pin).toBeNull();
   expect((await placeOf(unplaced)).pin).toBeNull();
@@ -99,7 +107,7 @@ test('a revert returns old pins exactly, and carries back those placed since', a
 
   await revert();
 
-  expect(await drawing()).toEqual(before);
+  expect(await drawing()).toEqual({ ...before, revisionId: before.id });
   expect((await placeOf(weldId)).pin).toEqual({ x: 0.25, y: 0.5 });
   expect((await placeOf(edge)).pin).toEqual({ x: 0.875, y: 0.5 });
   expect((await placeOf(added)).pin).toEqual({ x: 0.5, y: 0.25 });
@@ -153,6 +161,113 @@ test('entries keep their revision, and a reverted sheet with an entry is never l
   expect(reverted).toMatchObject({ ...sheet, revision: 'B', toNext: null });
   await expect(deleteRevision(store, reverted!.id)).rejects.toThrow('part of the record');
   expect(store.storedPaths()).toEqual(expect.arrayContaining([sheet.imagePath, sheet.pdfPath]));
+});
+
+test.each(['as saved today', 'after an upgrade from version 1'])(
+  'a sheet with an entry is kept though its label was corrected or the weld has left, %s',
+  async (when) => {
+    const { store, projectId, drawingId, weldId, addWeld, revise, revert, past } = await openJob();
+    let minute = 10;
+    store.now = () => `2027-02-01T09:${minute}:00+00:00`;
+    const leaving = await addWeld('W-002', { x: 0.5, y: 0.5 });
+    const steps = [
+      () => revise('B'),
+      () => addEntry(store, weldId, entryValues()),
+      () => updateDrawing(store, drawingId, { title: 'Frame', number: 'S-101', revision: 'B1' }),
+      revert,
+      () => revise('C'),
+      () => addEntry(store, leaving, entryValues()),
+      revert,
+      async () =>
+        updateWeld(
+          store,
+          leaving,
+          weldValues({ code: 'W-002', drawingId: await addSmallDrawing(store, projectId) }),
+        ),
+      () => addEntry(store, weldId, entryValues()),
+      // What version 1 stored cannot tell a second B from the one that was relabelled.
+      () => revise(when === 'as saved today' ? 'B' : 'D'),
+      revert,
+    ];
+    for (const step of steps) {
+      await step();
+      minute++;
+    }
+    if (when !== 'as saved today') {
+      store.sqlite.exec(
+        'UPDATE entries SET revisionId = NULL; UPDATE drawings SET revisionId = NULL',
+      );
+      await store.write((db) => linkEntriesToRevisions(db, projectId));
+    }
+
+    const [corrected, left, unused] = await past();
+    await expect(deleteRevision(store, corrected!.id)).rejects.toThrow('part of the record');
+    await expect(deleteRevision(store, left!.id)).rejects.toThrow('part of the record');
+    await deleteRevision(store, unused!.id);
+    expect(await past()).toMatchObject([{ revision: 'B1' }, { revision: 'C' }]);
+  },
+);
+
+test('a revert names the pins that it takes off, and making the sheet current again puts them back', async () => {
+  const { store, weldId, addWeld, revise, revert, placeOf, drawing, past } = await openJob();
+  await revise('B', shift(0.25));
+  await addWeld('W-003', { x: 0.75, y: 0.25 });
+  const outside = await addWeld('W-004', { x: 0.125, y: 0.25 });
+  const [onB, [first]] = [await drawing(), await past()];
+  expect(returnWords(await store.read((db) => getOutcomeOfReturn(db, first!)))).toContain(
+    '1 pin placed since is carried over. Not on that sheet, to place again: W-004.',
+  );
+  await revert();
+  await revise('C', shift(0.125));
+  const since = await addWeld('W-005', { x: 0.625, y: 0.5 });
+
+  await makeCurrentAgain(store, (await past())[0]!.id);
+
+  expect(await drawing()).toEqual(onB);
+  expect((await placeOf(outside)).pin).toEqual({ x: 0.125, y: 0.25 });
+  expect((await placeOf(since)).pin).toEqual({ x: 0.75, y: 0.5 });
+  await revert();
+  expect((await drawing()).revision).toBe('C');
+  expect((await placeOf(weldId)).pin).toEqual({ x: 0.375, y: 0.5 });
+});
+
+test('no pin is carried by guess onto a sheet that version 1 reverted', async () => {
+  const { store, weldId, addWeld, revise, revert, placeOf, past } = await openJob();
+  await revise('B', shift(0.25));
+  await revert();
+  store.sqlite.exec('UPDATE revisions SET fromCurrent = NULL');
+  const since = await addWeld('W-005', { x: 0.5, y: 0.5 });
+  await makeCurrentAgain(store, (await past())[0]!.id);
+  expect((await placeOf(weldId)).pin).toEqual({ x: 0.5, y: 0.5 });
+  expect((await placeOf(since)).pin).toBeNull();
+});
+
+test('a sheet is not made current again if it was superseded, or another has its label', async () => {
+  const { store, revise, revert, past } = await openJob();
+  await revise('B');
+  await revert();
+  await revise('B');
+  const [reverted, superseded] = await past();
+  await expect(makeCurrentAgain(store, reverted!.id)).rejects.toThrow('another Rev B');
+  await expect(makeCurrentAgain(store, superseded!.id)).rejects.toThrow('Only a reverted');
+});
+
+test('a project and its restored copy each revert their own revision', async () => {
+  const { store, projectId, weldId, revise, revert } = await openJob();
+  await revise('B');
+  await addEntry(store, weldId, entryValues());
+  await restore(store, await backUp(store, projectId), 'keep both');
+  await revert();
+  const copyId = store.sqlite
+    .prepare('SELECT id FROM projects WHERE id != ?')
+    .pluck()
+    .get(projectId);
+  const [copy] = await store.read((db) => listDrawings(db, copyId as string));
+  const pastOfCopy = async () => (await store.read((db) => listPastRevisions(db, copy!.id)))[0]!;
+  await revertTo(store, (await pastOfCopy()).id);
+  await expect(deleteRevision(store, (await pastOfCopy()).id)).rejects.toThrow(
+    'part of the record',
+  );
 });
 
 test('a sheet added by mistake can be deleted once reverted, and a superseded one cannot', async () => {

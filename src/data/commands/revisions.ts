@@ -1,8 +1,8 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import {
   alignmentOf,
-  carried,
+  chained,
   inverseOf,
   type Alignment,
   type PointMatch,
@@ -10,11 +10,14 @@ import {
 import { Refusal } from '@/domain/failures';
 import { validate } from '@/domain/inputs/fields';
 import { matchInput, revisionInput, type RevisionInput } from '@/domain/inputs/revision-input';
-import { arrangementOf, pinColumns, type PinColumns } from '@/domain/pin-arrangement';
-import type { Drawing, Id, Sheet } from '@/domain/records';
+import { arrangementOf, pinColumns, pinPlace } from '@/domain/pin-arrangement';
+import type { Drawing, Id, Sheet, Weld } from '@/domain/records';
+import { outcomeOf } from '@/domain/revision-outcome';
 import {
+  alignmentBackTo,
   isOnRecord,
   isSuperseded,
+  revisionName,
   sheetOf,
   takenLabelError,
   type PastRevision,
@@ -23,28 +26,54 @@ import {
 import { acceptAsPrinted } from '../amendments';
 import { insertRows, updateRows } from '../bulk';
 import { existing } from '../existing';
-import { getDrawing } from '../queries/drawings';
+import { getDrawing, getDrawingWithRevisionId } from '../queries/drawings';
 import {
+  getOutcomeOfReturn,
   getPastRevision,
-  listEntryRevisions,
+  listInspectedRevisionIds,
   listPastRevisions,
-  listWeldsOnRevision,
 } from '../queries/revisions';
+import { listWeldsOnDrawing } from '../queries/welds';
 import { drawings, revisionPins, revisions, welds } from '../schema';
 import type { Db, Store } from '../store';
 import { touchProject } from './touch-project';
 
-type Pinned = Required<PinColumns> & { id: Id };
+interface Sheets {
+  drawing: Drawing & { revisionId: Id };
+  past: PastRevision[];
+}
 
-/** Files the current sheet among the past ones, with its pins as they are. Gives those pins. */
+const readSheets = async (db: Db, drawingId: Id): Promise<Sheets> => ({
+  drawing: existing(await getDrawingWithRevisionId(db, drawingId), 'drawing'),
+  past: await listPastRevisions(db, drawingId),
+});
+
+interface SheetChange {
+  next: Sheet & Pick<PastRevision, 'id' | 'revision'>;
+  /** From the current sheet onto the next. */
+  alignment: Alignment;
+  /** Of the sheet that is current until now. */
+  fate: 'superseded' | 'reverted';
+  /** At their places on the next sheet, or with none. */
+  moved: readonly Weld[];
+}
+
+/** Files the current sheet among the past ones, with its pins as they are. */
 async function setAside(
   store: Store,
   db: Db,
-  drawing: Drawing,
-  past: readonly PastRevision[],
-  toNext: Alignment | null,
-): Promise<Pinned[]> {
-  const revisionId = store.newId();
+  { drawing, past }: Sheets,
+  { alignment, fate }: SheetChange,
+): Promise<void> {
+  const { revisionId } = drawing;
+  const back = inverseOf(alignment);
+  await updateRows(
+    db,
+    revisions,
+    past.flatMap(({ id, fromCurrent }) =>
+      fromCurrent ? { id, fromCurrent: chained(back, fromCurrent) } : [],
+    ),
+  );
   await db.insert(revisions).values({
     ...sheetOf(drawing),
     id: revisionId,
@@ -52,44 +81,39 @@ async function setAside(
     sequence: (past.at(-1)?.sequence ?? 0) + 1,
     revision: drawing.revision,
     endedAt: store.now(),
-    toNext,
+    ...(fate === 'superseded' ? { toNext: alignment } : { fromCurrent: back }),
   });
-  const { id, pinX, pinY, balloonX, balloonY } = welds;
-  const pins = await db
-    .select({ id, pinX, pinY, balloonX, balloonY })
-    .from(welds)
-    .where(and(eq(welds.drawingId, drawing.id), isNotNull(pinX)));
+  const pinned = (await listWeldsOnDrawing(db, drawing.id)).filter(pinPlace);
   await insertRows(
     db,
     revisionPins,
-    pins.map((pin) => ({ ...pin, revisionId, weldId: pin.id })),
+    pinned.map((weld) => ({ ...weld, revisionId, weldId: weld.id })),
   );
-  return pins;
 }
 
-async function show(
+async function changeSheet(
   store: Store,
   db: Db,
-  drawing: Drawing,
-  sheet: Sheet & Pick<Drawing, 'revision'>,
-  pins: readonly Pinned[],
+  sheets: Sheets,
+  change: SheetChange,
 ): Promise<void> {
+  const [{ drawing }, { next, moved }] = [sheets, change];
+  await setAside(store, db, sheets, change);
   await db
     .update(drawings)
-    .set({ ...sheetOf(sheet), revision: sheet.revision })
+    .set({ ...sheetOf(next), revision: next.revision, revisionId: next.id })
     .where(eq(drawings.id, drawing.id));
-  await updateRows(db, welds, pins);
+  await updateRows(
+    db,
+    welds,
+    moved.map((weld) => ({ id: weld.id, ...pinColumns(arrangementOf(weld)) })),
+  );
   await acceptAsPrinted(
     db,
-    pins.map(({ id }) => id),
+    moved.map(({ id }) => id),
   );
   await touchProject(db, drawing.projectId, store.now());
 }
-
-const carriedPin = (alignment: Alignment, pin: Pinned): Pinned => ({
-  id: pin.id,
-  ...pinColumns(carried(alignment, arrangementOf(pin))),
-});
 
 /** The sheet's files are staged already. It is no new drawing, so no free limit applies. */
 export async function addRevision(
@@ -102,38 +126,55 @@ export async function addRevision(
   const { revision } = validate(revisionInput, input);
   const points = validate(matchInput, match);
   await store.write(async (db) => {
-    const drawing = existing(await getDrawing(db, drawingId), 'drawing');
-    const past = await listPastRevisions(db, drawingId);
-    const error = takenLabelError(revision, drawing, past);
+    const sheets = await readSheets(db, drawingId);
+    const error = takenLabelError(revision, sheets.drawing, sheets.past);
     if (error) throw new Refusal(error, 'revision');
-    const alignment = alignmentOf(drawing, sheet, points);
-    const pins = await setAside(store, db, drawing, past, alignment);
-    const moved = pins.map((pin) => carriedPin(alignment, pin));
-    await show(store, db, drawing, { ...sheet, revision }, moved);
+    const alignment = alignmentOf(sheets.drawing, sheet, points);
+    const { following, fallen } = outcomeOf(await listWeldsOnDrawing(db, drawingId), alignment);
+    await changeSheet(store, db, sheets, {
+      next: { ...sheet, id: store.newId(), revision },
+      alignment,
+      fate: 'superseded',
+      moved: [...following, ...fallen],
+    });
   });
 }
 
-/**
- * Goes back to the revision before the current one, which is named so that a second tap cannot go
- * back two. Its pins return exactly, and those placed since are carried back.
- */
-export function revertTo(store: Store, revisionId: Id): Promise<void> {
-  return store.write(async (db) => {
-    const { drawingId } = existing(await getPastRevision(db, revisionId), 'revision');
-    const drawing = existing(await getDrawing(db, drawingId), 'drawing');
-    const past = await listPastRevisions(db, drawingId);
-    const previous = past.findLast(isSuperseded);
-    if (previous?.id !== revisionId) throw new Refusal('Only the latest revision can be reverted.');
+/** The pins that were on it return exactly, and those placed since are carried over. */
+async function returnTo(store: Store, db: Db, sheets: Sheets, next: PastRevision): Promise<void> {
+  const { returning, following, fallen } = await getOutcomeOfReturn(db, next);
+  await changeSheet(store, db, sheets, {
+    next,
+    alignment: alignmentBackTo(next) ?? alignmentOf(sheets.drawing, next, null),
+    fate: isSuperseded(next) ? 'reverted' : 'superseded',
+    moved: [...returning, ...following, ...fallen],
+  });
+  await db.delete(revisions).where(eq(revisions.id, next.id));
+}
 
-    const back = inverseOf(previous.toNext);
-    const pins = await setAside(store, db, drawing, past, null);
-    const places = new Map(pins.map((pin) => [pin.id, carriedPin(back, pin)]));
-    for (const weld of await listWeldsOnRevision(db, revisionId)) {
-      if (weld.drawingId !== drawingId) continue;
-      places.set(weld.id, { id: weld.id, ...pinColumns(arrangementOf(weld)) });
+/** Goes back to the revision before the current one, which is named so that a second tap cannot go back two. */
+export function revertTo(store: Store, id: Id): Promise<void> {
+  return store.write(async (db) => {
+    const previous = existing(await getPastRevision(db, id), 'revision');
+    const sheets = await readSheets(db, previous.drawingId);
+    if (sheets.past.findLast(isSuperseded)?.id !== id)
+      throw new Refusal('Only the latest revision can be reverted.');
+    await returnTo(store, db, sheets, previous);
+  });
+}
+
+/** A reverted revision supersedes the current one. */
+export function makeCurrentAgain(store: Store, id: Id): Promise<void> {
+  return store.write(async (db) => {
+    const reverted = existing(await getPastRevision(db, id), 'revision');
+    if (reverted.toNext) throw new Refusal('Only a reverted revision can be made current again.');
+    const sheets = await readSheets(db, reverted.drawingId);
+    if (reverted.revision && takenLabelError(reverted.revision, sheets.drawing, sheets.past)) {
+      throw new Refusal(
+        `This drawing has another ${revisionName(reverted)} now. Revert or relabel that one first.`,
+      );
     }
-    await show(store, db, drawing, previous, [...places.values()]);
-    await db.delete(revisions).where(eq(revisions.id, revisionId));
+    await returnTo(store, db, sheets, reverted);
   });
 }
 
@@ -142,7 +183,7 @@ export function deleteRevision(store: Store, id: Id): Promise<void> {
   return store.write(async (db) => {
     const past = existing(await getPastRevision(db, id), 'revision');
     const { projectId } = existing(await getDrawing(db, past.drawingId), 'drawing');
-    if (isOnRecord(past, await listEntryRevisions(db, past.drawingId))) {
+    if (isOnRecord(past, await listInspectedRevisionIds(db, past.drawingId))) {
       throw new Refusal('This revision is part of the record, so it is kept.');
     }
     await db.delete(revisions).where(eq(revisions.id, id));

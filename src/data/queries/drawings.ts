@@ -1,6 +1,6 @@
-import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 
-import type { Drawing } from '@/domain/records';
+import type { Drawing, Id } from '@/domain/records';
 
 import { isOneOf } from '../conditions';
 import { rowBy, rowsAmong, rowsBy } from '../prepared';
@@ -35,10 +35,28 @@ export const getDrawingOfWeld = rowBy<Drawing>((db, weldId) =>
     .where(eq(welds.id, weldId)),
 );
 
-/** The present revision of each drawing that those welds are on. */
-export const listRevisionsUnder = rowsAmong<Pick<Drawing, 'id' | 'revision'>>((db, weldIds) =>
+const currentRevisionId = sql<Id>`coalesce(${drawings.revisionId}, ${drawings.id})`;
+
+export const getDrawingWithRevisionId = rowBy<Drawing & { revisionId: Id }>((db, id) =>
   db
-    .selectDistinct({ id: drawings.id, revision: drawings.revision })
+    .select({ ...getTableColumns(drawings), revisionId: currentRevisionId })
+    .from(drawings)
+    .where(eq(drawings.id, id)),
+);
+
+interface CurrentRevision extends Pick<Drawing, 'revision'> {
+  drawingId: Id | null;
+  revisionId: Id;
+}
+
+/** The present revision of each drawing that those welds are on. */
+export const listRevisionsUnder = rowsAmong<CurrentRevision>((db, weldIds) =>
+  db
+    .selectDistinct({
+      drawingId: drawings.id,
+      revision: drawings.revision,
+      revisionId: currentRevisionId,
+    })
     .from(welds)
     .innerJoin(drawings, eq(drawings.id, welds.drawingId))
     .where(isOneOf(welds.id, weldIds)),

@@ -1,10 +1,12 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, inArray } from 'drizzle-orm';
 
-import type { Entry, Id, Weld } from '@/domain/records';
-import type { PastRevision } from '@/domain/revisions';
+import type { Id, Weld } from '@/domain/records';
+import { outcomeOfReturn, type ReturnOutcome } from '@/domain/revision-outcome';
+import { alignmentBackTo, type PastRevision } from '@/domain/revisions';
 
 import { drawings, entries, revisionPins, revisions, welds } from '../schema';
 import type { Db } from '../store';
+import { listWeldsOnDrawing } from './welds';
 
 /** Oldest first. */
 export async function listPastRevisions(db: Db, drawingId: Id): Promise<PastRevision[]> {
@@ -39,14 +41,25 @@ export async function listWeldsOnRevision(db: Db, revisionId: Id): Promise<Weld[
     .orderBy(welds.sortKey);
 }
 
-/** Each revision that an entry on this drawing's welds names, once. */
-export async function listEntryRevisions(
-  db: Db,
-  drawingId: Id,
-): Promise<Pick<Entry, 'drawingRevision'>[]> {
-  return db
-    .selectDistinct({ drawingRevision: entries.drawingRevision })
+/** What making a past sheet current would do to the pins of its drawing. */
+export async function getOutcomeOfReturn(db: Db, past: PastRevision): Promise<ReturnOutcome<Weld>> {
+  const then = await listWeldsOnRevision(db, past.id);
+  return outcomeOfReturn(
+    await listWeldsOnDrawing(db, past.drawingId),
+    then.filter(({ drawingId }) => drawingId === past.drawingId),
+    alignmentBackTo(past),
+  );
+}
+
+/** The drawing's past revisions on which an entry was made, wherever its weld is now. */
+export async function listInspectedRevisionIds(db: Db, drawingId: Id): Promise<Id[]> {
+  const past = db
+    .select({ id: revisions.id })
+    .from(revisions)
+    .where(eq(revisions.drawingId, drawingId));
+  const rows = await db
+    .selectDistinct({ id: entries.revisionId })
     .from(entries)
-    .innerJoin(welds, eq(welds.id, entries.weldId))
-    .where(eq(welds.drawingId, drawingId));
+    .where(inArray(entries.revisionId, past));
+  return rows.flatMap(({ id }) => id ?? []);
 }

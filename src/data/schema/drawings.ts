@@ -25,6 +25,8 @@ export const drawings = sqliteTable(
     title: text().notNull(),
     number: text(),
     revision: text(),
+    /** Of the current sheet, which keeps it in `revisions`. Null where that is the drawing's own ID. */
+    revisionId: text(),
     ...sheetColumns,
     sortOrder: integer().notNull(),
   },
@@ -44,6 +46,7 @@ export const revisions = sqliteTable(
     ...sheetColumns,
     endedAt: text().notNull(),
     toNext: text(JSON_TEXT).$type<Alignment>(),
+    fromCurrent: text(JSON_TEXT).$type<Alignment>(),
   },
   (table) => [index('revisions_by_drawing').on(table.drawingId, table.sequence)],
 );

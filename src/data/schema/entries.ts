@@ -39,6 +39,8 @@ export const entries = sqliteTable(
     inspectorCert: text(),
     welders: text(JSON_TEXT).$type<Welder[]>().notNull(),
     drawingRevision: text(),
+    /** The sheet that it was made on, current or past, whatever that is labelled now. */
+    revisionId: text(),
   },
   (table) => [index('entries_by_weld').on(table.weldId)],
 );

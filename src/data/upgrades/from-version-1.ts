@@ -7,6 +7,7 @@ import { rowsOf } from '../backup/tables';
 import { isOneOf } from '../conditions';
 import { entries, projects, reports, statusLabels, welds } from '../schema';
 import type { Db } from '../store';
+import { linkEntriesToRevisions } from './link-entries-to-revisions';
 import type { Upgrade } from './upgrades';
 
 /** Every other status starts as an open item, the user's own too. */
@@ -48,5 +49,6 @@ export const fromVersion1: Upgrade = {
   async project(db, projectId) {
     await askIfLogGaveResults(db, projectId);
     await outdateDraftReport(db, projectId);
+    await linkEntriesToRevisions(db, projectId);
   },
 };

@@ -1,12 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import Redo from 'lucide-react-native/icons/redo-2';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { deleteRevision, revertTo } from '@/data/commands/revisions';
+import { deleteRevision, makeCurrentAgain, revertTo } from '@/data/commands/revisions';
 import { getDrawing } from '@/data/queries/drawings';
-import { listEntryRevisions, listPastRevisions } from '@/data/queries/revisions';
+import {
+  getOutcomeOfReturn,
+  listInspectedRevisionIds,
+  listPastRevisions,
+} from '@/data/queries/revisions';
+import { returnWords } from '@/domain/revision-outcome';
 import {
   isOnRecord,
   isSuperseded,
@@ -18,7 +23,7 @@ import { joinParts } from '@/domain/wording';
 import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
-import { layout } from '@/ui/layout';
+import { layout, Stack } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
@@ -31,19 +36,23 @@ import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
 import { useRead } from '../store/use-read';
 
-const REVERTING =
-  'Pins go back to where they were, and those placed since are carried over. Every weld and entry stays, and so does the newer sheet.';
-
 export function RevisionsScreen(): ReactElement {
   const { drawingId } = useLocalSearchParams<{ drawingId: string }>();
   const store = useStore();
   const drawing = useRead(getDrawing, drawingId);
   const all = useRead(listPastRevisions, drawingId);
-  const entries = useRead(listEntryRevisions, drawingId);
+  const inspectedIds = useRead(listInspectedRevisionIds, drawingId);
 
+  const effectOfReturn = (past: PastRevision): Promise<string> =>
+    store.read(async (db) => returnWords(await getOutcomeOfReturn(db, past)));
   const revert = useAction(async (past: PastRevision) => {
-    if (await confirm(`Revert to ${revisionName(past)}?`, REVERTING, 'Revert'))
+    if (await confirm(`Revert to ${revisionName(past)}?`, await effectOfReturn(past), 'Revert'))
       await revertTo(store, past.id);
+  });
+  const makeCurrent = useAction(async (past: PastRevision) => {
+    const question = `Make ${revisionName(past)} current again?`;
+    if (await confirm(question, await effectOfReturn(past), 'Make current'))
+      await makeCurrentAgain(store, past.id);
   });
   const remove = useAction(async (past: PastRevision) => {
     const message = 'No entry was made on this sheet. This cannot be undone.';
@@ -51,7 +60,7 @@ export function RevisionsScreen(): ReactElement {
       await deleteRevision(store, past.id);
   });
 
-  if (!drawing || !all || !entries)
+  if (!drawing || !all || !inspectedIds)
     return <AbsentScreen noun="drawing" record={drawing && undefined} />;
   const previous = all.findLast(isSuperseded);
   return (
@@ -81,7 +90,7 @@ export function RevisionsScreen(): ReactElement {
             detail={revisionFate(past)}
             leading={<SheetThumbnail sheet={past} />}
             action={
-              !isOnRecord(past, entries) && (
+              !isOnRecord(past, inspectedIds) && (
                 <IconButton
                   label={`Delete ${revisionName(past)}`}
                   icon={Trash}
@@ -92,7 +101,18 @@ export function RevisionsScreen(): ReactElement {
             onPress={() => router.navigate(`/drawings/${drawingId}/revisions/${past.id}`)}
           />
         ))}
-        <View style={layout.padded}>
+        <Stack style={layout.padded}>
+          {all
+            .filter((past) => !isSuperseded(past))
+            .map((past) => (
+              <Button
+                key={past.id}
+                label={`Make ${revisionName(past)} current again`}
+                icon={Redo}
+                onPress={() => makeCurrent(past)}
+              />
+            ))
+            .reverse()}
           {previous ? (
             <Button
               label={`Revert to ${revisionName(previous)}`}
@@ -105,7 +125,7 @@ export function RevisionsScreen(): ReactElement {
               weld is kept.
             </Text>
           )}
-        </View>
+        </Stack>
       </ScrollBody>
     </Screen>
   );

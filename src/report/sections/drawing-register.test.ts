@@ -4,7 +4,13 @@ import { layoutFaults, readPdf } from '../../../test-support/read-pdf';
 import { aDrawing, anEntry, aSnapshot, aWeld, reportOf } from '../../../test-support/report-job';
 
 test('the register lists every revision, and each entry gives the one it was made on', async () => {
-  const past = { ...aDrawing(), drawingId: 'sheet', sequence: 1, toNext: UNMOVED };
+  const past = {
+    ...aDrawing(),
+    drawingId: 'sheet',
+    sequence: 1,
+    toNext: UNMOVED,
+    fromCurrent: null,
+  };
   const pastRevisions = [
     { ...past, revision: null, endedAt: '2026-12-01T09:00:00-08:00' },
     { ...past, revision: 'A', endedAt: '2027-01-04T23:00:00-08:00' },
