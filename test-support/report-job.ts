@@ -134,6 +134,7 @@ export const anAmendment = (weld: ReportWeld, ...changes: Change[]): Amendment =
   isDeletion: false,
   changes,
   reportNumbers: ['001'],
+  filterValues: {},
 });
 
 type Overrides = { [Key in keyof ReportSnapshot]?: Partial<ReportSnapshot[Key]> };

@@ -165,6 +165,36 @@ test('saves that change nothing, new history and things that were not printed le
   expect(await all()).toEqual([]);
 });
 
+test('a release that formats dates another way makes no amendment', async () => {
+  const { store, projectId, weldId, entryId, entry, changes } = await openJob();
+  const dated = {
+    ...entry,
+    followUpDate: '2027-01-09',
+    repair: { number: '1', welder: '12', date: '2027-01-04' },
+    photos: [{ ...entry.photos[0], takenAt: NOW }],
+  };
+  await updateEntry(store, entryId, dated);
+  await updateWelds(store, [weldId], { weldDate: '2027-01-02' });
+  await cutOutWeld(store, weldId, { cutOutOn: '2027-01-06', replacements: [{ code: 'W-2' }] });
+  await addIssuedReport(store, projectId);
+
+  const format = (date: string) => `<${date}>`;
+  jest.doMock('@/domain/dates', () => ({
+    ...jest.requireActual('@/domain/dates'),
+    ...{ formatDate: format, formatInstant: format, instantInFull: format },
+  }));
+  jest.resetModules();
+  const { openNodeStore } = jest.requireActual('../../test-support/node-store');
+  const updated = await openNodeStore(store.folder);
+  await updateEntry(updated, entryId, dated);
+  await updateWelds(updated, [weldId], { weldDate: '2027-01-02' });
+  expect(await changes()).toEqual([]);
+
+  await updateEntry(updated, entryId, { ...dated, followUpDate: '2027-01-10' });
+  expect(await changes()).toEqual(['Entry edited, Follow-up: <2027-01-09> > <2027-01-10>']);
+  updated.sqlite.close();
+});
+
 test('only what the report held counts as printed', async () => {
   const { store, projectId, weldId, entryId, changes } = await openJob();
   const other = await addSmallDrawing(store, projectId);

@@ -4,14 +4,15 @@
 import { getTableName, inArray, sql } from 'drizzle-orm';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { changesBetween, type Amendment } from '@/domain/amendment';
+import { changesBetween, type Amendment, type FilterValues } from '@/domain/amendment';
+import { filterValuesOf, mergeFilterValues } from '@/domain/amendment-scope';
 import { PRINTED_WELD_COLUMNS } from '@/domain/printed-record';
 import type { Id } from '@/domain/records';
 
 import { insertRows, updateRows } from './bulk';
 import { isOneOf } from './conditions';
 import { allRows } from './prepared';
-import { describeRecords } from './queries/printed-records';
+import { describeRecords, type Described } from './queries/printed-records';
 import {
   amendments,
   dimensions,
@@ -68,15 +69,30 @@ export async function acceptAsPrinted(db: Db, weldIds: readonly Id[]): Promise<v
   );
 }
 
-function keepAsPrinted(
-  db: Db,
-  current: Awaited<ReturnType<typeof describeRecords>>,
-): Promise<void> {
+function keepAsPrinted(db: Db, current: Map<Id, Described>): Promise<void> {
   return updateRows(
     db,
     printedRecords,
     [...current].map(([id, { record }]) => ({ id, record })),
   );
+}
+
+/** Adds the welds' present filter values to those that were kept, and gives the result. */
+async function extendFilterValues(
+  db: Db,
+  weldIds: readonly Id[],
+  current: Map<Id, Described>,
+): Promise<Map<Id, FilterValues>> {
+  const rows = await db
+    .select({ id: printedRecords.id, filterValues: printedRecords.filterValues })
+    .from(printedRecords)
+    .where(isOneOf(printedRecords.id, weldIds));
+  for (const row of rows) {
+    const weld = current.get(row.id)?.weld;
+    row.filterValues = mergeFilterValues(row.filterValues, weld && filterValuesOf(weld));
+  }
+  await updateRows(db, printedRecords, rows);
+  return new Map(rows.map(({ id, filterValues }) => [id, filterValues]));
 }
 
 /** Ends every transaction. A save that changed no value leaves nothing. */
@@ -92,7 +108,9 @@ export async function recordAmendments(
     .orderBy(sql`rowid`);
   await db.delete(touched);
 
-  const current = await describeRecords(db, [...new Set(kept.map(({ weldId }) => weldId))]);
+  const weldIds = [...new Set(kept.map(({ weldId }) => weldId))];
+  const current = await describeRecords(db, weldIds);
+  const valuesByWeld = await extendFilterValues(db, weldIds, current);
   const madeAt = services.now();
   const made = kept.flatMap(({ id, record: before, ...printed }): Amendment[] => {
     const after = current.get(id)?.record;
@@ -101,7 +119,18 @@ export async function recordAmendments(
     // Named as the weld is now, or as it last was.
     const { weldCode, drawingId, drawingName } = current.get(printed.weldId)?.record ?? before;
     const names = { weldCode, drawingId, drawingName, entryName: before.entryName };
-    return [{ ...printed, ...names, id: services.newId(), madeAt, isDeletion: !after, changes }];
+    const filterValues = valuesByWeld.get(printed.weldId) ?? {};
+    return [
+      {
+        ...printed,
+        ...names,
+        filterValues,
+        id: services.newId(),
+        madeAt,
+        isDeletion: !after,
+        changes,
+      },
+    ];
   });
   await insertRows(db, amendments, made);
 

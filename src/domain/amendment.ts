@@ -1,11 +1,12 @@
 import type { Instant } from './dates';
 import type { Id } from './records';
+import { reportNumbersText } from './report-number';
 
 /** One thing that a report says of a record. */
 export interface PrintedValue {
   field: string;
   text: string;
-  /** Compared in place of the text, where the words can change while the value does not. */
+  /** The stored value, unless the text is just that. It is what is compared: wording can change. */
   identity?: string;
 }
 
@@ -27,6 +28,14 @@ export interface Change {
   now: string;
 }
 
+/**
+ * What reports choose their welds by: each value that a weld had when it was printed or amended.
+ * A `day` is that of an entry, a hand-set status or the cut-out. No drawing is an empty `drawingId`.
+ */
+export type FilterValues = Partial<
+  Record<'statusId' | 'drawingId' | 'welder' | 'day' | 'followUpDue', string[]>
+>;
+
 /** A change to something that an issued report printed. It is never edited or removed. */
 export interface Amendment extends Omit<PrintedRecord, 'values'> {
   id: Id;
@@ -38,6 +47,7 @@ export interface Amendment extends Omit<PrintedRecord, 'values'> {
   changes: Change[];
   /** The issued reports that printed the record. */
   reportNumbers: string[];
+  filterValues: FilterValues;
 }
 
 /** With no `after`, the record is gone and every value is a change. */
@@ -55,8 +65,8 @@ export function changesBetween(before: PrintedRecord, after: PrintedRecord | und
 export const amendmentTitle = ({ entryName, isDeletion }: Amendment): string =>
   `${entryName ? 'Entry' : 'Weld'} ${isDeletion ? 'deleted' : 'edited'}`;
 
-/** `Printed in reports 001, 002` */
+/** `Printed in reports 001 to 004, 007` */
 export const printedIn = ({ reportNumbers }: Amendment): string =>
-  `Printed in ${reportNumbers.length === 1 ? 'report' : 'reports'} ${reportNumbers.join(', ')}`;
+  `Printed in ${reportNumbers.length === 1 ? 'report' : 'reports'} ${reportNumbersText(reportNumbers)}`;
 
 export const NO_VALUE = '(none)';

@@ -25,3 +25,15 @@ export function reportNumberOf(typed: string, issued: readonly string[]): string
   if (fault) throw new Refusal(fault, 'number');
   return typed.trim();
 }
+
+/** `001 to 004, 007, 008`. Not with a dash, which the numbers may hold themselves. */
+export function reportNumbersText(numbers: readonly string[]): string {
+  const runs: string[][] = [];
+  const awaiting = new Map<string, string[]>();
+  for (const number of numbers) {
+    const run = awaiting.get(number) ?? [];
+    if (run.push(number) === 1) runs.push(run);
+    awaiting.set(nextWeldId(number, []), run);
+  }
+  return runs.flatMap((run) => (run.length > 2 ? `${run[0]} to ${run.at(-1)}` : run)).join(', ');
+}

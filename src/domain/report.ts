@@ -15,6 +15,8 @@ import type {
 } from './records';
 import type { PastRevision } from './revisions';
 import { openStatusIds } from './statuses/fixed-statuses';
+import { weldAtEndOf } from './statuses/past-status';
+import type { StatusRules } from './statuses/weld-status';
 import { joinParts } from './wording';
 
 /** Which welds and entries a report is about, before any filter. */
@@ -124,6 +126,19 @@ export function presetOf(
 export const periodText = (from: CalendarDate, to: CalendarDate | null): string =>
   !to || from === to ? formatDate(from) : `${formatDate(from)} to ${formatDate(to)}`;
 
+/** The day at whose end a Daily takes its statuses. Null for the other kinds, which give the current ones. */
+export const statusDay = ({ preset }: ReportChoices): CalendarDate | null =>
+  preset.kind === 'daily' ? (preset.to ?? preset.from) : null;
+
+export function weldAsReported(
+  weld: ReportWeld,
+  choices: ReportChoices,
+  rules: StatusRules,
+): ReportWeld {
+  const day = statusDay(choices);
+  return day ? weldAtEndOf(day, weld, rules) : weld;
+}
+
 const isNarrowed = ({ preset, statusIds, welder }: ReportChoices): boolean =>
   preset.kind !== 'full' || statusIds.length > 0 || welder !== null;
 
@@ -182,7 +197,7 @@ const FILE_NAMES: Record<Preset['kind'], string> = {
   open: 'Open items',
 };
 
-/** Tells apart the reports that go in one email. */
+/** Tells apart the reports that go in one email. A Daily has the days that it covers. */
 export function reportFileName({
   project,
   number,
@@ -190,5 +205,8 @@ export function reportFileName({
   choices: { preset, welder },
 }: Pick<ReportSnapshot, 'project' | 'number' | 'generatedAt' | 'choices'>): string {
   const kind = `${FILE_NAMES[preset.kind]} ${number}`;
-  return fileNameFor(project, [kind, welder ? `Welder ${welder}` : '', dayOf(generatedAt)], 'pdf');
+  const days =
+    preset.kind === 'daily' ? [preset.from, preset.to ?? preset.from] : [dayOf(generatedAt)];
+  const when = [...new Set(days)].join(' to ');
+  return fileNameFor(project, [kind, welder ? `Welder ${welder}` : '', when], 'pdf');
 }

@@ -1,7 +1,9 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 
+import { filterValuesOf, mergeFilterValues } from '@/domain/amendment-scope';
 import { Refusal } from '@/domain/failures';
 import type { Id } from '@/domain/records';
+import { weldAsReported } from '@/domain/report';
 import { inBatches, noPause } from '@/domain/slices';
 
 import { insertRows } from '../bulk';
@@ -10,6 +12,7 @@ import { existing } from '../existing';
 import { describeRecords } from '../queries/printed-records';
 import { whyWithdrawn } from '../queries/reports';
 import { printedRecords, reports } from '../schema';
+import { getStatusRules } from '../statuses/status-rules';
 import type { Db, Store } from '../store';
 import { takeNumber } from './issued-numbers';
 import { countChange } from './touch-project';
@@ -17,25 +20,30 @@ import { countChange } from './touch-project';
 type ReportRow = typeof reports.$inferSelect;
 
 /** Keeps what the report says of each record, for `recordAmendments` to compare. */
-async function keepPrinted(db: Db, { projectId, number, printedIds }: ReportRow): Promise<void> {
+async function keepPrinted(db: Db, report: ReportRow): Promise<void> {
+  const { projectId, number, printedIds } = report;
+  const choices = existing(report.choices, 'draft');
+  const rules = await getStatusRules(db, projectId);
   await inBatches(Object.keys(printedIds), noPause, async (some) => {
     const described = await describeRecords(db, some);
     const ids = some.flatMap((weldId) => [weldId, ...(printedIds[weldId] ?? [])]);
     const before = await db
       .delete(printedRecords)
       .where(isOneOf(printedRecords.id, ids))
-      .returning({ id: printedRecords.id, numbers: printedRecords.reportNumbers });
-    const earlier = new Map(before.map(({ id, numbers }) => [id, numbers]));
-    await insertRows(
-      db,
-      printedRecords,
-      ids.map((id) => ({
-        ...existing(described.get(id), 'record'),
-        id,
-        projectId,
-        reportNumbers: [...(earlier.get(id) ?? []), number],
-      })),
-    );
+      .returning({
+        id: printedRecords.id,
+        numbers: printedRecords.reportNumbers,
+        values: printedRecords.filterValues,
+      });
+    const earlier = new Map(before.map((row) => [row.id, row]));
+    const rows = ids.map((id) => {
+      const { weldId, weld, record } = existing(described.get(id), 'record');
+      const { numbers = [], values } = earlier.get(id) ?? {};
+      const own = id === weldId ? filterValuesOf(weldAsReported(weld, choices, rules)) : {};
+      const filterValues = mergeFilterValues(values, own);
+      return { id, projectId, weldId, record, filterValues, reportNumbers: [...numbers, number] };
+    });
+    await insertRows(db, printedRecords, rows);
   });
 }
 
@@ -57,7 +65,7 @@ export function issueReport(store: Store, id: Id): Promise<void> {
     await countChange(db, report.projectId);
     await db
       .update(reports)
-      .set({ issuedAt: store.now(), basis: null, printedIds: {} })
+      .set({ issuedAt: store.now(), basis: null, choices: null, printedIds: {} })
       .where(eq(reports.id, id));
   });
 }

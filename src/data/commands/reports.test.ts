@@ -1,8 +1,9 @@
 import { describeFailure, LOW_STORAGE } from '@/domain/failures';
 import { FULL_REPORT, reportFileName, type ReportChoices } from '@/domain/report';
+import { isStoredPath } from '@/domain/stored-path';
 import type { Watcher } from '@/report';
 
-import { snapshotOf } from '../../../test-support/issued-report';
+import { addDraft, snapshotOf } from '../../../test-support/issued-report';
 import {
   addSmallDrawing,
   entryValues,
@@ -126,6 +127,8 @@ test('another inspector’s signature is refused', async () => {
 test.each([
   [{ jobNumber: 'J/22 #7', name: 'Bay' }, 'J-22-7_'],
   [{ jobNumber: null, name: '../../Süd: "A"?%' }, 'Süd-A_'],
+  [{ jobNumber: null, name: 'पुल निर्माण' }, 'पुल-निर्माण_'],
+  [{ jobNumber: 'ท่อส่งน้ำ ✔️', name: '' }, 'ท่อส่งน้ำ_'],
   [{ jobNumber: '***', name: '///' }, ''],
   [{ jobNumber: null, name: 'x'.repeat(120) }, `${'x'.repeat(40)}_`],
 ])('the file for %j starts with %j', (project, start) => {
@@ -138,3 +141,27 @@ test.each([
     } as never),
   ).toBe(`${start}Weld-report-001_2027-01-05.pdf`);
 });
+
+test.each([
+  [null, '2027-01-02'],
+  ['2027-01-02', '2027-01-02'],
+  ['2027-01-04', '2027-01-02-to-2027-01-04'],
+])('a Daily from 2 January to %s is named %s, whenever it is made', async (to, days) => {
+  const { snapshot } = await openJob();
+  const name = reportFileName(
+    await snapshot({ preset: { kind: 'daily', from: '2027-01-02', to } }),
+  );
+  expect(name).toBe(`Bay-3-Columns_Daily-report-001_${days}.pdf`);
+});
+
+test.each(['कि', '𠮷', 'น้ำ'])(
+  'the longest name in “%s” fits the disk and a backup',
+  async (letters) => {
+    const { store, projectId, files } = await openJob();
+    const long = letters.repeat(13);
+    store.sqlite.prepare('UPDATE projects SET name = ?').run(long.repeat(3));
+    await addDraft(store, projectId, { number: long, welder: long.repeat(3) });
+    expect(files()).toEqual([expect.stringMatching(`_Welder-${letters}.*_2027-01-06.pdf$`)]);
+    expect(isStoredPath(files()[0])).toBe(true);
+  },
+);

@@ -63,6 +63,7 @@ export async function saveDraft(
         projectId,
         number: snapshot.number,
         title: describeChoices(snapshot.choices),
+        choices: snapshot.choices,
         printedIds,
         generatedAt: snapshot.generatedAt,
         pdfPath,

@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, or, type SQL } from 'drizzle-orm';
 
-import type { Amendment } from '@/domain/amendment';
-import type { Instant } from '@/domain/dates';
+import { amendmentsInScope } from '@/domain/amendment-scope';
+import { dayOf, type Instant } from '@/domain/dates';
 import { Refusal } from '@/domain/failures';
 import type { Id } from '@/domain/records';
 import {
@@ -11,7 +11,6 @@ import {
   type ReportSnapshot,
   type ReportWeld,
 } from '@/domain/report';
-import { isInPeriod } from '@/domain/report-lines';
 import { reportNumberOf } from '@/domain/report-number';
 
 import { welds } from '../schema';
@@ -20,7 +19,7 @@ import { listAmendments } from './amendments';
 import { listDrawings } from './drawings';
 import { weldOrder } from './filtered-welds';
 import { listFullWelds } from './full-welds';
-import { filterCondition, reportCondition } from './report-scope';
+import { reportCondition } from './report-scope';
 import { listIssuedNumbers, readSetting } from './reports';
 import { listProjectRevisions } from './revisions';
 
@@ -41,28 +40,6 @@ async function listReportWelds(
   );
 }
 
-/** Those of the report's welds, those of deleted welds, and in a daily report those of its days. */
-async function chooseAmendments(
-  db: Db,
-  projectId: Id,
-  choices: ReportChoices,
-  all: readonly Amendment[],
-): Promise<Amendment[]> {
-  if (all.length === 0) return [];
-  const idsWhere = async (condition: SQL | undefined): Promise<Set<Id>> =>
-    new Set((await db.select({ id: welds.id }).from(welds).where(condition)).map(({ id }) => id));
-  const living = await idsWhere(eq(welds.projectId, projectId));
-  const filtered = await idsWhere(filterCondition(projectId, choices));
-  const included = await idsWhere(reportCondition(db, projectId, choices));
-  return all.filter(({ weldId, drawingId, madeAt }) => {
-    if (included.has(weldId)) return true;
-    if (!isInPeriod(madeAt, choices)) return false;
-    return living.has(weldId)
-      ? choices.preset.kind === 'daily' && filtered.has(weldId)
-      : !choices.omittedDrawingIds.includes(drawingId ?? '');
-  });
-}
-
 export async function getReportSnapshot(
   db: Db,
   projectId: Id,
@@ -77,6 +54,7 @@ export async function getReportSnapshot(
   if (fault) throw new Refusal(fault);
   const number = reportNumberOf(choices.number, await listIssuedNumbers(db, projectId));
 
+  const today = dayOf(generatedAt);
   const ofProject = eq(welds.projectId, projectId);
   const included = await listReportWelds(db, projectId, reportCondition(db, projectId, choices));
   const { shown, unchosen, bare } = sortDrawings(
@@ -86,7 +64,7 @@ export async function getReportSnapshot(
   );
   const weldCount = unchosen.reduce((sum, drawing) => sum + drawing.weldCount, 0);
   const allAmendments = await listAmendments(db, projectId);
-  const amendments = await chooseAmendments(db, projectId, choices, allAmendments);
+  const amendments = amendmentsInScope(allAmendments, included, choices, today);
   const { id, code, drawingId, replacesId } = welds;
   return {
     ...setting,

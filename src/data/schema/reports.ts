@@ -1,8 +1,8 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Change, PrintedRecord } from '@/domain/amendment';
+import type { Change, FilterValues, PrintedRecord } from '@/domain/amendment';
 import type { Id } from '@/domain/records';
-import type { ReportFormat } from '@/domain/report';
+import type { ReportChoices, ReportFormat } from '@/domain/report';
 
 import { BOOLEAN, CASCADE, JSON_TEXT } from './options';
 import { projects } from './projects';
@@ -25,6 +25,8 @@ export const reports = sqliteTable(
     format: text(JSON_TEXT).$type<ReportFormat>().notNull(),
     /** What `basisOf` gave when the report was made; null once it is issued. */
     basis: text(),
+    /** What a draft was made with; null once it is issued. */
+    choices: text(JSON_TEXT).$type<ReportChoices>(),
     includedDrawingIds: text({ mode: 'json' }).$type<string[]>().notNull(),
     signaturePath: text(),
     /** A draft's welds, each with the entries and hand-set statuses that it prints. */
@@ -44,6 +46,8 @@ export const printedRecords = sqliteTable(
     weldId: text().notNull(),
     reportNumbers: text(JSON_TEXT).$type<string[]>().notNull(),
     record: text(JSON_TEXT).$type<PrintedRecord>().notNull(),
+    /** Kept on the weld's own row. */
+    filterValues: text(JSON_TEXT).$type<FilterValues>().notNull().default({}),
   },
   (table) => [index('printed_records_by_project').on(table.projectId)],
 );
@@ -65,6 +69,7 @@ export const amendments = sqliteTable(
     isDeletion: integer(BOOLEAN).notNull(),
     changes: text(JSON_TEXT).$type<Change[]>().notNull(),
     reportNumbers: text(JSON_TEXT).$type<string[]>().notNull(),
+    filterValues: text(JSON_TEXT).$type<FilterValues>().notNull().default({}),
   },
   (table) => [
     index('amendments_by_project').on(table.projectId),

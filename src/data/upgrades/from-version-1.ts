@@ -8,6 +8,7 @@ import { isOneOf } from '../conditions';
 import { entries, projects, reports, statusLabels, welds } from '../schema';
 import type { Db } from '../store';
 import { linkEntriesToRevisions } from './link-entries-to-revisions';
+import { upgradePrintedRecords } from './printed-records-of-version-1';
 import type { Upgrade } from './upgrades';
 
 /** Every other status starts as an open item, the user's own too. */
@@ -50,5 +51,7 @@ export const fromVersion1: Upgrade = {
     await askIfLogGaveResults(db, projectId);
     await outdateDraftReport(db, projectId);
     await linkEntriesToRevisions(db, projectId);
+    // Last, since it takes the records as they now stand for the printed ones.
+    await upgradePrintedRecords(db, projectId);
   },
 };
