@@ -3,6 +3,7 @@ const SOURCE = {
   // The builds that phones and browsers get, which have none of Node's modules to lean on.
   '^pdfkit$': '<rootDir>/node_modules/pdfkit/js/pdfkit.browser.mjs',
   '^@zip.js/zip.js/(.*)$': '<rootDir>/node_modules/@zip.js/zip.js/$1',
+  '^jschardet$': '<rootDir>/node_modules/jschardet/dist/jschardet.esm.min.js',
   '^fontkit$': '<rootDir>/node_modules/fontkit/dist/browser/index.js',
   '^#binary-trie$': '<rootDir>/node_modules/unicode-properties/binaryTrie.browser.js',
 };
@@ -23,8 +24,10 @@ const UNCOMPILED = [
   'image-meta',
   'flatbush',
   'flatqueue',
+  'jschardet',
   'lucide-react-native',
   'pdfjs-dist',
+  'saxen',
   PDFKIT,
 ];
 
@@ -73,7 +76,7 @@ module.exports = {
       moduleNameMapper: SOURCE,
       transform: { '\\.(m?js|tsx?)$': '<rootDir>/test-support/quick-transformer.js' },
       transformIgnorePatterns: [
-        `/node_modules/(?!@exodus/|@zip.js/|exifreader/|image-meta/|expo-iap/|expo/virtual/|${PDFKIT})`,
+        `/node_modules/(?!@exodus/|@zip.js/|exifreader/|image-meta/|jschardet/|saxen/|expo-iap/|expo/virtual/|${PDFKIT})`,
       ],
     },
     phone('ios'),

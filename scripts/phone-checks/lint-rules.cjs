@@ -84,8 +84,24 @@ const workletCalls = rule(({ sourceCode, report, declarationOf }) => {
   };
 });
 
+/** `.`, `[^]`, `[\s\S]` or `(.|\n)`, and then `*?`, `+?` or `{1,}?`. */
+const LAZY_OVER_ANY = /(?:(?<!\\)\.(?:\|\\[nrs])*|\[\^\]|\[\\([sdw])\\\1\])\)?(?:[*+]|\{\d+,\})\?/i;
+
+const noLazyAny = rule(({ report }) => ({
+  // Strings too, since a pattern is often put together from them.
+  'Literal, TemplateElement'(node) {
+    if (LAZY_OVER_ANY.test(node.regex?.pattern ?? node.value?.cooked ?? node.value)) {
+      report(
+        node,
+        'On Hermes a lazy quantifier over any character scans to the end of the input at each match. Use a class that stops, such as [^)]*, or indexOf.',
+      );
+    }
+  },
+}));
+
 exports.rules = {
   'built-ins': builtIns,
+  'no-lazy-any': noLazyAny,
   'text-in-text': textInText,
   'worklet-calls': workletCalls,
 };

@@ -7,7 +7,7 @@ const DASHES = /[\u2010-\u2015\u2212]/g;
 const SPACES = /[\s\u00AD\u200B-\u200F\u2060]/g;
 const PLAIN = /^[!-~]*$/;
 const REPAIR_SUFFIX = /(\d)[\s\-\u2010-\u2015\u2212_./]*R[\s-]?\d+$/i;
-const NUMBERED = /^(.*?)(\d+)\D*$/;
+const NUMBERED = /^(|.*\D)(\d+)\D*$/;
 const LETTERED = /^(|.*[^A-Za-z])([A-Za-z]{1,2})$/;
 
 /** Two weld IDs are the same when their keys are: case, spaces and kind of dash do not count. */

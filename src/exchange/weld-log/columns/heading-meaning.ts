@@ -59,7 +59,7 @@ function weigh(heading: string): Meaning | null {
   if (COUNT_OR_REVISION.test(heading)) return null;
   const whole = meaningOfWords(plainWords(heading));
   if (whole) return whole;
-  const unbracketed = heading.replace(/[([].*?[)\]]/gs, ' ');
+  const unbracketed = heading.replace(/[([][^)\]]*[)\]]/g, ' ');
   const parts = [unbracketed, ...unbracketed.split(/\s\/\s|\/(?=.{5})|\||\n(?=.*\s)/)];
   const inOtherScript = heading.replace(/[^\p{Script=Latin}\d\s#./-]/gu, ' ');
   const [first, ...others] = [...new Set([inOtherScript, ...parts])]

@@ -4,7 +4,7 @@ import { weldIdKey } from '@/domain/weld-ids';
 const DASHES = /^[-–—_.\/\\?\s]*$/;
 const NOT_GIVEN = /^(#?n[./ ]?a\.?|tb[acd]|nil|none|null|nan|#(ref|value|name|div\/0|num)[!?])$/i;
 const DITTO = /^(["“”〃]|''|-do-|ditto|same as above)$/i;
-const WITH_PASS = /^(.+?)\s*\((root|hot|fill|cap|tack|repair)\)$/i;
+const WITH_PASS = /^(.*\S)\s*\((root|hot|fill|cap|tack|repair)\)$/i;
 
 export const isDash = (text: string): boolean => DASHES.test(text);
 

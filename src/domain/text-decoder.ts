@@ -1,5 +1,5 @@
 import { TextDecoder } from '@exodus/bytes/encoding-browser.js';
 
-// pdfkit's font reader asks for other encodings as it loads, and Expo's decoder knows only UTF-8.
+// pdfkit's font reader and jschardet ask for other encodings, and Expo's decoder knows only UTF-8.
 // In a browser this import is the browser's own decoder.
 Object.assign(globalThis, { TextDecoder });
