@@ -9,6 +9,7 @@ ALTER TABLE `welds` ADD `stages` text DEFAULT '[]' NOT NULL;--> statement-breakp
 ALTER TABLE `welds` ADD `awaited` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 CREATE INDEX `welds_by_awaited` ON `welds` (`projectId`,`awaited`);--> statement-breakpoint
 ALTER TABLE `entries` ADD `closes` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
+ALTER TABLE `entries` ADD `earlierValues` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `entries` ADD `revisionId` text;--> statement-breakpoint
 ALTER TABLE `amendments` ADD `filterValues` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `printed_records` ADD `filterValues` text DEFAULT '{}' NOT NULL;--> statement-breakpoint

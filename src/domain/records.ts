@@ -181,6 +181,20 @@ export interface Repair {
   date: CalendarDate | null;
 }
 
+/** What an imported entry said until a later log corrected it. */
+export interface EarlierValues extends Pick<
+  Entry,
+  | 'method'
+  | 'dispositionName'
+  | 'performedAt'
+  | 'reportNumber'
+  | 'repair'
+  | 'followUpDate'
+  | 'importedFrom'
+> {
+  correctedAt: Instant;
+}
+
 export interface Entry {
   id: Id;
   weldId: Id;
@@ -205,6 +219,8 @@ export interface Entry {
   importedFrom: string | null;
   createdAt: Instant;
   editedAt: Instant | null;
+  /** Oldest first. Only an imported entry has any. */
+  earlierValues?: EarlierValues[];
   // Copied when the entry is saved, so that later changes elsewhere do not rewrite history.
   dispositionName: string | null;
   statusId: Id | null;

@@ -6,6 +6,7 @@ import type {
   HandStatus,
   Id,
   Project,
+  Repair,
   StatusLabel,
   Weld,
   WeldFacts,
@@ -16,11 +17,14 @@ import { WELD_FACT_NAMES } from './weld-facts';
 export const LOG_FIELD_NAMES = {
   code: 'Weld ID',
   drawing: 'Drawing',
+  sheet: 'Sheet of drawing',
+  line: 'Line number',
   ...WELD_FACT_NAMES,
   result: 'Result',
   resultDate: 'Date of result',
   reportNumber: 'Report number',
   method: 'Method of result',
+  repairDate: 'Date of repair',
   cutOutOn: 'Cut out on',
   replaces: 'Replaces',
 };
@@ -56,6 +60,34 @@ export interface LoggedResult {
   wordKey: string;
   day: CalendarDate | null;
   reportNumber: string | null;
+  /** The repair that it inspects. Results with equal ones inspect one repair. */
+  repair?: Omit<Repair, 'number'>;
+  // Only the app's own export gives the rest.
+  /** In place of a meaning for the word, where no disposition of that name gave that status. */
+  stated?: { dispositionName: string | null; statusName: string };
+  /** `23:30:00-08:00`, where days alone would put results from two time zones out of order. */
+  time?: string;
+  followUpDate?: CalendarDate | null;
+  /** The other stages whose open items it closes. */
+  closesStages?: string[];
+}
+
+/** A note whose follow-up is open. */
+export interface LoggedNote {
+  method: string;
+  day: CalendarDate;
+  followUpDate: CalendarDate;
+}
+
+/** What a row of the app's own export holds besides facts and results. */
+export interface ExportedRow {
+  /** Null in a row that someone has added to the file. */
+  recordId: Id | null;
+  statusName: string;
+  projectStages: string[];
+  weldStages: string[];
+  hand: { statusName: string; day: CalendarDate | null } | null;
+  notes: LoggedNote[];
 }
 
 export interface LoggedFacts extends WeldFacts {
@@ -66,11 +98,15 @@ export interface LoggedWeld {
   /** As the spreadsheet numbers it. */
   row: number;
   code: string;
+  /** As typed, with any revision. */
   drawing: string | null;
+  sheet: string | null;
+  line: string | null;
   facts: LoggedFacts;
   /** The ID of the cut-out weld that this one replaces. */
   replaces: string | null;
   results: LoggedResult[];
+  exported?: ExportedRow;
 }
 
 export interface RowRemark {

@@ -1,7 +1,7 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Mark } from '@/domain/markup';
-import type { ClosedItem, Repair, Welder } from '@/domain/records';
+import type { ClosedItem, EarlierValues, Repair, Welder } from '@/domain/records';
 
 import { BOOLEAN, CASCADE, JSON_TEXT } from './options';
 import { inspectors } from './projects';
@@ -32,6 +32,7 @@ export const entries = sqliteTable(
     importedFrom: text(),
     createdAt: text().notNull(),
     editedAt: text(),
+    earlierValues: text(JSON_TEXT).$type<EarlierValues[]>().notNull().default([]),
     dispositionName: text(),
     statusId: text().references(() => statusLabels.id),
     statusName: text(),

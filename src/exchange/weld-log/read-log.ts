@@ -67,7 +67,8 @@ function secondTable({ table, header }: Layout, id: number): RowRemark[] {
 
 function wordsOf(welds: readonly LoggedWeld[]): ResultWord[] {
   const words = new Map<string, ResultWord>();
-  for (const { wordKey: key, word } of welds.flatMap(({ results }) => results)) {
+  for (const { wordKey: key, word, stated } of welds.flatMap(({ results }) => results)) {
+    if (stated) continue;
     const known = words.get(key) ?? { key, word, count: 0 };
     words.set(key, { ...known, count: known.count + 1 });
   }

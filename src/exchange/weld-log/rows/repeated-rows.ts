@@ -1,3 +1,4 @@
+import { drawingAndSheetKey } from '@/domain/drawing-numbers';
 import { mapInSlices, type Pause } from '@/domain/slices';
 import { WELD_FACT_KEYS, factText, WELD_FACT_NAMES } from '@/domain/weld-facts';
 import { weldIdKey } from '@/domain/weld-ids';
@@ -19,7 +20,7 @@ export async function joinRepeats(
   const firsts = new Map<string, LoggedWeld>();
   const [skipped, warnings]: [RowRemark[], RowRemark[]] = [[], []];
   await mapInSlices(welds, pause, (weld) => {
-    const key = `${weldIdKey(weld.drawing ?? '')} ${weldIdKey(weld.code)}`;
+    const key = `${drawingAndSheetKey(weld)} ${weldIdKey(weld.code)} ${weld.exported?.recordId}`;
     const first = firsts.get(key);
     if (!first) {
       firsts.set(key, weld);

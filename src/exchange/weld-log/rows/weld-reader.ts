@@ -10,6 +10,7 @@ import type {
 } from '@/domain/weld-log';
 
 import { METHODS, plainWords } from '../columns/spellings';
+import { withOwnCells } from '../own-cells';
 import { isOwnLayout, passColumn } from '../own-layout';
 import { textOf, type TableRow } from '../table';
 import { distinctWelders, heatsIn, isDash, saysNothing, weldersIn } from './cell-values';
@@ -82,6 +83,8 @@ export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
       row: row.number,
       code: '',
       drawing: null,
+      sheet: null,
+      line: null,
       facts,
       replaces: null,
       results: [],
@@ -100,8 +103,11 @@ export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
         case 'resultDate':
         case 'reportNumber':
         case 'method':
+        case 'repairDate':
           break;
         case 'code':
+        case 'sheet':
+        case 'line':
         case 'replaces':
           weld[field] = text.replace(/\s*\n\s*/g, ' ');
           break;
@@ -134,14 +140,6 @@ export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
       facts.heatNumbers = [...new Set(facts.heatNumbers)];
     }
     weld.results = groups.flatMap((group) => resultIn(row, group));
-    const isOutranked = ({ method, day }: LoggedResult, index: number): boolean =>
-      !day && weld.results.slice(0, index).some((first) => first.day && first.method === method);
-    if (weld.results.some(isOutranked)) {
-      warn({
-        row: row.number,
-        reason: 'a second result has no date, so it counts as older than the first',
-      });
-    }
-    return weld;
+    return withOwnCells(weld, row, headings, dayIn);
   };
 }
