@@ -33,6 +33,15 @@ test('case, spaces and the kind of dash do not make another ID', () => {
   expect(weldIdKey('W-1')).not.toBe(weldIdKey('W-001'));
 });
 
+test('the kind of quotation mark does not make another ID, but feet are not inches', () => {
+  for (const inch of ['”', '“', '„', '″', '＂', '˝', '»', ' »', "''", '’’', '′′', '´´'])
+    expect(weldIdKey(`6${inch}-P-101`)).toBe('6"-P-101');
+  for (const foot of ['’', '‘', '′', '´', '`', '＇', '｀'])
+    expect(weldIdKey(`A${foot}-3`)).toBe("A'-3");
+  expect(new Set(['6"-P', "6'-P", '6-P'].map(weldIdKey)).size).toBe(3);
+  expect(after('6"-P-7', '6”-P-1')).toBe('6”-P-8');
+});
+
 test('IDs sort as a person would list them', () => {
   const inOrder = [
     '0',

@@ -5,16 +5,22 @@ const FIRST_WELD_ID = 'W-001';
 
 const DASHES = /[\u2010-\u2015\u2212]/g;
 const SPACES = /[\s\u00AD\u200B-\u200F\u2060]/g;
-const PLAIN = /^[!-~]*$/;
+const SINGLE_QUOTES = /[`´‘’‚‛′‵ʹʼ‹›｀]/g;
+const DOUBLE_QUOTES = /[“”„‟″‶ʺ˝ˮ«»〃〝〞〟]/g;
+/** Printable ASCII, less the two kinds of single quotation mark. */
+const PLAIN = /^[!-&(-_a-~]*$/;
 const REPAIR_SUFFIX = /(\d)[\s\-\u2010-\u2015\u2212_./]*R[\s-]?\d+$/i;
 const NUMBERED = /^(|.*\D)(\d+)\D*$/;
 const LETTERED = /^(|.*[^A-Za-z])([A-Za-z]{1,2})$/;
 
-/** Two weld IDs are the same when their keys are: case, spaces and kind of dash do not count. */
+/** Two weld IDs are the same when their keys are: case, spaces and kind of dash or quotation mark do not count. */
 export function weldIdKey(code: string): string {
   // Nearly every ID is plain, and a long log asks for tens of thousands of keys.
   if (PLAIN.test(code)) return code.toUpperCase();
-  return code.normalize('NFKC').replace(SPACES, '').replace(DASHES, '-').toUpperCase();
+  // Before normalizing, which would split an accent that stands for a foot or inch mark.
+  const straight = code.replace(SINGLE_QUOTES, "'").replace(DOUBLE_QUOTES, '"');
+  const folded = straight.normalize('NFKC').replace(SPACES, '').replace(DASHES, '-');
+  return folded.replaceAll("''", '"').toUpperCase();
 }
 
 /** Text whose plain order is the IDs' natural one, so that SQLite can sort by an index. */

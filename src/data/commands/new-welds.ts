@@ -20,7 +20,10 @@ export const NO_PIN = { pinX: null, pinY: null, balloonX: null, balloonY: null }
 
 type Named = Pick<Weld, 'id' | 'code'> & OnDrawing;
 
-/** Each weld is on a drawing of this project, under an ID that no other weld in its scope has. */
+/**
+ * Each weld is on a drawing of this project, and takes no ID that another weld in its scope has.
+ * It may keep the ID that it has: older records can hold both 6"-1 and 6”-1.
+ */
 export async function checkIdentities(
   db: Db,
   projectId: Id,
@@ -35,19 +38,25 @@ export async function checkIdentities(
   const scopedKey = (weld: Named): string =>
     `${weldIdScope === 'drawing' ? drawingKeyOf(weld) : ''} ${weldIdKey(weld.code)}`;
 
-  const checkedIds = new Set(named.map(({ id }) => id));
   const alike = await listWeldsWithKeys(
     db,
     projectId,
     named.map(({ code }) => weldIdKey(code)),
   );
+  const stored = new Map(alike.map((weld) => [weld.id, weld]));
+  const isChanged = (weld: Named): boolean => {
+    const before = stored.get(weld.id);
+    return before?.code !== weld.code || scopedKey(before) !== scopedKey(weld);
+  };
+  const changedIds = new Set(named.filter(isChanged).map(({ id }) => id));
   const taken = new Map<string, Named>(
-    alike.filter(({ id }) => !checkedIds.has(id)).map((weld) => [scopedKey(weld), weld]),
+    alike.filter(({ id }) => !changedIds.has(id)).map((weld) => [scopedKey(weld), weld]),
   );
   for (const weld of named) {
     if (weld.drawingId && !drawingIds.has(weld.drawingId)) {
       throw new Refusal('That drawing is not in this project.', 'drawingId');
     }
+    if (!changedIds.has(weld.id)) continue;
     const twin = taken.get(scopedKey(weld));
     if (twin)
       throw new DuplicateWeldId(twin.code, weldIdScope, drawingKeyOf(twin) !== drawingKeyOf(weld));

@@ -45,9 +45,10 @@ async function requireDistinctIds(db: Db, projectId: Id): Promise<void> {
 export async function updateProject(store: Store, id: Id, input: ProjectInput): Promise<void> {
   const { newInspector, ...fields } = validate(projectInput, input);
   await store.write(async (db) => {
-    existing(await getProject(db, id), 'project');
+    const { weldIdScope } = existing(await getProject(db, id), 'project');
     if (newInspector) fields.inspectorId = await insertInspector(store, db, newInspector);
-    if (fields.weldIdScope === 'project') await requireDistinctIds(db, id);
+    if (weldIdScope === 'drawing' && fields.weldIdScope === 'project')
+      await requireDistinctIds(db, id);
     await db.update(projects).set(fields).where(eq(projects.id, id));
     await touchProject(db, id, store.now());
   });

@@ -60,7 +60,8 @@ export const welds = sqliteTable(
     awaited: text(JSON_TEXT).$type<string[]>().notNull().default([]),
   },
   (table) => [
-    uniqueIndex('welds_by_code').on(table.projectId, table.codeKey, table.drawingId),
+    // With the ID as typed, since older records may hold two IDs that now have one key.
+    uniqueIndex('welds_by_code').on(table.projectId, table.codeKey, table.drawingId, table.code),
     index('welds_by_age').on(table.projectId),
     index('welds_by_status').on(table.projectId, table.statusId, table.drawingId),
     index('welds_by_awaited').on(table.projectId, table.awaited),
