@@ -13,14 +13,23 @@ export function stopIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new Error('Cancelled.');
 }
 
+type NextTask = (callback: () => void) => void;
+
+let nextTask: NextTask = (callback) => setTimeout(callback, 0);
+
+/** For launch: timers stall in the background, so each platform has its own way to let others run. */
+export function setNextTask(platformsOwn: NextTask): void {
+  nextTask = platformsOwn;
+}
+
 /** Gives a pause to await often. Now and then it lets the screen draw; it throws once cancelled. */
 export function pacer(signal: AbortSignal | undefined, onPause: () => void): () => Promise<void> {
   let due = 0;
   return async () => {
     if (Date.now() >= due) {
       onPause();
-      // On a phone the files answer at once, so only a timer lets a tap through.
-      await new Promise((resume) => setTimeout(resume, 0));
+      // On a phone the files answer at once, so only a new task lets a tap through.
+      await new Promise<void>((resume) => nextTask(resume));
       due = Date.now() + SLICE_MS;
     }
     stopIfCancelled(signal);

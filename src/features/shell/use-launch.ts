@@ -4,9 +4,11 @@ import { useEffect, useState } from 'react';
 
 import { openStore, type Store } from '@/data/store';
 import { instantOf } from '@/domain/dates';
+import { setNextTask } from '@/domain/pace';
 import { openDatabase } from '@/platform/database';
 import { fileStore } from '@/platform/files';
 import { clearLeftovers } from '@/platform/leftovers';
+import { nextTask } from '@/platform/next-task';
 import { keepOffline } from '@/platform/offline';
 
 import { loadDrafts } from '../drafts/draft-book';
@@ -23,6 +25,7 @@ interface Launched {
 type Launch = Launched | { trouble: Trouble };
 
 async function launch(onBusy: () => void): Promise<Launched> {
+  setNextTask(nextTask);
   void clearLeftovers();
   const queryClient = createQueryClient();
   const store = await openStore({

@@ -1,0 +1,3 @@
+import { Platform } from 'react-native';
+
+export const onAndroid = Platform.OS === 'android' ? test : test.skip;
