@@ -1,4 +1,4 @@
-import type { Dispatch, ReactElement, SetStateAction } from 'react';
+import { useRef, type Dispatch, type ReactElement, type SetStateAction } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -13,19 +13,25 @@ interface Props {
   onChange: Dispatch<SetStateAction<Stroke[]>>;
 }
 
-const placeOf = ({ nativeEvent }: GestureResponderEvent): Point => ({
-  x: nativeEvent.locationX,
-  y: nativeEvent.locationY,
-});
-
 export function SignaturePad({ strokes, onChange }: Props): ReactElement {
+  // The touch that draws, and the pad's corner on the page when it came down.
+  const pen = useRef({ identifier: '', left: 0, top: 0 });
   const start = (at: Point): void => onChange((drawn) => [...drawn, [at]]);
   const extend = (to: Point): void =>
     onChange((drawn) => [...drawn.slice(0, -1), [...(drawn.at(-1) ?? []), to]]);
 
-  function follow(event: GestureResponderEvent): void {
+  function putDown({ nativeEvent }: GestureResponderEvent): void {
+    const { identifier, pageX, pageY, locationX, locationY } = nativeEvent;
+    pen.current = { identifier, left: pageX - locationX, top: pageY - locationY };
+    start({ x: locationX, y: locationY });
+  }
+
+  function follow({ nativeEvent }: GestureResponderEvent): void {
+    const { identifier, pageX, pageY, touches } = nativeEvent;
     // A second touch is the side of a hand, and would draw a line across the pad.
-    if (event.nativeEvent.touches.length <= 1) extend(placeOf(event));
+    if (touches.length > 1 || identifier !== pen.current.identifier) return;
+    // Not `locationX`, which Android counts from whichever view is under the finger now.
+    extend({ x: pageX - pen.current.left, y: pageY - pen.current.top });
   }
 
   return (
@@ -37,7 +43,7 @@ export function SignaturePad({ strokes, onChange }: Props): ReactElement {
       onLayout={({ nativeEvent: { layout } }) => onChange((drawn) => fitInk(drawn, layout))}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={(event) => start(placeOf(event))}
+      onResponderGrant={putDown}
       onResponderMove={follow}
     >
       <View style={styles.face}>

@@ -11,29 +11,51 @@ import { Tappable } from '../tappable';
 import { Text } from '../text';
 import type { ClockInputProps } from './types';
 
+/** How a field's text becomes the `Date` that the system's picker takes, and back. */
+interface Conversion {
+  timeZoneName?: string;
+  toDate(value: string): Date;
+  toValue(date: Date): string;
+}
+
+// Hermes and the system disagree about a zone's offset in years when its rules were different.
+const CONVERSIONS: Record<ClockInputProps['mode'], Conversion> = {
+  time: {
+    timeZoneName: 'UTC',
+    toDate: (time) => new Date(`2000-01-15T${time || timeOf(instantOf(new Date()))}:00Z`),
+    toValue: (date) => timeOf(date.toISOString()),
+  },
+  // Noon is safe from that. In UTC, the calendar would mark another day as today for part of each day.
+  date: {
+    toDate: (day) => localDate(day || dayOf(instantOf(new Date()))),
+    toValue: (date) => dayOf(instantOf(date)),
+  },
+};
+
 /** The system's own date or time picker. */
 export function ClockInput({ label, mode, value, onChange }: ClockInputProps): ReactElement {
   const [picked, setPicked] = useState<Date | null>(null);
+  const { timeZoneName, toDate, toValue } = CONVERSIONS[mode];
   const close = (): void => setPicked(null);
   const shown = value === '' ? 'Not set' : mode === 'date' ? formatDate(value) : value;
 
   function open(): void {
     Keyboard.dismiss();
-    const start =
-      value === ''
-        ? new Date()
-        : mode === 'date'
-          ? localDate(value)
-          : localDate('2000-01-15', value);
+    const start = toDate(value);
     if (Platform.OS === 'ios') setPicked(start);
     // As a component, Android's dialog would jump back to its start at every render of the form.
     else
-      DateTimePickerAndroid.open({ mode, value: start, onValueChange: (_, date) => accept(date) });
+      DateTimePickerAndroid.open({
+        mode,
+        timeZoneName,
+        value: start,
+        onValueChange: (_, date) => accept(date),
+      });
   }
 
   function accept(date: Date): void {
     close();
-    onChange((mode === 'date' ? dayOf : timeOf)(instantOf(date)));
+    onChange(toValue(date));
   }
 
   return (
@@ -50,6 +72,7 @@ export function ClockInput({ label, mode, value, onChange }: ClockInputProps): R
         <Sheet title={label} onClose={close}>
           <DateTimePicker
             mode={mode}
+            timeZoneName={timeZoneName}
             display={mode === 'date' ? 'inline' : 'spinner'}
             themeVariant="light"
             value={picked}
