@@ -1,11 +1,10 @@
 import './support/phone-globals';
 
-import { copyFileSync, existsSync, readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { fileURLToPath } from 'node:url';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getDocumentAsync } from 'expo-document-picker';
 import { renderRouter } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { unzipSync } from 'fflate';
@@ -14,8 +13,8 @@ import { EXPORT_RECORDS } from '@/features/shell/launch-trouble';
 
 import { fill, find, press } from './support/controls';
 import { deviceFolder } from './support/device-folder';
+import { chooseDocument, documentCopies } from './support/native-document-picker';
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 
 /** Timers are fake, so this is a number of tries. */
@@ -41,16 +40,13 @@ test('a project is backed up and restored, and the database exported, with only 
   await waitFor(() => expect(shareAsync).toHaveBeenCalled(), LONG);
   const files = fileCount();
 
-  const copy = join(deviceFolder, 'Caches/picked.zip');
-  copyFileSync(lastShared(), copy);
-  const asset = { name: 'job.zip', uri: pathToFileURL(copy).href, lastModified: 0 };
-  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+  chooseDocument('job.zip', readFileSync(lastShared()));
   await press('Back');
   await press('Restore backup');
   // The question has a window of its own, but here it seems to lie behind the progress panel.
   const anywhere = { includeHiddenElements: true };
   fireEvent.press(await screen.findByText('Keep both', anywhere, LONG));
-  await waitFor(() => expect(existsSync(copy)).toBe(false), LONG);
+  await waitFor(() => expect(documentCopies()).toEqual([]), LONG);
   expect(fileCount()).toBe(2 * files);
   await find('heading', /\(restored\)/);
 

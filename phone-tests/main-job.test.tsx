@@ -1,11 +1,10 @@
 import './support/phone-globals';
 
-import { copyFileSync, existsSync, mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { fileURLToPath } from 'node:url';
 
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getDocumentAsync } from 'expo-document-picker';
 import { printAsync } from 'expo-print';
 import { renderRouter } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
@@ -13,8 +12,8 @@ import { shareAsync } from 'expo-sharing';
 import { readPdf } from '../test-support/read-pdf';
 import { fill, find, findText, layOut, press } from './support/controls';
 import { deviceFolder } from './support/device-folder';
+import { chooseDocument, documentCopies } from './support/native-document-picker';
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 
@@ -34,16 +33,13 @@ async function importDrawing() {
 }
 
 async function importPdf() {
-  const copy = join(deviceFolder, 'Caches/picked.pdf');
-  copyFileSync('assets/sample/drawing-vector.pdf', copy);
-  const asset = { name: 'Élévation B.pdf', uri: pathToFileURL(copy).href, lastModified: 0 };
-  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+  chooseDocument('Élévation B.pdf', readFileSync('assets/sample/drawing-vector.pdf'));
   await press('Import drawing');
   await press('PDF file');
   await press('Save');
   await find('heading', /Élévation B/);
   await press('Back');
-  expect(existsSync(copy)).toBe(false);
+  expect(documentCopies()).toEqual([]);
 }
 
 async function pinWeld() {
@@ -72,11 +68,8 @@ async function signAndGenerate() {
   await press('Sign this report', 'radio');
   const pad = await screen.findByTestId('signature-pad');
   for (let step = 0; step < 20; step++) {
-    const touch = {
-      locationX: 40 + 12 * step,
-      locationY: 200 + 30 * Math.sin(step),
-      touches: [{}],
-    };
+    const [x, y] = [40 + 12 * step, 200 + 30 * Math.sin(step)];
+    const touch = { locationX: x, locationY: y, pageX: x, pageY: y + 100, touches: [{}] };
     fireEvent(pad, step === 0 ? 'responderGrant' : 'responderMove', { nativeEvent: touch });
   }
   await press('Save');

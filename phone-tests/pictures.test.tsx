@@ -15,6 +15,7 @@ import { ask } from '@/ui/ask';
 import { pngHeader } from '../test-support/exif';
 import { deviceFolder } from './support/device-folder';
 import { COPIES, nativePicturePicker, picker, resetPicker } from './support/native-picture-picker';
+import { onAndroid } from './support/on-android';
 
 const mockSave = jest.fn();
 const mockResize = jest.fn();
@@ -40,7 +41,6 @@ jest.mock('expo-image-manipulator', () => {
 });
 
 const JPEG = fs.readFileSync('assets/sample/bead-small.jpg');
-const onAndroid = Platform.OS === 'android' ? test : test.skip;
 
 function place(path: string, bytes: Uint8Array) {
   const full = join(deviceFolder, path);

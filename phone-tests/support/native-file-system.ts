@@ -5,6 +5,7 @@ import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { deviceFolder } from './device-folder';
+import { copyChosenDocument, isChosenDocument } from './native-document-picker';
 
 const folderUri = (name: string) => `${pathToFileURL(join(deviceFolder, name)).href}/`;
 
@@ -55,7 +56,7 @@ class Entry {
   }
 
   validatePath() {
-    if (!this.uri.startsWith('file://')) throw new Error(`URI is not absolute: ${this.uri}`);
+    if (!/^(file|content):\/\//.test(this.uri)) throw new Error(`URI is not absolute: ${this.uri}`);
   }
 
   delete() {
@@ -101,6 +102,7 @@ class FileSystemFile extends Entry {
   async copy(target: Entry, { overwrite = false } = {}) {
     // Both phones do this later, on another thread.
     await Promise.resolve();
+    if (isChosenDocument(this.uri)) return copyChosenDocument(target.uri, 'channel');
     fs.copyFileSync(this.path, target.path, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
   }
 

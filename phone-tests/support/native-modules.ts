@@ -9,7 +9,11 @@ import { closeDatabases, nativeSqlite, sqliteFolders } from './native-sqlite';
 Object.assign(globalThis, { __OPSQLiteProxy: nativeSqlite });
 NativeModules.OPSQLite = { getConstants: () => sqliteFolders };
 
-// Android's date dialogs are looked up at import. No test opens one.
+// React Native's task queue, which runs whether or not timers do.
+const { setImmediate: queueTask } = jest.requireActual('node:timers');
+Object.assign(globalThis, { requestIdleCallback: queueTask });
+
+// Android's date dialogs are looked up at import.
 for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
   NativeModules[`RNC${dialog}`] = {};
 }
@@ -17,6 +21,14 @@ for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'Materia
 jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () => ({
   __esModule: true,
   default: require('./native-file-system').nativeFileSystem,
+}));
+jest.mock('expo-file-system/legacy', () => ({
+  copyAsync: ({ to }: { to: string }) =>
+    require('./native-document-picker').copyChosenDocument(to, 'stream'),
+}));
+jest.mock('../../node_modules/expo-document-picker/build/ExpoDocumentPicker', () => ({
+  __esModule: true,
+  default: require('./native-document-picker').nativeDocumentPicker,
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 

@@ -6,12 +6,12 @@ import type { Clash } from '@/data/backup/restore-records';
 import { formatInstant, type Instant } from '@/domain/dates';
 import type { Project } from '@/domain/records';
 import { countOf } from '@/domain/wording';
-import { pickDocument } from '@/platform/documents';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { runLongJob } from '@/ui/long-job';
 import { toast } from '@/ui/toast';
 
+import { pickDocument } from '../documents/pick-document';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
 

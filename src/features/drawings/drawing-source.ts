@@ -3,12 +3,12 @@ import { stopIfCancelled } from '@/domain/pace';
 import type { StoredPath } from '@/domain/records';
 import { MAX_PDF_BYTES, MAX_PDF_PAGES } from '@/domain/size-limits';
 import { countOf } from '@/domain/wording';
-import { pickDocument } from '@/platform/documents';
 import type { FileStore, PickedFile } from '@/platform/files/types';
 import { expectPdf, openPdf } from '@/platform/pdf-pages';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 import type { PictureSource } from '@/platform/pictures/types';
 
+import { pickDocument } from '../documents/pick-document';
 import { inspectImage } from '../pictures/inspect-image';
 import { pickPictures } from '../pictures/pick-pictures';
 import { storedSource } from '../store/stored-source';

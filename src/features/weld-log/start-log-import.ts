@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
 import type { Id } from '@/domain/records';
-import { pickDocument } from '@/platform/documents';
 
+import { pickDocument } from '../documents/pick-document';
 import type { Done } from '../selection/bulk-errand';
 import { showFailure } from '../store/use-action';
 import { logErrand } from './log-errand';

@@ -1,21 +1,16 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
-import { readRangeOf } from '../files/read-range';
-import type { PickDocument } from './types';
+import { pickedCopy } from '../files/picked-copy';
+import { copyFromProvider } from './android-copy';
+import type { OpenDocumentPicker } from './types';
 
-export const pickDocument: PickDocument = async (type) => {
-  // A provider's own file may be a stream that cannot be read by ranges.
-  const [asset] = (await getDocumentAsync({ type, copyToCacheDirectory: true })).assets ?? [];
+export const openDocumentPicker: OpenDocumentPicker = async (type, showCopy) => {
+  // The picker copies on the UI thread. iOS has fetched the file by then, and only clones it.
+  const copyToCacheDirectory = Platform.OS === 'ios';
+  const [asset] = (await getDocumentAsync({ type, copyToCacheDirectory })).assets ?? [];
   if (!asset) return null;
-  const copy = new File(asset.uri);
-  return {
-    name: asset.name,
-    size: copy.size,
-    uri: copy.uri,
-    readRange: (start, end) => readRangeOf(copy, start, end),
-    async release() {
-      if (copy.exists) copy.delete();
-    },
-  };
+  if (copyToCacheDirectory) return pickedCopy(new File(asset.uri), asset.name);
+  return showCopy((watch) => copyFromProvider(asset, watch));
 };

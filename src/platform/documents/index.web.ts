@@ -1,9 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { pickedFrom } from '../files/browser-file';
-import type { PickDocument } from './types';
+import type { OpenDocumentPicker } from './types';
 
-export const pickDocument: PickDocument = async (type) => {
+export const openDocumentPicker: OpenDocumentPicker = async (type) => {
   // Unasked, the picker reads the whole file into a string.
   const [asset] = (await getDocumentAsync({ type, base64: false })).assets ?? [];
   return asset?.file ? pickedFrom(asset.file, asset.uri) : null;

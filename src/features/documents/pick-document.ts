@@ -1,0 +1,7 @@
+import { openDocumentPicker } from '@/platform/documents';
+import type { PickedFile } from '@/platform/files/types';
+import { runLongJob } from '@/ui/long-job';
+
+/** Asks for a file of these MIME types. Null when the user cancels. The caller releases the file. */
+export const pickDocument = (types: string[]): Promise<PickedFile | null> =>
+  openDocumentPicker(types, (copy) => runLongJob('Copying the file', copy));
