@@ -3,19 +3,29 @@ import { crc32 } from 'node:zlib';
 
 import type { Clash } from '@/data/backup/restore-records';
 import { PROJECT_TABLES } from '@/data/backup/tables';
-import { discardStaged } from '@/data/staged-files';
 import type { Store } from '@/data/store';
+import { joined } from '@/domain/pieces';
 import { makeBackup } from '@/features/backup/make-backup';
 import { restoreBackup } from '@/features/backup/restore-backup';
 
 import type { NodeStore } from './node-store';
 
+/** Writes a backup into the store's own folder, for the caller to remove. */
+export async function stageBackup(store: Store, projectId: string | null) {
+  const path = 'outgoing/backup.zip';
+  return { path, ...(await makeBackup(store, projectId, () => store.files.create(path))) };
+}
+
+/** A backup that is saved off the device. */
 export async function backUp(store: Store, projectId: string | null) {
-  const { path, noteSent } = await makeBackup(store, projectId);
-  const bytes = await store.files.read(path);
-  await noteSent();
-  await discardStaged(store, [path]);
-  return bytes;
+  const chunks: Uint8Array[] = [];
+  const { file, noteSaved } = await makeBackup(store, projectId, async () => ({
+    write: async (chunk) => void chunks.push(chunk),
+    commit: async () => joined(chunks),
+    abandon: async () => undefined,
+  }));
+  await noteSaved();
+  return file;
 }
 
 export function restore(

@@ -5,6 +5,7 @@ import { join, relative, sep } from 'node:path';
 
 import Database from 'better-sqlite3';
 
+import { RESERVE_FOLDER } from '@/data/reserve';
 import { openStore, type Store, type StoreServices } from '@/data/store';
 import { instantOf } from '@/domain/dates';
 
@@ -14,7 +15,7 @@ import { nodeFiles } from './node-files';
 export interface NodeStore extends Store {
   folder: string;
   sqlite: Database.Database;
-  /** Every file in the file store, as sorted stored paths. */
+  /** Every file in the file store but the reserve, as sorted stored paths. */
   storedPaths(): string[];
   /** Closes the database and removes the folder. */
   destroy(): void;
@@ -45,6 +46,7 @@ export async function openNodeStore(
       (existsSync(root) ? readdirSync(root, { recursive: true, withFileTypes: true }) : [])
         .filter((entry) => entry.isFile())
         .map((entry) => relative(root, join(entry.parentPath, entry.name)).replaceAll(sep, '/'))
+        .filter((path) => !path.startsWith(RESERVE_FOLDER))
         .sort(),
     destroy() {
       sqlite.close();

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-/** Every path in the app's real file store, sorted. */
+/** Every path in the app's real file store, sorted. The reserve of space is left out. */
 export function storedPaths(page: Page, folder = ''): Promise<string[]> {
   return page.evaluate(async (prefix) => {
     const paths: string[] = [];
@@ -15,7 +15,7 @@ export function storedPaths(page: Page, folder = ''): Promise<string[]> {
         else paths.push(at + name);
       }
     }
-    return paths.filter((path) => path.startsWith(prefix)).sort();
+    return paths.filter((path) => path.startsWith(prefix) && !path.startsWith('reserve/')).sort();
   }, folder);
 }
 

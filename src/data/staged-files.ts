@@ -1,30 +1,12 @@
 import { inLanes } from '@/domain/lanes';
 import type { StoredPath } from '@/domain/records';
-import type { FileStore, FileWriter } from '@/platform/files/types';
+import { writeWhole, type Produce } from '@/domain/write-whole';
 
 import { holdFiles, releaseFiles } from './loose-files';
 import type { Store } from './store';
 
 export type FileFolder =
-  'drawings' | 'photos' | 'signatures' | 'reports' | 'branding' | 'imports' | 'exports' | 'backups';
-
-export type Produce = (write: FileWriter['write']) => Promise<void>;
-
-/** Leaves the whole file, or nothing. */
-export async function writeWhole(
-  files: FileStore,
-  path: StoredPath,
-  produce: Produce,
-): Promise<void> {
-  const writer = await files.create(path);
-  try {
-    await produce(writer.write);
-    await writer.commit();
-  } catch (error) {
-    await writer.abandon().catch(() => undefined);
-    throw error;
-  }
-}
+  'drawings' | 'photos' | 'signatures' | 'reports' | 'branding' | 'imports' | 'exports';
 
 /** Streams a new file. It stays until it is discarded with no record naming it, or the app restarts. */
 export function stageStream(
@@ -59,7 +41,7 @@ export async function stageAll(
   const paths = files.map(([path]) => path);
   await store.writeUnseen((db) => holdFiles(db, paths));
   try {
-    await inLanes(files, ([path, produce]) => writeWhole(store.files, path, produce));
+    await inLanes(files, ([path, produce]) => writeWhole(store.files.create(path), produce));
   } catch (error) {
     await discardStaged(store, paths);
     throw error;
@@ -78,5 +60,7 @@ export function stageFile(
 /** Safe to call after a save, since a file that a record names is kept. Never rejects. */
 export async function discardStaged(store: Store, paths: readonly StoredPath[]): Promise<void> {
   if (paths.length === 0) return;
-  await store.writeUnseen((db) => releaseFiles(db, paths)).catch(() => undefined);
+  await store
+    .writeUnseen((db) => releaseFiles(db, paths), { usesReserve: true })
+    .catch(() => undefined);
 }

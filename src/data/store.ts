@@ -6,8 +6,10 @@ import type { SqlConnection } from '@/platform/database/types';
 import type { FileStore } from '@/platform/files/types';
 
 import { AMENDMENT_TRIGGERS, recordAmendments, TOUCHED_TABLE } from './amendments';
+import { shrinkDatabase } from './database-size';
 import { FILE_TRIGGERS, releaseAllFiles, sweepFiles } from './loose-files';
 import { migrate } from './migrate';
+import { createReserve } from './reserve';
 import { inTransaction } from './transaction';
 import { takingTurns } from './turns';
 import { removeRescueFiles } from './upgrade-copy';
@@ -16,6 +18,13 @@ export type Db = SqliteRemoteDatabase;
 
 /** Takes back the command that gave it, as one more command. */
 export type Undo = () => Promise<void>;
+
+export interface WriteOptions {
+  /** For a change that must work on a full disk: see `reserve.ts`. It may then be run a second time. */
+  usesReserve?: boolean;
+  /** For a large deletion: gives the space of its rows back to the device. */
+  shrinksDatabase?: boolean;
+}
 
 export interface StoreServices {
   connection: SqlConnection;
@@ -32,7 +41,7 @@ export interface StoreServices {
 export interface Store extends Omit<StoreServices, 'connection'> {
   read<Result>(query: (db: Db) => Promise<Result>): Promise<Result>;
   /** One transaction, amendments included. Files that it leaves without a record go afterwards. */
-  write<Result>(change: (db: Db) => Promise<Result>): Promise<Result>;
+  write<Result>(change: (db: Db) => Promise<Result>, options?: WriteOptions): Promise<Result>;
   /** A `write` that changes nothing a screen shows, so none reads again. */
   writeUnseen: Store['write'];
   /** Clears what an earlier run left behind. The first write does, if nothing has asked before. */
@@ -59,11 +68,13 @@ export async function openStore({ connection, ...services }: StoreServices): Pro
   const wasMigrated = await migrate(connection, db, services.files);
   if (!wasMigrated) await removeRescueFiles(services.files);
   const turns = takingTurns();
+  const reserve = createReserve(connection, services.files);
 
   const transact: Store['write'] = async (change) => {
     const result = await inTransaction(connection, async () => {
       const changed = await change(db);
       await recordAmendments(db, services);
+      await reserve.grow();
       return changed;
     });
     // The change is saved whatever happens here; the next sweep finishes the job.
@@ -77,14 +88,22 @@ export async function openStore({ connection, ...services }: StoreServices): Pro
     if (isReadyToWrite) return;
     await watchRecords(connection);
     isReadyToWrite = true;
-    // A full disk must not keep the user from deleting something.
-    await transact(releaseAllFiles).catch(() => undefined);
+    await reserve.refill();
+    // A failure here must not keep the user from deleting something.
+    await reserve.useIfFull(() => transact(releaseAllFiles)).catch(() => undefined);
   }
 
-  const writeUnseen: Store['write'] = (change) =>
+  const writeUnseen: Store['write'] = (change, { usesReserve, shrinksDatabase } = {}) =>
     turns.alone(async () => {
       await getReadyToWrite();
-      return transact(change);
+      const attempt = (): ReturnType<typeof change> => transact(change);
+      const result = await (usesReserve ? reserve.useIfFull(attempt) : attempt());
+      if (shrinksDatabase) {
+        // The deletion stands even if this fails.
+        await reserve.useIfFull(() => shrinkDatabase(connection)).catch(() => undefined);
+        await reserve.refill();
+      }
+      return result;
     });
 
   return {

@@ -26,9 +26,12 @@ export function rootMessage(error: unknown): string {
   return root instanceof Error ? root.message : String(root);
 }
 
+export const isOutOfSpace = (error: unknown): boolean =>
+  !(error instanceof Refusal) && OUT_OF_SPACE.test(String(causesOf(error).at(-1)));
+
 /** What to tell the user about anything that was thrown. */
 export function describeFailure(error: unknown): string {
   if (error instanceof Refusal) return error.message;
-  if (OUT_OF_SPACE.test(String(causesOf(error).at(-1)))) return LOW_STORAGE;
+  if (isOutOfSpace(error)) return LOW_STORAGE;
   return `That did not work, and nothing was changed. Try again. (${rootMessage(error)})`;
 }

@@ -5,8 +5,8 @@ import { gzipSync } from 'node:zlib';
 
 import MIGRATIONS from '@/data/migrations.json';
 import { BACKUP_VERSION } from '@/domain/backup';
-import { makeBackup } from '@/features/backup/make-backup';
 
+import { stageBackup } from '../backups';
 import { addLivedInJob } from '../lived-in-job';
 import { openNodeStore } from '../node-store';
 import { backedUpColumns, FORMATS } from './kept-formats';
@@ -25,7 +25,7 @@ export default async function keepFormat(): Promise<void> {
     for (const path of store.storedPaths()) writeFileSync(join(store.folder, 'files', path), path);
     store.sqlite.exec('VACUUM');
     keep('records.sqlite', readFileSync(store.sqlite.name));
-    keep('backup.zip', await store.files.read((await makeBackup(store, null)).path));
+    keep('backup.zip', await store.files.read((await stageBackup(store, null)).path));
   } finally {
     store.destroy();
   }

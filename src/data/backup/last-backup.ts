@@ -1,17 +1,16 @@
-import type { BackupRecords } from '@/domain/backup';
 import type { Instant } from '@/domain/dates';
+import type { Project } from '@/domain/records';
 
-import { lastBackups, projects } from '../schema';
+import { lastBackups } from '../schema';
 import type { Db } from '../store';
-import { rowsOf } from './tables';
 
-/** Notes how far each project had got in those records. */
+/** Notes how far each project had got when it was backed up. */
 export async function noteBackup(
   db: Db,
-  records: BackupRecords,
+  projects: readonly Project[],
   backedUpAt: Instant,
 ): Promise<void> {
-  for (const { id: projectId, changeCount } of rowsOf(records, projects)) {
+  for (const { id: projectId, changeCount } of projects) {
     await db
       .insert(lastBackups)
       .values({ projectId, backedUpAt, changeCount })

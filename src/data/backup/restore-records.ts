@@ -143,7 +143,7 @@ export function restoreRecords(
     }
     for (const { projectId, number } of rowsOf(records, reports))
       await takeNumber(db, projectId, number);
-    await noteBackup(db, records, backup.madeAt);
+    await noteBackup(db, rowsOf(records, projects), backup.madeAt);
     for (const projectId of ahead) await countChange(db, projectId);
     const projectIds = rowsOf(records, projects).map(({ id }) => id);
     await upgradeProjects(db, upgradesFor('backup', backup.version), projectIds);

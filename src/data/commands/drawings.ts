@@ -94,9 +94,12 @@ export async function updateDrawing(store: Store, id: Id, input: DrawingInput): 
 
 /** Takes its welds, their entries and their photos with it. */
 export function deleteDrawing(store: Store, id: Id): Promise<void> {
-  return store.write(async (db) => {
-    const { projectId } = existing(await getDrawing(db, id), 'drawing');
-    await db.delete(drawings).where(eq(drawings.id, id));
-    await touchProject(db, projectId, store.now());
-  });
+  return store.write(
+    async (db) => {
+      const { projectId } = existing(await getDrawing(db, id), 'drawing');
+      await db.delete(drawings).where(eq(drawings.id, id));
+      await touchProject(db, projectId, store.now());
+    },
+    { usesReserve: true, shrinksDatabase: true },
+  );
 }

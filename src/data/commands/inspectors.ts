@@ -62,3 +62,9 @@ export function restoreInspector(store: Store, id: Id): Promise<void> {
     await db.update(inspectors).set({ isArchived: false }).where(eq(inspectors.id, id));
   });
 }
+
+/** No list shows the sample's inspector, so it goes with the last project that names it. */
+export async function deleteUnusedSampleInspectors(db: Db): Promise<void> {
+  for (const { id } of await db.select().from(inspectors).where(eq(inspectors.isSample, true)))
+    if (!(await isInspectorInUse(db, id))) await db.delete(inspectors).where(eq(inspectors.id, id));
+}

@@ -72,10 +72,13 @@ export function issueReport(store: Store, id: Id): Promise<void> {
 
 /** Frees the space. The report's line stays, and so do amendments to what it printed. */
 export function removeReportFile(store: Store, id: Id): Promise<void> {
-  return store.write(async (db) => {
-    await db
-      .update(reports)
-      .set({ pdfPath: null })
-      .where(and(eq(reports.id, id), isNotNull(reports.issuedAt)));
-  });
+  return store.write(
+    async (db) => {
+      await db
+        .update(reports)
+        .set({ pdfPath: null })
+        .where(and(eq(reports.id, id), isNotNull(reports.issuedAt)));
+    },
+    { usesReserve: true },
+  );
 }

@@ -8,11 +8,10 @@ import type { Id } from '@/domain/records';
 
 import { existing } from '../existing';
 import { requireRoomFor } from '../free-limits';
-import { isInspectorInUse } from '../queries/inspectors';
 import { getProject } from '../queries/projects';
-import { inspectors, projects, welds } from '../schema';
+import { projects, welds } from '../schema';
 import type { Db, Store } from '../store';
-import { insertInspector } from './inspectors';
+import { deleteUnusedSampleInspectors, insertInspector } from './inspectors';
 import { touchProject } from './touch-project';
 
 export async function createProject(store: Store, input: ProjectInput): Promise<Id> {
@@ -76,12 +75,11 @@ export function makeIdsUniquePerDrawing(store: Store, id: Id): Promise<void> {
 }
 
 export function deleteProject(store: Store, id: Id): Promise<void> {
-  return store.write(async (db) => {
-    const project = await getProject(db, id);
-    await db.delete(projects).where(eq(projects.id, id));
-    // A restored copy of the sample may still need its inspector.
-    if (project?.isSample && !(await isInspectorInUse(db, project.inspectorId))) {
-      await db.delete(inspectors).where(eq(inspectors.id, project.inspectorId));
-    }
-  });
+  return store.write(
+    async (db) => {
+      await db.delete(projects).where(eq(projects.id, id));
+      await deleteUnusedSampleInspectors(db);
+    },
+    { usesReserve: true, shrinksDatabase: true },
+  );
 }

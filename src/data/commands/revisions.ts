@@ -180,13 +180,16 @@ export function makeCurrentAgain(store: Store, id: Id): Promise<void> {
 
 /** For a sheet that was added by mistake and reverted. */
 export function deleteRevision(store: Store, id: Id): Promise<void> {
-  return store.write(async (db) => {
-    const past = existing(await getPastRevision(db, id), 'revision');
-    const { projectId } = existing(await getDrawing(db, past.drawingId), 'drawing');
-    if (isOnRecord(past, await listInspectedRevisionIds(db, past.drawingId))) {
-      throw new Refusal('This revision is part of the record, so it is kept.');
-    }
-    await db.delete(revisions).where(eq(revisions.id, id));
-    await touchProject(db, projectId, store.now());
-  });
+  return store.write(
+    async (db) => {
+      const past = existing(await getPastRevision(db, id), 'revision');
+      const { projectId } = existing(await getDrawing(db, past.drawingId), 'drawing');
+      if (isOnRecord(past, await listInspectedRevisionIds(db, past.drawingId))) {
+        throw new Refusal('This revision is part of the record, so it is kept.');
+      }
+      await db.delete(revisions).where(eq(revisions.id, id));
+      await touchProject(db, projectId, store.now());
+    },
+    { usesReserve: true },
+  );
 }

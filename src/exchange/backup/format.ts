@@ -1,4 +1,4 @@
-// The layout of a backup, as docs/backups.md describes it.
+// The layout of a backup, as docs/backup-format.md describes it.
 import { z } from 'zod';
 
 import type { BackupRow } from '@/domain/backup';
@@ -8,18 +8,22 @@ import { mapInSlices, type Pause } from '@/domain/slices';
 export const FORMAT = 'welding-inspection-report backup';
 export const MANIFEST = 'backup.json';
 
-/** Records are read whole. This is room for some 200,000 entries. */
+/** In characters. A table goes on in another member once one has reached this. */
+export const PART_LENGTH = 2 * MEGABYTE;
+/** A member is read whole. Version 1 wrote each table as one, of up to this size. */
 export const LARGEST_JSON = 200 * MEGABYTE;
+/** Of all tables together, since a restore holds them in memory. */
+export const LARGEST_RECORDS = 1000 * MEGABYTE;
 
-export const recordsMember = (table: string): string => `records/${table}.json`;
+/** `records/entries.json`, then `records/entries.2.json` and so on. */
+export const recordsMember = (table: string, part: number): string =>
+  `records/${table}${part > 1 ? `.${part}` : ''}.json`;
 export const fileMember = (path: string): string => `files/${path}`;
 
 const BETWEEN_ROWS = ',\n';
 
-export async function recordsText(rows: readonly BackupRow[], pause: Pause): Promise<string> {
-  const lines = await mapInSlices(rows, pause, (row) => JSON.stringify(row));
-  return `[\n${lines.join(BETWEEN_ROWS)}\n]\n`;
-}
+export const recordsText = (lines: readonly string[]): string =>
+  `[\n${lines.join(BETWEEN_ROWS)}\n]\n`;
 
 /** A line at a time, since a whole table would hold the screen. Throws a SyntaxError for other text. */
 export function recordsIn(text: string, pause: Pause): Promise<BackupRow[]> {
@@ -50,8 +54,9 @@ export const READ_ME = `This is a backup made by the Welding Inspection Report a
 To use it, keep it as it is and choose Restore backup in the app, on any device.
 
 To read it without the app:
-  records/     The records, one JSON file to a kind and one record to a line. Records point to
-               each other by id: an entry has a weldId, a photo has an entryId.
+  records/     The records, as JSON, one to a line. A kind that has many goes on in further
+               files: entries.json, entries.2.json and so on. Records point to each other by id:
+               an entry has a weldId, a photo has an entryId.
   files/       Drawings, photos, signatures and issued reports, under the paths that records give.
   backup.json  The format's version, and the size and CRC-32 of every other file here.
 

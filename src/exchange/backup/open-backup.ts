@@ -17,6 +17,7 @@ import {
   fileMember,
   FORMAT,
   LARGEST_JSON,
+  LARGEST_RECORDS,
   MANIFEST,
   manifestShape,
   recordsIn,
@@ -29,9 +30,13 @@ import { entryTaker, FOREIGN, listEntries } from './zip-entries';
 export interface OpenBackup extends BackupContents {
   /** In bytes. Null for a file that was already missing when the backup was made. */
   sizeOf(path: StoredPath): number | null;
+  /** In the order of the zip's members, which is the cheapest to unpack. */
+  inOrder(paths: readonly StoredPath[]): StoredPath[];
   /** Streams one file out, and rejects if it is not what the backup declares. */
   unpack(path: StoredPath, write: FileWriter['write']): Promise<void>;
 }
+
+const TOO_LARGE = 'holds more records than the app can read';
 
 /** The library stops at the declared size. A failed write is the device's fault, not the backup's. */
 async function pour(entry: FileEntry, write: FileWriter['write']): Promise<void> {
@@ -52,8 +57,7 @@ async function readJson<Json>(
   wait: Pause,
   parse: (text: string, wait: Pause) => Json | Promise<Json>,
 ): Promise<Json> {
-  if (entry.uncompressedSize > LARGEST_JSON)
-    throw new UnsoundBackup('holds more records than the app can read');
+  if (entry.uncompressedSize > LARGEST_JSON) throw new UnsoundBackup(TOO_LARGE);
   const pieces: Uint8Array[] = [];
   await pour(entry, (piece) => wait(0).then(() => void pieces.push(piece)));
   try {
@@ -75,6 +79,22 @@ async function readManifest(entry: FileEntry, wait: Pause): Promise<Manifest> {
   return manifest;
 }
 
+/** Each table's members, in order. */
+function recordParts({ tables, members }: Manifest): { table: string; name: string }[] {
+  const parts = [...new Set(tables)].flatMap((table) => {
+    let count = 1;
+    while (members[recordsMember(table, count + 1)]) count++;
+    return Array.from({ length: count }, (_, at) => ({
+      table,
+      name: recordsMember(table, at + 1),
+    }));
+  });
+  // Leaving out one that follows a gap would drop its rows unnoticed.
+  if (Object.keys(members).filter((name) => name.startsWith('records/')).length > parts.length)
+    throw altered('some of its records are missing');
+  return parts;
+}
+
 /** Checks the archive against its own list of contents, and reads the records. */
 export async function openBackup(file: ByteSource, pause: Pause): Promise<OpenBackup> {
   const [source, wait] = [readInBlocks(file), during(pause, 0, 0)];
@@ -85,10 +105,8 @@ export async function openBackup(file: ByteSource, pause: Pause): Promise<OpenBa
   );
   if (!manifestEntry) throw new UnsoundBackup(FOREIGN);
   const root = manifestEntry.filename.slice(0, -MANIFEST.length);
-  const { version, scope, madeAt, tables, missingFiles, members } = await readManifest(
-    manifestEntry,
-    wait,
-  );
+  const manifest = await readManifest(manifestEntry, wait);
+  const { version, scope, madeAt, missingFiles, members } = manifest;
   const takeEntry = entryTaker(source);
 
   /** Gives the member's size, if it is as declared. */
@@ -102,12 +120,14 @@ export async function openBackup(file: ByteSource, pause: Pause): Promise<OpenBa
     return declared.size;
   }
 
-  const records: BackupRecords = {};
-  for (const [at, table] of tables.entries()) {
-    const name = recordsMember(table);
-    check(name);
-    const step = during(pause, at / tables.length, (at + 1) / tables.length);
-    records[table] = await readJson(jsonEntries.get(root + name)!, step, recordsIn);
+  const parts = recordParts(manifest);
+  if (parts.reduce((sum, { name }) => sum + check(name), 0) > LARGEST_RECORDS)
+    throw new UnsoundBackup(TOO_LARGE);
+  const records: BackupRecords = Object.fromEntries(parts.map(({ table }) => [table, []]));
+  for (const [at, { table, name }] of parts.entries()) {
+    const step = during(pause, at / parts.length, (at + 1) / parts.length);
+    for (const row of await readJson(jsonEntries.get(root + name)!, step, recordsIn))
+      records[table]!.push(row);
   }
 
   const missing = new Set(missingFiles);
@@ -117,6 +137,10 @@ export async function openBackup(file: ByteSource, pause: Pause): Promise<OpenBa
     madeAt,
     records,
     sizeOf: (path) => (missing.has(path) ? null : check(fileMember(path))),
+    inOrder(paths) {
+      const wanted = new Map(paths.map((path) => [root + fileMember(path), path]));
+      return [...listed.keys()].flatMap((name) => wanted.get(name) ?? []);
+    },
     async unpack(path, write) {
       check(fileMember(path));
       await pour(await takeEntry(root + fileMember(path)), write);

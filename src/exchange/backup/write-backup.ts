@@ -1,17 +1,18 @@
-import { BACKUP_VERSION, type BackupContents } from '@/domain/backup';
+import { BACKUP_VERSION, type BackupContents, type BackupRow } from '@/domain/backup';
 import { Refusal } from '@/domain/failures';
 import { inLanes } from '@/domain/lanes';
 import { PIECE_BYTES, type ByteSource } from '@/domain/pieces';
 import type { StoredPath } from '@/domain/records';
-import { during, meter, type Pause } from '@/domain/slices';
+import { during, meter, type Advance, type Pause } from '@/domain/slices';
 import type { FileStore, FileWriter } from '@/platform/files/types';
 
 import { textSource, zipWriter } from '../zip-writer';
 import {
   fileMember,
   FORMAT,
-  LARGEST_JSON,
+  LARGEST_RECORDS,
   MANIFEST,
+  PART_LENGTH,
   READ_ME,
   recordsMember,
   recordsText,
@@ -22,6 +23,14 @@ const FILES_AHEAD = 4;
 
 type Member = [name: string, source: ByteSource];
 
+/** Streams the zip, holding one part of a table or a piece of a few files at a time. */
+export interface BackupWriter {
+  /** A table's rows may come in many calls, one after the other. An empty table takes one too. */
+  addRows(table: string, rows: readonly BackupRow[]): Promise<void>;
+  /** Adds the files and ends the zip. Gives those that the device no longer has. */
+  finish(paths: readonly StoredPath[], files: FileStore, pause: Pause): Promise<StoredPath[]>;
+}
+
 /** Its first piece is read now, while the files before it are written. */
 function begun([name, { size, readRange }]: Member): Member {
   const first = readRange(0, Math.min(size, PIECE_BYTES));
@@ -30,12 +39,11 @@ function begun([name, { size, readRange }]: Member): Member {
   return [name, { size, readRange: (start, end) => (start > 0 ? readRange(start, end) : first) }];
 }
 
-/** Streams the zip, holding a piece of a few files at a time. Gives the files that were missing. */
-export async function writeBackup(
-  { records, ...about }: Omit<BackupContents, 'version'>,
+/** Gives the files that are missing. */
+async function addFiles(
+  add: (member: Member, advance: Advance) => Promise<void>,
   paths: readonly StoredPath[],
   files: FileStore,
-  write: FileWriter['write'],
   pause: Pause,
 ): Promise<StoredPath[]> {
   const sources = new Map<StoredPath, ByteSource | null>();
@@ -47,38 +55,69 @@ export async function writeBackup(
     const source = sources.get(path);
     return source ? [[fileMember(path), source]] : [];
   });
-
-  const zip = zipWriter(write, 'stored', new Date(about.madeAt));
-  const members: Manifest['members'] = {};
-  const wait = during(pause, 0.1, 0.1);
-  async function add([name, source]: Member, advance = wait): Promise<void> {
-    members[name] = { size: source.size, crc32: await zip.add(name, source, advance) };
-  }
-
-  await add(['README.txt', textSource(READ_ME)]);
-  for (const [table, rows] of Object.entries(records)) {
-    const source = textSource(await recordsText(rows, wait));
-    // A restore would refuse it, when the device that made it may be gone.
-    if (source.size > LARGEST_JSON)
-      throw new Refusal('These are too many records for one backup. Back up each project alone.');
-    await add([recordsMember(table), source]);
-  }
   const bytes = present.reduce((sum, [, { size }]) => sum + size, 0);
   const advance = meter(bytes, during(pause, 0.1, 1));
   const ahead: Member[] = [];
   for (const member of present)
     if (ahead.push(begun(member)) > FILES_AHEAD) await add(ahead.shift()!, advance);
   for (const member of ahead) await add(member, advance);
+  return paths.filter((path) => !sources.get(path));
+}
 
-  const manifest: Manifest = {
-    format: FORMAT,
-    version: BACKUP_VERSION,
-    ...about,
-    tables: Object.keys(records),
-    missingFiles: paths.filter((path) => !sources.get(path)),
-    members,
+/** `wait` lets the screen draw while records are written. */
+export async function startBackup(
+  about: Pick<BackupContents, 'scope' | 'madeAt'>,
+  write: FileWriter['write'],
+  wait: () => Promise<void>,
+): Promise<BackupWriter> {
+  const zip = zipWriter(write, 'stored', new Date(about.madeAt));
+  const members: Manifest['members'] = {};
+  async function add([name, source]: Member, advance: Advance = wait): Promise<void> {
+    members[name] = { size: source.size, crc32: await zip.add(name, source, advance) };
+  }
+
+  const tables: string[] = [];
+  let part = { number: 1, lines: [] as string[], length: 0 };
+  let recordBytes = 0;
+  async function endPart(nextNumber: number): Promise<void> {
+    const table = tables.at(-1);
+    if (!table) return;
+    const source = textSource(recordsText(part.lines));
+    // A restore would refuse it, when the device that made it may be gone.
+    if ((recordBytes += source.size) > LARGEST_RECORDS)
+      throw new Refusal('These are too many records for one backup. Back up each project alone.');
+    await add([recordsMember(table, part.number), source]);
+    part = { number: nextNumber, lines: [], length: 0 };
+  }
+
+  await add(['README.txt', textSource(READ_ME)]);
+  return {
+    async addRows(table, rows) {
+      if (table !== tables.at(-1)) {
+        await endPart(1);
+        tables.push(table);
+      }
+      for (const row of rows) {
+        if (part.length >= PART_LENGTH) await endPart(part.number + 1);
+        const line = JSON.stringify(row);
+        part.lines.push(line);
+        part.length += line.length;
+      }
+    },
+    async finish(paths, files, pause) {
+      await endPart(1);
+      const missingFiles = await addFiles(add, paths, files, pause);
+      const manifest: Manifest = {
+        format: FORMAT,
+        version: BACKUP_VERSION,
+        ...about,
+        tables,
+        missingFiles,
+        members,
+      };
+      await zip.add(MANIFEST, textSource(JSON.stringify(manifest, null, 1)));
+      await zip.close();
+      return missingFiles;
+    },
   };
-  await zip.add(MANIFEST, textSource(JSON.stringify(manifest, null, 1)));
-  await zip.close();
-  return manifest.missingFiles;
 }

@@ -12,7 +12,7 @@ import { getBackupState } from '@/data/queries/backups';
 import { listDispositions, listStatusLabels } from '@/data/queries/labels';
 import { listProjects } from '@/data/queries/projects';
 
-import { backUp, contentsOf, restore, rowsIn } from '../../../test-support/backups';
+import { backUp, contentsOf, restore, rowsIn, stageBackup } from '../../../test-support/backups';
 import { generateProject } from '../../../test-support/generated/project';
 import { addLivedInJob } from '../../../test-support/lived-in-job';
 import {
@@ -21,7 +21,6 @@ import {
   openTestStore,
   stagePhoto,
 } from '../../../test-support/small-job';
-import { makeBackup } from './make-backup';
 
 async function openLivedIn() {
   const store = await openTestStore();
@@ -188,7 +187,7 @@ test('a photo that the device has lost stops neither the backup nor the restore'
   const photo = await stagePhoto(store);
   await addEntry(store, weldId, entryValues({ photos: [photo] }));
   await store.files.remove(photo.path);
-  expect((await makeBackup(store, projectId)).missingFiles).toEqual([photo.path]);
+  expect((await stageBackup(store, projectId)).missingFiles).toEqual([photo.path]);
   const other = await openTestStore();
   await restore(other, await backUp(store, projectId));
   expect(rowsIn(other, 'photos')).toEqual(rowsIn(store, 'photos'));

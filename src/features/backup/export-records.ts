@@ -1,22 +1,19 @@
-import { replaceFile, RESCUE_EXPORT, UPGRADE_COPY } from '@/data/upgrade-copy';
-import type { StoredPath } from '@/domain/records';
+import { UPGRADE_COPY } from '@/data/upgrade-copy';
 import { zipWriter } from '@/exchange/zip-writer';
 import type { DatabaseFile } from '@/platform/database/types';
-import type { FileStore } from '@/platform/files/types';
+import type { FileStore, FileWriter } from '@/platform/files/types';
 
 /** Zips the database as it lies, with any copy from before an upgrade. Needs no open store. */
 export async function exportRecords(
   database: readonly DatabaseFile[],
   files: FileStore,
-): Promise<StoredPath> {
+  write: FileWriter['write'],
+): Promise<void> {
   const members = [...database];
   const copy = await files.open(UPGRADE_COPY);
   if (copy) members.push({ ...copy, name: 'before-upgrade.sqlite' });
   if (members.length === 0) throw new Error('No database was found on this device.');
-  await replaceFile(files, RESCUE_EXPORT, async (write) => {
-    const zip = zipWriter(write, 'stored');
-    for (const member of members) await zip.add(member.name, member);
-    await zip.close();
-  });
-  return RESCUE_EXPORT;
+  const zip = zipWriter(write, 'stored');
+  for (const member of members) await zip.add(member.name, member);
+  await zip.close();
 }

@@ -16,11 +16,13 @@ import { addRevision } from '@/data/commands/revisions';
 import { createWeld, deleteWeld } from '@/data/commands/welds';
 import MIGRATIONS from '@/data/migrations.json';
 import { getReportSnapshot } from '@/data/queries/report-snapshot';
+import { RESERVE_FOLDER } from '@/data/reserve';
 import { discardStaged, stageFile } from '@/data/staged-files';
 import type { Store, StoreServices } from '@/data/store';
 import { describeFailure, LOW_STORAGE } from '@/domain/failures';
 import { FULL_REPORT } from '@/domain/report';
 
+import { backUp } from '../../../test-support/backups';
 import { watchingWrites } from '../../../test-support/faulty-services';
 import { openNodeStore } from '../../../test-support/node-store';
 import {
@@ -32,7 +34,6 @@ import {
 } from '../../../test-support/small-job';
 import { damageIn, namedPaths, recordsIn } from '../../../test-support/store-state';
 import { importFile } from '../../../test-support/weld-logs';
-import { makeBackup } from './make-backup';
 import { restoreBackup } from './restore-backup';
 
 const NOW = '2027-01-06T09:00:00+00:00';
@@ -44,7 +45,8 @@ afterAll(() => rmSync(scratch, { recursive: true, force: true }));
 
 function copyOf(folder: string) {
   const copy = mkdtempSync(join(scratch, 'copy-'));
-  cpSync(folder, copy, { recursive: true });
+  // The reserve is only zeros, and the next launch makes it again.
+  cpSync(folder, copy, { recursive: true, filter: (path) => !path.endsWith(RESERVE_FOLDER) });
   return copy;
 }
 
@@ -70,7 +72,7 @@ async function makeJob() {
   const otherId = await createWeld(store, projectId, second, { x: 0.5, y: 0.5 });
   await addEntry(store, weldId, await withPhotos(store, 1));
   await issueReport(store, await generate(store, projectId));
-  const backup = await store.files.read((await makeBackup(store, projectId)).path);
+  const backup = await backUp(store, projectId);
   await addEntry(store, otherId, await withPhotos(store, 1));
   const reportId = await generate(store, projectId);
   await discardStaged(store, store.storedPaths());
@@ -146,8 +148,9 @@ async function attempt(job: Job, command: Command | null, failAt: number) {
   const adapt = (services: StoreServices) => {
     const newId = () => `00000000-0000-4000-8000-${String(++ids).padStart(12, '0')}`;
     return watchingWrites({ ...services, newId, now: () => NOW }, (what) => {
-      if (!isArmed || writes++ !== failAt) return;
-      fault = { what, wreck: copyOf(folder) };
+      // It fails again if it is tried again, as a deletion is.
+      if (!isArmed || (writes++ !== failAt && what !== fault?.what)) return;
+      fault ??= { what, wreck: copyOf(folder) };
       throw new Error('ENOSPC: no space left on device');
     });
   };

@@ -1,54 +1,52 @@
 import { noteBackup } from '@/data/backup/last-backup';
-import { readBackupRecords } from '@/data/backup/read-records';
+import { listProjectsToBackUp, readBackupRows } from '@/data/backup/read-records';
 import { pathsOf } from '@/data/backup/tables';
-import { getProject } from '@/data/queries/projects';
-import { stageNamedStream } from '@/data/staged-files';
 import type { Store } from '@/data/store';
-import type { BackupContents } from '@/domain/backup';
 import { dayOf, timeOf } from '@/domain/dates';
 import { fileNameFor } from '@/domain/file-name';
 import { paced, type Watch } from '@/domain/pace';
 import type { Id, StoredPath } from '@/domain/records';
 import { during } from '@/domain/slices';
-import { writeBackup } from '@/exchange/backup/write-backup';
+import { writeWhole, type FileWriter } from '@/domain/write-whole';
+import { startBackup } from '@/exchange/backup/write-backup';
 
-export interface MadeBackup {
-  /** Staged: the caller discards it once it has gone out. */
-  path: StoredPath;
+export interface MadeBackup<Written> {
+  file: Written;
   missingFiles: StoredPath[];
-  /** Call once it has been handed over. */
-  noteSent(): Promise<void>;
+  /** Ends the reminder. Call it only once the file is known to be outside the app. */
+  noteSaved(): Promise<void>;
 }
 
-/** Backs up one project, or for null everything. */
-export async function makeBackup(
+/** Backs up one project, or for null everything, to the file that `create` opens under a name. */
+export async function makeBackup<Written>(
   store: Store,
   projectId: Id | null,
+  create: (name: string) => Promise<FileWriter<Written>>,
   watch: Watch = {},
-): Promise<MadeBackup> {
+): Promise<MadeBackup<Written>> {
   const [madeAt, pause] = [store.now(), paced(watch)];
-  const project = await store.read((db) => getProject(db, projectId ?? ''));
-  const records = await store.read((db) =>
-    readBackupRecords(db, projectId, during(pause, 0, 0.05)),
-  );
-  const contents: Omit<BackupContents, 'version'> = {
-    scope: projectId ? 'project' : 'everything',
-    madeAt,
-    records,
-  };
+  const projects = await store.read((db) => listProjectsToBackUp(db, projectId));
   const name = fileNameFor(
-    project,
+    (projectId && projects[0]) || null,
     ['Weld backup', dayOf(madeAt), timeOf(madeAt).replace(':', '')],
     'zip',
   );
   let missingFiles: StoredPath[] = [];
-  const path = await stageNamedStream(store, 'backups', name, async (write) => {
-    const step = during(pause, 0.05, 1);
-    missingFiles = await writeBackup(contents, pathsOf(records), store.files, write, step);
+  const file = await writeWhole(create(name), async (write) => {
+    const scope = projectId ? 'project' : 'everything';
+    const backup = await startBackup({ scope, madeAt }, write, () => pause(0));
+    const paths = new Set<StoredPath>();
+    await store.read((db) =>
+      readBackupRows(db, projectId, during(pause, 0, 0.2), (table, rows) => {
+        for (const path of pathsOf({ [table]: rows })) paths.add(path);
+        return backup.addRows(table, rows);
+      }),
+    );
+    missingFiles = await backup.finish([...paths], store.files, during(pause, 0.2, 1));
   });
   return {
-    path,
+    file,
     missingFiles,
-    noteSent: () => store.write((db) => noteBackup(db, records, madeAt)),
+    noteSaved: () => store.write((db) => noteBackup(db, projects, madeAt), { usesReserve: true }),
   };
 }

@@ -2,7 +2,7 @@ import { checkRecords } from '@/data/backup/check-records';
 import { renamed } from '@/data/backup/rename';
 import { listClashes, restoreRecords, type Clash } from '@/data/backup/restore-records';
 import { pathsOf } from '@/data/backup/tables';
-import { discardStaged, stageAll, type Produce } from '@/data/staged-files';
+import { discardStaged, stageAll } from '@/data/staged-files';
 import type { Store } from '@/data/store';
 import { upgradeBackup } from '@/data/upgrades/upgrade-backup';
 import { UnsoundBackup } from '@/domain/backup';
@@ -15,6 +15,7 @@ import type { Id, Project, StoredPath } from '@/domain/records';
 import { during, meter, type Pause } from '@/domain/slices';
 import { copyPath } from '@/domain/stored-path';
 import { fileSize } from '@/domain/wording';
+import type { Produce } from '@/domain/write-whole';
 import { openBackup, type OpenBackup } from '@/exchange/backup/open-backup';
 
 export interface RestoreWatch extends Watch {
@@ -28,7 +29,9 @@ async function planFiles(
   backup: OpenBackup,
   pause: Pause,
 ): Promise<{ paths: StoredPath[]; moved: Map<StoredPath, StoredPath>; bytes: number }> {
-  const paths = pathsOf(backup.records).filter((path) => backup.sizeOf(path) !== null);
+  const paths = backup.inOrder(
+    pathsOf(backup.records).filter((path) => backup.sizeOf(path) !== null),
+  );
   const bytes = paths.reduce((sum, path) => sum + (backup.sizeOf(path) ?? 0), 0);
   const room = await store.files.freeBytes();
   if (bytes > room) {

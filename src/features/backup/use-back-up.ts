@@ -1,29 +1,87 @@
-import { discardStaged } from '@/data/staged-files';
-import type { Id, StoredPath } from '@/domain/records';
+import FolderDown from 'lucide-react-native/icons/folder-down';
+import Share from 'lucide-react-native/icons/share';
+
+import { isOutOfSpace, Refusal, rootMessage } from '@/domain/failures';
+import type { Id } from '@/domain/records';
 import { countOf } from '@/domain/wording';
+import type { FileWriter } from '@/platform/files/types';
 import { sharing } from '@/platform/sharing';
 import { ask } from '@/ui/ask';
 import { runLongJob } from '@/ui/long-job';
+import { toast } from '@/ui/toast';
 
-import { outgoingFile } from '../store/outgoing-file';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
+import type { MadeBackup } from './make-backup';
 
-/** Kept until the next backup or launch, since a mail app may read it long after the sheet closes. */
-let lastSent: StoredPath[] = [];
+/** Null where the user cancels. */
+type Make = <Written>(
+  create: (name: string, mimeType: string) => Promise<FileWriter<Written>>,
+) => Promise<MadeBackup<Written> | null>;
 
-/** Backs up one project, or for null everything, and hands the file to the share sheet. */
+/** Gives the backup only where it is known to have left the app. */
+type Send = (make: Make) => Promise<MadeBackup<unknown> | null>;
+
+const askIfSaved = (): Promise<true | null> =>
+  ask<true>({
+    title: 'Was the backup saved?',
+    message:
+      'The app cannot see where it went. Check that it has arrived before you answer, since the app then removes its own copy of the file.',
+    answers: [{ value: true, label: 'Yes, it was saved', kind: 'main' }],
+    cancelLabel: 'Not saved',
+  });
+
+const share: Send = async (make) => {
+  const made = await make(sharing.createTemporary);
+  if (!made) return null;
+  try {
+    const outcome = await sharing.share(made.file);
+    const isSaved = outcome === 'unknown' ? await askIfSaved() : outcome === 'downloaded';
+    return isSaved ? made : null;
+  } finally {
+    await made.file.remove();
+  }
+};
+
+function explainFolderFailure(error: unknown): never {
+  if (error instanceof Refusal) throw error;
+  throw new Refusal(
+    isOutOfSpace(error)
+      ? 'That folder has no room for the backup. Choose one on a memory card or a USB drive, or free some space.'
+      : `The backup was not saved. Choose another folder, or use Share. (${rootMessage(error)})`,
+  );
+}
+
+const saveToFolder: Send = async (make) => {
+  const folder = await sharing.pickFolder?.();
+  const made = folder ? await make(folder.create).catch(explainFolderFailure) : null;
+  if (made) toast('Backup saved to the folder.');
+  return made;
+};
+
+const askWhere = (): Promise<Send | null> =>
+  ask<Send>({
+    title: 'Where should the backup go?',
+    message: 'A backup that stays on this device is lost with it.',
+    answers: [
+      { value: saveToFolder, label: 'Save to folder', icon: FolderDown, kind: 'main' },
+      { value: share, label: 'Share', icon: Share },
+    ],
+  });
+
+/** Backs up one project, or for null everything. */
 export function useBackUp(projectId: Id | null): () => void {
   const store = useStore();
-  return useAction(async () => {
-    const made = await runLongJob('Making the backup', async (watch) => {
-      await discardStaged(store, lastSent);
-      return (await import('./backup-jobs')).makeBackup(store, projectId, watch);
+  const make: Make = (create) =>
+    runLongJob('Making the backup', async (watch) => {
+      const { makeBackup } = await import('./backup-jobs');
+      return makeBackup(store, projectId, (name) => create(name, 'application/zip'), watch);
     });
+  return useAction(async () => {
+    const send = sharing.pickFolder ? await askWhere() : share;
+    const made = await send?.(make);
     if (!made) return;
-    lastSent = [made.path];
-    await sharing.share(await outgoingFile(store.files, made.path, 'application/zip'));
-    await made.noteSent();
+    await made.noteSaved();
     if (made.missingFiles.length === 0) return;
     await ask({
       title: 'Backed up, with gaps',

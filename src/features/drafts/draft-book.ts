@@ -66,13 +66,13 @@ export async function endingDraft<Result>(
   let isDeleted = false;
   const result = await save({
     ...store,
-    write: (change) =>
+    write: (change, options) =>
       store.write(async (db) => {
         const changed = await change(db);
         await deleteFormDraft(db, key);
         isDeleted = true;
         return changed;
-      }),
+      }, options),
   });
   // Some forms only hand their values on, and write nothing.
   if (isDeleted) drafts.delete(key);

@@ -1,11 +1,11 @@
 import { NewerRecords } from '@/data/migrate';
-import { describeFailure, LOW_STORAGE, rootMessage } from '@/domain/failures';
+import { isOutOfSpace, LOW_STORAGE, rootMessage } from '@/domain/failures';
+import { writeWhole } from '@/domain/write-whole';
 import { databaseFiles } from '@/platform/database';
 import { fileStore } from '@/platform/files';
 import { restart } from '@/platform/restart';
 import { sharing } from '@/platform/sharing';
 
-import { outgoingFile } from '../store/outgoing-file';
 import type { Trouble, WayOut } from './trouble-screen';
 
 export const OTHER_TAB: Trouble = {
@@ -17,8 +17,11 @@ export const EXPORT_RECORDS: WayOut = {
   label: 'Export records',
   async take() {
     const { exportRecords } = await import('../backup/backup-jobs');
-    const path = await exportRecords(await databaseFiles(), fileStore);
-    await sharing.share(await outgoingFile(fileStore, path, 'application/zip'));
+    const database = await databaseFiles();
+    const zip = sharing.createTemporary('Weld-records.zip', 'application/zip');
+    await sharing.share(
+      await writeWhole(zip, (write) => exportRecords(database, fileStore, write)),
+    );
   },
 };
 
@@ -29,7 +32,7 @@ export function troubleOf(error: unknown): Trouble {
   if (error instanceof NewerRecords)
     return { title: 'Update the app', advice: `${error.message} ${KEEP_THE_APP}`, waysOut };
   const title = 'Your records did not open';
-  if (describeFailure(error) === LOW_STORAGE) return { title, advice: LOW_STORAGE, waysOut };
+  if (isOutOfSpace(error)) return { title, advice: LOW_STORAGE, waysOut };
   return {
     title,
     advice: `They were left exactly as they are. If trying again does not help, export them, so that they can be repaired. ${KEEP_THE_APP}`,

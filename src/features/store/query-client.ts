@@ -27,8 +27,8 @@ async function showTogether(read: () => Promise<void>): Promise<void> {
 export function refreshing(store: Store, client: QueryClient): Store {
   return {
     ...store,
-    async write(change) {
-      const result = await store.write(change);
+    async write(change, options) {
+      const result = await store.write(change, options);
       await showTogether(() => client.invalidateQueries());
       return result;
     },

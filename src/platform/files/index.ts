@@ -1,13 +1,13 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
 
 import type { StoredPath } from '@/domain/records';
 
 import { readRangeOf } from './read-range';
 import { hasOwnFolder } from './own-folder';
+import { storeFolder } from './phone-folders';
 import type { FileStore } from './types';
 
-const fileAt = (path: StoredPath): File =>
-  new File(new Directory(Paths.document, 'files'), ...path.split('/'));
+const fileAt = (path: StoredPath): File => new File(storeFolder(), ...path.split('/'));
 
 const partOf = (path: StoredPath): File => fileAt(`${path}.part`);
 

@@ -1,12 +1,9 @@
-import { joined } from '@/domain/pieces';
 import type { StoredPath } from '@/domain/records';
 
+import { batched } from './batched';
 import { sourceOf } from './browser-file';
 import { hasOwnFolder } from './own-folder';
 import type { FileStore } from './types';
-
-/** Each write is a trip to another process, which costs more than its bytes do. */
-const BATCH_BYTES = 4 * 1024 * 1024;
 
 /** The top folders, which are never removed. Finding one takes as long as reading a photo. */
 const topFolders = new Map<string, FileSystemDirectoryHandle>();
@@ -52,24 +49,14 @@ export const fileStore: FileStore = {
     const [folder, name] = await locate(path, true);
     // The browser itself writes to a temporary file, and swaps it in on close.
     const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
-    let [chunks, size]: [Uint8Array[], number] = [[], 0];
-    async function flush(): Promise<void> {
-      const batch = chunks.length === 1 ? (chunks[0] as Uint8Array<ArrayBuffer>) : joined(chunks);
-      [chunks, size] = [[], 0];
-      if (batch.length > 0) await stream.write(batch);
-    }
-    return {
-      async write(chunk) {
-        chunks.push(chunk);
-        size += chunk.length;
-        if (size >= BATCH_BYTES) await flush();
-      },
-      commit: () => flush().then(() => stream.close()),
+    return batched({
+      write: (bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>),
+      commit: () => stream.close(),
       async abandon() {
         await stream.abort();
         await remove(path);
       },
-    };
+    });
   },
 
   read: async (path) => new Uint8Array(await (await fileAt(path)).arrayBuffer()),

@@ -1,13 +1,8 @@
 import type { ByteSource } from '@/domain/pieces';
 import type { StoredPath } from '@/domain/records';
+import type { FileWriter } from '@/domain/write-whole';
 
-/** Writes under a temporary name: the file exists whole after `commit`, or not at all. */
-export interface FileWriter {
-  /** The chunk may be held for a while, so the caller does not change it afterwards. */
-  write(chunk: Uint8Array): Promise<void>;
-  commit(): Promise<void>;
-  abandon(): Promise<void>;
-}
+export type { FileWriter };
 
 /** An address that the platform's own views and share sheet can load. */
 export interface FileLink {
@@ -17,6 +12,7 @@ export interface FileLink {
 
 /** The app's private, lasting folder. Files are written once and never changed. */
 export interface FileStore {
+  /** Writes under a temporary name, so that not even a crash leaves half a file. */
   create(path: StoredPath): Promise<FileWriter>;
   read(path: StoredPath): Promise<Uint8Array>;
   /** To be read in parts; null where there is no such file. */

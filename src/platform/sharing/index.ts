@@ -1,6 +1,9 @@
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { fileStore } from '../files';
+import { TEMPORARY_FOLDER } from '../files/phone-folders';
+import { pickFolder } from './phone-folder';
 import type { Sharing } from './types';
 
 /** How iOS says that the print dialog was closed. */
@@ -10,7 +13,9 @@ const PRINT_CANCELLED = 'ERR_PRINT_INCOMPLETE';
 export const sharing: Sharing = {
   // With no anchor an iPad's popover points at the bottom middle, where the main action is.
   share: ({ link, name, mimeType }) =>
-    shareAsync(link.uri, { mimeType, dialogTitle: name }).finally(link.release),
+    shareAsync(link.uri, { mimeType, dialogTitle: name })
+      .then(() => 'unknown' as const)
+      .finally(link.release),
 
   print: ({ link }) =>
     printAsync({ uri: link.uri })
@@ -18,4 +23,20 @@ export const sharing: Sharing = {
         if (error.code !== PRINT_CANCELLED) throw error;
       })
       .finally(link.release),
+
+  async createTemporary(name, mimeType) {
+    const path = `${TEMPORARY_FOLDER}/${name}`;
+    const remove = (): Promise<void> => fileStore.remove(path);
+    await remove();
+    const writer = await fileStore.create(path);
+    return {
+      ...writer,
+      async commit() {
+        await writer.commit();
+        return { link: await fileStore.link(path), name, mimeType, remove };
+      },
+    };
+  },
+
+  pickFolder,
 };

@@ -1,4 +1,4 @@
-import type { FileLink } from '../files/types';
+import type { FileLink, FileWriter } from '../files/types';
 
 export interface OutgoingFile {
   /** Released by the service once the file has gone. */
@@ -8,10 +8,29 @@ export interface OutgoingFile {
   mimeType: string;
 }
 
-/** Backing out of either is no error, and cannot be told from finishing. */
+/** One that exists only to be shared. */
+export interface TemporaryFile extends OutgoingFile {
+  /** For when it has arrived: another app may still be reading it after the share sheet closes. */
+  remove(): Promise<void>;
+}
+
+/** `unknown` is a share sheet that has closed: it does not say whether the file went anywhere. */
+export type ShareOutcome = 'downloaded' | 'cancelled' | 'unknown';
+
+/** One that the user chose, outside the app. */
+export interface Folder {
+  /** Overwrites nothing. The commit rejects unless the folder then holds every byte. */
+  create(name: string, mimeType: string): Promise<FileWriter>;
+}
+
+/** Backing out of any of these is no error. */
 export interface Sharing {
   /** The system's share sheet; a download in a browser that cannot share such a file. */
-  share(file: OutgoingFile): Promise<void>;
+  share(file: OutgoingFile): Promise<ShareOutcome>;
   /** For a PDF. */
   print(file: OutgoingFile): Promise<void>;
+  /** Needs no open database, and in a browser none of the site's quota. */
+  createTemporary(name: string, mimeType: string): Promise<FileWriter<TemporaryFile>>;
+  /** On phones. Null where the user backs out. */
+  pickFolder?(): Promise<Folder | null>;
 }
