@@ -1,4 +1,4 @@
-// A stand-in for expo-iap's native module, `ExpoIap`, after its Kotlin and Swift sources. The
+// A stand-in for expo-iap's native module, `ExpoIap`, after its Kotlin and Swift and OpenIAP's. The
 // library's own JavaScript runs on top of it. It cannot show how a real store behaves.
 import { EventEmitter } from 'node:events';
 
@@ -8,11 +8,15 @@ const PRICES: Record<string, number> = { pro_monthly: 11.99, pro_yearly: 89.99 }
 const DAY = 24 * 60 * 60 * 1000;
 const euros = (amount: number) => `${amount.toFixed(2).replace('.', ',')} €`;
 
-/** Both platforms reject with the error's fields as JSON inside the message. */
+/** A purchase or a query for prices rejects with the error's fields as JSON inside the message. */
 function nativeError(code: string) {
   const message = `OPENIAP_ERROR_JSON:${JSON.stringify({ code, message: code })}`;
   return Object.assign(new Error(message), { code });
 }
+
+/** Swift's other calls lose the store's code, and keep only its words, in the user's language. */
+const uncodedError = (message: string) =>
+  Object.assign(new Error(message), { code: 'ERR_UNEXPECTED' });
 
 function appStoreProduct(id: string, price: number) {
   const period = { unit: 'week', value: 1 };
@@ -44,7 +48,7 @@ function playProduct(id: string, price: number, hasTrial: boolean) {
     id,
     platform: 'android',
     type: 'subs',
-    displayPrice: hasTrial ? 'Free' : euros(price),
+    displayPrice: euros(price),
     subscriptionOffers: [offer('base', 'pay-as-you-go', lasting), ...trial],
   };
 }
@@ -80,6 +84,8 @@ export function nativeBilling(os: 'ios' | 'android') {
     /** The phone has not yet heard of the account's purchases. */
     isStale: false,
     losesAcknowledgements: false,
+    /** One unfinished transaction that StoreKit cannot verify fails the list of them all. */
+    hasUnverifiedTransaction: false,
     /** Play's call can resolve empty, leaving the outcome to an event. */
     answersByEventOnly: false,
     purchases: [] as Purchase[],
@@ -142,11 +148,14 @@ export function nativeBilling(os: 'ios' | 'android') {
     getAvailableItems: async () => listed().filter(isCurrent),
     getActiveSubscriptions: async () =>
       listed().map((purchase) => ({ ...purchase, isActive: isCurrent(purchase) })),
-    getPendingTransactionsIOS: async () => listed().filter(({ id }) => !store.finished.has(id)),
+    async getPendingTransactionsIOS() {
+      if (store.hasUnverifiedTransaction) throw uncodedError('Ungültige Signatur');
+      return listed().filter(({ id }) => !store.finished.has(id));
+    },
     finishTransaction: async ({ id }: Purchase) => Boolean(store.finished.add(id)),
     async syncIOS() {
-      if (!store.isReachable) throw nativeError('sync-error');
-      if (store.answer === 'cancelled') throw nativeError('user-cancelled');
+      if (!store.isReachable) throw uncodedError('Keine Verbindung');
+      if (store.answer === 'cancelled') throw uncodedError('Anfrage abgebrochen');
       store.isStale = false;
       return true;
     },
@@ -161,11 +170,13 @@ export function nativeBilling(os: 'ios' | 'android') {
       store.offerTokens.push(...request.subscriptionOffers.map(({ offerToken }) => offerToken));
       return sell(request.skus[0]!);
     },
-    getAvailableItems: async () =>
-      listed().map((bought) => ({
-        ...bought,
-        isAcknowledgedAndroid: store.finished.has(bought.id),
-      })),
+    getAvailableItems: async ({ includeSuspendedAndroid = false }) =>
+      listed()
+        .filter((bought) => includeSuspendedAndroid || !bought.isSuspendedAndroid)
+        .map((bought) => ({
+          ...bought,
+          isAcknowledgedAndroid: store.finished.has(bought.id),
+        })),
     async acknowledgePurchaseAndroid(token: string) {
       if (!store.losesAcknowledgements) store.finished.add(token.replace('token-', ''));
       return { responseCode: 0 };

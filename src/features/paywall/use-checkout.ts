@@ -33,7 +33,8 @@ export function useCheckout(): Checkout {
       setState({});
       throw error;
     });
-    const staysOpen = what === 'restore' ? outcome !== 'restored' : outcome === 'unavailable';
+    const staysOpen =
+      what === 'restore' ? outcome !== 'restored' : ['unavailable', 'suspended'].includes(outcome);
     // The user may have left while the store was at work.
     const isInFront = navigation.isFocused();
     if (staysOpen && isInFront) return setState({ setback: OUTCOME_WORDS[outcome] });

@@ -137,6 +137,13 @@ describe('Google Play', () => {
     store.hold('pro_yearly', { isSuspendedAndroid: true });
     expect(await service.restore()).toBe('nothing-to-restore');
   });
+
+  test('the other plan is not sold on top of a suspended subscription', async () => {
+    const { service, store } = await openEntitlements('android');
+    store.hold('pro_monthly', { isSuspendedAndroid: true });
+    expect(await service.purchase('yearly')).toBe('suspended');
+    expect([store.purchases.length, await isActive(service)]).toEqual([1, false]);
+  });
 });
 
 describe('the App Store', () => {
@@ -160,6 +167,19 @@ describe('the App Store', () => {
     nativeModule.requestPurchase = async () => old;
     expect(await service.purchase('monthly')).toBe('refused');
     expect([await isActive(service), ...store.finished]).toEqual([false, old.id]);
+  });
+
+  test('an old transaction that cannot be verified does not hide the subscription', async () => {
+    const { service, store } = await openEntitlements('ios');
+    store.hold('pro_yearly');
+    store.hasUnverifiedTransaction = true;
+    expect(await service.restore()).toBe('restored');
+  });
+
+  test('a restore on a network that leads nowhere is not taken for a cancelled one', async () => {
+    const { service, store } = await openEntitlements('ios');
+    store.isReachable = false;
+    expect(await service.restore()).toBe('unavailable');
   });
 
   test('backing out of signing in cancels a restore', async () => {

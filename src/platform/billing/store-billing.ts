@@ -12,9 +12,9 @@ import { STORE_UNAVAILABLE } from '@/domain/entitlement';
 
 import { requireNetwork } from './network';
 import { PRODUCT_IDS } from './products';
-import { checkOut, outcomeOfError } from './store-checkout';
+import { checkOut } from './store-checkout';
 import { fetchOffers } from './store-offers';
-import { finish, hasPendingPurchase, heldPlan } from './store-purchases';
+import { dormantPurchase, finish, heldPlan } from './store-purchases';
 import type { Billing, Terms } from './types';
 
 const APP_STORE_TERMS: Terms = {
@@ -55,7 +55,8 @@ export function storeBilling(): Billing {
     },
     async buy(plan) {
       await connect();
-      if (await hasPendingPurchase()) return 'pending';
+      const dormant = await dormantPurchase();
+      if (dormant) return dormant;
       const offer = (await fetchOffers()).find((offered) => offered.plan === plan);
       return offer ? checkOut(offer) : 'unavailable';
     },
@@ -65,8 +66,9 @@ export function storeBilling(): Billing {
         await restorePurchases();
         return true;
       } catch (error) {
-        if (outcomeOfError(error) === 'cancelled') return false;
-        throw error;
+        if (Platform.OS !== 'ios') throw error;
+        // expo-iap loses this error's code. If prices load, the store is there and nobody signed in.
+        return fetchOffers().then(() => false);
       }
     },
     manage: (plan) =>

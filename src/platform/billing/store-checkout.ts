@@ -26,7 +26,7 @@ const OUTCOMES: Record<string, Outcome> = {
   'not-prepared': 'unavailable',
 };
 
-export function outcomeOfError(error: unknown): Outcome {
+function outcomeOfError(error: unknown): Outcome {
   return OUTCOMES[(error as { code?: string } | null)?.code ?? ''] ?? 'refused';
 }
 

@@ -36,7 +36,7 @@ async function appStorePricing(product: ProductSubscriptionIOS): Promise<Pricing
   };
 }
 
-/** Play lists only the offers that this user can have. The product's own price may be the trial's. */
+/** Play lists only the offers that this user can have. The lasting price is an offer's last phase. */
 function playPricing(product: ProductSubscriptionAndroid): Pricing | undefined {
   const offers = product.subscriptionOffers.map((offer) => ({
     ...offer,

@@ -38,7 +38,8 @@ export async function finish(purchase: EitherPurchase): Promise<void> {
 }
 
 async function heldAtAppStore(): Promise<{ productId: string }[]> {
-  for (const purchase of await getPendingTransactionsIOS()) void finish(purchase);
+  // One transaction that cannot be verified fails this whole list, at every check.
+  for (const purchase of await getPendingTransactionsIOS().catch(() => [])) void finish(purchase);
   // In billing grace `isActive` is false, although Apple asks that the service goes on.
   return (await getActiveSubscriptions(Object.values(PRODUCT_IDS))).filter(
     ({ isActive, renewalInfoIOS }) =>
@@ -57,9 +58,10 @@ export async function heldPlan(): Promise<Plan | undefined> {
   return held.map(({ productId }) => planOf(productId)).find(Boolean);
 }
 
-/** A payment that Play still waits for, such as cash at a shop. */
-export async function hasPendingPurchase(): Promise<boolean> {
-  return (await getAvailablePurchases()).some(
-    ({ productId, purchaseState }) => planOf(productId) && purchaseState === 'pending',
-  );
+/** A subscription that grants nothing now but may yet be charged: unpaid cash, a pause, a failed card. */
+export async function dormantPurchase(): Promise<'pending' | 'suspended' | undefined> {
+  const listed = await getAvailablePurchases({ includeSuspendedAndroid: true });
+  const own: EitherPurchase[] = listed.filter(({ productId }) => planOf(productId));
+  if (own.some(({ purchaseState }) => purchaseState === 'pending')) return 'pending';
+  return own.some(({ isSuspendedAndroid }) => isSuspendedAndroid) ? 'suspended' : undefined;
 }

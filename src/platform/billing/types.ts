@@ -8,7 +8,7 @@ import type {
 } from '@/domain/entitlement';
 
 export type PurchaseOutcome =
-  'purchased' | 'restored' | 'pending' | 'cancelled' | 'refused' | 'unavailable';
+  'purchased' | 'restored' | 'pending' | 'suspended' | 'cancelled' | 'refused' | 'unavailable';
 
 export type RestoreOutcome = 'restored' | 'nothing-to-restore' | 'cancelled' | 'unavailable';
 
