@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { listAmendments } from '@/data/queries/amendments';
 import type { Id } from '@/domain/records';
 import { layout } from '@/ui/layout';
+import { LongList } from '@/ui/long-list';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
@@ -19,7 +19,7 @@ export function AmendmentsScreen(): ReactElement {
   return (
     <Screen title="Amendments">
       <View style={[layout.fill, layout.column]}>
-        <FlashList
+        <LongList
           data={amendments && [...amendments].reverse()}
           ListHeaderComponent={
             <Text variant="small" tone="inkSoft" style={styles.item}>

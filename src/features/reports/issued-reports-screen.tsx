@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -12,6 +11,7 @@ import { confirm } from '@/ui/ask';
 import { IconButton } from '@/ui/icon-button';
 import { layout } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { LongList } from '@/ui/long-list';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
@@ -34,7 +34,7 @@ export function IssuedReportsScreen(): ReactElement {
   return (
     <Screen title="Issued reports">
       <View style={[layout.fill, layout.column]}>
-        <FlashList
+        <LongList
           data={reports}
           renderItem={({ item: report }) => (
             <ListRow

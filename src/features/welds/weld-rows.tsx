@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, type ReactElement } from 'react';
 
 import type { ListedWeld } from '@/data/queries/filtered-welds';
 import type { Id } from '@/domain/records';
+import { LongList } from '@/ui/long-list';
 
 import { WeldRow } from './weld-row';
 
@@ -45,7 +45,7 @@ export const WeldRows = memo(function WeldRows({
     [openId, selectedIds, onPress],
   );
   return (
-    <FlashList
+    <LongList
       data={welds}
       keyExtractor={idOf}
       renderItem={renderRow}

@@ -1,0 +1,20 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
+
+/** A row can report its size after a search has shortened the list, and FlashList throws at that. */
+function Cell({ onLayout, ...props }: ViewProps): ReactElement {
+  function reportSize(event: LayoutChangeEvent): void {
+    try {
+      onLayout?.(event);
+    } catch (error) {
+      if (!String(error).includes('index out of bounds')) throw error;
+    }
+  }
+  return <View {...props} onLayout={reportSize} />;
+}
+
+/** A list that draws only the rows near the screen. Use it in place of FlashList. */
+export function LongList<Item>(props: FlashListProps<Item>): ReactElement {
+  return <FlashList CellRendererComponent={Cell} {...props} />;
+}
