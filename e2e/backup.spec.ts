@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { answer, button, heading, press, tab, text } from './support/controls';
 import { download, pickFiles } from './support/files';
+import { tapAtHumanPace } from './support/pace';
 import { takePhoto, thumbnails } from './support/photos';
 import { createProject } from './support/projects';
 import { storedPaths } from './support/stored-files';
@@ -27,6 +28,7 @@ test('one file moves a job to another device', async ({ page, browser, baseURL }
   await expect(text(page, /^Backed up /)).toBeVisible();
 
   const other = await browser.newPage({ baseURL });
+  await tapAtHumanPace(other);
   await other.goto('/');
   await restore(other, 'half.zip', zip.subarray(0, zip.length / 2));
   await expect(text(other, '“half.zip” is cut short or damaged.')).toBeVisible();
@@ -38,6 +40,7 @@ test('one file moves a job to another device', async ({ page, browser, baseURL }
   await expect(thumbnails(other)).toHaveCount(1);
   expect(await storedPaths(other)).toEqual(await storedPaths(page, 'photos'));
 
+  await tapAtHumanPace(other);
   await other.goto('/');
   await restore(other, 'job.zip', zip);
   await answer(other, 'Keep both');

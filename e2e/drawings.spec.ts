@@ -1,5 +1,7 @@
 import { answer, button, field, fill, heading, press, text } from './support/controls';
 import { chooseDrawingFile, drawingPdf, importDrawing } from './support/drawings';
+import { doubleTap } from './support/fingers';
+import { middleOf } from './support/map';
 import { createProject } from './support/projects';
 import { storedPaths } from './support/stored-files';
 import { expect, test } from './support/test';
@@ -44,7 +46,7 @@ test('choosing another page keeps what was typed, and leaving keeps no file', as
 
 test('a double tap on Save makes one drawing', async ({ page }) => {
   await chooseDrawingFile(page, await drawingPdf());
-  await button(page, 'Save').dblclick();
+  await doubleTap(page, await middleOf(button(page, 'Save')));
   await page.waitForURL(/\/drawings\//);
   await page.goBack();
   await expect(button(page, /^frame, /)).toHaveCount(1);

@@ -6,6 +6,7 @@ import type { Page } from '@playwright/test';
 
 import { serve } from '../scripts/lib/server.mjs';
 import { button, field, fill, press, tab, text } from './support/controls';
+import { tapAtHumanPace } from './support/pace';
 import { createProject } from './support/projects';
 import { expect, test, untilCached } from './support/test';
 
@@ -57,6 +58,7 @@ test('the app is installable, and outlasts a browser restart with the server sto
 
   let browser = await startBrowser();
   let page = await browser.newPage();
+  await tapAtHumanPace(page);
   await page.goto(address);
   await createProject(page);
   await untilCached(page);
@@ -73,6 +75,7 @@ test('the app is installable, and outlasts a browser restart with the server sto
 
   browser = await startBrowser();
   page = await browser.newPage();
+  await tapAtHumanPace(page);
   await page.goto(projectAddress);
   await expect(tab(page, 'Drawings')).toBeVisible();
   await page.reload();

@@ -17,6 +17,7 @@ import { chooseDrawingFile } from '../support/drawings';
 import { pickFiles } from '../support/files';
 import { drag } from '../support/fingers';
 import { boxOf, expectDotAt, legend, pin } from '../support/map';
+import { tapAtHumanPace } from '../support/pace';
 import { purchase } from '../support/paywall';
 import { choosePhotos, takePhoto, thumbnails } from '../support/photos';
 import { chooseRevisionFile } from '../support/revisions';
@@ -230,6 +231,7 @@ test('Steel: 300 welds on 12 sheets, from one PDF to the reports and a backup', 
 
   await test.step('the phone is lost, and a new one has everything', async () => {
     const phone = await browser.newPage({ baseURL });
+    await tapAtHumanPace(phone);
     await phone.goto('/');
     await pickFiles(phone, 'Restore backup', { ...backup, mimeType: 'application/zip' });
     await day.until(heading(phone, 'Riverside Depot'));

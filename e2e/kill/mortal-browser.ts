@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { chromium } from '@playwright/test';
 
 import { findBrowser } from '../../scripts/lib/find-browser.mjs';
+import { tapAtHumanPace } from '../support/pace';
 
 const FLAGS = [
   '--headless',
@@ -55,6 +56,7 @@ export async function startBrowser(profile: string, address: string) {
     });
     const page = (await chromium.connectOverCDP(endpoint)).contexts()[0]!.pages()[0]!;
     await page.setViewportSize({ width: 390, height: 844 });
+    await tapAtHumanPace(page);
     // Otherwise each round would be spent copying the app into its cache.
     await page.addInitScript('navigator.serviceWorker.register = async () => {}');
     // A lasting profile's page has no base address of its own.

@@ -48,3 +48,36 @@ export async function pinch(page: Page, centre: Spot, from: number, to: number) 
   await hand.slide(...apart(to));
   await hand.up();
 }
+
+const CONTACT_MS = 40;
+
+interface DoubleTap {
+  /** From the first lift to the second landing. */
+  gapMs?: number;
+  /** Where the second lands, if not on the first. */
+  second?: Spot;
+  /** Holds the second touch back, as a busy app does: until the next screen is up, for one. */
+  between?: () => Promise<unknown>;
+}
+
+/** Each touch carries its own time, as a touch screen's does, so the gap is exact on any machine. */
+export async function doubleTap(page: Page, first: Spot, options: DoubleTap = {}) {
+  const { gapMs = 100, second = first, between = () => page.waitForTimeout(gapMs) } = options;
+  const session = await page.context().newCDPSession(page);
+  async function tap(spot: Spot, downAt: number) {
+    for (const [type, touchPoints, at] of [
+      ['touchStart', [spot], downAt],
+      ['touchEnd', [], downAt + CONTACT_MS],
+    ] as const) {
+      const touch = { type, touchPoints: [...touchPoints], timestamp: at / 1000 };
+      await session.send('Input.dispatchTouchEvent', touch);
+    }
+  }
+  await page.evaluate('window.isDoubleTapping = true');
+  const liftedAt = Date.now();
+  await tap(first, liftedAt - CONTACT_MS);
+  await between();
+  await tap(second, liftedAt + gapMs);
+  await page.evaluate('window.isDoubleTapping = false');
+  await session.detach();
+}

@@ -4,6 +4,8 @@ import { join } from 'node:path';
 
 import type { BrowserType, CDPSession, LaunchOptions, Page } from '@playwright/test';
 
+import { tapAtHumanPace } from './pace';
+
 /** After any of these the page is no longer as a new one would be. */
 const LASTING = {
   page: ['addInitScript', 'emulateMedia', 'exposeFunction', 'route', 'setViewportSize'],
@@ -56,6 +58,7 @@ export class PageKeeper {
       ...this.launchOptions,
       args: [...(this.launchOptions.args ?? []), `--disk-cache-dir=${this.cache}`],
     });
+    await tapAtHumanPace(context);
     const page = context.pages()[0]!;
     const kept = { page, options, sessions: [] as CDPSession[], isSpoilt: false };
     const owners = { page, context, clock: context.clock };

@@ -16,6 +16,7 @@ import { LabelsProvider } from '@/features/store/labels';
 import { StoreContext } from '@/features/store/store-context';
 import { PdfHost } from '@/platform/pdf-pages/pdf-host';
 import { AskHost } from '@/ui/ask';
+import { TouchListener } from '@/ui/double-tap/touch-events';
 import { FONT_ASSETS } from '@/ui/fonts';
 import { KeyboardProvider } from '@/ui/keyboard';
 import { LongJobHost } from '@/ui/long-job';
@@ -39,17 +40,19 @@ export default function RootLayout(): ReactElement | null {
       <QueryClientProvider client={launch.queryClient}>
         <GestureHandlerRootView>
           <KeyboardProvider>
-            <StatusBar style="dark" />
-            <LabelsProvider>
-              <Screens />
-            </LabelsProvider>
-            <PictureHost />
-            <PdfHost />
-            <LongJobHost />
-            <ToastHost />
-            <AskHost />
-            <EntitlementChecks />
-            <ResumeDraft />
+            <TouchListener>
+              <StatusBar style="dark" />
+              <LabelsProvider>
+                <Screens />
+              </LabelsProvider>
+              <PictureHost />
+              <PdfHost />
+              <LongJobHost />
+              <ToastHost />
+              <AskHost />
+              <EntitlementChecks />
+              <ResumeDraft />
+            </TouchListener>
           </KeyboardProvider>
         </GestureHandlerRootView>
       </QueryClientProvider>

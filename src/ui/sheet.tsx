@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { admitPress } from './double-tap/touch-events';
 import { KeyboardAvoidingView } from './keyboard';
 import { FullText } from './large-text';
 import { layout, Stack } from './layout';
@@ -56,7 +57,7 @@ export function Sheet({ title, isQuestion, onClose, children, ...modal }: Props)
         <Pressable
           aria-hidden
           tabIndex={NEVER_FOCUSED}
-          onPress={onClose}
+          onPress={(event) => admitPress(event) && onClose()}
           style={StyleSheet.absoluteFill}
         />
         <View style={[styles.panel, { paddingBottom: bottom }]}>

@@ -7,19 +7,17 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { admitPress } from './double-tap/touch-events';
 import { color, size } from './tokens';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
-  /** For a control that appears under the finger, where a browser gives it a double tap's second half. */
-  ignoresSecondTap?: boolean;
+  /** Takes both halves of a double tap, as zoom and Undo do. Any other control takes one. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
-
-const tapCount = (event?: object): number =>
-  (event as { detail?: number } | undefined)?.detail ?? 1;
 
 /** What every control is made of: a gloved thumb's size, a role, and a visible press. */
 export function Tappable({
@@ -27,7 +25,7 @@ export function Tappable({
   style,
   pressedStyle = styles.pressed,
   onPress,
-  ignoresSecondTap,
+  repeats,
   ...props
 }: TappableProps): ReactElement {
   // react-native-web lets Space press buttons only; phones ignore this property.
@@ -43,7 +41,9 @@ export function Tappable({
       {...props}
       {...keyboard}
       role={role}
-      onPress={(event) => (ignoresSecondTap && tapCount(event) > 1) || onPress()}
+      onPress={(event) => admitPress(event, repeats ? props['aria-label'] : undefined) && onPress()}
+      // Without this, VoiceOver presses by a touch that looks like a finger's.
+      onAccessibilityTap={props.disabled ? undefined : () => onPress()}
       style={({ pressed }) => [
         styles.base,
         style,

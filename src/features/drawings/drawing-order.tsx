@@ -37,6 +37,7 @@ export function DrawingOrder({ drawings, onDone }: Props): ReactElement {
   const mover = (step: Step): ReactElement => (
     <Button
       label={step < 0 ? 'Move up' : 'Move down'}
+      repeats
       icon={step < 0 ? ArrowUp : ArrowDown}
       disabled={place < 0 || !drawings[place + step]}
       onPress={() => {

@@ -27,18 +27,6 @@ export interface Saving<Values extends FieldValues, Result> {
   footer?: ReactNode;
 }
 
-/** The second of two taps on the other Save lands on the next form, and must not save it empty. */
-const DOUBLE_TAP_MS = 700;
-let wentOnAt = 0;
-const hasJustGoneOn = (): boolean => Math.abs(Date.now() - wentOnAt) < DOUBLE_TAP_MS;
-
-function goingOn<Result>(onSaved: (result: Result) => void): (result: Result) => void {
-  return (result) => {
-    wentOnAt = Date.now();
-    onSaved(result);
-  };
-}
-
 /** One record for any number of taps on Save, and a failure that keeps the form. */
 export function SaveBar<Values extends FieldValues, Result>({
   form,
@@ -65,7 +53,7 @@ export function SaveBar<Values extends FieldValues, Result>({
   }
 
   const save = useAction(async (goOn: typeof onSaved) => {
-    if (isSettledRef.current || (!isChanged && hasJustGoneOn())) return;
+    if (isSettledRef.current) return;
     setSaving(true);
     setFailure(undefined);
     try {
@@ -95,7 +83,7 @@ export function SaveBar<Values extends FieldValues, Result>({
         {otherSave && (
           <Button
             label={otherSave.label}
-            onPress={() => save(goingOn(otherSave.onSaved))}
+            onPress={() => save(otherSave.onSaved)}
             style={layout.fill}
           />
         )}
@@ -103,7 +91,6 @@ export function SaveBar<Values extends FieldValues, Result>({
           kind="main"
           label="Save"
           isBusy={isSaving}
-          ignoresSecondTap={!isChanged}
           onPress={() => save(onSaved)}
           style={layout.fill}
         />

@@ -42,6 +42,7 @@ export function FractionKeys({ name }: { name: string }): ReactElement {
           <Chip
             key={fraction}
             label={fraction}
+            repeats
             onPress={() => onChange(withFraction(value, fraction))}
           />
         ))}

@@ -75,15 +75,13 @@ export function MapSurface({ drawing, camera, input, featuredId, ...shown }: Pro
   const drag = usePinDrag({ stage, live, scene, part, onDrop });
   const boxing = useBoxDrag(onBox);
   const oneFinger = input.onBox ? boxing.gesture : drag.gesture;
-  const canHold = input.onHold !== undefined;
   const gesture = useMapGestures({
     stage,
     live,
     isTouched,
     drag: oneFinger,
-    canHold,
     onTap,
-    onHold,
+    onHold: input.onHold && onHold,
   });
   useSettling(camera, stage);
 

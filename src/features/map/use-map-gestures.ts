@@ -1,19 +1,24 @@
 import { useMemo } from 'react';
 import {
   Gesture,
+  PointerType,
   type ComposedGesture,
   type GestureTouchEvent,
+  type TouchData,
 } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { panned, zoomed, type MapView, type Stage } from '@/domain/map-view';
 import { distance, type Point } from '@/domain/plane';
+import { doubleTapGuard } from '@/ui/double-tap/guard';
 
 import type { PinDrag } from './use-pin-drag';
 
-/** A gloved finger rolls this far while it means to stay still. */
-const SLOP = 10;
+/** A gloved finger rolls up to 20 while it means to stay still. */
+const TAP_SLOP = 21;
+/** Where a tap means nothing, a stroke can start sooner. */
+const STROKE_SLOP = 10;
 const HOLD_MS = 450;
 
 interface Options {
@@ -22,10 +27,9 @@ interface Options {
   drag: PinDrag['gesture'];
   /** Kept true for as long as a finger is down. */
   isTouched?: SharedValue<boolean>;
-  /** While false, a slow tap is still a tap, and a pause before a drag does no harm. */
-  canHold: boolean;
-  onTap: (point: Point) => void;
-  onHold: (point: Point) => void;
+  onTap?: (point: Point) => void;
+  /** Without it, a slow tap is still a tap, and a pause before a drag does no harm. */
+  onHold?: (point: Point) => void;
 }
 
 /** The point between two fingers, and how far apart they are. */
@@ -45,14 +49,21 @@ export function useMapGestures({
   live,
   drag,
   isTouched,
-  canHold,
   onTap,
   onHold,
 }: Options): ComposedGesture {
   const lastSpread = useSharedValue<Spread | null>(null);
   /** What the fingers have done since the last frame. */
   const stretch = useSharedValue<{ from: Spread; to: Spread } | null>(null);
+  /** A finger means the spot where it landed, not the one that it rolled to. */
+  const landing = useSharedValue<TouchData | null>(null);
   return useMemo(() => {
+    const report = (touch: TouchData | null, pointer: PointerType, isHold: boolean): void => {
+      // The library also takes Enter on a pin for a tap, but the pin answers keys itself.
+      if (!touch || pointer === PointerType.KEY) return;
+      if (!doubleTapGuard.admitGesture({ x: touch.absoluteX, y: touch.absoluteY })) return;
+      (isHold ? onHold : onTap)?.({ x: touch.x, y: touch.y });
+    };
     const zoom = (): void => {
       'worklet';
       const done = stretch.get();
@@ -76,11 +87,12 @@ export function useMapGestures({
       if (!earlier) requestAnimationFrame(zoom);
     };
     const pan = Gesture.Pan()
-      .minDistance(SLOP)
+      .minDistance(onTap ? TAP_SLOP : STROKE_SLOP)
       .averageTouches(true)
       .onTouchesDown((touches) => {
         lastSpread.set(spreadOf(touches));
         if (touches.numberOfTouches > 1) drag.drop(false);
+        else landing.set(touches.changedTouches[0] ?? null);
       })
       .onTouchesMove(pinch)
       .onTouchesUp(() => lastSpread.set(null))
@@ -97,19 +109,19 @@ export function useMapGestures({
         drag.drop(isComplete);
       });
     const hold = Gesture.LongPress()
-      .enabled(canHold)
+      .enabled(onHold !== undefined)
       .minDuration(HOLD_MS)
-      .maxDistance(SLOP)
-      .onStart(({ x, y }) => scheduleOnRN(onHold, { x, y }));
+      .maxDistance(TAP_SLOP)
+      .onStart(({ pointerType }) => scheduleOnRN(report, landing.get(), pointerType, true));
     const tap = Gesture.Tap()
       .maxDuration(4 * HOLD_MS)
-      .maxDistance(SLOP)
+      .maxDistance(TAP_SLOP)
       .onTouchesDown(({ numberOfTouches }, state) => {
         if (numberOfTouches > 1) state.fail();
       })
-      .onEnd(({ x, y }, isComplete) => {
-        if (isComplete) scheduleOnRN(onTap, { x, y });
+      .onEnd(({ pointerType }, isComplete) => {
+        if (isComplete) scheduleOnRN(report, landing.get(), pointerType, false);
       });
     return Gesture.Race(pan, hold, tap);
-  }, [stage, live, lastSpread, stretch, drag, isTouched, canHold, onTap, onHold]);
+  }, [stage, live, lastSpread, stretch, landing, drag, isTouched, onTap, onHold]);
 }

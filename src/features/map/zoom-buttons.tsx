@@ -27,9 +27,14 @@ export const ZoomButtons = memo(function ZoomButtons({
 }): ReactElement {
   return (
     <View style={styles.group}>
-      <IconButton label="Zoom out" icon={Minus} onPress={() => camera.zoomBy(stage, 1 / STEP)} />
+      <IconButton
+        label="Zoom out"
+        repeats
+        icon={Minus}
+        onPress={() => camera.zoomBy(stage, 1 / STEP)}
+      />
       <IconButton label="Fit drawing" icon={Scan} onPress={camera.fit} />
-      <IconButton label="Zoom in" icon={Plus} onPress={() => camera.zoomBy(stage, STEP)} />
+      <IconButton label="Zoom in" repeats icon={Plus} onPress={() => camera.zoomBy(stage, STEP)} />
     </View>
   );
 });

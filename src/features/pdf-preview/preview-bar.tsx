@@ -32,12 +32,14 @@ export function PreviewBar({
       <View style={[layout.column, styles.controls]}>
         <IconButton
           label="Previous page"
+          repeats
           icon={ChevronUp}
           disabled={pageNumber <= 1}
           onPress={() => onTurnTo(pageNumber - 1)}
         />
         <IconButton
           label="Next page"
+          repeats
           icon={ChevronDown}
           disabled={pageNumber >= pageCount}
           onPress={() => onTurnTo(pageNumber + 1)}
@@ -49,12 +51,14 @@ export function PreviewBar({
         </BarText>
         <IconButton
           label="Zoom out"
+          repeats
           icon={ZoomOut}
           disabled={!onZoomOut}
           onPress={() => onZoomOut?.()}
         />
         <IconButton
           label="Zoom in"
+          repeats
           icon={ZoomIn}
           disabled={!onZoomIn}
           onPress={() => onZoomIn?.()}

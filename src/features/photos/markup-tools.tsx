@@ -82,6 +82,7 @@ export function MarkupTools({ pen, marking }: { pen: Pen; marking: Marking }): R
           <Button label="Clear" disabled={!clear} onPress={() => clear?.()} style={styles.action} />
           <Button
             label="Undo"
+            repeats
             icon={Undo2}
             disabled={!undo}
             onPress={() => undo?.()}

@@ -22,15 +22,17 @@ export function ViewerControls({ index, count, onStep, onZoom, onFit }: Props): 
     <Row style={styles.controls}>
       <IconButton
         label="Previous photo"
+        repeats
         icon={ChevronLeft}
         disabled={index === 0}
         onPress={() => onStep(-1)}
       />
-      <IconButton label="Zoom out" icon={Minus} onPress={() => onZoom(1 / 2)} />
+      <IconButton label="Zoom out" repeats icon={Minus} onPress={() => onZoom(1 / 2)} />
       <IconButton label="Fit photo" icon={Scan} onPress={onFit} />
-      <IconButton label="Zoom in" icon={Plus} onPress={() => onZoom(2)} />
+      <IconButton label="Zoom in" repeats icon={Plus} onPress={() => onZoom(2)} />
       <IconButton
         label="Next photo"
+        repeats
         icon={ChevronRight}
         disabled={index === count - 1}
         onPress={() => onStep(1)}

@@ -14,9 +14,6 @@ import { MarkupLayer } from './markup-layer';
 import type { ShownPhoto } from './photo-thumbnail';
 import { usePen, type Pen } from './use-pen';
 
-const ignore = (): void => undefined;
-const NO_TAPS = { canHold: false, onTap: ignore, onHold: ignore };
-
 interface Props {
   photo: ShownPhoto;
   showsMarkup: boolean;
@@ -29,7 +26,7 @@ interface Props {
 export function ZoomablePhoto({ photo, showsMarkup, pen, stage, live }: Props): ReactElement {
   const { draft, gesture: drag } = usePen(pen, stage, live);
   const { widthPx, heightPx } = photo;
-  const gesture = useMapGestures({ ...NO_TAPS, drag, stage, live });
+  const gesture = useMapGestures({ drag, stage, live });
   const surface = useRef<View>(null);
   useWheelAndKeys(surface, stage, live);
   const { width, height } = stage.fitted;

@@ -103,6 +103,7 @@ export function MatchStep({ older, newer, onMatch, onCancel }: Props): ReactElem
                 <ToolButton {...ON_ESCAPE} label="Cancel" icon={X} onPress={onCancel} />
                 <ToolButton
                   label="Undo"
+                  repeats
                   icon={Undo}
                   disabled={points.length === 0}
                   onPress={() => goOn(points.slice(0, -1))}

@@ -47,6 +47,7 @@ export function LabelList({
   const mover = (item: Item, index: number, step: Step): ReactElement => (
     <IconButton
       label={`Move ${item.name} ${step < 0 ? 'up' : 'down'}`}
+      repeats
       icon={step < 0 ? ArrowUp : ArrowDown}
       disabled={!items[index + step] || items[index + step]?.isFixed}
       onPress={() => void onMove(item.id, step).catch(showFailure)}

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { describeFailure } from '@/domain/failures';
 import { Button, type ButtonKind } from '@/ui/button';
+import { TouchListener } from '@/ui/double-tap/touch-events';
 import { EmptyState } from '@/ui/empty-state';
 import { Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -39,27 +40,29 @@ export function TroubleScreen({ title, advice, detail, waysOut = [] }: Trouble):
   }
 
   return (
-    <ScrollView role="main" style={styles.screen} contentContainerStyle={styles.body}>
-      <EmptyState level={1} icon={TriangleAlert} title={title} advice={advice}>
-        <Stack gap="m" style={styles.ways}>
-          <Notice kind="error" message={failure} />
-          {waysOut.map((way) => (
-            <Button
-              key={way.label}
-              label={way.label}
-              kind={way.kind}
-              isBusy={busyWith === way.label}
-              onPress={() => follow(way)}
-            />
-          ))}
-        </Stack>
-        {detail ? (
-          <Text variant="small" tone="inkSoft" numberOfLines={4} selectable style={styles.detail}>
-            {detail}
-          </Text>
-        ) : null}
-      </EmptyState>
-    </ScrollView>
+    <TouchListener>
+      <ScrollView role="main" style={styles.screen} contentContainerStyle={styles.body}>
+        <EmptyState level={1} icon={TriangleAlert} title={title} advice={advice}>
+          <Stack gap="m" style={styles.ways}>
+            <Notice kind="error" message={failure} />
+            {waysOut.map((way) => (
+              <Button
+                key={way.label}
+                label={way.label}
+                kind={way.kind}
+                isBusy={busyWith === way.label}
+                onPress={() => follow(way)}
+              />
+            ))}
+          </Stack>
+          {detail ? (
+            <Text variant="small" tone="inkSoft" numberOfLines={4} selectable style={styles.detail}>
+              {detail}
+            </Text>
+          ) : null}
+        </EmptyState>
+      </ScrollView>
+    </TouchListener>
   );
 }
 

@@ -23,7 +23,11 @@ export function browse(map: MapTools): Behaviour {
     hint: hasPins ? undefined : firstStep,
     input: {
       onTap: (touch) => map.pickAt(touch, map.openWeld),
-      onHold: ({ place }) => place && map.addWeld(place),
+      onHold(touch) {
+        // A gloved tap is often slow.
+        if (touch.welds.length > 0) map.pickAt(touch, map.openWeld);
+        else if (touch.place) map.addWeld(touch.place);
+      },
     },
     offer: (undoOffer.undo || toPlace > 0) && (
       <>

@@ -38,7 +38,13 @@ export function move(map: MapTools, part: PinPart): Behaviour {
     },
     bar: (
       <>
-        <ToolButton label="Undo" icon={Undo} disabled={!map.undo} onPress={() => map.undo?.()} />
+        <ToolButton
+          label="Undo"
+          repeats
+          icon={Undo}
+          disabled={!map.undo}
+          onPress={() => map.undo?.()}
+        />
         <ToolButton
           label="Balloon only"
           icon={Spline}

@@ -53,7 +53,9 @@ export function queue({ placer, ...map }: MapTools): Behaviour {
     placer.end();
     map.setMode(BROWSE);
   };
-  const undo = <ToolButton label="Undo" icon={Undo} disabled={!last} onPress={placer.undo} />;
+  const undo = (
+    <ToolButton label="Undo" repeats icon={Undo} disabled={!last} onPress={placer.undo} />
+  );
 
   if (!weld) {
     return {
@@ -90,7 +92,13 @@ export function queue({ placer, ...map }: MapTools): Behaviour {
       <>
         <ToolButton {...ON_ESCAPE} label="Stop" icon={X} onPress={stop} />
         {undo}
-        <ToolButton label="Skip" icon={SkipForward} disabled={!hasOthers} onPress={placer.skip} />
+        <ToolButton
+          label="Skip"
+          repeats
+          icon={SkipForward}
+          disabled={!hasOthers}
+          onPress={placer.skip}
+        />
         <Button
           kind="main"
           label="Place here"

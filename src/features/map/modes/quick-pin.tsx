@@ -20,7 +20,7 @@ export function quickPin(map: MapTools): Behaviour {
     strip: next && <NextWeldStrip drawing={map.drawing} run={run} next={next} />,
     bar: (
       <>
-        <ToolButton label="Undo" icon={Undo} disabled={!last} onPress={() => run.undo()} />
+        <ToolButton label="Undo" repeats icon={Undo} disabled={!last} onPress={() => run.undo()} />
         <WorkTools map={map} isPinning />
         <Button
           kind="main"

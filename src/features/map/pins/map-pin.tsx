@@ -67,6 +67,7 @@ export const MapPin = memo(function MapPin(props: Props): ReactElement {
       aria-current={isFeatured || undefined}
       accessibilityActions={ACTIVATE}
       onAccessibilityAction={() => onActivate(id)}
+      onAccessibilityTap={() => onActivate(id)}
       style={[styles.pin, place, props.isHeld && styles.leftBehind]}
     >
       <Stem code={code} dotX={dot.x} dotY={dot.y} endX={end.x} endY={end.y} />

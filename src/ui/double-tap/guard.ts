@@ -1,0 +1,69 @@
+import { distance, type Point } from '@/domain/plane';
+
+/** From the lift of one finger to the landing of the next. */
+export const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_DP = 24;
+/** On a busy phone, several touches can be reported before the first one's gesture is. */
+const KEPT_TOUCHES = 16;
+
+/** Where a finger landed in the window. Times are the system's, so a busy app cannot stretch them. */
+interface Touch extends Point {
+  downAt: number;
+  upAt?: number;
+}
+
+const isNear = (one: Point, other: Point): boolean => distance(one, other) <= DOUBLE_TAP_DP;
+
+/**
+ * Refuses the second half of a double tap, whatever has come up under the finger. Every tap that it
+ * lets through is taken to have saved something or changed the screen, so no control has to say so.
+ */
+export class DoubleTapGuard {
+  /** Newest first. */
+  private touches: Touch[] = [];
+  private acted?: { touch: Touch; repeatable?: string };
+
+  touchDown({ x, y }: Point, downAt: number): void {
+    this.touches = [{ x, y, downAt }, ...this.touches].slice(0, KEPT_TOUCHES);
+  }
+
+  touchUp(time: number): void {
+    for (const touch of this.touches) touch.upAt ??= time;
+  }
+
+  /** Whether the newest touch is the second half of a double tap. */
+  isInSecondTap(): boolean {
+    const [touch] = this.touches;
+    return touch !== undefined && this.followsAction(touch);
+  }
+
+  /** `repeatable` names a control that may be pressed again at once. No other may in its place. */
+  admitPress(time: number, repeatable?: string): boolean {
+    const [touch] = this.touches;
+    // Some screen readers send a mouse's click with no touch before it.
+    const isByTouch = touch !== undefined && time - (touch.upAt ?? time) <= DOUBLE_TAP_MS;
+    return !isByTouch || this.admit(touch, repeatable);
+  }
+
+  /** A gesture carries no time, so its touch is found by where it began in the window. */
+  admitGesture(start: Point): boolean {
+    const touch = this.touches.find((each) => isNear(each, start));
+    return !touch || this.admit(touch);
+  }
+
+  private admit(touch: Touch, repeatable?: string): boolean {
+    const isRepeat = repeatable !== undefined && repeatable === this.acted?.repeatable;
+    if (!isRepeat && this.followsAction(touch)) return false;
+    this.acted = { touch, repeatable };
+    return true;
+  }
+
+  /** Also true of the touch that acted, which must not act again on what it has opened. */
+  private followsAction(touch: Touch): boolean {
+    const first = this.acted?.touch;
+    if (!first || !isNear(first, touch)) return false;
+    return touch.downAt - (first.upAt ?? first.downAt) <= DOUBLE_TAP_MS;
+  }
+}
+
+export const doubleTapGuard = new DoubleTapGuard();
