@@ -15,22 +15,22 @@ import { addWeld, expectWelds, openWeld, saveEntry, startEntry, timeline } from 
 
 test.beforeEach(({ page }) => createProject(page));
 
-test('an RT Reject followed by a VT Accept still appears under Rejected', async ({ page }) => {
+test('an RT Reject followed by a VT Accept is still Rejected', async ({ page }) => {
   await addWeld(page);
   await addWeld(page);
   await openWeld(page, 'W-001');
   await startEntry(page);
-  await checkbox(page, 'RT').click();
+  await radio(page, 'RT').click();
   await fill(page, { 'Report number': 'RT-0412' });
   await radio(page, 'Reject').click();
   await checkbox(page, 'Porosity').click();
   await saveEntry(page);
 
   await startEntry(page);
-  await expect(checkbox(page, 'RT')).toBeChecked();
-  await checkbox(page, 'VT').click();
+  await expect(radio(page, 'RT')).toBeChecked();
+  await radio(page, 'VT').click();
   await radio(page, 'Accept').click();
-  await expect(text(page, 'Status will be Accepted · RT Reject.')).toBeVisible();
+  await expect(text(page, 'Status will be Rejected: RT decides it.')).toBeVisible();
   await saveEntry(page);
   await expect(timeline(page)).toHaveText([
     /^Accept · VTInitial/,
@@ -39,9 +39,9 @@ test('an RT Reject followed by a VT Accept still appears under Rejected', async 
 
   await press(page, 'Back');
   await checkbox(page, 'Rejected').click();
-  await expectWelds(page, 'W-001, Accepted · RT Reject');
+  await expectWelds(page, 'W-001, Rejected');
   await press(page, 'Back');
-  await expect(button(page, /Bay 3/)).toContainText('1 Pending1 Results differ');
+  await expect(button(page, /Bay 3/)).toContainText('1 Pending1 Rejected');
 });
 
 test('a repair, a second reject and a cut-out lose nothing', async ({ page }) => {
@@ -64,7 +64,7 @@ test('a repair, a second reject and a cut-out lose nothing', async ({ page }) =>
   await fill(page, { 'New weld 2': '14' });
   await press(page, 'Save');
 
-  await expect(text(page, 'Rejected · cut out')).toBeVisible();
+  await expect(text(page, /^Cut out$/)).toBeVisible();
   await expect(timeline(page)).toHaveText([/Repair 1 · welder 31 · 4 Jan 2027/, /^Reject/]);
   await expect(text(page, /^07$/)).toBeVisible();
   await page.getByRole('link', { name: 'Weld 14' }).click();
@@ -80,9 +80,9 @@ test('a repair, a second reject and a cut-out lose nothing', async ({ page }) =>
   await expect(text(page, 'Left out: 1 cut-out weld.')).toBeVisible();
   await radio(page, 'Accept').click();
   await press(page, 'Save');
-  await expectWelds(page, '12, Rejected · cut out', '13, Accepted', '14, Accepted');
+  await expectWelds(page, '12, Cut out', '13, Accepted', '14, Accepted');
   await fill(page, { Search: '31' });
-  await expectWelds(page, '12, Rejected · cut out');
+  await expectWelds(page, '12, Cut out');
 });
 
 test('Search finds a weld by its cap welder or a heat number', async ({ page }) => {

@@ -79,7 +79,7 @@ test.describe('on one weld', () => {
     await expect(text(page, 'Say what was measured.')).toBeVisible();
     await second.getByLabel('Label').fill('Throat');
     await saveEntry(page);
-    await expect(timeline(page)).toContainText('Leg5/16 inThroat6,5');
+    await expect(timeline(page)).toContainText('Leg5/16 inThroat6,5 in');
   });
 
   test('a double tap on Save makes one entry', async ({ page }) => {

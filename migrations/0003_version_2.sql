@@ -1,3 +1,9 @@
+CREATE TABLE `stages_in_hand` (
+	`projectId` text PRIMARY KEY NOT NULL,
+	`stage` text NOT NULL,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 DROP INDEX `welds_by_code`;--> statement-breakpoint
 ALTER TABLE `welds` ADD `requiredStages` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `welds` ADD `stages` text DEFAULT '[]' NOT NULL;--> statement-breakpoint

@@ -13,8 +13,12 @@ export const FRACTIONS = [
   '7/8',
 ];
 
-/** What a fraction key makes of the text so far: `1` becomes `1-1/4`, and `1-1/8` does too. */
+/** What a fraction key makes of the text so far: `1` becomes `1-1/4`, and `1-1/8` and `1.5` do too. */
 export function withFraction(typed: string, fraction: string): string {
-  const before = typed.replace(/\d+\/\d+$/, '');
+  const before = typed
+    .replace(/\d+\/\d*$|[¼-¾⅛-⅞]$/, '')
+    .replace(/(\d*)[.,]\d+$|(\d+)\.$/, (_, whole?: string, bare?: string) =>
+      (whole ?? bare ?? '').replace(/^0+$/, ''),
+    );
   return /\d$/.test(before) ? `${before}-${fraction}` : before + fraction;
 }

@@ -51,7 +51,3 @@ export function usualKind(
     ? 'reinspection'
     : 'initial';
 }
-
-export function nextRepairNumber(entries: readonly Pick<Entry, 'repair'>[]): string {
-  return String(new Set(entries.flatMap(({ repair }) => repair?.number ?? [])).size + 1);
-}

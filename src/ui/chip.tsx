@@ -1,4 +1,4 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { IS_TEXT_LARGE } from './large-text';
@@ -55,7 +55,13 @@ export const Chip = steadyControl(function Chip({
 const IN_SIGHT = 4;
 
 /** One line of chips that scrolls sideways, out to the edges of a padded parent. Wide windows wrap it. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+export function ChipRow({
+  children,
+  ref,
+}: {
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+}): ReactElement {
   const chips = Children.toArray(children);
   const isWhole = useIsLater();
   const isWide = useIsWide();
@@ -63,6 +69,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   if (isWide) return <View style={styles.wrapped}>{chips}</View>;
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"

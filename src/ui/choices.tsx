@@ -90,15 +90,20 @@ export function Choices<Value extends string | number>({
           />
         ))}
       </View>
-      {onClear && (
-        <Button
-          kind="quiet"
-          label="Clear choice"
-          onPress={onClear}
-          style={IS_TEXT_LARGE ? styles.clearBelow : styles.clear}
-        />
-      )}
+      {onClear && <ClearChoice onPress={onClear} />}
     </Field>
+  );
+}
+
+/** Goes last in the `Field` of a radio group. */
+export function ClearChoice({ onPress }: { onPress: () => void }): ReactElement {
+  return (
+    <Button
+      kind="quiet"
+      label="Clear choice"
+      onPress={onPress}
+      style={IS_TEXT_LARGE ? styles.clearBelow : styles.clear}
+    />
   );
 }
 

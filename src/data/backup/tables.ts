@@ -46,6 +46,7 @@ const DEVICE_TABLES: SQLiteTable[] = [
   schema.formDrafts,
   schema.formDraftFiles,
   schema.lastBackups,
+  schema.stagesInHand,
   schema.issuedNumbers,
   schema.projectCopies,
 ];

@@ -5,11 +5,10 @@ import { usualKind } from '@/domain/history';
 import { entryInput, type EntryInput, type ValidEntry } from '@/domain/inputs/entry-input';
 import { validate } from '@/domain/inputs/fields';
 import { entryValues } from '@/domain/printed-record';
-import type { ClosedItem, Entry, FullEntry, Id } from '@/domain/records';
-import { saveStatuses, recomputeStatuses } from '../statuses/recompute-statuses';
-import { nextSequence } from '@/domain/statuses/entry-order';
+import type { Entry, FullEntry, Id } from '@/domain/records';
+import { openItemsClosedBy, tickedItems, WouldCloseOpenItem } from '@/domain/statuses/closing';
+import { isNote, nextSequence } from '@/domain/statuses/entry-order';
 import { handStatusesAfterEdit } from '@/domain/statuses/forecast';
-import { openItemName } from '@/domain/statuses/status-words';
 
 import { insertRows, updateRows } from '../bulk';
 import { isOneOf } from '../conditions';
@@ -20,6 +19,12 @@ import { getProjectInspector } from '../queries/inspectors';
 import { getDisposition, getStatusLabel } from '../queries/labels';
 import { requireWelds } from '../queries/welds';
 import { dimensions, entries, handStatuses, photos } from '../schema';
+import {
+  listWeldsWithHistory,
+  recomputeStatuses,
+  saveStatuses,
+} from '../statuses/recompute-statuses';
+import { keepStageInHand } from '../statuses/stage-in-hand';
 import { getStatusRules } from '../statuses/status-rules';
 import type { Db, Store, Undo } from '../store';
 import { touchProject } from './touch-project';
@@ -52,22 +57,14 @@ async function insertParts(
   );
 }
 
-/** A tick that was saved before keeps its words, even if what it names has changed since. */
-function closedItems(
-  ids: readonly Id[],
-  history: readonly Entry[],
-  saved: readonly ClosedItem[] = [],
-): ClosedItem[] {
-  return ids.flatMap((id) => {
-    const item = history.find((entry) => entry.id === id);
-    return (
-      saved.find((closed) => closed.id === id) ?? (item ? { id, name: openItemName(item) } : [])
-    );
-  });
+interface NewEntry extends Omit<ValidEntry, 'kind'> {
+  /** Without it, each weld's history says whether this is its first entry of that stage. */
+  kind?: ValidEntry['kind'];
+  /** Given, the entry is refused if it would close any open item but these. */
+  mayCloseIds?: readonly Id[];
+  /** Its stage becomes the stage in hand. */
+  isInRound?: boolean;
 }
-
-/** With no `kind`, each weld's history says whether this is its first entry of that method. */
-type NewEntry = Omit<ValidEntry, 'kind'> & Partial<Pick<ValidEntry, 'kind'>>;
 
 /** What adding entries did, for an Undo. */
 export interface AddedEntries {
@@ -118,15 +115,22 @@ export async function insertEntries(
     importedFrom: null,
     editedAt: null,
   };
+  const agreed = entry.mayCloseIds && new Set(entry.mayCloseIds);
   const rows = welds.map((weld) => {
     const history = historyOf(weld.id);
+    const closes = tickedItems(shared, entry.closesIds, history, rules);
+    if (agreed) {
+      const closed = openItemsClosedBy({ ...shared, closes }, { ...weld, ...history }, rules);
+      const unnamed = closed.find(({ id }) => !agreed.has(id));
+      if (unnamed) throw new WouldCloseOpenItem(weld.code, unnamed);
+    }
     return {
       ...shared,
       id: store.newId(),
       weldId: weld.id,
       kind: entry.kind ?? usualKind(entry.method, history.entries),
       sequence: nextSequence(history.entries, history.byHand),
-      closes: closedItems(entry.closesIds, history.entries),
+      closes,
       welders: weld.welders,
       drawingRevision: revisions.get(weld.drawingId)?.revision ?? null,
       revisionId: revisions.get(weld.drawingId)?.revisionId ?? null,
@@ -137,22 +141,31 @@ export async function insertEntries(
   await insertParts(store, db, entryIds, entry);
   for (const row of rows) historyOf(row.weldId).entries.push(row);
   await touchProject(db, projectId, store.now());
+  if (entry.isInRound && entry.kind !== 'note') await keepStageInHand(db, projectId, entry.method);
   return { entryIds, endedByHand: await saveStatuses(db, { projectId, welds, historyOf, rules }) };
 }
 
-export async function addEntry(store: Store, weldId: Id, input: EntryInput): Promise<Id> {
-  const entry = validate(entryInput, input);
+export async function addEntry(
+  store: Store,
+  weldId: Id,
+  input: EntryInput,
+  { isInRound = false } = {},
+): Promise<Id> {
+  const entry = { ...validate(entryInput, input), isInRound };
   const { entryIds } = await store.write((db) => insertEntries(store, db, [weldId], entry));
   return existing(entryIds[0], 'entry');
 }
 
-/** One entry on each weld, or on none. */
+/** One entry on each weld, or on none. `closesIds` are the open items that the user agreed to close. */
 export async function addEntryToEach(
   store: Store,
   weldIds: readonly Id[],
   input: EntryInput,
 ): Promise<Undo> {
-  const entry = { ...validate(entryInput, input), kind: undefined };
+  const valid = validate(entryInput, input);
+  const entry: NewEntry = isNote(valid)
+    ? valid
+    : { ...valid, kind: undefined, closesIds: [], mayCloseIds: valid.closesIds, isInRound: true };
   const added = await store.write((db) => insertEntries(store, db, weldIds, entry));
   return () =>
     store.write(async (db) => {
@@ -184,13 +197,10 @@ export async function updateEntry(store: Store, id: Id, input: EntryInput): Prom
     }
     const words =
       entry.dispositionId === dispositionId ? {} : await dispositionWords(db, entry.dispositionId);
-    const history = (await listHistories(db, [weldId]))(weldId);
-    const changes = {
-      ...entry,
-      ...words,
-      id,
-      closes: closedItems(entry.closesIds, history.entries, before.closes),
-    };
+    const { historyOf, rules } = existing(await listWeldsWithHistory(db, [weldId]), 'weld');
+    const history = historyOf(weldId);
+    const closes = tickedItems({ ...before, ...entry, ...words }, entry.closesIds, history, rules);
+    const changes = { ...entry, ...words, id, closes };
     await updateRows(db, entries, [changes]);
     await updateRows(db, handStatuses, handStatusesAfterEdit(history, { ...before, ...changes }));
     await db.delete(dimensions).where(eq(dimensions.entryId, id));

@@ -54,7 +54,15 @@ test('undoing a bulk entry brings back a status that was set by hand', async () 
   await setStatusByHand(store, ids[0]!, 'hold');
   await addEntry(store, ids[1]!, entryValues({ dispositionId: 'reject' }));
   const before = await all();
-  const undo = await addEntryToEach(store, ids, entryValues({ dispositionId: 'accept' }));
+  const closesIds = store.sqlite
+    .prepare('SELECT id FROM entries UNION SELECT id FROM hand_statuses')
+    .pluck()
+    .all() as string[];
+  const undo = await addEntryToEach(
+    store,
+    ids,
+    entryValues({ dispositionId: 'accept', closesIds }),
+  );
   expect(
     store.sqlite
       .prepare(`SELECT kind FROM entries WHERE statusId = 'accepted' ORDER BY 1`)

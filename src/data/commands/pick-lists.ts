@@ -1,6 +1,8 @@
+import { Refusal } from '@/domain/failures';
 import { validate } from '@/domain/inputs/fields';
 import { pickListInput, type PickListInput } from '@/domain/inputs/pick-list-input';
 import type { PickList } from '@/domain/pick-lists';
+import { MAX_METHOD_LENGTH } from '@/domain/size-limits';
 
 import { pickLists } from '../schema';
 import { recomputeEveryProject } from '../statuses/recompute-statuses';
@@ -12,6 +14,12 @@ export async function savePickList(
   input: PickListInput,
 ): Promise<void> {
   const { words } = validate(pickListInput, input);
+  const long = name === 'method' && words.find((word) => word.length > MAX_METHOD_LENGTH);
+  if (long)
+    throw new Refusal(
+      `“${long}” is too long. Use at most ${MAX_METHOD_LENGTH} characters.`,
+      'words',
+    );
   await store.write(async (db) => {
     await db
       .insert(pickLists)

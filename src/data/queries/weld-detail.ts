@@ -3,6 +3,7 @@ import type { Drawing, FullEntry, Id, Weld } from '@/domain/records';
 import type { StatusRules } from '@/domain/statuses/weld-status';
 import { shortDrawingName } from '@/domain/wording';
 
+import { getStageInHand } from '../statuses/stage-in-hand';
 import { getStatusRules } from '../statuses/status-rules';
 import type { Db } from '../store';
 import { listWeldAmendments } from './amendments';
@@ -19,6 +20,7 @@ export interface WeldDetail {
   replaced: Weld | null;
   replacements: Weld[];
   rules: StatusRules;
+  stageInHand: string;
 }
 
 /** Where IDs restart on each drawing, a weld's ID alone does not say which it is. */
@@ -34,10 +36,11 @@ export async function getWeldDetail(db: Db, id: Id): Promise<WeldDetail | null> 
     getDrawingOfWeld(db, id),
   ]);
   if (!weld) return null;
-  const [replaced, replacements, rules] = await Promise.all([
+  const [replaced, replacements, rules, stageInHand] = await Promise.all([
     weld.replacesId ? getWeld(db, weld.replacesId) : null,
     weld.cutOutOn ? listReplacements(db, id) : [],
     getStatusRules(db, weld.projectId),
+    getStageInHand(db, weld.projectId),
   ]);
-  return { weld, history, amendments, drawing, replaced, replacements, rules };
+  return { weld, history, amendments, drawing, replaced, replacements, rules, stageInHand };
 }

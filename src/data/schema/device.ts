@@ -26,6 +26,13 @@ export const lastBackups = sqliteTable('last_backups', {
   changeCount: integer().notNull(),
 });
 
+export const stagesInHand = sqliteTable('stages_in_hand', {
+  projectId: text()
+    .primaryKey()
+    .references(() => projects.id, CASCADE),
+  stage: text().notNull(),
+});
+
 /** Every report number that this device has seen issued. It outlasts the project. */
 export const issuedNumbers = sqliteTable(
   'issued_numbers',

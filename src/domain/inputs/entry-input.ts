@@ -69,5 +69,13 @@ export const entryInput = entryFields
     entry.kind === 'note' ? { ...entry, dispositionId: null, closesIds: [] } : entry,
   );
 
+export const noteInput = entryInput.refine(
+  ({ observation, photos }) => observation !== null || photos.length > 0,
+  {
+    path: ['observation'],
+    error: 'Write the note, or add a photo.',
+  },
+);
+
 export type EntryInput = z.input<typeof entryInput>;
 export type ValidEntry = z.output<typeof entryInput>;

@@ -1,7 +1,9 @@
 import type { Entry, Id } from '../records';
 import { CUT_OUT, PENDING } from './fixed-statuses';
 import type { DraftEntry, Forecast } from './forecast';
+import { isHandStatus } from './stage-results';
 import { isSameStage } from './stages';
+import { openItemName } from './status-words';
 import { tallyOf } from './tally';
 import { awaitedStages } from './weld-status';
 
@@ -42,4 +44,16 @@ export function forecastWords(
     reason: reason && other === undefined ? `: ${reason}` : '',
     isUniform,
   };
+}
+
+/** `Closes the RT Reject of 5 Jan 2027.` For many welds the form lists the open items itself. */
+export function endingWords(draft: DraftEntry, outcomes: readonly Forecast[]): string {
+  const ended = outcomes.flatMap(({ ends }) => ends);
+  if (outcomes.length > 1) {
+    const count = ended.filter(isHandStatus).length;
+    return count > 0 ? `Ends the status set by hand on ${count}.` : '';
+  }
+  const verbFor = (item: (typeof ended)[number]): string =>
+    isHandStatus(item) ? 'Ends' : item.id === draft.id ? 'Withdraws' : 'Closes';
+  return ended.map((item) => `${verbFor(item)} the ${openItemName(item)}.`).join(' ');
 }

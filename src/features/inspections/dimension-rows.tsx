@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { listRecentDimensions } from '@/data/queries/recent-values';
@@ -33,12 +33,14 @@ export function DimensionRows({ typed }: { typed: TypedField }): ReactElement {
   const { fields, append, remove } = useFieldArray<EntryInput, 'dimensions'>({
     name: 'dimensions',
   });
+  const { getValues } = useFormContext<EntryInput>();
   const recent = useReadOnce(listRecentDimensions) ?? [];
   const listed = useLabels().pickLists.dimension;
   const labels = new Set([...recent.map(({ label }) => label), ...listed]);
 
   function add(label: string): void {
-    const unit = (recent.find((used) => used.label === label) ?? recent[0])?.unit ?? '';
+    const usual = (recent.find((used) => used.label === label) ?? recent[0])?.unit ?? '';
+    const unit = getValues('dimensions').at(-1)?.unit || usual;
     append(
       { label, value: '', required: '', unit },
       { focusName: `dimensions.${fields.length}.${label ? 'value' : 'label'}` },

@@ -3,14 +3,18 @@ import { useController } from 'react-hook-form';
 
 import type { EntryInput } from '@/domain/inputs/entry-input';
 import type { Entry } from '@/domain/records';
-import { Choices } from '@/ui/choices';
-import { StatusDot } from '@/ui/status-dot';
+import { ClearChoice } from '@/ui/choices';
+import { Field } from '@/ui/field';
+import { layout, Row } from '@/ui/layout';
 
 import { useLabels } from '../store/labels';
+import { DispositionButton } from './disposition-button';
 
 /** An entry being corrected offers its own disposition in the words it was saved with. */
 export function DispositionField({ entry }: { entry?: Entry }): ReactElement {
-  const { field } = useController<EntryInput, 'dispositionId'>({ name: 'dispositionId' });
+  const { field, fieldState } = useController<EntryInput, 'dispositionId'>({
+    name: 'dispositionId',
+  });
   const { dispositions, statuses } = useLabels();
   const offered = dispositions.flatMap((disposition) => {
     if (entry && disposition.id === entry.dispositionId) {
@@ -23,17 +27,19 @@ export function DispositionField({ entry }: { entry?: Entry }): ReactElement {
     return disposition.isHidden ? [] : disposition;
   });
   return (
-    <Choices
-      label="Disposition"
-      isCompact
-      choices={offered.map(({ id, name, statusId }) => ({
-        value: id,
-        label: name,
-        badge: statusId ? <StatusDot status={statuses.of(statusId)} size={22} /> : null,
-      }))}
-      value={field.value}
-      onChange={field.onChange}
-      onClear={field.value === '' ? undefined : () => field.onChange('')}
-    />
+    <Field label="Disposition" error={fieldState.error?.message}>
+      <Row role="radiogroup" aria-label="Disposition" style={[layout.wrap, layout.even]}>
+        {offered.map(({ id, name, statusId }) => (
+          <DispositionButton
+            key={id}
+            name={name}
+            statusId={statusId}
+            isChosen={id === field.value}
+            onPress={() => field.onChange(id)}
+          />
+        ))}
+      </Row>
+      {field.value !== '' && <ClearChoice onPress={() => field.onChange('')} />}
+    </Field>
   );
 }

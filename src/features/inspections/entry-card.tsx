@@ -9,11 +9,14 @@ import { formatDate, formatInstant } from '@/domain/dates';
 import { ENTRY_KIND_NAMES } from '@/domain/history';
 import { whenPerformed } from '@/domain/imported-entries';
 import type { FullEntry, Weld } from '@/domain/records';
+import { isNote } from '@/domain/statuses/entry-order';
+import { closesWords } from '@/domain/statuses/status-words';
 import { repairText, weldersText } from '@/domain/weld-facts';
 import { joinParts, measurement } from '@/domain/wording';
 import { ask } from '@/ui/ask';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row, Stack } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { TitleBlock } from '@/ui/title-block';
 import { space } from '@/ui/tokens';
@@ -22,33 +25,42 @@ import { PhotoStrip } from '../photos/photo-strip';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
 import { confirmDeleteEntry } from './confirm-delete-entry';
-import { openEntryForm } from './open-entry-form';
+import { openEntryForm, openNoteForm } from './open-entry-form';
 
 interface Props {
   entry: FullEntry;
   /** The weld's, as they are now. */
   weldersNow: Weld['welders'];
+  remark: string | null;
 }
 
-export const EntryCard = memo(function EntryCard({ entry, weldersNow }: Props): ReactElement {
+export const EntryCard = memo(function EntryCard({
+  entry,
+  weldersNow,
+  remark,
+}: Props): ReactElement {
   const store = useStore();
   const kind = ENTRY_KIND_NAMES[entry.kind];
   const welders = weldersText(entry.welders);
   const when = whenPerformed(entry);
+  const noun = isNote(entry) ? 'note' : 'entry';
 
   const openMenu = useAction(async () => {
     const choice = await ask({
       title: joinParts(kind, when),
       answers: [
-        { value: 'follow', label: 'Reinspect by this method', icon: RotateCw },
+        ...(isNote(entry)
+          ? []
+          : [{ value: 'follow', label: 'Reinspect by this method', icon: RotateCw }]),
         ...(entry.importedFrom === null
-          ? [{ value: 'edit', label: 'Edit entry', icon: Pencil }]
+          ? [{ value: 'edit', label: `Edit ${noun}`, icon: Pencil }]
           : []),
-        { value: 'delete', label: 'Delete entry', icon: Trash, kind: 'danger' },
+        { value: 'delete', label: `Delete ${noun}`, icon: Trash, kind: 'danger' },
       ],
     });
-    if (choice === 'follow') openEntryForm(entry.weldId, { followsId: entry.id });
-    if (choice === 'edit') openEntryForm(entry.weldId, { entryId: entry.id });
+    if (choice === 'follow') openEntryForm(entry.weldId, { stage: entry.method });
+    if (choice === 'edit')
+      (isNote(entry) ? openNoteForm : openEntryForm)(entry.weldId, { entryId: entry.id });
     if (choice === 'delete') await confirmDeleteEntry(store, entry);
   });
 
@@ -57,10 +69,13 @@ export const EntryCard = memo(function EntryCard({ entry, weldersNow }: Props): 
       <Row style={styles.heading}>
         <View style={layout.fill}>
           <Text variant="strong">
-            {joinParts(entry.dispositionName ?? 'No disposition', entry.method)}
+            {joinParts(
+              isNote(entry) ? kind : (entry.dispositionName ?? 'No disposition'),
+              entry.method,
+            )}
           </Text>
           <View style={styles.when}>
-            <Text variant="small" tone="inkSoft">{`${kind} · `}</Text>
+            {!isNote(entry) && <Text variant="small" tone="inkSoft">{`${kind} · `}</Text>}
             <Text variant="small" tone="inkSoft">
               {when}
             </Text>
@@ -68,6 +83,8 @@ export const EntryCard = memo(function EntryCard({ entry, weldersNow }: Props): 
         </View>
         <IconButton label="Entry options" icon={Ellipsis} onPress={openMenu} style={styles.menu} />
       </Row>
+      <Notice message={remark} />
+      {entry.closes.length > 0 && <Text variant="label">{closesWords(entry)}</Text>}
       {entry.repair && <Text variant="label">{repairText(entry.repair)}</Text>}
       {entry.observation !== null && <Text selectable>{entry.observation}</Text>}
       <PhotoStrip photos={entry.photos} />

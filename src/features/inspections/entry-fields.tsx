@@ -1,9 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import type { WeldDetail } from '@/data/queries/weld-detail';
 import type { EntryInput } from '@/domain/inputs/entry-input';
 import type { Entry, Id } from '@/domain/records';
-import { DEFAULT_STAGE, isSameStage } from '@/domain/statuses/stages';
+import { isNote } from '@/domain/statuses/entry-order';
+import { takesReportNumber } from '@/domain/statuses/stages';
 import { Later } from '@/ui/later';
 import { Section } from '@/ui/layout';
 
@@ -11,109 +13,128 @@ import { FormChoices, FormDate, FormText } from '../forms/form-fields';
 import { SuggestedText } from '../forms/suggested-text';
 import { PhotoSection } from '../photos/photo-section';
 import type { PhotoIntake } from '../photos/use-photo-intake';
-import { useSuggestions } from '../welds/use-suggestions';
+import { useRecentFacts, useSuggestions } from '../welds/use-suggestions';
+import { ClosingField } from './closing-field';
 import { DimensionRows } from './dimension-rows';
 import { DiscontinuityField } from './discontinuity-field';
 import { DispositionField } from './disposition-field';
 import type { TypedField } from './fraction-keys';
-import { MethodField } from './method-field';
 import { PerformedAtField } from './performed-at-field';
 import { RepairFields } from './repair-fields';
+import { StageField } from './stage-field';
 
 const KINDS = [
   { value: 'initial', label: 'Initial' },
   { value: 'reinspection', label: 'Reinspection' },
 ];
 
-interface Props {
+interface Subject {
   projectId: Id;
-  photos: PhotoIntake;
-  typed: TypedField;
-  /** The weld's other entries. Absent for many welds, where each one's history gives its type. */
-  earlier?: readonly Entry[];
+  /** Absent for many welds, where each one's history gives its type. */
+  detail?: WeldDetail;
   /** The entry being corrected. */
   entry?: Entry;
 }
 
-/** The fields of `entryInput`, the most used first. */
-export function EntryFields({ projectId, photos, typed, earlier, entry }: Props): ReactElement {
+interface Props extends Subject {
+  photos: PhotoIntake;
+  typed: TypedField;
+  /** Shown under the disposition. */
+  children?: ReactElement;
+}
+
+/** The fields of `entryInput`. What a reject needs comes first, and fits a phone's screen. */
+export function EntryFields({ photos, typed, children, ...subject }: Props): ReactElement {
   return (
     <>
-      <Findings projectId={projectId} earlier={earlier} entry={entry} />
+      <Result {...subject} />
+      {children}
+      <Findings />
       <Later>
-        <Discontinuities />
         <PhotoSection intake={photos} />
+        <Circumstances {...subject} />
         <Dimensions typed={typed} />
-        <Details projectId={projectId} hasKind={earlier !== undefined} />
+        <Details {...subject} />
       </Later>
     </>
   );
 }
 
+const useIsTest = (): boolean =>
+  takesReportNumber(useWatch<EntryInput, 'method'>({ name: 'method' }));
+
 // Each part follows the form by itself, and is not drawn again with the screen around it.
-const Discontinuities = memo(DiscontinuityField);
 const Dimensions = memo(DimensionRows);
 
-const Findings = memo(function Findings({
-  projectId,
-  earlier,
-  entry,
-}: Omit<Props, 'photos' | 'typed'>): ReactElement {
+const Result = memo(function Result({ detail, entry }: Subject): ReactElement {
   return (
     <>
-      <MethodField earlier={entry ? undefined : earlier} />
+      <StageField
+        inUse={detail?.weld.stages.map(({ stage }) => stage) ?? []}
+        earlier={entry ? undefined : detail?.history.entries}
+      />
       <DispositionField entry={entry} />
-      <PerformedAt forVisual={false} />
-      {earlier && (earlier.length > 0 || entry?.repair) && (
-        <Repair projectId={projectId} earlier={earlier} />
-      )}
-      <FormText name="observation" label="Observation" multiline />
+      {detail && <ClosingField history={detail.history} rules={detail.rules} entry={entry} />}
     </>
   );
 });
 
-const Details = memo(function Details({
+const Findings = memo(function Findings(): ReactElement {
+  return (
+    <>
+      <ReportNumber />
+      <DiscontinuityField />
+      <FormText name="observation" label="Observation" multiline style={SHORT} />
+    </>
+  );
+});
+
+const SHORT = { minHeight: 72 };
+
+function ReportNumber(): ReactElement | null {
+  const isTest = useIsTest();
+  const isTyped = useWatch<EntryInput, 'reportNumber'>({ name: 'reportNumber' }) !== '';
+  return isTest || isTyped ? <FormText name="reportNumber" label="Report number" isCode /> : null;
+}
+
+/** A look is recorded on the spot. A test's result often comes days later, so its date comes sooner. */
+function PerformedAt({ ofTest }: { ofTest: boolean }): ReactElement | null {
+  return useIsTest() === ofTest ? <PerformedAtField label="Inspected on" /> : null;
+}
+
+const Circumstances = memo(function Circumstances({
   projectId,
-  hasKind,
-}: {
-  projectId: Id;
-  hasKind: boolean;
-}): ReactElement {
+  detail,
+  entry,
+}: Subject): ReactElement {
+  const suggest = useSuggestions(projectId);
+  const earlier = detail?.history.entries.filter((each) => each !== entry && !isNote(each)) ?? [];
+  return (
+    <>
+      <PerformedAt ofTest />
+      {(earlier.length > 0 || entry?.repair) && (
+        <RepairFields earlier={earlier} welders={suggest('welders')} />
+      )}
+    </>
+  );
+});
+
+const Details = memo(function Details({ projectId, detail }: Subject): ReactElement {
+  const suggest = useSuggestions(projectId);
+  const isRead = useRecentFacts(projectId) !== undefined;
   return (
     <Section title="Details">
-      <PerformedAt forVisual />
-      {hasKind && <FormChoices name="kind" label="Type" choices={KINDS} isCompact />}
-      <SpecRef projectId={projectId} />
       <FormDate name="followUpDate" label="Follow-up date" />
+      <PerformedAt ofTest={false} />
+      {detail && <FormChoices name="kind" label="Type" choices={KINDS} isCompact />}
+      {isRead && (
+        <SuggestedText
+          name="specRef"
+          label="Specification reference"
+          suggestions={suggest('specRef')}
+        />
+      )}
       <FormText name="notes" label="Notes" multiline />
     </Section>
   );
 });
-
-/** A look is recorded on the spot. A test's result often comes days later, so its date is in sight. */
-function PerformedAt({ forVisual }: { forVisual: boolean }): ReactElement | null {
-  const method = useWatch<EntryInput, 'method'>({ name: 'method' });
-  return isSameStage(method, DEFAULT_STAGE) === forVisual ? <PerformedAtField /> : null;
-}
-
-function Repair({
-  projectId,
-  earlier,
-}: {
-  projectId: Id;
-  earlier: readonly Entry[];
-}): ReactElement {
-  const suggest = useSuggestions(projectId);
-  return <RepairFields earlier={earlier} welders={suggest('welders')} />;
-}
-
-function SpecRef({ projectId }: { projectId: Id }): ReactElement {
-  const suggest = useSuggestions(projectId);
-  return (
-    <SuggestedText
-      name="specRef"
-      label="Specification reference"
-      suggestions={suggest('specRef')}
-    />
-  );
-}

@@ -2,7 +2,19 @@ import { router } from 'expo-router';
 
 import type { Id } from '@/domain/records';
 
-/** A new entry on the weld, following up its latest or the given one; or an entry to correct. */
-export function openEntryForm(weldId: Id, params?: { followsId: Id } | { entryId: Id }): void {
+export type EntryFormParams = {
+  /** The entry to correct. */
+  entryId?: Id;
+  /** For this entry alone, in place of the stage in hand. */
+  stage?: string;
+  /** Chosen on the weld's card. */
+  dispositionId?: Id;
+};
+
+export function openEntryForm(weldId: Id, params?: EntryFormParams): void {
   router.navigate({ pathname: `/welds/${weldId}/entry`, params });
+}
+
+export function openNoteForm(weldId: Id, params?: { entryId: Id }): void {
+  router.navigate({ pathname: `/welds/${weldId}/note`, params });
 }

@@ -8,7 +8,7 @@ import { Notice } from '@/ui/notice';
 
 import { useStore } from '../store/store-context';
 
-export function PerformedAtField(): ReactElement {
+export function PerformedAtField({ label }: { label: string }): ReactElement {
   const { field, fieldState } = useController<EntryInput, 'performedAt'>({ name: 'performedAt' });
   const { value } = field;
   const isAhead = epochOf(value) > epochOf(useStore().now());
@@ -16,7 +16,7 @@ export function PerformedAtField(): ReactElement {
   return (
     <>
       <InstantField
-        label="Inspected on"
+        label={label}
         hint={isElsewhere ? `In ${formatOffset(value)}, where it was recorded.` : undefined}
         initial={value}
         onChange={field.onChange}
@@ -25,7 +25,7 @@ export function PerformedAtField(): ReactElement {
       {isAhead && (
         <Notice
           kind="warning"
-          message="That time is still to come. Until then, this entry outranks every new one."
+          message="That time is still to come. Until then, this stays the latest line of the history."
         />
       )}
     </>

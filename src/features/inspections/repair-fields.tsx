@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { nextRepairNumber } from '@/domain/history';
+import { repairToInspect } from '@/domain/entries/repairs';
 import type { EntryInput } from '@/domain/inputs/entry-input';
 import type { Entry } from '@/domain/records';
+import { openStatusIds } from '@/domain/statuses/fixed-statuses';
 import { Toggle } from '@/ui/toggle';
 
 import { FormDate, FormText } from '../forms/form-fields';
 import { SuggestedText } from '../forms/suggested-text';
+import { asFormText } from '../forms/use-checked-form';
+import { useStatuses } from '../statuses/use-statuses';
 
 export function RepairFields({
   earlier,
@@ -17,6 +20,7 @@ export function RepairFields({
   welders: string[];
 }): ReactElement {
   const { value, onChange } = useController<EntryInput, 'repair'>({ name: 'repair' }).field;
+  const repair = repairToInspect(earlier, openStatusIds(useStatuses().all));
   return (
     <>
       <Toggle
@@ -24,7 +28,7 @@ export function RepairFields({
         label="After a repair"
         isOn={value !== null}
         onChange={(isOn) =>
-          onChange(isOn ? { number: nextRepairNumber(earlier), welder: '', date: '' } : null)
+          onChange(isOn ? asFormText(repair, ['number', 'welder', 'date']) : null)
         }
       />
       {value && (

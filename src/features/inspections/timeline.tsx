@@ -5,23 +5,36 @@ import type { History } from '@/data/queries/entries';
 import { formatInstant } from '@/domain/dates';
 import { weldHistory } from '@/domain/history';
 import type { FullEntry, StatusLabel, Weld } from '@/domain/records';
+import { isNote } from '@/domain/statuses/entry-order';
+import type { CurrentResults } from '@/domain/statuses/stage-results';
+import { joinParts } from '@/domain/wording';
 import { layout, Section } from '@/ui/layout';
 import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
 
+import { NO_STATUS } from '../statuses/stage-strip';
 import { useStatuses } from '../statuses/use-statuses';
 import { EntryCard } from './entry-card';
 
-const NO_STATUS = { colorHex: color.paper, mark: 'dash' } as const;
+const NOTE = { colorHex: color.paper, mark: 'ring' } as const;
+
+/** Why an entry does not decide its stage, where that would puzzle. */
+function remarkOn(entry: FullEntry, { closed, leftOut }: CurrentResults<FullEntry>): string | null {
+  if (closed.includes(entry)) return 'Closed by a later entry of another stage.';
+  return leftOut.includes(entry)
+    ? 'Not counted: it would close what the inspector recorded.'
+    : null;
+}
 
 interface Props {
   weld: Weld;
   history: History<FullEntry>;
+  current: CurrentResults<FullEntry>;
 }
 
 /** A weld's history, newest first. */
-export function Timeline({ weld, history }: Props): ReactElement {
+export function Timeline({ weld, history, current }: Props): ReactElement {
   const statuses = useStatuses();
   const lines = weldHistory(history.entries, history.byHand).reverse();
   return (
@@ -35,16 +48,25 @@ export function Timeline({ weld, history }: Props): ReactElement {
             return (
               <Stop
                 key={id}
-                status={statusId ? statuses.of(statusId) : NO_STATUS}
+                status={
+                  statusId ? statuses.of(statusId) : entry && isNote(entry) ? NOTE : NO_STATUS
+                }
                 isLast={index === lines.length - 1}
               >
                 {entry ? (
-                  <EntryCard entry={entry} weldersNow={weld.welders} />
+                  <EntryCard
+                    entry={entry}
+                    weldersNow={weld.welders}
+                    remark={remarkOn(entry, current)}
+                  />
                 ) : (
                   <>
                     <Text variant="strong">Set by hand to {hand.statusName}</Text>
                     <Text variant="small" tone="inkSoft">
-                      {formatInstant(hand.setAt)}
+                      {joinParts(
+                        formatInstant(hand.setAt),
+                        hand.hasEnded && 'ended by a later result',
+                      )}
                     </Text>
                   </>
                 )}

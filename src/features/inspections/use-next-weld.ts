@@ -5,7 +5,7 @@ import type { Id } from '@/domain/records';
 import { toast } from '@/ui/toast';
 
 import { useReadOnce } from '../store/use-read';
-import { weldsAfter } from '../welds/walk';
+import { announceStep, weldsAfter } from '../welds/walk';
 
 /** Enough to step over welds that are deleted or cut out. */
 const LOOKED_AHEAD = 25;
@@ -20,10 +20,11 @@ export function useNextWeld(weldId: Id): (() => void) | null {
       if ((params as { weldId?: Id } | undefined)?.weldId !== weldId) continue;
       navigation.dispatch({
         type: 'SET_PARAMS',
-        payload: { params: { weldId: next.id } },
+        payload: { params: { weldId: next.id, dispositionId: undefined } },
         source: key,
       });
     }
+    announceStep(weldId, next.id);
     toast(`Saved. Now weld ${next.code}.`);
   };
 }

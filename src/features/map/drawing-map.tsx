@@ -46,8 +46,10 @@ interface Props {
   placeId?: Id;
   /** Opens at the queue of welds to place. */
   startsQueue?: boolean;
-  /** The weld that is open beside the map. */
+  /** The weld whose card is open. */
   openId: Id | null;
+  /** False while the card takes the bar's room. */
+  hasBar: boolean;
   onOpen: (id: Id) => void;
 }
 
@@ -58,12 +60,13 @@ export const DrawingMap = memo(function DrawingMap({
   placeId,
   startsQueue,
   openId,
+  hasBar,
   onOpen,
 }: Props): ReactElement {
   const [mode, changeMode] = useState<Mode>(
     placeId ? { kind: 'place', weldId: placeId } : startsQueue ? { kind: 'queue' } : BROWSE,
   );
-  useStaying(RUNS.includes(mode.kind));
+  useStaying(RUNS.includes(mode.kind) || openId !== null);
   const [choice, setChoice] = useState<Choice | null>(null);
   const [camera, view] = useCamera();
   // Each lays its unsaved changes over the welds of the one before.
@@ -140,7 +143,7 @@ export const DrawingMap = memo(function DrawingMap({
         </Activity>
       </MapStrip>
       <MapWindow
-        {...{ drawing, prefix, camera, view, behaviour }}
+        {...{ drawing, prefix, camera, view, behaviour, hasBar }}
         welds={shown}
         featured={welds.find(({ id }) => id === featuredId)}
       />

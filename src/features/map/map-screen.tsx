@@ -1,20 +1,24 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getDrawing } from '@/data/queries/drawings';
 import { listMapWelds } from '@/data/queries/map-welds';
+import { getStageInHand } from '@/data/statuses/stage-in-hand';
 import { drawingReference } from '@/domain/wording';
 import { IconButton } from '@/ui/icon-button';
+import { layout } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { useIsWide } from '@/ui/use-is-wide';
 
 import { AbsentScreen } from '../shell/absent-screen';
 import { useRead } from '../store/use-read';
-import { useOpenWeld } from '../welds/use-open-weld';
-import { WeldPanel } from '../welds/weld-panel';
+import { useLatestResults, useQuickResults } from '../weld-detail/use-quick-results';
 import { DrawingMap } from './drawing-map';
+import { MapWeldPanel } from './map-weld-panel';
+import { useMapCard } from './use-map-card';
 
 export function MapScreen(): ReactElement {
   const { drawingId, show, place, queue } = useLocalSearchParams<{
@@ -24,15 +28,32 @@ export function MapScreen(): ReactElement {
     queue?: string;
   }>();
   const drawing = useRead(getDrawing, drawingId);
-  const welds = useRead(listMapWelds, drawingId);
-  const { besideId, open, close } = useOpenWeld();
+  const stored = useRead(listMapWelds, drawingId);
+  const stage = useRead(getStageInHand, drawing?.projectId ?? '');
+  const card = useMapCard();
+  const isWide = useIsWide();
+
+  const results = useQuickResults();
+  const latest = useLatestResults(results);
+  const welds = useMemo(
+    () =>
+      Object.values(latest).some(({ summary }) => summary)
+        ? stored?.map((weld) =>
+            latest[weld.id]?.summary ? { ...weld, ...latest[weld.id]?.summary } : weld,
+          )
+        : stored,
+    [stored, latest],
+  );
+  const open = welds?.find(({ id }) => id === card.openId);
+  // The card is drawn first, and the ring around its pin a frame later.
+  const featuredId = useDeferredValue(open?.id ?? null);
 
   if (!drawing) return <AbsentScreen noun="drawing" record={drawing} />;
-  const openId = (besideId && welds?.find(({ id }) => id === besideId)?.id) || null;
   return (
     <Screen
       title={drawing.title}
       subtitle={drawingReference(drawing)}
+      onBack={open && !isWide ? card.close : undefined}
       actions={
         <>
           <IconButton
@@ -48,21 +69,34 @@ export function MapScreen(): ReactElement {
         </>
       }
     >
-      <View style={styles.sideBySide}>
-        {welds && (
-          <DrawingMap
-            // Moves to undo, and the view, mean nothing on another revision.
-            key={drawing.imagePath}
-            drawing={drawing}
-            storedWelds={welds}
-            showId={show}
-            placeId={place}
-            startsQueue={queue !== undefined}
-            openId={openId}
-            onOpen={open}
+      <View style={card.place === 'beside' ? styles.sideBySide : layout.fill}>
+        <View style={open && card.place === 'whole' ? styles.covered : layout.fill}>
+          {welds && (
+            <DrawingMap
+              // Moves to undo, and the view, mean nothing on another revision.
+              key={drawing.imagePath}
+              drawing={drawing}
+              storedWelds={welds}
+              showId={show}
+              placeId={place}
+              startsQueue={queue !== undefined}
+              openId={featuredId}
+              hasBar={isWide || featuredId === null}
+              onOpen={card.open}
+            />
+          )}
+        </View>
+        {open && stage !== undefined && (
+          <MapWeldPanel
+            projectId={drawing.projectId}
+            weld={open}
+            stage={stage}
+            results={results}
+            place={card.place}
+            onResize={card.resize}
+            onClose={card.close}
           />
         )}
-        {openId && <WeldPanel key={openId} weldId={openId} onClose={close} />}
       </View>
     </Screen>
   );
@@ -70,4 +104,5 @@ export function MapScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   sideBySide: { flex: 1, flexDirection: 'row' },
+  covered: { display: 'none' },
 });

@@ -30,6 +30,7 @@ interface Props {
   camera: Camera;
   view: MapView;
   behaviour: Behaviour;
+  hasBar: boolean;
   /** Shown whatever the filter. */
   featured: MapWeld | undefined;
 }
@@ -38,7 +39,7 @@ interface Props {
 export function MapWindow(props: Props): ReactElement {
   const [frame, setFrame] = useState<Size | null>(null);
   const { widthPx, heightPx } = props.drawing;
-  const fitsInBar = frame !== null && frame.width >= ROOM_FOR_ALL;
+  const fitsInBar = props.hasBar && frame !== null && frame.width >= ROOM_FOR_ALL;
   const corner = fitsInBar ? undefined : ZOOM_CORNER;
   const stage = useMemo(
     () => frame && stageFor(frame, { width: widthPx, height: heightPx }, corner),
@@ -56,15 +57,17 @@ export function MapWindow(props: Props): ReactElement {
       <View style={styles.desk} onLayout={measure}>
         {stage && <StagedMap {...props} stage={stage} hasButtons={!fitsInBar} />}
       </View>
-      <MapBar>
-        {stage && fitsInBar && (
-          <View style={[styles.offer, styles.inBar]}>
-            {behaviour.offer}
-            <ZoomButtons stage={stage} camera={camera} />
-          </View>
-        )}
-        {behaviour.bar}
-      </MapBar>
+      {props.hasBar && (
+        <MapBar>
+          {stage && fitsInBar && (
+            <View style={[styles.offer, styles.inBar]}>
+              {behaviour.offer}
+              <ZoomButtons stage={stage} camera={camera} />
+            </View>
+          )}
+          {behaviour.bar}
+        </MapBar>
+      )}
     </BarText>
   );
 }
@@ -86,12 +89,12 @@ function StagedMap({
     [welds, stage, view, prefix, featured, layOut],
   );
 
-  // The weld's panel narrows the window and turns to other welds, and its pin must stay in view.
+  // The weld's panel shrinks the window and turns to other welds, and its pin must stay in view.
   const revealFeatured = useSteadyCallback(() => {
     const place = featured && pinPlace(featured);
     if (place && !behaviour.hasCrosshair) camera.reveal(stage, place);
   });
-  useEffect(revealFeatured, [revealFeatured, stage.frame.width, featuredId]);
+  useEffect(revealFeatured, [revealFeatured, stage.frame.width, stage.frame.height, featuredId]);
 
   // This hint stays for as long as the sheet is crowded, so it takes only a corner that is free.
   const crowded = scene.hasDotsInView && !behaviour.hint && <Hint hint={CROWDED} />;

@@ -2,10 +2,10 @@ import { startTransition, useMemo, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { sheetBox, WHOLE_VIEW, zoomed, type MapView, type Stage } from '@/domain/map-view';
-import { centreOf, contains, grown, pointOn, type Point } from '@/domain/plane';
+import { boxAround, centreOf, contains, pointOn, sharedPart, type Point } from '@/domain/plane';
 
-/** A pin nearer than this to the window's edge may have its balloon outside. */
-const EDGE = 8;
+/** Room around a pin for its balloon and its nearest neighbours. */
+const SURROUNDINGS = { width: 144, height: 144 };
 
 export interface Camera {
   /** Follows the fingers on the UI thread. */
@@ -18,7 +18,7 @@ export interface Camera {
   fit(): void;
   centreOn(place: Point, leastZoom?: number): void;
   zoomBy(stage: Stage, factor: number): void;
-  /** Pans only if the place is out of view. */
+  /** Pans only if some of the sheet around the place is out of view. */
   reveal(stage: Stage, place: Point): void;
 }
 
@@ -45,8 +45,10 @@ export function useCamera(): [Camera, MapView] {
       fit: () => show(WHOLE_VIEW),
       zoomBy: (stage, factor) => show(zoomed(stage, live.get(), factor, centreOf(stage.fitted))),
       reveal(stage, place) {
-        const point = pointOn(sheetBox(stage, live.get()), place);
-        if (!contains(grown(stage.frame, -EDGE), point)) centreOn(place);
+        const sheet = sheetBox(stage, live.get());
+        const around = sharedPart(boxAround(pointOn(sheet, place), SURROUNDINGS), sheet);
+        const corners = [around, pointOn(around, { x: 1, y: 1 })];
+        if (!corners.every((corner) => contains(stage.frame, corner))) centreOn(place);
       },
     };
   }, [live, isTouched]);

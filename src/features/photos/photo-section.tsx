@@ -9,7 +9,7 @@ import type { StoredPath } from '@/domain/records';
 import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
-import { layout, Row, Section } from '@/ui/layout';
+import { layout, Row, Stack } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
@@ -34,7 +34,21 @@ export function PhotoSection({ intake }: { intake: PhotoIntake }): ReactElement 
   }
 
   return (
-    <Section title="Photos">
+    <Stack gap="m">
+      <Row style={layout.wrap}>
+        <Button
+          label="Take photo"
+          icon={Camera}
+          onPress={() => intake.add('camera')}
+          style={styles.source}
+        />
+        <Button
+          label="Choose photos"
+          icon={Images}
+          onPress={() => intake.add('library')}
+          style={styles.source}
+        />
+      </Row>
       {photos.map((photo, index) => (
         <Row key={photo.path} gap="m">
           <PhotoThumbnail
@@ -78,20 +92,6 @@ export function PhotoSection({ intake }: { intake: PhotoIntake }): ReactElement 
           />
         </Row>
       </Notice>
-      <Row style={layout.wrap}>
-        <Button
-          label="Take photo"
-          icon={Camera}
-          onPress={() => intake.add('camera')}
-          style={styles.source}
-        />
-        <Button
-          label="Choose photos"
-          icon={Images}
-          onPress={() => intake.add('library')}
-          style={styles.source}
-        />
-      </Row>
       <PhotoViewer
         photos={photos}
         index={shown}
@@ -100,7 +100,7 @@ export function PhotoSection({ intake }: { intake: PhotoIntake }): ReactElement 
           form.setValue(`photos.${index}.markup`, marks, { shouldDirty: true })
         }
       />
-    </Section>
+    </Stack>
   );
 }
 

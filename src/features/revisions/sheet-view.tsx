@@ -26,5 +26,5 @@ interface Props extends ShownSheet {
 /** The map's window on a sheet whose pins cannot be changed. */
 export function SheetView(props: Props): ReactElement {
   const prefix = useMemo(() => sharedPrefix(props.welds.map(({ code }) => code)), [props.welds]);
-  return <MapWindow {...props} prefix={prefix} featured={undefined} />;
+  return <MapWindow {...props} prefix={prefix} featured={undefined} hasBar />;
 }

@@ -2,7 +2,7 @@ import type { Store } from '@/data/store';
 
 // A screen's code first runs when the screen is first opened, which makes that tap the slowest.
 const SCREENS = [
-  (): unknown => require('../welds/weld-screen'),
+  (): unknown => require('../weld-detail/weld-screen'),
   (): unknown => require('../projects/project-screen'),
   (): unknown => require('../inspections/entry-form-screen'),
   (): unknown => require('../map/map-screen'),

@@ -12,3 +12,17 @@ export function weldsAfter(weldId: Id): readonly Id[] {
   const place = walk.indexOf(weldId);
   return place < 0 ? [] : walk.slice(place + 1);
 }
+
+type StepListener = (from: Id, to: Id) => void;
+
+const listeners = new Set<StepListener>();
+
+/** For the map behind the form, whose open weld is in no address. */
+export function followWalk(listener: StepListener): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+export function announceStep(from: Id, to: Id): void {
+  for (const listener of listeners) listener(from, to);
+}

@@ -133,7 +133,7 @@ export function WeldList({
   return (
     <View style={styles.sideBySide}>
       {list}
-      {openId && <WeldPanel key={openId} weldId={openId} onClose={close} isBesideMap={false} />}
+      {openId && <WeldPanel key={openId} weldId={openId} onClose={close} />}
     </View>
   );
 }

@@ -1,1 +1,1 @@
-export { WeldScreen as default } from '@/features/welds/weld-screen';
+export { WeldScreen as default } from '@/features/weld-detail/weld-screen';

@@ -1,0 +1,1 @@
+export { NoteFormScreen as default } from '@/features/inspections/note-form-screen';

@@ -1,0 +1,20 @@
+import type { Id, StatusSummary } from '../records';
+import { openItemsClosedBy } from '../statuses/closing';
+import type { DraftEntry, WeldSoFar } from '../statuses/forecast';
+import { takesReportNumber } from '../statuses/stages';
+import type { StatusRules } from '../statuses/weld-status';
+
+/**
+ * A disposition saves at once if it is no open item, closes none, and its stage takes no report
+ * number. Until a weld's history is read, any open item on it may be one that the entry would close.
+ */
+export function savesInOneTap(
+  draft: DraftEntry,
+  { statusId }: Pick<StatusSummary, 'statusId'>,
+  openStatusIds: readonly Id[],
+  read?: { weld: WeldSoFar; rules: StatusRules },
+): boolean {
+  if (openStatusIds.includes(draft.statusId ?? '') || takesReportNumber(draft.method)) return false;
+  if (!openStatusIds.includes(statusId)) return true;
+  return read !== undefined && openItemsClosedBy(draft, read.weld, read.rules).length === 0;
+}

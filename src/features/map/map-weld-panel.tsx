@@ -1,0 +1,49 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getWeldDetail } from '@/data/queries/weld-detail';
+import { IconButton } from '@/ui/icon-button';
+import { layout } from '@/ui/layout';
+import { TEXT_SCALE } from '@/ui/text-scale';
+import { color } from '@/ui/tokens';
+
+import { useRead } from '../store/use-read';
+import { PanelHeading, panelStyles } from '../weld-detail/panel-heading';
+import type { WeldCardProps } from '../weld-detail/weld-card';
+import { WeldDetailBody } from '../weld-detail/weld-detail-body';
+
+export type PanelPlace = 'beside' | 'below' | 'whole';
+
+interface Props extends Omit<WeldCardProps, 'detail'> {
+  place: PanelPlace;
+  onResize: () => void;
+  onClose: () => void;
+}
+
+/** Weld detail on the map. Its card is filled from the map's own weld, so a tap waits for no reading. */
+export function MapWeldPanel({ place, onResize, onClose, ...card }: Props): ReactElement {
+  const detail = useRead(getWeldDetail, card.weld.id) ?? undefined;
+  return (
+    <View role="region" aria-label="Weld detail" style={PLACES[place]}>
+      <PanelHeading weld={card.weld} onClose={onClose}>
+        {place !== 'beside' && (
+          <IconButton
+            label={place === 'below' ? 'Show history' : 'Show map'}
+            icon={place === 'below' ? ChevronUp : ChevronDown}
+            onPress={onResize}
+          />
+        )}
+      </PanelHeading>
+      <WeldDetailBody {...card} detail={detail} onDeleted={onClose} isOnMap />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The card and the first line under it, which shows that there is more.
+  below: { height: 304 * TEXT_SCALE, maxHeight: '50%', borderTopWidth: 2, borderColor: color.ink },
+});
+
+const PLACES = { beside: panelStyles.beside, below: styles.below, whole: layout.fill };

@@ -1,0 +1,46 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import type { Id } from '@/domain/records';
+import { useIsShort } from '@/ui/use-is-short';
+import { useIsWide } from '@/ui/use-is-wide';
+
+import { followWalk } from '../welds/walk';
+import type { PanelPlace } from './map-weld-panel';
+
+interface MapCard {
+  openId: Id | null;
+  place: PanelPlace;
+  open(id: Id): void;
+  close(): void;
+  resize(): void;
+}
+
+/** Which weld is open on the map. It is no route, since a change of route costs more than a tap may. */
+export function useMapCard(): MapCard {
+  const [openId, open] = useState<Id | null>(null);
+  const [isWhole, setWhole] = useState(false);
+  const [isWide, isShort] = [useIsWide(), useIsShort()];
+  const close = useCallback(() => {
+    open(null);
+    setWhole(false);
+  }, []);
+
+  useEffect(() => followWalk((from, to) => open((id) => (id === from ? to : id))), []);
+
+  const isOpen = openId !== null;
+  useFocusEffect(
+    useCallback(() => {
+      if (!isOpen || Platform.OS !== 'android') return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        close();
+        return true;
+      });
+      return () => listener.remove();
+    }, [isOpen, close]),
+  );
+
+  const place = isWide || isShort ? 'beside' : isWhole ? 'whole' : 'below';
+  return { openId, place, open, close, resize: () => setWhole(!isWhole) };
+}

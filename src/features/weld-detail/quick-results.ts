@@ -1,0 +1,83 @@
+// The results recorded by one tap on a card, from the tap until the screens have read them back.
+import { recordResult, type RecordedResult } from '@/data/commands/record-result';
+import type { Store } from '@/data/store';
+import { describeFailure, Refusal } from '@/domain/failures';
+import type { Disposition, Id, StatusSummary, Weld } from '@/domain/records';
+
+export interface QuickResult extends Partial<Pick<RecordedResult, 'entryId' | 'undo'>> {
+  /** `VT Accept` */
+  name: string;
+  state: 'saving' | 'saved' | 'failed';
+  /** Shown in place of the weld's stored status until that has been read again. */
+  summary?: StatusSummary;
+  stagesBefore: StatusSummary['stages'];
+}
+
+export interface QuickResults {
+  subscribe(listener: () => void): () => void;
+  /** Each weld's last result, by the weld's ID. */
+  latest(): Readonly<Record<Id, QuickResult>>;
+  record(
+    weld: Pick<Weld, 'id' | 'code' | 'stages'>,
+    stage: string,
+    disposition: Disposition,
+    expected?: StatusSummary,
+  ): Promise<void>;
+  undo(weldId: Id): Promise<void>;
+}
+
+interface Services {
+  store: Store;
+  refresh(): Promise<void>;
+  showFailure(error: unknown): Promise<void>;
+}
+
+export function createQuickResults({ store, refresh, showFailure }: Services): QuickResults {
+  let latest: Record<Id, QuickResult> = {};
+  const listeners = new Set<() => void>();
+
+  function set(weldId: Id, result: QuickResult | null): void {
+    const { [weldId]: _, ...others } = latest;
+    latest = result ? { ...others, [weldId]: result } : others;
+    for (const listener of listeners) listener();
+  }
+
+  // The user may be several pins further on, and one message replaces another, so each names all.
+  let unsaved: string[] = [];
+  async function report(what: string, error: unknown): Promise<void> {
+    const named = (unsaved = [...unsaved, what]);
+    await showFailure(new Refusal(`Not saved: ${named.join(', ')}. ${describeFailure(error)}`));
+    if (unsaved === named) unsaved = [];
+  }
+
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    latest: () => latest,
+    async record({ id, code, stages }, stage, disposition, summary) {
+      if (latest[id]?.state === 'saving') return;
+      const result = { stagesBefore: stages, name: `${stage} ${disposition.name}` };
+      set(id, { ...result, state: 'saving', summary });
+      let saved: QuickResult;
+      try {
+        saved = {
+          ...result,
+          state: 'saved',
+          ...(await recordResult(store, id, stage, disposition.id)),
+        };
+      } catch (error) {
+        set(id, { ...result, state: 'failed' });
+        return report(`${result.name} on ${code}`, error);
+      }
+      set(id, saved);
+      await refresh();
+      if (latest[id] === saved) set(id, { ...saved, summary: undefined });
+    },
+    async undo(weldId) {
+      await latest[weldId]?.undo?.();
+      set(weldId, null);
+    },
+  };
+}

@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { WeldDetail } from '@/data/queries/weld-detail';
+import { toMinute } from '@/domain/dates';
+import { savesInOneTap } from '@/domain/entries/one-tap';
+import { usualKind } from '@/domain/history';
+import type { Disposition, Id, Weld } from '@/domain/records';
+import { nextSequence } from '@/domain/statuses/entry-order';
+import { isCutOut, openStatusIds } from '@/domain/statuses/fixed-statuses';
+import { forecast } from '@/domain/statuses/forecast';
+import { isSameStage } from '@/domain/statuses/stages';
+import { Button } from '@/ui/button';
+import { layout, Row, Stack } from '@/ui/layout';
+import { space } from '@/ui/tokens';
+
+import { DispositionButton } from '../inspections/disposition-button';
+import { openEntryForm, openNoteForm } from '../inspections/open-entry-form';
+import { useLabels } from '../store/labels';
+import { useStore } from '../store/store-context';
+import { showFailure, useAction } from '../store/use-action';
+import { LastFinding } from './last-finding';
+import type { QuickResult, QuickResults } from './quick-results';
+import { StagePicker } from './stage-picker';
+import { useLatestResults } from './use-quick-results';
+
+/** As much of a weld as the map already holds. */
+export type CardWeld = Pick<Weld, 'id' | 'code' | 'statusId' | 'stages'>;
+
+export interface WeldCardProps {
+  projectId: Id;
+  weld: CardWeld;
+  /** Comes a moment after the weld. */
+  detail: WeldDetail | undefined;
+  stage: string;
+  results: QuickResults;
+}
+
+/** A result is no longer news once the weld's history has moved on. */
+function isStillLast(
+  result: QuickResult,
+  { weld, detail }: Pick<WeldCardProps, 'weld' | 'detail'>,
+): boolean {
+  if (result.state === 'saving' || result.summary) return true;
+  if (result.state === 'failed')
+    return JSON.stringify(weld.stages) === JSON.stringify(result.stagesBefore);
+  if (!detail) return false;
+  const { entries, byHand } = detail.history;
+  const entry = entries.find(({ id }) => id === result.entryId);
+  return entry?.editedAt === null && entry.sequence + 1 === nextSequence(entries, byHand);
+}
+
+/** The first part of Weld detail: where the weld stands, and a button for each disposition. */
+export function WeldCard({ projectId, weld, detail, stage, results }: WeldCardProps): ReactElement {
+  const store = useStore();
+  const { dispositions, statuses } = useLabels();
+  const last = useLatestResults(results)[weld.id];
+  const result = last && isStillLast(last, { weld, detail }) ? last : undefined;
+  const isReinspection = detail
+    ? usualKind(stage, detail.history.entries) === 'reinspection'
+    : weld.stages.some((each) => each.statusId && isSameStage(each.stage, stage));
+
+  async function record(disposition: Disposition): Promise<void> {
+    if (result?.state === 'saved' && result.name === `${stage} ${disposition.name}`) return;
+    const read = detail && { weld: { ...detail.weld, ...detail.history }, rules: detail.rules };
+    const draft = {
+      method: stage,
+      statusId: disposition.statusId,
+      performedAt: toMinute(store.now()),
+      closes: [],
+    };
+    if (!savesInOneTap(draft, weld, openStatusIds(statuses.all), read))
+      return openEntryForm(weld.id, { dispositionId: disposition.id });
+    await results.record(weld, stage, disposition, read && forecast(draft, read.weld, read.rules));
+  }
+
+  const undo = useAction(() => results.undo(weld.id));
+
+  return (
+    <Stack gap="s">
+      <LastFinding weld={weld} detail={detail} result={result} onUndo={undo} />
+      {!isCutOut(weld) && (
+        <Row style={[layout.wrap, layout.even]}>
+          {dispositions
+            .filter(({ isHidden }) => !isHidden)
+            .map((disposition) => (
+              <DispositionButton
+                key={disposition.id}
+                name={disposition.name}
+                statusId={disposition.statusId}
+                stage={stage}
+                onPress={() => record(disposition).catch(showFailure)}
+              />
+            ))}
+        </Row>
+      )}
+      <Row style={[layout.even, layout.stackedIfLarge]}>
+        <StagePicker projectId={projectId} stage={stage} inUse={weld.stages} />
+        <Button
+          label={isReinspection ? 'Add reinspection' : 'Add inspection'}
+          onPress={() => openEntryForm(weld.id)}
+          style={styles.inspect}
+        />
+        <Button label="Add note" onPress={() => openNoteForm(weld.id)} style={styles.note} />
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  inspect: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs, paddingVertical: 0 },
+  note: { paddingHorizontal: space.s },
+});

@@ -1,0 +1,44 @@
+import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { layout, Stack } from '@/ui/layout';
+import { space } from '@/ui/tokens';
+
+import { WeldCard, type WeldCardProps } from './weld-card';
+import { WeldRecord } from './weld-record';
+
+interface Props extends WeldCardProps {
+  onDeleted: () => void;
+  isOnMap: boolean;
+  /** Shown above the card. */
+  children?: ReactNode;
+}
+
+/** The card, and under it the record, which is drawn after the card and gives way to taps. */
+export function WeldDetailBody({ onDeleted, isOnMap, children, ...card }: Props): ReactElement {
+  const { id, statusId } = card.weld;
+  const detail = useDeferredValue(card.detail, null);
+  const scroller = useRef<ScrollView>(null);
+  const isScrolled = useRef(false);
+  // A cut-out or a hand-set status is asked for at the foot, and shows at the top.
+  useEffect(() => {
+    if (isScrolled.current) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [id, statusId]);
+  return (
+    <ScrollView
+      ref={scroller}
+      style={layout.fill}
+      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
+    >
+      <Stack style={[layout.column, styles.content]}>
+        {children}
+        <WeldCard {...card} />
+        {detail?.weld.id === id && <WeldRecord {...{ detail, onDeleted, isOnMap }} />}
+      </Stack>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.l, paddingBottom: space.l },
+});

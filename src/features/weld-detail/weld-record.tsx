@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { memo, type ReactElement } from 'react';
+
+import { deleteWeld } from '@/data/commands/welds';
+import type { WeldDetail } from '@/data/queries/weld-detail';
+import { dayOf, formatDate } from '@/domain/dates';
+import { DISCLAIMER } from '@/domain/statuses/fixed-statuses';
+import { currentResults, openFollowUps } from '@/domain/statuses/stage-results';
+import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/weld-facts';
+import { countOf, drawingReference } from '@/domain/wording';
+import { confirm } from '@/ui/ask';
+import { Button } from '@/ui/button';
+import { layout, Section } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { TitleBlock } from '@/ui/title-block';
+
+import { Timeline } from '../inspections/timeline';
+import { useStore } from '../store/store-context';
+import { useAction } from '../store/use-action';
+import { CutOutButton, Lineage } from '../welds/lineage';
+import { WeldAmendments } from '../welds/weld-amendments';
+import { SetStatusButton } from './set-status-button';
+
+interface Props {
+  detail: WeldDetail;
+  onDeleted: () => void;
+  isOnMap: boolean;
+}
+
+/** Weld detail below its card: the history, then the facts. */
+export const WeldRecord = memo(function WeldRecord({
+  detail,
+  onDeleted,
+  isOnMap,
+}: Props): ReactElement {
+  const store = useStore();
+  const { weld, history, drawing, amendments, rules } = detail;
+  const current = currentResults(history, rules.openStatusIds);
+  const today = dayOf(store.now());
+
+  const remove = useAction(async () => {
+    const count = history.entries.length;
+    const lost =
+      count > 0
+        ? `Its pin and ${countOf(count, 'entry', 'entries')}, with any photos, go`
+        : 'Its pin goes';
+    const warning = `${lost} with it. This cannot be undone.`;
+    if (!(await confirm(`Delete weld ${weld.code}?`, warning, 'Delete'))) return;
+    await deleteWeld(store, weld.id);
+    onDeleted();
+  });
+
+  const isPinned = weld.pinX !== null;
+  return (
+    <>
+      {(weld.cutOutOn ? [] : openFollowUps(history.entries, current)).map((due, index) => (
+        <Notice
+          key={index}
+          kind={due < today ? 'warning' : 'info'}
+          message={`Follow-up ${due < today ? 'overdue since' : 'due'} ${formatDate(due)}.`}
+        />
+      ))}
+      <Lineage {...detail} />
+      <Timeline weld={weld} history={history} current={current} />
+      <WeldAmendments amendments={amendments} />
+      <Section title="Facts">
+        <TitleBlock
+          facts={[
+            ...WELD_FACT_KEYS.map((key) => [WELD_FACT_NAMES[key], factText(weld, key)] as const),
+            [
+              'Drawing',
+              drawing
+                ? `${drawing.title}\n${drawingReference(drawing)}`.trimEnd()
+                : weld.loggedDrawing
+                  ? `${weld.loggedDrawing} (not imported yet)`
+                  : 'None',
+            ],
+          ]}
+        />
+      </Section>
+      <Text variant="small" tone="inkSoft">
+        {DISCLAIMER}
+      </Text>
+      {drawing && !isOnMap && (
+        <Button
+          icon={MapPin}
+          label={isPinned ? 'Show on map' : 'Place on map'}
+          onPress={() =>
+            router.push(`/drawings/${drawing.id}?${isPinned ? 'show' : 'place'}=${weld.id}`)
+          }
+        />
+      )}
+      {!weld.cutOutOn && <SetStatusButton {...detail} />}
+      <CutOutButton weld={weld} />
+      <Button kind="danger" label="Delete weld" onPress={remove} style={layout.apart} />
+    </>
+  );
+});
