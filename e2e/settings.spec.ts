@@ -34,23 +34,23 @@ test('a new status and disposition can be ordered, and then set a weld', async (
   await fill(page, { 'Status name': 'accepted' });
   await press(page, 'Save');
   await expect(text(page, '“Accepted” is already in the list.')).toBeVisible();
-  await fill(page, { 'Status name': 'Cut out' });
+  await fill(page, { 'Status name': 'Reworked' });
   await radio(page, 'Red').click();
   await radio(page, 'Cross').click();
   await expect(text(page, '“Rejected” has this colour and mark.')).toBeVisible();
   await radio(page, 'Purple').click();
   expect(await violations(page)).toEqual([]);
   await save(page, 'Status labels');
-  await press(page, 'Move Cut out up');
+  await press(page, 'Move Reworked up');
   await expect(button(page, 'Move Hold down')).toBeDisabled();
-  await expect(button(page, 'Move Cut out down')).toBeEnabled();
+  await expect(button(page, 'Move Reworked down')).toBeEnabled();
   expect(await violations(page)).toEqual([]);
   await press(page, 'Back');
 
   await press(page, 'Dispositions');
   await press(page, 'Add disposition');
   await fill(page, { 'Disposition name': 'Cut' });
-  await radio(page, 'Cut out').click();
+  await radio(page, 'Reworked').click();
   await save(page, 'Dispositions');
   await page.goto('/');
   await createProject(page);
@@ -58,7 +58,7 @@ test('a new status and disposition can be ordered, and then set a weld', async (
   await openWeld(page, 'W-001');
   await recordEntry(page, 'Cut');
   await press(page, 'Back');
-  await expect(button(page, 'Weld W-001, Cut out')).toBeVisible();
+  await expect(button(page, 'Weld W-001, Reworked')).toBeVisible();
 });
 
 test('a disposition in use can be renamed and hidden, and history keeps its words', async ({

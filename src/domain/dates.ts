@@ -13,7 +13,20 @@ export const HALF_TYPED = 'half typed';
 /** A browser also reports years 0002, 0020 and 0202 on the way to 2027. */
 export const isWholeDate = (typed: string): boolean => typed !== HALF_TYPED && typed >= '1900';
 
-const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+export const MONTHS = [
+  'Jan',
+  'Feb',
+  'Mar',
+  'Apr',
+  'May',
+  'Jun',
+  'Jul',
+  'Aug',
+  'Sep',
+  'Oct',
+  'Nov',
+  'Dec',
+];
 const MINUTE = 60_000;
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');

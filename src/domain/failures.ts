@@ -9,6 +9,9 @@ export class Refusal extends Error {
   }
 }
 
+/** The user backed out of a question that a save asked. The form stays as it is, and says nothing. */
+export class SaveCancelled extends Error {}
+
 export const LOW_STORAGE =
   'Not enough storage. Free some space on this device and try again. Nothing you entered is lost.';
 

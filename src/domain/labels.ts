@@ -1,7 +1,9 @@
 // Rules shared by the two lists that the user edits: status labels and dispositions.
 import { Refusal } from './failures';
 import type { Id, StatusLabel } from './records';
+import { searchKey } from './search/search-key';
 import { STATUS_MARKS, type StatusMark } from './status-marks';
+import { CUT_OUT, PENDING } from './statuses/fixed-statuses';
 
 interface Label {
   id: Id;
@@ -46,6 +48,19 @@ export function requireUniqueName(labels: readonly Label[], name: string, ownId?
   throw new Refusal(`“${twin.name}” ${where}. Choose another name.`, 'name');
 }
 
+/** Also `cut-out` and `Cutout`, which a reader would take for the same. */
+export const isCutOutName = (name: string): boolean => searchKey(name) === searchKey(CUT_OUT.name);
+
+export function requireFreeStatusName(labels: readonly Label[], name: string, ownId?: Id): void {
+  if (isCutOutName(name)) {
+    throw new Refusal(
+      `A weld gets “${CUT_OUT.name}” through Cut out and replace. Choose another name.`,
+      'name',
+    );
+  }
+  requireUniqueName(labels, name, ownId);
+}
+
 /** Up or down by one. */
 export type Step = -1 | 1;
 
@@ -55,4 +70,11 @@ export function moved(ids: readonly Id[], id: Id, step: Step): Id[] {
   if (from < 0 || ids[from + step] === undefined) return order;
   order.splice(from + step, 0, ...order.splice(from, 1));
   return order;
+}
+
+/** Pending stays first. */
+export function movedStatuses(labels: readonly StatusLabel[], id: Id, step: Step): StatusLabel[] {
+  const movable = labels.flatMap((label) => (label.id === PENDING ? [] : label.id));
+  const order = [PENDING, ...moved(movable, id, step)];
+  return [...labels].sort((a, b) => order.indexOf(a.id) - order.indexOf(b.id));
 }

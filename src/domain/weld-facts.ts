@@ -1,6 +1,7 @@
 import { formatDate } from './dates';
 import type { Entry, Repair, Welder, WeldFacts } from './records';
 import { weldIdKey } from './weld-ids';
+import { splitWelders } from './welders/split-welders';
 import { joinParts } from './wording';
 
 /** What each fact is called, in the order that forms, records and reports give them. */
@@ -79,29 +80,16 @@ export const repairText = ({ number, welder, date }: Repair): string =>
 export const weldersOf = (
   weld: Pick<WeldFacts, 'welders'>,
   entries: readonly Pick<Entry, 'repair'>[],
-): string[] => [
-  ...weld.welders.map(({ id }) => id),
-  ...entries.flatMap(({ repair }) => repair?.welder ?? []),
-];
+): string[] =>
+  [
+    ...weld.welders.map(({ id }) => id),
+    ...entries.flatMap(({ repair }) => repair?.welder ?? []),
+    // A repair's one box may name several, and so may a weld that 0.1.0 saved.
+  ].flatMap((typed) => splitWelders({ id: typed, pass: '' }).map(({ id }) => id));
 
 export const welderKeysOf: typeof weldersOf = (weld, entries) => [
   ...new Set(weldersOf(weld, entries).map(weldIdKey)),
 ];
-
-// The rest are the same on most of a project's welds, and would bury a match on an ID.
-const UNSEARCHED: (keyof WeldFacts)[] = ['jointType', 'process', 'size', 'specRef'];
-const SEARCHED = WELD_FACT_KEYS.filter((key) => !UNSEARCHED.includes(key));
-
-/** The keys of all that Search finds a weld by, kept apart by spaces, which no key holds. */
-export function searchKeyOf(
-  weld: WeldFacts & { code: string },
-  entries: readonly Pick<Entry, 'repair' | 'reportNumber'>[],
-): string {
-  const ofEntries = entries.flatMap(({ repair, reportNumber }) => [repair?.welder, reportNumber]);
-  return [weld.code, weld.weldDate, ...SEARCHED.map((key) => factText(weld, key)), ...ofEntries]
-    .flatMap((text) => (text ? weldIdKey(text) : []))
-    .join(' ');
-}
 
 /** The facts that all the welds share, and the names of those on which they differ. */
 export function commonFacts(welds: readonly WeldFacts[]): {

@@ -9,9 +9,10 @@ export interface WeldFilter {
   /** A stage that the weld awaits, whatever its status. */
   awaiting?: string;
   drawingId?: Id;
+  hasNoDrawing?: boolean;
   welder?: string;
-  /** Open follow-ups that are overdue on that day, or not yet. */
-  followUp?: { isOverdue: boolean; on: CalendarDate };
+  /** Open follow-ups that fall before that day, on it, or after it. */
+  followUp?: { when: 'overdue' | 'today' | 'later'; on: CalendarDate };
   isUnplaced?: boolean;
 }
 

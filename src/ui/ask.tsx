@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 import { Button, type ButtonKind } from './button';
@@ -17,6 +17,8 @@ export interface Answer<Value> {
 export interface Question<Value> {
   title: string;
   message?: string;
+  /** Shown under the message. */
+  body?: ReactNode;
   answers: readonly Answer<Value>[];
   cancelLabel?: string;
 }
@@ -65,7 +67,7 @@ export function AskHost(): ReactElement | null {
   // iOS cannot present a picker or another sheet until this one has gone.
   const answer = (value: unknown): void =>
     Platform.OS === 'ios' ? setAsked({ ...asked, given: { value } }) : finish(value);
-  const { title, message, answers, cancelLabel = 'Cancel' } = asked.question;
+  const { title, message, body, answers, cancelLabel = 'Cancel' } = asked.question;
 
   return (
     <Sheet
@@ -76,6 +78,7 @@ export function AskHost(): ReactElement | null {
       onDismiss={() => asked.given && finish(asked.given.value)}
     >
       {message ? <Text>{message}</Text> : null}
+      {body}
       {answers.map(({ value, ...button }, index) => (
         <Button key={index} {...button} onPress={() => answer(value)} />
       ))}

@@ -18,7 +18,7 @@ import {
 import { setStatusByHand } from './weld-status';
 
 const status = (values = {}) => ({
-  name: 'Cut out',
+  name: 'Reworked',
   colorHex: '#5B2C91',
   mark: 'dash',
   isHidden: false,
@@ -31,7 +31,7 @@ test('a new status goes last, with its colour in one spelling', async () => {
   const { store } = await openSmallJob();
   await createStatusLabel(store, status({ colorHex: ' ab12cd ' }));
   expect((await store.read(listStatusLabels)).at(-1)).toMatchObject({
-    name: 'Cut out',
+    name: 'Reworked',
     colorHex: '#AB12CD',
   });
 });

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { Refusal } from '@/domain/failures';
 import { validate } from '@/domain/inputs/fields';
 import { statusLabelInput, type StatusLabelInput } from '@/domain/inputs/label-input';
-import { moved, requireUniqueName, type Step } from '@/domain/labels';
+import { movedStatuses, requireFreeStatusName, type Step } from '@/domain/labels';
 import type { Id } from '@/domain/records';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
 
@@ -11,15 +11,21 @@ import { existing } from '../existing';
 import { whyStatusStays } from '../queries/label-uses';
 import { getStatusLabel, listStatusLabels } from '../queries/labels';
 import { statusLabels } from '../schema';
-import { recomputeEveryProject } from '../statuses/recompute-statuses';
-import type { Store } from '../store';
+import { recomputeWelds } from '../statuses/recompute-statuses';
+import { listWeldsThatUse } from '../statuses/status-previews';
+import type { Db, Store } from '../store';
 import { placeAfter, saveOrder } from './sort-order';
+
+async function recomputeUsesOf(db: Db, id: Id): Promise<void> {
+  for (const weldIds of (await listWeldsThatUse(db, id)).values())
+    await recomputeWelds(db, weldIds);
+}
 
 export async function createStatusLabel(store: Store, input: StatusLabelInput): Promise<Id> {
   const fields = validate(statusLabelInput, input);
   return store.write(async (db) => {
     const labels = await listStatusLabels(db);
-    requireUniqueName(labels, fields.name);
+    requireFreeStatusName(labels, fields.name);
     const id = store.newId();
     await db.insert(statusLabels).values({ ...fields, id, sortOrder: placeAfter(labels) });
     return id;
@@ -38,18 +44,22 @@ export async function updateStatusLabel(
     if (id === PENDING && (fields.isHidden || fields.isOpenItem || fields.mark !== mark)) {
       throw new Refusal(`“${name}” can only be renamed and recoloured.`);
     }
-    requireUniqueName(await listStatusLabels(db), fields.name, id);
+    requireFreeStatusName(await listStatusLabels(db), fields.name, id);
     await db.update(statusLabels).set(fields).where(eq(statusLabels.id, id));
-    if (fields.isOpenItem !== isOpenItem) await recomputeEveryProject(db);
+    if (fields.isOpenItem !== isOpenItem) await recomputeUsesOf(db, id);
   });
 }
 
-/** Pending stays first. The order decides between two open items on one weld. */
+/** The order decides between two open items on one weld. */
 export function moveStatusLabel(store: Store, id: Id, step: Step): Promise<void> {
   return store.write(async (db) => {
-    const movable = (await listStatusLabels(db)).map((l) => l.id).filter((l) => l !== PENDING);
-    await saveOrder(db, statusLabels, [PENDING, ...moved(movable, id, step)]);
-    await recomputeEveryProject(db);
+    const labels = movedStatuses(await listStatusLabels(db), id, step);
+    await saveOrder(
+      db,
+      statusLabels,
+      labels.map((label) => label.id),
+    );
+    await recomputeUsesOf(db, id);
   });
 }
 

@@ -2,7 +2,12 @@ import { eq } from 'drizzle-orm';
 
 import { Refusal } from '@/domain/failures';
 import { validate } from '@/domain/inputs/fields';
-import { weldFactsInput, type WeldFactsInput } from '@/domain/inputs/weld-facts-input';
+import {
+  editedFields,
+  weldEditInput,
+  type EditedFields,
+  type WeldEditInput,
+} from '@/domain/inputs/weld-edit-input';
 import {
   arrangementInput,
   pinInput,
@@ -11,14 +16,14 @@ import {
   type WeldInput,
 } from '@/domain/inputs/weld-input';
 import { pinColumns, type Arrangement } from '@/domain/pin-arrangement';
-import type { Id, WeldFacts } from '@/domain/records';
-import { pickFacts } from '@/domain/weld-facts';
+import type { Id } from '@/domain/records';
 import { weldIdKey } from '@/domain/weld-ids';
 
 import { updateRows } from '../bulk';
 import { existing } from '../existing';
+import { listWelderCorrections, type WelderCorrection } from '../queries/welder-corrections';
 import { getWeld, requireWelds } from '../queries/welds';
-import { welds } from '../schema';
+import { entries, welds } from '../schema';
 import type { Db, Store, Undo } from '../store';
 import { checkIdentities, insertWelds, NO_PIN } from './new-welds';
 import { recomputeStatuses } from '../statuses/recompute-statuses';
@@ -39,12 +44,33 @@ export async function createWeld(
   return existing(id, 'weld');
 }
 
+export interface EditOptions {
+  /** The welders were typed wrongly, so the entries that copied them are mended too. */
+  correctsWelders?: boolean;
+}
+
+function setEntryWelders(
+  db: Db,
+  corrections: readonly WelderCorrection[],
+  side: 'copied' | 'corrected',
+): Promise<void> {
+  const rows = corrections.map((each) => ({ id: each.entryId, welders: each[side] }));
+  return updateRows(db, entries, rows);
+}
+
 /** A weld moved to another drawing loses its pin, which meant nothing there. */
-export async function updateWeld(store: Store, id: Id, input: WeldInput): Promise<void> {
+export async function updateWeld(
+  store: Store,
+  id: Id,
+  input: WeldInput,
+  { correctsWelders }: EditOptions = {},
+): Promise<void> {
   const fields = validate(weldInput, input);
   await store.write(async (db) => {
     const { projectId, drawingId, loggedDrawing } = existing(await getWeld(db, id), 'weld');
     await checkIdentities(db, projectId, [{ ...fields, id, loggedDrawing }]);
+    if (correctsWelders)
+      await setEntryWelders(db, await listWelderCorrections(db, [id], input), 'corrected');
     const place = fields.drawingId === drawingId ? {} : NO_PIN;
     // The key goes with the drawing, or the unique index would see the old ID on the new sheet.
     await updateRows(db, welds, [{ id, ...fields, ...place, codeKey: weldIdKey(fields.code) }]);
@@ -52,27 +78,32 @@ export async function updateWeld(store: Store, id: Id, input: WeldInput): Promis
   });
 }
 
-/** Sets the given facts on every weld, and leaves their others as they are. */
+/** Sets the given facts and required stages on every weld, and leaves their others as they are. */
 export async function updateWelds(
   store: Store,
   ids: readonly Id[],
-  input: Partial<WeldFactsInput>,
+  input: WeldEditInput,
+  { correctsWelders }: EditOptions = {},
 ): Promise<Undo> {
-  const changes = validate(weldFactsInput.partial(), input);
-  const keys = Object.keys(changes) as (keyof WeldFacts)[];
-  const set =
-    (rows: (Partial<WeldFacts> & { id: Id })[]) =>
-    async (db: Db): Promise<void> => {
-      await updateRows(db, welds, rows);
-      await recomputeStatuses(store, db, ids);
-    };
+  const edit = validate(weldEditInput, input);
   return store.write(async (db) => {
-    const before = (await requireWelds(db, ids)).map((weld) => ({
+    const found = await requireWelds(db, ids);
+    const corrections = correctsWelders ? await listWelderCorrections(db, ids, input) : [];
+    const after = found.map((weld) => ({ id: weld.id, ...editedFields(weld, edit) }));
+    const keys = Object.keys(after[0] ?? {}) as (keyof EditedFields)[];
+    const before = found.map((weld) => ({
+      ...Object.fromEntries(keys.map((key) => [key, weld[key]])),
       id: weld.id,
-      ...pickFacts(weld, keys),
     }));
-    await set(ids.map((id) => ({ id, ...changes })))(db);
-    return () => store.write(set(before));
+    await updateRows(db, welds, after);
+    await setEntryWelders(db, corrections, 'corrected');
+    await recomputeStatuses(store, db, ids);
+    return () =>
+      store.write(async (later) => {
+        await updateRows(later, welds, before);
+        await setEntryWelders(later, corrections, 'copied');
+        await recomputeStatuses(store, later, ids);
+      });
   });
 }
 

@@ -1,10 +1,11 @@
-import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Drawing, Id } from '@/domain/records';
 
 import { isOneOf } from '../conditions';
 import { rowBy, rowsAmong, rowsBy } from '../prepared';
 import { drawings, welds } from '../schema';
+import { IS_TO_PLACE } from './welds';
 
 export interface RegisteredDrawing extends Drawing {
   weldCount: number;
@@ -16,7 +17,7 @@ export const listDrawings = rowsBy<RegisteredDrawing>((db, projectId) =>
     .select({
       ...getTableColumns(drawings),
       weldCount: db.$count(welds, eq(welds.drawingId, drawings.id)),
-      unplacedCount: db.$count(welds, and(eq(welds.drawingId, drawings.id), isNull(welds.pinX))),
+      unplacedCount: db.$count(welds, and(eq(welds.drawingId, drawings.id), IS_TO_PLACE)),
     })
     .from(drawings)
     .where(eq(drawings.projectId, projectId))

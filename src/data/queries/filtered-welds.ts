@@ -1,4 +1,4 @@
-import { and, count, eq, gte, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, isNull, lt, sql, type SQL } from 'drizzle-orm';
 
 import type { Id, Project, Weld } from '@/domain/records';
 import { tallyOf, type Tally } from '@/domain/statuses/tally';
@@ -8,22 +8,37 @@ import { weldIdKey } from '@/domain/weld-ids';
 import { holdsAny, isOneOf } from '../conditions';
 import { drawings, welds } from '../schema';
 import type { Db } from '../store';
+import { getPickLists } from './pick-lists';
 import { getProject } from './projects';
 import { bestMatchesFirst, searchCondition } from './weld-search';
+import { IS_TO_PLACE } from './welds';
 
 /** The one meaning of a filter, for the list, the map, the log and the report. */
-export function weldCondition(projectId: Id, filter: WeldFilter): SQL | undefined {
-  const { search = '', statusIds = [], awaiting, drawingId, welder, followUp, isUnplaced } = filter;
+export function weldCondition(
+  projectId: Id,
+  filter: WeldFilter & { search?: never },
+): SQL | undefined {
+  const { statusIds = [], awaiting, drawingId, welder, followUp, isUnplaced } = filter;
   return and(
     eq(welds.projectId, projectId),
-    searchCondition(projectId, search),
     statusIds.length > 0 ? isOneOf(welds.statusId, statusIds) : undefined,
     awaiting ? holdsAny(welds.awaited, [awaiting]) : undefined,
     drawingId ? eq(welds.drawingId, drawingId) : undefined,
+    filter.hasNoDrawing ? isNull(welds.drawingId) : undefined,
     welder ? holdsAny(welds.welderKeys, [weldIdKey(welder)]) : undefined,
-    followUp && (followUp.isOverdue ? lt : gte)(welds.followUpDue, followUp.on),
-    isUnplaced ? isNull(welds.pinX) : undefined,
+    followUp &&
+      { overdue: lt, today: eq, later: gt }[followUp.when](welds.followUpDue, followUp.on),
+    isUnplaced ? IS_TO_PLACE : undefined,
   );
+}
+
+/** With the search, which has to read the drawings' names first. */
+async function matchCondition(
+  db: Db,
+  projectId: Id,
+  { search = '', ...filter }: WeldFilter,
+): Promise<SQL | undefined> {
+  return and(weldCondition(projectId, filter), await searchCondition(db, projectId, search));
 }
 
 type Scope = Project['weldIdScope'] | undefined;
@@ -74,7 +89,7 @@ export async function listWeldRows(
     .select({ ...LISTED, drawingName: name })
     .from(welds)
     .leftJoin(drawings, eq(drawings.id, welds.drawingId))
-    .where(weldCondition(projectId, filter))
+    .where(await matchCondition(db, projectId, filter))
     .orderBy(...orderIn(scope, filter))
     .limit(most);
 }
@@ -84,7 +99,7 @@ export async function listWeldIds(db: Db, projectId: Id, filter: WeldFilter): Pr
   // As one value, since thousands of rows take longer to hand over than to find.
   const ids = sql<string>`json_group_array(${welds.id} ORDER BY ${sql.join(order, sql`, `)})`;
   const [row] = await db.values<[string]>(
-    sql`SELECT ${ids} FROM ${welds} WHERE ${weldCondition(projectId, filter)}`,
+    sql`SELECT ${ids} FROM ${welds} WHERE ${await matchCondition(db, projectId, filter)}`,
   );
   return JSON.parse(row?.[0] ?? '[]');
 }
@@ -95,7 +110,35 @@ export async function countMatches(db: Db, projectId: Id, filter: WeldFilter): P
     await db
       .select({ statusId: welds.statusId, count: count() })
       .from(welds)
-      .where(weldCondition(projectId, { ...filter, statusIds: [] }))
+      .where(await matchCondition(db, projectId, { ...filter, statusIds: [] }))
       .groupBy(welds.statusId),
   );
+}
+
+export interface AwaitedStage {
+  stage: string;
+  count: number;
+}
+
+/** The same for each awaited stage, in the user's order. A weld may await several. */
+export async function countAwaiting(
+  db: Db,
+  projectId: Id,
+  filter: WeldFilter,
+): Promise<AwaitedStage[]> {
+  const condition = await matchCondition(db, projectId, { ...filter, awaiting: undefined });
+  const [rows, { method: listed }] = await Promise.all([
+    db
+      .select({ awaited: welds.awaited, weldCount: count() })
+      .from(welds)
+      .where(condition)
+      .groupBy(welds.awaited),
+    getPickLists(db),
+  ]);
+  const counts = new Map<string, number>();
+  for (const { awaited, weldCount } of rows)
+    for (const stage of awaited) counts.set(stage, (counts.get(stage) ?? 0) + weldCount);
+  return [...new Set([...listed, ...[...counts.keys()].sort()])]
+    .map((stage) => ({ stage, count: counts.get(stage) ?? 0 }))
+    .filter((awaited) => awaited.count > 0);
 }

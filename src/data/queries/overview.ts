@@ -8,41 +8,56 @@ import { weldIdSortKey } from '@/domain/weld-ids';
 
 import { welds } from '../schema';
 import type { Db } from '../store';
-import { weldCondition } from './filtered-welds';
+import { countAwaiting, weldCondition, type AwaitedStage } from './filtered-welds';
+import { IS_TO_PLACE } from './welds';
 
 const COUNTED = { statusId: welds.statusId, count: count() };
 
 export interface WorkLeft {
   tally: Tally;
+  awaiting: AwaitedStage[];
   overdue: number;
-  due: number;
+  dueToday: number;
+  dueLater: number;
   unplaced: number;
   /** On no drawing, and waiting for none that a log named. */
   unassigned: number;
 }
 
 export async function getWorkLeft(db: Db, projectId: Id, on: CalendarDate): Promise<WorkLeft> {
-  const countOf = (filter: WeldFilter): Promise<number> =>
+  const countOf = (filter: Omit<WeldFilter, 'search'>): Promise<number> =>
     db.$count(welds, weldCondition(projectId, filter));
-  const [counted, overdue, due, unplaced, unassigned] = await Promise.all([
+  const [counted, awaiting, overdue, dueToday, dueLater, unplaced, unassigned] = await Promise.all([
     db.select(COUNTED).from(welds).where(eq(welds.projectId, projectId)).groupBy(welds.statusId),
-    countOf({ followUp: { isOverdue: true, on } }),
-    countOf({ followUp: { isOverdue: false, on } }),
+    countAwaiting(db, projectId, {}),
+    countOf({ followUp: { when: 'overdue', on } }),
+    countOf({ followUp: { when: 'today', on } }),
+    countOf({ followUp: { when: 'later', on } }),
     countOf({ isUnplaced: true }),
     db.$count(
       welds,
-      and(eq(welds.projectId, projectId), isNull(welds.drawingId), isNull(welds.loggedDrawing)),
+      and(
+        eq(welds.projectId, projectId),
+        isNull(welds.drawingId),
+        isNull(welds.loggedDrawing),
+        IS_TO_PLACE,
+      ),
     ),
   ]);
-  return { tally: tallyOf(counted), overdue, due, unplaced, unassigned };
+  return { tally: tallyOf(counted), awaiting, overdue, dueToday, dueLater, unplaced, unassigned };
 }
 
-export async function tallyByDrawing(db: Db, projectId: Id): Promise<Record<Id, Tally>> {
+/** Of all the welds, or of those that await one stage. */
+export async function tallyByDrawing(
+  db: Db,
+  projectId: Id,
+  awaiting?: string,
+): Promise<Record<Id, Tally>> {
   return talliesBy(
     await db
       .select({ ...COUNTED, key: welds.drawingId })
       .from(welds)
-      .where(eq(welds.projectId, projectId))
+      .where(weldCondition(projectId, { awaiting }))
       .groupBy(welds.drawingId, welds.statusId),
   );
 }

@@ -7,6 +7,7 @@ import { isOneOf } from '../conditions';
 import { welds } from '../schema';
 import type { Db } from '../store';
 import { getDrawing } from './drawings';
+import { IS_TO_PLACE } from './welds';
 
 /** The project's welds that are on no drawing, whose log names no other, and whose IDs are free here. */
 export async function listWeldsToTakeOn(db: Db, drawingId: Id): Promise<Weld[]> {
@@ -29,6 +30,7 @@ export async function listWeldsToTakeOn(db: Db, drawingId: Id): Promise<Weld[]> 
     .where(
       and(
         isOnNone,
+        IS_TO_PLACE,
         or(isNull(welds.loggedDrawing), isOneOf(welds.loggedDrawing, ownNumbers)),
         notInArray(welds.codeKey, taken),
       ),

@@ -1,52 +1,83 @@
-import { and, inArray, isNull, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Id } from '@/domain/records';
-import { weldIdKey } from '@/domain/weld-ids';
+import { searchKey } from '@/domain/search/search-key';
+import {
+  datePattern,
+  drawingsNamed,
+  isShortNumber,
+  searchWords,
+} from '@/domain/search/search-terms';
 
+import { isOneOf } from '../conditions';
+import { rowsBy } from '../prepared';
 import { drawings, welds } from '../schema';
+import type { Db } from '../store';
 
-/** A drawing's number is looked for among this many words. */
-const MOST_WORDS = 4;
-/** A shorter word is in most drawing numbers, and `07` must stay a welder. */
-const SHORTEST_DRAWING_WORD = 4;
+/** A longer search is a pasted sentence, and is looked for only as a whole. */
+const MOST_WORDS = 8;
 
-/** Each way to read the search as a drawing's number and, in the other words, a weld on it. */
-function readings(search: string): { number: string; rest: string }[] {
-  const words = search.split(/\s+/).map(weldIdKey);
-  return words
-    .slice(0, MOST_WORDS)
-    .map((number, place) => ({ number, rest: words.filter((_, at) => at !== place).join('') }))
-    .filter(({ number }) => number.length >= SHORTEST_DRAWING_WORD);
+function wordsOf(search: string): string[] {
+  const words = searchWords(search);
+  return words.length > MOST_WORDS ? [] : words.filter((word) => word !== searchKey(search));
 }
 
-const inWeld = (key: string): SQL => sql`instr(${welds.searchKey}, ${key})`;
+const listDrawingNames = rowsBy((db, projectId) =>
+  db
+    .select({ id: drawings.id, number: drawings.number, title: drawings.title })
+    .from(drawings)
+    .where(eq(drawings.projectId, projectId)),
+);
 
-const inNumber = (number: Column, key: string): SQL =>
-  sql`instr(upper(replace(${number}, ' ', '')), ${key})`;
+const listLoggedNumbers = rowsBy((db, projectId) =>
+  db
+    .selectDistinct({ number: welds.loggedDrawing, title: sql<string>`''` })
+    .from(welds)
+    .where(and(eq(welds.projectId, projectId), isNull(welds.drawingId))),
+);
 
-function onDrawing(projectId: Id, key: string): SQL | undefined {
-  const named = sql`(SELECT ${drawings.id} FROM ${drawings}
-    WHERE ${drawings.projectId} = ${projectId} AND ${inNumber(drawings.number, key)})`;
-  return or(
-    inArray(welds.drawingId, named),
-    and(isNull(welds.drawingId), inNumber(welds.loggedDrawing, key)),
-  );
+function inWeld(key: string): SQL {
+  if (!isShortNumber(key)) return sql`instr(${welds.searchKey}, ${key})`;
+  return sql`(instr(${welds.codeKey}, ${key}) OR ${welds.searchKey} GLOB ${`*[^0-9]${key}[^0-9]*`})`;
 }
 
-/** In the weld's own text, or with its drawing's number before or after: `1201-03 12`. */
-export function searchCondition(projectId: Id, search: string): SQL | undefined {
-  const whole = weldIdKey(search);
-  if (!whole) return undefined;
-  return or(
-    inWeld(whole),
-    ...readings(search).map(({ number, rest }) => and(onDrawing(projectId, number), inWeld(rest))),
-  );
+/** The search as one phrase, such as `Bay 12`. Where no weld has that, each word on its own. */
+export async function searchCondition(
+  db: Db,
+  projectId: Id,
+  search: string,
+): Promise<SQL | undefined> {
+  const phrase = searchKey(search);
+  if (!phrase) return undefined;
+  // Compared here, since SQLite knows neither accents nor the case of most alphabets.
+  const [imported, logged] = await Promise.all([
+    listDrawingNames(db, projectId),
+    listLoggedNumbers(db, projectId),
+  ]);
+
+  function matches(key: string): SQL | undefined {
+    const isWord = key !== phrase;
+    const ids = drawingsNamed(imported, key, isWord).map(({ id }) => id);
+    const numbers = drawingsNamed(logged, key, isWord).flatMap(({ number }) => number ?? []);
+    const date = datePattern(key);
+    return or(
+      inWeld(key),
+      isOneOf(welds.drawingId, ids),
+      and(isNull(welds.drawingId), isOneOf(welds.loggedDrawing, numbers)),
+      date ? sql`${welds.weldDate} GLOB ${date}` : undefined,
+    );
+  }
+
+  const [whole, words] = [matches(phrase), wordsOf(search)];
+  if (words.length === 0) return whole;
+  const isNowhere = sql`NOT EXISTS (SELECT 1 FROM ${welds} WHERE ${and(eq(welds.projectId, projectId), whole)})`;
+  return or(whole, and(isNowhere, ...words.map(matches)));
 }
 
 /** The very ID that is sought, then IDs that hold it. */
 export function bestMatchesFirst(search: string): SQL[] {
-  const whole = weldIdKey(search);
-  if (!whole) return [];
-  const ids = [whole, ...readings(search).map(({ rest }) => rest)];
-  return [sql`${welds.codeKey} NOT IN ${ids}`, sql`NOT instr(${welds.codeKey}, ${whole})`];
+  const phrase = searchKey(search);
+  if (!phrase) return [];
+  const id = sql`substr(${welds.searchKey}, 1, instr(${welds.searchKey}, ' ') - 1)`;
+  return [sql`${id} NOT IN ${[phrase, ...wordsOf(search)]}`, sql`NOT instr(${id}, ${phrase})`];
 }

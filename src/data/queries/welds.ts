@@ -12,6 +12,9 @@ import { getProject } from './projects';
 
 const NEWEST_FIRST = desc(sql`rowid`);
 
+/** A weld that was cut out leaves nothing to place. */
+export const IS_TO_PLACE = and(isNull(welds.pinX), isNull(welds.cutOutOn));
+
 export const getWeld = rowBy<Weld>((db, id) => db.select().from(welds).where(eq(welds.id, id)));
 
 export const listWeldsById = tableRowsAmong(welds, (db, ids) =>
@@ -74,8 +77,14 @@ export async function listReplacements(db: Db, id: Id): Promise<Weld[]> {
   return db.select().from(welds).where(eq(welds.replacesId, id)).orderBy(welds.sortKey);
 }
 
-export const getLastCreatedWeld = rowBy<Weld>((db, projectId) =>
-  db.select().from(welds).where(eq(welds.projectId, projectId)).orderBy(NEWEST_FIRST).limit(1),
+/** The newest weld that a new one takes its facts from. A cut-out or its replacement is another job. */
+export const getWeldToCarryFrom = rowBy<Weld>((db, projectId) =>
+  db
+    .select()
+    .from(welds)
+    .where(and(eq(welds.projectId, projectId), isNull(welds.cutOutOn), isNull(welds.replacesId)))
+    .orderBy(NEWEST_FIRST)
+    .limit(1),
 );
 
 /** Where IDs are unique per drawing, each drawing counts for itself, from one. */
@@ -95,7 +104,7 @@ export async function suggestWeldId(
     .orderBy(NEWEST_FIRST)
     .limit(1)
     .get();
-  if (!last) return firstWeldId((await getLastCreatedWeld(db, projectId))?.code);
+  if (!last) return firstWeldId((await getWeldToCarryFrom(db, projectId))?.code);
   // Read only the IDs that can matter, so that a tap costs the same among thousands of welds.
   const { from, to } = seriesRange(last.code);
   const rivals = await db

@@ -2,6 +2,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { Entry, Id, StatusSummary, Weld } from '@/domain/records';
+import { weldSearchKey } from '@/domain/search/search-key';
 import { inBatches, noPause } from '@/domain/slices';
 import { handStatusHasEnded } from '@/domain/statuses/hand-status';
 import type { WeldHistory } from '@/domain/statuses/stage-results';
@@ -11,7 +12,7 @@ import {
   type StatusRules,
   type StatusWeld,
 } from '@/domain/statuses/weld-status';
-import { searchKeyOf, welderKeysOf } from '@/domain/weld-facts';
+import { welderKeysOf } from '@/domain/weld-facts';
 import { weldIdKey, weldIdSortKey } from '@/domain/weld-ids';
 
 import { updateRows } from '../bulk';
@@ -42,7 +43,7 @@ export function derivedColumns(
     awaited: awaitedStages(summary),
     codeKey: weldIdKey(weld.code),
     sortKey: weldIdSortKey(weld.code),
-    searchKey: searchKeyOf(weld, history.entries),
+    searchKey: weldSearchKey(weld, history.entries),
     welderKeys: welderKeysOf(weld, history.entries),
   };
 }
@@ -99,16 +100,19 @@ export async function recomputeStatuses(
   return saveStatuses(db, read);
 }
 
-/** After a change to the rules. It does not count as a change to the project. */
+/** After a change to the rules, for welds of one project. It does not count as a change to it. */
+export function recomputeWelds(db: Db, weldIds: readonly Id[]): Promise<void> {
+  return inBatches(weldIds, noPause, async (ids) => {
+    const read = await listWeldsWithHistory(db, ids);
+    if (read) await saveStatuses(db, read);
+  });
+}
+
 export async function recomputeProject(db: Db, projectId: Id): Promise<void> {
   const all = await db.select({ id: welds.id }).from(welds).where(eq(welds.projectId, projectId));
-  await inBatches(
+  await recomputeWelds(
+    db,
     all.map(({ id }) => id),
-    noPause,
-    async (ids) => {
-      const read = await listWeldsWithHistory(db, ids);
-      if (read) await saveStatuses(db, read);
-    },
   );
 }
 

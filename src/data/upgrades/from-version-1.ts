@@ -4,11 +4,13 @@ import type { Id } from '@/domain/records';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
 
 import { rowsOf } from '../backup/tables';
+import { updateRows } from '../bulk';
 import { isOneOf } from '../conditions';
 import { entries, projects, reports, statusLabels, welds } from '../schema';
 import type { Db } from '../store';
 import { linkEntriesToRevisions } from './link-entries-to-revisions';
 import { upgradePrintedRecords } from './printed-records-of-version-1';
+import { renamedCutOutStatuses } from './own-cut-out-status';
 import type { Upgrade } from './upgrades';
 
 /** Every other status starts as an open item, the user's own too. */
@@ -42,10 +44,15 @@ export const fromVersion1: Upgrade = {
       .update(statusLabels)
       .set({ isOpenItem: false })
       .where(isOneOf(statusLabels.id, NOT_OPEN_ITEMS));
+    await updateRows(db, statusLabels, renamedCutOutStatuses(await db.select().from(statusLabels)));
   },
   backupSettings(records) {
-    for (const label of rowsOf(records, statusLabels))
+    const labels = rowsOf(records, statusLabels);
+    const renamed = renamedCutOutStatuses(labels);
+    for (const label of labels) {
       label.isOpenItem = !NOT_OPEN_ITEMS.includes(label.id);
+      label.name = renamed.find(({ id }) => id === label.id)?.name ?? label.name;
+    }
   },
   async project(db, projectId) {
     await askIfLogGaveResults(db, projectId);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { WeldFacts } from '../records';
 import { factText, WELD_FACT_KEYS } from '../weld-facts';
+import { splitWelders } from '../welders/split-welders';
 import { optionalDate, optionalText, text, wordList } from './fields';
 
 const welderInput = z
@@ -14,7 +15,7 @@ const welderInput = z
 export const weldFactsInput = z.object({
   jointType: optionalText,
   process: optionalText,
-  welders: z.array(welderInput).transform((rows) => rows.filter(({ id }) => id !== '')),
+  welders: z.array(welderInput).transform((rows) => rows.flatMap(splitWelders)),
   size: optionalText,
   specRef: optionalText,
   weldType: optionalText,

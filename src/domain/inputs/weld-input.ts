@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { MAX_WELD_ID_LENGTH } from '../size-limits';
 import { weldIdKey } from '../weld-ids';
 import { optionalId, requiredText } from './fields';
+import { stageList } from './required-stages-input';
 import { weldFactsInput } from './weld-facts-input';
 
 const NO_WELD_ID = 'Enter a weld ID.';
@@ -12,7 +13,11 @@ export const weldIdInput = requiredText(NO_WELD_ID, MAX_WELD_ID_LENGTH).refine(
   NO_WELD_ID,
 );
 
-export const weldInput = weldFactsInput.extend({ code: weldIdInput, drawingId: optionalId });
+export const weldInput = weldFactsInput.extend({
+  code: weldIdInput,
+  drawingId: optionalId,
+  requiredStages: stageList.optional(),
+});
 
 export type WeldInput = z.input<typeof weldInput>;
 

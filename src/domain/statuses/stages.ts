@@ -8,6 +8,9 @@ export const stageKey = weldIdKey;
 export const isSameStage = (a: string, b: string): boolean =>
   a === b || stageKey(a) === stageKey(b);
 
+export const includesStage = (stages: readonly string[], stage: string): boolean =>
+  stages.some((each) => isSameStage(each, stage));
+
 const SEEN_ON_THE_SPOT = ['VT', 'FIT-UP', 'FITUP', 'ROOT'];
 
 /** A test comes with a report of its own, often days later. A look at the joint does not. */

@@ -33,7 +33,19 @@ export function MapFilter({ drawing, filter, onChange, shownCount, count }: Prop
   return (
     <View style={[styles.filter, isOn && styles.on]}>
       <Tappable aria-label="Filter" onPress={() => setOpen(true)} style={styles.button}>
-        <Glyph icon={Funnel} color={color[tone]} size={size.icon - 4} />
+        {filter.awaiting ? (
+          <Text
+            variant="caption"
+            tone={tone}
+            numberOfLines={1}
+            maxFontSizeMultiplier={LARGEST_STRIP_TEXT}
+            style={styles.awaiting}
+          >
+            Awaiting {filter.awaiting}
+          </Text>
+        ) : (
+          <Glyph icon={Funnel} color={color[tone]} size={size.icon - 4} />
+        )}
         <Text variant="label" tone={tone} maxFontSizeMultiplier={LARGEST_STRIP_TEXT}>
           {isOn ? `${shownCount} of ${count}` : 'Filter'}
         </Text>
@@ -46,8 +58,10 @@ export function MapFilter({ drawing, filter, onChange, shownCount, count }: Prop
           <View style={styles.edgeToEdge}>
             <WeldFilterBar
               projectId={drawing.projectId}
-              filter={{ ...filter, drawingId: drawing.id }}
-              onChange={({ search, statusIds }) => onChange({ search, statusIds })}
+              base={{ drawingId: drawing.id }}
+              filter={filter}
+              wraps
+              onChange={onChange}
             />
           </View>
           <Button
@@ -65,5 +79,6 @@ const styles = StyleSheet.create({
   filter: { flexDirection: 'row', borderLeftWidth: 1, borderColor: color.rule },
   on: { backgroundColor: color.actionPressed },
   button: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.m },
+  awaiting: { maxWidth: 130 },
   edgeToEdge: { marginHorizontal: -space.l, marginTop: -space.m },
 });

@@ -1,9 +1,10 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import { listMatchingIds } from '@/data/queries/map-welds';
 import type { MapWeld } from '@/domain/map-weld';
 import type { Drawing } from '@/domain/records';
-import { isFiltering, NO_FILTER, type WeldFilter } from '@/domain/weld-filter';
+import { isFiltering, type WeldFilter } from '@/domain/weld-filter';
 
 import { useReadSteadily } from '../store/use-read';
 
@@ -14,7 +15,8 @@ interface MapFiltering {
 }
 
 export function useMapFilter({ id, projectId }: Drawing, welds: MapWeld[]): MapFiltering {
-  const [filter, setFilter] = useState(NO_FILTER);
+  const { awaiting } = useLocalSearchParams<{ awaiting?: string }>();
+  const [filter, setFilter] = useState<WeldFilter>({ awaiting });
   const matching = useReadSteadily(listMatchingIds, projectId, id, filter);
   const isOn = isFiltering(filter);
   const shown = useMemo(() => {

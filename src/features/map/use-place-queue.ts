@@ -7,6 +7,7 @@ import { pinColumns } from '@/domain/pin-arrangement';
 import { advanced, queueOf, skipped, turnedTo, type PlaceQueue } from '@/domain/place-queue';
 import type { Point } from '@/domain/plane';
 import type { Id } from '@/domain/records';
+import { isCutOut } from '@/domain/statuses/fixed-statuses';
 
 import { useStore } from '../store/store-context';
 import { showFailure } from '../store/use-action';
@@ -37,7 +38,9 @@ export function usePlaceQueue(drawingId: Id, stored: MapWeld[]): Placer {
     const isKept = ({ id }: MapWeld): boolean => !changed.has(id);
     const here = [...changed.values()].filter((weld) => weld.drawingId === drawingId);
     const all = changed.size > 0 ? [...stored.filter(isKept), ...here] : stored;
-    const own = all.filter((weld) => weld.pinX === null).map((weld) => ({ ...weld, drawingId }));
+    const own = all
+      .filter((weld) => weld.pinX === null && !isCutOut(weld))
+      .map((weld) => ({ ...weld, drawingId }));
     return { welds: all, fresh: others && queueOf([...own, ...others.filter(isKept)]) };
   }, [stored, others, unsaved, drawingId]);
   const [round, setRound] = useState<Queue>();

@@ -39,17 +39,28 @@ export function overviewLines({
   byDrawing,
   byWelder,
 }: Counts): (string | CountLine)[] {
+  const onNoDrawing = byDrawing[''] ?? {};
   const sections: Record<string, CountLine[]> = {
     Waiting: [
+      ...work.awaiting.map(({ stage, count }) => ({
+        title: `Awaiting ${stage}`,
+        count,
+        filter: { awaiting: stage },
+      })),
       {
         title: 'Follow-ups overdue',
         count: work.overdue,
-        filter: { followUp: { isOverdue: true, on: today } },
+        filter: { followUp: { when: 'overdue', on: today } },
       },
       {
-        title: 'Follow-ups due',
-        count: work.due,
-        filter: { followUp: { isOverdue: false, on: today } },
+        title: 'Follow-ups due today',
+        count: work.dueToday,
+        filter: { followUp: { when: 'today', on: today } },
+      },
+      {
+        title: 'Later follow-ups',
+        count: work.dueLater,
+        filter: { followUp: { when: 'later', on: today } },
       },
       { title: 'To place on a drawing', count: work.unplaced, filter: { isUnplaced: true } },
     ],
@@ -76,16 +87,24 @@ export function overviewLines({
         placeOn: drawings,
       },
     ],
-    'By drawing': drawings.map((drawing) => {
-      const tally = byDrawing[drawing.id] ?? {};
-      return {
-        title: shortDrawingName(drawing),
-        detail: titleUnder(drawing),
-        tally,
-        count: totalOf(tally),
-        filter: { drawingId: drawing.id },
-      };
-    }),
+    'By drawing': [
+      ...drawings.map((drawing) => {
+        const tally = byDrawing[drawing.id] ?? {};
+        return {
+          title: shortDrawingName(drawing),
+          detail: titleUnder(drawing),
+          tally,
+          count: totalOf(tally),
+          filter: { drawingId: drawing.id },
+        };
+      }),
+      {
+        title: 'On no drawing',
+        tally: onNoDrawing,
+        count: drawings.length > 0 ? totalOf(onNoDrawing) : 0,
+        filter: { hasNoDrawing: true },
+      },
+    ],
   };
   return Object.entries(sections).flatMap(([heading, all]) => {
     const counted = all.filter(({ count }) => count > 0);

@@ -6,6 +6,7 @@ import type { Id } from '@/domain/records';
 import { totalOf } from '@/domain/statuses/tally';
 import { countOf, joinParts } from '@/domain/wording';
 import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
 
 import { StatusTally } from '../statuses/status-tally';
 
@@ -18,16 +19,26 @@ export const OverviewLink = memo(function OverviewLink({
   work: WorkLeft;
 }): ReactElement | null {
   if (totalOf(work.tally) === 0) return null;
+  const awaiting = joinParts(
+    ...work.awaiting.map(({ stage, count }) => `Awaiting\u00a0${stage}\u00a0${count}`),
+  );
+  const others = joinParts(
+    work.overdue > 0 && `${countOf(work.overdue, 'follow-up')} overdue`,
+    work.dueToday > 0 && `${countOf(work.dueToday, 'follow-up')} due today`,
+    work.dueLater > 0 && countOf(work.dueLater, 'later follow-up'),
+    work.unplaced > 0 && `${work.unplaced} to place`,
+  );
   return (
     <ListRow
       title="What is left to do"
-      detail={joinParts(
-        work.overdue > 0 && `${countOf(work.overdue, 'follow-up')} overdue`,
-        work.due > 0 && `${countOf(work.due, 'follow-up')} due`,
-        work.unplaced > 0 && `${work.unplaced} to place`,
-      )}
       onPress={() => router.navigate(`/projects/${projectId}/overview`)}
     >
+      {awaiting !== '' && <Text variant="label">{awaiting}</Text>}
+      {others !== '' && (
+        <Text variant="small" tone="inkSoft">
+          {others}
+        </Text>
+      )}
       <StatusTally tally={work.tally} />
     </ListRow>
   );

@@ -1,14 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listDrawings } from '@/data/queries/drawings';
 import { getWorkLeft, tallyByDrawing, tallyByWelder } from '@/data/queries/overview';
-import { dayOf } from '@/domain/dates';
 import type { Id } from '@/domain/records';
+import { ActionBar } from '@/ui/action-bar';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
 import { layout, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { LongList } from '@/ui/long-list';
 import { Screen } from '@/ui/screen';
 import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
@@ -18,25 +21,39 @@ import { openQueue } from '../map/open-queue';
 import { StatusTally } from '../statuses/status-tally';
 import { useStatuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';
+import { useAction } from '../store/use-action';
 import { useRead } from '../store/use-read';
+import { useToday } from '../store/use-today';
 import { openWeldList } from '../welds/weld-list-screen';
+import { openAwaitingMap } from './open-awaiting-map';
 import { overviewLines } from './overview-lines';
 
 export function OverviewScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: Id }>();
-  const today = dayOf(useStore().now());
+  const store = useStore();
+  const today = useToday();
   const work = useRead(getWorkLeft, projectId, today);
   const drawings = useRead(listDrawings, projectId);
   const byDrawing = useRead(tallyByDrawing, projectId);
   const byWelder = useRead(tallyByWelder, projectId);
   const statuses = useStatuses();
+  const showOnMap = useAction((stage: string) => openAwaitingMap(store, projectId, stage));
   const isRead = work && drawings && byDrawing && byWelder;
+
+  const mapButton = (stage: string | undefined): ReactElement | undefined =>
+    stage && drawings?.length ? (
+      <IconButton
+        icon={MapPin}
+        label={`Map of welds awaiting ${stage}`}
+        onPress={() => showOnMap(stage)}
+      />
+    ) : undefined;
 
   return (
     <Screen title="What is left to do">
       {isRead && (
         <View style={[layout.fill, layout.column]}>
-          <FlashList
+          <LongList
             data={overviewLines({
               work,
               today,
@@ -58,6 +75,7 @@ export function OverviewScreen(): ReactElement {
                   detail={line.detail}
                   leading={line.status && <StatusDot status={line.status} />}
                   trailing={<Text variant="title">{line.count}</Text>}
+                  action={mapButton(line.filter.awaiting)}
                   onPress={() =>
                     line.placeOn
                       ? openQueue(line.placeOn)
@@ -71,6 +89,12 @@ export function OverviewScreen(): ReactElement {
           />
         </View>
       )}
+      <ActionBar>
+        <Button
+          label="Required stages"
+          onPress={() => router.navigate(`/projects/${projectId}/required-stages`)}
+        />
+      </ActionBar>
     </Screen>
   );
 }

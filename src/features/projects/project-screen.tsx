@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileInput from 'lucide-react-native/icons/file-input';
 import FileOutput from 'lucide-react-native/icons/file-output';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -18,6 +19,7 @@ import { Tabs } from '@/ui/tabs';
 import { BackUpButton } from '../backup/backup-controls';
 import { DrawingsTab } from '../drawings/drawings-tab';
 import { ReportTab } from '../reports/report-tab';
+import { UpgradeQuestion } from '../required-stages/upgrade-question';
 import { useUndoOffer } from '../selection/undo-offer';
 import { AbsentScreen } from '../shell/absent-screen';
 import { useStore } from '../store/store-context';
@@ -44,12 +46,14 @@ export function ProjectScreen(): ReactElement {
       title: opened.name,
       answers: [
         { value: 'edit', label: 'Edit project', icon: Pencil },
+        { value: 'stages', label: 'Required stages', icon: ListChecks },
         { value: 'import', label: 'Import weld log', icon: FileInput },
         { value: 'export', label: 'Export weld log', icon: FileOutput },
         { value: 'delete', label: 'Delete project', icon: Trash, kind: 'danger' },
       ],
     });
     if (choice === 'edit') router.push(`/projects/${opened.id}/edit`);
+    if (choice === 'stages') router.push(`/projects/${opened.id}/required-stages`);
     if (choice === 'import') startLogImport(opened.id, undo.offer);
     if (choice === 'export') logExport.start('xlsx', NO_FILTER);
     if (choice === 'delete' && (await confirmDeleteProject(store, opened))) router.dismissTo('/');
@@ -71,6 +75,7 @@ export function ProjectScreen(): ReactElement {
       {tab === 'drawings' && <DrawingsTab projectId={project.id} />}
       {tab === 'welds' && <WeldsTab project={project} undo={undo} />}
       <ReportTab project={project} isShown={tab === 'report'} />
+      {project.asksRequiredStages && <UpgradeQuestion project={project} />}
     </Screen>
   );
 }

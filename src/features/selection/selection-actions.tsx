@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Id } from '@/domain/records';
@@ -16,17 +16,30 @@ import type { Selection } from './use-selection';
 interface Props {
   projectId: Id;
   selection: Selection;
-  /** The welds that the filter shows. */
+  /** The welds that the filter shows; undefined while they are being read. */
+  shownIds: readonly Id[] | undefined;
+  /** Those that can be selected, once every save and search under way has ended. */
   listAll: () => Promise<readonly Id[]> | readonly Id[];
   onDone: (done: Done) => void;
 }
 
 /** What the list and the map offer while welds are being selected. Goes in an action bar. */
-export function SelectionActions({ projectId, selection, listAll, onDone }: Props): ReactElement {
-  const ids = [...(selection.ids ?? [])];
+export function SelectionActions({
+  projectId,
+  selection,
+  shownIds,
+  listAll,
+  onDone,
+}: Props): ReactElement {
+  const isEmpty = !selection.ids?.size;
+  // A weld that a filter hides would be inspected or edited unseen.
+  const { keepOnly } = selection;
+  useEffect(() => shownIds && keepOnly(shownIds), [shownIds, keepOnly]);
   const selectAll = useAction(async () => selection.set(await listAll()));
   const open = useAction(async (form: 'inspect' | 'edit-welds') => {
-    const done = await bulkWork.send(`/projects/${projectId}/${form}`, ids);
+    const chosen = (await listAll()).filter((id) => selection.ids?.has(id));
+    const done =
+      chosen.length > 0 && (await bulkWork.send(`/projects/${projectId}/${form}`, chosen));
     if (!done) return;
     selection.set(null);
     onDone(done);
@@ -46,14 +59,14 @@ export function SelectionActions({ projectId, selection, listAll, onDone }: Prop
       <Row style={layout.even}>
         <Button
           label="Edit selected"
-          disabled={ids.length === 0}
+          disabled={isEmpty}
           onPress={() => open('edit-welds')}
           style={styles.edit}
         />
         <Button
           kind="main"
           label="Inspect selected"
-          disabled={ids.length === 0}
+          disabled={isEmpty}
           onPress={() => open('inspect')}
           style={styles.inspect}
         />

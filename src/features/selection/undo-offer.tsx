@@ -1,5 +1,6 @@
+import { useFocusEffect } from 'expo-router';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import { getProject } from '@/data/queries/projects';
 import type { Id } from '@/domain/records';
@@ -8,9 +9,9 @@ import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
 import { useStore } from '../store/store-context';
-import { useAction } from '../store/use-action';
+import { showFailure, useAction } from '../store/use-action';
 import { useRead } from '../store/use-read';
-import type { Done } from './bulk-errand';
+import { asUndoable, takeResumedUndo, type Done, type Undoable } from './undoable';
 
 export interface UndoOffer {
   offer(done: Done): void;
@@ -24,11 +25,13 @@ export interface UndoOffer {
 export function useUndoOffer(projectId: Id): UndoOffer {
   const store = useStore();
   const changeCount = useRead(getProject, projectId)?.changeCount ?? 0;
-  const [last, setLast] = useState<Done & { changeCount: number }>();
-  const offer = useAction(async (done: Done) => {
-    const project = await store.read((db) => getProject(db, projectId));
-    if (project) setLast({ ...done, changeCount: project.changeCount });
-  });
+  const [last, setLast] = useState<Undoable>();
+  const offer = useAction(async (done: Done) => setLast(await asUndoable(store, projectId, done)));
+  useFocusEffect(
+    useCallback(() => {
+      takeResumedUndo(projectId).then((resumed) => resumed && setLast(resumed), showFailure);
+    }, [projectId]),
+  );
   const undo = useAction(async () => {
     await last?.undo();
     setLast(undefined);

@@ -8,6 +8,8 @@ export interface Selection {
   /** Starts, replaces or, with null, ends the selection. */
   set(ids: Iterable<Id> | null): void;
   toggle(id: Id): void;
+  /** Deselects every other weld. */
+  keepOnly(ids: readonly Id[]): void;
 }
 
 export function useSelection(): Selection {
@@ -20,5 +22,11 @@ export function useSelection(): Selection {
       return after;
     });
   }, []);
-  return { ids, set, toggle };
+  const keepOnly = useCallback((shown: readonly Id[]) => {
+    setIds((before) => {
+      const kept = shown.filter((id) => before?.has(id));
+      return before && kept.length < before.size ? new Set(kept) : before;
+    });
+  }, []);
+  return { ids, set, toggle, keepOnly };
 }

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 
 import {
   createStatusLabel,
@@ -7,16 +8,21 @@ import {
   updateStatusLabel,
 } from '@/data/commands/status-labels';
 import { whyStatusStays } from '@/data/queries/label-uses';
-import { statusLabelInput } from '@/domain/inputs/label-input';
+import { previewStatusLabels } from '@/data/statuses/status-previews';
+import type { Store } from '@/data/store';
+import { SaveCancelled } from '@/domain/failures';
+import { statusLabelInput, type StatusLabelInput } from '@/domain/inputs/label-input';
 import { unusedLook } from '@/domain/labels';
 import type { StatusLabel } from '@/domain/records';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
 import { Notice } from '@/ui/notice';
+import { Toggle } from '@/ui/toggle';
 
 import { FormText } from '../forms/form-fields';
 import { FormScreen } from '../forms/form-screen';
 import { useCheckedForm } from '../forms/use-checked-form';
 import { AbsentScreen } from '../shell/absent-screen';
+import { confirmStatusChanges } from '../statuses/confirm-status-changes';
 import { useStatuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';
 import { useRead } from '../store/use-read';
@@ -47,13 +53,28 @@ function StatusForm({ status, others, whyItStays }: Props): ReactElement {
     statusLabelInput,
     status ?? { name: '', isHidden: false, isOpenItem: true, ...unusedLook(others) },
   );
+  const { all } = useStatuses();
+  const openItem = useController({ control: form.control, name: 'isOpenItem' }).field;
+
+  async function save(values: StatusLabelInput, formStore: Store): Promise<unknown> {
+    if (!status) return createStatusLabel(formStore, values);
+    const { isOpenItem } = statusLabelInput.parse(values);
+    if (isOpenItem !== status.isOpenItem) {
+      const labels = all.map((label) =>
+        label.id === status.id ? { ...label, isOpenItem } : label,
+      );
+      const previews = await store.read((db) => previewStatusLabels(db, status.id, labels));
+      if (!(await confirmStatusChanges(previews, { namesProjects: true })))
+        throw new SaveCancelled();
+    }
+    return updateStatusLabel(formStore, status.id, values);
+  }
+
   return (
     <FormScreen
       title={status ? 'Edit status' : 'New status'}
       form={form}
-      onSave={async (values, store) =>
-        status ? updateStatusLabel(store, status.id, values) : createStatusLabel(store, values)
-      }
+      onSave={save}
       removal={
         status && !whyItStays
           ? {
@@ -70,6 +91,15 @@ function StatusForm({ status, others, whyItStays }: Props): ReactElement {
         autoFocus={!status}
         hint={status && 'Pins and lists take a new name. Saved entries keep the old one.'}
       />
+      {!isPending && (
+        <Toggle
+          role="switch"
+          label="Open item"
+          detail="A weld keeps this status until you close it, whatever its other stages say."
+          isOn={Boolean(openItem.value)}
+          onChange={(isOn) => openItem.onChange(isOn)}
+        />
+      )}
       <LookFields others={others} isMarkFixed={isPending} />
       {status && !isPending && <HiddenSwitch />}
       <Notice message={whyItStays} />

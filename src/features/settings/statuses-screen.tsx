@@ -1,29 +1,51 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 
 import { moveStatusLabel } from '@/data/commands/status-labels';
+import { listStatusLabels } from '@/data/queries/labels';
+import { previewStatusLabels } from '@/data/statuses/status-previews';
+import { movedStatuses, type Step } from '@/domain/labels';
+import type { Id } from '@/domain/records';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
 import { StatusDot } from '@/ui/status-dot';
 
+import { confirmStatusChanges } from '../statuses/confirm-status-changes';
 import { useStatuses } from '../statuses/use-statuses';
 import { useStore } from '../store/store-context';
 import { LabelList } from './label-list';
 
 export function StatusesScreen(): ReactElement {
   const store = useStore();
+  const lastMove = useRef<Promise<unknown>>(undefined);
+
+  async function move(id: Id, step: Step, earlier?: Promise<unknown>): Promise<void> {
+    // Quick taps take turns, or the second would be previewed against the order before the first.
+    await Promise.allSettled([earlier]);
+    const previews = await store.read(async (db) =>
+      previewStatusLabels(db, id, movedStatuses(await listStatusLabels(db), id, step)),
+    );
+    if (await confirmStatusChanges(previews, { namesProjects: true }))
+      await moveStatusLabel(store, id, step);
+  }
+
   return (
     <LabelList
       title="Status labels"
-      explanation="Tap a status to change it. Legends and filters follow this order. A status is your own label: the app gives it no meaning."
+      explanation="Tap a status to change it. Legends and filters follow this order, and a weld with two open items takes the one that is higher here."
       items={useStatuses().all.map((status) => ({
         ...status,
         leading: <StatusDot status={status} size={32} />,
         isFixed: status.id === PENDING,
-        detail: status.id === PENDING ? 'Every weld starts here' : undefined,
+        detail:
+          status.id === PENDING
+            ? 'Every weld starts here'
+            : status.isOpenItem
+              ? 'Open item'
+              : undefined,
       }))}
       addLabel="Add status"
       onOpen={(id = 'new') => router.navigate(`/settings/statuses/${id}`)}
-      onMove={(id, step) => moveStatusLabel(store, id, step)}
+      onMove={(id, step) => (lastMove.current = move(id, step, lastMove.current))}
     />
   );
 }

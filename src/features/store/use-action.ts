@@ -1,18 +1,22 @@
 import { useRef } from 'react';
 
-import { describeFailure } from '@/domain/failures';
+import { describeFailure, SaveCancelled } from '@/domain/failures';
 import { FreeLimitReached } from '@/domain/free-limits';
 import { ask } from '@/ui/ask';
 
 import { openPaywall } from '../paywall/open-paywall';
 
-/** Runs `work`; if a free limit stops it, opens the Paywall and runs it again after a purchase. */
+/**
+ * Runs `work`; if a free limit stops it, opens the Paywall and runs it again after a purchase.
+ * Gives null where the user backs out, of that or of a question that the work asks.
+ */
 export async function pastPaywall<Result>(
   work: () => Promise<Result>,
 ): Promise<{ result: Result } | null> {
   try {
     return { result: await work() };
   } catch (error) {
+    if (error instanceof SaveCancelled) return null;
     if (!(error instanceof FreeLimitReached)) throw error;
     return (await openPaywall(error.limit)) ? { result: await work() } : null;
   }

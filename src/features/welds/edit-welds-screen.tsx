@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 
 import { updateWelds } from '@/data/commands/welds';
 import { listWeldsById } from '@/data/queries/welds';
-import { changedFacts, factsAsInput, weldFactsInput } from '@/domain/inputs/weld-facts-input';
+import { commonStages, editBetween, weldsFormInput } from '@/domain/inputs/weld-edit-input';
+import { factsAsInput } from '@/domain/inputs/weld-facts-input';
 import type { Id, Weld } from '@/domain/records';
 import { commonFacts } from '@/domain/weld-facts';
 import { countOf } from '@/domain/wording';
@@ -11,10 +12,12 @@ import { goBack } from '@/ui/header';
 
 import { FormScreen } from '../forms/form-screen';
 import { useCheckedForm } from '../forms/use-checked-form';
+import { WeldStagesFold } from '../required-stages/weld-stages-fold';
 import { useBulkCall, type Done } from '../selection/bulk-errand';
 import { SelectedWelds } from '../selection/selected-welds';
 import { AbsentScreen } from '../shell/absent-screen';
 import { useReadOnce } from '../store/use-read';
+import { confirmWeldEdit } from './confirm-weld-edit';
 import { FactFields } from './fact-fields';
 
 export function EditWeldsScreen(): ReactElement {
@@ -38,7 +41,8 @@ interface Props {
 
 function EditWeldsForm({ projectId, weldIds, welds, onDone }: Props): ReactElement {
   const [{ facts, mixed }] = useState(() => commonFacts(welds));
-  const form = useCheckedForm(weldFactsInput, factsAsInput(facts));
+  const [initial] = useState(() => ({ ...factsAsInput(facts), ...commonStages(welds) }));
+  const form = useCheckedForm(weldsFormInput, initial);
   const counted = countOf(welds.length, 'weld');
   return (
     <FormScreen
@@ -47,11 +51,12 @@ function EditWeldsForm({ projectId, weldIds, welds, onDone }: Props): ReactEleme
       form={form}
       handed={weldIds}
       onSave={async (values, store) => {
-        const changes = changedFacts(factsAsInput(facts), values);
+        const changes = editBetween(initial, values);
         if (Object.keys(changes).length === 0) return null;
+        const options = await confirmWeldEdit(store, weldIds, changes);
         return {
           message: `${counted} edited.`,
-          undo: await updateWelds(store, weldIds, changes),
+          undo: await updateWelds(store, weldIds, changes, options),
         };
       }}
       onSaved={(done) => {
@@ -60,6 +65,7 @@ function EditWeldsForm({ projectId, weldIds, welds, onDone }: Props): ReactEleme
       }}
     >
       <SelectedWelds welds={welds} />
+      <WeldStagesFold projectId={projectId} label="Required of these welds" />
       <FactFields projectId={projectId} mixed={mixed} />
     </FormScreen>
   );

@@ -56,12 +56,13 @@ export function CutOutButton({ weld }: { weld: Weld }): ReactElement {
     if (await confirm('Withdraw the cut-out?', effect, 'Withdraw'))
       await withdrawCutOut(store, weld.id);
   });
-  return weld.cutOutOn ? (
-    <Button label="Withdraw cut-out" onPress={withdraw} />
-  ) : (
-    <Button
-      label="Cut out and replace"
-      onPress={() => router.navigate(`/welds/${weld.id}/cut-out`)}
-    />
+  return (
+    <>
+      <Button
+        label={weld.cutOutOn ? 'Edit cut-out' : 'Cut out and replace'}
+        onPress={() => router.navigate(`/welds/${weld.id}/cut-out`)}
+      />
+      {weld.cutOutOn && <Button label="Withdraw cut-out" onPress={withdraw} />}
+    </>
   );
 }

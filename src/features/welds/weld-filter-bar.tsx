@@ -1,11 +1,11 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { countMatches } from '@/data/queries/filtered-welds';
+import { countAwaiting, countMatches } from '@/data/queries/filtered-welds';
 import type { Id, StatusLabel } from '@/domain/records';
 import type { WeldFilter } from '@/domain/weld-filter';
 import { Chip, ChipRow } from '@/ui/chip';
-import { Stack } from '@/ui/layout';
+import { layout, Row, Stack } from '@/ui/layout';
 import { SearchField } from '@/ui/search-field';
 import { StatusDot } from '@/ui/status-dot';
 import { color, space } from '@/ui/tokens';
@@ -16,17 +16,24 @@ import { useReadSteadily } from '../store/use-read';
 
 interface Props {
   projectId: Id;
+  /** What the list or map is of, which no chip can change. */
+  base: WeldFilter;
   filter: WeldFilter;
+  /** Shows every chip at once, where there is the height for it. */
+  wraps?: boolean;
   onChange: (filter: WeldFilter) => void;
 }
 
-/** Search and statuses, for the list and the map alike. */
-export function WeldFilterBar({ projectId, filter, onChange }: Props): ReactElement {
-  const { search = '', statusIds = [], ...base } = filter;
+/** Search, statuses and awaited stages, for the list and the map alike. */
+export function WeldFilterBar({ projectId, base, filter, wraps, onChange }: Props): ReactElement {
+  const { search = '', statusIds = [], awaiting } = filter;
   const lines = useStatuses().lines;
   // The welds that match come first.
   const counted = useDeferredValue(search);
-  const counts = useReadSteadily(countMatches, projectId, { ...base, search: counted }) ?? {};
+  const counts =
+    useReadSteadily(countMatches, projectId, { search: counted, awaiting, ...base }) ?? {};
+  const awaited =
+    useReadSteadily(countAwaiting, projectId, { search: counted, statusIds, ...base }) ?? [];
   const toggle = useSteadyCallback((id: Id) =>
     onChange({
       ...filter,
@@ -36,6 +43,30 @@ export function WeldFilterBar({ projectId, filter, onChange }: Props): ReactElem
     }),
   );
 
+  const statusChips = lines
+    .filter(({ id, isHidden }) => !isHidden || counts[id] || statusIds.includes(id))
+    .map((status) => (
+      <StatusChip
+        key={status.id}
+        status={status}
+        count={counts[status.id] ?? 0}
+        isOn={statusIds.includes(status.id)}
+        onPress={toggle}
+      />
+    ));
+  // The chip that is on stays after its last weld has gone, or it could not be switched off.
+  const stages = new Set([...awaited.map(({ stage }) => stage), ...(awaiting ? [awaiting] : [])]);
+  const stageChips = [...stages].map((stage) => (
+    <Chip
+      key={`awaiting ${stage}`}
+      label={`Awaiting ${stage}`}
+      count={awaited.find((each) => each.stage === stage)?.count ?? 0}
+      isOn={stage === awaiting}
+      onPress={() => onChange({ ...filter, awaiting: stage === awaiting ? undefined : stage })}
+    />
+  ));
+  const chips = [...(base.statusIds ? [] : statusChips), ...(base.awaiting ? [] : stageChips)];
+
   return (
     <Stack gap="s" style={styles.bar}>
       <SearchField
@@ -43,19 +74,7 @@ export function WeldFilterBar({ projectId, filter, onChange }: Props): ReactElem
         value={search}
         onChange={(typed) => onChange({ ...filter, search: typed })}
       />
-      <ChipRow>
-        {lines
-          .filter(({ id, isHidden }) => !isHidden || counts[id] || statusIds.includes(id))
-          .map((status) => (
-            <StatusChip
-              key={status.id}
-              status={status}
-              count={counts[status.id] ?? 0}
-              isOn={statusIds.includes(status.id)}
-              onPress={toggle}
-            />
-          ))}
-      </ChipRow>
+      {wraps ? <Row style={layout.wrap}>{chips}</Row> : <ChipRow>{chips}</ChipRow>}
     </Stack>
   );
 }

@@ -3,7 +3,9 @@ import { useState, type ReactElement } from 'react';
 
 import { makeIdsUniquePerDrawing } from '@/data/commands/projects';
 import { createWeld, updateWeld } from '@/data/commands/welds';
-import { getLastCreatedWeld, getWeld, suggestWeldId } from '@/data/queries/welds';
+import { getWeld, getWeldToCarryFrom, suggestWeldId } from '@/data/queries/welds';
+import type { Store } from '@/data/store';
+import { editBetween } from '@/domain/inputs/weld-edit-input';
 import { factsAsInput } from '@/domain/inputs/weld-facts-input';
 import { weldInput, type PinInput, type WeldInput } from '@/domain/inputs/weld-input';
 import type { Id } from '@/domain/records';
@@ -16,10 +18,12 @@ import { Notice } from '@/ui/notice';
 import { FormText } from '../forms/form-fields';
 import { FormScreen } from '../forms/form-screen';
 import { useCheckedForm } from '../forms/use-checked-form';
+import { WeldStagesFold } from '../required-stages/weld-stages-fold';
 import { AbsentScreen } from '../shell/absent-screen';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
 import { useRead } from '../store/use-read';
+import { confirmWeldEdit } from './confirm-weld-edit';
 import { DrawingPicker } from './drawing-picker';
 import { FactFields } from './fact-fields';
 import { useRecentFacts } from './use-suggestions';
@@ -31,34 +35,41 @@ export function NewWeldScreen(): ReactElement {
     x,
     y,
   } = useLocalSearchParams<{ projectId: Id; drawingId?: Id; x?: string; y?: string }>();
-  const store = useStore();
   const code = useRead(suggestWeldId, projectId, drawingId);
-  const last = useRead(getLastCreatedWeld, projectId);
+  const last = useRead(getWeldToCarryFrom, projectId);
   const recent = useRecentFacts(projectId);
   if (code === undefined || last === undefined || !recent) return <AbsentScreen noun="weld" />;
   return (
     <WeldForm
       title="New weld"
       projectId={projectId}
-      initial={{ ...factsAsInput(carriedFacts(last)), code, drawingId }}
+      initial={{ ...factsAsInput(carriedFacts(last)), code, drawingId, requiredStages: [] }}
       pin={x && y ? { x: Number(x), y: Number(y) } : null}
-      save={(values, pin) => createWeld(store, projectId, values, pin)}
+      save={(values, store, pin) => createWeld(store, projectId, values, pin)}
     />
   );
 }
 
 export function EditWeldScreen(): ReactElement {
   const { weldId } = useLocalSearchParams<{ weldId: Id }>();
-  const store = useStore();
   const weld = useRead(getWeld, weldId);
   if (!weld) return <AbsentScreen noun="weld" record={weld} />;
+  const { code, drawingId, requiredStages } = weld;
+  const initial = { ...factsAsInput(weld), code, drawingId: drawingId ?? '', requiredStages };
+
+  async function save(values: WeldInput, store: Store): Promise<Id> {
+    const options = await confirmWeldEdit(store, [weldId], editBetween(initial, values));
+    await updateWeld(store, weldId, values, options);
+    return weldId;
+  }
+
   return (
     <WeldForm
       title="Edit weld"
       projectId={weld.projectId}
-      initial={{ ...factsAsInput(weld), code: weld.code, drawingId: weld.drawingId ?? '' }}
+      initial={initial}
       pin={null}
-      save={(values) => updateWeld(store, weldId, values).then(() => weldId)}
+      save={save}
     />
   );
 }
@@ -69,7 +80,7 @@ interface Props {
   initial: WeldInput;
   /** Where the user pressed, on the drawing that the form opens with. */
   pin: PinInput | null;
-  save: (values: WeldInput, pin?: PinInput) => Promise<Id>;
+  save: (values: WeldInput, store: Store, pin?: PinInput) => Promise<Id>;
 }
 
 function WeldForm({ title, projectId, initial, pin, save }: Props): ReactElement {
@@ -77,10 +88,10 @@ function WeldForm({ title, projectId, initial, pin, save }: Props): ReactElement
   const form = useCheckedForm(weldInput, initial);
   const [isOnAnotherDrawing, setOnAnotherDrawing] = useState(false);
 
-  async function saveWeld(values: WeldInput): Promise<string | null> {
+  async function saveWeld(values: WeldInput, store: Store): Promise<string | null> {
     const isMoved = values.drawingId !== form.formState.defaultValues?.drawingId;
     try {
-      const id = await save(values, pin && !isMoved ? pin : undefined);
+      const id = await save(values, store, pin && !isMoved ? pin : undefined);
       return isMoved && values.drawingId ? `/drawings/${values.drawingId}?place=${id}` : null;
     } catch (error) {
       setOnAnotherDrawing(error instanceof DuplicateWeldId && error.isOnAnotherDrawing);
@@ -108,6 +119,7 @@ function WeldForm({ title, projectId, initial, pin, save }: Props): ReactElement
         </Notice>
       )}
       <FactFields projectId={projectId} />
+      <WeldStagesFold projectId={projectId} label="Required of this weld" />
       <DrawingPicker projectId={projectId} />
     </FormScreen>
   );

@@ -5,6 +5,7 @@ import type { Id } from '@/domain/records';
 import type { WeldFilter } from '@/domain/weld-filter';
 import { Screen } from '@/ui/screen';
 
+import { useUndoOffer } from '../selection/undo-offer';
 import { WeldList } from './weld-list';
 
 export function openWeldList(projectId: Id, title: string, filter: WeldFilter): void {
@@ -21,9 +22,10 @@ export function WeldListScreen(): ReactElement {
     title = 'Welds',
     filter = '{}',
   } = useLocalSearchParams<{ projectId: Id; title?: string; filter?: string }>();
+  const undo = useUndoOffer(projectId);
   return (
     <Screen title={title}>
-      <WeldList projectId={projectId} base={JSON.parse(filter) as WeldFilter} />
+      <WeldList projectId={projectId} base={JSON.parse(filter) as WeldFilter} undo={undo} />
     </Screen>
   );
 }

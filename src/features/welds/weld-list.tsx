@@ -12,8 +12,8 @@ import { EmptyState } from '@/ui/empty-state';
 import { layout, Row } from '@/ui/layout';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
-import { SelectionActions } from '../selection/selection-actions';
-import { useUndoOffer, type UndoOffer } from '../selection/undo-offer';
+import { ListSelectionActions } from '../selection/list-selection-actions';
+import type { UndoOffer } from '../selection/undo-offer';
 import { useSelection } from '../selection/use-selection';
 import { useStore } from '../store/store-context';
 import { useRead, useReadSteadily } from '../store/use-read';
@@ -32,8 +32,7 @@ interface Props {
   base?: WeldFilter;
   /** Shown beside Select. */
   action?: ReactNode;
-  /** Given by a screen that has work of its own to offer for undoing. */
-  undo?: UndoOffer;
+  undo: UndoOffer;
   onImport?: () => void;
 }
 
@@ -41,22 +40,22 @@ export function WeldList({
   projectId,
   base = NO_FILTER,
   action,
-  ...props
+  undo,
+  onImport,
 }: Props): ReactElement | null {
   const store = useStore();
-  const [{ filter, most }, setView] = useState({ filter: base, most: FIRST_PAGE });
+  const [{ own, most }, setView] = useState({ own: NO_FILTER, most: FIRST_PAGE });
+  const filter = { ...own, ...base };
   const scope = useRead(getProject, projectId)?.weldIdScope;
   const welds = useReadSteadily(listWeldRows, projectId, scope, filter, most);
   const selection = useSelection();
-  const ownUndo = useUndoOffer(projectId);
-  const { undo = ownUndo, onImport } = props;
   const { besideId: openId, open: openWeld, close } = useOpenWeld();
 
   const setFilter = useSteadyCallback((next: WeldFilter) =>
-    setView({ filter: next, most: FIRST_PAGE }),
+    setView({ own: next, most: FIRST_PAGE }),
   );
   const showMore = useSteadyCallback(() => {
-    if (welds?.length === most) setView({ filter, most: most * 2 });
+    if (welds?.length === most) setView({ own, most: most * 2 });
   });
   const listAll = (): Promise<Id[]> => store.read((db) => listWeldIds(db, projectId, filter));
   const open = useSteadyCallback((id: Id) => {
@@ -72,6 +71,7 @@ export function WeldList({
     [projectId, getFilter, onImport],
   );
   const isEmpty = welds?.length === 0 && !isFiltering(filter);
+  const isNarrowed = isFiltering(own);
   const empty = useMemo(
     () =>
       isEmpty ? (
@@ -80,19 +80,23 @@ export function WeldList({
           title="No welds yet"
           advice="Open a drawing and press and hold on a joint to pin a weld there, or import the contractor’s weld log."
         />
+      ) : !isNarrowed ? (
+        <EmptyState title="None left" advice="No weld belongs in this list now." />
       ) : (
         <EmptyState title="No weld matches" advice="Try another search or status.">
           <Button label="Show all welds" onPress={() => setFilter(NO_FILTER)} />
         </EmptyState>
       ),
-    [isEmpty, setFilter],
+    [isEmpty, isNarrowed, setFilter],
   );
 
   if (!welds) return null;
   const list = (
     <View style={layout.fill}>
       <View style={[layout.fill, layout.column]}>
-        {!isEmpty && <WeldFilterBar projectId={projectId} filter={filter} onChange={setFilter} />}
+        {!isEmpty && (
+          <WeldFilterBar projectId={projectId} base={base} filter={own} onChange={setFilter} />
+        )}
         <WeldRows
           welds={welds}
           openId={openId}
@@ -105,7 +109,8 @@ export function WeldList({
       </View>
       <ActionBar>
         {selection.ids ? (
-          <SelectionActions
+          <ListSelectionActions
+            filter={filter}
             projectId={projectId}
             selection={selection}
             listAll={listAll}

@@ -3,15 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ListedWeld } from '@/data/queries/filtered-welds';
 import type { Id } from '@/domain/records';
+import { isCutOut } from '@/domain/statuses/fixed-statuses';
 import { weldersText } from '@/domain/weld-facts';
 import { joinParts, weldName } from '@/domain/wording';
 import { IS_TEXT_LARGE } from '@/ui/large-text';
 import { ListRow } from '@/ui/list-row';
+import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { CheckBox } from '@/ui/toggle';
 import { color } from '@/ui/tokens';
 
-import { StatusDot } from '@/ui/status-dot';
 import { StageStrip } from '../statuses/stage-strip';
 import { useStatuses } from '../statuses/use-statuses';
 
@@ -24,8 +25,13 @@ interface Props {
 }
 
 /** Several welders get a line of their own, so that none is parted from its pass. */
-function detailOf({ drawingName, size, pinX, welders }: ListedWeld): string {
-  const place = joinParts(drawingName, size, pinX === null && 'No\u00a0pin\u00a0yet');
+function detailOf(weld: ListedWeld): string {
+  const { drawingName, size, pinX, welders } = weld;
+  const place = joinParts(
+    drawingName,
+    size,
+    pinX === null && !isCutOut(weld) && 'No\u00a0pin\u00a0yet',
+  );
   if (welders.length > 1) return `${place}\nWelders ${weldersText(welders)}`.trimStart();
   return joinParts(place, welders[0] && `Welder\u00a0${weldersText(welders)}`);
 }

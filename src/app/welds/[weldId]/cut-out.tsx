@@ -1,1 +1,1 @@
-export { CutOutScreen as default } from '@/features/welds/cut-out-screen';
+export { CutOutScreen as default } from '@/features/cut-outs/cut-out-screen';

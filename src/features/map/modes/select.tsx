@@ -12,9 +12,7 @@ import { ToolButton } from '../map-bar';
 import { BROWSE, type Behaviour, type MapTools } from './mode';
 
 export function select(map: MapTools, isBoxing: boolean): Behaviour {
-  // A pin that Quick pin could not save is gone, and must not be counted.
-  const chosen = map.welds.filter(({ id }) => map.selection.ids?.has(id));
-  const ids = new Set(chosen.map(({ id }) => id));
+  const ids = map.selection.ids ?? new Set<Id>();
   const selection: Selection = {
     ...map.selection,
     ids,
@@ -45,6 +43,7 @@ export function select(map: MapTools, isBoxing: boolean): Behaviour {
         <SelectionActions
           projectId={map.drawing.projectId}
           selection={selection}
+          shownIds={map.shown.map(({ id }) => id)}
           listAll={() => map.quickPin.run.settled().then(() => idsIn(WHOLE_SHEET))}
           onDone={(done) => {
             toast(done.message);

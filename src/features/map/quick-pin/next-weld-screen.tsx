@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { checkIdentities } from '@/data/commands/new-welds';
-import { getLastCreatedWeld } from '@/data/queries/welds';
+import { getWeldToCarryFrom } from '@/data/queries/welds';
 import { factsAsInput } from '@/domain/inputs/weld-facts-input';
 import { weldInput, type WeldInput } from '@/domain/inputs/weld-input';
 import type { Id } from '@/domain/records';
@@ -35,7 +35,7 @@ interface Props {
 
 function NextWeldForm({ projectId, drawingId, next, onDone }: Props): ReactElement {
   const store = useStore();
-  const last = useRead(getLastCreatedWeld, projectId);
+  const last = useRead(getWeldToCarryFrom, projectId);
   const initial = { ...factsAsInput(next.facts), code: next.code, drawingId };
   const form = useCheckedForm(weldInput, initial);
   const [withPersonal, setWithPersonal] = useState(next.withPersonal);

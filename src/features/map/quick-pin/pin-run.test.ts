@@ -1,4 +1,6 @@
+import { cutOutWeld } from '@/data/commands/cut-out';
 import { addEntry } from '@/data/commands/entries';
+import { updateWelds } from '@/data/commands/welds';
 import { listWeldsOnDrawing } from '@/data/queries/welds';
 import { FreeLimitReached } from '@/domain/free-limits';
 
@@ -138,4 +140,16 @@ test('Undo leaves a weld that has been inspected since', async () => {
   expect(await saved()).toHaveLength(2);
   expect(run.state.undoneIds).toEqual([]);
   expect(told).toEqual([expect.stringContaining('has a history')]);
+});
+
+test('a cut-out passes its facts to its replacement, and not to the next pin', async () => {
+  const { store, run, saved, tap } = await startRun();
+  tap(1);
+  const [first, second] = await saved();
+  await updateWelds(store, [first!.id], { weldType: 'CJP' });
+  await updateWelds(store, [second!.id], { weldType: 'Fillet' });
+  await cutOutWeld(store, first!.id, { cutOutOn: '2027-01-06', replacements: [{ code: 'W-003' }] });
+  run.begin();
+  tap(1);
+  expect((await saved()).slice(2)).toMatchObject([{ weldType: 'CJP' }, { weldType: 'Fillet' }]);
 });

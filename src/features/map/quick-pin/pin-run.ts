@@ -1,5 +1,5 @@
 import { quickPin, undoQuickPin, type QuickPinInput } from '@/data/commands/quick-pin';
-import { getLastCreatedWeld, suggestWeldId } from '@/data/queries/welds';
+import { getWeldToCarryFrom, suggestWeldId } from '@/data/queries/welds';
 import type { Store } from '@/data/store';
 import { factsAsInput } from '@/domain/inputs/weld-facts-input';
 import type { Point } from '@/domain/plane';
@@ -70,7 +70,7 @@ export class PinRun {
     const read = async (): Promise<void> => {
       const { code, last } = await this.services.store.read(async (db) => ({
         code: await suggestWeldId(db, projectId, id),
-        last: await getLastCreatedWeld(db, projectId),
+        last: await getWeldToCarryFrom(db, projectId),
       }));
       const facts = carriedFacts(last, withPersonal);
       this.set({ next: { code, isCodeChosen: false, facts, withPersonal } });

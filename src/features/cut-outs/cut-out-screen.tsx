@@ -4,8 +4,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
-import { cutOutWeld } from '@/data/commands/cut-out';
-import { getWeld, suggestWeldId } from '@/data/queries/welds';
+import { correctCutOut, cutOutWeld } from '@/data/commands/cut-out';
+import { getWeld, listReplacements, suggestWeldId } from '@/data/queries/welds';
 import { dayOf } from '@/domain/dates';
 import { cutOutInput } from '@/domain/inputs/cut-out-input';
 import type { Id, Weld } from '@/domain/records';
@@ -19,24 +19,35 @@ import { FormScreen } from '../forms/form-screen';
 import { useCheckedForm } from '../forms/use-checked-form';
 import { AbsentScreen } from '../shell/absent-screen';
 import { useStore } from '../store/store-context';
-import { useRead } from '../store/use-read';
+import { useReadOnce } from '../store/use-read';
+import { LinkedWeldsField } from './linked-welds-field';
 
 export function CutOutScreen(): ReactElement {
   const { weldId } = useLocalSearchParams<{ weldId: Id }>();
-  const weld = useRead(getWeld, weldId);
+  const weld = useReadOnce(getWeld, weldId);
   return weld ? <WithNextId weld={weld} /> : <AbsentScreen noun="weld" record={weld} />;
 }
 
 function WithNextId({ weld }: { weld: Weld }): ReactElement {
-  const nextId = useRead(suggestWeldId, weld.projectId, weld.drawingId);
-  return nextId ? <CutOutForm weld={weld} nextId={nextId} /> : <AbsentScreen noun="weld" />;
+  const nextId = useReadOnce(suggestWeldId, weld.projectId, weld.drawingId);
+  const linked = useReadOnce(listReplacements, weld.id);
+  if (!nextId || !linked) return <AbsentScreen noun="weld" />;
+  return <CutOutForm weld={weld} nextId={nextId} linkedIds={linked.map(({ id }) => id)} />;
 }
 
-function CutOutForm({ weld, nextId }: { weld: Weld; nextId: string }): ReactElement {
+interface Props {
+  weld: Weld;
+  nextId: string;
+  linkedIds: Id[];
+}
+
+function CutOutForm({ weld, nextId, linkedIds }: Props): ReactElement {
   const store = useStore();
+  const isNew = weld.cutOutOn === null;
   const form = useCheckedForm(cutOutInput, {
-    cutOutOn: dayOf(store.now()),
-    replacements: [{ code: nextId }],
+    cutOutOn: weld.cutOutOn ?? dayOf(store.now()),
+    replacements: isNew ? [{ code: nextId }] : [],
+    linkedIds,
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'replacements' });
 
@@ -48,14 +59,14 @@ function CutOutForm({ weld, nextId }: { weld: Weld; nextId: string }): ReactElem
 
   return (
     <FormScreen
-      title="Cut out and replace"
+      title={isNew ? 'Cut out and replace' : 'Edit cut-out'}
       subtitle={`Weld ${weld.code}`}
       form={form}
-      onSave={(values, store) => cutOutWeld(store, weld.id, values)}
+      onSave={(values, store) => (isNew ? cutOutWeld : correctCutOut)(store, weld.id, values)}
     >
       <Text>
-        Weld {weld.code} stays in the records and the report with its whole history. The new welds
-        start as Pending at its place on the map, linked to it.
+        Weld {weld.code} stays in the records and the report with its whole history. A new weld
+        starts at its place on the map, linked to it.
       </Text>
       <FormDate name="cutOutOn" label="Cut out on" />
       <Section title="Replaced by">
@@ -67,7 +78,6 @@ function CutOutForm({ weld, nextId }: { weld: Weld; nextId: string }): ReactElem
             isCode
           />
         ))}
-        {fields.length === 0 && <Text tone="inkSoft">No weld replaces it.</Text>}
         <Row style={layout.wrap}>
           <Button icon={Plus} label="Add a new weld" onPress={addReplacement} />
           {fields.length > 0 && (
@@ -79,6 +89,7 @@ function CutOutForm({ weld, nextId }: { weld: Weld; nextId: string }): ReactElem
             />
           )}
         </Row>
+        <LinkedWeldsField weld={weld} />
       </Section>
     </FormScreen>
   );

@@ -1,0 +1,1 @@
+export { RequiredStagesScreen as default } from '@/features/required-stages/required-stages-screen';

@@ -1,0 +1,84 @@
+import Link from 'lucide-react-native/icons/link';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { listWeldRows } from '@/data/queries/filtered-welds';
+import { listWeldsById } from '@/data/queries/welds';
+import type { CutOutInput } from '@/domain/inputs/cut-out-input';
+import type { Id, Weld } from '@/domain/records';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { layout, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { SearchField } from '@/ui/search-field';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+
+import { useReadSteadily } from '../store/use-read';
+import { WeldRow } from '../welds/weld-row';
+
+const MOST_OFFERED = 5;
+
+/** The replacements that are in the records already, such as those that a weld log brought. */
+export function LinkedWeldsField({ weld }: { weld: Weld }): ReactElement {
+  const { field, fieldState } = useController<CutOutInput, 'linkedIds'>({ name: 'linkedIds' });
+  const ids = field.value ?? [];
+  const linked = useReadSteadily(listWeldsById, ids) ?? [];
+  const [isChoosing, setChoosing] = useState(false);
+
+  function finish(id: Id | null): void {
+    setChoosing(false);
+    if (id) field.onChange([...ids, id]);
+  }
+
+  return (
+    <>
+      {linked.map(({ id, code }) => (
+        <Row key={id}>
+          <Text variant="strong" style={layout.fill}>
+            Weld {code}
+          </Text>
+          <IconButton
+            icon={X}
+            label={`Unlink weld ${code}`}
+            onPress={() => field.onChange(ids.filter((other) => other !== id))}
+          />
+        </Row>
+      ))}
+      <Notice kind="error" message={fieldState.error?.message} />
+      <Row>
+        <Button icon={Link} label="Link an existing weld" onPress={() => setChoosing(true)} />
+      </Row>
+      {isChoosing && <Chooser weld={weld} takenIds={[weld.id, ...ids]} onDone={finish} />}
+    </>
+  );
+}
+
+interface ChooserProps {
+  weld: Weld;
+  takenIds: Id[];
+  onDone: (id: Id | null) => void;
+}
+
+function Chooser({ weld, takenIds, onDone }: ChooserProps): ReactElement {
+  const [search, setSearch] = useState('');
+  const filter = search ? { search } : { drawingId: weld.drawingId ?? undefined };
+  const most = MOST_OFFERED + takenIds.length + 1;
+  const rows = useReadSteadily(listWeldRows, weld.projectId, 'project', filter, most);
+  const found = rows?.filter(({ id }) => !takenIds.includes(id));
+  return (
+    <Sheet visible title={`Which weld replaces ${weld.code}?`} onClose={() => onDone(null)}>
+      <SearchField placeholder="Weld, drawing, welder…" value={search} onChange={setSearch} />
+      <View>
+        {found?.slice(0, MOST_OFFERED).map((row) => (
+          <WeldRow key={row.id} weld={row} isOpen={false} onPress={onDone} />
+        ))}
+      </View>
+      {found?.length === 0 && <Text tone="inkSoft">No other weld here. Search for its ID.</Text>}
+      {found?.[MOST_OFFERED] && <Text tone="inkSoft">Search to find the others.</Text>}
+      <Button kind="quiet" label="Cancel" onPress={() => onDone(null)} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,73 @@
+import { useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useFieldArray } from 'react-hook-form';
+
+import { saveProjectStages } from '@/data/commands/required-stages';
+import { getProject } from '@/data/queries/projects';
+import { previewProjectStages } from '@/data/statuses/status-previews';
+import type { Store } from '@/data/store';
+import { SaveCancelled } from '@/domain/failures';
+import {
+  projectStagesInput,
+  RULE_FIELDS,
+  type ProjectStagesInput,
+} from '@/domain/inputs/required-stages-input';
+import type { Id, Project } from '@/domain/records';
+import { WELD_FACT_NAMES } from '@/domain/weld-facts';
+import { ask } from '@/ui/ask';
+import { Button } from '@/ui/button';
+import { Text } from '@/ui/text';
+
+import { FormScreen } from '../forms/form-screen';
+import { useCheckedForm } from '../forms/use-checked-form';
+import { AbsentScreen } from '../shell/absent-screen';
+import { confirmStatusChanges } from '../statuses/confirm-status-changes';
+import { useAction } from '../store/use-action';
+import { useRead } from '../store/use-read';
+import { StageChips } from './stage-chips';
+import { StageRuleFields } from './stage-rule-fields';
+
+export function RequiredStagesScreen(): ReactElement {
+  const { projectId } = useLocalSearchParams<{ projectId: Id }>();
+  const project = useRead(getProject, projectId);
+  if (!project) return <AbsentScreen noun="project" record={project} />;
+  return <RequiredStagesForm project={project} />;
+}
+
+function RequiredStagesForm({ project }: { project: Project }): ReactElement {
+  const { id: projectId, requiredStages, stageRules } = project;
+  const form = useCheckedForm(projectStagesInput, { requiredStages, stageRules });
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'stageRules' });
+
+  const addRule = useAction(async () => {
+    const answers = RULE_FIELDS.map((value) => ({ value, label: WELD_FACT_NAMES[value] }));
+    const field = await ask({ title: 'Choose the welds by', answers });
+    if (field) append({ field, value: '', stages: [] }, { shouldFocus: false });
+  });
+
+  async function save(values: ProjectStagesInput, store: Store): Promise<void> {
+    const previews = await store.read((db) => previewProjectStages(db, projectId, values));
+    if (!(await confirmStatusChanges(previews))) throw new SaveCancelled();
+    await saveProjectStages(store, projectId, values);
+  }
+
+  return (
+    <FormScreen title="Required stages" subtitle={project.name} form={form} onSave={save}>
+      <StageChips
+        name="requiredStages"
+        projectId={projectId}
+        label="Required of every weld"
+        hint="A weld awaits each required stage until it has a result. You can require none."
+      />
+      {fields.map(({ id, field }, index) => (
+        <StageRuleFields key={id} {...{ projectId, index, field }} onRemove={() => remove(index)} />
+      ))}
+      <Button icon={Plus} label="Add a rule" onPress={addRule} />
+      <Text variant="small" tone="inkSoft">
+        A rule requires more of the welds that have one value, such as a weld type or a welder. To
+        pick welds yourself, select them in the list or on a map, then use Edit selected.
+      </Text>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,69 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { listValuesInUse } from '@/data/queries/values-in-use';
+import type { ProjectStagesInput } from '@/domain/inputs/required-stages-input';
+import { isPickList } from '@/domain/pick-lists';
+import type { Id, StageRule } from '@/domain/records';
+import { WELD_FACT_NAMES } from '@/domain/weld-facts';
+import { weldIdKey } from '@/domain/weld-ids';
+import { countOf, joinParts } from '@/domain/wording';
+import { Button } from '@/ui/button';
+import { Fold } from '@/ui/fold';
+import { Row } from '@/ui/layout';
+
+import { SuggestedText } from '../forms/suggested-text';
+import { useLabels } from '../store/labels';
+import { useReadOnce } from '../store/use-read';
+import { StageChips } from './stage-chips';
+
+/** A job can have a thousand spools, and the rest are quicker typed than scrolled to. */
+const MOST_OFFERED = 30;
+
+interface Props {
+  projectId: Id;
+  index: number;
+  field: StageRule['field'];
+  onRemove: () => void;
+}
+
+/** One rule, folded once it is whole. */
+export function StageRuleFields({ projectId, index, field, onRemove }: Props): ReactElement | null {
+  const rule = useWatch<ProjectStagesInput, 'stageRules'>({ name: 'stageRules' })[index];
+  const inUse = useReadOnce(listValuesInUse, projectId, field);
+  const { pickLists } = useLabels();
+  if (!rule || !inUse) return null;
+
+  const key = weldIdKey(rule.value);
+  const welds = countOf(
+    inUse.find(({ value }) => weldIdKey(value) === key)?.weldCount ?? 0,
+    'weld',
+  );
+  const isWhole = key !== '' && rule.stages.length > 0;
+  return (
+    <Fold
+      title={`${WELD_FACT_NAMES[field]} is ${rule.value.trim() || '…'}`}
+      summary={isWhole ? joinParts(`Requires ${rule.stages.join(', ')}`, welds) : 'Not finished'}
+      startsOpen={!isWhole}
+    >
+      <SuggestedText
+        name={`stageRules.${index}.value`}
+        label={WELD_FACT_NAMES[field]}
+        hint={key ? `${welds} now, and any that get this value later.` : 'Choose one value.'}
+        suggestions={[
+          ...inUse.slice(0, MOST_OFFERED).map(({ value }) => value),
+          ...(isPickList(field) ? pickLists[field] : []),
+        ]}
+      />
+      <StageChips
+        name={`stageRules.${index}.stages`}
+        projectId={projectId}
+        label="Also required of these"
+      />
+      <Row>
+        <Button kind="quiet" icon={X} label="Remove rule" onPress={onRemove} />
+      </Row>
+    </Fold>
+  );
+}
