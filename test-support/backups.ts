@@ -6,7 +6,7 @@ import { PROJECT_TABLES } from '@/data/backup/tables';
 import type { Store } from '@/data/store';
 import { joined } from '@/domain/pieces';
 import { makeBackup } from '@/features/backup/make-backup';
-import { restoreBackup } from '@/features/backup/restore-backup';
+import { restoreBackup, type RestoreWatch } from '@/features/backup/restore-backup';
 
 import type { NodeStore } from './node-store';
 
@@ -32,11 +32,15 @@ export function restore(
   store: Store,
   bytes: Uint8Array,
   clash: Clash | null = null,
-  signal?: AbortSignal,
+  watch: Partial<RestoreWatch> = {},
 ) {
   const readRange = async (start: number, end: number) => bytes.slice(start, end);
   const file = { name: 'job.zip', size: bytes.length, readRange };
-  return restoreBackup(store, file, { onClash: async () => clash, signal });
+  return restoreBackup(store, file, {
+    onClash: async () => clash,
+    onStatusDifferences: () => Promise.reject(new Error('It asked about statuses.')),
+    ...watch,
+  });
 }
 
 export const rowsIn = (store: NodeStore, table: string) =>

@@ -127,7 +127,9 @@ export async function recordAmendments(
         filterValues,
         id: services.newId(),
         madeAt,
+        recordId: id,
         isDeletion: !after,
+        isRestoration: false,
         changes,
       },
     ];

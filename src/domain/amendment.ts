@@ -42,8 +42,12 @@ export interface Amendment extends Omit<PrintedRecord, 'values'> {
   projectId: Id;
   /** The weld may no longer exist. */
   weldId: Id;
+  /** The weld, entry or hand-set status. Null in an amendment of version 1. */
+  recordId: Id | null;
   madeAt: Instant;
   isDeletion: boolean;
+  /** A deleted record is back, with the values in `changes`. */
+  isRestoration: boolean;
   changes: Change[];
   /** The issued reports that printed the record. */
   reportNumbers: string[];
@@ -62,8 +66,11 @@ export function changesBetween(before: PrintedRecord, after: PrintedRecord | und
 }
 
 /** `Entry edited`, `Weld deleted` */
-export const amendmentTitle = ({ entryName, isDeletion }: Amendment): string =>
-  `${entryName ? 'Entry' : 'Weld'} ${isDeletion ? 'deleted' : 'edited'}`;
+export function amendmentTitle({ entryName, isDeletion, isRestoration }: Amendment): string {
+  const record = entryName ? 'Entry' : 'Weld';
+  if (isRestoration) return `${record} restored`;
+  return `${record} ${isDeletion ? 'deleted' : 'edited'}`;
+}
 
 /** `Printed in reports 001 to 004, 007` */
 export const printedIn = ({ reportNumbers }: Amendment): string =>

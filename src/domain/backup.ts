@@ -1,5 +1,6 @@
 import { formatInstant, type Instant } from './dates';
 import { Refusal } from './failures';
+import { MAX_PROJECT_NAME_LENGTH } from './size-limits';
 
 /** Goes up with any change to what a backup holds; older ones are then upgraded as they are read. */
 export const BACKUP_VERSION = 2;
@@ -23,6 +24,27 @@ export class UnsoundBackup extends Refusal {}
 
 export const altered = (what: string): UnsoundBackup =>
   new UnsoundBackup(`is damaged or has been altered: ${what}`);
+
+/** What a device's settings would do to a backup's welds. Statuses are given by name. */
+export interface StatusDifferences {
+  changes: { name: string; from: string; to: string }[];
+  /** The statuses of the open items that some weld would lose. */
+  noLongerOpen: string[];
+}
+
+const COPY_ENDING = /( \(restored( \d+)?\))+$/;
+
+export const isCopyName = (name: string): boolean => COPY_ENDING.test(name);
+
+/** `Bay 3 (restored)`, then `Bay 3 (restored 2)` */
+export function copyName(name: string, taken: readonly string[]): string {
+  for (let count = 1; ; count++) {
+    const ending = count === 1 ? ' (restored)' : ` (restored ${count})`;
+    const copy =
+      name.replace(COPY_ENDING, '').slice(0, MAX_PROJECT_NAME_LENGTH - ending.length) + ending;
+    if (!taken.includes(copy)) return copy;
+  }
+}
 
 export interface BackupState {
   backedUpAt: Instant | null;

@@ -1,53 +1,102 @@
-// A restored label becomes one of the device's own only where the two mean the same. Nothing on the
-// device is renamed, recoloured or relinked.
+// How a backup's labels join the device's own. None of the device's is renamed, relinked, switched or
+// put in another order, so its other projects stay as they are.
 import { nameKey } from './labels';
 import type { Disposition, Id, StatusLabel } from './records';
-import { PENDING } from './statuses/fixed-statuses';
+import { CUT_OUT, PENDING } from './statuses/fixed-statuses';
 
 type Label = StatusLabel | Disposition;
 
 export interface Merge<L> {
-  added: L[];
+  /** The device's list afterwards, in order. */
+  labels: L[];
   /** From each restored label's ID to the one it has on this device. */
   ids: Map<Id, Id>;
 }
 
+export interface Lists<L> {
+  own: readonly L[];
+  /** In the backup's order. */
+  restored: readonly L[];
+  /** One that is not needed is matched if it can be, but never added. */
+  isNeeded(id: Id): boolean;
+}
+
+interface Matching<L> {
+  byId(own: L, restored: L): boolean;
+  byName(own: L, restored: L): boolean;
+  /** A name that no label may take. */
+  reserved?: string;
+}
+
+const isSameName = (a: string, b: string): boolean => nameKey(a) === nameKey(b);
+
 function merge<L extends Label>(
-  own: readonly L[],
-  restored: readonly L[],
+  { own, restored, isNeeded }: Lists<L>,
   newId: () => Id,
-  meansTheSame: (a: L, b: L) => boolean,
+  { byId, byName, reserved = '' }: Matching<L>,
 ): Merge<L> {
-  const [all, ids] = [[...own], new Map<Id, Id>()];
+  const [labels, ids] = [own.map((label) => ({ ...label })), new Map<Id, Id>()];
+  for (const label of restored)
+    if (own.some((other) => other.id === label.id && byId(other, label)))
+      ids.set(label.id, label.id);
+
+  const added = new Map<Id, L>();
   for (const label of restored) {
-    for (let attempt = 0; !ids.has(label.id); attempt++) {
-      const name = attempt === 0 ? label.name : `${label.name} (${attempt + 1})`;
-      const twin = all.find((other) => nameKey(other.name) === nameKey(name));
-      if (twin && !meansTheSame(twin, label)) continue;
-      const id = twin?.id ?? (all.some((other) => other.id === label.id) ? newId() : label.id);
-      const sortOrder = 1 + Math.max(0, ...all.map((other) => other.sortOrder));
-      if (!twin) all.push({ ...label, id, name, sortOrder });
-      ids.set(label.id, id);
+    for (let attempt = 1; !ids.has(label.id); attempt++) {
+      const name = attempt === 1 ? label.name : `${label.name} (${attempt})`;
+      const twin = [...own, ...added.values()].find((other) => isSameName(other.name, name));
+      if (twin) {
+        const isTaken = [...ids.values()].includes(twin.id);
+        if (!isTaken && byName(twin, label)) ids.set(label.id, twin.id);
+      } else if (!isSameName(name, reserved)) {
+        if (!isNeeded(label.id)) break;
+        const id = own.some((other) => other.id === label.id) ? newId() : label.id;
+        added.set(label.id, { ...label, id, name });
+        ids.set(label.id, id);
+      }
     }
   }
-  return { added: all.slice(own.length), ids };
+
+  // Ahead of those that it was ahead of, since the order decides between two open items on one weld.
+  restored.forEach(({ id }, index) => {
+    const label = added.get(id);
+    if (!label) return;
+    const later = restored.slice(index + 1).map((each) => ids.get(each.id));
+    const next = labels.find((other) => later.includes(other.id));
+    const sortOrder = next?.sortOrder ?? 1 + (labels.at(-1)?.sortOrder ?? 0);
+    for (const other of labels) if (other.sortOrder >= sortOrder) other.sortOrder++;
+    labels.splice(next ? labels.indexOf(next) : labels.length, 0, { ...label, sortOrder });
+  });
+  return { labels, ids };
 }
 
-/** A status means its name. Pending is Pending on every device, whatever it is called. */
+/**
+ * A status is the device's of the same ID, unless both its name and its Open item switch differ, or
+ * else the one of the same name. With `keepsSwitches`, never one whose switch differs.
+ */
 export function mergeStatuses(
-  own: readonly StatusLabel[],
-  restored: readonly StatusLabel[],
+  lists: Lists<StatusLabel>,
   newId: () => Id,
+  keepsSwitches: boolean,
 ): Merge<StatusLabel> {
-  const others = restored.filter(({ id }) => id !== PENDING);
-  return merge(own, others, newId, (twin) => twin.id !== PENDING);
+  const fits = (own: StatusLabel, restored: StatusLabel): boolean =>
+    own.isOpenItem === restored.isOpenItem ||
+    (!keepsSwitches && isSameName(own.name, restored.name));
+  return merge(lists, newId, {
+    byId: (own, restored) => own.id === PENDING || fits(own, restored),
+    byName: (own, restored) => own.id !== PENDING && fits(own, restored),
+    reserved: CUT_OUT.name,
+  });
 }
 
-/** A disposition means its name and the status that it sets, already given as this device's. */
-export function mergeDispositions(
-  own: readonly Disposition[],
-  restored: readonly Disposition[],
-  newId: () => Id,
-): Merge<Disposition> {
-  return merge(own, restored, newId, (twin, label) => twin.statusId === label.statusId);
+/**
+ * A disposition is the device's of the same ID, unless both its name and its status differ, or else
+ * the one of the same name and status. Its status is already given as this device's.
+ */
+export function mergeDispositions(lists: Lists<Disposition>, newId: () => Id): Merge<Disposition> {
+  return merge(lists, newId, {
+    byId: (own, restored) =>
+      own.statusId === restored.statusId || isSameName(own.name, restored.name),
+    byName: (own, restored) => own.statusId === restored.statusId,
+  });
 }

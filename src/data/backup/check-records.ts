@@ -3,8 +3,10 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { altered, UnsoundBackup, type BackupRecords, type BackupRow } from '@/domain/backup';
 import type { Pause } from '@/domain/slices';
+import { PENDING } from '@/domain/statuses/fixed-statuses';
 import { isStoredPath } from '@/domain/stored-path';
 
+import { statusLabels } from '../schema';
 import {
   BACKED_UP_TABLES,
   columnsOf,
@@ -47,6 +49,8 @@ export async function checkRecords(records: BackupRecords, pause: Pause): Promis
         throw altered(`one of its ${name} has a ${column.name} that leads nowhere`);
     }
   }
+  if (!rowsOf(records, statusLabels).some(({ id, isOpenItem }) => id === PENDING && !isOpenItem))
+    throw altered('its Pending status is missing');
   if (!pathsOf(records).every(isStoredPath))
     throw new UnsoundBackup('holds a path that leaves its folder');
 }

@@ -1,48 +1,120 @@
-// A report that went out stays out. Replace takes a project back in time, but not what it has issued.
+// A report that went out stays out. Replace takes a project back in time, but not what it has issued:
+// where the backup lacks a report, the device's amendments stay too, and the step back adds its own.
 import { and, getTableName, isNotNull, sql } from 'drizzle-orm';
 
+import { changesBetween, type Amendment } from '@/domain/amendment';
+import { filterValuesOf, mergeFilterValues } from '@/domain/amendment-scope';
 import type { BackupRecords } from '@/domain/backup';
 import type { Id } from '@/domain/records';
 
+import { insertRows } from '../bulk';
 import { isOneOf } from '../conditions';
+import { listAmendments } from '../queries/amendments';
+import { describeRecords } from '../queries/printed-records';
 import { amendments, printedRecords, reports } from '../schema';
-import type { Db } from '../store';
+import type { Db, Store } from '../store';
 import { rowsOf } from './tables';
 
-/**
- * Adds the reports that those projects have issued and the backup lacks, with what they printed and
- * the amendments to it. Gives the projects that had any.
- */
-export async function withLaterReports(
+export interface LaterReports {
+  /** The projects that have issued a report which the backup lacks. */
+  projectIds: Id[];
+  /** Their printed records that the device has not deleted. */
+  printedIds: Set<Id>;
+}
+
+const union = (a: readonly string[] = [], b: readonly string[] = []): string[] => [
+  ...new Set([...a, ...b]),
+];
+
+/** Adds those reports to the records, with all that their projects have printed and amended. */
+export async function addLaterReports(
   db: Db,
   records: BackupRecords,
-  projectIds: readonly Id[],
-): Promise<{ records: BackupRecords; ahead: Set<Id> }> {
+  replacedIds: readonly Id[],
+): Promise<LaterReports> {
   const known = new Set(rowsOf(records, reports).map(({ id }) => id));
   const issued = await db
     .select()
     .from(reports)
-    .where(and(isOneOf(reports.projectId, projectIds), isNotNull(reports.issuedAt)))
+    .where(and(isOneOf(reports.projectId, replacedIds), isNotNull(reports.issuedAt)))
     .orderBy(sql`rowid`);
   const later = issued.filter(({ id }) => !known.has(id));
-  const ahead = new Set(later.map(({ projectId }) => projectId));
-  const numbers = new Set(later.map(({ projectId, number }) => `${projectId} ${number}`));
+  const projectIds = [...new Set(later.map(({ projectId }) => projectId))];
+  records[getTableName(reports)] = [...rowsOf(records, reports), ...later];
 
-  const merged: BackupRecords = {
-    ...records,
-    [getTableName(reports)]: [...rowsOf(records, reports), ...later],
-  };
-  for (const table of [printedRecords, amendments]) {
-    const own = await db
-      .select()
-      .from(table)
-      .where(isOneOf(table.projectId, [...ahead]))
-      .orderBy(sql`rowid`);
-    const ofLater = own.filter(({ projectId, reportNumbers }) =>
-      reportNumbers.some((number) => numbers.has(`${projectId} ${number}`)),
-    );
-    const byId = new Map([...rowsOf(records, table), ...ofLater].map((row) => [row.id, row]));
-    merged[getTableName(table)] = [...byId.values()];
+  const amended = new Map(rowsOf(records, amendments).map((row) => [row.id, row]));
+  for (const projectId of projectIds)
+    for (const row of await listAmendments(db, projectId)) amended.set(row.id, { ...row });
+  records[getTableName(amendments)] = [...amended.values()];
+
+  const printed = new Map(rowsOf(records, printedRecords).map((row) => [row.id, row]));
+  const printedHere = await db
+    .select()
+    .from(printedRecords)
+    .where(isOneOf(printedRecords.projectId, projectIds))
+    .orderBy(sql`rowid`);
+  for (const row of printedHere) {
+    const theirs = printed.get(row.id);
+    printed.set(row.id, {
+      ...row,
+      reportNumbers: union(theirs?.reportNumbers, row.reportNumbers),
+      filterValues: mergeFilterValues(theirs?.filterValues, row.filterValues),
+    });
   }
-  return { records: merged, ahead };
+  records[getTableName(printedRecords)] = [...printed.values()];
+  return { projectIds, printedIds: new Set(printedHere.map(({ id }) => id)) };
+}
+
+/** Each printed record that was deleted and is now back gets an amendment, and is watched again. */
+export async function recordRestorations(
+  store: Store,
+  db: Db,
+  projectId: Id,
+  printedIds: ReadonlySet<Id>,
+): Promise<void> {
+  const all = await listAmendments(db, projectId);
+  const current = await describeRecords(
+    db,
+    union(all.flatMap(({ weldId, isDeletion }) => (isDeletion ? weldId : []))),
+  );
+  const back = [...current].filter(([id]) => !printedIds.has(id));
+  // Version 1 knew an amended record only by its weld and its name.
+  const idsByName = new Map(
+    back.map(([id, each]) => [`${each.weldId} ${each.record.entryName}`, id]),
+  );
+  const latest = new Map(
+    all.map((each) => [each.recordId ?? idsByName.get(`${each.weldId} ${each.entryName}`), each]),
+  );
+  const restored = back.flatMap(([id, { weldId, weld, record }]) => {
+    const deletion = latest.get(id);
+    if (!deletion?.isDeletion) return [];
+    const filterValues = mergeFilterValues(deletion.filterValues, filterValuesOf(weld));
+    return { id, projectId, weldId, record, filterValues, reportNumbers: deletion.reportNumbers };
+  });
+
+  const restoredIds = restored.map(({ id }) => id);
+  const inBackup = await db
+    .delete(printedRecords)
+    .where(isOneOf(printedRecords.id, restoredIds))
+    .returning({ id: printedRecords.id, numbers: printedRecords.reportNumbers });
+  const numbersInBackup = new Map(inBackup.map(({ id, numbers }) => [id, numbers]));
+  for (const row of restored)
+    row.reportNumbers = union(numbersInBackup.get(row.id), row.reportNumbers);
+  await insertRows(db, printedRecords, restored);
+
+  const madeAt = store.now();
+  await insertRows(
+    db,
+    amendments,
+    restored.map(({ id, record, ...printed }): Amendment => ({
+      ...printed,
+      ...record,
+      id: store.newId(),
+      recordId: id,
+      madeAt,
+      isDeletion: false,
+      isRestoration: true,
+      changes: changesBetween({ ...record, values: {} }, record),
+    })),
+  );
 }

@@ -1,11 +1,11 @@
-import { getTableName } from 'drizzle-orm';
+import { notInArray } from 'drizzle-orm';
 
 import type { BackupContents, BackupRecords } from '@/domain/backup';
-import { mergeDispositions, mergeStatuses } from '@/domain/label-merge';
-import type { Id } from '@/domain/records';
+import { mergeDispositions, mergeStatuses, type Merge } from '@/domain/label-merge';
+import type { Disposition, Id, StatusLabel } from '@/domain/records';
 import type { Pause } from '@/domain/slices';
+import { areStartingLabels } from '@/domain/starting-labels';
 
-import { insertRows } from '../bulk';
 import { listDispositions, listStatusLabels } from '../queries/labels';
 import {
   dispositions,
@@ -13,60 +13,102 @@ import {
   handStatuses,
   loggedWelds,
   logMappings,
+  projects,
   statusLabels,
 } from '../schema';
 import type { Db, Store } from '../store';
-import { renamed } from './rename';
+import { renameIds } from './rename';
 import { rowsOf } from './tables';
 
-/** A word whose disposition the backup lacks loses its meaning, and is asked again. */
-function mappingsIn(records: BackupRecords, ids: ReadonlyMap<Id, Id>): BackupRecords {
-  const rows = rowsOf(records, logMappings).map((row) => {
-    const meanings = Object.entries(row.mapping.meanings ?? {}).flatMap(([word, id]) =>
-      id === '' || ids.has(id) ? [[word, ids.get(id) ?? '']] : [],
-    );
-    return { ...row, mapping: { ...row.mapping, meanings: Object.fromEntries(meanings) } };
-  });
-  return { [getTableName(logMappings)]: rows };
+export interface LabelPlan {
+  statuses: Merge<StatusLabel>;
+  dispositions: Merge<Disposition>;
 }
 
-/** Adds the labels that the device lacks, and gives the records in the device's own IDs. */
-export async function mergeLabels(
-  store: Store,
+export const inOrder = <L extends { sortOrder: number }>(labels: readonly L[]): L[] =>
+  [...labels].sort((a, b) => a.sortOrder - b.sortOrder);
+
+const takenWhole = <L extends { id: Id }>(labels: L[]): Merge<L> => ({
+  labels,
+  ids: new Map(labels.map(({ id }) => [id, id])),
+});
+
+/** Writes nothing. A device with no project and no labels of its own takes the backup's as they are. */
+export async function planLabels(
   db: Db,
   { records, scope }: BackupContents,
-  pause: Pause,
-): Promise<BackupRecords> {
+  newId: Store['newId'],
+  keepsSwitches: boolean,
+): Promise<LabelPlan> {
+  const [ownStatuses, ownDispositions] = [await listStatusLabels(db), await listDispositions(db)];
+  const theirStatuses = inOrder(rowsOf(records, statusLabels));
+  const theirDispositions = inOrder(rowsOf(records, dispositions));
+  if (areStartingLabels(ownStatuses, ownDispositions) && (await db.$count(projects)) === 0)
+    return { statuses: takenWhole(theirStatuses), dispositions: takenWhole(theirDispositions) };
+
   const users = [...rowsOf(records, entries), ...rowsOf(records, handStatuses)];
   const logged = rowsOf(records, loggedWelds).flatMap(({ last }) => last.results);
-  const isWanted =
+  const isAmong =
     (ids: Set<unknown>) =>
-    ({ id }: { id: Id }): boolean =>
+    (id: Id): boolean =>
       scope === 'everything' || ids.has(id);
-  const wantedDispositions = rowsOf(records, dispositions).filter(
-    isWanted(new Set([...users, ...logged].map((row) => row?.dispositionId))),
-  );
-  const statusIds = new Set([...users, ...wantedDispositions].map((row) => row.statusId));
+  const isUsed = isAmong(new Set([...users, ...logged].map((row) => row?.dispositionId)));
+  const linked = [...users, ...theirDispositions.filter(({ id }) => isUsed(id))];
+  const isLinked = isAmong(new Set(linked.map((row) => row.statusId)));
 
   const statuses = mergeStatuses(
-    await listStatusLabels(db),
-    rowsOf(records, statusLabels).filter(isWanted(statusIds)),
-    store.newId,
+    { own: ownStatuses, restored: theirStatuses, isNeeded: isLinked },
+    newId,
+    keepsSwitches,
   );
-  const relinked = wantedDispositions.map((one) => ({
+  const restored = theirDispositions.map((one) => ({
     ...one,
     statusId: statuses.ids.get(one.statusId ?? '') ?? one.statusId,
   }));
-  const results = mergeDispositions(await listDispositions(db), relinked, store.newId);
-  await insertRows(db, statusLabels, statuses.added);
-  await insertRows(db, dispositions, results.added);
-  const ids = new Map([
-    ['statusId', statuses.ids],
-    ['dispositionId', results.ids],
-  ]);
-  const isAnyNew = [...statuses.ids, ...results.ids].some(([theirs, own]) => theirs !== own);
   return {
-    ...(isAnyNew ? await renamed(records, pause, (id, field) => ids.get(field)?.get(id)) : records),
-    ...mappingsIn(records, results.ids),
+    statuses,
+    dispositions: mergeDispositions({ own: ownDispositions, restored, isNeeded: isUsed }, newId),
   };
+}
+
+/** A result word whose disposition is gone, or sets another status here, is asked again. */
+function relinkMappings(records: BackupRecords, plan: LabelPlan): void {
+  const sameMeaning = new Map([['', '']]);
+  for (const { id, statusId } of rowsOf(records, dispositions)) {
+    const own = plan.dispositions.labels.find((each) => each.id === plan.dispositions.ids.get(id));
+    if (own && own.statusId === (statusId && plan.statuses.ids.get(statusId)))
+      sameMeaning.set(id, own.id);
+  }
+  for (const { mapping } of rowsOf(records, logMappings)) {
+    mapping.meanings = Object.fromEntries(
+      Object.entries(mapping.meanings ?? {}).flatMap(([word, id]) => {
+        const own = sameMeaning.get(id);
+        return own === undefined ? [] : [[word, own]];
+      }),
+    );
+  }
+}
+
+/** Saves the planned lists, and puts the records in the device's own IDs. */
+export async function mergeLabels(
+  db: Db,
+  records: BackupRecords,
+  plan: LabelPlan,
+  pause: Pause,
+): Promise<void> {
+  const lists = [
+    [statusLabels, plan.statuses.labels],
+    [dispositions, plan.dispositions.labels],
+  ] as const;
+  for (const [table, labels] of lists) {
+    const kept = labels.map(({ id }) => id);
+    await db.delete(table).where(notInArray(table.id, kept));
+    for (const label of labels)
+      await db.insert(table).values(label).onConflictDoUpdate({ target: table.id, set: label });
+  }
+  relinkMappings(records, plan);
+  await renameIds(records, pause, {
+    statusId: plan.statuses.ids,
+    dispositionId: plan.dispositions.ids,
+  });
 }

@@ -1,25 +1,38 @@
 import type { BackupRecords, BackupRow } from '@/domain/backup';
+import type { Id } from '@/domain/records';
 import { mapInSlices, type Pause } from '@/domain/slices';
 
 /** Gives a text's replacement, or nothing to keep it. `field` is the name that it stands under. */
 type Renaming = (text: string, field: string) => string | undefined;
 
-/** Replaces IDs or paths wherever they stand, in the lists and objects of a column too. */
-export async function renamed(
+/**
+ * Replaces IDs or paths wherever they stand, in the lists and objects of a column too. In place, since
+ * a phone has no room for a second copy of a large job.
+ */
+export async function rename(
   records: BackupRecords,
   pause: Pause,
-  rename: Renaming,
-): Promise<BackupRecords> {
-  function visit(value: unknown, field: string): unknown {
-    if (typeof value === 'string') return rename(value, field) ?? value;
-    if (value === null || typeof value !== 'object') return value;
-    if (Array.isArray(value)) return value.map((item) => visit(item, field));
-    const copy: BackupRow = { ...value };
-    for (const key in copy) copy[key] = visit(copy[key], key);
-    return copy;
+  replacementOf: Renaming,
+): Promise<void> {
+  function visit(holder: BackupRow, listField?: string): void {
+    for (const key in holder) {
+      const value = holder[key];
+      const field = listField ?? key;
+      if (typeof value === 'string') holder[key] = replacementOf(value, field) ?? value;
+      else if (value && typeof value === 'object')
+        visit(value as BackupRow, Array.isArray(value) ? field : undefined);
+    }
   }
-  const copies: BackupRecords = {};
-  for (const [table, rows] of Object.entries(records))
-    copies[table] = await mapInSlices(rows, pause, (row) => visit(row, '') as BackupRow);
-  return copies;
+  for (const rows of Object.values(records)) await mapInSlices(rows, pause, (row) => visit(row));
+}
+
+/** For IDs that mean something only under one field's name: `hold` is a status and a disposition. */
+export async function renameIds(
+  records: BackupRecords,
+  pause: Pause,
+  idsByField: Record<string, ReadonlyMap<Id, Id>>,
+): Promise<void> {
+  const fields = new Map(Object.entries(idsByField));
+  if ([...fields.values()].some((ids) => [...ids].some(([theirs, own]) => theirs !== own)))
+    await rename(records, pause, (id, field) => fields.get(field)?.get(id));
 }

@@ -2,19 +2,22 @@ import fc from 'fast-check';
 import { unzipSync } from 'fflate';
 
 import { readBackupRecords } from '@/data/backup/read-records';
-import { updateDisposition } from '@/data/commands/dispositions';
 import { addEntry } from '@/data/commands/entries';
+import { createInspector } from '@/data/commands/inspectors';
 import { deleteProject } from '@/data/commands/projects';
-import { updateStatusLabel } from '@/data/commands/status-labels';
 import { deleteWeld } from '@/data/commands/welds';
 import { listWeldAmendments } from '@/data/queries/amendments';
 import { getBackupState } from '@/data/queries/backups';
-import { listDispositions, listStatusLabels } from '@/data/queries/labels';
+import { listInspectors } from '@/data/queries/inspectors';
 import { listProjects } from '@/data/queries/projects';
+import type { Store } from '@/data/store';
+import { BLANK_INSPECTOR } from '@/domain/inputs/inspector-input';
+import { clashWords } from '@/domain/restore-words';
 
 import { backUp, contentsOf, restore, rowsIn, stageBackup } from '../../../test-support/backups';
 import { generateProject } from '../../../test-support/generated/project';
 import { addLivedInJob } from '../../../test-support/lived-in-job';
+import { addSampleProject } from '../../../test-support/sample-project';
 import {
   entryValues,
   openSmallJob,
@@ -137,41 +140,6 @@ describe('where the project is on the device already', () => {
   });
 });
 
-test('labels merge without changing the meaning of anything on the device', async () => {
-  const { store, projectId, weldId } = await openSmallJob();
-  await addEntry(store, weldId, entryValues({ dispositionId: 'reject' }));
-  const bytes = await backUp(store, projectId);
-
-  const other = await openTestStore();
-  await updateStatusLabel(other, 'rejected', {
-    name: 'For review',
-    colorHex: '#8B0000',
-    mark: 'cross',
-    isHidden: false,
-  });
-  await updateDisposition(other, 'reject', { name: 'Reject', statusId: 'hold', isHidden: false });
-  const [statuses, dispositions] = [
-    await other.read(listStatusLabels),
-    await other.read(listDispositions),
-  ];
-  await restore(other, bytes);
-  await restore(other, bytes, 'keep both');
-
-  const rejected = (await other.read(listStatusLabels)).at(-1)!;
-  expect(await other.read(listStatusLabels)).toEqual([
-    ...statuses,
-    { ...rejected, name: 'Rejected' },
-  ]);
-  expect(await other.read(listDispositions)).toMatchObject([
-    ...dispositions,
-    { name: 'Reject (2)', statusId: rejected.id },
-  ]);
-  expect((await other.read(listProjects)).map(({ tally }) => tally)).toEqual([
-    { [rejected.id]: 1 },
-    { [rejected.id]: 1 },
-  ]);
-});
-
 test('the project knows whether a backup holds all of its work', async () => {
   const { store, projectId, weldId } = await openSmallJob();
   const state = () => store.read((db) => getBackupState(db, projectId));
@@ -191,4 +159,74 @@ test('a photo that the device has lost stops neither the backup nor the restore'
   const other = await openTestStore();
   await restore(other, await backUp(store, projectId));
   expect(rowsIn(other, 'photos')).toEqual(rowsIn(store, 'photos'));
+});
+
+describe('a restore leaves no two of anything that look alike', () => {
+  const cardsOn = async (store: Store) =>
+    (await store.read(listProjects)).map(({ name, isSample }) => [name, isSample]).sort();
+
+  test('a profile typed on both devices stays one, and gains what it lacked', async () => {
+    const { store, bytes } = await openLivedIn();
+    const [{ name, certNumber, company, signaturePath }] = await store.read(listInspectors);
+    const tablet = await openTestStore();
+    const typed = { ...BLANK_INSPECTOR, name: name.toUpperCase(), certNumber: certNumber! };
+    const id = await createInspector(tablet, typed);
+    await restore(tablet, bytes);
+    expect(await tablet.read(listInspectors)).toMatchObject([
+      { id, name: typed.name, company, signaturePath },
+    ]);
+    expect(await tablet.read(listProjects)).toMatchObject([{ inspectorId: id }]);
+    expect(rowsIn(tablet, 'entries')[0]).toMatchObject({ inspectorId: id, inspectorName: name });
+  });
+
+  test('a namesake with another certificate is another person, and gets no signature', async () => {
+    const { bytes } = await openLivedIn();
+    const tablet = await openTestStore();
+    await createInspector(tablet, { ...BLANK_INSPECTOR, name: 'Alex Sample', certNumber: 'CWI 2' });
+    await restore(tablet, bytes);
+    expect(rowsIn(tablet, 'inspectors')).toMatchObject([
+      { certNumber: 'CWI 2', signaturePath: null },
+      { certNumber: 'SAMPLE-0001' },
+    ]);
+  });
+
+  test('each copy has a name of its own, a copy’s copy and one that comes back too', async () => {
+    const { store, projectId } = await openSmallJob();
+    const bytes = await backUp(store, projectId);
+    const [first] = (await restore(store, bytes, 'keep both'))!;
+    const ofFirst = await backUp(store, first!);
+    await deleteProject(store, first!);
+    for (const backup of [bytes, bytes, ofFirst, ofFirst])
+      await restore(store, backup, 'keep both');
+    expect(rowsIn(store, 'projects')).toMatchObject(
+      ['', ' (restored)', ' (restored 2)', ' (restored 3)', ' (restored 4)'].map((ending) => ({
+        name: `Bay 3 Columns${ending}`,
+      })),
+    );
+  });
+
+  test('a second sample is a plain project, which a backup of everything can bring back', async () => {
+    const [phone, tablet, laptop] = await Promise.all([1, 2, 3].map(() => openTestStore()));
+    const bytes = await backUp(phone, await addSampleProject(phone));
+    await addSampleProject(tablet);
+    for (const device of [phone, tablet]) {
+      await restore(device, bytes, 'keep both');
+      expect(await cardsOn(device)).toEqual([
+        ['Pipe Rack 3 (restored)', false],
+        ['Pipe Rack 3', true],
+      ]);
+      expect(rowsIn(device, 'inspectors')).toHaveLength(1);
+    }
+    await restore(laptop, await backUp(tablet, null));
+    expect(await cardsOn(laptop)).toEqual([['Pipe Rack 3 (restored)', false]]);
+  });
+});
+
+test('Replace names the zones of the times that it shows, unless all are the present one', () => {
+  const here = [{ name: 'Bay 3', updatedAt: '2027-01-05T09:00:00-08:00' }];
+  const now = '2027-01-06T09:00:00-08:00';
+  expect(clashWords(here, '2027-01-05T16:00:00+01:00', now)).toMatch(
+    /modified 5 Jan 2027, 09:00 UTC−08:00\. The backup was made 5 Jan 2027, 16:00 UTC\+01:00\./,
+  );
+  expect(clashWords(here, '2027-01-05T08:00:00-08:00', now)).not.toContain('UTC');
 });

@@ -22,7 +22,7 @@ import type { Store, StoreServices } from '@/data/store';
 import { describeFailure, LOW_STORAGE } from '@/domain/failures';
 import { FULL_REPORT } from '@/domain/report';
 
-import { backUp } from '../../../test-support/backups';
+import { backUp, restore } from '../../../test-support/backups';
 import { watchingWrites } from '../../../test-support/faulty-services';
 import { openNodeStore } from '../../../test-support/node-store';
 import {
@@ -34,7 +34,6 @@ import {
 } from '../../../test-support/small-job';
 import { damageIn, namedPaths, recordsIn } from '../../../test-support/store-state';
 import { importFile } from '../../../test-support/weld-logs';
-import { restoreBackup } from './restore-backup';
 
 const NOW = '2027-01-06T09:00:00+00:00';
 const LOG =
@@ -84,11 +83,8 @@ type Command = (store: Store, job: Job) => Promise<unknown>;
 
 const restoring =
   (clash: 'replace' | 'keep both'): Command =>
-  (store, { backup }) => {
-    const readRange = async (start: number, end: number) => backup.slice(start, end);
-    const file = { name: 'job.zip', size: backup.length, readRange };
-    return restoreBackup(store, file, { onClash: async () => clash });
-  };
+  (store, { backup }) =>
+    restore(store, backup, clash);
 
 const COMMANDS: Record<string, Command> = {
   'importing a drawing': (store, { projectId }) => addSmallDrawing(store, projectId),

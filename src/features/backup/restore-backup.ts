@@ -1,11 +1,13 @@
 import { checkRecords } from '@/data/backup/check-records';
-import { renamed } from '@/data/backup/rename';
+import { planLabels } from '@/data/backup/merge-labels';
+import { rename } from '@/data/backup/rename';
 import { listClashes, restoreRecords, type Clash } from '@/data/backup/restore-records';
+import { statusDifferences } from '@/data/backup/status-differences';
 import { pathsOf } from '@/data/backup/tables';
 import { discardStaged, stageAll } from '@/data/staged-files';
 import type { Store } from '@/data/store';
 import { upgradeBackup } from '@/data/upgrades/upgrade-backup';
-import { UnsoundBackup } from '@/domain/backup';
+import { UnsoundBackup, type StatusDifferences } from '@/domain/backup';
 import type { Instant } from '@/domain/dates';
 import { Refusal } from '@/domain/failures';
 import { inLanes } from '@/domain/lanes';
@@ -18,9 +20,14 @@ import { fileSize } from '@/domain/wording';
 import type { Produce } from '@/domain/write-whole';
 import { openBackup, type OpenBackup } from '@/exchange/backup/open-backup';
 
+/** Whose Open item switches hold for the restored welds. */
+export type Switches = 'backup' | 'device';
+
 export interface RestoreWatch extends Watch {
   /** Asked where the device has a project of the backup's already. Null gives up. */
   onClash(own: Project[], madeAt: Instant): Promise<Clash | null>;
+  /** Asked where the device's settings would change a weld's status or open items. Null gives up. */
+  onStatusDifferences(differences: StatusDifferences): Promise<Switches | null>;
 }
 
 /** A file goes to its own path unless one is there. Nothing is ever overwritten. */
@@ -63,6 +70,10 @@ async function restore(
   const own = await store.read((db) => listClashes(db, backup.records));
   const clash = own.length > 0 ? await watch.onClash(own, backup.madeAt) : 'keep both';
   if (!clash) return null;
+  const plan = await store.read((db) => planLabels(db, backup, store.newId, false));
+  const differences = await statusDifferences(backup, plan, during(pause, 0.1, 0.1));
+  const switches = differences ? await watch.onStatusDifferences(differences) : 'device';
+  if (!switches) return null;
 
   const advance = meter(bytes, during(pause, 0.1, 0.9));
   const files = paths.map((path): [StoredPath, Produce] => [
@@ -71,10 +82,10 @@ async function restore(
   ]);
   try {
     await stageAll(store, files);
-    let { records } = backup;
     if (moved.size > 0)
-      records = await renamed(records, during(pause, 0.9, 0.9), (text) => moved.get(text));
-    return await restoreRecords(store, { ...backup, records }, clash, during(pause, 0.9, 1));
+      await rename(backup.records, during(pause, 0.9, 0.9), (text) => moved.get(text));
+    const choices = { clash, keepsSwitches: switches === 'backup' };
+    return await restoreRecords(store, backup, choices, during(pause, 0.9, 1));
   } finally {
     await discardStaged(
       store,

@@ -3,8 +3,10 @@ import HardDriveUpload from 'lucide-react-native/icons/hard-drive-upload';
 import type { ReactElement } from 'react';
 
 import type { Clash } from '@/data/backup/restore-records';
-import { formatInstant, type Instant } from '@/domain/dates';
+import type { StatusDifferences } from '@/domain/backup';
+import type { Instant } from '@/domain/dates';
 import type { Project } from '@/domain/records';
+import { clashWords, differenceWords } from '@/domain/restore-words';
 import { countOf } from '@/domain/wording';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
@@ -14,21 +16,33 @@ import { toast } from '@/ui/toast';
 import { pickDocument } from '../documents/pick-document';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
+import type { Switches } from './restore-backup';
 
 // Mail and chat apps hand a zip over under any of these.
 const ZIP_TYPES = ['application/zip', 'application/x-zip-compressed', 'application/octet-stream'];
 
-function askAboutClash(own: Project[], madeAt: Instant): Promise<Clash | null> {
-  const here = own
-    .map(({ name, updatedAt }) => `${name}, modified ${formatInstant(updatedAt)}`)
-    .join('; ');
+function askAboutClash(own: Project[], madeAt: Instant, now: Instant): Promise<Clash | null> {
   return ask<Clash>({
     title: own.length === 1 ? 'This project is already here' : 'These projects are already here',
-    message: `On this device: ${here}. The backup was made ${formatInstant(madeAt)}. Replace removes whatever was recorded here that the backup does not hold. Issued reports stay.`,
+    message: clashWords(own, madeAt, now),
     answers: [
       { value: 'keep both', label: 'Keep both', kind: 'main' },
       { value: 'replace', label: 'Replace', kind: 'danger' },
     ],
+  });
+}
+
+function askAboutStatuses(differences: StatusDifferences): Promise<Switches | null> {
+  return ask<Switches>({
+    title: 'Statuses differ on this device',
+    message: differenceWords(differences),
+    answers:
+      differences.noLongerOpen.length === 0
+        ? [{ value: 'device', label: 'Restore', kind: 'main' }]
+        : [
+            { value: 'backup', label: 'Keep them open', kind: 'main' },
+            { value: 'device', label: 'Use this device’s settings' },
+          ],
   });
 }
 
@@ -40,7 +54,8 @@ export function RestoreButton(): ReactElement {
     const projectIds = await runLongJob('Restoring the backup', async (watch) =>
       (await import('./backup-jobs')).restoreBackup(store, file, {
         ...watch,
-        onClash: askAboutClash,
+        onClash: (own, madeAt) => askAboutClash(own, madeAt, store.now()),
+        onStatusDifferences: askAboutStatuses,
       }),
     ).finally(() => file.release());
     if (projectIds?.length === 1) router.navigate(`/projects/${projectIds[0]}`);

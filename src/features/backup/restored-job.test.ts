@@ -4,11 +4,11 @@ import {
   deleteDisposition,
   updateDisposition,
 } from '@/data/commands/dispositions';
-import { addEntry, deleteEntry } from '@/data/commands/entries';
+import { addEntry, deleteEntry, updateEntry } from '@/data/commands/entries';
 import { saveMapping } from '@/data/commands/import-log';
 import { issueReport } from '@/data/commands/issue-report';
 import { deleteProject } from '@/data/commands/projects';
-import { updateWelds } from '@/data/commands/welds';
+import { deleteWeld, updateWelds } from '@/data/commands/welds';
 import { listAmendments } from '@/data/queries/amendments';
 import { getBackupState } from '@/data/queries/backups';
 import { getDisposition } from '@/data/queries/labels';
@@ -16,6 +16,7 @@ import { getLastReport, listIssuedReports } from '@/data/queries/reports';
 import { getLogSnapshot } from '@/data/queries/weld-log';
 import { logMappings } from '@/data/schema';
 import type { Store } from '@/data/store';
+import { amendmentTitle } from '@/domain/amendment';
 
 import { backUp, restore } from '../../../test-support/backups';
 import { addDraft, addIssuedReport, snapshotOf } from '../../../test-support/issued-report';
@@ -109,6 +110,42 @@ test('Replace leaves amendments for what a later report printed, and none for th
     ]);
   }
 });
+
+test('Replace keeps an amendment that a later report printed, and adds the step back', async () => {
+  const { store, projectId, weldId, bytes, amendments } = await openBackedUp();
+  await updateWelds(store, [weldId], { welders: [{ id: '12', pass: '' }] });
+  await addIssuedReport(store, projectId);
+  await restore(store, bytes, 'replace');
+  expect(await amendments()).toMatchObject([
+    { changes: [{ was: '07', now: '12' }], reportNumbers: ['001'] },
+    { changes: [{ was: '12', now: '07' }], reportNumbers: ['001', '002'] },
+  ]);
+});
+
+test.each(['this version', 'version 1'])(
+  'a printed weld that %s deleted and Replace brings back is said to be restored, and is watched again',
+  async (version) => {
+    const { store, projectId, weldId } = await openSmallJob();
+    const entryId = await addEntry(store, weldId, entryValues({ dispositionId: 'reject' }));
+    const bytes = await backUp(store, projectId);
+    await addIssuedReport(store, projectId);
+    await deleteWeld(store, weldId);
+    if (version === 'version 1') store.sqlite.exec('UPDATE amendments SET recordId = NULL');
+    await restore(store, bytes, 'replace');
+    await restore(store, bytes, 'replace');
+    await updateWelds(store, [weldId], { spool: 'SP-9' });
+    await updateEntry(store, entryId, entryValues({ dispositionId: 'accept' }));
+
+    const { amendments } = await snapshotOf(store, projectId);
+    expect(amendments.map((each) => `${amendmentTitle(each)} ${each.reportNumbers}`)).toEqual(
+      ['deleted', 'restored', 'edited'].flatMap((what) => [
+        `Weld ${what} 001`,
+        `Entry ${what} 001`,
+      ]),
+    );
+    expect(amendments[3]!.changes).toContainEqual({ field: 'Disposition', was: '', now: 'Reject' });
+  },
+);
 
 describe('where a disposition has another ID on the other device', () => {
   /** The ID that stands for Reject on the phone stands for Accept here. */

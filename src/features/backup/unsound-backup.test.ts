@@ -81,6 +81,11 @@ test.each<[string, (bytes: Uint8Array) => Uint8Array, string]>([
     forged('records/welds.json', (t) => t.replace('"pinX":0.25', '"pinX":"left"')),
     'wrong pinX',
   ],
+  [
+    'no Pending',
+    forged('records/status_labels.json', (t) => t.replace('"pending"', '"new"')),
+    'Pending status is missing',
+  ],
   ['a record that leads nowhere', forged('records/welds.json', () => '[]'), 'leads nowhere'],
   [
     'a flipped bit in its last file',
@@ -100,7 +105,9 @@ test.each<[string, (bytes: Uint8Array) => Uint8Array, string]>([
 
 test('a backup with no room, or cancelled, changes nothing either', async () => {
   const { other, bytes, before } = await setUp();
-  await expect(restore(other, bytes, null, AbortSignal.abort())).rejects.toThrow('Cancelled');
+  await expect(restore(other, bytes, null, { signal: AbortSignal.abort() })).rejects.toThrow(
+    'Cancelled',
+  );
   other.files.freeBytes = async () => 5;
   await expect(restore(other, bytes)).rejects.toThrow(/“job.zip” needs .* free/);
   expect(await contentsOf(other)).toEqual(before);

@@ -1,0 +1,52 @@
+import { copyName, isCopyName, type BackupRecords } from '@/domain/backup';
+import type { Id } from '@/domain/records';
+import { mapInSlices, type Pause } from '@/domain/slices';
+
+import { shareSeries } from '../commands/issued-numbers';
+import { amendments, drawings, projects } from '../schema';
+import type { Db, Store } from '../store';
+import { rename } from './rename';
+import { PROJECT_TABLES, rowsOf, rowsOfProjects } from './tables';
+
+/**
+ * New IDs throughout the clashing projects, so that a copy shares no record with the project on the
+ * device. The others keep theirs, by which the next restore knows them. Gives the copies.
+ */
+export async function makeCopies(
+  store: Store,
+  db: Db,
+  records: BackupRecords,
+  clashing: readonly Id[],
+  pause: Pause,
+): Promise<Id[]> {
+  const ids = [
+    ...PROJECT_TABLES.flatMap((table) => rowsOfProjects(records, table, clashing)).map(
+      ({ id }) => id,
+    ),
+    ...rowsOfProjects(records, drawings, clashing).map(({ revisionId }) => revisionId),
+    // The device may still have a record that is deleted in the backup.
+    ...rowsOfProjects(records, amendments, clashing).flatMap((row) => [row.weldId, row.recordId]),
+  ].filter(Boolean);
+  const newIds = new Map(await mapInSlices(ids, pause, (id) => [id, store.newId()] as const));
+  await rename(records, pause, (text) => newIds.get(text));
+  const copyOf = (id: Id): Id => newIds.get(id) ?? id;
+  for (const id of clashing) await shareSeries(db, id, copyOf(id));
+  return clashing.map(copyOf);
+}
+
+/** No two cards are alike: each copy gets a name of its own, and a second sample is a plain copy. */
+export async function nameCopies(
+  db: Db,
+  records: BackupRecords,
+  copyIds: readonly Id[],
+): Promise<void> {
+  const [own, restored] = [await db.select().from(projects), rowsOf(records, projects)];
+  const hasSample = own.some(({ isSample }) => isSample);
+  for (const project of restored) {
+    const taken = [...own, ...restored].flatMap((other) => (other === project ? [] : other.name));
+    const isCopy = copyIds.includes(project.id) || (project.isSample && hasSample);
+    if (isCopy) project.isSample = false;
+    if (isCopy || (isCopyName(project.name) && taken.includes(project.name)))
+      project.name = copyName(project.name, taken);
+  }
+}

@@ -1,0 +1,66 @@
+// The device's own profiles and settings stay as they are; a backup only fills in what is not there.
+import { and, eq, isNull } from 'drizzle-orm';
+
+import type { BackupRecords } from '@/domain/backup';
+import { nameKey } from '@/domain/labels';
+import type { Id, Inspector } from '@/domain/records';
+import type { Pause } from '@/domain/slices';
+
+import { branding, inspectors, pickLists, projects } from '../schema';
+import type { Db } from '../store';
+import { renameIds } from './rename';
+import { rowsOf, SETTINGS_TABLES } from './tables';
+
+/** With no certificate to tell two people of one name apart, the company must agree too. */
+function isSamePerson(a: Inspector, b: Inspector): boolean {
+  const agree = (field: 'name' | 'certNumber' | 'company'): boolean =>
+    nameKey(a[field] ?? '') === nameKey(b[field] ?? '');
+  return (
+    a.isSample === b.isSample &&
+    agree('name') &&
+    agree('certNumber') &&
+    (a.certNumber !== null || agree('company'))
+  );
+}
+
+/** Someone who typed their profile on both devices keeps one, and the records are given its ID. */
+export async function mergeInspectors(db: Db, records: BackupRecords, pause: Pause): Promise<void> {
+  const own = await db.select().from(inspectors).orderBy(inspectors.isArchived);
+  const ids = new Map<Id, Id>();
+  for (const theirs of rowsOf(records, inspectors)) {
+    if (own.some(({ id }) => id === theirs.id)) continue;
+    const same = own.find((each) => isSamePerson(each, theirs));
+    if (!same) {
+      await db.insert(inspectors).values(theirs);
+      continue;
+    }
+    ids.set(theirs.id, same.id);
+    same.certExpiry ??= theirs.certExpiry;
+    same.company ??= theirs.company;
+    same.signaturePath ??= theirs.signaturePath;
+    await db.update(inspectors).set(same).where(eq(inspectors.id, same.id));
+  }
+  await renameIds(records, pause, { inspectorId: ids });
+}
+
+/** Call it while the device holds only the projects that the restore leaves alone. */
+export async function fillInSettings(db: Db, records: BackupRecords): Promise<void> {
+  const hasOtherProjects = (await db.$count(projects)) > 0;
+  for (const table of SETTINGS_TABLES) {
+    for (const row of rowsOf(records, table)) {
+      // That list orders the stages of every weld on the device.
+      if (table === pickLists && row.name === 'method' && hasOtherProjects) continue;
+      await db.insert(table).values(row).onConflictDoNothing();
+    }
+  }
+  const isUnset = and(
+    isNull(branding.logoPath),
+    isNull(branding.companyName),
+    isNull(branding.footerText),
+  );
+  for (const row of rowsOf(records, branding))
+    await db
+      .update(branding)
+      .set(row)
+      .where(and(eq(branding.id, row.id), isUnset));
+}
