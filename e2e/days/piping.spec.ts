@@ -17,7 +17,7 @@ import { expectDotAt, legend, pin } from '../support/map';
 import { purchase } from '../support/paywall';
 import { expect } from '../support/test';
 import { chooseLog } from '../support/weld-log';
-import { openWeld, saveEntry, startEntry, timeline } from '../support/welds';
+import { openWeld, saveEntry, timeline } from '../support/welds';
 import { faultsIn, test } from './day';
 import { contractorsLog, isometrics, JOINTS, LOGGED_WELDS } from './piping-papers';
 import { screen } from './settings';
@@ -84,7 +84,7 @@ test('Piping: 600 welds on 40 isometrics, from the contractor’s log and back t
   });
 
   await day.at('2027-01-06T09:00');
-  await day.task('type in Monday’s radiograph', 11, async () => {
+  await day.task('type in Monday’s radiograph', 10, async () => {
     await press(page, 'Back');
     await tab(page, 'Welds').click();
     await day.type({ Search: '1201-03 12' });
@@ -92,25 +92,23 @@ test('Piping: 600 welds on 40 isometrics, from the contractor’s log and back t
     await day.look();
     await openWeld(page, '12');
     await day.look();
-    await startEntry(page);
-    await checkbox(page, 'RT').click();
+    await press(page, 'Record Reject');
+    await radio(page, 'RT').click();
     await expect(heading(page, 'New inspection')).toBeVisible();
     await day.type({ 'Report number': 'RT-0412' });
-    await radio(page, 'Reject').click();
     await day.type({ Date: '2027-01-04' });
     await checkbox(page, 'Porosity').click();
     await day.look();
     await saveEntry(page);
-    await expect(text(page, 'Latest entry: 4 Jan 2027, 09:00 · Porosity')).toBeVisible();
+    await expect(text(page, 'RT Reject · Porosity · 4 Jan 2027')).toBeVisible();
     await expect(timeline(page)).toHaveText([/^Reject · RT.*4 Jan 2027/, /^Accept · VT.*Imported/]);
   });
 
   await day.at('2027-01-06T13:00');
-  await day.task('reject the repair by welder 07', 7, async () => {
-    await startEntry(page);
+  await day.task('reject the repair by welder 07', 6, async () => {
+    await press(page, 'Record Reject');
     await expect(heading(page, 'New reinspection')).toBeVisible();
     await day.type({ 'Report number': 'RT-0419' });
-    await radio(page, 'Reject').click();
     await toggle(page, 'After a repair').click();
     await checkbox(page, '07').click();
     await checkbox(page, 'Incomplete fusion').click();
@@ -128,7 +126,7 @@ test('Piping: 600 welds on 40 isometrics, from the contractor’s log and back t
     await expect(page.getByRole('link', { name: 'Weld 17' })).toBeVisible();
     await day.look();
     await press(page, 'Show on map');
-    for (const name of ['12, Rejected · RT (VT Accept) · cut out', '16, Pending', '17, Pending'])
+    for (const name of ['12, Cut out', '16, Pending', '17, Pending'])
       await expect(pin(page, `Weld ${name}`)).toBeVisible();
   });
 

@@ -1,5 +1,12 @@
-import type { Entry, EntryKind, HandStatus } from './records';
-import { compareEntries, isNote, type Ordered } from './statuses/entry-order';
+import type { Entry, EntryKind, HandStatus, Id } from './records';
+import {
+  compareEntries,
+  inspectionsInOrder,
+  isImported,
+  isNote,
+  latestEntry,
+  type Ordered,
+} from './statuses/entry-order';
 import { isSameStage } from './statuses/stages';
 
 export const ENTRY_KIND_NAMES: Record<EntryKind, string> = {
@@ -13,19 +20,29 @@ export const SET_BY_HAND = 'Status set by hand';
 export type HistoryLine<E extends Entry> = Pick<Entry, 'id' | 'performedAt' | 'sequence'> &
   ({ entry: E; hand?: undefined } | { hand: HandStatus; entry?: undefined });
 
-/** A weld's entries and hand-set statuses as one list, oldest first. */
+/** A weld's entries and hand-set statuses as one list, oldest first, in the status rule's own order. */
 export function weldHistory<E extends Entry>(
   entries: readonly E[],
   byHand: readonly HandStatus[],
+  openStatusIds: readonly Id[] = [],
 ): HistoryLine<E>[] {
-  return [
-    ...entries.map((entry) => {
-      return { id: entry.id, performedAt: entry.performedAt, sequence: entry.sequence, entry };
-    }),
-    ...byHand.map((hand) => {
+  const lineOf = (entry: E, { performedAt }: Ordered = entry): HistoryLine<E> => {
+    return { id: entry.id, performedAt, sequence: entry.sequence, entry };
+  };
+  const inspections = inspectionsInOrder(entries, ({ statusId }) =>
+    openStatusIds.includes(statusId ?? ''),
+  );
+  // An imported result may follow an entry that is dated later. It then sorts at that one's time.
+  const ranked = [
+    ...inspections.map((entry, at) =>
+      lineOf(entry, isImported(entry) ? latestEntry(inspections.slice(0, at + 1)) : entry),
+    ),
+    ...entries.filter(isNote).map((note) => lineOf(note)),
+    ...byHand.map((hand): HistoryLine<E> => {
       return { id: hand.id, performedAt: hand.setAt, sequence: hand.sequence, hand };
     }),
-  ].sort(compareEntries);
+  ];
+  return ranked.sort(compareEntries).map((line) => (line.entry ? lineOf(line.entry) : line));
 }
 
 type OfMethod = Ordered & Pick<Entry, 'method' | 'kind'>;

@@ -4,6 +4,7 @@ import {
   fractionAt,
   grown,
   overlap,
+  pointOn,
   type Box,
   type Point,
   type Size,
@@ -69,4 +70,29 @@ export function zoomed(stage: Stage, view: MapView, factor: number, focus: Point
   const shrink = 1 - zoom / view.zoom;
   const by = { x: (focus.x - middle.x) * shrink, y: (focus.y - middle.y) * shrink };
   return panned(stage, { x: view.x, y: view.y, zoom }, by);
+}
+
+/** Room around a pin for its balloon and its nearest neighbours. */
+const SURROUNDINGS = 176;
+
+/**
+ * The least pan that brings the sheet around `place` into `room`, or the whole sheet if it fits there.
+ * Null if it is there already.
+ */
+export function revealing(stage: Stage, view: MapView, place: Point, room: Box): MapView | null {
+  const sheet = sheetBox(stage, view);
+  const point = pointOn(sheet, place);
+  function shift(axis: 'x' | 'y', length: 'width' | 'height'): number {
+    const reach =
+      sheet[length] <= room[length] ? Infinity : Math.min(SURROUNDINGS, room[length]) / 2;
+    const start = Math.max(sheet[axis], point[axis] - reach);
+    const end = Math.min(sheet[axis] + sheet[length], point[axis] + reach);
+    return Math.round(
+      Math.max(0, room[axis] - start) + Math.min(0, room[axis] + room[length] - end),
+    );
+  }
+  const by = { x: shift('x', 'width'), y: shift('y', 'height') };
+  if (by.x === 0 && by.y === 0) return null;
+  // Not `panned`, which keeps some of the sheet in the window's middle: a card may cover that.
+  return { ...view, x: view.x - by.x / sheet.width, y: view.y - by.y / sheet.height };
 }

@@ -1,4 +1,4 @@
-import { Refusal } from '@/domain/failures';
+import { SaveCancelled } from '@/domain/failures';
 import type { EntryInput } from '@/domain/inputs/entry-input';
 import { ask } from '@/ui/ask';
 
@@ -13,6 +13,6 @@ export async function askIfNote(values: EntryInput, hasResult: boolean): Promise
       { value: values.kind, label: 'Save as inspection' },
     ],
   });
-  if (!kind) throw new Refusal('Choose a disposition, or save this as a note.', 'dispositionId');
+  if (!kind) throw new SaveCancelled();
   return { ...values, kind };
 }

@@ -19,6 +19,9 @@ interface Props extends Omit<TappableProps, 'children'>, Pick<Disposition, 'name
   isChosen?: boolean;
 }
 
+/** A longer name takes the room that it needs. */
+const SHORT_NAME = 7;
+
 /** Four share a phone's width. */
 export const DispositionButton = steadyControl(function DispositionButton({
   name,
@@ -34,7 +37,12 @@ export const DispositionButton = steadyControl(function DispositionButton({
       aria-label={stage ? `Record ${name}` : name}
       aria-checked={isChosen}
       {...props}
-      style={[styles.button, !stage && styles.radio, isChosen && styles.chosen]}
+      style={[
+        styles.button,
+        name.length <= SHORT_NAME && styles.equal,
+        !stage && styles.radio,
+        isChosen && styles.chosen,
+      ]}
     >
       <Row gap="xs" style={styles.top}>
         <StatusDot status={statusId ? statuses.of(statusId) : NO_STATUS} size={20} />
@@ -69,6 +77,7 @@ const styles = StyleSheet.create({
     borderColor: color.action,
     borderRadius: size.radius,
   },
+  equal: { flexBasis: 0 },
   radio: { borderColor: color.border },
   chosen: { borderColor: color.action, backgroundColor: color.action },
   top: { maxWidth: 100 * TEXT_SCALE },

@@ -12,10 +12,10 @@ import { DispositionButton } from './disposition-button';
 
 /** An entry being corrected offers its own disposition in the words it was saved with. */
 export function DispositionField({ entry }: { entry?: Entry }): ReactElement {
-  const { field, fieldState } = useController<EntryInput, 'dispositionId'>({
+  const { field } = useController<EntryInput, 'dispositionId'>({
     name: 'dispositionId',
   });
-  const { dispositions, statuses } = useLabels();
+  const { dispositions } = useLabels();
   const offered = dispositions.flatMap((disposition) => {
     if (entry && disposition.id === entry.dispositionId) {
       return {
@@ -27,7 +27,7 @@ export function DispositionField({ entry }: { entry?: Entry }): ReactElement {
     return disposition.isHidden ? [] : disposition;
   });
   return (
-    <Field label="Disposition" error={fieldState.error?.message}>
+    <Field label="Disposition">
       <Row role="radiogroup" aria-label="Disposition" style={[layout.wrap, layout.even]}>
         {offered.map(({ id, name, statusId }) => (
           <DispositionButton

@@ -25,6 +25,7 @@ import { PhotoStrip } from '../photos/photo-strip';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
 import { confirmDeleteEntry } from './confirm-delete-entry';
+import { EarlierValues } from './earlier-values';
 import { openEntryForm, openNoteForm } from './open-entry-form';
 
 interface Props {
@@ -110,6 +111,7 @@ export const EntryCard = memo(function EntryCard({
           entry.editedAt && `edited ${formatInstant(entry.editedAt)}`,
         )}
       </Text>
+      <EarlierValues entry={entry} />
     </Stack>
   );
 });

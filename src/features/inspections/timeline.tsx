@@ -6,6 +6,7 @@ import { formatInstant } from '@/domain/dates';
 import { weldHistory } from '@/domain/history';
 import type { FullEntry, StatusLabel, Weld } from '@/domain/records';
 import { isNote } from '@/domain/statuses/entry-order';
+import { openStatusIds } from '@/domain/statuses/fixed-statuses';
 import type { CurrentResults } from '@/domain/statuses/stage-results';
 import { joinParts } from '@/domain/wording';
 import { layout, Section } from '@/ui/layout';
@@ -36,7 +37,7 @@ interface Props {
 /** A weld's history, newest first. */
 export function Timeline({ weld, history, current }: Props): ReactElement {
   const statuses = useStatuses();
-  const lines = weldHistory(history.entries, history.byHand).reverse();
+  const lines = weldHistory(history.entries, history.byHand, openStatusIds(statuses.all)).reverse();
   return (
     <Section title="History">
       {lines.length === 0 ? (

@@ -81,7 +81,7 @@ export function MapScreen(): ReactElement {
               placeId={place}
               startsQueue={queue !== undefined}
               openId={featuredId}
-              hasBar={isWide || featuredId === null}
+              hasBar={isWide || !open}
               onOpen={card.open}
             />
           )}

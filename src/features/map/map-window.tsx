@@ -38,6 +38,7 @@ interface Props {
 /** The desk that the drawing lies on, and its buttons. They float only where the bar is too narrow. */
 export function MapWindow(props: Props): ReactElement {
   const [frame, setFrame] = useState<Size | null>(null);
+  const [seenHeight, setSeenHeight] = useState(0);
   const { widthPx, heightPx } = props.drawing;
   const fitsInBar = props.hasBar && frame !== null && frame.width >= ROOM_FOR_ALL;
   const corner = fitsInBar ? undefined : ZOOM_CORNER;
@@ -47,15 +48,20 @@ export function MapWindow(props: Props): ReactElement {
   );
   const measure = ({ nativeEvent }: LayoutChangeEvent): void => {
     const { width, height } = nativeEvent.layout;
-    const isNew = width !== frame?.width || height !== frame.height;
     // A window with no room has no stage.
-    if (isNew && width > 0 && height > 0) setFrame({ width, height });
+    if (width === 0 || height === 0) return;
+    setSeenHeight(height);
+    // A weld's card only covers the window's foot, so that the sheet and its pins stay as they are.
+    if (width !== frame?.width || (height !== frame.height && props.hasBar))
+      setFrame({ width, height });
   };
   const { camera, behaviour } = props;
   return (
     <BarText>
       <View style={styles.desk} onLayout={measure}>
-        {stage && <StagedMap {...props} stage={stage} hasButtons={!fitsInBar} />}
+        {stage && (
+          <StagedMap {...props} stage={stage} seenHeight={seenHeight} hasButtons={!fitsInBar} />
+        )}
       </View>
       {props.hasBar && (
         <MapBar>
@@ -78,9 +84,10 @@ function StagedMap({
   view,
   behaviour,
   hasButtons,
+  seenHeight,
   featured,
   ...shown
-}: Props & { stage: Stage; hasButtons: boolean }): ReactElement {
+}: Props & { stage: Stage; seenHeight: number; hasButtons: boolean }): ReactElement {
   const { stage, camera } = shown;
   const featuredId = featured?.id ?? null;
   const [layOut] = useState(rememberingLayOut<MapWeld>);
@@ -92,9 +99,10 @@ function StagedMap({
   // The weld's panel shrinks the window and turns to other welds, and its pin must stay in view.
   const revealFeatured = useSteadyCallback(() => {
     const place = featured && pinPlace(featured);
-    if (place && !behaviour.hasCrosshair) camera.reveal(stage, place);
+    const room = { ...stage.frame, height: seenHeight - (hasButtons ? ZOOM_CORNER.height : 0) };
+    if (place && !behaviour.hasCrosshair) camera.reveal(stage, place, room);
   });
-  useEffect(revealFeatured, [revealFeatured, stage.frame.width, stage.frame.height, featuredId]);
+  useEffect(revealFeatured, [revealFeatured, stage.frame.width, seenHeight, featuredId]);
 
   // This hint stays for as long as the sheet is crowded, so it takes only a corner that is free.
   const crowded = scene.hasDotsInView && !behaviour.hint && <Hint hint={CROWDED} />;

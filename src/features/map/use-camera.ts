@@ -1,11 +1,8 @@
 import { startTransition, useMemo, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
-import { sheetBox, WHOLE_VIEW, zoomed, type MapView, type Stage } from '@/domain/map-view';
-import { boxAround, centreOf, contains, pointOn, sharedPart, type Point } from '@/domain/plane';
-
-/** Room around a pin for its balloon and its nearest neighbours. */
-const SURROUNDINGS = { width: 144, height: 144 };
+import { revealing, WHOLE_VIEW, zoomed, type MapView, type Stage } from '@/domain/map-view';
+import { centreOf, type Point } from '@/domain/plane';
 
 export interface Camera {
   /** Follows the fingers on the UI thread. */
@@ -18,8 +15,8 @@ export interface Camera {
   fit(): void;
   centreOn(place: Point, leastZoom?: number): void;
   zoomBy(stage: Stage, factor: number): void;
-  /** Pans only if some of the sheet around the place is out of view. */
-  reveal(stage: Stage, place: Point): void;
+  /** `room` is the part of the window that nothing covers. */
+  reveal(stage: Stage, place: Point, room: Box): void;
 }
 
 /** Gives the camera, and the view that it last came to rest on. */
@@ -44,11 +41,9 @@ export function useCamera(): [Camera, MapView] {
       middle: () => ({ x: live.get().x, y: live.get().y }),
       fit: () => show(WHOLE_VIEW),
       zoomBy: (stage, factor) => show(zoomed(stage, live.get(), factor, centreOf(stage.fitted))),
-      reveal(stage, place) {
-        const sheet = sheetBox(stage, live.get());
-        const around = sharedPart(boxAround(pointOn(sheet, place), SURROUNDINGS), sheet);
-        const corners = [around, pointOn(around, { x: 1, y: 1 })];
-        if (!corners.every((corner) => contains(stage.frame, corner))) centreOn(place);
+      reveal(stage, place, room) {
+        const view = revealing(stage, live.get(), place, room);
+        if (view) show(view);
       },
     };
   }, [live, isTouched]);
