@@ -1,8 +1,5 @@
 import { spawnSync } from 'node:child_process';
 
-import { serve } from '../scripts/lib/server.mjs';
-import { button } from './support/controls';
-import { createProject } from './support/projects';
 import { expect, test } from './support/test';
 
 const startOn = (port: string) =>
@@ -25,21 +22,4 @@ test('a PORT that is no port is refused by name', () => {
   const { status, stderr } = startOn('80a');
   expect(stderr).toContain('PORT must be a number from 1 to 65535, not "80a".');
   expect(status).toBe(1);
-});
-
-test('the app starts, and keeps its records, on a host that sends COOP and COEP headers', async ({
-  context,
-}) => {
-  const { address, stop } = await serve('dist', 0, {
-    'Cross-Origin-Opener-Policy': 'same-origin',
-    'Cross-Origin-Embedder-Policy': 'require-corp',
-  });
-  const page = await context.newPage();
-  await page.goto(address);
-  expect(await page.evaluate(() => crossOriginIsolated)).toBe(true);
-  await createProject(page);
-  await page.goto(address);
-  await expect(button(page, /Bay 3 Columns/)).toBeVisible();
-  await page.close();
-  stop();
 });

@@ -6,10 +6,9 @@ import sirv from 'sirv';
 const NO_IPV6 = ['EADDRNOTAVAIL', 'EAFNOSUPPORT'];
 
 /** Serves a web build on loopback. Port 0 takes any free port. */
-export async function serve(folder, port, headers = {}) {
-  const setHeaders = (response) => response.setHeaders(new Headers(headers));
+export async function serve(folder, port) {
   // `dev` reads the folder at each request, so a rebuild needs no restart.
-  const files = sirv(folder, { single: true, dev: true, etag: true, setHeaders });
+  const files = sirv(folder, { single: true, dev: true, etag: true });
   const servers = [];
   const listen = async (host, at) => {
     const server = createServer(files).listen(at, host);

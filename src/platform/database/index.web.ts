@@ -1,6 +1,7 @@
 /// <reference lib="dom.asynciterable" />
 import { openAsync } from '@op-engineering/op-sqlite';
 
+import { withClassicWorker } from './browser-classic-worker';
 import { connectionTo, DATABASE_NAME } from './connection';
 import type { DatabaseFile, SqlConnection } from './types';
 
@@ -52,5 +53,6 @@ export async function openDatabase(onBusy: () => void): Promise<SqlConnection> {
     navigator.locks.request(DATABASE_NAME, holdUntilClosed).catch(refused);
   });
   isWaiting = false;
-  return connectionTo(await openAsync({ name: DATABASE_NAME }), databaseFiles, explain);
+  const database = await withClassicWorker(() => openAsync({ name: DATABASE_NAME }));
+  return connectionTo(database, databaseFiles, explain);
 }
