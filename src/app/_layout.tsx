@@ -44,12 +44,12 @@ export default function RootLayout(): ReactElement | null {
               <StatusBar style="dark" />
               <LabelsProvider>
                 <Screens />
+                <AskHost />
               </LabelsProvider>
               <PictureHost />
               <PdfHost />
               <LongJobHost />
               <ToastHost />
-              <AskHost />
               <EntitlementChecks />
               <ResumeDraft />
             </TouchListener>
