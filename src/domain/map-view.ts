@@ -92,6 +92,9 @@ export function revealing(stage: Stage, view: MapView, place: Point, room: Box):
     );
   }
   const by = { x: shift('x', 'width'), y: shift('y', 'height') };
+  // No bare desk above a sheet whose foot is covered.
+  if (room.height < Math.min(stage.frame.height, sheet.height))
+    by.y = Math.min(by.y, Math.round(-sheet.y));
   if (by.x === 0 && by.y === 0) return null;
   // Not `panned`, which keeps some of the sheet in the window's middle: a card may cover that.
   return { ...view, x: view.x - by.x / sheet.width, y: view.y - by.y / sheet.height };

@@ -99,7 +99,9 @@ function StagedMap({
   // The weld's panel shrinks the window and turns to other welds, and its pin must stay in view.
   const revealFeatured = useSteadyCallback(() => {
     const place = featured && pinPlace(featured);
-    const room = { ...stage.frame, height: seenHeight - (hasButtons ? ZOOM_CORNER.height : 0) };
+    const room = shown.hasBar
+      ? stage.frame
+      : { ...stage.frame, height: seenHeight - ZOOM_CORNER.height };
     if (place && !behaviour.hasCrosshair) camera.reveal(stage, place, room);
   });
   useEffect(revealFeatured, [revealFeatured, stage.frame.width, seenHeight, featuredId]);

@@ -2,7 +2,7 @@ import { startTransition, useMemo, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { revealing, WHOLE_VIEW, zoomed, type MapView, type Stage } from '@/domain/map-view';
-import { centreOf, type Point } from '@/domain/plane';
+import { centreOf, type Box, type Point } from '@/domain/plane';
 
 export interface Camera {
   /** Follows the fingers on the UI thread. */
