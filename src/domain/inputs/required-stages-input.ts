@@ -5,7 +5,8 @@ import { inStageOrder } from '../statuses/stages';
 import { WELD_FACT_KEYS } from '../weld-facts';
 import { requiredText } from './fields';
 
-export const RULE_FIELDS = WELD_FACT_KEYS.filter(
+/** The usual one first. */
+export const RULE_FIELDS = [...new Set(['weldType', ...WELD_FACT_KEYS])].filter(
   (key): key is StageRule['field'] => key !== 'weldDate' && key !== 'remarks',
 );
 

@@ -1,11 +1,12 @@
 import type { Project, StageRule, Weld, WeldFacts } from '../records';
+import { weldersOf } from '../weld-facts';
 import { weldIdKey } from '../weld-ids';
 
 export type ProjectStages = Pick<Project, 'requiredStages' | 'stageRules'>;
 
 /** A field may hold several values: two welders, two heats, or `GTAW, SMAW`. */
 export function fieldValues(weld: WeldFacts, field: StageRule['field']): string[] {
-  if (field === 'welders') return weld.welders.map(({ id }) => id);
+  if (field === 'welders') return weldersOf(weld, []);
   if (field === 'heatNumbers') return weld.heatNumbers;
   const text = weld[field];
   if (!text) return [];

@@ -47,6 +47,13 @@ export function StageStrip({ stages }: Pick<StatusSummary, 'stages'>): ReactElem
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.m, rowGap: 2 },
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    maxWidth: '100%',
+    columnGap: space.m,
+    rowGap: 2,
+  },
   stage: { flexShrink: 1 },
 });

@@ -83,7 +83,7 @@ export const WeldRecord = memo(function WeldRecord({
       <Text variant="small" tone="inkSoft">
         {DISCLAIMER}
       </Text>
-      {drawing && !isOnMap && (isPinned || !weld.cutOutOn) && (
+      {drawing && !isOnMap && (isPinned || !weld.cutOutOn) && (isPinned || !weld.cutOutOn) && (
         <Button
           icon={MapPin}
           label={isPinned ? 'Show on map' : 'Place on map'}

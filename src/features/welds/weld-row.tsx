@@ -45,10 +45,16 @@ export const WeldRow = memo(function WeldRow({
   const statuses = useStatuses();
   const status = statuses.of(weld.statusId);
   const isSelecting = isSelected !== undefined;
+  const strip = <StageStrip stages={weld.stages} />;
+  // A lone stage fits under the status, so a job that uses only VT keeps rows of two lines.
+  const isUnderStatus = weld.stages.length === 1;
   const words = (
-    <Text variant="label" style={!IS_TEXT_LARGE && styles.status}>
-      {status.name}
-    </Text>
+    <View style={!IS_TEXT_LARGE && styles.status}>
+      <Text variant="label" style={!IS_TEXT_LARGE && styles.name}>
+        {status.name}
+      </Text>
+      {isUnderStatus && strip}
+    </View>
   );
   return (
     <ListRow
@@ -69,7 +75,7 @@ export const WeldRow = memo(function WeldRow({
       onPress={() => onPress(weld.id)}
     >
       {IS_TEXT_LARGE && words}
-      <StageStrip stages={weld.stages} />
+      {!isUnderStatus && strip}
     </ListRow>
   );
 });
@@ -83,5 +89,6 @@ const styles = StyleSheet.create({
     width: 6,
     backgroundColor: color.action,
   },
-  status: { maxWidth: '40%', flexShrink: 0, textAlign: 'right' },
+  status: { maxWidth: '40%', flexShrink: 0, alignItems: 'flex-end' },
+  name: { textAlign: 'right' },
 });
