@@ -70,6 +70,7 @@ function CutOutForm({ weld, nextId, linkedIds }: Props): ReactElement {
       </Text>
       <FormDate name="cutOutOn" label="Cut out on" />
       <Section title="Replaced by">
+        {!isNew && <LinkedWeldsField weld={weld} />}
         {fields.map(({ id }, index) => (
           <FormText
             key={id}
@@ -89,7 +90,7 @@ function CutOutForm({ weld, nextId, linkedIds }: Props): ReactElement {
             />
           )}
         </Row>
-        <LinkedWeldsField weld={weld} />
+        {isNew && <LinkedWeldsField weld={weld} />}
       </Section>
     </FormScreen>
   );
