@@ -61,6 +61,11 @@ const ALL_ICONS = {
   allowTypeImports: true,
   message: 'Import icons singly, or all of them are bundled: lucide-react-native/icons/<name>.',
 };
+const UNGUARDED = {
+  regex: '^(react-native(-gesture-handler)?|expo-router)$',
+  importNamePattern: '^(Pressable|Touchable.*|.*Button|Switch|Link)$',
+  message: 'Build controls on Tappable, which ignores the second half of a double tap.',
+};
 
 const forbid = (files, patterns) => ({
   files,
@@ -127,6 +132,11 @@ module.exports = defineConfig(
       'phone/text-in-text': 'error',
       'phone/worklet-calls': 'error',
     },
+  },
+  {
+    files: ['src/**/*.tsx'],
+    ignores: ['src/ui/{tappable,sheet}.tsx'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [UNGUARDED] }] },
   },
   forbid(['src/**/*.{ts,tsx}'], [NODE, SQL, ALL_ICONS]),
   forbid([`src/{${CORE}}/**/*.ts`], [NODE, SQL, REACT]),

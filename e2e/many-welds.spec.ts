@@ -9,6 +9,8 @@ import {
   tab,
   text,
 } from './support/controls';
+import { doubleTap } from './support/fingers';
+import { middleOf } from './support/map';
 import { takePhoto } from './support/photos';
 import { createProject } from './support/projects';
 import { storedPaths } from './support/stored-files';
@@ -87,15 +89,14 @@ test('the second of two taps on Save and next saves nothing on the next weld', a
   await openWeld(page, 'W-001');
   await startEntry(page);
   await radio(page, 'Accept').click();
-  const now = Date.now();
-  await page.clock.setFixedTime(now);
-  await press(page, 'Save and next');
-  await expect(text(page, 'Now weld W-002')).toBeVisible();
-  await expect(radio(page, 'Accept')).not.toBeChecked();
-  await press(page, 'Save and next');
+  await doubleTap(page, await middleOf(button(page, 'Save and next')), {
+    async between() {
+      await expect(text(page, 'Now weld W-002')).toBeVisible();
+      await expect(radio(page, 'Accept')).not.toBeChecked();
+    },
+  });
 
   // A moment later it is meant, even on an empty form.
-  await page.clock.setFixedTime(now + 1000);
   await press(page, 'Save');
   await expect(heading(page, 'Weld W-002')).toBeVisible();
   await expect(timeline(page)).toHaveText([/^No disposition/]);

@@ -11,6 +11,7 @@ import {
   openNewMap,
   pin,
   pinWeld,
+  quickPin,
   sheet,
   sheetWidth,
   spotOnSheet,
@@ -88,7 +89,7 @@ test('a pan from a pin moves the sheet, not the pin, and cannot lose the sheet',
   const [before, middle] = [await boxOf(sheet(page)), await middleOf(sheet(page))];
   const from = await middleOf(pin(page, 'Weld W-001, Pending'));
   await drag(page, from, { x: from.x - 120, y: from.y });
-  await expect.poll(async () => before.x - (await boxOf(sheet(page))).x).toBeGreaterThan(90);
+  await expect.poll(async () => before.x - (await boxOf(sheet(page))).x).toBeCloseTo(120, 0);
   await expectDotAt(page, 'W-001', 0.5, 0.5);
 
   await drag(page, { x: 370, y: 620 }, { x: 10, y: 200 });
@@ -142,9 +143,11 @@ test('a tap just beside a balloon opens its weld', async ({ page }) => {
 });
 
 test('eight welds on one spot are all readable, and each can be opened', async ({ page }) => {
-  const ids = [];
-  for (let n = 0; n < 8; n++)
-    ids.push(await pinWeld(page, 0.5 + (n % 3) / 250, 0.5 + (n % 2) / 250));
+  const ids = Array.from({ length: 8 }, (_, n) => `W-00${n + 1}`);
+  await quickPin(
+    page,
+    ...ids.map((_, n): [number, number] => [0.5 + (n % 3) / 250, 0.5 + (n % 2) / 250]),
+  );
   const middles = await Promise.all(ids.map((id) => middleOf(pin(page, `Weld ${id}, Pending`))));
   for (const [n, one] of middles.entries()) {
     for (const other of middles.slice(n + 1)) {

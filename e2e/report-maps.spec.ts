@@ -5,7 +5,7 @@ import { centreOf, type Point } from '@/domain/plane';
 import { withExif } from '../test-support/exif';
 import { redSpots, sheetsIn } from '../test-support/map-pixels';
 import { layoutFaults, readPdf } from '../test-support/read-pdf';
-import { press } from './support/controls';
+import { fill, press } from './support/controls';
 import { drawingPdf, importDrawing } from './support/drawings';
 import { expectDotAt, pinWeld, sheet } from './support/map';
 import { subscribe } from './support/paywall';
@@ -103,7 +103,13 @@ test('three welds on one spot each have a balloon of their own in the report', a
   await createProject(page);
   await importDrawing(page, await drawingPdf());
   const ids = ['TOP', 'WEB', 'BOT'];
-  for (const id of ids) await pinWeld(page, 0.5, 0.5, id);
+  for (const id of ids) {
+    await press(page, 'Add weld');
+    await press(page, 'Add weld here');
+    await fill(page, { 'Weld ID': id });
+    await press(page, 'Save');
+    await expectDotAt(page, id, 0.5, 0.5);
+  }
   await press(page, 'Back');
   const pdf = readPdf(await generateReport(page));
   const onMaps = pdf.pages.filter(({ text }) => /Weld map/.test(text) && !/Contents/.test(text));

@@ -1,22 +1,18 @@
 import { readdirSync } from 'node:fs';
 
 import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
-import { button, press, tab, text } from '../support/controls';
-import { pin } from '../support/map';
+import { button, field, press, tab, text } from '../support/controls';
+import { boxOf, pin, sheet } from '../support/map';
 import { expect, test } from '../support/test';
-import { openWeld } from '../support/welds';
+import { openWeld, startEntry } from '../support/welds';
 import { layoutFaults } from './layout-faults';
-import { MAP_TOURS } from './map-tours';
-import { PROJECT_TOURS } from './project-tours';
-import { SETTINGS_TOURS } from './settings-tours';
 import { openSample } from './tour';
+import { TOURS } from './tours';
 
-test.use({ viewport: { width: 360, height: 640 } });
-
-/** A route is the duty of the first tour that covers it, and the last covers all that are left. */
-const TOURS = [...SETTINGS_TOURS, ...MAP_TOURS, ...PROJECT_TOURS];
+const SMALL = { width: 360, height: 640 };
+const SIDEWAYS = { width: 844, height: 390 };
 
 const ROUTES = readdirSync('src/app', { recursive: true })
   .map((path) => String(path).replaceAll('\\', '/'))
@@ -38,14 +34,15 @@ async function violations(page: Page) {
   return found.map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 200)}`);
 }
 
-for (const [textScale, claim] of [
-  [1, 'pass axe and fit a small phone'],
-  [2, 'fit a small phone at 200% text size'],
+for (const [viewport, textScale, claim] of [
+  [SMALL, 1, 'pass axe and fit a small phone'],
+  [SMALL, 2, 'fit a small phone at 200% text size'],
+  [SIDEWAYS, 1, 'fit a phone held sideways'],
 ] as const) {
   test.describe(() => {
-    test.use({ textScale });
+    test.use({ viewport, textScale });
 
-    test(`text is set at ${100 * textScale}% where the browser’s font size is`, async ({
+    test(`text is set at ${100 * textScale}% where the browser’s font size is, ${viewport.width} wide`, async ({
       page,
     }) => {
       await expect(text(page, 'Open sample project')).toHaveCSS('font-size', `${17 * textScale}px`);
@@ -60,11 +57,15 @@ for (const [textScale, claim] of [
           seen.add(routeOf(page));
           // With SCREENS set to a folder, a picture of each screen is saved there.
           const folder = process.env.SCREENS;
-          if (folder) await page.screenshot({ path: `${folder}/${screen}@${textScale}.png` });
+          if (folder)
+            await page.screenshot({
+              path: `${folder}/${screen}@${viewport.width}x${textScale}.png`,
+            });
           expect.soft(await page.evaluate(layoutFaults), screen).toEqual([]);
           const width = await page.evaluate(() => document.documentElement.scrollWidth);
-          expect.soft(width, screen).toBe(360);
-          if (textScale === 1) expect.soft(await violations(page), screen).toEqual([]);
+          expect.soft(width, screen).toBe(viewport.width);
+          if (viewport === SMALL && textScale === 1)
+            expect.soft(await violations(page), screen).toEqual([]);
         });
         const duty = ROUTES.filter(
           (route) => TOURS.find(({ covers }) => covers?.test(route)) === tour,
@@ -74,6 +75,40 @@ for (const [textScale, claim] of [
     }
   });
 }
+
+test.describe('held sideways', () => {
+  test.use({ viewport: SIDEWAYS });
+
+  /** The height of what scrolls it up and down. */
+  const roomOf = (content: Locator) =>
+    content.evaluate((element) => {
+      let box: Element = element.parentElement!;
+      while (getComputedStyle(box).overflowY !== 'auto') box = box.parentElement!;
+      return box.clientHeight;
+    });
+
+  test('the Welds list, a form and the sheet each have most of the height', async ({ page }) => {
+    await openSample(page);
+    await tab(page, 'Welds').click();
+    const row = page.getByLabel(/^Weld W-001,/);
+    expect(await roomOf(row)).toBeGreaterThan(250);
+    await press(page, 'Select');
+    await button(page, 'End selection').waitFor();
+    expect(await roomOf(row)).toBeGreaterThan(250);
+
+    await tab(page, 'Drawings').click();
+    await press(page, /^Pipe rack bent/);
+    const fitted = await boxOf(sheet(page));
+    expect(fitted.height).toBeGreaterThan(290);
+    await press(page, 'Select');
+    await press(page, 'Select all');
+    expect(await boxOf(sheet(page))).toEqual(fitted);
+    await press(page, 'End selection');
+    await pin(page, /^Weld W-017/).press('Enter');
+    await startEntry(page);
+    expect(await roomOf(field(page, 'Observation'))).toBeGreaterThan(320);
+  });
+});
 
 test.describe('on a desktop', () => {
   test.use({ viewport: { width: 1280, height: 800 }, deviceScaleFactor: 1, isMobile: false });

@@ -1,9 +1,20 @@
-import { answer, button, field, heading, press, radio, tab, toggle } from '../support/controls';
+import { openMapOf } from '../support/card';
+import {
+  answer,
+  button,
+  field,
+  heading,
+  press,
+  radio,
+  tab,
+  text,
+  toggle,
+} from '../support/controls';
 import { chooseDrawingFile, drawingPdf } from '../support/drawings';
 import { pin, sheet } from '../support/map';
 import { subscribe } from '../support/paywall';
 import { chooseRevisionFile } from '../support/revisions';
-import { addWeld } from '../support/welds';
+import { addWeld, openWeld } from '../support/welds';
 import { dialog, openSample, type Tour } from './tour';
 
 export const MAP_TOURS: Tour[] = [
@@ -106,6 +117,27 @@ export const MAP_TOURS: Tour[] = [
       await see('map-filter', dialog(page));
       await answer(page, /^Show/);
       await see('map-filtered', button(page, 'Clear filter'));
+    },
+  },
+  {
+    name: 'the card of a weld and a note',
+    covers: /\/note$/,
+    async walk(page, see) {
+      await openMapOf(page, 2);
+      await openWeld(page, 'W-002');
+      await see('card', button(page, 'Record Accept'));
+      await press(page, 'Stage: VT');
+      await see('stage-in-hand', dialog(page));
+      await answer(page, 'Cancel');
+      await press(page, 'Record Accept');
+      await see('card-saved', text(page, /^Saved · /));
+      await press(page, 'Add note');
+      await see('note-form', field(page, 'Note'));
+      await press(page, 'Back');
+      await button(page, 'Close weld').waitFor();
+      // Beside the map, the history is there already.
+      if (await button(page, 'Show history').isVisible()) await press(page, 'Show history');
+      await see('card-history', button(page, 'Entry options'));
     },
   },
 ];

@@ -91,8 +91,8 @@ export const PROJECT_TOURS: Tour[] = [
       await see('edit-project', field(page, 'Project name'));
       await press(page, 'Back');
       await press(page, 'What is left to do');
-      await see('overview', button(page, /^Follow-ups due/));
-      await press(page, /^Follow-ups due/);
+      await see('overview', button(page, /^Later follow-ups/));
+      await press(page, /^Later follow-ups/);
       await see('weld-list', button(page, /^Weld W-/));
       await press(page, 'Select');
       await see('weld-list-select', button(page, 'End selection'));

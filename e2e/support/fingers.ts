@@ -1,3 +1,5 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import type { Page } from '@playwright/test';
 
 export interface Spot {
@@ -52,8 +54,8 @@ export async function pinch(page: Page, centre: Spot, from: number, to: number) 
 const CONTACT_MS = 40;
 
 interface DoubleTap {
-  /** From the first lift to the second landing. */
-  gapMs?: number;
+  /** From the first lift to the second landing. With several, a tap follows at each. */
+  gapMs?: number | number[];
   /** Where the second lands, if not on the first. */
   second?: Spot;
   /** Holds the second touch back, as a busy app does: until the next screen is up, for one. */
@@ -62,7 +64,7 @@ interface DoubleTap {
 
 /** Each touch carries its own time, as a touch screen's does, so the gap is exact on any machine. */
 export async function doubleTap(page: Page, first: Spot, options: DoubleTap = {}) {
-  const { gapMs = 100, second = first, between = () => page.waitForTimeout(gapMs) } = options;
+  const { gapMs = 100, second = first, between } = options;
   const session = await page.context().newCDPSession(page);
   async function tap(spot: Spot, downAt: number) {
     for (const [type, touchPoints, at] of [
@@ -73,11 +75,14 @@ export async function doubleTap(page: Page, first: Spot, options: DoubleTap = {}
       await session.send('Input.dispatchTouchEvent', touch);
     }
   }
-  await page.evaluate('window.isDoubleTapping = true');
+  await page.evaluate('tapsToPace = 1');
   const liftedAt = Date.now();
   await tap(first, liftedAt - CONTACT_MS);
-  await between();
-  await tap(second, liftedAt + gapMs);
-  await page.evaluate('window.isDoubleTapping = false');
+  for (const gap of [gapMs].flat()) {
+    await between?.();
+    await delay(Math.max(0, liftedAt + gap - Date.now()));
+    await tap(second, liftedAt + gap);
+  }
+  await page.evaluate('tapsToPace = Infinity');
   await session.detach();
 }

@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { barStyles, useIsBarBeside } from './bar-layout';
 import { AboveKeyboard } from './keyboard';
 import type { AboveKeyboardProps } from './keyboard/types';
 import { BarText } from './large-text';
 import { layout, Stack } from './layout';
-import { color, space } from './tokens';
+import { space } from './tokens';
 
 /** The main actions, under the thumb and above the keyboard. */
 export function ActionBar({ children, onHeight }: AboveKeyboardProps): ReactElement {
+  const isBeside = useIsBarBeside();
   return (
-    <AboveKeyboard onHeight={onHeight}>
-      <View style={styles.bar}>
+    <AboveKeyboard onHeight={(height) => onHeight?.(isBeside ? 0 : height)}>
+      <View style={isBeside ? barStyles.beside : barStyles.below}>
         <Stack gap="s" style={[layout.column, styles.content]}>
           <BarText>{children}</BarText>
         </Stack>
@@ -21,6 +23,5 @@ export function ActionBar({ children, onHeight }: AboveKeyboardProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1, borderColor: color.rule, backgroundColor: color.paper },
   content: { paddingHorizontal: space.l, paddingVertical: space.m },
 });

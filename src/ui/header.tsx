@@ -21,6 +21,8 @@ export interface HeaderProps {
   /** Null on the home screen. */
   onBack?: (() => void) | null;
   actions?: ReactNode;
+  /** Under the header, or in a short window beside the title. */
+  tabs?: ReactNode;
   /** In a modal, where the screen behind already holds the page's landmarks. */
   isModal?: boolean;
 }
@@ -30,6 +32,7 @@ export function Header({
   subtitle,
   onBack = goBack,
   actions,
+  tabs,
   isModal,
 }: HeaderProps): ReactElement {
   return (
@@ -51,6 +54,7 @@ export function Header({
             </Text>
           ) : null}
         </View>
+        {tabs ? <View style={styles.tabs}>{tabs}</View> : null}
         {actions}
       </View>
     </BarText>
@@ -67,5 +71,6 @@ const styles = StyleSheet.create({
     borderColor: color.ink,
   },
   titles: { flex: 1, paddingVertical: space.xs },
+  tabs: { width: size.sideBar, alignSelf: 'flex-end', marginHorizontal: space.s, marginBottom: -1 },
   homeTitle: { paddingLeft: space.m },
 });

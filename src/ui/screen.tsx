@@ -5,18 +5,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header, type HeaderProps } from './header';
 import { layout } from './layout';
 import { color } from './tokens';
+import { useIsShort } from './use-is-short';
 
 /** A header over a body that fills the rest, clear of notches and the home bar. */
 export function Screen({
   children,
+  tabs,
   ...header
 }: HeaderProps & { children?: ReactNode }): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
+  const isShort = useIsShort();
   return (
     <View style={[styles.screen, insets]}>
-      <Header {...header} />
+      <Header {...header} tabs={isShort && tabs} />
       <View role={header.isModal ? undefined : 'main'} style={layout.fill}>
+        {!isShort && tabs}
         {children}
       </View>
     </View>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { ActionBar } from './action-bar';
+import { BarLayout } from './bar-layout';
 import { KeyboardAwareScrollView } from './keyboard';
 import { layout, Stack } from './layout';
 import { space } from './tokens';
@@ -16,7 +17,7 @@ interface Props {
 export function ScrollBody({ children, actions, isPadded = true }: Props): ReactElement {
   const [barHeight, setBarHeight] = useState(0);
   return (
-    <>
+    <BarLayout bar={actions ? <ActionBar onHeight={setBarHeight}>{actions}</ActionBar> : null}>
       <KeyboardAwareScrollView
         style={layout.fill}
         bottomOffset={barHeight + space.xl}
@@ -24,7 +25,6 @@ export function ScrollBody({ children, actions, isPadded = true }: Props): React
       >
         <Stack style={[layout.column, isPadded ? layout.padded : { gap: 0 }]}>{children}</Stack>
       </KeyboardAwareScrollView>
-      {actions ? <ActionBar onHeight={setBarHeight}>{actions}</ActionBar> : null}
-    </>
+    </BarLayout>
   );
 }

@@ -46,7 +46,8 @@ export const size = {
   column: 820,
   /** From this window width the map and the weld sit side by side. */
   wideWindow: 900,
-  /** Under this height, and from this width, bars stand beside the content or scroll with it. */
+  /** Under this height, and from this width, bars stand beside the content. */
   shortWindow: 500,
-  sidewaysWindow: 600,
+  sidewaysWindow: 640,
+  sideBar: 328,
 } as const;

@@ -2,5 +2,11 @@ import { useWindowDimensions } from 'react-native';
 
 import { size } from './tokens';
 
-/** On a tablet in landscape, or a desktop. */
-export const useIsWide = (): boolean => useWindowDimensions().width >= size.wideWindow;
+/** No phone is longer. A tablet's browser is short too while its keyboard is up, and must stay wide. */
+const LONGEST_PHONE = 1000;
+
+/** On a tablet in landscape, or a desktop. A large phone held sideways has the width, but not the height. */
+export function useIsWide(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width >= (height < size.shortWindow ? LONGEST_PHONE : size.wideWindow);
+}

@@ -8,6 +8,7 @@ import type { Step } from '@/domain/labels';
 import type { Drawing, Id } from '@/domain/records';
 import { drawingReference } from '@/domain/wording';
 import { ActionBar } from '@/ui/action-bar';
+import { BarLayout } from '@/ui/bar-layout';
 import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -48,8 +49,17 @@ export function DrawingOrder({ drawings, onDone }: Props): ReactElement {
     />
   );
 
+  const bar = (
+    <ActionBar>
+      <Row style={layout.even}>
+        {mover(-1)}
+        {mover(1)}
+      </Row>
+      <Button kind="main" label="Done" onPress={onDone} />
+    </ActionBar>
+  );
   return (
-    <>
+    <BarLayout bar={bar}>
       <FlatList
         ref={list}
         data={drawings}
@@ -85,14 +95,7 @@ export function DrawingOrder({ drawings, onDone }: Props): ReactElement {
         style={layout.fill}
         contentContainerStyle={layout.column}
       />
-      <ActionBar>
-        <Row style={layout.even}>
-          {mover(-1)}
-          {mover(1)}
-        </Row>
-        <Button kind="main" label="Done" onPress={onDone} />
-      </ActionBar>
-    </>
+    </BarLayout>
   );
 }
 

@@ -7,6 +7,7 @@ import { getRegister } from '@/data/queries/register';
 import { dayOf } from '@/domain/dates';
 import type { Id } from '@/domain/records';
 import { ActionBar } from '@/ui/action-bar';
+import { BarLayout } from '@/ui/bar-layout';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { layout } from '@/ui/layout';
@@ -33,8 +34,13 @@ export const DrawingsTab = memo(function DrawingsTab({
   if (!register) return null;
   const { drawings, past, tallies, work } = register;
   if (isOrdering) return <DrawingOrder drawings={drawings} onDone={() => setOrdering(false)} />;
+  const bar = (
+    <ActionBar>
+      <ImportAction projectId={projectId} />
+    </ActionBar>
+  );
   return (
-    <>
+    <BarLayout bar={bar}>
       <FlatList
         data={drawings}
         renderItem={({ item }) => (
@@ -65,9 +71,6 @@ export const DrawingsTab = memo(function DrawingsTab({
           />
         }
       />
-      <ActionBar>
-        <ImportAction projectId={projectId} />
-      </ActionBar>
-    </>
+    </BarLayout>
   );
 });

@@ -121,29 +121,31 @@ export const DrawingMap = memo(function DrawingMap({
   const behaviour = behaviourOf(mode, tools);
   const featuredId = behaviour.featuredId ?? openId ?? showId;
 
+  const strip = (
+    <MapStrip>
+      {behaviour.strip}
+      <Activity mode={behaviour.strip ? 'hidden' : 'visible'}>
+        {behaviour.prompt ? (
+          <MapPrompt {...behaviour.prompt} />
+        ) : (
+          <Legend welds={shown} prefix={prefix} />
+        )}
+        {!PINNING.includes(mode.kind) && (
+          <MapFilter
+            drawing={drawing}
+            filter={filter}
+            onChange={setFilter}
+            shownCount={shown.length}
+            count={welds.length}
+          />
+        )}
+      </Activity>
+    </MapStrip>
+  );
   return (
     <View style={layout.fill}>
-      <MapStrip>
-        {behaviour.strip}
-        <Activity mode={behaviour.strip ? 'hidden' : 'visible'}>
-          {behaviour.prompt ? (
-            <MapPrompt {...behaviour.prompt} />
-          ) : (
-            <Legend welds={shown} prefix={prefix} />
-          )}
-          {!PINNING.includes(mode.kind) && (
-            <MapFilter
-              drawing={drawing}
-              filter={filter}
-              onChange={setFilter}
-              shownCount={shown.length}
-              count={welds.length}
-            />
-          )}
-        </Activity>
-      </MapStrip>
       <MapWindow
-        {...{ drawing, prefix, camera, view, behaviour, hasBar }}
+        {...{ drawing, prefix, camera, view, behaviour, strip, hasBar }}
         welds={shown}
         featured={welds.find(({ id }) => id === featuredId)}
       />

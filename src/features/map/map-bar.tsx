@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { barStyles, useIsBarBeside } from '@/ui/bar-layout';
 import { Glyph } from '@/ui/glyph';
 import { layout, Row } from '@/ui/layout';
 import { steadyControl } from '@/ui/steady-control';
@@ -9,11 +10,33 @@ import { Tappable, type TappableProps } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
 
+interface BarProps {
+  /** Shown only where the bar stands beside the map. */
+  strip: ReactNode;
+  /** The buttons that float over the map where the bar has no room for them. */
+  tools: ReactNode;
+  children: ReactNode;
+}
+
 /** One row in every mode, so that the drawing does not jump when the mode changes. */
-export function MapBar({ children }: { children: ReactNode }): ReactElement {
+export function MapBar({ strip, tools, children }: BarProps): ReactElement {
+  const isBeside = useIsBarBeside();
   return (
-    <View style={styles.bar}>
+    <View style={isBeside ? [barStyles.beside, styles.tall] : barStyles.below}>
+      {isBeside && (
+        <>
+          {strip}
+          <Row gap="xs" style={styles.toolsAbove}>
+            {tools}
+          </Row>
+        </>
+      )}
       <Row gap="xs" style={[layout.column, styles.row]}>
+        {!isBeside && tools ? (
+          <Row gap="xs" style={styles.toolsInRow}>
+            {tools}
+          </Row>
+        ) : null}
         {children}
       </Row>
     </View>
@@ -50,7 +73,21 @@ export const ToolButton = steadyControl(function ToolButton({
 });
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1, borderColor: color.rule, backgroundColor: color.paper },
+  tall: { alignSelf: 'stretch' },
+  toolsAbove: {
+    flex: 1,
+    flexWrap: 'wrap',
+    alignContent: 'flex-end',
+    alignItems: 'stretch',
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.s,
+  },
+  toolsInRow: {
+    alignItems: 'stretch',
+    alignSelf: 'flex-end',
+    flexShrink: 1,
+    minHeight: size.mainTarget,
+  },
   row: { alignItems: 'stretch', padding: space.s },
   tool: {
     alignItems: 'center',

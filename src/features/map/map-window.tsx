@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { rememberingLayOut } from '@/domain/map-layout-memory';
@@ -8,8 +8,10 @@ import type { MapWeld } from '@/domain/map-weld';
 import { pinPlace } from '@/domain/pin-arrangement';
 import type { Size } from '@/domain/plane';
 import type { Drawing } from '@/domain/records';
-import { BarText } from '@/ui/large-text';
-import { color, size, space } from '@/ui/tokens';
+import { BarLayout } from '@/ui/bar-layout';
+import { BarText, FullText } from '@/ui/large-text';
+import { color, space } from '@/ui/tokens';
+import { useIsShort } from '@/ui/use-is-short';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import { MapBar } from './map-bar';
@@ -30,6 +32,8 @@ interface Props {
   camera: Camera;
   view: MapView;
   behaviour: Behaviour;
+  /** Above the sheet, or in a short window at the head of the bar. */
+  strip?: ReactNode;
   hasBar: boolean;
   /** Shown whatever the filter. */
   featured: MapWeld | undefined;
@@ -40,7 +44,8 @@ export function MapWindow(props: Props): ReactElement {
   const [frame, setFrame] = useState<Size | null>(null);
   const [seenHeight, setSeenHeight] = useState(0);
   const { widthPx, heightPx } = props.drawing;
-  const fitsInBar = props.hasBar && frame !== null && frame.width >= ROOM_FOR_ALL;
+  const isShort = useIsShort();
+  const fitsInBar = props.hasBar && frame !== null && (isShort || frame.width >= ROOM_FOR_ALL);
   const corner = fitsInBar ? undefined : ZOOM_CORNER;
   const stage = useMemo(
     () => frame && stageFor(frame, { width: widthPx, height: heightPx }, corner),
@@ -55,25 +60,23 @@ export function MapWindow(props: Props): ReactElement {
     if (width !== frame?.width || (height !== frame.height && props.hasBar))
       setFrame({ width, height });
   };
-  const { camera, behaviour } = props;
+  const { camera, behaviour, strip } = props;
+  const tools = stage && fitsInBar && (
+    <>
+      {behaviour.offer}
+      <ZoomButtons stage={stage} camera={camera} />
+    </>
+  );
   return (
     <BarText>
-      <View style={styles.desk} onLayout={measure}>
-        {stage && (
-          <StagedMap {...props} stage={stage} seenHeight={seenHeight} hasButtons={!fitsInBar} />
-        )}
-      </View>
-      {props.hasBar && (
-        <MapBar>
-          {stage && fitsInBar && (
-            <View style={[styles.offer, styles.inBar]}>
-              {behaviour.offer}
-              <ZoomButtons stage={stage} camera={camera} />
-            </View>
+      {!isShort && <FullText>{strip}</FullText>}
+      <BarLayout bar={props.hasBar && <MapBar {...{ strip, tools }}>{behaviour.bar}</MapBar>}>
+        <View style={styles.desk} onLayout={measure}>
+          {stage && (
+            <StagedMap {...props} stage={stage} seenHeight={seenHeight} hasButtons={!fitsInBar} />
           )}
-          {behaviour.bar}
-        </MapBar>
-      )}
+        </View>
+      </BarLayout>
     </BarText>
   );
 }
@@ -134,5 +137,4 @@ const styles = StyleSheet.create({
     gap: space.xs,
     pointerEvents: 'box-none',
   },
-  inBar: { minHeight: size.mainTarget },
 });

@@ -91,14 +91,22 @@ export function useMapGestures({
       .averageTouches(true)
       .onTouchesDown((touches) => {
         lastSpread.set(spreadOf(touches));
-        if (touches.numberOfTouches > 1) drag.drop(false);
-        else landing.set(touches.changedTouches[0] ?? null);
+        const isAlone = touches.numberOfTouches === 1;
+        landing.set(isAlone ? (touches.changedTouches[0] ?? null) : null);
+        if (!isAlone) drag.drop(false);
       })
       .onTouchesMove(pinch)
       .onTouchesUp(() => lastSpread.set(null))
       .onBegin(({ x, y }) => {
         isTouched?.set(true);
         drag.touch({ x, y });
+      })
+      .onStart(({ x, y, translationX, translationY }) => {
+        // The library leaves out the way that the finger went before it was known for a pan.
+        const from = landing.get();
+        if (!from || drag.follow({ x, y })) return;
+        const missed = { x: x - from.x - translationX, y: y - from.y - translationY };
+        live.set(panned(stage, live.get(), missed));
       })
       .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
         if (numberOfPointers > 1 || drag.follow({ x, y })) return;

@@ -9,6 +9,7 @@ import { formatInstant } from '@/domain/dates';
 import { stageFor } from '@/domain/map-view';
 import type { Mark } from '@/domain/markup';
 import type { Size } from '@/domain/plane';
+import { BarLayout, barStyles } from '@/ui/bar-layout';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Stack } from '@/ui/layout';
@@ -16,6 +17,7 @@ import { Screen } from '@/ui/screen';
 import { ANY_ORIENTATION } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
+import { useIsShort } from '@/ui/use-is-short';
 
 import { useCamera } from '../map/use-camera';
 import { MarkupTools, TOOLS } from './markup-tools';
@@ -69,6 +71,7 @@ function OpenPhoto({ photo, index, count, onShow, onMarkUp }: OpenProps): ReactE
   const [showsMarkup, showMarkup] = useState(true);
   const marking = useMarking(photo.markup, (marks) => onMarkUp?.(index, marks));
   const { pen } = marking;
+  const isShort = useIsShort();
   const markUp = (): void => {
     showMarkup(true);
     marking.begin();
@@ -79,6 +82,14 @@ function OpenPhoto({ photo, index, count, onShow, onMarkUp }: OpenProps): ReactE
     showMarkup(true);
     onShow(index + by);
   };
+  const tools = pen ? (
+    <MarkupTools pen={pen} marking={marking} />
+  ) : (
+    <Stack gap="s" style={[layout.column, styles.controls]}>
+      <ViewerControls {...{ index, count }} onStep={step} onZoom={zoomBy} onFit={camera.fit} />
+      {onMarkUp && <Button kind="main" icon={PenLine} label="Mark up" onPress={markUp} />}
+    </Stack>
+  );
 
   return (
     <Screen
@@ -101,24 +112,18 @@ function OpenPhoto({ photo, index, count, onShow, onMarkUp }: OpenProps): ReactE
         )
       }
     >
-      <View style={styles.desk} onLayout={(event) => setFrame(event.nativeEvent.layout)}>
-        {stage && <ZoomablePhoto {...{ photo, showsMarkup, pen, stage }} live={camera.live} />}
-      </View>
-      {caption && !pen ? (
-        <ScrollView style={styles.caption}>
-          <Text selectable style={[layout.column, styles.words]}>
-            {caption}
-          </Text>
-        </ScrollView>
-      ) : null}
-      {pen ? (
-        <MarkupTools pen={pen} marking={marking} />
-      ) : (
-        <Stack gap="s" style={[layout.column, styles.controls]}>
-          <ViewerControls {...{ index, count }} onStep={step} onZoom={zoomBy} onFit={camera.fit} />
-          {onMarkUp && <Button kind="main" icon={PenLine} label="Mark up" onPress={markUp} />}
-        </Stack>
-      )}
+      <BarLayout bar={<View style={isShort && barStyles.beside}>{tools}</View>}>
+        <View style={styles.desk} onLayout={(event) => setFrame(event.nativeEvent.layout)}>
+          {stage && <ZoomablePhoto {...{ photo, showsMarkup, pen, stage }} live={camera.live} />}
+        </View>
+        {caption && !pen ? (
+          <ScrollView style={styles.caption}>
+            <Text selectable style={[layout.column, styles.words]}>
+              {caption}
+            </Text>
+          </ScrollView>
+        ) : null}
+      </BarLayout>
     </Screen>
   );
 }

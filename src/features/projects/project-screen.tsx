@@ -64,6 +64,7 @@ export function ProjectScreen(): ReactElement {
     <Screen
       title={project.name}
       subtitle={joinParts(project.isSample && 'Sample', project.jobNumber, project.client)}
+      tabs={<Tabs tabs={TABS} current={tab} onChange={(next) => router.setParams({ tab: next })} />}
       actions={
         <>
           <BackUpButton projectId={project.id} />
@@ -71,7 +72,6 @@ export function ProjectScreen(): ReactElement {
         </>
       }
     >
-      <Tabs tabs={TABS} current={tab} onChange={(next) => router.setParams({ tab: next })} />
       {tab === 'drawings' && <DrawingsTab projectId={project.id} />}
       {tab === 'welds' && <WeldsTab project={project} undo={undo} />}
       <ReportTab project={project} isShown={tab === 'report'} />

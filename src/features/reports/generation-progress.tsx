@@ -15,7 +15,6 @@ interface Props {
   onCancel: () => void;
 }
 
-/** Cancel is away from where Generate was, so that a double tap cannot reach it. */
 export function GenerationProgress({ step, onCancel }: Props): ReactElement {
   // A browser may refuse the wake lock, and then has none to give back.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });

@@ -1,5 +1,5 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { countAwaiting, countMatches } from '@/data/queries/filtered-welds';
 import type { Id, StatusLabel } from '@/domain/records';
@@ -9,6 +9,7 @@ import { layout, Row, Stack } from '@/ui/layout';
 import { SearchField } from '@/ui/search-field';
 import { StatusDot } from '@/ui/status-dot';
 import { color, space } from '@/ui/tokens';
+import { useIsShort } from '@/ui/use-is-short';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
 import { useStatuses } from '../statuses/use-statuses';
@@ -67,14 +68,20 @@ export function WeldFilterBar({ projectId, base, filter, wraps, onChange }: Prop
   ));
   const chips = [...(base.statusIds ? [] : statusChips), ...(base.awaiting ? [] : stageChips)];
 
+  const isOneLine = useIsShort() && !wraps;
+
   return (
-    <Stack gap="s" style={styles.bar}>
-      <SearchField
-        placeholder="Weld, drawing, welder…"
-        value={search}
-        onChange={(typed) => onChange({ ...filter, search: typed })}
-      />
-      {wraps ? <Row style={layout.wrap}>{chips}</Row> : <ChipRow>{chips}</ChipRow>}
+    <Stack gap="s" style={[styles.bar, isOneLine && styles.oneLine]}>
+      <View style={isOneLine && styles.search}>
+        <SearchField
+          placeholder={isOneLine ? 'Search' : 'Weld, drawing, welder…'}
+          value={search}
+          onChange={(typed) => onChange({ ...filter, search: typed })}
+        />
+      </View>
+      <View style={isOneLine && layout.fill}>
+        {wraps ? <Row style={layout.wrap}>{chips}</Row> : <ChipRow>{chips}</ChipRow>}
+      </View>
     </Stack>
   );
 }
@@ -104,4 +111,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: color.rule,
   },
+  oneLine: { flexDirection: 'row', gap: space.l, paddingVertical: space.xs },
+  search: { width: 200 },
 });

@@ -7,6 +7,7 @@ import { getProject } from '@/data/queries/projects';
 import type { Id } from '@/domain/records';
 import { isFiltering, NO_FILTER, type WeldFilter } from '@/domain/weld-filter';
 import { ActionBar } from '@/ui/action-bar';
+import { BarLayout } from '@/ui/bar-layout';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { layout, Row } from '@/ui/layout';
@@ -91,8 +92,36 @@ export function WeldList({
   );
 
   if (!welds) return null;
+  const bar = (
+    <ActionBar>
+      {selection.ids ? (
+        <ListSelectionActions
+          filter={filter}
+          projectId={projectId}
+          selection={selection}
+          listAll={listAll}
+          onDone={undo.offer}
+        />
+      ) : (
+        <>
+          {undo.line}
+          <Row>
+            {action}
+            {!isEmpty && (
+              <Button
+                icon={ListChecks}
+                label="Select"
+                onPress={() => selection.set([])}
+                style={layout.fill}
+              />
+            )}
+          </Row>
+        </>
+      )}
+    </ActionBar>
+  );
   const list = (
-    <View style={layout.fill}>
+    <BarLayout bar={bar}>
       <View style={[layout.fill, layout.column]}>
         {!isEmpty && (
           <WeldFilterBar projectId={projectId} base={base} filter={own} onChange={setFilter} />
@@ -107,33 +136,7 @@ export function WeldList({
           empty={empty}
         />
       </View>
-      <ActionBar>
-        {selection.ids ? (
-          <ListSelectionActions
-            filter={filter}
-            projectId={projectId}
-            selection={selection}
-            listAll={listAll}
-            onDone={undo.offer}
-          />
-        ) : (
-          <>
-            {undo.line}
-            <Row>
-              {action}
-              {!isEmpty && (
-                <Button
-                  icon={ListChecks}
-                  label="Select"
-                  onPress={() => selection.set([])}
-                  style={layout.fill}
-                />
-              )}
-            </Row>
-          </>
-        )}
-      </ActionBar>
-    </View>
+    </BarLayout>
   );
   return (
     <View style={styles.sideBySide}>

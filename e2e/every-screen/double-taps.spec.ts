@@ -1,0 +1,42 @@
+import type { Locator } from '@playwright/test';
+
+import { doubleTap } from '../support/fingers';
+import { middleOf } from '../support/map';
+import { expect, test } from '../support/test';
+import { recordTapEffects } from './tap-effects';
+import { TOURS } from './tours';
+
+test.use({ deviceScaleFactor: 1 });
+
+/** Both count from the first tap, so one walk tries both. */
+const GAPS_MS = [100, 300];
+
+for (const tour of TOURS) {
+  test(`in ${tour.name}, a second tap after 100 or 300 ms does nothing`, async ({ page }) => {
+    test.slow();
+    await page.addInitScript(recordTapEffects);
+    await page.evaluate(recordTapEffects);
+    const unanswered: string[] = [];
+    let count = 0;
+
+    // For the length of the walk, every click of the tour and of its helpers is a double tap.
+    const locators = Object.getPrototypeOf(page.locator('body')) as Locator;
+    const { click } = locators;
+    locators.click = async function (this: Locator) {
+      await this.tap({ trial: true });
+      await doubleTap(page, await middleOf(this), { gapMs: GAPS_MS });
+      const [first, ...later] = await page.evaluate<string[][]>('tapEffects.splice(0)');
+      expect(later, `Later taps on ${this}`).toEqual([[], []]);
+      if (!first?.length) unanswered.push(String(this));
+      count++;
+    };
+    try {
+      await tour.walk(page, (_, landmark) => landmark.first().waitFor());
+    } finally {
+      locators.click = click;
+    }
+    console.log(count, unanswered);
+    // This shows that an action would have been seen. A few taps have none, as on the current tab.
+    expect(unanswered.length, unanswered.join('\n')).toBeLessThanOrEqual(count / 4);
+  });
+}

@@ -1,0 +1,6 @@
+import { MAP_TOURS } from './map-tours';
+import { PROJECT_TOURS } from './project-tours';
+import { SETTINGS_TOURS } from './settings-tours';
+
+/** A route is the duty of the first tour that covers it, and the last covers all that are left. */
+export const TOURS = [...SETTINGS_TOURS, ...MAP_TOURS, ...PROJECT_TOURS];

@@ -1,0 +1,37 @@
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from './layout';
+import { color, size } from './tokens';
+import { useIsShort } from './use-is-short';
+
+const IsBeside = createContext(false);
+
+/** Whether the bar that asks stands beside its content. */
+export const useIsBarBeside = (): boolean => use(IsBeside);
+
+interface Props {
+  bar: ReactNode;
+  children: ReactNode;
+}
+
+/** Content over its bar. In a short window the bar stands beside it, and leaves it the whole height. */
+export function BarLayout({ bar, children }: Props): ReactElement {
+  const isBeside = useIsShort() && Boolean(bar);
+  return (
+    <View style={[layout.fill, isBeside && styles.row]}>
+      <View style={[layout.fill, isBeside && styles.content]}>{children}</View>
+      <IsBeside value={isBeside}>{bar}</IsBeside>
+    </View>
+  );
+}
+
+export const barStyles = StyleSheet.create({
+  below: { borderTopWidth: 1, borderColor: color.rule, backgroundColor: color.paper },
+  beside: { width: size.sideBar, backgroundColor: color.paper },
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  content: { alignSelf: 'stretch', borderRightWidth: 1, borderColor: color.rule },
+});
