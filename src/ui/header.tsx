@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     borderColor: color.ink,
   },
   titles: { flex: 1, paddingVertical: space.xs },
-  tabs: { width: size.sideBar, alignSelf: 'flex-end', marginHorizontal: space.s, marginBottom: -1 },
+  tabs: { width: size.sideBar, alignSelf: 'flex-end', marginHorizontal: space.s },
   homeTitle: { paddingLeft: space.m },
 });

@@ -50,8 +50,9 @@ export function SheetComparison({
     else camera.fit();
   }
 
-  return (
+  const strip = (
     <>
+      {' '}
       <Tabs
         tabs={{
           older: revisionName(older.drawing),
@@ -62,23 +63,26 @@ export function SheetComparison({
         onChange={turnTo}
       />
       <OverlayKey caption={CAPTIONS[tab]} />
-      <SheetView
-        drawing={shown.drawing}
-        welds={hasPins ? shown.welds : NO_WELDS}
-        camera={camera}
-        view={view}
-        behaviour={{
-          input: ONLY_LOOKING,
-          hint: tab === 'changes' && !path ? (failure ?? 'Comparing the sheets…') : undefined,
-          offer: shown.welds.length > 0 && (
-            <Button
-              label={hasPins ? 'Hide pins' : 'Show pins'}
-              onPress={() => setHasPins(!hasPins)}
-            />
-          ),
-          bar,
-        }}
-      />
     </>
+  );
+  return (
+    <SheetView
+      drawing={shown.drawing}
+      welds={hasPins ? shown.welds : NO_WELDS}
+      strip={strip}
+      camera={camera}
+      view={view}
+      behaviour={{
+        input: ONLY_LOOKING,
+        hint: tab === 'changes' && !path ? (failure ?? 'Comparing the sheets…') : undefined,
+        offer: shown.welds.length > 0 && (
+          <Button
+            label={hasPins ? 'Hide pins' : 'Show pins'}
+            onPress={() => setHasPins(!hasPins)}
+          />
+        ),
+        bar,
+      }}
+    />
   );
 }

@@ -21,6 +21,7 @@ interface Props extends ShownSheet {
   camera: Camera;
   view: MapView;
   behaviour: Behaviour;
+  strip?: ReactElement;
 }
 
 /** The map's window on a sheet whose pins cannot be changed. */

@@ -111,6 +111,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: color.rule,
   },
-  oneLine: { flexDirection: 'row', gap: space.l, paddingVertical: space.xs },
-  search: { width: 200 },
+  oneLine: { flexDirection: 'row', gap: space.xl, paddingVertical: space.xs },
+  search: { width: 184 },
 });
