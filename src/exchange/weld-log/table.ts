@@ -3,6 +3,14 @@ import type { CalendarDate } from '@/domain/dates';
 /** The text that a spreadsheet shows. One that holds a real date gives that too. */
 export type Cell = string | { text: string; day: CalendarDate | null };
 
+/** What a cell holds that is not read as its value. */
+export interface LeftOut {
+  column: number;
+  /** A `formula` has no saved value, and a `date` stands where something else was typed. */
+  cause: 'struck' | 'formula' | 'error' | 'date';
+  text: string;
+}
+
 export interface TableRow {
   /** As the spreadsheet numbers it, from 1. */
   number: number;
@@ -11,6 +19,9 @@ export interface TableRow {
   continued?: number[];
   /** For a column whose cell is merged with others to its left, the first of them. */
   spans?: Map<number, number>;
+  leftOut?: LeftOut[];
+  /** By hand, or by a filter. */
+  isHidden?: boolean;
 }
 
 /** A sheet, or a text file. */
@@ -23,9 +34,15 @@ export interface Table {
   isText: boolean;
   /** Where the workbook counts its dates from 1904. */
   is1904?: boolean;
+  hiddenColumns?: ReadonlySet<number>;
+  /** Where the file can strike cells out in a way that cannot be read from it. */
+  mayHideStrikes?: boolean;
   /** Of several sheets taken as one, their names. Each adds a `SHEET_SPAN` to its rows' numbers. */
   parts?: string[];
 }
+
+/** Columns beyond these are not read. */
+export const MOST_COLUMNS = 1000;
 
 /** More than a sheet has rows. */
 export const SHEET_SPAN = 2 ** 21;

@@ -1,10 +1,9 @@
-import { textOf, type TableRow } from '../table';
+import { MOST_COLUMNS, textOf, type TableRow } from '../table';
 import { meaningUnder, type Meaning } from './heading-meaning';
 
 /** A cover block can be long, but a header is never further down than this many filled rows. */
 export const HEADER_SEARCH_ROWS = 80;
 const DEEPEST_HEADER = 3;
-const MOST_COLUMNS = 1000;
 
 export interface Header {
   /** Where its last row is among the table's rows. */

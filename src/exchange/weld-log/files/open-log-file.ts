@@ -1,54 +1,37 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-browser.js';
-import { analyse } from 'chardet';
-
 import { Refusal } from '@/domain/failures';
 import { MAX_LOG_BYTES } from '@/domain/size-limits';
 import { during, noPause, type Pause } from '@/domain/slices';
 import type { PickedFile } from '@/platform/files/types';
 
 import type { Table } from '../table';
+import { decodeText } from './decode-text';
+import { readOtherWorkbook } from './other-workbooks';
 import { empty, notASpreadsheet, tooLarge } from './refusals';
 import { readTextTable } from './text-table';
-import { slimWorkbook } from './unpack';
-import { readWorkbook } from './workbook';
+import { openArchive } from './xlsx/archive';
+import { readXlsx } from './xlsx/read-xlsx';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 const OLD_EXCEL = [0xd0, 0xcf, 0x11, 0xe0];
-const BINARY = /^%PDF|(?:[\0-\x08][^\0-\x08]*){8}/;
+const PDF = [0x25, 0x50, 0x44, 0x46];
 /** Many programs export a web page or XML under the name .xls. */
 const MARKUP = /^\s*<(\?xml|!doctype|html|table|meta|head|style)/i;
-
-const [SAMPLE_BYTES, CONTEXT_BYTES, BYTES_AT_ONCE] = [4096, 24, 65_536];
-
-/** Codes are no language, so one ñ among them makes a weak case for Japanese. */
-const LEAST_CONFIDENCE = 25;
-
-/** Detection is slow, and learns nothing from plain ASCII, so it gets the words around the rest. */
-async function sampleOf(bytes: Uint8Array, pause: Pause): Promise<Uint8Array> {
-  const sample: number[] = [];
-  for (let at = 0, next = 0; at < bytes.length && sample.length < SAMPLE_BYTES; at++) {
-    if (at % BYTES_AT_ONCE === 0) await pause(at / bytes.length);
-    if ((bytes[at] ?? 0) <= 0x7f) continue;
-    sample.push(...bytes.subarray(Math.max(next, at - CONTEXT_BYTES), (next = at + CONTEXT_BYTES)));
-  }
-  return sample.length > 0 ? Uint8Array.from(sample) : bytes.subarray(0, SAMPLE_BYTES / 8);
-}
-
-function encodingOf(sample: Uint8Array): string {
-  const [likeliest] = analyse(sample);
-  return likeliest && likeliest.confidence >= LEAST_CONFIDENCE ? likeliest.name : 'windows-1252';
-}
 
 async function readTables(bytes: Uint8Array, pause: Pause): Promise<Table[]> {
   const startsWith = (mark: number[]): boolean => mark.every((byte, at) => bytes[at] === byte);
   if (startsWith(ZIP)) {
-    return readWorkbook(await slimWorkbook(bytes, during(pause, 0, 0.8)), during(pause, 0.8, 1));
+    const archive = await openArchive(bytes, pause);
+    const tables = await readXlsx(archive);
+    if (tables) return tables;
+    // SheetJS would unpack it with no limit.
+    for (const name of archive.names) await archive.read(name, () => undefined);
+    return readOtherWorkbook(bytes, pause);
   }
-  if (startsWith(OLD_EXCEL)) return readWorkbook({ data: bytes }, pause);
-  const text = legacyHookDecode(bytes, encodingOf(await sampleOf(bytes, during(pause, 0, 0.2))));
-  if (BINARY.test(text.slice(0, 1000))) throw notASpreadsheet();
-  if (MARKUP.test(text)) return readWorkbook({ data: text }, pause);
+  if (startsWith(OLD_EXCEL)) return readOtherWorkbook(bytes, pause);
+  if (startsWith(PDF)) throw notASpreadsheet();
+  const text = decodeText(bytes);
   await pause(0.2);
+  if (MARKUP.test(text.slice(0, 1000))) return readOtherWorkbook(text, pause);
   return [await readTextTable(text, during(pause, 0.2, 1))];
 }
 

@@ -5,6 +5,9 @@ import { countOf } from '@/domain/wording';
 /** Leaves room for titles, totals and rows that are numbered ahead. */
 export const MAX_ROWS = 2 * MAX_LOG_WELDS;
 
+/** In characters. A spreadsheet holds 32,767 in a cell. */
+export const LONGEST_ROW = 1_000_000;
+
 const SPLIT_IT = 'Save the part that you need as a smaller file, and import that.';
 const megabytes = (bytes: number): string => `${bytes / 2 ** 20} MB`;
 
@@ -25,6 +28,11 @@ export const notASpreadsheet = (): Refusal =>
 export const unclosedQuote = (row: number): Refusal =>
   new Refusal(
     `Row ${row} has a quotation mark that is not closed, so its cells cannot be told apart. Mend it, or save the log as .xlsx.`,
+  );
+
+export const rowTooLong = (row: number): Refusal =>
+  new Refusal(
+    `Row ${row} has over ${countOf(LONGEST_ROW, 'character')}. Mend it, or save the log as .xlsx.`,
   );
 
 export const locked = (): Refusal =>

@@ -3,8 +3,8 @@ import Papa from 'papaparse';
 import type { Pause } from '@/domain/slices';
 
 import { findHeader } from '../columns/header';
-import type { Table, TableRow } from '../table';
-import { MAX_ROWS, tooManyWelds, unclosedQuote } from './refusals';
+import { MOST_COLUMNS, type Table, type TableRow } from '../table';
+import { LONGEST_ROW, MAX_ROWS, rowTooLong, tooManyWelds, unclosedQuote } from './refusals';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 /** Of text: as much as is tried with each separator, and as is split between two pauses. */
@@ -12,7 +12,7 @@ const STRETCH = 30_000;
 /** How other programs keep Excel from turning 007 into 7. */
 const TEXT_FORMULA = /^="(.*)"$/s;
 
-const tidied = (cell: string): string => cell.replace(TEXT_FORMULA, '$1').trim();
+const tidied = (cell: string): string => cell && cell.replace(TEXT_FORMULA, '$1').trim();
 
 interface Line {
   cells: string[];
@@ -27,7 +27,8 @@ function linesOf(text: string, delimiter: string): Line[] {
     delimiter,
     newline: '\n',
     step({ data, errors, meta }) {
-      lines.push({ cells: data.map(tidied), isBroken: errors.length > 0, end: meta.cursor });
+      const cells = data.slice(0, MOST_COLUMNS).map(tidied);
+      lines.push({ cells, isBroken: errors.length > 0, end: meta.cursor });
     },
   });
   return lines;
@@ -37,14 +38,32 @@ function linesOf(text: string, delimiter: string): Line[] {
 const rowsOf = (lines: readonly Line[], before = 0): TableRow[] =>
   lines.flatMap(({ cells }, at) => (cells.some(Boolean) ? { number: before + at + 1, cells } : []));
 
-/** A stretch at a time, less its last line, which may be cut short. Stops at the limit. */
+/**
+ * A stretch at a time, less its last line, which may be cut short. Blank lines are only counted,
+ * since a spreadsheet can write millions of them.
+ */
 async function allRows(text: string, delimiter: string, pause: Pause): Promise<TableRow[]> {
+  const blankStart = new RegExp(`^(?:[\\s${delimiter}]+|"")*`);
+  const blankLines = new RegExp(`\\n[\\s"${delimiter}]{16,200}\\n`);
   const rows: TableRow[] = [];
   for (let start = 0, before = 0, length = STRETCH; start < text.length;) {
     await pause(start / text.length);
-    const lines = linesOf(text.slice(start, start + length), delimiter);
-    const isLast = start + length >= text.length;
-    if (!isLast) lines.pop();
+    let stretch = text.slice(start, start + length);
+    const blank = blankStart.exec(stretch)?.[0] ?? '';
+    if (blank.includes('\n')) {
+      start += blank.lastIndexOf('\n') + 1;
+      before += blank.length - blank.replace(/\n+/g, '').length;
+      continue;
+    }
+    // Not on a second try, when the blank lines have turned out to be inside a cell.
+    const cut = length === STRETCH ? stretch.search(blankLines) : -1;
+    if (cut >= 0) stretch = stretch.slice(0, cut + 1);
+    const lines = linesOf(stretch, delimiter);
+    const isLast = start + stretch.length >= text.length;
+    const unfinished = isLast ? undefined : lines.pop();
+    if (lines.length === 0 && length > LONGEST_ROW) {
+      throw (unfinished?.isBroken ? unclosedQuote : rowTooLong)(before + 1);
+    }
     const broken = lines.findIndex(({ isBroken }) => isBroken);
     if (broken >= 0) throw unclosedQuote(before + broken + 1);
     for (const row of rowsOf(lines, before)) if (rows.push(row) > MAX_ROWS) throw tooManyWelds();
@@ -73,8 +92,21 @@ function isSpaced(text: string, separator: string): boolean {
   return count(`${separator} `) > 0.75 * count(separator);
 }
 
+/** With one kind of line end, and without the byte-order marks that joining files leaves. */
+async function plainLines(typed: string, pause: Pause): Promise<string> {
+  const pieces: string[] = [];
+  for (let start = 0, end; start < typed.length; start = end) {
+    await pause(0);
+    end = start + STRETCH;
+    if (typed.startsWith('\r\n', end - 1)) end++;
+    const piece = typed.slice(start, end);
+    pieces.push(piece.replaceAll('\r\n', '\n').replaceAll('\r', '\n').replaceAll('\n\uFEFF', '\n'));
+  }
+  return pieces.join('');
+}
+
 export async function readTextTable(typed: string, pause: Pause): Promise<Table> {
-  const text = typed.replace(/\r\n?/g, '\n').replace(/[\0\x1a\uFEFF]/g, '');
+  const text = await plainLines(typed, pause);
   const delimiter = await separatorOf(text, pause);
   const tight = isSpaced(text, delimiter)
     ? text.replaceAll(`${delimiter} "`, `${delimiter}"`)

@@ -1,0 +1,34 @@
+import '@/domain/text-decoder';
+
+import { legacyHookDecode } from '@exodus/bytes/encoding-browser.js';
+import { chardet } from 'jschardet';
+
+import { notASpreadsheet } from './refusals';
+
+/** The detector's names, and the decoder's. Given more to choose from, it reads a lone Ø as Ř. */
+const ENCODINGS: Record<string, string> = {
+  ascii: 'utf-8',
+  'utf-8': 'utf-8',
+  'utf-8-sig': 'utf-8',
+  'utf-16': 'utf-16',
+  'utf-16-le': 'utf-16le',
+  'utf-16-be': 'utf-16be',
+  cp1252: 'windows-1252',
+  cp1251: 'windows-1251',
+  gb18030: 'gb18030',
+  cp932: 'shift_jis',
+  cp949: 'euc-kr',
+};
+
+export function decodeText(bytes: Uint8Array): string {
+  const { encoding } = chardet.detect(bytes, {
+    // The only accent may be in the last row.
+    maxBytes: bytes.length,
+    includeEncodings: Object.keys(ENCODINGS),
+    compatNames: false,
+  });
+  const text = legacyHookDecode(bytes, ENCODINGS[encoding ?? 'utf-8']);
+  // It names none for a picture, nor for text that is full of control characters.
+  if (encoding === null && text.includes('\uFFFD')) throw notASpreadsheet();
+  return text;
+}

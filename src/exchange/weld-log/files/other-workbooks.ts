@@ -1,0 +1,58 @@
+// Every workbook but an .xlsx: an .xls above all, and also a web page, XML, .ods or .xlsb.
+import { read, type CellObject, type WorkBook } from '@e965/xlsx';
+
+import { during, mapInSlices, type Pause } from '@/domain/slices';
+
+import type { Table } from '../table';
+import { locked } from './refusals';
+import { PLAIN_STYLE } from './shown-cell';
+import { TableBuilder } from './table-builder';
+import { readXlsStyles } from './xls/xls-styles';
+
+function parse(data: Uint8Array | string): WorkBook {
+  try {
+    return read(data, {
+      type: typeof data === 'string' ? 'string' : 'array',
+      ...{ dense: true, raw: true, cellNF: true, cellHTML: false },
+      // For hidden columns, and for the records of an .xls.
+      ...{ cellStyles: true, bookFiles: true },
+    });
+  } catch (error) {
+    throw /password|encrypt/i.test(String(error)) ? locked() : error;
+  }
+}
+
+export async function readOtherWorkbook(data: Uint8Array | string, pause: Pause): Promise<Table[]> {
+  await pause(0);
+  const book = parse(data);
+  const { SheetNames, Sheets, Workbook } = book;
+  await pause(0);
+  const styles = await readXlsStyles(book, during(pause, 0, 0));
+  const tables: Table[] = [];
+  for (const [position, name] of SheetNames.entries()) {
+    const sheet = Sheets[name] ?? {};
+    const table = new TableBuilder(Boolean(Workbook?.WBProps?.date1904));
+    function add({ t, v, w, z, f }: CellObject, row: number, column: number): void {
+      if (t === 'z') return;
+      const stored = styles?.(position, row, column);
+      const { font, format } = stored ?? PLAIN_STYLE;
+      const style = { font, format: z ?? format };
+      const text = t === 's' ? String(v) : (w ?? String(v));
+      if (t === 'e') table.addError(column, text);
+      else if (typeof v === 'number') table.addNumber(column, v, style, f !== undefined);
+      else table.addText(column, stored?.runsOf(text) ?? [{ text }], style);
+    }
+    sheet['!cols']?.forEach((column, at) => column.hidden && table.hideColumns(at, at));
+    // The arrays are sparse, and entries and forEach pass over their holes.
+    const rows = Object.entries((sheet['!data'] ?? []) as CellObject[][]);
+    const step = during(pause, position / SheetNames.length, (position + 1) / SheetNames.length);
+    await mapInSlices(rows, step, ([key, cells]) => {
+      const row = Number(key);
+      table.startRow(row + 1, Boolean(sheet['!rows']?.[row]?.hidden));
+      cells.forEach((cell, column) => add(cell, row, column));
+    });
+    const isHidden = Boolean(Workbook?.Sheets?.[position]?.Hidden);
+    tables.push(table.finish(sheet['!merges'] ?? [], { name, isHidden, mayHideStrikes: !styles }));
+  }
+  return tables;
+}
