@@ -37,6 +37,8 @@ export interface ColumnRole {
   method?: string;
   /** A welder's pass, or which round of one method's results this is. */
   pass?: string;
+  /** Chosen while the column was hidden, so it is read whether it is hidden or not. */
+  isChosenHidden?: boolean;
 }
 
 /** By column; null for one that is not imported. */

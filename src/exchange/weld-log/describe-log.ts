@@ -4,7 +4,13 @@ import { planImport, type ImportTarget } from '@/domain/import-plan';
 import type { ColumnRole, LoggedFacts, LoggedResult, RowRemark } from '@/domain/weld-log';
 
 import { hasIdColumn, NO_ID_COLUMN, rankLayouts } from './layout';
-import { dateQuestionText, idQuestionText, wordQuestionText } from './questions';
+import {
+  dateQuestionText,
+  hiddenQuestionText,
+  idQuestionText,
+  repeatQuestionText,
+  wordQuestionText,
+} from './questions';
 import { byRow, readLog } from './read-log';
 import type { Table } from './table';
 
@@ -13,6 +19,7 @@ const EMPTY_PROJECT: ImportTarget = { weldIdScope: 'project', drawings: [], weld
 interface DescribedWeld extends Omit<LoggedFacts, 'welders'> {
   weldId: string;
   drawing: string | null;
+  sheet: string | null;
   welders: string[];
   passes: string[];
   results: Omit<LoggedResult, 'wordKey'>[];
@@ -26,6 +33,7 @@ export interface LogDescription {
   questions: string[];
   skipped: RowRemark[];
   warnings: RowRemark[];
+  notices: string[];
 }
 
 /** What the import would propose for an empty project, before the user changes anything. */
@@ -36,26 +44,31 @@ export async function describeLog(
   const [layout] = await rankLayouts(tables);
   if (!layout || !hasIdColumn(layout)) throw new Refusal(NO_ID_COLUMN);
   const { table, header, columns } = layout;
-  const { welds, dateQuestion, words, skipped, warnings } = await readLog(layout, { today });
+  const reading = await readLog(layout, { today });
+  const { welds, dateQuestion, repeatQuestion, hiddenCount, words, skipped, warnings } = reading;
   const plan = await planImport(welds, EMPTY_PROJECT, { meanings: {} });
   return {
     sheet: table.name || null,
     headerRow: table.rows[header.index]?.number,
     columns: header.headings.flatMap((heading, at) => (heading ? { heading, ...columns[at] } : [])),
-    welds: plan.added.map(({ logged: { code, drawing, facts, results } }) => ({
+    welds: plan.added.map(({ logged: { code, drawing, sheet, facts, results } }) => ({
       weldId: code,
       drawing,
+      sheet,
       ...facts,
       welders: facts.welders.map(({ id }) => id),
       passes: facts.welders.map(({ pass }) => pass),
       results: results.map(({ wordKey: _, ...result }) => result),
     })),
     questions: [
+      ...(hiddenCount > 0 ? [hiddenQuestionText(hiddenCount)] : []),
+      ...(repeatQuestion ? [repeatQuestionText(repeatQuestion)] : []),
       ...(dateQuestion ? [dateQuestionText(dateQuestion)] : []),
       ...(plan.idClash ? [idQuestionText(plan.idClash)] : []),
       ...(words.length > 0 ? [wordQuestionText(words)] : []),
     ],
     skipped: [...skipped, ...plan.skipped].sort(byRow),
     warnings,
+    notices: reading.notices,
   };
 }

@@ -117,3 +117,24 @@ test('a file over 25 MB is refused unread', async () => {
     });
   }
 });
+
+test.each([
+  ['UTF-8', 'Preheat the joint to 150°C and then hold it there for the test', null],
+  ['Windows-1252', 'Ø114', 'd8313134'],
+  ['Windows-1251', 'Иванов', 'c8e2e0edeee2'],
+  ['Shift JIS', 'さとう', '82b382c682a4'],
+])('the one cell that is not plain English is read right in %s', async (_, remarks, hex) => {
+  const start = Buffer.from('Weld ID,Welder,Remarks\nW-1,07,ok\nW-2,07,');
+  const file = Buffer.concat([
+    start,
+    hex ? Buffer.from(hex, 'hex') : Buffer.from(remarks),
+    Buffer.from('\n'),
+  ]);
+  expect((await proposalFor(file)).welds[1]).toMatchObject({ remarks });
+});
+
+test('a picture is refused', async () => {
+  await expect(proposalFor(readFileSync('assets/icons/adaptive.png'))).rejects.toThrow(
+    'not a spreadsheet',
+  );
+});

@@ -17,10 +17,14 @@ export interface Layout {
 }
 
 export const NO_ID_COLUMN =
-  'No column of weld IDs was found. A weld log needs a heading such as Weld No or Joint No.';
+  'No column of weld IDs was found. A weld log needs a heading such as Weld No or Joint No, in a column that is not hidden.';
 
 export const hasIdColumn = ({ columns }: Layout): boolean =>
   columns.some((role) => role?.field === 'code');
+
+/** A hidden column is often out of date, so it is read only if it was chosen while hidden. */
+export const withoutHidden = (columns: ColumnRoles, { hiddenColumns }: Table): ColumnRoles =>
+  columns.map((role, at) => (hiddenColumns?.has(at) && !role?.isChosenHidden ? null : role));
 
 type Saved = ReadonlyMap<string, SavedMapping>;
 
@@ -29,8 +33,11 @@ export function layoutAt(table: Table, headerIndex: number, saved: Saved): Layou
   const header = headerAt(table.rows, headerIndex);
   const settled = saved.get(headingsKey(header))?.columns;
   const columns = settled
-    ? header.headings.map((_, column) => settled[column] ?? null)
-    : proposeColumns(header, table.rows);
+    ? withoutHidden(
+        header.headings.map((_, column) => settled[column] ?? null),
+        table,
+      )
+    : proposeColumns(header, table);
   return { table, header, columns, isCorrected: Boolean(settled) };
 }
 
@@ -70,7 +77,9 @@ export async function rankLayouts(
     await step(0);
     const layout = layoutAt(table, headerIndexOf(table, saved), saved);
     const { header, columns } = layout;
-    const rows = hasIdColumn(layout) ? (await weldRows(table, header, columns, {}, step)).rows : [];
+    const rows = hasIdColumn(layout)
+      ? (await weldRows(layout, { takesHiddenRows: true }, step)).rows
+      : [];
     const sample = rows.slice(0, 200);
     const filled = columns.filter((role, at) => role && sample.some(({ cells }) => cells[at]));
     const weight = filled.length * Math.log2(1 + rows.length) + header.score / 1000;
@@ -85,12 +94,13 @@ export async function rankLayouts(
 export const headingsKey = ({ headings }: Header): string =>
   headings.join('\t').trimEnd().toUpperCase();
 
-/** A field that takes one column leaves the one that had it. */
-export function withRole(
-  columns: ColumnRoles,
-  column: number,
-  role: ColumnRole | null,
-): ColumnRoles {
+/** The user's choice for a column. A field that takes one column leaves the one that had it. */
+export function withRole(layout: Layout, column: number, role: ColumnRole | null): Layout {
   const taken = role && SINGLE_FIELDS.includes(role.field) ? role.field : null;
-  return columns.map((old, at) => (at === column ? role : old?.field === taken ? null : old));
+  const chosen =
+    role && layout.table.hiddenColumns?.has(column) ? { ...role, isChosenHidden: true } : role;
+  const columns = layout.columns.map((old, at) =>
+    at === column ? chosen : old?.field === taken ? null : old,
+  );
+  return { ...layout, columns, isCorrected: true };
 }

@@ -1,7 +1,7 @@
 // A log that runs over several sheets: one a month, one an area or one an isometric.
 import { weldIdKey } from '@/domain/weld-ids';
 
-import { headingsKey, isAside, type Layout, type RankedLayout } from './layout';
+import { headingsKey, isAside, withoutHidden, type Layout, type RankedLayout } from './layout';
 import { SHEET_SPAN, textOf, type Table, type TableRow } from './table';
 
 const bodyOf = ({ table, header }: Layout): TableRow[] => table.rows.slice(header.index + 1);
@@ -46,8 +46,11 @@ export function sheetsTogether(
         row.cells.filter(Boolean).length > 1 ? withLast(row.cells, sheet.table.name) : row.cells,
     })),
   );
+  const hiddenColumns = new Set(sheets.flatMap(({ table }) => [...(table.hiddenColumns ?? [])]));
   const table: Table = {
     ...first.table,
+    hiddenColumns,
+    unseenStrikes: sheets.find(({ table }) => table.unseenStrikes)?.table.unseenStrikes,
     name: `All ${sheets.length} sheets`,
     parts: sheets.map((sheet) => sheet.table.name),
     rows: first.table.rows.slice(0, first.header.index + 1).concat(rows),
@@ -55,6 +58,6 @@ export function sheetsTogether(
   return {
     table,
     header: { ...first.header, headings: withLast(headings, 'Sheet') },
-    columns: withLast(best.columns, { field: 'drawing' }),
+    columns: withLast(withoutHidden(best.columns, table), { field: 'drawing' }),
   };
 }

@@ -35,8 +35,8 @@ export interface Table {
   /** Where the workbook counts its dates from 1904. */
   is1904?: boolean;
   hiddenColumns?: ReadonlySet<number>;
-  /** Where the file can strike cells out in a way that cannot be read from it. */
-  mayHideStrikes?: boolean;
+  /** Where cells can be struck out unseen: any in this kind of file, or those that a rule formats. */
+  unseenStrikes?: 'all' | 'conditional';
   /** Of several sheets taken as one, their names. Each adds a `SHEET_SPAN` to its rows' numbers. */
   parts?: string[];
 }
@@ -61,3 +61,10 @@ export const textOf = (cell: Cell | undefined): string =>
 export const columnLetter = (index: number): string =>
   (index >= 26 ? columnLetter(Math.floor(index / 26) - 1) : '') +
   String.fromCharCode(65 + (index % 26));
+
+/** `C12`; given a table of several sheets, `C12 of June`. */
+export const cellAddress = (
+  row: number,
+  column: number,
+  table: Pick<Table, 'parts'> = {},
+): string => columnLetter(column) + rowPlace(row, table);

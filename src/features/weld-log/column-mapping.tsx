@@ -29,7 +29,9 @@ export function ColumnMapping({ draft, log }: { draft: LogDraft; log: OpenedLog 
   const listed = header.headings
     .map((heading, column) => ({
       column,
-      name: heading || `Column ${columnLetter(column)}`,
+      name:
+        (heading || `Column ${columnLetter(column)}`) +
+        (table.hiddenColumns?.has(column) ? ' (hidden)' : ''),
       samples: [...new Set(body.flatMap(({ cells }) => textOf(cells[column]) || []))].slice(0, 3),
     }))
     .filter(({ column, samples }) => header.headings[column] || samples.length > 0);
@@ -51,8 +53,7 @@ export function ColumnMapping({ draft, log }: { draft: LogDraft; log: OpenedLog 
   const chooseColumn = useAction(async (column: number, name: string) => {
     const methods = new Set([...columns.flatMap((role) => role?.method ?? []), ...log.methods]);
     const role = await chooseRole(name, [...methods]);
-    if (role !== undefined)
-      setLayout({ ...layout, columns: withRole(columns, column, role), isCorrected: true });
+    if (role !== undefined) setLayout(withRole(layout, column, role));
   });
 
   const names = unread

@@ -3,14 +3,20 @@ import type { ReactElement } from 'react';
 import { formatDate } from '@/domain/dates';
 import type { Disposition } from '@/domain/records';
 import { countOf } from '@/domain/wording';
-import { dateQuestionText, idQuestionText } from '@/exchange/weld-log/questions';
+import {
+  dateQuestionText,
+  hiddenQuestionText,
+  idQuestionText,
+} from '@/exchange/weld-log/questions';
 import type { DateOrder } from '@/exchange/weld-log/rows/log-dates';
 import { Choices } from '@/ui/choices';
 import { Fold } from '@/ui/fold';
 import { Section } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 
 import { Paged } from './paged';
+import { RepeatChoices } from './repeat-choices';
 import type { LogDraft } from './use-log-draft';
 
 const ORDERS: Record<DateOrder, string> = {
@@ -19,13 +25,18 @@ const ORDERS: Record<DateOrder, string> = {
   ymd: 'Year first',
 };
 
+const HIDDEN_ANSWERS = [
+  { value: 'true', label: 'Include' },
+  { value: 'false', label: 'Leave out' },
+];
+
 const ID_ANSWERS = [
   {
     value: 'restart',
     label: 'Different welds',
-    detail: 'IDs become unique per drawing in this project',
+    detail: 'Each keeps its own results, and IDs are unique per drawing',
   },
-  { value: 'same', label: 'The same weld', detail: 'It stays on its first drawing' },
+  { value: 'same', label: 'The same weld', detail: 'It stays where it is' },
 ];
 
 interface Props {
@@ -73,11 +84,24 @@ function ResultWords({ draft, dispositions }: Props): ReactElement {
 /** What the file leaves open. No answer is ever preselected, unless the user gave it before. */
 export function LogQuestions({ draft, dispositions }: Props): ReactElement {
   const { reading, plan, options, choices } = draft;
-  const { dateQuestion, words } = reading;
+  const { dateQuestion, repeatQuestion, hiddenCount, notices, words } = reading;
   return (
     <>
-      {(dateQuestion ?? plan.idClash) && (
+      {notices.length > 0 && <Notice kind="warning" message={notices.join('\n\n')} />}
+      {(hiddenCount > 0 || repeatQuestion || dateQuestion || plan.idClash) && (
         <Section title="Questions">
+          {hiddenCount > 0 && (
+            <Choices
+              label={hiddenQuestionText(hiddenCount)}
+              isCompact
+              choices={HIDDEN_ANSWERS}
+              value={String(options.takesHiddenRows)}
+              onChange={(answer) =>
+                draft.setOptions({ takesHiddenRows: answer === 'true', repeats: undefined })
+              }
+            />
+          )}
+          {repeatQuestion && <RepeatChoices draft={draft} question={repeatQuestion} />}
           {dateQuestion && (
             <Choices<DateOrder | ''>
               label={dateQuestionText(dateQuestion)}

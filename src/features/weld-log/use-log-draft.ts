@@ -39,6 +39,8 @@ export function useLogDraft(log: OpenedLog): LogDraft {
   const [{ layout, options }, { reading, plan }] = [answers, outcome];
   const choices = choicesOf(log, answers);
   const unanswered = [
+    reading.hiddenCount > 0 && options.takesHiddenRows === undefined,
+    reading.repeatQuestion && !options.repeats,
     reading.dateQuestion &&
       !reading.dateQuestion.choices.some(({ order }) => order === options.dateOrder),
     plan.idClash && choices.idsRestart === undefined,
@@ -49,10 +51,12 @@ export function useLogDraft(log: OpenedLog): LogDraft {
     isBehind: outcome.answers !== answers,
     failure: failed?.answers === answers ? failed.cause : undefined,
     openQuestions: unanswered.filter(Boolean).length,
-    // Answers about one sheet say nothing of another.
+    // Answers about one sheet say nothing of another, and with other columns other rows differ.
     setLayout: (next) =>
       setAnswers((old) =>
-        next.table === old.layout.table ? { ...old, layout: next } : noAnswers(next),
+        next.table === old.layout.table
+          ? { ...old, layout: next, options: { ...old.options, repeats: undefined } }
+          : noAnswers(next),
       ),
     setOptions: (changed) =>
       setAnswers((old) => ({ ...old, options: { ...old.options, ...changed } })),

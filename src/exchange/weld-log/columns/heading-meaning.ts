@@ -5,6 +5,7 @@ import {
   MOST_WORDS,
   PASSES,
   plainWords,
+  REEXAMINATION,
   RESULT_SPELLINGS,
   SPELLINGS,
   type Spelled,
@@ -17,7 +18,7 @@ export interface Meaning extends Omit<ColumnRole, 'field'> {
 }
 
 const RESULT_FIELDS = ['method', 'resultDate', 'reportNumber', 'result'] as const;
-const REPAIR = PASSES[0]![1];
+const ORDINALS = [/\b(1st|first)\b/, /\b(2nd|second)\b/, /\b(3rd|third)\b/];
 
 function passesIn(words: string): string | undefined {
   const named = PASSES.filter(([, spellings]) => spellings.test(words));
@@ -26,18 +27,28 @@ function passesIn(words: string): string | undefined {
 
 function resultMeaning(words: string): Meaning | null {
   const [method, spelling] = METHODS.find(([, pattern]) => pattern.test(words)) ?? [];
-  const rest = [spelling, /\b(nde|ndt)\b/, REPAIR]
-    .reduce<string>((left, pattern) => (pattern ? left.replace(pattern, '') : left), words)
+  const numbered = ORDINALS.reduce(
+    (text, ordinal, at) => text.replace(ordinal, `${at + 1}`),
+    words,
+  );
+  const rest = [spelling, /\b(nde|ndt)\b/, REEXAMINATION]
+    .reduce<string>((left, pattern) => (pattern ? left.replace(pattern, '') : left), numbered)
     .replace(/ +/g, ' ')
     .trim();
-  const round = [REPAIR.test(words) && 'repair', /\d/.exec(rest)?.[0]].filter(Boolean).join(' ');
+  const round = [REEXAMINATION.test(words) && 'repair', /\d/.exec(rest)?.[0]]
+    .filter(Boolean)
+    .join(' ');
   const field = RESULT_FIELDS.find((name) => RESULT_SPELLINGS[name].test(rest));
   const role = { method, pass: round || undefined, rank: 2 };
   if (!field) return method && RESULT_SPELLINGS.bare.test(rest) ? { ...role, field: 'bare' } : null;
   // `RT type` is the source or the technique; `NDE type` names the method.
   if (field === 'method' && method && method !== 'NDE') return null;
   const needsContext = field === 'resultDate' || field === 'method';
-  const hasContext = method || RESULT_SPELLINGS.aboutChecks.test(rest) || rest === 'method';
+  const hasContext =
+    method ||
+    REEXAMINATION.test(words) ||
+    RESULT_SPELLINGS.aboutChecks.test(words) ||
+    rest === 'method';
   return needsContext && !hasContext ? null : { ...role, field };
 }
 
@@ -96,7 +107,8 @@ export function meaningUnder(upper: string, lower: string): Meaning | null {
   if (RESULT_FIELDS.some((field) => field === own.field) || own.field === 'date') {
     const [method] = METHODS.find(([, pattern]) => pattern.test(plainWords(upper))) ?? [];
     const field = own.field === 'date' ? 'resultDate' : own.field;
-    if (method) return { ...own, field, method: own.method ?? method };
+    const pass = own.pass ?? (REEXAMINATION.test(plainWords(upper)) ? 'repair' : undefined);
+    if (method) return { ...own, field, method: own.method ?? method, pass };
     // Such as a pressure test's, whose result must not pass for another's.
     if (own.field !== 'date' && !own.method && upper.length <= 30) return { ...own, method: upper };
   }

@@ -1,16 +1,19 @@
 import type { ColumnRole, ColumnRoles, LogField } from '@/domain/weld-log';
 
-import { ownRole } from '../own-layout';
+import { isOwnLayout, ownRole } from '../own-layout';
 import { looksLikeDate } from '../rows/log-dates';
-import { textOf, type TableRow } from '../table';
+import { textOf, type Table, type TableRow } from '../table';
 import type { Header } from './header';
 import type { Meaning } from './heading-meaning';
 import { sideColumns } from './side-tables';
-import { RESULT_WORD } from './spellings';
+import { MOST_RESULT_WORDS, withRolesByValues } from './unknown-columns';
+import { isVerdictWord } from './verdicts';
 
 /** One column each. The others join the values of several. */
 export const SINGLE_FIELDS: LogField[] = [
   'code',
+  'sheet',
+  'line',
   'size',
   'thickness',
   'weldDate',
@@ -22,7 +25,6 @@ export const SINGLE_FIELDS: LogField[] = [
 ];
 
 const SAMPLED_ROWS = 2000;
-const MOST_RESULT_WORDS = 12;
 const REQUIREMENT = /^(y|n|yes|no|n\/a|-+|(not )?req(uired|'?d)?)$/i;
 
 const valuesIn = (rows: readonly TableRow[], column: number): string[] =>
@@ -37,7 +39,7 @@ function fieldByContent(
   const cells = rows.flatMap((row) => row.cells[column] || []);
   const words = [...new Set(cells.map(textOf))];
   const mostly = (count: number): boolean => count > cells.length / 2;
-  if (words.some((word) => RESULT_WORD.test(word))) return 'result';
+  if (words.slice(0, 100).some(isVerdictWord)) return 'result';
   if (method !== 'VT' && words.length > 0 && words.every((word) => REQUIREMENT.test(word)))
     return null;
   if (mostly(cells.filter(looksLikeDate).length)) return 'resultDate';
@@ -46,24 +48,6 @@ function fieldByContent(
     return 'method';
   }
   return words.length > MOST_RESULT_WORDS ? 'reportNumber' : 'result';
-}
-
-/** Where numbers restart, the column that tells the welds apart: a sheet, a line or a spool. */
-function restartColumn(
-  rows: readonly TableRow[],
-  roles: ColumnRoles,
-  meanings: (Meaning | null)[],
-): number | undefined {
-  const id = roles.findIndex((role) => role?.field === 'code');
-  const drawing = roles.findIndex((role) => role?.field === 'drawing');
-  const welds = rows.filter(({ cells }) => cells[id]);
-  const repeats = (...columns: number[]): number =>
-    welds.length -
-    new Set(welds.map(({ cells }) => columns.map((at) => textOf(cells[at])).join('\t'))).size;
-  const unresolved = repeats(id, drawing);
-  return (drawing < 0 ? ['sheet', 'line', 'spool'] : ['sheet'])
-    .map((field) => meanings.findIndex((meaning) => meaning?.field === field))
-    .find((column) => column >= 0 && repeats(id, drawing, column) < unresolved / 2);
 }
 
 /** The result that a plain `Date` follows, with at most one column, such as Inspector, between. */
@@ -89,27 +73,24 @@ function roleOf(
     case 'sheet': {
       // Structural drawings are called sheets: S-101.
       const isNamed = valuesIn(rows, column).some((sheet) => /^\p{L}.*\d/u.test(sheet));
-      return isNamed && !has('drawing') ? { field: 'drawing' } : null;
+      return isNamed && !has('drawing') ? { field: 'drawing' } : { field };
     }
-    case 'line':
-      return { field: 'location' };
     case 'welderName':
       return has('welders') ? null : { field: 'welders', pass };
     case 'status': {
-      const isResult = valuesIn(rows, column).some((word) => RESULT_WORD.test(word));
+      const isResult = [...new Set(valuesIn(rows, column))].some(isVerdictWord);
       return isResult && !has('result', 'bare') ? { field: 'result' } : null;
     }
     case 'bare': {
-      const hasOwn = meanings.some((m) => m?.field === 'result' && m.method === method);
+      const hasOwn = meanings.some(
+        (m) => m?.field === 'result' && m.method === method && m.pass === pass,
+      );
       const found = fieldByContent(rows, column, method);
       return !found || (found === 'result' && hasOwn) ? null : { field: found, method, pass };
     }
-    case 'date':
-    case 'laterDate': {
+    case 'date': {
       const owner = undatedResultBefore(column, meanings);
-      if (owner && (field === 'date' || owner.pass)) {
-        return { field: 'resultDate', method: owner.method, pass: owner.pass };
-      }
+      if (owner) return { field: 'resultDate', method: owner.method, pass: owner.pass };
       const firstFree = meanings.findIndex(
         (m, at) => m?.field === 'date' && !undatedResultBefore(at, meanings),
       );
@@ -121,9 +102,13 @@ function roleOf(
 }
 
 /** What each column holds, by its heading and, where that is not enough, by its cells. */
-export function proposeColumns(header: Header, allRows: readonly TableRow[]): ColumnRoles {
+export function proposeColumns(header: Header, table: Table): ColumnRoles {
   if (header.score === 0) return header.headings.map(() => null);
-  const rows = allRows.slice(header.index + 1, header.index + 1 + SAMPLED_ROWS);
+  const { headings } = header;
+  const body = table.rows.slice(header.index + 1);
+  const rows = body.slice(0, SAMPLED_ROWS);
+  const isHidden = (column: number): boolean => Boolean(table.hiddenColumns?.has(column));
+  const shown = header.meanings.map((meaning, column) => (isHidden(column) ? null : meaning));
   const bestFor = (field: string, among: (Meaning | null)[]): number => {
     const ranks = among.map((meaning, column) => {
       if (meaning?.field !== field) return 0;
@@ -131,16 +116,20 @@ export function proposeColumns(header: Header, allRows: readonly TableRow[]): Co
     });
     return ranks.indexOf(Math.max(1, ...ranks));
   };
-  const side = sideColumns(header, rows, bestFor('code', header.meanings));
-  const meanings = header.meanings.map((meaning, column) => (side.has(column) ? null : meaning));
+  const side = sideColumns(header, rows, bestFor('code', shown));
+  const meanings = shown.map((meaning, column) => (side.has(column) ? null : meaning));
   const best = new Map(['drawing', ...SINGLE_FIELDS].map((one) => [one, bestFor(one, meanings)]));
   const roles = meanings.map((meaning, column) => {
     const isOutranked = (best.get(meaning?.field ?? '') ?? column) !== column;
     const role = isOutranked ? null : roleOf(column, meanings, rows);
-    const own = ownRole(header.headings, column);
+    const own = isHidden(column) ? null : ownRole(headings, column);
     return own === undefined ? role : own;
   });
-  const restart = restartColumn(rows, roles, meanings);
-  if (restart !== undefined) roles[restart] = { field: 'drawing' };
-  return roles;
+  if (isOwnLayout(headings)) return roles;
+  // A column headed only Type or Process can be the examination's.
+  const open = header.meanings.flatMap((meaning, column) => {
+    const isVague = !meaning || ['weldType', 'process'].includes(meaning.field);
+    return isVague && headings[column] && !isHidden(column) && !side.has(column) ? column : [];
+  });
+  return withRolesByValues(roles, open, headings, body);
 }

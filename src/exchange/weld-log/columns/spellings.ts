@@ -65,8 +65,7 @@ function madeOf(needed: string[], others = ''): RegExp {
 /** Longer than this, a text is a sentence. It also bounds the time that the patterns take. */
 export const MOST_WORDS = 7;
 
-/** `sheet` and `line` can also tell welds of one number apart. */
-export type Spelled = LogField | 'sheet' | 'line' | 'date' | 'laterDate' | 'status' | 'welderName';
+export type Spelled = LogField | 'date' | 'status' | 'welderName';
 
 /** The first match counts. Of two columns for one value, the higher `rank` wins. */
 export const SPELLINGS: [field: Spelled, rank: number, pattern: RegExp][] = [
@@ -115,7 +114,7 @@ export const SPELLINGS: [field: Spelled, rank: number, pattern: RegExp][] = [
     /^(welded on|(schweiss|las|svets|sveise) ?(datum|dato)|geschweisst am|焊接日期)$/,
   ],
   ['weldDate', 2, madeOf([DATE, 'completed?|completion'])],
-  ['laterDate', 1, /^(r \d|re ?shoot|re ?test) date$/],
+  ['repairDate', 2, madeOf([DATE, 'repair|repaired|re ?weld|re ?work'], `weld|welding|${WHICH}`)],
   ['date', 1, madeOf([DATE])],
   [
     'shopOrField',
@@ -209,15 +208,25 @@ export const METHODS: [method: string, spellings: RegExp][] = [
   ['NDE', /\b(nde|ndt|zfp|cnd)\b/],
 ];
 
-const ACCEPT = 'acc|accept|accepted|acceptable|pass|passed|ok|sat|approved';
-const REJECT = 'rej|reject|rejected|fail|failed|nok|unsat';
+/** The usual name of a method, for a cell that holds one and nothing else. */
+export function knownMethod(text: string): string | undefined {
+  const words = plainWords(text).replace(/ (test(ing)?|exam(ination)?)$|(?<!root) inspection$/, '');
+  return METHODS.find(([, spelling]) => spelling.exec(words)?.[0] === words)?.[0];
+}
+
+/** `Re-RT`, `Reshoot`, `after repair`, `R1` */
+export const REEXAMINATION =
+  /\b(repairs?|repaired|reparatur|reparation|reparo|re ?(shoot|shot|test|check|work|weld|exam(ination)?|inspection)|re|r(?= \d))\b/;
+
+export const ACCEPT = 'acc|accept|accepted|acceptable|pass|passed|ok|sat|approved';
+export const REJECT = 'rej|reject|rejected|fail|failed|nok|unsat';
 const OUTCOME =
   'results?|res|disposition|outcome|verdict|acceptance|evaluation|(?:pruf)?ergebnis|befund|bewertung|resultats?|resultados?|risultato|esito|resultaat|wynik|sonuc|результат|结果|a r|p f';
 const CHECK =
   'inspection|insp|inspected|test|tested|testing|exam|examination|check|qc|qa|prufung|inspeccion|inspecao|controle';
 const REPORT =
   'reports?|rpt|rep|(?:pruf)?berichts?|protokoll|rapport|informe|reporte|relatorio|rapporto';
-const AROUND = `${CHECK}|final|weld|welding|overall|or|and|after|\\d|r`;
+const AROUND = `${CHECK}|final|weld|welding|overall|or|and|after|shot|\\d|r`;
 
 /** What a heading can say once its method has been taken out. */
 export const RESULT_SPELLINGS = {
@@ -235,5 +244,3 @@ export const RESULT_SPELLINGS = {
   /** Without a method, a date or a type is a result's only where the heading says so. */
   aboutChecks: new RegExp(`\\b(?:${CHECK}|${REPORT}|${OUTCOME}|prufdatum)\\b`),
 };
-
-export const RESULT_WORD = new RegExp(`^(?:${ACCEPT}|${REJECT}|repair|hold)\\b`, 'i');

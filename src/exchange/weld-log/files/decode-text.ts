@@ -11,8 +11,6 @@ const ENCODINGS: Record<string, string> = {
   'utf-8': 'utf-8',
   'utf-8-sig': 'utf-8',
   'utf-16': 'utf-16',
-  'utf-16-le': 'utf-16le',
-  'utf-16-be': 'utf-16be',
   cp1252: 'windows-1252',
   cp1251: 'windows-1251',
   gb18030: 'gb18030',

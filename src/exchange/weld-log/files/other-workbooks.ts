@@ -28,6 +28,7 @@ export async function readOtherWorkbook(data: Uint8Array | string, pause: Pause)
   const { SheetNames, Sheets, Workbook } = book;
   await pause(0);
   const styles = await readXlsStyles(book, during(pause, 0, 0));
+  const unseenStrikes = styles ? undefined : 'all';
   const tables: Table[] = [];
   for (const [position, name] of SheetNames.entries()) {
     const sheet = Sheets[name] ?? {};
@@ -52,7 +53,7 @@ export async function readOtherWorkbook(data: Uint8Array | string, pause: Pause)
       cells.forEach((cell, column) => add(cell, row, column));
     });
     const isHidden = Boolean(Workbook?.Sheets?.[position]?.Hidden);
-    tables.push(table.finish(sheet['!merges'] ?? [], { name, isHidden, mayHideStrikes: !styles }));
+    tables.push(table.finish(sheet['!merges'] ?? [], { name, isHidden, unseenStrikes }));
   }
   return tables;
 }

@@ -59,7 +59,8 @@ const isBuiltInDate = (id: number): boolean =>
 
 export function shownNumber(value: number, format: CellStyle['format'], is1904: boolean): Cell {
   // With no format of its own, a long heat number would lose its last digits.
-  if (/^general$/i.test(String(format || 'General')) && Number.isSafeInteger(value)) return String(value);
+  if (/^general$/i.test(String(format || 'General')) && Number.isSafeInteger(value))
+    return String(value);
   const isPattern = typeof format === 'string';
   if (isPattern ? SSF.is_date(format) : isBuiltInDate(format)) {
     // SSF takes the dots of dd.mm.yyyy for fractions of a second.

@@ -9,7 +9,9 @@ const WIDEST_SPAN = 64;
 
 /** It visits only the rows that hold something, however far a range reaches. */
 function applyMerges(rows: TableRow[], merges: Range[]): void {
-  const positions = new Map(merges.length > 0 ? rows.map(({ number }, at) => [number - 1, at]) : []);
+  const positions = new Map(
+    merges.length > 0 ? rows.map(({ number }, at) => [number - 1, at]) : [],
+  );
   const mergedUntil: number[] = [];
   for (const { s: start, e: end } of merges.sort((a, b) => a.s.r - b.s.r)) {
     let at = positions.get(start.r) ?? -1;
@@ -42,7 +44,8 @@ export class TableBuilder {
   }
 
   hideColumns(first: number, last: number): void {
-    for (let at = Math.max(first, 0); at <= last && at < MOST_COLUMNS; at++) this.hiddenColumns.add(at);
+    for (let at = Math.max(first, 0); at <= last && at < MOST_COLUMNS; at++)
+      this.hiddenColumns.add(at);
   }
 
   addText(column: number, runs: readonly TextRun[], style: CellStyle): void {
@@ -78,7 +81,7 @@ export class TableBuilder {
     if (part.column < MOST_COLUMNS) (this.keptRow().leftOut ??= []).push(part);
   }
 
-  finish(merges: Range[], sheet: Pick<Table, 'name' | 'isHidden' | 'mayHideStrikes'>): Table {
+  finish(merges: Range[], sheet: Pick<Table, 'name' | 'isHidden' | 'unseenStrikes'>): Table {
     const { rows, hiddenColumns, is1904 } = this;
     rows.sort((a, b) => a.number - b.number);
     applyMerges(rows, merges);

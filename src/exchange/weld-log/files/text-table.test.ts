@@ -27,3 +27,49 @@ test('an unclosed quotation mark far down is named by its row', async () => {
   const rows = Array.from({ length: 9000 }, (_, n) => `W${n},K7,${n === 4000 ? '"' : ''}ground`);
   await expect(readTextTable([HEADINGS, ...rows].join('\n'), noPause)).rejects.toThrow('Row 4002');
 });
+
+test('blank lines of any kind keep the rows’ numbers, and those inside a cell stay there', async () => {
+  const blanks = fc.tuple(
+    fc.constantFrom('', ',,', '"",""', ' '),
+    fc.constantFrom(0, 1, 20, 40_000),
+  );
+  const remark = fc.constantFrom('ground', `a${'\n'.repeat(40)}b`, '"');
+  const welds = fc.array(fc.tuple(blanks, remark), { maxLength: 4 });
+  const property = fc.asyncProperty(
+    welds,
+    fc.constantFrom('\n', '\r\n', '\r'),
+    async (rows, end) => {
+      const expected = [{ number: 1, cells: HEADINGS }];
+      let text = HEADINGS.join() + end;
+      for (const [[blank, count], said] of rows) {
+        const cells = ['W1', 'K7', said];
+        text += (blank + end).repeat(count) + Papa.unparse([cells]) + end;
+        expected.push({ number: expected.at(-1)!.number + count + 1, cells });
+      }
+      expect((await readTextTable(text, noPause)).rows).toEqual(expected);
+    },
+  );
+  await fc.assert(property, { seed: 5, numRuns: 25 });
+});
+
+test('millions of blank lines are counted, not parsed', async () => {
+  const parse = jest.spyOn(Papa, 'parse');
+  const { rows } = await readTextTable(
+    `${HEADINGS}${`${'\n'.repeat(5000)}W1,K7,`.repeat(400)}`,
+    noPause,
+  );
+  expect(rows.at(-1)?.number).toBe(2_000_001);
+  expect(parse.mock.calls.reduce((sum, [text]) => sum + String(text).length, 0)).toBeLessThan(
+    200_000,
+  );
+  parse.mockRestore();
+});
+
+test.each(
+  [
+    ['W1,K7' + ','.repeat(3e6), 'Row 2 has over 1,000,000 characters'],
+    ['W1,K7,"' + 'ground\n'.repeat(5e5), 'Row 2 has a quotation mark'],
+  ].map(([row, cause]) => [cause, row]),
+)('a row without end is refused: %s', async (cause, row) => {
+  await expect(readTextTable(`${HEADINGS}\n${row}`, noPause)).rejects.toThrow(cause);
+});

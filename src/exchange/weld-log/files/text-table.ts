@@ -9,6 +9,8 @@ import { LONGEST_ROW, MAX_ROWS, rowTooLong, tooManyWelds, unclosedQuote } from '
 const SEPARATORS = [',', ';', '\t', '|'];
 /** Of text: as much as is tried with each separator, and as is split between two pauses. */
 const STRETCH = 30_000;
+/** Old Windows programs add it. */
+const END_OF_FILE = '\x1a';
 /** How other programs keep Excel from turning 007 into 7. */
 const TEXT_FORMULA = /^="(.*)"$/s;
 
@@ -43,7 +45,7 @@ const rowsOf = (lines: readonly Line[], before = 0): TableRow[] =>
  * since a spreadsheet can write millions of them.
  */
 async function allRows(text: string, delimiter: string, pause: Pause): Promise<TableRow[]> {
-  const blankStart = new RegExp(`^(?:[\\s${delimiter}]+|"")*`);
+  const blankStart = new RegExp(`^(?:[\\s${delimiter}]+|""(?!"))*`);
   const blankLines = new RegExp(`\\n[\\s"${delimiter}]{16,200}\\n`);
   const rows: TableRow[] = [];
   for (let start = 0, before = 0, length = STRETCH; start < text.length;) {
@@ -106,7 +108,7 @@ async function plainLines(typed: string, pause: Pause): Promise<string> {
 }
 
 export async function readTextTable(typed: string, pause: Pause): Promise<Table> {
-  const text = await plainLines(typed, pause);
+  const text = await plainLines(typed.endsWith(END_OF_FILE) ? typed.slice(0, -1) : typed, pause);
   const delimiter = await separatorOf(text, pause);
   const tight = isSpaced(text, delimiter)
     ? text.replaceAll(`${delimiter} "`, `${delimiter}"`)

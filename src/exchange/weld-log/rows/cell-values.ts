@@ -46,3 +46,7 @@ export function distinctWelders(welders: readonly Welder[]): Welder[] {
   }
   return [...byKey.values()];
 }
+
+/** A repair has one field for whoever made it. */
+export const repairWelder = (welders: readonly Welder[]): string | null =>
+  welders.map(({ id }) => id).join(', ') || null;

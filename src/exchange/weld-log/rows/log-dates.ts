@@ -1,6 +1,9 @@
 import { addDays, type CalendarDate } from '@/domain/dates';
+import type { LogField } from '@/domain/weld-log';
 
 import type { Cell } from '../table';
+
+export const DATE_FIELDS: LogField[] = ['weldDate', 'resultDate', 'repairDate', 'cutOutOn'];
 
 export type DateOrder = 'dmy' | 'mdy' | 'ymd';
 

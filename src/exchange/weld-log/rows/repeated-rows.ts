@@ -1,57 +1,155 @@
-import { drawingAndSheetKey } from '@/domain/drawing-numbers';
-import { mapInSlices, type Pause } from '@/domain/slices';
-import { WELD_FACT_KEYS, factText, WELD_FACT_NAMES } from '@/domain/weld-facts';
+import { during, mapInSlices, type Pause } from '@/domain/slices';
+import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/weld-facts';
 import { weldIdKey } from '@/domain/weld-ids';
-import type { LoggedWeld, RowRemark } from '@/domain/weld-log';
+import type { LoggedFacts, LoggedWeld, RowRemark } from '@/domain/weld-log';
 
-import { rowPlace, type Table } from '../table';
-import { distinctWelders } from './cell-values';
+import { soundsRejected } from '../columns/verdicts';
+import type { Layout } from '../layout';
+import { rowPlace } from '../table';
+import { distinctWelders, repairWelder } from './cell-values';
+import { groupRows } from './group-rows';
+import { lostZeroFinder } from './lost-zeros';
+import { clashingFacts, rowComparer, type Difference, type ReadRow } from './row-differences';
+
+/** Rows that repeat an ID and differ from its first row. */
+export interface RepeatQuestion {
+  count: number;
+  /** The first in each column. */
+  differences: (Difference & { code: string; rows: [string, string] })[];
+}
+
+export type RepeatAnswer = 'join' | 'skip';
+
+interface Joined {
+  welds: LoggedWeld[];
+  skipped: RowRemark[];
+  warnings: RowRemark[];
+  question: RepeatQuestion | null;
+}
+
+/** Who welded it, when and how. */
+const OF_A_REPAIR = ['welders', 'weldDate', 'wps', 'process'];
+
+function addFacts(to: LoggedFacts, more: LoggedFacts, facts = WELD_FACT_KEYS): void {
+  for (const fact of facts) {
+    if (!more[fact]?.length || more[fact] === to[fact]) continue;
+    if (!to[fact]?.length) Object.assign(to, { [fact]: more[fact] });
+    else if (fact === 'welders') to.welders = distinctWelders([...to.welders, ...more.welders]);
+    else if (fact === 'heatNumbers') to[fact] = [...new Set([...to[fact], ...more[fact]])];
+    else if (fact === 'weldDate') to.weldDate = [to.weldDate, more.weldDate].sort()[1] ?? null;
+    else {
+      const [was, is] = [factText(to, fact), factText(more, fact)];
+      const isNew = !weldIdKey(`,${was},`).includes(weldIdKey(`,${is},`));
+      if (isNew) to[fact] = `${was}, ${is}`;
+    }
+  }
+}
+
+/** Welded again after a reject: by someone else or on a later day, and otherwise the same joint. */
+function isRepair(weld: LoggedWeld, later: LoggedWeld, clashes: readonly string[]): boolean {
+  if (!clashes.includes('welders') && !clashes.includes('weldDate')) return false;
+  if (!clashes.every((fact) => OF_A_REPAIR.includes(fact))) return false;
+  const welded = clashes.includes('weldDate') ? later.facts.weldDate : null;
+  return weld.results.some((reject) => {
+    // A row for each pass repeats the one reject.
+    const isRepeated = later.results.some((own) => JSON.stringify(own) === JSON.stringify(reject));
+    return (
+      soundsRejected(reject.word) && !isRepeated && !(welded && reject.day && welded < reject.day)
+    );
+  });
+}
+
+/** A log may be sorted with its newest rows first. */
+function inOrderWelded(rows: ReadRow[]): ReadRow[] {
+  const dayOf = ({ weld }: ReadRow): string => weld.facts.weldDate ?? '';
+  return rows.length > 1 && rows.every(dayOf)
+    ? rows.sort((a, b) => Date.parse(dayOf(a)) - Date.parse(dayOf(b)))
+    : rows;
+}
 
 /**
- * One weld for each ID on a drawing. A later row for it, such as a second radiograph's, adds to the
- * first, unless the two disagree. `continued` are the rows whose ID cell is merged with the last.
+ * One weld for each ID on a drawing. A later row for it, such as a second radiograph's or a repair's,
+ * adds to the first. Where anything else differs between them, the user is asked.
  */
 export async function joinRepeats(
-  welds: readonly LoggedWeld[],
-  table: Table,
-  continued: ReadonlySet<number>,
+  rows: readonly ReadRow[],
+  layout: Layout,
+  answer: RepeatAnswer | undefined,
   pause: Pause,
-): Promise<{ welds: LoggedWeld[]; skipped: RowRemark[]; warnings: RowRemark[] }> {
-  const firsts = new Map<string, LoggedWeld>();
+): Promise<Joined> {
+  const id = layout.columns.findIndex((role) => role?.field === 'code');
+  const differencesOf = rowComparer(layout);
+  const lostZeroIn = lostZeroFinder(rows, id);
+  const placeOf = ({ row }: ReadRow): string => rowPlace(row.number, layout.table);
   const [skipped, warnings]: [RowRemark[], RowRemark[]] = [[], []];
-  await mapInSlices(welds, pause, (weld) => {
-    const key = `${drawingAndSheetKey(weld)} ${weldIdKey(weld.code)} ${weld.exported?.recordId}`;
-    const first = firsts.get(key);
-    if (!first) {
-      firsts.set(key, weld);
-      return;
-    }
-    const { row, facts } = weld;
-    const given = WELD_FACT_KEYS.filter((fact) => factText(facts, fact) !== '');
-    const differing = given.filter((fact) => {
-      return ![factText(facts, fact), ''].includes(factText(first.facts, fact));
-    });
-    const clash = differing.find((fact) => fact !== 'remarks');
-    if (clash && !continued.has(row)) {
-      const reason = `weld ${weld.code} is in row ${rowPlace(first.row, table)} too, where ${WELD_FACT_NAMES[clash]} differs`;
-      skipped.push({ row, reason });
-      return;
-    }
-    for (const fact of given) {
-      const [was, is] = [first.facts, facts];
-      if (!differing.includes(fact)) Object.assign(was, { [fact]: is[fact] });
-      else if (fact === 'welders') was.welders = distinctWelders([...was.welders, ...is.welders]);
-      else if (fact === 'heatNumbers') was[fact] = [...new Set([...was[fact], ...is[fact]])];
-      else if (fact === 'weldDate') was.weldDate = [was.weldDate, is.weldDate].sort()[1] ?? null;
-      else was[fact] = `${was[fact]}, ${is[fact]}`;
-    }
-    first.results.push(...weld.results);
-    if (!continued.has(row)) {
-      warnings.push({
-        row,
-        reason: `taken as more about weld ${first.code} of row ${rowPlace(first.row, table)}`,
+  const question: RepeatQuestion = { count: 0, differences: [] };
+
+  function ask(first: ReadRow, later: ReadRow, differences: Difference[]): void {
+    question.count++;
+    for (const difference of differences) {
+      if (question.differences.some(({ column }) => column === difference.column)) continue;
+      question.differences.push({
+        ...difference,
+        code: first.weld.code,
+        rows: [placeOf(first), placeOf(later)],
       });
     }
-  });
-  return { welds: [...firsts.values()], skipped, warnings };
+  }
+
+  function add(first: ReadRow, later: ReadRow): unknown {
+    const { weld } = first;
+    const { row, code, facts, results } = later.weld;
+    const ofWeld = `weld ${code} of row ${placeOf(first)}`;
+    const clashes = clashingFacts(weld.facts, facts);
+    // A merged ID cell says that its rows are one weld.
+    const isMerged = [first, later].some((one) => one.row.continued?.includes(id));
+    const repairs = isRepair(weld, later.weld, clashes) && (results.length > 0 || !isMerged);
+    const differences = isMerged ? [] : differencesOf(first, later, repairs ? [] : clashes);
+    const lostZero = isMerged ? null : lostZeroIn(later, differences.length > 0);
+    if (lostZero) {
+      const heading = layout.header.headings[id] ?? '';
+      differences.push({
+        column: id,
+        heading,
+        values: [code, `${code} or ${code}0`],
+        explanation: null,
+      });
+    }
+    if (differences[0]) {
+      // Without a result, and with nothing to tell a second weld by, there is nothing to ask.
+      const isAsked = results.length > 0 || differences.some(({ explanation }) => explanation);
+      if (isAsked) ask(first, later, differences);
+      const differing =
+        clashes[0] && !repairs ? WELD_FACT_NAMES[clashes[0]] : differences[0].heading;
+      const reason =
+        lostZero ?? `weld ${code} is in row ${placeOf(first)} too, where ${differing} differs`;
+      if (!isAsked || answer !== 'join') return skipped.push({ row, reason });
+    }
+    if (!repairs) {
+      addFacts(weld.facts, facts);
+      weld.results.push(...results);
+      return isMerged || warnings.push({ row, reason: `taken as more about ${ofWeld}` });
+    }
+    if (results.length === 0)
+      return skipped.push({ row, reason: `a repair of ${ofWeld}, with no result yet` });
+    const repair = {
+      welder: repairWelder(facts.welders),
+      date: clashes.includes('weldDate') ? facts.weldDate : null,
+    };
+    addFacts(
+      weld.facts,
+      facts,
+      WELD_FACT_KEYS.filter((fact) => !OF_A_REPAIR.includes(fact)),
+    );
+    weld.results.push(...results.map((result) => ({ repair, ...result })));
+    return warnings.push({ row, reason: `taken as a repair of ${ofWeld}` });
+  }
+
+  const groups = (await groupRows(rows, during(pause, 0, 0.5))).map(inOrderWelded);
+  const pairs = groups.flatMap((group) =>
+    group.slice(1).map((later) => [group[0]!, later] as const),
+  );
+  await mapInSlices(pairs, during(pause, 0.5, 1), (pair) => add(...pair));
+  const welds = groups.map((group) => group[0]!.weld);
+  return { welds, skipped, warnings, question: question.count > 0 ? question : null };
 }

@@ -12,11 +12,17 @@ export interface ResultColumns {
   report: number;
   methodColumn: number;
   method: string;
-  /** Set for a column of ticks, such as Acc beside Rej, where the heading gives the sense. */
-  tickHeading: string | null;
+  /** A column of ticks, such as Acc beside Rej, where the heading gives the sense. */
+  isTick: boolean;
+  /** The 2 of `RT 2`. */
+  shot: number;
+  /** Which repair it follows; 0 for a first examination. */
+  repairRound: number;
+  /** A re-shot whose heading names no method. */
+  repeatsMethod: boolean;
 }
 
-const isGeneral = ({ method }: ColumnRole): boolean => !method || method === 'NDE';
+export const isGeneral = ({ method }: ColumnRole): boolean => !method || method === 'NDE';
 
 function isTickHeading(heading: string): boolean {
   const words = plainWords(heading).split(' ');
@@ -45,20 +51,27 @@ export function resultColumns(roles: ColumnRoles, headings: readonly string[]): 
       const share = shares ? Math.floor((position * columns.length) / among.length) : position;
       if (columns.length > 0) return columns[share] ?? -1;
       // One date for the whole row serves each method, unless it belongs to a result of its own.
-      if (own.pass || field === 'method' || where('result', isGeneral).length > 0) return -1;
+      const isTaken =
+        where('result', (role) => role.pass === own.pass && isGeneral(role)).length > 0;
+      if (field === 'method' || isTaken) return -1;
       const serves = (role: ColumnRole): boolean =>
-        !role.pass &&
+        role.pass === own.pass &&
         (!role.method || (role.method === 'NDE' && /^[RUMP]T$/.test(own.method ?? '')));
       return where(field, serves)[0] ?? -1;
     }
 
+    const shot = Number(/\d/.exec(own.pass ?? '')?.[0] ?? 1);
+    const repairRound = own.pass?.startsWith('repair') ? shot : 0;
     return {
       result,
       date: partner('resultDate'),
       report: partner('reportNumber'),
       methodColumn: isGeneral(own) ? partner('method') : -1,
       method: own.method ?? UNNAMED_METHOD,
-      tickHeading: isTick ? (headings[result] ?? '') : null,
+      isTick,
+      shot,
+      repairRound,
+      repeatsMethod: repairRound > 0 && isGeneral(own),
     };
   });
 }

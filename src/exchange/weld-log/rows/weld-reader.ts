@@ -1,48 +1,47 @@
 import type { CalendarDate } from '@/domain/dates';
-import { MAX_METHOD_LENGTH } from '@/domain/size-limits';
 import { NO_FACTS } from '@/domain/weld-facts';
-import type {
-  ColumnRoles,
-  LoggedFacts,
-  LoggedResult,
-  LoggedWeld,
-  RowRemark,
-} from '@/domain/weld-log';
+import type { LogField, LoggedFacts, LoggedWeld } from '@/domain/weld-log';
 
-import { METHODS, plainWords } from '../columns/spellings';
 import { withOwnCells } from '../own-cells';
 import { isOwnLayout, passColumn } from '../own-layout';
 import { textOf, type TableRow } from '../table';
-import { distinctWelders, heatsIn, isDash, saysNothing, weldersIn } from './cell-values';
+import { distinctWelders, heatsIn, saysNothing, weldersIn } from './cell-values';
 import type { DateReader } from './date-order';
-import { resultColumns, type ResultColumns } from './result-columns';
+import { leftOutReason } from './left-out-cells';
+import { looksLikeDate } from './log-dates';
+import { resultReader, type ResultSetting } from './result-reader';
 
-/** A tick, a yes or a no says nothing without its heading. */
-const MARK = /^([^\p{L}\p{N}]+|[xynv01]|yes|no|true|false|ja|nein|oui|non|si)$/iu;
 /** What a spreadsheet has made of `12E45` or of a long number. */
 const ROUNDED = /^\d(?:[.,]\d+)?E\+\d+$/;
 
-interface Setting {
-  headings: readonly string[];
-  columns: ColumnRoles;
-  dates: DateReader;
-  today: CalendarDate;
-  warn(remark: RowRemark): void;
+/** As text, a whole date may be what was typed: 2027-01-12 can be a line, a spool and a weld. */
+function mistakenFor(text: string, field: LogField): 'number' | 'date' | null {
+  if (ROUNDED.test(text)) return 'number';
+  const isShortCode = field === 'code' || field === 'size' || field === 'thickness';
+  return isShortCode && /\b20[2-4]\d\b/.test(text) && looksLikeDate(text) ? 'date' : null;
 }
 
-function methodNamed(text: string): string {
-  const words = plainWords(text);
-  const [known] = METHODS.find(([, spelling]) => spelling.exec(words)?.[0] === words) ?? [];
-  return known ?? text.slice(0, MAX_METHOD_LENGTH);
+interface Setting extends ResultSetting {
+  dates: DateReader;
 }
 
 /** Gives the function that reads one row. */
 export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
-  const { headings, columns, dates, today, warn } = setting;
+  const { header, columns, dates, warn } = setting;
+  const { headings } = header;
   const isOwn = isOwnLayout(headings);
   const isBlank = isOwn ? (text: string) => text === '' : saysNothing;
-  const mapped = columns.flatMap((role, column) => (role ? { ...role, column } : []));
-  const groups = resultColumns(columns, headings);
+  const positionOf = ({ field, column }: { field: string; column: number }): number =>
+    field === 'heatNumbers' ? Number(/\d+/.exec(headings[column] ?? '')?.[0] ?? 0) : 0;
+  const mapped = columns
+    .flatMap((role, column) => (role ? { ...role, column } : []))
+    // Heat 1 and Heat 2 are the two sides of the joint, wherever their columns stand.
+    .sort((a, b) => positionOf(a) - positionOf(b))
+    // A line both tells welds apart and says where they are.
+    .flatMap((role) =>
+      role.field === 'line' ? [role, { ...role, field: 'location' as const }] : role,
+    );
+  const resultsIn = resultReader(setting, dayIn);
 
   function dayIn({ cells, number: row }: TableRow, column: number): CalendarDate | null {
     const cell = cells[column] ?? '';
@@ -52,29 +51,6 @@ export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
     const reason = `“${textOf(cell)}” under ${headings[column]} is not a whole date, and is left out`;
     warn({ row, reason });
     return null;
-  }
-
-  function resultIn(row: TableRow, group: ResultColumns): LoggedResult | [] {
-    const text = (column: number): string => textOf(row.cells[column]);
-    const typed = text(group.result).replace(/\s+/g, ' ');
-    if (isOwn ? typed === '' : isDash(typed)) return [];
-    const needsHeading = !isOwn && (group.tickHeading !== null || MARK.test(typed));
-    const word = needsHeading ? `${typed} under ${headings[group.result]}` : typed;
-    let day = dayIn(row, group.date);
-    // It would outrank every entry made until then.
-    if (day && day > today) {
-      const reason = `“${text(group.date)}” is in the future, so that result gets no date`;
-      warn({ row: row.number, reason });
-      day = null;
-    }
-    const [named, report] = [text(group.methodColumn), text(group.report)];
-    return {
-      method: saysNothing(named) ? group.method : methodNamed(named),
-      word,
-      wordKey: word.toUpperCase(),
-      day,
-      reportNumber: isBlank(report) ? null : report,
-    };
   }
 
   return (row) => {
@@ -92,11 +68,10 @@ export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
     for (const { field, pass, column } of mapped) {
       const text = textOf(row.cells[column]);
       if (isBlank(text)) continue;
-      if (!isOwn && ROUNDED.test(text)) {
-        warn({
-          row: row.number,
-          reason: `“${text}” may be a code that a spreadsheet took for a number`,
-        });
+      const mistaken = isOwn ? null : mistakenFor(text, field);
+      if (mistaken) {
+        const reason = `“${text}” may be a code that a spreadsheet took for a ${mistaken}`;
+        warn({ row: row.number, reason });
       }
       switch (field) {
         case 'result':
@@ -106,10 +81,12 @@ export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
         case 'repairDate':
           break;
         case 'code':
-        case 'sheet':
         case 'line':
         case 'replaces':
           weld[field] = text.replace(/\s*\n\s*/g, ' ');
+          break;
+        case 'sheet':
+          weld.sheet = isOwn ? text : text.normalize('NFKC');
           break;
         case 'drawing':
           weld.drawing = weld.drawing ? `${weld.drawing} / ${text}` : text;
@@ -139,7 +116,10 @@ export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
       facts.welders = distinctWelders(facts.welders);
       facts.heatNumbers = [...new Set(facts.heatNumbers)];
     }
-    weld.results = groups.flatMap((group) => resultIn(row, group));
+    weld.results = resultsIn(row, facts);
+    for (const part of row.leftOut ?? []) {
+      if (columns[part.column]) warn({ row: row.number, reason: leftOutReason(row, part) });
+    }
     return withOwnCells(weld, row, headings, dayIn);
   };
 }

@@ -2,39 +2,28 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import { utils, write } from '@e965/xlsx';
 import fc from 'fast-check';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { noPause } from '@/domain/slices';
 
-import { hasSamples, samplePath } from '../../../../test-support/samples';
-import { sheetOf, workbookOf } from '../../../../test-support/weld-logs';
-import { slimWorkbook } from './unpack';
-import { readWorkbook } from './workbook';
+import { hasSamples, samplePath } from '../../../../../test-support/samples';
+import { openLog, sheetOf, workbookOf } from '../../../../../test-support/weld-logs';
+import { xlsxOf } from '../../../../../test-support/xlsx-xml';
+import { textOf, type Table } from '../../table';
+import { openLogFile } from '../open-log-file';
+import { readOtherWorkbook } from '../other-workbooks';
+import { openArchive } from './archive';
+import { readXlsx } from './read-xlsx';
 
-const sifted = async (bytes: Uint8Array, pause = noPause) =>
-  readWorkbook(await slimWorkbook(bytes, pause), pause);
-
-const whole = (bytes: Uint8Array) => readWorkbook({ data: bytes }, noPause);
-
-/** An empty cell may be a hole or an empty text. */
-const tidy = (tables: Awaited<ReturnType<typeof whole>>) =>
-  tables.map((table) => ({
-    ...table,
-    rows: table.rows.map((row) => ({
-      ...row,
-      cells: Object.entries(row.cells).filter(([, cell]) => cell),
-    })),
-  }));
+const rowsOf = (tables: Table[]) =>
+  tables.flatMap(({ name, rows }) => (rows.length > 0 ? { name, rows } : []));
 
 const expectAsWhole = async (bytes: Uint8Array) =>
-  expect(tidy(await sifted(bytes))).toEqual(tidy(await whole(bytes)));
+  expect(rowsOf((await readXlsx(await openArchive(bytes, noPause)))!)).toEqual(
+    rowsOf(await readOtherWorkbook(bytes, noPause)),
+  );
 
-function withRows(rows: string) {
-  const parts = unzipSync(workbookOf({ Log: sheetOf([['a']]) }));
-  const path = 'xl/worksheets/sheet1.xml';
-  parts[path] = strToU8(strFromU8(parts[path]!).replace(/<sheetData>.*<\/sheetData>/s, rows));
-  return zipSync(parts);
-}
+const firstRowOf = async (cells: string) =>
+  (await openLog(xlsxOf(`<sheetData><row>${cells}</row></sheetData>`)))[0]!.rows[0]!.cells;
 
 test('any cells read as SheetJS reads the whole workbook', async () => {
   const text = fc.array(fc.constantFrom(...'W7 &<>"\n×溶', '_x000D_', '</c>', '😀'), {
@@ -75,18 +64,52 @@ test.each([
     'rich text and a formula’s text',
     '<sheetData><row r="1"><c r="A1" t="inlineStr"><is><r><t>W</t></r><r><rPr><b/></rPr><t>1</t></r></is></c><c r="B1" t="str"><f>A1</f><v>W1</v></c></row></sheetData>',
   ],
-])('a sheet with %s reads as SheetJS reads it', (_, rows) => expectAsWhole(withRows(rows)));
+])('a sheet with %s reads as SheetJS reads it', (_, rows) => expectAsWhole(xlsxOf(rows)));
 
 test('a long sheet can be cancelled part of the way through its rows', async () => {
   const long = workbookOf({ Log: sheetOf(Array.from({ length: 500 }, (_, n) => [`W${n}`])) });
   const pause = async (fraction: number) => {
     if (fraction > 0.5 && fraction < 0.9) throw new Error('Cancelled.');
   };
-  await expect(slimWorkbook(long, pause)).rejects.toThrow('Cancelled.');
+  await expect(
+    openLogFile({ size: long.length, readRange: async () => long }, pause),
+  ).rejects.toMatchObject({ cause: { message: 'Cancelled.' } });
 });
 
 (hasSamples ? test : test.skip)('every sample workbook reads as SheetJS reads it', async () => {
   const names = readdirSync(samplePath('logs')).filter((name) => name.endsWith('.xlsx'));
   expect(names).not.toHaveLength(0);
   for (const name of names) await expectAsWhole(readFileSync(samplePath(`logs/${name}`)));
+});
+
+test('entities, escapes and CDATA are decoded, and a phonetic guide is not read', async () => {
+  const texts = [
+    '<t>&#128512; &amp;lt; &#x4E2D;</t>',
+    '<t>a_x000A_b _x005F_x000A_</t>',
+    '<t><![CDATA[<1/32]]></t>',
+    '<t>佐藤</t><rPh><t>サトウ</t></rPh>',
+  ];
+  const cells = await firstRowOf(
+    texts.map((text) => `<c t="inlineStr"><is>${text}</is></c>`).join(''),
+  );
+  expect(cells).toEqual(['😀 &lt; 中', 'a\nb _x000A_', '<1/32', '佐藤']);
+});
+
+test('a character is whole wherever a piece of the file ends', async () => {
+  const rows = Array.from({ length: 400 }, (_, n) => [`${n}${'焊😀'.repeat(90)}`]);
+  const [table] = await openLog(workbookOf({ Log: sheetOf(rows) }));
+  expect(table?.rows.map(({ cells }) => cells.map(textOf))).toEqual(rows);
+});
+
+test('a date is known in a regional format, and when counted from 1904', async () => {
+  const row = (serial: number) => `<sheetData><row><c s="4"><v>${serial}</v></c></row></sheetData>`;
+  for (const file of [xlsxOf(row(46370)), xlsxOf(row(44908), '<workbookPr date1904="true"/>')]) {
+    expect((await openLog(file))[0]?.rows[0]?.cells).toMatchObject([{ day: '2026-12-14' }]);
+  }
+});
+
+test('a sheet that breaks off is refused, not read in part', async () => {
+  await expect(openLog(xlsxOf('<sheetData><row><c><v>1</v></c></row><row><c>'))).rejects.toThrow(
+    'damaged',
+  );
 });

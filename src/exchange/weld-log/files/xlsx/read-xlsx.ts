@@ -24,7 +24,11 @@ async function linksOf(archive: Archive, from: string): Promise<Link[]> {
       const { Id: id, Type, Target } = attributes();
       const target = unescaped(Target).toLowerCase();
       const path = target.startsWith('/') ? target.slice(1) : folder + target;
-      links.push({ id, kind: Type?.split('/').at(-1), path: path.replace(/[^/]+\/\.\.\/|\.\//g, '') });
+      links.push({
+        id,
+        kind: Type?.split('/').at(-1),
+        path: path.replace(/[^/]+\/\.\.\/|\.\//g, ''),
+      });
     },
   });
   return links;

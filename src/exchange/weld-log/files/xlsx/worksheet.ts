@@ -40,7 +40,8 @@ export async function readWorksheet(
   const table = new TableBuilder(is1904);
   const merges: Range[] = [];
   const inline = richTextReader();
-  let [row, column, text, isFormula, isInline, mayHideStrikes] = [0, -1, '', false, false, false];
+  let [row, column, text, isFormula, isInline] = [0, -1, '', false, false];
+  let unseenStrikes: Table['unseenStrikes'];
   let cell: Attributes = {};
   let value: string | undefined;
 
@@ -54,7 +55,8 @@ export async function readWorksheet(
       if (isFormula && !givesEmptyText) table.leaveOut({ column, cause: 'formula', text: '' });
     } else if (type === 's') table.addText(column, texts[Number(value)] ?? [], style);
     else if (type === 'e') table.addError(column, value);
-    else if (type === 'b') table.addText(column, [{ text: isTrue(value) ? 'TRUE' : 'FALSE' }], style);
+    else if (type === 'b')
+      table.addText(column, [{ text: isTrue(value) ? 'TRUE' : 'FALSE' }], style);
     else if (type === 'n' && !Number.isNaN(Number(value))) {
       table.addNumber(column, Number(value), style, isFormula);
     } else table.addText(column, [{ text: withoutEscapes(value) }], style);
@@ -79,10 +81,11 @@ export async function readWorksheet(
         table.startRow(row, isTrue(hidden) || Number(ht) === 0);
       } else if (name === 'col') {
         const { min, max, hidden, width } = attributes();
-        if (isTrue(hidden) || Number(width) === 0) table.hideColumns(Number(min) - 1, Number(max) - 1);
+        if (isTrue(hidden) || Number(width) === 0)
+          table.hideColumns(Number(min) - 1, Number(max) - 1);
       } else if (name === 'mergeCell') merges.push(utils.decode_range(attributes().ref ?? ''));
-      else if (name === 'cfRule') {
-        mayHideStrikes ||= Boolean(styles.conditional[Number(attributes().dxfId)]?.isStruck);
+      else if (name === 'cfRule' && styles.conditional[Number(attributes().dxfId)]?.isStruck) {
+        unseenStrikes = 'conditional';
       }
     },
     text: (more) => (isInline ? inline.text(more) : (text += more)),
@@ -93,5 +96,5 @@ export async function readWorksheet(
       else if (name === 'c') addCell();
     },
   });
-  return table.finish(merges, { ...sheet, mayHideStrikes });
+  return table.finish(merges, { ...sheet, unseenStrikes });
 }

@@ -1,0 +1,27 @@
+import { drawingAndSheetKey } from '@/domain/drawing-numbers';
+import { mapInSlices, type Pause } from '@/domain/slices';
+import { weldIdKey } from '@/domain/weld-ids';
+
+import type { ReadRow } from './row-differences';
+
+/**
+ * The rows of each ID on one drawing, sheet and line or, without a drawing, spool. A row that leaves
+ * its line and spool blank goes with the only weld of its ID so far.
+ */
+export async function groupRows(rows: readonly ReadRow[], pause: Pause): Promise<ReadRow[][]> {
+  const groups: ReadRow[][] = [];
+  const byId = new Map<string, Map<string, ReadRow[]>>();
+  await mapInSlices(rows, pause, (row) => {
+    const { weld } = row;
+    const id = `${drawingAndSheetKey(weld)} ${weldIdKey(weld.code)} ${weld.exported?.recordId}`;
+    const spool = weld.drawing ? null : weld.facts.spool;
+    const place = `${weldIdKey(weld.line ?? '')} ${weldIdKey(spool ?? '')}`;
+    const namesakes = byId.get(id) ?? new Map<string, ReadRow[]>();
+    const [only] = place === ' ' && namesakes.size === 1 ? namesakes.values() : [];
+    const group = namesakes.get(place) ?? only ?? [];
+    if (group.push(row) > 1) return;
+    byId.set(id, namesakes.set(place, group));
+    groups.push(group);
+  });
+  return groups;
+}

@@ -1,0 +1,86 @@
+// What speaks against two rows with one ID being one weld.
+import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/weld-facts';
+import { weldIdKey } from '@/domain/weld-ids';
+import type { LoggedFacts, LoggedWeld } from '@/domain/weld-log';
+
+import { knownMethod, plainWords } from '../columns/spellings';
+import type { Layout } from '../layout';
+import { isOwnLayout } from '../own-layout';
+import { columnLetter, textOf, type TableRow } from '../table';
+import { saysNothing } from './cell-values';
+
+export interface ReadRow {
+  weld: LoggedWeld;
+  row: TableRow;
+  /** The drawing or line that this row names or, if it names none, the last one or subheading above it. */
+  section: string;
+}
+
+export interface Difference {
+  /** -1 for a subheading that stands in no column of drawings. */
+  column: number;
+  heading: string;
+  values: readonly [string, string];
+  /** What would explain it: another role for the column, or its blanks meaning the value above. */
+  explanation: 'drawing' | 'method' | 'above' | null;
+}
+
+type Fact = (typeof WELD_FACT_KEYS)[number];
+
+const ROW_COUNTER =
+  /^((s|sr|sl|ser|serial|seq|row|item|lfd) )?no$|^(sn|sno|sr|seq|serial|row|item)$/;
+const PLACES: Fact[] = ['location', 'spool', 'shopOrField'];
+
+/** Those that both give, and not alike. Remarks differ freely. */
+export const clashingFacts = (a: LoggedFacts, b: LoggedFacts): Fact[] =>
+  WELD_FACT_KEYS.filter((fact) => {
+    if (fact === 'remarks' || !a[fact]?.length || !b[fact]?.length || a[fact] === b[fact])
+      return false;
+    return weldIdKey(factText(a, fact)) !== weldIdKey(factText(b, fact));
+  });
+
+/** Gives the function that compares two rows, of which the caller knows the clashing facts. */
+export function rowComparer({
+  header: { headings },
+  columns,
+}: Layout): (first: ReadRow, later: ReadRow, clashes: Fact[]) => Difference[] {
+  const columnOf = (...fields: string[]): number =>
+    columns.findIndex((role) => role && fields.includes(role.field));
+  const unread = isOwnLayout(headings) ? [] : headings.flatMap((_, at) => (columns[at] ? [] : at));
+  const counters = unread.filter((at) => ROW_COUNTER.test(plainWords(headings[at] ?? '')));
+
+  function inUnreadColumn(first: ReadRow, later: ReadRow, column: number): Difference | [] {
+    const [a, b] = [textOf(first.row.cells[column]), textOf(later.row.cells[column])];
+    if (a === b || weldIdKey(a) === weldIdKey(b) || (saysNothing(a) && saysNothing(b))) return [];
+    const countsRows = Number(b) - Number(a) === later.row.number - first.row.number;
+    if (countsRows && counters.includes(column)) return [];
+    return {
+      column,
+      heading: headings[column] || `column ${columnLetter(column)}`,
+      values: [a, b],
+      explanation: knownMethod(a) && knownMethod(b) ? 'method' : 'drawing',
+    };
+  }
+
+  function inSections(first: ReadRow, later: ReadRow): Difference[] {
+    const isNamed = ({ weld }: ReadRow): boolean => Boolean(weld.drawing ?? weld.line);
+    if (first.section === later.section || (isNamed(first) && isNamed(later))) return [];
+    const column = columnOf('drawing', 'line');
+    const [heading, values] = [
+      headings[column] ?? 'subheading',
+      [first.section, later.section] as const,
+    ];
+    return [{ column, heading, values, explanation: 'above' }];
+  }
+
+  return (first, later, clashes) => [
+    ...inSections(first, later),
+    ...unread.flatMap((column) => inUnreadColumn(first, later, column)),
+    ...clashes.map((fact): Difference => ({
+      column: columnOf(fact),
+      heading: headings[columnOf(fact)] ?? WELD_FACT_NAMES[fact],
+      values: [factText(first.weld.facts, fact), factText(later.weld.facts, fact)],
+      explanation: PLACES.includes(fact) && columnOf(fact) >= 0 ? 'drawing' : null,
+    })),
+  ];
+}
