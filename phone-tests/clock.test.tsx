@@ -1,10 +1,12 @@
 // The system knows each zone's past rules, and Hermes applies today's to every year. So the phone
 // here is in Istanbul, which changed its offset in 2016, whatever zone JavaScript takes it to be in.
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { ClockInput } from '@/ui/clock-input';
+
+import { tap } from './support/controls';
 
 jest.mock('@/ui/sheet', () => ({ Sheet: require('react-native').View }));
 
@@ -14,7 +16,7 @@ function openPicker(mode: 'date' | 'time', value: string) {
   const dialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => undefined);
   const onChange = jest.fn();
   render(<ClockInput label="When" mode={mode} value={value} onChange={onChange} />);
-  fireEvent.press(screen.getByLabelText('When'));
+  tap(screen.getByLabelText('When'));
   const picker = isAndroid
     ? dialog.mock.lastCall![0]
     : screen.UNSAFE_getByType(DateTimePicker).props;
@@ -24,7 +26,7 @@ function openPicker(mode: 'date' | 'time', value: string) {
     /** Gives what the form is told. */
     moveOn(hours: number) {
       act(() => picker.onValueChange({}, new Date(picker.value.getTime() + hours * 3_600_000)));
-      if (!isAndroid) fireEvent.press(screen.getByText('Done'));
+      if (!isAndroid) tap(screen.getByText('Done'));
       return onChange.mock.lastCall[0];
     },
   };

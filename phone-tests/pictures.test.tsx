@@ -3,16 +3,19 @@ import fs from 'node:fs';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import { act, render, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Text, View } from 'react-native';
 
 import { describeFailure, LOW_STORAGE } from '@/domain/failures';
 import { pickPictures } from '@/features/pictures/pick-pictures';
 import { shrinkPicture } from '@/features/pictures/shrink-picture';
 import { flattenOnWhite } from '@/platform/pictures/white-canvas-host';
 import { ask } from '@/ui/ask';
+import { LongJobHost } from '@/ui/long-job';
 
 import { pngHeader } from '../test-support/exif';
+import { tap } from './support/controls';
 import { deviceFolder } from './support/device-folder';
 import { COPIES, nativePicturePicker, picker, resetPicker } from './support/native-picture-picker';
 import { onAndroid } from './support/on-android';
@@ -118,6 +121,24 @@ test('a picture that is only in the cloud is named as the cause, and the next ch
     Platform.OS === 'ios' ? /none was added.*only in iCloud/ : /none was added.*not on this device/,
   );
   expect((await pick()).size).toBe(JPEG.length);
+});
+
+test('while pictures are fetched no form can be saved without them, and Cancel ends the wait', async () => {
+  picker.fetched = new Promise(() => undefined);
+  render(
+    <View>
+      <Text>Save</Text>
+      <LongJobHost />
+    </View>,
+  );
+  let picking;
+  await act(async () => void (picking = pickSeveral()));
+  expect(screen.getByText('Waiting for the pictures')).toBeTruthy();
+  expect(screen.queryByText('Save')).toBeNull();
+
+  await act(async () => tap(screen.getByText('Cancel')));
+  expect(await picking).toEqual([]);
+  expect(screen.getByText('Save')).toBeTruthy();
 });
 
 test('a choice that fills the disk says so and leaves nothing, but spares an earlier picture in use', async () => {

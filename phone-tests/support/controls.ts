@@ -11,6 +11,9 @@ export const findText = (text: Name) => screen.findByText(text, {}, PATIENCE);
 
 export const press = async (name: Name, role = 'button') => userEvent.press(await find(role, name));
 
+/** For a test with no timers to wait on. */
+export const tap = (control: typeof screen.root) => fireEvent.press(control, { nativeEvent: {} });
+
 export async function fill(values: Record<string, string>) {
   for (const [name, value] of Object.entries(values)) {
     await userEvent.paste(await screen.findByLabelText(name, {}, PATIENCE), value);

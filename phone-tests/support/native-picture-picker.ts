@@ -34,6 +34,8 @@ export const COPIES = join(deviceFolder, 'Caches/ImagePicker');
 const usual = () => ({
   /** What the user chooses next. With none, they cancel. */
   chosen: [{}] as ChosenPicture[],
+  /** The picker has closed, and the pictures come when this resolves. */
+  fetched: Promise.resolve(),
   camera: 'allowed' as 'allowed' | 'denied' | 'missing' | 'storage denied',
 });
 
@@ -58,7 +60,8 @@ function copy({ bytes = greyPhoto(), trouble, untypedUri }: ChosenPicture, index
   return { type: 'image', uri: pathToFileURL(path).href, fileName };
 }
 
-function answer(limit: number) {
+async function answer(limit: number) {
+  await picker.fetched;
   const assets = picker.chosen.slice(0, limit).map(copy);
   return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
 }

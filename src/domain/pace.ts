@@ -9,9 +9,22 @@ export interface Watch {
   onProgress?: (fraction: number) => void;
 }
 
+/** Runs work while the user is shown it. Null if they cancel it. */
+export type ShowWork = <Result>(work: (watch: Watch) => Promise<Result>) => Promise<Result | null>;
+
 export function stopIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new Error('Cancelled.');
 }
+
+/** For the system's work, which cannot be stopped: rejects when cancelled, while the work goes on. */
+export const unlessCancelled = <Result>(
+  work: Promise<Result>,
+  signal: AbortSignal | undefined,
+): Promise<Result> =>
+  new Promise((resolve, reject) => {
+    signal?.addEventListener('abort', () => reject(new Error('Cancelled.')));
+    work.then(resolve, reject);
+  });
 
 type NextTask = (callback: () => void) => void;
 

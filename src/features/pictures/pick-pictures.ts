@@ -4,6 +4,7 @@ import type { PickedFile } from '@/platform/files/types';
 import { pictures } from '@/platform/pictures';
 import { AccessDenied, type PictureSource } from '@/platform/pictures/types';
 import { ask } from '@/ui/ask';
+import { runLongJob } from '@/ui/long-job';
 
 import { keepDraftsNow } from '../drafts/use-draft-writer';
 
@@ -32,7 +33,9 @@ export async function pickPictures(
 ): Promise<PickedFile[]> {
   await keepDraftsNow();
   try {
-    return await pictures.pick(source, multiple);
+    return await pictures.pick(source, multiple, (work) =>
+      runLongJob('Waiting for the pictures', work),
+    );
   } catch (error) {
     if (!(error instanceof AccessDenied)) throw error;
     await explainDenial();

@@ -4,7 +4,7 @@ import { File, Paths } from 'expo-file-system';
 import { copyAsync as copyAsStream } from 'expo-file-system/legacy';
 
 import { describeFailure, LOW_STORAGE, Refusal } from '@/domain/failures';
-import type { Watch } from '@/domain/pace';
+import { unlessCancelled, type Watch } from '@/domain/pace';
 
 import { pickedCopy } from '../files/picked-copy';
 import type { PickedFile } from '../files/types';
@@ -38,13 +38,10 @@ export async function copyFromProvider(
   }, MEASURE_EVERY_MS);
   const discard = (): void => void (copy.exists && copy.delete());
   try {
-    await new Promise((copied, stopped) => {
-      signal?.addEventListener('abort', () => stopped(new Error('Cancelled.')));
-      copying.then(copied, stopped);
-    });
+    await unlessCancelled(copying, signal);
     return pickedCopy(copy, asset.name);
   } catch (error) {
-    // The system's copy cannot be stopped, so a cancelled one is removed when it ends.
+    // A cancelled copy goes on, and is removed when it ends.
     copying.then(discard, discard);
     throw error;
   } finally {

@@ -11,6 +11,7 @@ import {
 import { Platform } from 'react-native';
 
 import { LOW_STORAGE, Refusal } from '@/domain/failures';
+import { unlessCancelled } from '@/domain/pace';
 
 import { pickedCopy } from '../files/picked-copy';
 import type { PickedFile } from '../files/types';
@@ -70,15 +71,25 @@ const openLibrary = (multiple: boolean): Promise<ImagePickerResult> =>
     selectionLimit: MOST_AT_ONCE,
   });
 
-export const pickOnPhone: Pictures['pick'] = async (source, multiple) => {
+async function receive(
+  open: () => Promise<ImagePickerResult>,
+  signal: AbortSignal | undefined,
+): Promise<PickedFile[]> {
   const inUse = new Set(listCopies().map(({ name }) => name));
   try {
-    const { assets } = await (source === 'camera' ? openCamera() : openLibrary(multiple));
+    const { assets } = await unlessCancelled(open(), signal);
     return assets?.map(pickedFrom) ?? [];
   } catch (error) {
-    // The picker leaves what it had copied so far, which may be what filled the disk.
+    // The picker leaves what it had copied so far, which may be what filled the disk. What it
+    // copies after Cancel goes at the next launch.
     for (const copy of listCopies()) if (!inUse.has(copy.name)) copy.delete();
     const refusal = REFUSALS[(error as { code?: string }).code ?? ''];
     throw refusal ? new Refusal(refusal) : error;
   }
+}
+
+/** The picker closes before it fetches and copies, so the app waits: a Save now would miss the pictures. */
+export const pickOnPhone: Pictures['pick'] = async (source, multiple, showWait) => {
+  const open = source === 'camera' ? openCamera : () => openLibrary(multiple);
+  return (await showWait(({ signal }) => receive(open, signal))) ?? [];
 };

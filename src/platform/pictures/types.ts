@@ -1,3 +1,5 @@
+import type { ShowWork } from '@/domain/pace';
+
 import type { PickedFile } from '../files/types';
 
 export type PictureSource = 'camera' | 'library';
@@ -31,7 +33,7 @@ export interface PictureCopy extends PixelSize {
 
 export interface Pictures {
   /** Empty when the user cancels. Rejects with `AccessDenied` or a `Refusal`. */
-  pick(source: PictureSource, multiple: boolean): Promise<PickedFile[]>;
+  pick(source: PictureSource, multiple: boolean, showWait: ShowWork): Promise<PickedFile[]>;
   /** Decodes once, no larger than needed, and gives one copy per size. Never enlarges. */
   shrink(file: PickedFile, facts: PictureFacts, sizes: readonly CopySize[]): Promise<PictureCopy[]>;
   /** Null where the app cannot open the system's settings. */
