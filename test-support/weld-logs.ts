@@ -1,8 +1,10 @@
 import { utils, write, type BookType, type WorkSheet } from '@e965/xlsx';
 
-import { importLog, type LogImport } from '@/data/commands/import-log';
-import { listDispositions } from '@/data/queries/labels';
+import { importLog } from '@/data/commands/import-log';
+import { getImportTarget } from '@/data/queries/weld-log';
 import type { Store } from '@/data/store';
+import { dayOf } from '@/domain/dates';
+import { planImport, type ImportChoices } from '@/domain/import-plan';
 import { describeLog } from '@/exchange/weld-log/describe-log';
 import { openLogFile } from '@/exchange/weld-log/files/open-log-file';
 import { rankLayouts } from '@/exchange/weld-log/layout';
@@ -31,19 +33,31 @@ export function workbookOf(sheets: Record<string, WorkSheet>, bookType: BookType
   return new Uint8Array(write(book, { type: 'array', bookType }));
 }
 
+/** What the preview shows, once the user has said that ACC is Accept and REJ is Reject. */
+export async function planFor(
+  store: Store,
+  projectId: string,
+  file: LogFile,
+  choices: Partial<ImportChoices> = {},
+) {
+  const layout = (await rankLayouts(await openLog(file)))[0]!;
+  const { welds } = await readLog(layout, { today: [TODAY, dayOf(store.now())].sort()[1]! });
+  const target = await store.read((db) => getImportTarget(db, projectId));
+  const meanings = knownMeanings(
+    layout,
+    { ACC: 'accept', REJ: 'reject' },
+    target.basis.dispositions,
+  );
+  return planImport(welds, target, { meanings, ...choices });
+}
+
 export async function importFile(
   store: Store,
   projectId: string,
   file: LogFile,
-  choices: Partial<LogImport> = {},
+  { fileName = 'log.csv', ...choices }: Partial<ImportChoices> & { fileName?: string } = {},
   pause?: Parameters<typeof importLog>[3],
 ) {
-  const layout = (await rankLayouts(await openLog(file)))[0]!;
-  const { welds } = await readLog(layout, { today: TODAY });
-  const meanings = knownMeanings(
-    layout,
-    { ACC: 'accept', REJ: 'reject' },
-    await store.read(listDispositions),
-  );
-  return importLog(store, projectId, { fileName: 'log.csv', welds, meanings, ...choices }, pause);
+  const plan = await planFor(store, projectId, file, choices);
+  return importLog(store, projectId, { fileName, plan }, pause);
 }

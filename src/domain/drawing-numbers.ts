@@ -94,8 +94,11 @@ export function drawingFinder(
   function find(text: string): NamedDrawing | undefined {
     const { key, sheet } = drawingNameIn(text);
     const alike = named.filter((drawing) => drawing.key === key);
-    const exact = alike.find((drawing) => weldIdKey(drawing.text) === weldIdKey(text));
-    if (exact || sheet === null || alike.length === 0) return exact ?? alike[0];
+    const same = alike.filter((drawing) => weldIdKey(drawing.text) === weldIdKey(text));
+    const [exact] = same;
+    if (exact && sheet !== null) return exact;
+    if (sheet === null || alike.length === 0)
+      return same.find((drawing) => drawing.sheet === '1') ?? exact ?? alike[0];
     const sheets = new Set(loggedNames.flatMap((name) => (name.key === key ? name.sheet : [])));
     const unsaid = sheets.size === 1 && sheets.has(sheet) ? sheet : '1';
     return alike.find((drawing) => (drawing.sheet ?? unsaid) === sheet);

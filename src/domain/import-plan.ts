@@ -1,61 +1,73 @@
-// What importing a log would do to a project. The preview shows it, and the command carries it out.
-import { drawingFinder, drawingKeyOf, type NumberedDrawing } from './drawing-numbers';
-import { mergeLogged, type Merge, type ProjectWeld } from './log-merge';
-import type { Id, WeldIdScope } from './records';
-import { during, mapInSlices, noPause, type Pause } from './slices';
-import { weldIdKey } from './weld-ids';
-import type { LoggedWeld, Meanings, RowRemark } from './weld-log';
+// What importing a log would do to a project. The preview shows it, and the command saves just that.
+import { identifyRows, type IdentifiedRow, type IdentifiedRows } from './log-import/identify-rows';
+import type { ImportBasis, ImportTarget } from './log-import/import-target';
+import { statusNamed } from './log-import/meant-results';
+import { mergeLogged, type Merge, type MergeChoices } from './log-merge';
+import { during, mapInSlices, noPause } from './slices';
+import { isImported } from './statuses/entry-order';
+import { withCutOut } from './statuses/fixed-statuses';
+import type { LoggedWeld } from './weld-log';
 
-export interface ImportTarget {
-  weldIdScope: WeldIdScope;
-  drawings: readonly NumberedDrawing[];
-  welds: readonly ProjectWeld[];
-}
+export type { IdClash } from './log-import/identify-rows';
 
-export interface ImportChoices {
-  meanings: Meanings;
+export interface ImportChoices extends MergeChoices {
   /** The answer to an `IdClash`. Until it is given, the welds count as different. */
   idsRestart?: boolean;
-  /** Lets the log overwrite what the user has edited. */
-  overwritesEdits?: boolean;
 }
 
-/** One ID on two drawings, in a project whose IDs are unique. */
-export interface IdClash {
-  code: string;
-  drawings: [string | null, string | null];
-}
+export interface PlannedWeld extends IdentifiedRow, Merge {}
 
-export interface PlannedWeld extends Merge {
-  logged: LoggedWeld;
-  /** Null for a weld to add. */
-  current: ProjectWeld | null;
-  /** The drawing that a weld with none is to have, and the number that it goes by. */
-  placement: { drawingId: Id | null; loggedDrawing: string | null } | null;
-}
-
-export interface ImportPlan {
+export interface ImportPlan extends Omit<IdentifiedRows, 'rows'> {
+  basis: ImportBasis;
   added: PlannedWeld[];
   changed: PlannedWeld[];
   unchanged: PlannedWeld[];
-  skipped: RowRemark[];
-  warnings: RowRemark[];
-  idClash: IdClash | null;
-  makesIdsPerDrawing: boolean;
+  /** The `idClash` has no answer yet. */
+  isUndecided: boolean;
+  /** What an empty project will require of every weld, where an export has that otherwise. */
+  requiredStages: string[] | null;
 }
 
-/** An item with no key is in no group. */
-async function groupBy<Item>(
-  items: readonly Item[],
-  pause: Pause,
-  keyOf: (item: Item) => string | null,
-): Promise<Map<string, Item[]>> {
-  const groups = new Map<string, Item[]>();
-  await mapInSlices(items, pause, (item) => {
-    const key = keyOf(item);
-    if (key !== null && !groups.get(key)?.push(item)) groups.set(key, [item]);
-  });
-  return groups;
+function stagesToRequire(log: readonly LoggedWeld[], target: ImportTarget): string[] | null {
+  const stages = log[0]?.exported?.projectStages;
+  if (!stages || target.welds.length > 0) return null;
+  return `${stages}` === `${target.basis.rules.requiredStages}` ? null : stages;
+}
+
+/** Without it, an open item could be lost and its weld look accepted. */
+function missingStatus(
+  { results, exported }: LoggedWeld,
+  { statuses }: ImportBasis,
+): string | undefined {
+  if (!exported || statuses.length === 0) return undefined;
+  return [
+    exported.hand?.statusName,
+    ...results.map(({ stated }) => (stated?.dispositionName ? stated.statusName : undefined)),
+  ].find((name) => name && !statusNamed(statuses, name));
+}
+
+/** The same entries give another status under other settings, or the cell was typed over. */
+function statusWarnings({ logged, current, status }: PlannedWeld, basis: ImportBasis): string[] {
+  if (current || !logged.exported) return [];
+  const statuses = withCutOut(basis.statuses);
+  const said = statusNamed(statuses, logged.exported.statusName);
+  const given = statuses.find(({ id }) => id === status.statusId);
+  return said && given && said !== given
+    ? [`the file says ${said.name}, but here its results give ${given.name}`]
+    : [];
+}
+
+/** A result typed in the wrong row is taken out again, and must not stand here unnoticed. */
+function blankWarnings({ logged, current }: PlannedWeld, stages: ReadonlySet<string>): string[] {
+  const blank = (current?.last?.results ?? []).filter(
+    ({ method }) =>
+      stages.has(method) &&
+      !logged.results.some((result) => result.method === method) &&
+      current?.entries.some((entry) => isImported(entry) && entry.method === method),
+  );
+  return [...new Set(blank.map(({ method }) => method))].map(
+    (method) => `no ${method} result here; the one from an earlier log stays until you delete it`,
+  );
 }
 
 export async function planImport(
@@ -64,80 +76,42 @@ export async function planImport(
   choices: ImportChoices,
   pause = noPause,
 ): Promise<ImportPlan> {
-  const findDrawing = drawingFinder(target.drawings);
-  const names = new Map(target.drawings.map(({ id, number, title }) => [id, number ?? title]));
-  const drawingOf = (weld: ProjectWeld): string | null =>
-    names.get(weld.drawingId ?? '') ?? weld.loggedDrawing;
-  const keyOf = (drawing: string | null, code: string): string =>
-    `${weldIdKey(drawing ?? '')} ${weldIdKey(code)}`;
-
-  // A weld that the user has renamed or moved is still found by what the log called it.
-  const wait = during(pause, 0, 0);
-  const byPlace = await groupBy(target.welds, wait, (weld) => keyOf(drawingOf(weld), weld.code));
-  const byLogged = await groupBy(
-    target.welds,
-    wait,
-    ({ last }) => last && keyOf(last.drawing, last.code),
+  const { rows, ...found } = await identifyRows(
+    log,
+    target,
+    choices.idsRestart,
+    during(pause, 0, 0),
   );
-  const byCode = await groupBy(target.welds, wait, ({ code }) => weldIdKey(code));
-  const rowsByCode = await groupBy(log, wait, ({ code }) => weldIdKey(code));
-  const claimed = new Set<ProjectWeld>();
-  const claim = (welds: ProjectWeld[] = []): ProjectWeld | undefined => {
-    const weld = welds.find((one) => !claimed.has(one));
-    if (weld) claimed.add(weld);
-    return weld;
-  };
-  const keys = await mapInSlices(log, wait, ({ drawing, code }) => keyOf(drawing, code));
-  const exact = keys
-    .map((key) => claim(byLogged.get(key)))
-    .map((weld, index) => weld ?? claim(byPlace.get(keys[index] ?? '')));
-
+  const requiredStages = stagesToRequire(log, target);
   const plan: ImportPlan = {
-    ...{ added: [], changed: [], unchanged: [], skipped: [], warnings: [] },
-    idClash: null,
-    makesIdsPerDrawing: false,
+    ...found,
+    ...{ basis: target.basis, added: [], changed: [], unchanged: [], requiredStages },
+    isUndecided: found.idClash !== null && choices.idsRestart === undefined,
   };
-  const isPerDrawing = target.weldIdScope === 'drawing';
-  const restarts = isPerDrawing || choices.idsRestart !== false;
-  const addedCodes = new Map<string, LoggedWeld>();
+  const basis = {
+    ...target.basis,
+    rules: { ...target.basis.rules, ...(requiredStages && { requiredStages }) },
+  };
+  const stages = new Set(log.flatMap(({ results }) => results.map(({ method }) => method)));
 
-  await mapInSlices(log, pause, (logged, index) => {
-    const { row, code, drawing } = logged;
-    const skip = (reason: string): void => void plan.skipped.push({ row, reason });
-    let current = exact[index];
-    if (!current) {
-      const codeKey = weldIdKey(code);
-      const namesakes = byCode.get(codeKey) ?? [];
-      const [namesake] = namesakes;
-      const earlier = addedCodes.get(codeKey);
-      if (byPlace.has(keys[index] ?? '')) return skip(`another row is about weld ${code} already`);
-      if (drawing === null && namesakes.length > 1) {
-        return skip(`weld ${code} is on several drawings, and the row names none`);
-      }
-      // Where one side names no drawing, one weld of that ID on each side is the same weld.
-      const isOnlyOne = namesakes.length === 1 && rowsByCode.get(codeKey)?.length === 1;
-      if (namesake && isOnlyOne && (drawing === null || drawingOf(namesake) === null)) {
-        current = claim(namesakes);
-      }
-      if (!current && (namesake || earlier) && !isPerDrawing) {
-        const other = namesake ? drawingOf(namesake) : (earlier?.drawing ?? null);
-        plan.idClash ??= { code, drawings: [other, drawing] };
-        plan.makesIdsPerDrawing = restarts;
-        if (!restarts) current = claim(namesakes);
-        if (!restarts && !current)
-          return skip(`weld ${code} is on ${other ?? 'no drawing'} already`);
-        if (current) plan.warnings.push({ row, reason: `weld ${code} stays on ${other}` });
-      }
-      if (!current) addedCodes.set(codeKey, earlier ?? logged);
+  await mapInSlices(rows, pause, (identified) => {
+    const { logged, current, code, placement } = identified;
+    const { row } = logged;
+    const missing = missingStatus(logged, basis);
+    if (missing) {
+      const reason = `there is no status “${missing}” here; add it in Settings, and import again`;
+      return void plan.skipped.push({ row, reason });
     }
-    const needsDrawing = !current || (drawing !== null && drawingKeyOf(current) === '');
-    const placement = needsDrawing
-      ? { drawingId: findDrawing(drawing), loggedDrawing: drawing }
-      : null;
-    const merge = mergeLogged(logged, current, choices);
-    const isChanged = placement || merge.changes.length > 0 || merge.results.length > 0;
-    const list = !current ? plan.added : isChanged ? plan.changed : plan.unchanged;
-    list.push({ ...merge, logged, current: current ?? null, placement });
+    const weld = { ...identified, ...mergeLogged(logged, current, choices, basis) };
+    for (const reason of [
+      ...weld.warnings,
+      ...statusWarnings(weld, basis),
+      ...blankWarnings(weld, stages),
+    ])
+      plan.warnings.push({ row, reason });
+    if (!current) plan.added.push(weld);
+    else if (weld.isChanged || placement || code !== current.code) plan.changed.push(weld);
+    else plan.unchanged.push(weld);
   });
   return plan;
 }

@@ -7,6 +7,9 @@ import { joinParts } from './wording';
 /** Stands where an inspector's name would, so that wherever a name shows, this does. */
 export const IMPORTED = 'Imported from a weld log';
 
+/** The stages of results whose log names no method. */
+export const UNNAMED_STAGES = ['log', 'NDE'];
+
 type Timed = Pick<Entry, 'performedAt' | 'importedFrom'>;
 
 export const dayPerformed = ({ performedAt }: Pick<Entry, 'performedAt'>): CalendarDate | null =>

@@ -1,6 +1,7 @@
 // What a weld log says, once its cells have been read.
 import type { CalendarDate } from './dates';
 import type {
+  Disposition,
   Drawing,
   FullEntry,
   HandStatus,
@@ -11,6 +12,7 @@ import type {
   Weld,
   WeldFacts,
 } from './records';
+import type { StatusRules } from './statuses/weld-status';
 import { WELD_FACT_NAMES } from './weld-facts';
 
 /** What a column can hold, in the order that the user chooses from. */
@@ -116,12 +118,21 @@ export interface RowRemark {
   reason: string;
 }
 
+export interface LastResult extends Pick<LoggedResult, 'method' | 'day' | 'reportNumber'> {
+  dispositionId: Id | null;
+}
+
 /** What logs last said of a weld. It tells the user's edits from a newer log's changes. */
 export interface LastLogged {
   code: string;
+  /** As typed, with its sheet: `ISO-1 Rev 0 / 2`. */
   drawing: string | null;
+  /** Absent in what version 1 stored. */
+  line?: string | null;
   facts: Partial<LoggedFacts>;
-  results: (Omit<LoggedResult, 'word' | 'wordKey'> & { dispositionId: Id })[];
+  results: LastResult[];
+  /** Its row in the last export of another project. */
+  exported?: ExportedRow & { code: string };
 }
 
 export interface ExportedWeld extends Weld {
@@ -134,6 +145,8 @@ export interface ExportedWeld extends Weld {
 export interface LogSnapshot {
   project: Project;
   drawings: Drawing[];
-  statuses: StatusLabel[];
+  statuses: readonly StatusLabel[];
+  dispositions: readonly Disposition[];
+  rules: StatusRules;
   welds: ExportedWeld[];
 }

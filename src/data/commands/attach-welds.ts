@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, or } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 
 import { drawingFinder } from '@/domain/drawing-numbers';
 import type { Drawing, Id } from '@/domain/records';
@@ -9,34 +9,38 @@ import type { Db } from '../store';
 
 /**
  * After a drawing is added or renumbered: imported welds that wait for its number join it, and
- * those that came by its former number and have no pin leave it.
+ * those that came by a number or sheet that now means another drawing, and have no pin, leave theirs.
  */
 export async function attachLoggedWelds(
   db: Db,
   projectId: Id,
   former?: Pick<Drawing, 'id' | 'number' | 'title'>,
 ): Promise<void> {
-  const ofProject = eq(welds.projectId, projectId);
   const identity = { id: welds.id, drawingId: welds.drawingId, codeKey: welds.codeKey };
-  const loose = await db
-    .select({ ...identity, number: welds.loggedDrawing })
+  const ofProject = eq(welds.projectId, projectId);
+  const logged = await db
+    .select({ ...identity, number: welds.loggedDrawing, pinX: welds.pinX })
     .from(welds)
-    .where(
-      and(
-        ofProject,
-        isNotNull(welds.loggedDrawing),
-        isNull(welds.pinX),
-        or(isNull(welds.drawingId), former && eq(welds.drawingId, former.id)),
-      ),
-    );
-  if (loose.length === 0) return;
-  const find = drawingFinder(
-    await db.select().from(drawings).where(eq(drawings.projectId, projectId)),
-  );
-  const findFormer = drawingFinder(former ? [{ ...former, sortOrder: 0 }] : []);
-  const moving = loose.filter(({ drawingId, number }) => {
-    const wasPutThereByHand = drawingId !== null && !findFormer(number);
-    return find(number) !== drawingId && !wasPutThereByHand;
+    .where(and(ofProject, isNotNull(welds.loggedDrawing)));
+  if (logged.length === 0) return;
+  const register = await db
+    .select()
+    .from(drawings)
+    .where(eq(drawings.projectId, projectId))
+    .orderBy(drawings.sortOrder);
+  // Drawings that have just been added stand at the register's end, and hold no weld.
+  const inUse = new Set(logged.map(({ drawingId }) => drawingId));
+  const formerRegister = former
+    ? register.map((drawing) => (drawing.id === former.id ? { ...drawing, ...former } : drawing))
+    : register.slice(0, 1 + register.findLastIndex(({ id }) => inUse.has(id)));
+  const numbers = logged.map(({ number }) => number);
+  const [find, findFormer] = [
+    drawingFinder(register, numbers),
+    drawingFinder(formerRegister, numbers),
+  ];
+  const moving = logged.filter(({ drawingId, number, pinX }) => {
+    const wasPutThereByHand = drawingId !== null && findFormer(number) !== drawingId;
+    return pinX === null && find(number) !== drawingId && !wasPutThereByHand;
   });
   // All leave before any joins, since the same IDs may be on both sides.
   await updateRows(

@@ -1,16 +1,18 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 
 import { Refusal } from '@/domain/failures';
-import { planImport, type ImportChoices, type PlannedWeld } from '@/domain/import-plan';
-import type { Id, WeldIdScope } from '@/domain/records';
+import type { ImportPlan, PlannedWeld } from '@/domain/import-plan';
+import type { Id, Project } from '@/domain/records';
 import { during, inBatches, mapInSlices, noPause } from '@/domain/slices';
-import type { LoggedWeld, SavedMapping } from '@/domain/weld-log';
+import type { SavedMapping } from '@/domain/weld-log';
 
+import { recordAmendments } from '../amendments';
 import { updateRows } from '../bulk';
 import { isOneOf } from '../conditions';
 import { requireRoomFor } from '../free-limits';
-import { getImportTarget } from '../queries/weld-log';
-import { logMappings, projects, welds } from '../schema';
+import { getImportBasis } from '../queries/weld-log';
+import { amendments, entries, logMappings, projects, welds } from '../schema';
+import { recomputeStatuses } from '../statuses/recompute-statuses';
 import type { Db, Store, Undo } from '../store';
 import { takeBackEntries, type AddedEntries } from './entries';
 import {
@@ -20,12 +22,11 @@ import {
   writeLoggedWelds,
   type ImportedWeld,
 } from './logged-welds';
-import { recomputeStatuses } from '../statuses/recompute-statuses';
 import { touchProject } from './touch-project';
 
-export interface LogImport extends ImportChoices {
+export interface LogImport {
   fileName: string;
-  welds: readonly LoggedWeld[];
+  plan: ImportPlan;
 }
 
 export interface Imported {
@@ -35,83 +36,126 @@ export interface Imported {
 }
 
 interface Written extends AddedEntries {
-  addedIds: Id[];
+  plan: ImportPlan;
+  added: ImportedWeld[];
   changed: ImportedWeld[];
-  makesIdsPerDrawing: boolean;
+  /** Unchanged welds of which the log says something new, such as a revision. */
+  relogged: ImportedWeld[];
+  earlierAmendmentIds: Id[];
+  changeCount: number;
 }
 
-async function setScope(db: Db, projectId: Id, weldIdScope: WeldIdScope): Promise<void> {
-  await db.update(projects).set({ weldIdScope }).where(eq(projects.id, projectId));
+const idsOf = (rows: readonly { id: Id }[]): Id[] => rows.map(({ id }) => id);
+
+/** The project's settings that the plan changes, as they are before it or after. */
+function settingsOf(plan: ImportPlan, when: 'before' | 'after'): Partial<Project> {
+  const { makesIdsPerDrawing, requiredStages, basis } = plan;
+  return {
+    ...(makesIdsPerDrawing && { weldIdScope: when === 'after' ? 'drawing' : basis.weldIdScope }),
+    ...(requiredStages && {
+      requiredStages: when === 'after' ? requiredStages : basis.rules.requiredStages,
+    }),
+  };
 }
 
-function undoOf(store: Store, projectId: Id, written: Written): Undo {
-  const { addedIds, changed, makesIdsPerDrawing } = written;
-  return () =>
-    store.write(async (db) => {
-      await takeBackEntries(db, written);
-      await db.delete(welds).where(isOneOf(welds.id, addedIds));
-      await updateRows(
-        db,
-        welds,
-        changed.map((weld) => columnsOf(weld, 'before')),
-      );
-      await setLastLogged(
-        db,
-        changed.map(({ id, current }) => ({ id, last: current?.last ?? null })),
-      );
-      if (makesIdsPerDrawing) await setScope(db, projectId, 'project');
-      await recomputeStatuses(
-        store,
-        db,
-        changed.map(({ id }) => id),
-      );
-      await touchProject(db, projectId, store.now());
-    });
+async function takeBack(store: Store, db: Db, projectId: Id, written: Written): Promise<void> {
+  const { plan, added, changed, relogged } = written;
+  const isLastChange = (await getImportBasis(db, projectId)).changeCount === written.changeCount;
+  await takeBackEntries(db, written);
+  const corrected = changed.flatMap(({ changedEntries }) => changedEntries);
+  await updateRows(
+    db,
+    entries,
+    corrected.map(({ before }) => before),
+  );
+  await db.delete(welds).where(isOneOf(welds.id, idsOf(added)));
+  await updateRows(
+    db,
+    welds,
+    changed.map((weld) => columnsOf(weld, 'before')),
+  );
+  await setLastLogged(
+    db,
+    [...changed, ...relogged].map(({ id, current }) => ({ id, last: current?.last ?? null })),
+  );
+  await updateRows(db, projects, [{ ...settingsOf(plan, 'before'), id: projectId }]);
+  await recomputeStatuses(store, db, idsOf(changed));
+  await touchProject(db, projectId, store.now());
+  if (!isLastChange) return;
+
+  // No report has been issued since, so the records are again just as they were printed.
+  await recordAmendments(db, store);
+  const isSince = not(isOneOf(amendments.id, written.earlierAmendmentIds));
+  await db.delete(amendments).where(and(eq(amendments.projectId, projectId), isSince));
 }
 
-/** All of the log, or nothing: also when `pause` throws. */
+/** Saves the plan that the user has seen: all of it or, also when `pause` throws, nothing. */
 export function importLog(
   store: Store,
   projectId: Id,
-  log: LogImport,
+  { plan, fileName }: LogImport,
   pause = noPause,
 ): Promise<Imported> {
-  const withId = (weld: PlannedWeld): ImportedWeld => ({
-    ...weld,
-    id: weld.current?.id ?? store.newId(),
-  });
+  const withIds = (list: PlannedWeld[]): Promise<ImportedWeld[]> =>
+    mapInSlices(list, during(pause, 0, 0), (weld) => ({
+      ...weld,
+      id: weld.current?.id ?? store.newId(),
+    }));
   return store.write(async (db) => {
-    const target = await getImportTarget(db, projectId, during(pause, 0, 0.1));
-    const plan = await planImport(log.welds, target, log, during(pause, 0.1, 0.2));
-    if (plan.idClash && log.idsRestart === undefined) {
+    if (plan.isUndecided) {
       throw new Refusal('Say first whether welds of one ID on two drawings are different welds.');
     }
-    const withIds = (list: PlannedWeld[]): Promise<ImportedWeld[]> =>
-      mapInSlices(list, during(pause, 0.2, 0.2), withId);
-    const [added, changed] = [await withIds(plan.added), await withIds(plan.changed)];
+    if (JSON.stringify(await getImportBasis(db, projectId)) !== JSON.stringify(plan.basis)) {
+      throw new Refusal(
+        'The project has changed since this preview. Go back, and choose the file again.',
+      );
+    }
+    const added = await withIds(plan.added);
+    const changed = await withIds(plan.changed);
+    const unchanged = await withIds(plan.unchanged);
     if (added.length > 0)
       await requireRoomFor(db, { limit: 'welds', projectId, count: added.length });
-    const { makesIdsPerDrawing } = plan;
-    if (makesIdsPerDrawing) await setScope(db, projectId, 'drawing');
+    const earlierAmendmentIds = idsOf(
+      await db
+        .select({ id: amendments.id })
+        .from(amendments)
+        .where(eq(amendments.projectId, projectId)),
+    );
+    await updateRows(db, projects, [{ ...settingsOf(plan, 'after'), id: projectId }]);
 
-    const planned = [...changed, ...added];
     const [entryIds, endedByHand]: [Id[], Id[]] = [[], []];
-    await inBatches(planned, during(pause, 0.2, 1), async (part) => {
-      const wrote = await writeLoggedWelds(store, db, { projectId, fileName: log.fileName }, part);
+    async function write(part: ImportedWeld[]): Promise<void> {
+      const wrote = await writeLoggedWelds(store, db, { projectId, fileName }, part);
       entryIds.push(...wrote.entryIds);
       endedByHand.push(...wrote.endedByHand);
+    }
+    // Changed welds first, since a new one may take the ID of one that is renamed.
+    const middle = changed.length / (changed.length + added.length || 1);
+    await inBatches(changed, during(pause, 0, middle), write);
+    await inBatches(added, during(pause, middle, 1), write);
+    const relogged: ImportedWeld[] = [];
+    await inBatches(unchanged, during(pause, 1, 1), async (part) => {
+      const some = part.filter(
+        ({ last, current }) => JSON.stringify(last) !== JSON.stringify(current?.last),
+      );
+      await setLastLogged(db, some);
+      relogged.push(...some);
     });
-    await linkReplacements(db, [...planned, ...(await withIds(plan.unchanged))]);
+    await linkReplacements(db, [...changed, ...added, ...unchanged]);
     await pause(1);
 
-    const addedIds = added.map(({ id }) => id);
-    const undo = undoOf(store, projectId, {
-      addedIds,
+    const { changeCount } = await getImportBasis(db, projectId);
+    const written = {
+      plan,
+      added,
       changed,
+      relogged,
       entryIds,
       endedByHand,
-      makesIdsPerDrawing,
-    });
+      earlierAmendmentIds,
+      changeCount,
+    };
+    const undo: Undo = () => store.write((later) => takeBack(store, later, projectId, written));
     return { added: added.length, changed: changed.length, undo };
   });
 }

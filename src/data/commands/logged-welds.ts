@@ -1,28 +1,37 @@
+import { drawingAndSheetKey } from '@/domain/drawing-numbers';
 import type { PlannedWeld } from '@/domain/import-plan';
-import { LOGGED_FACTS } from '@/domain/log-merge';
-import type { Id } from '@/domain/records';
+import { groupBy } from '@/domain/log-import/group-by';
+import { LOGGED_FACTS, someFacts } from '@/domain/log-merge';
+import type { Id, Weld } from '@/domain/records';
+import { noPause } from '@/domain/slices';
 import { weldIdKey } from '@/domain/weld-ids';
 import type { LastLogged } from '@/domain/weld-log';
 
 import { insertRows, updateRows } from '../bulk';
 import { isOneOf } from '../conditions';
-import { entries, loggedWelds, welds } from '../schema';
+import { existing } from '../existing';
+import { entries, handStatuses, loggedWelds, welds } from '../schema';
 import type { Db, Store } from '../store';
 import type { AddedEntries } from './entries';
-import { loggedEntries } from './logged-entries';
+import { loggedLines } from './logged-entries';
 import { checkIdentities, insertWelds } from './new-welds';
 import { recomputeStatuses } from '../statuses/recompute-statuses';
 
 export type ImportedWeld = PlannedWeld & { id: Id };
 
+type ImportedColumns = Partial<Weld> & Pick<Weld, 'id' | 'code' | 'drawingId'>;
+
 /** The columns that an import may change, as they are before it or after. */
-export function columnsOf(weld: ImportedWeld, when: 'before' | 'after'): { id: Id } {
-  const { id, current, logged, changes, placement } = weld;
-  const { drawingId, loggedDrawing } = (when === 'after' && placement) || current || {};
-  const facts = LOGGED_FACTS.map((key) => {
-    return [key, (when === 'after' && changes.includes(key) ? logged.facts : current)?.[key]];
-  });
-  return { id, drawingId, loggedDrawing, ...Object.fromEntries(facts) };
+export function columnsOf(weld: ImportedWeld, when: 'before' | 'after'): ImportedColumns {
+  const current = existing(weld.current, 'weld');
+  const { logged, changes, placement } = weld;
+  const { code, requiredStages } = when === 'after' ? weld : current;
+  return {
+    ...{ id: weld.id, code, requiredStages },
+    ...{ drawingId: current.drawingId, loggedDrawing: current.loggedDrawing },
+    ...someFacts(current, LOGGED_FACTS),
+    ...(when === 'after' && { ...someFacts(logged.facts, changes), ...placement }),
+  };
 }
 
 /** Null forgets what a log said of that weld. */
@@ -50,44 +59,70 @@ export async function writeLoggedWelds(
   { projectId, fileName }: { projectId: Id; fileName: string },
   planned: readonly ImportedWeld[],
 ): Promise<AddedEntries> {
-  const entriesOf = await loggedEntries(store, db, planned, fileName);
+  const now = store.now();
+  const lines = new Map(planned.map((weld) => [weld.id, loggedLines(store, weld, fileName, now)]));
   const changed = planned.filter(({ current }) => current);
-  const placed = changed.flatMap(({ id, current, placement }) => {
-    return current && placement ? { id, code: current.code, ...placement } : [];
-  });
-  await checkIdentities(db, projectId, placed);
+  const moved = changed.filter(
+    ({ current, code, placement }) => placement || code !== current?.code,
+  );
+  await checkIdentities(
+    db,
+    projectId,
+    moved.map((weld) => columnsOf(weld, 'after')),
+  );
   await updateRows(
     db,
     welds,
     changed.map((weld) => columnsOf(weld, 'after')),
   );
-  const added = planned.flatMap(({ id, current, logged: { code, facts }, placement }) => {
+  const added = planned.flatMap(({ id, current, code, logged, placement, requiredStages }) => {
+    const identity = { id, code, drawingId: null, ...placement };
     return current
       ? []
-      : { ...facts, id, code, drawingId: null, ...placement, entries: entriesOf.get(id) };
+      : { ...logged.facts, ...identity, requiredStages, entries: lines.get(id)?.added };
   });
   await insertWelds(store, db, projectId, added);
-  const rows = [...entriesOf.values()].flat();
+
+  const all = [...lines.values()];
+  const rows = all.flatMap((each) => each.added);
   await insertRows(db, entries, rows);
+  await updateRows(
+    db,
+    entries,
+    all.flatMap((each) => each.changed),
+  );
+  await insertRows(
+    db,
+    handStatuses,
+    all.flatMap((each) => each.byHand),
+  );
   await setLastLogged(db, planned);
+  const outdated = planned.filter(({ current, newByHand }) => current || newByHand.length > 0);
   return {
     entryIds: rows.map(({ id }) => id),
     endedByHand: await recomputeStatuses(
       store,
       db,
-      changed.map(({ id }) => id),
+      outdated.map(({ id }) => id),
     ),
   };
 }
 
-/** A new weld that replaces a cut-out one of the same log is linked to it. */
+/** A new weld that replaces a cut-out one of the same log is linked to it, on its own drawing first. */
 export async function linkReplacements(db: Db, all: readonly ImportedWeld[]): Promise<void> {
-  const cutOut = all.filter(({ logged }) => logged.facts.cutOutOn);
-  const keyOf = (drawing: string | null, code: string): string => weldIdKey(`${drawing}\0${code}`);
-  const ids = new Map(cutOut.map(({ id, logged }) => [keyOf(logged.drawing, logged.code), id]));
-  const links = all.flatMap(({ id, current, logged: { drawing, replaces } }) => {
-    const replacesId = !current && replaces ? ids.get(keyOf(drawing, replaces)) : undefined;
-    return replacesId && replacesId !== id ? { id, replacesId } : [];
+  const cutOut = await groupBy(
+    all,
+    noPause,
+    ({ logged }) => logged.facts.cutOutOn && weldIdKey(logged.code),
+  );
+  const links = all.flatMap(({ id, current, logged }) => {
+    if (current || !logged.replaces) return [];
+    const named = (cutOut.get(weldIdKey(logged.replaces)) ?? []).filter((weld) => weld.id !== id);
+    const replaced =
+      named.length === 1
+        ? named[0]
+        : named.find((weld) => drawingAndSheetKey(weld.logged) === drawingAndSheetKey(logged));
+    return replaced ? { id, replacesId: replaced.id } : [];
   });
   await updateRows(db, welds, links);
 }

@@ -6,7 +6,7 @@ import type { Id, Weld } from '@/domain/records';
 import { isOneOf } from '../conditions';
 import { welds } from '../schema';
 import type { Db } from '../store';
-import { getDrawing } from './drawings';
+import { getDrawing, listDrawings } from './drawings';
 import { IS_TO_PLACE } from './welds';
 
 /** The project's welds that are on no drawing, whose log names no other, and whose IDs are free here. */
@@ -18,8 +18,13 @@ export async function listWeldsToTakeOn(db: Db, drawingId: Id): Promise<Weld[]> 
     .selectDistinct({ number: welds.loggedDrawing })
     .from(welds)
     .where(isOnNone);
-  const findDrawing = drawingFinder([drawing]);
-  const ownNumbers = logged.flatMap(({ number }) => (number && findDrawing(number) ? number : []));
+  const findDrawing = drawingFinder(
+    await listDrawings(db, drawing.projectId),
+    logged.map(({ number }) => number),
+  );
+  const ownNumbers = logged.flatMap(({ number }) =>
+    number && findDrawing(number) === drawingId ? number : [],
+  );
   const taken = db
     .select({ codeKey: welds.codeKey })
     .from(welds)

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import type { ImportTarget } from '@/domain/import-plan';
+import type { ImportBasis, ImportTarget } from '@/domain/log-import/import-target';
 import type { Id } from '@/domain/records';
 import { noPause } from '@/domain/slices';
 import type { WeldFilter } from '@/domain/weld-filter';
@@ -8,20 +8,33 @@ import type { LogSnapshot, SavedMapping } from '@/domain/weld-log';
 
 import { existing } from '../existing';
 import { loggedWelds, logMappings, welds } from '../schema';
+import { statusRulesOf } from '../statuses/status-rules';
 import type { Db } from '../store';
 import { listDrawings } from './drawings';
 import { listWeldIds } from './filtered-welds';
 import { listFullWelds } from './full-welds';
-import { listStatusLabels } from './labels';
+import { getLabels } from './labels';
 import { getProject } from './projects';
 import { listWeldsById } from './welds';
+
+export async function getImportBasis(db: Db, projectId: Id): Promise<ImportBasis> {
+  const [found, labels] = await Promise.all([getProject(db, projectId), getLabels(db)]);
+  const project = existing(found, 'project');
+  const [{ changeCount, weldIdScope }, { statuses, dispositions }] = [project, labels];
+  return {
+    changeCount,
+    weldIdScope,
+    statuses,
+    dispositions,
+    rules: statusRulesOf(project, labels),
+  };
+}
 
 export async function getImportTarget(
   db: Db,
   projectId: Id,
   pause = noPause,
 ): Promise<ImportTarget> {
-  const { weldIdScope } = existing(await getProject(db, projectId), 'project');
   const logged = await db
     .select({ id: loggedWelds.id, last: loggedWelds.last })
     .from(welds)
@@ -30,7 +43,7 @@ export async function getImportTarget(
   const lastOf = new Map(logged.map(({ id, last }) => [id, last]));
   const full = await listFullWelds(db, await listWeldIds(db, projectId, {}), pause);
   return {
-    weldIdScope,
+    basis: await getImportBasis(db, projectId),
     drawings: await listDrawings(db, projectId),
     welds: full.map((weld) => Object.assign(weld, { last: lastOf.get(weld.id) ?? null })),
   };
@@ -55,10 +68,11 @@ export async function getLogSnapshot(
     listed.flatMap(({ replacesId }) => replacesId ?? []),
   );
   const codes = new Map<Id | null, string>(replaced.map(({ id, code }) => [id, code]));
+  const { statuses, dispositions, rules } = await getImportBasis(db, projectId);
   return {
+    ...{ statuses, dispositions, rules },
     project: existing(await getProject(db, projectId), 'project'),
     drawings: await listDrawings(db, projectId),
-    statuses: await listStatusLabels(db),
     welds: listed.map((weld) =>
       Object.assign(weld, { replaces: codes.get(weld.replacesId) ?? null }),
     ),

@@ -28,10 +28,15 @@ export function nextSequence(...histories: (readonly { sequence: number }[])[]):
   return 1 + Math.max(0, ...histories.flat().map((line) => line.sequence));
 }
 
+/** A log gives at most a day. */
+export const isOrderInDoubt = (imported: Ordered, other: Ordered): boolean =>
+  imported.performedAt === UNDATED || dayOf(imported.performedAt) === dayOf(other.performedAt);
+
 /**
  * A weld's inspections, oldest first. A log gives at most a day, so an imported result that is undated
  * or of the same day comes after the one that it succeeds in the log. If it is an open item, it also
  * comes after what the inspector had recorded: where the order is in doubt, the weld stays open.
+ * Otherwise it does so only if the user said that it closes that entry.
  */
 export function inspectionsInOrder<E extends StatusEntry>(
   entries: readonly E[],
@@ -45,14 +50,10 @@ export function inspectionsInOrder<E extends StatusEntry>(
     const { entry } = own;
     if (!isImported(entry)) return;
     for (const { entry: earlier, time } of timed.slice(0, index)) {
-      const isInDoubt =
-        entry.performedAt === UNDATED || dayOf(entry.performedAt) === dayOf(earlier.performedAt);
-      if (
-        isInDoubt &&
-        isSameStage(entry.method, earlier.method) &&
-        (isImported(earlier) || isOpen(entry))
-      )
-        own.time = Math.max(own.time, time);
+      const follows =
+        (isSameStage(entry.method, earlier.method) && (isImported(earlier) || isOpen(entry))) ||
+        entry.closes.some(({ id }) => id === earlier.id);
+      if (follows && isOrderInDoubt(entry, earlier)) own.time = Math.max(own.time, time);
     }
   });
   return timed

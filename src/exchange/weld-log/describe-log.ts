@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@/domain/dates';
 import { Refusal } from '@/domain/failures';
-import { planImport, type ImportTarget } from '@/domain/import-plan';
+import { planImport } from '@/domain/import-plan';
+import { EMPTY_PROJECT } from '@/domain/log-import/import-target';
 import type { ColumnRole, LoggedFacts, LoggedResult, RowRemark } from '@/domain/weld-log';
 
 import { hasIdColumn, NO_ID_COLUMN, rankLayouts } from './layout';
@@ -13,8 +14,6 @@ import {
 } from './questions';
 import { byRow, readLog } from './read-log';
 import type { Table } from './table';
-
-const EMPTY_PROJECT: ImportTarget = { weldIdScope: 'project', drawings: [], welds: [] };
 
 interface DescribedWeld extends Omit<LoggedFacts, 'welders'> {
   weldId: string;

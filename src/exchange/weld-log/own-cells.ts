@@ -56,8 +56,7 @@ export function withOwnCells(
   // The exports of version 1 have none of them.
   if (!headings.includes(OWN_HEADINGS.stages) || !isOwnLayout(headings)) return weld;
   const text = (heading: string): string => textOf(row.cells[headings.indexOf(heading)]);
-  const day = (heading: string): CalendarDate | null =>
-    text(heading) ? dayIn(row, headings.indexOf(heading)) : null;
+  const day = (heading: string): CalendarDate | null => dayIn(row, headings.indexOf(heading));
 
   const order = listIn(text(OWN_HEADINGS.order));
   // A result that someone has added since comes last.

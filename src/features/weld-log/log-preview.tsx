@@ -25,6 +25,7 @@ import { ColumnMapping } from './column-mapping';
 import { LogQuestions } from './log-questions';
 import type { OpenedLog } from './open-log';
 import { PlanDetails } from './plan-details';
+import { PlanStatuses } from './plan-statuses';
 import { PlanSummary } from './plan-summary';
 import { useLogDraft } from './use-log-draft';
 
@@ -49,6 +50,8 @@ export function LogPreview({ projectId, log, onDone }: Props): ReactElement {
   const bar = useRef<(fraction: number) => void>(null);
   useEffect(() => () => running?.abort(), [running]);
   const hasWork = plan.added.length + plan.changed.length > 0;
+  // Statuses lead, unless they depend on questions. Decided once, so that no answer moves under the finger.
+  const [asksFirst] = useState(openQuestions > 0 || !hasIdColumn(layout));
 
   const finish = useAction(async () => {
     const controller = new AbortController();
@@ -60,11 +63,10 @@ export function LogPreview({ projectId, log, onDone }: Props): ReactElement {
         const mapping = { columns, meanings: choices.meanings };
         await saveMapping(store, headingsKey(layout.header), mapping);
       }
-      const input = { ...choices, welds: reading.welds, fileName: log.fileName };
       const { added, changed, undo } = await importLog(
         store,
         projectId,
-        input,
+        { plan, fileName: log.fileName },
         paced({ signal: controller.signal, onProgress }),
       );
       const message = joinParts(
@@ -105,9 +107,11 @@ export function LogPreview({ projectId, log, onDone }: Props): ReactElement {
     <ScrollBody actions={actions}>
       {hasIdColumn(layout) ? (
         <>
+          {!asksFirst && <PlanStatuses draft={draft} />}
           <LogQuestions draft={draft} dispositions={log.dispositions} />
+          {asksFirst && <PlanStatuses draft={draft} />}
           <PlanSummary draft={draft} log={log} />
-          <PlanDetails draft={draft} dispositions={log.dispositions} />
+          <PlanDetails draft={draft} />
         </>
       ) : (
         <Notice

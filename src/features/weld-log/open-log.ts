@@ -3,7 +3,7 @@ import { getPickLists } from '@/data/queries/pick-lists';
 import { getImportTarget, listSavedMappings } from '@/data/queries/weld-log';
 import type { Store } from '@/data/store';
 import { dayOf, type CalendarDate } from '@/domain/dates';
-import type { ImportTarget } from '@/domain/import-plan';
+import type { ImportTarget } from '@/domain/log-import/import-target';
 import type { Disposition, Id } from '@/domain/records';
 import { during, type Pause } from '@/domain/slices';
 import type { SavedMapping } from '@/domain/weld-log';
@@ -32,7 +32,7 @@ export interface OpenedLog extends KnownLog {
   first: Outcome;
 }
 
-/** The project is read once: the import plans again inside its own transaction. */
+/** The project is read once. The import refuses a plan for a project that has changed since. */
 export async function openLog(
   store: Store,
   projectId: Id,

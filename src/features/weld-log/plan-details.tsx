@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { PlannedWeld } from '@/domain/import-plan';
-import type { Disposition } from '@/domain/records';
 import { byRow } from '@/exchange/weld-log/read-log';
 import { Fold } from '@/ui/fold';
 import { Text } from '@/ui/text';
@@ -41,16 +39,8 @@ function Lines<Item>({ title, items, lineOf }: ListProps<Item>): ReactElement | 
   );
 }
 
-interface Props {
-  draft: LogDraft;
-  dispositions: readonly Disposition[];
-}
-
-export function PlanDetails({
-  draft: { layout, reading, plan },
-  dispositions,
-}: Props): ReactElement {
-  const ofWeld = (weld: PlannedWeld): Line => weldLine(weld, dispositions);
+export function PlanDetails({ draft }: { draft: LogDraft }): ReactElement {
+  const { layout, reading, plan } = draft;
   const asItIs = (line: Line): Line => line;
   const warnings = remarkLines([...reading.warnings, ...plan.warnings].sort(byRow), layout.table);
   const skipped = remarkLines([...reading.skipped, ...plan.skipped].sort(byRow), layout.table);
@@ -58,9 +48,9 @@ export function PlanDetails({
   return (
     <>
       <Lines title="Worth checking" items={warnings} lineOf={asItIs} />
-      <Lines title="Added" items={plan.added} lineOf={ofWeld} />
-      <Lines title="Changed" items={plan.changed} lineOf={ofWeld} />
-      <Lines title="Edits kept" items={kept} lineOf={ofWeld} />
+      <Lines title="Changed" items={plan.changed} lineOf={weldLine} />
+      <Lines title="Added" items={plan.added} lineOf={weldLine} />
+      <Lines title="Edits kept" items={kept} lineOf={weldLine} />
       <Lines title="Skipped" items={skipped} lineOf={asItIs} />
     </>
   );

@@ -1,8 +1,12 @@
 // The preview's words for a plan.
-import { formatDate } from '@/domain/dates';
+import { withSheet } from '@/domain/drawing-numbers';
+import { SET_BY_HAND } from '@/domain/history';
 import type { PlannedWeld } from '@/domain/import-plan';
+import { resultText } from '@/domain/imported-entries';
 import { loggedText } from '@/domain/log-merge';
-import type { Disposition } from '@/domain/records';
+import type { Entry } from '@/domain/records';
+import { isNote } from '@/domain/statuses/entry-order';
+import { closesWords } from '@/domain/statuses/status-words';
 import { LOG_FIELD_NAMES, type RowRemark } from '@/domain/weld-log';
 import { joinParts } from '@/domain/wording';
 import { rowPlace, type Table } from '@/exchange/weld-log/table';
@@ -12,8 +16,16 @@ export interface Line {
   details: string[];
 }
 
-export function weldLine(weld: PlannedWeld, dispositions: readonly Disposition[]): Line {
-  const { logged, current, changes, edited, results, placement } = weld;
+function entryLine(entry: Entry, before?: Entry): string {
+  const [was, is] = [before && resultText(before), resultText(entry)];
+  const closes = entry.closes.length > (before?.closes.length ?? 0) && closesWords(entry);
+  if (!before) return joinParts(`${isNote(entry) ? 'Note' : 'New entry'}: ${is}`, closes);
+  if (was !== is) return joinParts(`Corrected: from ${was} to ${is}`, closes);
+  return joinParts(is, closes || 'Now the latest of its stage');
+}
+
+export function weldLine(weld: PlannedWeld): Line {
+  const { logged, current, code, changes, edited, placement, requiredStages } = weld;
   const facts = [...new Set([...changes, ...edited])].map((key) => {
     const [name, given] = [LOG_FIELD_NAMES[key], loggedText(logged.facts, key)];
     if (!current) return `${name}: ${given}`;
@@ -22,17 +34,19 @@ export function weldLine(weld: PlannedWeld, dispositions: readonly Disposition[]
       ? `${name}: from ${own} to ${given}`
       : `${name}: stays ${own}; the log has ${given}`;
   });
-  const entries = results.map(({ method, dispositionId, day }) => {
-    const name = dispositions.find(({ id }) => id === dispositionId)?.name;
-    return `Entry: ${joinParts(name, method, day ? formatDate(day) : 'no date')}`;
-  });
+  const details = [
+    current && current.code !== code && `Weld ID: from ${current.code} to ${code}`,
+    current && placement && `Drawing: ${placement.loggedDrawing}`,
+    ...(current ? facts : [facts.join(' · ')]),
+    `${requiredStages}` !== `${current?.requiredStages ?? []}` &&
+      `Required of this weld: ${requiredStages.join(', ') || 'no further stage'}`,
+    ...weld.changedEntries.map(({ before, after }) => entryLine(after, before)),
+    ...weld.newEntries.map((entry) => entryLine(entry)),
+    ...weld.newByHand.map(({ statusName }) => `${SET_BY_HAND}: ${statusName}`),
+  ];
   return {
-    title: joinParts(current?.code ?? logged.code, logged.drawing),
-    details: [
-      ...(current && placement ? [`Drawing: ${logged.drawing}`] : []),
-      ...(current || facts.length === 0 ? facts : [facts.join(' · ')]),
-      ...entries,
-    ],
+    title: joinParts(code, logged.drawing && withSheet(logged.drawing, logged.sheet)),
+    details: details.flatMap((detail) => detail || []),
   };
 }
 

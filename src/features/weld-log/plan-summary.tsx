@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { resultText } from '@/domain/imported-entries';
 import { countOf } from '@/domain/wording';
 import { ONLY_AN_ID } from '@/exchange/weld-log/rows/weld-rows';
 import { Section } from '@/ui/layout';
@@ -32,6 +33,9 @@ export function PlanSummary({ draft, log }: { draft: LogDraft; log: KnownLog }):
   const { layout, reading, plan, options, choices } = draft;
   const touched = [...plan.added, ...plan.changed];
   const edited = [...plan.changed, ...plan.unchanged].filter((weld) => weld.edited.length > 0);
+  const corrected = plan.changed
+    .flatMap(({ changedEntries }) => changedEntries)
+    .filter(({ before, after }) => resultText(before) !== resultText(after));
   const awaited = touched.flatMap(({ placement }) =>
     placement?.drawingId ? [] : (placement?.loggedDrawing ?? []),
   );
@@ -55,11 +59,18 @@ export function PlanSummary({ draft, log }: { draft: LogDraft; log: KnownLog }):
           count('Unchanged', plan.unchanged.length, 'weld'),
           count(
             'Imported entries',
-            touched.reduce((sum, { results }) => sum + results.length, 0),
+            touched.reduce((sum, { newEntries }) => sum + newEntries.length, 0),
             'result',
           ),
+          count('Corrected entries', corrected.length, 'result'),
           count('Skipped', reading.skipped.length + plan.skipped.length, 'row'),
           ['Drawings to import later', firstOf(awaited)],
+          ['Weld IDs', plan.makesIdsPerDrawing ? 'Become unique per drawing' : null],
+          [
+            'Required of every weld',
+            plan.requiredStages &&
+              `${plan.requiredStages.join(', ') || 'No stage'}, as in the exported project`,
+          ],
         ]}
       />
       {together && (

@@ -1,13 +1,13 @@
 import { formatOffset, timeOf } from '@/domain/dates';
 import { ENTRY_KIND_NAMES, SET_BY_HAND, weldHistory } from '@/domain/history';
-import { dayPerformed } from '@/domain/imported-entries';
+import { dayPerformed, resultText } from '@/domain/imported-entries';
 import { during, mapInSlices, type Pause } from '@/domain/slices';
 import { repairText, weldersText } from '@/domain/weld-facts';
 import type { LogSnapshot } from '@/domain/weld-log';
 import { measurement } from '@/domain/wording';
 
+import { drawingsOf } from './drawing-cells';
 import { asDate, columnsFor, sheetOf, type OutSheet } from './sheet';
-import { drawingsOf } from './welds-sheet';
 
 /** Every entry and every status set by hand, weld by weld, oldest first. */
 export async function historySheet(snapshot: LogSnapshot, pause: Pause): Promise<OutSheet> {
@@ -22,6 +22,7 @@ export async function historySheet(snapshot: LogSnapshot, pause: Pause): Promise
   const columns = [
     column('Weld ID', ({ weld }) => weld.code),
     column('Drawing', ({ weld }) => drawingOf(weld).number),
+    column('Sheet of drawing', ({ weld }) => drawingOf(weld).sheet),
     column('Revision then', ({ entry }) => entry?.drawingRevision),
     column('Date', (line) => {
       const day = dayPerformed(line);
@@ -32,6 +33,7 @@ export async function historySheet(snapshot: LogSnapshot, pause: Pause): Promise
     column('Method', ({ entry }) => entry?.method),
     column('Disposition', ({ entry }) => entry?.dispositionName),
     column('Status given', ({ entry, hand }) => (entry ?? hand).statusName),
+    column('Closes', ({ entry }) => entry?.closes.map(({ name }) => name).join('\n')),
     column('Observation', ({ entry }) => entry?.observation),
     column('Discontinuities', ({ entry }) => entry?.discontinuities.join(', ')),
     column('Dimensions', ({ entry }) =>
@@ -47,6 +49,7 @@ export async function historySheet(snapshot: LogSnapshot, pause: Pause): Promise
     column('Inspector', ({ entry }) => (entry?.importedFrom ? null : entry?.inspectorName)),
     column('Certification number', ({ entry }) => entry?.inspectorCert),
     column('Imported from', ({ entry }) => entry?.importedFrom),
+    column('Corrected from', ({ entry }) => entry?.earlierValues?.map(resultText).join('\n')),
   ];
   return sheetOf('History', lines, columns, during(pause, 0.3, 1));
 }

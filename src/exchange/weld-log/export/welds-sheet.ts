@@ -1,100 +1,65 @@
-import { latestPerMethod } from '@/domain/history';
-import { dayPerformed } from '@/domain/imported-entries';
-import type { Drawing, Entry } from '@/domain/records';
+import { dayOf } from '@/domain/dates';
 import { during, mapInSlices, type Pause } from '@/domain/slices';
 import { withCutOut } from '@/domain/statuses/fixed-statuses';
+import { stagesWords } from '@/domain/statuses/status-words';
 import { factText, WELD_FACT_KEYS } from '@/domain/weld-facts';
-import { weldIdKey } from '@/domain/weld-ids';
-import { LOG_FIELD_NAMES, type ExportedWeld, type LogSnapshot } from '@/domain/weld-log';
+import { LOG_FIELD_NAMES, type LogSnapshot } from '@/domain/weld-log';
 
-import { FIRST_HEADINGS, passHeading, resultHeading, welderHeading } from '../own-layout';
+import { listText, noteText } from '../own-cells';
+import { FIRST_HEADINGS, OWN_HEADINGS, passHeading, welderHeading } from '../own-layout';
+import { drawingsOf } from './drawing-cells';
+import { resultColumns } from './result-columns';
 import { asDate, columnsFor, sheetOf, type Column, type OutSheet } from './sheet';
+import { weldRowOf, type WeldRow } from './weld-row';
 
-/** In the order of the work, which is also the order that an import gives results of one day. */
-const FIRST_METHODS = ['FIT-UP', 'ROOT', 'VT'];
+const column = columnsFor<WeldRow>();
+const always = (one: Column<WeldRow>): Column<WeldRow> => ({ ...one, isAlwaysThere: true });
 
-const column = columnsFor<ExportedWeld>();
-
-export function drawingsOf({
-  drawings,
-}: LogSnapshot): (weld: ExportedWeld) => Pick<Drawing, 'number' | 'revision'> {
-  const byId = new Map(drawings.map((drawing) => [drawing.id, drawing]));
-  return ({ drawingId, loggedDrawing }) => {
-    const drawing = byId.get(drawingId ?? '');
-    return {
-      number: drawing?.number ?? drawing?.title ?? loggedDrawing,
-      revision: drawing?.revision ?? null,
-    };
-  };
-}
-
-async function resultColumns(
-  welds: readonly ExportedWeld[],
-  pause: Pause,
-): Promise<Column<ExportedWeld>[]> {
-  const [latest, methods] = [
-    new Map<ExportedWeld, Map<string, Entry>>(),
-    new Map<string, string>(),
-  ];
-  await mapInSlices(welds, pause, (weld) => {
-    const decided = latestPerMethod(weld.entries.filter((entry) => entry.dispositionName !== null));
-    const byMethod = new Map(decided.map((entry) => [weldIdKey(entry.method), entry]));
-    byMethod.forEach(({ method }, key) => methods.set(key, method));
-    latest.set(weld, byMethod);
-  });
-  const place = (key: string): string => `${FIRST_METHODS.indexOf(key) + 1 || 9}${key}`;
-  return [...methods]
-    .sort(([a], [b]) => (place(a) < place(b) ? -1 : 1))
-    .flatMap(([key, method]) => [
-      column(
-        resultHeading(method, 'result'),
-        (weld) => latest.get(weld)?.get(key)?.dispositionName,
-      ),
-      column(resultHeading(method, 'resultDate'), (weld) => {
-        const entry = latest.get(weld)?.get(key);
-        return entry && asDate(dayPerformed(entry));
-      }),
-      column(
-        resultHeading(method, 'reportNumber'),
-        (weld) => latest.get(weld)?.get(key)?.reportNumber,
-      ),
-    ]);
-}
-
-function welderColumns(welds: readonly ExportedWeld[]): Column<ExportedWeld>[] {
-  const length = welds.reduce((most, { welders }) => Math.max(most, welders.length), 1);
+function welderColumns(rows: readonly WeldRow[]): Column<WeldRow>[] {
+  const length = rows.reduce((most, { weld }) => Math.max(most, weld.welders.length), 1);
   return Array.from({ length }, (_, at) => [
-    column(welderHeading(at + 1), ({ welders }) => welders[at]?.id),
-    column(passHeading(at + 1), ({ welders }) => welders[at]?.pass),
+    column(welderHeading(at + 1), ({ weld }) => weld.welders[at]?.id),
+    column(passHeading(at + 1), ({ weld }) => weld.welders[at]?.pass),
   ]).flat();
 }
 
-/** A row for each weld, with its latest result of each method. */
+/** A row for each weld, with all that decides its status. */
 export async function weldsSheet(snapshot: LogSnapshot, pause: Pause): Promise<OutSheet> {
-  const { welds, statuses } = snapshot;
+  const { welds, statuses, rules } = snapshot;
+  const rows = await mapInSlices(welds, during(pause, 0, 0.3), (weld) => weldRowOf(weld, rules));
   const drawingOf = drawingsOf(snapshot);
   const names = new Map(withCutOut(statuses).map(({ id, name }) => [id, name]));
+  const nameOf = (statusId: string): string => names.get(statusId) ?? '';
   const [id, drawing, revision, status] = FIRST_HEADINGS;
   const facts = WELD_FACT_KEYS.filter((key) => key !== 'remarks').flatMap((key) => {
-    if (key === 'welders') return welderColumns(welds);
-    return column(LOG_FIELD_NAMES[key], (weld) =>
+    if (key === 'welders') return welderColumns(rows);
+    return column(LOG_FIELD_NAMES[key], ({ weld }) =>
       key === 'weldDate' ? asDate(weld[key]) : factText(weld, key),
     );
   });
-  const first = [
-    column(id, ({ code }) => code),
-    column(drawing, (weld) => drawingOf(weld).number),
-    column(revision, (weld) => drawingOf(weld).revision),
-    column(status, (weld) => names.get(weld.statusId)),
-  ];
   const columns = [
-    ...first.map((each) => ({ ...each, isAlwaysThere: true })),
+    always(column(id, ({ weld }) => weld.code)),
+    always(column(drawing, ({ weld }) => drawingOf(weld).number)),
+    column(LOG_FIELD_NAMES.sheet, ({ weld }) => drawingOf(weld).sheet),
+    always(column(revision, ({ weld }) => drawingOf(weld).revision)),
+    always(column(status, ({ weld }) => nameOf(weld.statusId))),
+    always(column(OWN_HEADINGS.stages, ({ weld }) => stagesWords(weld, nameOf))),
     ...facts,
-    ...(await resultColumns(welds, during(pause, 0, 0.3))),
-    column('Follow-up due', ({ followUpDue }) => asDate(followUpDue)),
-    column(LOG_FIELD_NAMES.cutOutOn, ({ cutOutOn }) => asDate(cutOutOn)),
-    column(LOG_FIELD_NAMES.replaces, ({ replaces }) => replaces),
-    column(LOG_FIELD_NAMES.remarks, ({ remarks }) => remarks),
+    ...resultColumns(rows, snapshot, nameOf),
+    column(OWN_HEADINGS.followUpDue, ({ weld }) => asDate(weld.followUpDue)),
+    column(OWN_HEADINGS.hand, ({ hand }) => hand && nameOf(hand.statusId)),
+    column(OWN_HEADINGS.handDay, ({ hand }) => hand && asDate(dayOf(hand.setAt))),
+    column(LOG_FIELD_NAMES.cutOutOn, ({ weld }) => asDate(weld.cutOutOn)),
+    column(LOG_FIELD_NAMES.replaces, ({ weld }) => weld.replaces),
+    column(LOG_FIELD_NAMES.remarks, ({ weld }) => weld.remarks),
+    // A reader seldom needs the rest; an import does.
+    column(OWN_HEADINGS.projectStages, () => listText(rules.requiredStages)),
+    column(OWN_HEADINGS.weldStages, ({ ownStages }) => listText(ownStages)),
+    column(OWN_HEADINGS.notes, ({ notes }) => listText(notes.map(noteText))),
+    column(OWN_HEADINGS.order, ({ results, sharesDay, needsTimes }) =>
+      sharesDay || needsTimes ? listText(results.map(({ label }) => label)) : null,
+    ),
+    column(OWN_HEADINGS.recordId, ({ weld }) => weld.id),
   ];
-  return sheetOf('Welds', welds, columns, during(pause, 0.3, 1));
+  return sheetOf('Welds', rows, columns, during(pause, 0.3, 1));
 }

@@ -61,7 +61,7 @@ export function dateReader(cells: Iterable<Cell>, { answer, today, is1904 }: Opt
   return {
     question: open && daysOf(open[1]).length > 1 ? { example: open[0], choices } : null,
     read(cell) {
-      const date = typeof cell === 'string' ? typed.get(cell) : readingsOf(cell);
+      const date = (typeof cell === 'string' && typed.get(cell)) || readingsOf(cell, is1904);
       if (typeof date !== 'object') return date;
       const days = daysOf(date);
       return days.length > 1 ? ((answer && date[answer]) ?? null) : days[0];

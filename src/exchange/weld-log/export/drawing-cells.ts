@@ -1,0 +1,42 @@
+import { drawingNameIn, namedDrawings, withSheet } from '@/domain/drawing-numbers';
+import { weldIdKey } from '@/domain/weld-ids';
+import type { ExportedWeld, LogSnapshot } from '@/domain/weld-log';
+
+type DrawingCells = Record<'number' | 'sheet' | 'revision', string | null>;
+
+/** Gives the function that names a weld's drawing, so that no two welds of one ID have the same. */
+export function drawingsOf({ drawings, welds }: LogSnapshot): (weld: ExportedWeld) => DrawingCells {
+  const named = namedDrawings(drawings);
+  const counts = new Map<string, number>();
+  for (const { key } of named) counts.set(key, (counts.get(key) ?? 0) + 1);
+  const revisions = new Map(drawings.map(({ id, revision }) => [id, revision]));
+  const byId = new Map<string | null, DrawingCells>(
+    named.map(({ id, key, text, sheet }) => {
+      const needsSheet = counts.get(key) !== 1 && drawingNameIn(text).sheet !== sheet;
+      return [
+        id,
+        { number: text, sheet: needsSheet ? sheet : null, revision: revisions.get(id) ?? null },
+      ];
+    }),
+  );
+  const keyOf = ({ number, sheet }: DrawingCells, code: string): string =>
+    `${weldIdKey(withSheet(number ?? '', sheet))} ${weldIdKey(code)}`;
+  const isAnyWaiting = welds.some(({ drawingId, loggedDrawing }) => !drawingId && loggedDrawing);
+  const onDrawings = new Set(
+    (isAnyWaiting ? welds : []).flatMap(({ drawingId, code }) => {
+      const cells = byId.get(drawingId);
+      return cells ? keyOf(cells, code) : [];
+    }),
+  );
+
+  function waiting({ loggedDrawing, code }: ExportedWeld): DrawingCells {
+    const [, number = loggedDrawing, sheet = null] =
+      /^(.+) \/ ([1-9]\d*)$/.exec(loggedDrawing ?? '') ?? [];
+    const cells = { number, sheet, revision: null };
+    // Another weld has its ID on that drawing, which is why it waits.
+    return onDrawings.has(keyOf(cells, code))
+      ? { ...cells, number: loggedDrawing, sheet: 'not placed' }
+      : cells;
+  }
+  return (weld) => byId.get(weld.drawingId) ?? waiting(weld);
+}
