@@ -20,7 +20,6 @@ test('what a workbook strikes out or hides is named, and imported only if chosen
   await chooseLog(page, { name: 'log.xlsx', mimeType: 'application/zip', buffer });
   await expect(text(page, 'What is struck out is not imported: row 2, C3.')).toBeVisible();
   await expect(text(page, 'Formulas with no saved value are not imported: C5.')).toBeVisible();
-  await page.screenshot({ path: '/tmp/lr/1.png' });
   await answerLogQuestion(page, /REJ/, 'Reject');
   await expect(text(page, '1 question to answer first')).toBeVisible();
   await answerLogQuestion(page, /1 row is hidden/, 'Include');
@@ -41,7 +40,6 @@ test('rows that differ in an unread column are one weld only if the user says so
   const lines = ['Unit,Weld No,VT Result', 'Süd,1,REJ', 'Nord,1,ACC'];
   await chooseLog(page, { ...csvFile([]), buffer: Buffer.from(lines.join('\r\n'), 'latin1') });
   await expect(text(page, 'Weld 1 has Unit “Süd” in row 2, and “Nord” in row 3.')).toBeVisible();
-  await page.screenshot({ path: '/tmp/lr/2.png' });
   await answerLogQuestion(page, /REJ/, 'Reject');
   await expect(text(page, '1 question to answer first')).toBeVisible();
   await answerLogQuestion(page, /repeats a weld ID/, 'A weld for each Unit');

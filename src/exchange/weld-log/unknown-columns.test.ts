@@ -58,6 +58,13 @@ test('an unknown column’s OK is asked apart, and cannot close another’s reje
   ]);
 });
 
+test('a column that was empty when the mapping was saved does not hide a reject', async () => {
+  const layout = withRole(await layoutOf('Weld No,VT Result,Judged\n1,OK,Failed'), 2, null);
+  expect((await readLog(layout, { today: TODAY })).warnings).toEqual([
+    { row: 2, reason: '“Failed” under Judged is not imported' },
+  ]);
+});
+
 test('a reject in a column that is not read is pointed out', async () => {
   const { warnings } = await proposalFor(
     'Weld No,VT Result,Final Status\n1,OK,Rejected\n2,REJ,Rejected',

@@ -8,6 +8,8 @@ import {
 } from '@/exchange/weld-log/questions';
 import type { RepeatAnswer, RepeatQuestion } from '@/exchange/weld-log/rows/repeated-rows';
 import { Choices, type Choice } from '@/ui/choices';
+import { Stack } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 
 import type { LogDraft } from './use-log-draft';
 
@@ -60,12 +62,14 @@ export function RepeatChoices({ draft, question }: Props): ReactElement {
   // Joined without its method, a visual Accept would close a radiograph's Reject.
   const differsInMethod = question.differences.some(({ explanation }) => explanation === 'method');
   return (
-    <Choices<Answer>
-      label={repeatQuestionText(question)}
-      hint={repeatExamples(question).join('\n')}
-      choices={[...explanations(question), ...(differsInMethod ? [] : [JOIN]), SKIP]}
-      value={draft.options.repeats ?? ''}
-      onChange={choose}
-    />
+    <Stack gap="s">
+      <Notice message={repeatExamples(question).join('\n')} />
+      <Choices<Answer>
+        label={repeatQuestionText(question)}
+        choices={[...explanations(question), ...(differsInMethod ? [] : [JOIN]), SKIP]}
+        value={draft.options.repeats ?? ''}
+        onChange={choose}
+      />
+    </Stack>
   );
 }

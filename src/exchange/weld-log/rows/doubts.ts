@@ -6,6 +6,9 @@ import type { Layout } from '../layout';
 import { isOwnLayout } from '../own-layout';
 import { columnLetter, textOf, type TableRow } from '../table';
 
+/** With more different values, a column holds no verdicts. */
+const MOST_WORDS = 30;
+
 /** Opened under the other order, a log's dates up to the 12th are swapped and the rest stay text. */
 export function swappedDates(rows: TableRow[], column: number): RowRemark[] {
   const real = rows.flatMap(({ cells: { [column]: cell }, number }) =>
@@ -38,9 +41,15 @@ export function unreadRejects(
 ): RowRemark[] {
   if (isOwnLayout(header.headings)) return [];
   return header.meanings.flatMap((meaning, column) => {
-    if (columns[column] || !['status', 'result', 'bare'].includes(meaning?.field ?? '')) return [];
-    const words = new Set(rows.map(({ row }) => textOf(row.cells[column])));
+    if (columns[column] || (meaning && !['status', 'result', 'bare'].includes(meaning.field)))
+      return [];
+    const words = new Set<string>();
+    for (const { row } of rows) {
+      const cell = row.cells[column];
+      if (cell && words.add(textOf(cell)).size > MOST_WORDS) return [];
+    }
     const rejects = new Set([...words].filter(soundsRejected));
+    if (rejects.size === 0) return [];
     return rows.flatMap(({ row, weld }) => {
       const text = textOf(row.cells[column]);
       if (!rejects.has(text) || weld.results.some(({ word }) => soundsRejected(word))) return [];

@@ -151,5 +151,8 @@ export async function joinRepeats(
   );
   await mapInSlices(pairs, during(pause, 0.5, 1), (pair) => add(...pair));
   const welds = groups.map((group) => group[0]!.weld);
+  // A question names only the first few, and a method must be among them.
+  const rank = ({ explanation }: Difference): number => (explanation === 'method' ? 0 : 1);
+  question.differences.sort((a, b) => rank(a) - rank(b));
   return { welds, skipped, warnings, question: question.count > 0 ? question : null };
 }
