@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { readPdf } from '../test-support/read-pdf';
 import {
   answer,
+  browserBack,
   button,
   checkbox,
   fill,
@@ -22,6 +23,13 @@ import { expect, test } from './support/test';
 import { addWeld } from './support/welds';
 
 test.beforeEach(({ page }) => createProject(page));
+
+async function sign(page: Page, name = 'Dana Ortiz') {
+  await radio(page, 'Sign this report').click();
+  await drawSignature(page);
+  await press(page, 'Save');
+  await expect(text(page, `Signed by ${name}`)).toBeVisible();
+}
 
 function isSigned(bytes: Buffer) {
   const last = readPdf(bytes).pages.at(-1)!;
@@ -70,10 +78,7 @@ test('the builder’s choices and a signature made there reach the PDF', async (
   await tab(page, 'Report').click();
   await checkbox(page, 'Portal frame').click();
   await toggle(page, 'Photos').click();
-  await radio(page, 'Sign this report').click();
-  await drawSignature(page);
-  await press(page, 'Save');
-  await expect(text(page, 'Signed by Dana Ortiz')).toBeVisible();
+  await sign(page);
   // They outlast a look at another tab.
   await tab(page, 'Welds').click();
   const signed = await generateReport(page);
@@ -85,14 +90,72 @@ test('the builder’s choices and a signature made there reach the PDF', async (
   expect(isSigned(await generateReport(page))).toBe(false);
 });
 
+test('a draft is not offered once it has been signed for or other choices are made', async ({
+  page,
+}) => {
+  await tab(page, 'Report').click();
+  await press(page, 'Generate');
+  await expect(text(page, 'Full · Not signed')).toBeVisible();
+  await press(page, 'Options');
+  await radio(page, 'Daily').click();
+  await expect(button(page, 'Open last report')).toBeHidden();
+  await radio(page, 'Full').first().click();
+  await expect(button(page, 'Open last report')).toBeVisible();
+
+  await sign(page);
+  await expect(text(page, 'The last draft has other choices or another signature')).toBeVisible();
+  await expect(button(page, 'Open last report')).toBeHidden();
+  await press(page, 'Keep for later reports');
+  await expect(radio(page, 'Saved signature')).toBeChecked();
+  await page.reload();
+  await expect(text(page, 'Signed by Dana Ortiz')).toBeVisible();
+  await expect(button(page, 'Open last report')).toBeHidden();
+  expect(isSigned(await generateReport(page))).toBe(true);
+});
+
+test('Back from the preview keeps the choices and the signature, and deleting the project still leaves', async ({
+  page,
+}) => {
+  await tab(page, 'Report').click();
+  await radio(page, 'Daily').click();
+  await sign(page);
+  await press(page, 'Generate');
+  await button(page, 'Share').waitFor();
+  await press(page, 'Back');
+  await expect(radio(page, 'Daily')).toBeChecked();
+  await expect(text(page, 'Signed by Dana Ortiz')).toBeVisible();
+
+  await press(page, 'Open last report');
+  await button(page, 'Share').waitFor();
+  await browserBack(page);
+  await press(page, 'Open last report');
+  await press(page, 'Project options');
+  await press(page, 'Delete project');
+  await answer(page, /^Delete/);
+  await expect(button(page, 'Create project')).toBeVisible();
+});
+
+test('a Daily moves on to the new day, unless its day was chosen', async ({ page }) => {
+  const day = page.getByLabel('Day', { exact: true });
+  async function wakeUpOn(date: string) {
+    await page.clock.setSystemTime(`${date}T12:00:00Z`);
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  }
+  await tab(page, 'Report').click();
+  await radio(page, 'Daily').click();
+  await wakeUpOn('2031-03-04');
+  await expect(day).toHaveValue('2031-03-04');
+  await day.fill('2031-03-03');
+  await wakeUpOn('2031-03-05');
+  await press(page, 'Generate');
+  expect((await shareReport(page)).name).toBe('Bay-3-Columns_Daily-report-001_2031-03-03.pdf');
+});
+
 test('what was chosen and signed passes to no other inspector or project', async ({ page }) => {
-  async function chooseAndSign() {
+  async function chooseAndSign(name?: string) {
     await tab(page, 'Report').click();
     await radio(page, 'Daily').click();
-    await radio(page, 'Sign this report').click();
-    await drawSignature(page);
-    await press(page, 'Save');
-    await text(page, 'Signed by').waitFor();
+    await sign(page, name);
     await tab(page, 'Drawings').click();
   }
   async function expectForgotten() {
@@ -113,7 +176,7 @@ test('what was chosen and signed passes to no other inspector or project', async
   await press(page, 'Save');
   await expectForgotten();
 
-  await chooseAndSign();
+  await chooseAndSign('Lee Park');
   await press(page, 'Back');
   await press(page, 'New project');
   await fill(page, { 'Project name': 'Bay 4 Columns' });

@@ -7,10 +7,12 @@ import type { Amendment, Change } from '@/domain/amendment';
 import type { Drawing, FullEntry, Photo, StatusLabel } from '@/domain/records';
 import { FULL_REPORT, type ReportSnapshot, type ReportWeld } from '@/domain/report';
 import { signatureOf, signatureToSvg } from '@/domain/signature';
+import { statusSummaryOf } from '@/domain/statuses/weld-status';
 import { NO_FACTS } from '@/domain/weld-facts';
 import { chooseFonts, writeReport } from '@/report';
 
 import { loadFont } from './report-fonts';
+import { USUAL_RULES } from './weld-histories';
 
 export { loadFont };
 
@@ -122,6 +124,12 @@ export const aWeld = (code: string, fields: Partial<ReportWeld> = {}) =>
     ...fields,
   }) as ReportWeld;
 
+/** With the status that its history gives it. */
+export function weldWithStatus(...args: Parameters<typeof aWeld>): ReportWeld {
+  const weld = aWeld(...args);
+  return { ...weld, ...statusSummaryOf(weld, weld, USUAL_RULES) };
+}
+
 export const anAmendment = (weld: ReportWeld, ...changes: Change[]): Amendment => ({
   id: `amendment ${++serial}`,
   projectId: 'job',
@@ -144,10 +152,19 @@ export const aSnapshot = ({ project, inspector, choices, omitted, ...rest }: Ove
     number: '001',
     generatedAt: NOW,
     choices: { ...FULL_REPORT, ...choices },
-    project: { id: 'job', name: 'Bay 3 Columns', inspectorId: 'dana', examination: {}, ...project },
+    project: {
+      id: 'job',
+      name: 'Bay 3 Columns',
+      inspectorId: 'dana',
+      examination: {},
+      requiredStages: ['VT'],
+      stageRules: [],
+      ...project,
+    },
     inspector: { id: 'dana', name: 'Dana Ortiz', certNumber: 'CWI 21071234', ...inspector },
     branding: null,
     statuses: STATUSES,
+    stageOrder: USUAL_RULES.stageOrder,
     drawings: [aDrawing()],
     welds: [],
     pastRevisions: [],
@@ -159,6 +176,7 @@ export const aSnapshot = ({ project, inspector, choices, omitted, ...rest }: Ove
       bareDrawings: [],
       unmatchedCount: 0,
       amendmentCount: 0,
+      laterEntryCount: 0,
       ...omitted,
     },
     ...rest,

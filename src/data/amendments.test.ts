@@ -220,6 +220,29 @@ test('an entry of another day counts as printed where it decided the printed sta
   expect(await changes()).toContain('Entry deleted, Disposition: Reject > ');
 });
 
+test('a Daily vouches for the entries behind that day’s status, and for no later one', async () => {
+  const { store, projectId, weldId, entryId, all } = await openJob();
+  const add = (day: number, values: Parameters<typeof entryValues>[0]) =>
+    addEntry(
+      store,
+      weldId,
+      entryValues({ performedAt: `2027-01-0${day}T12:00:00+00:00`, ...values }),
+    );
+  const ut = { method: 'UT', dispositionId: 'accept' };
+  const superseded = await add(4, { dispositionId: 'hold' });
+  const closer = await add(5, { ...ut, closesIds: [entryId] });
+  await add(6, ut);
+  const later = await add(7, { dispositionId: 'accept' });
+  await addIssuedReport(store, projectId, {
+    preset: { kind: 'daily', from: '2027-01-06', to: null },
+  });
+  for (const id of [superseded, later, closer, entryId]) await deleteEntry(store, id);
+  expect((await all()).map(({ entryName }) => entryName)).toEqual([
+    expect.stringContaining('UT · 5 Jan 2027'),
+    expect.stringContaining('VT · 5 Jan 2027'),
+  ]);
+});
+
 test('a failed write leaves none, and a relaunch keeps watching', async () => {
   const { store, weldId, changes } = await openIssuedJob();
   const failing = store.write(async (db) => {

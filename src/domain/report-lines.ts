@@ -1,35 +1,50 @@
 // Which of a weld's entries and photos a report prints.
-import { dayOf, type Instant } from './dates';
-import { latestPerMethod, weldHistory, type HistoryLine } from './history';
-import type { Entry, FullEntry, Id, Photo, StoredPath } from './records';
-import { FULL_REPORT, type ReportChoices, type ReportWeld } from './report';
-import { handStatusHasEnded } from './statuses/hand-status';
+import { dayOf, type CalendarDate, type Instant } from './dates';
+import { weldHistory, type HistoryLine } from './history';
+import type { FullEntry, Id, Photo, StoredPath } from './records';
+import type { ReportChoices, ReportSnapshot, ReportWeld } from './report';
+import { closerOf } from './statuses/closing-entries';
+import { compareEntries, isNote } from './statuses/entry-order';
+import { openStatusIds } from './statuses/fixed-statuses';
+import { handStatusInForce } from './statuses/hand-status';
+import { currentResults, unansweredNotes, type WeldHistory } from './statuses/stage-results';
 
-/** By the day on the clock where it was recorded, whatever the time zone here. */
-export const isInPeriod = (instant: Instant, { preset }: ReportChoices): boolean =>
-  preset.kind !== 'daily' ||
-  (preset.from <= dayOf(instant) && dayOf(instant) <= (preset.to ?? preset.from));
-
-/** Without history, the latest of each method, since a visual Accept must not hide an RT Reject. */
-export function printedEntries<
-  E extends Pick<Entry, 'performedAt' | 'sequence' | 'method' | 'kind'>,
->(entries: readonly E[], choices: ReportChoices): E[] {
-  const ofPeriod = entries.filter(({ performedAt }) => isInPeriod(performedAt, choices));
-  return choices.hasHistory ? ofPeriod : latestPerMethod(ofPeriod);
-}
-
+type Settings = Pick<ReportSnapshot, 'choices' | 'statuses'>;
 type Lines = readonly HistoryLine<FullEntry>[];
 
-/** Without history, a hand-set status shows only while it is in force. */
-function linesUnder({ entries, byHand }: ReportWeld, choices: ReportChoices): Lines {
-  const ofPeriod = byHand
-    .filter(({ setAt }) => isInPeriod(setAt, choices))
-    .sort((a, b) => a.sequence - b.sequence);
+/** By the day on the clock where it was recorded, whatever the time zone here. */
+export const isInPeriod = (when: Instant | CalendarDate, { preset }: ReportChoices): boolean =>
+  preset.kind !== 'daily' ||
+  (preset.from <= dayOf(when) && dayOf(when) <= (preset.to ?? preset.from));
+
+/** Each stage's result, what closed it, what the rule leaves out, and the notes made since. */
+function currentEntries(history: WeldHistory<FullEntry>, openIds: readonly Id[]): FullEntry[] {
+  const { entries } = history;
+  const { results, closed, leftOut, openItems } = currentResults(history, openIds);
+  const open = results.filter((result) => openItems.includes(result));
+  const current = [
+    ...results,
+    ...closed.map((item) => closerOf(item, entries, openIds)),
+    ...leftOut,
+    ...unansweredNotes(entries, results),
+  ];
+  return entries.filter(
+    (entry) =>
+      current.includes(entry) ||
+      (isNote(entry) && open.some((item) => compareEntries(entry, item) > 0)),
+  );
+}
+
+function linesUnder({ entries, byHand }: ReportWeld, { choices, statuses }: Settings): Lines {
+  let shown = entries.filter(({ performedAt }) => isInPeriod(performedAt, choices));
+  let hands = byHand;
+  if (!choices.hasHistory) {
+    hands = byHand.filter((hand) => hand === handStatusInForce(entries, byHand));
+    shown = currentEntries({ entries: shown, byHand: hands }, openStatusIds(statuses));
+  }
   return weldHistory(
-    printedEntries(entries, choices),
-    choices.hasHistory
-      ? ofPeriod
-      : ofPeriod.slice(-1).filter((hand) => !handStatusHasEnded(hand, entries)),
+    shown,
+    hands.filter(({ setAt }) => isInPeriod(setAt, choices)),
   );
 }
 
@@ -37,22 +52,30 @@ function linesUnder({ entries, byHand }: ReportWeld, choices: ReportChoices): Li
 const lastAsked = new WeakMap<ReportWeld, { choices: ReportChoices; lines: Lines }>();
 
 /** Oldest first. */
-export function printedLines(weld: ReportWeld, choices: ReportChoices): Lines {
+export function printedLines(weld: ReportWeld, settings: Settings): Lines {
   const last = lastAsked.get(weld);
-  if (last?.choices === choices) return last.lines;
-  const lines = linesUnder(weld, choices);
-  lastAsked.set(weld, { choices, lines });
+  if (last?.choices === settings.choices) return last.lines;
+  const lines = linesUnder(weld, settings);
+  lastAsked.set(weld, { choices: settings.choices, lines });
   return lines;
 }
 
-const BEHIND_THE_STATUS: ReportChoices = { ...FULL_REPORT, hasHistory: false };
+/** Oldest first, notes included. */
+export const printedEntries = (weld: ReportWeld, settings: Settings): FullEntry[] =>
+  printedLines(weld, settings)
+    .map(({ entry }) => entry)
+    .filter((entry) => entry !== undefined);
 
-/** The lines that it prints, and those behind the current status, which every report gives. */
-export function linesVouchedFor(weld: ReportWeld, choices: ReportChoices): Id[] {
+/** The lines that it prints, and those behind the status, stages and follow-up that every report gives. */
+export function linesVouchedFor(weld: ReportWeld, settings: Settings): Id[] {
+  const openIds = openStatusIds(settings.statuses);
+  const { results, closed, hand } = currentResults(weld, openIds);
   const lines = [
-    ...printedLines(weld, choices),
-    ...linesUnder(weld, BEHIND_THE_STATUS),
-    ...latestPerMethod(weld.entries.filter(({ dispositionName }) => dispositionName !== null)),
+    ...printedLines(weld, settings),
+    ...results,
+    ...closed.flatMap((item) => closerOf(item, weld.entries, openIds) ?? []),
+    ...unansweredNotes(weld.entries, results).filter(({ followUpDate }) => followUpDate),
+    ...(hand ? [hand] : []),
   ];
   return [...new Set(lines.map(({ id }) => id))];
 }
@@ -66,14 +89,16 @@ export const printedFile = (
 ): StoredPath => (photoSize === 'small' ? photo.smallPath : photo.path);
 
 /** Whether the weld gets a record, besides its row in the index. */
-export function hasRecord(weld: ReportWeld, choices: ReportChoices): boolean {
+export function hasRecord(weld: ReportWeld, settings: Settings): boolean {
+  const { choices } = settings;
   return (
     choices.layout === 'full' ||
     choices.recordStatusIds.includes(weld.statusId) ||
-    printedEntries(weld.entries, choices).some(
+    printedEntries(weld, settings).some(
       (entry) =>
         // A reject that was repaired or cut out since is still the story that the reader wants.
         choices.recordStatusIds.includes(entry.statusId ?? '') ||
+        isNote(entry) ||
         entry.notes ||
         printedPhotos(entry, choices).length > 0,
     )

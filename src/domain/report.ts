@@ -24,6 +24,7 @@ export type Preset =
   | { kind: 'full' }
   /** One day, or a range that includes both, by the clock where each entry was recorded. */
   | { kind: 'daily'; from: CalendarDate; to: CalendarDate | null }
+  /** A follow-up is due from its day on. */
   | { kind: 'open'; statusIds: readonly Id[]; hasFollowUpsDue: boolean };
 
 /** What the user decides in the builder. */
@@ -88,10 +89,11 @@ export interface ReportSnapshot {
   /** Null for the default header and the credit footer. */
   branding: Branding | null;
   statuses: StatusLabel[];
+  stageOrder: readonly string[];
   drawings: Drawing[];
   /** The earlier sheets of the project's drawings, oldest first. */
   pastRevisions: PastRevision[];
-  /** In the order of the weld list. */
+  /** In the order of the weld list. A Daily has them as they stood at the end of its last day. */
   welds: ReportWeld[];
   /** Every weld of the project that was cut out or replaces one, in the report or not. */
   lineage: Relative[];
@@ -104,6 +106,8 @@ export interface ReportSnapshot {
     bareDrawings: Drawing[];
     unmatchedCount: number;
     amendmentCount: number;
+    /** Entries of a Daily's welds that are dated after it. */
+    laterEntryCount: number;
   };
 }
 
@@ -129,6 +133,12 @@ export const periodText = (from: CalendarDate, to: CalendarDate | null): string 
 /** The day at whose end a Daily takes its statuses. Null for the other kinds, which give the current ones. */
 export const statusDay = ({ preset }: ReportChoices): CalendarDate | null =>
   preset.kind === 'daily' ? (preset.to ?? preset.from) : null;
+
+/** The day by which a follow-up counts as due. */
+export function followUpDay({ choices, generatedAt }: ReportSnapshot): CalendarDate {
+  const [day, today] = [statusDay(choices), dayOf(generatedAt)];
+  return day && day < today ? day : today;
+}
 
 export function weldAsReported(
   weld: ReportWeld,

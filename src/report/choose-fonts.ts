@@ -1,6 +1,7 @@
 import { pacer } from '@/domain/pace';
 import type { ReportSnapshot } from '@/domain/report';
 import { printedLines, printedPhotos } from '@/domain/report-lines';
+import { openItemsOf } from '@/domain/report-open-items';
 
 import { readFont } from './pdf/pdfkit';
 import { canPrint, codePointName, type FontFiles } from './pdf/typeface';
@@ -52,12 +53,14 @@ async function rareCharacters(snapshot: ReportSnapshot): Promise<Map<string, str
     search(`Drawing ${drawing.title}`, drawing);
   }
   for (const weld of snapshot.welds) {
-    const lines = printedLines(weld, snapshot.choices).map(
+    const lines = printedLines(weld, snapshot).map(
       ({ entry, hand }) => hand ?? { ...entry, photos: printedPhotos(entry, snapshot.choices) },
     );
     search(`Weld ${weld.code}`, { ...weld, entries: lines, byHand: null });
     await pause();
   }
+  // A Daily's cover also quotes entries of earlier days.
+  for (const { weld, ...item } of openItemsOf(snapshot)) search(`Weld ${weld.code}`, item);
   search('Report options', { ...snapshot, welds: null });
   return found;
 }

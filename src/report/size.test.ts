@@ -1,4 +1,5 @@
 import { getReportExtent } from '@/data/queries/report-extent';
+import { dayOf } from '@/domain/dates';
 import { FULL_REPORT, type ReportChoices } from '@/domain/report';
 import { estimateBytes } from '@/domain/report-size';
 
@@ -26,7 +27,9 @@ test.each<Partial<ReportChoices>>([
   'with %j the estimate is within 15%%, and all but the pictures is under 200 KB',
   async (some) => {
     const choices = { ...FULL_REPORT, ...some };
-    const extent = await store.read((db) => getReportExtent(db, projectId, choices));
+    const extent = await store.read((db) =>
+      getReportExtent(db, projectId, choices, dayOf(store.now())),
+    );
     const estimate = (await estimateBytes(extent, store.files.size))[choices.photoSize];
     const { byteCount } = await generateStored(store, projectId, choices);
     expect(Math.abs(estimate / byteCount - 1)).toBeLessThan(0.15);

@@ -151,7 +151,7 @@ test('what is left out is absent, and the cover says so', async () => {
 
 test('history keeps its own words, and has the statuses set by hand', async () => {
   const entry = anEntry({
-    statusName: 'Passed',
+    dispositionName: 'Pass',
     inspectorId: 'lee',
     inspectorName: 'Lee Park',
     welders: [{ id: 'W11', pass: '' }],
@@ -166,7 +166,7 @@ test('history keeps its own words, and has the statuses set by hand', async () =
   const { text } = await read(aSnapshot({ welds: [weld] }));
   expect(text).toContain('Welder at the time W11 Drawing revision A');
   expect(text).toContain('2 Jan 2027, 10:00 UTC W-1 Status set by hand Waiting');
-  expect(text).toContain('W-1 Initial inspection · VT Lee Park Accept Passed');
+  expect(text).toContain('W-1 Initial inspection · VT Lee Park Pass');
   expect(text).toMatch(/Signatures .*Dana Ortiz.*Lee Park/s);
 });
 

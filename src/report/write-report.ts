@@ -2,7 +2,7 @@ import { Refusal } from '@/domain/failures';
 import { pacer } from '@/domain/pace';
 import type { StoredPath } from '@/domain/records';
 import type { ReportSnapshot } from '@/domain/report';
-import { printedFile, printedLines, printedPhotos } from '@/domain/report-lines';
+import { printedEntries, printedFile, printedPhotos } from '@/domain/report-lines';
 import { isMostlyPhotos } from '@/domain/report-size';
 import { signatureFromSvg, type Signature } from '@/domain/signature';
 import { joinParts } from '@/domain/wording';
@@ -64,11 +64,11 @@ function readSignature(path: string, read: ReadFile): Promise<Signature> {
 }
 
 /** In the order in which the records print them. */
-function photoFiles({ welds, choices }: ReportSnapshot): StoredPath[] {
+function photoFiles(snapshot: ReportSnapshot): StoredPath[] {
+  const { welds, choices } = snapshot;
   const files: StoredPath[] = [];
   for (const weld of welds) {
-    for (const { entry } of printedLines(weld, choices)) {
-      if (!entry) continue;
+    for (const entry of printedEntries(weld, snapshot)) {
       for (const photo of printedPhotos(entry, choices)) files.push(printedFile(photo, choices));
     }
   }

@@ -18,12 +18,12 @@ import type { Store } from '../store';
 export type WritePdf = (write: FileWriter['write']) => Promise<number>;
 
 async function printedIdsOf(
-  { welds, choices }: ReportSnapshot,
+  snapshot: ReportSnapshot,
   signal?: AbortSignal,
 ): Promise<Record<Id, Id[]>> {
   const pause = pacer(signal, () => undefined);
   return Object.fromEntries(
-    await mapInSlices(welds, pause, (weld) => [weld.id, linesVouchedFor(weld, choices)]),
+    await mapInSlices(snapshot.welds, pause, (weld) => [weld.id, linesVouchedFor(weld, snapshot)]),
   );
 }
 

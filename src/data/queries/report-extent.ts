@@ -1,5 +1,6 @@
 import { and, count, eq, inArray, max, or, sql, type SQL } from 'drizzle-orm';
 
+import type { CalendarDate } from '@/domain/dates';
 import type { Id } from '@/domain/records';
 import { mappedDrawings, sortDrawings, type ReportChoices } from '@/domain/report';
 import { PHOTOS_WEIGHED, type ReportExtent } from '@/domain/report-size';
@@ -20,7 +21,7 @@ function entryCondition({ preset, hasHistory }: ReportChoices): SQL | undefined 
   const isLatest = sql`NOT EXISTS (
     SELECT 1 FROM entries AS later
     WHERE later.weldId = entries.weldId AND later.method = entries.method COLLATE NOCASE
-      AND ${inPeriod(sql`later.performedAt`)}
+      AND later.kind != 'note' AND ${inPeriod(sql`later.performedAt`)}
       AND (julianday(later.performedAt), later.sequence)
         > (julianday(entries.performedAt), entries.sequence))`;
   return and(inPeriod(sql`entries.performedAt`), hasHistory ? undefined : isLatest);
@@ -37,6 +38,7 @@ async function countText(
   const ofEntries = and(isOneOf(entries.weldId, weldIds), entryCondition(choices));
   const noteworthy = or(
     inArray(entries.statusId, [...choices.recordStatusIds]),
+    eq(entries.kind, 'note'),
     sql`entries.notes NOT NULL`,
     choices.hasPhotos ? sql`EXISTS (SELECT 1 FROM photos WHERE entryId = entries.id)` : undefined,
   );
@@ -92,8 +94,9 @@ export async function getReportExtent(
   db: Db,
   projectId: Id,
   choices: ReportChoices,
+  today: CalendarDate,
 ): Promise<ReportExtent> {
-  const ofWelds = reportCondition(db, projectId, choices);
+  const ofWelds = await reportCondition(db, projectId, choices, today);
   const [byDrawing, someWelds, drawings, { shown, ...files }, amendmentCount] = await Promise.all([
     db
       .select({ drawingId: welds.drawingId, count: count(), pinX: max(welds.pinX) })

@@ -1,12 +1,15 @@
-import { and, between, inArray, isNotNull, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, between, inArray, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
 
+import type { CalendarDate } from '@/domain/dates';
 import type { Id } from '@/domain/records';
-import type { Preset, ReportChoices } from '@/domain/report';
+import { weldAsReported, type Preset, type ReportChoices } from '@/domain/report';
 
 import { isOneOf } from '../conditions';
 import { entries, handStatuses, welds } from '../schema';
+import { getStatusRules } from '../statuses/status-rules';
 import type { Db } from '../store';
 import { weldCondition } from './filtered-welds';
+import { listFullWelds } from './full-welds';
 
 /** An instant begins with its day where it was recorded. */
 export const isOnDays = (
@@ -14,13 +17,18 @@ export const isOnDays = (
   { from, to }: Extract<Preset, { kind: 'daily' }>,
 ): SQL => between(sql`substr(${instant}, 1, 10)`, from, to ?? from);
 
-function presetCondition(db: Db, projectId: Id, preset: Preset): SQL | undefined {
+function presetCondition(
+  db: Db,
+  projectId: Id,
+  preset: Preset,
+  today: CalendarDate,
+): SQL | undefined {
   if (preset.kind === 'full') return undefined;
   if (preset.kind === 'open') {
     const { statusIds, hasFollowUpsDue } = preset;
     return or(
       statusIds.length > 0 ? weldCondition(projectId, { statusIds }) : sql`0`,
-      hasFollowUpsDue ? isNotNull(welds.followUpDue) : undefined,
+      hasFollowUpsDue ? lte(welds.followUpDue, today) : undefined,
     );
   }
   const inPeriod = (column: Column): SQL => isOnDays(column, preset);
@@ -37,15 +45,33 @@ function presetCondition(db: Db, projectId: Id, preset: Preset): SQL | undefined
   );
 }
 
-/** The welds that pass the builder's filters by drawing, status and welder. */
-export function filterCondition(projectId: Id, choices: ReportChoices): SQL | undefined {
-  const { statusIds, welder, omittedDrawingIds } = choices;
-  return and(
-    weldCondition(projectId, { statusIds, welder: welder ?? undefined }),
+/** The welds of a report. */
+export async function reportCondition(
+  db: Db,
+  projectId: Id,
+  choices: ReportChoices,
+  today: CalendarDate,
+): Promise<SQL | undefined> {
+  const { preset, statusIds, welder, omittedDrawingIds } = choices;
+  const ofAnyStatus = and(
+    weldCondition(projectId, { welder: welder ?? undefined }),
     sql`${isOneOf(welds.drawingId, omittedDrawingIds)} IS NOT 1`,
+    presetCondition(db, projectId, preset, today),
+  );
+  if (statusIds.length === 0) return ofAnyStatus;
+  if (preset.kind !== 'daily') return and(ofAnyStatus, weldCondition(projectId, { statusIds }));
+
+  // Only the current statuses are stored, and a Daily goes by those of its day.
+  const rules = await getStatusRules(db, projectId);
+  const rows = await db.select({ id: welds.id }).from(welds).where(ofAnyStatus);
+  const ofDays = await listFullWelds(
+    db,
+    rows.map(({ id }) => id),
+  );
+  return isOneOf(
+    welds.id,
+    ofDays.flatMap((weld) =>
+      statusIds.includes(weldAsReported(weld, choices, rules).statusId) ? weld.id : [],
+    ),
   );
 }
-
-/** The welds of a report. */
-export const reportCondition = (db: Db, projectId: Id, choices: ReportChoices): SQL | undefined =>
-  and(filterCondition(projectId, choices), presetCondition(db, projectId, choices.preset));

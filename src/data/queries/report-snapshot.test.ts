@@ -20,10 +20,17 @@ const open = (statusIds: string[], hasFollowUpsDue: boolean) => ({
 });
 
 const HISTORIES = {
-  LA: [{ performedAt: '2027-01-05T23:30:00-08:00', dispositionId: 'accept' }],
+  LA: [
+    {
+      performedAt: '2027-01-05T23:30:00-08:00',
+      dispositionId: 'accept',
+      followUpDate: '2027-03-17',
+    },
+  ],
   AKL: [{ performedAt: '2027-01-05T00:30:00+13:00', dispositionId: 'accept', notes: 'Wet' }],
-  AKL2: [{ performedAt: '2027-01-04T23:30:00+13:00', followUpDate: '2027-02-01' }],
+  AKL2: [{ performedAt: '2027-01-04T23:30:00+13:00', followUpDate: '2027-01-06' }],
   RT: [
+    { performedAt: '2027-01-01T09:00:00+00:00', dispositionId: 'accept' },
     { performedAt: '2027-01-02T09:00:00+00:00', method: 'RT', dispositionId: 'reject' },
     { performedAt: '2027-01-03T09:00:00+00:00', dispositionId: 'hold' },
     {
@@ -49,7 +56,7 @@ async function openJob() {
 }
 
 test.each<[Partial<ReportChoices>, string, number]>([
-  [{}, 'AKL AKL2 LA RT W-001', 6],
+  [{}, 'AKL AKL2 LA RT W-001', 7],
   [
     { hasHistory: false, layout: 'compact', recordStatusIds: ['rejected'] },
     'AKL AKL2 LA RT W-001',
@@ -60,22 +67,25 @@ test.each<[Partial<ReportChoices>, string, number]>([
   [daily('2027-01-03', '2027-01-04'), 'AKL2 RT', 2],
   [{ ...daily('2027-01-02', '2027-01-03'), hasHistory: false }, 'RT', 2],
   [daily('2027-01-07'), '', 0],
-  [open(['rejected'], false), 'RT', 3],
-  [open(['rejected'], true), 'AKL2 RT', 4],
+  [{ ...daily('2027-01-01'), statusIds: ['accepted'] }, 'RT', 1],
+  [{ ...daily('2027-01-01'), statusIds: ['rejected'] }, '', 0],
+  [open(['rejected'], false), 'RT', 4],
+  [open(['rejected'], true), 'AKL2 RT', 5],
   [open([], true), 'AKL2', 1],
-  [{ welder: '07' }, 'RT W-001', 3],
+  [{ welder: '07' }, 'RT W-001', 4],
   [{ statusIds: ['pending'] }, 'AKL2 W-001', 1],
-  [{ ...open(['rejected'], true), welder: '07' }, 'RT', 3],
+  [{ ...open(['rejected'], true), welder: '07' }, 'RT', 4],
 ])('%j holds welds “%s” and %i entries, as the estimate counts', async (some, codes, entries) => {
   const { store, projectId } = await openJob();
-  const { welds, omitted, choices } = await snapshotOf(store, projectId, some);
+  const snapshot = await snapshotOf(store, projectId, some);
+  const { welds, omitted } = snapshot;
   expect(welds.map(({ code }) => code).join(' ')).toBe(codes);
-  expect(welds.flatMap((weld) => printedEntries(weld.entries, choices))).toHaveLength(entries);
+  expect(welds.flatMap((weld) => printedEntries(weld, snapshot))).toHaveLength(entries);
   expect(omitted.unmatchedCount).toBe(5 - welds.length);
   const extent = await store.read((db) =>
-    getReportExtent(db, projectId, { ...FULL_REPORT, ...some }),
+    getReportExtent(db, projectId, { ...FULL_REPORT, ...some }, '2027-01-06'),
   );
-  const records = welds.filter((weld) => hasRecord(weld, choices)).length;
+  const records = welds.filter((weld) => hasRecord(weld, snapshot)).length;
   expect(extent.counts).toMatchObject({ welds: welds.length, records, entries });
 });
 

@@ -7,6 +7,7 @@ import type { Id } from '@/domain/records';
 import {
   choicesFault,
   sortDrawings,
+  weldAsReported,
   type ReportChoices,
   type ReportSnapshot,
   type ReportWeld,
@@ -14,6 +15,7 @@ import {
 import { reportNumberOf } from '@/domain/report-number';
 
 import { welds } from '../schema';
+import { getStatusRules } from '../statuses/status-rules';
 import type { Db } from '../store';
 import { listAmendments } from './amendments';
 import { listDrawings } from './drawings';
@@ -40,6 +42,9 @@ async function listReportWelds(
   );
 }
 
+const countEntries = (some: readonly ReportWeld[]): number =>
+  some.reduce((sum, { entries }) => sum + entries.length, 0);
+
 export async function getReportSnapshot(
   db: Db,
   projectId: Id,
@@ -56,7 +61,10 @@ export async function getReportSnapshot(
 
   const today = dayOf(generatedAt);
   const ofProject = eq(welds.projectId, projectId);
-  const included = await listReportWelds(db, projectId, reportCondition(db, projectId, choices));
+  const condition = await reportCondition(db, projectId, choices, today);
+  const rules = await getStatusRules(db, projectId);
+  const current = await listReportWelds(db, projectId, condition);
+  const included = current.map((weld) => weldAsReported(weld, choices, rules));
   const { shown, unchosen, bare } = sortDrawings(
     await listDrawings(db, projectId),
     included,
@@ -71,6 +79,7 @@ export async function getReportSnapshot(
     number,
     generatedAt,
     choices,
+    stageOrder: rules.stageOrder,
     drawings: shown,
     pastRevisions: await listProjectRevisions(db, projectId),
     welds: included,
@@ -86,6 +95,7 @@ export async function getReportSnapshot(
       bareDrawings: bare,
       unmatchedCount: (await db.$count(welds, ofProject)) - weldCount - included.length,
       amendmentCount: allAmendments.length - amendments.length,
+      laterEntryCount: countEntries(current) - countEntries(included),
     },
   };
 }

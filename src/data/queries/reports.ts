@@ -2,7 +2,7 @@ import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Instant } from '@/domain/dates';
 import type { Id, StoredPath } from '@/domain/records';
-import type { ReportFormat, ReportSnapshot } from '@/domain/report';
+import type { ReportChoices, ReportFormat, ReportSnapshot } from '@/domain/report';
 import { reportNumberFault } from '@/domain/report-number';
 import { weldIdSortKey } from '@/domain/weld-ids';
 
@@ -43,17 +43,42 @@ export interface Report {
   pageCount: number;
   byteCount: number;
   format: ReportFormat;
+  signaturePath: StoredPath | null;
   /** A draft whose records have changed or whose number is taken. It is not to be shown or shared. */
   isWithdrawn?: boolean;
+  /** What a draft was made with. */
+  choices?: ReportChoices | null;
 }
 
-const { id, number, title, generatedAt, issuedAt, pdfPath, pageCount, byteCount, format } = reports;
-const REPORT = { id, number, title, generatedAt, issuedAt, pdfPath, pageCount, byteCount, format };
+const {
+  id,
+  number,
+  title,
+  generatedAt,
+  issuedAt,
+  pdfPath,
+  pageCount,
+  byteCount,
+  format,
+  signaturePath,
+} = reports;
+const REPORT = {
+  id,
+  number,
+  title,
+  generatedAt,
+  issuedAt,
+  pdfPath,
+  pageCount,
+  byteCount,
+  format,
+  signaturePath,
+};
 
 /** The draft, or else the report issued last. */
 export async function getLastReport(db: Db, projectId: Id): Promise<Report | null> {
   const row = await db
-    .select({ ...REPORT, basis: reports.basis })
+    .select({ ...REPORT, basis: reports.basis, choices: reports.choices })
     .from(reports)
     .where(eq(reports.projectId, projectId))
     .orderBy(sql`rowid DESC`)

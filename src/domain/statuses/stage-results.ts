@@ -71,6 +71,19 @@ export function currentResults<E extends StatusEntry>(
 
 export const isHandStatus = (line: StatusEntry | HandStatus): line is HandStatus => 'setAt' in line;
 
+/** The notes with no later inspection of their stage, or of any stage where they name none. */
+export function unansweredNotes<E extends StatusEntry>(
+  entries: readonly E[],
+  results: readonly E[],
+): E[] {
+  const answers = (result: E, note: E): boolean =>
+    (note.method === '' || isSameStage(note.method, result.method)) &&
+    compareEntries(result, note) > 0;
+  return entries.filter(
+    (entry) => isNote(entry) && !results.some((result) => answers(result, entry)),
+  );
+}
+
 /**
  * Earliest first. Per stage, because a look at the surface does not answer a call for another
  * radiograph. A note closes none, and may open one.
@@ -79,15 +92,9 @@ export function openFollowUps<E extends StatusEntry>(
   entries: readonly E[],
   { results, closed }: CurrentResults<E>,
 ): CalendarDate[] {
-  const isAnswered = (note: E): boolean =>
-    results.some(
-      (result) =>
-        (note.method === '' || isSameStage(note.method, result.method)) &&
-        compareEntries(result, note) > 0,
-    );
   return [
     ...results.filter((result) => !closed.includes(result)),
-    ...entries.filter((entry) => isNote(entry) && entry.followUpDate && !isAnswered(entry)),
+    ...unansweredNotes(entries, results),
   ]
     .flatMap((entry) => entry.followUpDate ?? [])
     .sort();

@@ -28,7 +28,7 @@ export function ContentChoices({ lines, choosing: { choices, change } }: Props):
       <Toggle
         role="switch"
         label="Inspection history"
-        detail={choices.hasHistory ? 'Every entry of each weld' : 'Latest entries only'}
+        detail={choices.hasHistory ? 'Every entry of each weld' : 'Each stage’s result only'}
         isOn={choices.hasHistory}
         onChange={(hasHistory) => change({ hasHistory })}
       />

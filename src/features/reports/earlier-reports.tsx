@@ -11,31 +11,35 @@ import { Notice } from '@/ui/notice';
 import { color, space } from '@/ui/tokens';
 
 import { useRead } from '../store/use-read';
-import { reportName, reportState } from './report-words';
+import { reportContent, reportName, reportState } from './report-words';
 
 interface Props {
   projectId: Id;
   last: Report | null;
+  outdated: string | null;
   onOpenLast: () => void;
 }
 
 /** Nothing until the project has a report. */
-export function EarlierReports({ projectId, last, onOpenLast }: Props): ReactElement | null {
+export function EarlierReports({
+  projectId,
+  last,
+  outdated,
+  onOpenLast,
+}: Props): ReactElement | null {
   const amendmentCount = useRead(countAmendments, projectId) ?? 0;
   const issuedCount = useRead(countIssuedReports, projectId) ?? 0;
   if (!last) return null;
-  const canOpen = last.pdfPath !== null && !last.isWithdrawn;
+  const canOpen = last.pdfPath !== null && !outdated;
   return (
     <>
-      {last.isWithdrawn && (
-        <Notice message="The records have changed since the last draft. Generate it again." />
-      )}
+      <Notice message={outdated} />
       {(canOpen || issuedCount > 0) && (
         <View style={styles.rows}>
           {canOpen && (
             <ListRow
               title="Open last report"
-              detail={joinParts(reportName(last), reportState(last))}
+              detail={joinParts(reportName(last), reportState(last), reportContent(last))}
               onPress={onOpenLast}
             />
           )}

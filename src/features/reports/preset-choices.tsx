@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { isWholeDate, type CalendarDate } from '@/domain/dates';
+import { isWholeDate } from '@/domain/dates';
 import type { StatusLabel } from '@/domain/records';
-import { choicesFault, PRESET_NAMES, presetOf, type Preset } from '@/domain/report';
+import { choicesFault, PRESET_NAMES, type Preset } from '@/domain/report';
 import { DateField } from '@/ui/date-field';
 import { Toggle } from '@/ui/toggle';
 
@@ -13,12 +13,11 @@ import type { Choosing } from './use-report-choices';
 const KINDS = Object.entries(PRESET_NAMES) as [Preset['kind'], string][];
 
 interface Props {
-  today: CalendarDate;
   lines: readonly StatusLabel[];
   choosing: Choosing;
 }
 
-export function PresetChoices({ today, lines, choosing }: Props): ReactElement {
+export function PresetChoices({ lines, choosing }: Props): ReactElement {
   const { preset } = choosing.choices;
   const set = (next: Preset): void => choosing.change({ preset: next });
   const fault = choicesFault(choosing.choices) ?? undefined;
@@ -28,7 +27,7 @@ export function PresetChoices({ today, lines, choosing }: Props): ReactElement {
         label="Kind of report"
         choices={KINDS}
         value={preset.kind}
-        onChange={(kind) => kind !== preset.kind && set(presetOf(kind, today, lines))}
+        onChange={(kind) => kind !== preset.kind && choosing.setKind(kind)}
       />
       {preset.kind === 'daily' && (
         <>
@@ -59,7 +58,7 @@ export function PresetChoices({ today, lines, choosing }: Props): ReactElement {
           <Toggle
             role="switch"
             label="Follow-ups due"
-            detail="Overdue ones too, whatever the status"
+            detail="Today or earlier, whatever the status"
             isOn={preset.hasFollowUpsDue}
             onChange={(hasFollowUpsDue) => set({ ...preset, hasFollowUpsDue })}
           />

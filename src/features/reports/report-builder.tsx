@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { listDrawings } from '@/data/queries/drawings';
 import { listIssuedNumbers, type Report } from '@/data/queries/reports';
 import { expiryWarning } from '@/domain/certificate';
-import { dayOf } from '@/domain/dates';
+import type { CalendarDate } from '@/domain/dates';
 import type { Inspector, Project } from '@/domain/records';
 import { countOf, fileSize, joinParts } from '@/domain/wording';
 import { Button } from '@/ui/button';
@@ -15,7 +15,6 @@ import { ScrollBody } from '@/ui/scroll-body';
 import { Text } from '@/ui/text';
 
 import { useStatuses } from '../statuses/use-statuses';
-import { useStore } from '../store/store-context';
 import { useRead } from '../store/use-read';
 import { ContentChoices } from './content-choices';
 import { CoverChoices } from './cover-choices';
@@ -32,7 +31,10 @@ import type { Choosing } from './use-report-choices';
 interface Props {
   project: Project;
   inspector: Inspector;
+  today: CalendarDate;
   last: Report | null;
+  /** Why the last draft is not offered. */
+  outdated: string | null;
   choosing: Choosing;
   failure: string | null;
   onOpenLast: () => void;
@@ -40,13 +42,13 @@ interface Props {
 }
 
 export function ReportBuilder(props: Props): ReactElement | null {
-  const { project, inspector, last, choosing, failure, onOpenLast, onGenerate } = props;
+  const { project, inspector, today, last, outdated, choosing, failure, onOpenLast, onGenerate } =
+    props;
   const { choices } = choosing;
-  const today = dayOf(useStore().now());
   const drawings = useRead(listDrawings, project.id);
   const issued = useRead(listIssuedNumbers, project.id);
   const lines = useStatuses()?.lines;
-  const estimate = useEstimate(project.id, choices);
+  const estimate = useEstimate(project.id, choices, today);
   if (!drawings || !issued || !lines) return null;
   return (
     <ScrollBody
@@ -68,9 +70,9 @@ export function ReportBuilder(props: Props): ReactElement | null {
     >
       <Notice kind="warning" message={expiryWarning(inspector, today)} />
       <SizeOffer estimate={estimate} choosing={choosing} />
-      <PresetChoices {...{ today, lines, choosing }} />
+      <PresetChoices {...{ lines, choosing }} />
       <ContentChoices {...{ lines, choosing }} />
-      <EarlierReports projectId={project.id} {...{ last, onOpenLast }} />
+      <EarlierReports projectId={project.id} {...{ last, outdated, onOpenLast }} />
       <Section title="Signature">
         <SignatureChoice inspector={inspector} choosing={choosing} />
       </Section>

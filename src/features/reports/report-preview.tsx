@@ -19,7 +19,7 @@ import { PdfPreview } from '../pdf-preview/pdf-preview';
 import { outgoingFile } from '../store/outgoing-file';
 import { useStore } from '../store/store-context';
 import { useAction } from '../store/use-action';
-import { reportBulk, reportName, reportState } from './report-words';
+import { reportBulk, reportContent, reportName, reportState } from './report-words';
 
 interface Props {
   report: Report;
@@ -59,7 +59,9 @@ export function ReportPreview({ report, path, action, onIssued }: Props): ReactE
       </View>
       <ActionBar>
         <Text variant="small" tone="inkSoft">
-          {report.issuedAt ? reportState(report) : 'Sharing or printing issues this report.'}
+          {report.issuedAt
+            ? joinParts(reportState(report), reportContent(report))
+            : `${reportContent(report)}. Sharing or printing issues this report.`}
         </Text>
         <Row style={layout.even}>
           <Button icon={Printer} label="Print" onPress={() => send('print')} style={layout.fill} />

@@ -3,16 +3,19 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
 
 import { getProjectInspector } from '@/data/queries/inspectors';
-import { getLastReport } from '@/data/queries/reports';
+import { getLastReport, type Report } from '@/data/queries/reports';
 import type { Id, Project } from '@/domain/records';
 import { Button } from '@/ui/button';
 
+import { useStatuses } from '../statuses/use-statuses';
 import { useRead } from '../store/use-read';
+import { useToday } from '../store/use-today';
+import { BackToBuilder } from './back-to-builder';
 import { GenerationProgress } from './generation-progress';
 import { ReportBuilder } from './report-builder';
 import { ReportPreview } from './report-preview';
 import { useGeneration } from './use-generation';
-import { useReportChoices, type ChoosingFor } from './use-report-choices';
+import { useReportChoices, type Choosing, type ChoosingFor } from './use-report-choices';
 
 /** It stays mounted behind the other tabs, where it keeps the choices and reads nothing. */
 export function ReportTab({
@@ -36,39 +39,59 @@ interface Props {
   choosingFor: ChoosingFor;
 }
 
+function whyOutdated(last: Report | null, { agreesWith }: Choosing): string | null {
+  if (last?.isWithdrawn) return 'The records have changed since the last draft. Generate it again.';
+  return last?.choices && !agreesWith(last.choices)
+    ? 'The last draft has other choices or another signature. Generate it again.'
+    : null;
+}
+
 function Reporting({ project, choosingFor }: Props): ReactElement | null {
   const inspector = useRead(getProjectInspector, project.id);
   const last = useRead(getLastReport, project.id);
+  const today = useToday();
+  const statuses = useStatuses().all;
   const [openId, setOpenId] = useState<Id | null>(null);
   const { step, failure, start, cancel } = useGeneration(project.id, setOpenId);
   if (!inspector || last === undefined) return null;
-  const choosing = choosingFor(inspector, last?.format);
+  const choosing = choosingFor({ inspector, today, statuses, format: last?.format });
 
-  if (step) return <GenerationProgress step={step} onCancel={cancel} />;
+  if (step) {
+    return (
+      <>
+        <BackToBuilder onBack={cancel} />
+        <GenerationProgress step={step} onCancel={cancel} />
+      </>
+    );
+  }
   // A draft just made shows once it has been read back; the one before it must not flash up.
   if (openId && openId !== last?.id) return null;
   if (openId && last?.pdfPath && !last.isWithdrawn) {
     return (
-      <ReportPreview
-        report={last}
-        path={last.pdfPath}
-        onIssued={() =>
-          choosing.choices.number.trim() === last.number && choosing.change({ number: '' })
-        }
-        action={
-          <Button
-            kind="quiet"
-            icon={last.issuedAt ? FilePlus : SlidersHorizontal}
-            label={last.issuedAt ? 'New report' : 'Options'}
-            onPress={() => setOpenId(null)}
-          />
-        }
-      />
+      <>
+        <BackToBuilder onBack={() => setOpenId(null)} />
+        <ReportPreview
+          report={last}
+          path={last.pdfPath}
+          onIssued={() =>
+            choosing.choices.number.trim() === last.number && choosing.change({ number: '' })
+          }
+          action={
+            <Button
+              kind="quiet"
+              icon={last.issuedAt ? FilePlus : SlidersHorizontal}
+              label={last.issuedAt ? 'New report' : 'Options'}
+              onPress={() => setOpenId(null)}
+            />
+          }
+        />
+      </>
     );
   }
   return (
     <ReportBuilder
-      {...{ project, inspector, last, choosing, failure }}
+      {...{ project, inspector, today, last, choosing, failure }}
+      outdated={whyOutdated(last, choosing)}
       onOpenLast={() => setOpenId(last?.id ?? null)}
       onGenerate={() => {
         setOpenId(null);

@@ -11,3 +11,7 @@ export const reportState = ({ issuedAt, generatedAt }: Report): string =>
 /** `12 pages · 4.3 MB` */
 export const reportBulk = ({ pdfPath, pageCount, byteCount }: Report): string =>
   joinParts(countOf(pageCount, 'page'), pdfPath ? fileSize(byteCount) : 'file removed');
+
+/** `Daily · 5 Jan 2027 · Signed` */
+export const reportContent = ({ title, signaturePath }: Report): string =>
+  joinParts(title, signaturePath ? 'Signed' : 'Not signed');

@@ -2,6 +2,7 @@ import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { getReportExtent } from '@/data/queries/report-extent';
+import type { CalendarDate } from '@/domain/dates';
 import type { Id, StoredPath } from '@/domain/records';
 import { FULL_REPORT, type ReportChoices } from '@/domain/report';
 import { estimateBytes } from '@/domain/report-size';
@@ -17,7 +18,11 @@ export interface Estimate {
 }
 
 /** Undefined at first. Generate never waits for it. */
-export function useEstimate(projectId: Id, choices: ReportChoices): Estimate | undefined {
+export function useEstimate(
+  projectId: Id,
+  choices: ReportChoices,
+  today: CalendarDate,
+): Estimate | undefined {
   const { files } = useStore();
   // Stored files never change.
   const [sizes] = useState(() => new Map<StoredPath, number | null>());
@@ -28,7 +33,7 @@ export function useEstimate(projectId: Id, choices: ReportChoices): Estimate | u
   // Without the choices that change no count, so that typing a number reads nothing.
   const { number, signature, photoSize } = FULL_REPORT;
   const counted = { ...choices, number, signature, photoSize };
-  const extent = useRead(getReportExtent, projectId, counted);
+  const extent = useRead(getReportExtent, projectId, counted, today);
   const { data, isPlaceholderData } = useQuery({
     queryKey: ['report size', extent],
     queryFn: extent

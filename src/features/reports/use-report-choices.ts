@@ -1,7 +1,14 @@
 import { useState } from 'react';
 
-import type { Inspector } from '@/domain/records';
-import { FULL_REPORT, type ReportChoices, type ReportFormat } from '@/domain/report';
+import type { CalendarDate } from '@/domain/dates';
+import type { Inspector, StatusLabel } from '@/domain/records';
+import {
+  FULL_REPORT,
+  presetOf,
+  type Preset,
+  type ReportChoices,
+  type ReportFormat,
+} from '@/domain/report';
 
 import { captureSignature } from '../signatures/capture-signature';
 import { useAction } from '../store/use-action';
@@ -14,12 +21,23 @@ type Changes = Partial<Omit<ReportChoices, 'signature'>>;
 export interface Choosing {
   choices: ReportChoices;
   change(some: Changes): void;
+  /** Until the user alters it, a Daily is of today, and Open items follows the statuses' switches. */
+  setKind(kind: Preset['kind']): void;
+  /** Whether a draft made with those choices is the report that the user has asked for. */
+  agreesWith(draft: ReportChoices): boolean;
   signing: Signing;
   /** `here` opens the pad, and changes nothing if the user backs out of it. */
   setSigning(signing: Signing): void;
 }
 
-export type ChoosingFor = (inspector: Inspector, format?: ReportFormat) => Choosing;
+interface Defaults {
+  inspector: Inspector;
+  today: CalendarDate;
+  statuses: readonly StatusLabel[];
+  format?: ReportFormat;
+}
+
+export type ChoosingFor = (defaults: Defaults) => Choosing;
 
 /**
  * Keeps what the user changed in the builder, and gives the way to lay it over the defaults. The
@@ -28,7 +46,8 @@ export type ChoosingFor = (inspector: Inspector, format?: ReportFormat) => Choos
 export function useReportChoices(): ChoosingFor {
   const hold = useStagedFiles();
   const [changes, setChanges] = useState<Changes>({});
-  const [wanted, setWanted] = useState<Signing>('saved');
+  const [kind, setKind] = useState<Preset['kind']>();
+  const [wanted, setWanted] = useState<Signing>();
   const [drawn, setDrawn] = useState<ReportChoices['signature']>(null);
 
   const sign = useAction(async (signing: Signing, { id }: Inspector) => {
@@ -41,17 +60,30 @@ export function useReportChoices(): ChoosingFor {
     setWanted(signing);
   });
 
-  return (inspector, format) => {
+  return ({ inspector, today, statuses, format }) => {
     const { id, signaturePath } = inspector;
     const signature = {
       saved: signaturePath ? { path: signaturePath, inspectorId: id } : null,
       here: drawn?.inspectorId === id ? drawn : null,
       none: null,
-    }[wanted];
+    }[wanted ?? 'saved'];
+    // A draft from before a restart keeps whatever has not been chosen since.
+    const chosen: Partial<ReportChoices> = {
+      ...(kind && { preset: presetOf(kind, today, statuses) }),
+      ...changes,
+      ...(wanted && { signature }),
+    };
     return {
-      choices: { ...FULL_REPORT, ...format, ...changes, signature },
+      choices: { ...FULL_REPORT, ...format, ...chosen, signature },
+      setKind(next) {
+        setKind(next);
+        setChanges(({ preset, ...others }) => others);
+      },
+      agreesWith: (draft) =>
+        (draft.signature !== null || signature === null) &&
+        JSON.stringify({ ...draft, ...chosen }) === JSON.stringify(draft),
       change: (some) => setChanges((current) => ({ ...current, ...some })),
-      signing: signature ? wanted : 'none',
+      signing: signature ? (wanted ?? 'saved') : 'none',
       setSigning: (signing) => sign(signing, inspector),
     };
   };

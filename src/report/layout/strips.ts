@@ -61,3 +61,29 @@ export function spaced(space: number, ...groups: (readonly Strip[])[]): Strip[] 
   }
   return strips;
 }
+
+/** A part of a line that is more than text. */
+export interface Piece extends Pick<Strip, 'draw'> {
+  width: number;
+}
+
+/** Side by side, in as many lines as they need. */
+export function inLines(
+  pieces: readonly Piece[],
+  { width, gap: space, leading }: Record<'width' | 'gap' | 'leading', number>,
+): Strip[] {
+  const lines: { piece: Piece; offset: number }[][] = [];
+  let offset = Infinity;
+  for (const piece of pieces) {
+    if (offset + piece.width > width) {
+      lines.push([]);
+      offset = 0;
+    }
+    lines.at(-1)?.push({ piece, offset });
+    offset += piece.width + space;
+  }
+  return lines.map((line) => ({
+    height: leading,
+    draw: (canvas, x, top) => line.forEach((each) => each.piece.draw(canvas, x + each.offset, top)),
+  }));
+}

@@ -4,8 +4,8 @@ import { printedEntries } from '@/domain/report-lines';
 import { countOf } from '@/domain/wording';
 
 /** The inspector signs the report, but did not make these. */
-export function importedEntries({ welds, choices }: ReportSnapshot): string {
-  const entries = welds.flatMap((weld) => printedEntries(weld.entries, choices));
+export function importedEntries(snapshot: ReportSnapshot): string {
+  const entries = snapshot.welds.flatMap((weld) => printedEntries(weld, snapshot));
   const imported = entries.filter(({ importedFrom }) => importedFrom !== null).length;
   if (imported === 0) return '';
   const share = `${countOf(imported, 'entry', 'entries')} of ${entries.length}`;

@@ -3,6 +3,9 @@ import { ENTRY_KIND_NAMES, SET_BY_HAND } from '@/domain/history';
 import { whenPerformed } from '@/domain/imported-entries';
 import type { Dimension, FullEntry, HandStatus } from '@/domain/records';
 import type { ReportWeld } from '@/domain/report';
+import { closingRemarks } from '@/domain/statuses/closing-entries';
+import { isNote } from '@/domain/statuses/entry-order';
+import { openStatusIds } from '@/domain/statuses/fixed-statuses';
 import { repairText, weldersText } from '@/domain/weld-facts';
 import { joinParts, measurement } from '@/domain/wording';
 
@@ -10,9 +13,7 @@ import type { Composition } from '../composition';
 import { INSET, RULE } from '../house-style';
 import type { Row } from '../layout/rows';
 import { beside, paragraph, spaced, type Strip } from '../layout/strips';
-import { statusKey } from './status-key';
-
-const NO_DISPOSITION = 'No disposition';
+import { dispositionKey } from './disposition-key';
 
 /** Who and when, what was found, what was decided: on the sixths that the weld's facts use. */
 function columnsOf(width: number): Record<'who' | 'found' | 'decided', number> {
@@ -27,6 +28,16 @@ function historyRow(width: number, who: Strip[], found: Strip[], decided: Strip[
     { x: (width * 5) / 6 + INSET, strips: decided },
   ];
   return { cells, padding: 5, ruleAbove: RULE.hair };
+}
+
+function remarks(
+  { snapshot, type, width }: Composition,
+  line: FullEntry | HandStatus,
+  weld: ReportWeld,
+): Strip[] {
+  return closingRemarks(line, weld, openStatusIds(snapshot.statuses)).flatMap((remark) =>
+    paragraph(`${remark}.`, type.strong, columnsOf(width).found),
+  );
 }
 
 function findings(composition: Composition, entry: FullEntry, weld: ReportWeld): Strip[] {
@@ -49,6 +60,7 @@ function findings(composition: Composition, entry: FullEntry, weld: ReportWeld):
     entry.drawingRevision ?? (composition.wasRevised(weld.drawingId) && 'Not recorded');
   return spaced(
     3,
+    remarks(composition, entry, weld),
     paragraph(entry.repair && repairText(entry.repair), type.strong, room),
     paragraph(entry.observation, type.body, room),
     [
@@ -56,7 +68,7 @@ function findings(composition: Composition, entry: FullEntry, weld: ReportWeld):
       ...entry.dimensions.flatMap(measured),
     ],
     [
-      ...pair(`${entry.method} report`, entry.reportNumber),
+      ...pair(entry.method ? `${entry.method} report` : 'Report', entry.reportNumber),
       // Even where it is the weld's: an entry may cite none, and must not seem to cite that one.
       ...pair('Reference', entry.specRef),
       // The entry's own copies, where the weld or its drawing has changed since.
@@ -68,18 +80,21 @@ function findings(composition: Composition, entry: FullEntry, weld: ReportWeld):
       ...pair('Follow-up', entry.followUpDate && formatDate(entry.followUpDate)),
     ],
     entry.notes
-      ? [...paragraph('Notes', type.label, room), ...paragraph(entry.notes, type.body, room)]
+      ? [
+          ...paragraph(!isNote(entry) && 'Notes', type.label, room),
+          ...paragraph(entry.notes, type.body, room),
+        ]
       : [],
   );
 }
 
 export function entryRow(composition: Composition, entry: FullEntry, weld: ReportWeld): Row {
-  const { type, width, status } = composition;
+  const { type, width } = composition;
   const columns = columnsOf(width);
   const found = findings(composition, entry, weld);
   // With nothing found, a long name has the room to stay on one line.
   const [who, decided] = [columns.who + (found.length > 0 ? 0 : columns.found), columns.decided];
-  const { statusId, statusName, dispositionName, editedAt } = entry;
+  const { editedAt } = entry;
   return historyRow(
     width,
     [
@@ -93,21 +108,12 @@ export function entryRow(composition: Composition, entry: FullEntry, weld: Repor
       ...paragraph(editedAt && `Edited ${formatInstant(editedAt)}`, type.small, who),
     ],
     found,
-    [
-      ...paragraph(
-        dispositionName ?? NO_DISPOSITION,
-        dispositionName ? type.strong : type.soft,
-        decided,
-      ),
-      ...(statusId && statusName
-        ? statusKey(composition, status(statusId), decided, { words: statusName })
-        : []),
-    ],
+    dispositionKey(composition, entry, decided, type.strong),
   );
 }
 
-export function handStatusRow(composition: Composition, hand: HandStatus): Row {
-  const { type, width, status } = composition;
+export function handStatusRow(composition: Composition, hand: HandStatus, weld: ReportWeld): Row {
+  const { type, width } = composition;
   const { who, decided } = columnsOf(width);
   return historyRow(
     width,
@@ -115,7 +121,7 @@ export function handStatusRow(composition: Composition, hand: HandStatus): Row {
       ...paragraph(SET_BY_HAND, type.strong, who),
       ...paragraph(instantInFull(hand.setAt), type.body, who),
     ],
-    [],
-    statusKey(composition, status(hand.statusId), decided, { words: hand.statusName }),
+    remarks(composition, hand, weld),
+    dispositionKey(composition, hand, decided, type.strong),
   );
 }

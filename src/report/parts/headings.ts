@@ -1,13 +1,17 @@
 import type { Composition } from '../composition';
 import { RULE, SECTION_GAP } from '../house-style';
 import { plainRow, rowsHeight, type Row } from '../layout/rows';
-import { gap, paragraph } from '../layout/strips';
+import { gap, paragraph, type Strip } from '../layout/strips';
 
 /** A section's heading, which is also where its bookmark leads. */
-export function heading({ type, width }: Composition, title: string, note?: string): Row {
+export function heading(
+  { type, width }: Composition,
+  title: string,
+  note: string | Strip[] = [],
+): Row {
   const strips = [
     ...paragraph(title, type.heading, width),
-    ...paragraph(note, type.small, width),
+    ...(typeof note === 'string' ? paragraph(note, type.small, width) : note),
     gap(5),
   ];
   return { ...plainRow(strips), target: title };

@@ -1,4 +1,5 @@
-import { periodText, type ReportSnapshot } from '@/domain/report';
+import { formatDate } from '@/domain/dates';
+import { followUpDay, periodText, type ReportSnapshot } from '@/domain/report';
 import { withCutOut } from '@/domain/statuses/fixed-statuses';
 import { hasRecord, isInPeriod } from '@/domain/report-lines';
 import type { Id } from '@/domain/records';
@@ -15,14 +16,16 @@ function statusNames({ statuses }: ReportSnapshot, ids: readonly Id[]): string[]
 export function selection(snapshot: ReportSnapshot): string {
   const { preset, statusIds, welder } = snapshot.choices;
   const listed = (ids: readonly Id[]): string[] =>
-    ids.length > 0 ? [`listed under ${either(statusNames(snapshot, ids))}`] : [];
+    ids.length > 0 ? [`with status ${either(statusNames(snapshot, ids))}`] : [];
   const tests = [
     preset.kind === 'daily' &&
       `with an entry or a cut-out ${preset.to && preset.to !== preset.from ? 'from' : 'on'} ${periodText(preset.from, preset.to)}`,
     preset.kind === 'open' &&
       [
         ...listed(preset.statusIds),
-        ...(preset.hasFollowUpsDue ? ['with a follow-up due'] : []),
+        ...(preset.hasFollowUpsDue
+          ? [`with a follow-up due by ${formatDate(followUpDay(snapshot))}`]
+          : []),
       ].join(', or '),
     ...listed(statusIds),
     welder && `welded or repaired by ${welder}`,
@@ -37,24 +40,27 @@ export function omissions(snapshot: ReportSnapshot): string {
   const names = omitted.drawings.map(fullDrawingName).join('; ');
   const drawings = countOf(omitted.drawings.length, 'drawing');
   const bare = omitted.bareDrawings.length;
-  const otherDays = welds.reduce(
+  const earlier = welds.reduce(
     (sum, { entries }) => sum + entries.filter((e) => !isInPeriod(e.performedAt, choices)).length,
     0,
   );
-  const indexed = welds.filter((weld) => !hasRecord(weld, choices)).length;
+  const indexed = welds.filter((weld) => !hasRecord(weld, snapshot)).length;
   const chosen = either(statusNames(snapshot, choices.recordStatusIds));
   const recorded = chosen ? `photos, notes or status ${chosen}` : 'photos or notes';
   return [
     names && `${drawings} with ${countOf(omitted.weldCount, 'weld')}: ${names}.`,
     omitted.unmatchedCount > 0 && `${countOf(omitted.unmatchedCount, 'other weld')}.`,
     bare > 0 && `${countOf(bare, 'drawing')} with none of this report’s welds.`,
-    otherDays > 0 &&
-      `${countOf(otherDays, 'entry', 'entries')} of other days. Current statuses take account of them.`,
+    earlier > 0 &&
+      `${countOf(earlier, 'entry', 'entries')} of earlier days, which the statuses take into account.`,
+    omitted.laterEntryCount > 0 &&
+      `${countOf(omitted.laterEntryCount, 'entry', 'entries')} of later days, by which a status may have changed since.`,
     omitted.amendmentCount > 0 && `${countOf(omitted.amendmentCount, 'amendment')} to other welds.`,
     indexed > 0 &&
       `Full records of ${countOf(indexed, 'weld')} without ${recorded}. The weld index lists them.`,
     !choices.hasPhotos && 'Photos.',
-    !choices.hasHistory && 'Inspection history: each weld shows its latest entry of each method.',
+    !choices.hasHistory &&
+      'Inspection history: each weld shows the result of each stage, and the notes since.',
   ]
     .filter(Boolean)
     .join(' ');

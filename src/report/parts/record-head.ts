@@ -13,26 +13,34 @@ import type { Row } from '../layout/rows';
 import { paragraph } from '../layout/strips';
 import { factRows, type Fact } from './facts';
 import { NO_DRAWING } from './names';
-import { KEY_WIDTH } from './status-key';
-import { weldStatusKey, statusText } from './weld-status-key';
+import { stageMarks, stagesWidth } from './stage-marks';
+import { statusHead } from './status-basis';
+import { KEY_WIDTH, statusKey } from './status-key';
 
-const LABEL_WIDTH = 62;
 /** The form's own name for it is wider than a column. */
 const FACT_NAMES: Record<keyof WeldFacts, string> = { ...WELD_FACT_NAMES, specRef: 'Reference' };
 
-/** The weld's ID and its status now, which the entries under it may not share. */
+/** The weld's ID, stages and status, which the entries under it may not share. */
 export function band(composition: Composition, weld: ReportWeld): Row {
-  const { type, width, names } = composition;
-  const style = { ...type.strong, leading: type.subheading.leading };
-  const wanted = widthOf(statusText(composition, weld), style) + KEY_WIDTH + INSET + 1;
-  const room = Math.min(width / 2, Math.max(width / 6 - INSET, wanted));
-  const label = { ...type.label, leading: style.leading };
-  const labelAt = width - room - LABEL_WIDTH;
+  const { snapshot, type, width, names } = composition;
+  const { leading } = type.subheading;
+  const [style, label] = [
+    { ...type.strong, leading },
+    { ...type.label, leading },
+  ];
+  const [status, head] = [composition.status(weld.statusId), statusHead(snapshot)];
+  const wanted = widthOf(status.name, style) + KEY_WIDTH + INSET + 1;
+  const room = Math.min(width / 4, Math.max(width / 6 - INSET, wanted));
+  const labelRoom = widthOf(head, label) + INSET;
+  const labelAt = width - room - labelRoom;
+  const stagesRoom = Math.min(labelAt - width / 4, stagesWidth(composition, weld.stages) + 1);
+  const stagesAt = labelAt - 3 * INSET - stagesRoom;
   return {
     cells: [
-      { x: INSET, strips: paragraph(names.weld(weld), type.subheading, labelAt - INSET) },
-      { x: labelAt, strips: paragraph('Current status', label, LABEL_WIDTH - INSET, 'right') },
-      { x: width - room, strips: weldStatusKey(composition, weld, room - INSET, style) },
+      { x: INSET, strips: paragraph(names.weld(weld), type.subheading, stagesAt - 2 * INSET) },
+      { x: stagesAt, strips: stageMarks(composition, weld.stages, stagesRoom, leading) },
+      { x: labelAt, strips: paragraph(head, label, labelRoom) },
+      { x: width - room, strips: statusKey(composition, status, room - INSET, { style }) },
     ],
     padding: 2.5,
     fill: COLOR.ground,
@@ -55,7 +63,8 @@ export function lineageRows(composition: Composition, weld: ReportWeld): Row[] {
   const facts: Fact[] = [
     ...replaced.map((o) => fact('Replaces', o)),
     ['Cut out', weld.cutOutOn && formatDate(weld.cutOutOn)],
-    ...replacements.map((o) => fact('Replaced by', o)),
+    // In a Daily, the cut-out may be still to come.
+    ...(weld.cutOutOn ? replacements : []).map((o) => fact('Replaced by', o)),
   ];
   return factRows(composition, facts, { columns: 4, style: type.strong }).map((row, index) => {
     return index === 0 ? { ...row, ruleAbove: RULE.hair } : row;

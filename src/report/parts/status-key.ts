@@ -7,9 +7,9 @@ import { COLOR } from '../house-style';
 import { beside, paragraph, type Strip } from '../layout/strips';
 import type { Canvas } from '../pdf/canvas';
 import type { PdfFile } from '../pdf/pdf-file';
-import { pathOperators } from '../pdf/pdfkit';
+import { pathOperators, type Numbered } from '../pdf/pdfkit';
 
-const KEY = 9.5;
+export const KEY = 9.5;
 /** From the key's left edge to the words. */
 export const KEY_WIDTH = 13.5;
 
@@ -22,6 +22,14 @@ export function drawMark(file: PdfFile, canvas: Canvas, status: StatusLabel, box
   canvas.stamp(mark, box.x, box.y, box.width / MARK_BOX);
 }
 
+/** A small pin, `KEY` across. */
+export const keyStamp = (file: PdfFile, status: StatusLabel): Numbered =>
+  file.stamp(`key ${status.id}`, (canvas) => {
+    const paint = { fill: status.colorHex, pen: { color: COLOR.ink, width: 0.5 } };
+    canvas.pill({ x: 0, y: 0, width: KEY, height: KEY }, paint);
+    drawMark(file, canvas, status, { x: 1.5, y: 1.5, width: KEY - 3, height: KEY - 3 });
+  });
+
 /** A small pin before the words, so that the status reads in greyscale too. */
 export function statusKey(
   { file, type }: Composition,
@@ -29,11 +37,7 @@ export function statusKey(
   width: number,
   { words = status.name, style = type.body } = {},
 ): Strip[] {
-  const key = file.stamp(`key ${status.id}`, (canvas) => {
-    const paint = { fill: status.colorHex, pen: { color: COLOR.ink, width: 0.5 } };
-    canvas.pill({ x: 0, y: 0, width: KEY, height: KEY }, paint);
-    drawMark(file, canvas, status, { x: 1.5, y: 1.5, width: KEY - 3, height: KEY - 3 });
-  });
+  const key = keyStamp(file, status);
   const pin: Strip = {
     height: style.leading,
     draw: (canvas, x, top) => canvas.stamp(key, x, top + (style.leading - KEY) / 2),

@@ -1,11 +1,12 @@
 import type { Composition } from '../composition';
 import { SECTION_GAP } from '../house-style';
 import { rowHeight, rowsHeight, type Row } from '../layout/rows';
+import type { Strip } from '../layout/strips';
 import { continued, heading } from './headings';
 
 export interface TableRows<Item> {
   title: string;
-  note?: string;
+  note?: string | Strip[];
   head: Row;
   /** At least one. */
   items: readonly Item[];

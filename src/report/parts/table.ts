@@ -18,6 +18,8 @@ export interface Column<Item> {
   /** For a cell that is more than its text; `extraWidth` is what that takes besides. */
   cell?(item: Item, width: number): Strip[];
   extraWidth?: number;
+  /** Where the text does not tell how wide the cell is. It then only picks the cells to measure. */
+  measure?(item: Item): number;
 }
 
 export interface Table<Item> extends Omit<TableRows<Item>, 'head' | 'rowOf'> {
@@ -38,12 +40,17 @@ async function wantedWidth<Item>(
   items: readonly Item[],
 ): Promise<number> {
   const all = await mapInSlices(items, pause, column.text);
-  const texts = [...new Set(all)].filter((text): text is string => !!text);
-  if (texts.length === 0) return 0;
-  const widths = texts
+  const byText = new Map<string, Item>();
+  all.forEach((text, index) => text && byText.set(text, items[index] as Item));
+  if (byText.size === 0) return 0;
+  const widths = [...byText.keys()]
     .sort((a, b) => b.length - a.length)
     .slice(0, MEASURED_TEXTS)
-    .map((text) => widthOf(text, column.style ?? type.body) + (column.extraWidth ?? 0));
+    .map(
+      (text) =>
+        column.measure?.(byText.get(text) as Item) ??
+        widthOf(text, column.style ?? type.body) + (column.extraWidth ?? 0),
+    );
   return Math.max(widthOf(column.head, type.label), ...widths) + 2 * INSET + 1;
 }
 
@@ -73,18 +80,15 @@ export function tableHead(
   };
 }
 
-/** A section that is one table, whose columns are as wide as their texts need. */
-export async function writeTable<Item>(
+/** A head and rows whose columns are as wide as their texts need. */
+export async function layOutTable<Item>(
   composition: Composition,
-  table: Table<Item>,
-): Promise<void> {
+  table: Pick<Table<Item>, 'items' | 'columns' | 'link' | 'target'>,
+): Promise<Pick<TableRows<Item>, 'head' | 'rowOf'>> {
   const { type, width } = composition;
-  const { title, items } = table;
-  if (items.length === 0) return writeEmptySection(composition, title, table.whenEmpty);
-
   const filled: { column: Column<Item>; wanted: number }[] = [];
   for (const column of table.columns) {
-    const wanted = await wantedWidth(composition, column, items);
+    const wanted = await wantedWidth(composition, column, table.items);
     if (wanted > 0) filled.push({ column, wanted });
   }
   const widths = shareWidth(
@@ -108,6 +112,14 @@ export async function writeTable<Item>(
     link: table.link?.(item),
     target: table.target?.(item),
   });
+  return { head, rowOf };
+}
 
-  await flowTable(composition, { ...table, head, rowOf });
+/** A section that is one table. */
+export async function writeTable<Item>(
+  composition: Composition,
+  table: Table<Item>,
+): Promise<void> {
+  if (table.items.length === 0) return writeEmptySection(composition, table.title, table.whenEmpty);
+  await flowTable(composition, { ...table, ...(await layOutTable(composition, table)) });
 }

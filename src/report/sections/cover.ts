@@ -1,26 +1,33 @@
 import { expiryWarning } from '@/domain/certificate';
 import { dayOf, formatDate, instantInFull } from '@/domain/dates';
 import { EXAMINATION_KEYS, EXAMINATION_NAMES } from '@/domain/examination';
-import { periodText, type ReportSnapshot } from '@/domain/report';
+import { followUpDay, periodText, type ReportSnapshot } from '@/domain/report';
 import { printedEntries, printedPhotos } from '@/domain/report-lines';
+import { openItemsOf } from '@/domain/report-open-items';
+import { isImported, isNote } from '@/domain/statuses/entry-order';
 import { countOf, joinParts } from '@/domain/wording';
 
 import type { Composition, Section } from '../composition';
-import { INSET, reportTitle, RULE, SECTION_GAP } from '../house-style';
+import { INSET, reportTitle, RULE } from '../house-style';
 import { widthOf } from '../layout/lines';
 import { sizeToFit } from '../layout/paper';
-import { plainRow, spacer, type Row } from '../layout/rows';
+import { plainRow, rowsHeight, spacer, type Row } from '../layout/rows';
 import { beside, gap, paragraph, type Strip } from '../layout/strips';
 import { importedEntries } from '../parts/cover-notes';
 import { factRows, type Fact } from '../parts/facts';
 import { heading } from '../parts/headings';
 import { omissions, selection } from '../parts/omissions';
+import { openItemRows } from '../parts/open-items';
 import { pageReference } from '../parts/page-reference';
+import { awaitedText, countingRule, requiredText, statusTime } from '../parts/status-basis';
+import { flowTable } from '../parts/table-flow';
 import { totalRows } from '../parts/totals';
 
 const TITLE = 'Cover';
 const LOGO = { width: 170, height: 52 };
-const CONTENTS_COLUMNS = 3;
+const CONTENTS_COLUMNS = 4;
+/** Closer than sections stand, so that the first page holds more open items. */
+const GAP = 12;
 
 /** A subscriber's logo and company name. */
 async function letterhead({ snapshot, type, width, picture }: Composition): Promise<Row[]> {
@@ -45,7 +52,7 @@ async function letterhead({ snapshot, type, width, picture }: Composition): Prom
 function period({ welds, choices }: ReportSnapshot): string | null {
   if (choices.preset.kind === 'daily') return periodText(choices.preset.from, choices.preset.to);
   // What a weld log reports was not inspected under this report.
-  const own = welds.flatMap((weld) => weld.entries.filter((e) => e.importedFrom === null));
+  const own = welds.flatMap((weld) => weld.entries.filter((e) => !isImported(e) && !isNote(e)));
   const days = own.map((entry) => dayOf(entry.performedAt)).sort();
   const [first, last] = [days[0], days.at(-1)];
   return first && last ? periodText(first, last) : null;
@@ -59,6 +66,13 @@ function titleBlock(composition: Composition): Row[] {
   const certification = [certNumber, certExpiry && `${verb} ${formatDate(certExpiry)}`];
   const { examination } = project;
   const hasImported = snapshot.choices.preset.kind !== 'daily' && importedEntries(snapshot) !== '';
+  const job: Fact[] = [
+    ['Client', project.client],
+    [EXAMINATION_NAMES.contractor, examination.contractor],
+    ['Site', project.site],
+    ['Job number', project.jobNumber],
+    ['Project start', project.startDate && formatDate(project.startDate)],
+  ];
   const grid = (facts: Fact[], style = type.lead, columns = 3): Row[] =>
     factRows(composition, facts, { columns, style, isBoxed: true });
   return [
@@ -67,13 +81,8 @@ function titleBlock(composition: Composition): Row[] {
       ['Report date', instantInFull(snapshot.generatedAt)],
       [hasImported ? 'Inspector’s own entries' : 'Inspections', period(snapshot)],
     ]),
-    ...grid([
-      ['Client', project.client],
-      [EXAMINATION_NAMES.contractor, examination.contractor],
-      ['Site', project.site],
-      ['Job number', project.jobNumber],
-      ['Project start', project.startDate && formatDate(project.startDate)],
-    ]),
+    // A fourth fact would otherwise have a row to itself.
+    ...grid(job, type.lead, job.filter(([, value]) => value).length === 4 ? 4 : 3),
     ...grid([
       ['Inspector', inspector.name],
       ['Certification', certification.filter(Boolean).join('\n')],
@@ -90,16 +99,47 @@ function titleBlock(composition: Composition): Row[] {
   ];
 }
 
-function extent({ welds, choices, amendments }: ReportSnapshot): string {
-  const entries = welds.flatMap((weld) => printedEntries(weld.entries, choices));
+function extent(snapshot: ReportSnapshot): string {
+  const { welds, choices, amendments } = snapshot;
+  const entries = welds.flatMap((weld) => printedEntries(weld, snapshot));
+  const notes = entries.filter(isNote).length;
   const photos = entries.reduce((sum, entry) => sum + printedPhotos(entry, choices).length, 0);
-  const followUps = welds.filter(({ followUpDue }) => followUpDue).length;
+  const followUps = welds.flatMap(({ followUpDue }) => followUpDue ?? []);
+  const due = followUps.filter((day) => day <= followUpDay(snapshot)).length;
   return joinParts(
-    countOf(entries.length, 'inspection entry', 'inspection entries'),
+    countOf(entries.length - notes, 'inspection entry', 'inspection entries'),
+    notes > 0 && countOf(notes, 'note'),
     photos > 0 && countOf(photos, 'photo'),
-    followUps > 0 && `${countOf(followUps, 'weld')} with a follow-up due`,
+    due > 0 && `${countOf(due, 'weld')} with a follow-up due`,
+    followUps.length > due && `${countOf(followUps.length - due, 'weld')} with a later follow-up`,
     amendments.length > 0 && countOf(amendments.length, 'amendment'),
   );
+}
+
+function summaryRows(composition: Composition): Row[] {
+  const { snapshot, type, width } = composition;
+  return [
+    heading(composition, 'Summary', extent(snapshot)),
+    ...totalRows(composition),
+    plainRow([gap(3), ...paragraph(countingRule(composition), type.small, width)]),
+  ];
+}
+
+/** What the totals alone would hide. */
+function noteRows(composition: Composition): Row[] {
+  const { snapshot, type } = composition;
+  const grid = (columns: number, ...facts: Fact[]): Row[] =>
+    factRows(composition, facts, { columns, style: type.body, isBoxed: true });
+  return [
+    ...(snapshot.welds.length > 0
+      ? grid(2, ['Awaiting', awaitedText(snapshot)], ['Required stages', requiredText(snapshot)])
+      : []),
+    ...grid(
+      1,
+      ['From a weld log', importedEntries(snapshot)],
+      ['Left out of this report', omissions(snapshot)],
+    ),
+  ];
 }
 
 /** Down each column and then across. */
@@ -126,7 +166,7 @@ function contentsRows(composition: Composition): Row[] {
 
 export const cover: Section = {
   title: TITLE,
-  work: () => 1,
+  work: (snapshot) => 1 + openItemsOf(snapshot).length,
   async write(composition) {
     const { snapshot, flow, type, width } = composition;
     const { name } = snapshot.project;
@@ -134,25 +174,34 @@ export const cover: Section = {
     flow.canvas.target(TITLE, 0);
     flow.add(...(await letterhead(composition)));
     flow.add(plainRow([...paragraph(reportTitle(snapshot.choices), type.heading, width), gap(2)]));
-    const about = paragraph(selection(snapshot), type.lead, width);
+    const time = statusTime(snapshot);
+    const about = [selection(snapshot), time && `${time}.`].flatMap((text) =>
+      paragraph(text, type.lead, width),
+    );
     flow.add(plainRow([...paragraph(name, style, width), ...about, gap(12)]));
     for (const row of titleBlock(composition)) flow.add(row);
 
     await composition.pause();
-    if (snapshot.welds.length > 0) {
-      flow.skip(SECTION_GAP);
-      flow.add(heading(composition, 'Summary', extent(snapshot)), ...totalRows(composition));
-    }
+    const hasWelds = snapshot.welds.length > 0;
+    const summary = hasWelds ? summaryRows(composition) : [];
     await composition.pause();
-    const notes: Fact[] = [
-      ['From a weld log', importedEntries(snapshot)],
-      ['Left out of this report', omissions(snapshot)],
-    ];
-    const noteRows = factRows(composition, notes, { columns: 1, style: type.body, isBoxed: true });
-    if (noteRows.length > 0) flow.skip(SECTION_GAP / 2);
-    for (const row of noteRows) flow.add(row);
-    flow.skip(SECTION_GAP);
-    flow.add(heading(composition, 'Contents'), ...contentsRows(composition));
-    await composition.advance(1);
+    const notes = noteRows(composition);
+    const contents = [heading(composition, 'Contents'), ...contentsRows(composition)];
+    // However many items are open, the totals stay on the first page.
+    const room = flow.room - rowsHeight([...summary, ...notes]) - 3 * GAP;
+    const open = await openItemRows(composition, room);
+
+    function add(rows: Row[], together: number): void {
+      if (rows.length === 0) return;
+      flow.skip(GAP);
+      flow.add(...rows.slice(0, together));
+      for (const row of rows.slice(together)) flow.add(row);
+    }
+    if (hasWelds) add(open.rows, 3);
+    add(summary, summary.length);
+    add(notes, 1);
+    add(contents, contents.length);
+    if (open.rest) await flowTable(composition, open.rest);
+    await composition.advance(1 + open.shown);
   },
 };

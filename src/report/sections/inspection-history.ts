@@ -3,10 +3,14 @@ import { ENTRY_KIND_NAMES, SET_BY_HAND } from '@/domain/history';
 import { whenPerformed } from '@/domain/imported-entries';
 import { printedLines } from '@/domain/report-lines';
 import { mapInSlices } from '@/domain/slices';
+import { closingRemarks } from '@/domain/statuses/closing-entries';
+import { openStatusIds } from '@/domain/statuses/fixed-statuses';
 import { joinParts } from '@/domain/wording';
 
 import { recordTarget, type Section } from '../composition';
-import { KEY_WIDTH, statusKey } from '../parts/status-key';
+import { paragraph } from '../layout/strips';
+import { dispositionKey, dispositionText } from '../parts/disposition-key';
+import { KEY_WIDTH } from '../parts/status-key';
 import { writeTable } from '../parts/table';
 
 const TITLE = 'Inspection history';
@@ -15,16 +19,18 @@ const TITLE = 'Inspection history';
 export const inspectionHistory: Section = {
   title: TITLE,
   isWanted: ({ choices }) => choices.hasHistory,
-  work: ({ welds, choices }) =>
-    welds.reduce((sum, weld) => sum + printedLines(weld, choices).length, 0),
+  work: (snapshot) =>
+    snapshot.welds.reduce((sum, weld) => sum + printedLines(weld, snapshot).length, 0),
   async write(composition) {
-    const { snapshot, type, status, names, pause } = composition;
+    const { snapshot, type, names, pause } = composition;
+    const openIds = openStatusIds(snapshot.statuses);
     const ofWelds = await mapInSlices(snapshot.welds, pause, (weld) =>
-      printedLines(weld, snapshot.choices).map(({ performedAt, entry, hand }) => {
-        const { statusId, statusName } = entry ?? hand;
+      printedLines(weld, snapshot).map(({ performedAt, entry, hand }) => {
+        const line = entry ?? hand;
         const epoch = epochOf(performedAt);
         const when = entry ? whenPerformed(entry, instantInFull) : instantInFull(performedAt);
-        return { weld, entry, epoch, when, statusId, statusName };
+        const name = entry ? joinParts(ENTRY_KIND_NAMES[entry.kind], entry.method) : SET_BY_HAND;
+        return { weld, entry, line, epoch, when, name };
       }),
     );
     const items = ofWelds.flat().sort((a, b) => a.epoch - b.epoch);
@@ -38,16 +44,17 @@ export const inspectionHistory: Section = {
         { head: 'Weld', text: ({ weld }) => names.weld(weld), style: type.strong },
         {
           head: 'Entry',
-          text: ({ entry }) =>
-            entry ? joinParts(ENTRY_KIND_NAMES[entry.kind], entry.method) : SET_BY_HAND,
+          text: ({ name }) => name,
+          cell: ({ name, line, weld }, width) => [
+            ...paragraph(name, type.body, width),
+            ...paragraph(closingRemarks(line, weld, openIds).join('\n'), type.small, width),
+          ],
         },
         { head: 'Inspector', text: ({ entry }) => entry?.inspectorName },
-        { head: 'Disposition', text: ({ entry }) => entry?.dispositionName },
         {
-          head: 'Status',
-          text: ({ statusName }) => statusName,
-          cell: ({ statusId, statusName: words }, width) =>
-            statusId && words ? statusKey(composition, status(statusId), width, { words }) : [],
+          head: 'Disposition',
+          text: ({ line }) => dispositionText(line),
+          cell: ({ line }, width) => dispositionKey(composition, line, width),
           extraWidth: KEY_WIDTH,
         },
       ],

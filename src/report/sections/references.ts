@@ -16,11 +16,10 @@ const FEW_LINES = 5;
 
 /** Each reference as typed, with the welds whose record gives it. */
 function citations(snapshot: ReportSnapshot): [reference: string, codes: string[]][] {
-  const { welds, choices } = snapshot;
   const names = namesIn(snapshot);
   const cited = new Map<string, string[]>();
-  for (const weld of welds) {
-    const ofEntries = printedLines(weld, choices).map(({ entry }) => entry?.specRef);
+  for (const weld of snapshot.welds) {
+    const ofEntries = printedLines(weld, snapshot).map(({ entry }) => entry?.specRef);
     for (const reference of new Set([weld.specRef, ...ofEntries])) {
       if (!reference) continue;
       if (!cited.has(reference)) cited.set(reference, []);

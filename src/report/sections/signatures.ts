@@ -25,9 +25,10 @@ interface Signer {
 }
 
 /** Those who made entries besides the project's inspector, as the entries name them. */
-function otherInspectors({ welds, inspector, choices }: ReportSnapshot): Signer[] {
+function otherInspectors(snapshot: ReportSnapshot): Signer[] {
+  const { welds, inspector } = snapshot;
   const others = welds
-    .flatMap((w) => printedEntries(w.entries, choices))
+    .flatMap((w) => printedEntries(w, snapshot))
     .filter((e) => e.inspectorId !== null && e.inspectorId !== inspector.id);
   return [...new Map(others.map((entry) => [entry.inspectorId, entry])).values()].map((entry) => {
     return { role: 'Inspector', name: entry.inspectorName, detail: entry.inspectorCert };

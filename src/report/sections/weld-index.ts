@@ -1,32 +1,33 @@
 import { formatDate } from '@/domain/dates';
 import { dayPerformed } from '@/domain/imported-entries';
 import type { ReportWeld } from '@/domain/report';
-import { latestEntry } from '@/domain/statuses/entry-order';
 import { hasRecord, printedEntries } from '@/domain/report-lines';
+import { stagesWords } from '@/domain/statuses/status-words';
 import { weldersText } from '@/domain/weld-facts';
 
 import { recordTarget, type Composition, type Section } from '../composition';
 import { pageReference } from '../parts/page-reference';
-import { KEY_WIDTH } from '../parts/status-key';
-import { weldStatusKey, statusText } from '../parts/weld-status-key';
+import { stageMarks, stageMarksKey, stagesWidth } from '../parts/stage-marks';
+import { statusHead } from '../parts/status-basis';
+import { KEY_WIDTH, statusKey } from '../parts/status-key';
 import { writeTable, type Column } from '../parts/table';
 
 const TITLE = 'Weld index';
 
 function columnsOf(composition: Composition): Column<ReportWeld>[] {
-  const { snapshot, type, names } = composition;
-  const { choices, welds } = snapshot;
+  const { snapshot, type, names, status } = composition;
   // Otherwise every weld's record has its passes and its WPS.
-  const isCompact = choices.layout === 'compact';
+  const isCompact = snapshot.choices.layout === 'compact';
   return [
     { head: 'Weld', text: ({ code }) => code, style: type.strong },
     { head: 'Drawing', text: (weld) => names.drawing(weld.drawingId) ?? weld.loggedDrawing },
     { head: 'Joint', text: ({ jointType }) => jointType },
     {
       head: 'Welder',
-      text({ welders, entries }) {
+      text(weld) {
+        const { welders } = weld;
         const made = isCompact ? [weldersText(welders)] : welders.map(({ id }) => id);
-        const repaired = printedEntries(entries, choices).map(
+        const repaired = printedEntries(weld, snapshot).map(
           ({ repair }) => repair?.welder && `${repair.welder} (repair)`,
         );
         return [...new Set([...made, ...repaired])].filter(Boolean).join(', ');
@@ -35,25 +36,31 @@ function columnsOf(composition: Composition): Column<ReportWeld>[] {
     { head: 'WPS', text: ({ wps }) => (isCompact ? wps : null) },
     {
       head: 'Last entry',
-      text({ entries }) {
-        const latest = latestEntry(entries);
+      text(weld) {
+        const latest = printedEntries(weld, snapshot).at(-1);
         const day = latest && dayPerformed(latest);
         return day && formatDate(day);
       },
     },
     {
-      head: 'Current status',
-      text: (weld) => statusText(composition, weld),
-      cell: (weld, width) => weldStatusKey(composition, weld, width),
+      head: 'Stages',
+      text: (weld) => stagesWords(weld, (id) => status(id).name),
+      measure: ({ stages }) => stagesWidth(composition, stages),
+      cell: ({ stages }, width) => stageMarks(composition, stages, width),
+    },
+    {
+      head: statusHead(snapshot),
+      text: ({ statusId }) => status(statusId).name,
+      cell: ({ statusId }, width) => statusKey(composition, status(statusId), width),
       extraWidth: KEY_WIDTH,
     },
     { head: 'Follow-up', text: ({ followUpDue }) => followUpDue && formatDate(followUpDue) },
     {
       head: 'Page',
-      text: (weld) => (hasRecord(weld, choices) ? '0000' : null),
+      text: (weld) => (hasRecord(weld, snapshot) ? '0000' : null),
       align: 'right',
       cell: (weld, width) =>
-        hasRecord(weld, choices) ? [pageReference(composition, recordTarget(weld.id), width)] : [],
+        hasRecord(weld, snapshot) ? [pageReference(composition, recordTarget(weld.id), width)] : [],
     },
   ];
 }
@@ -62,13 +69,14 @@ export const weldIndex: Section = {
   title: TITLE,
   work: ({ welds }) => welds.length,
   write(composition) {
-    const { welds, choices } = composition.snapshot;
+    const { snapshot } = composition;
     return writeTable(composition, {
       title: TITLE,
       whenEmpty: 'This report has no welds.',
-      items: welds,
-      link: (weld) => (hasRecord(weld, choices) ? recordTarget(weld.id) : undefined),
-      target: (weld) => (hasRecord(weld, choices) ? undefined : recordTarget(weld.id)),
+      note: stageMarksKey(composition),
+      items: snapshot.welds,
+      link: (weld) => (hasRecord(weld, snapshot) ? recordTarget(weld.id) : undefined),
+      target: (weld) => (hasRecord(weld, snapshot) ? undefined : recordTarget(weld.id)),
       columns: columnsOf(composition),
     });
   },

@@ -1,14 +1,25 @@
 import { contains, pointOn, type Box } from '@/domain/plane';
 
 import { layoutFaults, readPdf, type PdfContents } from '../../../test-support/read-pdf';
-import { aDrawing, anEntry, aSnapshot, aWeld, reportOf } from '../../../test-support/report-job';
+import {
+  aDrawing,
+  anEntry,
+  aSnapshot,
+  aWeld,
+  reportOf,
+  weldWithStatus,
+} from '../../../test-support/report-job';
 
 const KNOT = ['W-1', 'W-2', 'W-3', 'W-4'];
 
 const welds = () => [
   ...KNOT.map((code, at) => aWeld(code, { pinX: 0.3 + at / 500, pinY: 0.6, statusId: 'hold' })),
-  aWeld('W-5', { pinX: 0.8, pinY: 0.2, listedUnder: ['results-differ', 'accepted', 'rejected'] }),
-  aWeld('W-6', { pinX: 0.6, pinY: 0.8, statusId: 'rejected', listedUnder: ['cut-out'] }),
+  weldWithStatus('W-5', {
+    pinX: 0.8,
+    pinY: 0.2,
+    entries: [anEntry({ method: 'RT', statusId: 'rejected' }), anEntry()],
+  }),
+  aWeld('W-6', { pinX: 0.6, pinY: 0.8, statusId: 'cut-out' }),
   aWeld('W-7😀😀', { pinX: 0.1, pinY: 0.1, entries: [anEntry({ notes: 'Spatter' })] }),
   aWeld('W-8', { pinX: null, pinY: null }),
 ];
@@ -55,17 +66,17 @@ describe('a map with a knot of welds', () => {
     expect(records.match(/Map, page 2/g)).toHaveLength(3);
   });
 
-  test('counts each weld once, with differing results and cut-outs on lines of their own', () => {
-    expect(pdf.pages[1].text).toMatch(/Accepted 2 Rejected 0 .*Hold 4 Results differ 1 Cut out 1/);
+  test('counts each weld once, with cut-outs on a line of their own', () => {
+    expect(pdf.pages[1].text).toMatch(/Accepted 2 Rejected 1 .*Hold 4 Cut out 1/);
     expect(pdf.pages[1].text).toContain('8 welds · 1 with no pin');
   });
 
-  test('shows a result that differs on the balloon itself', () => {
+  test('colours a balloon by its RT Reject, though a VT Accept followed', () => {
     const { texts, links } = pdf.pages[1];
     const number = middleOf(texts.find(({ text }) => text === '5')!);
-    const { x, y, width, height } = links.find((link) => contains(link, number))!;
-    const farEnd = { page: 2, x: x + width - height / 2 - 3.8, y: y + height / 2 - 0.5 };
-    expect(readPdf(bytes, [{ ...farEnd, width: 1, height: 1 }]).colors).toEqual([[139, 0, 0]]);
+    const { x, y, height } = links.find((link) => contains(link, number))!;
+    const fill = { page: 2, x: x + 1.5, y: y + height / 2 - 0.5 };
+    expect(readPdf(bytes, [{ ...fill, width: 0.3, height: 0.3 }]).colors).toEqual([[139, 0, 0]]);
   });
 });
 

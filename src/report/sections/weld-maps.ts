@@ -15,6 +15,7 @@ import { legend } from '../maps/legend';
 import { detailTarget, drawDetail, drawOverview, type PlannedMap } from '../maps/map-pages';
 import { planMap } from '../maps/map-plan';
 import { loadSheet } from '../maps/sheet';
+import { statusTime } from '../parts/status-basis';
 
 const TITLE = 'Weld maps';
 const MAP_WORK = 100;
@@ -37,8 +38,8 @@ function footOf(
   notes: string,
   last: string,
 ): Row[] {
-  const { flow, type } = composition;
-  const strips = [notes, last || ' '].flatMap((text) =>
+  const { snapshot, flow, type } = composition;
+  const strips = [joinParts(notes, statusTime(snapshot)), last || ' '].flatMap((text) =>
     paragraph(text, type.small, flow.body.width),
   );
   return [plainRow([gap(FOOT_GAP)]), ...legend(composition, welds), plainRow(strips)];

@@ -1,5 +1,5 @@
-import type { ReportChoices, ReportSnapshot, ReportWeld } from '@/domain/report';
-import { hasRecord, printedLines, printedPhotos } from '@/domain/report-lines';
+import type { ReportSnapshot, ReportWeld } from '@/domain/report';
+import { hasRecord, printedEntries, printedLines, printedPhotos } from '@/domain/report-lines';
 
 import { recordTarget, type Composition, type Section } from '../composition';
 import { INSET, RULE, SECTION_GAP } from '../house-style';
@@ -12,6 +12,7 @@ import { continued, heading } from '../parts/headings';
 import { namesIn } from '../parts/names';
 import { photoGroups, photoRow, type PhotoRow } from '../parts/photo-rows';
 import { band, lineageRows, weldFacts } from '../parts/record-head';
+import { stageMarksKey } from '../parts/stage-marks';
 
 const TITLE = 'Weld records';
 const RECORD_GAP = 10;
@@ -20,14 +21,15 @@ const FACT_WIDTH = 90;
 const RECORD_WORK = 3;
 const PHOTO_WORK = 3;
 
-function workOf(weld: ReportWeld, choices: ReportChoices): number {
-  const lines = printedLines(weld, choices);
-  const photos = lines.flatMap(({ entry }) => (entry ? printedPhotos(entry, choices) : []));
+function workOf(weld: ReportWeld, snapshot: ReportSnapshot): number {
+  const photos = printedEntries(weld, snapshot).flatMap((entry) =>
+    printedPhotos(entry, snapshot.choices),
+  );
   return RECORD_WORK + photos.length * PHOTO_WORK;
 }
 
-const recorded = ({ welds, choices }: ReportSnapshot): ReportWeld[] =>
-  welds.filter((weld) => hasRecord(weld, choices));
+const recorded = (snapshot: ReportSnapshot): ReportWeld[] =>
+  snapshot.welds.filter((weld) => hasRecord(weld, snapshot));
 
 /** An entry or a hand-set status, with the rows of its photos. */
 interface Line {
@@ -38,8 +40,8 @@ interface Line {
 async function linesOf(composition: Composition, weld: ReportWeld): Promise<Line[]> {
   const { snapshot, advance } = composition;
   const lines: Line[] = [];
-  for (const { entry, hand } of printedLines(weld, snapshot.choices)) {
-    const row = entry ? entryRow(composition, entry, weld) : handStatusRow(composition, hand);
+  for (const { entry, hand } of printedLines(weld, snapshot)) {
+    const row = entry ? entryRow(composition, entry, weld) : handStatusRow(composition, hand, weld);
     const photos: PhotoRow[] = [];
     for (const some of photoGroups(
       entry ? printedPhotos(entry, snapshot.choices) : [],
@@ -103,9 +105,8 @@ async function writeRecord(
 
 export const weldRecords: Section = {
   title: TITLE,
-  isWanted: ({ welds, choices }) => welds.some((weld) => hasRecord(weld, choices)),
-  work: (snapshot) =>
-    recorded(snapshot).reduce((sum, weld) => sum + workOf(weld, snapshot.choices), 0),
+  isWanted: (snapshot) => snapshot.welds.some((weld) => hasRecord(weld, snapshot)),
+  work: (snapshot) => recorded(snapshot).reduce((sum, weld) => sum + workOf(weld, snapshot), 0),
   bookmarks(snapshot) {
     const names = namesIn(snapshot);
     return recorded(snapshot).map((weld) => ({
@@ -118,7 +119,7 @@ export const weldRecords: Section = {
     const welds = recorded(snapshot);
     for (const [index, weld] of welds.entries()) {
       flow.skip(index === 0 ? SECTION_GAP : RECORD_GAP);
-      const above = index === 0 ? [heading(composition, TITLE)] : [];
+      const above = index === 0 ? [heading(composition, TITLE, stageMarksKey(composition))] : [];
       const after = index === welds.length - 1 ? composition.closingHeight() : 0;
       await writeRecord(composition, weld, above, after);
       await advance(RECORD_WORK);
