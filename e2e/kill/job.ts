@@ -60,6 +60,7 @@ const reporting = (projectId: string): Task => ({
     await button(page, 'Share').waitFor();
     // The next draft replaces this one.
     acknowledge(['SELECT 1 FROM reports WHERE unixepoch(generatedAt) >= ?', began]);
+    await press(page, 'Options');
     await press(page, 'Back');
   },
 });

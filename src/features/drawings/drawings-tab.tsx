@@ -4,7 +4,6 @@ import { memo, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { getRegister } from '@/data/queries/register';
-import { dayOf } from '@/domain/dates';
 import type { Id } from '@/domain/records';
 import { ActionBar } from '@/ui/action-bar';
 import { BarLayout } from '@/ui/bar-layout';
@@ -14,8 +13,8 @@ import { layout } from '@/ui/layout';
 
 import { BackupLine } from '../backup/backup-controls';
 import { OverviewLink } from '../overview/overview-link';
-import { useStore } from '../store/store-context';
 import { useReadSteadily } from '../store/use-read';
+import { useToday } from '../store/use-today';
 import { DrawingOrder } from './drawing-order';
 import { DrawingRow } from './drawing-row';
 import { ImportAction } from './import-action';
@@ -29,7 +28,7 @@ export const DrawingsTab = memo(function DrawingsTab({
 }: {
   projectId: Id;
 }): ReactElement | null {
-  const register = useReadSteadily(getRegister, projectId, dayOf(useStore().now()));
+  const register = useReadSteadily(getRegister, projectId, useToday());
   const [isOrdering, setOrdering] = useState(false);
   if (!register) return null;
   const { drawings, past, tallies, work } = register;

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 
 import { listInspectors } from '@/data/queries/inspectors';
 import { expiryWarning } from '@/domain/certificate';
-import { dayOf } from '@/domain/dates';
 import { joinParts } from '@/domain/wording';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -16,11 +15,11 @@ import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 
 import { useWithinLimit } from '../paywall/use-within-limit';
-import { useStore } from '../store/store-context';
 import { useRead } from '../store/use-read';
+import { useToday } from '../store/use-today';
 
 export function InspectorsScreen(): ReactElement {
-  const today = dayOf(useStore().now());
+  const today = useToday();
   const inspectors = useRead(listInspectors);
   const withinLimit = useWithinLimit();
   const add = (): void =>
