@@ -129,6 +129,7 @@ module.exports = defineConfig(
     rules: {
       'no-restricted-globals': ['error', ...MISSING_GLOBALS, 'navigator', 'window'],
       'phone/built-ins': 'error',
+      'phone/no-lazy-any': 'error',
       'phone/text-in-text': 'error',
       'phone/worklet-calls': 'error',
     },

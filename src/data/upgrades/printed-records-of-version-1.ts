@@ -18,7 +18,7 @@ import type { Db } from '../store';
 // The wording of version 1, whatever today's is.
 const MONTHS = 'JanFebMarAprMayJunJulAugSepOctNovDec';
 const DATE = /(\d\d?) ([A-Z][a-z]{2}) (\d{4})/;
-const REPAIR_WELDER = / · welder (.+?)(?: · |$)/;
+const REPAIR_WELDER = / · welder ((?:(?! · ).)+)/;
 const PASS = / \([^)]*\)/g;
 
 function dayIn(text: string): CalendarDate[] {

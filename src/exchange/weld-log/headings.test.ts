@@ -165,3 +165,13 @@ test('a second table of welds beside the first is pointed out', async () => {
   expect(welds).toMatchObject([{ weldId: '1', welders: ['K7'] }]);
   expect(warnings).toEqual([{ row: 1, reason: expect.stringContaining('column D') }]);
 });
+
+test('a method may stand over the last of its columns', async () => {
+  const { welds } = await proposalFor(
+    ',,RT,,Visual,\nResult,Report No,Date,Result,Date,Weld No\nREJ,R-1,2026-12-16,ACC,2026-12-15,W1',
+  );
+  expect(welds[0]?.results).toMatchObject([
+    { method: 'RT', word: 'REJ', day: '2026-12-16', reportNumber: 'R-1' },
+    { method: 'VT', word: 'ACC', day: '2026-12-15' },
+  ]);
+});

@@ -17,16 +17,19 @@ export interface Header {
 
 const oneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
 
-/** A heading reaches over the cells merged with it or, where merges were lost, the blanks after it. */
-function spread(row: TableRow, below: TableRow, width: number): string[] {
+/** A heading reaches over the cells merged with it or, where merges were lost, the blanks beside it. */
+function spread(row: TableRow, below: TableRow, width: number, isLeftwards: boolean): string[] {
+  const headings = Array<string>(width).fill('');
+  const columns = [...headings.keys()];
   let reaching = '';
-  return Array.from({ length: width }, (_, column) => {
+  for (const column of isLeftwards ? columns.reverse() : columns) {
     const own = textOf(row.cells[row.spans?.get(column) ?? column]);
     const hasOneBelow = Boolean(below.cells[column]) && !below.continued?.includes(column);
-    const heading = own || (hasOneBelow && !row.spans ? reaching : '');
+    const heading: string = own || (hasOneBelow && !row.spans ? reaching : '');
     reaching = hasOneBelow ? heading : '';
-    return heading;
-  });
+    headings[column] = heading;
+  }
+  return headings;
 }
 
 function scoreOf(meanings: (Meaning | null)[]): number {
@@ -42,11 +45,18 @@ function scoreOf(meanings: (Meaning | null)[]): number {
   return idRank + kinds.size + known.length / 10 + withMethod / 2;
 }
 
-function stacked(rows: readonly TableRow[], index: number, depth: number): Header {
+function stacked(
+  rows: readonly TableRow[],
+  index: number,
+  depth: number,
+  isLeftwards = false,
+): Header {
   const [last, ...above] = rows.slice(index - depth + 1, index + 1).reverse() as [TableRow];
   const widest = Math.max(...[last, ...above].map(({ cells }) => cells.length));
   const width = Math.min(widest, MOST_COLUMNS);
-  const uppers = (above as TableRow[]).map((row) => spread(row, last, width)).reverse();
+  const uppers = (above as TableRow[])
+    .map((row) => spread(row, last, width, isLeftwards))
+    .reverse();
   const columns = Array.from({ length: width }, (_, column) => {
     const own = textOf(last.cells[last.spans?.get(column) ?? column]);
     const texts = [...new Set([...uppers.map((row) => row[column] ?? ''), own])].filter(Boolean);
@@ -71,6 +81,10 @@ export function headerAt(rows: readonly TableRow[], index: number): Header {
     if (top.number + 1 !== next.number || isTitle(top)) break;
     const deeper = stacked(rows, index, depth);
     if (deeper.score > best.score) best = deeper;
+    if (deeper.score === 0 || top.cells.filter(Boolean).length < 2) continue;
+    // Each method may stand over the last of its columns. That is rare, so it must fit clearly better.
+    const mirrored = stacked(rows, index, depth, true);
+    if (mirrored.score > best.score + 0.9) best = mirrored;
   }
   return best;
 }
