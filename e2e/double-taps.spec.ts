@@ -221,8 +221,7 @@ test.describe('on the map', () => {
     await weld.tap();
     const spot = await middleOf(accept);
     await press(page, 'Close weld');
-    await press(page, 'Zoom in');
-    await press(page, 'Zoom in');
+    for (const name of ['Fit drawing', 'Zoom in', 'Zoom in']) await press(page, name);
     await drag(page, await middleOf(weld), spot);
     await tapOnto(page, spot, accept);
     await press(page, 'Close weld');

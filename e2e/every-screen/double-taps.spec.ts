@@ -35,8 +35,7 @@ for (const tour of TOURS) {
     } finally {
       locators.click = click;
     }
-    console.log(count, unanswered);
-    // This shows that an action would have been seen. A few taps have none, as on the current tab.
+    // This shows that an action would have been seen. A few begin only later, as Share does.
     expect(unanswered.length, unanswered.join('\n')).toBeLessThanOrEqual(count / 4);
   });
 }
