@@ -197,17 +197,19 @@ test('a character that cannot be printed is named before anything is generated',
   expect(readPdf((await shareReport(page)).bytes).text).toContain('W-[U+1F525]');
 });
 
-test('Cancel leaves no file, even during the last write', async ({ page }) => {
-  await meddleWithWrites(page, 'wait');
-  await tab(page, 'Report').click();
-  await press(page, 'Generate');
-  await page.waitForFunction('window.isWriting');
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await press(page, 'Cancel');
-  await page.evaluate('resume()');
-  await button(page, 'Generate').waitFor();
-  expect(await storedPaths(page, 'reports')).toEqual([]);
-});
+for (const way of ['Cancel', 'Back']) {
+  test(`${way} leaves no file, even during the last write`, async ({ page }) => {
+    await meddleWithWrites(page, 'wait');
+    await tab(page, 'Report').click();
+    await press(page, 'Generate');
+    await page.waitForFunction('window.isWriting');
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await press(page, way);
+    await page.evaluate('resume()');
+    await button(page, 'Generate').waitFor();
+    expect(await storedPaths(page, 'reports')).toEqual([]);
+  });
+}
 
 test('a signature that was drawn before the phone turned is ink in the PDF', async ({ page }) => {
   await tab(page, 'Report').click();
