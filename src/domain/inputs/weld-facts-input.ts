@@ -15,7 +15,7 @@ const welderInput = z
 export const weldFactsInput = z.object({
   jointType: optionalText,
   process: optionalText,
-  welders: z.array(welderInput).transform((rows) => rows.flatMap(splitWelders)),
+  welders: z.array(welderInput).transform((rows) => rows.flatMap((row) => splitWelders(row))),
   size: optionalText,
   specRef: optionalText,
   weldType: optionalText,

@@ -10,15 +10,18 @@ function splitAtSlashes(text: string): string[] {
   return parts.every((part) => /\d/.test(part)) ? parts : [text];
 }
 
-/** The welders typed into one box: `07, 12` or `07 (root) & 12 (cap)`. `Ortiz, Dana` is one. */
-export function splitWelders(typed: Welder): Welder[] {
-  if (typed.id === '') return [];
-  const parts = typed.id
+/** Unlike a log's cell, a box that names one welder keeps every sign in it, as in `A+`. */
+function splitTyped(text: string): string[] {
+  const parts = text
     .split(SEPARATOR)
     .flatMap(splitAtSlashes)
     .flatMap((part) => part.trim() || []);
-  const isOne = parts.length < 2 || SURNAME_FIRST.test(typed.id);
-  return (isOne ? [typed.id.replace(/(.)[,;]$/, '$1')] : [...new Set(parts)]).map((part) => {
+  return parts.length > 1 ? [...new Set(parts)] : [text.replace(/(.)[,;]$/, '$1')].filter(Boolean);
+}
+
+/** The welders in one box or cell: `07, 12` or `07 (root) & 12 (cap)`. `Ortiz, Dana` is one. */
+export function splitWelders(typed: Welder, split = splitTyped): Welder[] {
+  return (SURNAME_FIRST.test(typed.id) ? [typed.id] : split(typed.id)).map((part) => {
     const [, id = part, pass] = WITH_PASS.exec(part) ?? [];
     return { id, pass: pass?.toLowerCase() ?? typed.pass };
   });

@@ -1,10 +1,10 @@
 import type { Welder } from '@/domain/records';
 import { weldIdKey } from '@/domain/weld-ids';
+import { splitWelders } from '@/domain/welders/split-welders';
 
 const DASHES = /^[-–—_.\/\\?\s]*$/;
 const NOT_GIVEN = /^(#?n[./ ]?a\.?|tb[acd]|nil|none|null|nan|#(ref|value|name|div\/0|num)[!?])$/i;
 const DITTO = /^(["“”〃]|''|-do-|ditto|same as above)$/i;
-const WITH_PASS = /^(.*\S)\s*\((root|hot|fill|cap|tack|repair)\)$/i;
 
 export const isDash = (text: string): boolean => DASHES.test(text);
 
@@ -24,13 +24,8 @@ const listed = (text: string, separator: RegExp): string[] =>
 export const heatsIn = (text: string): string[] => listed(text, /[,;\n]|\s[/&+]\s/);
 
 /** `07/11`, `07 & 11`, `07 (root), 11 (cap)`; but `Ortiz, Dana` is one welder. */
-export function weldersIn(text: string, pass = ''): Welder[] {
-  const isName = /^\p{L}{3,}, ?\p{Lu}(\p{Ll}+|\.)$/u.test(text);
-  return (isName ? [text] : listed(text, /[,;\n/&+]|\sand\s/i)).map((welder) => {
-    const [, id = welder, own] = WITH_PASS.exec(welder) ?? [];
-    return { id, pass: own?.toLowerCase() ?? pass };
-  });
-}
+export const weldersIn = (text: string, pass = ''): Welder[] =>
+  splitWelders({ id: text, pass }, (cell) => listed(cell, /[,;\n/&+]|\sand\s/i));
 
 /** Each welder once, with all the passes that they welded. */
 export function distinctWelders(welders: readonly Welder[]): Welder[] {
