@@ -1,4 +1,4 @@
-import { and, count, eq, gt, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 
 import type { Id, Project, Weld } from '@/domain/records';
 import { tallyOf, type Tally } from '@/domain/statuses/tally';
@@ -131,7 +131,7 @@ export async function countAwaiting(
     db
       .select({ awaited: welds.awaited, weldCount: count() })
       .from(welds)
-      .where(condition)
+      .where(and(ne(welds.awaited, []), condition))
       .groupBy(welds.awaited),
     getPickLists(db),
   ]);

@@ -62,8 +62,10 @@ export async function searchCondition(
     const date = datePattern(key);
     return or(
       inWeld(key),
-      isOneOf(welds.drawingId, ids),
-      and(isNull(welds.drawingId), isOneOf(welds.loggedDrawing, numbers)),
+      ids.length > 0 ? isOneOf(welds.drawingId, ids) : undefined,
+      numbers.length > 0
+        ? and(isNull(welds.drawingId), isOneOf(welds.loggedDrawing, numbers))
+        : undefined,
       date ? sql`${welds.weldDate} GLOB ${date}` : undefined,
     );
   }
