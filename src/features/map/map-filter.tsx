@@ -9,6 +9,7 @@ import { countOf } from '@/domain/wording';
 import { Button } from '@/ui/button';
 import { Glyph } from '@/ui/glyph';
 import { IconButton } from '@/ui/icon-button';
+import { IS_TEXT_LARGE } from '@/ui/large-text';
 import { Sheet } from '@/ui/sheet';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
@@ -41,7 +42,7 @@ export function MapFilter({ drawing, filter, onChange, shownCount, count }: Prop
             maxFontSizeMultiplier={LARGEST_STRIP_TEXT}
             style={styles.awaiting}
           >
-            Awaiting {filter.awaiting}
+            {IS_TEXT_LARGE ? filter.awaiting : `Awaiting ${filter.awaiting}`}
           </Text>
         ) : (
           <Glyph icon={Funnel} color={color[tone]} size={size.icon - 4} />
@@ -79,6 +80,6 @@ const styles = StyleSheet.create({
   filter: { flexDirection: 'row', borderLeftWidth: 1, borderColor: color.rule },
   on: { backgroundColor: color.actionPressed },
   button: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.m },
-  awaiting: { maxWidth: 130 },
+  awaiting: { maxWidth: IS_TEXT_LARGE ? 80 : 130 },
   edgeToEdge: { marginHorizontal: -space.l, marginTop: -space.m },
 });
