@@ -50,29 +50,17 @@ export interface Report {
   choices?: ReportChoices | null;
 }
 
-const {
-  id,
-  number,
-  title,
-  generatedAt,
-  issuedAt,
-  pdfPath,
-  pageCount,
-  byteCount,
-  format,
-  signaturePath,
-} = reports;
 const REPORT = {
-  id,
-  number,
-  title,
-  generatedAt,
-  issuedAt,
-  pdfPath,
-  pageCount,
-  byteCount,
-  format,
-  signaturePath,
+  id: reports.id,
+  number: reports.number,
+  title: reports.title,
+  generatedAt: reports.generatedAt,
+  issuedAt: reports.issuedAt,
+  pdfPath: reports.pdfPath,
+  pageCount: reports.pageCount,
+  byteCount: reports.byteCount,
+  format: reports.format,
+  signaturePath: reports.signaturePath,
 };
 
 /** The draft, or else the report issued last. */
@@ -95,11 +83,11 @@ const listIssued = async (db: Db, condition: SQL): Promise<Report[]> =>
   db
     .select(REPORT)
     .from(reports)
-    .where(and(condition, isNotNull(issuedAt)))
+    .where(and(condition, isNotNull(reports.issuedAt)))
     .orderBy(sql`rowid`);
 
 export const getIssuedReport = async (db: Db, reportId: Id): Promise<Report | null> =>
-  (await listIssued(db, eq(id, reportId)))[0] ?? null;
+  (await listIssued(db, eq(reports.id, reportId)))[0] ?? null;
 
 export const seriesOf = async (db: Db, projectId: Id): Promise<Id> =>
   (await db.select().from(projectCopies).where(eq(projectCopies.id, projectId)).get())?.seriesId ??
@@ -116,7 +104,7 @@ export async function listIssuedNumbers(db: Db, projectId: Id): Promise<string[]
 }
 
 export const countIssuedReports = async (db: Db, projectId: Id): Promise<number> =>
-  db.$count(reports, and(eq(reports.projectId, projectId), isNotNull(issuedAt)));
+  db.$count(reports, and(eq(reports.projectId, projectId), isNotNull(reports.issuedAt)));
 
 /** Why a draft may no longer be issued; null where it may. */
 export async function whyWithdrawn(
