@@ -13,7 +13,7 @@ import {
   downloadLog,
   finishImport,
 } from './support/weld-log';
-import { openWeld, recordEntry, timeline } from './support/welds';
+import { expectWelds, openWeld, recordEntry, timeline } from './support/welds';
 
 const LOG = csvFile([
   'Unit 4 tie-ins;;;;;',
@@ -65,7 +65,13 @@ test('a log is imported, and its welds are placed, inspected and exported', asyn
   const { SheetNames, Sheets } = read(file.buffer);
   expect(SheetNames).toEqual(['Welds', 'History', 'Welders']);
   expect(utils.sheet_to_json(Sheets.Welds!, { raw: false })).toMatchObject([
-    { 'Weld ID': '1', Status: 'Accepted · RT', 'Welder 1': '007', 'Date welded': '3 Apr 2026' },
+    {
+      'Weld ID': '1',
+      Status: 'Rejected',
+      Stages: 'VT Accepted, RT Rejected',
+      'Welder 1': '007',
+      'Date welded': '3 Apr 2026',
+    },
     { 'Weld ID': '2', Status: 'Pending', 'Size / length': '1/4' },
     { 'Weld ID': '1', Drawing: 'ISO-2' },
   ]);
@@ -77,6 +83,44 @@ test('a log is imported, and its welds are placed, inspected and exported', asyn
 
   await chooseLog(page, { ...file, mimeType: 'application/octet-stream' });
   await expect(text(page, 'Nothing to import')).toBeVisible();
+});
+
+test('next week’s log shows each status that it changes, and closes a reject only when ticked', async ({
+  page,
+}) => {
+  const log = (name: string, ...rows: string[]) =>
+    csvFile(['Weld No,Welder,VT Result,VT Date', ...rows], name);
+  await chooseLog(
+    page,
+    log('week1.csv', 'W1,07,ACC,2025-12-18', 'W2,07,REJ,2025-12-15', 'W3,07,,'),
+  );
+  await answerLogQuestion(page, /ACC/, 'Accept');
+  await answerLogQuestion(page, /REJ/, 'Reject');
+  await expect(text(page, 'New welds: 1 Pending, 1 Accepted, 1 Rejected')).toBeVisible();
+  await finishImport(page);
+  await openWeld(page, 'W3');
+  await recordEntry(page, 'Reject');
+  await press(page, 'Back');
+
+  const next = log('week2.csv', 'W1,07,REJ,2025-12-17', 'W2,07,ACC,2025-12-20', 'W3,07,ACC,');
+  const change = (name: string) => page.getByRole('group', { name });
+  await chooseLog(page, next);
+  await expect(change('Accepted to Rejected')).toContainText('1 weld: W1');
+  await expect(change('Rejected to Accepted')).toContainText('1 weld: W2');
+  await expect(change('Accepted to Rejected')).toBeInViewport();
+  await finishImport(page);
+  await expectWelds(page, 'W1, Rejected', 'W2, Accepted', 'W3, Rejected');
+
+  await chooseLog(page, next);
+  await page.getByRole('checkbox', { name: 'Weld W3: close the VT Reject' }).click();
+  await expect(change('Rejected to Accepted')).toContainText('1 weld: W3');
+  await finishImport(page);
+  await expectWelds(page, 'W1, Rejected', 'W2, Accepted', 'W3, Accepted');
+  await press(page, 'Undo');
+  await expectWelds(page, 'W1, Rejected', 'W2, Accepted', 'W3, Rejected');
+
+  await openWeld(page, 'W1');
+  await expect(timeline(page)).toContainText('week1.csv had VT Accept · 18 Dec 2025');
 });
 
 test('a corrected mapping is remembered, and an import can be undone', async ({ page }) => {

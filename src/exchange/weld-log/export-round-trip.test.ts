@@ -188,10 +188,7 @@ test.each([
   },
 );
 
-test('two drawings numbered alike, each with a weld 1, stay apart', async () => {
-  const source = await openLoggedJob(undefined, 'drawing');
-  const copy = await openLoggedJob(source.store);
-  const sheets = [await copy.addDrawing('S-1'), await copy.addDrawing('S-1')];
+async function addWeldOneTwice(source: LoggedJob) {
   for (const dispositionId of ['reject', 'accept']) {
     const weld = weldValues({ code: '1', drawingId: await source.addDrawing('S-1') });
     await addEntry(
@@ -200,6 +197,13 @@ test('two drawings numbered alike, each with a weld 1, stay apart', async () => 
       entryValues({ dispositionId }),
     );
   }
+}
+
+test('two drawings numbered alike, each with a weld 1, stay apart', async () => {
+  const source = await openLoggedJob(undefined, 'drawing');
+  const copy = await openLoggedJob(source.store);
+  const sheets = [await copy.addDrawing('S-1'), await copy.addDrawing('S-1')];
+  await addWeldOneTwice(source);
   const file = [await csvOf(source)];
   expect(await source.load(file)).toMatchObject({ added: 0, changed: 0 });
   await copy.load(file);
@@ -285,4 +289,18 @@ test('an export of version 1 is read with no question', async () => {
   ]);
   expect(await job.entries('007')).toEqual(['VT Accept 2027-01-05', 'RT Reject 2027-01-05 R1']);
   expect(await job.load(file)).toMatchObject({ added: 0, changed: 0 });
+});
+
+test('an export of version 1 has a row for each weld, so two alike are two welds', async () => {
+  const job = await openLoggedJob(undefined, 'drawing');
+  await addWeldOneTwice(job);
+  const file = [
+    'Weld ID,Drawing,Revision,Status,VT result,VT date',
+    '1,S-1,,Rejected,Reject,2027-01-05',
+    '1,S-1,,Accepted,Accept,2027-01-05',
+  ];
+  expect(await job.load(file)).toMatchObject({ added: 0, changed: 0 });
+  const copy = await openLoggedJob(job.store);
+  await copy.load(file, { idsRestart: true });
+  expect((await copy.all()).map(({ statusId }) => statusId)).toEqual(['rejected', 'accepted']);
 });
