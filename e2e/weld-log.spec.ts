@@ -108,6 +108,7 @@ test('next week’s log shows each status that it changes, and closes a reject o
   await expect(change('Accepted to Rejected')).toContainText('1 weld: W1');
   await expect(change('Rejected to Accepted')).toContainText('1 weld: W2');
   await expect(change('Accepted to Rejected')).toBeInViewport();
+  await expect(text(page, '2 statuses will change')).toBeInViewport();
   await finishImport(page);
   await expectWelds(page, 'W1, Rejected', 'W2, Accepted', 'W3, Rejected');
 

@@ -12,7 +12,7 @@ import {
 import { capture, thumbnails } from '../support/photos';
 import { shareReport } from '../support/report';
 import { alterDatabase } from '../support/stored-database';
-import { chooseLog, csvFile } from '../support/weld-log';
+import { answerLogQuestion, chooseLog, csvFile } from '../support/weld-log';
 import { openWeld, startEntry } from '../support/welds';
 import { dialog, openSample, unfold, type Tour } from './tour';
 
@@ -99,8 +99,14 @@ export const PROJECT_TOURS: Tour[] = [
       await press(page, 'Back');
       await press(page, 'Back');
 
-      await chooseLog(page, csvFile(['Weld No,Welder,RT Result', 'X-1,07,ACC', 'X-2,12,REJ']));
+      await chooseLog(
+        page,
+        csvFile(['Weld No,Welder,VT Result', 'X-1,07,ACC', 'W-015,,REJ', 'W-017,,ACC']),
+      );
       await see('log-import', page.getByRole('radiogroup'));
+      await answerLogQuestion(page, /ACC/, 'Accept');
+      await answerLogQuestion(page, /REJ/, 'Reject');
+      await see('log-statuses', page.getByRole('group', { name: 'Accepted to Rejected' }));
       await unfold(page);
       await see('log-columns', button(page, /^Welder:/));
       await press(page, /^Welder:/);

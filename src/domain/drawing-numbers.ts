@@ -22,7 +22,7 @@ const SHEET_IN_TITLE = new RegExp(
   'i',
 );
 const REVISION =
-  /[\s,_([/–-]rev(?:ision)?(?:[\s.:_-]+[a-z\d]{1,3}|\d{1,2}|[a-z])(?![a-z\d-])[)\]]?/i;
+  /[\s,_([/–-]rev(?:ision)?(?:[\s.:]+[a-z\d]{1,3}|[_-][a-z\d]{1,2}|\d{1,2}|[a-z])(?![a-z\d-])[)\]]?/i;
 const LAST_SEPARATORS = /[\s,_/·–-]{1,4}$/;
 
 /** `2` for `02`, `Sh. 2` and `2 of 3`. */

@@ -194,13 +194,12 @@ test('the preview points out an older file, a reject that does not count, and a 
   const log = (...rows: string[]) => ['Weld No,Welder,VT Result,VT Date', ...rows];
   await job.load(log('W1,07,ACC,2026-12-15', 'W2,07,REJ,2026-12-15'));
   await job.load(log('W1,07,REJ,2026-12-15', 'W2,07,ACC,2026-12-20', 'W3,07,ACC,'));
-  const { warnings } = await job.plan(
-    log('W1,07,ACC,2026-12-15', 'W2,07,REJ,2026-12-15', 'W3,07,,'),
-  );
-  expect(warnings.map(({ reason }) => reason)).toEqual(
-    ['may be an older one', 'another log gave a later result', 'no VT result here'].map((words) =>
-      expect.stringContaining(words),
-    ),
+  const plan = await job.plan(log('W1,07,ACC,2026-12-15', 'W2,07,REJ,2026-12-15', 'W3,07,,'));
+  expect(statusOutcomeOf(plan).outranks).toEqual([
+    { name: 'W2', sentence: expect.stringContaining('outranks this log’s VT Reject') },
+  ]);
+  expect(plan.warnings.map(({ reason }) => reason)).toEqual(
+    ['may be an older one', 'no VT result here'].map((words) => expect.stringContaining(words)),
   );
 });
 

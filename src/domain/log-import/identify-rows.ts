@@ -150,6 +150,9 @@ export async function identifyRows(
       return row[key] && holder?.[key] && row[key] !== holder[key];
     });
     if (part) placement = waitingFor(joinParts(placement.loggedDrawing, row[part]));
+    // The reader found two welds where the file gives one name. Neither may be lost.
+    else if (holder && 'logged' in holder)
+      placement = waitingFor(joinParts(placement.loggedDrawing, `row ${logged.row}`));
     if (!take(spotOf(placement, code), row))
       return skip(row, `another weld has the ID ${logged.code} there already`);
     if (!firstAdded.has(code)) firstAdded.set(code, row);

@@ -1,5 +1,5 @@
 // What the user should know of a row's results, where the status alone would not tell them.
-import { dayPerformed, resultText } from '../imported-entries';
+import { dayPerformed } from '../imported-entries';
 import type { Entry, Id } from '../records';
 import { compareEntries, isImported, isNote } from '../statuses/entry-order';
 import { currentResults, type WeldHistory } from '../statuses/stage-results';
@@ -9,7 +9,7 @@ import type { AppliedResults } from './apply-results';
 import { agreesWith, isOpenAmong, isSameReport, type MeantResult } from './meant-results';
 
 export interface ResultRemarks {
-  /** Each imported open item that counts as later than the inspector's entry only for want of a time. */
+  /** Why an open item of the log counts against the inspector's entry, or does not count at all. */
   outranks: string[];
   warnings: string[];
 }
@@ -67,8 +67,8 @@ export function resultRemarks(
       !isOpen(counted) &&
       ![...idOf.values()].includes(counted.id)
     ) {
-      remarks.warnings.push(
-        `the ${openItemName(entry)} changes no status, since another log gave a later result: ${resultText(counted)}`,
+      remarks.outranks.push(
+        `another log’s ${openItemName(counted)} is later, so it outranks this log’s ${openItemName(entry)}.`,
       );
     }
   }

@@ -40,8 +40,9 @@ export function statusOutcomeOf(plan: ImportPlan): StatusOutcome {
     const [from = PENDING, to] = [weld.current?.statusId, weld.status.statusId];
     return from === to ? [] : { name: nameOf(weld), from, to };
   });
+  const known = [...plan.changed, ...plan.unchanged];
   // In the file's order, so that a question keeps its place once it is answered.
-  const asked = [...plan.changed, ...plan.unchanged]
+  const asked = known
     .filter(({ closings, status }) => closings.length > 0 && !isCutOut(status))
     .sort((a, b) => a.logged.row - b.logged.row);
   const awaited = [...plan.added, ...plan.changed].map(stillAwaited).filter(({ length }) => length);
@@ -49,7 +50,7 @@ export function statusOutcomeOf(plan: ImportPlan): StatusOutcome {
     changes: groupStatusChanges(changes).sort((a, b) => urgency(b) - urgency(a)),
     added: tallyOf(plan.added.map(({ status }) => status)),
     closings: asked.flatMap((weld) => weld.closings.map((one) => ({ ...one, name: nameOf(weld) }))),
-    outranks: plan.changed.flatMap((weld) =>
+    outranks: known.flatMap((weld) =>
       weld.outranks.map((sentence) => ({ name: nameOf(weld), sentence })),
     ),
     awaiting: { count: awaited.length, stages: inStageOrder(awaited.flat(), rules.stageOrder) },

@@ -3,7 +3,7 @@ import type { CalendarDate } from '@/domain/dates';
 import { isSameStage } from '@/domain/statuses/stages';
 import type { LoggedNote, LoggedResult, LoggedWeld } from '@/domain/weld-log';
 
-import { isOwnLayout, OWN_HEADINGS, resultHeading } from './own-layout';
+import { isOwnLayout, isVersion1Export, OWN_HEADINGS, resultHeading } from './own-layout';
 import { textOf, type TableRow } from './table';
 
 /** `VT, RT`. An item with a comma stands in quotation marks. */
@@ -53,8 +53,7 @@ export function withOwnCells(
   headings: readonly string[],
   dayIn: (row: TableRow, column: number) => CalendarDate | null,
 ): LoggedWeld {
-  // The exports of version 1 have none of them.
-  if (!headings.includes(OWN_HEADINGS.stages) || !isOwnLayout(headings)) return weld;
+  if (!isOwnLayout(headings) || isVersion1Export(headings)) return weld;
   const text = (heading: string): string => textOf(row.cells[headings.indexOf(heading)]);
   const day = (heading: string): CalendarDate | null => dayIn(row, headings.indexOf(heading));
 

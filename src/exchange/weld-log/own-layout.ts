@@ -42,6 +42,10 @@ export function isOwnLayout(headings: readonly string[]): boolean {
   return FIRST_HEADINGS.every((heading, column) => first[column] === heading);
 }
 
+/** It has a row for each weld, and none of the columns that tell two alike apart. */
+export const isVersion1Export = (headings: readonly string[]): boolean =>
+  isOwnLayout(headings) && !headings.includes(OWN_HEADINGS.stages);
+
 /** Undefined for a heading that is left to the usual spellings. */
 export function ownRole(
   headings: readonly string[],

@@ -50,6 +50,9 @@ export function LogPreview({ projectId, log, onDone }: Props): ReactElement {
   const bar = useRef<(fraction: number) => void>(null);
   useEffect(() => () => running?.abort(), [running]);
   const hasWork = plan.added.length + plan.changed.length > 0;
+  const statusChanges = plan.changed.filter(
+    ({ current, status }) => current?.statusId !== status.statusId,
+  ).length;
   // Statuses lead, unless they depend on questions. Decided once, so that no answer moves under the finger.
   const [asksFirst] = useState(openQuestions > 0 || !hasIdColumn(layout));
 
@@ -89,9 +92,11 @@ export function LogPreview({ projectId, log, onDone }: Props): ReactElement {
   ) : (
     <>
       <Notice kind="error" message={failure} />
-      {openQuestions > 0 && (
+      {openQuestions + statusChanges > 0 && (
         <Text role="status" variant="label">
-          {countOf(openQuestions, 'question')} to answer first
+          {openQuestions > 0
+            ? `${countOf(openQuestions, 'question')} to answer first`
+            : `${countOf(statusChanges, 'status', 'statuses')} will change`}
         </Text>
       )}
       <Button

@@ -20,7 +20,7 @@ function entryLine(entry: Entry, before?: Entry): string {
   const [was, is] = [before && resultText(before), resultText(entry)];
   const closes = entry.closes.length > (before?.closes.length ?? 0) && closesWords(entry);
   if (!before) return joinParts(`${isNote(entry) ? 'Note' : 'New entry'}: ${is}`, closes);
-  if (was !== is) return joinParts(`Corrected: from ${was} to ${is}`, closes);
+  if (was !== is) return `Corrected: ${joinParts(is, closes)}\nWas: ${was}`;
   return joinParts(is, closes || 'Now the latest of its stage');
 }
 

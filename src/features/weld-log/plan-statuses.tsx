@@ -58,7 +58,7 @@ export function PlanStatuses({ draft }: { draft: LogDraft }): ReactElement {
   const hasKnownWelds = plan.changed.length + plan.unchanged.length > 0;
   return (
     <>
-      {plan.added.length + plan.changed.length + closings.length > 0 && (
+      {plan.added.length + plan.changed.length + closings.length + outranks.length > 0 && (
         <Section title="Status changes">
           {changes.length > 0 && <StatusChangeList changes={changes} />}
           {changes.length === 0 && hasKnownWelds && (

@@ -5,6 +5,7 @@ import type { LoggedFacts, LoggedWeld, RowRemark } from '@/domain/weld-log';
 
 import { soundsRejected } from '../columns/verdicts';
 import type { Layout } from '../layout';
+import { isVersion1Export } from '../own-layout';
 import { rowPlace } from '../table';
 import { distinctWelders, repairWelder } from './cell-values';
 import { groupRows } from './group-rows';
@@ -145,7 +146,9 @@ export async function joinRepeats(
     return warnings.push({ row, reason: `taken as a repair of ${ofWeld}` });
   }
 
-  const groups = (await groupRows(rows, during(pause, 0, 0.5))).map(inOrderWelded);
+  const groups = isVersion1Export(layout.header.headings)
+    ? rows.map((row) => [row])
+    : (await groupRows(rows, during(pause, 0, 0.5))).map(inOrderWelded);
   const pairs = groups.flatMap((group) =>
     group.slice(1).map((later) => [group[0]!, later] as const),
   );
