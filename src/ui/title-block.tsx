@@ -9,7 +9,9 @@ export type Fact = readonly [label: string, value: string | null | undefined];
 
 /** More characters than half a phone's width holds. A label is set smaller than its value. */
 const isLong = (label: string, value: string): boolean =>
-  Math.max(0.9 * label.length, value.length) * TEXT_SCALE > 18;
+  Math.max(0.9 * label.length, value.length) * TEXT_SCALE > 18 ||
+  // A single word cannot wrap.
+  (!label.includes(' ') && label.length * TEXT_SCALE > 16);
 
 /** Facts in ruled cells, like the corner of a drawing. Empty ones are left out. */
 export function TitleBlock({ facts }: { facts: readonly Fact[] }): ReactElement | null {

@@ -1,7 +1,7 @@
 // A weld's entries as they will be once a row's results are in.
 import { instantOf, localDate, UNDATED, type CalendarDate, type Instant } from '../dates';
-import { usualKind } from '../history';
 import { repairToInspect } from '../entries/repairs';
+import { usualKind } from '../history';
 import { dayPerformed, IMPORTED, UNNAMED_STAGES } from '../imported-entries';
 import type { Entry, Repair } from '../records';
 import {
@@ -40,15 +40,20 @@ export const blankEntry = (sequence: number): Entry => ({
   inspectorName: IMPORTED,
   closes: [],
   discontinuities: [],
-  ...{ dispositionId: null, dispositionName: null, statusId: null, statusName: null },
-  ...{ reportNumber: null, repair: null, followUpDate: null, observation: null, notes: null },
-  ...{
-    specRef: null,
-    inspectorId: null,
-    inspectorCert: null,
-    editedAt: null,
-    drawingRevision: null,
-  },
+  dispositionId: null,
+  dispositionName: null,
+  statusId: null,
+  statusName: null,
+  reportNumber: null,
+  repair: null,
+  followUpDate: null,
+  observation: null,
+  notes: null,
+  specRef: null,
+  inspectorId: null,
+  inspectorCert: null,
+  editedAt: null,
+  drawingRevision: null,
 });
 
 function repairOf({ repair }: MeantResult, own: Repair | null, next: () => Repair): Repair | null {
