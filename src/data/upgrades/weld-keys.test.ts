@@ -8,6 +8,7 @@ import Database from 'better-sqlite3';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { backUp, restore, rowsIn } from '../../../test-support/backups';
+import { expectExportChangesNothing } from '../../../test-support/export-round-trip';
 import { FORMATS } from '../../../test-support/formats/kept-formats';
 import type { NodeStore } from '../../../test-support/node-store';
 import {
@@ -17,6 +18,7 @@ import {
   weldValues,
 } from '../../../test-support/small-job';
 import { damageIn } from '../../../test-support/store-state';
+import { planFor } from '../../../test-support/weld-logs';
 import { addEntry } from '../commands/entries';
 import { updateProject } from '../commands/projects';
 import { updateWeld } from '../commands/welds';
@@ -96,6 +98,20 @@ describe.each([
       });
     }
     await updateProject(store, projectId, projectValues({ inspectorId, newInspector: null }));
+  });
+
+  test('each get their own row back from an exported log', async () => {
+    await expectExportChangesNothing(await open(), projectId, 'csv');
+  });
+
+  test('never get each other’s row from a contractor’s log', async () => {
+    const store = await open();
+    const { number } = keptRows('drawings').find(({ id }) => id === drawingId)!;
+    for (const { id, code } of ALIKE) {
+      const log = `Drawing,Weld No,RT Result\n${number},"${code.replace('"', '""')}",REJ\n`;
+      const { changed } = await planFor(store, projectId, log);
+      expect(changed.map(({ current }) => current!.id)).toEqual([id]);
+    }
   });
 
   test('let no weld take that ID, and can be told apart by renaming one', async () => {
