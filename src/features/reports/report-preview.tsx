@@ -9,11 +9,13 @@ import type { StoredPath } from '@/domain/records';
 import { joinParts } from '@/domain/wording';
 import { sharing } from '@/platform/sharing';
 import { ActionBar } from '@/ui/action-bar';
+import { BarLayout } from '@/ui/bar-layout';
 import { Button } from '@/ui/button';
 import { BarText } from '@/ui/large-text';
 import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { size, space } from '@/ui/tokens';
+import { useIsShort } from '@/ui/use-is-short';
 
 import { PdfPreview } from '../pdf-preview/pdf-preview';
 import { outgoingFile } from '../store/outgoing-file';
@@ -41,40 +43,45 @@ export function ReportPreview({ report, path, action, onIssued }: Props): ReactE
     onIssued?.();
     await sharing[way](file);
   });
+  const isShort = useIsShort();
+  const summary = (
+    <BarText>
+      <Row style={[layout.column, styles.summary]}>
+        <View style={layout.fill}>
+          <Text variant="label">{reportName(report)}</Text>
+          <Text variant="small" tone="inkSoft">
+            {joinParts(!report.issuedAt && 'Draft', reportBulk(report))}
+          </Text>
+        </View>
+        {action}
+      </Row>
+    </BarText>
+  );
+  const bar = (
+    <ActionBar>
+      {isShort && summary}
+      <Text variant="small" tone="inkSoft">
+        {report.issuedAt
+          ? joinParts(reportState(report), reportContent(report))
+          : `${reportContent(report)}. Sharing or printing issues this report.`}
+      </Text>
+      <Row style={layout.even}>
+        <Button icon={Printer} label="Print" onPress={() => send('print')} style={layout.fill} />
+        <Button
+          kind="main"
+          icon={Share}
+          label="Share"
+          onPress={() => send('share')}
+          style={layout.fill}
+        />
+      </Row>
+    </ActionBar>
+  );
   return (
-    <>
-      <BarText>
-        <Row style={[layout.column, styles.summary]}>
-          <View style={layout.fill}>
-            <Text variant="label">{reportName(report)}</Text>
-            <Text variant="small" tone="inkSoft">
-              {joinParts(!report.issuedAt && 'Draft', reportBulk(report))}
-            </Text>
-          </View>
-          {action}
-        </Row>
-      </BarText>
-      <View style={layout.fill}>
-        <PdfPreview path={path} />
-      </View>
-      <ActionBar>
-        <Text variant="small" tone="inkSoft">
-          {report.issuedAt
-            ? joinParts(reportState(report), reportContent(report))
-            : `${reportContent(report)}. Sharing or printing issues this report.`}
-        </Text>
-        <Row style={layout.even}>
-          <Button icon={Printer} label="Print" onPress={() => send('print')} style={layout.fill} />
-          <Button
-            kind="main"
-            icon={Share}
-            label="Share"
-            onPress={() => send('share')}
-            style={layout.fill}
-          />
-        </Row>
-      </ActionBar>
-    </>
+    <BarLayout bar={bar}>
+      {!isShort && summary}
+      <PdfPreview path={path} />
+    </BarLayout>
   );
 }
 
