@@ -1,19 +1,20 @@
 import './support/phone-globals';
 
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { unzipSync } from 'fflate';
 
 import { EXPORT_RECORDS } from '@/features/shell/launch-trouble';
 
-import { fill, find, press } from './support/controls';
+import { fill, find, findText, press } from './support/controls';
 import { deviceFolder } from './support/device-folder';
 import { chooseDocument, documentCopies } from './support/native-document-picker';
+import { pickedFolder } from './support/native-folder-picker';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 
@@ -36,22 +37,44 @@ test('a project is backed up and restored, and the database exported, with only 
   await press('Save');
   await find('heading', /Frame/);
   await press('Back');
-  await press('Back up project');
-  await waitFor(() => expect(shareAsync).toHaveBeenCalled(), LONG);
+  async function backUpBy(way: string) {
+    await press('Back up project');
+    await press(way);
+  }
+  async function shareAndAnswer(answer: string) {
+    await backUpBy('Share');
+    await screen.findByText('Was the backup saved?', {}, LONG);
+    expect(existsSync(lastShared())).toBe(true);
+    await press(answer);
+    await waitFor(() => expect(existsSync(lastShared())).toBe(false), LONG);
+  }
+  await shareAndAnswer('Not saved');
+  pickedFolder.fault = 'full';
+  await backUpBy('Save to folder');
+  await screen.findByText(/^That folder has no room/, {}, LONG);
+  await press('Close');
+  await findText(/^Not backed up yet/);
+
+  await shareAndAnswer('Yes, it was saved');
+  await findText(/^Backed up /);
+  pickedFolder.fault = null;
+  await backUpBy('Save to folder');
+  await screen.findByText('Backup saved to the folder.', {}, LONG);
   const files = fileCount();
 
-  chooseDocument('job.zip', readFileSync(lastShared()));
+  const [saved] = readdirSync(pickedFolder.path);
+  chooseDocument(saved, readFileSync(join(pickedFolder.path, saved)));
   await press('Back');
   await press('Restore backup');
   // The question has a window of its own, but here it seems to lie behind the progress panel.
   const anywhere = { includeHiddenElements: true };
-  fireEvent.press(await screen.findByText('Keep both', anywhere, LONG));
+  await userEvent.press(await screen.findByText('Keep both', anywhere, LONG));
   await waitFor(() => expect(documentCopies()).toEqual([]), LONG);
   expect(fileCount()).toBe(2 * files);
   await find('heading', /\(restored\)/);
 
   void EXPORT_RECORDS.take();
-  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(2), LONG);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(3), LONG);
   const exported = unzipSync(new Uint8Array(readFileSync(lastShared())))['records.sqlite'];
   expect(readFileSync(join(deviceFolder, 'Library/records/records.sqlite')).equals(exported)).toBe(
     true,

@@ -7,7 +7,11 @@ import { clearLeftovers } from '@/platform/leftovers';
 
 import { deviceFolder } from './support/device-folder';
 
-const LEFT = ['Caches/DocumentPicker/a.pdf', 'Caches/ImagePicker/a.jpeg'];
+const LEFT = [
+  'Caches/DocumentPicker/a.pdf',
+  'Caches/ImagePicker/a.jpeg',
+  'Documents/files/outgoing/a.zip',
+];
 const KEPT = ['Caches/font.ttf', 'Documents/files/photos/a.jpg'];
 
 const remaining = () =>
@@ -20,7 +24,7 @@ beforeEach(() => {
   }
 });
 
-test('launch removes the copies that pickers left in the cache, and nothing else', async () => {
+test('launch removes the copies that pickers left in the cache, a backup that was being shared, and nothing else', async () => {
   await clearLeftovers();
   expect(remaining()).toEqual(KEPT);
 });

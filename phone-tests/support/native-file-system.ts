@@ -6,6 +6,13 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { deviceFolder } from './device-folder';
 import { copyChosenDocument, isChosenDocument } from './native-document-picker';
+import {
+  createInPickedFolder,
+  pathInTree,
+  pickDirectoryAsync,
+  pickedFolder,
+  requireRoomAt,
+} from './native-folder-picker';
 
 const folderUri = (name: string) => `${pathToFileURL(join(deviceFolder, name)).href}/`;
 
@@ -14,7 +21,7 @@ class Handle {
   private readonly descriptor: number;
 
   constructor(
-    path: string,
+    private readonly path: string,
     private readonly mode: string,
   ) {
     this.descriptor = fs.openSync(path, mode === 'r' ? 'r' : 'r+');
@@ -36,6 +43,7 @@ class Handle {
 
   writeBytes(bytes: Uint8Array) {
     if (this.mode === 'r') throw new Error('File opened read-only');
+    requireRoomAt(this.path);
     this.offset += fs.writeSync(this.descriptor, bytes, 0, bytes.length, this.offset);
   }
 
@@ -48,7 +56,7 @@ class Entry {
   constructor(public uri: string) {}
 
   get path() {
-    return fileURLToPath(this.uri);
+    return pathInTree(this.uri) || fileURLToPath(this.uri);
   }
 
   get exists() {
@@ -72,6 +80,10 @@ class FileSystemDirectory extends Entry {
     fs.mkdirSync(this.path, { recursive: intermediates });
   }
 
+  createFile(name: string) {
+    return createInPickedFolder(name);
+  }
+
   listAsRecords() {
     return fs.readdirSync(this.path, { withFileTypes: true }).map((entry) => ({
       isDirectory: entry.isDirectory(),
@@ -91,7 +103,15 @@ class FileSystemFile extends Entry {
     fs.writeFileSync(this.path, '');
   }
 
+  write(bytes: Uint8Array, { append = false } = {}) {
+    requireRoomAt(this.path);
+    const flag = append && pickedFolder.fault !== 'no append' ? 'a' : 'w';
+    fs.writeFileSync(this.path, bytes, { flag });
+  }
+
   open(mode = 'rw') {
+    // On a phone this comes later, at whichever garbage collection closes the provider's descriptor.
+    if (pathInTree(this.uri)) throw new Error('Bad file descriptor');
     return new Handle(this.path, mode);
   }
 
@@ -116,6 +136,7 @@ class FileSystemFile extends Entry {
 export const nativeFileSystem = {
   FileSystemFile,
   FileSystemDirectory,
+  pickDirectoryAsync,
   documentDirectory: folderUri('Documents'),
   cacheDirectory: folderUri('Caches'),
   availableDiskSpace: 8e9,

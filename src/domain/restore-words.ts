@@ -31,7 +31,7 @@ export function differenceWords({ changes, noLongerOpen }: StatusDifferences): s
       ? ['This device has other Open item switches than the backup, or another order of statuses.']
       : [
           `${names} ${noLongerOpen.length === 1 ? 'is an open item' : 'are open items'} in the backup, but not on this device.`,
-          'To keep those welds open, the app adds a separate status for them. Your other projects stay as they are.',
+          'The restored welds can stay open, under a separate status. Either way, your other projects do not change.',
         ];
   const list = lines.length > 0 && `With this device’s settings:\n${lines.join('\n')}`;
   return [cause, list, effect].filter(Boolean).join('\n\n');

@@ -216,9 +216,12 @@ export async function updateEntry(store: Store, id: Id, input: EntryInput): Prom
 }
 
 export function deleteEntry(store: Store, id: Id): Promise<void> {
-  return store.write(async (db) => {
-    const { weldId } = existing(await getEntry(db, id), 'entry');
-    await db.delete(entries).where(eq(entries.id, id));
-    await recomputeStatuses(store, db, [weldId]);
-  });
+  return store.write(
+    async (db) => {
+      const { weldId } = existing(await getEntry(db, id), 'entry');
+      await db.delete(entries).where(eq(entries.id, id));
+      await recomputeStatuses(store, db, [weldId]);
+    },
+    { usesReserve: true },
+  );
 }

@@ -119,9 +119,12 @@ export async function arrangePin(store: Store, id: Id, arrangement: Arrangement)
 }
 
 export function deleteWeld(store: Store, id: Id): Promise<void> {
-  return store.write(async (db) => {
-    const { projectId } = existing(await getWeld(db, id), 'weld');
-    await db.delete(welds).where(eq(welds.id, id));
-    await touchProject(db, projectId, store.now());
-  });
+  return store.write(
+    async (db) => {
+      const { projectId } = existing(await getWeld(db, id), 'weld');
+      await db.delete(welds).where(eq(welds.id, id));
+      await touchProject(db, projectId, store.now());
+    },
+    { usesReserve: true },
+  );
 }
