@@ -3,6 +3,7 @@ import { unzipSync } from 'fflate';
 
 import { button, field, fill, heading, press, radio, tab, text } from './support/controls';
 import { download } from './support/files';
+import { tapAtHumanPace } from './support/pace';
 import { capture, takePhoto, thumbnails } from './support/photos';
 import { createProject } from './support/projects';
 import { alterDatabase, leaveApp, readPool, writeDatabase } from './support/stored-database';
@@ -108,6 +109,7 @@ test('the recovery screen leads out', async ({ page }) => {
 const testInPrivate = test.extend({
   context: async ({ browser }, provide) => {
     const context = await browser.newContext();
+    await tapAtHumanPace(context);
     await context.newPage();
     await provide(context);
     await context.close();
@@ -147,6 +149,7 @@ testInPrivate(
         await capture(page);
       });
       await press(page, 'Try again');
+      await radio(page, 'Reject').click();
       await saveEntry(page);
       await expect(thumbnails(page)).toHaveCount(1);
     });

@@ -4,28 +4,14 @@ import { createWeld } from '@/data/commands/welds';
 import { stageFile } from '@/data/staged-files';
 import type { Store } from '@/data/store';
 import type { PhotoInput } from '@/domain/inputs/entry-input';
-import { BLANK_INSPECTOR } from '@/domain/inputs/inspector-input';
-import type { ProjectInput } from '@/domain/inputs/project-input';
 import { factsAsInput } from '@/domain/inputs/weld-facts-input';
 import type { WeldInput } from '@/domain/inputs/weld-input';
 import { NO_FACTS } from '@/domain/weld-facts';
 
 import { openNodeStore, type NodeStore } from './node-store';
+import { projectValues } from './project-values';
 
 // Inputs as the forms hand them over. The files hold a few bytes, not pictures.
-
-export const projectValues = (values: Partial<ProjectInput> = {}): ProjectInput => ({
-  name: 'Bay 3 Columns',
-  client: '',
-  site: '',
-  jobNumber: '',
-  inspectorId: '',
-  newInspector: { ...BLANK_INSPECTOR, name: 'Dana Ortiz', certNumber: 'CWI 1' },
-  startDate: '',
-  scopeNotes: '',
-  weldIdScope: 'project',
-  ...values,
-});
 
 export const weldValues = (values: Partial<WeldInput> = {}): WeldInput => ({
   code: 'W-001',
@@ -35,6 +21,7 @@ export const weldValues = (values: Partial<WeldInput> = {}): WeldInput => ({
 });
 
 export { entryValues } from './entry-values';
+export { projectValues };
 
 const BYTES = Uint8Array.of(1, 2, 3);
 

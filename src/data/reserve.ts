@@ -26,6 +26,13 @@ export interface Reserve {
 
 const pathOf = (index: number): StoredPath => `${RESERVE_FOLDER}/${index}`;
 
+/** For when there is no room even to open the records. The next launch refills it as far as it can. */
+export async function releaseReserve(files: FileStore): Promise<void> {
+  let count = 0;
+  while ((await files.size(pathOf(count))) !== null) count++;
+  while (count > 0) await files.remove(pathOf(--count));
+}
+
 /** For use inside a write's turn. */
 export function createReserve(connection: SqlConnection, files: FileStore): Reserve {
   /** In files: those on the disk, and those that the database called for when last measured. */

@@ -1,4 +1,5 @@
 import { NewerRecords } from '@/data/migrate';
+import { releaseReserve } from '@/data/reserve';
 import { isOutOfSpace, LOW_STORAGE, rootMessage } from '@/domain/failures';
 import { writeWhole } from '@/domain/write-whole';
 import { databaseFiles } from '@/platform/database';
@@ -28,7 +29,8 @@ export const EXPORT_RECORDS: WayOut = {
 const KEEP_THE_APP = 'Do not remove the app or clear its data: that would erase them.';
 
 export function troubleOf(error: unknown): Trouble {
-  const waysOut: WayOut[] = [{ label: 'Try again', kind: 'main', take: restart }, EXPORT_RECORDS];
+  const retry = isOutOfSpace(error) ? () => releaseReserve(fileStore).finally(restart) : restart;
+  const waysOut: WayOut[] = [{ label: 'Try again', kind: 'main', take: retry }, EXPORT_RECORDS];
   if (error instanceof NewerRecords)
     return { title: 'Update the app', advice: `${error.message} ${KEEP_THE_APP}`, waysOut };
   const title = 'Your records did not open';
