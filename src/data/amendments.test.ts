@@ -11,6 +11,7 @@ import {
   stagePhoto,
   weldValues,
 } from '../../test-support/small-job';
+import { importFile } from '../../test-support/weld-logs';
 import { cutOutWeld, withdrawCutOut } from './commands/cut-out';
 import { deleteDrawing, updateDrawing } from './commands/drawings';
 import { addEntry, addEntryToEach, deleteEntry, updateEntry } from './commands/entries';
@@ -267,4 +268,23 @@ test('deleting the project leaves nothing of it', async () => {
   await deleteProject(store, projectId);
   const left = 'SELECT id FROM amendments UNION ALL SELECT id FROM printed_records';
   expect(store.sqlite.prepare(left).all()).toEqual([]);
+});
+
+test('a log that only swaps two printed results of one day, and so the status, leaves an amendment', async () => {
+  const { store, projectId } = await openSmallJob();
+  const rows = ['S-101,W-001,REJ,2026-12-20,RT-1', 'S-101,W-001,ACC,2026-12-20,RT-2'];
+  const load = () =>
+    importFile(
+      store,
+      projectId,
+      ['Drawing,Weld No,RT Result,RT Date,RT Report No', ...rows].join('\n'),
+    );
+  await load();
+  await addIssuedReport(store, projectId);
+  rows.reverse();
+  await load();
+  expect(await snapshotOf(store, projectId)).toMatchObject({
+    welds: [{ statusId: 'rejected', entries: [{}, {}] }],
+    amendments: [{ changes: [{ field: 'Order in the history' }], reportNumbers: ['001'] }],
+  });
 });

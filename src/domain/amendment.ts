@@ -17,6 +17,8 @@ export interface PrintedRecord {
   drawingName: string | null;
   /** Names the entry; null for the weld itself. */
   entryName: string | null;
+  /** An entry's place in the order of saving, which a log can change. It decides between two of one day. */
+  sequence?: number;
   /** Only those that are given. */
   values: Record<string, PrintedValue>;
 }
@@ -37,7 +39,7 @@ export type FilterValues = Partial<
 >;
 
 /** A change to something that an issued report printed. It is never edited or removed. */
-export interface Amendment extends Omit<PrintedRecord, 'values'> {
+export interface Amendment extends Omit<PrintedRecord, 'values' | 'sequence'> {
   id: Id;
   projectId: Id;
   /** The weld may no longer exist. */
@@ -57,12 +59,18 @@ export interface Amendment extends Omit<PrintedRecord, 'values'> {
 /** With no `after`, the record is gone and every value is a change. */
 export function changesBetween(before: PrintedRecord, after: PrintedRecord | undefined): Change[] {
   const meaning = (value: PrintedValue | undefined): string => value?.identity ?? value?.text ?? '';
-  return Object.entries({ ...before.values, ...after?.values }).flatMap(([key, { field }]) => {
-    const [was, now] = [before.values[key], after?.values[key]];
-    return meaning(was) === meaning(now)
-      ? []
-      : { field, was: was?.text ?? '', now: now?.text ?? '' };
-  });
+  const changes = Object.entries({ ...before.values, ...after?.values }).flatMap(
+    ([key, { field }]) => {
+      const [was, now] = [before.values[key], after?.values[key]];
+      return meaning(was) === meaning(now)
+        ? []
+        : { field, was: was?.text ?? '', now: now?.text ?? '' };
+    },
+  );
+  if (changes.length > 0 || before.sequence === after?.sequence) return changes;
+  return [
+    { field: 'Order in the history', was: `No. ${before.sequence}`, now: `No. ${after?.sequence}` },
+  ];
 }
 
 /** `Entry edited`, `Weld deleted` */

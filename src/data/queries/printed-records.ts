@@ -34,13 +34,19 @@ export async function describeRecords(db: Db, weldIds: readonly Id[]): Promise<M
   for (const weld of welds) {
     const { id: weldId, code: weldCode, drawingId } = weld;
     const drawingName = names.get(drawingId) ?? null;
-    function add(id: Id, name: string | null, values: PrintedRecord['values']): void {
-      const record = { weldCode, drawingId, drawingName, entryName: name, values };
+    function add(
+      id: Id,
+      name: string | null,
+      values: PrintedRecord['values'],
+      sequence?: number,
+    ): void {
+      const record = { weldCode, drawingId, drawingName, entryName: name, sequence, values };
       described.set(id, { weldId, weld, record });
     }
     const replacedName = names.get(weld.replacesId) ?? null;
     add(weldId, null, weldValues(weld, { drawing: drawingName, replaced: replacedName }));
-    for (const entry of weld.entries) add(entry.id, entryName(entry), entryValues(entry));
+    for (const entry of weld.entries)
+      add(entry.id, entryName(entry), entryValues(entry), entry.sequence);
     for (const hand of weld.byHand) add(hand.id, handName(hand), handValues(hand));
   }
   return described;

@@ -46,6 +46,7 @@ function quotedValues(amendment: Amendment, statuses: readonly StatusLabel[]): F
 
 /** Every change ended by keeping the new words, so the present values are the ones behind them. */
 function addIdentities(kept: PrintedRecord, current: PrintedRecord): void {
+  kept.sequence ??= current.sequence;
   for (const [key, value] of Object.entries(kept.values))
     value.identity ??= current.values[key]?.identity;
 }
