@@ -13,7 +13,7 @@ test('with no room left, a large project is backed up and deleted, and its space
   page,
 }, info) => {
   const file = info.outputPath('job.zip');
-  const shape = '--welds 2000 --photos 2 --drawings 1 --seed 1'.split(' ');
+  const shape = '--welds 2600 --photos 2 --drawings 1 --seed 1'.split(' ');
   execFileSync(process.execPath, ['scripts/make-project.mjs', ...shape, file]);
   await pickFiles(page, 'Restore backup', file);
   await tab(page, 'Drawings').waitFor({ timeout: 60_000 });
@@ -43,10 +43,14 @@ test('with no room left, a large project is backed up and deleted, and its space
   await answer(page, 'Delete');
   await expect(button(page, 'Create project')).toBeVisible();
   expect(await storedPaths(page)).toEqual([expect.stringMatching(/^signatures/)]);
-  await page.reload();
-  await button(page, 'Create project').waitFor();
-  console.log('USAGE', quotaSize, await used());
-  expect(await used()).toBeLessThan(quotaSize / 3);
+  await page.goto(IDLE_ADDRESS);
+  await page.waitForTimeout(1000);
+  console.log(
+    'USAGE',
+    quotaSize,
+    JSON.stringify(await browser.send('Storage.getUsageAndQuota', { origin })),
+  );
+  await expect.poll(used).toBeLessThan(quotaSize / 3);
 });
 
 test('records that will not open over the quota do after Try again, which gives up the reserve', async ({

@@ -4,14 +4,14 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { unzipSync } from 'fflate';
 
 import { EXPORT_RECORDS } from '@/features/shell/launch-trouble';
 
-import { fill, find, findText, press } from './support/controls';
+import { fill, find, findText, press, tap } from './support/controls';
 import { deviceFolder } from './support/device-folder';
 import { chooseDocument, documentCopies } from './support/native-document-picker';
 import { pickedFolder } from './support/native-folder-picker';
@@ -68,7 +68,7 @@ test('a project is backed up and restored, and the database exported, with only 
   await press('Restore backup');
   // The question has a window of its own, but here it seems to lie behind the progress panel.
   const anywhere = { includeHiddenElements: true };
-  await userEvent.press(await screen.findByText('Keep both', anywhere, LONG));
+  tap(await screen.findByText('Keep both', anywhere, LONG));
   await waitFor(() => expect(documentCopies()).toEqual([]), LONG);
   expect(fileCount()).toBe(2 * files);
   await find('heading', /\(restored\)/);

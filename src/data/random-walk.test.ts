@@ -5,6 +5,12 @@ test('statuses, totals, files, amendments and the export hold after each step of
   const counts = await randomWalk(14, 200);
   const taken = Object.keys(counts).filter((name) => counts[name].done > 0);
   expect(taken).toEqual(
-    expect.arrayContaining(['issue a report', 'import a log', 'undo', 'restore with Replace', 'restore with Keep both']),
+    expect.arrayContaining([
+      'issue a report',
+      'import a log',
+      'undo',
+      'restore with Replace',
+      'restore with Keep both',
+    ]),
   );
 });

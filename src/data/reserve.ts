@@ -38,8 +38,10 @@ export function createReserve(connection: SqlConnection, files: FileStore): Rese
   /** In files: those on the disk, and those that the database called for when last measured. */
   let [held, needed] = [0, Infinity];
 
-  const measure = async (): Promise<number> =>
-    Math.ceil(((await databaseSize(connection)).bytes * MARGIN) / PIECE_BYTES);
+  async function measure(): Promise<number> {
+    const journalBytes = (await databaseSize(connection)).bytes * MARGIN;
+    return Math.ceil((connection.spaceFor?.(journalBytes) ?? journalBytes) / PIECE_BYTES);
+  }
 
   async function resize(count: number): Promise<void> {
     for (; held > count; held--) await files.remove(pathOf(held - 1));

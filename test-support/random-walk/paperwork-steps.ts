@@ -1,4 +1,4 @@
-import { deepStrictEqual } from 'node:assert';
+import { ok } from 'node:assert';
 
 import type { Clash } from '@/data/backup/restore-records';
 import { issueReport, removeReportFile } from '@/data/commands/issue-report';
@@ -74,7 +74,7 @@ const restoring = (clash: Clash) => async (walk: Walk) => {
   printed.noteCopies(newIds);
   const open = openWeldIds(walk);
   const closed = backup.openWeldIds.filter((id) => !open.includes(newIds.get(id)!));
-  if (!mayClose) deepStrictEqual(closed, [], 'A restore closed an open item unasked.');
+  ok(mayClose || closed.length === 0, 'A restore closed an open item unasked.');
   // The screen that offered it has closed by now.
   walk.undo = undefined;
 };

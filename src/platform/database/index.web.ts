@@ -40,6 +40,12 @@ function explain(error: unknown): Error {
     : new Error(words);
 }
 
+/** Chromium claims quota ahead for an open file, all or nothing: it doubles, then goes in steps of 128 MB. */
+function spaceFor(bytes: number): number {
+  const step = Math.min(2 ** Math.ceil(Math.log2(bytes)), 128 * 1024 * 1024);
+  return Math.ceil(bytes / step) * step;
+}
+
 /** Only one tab can hold the database. Another waits, and takes over when that one closes. */
 export async function openDatabase(onBusy: () => void): Promise<SqlConnection> {
   let isWaiting = true;
@@ -54,5 +60,6 @@ export async function openDatabase(onBusy: () => void): Promise<SqlConnection> {
   });
   isWaiting = false;
   const database = await withClassicWorker(() => openAsync({ name: DATABASE_NAME }));
-  return connectionTo(database, databaseFiles, explain);
+  const connection = connectionTo(database, databaseFiles, explain);
+  return { ...connection, spaceFor };
 }

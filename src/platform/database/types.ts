@@ -13,4 +13,6 @@ export interface SqlConnection {
   rows(sql: string, params?: SqlValue[]): Promise<unknown[][]>;
   run(sql: string, params?: SqlValue[]): Promise<void>;
   files(): Promise<DatabaseFile[]>;
+  /** The free space that one of SQLite's files needs to reach that size, where it is more. */
+  spaceFor?(bytes: number): number;
 }
