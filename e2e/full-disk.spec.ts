@@ -46,7 +46,6 @@ test('with no room left, a large project is backed up and deleted, and its space
   await page.goto(IDLE_ADDRESS);
   await page.waitForTimeout(1000);
   console.log(
-    'USAGE',
     quotaSize,
     JSON.stringify(await browser.send('Storage.getUsageAndQuota', { origin })),
   );

@@ -144,7 +144,11 @@ test.each<[string, (job: Job) => Promise<unknown>, boolean]>([
 
 test('an Undo of entries that have been issued since is recorded', async () => {
   const { store, projectId, weldId, changes } = await openJob();
-  const undo = await addEntryToEach(store, [weldId], entryValues({ dispositionId: 'accept' }));
+  const undo = await addEntryToEach(
+    store,
+    [weldId],
+    entryValues({ method: 'MT', dispositionId: 'accept' }),
+  );
   await addIssuedReport(store, projectId);
   await undo();
   expect(await changes()).toContain('Entry deleted, Disposition: Accept > ');
