@@ -11,7 +11,6 @@ import {
   openNewMap,
   pin,
   quickPin,
-  sheet,
   sheetWidth,
   spotOnSheet,
   tapSheet,

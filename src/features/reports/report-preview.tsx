@@ -46,7 +46,7 @@ export function ReportPreview({ report, path, action, onIssued }: Props): ReactE
   const isShort = useIsShort();
   const summary = (
     <BarText>
-      <Row style={[layout.column, styles.summary]}>
+      <Row style={[layout.column, !isShort && styles.summary]}>
         <View style={layout.fill}>
           <Text variant="label">{reportName(report)}</Text>
           <Text variant="small" tone="inkSoft">
