@@ -14,7 +14,7 @@ const TESTS = ['**/*.test.{ts,tsx}'];
 const WITH_DOM = [
   '**/*.web.{ts,tsx}',
   'src/platform/*/browser-*',
-  'src/platform/pdf-pages/engine/**',
+  'src/platform/pdf-pages/{engine,worker}/**',
   'src/platform/pictures/canvas.ts',
 ];
 

@@ -3,6 +3,8 @@
 const { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs');
 const { dirname, join } = require('node:path');
 
+const { buildSync } = require('esbuild');
+
 const PDFJS = dirname(require.resolve('pdfjs-dist/package.json'));
 const PACKED = join(__dirname, '../.expo/pdfjs-resources.json');
 const NEEDED = {
@@ -11,12 +13,26 @@ const NEEDED = {
   wasm: /^(jbig2|openjpeg)\.wasm$/,
 };
 
-/** As a classic script, since a page on file:// cannot start a module worker. */
+/** See `src/platform/pdf-pages/worker/internals.ts`. */
+const INTERNALS = `Annotation, Dict, EvaluatorPreprocessor, FlateStream, ImageKind, LZWStream, Name, OPS,
+  Page, PartialEvaluator, PDFImage, RunLengthStream, Stream, stringToPDFString`;
+
+/** With the app's additions, as a classic script: a page on file:// cannot start a module worker. */
 function workerSource() {
-  const source = readFileSync(join(PDFJS, 'legacy/build/pdf.worker.min.mjs'), 'utf8')
-    .replaceAll('import.meta.url', 'self.location.href')
-    .replace(/export\s*\{[^}]*\};?\s*$/, '');
-  return `(()=>{"use strict";${source}\n})()`;
+  const contents = `${readFileSync(join(PDFJS, 'legacy/build/pdf.worker.mjs'), 'utf8')}
+    import { adaptWorker } from './src/platform/pdf-pages/worker';
+    adaptWorker({ ${INTERNALS} });`;
+  return buildSync({
+    stdin: { contents, resolveDir: join(__dirname, '..') },
+    bundle: true,
+    minify: true,
+    format: 'iife',
+    target: 'es2022',
+    banner: { js: '"use strict";' },
+    define: { 'import.meta.url': 'self.location.href' },
+    logLevel: 'error',
+    write: false,
+  }).outputFiles[0].text;
 }
 
 /** Gives the path of the module, written anew only where it would differ. */

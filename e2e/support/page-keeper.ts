@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import type { BrowserType, CDPSession, LaunchOptions, Page } from '@playwright/test';
 
 import { tapAtHumanPace } from './pace';
+import { removeStreamIterator } from './like-safari';
 
 /** After any of these the page is no longer as a new one would be. */
 const LASTING = {
@@ -59,6 +60,7 @@ export class PageKeeper {
       args: [...(this.launchOptions.args ?? []), `--disk-cache-dir=${this.cache}`],
     });
     await tapAtHumanPace(context);
+    await context.addInitScript(removeStreamIterator);
     const page = context.pages()[0]!;
     const kept = { page, options, sessions: [] as CDPSession[], isSpoilt: false };
     const owners = { page, context, clock: context.clock };

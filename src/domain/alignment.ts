@@ -85,6 +85,12 @@ export function alignmentOf(from: SheetSize, to: SheetSize, match: PointMatch | 
   return [...turn, first.to.x - turned.x, first.to.y - turned.y];
 }
 
+/** The match as it was meant, if the two points were taken in the other order on the new sheet. */
+export const swapped = ([first, second]: PointMatch): PointMatch => [
+  { from: first.from, to: second.to },
+  { from: second.from, to: first.to },
+];
+
 export function carry([a, b, c, d, dx, dy]: Alignment, { x, y }: Point): Point {
   return { x: a * x + c * y + dx, y: b * x + d * y + dy };
 }

@@ -82,3 +82,20 @@ export function sharedPart(a: Box, b: Box): Box {
 
 /** In fractions of a sheet, as pins are. */
 export const WHOLE_SHEET: Box = { x: 0, y: 0, width: 1, height: 1 };
+
+/** The smallest upright box around the points. */
+export function boundsOf(points: readonly Point[]): Box {
+  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
+  return boxBetween(
+    { x: Math.min(...xs), y: Math.min(...ys) },
+    { x: Math.max(...xs), y: Math.max(...ys) },
+  );
+}
+
+/** In order round the box. */
+export const cornersOf = ({ x, y, width, height }: Box): Point[] => [
+  { x, y },
+  { x: x + width, y },
+  { x: x + width, y: y + height },
+  { x, y: y + height },
+];

@@ -4,6 +4,10 @@ export const MAX_IMAGE_BYTES = 50 * MEGABYTE;
 export const MAX_IMAGE_PIXELS = 200_000_000;
 export const MAX_PDF_BYTES = 150 * MEGABYTE;
 export const MAX_PDF_PAGES = 2000;
+/** Of one page of a PDF. The bytes are counted unpacked. */
+export const MAX_PAGE_LINES = 1_000_000;
+export const MAX_PAGE_BYTES = 100 * MEGABYTE;
+export const MAX_PAGE_PICTURE_BYTES = 250 * MEGABYTE;
 export const MAX_LOG_BYTES = 25 * MEGABYTE;
 export const MAX_UNPACKED_LOG_BYTES = 250 * MEGABYTE;
 export const MAX_LOG_WELDS = 50_000;

@@ -65,3 +65,123 @@ test('the head of an empty table of revisions gives no revision', () => {
     ),
   ).toEqual({ number: 'P-1201-01' });
 });
+
+const NUMBER_CELL: [string, number, number, number][] = [
+  ['DWG NO.', 960, 750, 6],
+  ['P-1201-01', 960, 768, 12],
+];
+
+test('a title of three lines is read whole, and a revision in large letters', () => {
+  expect(
+    read(
+      ['Drawing Title', 900, 612, 8],
+      ['Pipe rack', 900, 632, 14],
+      ['Bents 4 to 9', 900, 650, 14],
+      ['Base details', 900, 668, 14],
+      ['Drawing Number', 900, 722, 8],
+      ['ST-40020', 900, 739, 13],
+      ['Revision', 1100, 722, 8],
+      ['T0', 1099, 743, 23],
+    ),
+  ).toEqual({ number: 'ST-40020', title: 'Pipe rack Bents 4 to 9 Base details', revision: 'T0' });
+});
+
+test('an isometric goes by its line number, unless it has a drawing number', () => {
+  const line: typeof NUMBER_CELL = [
+    ['LINE NUMBER', 960, 672, 9],
+    ['80 PW 2204 B2', 900, 692, 14],
+    ['REV', 1160, 722, 7],
+    ['1', 1163, 742, 12],
+  ];
+  expect(read(...line)).toEqual({ number: '80 PW 2204 B2', revision: '1' });
+  expect(read(...line, ...NUMBER_CELL).number).toBe('P-1201-01');
+});
+
+test('a value may stand in the middle of a wide cell, and be printed in pieces', () => {
+  expect(
+    read(
+      ['DRAWING NO.:', 797, 715, 7],
+      ['FR', 894, 736, 10],
+      ['-003', 904, 736, 10],
+      ['rev.nr.:', 1042, 715, 7],
+      ['A', 1104, 736, 10],
+    ),
+  ).toEqual({ number: 'FR-003', revision: 'A' });
+});
+
+test('a table of revisions gives its latest dated row, either way up, but not among mixed series', () => {
+  const table = (step: number, ...rows: [label: string, date?: string][]) =>
+    read(
+      ...NUMBER_CELL,
+      ['REV', 700, 700, 8],
+      ['DESCRIPTION', 740, 700, 8],
+      ['DATE', 860, 700, 8],
+      ...rows.flatMap(([label, date], at): typeof NUMBER_CELL => {
+        const y = 700 + step * (at + 1);
+        return date
+          ? [
+              [label, 702, y, 8],
+              [date, 860, y, 8],
+            ]
+          : [[label, 702, y, 8]];
+      }),
+    ).revision;
+  expect(table(14, ['A', '03/02/26'], ['B', '11/05/26'])).toBe('B');
+  expect(table(-14, ['0', '3 Feb 2026'], ['1', '2026-05-11'], ['2'])).toBe('1');
+  expect(table(14, ['A', '03/02/26'], ['0', '11/05/26'])).toBeUndefined();
+});
+
+test.each<[string, typeof NUMBER_CELL]>([
+  [
+    'a letter of the border, by an empty cell',
+    [
+      ['Rev.', 1114, 739, 12],
+      ['A', 1167, 780, 23],
+      ['B', 1169, 639, 23],
+    ],
+  ],
+  [
+    'one letter printed over another',
+    [
+      ['REV', 1100, 750, 6],
+      ['A', 1100, 768, 12],
+      ['B', 1100, 768, 12],
+    ],
+  ],
+  [
+    'two cells that disagree',
+    [
+      ['REV: A', 1100, 768, 8],
+      ['REV: C', 1000, 700, 8],
+    ],
+  ],
+  [
+    'the paper size in the next cell',
+    [
+      ['REV', 1100, 750, 6],
+      ['SIZE', 1130, 750, 6],
+      ['A3', 1130, 768, 12],
+    ],
+  ],
+])('no revision is read from %s', (_, runs) => {
+  expect(read(...NUMBER_CELL, ...runs)).toEqual({ number: 'P-1201-01' });
+});
+
+test.each<[string, typeof NUMBER_CELL]>([
+  ['a reference drawing', [['REFERENCE DRAWINGS', 960, 740, 6], ...NUMBER_CELL]],
+  ['the first of a list', [...NUMBER_CELL, ['P-1201-02', 960, 784, 12]]],
+  [
+    'a date',
+    [
+      ['DWG NO.', 960, 750, 6],
+      ['07/11/20', 960, 768, 12],
+    ],
+  ],
+  [
+    'a count of sheets',
+    [
+      ['DWG NO.', 960, 750, 6],
+      ['1 OF 3', 990, 768, 12],
+    ],
+  ],
+])('%s is not taken for the number', (_, runs) => expect(read(...runs)).toEqual({}));

@@ -7,6 +7,7 @@ import { describeFailure, LOW_STORAGE } from '@/domain/failures';
 import { pinPlace } from '@/domain/pin-arrangement';
 import type { Sheet, StoredPath, Weld } from '@/domain/records';
 import { comparePictures } from '@/platform/pdf-pages';
+import type { Compared, Comparison } from '@/platform/pdf-pages/types';
 import { color } from '@/ui/tokens';
 
 import { useStore } from '../store/store-context';
@@ -22,6 +23,7 @@ export interface SheetPair {
   alignment: Alignment;
   /** At their places on the newer sheet. */
   welds: readonly Weld[];
+  trial?: Comparison['trial'];
 }
 
 export interface Differences {
@@ -30,6 +32,8 @@ export interface Differences {
   failure?: string;
   /** The welds around whose pins the drawing has changed. */
   affected: Weld[];
+  /** Of the pair's trial. */
+  fits?: number[];
 }
 
 const UNDER_WAY: Differences = { affected: [] };
@@ -48,6 +52,7 @@ async function stageDifferences(
   const pinned = pair.welds.filter(pinPlace);
   const comparison = {
     alignment: pair.alignment,
+    trial: pair.trial,
     longestSide: LONGEST_SIDE,
     slack: slackFor(pair),
     colors: { removed: color.removed, added: color.added },
@@ -55,11 +60,15 @@ async function stageDifferences(
   };
   const older = await storedSource(store.files, pair.older.imagePath);
   const newer = await storedSource(store.files, pair.newer.imagePath);
-  let changed: number[] = [];
+  let compared: Compared = { changedSpots: [], fits: [] };
   const path = await stageStream(store, 'drawings', 'png', async (write) => {
-    changed = await comparePictures(older, newer, comparison, { write, signal });
+    compared = await comparePictures(older, newer, comparison, { write, signal });
   });
-  return { path, affected: changed.flatMap((index) => pinned[index] ?? []) };
+  return {
+    path,
+    fits: compared.fits,
+    affected: compared.changedSpots.flatMap((index) => pinned[index] ?? []),
+  };
 }
 
 /** The overlay of two sheets, in a file that lasts while `pair` stays the same. */

@@ -1,4 +1,4 @@
-import { Dispatcher } from './dispatcher';
+import { Dispatcher, START_LIMIT_MS } from './dispatcher';
 import type { Job } from './protocol';
 
 const source = { size: 3, readRange: async () => Uint8Array.of(1, 2, 3) };
@@ -37,6 +37,23 @@ test('when the web view dies its job fails, and the next gets a new one on the s
   expect(await bridge.read(job.sourceId, 0, 3)).toBe('AQID');
   await bridge.finish(job.jobId, { result: 5 });
   expect(await counting).toBe(5);
+});
+
+test('a web view that never starts fails its job, and one that has started may take its time', async () => {
+  jest.useFakeTimers();
+  const { dispatcher, bridge, count, takeJob } = opened();
+  const waiting = count();
+  dispatcher.expectStart(dispatcher.wantedEngine()!);
+  jest.advanceTimersByTime(START_LIMIT_MS);
+  await expect(waiting).rejects.toThrow('system’s web view');
+
+  const counting = count();
+  dispatcher.expectStart(dispatcher.wantedEngine()!);
+  const { jobId } = await takeJob();
+  jest.advanceTimersByTime(2 * START_LIMIT_MS);
+  await bridge.finish(jobId, { result: 5 });
+  expect(await counting).toBe(5);
+  jest.useRealTimers();
 });
 
 test('a cancelled job ends at once, tells the engine, and writes nothing more', async () => {

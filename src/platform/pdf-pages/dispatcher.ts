@@ -1,17 +1,32 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
 import { Refusal } from '@/domain/failures';
+import {
+  MAX_PAGE_BYTES,
+  MAX_PAGE_LINES,
+  MAX_PAGE_PICTURE_BYTES,
+  MEGABYTE,
+} from '@/domain/size-limits';
+import { countOf } from '@/domain/wording';
 
 import type { Bridge, Fault, Order, TaskInput, TaskName, TaskResult } from './protocol';
 import type { ByteSource, Watch } from './types';
 
 const CANNOT_OPEN = "This PDF can't be opened.";
+const USE_A_PICTURE = 'Save the page as a PNG or JPEG picture, and import that.';
 
 const FAULTS: Record<Fault, string> = {
   password: `${CANNOT_OPEN} It needs a password. Ask for a copy without one.`,
   damaged: `${CANNOT_OPEN} It is empty, damaged or not a PDF.`,
   picture: `${CANNOT_OPEN} A part of this page is damaged, or too large for this device.`,
+  lines: `This page has more than ${countOf(MAX_PAGE_LINES, 'line')}. ${USE_A_PICTURE}`,
+  bytes: `This page unpacks to more than ${MAX_PAGE_BYTES / MEGABYTE} MB. ${USE_A_PICTURE}`,
+  pictureBytes: `This page’s pictures unpack to more than ${MAX_PAGE_PICTURE_BYTES / MEGABYTE} MB. ${USE_A_PICTURE}`,
 };
+
+export const START_LIMIT_MS = 30_000;
+const NEVER_STARTED =
+  'PDFs are read in the system’s web view, and it did not start. On Android, update or enable Android System WebView. Otherwise restart the device. Then try again.';
 
 export class EngineLost extends Refusal {
   constructor() {
@@ -38,6 +53,8 @@ export class Dispatcher {
   private handOver?: (orders: Order[]) => void;
   private lastId = 0;
   private engineId: number | null = null;
+  private hasStarted = false;
+  private startLimit?: ReturnType<typeof setTimeout>;
 
   /** Null while no engine is needed. A new number asks for a new engine. */
   readonly wantedEngine = (): number | null => this.engineId;
@@ -53,6 +70,8 @@ export class Dispatcher {
   readonly bridge: Bridge = {
     takeOrders: () =>
       new Promise((resolve) => {
+        this.hasStarted = true;
+        clearTimeout(this.startLimit);
         this.handOver = resolve;
         this.flush();
       }),
@@ -119,6 +138,13 @@ export class Dispatcher {
     }).finally(() => options.signal?.removeEventListener('abort', cancel));
   }
 
+  /** The engine's code is at hand. A web view that cannot run it says nothing, so it is given a time limit. */
+  expectStart(engineId: number): void {
+    if (engineId !== this.engineId || this.hasStarted) return;
+    clearTimeout(this.startLimit);
+    this.startLimit = setTimeout(() => this.stopEngine(new Refusal(NEVER_STARTED)), START_LIMIT_MS);
+  }
+
   /** Fails whatever is under way with `reason`. */
   stopEngine(reason: unknown): void {
     this.failJobs(reason);
@@ -151,6 +177,8 @@ export class Dispatcher {
 
   private setEngine(engineId: number | null): void {
     this.engineId = engineId;
+    this.hasStarted = false;
+    clearTimeout(this.startLimit);
     for (const listener of this.listeners) listener();
   }
 }

@@ -1,7 +1,7 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import { dispatcher, EngineLost, type JobOptions } from './dispatcher';
-import type { ByteSource, Comparison, OpenPdf, Output, Watch } from './types';
+import type { ByteSource, Compared, Comparison, OpenPdf, Output, Watch } from './types';
 
 const writingTo = ({ write, ...watch }: Output): JobOptions => ({
   ...watch,
@@ -43,13 +43,13 @@ export async function openPdf(source: ByteSource, watch?: Watch): Promise<OpenPd
   }
 }
 
-/** Writes a PNG of two pictures' differences. Gives the indexes of the spots where much changed. */
+/** Writes a PNG of two pictures' differences. */
 export function comparePictures(
   older: ByteSource,
   newer: ByteSource,
   comparison: Comparison,
   output: Output,
-): Promise<number[]> {
+): Promise<Compared> {
   const olderBytes = older.size;
   // A job has one source. The engine reads each picture apart, so no range spans both.
   const id = dispatcher.attach({

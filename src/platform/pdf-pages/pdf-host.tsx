@@ -17,7 +17,10 @@ export function PdfHost(): ReactElement | null {
   useEffect(() => {
     if (engineId === null) return;
     import('./pdf-engine').then(
-      (loaded) => setEngine(() => loaded.default),
+      (loaded) => {
+        setEngine(() => loaded.default);
+        dispatcher.expectStart(engineId);
+      },
       (error) => dispatcher.stopEngine(error),
     );
   }, [engineId]);

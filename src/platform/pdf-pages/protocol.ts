@@ -1,8 +1,8 @@
 // What passes between the app and the engine. On a phone the engine is in a web view, so
 // everything here is JSON, and bytes are base64.
-import type { PrintedText } from '@/domain/title-block';
+import type { PrintedText } from '@/domain/printed-text';
 
-import type { Comparison, PageView, Region, Size } from './types';
+import type { Compared, Comparison, PageView, Region, Size } from './types';
 
 /** A multiple of three, so that pieces of base64 can be joined as text. */
 export const PIECE_BYTES = 3 * 256 * 1024;
@@ -14,7 +14,7 @@ export interface Tasks {
   words(input: { pageNumber: number; region: Region }): PrintedText[];
   render(view: PageView): Size;
   extract(pageNumber: number): boolean;
-  compare(input: Comparison & { olderBytes: number }): number[];
+  compare(input: Comparison & { olderBytes: number }): Compared;
 }
 
 export type TaskName = keyof Tasks;
@@ -34,7 +34,9 @@ export interface Job<Name extends TaskName = TaskName> {
 
 export type Order = Job | { kind: 'cancel'; jobId: number } | { kind: 'close'; sourceId: number };
 
-export type Fault = 'password' | 'damaged' | 'picture';
+export type PageLimit = 'lines' | 'bytes' | 'pictureBytes';
+
+export type Fault = 'password' | 'damaged' | 'picture' | PageLimit;
 
 export type Outcome = { result: TaskResult<TaskName> } | { fault: Fault; detail: string };
 

@@ -2,7 +2,7 @@ import type { Alignment } from '@/domain/alignment';
 import type { Watch } from '@/domain/pace';
 import type { ByteSource as Bytes } from '@/domain/pieces';
 import type { Box, Point, Size } from '@/domain/plane';
-import type { PrintedText } from '@/domain/title-block';
+import type { PrintedText } from '@/domain/printed-text';
 
 import type { FileWriter } from '../files/types';
 
@@ -40,7 +40,7 @@ export interface OpenPdf {
   measure(first: number, count: number): Promise<Size[]>;
   /** By page number, for the pages that have one. Drawing sets name their sheets this way. */
   bookmarks(): Promise<Record<number, string>>;
-  /** The text that is printed level in a part of a page. */
+  /** The level text that shows in a part of a page, with a sideways page turned to read. */
   words(pageNumber: number, region: Region, watch?: Watch): Promise<PrintedText[]>;
   /** Writes an image file, and gives its size in pixels. */
   render(view: PageView, output: Output): Promise<Size>;
@@ -65,4 +65,13 @@ export interface Comparison {
   colors: { removed: string; added: string };
   /** Fractions of the newer sheet to report on. */
   spots: Point[];
+  /** Alignments to try against the ink in this part of the older sheet. */
+  trial?: { area: Region; alignments: Alignment[] };
+}
+
+export interface Compared {
+  /** The indexes of the spots around which much has changed. */
+  changedSpots: number[];
+  /** For each alignment of the trial, the share of the older ink that it lays on newer ink. */
+  fits: number[];
 }

@@ -10,9 +10,9 @@ import {
   type PDFPageLeaf,
 } from '@cantoo/pdf-lib';
 
-import { entry, numbersAt } from './entries';
+import { plainMarkup } from '../markup/plain-markup';
+import { entry, markupOf, numbersAt } from './entries';
 import type { PageCopier } from './page-copier';
-import { plainMarkup } from './plain-markup';
 
 /** The flags Invisible, Hidden and NoView. */
 const NOT_SHOWN = 1 | 2 | 32;
@@ -69,6 +69,11 @@ function placedAppearance(
   });
 }
 
+function plainAppearance(annotation: PDFDict, context: PDFContext): PDFRawStream | null {
+  const form = plainMarkup(markupOf(annotation));
+  return form && context.flateStream(form.content, { Type: 'XObject', ...form.entries });
+}
+
 /** Adds the stamps and redlines of `original` to the resources of `page`, and gives what draws them. */
 export function drawAppearances(
   original: PDFPageLeaf,
@@ -84,7 +89,7 @@ export function drawAppearances(
     const form =
       ref instanceof PDFRef
         ? placedAppearance(annotation, ref, context, copier)
-        : plainMarkup(annotation, context);
+        : plainAppearance(annotation, context);
     if (!form) continue;
     copier.copyEntry(annotation, form.dict, 'OC');
     const name = PDFName.of(`Annotation.${operators.length}`);

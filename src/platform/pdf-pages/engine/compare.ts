@@ -1,9 +1,9 @@
 import { inverseOf } from '@/domain/alignment';
 
 import type { TaskInput } from '../protocol';
-import type { Size } from '../types';
+import type { Compared, Size } from '../types';
 import { blankCanvas, pixelsOf, release, wholePixels } from './canvas';
-import { differencesOf } from './differences';
+import { differencesOf, fitOf } from './differences';
 import { inkOf, laidOver, type Plane } from './ink';
 import { opaquePng } from './opaque-png';
 import { overlayOf } from './overlay';
@@ -30,9 +30,9 @@ function shrunk({ width, height }: Size, scale: number): Size {
 
 /** The job's source is the older picture and then the newer. */
 export async function compare(
-  { olderBytes, alignment, longestSide, ...comparison }: TaskInput<'compare'>,
+  { olderBytes, alignment, longestSide, trial, ...comparison }: TaskInput<'compare'>,
   { reading: { source }, signal, send }: Work,
-): Promise<number[]> {
+): Promise<Compared> {
   const newer = await readInk(await source.readRange(olderBytes, source.size), (own) =>
     shrunk(own, longestSide / Math.max(own.width, own.height)),
   );
@@ -47,5 +47,6 @@ export async function compare(
   const differences = await differencesOf(laid, newer, comparison);
   signal.throwIfAborted();
   await send(await opaquePng(overlayOf(newer, differences, comparison.colors)));
-  return differences.changedSpots;
+  const fits = trial?.alignments.map((each) => fitOf(older, newer, each, trial.area)) ?? [];
+  return { changedSpots: differences.changedSpots, fits: await Promise.all(fits) };
 }

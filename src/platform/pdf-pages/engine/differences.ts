@@ -1,4 +1,5 @@
-import type { Point } from '@/domain/plane';
+import { carry, type Alignment } from '@/domain/alignment';
+import { contains, WHOLE_SHEET, type Box, type Point } from '@/domain/plane';
 
 import type { Comparison } from '../types';
 import { inBands } from './bands';
@@ -12,21 +13,60 @@ const LEAST_LEFT = 0.3;
 const CELLS = 96;
 /** Of the ink in and around a pin's cell. */
 const MUCH_CHANGED = 0.2;
+/** Of the longer side: how far out a line may be after points were matched by hand. */
+const MATCH_SLACK = 0.002;
+/** One pixel in this many is tried, staggered from row to row. */
+const FIT_STRIDE = 7;
+
+/** Whether that much ink has its like within `slack` pixels of a place. */
+function isAnswered(
+  { width, height, values }: Plane,
+  x: number,
+  y: number,
+  ink: number,
+  slack: number,
+): boolean {
+  for (let row = Math.max(0, y - slack); row <= Math.min(height - 1, y + slack); row++)
+    for (let col = Math.max(0, x - slack); col <= Math.min(width - 1, x + slack); col++)
+      if ((values[row * width + col] ?? 0) >= ink * LEAST_LEFT) return true;
+  return false;
+}
+
+/** The share of the older sheet's ink in `area` that an alignment lays on ink of the newer. */
+export async function fitOf(
+  older: Plane,
+  newer: Plane,
+  alignment: Alignment,
+  area: Box,
+): Promise<number> {
+  const { width, height, values } = older;
+  const slack = Math.ceil(MATCH_SLACK * Math.max(newer.width, newer.height));
+  let [tried, answered] = [0, 0];
+  await inBands(older, (top, bottom) => {
+    for (let row = top; row < bottom; row++) {
+      for (let col = (3 * row) % FIT_STRIDE; col < width; col += FIT_STRIDE) {
+        const ink = values[row * width + col] ?? 0;
+        if (ink < LEAST_INK) continue;
+        const from = { x: (col + 0.5) / width, y: (row + 0.5) / height };
+        const to = carry(alignment, from);
+        if (!contains(area, from) || !contains(WHOLE_SHEET, to)) continue;
+        tried++;
+        const [x, y] = [Math.floor(to.x * newer.width), Math.floor(to.y * newer.height)];
+        if (isAnswered(newer, x, y, ink, slack)) answered++;
+      }
+    }
+  });
+  return tried && answered / tried;
+}
 
 /** The ink that has none near it on the other sheet. */
 async function inkOnlyIn(own: Plane, other: Plane, slack: number): Promise<Plane> {
-  const { width, height, values } = own;
+  const { width, values } = own;
   const only = blankPlane(own);
-  const isAnswered = (x: number, y: number, least: number): boolean => {
-    for (let row = Math.max(0, y - slack); row <= Math.min(height - 1, y + slack); row++)
-      for (let col = Math.max(0, x - slack); col <= Math.min(width - 1, x + slack); col++)
-        if ((other.values[row * width + col] ?? 0) >= least) return true;
-    return false;
-  };
   await inBands(own, (top, bottom) => {
     for (let at = top * width; at < bottom * width; at++) {
       const ink = values[at] ?? 0;
-      if (ink >= LEAST_INK && !isAnswered(at % width, Math.floor(at / width), ink * LEAST_LEFT))
+      if (ink >= LEAST_INK && !isAnswered(other, at % width, Math.floor(at / width), ink, slack))
         only.values[at] = ink;
     }
   });

@@ -1,10 +1,21 @@
-import { PDFArray, PDFName, PDFNumber, type PDFDict } from '@cantoo/pdf-lib';
+import { PDFArray, PDFDict, PDFHexString, PDFName, PDFNumber, PDFString } from '@cantoo/pdf-lib';
+
+import { numbersOf, type Markup, type Plain } from '../markup/markup';
 
 export const entry = (dict: PDFDict, key: string): unknown => dict.lookup(PDFName.of(key));
 
-export function numbersIn(list: unknown): number[] {
-  if (!(list instanceof PDFArray)) return [];
-  return list.asArray().map((_, index) => list.lookup(index, PDFNumber).asNumber());
+function toPlain(value: unknown): Plain {
+  if (value instanceof PDFDict) return markupOf(value);
+  if (value instanceof PDFArray) return value.asArray().map((_, at) => toPlain(value.lookup(at)));
+  if (value instanceof PDFNumber) return value.asNumber();
+  const isText =
+    value instanceof PDFName || value instanceof PDFString || value instanceof PDFHexString;
+  return isText ? value.decodeText() : undefined;
 }
 
-export const numbersAt = (dict: PDFDict, key: string): number[] => numbersIn(entry(dict, key));
+export const markupOf =
+  (dict: PDFDict): Markup =>
+  (key) =>
+    toPlain(entry(dict, key));
+
+export const numbersAt = (dict: PDFDict, key: string): number[] => numbersOf(markupOf(dict)(key));

@@ -14,7 +14,7 @@ export async function withPage<Result>(
   pageNumber: number,
   act: (page: PDFPageProxy) => Promise<Result>,
 ): Promise<Result> {
-  const page = await (await reading.document).getPage(pageNumber);
+  const page = await reading.page(pageNumber);
   const last = kept.get(reading);
   kept.delete(reading);
   if (last?.page === page) reading.warnings.push(...last.warnings);

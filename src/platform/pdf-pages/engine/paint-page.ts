@@ -4,12 +4,15 @@ import type { PageView } from '../types';
 import { blankCanvas } from './canvas';
 import { PictureLost } from './faults';
 import { afterOtherEvents } from './other-events';
+import { drawPackedScans, type Painter } from './packed-scans';
 
 const WHOLE = { x: 0, y: 0, width: 1, height: 1 };
 
 /** Not public in pdf.js, which is why its version is pinned. */
 interface RenderInternals {
   _useRequestAnimationFrame: boolean;
+  /** There from the first pause on, which comes before anything is drawn. */
+  gfx: Painter;
   operatorList: { fnArray: number[]; argsArray: string[][] };
 }
 
@@ -47,7 +50,10 @@ export async function paintPage(
   });
   const internals = task._internalRenderTask as unknown as RenderInternals;
   internals._useRequestAnimationFrame = false;
-  task.onContinue = afterOtherEvents;
+  task.onContinue = (resume: () => void): void => {
+    drawPackedScans(internals.gfx);
+    afterOtherEvents(resume);
+  };
   signal.addEventListener('abort', () => task.cancel());
   await task.promise;
   if (hasLostPicture(page, internals)) throw new PictureLost();

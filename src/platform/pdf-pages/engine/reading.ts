@@ -5,18 +5,16 @@ import {
   PDFWorker,
   VerbosityLevel,
   type PDFDocumentProxy,
+  type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 // eslint-disable-next-line import/no-unresolved -- metro.config.js resolves it
 import { files, worker as workerSource } from 'pdfjs-resources';
 
 import type { ByteSource } from '../types';
+import type { WorkerMessage } from '../worker/messages';
+import { OverLimit } from './faults';
 
-/** A warning is all the sign that pdf.js gives of having skipped a damaged part. */
-const PASS_ON_WARNINGS = 'console.warn = (warning) => postMessage({ warning: String(warning) });';
-
-const WORKER_URL = URL.createObjectURL(
-  new Blob([PASS_ON_WARNINGS, workerSource], { type: 'text/javascript' }),
-);
+const WORKER_URL = URL.createObjectURL(new Blob([workerSource], { type: 'text/javascript' }));
 
 class PackedFiles {
   async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
@@ -45,13 +43,23 @@ interface Opened {
 export class Reading {
   /** Those of the job that is under way. */
   readonly warnings: string[] = [];
+  private readonly refusedPages = new Map<number, OverLimit>();
+  private pageInHand = 0;
   private opened?: Opened;
+  private failJob?: (reason: unknown) => void;
   private lastTurn: Promise<unknown> = Promise.resolve();
 
   constructor(readonly source: ByteSource) {}
 
   get document(): Promise<PDFDocumentProxy> {
     return (this.opened ??= this.open()).document;
+  }
+
+  /** A page that was over a limit is not unpacked a second time. */
+  async page(pageNumber: number): Promise<PDFPageProxy> {
+    if (this.refusedPages.has(pageNumber)) throw this.refusedPages.get(pageNumber);
+    this.pageInHand = pageNumber;
+    return (await this.document).getPage(pageNumber);
   }
 
   /** Opens another PDF in this one's worker, since starting a worker takes longer than drawing a page. */
@@ -75,6 +83,7 @@ export class Reading {
       signal.throwIfAborted();
       this.warnings.length = 0;
       return new Promise<Result>((resolve, reject) => {
+        this.failJob = reject;
         signal.addEventListener('abort', () => reject(signal.reason));
         work().then(resolve, reject);
       });
@@ -100,10 +109,16 @@ export class Reading {
         () => isOpen && this.close(),
       );
     const port = new Worker(WORKER_URL);
-    port.addEventListener(
-      'message',
-      ({ data }) => data.warning && this.warnings.push(data.warning),
-    );
+    port.addEventListener('message', ({ data }: MessageEvent<WorkerMessage>) => {
+      if (!isOpen) return;
+      if (data.warning) this.warnings.push(data.warning);
+      if (!data.overLimit) return;
+      const refusal = new OverLimit(data.overLimit);
+      this.refusedPages.set(this.pageInHand, refusal);
+      this.failJob?.(refusal);
+      this.close();
+      port.terminate();
+    });
     const worker = PDFWorker.create({ port, verbosity: VerbosityLevel.WARNINGS });
     const loading = getDocument({
       ...OPTIONS,

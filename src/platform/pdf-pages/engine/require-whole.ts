@@ -2,7 +2,8 @@ import { everyBand, type Pixels } from './bands';
 import { PictureLost } from './faults';
 
 /** Something that the page draws was there, and could not be read. */
-const SKIPPED = /^(?!.*should be a stream).* - ignoring (XObject|errors|sub-stream)/;
+const SKIPPED =
+  /^(?!.*should be a stream).* - ignoring (XObject|annotation data|errors|sub-stream)/;
 
 function isBlank(pixels: Pixels): Promise<boolean> {
   const [first] = new Uint32Array(pixels.rows(0, 1).buffer);

@@ -38,7 +38,7 @@ const TASKS: {
   bookmarks: async (_, { reading }) => bookmarksOf(await reading.document),
 
   words: async ({ pageNumber, region }, { reading }) =>
-    wordsOf(await (await reading.document).getPage(pageNumber), region),
+    wordsOf(await reading.page(pageNumber), await reading.document, region),
 
   render: (view, work) =>
     withPage(work.reading, view.pageNumber, async (page) => {

@@ -1,0 +1,46 @@
+import type { Markup, Plain } from '../markup/markup';
+import { plainMarkup } from '../markup/plain-markup';
+import { override, type Dict, type Internals } from './internals';
+
+export function drawPlainMarkups(internals: Internals): void {
+  const { Annotation, Name, Stream, stringToPDFString } = internals;
+
+  function toPlain(value: unknown): Plain {
+    if (value instanceof Name) return value.name;
+    if (value instanceof internals.Dict) return markupOf(value);
+    if (Array.isArray(value)) return value.map(toPlain);
+    if (typeof value === 'string') return stringToPDFString(value);
+    return typeof value === 'number' ? value : undefined;
+  }
+  const markupOf =
+    (dict: Dict): Markup =>
+    (key) =>
+      toPlain(dict.getArray(key));
+
+  function toDict(entries: object, xref: object): Dict {
+    const dict = new internals.Dict(xref);
+    for (const [key, value] of Object.entries(entries)) {
+      const isDict = typeof value === 'object' && !Array.isArray(value);
+      dict.set(
+        key,
+        typeof value === 'string' ? Name.get(value) : isDict ? toDict(value, xref) : value,
+      );
+    }
+    return dict;
+  }
+
+  override(
+    Annotation.prototype,
+    'setAppearance',
+    (original) =>
+      function (dict) {
+        original.call(this, dict);
+        const form = this.appearance ? null : plainMarkup(markupOf(dict));
+        if (!form) return;
+        const bytes = new TextEncoder().encode(form.content);
+        this.appearance = new Stream(bytes, 0, bytes.length, toDict(form.entries, dict.xref));
+        // The form is fitted to this, and is in the page's own coordinates.
+        this.rectangle = [...form.entries.BBox];
+      },
+  );
+}
