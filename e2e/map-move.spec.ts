@@ -10,6 +10,7 @@ import {
   sheetWidth,
   spotOnSheet,
 } from './support/map';
+import { alterDatabase } from './support/stored-database';
 import { expect, test } from './support/test';
 
 const FIRST = 'Weld W-001, Pending';
@@ -118,4 +119,24 @@ test('a balloon can be dragged while its dot stays, and can go back to finding i
   await press(page, 'Automatic');
   await press(page, 'Fit drawing');
   await expect.poll(balloon).toEqual(near(own));
+});
+
+test('on a sheet too full for balloons, a weld is dragged by its dot', async ({ page }) => {
+  const map = page.url();
+  await alterDatabase(
+    page,
+    `CREATE TEMP TABLE more AS WITH RECURSIVE n(i) AS (SELECT 1 UNION SELECT i + 1 FROM n WHERE i < 100)
+       SELECT welds.* FROM welds, n;
+     UPDATE more SET id = 'x' || rowid, code = 'X-' || rowid, codeKey = 'X-' || rowid, pinX = 0.1, pinY = 0.1;
+     INSERT INTO welds SELECT * FROM more`,
+  );
+  await page.goto(map);
+  await press(page, 'Move');
+  await expect(pin(page, FIRST)).toBeHidden();
+
+  await drag(page, await spotOnSheet(page, 0.5, 0.5), await spotOnSheet(page, 0.8, 0.7));
+  await expect(button(page, 'Undo')).toBeEnabled();
+  await alterDatabase(page, "DELETE FROM welds WHERE code LIKE 'X-%'");
+  await page.goto(map);
+  await expectDotAt(page, 'W-001', 0.8, 0.7);
 });

@@ -100,3 +100,20 @@ test('once its welds are placed, a drawing leads on to the next that has some wa
   await expect(button(page, 'Done')).toBeVisible();
   await expect(button(page, 'Next drawing')).toBeHidden();
 });
+
+test('a weld that is on no drawing does not bar the way to the next drawing', async ({ page }) => {
+  await openNewMap(page);
+  const map = page.url();
+  await press(page, 'Back');
+  await importDrawing(page, drawingPicture(), { title: 'Stair' });
+  await press(page, 'Back');
+  await addWeld(page, { 'Weld ID': 'W-9' });
+  await addUnpinned(page, 'W-1');
+  await addUnpinned(page, 'W-2', /^Stair/);
+  await page.goto(`${map}?queue=1`);
+
+  await press(page, 'Place here');
+  await expect(text(page, 'Weld W-9 · 1 left')).toBeVisible();
+  await press(page, 'Next drawing');
+  await expect(text(page, 'Weld W-2 · 2 left')).toBeVisible();
+});

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { color } from '../src/ui/tokens';
 import { answer, button, field, fill, press, tab, text } from './support/controls';
-import { drawingPdf, importDrawing } from './support/drawings';
+import { chooseDrawingFile, drawingPdf, importDrawing } from './support/drawings';
 import { dotPlace, expectDotAt, pin, pinWeld, sheet } from './support/map';
 import { createProject } from './support/projects';
 import { chooseRevisionFile, colorAt, FEATURES, issueOfFrame, setPoint } from './support/revisions';
@@ -81,6 +81,69 @@ test('a revision that is shifted, rotated and scaled takes each pin along, and c
   const postOnA = a.placeOf(FEATURES.post);
   await expectDotAt(page, 'W-4', postOnA.x, postOnA.y);
   await expect(button(page, /^Place/)).toBeHidden();
+
+  await press(page, 'Revisions');
+  await press(page, 'Make Rev B current again');
+  await expect(text(page, 'Not on that sheet, to place again: W-3.')).toBeVisible();
+  await answer(page, 'Make current');
+  await press(page, 'Rev B, current');
+  await expectDotAt(page, 'W-4', post.x, post.y);
+});
+
+test('two points matched in the other order are put right, and a wrong match is not saved unasked', async ({
+  page,
+}) => {
+  const a = await openFirstIssue(page, { 'W-1': FEATURES.leftKnee });
+  const b = await issueOfFrame({ shift: { x: 60, y: -50 }, isRevised: true });
+  const { leftFoot, rightTop, post } = FEATURES;
+  async function match(first: typeof post, second: typeof post) {
+    await press(page, 'Match points');
+    for (const point of [
+      a.placeOf(leftFoot),
+      b.placeOf(first),
+      a.placeOf(rightTop),
+      b.placeOf(second),
+    ])
+      await setPoint(page, point);
+  }
+  await chooseRevisionFile(page, b.file);
+  await press(page, 'Continue');
+
+  await match(post, rightTop);
+  await expect(text(page, 'With those two points the sheets do not line up')).toBeVisible();
+  await press(page, 'Save');
+  await answer(page, 'Cancel');
+
+  await match(rightTop, leftFoot);
+  await expect(text(page, 'The two points were in the other order')).toBeVisible();
+  await press(page, 'Save');
+  await button(page, 'Add weld').waitFor();
+  const { x, y } = b.placeOf(FEATURES.leftKnee);
+  await expectDotAt(page, 'W-1', x, y);
+});
+
+test('a drawing that is imported again is offered as a revision, and deleting it gives its number', async ({
+  page,
+}) => {
+  await openFirstIssue(page, { 'W-1': FEATURES.leftKnee });
+  await press(page, 'Back');
+  const titleBlock = { number: 'S-101', revision: 'C' };
+  await chooseDrawingFile(page, (await issueOfFrame({ isRevised: true, titleBlock })).file);
+  await expect(text(page, 'S-101 · Rev A is in this project already')).toBeVisible();
+  await press(page, 'Add as its revision');
+  await button(page, 'Continue').waitFor();
+  await press(page, 'Back');
+  await press(page, 'Add as its revision');
+  await press(page, 'Continue');
+  await press(page, 'Save');
+  await button(page, 'Add weld').waitFor();
+  await press(page, 'Back');
+  await expect(button(page, 'Frame, S-101 · Rev C, 1 weld, Supersedes Rev A')).toBeVisible();
+  await expect.poll(() => storedPaths(page, 'drawings/')).toHaveLength(6);
+
+  await press(page, /^Options for Frame/);
+  await answer(page, 'Delete drawing');
+  await expect(text(page, 'Delete S-101 · Rev C · Frame?')).toBeVisible();
 });
 
 test('a revision is named from its title block, needs no matching in the same place, and is listed', async ({

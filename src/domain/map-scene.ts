@@ -1,7 +1,7 @@
 import { rememberingLayOut, type LayOut } from './map-layout-memory';
 import { sheetBox, type MapView, type Stage } from './map-view';
 import { pinPlace } from './pin-arrangement';
-import type { Pin, Pinnable } from './pin-geometry';
+import { layOutPins, type Pin, type Pinnable } from './pin-geometry';
 import { gapTo } from './pin-shape';
 import { boxAround, centreOf, contains, grown, pointOn, type Box, type Point } from './plane';
 
@@ -81,6 +81,16 @@ export function composeScene<Weld extends Pinnable>(
   const shown = new Set(pins.map(({ weld }) => weld));
   const dots = near.filter(({ weld }) => !shown.has(weld));
   return { sheet, area, pins, dots, hasDotsInView: inView.some(({ weld }) => !shown.has(weld)) };
+}
+
+/** A weld that shows as a dot is given a balloon, with its whole ID. */
+export function pinIn<Weld extends Pinnable>(
+  { pins, dots, sheet }: Scene<Weld>,
+  isSought: (weld: Weld) => boolean,
+): Pin<Weld> | undefined {
+  const dot = dots.find(({ weld }) => isSought(weld));
+  if (dot) return layOutPins([dot.weld], sheet, { prefix: '' }).pins[0];
+  return pins.find(({ weld }) => isSought(weld));
 }
 
 /**

@@ -3,7 +3,7 @@ import { listPastRevisions } from '@/data/queries/revisions';
 import { listWeldsOnDrawing } from '@/data/queries/welds';
 import type { Store } from '@/data/store';
 import type { Drawing } from '@/domain/records';
-import { countOf } from '@/domain/wording';
+import { countOf, fullDrawingName } from '@/domain/wording';
 import { confirm } from '@/ui/ask';
 import { waitFor } from '@/ui/long-job';
 
@@ -17,7 +17,7 @@ export async function confirmDeleteDrawing(store: Store, drawing: Drawing): Prom
   const sheets =
     past.length > 0 ? ` It takes ${countOf(past.length, 'other revision')} with it.` : '';
   const isSure = await confirm(
-    `Delete ${drawing.title}?`,
+    `Delete ${fullDrawingName(drawing)}?`,
     `${loss}${sheets} This cannot be undone.`,
     'Delete',
   );

@@ -1,38 +1,48 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
 
-import { readTitleBlock, type TitleBlock } from '@/domain/title-block';
-import type { OpenPdf, Region } from '@/platform/pdf-pages/types';
+import { rootMessage } from '@/domain/failures';
+import { readTitleBlock, TITLE_BLOCK_REGION, type TitleBlock } from '@/domain/title-block';
+import type { OpenPdf } from '@/platform/pdf-pages/types';
 import { useSteadyCallback } from '@/ui/use-steady-callback';
 
-const BOTTOM_RIGHT: Region = { x: 0.4, y: 0.5, width: 0.6, height: 0.5 };
+/** `failure` is for the user, where the page's text could not be had at all. */
+export type ReadBlock = TitleBlock & { failure?: string };
 
-/** Empty for a page that cannot be read: the import itself then gives the cause. */
-const titleBlockOf = (pdf: OpenPdf, pageNumber: number, signal: AbortSignal): Promise<TitleBlock> =>
-  pdf.words(pageNumber, BOTTOM_RIGHT, { signal }).then(readTitleBlock, () => ({}));
+const titleBlockOf = (pdf: OpenPdf, pageNumber: number, signal: AbortSignal): Promise<ReadBlock> =>
+  pdf.words(pageNumber, TITLE_BLOCK_REGION, { signal }).then(readTitleBlock, (error: unknown) => ({
+    failure: `The title block could not be read, so enter what it says. (${rootMessage(error)})`,
+  }));
 
-/** Reads one page. A layout effect, so that it goes before the drawing of the sheet, which takes longer. */
+/**
+ * Reads one page, and gives the failure if there is one. A layout effect, so that it goes before the
+ * drawing of the sheet, which takes longer.
+ */
 export function useTitleBlock(
   pdf: OpenPdf | null,
   pageNumber: number,
   onRead: (block: TitleBlock) => void,
-): void {
+): string | undefined {
   const handOver = useSteadyCallback(onRead);
+  const [last, setLast] = useState<{ pageNumber: number; failure?: string }>();
   useLayoutEffect(() => {
     if (!pdf) return;
     const work = new AbortController();
-    void titleBlockOf(pdf, pageNumber, work.signal).then((block) => {
-      if (!work.signal.aborted) handOver(block);
+    void titleBlockOf(pdf, pageNumber, work.signal).then(({ failure, ...block }) => {
+      if (work.signal.aborted) return;
+      setLast({ pageNumber, failure });
+      handOver(block);
     });
     return () => work.abort();
   }, [pdf, pageNumber, handOver]);
+  return last?.pageNumber === pageNumber ? last.failure : undefined;
 }
 
 /** Reads the pages in turn, and keeps what it has read when others are asked for. */
 export function useTitleBlocks(
   pdf: OpenPdf,
   pageNumbers: readonly number[],
-): Record<number, TitleBlock> {
-  const [blocks, setBlocks] = useState<Record<number, TitleBlock>>({});
+): Record<number, ReadBlock> {
+  const [blocks, setBlocks] = useState<Record<number, ReadBlock>>({});
   const next = pageNumbers.find((page) => !blocks[page]);
   useEffect(() => {
     if (next === undefined) return;

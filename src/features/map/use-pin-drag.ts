@@ -2,11 +2,10 @@ import { useEffect, useMemo, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { REACH, type Scene } from '@/domain/map-scene';
+import { REACH, type Dot, type Scene } from '@/domain/map-scene';
 import { sheetBox, type MapView, type Stage } from '@/domain/map-view';
 import type { MapWeld } from '@/domain/map-weld';
 import type { PinPart } from '@/domain/pin-arrangement';
-import type { Pin } from '@/domain/pin-geometry';
 import { gapTo } from '@/domain/pin-shape';
 import { centreOf, distance, fractionAt, pointOn, type Box, type Point } from '@/domain/plane';
 import type { Id } from '@/domain/records';
@@ -49,7 +48,11 @@ interface Options {
   onDrop: (id: Id, place: Point) => void;
 }
 
-function handleOf({ weld, dot, balloon }: Pin<MapWeld>, sheet: Box): Handle {
+/** A weld that shows as a dot is taken by that alone. */
+function handleOf(
+  { weld, dot, balloon = { ...dot, width: 0, height: 0 } }: Dot<MapWeld> & { balloon?: Box },
+  sheet: Box,
+): Handle {
   const fromDot = { ...balloon, x: balloon.x - dot.x, y: balloon.y - dot.y };
   return { id: weld.id, place: fractionAt(sheet, dot), balloon: fromDot };
 }
@@ -76,7 +79,8 @@ export function usePinDrag({ stage, live, scene, part, onDrop }: Options): PinDr
   const grip = useSharedValue<Grip | null>(null);
   const handles = useSharedValue<Handle[]>([]);
   useEffect(() => {
-    handles.set(part ? scene.pins.map((pin) => handleOf(pin, scene.sheet)) : []);
+    const movable = [...(part ? scene.pins : []), ...(part === 'pin' ? scene.dots : [])];
+    handles.set(movable.map((each) => handleOf(each, scene.sheet)));
   }, [handles, scene, part]);
 
   const gesture = useMemo((): PinDrag['gesture'] => {

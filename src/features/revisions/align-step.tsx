@@ -1,8 +1,10 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { alignmentOf, haveSameShape, type PointMatch } from '@/domain/alignment';
+import { alignmentOf, haveSameShape, swapped, type PointMatch } from '@/domain/alignment';
+import { judgeMatch, trialOf } from '@/domain/match-check';
+import { pinPlace } from '@/domain/pin-arrangement';
 import type { Drawing } from '@/domain/records';
 import { outcomeOf, outcomeWords, seemsOutOfLine } from '@/domain/revision-outcome';
 import { drawingReference } from '@/domain/wording';
@@ -12,42 +14,68 @@ import { BarText } from '@/ui/large-text';
 import { layout } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
+import { toast } from '@/ui/toast';
 
 import { useAction } from '../store/use-action';
 import { SheetComparison } from './sheet-comparison';
 import type { ShownSheet } from './sheet-view';
 import { useDifferences } from './use-differences';
 
-const OUT_OF_LINE =
-  'The sheets do not line up at the pins. Match two points, and the pins will follow.';
+const UNMATCHED = {
+  notice: 'The sheets do not line up at the pins. Match two points, and the pins will follow.',
+  question: 'Save without matching?',
+};
+const MISMATCHED = {
+  notice: 'With those two points the sheets do not line up at the pins. Match them again.',
+  question: 'Save with this match?',
+};
 
 interface Props {
   older: ShownSheet;
   newer: Drawing;
   match: PointMatch | null;
   onMatch: () => void;
+  onCorrect: (match: PointMatch) => void;
   onSave: () => Promise<void>;
 }
 
 /** Shows the new sheet over the old, with every pin where saving would put it. */
-export function AlignStep({ older, newer, match, onMatch, onSave }: Props): ReactElement {
+export function AlignStep({
+  older,
+  newer,
+  match,
+  onMatch,
+  onCorrect,
+  onSave,
+}: Props): ReactElement {
   const { outcome, pair } = useMemo(() => {
     const alignment = alignmentOf(older.drawing, newer, match);
     const outcome = outcomeOf(older.welds, alignment);
-    return { outcome, pair: { older: older.drawing, newer, alignment, welds: outcome.following } };
+    const pins = older.welds.flatMap((weld) => pinPlace(weld) ?? []);
+    const trial = match ? trialOf(older.drawing, newer, match, pins) : undefined;
+    return {
+      outcome,
+      pair: { older: older.drawing, newer, alignment, trial, welds: outcome.following },
+    };
   }, [older.drawing, older.welds, newer, match]);
   const differences = useDifferences(pair);
 
-  const isUnmatched = !match && outcome.following.length > 0;
+  const verdict = judgeMatch(differences.fits ?? []);
+  useEffect(() => {
+    if (!match || verdict !== 'swapped') return;
+    toast('The two points were in the other order on the new sheet. That is put right.');
+    onCorrect(swapped(match));
+  }, [match, verdict, onCorrect]);
+
   // Save waits for the preview, which also keeps a stray tap of the last step from saving.
-  const isChecking = !differences.path && !differences.failure;
-  const needsMatch =
-    isUnmatched &&
-    (!haveSameShape(older.drawing, newer) || seemsOutOfLine(outcome, differences.affected));
+  const isChecking = (!differences.path && !differences.failure) || verdict === 'swapped';
+  const misses = match ? verdict === 'misses' : !haveSameShape(older.drawing, newer);
+  const hasPins = outcome.following.length + outcome.fallen.length > 0;
+  const needsMatch = hasPins && (misses || seemsOutOfLine(outcome, differences.affected));
+  const { notice, question } = match ? MISMATCHED : UNMATCHED;
   const save = useAction(async () => {
     const warning = 'The pins would stay where you see them now, which may be off their joints.';
-    if (!needsMatch || (await confirm('Save without matching?', warning, 'Save anyway')))
-      await onSave();
+    if (!needsMatch || (await confirm(question, warning, 'Save anyway'))) await onSave();
   });
 
   return (
@@ -56,7 +84,7 @@ export function AlignStep({ older, newer, match, onMatch, onSave }: Props): Reac
         <View aria-live="polite">
           <Notice
             kind={needsMatch || outcome.fallen.length > 0 ? 'warning' : 'info'}
-            message={needsMatch ? OUT_OF_LINE : outcomeWords(outcome, differences.affected)}
+            message={needsMatch ? notice : outcomeWords(outcome, differences.affected)}
           />
         </View>
         <SheetComparison

@@ -5,13 +5,8 @@ import { getDrawing } from '@/data/queries/drawings';
 import { listPastRevisions } from '@/data/queries/revisions';
 import { listWeldsOnDrawing } from '@/data/queries/welds';
 import { revisionInput } from '@/domain/inputs/revision-input';
-import type { Sheet } from '@/domain/records';
-import {
-  nextRevision,
-  proposedRevision,
-  wrongSheetWarning,
-  type PastRevision,
-} from '@/domain/revisions';
+import type { Id, Sheet } from '@/domain/records';
+import { proposedRevision, wrongSheetWarning, type PastRevision } from '@/domain/revisions';
 
 import { useHandedBefore } from '../drafts/use-draft';
 import type { DrawingSource } from '../drawings/drawing-source';
@@ -27,7 +22,24 @@ import type { ShownSheet } from './sheet-view';
 
 export function NewRevisionScreen(): ReactElement {
   const { drawingId } = useLocalSearchParams<{ drawingId: string }>();
-  const source = useHandedSource();
+  return <NewRevision drawingId={drawingId} source={useHandedSource()} />;
+}
+
+/** What an import had settled before it turned out to be a revision. */
+interface Chosen {
+  pageNumber: number;
+  revision: string;
+  onBack: () => void;
+}
+
+interface Start {
+  drawingId: Id;
+  /** Null after a restart, when the draft has the sheet. */
+  source: DrawingSource | null;
+  chosen?: Chosen;
+}
+
+export function NewRevision({ drawingId, source, chosen }: Start): ReactElement {
   const drawing = useRead(getDrawing, drawingId);
   const welds = useRead(listWeldsOnDrawing, drawingId);
   const past = useRead(listPastRevisions, drawingId);
@@ -35,7 +47,7 @@ export function NewRevisionScreen(): ReactElement {
   if (!drawing || !welds || !past)
     return <AbsentScreen noun="drawing" record={drawing && undefined} />;
   const current = { drawing, welds };
-  if (source) return <PageChoice {...{ current, past, source }} />;
+  if (source) return <PageChoice {...{ current, past, source, chosen }} />;
   if (soFar?.sheet) return <ResumedRevision {...{ current, past, soFar }} sheet={soFar.sheet} />;
   return <Redirect href={`/drawings/${drawingId}/revisions`} />;
 }
@@ -57,14 +69,23 @@ function ResumedRevision({
   return <RevisionSteps {...{ older, past, staged, form }} resumed={soFar} />;
 }
 
-function PageChoice({ current, past, source }: Props & { source: DrawingSource }): ReactElement {
+function PageChoice({
+  current,
+  past,
+  source,
+  chosen,
+}: Props & { source: DrawingSource; chosen?: Chosen }): ReactElement {
   // Saving changes the drawing while this screen still shows, and would start another comparison.
   const [older] = useState(current);
   const { file, pdf } = source;
   const pageCount = pdf?.pageCount ?? 1;
-  const [pageNumber, setPageNumber] = useState(Math.min(pageCount, older.drawing.sourcePage ?? 1));
-  const [isChoosing, setChoosing] = useState(pageCount > 1);
-  const form = useCheckedForm(revisionInput, { revision: nextRevision(older.drawing) });
+  const [pageNumber, setPageNumber] = useState(
+    chosen?.pageNumber ?? Math.min(pageCount, older.drawing.sourcePage ?? 1),
+  );
+  const [isChoosing, setChoosing] = useState(!chosen && pageCount > 1);
+  const form = useCheckedForm(revisionInput, {
+    revision: proposedRevision(chosen ?? {}, older.drawing, past),
+  });
 
   function choose(page: number): void {
     setPageNumber(page);
@@ -76,7 +97,8 @@ function PageChoice({ current, past, source }: Props & { source: DrawingSource }
   ) : (
     <PickedRevision
       {...{ older, past, source, pageNumber, form }}
-      onOtherPage={pageCount > 1 ? () => setChoosing(true) : undefined}
+      typedRevision={chosen?.revision}
+      onStepBack={chosen?.onBack ?? (pageCount > 1 ? () => setChoosing(true) : undefined)}
     />
   );
 }
@@ -84,18 +106,30 @@ function PageChoice({ current, past, source }: Props & { source: DrawingSource }
 function PickedRevision({
   source,
   pageNumber,
+  typedRevision,
   ...steps
 }: Omit<RevisionStepsProps, 'staged'> & {
   source: DrawingSource;
   pageNumber: number;
+  typedRevision?: string;
 }): ReactElement {
   const { older, past, form } = steps;
   const [warning, setWarning] = useState<string | null>(null);
-  useTitleBlock(source.pdf, pageNumber, (printed) => {
-    const revision = proposedRevision(printed, older.drawing, past);
+  const unread = useTitleBlock(source.pdf, pageNumber, (printed) => {
+    const revision = proposedRevision(
+      { revision: typedRevision || printed.revision },
+      older.drawing,
+      past,
+    );
     if (revision !== form.formState.defaultValues?.revision)
       form.reset({ revision }, { keepDirtyValues: true });
     setWarning(wrongSheetWarning(printed, older.drawing, past));
   });
-  return <RevisionSteps {...steps} warning={warning} staged={useStagedSheet(source, pageNumber)} />;
+  return (
+    <RevisionSteps
+      {...steps}
+      warning={warning ?? unread}
+      staged={useStagedSheet(source, pageNumber)}
+    />
+  );
 }

@@ -5,7 +5,7 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { addRevision } from '@/data/commands/revisions';
 import type { PointMatch } from '@/domain/alignment';
 import type { RevisionInput } from '@/domain/inputs/revision-input';
-import type { Sheet } from '@/domain/records';
+import type { Id, Sheet } from '@/domain/records';
 import { takenLabelError, type PastRevision } from '@/domain/revisions';
 
 import { useStepsDraft } from '../drafts/use-draft';
@@ -18,6 +18,7 @@ import type { ShownSheet } from './sheet-view';
 
 /** What a revision's draft keeps. The picked file is gone after a restart, but its sheet is not. */
 export interface RevisionSoFar extends RevisionInput {
+  drawingId: Id;
   sheet?: Sheet;
   match: PointMatch | null;
 }
@@ -30,8 +31,8 @@ export interface RevisionStepsProps {
   form: UseFormReturn<RevisionInput>;
   /** A reason to doubt that this is the drawing's new sheet. */
   warning?: string | null;
-  /** Given for a file with other pages. */
-  onOtherPage?: () => void;
+  /** Given where a step came before these, such as choosing the page. */
+  onStepBack?: () => void;
 }
 
 /** From a chosen page to a saved revision. Its files go with these steps unless they are saved. */
@@ -42,7 +43,7 @@ export function RevisionSteps({
   resumed,
   form,
   warning,
-  onOtherPage,
+  onStepBack,
 }: RevisionStepsProps): ReactElement {
   const { drawing } = older;
   const [step, setStep] = useState<'label' | 'align' | 'match'>('label');
@@ -55,7 +56,7 @@ export function RevisionSteps({
 
   const isSaved = useRef(false);
   const stepBack = {
-    label: onOtherPage,
+    label: onStepBack,
     align: () => setStep('label'),
     match: () => setStep('align'),
   }[step];
@@ -63,7 +64,7 @@ export function RevisionSteps({
   const isChanged = match !== null || typed !== form.formState.defaultValues?.revision;
   useLeaveGuard(isChanged, isSaved, stepBack);
   const saving = useStepsDraft(
-    { revision: typed, sheet: staging.sheet, match } satisfies RevisionSoFar,
+    { drawingId: drawing.id, revision: typed, sheet: staging.sheet, match } satisfies RevisionSoFar,
     {
       isChanged: isChanged || resumed !== undefined,
       isResumed: resumed !== undefined,
@@ -101,5 +102,12 @@ export function RevisionSteps({
     isSaved.current = true;
     router.dismissTo(`/drawings/${drawing.id}`);
   };
-  return <AlignStep {...{ older, newer, match }} onMatch={() => setStep('match')} onSave={save} />;
+  return (
+    <AlignStep
+      {...{ older, newer, match }}
+      onMatch={() => setStep('match')}
+      onCorrect={setMatch}
+      onSave={save}
+    />
+  );
 }

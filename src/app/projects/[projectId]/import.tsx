@@ -1,1 +1,1 @@
-export { ImportScreen as default } from '@/features/drawings/import-screen';
+export { ImportScreen as default } from '@/features/drawing-import/import-screen';

@@ -9,11 +9,11 @@ import { countOf, joinParts } from '@/domain/wording';
 import { Button } from '@/ui/button';
 import { ON_ESCAPE } from '@/ui/escape';
 import { goBack } from '@/ui/header';
-import { layout } from '@/ui/layout';
+import { layout, Stack } from '@/ui/layout';
 
 import { ToolButton } from '../map-bar';
 import { BROWSE, type Behaviour, type MapTools } from './mode';
-import { QueueEnd } from './queue-end';
+import { NextDrawing, QueueEnd } from './queue-end';
 
 const TAP_JOINT = 'Tap its joint, or use the crosshair.';
 
@@ -82,11 +82,17 @@ export function queue({ placer, ...map }: MapTools): Behaviour {
     hasCrosshair: true,
     featuredId: last?.id,
     input: { onTap: (touch) => touch.place && placer.put(touch.place) },
-    offer: hasOthers && (
-      <Button
-        label="Another weld"
-        onPress={() => map.pickFrom('Welds to place', waiting, ({ id }) => placer.turnTo(id))}
-      />
+    offer: (
+      <Stack gap="s">
+        {/* A weld that is on no drawing may well belong on another. */}
+        {waiting.every(({ drawingId }) => !drawingId) && <NextDrawing drawing={map.drawing} />}
+        {hasOthers && (
+          <Button
+            label="Another weld"
+            onPress={() => map.pickFrom('Welds to place', waiting, ({ id }) => placer.turnTo(id))}
+          />
+        )}
+      </Stack>
     ),
     bar: (
       <>

@@ -11,7 +11,22 @@ import { useRead } from '../../store/use-read';
 
 const MAIN = { kind: 'main', style: layout.fill } as const;
 
-/** Done, and the way on to the next drawing that has welds to place, where there is one. */
+/** The props of a button that leads to the next drawing with welds to place, where there is one. */
+function useNextDrawing(drawing: Drawing): { label: string; onPress: () => void } | undefined {
+  const others = useRead(listDrawings, drawing.projectId)?.filter(
+    ({ id, unplacedCount }) => id !== drawing.id && unplacedCount > 0,
+  );
+  const next = others?.find(({ sortOrder }) => sortOrder > drawing.sortOrder) ?? others?.[0];
+  return (
+    next && { label: 'Next drawing', onPress: () => router.replace(`/drawings/${next.id}?queue=1`) }
+  );
+}
+
+export function NextDrawing({ drawing }: { drawing: Drawing }): ReactElement | null {
+  const next = useNextDrawing(drawing);
+  return next ? <Button {...next} /> : null;
+}
+
 export function QueueEnd({
   drawing,
   onDone,
@@ -19,20 +34,11 @@ export function QueueEnd({
   drawing: Drawing;
   onDone: () => void;
 }): ReactElement {
-  const others = useRead(listDrawings, drawing.projectId)?.filter(
-    ({ id, unplacedCount }) => id !== drawing.id && unplacedCount > 0,
-  );
-  const next = others?.find(({ sortOrder }) => sortOrder > drawing.sortOrder) ?? others?.[0];
+  const next = useNextDrawing(drawing);
   return (
     <>
       <Button {...ON_ESCAPE} label="Done" onPress={onDone} {...(!next && MAIN)} />
-      {next && (
-        <Button
-          {...MAIN}
-          label="Next drawing"
-          onPress={() => router.replace(`/drawings/${next.id}?queue=1`)}
-        />
-      )}
+      {next && <Button {...MAIN} {...next} />}
     </>
   );
 }

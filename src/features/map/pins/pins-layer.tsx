@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import type { Scene } from '@/domain/map-scene';
+import { pinIn, type Scene } from '@/domain/map-scene';
 import { sheetBox, type MapView, type Stage } from '@/domain/map-view';
 import type { MapWeld } from '@/domain/map-weld';
 import type { Id } from '@/domain/records';
@@ -48,7 +48,7 @@ export const PinsLayer = memo(function PinsLayer({
     return { width, height, transform: [{ translateX: x }, { translateY: y }] };
   });
   const { sheet, pins } = scene;
-  const held = pins.find(({ weld }) => weld.id === drag.heldId);
+  const held = drag.heldId ? pinIn(scene, ({ id }) => id === drag.heldId) : undefined;
   return (
     <Animated.View style={[styles.layer, position]}>
       {pins.map(({ weld, text, dot, balloon }) => (

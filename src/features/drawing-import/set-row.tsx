@@ -3,15 +3,17 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { PageDetails } from '@/domain/drawing-set';
 import type { DrawingInput } from '@/domain/inputs/drawing-input';
-import type { Id } from '@/domain/records';
+import type { Drawing, Id } from '@/domain/records';
 import type { OpenPdf, Region } from '@/platform/pdf-pages/types';
 import { layout, Row, Section } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { TextField, type TextFieldProps } from '@/ui/text-field';
 import { color, size, space } from '@/ui/tokens';
 
+import { AlreadyImported } from '../drawings/already-imported';
+import { AwaitedNumbers } from '../drawings/awaited-numbers';
+import { referenceLayout } from '../drawings/drawing-fields';
 import { PagePicture } from '../pdf-preview/page-picture';
-import { AwaitedNumbers } from './awaited-numbers';
-import { referenceLayout } from './drawing-fields';
 
 /** Where a title block is usually printed. */
 const CORNER: Region = { x: 0.55, y: 0.75, width: 0.45, height: 0.25 };
@@ -20,14 +22,25 @@ const CORNER_SHAPE = 2.6;
 interface Props {
   projectId: Id;
   pdf: OpenPdf;
+  register: readonly Drawing[];
   page: PageDetails;
+  /** Why its title block could not be read. */
+  unread?: string;
   /** As typed, which may be blank for a moment. */
   typedTitle?: string;
   onType: (change: Partial<DrawingInput>) => void;
 }
 
 /** One page's details, under the corner that they are read from. */
-export function SetRow({ projectId, pdf, page, typedTitle, onType }: Props): ReactElement {
+export function SetRow({
+  projectId,
+  pdf,
+  register,
+  page,
+  unread,
+  typedTitle,
+  onType,
+}: Props): ReactElement {
   const window = useWindowDimensions();
   const width = Math.min(window.width, size.column) - 2 * space.l;
   const { pageNumber } = page;
@@ -50,6 +63,7 @@ export function SetRow({ projectId, pdf, page, typedTitle, onType }: Props): Rea
             alt={`Bottom right corner of page ${pageNumber}`}
           />
         </View>
+        <Notice kind="warning" message={unread} />
         <TextField
           {...field('title', 'Title')}
           value={typedTitle ?? page.title}
@@ -68,6 +82,7 @@ export function SetRow({ projectId, pdf, page, typedTitle, onType }: Props): Rea
           number={page.number ?? ''}
           onChoose={(number) => onType({ number })}
         />
+        <AlreadyImported register={register} details={page} />
       </Section>
     </View>
   );

@@ -4,7 +4,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { listAwaitedDrawings } from '@/data/queries/awaited-drawings';
 import { detailsOfSet, type TypedDetails } from '@/domain/drawing-set';
 import { namesNothing, suggestTitle } from '@/domain/drawing-title';
-import type { Id, StoredPath } from '@/domain/records';
+import type { Drawing, Id, StoredPath } from '@/domain/records';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
@@ -15,14 +15,14 @@ import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 
 import { useStepsDraft } from '../drafts/use-draft';
+import type { DrawingSource } from '../drawings/drawing-source';
+import { PagePicker } from '../drawings/page-picker';
+import { useTitleBlocks } from '../drawings/use-title-blocks';
 import { useLeaveGuard } from '../forms/use-leave-guard';
 import { useWithinLimit } from '../paywall/use-within-limit';
 import { useRead } from '../store/use-read';
-import type { DrawingSource } from './drawing-source';
-import { PagePicker } from './page-picker';
 import { SetForm } from './set-form';
 import { useSourceCopy } from './use-source-copy';
-import { useTitleBlocks } from './use-title-blocks';
 
 /** What the draft of several pages keeps. */
 export interface SetSoFar {
@@ -36,8 +36,7 @@ interface Props {
   projectId: Id;
   source: DrawingSource;
   pdf: OpenPdf;
-  /** Of the first new drawing in the register. */
-  position: number;
+  register: readonly Drawing[];
   firstShown: number;
   /** One page, by a plain tap. Absent for a resumed set, which stays a set. */
   onChoose?: (pageNumber: number) => void;
@@ -48,7 +47,7 @@ interface Props {
 export function PageSteps({
   projectId,
   source,
-  position,
+  register,
   onChoose,
   resumed,
   ...picker
@@ -101,7 +100,9 @@ export function PageSteps({
   if (step === 'reading' || step === 'details') {
     const suggestedTitle = (page: number, index: number): string => {
       const bookmark = bookmarks[page] ?? '';
-      return namesNothing(bookmark) ? suggestTitle(fileName, position + index, page) : bookmark;
+      return namesNothing(bookmark)
+        ? suggestTitle(fileName, register.length + 1 + index, page)
+        : bookmark;
     };
     const pages = detailsOfSet(chosen, typed, { suggestedTitle, printed, awaited });
     const onSaved = (): void => {
@@ -109,7 +110,10 @@ export function PageSteps({
       goBack();
     };
     return (
-      <SetForm {...{ projectId, source, pdf, pages, typed, saving, onSaved }} onType={setTyped} />
+      <SetForm
+        {...{ projectId, register, source, pdf, pages, printed, typed, saving, onSaved }}
+        onType={setTyped}
+      />
     );
   }
 

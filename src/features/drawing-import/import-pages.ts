@@ -8,8 +8,8 @@ import { drawingInput } from '@/domain/inputs/drawing-input';
 import { validate } from '@/domain/inputs/fields';
 import type { Id } from '@/domain/records';
 
-import type { DrawingSource } from './drawing-source';
-import { filesOf, stageSheet } from './stage-sheet';
+import type { DrawingSource } from '../drawings/drawing-source';
+import { filesOf, stageSheet } from '../drawings/stage-sheet';
 
 interface Watch {
   signal: AbortSignal;

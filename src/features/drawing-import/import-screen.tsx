@@ -6,58 +6,69 @@ import { addDrawing } from '@/data/commands/drawings';
 import { listDrawings } from '@/data/queries/drawings';
 import { suggestTitle } from '@/domain/drawing-title';
 import { drawingInput, type DrawingInput } from '@/domain/inputs/drawing-input';
-import type { Id } from '@/domain/records';
+import type { Drawing, Id } from '@/domain/records';
 import { joinParts } from '@/domain/wording';
 import { goBack } from '@/ui/header';
+import { Notice } from '@/ui/notice';
 
 import { useHandedBefore } from '../drafts/use-draft';
+import { FormAlreadyImported } from '../drawings/already-imported';
+import { DrawingFields } from '../drawings/drawing-fields';
+import type { DrawingSource } from '../drawings/drawing-source';
+import { useHandedSource } from '../drawings/handed-source';
+import { SheetPreview, SheetUnderWay } from '../drawings/sheet-preview';
+import { useStagedSheet } from '../drawings/use-staged-sheet';
+import { useTitleBlock } from '../drawings/use-title-blocks';
 import { FormScreen } from '../forms/form-screen';
 import { useCheckedForm } from '../forms/use-checked-form';
+import { NewRevision } from '../revisions/new-revision-screen';
+import type { RevisionSoFar } from '../revisions/revision-steps';
 import { AbsentScreen } from '../shell/absent-screen';
 import { useRead } from '../store/use-read';
-import { DrawingFields } from './drawing-fields';
-import type { DrawingSource } from './drawing-source';
-import { useHandedSource } from './handed-source';
 import { PageSteps, type SetSoFar } from './page-steps';
 import { ResumedImport, type ImportSoFar } from './resumed-import';
 import { ResumedSet } from './resumed-set';
-import { SheetPreview, SheetUnderWay } from './sheet-preview';
-import { useStagedSheet } from './use-staged-sheet';
-import { useTitleBlock } from './use-title-blocks';
 
 interface ImportProps {
   projectId: Id;
   source: DrawingSource;
+  /** The project's drawings before this import. */
+  register: readonly Drawing[];
 }
 
 export function ImportScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const source = useHandedSource();
   const drawings = useRead(listDrawings, projectId);
-  const soFar = useHandedBefore<ImportSoFar | Required<SetSoFar>>();
-  if (!drawings) return <AbsentScreen noun="drawing" />;
-  const position = drawings.length + 1;
-  if (source) return <ImportSteps {...{ projectId, source, position }} />;
-  if (soFar && 'sourcePath' in soFar) return <ResumedSet {...{ projectId, position, soFar }} />;
-  if (soFar?.sheet) return <ResumedImport {...soFar} projectId={projectId} sheet={soFar.sheet} />;
+  const [register, setRegister] = useState(drawings);
+  if (drawings && !register) setRegister(drawings);
+  const soFar = useHandedBefore<ImportSoFar | Required<SetSoFar> | RevisionSoFar>();
+  if (!register) return <AbsentScreen noun="drawing" />;
+  if (source) return <ImportSteps {...{ projectId, source, register }} />;
+  if (soFar && 'drawingId' in soFar)
+    return <NewRevision drawingId={soFar.drawingId} source={null} />;
+  if (soFar && 'sourcePath' in soFar) return <ResumedSet {...{ projectId, register, soFar }} />;
+  if (soFar?.sheet)
+    return <ResumedImport {...soFar} {...{ projectId, register }} sheet={soFar.sheet} />;
   return <Redirect href={`/projects/${projectId}`} />;
 }
 
 /** The form's values live here, so that choosing another page keeps what was typed. */
-function ImportSteps({ position, ...props }: ImportProps & { position: number }): ReactElement {
+function ImportSteps(props: ImportProps): ReactElement {
   const { file, pdf } = props.source;
   const hasPages = pdf !== null && pdf.pageCount > 1;
   const [pageNumber, setPageNumber] = useState(1);
   const [isChoosing, setChoosing] = useState(hasPages);
+  const [revised, setRevised] = useState<Drawing | null>(null);
   const blank = (page?: number): DrawingInput => ({
-    title: suggestTitle(file.name, position, page),
+    title: suggestTitle(file.name, props.register.length + 1, page),
     number: '',
     revision: '',
   });
   const form = useCheckedForm(drawingInput, blank());
 
-  useTitleBlock(isChoosing ? null : pdf, pageNumber, (block) => {
-    if (block.number)
+  const unread = useTitleBlock(isChoosing ? null : pdf, pageNumber, (block) => {
+    if (Object.keys(block).length > 0)
       form.reset({ ...form.formState.defaultValues, ...block }, { keepDirtyValues: true });
   });
 
@@ -67,12 +78,22 @@ function ImportSteps({ position, ...props }: ImportProps & { position: number })
     setChoosing(false);
   }
 
+  if (revised) {
+    const chosen = {
+      pageNumber,
+      revision: form.getValues('revision'),
+      onBack: () => setRevised(null),
+    };
+    return <NewRevision drawingId={revised.id} source={props.source} chosen={chosen} />;
+  }
   return pdf && isChoosing ? (
-    <PageSteps {...props} pdf={pdf} position={position} firstShown={pageNumber} onChoose={choose} />
+    <PageSteps {...props} pdf={pdf} firstShown={pageNumber} onChoose={choose} />
   ) : (
     <NewDrawingForm
       {...props}
       form={form}
+      unread={unread}
+      onRevise={setRevised}
       pageNumber={pageNumber}
       subtitle={joinParts(hasPages && `Page ${pageNumber}`, file.name)}
       onStepBack={hasPages ? () => setChoosing(true) : undefined}
@@ -84,10 +105,21 @@ interface FormProps extends ImportProps {
   form: UseFormReturn<DrawingInput>;
   pageNumber: number;
   subtitle: string;
+  /** Why the title block could not be read. */
+  unread?: string;
+  onRevise: (drawing: Drawing) => void;
   onStepBack?: () => void;
 }
 
-function NewDrawingForm({ projectId, source, pageNumber, ...screen }: FormProps): ReactElement {
+function NewDrawingForm({
+  projectId,
+  source,
+  register,
+  pageNumber,
+  unread,
+  onRevise,
+  ...screen
+}: FormProps): ReactElement {
   const { finish, sheet, fraction, failure } = useStagedSheet(source, pageNumber);
   // Once Save has been pressed, the form itself gives the cause.
   const [isSubmitted, setSubmitted] = useState(false);
@@ -98,6 +130,7 @@ function NewDrawingForm({ projectId, source, pageNumber, ...screen }: FormProps)
       handed={{ fileName: source.file.name, pageNumber, sheet } satisfies ImportSoFar}
       beforeSave={async () => setSubmitted(true)}
       onSave={async (values, store) => addDrawing(store, projectId, await finish(), values)}
+      footer={<FormAlreadyImported {...{ register, onRevise }} />}
       onSaved={(id) => router.replace(`/drawings/${id}`)}
     >
       {sheet ? (
@@ -109,6 +142,7 @@ function NewDrawingForm({ projectId, source, pageNumber, ...screen }: FormProps)
           onCancel={goBack}
         />
       )}
+      <Notice kind="warning" message={sheet && unread} />
       <DrawingFields projectId={projectId} />
     </FormScreen>
   );

@@ -1,18 +1,18 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { describeFailure } from '@/domain/failures';
-import type { Id } from '@/domain/records';
+import type { Drawing, Id } from '@/domain/records';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 
+import { closeSource, reopenSource, type DrawingSource } from '../drawings/drawing-source';
 import { useStore } from '../store/store-context';
-import { closeSource, reopenSource, type DrawingSource } from './drawing-source';
 import { PageSteps, type SetSoFar } from './page-steps';
 
 interface Props {
   projectId: Id;
-  position: number;
+  register: readonly Drawing[];
   soFar: Required<SetSoFar>;
 }
 

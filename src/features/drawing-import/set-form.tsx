@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import type { PageDetails, TypedDetails } from '@/domain/drawing-set';
 import { describeFailure } from '@/domain/failures';
-import type { Id } from '@/domain/records';
+import type { Drawing, Id } from '@/domain/records';
 import { countOf, joinParts } from '@/domain/wording';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 import { ActionBar } from '@/ui/action-bar';
@@ -17,8 +17,9 @@ import { Text } from '@/ui/text';
 import { size, space } from '@/ui/tokens';
 
 import type { Saving } from '../drafts/use-draft-writer';
+import type { DrawingSource } from '../drawings/drawing-source';
+import type { ReadBlock } from '../drawings/use-title-blocks';
 import { pastPaywall, useAction } from '../store/use-action';
-import type { DrawingSource } from './drawing-source';
 import { importPages } from './import-pages';
 import { SetRow } from './set-row';
 
@@ -26,7 +27,9 @@ interface Props {
   projectId: Id;
   source: DrawingSource;
   pdf: OpenPdf;
+  register: readonly Drawing[];
   pages: PageDetails[];
+  printed: Record<number, ReadBlock>;
   typed: TypedDetails;
   onType: (typed: TypedDetails) => void;
   saving: Saving;
@@ -42,7 +45,9 @@ export function SetForm({
   projectId,
   source,
   pdf,
+  register,
   pages,
+  printed,
   typed,
   onType,
   saving,
@@ -84,7 +89,9 @@ export function SetForm({
             <SetRow
               projectId={projectId}
               pdf={pdf}
+              register={register}
               page={item}
+              unread={printed[item.pageNumber]?.failure}
               typedTitle={typed[item.pageNumber]?.title}
               onType={(change) =>
                 onType({ ...typed, [item.pageNumber]: { ...typed[item.pageNumber], ...change } })

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 
 import { addDrawing } from '@/data/commands/drawings';
 import { drawingInput } from '@/domain/inputs/drawing-input';
-import type { Id, Sheet } from '@/domain/records';
+import type { Drawing, Id, Sheet } from '@/domain/records';
 
+import { FormAlreadyImported } from '../drawings/already-imported';
+import { DrawingFields } from '../drawings/drawing-fields';
+import { SheetPreview } from '../drawings/sheet-preview';
 import { FormScreen } from '../forms/form-screen';
 import { useCheckedForm } from '../forms/use-checked-form';
-import { DrawingFields } from './drawing-fields';
-import { SheetPreview } from './sheet-preview';
 
 /** What an import's draft keeps. The picked file is gone after a restart, but its sheet is not. */
 export interface ImportSoFar {
@@ -19,8 +20,9 @@ export interface ImportSoFar {
 
 export function ResumedImport({
   projectId,
+  register,
   ...soFar
-}: Required<ImportSoFar> & { projectId: Id }): ReactElement {
+}: Required<ImportSoFar> & { projectId: Id; register: readonly Drawing[] }): ReactElement {
   const form = useCheckedForm(drawingInput, { title: '', number: '', revision: '' });
   return (
     <FormScreen
@@ -29,6 +31,7 @@ export function ResumedImport({
       form={form}
       handed={soFar}
       onSave={(values, store) => addDrawing(store, projectId, soFar.sheet, values)}
+      footer={<FormAlreadyImported register={register} />}
       onSaved={(id) => router.replace(`/drawings/${id}`)}
     >
       <SheetPreview sheet={soFar.sheet} />

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import type { DrawingInput } from '@/domain/inputs/drawing-input';
+import type { Drawing } from '@/domain/records';
+import { sameDrawingIn } from '@/domain/same-drawing';
+import { shortDrawingName } from '@/domain/wording';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+
+interface Props {
+  /** As it was before this import, which would otherwise find itself once saved. */
+  register: readonly Drawing[];
+  details: Partial<DrawingInput>;
+  onRevise?: (drawing: Drawing) => void;
+}
+
+/** Says so where the project has this drawing already. */
+export function AlreadyImported({ register, details, onRevise }: Props): ReactElement | null {
+  const same = sameDrawingIn(register, details);
+  if (!same) return null;
+  const message = `${shortDrawingName(same)} is in this project already. Save adds a second drawing, without its welds.`;
+  if (!onRevise)
+    return <Notice kind="warning" message={`${message} A new issue goes under its Revisions.`} />;
+  return (
+    <Notice kind="warning" message={message}>
+      <Button label="Add as its revision" onPress={() => onRevise(same)} />
+    </Notice>
+  );
+}
+
+/** The same, of what the form around it holds. */
+export function FormAlreadyImported(props: Omit<Props, 'details'>): ReactElement {
+  return <AlreadyImported {...props} details={useWatch<DrawingInput>()} />;
+}
