@@ -1,4 +1,11 @@
+import { sql } from 'drizzle-orm';
+
+import { expectExportChangesNothing } from '../../test-support/export-round-trip';
 import { randomWalk } from '../../test-support/random-walk/walk';
+import { entryValues, openSmallJob } from '../../test-support/small-job';
+import { importFile } from '../../test-support/weld-logs';
+import { addEntry } from './commands/entries';
+import { recomputeProject } from './statuses/recompute-statuses';
 
 // `npm run random-walk` takes 10,000 steps.
 test('statuses, totals, files, amendments and the export hold after each step of a random walk', async () => {
@@ -13,4 +20,23 @@ test('statuses, totals, files, amendments and the export hold after each step of
       'restore with Keep both',
     ]),
   );
+});
+
+test('the export changes nothing where its last result of a stage is one that does not count', async () => {
+  const { store, projectId, weldId } = await openSmallJob();
+  const hold = entryValues({ dispositionId: 'hold', performedAt: '2026-12-04T13:00:00+00:00' });
+  await addEntry(store, weldId, hold);
+  const rows = ['W-001,REJ,2026-12-03,ACC,2026-12-07', 'W-001,,,REJ,2026-12-07'];
+  await importFile(
+    store,
+    projectId,
+    ['Weld No,RT Result,RT Date,VT Result,VT Date', ...rows].join('\n'),
+  );
+  // A tick such as another project's export brings. For its sake the export lists the VT Accept.
+  await store.write(async (db) => {
+    await db.run(sql`UPDATE entries SET closes = (SELECT json_array(json_object('id', id, 'name', 'RT'))
+      FROM entries WHERE method = 'RT') WHERE dispositionId = 'accept'`);
+    await recomputeProject(db, projectId);
+  });
+  await expectExportChangesNothing(store, projectId);
 });

@@ -109,8 +109,8 @@ export function mergeLogged(
 
   const { openStatusIds } = basis.rules;
   const results = meantResults(logged.results, meanings, basis);
-  const applied = applyResults(results, before, last, openStatusIds);
   const isOwnRecord = current !== null && logged.exported?.recordId === current.id;
+  const applied = applyResults(results, before, last, openStatusIds, isOwnRecord);
   let after: MergedWeld = {
     ...before,
     ...someFacts(logged.facts, changes),

@@ -84,6 +84,7 @@ function matchesByStage(
   history: WeldHistory<Entry>,
   last: LastLogged | null,
   openStatusIds: readonly string[],
+  isOwnRecord: boolean,
 ): Map<string, ResultMatches> {
   const matches = new Map<string, ResultMatches>();
   if (history.entries.length === 0 && !last) return matches;
@@ -111,6 +112,7 @@ function matchesByStage(
       result: current.find(isOfStage),
       lastLogged: last?.results.filter(isOfStage) ?? [],
       isOfVersion1: last?.line === undefined,
+      isOwnRecord,
     };
     const found = matchResults(own, stage, isOpen);
     for (const entry of found.entryOf.values()) if (entry) unnamed.delete(entry);
@@ -124,9 +126,10 @@ export function applyResults(
   history: WeldHistory<Entry>,
   last: LastLogged | null,
   openStatusIds: readonly string[],
+  isOwnRecord: boolean,
 ): AppliedResults {
   const isOpen = isOpenAmong(openStatusIds);
-  const matches = matchesByStage(results, history, last, openStatusIds);
+  const matches = matchesByStage(results, history, last, openStatusIds, isOwnRecord);
   const entries = [...history.entries];
   const [idOf, lastOfStage] = [new Map<MeantResult, string>(), new Map<string, Entry>()];
   const firstNew = nextSequence(entries, history.byHand);

@@ -24,6 +24,8 @@ export interface StageSoFar {
   lastLogged: readonly LastResult[];
   /** Version 1 noted some results as logged that it had ignored. */
   isOfVersion1: boolean;
+  /** The row is this weld's own, from the project's export. */
+  isOwnRecord: boolean;
 }
 
 export interface ResultMatches {
@@ -78,6 +80,8 @@ export function matchResults(
 
   pair(imported, equals);
   pair(inspectors, equals);
+  // The export chooses among the entries, so its order says nothing new about them.
+  if (stage.isOwnRecord && entryOf.size === results.length) return { entryOf, isKnown: true };
   pair(imported, agreesWith);
   pair(
     imported,
