@@ -9,7 +9,7 @@ import { recomputeProject } from './statuses/recompute-statuses';
 
 // `npm run random-walk` takes 10,000 steps.
 test('statuses, totals, files, amendments and the export hold after each step of a random walk', async () => {
-  const counts = await randomWalk(14, 200);
+  const counts = await randomWalk(14, 200, { favoursUntried: true });
   const taken = Object.keys(counts).filter((name) => counts[name].done > 0);
   expect(taken).toEqual(
     expect.arrayContaining([

@@ -78,8 +78,12 @@ async function chooseProject(walk: Walk) {
 }
 
 /** `taken` gets the step's name first, so that a failure can be put down to it. */
-async function takeStep(walk: Walk, taken: string[]): Promise<'done' | 'refused'> {
-  const name = walk.undo && walk.dice.chance(0.2) ? 'undo' : walk.dice.pick(BY_WEIGHT);
+async function takeStep(
+  walk: Walk,
+  choices: string[],
+  taken: string[],
+): Promise<'done' | 'refused'> {
+  const name = walk.undo && walk.dice.chance(0.2) ? 'undo' : walk.dice.pick(choices);
   taken.push(name);
   try {
     await STEPS[name][1](walk);
@@ -91,7 +95,7 @@ async function takeStep(walk: Walk, taken: string[]): Promise<'done' | 'refused'
     await discardStaged(walk.store, walk.staged.splice(0));
   }
   taken.pop();
-  return takeStep(walk, taken);
+  return takeStep(walk, choices, taken);
 }
 
 async function check(walk: Walk, stepName: string) {
@@ -104,8 +108,15 @@ async function check(walk: Walk, stepName: string) {
   await expectExportChangesNothing(store, projectId, dice.chance(0.05) ? 'xlsx' : 'csv');
 }
 
-/** Takes that many random steps on one store, and checks it after each. */
-export async function randomWalk(seed: number, steps: number): Promise<Counts> {
+/**
+ * Takes that many random steps on one store, and checks it after each. A short walk meets the rare
+ * kinds of step only if it `favoursUntried` ones.
+ */
+export async function randomWalk(
+  seed: number,
+  steps: number,
+  { favoursUntried = false } = {},
+): Promise<Counts> {
   const taken: string[] = [];
   const services = seededServices(diceOf(~seed), () => taken.length);
   const walk: Walk = {
@@ -128,7 +139,9 @@ export async function randomWalk(seed: number, steps: number): Promise<Counts> {
   try {
     while (taken.length < steps) {
       await chooseProject(walk);
-      const outcome = await takeStep(walk, taken);
+      const untried = favoursUntried ? Object.keys(STEPS).filter((name) => !counts[name].done) : [];
+      const choices = [...BY_WEIGHT, ...untried.flatMap((name) => Array<string>(60).fill(name))];
+      const outcome = await takeStep(walk, choices, taken);
       counts[taken.at(-1)!][outcome]++;
       await check(walk, taken.at(-1)!);
     }
