@@ -44,11 +44,6 @@ test('with no room left, a large project is backed up and deleted, and its space
   await expect(button(page, 'Create project')).toBeVisible();
   expect(await storedPaths(page)).toEqual([expect.stringMatching(/^signatures/)]);
   await page.goto(IDLE_ADDRESS);
-  await page.waitForTimeout(1000);
-  console.log(
-    quotaSize,
-    JSON.stringify(await browser.send('Storage.getUsageAndQuota', { origin })),
-  );
   await expect.poll(used).toBeLessThan(quotaSize / 3);
 });
 
