@@ -37,8 +37,9 @@ test('one entry with a photo goes on every selected weld, and Undo takes it all 
   await expect(page.getByRole('group', { name: 'Present statuses' })).toContainText(
     '1 Pending1 Rejected',
   );
-  await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
+  await expect(page.getByRole('radio', { checked: true })).toHaveText(['VT']);
   await radio(page, 'Accept').click();
+  await checkbox(page, 'Close these open items too').click();
   await takePhoto(page);
   await press(page, 'Save');
   await expect(button(page, /, Accepted$/)).toHaveCount(2);

@@ -98,12 +98,13 @@ test('a pan from a pin moves the sheet, not the pin, and cannot lose the sheet',
 
 test('zoom and position survive opening a weld and turning the phone', async ({ page }) => {
   await expect(text(page, 'Press and hold a joint')).toBeVisible();
-  await pinWeld(page, 0.45, 0.45);
+  await pinWeld(page, 0.45, 0.4);
   await expect(text(page, 'Press and hold a joint')).toBeHidden();
   await expect(legend(page)).toContainText('1 Pending');
   const fitted = await sheetWidth(page);
   await press(page, 'Zoom in');
-  await expect.poll(() => sheetWidth(page)).toBeCloseTo(2 * fitted, 1);
+  await press(page, 'Zoom in');
+  await expect.poll(() => sheetWidth(page)).toBeCloseTo(4 * fitted, 1);
   const zoomed = await boxOf(sheet(page));
 
   await pin(page, 'Weld W-001, Pending').tap();
@@ -115,7 +116,7 @@ test('zoom and position survive opening a weld and turning the phone', async ({ 
 
   await page.setViewportSize({ width: 844, height: 390 });
   await expect.poll(() => boxOf(sheet(page))).not.toEqual(zoomed);
-  await expectDotAt(page, 'W-001', 0.45, 0.45);
+  await expectDotAt(page, 'W-001', 0.45, 0.4);
   await page.setViewportSize({ width: 390, height: 844 });
   await expect.poll(() => boxOf(sheet(page))).toEqual(zoomed);
 });
@@ -170,7 +171,9 @@ test('a link to a weld centres the map on it, and one asks for its place', async
   const [map, middle] = [page.url(), await middleOf(sheet(page))];
   await pinWeld(page, 0.8, 0.2);
   await openWeld(page, 'W-001');
-  const weldId = page.url().split('/').pop();
+  await press(page, 'Edit weld');
+  await page.waitForURL(/edit$/);
+  const weldId = page.url().split('/').at(-2);
 
   await page.goto(`${map}?show=${weldId}`);
   await expect(pin(page, 'Weld W-001, Pending')).toHaveAttribute('aria-current', 'true');

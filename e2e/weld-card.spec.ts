@@ -63,7 +63,7 @@ test('an open item, a test and a closing each open the form, where a reject fits
   await checkbox(page, /^Closes the RT Reject/).click();
   await expect(text(page, 'Status will be Pending: awaiting VT.')).toBeVisible();
   await saveEntry(page);
-  await expect(timeline(page)).toHaveText([/Closes the RT Reject/, /Closed by a later entry/]);
+  await expect(timeline(page)).toHaveText([/Closes the RT Reject/, /Closed by the UT Accept/]);
 
   await takeStageInHand(page, 'VT');
   await recordInForm(page, 'Hold');

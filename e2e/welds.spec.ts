@@ -101,10 +101,25 @@ test.describe('on one weld', () => {
 
     await button(page, 'Entry options').first().click();
     await answer(page, 'Delete entry');
+    await expect(text(page, /\(VT · Accept · .* the weld becomes Rejected\./)).toBeVisible();
     await answer(page, 'Delete');
     await expect(timeline(page)).toHaveText([/Undercut/]);
     await press(page, 'Back');
     await expect(button(page, 'Weld W-001, Rejected')).toBeVisible();
+  });
+
+  test('a reject whose disposition is cleared does not bring back the Accept before it', async ({
+    page,
+  }) => {
+    await recordEntry(page, 'Accept');
+    await recordEntry(page, 'Reject');
+    await expect(timeline(page)).toHaveCount(2);
+    await button(page, 'Entry options').first().click();
+    await answer(page, 'Edit entry');
+    await press(page, 'Clear choice');
+    await press(page, 'Save');
+    await answer(page, 'Withdraw');
+    await expect(text(page, /^Awaiting VT/)).toBeVisible();
   });
 
   test('a status is set by hand until an entry decides it', async ({ page }) => {

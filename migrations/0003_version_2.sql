@@ -19,6 +19,7 @@ ALTER TABLE `status_labels` ADD `isOpenItem` integer DEFAULT true NOT NULL;--> s
 ALTER TABLE `entries` ADD `closes` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `entries` ADD `earlierValues` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `entries` ADD `revisionId` text;--> statement-breakpoint
+ALTER TABLE `hand_statuses` ADD `endedOn` text;--> statement-breakpoint
 ALTER TABLE `amendments` ADD `recordId` text;--> statement-breakpoint
 ALTER TABLE `amendments` ADD `isRestoration` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `amendments` ADD `filterValues` text DEFAULT '{}' NOT NULL;--> statement-breakpoint

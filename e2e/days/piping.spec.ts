@@ -197,5 +197,5 @@ test('Piping: 600 welds on 40 isometrics, from the contractor’s log and back t
   expect(pdf.pages[0]!.text).toContain('221 entries of 223, each marked as imported');
   expect(pdf.text).toContain('07 (repair)');
   expect(pdf.text).toMatch(/Replaced by 16.*RT-0412.*Repair 1 · welder 07.*RT-0419/s);
-  expect(pdf.pages.at(-1)!.text).toMatch(/Rejected.*Signatures/s);
+  expect(pdf.pages.at(-1)!.text).toMatch(/Reject.*Signatures/s);
 });

@@ -215,7 +215,7 @@ test('Steel: 300 welds on 12 sheets, from one PDF to the reports and a backup', 
   );
   for (let n = 1; n <= 61; n++) expect(today.text).toContain(id(n));
   expect(today.text).not.toContain('W-062');
-  expect(today.pages.at(-1)!.text).toMatch(/Rejected.*References.*Signatures.*Dana Ortiz/s);
+  expect(today.pages.at(-1)!.text).toMatch(/Reject.*References.*Signatures.*Dana Ortiz/s);
 
   expect(open.name).toBe('Riverside-Depot_Open-items-002_2027-01-06.pdf');
   const rejects = readPdf(open.buffer);

@@ -245,6 +245,8 @@ export interface HandStatus {
   statusName: string;
   setAt: Instant;
   hasEnded: boolean;
+  /** The day of the entry that ended it, where that is known. */
+  endedOn?: CalendarDate | null;
 }
 
 export interface StatusLabel {

@@ -12,7 +12,7 @@ import { isOneOf } from '../conditions';
 import { existing } from '../existing';
 import { historiesIn } from '../queries/entries';
 import { getLabels } from '../queries/labels';
-import { entries, handStatuses, projects, reports, welds } from '../schema';
+import { entries, handStatuses, projects, reports, stagesInHand, welds } from '../schema';
 import { derivedColumns } from '../statuses/recompute-statuses';
 import { statusRulesOf } from '../statuses/status-rules';
 import type { Db, Store } from '../store';
@@ -85,6 +85,10 @@ export function restoreRecords(
     const copyIds =
       clashing.length > replaced.length ? await makeCopies(store, db, records, clashing, wait) : [];
     const later = await addLaterReports(db, records, replaced);
+    const inHand = await db
+      .select()
+      .from(stagesInHand)
+      .where(isOneOf(stagesInHand.projectId, replaced));
     // The welds first, so that their triggers still find what was printed of them.
     await db.delete(welds).where(isOneOf(welds.projectId, later.projectIds));
     await db.delete(projects).where(isOneOf(projects.id, replaced));
@@ -93,6 +97,7 @@ export function restoreRecords(
     await fillInSettings(db, records);
     await addDerivedColumns(db, records, during(pause, 0, 0.3));
     await insertProjects(db, records, during(pause, 0.3, 1));
+    await insertRows(db, stagesInHand, inHand);
     for (const { projectId, number } of rowsOf(records, reports))
       await takeNumber(db, projectId, number);
     await noteBackup(db, rowsOf(records, projects), backup.madeAt);

@@ -1,3 +1,4 @@
+import { backUp, restore } from '../../../test-support/backups';
 import { entryValues, openSmallJob, stagePhoto, weldValues } from '../../../test-support/small-job';
 import { getFullHistory } from '../queries/entries';
 import { getWeld } from '../queries/welds';
@@ -93,6 +94,8 @@ test('the stage in hand follows the round, and not a note or an entry made aside
   await addEntry(store, weldId, entryValues({ kind: 'note' }), { isInRound: true });
   expect(await inHand()).toBe('Fit-up');
   await addEntryToEach(store, [weldId], entryValues({ method: 'MT' }));
+  expect(await inHand()).toBe('MT');
+  await restore(store, await backUp(store, projectId), 'replace');
   expect(await inHand()).toBe('MT');
 });
 

@@ -81,7 +81,7 @@ export async function takeBackEntries(
   await updateRows(
     db,
     handStatuses,
-    endedByHand.map((id) => ({ id, hasEnded: false })),
+    endedByHand.map((id) => ({ id, hasEnded: false, endedOn: null })),
   );
 }
 

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { statusOutcomeOf } from '@/domain/log-import/status-outcome';
 
+import { exportFile } from '../../../test-support/export-round-trip';
 import { addIssuedReport } from '../../../test-support/issued-report';
 import { openLoggedJob, type LoggedJob } from '../../../test-support/logged-job';
 import { openTestStore } from '../../../test-support/small-job';
@@ -263,4 +264,22 @@ test('whatever the logs and entries, the preview is what happens, Undo restores,
     },
   );
   await fc.assert(property, { seed: 14, numRuns: 40 });
+});
+
+test('a reject under another report number reopens a weld that the inspector had accepted', async () => {
+  const job = await openLoggedJob();
+  await job.load(logOf('REJ - R1'));
+  await job.record('W1', { dispositionId: 'accept', performedAt: at(15) });
+  await job.load(logOf('REJ - R2'));
+  expect(await job.status('W1')).toBe('rejected');
+});
+
+test('Undo takes back a status set by hand that came with an export', async () => {
+  const [other, job] = [await openLoggedJob(), await openLoggedJob()];
+  for (const each of [other, job]) await each.load(['Weld No,Welder', 'W1,07']);
+  await setStatusByHand(other.store, (await other.weld('W1')).id, 'accepted');
+  const { undo } = await job.load(await exportFile(other.store, other.projectId, 'csv'));
+  expect(await job.status('W1')).toBe('accepted');
+  await undo();
+  expect(await job.status('W1')).toBe('pending');
 });

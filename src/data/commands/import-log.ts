@@ -11,15 +11,16 @@ import { updateRows } from '../bulk';
 import { isOneOf } from '../conditions';
 import { requireRoomFor } from '../free-limits';
 import { getImportBasis } from '../queries/weld-log';
-import { amendments, entries, logMappings, projects, welds } from '../schema';
+import { amendments, entries, handStatuses, logMappings, projects, welds } from '../schema';
 import { recomputeStatuses } from '../statuses/recompute-statuses';
 import type { Db, Store, Undo } from '../store';
-import { takeBackEntries, type AddedEntries } from './entries';
+import { takeBackEntries } from './entries';
 import {
   columnsOf,
   linkReplacements,
   setLastLogged,
   writeLoggedWelds,
+  type AddedLines,
   type ImportedWeld,
 } from './logged-welds';
 import { touchProject } from './touch-project';
@@ -35,7 +36,7 @@ export interface Imported {
   undo: Undo;
 }
 
-interface Written extends AddedEntries {
+interface Written extends AddedLines {
   plan: ImportPlan;
   added: ImportedWeld[];
   changed: ImportedWeld[];
@@ -62,6 +63,7 @@ async function takeBack(store: Store, db: Db, projectId: Id, written: Written): 
   const { plan, added, changed, relogged } = written;
   const isLastChange = (await getImportBasis(db, projectId)).changeCount === written.changeCount;
   await takeBackEntries(db, written);
+  await db.delete(handStatuses).where(isOneOf(handStatuses.id, written.handStatusIds));
   const corrected = changed.flatMap(({ changedEntries }) => changedEntries);
   await updateRows(
     db,
@@ -123,10 +125,11 @@ export function importLog(
     );
     await updateRows(db, projects, [{ ...settingsOf(plan, 'after'), id: projectId }]);
 
-    const [entryIds, endedByHand]: [Id[], Id[]] = [[], []];
+    const [entryIds, handStatusIds, endedByHand]: [Id[], Id[], Id[]] = [[], [], []];
     async function write(part: ImportedWeld[]): Promise<void> {
       const wrote = await writeLoggedWelds(store, db, { projectId, fileName }, part);
       entryIds.push(...wrote.entryIds);
+      handStatusIds.push(...wrote.handStatusIds);
       endedByHand.push(...wrote.endedByHand);
     }
     // Changed welds first, since a new one may take the ID of one that is renamed.
@@ -151,6 +154,7 @@ export function importLog(
       changed,
       relogged,
       entryIds,
+      handStatusIds,
       endedByHand,
       earlierAmendmentIds,
       changeCount,

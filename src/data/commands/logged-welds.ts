@@ -52,13 +52,17 @@ export async function setLastLogged(
   );
 }
 
+export interface AddedLines extends AddedEntries {
+  handStatusIds: Id[];
+}
+
 /** Adds or changes these welds, with their results, inside the caller's transaction. */
 export async function writeLoggedWelds(
   store: Store,
   db: Db,
   { projectId, fileName }: { projectId: Id; fileName: string },
   planned: readonly ImportedWeld[],
-): Promise<AddedEntries> {
+): Promise<AddedLines> {
   const now = store.now();
   const lines = new Map(planned.map((weld) => [weld.id, loggedLines(store, weld, fileName, now)]));
   const changed = planned.filter(({ current }) => current);
@@ -85,21 +89,19 @@ export async function writeLoggedWelds(
 
   const all = [...lines.values()];
   const rows = all.flatMap((each) => each.added);
+  const byHand = all.flatMap((each) => each.byHand);
   await insertRows(db, entries, rows);
   await updateRows(
     db,
     entries,
     all.flatMap((each) => each.changed),
   );
-  await insertRows(
-    db,
-    handStatuses,
-    all.flatMap((each) => each.byHand),
-  );
+  await insertRows(db, handStatuses, byHand);
   await setLastLogged(db, planned);
   const outdated = planned.filter(({ current, newByHand }) => current || newByHand.length > 0);
   return {
     entryIds: rows.map(({ id }) => id),
+    handStatusIds: byHand.map(({ id }) => id),
     endedByHand: await recomputeStatuses(
       store,
       db,

@@ -94,6 +94,7 @@ export const handStatuses = sqliteTable(
     statusName: text().notNull(),
     setAt: text().notNull(),
     hasEnded: integer(BOOLEAN).notNull().default(false),
+    endedOn: text(),
   },
   (table) => [index('hand_statuses_by_weld').on(table.weldId)],
 );

@@ -1,10 +1,11 @@
 // A weld's status and keys are stored with it, so that lists can page, filter and count in SQL.
 import { eq } from 'drizzle-orm';
 
-import type { Entry, Id, StatusSummary, Weld } from '@/domain/records';
+import type { Entry, HandStatus, Id, StatusSummary, Weld } from '@/domain/records';
 import { weldSearchKey } from '@/domain/search/search-key';
 import { inBatches, noPause } from '@/domain/slices';
-import { handStatusHasEnded } from '@/domain/statuses/hand-status';
+import { endsHandStatus } from '@/domain/statuses/hand-status';
+import { countsFrom } from '@/domain/statuses/past-status';
 import type { WeldHistory } from '@/domain/statuses/stage-results';
 import {
   awaitedStages,
@@ -72,20 +73,18 @@ export async function listWeldsWithHistory(
 
 /** Gives the hand-set statuses that it ended, which only an Undo may bring back. */
 export async function saveStatuses(db: Db, read: WeldsWithHistory): Promise<Id[]> {
-  const ended: Id[] = [];
+  const ended: Pick<HandStatus, 'id' | 'hasEnded' | 'endedOn'>[] = [];
   const derived = read.welds.map((weld) => {
     const history = read.historyOf(weld.id);
-    for (const hand of history.byHand)
-      if (!hand.hasEnded && handStatusHasEnded(hand, history.entries)) ended.push(hand.id);
+    for (const hand of history.byHand.filter(({ hasEnded }) => !hasEnded)) {
+      const ending = history.entries.find((entry) => endsHandStatus(entry, hand, history.entries));
+      if (ending) ended.push({ id: hand.id, hasEnded: true, endedOn: countsFrom(ending) });
+    }
     return { id: weld.id, ...derivedColumns(weld, history, read.rules) };
   });
-  await updateRows(
-    db,
-    handStatuses,
-    ended.map((id) => ({ id, hasEnded: true })),
-  );
+  await updateRows(db, handStatuses, ended);
   await updateRows(db, welds, derived);
-  return ended;
+  return ended.map(({ id }) => id);
 }
 
 /** Ends every command that changes a project's welds or their history. Gives what `saveStatuses` does. */

@@ -157,10 +157,20 @@ export function applyResults(
     let entry: Entry;
     if (known && isImported(known)) {
       const corrected = withResult(known, result, nextRepair);
+      const isRenumbered =
+        known.reportNumber !== null &&
+        corrected.reportNumber !== known.reportNumber &&
+        !entries.some(
+          (other) =>
+            isImported(other) &&
+            isSameStage(other.method, known.method) &&
+            other.sequence > known.sequence,
+        );
       // It is news to the inspector, so it outranks their entry of that day as a new result would.
       const isReopened =
         isOpen(corrected) &&
         (!isOpen(known) ||
+          isRenumbered ||
           (known.performedAt !== UNDATED && corrected.performedAt > known.performedAt));
       const isMoved =
         !match?.isKnown &&

@@ -1,4 +1,5 @@
 import {
+  imported,
   onJanuary,
   STATUS_OF,
   USUAL_RULES,
@@ -35,6 +36,11 @@ test.each<[Line[], string, string]>([
   [['RT Reject'], 'RT Reject', 'rejected'],
   [['VT Reject'], 'VT Accept', 'Closes the VT Reject of 5 Jan 2027. accepted'],
   [['VT Reject'], 'VT Hold', 'Closes the VT Reject of 5 Jan 2027. hold'],
+  [
+    ['VT Hold', imported('VT Reject')],
+    'VT Accept',
+    'Closes the VT Hold of 5 Jan 2027. Closes the VT Reject of 6 Jan 2027. accepted',
+  ],
   [['hand hold'], 'VT Accept', 'Ends the hold set by hand on 5 Jan 2027. accepted'],
 ])('after %j, the form says of %s: %s', (lines, entry, words) => {
   expect(said(entry, weldWith(...lines))).toBe(words);

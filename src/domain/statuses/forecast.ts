@@ -3,6 +3,7 @@ import type { Entry, HandStatus, StatusSummary } from '../records';
 import { nextSequence, type StatusEntry } from './entry-order';
 import { endsHandStatus } from './hand-status';
 import { currentResults, isHandStatus, type WeldHistory } from './stage-results';
+import { isSameStage } from './stages';
 import { statusSummaryOf, type StatusRules, type StatusWeld } from './weld-status';
 
 /** With an `id`, it corrects that entry. */
@@ -54,11 +55,20 @@ export function forecast(draft: DraftEntry, weld: WeldSoFar, rules: StatusRules)
     after.openItems.some(
       (item) => item.id === id || (item === saved && item.statusId === statusId),
     );
+  // A log's reject that waited behind the inspector's own item is closed with it.
+  const overtaken = before.leftOut.filter(
+    (entry) =>
+      rules.openStatusIds.includes(entry.statusId ?? '') &&
+      isResult &&
+      isSameStage(entry.method, draft.method),
+  );
   return {
     ...statusSummaryOf(weld, history, rules),
     isBackdated: !isResult,
     ends: [
-      ...before.openItems.filter((item) => !isHandStatus(item) && !staysOpen(item)),
+      ...[...before.openItems, ...overtaken].filter(
+        (item) => !isHandStatus(item) && !staysOpen(item),
+      ),
       ...(before.hand && !after.hand ? [before.hand] : []),
     ],
   };

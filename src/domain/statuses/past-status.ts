@@ -4,21 +4,23 @@ import { endsHandStatus } from './hand-status';
 import type { WeldHistory } from './stage-results';
 import { statusSummaryOf, type StatusRules, type StatusWeld } from './weld-status';
 
+/** An undated result counts from the day of its import. */
+export const countsFrom = ({ performedAt, createdAt }: Entry): CalendarDate =>
+  dayOf(performedAt === UNDATED ? createdAt : performedAt);
+
 /** The weld as it stood at that day's end, under today's rules. Each line goes by its own clock. */
 export function weldAtEndOf<W extends StatusWeld & WeldHistory<Entry>>(
   day: CalendarDate,
   weld: W,
   rules: StatusRules,
 ): W & StatusSummary {
-  const entries = weld.entries.filter(
-    ({ performedAt, createdAt }) => dayOf(performedAt === UNDATED ? createdAt : performedAt) <= day,
-  );
-  // The rule finds an ending entry by itself. The flag is needed only where that entry was deleted.
-  const asThen = (hand: HandStatus): HandStatus => ({
-    ...hand,
-    hasEnded:
-      hand.hasEnded && !weld.entries.some((entry) => endsHandStatus(entry, hand, weld.entries)),
-  });
+  const entries = weld.entries.filter((entry) => countsFrom(entry) <= day);
+  // The rule finds an ending entry by itself, unless that entry has been deleted.
+  const hadEnded = (hand: HandStatus): boolean =>
+    hand.hasEnded &&
+    (hand.endedOn ?? day) <= day &&
+    !weld.entries.some((entry) => endsHandStatus(entry, hand, weld.entries));
+  const asThen = (hand: HandStatus): HandStatus => ({ ...hand, hasEnded: hadEnded(hand) });
   const then = {
     ...weld,
     entries,

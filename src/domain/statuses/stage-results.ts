@@ -37,7 +37,15 @@ export function currentResults<E extends StatusEntry>(
   const isOpen = (line: E | HandStatus): boolean => rank(line) >= 0;
   const names = (entry: E, item: E): boolean => entry.closes.some(({ id }) => id === item.id);
   const inspections = inspectionsInOrder(entries, isOpen);
-  const hand = handStatusInForce(entries, byHand);
+  const set = handStatusInForce(entries, byHand);
+  // An Accepted set by hand must not come back once a log has rejected the weld.
+  const isOverruled =
+    set &&
+    !isOpen(set) &&
+    inspections.some(
+      (entry) => isOpen(entry) && isImported(entry) && entry.sequence > set.sequence,
+    );
+  const hand = isOverruled ? undefined : set;
 
   const isClosed = (item: E): boolean =>
     isOpen(item) &&

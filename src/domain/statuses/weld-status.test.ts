@@ -184,6 +184,7 @@ describe('an imported result', () => {
 
   test('that is an open item outranks an Accept set by hand', () => {
     expect(status('hand accepted', imported('RT Reject'))).toBe('rejected');
+    expect(status('hand accepted', imported('RT Reject'), at('RT', 7))).toBe('pending');
   });
 
   test.each([UNDATED, onJanuary(5, '00:00')])(
@@ -206,6 +207,15 @@ test('a past day has the status that the weld had at its end', () => {
     (day) => weldAtEndOf(`2027-01-0${day}`, weld, USUAL_RULES).statusId,
   );
   expect(statuses).toEqual(['pending', 'hold', 'rejected', 'accepted', 'cut-out']);
+});
+
+test('a Hold set by hand stays on its day when the entry that ended it is deleted', () => {
+  const weld = weldWith(at('hand hold', 2));
+  Object.assign(weld.byHand[0]!, { hasEnded: true, endedOn: '2027-01-03' });
+  expect([2, 3].map((day) => weldAtEndOf(`2027-01-0${day}`, weld, USUAL_RULES).statusId)).toEqual([
+    'hold',
+    'pending',
+  ]);
 });
 
 describe('for any history', () => {

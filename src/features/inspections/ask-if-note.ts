@@ -1,6 +1,8 @@
 import { SaveCancelled } from '@/domain/failures';
 import type { EntryInput } from '@/domain/inputs/entry-input';
-import { ask } from '@/ui/ask';
+import type { Entry } from '@/domain/records';
+import { openItemName } from '@/domain/statuses/status-words';
+import { ask, confirm } from '@/ui/ask';
 
 /** An inspection with no disposition takes the place of a result. Mostly a note was meant. */
 export async function askIfNote(values: EntryInput, hasResult: boolean): Promise<EntryInput> {
@@ -15,4 +17,12 @@ export async function askIfNote(values: EntryInput, hasResult: boolean): Promise
   });
   if (!kind) throw new SaveCancelled();
   return { ...values, kind };
+}
+
+/** A saved result never becomes a note, which would quietly bring back the result before it. */
+export async function confirmNoDisposition(values: EntryInput, entry: Entry): Promise<void> {
+  if (values.dispositionId !== '' || !entry.statusId) return;
+  const effect = `No disposition is chosen. The entry stays as an inspection, with no ${values.method} result.`;
+  if (!(await confirm(`Withdraw the ${openItemName(entry)}?`, effect, 'Withdraw')))
+    throw new SaveCancelled();
 }

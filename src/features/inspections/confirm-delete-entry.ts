@@ -1,17 +1,32 @@
 import { deleteEntry } from '@/data/commands/entries';
-import type { Store } from '@/data/store';
+import { getStatusLabel } from '@/data/queries/labels';
+import { getWeldDetail } from '@/data/queries/weld-detail';
+import type { Db, Store } from '@/data/store';
 import { whenPerformed } from '@/domain/imported-entries';
 import type { Entry } from '@/domain/records';
 import { isNote } from '@/domain/statuses/entry-order';
+import { statusSummaryOf } from '@/domain/statuses/weld-status';
+import { joinParts } from '@/domain/wording';
 import { confirm } from '@/ui/ask';
 
+/** Empty where the status stays as it is. */
+async function statusChangeWithout(db: Db, entry: Entry): Promise<string> {
+  const detail = await getWeldDetail(db, entry.weldId);
+  if (!detail) return '';
+  const { weld, history, rules } = detail;
+  const entries = history.entries.filter(({ id }) => id !== entry.id);
+  const { statusId } = statusSummaryOf(weld, { ...history, entries }, rules);
+  const status = statusId !== weld.statusId && (await getStatusLabel(db, statusId));
+  return status ? `, and the weld becomes ${status.name}` : '';
+}
+
 export async function confirmDeleteEntry(store: Store, entry: Entry): Promise<boolean> {
-  const [noun, effect] = isNote(entry)
-    ? ['note', '']
-    : ['entry', ', and the weld’s status follows the entries that remain'];
+  const noun = isNote(entry) ? 'note' : 'entry';
+  const name = joinParts(entry.method, entry.dispositionName, whenPerformed(entry));
+  const effect = await store.read((db) => statusChangeWithout(db, entry));
   const isSure = await confirm(
     `Delete this ${noun}?`,
-    `The ${noun} (${whenPerformed(entry)}) and its photos are removed${effect}. This cannot be undone.`,
+    `The ${noun} (${name}) and its photos are removed${effect}. This cannot be undone.`,
     'Delete',
   );
   if (isSure) await deleteEntry(store, entry.id);

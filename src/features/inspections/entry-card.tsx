@@ -10,13 +10,11 @@ import { ENTRY_KIND_NAMES } from '@/domain/history';
 import { whenPerformed } from '@/domain/imported-entries';
 import type { FullEntry, Weld } from '@/domain/records';
 import { isNote } from '@/domain/statuses/entry-order';
-import { closesWords } from '@/domain/statuses/status-words';
 import { repairText, weldersText } from '@/domain/weld-facts';
 import { joinParts, measurement } from '@/domain/wording';
 import { ask } from '@/ui/ask';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row, Stack } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { TitleBlock } from '@/ui/title-block';
 import { space } from '@/ui/tokens';
@@ -32,7 +30,8 @@ interface Props {
   entry: FullEntry;
   /** The weld's, as they are now. */
   weldersNow: Weld['welders'];
-  remark: string | null;
+  /** What it closes, what closed it, or that it does not count. */
+  remark: string;
 }
 
 export const EntryCard = memo(function EntryCard({
@@ -84,8 +83,7 @@ export const EntryCard = memo(function EntryCard({
         </View>
         <IconButton label="Entry options" icon={Ellipsis} onPress={openMenu} style={styles.menu} />
       </Row>
-      <Notice message={remark} />
-      {entry.closes.length > 0 && <Text variant="label">{closesWords(entry)}</Text>}
+      {remark !== '' && <Text variant="label">{remark}</Text>}
       {entry.repair && <Text variant="label">{repairText(entry.repair)}</Text>}
       {entry.observation !== null && <Text selectable>{entry.observation}</Text>}
       <PhotoStrip photos={entry.photos} />

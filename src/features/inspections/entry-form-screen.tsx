@@ -17,7 +17,7 @@ import { usePhotoIntake } from '../photos/use-photo-intake';
 import { AbsentScreen } from '../shell/absent-screen';
 import { useStore } from '../store/store-context';
 import { useReadOnce } from '../store/use-read';
-import { askIfNote } from './ask-if-note';
+import { askIfNote, confirmNoDisposition } from './ask-if-note';
 import { confirmDeleteEntry } from './confirm-delete-entry';
 import { EntryFields } from './entry-fields';
 import { FractionKeys, useTypedField } from './fraction-keys';
@@ -62,12 +62,15 @@ function EntryForm({ detail, entry, stage, dispositionId = '' }: Props): ReactEl
   const isInRound = !entry && !stage;
 
   async function save(typedValues: EntryInput, saver: Store): Promise<void> {
+    if (entry) {
+      await confirmNoDisposition(typedValues, entry);
+      return updateEntry(saver, entry.id, typedValues);
+    }
     const values = await askIfNote(
       typedValues,
-      (entry ? [entry] : history.entries).some(({ statusId }) => statusId),
+      history.entries.some(({ statusId }) => statusId),
     );
-    if (entry) await updateEntry(saver, entry.id, values);
-    else await addEntry(saver, weld.id, values, { isInRound });
+    await addEntry(saver, weld.id, values, { isInRound });
   }
 
   return (

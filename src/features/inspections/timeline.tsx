@@ -7,7 +7,7 @@ import { weldHistory } from '@/domain/history';
 import type { FullEntry, StatusLabel, Weld } from '@/domain/records';
 import { isNote } from '@/domain/statuses/entry-order';
 import { openStatusIds } from '@/domain/statuses/fixed-statuses';
-import type { CurrentResults } from '@/domain/statuses/stage-results';
+import { closingRemarks } from '@/domain/statuses/closing-entries';
 import { joinParts } from '@/domain/wording';
 import { layout, Section } from '@/ui/layout';
 import { StatusDot } from '@/ui/status-dot';
@@ -20,24 +20,16 @@ import { EntryCard } from './entry-card';
 
 const NOTE = { colorHex: color.paper, mark: 'ring' } as const;
 
-/** Why an entry does not decide its stage, where that would puzzle. */
-function remarkOn(entry: FullEntry, { closed, leftOut }: CurrentResults<FullEntry>): string | null {
-  if (closed.includes(entry)) return 'Closed by a later entry of another stage.';
-  return leftOut.includes(entry)
-    ? 'Not counted: it would close what the inspector recorded.'
-    : null;
-}
-
 interface Props {
   weld: Weld;
   history: History<FullEntry>;
-  current: CurrentResults<FullEntry>;
 }
 
 /** A weld's history, newest first. */
-export function Timeline({ weld, history, current }: Props): ReactElement {
+export function Timeline({ weld, history }: Props): ReactElement {
   const statuses = useStatuses();
-  const lines = weldHistory(history.entries, history.byHand, openStatusIds(statuses.all)).reverse();
+  const openIds = openStatusIds(statuses.all);
+  const lines = weldHistory(history.entries, history.byHand, openIds).reverse();
   return (
     <Section title="History">
       {lines.length === 0 ? (
@@ -58,7 +50,7 @@ export function Timeline({ weld, history, current }: Props): ReactElement {
                   <EntryCard
                     entry={entry}
                     weldersNow={weld.welders}
-                    remark={remarkOn(entry, current)}
+                    remark={closingRemarks(entry, history, openIds).join('\n')}
                   />
                 ) : (
                   <>

@@ -63,7 +63,7 @@ export const WeldRecord = memo(function WeldRecord({
         />
       ))}
       <Lineage {...detail} />
-      <Timeline weld={weld} history={history} current={current} />
+      <Timeline weld={weld} history={history} />
       <WeldAmendments amendments={amendments} />
       <Section title="Facts">
         <TitleBlock

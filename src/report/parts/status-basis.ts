@@ -20,7 +20,7 @@ export function statusTime({ choices, generatedAt }: ReportSnapshot): string {
   const day = statusDay(choices);
   if (!day) return '';
   return day < dayOf(generatedAt)
-    ? `Statuses as they stood at the end of ${formatDate(day)}`
+    ? `Statuses as they stood at the end of ${formatDate(day)}, by the stages required now`
     : `Statuses as they stood on ${formatDate(dayOf(generatedAt))}, when this report was made`;
 }
 
