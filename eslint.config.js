@@ -19,32 +19,39 @@ const WITH_DOM = [
 ];
 
 /** These run in plain Node as well as on a phone, and are handed the platform's services. */
-const CORE = ['domain', 'data', 'report', 'exchange'];
+const CORE = ['jobs', 'data', 'report', 'exchange', 'domain', 'lib'];
 
-/** Imports point down: app → features → ui, data, report, exchange → domain. */
-const MAY_NOT_IMPORT = {
-  features: ['app'],
-  ui: ['app', 'features', 'data', 'report', 'exchange'],
-  platform: ['app', 'features', 'data', 'report', 'exchange'],
-  report: ['app', 'features', 'ui'],
-  exchange: ['app', 'features', 'ui'],
-  data: ['app', 'features', 'ui'],
-  domain: ['app', 'features', 'ui', 'data', 'report', 'exchange'],
-};
+/** From the top down. Each may import only those below it, and those of its own rank. */
+const LAYERS = [
+  ['app'],
+  ['features'],
+  ['app-kit'],
+  ['ui', 'jobs'],
+  ['data', 'report', 'exchange'],
+  ['domain'],
+  ['lib'],
+];
+
+const inSource = (names) => names.map((name) => `src/${name}`);
 
 const zones = [
-  ...Object.entries(MAY_NOT_IMPORT).map(([layer, above]) => ({
-    target: `src/${layer}`,
-    from: above.map((name) => `src/${name}`),
-    message: 'Imports point down: app → features → ui, data, report, exchange → domain.',
+  ...LAYERS.slice(1).map((rank, at) => ({
+    target: inSource(rank),
+    from: inSource(LAYERS.slice(0, at + 1).flat()),
+    message: `Imports point down: ${LAYERS.map((names) => names.join(', ')).join(' → ')}.`,
   })),
+  {
+    target: inSource(['ui', 'platform']),
+    from: inSource(['app', 'features', 'app-kit', 'jobs', 'data', 'report', 'exchange']),
+    message: 'Controls and device services know nothing of the records.',
+  },
   {
     target: CORE.map((layer) => `src/${layer}`),
     from: 'src/platform',
     except: readdirSync(`${__dirname}/src/platform`).map((service) => `./${service}/types.ts`),
     message: 'This layer is handed platform services, and may import only their types.',
   },
-  { target: 'src', from: ['test-support', 'e2e', 'scripts', 'bench'] },
+  { target: 'src', from: ['tests', 'scripts', 'bench'] },
 ];
 
 const NODE = {
@@ -86,6 +93,20 @@ module.exports = defineConfig(
     },
   },
   {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '{@,@tests}/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: ['builtin'],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc' },
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.{js,mjs,cjs}'],
     languageOptions: {
       globals: { __dirname: 'readonly', Buffer: 'readonly', jest: 'readonly' },
@@ -107,7 +128,7 @@ module.exports = defineConfig(
   },
   {
     // Playwright reads a fixture's needs from its destructured argument, even when there are none.
-    files: ['e2e/**'],
+    files: ['tests/browser/**'],
     rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
   {

@@ -1,5 +1,6 @@
 const SOURCE = {
   '^@/(.*)$': '<rootDir>/src/$1',
+  '^@tests/(.*)$': '<rootDir>/tests/$1',
   // The builds that phones and browsers get, which have none of Node's modules to lean on.
   '^pdfkit$': '<rootDir>/node_modules/pdfkit/js/pdfkit.browser.mjs',
   '^@zip.js/zip.js/(.*)$': '<rootDir>/node_modules/@zip.js/zip.js/$1',
@@ -44,12 +45,12 @@ function phone(platform) {
   return {
     ...preset,
     displayName: platform,
-    testMatch: ['<rootDir>/phone-tests/**/*.test.tsx'],
+    testMatch: ['<rootDir>/tests/phone/**/*.test.tsx'],
     moduleNameMapper: { ...SOURCE, ...preset.moduleNameMapper },
     transform: {
-      '\\.(jpg|pdf|png|ttf|xml)$': '<rootDir>/phone-tests/support/asset-transformer.js',
+      '\\.(jpg|pdf|png|ttf|xml)$': '<rootDir>/tests/phone/support/asset-transformer.js',
       '\\.m?[jt]sx?$': [
-        '<rootDir>/phone-tests/support/babel-once.js',
+        '<rootDir>/tests/phone/support/babel-once.js',
         { ...options, plugins: [IMPORT_AS_REQUIRE] },
       ],
     },
@@ -57,7 +58,7 @@ function phone(platform) {
       pattern.replace('(?!(', `(?!(${UNCOMPILED.join('|')}|`),
     ),
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/phone-tests/support/native-modules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/tests/phone/support/native-modules.ts'],
   };
 }
 
@@ -74,7 +75,7 @@ module.exports = {
       sandboxInjectedGlobals: BUSY_GLOBALS,
       testMatch: ['<rootDir>/src/**/*.test.ts'],
       moduleNameMapper: SOURCE,
-      transform: { '\\.(m?js|tsx?)$': '<rootDir>/test-support/quick-transformer.js' },
+      transform: { '\\.(m?js|tsx?)$': '<rootDir>/tests/support/quick-transformer.js' },
       transformIgnorePatterns: [
         `/node_modules/(?!@exodus/|@zip.js/|exifreader/|image-meta/|jschardet/|saxen/|expo-iap/|expo/virtual/|${PDFKIT})`,
       ],

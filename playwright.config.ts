@@ -20,7 +20,7 @@ const UNWANTED_FEATURES = [
 ];
 
 export default defineConfig({
-  testDir: 'e2e',
+  testDir: 'tests/browser',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: Math.min(4, Math.max(2, availableParallelism() - 1)),

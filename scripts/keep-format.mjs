@@ -1,3 +1,3 @@
 import { runTool } from './lib/run-tool.mjs';
 
-await runTool('test-support/formats/keep-format.ts');
+await runTool('tests/formats/keep-format.ts');

@@ -2,7 +2,7 @@ import { installTools } from './lib/install.mjs';
 import { runTool } from './lib/run-tool.mjs';
 import { buildWebIfChanged } from './lib/web-build.mjs';
 
-await runTool('e2e/kill/run.ts', async () => {
+await runTool('tests/browser/kill/run.ts', async () => {
   installTools();
   (await import('./lib/install-browser.mjs')).installBrowser();
   await buildWebIfChanged();

@@ -2,7 +2,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import { dayOf, instantOf } from '../src/domain/dates';
+import { dayOf, instantOf } from '../src/lib/dates';
 import { describeLog } from '../src/exchange/weld-log/describe-log';
 import { openLogFile } from '../src/exchange/weld-log/files/open-log-file';
 

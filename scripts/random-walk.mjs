@@ -1,3 +1,3 @@
 import { runTool } from './lib/run-tool.mjs';
 
-await runTool('test-support/random-walk/run.ts');
+await runTool('tests/random-walk/run.ts');

@@ -1,13 +1,13 @@
 // `npm run pictures`: the README's pictures, from the sample project in the running app.
 import { execFileSync } from 'node:child_process';
 
-import { button, press, tab } from '../../e2e/support/controls';
-import { pin } from '../../e2e/support/map';
-import { thumbnails } from '../../e2e/support/photos';
-import { generateReport } from '../../e2e/support/report';
-import { test } from '../../e2e/support/test';
-import { openWeld } from '../../e2e/support/welds';
-import { readPdf } from '../../test-support/read-pdf';
+import { button, press, tab } from '../../tests/browser/support/controls';
+import { pin } from '../../tests/browser/support/map';
+import { thumbnails } from '../../tests/browser/support/photos';
+import { generateReport } from '../../tests/browser/support/report';
+import { test } from '../../tests/browser/support/test';
+import { openWeld } from '../../tests/browser/support/welds';
+import { readPdf } from '../../tests/support/read-pdf';
 
 test.use({ viewport: { width: 390, height: 800 }, deviceScaleFactor: 1.5 });
 

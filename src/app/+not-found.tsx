@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/absent-screen';
+export { NotFoundScreen as default } from '@/app-kit/navigation/absent-screen';

@@ -1,8 +1,8 @@
-import { amendmentTitle } from '@/domain/amendment';
-import { copyPath } from '@/domain/stored-path';
-import { WELD_FACT_KEYS } from '@/domain/weld-facts';
+import { amendmentTitle } from '@/domain/reports/amendment';
+import { copyPath } from '@/domain/records/stored-path';
+import { WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
 
-import { addDraft, addIssuedReport, snapshotOf } from '../../test-support/issued-report';
+import { addDraft, addIssuedReport, snapshotOf } from '@tests/support/issued-report';
 import {
   addSmallDrawing,
   entryValues,
@@ -10,16 +10,22 @@ import {
   openTestStore,
   stagePhoto,
   weldValues,
-} from '../../test-support/small-job';
-import { importFile } from '../../test-support/weld-logs';
-import { cutOutWeld, withdrawCutOut } from './commands/cut-out';
-import { deleteDrawing, updateDrawing } from './commands/drawings';
-import { addEntry, addEntryToEach, deleteEntry, updateEntry } from './commands/entries';
-import { deleteProject } from './commands/projects';
-import { setStatusByHand } from './commands/weld-status';
-import { arrangePin, createWeld, deleteWeld, updateWeld, updateWelds } from './commands/welds';
+} from '@tests/support/small-job';
+import { importFile } from '@tests/support/weld-logs';
+import { cutOutWeld, withdrawCutOut } from './commands/welds/cut-out';
+import { deleteDrawing, updateDrawing } from './commands/drawings/drawings';
+import { addEntry, addEntryToEach, deleteEntry, updateEntry } from './commands/entries/entries';
+import { deleteProject } from './commands/projects/projects';
+import { setStatusByHand } from './commands/statuses/hand-status';
+import {
+  arrangePin,
+  createWeld,
+  deleteWeld,
+  updateWeld,
+  updateWelds,
+} from './commands/welds/welds';
 import { getEntry } from './queries/entries';
-import { listAmendments } from './queries/amendments';
+import { listAmendments } from './queries/reports/amendments';
 import { dimensions, photos, welds } from './schema';
 
 const NOW = '2027-01-06T10:00:00+00:00';
@@ -185,11 +191,11 @@ test('a release that formats dates another way makes no amendment', async () => 
 
   const format = (date: string) => `<${date}>`;
   jest.doMock('@/domain/dates', () => ({
-    ...jest.requireActual('@/domain/dates'),
+    ...jest.requireActual('@/lib/dates'),
     ...{ formatDate: format, formatInstant: format, instantInFull: format },
   }));
   jest.resetModules();
-  const { openNodeStore } = jest.requireActual('../../test-support/node-store');
+  const { openNodeStore } = jest.requireActual('@tests/support/node-store');
   const updated = await openNodeStore(store.folder);
   await updateEntry(updated, entryId, dated);
   await updateWelds(updated, [weldId], { weldDate: '2027-01-02' });

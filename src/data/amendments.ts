@@ -4,15 +4,15 @@
 import { getTableName, inArray, sql } from 'drizzle-orm';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { changesBetween, type Amendment, type FilterValues } from '@/domain/amendment';
-import { filterValuesOf, mergeFilterValues } from '@/domain/amendment-scope';
-import { PRINTED_WELD_COLUMNS } from '@/domain/printed-record';
+import { changesBetween, type Amendment, type FilterValues } from '@/domain/reports/amendment';
+import { filterValuesOf, mergeFilterValues } from '@/domain/reports/amendment-scope';
+import { PRINTED_WELD_COLUMNS } from '@/domain/reports/printed-record';
 import type { Id } from '@/domain/records';
 
-import { insertRows, updateRows } from './bulk';
-import { isOneOf } from './conditions';
-import { allRows } from './prepared';
-import { describeRecords, type Described } from './queries/printed-records';
+import { insertRows, updateRows } from './sql/bulk';
+import { isOneOf } from './sql/conditions';
+import { allRows } from './sql/prepared';
+import { describeRecords, type Described } from './queries/reports/printed-records';
 import {
   amendments,
   dimensions,

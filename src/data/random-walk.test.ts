@@ -1,11 +1,11 @@
 import { sql } from 'drizzle-orm';
 
-import { expectExportChangesNothing } from '../../test-support/export-round-trip';
-import { randomWalk } from '../../test-support/random-walk/walk';
-import { entryValues, openSmallJob } from '../../test-support/small-job';
-import { importFile } from '../../test-support/weld-logs';
-import { addEntry } from './commands/entries';
-import { recomputeProject } from './statuses/recompute-statuses';
+import { expectExportChangesNothing } from '@tests/support/export-round-trip';
+import { randomWalk } from '@tests/random-walk/walk';
+import { entryValues, openSmallJob } from '@tests/support/small-job';
+import { importFile } from '@tests/support/weld-logs';
+import { addEntry } from './commands/entries/entries';
+import { recomputeProject } from './commands/statuses/recompute-statuses';
 
 // `npm run random-walk` takes 10,000 steps.
 test('statuses, totals, files, amendments and the export hold after each step of a random walk', async () => {

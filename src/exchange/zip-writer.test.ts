@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { unzipSync } from 'fflate';
 import { crc32 } from 'node:zlib';
 
-import { PIECE_BYTES, type ByteSource } from '@/domain/pieces';
-import { noPause } from '@/domain/slices';
+import { PIECE_BYTES, type ByteSource } from '@/lib/pieces';
+import { noProgress } from '@/lib/progress';
 
 import { readInBlocks } from './backup/read-in-blocks';
 import { entryTaker, listEntries } from './backup/zip-entries';
@@ -60,7 +60,7 @@ test('both zip libraries read back every name and byte, though the clock says 19
         const sums = files.map(([name, bytes]) => [name, crc32(bytes)]);
         const read = Object.entries(await unzipped(zip));
         expect(read.map(([name, bytes]) => [name, crc32(bytes)])).toEqual(sums);
-        const { listed } = await listEntries(readInBlocks(zip), noPause);
+        const { listed } = await listEntries(readInBlocks(zip), noProgress);
         expect([...listed].map(([name, entry]) => [name, entry.crc32])).toEqual(sums);
       },
     ),
@@ -91,7 +91,7 @@ test('it holds a member of over 4 GB, and others after it', async () => {
     ['last.json', sourceOf(Uint8Array.of(1, 2, 3))],
   ]);
   spy.mockRestore();
-  const { listed, jsonEntries } = await listEntries(zip, noPause);
+  const { listed, jsonEntries } = await listEntries(zip, noProgress);
   expect(listed.get('long')?.uncompressedSize).toBe(size);
   const entries = [await entryTaker(zip)('last.json'), ...jsonEntries.values()];
   const read = entries.map(async (entry) => [...new Uint8Array(await entry.arrayBuffer())]);

@@ -2,8 +2,8 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { buf as crc32Of } from 'crc-32';
 import { Deflate, Zip, type ZipInputFile } from 'fflate';
 
-import { eachPiece, PIECE_BYTES, type ByteSource } from '@/domain/pieces';
-import type { Advance } from '@/domain/slices';
+import { eachPiece, PIECE_BYTES, type ByteSource } from '@/lib/pieces';
+import type { Advance } from '@/lib/progress';
 import type { FileWriter } from '@/platform/files/types';
 
 /** The zip format's number for each, and as much as is packed between two pauses. */

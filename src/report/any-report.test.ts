@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
-import { EXAMINATION_KEYS } from '@/domain/examination';
-import type { Box } from '@/domain/plane';
+import { EXAMINATION_KEYS } from '@/domain/records/examination';
+import type { Box } from '@/lib/plane';
 import type { FullEntry } from '@/domain/records';
-import type { ReportChoices } from '@/domain/report';
-import { NO_FACTS, WELD_FACT_KEYS } from '@/domain/weld-facts';
+import type { ReportChoices } from '@/domain/reports/report';
+import { NO_FACTS, WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
 
-import { layoutFaults, readPdf } from '../../test-support/read-pdf';
+import { layoutFaults, readPdf } from '@tests/support/read-pdf';
 import {
   aDrawing,
   anAmendment,
@@ -17,7 +17,7 @@ import {
   reportOf,
   STATUSES,
   weldWithStatus,
-} from '../../test-support/report-job';
+} from '@tests/support/report-job';
 
 const SHEET_WIDTH = aDrawing().widthPx;
 const TEXT_FACTS = WELD_FACT_KEYS.filter((key) => NO_FACTS[key] === null && key !== 'weldDate');

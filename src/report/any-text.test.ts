@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { layoutFaults, readPdf } from '../../test-support/read-pdf';
-import { loadFont } from '../../test-support/report-fonts';
-import { aDrawing, anEntry, aSnapshot, aWeld, reportOf } from '../../test-support/report-job';
+import { layoutFaults, readPdf } from '@tests/support/read-pdf';
+import { loadFont } from '@tests/support/report-fonts';
+import { aDrawing, anEntry, aSnapshot, aWeld, reportOf } from '@tests/support/report-job';
 import { breakLines, widthOf } from './layout/lines';
 import { isRightToLeft, visualRuns } from './pdf/bidi';
 import { PdfFile } from './pdf/pdf-file';

@@ -1,5 +1,5 @@
-import { readPdf } from '../../test-support/read-pdf';
-import { anEntry, aSnapshot, aWeld, loadFont, reportOf } from '../../test-support/report-job';
+import { readPdf } from '@tests/support/read-pdf';
+import { anEntry, aSnapshot, aWeld, loadFont, reportOf } from '@tests/support/report-job';
 import { chooseFonts } from './choose-fonts';
 
 const saying = (observation: string) =>

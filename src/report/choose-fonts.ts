@@ -1,7 +1,7 @@
-import { pacer } from '@/domain/pace';
-import type { ReportSnapshot } from '@/domain/report';
-import { printedLines, printedPhotos } from '@/domain/report-lines';
-import { openItemsOf } from '@/domain/report-open-items';
+import { pacer } from '@/lib/watch-job';
+import type { ReportSnapshot } from '@/domain/reports/report';
+import { printedLines, printedPhotos } from '@/domain/reports/report-lines';
+import { openItemsOf } from '@/domain/reports/report-open-items';
 
 import { readFont } from './pdf/pdfkit';
 import { canPrint, codePointName, type FontFiles } from './pdf/typeface';
@@ -31,7 +31,7 @@ const BEYOND_ASCII = /[^\n -~]/;
 
 /** Each character beyond ASCII, with the first record in which it stands. */
 async function rareCharacters(snapshot: ReportSnapshot): Promise<Map<string, string>> {
-  const pause = pacer(undefined, () => undefined);
+  const progress = pacer(undefined, () => undefined);
   const found = new Map<string, string>();
   // Every text at any depth, so that a field added later cannot be missed.
   function search(name: string, record: unknown): void {
@@ -57,7 +57,7 @@ async function rareCharacters(snapshot: ReportSnapshot): Promise<Map<string, str
       ({ entry, hand }) => hand ?? { ...entry, photos: printedPhotos(entry, snapshot.choices) },
     );
     search(`Weld ${weld.code}`, { ...weld, entries: lines, byHand: null });
-    await pause();
+    await progress();
   }
   // A Daily's cover also quotes entries of earlier days.
   for (const { weld, ...item } of openItemsOf(snapshot)) search(`Weld ${weld.code}`, item);

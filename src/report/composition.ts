@@ -1,12 +1,12 @@
 import type { Id } from '@/domain/records';
-import type { ReportSnapshot } from '@/domain/report';
-import type { Signature } from '@/domain/signature';
+import type { ReportSnapshot } from '@/domain/reports/report';
+import type { Signature } from '@/domain/inspectors/signature';
 
 import type { Styles } from './house-style';
 import type { Flow } from './layout/flow';
 import type { LookUps } from './look-ups';
-import type { MapPlace } from './maps/close-up';
-import type { Names } from './parts/names';
+import type { MapPlace } from './map-place';
+import type { Names } from './names';
 import type { Bookmark } from './pdf/bookmarks';
 import type { PdfFile } from './pdf/pdf-file';
 import type { LoadPicture, ReadFile } from './pdf/pictures';
@@ -32,7 +32,7 @@ export interface Composition extends LookUps {
   /** Counts work as done, and lets the disk, the screen and Cancel have a turn. */
   advance(work: number): Promise<void>;
   /** The same turn, amid work that is not counted. */
-  pause(): Promise<void>;
+  progress(): Promise<void>;
 }
 
 export interface Section {

@@ -1,6 +1,6 @@
 // Every colour, rule and size of type in the report. Colour is kept for statuses, and for one
 // blue that still reads as dark in greyscale.
-import type { Preset, ReportChoices } from '@/domain/report';
+import type { Preset, ReportChoices } from '@/domain/reports/report';
 
 import type { Pen, TextStyle } from './pdf/canvas';
 import type { Typeface, Weight } from './pdf/typeface';

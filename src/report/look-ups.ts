@@ -1,5 +1,5 @@
 import type { Drawing, Id, StatusLabel, Weld } from '@/domain/records';
-import { mappedDrawings, type Relative, type ReportSnapshot } from '@/domain/report';
+import { mappedDrawings, type Relative, type ReportSnapshot } from '@/domain/reports/report';
 import { withCutOut } from '@/domain/statuses/fixed-statuses';
 
 /** A snapshot's records by ID, since a search for each weld would cost the square of the job. */

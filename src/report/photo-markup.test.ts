@@ -1,5 +1,5 @@
-import { readPdf } from '../../test-support/read-pdf';
-import { anEntry, aPhoto, aSnapshot, aWeld, jpeg, reportOf } from '../../test-support/report-job';
+import { readPdf } from '@tests/support/read-pdf';
+import { anEntry, aPhoto, aSnapshot, aWeld, jpeg, reportOf } from '@tests/support/report-job';
 
 const mark = (tool, ...xy) => ({ tool, color: 'red', points: xy.map(([x, y]) => ({ x, y })) });
 

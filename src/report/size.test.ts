@@ -1,11 +1,11 @@
-import { getReportExtent } from '@/data/queries/report-extent';
-import { dayOf } from '@/domain/dates';
-import { FULL_REPORT, type ReportChoices } from '@/domain/report';
-import { estimateBytes } from '@/domain/report-size';
+import { getReportExtent } from '@/data/queries/reports/report-extent';
+import { dayOf } from '@/lib/dates';
+import { FULL_REPORT, type ReportChoices } from '@/domain/reports/report';
+import { estimateBytes } from '@/domain/reports/report-size';
 
-import { generateProject } from '../../test-support/generated/project';
-import { openNodeStore, type NodeStore } from '../../test-support/node-store';
-import { generateStored } from '../../test-support/stored-report';
+import { generateProject } from '@tests/support/generated/project';
+import { openNodeStore, type NodeStore } from '@tests/support/node-store';
+import { generateStored } from '@tests/support/stored-report';
 
 let store: NodeStore;
 let projectId: string;

@@ -1,15 +1,15 @@
-import { addEntry, updateEntry } from '@/data/commands/entries';
-import { setStatusByHand } from '@/data/commands/weld-status';
-import { createWeld } from '@/data/commands/welds';
-import { listStatusLabels } from '@/data/queries/labels';
-import { recomputeProject } from '@/data/statuses/recompute-statuses';
-import type { EntryInput } from '@/domain/inputs/entry-input';
-import { presetOf, type ReportChoices } from '@/domain/report';
+import { addEntry, updateEntry } from '@/data/commands/entries/entries';
+import { setStatusByHand } from '@/data/commands/statuses/hand-status';
+import { createWeld } from '@/data/commands/welds/welds';
+import { listStatusLabels } from '@/data/queries/labels/labels';
+import { recomputeProject } from '@/data/commands/statuses/recompute-statuses';
+import type { EntryInput } from '@/domain/entries/entry-input';
+import { presetOf, type ReportChoices } from '@/domain/reports/report';
 
-import { layoutFaults, readPdf } from '../../test-support/read-pdf';
-import { anEntry, aSnapshot, reportOf, weldWithStatus } from '../../test-support/report-job';
-import { entryValues, openSmallJob, stagePhoto, weldValues } from '../../test-support/small-job';
-import { generateStored } from '../../test-support/stored-report';
+import { layoutFaults, readPdf } from '@tests/support/read-pdf';
+import { anEntry, aSnapshot, reportOf, weldWithStatus } from '@tests/support/report-job';
+import { entryValues, openSmallJob, stagePhoto, weldValues } from '@tests/support/small-job';
+import { generateStored } from '@tests/support/stored-report';
 
 const NOW = '2027-01-06T10:00:00+00:00';
 const REJECT = { dispositionName: 'Reject', statusId: 'rejected' };

@@ -1,6 +1,6 @@
 import { DISCLAIMER } from '@/domain/statuses/fixed-statuses';
 
-import { checkWithQpdf, hasQpdf, layoutFaults, readPdf } from '../../test-support/read-pdf';
+import { checkWithQpdf, hasQpdf, layoutFaults, readPdf } from '@tests/support/read-pdf';
 import {
   aDrawing,
   anEntry,
@@ -9,7 +9,7 @@ import {
   aWeld,
   jpeg,
   reportOf,
-} from '../../test-support/report-job';
+} from '@tests/support/report-job';
 import { CREDIT, SAMPLE_MARK } from './parts/page-frame';
 
 const REJECT = { dispositionName: 'Reject', statusId: 'rejected', statusName: 'Rejected' };

@@ -1,18 +1,18 @@
-import { Refusal } from '@/domain/failures';
-import { pacer } from '@/domain/pace';
+import { Refusal } from '@/lib/failures';
+import { pacer } from '@/lib/watch-job';
 import type { StoredPath } from '@/domain/records';
-import type { ReportSnapshot } from '@/domain/report';
-import { printedEntries, printedFile, printedPhotos } from '@/domain/report-lines';
-import { isMostlyPhotos } from '@/domain/report-size';
-import { signatureFromSvg, type Signature } from '@/domain/signature';
-import { joinParts } from '@/domain/wording';
+import type { ReportSnapshot } from '@/domain/reports/report';
+import { printedEntries, printedFile, printedPhotos } from '@/domain/reports/report-lines';
+import { isMostlyPhotos } from '@/domain/reports/report-size';
+import { signatureFromSvg, type Signature } from '@/domain/inspectors/signature';
+import { joinParts } from '@/domain/records/wording';
 
 import type { Composition, Section } from './composition';
 import { APP_NAME, MARGIN, reportTitle, stylesOf } from './house-style';
 import { Flow } from './layout/flow';
 import { paperOf } from './layout/paper';
 import { lookUpsIn } from './look-ups';
-import { namesIn } from './parts/names';
+import { namesIn } from './names';
 import { pageFrame } from './parts/page-frame';
 import type { WriteBytes } from './pdf/output';
 import { PdfFile } from './pdf/pdf-file';
@@ -109,9 +109,9 @@ export async function writeReport(
   const sections = SECTIONS.filter((section) => section.isWanted?.(snapshot) ?? true);
 
   let [done, total, current] = [0, 0, cover];
-  const pause = pacer(signal, () => onProgress?.(done && done / total, current.title));
+  const progress = pacer(signal, () => onProgress?.(done && done / total, current.title));
   for (const section of sections) {
-    await pause();
+    await progress();
     total += section.work(snapshot);
   }
 
@@ -130,25 +130,25 @@ export async function writeReport(
     names: namesIn(snapshot),
     closingHeight: () =>
       closingHeightOf(sections.slice(sections.indexOf(current) + 1), composition),
-    pause: () => composition.advance(0),
+    progress: () => composition.advance(0),
     async advance(work) {
       done += work;
       await file.output.drain();
-      await pause();
+      await progress();
     },
   };
 
   for (current of sections) {
-    await pause();
+    await progress();
     await current.write(composition);
   }
   composition.flow.finishPage();
   const bookmarks = sections.map(({ title, bookmarks: children }) => {
     return { title, target: title, children: children?.(snapshot) };
   });
-  await file.close(bookmarks, composition.pause);
+  await file.close(bookmarks, composition.progress);
   // A Cancel during the last write counts too.
-  await pause();
+  await progress();
   onProgress?.(done / total, current.title);
   return file.pageCount;
 }

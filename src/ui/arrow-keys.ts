@@ -1,4 +1,4 @@
-import type { Point } from '@/domain/plane';
+import type { Point } from '@/lib/plane';
 
 const DIRECTIONS: Record<string, Point | undefined> = {
   ArrowLeft: { x: -1, y: 0 },

@@ -3,8 +3,8 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 import { Button, type ButtonKind } from './button';
-import { useHasOpenSheet } from './open-sheets';
-import { Sheet } from './sheet';
+import { useHasOpenModal } from './open-modals';
+import { BottomModal } from './modal';
 import { Text } from './text';
 
 export interface Answer<Value> {
@@ -57,7 +57,7 @@ export function AskHost(): ReactElement | null {
       });
   }, []);
   // iOS would refuse to show it beside another modal, and React Native would never try again.
-  const mustWait = useHasOpenSheet();
+  const mustWait = useHasOpenModal();
   if (!asked || mustWait) return null;
 
   const finish = (value: unknown): void => {
@@ -70,7 +70,7 @@ export function AskHost(): ReactElement | null {
   const { title, message, body, answers, cancelLabel = 'Cancel' } = asked.question;
 
   return (
-    <Sheet
+    <BottomModal
       isQuestion
       title={title}
       visible={!asked.given}
@@ -83,6 +83,6 @@ export function AskHost(): ReactElement | null {
         <Button key={index} {...button} onPress={() => answer(value)} />
       ))}
       <Button kind="quiet" label={cancelLabel} onPress={() => answer(null)} />
-    </Sheet>
+    </BottomModal>
   );
 }

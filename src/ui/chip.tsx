@@ -2,7 +2,7 @@ import { Children, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { IS_TEXT_LARGE } from './large-text';
-import { useIsLater } from './later';
+import { useIsDeferred } from './deferred';
 import { steadyControl } from './steady-control';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
@@ -63,7 +63,7 @@ export function ChipRow({
   ref?: Ref<ScrollView>;
 }): ReactElement {
   const chips = Children.toArray(children);
-  const isWhole = useIsLater();
+  const isWhole = useIsDeferred();
   const isWide = useIsWide();
   // A mouse cannot scroll sideways.
   if (isWide) return <View style={styles.wrapped}>{chips}</View>;

@@ -1,14 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import {
-  dayOf,
-  HALF_TYPED,
-  isWholeDate,
-  timeOf,
-  withWallClock,
-  type Instant,
-} from '@/domain/dates';
+import { dayOf, HALF_TYPED, isWholeDate, timeOf, withWallClock, type Instant } from '@/lib/dates';
 
 import { ClockInput } from './clock-input';
 import { Field, type FieldProps } from './field';

@@ -2,7 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactElement } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
-import type { Watch } from '@/domain/pace';
+import type { Watch } from '@/lib/watch-job';
 
 import { Button } from './button';
 import { Cover } from './cover';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { StatusLabel } from '@/domain/records';
-import { inkOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/status-marks';
+import { inkOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/records/status-marks';
 
 import { color } from './tokens';
 

@@ -1,6 +1,6 @@
 import { memo, type ComponentType, type ReactElement } from 'react';
 
-import { useSteadyCallback } from './use-steady-callback';
+import { useStableCallback } from './use-stable-callback';
 
 /** A control that is drawn again only when its look changes, and not for each new `onPress`. */
 export function steadyControl<Props extends { onPress: () => void }>(
@@ -8,6 +8,6 @@ export function steadyControl<Props extends { onPress: () => void }>(
 ): (props: Props) => ReactElement {
   const Drawn: ComponentType<Props> = memo(Control);
   return function SteadyControl(props) {
-    return <Drawn {...props} onPress={useSteadyCallback(props.onPress)} />;
+    return <Drawn {...props} onPress={useStableCallback(props.onPress)} />;
   };
 }

@@ -1,10 +1,10 @@
 import { getTableName } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { altered, UnsoundBackup, type BackupRecords, type BackupRow } from '@/domain/backup';
-import type { Pause } from '@/domain/slices';
+import { altered, UnsoundBackup, type BackupRecords, type BackupRow } from '@/domain/backup/backup';
+import type { Progress } from '@/lib/progress';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
-import { isStoredPath } from '@/domain/stored-path';
+import { isStoredPath } from '@/domain/records/stored-path';
 
 import { statusLabels } from '../schema';
 import {
@@ -15,7 +15,7 @@ import {
   referencesOf,
   rowsOf,
   SHARED_TABLES,
-} from './tables';
+} from '../schema/backup-tables';
 
 function allFit(rows: readonly BackupRow[], column: SQLiteColumn): boolean {
   const { name, notNull, enumValues, dataType } = column;
@@ -27,7 +27,7 @@ function allFit(rows: readonly BackupRow[], column: SQLiteColumn): boolean {
 }
 
 /** Every row has its table's shape, and all that it points to is in the backup too. */
-export async function checkRecords(records: BackupRecords, pause: Pause): Promise<void> {
+export async function checkRecords(records: BackupRecords, progress: Progress): Promise<void> {
   const absent = [...SHARED_TABLES, ...PROJECT_TABLES]
     .map(getTableName)
     .find((name) => !records[name]);
@@ -35,7 +35,7 @@ export async function checkRecords(records: BackupRecords, pause: Pause): Promis
   for (const [at, table] of BACKED_UP_TABLES.entries()) {
     const [name, rows] = [getTableName(table), rowsOf(records, table)];
     for (const column of columnsOf(table)) {
-      await pause(at / BACKED_UP_TABLES.length);
+      await progress(at / BACKED_UP_TABLES.length);
       if (!allFit(rows, column)) throw altered(`one of its ${name} has a wrong ${column.name}`);
       if (column.primary && new Set(rows.map((row) => row[column.name])).size < rows.length)
         throw altered(`two of its ${name} have one ${column.name}`);

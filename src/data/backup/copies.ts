@@ -1,12 +1,12 @@
-import { copyName, isCopyName, type BackupRecords } from '@/domain/backup';
+import { copyName, isCopyName, type BackupRecords } from '@/domain/backup/backup';
 import type { Id } from '@/domain/records';
-import { mapInSlices, type Pause } from '@/domain/slices';
+import { mapInSlices, type Progress } from '@/lib/progress';
 
-import { shareSeries } from '../commands/issued-numbers';
+import { shareSeries } from '../commands/reports/issued-numbers';
 import { amendments, drawings, projects } from '../schema';
 import type { Db, Store } from '../store';
 import { rename } from './rename';
-import { PROJECT_TABLES, rowsOf, rowsOfProjects } from './tables';
+import { PROJECT_TABLES, rowsOf, rowsOfProjects } from '../schema/backup-tables';
 
 /**
  * New IDs throughout the clashing projects, so that a copy shares no record with the project on the
@@ -17,7 +17,7 @@ export async function makeCopies(
   db: Db,
   records: BackupRecords,
   clashing: readonly Id[],
-  pause: Pause,
+  progress: Progress,
 ): Promise<Id[]> {
   const ids = [
     ...PROJECT_TABLES.flatMap((table) => rowsOfProjects(records, table, clashing)).map(
@@ -27,8 +27,8 @@ export async function makeCopies(
     // The device may still have a record that is deleted in the backup.
     ...rowsOfProjects(records, amendments, clashing).flatMap((row) => [row.weldId, row.recordId]),
   ].filter(Boolean);
-  const newIds = new Map(await mapInSlices(ids, pause, (id) => [id, store.newId()] as const));
-  await rename(records, pause, (text) => newIds.get(text));
+  const newIds = new Map(await mapInSlices(ids, progress, (id) => [id, store.newId()] as const));
+  await rename(records, progress, (text) => newIds.get(text));
   const copyOf = (id: Id): Id => newIds.get(id) ?? id;
   for (const id of clashing) await shareSeries(db, id, copyOf(id));
   return clashing.map(copyOf);

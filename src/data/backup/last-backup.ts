@@ -1,4 +1,4 @@
-import type { Instant } from '@/domain/dates';
+import type { Instant } from '@/lib/dates';
 import type { Project } from '@/domain/records';
 
 import { lastBackups } from '../schema';

@@ -2,18 +2,18 @@
 // where the backup lacks a report, the device's amendments stay too, and the step back adds its own.
 import { and, getTableName, isNotNull, sql } from 'drizzle-orm';
 
-import { changesBetween, type Amendment } from '@/domain/amendment';
-import { filterValuesOf, mergeFilterValues } from '@/domain/amendment-scope';
-import type { BackupRecords } from '@/domain/backup';
+import { changesBetween, type Amendment } from '@/domain/reports/amendment';
+import { filterValuesOf, mergeFilterValues } from '@/domain/reports/amendment-scope';
+import type { BackupRecords } from '@/domain/backup/backup';
 import type { Id } from '@/domain/records';
 
-import { insertRows } from '../bulk';
-import { isOneOf } from '../conditions';
-import { listAmendments } from '../queries/amendments';
-import { describeRecords } from '../queries/printed-records';
+import { insertRows } from '../sql/bulk';
+import { isOneOf } from '../sql/conditions';
+import { listAmendments } from '../queries/reports/amendments';
+import { describeRecords } from '../queries/reports/printed-records';
 import { amendments, printedRecords, reports } from '../schema';
 import type { Db, Store } from '../store';
-import { rowsOf } from './tables';
+import { rowsOf } from '../schema/backup-tables';
 
 export interface LaterReports {
   /** The projects that have issued a report which the backup lacks. */

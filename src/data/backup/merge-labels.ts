@@ -1,12 +1,12 @@
 import { notInArray } from 'drizzle-orm';
 
-import type { BackupContents, BackupRecords } from '@/domain/backup';
-import { mergeDispositions, mergeStatuses, type Merge } from '@/domain/label-merge';
+import type { BackupContents, BackupRecords } from '@/domain/backup/backup';
+import { mergeDispositions, mergeStatuses, type Merge } from '@/domain/labels/label-merge';
 import type { Disposition, Id, StatusLabel } from '@/domain/records';
-import type { Pause } from '@/domain/slices';
-import { areStartingLabels } from '@/domain/starting-labels';
+import type { Progress } from '@/lib/progress';
+import { areStartingLabels } from '@/domain/labels/starting-labels';
 
-import { listDispositions, listStatusLabels } from '../queries/labels';
+import { listDispositions, listStatusLabels } from '../queries/labels/labels';
 import {
   dispositions,
   entries,
@@ -18,7 +18,7 @@ import {
 } from '../schema';
 import type { Db, Store } from '../store';
 import { renameIds } from './rename';
-import { rowsOf } from './tables';
+import { rowsOf } from '../schema/backup-tables';
 
 export interface LabelPlan {
   statuses: Merge<StatusLabel>;
@@ -94,7 +94,7 @@ export async function mergeLabels(
   db: Db,
   records: BackupRecords,
   plan: LabelPlan,
-  pause: Pause,
+  progress: Progress,
 ): Promise<void> {
   const lists = [
     [statusLabels, plan.statuses.labels],
@@ -107,7 +107,7 @@ export async function mergeLabels(
       await db.insert(table).values(label).onConflictDoUpdate({ target: table.id, set: label });
   }
   relinkMappings(records, plan);
-  await renameIds(records, pause, {
+  await renameIds(records, progress, {
     statusId: plan.statuses.ids,
     dispositionId: plan.dispositions.ids,
   });

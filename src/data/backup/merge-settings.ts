@@ -1,15 +1,15 @@
 // The device's own profiles and settings stay as they are; a backup only fills in what is not there.
 import { and, eq, isNull } from 'drizzle-orm';
 
-import type { BackupRecords } from '@/domain/backup';
-import { nameKey } from '@/domain/labels';
+import type { BackupRecords } from '@/domain/backup/backup';
+import { nameKey } from '@/domain/labels/labels';
 import type { Id, Inspector } from '@/domain/records';
-import type { Pause } from '@/domain/slices';
+import type { Progress } from '@/lib/progress';
 
 import { branding, inspectors, pickLists, projects } from '../schema';
 import type { Db } from '../store';
 import { renameIds } from './rename';
-import { rowsOf, SETTINGS_TABLES } from './tables';
+import { rowsOf, SETTINGS_TABLES } from '../schema/backup-tables';
 
 /** With no certificate to tell two people of one name apart, the company must agree too. */
 function isSamePerson(a: Inspector, b: Inspector): boolean {
@@ -24,7 +24,11 @@ function isSamePerson(a: Inspector, b: Inspector): boolean {
 }
 
 /** Someone who typed their profile on both devices keeps one, and the records are given its ID. */
-export async function mergeInspectors(db: Db, records: BackupRecords, pause: Pause): Promise<void> {
+export async function mergeInspectors(
+  db: Db,
+  records: BackupRecords,
+  progress: Progress,
+): Promise<void> {
   const own = await db.select().from(inspectors).orderBy(inspectors.isArchived);
   const ids = new Map<Id, Id>();
   for (const theirs of rowsOf(records, inspectors)) {
@@ -40,7 +44,7 @@ export async function mergeInspectors(db: Db, records: BackupRecords, pause: Pau
     same.signaturePath ??= theirs.signaturePath;
     await db.update(inspectors).set(same).where(eq(inspectors.id, same.id));
   }
-  await renameIds(records, pause, { inspectorId: ids });
+  await renameIds(records, progress, { inspectorId: ids });
 }
 
 /** Call it while the device holds only the projects that the restore leaves alone. */

@@ -1,15 +1,15 @@
 import { and, eq, getTableName, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { BackupRecords, BackupRow } from '@/domain/backup';
+import type { BackupRecords, BackupRow } from '@/domain/backup/backup';
 import type { Id, Project } from '@/domain/records';
-import { during, inBatches, noPause, type Pause } from '@/domain/slices';
+import { subProgress, inBatches, noProgress, type Progress } from '@/lib/progress';
 
-import { isOneOf } from '../conditions';
-import { rowMaker } from '../prepared';
+import { isOneOf } from '../sql/conditions';
+import { rowMaker } from '../sql/prepared';
 import { dispositions, inspectors, projects, reports, statusLabels } from '../schema';
 import type { Db } from '../store';
-import { columnsOf, ofProjects, PROJECT_TABLES, SETTINGS_TABLES } from './tables';
+import { columnsOf, ofProjects, PROJECT_TABLES, SETTINGS_TABLES } from '../schema/backup-tables';
 
 /** That one; or, for null, every project but the sample. */
 export const listProjectsToBackUp = async (db: Db, projectId: Id | null): Promise<Project[]> =>
@@ -25,11 +25,11 @@ export const listProjectsToBackUp = async (db: Db, projectId: Id | null): Promis
 export async function readBackupRows(
   db: Db,
   projectId: Id | null,
-  pause: Pause,
+  progress: Progress,
   take: (table: string, rows: BackupRow[]) => Promise<void>,
 ): Promise<void> {
   const inspectorIds = new Set<Id>();
-  async function read(table: SQLiteTable, condition?: SQL, step = noPause): Promise<void> {
+  async function read(table: SQLiteTable, condition?: SQL, step = noProgress): Promise<void> {
     const [name, columns] = [getTableName(table), columnsOf(table)];
     const rowids = await db.values<[number]>(
       sql`SELECT rowid FROM ${table} WHERE ${condition ?? sql`1`} ORDER BY rowid`,
@@ -55,7 +55,7 @@ export async function readBackupRows(
         ofProjects(table, projectIds) ?? undefined,
         table === reports ? isNotNull(reports.issuedAt) : undefined,
       ),
-      during(pause, at / PROJECT_TABLES.length, (at + 1) / PROJECT_TABLES.length),
+      subProgress(progress, at / PROJECT_TABLES.length, (at + 1) / PROJECT_TABLES.length),
     );
   }
   await read(
@@ -72,7 +72,7 @@ export async function readBackupRows(
 /** The same rows, held whole. */
 export async function readBackupRecords(db: Db, projectId: Id | null): Promise<BackupRecords> {
   const records: BackupRecords = {};
-  await readBackupRows(db, projectId, noPause, async (table, rows) => {
+  await readBackupRows(db, projectId, noProgress, async (table, rows) => {
     (records[table] ??= []).push(...rows);
   });
   return records;

@@ -1,6 +1,6 @@
-import type { BackupRecords, BackupRow } from '@/domain/backup';
+import type { BackupRecords, BackupRow } from '@/domain/backup/backup';
 import type { Id } from '@/domain/records';
-import { mapInSlices, type Pause } from '@/domain/slices';
+import { mapInSlices, type Progress } from '@/lib/progress';
 
 /** Gives a text's replacement, or nothing to keep it. `field` is the name that it stands under. */
 type Renaming = (text: string, field: string) => string | undefined;
@@ -11,7 +11,7 @@ type Renaming = (text: string, field: string) => string | undefined;
  */
 export async function rename(
   records: BackupRecords,
-  pause: Pause,
+  progress: Progress,
   replacementOf: Renaming,
 ): Promise<void> {
   function visit(holder: BackupRow, listField?: string): void {
@@ -23,16 +23,16 @@ export async function rename(
         visit(value as BackupRow, Array.isArray(value) ? field : undefined);
     }
   }
-  for (const rows of Object.values(records)) await mapInSlices(rows, pause, (row) => visit(row));
+  for (const rows of Object.values(records)) await mapInSlices(rows, progress, (row) => visit(row));
 }
 
 /** For IDs that mean something only under one field's name: `hold` is a status and a disposition. */
 export async function renameIds(
   records: BackupRecords,
-  pause: Pause,
+  progress: Progress,
   idsByField: Record<string, ReadonlyMap<Id, Id>>,
 ): Promise<void> {
   const fields = new Map(Object.entries(idsByField));
   if ([...fields.values()].some((ids) => [...ids].some(([theirs, own]) => theirs !== own)))
-    await rename(records, pause, (id, field) => fields.get(field)?.get(id));
+    await rename(records, progress, (id, field) => fields.get(field)?.get(id));
 }

@@ -1,20 +1,20 @@
 import { sql } from 'drizzle-orm';
 
-import type { BackupContents, BackupRecords } from '@/domain/backup';
+import type { BackupContents, BackupRecords } from '@/domain/backup/backup';
 import type { Id, Project } from '@/domain/records';
-import { during, inBatches, mapInSlices, meter, type Pause } from '@/domain/slices';
+import { subProgress, inBatches, mapInSlices, meter, type Progress } from '@/lib/progress';
 
-import { insertRows } from '../bulk';
-import { deleteUnusedSampleInspectors } from '../commands/inspectors';
-import { takeNumber } from '../commands/issued-numbers';
+import { insertRows } from '../sql/bulk';
+import { deleteUnusedSampleInspectors } from '../commands/projects/inspectors';
+import { takeNumber } from '../commands/reports/issued-numbers';
 import { countChange } from '../commands/touch-project';
-import { isOneOf } from '../conditions';
-import { existing } from '../existing';
+import { isOneOf } from '../sql/conditions';
+import { existing } from '../sql/existing';
 import { historiesIn } from '../queries/entries';
-import { getLabels } from '../queries/labels';
+import { getLabels } from '../queries/labels/labels';
 import { entries, handStatuses, projects, reports, stagesInHand, welds } from '../schema';
-import { derivedColumns } from '../statuses/recompute-statuses';
-import { statusRulesOf } from '../statuses/status-rules';
+import { derivedColumns } from '../commands/statuses/recompute-statuses';
+import { statusRulesOf } from '../queries/statuses/status-rules';
 import type { Db, Store } from '../store';
 import { upgradeProjects, upgradesFor } from '../upgrades/upgrades';
 import { makeCopies, nameCopies } from './copies';
@@ -22,7 +22,7 @@ import { noteBackup } from './last-backup';
 import { addLaterReports, recordRestorations } from './later-reports';
 import { mergeLabels, planLabels } from './merge-labels';
 import { fillInSettings, mergeInspectors } from './merge-settings';
-import { PROJECT_TABLES, rowsOf } from './tables';
+import { PROJECT_TABLES, rowsOf } from '../schema/backup-tables';
 
 /** What to do where a restored project is on the device already. */
 export type Clash = 'keep both' | 'replace';
@@ -39,21 +39,25 @@ export async function listClashes(db: Db, records: BackupRecords): Promise<Proje
   return db.select().from(projects).where(isOneOf(projects.id, ids));
 }
 
-async function addDerivedColumns(db: Db, records: BackupRecords, pause: Pause): Promise<void> {
+async function addDerivedColumns(
+  db: Db,
+  records: BackupRecords,
+  progress: Progress,
+): Promise<void> {
   const labels = await getLabels(db);
   const rules = new Map(
     rowsOf(records, projects).map((project) => [project.id, statusRulesOf(project, labels)]),
   );
   const historyOf = historiesIn(rowsOf(records, entries), rowsOf(records, handStatuses));
-  await mapInSlices(rowsOf(records, welds), pause, (weld) => {
+  await mapInSlices(rowsOf(records, welds), progress, (weld) => {
     const ownRules = existing(rules.get(weld.projectId), 'project');
     Object.assign(weld, derivedColumns(weld, historyOf(weld.id), ownRules));
   });
 }
 
-async function insertProjects(db: Db, records: BackupRecords, pause: Pause): Promise<void> {
+async function insertProjects(db: Db, records: BackupRecords, progress: Progress): Promise<void> {
   const total = PROJECT_TABLES.reduce((sum, table) => sum + rowsOf(records, table).length, 0);
-  const advance = meter(total, pause);
+  const advance = meter(total, progress);
   for (const table of PROJECT_TABLES) {
     await inBatches(
       rowsOf(records, table),
@@ -71,10 +75,10 @@ export function restoreRecords(
   store: Store,
   backup: BackupContents,
   { clash, keepsSwitches }: RestoreChoices,
-  pause: Pause,
+  progress: Progress,
 ): Promise<Id[]> {
   const { records } = backup;
-  const wait = during(pause, 0, 0);
+  const wait = subProgress(progress, 0, 0);
   return store.write(async (db) => {
     await db.run(sql`PRAGMA defer_foreign_keys = ON`);
     await mergeLabels(db, records, await planLabels(db, backup, store.newId, keepsSwitches), wait);
@@ -95,8 +99,8 @@ export function restoreRecords(
 
     await nameCopies(db, records, copyIds);
     await fillInSettings(db, records);
-    await addDerivedColumns(db, records, during(pause, 0, 0.3));
-    await insertProjects(db, records, during(pause, 0.3, 1));
+    await addDerivedColumns(db, records, subProgress(progress, 0, 0.3));
+    await insertProjects(db, records, subProgress(progress, 0.3, 1));
     await insertRows(db, stagesInHand, inHand);
     for (const { projectId, number } of rowsOf(records, reports))
       await takeNumber(db, projectId, number);

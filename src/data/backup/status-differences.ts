@@ -1,15 +1,15 @@
-import type { BackupContents, StatusDifferences } from '@/domain/backup';
+import type { BackupContents, StatusDifferences } from '@/domain/backup/backup';
 import type { Id, StatusLabel } from '@/domain/records';
-import { mapInSlices, type Pause } from '@/domain/slices';
+import { mapInSlices, type Progress } from '@/lib/progress';
 import { openStatusIds } from '@/domain/statuses/fixed-statuses';
 import { currentResults } from '@/domain/statuses/stage-results';
 import { statusSummaryOf } from '@/domain/statuses/weld-status';
 
-import { existing } from '../existing';
+import { existing } from '../sql/existing';
 import { historiesIn } from '../queries/entries';
 import { entries, handStatuses, projects, statusLabels, welds } from '../schema';
 import { inOrder, type LabelPlan } from './merge-labels';
-import { rowsOf } from './tables';
+import { rowsOf } from '../schema/backup-tables';
 
 const nameIn = (labels: readonly StatusLabel[], id: Id | null): string =>
   labels.find((label) => label.id === id)?.name ?? '';
@@ -18,7 +18,7 @@ const nameIn = (labels: readonly StatusLabel[], id: Id | null): string =>
 export async function statusDifferences(
   { records }: BackupContents,
   { statuses }: LabelPlan,
-  pause: Pause,
+  progress: Progress,
 ): Promise<StatusDifferences | null> {
   const theirs = inOrder(rowsOf(records, statusLabels));
   // The device's labels under the backup's IDs, which its entries still have.
@@ -35,7 +35,7 @@ export async function statusDifferences(
   const projectsById = new Map(rowsOf(records, projects).map((project) => [project.id, project]));
   const changes: StatusDifferences['changes'] = [];
   const noLongerOpen = new Set<string>();
-  await mapInSlices(rowsOf(records, welds), pause, (weld) => {
+  await mapInSlices(rowsOf(records, welds), progress, (weld) => {
     if (weld.cutOutOn) return;
     const { requiredStages, stageRules } = existing(projectsById.get(weld.projectId), 'project');
     const history = historyOf(weld.id);

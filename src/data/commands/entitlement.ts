@@ -1,6 +1,6 @@
 import type { EntitlementRow } from '@/platform/billing/types';
 
-import { getEntitlement, getSimulation } from '../queries/entitlement';
+import { getEntitlement, getSimulation } from '../queries/subscription/entitlement';
 import { entitlement } from '../schema';
 import type { Store } from '../store';
 

@@ -1,9 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
 
-import { pathsIn, type FormDraft } from '@/domain/form-draft';
+import { pathsIn, type FormDraft } from '@/domain/forms/form-draft';
 
-import { insertRows } from '../bulk';
-import { holdFiles } from '../loose-files';
+import { insertRows } from '../sql/bulk';
+import { holdFiles } from '../files/pending-files';
 import { formDraftFiles, formDrafts } from '../schema';
 import type { Db, Store } from '../store';
 
@@ -22,7 +22,7 @@ export async function deleteFormDraft(db: Db, key: string): Promise<void> {
 /** The draft keeps its files across a restart. The open form holds them until it closes. */
 export function saveFormDraft(store: Store, key: string, draft: FormDraft): Promise<void> {
   const paths = pathsIn(draft);
-  return store.writeUnseen(async (db) => {
+  return store.writeWithoutRefresh(async (db) => {
     await holdFiles(db, paths);
     await deleteFormDraft(db, key);
     await db.insert(formDrafts).values({ key, draft });
@@ -35,5 +35,5 @@ export function saveFormDraft(store: Store, key: string, draft: FormDraft): Prom
 }
 
 export function discardFormDraft(store: Store, key: string): Promise<void> {
-  return store.writeUnseen((db) => deleteFormDraft(db, key));
+  return store.writeWithoutRefresh((db) => deleteFormDraft(db, key));
 }

@@ -1,6 +1,6 @@
 import type { Id } from '@/domain/records';
 
-import { updateRows } from '../bulk';
+import { updateRows } from '../sql/bulk';
 import type { dispositions, drawings, statusLabels } from '../schema';
 import type { Db } from '../store';
 

@@ -1,9 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
 
-import type { Instant } from '@/domain/dates';
+import type { Instant } from '@/lib/dates';
 import type { Id } from '@/domain/records';
 
-import { prepared } from '../prepared';
+import { prepared } from '../sql/prepared';
 import { projects } from '../schema';
 import type { Db } from '../store';
 

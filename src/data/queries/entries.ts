@@ -2,8 +2,8 @@ import { eq, getTableColumns } from 'drizzle-orm';
 
 import type { Entry, FullEntry, HandStatus, Id } from '@/domain/records';
 
-import { isOneOf } from '../conditions';
-import { rowBy, tableRowsAmong } from '../prepared';
+import { isOneOf } from '../sql/conditions';
+import { rowBy, tableRowsAmong } from '../sql/prepared';
 import { dimensions, entries, handStatuses, photos } from '../schema';
 import type { Db } from '../store';
 

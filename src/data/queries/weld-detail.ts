@@ -1,15 +1,15 @@
-import type { Amendment } from '@/domain/amendment';
+import type { Amendment } from '@/domain/reports/amendment';
 import type { Drawing, FullEntry, Id, Weld } from '@/domain/records';
 import type { StatusRules } from '@/domain/statuses/weld-status';
-import { shortDrawingName } from '@/domain/wording';
+import { shortDrawingName } from '@/domain/records/wording';
 
-import { getStageInHand } from '../statuses/stage-in-hand';
-import { getStatusRules } from '../statuses/status-rules';
+import { getStageInHand } from './statuses/stage-in-hand';
+import { getStatusRules } from './statuses/status-rules';
 import type { Db } from '../store';
-import { listWeldAmendments } from './amendments';
-import { getDrawingOfWeld } from './drawings';
+import { listWeldAmendments } from './reports/amendments';
+import { getDrawingOfWeld } from './drawings/drawings';
 import { getFullHistory, type History } from './entries';
-import { getWeld, listReplacements } from './welds';
+import { getWeld, listReplacements } from './welds/welds';
 
 export interface WeldDetail {
   weld: Weld;

@@ -1,21 +1,21 @@
 import { eq } from 'drizzle-orm';
 
-import type { ImportBasis, ImportTarget } from '@/domain/log-import/import-target';
+import type { ImportBasis, ImportTarget } from '@/domain/weld-log/import-target';
 import type { Id } from '@/domain/records';
-import { noPause } from '@/domain/slices';
-import type { WeldFilter } from '@/domain/weld-filter';
-import type { LogSnapshot, SavedMapping } from '@/domain/weld-log';
+import { noProgress } from '@/lib/progress';
+import type { WeldFilter } from '@/domain/welds/weld-filter';
+import type { LogSnapshot, SavedMapping } from '@/domain/weld-log/weld-log';
 
-import { existing } from '../existing';
+import { existing } from '../sql/existing';
 import { loggedWelds, logMappings, welds } from '../schema';
-import { statusRulesOf } from '../statuses/status-rules';
+import { statusRulesOf } from './statuses/status-rules';
 import type { Db } from '../store';
-import { listDrawings } from './drawings';
-import { listWeldIds } from './filtered-welds';
-import { listFullWelds } from './full-welds';
-import { getLabels } from './labels';
-import { getProject } from './projects';
-import { listWeldsById } from './welds';
+import { listDrawings } from './drawings/drawings';
+import { listWeldIds } from './welds/filtered-welds';
+import { listFullWelds } from './welds/full-welds';
+import { getLabels } from './labels/labels';
+import { getProject } from './projects/projects';
+import { listWeldsById } from './welds/welds';
 
 export async function getImportBasis(db: Db, projectId: Id): Promise<ImportBasis> {
   const [found, labels] = await Promise.all([getProject(db, projectId), getLabels(db)]);
@@ -33,7 +33,7 @@ export async function getImportBasis(db: Db, projectId: Id): Promise<ImportBasis
 export async function getImportTarget(
   db: Db,
   projectId: Id,
-  pause = noPause,
+  progress = noProgress,
 ): Promise<ImportTarget> {
   const logged = await db
     .select({ id: loggedWelds.id, last: loggedWelds.last })
@@ -41,7 +41,7 @@ export async function getImportTarget(
     .innerJoin(loggedWelds, eq(loggedWelds.id, welds.id))
     .where(eq(welds.projectId, projectId));
   const lastOf = new Map(logged.map(({ id, last }) => [id, last]));
-  const full = await listFullWelds(db, await listWeldIds(db, projectId, {}), pause);
+  const full = await listFullWelds(db, await listWeldIds(db, projectId, {}), progress);
   return {
     basis: await getImportBasis(db, projectId),
     drawings: await listDrawings(db, projectId),
@@ -60,9 +60,9 @@ export async function getLogSnapshot(
   db: Db,
   projectId: Id,
   filter: WeldFilter,
-  pause = noPause,
+  progress = noProgress,
 ): Promise<LogSnapshot> {
-  const listed = await listFullWelds(db, await listWeldIds(db, projectId, filter), pause);
+  const listed = await listFullWelds(db, await listWeldIds(db, projectId, filter), progress);
   const replaced = await listWeldsById(
     db,
     listed.flatMap(({ replacesId }) => replacesId ?? []),

@@ -1,4 +1,4 @@
-import type { Mark } from '@/domain/markup';
+import type { Mark } from '@/domain/records/photo-marks';
 import type { Dimension, Id } from '@/domain/records';
 
 import type { SamplePicture } from './sample-files';

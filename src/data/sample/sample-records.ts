@@ -1,5 +1,5 @@
 import type { WeldFacts } from '@/domain/records';
-import { NO_FACTS } from '@/domain/weld-facts';
+import { NO_FACTS } from '@/domain/welds/weld-facts';
 
 import JOINTS from './joints.json';
 

@@ -1,4 +1,4 @@
-import { signatureOf, signatureToSvg } from '@/domain/signature';
+import { signatureOf, signatureToSvg } from '@/domain/inspectors/signature';
 
 /** “A. Sample”, as the x and y of each point that a finger passes. */
 const STROKES = [

@@ -1,7 +1,7 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Simulation } from '@/domain/entitlement';
-import type { FormDraft } from '@/domain/form-draft';
+import type { Simulation } from '@/domain/subscription/entitlement';
+import type { FormDraft } from '@/domain/forms/form-draft';
 
 import { BOOLEAN, CASCADE, JSON_TEXT } from './options';
 import { projects } from './projects';
@@ -60,7 +60,7 @@ export const formDraftFiles = sqliteTable('form_draft_files', {
 });
 
 /** Files that may have no record: see `loose-files.ts`. */
-export const looseFiles = sqliteTable('loose_files', {
+export const pendingFiles = sqliteTable('loose_files', {
   path: text().primaryKey(),
   isReleased: integer(BOOLEAN).notNull(),
 });

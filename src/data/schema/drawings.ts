@@ -1,6 +1,6 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Alignment } from '@/domain/alignment';
+import type { Alignment } from '@/domain/revisions/alignment';
 
 import { CASCADE, JSON_TEXT } from './options';
 import { projects } from './projects';

@@ -1,6 +1,6 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Mark } from '@/domain/markup';
+import type { Mark } from '@/domain/records/photo-marks';
 import type { ClosedItem, EarlierValues, Repair, Welder } from '@/domain/records';
 
 import { BOOLEAN, CASCADE, JSON_TEXT } from './options';

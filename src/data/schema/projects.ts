@@ -1,6 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Examination } from '@/domain/examination';
+import type { Examination } from '@/domain/records/examination';
 import type { StageRule } from '@/domain/records';
 
 import { BOOLEAN, JSON_TEXT } from './options';

@@ -1,7 +1,7 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { StatusMark } from '@/domain/status-marks';
-import type { SavedMapping } from '@/domain/weld-log';
+import type { StatusMark } from '@/domain/records/status-marks';
+import type { SavedMapping } from '@/domain/weld-log/weld-log';
 
 import { BOOLEAN, JSON_TEXT } from './options';
 

@@ -9,7 +9,7 @@ import {
 } from 'drizzle-orm/sqlite-core';
 
 import type { StageResult, Welder } from '@/domain/records';
-import type { LastLogged } from '@/domain/weld-log';
+import type { LastLogged } from '@/domain/weld-log/weld-log';
 
 import { drawings, revisions } from './drawings';
 import { CASCADE, JSON_TEXT } from './options';

@@ -1,10 +1,10 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Id } from '@/domain/records';
-import { pastRevisionOf, type PastRevision } from '@/domain/revisions';
+import { pastRevisionOf, type PastRevision } from '@/domain/revisions/revisions';
 
-import { updateRows } from '../bulk';
-import { listProjectRevisions } from '../queries/revisions';
+import { updateRows } from '../sql/bulk';
+import { listProjectRevisions } from '../queries/drawings/revisions';
 import { drawings, entries, revisionPins, revisions, welds } from '../schema';
 import type { Db } from '../store';
 

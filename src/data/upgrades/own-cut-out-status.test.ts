@@ -5,9 +5,9 @@ import { gunzipSync } from 'node:zlib';
 
 import Database from 'better-sqlite3';
 
-import { FORMATS } from '../../../test-support/formats/kept-formats';
-import { openTestStore } from '../../../test-support/small-job';
-import { getStatusLabel } from '../queries/labels';
+import { FORMATS } from '@tests/formats/kept-formats';
+import { openTestStore } from '@tests/support/small-job';
+import { getStatusLabel } from '../queries/labels/labels';
 import { fromVersion1 } from './from-version-1';
 
 test('a status that 0.1.0 let the user call Cut out is renamed, and keeps its welds', async () => {

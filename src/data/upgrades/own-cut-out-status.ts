@@ -1,4 +1,4 @@
-import { isCutOutName, nameKey } from '@/domain/labels';
+import { isCutOutName, nameKey } from '@/domain/labels/labels';
 import type { StatusLabel } from '@/domain/records';
 
 type Named = Pick<StatusLabel, 'id' | 'name'>;

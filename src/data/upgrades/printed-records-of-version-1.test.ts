@@ -6,9 +6,9 @@ import { gunzipSync } from 'node:zlib';
 import { sql } from 'drizzle-orm';
 import { strFromU8, unzipSync } from 'fflate';
 
-import { restore } from '../../../test-support/backups';
-import { FORMATS } from '../../../test-support/formats/kept-formats';
-import { openTestStore } from '../../../test-support/small-job';
+import { restore } from '@tests/support/backups';
+import { FORMATS } from '@tests/formats/kept-formats';
+import { openTestStore } from '@tests/support/small-job';
 import { amendments } from '../schema';
 
 const kept = (name: string) =>

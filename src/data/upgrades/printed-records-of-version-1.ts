@@ -1,17 +1,17 @@
 // Version 1 kept only the words that a report printed: no stored values, and no filter values.
 import { and, eq, like } from 'drizzle-orm';
 
-import type { Amendment, FilterValues, PrintedRecord } from '@/domain/amendment';
-import { filterValuesOf, mergeFilterValues } from '@/domain/amendment-scope';
-import type { CalendarDate } from '@/domain/dates';
+import type { Amendment, FilterValues, PrintedRecord } from '@/domain/reports/amendment';
+import { filterValuesOf, mergeFilterValues } from '@/domain/reports/amendment-scope';
+import type { CalendarDate } from '@/lib/dates';
 import type { Id, StatusLabel } from '@/domain/records';
-import { inBatches, noPause } from '@/domain/slices';
+import { inBatches, noProgress } from '@/lib/progress';
 import { openStatusIds } from '@/domain/statuses/fixed-statuses';
 
-import { updateRows } from '../bulk';
-import { listAmendments } from '../queries/amendments';
-import { listStatusLabels } from '../queries/labels';
-import { describeRecords } from '../queries/printed-records';
+import { updateRows } from '../sql/bulk';
+import { listAmendments } from '../queries/reports/amendments';
+import { listStatusLabels } from '../queries/labels/labels';
+import { describeRecords } from '../queries/reports/printed-records';
 import { amendments, printedRecords, reports } from '../schema';
 import type { Db } from '../store';
 
@@ -78,7 +78,7 @@ export async function upgradePrintedRecords(db: Db, projectId: Id): Promise<void
   for (const amendment of amended) add(amendment.weldId, quotedValues(amendment, statuses));
 
   const kept = new Map(printed.map(({ id, record }) => [id, record]));
-  await inBatches([...byWeld.keys()], noPause, async (weldIds) => {
+  await inBatches([...byWeld.keys()], noProgress, async (weldIds) => {
     for (const [id, { weld, record }] of await describeRecords(db, weldIds)) {
       if (id === weld.id) add(id, filterValuesOf(weld));
       const own = kept.get(id);
@@ -86,7 +86,7 @@ export async function upgradePrintedRecords(db: Db, projectId: Id): Promise<void
     }
   });
 
-  await inBatches(printed, noPause, (some) =>
+  await inBatches(printed, noProgress, (some) =>
     updateRows(
       db,
       printedRecords,

@@ -1,8 +1,8 @@
 import { getTableName } from 'drizzle-orm';
 
-import type { BackupContents } from '@/domain/backup';
+import type { BackupContents } from '@/domain/backup/backup';
 
-import { BACKED_UP_TABLES, columnsOf, PROJECT_TABLES, rowsOf } from '../backup/tables';
+import { BACKED_UP_TABLES, columnsOf, PROJECT_TABLES, rowsOf } from '../schema/backup-tables';
 import { upgradesFor } from './upgrades';
 
 /** Gives an older backup's rows today's tables and columns, in place, as the SQL migrations would. */

@@ -1,24 +1,10 @@
 // The part of an upgrade that takes code. One list serves an older database and an older backup.
-import type { BackupRecords } from '@/domain/backup';
 import type { Id } from '@/domain/records';
 
-import { recomputeProject } from '../statuses/recompute-statuses';
+import { recomputeProject } from '../commands/statuses/recompute-statuses';
 import type { Db } from '../store';
 import { fromVersion1 } from './from-version-1';
-
-export interface Upgrade {
-  /** The released format that it starts from: its number of migrations, and its backups' version. */
-  from: { database: number; backup: number };
-  /** For the tables that belong to no project, in a database that has had every SQL migration. */
-  settings(db: Db): Promise<void>;
-  /** The same for a backup's rows, before they are merged with the device's. */
-  backupSettings(records: BackupRecords): void;
-  /**
-   * For a project that is now in today's tables, with new columns at their defaults. A restore can
-   * mix in rows of today's format, which it must leave as they are.
-   */
-  project(db: Db, projectId: Id): Promise<void>;
-}
+import type { Upgrade } from './upgrade';
 
 /** Oldest first. */
 const UPGRADES: Upgrade[] = [fromVersion1];

@@ -7,22 +7,17 @@ import { crc32, gunzipSync } from 'node:zlib';
 import Database from 'better-sqlite3';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import { backUp, restore, rowsIn } from '../../../test-support/backups';
-import { expectExportChangesNothing } from '../../../test-support/export-round-trip';
-import { FORMATS } from '../../../test-support/formats/kept-formats';
-import type { NodeStore } from '../../../test-support/node-store';
-import {
-  entryValues,
-  openTestStore,
-  projectValues,
-  weldValues,
-} from '../../../test-support/small-job';
-import { damageIn } from '../../../test-support/store-state';
-import { planFor } from '../../../test-support/weld-logs';
-import { addEntry } from '../commands/entries';
-import { updateProject } from '../commands/projects';
-import { updateWeld } from '../commands/welds';
-import { getWeld, listWeldsWithKeys } from '../queries/welds';
+import { backUp, restore, rowsIn } from '@tests/support/backups';
+import { expectExportChangesNothing } from '@tests/support/export-round-trip';
+import { FORMATS } from '@tests/formats/kept-formats';
+import type { NodeStore } from '@tests/support/node-store';
+import { entryValues, openTestStore, projectValues, weldValues } from '@tests/support/small-job';
+import { damageIn } from '@tests/support/store-state';
+import { planFor } from '@tests/support/weld-logs';
+import { addEntry } from '../commands/entries/entries';
+import { updateProject } from '../commands/projects/projects';
+import { updateWeld } from '../commands/welds/welds';
+import { getWeld, listWeldsWithKeys } from '../queries/welds/welds';
 
 const kept = (name: string) =>
   new Uint8Array(gunzipSync(readFileSync(join(FORMATS, 'database-2-backup-1', `${name}.gz`))));

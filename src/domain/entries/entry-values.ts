@@ -1,9 +1,9 @@
-import { toMinute, type Instant } from '../dates';
-import { usualKind } from '../history';
-import type { EntryInput } from '../inputs/entry-input';
+import { toMinute, type Instant } from '@/lib/dates';
+import { usualKind } from './history';
+import type { EntryInput } from './entry-input';
 import type { Entry, FullEntry } from '../records';
 import { latestEntry } from '../statuses/entry-order';
-import { isSameStage } from '../statuses/stages';
+import { isSameStage } from '../welds/stages';
 
 /** A reinspection cites what its stage's last entry did. No disposition is ever preselected. */
 export function newEntryValues(

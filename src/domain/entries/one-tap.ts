@@ -1,7 +1,7 @@
 import type { Id, StatusSummary } from '../records';
 import { openItemsClosedBy } from '../statuses/closing';
 import type { DraftEntry, WeldSoFar } from '../statuses/forecast';
-import { takesReportNumber } from '../statuses/stages';
+import { takesReportNumber } from '../welds/stages';
 import type { StatusRules } from '../statuses/weld-status';
 
 /**

@@ -1,4 +1,4 @@
-import { USUAL_RULES, weldWith, type Line } from '../../../test-support/weld-histories';
+import { USUAL_RULES, weldWith, type Line } from '@tests/support/weld-histories';
 import { repairToInspect } from './repairs';
 
 const FIRST = { number: '1', welder: '12', date: '2027-01-05' };

@@ -1,10 +1,10 @@
 // An open item is closed by a later entry of its stage, or by a tick on an entry of another.
-import { Refusal } from '../failures';
+import { Refusal } from '@/lib/failures';
 import type { ClosedItem, Entry, HandStatus, Id } from '../records';
 import { compareEntries } from './entry-order';
 import { forecast, type DraftEntry, type WeldSoFar } from './forecast';
 import { currentResults, isHandStatus, type WeldHistory } from './stage-results';
-import { isSameStage } from './stages';
+import { isSameStage } from '../welds/stages';
 import { openItemName } from './status-words';
 import type { StatusRules } from './weld-status';
 

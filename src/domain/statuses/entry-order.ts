@@ -1,6 +1,6 @@
-import { dayOf, epochOf, UNDATED } from '../dates';
+import { dayOf, epochOf, UNDATED } from '@/lib/dates';
 import type { Entry } from '../records';
-import { isSameStage } from './stages';
+import { isSameStage } from '../welds/stages';
 
 export type Ordered = Pick<Entry, 'performedAt' | 'sequence'>;
 

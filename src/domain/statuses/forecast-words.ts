@@ -2,7 +2,7 @@ import type { Entry, Id } from '../records';
 import { CUT_OUT, PENDING } from './fixed-statuses';
 import type { DraftEntry, Forecast } from './forecast';
 import { isHandStatus } from './stage-results';
-import { isSameStage } from './stages';
+import { isSameStage } from '../welds/stages';
 import { openItemName } from './status-words';
 import { tallyOf } from './tally';
 import { awaitedStages } from './weld-status';

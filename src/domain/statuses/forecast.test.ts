@@ -5,7 +5,7 @@ import {
   USUAL_RULES,
   weldWith,
   type Line,
-} from '../../../test-support/weld-histories';
+} from '@tests/support/weld-histories';
 import { savesInOneTap } from '../entries/one-tap';
 import { forecast } from './forecast';
 import { endingWords, forecastWords } from './forecast-words';

@@ -3,7 +3,7 @@ import type { Entry, HandStatus, StatusSummary } from '../records';
 import { nextSequence, type StatusEntry } from './entry-order';
 import { endsHandStatus } from './hand-status';
 import { currentResults, isHandStatus, type WeldHistory } from './stage-results';
-import { isSameStage } from './stages';
+import { isSameStage } from '../welds/stages';
 import { statusSummaryOf, type StatusRules, type StatusWeld } from './weld-status';
 
 /** With an `id`, it corrects that entry. */

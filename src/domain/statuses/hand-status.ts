@@ -1,7 +1,7 @@
 import type { HandStatus } from '../records';
 import { compareEntries, isImported, isNote, type StatusEntry } from './entry-order';
 import { PENDING } from './fixed-statuses';
-import { isSameStage } from './stages';
+import { isSameStage } from '../welds/stages';
 
 /**
  * The inspector's next linked entry does, unless it is dated so far back that it decides nothing.

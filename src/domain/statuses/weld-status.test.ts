@@ -8,8 +8,8 @@ import {
   USUAL_RULES,
   weldWith,
   type Line,
-} from '../../../test-support/weld-histories';
-import { UNDATED } from '../dates';
+} from '@tests/support/weld-histories';
+import { UNDATED } from '@/lib/dates';
 import { weldAtEndOf } from './past-status';
 import { awaitingWords, stagesWords } from './status-words';
 import { tallyOf, totalOf } from './tally';

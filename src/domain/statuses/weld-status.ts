@@ -2,9 +2,9 @@
 // judges nothing.
 import type { Id, StageResult, StatusSummary, Weld, WeldFacts } from '../records';
 import { CUT_OUT, PENDING } from './fixed-statuses';
-import { requiredStagesOf, type ProjectStages } from './required-stages';
+import { requiredStagesOf, type ProjectStages } from '../welds/required-stages';
 import { currentResults, openFollowUps, type WeldHistory } from './stage-results';
-import { inStageOrder, isSameStage } from './stages';
+import { inStageOrder, isSameStage } from '../welds/stages';
 
 /** The user's settings that a status depends on. */
 export interface StatusRules extends ProjectStages {

@@ -1,9 +1,9 @@
 // The layout of a backup, as docs/backup-format.md describes it.
 import { z } from 'zod';
 
-import type { BackupRow } from '@/domain/backup';
-import { MEGABYTE } from '@/domain/size-limits';
-import { mapInSlices, type Pause } from '@/domain/slices';
+import type { BackupRow } from '@/domain/backup/backup';
+import { MEGABYTE } from '@/domain/records/size-limits';
+import { mapInSlices, type Progress } from '@/lib/progress';
 
 export const FORMAT = 'welding-inspection-report backup';
 export const MANIFEST = 'backup.json';
@@ -26,11 +26,11 @@ export const recordsText = (lines: readonly string[]): string =>
   `[\n${lines.join(BETWEEN_ROWS)}\n]\n`;
 
 /** A line at a time, since a whole table would hold the screen. Throws a SyntaxError for other text. */
-export function recordsIn(text: string, pause: Pause): Promise<BackupRow[]> {
+export function recordsIn(text: string, progress: Progress): Promise<BackupRow[]> {
   const list = text.trim();
   if (!list.startsWith('[') || !list.endsWith(']')) throw new SyntaxError('No list.');
   const lines = list.slice(1, -1).trim();
-  return mapInSlices(lines ? lines.split(BETWEEN_ROWS) : [], pause, (line) => {
+  return mapInSlices(lines ? lines.split(BETWEEN_ROWS) : [], progress, (line) => {
     if (!line.startsWith('{')) throw new SyntaxError('No record.');
     return JSON.parse(line) as BackupRow;
   });

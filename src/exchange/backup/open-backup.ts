@@ -7,10 +7,10 @@ import {
   UnsoundBackup,
   type BackupContents,
   type BackupRecords,
-} from '@/domain/backup';
-import { joined, type ByteSource } from '@/domain/pieces';
+} from '@/domain/backup/backup';
+import { joined, type ByteSource } from '@/lib/pieces';
 import type { StoredPath } from '@/domain/records';
-import { during, type Pause } from '@/domain/slices';
+import { subProgress, type Progress } from '@/lib/progress';
 import type { FileWriter } from '@/platform/files/types';
 
 import {
@@ -54,8 +54,8 @@ async function pour(entry: FileEntry, write: FileWriter['write']): Promise<void>
 
 async function readJson<Json>(
   entry: FileEntry,
-  wait: Pause,
-  parse: (text: string, wait: Pause) => Json | Promise<Json>,
+  wait: Progress,
+  parse: (text: string, wait: Progress) => Json | Promise<Json>,
 ): Promise<Json> {
   if (entry.uncompressedSize > LARGEST_JSON) throw new UnsoundBackup(TOO_LARGE);
   const pieces: Uint8Array[] = [];
@@ -67,7 +67,7 @@ async function readJson<Json>(
   }
 }
 
-async function readManifest(entry: FileEntry, wait: Pause): Promise<Manifest> {
+async function readManifest(entry: FileEntry, wait: Progress): Promise<Manifest> {
   const json = await readJson<unknown>(entry, wait, (text) => JSON.parse(text));
   const { format, version } = (json ?? {}) as Partial<Manifest>;
   if (format !== FORMAT) throw new UnsoundBackup(FOREIGN);
@@ -96,8 +96,8 @@ function recordParts({ tables, members }: Manifest): { table: string; name: stri
 }
 
 /** Checks the archive against its own list of contents, and reads the records. */
-export async function openBackup(file: ByteSource, pause: Pause): Promise<OpenBackup> {
-  const [source, wait] = [readInBlocks(file), during(pause, 0, 0)];
+export async function openBackup(file: ByteSource, progress: Progress): Promise<OpenBackup> {
+  const [source, wait] = [readInBlocks(file), subProgress(progress, 0, 0)];
   const { listed, jsonEntries } = await listEntries(source, wait);
   // One that was unpacked and zipped again has everything inside one more folder.
   const manifestEntry = [...jsonEntries.values()].find(
@@ -125,7 +125,7 @@ export async function openBackup(file: ByteSource, pause: Pause): Promise<OpenBa
     throw new UnsoundBackup(TOO_LARGE);
   const records: BackupRecords = Object.fromEntries(parts.map(({ table }) => [table, []]));
   for (const [at, { table, name }] of parts.entries()) {
-    const step = during(pause, at / parts.length, (at + 1) / parts.length);
+    const step = subProgress(progress, at / parts.length, (at + 1) / parts.length);
     for (const row of await readJson(jsonEntries.get(root + name)!, step, recordsIn))
       records[table]!.push(row);
   }

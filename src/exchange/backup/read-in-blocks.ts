@@ -1,4 +1,4 @@
-import { joined, PIECE_BYTES, type ByteSource } from '@/domain/pieces';
+import { joined, PIECE_BYTES, type ByteSource } from '@/lib/pieces';
 
 const BLOCKS_KEPT = 8;
 

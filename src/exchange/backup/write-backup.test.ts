@@ -1,10 +1,10 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import type { BackupRow } from '@/domain/backup';
-import { joined } from '@/domain/pieces';
-import { noPause } from '@/domain/slices';
+import type { BackupRow } from '@/domain/backup/backup';
+import { joined } from '@/lib/pieces';
+import { noProgress } from '@/lib/progress';
 
-import { nodeFiles } from '../../../test-support/node-files';
+import { nodeFiles } from '@tests/support/node-files';
 
 const LIMITS = { PART_LENGTH: 500, LARGEST_JSON: 3000, LARGEST_RECORDS: 10_000 };
 jest.doMock('./format', () => ({ ...jest.requireActual('./format'), ...LIMITS }));
@@ -24,12 +24,15 @@ async function backUp(entries: BackupRow[]) {
   await backup.addRows('entries', entries.slice(0, 7));
   await backup.addRows('entries', entries.slice(7));
   await backup.addRows('photos', []);
-  await backup.finish([], nodeFiles('unused'), noPause);
+  await backup.finish([], nodeFiles('unused'), noProgress);
   return joined(chunks);
 }
 
 const open = (bytes: Uint8Array) =>
-  openBackup({ size: bytes.length, readRange: async (from, to) => bytes.slice(from, to) }, noPause);
+  openBackup(
+    { size: bytes.length, readRange: async (from, to) => bytes.slice(from, to) },
+    noProgress,
+  );
 
 test('a table too large for one member is split over several, and comes back in order', async () => {
   const bytes = await backUp(entriesOf('x'));

@@ -1,9 +1,9 @@
-import { BACKUP_VERSION, type BackupContents, type BackupRow } from '@/domain/backup';
-import { Refusal } from '@/domain/failures';
-import { inLanes } from '@/domain/lanes';
-import { PIECE_BYTES, type ByteSource } from '@/domain/pieces';
+import { BACKUP_VERSION, type BackupContents, type BackupRow } from '@/domain/backup/backup';
+import { Refusal } from '@/lib/failures';
+import { eachConcurrently } from '@/lib/concurrency-limit';
+import { PIECE_BYTES, type ByteSource } from '@/lib/pieces';
 import type { StoredPath } from '@/domain/records';
-import { during, meter, type Advance, type Pause } from '@/domain/slices';
+import { subProgress, meter, type Advance, type Progress } from '@/lib/progress';
 import type { FileStore, FileWriter } from '@/platform/files/types';
 
 import { textSource, zipWriter } from '../zip-writer';
@@ -28,7 +28,7 @@ export interface BackupWriter {
   /** A table's rows may come in many calls, one after the other. An empty table takes one too. */
   addRows(table: string, rows: readonly BackupRow[]): Promise<void>;
   /** Adds the files and ends the zip. Gives those that the device no longer has. */
-  finish(paths: readonly StoredPath[], files: FileStore, pause: Pause): Promise<StoredPath[]>;
+  finish(paths: readonly StoredPath[], files: FileStore, progress: Progress): Promise<StoredPath[]>;
 }
 
 /** Its first piece is read now, while the files before it are written. */
@@ -44,11 +44,11 @@ async function addFiles(
   add: (member: Member, advance: Advance) => Promise<void>,
   paths: readonly StoredPath[],
   files: FileStore,
-  pause: Pause,
+  progress: Progress,
 ): Promise<StoredPath[]> {
   const sources = new Map<StoredPath, ByteSource | null>();
-  await inLanes(paths, async (path) => {
-    await pause((0.1 * sources.size) / paths.length);
+  await eachConcurrently(paths, async (path) => {
+    await progress((0.1 * sources.size) / paths.length);
     sources.set(path, await files.open(path));
   });
   const present = paths.flatMap((path): Member[] => {
@@ -56,7 +56,7 @@ async function addFiles(
     return source ? [[fileMember(path), source]] : [];
   });
   const bytes = present.reduce((sum, [, { size }]) => sum + size, 0);
-  const advance = meter(bytes, during(pause, 0.1, 1));
+  const advance = meter(bytes, subProgress(progress, 0.1, 1));
   const ahead: Member[] = [];
   for (const member of present)
     if (ahead.push(begun(member)) > FILES_AHEAD) await add(ahead.shift()!, advance);
@@ -104,9 +104,9 @@ export async function startBackup(
         part.length += line.length;
       }
     },
-    async finish(paths, files, pause) {
+    async finish(paths, files, progress) {
       await endPart(1);
-      const missingFiles = await addFiles(add, paths, files, pause);
+      const missingFiles = await addFiles(add, paths, files, progress);
       const manifest: Manifest = {
         format: FORMAT,
         version: BACKUP_VERSION,

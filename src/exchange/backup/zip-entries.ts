@@ -7,9 +7,9 @@ import {
   type FileEntry,
 } from '@zip.js/zip.js/lib/zip-core-native.js';
 
-import { UnsoundBackup } from '@/domain/backup';
-import { PIECE_BYTES, type ByteSource } from '@/domain/pieces';
-import type { Pause } from '@/domain/slices';
+import { UnsoundBackup } from '@/domain/backup/backup';
+import { PIECE_BYTES, type ByteSource } from '@/lib/pieces';
+import type { Progress } from '@/lib/progress';
 
 // Phones have no workers, and the library checks several chunks with no pause between them.
 configure({ useWebWorkers: false, chunkSize: PIECE_BYTES / 4 });
@@ -32,7 +32,7 @@ interface Listing {
   jsonEntries: Map<string, FileEntry>;
 }
 
-export async function listEntries(source: ByteSource, wait: Pause): Promise<Listing> {
+export async function listEntries(source: ByteSource, wait: Progress): Promise<Listing> {
   const listing: Listing = { listed: new Map(), jsonEntries: new Map() };
   try {
     const zip = new ZipReader(new RangeReader(source), {

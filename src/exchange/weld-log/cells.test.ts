@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 
-import { hasSamples, samplePath } from '../../../test-support/samples';
-import { openLog, proposalFor, sheetOf, TODAY, workbookOf } from '../../../test-support/weld-logs';
-import { corrected, sheetXml, struck, textCell, xlsxOf } from '../../../test-support/xlsx-xml';
-import { headingsKey, rankLayouts, withRole } from './layout';
+import { hasSamples, samplePath } from '@tests/support/samples';
+import { openLog, proposalFor, sheetOf, TODAY, workbookOf } from '@tests/support/weld-logs';
+import { corrected, sheetXml, struck, textCell, xlsxOf } from '@tests/support/xlsx-xml';
+import { headingsKey, rankLayouts, withRole } from './find-layout';
 import { readLog } from './read-log';
 
 const HEADINGS = ['Weld No', 'Drawing', 'Welder', 'RT Result'];
@@ -33,19 +33,19 @@ test('struck-out rows, cells and words are left out, and listed', async () => {
 
 // Written with xlwt. Its first sheet has two long texts, which run over several records.
 test('an .xls too is read as it shows: struck out, hidden, and ticked in Wingdings', async () => {
-  expect(await proposalFor(readFileSync('test-support/files/struck-and-hidden.xls'))).toMatchObject(
-    {
-      welds: [
-        { weldId: 'W1', welders: ['K1'], size: '6', thickness: '8', results: [{ word: 'ACC' }] },
-        { weldId: 'W3', welders: ['K7'], size: '6', thickness: null, results: [] },
-        { weldId: 'W5', results: [{ word: '✓ under RT Result' }] },
-      ],
-      skipped: [
-        { reason: '“W2” in A3 is struck out' },
-        { row: 5, reason: 'hidden in the spreadsheet' },
-      ],
-    },
-  );
+  expect(
+    await proposalFor(readFileSync('tests/support/files/struck-and-hidden.xls')),
+  ).toMatchObject({
+    welds: [
+      { weldId: 'W1', welders: ['K1'], size: '6', thickness: '8', results: [{ word: 'ACC' }] },
+      { weldId: 'W3', welders: ['K7'], size: '6', thickness: null, results: [] },
+      { weldId: 'W5', results: [{ word: '✓ under RT Result' }] },
+    ],
+    skipped: [
+      { reason: '“W2” in A3 is struck out' },
+      { row: 5, reason: 'hidden in the spreadsheet' },
+    ],
+  });
 });
 
 test('where striking out cannot be seen, the preview says so', async () => {

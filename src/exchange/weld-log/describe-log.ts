@@ -1,10 +1,10 @@
-import type { CalendarDate } from '@/domain/dates';
-import { Refusal } from '@/domain/failures';
-import { planImport } from '@/domain/import-plan';
-import { EMPTY_PROJECT } from '@/domain/log-import/import-target';
-import type { ColumnRole, LoggedFacts, LoggedResult, RowRemark } from '@/domain/weld-log';
+import type { CalendarDate } from '@/lib/dates';
+import { Refusal } from '@/lib/failures';
+import { planImport } from '@/domain/weld-log/import-plan';
+import { EMPTY_PROJECT } from '@/domain/weld-log/import-target';
+import type { ColumnRole, LoggedFacts, LoggedResult, RowRemark } from '@/domain/weld-log/weld-log';
 
-import { hasIdColumn, NO_ID_COLUMN, rankLayouts } from './layout';
+import { hasIdColumn, NO_ID_COLUMN, rankLayouts } from './find-layout';
 import {
   dateQuestionText,
   hiddenQuestionText,

@@ -1,19 +1,19 @@
 import fc from 'fast-check';
 
-import { cutOutWeld } from '@/data/commands/cut-out';
-import { createDisposition, updateDisposition } from '@/data/commands/dispositions';
-import { addEntry } from '@/data/commands/entries';
-import { saveProjectStages } from '@/data/commands/required-stages';
-import { createStatusLabel } from '@/data/commands/status-labels';
-import { setStatusByHand } from '@/data/commands/weld-status';
-import { createWeld, updateWeld, updateWelds } from '@/data/commands/welds';
-import { pickFacts, WELD_FACT_KEYS } from '@/domain/weld-facts';
-import { weldIdKey } from '@/domain/weld-ids';
+import { cutOutWeld } from '@/data/commands/welds/cut-out';
+import { createDisposition, updateDisposition } from '@/data/commands/labels/dispositions';
+import { addEntry } from '@/data/commands/entries/entries';
+import { saveProjectStages } from '@/data/commands/statuses/required-stages';
+import { createStatusLabel } from '@/data/commands/labels/status-labels';
+import { setStatusByHand } from '@/data/commands/statuses/hand-status';
+import { createWeld, updateWeld, updateWelds } from '@/data/commands/welds/welds';
+import { pickFacts, WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
+import { weldIdKey } from '@/domain/welds/weld-ids';
 
-import { expectExportChangesNothing, exportFile } from '../../../test-support/export-round-trip';
-import { openLoggedJob, type LoggedJob } from '../../../test-support/logged-job';
-import type { NodeStore } from '../../../test-support/node-store';
-import { entryValues, openTestStore, weldValues } from '../../../test-support/small-job';
+import { expectExportChangesNothing, exportFile } from '@tests/support/export-round-trip';
+import { openLoggedJob, type LoggedJob } from '@tests/support/logged-job';
+import type { NodeStore } from '@tests/support/node-store';
+import { entryValues, openTestStore, weldValues } from '@tests/support/small-job';
 
 const csvOf = async ({ store, projectId }: LoggedJob) =>
   Buffer.from(await exportFile(store, projectId, 'csv')).toString();

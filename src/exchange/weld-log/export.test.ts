@@ -1,10 +1,10 @@
 import { read, utils } from '@e965/xlsx';
 
-import { addEntry } from '@/data/commands/entries';
-import { createWeld } from '@/data/commands/welds';
+import { addEntry } from '@/data/commands/entries/entries';
+import { createWeld } from '@/data/commands/welds/welds';
 
-import { exportFile } from '../../../test-support/export-round-trip';
-import { entryValues, openSmallJob, weldValues } from '../../../test-support/small-job';
+import { exportFile } from '@tests/support/export-round-trip';
+import { entryValues, openSmallJob, weldValues } from '@tests/support/small-job';
 
 async function openTrickyJob() {
   const job = await openSmallJob();

@@ -1,4 +1,4 @@
-import { proposalFor, sheetOf, workbookOf } from '../../../test-support/weld-logs';
+import { proposalFor, sheetOf, workbookOf } from '@tests/support/weld-logs';
 import { meaningOf } from './columns/heading-meaning';
 
 const SPELLINGS = {

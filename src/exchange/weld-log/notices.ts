@@ -1,8 +1,8 @@
 // What the preview says of the file as a whole: what is not read, and what was guessed.
-import { LOG_FIELD_NAMES } from '@/domain/weld-log';
-import { countOf } from '@/domain/wording';
+import { LOG_FIELD_NAMES } from '@/domain/weld-log/weld-log';
+import { countOf } from '@/domain/records/wording';
 
-import type { Layout } from './layout';
+import type { Layout } from './columns/layout';
 import { isOwnLayout } from './own-layout';
 import type { WeldRows } from './rows/weld-rows';
 import { cellAddress, columnLetter, rowPlace, type LeftOut, type TableRow } from './table';

@@ -1,6 +1,6 @@
 // The headings of the app's own export, which reads back exactly as it was written.
-import { SET_BY_HAND } from '@/domain/history';
-import { LOG_FIELD_NAMES, type ColumnRole, type LogField } from '@/domain/weld-log';
+import { SET_BY_HAND } from '@/domain/entries/history';
+import { LOG_FIELD_NAMES, type ColumnRole, type LogField } from '@/domain/weld-log/weld-log';
 
 export const FIRST_HEADINGS = ['Weld ID', 'Drawing', 'Revision', 'Status'] as const;
 

@@ -1,10 +1,10 @@
-import { formatDate } from '@/domain/dates';
-import type { IdClash } from '@/domain/import-plan';
+import { formatDate } from '@/lib/dates';
+import type { IdClash } from '@/domain/weld-log/import-plan';
 import type { Disposition } from '@/domain/records';
-import type { Meanings } from '@/domain/weld-log';
-import { countOf } from '@/domain/wording';
+import type { Meanings } from '@/domain/weld-log/weld-log';
+import { countOf } from '@/domain/records/wording';
 
-import type { Layout } from './layout';
+import type { Layout } from './columns/layout';
 import { isOwnLayout } from './own-layout';
 import type { ResultWord } from './read-log';
 import type { DateQuestion } from './rows/date-order';

@@ -1,15 +1,15 @@
-import type { CalendarDate } from '@/domain/dates';
-import { MAX_LOG_WELDS } from '@/domain/size-limits';
-import { during, mapInSlices, noPause } from '@/domain/slices';
-import type { LoggedWeld, RowRemark } from '@/domain/weld-log';
+import type { CalendarDate } from '@/lib/dates';
+import { MAX_LOG_WELDS } from '@/domain/records/size-limits';
+import { subProgress, mapInSlices, noProgress } from '@/lib/progress';
+import type { LoggedWeld, RowRemark } from '@/domain/weld-log/weld-log';
 
 import { columnsFor } from './columns/columns-for';
 import { tooManyWelds } from './files/refusals';
-import type { Layout } from './layout';
+import type { Layout } from './columns/layout';
 import { noticesOf } from './notices';
 import { dateReader, type DateQuestion } from './rows/date-order';
 import { secondTable, swappedDates, unreadRejects } from './rows/doubts';
-import { DATE_FIELDS, type DateOrder } from './rows/log-dates';
+import { DATE_FIELDS, type DateOrder } from './cells/log-dates';
 import { joinRepeats, type RepeatAnswer, type RepeatQuestion } from './rows/repeated-rows';
 import { weldReader } from './rows/weld-reader';
 import { weldRows, type RowOptions } from './rows/weld-rows';
@@ -62,12 +62,12 @@ function wordsOf(welds: readonly LoggedWeld[]): ResultWord[] {
 export async function readLog(
   layout: Layout,
   options: ReadOptions,
-  pause = noPause,
+  progress = noProgress,
 ): Promise<Reading> {
   const { table, header, columns } = layout;
   const id = columns.findIndex((role) => role?.field === 'code');
   if (id < 0) return NOTHING_READ;
-  const sorted = await weldRows(layout, options, during(pause, 0, 0.3));
+  const sorted = await weldRows(layout, options, subProgress(progress, 0, 0.3));
   const { rows, skipped, hiddenCount, subheadings } = sorted;
   if (rows.length > MAX_LOG_WELDS) throw tooManyWelds();
 
@@ -82,13 +82,13 @@ export async function readLog(
   const warn = (remark: RowRemark): void => void warnings.push(remark);
   const readRow = weldReader({ header, columns, dates, today, warn });
   let section = '';
-  const read = await mapInSlices(rows, during(pause, 0.3, 0.9), (row) => {
+  const read = await mapInSlices(rows, subProgress(progress, 0.3, 0.9), (row) => {
     const weld = readRow(row);
     section = weld.drawing ?? weld.line ?? subheadings.get(row.number) ?? section;
     return { row, weld, section };
   });
   const unread = unreadRejects(layout, read);
-  const joined = await joinRepeats(read, layout, options.repeats, during(pause, 0.9, 1));
+  const joined = await joinRepeats(read, layout, options.repeats, subProgress(progress, 0.9, 1));
   return {
     welds: joined.welds,
     skipped: [...skipped, ...joined.skipped].sort(byRow),

@@ -1,5 +1,5 @@
-import { openLog, sheetOf, TODAY, workbookOf } from '../../../test-support/weld-logs';
-import { rankLayouts } from './layout';
+import { openLog, sheetOf, TODAY, workbookOf } from '@tests/support/weld-logs';
+import { rankLayouts } from './find-layout';
 import { readLog } from './read-log';
 import { sheetsTogether } from './sheets-together';
 import { rowPlace } from './table';

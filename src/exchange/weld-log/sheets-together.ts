@@ -1,7 +1,8 @@
 // A log that runs over several sheets: one a month, one an area or one an isometric.
-import { weldIdKey } from '@/domain/weld-ids';
+import { weldIdKey } from '@/domain/welds/weld-ids';
 
-import { headingsKey, isAside, withoutHidden, type Layout, type RankedLayout } from './layout';
+import type { Layout } from './columns/layout';
+import { headingsKey, isAside, withoutHidden, type RankedLayout } from './find-layout';
 import { SHEET_SPAN, textOf, type Table, type TableRow } from './table';
 
 const bodyOf = ({ table, header }: Layout): TableRow[] => table.rows.slice(header.index + 1);

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@/domain/dates';
+import type { CalendarDate } from '@/lib/dates';
 
 /** The text that a spreadsheet shows. One that holds a real date gives that too. */
 export type Cell = string | { text: string; day: CalendarDate | null };

@@ -4,10 +4,10 @@ import fc from 'fast-check';
 
 import { getLogSnapshot } from '@/data/queries/weld-log';
 
-import { hasSamples, samplePath } from '../../../test-support/samples';
-import { openSmallJob } from '../../../test-support/small-job';
-import { importFile, openLog, proposalFor, TODAY } from '../../../test-support/weld-logs';
-import { rankLayouts, withRole } from './layout';
+import { hasSamples, samplePath } from '@tests/support/samples';
+import { openSmallJob } from '@tests/support/small-job';
+import { importFile, openLog, proposalFor, TODAY } from '@tests/support/weld-logs';
+import { rankLayouts, withRole } from './find-layout';
 import { readLog, type ReadOptions } from './read-log';
 
 const layoutOf = async (file: string) => (await rankLayouts(await openLog(file)))[0]!;

@@ -3,20 +3,20 @@ import HardDriveUpload from 'lucide-react-native/icons/hard-drive-upload';
 import type { ReactElement } from 'react';
 
 import type { Clash } from '@/data/backup/restore-records';
-import type { StatusDifferences } from '@/domain/backup';
-import type { Instant } from '@/domain/dates';
+import type { StatusDifferences } from '@/domain/backup/backup';
+import type { Instant } from '@/lib/dates';
 import type { Project } from '@/domain/records';
-import { clashWords, differenceWords } from '@/domain/restore-words';
-import { countOf } from '@/domain/wording';
+import { clashWords, differenceWords } from '@/domain/backup/restore-words';
+import { countOf } from '@/domain/records/wording';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { runLongJob } from '@/ui/long-job';
 import { toast } from '@/ui/toast';
 
-import { pickDocument } from '../documents/pick-document';
-import { useStore } from '../store/store-context';
-import { useAction } from '../store/use-action';
-import type { Switches } from './restore-backup';
+import { pickDocument } from '@/app-kit/files/pick-document';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useAction } from '@/app-kit/actions/use-action';
+import type { Switches } from '@/jobs/backup/restore-backup';
 
 // Mail and chat apps hand a zip over under any of these.
 const ZIP_TYPES = ['application/zip', 'application/x-zip-compressed', 'application/octet-stream'];
@@ -52,7 +52,7 @@ export function RestoreButton(): ReactElement {
     const file = await pickDocument(ZIP_TYPES);
     if (!file) return;
     const projectIds = await runLongJob('Restoring the backup', async (watch) =>
-      (await import('./backup-jobs')).restoreBackup(store, file, {
+      (await import('@/jobs/backup')).restoreBackup(store, file, {
         ...watch,
         onClash: (own, madeAt) => askAboutClash(own, madeAt, store.now()),
         onStatusDifferences: askAboutStatuses,

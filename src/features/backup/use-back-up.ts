@@ -1,18 +1,18 @@
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import Share from 'lucide-react-native/icons/share';
 
-import { isOutOfSpace, Refusal, rootMessage } from '@/domain/failures';
+import { isOutOfSpace, Refusal, rootMessage } from '@/lib/failures';
 import type { Id } from '@/domain/records';
-import { countOf } from '@/domain/wording';
+import { countOf } from '@/domain/records/wording';
 import type { FileWriter } from '@/platform/files/types';
 import { sharing } from '@/platform/sharing';
 import { ask } from '@/ui/ask';
 import { runLongJob } from '@/ui/long-job';
 import { toast } from '@/ui/toast';
 
-import { useStore } from '../store/store-context';
-import { useAction } from '../store/use-action';
-import type { MadeBackup } from './make-backup';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useAction } from '@/app-kit/actions/use-action';
+import type { MadeBackup } from '@/jobs/backup/make-backup';
 
 /** Null where the user cancels. */
 type Make = <Written>(
@@ -74,7 +74,7 @@ export function useBackUp(projectId: Id | null): () => void {
   const store = useStore();
   const make: Make = (create) =>
     runLongJob('Making the backup', async (watch) => {
-      const { makeBackup } = await import('./backup-jobs');
+      const { makeBackup } = await import('@/jobs/backup');
       return makeBackup(store, projectId, (name) => create(name, 'application/zip'), watch);
     });
   return useAction(async () => {

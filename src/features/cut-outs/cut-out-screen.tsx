@@ -4,22 +4,22 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
-import { correctCutOut, cutOutWeld } from '@/data/commands/cut-out';
-import { getWeld, listReplacements, suggestWeldId } from '@/data/queries/welds';
-import { dayOf } from '@/domain/dates';
-import { cutOutInput } from '@/domain/inputs/cut-out-input';
+import { correctCutOut, cutOutWeld } from '@/data/commands/welds/cut-out';
+import { getWeld, listReplacements, suggestWeldId } from '@/data/queries/welds/welds';
+import { dayOf } from '@/lib/dates';
+import { cutOutInput } from '@/domain/welds/cut-out-input';
 import type { Id, Weld } from '@/domain/records';
-import { nextWeldId } from '@/domain/weld-ids';
+import { nextWeldId } from '@/domain/welds/weld-ids';
 import { Button } from '@/ui/button';
 import { layout, Row, Section } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
-import { FormDate, FormText } from '../forms/form-fields';
-import { FormScreen } from '../forms/form-screen';
-import { useCheckedForm } from '../forms/use-checked-form';
-import { AbsentScreen } from '../shell/absent-screen';
-import { useStore } from '../store/store-context';
-import { useReadOnce } from '../store/use-read';
+import { FormDate, FormText } from '@/app-kit/forms/form-fields';
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useReadOnce } from '@/app-kit/queries/use-read';
 import { LinkedWeldsField } from './linked-welds-field';
 
 export function CutOutScreen(): ReactElement {

@@ -4,20 +4,20 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { listWeldRows } from '@/data/queries/filtered-welds';
-import { listWeldsById } from '@/data/queries/welds';
-import type { CutOutInput } from '@/domain/inputs/cut-out-input';
+import { listWeldRows } from '@/data/queries/welds/filtered-welds';
+import { listWeldsById } from '@/data/queries/welds/welds';
+import type { CutOutInput } from '@/domain/welds/cut-out-input';
 import type { Id, Weld } from '@/domain/records';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { SearchField } from '@/ui/search-field';
-import { Sheet } from '@/ui/sheet';
+import { BottomModal } from '@/ui/modal';
 import { Text } from '@/ui/text';
 
-import { useReadSteadily } from '../store/use-read';
-import { WeldRow } from '../welds/weld-row';
+import { useReadKeepingLast } from '@/app-kit/queries/use-read';
+import { WeldRow } from '../weld-list/weld-row';
 
 const MOST_OFFERED = 5;
 
@@ -25,7 +25,7 @@ const MOST_OFFERED = 5;
 export function LinkedWeldsField({ weld }: { weld: Weld }): ReactElement {
   const { field, fieldState } = useController<CutOutInput, 'linkedIds'>({ name: 'linkedIds' });
   const ids = field.value ?? [];
-  const linked = useReadSteadily(listWeldsById, ids) ?? [];
+  const linked = useReadKeepingLast(listWeldsById, ids) ?? [];
   const [isChoosing, setChoosing] = useState(false);
 
   function finish(id: Id | null): void {
@@ -66,10 +66,10 @@ function Chooser({ weld, takenIds, onDone }: ChooserProps): ReactElement {
   const [search, setSearch] = useState('');
   const filter = search ? { search } : { drawingId: weld.drawingId ?? undefined };
   const most = MOST_OFFERED + takenIds.length + 1;
-  const rows = useReadSteadily(listWeldRows, weld.projectId, 'project', filter, most);
+  const rows = useReadKeepingLast(listWeldRows, weld.projectId, 'project', filter, most);
   const found = rows?.filter(({ id }) => !takenIds.includes(id));
   return (
-    <Sheet visible title={`Which weld replaces ${weld.code}?`} onClose={() => onDone(null)}>
+    <BottomModal visible title={`Which weld replaces ${weld.code}?`} onClose={() => onDone(null)}>
       <SearchField placeholder="Weld, drawing, welder…" value={search} onChange={setSearch} />
       <View>
         {found?.slice(0, MOST_OFFERED).map((row) => (
@@ -79,6 +79,6 @@ function Chooser({ weld, takenIds, onDone }: ChooserProps): ReactElement {
       {found?.length === 0 && <Text tone="inkSoft">No other weld here. Search for its ID.</Text>}
       {found?.[MOST_OFFERED] && <Text tone="inkSoft">Search to find the others.</Text>}
       <Button kind="quiet" label="Cancel" onPress={() => onDone(null)} />
-    </Sheet>
+    </BottomModal>
   );
 }

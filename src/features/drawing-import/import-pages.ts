@@ -1,11 +1,11 @@
-import { addDrawings, type NewDrawing } from '@/data/commands/drawings';
-import { requireRoomFor } from '@/data/free-limits';
-import { discardStaged } from '@/data/staged-files';
+import { addDrawings, type NewDrawing } from '@/data/commands/drawings/drawings';
+import { requireRoomFor } from '@/data/queries/subscription/free-limits';
+import { discardStaged } from '@/data/files/staged-files';
 import type { Store } from '@/data/store';
-import type { PageDetails } from '@/domain/drawing-set';
-import { describeFailure, Refusal } from '@/domain/failures';
-import { drawingInput } from '@/domain/inputs/drawing-input';
-import { validate } from '@/domain/inputs/fields';
+import type { PageDetails } from '@/domain/drawings/drawing-set';
+import { describeFailure, Refusal } from '@/lib/failures';
+import { drawingInput } from '@/domain/drawings/drawing-input';
+import { validate } from '@/domain/forms/fields';
 import type { Id } from '@/domain/records';
 
 import type { DrawingSource } from '../drawings/drawing-source';

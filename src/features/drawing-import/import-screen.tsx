@@ -2,29 +2,29 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
-import { addDrawing } from '@/data/commands/drawings';
-import { listDrawings } from '@/data/queries/drawings';
-import { suggestTitle } from '@/domain/drawing-title';
-import { drawingInput, type DrawingInput } from '@/domain/inputs/drawing-input';
+import { addDrawing } from '@/data/commands/drawings/drawings';
+import { listDrawings } from '@/data/queries/drawings/drawings';
+import { suggestTitle } from '@/domain/drawings/drawing-title';
+import { drawingInput, type DrawingInput } from '@/domain/drawings/drawing-input';
 import type { Drawing, Id } from '@/domain/records';
-import { joinParts } from '@/domain/wording';
+import { joinParts } from '@/domain/records/wording';
 import { goBack } from '@/ui/header';
 import { Notice } from '@/ui/notice';
 
-import { useHandedBefore } from '../drafts/use-draft';
+import { useDraftInput } from '@/app-kit/drafts/use-draft';
 import { FormAlreadyImported } from '../drawings/already-imported';
 import { DrawingFields } from '../drawings/drawing-fields';
 import type { DrawingSource } from '../drawings/drawing-source';
-import { useHandedSource } from '../drawings/handed-source';
+import { useImportInput } from '../drawings/import-input';
 import { SheetPreview, SheetUnderWay } from '../drawings/sheet-preview';
 import { useStagedSheet } from '../drawings/use-staged-sheet';
 import { useTitleBlock } from '../drawings/use-title-blocks';
-import { FormScreen } from '../forms/form-screen';
-import { useCheckedForm } from '../forms/use-checked-form';
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
 import { NewRevision } from '../revisions/new-revision-screen';
 import type { RevisionSoFar } from '../revisions/revision-steps';
-import { AbsentScreen } from '../shell/absent-screen';
-import { useRead } from '../store/use-read';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useRead } from '@/app-kit/queries/use-read';
 import { PageSteps, type SetSoFar } from './page-steps';
 import { ResumedImport, type ImportSoFar } from './resumed-import';
 import { ResumedSet } from './resumed-set';
@@ -38,11 +38,11 @@ interface ImportProps {
 
 export function ImportScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
-  const source = useHandedSource();
+  const source = useImportInput();
   const drawings = useRead(listDrawings, projectId);
   const [register, setRegister] = useState(drawings);
   if (drawings && !register) setRegister(drawings);
-  const soFar = useHandedBefore<ImportSoFar | Required<SetSoFar> | RevisionSoFar>();
+  const soFar = useDraftInput<ImportSoFar | Required<SetSoFar> | RevisionSoFar>();
   if (!register) return <AbsentScreen noun="drawing" />;
   if (source) return <ImportSteps {...{ projectId, source, register }} />;
   if (soFar && 'drawingId' in soFar)

@@ -1,9 +1,9 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 
-import { listAwaitedDrawings } from '@/data/queries/awaited-drawings';
-import { detailsOfSet, type TypedDetails } from '@/domain/drawing-set';
-import { namesNothing, suggestTitle } from '@/domain/drawing-title';
+import { listAwaitedDrawings } from '@/data/queries/drawings/awaited-drawings';
+import { detailsOfSet, type TypedDetails } from '@/domain/drawings/drawing-set';
+import { namesNothing, suggestTitle } from '@/domain/drawings/drawing-title';
 import type { Drawing, Id, StoredPath } from '@/domain/records';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 import { ActionBar } from '@/ui/action-bar';
@@ -14,13 +14,13 @@ import { Progress } from '@/ui/progress';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 
-import { useStepsDraft } from '../drafts/use-draft';
+import { useStepsDraft } from '@/app-kit/drafts/use-draft';
 import type { DrawingSource } from '../drawings/drawing-source';
 import { PagePicker } from '../drawings/page-picker';
 import { useTitleBlocks } from '../drawings/use-title-blocks';
-import { useLeaveGuard } from '../forms/use-leave-guard';
-import { useWithinLimit } from '../paywall/use-within-limit';
-import { useRead } from '../store/use-read';
+import { useLeaveGuard } from '@/app-kit/forms/use-leave-guard';
+import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
+import { useRead } from '@/app-kit/queries/use-read';
 import { SetForm } from './set-form';
 import { useSourceCopy } from './use-source-copy';
 

@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { describeFailure } from '@/domain/failures';
+import { describeFailure } from '@/lib/failures';
 import type { Drawing, Id } from '@/domain/records';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 
 import { closeSource, reopenSource, type DrawingSource } from '../drawings/drawing-source';
-import { useStore } from '../store/store-context';
+import { useStore } from '@/app-kit/queries/store-context';
 import { PageSteps, type SetSoFar } from './page-steps';
 
 interface Props {

@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, type ScrollViewProps } from 'react-native';
 
-import type { PageDetails, TypedDetails } from '@/domain/drawing-set';
-import { describeFailure } from '@/domain/failures';
+import type { PageDetails, TypedDetails } from '@/domain/drawings/drawing-set';
+import { describeFailure } from '@/lib/failures';
 import type { Drawing, Id } from '@/domain/records';
-import { countOf, joinParts } from '@/domain/wording';
+import { countOf, joinParts } from '@/domain/records/wording';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
@@ -16,10 +16,10 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { size, space } from '@/ui/tokens';
 
-import type { Saving } from '../drafts/use-draft-writer';
+import type { Saving } from '@/app-kit/drafts/use-draft-writer';
 import type { DrawingSource } from '../drawings/drawing-source';
 import type { ReadBlock } from '../drawings/use-title-blocks';
-import { pastPaywall, useAction } from '../store/use-action';
+import { pastPaywall, useAction } from '@/app-kit/actions/use-action';
 import { importPages } from './import-pages';
 import { SetRow } from './set-row';
 

@@ -1,19 +1,19 @@
 import { useEffect, useState } from 'react';
 
-import { stageStream } from '@/data/staged-files';
-import { stopIfCancelled } from '@/domain/pace';
-import { eachPiece } from '@/domain/pieces';
+import { stageStream } from '@/data/files/staged-files';
+import { stopIfCancelled } from '@/lib/watch-job';
+import { eachPiece } from '@/lib/pieces';
 import type { StoredPath } from '@/domain/records';
 import type { PickedFile } from '@/platform/files/types';
-import { useSteadyCallback } from '@/ui/use-steady-callback';
+import { useStableCallback } from '@/ui/use-stable-callback';
 
-import { useStore } from '../store/store-context';
-import { useStagedFiles } from '../store/use-staged-files';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useStagedFiles } from '@/app-kit/files/use-staged-files';
 
 /** A picked file is gone after a restart, so a draft needs a copy. Without room there is none. */
 export function useSourceCopy(file: PickedFile, isWanted: boolean): StoredPath | undefined {
   const store = useStore();
-  const hold = useSteadyCallback(useStagedFiles());
+  const hold = useStableCallback(useStagedFiles());
   const [path, setPath] = useState<StoredPath>();
   const isDue = isWanted && !path;
   useEffect(() => {

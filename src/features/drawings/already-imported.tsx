@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import type { DrawingInput } from '@/domain/inputs/drawing-input';
+import type { DrawingInput } from '@/domain/drawings/drawing-input';
 import type { Drawing } from '@/domain/records';
-import { sameDrawingIn } from '@/domain/same-drawing';
-import { shortDrawingName } from '@/domain/wording';
+import { sameDrawingIn } from '@/domain/drawings/same-drawing';
+import { shortDrawingName } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 

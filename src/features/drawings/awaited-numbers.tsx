@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { listAwaitedDrawings } from '@/data/queries/awaited-drawings';
+import { listAwaitedDrawings } from '@/data/queries/drawings/awaited-drawings';
 import type { Id } from '@/domain/records';
-import { weldIdKey } from '@/domain/weld-ids';
-import { countOf } from '@/domain/wording';
+import { weldIdKey } from '@/domain/welds/weld-ids';
+import { countOf } from '@/domain/records/wording';
 import { Chip, ChipRow } from '@/ui/chip';
 import { Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
-import { useRead } from '../store/use-read';
+import { useRead } from '@/app-kit/queries/use-read';
 
 const MOST_OFFERED = 8;
 

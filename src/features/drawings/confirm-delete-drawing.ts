@@ -1,9 +1,9 @@
-import { deleteDrawing } from '@/data/commands/drawings';
-import { listPastRevisions } from '@/data/queries/revisions';
-import { listWeldsOnDrawing } from '@/data/queries/welds';
+import { deleteDrawing } from '@/data/commands/drawings/drawings';
+import { listPastRevisions } from '@/data/queries/drawings/revisions';
+import { listWeldsOnDrawing } from '@/data/queries/welds/welds';
 import type { Store } from '@/data/store';
 import type { Drawing } from '@/domain/records';
-import { countOf, fullDrawingName } from '@/domain/wording';
+import { countOf, fullDrawingName } from '@/domain/records/wording';
 import { confirm } from '@/ui/ask';
 import { waitFor } from '@/ui/long-job';
 

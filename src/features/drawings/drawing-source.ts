@@ -1,17 +1,17 @@
-import { Refusal } from '@/domain/failures';
-import { stopIfCancelled } from '@/domain/pace';
+import { Refusal } from '@/lib/failures';
+import { stopIfCancelled } from '@/lib/watch-job';
 import type { StoredPath } from '@/domain/records';
-import { MAX_PDF_BYTES, MAX_PDF_PAGES } from '@/domain/size-limits';
-import { countOf } from '@/domain/wording';
+import { MAX_PDF_BYTES, MAX_PDF_PAGES } from '@/domain/records/size-limits';
+import { countOf } from '@/domain/records/wording';
 import type { FileStore, PickedFile } from '@/platform/files/types';
 import { expectPdf, openPdf } from '@/platform/pdf-pages';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 import type { PictureSource } from '@/platform/pictures/types';
 
-import { pickDocument } from '../documents/pick-document';
+import { pickDocument } from '@/app-kit/files/pick-document';
 import { inspectImage } from '../pictures/inspect-image';
 import { pickPictures } from '../pictures/pick-pictures';
-import { storedSource } from '../store/stored-source';
+import { storedSource } from '@/app-kit/files/stored-source';
 
 export type DrawingOrigin = PictureSource | 'pdf';
 

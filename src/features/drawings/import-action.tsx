@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Id } from '@/domain/records';
 
-import { useWithinLimit } from '../paywall/use-within-limit';
+import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
 import { SourceButton } from './source-button';
 
 export function ImportAction({ projectId }: { projectId: Id }): ReactElement {

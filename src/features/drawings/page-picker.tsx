@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { countOf, joinParts } from '@/domain/wording';
+import { countOf, joinParts } from '@/domain/records/wording';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 import { layout, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';

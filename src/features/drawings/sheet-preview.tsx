@@ -12,7 +12,7 @@ import { Progress } from '@/ui/progress';
 import { color, size, space } from '@/ui/tokens';
 import { useIsWide } from '@/ui/use-is-wide';
 
-import { StoredImage } from '../store/stored-image';
+import { StoredImage } from '@/app-kit/files/stored-image';
 import type { Staging } from './use-staged-sheet';
 
 /** How much of the sheet's longer side a title block takes, at most. */

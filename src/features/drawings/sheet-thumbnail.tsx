@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Sheet } from '@/domain/records';
 import { color } from '@/ui/tokens';
 
-import { StoredImage } from '../store/stored-image';
+import { StoredImage } from '@/app-kit/files/stored-image';
 
 export function SheetThumbnail({ sheet }: { sheet: Sheet }): ReactElement {
   return (

@@ -5,7 +5,7 @@ import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { describeFailure } from '@/domain/failures';
+import { describeFailure } from '@/lib/failures';
 import { ask, type Answer } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { ON_ESCAPE } from '@/ui/escape';
@@ -13,7 +13,7 @@ import { Notice } from '@/ui/notice';
 import { Progress } from '@/ui/progress';
 
 import { openSource, pickDrawingFile, type DrawingOrigin } from './drawing-source';
-import { handOver } from './handed-source';
+import { handOver } from './import-input';
 
 const ORIGINS: Answer<DrawingOrigin>[] = [
   { value: 'library', label: 'Photo library', icon: Images },

@@ -1,6 +1,6 @@
-import { discardStaged, stageFile, stageStream } from '@/data/staged-files';
+import { discardStaged, stageFile, stageStream } from '@/data/files/staged-files';
 import type { Store } from '@/data/store';
-import { stopIfCancelled, type Watch } from '@/domain/pace';
+import { stopIfCancelled, type Watch } from '@/lib/watch-job';
 import type { Sheet, StoredPath } from '@/domain/records';
 import type { PickedFile } from '@/platform/files/types';
 import type { OpenPdf, Size } from '@/platform/pdf-pages/types';

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import { describeFailure } from '@/domain/failures';
+import { describeFailure } from '@/lib/failures';
 import type { Sheet } from '@/domain/records';
 
-import { useStore } from '../store/store-context';
-import { useStagedFiles } from '../store/use-staged-files';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useStagedFiles } from '@/app-kit/files/use-staged-files';
 import type { DrawingSource } from './drawing-source';
 import { filesOf, stageSheet } from './stage-sheet';
 

@@ -1,9 +1,9 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
 
-import { rootMessage } from '@/domain/failures';
-import { readTitleBlock, TITLE_BLOCK_REGION, type TitleBlock } from '@/domain/title-block';
+import { rootMessage } from '@/lib/failures';
+import { readTitleBlock, TITLE_BLOCK_REGION, type TitleBlock } from '@/domain/drawings/title-block';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
-import { useSteadyCallback } from '@/ui/use-steady-callback';
+import { useStableCallback } from '@/ui/use-stable-callback';
 
 /** `failure` is for the user, where the page's text could not be had at all. */
 export type ReadBlock = TitleBlock & { failure?: string };
@@ -22,7 +22,7 @@ export function useTitleBlock(
   pageNumber: number,
   onRead: (block: TitleBlock) => void,
 ): string | undefined {
-  const handOver = useSteadyCallback(onRead);
+  const handOver = useStableCallback(onRead);
   const [last, setLast] = useState<{ pageNumber: number; failure?: string }>();
   useLayoutEffect(() => {
     if (!pdf) return;

@@ -7,24 +7,24 @@ import {
   removeInspector,
   restoreInspector,
   updateInspector,
-} from '@/data/commands/inspectors';
-import { getInspector, isInspectorInUse } from '@/data/queries/inspectors';
-import { expiryWarning } from '@/domain/certificate';
-import { dayOf } from '@/domain/dates';
-import { inspectorInput } from '@/domain/inputs/inspector-input';
+} from '@/data/commands/projects/inspectors';
+import { getInspector, isInspectorInUse } from '@/data/queries/projects/inspectors';
+import { expiryWarning } from '@/domain/inspectors/certificate';
+import { dayOf } from '@/lib/dates';
+import { inspectorInput } from '@/domain/inspectors/inspector-input';
 import type { Id, Inspector } from '@/domain/records';
 import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 
-import { FormDate, FormText } from '../forms/form-fields';
-import { FormScreen } from '../forms/form-screen';
-import { asFormText, useCheckedForm } from '../forms/use-checked-form';
-import { AbsentScreen } from '../shell/absent-screen';
+import { FormDate, FormText } from '@/app-kit/forms/form-fields';
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { asFormText, useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { SignatureField } from '../signatures/signature-field';
-import { useStore } from '../store/store-context';
-import { useAction } from '../store/use-action';
-import { useRead } from '../store/use-read';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useAction } from '@/app-kit/actions/use-action';
+import { useRead } from '@/app-kit/queries/use-read';
 
 const REMOVAL = {
   used: {

@@ -3,9 +3,9 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
-import { listInspectors } from '@/data/queries/inspectors';
-import { expiryWarning } from '@/domain/certificate';
-import { joinParts } from '@/domain/wording';
+import { listInspectors } from '@/data/queries/projects/inspectors';
+import { expiryWarning } from '@/domain/inspectors/certificate';
+import { joinParts } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
@@ -14,9 +14,9 @@ import { ScrollBody } from '@/ui/scroll-body';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
 
-import { useWithinLimit } from '../paywall/use-within-limit';
-import { useRead } from '../store/use-read';
-import { useToday } from '../store/use-today';
+import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
+import { useRead } from '@/app-kit/queries/use-read';
+import { useToday } from '@/app-kit/queries/use-today';
 
 export function InspectorsScreen(): ReactElement {
   const today = useToday();

@@ -2,20 +2,20 @@ import { router } from 'expo-router';
 import { Activity, memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { MapWeld } from '@/domain/map-weld';
-import { pinPlace } from '@/domain/pin-arrangement';
-import { sharedPrefix } from '@/domain/pin-text';
+import type { MapWeld } from '@/domain/map/map-weld';
+import { pinPlace } from '@/domain/pins/pin-arrangement';
+import { sharedPrefix } from '@/domain/pins/pin-text';
 import type { Drawing, Id } from '@/domain/records';
-import { NO_FILTER } from '@/domain/weld-filter';
-import { countOf } from '@/domain/wording';
+import { NO_FILTER } from '@/domain/welds/weld-filter';
+import { countOf } from '@/domain/records/wording';
 import { layout } from '@/ui/layout';
-import { useSteadyCallback } from '@/ui/use-steady-callback';
+import { useStableCallback } from '@/ui/use-stable-callback';
 
-import { useWithinLimit } from '../paywall/use-within-limit';
-import { useUndoOffer } from '../selection/undo-offer';
+import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
+import { useUndoOffer } from '@/app-kit/undo/undo-offer';
 import { useSelection } from '../selection/use-selection';
-import { useStaying } from '../store/near-screens';
-import { startWalk } from '../welds/walk';
+import { usePausedQueriesBehind } from '@/app-kit/queries/paused-queries';
+import { startInspectionQueue } from '../entries/inspection-queue';
 import { Legend } from './legend';
 import { MapFilter } from './map-filter';
 import { MapPrompt } from './map-prompt';
@@ -25,7 +25,7 @@ import { behaviourOf } from './modes/behaviour-of';
 import { BROWSE, type MapTools, type Mode } from './modes/mode';
 import { useQuickPin } from './quick-pin/use-quick-pin';
 import { useArranging } from './use-arranging';
-import { useCamera } from './use-camera';
+import { useCamera } from '@/ui/zoom/use-camera';
 import { useMapFilter } from './use-map-filter';
 import { usePlaceQueue } from './use-place-queue';
 import { WeldChooser, type Choice } from './weld-chooser';
@@ -66,7 +66,7 @@ export const DrawingMap = memo(function DrawingMap({
   const [mode, changeMode] = useState<Mode>(
     placeId ? { kind: 'place', weldId: placeId } : startsQueue ? { kind: 'queue' } : BROWSE,
   );
-  useStaying(RUNS.includes(mode.kind) || openId !== null);
+  usePausedQueriesBehind(RUNS.includes(mode.kind) || openId !== null);
   const [choice, setChoice] = useState<Choice | null>(null);
   const [camera, view] = useCamera();
   // Each lays its unsaved changes over the welds of the one before.
@@ -88,7 +88,7 @@ export const DrawingMap = memo(function DrawingMap({
     changeMode(next);
   }
 
-  const centreOnShown = useSteadyCallback(() => {
+  const centreOnShown = useStableCallback(() => {
     const weld = welds.find(({ id }) => id === showId);
     const place = weld && pinPlace(weld);
     if (place) camera.centreOn(place, SHOWING_ZOOM);
@@ -103,7 +103,7 @@ export const DrawingMap = memo(function DrawingMap({
     placer,
     setMode,
     openWeld(weld) {
-      startWalk(shown.map(({ id }) => id));
+      startInspectionQueue(shown.map(({ id }) => id));
       onOpen(weld.id);
     },
     addWeld: ({ x, y }) =>

@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { MapWeld } from '@/domain/map-weld';
+import type { MapWeld } from '@/domain/map/map-weld';
 import { tallyOf } from '@/domain/statuses/tally';
 import { Row } from '@/ui/layout';
 import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import { useStatuses } from '../statuses/use-statuses';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
 import { LARGEST_STRIP_TEXT } from './map-strip';
 
 interface Props {

@@ -4,18 +4,18 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Drawing } from '@/domain/records';
-import { isFiltering, NO_FILTER, type WeldFilter } from '@/domain/weld-filter';
-import { countOf } from '@/domain/wording';
+import { isFiltering, NO_FILTER, type WeldFilter } from '@/domain/welds/weld-filter';
+import { countOf } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
 import { Glyph } from '@/ui/glyph';
 import { IconButton } from '@/ui/icon-button';
 import { IS_TEXT_LARGE } from '@/ui/large-text';
-import { Sheet } from '@/ui/sheet';
+import { BottomModal } from '@/ui/modal';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
 
-import { WeldFilterBar } from '../welds/weld-filter-bar';
+import { WeldFilterBar } from '../weld-list/weld-filter-bar';
 import { LARGEST_STRIP_TEXT } from './map-strip';
 
 interface Props {
@@ -55,7 +55,7 @@ export function MapFilter({ drawing, filter, onChange, shownCount, count }: Prop
         <IconButton label="Clear filter" icon={X} tone={tone} onPress={() => onChange(NO_FILTER)} />
       )}
       {isOpen && (
-        <Sheet visible title="Filter the map" onClose={() => setOpen(false)}>
+        <BottomModal visible title="Filter the map" onClose={() => setOpen(false)}>
           <View style={styles.edgeToEdge}>
             <WeldFilterBar
               projectId={drawing.projectId}
@@ -70,7 +70,7 @@ export function MapFilter({ drawing, filter, onChange, shownCount, count }: Prop
             label={`Show ${countOf(shownCount, 'weld')}`}
             onPress={() => setOpen(false)}
           />
-        </Sheet>
+        </BottomModal>
       )}
     </View>
   );

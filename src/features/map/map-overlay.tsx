@@ -2,8 +2,8 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Stage } from '@/domain/map-view';
-import { boxAround, centreOf } from '@/domain/plane';
+import type { Viewport } from '@/domain/map/map-view';
+import { boxAround, centreOf } from '@/lib/plane';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
 
@@ -15,16 +15,16 @@ const CROSSHAIR_SIDE = 96;
 const CROSSHAIR = 'M48 3V42M48 54V93M3 48H42M54 48H93M48 24A24 24 0 0 1 48 72A24 24 0 0 1 48 24';
 
 interface Props extends Pick<Behaviour, 'hint' | 'hasCrosshair'> {
-  stage: Stage;
+  viewport: Viewport;
   /** Buttons along the bottom edge. */
   children: ReactNode;
 }
 
 /** What floats over the drawing. Only its buttons take a touch. */
-export function MapOverlay({ stage, hint, hasCrosshair, children }: Props): ReactElement {
+export function MapOverlay({ viewport, hint, hasCrosshair, children }: Props): ReactElement {
   return (
     <>
-      {hasCrosshair && <Crosshair stage={stage} />}
+      {hasCrosshair && <Crosshair viewport={viewport} />}
       <View aria-live="polite" style={styles.top}>
         {hint && <Hint hint={hint} />}
       </View>
@@ -43,8 +43,8 @@ export function Hint({ hint }: Pick<Props, 'hint'>): ReactElement {
   );
 }
 
-const Crosshair = memo(function Crosshair({ stage }: Pick<Props, 'stage'>): ReactElement {
-  const square = boxAround(centreOf(stage.fitted), {
+const Crosshair = memo(function Crosshair({ viewport }: Pick<Props, 'stage'>): ReactElement {
+  const square = boxAround(centreOf(viewport.fitted), {
     width: CROSSHAIR_SIDE,
     height: CROSSHAIR_SIDE,
   });

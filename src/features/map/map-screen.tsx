@@ -4,17 +4,17 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getDrawing } from '@/data/queries/drawings';
-import { listMapWelds } from '@/data/queries/map-welds';
-import { getStageInHand } from '@/data/statuses/stage-in-hand';
-import { drawingReference } from '@/domain/wording';
+import { getDrawing } from '@/data/queries/drawings/drawings';
+import { listMapWelds } from '@/data/queries/welds/map-welds';
+import { getStageInHand } from '@/data/queries/statuses/stage-in-hand';
+import { drawingReference } from '@/domain/records/wording';
 import { IconButton } from '@/ui/icon-button';
 import { layout } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { useIsWide } from '@/ui/use-is-wide';
 
-import { AbsentScreen } from '../shell/absent-screen';
-import { useRead } from '../store/use-read';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useRead } from '@/app-kit/queries/use-read';
 import { useLatestResults, useQuickResults } from '../weld-detail/use-quick-results';
 import { DrawingMap } from './drawing-map';
 import { MapWeldPanel } from './map-weld-panel';

@@ -2,23 +2,23 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { weldsAt, type Scene } from '@/domain/map-scene';
-import { sheetBox, type Stage } from '@/domain/map-view';
-import type { MapWeld } from '@/domain/map-weld';
-import type { PinPart } from '@/domain/pin-arrangement';
-import { boxBetween, contains, fractionAt, pointOn, type Box, type Point } from '@/domain/plane';
+import { weldsAt, type Scene } from '@/domain/map/map-scene';
+import { sheetBox, type Viewport } from '@/domain/map/map-view';
+import type { MapWeld } from '@/domain/map/map-weld';
+import type { PinPart } from '@/domain/pins/pin-arrangement';
+import { boxBetween, contains, fractionAt, pointOn, type Box, type Point } from '@/lib/plane';
 import type { Drawing, Id } from '@/domain/records';
-import { useSteadyCallback } from '@/ui/use-steady-callback';
+import { useStableCallback } from '@/ui/use-stable-callback';
 
 import { DotsLayer } from './pins/dots-layer';
 import { PinsLayer } from './pins/pins-layer';
 import { SelectionBox, useBoxDrag } from './selection-box';
 import { SheetLayer } from './sheet/sheet-layer';
-import type { Camera } from './use-camera';
-import { useMapGestures } from './use-map-gestures';
+import type { Camera } from '@/ui/zoom/use-camera';
+import { useZoomGestures } from '@/ui/zoom/use-zoom-gestures';
 import { usePinDrag } from './use-pin-drag';
 import { useSettling } from './use-settling';
-import { useWheelAndKeys } from './use-wheel-and-keys';
+import { useWheelAndKeys } from '@/ui/zoom/use-wheel-and-keys';
 
 export interface Touch {
   /** The fraction of the sheet, or null on the desk around it. */
@@ -38,7 +38,7 @@ export interface MapInput {
 
 interface Props {
   drawing: Drawing;
-  stage: Stage;
+  viewport: Viewport;
   camera: Camera;
   scene: Scene<MapWeld>;
   featuredId: Id | null;
@@ -47,51 +47,51 @@ interface Props {
 }
 
 export function MapSurface({ drawing, camera, input, featuredId, ...shown }: Props): ReactElement {
-  const { stage, scene } = shown;
+  const { viewport, scene } = shown;
   const { live, isTouched } = camera;
 
   // A box may reach onto the desk, so this is not held to the sheet as `fractionAt` is.
   const exactAt = ({ x, y }: Point): Point => {
-    const sheet = sheetBox(stage, live.get());
+    const sheet = sheetBox(viewport, live.get());
     return { x: (x - sheet.x) / sheet.width, y: (y - sheet.y) / sheet.height };
   };
   const touchAt = (point: Point): Touch => {
-    const sheet = sheetBox(stage, live.get());
+    const sheet = sheetBox(viewport, live.get());
     const place = contains(sheet, point) ? fractionAt(sheet, point) : null;
     return { place, welds: weldsAt(scene, sheet, point) };
   };
-  const onTap = useSteadyCallback((point: Point) => input.onTap(touchAt(point)));
-  const onHold = useSteadyCallback((point: Point) => input.onHold?.(touchAt(point)));
-  const onDrop = useSteadyCallback((id: Id, place: Point) => input.drag?.onDrop(id, place));
-  const onBox = useSteadyCallback((box: Box) =>
+  const onTap = useStableCallback((point: Point) => input.onTap(touchAt(point)));
+  const onHold = useStableCallback((point: Point) => input.onHold?.(touchAt(point)));
+  const onDrop = useStableCallback((id: Id, place: Point) => input.drag?.onDrop(id, place));
+  const onBox = useStableCallback((box: Box) =>
     input.onBox?.(boxBetween(exactAt(box), exactAt(pointOn(box, { x: 1, y: 1 })))),
   );
-  const onActivate = useSteadyCallback((id: Id) => {
+  const onActivate = useStableCallback((id: Id) => {
     const welds = scene.pins.map(({ weld }) => weld).filter((weld) => weld.id === id);
     input.onTap({ place: null, welds });
   });
 
   const part = input.drag?.part ?? null;
-  const drag = usePinDrag({ stage, live, scene, part, onDrop });
+  const drag = usePinDrag({ viewport, live, scene, part, onDrop });
   const boxing = useBoxDrag(onBox);
   const oneFinger = input.onBox ? boxing.gesture : drag.gesture;
-  const gesture = useMapGestures({
-    stage,
+  const gesture = useZoomGestures({
+    viewport,
     live,
     isTouched,
     drag: oneFinger,
     onTap,
     onHold: input.onHold && onHold,
   });
-  useSettling(camera, stage);
+  useSettling(camera, viewport);
 
   const surface = useRef<View>(null);
-  useWheelAndKeys(surface, stage, live);
+  useWheelAndKeys(surface, viewport, live);
 
   return (
     <GestureDetector gesture={gesture}>
       <View ref={surface} collapsable={false} style={[StyleSheet.absoluteFill, styles.surface]}>
-        <SheetLayer drawing={drawing} stage={stage} camera={camera} />
+        <SheetLayer drawing={drawing} viewport={viewport} camera={camera} />
         <DotsLayer {...shown} live={live} />
         <PinsLayer {...shown} {...{ live, featuredId, drag, onActivate }} />
         {input.onBox && <SelectionBox box={boxing.box} />}

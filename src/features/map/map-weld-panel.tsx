@@ -9,7 +9,7 @@ import { layout } from '@/ui/layout';
 import { TEXT_SCALE } from '@/ui/text-scale';
 import { color } from '@/ui/tokens';
 
-import { useRead } from '../store/use-read';
+import { useRead } from '@/app-kit/queries/use-read';
 import { PanelHeading, panelStyles } from '../weld-detail/panel-heading';
 import type { WeldCardProps } from '../weld-detail/weld-card';
 import { WeldDetailBody } from '../weld-detail/weld-detail-body';

@@ -1,24 +1,24 @@
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
-import { rememberingLayOut } from '@/domain/map-layout-memory';
-import { composeScene } from '@/domain/map-scene';
-import { stageFor, type MapView, type Stage } from '@/domain/map-view';
-import type { MapWeld } from '@/domain/map-weld';
-import { pinPlace } from '@/domain/pin-arrangement';
-import type { Size } from '@/domain/plane';
+import { rememberingLayOut } from '@/domain/map/map-layout-memory';
+import { composeScene } from '@/domain/map/map-scene';
+import { viewportFor, type MapView, type Viewport } from '@/domain/map/map-view';
+import type { MapWeld } from '@/domain/map/map-weld';
+import { pinPlace } from '@/domain/pins/pin-arrangement';
+import type { Size } from '@/lib/plane';
 import type { Drawing } from '@/domain/records';
 import { BarLayout } from '@/ui/bar-layout';
 import { BarText, FullText } from '@/ui/large-text';
 import { color, space } from '@/ui/tokens';
 import { useIsShort } from '@/ui/use-is-short';
-import { useSteadyCallback } from '@/ui/use-steady-callback';
+import { useStableCallback } from '@/ui/use-stable-callback';
 
 import { MapBar } from './map-bar';
 import { Hint, MapOverlay } from './map-overlay';
 import { MapSurface } from './map-surface';
 import type { Behaviour } from './modes/mode';
-import type { Camera } from './use-camera';
+import type { Camera } from '@/ui/zoom/use-camera';
 import { ZOOM_CORNER, ZoomButtons } from './zoom-buttons';
 
 const CROWDED = 'Zoom in to read the weld IDs.';
@@ -47,8 +47,8 @@ export function MapWindow(props: Props): ReactElement {
   const isShort = useIsShort();
   const fitsInBar = props.hasBar && frame !== null && (isShort || frame.width >= ROOM_FOR_ALL);
   const corner = fitsInBar ? undefined : ZOOM_CORNER;
-  const stage = useMemo(
-    () => frame && stageFor(frame, { width: widthPx, height: heightPx }, corner),
+  const viewport = useMemo(
+    () => frame && viewportFor(frame, { width: widthPx, height: heightPx }, corner),
     [frame, widthPx, heightPx, corner],
   );
   const measure = ({ nativeEvent }: LayoutChangeEvent): void => {
@@ -61,10 +61,10 @@ export function MapWindow(props: Props): ReactElement {
       setFrame({ width, height });
   };
   const { camera, behaviour, strip } = props;
-  const tools = stage && fitsInBar && (
+  const tools = viewport && fitsInBar && (
     <>
       {behaviour.offer}
-      <ZoomButtons stage={stage} camera={camera} />
+      <ZoomButtons viewport={viewport} camera={camera} />
     </>
   );
   return (
@@ -72,8 +72,13 @@ export function MapWindow(props: Props): ReactElement {
       {!isShort && <FullText>{strip}</FullText>}
       <BarLayout bar={props.hasBar && <MapBar {...{ strip, tools }}>{behaviour.bar}</MapBar>}>
         <View style={styles.desk} onLayout={measure}>
-          {stage && (
-            <StagedMap {...props} stage={stage} seenHeight={seenHeight} hasButtons={!fitsInBar} />
+          {viewport && (
+            <MeasuredMap
+              {...props}
+              viewport={viewport}
+              seenHeight={seenHeight}
+              hasButtons={!fitsInBar}
+            />
           )}
         </View>
       </BarLayout>
@@ -81,7 +86,7 @@ export function MapWindow(props: Props): ReactElement {
   );
 }
 
-function StagedMap({
+function MeasuredMap({
   welds,
   prefix,
   view,
@@ -90,24 +95,24 @@ function StagedMap({
   seenHeight,
   featured,
   ...shown
-}: Props & { stage: Stage; seenHeight: number; hasButtons: boolean }): ReactElement {
-  const { stage, camera } = shown;
+}: Props & { viewport: Viewport; seenHeight: number; hasButtons: boolean }): ReactElement {
+  const { viewport, camera } = shown;
   const featuredId = featured?.id ?? null;
   const [layOut] = useState(rememberingLayOut<MapWeld>);
   const scene = useMemo(
-    () => composeScene(welds, stage, view, { prefix, featured, layOut }),
-    [welds, stage, view, prefix, featured, layOut],
+    () => composeScene(welds, viewport, view, { prefix, featured, layOut }),
+    [welds, viewport, view, prefix, featured, layOut],
   );
 
   // The weld's panel shrinks the window and turns to other welds, and its pin must stay in view.
-  const revealFeatured = useSteadyCallback(() => {
+  const revealFeatured = useStableCallback(() => {
     const place = featured && pinPlace(featured);
     const room = shown.hasBar
-      ? stage.frame
-      : { ...stage.frame, height: seenHeight - ZOOM_CORNER.height };
-    if (place && !behaviour.hasCrosshair) camera.reveal(stage, place, room);
+      ? viewport.frame
+      : { ...viewport.frame, height: seenHeight - ZOOM_CORNER.height };
+    if (place && !behaviour.hasCrosshair) camera.reveal(viewport, place, room);
   });
-  useEffect(revealFeatured, [revealFeatured, stage.frame.width, seenHeight, featuredId]);
+  useEffect(revealFeatured, [revealFeatured, viewport.frame.width, seenHeight, featuredId]);
 
   // This hint stays for as long as the sheet is crowded, so it takes only a corner that is free.
   const crowded = scene.hasDotsInView && !behaviour.hint && <Hint hint={CROWDED} />;
@@ -120,9 +125,9 @@ function StagedMap({
         input={behaviour.input}
         selectedIds={behaviour.selectedIds}
       />
-      <MapOverlay {...behaviour} stage={stage}>
+      <MapOverlay {...behaviour} viewport={viewport}>
         <View style={styles.offer}>{(hasButtons && behaviour.offer) || crowded}</View>
-        {hasButtons && <ZoomButtons stage={stage} camera={camera} />}
+        {hasButtons && <ZoomButtons viewport={viewport} camera={camera} />}
       </MapOverlay>
     </>
   );

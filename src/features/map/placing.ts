@@ -1,6 +1,6 @@
 import type { ViewStyle } from 'react-native';
 
-import type { Box } from '@/domain/plane';
+import type { Box } from '@/lib/plane';
 
 /** Lets a browser move a view without painting it again, as phones do anyway. */
 export const OWN_LAYER = { willChange: 'transform' };

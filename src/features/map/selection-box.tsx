@@ -7,23 +7,23 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { boxBetween, type Box, type Point } from '@/domain/plane';
+import { boxBetween, type Box, type Point } from '@/lib/plane';
 import { color } from '@/ui/tokens';
 
 import { ANCHORED, OWN_LAYER } from './placing';
-import type { PinDrag } from './use-pin-drag';
+import type { OneFingerDrag } from '@/ui/zoom/use-zoom-gestures';
 
 interface BoxDrag {
   /** In the window; null while none is being drawn. */
   box: SharedValue<Box | null>;
-  gesture: PinDrag['gesture'];
+  gesture: OneFingerDrag;
 }
 
 /** One finger draws a box. A second finger drops it, and pans or zooms instead. */
 export function useBoxDrag(onBox: (box: Box) => void): BoxDrag {
   const start = useSharedValue<Point | null>(null);
   const box = useSharedValue<Box | null>(null);
-  const gesture = useMemo((): PinDrag['gesture'] => {
+  const gesture = useMemo((): OneFingerDrag => {
     const touch = (finger: Point): void => {
       'worklet';
       start.set(finger);

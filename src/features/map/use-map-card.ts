@@ -6,7 +6,7 @@ import type { Id } from '@/domain/records';
 import { useIsShort } from '@/ui/use-is-short';
 import { useIsWide } from '@/ui/use-is-wide';
 
-import { followWalk } from '../welds/walk';
+import { followInspectionQueue } from '../entries/inspection-queue';
 import type { PanelPlace } from './map-weld-panel';
 
 interface MapCard {
@@ -27,7 +27,7 @@ export function useMapCard(): MapCard {
     setWhole(false);
   }, []);
 
-  useEffect(() => followWalk((from, to) => open((id) => (id === from ? to : id))), []);
+  useEffect(() => followInspectionQueue((from, to) => open((id) => (id === from ? to : id))), []);
 
   const isOpen = openId !== null;
   useFocusEffect(

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 
-import { listMatchingIds } from '@/data/queries/map-welds';
-import type { MapWeld } from '@/domain/map-weld';
+import { listMatchingIds } from '@/data/queries/welds/map-welds';
+import type { MapWeld } from '@/domain/map/map-weld';
 import type { Drawing } from '@/domain/records';
-import { isFiltering, type WeldFilter } from '@/domain/weld-filter';
+import { isFiltering, type WeldFilter } from '@/domain/welds/weld-filter';
 
-import { useReadSteadily } from '../store/use-read';
+import { useReadKeepingLast } from '@/app-kit/queries/use-read';
 
 interface MapFiltering {
   filter: WeldFilter;
@@ -17,7 +17,7 @@ interface MapFiltering {
 export function useMapFilter({ id, projectId }: Drawing, welds: MapWeld[]): MapFiltering {
   const { awaiting } = useLocalSearchParams<{ awaiting?: string }>();
   const [filter, setFilter] = useState<WeldFilter>({ awaiting });
-  const matching = useReadSteadily(listMatchingIds, projectId, id, filter);
+  const matching = useReadKeepingLast(listMatchingIds, projectId, id, filter);
   const isOn = isFiltering(filter);
   const shown = useMemo(() => {
     if (!isOn || !matching) return welds;

@@ -2,12 +2,13 @@ import { useEffect, useMemo, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { REACH, type Dot, type Scene } from '@/domain/map-scene';
-import { sheetBox, type MapView, type Stage } from '@/domain/map-view';
-import type { MapWeld } from '@/domain/map-weld';
-import type { PinPart } from '@/domain/pin-arrangement';
-import { gapTo } from '@/domain/pin-shape';
-import { centreOf, distance, fractionAt, pointOn, type Box, type Point } from '@/domain/plane';
+import { REACH, type Dot, type Scene } from '@/domain/map/map-scene';
+import { sheetBox, type MapView, type Viewport } from '@/domain/map/map-view';
+import type { MapWeld } from '@/domain/map/map-weld';
+import type { PinPart } from '@/domain/pins/pin-arrangement';
+import { gapTo } from '@/domain/pins/pin-shape';
+import { centreOf, distance, fractionAt, pointOn, type Box, type Point } from '@/lib/plane';
+import type { OneFingerDrag } from '@/ui/zoom/use-zoom-gestures';
 import type { Id } from '@/domain/records';
 
 /** Holds at any zoom, so a pin can be taken before the scene has caught up with a pinch. */
@@ -30,17 +31,11 @@ export interface PinDrag {
   part: PinPart | null;
   /** The fraction of the sheet that the held part is at. */
   place: SharedValue<Point>;
-  /** Worklets, for the pan gesture. */
-  gesture: {
-    touch(finger: Point): void;
-    /** False if the finger holds no pin. */
-    follow(finger: Point): boolean;
-    drop(isWanted: boolean): void;
-  };
+  gesture: OneFingerDrag;
 }
 
 interface Options {
-  stage: Stage;
+  viewport: Viewport;
   live: SharedValue<MapView>;
   scene: Scene<MapWeld>;
   /** Null outside Move mode. */
@@ -73,7 +68,7 @@ function gripAt(handles: Handle[], sheet: Box, finger: Point, part: PinPart | nu
   return nearest;
 }
 
-export function usePinDrag({ stage, live, scene, part, onDrop }: Options): PinDrag {
+export function usePinDrag({ viewport, live, scene, part, onDrop }: Options): PinDrag {
   const [heldId, setHeldId] = useState<Id | null>(null);
   const place = useSharedValue<Point>({ x: 0, y: 0 });
   const grip = useSharedValue<Grip | null>(null);
@@ -90,14 +85,14 @@ export function usePinDrag({ stage, live, scene, part, onDrop }: Options): PinDr
     };
     const touch = (finger: Point): void => {
       'worklet';
-      grip.set(gripAt(handles.get(), sheetBox(stage, live.get()), finger, part));
+      grip.set(gripAt(handles.get(), sheetBox(viewport, live.get()), finger, part));
     };
     const follow = (finger: Point): boolean => {
       'worklet';
       const held = grip.get();
       if (!held) return false;
       const to = { x: finger.x + held.offset.x, y: finger.y + held.offset.y };
-      place.set(fractionAt(sheetBox(stage, live.get()), to));
+      place.set(fractionAt(sheetBox(viewport, live.get()), to));
       if (!held.isMoving) {
         grip.set({ id: held.id, offset: held.offset, isMoving: true });
         scheduleOnRN(setHeldId, held.id);
@@ -111,7 +106,7 @@ export function usePinDrag({ stage, live, scene, part, onDrop }: Options): PinDr
       if (held?.isMoving) scheduleOnRN(release, held.id, isWanted ? place.get() : null);
     };
     return { touch, follow, drop };
-  }, [stage, live, part, onDrop, grip, handles, place]);
+  }, [viewport, live, part, onDrop, grip, handles, place]);
 
   return useMemo(() => ({ heldId, part, place, gesture }), [heldId, part, place, gesture]);
 }

@@ -1,17 +1,17 @@
 import { useMemo, useRef, useState } from 'react';
 
-import { placeWeld, type Placing } from '@/data/commands/place-weld';
-import { listWeldsToTakeOn } from '@/data/queries/to-place';
-import type { MapWeld } from '@/domain/map-weld';
-import { pinColumns } from '@/domain/pin-arrangement';
-import { advanced, queueOf, skipped, turnedTo, type PlaceQueue } from '@/domain/place-queue';
-import type { Point } from '@/domain/plane';
+import { placeWeld, type Placing } from '@/data/commands/welds/place-weld';
+import { listWeldsToTakeOn } from '@/data/queries/drawings/to-place';
+import type { MapWeld } from '@/domain/map/map-weld';
+import { pinColumns } from '@/domain/pins/pin-arrangement';
+import { advanced, queueOf, skipped, turnedTo, type PlaceQueue } from '@/domain/pins/place-queue';
+import type { Point } from '@/lib/plane';
 import type { Id } from '@/domain/records';
 import { isCutOut } from '@/domain/statuses/fixed-statuses';
 
-import { useStore } from '../store/store-context';
-import { showFailure } from '../store/use-action';
-import { useRead } from '../store/use-read';
+import { useStore } from '@/app-kit/queries/store-context';
+import { showFailure } from '@/app-kit/actions/use-action';
+import { useRead } from '@/app-kit/queries/use-read';
 
 type Queued = MapWeld & { drawingId: Id | null };
 type Queue = PlaceQueue<Queued>;

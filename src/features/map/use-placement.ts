@@ -1,18 +1,18 @@
 import type { ViewStyle } from 'react-native';
 import { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { sheetBox, type MapView, type Stage } from '@/domain/map-view';
-import type { Box, Size } from '@/domain/plane';
+import { sheetBox, type MapView, type Viewport } from '@/domain/map/map-view';
+import type { Box, Size } from '@/lib/plane';
 
 /** Keeps a view that is laid out at `size`, in the window's corner, over those fractions of the sheet. */
 export function usePlacement(
-  stage: Stage,
+  viewport: Viewport,
   live: SharedValue<MapView>,
   region: Box,
   { width, height }: Size,
 ): ReturnType<typeof useAnimatedStyle<ViewStyle>> {
   return useAnimatedStyle<ViewStyle>(() => {
-    const sheet = sheetBox(stage, live.get());
+    const sheet = sheetBox(viewport, live.get());
     const [across, down] = [region.width * sheet.width, region.height * sheet.height];
     return {
       transform: [

@@ -2,10 +2,10 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { OVERSCAN } from '@/domain/map-scene';
-import type { MapView, Stage } from '@/domain/map-view';
+import { OVERSCAN } from '@/domain/map/map-scene';
+import type { MapView, Viewport } from '@/domain/map/map-view';
 
-import type { Camera } from './use-camera';
+import type { Camera } from '@/ui/zoom/use-camera';
 
 const REST_MS = 120;
 const STALE_ZOOM = 2.5;
@@ -15,7 +15,7 @@ const STALE_PAN = 2 * OVERSCAN;
  * Pins are drawn for one view and then only shifted. This has them drawn again when the fingers
  * lift or rest, or the view has gone far from that one, and so never once a frame.
  */
-export function useSettling({ live, isTouched, settle }: Camera, { fitted }: Stage): void {
+export function useSettling({ live, isTouched, settle }: Camera, { fitted }: Viewport): void {
   const drawn = useSharedValue<MapView | null>(null);
   const waiting = useRef<{ view: MapView; timer: ReturnType<typeof setTimeout> }>(undefined);
   useEffect(() => () => clearTimeout(waiting.current?.timer), []);

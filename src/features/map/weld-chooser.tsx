@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { MapWeld } from '@/domain/map-weld';
+import type { MapWeld } from '@/domain/map/map-weld';
 import { StatusDot } from '@/ui/status-dot';
 import { awaitingWords } from '@/domain/statuses/status-words';
-import { weldIdKey } from '@/domain/weld-ids';
-import { countOf, joinParts, weldName } from '@/domain/wording';
+import { weldIdKey } from '@/domain/welds/weld-ids';
+import { countOf, joinParts, weldName } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
-import { Sheet } from '@/ui/sheet';
+import { BottomModal } from '@/ui/modal';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 
-import { useStatuses } from '../statuses/use-statuses';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
 
 const MOST_ROWS = 12;
 
@@ -33,7 +33,7 @@ export function WeldChooser({ title, welds, onPick, onClose }: Props): ReactElem
   const found = welds.filter(({ code }) => weldIdKey(code).includes(key));
   const more = found.length - MOST_ROWS;
   return (
-    <Sheet visible title={title} onClose={onClose}>
+    <BottomModal visible title={title} onClose={onClose}>
       {welds.length > MOST_ROWS && (
         <TextField label="Search" value={search} onChangeText={setSearch} />
       )}
@@ -58,6 +58,6 @@ export function WeldChooser({ title, welds, onPick, onClose }: Props): ReactElem
       {found.length === 0 && <Text tone="inkSoft">No weld ID here contains that.</Text>}
       {more > 0 && <Text tone="inkSoft">Search to reach {countOf(more, 'more weld')}.</Text>}
       <Button label="Cancel" kind="quiet" onPress={onClose} />
-    </Sheet>
+    </BottomModal>
   );
 }

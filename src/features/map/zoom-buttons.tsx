@@ -4,11 +4,11 @@ import Scan from 'lucide-react-native/icons/scan';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Stage } from '@/domain/map-view';
+import type { Viewport } from '@/domain/map/map-view';
 import { IconButton } from '@/ui/icon-button';
 import { color, size, space } from '@/ui/tokens';
 
-import type { Camera } from './use-camera';
+import type { Camera } from '@/ui/zoom/use-camera';
 
 const STEP = 2;
 
@@ -19,10 +19,10 @@ export const ZOOM_CORNER = {
 };
 
 export const ZoomButtons = memo(function ZoomButtons({
-  stage,
+  viewport,
   camera,
 }: {
-  stage: Stage;
+  viewport: Viewport;
   camera: Camera;
 }): ReactElement {
   return (
@@ -31,10 +31,15 @@ export const ZoomButtons = memo(function ZoomButtons({
         label="Zoom out"
         repeats
         icon={Minus}
-        onPress={() => camera.zoomBy(stage, 1 / STEP)}
+        onPress={() => camera.zoomBy(viewport, 1 / STEP)}
       />
       <IconButton label="Fit drawing" icon={Scan} onPress={camera.fit} />
-      <IconButton label="Zoom in" repeats icon={Plus} onPress={() => camera.zoomBy(stage, STEP)} />
+      <IconButton
+        label="Zoom in"
+        repeats
+        icon={Plus}
+        onPress={() => camera.zoomBy(viewport, STEP)}
+      />
     </View>
   );
 });

@@ -1,36 +1,31 @@
-import { cutOutWeld } from '@/data/commands/cut-out';
-import { addEntry } from '@/data/commands/entries';
-import { saveProjectStages } from '@/data/commands/required-stages';
-import { moveStatusLabel, updateStatusLabel } from '@/data/commands/status-labels';
-import { setStatusByHand } from '@/data/commands/weld-status';
-import { createWeld, updateWelds } from '@/data/commands/welds';
-import { countAwaiting, countMatches, listWeldIds } from '@/data/queries/filtered-welds';
-import { listStatusLabels } from '@/data/queries/labels';
-import { listMapWelds, listMatchingIds } from '@/data/queries/map-welds';
-import { tallyByDrawing, tallyByWelder } from '@/data/queries/overview';
-import { listProjects } from '@/data/queries/projects';
-import { getRegister } from '@/data/queries/register';
-import { recomputeProject } from '@/data/statuses/recompute-statuses';
+import { cutOutWeld } from '@/data/commands/welds/cut-out';
+import { addEntry } from '@/data/commands/entries/entries';
+import { saveProjectStages } from '@/data/commands/statuses/required-stages';
+import { moveStatusLabel, updateStatusLabel } from '@/data/commands/labels/status-labels';
+import { setStatusByHand } from '@/data/commands/statuses/hand-status';
+import { createWeld, updateWelds } from '@/data/commands/welds/welds';
+import { countAwaiting, countMatches, listWeldIds } from '@/data/queries/welds/filtered-welds';
+import { listStatusLabels } from '@/data/queries/labels/labels';
+import { listMapWelds, listMatchingIds } from '@/data/queries/welds/map-welds';
+import { tallyByDrawing, tallyByWelder } from '@/data/queries/overview/overview';
+import { listProjects } from '@/data/queries/projects/projects';
+import { getRegister } from '@/data/queries/overview/register';
+import { recomputeProject } from '@/data/commands/statuses/recompute-statuses';
 import {
   previewProjectStages,
   previewStatusLabels,
   previewWeldEdit,
-} from '@/data/statuses/status-previews';
+} from '@/data/queries/statuses/status-previews';
 import type { Db } from '@/data/store';
-import { movedStatuses } from '@/domain/labels';
+import { movedStatuses } from '@/domain/labels/labels';
 import { withCutOut } from '@/domain/statuses/fixed-statuses';
 import { tallyOf, totalOf } from '@/domain/statuses/tally';
 import { awaitedStages } from '@/domain/statuses/weld-status';
-import type { WeldFilter } from '@/domain/weld-filter';
+import type { WeldFilter } from '@/domain/welds/weld-filter';
 
-import { diceOf } from '../../../test-support/generated/dice';
-import { listWelds } from '../../../test-support/list-welds';
-import {
-  addSmallDrawing,
-  entryValues,
-  openSmallJob,
-  weldValues,
-} from '../../../test-support/small-job';
+import { diceOf } from '@tests/support/generated/dice';
+import { listWelds } from '@tests/support/list-welds';
+import { addSmallDrawing, entryValues, openSmallJob, weldValues } from '@tests/support/small-job';
 import { overviewLines } from './overview-lines';
 
 const SEEDS = [1, 2, 3, 4, 5, 6];

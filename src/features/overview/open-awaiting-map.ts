@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 
-import { listDrawings } from '@/data/queries/drawings';
-import { tallyByDrawing } from '@/data/queries/overview';
+import { listDrawings } from '@/data/queries/drawings/drawings';
+import { tallyByDrawing } from '@/data/queries/overview/overview';
 import type { Store } from '@/data/store';
 import type { Id } from '@/domain/records';
 import { totalOf } from '@/domain/statuses/tally';
-import { countOf, joinParts, shortDrawingName } from '@/domain/wording';
+import { countOf, joinParts, shortDrawingName } from '@/domain/records/wording';
 import { ask } from '@/ui/ask';
 import { toast } from '@/ui/toast';
 

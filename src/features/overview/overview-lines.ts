@@ -1,10 +1,10 @@
-import type { RegisteredDrawing } from '@/data/queries/drawings';
-import type { WorkLeft } from '@/data/queries/overview';
-import type { CalendarDate } from '@/domain/dates';
+import type { RegisteredDrawing } from '@/data/queries/drawings/drawings';
+import type { WorkLeft } from '@/data/queries/overview/overview';
+import type { CalendarDate } from '@/lib/dates';
 import type { Drawing, Id, StatusLabel } from '@/domain/records';
 import { totalOf, type Tally } from '@/domain/statuses/tally';
-import type { WeldFilter } from '@/domain/weld-filter';
-import { shortDrawingName } from '@/domain/wording';
+import type { WeldFilter } from '@/domain/welds/weld-filter';
+import { shortDrawingName } from '@/domain/records/wording';
 
 /** A count, and the filter that lists its welds. */
 export interface CountLine {

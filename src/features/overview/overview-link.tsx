@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
-import type { WorkLeft } from '@/data/queries/overview';
+import type { WorkLeft } from '@/data/queries/overview/overview';
 import type { Id } from '@/domain/records';
 import { totalOf } from '@/domain/statuses/tally';
-import { countOf, joinParts } from '@/domain/wording';
+import { countOf, joinParts } from '@/domain/records/wording';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
-import { StatusTally } from '../statuses/status-tally';
+import { StatusTally } from '@/app-kit/labels/status-tally';
 
 /** The project at a glance, at the head of its first tab. */
 export const OverviewLink = memo(function OverviewLink({

@@ -3,8 +3,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listDrawings } from '@/data/queries/drawings';
-import { getWorkLeft, tallyByDrawing, tallyByWelder } from '@/data/queries/overview';
+import { listDrawings } from '@/data/queries/drawings/drawings';
+import { getWorkLeft, tallyByDrawing, tallyByWelder } from '@/data/queries/overview/overview';
 import type { Id } from '@/domain/records';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
@@ -17,14 +17,14 @@ import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import { openQueue } from '../map/open-queue';
-import { StatusTally } from '../statuses/status-tally';
-import { useStatuses } from '../statuses/use-statuses';
-import { useStore } from '../store/store-context';
-import { useAction } from '../store/use-action';
-import { useRead } from '../store/use-read';
-import { useToday } from '../store/use-today';
-import { openWeldList } from '../welds/weld-list-screen';
+import { openQueue } from '../drawings/open-queue';
+import { StatusTally } from '@/app-kit/labels/status-tally';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useAction } from '@/app-kit/actions/use-action';
+import { useRead } from '@/app-kit/queries/use-read';
+import { useToday } from '@/app-kit/queries/use-today';
+import { openWeldList } from '../weld-list/weld-list-screen';
 import { openAwaitingMap } from './open-awaiting-map';
 import { overviewLines } from './overview-lines';
 

@@ -1,4 +1,4 @@
-import { STORE_UNAVAILABLE } from '@/domain/entitlement';
+import { STORE_UNAVAILABLE } from '@/domain/subscription/entitlement';
 import type { PurchaseOutcome, RestoreOutcome } from '@/platform/billing/types';
 
 export const OUTCOME_WORDS: Record<PurchaseOutcome | RestoreOutcome, string> = {

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { isPro } from '@/data/free-limits';
-import { STORE_UNAVAILABLE, type Plan } from '@/domain/entitlement';
-import { FREE_LIMIT_MESSAGES } from '@/domain/free-limits';
+import { isPro } from '@/data/queries/subscription/free-limits';
+import { STORE_UNAVAILABLE, type Plan } from '@/domain/subscription/entitlement';
+import { FREE_LIMIT_MESSAGES } from '@/domain/subscription/free-limits';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { goBack } from '@/ui/header';
@@ -13,7 +13,7 @@ import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 import { Text } from '@/ui/text';
 
-import { useRead } from '../store/use-read';
+import { useRead } from '@/app-kit/queries/use-read';
 import { PaywallTerms } from './paywall-terms';
 import { chargeOf, PlanChoices } from './plan-choices';
 import { TierTable } from './tier-table';

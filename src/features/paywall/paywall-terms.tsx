@@ -7,7 +7,7 @@ import { Button } from '@/ui/button';
 import { layout, Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
-import { useAction } from '../store/use-action';
+import { useAction } from '@/app-kit/actions/use-action';
 
 export function PaywallTerms({ terms: { renewal, url } }: { terms: Terms }): ReactElement {
   const open = useAction((address: string) => Linking.openURL(address));

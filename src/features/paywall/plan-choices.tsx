@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { PLAN_WORDS, yearlySaving, type Offer, type Plan } from '@/domain/entitlement';
+import { PLAN_WORDS, yearlySaving, type Offer, type Plan } from '@/domain/subscription/entitlement';
 import { Choices } from '@/ui/choices';
 import { Tag } from '@/ui/tag';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FREE_LIMITS } from '@/domain/free-limits';
+import { FREE_LIMITS } from '@/domain/subscription/free-limits';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
 

@@ -1,12 +1,12 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import type { Plan } from '@/domain/entitlement';
+import type { Plan } from '@/domain/subscription/entitlement';
 import { goBack } from '@/ui/header';
 import { toast } from '@/ui/toast';
 
-import { useAction } from '../store/use-action';
-import { settlePaywall } from './open-paywall';
+import { useAction } from '@/app-kit/actions/use-action';
+import { settlePaywall } from '@/app-kit/actions/open-paywall';
 import { OUTCOME_WORDS } from './outcome-words';
 import { useEntitlements } from './use-entitlements';
 

@@ -7,8 +7,8 @@ import { openBilling } from '@/platform/billing';
 import { entitlementService } from '@/platform/billing/entitlement-service';
 import type { EntitlementService } from '@/platform/billing/types';
 
-import { useStore } from '../store/store-context';
-import { openPaywall } from './open-paywall';
+import { useStore } from '@/app-kit/queries/store-context';
+import { openPaywall } from '@/app-kit/actions/open-paywall';
 
 // Outlives the layout, which mounts again after an error: the store is listened to once.
 const services = new WeakMap<Store, EntitlementService>();

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { Offer } from '@/domain/entitlement';
+import type { Offer } from '@/domain/subscription/entitlement';
 
 import { useEntitlements } from './use-entitlements';
 

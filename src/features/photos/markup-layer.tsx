@@ -2,7 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { markStrokes, markupSize, type Mark } from '@/domain/markup';
+import { markStrokes, markupSize } from '@/domain/photos/markup';
+import type { Mark } from '@/domain/records/photo-marks';
 
 interface Props {
   marks: readonly Mark[];

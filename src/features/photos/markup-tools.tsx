@@ -7,7 +7,13 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MARK_COLORS, MARK_INKS, MARK_TOOLS, type MarkColor, type MarkTool } from '@/domain/markup';
+import { MARK_INKS } from '@/domain/photos/markup';
+import {
+  MARK_COLORS,
+  MARK_TOOLS,
+  type MarkColor,
+  type MarkTool,
+} from '@/domain/records/photo-marks';
 import { Button } from '@/ui/button';
 import { BarText } from '@/ui/large-text';
 import { layout, Row, Stack } from '@/ui/layout';

@@ -14,7 +14,7 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
 
-import { FormText } from '../forms/form-fields';
+import { FormText } from '@/app-kit/forms/form-fields';
 import { PhotoThumbnail, thumbnailFrame } from './photo-thumbnail';
 import { PhotoViewer } from './photo-viewer';
 import type { PhotoIntake, WithPhotos } from './use-photo-intake';

@@ -5,7 +5,7 @@ import type { Photo } from '@/domain/records';
 import { Tappable } from '@/ui/tappable';
 import { color } from '@/ui/tokens';
 
-import { StoredImage } from '../store/stored-image';
+import { StoredImage } from '@/app-kit/files/stored-image';
 import { MarkupLayer } from './markup-layer';
 
 /** A saved photo, or one that is still in a form. */

@@ -5,21 +5,21 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { formatInstant } from '@/domain/dates';
-import { stageFor } from '@/domain/map-view';
-import type { Mark } from '@/domain/markup';
-import type { Size } from '@/domain/plane';
+import { formatInstant } from '@/lib/dates';
+import { viewportFor } from '@/domain/map/map-view';
+import type { Mark } from '@/domain/records/photo-marks';
+import type { Size } from '@/lib/plane';
 import { BarLayout, barStyles } from '@/ui/bar-layout';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Stack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
-import { ANY_ORIENTATION } from '@/ui/sheet';
+import { ANY_ORIENTATION } from '@/ui/modal';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
 import { useIsShort } from '@/ui/use-is-short';
 
-import { useCamera } from '../map/use-camera';
+import { useCamera } from '@/ui/zoom/use-camera';
 import { MarkupTools, TOOLS } from './markup-tools';
 import type { ShownPhoto } from './photo-thumbnail';
 import { useMarking } from './use-marking';
@@ -64,8 +64,8 @@ function OpenPhoto({ photo, index, count, onShow, onMarkUp }: OpenProps): ReactE
   const [camera] = useCamera();
   const [frame, setFrame] = useState<Size | null>(null);
   const { widthPx, heightPx, caption, takenAt } = photo;
-  const stage = useMemo(
-    () => frame && stageFor(frame, { width: widthPx, height: heightPx }),
+  const viewport = useMemo(
+    () => frame && viewportFor(frame, { width: widthPx, height: heightPx }),
     [frame, widthPx, heightPx],
   );
   const [showsMarkup, showMarkup] = useState(true);
@@ -76,7 +76,7 @@ function OpenPhoto({ photo, index, count, onShow, onMarkUp }: OpenProps): ReactE
     showMarkup(true);
     marking.begin();
   };
-  const zoomBy = (factor: number): void => void (stage && camera.zoomBy(stage, factor));
+  const zoomBy = (factor: number): void => void (viewport && camera.zoomBy(viewport, factor));
   const step = (by: number): void => {
     camera.fit();
     showMarkup(true);
@@ -114,7 +114,9 @@ function OpenPhoto({ photo, index, count, onShow, onMarkUp }: OpenProps): ReactE
     >
       <BarLayout bar={<View style={isShort && barStyles.beside}>{tools}</View>}>
         <View style={styles.desk} onLayout={(event) => setFrame(event.nativeEvent.layout)}>
-          {stage && <ZoomablePhoto {...{ photo, showsMarkup, pen, stage }} live={camera.live} />}
+          {viewport && (
+            <ZoomablePhoto {...{ photo, showsMarkup, pen, viewport }} live={camera.live} />
+          )}
         </View>
         {caption && !pen ? (
           <ScrollView style={styles.caption}>

@@ -1,4 +1,4 @@
-import { discardStaged, stageFile } from '@/data/staged-files';
+import { discardStaged, stageFile } from '@/data/files/staged-files';
 import type { Store } from '@/data/store';
 import type { PhotoFiles } from '@/domain/records';
 import type { PickedFile } from '@/platform/files/types';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Mark, MarkColor, MarkTool } from '@/domain/markup';
+import type { Mark, MarkColor, MarkTool } from '@/domain/records/photo-marks';
 
 import type { Pen } from './use-pen';
 

@@ -2,12 +2,13 @@ import { useMemo, useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { sheetBox, type MapView, type Stage } from '@/domain/map-view';
-import { drawnTo, isDeliberate, type Mark } from '@/domain/markup';
-import { fractionAt, type Point } from '@/domain/plane';
-import { useSteadyCallback } from '@/ui/use-steady-callback';
+import { sheetBox, type MapView, type Viewport } from '@/domain/map/map-view';
+import { drawnTo, isDeliberate } from '@/domain/photos/markup';
+import type { Mark } from '@/domain/records/photo-marks';
+import { fractionAt, type Point } from '@/lib/plane';
+import { useStableCallback } from '@/ui/use-stable-callback';
 
-import type { PinDrag } from '../map/use-pin-drag';
+import type { OneFingerDrag } from '@/ui/zoom/use-zoom-gestures';
 
 export interface Pen extends Pick<Mark, 'tool' | 'color'> {
   onDraw: (mark: Mark) => void;
@@ -19,38 +20,38 @@ export interface Pen extends Pick<Mark, 'tool' | 'color'> {
  */
 export function usePen(
   pen: Pen | null,
-  stage: Stage,
+  viewport: Viewport,
   live: SharedValue<MapView>,
-): { draft: Mark | null; gesture: PinDrag['gesture'] } {
+): { draft: Mark | null; gesture: OneFingerDrag } {
   const [draft, setDraft] = useState<Mark | null>(null);
   const latest = useRef<Mark | null>(null);
   const start = useSharedValue<Point | null>(null);
 
-  const extend = useSteadyCallback((from: Point, to: Point) => {
+  const extend = useStableCallback((from: Point, to: Point) => {
     if (!pen) return;
     const begun = (): Mark =>
-      drawnTo({ tool: pen.tool, color: pen.color, points: [] }, from, stage.fitted);
-    latest.current = drawnTo(latest.current ?? begun(), to, stage.fitted);
+      drawnTo({ tool: pen.tool, color: pen.color, points: [] }, from, viewport.fitted);
+    latest.current = drawnTo(latest.current ?? begun(), to, viewport.fitted);
     setDraft(latest.current);
   });
-  const end = useSteadyCallback((isWanted: boolean) => {
+  const end = useStableCallback((isWanted: boolean) => {
     const mark = latest.current;
     latest.current = null;
     setDraft(null);
-    if (isWanted && mark && isDeliberate(mark, stage.fitted)) pen?.onDraw(mark);
+    if (isWanted && mark && isDeliberate(mark, viewport.fitted)) pen?.onDraw(mark);
   });
 
   const hasPen = pen !== null;
   const gesture = useMemo(
-    (): PinDrag['gesture'] => ({
+    (): OneFingerDrag => ({
       touch(finger) {
         'worklet';
-        start.set(hasPen ? fractionAt(sheetBox(stage, live.get()), finger) : null);
+        start.set(hasPen ? fractionAt(sheetBox(viewport, live.get()), finger) : null);
       },
       follow(finger) {
         'worklet';
         const from = start.get();
-        if (from) scheduleOnRN(extend, from, fractionAt(sheetBox(stage, live.get()), finger));
+        if (from) scheduleOnRN(extend, from, fractionAt(sheetBox(viewport, live.get()), finger));
         return from !== null;
       },
       drop(isWanted) {
@@ -59,7 +60,7 @@ export function usePen(
         start.set(null);
       },
     }),
-    [hasPen, stage, live, start, extend, end],
+    [hasPen, viewport, live, start, extend, end],
   );
   return { draft, gesture };
 }

@@ -1,16 +1,16 @@
 import { useEffect, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
-import type { Instant } from '@/domain/dates';
-import { describeFailure, Refusal } from '@/domain/failures';
-import type { PhotoInput } from '@/domain/inputs/entry-input';
+import type { Instant } from '@/lib/dates';
+import { describeFailure, Refusal } from '@/lib/failures';
+import type { PhotoInput } from '@/domain/entries/entry-input';
 import type { PickedFile } from '@/platform/files/types';
 import type { PictureSource } from '@/platform/pictures/types';
 
 import { pickPictures } from '../pictures/pick-pictures';
-import { useStore } from '../store/store-context';
-import { useAction } from '../store/use-action';
-import { useStagedFiles } from '../store/use-staged-files';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useAction } from '@/app-kit/actions/use-action';
+import { useStagedFiles } from '@/app-kit/files/use-staged-files';
 import { stagePhoto } from './stage-photo';
 
 export interface WithPhotos {

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { sheetBox, type MapView, type Stage } from '@/domain/map-view';
+import { sheetBox, type MapView, type Viewport } from '@/domain/map/map-view';
 import { KeyPen } from '@/ui/key-pen';
 import { color } from '@/ui/tokens';
 
-import { useMapGestures } from '../map/use-map-gestures';
-import { useWheelAndKeys } from '../map/use-wheel-and-keys';
-import { StoredImage } from '../store/stored-image';
+import { useZoomGestures } from '@/ui/zoom/use-zoom-gestures';
+import { useWheelAndKeys } from '@/ui/zoom/use-wheel-and-keys';
+import { StoredImage } from '@/app-kit/files/stored-image';
 import { MarkupLayer } from './markup-layer';
 import type { ShownPhoto } from './photo-thumbnail';
 import { usePen, type Pen } from './use-pen';
@@ -18,20 +18,20 @@ interface Props {
   photo: ShownPhoto;
   showsMarkup: boolean;
   pen: Pen | null;
-  stage: Stage;
+  viewport: Viewport;
   live: SharedValue<MapView>;
 }
 
 /** A photo answers the fingers and the wheel just as a drawing does. */
-export function ZoomablePhoto({ photo, showsMarkup, pen, stage, live }: Props): ReactElement {
-  const { draft, gesture: drag } = usePen(pen, stage, live);
+export function ZoomablePhoto({ photo, showsMarkup, pen, viewport, live }: Props): ReactElement {
+  const { draft, gesture: drag } = usePen(pen, viewport, live);
   const { widthPx, heightPx } = photo;
-  const gesture = useMapGestures({ drag, stage, live });
+  const gesture = useZoomGestures({ drag, viewport, live });
   const surface = useRef<View>(null);
-  useWheelAndKeys(surface, stage, live);
-  const { width, height } = stage.fitted;
+  useWheelAndKeys(surface, viewport, live);
+  const { width, height } = viewport.fitted;
   const position = useAnimatedStyle(() => {
-    const { x, y } = sheetBox(stage, live.get());
+    const { x, y } = sheetBox(viewport, live.get());
     return { transform: [{ translateX: x }, { translateY: y }, { scale: live.get().zoom }] };
   });
   return (

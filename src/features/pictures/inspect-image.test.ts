@@ -2,11 +2,11 @@ import { readFileSync } from 'node:fs';
 
 import fc from 'fast-check';
 
-import { instantOf } from '@/domain/dates';
-import { Refusal } from '@/domain/failures';
+import { instantOf } from '@/lib/dates';
+import { Refusal } from '@/lib/failures';
 
-import { pngHeader, withExif } from '../../../test-support/exif';
-import { hasSamples, samplePath } from '../../../test-support/samples';
+import { pngHeader, withExif } from '@tests/support/exif';
+import { hasSamples, samplePath } from '@tests/support/samples';
 import { cameraTime } from './camera-tags';
 import { inspectImage } from './inspect-image';
 

@@ -1,5 +1,5 @@
-import { takingTurns } from '@/data/turns';
-import { Refusal } from '@/domain/failures';
+import { createReadWriteLock } from '@/lib/read-write-lock';
+import { Refusal } from '@/lib/failures';
 import type { PickedFile } from '@/platform/files/types';
 import { pictures } from '@/platform/pictures';
 import { Undecodable, type CopySize, type PictureCopy } from '@/platform/pictures/types';
@@ -34,7 +34,7 @@ async function shrinkNow<Sizes extends readonly CopySize[]>(
   }
 }
 
-const turns = takingTurns();
+const turns = createReadWriteLock();
 
 /**
  * Checks a picked file and makes one JPEG per size: upright, opaque, without metadata and never

@@ -1,4 +1,4 @@
-import { deleteProject } from '@/data/commands/projects';
+import { deleteProject } from '@/data/commands/projects/projects';
 import type { Store } from '@/data/store';
 import type { Project } from '@/domain/records';
 import { confirm } from '@/ui/ask';

@@ -4,17 +4,17 @@ import Settings from 'lucide-react-native/icons/settings';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
-import { listProjects } from '@/data/queries/projects';
+import { listProjects } from '@/data/queries/projects/projects';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 
 import { RestoreButton } from '../backup/restore-button';
-import { useWithinLimit } from '../paywall/use-within-limit';
+import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
 import { OpenSampleButton } from '../sample/open-sample-button';
 import { UnprotectedNotice } from '../storage/unprotected-notice';
-import { useRead } from '../store/use-read';
+import { useRead } from '@/app-kit/queries/use-read';
 import { ProjectCard } from './project-card';
 import { Welcome } from './welcome';
 

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listAmendments } from '@/data/queries/amendments';
+import { listAmendments } from '@/data/queries/reports/amendments';
 import type { Id } from '@/domain/records';
 import { layout } from '@/ui/layout';
 import { LongList } from '@/ui/long-list';
@@ -10,7 +10,7 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import { useRead } from '../store/use-read';
+import { useRead } from '@/app-kit/queries/use-read';
 import { AmendmentCard } from './amendment-card';
 
 /** All of a project's, those of deleted welds included. */

@@ -1,4 +1,4 @@
-import { countOf } from '@/domain/wording';
+import { countOf } from '@/domain/records/wording';
 import type { Unprintable } from '@/report';
 import { ask } from '@/ui/ask';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { RegisteredDrawing } from '@/data/queries/drawings';
-import { countOf, drawingReference, joinParts } from '@/domain/wording';
+import type { RegisteredDrawing } from '@/data/queries/drawings/drawings';
+import { countOf, drawingReference, joinParts } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { Toggle } from '@/ui/toggle';

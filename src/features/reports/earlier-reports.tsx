@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { countAmendments } from '@/data/queries/amendments';
-import { countIssuedReports, type Report } from '@/data/queries/reports';
+import { countAmendments } from '@/data/queries/reports/amendments';
+import { countIssuedReports, type Report } from '@/data/queries/reports/reports';
 import type { Id } from '@/domain/records';
-import { countOf, joinParts } from '@/domain/wording';
+import { countOf, joinParts } from '@/domain/records/wording';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { color, space } from '@/ui/tokens';
 
-import { useRead } from '../store/use-read';
+import { useRead } from '@/app-kit/queries/use-read';
 import { reportContent, reportName, reportState } from './report-words';
 
 interface Props {

@@ -1,8 +1,8 @@
-import { saveDraft } from '@/data/commands/reports';
-import { getReportSnapshot } from '@/data/queries/report-snapshot';
+import { saveDraft } from '@/data/commands/reports/reports';
+import { getReportSnapshot } from '@/data/queries/reports/report-snapshot';
 import type { Store } from '@/data/store';
 import type { Id } from '@/domain/records';
-import type { ReportChoices } from '@/domain/report';
+import type { ReportChoices } from '@/domain/reports/report';
 import type { Watcher } from '@/report';
 
 import { confirmUnprintable } from './confirm-unprintable';

@@ -3,10 +3,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { removeReportFile } from '@/data/commands/issue-report';
-import { listIssuedReports, type Report } from '@/data/queries/reports';
+import { removeReportFile } from '@/data/commands/reports/issue-report';
+import { listIssuedReports, type Report } from '@/data/queries/reports/reports';
 import type { Id } from '@/domain/records';
-import { fileSize } from '@/domain/wording';
+import { fileSize } from '@/domain/records/wording';
 import { confirm } from '@/ui/ask';
 import { IconButton } from '@/ui/icon-button';
 import { layout } from '@/ui/layout';
@@ -15,9 +15,9 @@ import { LongList } from '@/ui/long-list';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
-import { useStore } from '../store/store-context';
-import { useAction } from '../store/use-action';
-import { useRead } from '../store/use-read';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useAction } from '@/app-kit/actions/use-action';
+import { useRead } from '@/app-kit/queries/use-read';
 import { reportBulk, reportName, reportState } from './report-words';
 
 export function IssuedReportsScreen(): ReactElement {

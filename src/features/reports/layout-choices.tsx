@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { joinParts } from '@/domain/wording';
+import { joinParts } from '@/domain/records/wording';
 import { Fold } from '@/ui/fold';
 
 import { ChipChoices } from './chip-choices';

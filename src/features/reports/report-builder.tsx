@@ -1,21 +1,21 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 
-import { listDrawings } from '@/data/queries/drawings';
-import { listIssuedNumbers, type Report } from '@/data/queries/reports';
-import { expiryWarning } from '@/domain/certificate';
-import type { CalendarDate } from '@/domain/dates';
+import { listDrawings } from '@/data/queries/drawings/drawings';
+import { listIssuedNumbers, type Report } from '@/data/queries/reports/reports';
+import { expiryWarning } from '@/domain/inspectors/certificate';
+import type { CalendarDate } from '@/lib/dates';
 import type { Inspector, Project } from '@/domain/records';
-import { countOf, fileSize, joinParts } from '@/domain/wording';
+import { countOf, fileSize, joinParts } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
-import { Later } from '@/ui/later';
+import { Deferred } from '@/ui/deferred';
 import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { ScrollBody } from '@/ui/scroll-body';
 import { Text } from '@/ui/text';
 
-import { useStatuses } from '../statuses/use-statuses';
-import { useRead } from '../store/use-read';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
+import { useRead } from '@/app-kit/queries/use-read';
 import { ContentChoices } from './content-choices';
 import { CoverChoices } from './cover-choices';
 import { DrawingChoices } from './drawing-choices';
@@ -76,12 +76,12 @@ export function ReportBuilder(props: Props): ReactElement | null {
       <Section title="Signature">
         <SignatureChoice inspector={inspector} choosing={choosing} />
       </Section>
-      <Later>
+      <Deferred>
         <CoverChoices {...{ project, issued, choosing }} />
         <LayoutChoices choosing={choosing} />
         <FilterChoices projectId={project.id} {...{ lines, choosing }} />
         <DrawingChoices drawings={drawings} choosing={choosing} />
-      </Later>
+      </Deferred>
     </ScrollBody>
   );
 }

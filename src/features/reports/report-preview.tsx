@@ -3,10 +3,10 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { issueReport } from '@/data/commands/issue-report';
-import type { Report } from '@/data/queries/reports';
+import { issueReport } from '@/data/commands/reports/issue-report';
+import type { Report } from '@/data/queries/reports/reports';
 import type { StoredPath } from '@/domain/records';
-import { joinParts } from '@/domain/wording';
+import { joinParts } from '@/domain/records/wording';
 import { sharing } from '@/platform/sharing';
 import { ActionBar } from '@/ui/action-bar';
 import { BarLayout } from '@/ui/bar-layout';
@@ -18,9 +18,9 @@ import { size, space } from '@/ui/tokens';
 import { useIsShort } from '@/ui/use-is-short';
 
 import { PdfPreview } from '../pdf-preview/pdf-preview';
-import { outgoingFile } from '../store/outgoing-file';
-import { useStore } from '../store/store-context';
-import { useAction } from '../store/use-action';
+import { outgoingFile } from '@/app-kit/files/outgoing-file';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useAction } from '@/app-kit/actions/use-action';
 import { reportBulk, reportContent, reportName, reportState } from './report-words';
 
 interface Props {

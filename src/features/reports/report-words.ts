@@ -1,6 +1,6 @@
-import type { Report } from '@/data/queries/reports';
-import { formatInstant } from '@/domain/dates';
-import { countOf, fileSize, joinParts } from '@/domain/wording';
+import type { Report } from '@/data/queries/reports/reports';
+import { formatInstant } from '@/lib/dates';
+import { countOf, fileSize, joinParts } from '@/domain/records/wording';
 
 export const reportName = ({ number }: Report): string => `Report ${number}`;
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { keepSignature } from '@/data/commands/inspectors';
+import { keepSignature } from '@/data/commands/projects/inspectors';
 import type { Inspector } from '@/domain/records';
 import { Button } from '@/ui/button';
 import { Choices, type Choice } from '@/ui/choices';
 
 import { SignatureView } from '../signatures/signature-view';
-import { useStore } from '../store/store-context';
-import { useAction } from '../store/use-action';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useAction } from '@/app-kit/actions/use-action';
 import type { Choosing, Signing } from './use-report-choices';
 
 interface Props {

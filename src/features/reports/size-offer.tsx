@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { EMAIL_BYTES } from '@/domain/report-size';
-import { fileSize } from '@/domain/wording';
+import { EMAIL_BYTES } from '@/domain/reports/report-size';
+import { fileSize } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 

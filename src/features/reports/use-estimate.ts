@@ -1,14 +1,14 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { getReportExtent } from '@/data/queries/report-extent';
-import type { CalendarDate } from '@/domain/dates';
+import { getReportExtent } from '@/data/queries/reports/report-extent';
+import type { CalendarDate } from '@/lib/dates';
 import type { Id, StoredPath } from '@/domain/records';
-import { FULL_REPORT, type ReportChoices } from '@/domain/report';
-import { estimateBytes } from '@/domain/report-size';
+import { FULL_REPORT, type ReportChoices } from '@/domain/reports/report';
+import { estimateBytes } from '@/domain/reports/report-size';
 
-import { useStore } from '../store/store-context';
-import { useRead } from '../store/use-read';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useRead } from '@/app-kit/queries/use-read';
 
 export interface Estimate {
   /** False from a change of the choices until they have been counted. */

@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { describeFailure } from '@/domain/failures';
+import { describeFailure } from '@/lib/failures';
 import type { Id } from '@/domain/records';
-import type { ReportChoices } from '@/domain/report';
+import type { ReportChoices } from '@/domain/reports/report';
 
-import { useStore } from '../store/store-context';
+import { useStore } from '@/app-kit/queries/store-context';
 import { generateDraft } from './generate-draft';
 
 export interface Step {

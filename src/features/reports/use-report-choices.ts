@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { CalendarDate } from '@/domain/dates';
+import type { CalendarDate } from '@/lib/dates';
 import type { Inspector, StatusLabel } from '@/domain/records';
 import {
   FULL_REPORT,
@@ -8,11 +8,11 @@ import {
   type Preset,
   type ReportChoices,
   type ReportFormat,
-} from '@/domain/report';
+} from '@/domain/reports/report';
 
 import { captureSignature } from '../signatures/capture-signature';
-import { useAction } from '../store/use-action';
-import { useStagedFiles } from '../store/use-staged-files';
+import { useAction } from '@/app-kit/actions/use-action';
+import { useStagedFiles } from '@/app-kit/files/use-staged-files';
 
 export type Signing = 'saved' | 'here' | 'none';
 

@@ -3,28 +3,28 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
-import { saveProjectStages } from '@/data/commands/required-stages';
-import { getProject } from '@/data/queries/projects';
-import { previewProjectStages } from '@/data/statuses/status-previews';
+import { saveProjectStages } from '@/data/commands/statuses/required-stages';
+import { getProject } from '@/data/queries/projects/projects';
+import { previewProjectStages } from '@/data/queries/statuses/status-previews';
 import type { Store } from '@/data/store';
-import { SaveCancelled } from '@/domain/failures';
+import { SaveCancelled } from '@/lib/failures';
 import {
   projectStagesInput,
   RULE_FIELDS,
   type ProjectStagesInput,
-} from '@/domain/inputs/required-stages-input';
+} from '@/domain/welds/required-stages-input';
 import type { Id, Project } from '@/domain/records';
-import { WELD_FACT_NAMES } from '@/domain/weld-facts';
+import { WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
 
-import { FormScreen } from '../forms/form-screen';
-import { useCheckedForm } from '../forms/use-checked-form';
-import { AbsentScreen } from '../shell/absent-screen';
-import { confirmStatusChanges } from '../statuses/confirm-status-changes';
-import { useAction } from '../store/use-action';
-import { useRead } from '../store/use-read';
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { confirmStatusChanges } from '@/app-kit/labels/confirm-status-changes';
+import { useAction } from '@/app-kit/actions/use-action';
+import { useRead } from '@/app-kit/queries/use-read';
 import { StageChips } from './stage-chips';
 import { StageRuleFields } from './stage-rule-fields';
 

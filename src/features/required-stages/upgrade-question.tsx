@@ -1,22 +1,22 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { saveProjectStages } from '@/data/commands/required-stages';
-import { countAwaiting } from '@/data/queries/filtered-welds';
-import { previewProjectStages } from '@/data/statuses/status-previews';
+import { saveProjectStages } from '@/data/commands/statuses/required-stages';
+import { countAwaiting } from '@/data/queries/welds/filtered-welds';
+import { previewProjectStages } from '@/data/queries/statuses/status-previews';
 import type { Project } from '@/domain/records';
-import type { ProjectStages } from '@/domain/statuses/required-stages';
-import { DEFAULT_STAGE, isSameStage } from '@/domain/statuses/stages';
-import { NO_FILTER } from '@/domain/weld-filter';
-import { countOf } from '@/domain/wording';
+import type { ProjectStages } from '@/domain/welds/required-stages';
+import { DEFAULT_STAGE, isSameStage } from '@/domain/welds/stages';
+import { NO_FILTER } from '@/domain/welds/weld-filter';
+import { countOf } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
-import { Sheet } from '@/ui/sheet';
+import { BottomModal } from '@/ui/modal';
 import { Text } from '@/ui/text';
 
-import { StatusChangeList } from '../statuses/status-change-list';
-import { useStore } from '../store/store-context';
-import { useAction } from '../store/use-action';
-import { useReadOnce } from '../store/use-read';
+import { StatusChangeList } from '@/app-kit/labels/status-change-list';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useAction } from '@/app-kit/actions/use-action';
+import { useReadOnce } from '@/app-kit/queries/use-read';
 
 const isVisual = (stage: string): boolean => isSameStage(stage, DEFAULT_STAGE);
 
@@ -52,7 +52,7 @@ function Question({
   const changes = previews.flatMap((preview) => preview.changes);
   const count = awaiting.find(({ stage }) => isVisual(stage))?.count ?? 0;
   return (
-    <Sheet visible title="Is VT required of every weld?" onClose={onClose}>
+    <BottomModal visible title="Is VT required of every weld?" onClose={onClose}>
       <Text>
         A weld now awaits each required stage. This project has results from a weld log, which may
         not list VT. You can change your answer under Project options.
@@ -67,6 +67,6 @@ function Question({
       {changes.length > 0 && <StatusChangeList changes={changes} />}
       <Button label="Do not require VT" onPress={() => answer(without)} />
       <Button kind="quiet" label="Decide later" onPress={onClose} />
-    </Sheet>
+    </BottomModal>
   );
 }

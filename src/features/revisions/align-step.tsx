@@ -2,12 +2,12 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { alignmentOf, haveSameShape, swapped, type PointMatch } from '@/domain/alignment';
-import { judgeMatch, trialOf } from '@/domain/match-check';
-import { pinPlace } from '@/domain/pin-arrangement';
+import { alignmentOf, haveSameShape, swapped, type PointMatch } from '@/domain/revisions/alignment';
+import { judgeMatch, trialOf } from '@/domain/revisions/match-check';
+import { pinPlace } from '@/domain/pins/pin-arrangement';
 import type { Drawing } from '@/domain/records';
-import { outcomeOf, outcomeWords, seemsOutOfLine } from '@/domain/revision-outcome';
-import { drawingReference } from '@/domain/wording';
+import { outcomeOf, outcomeWords, seemsOutOfLine } from '@/domain/revisions/revision-outcome';
+import { drawingReference } from '@/domain/records/wording';
 import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { BarText } from '@/ui/large-text';
@@ -16,7 +16,7 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 
-import { useAction } from '../store/use-action';
+import { useAction } from '@/app-kit/actions/use-action';
 import { SheetComparison } from './sheet-comparison';
 import type { ShownSheet } from './sheet-view';
 import { useDifferences } from './use-differences';

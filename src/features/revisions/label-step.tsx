@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { FormProvider, type UseFormReturn } from 'react-hook-form';
 
-import type { RevisionInput } from '@/domain/inputs/revision-input';
+import type { RevisionInput } from '@/domain/revisions/revision-input';
 import type { Drawing } from '@/domain/records';
-import { fullDrawingName } from '@/domain/wording';
+import { fullDrawingName } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
 import { goBack } from '@/ui/header';
 import { Notice } from '@/ui/notice';
@@ -12,8 +12,8 @@ import { ScrollBody } from '@/ui/scroll-body';
 
 import { SheetPreview, SheetUnderWay } from '../drawings/sheet-preview';
 import type { Staging } from '../drawings/use-staged-sheet';
-import { FormText } from '../forms/form-fields';
-import { useAction } from '../store/use-action';
+import { FormText } from '@/app-kit/forms/form-fields';
+import { useAction } from '@/app-kit/actions/use-action';
 
 interface Props {
   drawing: Drawing;

@@ -3,11 +3,11 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { requireApart, type PointMatch } from '@/domain/alignment';
-import { describeFailure } from '@/domain/failures';
-import type { Point } from '@/domain/plane';
+import { requireApart, type PointMatch } from '@/domain/revisions/alignment';
+import { describeFailure } from '@/lib/failures';
+import type { Point } from '@/lib/plane';
 import type { Drawing } from '@/domain/records';
-import { revisionName } from '@/domain/revisions';
+import { revisionName } from '@/domain/revisions/revisions';
 import { Button } from '@/ui/button';
 import { ON_ESCAPE } from '@/ui/escape';
 import { BarText } from '@/ui/large-text';
@@ -17,7 +17,7 @@ import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
 
 import { ToolButton } from '../map/map-bar';
-import { useCamera } from '../map/use-camera';
+import { useCamera } from '@/ui/zoom/use-camera';
 import { PointReminder, REMINDER_SIDE } from './point-reminder';
 import { NO_WELDS, SheetView } from './sheet-view';
 

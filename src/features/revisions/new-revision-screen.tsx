@@ -1,28 +1,32 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { getDrawing } from '@/data/queries/drawings';
-import { listPastRevisions } from '@/data/queries/revisions';
-import { listWeldsOnDrawing } from '@/data/queries/welds';
-import { revisionInput } from '@/domain/inputs/revision-input';
+import { getDrawing } from '@/data/queries/drawings/drawings';
+import { listPastRevisions } from '@/data/queries/drawings/revisions';
+import { listWeldsOnDrawing } from '@/data/queries/welds/welds';
+import { revisionInput } from '@/domain/revisions/revision-input';
 import type { Id, Sheet } from '@/domain/records';
-import { proposedRevision, wrongSheetWarning, type PastRevision } from '@/domain/revisions';
+import {
+  proposedRevision,
+  wrongSheetWarning,
+  type PastRevision,
+} from '@/domain/revisions/revisions';
 
-import { useHandedBefore } from '../drafts/use-draft';
+import { useDraftInput } from '@/app-kit/drafts/use-draft';
 import type { DrawingSource } from '../drawings/drawing-source';
-import { useHandedSource } from '../drawings/handed-source';
+import { useImportInput } from '../drawings/import-input';
 import { PagePicker } from '../drawings/page-picker';
 import { useStagedSheet } from '../drawings/use-staged-sheet';
 import { useTitleBlock } from '../drawings/use-title-blocks';
-import { useCheckedForm } from '../forms/use-checked-form';
-import { AbsentScreen } from '../shell/absent-screen';
-import { useRead } from '../store/use-read';
+import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useRead } from '@/app-kit/queries/use-read';
 import { RevisionSteps, type RevisionSoFar, type RevisionStepsProps } from './revision-steps';
 import type { ShownSheet } from './sheet-view';
 
 export function NewRevisionScreen(): ReactElement {
   const { drawingId } = useLocalSearchParams<{ drawingId: string }>();
-  return <NewRevision drawingId={drawingId} source={useHandedSource()} />;
+  return <NewRevision drawingId={drawingId} source={useImportInput()} />;
 }
 
 /** What an import had settled before it turned out to be a revision. */
@@ -43,7 +47,7 @@ export function NewRevision({ drawingId, source, chosen }: Start): ReactElement 
   const drawing = useRead(getDrawing, drawingId);
   const welds = useRead(listWeldsOnDrawing, drawingId);
   const past = useRead(listPastRevisions, drawingId);
-  const soFar = useHandedBefore<RevisionSoFar>();
+  const soFar = useDraftInput<RevisionSoFar>();
   if (!drawing || !welds || !past)
     return <AbsentScreen noun="drawing" record={drawing && undefined} />;
   const current = { drawing, welds };

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
-import { getDrawing } from '@/data/queries/drawings';
-import { listPastRevisions, listWeldsOnRevision } from '@/data/queries/revisions';
-import { listWeldsOnDrawing } from '@/data/queries/welds';
+import { getDrawing } from '@/data/queries/drawings/drawings';
+import { listPastRevisions, listWeldsOnRevision } from '@/data/queries/drawings/revisions';
+import { listWeldsOnDrawing } from '@/data/queries/welds/welds';
 import {
   alignmentToCurrent,
   isSuperseded,
@@ -11,7 +11,7 @@ import {
   revisionName,
   sheetOf,
   type PastRevision,
-} from '@/domain/revisions';
+} from '@/domain/revisions/revisions';
 import { Button } from '@/ui/button';
 import { goBack } from '@/ui/header';
 import { BarText } from '@/ui/large-text';
@@ -19,9 +19,9 @@ import { layout } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 
-import { useCamera } from '../map/use-camera';
-import { AbsentScreen } from '../shell/absent-screen';
-import { useRead } from '../store/use-read';
+import { useCamera } from '@/ui/zoom/use-camera';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useRead } from '@/app-kit/queries/use-read';
 import { SheetComparison } from './sheet-comparison';
 import { ONLY_LOOKING, SheetView, type ShownSheet } from './sheet-view';
 import { useDifferences } from './use-differences';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Point } from '@/domain/plane';
+import type { Point } from '@/lib/plane';
 import type { Sheet } from '@/domain/records';
 import { color } from '@/ui/tokens';
 
-import { StoredImage } from '../store/stored-image';
+import { StoredImage } from '@/app-kit/files/stored-image';
 
 export const REMINDER_SIDE = 96;
 /** So that an eighth of the sheet shows. */

@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
-import { addRevision } from '@/data/commands/revisions';
-import type { PointMatch } from '@/domain/alignment';
-import type { RevisionInput } from '@/domain/inputs/revision-input';
+import { addRevision } from '@/data/commands/drawings/revisions';
+import type { PointMatch } from '@/domain/revisions/alignment';
+import type { RevisionInput } from '@/domain/revisions/revision-input';
 import type { Id, Sheet } from '@/domain/records';
-import { takenLabelError, type PastRevision } from '@/domain/revisions';
+import { takenLabelError, type PastRevision } from '@/domain/revisions/revisions';
 
-import { useStepsDraft } from '../drafts/use-draft';
+import { useStepsDraft } from '@/app-kit/drafts/use-draft';
 import type { Staging } from '../drawings/use-staged-sheet';
-import { useLeaveGuard } from '../forms/use-leave-guard';
+import { useLeaveGuard } from '@/app-kit/forms/use-leave-guard';
 import { AlignStep } from './align-step';
 import { LabelStep } from './label-step';
 import { MatchStep } from './match-step';

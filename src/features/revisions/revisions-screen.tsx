@@ -4,22 +4,22 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
-import { deleteRevision, makeCurrentAgain, revertTo } from '@/data/commands/revisions';
-import { getDrawing } from '@/data/queries/drawings';
+import { deleteRevision, makeCurrentAgain, revertTo } from '@/data/commands/drawings/revisions';
+import { getDrawing } from '@/data/queries/drawings/drawings';
 import {
   getOutcomeOfReturn,
   listInspectedRevisionIds,
   listPastRevisions,
-} from '@/data/queries/revisions';
-import { returnWords } from '@/domain/revision-outcome';
+} from '@/data/queries/drawings/revisions';
+import { returnWords } from '@/domain/revisions/revision-outcome';
 import {
   isOnRecord,
   isSuperseded,
   revisionFate,
   revisionName,
   type PastRevision,
-} from '@/domain/revisions';
-import { joinParts } from '@/domain/wording';
+} from '@/domain/revisions/revisions';
+import { joinParts } from '@/domain/records/wording';
 import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
@@ -31,10 +31,10 @@ import { Text } from '@/ui/text';
 
 import { SheetThumbnail } from '../drawings/sheet-thumbnail';
 import { SourceButton } from '../drawings/source-button';
-import { AbsentScreen } from '../shell/absent-screen';
-import { useStore } from '../store/store-context';
-import { useAction } from '../store/use-action';
-import { useRead } from '../store/use-read';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useAction } from '@/app-kit/actions/use-action';
+import { useRead } from '@/app-kit/queries/use-read';
 
 export function RevisionsScreen(): ReactElement {
   const { drawingId } = useLocalSearchParams<{ drawingId: string }>();

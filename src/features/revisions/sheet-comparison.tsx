@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
-import { carryOnto, inverseOf, type Alignment } from '@/domain/alignment';
-import { revisionName } from '@/domain/revisions';
+import { carryOnto, inverseOf, type Alignment } from '@/domain/revisions/alignment';
+import { revisionName } from '@/domain/revisions/revisions';
 import { Button } from '@/ui/button';
 import { Tabs } from '@/ui/tabs';
 
-import { useCamera } from '../map/use-camera';
+import { useCamera } from '@/ui/zoom/use-camera';
 import { OverlayKey } from './overlay-key';
 import { NO_WELDS, ONLY_LOOKING, SheetView, type ShownSheet } from './sheet-view';
 import type { Differences } from './use-differences';

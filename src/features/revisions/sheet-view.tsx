@@ -1,12 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 
-import type { MapView } from '@/domain/map-view';
-import { sharedPrefix } from '@/domain/pin-text';
+import type { MapView } from '@/domain/map/map-view';
+import { sharedPrefix } from '@/domain/pins/pin-text';
 import type { Drawing, Weld } from '@/domain/records';
 
 import { MapWindow } from '../map/map-window';
 import type { Behaviour } from '../map/modes/mode';
-import type { Camera } from '../map/use-camera';
+import type { Camera } from '@/ui/zoom/use-camera';
 
 export const NO_WELDS: Weld[] = [];
 export const ONLY_LOOKING: Behaviour['input'] = { onTap: () => undefined };

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { SelectedWeld } from '@/data/queries/welds';
+import type { SelectedWeld } from '@/data/queries/welds/welds';
 import { tallyOf } from '@/domain/statuses/tally';
-import { unbroken } from '@/domain/wording';
+import { unbroken } from '@/domain/records/wording';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
 
-import { StatusTally } from '../statuses/status-tally';
+import { StatusTally } from '@/app-kit/labels/status-tally';
 
 const NAMED = 12;
 

@@ -8,8 +8,8 @@ import { ON_ESCAPE } from '@/ui/escape';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row } from '@/ui/layout';
 
-import { useAction } from '../store/use-action';
-import { bulkWork, type Done } from './bulk-errand';
+import { useAction } from '@/app-kit/actions/use-action';
+import { bulkScreen, type Done } from './bulk-screen';
 import { SelectionCount } from './selection-count';
 import type { Selection } from './use-selection';
 
@@ -39,7 +39,7 @@ export function SelectionActions({
   const open = useAction(async (form: 'inspect' | 'edit-welds') => {
     const chosen = (await listAll()).filter((id) => selection.ids?.has(id));
     const done =
-      chosen.length > 0 && (await bulkWork.send(`/projects/${projectId}/${form}`, chosen));
+      chosen.length > 0 && (await bulkScreen.send(`/projects/${projectId}/${form}`, chosen));
     if (!done) return;
     selection.set(null);
     onDone(done);

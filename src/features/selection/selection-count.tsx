@@ -5,9 +5,9 @@ import type { Id } from '@/domain/records';
 import { layout } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
-import { useSteadyCallback } from '@/ui/use-steady-callback';
+import { useStableCallback } from '@/ui/use-stable-callback';
 
-import { showFailure } from '../store/use-action';
+import { showFailure } from '@/app-kit/actions/use-action';
 import type { Selection } from './use-selection';
 
 interface Props {
@@ -19,7 +19,7 @@ interface Props {
 export function SelectionCount({ selection, listAll }: Props): ReactElement {
   const { ids } = selection;
   const [run, setRun] = useState<{ ends: Selection['ids']; ids: readonly Id[] }>();
-  const list = useSteadyCallback(async () => listAll());
+  const list = useStableCallback(async () => listAll());
   useEffect(() => {
     if (ids?.size !== 2) return;
     list().then((all) => {

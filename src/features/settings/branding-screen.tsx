@@ -1,19 +1,19 @@
 import { useRef, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { saveBranding } from '@/data/commands/branding';
-import { getBranding } from '@/data/queries/branding';
-import { brandingInput } from '@/domain/inputs/branding-input';
+import { saveBranding } from '@/data/commands/reports/branding';
+import { getBranding } from '@/data/queries/reports/branding';
+import { brandingInput } from '@/domain/reports/branding-input';
 import type { Branding } from '@/domain/records';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 
-import { FormText } from '../forms/form-fields';
-import { FormScreen } from '../forms/form-screen';
-import { asFormText, useCheckedForm } from '../forms/use-checked-form';
-import { openPaywall } from '../paywall/open-paywall';
-import { useRead } from '../store/use-read';
+import { FormText } from '@/app-kit/forms/form-fields';
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { asFormText, useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { openPaywall } from '@/app-kit/actions/open-paywall';
+import { useRead } from '@/app-kit/queries/use-read';
 import { LogoField } from './logo-field';
 
 export function BrandingScreen(): ReactElement {

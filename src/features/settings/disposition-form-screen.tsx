@@ -5,22 +5,22 @@ import {
   createDisposition,
   deleteDisposition,
   updateDisposition,
-} from '@/data/commands/dispositions';
-import { whyDispositionStays } from '@/data/queries/label-uses';
-import { getDisposition } from '@/data/queries/labels';
-import { dispositionInput } from '@/domain/inputs/label-input';
+} from '@/data/commands/labels/dispositions';
+import { whyDispositionStays } from '@/data/queries/labels/label-uses';
+import { getDisposition } from '@/data/queries/labels/labels';
+import { dispositionInput } from '@/domain/labels/label-input';
 import type { Disposition } from '@/domain/records';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
 import { Notice } from '@/ui/notice';
 import { StatusDot } from '@/ui/status-dot';
 
-import { FormChoices, FormText } from '../forms/form-fields';
-import { FormScreen } from '../forms/form-screen';
-import { asFormText, useCheckedForm } from '../forms/use-checked-form';
-import { AbsentScreen } from '../shell/absent-screen';
-import { useStatuses } from '../statuses/use-statuses';
-import { useStore } from '../store/store-context';
-import { useRead } from '../store/use-read';
+import { FormChoices, FormText } from '@/app-kit/forms/form-fields';
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { asFormText, useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useRead } from '@/app-kit/queries/use-read';
 import { confirmDeleteLabel, HiddenSwitch } from './label-form-parts';
 
 export function DispositionFormScreen(): ReactElement {

@@ -3,9 +3,9 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 
-import type { Step } from '@/domain/labels';
+import type { Step } from '@/domain/labels/labels';
 import type { Id } from '@/domain/records';
-import { joinParts } from '@/domain/wording';
+import { joinParts } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { layout } from '@/ui/layout';
@@ -14,7 +14,7 @@ import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 import { Text } from '@/ui/text';
 
-import { showFailure } from '../store/use-action';
+import { showFailure } from '@/app-kit/actions/use-action';
 
 interface Item {
   id: Id;

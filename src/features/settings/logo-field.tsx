@@ -2,9 +2,9 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { stageFile } from '@/data/staged-files';
+import { stageFile } from '@/data/files/staged-files';
 import type { Store } from '@/data/store';
-import { describeFailure } from '@/domain/failures';
+import { describeFailure } from '@/lib/failures';
 import type { StoredPath } from '@/domain/records';
 import type { PickedFile } from '@/platform/files/types';
 import { Button } from '@/ui/button';
@@ -14,10 +14,10 @@ import { color, size } from '@/ui/tokens';
 
 import { pickPictures } from '../pictures/pick-pictures';
 import { shrinkPicture } from '../pictures/shrink-picture';
-import { useStore } from '../store/store-context';
-import { StoredImage } from '../store/stored-image';
-import { useAction } from '../store/use-action';
-import { useStagedFiles } from '../store/use-staged-files';
+import { useStore } from '@/app-kit/queries/store-context';
+import { StoredImage } from '@/app-kit/files/stored-image';
+import { useAction } from '@/app-kit/actions/use-action';
+import { useStagedFiles } from '@/app-kit/files/use-staged-files';
 
 /** Four inches at 300 dpi, and a quality that keeps lettering clean. */
 const LOGO_SIZE = { longestSide: 1200, quality: 0.95 };

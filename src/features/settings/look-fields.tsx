@@ -2,17 +2,17 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { statusLabelInput, type StatusLabelInput } from '@/domain/inputs/label-input';
-import { STATUS_COLORS } from '@/domain/labels';
+import { statusLabelInput, type StatusLabelInput } from '@/domain/labels/label-input';
+import { STATUS_COLORS } from '@/domain/labels/labels';
 import type { StatusLabel } from '@/domain/records';
-import { STATUS_MARKS, type StatusMark } from '@/domain/status-marks';
+import { STATUS_MARKS, type StatusMark } from '@/domain/records/status-marks';
 import { Field } from '@/ui/field';
 import { Notice } from '@/ui/notice';
 import { StatusDot } from '@/ui/status-dot';
 import { Tappable } from '@/ui/tappable';
 import { color, size, space } from '@/ui/tokens';
 
-import { FormText } from '../forms/form-fields';
+import { FormText } from '@/app-kit/forms/form-fields';
 
 const CHANGED = { shouldDirty: true, shouldValidate: true };
 

@@ -12,7 +12,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isPro } from '@/data/free-limits';
+import { isPro } from '@/data/queries/subscription/free-limits';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
@@ -21,7 +21,7 @@ import { color, size, space } from '@/ui/tokens';
 
 import { useBackUp } from '../backup/use-back-up';
 import { useEntitlements } from '../paywall/use-entitlements';
-import { useRead } from '../store/use-read';
+import { useRead } from '@/app-kit/queries/use-read';
 import { SubscriptionSection } from './subscription-section';
 
 function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {

@@ -6,26 +6,26 @@ import {
   createStatusLabel,
   deleteStatusLabel,
   updateStatusLabel,
-} from '@/data/commands/status-labels';
-import { whyStatusStays } from '@/data/queries/label-uses';
-import { previewStatusLabels } from '@/data/statuses/status-previews';
+} from '@/data/commands/labels/status-labels';
+import { whyStatusStays } from '@/data/queries/labels/label-uses';
+import { previewStatusLabels } from '@/data/queries/statuses/status-previews';
 import type { Store } from '@/data/store';
-import { SaveCancelled } from '@/domain/failures';
-import { statusLabelInput, type StatusLabelInput } from '@/domain/inputs/label-input';
-import { unusedLook } from '@/domain/labels';
+import { SaveCancelled } from '@/lib/failures';
+import { statusLabelInput, type StatusLabelInput } from '@/domain/labels/label-input';
+import { unusedLook } from '@/domain/labels/labels';
 import type { StatusLabel } from '@/domain/records';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
 import { Notice } from '@/ui/notice';
 import { Toggle } from '@/ui/toggle';
 
-import { FormText } from '../forms/form-fields';
-import { FormScreen } from '../forms/form-screen';
-import { useCheckedForm } from '../forms/use-checked-form';
-import { AbsentScreen } from '../shell/absent-screen';
-import { confirmStatusChanges } from '../statuses/confirm-status-changes';
-import { useStatuses } from '../statuses/use-statuses';
-import { useStore } from '../store/store-context';
-import { useRead } from '../store/use-read';
+import { FormText } from '@/app-kit/forms/form-fields';
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { confirmStatusChanges } from '@/app-kit/labels/confirm-status-changes';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useRead } from '@/app-kit/queries/use-read';
 import { confirmDeleteLabel, HiddenSwitch } from './label-form-parts';
 import { LookFields } from './look-fields';
 

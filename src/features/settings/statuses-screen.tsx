@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 
-import { moveStatusLabel } from '@/data/commands/status-labels';
-import { listStatusLabels } from '@/data/queries/labels';
-import { previewStatusLabels } from '@/data/statuses/status-previews';
-import { movedStatuses, type Step } from '@/domain/labels';
+import { moveStatusLabel } from '@/data/commands/labels/status-labels';
+import { listStatusLabels } from '@/data/queries/labels/labels';
+import { previewStatusLabels } from '@/data/queries/statuses/status-previews';
+import { movedStatuses, type Step } from '@/domain/labels/labels';
 import type { Id } from '@/domain/records';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
 import { StatusDot } from '@/ui/status-dot';
 
-import { confirmStatusChanges } from '../statuses/confirm-status-changes';
-import { useStatuses } from '../statuses/use-statuses';
-import { useStore } from '../store/store-context';
+import { confirmStatusChanges } from '@/app-kit/labels/confirm-status-changes';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
+import { useStore } from '@/app-kit/queries/store-context';
 import { LabelList } from './label-list';
 
 export function StatusesScreen(): ReactElement {

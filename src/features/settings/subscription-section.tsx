@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
-import { getEntitlement } from '@/data/queries/entitlement';
-import { dayOf, formatDate } from '@/domain/dates';
-import { PLAN_WORDS } from '@/domain/entitlement';
-import { joinParts } from '@/domain/wording';
+import { getEntitlement } from '@/data/queries/subscription/entitlement';
+import { dayOf, formatDate } from '@/lib/dates';
+import { PLAN_WORDS } from '@/domain/subscription/entitlement';
+import { joinParts } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -12,8 +12,8 @@ import { toast } from '@/ui/toast';
 
 import { OUTCOME_WORDS } from '../paywall/outcome-words';
 import { useEntitlements } from '../paywall/use-entitlements';
-import { useAction } from '../store/use-action';
-import { useRead } from '../store/use-read';
+import { useAction } from '@/app-kit/actions/use-action';
+import { useRead } from '@/app-kit/queries/use-read';
 
 const MISSING =
   'The store did not list your subscription when last asked. Pro ends if it says so again.';

@@ -1,10 +1,10 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { rootMessage } from '@/domain/failures';
+import { rootMessage } from '@/lib/failures';
 import { restart } from '@/platform/restart';
 
-import { discardOpenDrafts, hasOpenDraft, setDraftsAside } from '../drafts/draft-book';
+import { discardOpenDrafts, hasOpenDraft, setDraftsAside } from '@/app-kit/drafts/draft-store';
 import { EXPORT_RECORDS } from './launch-trouble';
 import { TroubleScreen, type WayOut } from './trouble-screen';
 import { launched } from './use-launch';

@@ -1,7 +1,7 @@
-import { NewerRecords } from '@/data/migrate';
-import { releaseReserve } from '@/data/reserve';
-import { isOutOfSpace, LOW_STORAGE, rootMessage } from '@/domain/failures';
-import { writeWhole } from '@/domain/write-whole';
+import { NewerRecords } from '@/data/upgrades/migrate';
+import { releaseReserve } from '@/data/files/reserve';
+import { isOutOfSpace, LOW_STORAGE, rootMessage } from '@/lib/failures';
+import { writeWhole } from '@/lib/write-whole';
 import { databaseFiles } from '@/platform/database';
 import { fileStore } from '@/platform/files';
 import { restart } from '@/platform/restart';
@@ -17,7 +17,7 @@ export const OTHER_TAB: Trouble = {
 export const EXPORT_RECORDS: WayOut = {
   label: 'Export records',
   async take() {
-    const { exportRecords } = await import('../backup/backup-jobs');
+    const { exportRecords } = await import('@/jobs/backup');
     const database = await databaseFiles();
     const zip = sharing.createTemporary('Weld-records.zip', 'application/zip');
     await sharing.share(

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 
 import { PRESENTATION, Stacked } from '@/platform/screens';
 
-import { followStack } from '../drafts/draft-book';
-import { followNearScreens, RouteKey } from '../store/near-screens';
-import { useStore } from '../store/store-context';
+import { followStack } from '@/app-kit/drafts/draft-store';
+import { followNearScreens, RouteKey } from '@/app-kit/queries/paused-queries';
+import { useStore } from '@/app-kit/queries/store-context';
 
 const OPTIONS = { headerShown: false, presentation: PRESENTATION } as const;
 /** From iOS 26 a swipe anywhere goes back, which on a sheet is a pan. */

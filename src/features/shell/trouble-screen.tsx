@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { describeFailure } from '@/domain/failures';
+import { describeFailure } from '@/lib/failures';
 import { Button, type ButtonKind } from '@/ui/button';
 import { TouchListener } from '@/ui/double-tap/touch-events';
 import { EmptyState } from '@/ui/empty-state';

@@ -2,18 +2,19 @@ import type { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 
-import { openStore, type Store } from '@/data/store';
-import { instantOf } from '@/domain/dates';
-import { setNextTask } from '@/domain/pace';
+import { openStore } from '@/data/open-store';
+import type { Store } from '@/data/store';
+import { instantOf } from '@/lib/dates';
+import { setNextTask } from '@/lib/watch-job';
 import { openDatabase } from '@/platform/database';
 import { fileStore } from '@/platform/files';
 import { clearLeftovers } from '@/platform/leftovers';
 import { nextTask } from '@/platform/next-task';
 import { keepOffline } from '@/platform/offline';
 
-import { loadDrafts } from '../drafts/draft-book';
-import { loadLabels } from '../store/labels';
-import { createQueryClient, refreshing } from '../store/query-client';
+import { loadDrafts } from '@/app-kit/drafts/draft-store';
+import { loadLabels } from '@/app-kit/labels/labels';
+import { createQueryClient, refreshing } from '@/app-kit/queries/query-client';
 import { OTHER_TAB, troubleOf } from './launch-trouble';
 import type { Trouble } from './trouble-screen';
 

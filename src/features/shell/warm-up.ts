@@ -4,7 +4,7 @@ import type { Store } from '@/data/store';
 const SCREENS = [
   (): unknown => require('../weld-detail/weld-screen'),
   (): unknown => require('../projects/project-screen'),
-  (): unknown => require('../inspections/entry-form-screen'),
+  (): unknown => require('../entries/entry-form-screen'),
   (): unknown => require('../map/map-screen'),
 ];
 

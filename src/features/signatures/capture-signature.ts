@@ -1,8 +1,8 @@
 import type { StoredPath } from '@/domain/records';
 
-import { createErrand } from '../shell/errand';
+import { createResultScreen } from '@/app-kit/navigation/screen-result';
 
-export const signing = createErrand<null, StoredPath>();
+export const signing = createResultScreen<null, StoredPath>();
 
 /** Opens the pad. Gives the staged file, which the caller then holds, or null if left unsigned. */
 export const captureSignature = (): Promise<StoredPath | null> => signing.send('/signature', null);

@@ -6,8 +6,8 @@ import { Button } from '@/ui/button';
 import { Field, type FieldProps } from '@/ui/field';
 import { layout, Row, Stack } from '@/ui/layout';
 
-import { useAction } from '../store/use-action';
-import { useStagedFiles } from '../store/use-staged-files';
+import { useAction } from '@/app-kit/actions/use-action';
+import { useStagedFiles } from '@/app-kit/files/use-staged-files';
 import { captureSignature } from './capture-signature';
 import { SignatureView } from './signature-view';
 

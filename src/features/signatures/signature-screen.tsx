@@ -1,8 +1,8 @@
 import { Redirect, Stack as Navigator } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 
-import { stageFile } from '@/data/staged-files';
-import { signatureOf, signatureToSvg, type Stroke } from '@/domain/signature';
+import { stageFile } from '@/data/files/staged-files';
+import { signatureOf, signatureToSvg, type Stroke } from '@/domain/inspectors/signature';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
 import { goBack } from '@/ui/header';
@@ -10,14 +10,14 @@ import { layout, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 
-import { useStore } from '../store/store-context';
-import { useAction } from '../store/use-action';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useAction } from '@/app-kit/actions/use-action';
 import { signing } from './capture-signature';
 import { SignaturePad } from './signature-pad';
 
 export function SignatureScreen(): ReactElement {
   const store = useStore();
-  const call = signing.useCall();
+  const call = signing.useInput();
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [wasRefused, setRefused] = useState(false);
   const isSigned = useRef(false);

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { StoredPath } from '@/domain/records';
-import { signatureFromSvg } from '@/domain/signature';
+import { signatureFromSvg } from '@/domain/inspectors/signature';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
 
-import { useStore } from '../store/store-context';
+import { useStore } from '@/app-kit/queries/store-context';
 import { InkPath } from './signature-pad';
 
 export function SignatureView({ path }: { path: StoredPath }): ReactElement {

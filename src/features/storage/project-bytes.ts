@@ -1,6 +1,6 @@
-import { listProjectFiles } from '@/data/queries/project-files';
+import { listProjectFiles } from '@/data/queries/projects/project-files';
 import type { Store } from '@/data/store';
-import { pacer } from '@/domain/pace';
+import { pacer } from '@/lib/watch-job';
 import type { Id } from '@/domain/records';
 
 const FILES_AT_ONCE = 50;
@@ -8,13 +8,13 @@ const FILES_AT_ONCE = 50;
 /** The size of a project's drawings, photos and reports. */
 export async function projectBytes(store: Store, id: Id, signal?: AbortSignal): Promise<number> {
   const paths = await store.read((db) => listProjectFiles(db, id));
-  const pause = pacer(undefined, () => undefined);
+  const progress = pacer(undefined, () => undefined);
   let bytes = 0;
   while (paths.length > 0 && !signal?.aborted) {
     const sizes = paths.splice(-FILES_AT_ONCE).map((path) => store.files.size(path));
     for (const size of await Promise.all(sizes)) bytes += size ?? 0;
     // A phone measures files on the thread that answers taps.
-    await pause();
+    await progress();
   }
   return bytes;
 }

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listProjects } from '@/data/queries/projects';
+import { listProjects } from '@/data/queries/projects/projects';
 import type { Project } from '@/domain/records';
-import { fileSize } from '@/domain/wording';
+import { fileSize } from '@/domain/records/wording';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
@@ -13,8 +13,8 @@ import { ScrollBody } from '@/ui/scroll-body';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import { useStore } from '../store/store-context';
-import { useRead } from '../store/use-read';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useRead } from '@/app-kit/queries/use-read';
 import { projectBytes } from './project-bytes';
 import { UnprotectedNotice } from './unprotected-notice';
 

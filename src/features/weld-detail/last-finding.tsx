@@ -3,19 +3,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { WeldDetail } from '@/data/queries/weld-detail';
-import { formatDate } from '@/domain/dates';
-import { dayPerformed } from '@/domain/imported-entries';
+import { formatDate } from '@/lib/dates';
+import { dayPerformed } from '@/domain/entries/imported-entries';
 import type { StatusSummary } from '@/domain/records';
 import { currentResults, isHandStatus } from '@/domain/statuses/stage-results';
 import { awaitingWords, openItemName } from '@/domain/statuses/status-words';
-import { joinParts } from '@/domain/wording';
+import { joinParts } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
 import { IS_TEXT_LARGE } from '@/ui/large-text';
 import { layout, Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { size, space } from '@/ui/tokens';
 
-import { StageStrip } from '../statuses/stage-strip';
+import { StageStrip } from '@/app-kit/labels/stage-strip';
 import type { QuickResult } from './quick-results';
 
 /** What keeps the weld open comes before anything later. */

@@ -1,7 +1,7 @@
 // The results recorded by one tap on a card, from the tap until the screens have read them back.
-import { recordResult, type RecordedResult } from '@/data/commands/record-result';
+import { recordResult, type RecordedResult } from '@/data/commands/entries/record-result';
 import type { Store } from '@/data/store';
-import { describeFailure, Refusal } from '@/domain/failures';
+import { describeFailure, Refusal } from '@/lib/failures';
 import type { Disposition, Id, StatusSummary, Weld } from '@/domain/records';
 
 export interface QuickResult extends Partial<Pick<RecordedResult, 'entryId' | 'undo'>> {

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { setStatusByHand } from '@/data/commands/weld-status';
+import { setStatusByHand } from '@/data/commands/statuses/hand-status';
 import type { WeldDetail } from '@/data/queries/weld-detail';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
 import { statusesToSetByHand } from '@/domain/statuses/weld-status';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
 
-import { openEntryForm } from '../inspections/open-entry-form';
-import { useStatuses } from '../statuses/use-statuses';
-import { useStore } from '../store/store-context';
-import { useAction } from '../store/use-action';
+import { openEntryForm } from '../entries/open-entry-form';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useAction } from '@/app-kit/actions/use-action';
 
 export function SetStatusButton({ weld, history, rules }: WeldDetail): ReactElement {
   const statuses = useStatuses();

@@ -2,20 +2,20 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { setStageInHand } from '@/data/statuses/stage-in-hand';
+import { setStageInHand } from '@/data/commands/statuses/stage-in-hand';
 import type { Id, StageResult } from '@/domain/records';
-import { inStageOrder, isSameStage } from '@/domain/statuses/stages';
+import { inStageOrder, isSameStage } from '@/domain/welds/stages';
 import { Button } from '@/ui/button';
 import { Choices } from '@/ui/choices';
 import { Glyph } from '@/ui/glyph';
-import { Sheet } from '@/ui/sheet';
+import { BottomModal } from '@/ui/modal';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
 
-import { useLabels } from '../store/labels';
-import { useStore } from '../store/store-context';
-import { useAction } from '../store/use-action';
+import { useLabels } from '@/app-kit/labels/labels';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useAction } from '@/app-kit/actions/use-action';
 
 interface Props {
   projectId: Id;
@@ -49,7 +49,7 @@ export function StagePicker({ projectId, stage, inUse }: Props): ReactElement {
         <Glyph icon={ChevronDown} color={color.action} size={20} />
       </Tappable>
       {isOpen && (
-        <Sheet visible title="Stage in hand" onClose={close}>
+        <BottomModal visible title="Stage in hand" onClose={close}>
           <Choices
             label="It stays from weld to weld until you change it."
             isCompact
@@ -58,7 +58,7 @@ export function StagePicker({ projectId, stage, inUse }: Props): ReactElement {
             onChange={choose}
           />
           <Button kind="quiet" label="Cancel" onPress={close} />
-        </Sheet>
+        </BottomModal>
       )}
     </>
   );

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Id } from '@/domain/records';
-import { joinParts } from '@/domain/wording';
+import { joinParts } from '@/domain/records/wording';
 import { layout, Row } from '@/ui/layout';
 import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 
-import { useStatuses } from '../statuses/use-statuses';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
 
 /** A weld's status, under its heading where the screen's own header does not name the weld. */
 export function StatusLine({

@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, useSyncExternalStore } from 'react';
 
-import { useStore } from '../store/store-context';
-import { showFailure } from '../store/use-action';
+import { useStore } from '@/app-kit/queries/store-context';
+import { showFailure } from '@/app-kit/actions/use-action';
 import { createQuickResults, type QuickResult, type QuickResults } from './quick-results';
 
 /** For as long as the screen lasts. */

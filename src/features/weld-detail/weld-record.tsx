@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, type ReactElement } from 'react';
 
-import { deleteWeld } from '@/data/commands/welds';
+import { deleteWeld } from '@/data/commands/welds/welds';
 import type { WeldDetail } from '@/data/queries/weld-detail';
-import { dayOf, formatDate } from '@/domain/dates';
+import { dayOf, formatDate } from '@/lib/dates';
 import { DISCLAIMER } from '@/domain/statuses/fixed-statuses';
 import { currentResults, openFollowUps } from '@/domain/statuses/stage-results';
-import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/weld-facts';
-import { countOf, drawingReference } from '@/domain/wording';
+import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
+import { countOf, drawingReference } from '@/domain/records/wording';
 import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { layout, Section } from '@/ui/layout';
@@ -16,11 +16,11 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { TitleBlock } from '@/ui/title-block';
 
-import { Timeline } from '../inspections/timeline';
-import { useStore } from '../store/store-context';
-import { useAction } from '../store/use-action';
-import { CutOutButton, Lineage } from '../welds/lineage';
-import { WeldAmendments } from '../welds/weld-amendments';
+import { Timeline } from './timeline';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useAction } from '@/app-kit/actions/use-action';
+import { CutOutButton, Lineage } from './lineage';
+import { WeldAmendments } from './weld-amendments';
 import { SetStatusButton } from './set-status-button';
 
 interface Props {

@@ -8,7 +8,7 @@ import { goBack } from '@/ui/header';
 import { Screen } from '@/ui/screen';
 import { space } from '@/ui/tokens';
 
-import { AbsentScreen } from '../shell/absent-screen';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { EditWeldButton } from './edit-weld-button';
 import { StatusLine } from './status-line';
 import { useStoredWeld } from './use-stored-weld';

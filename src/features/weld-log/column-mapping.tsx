@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { countOf, joinParts } from '@/domain/wording';
+import { countOf, joinParts } from '@/domain/records/wording';
 import { HEADER_SEARCH_ROWS } from '@/exchange/weld-log/columns/header';
-import { hasIdColumn, layoutAt, withRole } from '@/exchange/weld-log/layout';
+import { hasIdColumn, layoutAt, withRole } from '@/exchange/weld-log/find-layout';
 import { columnLetter, textOf, type TableRow } from '@/exchange/weld-log/table';
 import { ask } from '@/ui/ask';
 import { Fold } from '@/ui/fold';
@@ -11,7 +11,7 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import { useAction } from '../store/use-action';
+import { useAction } from '@/app-kit/actions/use-action';
 import { chooseRole, roleName } from './choose-role';
 import type { OpenedLog } from './open-log';
 import { Paged } from './paged';

@@ -7,13 +7,13 @@ import { Progress } from '@/ui/progress';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 
-import { logErrand } from './log-errand';
+import { logImportScreen } from './import-result';
 
 const LogImport = lazy(async () => ({ default: (await import('./spreadsheet-code')).LogImport }));
 
 export function ImportLogScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: Id }>();
-  const call = logErrand.useCall();
+  const call = logImportScreen.useInput();
   // If this fails, the system clears its cache folder in the end.
   useEffect(() => () => void call?.input.release().catch(() => undefined), [call]);
   if (!call) return <Redirect href={`/projects/${projectId}?tab=welds`} />;

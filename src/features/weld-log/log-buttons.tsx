@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Id } from '@/domain/records';
-import type { WeldFilter } from '@/domain/weld-filter';
+import type { WeldFilter } from '@/domain/welds/weld-filter';
 import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/layout';
 import { color, space } from '@/ui/tokens';

@@ -1,8 +1,8 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { describeFailure } from '@/domain/failures';
-import { paced } from '@/domain/pace';
+import { describeFailure } from '@/lib/failures';
+import { progressOf } from '@/lib/watch-job';
 import type { Id } from '@/domain/records';
 import type { PickedFile } from '@/platform/files/types';
 import { Button } from '@/ui/button';
@@ -11,8 +11,8 @@ import { goBack } from '@/ui/header';
 import { Progress } from '@/ui/progress';
 import { ScrollBody } from '@/ui/scroll-body';
 
-import type { Done } from '../selection/bulk-errand';
-import { useStore } from '../store/store-context';
+import type { Done } from '../selection/bulk-screen';
+import { useStore } from '@/app-kit/queries/store-context';
 import { LogPreview } from './log-preview';
 import { openLog, type OpenedLog } from './open-log';
 
@@ -29,8 +29,8 @@ export function LogImport({ projectId, file, onDone }: Props): ReactElement {
   const [failure, setFailure] = useState<string>();
   useEffect(() => {
     const controller = new AbortController();
-    const pause = paced({ signal: controller.signal, onProgress: setFraction });
-    openLog(store, projectId, file, pause).then(setLog, (error) => {
+    const progress = progressOf({ signal: controller.signal, onProgress: setFraction });
+    openLog(store, projectId, file, progress).then(setLog, (error) => {
       if (!controller.signal.aborted) setFailure(describeFailure(error));
     });
     return () => controller.abort();

@@ -7,20 +7,20 @@ import {
   type Ref,
 } from 'react';
 
-import { importLog, saveMapping } from '@/data/commands/import-log';
-import { paced } from '@/domain/pace';
+import { importLog, saveMapping } from '@/data/commands/weld-log/import-log';
+import { progressOf } from '@/lib/watch-job';
 import type { Id } from '@/domain/records';
-import { countOf, joinParts } from '@/domain/wording';
-import { hasIdColumn, headingsKey, NO_ID_COLUMN } from '@/exchange/weld-log/layout';
+import { countOf, joinParts } from '@/domain/records/wording';
+import { hasIdColumn, headingsKey, NO_ID_COLUMN } from '@/exchange/weld-log/find-layout';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Progress } from '@/ui/progress';
 import { ScrollBody } from '@/ui/scroll-body';
 import { Text } from '@/ui/text';
 
-import type { Done } from '../selection/bulk-errand';
-import { useStore } from '../store/store-context';
-import { useAction } from '../store/use-action';
+import type { Done } from '../selection/bulk-screen';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useAction } from '@/app-kit/actions/use-action';
 import { ColumnMapping } from './column-mapping';
 import { LogQuestions } from './log-questions';
 import type { OpenedLog } from './open-log';
@@ -70,7 +70,7 @@ export function LogPreview({ projectId, log, onDone }: Props): ReactElement {
         store,
         projectId,
         { plan, fileName: log.fileName },
-        paced({ signal: controller.signal, onProgress }),
+        progressOf({ signal: controller.signal, onProgress }),
       );
       const message = joinParts(
         added > 0 && `${countOf(added, 'weld')} added`,

@@ -1,31 +1,17 @@
-import { listDispositions } from '@/data/queries/labels';
-import { getPickLists } from '@/data/queries/pick-lists';
+import { listDispositions } from '@/data/queries/labels/labels';
+import { getPickLists } from '@/data/queries/labels/pick-lists';
 import { getImportTarget, listSavedMappings } from '@/data/queries/weld-log';
 import type { Store } from '@/data/store';
-import { dayOf, type CalendarDate } from '@/domain/dates';
-import type { ImportTarget } from '@/domain/log-import/import-target';
-import type { Disposition, Id } from '@/domain/records';
-import { during, type Pause } from '@/domain/slices';
-import type { SavedMapping } from '@/domain/weld-log';
+import { dayOf } from '@/lib/dates';
+import type { Id } from '@/domain/records';
+import { subProgress, type Progress } from '@/lib/progress';
 import { openLogFile } from '@/exchange/weld-log/files/open-log-file';
-import { rankLayouts, type Layout, type RankedLayout } from '@/exchange/weld-log/layout';
+import { rankLayouts } from '@/exchange/weld-log/find-layout';
 import { sheetsTogether } from '@/exchange/weld-log/sheets-together';
 import type { PickedFile } from '@/platform/files/types';
 
-import { noAnswers, workOut, type Outcome } from './work-out';
-
-export interface KnownLog {
-  fileName: string;
-  /** One for each sheet, the likeliest first. */
-  layouts: RankedLayout[];
-  /** That sheet with all others of its headings, if there are any. */
-  together: Layout | null;
-  target: ImportTarget;
-  saved: ReadonlyMap<string, SavedMapping>;
-  dispositions: Disposition[];
-  methods: string[];
-  today: CalendarDate;
-}
+import type { KnownLog } from './known-log';
+import { noAnswers, previewImport, type Outcome } from './preview-import';
 
 export interface OpenedLog extends KnownLog {
   /** For the likeliest sheet, before any answer. */
@@ -37,17 +23,20 @@ export async function openLog(
   store: Store,
   projectId: Id,
   file: PickedFile,
-  pause: Pause,
+  progress: Progress,
 ): Promise<OpenedLog> {
-  const tables = await openLogFile(file, during(pause, 0, 0.45));
+  const tables = await openLogFile(file, subProgress(progress, 0, 0.45));
   const known = await store.read(async (db) => ({
-    target: await getImportTarget(db, projectId, during(pause, 0.45, 0.55)),
+    target: await getImportTarget(db, projectId, subProgress(progress, 0.45, 0.55)),
     saved: await listSavedMappings(db),
     dispositions: await listDispositions(db),
     methods: (await getPickLists(db)).method,
   }));
-  const layouts = await rankLayouts(tables, known.saved, during(pause, 0.55, 0.65));
+  const layouts = await rankLayouts(tables, known.saved, subProgress(progress, 0.55, 0.65));
   const together = sheetsTogether(tables, layouts);
   const log = { ...known, fileName: file.name, layouts, together, today: dayOf(store.now()) };
-  return { ...log, first: await workOut(log, noAnswers(layouts[0]!), during(pause, 0.65, 1)) };
+  return {
+    ...log,
+    first: await previewImport(log, noAnswers(layouts[0]!), subProgress(progress, 0.65, 1)),
+  };
 }

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { resultText } from '@/domain/imported-entries';
-import { statusOutcomeOf, type StatusOutcome } from '@/domain/log-import/status-outcome';
+import { resultText } from '@/domain/entries/imported-entries';
+import { statusOutcomeOf, type StatusOutcome } from '@/domain/weld-log/status-outcome';
 import { withCutOut } from '@/domain/statuses/fixed-statuses';
 import { openItemName } from '@/domain/statuses/status-words';
-import { countOf } from '@/domain/wording';
+import { countOf } from '@/domain/records/wording';
 import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { Toggle } from '@/ui/toggle';
 
-import { StatusChangeList } from '../statuses/status-change-list';
+import { StatusChangeList } from '@/app-kit/labels/status-change-list';
 import { Paged } from './paged';
 import type { LogDraft } from './use-log-draft';
 

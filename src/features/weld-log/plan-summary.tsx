@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { resultText } from '@/domain/imported-entries';
-import { countOf } from '@/domain/wording';
+import { resultText } from '@/domain/entries/imported-entries';
+import { countOf } from '@/domain/records/wording';
 import { ONLY_AN_ID } from '@/exchange/weld-log/rows/weld-rows';
 import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { TitleBlock, type Fact } from '@/ui/title-block';
 import { Toggle } from '@/ui/toggle';
 
-import type { KnownLog } from './open-log';
+import type { KnownLog } from './known-log';
 import type { LogDraft } from './use-log-draft';
 
 const count = (label: string, amount: number, noun: string): Fact => [

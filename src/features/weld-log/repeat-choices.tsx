@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { withRole } from '@/exchange/weld-log/layout';
+import { withRole } from '@/exchange/weld-log/find-layout';
 import {
   MOST_DIFFERENCES,
   repeatExamples,

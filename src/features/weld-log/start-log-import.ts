@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 
 import type { Id } from '@/domain/records';
 
-import { pickDocument } from '../documents/pick-document';
-import type { Done } from '../selection/bulk-errand';
-import { showFailure } from '../store/use-action';
-import { logErrand } from './log-errand';
+import { pickDocument } from '@/app-kit/files/pick-document';
+import type { Done } from '../selection/bulk-screen';
+import { showFailure } from '@/app-kit/actions/use-action';
+import { logImportScreen } from './import-result';
 
 /** Mail and cloud apps give a CSV many types, and a file of an unlisted one cannot be picked. */
 const ANY_FILE = ['*/*'];
@@ -17,7 +17,7 @@ export function startLogImport(projectId: Id, onDone: (done: Done) => void): voi
     .then(async (file) => {
       if (!file) return;
       router.setParams({ tab: 'welds' });
-      const done = await logErrand.send(`/projects/${projectId}/import-log`, file);
+      const done = await logImportScreen.send(`/projects/${projectId}/import-log`, file);
       if (done) onDone(done);
     })
     .catch(showFailure);

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 
-import { describeFailure } from '@/domain/failures';
-import type { ImportChoices } from '@/domain/import-plan';
-import { paced } from '@/domain/pace';
-import type { Layout } from '@/exchange/weld-log/layout';
+import { describeFailure } from '@/lib/failures';
+import type { ImportChoices } from '@/domain/weld-log/import-plan';
+import { progressOf } from '@/lib/watch-job';
+import type { Layout } from '@/exchange/weld-log/columns/layout';
 
 import type { OpenedLog } from './open-log';
-import { choicesOf, noAnswers, workOut, type Answers, type Outcome } from './work-out';
+import { choicesOf, noAnswers, previewImport, type Answers, type Outcome } from './preview-import';
 
 /** A log as the user has corrected it so far, and what importing that would do. */
 export interface LogDraft extends Omit<Answers, 'given'>, Omit<Outcome, 'answers'> {
@@ -29,7 +29,7 @@ export function useLogDraft(log: OpenedLog): LogDraft {
     if (outcome.answers === answers) return;
     const controller = new AbortController();
     const { signal } = controller;
-    workOut(log, answers, paced({ signal }), outcome).then(
+    previewImport(log, answers, progressOf({ signal }), outcome).then(
       (next) => signal.aborted || setOutcome(next),
       (error) => signal.aborted || setFailed({ answers, cause: describeFailure(error) }),
     );

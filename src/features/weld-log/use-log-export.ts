@@ -1,20 +1,20 @@
 import { getLogSnapshot } from '@/data/queries/weld-log';
-import { stageNamedStream } from '@/data/staged-files';
-import { dayOf } from '@/domain/dates';
-import { fileNameFor } from '@/domain/file-name';
-import { paced } from '@/domain/pace';
+import { stageNamedStream } from '@/data/files/staged-files';
+import { dayOf } from '@/lib/dates';
+import { fileNameFor } from '@/domain/projects/file-name';
+import { progressOf } from '@/lib/watch-job';
 import type { Id } from '@/domain/records';
-import { during } from '@/domain/slices';
-import { isFiltering, type WeldFilter } from '@/domain/weld-filter';
-import { countOf } from '@/domain/wording';
+import { subProgress } from '@/lib/progress';
+import { isFiltering, type WeldFilter } from '@/domain/welds/weld-filter';
+import { countOf } from '@/domain/records/wording';
 import type { LogFormat } from '@/exchange/weld-log/export/export-log';
 import { sharing } from '@/platform/sharing';
 import { runLongJob } from '@/ui/long-job';
 import { toast } from '@/ui/toast';
 
-import { outgoingFile } from '../store/outgoing-file';
-import { useStore } from '../store/store-context';
-import { useAction } from '../store/use-action';
+import { outgoingFile } from '@/app-kit/files/outgoing-file';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useAction } from '@/app-kit/actions/use-action';
 
 const MIME_TYPES: Record<LogFormat, string> = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -27,12 +27,12 @@ export function useLogExport(projectId: Id): {
   const store = useStore();
   const start = useAction(async (format: LogFormat, filter: WeldFilter) => {
     const made = await runLongJob('Exporting the weld log', async (watch) => {
-      const pause = paced(watch);
+      const progress = progressOf(watch);
       const [{ exportLog }, snapshot] = await Promise.all([
         import('./spreadsheet-code'),
-        store.read((db) => getLogSnapshot(db, projectId, filter, during(pause, 0, 0.3))),
+        store.read((db) => getLogSnapshot(db, projectId, filter, subProgress(progress, 0, 0.3))),
       ]);
-      const bytes = await exportLog(snapshot, format, during(pause, 0.3, 1));
+      const bytes = await exportLog(snapshot, format, subProgress(progress, 0.3, 1));
       const part = filter.welder ? `welder ${filter.welder}` : isFiltering(filter) && 'filtered';
       const kind = part ? `Weld log ${part}` : 'Weld log';
       const name = fileNameFor(snapshot.project, [kind, dayOf(store.now())], format);

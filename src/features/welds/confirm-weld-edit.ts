@@ -1,15 +1,18 @@
-import type { EditOptions } from '@/data/commands/welds';
-import { listWelderCorrections, type WelderCorrection } from '@/data/queries/welder-corrections';
-import { previewWeldEdit } from '@/data/statuses/status-previews';
+import type { EditOptions } from '@/data/commands/welds/welds';
+import {
+  listWelderCorrections,
+  type WelderCorrection,
+} from '@/data/queries/welds/welder-corrections';
+import { previewWeldEdit } from '@/data/queries/statuses/status-previews';
 import type { Store } from '@/data/store';
-import { SaveCancelled } from '@/domain/failures';
-import type { WeldEditInput } from '@/domain/inputs/weld-edit-input';
+import { SaveCancelled } from '@/lib/failures';
+import type { WeldEditInput } from '@/domain/welds/weld-edit-input';
 import type { Id } from '@/domain/records';
-import { weldersText } from '@/domain/weld-facts';
-import { countOf } from '@/domain/wording';
+import { weldersText } from '@/domain/welds/weld-facts';
+import { countOf } from '@/domain/records/wording';
 import { ask } from '@/ui/ask';
 
-import { confirmStatusChanges } from '../statuses/confirm-status-changes';
+import { confirmStatusChanges } from '@/app-kit/labels/confirm-status-changes';
 
 const MOST_NAMED = 6;
 

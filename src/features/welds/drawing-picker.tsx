@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { listDrawings } from '@/data/queries/drawings';
-import type { WeldInput } from '@/domain/inputs/weld-input';
+import { listDrawings } from '@/data/queries/drawings/drawings';
+import type { WeldInput } from '@/domain/welds/weld-input';
 import type { Id } from '@/domain/records';
-import { drawingReference } from '@/domain/wording';
+import { drawingReference } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
 import { Stack } from '@/ui/layout';
 
-import { FormChoices } from '../forms/form-fields';
-import { useRead } from '../store/use-read';
+import { FormChoices } from '@/app-kit/forms/form-fields';
+import { useRead } from '@/app-kit/queries/use-read';
 
 /** More than this, and only the weld's own drawing shows until the user asks for the rest. */
 const SHOWN_AT_ONCE = 4;

@@ -1,28 +1,28 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { updateWelds } from '@/data/commands/welds';
-import { listWeldsById } from '@/data/queries/welds';
-import { commonStages, editBetween, weldsFormInput } from '@/domain/inputs/weld-edit-input';
-import { factsAsInput } from '@/domain/inputs/weld-facts-input';
+import { updateWelds } from '@/data/commands/welds/welds';
+import { listWeldsById } from '@/data/queries/welds/welds';
+import { commonStages, editBetween, weldsFormInput } from '@/domain/welds/weld-edit-input';
+import { factsAsInput } from '@/domain/welds/weld-facts-input';
 import type { Id, Weld } from '@/domain/records';
-import { commonFacts } from '@/domain/weld-facts';
-import { countOf } from '@/domain/wording';
+import { commonFacts } from '@/domain/welds/weld-facts';
+import { countOf } from '@/domain/records/wording';
 import { goBack } from '@/ui/header';
 
-import { FormScreen } from '../forms/form-screen';
-import { useCheckedForm } from '../forms/use-checked-form';
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
 import { WeldStagesFold } from '../required-stages/weld-stages-fold';
-import { useBulkCall, type Done } from '../selection/bulk-errand';
+import { useBulkInput, type Done } from '../selection/bulk-screen';
 import { SelectedWelds } from '../selection/selected-welds';
-import { AbsentScreen } from '../shell/absent-screen';
-import { useReadOnce } from '../store/use-read';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useReadOnce } from '@/app-kit/queries/use-read';
 import { confirmWeldEdit } from './confirm-weld-edit';
 import { FactFields } from './fact-fields';
 
 export function EditWeldsScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: Id }>();
-  const call = useBulkCall();
+  const call = useBulkInput();
   const welds = useReadOnce(listWeldsById, call?.input ?? []);
   if (!call) return <Redirect href={`/projects/${projectId}?tab=welds`} />;
   return welds ? (

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 
-import type { WeldFactsInput } from '@/domain/inputs/weld-facts-input';
+import type { WeldFactsInput } from '@/domain/welds/weld-facts-input';
 import type { Id, WeldFacts } from '@/domain/records';
-import { WELD_FACT_NAMES } from '@/domain/weld-facts';
+import { WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
 import { Fold } from '@/ui/fold';
 
-import { FormDate, FormText } from '../forms/form-fields';
-import { SuggestedText } from '../forms/suggested-text';
+import { FormDate, FormText } from '@/app-kit/forms/form-fields';
+import { SuggestedText } from '@/app-kit/forms/suggested-text';
 import { useRecentFacts, useSuggestions } from './use-suggestions';
 import { WelderRows } from './welder-rows';
 

@@ -1,9 +1,9 @@
-import { listRecentFacts } from '@/data/queries/recent-values';
-import { isPickList } from '@/domain/pick-lists';
+import { listRecentFacts } from '@/data/queries/welds/recent-values';
+import { isPickList } from '@/domain/labels/pick-lists';
 import type { Id, WeldFacts } from '@/domain/records';
 
-import { useLabels } from '../store/labels';
-import { useReadOnce } from '../store/use-read';
+import { useLabels } from '@/app-kit/labels/labels';
+import { useReadOnce } from '@/app-kit/queries/use-read';
 
 const RECENT_OFFERED = 6;
 

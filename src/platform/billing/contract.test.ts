@@ -1,6 +1,6 @@
 import { entitlementRow } from '@/data/commands/entitlement';
 
-import { openEntitlements, settle } from '../../../test-support/entitlements';
+import { openEntitlements, settle } from '@tests/support/entitlements';
 
 const INACTIVE = { active: false, plan: null };
 

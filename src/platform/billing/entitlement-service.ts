@@ -1,5 +1,10 @@
-import type { Instant } from '@/domain/dates';
-import { afterCheck, isWorthSaving, type Holding, type Plan } from '@/domain/entitlement';
+import type { Instant } from '@/lib/dates';
+import {
+  afterCheck,
+  isWorthSaving,
+  type Holding,
+  type Plan,
+} from '@/domain/subscription/entitlement';
 
 import type {
   Billing,

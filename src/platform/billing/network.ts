@@ -1,6 +1,6 @@
 import { getNetworkStateAsync } from 'expo-network';
 
-import { STORE_UNAVAILABLE } from '@/domain/entitlement';
+import { STORE_UNAVAILABLE } from '@/domain/subscription/entitlement';
 
 export async function requireNetwork(): Promise<void> {
   const { isInternetReachable } = await getNetworkStateAsync();

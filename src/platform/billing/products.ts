@@ -1,4 +1,4 @@
-import { PLANS, type Plan } from '@/domain/entitlement';
+import { PLANS, type Plan } from '@/domain/subscription/entitlement';
 
 /** The same in both stores. Two products, because Play cannot say which base plan was bought. */
 export const PRODUCT_IDS: Record<Plan, string> = { monthly: 'pro_monthly', yearly: 'pro_yearly' };

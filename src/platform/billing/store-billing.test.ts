@@ -1,4 +1,4 @@
-import { openEntitlements, settle } from '../../../test-support/entitlements';
+import { openEntitlements, settle } from '@tests/support/entitlements';
 import { PATIENCE_MS } from './entitlement-service';
 
 const DAY = 24 * 60 * 60 * 1000;

@@ -8,7 +8,7 @@ import {
 } from 'expo-iap';
 import { Platform } from 'react-native';
 
-import { STORE_UNAVAILABLE } from '@/domain/entitlement';
+import { STORE_UNAVAILABLE } from '@/domain/subscription/entitlement';
 
 import { requireNetwork } from './network';
 import { PRODUCT_IDS } from './products';

@@ -9,7 +9,7 @@ import {
 } from 'expo-iap';
 import { Platform } from 'react-native';
 
-import type { Plan } from '@/domain/entitlement';
+import type { Plan } from '@/domain/subscription/entitlement';
 
 import { planOf, PRODUCT_IDS } from './products';
 

@@ -5,7 +5,7 @@ import type {
   Placement,
   Plan,
   Simulation,
-} from '@/domain/entitlement';
+} from '@/domain/subscription/entitlement';
 
 export type PurchaseOutcome =
   'purchased' | 'restored' | 'pending' | 'suspended' | 'cancelled' | 'refused' | 'unavailable';

@@ -1,4 +1,4 @@
-import type { ByteSource } from '@/domain/pieces';
+import type { ByteSource } from '@/lib/pieces';
 
 export type SqlValue = string | number | null;
 

@@ -3,8 +3,8 @@ import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { copyAsync as copyAsStream } from 'expo-file-system/legacy';
 
-import { describeFailure, LOW_STORAGE, Refusal } from '@/domain/failures';
-import { unlessCancelled, type Watch } from '@/domain/pace';
+import { describeFailure, LOW_STORAGE, Refusal } from '@/lib/failures';
+import { unlessCancelled, type Watch } from '@/lib/watch-job';
 
 import { pickedCopy } from '../files/picked-copy';
 import type { PickedFile } from '../files/types';

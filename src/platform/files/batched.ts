@@ -1,4 +1,4 @@
-import { joined } from '@/domain/pieces';
+import { joined } from '@/lib/pieces';
 
 import type { FileWriter } from './types';
 

@@ -1,4 +1,4 @@
-import type { ByteSource } from '@/domain/pieces';
+import type { ByteSource } from '@/lib/pieces';
 
 import type { PickedFile } from './types';
 

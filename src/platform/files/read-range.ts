@@ -1,12 +1,12 @@
 import { FileMode, type File } from 'expo-file-system';
 
-import { pacer } from '@/domain/pace';
+import { pacer } from '@/lib/watch-job';
 
 /** A handle reads on the calling thread, so a job made of reads alone would never let a tap through. */
-const pause = pacer(undefined, () => undefined);
+const progress = pacer(undefined, () => undefined);
 
 export async function readRangeOf(file: File, start: number, end: number): Promise<Uint8Array> {
-  await pause();
+  await progress();
   const handle = file.open(FileMode.ReadOnly);
   try {
     handle.offset = start;

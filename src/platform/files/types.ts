@@ -1,6 +1,6 @@
-import type { ByteSource } from '@/domain/pieces';
+import type { ByteSource } from '@/lib/pieces';
 import type { StoredPath } from '@/domain/records';
-import type { FileWriter } from '@/domain/write-whole';
+import type { FileWriter } from '@/lib/write-whole';
 
 export type { FileWriter };
 

@@ -1,13 +1,13 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
-import { Refusal } from '@/domain/failures';
+import { Refusal } from '@/lib/failures';
 import {
   MAX_PAGE_BYTES,
   MAX_PAGE_LINES,
   MAX_PAGE_PICTURE_BYTES,
   MEGABYTE,
-} from '@/domain/size-limits';
-import { countOf } from '@/domain/wording';
+} from '@/domain/records/size-limits';
+import { countOf } from '@/domain/records/wording';
 
 import type { Bridge, Fault, Order, TaskInput, TaskName, TaskResult } from './protocol';
 import type { ByteSource, Watch } from './types';

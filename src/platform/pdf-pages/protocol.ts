@@ -1,6 +1,6 @@
 // What passes between the app and the engine. On a phone the engine is in a web view, so
 // everything here is JSON, and bytes are base64.
-import type { PrintedText } from '@/domain/printed-text';
+import type { PrintedText } from '@/domain/drawings/printed-text';
 
 import type { Compared, Comparison, PageView, Region, Size } from './types';
 

@@ -1,4 +1,4 @@
-import { Refusal } from '@/domain/failures';
+import { Refusal } from '@/lib/failures';
 
 import { jpegOnWhite } from './canvas';
 import { createHostChannel } from './host-channel';

@@ -10,8 +10,8 @@ import {
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
-import { LOW_STORAGE, Refusal } from '@/domain/failures';
-import { unlessCancelled } from '@/domain/pace';
+import { LOW_STORAGE, Refusal } from '@/lib/failures';
+import { unlessCancelled } from '@/lib/watch-job';
 
 import { pickedCopy } from '../files/picked-copy';
 import type { PickedFile } from '../files/types';

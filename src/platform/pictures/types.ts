@@ -1,4 +1,4 @@
-import type { ShowWork } from '@/domain/pace';
+import type { ShowWork } from '@/lib/watch-job';
 
 import type { PickedFile } from '../files/types';
 

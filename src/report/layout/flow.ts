@@ -1,4 +1,4 @@
-import type { Box, Size } from '@/domain/plane';
+import type { Box, Size } from '@/lib/plane';
 
 import { Canvas } from '../pdf/canvas';
 import type { PdfFile } from '../pdf/pdf-file';

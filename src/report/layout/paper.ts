@@ -1,5 +1,5 @@
-import { fitInside, type Size } from '@/domain/plane';
-import type { ReportChoices } from '@/domain/report';
+import { fitInside, type Size } from '@/lib/plane';
+import type { ReportChoices } from '@/domain/reports/report';
 
 const US_LETTER: Size = { width: 612, height: 792 };
 

@@ -1,7 +1,7 @@
-import { layOutPins, type Pin, type PinOptions } from '@/domain/pin-geometry';
-import { pinPlace } from '@/domain/pin-arrangement';
-import { balloonShape, gapTo, PIN, type BalloonShape } from '@/domain/pin-shape';
-import { contains, distance, type Box, type Point } from '@/domain/plane';
+import { layOutPins, type Pin, type PinOptions } from '@/domain/pins/pin-geometry';
+import { pinPlace } from '@/domain/pins/pin-arrangement';
+import { balloonShape, gapTo, PIN, type BalloonShape } from '@/domain/pins/pin-shape';
+import { contains, distance, type Box, type Point } from '@/lib/plane';
 import type { Weld } from '@/domain/records';
 
 import { shorten, widthOf } from '../layout/lines';

@@ -1,29 +1,18 @@
-import { grown, pointOn, type Box, type Point, type Size } from '@/domain/plane';
+import { grown, pointOn, type Box, type Size } from '@/lib/plane';
 import type { Weld } from '@/domain/records';
 
 import type { Composition } from '../composition';
 import { COLOR, RULE } from '../house-style';
 import { widthOf } from '../layout/lines';
 import { rowsHeight, spacer, type Row } from '../layout/rows';
+import type { MapPlace } from '../map-place';
 import type { Canvas } from '../pdf/canvas';
-import type { Numbered } from '../pdf/pdfkit';
 import { sheetBehind } from './detail-view';
 
 const SIZE: Size = { width: 124, height: 58 };
 const GAP = 3;
 const RING = 5.5;
 const LABEL_HEIGHT = 10;
-
-/** Where a weld has its balloon, and how its close-up shows the sheet. */
-export interface MapPlace {
-  target: string;
-  /** `Map` or `Detail B`. */
-  name: string;
-  /** A fraction of the sheet. */
-  place: Point;
-  sheet: Numbered | null;
-  size: Size;
-}
 
 function drawCloseUp({ file, type }: Composition, canvas: Canvas, window: Box, on: MapPlace): void {
   const sheet = sheetBehind(window, on.size, on.place, SIZE.height / 2);

@@ -1,5 +1,5 @@
-import { BoxGrid } from '@/domain/box-grid';
-import { pointOn, type Box, type Size } from '@/domain/plane';
+import { BoxGrid } from '@/lib/box-grid';
+import { pointOn, type Box, type Size } from '@/lib/plane';
 
 import type { Spot } from './balloons';
 

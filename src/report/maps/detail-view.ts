@@ -1,5 +1,5 @@
-import type { Pin } from '@/domain/pin-geometry';
-import { centreOf, type Box, type Point, type Size } from '@/domain/plane';
+import type { Pin } from '@/domain/pins/pin-geometry';
+import { centreOf, type Box, type Point, type Size } from '@/lib/plane';
 
 import { placeBalloons, unreadable, type Spot } from './balloons';
 import { coversTooMuch, crowdedSpots, spanOf } from './crowding';

@@ -1,4 +1,4 @@
-import { contains, grown, pointOn, sharedPart, type Box, type Size } from '@/domain/plane';
+import { contains, grown, pointOn, sharedPart, type Box, type Size } from '@/lib/plane';
 
 import { placeBalloons, type Spot } from './balloons';
 import { spanOf } from './crowding';
@@ -66,10 +66,10 @@ export async function planDetails(
   needy: readonly Spot[],
   others: readonly Spot[],
   overview: Overview,
-  pause: () => Promise<void>,
+  progress: () => Promise<void>,
 ): Promise<Detail[]> {
   if (needy.length === 0) return [];
-  await pause();
+  await progress();
   const key = sharedPart(grown(spanOf(needy, overview.sheet), KEY_MARGIN), overview.bounds);
   const among = others.filter(({ place }) => contains(key, pointOn(overview.sheet, place)));
   const spots = [...needy, ...among];
@@ -85,7 +85,7 @@ export async function planDetails(
     const onSide = (some: readonly Spot[]): Spot[] =>
       some.filter((spot, index) => isFirst(spot, index) === side);
     const parts = cut ? ([onSide(needy), onSide(among)] as const) : ([onSide(spots), []] as const);
-    details.push(...(await planDetails(parts[0], parts[1], overview, pause)));
+    details.push(...(await planDetails(parts[0], parts[1], overview, progress)));
   }
   return details;
 }

@@ -1,5 +1,5 @@
-import { BoxGrid } from '@/domain/box-grid';
-import { centreOf, contains, grown, overlap, type Box, type Point } from '@/domain/plane';
+import { BoxGrid } from '@/lib/box-grid';
+import { centreOf, contains, grown, overlap, type Box, type Point } from '@/lib/plane';
 
 export const TAG_HEIGHT = 11;
 const LETTER_WIDTH = 7.5;

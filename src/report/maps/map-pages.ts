@@ -1,12 +1,12 @@
-import { centreOf, contains, grown, pointOn, type Box } from '@/domain/plane';
-import { countOf, joinParts } from '@/domain/wording';
+import { centreOf, contains, grown, pointOn, type Box } from '@/lib/plane';
+import { countOf, joinParts } from '@/domain/records/wording';
 
 import type { Composition } from '../composition';
 import { COLOR, RULE } from '../house-style';
 import { widthOf } from '../layout/lines';
 import { baselineAt } from '../layout/strips';
 import { drawLostPicture } from '../parts/lost-picture';
-import { drawDots, drawPins } from '../parts/pins';
+import { drawDots, drawPins } from './pins';
 import type { Spot } from './balloons';
 import { TAG_HEIGHT, tagWidth } from './key-tags';
 import type { LetteredDetail, MapPlan } from './map-plan';

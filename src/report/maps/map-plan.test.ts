@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { gapBetween } from '@/domain/balloon-room';
-import { gapTo } from '@/domain/pin-shape';
-import { contains, fitInside, grown, overlap, pointOn, type Box, type Point } from '@/domain/plane';
+import { gapBetween } from '@/domain/pins/balloon-room';
+import { gapTo } from '@/domain/pins/pin-shape';
+import { contains, fitInside, grown, overlap, pointOn, type Box, type Point } from '@/lib/plane';
 
-import { aWeld } from '../../../test-support/report-job';
+import { aWeld } from '@tests/support/report-job';
 import type { TextStyle } from '../pdf/canvas';
 import { spotsOf } from './balloons';
 import type { Overview } from './detail-view';

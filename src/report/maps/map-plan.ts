@@ -1,8 +1,8 @@
-import { gapBetween } from '@/domain/balloon-room';
-import { balloonPlace } from '@/domain/pin-arrangement';
-import type { Pin } from '@/domain/pin-geometry';
-import { PIN } from '@/domain/pin-shape';
-import { grown, pointOn, type Box } from '@/domain/plane';
+import { gapBetween } from '@/domain/pins/balloon-room';
+import { balloonPlace } from '@/domain/pins/pin-arrangement';
+import type { Pin } from '@/domain/pins/pin-geometry';
+import { PIN } from '@/domain/pins/pin-shape';
+import { grown, pointOn, type Box } from '@/lib/plane';
 
 import { isDragged, PIN_SCALE, placeBalloons, unreadable, type Spot } from './balloons';
 import { coversTooMuch, crowdedSpots, spanOf } from './crowding';
@@ -86,13 +86,13 @@ function inReadingOrder(details: readonly Detail[], { sheet }: Overview): Detail
 export async function planMap(
   spots: readonly Spot[],
   overview: Overview,
-  pause: () => Promise<void>,
+  progress: () => Promise<void>,
 ): Promise<MapPlan> {
   const { sheet, bounds } = overview;
   const details: Detail[] = [];
   let [staying, needy] = [spots, needingDetails(spots, overview)];
   for (;;) {
-    const more = await planDetails(needy, without(staying, needy), overview, pause);
+    const more = await planDetails(needy, without(staying, needy), overview, progress);
     details.push(...more);
     staying = without(
       staying,
@@ -118,7 +118,7 @@ export async function planMap(
     let index = 0;
     const detailPages: LetteredDetail[][] = [];
     for (const page of pages) {
-      await pause();
+      await progress();
       detailPages.push(
         page.map(({ item, tile }) => ({
           ...viewIn(item, windowOf(tile, bounds), overview),

@@ -1,4 +1,4 @@
-import type { Size } from '@/domain/plane';
+import type { Size } from '@/lib/plane';
 import type { Drawing, StoredPath } from '@/domain/records';
 
 import type { Composition } from '../composition';

@@ -1,4 +1,4 @@
-import { overlap, type Box, type Size } from '@/domain/plane';
+import { overlap, type Box, type Size } from '@/lib/plane';
 
 /** A page of details has two columns and two rows, and a detail takes one, two or all four cells. */
 export type Tile = Box;

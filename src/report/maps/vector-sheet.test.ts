@@ -2,14 +2,14 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import { decodePDFRawStream, PDFDocument, PDFRawStream } from '@cantoo/pdf-lib';
 
-import { pointOn } from '@/domain/plane';
+import { pointOn } from '@/lib/plane';
 
-import { awkwardPdf, PLACES, SECRET, SHEET_COUNT } from '../../../test-support/awkward-pdf';
-import { compareMaps, drawnBy, otherReaders, sheetsIn } from '../../../test-support/map-pixels';
-import { checkWithQpdf, hasQpdf, readPdf } from '../../../test-support/read-pdf';
-import { aSnapshot, aWeld, jpeg, reportOf } from '../../../test-support/report-job';
-import { hasSamples, samplePath } from '../../../test-support/samples';
-import { storedPages } from '../../../test-support/stored-page';
+import { awkwardPdf, PLACES, SECRET, SHEET_COUNT } from '@tests/support/awkward-pdf';
+import { compareMaps, drawnBy, otherReaders, sheetsIn } from '@tests/support/map-pixels';
+import { checkWithQpdf, hasQpdf, readPdf } from '@tests/support/read-pdf';
+import { aSnapshot, aWeld, jpeg, reportOf } from '@tests/support/report-job';
+import { hasSamples, samplePath } from '@tests/support/samples';
+import { storedPages } from '@tests/support/stored-page';
 
 type Stored = Awaited<ReturnType<typeof storedPages>>;
 

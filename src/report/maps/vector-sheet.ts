@@ -8,8 +8,8 @@ import {
   PDFRawStream,
 } from '@cantoo/pdf-lib';
 
-import { isIntact } from '@/domain/page-seal';
-import type { Box, Size } from '@/domain/plane';
+import { isIntact } from '@/lib/page-seal';
+import type { Box, Size } from '@/lib/plane';
 
 import type { PdfDocument, PdfObject } from '../pdf/pdfkit';
 import { keepLayers } from './layers';

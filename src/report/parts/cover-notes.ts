@@ -1,7 +1,7 @@
 // What the cover's totals alone would hide.
-import type { ReportSnapshot } from '@/domain/report';
-import { printedEntries } from '@/domain/report-lines';
-import { countOf } from '@/domain/wording';
+import type { ReportSnapshot } from '@/domain/reports/report';
+import { printedEntries } from '@/domain/reports/report-lines';
+import { countOf } from '@/domain/records/wording';
 
 /** The inspector signs the report, but did not make these. */
 export function importedEntries(snapshot: ReportSnapshot): string {

@@ -1,13 +1,13 @@
-import { formatDate, formatInstant, instantInFull } from '@/domain/dates';
-import { ENTRY_KIND_NAMES, SET_BY_HAND } from '@/domain/history';
-import { whenPerformed } from '@/domain/imported-entries';
+import { formatDate, formatInstant, instantInFull } from '@/lib/dates';
+import { ENTRY_KIND_NAMES, SET_BY_HAND } from '@/domain/entries/history';
+import { whenPerformed } from '@/domain/entries/imported-entries';
 import type { Dimension, FullEntry, HandStatus } from '@/domain/records';
-import type { ReportWeld } from '@/domain/report';
+import type { ReportWeld } from '@/domain/reports/report';
 import { closingRemarks } from '@/domain/statuses/closing-entries';
 import { isNote } from '@/domain/statuses/entry-order';
 import { openStatusIds } from '@/domain/statuses/fixed-statuses';
-import { repairText, weldersText } from '@/domain/weld-facts';
-import { joinParts, measurement } from '@/domain/wording';
+import { repairText, weldersText } from '@/domain/welds/weld-facts';
+import { joinParts, measurement } from '@/domain/records/wording';
 
 import type { Composition } from '../composition';
 import { INSET, RULE } from '../house-style';

@@ -1,4 +1,4 @@
-import type { Box } from '@/domain/plane';
+import type { Box } from '@/lib/plane';
 
 import { COLOR, RULE, type Styles } from '../house-style';
 import { baselineAt } from '../layout/strips';

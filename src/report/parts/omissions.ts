@@ -1,9 +1,9 @@
-import { formatDate } from '@/domain/dates';
-import { followUpDay, periodText, type ReportSnapshot } from '@/domain/report';
+import { formatDate } from '@/lib/dates';
+import { followUpDay, periodText, type ReportSnapshot } from '@/domain/reports/report';
 import { withCutOut } from '@/domain/statuses/fixed-statuses';
-import { hasRecord, isInPeriod } from '@/domain/report-lines';
+import { hasRecord, isInPeriod } from '@/domain/reports/report-lines';
 import type { Id } from '@/domain/records';
-import { countOf, fullDrawingName } from '@/domain/wording';
+import { countOf, fullDrawingName } from '@/domain/records/wording';
 
 const either = (words: readonly string[]): string =>
   [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' or ');

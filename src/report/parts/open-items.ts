@@ -1,7 +1,7 @@
-import { formatDate } from '@/domain/dates';
-import { followUpDay } from '@/domain/report';
-import { openItemsOf, type OpenItem } from '@/domain/report-open-items';
-import { countOf } from '@/domain/wording';
+import { formatDate } from '@/lib/dates';
+import { followUpDay } from '@/domain/reports/report';
+import { openItemsOf, type OpenItem } from '@/domain/reports/report-open-items';
+import { countOf } from '@/domain/records/wording';
 
 import { recordTarget, type Composition } from '../composition';
 import { INSET, RULE } from '../house-style';

@@ -1,7 +1,7 @@
-import type { Box, Size } from '@/domain/plane';
-import type { ReportSnapshot } from '@/domain/report';
+import type { Box, Size } from '@/lib/plane';
+import type { ReportSnapshot } from '@/domain/reports/report';
 import { DISCLAIMER } from '@/domain/statuses/fixed-statuses';
-import { joinParts } from '@/domain/wording';
+import { joinParts } from '@/domain/records/wording';
 
 import { APP_NAME, COLOR, MARGIN, reportTitle, RULE, type Styles } from '../house-style';
 import type { PageFrame } from '../layout/flow';

@@ -1,5 +1,6 @@
-import { markStrokes, markupSize, type Mark } from '@/domain/markup';
-import type { Box } from '@/domain/plane';
+import { markStrokes, markupSize } from '@/domain/photos/markup';
+import type { Mark } from '@/domain/records/photo-marks';
+import type { Box } from '@/lib/plane';
 
 import type { Canvas } from '../pdf/canvas';
 import { pathOperators } from '../pdf/pdfkit';

@@ -1,8 +1,8 @@
-import { instantInFull } from '@/domain/dates';
-import type { Size } from '@/domain/plane';
+import { instantInFull } from '@/lib/dates';
+import type { Size } from '@/lib/plane';
 import type { Photo } from '@/domain/records';
-import type { ReportChoices } from '@/domain/report';
-import { printedFile } from '@/domain/report-lines';
+import type { ReportChoices } from '@/domain/reports/report';
+import { printedFile } from '@/domain/reports/report-lines';
 
 import type { Composition } from '../composition';
 import { INSET, RULE } from '../house-style';

@@ -1,10 +1,10 @@
 // What opens a weld's record: its band, its facts, and what it replaced or was replaced by.
-import { formatDate } from '@/domain/dates';
-import { pinPlace } from '@/domain/pin-arrangement';
+import { formatDate } from '@/lib/dates';
+import { pinPlace } from '@/domain/pins/pin-arrangement';
 import type { WeldFacts } from '@/domain/records';
-import type { Relative, ReportWeld } from '@/domain/report';
-import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/weld-facts';
-import { joinParts } from '@/domain/wording';
+import type { Relative, ReportWeld } from '@/domain/reports/report';
+import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
+import { joinParts } from '@/domain/records/wording';
 
 import { mapTarget, recordTarget, type Composition } from '../composition';
 import { COLOR, INSET, RULE } from '../house-style';
@@ -12,7 +12,7 @@ import { widthOf } from '../layout/lines';
 import type { Row } from '../layout/rows';
 import { paragraph } from '../layout/strips';
 import { factRows, type Fact } from './facts';
-import { NO_DRAWING } from './names';
+import { NO_DRAWING } from '../names';
 import { stageMarks, stagesWidth } from './stage-marks';
 import { statusHead } from './status-basis';
 import { KEY_WIDTH, statusKey } from './status-key';

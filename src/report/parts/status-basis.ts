@@ -1,11 +1,11 @@
 // What a reader must know to read the statuses: as of when, and by which rule.
-import { dayOf, formatDate } from '@/domain/dates';
-import { statusDay, type ReportSnapshot } from '@/domain/report';
+import { dayOf, formatDate } from '@/lib/dates';
+import { statusDay, type ReportSnapshot } from '@/domain/reports/report';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
-import { inStageOrder, isSameStage } from '@/domain/statuses/stages';
+import { inStageOrder, isSameStage } from '@/domain/welds/stages';
 import { awaitedStages } from '@/domain/statuses/weld-status';
-import { WELD_FACT_NAMES } from '@/domain/weld-facts';
-import { countOf, joinParts } from '@/domain/wording';
+import { WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
+import { countOf, joinParts } from '@/domain/records/wording';
 
 import type { Composition } from '../composition';
 

@@ -1,4 +1,4 @@
-import { mapInSlices } from '@/domain/slices';
+import { mapInSlices } from '@/lib/progress';
 
 import type { Composition } from '../composition';
 import { COLOR, INSET, RULE } from '../house-style';
@@ -35,11 +35,11 @@ const MEASURED_TEXTS = 12;
 
 /** Zero for an empty column. */
 async function wantedWidth<Item>(
-  { type, pause }: Composition,
+  { type, progress }: Composition,
   column: Column<Item>,
   items: readonly Item[],
 ): Promise<number> {
-  const all = await mapInSlices(items, pause, column.text);
+  const all = await mapInSlices(items, progress, column.text);
   const byText = new Map<string, Item>();
   all.forEach((text, index) => text && byText.set(text, items[index] as Item));
   if (byText.size === 0) return 0;

@@ -18,7 +18,7 @@ export async function writeBookmarks(
   document: PdfDocument,
   bookmarks: readonly Bookmark[],
   placeOf: (target: string) => number,
-  pause: () => Promise<void>,
+  progress: () => Promise<void>,
 ): Promise<void> {
   /** Gives the entries by which the parent finds them. */
   async function writeLevel(level: readonly Bookmark[], parentId: number): Promise<string> {
@@ -33,7 +33,7 @@ export async function writeBookmarks(
         children?.length ? `${await writeLevel(children, id)}/Count -${children.length}` : '',
       ];
       document.put(id, `<<${entries.join('')}>>`);
-      await pause();
+      await progress();
     }
     return pointer('First', ids[0]) + pointer('Last', ids.at(-1));
   }

@@ -1,4 +1,4 @@
-import type { Box } from '@/domain/plane';
+import type { Box } from '@/lib/plane';
 
 import type { Numbered } from './pdfkit';
 import type { Face } from './typeface';

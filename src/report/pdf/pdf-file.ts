@@ -1,6 +1,6 @@
 import { zlibSync } from 'fflate';
 
-import type { Size } from '@/domain/plane';
+import type { Size } from '@/lib/plane';
 
 import { writeBookmarks, type Bookmark } from './bookmarks';
 import { Canvas, short } from './canvas';
@@ -83,24 +83,24 @@ export class PdfFile {
     this.pageEntries.set(id, entries.join(''));
   }
 
-  async close(bookmarks: readonly Bookmark[], pause: () => Promise<void>): Promise<void> {
+  async close(bookmarks: readonly Bookmark[], progress: () => Promise<void>): Promise<void> {
     for (const { id, draw } of this.stamps.values()) {
       const canvas = new Canvas();
       draw(canvas);
       this.putContent(id, `${STAMP}/Resources${this.resourcesOf(canvas)}`, canvas.content());
-      await pause();
+      await progress();
     }
-    await writeBookmarks(this.document, bookmarks, (name) => this.target(name).id, pause);
+    await writeBookmarks(this.document, bookmarks, (name) => this.target(name).id, progress);
     for (const [name, { id, destination }] of this.targets) {
       if (!destination) throw new Error(`The report refers to ${name}, which it does not hold.`);
       this.document.put(id, destination);
     }
     for (const font of this.typeface.fonts) {
-      await pause();
+      await progress();
       font.finalize();
     }
     for (const [id, entries] of this.pageEntries) this.document.put(id, `<<${entries}>>`);
-    await pause();
+    await progress();
     this.document.end();
     await this.output.flush();
   }

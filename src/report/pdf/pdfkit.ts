@@ -1,6 +1,6 @@
 // The one door to pdfkit. It writes the file's objects, fonts and pictures; pages are drawn by
 // `Canvas`, because pdfkit's own text layout is many times slower on an engine without a JIT.
-import '@/domain/text-decoder';
+import '@/lib/text-decoder';
 
 import { create, type Font, type Subset } from 'fontkit';
 import PDFDocument from 'pdfkit';

@@ -1,11 +1,11 @@
-import { expiryWarning } from '@/domain/certificate';
-import { dayOf, formatDate, instantInFull } from '@/domain/dates';
-import { EXAMINATION_KEYS, EXAMINATION_NAMES } from '@/domain/examination';
-import { followUpDay, periodText, type ReportSnapshot } from '@/domain/report';
-import { printedEntries, printedPhotos } from '@/domain/report-lines';
-import { openItemsOf } from '@/domain/report-open-items';
+import { expiryWarning } from '@/domain/inspectors/certificate';
+import { dayOf, formatDate, instantInFull } from '@/lib/dates';
+import { EXAMINATION_KEYS, EXAMINATION_NAMES } from '@/domain/records/examination';
+import { followUpDay, periodText, type ReportSnapshot } from '@/domain/reports/report';
+import { printedEntries, printedPhotos } from '@/domain/reports/report-lines';
+import { openItemsOf } from '@/domain/reports/report-open-items';
 import { isImported, isNote } from '@/domain/statuses/entry-order';
-import { countOf, joinParts } from '@/domain/wording';
+import { countOf, joinParts } from '@/domain/records/wording';
 
 import type { Composition, Section } from '../composition';
 import { INSET, reportTitle, RULE } from '../house-style';
@@ -181,10 +181,10 @@ export const cover: Section = {
     flow.add(plainRow([...paragraph(name, style, width), ...about, gap(12)]));
     for (const row of titleBlock(composition)) flow.add(row);
 
-    await composition.pause();
+    await composition.progress();
     const hasWelds = snapshot.welds.length > 0;
     const summary = hasWelds ? summaryRows(composition) : [];
-    await composition.pause();
+    await composition.progress();
     const notes = noteRows(composition);
     const contents = [heading(composition, 'Contents'), ...contentsRows(composition)];
     // However many items are open, the totals stay on the first page.

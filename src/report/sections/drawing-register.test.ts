@@ -1,7 +1,7 @@
-import { UNMOVED } from '@/domain/alignment';
+import { UNMOVED } from '@/domain/revisions/alignment';
 
-import { layoutFaults, readPdf } from '../../../test-support/read-pdf';
-import { aDrawing, anEntry, aSnapshot, aWeld, reportOf } from '../../../test-support/report-job';
+import { layoutFaults, readPdf } from '@tests/support/read-pdf';
+import { aDrawing, anEntry, aSnapshot, aWeld, reportOf } from '@tests/support/report-job';
 
 test('the register lists every revision, and each entry gives the one it was made on', async () => {
   const past = {

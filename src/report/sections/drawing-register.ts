@@ -1,4 +1,4 @@
-import { revisionFate, revisionName } from '@/domain/revisions';
+import { revisionFate, revisionName } from '@/domain/revisions/revisions';
 
 import { mapTarget, type Section } from '../composition';
 import { paragraph } from '../layout/strips';

@@ -1,11 +1,11 @@
-import { epochOf, instantInFull } from '@/domain/dates';
-import { ENTRY_KIND_NAMES, SET_BY_HAND } from '@/domain/history';
-import { whenPerformed } from '@/domain/imported-entries';
-import { printedLines } from '@/domain/report-lines';
-import { mapInSlices } from '@/domain/slices';
+import { epochOf, instantInFull } from '@/lib/dates';
+import { ENTRY_KIND_NAMES, SET_BY_HAND } from '@/domain/entries/history';
+import { whenPerformed } from '@/domain/entries/imported-entries';
+import { printedLines } from '@/domain/reports/report-lines';
+import { mapInSlices } from '@/lib/progress';
 import { closingRemarks } from '@/domain/statuses/closing-entries';
 import { openStatusIds } from '@/domain/statuses/fixed-statuses';
-import { joinParts } from '@/domain/wording';
+import { joinParts } from '@/domain/records/wording';
 
 import { recordTarget, type Section } from '../composition';
 import { paragraph } from '../layout/strips';
@@ -22,9 +22,9 @@ export const inspectionHistory: Section = {
   work: (snapshot) =>
     snapshot.welds.reduce((sum, weld) => sum + printedLines(weld, snapshot).length, 0),
   async write(composition) {
-    const { snapshot, type, names, pause } = composition;
+    const { snapshot, type, names, progress } = composition;
     const openIds = openStatusIds(snapshot.statuses);
-    const ofWelds = await mapInSlices(snapshot.welds, pause, (weld) =>
+    const ofWelds = await mapInSlices(snapshot.welds, progress, (weld) =>
       printedLines(weld, snapshot).map(({ performedAt, entry, hand }) => {
         const line = entry ?? hand;
         const epoch = epochOf(performedAt);

@@ -1,8 +1,8 @@
-import type { ReportSnapshot } from '@/domain/report';
-import { printedLines } from '@/domain/report-lines';
+import type { ReportSnapshot } from '@/domain/reports/report';
+import { printedLines } from '@/domain/reports/report-lines';
 
 import type { Section } from '../composition';
-import { namesIn } from '../parts/names';
+import { namesIn } from '../names';
 import { writeTable } from '../parts/table';
 
 const TITLE = 'References';

@@ -1,6 +1,6 @@
-import { contains, pointOn, type Box } from '@/domain/plane';
+import { contains, pointOn, type Box } from '@/lib/plane';
 
-import { layoutFaults, readPdf, type PdfContents } from '../../../test-support/read-pdf';
+import { layoutFaults, readPdf, type PdfContents } from '@tests/support/read-pdf';
 import {
   aDrawing,
   anEntry,
@@ -8,7 +8,7 @@ import {
   aWeld,
   reportOf,
   weldWithStatus,
-} from '../../../test-support/report-job';
+} from '@tests/support/report-job';
 
 const KNOT = ['W-1', 'W-2', 'W-3', 'W-4'];
 

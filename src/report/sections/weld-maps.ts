@@ -1,8 +1,8 @@
-import { prefixNote, sharedPrefix } from '@/domain/pin-text';
-import { fitInside, type Size } from '@/domain/plane';
+import { prefixNote, sharedPrefix } from '@/domain/pins/pin-text';
+import { fitInside, type Size } from '@/lib/plane';
 import type { Drawing, Weld } from '@/domain/records';
-import { mappedDrawings, type ReportSnapshot } from '@/domain/report';
-import { countOf, fullDrawingName, joinParts } from '@/domain/wording';
+import { mappedDrawings, type ReportSnapshot } from '@/domain/reports/report';
+import { countOf, fullDrawingName, joinParts } from '@/domain/records/wording';
 
 import { mapTarget, type Composition, type Section } from '../composition';
 import { shorten, widthOf } from '../layout/lines';
@@ -67,7 +67,7 @@ async function writeMap(
   isFirst: boolean,
 ): Promise<void> {
   const welds = composition.weldsOn(drawing.id);
-  const { snapshot, flow, type, pause } = composition;
+  const { snapshot, flow, type, progress } = composition;
   const sheet = await loadSheet(composition, drawing);
   const upright = mapPaperOf(snapshot.choices);
   const paper = drawing.widthPx > drawing.heightPx ? landscape(upright) : upright;
@@ -93,7 +93,7 @@ async function writeMap(
     naturalZoom: sheet.natural.width / box.width,
     greatestZoom: sheet.widest / box.width,
   };
-  const plan = await planMap(spots, overview, pause);
+  const plan = await planMap(spots, overview, progress);
   const map: PlannedMap = { target, sheet, overview, spots, plan };
   function finishPage(counted: readonly Weld[], ...words: [string, string]): void {
     flow.y = bounds.y + height;
@@ -113,7 +113,7 @@ async function writeMap(
     const shown = details.flatMap(({ pins }) => pins.map((pin) => pin.weld.weld));
     const here = joinParts(`${countOf(shown.length, 'weld')} on this page`, prefixNote(prefix));
     finishPage(shown, here, 'A dot with no balloon has it on the map or in another detail.');
-    await pause();
+    await progress();
   }
   notePlaces(composition, map);
 }

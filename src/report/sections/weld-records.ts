@@ -1,5 +1,10 @@
-import type { ReportSnapshot, ReportWeld } from '@/domain/report';
-import { hasRecord, printedEntries, printedLines, printedPhotos } from '@/domain/report-lines';
+import type { ReportSnapshot, ReportWeld } from '@/domain/reports/report';
+import {
+  hasRecord,
+  printedEntries,
+  printedLines,
+  printedPhotos,
+} from '@/domain/reports/report-lines';
 
 import { recordTarget, type Composition, type Section } from '../composition';
 import { INSET, RULE, SECTION_GAP } from '../house-style';
@@ -9,7 +14,7 @@ import { withCloseUp } from '../maps/close-up';
 import { entryRow, handStatusRow } from '../parts/entry-rows';
 import { factRows } from '../parts/facts';
 import { continued, heading } from '../parts/headings';
-import { namesIn } from '../parts/names';
+import { namesIn } from '../names';
 import { photoGroups, photoRow, type PhotoRow } from '../parts/photo-rows';
 import { band, lineageRows, weldFacts } from '../parts/record-head';
 import { stageMarksKey } from '../parts/stage-marks';

@@ -2,11 +2,11 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
-import { dayOf, formatDate, instantOf, localDate, timeOf } from '@/domain/dates';
+import { dayOf, formatDate, instantOf, localDate, timeOf } from '@/lib/dates';
 
 import { Button } from '../button';
 import { inputStyles } from '../field';
-import { Sheet } from '../sheet';
+import { BottomModal } from '../modal';
 import { Tappable } from '../tappable';
 import { Text } from '../text';
 import type { ClockInputProps } from './types';
@@ -69,7 +69,7 @@ export function ClockInput({ label, mode, value, onChange }: ClockInputProps): R
         <Text tone={value ? 'ink' : 'inkSoft'}>{shown}</Text>
       </Tappable>
       {picked && (
-        <Sheet title={label} onClose={close}>
+        <BottomModal title={label} onClose={close}>
           <DateTimePicker
             mode={mode}
             timeZoneName={timeZoneName}
@@ -80,7 +80,7 @@ export function ClockInput({ label, mode, value, onChange }: ClockInputProps): R
             style={styles.picker}
           />
           <Button kind="main" label="Done" onPress={() => accept(picked)} />
-        </Sheet>
+        </BottomModal>
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type CSSProperties, type ReactElement } from 'react';
 
-import { HALF_TYPED } from '@/domain/dates';
+import { HALF_TYPED } from '@/lib/dates';
 
 import { atTextScale } from '../text-scale';
 import { color, size, space, type } from '../tokens';

@@ -1,4 +1,4 @@
-import { distance, type Point } from '@/domain/plane';
+import { distance, type Point } from '@/lib/plane';
 
 /** From the lift of one finger to the landing of the next. */
 export const DOUBLE_TAP_MS = 500;

@@ -1,7 +1,7 @@
 import { useState, type CSSProperties, type KeyboardEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Point } from '@/domain/plane';
+import type { Point } from '@/lib/plane';
 
 import { arrowStep } from '../arrow-keys';
 import { Text } from '../text';

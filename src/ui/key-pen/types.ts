@@ -1,4 +1,4 @@
-import type { Point } from '@/domain/plane';
+import type { Point } from '@/lib/plane';
 
 /** Points count from the top left of the parent, which the pen covers. */
 export interface KeyPenProps {

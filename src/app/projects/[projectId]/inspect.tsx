@@ -1,1 +1,1 @@
-export { BulkEntryScreen as default } from '@/features/inspections/bulk-entry-screen';
+export { BulkEntryScreen as default } from '@/features/entries/bulk-entry-screen';

@@ -1,1 +1,1 @@
-export { WeldListScreen as default } from '@/features/welds/weld-list-screen';
+export { WeldListScreen as default } from '@/features/weld-list/weld-list-screen';

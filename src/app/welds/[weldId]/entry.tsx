@@ -1,1 +1,1 @@
-export { EntryFormScreen as default } from '@/features/inspections/entry-form-screen';
+export { EntryFormScreen as default } from '@/features/entries/entry-form-screen';

@@ -1,1 +1,1 @@
-export { NoteFormScreen as default } from '@/features/inspections/note-form-screen';
+export { NoteFormScreen as default } from '@/features/entries/note-form-screen';

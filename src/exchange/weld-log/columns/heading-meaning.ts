@@ -1,4 +1,4 @@
-import type { ColumnRole } from '@/domain/weld-log';
+import type { ColumnRole } from '@/domain/weld-log/weld-log';
 
 import {
   METHODS,

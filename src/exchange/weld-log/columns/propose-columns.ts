@@ -1,7 +1,7 @@
-import type { ColumnRole, ColumnRoles, LogField } from '@/domain/weld-log';
+import type { ColumnRole, ColumnRoles, LogField } from '@/domain/weld-log/weld-log';
 
 import { isOwnLayout, ownRole } from '../own-layout';
-import { looksLikeDate } from '../rows/log-dates';
+import { looksLikeDate } from '../cells/log-dates';
 import { textOf, type Table, type TableRow } from '../table';
 import type { Header } from './header';
 import type { Meaning } from './heading-meaning';

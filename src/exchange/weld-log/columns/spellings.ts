@@ -1,6 +1,6 @@
 // How logs spell their headings, in English, German, French, Spanish, Portuguese, Italian, Dutch,
 // the Nordic languages, Polish, Turkish, Russian and Chinese. Patterns match `plainWords`.
-import type { LogField } from '@/domain/weld-log';
+import type { LogField } from '@/domain/weld-log/weld-log';
 
 /** Lower case, no accents or punctuation, and `no` for every way of writing "number". */
 export function plainWords(heading: string): string {

@@ -1,10 +1,10 @@
 // What the values say of a column whose heading says nothing that the app knows.
-import { MAX_METHOD_LENGTH } from '@/domain/size-limits';
-import type { ColumnRoles } from '@/domain/weld-log';
+import { MAX_METHOD_LENGTH } from '@/domain/records/size-limits';
+import type { ColumnRoles } from '@/domain/weld-log/weld-log';
 
-import { saysNothing } from '../rows/cell-values';
-import { looksLikeDate } from '../rows/log-dates';
-import { isGeneral, resultColumns } from '../rows/result-columns';
+import { saysNothing } from '../cells/cell-values';
+import { looksLikeDate } from '../cells/log-dates';
+import { isGeneral, resultColumns } from './result-columns';
 import { textOf, type TableRow } from '../table';
 import { knownMethod, METHODS, plainWords, REEXAMINATION } from './spellings';
 import { isVerdictWord } from './verdicts';

@@ -1,6 +1,6 @@
-import { drawingNameIn, namedDrawings, withSheet } from '@/domain/drawing-numbers';
-import { weldIdKey } from '@/domain/weld-ids';
-import type { ExportedWeld, LogSnapshot } from '@/domain/weld-log';
+import { drawingNameIn, namedDrawings, withSheet } from '@/domain/drawings/drawing-numbers';
+import { weldIdKey } from '@/domain/welds/weld-ids';
+import type { ExportedWeld, LogSnapshot } from '@/domain/weld-log/weld-log';
 
 type DrawingCells = Record<'number' | 'sheet' | 'revision', string | null>;
 

@@ -1,5 +1,5 @@
-import { during, noPause } from '@/domain/slices';
-import type { LogSnapshot } from '@/domain/weld-log';
+import { subProgress, noProgress } from '@/lib/progress';
+import type { LogSnapshot } from '@/domain/weld-log/weld-log';
 
 import { historySheet } from './history-sheet';
 import { weldersSheet } from './welders-sheet';
@@ -13,15 +13,18 @@ export type LogFormat = 'xlsx' | 'csv';
 export async function exportLog(
   snapshot: LogSnapshot,
   format: LogFormat,
-  pause = noPause,
+  progress = noProgress,
 ): Promise<Uint8Array> {
   if (format === 'csv') {
-    return writeCsv(await weldsSheet(snapshot, during(pause, 0, 0.5)), during(pause, 0.5, 1));
+    return writeCsv(
+      await weldsSheet(snapshot, subProgress(progress, 0, 0.5)),
+      subProgress(progress, 0.5, 1),
+    );
   }
   const sheets = [
-    await weldsSheet(snapshot, during(pause, 0, 0.1)),
-    await historySheet(snapshot, during(pause, 0.1, 0.2)),
-    await weldersSheet(snapshot, during(pause, 0.2, 0.2)),
+    await weldsSheet(snapshot, subProgress(progress, 0, 0.1)),
+    await historySheet(snapshot, subProgress(progress, 0.1, 0.2)),
+    await weldersSheet(snapshot, subProgress(progress, 0.2, 0.2)),
   ];
-  return writeXlsx(sheets, during(pause, 0.2, 1));
+  return writeXlsx(sheets, subProgress(progress, 0.2, 1));
 }

@@ -1,8 +1,8 @@
-import { dayPerformed } from '@/domain/imported-entries';
+import { dayPerformed } from '@/domain/entries/imported-entries';
 import type { Entry, Id } from '@/domain/records';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
-import { inStageOrder, isSameStage } from '@/domain/statuses/stages';
-import type { LogSnapshot } from '@/domain/weld-log';
+import { inStageOrder, isSameStage } from '@/domain/welds/stages';
+import type { LogSnapshot } from '@/domain/weld-log/weld-log';
 
 import { listText, statedResultText } from '../own-cells';
 import { resultHeading, type ResultPart } from '../own-layout';

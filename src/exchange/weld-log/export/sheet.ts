@@ -1,5 +1,5 @@
-import type { CalendarDate } from '@/domain/dates';
-import { mapInSlices, type Pause } from '@/domain/slices';
+import type { CalendarDate } from '@/lib/dates';
+import { mapInSlices, type Progress } from '@/lib/progress';
 
 /** A string is always text, whatever it looks like. */
 export type Value = string | number | { day: CalendarDate; time?: string } | null | undefined;
@@ -31,9 +31,9 @@ export async function sheetOf<Row>(
   name: string,
   items: readonly Row[],
   columns: Column<Row>[],
-  pause: Pause,
+  progress: Progress,
 ): Promise<OutSheet> {
-  const rows = await mapInSlices(items, pause, (item) =>
+  const rows = await mapInSlices(items, progress, (item) =>
     columns.map(({ valueOf }) => valueOf(item)),
   );
   const isUsed = columns.map(({ isAlwaysThere }, at) => {

@@ -1,14 +1,14 @@
 // As much of a weld's history as its status and follow-ups depend on.
-import { dayOf } from '@/domain/dates';
-import { dayPerformed } from '@/domain/imported-entries';
-import { isOpenAmong } from '@/domain/log-import/meant-results';
+import { dayOf } from '@/lib/dates';
+import { dayPerformed } from '@/domain/entries/imported-entries';
+import { isOpenAmong } from '@/domain/weld-log/meant-results';
 import type { Entry, HandStatus } from '@/domain/records';
 import { inspectionsInOrder, isNote } from '@/domain/statuses/entry-order';
-import { requiredStagesOf } from '@/domain/statuses/required-stages';
+import { requiredStagesOf } from '@/domain/welds/required-stages';
 import { currentResults, openFollowUps } from '@/domain/statuses/stage-results';
-import { inStageOrder, isSameStage, stageKey } from '@/domain/statuses/stages';
+import { inStageOrder, isSameStage, stageKey } from '@/domain/welds/stages';
 import type { StatusRules } from '@/domain/statuses/weld-status';
-import type { ExportedWeld, LoggedNote } from '@/domain/weld-log';
+import type { ExportedWeld, LoggedNote } from '@/domain/weld-log/weld-log';
 
 import { resultLabel } from '../own-cells';
 

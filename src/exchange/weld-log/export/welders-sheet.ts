@@ -1,9 +1,9 @@
-import { mapInSlices, type Pause } from '@/domain/slices';
+import { mapInSlices, type Progress } from '@/lib/progress';
 import { withCutOut } from '@/domain/statuses/fixed-statuses';
 import { tallyOf } from '@/domain/statuses/tally';
-import { weldersOf } from '@/domain/weld-facts';
-import { weldIdKey, weldIdSortKey } from '@/domain/weld-ids';
-import type { ExportedWeld, LogSnapshot } from '@/domain/weld-log';
+import { weldersOf } from '@/domain/welds/weld-facts';
+import { weldIdKey, weldIdSortKey } from '@/domain/welds/weld-ids';
+import type { ExportedWeld, LogSnapshot } from '@/domain/weld-log/weld-log';
 
 import { columnsFor, sheetOf, type OutSheet } from './sheet';
 
@@ -12,10 +12,10 @@ const NOBODY = 'No welder given';
 /** A weld counts once for everyone who touched it, repairs included. */
 export async function weldersSheet(
   { welds, statuses }: LogSnapshot,
-  pause: Pause,
+  progress: Progress,
 ): Promise<OutSheet> {
   const welders = new Map<string, { name: string; own: Set<ExportedWeld> }>();
-  await mapInSlices(welds, pause, (weld) => {
+  await mapInSlices(welds, progress, (weld) => {
     const names = weldersOf(weld, weld.entries);
     for (const name of names.length > 0 ? names : [NOBODY]) {
       const welder = welders.get(weldIdKey(name)) ?? { name, own: new Set() };
@@ -36,5 +36,5 @@ export async function weldersSheet(
     column('Welds welded or repaired', ({ count }) => count),
     ...lines.map(({ id, name }) => column(name, ({ tally }) => tally[id] ?? 0)),
   ];
-  return sheetOf('Welders', rows, columns, pause);
+  return sheetOf('Welders', rows, columns, progress);
 }

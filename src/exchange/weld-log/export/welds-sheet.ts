@@ -1,9 +1,9 @@
-import { dayOf } from '@/domain/dates';
-import { during, mapInSlices, type Pause } from '@/domain/slices';
+import { dayOf } from '@/lib/dates';
+import { subProgress, mapInSlices, type Progress } from '@/lib/progress';
 import { withCutOut } from '@/domain/statuses/fixed-statuses';
 import { stagesWords } from '@/domain/statuses/status-words';
-import { factText, WELD_FACT_KEYS } from '@/domain/weld-facts';
-import { LOG_FIELD_NAMES, type LogSnapshot } from '@/domain/weld-log';
+import { factText, WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
+import { LOG_FIELD_NAMES, type LogSnapshot } from '@/domain/weld-log/weld-log';
 
 import { listText, noteText } from '../own-cells';
 import { FIRST_HEADINGS, OWN_HEADINGS, passHeading, welderHeading } from '../own-layout';
@@ -24,9 +24,11 @@ function welderColumns(rows: readonly WeldRow[]): Column<WeldRow>[] {
 }
 
 /** A row for each weld, with all that decides its status. */
-export async function weldsSheet(snapshot: LogSnapshot, pause: Pause): Promise<OutSheet> {
+export async function weldsSheet(snapshot: LogSnapshot, progress: Progress): Promise<OutSheet> {
   const { welds, statuses, rules } = snapshot;
-  const rows = await mapInSlices(welds, during(pause, 0, 0.3), (weld) => weldRowOf(weld, rules));
+  const rows = await mapInSlices(welds, subProgress(progress, 0, 0.3), (weld) =>
+    weldRowOf(weld, rules),
+  );
   const drawingOf = drawingsOf(snapshot);
   const names = new Map(withCutOut(statuses).map(({ id, name }) => [id, name]));
   const nameOf = (statusId: string): string => names.get(statusId) ?? '';
@@ -61,5 +63,5 @@ export async function weldsSheet(snapshot: LogSnapshot, pause: Pause): Promise<O
     ),
     column(OWN_HEADINGS.recordId, ({ weld }) => weld.id),
   ];
-  return sheetOf('Welds', rows, columns, during(pause, 0.3, 1));
+  return sheetOf('Welds', rows, columns, subProgress(progress, 0.3, 1));
 }

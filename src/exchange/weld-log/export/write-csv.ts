@@ -1,7 +1,7 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import Papa from 'papaparse';
 
-import { mapInSlices, type Pause } from '@/domain/slices';
+import { mapInSlices, type Progress } from '@/lib/progress';
 
 import type { OutSheet, Value } from './sheet';
 
@@ -21,9 +21,9 @@ function textOf(value: Value): string {
   return isAtRisk ? `\t${value}` : value;
 }
 
-export async function writeCsv({ rows }: OutSheet, pause: Pause): Promise<Uint8Array> {
+export async function writeCsv({ rows }: OutSheet, progress: Progress): Promise<Uint8Array> {
   // All in quotes, or a spreadsheet that splits at semicolons would find a formula after one.
-  const lines = await mapInSlices(rows, pause, (row) =>
+  const lines = await mapInSlices(rows, progress, (row) =>
     Papa.unparse([row.map(textOf)], { quotes: true }),
   );
   return utf8fromStringLoose(`${BYTE_ORDER_MARK}${lines.join('\r\n')}\r\n`);

@@ -1,6 +1,6 @@
 // SheetJS's free edition writes no bold, frozen or wrapping cells, and a two-line note needs the last.
-import { joined } from '@/domain/pieces';
-import { during, mapInSlices, meter, type Pause } from '@/domain/slices';
+import { joined } from '@/lib/pieces';
+import { subProgress, mapInSlices, meter, type Progress } from '@/lib/progress';
 
 import { textSource, zipWriter } from '../../zip-writer';
 import { columnLetter } from '../table';
@@ -29,9 +29,9 @@ const rangeOf = ({ rows }: OutSheet): string =>
 async function sheetXml(
   sheet: OutSheet,
   indexOf: (text: string) => number,
-  pause: Pause,
+  progress: Progress,
 ): Promise<string> {
-  const widths = await widthsOf(sheet.rows, during(pause, 0, 0.2));
+  const widths = await widthsOf(sheet.rows, subProgress(progress, 0, 0.2));
   const letters = widths.map((_, at) => columnLetter(at));
   function cell(value: Value, place: string, isHeading: boolean): string {
     if (isEmpty(value)) return '';
@@ -43,7 +43,7 @@ async function sheetXml(
       Date.parse(`${value.day}T${value.time ?? '00:00'}:00Z`) / DAY_MS + SERIAL_OF_1970;
     return `<c r="${place}" s="${value.time ? STYLE.dateTime : STYLE.date}"><v>${serial}</v></c>`;
   }
-  const rows = await mapInSlices(sheet.rows, during(pause, 0.2, 1), (values, at) => {
+  const rows = await mapInSlices(sheet.rows, subProgress(progress, 0.2, 1), (values, at) => {
     const cells = values.map((value, column) =>
       cell(value, `${letters[column]}${at + 1}`, at === 0),
     );
@@ -59,18 +59,18 @@ async function sheetXml(
 <autoFilter ref="${rangeOf(sheet).replaceAll('$', '')}"/><printOptions gridLines="1"/><pageSetup orientation="landscape" fitToHeight="0"/></worksheet>`;
 }
 
-async function zipped(parts: Record<string, string>, pause: Pause): Promise<Uint8Array> {
+async function zipped(parts: Record<string, string>, progress: Progress): Promise<Uint8Array> {
   const pieces: Uint8Array[] = [];
   const zip = zipWriter(async (piece) => void pieces.push(piece), 'deflated');
   const total = Object.values(parts).reduce((sum, { length }) => sum + length, 0);
-  const advance = meter(total, pause);
+  const advance = meter(total, progress);
   for (const [path, xml] of Object.entries(parts))
     await zip.add(path, textSource(DECLARATION + xml), advance);
   await zip.close();
   return joined(pieces);
 }
 
-export async function writeXlsx(sheets: OutSheet[], pause: Pause): Promise<Uint8Array> {
+export async function writeXlsx(sheets: OutSheet[], progress: Progress): Promise<Uint8Array> {
   const strings = new Map<string, number>();
   const indexOf = (text: string): number => {
     if (!strings.has(text)) strings.set(text, strings.size);
@@ -78,14 +78,18 @@ export async function writeXlsx(sheets: OutSheet[], pause: Pause): Promise<Uint8
   };
   const parts = fixedParts(sheets.map((sheet) => ({ name: sheet.name, range: rangeOf(sheet) })));
   for (const [index, sheet] of sheets.entries()) {
-    const step = during(pause, (0.3 * index) / sheets.length, (0.3 * (index + 1)) / sheets.length);
+    const step = subProgress(
+      progress,
+      (0.3 * index) / sheets.length,
+      (0.3 * (index + 1)) / sheets.length,
+    );
     parts[`xl/${sheetPath(index)}`] = await sheetXml(sheet, indexOf, step);
   }
   const items = await mapInSlices(
     [...strings.keys()],
-    during(pause, 0.3, 0.3),
+    subProgress(progress, 0.3, 0.3),
     (text) => `<si><t xml:space="preserve">${escaped(text)}</t></si>`,
   );
   parts['xl/sharedStrings.xml'] = `<sst ${MAIN}>${items.join('')}</sst>`;
-  return zipped(parts, during(pause, 0.3, 1));
+  return zipped(parts, subProgress(progress, 0.3, 1));
 }

@@ -1,4 +1,4 @@
-import { mapInSlices, type Pause } from '@/domain/slices';
+import { mapInSlices, type Progress } from '@/lib/progress';
 
 import { isEmpty, type Value } from './sheet';
 
@@ -15,10 +15,10 @@ function lengthOf(value: Value): number {
 
 export async function widthsOf(
   [headings = [], ...rows]: Value[][],
-  pause: Pause,
+  progress: Progress,
 ): Promise<number[]> {
   const longest = headings.map(() => 0);
-  await mapInSlices(rows, pause, (row) =>
+  await mapInSlices(rows, progress, (row) =>
     row.forEach((value, at) => (longest[at] = Math.max(longest[at] ?? 0, lengthOf(value)))),
   );
   return longest.map((length, at) => {

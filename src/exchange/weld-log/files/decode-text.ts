@@ -1,4 +1,4 @@
-import '@/domain/text-decoder';
+import '@/lib/text-decoder';
 
 import { legacyHookDecode } from '@exodus/bytes/encoding-browser.js';
 import { chardet } from 'jschardet';

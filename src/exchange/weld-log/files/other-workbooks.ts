@@ -1,7 +1,7 @@
 // Every workbook but an .xlsx: an .xls above all, and also a web page, XML, .ods or .xlsb.
 import { read, type CellObject, type WorkBook } from '@e965/xlsx';
 
-import { during, mapInSlices, type Pause } from '@/domain/slices';
+import { subProgress, mapInSlices, type Progress } from '@/lib/progress';
 
 import type { Table } from '../table';
 import { locked } from './refusals';
@@ -22,12 +22,15 @@ function parse(data: Uint8Array | string): WorkBook {
   }
 }
 
-export async function readOtherWorkbook(data: Uint8Array | string, pause: Pause): Promise<Table[]> {
-  await pause(0);
+export async function readOtherWorkbook(
+  data: Uint8Array | string,
+  progress: Progress,
+): Promise<Table[]> {
+  await progress(0);
   const book = parse(data);
   const { SheetNames, Sheets, Workbook } = book;
-  await pause(0);
-  const styles = await readXlsStyles(book, during(pause, 0, 0));
+  await progress(0);
+  const styles = await readXlsStyles(book, subProgress(progress, 0, 0));
   const unseenStrikes = styles ? undefined : 'all';
   const tables: Table[] = [];
   for (const [position, name] of SheetNames.entries()) {
@@ -46,7 +49,11 @@ export async function readOtherWorkbook(data: Uint8Array | string, pause: Pause)
     sheet['!cols']?.forEach((column, at) => column.hidden && table.hideColumns(at, at));
     // The arrays are sparse, and entries and forEach pass over their holes.
     const rows = Object.entries((sheet['!data'] ?? []) as CellObject[][]);
-    const step = during(pause, position / SheetNames.length, (position + 1) / SheetNames.length);
+    const step = subProgress(
+      progress,
+      position / SheetNames.length,
+      (position + 1) / SheetNames.length,
+    );
     await mapInSlices(rows, step, ([key, cells]) => {
       const row = Number(key);
       table.startRow(row + 1, Boolean(sheet['!rows']?.[row]?.hidden));

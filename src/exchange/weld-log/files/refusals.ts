@@ -1,6 +1,6 @@
-import { Refusal } from '@/domain/failures';
-import { MAX_LOG_BYTES, MAX_LOG_WELDS, MAX_UNPACKED_LOG_BYTES } from '@/domain/size-limits';
-import { countOf } from '@/domain/wording';
+import { Refusal } from '@/lib/failures';
+import { MAX_LOG_BYTES, MAX_LOG_WELDS, MAX_UNPACKED_LOG_BYTES } from '@/domain/records/size-limits';
+import { countOf } from '@/domain/records/wording';
 
 /** Leaves room for titles, totals and rows that are numbered ahead. */
 export const MAX_ROWS = 2 * MAX_LOG_WELDS;

@@ -1,7 +1,7 @@
 // From what a workbook stores in a cell to what a spreadsheet shows there.
 import { SSF } from '@e965/xlsx';
 
-import { dayOfSerial } from '../rows/log-dates';
+import { dayOfSerial } from '../cells/log-dates';
 import type { Cell } from '../table';
 
 export interface Font {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { noPause } from '@/domain/slices';
+import { noProgress } from '@/lib/progress';
 
 import { readTextTable } from './text-table';
 
@@ -16,7 +16,7 @@ test('a long file gives every row under its number, wherever a stretch of it end
     const all = [HEADINGS, ...rows].map((cells) =>
       cells.map((text) => (isQuoteless ? text.replace(/[",\n]/g, '-') : text)),
     );
-    expect((await readTextTable(Papa.unparse(all), noPause)).rows).toEqual(
+    expect((await readTextTable(Papa.unparse(all), noProgress)).rows).toEqual(
       all.map((cells, at) => ({ number: at + 1, cells })).filter(({ cells }) => cells.join('')),
     );
   });
@@ -25,7 +25,9 @@ test('a long file gives every row under its number, wherever a stretch of it end
 
 test('an unclosed quotation mark far down is named by its row', async () => {
   const rows = Array.from({ length: 9000 }, (_, n) => `W${n},K7,${n === 4000 ? '"' : ''}ground`);
-  await expect(readTextTable([HEADINGS, ...rows].join('\n'), noPause)).rejects.toThrow('Row 4002');
+  await expect(readTextTable([HEADINGS, ...rows].join('\n'), noProgress)).rejects.toThrow(
+    'Row 4002',
+  );
 });
 
 test('blank lines of any kind keep the rows’ numbers, and those inside a cell stay there', async () => {
@@ -46,7 +48,7 @@ test('blank lines of any kind keep the rows’ numbers, and those inside a cell 
         text += (blank + end).repeat(count) + Papa.unparse([cells]) + end;
         expected.push({ number: expected.at(-1)!.number + count + 1, cells });
       }
-      expect((await readTextTable(text, noPause)).rows).toEqual(expected);
+      expect((await readTextTable(text, noProgress)).rows).toEqual(expected);
     },
   );
   await fc.assert(property, { seed: 5, numRuns: 25 });
@@ -56,7 +58,7 @@ test('millions of blank lines are counted, not parsed', async () => {
   const parse = jest.spyOn(Papa, 'parse');
   const { rows } = await readTextTable(
     `${HEADINGS}${`${'\n'.repeat(5000)}W1,K7,`.repeat(400)}`,
-    noPause,
+    noProgress,
   );
   expect(rows.at(-1)?.number).toBe(2_000_001);
   expect(parse.mock.calls.reduce((sum, [text]) => sum + String(text).length, 0)).toBeLessThan(
@@ -71,5 +73,5 @@ test.each(
     ['W1,K7,"' + 'ground\n'.repeat(5e5), 'Row 2 has a quotation mark'],
   ].map(([row, cause]) => [cause, row]),
 )('a row without end is refused: %s', async (cause, row) => {
-  await expect(readTextTable(`${HEADINGS}\n${row}`, noPause)).rejects.toThrow(cause);
+  await expect(readTextTable(`${HEADINGS}\n${row}`, noProgress)).rejects.toThrow(cause);
 });

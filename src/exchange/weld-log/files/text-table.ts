@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import type { Pause } from '@/domain/slices';
+import type { Progress } from '@/lib/progress';
 
 import { findHeader } from '../columns/header';
 import { MOST_COLUMNS, type Table, type TableRow } from '../table';
@@ -44,12 +44,12 @@ const rowsOf = (lines: readonly Line[], before = 0): TableRow[] =>
  * A stretch at a time, less its last line, which may be cut short. Blank lines are only counted,
  * since a spreadsheet can write millions of them.
  */
-async function allRows(text: string, delimiter: string, pause: Pause): Promise<TableRow[]> {
+async function allRows(text: string, delimiter: string, progress: Progress): Promise<TableRow[]> {
   const blankStart = new RegExp(`^(?:[\\s${delimiter}]+|""(?!"))*`);
   const blankLines = new RegExp(`\\n[\\s"${delimiter}]{16,200}\\n`);
   const rows: TableRow[] = [];
   for (let start = 0, before = 0, length = STRETCH; start < text.length;) {
-    await pause(start / text.length);
+    await progress(start / text.length);
     let stretch = text.slice(start, start + length);
     const blank = blankStart.exec(stretch)?.[0] ?? '';
     if (blank.includes('\n')) {
@@ -77,10 +77,10 @@ async function allRows(text: string, delimiter: string, pause: Pause): Promise<T
 }
 
 /** The one under which the headings make most sense. Counting them fails on titles and on `1,5`. */
-async function separatorOf(text: string, pause: Pause): Promise<string> {
+async function separatorOf(text: string, progress: Progress): Promise<string> {
   const tried = [];
   for (const delimiter of SEPARATORS) {
-    await pause(0);
+    await progress(0);
     const rows = rowsOf(linesOf(text.slice(0, STRETCH), delimiter));
     const splitRows = rows.filter(({ cells }) => cells.length > 1).length;
     tried.push({ delimiter, score: findHeader(rows)?.score ?? 0, splitRows });
@@ -95,10 +95,10 @@ function isSpaced(text: string, separator: string): boolean {
 }
 
 /** With one kind of line end, and without the byte-order marks that joining files leaves. */
-async function plainLines(typed: string, pause: Pause): Promise<string> {
+async function plainLines(typed: string, progress: Progress): Promise<string> {
   const pieces: string[] = [];
   for (let start = 0, end; start < typed.length; start = end) {
-    await pause(0);
+    await progress(0);
     end = start + STRETCH;
     if (typed.startsWith('\r\n', end - 1)) end++;
     const piece = typed.slice(start, end);
@@ -107,11 +107,16 @@ async function plainLines(typed: string, pause: Pause): Promise<string> {
   return pieces.join('');
 }
 
-export async function readTextTable(typed: string, pause: Pause): Promise<Table> {
-  const text = await plainLines(typed.endsWith(END_OF_FILE) ? typed.slice(0, -1) : typed, pause);
-  const delimiter = await separatorOf(text, pause);
+export async function readTextTable(typed: string, progress: Progress): Promise<Table> {
+  const text = await plainLines(typed.endsWith(END_OF_FILE) ? typed.slice(0, -1) : typed, progress);
+  const delimiter = await separatorOf(text, progress);
   const tight = isSpaced(text, delimiter)
     ? text.replaceAll(`${delimiter} "`, `${delimiter}"`)
     : text;
-  return { name: '', rows: await allRows(tight, delimiter, pause), isHidden: false, isText: true };
+  return {
+    name: '',
+    rows: await allRows(tight, delimiter, progress),
+    isHidden: false,
+    isText: true,
+  };
 }

@@ -1,8 +1,8 @@
-import type { ColumnRoles } from '@/domain/weld-log';
+import type { ColumnRoles } from '@/domain/weld-log/weld-log';
 
 import { columnsFor } from '../columns/columns-for';
 import { textOf, type Cell, type TableRow } from '../table';
-import { isDitto } from './cell-values';
+import { isDitto } from '../cells/cell-values';
 
 /**
  * Gives the function that is handed each row in turn, and fills in what it leaves to the one above:

@@ -1,8 +1,8 @@
 // Rows that are read, and that the user should look at.
-import type { LoggedWeld, RowRemark } from '@/domain/weld-log';
+import type { LoggedWeld, RowRemark } from '@/domain/weld-log/weld-log';
 
 import { soundsRejected } from '../columns/verdicts';
-import type { Layout } from '../layout';
+import type { Layout } from '../columns/layout';
 import { isOwnLayout } from '../own-layout';
 import { columnLetter, textOf, type TableRow } from '../table';
 

@@ -1,6 +1,6 @@
-import { drawingAndSheetKey } from '@/domain/drawing-numbers';
-import { mapInSlices, type Pause } from '@/domain/slices';
-import { weldIdKey } from '@/domain/weld-ids';
+import { drawingAndSheetKey } from '@/domain/drawings/drawing-numbers';
+import { mapInSlices, type Progress } from '@/lib/progress';
+import { weldIdKey } from '@/domain/welds/weld-ids';
 
 import type { ReadRow } from './row-differences';
 
@@ -8,10 +8,13 @@ import type { ReadRow } from './row-differences';
  * The rows of each ID on one drawing, sheet and line or, without a drawing, spool. A row that leaves
  * its line and spool blank goes with the only weld of its ID so far.
  */
-export async function groupRows(rows: readonly ReadRow[], pause: Pause): Promise<ReadRow[][]> {
+export async function groupRows(
+  rows: readonly ReadRow[],
+  progress: Progress,
+): Promise<ReadRow[][]> {
   const groups: ReadRow[][] = [];
   const byId = new Map<string, Map<string, ReadRow[]>>();
-  await mapInSlices(rows, pause, (row) => {
+  await mapInSlices(rows, progress, (row) => {
     const { weld } = row;
     const id = `${drawingAndSheetKey(weld)} ${weldIdKey(weld.code)} ${weld.exported?.recordId}`;
     const spool = weld.drawing ? null : weld.facts.spool;

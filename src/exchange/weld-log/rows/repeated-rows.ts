@@ -1,13 +1,13 @@
-import { during, mapInSlices, type Pause } from '@/domain/slices';
-import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/weld-facts';
-import { weldIdKey } from '@/domain/weld-ids';
-import type { LoggedFacts, LoggedWeld, RowRemark } from '@/domain/weld-log';
+import { subProgress, mapInSlices, type Progress } from '@/lib/progress';
+import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
+import { weldIdKey } from '@/domain/welds/weld-ids';
+import type { LoggedFacts, LoggedWeld, RowRemark } from '@/domain/weld-log/weld-log';
 
 import { soundsRejected } from '../columns/verdicts';
-import type { Layout } from '../layout';
+import type { Layout } from '../columns/layout';
 import { isVersion1Export } from '../own-layout';
 import { rowPlace } from '../table';
-import { distinctWelders, repairWelder } from './cell-values';
+import { distinctWelders, repairWelder } from '../cells/cell-values';
 import { groupRows } from './group-rows';
 import { lostZeroFinder } from './lost-zeros';
 import { clashingFacts, rowComparer, type Difference, type ReadRow } from './row-differences';
@@ -76,7 +76,7 @@ export async function joinRepeats(
   rows: readonly ReadRow[],
   layout: Layout,
   answer: RepeatAnswer | undefined,
-  pause: Pause,
+  progress: Progress,
 ): Promise<Joined> {
   const id = layout.columns.findIndex((role) => role?.field === 'code');
   const differencesOf = rowComparer(layout);
@@ -148,11 +148,11 @@ export async function joinRepeats(
 
   const groups = isVersion1Export(layout.header.headings)
     ? rows.map((row) => [row])
-    : (await groupRows(rows, during(pause, 0, 0.5))).map(inOrderWelded);
+    : (await groupRows(rows, subProgress(progress, 0, 0.5))).map(inOrderWelded);
   const pairs = groups.flatMap((group) =>
     group.slice(1).map((later) => [group[0]!, later] as const),
   );
-  await mapInSlices(pairs, during(pause, 0.5, 1), (pair) => add(...pair));
+  await mapInSlices(pairs, subProgress(progress, 0.5, 1), (pair) => add(...pair));
   const welds = groups.map((group) => group[0]!.weld);
   // A question names only the first few, and a method must be among them.
   const rank = ({ explanation }: Difference): number => (explanation === 'method' ? 0 : 1);

@@ -1,13 +1,13 @@
 // What speaks against two rows with one ID being one weld.
-import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/weld-facts';
-import { weldIdKey } from '@/domain/weld-ids';
-import type { LoggedFacts, LoggedWeld } from '@/domain/weld-log';
+import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
+import { weldIdKey } from '@/domain/welds/weld-ids';
+import type { LoggedFacts, LoggedWeld } from '@/domain/weld-log/weld-log';
 
 import { knownMethod, plainWords } from '../columns/spellings';
-import type { Layout } from '../layout';
+import type { Layout } from '../columns/layout';
 import { isOwnLayout } from '../own-layout';
 import { columnLetter, textOf, type TableRow } from '../table';
-import { saysNothing } from './cell-values';
+import { saysNothing } from '../cells/cell-values';
 
 export interface ReadRow {
   weld: LoggedWeld;

@@ -1,14 +1,14 @@
-import type { CalendarDate } from '@/domain/dates';
-import { NO_FACTS } from '@/domain/weld-facts';
-import type { LogField, LoggedFacts, LoggedWeld } from '@/domain/weld-log';
+import type { CalendarDate } from '@/lib/dates';
+import { NO_FACTS } from '@/domain/welds/weld-facts';
+import type { LogField, LoggedFacts, LoggedWeld } from '@/domain/weld-log/weld-log';
 
 import { withOwnCells } from '../own-cells';
 import { isOwnLayout, passColumn } from '../own-layout';
 import { textOf, type TableRow } from '../table';
-import { distinctWelders, heatsIn, saysNothing, weldersIn } from './cell-values';
+import { distinctWelders, heatsIn, saysNothing, weldersIn } from '../cells/cell-values';
 import type { DateReader } from './date-order';
 import { leftOutReason } from './left-out-cells';
-import { looksLikeDate } from './log-dates';
+import { looksLikeDate } from '../cells/log-dates';
 import { resultReader, type ResultSetting } from './result-reader';
 
 /** What a spreadsheet has made of `12E45` or of a long number. */

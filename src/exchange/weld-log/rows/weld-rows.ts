@@ -1,13 +1,13 @@
-import { mapInSlices, type Pause } from '@/domain/slices';
-import type { RowRemark } from '@/domain/weld-log';
+import { mapInSlices, type Progress } from '@/lib/progress';
+import type { RowRemark } from '@/domain/weld-log/weld-log';
 
 import { columnsFor } from '../columns/columns-for';
-import type { Layout } from '../layout';
+import type { Layout } from '../columns/layout';
 import { isOwnLayout } from '../own-layout';
 import { textOf, type TableRow } from '../table';
 import { carriedDown } from './carry-down';
 import { strayDateRemover } from './left-out-cells';
-import { textTidier } from './plain-text';
+import { textTidier } from '../cells/plain-text';
 import { A_NOTE, HEADINGS_AGAIN, NO_ID, ONLY_AN_ID, rowChecker } from './row-checker';
 
 export { ONLY_AN_ID };
@@ -38,7 +38,7 @@ export interface WeldRows {
 export async function weldRows(
   layout: Layout,
   options: RowOptions,
-  pause: Pause,
+  progress: Progress,
 ): Promise<WeldRows> {
   const { table, header, columns } = layout;
   const isOwn = isOwnLayout(header.headings);
@@ -60,7 +60,7 @@ export async function weldRows(
   let subheading = '';
   const prefixOf = (row?: TableRow): string => textOf(row?.cells[id]).replace(/\d.*/, '#');
   const continuesIds = (row: TableRow): boolean => prefixOf(row) === prefixOf(sorted.rows.at(-1));
-  await mapInSlices(body, pause, (stored) => {
+  await mapInSlices(body, progress, (stored) => {
     let row = withoutStrayDates(isOwn ? stored : tidied(stored));
     let reason = objection(row);
     if (reason === ONLY_AN_ID && options.takesBareIds) reason = null;

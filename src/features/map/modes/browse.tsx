@@ -1,7 +1,7 @@
 import Move from 'lucide-react-native/icons/move';
 import Undo from 'lucide-react-native/icons/undo-2';
 
-import { countOf } from '@/domain/wording';
+import { countOf } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
 import { layout } from '@/ui/layout';
 

@@ -3,8 +3,8 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import X from 'lucide-react-native/icons/x';
 
-import type { MapWeld } from '@/domain/map-weld';
-import { arrangementOf, moved, type PinPart } from '@/domain/pin-arrangement';
+import type { MapWeld } from '@/domain/map/map-weld';
+import { arrangementOf, moved, type PinPart } from '@/domain/pins/pin-arrangement';
 import { Button } from '@/ui/button';
 import { ON_ESCAPE } from '@/ui/escape';
 import { layout } from '@/ui/layout';

@@ -2,10 +2,10 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Undo from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 
-import type { MapWeld } from '@/domain/map-weld';
-import { waitingIn } from '@/domain/place-queue';
-import type { Point } from '@/domain/plane';
-import { countOf, joinParts } from '@/domain/wording';
+import type { MapWeld } from '@/domain/map/map-weld';
+import { waitingIn } from '@/domain/pins/place-queue';
+import type { Point } from '@/lib/plane';
+import { countOf, joinParts } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
 import { ON_ESCAPE } from '@/ui/escape';
 import { goBack } from '@/ui/header';

@@ -1,7 +1,7 @@
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 
-import { pinPlace } from '@/domain/pin-arrangement';
-import { contains, WHOLE_SHEET, type Box } from '@/domain/plane';
+import { pinPlace } from '@/domain/pins/pin-arrangement';
+import { contains, WHOLE_SHEET, type Box } from '@/lib/plane';
 import type { Id } from '@/domain/records';
 import { layout, Stack } from '@/ui/layout';
 import { toast } from '@/ui/toast';

@@ -2,12 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { balloonShape, PIN } from '@/domain/pin-shape';
-import { CAP_HEIGHT } from '@/domain/pin-text';
-import { grown, type Box } from '@/domain/plane';
+import { balloonShape, PIN } from '@/domain/pins/pin-shape';
+import { CAP_HEIGHT } from '@/domain/pins/pin-text';
+import { grown, type Box } from '@/lib/plane';
 import type { StatusLabel } from '@/domain/records';
 import { CUT_OUT } from '@/domain/statuses/fixed-statuses';
-import { inkOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/status-marks';
+import { inkOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/records/status-marks';
 import { color, font } from '@/ui/tokens';
 
 import { ROUND, spanning } from '../placing';

@@ -3,16 +3,16 @@ import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Dot, Scene } from '@/domain/map-scene';
-import type { MapView, Stage } from '@/domain/map-view';
-import type { MapWeld } from '@/domain/map-weld';
-import { PIN } from '@/domain/pin-shape';
-import { grown, sharedPart, type Box } from '@/domain/plane';
+import type { Dot, Scene } from '@/domain/map/map-scene';
+import type { MapView, Viewport } from '@/domain/map/map-view';
+import type { MapWeld } from '@/domain/map/map-weld';
+import { PIN } from '@/domain/pins/pin-shape';
+import { grown, sharedPart, type Box } from '@/lib/plane';
 import type { Id } from '@/domain/records';
 import { color } from '@/ui/tokens';
 
-import type { Statuses } from '../../statuses/statuses';
-import { useStatuses } from '../../statuses/use-statuses';
+import type { Statuses } from '@/app-kit/labels/statuses';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
 import { ANCHORED, OWN_LAYER } from '../placing';
 import { usePlacement } from '../use-placement';
 
@@ -22,7 +22,7 @@ const RINGED = DIAMETER + 12;
 const FINE = 10;
 
 interface Props {
-  stage: Stage;
+  viewport: Viewport;
   live: SharedValue<MapView>;
   scene: Scene<MapWeld>;
   selectedIds?: ReadonlySet<Id>;
@@ -42,7 +42,7 @@ export const DotsLayer = memo(function DotsLayer(props: Props): ReactElement | n
   );
 });
 
-function Patch({ stage, live, scene, selectedIds, box }: Props & { box: Box }): ReactElement {
+function Patch({ viewport, live, scene, selectedIds, box }: Props & { box: Box }): ReactElement {
   const statuses = useStatuses();
   const { sheet, dots } = scene;
   const { x, y, width, height } = box;
@@ -52,7 +52,7 @@ function Patch({ stage, live, scene, selectedIds, box }: Props & { box: Box }): 
     width: width / sheet.width,
     height: height / sheet.height,
   };
-  const position = usePlacement(stage, live, region, box);
+  const position = usePlacement(viewport, live, region, box);
   const faces = useMemo(() => facesOf(dots, statuses), [dots, statuses]);
   const selected = selectedIds && dots.filter(({ weld }) => selectedIds.has(weld.id));
   return (

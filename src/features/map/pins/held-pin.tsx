@@ -6,11 +6,11 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import type { MapWeld } from '@/domain/map-weld';
-import type { PinPart } from '@/domain/pin-arrangement';
-import type { Pin } from '@/domain/pin-geometry';
-import { leaderEnd } from '@/domain/pin-shape';
-import { boxAround, pointOn, type Box, type Point } from '@/domain/plane';
+import type { MapWeld } from '@/domain/map/map-weld';
+import type { PinPart } from '@/domain/pins/pin-arrangement';
+import type { Pin } from '@/domain/pins/pin-geometry';
+import { leaderEnd } from '@/domain/pins/pin-shape';
+import { boxAround, pointOn, type Box, type Point } from '@/lib/plane';
 import type { StatusLabel } from '@/domain/records';
 
 import { ANCHORED } from '../placing';

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { balloonShape, leaderEnd } from '@/domain/pin-shape';
-import { distance, grown } from '@/domain/plane';
+import { balloonShape, leaderEnd } from '@/domain/pins/pin-shape';
+import { distance, grown } from '@/lib/plane';
 import type { Id, StatusLabel } from '@/domain/records';
 import { size } from '@/ui/tokens';
 

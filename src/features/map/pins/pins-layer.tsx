@@ -2,20 +2,20 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { pinIn, type Scene } from '@/domain/map-scene';
-import { sheetBox, type MapView, type Stage } from '@/domain/map-view';
-import type { MapWeld } from '@/domain/map-weld';
+import { pinIn, type Scene } from '@/domain/map/map-scene';
+import { sheetBox, type MapView, type Viewport } from '@/domain/map/map-view';
+import type { MapWeld } from '@/domain/map/map-weld';
 import type { Id } from '@/domain/records';
-import { weldName } from '@/domain/wording';
+import { weldName } from '@/domain/records/wording';
 
-import { useStatuses } from '../../statuses/use-statuses';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
 import { ANCHORED, OWN_LAYER } from '../placing';
 import type { PinDrag } from '../use-pin-drag';
 import { HeldPin } from './held-pin';
 import { MapPin } from './map-pin';
 
 interface Props {
-  stage: Stage;
+  viewport: Viewport;
   live: SharedValue<MapView>;
   scene: Scene<MapWeld>;
   featuredId: Id | null;
@@ -34,7 +34,7 @@ const percent = (fraction: number): `${number}%` => `${steady(100 * fraction, 4)
  * or a zoom animates this view alone, however many pins there are, and they keep their size.
  */
 export const PinsLayer = memo(function PinsLayer({
-  stage,
+  viewport,
   live,
   scene,
   featuredId,
@@ -44,7 +44,7 @@ export const PinsLayer = memo(function PinsLayer({
 }: Props): ReactElement {
   const statuses = useStatuses();
   const position = useAnimatedStyle(() => {
-    const { x, y, width, height } = sheetBox(stage, live.get());
+    const { x, y, width, height } = sheetBox(viewport, live.get());
     return { width, height, transform: [{ translateX: x }, { translateY: y }] };
   });
   const { sheet, pins } = scene;

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { PIN } from '@/domain/pin-shape';
-import { distance, type Point } from '@/domain/plane';
+import { PIN } from '@/domain/pins/pin-shape';
+import { distance, type Point } from '@/lib/plane';
 import { color } from '@/ui/tokens';
 
 import { ROUND } from '../placing';

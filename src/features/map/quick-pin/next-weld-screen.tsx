@@ -1,27 +1,33 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { checkIdentities } from '@/data/commands/new-welds';
-import { getWeldToCarryFrom } from '@/data/queries/welds';
-import { factsAsInput } from '@/domain/inputs/weld-facts-input';
-import { weldInput, type WeldInput } from '@/domain/inputs/weld-input';
+import { checkIdentities } from '@/data/commands/welds/new-welds';
+import { getWeldToCarryFrom } from '@/data/queries/welds/welds';
+import { factsAsInput } from '@/domain/welds/weld-facts-input';
+import { weldInput, type WeldInput } from '@/domain/welds/weld-input';
 import type { Id } from '@/domain/records';
-import { factText, NO_FACTS, PERSONAL_FACTS, pickFacts, WELD_FACT_KEYS } from '@/domain/weld-facts';
+import {
+  factText,
+  NO_FACTS,
+  PERSONAL_FACTS,
+  pickFacts,
+  WELD_FACT_KEYS,
+} from '@/domain/welds/weld-facts';
 import { goBack } from '@/ui/header';
 import { Toggle } from '@/ui/toggle';
 
-import { FormText } from '../../forms/form-fields';
-import { FormScreen } from '../../forms/form-screen';
-import { useCheckedForm } from '../../forms/use-checked-form';
-import { useStore } from '../../store/store-context';
-import { useRead } from '../../store/use-read';
+import { FormText } from '@/app-kit/forms/form-fields';
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useRead } from '@/app-kit/queries/use-read';
 import { FactFields } from '../../welds/fact-fields';
-import { nextWeldErrand } from './next-weld-errand';
+import { nextWeldScreen } from './next-weld-result';
 import type { NextWeld } from './pin-run';
 
 export function NextWeldScreen(): ReactElement {
   const { drawingId } = useLocalSearchParams<{ drawingId: Id }>();
-  const call = nextWeldErrand.useCall();
+  const call = nextWeldScreen.useInput();
   if (!call) return <Redirect href={`/drawings/${drawingId}`} />;
   return <NextWeldForm {...call.input} drawingId={drawingId} onDone={call.finish} />;
 }

@@ -3,17 +3,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Drawing, WeldFacts } from '@/domain/records';
-import { factText, PERSONAL_FACTS, WELD_FACT_KEYS } from '@/domain/weld-facts';
-import { joinParts } from '@/domain/wording';
+import { factText, PERSONAL_FACTS, WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
+import { joinParts } from '@/domain/records/wording';
 import { Glyph } from '@/ui/glyph';
 import { layout } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
 
-import { useAction } from '../../store/use-action';
+import { useAction } from '@/app-kit/actions/use-action';
 import { LARGEST_STRIP_TEXT } from '../map-strip';
-import { nextWeldErrand } from './next-weld-errand';
+import { nextWeldScreen } from './next-weld-result';
 import type { NextWeld, PinRun } from './pin-run';
 
 type Fact = keyof WeldFacts;
@@ -36,7 +36,7 @@ interface Props {
 /** What the next tap records, so that nothing is carried over unseen. */
 export function NextWeldStrip({ drawing: { id, projectId }, run, next }: Props): ReactElement {
   const change = useAction(async () => {
-    const changed = await nextWeldErrand.send(`/drawings/${id}/next-weld`, { projectId, next });
+    const changed = await nextWeldScreen.send(`/drawings/${id}/next-weld`, { projectId, next });
     if (changed) run.setNext(changed);
   });
   const personal = wordsFor(next.facts, PERSONAL);

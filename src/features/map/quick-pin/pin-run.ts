@@ -1,11 +1,11 @@
-import { quickPin, undoQuickPin, type QuickPinInput } from '@/data/commands/quick-pin';
-import { getWeldToCarryFrom, suggestWeldId } from '@/data/queries/welds';
+import { quickPin, undoQuickPin, type QuickPinInput } from '@/data/commands/welds/quick-pin';
+import { getWeldToCarryFrom, suggestWeldId } from '@/data/queries/welds/welds';
 import type { Store } from '@/data/store';
-import { factsAsInput } from '@/domain/inputs/weld-facts-input';
-import type { Point } from '@/domain/plane';
+import { factsAsInput } from '@/domain/welds/weld-facts-input';
+import type { Point } from '@/lib/plane';
 import type { Drawing, Id, WeldFacts } from '@/domain/records';
-import { carriedFacts } from '@/domain/weld-facts';
-import { nextWeldId } from '@/domain/weld-ids';
+import { carriedFacts } from '@/domain/welds/weld-facts';
+import { nextWeldId } from '@/domain/welds/weld-ids';
 
 /** What the next tap will make. */
 export interface NextWeld {

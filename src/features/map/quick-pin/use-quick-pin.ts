@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 
-import type { MapWeld } from '@/domain/map-weld';
-import { pinColumns } from '@/domain/pin-arrangement';
+import type { MapWeld } from '@/domain/map/map-weld';
+import { pinColumns } from '@/domain/pins/pin-arrangement';
 import type { Drawing } from '@/domain/records';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
 
-import { useStore } from '../../store/store-context';
-import { pastPaywall, showFailure } from '../../store/use-action';
+import { useStore } from '@/app-kit/queries/store-context';
+import { pastPaywall, showFailure } from '@/app-kit/actions/use-action';
 import { PinRun, type RunState } from './pin-run';
 
 const UNINSPECTED = { statusId: PENDING, stages: [] };

@@ -4,20 +4,20 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Stage } from '@/domain/map-view';
+import type { Viewport } from '@/domain/map/map-view';
 import type { StoredPath } from '@/domain/records';
-import { detailInView } from '@/domain/sheet-detail';
-import { useSteadyCallback } from '@/ui/use-steady-callback';
+import { detailInView } from '@/domain/map/sheet-detail';
+import { useStableCallback } from '@/ui/use-stable-callback';
 
 import { openStoredPdf } from '../../pdf-preview/use-stored-pdf';
-import { useStore } from '../../store/store-context';
+import { useStore } from '@/app-kit/queries/store-context';
 import { ANCHORED, OWN_LAYER } from '../placing';
-import type { Camera } from '../use-camera';
+import type { Camera } from '@/ui/zoom/use-camera';
 import { usePlacement } from '../use-placement';
 import { DetailPainter, type Tile } from './detail-painter';
 
 interface Placed {
-  stage: Stage;
+  viewport: Viewport;
   camera: Camera;
 }
 
@@ -27,7 +27,7 @@ interface Props extends Placed {
 }
 
 /** Keeps a PDF drawing sharp: the part in view, from the kept page, over the stored picture. */
-export function DetailLayer({ pdfPath, pictureWidth, stage, camera }: Props): ReactElement {
+export function DetailLayer({ pdfPath, pictureWidth, viewport, camera }: Props): ReactElement {
   const { live, isTouched } = camera;
   const { files } = useStore();
   const { scale: density } = useWindowDimensions();
@@ -44,24 +44,24 @@ export function DetailLayer({ pdfPath, pictureWidth, stage, camera }: Props): Re
     return () => opened.close();
   }, [files, pdfPath]);
 
-  const follow = useSteadyCallback(() =>
-    painter.current?.follow(() => detailInView(stage, live.get(), pictureWidth, density)),
+  const follow = useStableCallback(() =>
+    painter.current?.follow(() => detailInView(viewport, live.get(), pictureWidth, density)),
   );
-  useEffect(follow, [follow, stage, density]);
+  useEffect(follow, [follow, viewport, density]);
   // In a browser the painting shares a thread with the fingers, so it gives way to them.
-  const pause = useSteadyCallback(() => painter.current?.cancel());
+  const progress = useStableCallback(() => painter.current?.cancel());
   useAnimatedReaction(
     () => (isTouched.get() ? null : live.get()),
     (view, previous) => {
-      if (view !== previous) scheduleOnRN(view ? follow : pause);
+      if (view !== previous) scheduleOnRN(view ? follow : progress);
     },
-    [follow, pause],
+    [follow, progress],
   );
 
   return (
     <>
       {tiles.map((tile) => (
-        <TilePicture key={tile.id} {...{ tile, stage, camera, density }} />
+        <TilePicture key={tile.id} {...{ tile, viewport, camera, density }} />
       ))}
     </>
   );
@@ -69,7 +69,7 @@ export function DetailLayer({ pdfPath, pictureWidth, stage, camera }: Props): Re
 
 function TilePicture({
   tile,
-  stage,
+  viewport,
   camera,
   density,
 }: Placed & { tile: Tile; density: number }): ReactElement {
@@ -77,7 +77,7 @@ function TilePicture({
     width: Math.round(tile.pixels.width / density),
     height: Math.round(tile.pixels.height / density),
   };
-  const position = usePlacement(stage, camera.live, tile.region, size);
+  const position = usePlacement(viewport, camera.live, tile.region, size);
   return (
     <Animated.View testID="sheet-detail" aria-hidden style={[styles.tile, size, position]}>
       <Image

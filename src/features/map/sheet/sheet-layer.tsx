@@ -2,13 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import type { Stage } from '@/domain/map-view';
-import { WHOLE_SHEET } from '@/domain/plane';
+import type { Viewport } from '@/domain/map/map-view';
+import { WHOLE_SHEET } from '@/lib/plane';
 import type { Drawing } from '@/domain/records';
 import { color } from '@/ui/tokens';
 
-import { StoredImage } from '../../store/stored-image';
-import type { Camera } from '../use-camera';
+import { StoredImage } from '@/app-kit/files/stored-image';
+import type { Camera } from '@/ui/zoom/use-camera';
 import { usePlacement } from '../use-placement';
 import { DetailLayer } from './detail-layer';
 
@@ -17,20 +17,20 @@ const LAID_OUT_SIDE = 1024;
 
 interface Props {
   drawing: Drawing;
-  stage: Stage;
+  viewport: Viewport;
   camera: Camera;
 }
 
 /** The drawing. Zoom is a transform, so its view never outgrows what a phone can hold. */
 export const SheetLayer = memo(function SheetLayer({
   drawing,
-  stage,
+  viewport,
   camera,
 }: Props): ReactElement {
   const ratio = LAID_OUT_SIDE / Math.max(drawing.widthPx, drawing.heightPx);
   const width = Math.ceil(drawing.widthPx * ratio);
   const height = Math.ceil(drawing.heightPx * ratio);
-  const position = usePlacement(stage, camera.live, WHOLE_SHEET, { width, height });
+  const position = usePlacement(viewport, camera.live, WHOLE_SHEET, { width, height });
   const { pdfPath, widthPx } = drawing;
   return (
     <>
@@ -45,7 +45,7 @@ export const SheetLayer = memo(function SheetLayer({
         />
       </Animated.View>
       {pdfPath && (
-        <DetailLayer key={pdfPath} {...{ pdfPath, stage, camera }} pictureWidth={widthPx} />
+        <DetailLayer key={pdfPath} {...{ pdfPath, viewport, camera }} pictureWidth={widthPx} />
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { inverseOf } from '@/domain/alignment';
+import { inverseOf } from '@/domain/revisions/alignment';
 
 import type { TaskInput } from '../protocol';
 import type { Compared, Size } from '../types';
@@ -7,7 +7,7 @@ import { differencesOf, fitOf } from './differences';
 import { inkOf, laidOver, type Plane } from './ink';
 import { opaquePng } from './opaque-png';
 import { overlayOf } from './overlay';
-import type { Work } from './tasks';
+import type { Work } from './work';
 
 /** The canvas does any shrinking, which it does without dropping thin lines. */
 async function readInk(bytes: Uint8Array, sizeFor: (own: Size) => Size): Promise<Plane> {

@@ -1,4 +1,4 @@
-import { UNMOVED } from '@/domain/alignment';
+import { UNMOVED } from '@/domain/revisions/alignment';
 
 import { differencesOf } from './differences';
 import { inkOf, laidOver } from './ink';

@@ -1,5 +1,5 @@
-import { carry, type Alignment } from '@/domain/alignment';
-import { contains, WHOLE_SHEET, type Box, type Point } from '@/domain/plane';
+import { carry, type Alignment } from '@/domain/revisions/alignment';
+import { contains, WHOLE_SHEET, type Box, type Point } from '@/lib/plane';
 
 import type { Comparison } from '../types';
 import { inBands } from './bands';

@@ -7,7 +7,7 @@ import { pixelsOf, release } from './canvas';
 import { paintPage } from './paint-page';
 import type { Reading } from './reading';
 import { singlePagePdf } from './single-page';
-import type { Work } from './tasks';
+import type { Work } from './work';
 
 const PROOF = { within: { width: 1400, height: 1400 } };
 /** Out of 255. Less than this is the smoothing of an edge. */

@@ -1,4 +1,4 @@
-import { carry, UNMOVED, type Alignment } from '@/domain/alignment';
+import { carry, UNMOVED, type Alignment } from '@/domain/revisions/alignment';
 
 import type { Size } from '../types';
 import { inBands, type Pixels } from './bands';

@@ -2,7 +2,7 @@
 // follows the canvas and not the scan, and a close view still shows every pixel.
 import { OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-import { boundsOf, cornersOf, grown, sharedPart, type Box } from '@/domain/plane';
+import { boundsOf, cornersOf, grown, sharedPart, type Box } from '@/lib/plane';
 
 import { LEAST_SCAN_PIXELS, type PackedScan } from '../worker/messages';
 import { blankCanvas, pixelsOf, release } from './canvas';

@@ -1,4 +1,4 @@
-import type { Box } from '@/domain/plane';
+import type { Box } from '@/lib/plane';
 
 import type { PackedScan } from '../worker/messages';
 

@@ -8,7 +8,7 @@ import {
   mergeIntoTypedArray,
 } from '@cantoo/pdf-lib';
 
-import { sealed } from '@/domain/page-seal';
+import { sealed } from '@/lib/page-seal';
 
 import { drawAppearances } from './appearances';
 import { deflated, type Bytes } from './deflate';

@@ -5,16 +5,9 @@ import { compare } from './compare';
 import { faithfulCopy } from './faithful-copy';
 import { withPage } from './kept-page';
 import { paintPage } from './paint-page';
-import type { Reading } from './reading';
 import { requireWhole } from './require-whole';
 import { wordsOf } from './words';
-
-export interface Work {
-  reading: Reading;
-  signal: AbortSignal;
-  advance(fraction: number): void;
-  send(bytes: Uint8Array): Promise<void>;
-}
+import type { Work } from './work';
 
 const TASKS: {
   [Name in TaskName]: (input: TaskInput<Name>, work: Work) => Promise<TaskResult<Name>>;

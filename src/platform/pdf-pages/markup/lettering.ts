@@ -2,7 +2,7 @@
 import { toHex } from '@exodus/bytes/hex.js';
 import { windows1252fromString, windows1252toString } from '@exodus/bytes/single-byte.js';
 
-import { centreOf, type Box, type Size } from '@/domain/plane';
+import { centreOf, type Box, type Size } from '@/lib/plane';
 
 import { operands } from './markup';
 

@@ -1,4 +1,4 @@
-import type { Point } from '@/domain/plane';
+import type { Point } from '@/lib/plane';
 
 /** An annotation's entries by key, whichever library read them. Names and texts are strings. */
 export type Markup = (key: string) => Plain;

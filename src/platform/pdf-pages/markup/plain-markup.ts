@@ -1,6 +1,6 @@
 // Some programs store a redline as bare geometry and leave the drawing to the reader. pdf.js leaves
 // out notes, stamps, arrowheads, leaders and clouds, so this draws them, for the map and the report alike.
-import { boundsOf, cornersOf, grown, type Box, type Point } from '@/domain/plane';
+import { boundsOf, cornersOf, grown, type Box, type Point } from '@/lib/plane';
 
 import { canLetter, FONT, lettering, sizeOfText } from './lettering';
 import {

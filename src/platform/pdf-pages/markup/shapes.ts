@@ -1,5 +1,5 @@
 // Paths as PDF operators.
-import { distance, pointOn, type Box, type Point } from '@/domain/plane';
+import { distance, pointOn, type Box, type Point } from '@/lib/plane';
 
 import { operands } from './markup';
 

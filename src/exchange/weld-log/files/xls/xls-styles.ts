@@ -2,7 +2,7 @@
 // This reads just the fonts, from the records of Excel 97 and later.
 import { CFB, type WorkBook } from '@e965/xlsx';
 
-import type { Pause } from '@/domain/slices';
+import type { Progress } from '@/lib/progress';
 
 import { PLAIN_STYLE, type CellStyle, type Font, type TextRun } from '../shown-cell';
 import { RecordReader } from './records';
@@ -54,7 +54,10 @@ const runsOf = (text: string, changes: readonly FontChange[] = []): TextRun[] =>
 ];
 
 /** Null for any other kind of workbook. */
-export async function readXlsStyles(book: WorkBook, pause: Pause): Promise<StyleFinder | null> {
+export async function readXlsStyles(
+  book: WorkBook,
+  progress: Progress,
+): Promise<StyleFinder | null> {
   const stream = 'cfb' in book && book.cfb && CFB.find(book.cfb, '/Workbook')?.content;
   const record = new RecordReader(new Uint8Array(stream || []));
   if (!record.next() || record.read(2) !== EXCEL_97) return null;
@@ -65,7 +68,7 @@ export async function readXlsStyles(book: WorkBook, pause: Pause): Promise<Style
   let cells: Cells = new Map();
   let changes = new Map<number, FontChange[]>();
   for (let count = 0; record.next(); count++) {
-    if (count % RECORDS_AT_ONCE === 0) await pause(0);
+    if (count % RECORDS_AT_ONCE === 0) await progress(0);
     const { type } = record;
     cells = sheetsByStart.get(record.start) ?? cells;
     // No font has the number 4.

@@ -1,7 +1,7 @@
 import { Inflate, Unzip, UnzipPassThrough, unzipSync } from 'fflate';
 
-import { MAX_UNPACKED_LOG_BYTES } from '@/domain/size-limits';
-import type { Pause } from '@/domain/slices';
+import { MAX_UNPACKED_LOG_BYTES } from '@/domain/records/size-limits';
+import type { Progress } from '@/lib/progress';
 
 import { notASpreadsheet, tooLargeUnpacked } from '../refusals';
 
@@ -36,7 +36,7 @@ function declaredSize(bytes: Uint8Array): number {
   return size;
 }
 
-export async function openArchive(bytes: Uint8Array, pause: Pause): Promise<Archive> {
+export async function openArchive(bytes: Uint8Array, progress: Progress): Promise<Archive> {
   const declared = declaredSize(bytes);
   if (declared > MAX_UNPACKED_LOG_BYTES) throw tooLargeUnpacked();
   const parts = new Map<string, { isDeflated: boolean; packed: Uint8Array[] }>();
@@ -52,7 +52,7 @@ export async function openArchive(bytes: Uint8Array, pause: Pause): Promise<Arch
   });
   zip.register(StillDeflated);
   for (const piece of piecesOf(bytes, PIECE)) {
-    await pause(0);
+    await progress(0);
     zip.push(piece);
   }
 
@@ -69,7 +69,7 @@ export async function openArchive(bytes: Uint8Array, pause: Pause): Promise<Arch
       for (const piece of ready.splice(0)) {
         if ((unpacked += piece.length) > MAX_UNPACKED_LOG_BYTES) throw tooLargeUnpacked();
         take(piece);
-        await pause(Math.min(unpacked / declared, 1));
+        await progress(Math.min(unpacked / declared, 1));
       }
     }
   }

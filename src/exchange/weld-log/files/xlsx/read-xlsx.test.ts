@@ -3,11 +3,11 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { utils, write } from '@e965/xlsx';
 import fc from 'fast-check';
 
-import { noPause } from '@/domain/slices';
+import { noProgress } from '@/lib/progress';
 
-import { hasSamples, samplePath } from '../../../../../test-support/samples';
-import { openLog, sheetOf, workbookOf } from '../../../../../test-support/weld-logs';
-import { xlsxOf } from '../../../../../test-support/xlsx-xml';
+import { hasSamples, samplePath } from '@tests/support/samples';
+import { openLog, sheetOf, workbookOf } from '@tests/support/weld-logs';
+import { xlsxOf } from '@tests/support/xlsx-xml';
 import { textOf, type Table } from '../../table';
 import { openLogFile } from '../open-log-file';
 import { readOtherWorkbook } from '../other-workbooks';
@@ -18,8 +18,8 @@ const rowsOf = (tables: Table[]) =>
   tables.flatMap(({ name, rows }) => (rows.length > 0 ? { name, rows } : []));
 
 const expectAsWhole = async (bytes: Uint8Array) =>
-  expect(rowsOf((await readXlsx(await openArchive(bytes, noPause)))!)).toEqual(
-    rowsOf(await readOtherWorkbook(bytes, noPause)),
+  expect(rowsOf((await readXlsx(await openArchive(bytes, noProgress)))!)).toEqual(
+    rowsOf(await readOtherWorkbook(bytes, noProgress)),
   );
 
 const firstRowOf = async (cells: string) =>
@@ -68,11 +68,11 @@ test.each([
 
 test('a long sheet can be cancelled part of the way through its rows', async () => {
   const long = workbookOf({ Log: sheetOf(Array.from({ length: 500 }, (_, n) => [`W${n}`])) });
-  const pause = async (fraction: number) => {
+  const progress = async (fraction: number) => {
     if (fraction > 0.5 && fraction < 0.9) throw new Error('Cancelled.');
   };
   await expect(
-    openLogFile({ size: long.length, readRange: async () => long }, pause),
+    openLogFile({ size: long.length, readRange: async () => long }, progress),
   ).rejects.toMatchObject({ cause: { message: 'Cancelled.' } });
 });
 

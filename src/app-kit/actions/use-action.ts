@@ -1,0 +1,46 @@
+import { useRef } from 'react';
+
+import { describeFailure, SaveCancelled } from '@/lib/failures';
+import { FreeLimitReached } from '@/domain/subscription/free-limits';
+import { ask } from '@/ui/ask';
+
+import { openPaywall } from './open-paywall';
+
+/**
+ * Runs `work`; if a free limit stops it, opens the Paywall and runs it again after a purchase.
+ * Gives null where the user backs out, of that or of a question that the work asks.
+ */
+export async function pastPaywall<Result>(
+  work: () => Promise<Result>,
+): Promise<{ result: Result } | null> {
+  try {
+    return { result: await work() };
+  } catch (error) {
+    if (error instanceof SaveCancelled) return null;
+    if (!(error instanceof FreeLimitReached)) throw error;
+    return (await openPaywall(error.limit)) ? { result: await work() } : null;
+  }
+}
+
+export async function showFailure(error: unknown): Promise<void> {
+  await ask({
+    title: 'Not done',
+    message: describeFailure(error),
+    answers: [],
+    cancelLabel: 'Close',
+  });
+}
+
+/** For a button outside a form: ignores a second tap while at work, and shows any failure. */
+export function useAction<Args extends unknown[]>(
+  action: (...args: Args) => Promise<unknown>,
+): (...args: Args) => void {
+  const isRunning = useRef(false);
+  return (...args) => {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    void pastPaywall(() => action(...args))
+      .catch(showFailure)
+      .finally(() => (isRunning.current = false));
+  };
+}

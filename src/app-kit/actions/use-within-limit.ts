@@ -1,0 +1,13 @@
+import { requireRoomFor, type Addition } from '@/data/queries/subscription/free-limits';
+
+import { useStore } from '../queries/store-context';
+import { useAction } from './use-action';
+
+/** Checks the free limit before a form opens. The Paywall comes between where it is reached. */
+export function useWithinLimit(): (addition: Addition, proceed: () => unknown) => void {
+  const store = useStore();
+  return useAction(async (addition: Addition, proceed: () => unknown) => {
+    await store.read((db) => requireRoomFor(db, addition));
+    await proceed();
+  });
+}

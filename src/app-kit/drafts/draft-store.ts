@@ -1,0 +1,106 @@
+// The drafts, held in memory as well so that a form can open on its own without waiting.
+import {
+  deleteFormDraft,
+  discardFormDraft,
+  listFormDrafts,
+  saveFormDraft,
+} from '@/data/commands/form-drafts';
+import type { Store } from '@/data/store';
+import { placeKey, type FormDraft, type Place } from '@/domain/forms/form-draft';
+
+interface Route {
+  name: string;
+  params?: object;
+}
+
+let drafts = new Map<string, FormDraft>();
+let stack: Place[] = [];
+/** The drafts that a form has asked for. One that throws as it opens never reaches the stack. */
+const opened = new Set<string>();
+
+export function placeOf({ name, params = {} }: Route): Place {
+  // The router keeps notes of its own among the parameters.
+  const own = Object.entries(params).filter(([key]) => !key.startsWith('__'));
+  return { name, params: Object.fromEntries(own.map(([key, value]) => [key, String(value)])) };
+}
+
+export async function loadDrafts(store: Store): Promise<void> {
+  drafts = new Map((await store.read(listFormDrafts)).map(({ key, draft }) => [key, draft]));
+}
+
+export function draftAt(key: string): FormDraft | undefined {
+  if (drafts.has(key)) opened.add(key);
+  return drafts.get(key);
+}
+
+export const latestDraft = (): FormDraft | undefined =>
+  [...drafts.values()].filter((draft) => draft.stack.length > 0).at(-1);
+
+/** Never rejects: on a full disk the form carries on, and its Save says what is wrong. */
+export async function keepDraft(
+  store: Store,
+  key: string,
+  contents: Omit<FormDraft, 'stack'>,
+): Promise<void> {
+  const depth = stack.map(placeKey).lastIndexOf(key);
+  if (depth < 0) return;
+  const draft = { ...contents, stack: stack.slice(0, depth + 1) };
+  drafts.set(key, draft);
+  opened.add(key);
+  await saveFormDraft(store, key, draft).catch(() => undefined);
+}
+
+export function dropDraft(store: Store, key: string): void {
+  if (drafts.delete(key)) discardFormDraft(store, key).catch(() => undefined);
+}
+
+/**
+ * The record arrives and the draft goes in one transaction. The save gets a store of its own for that,
+ * so that another write which happens meanwhile leaves the draft alone.
+ */
+export async function endingDraft<Result>(
+  store: Store,
+  key: string,
+  save: (store: Store) => Promise<Result>,
+): Promise<Result> {
+  let isDeleted = false;
+  const result = await save({
+    ...store,
+    write: (change, options) =>
+      store.write(async (db) => {
+        const changed = await change(db);
+        await deleteFormDraft(db, key);
+        isDeleted = true;
+        return changed;
+      }, options),
+  });
+  // Some forms only hand their values on, and write nothing.
+  if (isDeleted) drafts.delete(key);
+  else dropDraft(store, key);
+  return result;
+}
+
+/** A form that leaves the stack was saved or given up, whichever way it went. */
+export function followStack(store: Store, routes: readonly Route[]): void {
+  const before = stack;
+  stack = routes.map(placeOf);
+  const open = new Set(stack.map(placeKey));
+  for (const key of before.map(placeKey)) if (!open.has(key)) dropDraft(store, key);
+}
+
+const openKeys = (): string[] => [...opened].filter((key) => drafts.has(key));
+
+export const hasOpenDraft = (): boolean => openKeys().length > 0;
+
+/** Each stays for its own form, but with no way back to it the next launch resumes none. */
+export async function setDraftsAside(store: Store): Promise<void> {
+  for (const [key, draft] of [...drafts]) await saveFormDraft(store, key, { ...draft, stack: [] });
+}
+
+export async function discardOpenDrafts(store: Store): Promise<void> {
+  for (const key of openKeys()) {
+    drafts.delete(key);
+    await discardFormDraft(store, key);
+  }
+  await setDraftsAside(store);
+}

@@ -1,0 +1,74 @@
+import { useEffect, useLayoutEffect, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { toast } from '@/ui/toast';
+import { useStableCallback } from '@/ui/use-stable-callback';
+
+import { draftAt } from './draft-store';
+import { useDraftKey, useDraftWriter, type Saving } from './use-draft-writer';
+
+const IS_BACK = 'Your unsaved form is back.';
+
+const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
+
+/** What this screen's form was handed before the app was cut short. */
+export function useDraftInput<Handed>(): Handed | undefined {
+  const key = useDraftKey();
+  return useState(() => draftAt(key)?.handed as Handed | undefined)[0];
+}
+
+interface DraftKeeping {
+  /** False for the moment before a draft's values are back in the form. */
+  isReady: boolean;
+  saving: Saving;
+}
+
+/** Keeps a form's values as the user types, and puts them back when the form opens again. */
+export function useDraft<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  handed: unknown,
+): DraftKeeping {
+  const key = useDraftKey();
+  const [found, setFound] = useState(() => {
+    const draft = draftAt(key);
+    // One left for other welds or another file is not this form's.
+    return isSame(draft?.handed, handed) ? draft : undefined;
+  });
+  const { keepSoon, saving } = useDraftWriter(
+    () => ({ values: structuredClone(form.getValues()), handed }),
+    () => !isSame(form.getValues(), form.formState.defaultValues),
+  );
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: keepSoon }),
+    [form, keepSoon],
+  );
+
+  const handedText = JSON.stringify(handed);
+  useEffect(keepSoon, [handedText, keepSoon]);
+
+  const restore = useStableCallback(() => {
+    if (!found) return;
+    // Over the form's own values, in case an update has given it more fields since.
+    form.reset({ ...form.getValues(), ...found.values }, { keepDefaultValues: true });
+    setFound(undefined);
+    toast(IS_BACK);
+  });
+  useLayoutEffect(restore, [restore]);
+
+  return { isReady: !found, saving };
+}
+
+/** For work that spans several steps and is no single form. It comes back through `useHandedBefore`. */
+export function useStepsDraft(
+  soFar: object,
+  { isChanged, isResumed }: Record<'isChanged' | 'isResumed', boolean>,
+): Saving {
+  const { keepSoon, saving } = useDraftWriter(
+    () => ({ values: {}, handed: soFar }),
+    () => isChanged,
+  );
+  const text = JSON.stringify(soFar);
+  useEffect(keepSoon, [text, isChanged, keepSoon]);
+  useEffect(() => void (isResumed && toast(IS_BACK)), [isResumed]);
+  return saving;
+}

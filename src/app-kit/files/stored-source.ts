@@ -1,0 +1,11 @@
+import { Refusal } from '@/lib/failures';
+import type { StoredPath } from '@/domain/records';
+import type { FileStore } from '@/platform/files/types';
+import type { ByteSource } from '@/platform/pdf-pages/types';
+
+/** A stored file, to be read in parts. */
+export async function storedSource(files: FileStore, path: StoredPath): Promise<ByteSource> {
+  const source = await files.open(path);
+  if (!source) throw new Refusal('This file is no longer on this device.');
+  return source;
+}

@@ -1,0 +1,67 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { FormProvider, type FieldValues } from 'react-hook-form';
+
+import type { Store } from '@/data/store';
+import { Button } from '@/ui/button';
+import { goBack, type HeaderProps } from '@/ui/header';
+import { layout } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { ScrollBody } from '@/ui/scroll-body';
+
+import { useDraft } from '../drafts/use-draft';
+import { useAction } from '../actions/use-action';
+import { SaveBar, type Saving } from './save-bar';
+
+interface Props<Values extends FieldValues, Result>
+  extends HeaderProps, Omit<Saving<Values, Result>, 'onSave'> {
+  /** Save through the store that it is given, whose write also deletes the form's draft. */
+  onSave: (values: Values, store: Store) => Promise<Result>;
+  /** What the form acts on that its address does not say. Kept with its draft. */
+  handed?: unknown;
+  /** A button at the end of the form. `remove` gives whether the record is gone. */
+  removal?: { label: string; remove: () => Promise<boolean>; onRemoved?: () => void };
+  children: ReactNode;
+}
+
+/** Every form: its fields over Save, with a draft so that a crash loses nothing. */
+export function FormScreen<Values extends FieldValues, Result>({
+  title,
+  subtitle,
+  onBack,
+  actions,
+  handed,
+  removal,
+  children,
+  ...saving
+}: Props<Values, Result>): ReactElement {
+  const draft = useDraft(saving.form, handed);
+  /** The record is saved or gone, so leaving asks nothing. */
+  const isSettledRef = useRef(false);
+
+  const remove = useAction(async () => {
+    if (!(await removal?.remove())) return;
+    isSettledRef.current = true;
+    (removal?.onRemoved ?? goBack)();
+  });
+
+  return (
+    <FormProvider {...saving.form}>
+      <Screen title={title} subtitle={subtitle} onBack={onBack} actions={actions}>
+        <ScrollBody
+          actions={
+            <SaveBar
+              {...saving}
+              onSave={(values) => draft.saving((store) => saving.onSave(values, store))}
+              isSettledRef={isSettledRef}
+            />
+          }
+        >
+          {draft.isReady && children}
+          {removal && (
+            <Button kind="danger" label={removal.label} onPress={remove} style={layout.apart} />
+          )}
+        </ScrollBody>
+      </Screen>
+    </FormProvider>
+  );
+}

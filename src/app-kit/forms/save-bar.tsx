@@ -1,0 +1,100 @@
+import { useState, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+
+import { describeFailure, Refusal } from '@/lib/failures';
+import { Button } from '@/ui/button';
+import { goBack } from '@/ui/header';
+import { layout, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+
+import { pastPaywall, useAction } from '../actions/use-action';
+import { useLeaveGuard } from './use-leave-guard';
+
+export interface Saving<Values extends FieldValues, Result> {
+  form: UseFormReturn<Values>;
+  /** Work that Save waits for, such as photos still being processed. */
+  beforeSave?: () => Promise<void>;
+  /** Such work counts as a change, so that leaving asks first. */
+  hasWorkInHand?: boolean;
+  /** For a form that is a later step of its screen: where every kind of Back leads. */
+  onStepBack?: () => void;
+  onSave: (values: Values) => Promise<Result>;
+  /** Goes back by default. */
+  onSaved?: (result: Result) => void;
+  /** A second button that saves, and then goes elsewhere. */
+  otherSave?: { label: string; onSaved: (result: Result) => void };
+  /** Shown just above Save. */
+  footer?: ReactNode;
+}
+
+/** One record for any number of taps on Save, and a failure that keeps the form. */
+export function SaveBar<Values extends FieldValues, Result>({
+  form,
+  beforeSave,
+  hasWorkInHand = false,
+  onStepBack,
+  onSave,
+  onSaved = goBack,
+  otherSave,
+  footer,
+  isSettledRef,
+}: Saving<Values, Result> & { isSettledRef: RefObject<boolean> }): ReactElement {
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const [isSaving, setSaving] = useState(false);
+  const [failure, setFailure] = useState<string>();
+  const isChanged = isDirty || hasWorkInHand;
+  useLeaveGuard(isChanged, isSettledRef, onStepBack);
+
+  async function saveValid(values: Values, goOn: typeof onSaved): Promise<void> {
+    const saved = await pastPaywall(() => onSave(values));
+    if (!saved) return;
+    isSettledRef.current = true;
+    goOn(saved.result);
+  }
+
+  const save = useAction(async (goOn: typeof onSaved) => {
+    if (isSettledRef.current) return;
+    setSaving(true);
+    setFailure(undefined);
+    try {
+      await beforeSave?.();
+      await form.handleSubmit((values) => saveValid(values, goOn))();
+    } catch (error) {
+      if (error instanceof Refusal && error.field) {
+        form.setError(
+          error.field as Path<Values>,
+          { message: error.message },
+          { shouldFocus: true },
+        );
+      } else setFailure(describeFailure(error));
+    }
+    setSaving(false);
+  });
+
+  // The marked field may be scrolled out of sight.
+  const unsaved = Object.keys(errors).length > 0 ? 'Not saved yet. Check the marked field.' : null;
+
+  return (
+    <>
+      <Notice kind="error" message={failure} />
+      <Notice kind="warning" message={unsaved} />
+      {footer}
+      <Row style={layout.even}>
+        {otherSave && (
+          <Button
+            label={otherSave.label}
+            onPress={() => save(otherSave.onSaved)}
+            style={layout.fill}
+          />
+        )}
+        <Button
+          kind="main"
+          label="Save"
+          isBusy={isSaving}
+          onPress={() => save(onSaved)}
+          style={layout.fill}
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useQuery, type FetchQueryOptions, type QueryClient } from '@tanstack/react-query';
+import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
+
+import { getLabels, type Labels } from '@/data/queries/labels/labels';
+import type { Store } from '@/data/store';
+
+import { statusesOf, type Statuses } from './statuses';
+import { useStore } from '../queries/store-context';
+
+type AtHand = Omit<Labels, 'statuses'> & { statuses: Statuses };
+
+const LabelsContext = createContext<AtHand | null>(null);
+
+const labelsIn = (store: Store): FetchQueryOptions<Labels> => ({
+  queryKey: ['labels'],
+  queryFn: () => store.read(getLabels),
+  gcTime: Infinity,
+});
+
+/** At launch, so that no screen waits for them. */
+export async function loadLabels(store: Store, client: QueryClient): Promise<void> {
+  await client.fetchQuery(labelsIn(store));
+}
+
+export function LabelsProvider({ children }: { children: ReactNode }): ReactElement | null {
+  const { data } = useQuery({ ...labelsIn(useStore()), throwOnError: true });
+  const labels = useMemo(() => data && { ...data, statuses: statusesOf(data.statuses) }, [data]);
+  return labels ? <LabelsContext value={labels}>{children}</LabelsContext> : null;
+}
+
+/** The statuses, dispositions and pick-lists as they are now. */
+export function useLabels(): AtHand {
+  const labels = use(LabelsContext);
+  if (!labels) throw new Error('Labels are read inside LabelsProvider.');
+  return labels;
+}

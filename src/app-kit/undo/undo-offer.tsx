@@ -1,0 +1,52 @@
+import { useFocusEffect } from 'expo-router';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useCallback, useState, type ReactElement } from 'react';
+
+import { getProject } from '@/data/queries/projects/projects';
+import type { Id } from '@/domain/records';
+import { Button } from '@/ui/button';
+import { layout, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+import { useStore } from '../queries/store-context';
+import { showFailure, useAction } from '../actions/use-action';
+import { useRead } from '../queries/use-read';
+import { asUndoable, takeResumedUndo, type Done, type Undoable } from './undoable';
+
+export interface UndoOffer {
+  offer(done: Done): void;
+  /** For a button of one's own; null when there is nothing to undo. */
+  undo: (() => void) | null;
+  /** The line with its Undo button, for an action bar; null when there is nothing to undo. */
+  line: ReactElement | null;
+}
+
+/** The offer stands until anything else in the project changes, so Undo never takes later work. */
+export function useUndoOffer(projectId: Id): UndoOffer {
+  const store = useStore();
+  const changeCount = useRead(getProject, projectId)?.changeCount ?? 0;
+  const [last, setLast] = useState<Undoable>();
+  const offer = useAction(async (done: Done) => setLast(await asUndoable(store, projectId, done)));
+  useFocusEffect(
+    useCallback(() => {
+      takeResumedUndo(projectId).then((resumed) => resumed && setLast(resumed), showFailure);
+    }, [projectId]),
+  );
+  const undo = useAction(async () => {
+    await last?.undo();
+    setLast(undefined);
+  });
+  if (!last || changeCount > last.changeCount) return { offer, undo: null, line: null };
+  return {
+    offer,
+    undo,
+    line: (
+      <Row>
+        <Text role="status" variant="label" style={layout.fill}>
+          {last.message}
+        </Text>
+        <Button kind="quiet" label="Undo" icon={Undo2} onPress={undo} />
+      </Row>
+    ),
+  };
+}

@@ -1,0 +1,105 @@
+import { eq } from 'drizzle-orm';
+
+import { Refusal } from '@/lib/failures';
+import { drawingInput, type DrawingInput } from '@/domain/drawings/drawing-input';
+import { validate } from '@/domain/forms/fields';
+import { moved, type Step } from '@/domain/labels/labels';
+import type { Drawing, Id, Sheet } from '@/domain/records';
+import { takenLabelError } from '@/domain/revisions/revisions';
+
+import { insertRows } from '../../sql/bulk';
+import { existing } from '../../sql/existing';
+import { requireRoomFor } from '../../queries/subscription/free-limits';
+import { getDrawing } from '../../queries/drawings/drawings';
+import { getProject } from '../../queries/projects/projects';
+import { listPastRevisions } from '../../queries/drawings/revisions';
+import { drawings } from '../../schema';
+import type { Db, Store } from '../../store';
+import { attachLoggedWelds } from './attach-welds';
+import { placeAfter, saveOrder } from '../sort-order';
+import { touchProject } from '../touch-project';
+
+export interface NewDrawing {
+  /** Its files are staged already. */
+  sheet: Sheet;
+  input: DrawingInput;
+}
+
+const listRegister = async (db: Db, projectId: Id): Promise<Pick<Drawing, 'id' | 'sortOrder'>[]> =>
+  db
+    .select({ id: drawings.id, sortOrder: drawings.sortOrder })
+    .from(drawings)
+    .where(eq(drawings.projectId, projectId))
+    .orderBy(drawings.sortOrder);
+
+/** At the end of the register, in the order given: all of them, or none. */
+export async function addDrawings(
+  store: Store,
+  projectId: Id,
+  added: readonly NewDrawing[],
+): Promise<Id[]> {
+  const valid = added.map(({ sheet, input }) => ({ ...sheet, ...validate(drawingInput, input) }));
+  return store.write(async (db) => {
+    existing(await getProject(db, projectId), 'project');
+    await requireRoomFor(db, { limit: 'drawings', projectId, count: valid.length });
+    const first = placeAfter(await listRegister(db, projectId));
+    const rows = valid.map((fields, index) => ({
+      ...fields,
+      id: store.newId(),
+      projectId,
+      sortOrder: first + index,
+    }));
+    await insertRows(db, drawings, rows);
+    await attachLoggedWelds(db, projectId);
+    await touchProject(db, projectId, store.now());
+    return rows.map(({ id }) => id);
+  });
+}
+
+export async function addDrawing(
+  store: Store,
+  projectId: Id,
+  sheet: Sheet,
+  input: DrawingInput,
+): Promise<Id> {
+  const [id] = await addDrawings(store, projectId, [{ sheet, input }]);
+  return existing(id, 'drawing');
+}
+
+/** The register's order is also the report's. */
+export function moveDrawing(store: Store, id: Id, step: Step): Promise<void> {
+  return store.write(async (db) => {
+    const { projectId } = existing(await getDrawing(db, id), 'drawing');
+    const ids = (await listRegister(db, projectId)).map((drawing) => drawing.id);
+    await saveOrder(db, drawings, moved(ids, id, step));
+    await touchProject(db, projectId, store.now());
+  });
+}
+
+export async function updateDrawing(store: Store, id: Id, input: DrawingInput): Promise<void> {
+  const fields = validate(drawingInput, input);
+  await store.write(async (db) => {
+    const former = existing(await getDrawing(db, id), 'drawing');
+    const { projectId } = former;
+    if (fields.revision !== former.revision) {
+      const past = await listPastRevisions(db, id);
+      const error = fields.revision && takenLabelError(fields.revision, { revision: null }, past);
+      if (error) throw new Refusal(error, 'revision');
+    }
+    await db.update(drawings).set(fields).where(eq(drawings.id, id));
+    await attachLoggedWelds(db, projectId, former);
+    await touchProject(db, projectId, store.now());
+  });
+}
+
+/** Takes its welds, their entries and their photos with it. */
+export function deleteDrawing(store: Store, id: Id): Promise<void> {
+  return store.write(
+    async (db) => {
+      const { projectId } = existing(await getDrawing(db, id), 'drawing');
+      await db.delete(drawings).where(eq(drawings.id, id));
+      await touchProject(db, projectId, store.now());
+    },
+    { usesReserve: true, shrinksDatabase: true },
+  );
+}

@@ -1,0 +1,85 @@
+import { count, eq, gt } from 'drizzle-orm';
+
+import { Refusal } from '@/lib/failures';
+import { examinationInput, type ExaminationInput } from '@/domain/projects/examination-input';
+import { validate } from '@/domain/forms/fields';
+import { projectInput, type ProjectInput } from '@/domain/projects/project-input';
+import type { Id } from '@/domain/records';
+
+import { existing } from '../../sql/existing';
+import { requireRoomFor } from '../../queries/subscription/free-limits';
+import { getProject } from '../../queries/projects/projects';
+import { projects, welds } from '../../schema';
+import type { Db, Store } from '../../store';
+import { deleteUnusedSampleInspectors, insertInspector } from './inspectors';
+import { touchProject } from '../touch-project';
+
+export async function createProject(store: Store, input: ProjectInput): Promise<Id> {
+  const { newInspector, ...fields } = validate(projectInput, input);
+  return store.write(async (db) => {
+    await requireRoomFor(db, { limit: 'projects' });
+    if (newInspector) fields.inspectorId = await insertInspector(store, db, newInspector);
+    const [id, now] = [store.newId(), store.now()];
+    await db.insert(projects).values({ ...fields, id, createdAt: now, updatedAt: now });
+    return id;
+  });
+}
+
+async function requireDistinctIds(db: Db, projectId: Id): Promise<void> {
+  const repeated = await db
+    .select({ code: welds.code })
+    .from(welds)
+    .where(eq(welds.projectId, projectId))
+    .groupBy(welds.codeKey)
+    .having(gt(count(), 1))
+    .get();
+  if (repeated) {
+    throw new Refusal(
+      `Weld ${repeated.code} is on more than one drawing. Rename such welds first.`,
+      'weldIdScope',
+    );
+  }
+}
+
+export async function updateProject(store: Store, id: Id, input: ProjectInput): Promise<void> {
+  const { newInspector, ...fields } = validate(projectInput, input);
+  await store.write(async (db) => {
+    const { weldIdScope } = existing(await getProject(db, id), 'project');
+    if (newInspector) fields.inspectorId = await insertInspector(store, db, newInspector);
+    if (weldIdScope === 'drawing' && fields.weldIdScope === 'project')
+      await requireDistinctIds(db, id);
+    await db.update(projects).set(fields).where(eq(projects.id, id));
+    await touchProject(db, id, store.now());
+  });
+}
+
+export async function saveExamination(
+  store: Store,
+  id: Id,
+  input: ExaminationInput,
+): Promise<void> {
+  const examination = validate(examinationInput, input);
+  await store.write(async (db) => {
+    existing(await getProject(db, id), 'project');
+    await db.update(projects).set({ examination }).where(eq(projects.id, id));
+    await touchProject(db, id, store.now());
+  });
+}
+
+/** What the duplicate error offers. */
+export function makeIdsUniquePerDrawing(store: Store, id: Id): Promise<void> {
+  return store.write(async (db) => {
+    await db.update(projects).set({ weldIdScope: 'drawing' }).where(eq(projects.id, id));
+    await touchProject(db, id, store.now());
+  });
+}
+
+export function deleteProject(store: Store, id: Id): Promise<void> {
+  return store.write(
+    async (db) => {
+      await db.delete(projects).where(eq(projects.id, id));
+      await deleteUnusedSampleInspectors(db);
+    },
+    { usesReserve: true, shrinksDatabase: true },
+  );
+}

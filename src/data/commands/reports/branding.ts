@@ -1,0 +1,16 @@
+import { Refusal } from '@/lib/failures';
+import { brandingInput, type BrandingInput } from '@/domain/reports/branding-input';
+import { validate } from '@/domain/forms/fields';
+
+import { isPro } from '../../queries/subscription/free-limits';
+import { branding } from '../../schema';
+import type { Store } from '../../store';
+
+/** The logo's file is staged already. */
+export async function saveBranding(store: Store, input: BrandingInput): Promise<void> {
+  const fields = validate(brandingInput, input);
+  await store.write(async (db) => {
+    if (!(await isPro(db))) throw new Refusal('Report branding needs a subscription.');
+    await db.update(branding).set(fields);
+  });
+}

@@ -1,0 +1,179 @@
+import { and, eq, not } from 'drizzle-orm';
+
+import { Refusal } from '@/lib/failures';
+import type { ImportPlan, PlannedWeld } from '@/domain/weld-log/import-plan';
+import type { Id, Project } from '@/domain/records';
+import { subProgress, inBatches, mapInSlices, noProgress } from '@/lib/progress';
+import type { SavedMapping } from '@/domain/weld-log/weld-log';
+
+import { recordAmendments } from '../../amendments';
+import { updateRows } from '../../sql/bulk';
+import { isOneOf } from '../../sql/conditions';
+import { requireRoomFor } from '../../queries/subscription/free-limits';
+import { getImportBasis } from '../../queries/weld-log';
+import { amendments, entries, handStatuses, logMappings, projects, welds } from '../../schema';
+import { recomputeStatuses } from '../statuses/recompute-statuses';
+import type { Db, Store, Undo } from '../../store';
+import { takeBackEntries } from '../entries/entries';
+import {
+  columnsOf,
+  linkReplacements,
+  setLastLogged,
+  writeLoggedWelds,
+  type AddedLines,
+  type ImportedWeld,
+} from './logged-welds';
+import { touchProject } from '../touch-project';
+
+export interface LogImport {
+  fileName: string;
+  plan: ImportPlan;
+}
+
+export interface Imported {
+  added: number;
+  changed: number;
+  undo: Undo;
+}
+
+interface Written extends AddedLines {
+  plan: ImportPlan;
+  added: ImportedWeld[];
+  changed: ImportedWeld[];
+  /** Unchanged welds of which the log says something new, such as a revision. */
+  relogged: ImportedWeld[];
+  earlierAmendmentIds: Id[];
+  changeCount: number;
+}
+
+const idsOf = (rows: readonly { id: Id }[]): Id[] => rows.map(({ id }) => id);
+
+/** The project's settings that the plan changes, as they are before it or after. */
+function settingsOf(plan: ImportPlan, when: 'before' | 'after'): Partial<Project> {
+  const { makesIdsPerDrawing, requiredStages, basis } = plan;
+  return {
+    ...(makesIdsPerDrawing && { weldIdScope: when === 'after' ? 'drawing' : basis.weldIdScope }),
+    ...(requiredStages && {
+      requiredStages: when === 'after' ? requiredStages : basis.rules.requiredStages,
+    }),
+  };
+}
+
+async function takeBack(store: Store, db: Db, projectId: Id, written: Written): Promise<void> {
+  const { plan, added, changed, relogged } = written;
+  const isLastChange = (await getImportBasis(db, projectId)).changeCount === written.changeCount;
+  await takeBackEntries(db, written);
+  await db.delete(handStatuses).where(isOneOf(handStatuses.id, written.handStatusIds));
+  const corrected = changed.flatMap(({ changedEntries }) => changedEntries);
+  await updateRows(
+    db,
+    entries,
+    corrected.map(({ before }) => before),
+  );
+  await db.delete(welds).where(isOneOf(welds.id, idsOf(added)));
+  await updateRows(
+    db,
+    welds,
+    changed.map((weld) => columnsOf(weld, 'before')),
+  );
+  await setLastLogged(
+    db,
+    [...changed, ...relogged].map(({ id, current }) => ({ id, last: current?.last ?? null })),
+  );
+  await updateRows(db, projects, [{ ...settingsOf(plan, 'before'), id: projectId }]);
+  await recomputeStatuses(store, db, idsOf(changed));
+  await touchProject(db, projectId, store.now());
+  if (!isLastChange) return;
+
+  // No report has been issued since, so the records are again just as they were printed.
+  await recordAmendments(db, store);
+  const isSince = not(isOneOf(amendments.id, written.earlierAmendmentIds));
+  await db.delete(amendments).where(and(eq(amendments.projectId, projectId), isSince));
+}
+
+/** Saves the plan that the user has seen: all of it or, also when `pause` throws, nothing. */
+export function importLog(
+  store: Store,
+  projectId: Id,
+  { plan, fileName }: LogImport,
+  progress = noProgress,
+): Promise<Imported> {
+  const withIds = (list: PlannedWeld[]): Promise<ImportedWeld[]> =>
+    mapInSlices(list, subProgress(progress, 0, 0), (weld) => ({
+      ...weld,
+      id: weld.current?.id ?? store.newId(),
+    }));
+  return store.write(async (db) => {
+    if (plan.isUndecided) {
+      throw new Refusal('Say first whether welds of one ID on two drawings are different welds.');
+    }
+    if (JSON.stringify(await getImportBasis(db, projectId)) !== JSON.stringify(plan.basis)) {
+      throw new Refusal(
+        'The project has changed since this preview. Go back, and choose the file again.',
+      );
+    }
+    const added = await withIds(plan.added);
+    const changed = await withIds(plan.changed);
+    const unchanged = await withIds(plan.unchanged);
+    if (added.length > 0)
+      await requireRoomFor(db, { limit: 'welds', projectId, count: added.length });
+    const earlierAmendmentIds = idsOf(
+      await db
+        .select({ id: amendments.id })
+        .from(amendments)
+        .where(eq(amendments.projectId, projectId)),
+    );
+    await updateRows(db, projects, [{ ...settingsOf(plan, 'after'), id: projectId }]);
+
+    const [entryIds, handStatusIds, endedByHand]: [Id[], Id[], Id[]] = [[], [], []];
+    async function write(part: ImportedWeld[]): Promise<void> {
+      const wrote = await writeLoggedWelds(store, db, { projectId, fileName }, part);
+      entryIds.push(...wrote.entryIds);
+      handStatusIds.push(...wrote.handStatusIds);
+      endedByHand.push(...wrote.endedByHand);
+    }
+    // Changed welds first, since a new one may take the ID of one that is renamed.
+    const middle = changed.length / (changed.length + added.length || 1);
+    await inBatches(changed, subProgress(progress, 0, middle), write);
+    await inBatches(added, subProgress(progress, middle, 1), write);
+    const relogged: ImportedWeld[] = [];
+    await inBatches(unchanged, subProgress(progress, 1, 1), async (part) => {
+      const some = part.filter(
+        ({ last, current }) => JSON.stringify(last) !== JSON.stringify(current?.last),
+      );
+      await setLastLogged(db, some);
+      relogged.push(...some);
+    });
+    await linkReplacements(db, [...changed, ...added, ...unchanged]);
+    await progress(1);
+
+    const { changeCount } = await getImportBasis(db, projectId);
+    const written = {
+      plan,
+      added,
+      changed,
+      relogged,
+      entryIds,
+      handStatusIds,
+      endedByHand,
+      earlierAmendmentIds,
+      changeCount,
+    };
+    const undo: Undo = () => store.write((later) => takeBack(store, later, projectId, written));
+    return { added: added.length, changed: changed.length, undo };
+  });
+}
+
+/** For the next file with those headings, in any project. */
+export async function saveMapping(
+  store: Store,
+  headingsKey: string,
+  mapping: SavedMapping,
+): Promise<void> {
+  await store.writeWithoutRefresh(async (db) => {
+    await db
+      .insert(logMappings)
+      .values({ headingsKey, mapping })
+      .onConflictDoUpdate({ target: logMappings.headingsKey, set: { mapping } });
+  });
+}

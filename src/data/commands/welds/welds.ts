@@ -1,0 +1,133 @@
+import { eq } from 'drizzle-orm';
+
+import { Refusal } from '@/lib/failures';
+import { validate } from '@/domain/forms/fields';
+import {
+  editedFields,
+  weldEditInput,
+  type EditedFields,
+  type WeldEditInput,
+} from '@/domain/welds/weld-edit-input';
+import {
+  arrangementInput,
+  pinInput,
+  weldInput,
+  type PinInput,
+  type WeldInput,
+} from '@/domain/welds/weld-input';
+import { pinColumns, type Arrangement } from '@/domain/pins/pin-arrangement';
+import type { Id } from '@/domain/records';
+import { weldIdKey } from '@/domain/welds/weld-ids';
+
+import { updateRows } from '../../sql/bulk';
+import { existing } from '../../sql/existing';
+import {
+  listWelderCorrections,
+  type WelderCorrection,
+} from '../../queries/welds/welder-corrections';
+import { getWeld, requireWelds } from '../../queries/welds/welds';
+import { entries, welds } from '../../schema';
+import type { Db, Store, Undo } from '../../store';
+import { checkIdentities, insertWelds, NO_PIN } from './new-welds';
+import { recomputeStatuses } from '../statuses/recompute-statuses';
+import { touchProject } from '../touch-project';
+
+export async function createWeld(
+  store: Store,
+  projectId: Id,
+  input: WeldInput,
+  pin?: PinInput,
+): Promise<Id> {
+  const fields = validate(weldInput, input);
+  const place =
+    pin && fields.drawingId ? pinColumns({ pin: validate(pinInput, pin), balloon: null }) : NO_PIN;
+  const [id] = await store.write((db) =>
+    insertWelds(store, db, projectId, [{ ...fields, ...place }]),
+  );
+  return existing(id, 'weld');
+}
+
+export interface EditOptions {
+  /** The welders were typed wrongly, so the entries that copied them are mended too. */
+  correctsWelders?: boolean;
+}
+
+function setEntryWelders(
+  db: Db,
+  corrections: readonly WelderCorrection[],
+  side: 'copied' | 'corrected',
+): Promise<void> {
+  const rows = corrections.map((each) => ({ id: each.entryId, welders: each[side] }));
+  return updateRows(db, entries, rows);
+}
+
+/** A weld moved to another drawing loses its pin, which meant nothing there. */
+export async function updateWeld(
+  store: Store,
+  id: Id,
+  input: WeldInput,
+  { correctsWelders }: EditOptions = {},
+): Promise<void> {
+  const fields = validate(weldInput, input);
+  await store.write(async (db) => {
+    const { projectId, drawingId, loggedDrawing } = existing(await getWeld(db, id), 'weld');
+    await checkIdentities(db, projectId, [{ ...fields, id, loggedDrawing }]);
+    if (correctsWelders)
+      await setEntryWelders(db, await listWelderCorrections(db, [id], input), 'corrected');
+    const place = fields.drawingId === drawingId ? {} : NO_PIN;
+    // The key goes with the drawing, or the unique index would see the old ID on the new sheet.
+    await updateRows(db, welds, [{ id, ...fields, ...place, codeKey: weldIdKey(fields.code) }]);
+    await recomputeStatuses(store, db, [id]);
+  });
+}
+
+/** Sets the given facts and required stages on every weld, and leaves their others as they are. */
+export async function updateWelds(
+  store: Store,
+  ids: readonly Id[],
+  input: WeldEditInput,
+  { correctsWelders }: EditOptions = {},
+): Promise<Undo> {
+  const edit = validate(weldEditInput, input);
+  return store.write(async (db) => {
+    const found = await requireWelds(db, ids);
+    const corrections = correctsWelders ? await listWelderCorrections(db, ids, input) : [];
+    const after = found.map((weld) => ({ id: weld.id, ...editedFields(weld, edit) }));
+    const keys = Object.keys(after[0] ?? {}) as (keyof EditedFields)[];
+    const before = found.map((weld) => ({
+      ...Object.fromEntries(keys.map((key) => [key, weld[key]])),
+      id: weld.id,
+    }));
+    await updateRows(db, welds, after);
+    await setEntryWelders(db, corrections, 'corrected');
+    await recomputeStatuses(store, db, ids);
+    return () =>
+      store.write(async (later) => {
+        await updateRows(later, welds, before);
+        await setEntryWelders(later, corrections, 'copied');
+        await recomputeStatuses(store, later, ids);
+      });
+  });
+}
+
+/** Sets a weld's dot and balloon together, so that it can also undo either's move. */
+export async function arrangePin(store: Store, id: Id, arrangement: Arrangement): Promise<void> {
+  const place = pinColumns(validate(arrangementInput, arrangement));
+  await store.write(async (db) => {
+    const { projectId, drawingId } = existing(await getWeld(db, id), 'weld');
+    if (!drawingId) throw new Refusal('Choose a drawing for this weld first.');
+    await db.update(welds).set(place).where(eq(welds.id, id));
+    await touchProject(db, projectId, store.now());
+  });
+}
+
+export function deleteWeld(store: Store, id: Id): Promise<void> {
+  return store.write(
+    async (db) => {
+      const { projectId } = existing(await getWeld(db, id), 'weld');
+      await db.delete(welds).where(eq(welds.id, id));
+      await touchProject(db, projectId, store.now());
+    },
+    { usesReserve: true },
+  );
+}

@@ -1,7 +1,0 @@
-import { Refusal } from '@/domain/failures';
-
-/** For a command whose record was deleted while its screen was open. */
-export function existing<Row>(row: Row | null | undefined, noun: string): Row {
-  if (row == null) throw new Refusal(`This ${noun} no longer exists.`);
-  return row;
-}

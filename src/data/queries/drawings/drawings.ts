@@ -1,0 +1,64 @@
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+
+import type { Drawing, Id } from '@/domain/records';
+
+import { isOneOf } from '../../sql/conditions';
+import { rowBy, rowsAmong, rowsBy } from '../../sql/prepared';
+import { drawings, welds } from '../../schema';
+import { IS_TO_PLACE } from '../welds/welds';
+
+export interface RegisteredDrawing extends Drawing {
+  weldCount: number;
+  unplacedCount: number;
+}
+
+export const listDrawings = rowsBy<RegisteredDrawing>((db, projectId) =>
+  db
+    .select({
+      ...getTableColumns(drawings),
+      weldCount: db.$count(welds, eq(welds.drawingId, drawings.id)),
+      unplacedCount: db.$count(welds, and(eq(welds.drawingId, drawings.id), IS_TO_PLACE)),
+    })
+    .from(drawings)
+    .where(eq(drawings.projectId, projectId))
+    .orderBy(drawings.sortOrder),
+);
+
+export const getDrawing = rowBy<Drawing>((db, id) =>
+  db.select().from(drawings).where(eq(drawings.id, id)),
+);
+
+export const getDrawingOfWeld = rowBy<Drawing>((db, weldId) =>
+  db
+    .select(getTableColumns(drawings))
+    .from(welds)
+    .innerJoin(drawings, eq(drawings.id, welds.drawingId))
+    .where(eq(welds.id, weldId)),
+);
+
+const currentRevisionId = sql<Id>`coalesce(${drawings.revisionId}, ${drawings.id})`;
+
+export const getDrawingWithRevisionId = rowBy<Drawing & { revisionId: Id }>((db, id) =>
+  db
+    .select({ ...getTableColumns(drawings), revisionId: currentRevisionId })
+    .from(drawings)
+    .where(eq(drawings.id, id)),
+);
+
+interface CurrentRevision extends Pick<Drawing, 'revision'> {
+  drawingId: Id | null;
+  revisionId: Id;
+}
+
+/** The present revision of each drawing that those welds are on. */
+export const listRevisionsUnder = rowsAmong<CurrentRevision>((db, weldIds) =>
+  db
+    .selectDistinct({
+      drawingId: drawings.id,
+      revision: drawings.revision,
+      revisionId: currentRevisionId,
+    })
+    .from(welds)
+    .innerJoin(drawings, eq(drawings.id, welds.drawingId))
+    .where(isOneOf(welds.id, weldIds)),
+);

@@ -1,0 +1,28 @@
+import { eq } from 'drizzle-orm';
+
+import type { Id } from '@/domain/records';
+import { PENDING } from '@/domain/statuses/fixed-statuses';
+
+import { dispositions, entries, handStatuses, welds } from '../../schema';
+import type { Db } from '../../store';
+
+const IN_USE = 'In use in your records, so it cannot be deleted. You can rename or hide it.';
+
+/** Why a status cannot be deleted; null where it can. */
+export async function whyStatusStays(db: Db, id: Id): Promise<string | null> {
+  if (id === PENDING) return 'Every weld starts with this status. You can rename and recolour it.';
+  for (const table of [welds, entries, handStatuses]) {
+    const use = db.select({ id: table.id }).from(table).where(eq(table.statusId, id));
+    if (await use.limit(1).get()) return IN_USE;
+  }
+  const linked = await db.select().from(dispositions).where(eq(dispositions.statusId, id)).get();
+  return linked
+    ? `The disposition “${linked.name}” sets this status. Change that link to delete it.`
+    : null;
+}
+
+/** Why a disposition cannot be deleted; null where it can. */
+export async function whyDispositionStays(db: Db, id: Id): Promise<string | null> {
+  const use = db.select({ id: entries.id }).from(entries).where(eq(entries.dispositionId, id));
+  return (await use.limit(1).get()) ? IN_USE : null;
+}

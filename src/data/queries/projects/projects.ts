@@ -1,0 +1,32 @@
+import { count, eq } from 'drizzle-orm';
+
+import { epochOf } from '@/lib/dates';
+import type { Project } from '@/domain/records';
+import { talliesBy, type Tally } from '@/domain/statuses/tally';
+
+import { rowBy } from '../../sql/prepared';
+import { projects, welds } from '../../schema';
+import type { Db } from '../../store';
+
+export interface ProjectSummary extends Project {
+  tally: Tally;
+}
+
+/** Last modified first. */
+export async function listProjects(db: Db): Promise<ProjectSummary[]> {
+  const [counted, all] = await Promise.all([
+    db
+      .select({ key: welds.projectId, statusId: welds.statusId, count: count() })
+      .from(welds)
+      .groupBy(welds.projectId, welds.statusId),
+    db.select().from(projects),
+  ]);
+  const tallies = talliesBy(counted);
+  return all
+    .map((project) => ({ ...project, tally: tallies[project.id] ?? {} }))
+    .sort((a, b) => epochOf(b.updatedAt) - epochOf(a.updatedAt));
+}
+
+export const getProject = rowBy<Project>((db, id) =>
+  db.select().from(projects).where(eq(projects.id, id)),
+);

@@ -1,0 +1,59 @@
+import type { PrintedRecord } from '@/domain/reports/amendment';
+import {
+  entryName,
+  entryValues,
+  handName,
+  handValues,
+  weldValues,
+} from '@/domain/reports/printed-record';
+import type { Id } from '@/domain/records';
+import type { ReportWeld } from '@/domain/reports/report';
+import { shortDrawingName } from '@/domain/records/wording';
+
+import { isOneOf } from '../../sql/conditions';
+import { drawings } from '../../schema';
+import type { Db } from '../../store';
+import { listFullWelds } from '../welds/full-welds';
+import { listWeldsById } from '../welds/welds';
+
+export interface Described {
+  weldId: Id;
+  weld: ReportWeld;
+  record: PrintedRecord;
+}
+
+/** Those welds with their entries and hand-set statuses as they stand, each by its own ID. */
+export async function describeRecords(db: Db, weldIds: readonly Id[]): Promise<Map<Id, Described>> {
+  const welds = await listFullWelds(db, weldIds);
+  const sheetIds = [...new Set(welds.flatMap((weld) => weld.drawingId ?? []))];
+  const sheets = await db.select().from(drawings).where(isOneOf(drawings.id, sheetIds));
+  const replaced = await listWeldsById(
+    db,
+    welds.flatMap((weld) => weld.replacesId ?? []),
+  );
+  const names = new Map<Id | null, string>([
+    ...sheets.map((sheet) => [sheet.id, shortDrawingName(sheet)] as const),
+    ...replaced.map(({ id, code }) => [id, code] as const),
+  ]);
+
+  const described = new Map<Id, Described>();
+  for (const weld of welds) {
+    const { id: weldId, code: weldCode, drawingId } = weld;
+    const drawingName = names.get(drawingId) ?? null;
+    function add(
+      id: Id,
+      name: string | null,
+      values: PrintedRecord['values'],
+      sequence?: number,
+    ): void {
+      const record = { weldCode, drawingId, drawingName, entryName: name, sequence, values };
+      described.set(id, { weldId, weld, record });
+    }
+    const replacedName = names.get(weld.replacesId) ?? null;
+    add(weldId, null, weldValues(weld, { drawing: drawingName, replaced: replacedName }));
+    for (const entry of weld.entries)
+      add(entry.id, entryName(entry), entryValues(entry), entry.sequence);
+    for (const hand of weld.byHand) add(hand.id, handName(hand), handValues(hand));
+  }
+  return described;
+}

@@ -1,0 +1,77 @@
+import { and, between, inArray, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
+
+import type { CalendarDate } from '@/lib/dates';
+import type { Id } from '@/domain/records';
+import { weldAsReported, type Preset, type ReportChoices } from '@/domain/reports/report';
+
+import { isOneOf } from '../../sql/conditions';
+import { entries, handStatuses, welds } from '../../schema';
+import { getStatusRules } from '../statuses/status-rules';
+import type { Db } from '../../store';
+import { weldCondition } from '../welds/filtered-welds';
+import { listFullWelds } from '../welds/full-welds';
+
+/** An instant begins with its day where it was recorded. */
+export const isOnDays = (
+  instant: Column | SQL,
+  { from, to }: Extract<Preset, { kind: 'daily' }>,
+): SQL => between(sql`substr(${instant}, 1, 10)`, from, to ?? from);
+
+function presetCondition(
+  db: Db,
+  projectId: Id,
+  preset: Preset,
+  today: CalendarDate,
+): SQL | undefined {
+  if (preset.kind === 'full') return undefined;
+  if (preset.kind === 'open') {
+    const { statusIds, hasFollowUpsDue } = preset;
+    return or(
+      statusIds.length > 0 ? weldCondition(projectId, { statusIds }) : sql`0`,
+      hasFollowUpsDue ? lte(welds.followUpDue, today) : undefined,
+    );
+  }
+  const inPeriod = (column: Column): SQL => isOnDays(column, preset);
+  return or(
+    inPeriod(welds.cutOutOn),
+    inArray(
+      welds.id,
+      db.select({ id: entries.weldId }).from(entries).where(inPeriod(entries.performedAt)),
+    ),
+    inArray(
+      welds.id,
+      db.select({ id: handStatuses.weldId }).from(handStatuses).where(inPeriod(handStatuses.setAt)),
+    ),
+  );
+}
+
+/** The welds of a report. */
+export async function reportCondition(
+  db: Db,
+  projectId: Id,
+  choices: ReportChoices,
+  today: CalendarDate,
+): Promise<SQL | undefined> {
+  const { preset, statusIds, welder, omittedDrawingIds } = choices;
+  const ofAnyStatus = and(
+    weldCondition(projectId, { welder: welder ?? undefined }),
+    sql`${isOneOf(welds.drawingId, omittedDrawingIds)} IS NOT 1`,
+    presetCondition(db, projectId, preset, today),
+  );
+  if (statusIds.length === 0) return ofAnyStatus;
+  if (preset.kind !== 'daily') return and(ofAnyStatus, weldCondition(projectId, { statusIds }));
+
+  // Only the current statuses are stored, and a Daily goes by those of its day.
+  const rules = await getStatusRules(db, projectId);
+  const rows = await db.select({ id: welds.id }).from(welds).where(ofAnyStatus);
+  const ofDays = await listFullWelds(
+    db,
+    rows.map(({ id }) => id),
+  );
+  return isOneOf(
+    welds.id,
+    ofDays.flatMap((weld) =>
+      statusIds.includes(weldAsReported(weld, choices, rules).statusId) ? weld.id : [],
+    ),
+  );
+}

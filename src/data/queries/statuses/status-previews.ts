@@ -1,0 +1,119 @@
+// Which statuses a change would alter, worked out by the rule that will apply it.
+import { eq, inArray, or } from 'drizzle-orm';
+
+import { validate } from '@/domain/forms/fields';
+import { projectStagesInput, type ProjectStagesInput } from '@/domain/welds/required-stages-input';
+import { editedFields, weldEditInput, type WeldEditInput } from '@/domain/welds/weld-edit-input';
+import type { Id, StatusLabel, Weld } from '@/domain/records';
+import { inBatches, noProgress } from '@/lib/progress';
+import { openStatusIds } from '@/domain/statuses/fixed-statuses';
+import { groupStatusChanges, type StatusChange } from '@/domain/statuses/status-changes';
+import { statusSummaryOf, type StatusRules } from '@/domain/statuses/weld-status';
+
+import { existing } from '../../sql/existing';
+import { listDrawings } from '../drawings/drawings';
+import { listHistories } from '../entries';
+import { listWeldIds } from '../welds/filtered-welds';
+import { getProject } from '../projects/projects';
+import { getWeld, listWeldsById } from '../welds/welds';
+import { entries, handStatuses, welds } from '../../schema';
+import type { Db } from '../../store';
+import { getStatusRules } from './status-rules';
+
+export interface StatusPreview {
+  projectName: string;
+  changes: StatusChange[];
+}
+
+interface Proposal {
+  rules?: Partial<StatusRules>;
+  edit?: (weld: Weld) => Partial<Weld>;
+}
+
+/** Empty where no status would change. */
+async function preview(
+  db: Db,
+  projectId: Id,
+  weldIds: readonly Id[],
+  proposal: Proposal,
+): Promise<StatusPreview[]> {
+  const [project, present, drawings] = await Promise.all([
+    getProject(db, projectId),
+    getStatusRules(db, projectId),
+    listDrawings(db, projectId),
+  ]);
+  const { name: projectName, weldIdScope } = existing(project, 'project');
+  const drawingNames = new Map(drawings.map(({ id, number, title }) => [id, number ?? title]));
+  function nameOf({ code, drawingId, loggedDrawing }: Weld): string {
+    const drawing = drawingNames.get(drawingId ?? '') ?? loggedDrawing;
+    return weldIdScope === 'drawing' && drawing ? `${code} (${drawing})` : code;
+  }
+
+  const rules = { ...present, ...proposal.rules };
+  const outcomes: { name: string; from: Id; to: Id }[] = [];
+  await inBatches(weldIds, noProgress, async (ids) => {
+    const [rows, historyOf] = await Promise.all([listWeldsById(db, ids), listHistories(db, ids)]);
+    for (const weld of rows) {
+      const edited = { ...weld, ...proposal.edit?.(weld) };
+      const to = statusSummaryOf(edited, historyOf(weld.id), rules).statusId;
+      outcomes.push({ name: nameOf(weld), from: weld.statusId, to });
+    }
+  });
+  const changes = groupStatusChanges(outcomes);
+  return changes.length > 0 ? [{ projectName, changes }] : [];
+}
+
+export async function previewProjectStages(
+  db: Db,
+  projectId: Id,
+  input: ProjectStagesInput,
+): Promise<StatusPreview[]> {
+  const rules = validate(projectStagesInput, input);
+  return preview(db, projectId, await listWeldIds(db, projectId, {}), { rules });
+}
+
+/** A new weld type can change a status too, where a rule hangs on it. */
+export async function previewWeldEdit(
+  db: Db,
+  weldIds: readonly Id[],
+  input: WeldEditInput,
+): Promise<StatusPreview[]> {
+  const edit = validate(weldEditInput, input);
+  const first = await getWeld(db, weldIds[0] ?? '');
+  const project = first && (await getProject(db, first.projectId));
+  if (!project) return [];
+  if (!edit.requiredStages && !project.stageRules.some(({ field }) => field in edit)) return [];
+  return preview(db, project.id, weldIds, { edit: (weld) => editedFields(weld, edit) });
+}
+
+/** By project. Only on these can that status's place or its Open item switch make a difference. */
+export async function listWeldsThatUse(db: Db, statusId: Id): Promise<Map<Id, Id[]>> {
+  const uses = [entries, handStatuses].map((table) =>
+    inArray(
+      welds.id,
+      db.select({ id: table.weldId }).from(table).where(eq(table.statusId, statusId)),
+    ),
+  );
+  const rows = await db
+    .select({ id: welds.id, projectId: welds.projectId })
+    .from(welds)
+    .where(or(...uses))
+    .orderBy(welds.sortKey);
+  const byProject = new Map<Id, Id[]>();
+  for (const { id, projectId } of rows)
+    if (!byProject.get(projectId)?.push(id)) byProject.set(projectId, [id]);
+  return byProject;
+}
+
+/** `labels` is the whole list as it would be, once that one has been moved or switched. */
+export async function previewStatusLabels(
+  db: Db,
+  changedId: Id,
+  labels: readonly StatusLabel[],
+): Promise<StatusPreview[]> {
+  const rules = { openStatusIds: openStatusIds(labels) };
+  const previews: StatusPreview[] = [];
+  for (const [projectId, weldIds] of await listWeldsThatUse(db, changedId))
+    previews.push(...(await preview(db, projectId, weldIds, { rules })));
+  return previews;
+}

@@ -1,0 +1,144 @@
+import { and, count, eq, gt, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
+
+import type { Id, Project, Weld } from '@/domain/records';
+import { tallyOf, type Tally } from '@/domain/statuses/tally';
+import type { WeldFilter } from '@/domain/welds/weld-filter';
+import { weldIdKey } from '@/domain/welds/weld-ids';
+
+import { holdsAny, isOneOf } from '../../sql/conditions';
+import { drawings, welds } from '../../schema';
+import type { Db } from '../../store';
+import { getPickLists } from '../labels/pick-lists';
+import { getProject } from '../projects/projects';
+import { bestMatchesFirst, searchCondition } from './weld-search';
+import { IS_TO_PLACE } from './welds';
+
+/** The one meaning of a filter, for the list, the map, the log and the report. */
+export function weldCondition(
+  projectId: Id,
+  filter: WeldFilter & { search?: never },
+): SQL | undefined {
+  const { statusIds = [], awaiting, drawingId, welder, followUp, isUnplaced } = filter;
+  return and(
+    eq(welds.projectId, projectId),
+    statusIds.length > 0 ? isOneOf(welds.statusId, statusIds) : undefined,
+    awaiting ? holdsAny(welds.awaited, [awaiting]) : undefined,
+    drawingId ? eq(welds.drawingId, drawingId) : undefined,
+    filter.hasNoDrawing ? isNull(welds.drawingId) : undefined,
+    welder ? holdsAny(welds.welderKeys, [weldIdKey(welder)]) : undefined,
+    followUp &&
+      { overdue: lt, today: eq, later: gt }[followUp.when](welds.followUpDue, followUp.on),
+    isUnplaced ? IS_TO_PLACE : undefined,
+  );
+}
+
+/** With the search, which has to read the drawings' names first. */
+async function matchCondition(
+  db: Db,
+  projectId: Id,
+  { search = '', ...filter }: WeldFilter,
+): Promise<SQL | undefined> {
+  return and(weldCondition(projectId, filter), await searchCondition(db, projectId, search));
+}
+
+type Scope = Project['weldIdScope'] | undefined;
+
+/** Natural order, and drawing by drawing where IDs restart on each. */
+function orderIn(scope: Scope, { search = '' }: WeldFilter): SQL[] {
+  const sheetOrder = sql`SELECT ${drawings.sortOrder} FROM ${drawings} WHERE ${drawings.id} = ${welds.drawingId}`;
+  return [
+    ...bestMatchesFirst(search),
+    ...(scope === 'drawing'
+      ? [
+          sql`(${sheetOrder}) NULLS LAST`,
+          sql`iif(${welds.drawingId} IS NULL, upper(${welds.loggedDrawing}), '')`,
+        ]
+      : []),
+    sql`${welds.sortKey}`,
+  ];
+}
+
+export async function weldOrder(db: Db, projectId: Id, filter: WeldFilter = {}): Promise<SQL[]> {
+  return orderIn((await getProject(db, projectId))?.weldIdScope, filter);
+}
+
+const LISTED = {
+  id: welds.id,
+  code: welds.code,
+  pinX: welds.pinX,
+  size: welds.size,
+  welders: welds.welders,
+  statusId: welds.statusId,
+  stages: welds.stages,
+};
+
+export type ListedWeld = Pick<Weld, keyof typeof LISTED> & { drawingName: string | null };
+
+/** What the rows of a list show, of as many welds as it has scrolled to. */
+export async function listWeldRows(
+  db: Db,
+  projectId: Id,
+  scope: Scope,
+  filter: WeldFilter,
+  most: number,
+): Promise<ListedWeld[]> {
+  const name = sql<
+    string | null
+  >`coalesce(${drawings.number}, ${drawings.title}, ${welds.loggedDrawing})`;
+  return db
+    .select({ ...LISTED, drawingName: name })
+    .from(welds)
+    .leftJoin(drawings, eq(drawings.id, welds.drawingId))
+    .where(await matchCondition(db, projectId, filter))
+    .orderBy(...orderIn(scope, filter))
+    .limit(most);
+}
+
+export async function listWeldIds(db: Db, projectId: Id, filter: WeldFilter): Promise<Id[]> {
+  const order = await weldOrder(db, projectId, filter);
+  // As one value, since thousands of rows take longer to hand over than to find.
+  const ids = sql<string>`json_group_array(${welds.id} ORDER BY ${sql.join(order, sql`, `)})`;
+  const [row] = await db.values<[string]>(
+    sql`SELECT ${ids} FROM ${welds} WHERE ${await matchCondition(db, projectId, filter)}`,
+  );
+  return JSON.parse(row?.[0] ?? '[]');
+}
+
+/** How many welds each status would show, with the rest of the filter as it is. */
+export async function countMatches(db: Db, projectId: Id, filter: WeldFilter): Promise<Tally> {
+  return tallyOf(
+    await db
+      .select({ statusId: welds.statusId, count: count() })
+      .from(welds)
+      .where(await matchCondition(db, projectId, { ...filter, statusIds: [] }))
+      .groupBy(welds.statusId),
+  );
+}
+
+export interface AwaitedStage {
+  stage: string;
+  count: number;
+}
+
+/** The same for each awaited stage, in the user's order. A weld may await several. */
+export async function countAwaiting(
+  db: Db,
+  projectId: Id,
+  filter: WeldFilter,
+): Promise<AwaitedStage[]> {
+  const condition = await matchCondition(db, projectId, { ...filter, awaiting: undefined });
+  const [rows, { method: listed }] = await Promise.all([
+    db
+      .select({ awaited: welds.awaited, weldCount: count() })
+      .from(welds)
+      .where(and(ne(welds.awaited, []), condition))
+      .groupBy(welds.awaited),
+    getPickLists(db),
+  ]);
+  const counts = new Map<string, number>();
+  for (const { awaited, weldCount } of rows)
+    for (const stage of awaited) counts.set(stage, (counts.get(stage) ?? 0) + weldCount);
+  return [...new Set([...listed, ...[...counts.keys()].sort()])]
+    .map((stage) => ({ stage, count: counts.get(stage) ?? 0 }))
+    .filter((awaited) => awaited.count > 0);
+}

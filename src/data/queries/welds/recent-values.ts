@@ -1,0 +1,27 @@
+import { desc, eq, sql } from 'drizzle-orm';
+
+import type { Dimension, Id, WeldFacts } from '@/domain/records';
+import { pickFacts, WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
+
+import { dimensions, welds } from '../../schema';
+import type { Db } from '../../store';
+
+/** How far back suggestions look, so that a form opens as fast in a large project. */
+const LOOKED_AT = 40;
+const NEWEST_FIRST = desc(sql`rowid`);
+
+/** The facts of the project's newest welds, newest first. */
+export async function listRecentFacts(db: Db, projectId: Id): Promise<WeldFacts[]> {
+  const recent = await db
+    .select()
+    .from(welds)
+    .where(eq(welds.projectId, projectId))
+    .orderBy(NEWEST_FIRST)
+    .limit(LOOKED_AT);
+  return recent.map((weld) => pickFacts(weld, WELD_FACT_KEYS));
+}
+
+/** What was measured lately, newest first. */
+export async function listRecentDimensions(db: Db): Promise<Dimension[]> {
+  return db.select().from(dimensions).orderBy(NEWEST_FIRST).limit(LOOKED_AT);
+}

@@ -1,0 +1,34 @@
+import { validate } from '@/domain/forms/fields';
+import { weldEditInput, type WeldEditInput } from '@/domain/welds/weld-edit-input';
+import type { Id, Welder } from '@/domain/records';
+import { correctedWelders } from '@/domain/welds/welder-correction';
+
+import type { Db } from '../../store';
+import { listHistories } from '../entries';
+import { listWeldsById } from './welds';
+
+export interface WelderCorrection {
+  entryId: Id;
+  copied: Welder[];
+  corrected: Welder[];
+}
+
+/** The entries that would change, if this edit of their welds corrects a mistake. */
+export async function listWelderCorrections(
+  db: Db,
+  weldIds: readonly Id[],
+  input: WeldEditInput,
+): Promise<WelderCorrection[]> {
+  const { welders } = validate(weldEditInput, input);
+  if (!welders) return [];
+  const [welds, historyOf] = await Promise.all([
+    listWeldsById(db, weldIds),
+    listHistories(db, weldIds),
+  ]);
+  return welds.flatMap((weld) =>
+    historyOf(weld.id).entries.flatMap((entry) => {
+      const corrected = correctedWelders(entry, weld.welders, welders);
+      return corrected ? { entryId: entry.id, copied: entry.welders, corrected } : [];
+    }),
+  );
+}

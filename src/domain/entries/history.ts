@@ -1,0 +1,70 @@
+import type { Entry, EntryKind, HandStatus, Id } from '../records';
+import {
+  compareEntries,
+  inspectionsInOrder,
+  isImported,
+  isNote,
+  latestEntry,
+  type Ordered,
+} from '../statuses/entry-order';
+import { isSameStage } from '../welds/stages';
+
+export const ENTRY_KIND_NAMES: Record<EntryKind, string> = {
+  initial: 'Initial inspection',
+  reinspection: 'Reinspection',
+  note: 'Note',
+};
+
+export const SET_BY_HAND = 'Status set by hand';
+
+export type HistoryLine<E extends Entry> = Pick<Entry, 'id' | 'performedAt' | 'sequence'> &
+  ({ entry: E; hand?: undefined } | { hand: HandStatus; entry?: undefined });
+
+/** A weld's entries and hand-set statuses as one list, oldest first, in the status rule's own order. */
+export function weldHistory<E extends Entry>(
+  entries: readonly E[],
+  byHand: readonly HandStatus[],
+  openStatusIds: readonly Id[] = [],
+): HistoryLine<E>[] {
+  const lineOf = (entry: E, { performedAt }: Ordered = entry): HistoryLine<E> => {
+    return { id: entry.id, performedAt, sequence: entry.sequence, entry };
+  };
+  const inspections = inspectionsInOrder(entries, ({ statusId }) =>
+    openStatusIds.includes(statusId ?? ''),
+  );
+  // An imported result may follow an entry that is dated later. It then sorts at that one's time.
+  const ranked = [
+    ...inspections.map((entry, at) =>
+      lineOf(entry, isImported(entry) ? latestEntry(inspections.slice(0, at + 1)) : entry),
+    ),
+    ...entries.filter(isNote).map((note) => lineOf(note)),
+    ...byHand.map((hand): HistoryLine<E> => {
+      return { id: hand.id, performedAt: hand.setAt, sequence: hand.sequence, hand };
+    }),
+  ];
+  return ranked.sort(compareEntries).map((line) => (line.entry ? lineOf(line.entry) : line));
+}
+
+type OfMethod = Ordered & Pick<Entry, 'method' | 'kind'>;
+
+/** By date alone, newest first, without notes. `currentResults` says which entries count. */
+export function latestPerMethod<E extends OfMethod>(entries: readonly E[]): E[] {
+  const latest: E[] = [];
+  for (const entry of entries
+    .filter((each) => !isNote(each))
+    .sort(compareEntries)
+    .reverse()) {
+    if (!latest.some(({ method }) => isSameStage(method, entry.method))) latest.push(entry);
+  }
+  return latest;
+}
+
+/** A weld's first entry of a method is that method's initial inspection. */
+export function usualKind(
+  method: string,
+  earlier: readonly Pick<Entry, 'method' | 'kind'>[],
+): EntryKind {
+  return earlier.some((entry) => !isNote(entry) && isSameStage(entry.method, method))
+    ? 'reinspection'
+    : 'initial';
+}

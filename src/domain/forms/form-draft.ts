@@ -1,0 +1,31 @@
+import type { StoredPath } from '../records';
+
+/** A screen with the parameters that say which record it shows. */
+export interface Place {
+  name: string;
+  params: Record<string, string>;
+}
+
+/** What a form held when it was last looked at. */
+export interface FormDraft {
+  /** The screens that led to the form, the form last. */
+  stack: Place[];
+  values: Record<string, unknown>;
+  /** What the form was handed that its address does not hold, such as the selected welds. */
+  handed?: unknown;
+}
+
+/** The same for one form on one record, and different for any other. */
+export function placeKey({ name, params }: Place): string {
+  return JSON.stringify([name, ...Object.entries(params).sort()]);
+}
+
+/** Every stored path anywhere in a draft: their fields are all named `path` or `…Path`. */
+export function pathsIn(draft: Omit<FormDraft, 'stack'>): StoredPath[] {
+  const paths = new Set<StoredPath>();
+  JSON.stringify([draft.values, draft.handed], (key, value: unknown) => {
+    if (typeof value === 'string' && value !== '' && /^path$|Path$/.test(key)) paths.add(value);
+    return value;
+  });
+  return [...paths];
+}

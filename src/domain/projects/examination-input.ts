@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import { EXAMINATION_NAMES } from '../records/examination';
+import { optionalText } from '../forms/fields';
+
+export const examinationInput = z.object({
+  contractor: optionalText,
+  standard: optionalText,
+  procedure: optionalText,
+  technique: optionalText,
+  lighting: optionalText,
+  surface: optionalText,
+  gauges: optionalText,
+} satisfies Record<keyof typeof EXAMINATION_NAMES, unknown>);
+
+export type ExaminationInput = z.input<typeof examinationInput>;

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { MAX_PROJECT_NAME_LENGTH } from '../records/size-limits';
+import { optionalDate, optionalText, requiredText } from '../forms/fields';
+import { inspectorInput } from '../inspectors/inspector-input';
+
+export const projectInput = z
+  .object({
+    name: requiredText('Enter a project name.', MAX_PROJECT_NAME_LENGTH),
+    client: optionalText,
+    site: optionalText,
+    jobNumber: optionalText,
+    inspectorId: z.string(),
+    /** Saved with the project, in place of `inspectorId`. */
+    newInspector: inspectorInput.nullable(),
+    startDate: optionalDate,
+    scopeNotes: optionalText,
+    weldIdScope: z.enum(['project', 'drawing']),
+  })
+  .refine((project) => project.inspectorId !== '' || project.newInspector !== null, {
+    path: ['inspectorId'],
+    error: 'Choose an inspector, or add a new one.',
+  });
+
+export type ProjectInput = z.input<typeof projectInput>;

@@ -1,0 +1,71 @@
+// Which amendments a report prints. An edit or a deletion can take a weld out of a report's scope, and
+// it must not then vanish unnamed from that report's next issue.
+import type { Amendment, FilterValues } from './amendment';
+import { dayOf, type CalendarDate } from '@/lib/dates';
+import type { Id } from '../records';
+import type { ReportChoices, ReportWeld } from './report';
+import { isInPeriod } from './report-lines';
+import { weldersOf } from '../welds/weld-facts';
+import { weldIdKey } from '../welds/weld-ids';
+
+export function mergeFilterValues(...all: (FilterValues | undefined)[]): FilterValues {
+  const merged: Record<string, string[]> = {};
+  for (const [key, values] of all.flatMap((each) => Object.entries(each ?? {})))
+    if (values.length > 0) merged[key] = [...new Set([...(merged[key] ?? []), ...values])];
+  return merged;
+}
+
+export const filterValuesOf = (weld: ReportWeld): FilterValues => ({
+  statusId: [weld.statusId],
+  drawingId: [weld.drawingId ?? ''],
+  welder: weldersOf(weld, weld.entries),
+  day: [
+    ...weld.entries.map(({ performedAt }) => dayOf(performedAt)),
+    ...weld.byHand.map(({ setAt }) => dayOf(setAt)),
+    ...(weld.cutOutOn ? [weld.cutOutOn] : []),
+  ],
+  followUpDue: weld.followUpDue ? [weld.followUpDue] : [],
+});
+
+const hadStatus = ({ statusId = [] }: FilterValues, chosen: readonly Id[]): boolean =>
+  statusId.some((id) => chosen.includes(id));
+
+function passedFilters(values: FilterValues, choices: ReportChoices): boolean {
+  const { drawingId = [''], welder: welders = [] } = values;
+  const { statusIds, welder, omittedDrawingIds } = choices;
+  return (
+    drawingId.some((id) => !omittedDrawingIds.includes(id)) &&
+    (statusIds.length === 0 || hadStatus(values, statusIds)) &&
+    (welder === null || welders.map(weldIdKey).includes(weldIdKey(welder)))
+  );
+}
+
+function passedPreset(values: FilterValues, choices: ReportChoices, today: CalendarDate): boolean {
+  const { day: days = [], followUpDue = [] } = values;
+  const { preset } = choices;
+  if (preset.kind === 'full') return true;
+  if (preset.kind === 'daily') return days.some((day) => isInPeriod(day, choices));
+  return (
+    hadStatus(values, preset.statusIds) ||
+    (preset.hasFollowUpsDue && followUpDue.some((due) => due <= today))
+  );
+}
+
+/** Those of its welds, and of welds that were in its scope as printed. A Daily adds those made on its days. */
+export function amendmentsInScope(
+  all: readonly Amendment[],
+  welds: readonly Pick<ReportWeld, 'id'>[],
+  choices: ReportChoices,
+  today: CalendarDate,
+): Amendment[] {
+  const weldIds = new Set(welds.map(({ id }) => id));
+  for (const { weldId, filterValues } of all) {
+    if (passedFilters(filterValues, choices) && passedPreset(filterValues, choices, today))
+      weldIds.add(weldId);
+  }
+  const isOfItsDays = ({ madeAt, filterValues }: Amendment): boolean =>
+    choices.preset.kind === 'daily' &&
+    isInPeriod(madeAt, choices) &&
+    passedFilters(filterValues, choices);
+  return all.filter((amendment) => weldIds.has(amendment.weldId) || isOfItsDays(amendment));
+}

@@ -1,0 +1,87 @@
+import type { Instant } from '@/lib/dates';
+import type { Id } from '../records';
+import { reportNumbersText } from './report-number';
+
+/** One thing that a report says of a record. */
+export interface PrintedValue {
+  field: string;
+  text: string;
+  /** The stored value, unless the text is just that. It is what is compared: wording can change. */
+  identity?: string;
+}
+
+/** A weld, an entry or a hand-set status, in words that outlast it. */
+export interface PrintedRecord {
+  weldCode: string;
+  drawingId: Id | null;
+  drawingName: string | null;
+  /** Names the entry; null for the weld itself. */
+  entryName: string | null;
+  /** An entry's place in the order of saving, which a log can change. It decides between two of one day. */
+  sequence?: number;
+  /** Only those that are given. */
+  values: Record<string, PrintedValue>;
+}
+
+/** Either side is empty where there was, or is, no value. */
+export interface Change {
+  field: string;
+  was: string;
+  now: string;
+}
+
+/**
+ * What reports choose their welds by: each value that a weld had when it was printed or amended.
+ * A `day` is that of an entry, a hand-set status or the cut-out. No drawing is an empty `drawingId`.
+ */
+export type FilterValues = Partial<
+  Record<'statusId' | 'drawingId' | 'welder' | 'day' | 'followUpDue', string[]>
+>;
+
+/** A change to something that an issued report printed. It is never edited or removed. */
+export interface Amendment extends Omit<PrintedRecord, 'values' | 'sequence'> {
+  id: Id;
+  projectId: Id;
+  /** The weld may no longer exist. */
+  weldId: Id;
+  /** The weld, entry or hand-set status. Null in an amendment of version 1. */
+  recordId: Id | null;
+  madeAt: Instant;
+  isDeletion: boolean;
+  /** A deleted record is back, with the values in `changes`. */
+  isRestoration: boolean;
+  changes: Change[];
+  /** The issued reports that printed the record. */
+  reportNumbers: string[];
+  filterValues: FilterValues;
+}
+
+/** With no `after`, the record is gone and every value is a change. */
+export function changesBetween(before: PrintedRecord, after: PrintedRecord | undefined): Change[] {
+  const meaning = (value: PrintedValue | undefined): string => value?.identity ?? value?.text ?? '';
+  const changes = Object.entries({ ...before.values, ...after?.values }).flatMap(
+    ([key, { field }]) => {
+      const [was, now] = [before.values[key], after?.values[key]];
+      return meaning(was) === meaning(now)
+        ? []
+        : { field, was: was?.text ?? '', now: now?.text ?? '' };
+    },
+  );
+  if (changes.length > 0 || before.sequence === after?.sequence) return changes;
+  return [
+    { field: 'Order in the history', was: `No. ${before.sequence}`, now: `No. ${after?.sequence}` },
+  ];
+}
+
+/** `Entry edited`, `Weld deleted` */
+export function amendmentTitle({ entryName, isDeletion, isRestoration }: Amendment): string {
+  const record = entryName ? 'Entry' : 'Weld';
+  if (isRestoration) return `${record} restored`;
+  return `${record} ${isDeletion ? 'deleted' : 'edited'}`;
+}
+
+/** `Printed in reports 001 to 004, 007` */
+export const printedIn = ({ reportNumbers }: Amendment): string =>
+  `Printed in ${reportNumbers.length === 1 ? 'report' : 'reports'} ${reportNumbersText(reportNumbers)}`;
+
+export const NO_VALUE = '(none)';

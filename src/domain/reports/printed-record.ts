@@ -1,0 +1,129 @@
+// What an amendment compares and quotes. A field that reports print belongs here too.
+import type { PrintedRecord, PrintedValue } from './amendment';
+import { formatDate, formatInstant, instantInFull, toMinute } from '@/lib/dates';
+import { ENTRY_KIND_NAMES, SET_BY_HAND } from '../entries/history';
+import { whenPerformed } from '../entries/imported-entries';
+import type { FullEntry, HandStatus, Photo, Weld, WeldFacts } from '../records';
+import { originalPath } from '../records/stored-path';
+import { factText, repairText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '../welds/weld-facts';
+import { countOf, joinParts, measurement } from '../records/wording';
+
+type Values = PrintedRecord['values'];
+/** `stored` goes with every text that the app has formatted. Objects go as lists, whose order is fixed. */
+type Given = [key: string, field: string, text: string | null, stored?: string | unknown[] | null];
+
+function valuesOf(given: readonly Given[]): Values {
+  const values: Record<string, PrintedValue> = {};
+  for (const [key, field, text, stored] of given) {
+    const identity = Array.isArray(stored) ? JSON.stringify(stored) : stored;
+    if (text) values[key] = identity ? { field, text, identity } : { field, text };
+  }
+  return values;
+}
+
+/** To a hundredth of a percent, so that a move too small to quote is none. */
+function pinValue({ pinX, pinY }: Weld): Given {
+  if (pinX === null || pinY === null) return ['pin', 'Pin', null];
+  const [x, y] = [Math.round(pinX * 10_000), Math.round(pinY * 10_000)];
+  const percent = (hundredths: number): string => `${(hundredths / 100).toFixed(2)}%`;
+  return ['pin', 'Pin', `${percent(x)} across, ${percent(y)} down`, [x, y]];
+}
+
+function factValues(weld: Weld): Given[] {
+  const stored: Partial<Record<keyof WeldFacts, Given[3]>> = {
+    welders: weld.welders.map(({ id, pass }) => [id, pass]),
+    heatNumbers: weld.heatNumbers,
+    weldDate: weld.weldDate,
+  };
+  return WELD_FACT_KEYS.map((key) => [key, WELD_FACT_NAMES[key], factText(weld, key), stored[key]]);
+}
+
+/** Of the weld's own columns, those that `weldValues` reads. */
+export const PRINTED_WELD_COLUMNS: (keyof Weld)[] = [
+  'code',
+  'drawingId',
+  'pinX',
+  'pinY',
+  'cutOutOn',
+  'replacesId',
+  ...WELD_FACT_KEYS,
+];
+
+/** Renaming its drawing, or the weld that it replaces, is no change to a weld. */
+export function weldValues(
+  weld: Weld,
+  names: Record<'drawing' | 'replaced', string | null>,
+): Values {
+  return valuesOf([
+    ['code', 'Weld ID', weld.code],
+    ['drawing', 'Drawing', names.drawing, weld.drawingId],
+    pinValue(weld),
+    ...factValues(weld),
+    ['cutOutOn', 'Cut out', weld.cutOutOn && formatDate(weld.cutOutOn), weld.cutOutOn],
+    ['replaces', 'Replaces', names.replaced, weld.replacesId],
+  ]);
+}
+
+function photoValue({ path, caption, takenAt, markup }: Photo, index: number): Given {
+  const text = joinParts(
+    `Photo ${index + 1}`,
+    caption,
+    takenAt && `taken ${formatInstant(takenAt)}`,
+    markup.length > 0 && countOf(markup.length, 'mark'),
+  );
+  return [originalPath(path), 'Photo', text, [caption, takenAt, markup]];
+}
+
+export function entryValues(entry: FullEntry): Values {
+  const { discontinuities, dimensions, repair, followUpDate, inspectorName, inspectorCert } = entry;
+  const closed = entry.closes.map(({ name }) => name);
+  const typed = dimensions.map(({ label, value, required, unit }) => [
+    label,
+    value,
+    required,
+    unit,
+  ]);
+  const measured = dimensions.map((each) => `${each.label} ${measurement(each)}`.trim());
+  return valuesOf([
+    [
+      'performedAt',
+      'Date and time',
+      whenPerformed(entry, instantInFull),
+      toMinute(entry.performedAt),
+    ],
+    ['kind', 'Type', ENTRY_KIND_NAMES[entry.kind], entry.kind],
+    ['method', 'Method', entry.method],
+    ['reportNumber', 'Method’s report', entry.reportNumber],
+    ['disposition', 'Disposition', entry.dispositionName],
+    ['status', 'Status', entry.statusName],
+    ['closes', 'Closes', closed.join(', '), closed],
+    ['observation', 'Observation', entry.observation],
+    ['discontinuities', 'Discontinuities', discontinuities.join(', '), discontinuities],
+    ['dimensions', 'Dimensions', measured.join('\n'), typed],
+    [
+      'repair',
+      'Repair',
+      repair && repairText(repair),
+      repair && [repair.number, repair.welder, repair.date],
+    ],
+    ['specRef', 'Reference', entry.specRef],
+    ['followUpDate', 'Follow-up', followUpDate && formatDate(followUpDate), followUpDate],
+    ['notes', 'Notes', entry.notes],
+    [
+      'inspector',
+      'Inspector',
+      joinParts(inspectorName, inspectorCert),
+      [inspectorName, inspectorCert],
+    ],
+    ...entry.photos.map(photoValue),
+  ]);
+}
+
+export const entryName = (entry: FullEntry): string =>
+  joinParts(ENTRY_KIND_NAMES[entry.kind], entry.method, whenPerformed(entry));
+
+export const handValues = ({ statusName }: HandStatus): Values =>
+  valuesOf([['status', 'Status', statusName]]);
+
+export const handName = ({ setAt }: HandStatus): string =>
+  joinParts(SET_BY_HAND, formatInstant(setAt));

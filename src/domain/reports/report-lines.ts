@@ -1,0 +1,106 @@
+// Which of a weld's entries and photos a report prints.
+import { dayOf, type CalendarDate, type Instant } from '@/lib/dates';
+import { weldHistory, type HistoryLine } from '../entries/history';
+import type { FullEntry, Id, Photo, StoredPath } from '../records';
+import type { ReportChoices, ReportSnapshot, ReportWeld } from './report';
+import { closerOf } from '../statuses/closing-entries';
+import { compareEntries, isNote } from '../statuses/entry-order';
+import { openStatusIds } from '../statuses/fixed-statuses';
+import { handStatusInForce } from '../statuses/hand-status';
+import { currentResults, unansweredNotes, type WeldHistory } from '../statuses/stage-results';
+
+type Settings = Pick<ReportSnapshot, 'choices' | 'statuses'>;
+type Lines = readonly HistoryLine<FullEntry>[];
+
+/** By the day on the clock where it was recorded, whatever the time zone here. */
+export const isInPeriod = (when: Instant | CalendarDate, { preset }: ReportChoices): boolean =>
+  preset.kind !== 'daily' ||
+  (preset.from <= dayOf(when) && dayOf(when) <= (preset.to ?? preset.from));
+
+/** Each stage's result, what closed it, what the rule leaves out, and the notes made since. */
+function currentEntries(history: WeldHistory<FullEntry>, openIds: readonly Id[]): FullEntry[] {
+  const { entries } = history;
+  const { results, closed, leftOut, openItems } = currentResults(history, openIds);
+  const open = results.filter((result) => openItems.includes(result));
+  const current = [
+    ...results,
+    ...closed.map((item) => closerOf(item, entries, openIds)),
+    ...leftOut,
+    ...unansweredNotes(entries, results),
+  ];
+  return entries.filter(
+    (entry) =>
+      current.includes(entry) ||
+      (isNote(entry) && open.some((item) => compareEntries(entry, item) > 0)),
+  );
+}
+
+function linesUnder({ entries, byHand }: ReportWeld, { choices, statuses }: Settings): Lines {
+  let shown = entries.filter(({ performedAt }) => isInPeriod(performedAt, choices));
+  let hands = byHand;
+  if (!choices.hasHistory) {
+    hands = byHand.filter((hand) => hand === handStatusInForce(entries, byHand));
+    shown = currentEntries({ entries: shown, byHand: hands }, openStatusIds(statuses));
+  }
+  return weldHistory(
+    shown,
+    hands.filter(({ setAt }) => isInPeriod(setAt, choices)),
+  );
+}
+
+/** Nearly every section asks, and a snapshot never changes. */
+const lastAsked = new WeakMap<ReportWeld, { choices: ReportChoices; lines: Lines }>();
+
+/** Oldest first. */
+export function printedLines(weld: ReportWeld, settings: Settings): Lines {
+  const last = lastAsked.get(weld);
+  if (last?.choices === settings.choices) return last.lines;
+  const lines = linesUnder(weld, settings);
+  lastAsked.set(weld, { choices: settings.choices, lines });
+  return lines;
+}
+
+/** Oldest first, notes included. */
+export const printedEntries = (weld: ReportWeld, settings: Settings): FullEntry[] =>
+  printedLines(weld, settings)
+    .map(({ entry }) => entry)
+    .filter((entry) => entry !== undefined);
+
+/** The lines that it prints, and those behind the status, stages and follow-up that every report gives. */
+export function linesVouchedFor(weld: ReportWeld, settings: Settings): Id[] {
+  const openIds = openStatusIds(settings.statuses);
+  const { results, closed, hand } = currentResults(weld, openIds);
+  const lines = [
+    ...printedLines(weld, settings),
+    ...results,
+    ...closed.flatMap((item) => closerOf(item, weld.entries, openIds) ?? []),
+    ...unansweredNotes(weld.entries, results).filter(({ followUpDate }) => followUpDate),
+    ...(hand ? [hand] : []),
+  ];
+  return [...new Set(lines.map(({ id }) => id))];
+}
+
+export const printedPhotos = (entry: FullEntry, { hasPhotos }: ReportChoices): Photo[] =>
+  hasPhotos ? entry.photos : [];
+
+export const printedFile = (
+  photo: Pick<Photo, 'path' | 'smallPath'>,
+  { photoSize }: ReportChoices,
+): StoredPath => (photoSize === 'small' ? photo.smallPath : photo.path);
+
+/** Whether the weld gets a record, besides its row in the index. */
+export function hasRecord(weld: ReportWeld, settings: Settings): boolean {
+  const { choices } = settings;
+  return (
+    choices.layout === 'full' ||
+    choices.recordStatusIds.includes(weld.statusId) ||
+    printedEntries(weld, settings).some(
+      (entry) =>
+        // A reject that was repaired or cut out since is still the story that the reader wants.
+        choices.recordStatusIds.includes(entry.statusId ?? '') ||
+        isNote(entry) ||
+        entry.notes ||
+        printedPhotos(entry, choices).length > 0,
+    )
+  );
+}

@@ -1,0 +1,58 @@
+import { dayOf, formatDate, type CalendarDate } from '@/lib/dates';
+import { IMPORTED } from '../entries/imported-entries';
+import type { FullEntry, Id } from '../records';
+import type { ReportSnapshot, ReportWeld } from './report';
+import { isImported } from '../statuses/entry-order';
+import { openStatusIds } from '../statuses/fixed-statuses';
+import { currentResults, isHandStatus, unansweredNotes } from '../statuses/stage-results';
+import { isSameStage } from '../welds/stages';
+import { joinParts, measurement } from '../records/wording';
+
+/** A stage's result, or a status set by hand, that keeps its weld open. */
+export interface OpenItem {
+  weld: ReportWeld;
+  statusId: Id;
+  /** `RT Reject`, or the name of a status set by hand. */
+  result: string;
+  finding: string;
+  followUpDate: CalendarDate | null;
+}
+
+function findingOf(entry: FullEntry): string {
+  const said = entry.observation?.toLowerCase() ?? '';
+  const unsaid = entry.discontinuities.filter((name) => !said.startsWith(name.toLowerCase()));
+  const found =
+    joinParts(unsaid.join(', '), entry.observation) ||
+    entry.dimensions.map((each) => `${each.label} ${measurement(each)}`).join(', ') ||
+    entry.notes;
+  return joinParts(isImported(entry) && joinParts(IMPORTED, entry.reportNumber), found);
+}
+
+function openItemsOn(weld: ReportWeld, openIds: readonly Id[]): OpenItem[] {
+  const { openItems, results } = currentResults(weld, openIds);
+  const notes = unansweredNotes(weld.entries, results);
+  const earliest = (entries: FullEntry[]): CalendarDate | null =>
+    entries.flatMap(({ followUpDate }) => followUpDate ?? []).sort()[0] ?? null;
+  return openItems.map((item) => {
+    const own = { weld, statusId: item.statusId ?? weld.statusId };
+    if (isHandStatus(item)) {
+      const finding = `Set by hand on ${formatDate(dayOf(item.setAt))}`;
+      return { ...own, result: item.statusName, finding, followUpDate: earliest(notes) };
+    }
+    const ofStage = notes.filter(({ method }) => !method || isSameStage(method, item.method));
+    return {
+      ...own,
+      result: `${item.method} ${item.dispositionName}`,
+      finding: findingOf(item),
+      followUpDate: earliest([item, ...ofStage]),
+    };
+  });
+}
+
+/** In the order of the welds. A weld that was cut out has none. */
+export function openItemsOf({ welds, statuses }: ReportSnapshot): OpenItem[] {
+  const openIds = openStatusIds(statuses);
+  return welds
+    .filter(({ statusId }) => openIds.includes(statusId))
+    .flatMap((weld) => openItemsOn(weld, openIds));
+}

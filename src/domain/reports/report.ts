@@ -1,0 +1,222 @@
+import type { Amendment } from './amendment';
+import { isWholeDate, dayOf, formatDate, type CalendarDate, type Instant } from '@/lib/dates';
+import { fileNameFor } from '../projects/file-name';
+import type {
+  Branding,
+  Drawing,
+  FullEntry,
+  HandStatus,
+  Id,
+  Inspector,
+  Project,
+  StatusLabel,
+  StoredPath,
+  Weld,
+} from '../records';
+import type { PastRevision } from '../revisions/revisions';
+import { openStatusIds } from '../statuses/fixed-statuses';
+import { weldAtEndOf } from '../statuses/past-status';
+import type { StatusRules } from '../statuses/weld-status';
+import { joinParts } from '../records/wording';
+
+/** Which welds and entries a report is about, before any filter. */
+export type Preset =
+  | { kind: 'full' }
+  /** One day, or a range that includes both, by the clock where each entry was recorded. */
+  | { kind: 'daily'; from: CalendarDate; to: CalendarDate | null }
+  /** A follow-up is due from its day on. */
+  | { kind: 'open'; statusIds: readonly Id[]; hasFollowUpsDue: boolean };
+
+/** What the user decides in the builder. */
+export interface ReportChoices {
+  /** Empty for the next in the project's series. */
+  number: string;
+  preset: Preset;
+  /** Those left out, so that a drawing added later is in unless the user says otherwise. */
+  omittedDrawingIds: readonly Id[];
+  /** Only welds with one of these; none means any. */
+  statusIds: readonly Id[];
+  welder: string | null;
+  hasPhotos: boolean;
+  hasHistory: boolean;
+  /** Compact gives a record only to a weld with photos, notes or, now or earlier, one of `recordStatusIds`. */
+  layout: 'full' | 'compact';
+  recordStatusIds: readonly Id[];
+  paper: 'letter' | 'a4';
+  mapPaper: 'same' | 'tabloid' | 'a3';
+  /** At most. */
+  photosPerRow: 1 | 2 | 4;
+  /** The 1600 px photos, or their 640 px copies. */
+  photoSize: 'full' | 'small';
+  /** With its owner, so that it can never stand over another inspector's name. */
+  signature: { path: StoredPath; inspectorId: Id } | null;
+}
+
+/** What a project's next report takes over from its last. */
+export type ReportFormat = Pick<ReportChoices, 'paper' | 'mapPaper' | 'photosPerRow'>;
+
+export const FULL_REPORT: ReportChoices = {
+  number: '',
+  preset: { kind: 'full' },
+  omittedDrawingIds: [],
+  statusIds: [],
+  welder: null,
+  hasPhotos: true,
+  hasHistory: true,
+  layout: 'full',
+  recordStatusIds: [],
+  paper: 'letter',
+  mapPaper: 'same',
+  photosPerRow: 4,
+  photoSize: 'full',
+  signature: null,
+};
+
+export interface ReportWeld extends Weld {
+  entries: FullEntry[];
+  byHand: HandStatus[];
+}
+
+export type Relative = Pick<Weld, 'id' | 'code' | 'drawingId' | 'replacesId'>;
+
+/** Everything that a report prints, read at one moment. */
+export interface ReportSnapshot {
+  number: string;
+  generatedAt: Instant;
+  choices: ReportChoices;
+  project: Project;
+  inspector: Inspector;
+  /** Null for the default header and the credit footer. */
+  branding: Branding | null;
+  statuses: StatusLabel[];
+  stageOrder: readonly string[];
+  drawings: Drawing[];
+  /** The earlier sheets of the project's drawings, oldest first. */
+  pastRevisions: PastRevision[];
+  /** In the order of the weld list. A Daily has them as they stood at the end of its last day. */
+  welds: ReportWeld[];
+  /** Every weld of the project that was cut out or replaces one, in the report or not. */
+  lineage: Relative[];
+  amendments: Amendment[];
+  omitted: {
+    /** Those that the user left out, and the number of welds on them. */
+    drawings: Drawing[];
+    weldCount: number;
+    /** Those with no weld that matches the preset and filters, and the welds that do not. */
+    bareDrawings: Drawing[];
+    unmatchedCount: number;
+    amendmentCount: number;
+    /** Entries of a Daily's welds that are dated after it. */
+    laterEntryCount: number;
+  };
+}
+
+export const PRESET_NAMES: Record<Preset['kind'], string> = {
+  full: 'Full',
+  daily: 'Daily',
+  open: 'Open items',
+};
+
+export function presetOf(
+  kind: Preset['kind'],
+  today: CalendarDate,
+  statuses: readonly StatusLabel[],
+): Preset {
+  if (kind === 'daily') return { kind, from: today, to: null };
+  if (kind === 'open') return { kind, statusIds: openStatusIds(statuses), hasFollowUpsDue: true };
+  return { kind };
+}
+
+export const periodText = (from: CalendarDate, to: CalendarDate | null): string =>
+  !to || from === to ? formatDate(from) : `${formatDate(from)} to ${formatDate(to)}`;
+
+/** The day at whose end a Daily takes its statuses. Null for the other kinds, which give the current ones. */
+export const statusDay = ({ preset }: ReportChoices): CalendarDate | null =>
+  preset.kind === 'daily' ? (preset.to ?? preset.from) : null;
+
+/** The day by which a follow-up counts as due. */
+export function followUpDay({ choices, generatedAt }: ReportSnapshot): CalendarDate {
+  const [day, today] = [statusDay(choices), dayOf(generatedAt)];
+  return day && day < today ? day : today;
+}
+
+export function weldAsReported(
+  weld: ReportWeld,
+  choices: ReportChoices,
+  rules: StatusRules,
+): ReportWeld {
+  const day = statusDay(choices);
+  return day ? weldAtEndOf(day, weld, rules) : weld;
+}
+
+const isNarrowed = ({ preset, statusIds, welder }: ReportChoices): boolean =>
+  preset.kind !== 'full' || statusIds.length > 0 || welder !== null;
+
+/** `Full`, `Daily · 5 Jan 2027`, `Full · filtered`: what tells issued reports apart in their list. */
+export function describeChoices(choices: ReportChoices): string {
+  const { preset, statusIds, welder, omittedDrawingIds } = choices;
+  return joinParts(
+    PRESET_NAMES[preset.kind],
+    preset.kind === 'daily' && periodText(preset.from, preset.to),
+    welder && `welder ${welder}`,
+    statusIds.length + omittedDrawingIds.length > 0 && 'filtered',
+  );
+}
+
+/** Why no report can be made of these choices. */
+export function choicesFault({ preset }: ReportChoices): string | null {
+  if (preset.kind === 'daily') {
+    if (!isWholeDate(preset.from)) return 'Enter the day of the report.';
+    if (preset.to && !isWholeDate(preset.to)) return 'Enter the whole last day, or clear it.';
+    if (preset.to && preset.to < preset.from) return 'The last day is before the first.';
+  }
+  return preset.kind === 'open' && preset.statusIds.length === 0 && !preset.hasFollowUpsDue
+    ? 'Choose a status, or follow-ups due.'
+    : null;
+}
+
+/** A report of some welds has no map of a drawing on which none of them lies. */
+export function sortDrawings<D extends Drawing>(
+  drawings: readonly D[],
+  welds: readonly Pick<Weld, 'drawingId'>[],
+  choices: ReportChoices,
+): Record<'shown' | 'unchosen' | 'bare', D[]> {
+  const used = new Set(welds.map(({ drawingId }) => drawingId));
+  const sorted: Record<'shown' | 'unchosen' | 'bare', D[]> = { shown: [], unchosen: [], bare: [] };
+  for (const drawing of drawings) {
+    if (choices.omittedDrawingIds.includes(drawing.id)) sorted.unchosen.push(drawing);
+    else sorted[isNarrowed(choices) && !used.has(drawing.id) ? 'bare' : 'shown'].push(drawing);
+  }
+  return sorted;
+}
+
+/** Nor of one on which none of them has a pin, though the register lists that drawing. */
+export function mappedDrawings<D extends Drawing>(
+  drawings: readonly D[],
+  welds: readonly Pick<Weld, 'drawingId' | 'pinX'>[],
+  choices: ReportChoices,
+): readonly D[] {
+  if (!isNarrowed(choices)) return drawings;
+  const pinned = new Set(welds.map(({ drawingId, pinX }) => pinX !== null && drawingId));
+  return drawings.filter(({ id }) => pinned.has(id));
+}
+
+const FILE_NAMES: Record<Preset['kind'], string> = {
+  full: 'Weld report',
+  daily: 'Daily report',
+  open: 'Open items',
+};
+
+/** Tells apart the reports that go in one email. A Daily has the days that it covers. */
+export function reportFileName({
+  project,
+  number,
+  generatedAt,
+  choices: { preset, welder },
+}: Pick<ReportSnapshot, 'project' | 'number' | 'generatedAt' | 'choices'>): string {
+  const kind = `${FILE_NAMES[preset.kind]} ${number}`;
+  const days =
+    preset.kind === 'daily' ? [preset.from, preset.to ?? preset.from] : [dayOf(generatedAt)];
+  const when = [...new Set(days)].join(' to ');
+  return fileNameFor(project, [kind, welder ? `Welder ${welder}` : '', when], 'pdf');
+}

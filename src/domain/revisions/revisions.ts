@@ -1,0 +1,115 @@
+import { chained, inverseOf, UNMOVED, type Alignment } from './alignment';
+import { dayOf, epochOf, formatDate, type Instant } from '@/lib/dates';
+import type { Drawing, Entry, Id, Sheet } from '../records';
+import type { TitleBlock } from '../drawings/title-block';
+import { nextWeldId, weldIdKey } from '../welds/weld-ids';
+
+/** A sheet that its drawing no longer shows. The current one is in the drawing's own record. */
+export interface PastRevision extends Sheet {
+  id: Id;
+  drawingId: Id;
+  /** The order in which a drawing's sheets stopped being current. */
+  sequence: number;
+  revision: string | null;
+  endedAt: Instant;
+  /** Onto the revision that superseded it. Null for one that was reverted. */
+  toNext: Alignment | null;
+  /** From the current sheet onto a reverted one. Version 1 of the app did not keep it. */
+  fromCurrent: Alignment | null;
+}
+
+type Labelled = Pick<Drawing, 'revision'>;
+
+export const isSuperseded = (past: PastRevision): past is PastRevision & { toNext: Alignment } =>
+  past.toNext !== null;
+
+export function sheetOf(source: Sheet): Sheet {
+  const { imagePath, thumbnailPath, pdfPath, widthPx, heightPx, sourceType, sourcePage } = source;
+  return { imagePath, thumbnailPath, pdfPath, widthPx, heightPx, sourceType, sourcePage };
+}
+
+export const revisionName = ({ revision }: Labelled): string =>
+  revision ? `Rev ${revision}` : 'Unmarked';
+
+/** `superseded 6 Jan 2027` */
+export const revisionFate = (past: PastRevision): string =>
+  `${isSuperseded(past) ? 'superseded' : 'reverted'} ${formatDate(dayOf(past.endedAt))}`;
+
+/** `Supersedes Rev B, Rev A`; null for a drawing's first sheet. */
+export function earlierRevisions(past: readonly PastRevision[]): string | null {
+  const names = past.filter(isSuperseded).map(revisionName).reverse();
+  return names.length > 0 ? `Supersedes ${names.join(', ')}` : null;
+}
+
+/** A → B, 0 → 1, P09 → P10: revisions count up as weld IDs do. */
+export const nextRevision = ({ revision }: Labelled): string =>
+  revision ? nextWeldId(revision, []) : 'A';
+
+/** Reports name a revision by its label, so two that stand may not share one. */
+export function takenLabelError(
+  label: string,
+  drawing: Labelled,
+  past: readonly PastRevision[],
+): string | null {
+  const twin = [drawing, ...past.filter(isSuperseded)].find(
+    ({ revision }) => revision !== null && weldIdKey(revision) === weldIdKey(label),
+  );
+  return twin ? `This drawing already has revision ${twin.revision}. Enter another.` : null;
+}
+
+/** The label that a new sheet prints, since a revision may be skipped; failing that, the next. */
+export const proposedRevision = (
+  { revision }: TitleBlock,
+  drawing: Labelled,
+  past: readonly PastRevision[],
+): string =>
+  revision && !takenLabelError(revision, drawing, past) ? revision : nextRevision(drawing);
+
+/** Where a new sheet's title block says that it is another drawing, or no new revision. */
+export function wrongSheetWarning(
+  printed: TitleBlock,
+  drawing: Pick<Drawing, 'number' | 'revision'>,
+  past: readonly PastRevision[],
+): string | null {
+  const [read, own] = [weldIdKey(printed.number ?? ''), weldIdKey(drawing.number ?? '')];
+  // A register may leave out a prefix that the sheet prints, or add one.
+  if (!read.endsWith(own) && !own.endsWith(read))
+    return `Its title block reads ${printed.number}, not ${drawing.number}. Check that this is the right sheet.`;
+  return printed.revision && takenLabelError(printed.revision, drawing, past)
+    ? `Its title block reads Rev ${printed.revision}, which this drawing has already. Check that this is the new sheet.`
+    : null;
+}
+
+/** From a superseded revision onto the current one, through all between. `all` is oldest first. */
+export function alignmentToCurrent(from: PastRevision, all: readonly PastRevision[]): Alignment {
+  return all
+    .filter(isSuperseded)
+    .filter(({ sequence }) => sequence >= from.sequence)
+    .reduce((so, { toNext }) => chained(so, toNext), UNMOVED);
+}
+
+/** From the current sheet onto the one before it, or onto a reverted one. */
+export const alignmentBackTo = (past: PastRevision): Alignment | null =>
+  isSuperseded(past) ? inverseOf(past.toNext) : past.fromCurrent;
+
+/** Whether it must be kept. A reverted sheet on which no entry was made need not be. */
+export const isOnRecord = (past: PastRevision, inspectedIds: readonly Id[]): boolean =>
+  isSuperseded(past) || inspectedIds.includes(past.id);
+
+/**
+ * Which of a drawing's sheets an entry with no link was made on, by when it was saved and the label
+ * that it copied; none for the current one. A revert loses the time at which its sheet came in, so
+ * where no label fits, the reverted sheet is taken: it then cannot be deleted.
+ */
+export function pastRevisionOf(
+  entry: Pick<Entry, 'createdAt' | 'drawingRevision'>,
+  past: readonly PastRevision[],
+  current?: Labelled,
+): PastRevision | undefined {
+  const savedAt = epochOf(entry.createdAt);
+  const since = past.filter(({ endedAt }) => epochOf(endedAt) >= savedAt);
+  const last = since.findIndex((each) => isSuperseded(each) && epochOf(each.endedAt) > savedAt);
+  const possible = last < 0 ? since : since.slice(0, last + 1);
+  const fits = (sheet?: Labelled): boolean => sheet?.revision === entry.drawingRevision;
+  return possible.find(fits) ?? (last < 0 && fits(current) ? undefined : possible[0]);
+}

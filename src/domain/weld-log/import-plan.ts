@@ -1,0 +1,117 @@
+// What importing a log would do to a project. The preview shows it, and the command saves just that.
+import { identifyRows, type IdentifiedRow, type IdentifiedRows } from './identify-rows';
+import type { ImportBasis, ImportTarget } from './import-target';
+import { statusNamed } from './meant-results';
+import { mergeLogged, type Merge, type MergeChoices } from './log-merge';
+import { subProgress, mapInSlices, noProgress } from '@/lib/progress';
+import { isImported } from '../statuses/entry-order';
+import { withCutOut } from '../statuses/fixed-statuses';
+import type { LoggedWeld } from './weld-log';
+
+export type { IdClash } from './identify-rows';
+
+export interface ImportChoices extends MergeChoices {
+  /** The answer to an `IdClash`. Until it is given, the welds count as different. */
+  idsRestart?: boolean;
+}
+
+export interface PlannedWeld extends IdentifiedRow, Merge {}
+
+export interface ImportPlan extends Omit<IdentifiedRows, 'rows'> {
+  basis: ImportBasis;
+  added: PlannedWeld[];
+  changed: PlannedWeld[];
+  unchanged: PlannedWeld[];
+  /** The `idClash` has no answer yet. */
+  isUndecided: boolean;
+  /** What an empty project will require of every weld, where an export has that otherwise. */
+  requiredStages: string[] | null;
+}
+
+function stagesToRequire(log: readonly LoggedWeld[], target: ImportTarget): string[] | null {
+  const stages = log[0]?.exported?.projectStages;
+  if (!stages || target.welds.length > 0) return null;
+  return `${stages}` === `${target.basis.rules.requiredStages}` ? null : stages;
+}
+
+/** Without it, an open item could be lost and its weld look accepted. */
+function missingStatus(
+  { results, exported }: LoggedWeld,
+  { statuses }: ImportBasis,
+): string | undefined {
+  if (!exported || statuses.length === 0) return undefined;
+  return [
+    exported.hand?.statusName,
+    ...results.map(({ stated }) => (stated?.dispositionName ? stated.statusName : undefined)),
+  ].find((name) => name && !statusNamed(statuses, name));
+}
+
+/** The same entries give another status under other settings, or the cell was typed over. */
+function statusWarnings({ logged, current, status }: PlannedWeld, basis: ImportBasis): string[] {
+  if (current || !logged.exported) return [];
+  const statuses = withCutOut(basis.statuses);
+  const said = statusNamed(statuses, logged.exported.statusName);
+  const given = statuses.find(({ id }) => id === status.statusId);
+  return said && given && said !== given
+    ? [`the file says ${said.name}, but here its results give ${given.name}`]
+    : [];
+}
+
+/** A result typed in the wrong row is taken out again, and must not stand here unnoticed. */
+function blankWarnings({ logged, current }: PlannedWeld, stages: ReadonlySet<string>): string[] {
+  const blank = (current?.last?.results ?? []).filter(
+    ({ method }) =>
+      stages.has(method) &&
+      !logged.results.some((result) => result.method === method) &&
+      current?.entries.some((entry) => isImported(entry) && entry.method === method),
+  );
+  return [...new Set(blank.map(({ method }) => method))].map(
+    (method) => `no ${method} result here; the one from an earlier log stays until you delete it`,
+  );
+}
+
+export async function planImport(
+  log: readonly LoggedWeld[],
+  target: ImportTarget,
+  choices: ImportChoices,
+  progress = noProgress,
+): Promise<ImportPlan> {
+  const { rows, ...found } = await identifyRows(
+    log,
+    target,
+    choices.idsRestart,
+    subProgress(progress, 0, 0),
+  );
+  const requiredStages = stagesToRequire(log, target);
+  const plan: ImportPlan = {
+    ...found,
+    ...{ basis: target.basis, added: [], changed: [], unchanged: [], requiredStages },
+    isUndecided: found.idClash !== null && choices.idsRestart === undefined,
+  };
+  const basis = {
+    ...target.basis,
+    rules: { ...target.basis.rules, ...(requiredStages && { requiredStages }) },
+  };
+  const stages = new Set(log.flatMap(({ results }) => results.map(({ method }) => method)));
+
+  await mapInSlices(rows, progress, (identified) => {
+    const { logged, current, code, placement } = identified;
+    const { row } = logged;
+    const missing = missingStatus(logged, basis);
+    if (missing) {
+      const reason = `there is no status “${missing}” here; add it in Settings, and import again`;
+      return void plan.skipped.push({ row, reason });
+    }
+    const weld = { ...identified, ...mergeLogged(logged, current, choices, basis) };
+    for (const reason of [
+      ...weld.warnings,
+      ...statusWarnings(weld, basis),
+      ...blankWarnings(weld, stages),
+    ])
+      plan.warnings.push({ row, reason });
+    if (!current) plan.added.push(weld);
+    else if (weld.isChanged || placement || code !== current.code) plan.changed.push(weld);
+    else plan.unchanged.push(weld);
+  });
+  return plan;
+}

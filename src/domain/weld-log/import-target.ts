@@ -1,0 +1,37 @@
+import type { NumberedDrawing } from '../drawings/drawing-numbers';
+import type { Disposition, Entry, StatusLabel, Weld, WeldIdScope } from '../records';
+import type { WeldHistory } from '../statuses/stage-results';
+import type { StatusRules } from '../statuses/weld-status';
+import type { LastLogged } from './weld-log';
+
+export interface ProjectWeld extends Weld, WeldHistory<Entry> {
+  last: LastLogged | null;
+}
+
+/** A plan holds for as long as these stay as they are. */
+export interface ImportBasis {
+  changeCount: number;
+  weldIdScope: WeldIdScope;
+  rules: StatusRules;
+  statuses: readonly StatusLabel[];
+  dispositions: readonly Disposition[];
+}
+
+/** The project that a log goes into. */
+export interface ImportTarget {
+  basis: ImportBasis;
+  drawings: readonly NumberedDrawing[];
+  welds: readonly ProjectWeld[];
+}
+
+export const EMPTY_PROJECT: ImportTarget = {
+  basis: {
+    changeCount: 0,
+    weldIdScope: 'project',
+    rules: { requiredStages: [], stageRules: [], openStatusIds: [], stageOrder: [] },
+    statuses: [],
+    dispositions: [],
+  },
+  drawings: [],
+  welds: [],
+};

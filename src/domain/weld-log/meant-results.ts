@@ -1,0 +1,125 @@
+// A row's results once their words have a meaning, and how one compares with an entry.
+import { dayPerformed } from '../entries/imported-entries';
+import { nameKey } from '../labels/labels';
+import type { Entry, Id, StatusLabel } from '../records';
+import { PENDING } from '../statuses/fixed-statuses';
+import { isSameStage } from '../welds/stages';
+import { weldIdKey } from '../welds/weld-ids';
+import type { LastResult, LoggedResult, Meanings } from './weld-log';
+import type { ImportBasis } from './import-target';
+
+export type Verdict = Pick<Entry, 'dispositionId' | 'dispositionName' | 'statusId' | 'statusName'>;
+
+export interface MeantResult extends LoggedResult {
+  verdict: Verdict;
+}
+
+export type IsOpen = (line: Pick<Entry, 'statusId'>) => boolean;
+
+export const isOpenAmong =
+  (openStatusIds: readonly Id[]): IsOpen =>
+  ({ statusId }) =>
+    openStatusIds.includes(statusId ?? '');
+
+export const statusNamed = (
+  statuses: readonly StatusLabel[],
+  name: string,
+): StatusLabel | undefined =>
+  statuses.find((status) => status.name === name) ??
+  statuses.find((status) => nameKey(status.name) === nameKey(name));
+
+function verdictOf(
+  { stated, wordKey }: LoggedResult,
+  meanings: Meanings,
+  { dispositions, statuses }: ImportBasis,
+): Verdict | null {
+  const disposition = stated ? undefined : dispositions.find(({ id }) => id === meanings[wordKey]);
+  if (!stated && !disposition) return null;
+  const status = stated?.dispositionName
+    ? statusNamed(statuses, stated.statusName)
+    : statuses.find(({ id }) => id === disposition?.statusId);
+  return {
+    dispositionId: disposition?.id ?? null,
+    dispositionName: disposition?.name ?? stated?.dispositionName ?? null,
+    statusId: status?.id ?? null,
+    statusName: status?.name ?? null,
+  };
+}
+
+/** A file does not keep every control character, nor the kind of a line break. */
+export const withoutControls = (text: string): string =>
+  text.replace(/[\0-\x1f\uFEFF]/g, '').trim();
+
+export const isSameReport = (a: string | null, b: string | null): boolean =>
+  a === b || weldIdKey(withoutControls(a ?? '')) === weldIdKey(withoutControls(b ?? ''));
+
+export const asLastResult = ({ method, verdict, day, reportNumber }: MeantResult): LastResult => ({
+  method,
+  dispositionId: verdict.dispositionId,
+  day,
+  reportNumber,
+});
+
+export const repeats = (result: MeantResult, earlier: LastResult): boolean =>
+  result.verdict.dispositionId === earlier.dispositionId &&
+  result.day === earlier.day &&
+  isSameReport(result.reportNumber, earlier.reportNumber);
+
+/** A word with no meaning makes no result, and nor does one that only repeats the last of its stage. */
+export function meantResults(
+  results: readonly LoggedResult[],
+  meanings: Meanings,
+  basis: ImportBasis,
+): MeantResult[] {
+  const meant: MeantResult[] = [];
+  for (const logged of results) {
+    const verdict = verdictOf(logged, meanings, basis);
+    if (!verdict) continue;
+    const result = { ...logged, verdict };
+    const before = meant.findLast(({ method }) => isSameStage(method, result.method));
+    // In the app's own export, each result is an entry.
+    const isRepeat =
+      before &&
+      !result.closesStages &&
+      repeats(result, asLastResult(before)) &&
+      JSON.stringify(result.repair) === JSON.stringify(before.repair);
+    if (!isRepeat) meant.push(result);
+  }
+  return meant;
+}
+
+export function hasVerdictOf({ verdict }: MeantResult, entry: Entry): boolean {
+  if (verdict.dispositionId && entry.dispositionId)
+    return verdict.dispositionId === entry.dispositionId;
+  return (
+    nameKey(verdict.dispositionName ?? '') === nameKey(entry.dispositionName ?? '') &&
+    (verdict.statusId ?? PENDING) === (entry.statusId ?? PENDING)
+  );
+}
+
+/** The result adds nothing to the entry. A blank cell contradicts nothing. */
+export const agreesWith = (result: MeantResult, entry: Entry): boolean =>
+  hasVerdictOf(result, entry) &&
+  (!result.day || result.day === dayPerformed(entry)) &&
+  (!result.reportNumber || isSameReport(result.reportNumber, entry.reportNumber));
+
+export const equals = (result: MeantResult, entry: Entry): boolean =>
+  hasVerdictOf(result, entry) &&
+  result.day === dayPerformed(entry) &&
+  isSameReport(result.reportNumber, entry.reportNumber) &&
+  (result.followUpDate === undefined || result.followUpDate === entry.followUpDate);
+
+/**
+ * It is where two of these hold: another report number, a later date, another verdict. So is any other
+ * verdict after an open item. Otherwise the result corrects the entry.
+ */
+export function isNewExamination(result: MeantResult, entry: Entry, isOpen: IsOpen): boolean {
+  const [day, report] = [dayPerformed(entry), entry.reportNumber];
+  const hasOtherVerdict = !hasVerdictOf(result, entry);
+  const signs = [
+    hasOtherVerdict,
+    report && result.reportNumber && !isSameReport(report, result.reportNumber),
+    day && result.day && result.day > day,
+  ];
+  return signs.filter(Boolean).length >= 2 || (hasOtherVerdict && isOpen(entry));
+}

@@ -1,0 +1,24 @@
+// What settles a match that names alone leave open.
+import { factText, NO_FACTS, WELD_FACT_KEYS } from '../welds/weld-facts';
+import { weldIdKey } from '../welds/weld-ids';
+import type { KnownName, RowName } from './weld-names';
+
+/** Earlier logs had the weld on another line or spool than this row gives. */
+export function isElsewhere(row: RowName, { line, spool, weld }: KnownName): boolean {
+  const differs = (given: string | null, logged: string | null, now: string | null): boolean =>
+    given !== null &&
+    logged !== null &&
+    given !== logged &&
+    !`${logged}, ${now}`.split(', ').some((part) => weldIdKey(part) === weldIdKey(given));
+  return differs(row.line, line, weld.location) || differs(row.spool, spool, weld.spool);
+}
+
+/** The facts on which a row agrees with a weld, as logged or as it is now, less those on which it does not. */
+export function resemblance({ logged }: RowName, { weld }: KnownName): number {
+  const versions = [weld, { ...NO_FACTS, ...weld.last?.facts }];
+  return WELD_FACT_KEYS.reduce((sum, key) => {
+    const given = factText(logged.facts, key);
+    const known = given ? versions.flatMap((facts) => factText(facts, key) || []) : [];
+    return known.length === 0 ? sum : sum + (known.includes(given) ? 1 : -1);
+  }, 0);
+}

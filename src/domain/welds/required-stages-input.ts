@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import type { StageRule } from '../records';
+import { inStageOrder } from './stages';
+import { WELD_FACT_KEYS } from './weld-facts';
+import { requiredText } from '../forms/fields';
+
+/** The usual one first. */
+export const RULE_FIELDS = [...new Set(['weldType', ...WELD_FACT_KEYS])].filter(
+  (key): key is StageRule['field'] => key !== 'weldDate' && key !== 'remarks',
+);
+
+/** Each stage once. */
+export const stageList = z
+  .array(requiredText('Name the stage.'))
+  .transform((stages) => inStageOrder(stages, stages));
+
+export const projectStagesInput = z.object({
+  requiredStages: stageList,
+  stageRules: z.array(
+    z.object({
+      field: z.enum(RULE_FIELDS, 'Choose a field.'),
+      value: requiredText('Choose or enter a value.'),
+      stages: stageList.refine(
+        (stages) => stages.length > 0,
+        'Choose a stage, or remove the rule.',
+      ),
+    }),
+  ),
+});
+
+export type ProjectStagesInput = z.input<typeof projectStagesInput>;

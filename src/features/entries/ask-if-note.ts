@@ -1,0 +1,28 @@
+import { SaveCancelled } from '@/lib/failures';
+import type { EntryInput } from '@/domain/entries/entry-input';
+import type { Entry } from '@/domain/records';
+import { openItemName } from '@/domain/statuses/status-words';
+import { ask, confirm } from '@/ui/ask';
+
+/** An inspection with no disposition takes the place of a result. Mostly a note was meant. */
+export async function askIfNote(values: EntryInput, hasResult: boolean): Promise<EntryInput> {
+  if (values.dispositionId !== '' || !hasResult) return values;
+  const kind = await ask<EntryInput['kind']>({
+    title: 'A note, or an inspection?',
+    message: `No disposition is chosen. A note changes nothing. An inspection takes the place of any ${values.method} result and its follow-up, and leaves ${values.method} awaited.`,
+    answers: [
+      { value: 'note', label: 'Save as note', kind: 'main' },
+      { value: values.kind, label: 'Save as inspection' },
+    ],
+  });
+  if (!kind) throw new SaveCancelled();
+  return { ...values, kind };
+}
+
+/** A saved result never becomes a note, which would quietly bring back the result before it. */
+export async function confirmNoDisposition(values: EntryInput, entry: Entry): Promise<void> {
+  if (values.dispositionId !== '' || !entry.statusId) return;
+  const effect = `No disposition is chosen. The entry stays as an inspection, with no ${values.method} result.`;
+  if (!(await confirm(`Withdraw the ${openItemName(entry)}?`, effect, 'Withdraw')))
+    throw new SaveCancelled();
+}

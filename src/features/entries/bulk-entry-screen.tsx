@@ -1,0 +1,150 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+
+import { addEntryToEach } from '@/data/commands/entries/entries';
+import { listSelectedWelds, type SelectedWeld } from '@/data/queries/welds/welds';
+import { getStageInHand } from '@/data/queries/statuses/stage-in-hand';
+import { listWeldsSoFar } from '@/data/queries/statuses/welds-so-far';
+import type { Store } from '@/data/store';
+import { planBulkEntry, toInspectTogether } from '@/domain/entries/bulk-entry';
+import { newEntryValues } from '@/domain/entries/entry-values';
+import { Refusal } from '@/lib/failures';
+import { entryInput, type EntryInput } from '@/domain/entries/entry-input';
+import type { Id } from '@/domain/records';
+import { isNote } from '@/domain/statuses/entry-order';
+import { countOf } from '@/domain/records/wording';
+import { goBack } from '@/ui/header';
+import { Deferred } from '@/ui/deferred';
+import { Notice } from '@/ui/notice';
+
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { usePhotoIntake } from '../photos/use-photo-intake';
+import { useBulkInput, type Done } from '../selection/bulk-screen';
+import { SelectedWelds } from '../selection/selected-welds';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useLabels } from '@/app-kit/labels/labels';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useReadOnce } from '@/app-kit/queries/use-read';
+import { askIfNote } from './ask-if-note';
+import { BulkClosingField } from './bulk-closing-field';
+import { EntryFields } from './entry-fields';
+import { FractionKeys, useTypedField } from './fraction-keys';
+import { StatusForecast } from './status-forecast';
+import { useBulkPlan } from './use-bulk-plan';
+import { draftEntryOf } from './use-draft-entry';
+
+export function BulkEntryScreen(): ReactElement {
+  const { projectId } = useLocalSearchParams<{ projectId: Id }>();
+  const call = useBulkInput();
+  const welds = useReadOnce(listSelectedWelds, call?.input ?? []);
+  const stage = useReadOnce(getStageInHand, projectId);
+  if (!call) return <Redirect href={`/projects/${projectId}?tab=welds`} />;
+  if (!welds || !stage) return <AbsentScreen noun="welds" />;
+  return (
+    <BulkEntryForm
+      projectId={projectId}
+      selectedIds={call.input}
+      selected={welds}
+      stage={stage}
+      onDone={call.finish}
+    />
+  );
+}
+
+interface Props {
+  projectId: Id;
+  selectedIds: readonly Id[];
+  selected: SelectedWeld[];
+  stage: string;
+  onDone: (done: Done) => void;
+}
+
+function BulkEntryForm({ projectId, selectedIds, selected, stage, onDone }: Props): ReactElement {
+  const store = useStore();
+  const { dispositions } = useLabels();
+  const welds = useMemo(() => toInspectTogether(selected), [selected]);
+  const weldIds = useMemo(() => welds.map(({ id }) => id), [welds]);
+  const leftOut = selected.length - welds.length;
+  const specRef = welds[0]?.specRef ?? null;
+  const isShared = welds.every((weld) => weld.specRef === specRef);
+  const form = useCheckedForm(
+    entryInput,
+    newEntryValues(store.now(), stage, isShared ? specRef : null),
+  );
+  const photos = usePhotoIntake(form);
+  const typed = useTypedField();
+
+  async function save(typedValues: EntryInput, saver: Store): Promise<Done> {
+    const read = await store.read((db) => listWeldsSoFar(db, projectId, weldIds));
+    const values = await askIfNote(
+      typedValues,
+      read.welds.some(({ entries }) => entries.some(({ statusId }) => statusId)),
+    );
+    const included = isNote(values)
+      ? read.welds
+      : planBulkEntry(draftEntryOf(values, dispositions), read.welds, read.rules, values.closesIds)
+          .included;
+    if (included.length === 0)
+      throw new Refusal(
+        'Each of these welds has an open item that this would close. To close them, tick the box.',
+      );
+    const undo = await addEntryToEach(
+      saver,
+      included.map(({ id }) => id),
+      values,
+    );
+    const skipped = read.welds.length - included.length;
+    const rest = skipped > 0 ? ` ${skipped} with an open item left out.` : '';
+    return {
+      message: `${isNote(values) ? 'Note' : 'Entry'} saved on ${countOf(included.length, 'weld')}.${rest}`,
+      undo,
+    };
+  }
+
+  return (
+    <FormScreen
+      title={`Inspect ${countOf(welds.length, 'weld')}`}
+      subtitle="Each gets this entry"
+      form={form}
+      handed={selectedIds}
+      hasWorkInHand={photos.hasWorkInHand}
+      beforeSave={photos.settle}
+      onSave={save}
+      onSaved={(done) => {
+        onDone(done);
+        goBack();
+      }}
+      footer={
+        <>
+          {typed.name && <FractionKeys name={typed.name} />}
+          <Deferred>
+            <BulkForecast projectId={projectId} weldIds={weldIds} isHidden={Boolean(typed.name)} />
+          </Deferred>
+        </>
+      }
+    >
+      <SelectedWelds welds={welds} />
+      {leftOut > 0 && <Notice message={`Left out: ${countOf(leftOut, 'cut-out weld')}.`} />}
+      <EntryFields projectId={projectId} photos={photos} typed={typed}>
+        <Deferred>
+          <BulkClosingField projectId={projectId} weldIds={weldIds} />
+        </Deferred>
+      </EntryFields>
+    </FormScreen>
+  );
+}
+
+function BulkForecast({
+  projectId,
+  weldIds,
+  isHidden,
+}: {
+  projectId: Id;
+  weldIds: readonly Id[];
+  isHidden: boolean;
+}): ReactElement | null {
+  const plan = useBulkPlan(projectId, weldIds);
+  if (!plan || isHidden) return null;
+  return <StatusForecast draft={plan.draft} welds={plan.included} rules={plan.rules} />;
+}

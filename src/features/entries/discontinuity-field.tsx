@@ -1,0 +1,28 @@
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import type { EntryInput } from '@/domain/entries/entry-input';
+import { Chip, ChipRow } from '@/ui/chip';
+import { Field } from '@/ui/field';
+
+import { useLabels } from '@/app-kit/labels/labels';
+
+export function DiscontinuityField(): ReactElement | null {
+  const { value, onChange } = useController<EntryInput, 'discontinuities'>({
+    name: 'discontinuities',
+  }).field;
+  const [saved] = useState(value);
+  const offered = new Set([...saved, ...useLabels().pickLists.discontinuity]);
+  const toggle = (word: string): void =>
+    onChange(value.includes(word) ? value.filter((other) => other !== word) : [...value, word]);
+  return (
+    // The chosen ones are repeated in the label, since their chips may be scrolled out of sight.
+    <Field label={value.length > 0 ? `Discontinuities: ${value.join(', ')}` : 'Discontinuities'}>
+      <ChipRow>
+        {[...offered].map((word) => (
+          <Chip key={word} label={word} isOn={value.includes(word)} onPress={() => toggle(word)} />
+        ))}
+      </ChipRow>
+    </Field>
+  );
+}

@@ -1,0 +1,140 @@
+import { memo, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import type { WeldDetail } from '@/data/queries/weld-detail';
+import type { EntryInput } from '@/domain/entries/entry-input';
+import type { Entry, Id } from '@/domain/records';
+import { isNote } from '@/domain/statuses/entry-order';
+import { takesReportNumber } from '@/domain/welds/stages';
+import { Deferred } from '@/ui/deferred';
+import { Section } from '@/ui/layout';
+
+import { FormChoices, FormDate, FormText } from '@/app-kit/forms/form-fields';
+import { SuggestedText } from '@/app-kit/forms/suggested-text';
+import { PhotoSection } from '../photos/photo-section';
+import type { PhotoIntake } from '../photos/use-photo-intake';
+import { useRecentFacts, useSuggestions } from '../welds/use-suggestions';
+import { ClosingField } from './closing-field';
+import { DimensionRows } from './dimension-rows';
+import { DiscontinuityField } from './discontinuity-field';
+import { DispositionField } from './disposition-field';
+import type { TypedField } from './fraction-keys';
+import { PerformedAtField } from './performed-at-field';
+import { RepairFields } from './repair-fields';
+import { StageField } from './stage-field';
+
+const KINDS = [
+  { value: 'initial', label: 'Initial' },
+  { value: 'reinspection', label: 'Reinspection' },
+];
+
+interface Subject {
+  projectId: Id;
+  /** Absent for many welds, where each one's history gives its type. */
+  detail?: WeldDetail;
+  /** The entry being corrected. */
+  entry?: Entry;
+}
+
+interface Props extends Subject {
+  photos: PhotoIntake;
+  typed: TypedField;
+  /** Shown under the disposition. */
+  children?: ReactElement;
+}
+
+/** The fields of `entryInput`. What a reject needs comes first, and fits a phone's screen. */
+export function EntryFields({ photos, typed, children, ...subject }: Props): ReactElement {
+  return (
+    <>
+      <Result {...subject} />
+      {children}
+      <Findings />
+      <Deferred>
+        <PhotoSection intake={photos} />
+        <Circumstances {...subject} />
+        <Dimensions typed={typed} />
+        <Details {...subject} />
+      </Deferred>
+    </>
+  );
+}
+
+const useIsTest = (): boolean =>
+  takesReportNumber(useWatch<EntryInput, 'method'>({ name: 'method' }));
+
+// Each part follows the form by itself, and is not drawn again with the screen around it.
+const Dimensions = memo(DimensionRows);
+
+const Result = memo(function Result({ detail, entry }: Subject): ReactElement {
+  return (
+    <>
+      <StageField
+        inUse={detail?.weld.stages.map(({ stage }) => stage) ?? []}
+        earlier={entry ? undefined : detail?.history.entries}
+      />
+      <DispositionField entry={entry} />
+      {detail && <ClosingField history={detail.history} rules={detail.rules} entry={entry} />}
+    </>
+  );
+});
+
+const Findings = memo(function Findings(): ReactElement {
+  return (
+    <>
+      <ReportNumber />
+      <DiscontinuityField />
+      <FormText name="observation" label="Observation" multiline style={SHORT} />
+    </>
+  );
+});
+
+const SHORT = { minHeight: 72 };
+
+function ReportNumber(): ReactElement | null {
+  const isTest = useIsTest();
+  const isTyped = useWatch<EntryInput, 'reportNumber'>({ name: 'reportNumber' }) !== '';
+  return isTest || isTyped ? <FormText name="reportNumber" label="Report number" isCode /> : null;
+}
+
+/** A look is recorded on the spot. A test's result often comes days later, so its date comes sooner. */
+function PerformedAt({ ofTest }: { ofTest: boolean }): ReactElement | null {
+  return useIsTest() === ofTest ? <PerformedAtField label="Inspected on" /> : null;
+}
+
+const Circumstances = memo(function Circumstances({
+  projectId,
+  detail,
+  entry,
+}: Subject): ReactElement {
+  const suggest = useSuggestions(projectId);
+  const earlier = detail?.history.entries.filter((each) => each !== entry && !isNote(each)) ?? [];
+  return (
+    <>
+      <PerformedAt ofTest />
+      {(earlier.length > 0 || entry?.repair) && (
+        <RepairFields earlier={earlier} welders={suggest('welders')} />
+      )}
+    </>
+  );
+});
+
+const Details = memo(function Details({ projectId, detail }: Subject): ReactElement {
+  const suggest = useSuggestions(projectId);
+  const isRead = useRecentFacts(projectId) !== undefined;
+  return (
+    <Section title="Details">
+      <FormDate name="followUpDate" label="Follow-up date" />
+      <PerformedAt ofTest={false} />
+      {detail && <FormChoices name="kind" label="Type" choices={KINDS} isCompact />}
+      {isRead && (
+        <SuggestedText
+          name="specRef"
+          label="Specification reference"
+          suggestions={suggest('specRef')}
+        />
+      )}
+      <FormText name="notes" label="Notes" multiline />
+    </Section>
+  );
+});

@@ -1,0 +1,102 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { addEntry, updateEntry } from '@/data/commands/entries/entries';
+import { drawingNameOf, getWeldDetail, type WeldDetail } from '@/data/queries/weld-detail';
+import type { Store } from '@/data/store';
+import { newEntryValues, savedEntryValues } from '@/domain/entries/entry-values';
+import { entryInput, type EntryInput } from '@/domain/entries/entry-input';
+import type { FullEntry, Id } from '@/domain/records';
+import { tickedItems } from '@/domain/statuses/closing';
+import { joinParts } from '@/domain/records/wording';
+
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { usePhotoIntake } from '../photos/use-photo-intake';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useReadOnce } from '@/app-kit/queries/use-read';
+import { askIfNote, confirmNoDisposition } from './ask-if-note';
+import { confirmDeleteEntry } from './confirm-delete-entry';
+import { EntryFields } from './entry-fields';
+import { FractionKeys, useTypedField } from './fraction-keys';
+import type { EntryFormParams } from './open-entry-form';
+import { StatusForecast } from './status-forecast';
+import { useDraftEntry } from './use-draft-entry';
+import { useNextWeld } from './use-next-weld';
+
+export function EntryFormScreen(): ReactElement {
+  const { weldId, entryId, stage, dispositionId } = useLocalSearchParams<
+    { weldId: Id } & EntryFormParams
+  >();
+  const detail = useReadOnce(getWeldDetail, weldId);
+  if (!detail) return <AbsentScreen noun="weld" record={detail} />;
+  const entry = detail.history.entries.find(({ id }) => id === entryId);
+  if (entryId && !entry) return <AbsentScreen noun="entry" record={null} />;
+  // The key: nothing typed or photographed for one record may show up on another.
+  return <EntryForm key={entryId ?? weldId} {...{ detail, entry, stage, dispositionId }} />;
+}
+
+interface Props extends EntryFormParams {
+  detail: WeldDetail;
+  entry: FullEntry | undefined;
+}
+
+function EntryForm({ detail, entry, stage, dispositionId = '' }: Props): ReactElement {
+  const { weld, history, stageInHand } = detail;
+  const store = useStore();
+  const form = useCheckedForm(
+    entryInput,
+    entry
+      ? savedEntryValues(entry)
+      : {
+          ...newEntryValues(store.now(), stage ?? stageInHand, weld.specRef, history.entries),
+          dispositionId,
+        },
+  );
+  const photos = usePhotoIntake(form);
+  const typed = useTypedField();
+  const goToNext = useNextWeld(weld.id);
+  const isFirst = useWatch({ control: form.control, name: 'kind' }) === 'initial';
+  const isInRound = !entry && !stage;
+
+  async function save(typedValues: EntryInput, saver: Store): Promise<void> {
+    if (entry) {
+      await confirmNoDisposition(typedValues, entry);
+      return updateEntry(saver, entry.id, typedValues);
+    }
+    const values = await askIfNote(
+      typedValues,
+      history.entries.some(({ statusId }) => statusId),
+    );
+    await addEntry(saver, weld.id, values, { isInRound });
+  }
+
+  return (
+    <FormScreen
+      title={entry ? 'Edit entry' : isFirst ? 'New inspection' : 'New reinspection'}
+      subtitle={joinParts(`Weld ${weld.code}`, drawingNameOf(detail))}
+      form={form}
+      hasWorkInHand={photos.hasWorkInHand}
+      beforeSave={photos.settle}
+      onSave={save}
+      otherSave={goToNext && isInRound ? { label: 'Save and next', onSaved: goToNext } : undefined}
+      removal={entry && { label: 'Delete entry', remove: () => confirmDeleteEntry(store, entry) }}
+      footer={
+        typed.name ? <FractionKeys name={typed.name} /> : <Forecast detail={detail} entry={entry} />
+      }
+    >
+      <EntryFields projectId={weld.projectId} {...{ photos, typed, detail, entry }} />
+    </FormScreen>
+  );
+}
+
+function Forecast({ detail: { weld, history, rules }, entry }: Props): ReactElement {
+  const draft = useDraftEntry(entry);
+  const ticked = useWatch<EntryInput, 'closesIds'>({ name: 'closesIds' });
+  const closes = tickedItems(draft, ticked ?? [], history, rules);
+  return (
+    <StatusForecast draft={{ ...draft, closes }} welds={[{ ...weld, ...history }]} rules={rules} />
+  );
+}

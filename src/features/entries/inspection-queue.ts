@@ -1,0 +1,28 @@
+// The welds that the list or the map showed when one was opened, for "Save and next".
+import type { Id } from '@/domain/records';
+
+let walk: readonly Id[] = [];
+
+/** Fixed from here on, since inspecting a weld may take it out of the filter. */
+export function startInspectionQueue(weldIds: readonly Id[]): void {
+  walk = weldIds;
+}
+
+export function weldsAfter(weldId: Id): readonly Id[] {
+  const place = walk.indexOf(weldId);
+  return place < 0 ? [] : walk.slice(place + 1);
+}
+
+type StepListener = (from: Id, to: Id) => void;
+
+const listeners = new Set<StepListener>();
+
+/** For the map behind the form, whose open weld is in no address. */
+export function followInspectionQueue(listener: StepListener): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+export function announceStep(from: Id, to: Id): void {
+  for (const listener of listeners) listener(from, to);
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import { epochOf, formatOffset, instantOf, offsetOf } from '@/lib/dates';
+import type { EntryInput } from '@/domain/entries/entry-input';
+import { InstantField } from '@/ui/instant-field';
+import { Notice } from '@/ui/notice';
+
+import { useStore } from '@/app-kit/queries/store-context';
+
+export function PerformedAtField({ label }: { label: string }): ReactElement {
+  const { field, fieldState } = useController<EntryInput, 'performedAt'>({ name: 'performedAt' });
+  const { value } = field;
+  const isAhead = epochOf(value) > epochOf(useStore().now());
+  const isElsewhere = value !== '' && offsetOf(value) !== offsetOf(instantOf(new Date(value)));
+  return (
+    <>
+      <InstantField
+        label={label}
+        hint={isElsewhere ? `In ${formatOffset(value)}, where it was recorded.` : undefined}
+        initial={value}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+      />
+      {isAhead && (
+        <Notice
+          kind="warning"
+          message="That time is still to come. Until then, this stays the latest line of the history."
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import { repairToInspect } from '@/domain/entries/repairs';
+import type { EntryInput } from '@/domain/entries/entry-input';
+import type { Entry } from '@/domain/records';
+import { openStatusIds } from '@/domain/statuses/fixed-statuses';
+import { Toggle } from '@/ui/toggle';
+
+import { FormDate, FormText } from '@/app-kit/forms/form-fields';
+import { SuggestedText } from '@/app-kit/forms/suggested-text';
+import { asFormText } from '@/app-kit/forms/use-checked-form';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
+
+export function RepairFields({
+  earlier,
+  welders,
+}: {
+  earlier: readonly Entry[];
+  welders: string[];
+}): ReactElement {
+  const { value, onChange } = useController<EntryInput, 'repair'>({ name: 'repair' }).field;
+  const repair = repairToInspect(earlier, openStatusIds(useStatuses().all));
+  return (
+    <>
+      <Toggle
+        role="switch"
+        label="After a repair"
+        isOn={value !== null}
+        onChange={(isOn) =>
+          onChange(isOn ? asFormText(repair, ['number', 'welder', 'date']) : null)
+        }
+      />
+      {value && (
+        <>
+          <FormText name="repair.number" label="Repair number" isCode />
+          <SuggestedText name="repair.welder" label="Repair welder" suggestions={welders} isCode />
+          <FormDate name="repair.date" label="Date repaired" />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { useWindowDimensions, type LayoutChangeEvent, type ScrollView } from 'react-native';
+
+import { usualKind } from '@/domain/entries/history';
+import type { EntryInput } from '@/domain/entries/entry-input';
+import type { Entry } from '@/domain/records';
+import { inStageOrder, isSameStage } from '@/domain/welds/stages';
+import { Chip, ChipRow } from '@/ui/chip';
+import { Field } from '@/ui/field';
+import { Stack } from '@/ui/layout';
+import { space } from '@/ui/tokens';
+
+import { FormText } from '@/app-kit/forms/form-fields';
+import { useLabels } from '@/app-kit/labels/labels';
+
+interface Props {
+  /** The welds' own stages, which the user's list may lack. */
+  inUse: readonly string[];
+  /** Given the weld's earlier entries, the entry's type follows its stage. */
+  earlier?: readonly Entry[];
+}
+
+export function StageField({ inUse, earlier }: Props): ReactElement {
+  const { setValue } = useFormContext<EntryInput>();
+  const { field, fieldState } = useController<EntryInput, 'method'>({ name: 'method' });
+  const [first] = useState(field.value);
+  const [isTyping, setTyping] = useState(first === '');
+  const listed = useLabels().pickLists.method;
+  const offered = inStageOrder([...listed, ...inUse, first].filter(Boolean), listed);
+
+  // The stages keep their order, so the chosen one may lie beyond the edge.
+  const row = useRef<ScrollView>(null);
+  const screen = useWindowDimensions();
+  function reveal({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const hidden = layout.x + layout.width + space.xxl - screen.width;
+    if (hidden > 0) row.current?.scrollTo({ x: hidden, animated: false });
+  }
+
+  function choose(stage: string): void {
+    setTyping(stage === '');
+    field.onChange(stage);
+    if (earlier) setValue('kind', usualKind(stage, earlier));
+  }
+
+  return (
+    <>
+      <Field label="Stage" error={isTyping ? undefined : fieldState.error?.message}>
+        <Stack role="radiogroup" aria-label="Stage">
+          <ChipRow ref={row}>
+            {offered.map((stage) => (
+              <Chip
+                key={stage}
+                role="radio"
+                label={stage}
+                isOn={!isTyping && isSameStage(stage, field.value)}
+                onLayout={isSameStage(stage, first) ? reveal : undefined}
+                onPress={() => choose(stage)}
+              />
+            ))}
+            <Chip role="radio" label="Other" isOn={isTyping} onPress={() => choose('')} />
+          </ChipRow>
+        </Stack>
+      </Field>
+      {isTyping && <FormText name="method" label="Other stage" autoFocus autoCorrect={false} />}
+    </>
+  );
+}

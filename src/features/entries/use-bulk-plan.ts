@@ -1,0 +1,28 @@
+import { useDeferredValue, useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { listWeldsSoFar, type WeldsSoFar } from '@/data/queries/statuses/welds-so-far';
+import { planBulkEntry, type BulkPlan } from '@/domain/entries/bulk-entry';
+import type { EntryInput } from '@/domain/entries/entry-input';
+import type { Id } from '@/domain/records';
+
+import { useReadOnce } from '@/app-kit/queries/use-read';
+import { useDraftEntry, type FormEntry } from './use-draft-entry';
+
+type Planned = BulkPlan<WeldsSoFar['welds'][number]> &
+  Pick<WeldsSoFar, 'rules'> & { draft: FormEntry };
+
+/** Null until the histories are read, so that the form opens without waiting for a thousand of them. */
+export function useBulkPlan(projectId: Id, weldIds: readonly Id[]): Planned | null {
+  const read = useReadOnce(listWeldsSoFar, projectId, weldIds);
+  // The tapped choice shows first.
+  const draft = useDeferredValue(useDraftEntry());
+  const agreedIds = useWatch<EntryInput, 'closesIds'>({ name: 'closesIds' });
+  return useMemo(
+    () =>
+      read
+        ? { ...planBulkEntry(draft, read.welds, read.rules, agreedIds), rules: read.rules, draft }
+        : null,
+    [draft, read, agreedIds],
+  );
+}

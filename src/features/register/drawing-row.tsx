@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Layers from 'lucide-react-native/icons/layers';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { RegisteredDrawing } from '@/data/queries/drawings/drawings';
+import { earlierRevisions, type PastRevision } from '@/domain/revisions/revisions';
+import type { Tally } from '@/domain/statuses/tally';
+import { countOf, drawingReference, joinParts } from '@/domain/records/wording';
+import { ask } from '@/ui/ask';
+import { IconButton } from '@/ui/icon-button';
+import { layout, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+
+import { openQueue } from '../drawings/open-queue';
+import { StatusCounts } from '@/app-kit/labels/status-tally';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useAction } from '@/app-kit/actions/use-action';
+import { confirmDeleteDrawing } from '../drawings/confirm-delete-drawing';
+import { SheetThumbnail } from '../drawings/sheet-thumbnail';
+
+interface Props {
+  drawing: RegisteredDrawing;
+  /** The whole project's, so that a row is not drawn again when another changes. */
+  past: readonly PastRevision[] | undefined;
+  tally: Tally | undefined;
+}
+
+export const DrawingRow = memo(function DrawingRow({
+  drawing,
+  past = [],
+  tally,
+}: Props): ReactElement {
+  const store = useStore();
+  const reference = drawingReference(drawing);
+  const { unplacedCount } = drawing;
+  const toPlace = unplacedCount > 0 && countOf(unplacedCount, 'to place', 'to place');
+  const welds = joinParts(countOf(drawing.weldCount, 'weld'), toPlace);
+  const earlier = earlierRevisions(past.filter(({ drawingId }) => drawingId === drawing.id));
+
+  const openMenu = useAction(async () => {
+    const choice = await ask({
+      title: drawing.title,
+      answers: [
+        ...(toPlace ? [{ value: 'place', label: 'Place welds', icon: MapPin }] : []),
+        { value: 'revisions', label: 'Revisions', icon: Layers },
+        { value: 'edit', label: 'Edit drawing', icon: Pencil },
+        { value: 'delete', label: 'Delete drawing', icon: Trash, kind: 'danger' },
+      ],
+    });
+    if (choice === 'place') await openQueue([drawing]);
+    if (choice === 'revisions') router.navigate(`/drawings/${drawing.id}/revisions`);
+    if (choice === 'edit') router.navigate(`/drawings/${drawing.id}/edit`);
+    if (choice === 'delete') await confirmDeleteDrawing(store, drawing);
+  });
+
+  return (
+    <ListRow
+      aria-label={[drawing.title, reference, welds, earlier].filter(Boolean).join(', ')}
+      title={drawing.title}
+      leading={<SheetThumbnail sheet={drawing} />}
+      action={
+        <IconButton label={`Options for ${drawing.title}`} icon={Ellipsis} onPress={openMenu} />
+      }
+      onPress={() => router.navigate(`/drawings/${drawing.id}`)}
+    >
+      {reference !== '' && <Text variant="label">{reference}</Text>}
+      <Row gap="m" style={[layout.wrap, styles.counts]}>
+        <Text variant="small" tone="inkSoft">
+          {welds}
+        </Text>
+        {tally && <StatusCounts tally={tally} />}
+      </Row>
+      {earlier && (
+        <Text variant="small" tone="inkSoft" numberOfLines={2}>
+          {earlier}
+        </Text>
+      )}
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({ counts: { rowGap: 0 } });

@@ -1,0 +1,75 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
+import { memo, useState, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
+
+import { getRegister } from '@/data/queries/overview/register';
+import type { Id } from '@/domain/records';
+import { ActionBar } from '@/ui/action-bar';
+import { BarLayout } from '@/ui/bar-layout';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { layout } from '@/ui/layout';
+
+import { BackupLine } from '../backup/backup-controls';
+import { OverviewLink } from '../overview/overview-link';
+import { useReadKeepingLast } from '@/app-kit/queries/use-read';
+import { useToday } from '@/app-kit/queries/use-today';
+import { DrawingOrder } from './drawing-order';
+import { DrawingRow } from './drawing-row';
+import { ImportAction } from '../drawings/import-action';
+
+/** By default a list draws twenty-one screens of rows, each with a picture to load. */
+const A_FEW_SCREENS = { initialNumToRender: 5, maxToRenderPerBatch: 3, windowSize: 3 };
+
+/** The drawing register. */
+export const DrawingsTab = memo(function DrawingsTab({
+  projectId,
+}: {
+  projectId: Id;
+}): ReactElement | null {
+  const register = useReadKeepingLast(getRegister, projectId, useToday());
+  const [isOrdering, setOrdering] = useState(false);
+  if (!register) return null;
+  const { drawings, past, tallies, work } = register;
+  if (isOrdering) return <DrawingOrder drawings={drawings} onDone={() => setOrdering(false)} />;
+  const bar = (
+    <ActionBar>
+      <ImportAction projectId={projectId} />
+    </ActionBar>
+  );
+  return (
+    <BarLayout bar={bar}>
+      <FlatList
+        data={drawings}
+        renderItem={({ item }) => (
+          <DrawingRow drawing={item} past={past} tally={tallies[item.id]} />
+        )}
+        {...A_FEW_SCREENS}
+        style={layout.fill}
+        contentContainerStyle={layout.column}
+        ListHeaderComponent={<OverviewLink projectId={projectId} work={work} />}
+        ListFooterComponent={
+          <>
+            {drawings.length > 1 && (
+              <Button
+                kind="quiet"
+                icon={ArrowUpDown}
+                label="Reorder drawings"
+                onPress={() => setOrdering(true)}
+              />
+            )}
+            <BackupLine projectId={projectId} />
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={DraftingCompass}
+            title="No drawings yet"
+            advice="Import a page of a PDF, a picture, or a photo of a paper print. Then pin the welds on it. If they are in a spreadsheet already, start on the Welds tab."
+          />
+        }
+      />
+    </BarLayout>
+  );
+});

@@ -1,0 +1,24 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import type { Id } from '@/domain/records';
+
+import { useDraftInput } from '@/app-kit/drafts/use-draft';
+import { createResultScreen, type ScreenInput } from '@/app-kit/navigation/screen-result';
+import { useStore } from '@/app-kit/queries/store-context';
+import { keepResumedUndo, type Done } from '@/app-kit/undo/undoable';
+
+export type { Done };
+
+/** The forms that act on many welds at once. */
+export const bulkScreen = createResultScreen<readonly Id[], Done>();
+
+/** After a restart the draft still knows the welds. */
+export function useBulkInput(): ScreenInput<readonly Id[], Done> | null {
+  const weldIds = useDraftInput<Id[]>();
+  const store = useStore();
+  const { projectId } = useLocalSearchParams<{ projectId: Id }>();
+  function finish(done: Done | null): void {
+    if (done) keepResumedUndo(store, projectId, done);
+  }
+  return bulkScreen.useInput() ?? (weldIds ? { input: weldIds, finish } : null);
+}

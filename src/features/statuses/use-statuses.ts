@@ -1,4 +1,0 @@
-import { useLabels } from '../store/labels';
-import type { Statuses } from './statuses';
-
-export const useStatuses = (): Statuses => useLabels().statuses;

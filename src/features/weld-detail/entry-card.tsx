@@ -1,0 +1,122 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDate, formatInstant } from '@/lib/dates';
+import { ENTRY_KIND_NAMES } from '@/domain/entries/history';
+import { whenPerformed } from '@/domain/entries/imported-entries';
+import type { FullEntry, Weld } from '@/domain/records';
+import { isNote } from '@/domain/statuses/entry-order';
+import { repairText, weldersText } from '@/domain/welds/weld-facts';
+import { joinParts, measurement } from '@/domain/records/wording';
+import { ask } from '@/ui/ask';
+import { IconButton } from '@/ui/icon-button';
+import { layout, Row, Stack } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { TitleBlock } from '@/ui/title-block';
+import { space } from '@/ui/tokens';
+
+import { PhotoStrip } from '../photos/photo-strip';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useAction } from '@/app-kit/actions/use-action';
+import { confirmDeleteEntry } from '../entries/confirm-delete-entry';
+import { EarlierValues } from './earlier-values';
+import { openEntryForm, openNoteForm } from '../entries/open-entry-form';
+
+interface Props {
+  entry: FullEntry;
+  /** The weld's, as they are now. */
+  weldersNow: Weld['welders'];
+  /** What it closes, what closed it, or that it does not count. */
+  remark: string;
+}
+
+export const EntryCard = memo(function EntryCard({
+  entry,
+  weldersNow,
+  remark,
+}: Props): ReactElement {
+  const store = useStore();
+  const kind = ENTRY_KIND_NAMES[entry.kind];
+  const welders = weldersText(entry.welders);
+  const when = whenPerformed(entry);
+  const noun = isNote(entry) ? 'note' : 'entry';
+
+  const openMenu = useAction(async () => {
+    const choice = await ask({
+      title: joinParts(kind, when),
+      answers: [
+        ...(isNote(entry)
+          ? []
+          : [{ value: 'follow', label: 'Reinspect by this method', icon: RotateCw }]),
+        ...(entry.importedFrom === null
+          ? [{ value: 'edit', label: `Edit ${noun}`, icon: Pencil }]
+          : []),
+        { value: 'delete', label: `Delete ${noun}`, icon: Trash, kind: 'danger' },
+      ],
+    });
+    if (choice === 'follow') openEntryForm(entry.weldId, { stage: entry.method });
+    if (choice === 'edit')
+      (isNote(entry) ? openNoteForm : openEntryForm)(entry.weldId, { entryId: entry.id });
+    if (choice === 'delete') await confirmDeleteEntry(store, entry);
+  });
+
+  return (
+    <Stack gap="s">
+      <Row style={styles.heading}>
+        <View style={layout.fill}>
+          <Text variant="strong">
+            {joinParts(
+              isNote(entry) ? kind : (entry.dispositionName ?? 'No disposition'),
+              entry.method,
+            )}
+          </Text>
+          <View style={styles.when}>
+            {!isNote(entry) && <Text variant="small" tone="inkSoft">{`${kind} · `}</Text>}
+            <Text variant="small" tone="inkSoft">
+              {when}
+            </Text>
+          </View>
+        </View>
+        <IconButton label="Entry options" icon={Ellipsis} onPress={openMenu} style={styles.menu} />
+      </Row>
+      {remark !== '' && <Text variant="label">{remark}</Text>}
+      {entry.repair && <Text variant="label">{repairText(entry.repair)}</Text>}
+      {entry.observation !== null && <Text selectable>{entry.observation}</Text>}
+      <PhotoStrip photos={entry.photos} />
+      <TitleBlock
+        facts={[
+          ['Discontinuities', entry.discontinuities.join(', ')],
+          ...entry.dimensions.map(
+            (dimension) => [dimension.label, measurement(dimension)] as const,
+          ),
+          ['Report number', entry.reportNumber],
+          ['Welder at the time', welders !== weldersText(weldersNow) ? welders : null],
+          ['Specification reference', entry.specRef],
+          ['Follow-up date', entry.followUpDate && formatDate(entry.followUpDate)],
+          ['Notes', entry.notes],
+        ]}
+      />
+      <Text variant="small" tone="inkSoft">
+        {joinParts(
+          entry.inspectorName,
+          entry.inspectorCert,
+          entry.drawingRevision && `Rev ${entry.drawingRevision}`,
+          entry.importedFrom,
+          entry.editedAt && `edited ${formatInstant(entry.editedAt)}`,
+        )}
+      </Text>
+      <EarlierValues entry={entry} />
+    </Stack>
+  );
+});
+
+const styles = StyleSheet.create({
+  // A narrow screen breaks the line before the date, not inside it.
+  when: { flexDirection: 'row', flexWrap: 'wrap' },
+  heading: { alignItems: 'flex-start' },
+  menu: { marginVertical: -space.s, marginRight: -space.s },
+});

@@ -1,0 +1,116 @@
+import { memo, useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { countAwaiting, countMatches } from '@/data/queries/welds/filtered-welds';
+import type { Id, StatusLabel } from '@/domain/records';
+import type { WeldFilter } from '@/domain/welds/weld-filter';
+import { Chip, ChipRow } from '@/ui/chip';
+import { layout, Row, Stack } from '@/ui/layout';
+import { SearchField } from '@/ui/search-field';
+import { StatusDot } from '@/ui/status-dot';
+import { color, space } from '@/ui/tokens';
+import { useIsShort } from '@/ui/use-is-short';
+import { useStableCallback } from '@/ui/use-stable-callback';
+
+import { useStatuses } from '@/app-kit/labels/use-statuses';
+import { useReadKeepingLast } from '@/app-kit/queries/use-read';
+
+interface Props {
+  projectId: Id;
+  /** What the list or map is of, which no chip can change. */
+  base: WeldFilter;
+  filter: WeldFilter;
+  /** Shows every chip at once, where there is the height for it. */
+  wraps?: boolean;
+  onChange: (filter: WeldFilter) => void;
+}
+
+/** Search, statuses and awaited stages, for the list and the map alike. */
+export function WeldFilterBar({ projectId, base, filter, wraps, onChange }: Props): ReactElement {
+  const { search = '', statusIds = [], awaiting } = filter;
+  const lines = useStatuses().lines;
+  // The welds that match come first.
+  const counted = useDeferredValue(search);
+  const counts =
+    useReadKeepingLast(countMatches, projectId, { search: counted, awaiting, ...base }) ?? {};
+  const awaited =
+    useReadKeepingLast(countAwaiting, projectId, { search: counted, statusIds, ...base }) ?? [];
+  const toggle = useStableCallback((id: Id) =>
+    onChange({
+      ...filter,
+      statusIds: statusIds.includes(id)
+        ? statusIds.filter((other) => other !== id)
+        : [...statusIds, id],
+    }),
+  );
+
+  const statusChips = lines
+    .filter(({ id, isHidden }) => !isHidden || counts[id] || statusIds.includes(id))
+    .map((status) => (
+      <StatusChip
+        key={status.id}
+        status={status}
+        count={counts[status.id] ?? 0}
+        isOn={statusIds.includes(status.id)}
+        onPress={toggle}
+      />
+    ));
+  // The chip that is on stays after its last weld has gone, or it could not be switched off.
+  const stages = new Set([...awaited.map(({ stage }) => stage), ...(awaiting ? [awaiting] : [])]);
+  const stageChips = [...stages].map((stage) => (
+    <Chip
+      key={`awaiting ${stage}`}
+      label={`Awaiting ${stage}`}
+      count={awaited.find((each) => each.stage === stage)?.count ?? 0}
+      isOn={stage === awaiting}
+      onPress={() => onChange({ ...filter, awaiting: stage === awaiting ? undefined : stage })}
+    />
+  ));
+  const chips = [...(base.statusIds ? [] : statusChips), ...(base.awaiting ? [] : stageChips)];
+
+  const isOneLine = useIsShort() && !wraps;
+
+  return (
+    <Stack gap="s" style={[styles.bar, isOneLine && styles.oneLine]}>
+      <View style={isOneLine && styles.search}>
+        <SearchField
+          placeholder={isOneLine ? 'Search' : 'Weld, drawing, welder…'}
+          value={search}
+          onChange={(typed) => onChange({ ...filter, search: typed })}
+        />
+      </View>
+      <View style={isOneLine && layout.fill}>
+        {wraps ? <Row style={layout.wrap}>{chips}</Row> : <ChipRow>{chips}</ChipRow>}
+      </View>
+    </Stack>
+  );
+}
+
+interface ChipProps {
+  status: StatusLabel;
+  count: number;
+  isOn: boolean;
+  onPress: (id: Id) => void;
+}
+
+const StatusChip = memo(function StatusChip({ status, onPress, ...chip }: ChipProps): ReactElement {
+  return (
+    <Chip
+      {...chip}
+      label={status.name}
+      leading={<StatusDot status={status} size={20} />}
+      onPress={() => onPress(status.id)}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    borderBottomWidth: 1,
+    borderColor: color.rule,
+  },
+  oneLine: { flexDirection: 'row', gap: space.xl, paddingVertical: space.xs },
+  search: { width: 184 },
+});

@@ -1,0 +1,94 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ListedWeld } from '@/data/queries/welds/filtered-welds';
+import type { Id } from '@/domain/records';
+import { isCutOut } from '@/domain/statuses/fixed-statuses';
+import { weldersText } from '@/domain/welds/weld-facts';
+import { joinParts, weldName } from '@/domain/records/wording';
+import { IS_TEXT_LARGE } from '@/ui/large-text';
+import { ListRow } from '@/ui/list-row';
+import { StatusDot } from '@/ui/status-dot';
+import { Text } from '@/ui/text';
+import { CheckBox } from '@/ui/toggle';
+import { color } from '@/ui/tokens';
+
+import { StageStrip } from '@/app-kit/labels/stage-strip';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
+
+interface Props {
+  weld: ListedWeld;
+  isOpen: boolean;
+  /** Given while welds are being selected. */
+  isSelected?: boolean;
+  onPress: (id: Id) => void;
+}
+
+/** Several welders get a line of their own, so that none is parted from its pass. */
+function detailOf(weld: ListedWeld): string {
+  const { drawingName, size, pinX, welders } = weld;
+  const place = joinParts(
+    drawingName,
+    size,
+    pinX === null && !isCutOut(weld) && 'No\u00a0pin\u00a0yet',
+  );
+  if (welders.length > 1) return `${place}\nWelders ${weldersText(welders)}`.trimStart();
+  return joinParts(place, welders[0] && `Welder\u00a0${weldersText(welders)}`);
+}
+
+export const WeldRow = memo(function WeldRow({
+  weld,
+  isOpen,
+  isSelected,
+  onPress,
+}: Props): ReactElement {
+  const statuses = useStatuses();
+  const status = statuses.of(weld.statusId);
+  const isSelecting = isSelected !== undefined;
+  const strip = <StageStrip stages={weld.stages} />;
+  // A lone stage fits under the status, so a job that uses only VT keeps rows of two lines.
+  const isUnderStatus = weld.stages.length === 1;
+  const words = (
+    <View style={!IS_TEXT_LARGE && styles.status}>
+      <Text variant="label" style={!IS_TEXT_LARGE && styles.name}>
+        {status.name}
+      </Text>
+      {isUnderStatus && strip}
+    </View>
+  );
+  return (
+    <ListRow
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      aria-label={weldName(weld.code, status.name)}
+      aria-current={isOpen || undefined}
+      title={weld.code}
+      detail={detailOf(weld)}
+      leading={
+        <>
+          {isOpen && <View style={styles.open} />}
+          {isSelecting && <CheckBox isOn={isSelected} />}
+          <StatusDot status={status} size={32} />
+        </>
+      }
+      trailing={!IS_TEXT_LARGE && words}
+      onPress={() => onPress(weld.id)}
+    >
+      {IS_TEXT_LARGE && words}
+      {!isUnderStatus && strip}
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  open: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: 6,
+    backgroundColor: color.action,
+  },
+  status: { maxWidth: '40%', flexShrink: 0, alignItems: 'flex-end' },
+  name: { textAlign: 'right' },
+});

@@ -1,0 +1,63 @@
+import { memo, useCallback, type ReactElement } from 'react';
+
+import type { ListedWeld } from '@/data/queries/welds/filtered-welds';
+import type { Id } from '@/domain/records';
+import { LongList } from '@/ui/long-list';
+
+import { WeldRow } from './weld-row';
+
+interface Props {
+  welds: ListedWeld[];
+  /** The weld that is shown beside the list. */
+  openId?: Id;
+  /** Given while welds are being selected. */
+  selectedIds: ReadonlySet<Id> | null;
+  onPress: (id: Id) => void;
+  onNearEnd: () => void;
+  head: ReactElement;
+  empty: ReactElement;
+}
+
+const NO_ANCHOR = { disabled: true };
+/** By default the list is drawn and measured anew for every two rows, until the screen is full. */
+const A_SCREEN_AT_ONCE = { initialDrawBatchSize: 8 };
+const idOf = ({ id }: ListedWeld): Id => id;
+
+/** Each drawing of the list measures its rows, so it stays as it is while a key is typed. */
+export const WeldRows = memo(function WeldRows({
+  welds,
+  openId,
+  selectedIds,
+  onPress,
+  onNearEnd,
+  head,
+  empty,
+}: Props): ReactElement {
+  const renderRow = useCallback(
+    ({ item }: { item: ListedWeld }) => (
+      <WeldRow
+        weld={item}
+        isOpen={item.id === openId}
+        isSelected={selectedIds?.has(item.id)}
+        onPress={onPress}
+      />
+    ),
+    [openId, selectedIds, onPress],
+  );
+  return (
+    <LongList
+      data={welds}
+      keyExtractor={idOf}
+      renderItem={renderRow}
+      overrideProps={A_SCREEN_AT_ONCE}
+      drawDistance={120}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={NO_ANCHOR}
+      onEndReachedThreshold={1}
+      onEndReached={onNearEnd}
+      ListHeaderComponent={head}
+      ListEmptyComponent={empty}
+    />
+  );
+});

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import type { Project } from '@/domain/records';
+import { Button } from '@/ui/button';
+import { layout } from '@/ui/layout';
+import { useStableCallback } from '@/ui/use-stable-callback';
+
+import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
+import type { UndoOffer } from '@/app-kit/undo/undo-offer';
+import { startLogImport } from '../weld-log/start-log-import';
+import { WeldList } from './weld-list';
+
+export function WeldsTab({ project, undo }: { project: Project; undo: UndoOffer }): ReactElement {
+  const withinLimit = useWithinLimit();
+  const addWeld = (): void =>
+    withinLimit({ limit: 'welds', projectId: project.id }, () =>
+      router.navigate(`/projects/${project.id}/new-weld`),
+    );
+  const importLog = useStableCallback(() => startLogImport(project.id, undo.offer));
+  return (
+    <WeldList
+      projectId={project.id}
+      undo={undo}
+      onImport={importLog}
+      action={<Button icon={Plus} label="New weld" onPress={addWeld} style={layout.fill} />}
+    />
+  );
+}

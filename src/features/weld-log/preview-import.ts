@@ -1,0 +1,57 @@
+import { planImport, type ImportChoices, type ImportPlan } from '@/domain/weld-log/import-plan';
+import { subProgress, type Progress } from '@/lib/progress';
+import type { Layout } from '@/exchange/weld-log/columns/layout';
+import { headingsKey } from '@/exchange/weld-log/find-layout';
+import { knownMeanings } from '@/exchange/weld-log/questions';
+import { readLog, type Reading, type ReadOptions } from '@/exchange/weld-log/read-log';
+
+import type { KnownLog } from './known-log';
+
+/** All that the user has said about a log so far. */
+export interface Answers {
+  layout: Layout;
+  options: Omit<ReadOptions, 'today'>;
+  given: ImportChoices;
+}
+
+export interface Outcome {
+  answers: Answers;
+  reading: Reading;
+  plan: ImportPlan;
+}
+
+export const noAnswers = (layout: Layout): Answers => ({
+  layout,
+  options: {},
+  given: { meanings: {} },
+});
+
+export function choicesOf(
+  { saved, dispositions }: KnownLog,
+  { layout, given }: Answers,
+): ImportChoices {
+  const earlier = saved.get(headingsKey(layout.header))?.meanings ?? {};
+  const meanings = { ...knownMeanings(layout, earlier, dispositions), ...given.meanings };
+  return { ...given, meanings };
+}
+
+/** The rows are read again only if the answers about them differ from those of `last`. */
+export async function previewImport(
+  log: KnownLog,
+  answers: Answers,
+  progress: Progress,
+  last?: Outcome,
+): Promise<Outcome> {
+  const { layout, options } = answers;
+  const reading =
+    last?.answers.layout === layout && last.answers.options === options
+      ? last.reading
+      : await readLog(layout, { ...options, today: log.today }, subProgress(progress, 0, 0.6));
+  const plan = await planImport(
+    reading.welds,
+    log.target,
+    choicesOf(log, answers),
+    subProgress(progress, 0.6, 1),
+  );
+  return { answers, reading, plan };
+}

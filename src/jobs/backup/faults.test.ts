@@ -1,0 +1,217 @@
+// Fails each write of each command in turn. The folder as it lies at that moment stands for a crash;
+// the run that carries on stands for an error that the app survives.
+import { createHash } from 'node:crypto';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import Database from 'better-sqlite3';
+
+import { deleteDrawing } from '@/data/commands/drawings/drawings';
+import { addEntry, addEntryToEach } from '@/data/commands/entries/entries';
+import { issueReport } from '@/data/commands/reports/issue-report';
+import { deleteProject } from '@/data/commands/projects/projects';
+import { saveDraft } from '@/data/commands/reports/reports';
+import { addRevision } from '@/data/commands/drawings/revisions';
+import { createWeld, deleteWeld } from '@/data/commands/welds/welds';
+import MIGRATIONS from '@/data/migrations.json';
+import { getReportSnapshot } from '@/data/queries/reports/report-snapshot';
+import { RESERVE_FOLDER } from '@/data/files/reserve';
+import { discardStaged, stageFile } from '@/data/files/staged-files';
+import type { Store, StoreServices } from '@/data/store';
+import { describeFailure, LOW_STORAGE } from '@/lib/failures';
+import { FULL_REPORT } from '@/domain/reports/report';
+
+import { backUp, restore } from '@tests/support/backups';
+import { watchingWrites } from '@tests/support/faulty-services';
+import { openNodeStore } from '@tests/support/node-store';
+import {
+  addSmallDrawing,
+  entryValues,
+  openSmallJob,
+  stagePhoto,
+  weldValues,
+} from '@tests/support/small-job';
+import { damageIn, namedPaths, recordsIn } from '@tests/support/store-state';
+import { importFile } from '@tests/support/weld-logs';
+
+const NOW = '2027-01-06T09:00:00+00:00';
+const LOG =
+  'Drawing,Weld No,Welder,RT Result,RT Date\nS-101,W-001,07,REJ,2027-01-05\nS-101,W9,K7,ACC,';
+
+const scratch = mkdtempSync(join(tmpdir(), 'weld-faults-'));
+afterAll(() => rmSync(scratch, { recursive: true, force: true }));
+
+function copyOf(folder: string) {
+  const copy = mkdtempSync(join(scratch, 'copy-'));
+  // The reserve is only zeros, and the next launch makes it again.
+  cpSync(folder, copy, { recursive: true, filter: (path) => !path.endsWith(RESERVE_FOLDER) });
+  return copy;
+}
+
+async function generate(store: Store, projectId: string) {
+  const snapshot = await store.read((db) => getReportSnapshot(db, projectId, FULL_REPORT, NOW));
+  return saveDraft(store, snapshot, async (write) => {
+    for (const part of ['%PDF-1.7', '%%EOF']) await write(new TextEncoder().encode(part));
+    return 1;
+  });
+}
+
+async function withPhotos(store: Store, count: number) {
+  const photos = [];
+  while (photos.length < count) photos.push(await stagePhoto(store));
+  return entryValues({ dispositionId: 'reject', photos });
+}
+
+/** Two welds with photos, an issued report, a draft one, and a backup from before the last entry. */
+async function makeJob() {
+  const { store, ...job } = await openSmallJob(undefined, (own) => ({ ...own, now: () => NOW }));
+  const { projectId, drawingId, weldId } = job;
+  const second = weldValues({ code: 'W-002', drawingId });
+  const otherId = await createWeld(store, projectId, second, { x: 0.5, y: 0.5 });
+  await addEntry(store, weldId, await withPhotos(store, 1));
+  await issueReport(store, await generate(store, projectId));
+  const backup = await backUp(store, projectId);
+  await addEntry(store, otherId, await withPhotos(store, 1));
+  const reportId = await generate(store, projectId);
+  await discardStaged(store, store.storedPaths());
+  return { ...job, otherId, reportId, backup, folder: copyOf(store.folder) };
+}
+
+type Job = Awaited<ReturnType<typeof makeJob>>;
+type Command = (store: Store, job: Job) => Promise<unknown>;
+
+const restoring =
+  (clash: 'replace' | 'keep both'): Command =>
+  (store, { backup }) =>
+    restore(store, backup, clash);
+
+const COMMANDS: Record<string, Command> = {
+  'importing a drawing': (store, { projectId }) => addSmallDrawing(store, projectId),
+  'saving an entry with photos': async (store, { weldId }) =>
+    addEntry(store, weldId, await withPhotos(store, 2)),
+  'a bulk entry': async (store, { weldId, otherId }) =>
+    addEntryToEach(store, [weldId, otherId], await withPhotos(store, 1)),
+  'deleting a weld': (store, { weldId }) => deleteWeld(store, weldId),
+  'deleting a drawing': (store, { drawingId }) => deleteDrawing(store, drawingId),
+  'deleting a project': (store, { projectId }) => deleteProject(store, projectId),
+  async 'adding a revision'(store, { drawingId }) {
+    const stage = () => stageFile(store, 'drawings', 'png', Uint8Array.of(4, 5));
+    const files = { imagePath: await stage(), thumbnailPath: await stage(), pdfPath: null };
+    const sheet = { widthPx: 4, heightPx: 3, sourceType: 'image', sourcePage: null } as const;
+    return addRevision(store, drawingId, { ...files, ...sheet }, { revision: 'B' }, null);
+  },
+  'generating a report': (store, { projectId }) => generate(store, projectId),
+  'issuing a report': (store, { reportId }) => issueReport(store, reportId),
+  'importing a weld log': (store, { projectId }) => importFile(store, projectId, LOG),
+  'restoring over a project': restoring('replace'),
+  'restoring beside a project': restoring('keep both'),
+};
+
+function recordsAt(folder: string) {
+  const sqlite = new Database(join(folder, 'records.sqlite'));
+  const records = JSON.stringify(recordsIn(sqlite));
+  sqlite.close();
+  return records;
+}
+
+/** Launches again, and gives the records as they lay and the files that then remain. */
+async function reopen(folder: string, launches: number) {
+  const records = recordsAt(folder);
+  while (--launches > 0) (await openNodeStore(folder)).sqlite.close();
+  const store = await openNodeStore(folder);
+  const paths = store.storedPaths();
+  expect([damageIn(store.sqlite), paths]).toEqual([[], namedPaths(store.sqlite)]);
+  const files = paths.map((path) => [path, readFileSync(join(folder, 'files', path), 'base64')]);
+  store.destroy();
+  return JSON.stringify([records, files]);
+}
+
+function digestOf(folder: string) {
+  const hash = createHash('sha1');
+  for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' }).sort()) {
+    const path = join(folder, name);
+    hash.update(name).update(statSync(path).isFile() ? readFileSync(path) : '');
+  }
+  return hash.digest('hex');
+}
+
+/** Without a command, it is the launch that is tried. */
+async function attempt(job: Job, command: Command | null, failAt: number) {
+  const folder = copyOf(job.folder);
+  let [writes, ids, isArmed] = [0, 0, !command];
+  let fault: { what: string; wreck: string } | undefined;
+  const adapt = (services: StoreServices) => {
+    const newId = () => `00000000-0000-4000-8000-${String(++ids).padStart(12, '0')}`;
+    return watchingWrites({ ...services, newId, now: () => NOW }, (what) => {
+      // It fails again if it is tried again, as a deletion is.
+      if (!isArmed || (writes++ !== failAt && what !== fault?.what)) return;
+      fault ??= { what, wreck: copyOf(folder) };
+      throw new Error('ENOSPC: no space left on device');
+    });
+  };
+  let [isInTransaction, message] = [false, ''];
+  try {
+    const store = await openNodeStore(folder, adapt);
+    isArmed = true;
+    await Promise.resolve(command?.(store, job)).finally(() => {
+      isInTransaction = store.sqlite.inTransaction;
+      store.sqlite.close();
+    });
+  } catch (error) {
+    message = describeFailure(error);
+  }
+  expect(isInTransaction).toBe(false);
+  return { folder, writes, fault, message };
+}
+
+async function failEachWrite(job: Job, command: Command | null) {
+  // The copy from before an upgrade stays until the launch after it.
+  const launches = command ? 1 : 2;
+  const whole = await attempt(job, command, -1);
+  expect(whole.message).toBe('');
+  const states = new Map([
+    [await reopen(copyOf(job.folder), launches), 'before'],
+    [await reopen(whole.folder, launches), 'after'],
+  ]);
+  expect(states.size).toBe(2);
+
+  // Most faults leave a folder that another has left already, byte for byte.
+  const seen = new Map<string, string | undefined>();
+  async function stateOf(folder: string) {
+    const digest = digestOf(folder);
+    if (!seen.has(digest)) seen.set(digest, states.get(await reopen(folder, launches)));
+    return seen.get(digest);
+  }
+
+  for (let failAt = 0; failAt < whole.writes; failAt++) {
+    const { folder, fault, message } = await attempt(job, command, failAt);
+    const survived = await stateOf(folder);
+    const crashed = await stateOf(fault!.wreck);
+    // A launch can also fail once its upgrade is saved.
+    const isUndone = command ? message !== '' : survived === 'before';
+    expect({ write: fault!.what, survived, crashed, message }).toEqual({
+      write: fault!.what,
+      survived: isUndone ? 'before' : 'after',
+      crashed: isUndone ? 'before' : 'after',
+      message: isUndone || message ? LOW_STORAGE : '',
+    });
+  }
+}
+
+// Each attempt works on a copy of its folder.
+let job: Job;
+beforeAll(async () => (job = await makeJob()));
+
+test.each(Object.keys(COMMANDS))('%s is all or nothing, whichever write fails', (name) =>
+  failEachWrite(job, COMMANDS[name]!),
+);
+
+test('a migration is all or nothing, whichever write fails', async () => {
+  MIGRATIONS.push([
+    'ALTER TABLE welds ADD later text',
+    "UPDATE welds SET later = 'filled in'",
+    'CREATE TABLE later (id text)',
+  ]);
+  await failEachWrite(job, null).finally(() => MIGRATIONS.pop());
+});

@@ -1,0 +1,71 @@
+import { mkdtempSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { deleteDrawing } from '@/data/commands/drawings/drawings';
+import { removeReportFile } from '@/data/commands/reports/issue-report';
+import { deleteProject } from '@/data/commands/projects/projects';
+import { createWeld } from '@/data/commands/welds/welds';
+import { getBackupState } from '@/data/queries/projects/backups';
+import { listDrawings } from '@/data/queries/drawings/drawings';
+import { listProjects } from '@/data/queries/projects/projects';
+import { describeFailure, LOW_STORAGE } from '@/lib/failures';
+
+import { backUp, restore, rowsIn } from '@tests/support/backups';
+import { bytesIn, onSmallDisk } from '@tests/support/faulty-services';
+import { generateProject } from '@tests/support/generated/project';
+import { addIssuedReport } from '@tests/support/issued-report';
+import { openSmallJob, weldValues } from '@tests/support/small-job';
+import { damageIn, namedPaths } from '@tests/support/store-state';
+
+/** A small job and a large one, on a disk with not a byte to spare. */
+async function openFull() {
+  const [folder, disk] = [mkdtempSync(join(tmpdir(), 'weld-store-')), { size: Infinity }];
+  const job = await openSmallJob(folder, (services) => onSmallDisk(services, folder, disk));
+  const { store, projectId } = job;
+  const largeId = await generateProject(store, { welds: 600, photos: 0, drawings: 1, seed: 1 });
+  const reportId = await addIssuedReport(store, projectId);
+  disk.size = bytesIn(folder);
+  const addWeld = () => createWeld(store, projectId, weldValues({ code: 'W-002' }));
+  expect(await addWeld().catch(describeFailure)).toBe(LOW_STORAGE);
+  return { ...job, largeId, reportId, disk, addWeld };
+}
+
+test('on a full disk a project can be backed up and deleted, which shrinks the database', async () => {
+  const { store, largeId, addWeld } = await openFull();
+  const [before, [weld]] = [statSync(store.sqlite.name).size, rowsIn(store, 'welds')];
+  await backUp(store, largeId);
+  expect(await store.read((db) => getBackupState(db, largeId))).toMatchObject({ isBehind: false });
+
+  await deleteProject(store, largeId);
+  expect(statSync(store.sqlite.name).size).toBeLessThan(before / 3);
+  expect(rowsIn(store, 'welds')).toEqual([weld]);
+  expect([damageIn(store.sqlite), store.storedPaths()]).toEqual([[], namedPaths(store.sqlite)]);
+  await addWeld();
+});
+
+test('on a full disk a report’s file and a drawing can be deleted, one after the other', async () => {
+  const { store, largeId, reportId, disk } = await openFull();
+  await removeReportFile(store, reportId);
+  disk.size = bytesIn(store.folder);
+  const [drawing] = await store.read((db) => listDrawings(db, largeId));
+  await deleteDrawing(store, drawing!.id);
+  expect(rowsIn(store, 'welds')).toHaveLength(1);
+  expect(store.storedPaths().filter((path) => path.startsWith('reports/'))).toEqual([]);
+});
+
+test('records never take the room that deleting them will need', async () => {
+  const { store, largeId, disk } = await openFull();
+  const bytes = await backUp(store, largeId);
+  await deleteProject(store, largeId);
+  // The smallest disk, to within 200 KB, that takes the project back.
+  disk.size = bytesIn(store.folder);
+  while ((await restore(store, bytes).catch(describeFailure)) === LOW_STORAGE) {
+    expect(store.storedPaths()).toEqual(namedPaths(store.sqlite));
+    disk.size += 200_000;
+  }
+  expect(await store.read(listProjects)).toHaveLength(2);
+  disk.size = bytesIn(store.folder);
+  await deleteProject(store, largeId);
+  expect(await store.read(listProjects)).toHaveLength(1);
+});

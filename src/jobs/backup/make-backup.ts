@@ -1,0 +1,52 @@
+import { noteBackup } from '@/data/backup/last-backup';
+import { listProjectsToBackUp, readBackupRows } from '@/data/backup/read-records';
+import { pathsOf } from '@/data/schema/backup-tables';
+import type { Store } from '@/data/store';
+import { dayOf, timeOf } from '@/lib/dates';
+import { fileNameFor } from '@/domain/projects/file-name';
+import { progressOf, type Watch } from '@/lib/watch-job';
+import type { Id, StoredPath } from '@/domain/records';
+import { subProgress } from '@/lib/progress';
+import { writeWhole, type FileWriter } from '@/lib/write-whole';
+import { startBackup } from '@/exchange/backup/write-backup';
+
+export interface MadeBackup<Written> {
+  file: Written;
+  missingFiles: StoredPath[];
+  /** Ends the reminder. Call it only once the file is known to be outside the app. */
+  noteSaved(): Promise<void>;
+}
+
+/** Backs up one project, or for null everything, to the file that `create` opens under a name. */
+export async function makeBackup<Written>(
+  store: Store,
+  projectId: Id | null,
+  create: (name: string) => Promise<FileWriter<Written>>,
+  watch: Watch = {},
+): Promise<MadeBackup<Written>> {
+  const [madeAt, progress] = [store.now(), progressOf(watch)];
+  const projects = await store.read((db) => listProjectsToBackUp(db, projectId));
+  const name = fileNameFor(
+    (projectId && projects[0]) || null,
+    ['Weld backup', dayOf(madeAt), timeOf(madeAt).replace(':', '')],
+    'zip',
+  );
+  let missingFiles: StoredPath[] = [];
+  const file = await writeWhole(create(name), async (write) => {
+    const scope = projectId ? 'project' : 'everything';
+    const backup = await startBackup({ scope, madeAt }, write, () => progress(0));
+    const paths = new Set<StoredPath>();
+    await store.read((db) =>
+      readBackupRows(db, projectId, subProgress(progress, 0, 0.2), (table, rows) => {
+        for (const path of pathsOf({ [table]: rows })) paths.add(path);
+        return backup.addRows(table, rows);
+      }),
+    );
+    missingFiles = await backup.finish([...paths], store.files, subProgress(progress, 0.2, 1));
+  });
+  return {
+    file,
+    missingFiles,
+    noteSaved: () => store.write((db) => noteBackup(db, projects, madeAt), { usesReserve: true }),
+  };
+}

@@ -1,0 +1,60 @@
+import type { Progress } from './progress';
+
+/** Long enough that pausing costs little, short enough that a tap is answered at once. */
+const SLICE_MS = 50;
+
+/** How a long job is followed and stopped. */
+export interface Watch {
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
+}
+
+/** Runs work while the user is shown it. Null if they cancel it. */
+export type ShowWork = <Result>(work: (watch: Watch) => Promise<Result>) => Promise<Result | null>;
+
+export function stopIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new Error('Cancelled.');
+}
+
+/** For the system's work, which cannot be stopped: rejects when cancelled, while the work goes on. */
+export const unlessCancelled = <Result>(
+  work: Promise<Result>,
+  signal: AbortSignal | undefined,
+): Promise<Result> =>
+  new Promise((resolve, reject) => {
+    signal?.addEventListener('abort', () => reject(new Error('Cancelled.')));
+    work.then(resolve, reject);
+  });
+
+type NextTask = (callback: () => void) => void;
+
+let nextTask: NextTask = (callback) => setTimeout(callback, 0);
+
+/** For launch: timers stall in the background, so each platform has its own way to let others run. */
+export function setNextTask(platformsOwn: NextTask): void {
+  nextTask = platformsOwn;
+}
+
+/** Gives a pause to await often. Now and then it lets the screen draw; it throws once cancelled. */
+export function pacer(signal: AbortSignal | undefined, onPause: () => void): () => Promise<void> {
+  let due = 0;
+  return async () => {
+    if (Date.now() >= due) {
+      onPause();
+      // On a phone the files answer at once, so only a new task lets a tap through.
+      await new Promise<void>((resume) => nextTask(resume));
+      due = Date.now() + SLICE_MS;
+    }
+    stopIfCancelled(signal);
+  };
+}
+
+/** The pause for a job that is watched. Its progress never goes back. */
+export function progressOf({ signal, onProgress }: Watch): Progress {
+  let reached = 0;
+  const progress = pacer(signal, () => onProgress?.(reached));
+  return (fraction) => {
+    reached = Math.max(reached, fraction);
+    return progress();
+  };
+}

@@ -1,9 +1,0 @@
-import { useDeferredValue, type ReactNode } from 'react';
-
-/** False for the first frame. What follows is drawn in slices that give way to taps. */
-export const useIsLater = (): boolean => useDeferredValue(true, false);
-
-/** For what starts out of sight. */
-export function Later({ children }: { children: ReactNode }): ReactNode {
-  return useIsLater() && children;
-}

@@ -1,0 +1,27 @@
+import { useEffect, useSyncExternalStore } from 'react';
+
+/** iOS takes a modal away a moment after React has, and says nothing to an unmounted one. */
+const LEAVING_MS = 150;
+
+const listeners = new Set<() => void>();
+let count = 0;
+
+function add(change: number): void {
+  count += change;
+  for (const listener of listeners) listener();
+}
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function useCountAsOpen(isOpen: boolean): void {
+  useEffect(() => {
+    if (!isOpen) return;
+    add(1);
+    return () => void setTimeout(add, LEAVING_MS, -1);
+  }, [isOpen]);
+}
+
+export const useHasOpenModal = (): boolean => useSyncExternalStore(subscribe, () => count > 0);

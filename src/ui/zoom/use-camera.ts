@@ -1,0 +1,52 @@
+import { startTransition, useMemo, useState } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+
+import { revealing, WHOLE_VIEW, zoomed, type MapView, type Viewport } from '@/domain/map/map-view';
+import { centreOf, type Box, type Point } from '@/lib/plane';
+
+export interface Camera {
+  /** Follows the fingers on the UI thread. */
+  live: SharedValue<MapView>;
+  isTouched: SharedValue<boolean>;
+  /** Tells React of a view, so that it draws the pins for it. */
+  settle(view: MapView): void;
+  /** The fraction of the sheet under the crosshair. */
+  middle(): Point;
+  fit(): void;
+  centreOn(place: Point, leastZoom?: number): void;
+  zoomBy(viewport: Viewport, factor: number): void;
+  /** `room` is the part of the window that nothing covers. */
+  reveal(viewport: Viewport, place: Point, room: Box): void;
+}
+
+/** Gives the camera, and the view that it last came to rest on. */
+export function useCamera(): [Camera, MapView] {
+  const live = useSharedValue(WHOLE_VIEW);
+  const isTouched = useSharedValue(false);
+  const [settled, setSettled] = useState(WHOLE_VIEW);
+  const camera = useMemo((): Camera => {
+    // The sheet and its pins have moved already, so drawing them anew must hold up no frame.
+    const settle = (view: MapView): void => startTransition(() => setSettled(view));
+    const show = (view: MapView): void => {
+      live.set(view);
+      settle(view);
+    };
+    const centreOn = ({ x, y }: Point, leastZoom = 1): void =>
+      show({ x, y, zoom: Math.max(leastZoom, live.get().zoom) });
+    return {
+      live,
+      isTouched,
+      settle,
+      centreOn,
+      middle: () => ({ x: live.get().x, y: live.get().y }),
+      fit: () => show(WHOLE_VIEW),
+      zoomBy: (viewport, factor) =>
+        show(zoomed(viewport, live.get(), factor, centreOf(viewport.fitted))),
+      reveal(viewport, place, room) {
+        const view = revealing(viewport, live.get(), place, room);
+        if (view) show(view);
+      },
+    };
+  }, [live, isTouched]);
+  return [camera, settled];
+}

@@ -1,0 +1,91 @@
+// The work that the browser is killed in the middle of, and what must be left of it.
+import { expect, type Page } from '@playwright/test';
+
+import type { Dice } from '../../support/generated/dice';
+import { damageIn, namedPaths } from '../../support/store-state';
+import { button, fill, press, radio, tab } from '../support/controls';
+import { capture, thumbnails } from '../support/photos';
+import { readPool, withCopy } from '../support/stored-database';
+import { storedPaths } from '../support/stored-files';
+import { addWeld, saveEntry, startEntry } from '../support/welds';
+
+export interface Job {
+  projectId: string;
+  weldIds: string[];
+}
+
+/** A query that must give a row ever after the app has shown the save as done. */
+export type Receipt = [sql: string, ...values: (string | number)[]];
+
+interface Task {
+  path: string;
+  /** Ends on the screen where it began. `name` is new each time. */
+  save(page: Page, name: string, acknowledge: (receipt: Receipt) => void): Promise<void>;
+}
+
+const inspecting = (weldId: string, hasPhoto: boolean): Task => ({
+  path: `/welds/${weldId}`,
+  async save(page, name, acknowledge) {
+    await startEntry(page);
+    await fill(page, { Observation: name });
+    await radio(page, 'Accept').click();
+    // A draft from an earlier kill brings its photos along.
+    const photos = (await thumbnails(page).count()) + Number(hasPhoto);
+    if (hasPhoto) await press(page, 'Take photo').then(() => capture(page));
+    await saveEntry(page);
+    acknowledge([
+      `SELECT 1 FROM entries WHERE observation = ? AND weldId = ?
+       AND (SELECT count(*) FROM photos WHERE entryId = entries.id) = ?`,
+      name,
+      weldId,
+      photos,
+    ]);
+  },
+});
+
+const addingWelds = (projectId: string): Task => ({
+  path: `/projects/${projectId}`,
+  async save(page, name, acknowledge) {
+    await addWeld(page, { 'Weld ID': name });
+    acknowledge(['SELECT 1 FROM welds WHERE code = ?', name]);
+  },
+});
+
+const reporting = (projectId: string): Task => ({
+  path: `/projects/${projectId}`,
+  async save(page, _, acknowledge) {
+    const began = Math.floor(Date.now() / 1000);
+    await tab(page, 'Report').click();
+    await press(page, 'Generate');
+    await button(page, 'Share').waitFor();
+    // The next draft replaces this one.
+    acknowledge(['SELECT 1 FROM reports WHERE unixepoch(generatedAt) >= ?', began]);
+    await press(page, 'Options');
+    await press(page, 'Back');
+  },
+});
+
+export function chooseTask(dice: Dice, { projectId, weldIds }: Job): Task {
+  const roll = dice.roll();
+  if (roll < 0.07) return reporting(projectId);
+  return roll < 0.3 ? addingWelds(projectId) : inspecting(dice.pick(weldIds), roll < 0.7);
+}
+
+/** With the app closed. Gives whether the kill had cut a transaction short. */
+export async function checkRemains(page: Page, receipts: readonly Receipt[]) {
+  const [pool, stored] = [await readPool(page), await storedPaths(page)];
+  withCopy(pool, (sqlite) => {
+    const named = namedPaths(sqlite);
+    const listed = sqlite.prepare('SELECT path FROM loose_files').pluck().all();
+    expect({
+      damage: damageIn(sqlite),
+      lostSaves: receipts.filter(([sql, ...values]) => !sqlite.prepare(sql).get(values)),
+      missingFiles: named.filter((path) => !stored.includes(path)),
+      // A listed file is cleared at launch, and with it the browser's own half-written copy.
+      orphanedFiles: stored.filter(
+        (path) => !named.includes(path) && !listed.includes(path.replace(/\.crswap$/, '')),
+      ),
+    }).toEqual({ damage: [], lostSaves: [], missingFiles: [], orphanedFiles: [] });
+  });
+  return 'records.sqlite-journal' in pool;
+}

@@ -1,0 +1,73 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as wait } from 'node:timers/promises';
+
+import type { Page } from '@playwright/test';
+
+import { copyStoreToBrowser } from '../../../bench/browser-store';
+import { diceOf, type Dice } from '../../support/generated/dice';
+import { generateProject } from '../../support/generated/project';
+import { openNodeStore } from '../../support/node-store';
+import { button } from '../support/controls';
+import { leaveApp } from '../support/stored-database';
+import { checkRemains, chooseTask, type Job, type Receipt } from './job';
+import { startBrowser } from './mortal-browser';
+
+const LAUNCH_MS = 1000;
+
+async function setUp(page: Page, seed: number): Promise<Job> {
+  const store = await openNodeStore();
+  try {
+    const projectId = await generateProject(store, { welds: 20, photos: 0, drawings: 1, seed });
+    await copyStoreToBrowser(page, store.folder);
+    const ids = store.sqlite.prepare('SELECT id FROM welds WHERE cutOutOn IS NULL ORDER BY code');
+    return { projectId, weldIds: ids.pluck().all() as string[] };
+  } finally {
+    store.destroy();
+  }
+}
+
+/** Starts work and returns, with it still going on, at the moment chosen for the kill. */
+async function workUntilDoomed(page: Page, dice: Dice, job: Job, name: string, kept: Receipt[]) {
+  const { path, save } = chooseTask(dice, job);
+  const [isAtLaunch, moment] = [dice.chance(0.1), dice.roll()];
+  await page.goto(path, { waitUntil: 'commit' });
+  if (isAtLaunch) return wait(moment * LAUNCH_MS);
+
+  // The first save sets the pace, so that on any machine the kill can fall anywhere in the next.
+  let saves = 0;
+  const saveOne = () => save(page, `${name}-${++saves}`, (receipt) => kept.push(receipt));
+  await button(page, 'Back').waitFor();
+  const start = performance.now();
+  await saveOne();
+  const pace = performance.now() - start;
+  const keepSaving = (): Promise<never> => saveOne().then(keepSaving);
+  await Promise.race([keepSaving(), wait(moment * pace)]);
+}
+
+/** Kills one browser so many times over one job, and throws at the first loss or damage. */
+export async function killRepeatedly(address: string, seed: number, rounds: number) {
+  const profile = mkdtempSync(join(tmpdir(), 'weld-kill-'));
+  const [dice, receipts] = [diceOf(seed), [] as Receipt[]];
+  let job: Job | undefined;
+  let inTransaction = 0;
+  try {
+    for (let round = 0; round <= rounds; round++) {
+      const { page, kill } = await startBrowser(profile, address);
+      try {
+        job ??= await setUp(page, seed);
+        await leaveApp(page);
+        inTransaction += Number(await checkRemains(page, receipts));
+        if (round < rounds) await workUntilDoomed(page, dice, job, `K${round}`, receipts);
+      } catch (error) {
+        throw new Error(`Seed ${seed}, after ${round} kills: ${error}`, { cause: error });
+      } finally {
+        await kill();
+      }
+    }
+  } finally {
+    rmSync(profile, { recursive: true, force: true, maxRetries: 5 });
+  }
+  return { saves: receipts.length, inTransaction };
+}
