@@ -190,7 +190,7 @@ test('a release that formats dates another way makes no amendment', async () => 
   await addIssuedReport(store, projectId);
 
   const format = (date: string) => `<${date}>`;
-  jest.doMock('@/domain/dates', () => ({
+  jest.doMock('@/lib/dates', () => ({
     ...jest.requireActual('@/lib/dates'),
     ...{ formatDate: format, formatInstant: format, instantInFull: format },
   }));

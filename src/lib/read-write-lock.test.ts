@@ -10,7 +10,7 @@ test('a write has its turn alone and in order, whatever ends first or fails', as
       const ended = new Set<number>();
       const tooEarly: number[] = [];
       const all = jobs.map(({ isWrite, fails }, place) =>
-        lock[isWrite ? 'alone' : 'shared'](async () => {
+        lock[isWrite ? 'write' : 'read'](async () => {
           const isAwaited = (other, at) =>
             at < place && (isWrite || other.isWrite) && !ended.has(at);
           if (jobs.some(isAwaited)) tooEarly.push(place);

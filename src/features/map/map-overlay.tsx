@@ -43,7 +43,7 @@ export function Hint({ hint }: Pick<Props, 'hint'>): ReactElement {
   );
 }
 
-const Crosshair = memo(function Crosshair({ viewport }: Pick<Props, 'stage'>): ReactElement {
+const Crosshair = memo(function Crosshair({ viewport }: Pick<Props, 'viewport'>): ReactElement {
   const square = boxAround(centreOf(viewport.fitted), {
     width: CROSSHAIR_SIDE,
     height: CROSSHAIR_SIDE,

@@ -45,5 +45,5 @@ export function shrinkPicture<const Sizes extends readonly CopySize[]>(
   file: PickedFile,
   sizes: Sizes,
 ): Promise<Shrunk<Sizes>> {
-  return turns.alone(() => shrinkNow(file, sizes));
+  return turns.write(() => shrinkNow(file, sizes));
 }
