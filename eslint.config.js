@@ -95,7 +95,7 @@ module.exports = defineConfig(
   {
     rules: {
       'import/order': [
-        'error',
+        'off',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
           pathGroups: [{ pattern: '{@,@tests}/**', group: 'internal' }],

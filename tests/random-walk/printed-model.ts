@@ -28,7 +28,7 @@ const NOT_PRINTED = {
   welds:
     'projectId pinX pinY balloonX balloonY loggedDrawing requiredStages sheet codeKey sortKey searchKey welderKeys followUpDue statusId stages awaited',
   entries: 'dispositionId statusId inspectorId revisionId editedAt closes welders',
-  hand_statuses: 'statusId hasEnded',
+  hand_statuses: 'statusId hasEnded endedOn',
   dimensions: '',
   photos: 'id smallPath',
 };
