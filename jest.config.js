@@ -75,7 +75,7 @@ module.exports = {
       sandboxInjectedGlobals: BUSY_GLOBALS,
       testMatch: ['<rootDir>/src/**/*.test.ts'],
       moduleNameMapper: SOURCE,
-      transform: { '\\.(m?js|tsx?)$': '<rootDir>/tests/support/quick-transformer.js' },
+      transform: { '\\.(m?js|tsx?)$': '<rootDir>/tests/support/jest/quick-transformer.js' },
       transformIgnorePatterns: [
         `/node_modules/(?!@exodus/|@zip.js/|exifreader/|image-meta/|jschardet/|saxen/|expo-iap/|expo/virtual/|${PDFKIT})`,
       ],

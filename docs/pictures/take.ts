@@ -7,7 +7,7 @@ import { thumbnails } from '../../tests/browser/support/photos';
 import { generateReport } from '../../tests/browser/support/report';
 import { test } from '../../tests/browser/support/test';
 import { openWeld } from '../../tests/browser/support/welds';
-import { readPdf } from '../../tests/support/read-pdf';
+import { readPdf } from '../../tests/support/pdf/read-pdf';
 
 test.use({ viewport: { width: 390, height: 800 }, deviceScaleFactor: 1.5 });
 

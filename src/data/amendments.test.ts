@@ -1,8 +1,6 @@
-import { amendmentTitle } from '@/domain/reports/amendment';
 import { copyPath } from '@/domain/records/stored-path';
+import { amendmentTitle } from '@/domain/reports/amendment';
 import { WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
-
-import { addDraft, addIssuedReport, snapshotOf } from '@tests/support/issued-report';
 import {
   addSmallDrawing,
   entryValues,
@@ -10,13 +8,15 @@ import {
   openTestStore,
   stagePhoto,
   weldValues,
-} from '@tests/support/small-job';
-import { importFile } from '@tests/support/weld-logs';
-import { cutOutWeld, withdrawCutOut } from './commands/welds/cut-out';
+} from '@tests/support/records/small-job';
+import { addDraft, addIssuedReport, snapshotOf } from '@tests/support/reports/issued-report';
+import { importFile } from '@tests/support/weld-log/weld-logs';
+
 import { deleteDrawing, updateDrawing } from './commands/drawings/drawings';
 import { addEntry, addEntryToEach, deleteEntry, updateEntry } from './commands/entries/entries';
 import { deleteProject } from './commands/projects/projects';
 import { setStatusByHand } from './commands/statuses/hand-status';
+import { cutOutWeld, withdrawCutOut } from './commands/welds/cut-out';
 import {
   arrangePin,
   createWeld,
@@ -195,7 +195,7 @@ test('a release that formats dates another way makes no amendment', async () => 
     ...{ formatDate: format, formatInstant: format, instantInFull: format },
   }));
   jest.resetModules();
-  const { openNodeStore } = jest.requireActual('@tests/support/node-store');
+  const { openNodeStore } = jest.requireActual('@tests/support/store/node-store');
   const updated = await openNodeStore(store.folder);
   await updateEntry(updated, entryId, dated);
   await updateWelds(updated, [weldId], { weldDate: '2027-01-02' });

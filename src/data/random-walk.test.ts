@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
 
-import { expectExportChangesNothing } from '@tests/support/export-round-trip';
 import { randomWalk } from '@tests/random-walk/walk';
-import { entryValues, openSmallJob } from '@tests/support/small-job';
-import { importFile } from '@tests/support/weld-logs';
+import { entryValues, openSmallJob } from '@tests/support/records/small-job';
+import { expectExportChangesNothing } from '@tests/support/weld-log/export-round-trip';
+import { importFile } from '@tests/support/weld-log/weld-logs';
+
 import { addEntry } from './commands/entries/entries';
 import { recomputeProject } from './commands/statuses/recompute-statuses';
 

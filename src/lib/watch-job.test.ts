@@ -1,7 +1,8 @@
-import { backUp, restore } from '@tests/support/backups';
-import { addSampleProject } from '@tests/support/sample-project';
-import { openTestStore } from '@tests/support/small-job';
-import { generateStored } from '@tests/support/stored-report';
+import { addSampleProject } from '@tests/support/records/sample-project';
+import { openTestStore } from '@tests/support/records/small-job';
+import { generateStored } from '@tests/support/reports/stored-report';
+import { backUp, restore } from '@tests/support/store/backups';
+
 import { setNextTask } from './watch-job';
 
 afterEach(() => jest.useRealTimers());

@@ -1,12 +1,11 @@
 import fc from 'fast-check';
 
-import { EXAMINATION_KEYS } from '@/domain/records/examination';
-import type { Box } from '@/lib/plane';
 import type { FullEntry } from '@/domain/records';
+import { EXAMINATION_KEYS } from '@/domain/records/examination';
 import type { ReportChoices } from '@/domain/reports/report';
 import { NO_FACTS, WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
-
-import { layoutFaults, readPdf } from '@tests/support/read-pdf';
+import type { Box } from '@/lib/plane';
+import { layoutFaults, readPdf } from '@tests/support/pdf/read-pdf';
 import {
   aDrawing,
   anAmendment,
@@ -17,7 +16,7 @@ import {
   reportOf,
   STATUSES,
   weldWithStatus,
-} from '@tests/support/report-job';
+} from '@tests/support/reports/report-job';
 
 const SHEET_WIDTH = aDrawing().widthPx;
 const TEXT_FACTS = WELD_FACT_KEYS.filter((key) => NO_FACTS[key] === null && key !== 'weldDate');

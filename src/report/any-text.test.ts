@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
-import { layoutFaults, readPdf } from '@tests/support/read-pdf';
-import { loadFont } from '@tests/support/report-fonts';
-import { aDrawing, anEntry, aSnapshot, aWeld, reportOf } from '@tests/support/report-job';
+import { layoutFaults, readPdf } from '@tests/support/pdf/read-pdf';
+import { loadFont } from '@tests/support/reports/report-fonts';
+import { aDrawing, anEntry, aSnapshot, aWeld, reportOf } from '@tests/support/reports/report-job';
+
 import { breakLines, widthOf } from './layout/lines';
 import { isRightToLeft, visualRuns } from './pdf/bidi';
 import { PdfFile } from './pdf/pdf-file';

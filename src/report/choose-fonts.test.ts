@@ -1,5 +1,6 @@
-import { readPdf } from '@tests/support/read-pdf';
-import { anEntry, aSnapshot, aWeld, loadFont, reportOf } from '@tests/support/report-job';
+import { readPdf } from '@tests/support/pdf/read-pdf';
+import { anEntry, aSnapshot, aWeld, loadFont, reportOf } from '@tests/support/reports/report-job';
+
 import { chooseFonts } from './choose-fonts';
 
 const saying = (observation: string) =>

@@ -1,5 +1,12 @@
-import { readPdf } from '@tests/support/read-pdf';
-import { anEntry, aPhoto, aSnapshot, aWeld, jpeg, reportOf } from '@tests/support/report-job';
+import { readPdf } from '@tests/support/pdf/read-pdf';
+import {
+  anEntry,
+  aPhoto,
+  aSnapshot,
+  aWeld,
+  jpeg,
+  reportOf,
+} from '@tests/support/reports/report-job';
 
 const mark = (tool, ...xy) => ({ tool, color: 'red', points: xy.map(([x, y]) => ({ x, y })) });
 

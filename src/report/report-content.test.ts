@@ -1,4 +1,4 @@
-import { readPdf } from '@tests/support/read-pdf';
+import { readPdf } from '@tests/support/pdf/read-pdf';
 import {
   aDrawing,
   anAmendment,
@@ -9,7 +9,7 @@ import {
   jpeg,
   reportOf,
   weldWithStatus,
-} from '@tests/support/report-job';
+} from '@tests/support/reports/report-job';
 
 const REJECT = { dispositionName: 'Reject', statusId: 'rejected', statusName: 'Rejected' };
 

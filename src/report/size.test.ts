@@ -1,11 +1,10 @@
 import { getReportExtent } from '@/data/queries/reports/report-extent';
-import { dayOf } from '@/lib/dates';
 import { FULL_REPORT, type ReportChoices } from '@/domain/reports/report';
 import { estimateBytes } from '@/domain/reports/report-size';
-
+import { dayOf } from '@/lib/dates';
 import { generateProject } from '@tests/support/generated/project';
-import { openNodeStore, type NodeStore } from '@tests/support/node-store';
-import { generateStored } from '@tests/support/stored-report';
+import { generateStored } from '@tests/support/reports/stored-report';
+import { openNodeStore, type NodeStore } from '@tests/support/store/node-store';
 
 let store: NodeStore;
 let projectId: string;

@@ -1,15 +1,19 @@
 import { addEntry, updateEntry } from '@/data/commands/entries/entries';
 import { setStatusByHand } from '@/data/commands/statuses/hand-status';
+import { recomputeProject } from '@/data/commands/statuses/recompute-statuses';
 import { createWeld } from '@/data/commands/welds/welds';
 import { listStatusLabels } from '@/data/queries/labels/labels';
-import { recomputeProject } from '@/data/commands/statuses/recompute-statuses';
 import type { EntryInput } from '@/domain/entries/entry-input';
 import { presetOf, type ReportChoices } from '@/domain/reports/report';
-
-import { layoutFaults, readPdf } from '@tests/support/read-pdf';
-import { anEntry, aSnapshot, reportOf, weldWithStatus } from '@tests/support/report-job';
-import { entryValues, openSmallJob, stagePhoto, weldValues } from '@tests/support/small-job';
-import { generateStored } from '@tests/support/stored-report';
+import { layoutFaults, readPdf } from '@tests/support/pdf/read-pdf';
+import {
+  entryValues,
+  openSmallJob,
+  stagePhoto,
+  weldValues,
+} from '@tests/support/records/small-job';
+import { anEntry, aSnapshot, reportOf, weldWithStatus } from '@tests/support/reports/report-job';
+import { generateStored } from '@tests/support/reports/stored-report';
 
 const NOW = '2027-01-06T10:00:00+00:00';
 const REJECT = { dispositionName: 'Reject', statusId: 'rejected' };

@@ -1,6 +1,5 @@
 import { DISCLAIMER } from '@/domain/statuses/fixed-statuses';
-
-import { checkWithQpdf, hasQpdf, layoutFaults, readPdf } from '@tests/support/read-pdf';
+import { checkWithQpdf, hasQpdf, layoutFaults, readPdf } from '@tests/support/pdf/read-pdf';
 import {
   aDrawing,
   anEntry,
@@ -9,7 +8,8 @@ import {
   aWeld,
   jpeg,
   reportOf,
-} from '@tests/support/report-job';
+} from '@tests/support/reports/report-job';
+
 import { CREDIT, SAMPLE_MARK } from './parts/page-frame';
 
 const REJECT = { dispositionName: 'Reject', statusId: 'rejected', statusName: 'Rejected' };

@@ -6,10 +6,10 @@ import { gzipSync } from 'node:zlib';
 import MIGRATIONS from '@/data/migrations.json';
 import { BACKUP_VERSION } from '@/domain/backup/backup';
 
-import { stageBackup } from '../support/backups';
-import { addLivedInJob } from '../support/lived-in-job';
-import { openNodeStore } from '../support/node-store';
 import { backedUpColumns, FORMATS } from './kept-formats';
+import { addLivedInJob } from '../support/records/lived-in-job';
+import { stageBackup } from '../support/store/backups';
+import { openNodeStore } from '../support/store/node-store';
 
 export default async function keepFormat(): Promise<void> {
   const folder = join(FORMATS, `database-${MIGRATIONS.length}-backup-${BACKUP_VERSION}`);

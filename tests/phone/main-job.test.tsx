@@ -9,10 +9,10 @@ import { printAsync } from 'expo-print';
 import { renderRouter } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 
-import { readPdf } from '../support/read-pdf';
 import { fill, find, findText, layOut, press } from './support/controls';
 import { deviceFolder } from './support/device-folder';
 import { chooseDocument, documentCopies } from './support/native-document-picker';
+import { readPdf } from '../support/pdf/read-pdf';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));

@@ -7,7 +7,7 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isInternetReachable: true }),
 }));
 jest.mock('../../node_modules/expo-iap/build/ExpoIapModule', () => {
-  const { nativeBilling } = require('../support/native-billing');
+  const { nativeBilling } = require('../support/billing/native-billing');
   const { store, nativeModule } = nativeBilling(require('react-native').Platform.OS);
   nativeModule.deepLinkToSubscriptionsAndroid = jest.fn();
   return {

@@ -7,18 +7,18 @@ import { act, render, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { Linking, Platform, Text, View } from 'react-native';
 
-import { describeFailure, LOW_STORAGE } from '@/lib/failures';
 import { pickPictures } from '@/features/pictures/pick-pictures';
 import { shrinkPicture } from '@/features/pictures/shrink-picture';
+import { describeFailure, LOW_STORAGE } from '@/lib/failures';
 import { flattenOnWhite } from '@/platform/pictures/white-canvas-host';
 import { ask } from '@/ui/ask';
 import { LongJobHost } from '@/ui/long-job';
 
-import { pngHeader } from '../support/exif';
 import { tap } from './support/controls';
 import { deviceFolder } from './support/device-folder';
 import { COPIES, nativePicturePicker, picker, resetPicker } from './support/native-picture-picker';
 import { onAndroid } from './support/on-android';
+import { pngHeader } from '../support/files/exif';
 
 const mockSave = jest.fn();
 const mockResize = jest.fn();

@@ -1,14 +1,14 @@
 import { strictEqual } from 'node:assert';
 
-import { countMatches } from '@/data/queries/welds/filtered-welds';
+import { derivedColumns, listWeldsWithHistory } from '@/data/commands/statuses/recompute-statuses';
 import { getWorkLeft, tallyByDrawing } from '@/data/queries/overview/overview';
 import { listProjects } from '@/data/queries/projects/projects';
-import { derivedColumns, listWeldsWithHistory } from '@/data/commands/statuses/recompute-statuses';
+import { countMatches } from '@/data/queries/welds/filtered-welds';
 import type { Tally } from '@/domain/statuses/tally';
 
-import type { NodeStore } from '../support/node-store';
-import { namedPaths } from '../support/store-state';
 import { column, DAYS } from './step';
+import type { NodeStore } from '../support/store/node-store';
+import { namedPaths } from '../support/store/store-state';
 
 /** As text, since under Jest SQLite's arrays are not the test's own kind. */
 const same = (actual: unknown, expected: unknown) =>

@@ -7,10 +7,9 @@ import {
 import { recordResult } from '@/data/commands/entries/record-result';
 import { setStatusByHand } from '@/data/commands/statuses/hand-status';
 import { listFullEntries } from '@/data/queries/entries';
-import { savedEntryValues } from '@/domain/entries/entry-values';
 import type { EntryInput } from '@/domain/entries/entry-input';
+import { savedEntryValues } from '@/domain/entries/entry-values';
 
-import { entryValues } from '../support/entry-values';
 import {
   anyLabel,
   anyOf,
@@ -27,6 +26,7 @@ import {
   type Walk,
 } from './step';
 import { someWelds } from './weld-steps';
+import { entryValues } from '../support/records/entry-values';
 
 const DETAILS: Partial<EntryInput>[] = [
   {},

@@ -1,15 +1,11 @@
 import { ok } from 'node:assert';
 
 import type { Clash } from '@/data/backup/restore-records';
-import { issueReport, removeReportFile } from '@/data/commands/reports/issue-report';
 import { deleteProject } from '@/data/commands/projects/projects';
+import { issueReport, removeReportFile } from '@/data/commands/reports/issue-report';
 import { listStatusLabels } from '@/data/queries/labels/labels';
 import { presetOf } from '@/domain/reports/report';
 
-import { backUp, restore } from '../support/backups';
-import { exportFile } from '../support/export-round-trip';
-import { addDraft, snapshotOf } from '../support/issued-report';
-import { importFile } from '../support/weld-logs';
 import { DRAWING_NUMBERS } from './drawing-steps';
 import { idsIn } from './printed-model';
 import {
@@ -25,6 +21,10 @@ import {
   type Walk,
 } from './step';
 import { CODES } from './weld-steps';
+import { addDraft, snapshotOf } from '../support/reports/issued-report';
+import { backUp, restore } from '../support/store/backups';
+import { exportFile } from '../support/weld-log/export-round-trip';
+import { importFile } from '../support/weld-log/weld-logs';
 
 const BACKUPS_KEPT = 3;
 

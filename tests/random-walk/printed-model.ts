@@ -4,7 +4,7 @@ import { ok } from 'node:assert';
 
 import type { ReportSnapshot } from '@/domain/reports/report';
 
-import type { NodeStore } from '../support/node-store';
+import type { NodeStore } from '../support/store/node-store';
 
 type Row = Record<string, string>;
 

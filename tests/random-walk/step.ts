@@ -1,9 +1,9 @@
 import { stageFile, type FileFolder } from '@/data/files/staged-files';
 import type { Undo } from '@/data/store';
 
-import type { Dice } from '../support/generated/dice';
-import type { NodeStore } from '../support/node-store';
 import type { PrintedModel } from './printed-model';
+import type { Dice } from '../support/generated/dice';
+import type { NodeStore } from '../support/store/node-store';
 
 export interface KeptBackup {
   bytes: Uint8Array;

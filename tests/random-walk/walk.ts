@@ -5,10 +5,6 @@ import { discardStaged } from '@/data/files/staged-files';
 import type { StoreServices } from '@/data/store';
 import { Refusal } from '@/lib/failures';
 
-import { expectExportChangesNothing } from '../support/export-round-trip';
-import { diceOf, type Dice } from '../support/generated/dice';
-import { openNodeStore } from '../support/node-store';
-import { projectValues } from '../support/project-values';
 import { checkFiles, checkStatuses, checkTotals } from './checks';
 import { DRAWING_STEPS } from './drawing-steps';
 import { ENTRY_STEPS } from './entry-steps';
@@ -17,6 +13,10 @@ import { PrintedModel } from './printed-model';
 import { SETTINGS_STEPS } from './settings-steps';
 import { column, idsOf, NothingToDo, type Steps, type Walk } from './step';
 import { WELD_STEPS } from './weld-steps';
+import { diceOf, type Dice } from '../support/generated/dice';
+import { projectValues } from '../support/records/project-values';
+import { openNodeStore } from '../support/store/node-store';
+import { expectExportChangesNothing } from '../support/weld-log/export-round-trip';
 
 const STEPS: Steps = {
   ...WELD_STEPS,

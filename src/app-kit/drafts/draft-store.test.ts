@@ -2,8 +2,8 @@ import { addEntry } from '@/data/commands/entries/entries';
 import { listFormDrafts } from '@/data/commands/form-drafts';
 import { savePickList } from '@/data/commands/labels/pick-lists';
 import { placeKey } from '@/domain/forms/form-draft';
+import { entryValues, openSmallJob } from '@tests/support/records/small-job';
 
-import { entryValues, openSmallJob } from '@tests/support/small-job';
 import { endingDraft, followStack, keepDraft, loadDrafts, placeOf } from './draft-store';
 
 const ROUTE = { name: 'welds/[weldId]/entry' };

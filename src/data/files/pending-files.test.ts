@@ -1,22 +1,22 @@
 import { renameSync } from 'node:fs';
 
 import { describeFailure, LOW_STORAGE } from '@/lib/failures';
-
-import { nodeConnection } from '@tests/support/node-connection';
 import {
   entryValues,
   openSmallJob,
   openTestStore,
   stagePhoto,
   weldValues,
-} from '@tests/support/small-job';
+} from '@tests/support/records/small-job';
+import { nodeConnection } from '@tests/support/store/node-connection';
+
+import { discardStaged, stageStream } from './staged-files';
 import { deleteDrawing } from '../commands/drawings/drawings';
 import { addEntry, addEntryToEach, deleteEntry, updateEntry } from '../commands/entries/entries';
 import { deleteProject } from '../commands/projects/projects';
 import { createWeld, deleteWeld } from '../commands/welds/welds';
-import { getFullHistory } from '../queries/entries';
-import { discardStaged, stageStream } from './staged-files';
 import { openStore } from '../open-store';
+import { getFullHistory } from '../queries/entries';
 
 const photosIn = (paths: string[]) => paths.filter((path) => path.startsWith('photos/'));
 

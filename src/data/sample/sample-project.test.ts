@@ -1,15 +1,15 @@
 import { imageMeta } from 'image-meta';
 
-import { epochOf } from '@/lib/dates';
 import { signatureFromSvg } from '@/domain/inspectors/signature';
+import { epochOf } from '@/lib/dates';
+import { addSampleProject, readSampleFile } from '@tests/support/records/sample-project';
+import { openSmallJob, openTestStore, projectValues } from '@tests/support/records/small-job';
 
-import { addSampleProject, readSampleFile } from '@tests/support/sample-project';
-import { openSmallJob, openTestStore, projectValues } from '@tests/support/small-job';
+import { createProject, deleteProject } from '../commands/projects/projects';
 import { getFullHistory } from '../queries/entries';
 import { getProjectInspector } from '../queries/projects/inspectors';
 import { listProjects } from '../queries/projects/projects';
 import { drawings, photos, welds } from '../schema';
-import { createProject, deleteProject } from '../commands/projects/projects';
 import { createSampleProject } from './sample-project';
 
 test('the sample has 20 welds in all five statuses, and one repair story', async () => {

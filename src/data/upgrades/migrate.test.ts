@@ -3,10 +3,11 @@ import { join } from 'node:path';
 
 import { getTableColumns, getTableName, is, Table } from 'drizzle-orm';
 
-import { openSmallJob, openTestStore } from '@tests/support/small-job';
+import { openSmallJob, openTestStore } from '@tests/support/records/small-job';
+
+import { UPGRADE_COPY } from '../files/upgrade-copy';
 import MIGRATIONS from '../migrations.json';
 import * as schema from '../schema';
-import { UPGRADE_COPY } from '../files/upgrade-copy';
 
 const tables = Object.values(schema).filter((value) => is(value, Table));
 

@@ -6,9 +6,10 @@ import { gunzipSync } from 'node:zlib';
 import Database from 'better-sqlite3';
 
 import { FORMATS } from '@tests/formats/kept-formats';
-import { openTestStore } from '@tests/support/small-job';
-import { getStatusLabel } from '../queries/labels/labels';
+import { openTestStore } from '@tests/support/records/small-job';
+
 import { fromVersion1 } from './from-version-1';
+import { getStatusLabel } from '../queries/labels/labels';
 
 test('a status that 0.1.0 let the user call Cut out is renamed, and keeps its welds', async () => {
   const folder = mkdtempSync(join(tmpdir(), 'weld-store-'));

@@ -6,9 +6,10 @@ import { gunzipSync } from 'node:zlib';
 import { sql } from 'drizzle-orm';
 import { strFromU8, unzipSync } from 'fflate';
 
-import { restore } from '@tests/support/backups';
 import { FORMATS } from '@tests/formats/kept-formats';
-import { openTestStore } from '@tests/support/small-job';
+import { openTestStore } from '@tests/support/records/small-job';
+import { restore } from '@tests/support/store/backups';
+
 import { amendments } from '../schema';
 
 const kept = (name: string) =>

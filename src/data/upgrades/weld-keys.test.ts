@@ -7,13 +7,19 @@ import { crc32, gunzipSync } from 'node:zlib';
 import Database from 'better-sqlite3';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import { backUp, restore, rowsIn } from '@tests/support/backups';
-import { expectExportChangesNothing } from '@tests/support/export-round-trip';
 import { FORMATS } from '@tests/formats/kept-formats';
-import type { NodeStore } from '@tests/support/node-store';
-import { entryValues, openTestStore, projectValues, weldValues } from '@tests/support/small-job';
-import { damageIn } from '@tests/support/store-state';
-import { planFor } from '@tests/support/weld-logs';
+import {
+  entryValues,
+  openTestStore,
+  projectValues,
+  weldValues,
+} from '@tests/support/records/small-job';
+import { backUp, restore, rowsIn } from '@tests/support/store/backups';
+import type { NodeStore } from '@tests/support/store/node-store';
+import { damageIn } from '@tests/support/store/store-state';
+import { expectExportChangesNothing } from '@tests/support/weld-log/export-round-trip';
+import { planFor } from '@tests/support/weld-log/weld-logs';
+
 import { addEntry } from '../commands/entries/entries';
 import { updateProject } from '../commands/projects/projects';
 import { updateWeld } from '../commands/welds/welds';

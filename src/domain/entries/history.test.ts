@@ -1,11 +1,12 @@
+import { UNDATED } from '@/lib/dates';
 import {
   imported,
   onJanuary,
   USUAL_RULES,
   weldWith,
   type Line,
-} from '@tests/support/weld-histories';
-import { UNDATED } from '@/lib/dates';
+} from '@tests/support/records/weld-histories';
+
 import { weldHistory } from './history';
 
 function orderOf(...lines: Line[]) {

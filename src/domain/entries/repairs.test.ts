@@ -1,4 +1,5 @@
-import { USUAL_RULES, weldWith, type Line } from '@tests/support/weld-histories';
+import { USUAL_RULES, weldWith, type Line } from '@tests/support/records/weld-histories';
+
 import { repairToInspect } from './repairs';
 
 const FIRST = { number: '1', welder: '12', date: '2027-01-05' };

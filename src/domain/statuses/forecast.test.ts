@@ -5,11 +5,12 @@ import {
   USUAL_RULES,
   weldWith,
   type Line,
-} from '@tests/support/weld-histories';
-import { savesInOneTap } from '../entries/one-tap';
+} from '@tests/support/records/weld-histories';
+
 import { forecast } from './forecast';
 import { endingWords, forecastWords } from './forecast-words';
 import { statusSummaryOf } from './weld-status';
+import { savesInOneTap } from '../entries/one-tap';
 
 function draftOf(words: string) {
   const [method = '', dispositionName = ''] = words.split(' ');

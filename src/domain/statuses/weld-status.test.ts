@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { UNDATED } from '@/lib/dates';
 import {
   closing,
   imported,
@@ -8,8 +9,8 @@ import {
   USUAL_RULES,
   weldWith,
   type Line,
-} from '@tests/support/weld-histories';
-import { UNDATED } from '@/lib/dates';
+} from '@tests/support/records/weld-histories';
+
 import { weldAtEndOf } from './past-status';
 import { awaitingWords, stagesWords } from './status-words';
 import { tallyOf, totalOf } from './tally';

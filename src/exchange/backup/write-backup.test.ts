@@ -3,8 +3,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import type { BackupRow } from '@/domain/backup/backup';
 import { joined } from '@/lib/pieces';
 import { noProgress } from '@/lib/progress';
-
-import { nodeFiles } from '@tests/support/node-files';
+import { nodeFiles } from '@tests/support/store/node-files';
 
 const LIMITS = { PART_LENGTH: 500, LARGEST_JSON: 3000, LARGEST_RECORDS: 10_000 };
 jest.doMock('./format', () => ({ ...jest.requireActual('./format'), ...LIMITS }));

@@ -1,8 +1,15 @@
 import { readFileSync } from 'node:fs';
 
-import { hasSamples, samplePath } from '@tests/support/samples';
-import { openLog, proposalFor, sheetOf, TODAY, workbookOf } from '@tests/support/weld-logs';
-import { corrected, sheetXml, struck, textCell, xlsxOf } from '@tests/support/xlsx-xml';
+import { hasSamples, samplePath } from '@tests/support/files/samples';
+import {
+  openLog,
+  proposalFor,
+  sheetOf,
+  TODAY,
+  workbookOf,
+} from '@tests/support/weld-log/weld-logs';
+import { corrected, sheetXml, struck, textCell, xlsxOf } from '@tests/support/weld-log/xlsx-xml';
+
 import { headingsKey, rankLayouts, withRole } from './find-layout';
 import { readLog } from './read-log';
 

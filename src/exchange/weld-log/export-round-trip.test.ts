@@ -1,19 +1,18 @@
 import fc from 'fast-check';
 
-import { cutOutWeld } from '@/data/commands/welds/cut-out';
-import { createDisposition, updateDisposition } from '@/data/commands/labels/dispositions';
 import { addEntry } from '@/data/commands/entries/entries';
-import { saveProjectStages } from '@/data/commands/statuses/required-stages';
+import { createDisposition, updateDisposition } from '@/data/commands/labels/dispositions';
 import { createStatusLabel } from '@/data/commands/labels/status-labels';
 import { setStatusByHand } from '@/data/commands/statuses/hand-status';
+import { saveProjectStages } from '@/data/commands/statuses/required-stages';
+import { cutOutWeld } from '@/data/commands/welds/cut-out';
 import { createWeld, updateWeld, updateWelds } from '@/data/commands/welds/welds';
 import { pickFacts, WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
 import { weldIdKey } from '@/domain/welds/weld-ids';
-
-import { expectExportChangesNothing, exportFile } from '@tests/support/export-round-trip';
-import { openLoggedJob, type LoggedJob } from '@tests/support/logged-job';
-import type { NodeStore } from '@tests/support/node-store';
-import { entryValues, openTestStore, weldValues } from '@tests/support/small-job';
+import { entryValues, openTestStore, weldValues } from '@tests/support/records/small-job';
+import type { NodeStore } from '@tests/support/store/node-store';
+import { expectExportChangesNothing, exportFile } from '@tests/support/weld-log/export-round-trip';
+import { openLoggedJob, type LoggedJob } from '@tests/support/weld-log/logged-job';
 
 const csvOf = async ({ store, projectId }: LoggedJob) =>
   Buffer.from(await exportFile(store, projectId, 'csv')).toString();

@@ -2,9 +2,8 @@ import { read, utils } from '@e965/xlsx';
 
 import { addEntry } from '@/data/commands/entries/entries';
 import { createWeld } from '@/data/commands/welds/welds';
-
-import { exportFile } from '@tests/support/export-round-trip';
-import { entryValues, openSmallJob, weldValues } from '@tests/support/small-job';
+import { entryValues, openSmallJob, weldValues } from '@tests/support/records/small-job';
+import { exportFile } from '@tests/support/weld-log/export-round-trip';
 
 async function openTrickyJob() {
   const job = await openSmallJob();

@@ -3,8 +3,9 @@ import { deflateRawSync } from 'node:zlib';
 
 import { strFromU8, strToU8, unzipSync, Zip, zipSync, type ZipInputFile } from 'fflate';
 
-import { hasSamples, samplePath } from '@tests/support/samples';
-import { proposalFor, sheetOf, workbookOf } from '@tests/support/weld-logs';
+import { hasSamples, samplePath } from '@tests/support/files/samples';
+import { proposalFor, sheetOf, workbookOf } from '@tests/support/weld-log/weld-logs';
+
 import { openLogFile } from './files/open-log-file';
 
 const ROWS = [

@@ -1,4 +1,5 @@
-import { proposalFor, sheetOf, workbookOf } from '@tests/support/weld-logs';
+import { proposalFor, sheetOf, workbookOf } from '@tests/support/weld-log/weld-logs';
+
 import { meaningOf } from './columns/heading-meaning';
 
 const SPELLINGS = {

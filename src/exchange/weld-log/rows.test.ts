@@ -1,4 +1,4 @@
-import { proposalFor, sheetOf, workbookOf } from '@tests/support/weld-logs';
+import { proposalFor, sheetOf, workbookOf } from '@tests/support/weld-log/weld-logs';
 
 const dated = (...dates: string[]) =>
   proposalFor(['Weld No;Weld Date', ...dates.map((date, n) => `W${n};${date}`)].join('\n'));

@@ -1,4 +1,5 @@
-import { openLog, sheetOf, TODAY, workbookOf } from '@tests/support/weld-logs';
+import { openLog, sheetOf, TODAY, workbookOf } from '@tests/support/weld-log/weld-logs';
+
 import { rankLayouts } from './find-layout';
 import { readLog } from './read-log';
 import { sheetsTogether } from './sheets-together';

@@ -3,10 +3,10 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 
 import { getLogSnapshot } from '@/data/queries/weld-log';
+import { hasSamples, samplePath } from '@tests/support/files/samples';
+import { openSmallJob } from '@tests/support/records/small-job';
+import { importFile, openLog, proposalFor, TODAY } from '@tests/support/weld-log/weld-logs';
 
-import { hasSamples, samplePath } from '@tests/support/samples';
-import { openSmallJob } from '@tests/support/small-job';
-import { importFile, openLog, proposalFor, TODAY } from '@tests/support/weld-logs';
 import { rankLayouts, withRole } from './find-layout';
 import { readLog, type ReadOptions } from './read-log';
 

@@ -1,31 +1,36 @@
-import { cutOutWeld } from '@/data/commands/welds/cut-out';
 import { addEntry } from '@/data/commands/entries/entries';
-import { saveProjectStages } from '@/data/commands/statuses/required-stages';
 import { moveStatusLabel, updateStatusLabel } from '@/data/commands/labels/status-labels';
 import { setStatusByHand } from '@/data/commands/statuses/hand-status';
-import { createWeld, updateWelds } from '@/data/commands/welds/welds';
-import { countAwaiting, countMatches, listWeldIds } from '@/data/queries/welds/filtered-welds';
-import { listStatusLabels } from '@/data/queries/labels/labels';
-import { listMapWelds, listMatchingIds } from '@/data/queries/welds/map-welds';
-import { tallyByDrawing, tallyByWelder } from '@/data/queries/overview/overview';
-import { listProjects } from '@/data/queries/projects/projects';
-import { getRegister } from '@/data/queries/overview/register';
 import { recomputeProject } from '@/data/commands/statuses/recompute-statuses';
+import { saveProjectStages } from '@/data/commands/statuses/required-stages';
+import { cutOutWeld } from '@/data/commands/welds/cut-out';
+import { createWeld, updateWelds } from '@/data/commands/welds/welds';
+import { listStatusLabels } from '@/data/queries/labels/labels';
+import { tallyByDrawing, tallyByWelder } from '@/data/queries/overview/overview';
+import { getRegister } from '@/data/queries/overview/register';
+import { listProjects } from '@/data/queries/projects/projects';
 import {
   previewProjectStages,
   previewStatusLabels,
   previewWeldEdit,
 } from '@/data/queries/statuses/status-previews';
+import { countAwaiting, countMatches, listWeldIds } from '@/data/queries/welds/filtered-welds';
+import { listMapWelds, listMatchingIds } from '@/data/queries/welds/map-welds';
 import type { Db } from '@/data/store';
 import { movedStatuses } from '@/domain/labels/labels';
 import { withCutOut } from '@/domain/statuses/fixed-statuses';
 import { tallyOf, totalOf } from '@/domain/statuses/tally';
 import { awaitedStages } from '@/domain/statuses/weld-status';
 import type { WeldFilter } from '@/domain/welds/weld-filter';
-
 import { diceOf } from '@tests/support/generated/dice';
-import { listWelds } from '@tests/support/list-welds';
-import { addSmallDrawing, entryValues, openSmallJob, weldValues } from '@tests/support/small-job';
+import {
+  addSmallDrawing,
+  entryValues,
+  openSmallJob,
+  weldValues,
+} from '@tests/support/records/small-job';
+import { listWelds } from '@tests/support/store/list-welds';
+
 import { overviewLines } from './overview-lines';
 
 const SEEDS = [1, 2, 3, 4, 5, 6];

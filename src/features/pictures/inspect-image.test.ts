@@ -4,9 +4,9 @@ import fc from 'fast-check';
 
 import { instantOf } from '@/lib/dates';
 import { Refusal } from '@/lib/failures';
+import { pngHeader, withExif } from '@tests/support/files/exif';
+import { hasSamples, samplePath } from '@tests/support/files/samples';
 
-import { pngHeader, withExif } from '@tests/support/exif';
-import { hasSamples, samplePath } from '@tests/support/samples';
 import { cameraTime } from './camera-tags';
 import { inspectImage } from './inspect-image';
 

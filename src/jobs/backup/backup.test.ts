@@ -6,19 +6,23 @@ import { addEntry } from '@/data/commands/entries/entries';
 import { createInspector } from '@/data/commands/projects/inspectors';
 import { deleteProject } from '@/data/commands/projects/projects';
 import { deleteWeld } from '@/data/commands/welds/welds';
-import { listWeldAmendments } from '@/data/queries/reports/amendments';
 import { getBackupState } from '@/data/queries/projects/backups';
 import { listInspectors } from '@/data/queries/projects/inspectors';
 import { listProjects } from '@/data/queries/projects/projects';
+import { listWeldAmendments } from '@/data/queries/reports/amendments';
 import type { Store } from '@/data/store';
-import { BLANK_INSPECTOR } from '@/domain/inspectors/inspector-input';
 import { clashWords } from '@/domain/backup/restore-words';
-
-import { backUp, contentsOf, restore, rowsIn, stageBackup } from '@tests/support/backups';
+import { BLANK_INSPECTOR } from '@/domain/inspectors/inspector-input';
 import { generateProject } from '@tests/support/generated/project';
-import { addLivedInJob } from '@tests/support/lived-in-job';
-import { addSampleProject } from '@tests/support/sample-project';
-import { entryValues, openSmallJob, openTestStore, stagePhoto } from '@tests/support/small-job';
+import { addLivedInJob } from '@tests/support/records/lived-in-job';
+import { addSampleProject } from '@tests/support/records/sample-project';
+import {
+  entryValues,
+  openSmallJob,
+  openTestStore,
+  stagePhoto,
+} from '@tests/support/records/small-job';
+import { backUp, contentsOf, restore, rowsIn, stageBackup } from '@tests/support/store/backups';
 
 async function openLivedIn() {
   const store = await openTestStore();

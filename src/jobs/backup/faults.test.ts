@@ -8,32 +8,31 @@ import { join } from 'node:path';
 import Database from 'better-sqlite3';
 
 import { deleteDrawing } from '@/data/commands/drawings/drawings';
-import { addEntry, addEntryToEach } from '@/data/commands/entries/entries';
-import { issueReport } from '@/data/commands/reports/issue-report';
-import { deleteProject } from '@/data/commands/projects/projects';
-import { saveDraft } from '@/data/commands/reports/reports';
 import { addRevision } from '@/data/commands/drawings/revisions';
+import { addEntry, addEntryToEach } from '@/data/commands/entries/entries';
+import { deleteProject } from '@/data/commands/projects/projects';
+import { issueReport } from '@/data/commands/reports/issue-report';
+import { saveDraft } from '@/data/commands/reports/reports';
 import { createWeld, deleteWeld } from '@/data/commands/welds/welds';
-import MIGRATIONS from '@/data/migrations.json';
-import { getReportSnapshot } from '@/data/queries/reports/report-snapshot';
 import { RESERVE_FOLDER } from '@/data/files/reserve';
 import { discardStaged, stageFile } from '@/data/files/staged-files';
+import MIGRATIONS from '@/data/migrations.json';
+import { getReportSnapshot } from '@/data/queries/reports/report-snapshot';
 import type { Store, StoreServices } from '@/data/store';
-import { describeFailure, LOW_STORAGE } from '@/lib/failures';
 import { FULL_REPORT } from '@/domain/reports/report';
-
-import { backUp, restore } from '@tests/support/backups';
-import { watchingWrites } from '@tests/support/faulty-services';
-import { openNodeStore } from '@tests/support/node-store';
+import { describeFailure, LOW_STORAGE } from '@/lib/failures';
 import {
   addSmallDrawing,
   entryValues,
   openSmallJob,
   stagePhoto,
   weldValues,
-} from '@tests/support/small-job';
-import { damageIn, namedPaths, recordsIn } from '@tests/support/store-state';
-import { importFile } from '@tests/support/weld-logs';
+} from '@tests/support/records/small-job';
+import { backUp, restore } from '@tests/support/store/backups';
+import { watchingWrites } from '@tests/support/store/faulty-services';
+import { openNodeStore } from '@tests/support/store/node-store';
+import { damageIn, namedPaths, recordsIn } from '@tests/support/store/store-state';
+import { importFile } from '@tests/support/weld-log/weld-logs';
 
 const NOW = '2027-01-06T09:00:00+00:00';
 const LOG =

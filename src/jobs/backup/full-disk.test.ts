@@ -3,20 +3,19 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { deleteDrawing } from '@/data/commands/drawings/drawings';
-import { removeReportFile } from '@/data/commands/reports/issue-report';
 import { deleteProject } from '@/data/commands/projects/projects';
+import { removeReportFile } from '@/data/commands/reports/issue-report';
 import { createWeld } from '@/data/commands/welds/welds';
-import { getBackupState } from '@/data/queries/projects/backups';
 import { listDrawings } from '@/data/queries/drawings/drawings';
+import { getBackupState } from '@/data/queries/projects/backups';
 import { listProjects } from '@/data/queries/projects/projects';
 import { describeFailure, LOW_STORAGE } from '@/lib/failures';
-
-import { backUp, restore, rowsIn } from '@tests/support/backups';
-import { bytesIn, onSmallDisk } from '@tests/support/faulty-services';
 import { generateProject } from '@tests/support/generated/project';
-import { addIssuedReport } from '@tests/support/issued-report';
-import { openSmallJob, weldValues } from '@tests/support/small-job';
-import { damageIn, namedPaths } from '@tests/support/store-state';
+import { openSmallJob, weldValues } from '@tests/support/records/small-job';
+import { addIssuedReport } from '@tests/support/reports/issued-report';
+import { backUp, restore, rowsIn } from '@tests/support/store/backups';
+import { bytesIn, onSmallDisk } from '@tests/support/store/faulty-services';
+import { damageIn, namedPaths } from '@tests/support/store/store-state';
 
 /** A small job and a large one, on a disk with not a byte to spare. */
 async function openFull() {

@@ -11,12 +11,11 @@ import { listProjects } from '@/data/queries/projects/projects';
 import { getReportSnapshot } from '@/data/queries/reports/report-snapshot';
 import { BACKUP_VERSION } from '@/domain/backup/backup';
 import { FULL_REPORT } from '@/domain/reports/report';
-
-import { restore } from '@tests/support/backups';
 import { backedUpColumns, FORMATS } from '@tests/formats/kept-formats';
-import type { NodeStore } from '@tests/support/node-store';
-import { openTestStore } from '@tests/support/small-job';
-import { damageIn, namedPaths } from '@tests/support/store-state';
+import { openTestStore } from '@tests/support/records/small-job';
+import { restore } from '@tests/support/store/backups';
+import type { NodeStore } from '@tests/support/store/node-store';
+import { damageIn, namedPaths } from '@tests/support/store/store-state';
 
 const KEPT = readdirSync(FORMATS).filter((name) => name.startsWith('database-'));
 

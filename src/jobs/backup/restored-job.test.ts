@@ -1,27 +1,31 @@
 // What must still hold of a job's reports and logs once a backup has come back.
+import { addEntry, deleteEntry, updateEntry } from '@/data/commands/entries/entries';
 import {
   createDisposition,
   deleteDisposition,
   updateDisposition,
 } from '@/data/commands/labels/dispositions';
-import { addEntry, deleteEntry, updateEntry } from '@/data/commands/entries/entries';
-import { saveMapping } from '@/data/commands/weld-log/import-log';
-import { issueReport } from '@/data/commands/reports/issue-report';
 import { deleteProject } from '@/data/commands/projects/projects';
+import { issueReport } from '@/data/commands/reports/issue-report';
+import { saveMapping } from '@/data/commands/weld-log/import-log';
 import { deleteWeld, updateWelds } from '@/data/commands/welds/welds';
-import { listAmendments } from '@/data/queries/reports/amendments';
-import { getBackupState } from '@/data/queries/projects/backups';
 import { getDisposition } from '@/data/queries/labels/labels';
+import { getBackupState } from '@/data/queries/projects/backups';
+import { listAmendments } from '@/data/queries/reports/amendments';
 import { getLastReport, listIssuedReports } from '@/data/queries/reports/reports';
 import { getLogSnapshot } from '@/data/queries/weld-log';
 import { logMappings } from '@/data/schema';
 import type { Store } from '@/data/store';
 import { amendmentTitle } from '@/domain/reports/amendment';
-
-import { backUp, restore } from '@tests/support/backups';
-import { addDraft, addIssuedReport, snapshotOf } from '@tests/support/issued-report';
-import { entryValues, openSmallJob, openTestStore, stagePhoto } from '@tests/support/small-job';
-import { importFile } from '@tests/support/weld-logs';
+import {
+  entryValues,
+  openSmallJob,
+  openTestStore,
+  stagePhoto,
+} from '@tests/support/records/small-job';
+import { addDraft, addIssuedReport, snapshotOf } from '@tests/support/reports/issued-report';
+import { backUp, restore } from '@tests/support/store/backups';
+import { importFile } from '@tests/support/weld-log/weld-logs';
 
 /** Report 001 is in the backup. */
 async function openBackedUp() {

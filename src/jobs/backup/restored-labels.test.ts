@@ -1,26 +1,26 @@
 import fc from 'fast-check';
 
 import { readBackupRecords } from '@/data/backup/read-records';
-import { createDisposition, updateDisposition } from '@/data/commands/labels/dispositions';
 import { addEntry } from '@/data/commands/entries/entries';
-import { saveMapping } from '@/data/commands/weld-log/import-log';
+import { createDisposition, updateDisposition } from '@/data/commands/labels/dispositions';
 import { savePickList } from '@/data/commands/labels/pick-lists';
 import {
   createStatusLabel,
   moveStatusLabel,
   updateStatusLabel,
 } from '@/data/commands/labels/status-labels';
+import { recomputeEveryProject } from '@/data/commands/statuses/recompute-statuses';
+import { saveMapping } from '@/data/commands/weld-log/import-log';
 import { getLabels, getStatusLabel } from '@/data/queries/labels/labels';
 import { getWeld } from '@/data/queries/welds/welds';
 import { logMappings } from '@/data/schema';
-import { recomputeEveryProject } from '@/data/commands/statuses/recompute-statuses';
 import type { Store } from '@/data/store';
 import type { StatusDifferences } from '@/domain/backup/backup';
-import type { StatusLabel } from '@/domain/records';
 import { differenceWords } from '@/domain/backup/restore-words';
+import type { StatusLabel } from '@/domain/records';
+import { entryValues, openSmallJob, openTestStore } from '@tests/support/records/small-job';
+import { backUp, contentsOf, restore } from '@tests/support/store/backups';
 
-import { backUp, contentsOf, restore } from '@tests/support/backups';
-import { entryValues, openSmallJob, openTestStore } from '@tests/support/small-job';
 import type { Switches } from './restore-backup';
 
 async function editStatus(store: Store, id: string, changes: Partial<StatusLabel>) {

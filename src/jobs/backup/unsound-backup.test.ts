@@ -1,10 +1,15 @@
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { crc32 } from 'node:zlib';
 
-import { addEntry } from '@/data/commands/entries/entries';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import { backUp, contentsOf, restore } from '@tests/support/backups';
-import { entryValues, openSmallJob, openTestStore, stagePhoto } from '@tests/support/small-job';
+import { addEntry } from '@/data/commands/entries/entries';
+import {
+  entryValues,
+  openSmallJob,
+  openTestStore,
+  stagePhoto,
+} from '@tests/support/records/small-job';
+import { backUp, contentsOf, restore } from '@tests/support/store/backups';
 
 type Members = Record<string, Uint8Array>;
 const rezipped = (change: (members: Members) => void) => (bytes: Uint8Array) => {

@@ -1,6 +1,5 @@
 import { entitlementRow } from '@/data/commands/entitlement';
-
-import { openEntitlements, settle } from '@tests/support/entitlements';
+import { openEntitlements, settle } from '@tests/support/billing/entitlements';
 
 const INACTIVE = { active: false, plan: null };
 

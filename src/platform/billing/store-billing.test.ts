@@ -1,4 +1,5 @@
-import { openEntitlements, settle } from '@tests/support/entitlements';
+import { openEntitlements, settle } from '@tests/support/billing/entitlements';
+
 import { PATIENCE_MS } from './entitlement-service';
 
 const DAY = 24 * 60 * 60 * 1000;

@@ -3,13 +3,13 @@ import fc from 'fast-check';
 import { gapBetween } from '@/domain/pins/balloon-room';
 import { gapTo } from '@/domain/pins/pin-shape';
 import { contains, fitInside, grown, overlap, pointOn, type Box, type Point } from '@/lib/plane';
+import { aWeld } from '@tests/support/reports/report-job';
 
-import { aWeld } from '@tests/support/report-job';
-import type { TextStyle } from '../pdf/canvas';
 import { spotsOf } from './balloons';
 import type { Overview } from './detail-view';
 import { letterOf } from './key-tags';
 import { planMap } from './map-plan';
+import type { TextStyle } from '../pdf/canvas';
 
 const STYLE = { face: { glyphs: (text: string) => ({ width: 0.6 * text.length }) } } as TextStyle;
 const LETTER = { x: 48, y: 81, width: 696, height: 430 };

@@ -3,13 +3,12 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { decodePDFRawStream, PDFDocument, PDFRawStream } from '@cantoo/pdf-lib';
 
 import { pointOn } from '@/lib/plane';
-
-import { awkwardPdf, PLACES, SECRET, SHEET_COUNT } from '@tests/support/awkward-pdf';
-import { compareMaps, drawnBy, otherReaders, sheetsIn } from '@tests/support/map-pixels';
-import { checkWithQpdf, hasQpdf, readPdf } from '@tests/support/read-pdf';
-import { aSnapshot, aWeld, jpeg, reportOf } from '@tests/support/report-job';
-import { hasSamples, samplePath } from '@tests/support/samples';
-import { storedPages } from '@tests/support/stored-page';
+import { hasSamples, samplePath } from '@tests/support/files/samples';
+import { awkwardPdf, PLACES, SECRET, SHEET_COUNT } from '@tests/support/pdf/awkward-pdf';
+import { checkWithQpdf, hasQpdf, readPdf } from '@tests/support/pdf/read-pdf';
+import { storedPages } from '@tests/support/pdf/stored-page';
+import { compareMaps, drawnBy, otherReaders, sheetsIn } from '@tests/support/reports/map-pixels';
+import { aSnapshot, aWeld, jpeg, reportOf } from '@tests/support/reports/report-job';
 
 type Stored = Awaited<ReturnType<typeof storedPages>>;
 

@@ -1,7 +1,6 @@
 import { UNMOVED } from '@/domain/revisions/alignment';
-
-import { layoutFaults, readPdf } from '@tests/support/read-pdf';
-import { aDrawing, anEntry, aSnapshot, aWeld, reportOf } from '@tests/support/report-job';
+import { layoutFaults, readPdf } from '@tests/support/pdf/read-pdf';
+import { aDrawing, anEntry, aSnapshot, aWeld, reportOf } from '@tests/support/reports/report-job';
 
 test('the register lists every revision, and each entry gives the one it was made on', async () => {
   const past = {

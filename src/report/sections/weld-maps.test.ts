@@ -1,6 +1,5 @@
 import { contains, pointOn, type Box } from '@/lib/plane';
-
-import { layoutFaults, readPdf, type PdfContents } from '@tests/support/read-pdf';
+import { layoutFaults, readPdf, type PdfContents } from '@tests/support/pdf/read-pdf';
 import {
   aDrawing,
   anEntry,
@@ -8,7 +7,7 @@ import {
   aWeld,
   reportOf,
   weldWithStatus,
-} from '@tests/support/report-job';
+} from '@tests/support/reports/report-job';
 
 const KNOT = ['W-1', 'W-2', 'W-3', 'W-4'];
 

@@ -1,4 +1,4 @@
-import { layoutFaults, readPdf } from '../../support/read-pdf';
+import { layoutFaults, readPdf } from '../../support/pdf/read-pdf';
 import { fill, press, radio } from '../support/controls';
 import { drawingPdf, importDrawing } from '../support/drawings';
 import { pinWeld } from '../support/map';

@@ -1,4 +1,4 @@
-import { readPdf } from '../../support/read-pdf';
+import { readPdf } from '../../support/pdf/read-pdf';
 import { button, fill, heading, press } from '../support/controls';
 import { chooseLogo, endSubscription, subscribe } from '../support/paywall';
 import { createProject } from '../support/projects';

@@ -3,14 +3,14 @@ import { join } from 'node:path';
 
 import type { Locator, Page } from '@playwright/test';
 
+import { keptIn, screen } from './settings';
 import { size } from '../../../src/ui/tokens';
-import { layoutFaults, type PdfContents } from '../../support/read-pdf';
+import { layoutFaults, type PdfContents } from '../../support/pdf/read-pdf';
 import { button, field, openField, press } from '../support/controls';
 import { download } from '../support/files';
 import type { Spot } from '../support/fingers';
 import { boxOf, sheet } from '../support/map';
 import { expect, test as base } from '../support/test';
-import { keptIn, screen } from './settings';
 
 /** An inspector's day at the app: what they do, what it costs them, and what they send out. */
 class Day {

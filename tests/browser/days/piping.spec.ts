@@ -1,6 +1,9 @@
 import { read, utils } from '@e965/xlsx';
 
-import { readPdf } from '../../support/read-pdf';
+import { faultsIn, test } from './day';
+import { contractorsLog, isometrics, JOINTS, LOGGED_WELDS } from './piping-papers';
+import { screen } from './settings';
+import { readPdf } from '../../support/pdf/read-pdf';
 import {
   button,
   checkbox,
@@ -18,9 +21,6 @@ import { purchase } from '../support/paywall';
 import { expect } from '../support/test';
 import { chooseLog } from '../support/weld-log';
 import { openWeld, saveEntry, timeline } from '../support/welds';
-import { faultsIn, test } from './day';
-import { contractorsLog, isometrics, JOINTS, LOGGED_WELDS } from './piping-papers';
-import { screen } from './settings';
 
 test.use(screen);
 

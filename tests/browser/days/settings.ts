@@ -1,4 +1,4 @@
-import { hasSamples } from '../../support/samples';
+import { hasSamples } from '../../support/files/samples';
 
 const SCREENS = {
   small: { viewport: { width: 360, height: 640 } },

@@ -2,10 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import { PDFDocument, StandardFonts, type PDFFont, type PDFPage } from '@cantoo/pdf-lib';
 
-import { samplePath } from '../../support/samples';
-import { asPdfFile } from '../support/drawings';
 import { usesSamples } from './settings';
 import { drawFrame, onSheet, OUTLINE, SHEET } from './sheet-frame';
+import { samplePath } from '../../support/files/samples';
+import { asPdfFile } from '../support/drawings';
 
 /** From its third page on. The second is a list of parts. */
 const SAMPLE_NUMBERS = [1100, 1210, 1220, 1230, 1240, 1250, 1260, 1310, 1320, 1400, 1500];

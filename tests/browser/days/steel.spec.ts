@@ -1,7 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { readPdf } from '../../support/read-pdf';
-import { samplePath } from '../../support/samples';
+import { faultsIn, test } from './day';
+import { screen, usesSamples } from './settings';
+import { JOINTS, revisionB, SHEETS, steelSet } from './steel-papers';
+import { samplePath } from '../../support/files/samples';
+import { readPdf } from '../../support/pdf/read-pdf';
 import {
   button,
   checkbox,
@@ -24,9 +27,6 @@ import { chooseRevisionFile } from '../support/revisions';
 import { drawSignature } from '../support/signature';
 import { expect } from '../support/test';
 import { openWeld, saveEntry, timeline } from '../support/welds';
-import { faultsIn, test } from './day';
-import { screen, usesSamples } from './settings';
-import { JOINTS, revisionB, SHEETS, steelSet } from './steel-papers';
 
 test.use(screen);
 

@@ -2,7 +2,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Dice } from '../../support/generated/dice';
-import { damageIn, namedPaths } from '../../support/store-state';
+import { damageIn, namedPaths } from '../../support/store/store-state';
 import { button, fill, press, radio, tab } from '../support/controls';
 import { capture, thumbnails } from '../support/photos';
 import { readPool, withCopy } from '../support/stored-database';

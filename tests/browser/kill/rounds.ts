@@ -5,14 +5,14 @@ import { setTimeout as wait } from 'node:timers/promises';
 
 import type { Page } from '@playwright/test';
 
+import { checkRemains, chooseTask, type Job, type Receipt } from './job';
+import { startBrowser } from './mortal-browser';
 import { copyStoreToBrowser } from '../../../bench/browser-store';
 import { diceOf, type Dice } from '../../support/generated/dice';
 import { generateProject } from '../../support/generated/project';
-import { openNodeStore } from '../../support/node-store';
+import { openNodeStore } from '../../support/store/node-store';
 import { button } from '../support/controls';
 import { leaveApp } from '../support/stored-database';
-import { checkRemains, chooseTask, type Job, type Receipt } from './job';
-import { startBrowser } from './mortal-browser';
 
 const LAUNCH_MS = 1000;
 

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { withExif } from '../../support/exif';
 import { button, press } from './controls';
 import { pickFiles } from './files';
 import { readStored, storedPaths } from './stored-files';
 import { expect } from './test';
+import { withExif } from '../../support/files/exif';
 
 export interface Upload {
   name: string;

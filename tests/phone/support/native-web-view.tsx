@@ -9,7 +9,7 @@ import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { contains } from '@/lib/plane';
 import { PIECE_BYTES, type Job } from '@/platform/pdf-pages/protocol';
 
-import { readPdf } from '../../support/read-pdf';
+import { readPdf } from '../../support/pdf/read-pdf';
 
 type Call = (action: string, ...args: unknown[]) => Promise<any>; // eslint-disable-line @typescript-eslint/no-explicit-any
 

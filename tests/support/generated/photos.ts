@@ -4,8 +4,8 @@ import { createCanvas, loadImage } from '@napi-rs/canvas';
 
 import { SAMPLE_PICTURES, type SamplePicture } from '@/data/sample/sample-files';
 
-import { readSampleFile } from '../sample-project';
 import type { Dice } from './dice';
+import { readSampleFile } from '../records/sample-project';
 
 export const PHOTO_SIZE = { widthPx: 1600, heightPx: 1200 };
 const SMALL_WIDTH = 640;

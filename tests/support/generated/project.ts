@@ -2,18 +2,18 @@
 import { entitlementRow } from '@/data/commands/entitlement';
 import { insertEntries } from '@/data/commands/entries/entries';
 import { insertWelds } from '@/data/commands/welds/new-welds';
+import { discardStaged, stageFile, type FileFolder } from '@/data/files/staged-files';
 import { SHEET_SIZE, type SampleFile } from '@/data/sample/sample-files';
 import { sampleSignature } from '@/data/sample/sample-signature';
 import { drawings, inspectors, projects } from '@/data/schema';
-import { discardStaged, stageFile, type FileFolder } from '@/data/files/staged-files';
 import type { Store } from '@/data/store';
 import type { PhotoFiles, Sheet } from '@/domain/records';
 
-import { readSampleFile } from '../sample-project';
 import { diceOf, type Dice } from './dice';
 import { caption, generatedHistory } from './entries';
 import { camera, PHOTO_SIZE } from './photos';
 import { generatedWeld } from './welds';
+import { readSampleFile } from '../records/sample-project';
 
 export interface ProjectShape {
   welds: number;

@@ -1,8 +1,8 @@
 import { FreeLimitReached } from '@/domain/subscription/free-limits';
+import { addSmallDrawing, openSmallJob } from '@tests/support/records/small-job';
 
-import { addSmallDrawing, openSmallJob } from '@tests/support/small-job';
-import { getDrawing, listDrawings } from '../../queries/drawings/drawings';
 import { addDrawings, moveDrawing } from './drawings';
+import { getDrawing, listDrawings } from '../../queries/drawings/drawings';
 
 test('two drawings where the free version has room for one are both refused', async () => {
   const { store, projectId, drawingId } = await openSmallJob();

@@ -1,31 +1,36 @@
 import fc from 'fast-check';
 
-import { carry, type PointMatch } from '@/domain/revisions/alignment';
-import { FreeLimitReached } from '@/domain/subscription/free-limits';
 import { arrangementOf } from '@/domain/pins/pin-arrangement';
 import type { Sheet } from '@/domain/records';
 import { FULL_REPORT } from '@/domain/reports/report';
+import { carry, type PointMatch } from '@/domain/revisions/alignment';
 import { returnWords } from '@/domain/revisions/revision-outcome';
 import { alignmentToCurrent, nextRevision } from '@/domain/revisions/revisions';
+import { FreeLimitReached } from '@/domain/subscription/free-limits';
+import {
+  addSmallDrawing,
+  entryValues,
+  openSmallJob,
+  weldValues,
+} from '@tests/support/records/small-job';
+import { backUp, restore } from '@tests/support/store/backups';
 
-import { backUp, restore } from '@tests/support/backups';
-import { addSmallDrawing, entryValues, openSmallJob, weldValues } from '@tests/support/small-job';
+import { deleteDrawing, updateDrawing } from './drawings';
+import { addRevision, deleteRevision, makeCurrentAgain, revertTo } from './revisions';
+import { discardStaged, stageFile } from '../../files/staged-files';
 import { getDrawing, listDrawings } from '../../queries/drawings/drawings';
-import { getEntry } from '../../queries/entries';
-import { getReportSnapshot } from '../../queries/reports/report-snapshot';
 import {
   getOutcomeOfReturn,
   listPastRevisions,
   listWeldsOnRevision,
 } from '../../queries/drawings/revisions';
+import { getEntry } from '../../queries/entries';
+import { getReportSnapshot } from '../../queries/reports/report-snapshot';
 import { getWeld } from '../../queries/welds/welds';
-import { discardStaged, stageFile } from '../../files/staged-files';
 import { linkEntriesToRevisions } from '../../upgrades/link-entries-to-revisions';
-import { deleteDrawing, updateDrawing } from './drawings';
 import { addEntry } from '../entries/entries';
 import { issueReport } from '../reports/issue-report';
 import { saveDraft } from '../reports/reports';
-import { addRevision, deleteRevision, makeCurrentAgain, revertTo } from './revisions';
 import { arrangePin, createWeld, deleteWeld, updateWeld } from '../welds/welds';
 
 const shift = (x: number): PointMatch => [

@@ -1,11 +1,17 @@
-import { backUp, restore } from '@tests/support/backups';
-import { entryValues, openSmallJob, stagePhoto, weldValues } from '@tests/support/small-job';
-import { getFullHistory } from '../../queries/entries';
-import { getWeld } from '../../queries/welds/welds';
-import { getStageInHand } from '../../queries/statuses/stage-in-hand';
+import {
+  entryValues,
+  openSmallJob,
+  stagePhoto,
+  weldValues,
+} from '@tests/support/records/small-job';
+import { backUp, restore } from '@tests/support/store/backups';
+
 import { addEntry, addEntryToEach, deleteEntry, updateEntry } from './entries';
-import { savePickList } from '../labels/pick-lists';
 import { recordResult } from './record-result';
+import { getFullHistory } from '../../queries/entries';
+import { getStageInHand } from '../../queries/statuses/stage-in-hand';
+import { getWeld } from '../../queries/welds/welds';
+import { savePickList } from '../labels/pick-lists';
 import { setStatusByHand } from '../statuses/hand-status';
 import { createWeld } from '../welds/welds';
 

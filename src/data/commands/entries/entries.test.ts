@@ -1,12 +1,12 @@
 import { BLANK_INSPECTOR } from '@/domain/inspectors/inspector-input';
+import { entryValues, openSmallJob, weldValues } from '@tests/support/records/small-job';
 
-import { entryValues, openSmallJob, weldValues } from '@tests/support/small-job';
+import { addEntry, deleteEntry, updateEntry } from './entries';
 import { getFullHistory } from '../../queries/entries';
 import { getProjectInspector } from '../../queries/projects/inspectors';
 import { getWeld } from '../../queries/welds/welds';
 import type { Store } from '../../store';
 import { updateDrawing } from '../drawings/drawings';
-import { addEntry, deleteEntry, updateEntry } from './entries';
 import { updateInspector } from '../projects/inspectors';
 import { setStatusByHand } from '../statuses/hand-status';
 import { updateWeld } from '../welds/welds';

@@ -1,6 +1,12 @@
-import { entryValues, openSmallJob, stagePhoto, weldValues } from '@tests/support/small-job';
-import { getFullHistory } from '../../queries/entries';
+import {
+  entryValues,
+  openSmallJob,
+  stagePhoto,
+  weldValues,
+} from '@tests/support/records/small-job';
+
 import { addEntryToEach, updateEntry } from './entries';
+import { getFullHistory } from '../../queries/entries';
 import { createWeld } from '../welds/welds';
 
 test('markup goes on every weld of a bulk entry, and is then each entry’s own', async () => {

@@ -1,20 +1,21 @@
-import { entryValues, openSmallJob } from '@tests/support/small-job';
-import { getEntry } from '../../queries/entries';
-import { getStatusLabel, listDispositions, listStatusLabels } from '../../queries/labels/labels';
-import { getWeld } from '../../queries/welds/welds';
+import { entryValues, openSmallJob } from '@tests/support/records/small-job';
+
 import {
   createDisposition,
   deleteDisposition,
   moveDisposition,
   updateDisposition,
 } from './dispositions';
-import { addEntry, updateEntry } from '../entries/entries';
 import {
   createStatusLabel,
   deleteStatusLabel,
   moveStatusLabel,
   updateStatusLabel,
 } from './status-labels';
+import { getEntry } from '../../queries/entries';
+import { getStatusLabel, listDispositions, listStatusLabels } from '../../queries/labels/labels';
+import { getWeld } from '../../queries/welds/welds';
+import { addEntry, updateEntry } from '../entries/entries';
 import { setStatusByHand } from '../statuses/hand-status';
 
 const status = (values = {}) => ({

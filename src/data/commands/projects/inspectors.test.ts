@@ -1,9 +1,9 @@
 import { BLANK_INSPECTOR } from '@/domain/inspectors/inspector-input';
+import { openSmallJob, openTestStore } from '@tests/support/records/small-job';
 
-import { openSmallJob, openTestStore } from '@tests/support/small-job';
-import { listInspectors } from '../../queries/projects/inspectors';
-import { stageFile } from '../../files/staged-files';
 import { createInspector, removeInspector } from './inspectors';
+import { stageFile } from '../../files/staged-files';
+import { listInspectors } from '../../queries/projects/inspectors';
 
 test('a profile in use is archived, not deleted', async () => {
   const { store } = await openSmallJob();

@@ -1,8 +1,9 @@
-import { addDraft, addIssuedReport, snapshotOf } from '@tests/support/issued-report';
-import { entryValues, openSmallJob } from '@tests/support/small-job';
+import { entryValues, openSmallJob } from '@tests/support/records/small-job';
+import { addDraft, addIssuedReport, snapshotOf } from '@tests/support/reports/issued-report';
+
+import { issueReport, removeReportFile } from './issue-report';
 import { getLastReport, listIssuedReports } from '../../queries/reports/reports';
 import { addEntry } from '../entries/entries';
-import { issueReport, removeReportFile } from './issue-report';
 
 async function openJob() {
   const job = await openSmallJob();

@@ -1,11 +1,16 @@
-import { describeFailure, LOW_STORAGE } from '@/lib/failures';
-import { FULL_REPORT, reportFileName, type ReportChoices } from '@/domain/reports/report';
 import { isStoredPath } from '@/domain/records/stored-path';
+import { FULL_REPORT, reportFileName, type ReportChoices } from '@/domain/reports/report';
+import { describeFailure, LOW_STORAGE } from '@/lib/failures';
 import type { Watcher } from '@/report';
+import {
+  addSmallDrawing,
+  entryValues,
+  openSmallJob,
+  weldValues,
+} from '@tests/support/records/small-job';
+import { addDraft, snapshotOf } from '@tests/support/reports/issued-report';
+import { generateStored } from '@tests/support/reports/stored-report';
 
-import { addDraft, snapshotOf } from '@tests/support/issued-report';
-import { addSmallDrawing, entryValues, openSmallJob, weldValues } from '@tests/support/small-job';
-import { generateStored } from '@tests/support/stored-report';
 import { getLastReport } from '../../queries/reports/reports';
 import { addEntry } from '../entries/entries';
 import { deleteProject } from '../projects/projects';

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import { openLoggedJob } from '@tests/support/logged-job';
-import { hasSamples, samplePath } from '@tests/support/samples';
+import { hasSamples, samplePath } from '@tests/support/files/samples';
+import { openLoggedJob } from '@tests/support/weld-log/logged-job';
+
 import { setStatusByHand } from '../statuses/hand-status';
 
 const sample = (name: string) => new Uint8Array(readFileSync(samplePath(`cases/${name}.xlsx`)));

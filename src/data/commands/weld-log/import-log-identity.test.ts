@@ -1,5 +1,6 @@
-import { openLoggedJob, type LoggedJob } from '@tests/support/logged-job';
-import { weldValues } from '@tests/support/small-job';
+import { weldValues } from '@tests/support/records/small-job';
+import { openLoggedJob, type LoggedJob } from '@tests/support/weld-log/logged-job';
+
 import { updateDrawing } from '../drawings/drawings';
 import { createWeld, updateWeld } from '../welds/welds';
 

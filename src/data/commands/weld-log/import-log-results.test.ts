@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
 import { statusOutcomeOf } from '@/domain/weld-log/status-outcome';
+import { openTestStore } from '@tests/support/records/small-job';
+import { addIssuedReport } from '@tests/support/reports/issued-report';
+import { exportFile } from '@tests/support/weld-log/export-round-trip';
+import { openLoggedJob, type LoggedJob } from '@tests/support/weld-log/logged-job';
 
-import { exportFile } from '@tests/support/export-round-trip';
-import { addIssuedReport } from '@tests/support/issued-report';
-import { openLoggedJob, type LoggedJob } from '@tests/support/logged-job';
-import { openTestStore } from '@tests/support/small-job';
 import { importLog } from './import-log';
 import { setStatusByHand } from '../statuses/hand-status';
 

@@ -1,8 +1,13 @@
-import { FreeLimitReached } from '@/domain/subscription/free-limits';
 import { whenPerformed } from '@/domain/entries/imported-entries';
+import { FreeLimitReached } from '@/domain/subscription/free-limits';
+import {
+  addSmallDrawing,
+  entryValues,
+  openSmallJob,
+  weldValues,
+} from '@tests/support/records/small-job';
+import { importFile } from '@tests/support/weld-log/weld-logs';
 
-import { addSmallDrawing, entryValues, openSmallJob, weldValues } from '@tests/support/small-job';
-import { importFile } from '@tests/support/weld-logs';
 import { getLogSnapshot } from '../../queries/weld-log';
 import { updateDrawing } from '../drawings/drawings';
 import { addEntry, deleteEntry, updateEntry } from '../entries/entries';

@@ -1,13 +1,14 @@
-import { addIssuedReport } from '@tests/support/issued-report';
-import { openSmallJob, weldValues } from '@tests/support/small-job';
-import { listWeldAmendments } from '../../queries/reports/amendments';
-import { listDrawings } from '../../queries/drawings/drawings';
-import { getWorkLeft } from '../../queries/overview/overview';
-import { listWeldsToTakeOn } from '../../queries/drawings/to-place';
-import { getWeld, listReplacements } from '../../queries/welds/welds';
+import { openSmallJob, weldValues } from '@tests/support/records/small-job';
+import { addIssuedReport } from '@tests/support/reports/issued-report';
+
 import { correctCutOut, cutOutWeld } from './cut-out';
-import { createStatusLabel } from '../labels/status-labels';
 import { createWeld } from './welds';
+import { listDrawings } from '../../queries/drawings/drawings';
+import { listWeldsToTakeOn } from '../../queries/drawings/to-place';
+import { getWorkLeft } from '../../queries/overview/overview';
+import { listWeldAmendments } from '../../queries/reports/amendments';
+import { getWeld, listReplacements } from '../../queries/welds/welds';
+import { createStatusLabel } from '../labels/status-labels';
 
 const cutOut = (values = {}) => ({ cutOutOn: '2027-01-06', replacements: [], ...values });
 

@@ -1,22 +1,22 @@
 import { FreeLimitReached } from '@/domain/subscription/free-limits';
-
-import { listWelds } from '@tests/support/list-welds';
 import {
   addSmallDrawing,
   entryValues,
   openSmallJob,
   projectValues,
   weldValues,
-} from '@tests/support/small-job';
-import { countMatches } from '../../queries/welds/filtered-welds';
+} from '@tests/support/records/small-job';
+import { listWelds } from '@tests/support/store/list-welds';
+
+import { cutOutWeld } from './cut-out';
+import { createWeld, updateWelds } from './welds';
 import { tallyByWelder } from '../../queries/overview/overview';
 import { getProject } from '../../queries/projects/projects';
+import { countMatches } from '../../queries/welds/filtered-welds';
 import { firstExistingWeld, suggestWeldId } from '../../queries/welds/welds';
-import { cutOutWeld } from './cut-out';
 import { addEntry, addEntryToEach } from '../entries/entries';
 import { makeIdsUniquePerDrawing, updateProject } from '../projects/projects';
 import { setStatusByHand } from '../statuses/hand-status';
-import { createWeld, updateWelds } from './welds';
 
 async function openJobOf(count: number) {
   const job = await openSmallJob();

@@ -1,18 +1,18 @@
 import { advanced, queueOf, skipped, turnedTo, waitingIn } from '@/domain/pins/place-queue';
 import { NO_FACTS } from '@/domain/welds/weld-facts';
-
 import {
   addSmallDrawing,
   openTestStore,
   projectValues,
   weldValues,
-} from '@tests/support/small-job';
-import { listDrawings } from '../../queries/drawings/drawings';
-import { listWeldsToTakeOn } from '../../queries/drawings/to-place';
+} from '@tests/support/records/small-job';
+
 import { insertWelds } from './new-welds';
 import { placeWeld } from './place-weld';
-import { createProject } from '../projects/projects';
 import { createWeld } from './welds';
+import { listDrawings } from '../../queries/drawings/drawings';
+import { listWeldsToTakeOn } from '../../queries/drawings/to-place';
+import { createProject } from '../projects/projects';
 
 const pin = { x: 0.5, y: 0.25 };
 

@@ -1,11 +1,12 @@
-import { addIssuedReport } from '@tests/support/issued-report';
-import { entryValues, openSmallJob, weldValues } from '@tests/support/small-job';
+import { entryValues, openSmallJob, weldValues } from '@tests/support/records/small-job';
+import { addIssuedReport } from '@tests/support/reports/issued-report';
+
+import { createWeld, updateWeld, updateWelds } from './welds';
 import { getFullHistory } from '../../queries/entries';
-import { listWeldAmendments } from '../../queries/reports/amendments';
 import { tallyByWelder } from '../../queries/overview/overview';
+import { listWeldAmendments } from '../../queries/reports/amendments';
 import { getWeld } from '../../queries/welds/welds';
 import { addEntry } from '../entries/entries';
-import { createWeld, updateWeld, updateWelds } from './welds';
 
 const by = (...ids: string[]) => ids.map((id) => ({ id, pass: '' }));
 const AS_CORRECTION = { correctsWelders: true };

@@ -1,7 +1,8 @@
-import { addSmallDrawing, openSmallJob, weldValues } from '@tests/support/small-job';
-import { listWelds } from '@tests/support/list-welds';
-import { getWeld, suggestWeldId } from '../../queries/welds/welds';
+import { addSmallDrawing, openSmallJob, weldValues } from '@tests/support/records/small-job';
+import { listWelds } from '@tests/support/store/list-welds';
+
 import { arrangePin, createWeld, updateWeld } from './welds';
+import { getWeld, suggestWeldId } from '../../queries/welds/welds';
 
 test('a weld ID that differs only in case, spaces or dash is a duplicate', async () => {
   const { store, projectId } = await openSmallJob();

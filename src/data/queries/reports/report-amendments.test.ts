@@ -1,7 +1,12 @@
 import type { ReportChoices } from '@/domain/reports/report';
+import {
+  addSmallDrawing,
+  entryValues,
+  openSmallJob,
+  weldValues,
+} from '@tests/support/records/small-job';
+import { addIssuedReport, snapshotOf } from '@tests/support/reports/issued-report';
 
-import { addIssuedReport, snapshotOf } from '@tests/support/issued-report';
-import { addSmallDrawing, entryValues, openSmallJob, weldValues } from '@tests/support/small-job';
 import { addEntry, deleteEntry, updateEntry } from '../../commands/entries/entries';
 import { createWeld, deleteWeld, updateWeld, updateWelds } from '../../commands/welds/welds';
 import { upgradePrintedRecords } from '../../upgrades/printed-records-of-version-1';

@@ -1,11 +1,16 @@
 import { FULL_REPORT, type ReportChoices } from '@/domain/reports/report';
 import { hasRecord, printedEntries } from '@/domain/reports/report-lines';
+import {
+  addSmallDrawing,
+  entryValues,
+  openSmallJob,
+  weldValues,
+} from '@tests/support/records/small-job';
+import { snapshotOf } from '@tests/support/reports/issued-report';
 
-import { snapshotOf } from '@tests/support/issued-report';
-import { addSmallDrawing, entryValues, openSmallJob, weldValues } from '@tests/support/small-job';
+import { getReportExtent } from './report-extent';
 import { addEntry } from '../../commands/entries/entries';
 import { createWeld } from '../../commands/welds/welds';
-import { getReportExtent } from './report-extent';
 
 const daily = (from: string, to: string | null = null) => ({
   preset: { kind: 'daily', from, to } as const,

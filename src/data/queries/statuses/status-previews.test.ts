@@ -1,11 +1,12 @@
-import { entryValues, openSmallJob, weldValues } from '@tests/support/small-job';
+import { entryValues, openSmallJob, weldValues } from '@tests/support/records/small-job';
+
+import { previewProjectStages, previewWeldEdit } from './status-previews';
 import { addEntry } from '../../commands/entries/entries';
 import { makeIdsUniquePerDrawing } from '../../commands/projects/projects';
 import { saveProjectStages } from '../../commands/statuses/required-stages';
 import { createWeld, updateWelds } from '../../commands/welds/welds';
 import { listValuesInUse } from '../welds/values-in-use';
 import { listWeldsById } from '../welds/welds';
-import { previewProjectStages, previewWeldEdit } from './status-previews';
 
 const rule = (values = {}) => ({
   requiredStages: ['VT'],

@@ -1,5 +1,4 @@
 import { BLANK_INSPECTOR } from '@/domain/inspectors/inspector-input';
-
 import {
   addSmallDrawing,
   entryValues,
@@ -7,17 +6,18 @@ import {
   projectValues,
   stagePhoto,
   weldValues,
-} from '@tests/support/small-job';
-import { saveBranding } from '../../commands/reports/branding';
+} from '@tests/support/records/small-job';
+
+import { hasRoomFor } from './free-limits';
 import { entitlementRow } from '../../commands/entitlement';
 import { addEntry } from '../../commands/entries/entries';
 import { createInspector } from '../../commands/projects/inspectors';
 import { createProject, updateProject } from '../../commands/projects/projects';
+import { saveBranding } from '../../commands/reports/branding';
 import { createWeld, deleteWeld, updateWeld } from '../../commands/welds/welds';
-import { hasRoomFor } from './free-limits';
-import { getBranding } from '../reports/branding';
-import { getProject } from '../projects/projects';
 import { stageFile } from '../../files/staged-files';
+import { getProject } from '../projects/projects';
+import { getBranding } from '../reports/branding';
 
 const setPro = (store, isPro) =>
   entitlementRow(store).save({

@@ -1,5 +1,6 @@
-import { listWelds } from '@tests/support/list-welds';
-import { addSmallDrawing, openSmallJob, weldValues } from '@tests/support/small-job';
+import { addSmallDrawing, openSmallJob, weldValues } from '@tests/support/records/small-job';
+import { listWelds } from '@tests/support/store/list-welds';
+
 import { updateDrawing } from '../../commands/drawings/drawings';
 import { createWeld } from '../../commands/welds/welds';
 

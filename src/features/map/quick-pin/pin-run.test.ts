@@ -1,10 +1,10 @@
-import { cutOutWeld } from '@/data/commands/welds/cut-out';
 import { addEntry } from '@/data/commands/entries/entries';
+import { cutOutWeld } from '@/data/commands/welds/cut-out';
 import { updateWelds } from '@/data/commands/welds/welds';
 import { listWeldsOnDrawing } from '@/data/queries/welds/welds';
 import { FreeLimitReached } from '@/domain/subscription/free-limits';
+import { entryValues, openSmallJob } from '@tests/support/records/small-job';
 
-import { entryValues, openSmallJob } from '@tests/support/small-job';
 import { PinRun } from './pin-run';
 
 /** Quick pin on a drawing that has W-001 by welder 07, for a user who buys nothing. */

@@ -4,10 +4,10 @@ import { utils, write } from '@e965/xlsx';
 import fc from 'fast-check';
 
 import { noProgress } from '@/lib/progress';
+import { hasSamples, samplePath } from '@tests/support/files/samples';
+import { openLog, sheetOf, workbookOf } from '@tests/support/weld-log/weld-logs';
+import { xlsxOf } from '@tests/support/weld-log/xlsx-xml';
 
-import { hasSamples, samplePath } from '@tests/support/samples';
-import { openLog, sheetOf, workbookOf } from '@tests/support/weld-logs';
-import { xlsxOf } from '@tests/support/xlsx-xml';
 import { textOf, type Table } from '../../table';
 import { openLogFile } from '../open-log-file';
 import { readOtherWorkbook } from '../other-workbooks';

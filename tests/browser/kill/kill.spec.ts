@@ -1,0 +1,10 @@
+import { killRepeatedly } from './rounds';
+import { expect, test } from '../support/test';
+
+test('killing the browser at random loses no acknowledged save and damages nothing', async ({
+  address,
+}) => {
+  test.slow();
+  const { saves } = await killRepeatedly(address, 1, 4);
+  expect(saves).toBeGreaterThan(0);
+});

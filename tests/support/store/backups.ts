@@ -1,0 +1,62 @@
+import { crc32 } from 'node:zlib';
+
+import { getTableName } from 'drizzle-orm';
+
+import type { Clash } from '@/data/backup/restore-records';
+import { PROJECT_TABLES } from '@/data/schema/backup-tables';
+import type { Store } from '@/data/store';
+import { makeBackup } from '@/jobs/backup/make-backup';
+import { restoreBackup, type RestoreWatch } from '@/jobs/backup/restore-backup';
+import { joined } from '@/lib/pieces';
+
+import type { NodeStore } from './node-store';
+
+/** Writes a backup into the store's own folder, for the caller to remove. */
+export async function stageBackup(store: Store, projectId: string | null) {
+  const path = 'outgoing/backup.zip';
+  return { path, ...(await makeBackup(store, projectId, () => store.files.create(path))) };
+}
+
+/** A backup that is saved off the device. */
+export async function backUp(store: Store, projectId: string | null) {
+  const chunks: Uint8Array[] = [];
+  const { file, noteSaved } = await makeBackup(store, projectId, async () => ({
+    write: async (chunk) => void chunks.push(chunk),
+    commit: async () => joined(chunks),
+    abandon: async () => undefined,
+  }));
+  await noteSaved();
+  return file;
+}
+
+export function restore(
+  store: Store,
+  bytes: Uint8Array,
+  clash: Clash | null = null,
+  watch: Partial<RestoreWatch> = {},
+) {
+  const readRange = async (start: number, end: number) => bytes.slice(start, end);
+  const file = { name: 'job.zip', size: bytes.length, readRange };
+  return restoreBackup(store, file, {
+    onClash: async () => clash,
+    onStatusDifferences: () => Promise.reject(new Error('It asked about statuses.')),
+    ...watch,
+  });
+}
+
+export const rowsIn = (store: NodeStore, table: string) =>
+  store.sqlite.prepare(`SELECT * FROM ${table} ORDER BY rowid`).all();
+
+/** Every column of every project's rows, and the checksum of every file. */
+export async function contentsOf(store: NodeStore) {
+  const files = await Promise.all(
+    store.storedPaths().map(async (path) => [path, crc32(await store.files.read(path))]),
+  );
+  const tables = [
+    ...PROJECT_TABLES.map(getTableName),
+    'inspectors',
+    'status_labels',
+    'dispositions',
+  ];
+  return { files, ...Object.fromEntries(tables.map((table) => [table, rowsIn(store, table)])) };
+}
