@@ -8,7 +8,7 @@ import { ResumeDraft } from '@/app-kit/drafts/resume-draft';
 import { PictureHost } from '@/features/pictures/picture-host';
 import { EntitlementChecks } from '@/features/paywall/use-entitlements';
 import { Screens } from '@/features/shell/screens';
-import { TroubleScreen } from '@/features/shell/trouble-screen';
+import { RecoveryScreen } from '@/features/shell/recovery-screen';
 import { useLaunch } from '@/features/shell/use-launch';
 import { useSplashUntil } from '@/features/shell/use-splash-until';
 import { warmUp } from '@/features/shell/warm-up';
@@ -34,7 +34,7 @@ export default function RootLayout(): ReactElement | null {
     [isReady, launch],
   );
   if (!isReady) return null;
-  if ('trouble' in launch) return <TroubleScreen {...launch.trouble} />;
+  if ('problem' in launch) return <RecoveryScreen {...launch.problem} />;
   return (
     <StoreContext value={launch.store}>
       <QueryClientProvider client={launch.queryClient}>

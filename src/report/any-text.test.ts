@@ -24,7 +24,7 @@ beforeAll(async () => {
   const names = ['regular', 'strong', 'arabic', 'symbols', 'chinese', 'korean'] as const;
   const [regular, strong, ...fallbacks] = await Promise.all(names.map(loadFont));
   const { typeface } = new PdfFile({} as never, { regular, strong, fallbacks }, async () => {});
-  style = { face: typeface.regular, size: 10, leading: 12, color: '#000000' };
+  style = { fontFace: typeface.regular, size: 10, leading: 12, color: '#000000' };
 });
 
 test('each script can be found in the report as it was typed, composed or not', async () => {
@@ -46,7 +46,7 @@ test('each script can be found in the report as it was typed, composed or not', 
 
 test('Arabic letters take their joined forms', () => {
   const [word, alone] = ['ببب', 'ب'].map((text) =>
-    style.face.glyphs(text).codes.match(/[\da-f]{4}/g),
+    style.fontFace.glyphs(text).codes.match(/[\da-f]{4}/g),
   );
   expect(new Set([...word, ...alone]).size).toBe(4);
 });

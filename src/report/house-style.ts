@@ -18,13 +18,13 @@ export const reportTitle = ({ preset }: ReportChoices): string => TITLES[preset.
 export const COLOR = {
   paper: '#FFFFFF',
   ground: '#EEF1F5',
-  ink: '#111820',
-  inkSoft: '#4A5563',
+  text: '#111820',
+  textMuted: '#4A5563',
   accent: '#0B4A8F',
 } as const;
 
 export const RULE = {
-  heavy: { color: COLOR.ink, width: 1.1 },
+  heavy: { color: COLOR.text, width: 1.1 },
   plain: { color: '#6B7785', width: 0.5 },
   hair: { color: '#C3CBD5', width: 0.4 },
 } as const satisfies Record<string, Pen>;
@@ -35,19 +35,19 @@ export const INSET = 6;
 export const SECTION_GAP = 22;
 
 const TYPE = {
-  title: ['strong', 30, 36, COLOR.ink],
-  longTitle: ['strong', 19, 24, COLOR.ink],
-  figure: ['strong', 17, 21, COLOR.ink],
+  title: ['strong', 30, 36, COLOR.text],
+  longTitle: ['strong', 19, 24, COLOR.text],
+  figure: ['strong', 17, 21, COLOR.text],
   heading: ['strong', 13, 18, COLOR.accent],
-  subheading: ['strong', 11, 15, COLOR.ink],
-  lead: ['regular', 10, 13.5, COLOR.ink],
-  body: ['regular', 8.5, 11.5, COLOR.ink],
-  strong: ['strong', 8.5, 11.5, COLOR.ink],
-  soft: ['regular', 8.5, 11.5, COLOR.inkSoft],
-  label: ['strong', 7, 10, COLOR.inkSoft],
-  caption: ['regular', 7.5, 10, COLOR.ink],
-  small: ['regular', 7.5, 10, COLOR.inkSoft],
-  footer: ['regular', 7, 9.5, COLOR.inkSoft],
+  subheading: ['strong', 11, 15, COLOR.text],
+  lead: ['regular', 10, 13.5, COLOR.text],
+  body: ['regular', 8.5, 11.5, COLOR.text],
+  strong: ['strong', 8.5, 11.5, COLOR.text],
+  soft: ['regular', 8.5, 11.5, COLOR.textMuted],
+  label: ['strong', 7, 10, COLOR.textMuted],
+  caption: ['regular', 7.5, 10, COLOR.text],
+  small: ['regular', 7.5, 10, COLOR.textMuted],
+  footer: ['regular', 7, 9.5, COLOR.textMuted],
 } as const satisfies Record<string, [Weight, size: number, leading: number, color: string]>;
 
 export type Styles = Record<keyof typeof TYPE, TextStyle>;
@@ -55,7 +55,7 @@ export type Styles = Record<keyof typeof TYPE, TextStyle>;
 export function stylesOf(typeface: Typeface): Styles {
   const styles = Object.entries(TYPE).map(([name, [weight, size, leading, color]]) => [
     name,
-    { face: typeface[weight], size, leading, color },
+    { fontFace: typeface[weight], size, leading, color },
   ]);
   return Object.fromEntries(styles) as Styles;
 }

@@ -8,9 +8,9 @@ import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
 import { color, size, space } from './tokens';
 
-const INK = { main: 'paper', plain: 'action', quiet: 'action', danger: 'danger' } as const;
+const TEXT_TONES = { main: 'paper', plain: 'action', quiet: 'action', danger: 'danger' } as const;
 
-export type ButtonKind = keyof typeof INK;
+export type ButtonKind = keyof typeof TEXT_TONES;
 
 interface Props extends Omit<TappableProps, 'children'> {
   label: string;
@@ -28,7 +28,7 @@ export const Button = steadyControl(function Button({
   style,
   ...props
 }: Props): ReactElement {
-  const ink = color[INK[kind]];
+  const textColor = color[TEXT_TONES[kind]];
   return (
     <Tappable
       aria-label={label}
@@ -38,11 +38,11 @@ export const Button = steadyControl(function Button({
       pressedStyle={kind === 'main' ? styles.mainPressed : undefined}
     >
       {isBusy ? (
-        <ActivityIndicator color={ink} aria-hidden />
+        <ActivityIndicator color={textColor} aria-hidden />
       ) : (
-        icon && <Glyph icon={icon} color={ink} size={size.icon} />
+        icon && <Glyph icon={icon} color={textColor} size={size.icon} />
       )}
-      <Text variant="strong" tone={INK[kind]} style={styles.label}>
+      <Text variant="strong" tone={TEXT_TONES[kind]} style={styles.label}>
         {label}
       </Text>
     </Tappable>

@@ -36,14 +36,14 @@ export const Chip = steadyControl(function Chip({
       {leading}
       <Text
         variant="label"
-        tone={isOn ? 'action' : 'ink'}
+        tone={isOn ? 'action' : 'text'}
         numberOfLines={IS_TEXT_LARGE ? 2 : 1}
         style={styles.label}
       >
         {label}
       </Text>
       {count !== undefined && (
-        <Text variant="small" tone="inkSoft">
+        <Text variant="small" tone="textMuted">
           {count}
         </Text>
       )}

@@ -54,7 +54,7 @@ const Radio = steadyControl(function Radio({
       <View style={layout.fill}>
         <Text variant={isChosen ? 'strong' : 'body'}>{label}</Text>
         {detail ? (
-          <Text variant="small" tone="inkSoft">
+          <Text variant="small" tone="textMuted">
             {detail}
           </Text>
         ) : null}

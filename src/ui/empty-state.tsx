@@ -29,7 +29,7 @@ export function EmptyState({
       <Text role="heading" aria-level={level} variant="title" style={styles.centred}>
         {title}
       </Text>
-      <Text tone="inkSoft" style={styles.centred}>
+      <Text tone="textMuted" style={styles.centred}>
         {advice}
       </Text>
       {children}

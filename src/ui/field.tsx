@@ -37,7 +37,7 @@ export function Field({
       <Text variant="label">{label}</Text>
       {children}
       {hint && !error ? (
-        <Text variant="small" tone="inkSoft">
+        <Text variant="small" tone="textMuted">
           {hint}
         </Text>
       ) : null}
@@ -59,7 +59,7 @@ export const inputStyles = StyleSheet.create({
   text: {
     fontFamily: type.body.fontFamily,
     fontSize: atTextScale(type.body).fontSize,
-    color: color.ink,
+    color: color.text,
   },
   invalid: { borderColor: color.danger, borderWidth: 2.5 },
 });

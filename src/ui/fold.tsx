@@ -31,7 +31,7 @@ export function Fold({ title, summary, startsOpen = false, children }: Props): R
         <View style={layout.fill}>
           <Text variant="title">{title}</Text>
           {!isOpen && (
-            <Text variant="small" tone="inkSoft">
+            <Text variant="small" tone="textMuted">
               {summary}
             </Text>
           )}
@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     gap: space.m,
     paddingVertical: space.xs,
     borderBottomWidth: 1,
-    borderColor: color.ink,
+    borderColor: color.text,
   },
 });

@@ -49,7 +49,7 @@ export function Header({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="small" tone="inkSoft" numberOfLines={1}>
+            <Text variant="small" tone="textMuted" numberOfLines={1}>
               {subtitle}
             </Text>
           ) : null}
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     minHeight: size.mainTarget,
     paddingHorizontal: space.xs,
     borderBottomWidth: 2,
-    borderColor: color.ink,
+    borderColor: color.text,
   },
   titles: { flex: 1, paddingVertical: space.xs },
   tabs: { width: size.sideBar, alignSelf: 'flex-end', marginHorizontal: space.s },

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   heading: {
     borderBottomWidth: 1,
-    borderColor: color.ink,
+    borderColor: color.text,
     paddingTop: space.s,
     paddingBottom: space.xs,
   },

@@ -43,7 +43,7 @@ export function ListRow({
           {title}
         </Text>
         {detail ? (
-          <Text variant="small" tone="inkSoft" numberOfLines={MOST_LINES}>
+          <Text variant="small" tone="textMuted" numberOfLines={MOST_LINES}>
             {detail}
           </Text>
         ) : null}

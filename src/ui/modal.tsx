@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 560,
     borderTopWidth: 4,
-    borderColor: color.ink,
+    borderColor: color.text,
     backgroundColor: color.paper,
   },
 });

@@ -9,7 +9,7 @@ import { Text } from './text';
 import { color, size, space } from './tokens';
 
 const KINDS = {
-  info: { Icon: Info, tone: 'ink', ground: color.ground },
+  info: { Icon: Info, tone: 'text', ground: color.ground },
   warning: { Icon: TriangleAlert, tone: 'warning', ground: color.warningTint },
   error: { Icon: CircleAlert, tone: 'danger', ground: color.dangerTint },
 } as const;

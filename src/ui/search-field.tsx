@@ -20,7 +20,7 @@ export function SearchField({ placeholder, value, onChange }: Props): ReactEleme
       <TextInput
         aria-label="Search"
         placeholder={placeholder}
-        placeholderTextColor={color.inkSoft}
+        placeholderTextColor={color.textMuted}
         value={value}
         onChangeText={onChange}
         autoCapitalize="none"
@@ -30,7 +30,7 @@ export function SearchField({ placeholder, value, onChange }: Props): ReactEleme
         style={[inputStyles.box, inputStyles.text, styles.input]}
       />
       <View style={styles.lens}>
-        <Glyph icon={Search} color={color.inkSoft} size={size.icon} />
+        <Glyph icon={Search} color={color.textMuted} size={size.icon} />
       </View>
       {value !== '' && (
         <IconButton label="Clear" icon={X} onPress={() => onChange('')} style={styles.clear} />

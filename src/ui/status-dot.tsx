@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { StatusLabel } from '@/domain/records';
-import { inkOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/records/status-marks';
+import { textColorOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/records/status-marks';
 
 import { color } from './tokens';
 
@@ -33,12 +33,12 @@ export const StatusDot = memo(function StatusDot({
         cy={MARK_BOX / 2}
         r={SIDE / 2 - 0.5}
         fill={status.colorHex}
-        stroke={color.ink}
+        stroke={color.text}
       />
       <Path
         d={STATUS_MARKS[status.mark]}
         fill="none"
-        stroke={inkOn(status.colorHex)}
+        stroke={textColorOn(status.colorHex)}
         strokeWidth={MARK_STROKE}
         strokeLinecap="round"
         strokeLinejoin="round"

@@ -29,7 +29,7 @@ export function Tabs<Tab extends string>({ tabs, current, onChange }: Props<Tab>
             >
               <Text
                 variant={tab === current ? 'strong' : 'body'}
-                tone={tab === current ? 'action' : 'ink'}
+                tone={tab === current ? 'action' : 'text'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >

@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.s,
     paddingVertical: 2,
     borderWidth: 1,
-    borderColor: color.ink,
+    borderColor: color.text,
     borderRadius: 2,
   },
 });

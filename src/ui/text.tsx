@@ -12,7 +12,7 @@ interface Props extends TextProps {
 
 export const Text = memo(function Text({
   variant = 'body',
-  tone = 'ink',
+  tone = 'text',
   style,
   ...props
 }: Props): ReactElement {

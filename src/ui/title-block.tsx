@@ -21,7 +21,7 @@ export function TitleBlock({ facts }: { facts: readonly Fact[] }): ReactElement 
     <View style={styles.block}>
       {filled.map(([label, value], index) => (
         <View key={index} style={[styles.cell, isLong(label, value ?? '') && styles.wide]}>
-          <Text variant="caption" tone="inkSoft">
+          <Text variant="caption" tone="textMuted">
             {label}
           </Text>
           <Text selectable>{value}</Text>

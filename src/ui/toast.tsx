@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingVertical: space.m,
     borderRadius: size.radius,
-    backgroundColor: color.ink,
+    backgroundColor: color.text,
   },
 });

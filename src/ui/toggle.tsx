@@ -32,7 +32,7 @@ export function Toggle({ role, label, detail, isOn, onChange, disabled }: Props)
       <View style={layout.fill}>
         <Text>{label}</Text>
         {detail ? (
-          <Text variant="small" tone="inkSoft">
+          <Text variant="small" tone="textMuted">
             {detail}
           </Text>
         ) : null}

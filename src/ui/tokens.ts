@@ -3,8 +3,8 @@
 export const color = {
   paper: '#FFFFFF',
   ground: '#EEF1F5',
-  ink: '#111820',
-  inkSoft: '#404B58',
+  text: '#111820',
+  textMuted: '#404B58',
   border: '#6B7785',
   rule: '#CFD6DE',
   action: '#0B4A8F',

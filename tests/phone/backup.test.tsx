@@ -9,7 +9,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { unzipSync } from 'fflate';
 
-import { EXPORT_RECORDS } from '@/features/shell/launch-trouble';
+import { EXPORT_RECORDS } from '@/features/shell/launch-problems';
 
 import { fill, find, findText, press, tap } from './support/controls';
 import { deviceFolder } from './support/device-folder';

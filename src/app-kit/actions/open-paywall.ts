@@ -11,6 +11,6 @@ export function openPaywall(placement: Placement): Promise<boolean> {
 }
 
 /** Called by the Paywall as it goes, however it was left. */
-export function settlePaywall(isSubscribed: Promise<boolean>): void {
+export function resolvePaywall(isSubscribed: Promise<boolean>): void {
   for (const resolve of waiting.splice(0)) resolve(isSubscribed);
 }

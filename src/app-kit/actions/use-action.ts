@@ -10,7 +10,7 @@ import { openPaywall } from './open-paywall';
  * Runs `work`; if a free limit stops it, opens the Paywall and runs it again after a purchase.
  * Gives null where the user backs out, of that or of a question that the work asks.
  */
-export async function pastPaywall<Result>(
+export async function withPaywall<Result>(
   work: () => Promise<Result>,
 ): Promise<{ result: Result } | null> {
   try {
@@ -39,7 +39,7 @@ export function useAction<Args extends unknown[]>(
   return (...args) => {
     if (isRunning.current) return;
     isRunning.current = true;
-    void pastPaywall(() => action(...args))
+    void withPaywall(() => action(...args))
       .catch(showFailure)
       .finally(() => (isRunning.current = false));
   };

@@ -6,7 +6,7 @@ import {
   saveFormDraft,
 } from '@/data/commands/form-drafts';
 import type { Store } from '@/data/store';
-import { placeKey, type FormDraft, type Place } from '@/domain/forms/form-draft';
+import { draftKeyOf, type FormDraft, type DraftRoute } from '@/domain/forms/form-draft';
 
 interface Route {
   name: string;
@@ -14,11 +14,11 @@ interface Route {
 }
 
 let drafts = new Map<string, FormDraft>();
-let stack: Place[] = [];
+let stack: DraftRoute[] = [];
 /** The drafts that a form has asked for. One that throws as it opens never reaches the stack. */
 const opened = new Set<string>();
 
-export function placeOf({ name, params = {} }: Route): Place {
+export function draftRouteOf({ name, params = {} }: Route): DraftRoute {
   // The router keeps notes of its own among the parameters.
   const own = Object.entries(params).filter(([key]) => !key.startsWith('__'));
   return { name, params: Object.fromEntries(own.map(([key, value]) => [key, String(value)])) };
@@ -37,12 +37,12 @@ export const latestDraft = (): FormDraft | undefined =>
   [...drafts.values()].filter((draft) => draft.stack.length > 0).at(-1);
 
 /** Never rejects: on a full disk the form carries on, and its Save says what is wrong. */
-export async function keepDraft(
+export async function writeDraft(
   store: Store,
   key: string,
   contents: Omit<FormDraft, 'stack'>,
 ): Promise<void> {
-  const depth = stack.map(placeKey).lastIndexOf(key);
+  const depth = stack.map(draftKeyOf).lastIndexOf(key);
   if (depth < 0) return;
   const draft = { ...contents, stack: stack.slice(0, depth + 1) };
   drafts.set(key, draft);
@@ -58,7 +58,7 @@ export function dropDraft(store: Store, key: string): void {
  * The record arrives and the draft goes in one transaction. The save gets a store of its own for that,
  * so that another write which happens meanwhile leaves the draft alone.
  */
-export async function endingDraft<Result>(
+export async function saveAndDeleteDraft<Result>(
   store: Store,
   key: string,
   save: (store: Store) => Promise<Result>,
@@ -83,9 +83,9 @@ export async function endingDraft<Result>(
 /** A form that leaves the stack was saved or given up, whichever way it went. */
 export function followStack(store: Store, routes: readonly Route[]): void {
   const before = stack;
-  stack = routes.map(placeOf);
-  const open = new Set(stack.map(placeKey));
-  for (const key of before.map(placeKey)) if (!open.has(key)) dropDraft(store, key);
+  stack = routes.map(draftRouteOf);
+  const open = new Set(stack.map(draftKeyOf));
+  for (const key of before.map(draftKeyOf)) if (!open.has(key)) dropDraft(store, key);
 }
 
 const openKeys = (): string[] => [...opened].filter((key) => drafts.has(key));
@@ -93,7 +93,7 @@ const openKeys = (): string[] => [...opened].filter((key) => drafts.has(key));
 export const hasOpenDraft = (): boolean => openKeys().length > 0;
 
 /** Each stays for its own form, but with no way back to it the next launch resumes none. */
-export async function setDraftsAside(store: Store): Promise<void> {
+export async function stopResumingDrafts(store: Store): Promise<void> {
   for (const [key, draft] of [...drafts]) await saveFormDraft(store, key, { ...draft, stack: [] });
 }
 
@@ -102,5 +102,5 @@ export async function discardOpenDrafts(store: Store): Promise<void> {
     drafts.delete(key);
     await discardFormDraft(store, key);
   }
-  await setDraftsAside(store);
+  await stopResumingDrafts(store);
 }

@@ -12,12 +12,12 @@ const IS_BACK = 'Your unsaved form is back.';
 const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
 
 /** What this screen's form was handed before the app was cut short. */
-export function useDraftInput<Handed>(): Handed | undefined {
+export function useDraftInput<Input>(): Input | undefined {
   const key = useDraftKey();
-  return useState(() => draftAt(key)?.handed as Handed | undefined)[0];
+  return useState(() => draftAt(key)?.handed as Input | undefined)[0];
 }
 
-interface DraftKeeping {
+interface DraftState {
   /** False for the moment before a draft's values are back in the form. */
   isReady: boolean;
   saving: Saving;
@@ -26,25 +26,25 @@ interface DraftKeeping {
 /** Keeps a form's values as the user types, and puts them back when the form opens again. */
 export function useDraft<Values extends FieldValues>(
   form: UseFormReturn<Values>,
-  handed: unknown,
-): DraftKeeping {
+  screenInput: unknown,
+): DraftState {
   const key = useDraftKey();
   const [found, setFound] = useState(() => {
     const draft = draftAt(key);
     // One left for other welds or another file is not this form's.
-    return isSame(draft?.handed, handed) ? draft : undefined;
+    return isSame(draft?.handed, screenInput) ? draft : undefined;
   });
-  const { keepSoon, saving } = useDraftWriter(
-    () => ({ values: structuredClone(form.getValues()), handed }),
+  const { scheduleWrite, saving } = useDraftWriter(
+    () => ({ values: structuredClone(form.getValues()), handed: screenInput }),
     () => !isSame(form.getValues(), form.formState.defaultValues),
   );
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: keepSoon }),
-    [form, keepSoon],
+    () => form.subscribe({ formState: { values: true }, callback: scheduleWrite }),
+    [form, scheduleWrite],
   );
 
-  const handedText = JSON.stringify(handed);
-  useEffect(keepSoon, [handedText, keepSoon]);
+  const inputText = JSON.stringify(screenInput);
+  useEffect(scheduleWrite, [inputText, scheduleWrite]);
 
   const restore = useStableCallback(() => {
     if (!found) return;
@@ -63,12 +63,12 @@ export function useStepsDraft(
   soFar: object,
   { isChanged, isResumed }: Record<'isChanged' | 'isResumed', boolean>,
 ): Saving {
-  const { keepSoon, saving } = useDraftWriter(
+  const { scheduleWrite, saving } = useDraftWriter(
     () => ({ values: {}, handed: soFar }),
     () => isChanged,
   );
   const text = JSON.stringify(soFar);
-  useEffect(keepSoon, [text, isChanged, keepSoon]);
+  useEffect(scheduleWrite, [text, isChanged, scheduleWrite]);
   useEffect(() => void (isResumed && toast(IS_BACK)), [isResumed]);
   return saving;
 }

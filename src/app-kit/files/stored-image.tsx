@@ -44,7 +44,7 @@ export const StoredImage = memo(function StoredImage({
     <View style={[styles.frame, style]}>
       {isLost ? (
         <View role="img" aria-label="Picture missing or damaged">
-          <ImageOff color={color.inkSoft} size={size.icon} />
+          <ImageOff color={color.textMuted} size={size.icon} />
         </View>
       ) : (
         uri && (

@@ -17,7 +17,7 @@ interface Props<Values extends FieldValues, Result>
   /** Save through the store that it is given, whose write also deletes the form's draft. */
   onSave: (values: Values, store: Store) => Promise<Result>;
   /** What the form acts on that its address does not say. Kept with its draft. */
-  handed?: unknown;
+  screenInput?: unknown;
   /** A button at the end of the form. `remove` gives whether the record is gone. */
   removal?: { label: string; remove: () => Promise<boolean>; onRemoved?: () => void };
   children: ReactNode;
@@ -29,18 +29,18 @@ export function FormScreen<Values extends FieldValues, Result>({
   subtitle,
   onBack,
   actions,
-  handed,
+  screenInput,
   removal,
   children,
   ...saving
 }: Props<Values, Result>): ReactElement {
-  const draft = useDraft(saving.form, handed);
+  const draft = useDraft(saving.form, screenInput);
   /** The record is saved or gone, so leaving asks nothing. */
-  const isSettledRef = useRef(false);
+  const isFinishedRef = useRef(false);
 
   const remove = useAction(async () => {
     if (!(await removal?.remove())) return;
-    isSettledRef.current = true;
+    isFinishedRef.current = true;
     (removal?.onRemoved ?? goBack)();
   });
 
@@ -52,7 +52,7 @@ export function FormScreen<Values extends FieldValues, Result>({
             <SaveBar
               {...saving}
               onSave={(values) => draft.saving((store) => saving.onSave(values, store))}
-              isSettledRef={isSettledRef}
+              isFinishedRef={isFinishedRef}
             />
           }
         >

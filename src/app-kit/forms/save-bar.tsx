@@ -7,7 +7,7 @@ import { goBack } from '@/ui/header';
 import { layout, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 
-import { pastPaywall, useAction } from '../actions/use-action';
+import { withPaywall, useAction } from '../actions/use-action';
 import { useLeaveGuard } from './use-leave-guard';
 
 export interface Saving<Values extends FieldValues, Result> {
@@ -15,7 +15,7 @@ export interface Saving<Values extends FieldValues, Result> {
   /** Work that Save waits for, such as photos still being processed. */
   beforeSave?: () => Promise<void>;
   /** Such work counts as a change, so that leaving asks first. */
-  hasWorkInHand?: boolean;
+  hasPendingWork?: boolean;
   /** For a form that is a later step of its screen: where every kind of Back leads. */
   onStepBack?: () => void;
   onSave: (values: Values) => Promise<Result>;
@@ -31,29 +31,29 @@ export interface Saving<Values extends FieldValues, Result> {
 export function SaveBar<Values extends FieldValues, Result>({
   form,
   beforeSave,
-  hasWorkInHand = false,
+  hasPendingWork = false,
   onStepBack,
   onSave,
   onSaved = goBack,
   otherSave,
   footer,
-  isSettledRef,
-}: Saving<Values, Result> & { isSettledRef: RefObject<boolean> }): ReactElement {
+  isFinishedRef,
+}: Saving<Values, Result> & { isFinishedRef: RefObject<boolean> }): ReactElement {
   const { isDirty, errors } = useFormState({ control: form.control });
   const [isSaving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string>();
-  const isChanged = isDirty || hasWorkInHand;
-  useLeaveGuard(isChanged, isSettledRef, onStepBack);
+  const isChanged = isDirty || hasPendingWork;
+  useLeaveGuard(isChanged, isFinishedRef, onStepBack);
 
   async function saveValid(values: Values, goOn: typeof onSaved): Promise<void> {
-    const saved = await pastPaywall(() => onSave(values));
+    const saved = await withPaywall(() => onSave(values));
     if (!saved) return;
-    isSettledRef.current = true;
+    isFinishedRef.current = true;
     goOn(saved.result);
   }
 
   const save = useAction(async (goOn: typeof onSaved) => {
-    if (isSettledRef.current) return;
+    if (isFinishedRef.current) return;
     setSaving(true);
     setFailure(undefined);
     try {

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, type RefObject } from 'react';
 
-import { holdPage } from '@/platform/leaving';
+import { interceptBrowserBack } from '@/platform/leaving';
 import { ask } from '@/ui/ask';
 import { goBack } from '@/ui/header';
 
@@ -12,17 +12,17 @@ import { goBack } from '@/ui/header';
  */
 export function useLeaveGuard(
   isChanged: boolean,
-  isSettled: RefObject<boolean>,
+  isFinished: RefObject<boolean>,
   stepBack?: () => void,
 ): void {
   const navigation = useNavigation();
   const isGuarded = isChanged || stepBack !== undefined;
   const isHeld = useIsFocused() && isGuarded;
-  useEffect(() => (isHeld ? holdPage(goBack) : undefined), [isHeld]);
+  useEffect(() => (isHeld ? interceptBrowserBack(goBack) : undefined), [isHeld]);
   usePreventRemove(isGuarded, async ({ data }) => {
-    if (stepBack && !isSettled.current) return stepBack();
+    if (stepBack && !isFinished.current) return stepBack();
     const mayLeave =
-      isSettled.current ||
+      isFinished.current ||
       (await ask({
         title: 'Discard your changes?',
         message: 'What you entered here has not been saved.',

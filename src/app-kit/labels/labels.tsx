@@ -7,9 +7,9 @@ import type { Store } from '@/data/store';
 import { statusesOf, type Statuses } from './statuses';
 import { useStore } from '../queries/store-context';
 
-type AtHand = Omit<Labels, 'statuses'> & { statuses: Statuses };
+type CurrentLabels = Omit<Labels, 'statuses'> & { statuses: Statuses };
 
-const LabelsContext = createContext<AtHand | null>(null);
+const LabelsContext = createContext<CurrentLabels | null>(null);
 
 const labelsIn = (store: Store): FetchQueryOptions<Labels> => ({
   queryKey: ['labels'],
@@ -29,7 +29,7 @@ export function LabelsProvider({ children }: { children: ReactNode }): ReactElem
 }
 
 /** The statuses, dispositions and pick-lists as they are now. */
-export function useLabels(): AtHand {
+export function useLabels(): CurrentLabels {
   const labels = use(LabelsContext);
   if (!labels) throw new Error('Labels are read inside LabelsProvider.');
   return labels;

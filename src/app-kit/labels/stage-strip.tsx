@@ -35,7 +35,7 @@ export function StageStrip({ stages }: Pick<StatusSummary, 'stages'>): ReactElem
               size={18}
             />
             {isClosed && (
-              <Text variant="small" tone="inkSoft">
+              <Text variant="small" tone="textMuted">
                 closed
               </Text>
             )}

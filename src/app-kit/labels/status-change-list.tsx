@@ -41,7 +41,7 @@ function Change({ from, to, welds }: StatusChange): ReactElement {
     >
       <Row style={layout.wrap}>
         <NamedStatus status={statuses.of(from)} />
-        <Glyph icon={ArrowRight} color={color.ink} size={20} />
+        <Glyph icon={ArrowRight} color={color.text} size={20} />
         <NamedStatus status={statuses.of(to)} />
       </Row>
       <Text variant="small">

@@ -57,8 +57,8 @@ const styles = StyleSheet.create({
     gap: 1,
     height: 12,
     borderWidth: 1,
-    borderColor: color.ink,
-    backgroundColor: color.ink,
+    borderColor: color.text,
+    backgroundColor: color.text,
   },
   words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.m, rowGap: space.xs },
 });

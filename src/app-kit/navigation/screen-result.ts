@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 export interface ResultScreen<Input, Result> {
   /** Opens the screen. Gives its result, or null when the user leaves it without one. */
-  send(href: Href, input: Input): Promise<Result | null>;
+  open(href: Href, input: Input): Promise<Result | null>;
   /** For that screen. Null where it was reached by its address alone. */
   useInput(): ScreenInput<Input, Result> | null;
 }
@@ -17,19 +17,19 @@ export interface ScreenInput<Input, Result> {
 export function createResultScreen<Input, Result>(): ResultScreen<Input, Result> {
   let waiting: ScreenInput<Input, Result> | null = null;
   return {
-    send: (href, input) =>
+    open: (href, input) =>
       new Promise((finish) => {
         waiting?.finish(null);
         waiting = { input, finish };
         router.navigate(href);
       }),
     useInput() {
-      const [call] = useState(waiting);
+      const [request] = useState(waiting);
       useEffect(() => {
-        if (waiting === call) waiting = null;
-        return () => call?.finish(null);
-      }, [call]);
-      return call;
+        if (waiting === request) waiting = null;
+        return () => request?.finish(null);
+      }, [request]);
+      return request;
     },
   };
 }

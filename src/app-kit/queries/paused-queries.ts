@@ -9,15 +9,15 @@ const CATCH_UP_MS = 200;
 
 // Kept outside React, so that a screen is not drawn again merely for being covered.
 let stackKeys: string[] = [];
-let farKeys: string[] = [];
+let pausedKeys: string[] = [];
 const pausingKeys = new Set<string>();
 let catchingUp: ReturnType<typeof setTimeout> | undefined;
 
 /** Whether a route is the one in front, or the one that a save may lead back to. */
-export const isNear = (routeKey: string): boolean => !farKeys.includes(routeKey);
+export const isLive = (routeKey: string): boolean => !pausedKeys.includes(routeKey);
 
-function keepFar(client: QueryClient, keys: string[]): void {
-  farKeys = keys;
+function setPausedKeys(client: QueryClient, keys: string[]): void {
+  pausedKeys = keys;
   void client.refetchQueries(
     { type: 'active', predicate: ({ state }) => state.isInvalidated },
     { cancelRefetch: false },
@@ -25,18 +25,18 @@ function keepFar(client: QueryClient, keys: string[]): void {
 }
 
 /** Screens that have come near read what was written while they were far, the one in front first. */
-function sortNearFromFar(client: QueryClient): void {
+function updatePausedScreens(client: QueryClient): void {
   const covered = stackKeys.slice(0, -1);
-  const far = pausingKeys.has(stackKeys.at(-1) ?? '') ? covered : covered.slice(0, -1);
-  const isWaiting = covered.some((key) => !isNear(key) && !far.includes(key));
+  const paused = pausingKeys.has(stackKeys.at(-1) ?? '') ? covered : covered.slice(0, -1);
+  const isWaiting = covered.some((key) => !isLive(key) && !paused.includes(key));
   clearTimeout(catchingUp);
-  keepFar(client, isWaiting ? covered : far);
-  if (isWaiting) catchingUp = setTimeout(() => keepFar(client, far), CATCH_UP_MS);
+  setPausedKeys(client, isWaiting ? covered : paused);
+  if (isWaiting) catchingUp = setTimeout(() => setPausedKeys(client, paused), CATCH_UP_MS);
 }
 
-export function followNearScreens(client: QueryClient, routes: readonly { key: string }[]): void {
+export function pauseCoveredScreens(client: QueryClient, routes: readonly { key: string }[]): void {
   stackKeys = routes.map(({ key }) => key);
-  sortNearFromFar(client);
+  updatePausedScreens(client);
 }
 
 /** For a run of writes that do not leave the screen: the one behind reads once, when the run ends. */
@@ -46,10 +46,10 @@ export function usePausedQueriesBehind(isPausing: boolean): void {
   useEffect(() => {
     if (!isPausing) return;
     pausingKeys.add(key);
-    sortNearFromFar(client);
+    updatePausedScreens(client);
     return () => {
       pausingKeys.delete(key);
-      sortNearFromFar(client);
+      updatePausedScreens(client);
     };
   }, [client, key, isPausing]);
 }

@@ -2,33 +2,33 @@ import { QueryObserver } from '@tanstack/react-query';
 
 import type { Store } from '@/data/store';
 
-import { followNearScreens, isNear } from './paused-queries';
-import { createQueryClient, refreshing } from './query-client';
+import { pauseCoveredScreens, isLive } from './paused-queries';
+import { createQueryClient, withQueryRefresh } from './query-client';
 
 const routes = (...keys: string[]) => keys.map((key) => ({ key }));
 
 test('a write waits for the two nearest screens, and one further behind catches up on Back', async () => {
   const client = createQueryClient();
   let saved = 0;
-  const store = refreshing({ write: async () => ++saved } as unknown as Store, client);
+  const store = withQueryRefresh({ write: async () => ++saved } as unknown as Store, client);
   const screens = ['map', 'weld', 'form'].map(
     (key) =>
       new QueryObserver(client, {
         queryKey: [key],
         queryFn: async () => saved,
         initialData: saved,
-        enabled: () => isNear(key),
+        enabled: () => isLive(key),
       }),
   );
   const leave = screens.map((screen) => screen.subscribe(() => undefined));
   const shown = () => screens.map((screen) => screen.getCurrentResult().data);
 
-  followNearScreens(client, routes('map', 'weld', 'form'));
+  pauseCoveredScreens(client, routes('map', 'weld', 'form'));
   await store.write(async () => undefined);
   expect(shown()).toEqual([0, 1, 1]);
 
   jest.useFakeTimers();
-  followNearScreens(client, routes('map', 'weld'));
+  pauseCoveredScreens(client, routes('map', 'weld'));
   expect(client.isFetching()).toBe(0);
   jest.runOnlyPendingTimers();
   jest.useRealTimers();

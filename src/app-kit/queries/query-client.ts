@@ -12,7 +12,7 @@ export function createQueryClient(): QueryClient {
 }
 
 /** Results come one by one. Shown as they come, each would draw its screen once more. */
-async function showTogether(read: () => Promise<void>): Promise<void> {
+async function batchRenders(read: () => Promise<void>): Promise<void> {
   const held: (() => void)[] = [];
   notifyManager.setScheduler((show) => held.push(show));
   try {
@@ -24,12 +24,12 @@ async function showTogether(read: () => Promise<void>): Promise<void> {
 }
 
 /** The same store, with each write done only once the screens have read its result. */
-export function refreshing(store: Store, client: QueryClient): Store {
+export function withQueryRefresh(store: Store, client: QueryClient): Store {
   return {
     ...store,
     async write(change, options) {
       const result = await store.write(change, options);
-      await showTogether(() => client.invalidateQueries());
+      await batchRenders(() => client.invalidateQueries());
       return result;
     },
   };

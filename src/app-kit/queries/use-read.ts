@@ -3,7 +3,7 @@ import { use } from 'react';
 
 import type { Db } from '@/data/store';
 
-import { isNear, RouteKey } from './paused-queries';
+import { isLive, RouteKey } from './paused-queries';
 import { useStore } from './store-context';
 
 const queryKeys = new Map<unknown, number>();
@@ -25,7 +25,7 @@ function useLive<Args extends unknown[], Result>(
   return useQuery({
     queryKey: [keyOf(query), isFixed, ...args],
     queryFn: () => store.read((db) => query(db, ...args)),
-    enabled: (cached) => isNear(key) || cached.state.data === undefined,
+    enabled: (cached) => isLive(key) || cached.state.data === undefined,
     placeholderData: keepsLast ? keepPreviousData : undefined,
     staleTime: isFixed ? 'static' : Infinity,
     throwOnError: true,

@@ -1,7 +1,7 @@
 import type { StoredPath } from '../records';
 
 /** A screen with the parameters that say which record it shows. */
-export interface Place {
+export interface DraftRoute {
   name: string;
   params: Record<string, string>;
 }
@@ -9,14 +9,14 @@ export interface Place {
 /** What a form held when it was last looked at. */
 export interface FormDraft {
   /** The screens that led to the form, the form last. */
-  stack: Place[];
+  stack: DraftRoute[];
   values: Record<string, unknown>;
   /** What the form was handed that its address does not hold, such as the selected welds. */
   handed?: unknown;
 }
 
 /** The same for one form on one record, and different for any other. */
-export function placeKey({ name, params }: Place): string {
+export function draftKeyOf({ name, params }: DraftRoute): string {
   return JSON.stringify([name, ...Object.entries(params).sort()]);
 }
 

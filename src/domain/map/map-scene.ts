@@ -1,4 +1,4 @@
-import { rememberingLayOut, type LayOut } from './map-layout-memory';
+import { memoizedLayOut, type LayOut } from './map-layout-cache';
 import { sheetBox, type MapView, type Viewport } from './map-view';
 import { pinPlace } from '../pins/pin-arrangement';
 import { layOutPins, type Pin, type Pinnable } from '../pins/pin-geometry';
@@ -17,7 +17,7 @@ const BUTTON_STRIP = 72;
 /** Half a gloved fingertip. */
 export const REACH = 28;
 /** Dots whose distances from a finger differ by less cannot be told apart. */
-const DOUBT = 6;
+const SAME_DISTANCE = 6;
 
 export interface Dot<Weld> {
   weld: Weld;
@@ -51,7 +51,7 @@ export function composeScene<Weld extends Pinnable>(
   welds: readonly Weld[],
   viewport: Viewport,
   view: MapView,
-  { prefix, featured, layOut = rememberingLayOut() }: SceneOptions<Weld>,
+  { prefix, featured, layOut = memoizedLayOut() }: SceneOptions<Weld>,
 ): Scene<Weld> {
   const { x, y, width, height } = sheetBox(viewport, view);
   const sheet = { x: 0, y: 0, width, height };
@@ -72,11 +72,14 @@ export function composeScene<Weld extends Pinnable>(
   if (featured && !chosen.includes(featured)) chosen.unshift(featured);
 
   // The desk around a small sheet is room too. It does not depend on the pan, so balloons stay put.
-  const desk = {
+  const balloonArea = {
     width: Math.max(width, seen.width),
     height: Math.max(height, seen.height - 2 * BUTTON_STRIP),
   };
-  const laidOut = layOut(chosen, sheet, { prefix, bounds: boxAround(centreOf(sheet), desk) });
+  const laidOut = layOut(chosen, sheet, {
+    prefix,
+    bounds: boxAround(centreOf(sheet), balloonArea),
+  });
   const pins = laidOut.filter((pin) => !pin.isCrowded || pin.weld === featured);
   const shown = new Set(pins.map(({ weld }) => weld));
   const dots = near.filter(({ weld }) => !shown.has(weld));
@@ -117,5 +120,5 @@ export function weldsAt<Weld>(scene: Scene<Weld>, sheet: Box, point: Point): Wel
   );
   const nearest = byDot[0]?.gap ?? Infinity;
   if (balloon && balloon.gap < nearest) return [balloon.weld];
-  return byDot.filter(({ gap }) => gap <= nearest + DOUBT).map(({ weld }) => weld);
+  return byDot.filter(({ gap }) => gap <= nearest + SAME_DISTANCE).map(({ weld }) => weld);
 }

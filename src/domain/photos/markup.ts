@@ -4,7 +4,7 @@ import type { Mark, MarkColor } from '../records/photo-marks';
 import { strokePath } from '../inspectors/signature';
 
 /** Each has a casing of the opposite lightness, so it shows on any steel, and in greyscale. */
-export const MARK_INKS: Record<MarkColor, { line: string; casing: string }> = {
+export const MARK_PALETTE: Record<MarkColor, { line: string; casing: string }> = {
   red: { line: '#E60000', casing: '#FFFFFF' },
   yellow: { line: '#FFE600', casing: '#000000' },
   blue: { line: '#00D0FF', casing: '#000000' },
@@ -67,7 +67,7 @@ function pathOf({ tool, points }: Mark, shape: Size): string {
 /** In the order to draw them. */
 export function markStrokes(marks: readonly Mark[], shape: Size): MarkStroke[] {
   return marks.flatMap((mark) => {
-    const [path, { line, casing }] = [pathOf(mark, shape), MARK_INKS[mark.color]];
+    const [path, { line, casing }] = [pathOf(mark, shape), MARK_PALETTE[mark.color]];
     return [
       { path, color: casing, width: CASING_WIDTH },
       { path, color: line, width: LINE_WIDTH },

@@ -33,7 +33,7 @@ export function advanced<Item extends { id: Id }>(queue: PlaceQueue<Item>): Plac
 }
 
 /** Makes a weld the next to place, also one that was placed already. */
-export function turnedTo<Item extends { id: Id }>(
+export function movedTo<Item extends { id: Id }>(
   { order, placed }: PlaceQueue<Item>,
   id: Id,
 ): PlaceQueue<Item> {

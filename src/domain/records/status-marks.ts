@@ -28,6 +28,6 @@ function luminance(colorHex: string): number {
 }
 
 /** Black or white, whichever has the higher WCAG contrast on that fill. */
-export function inkOn(colorHex: string): string {
+export function textColorOn(colorHex: string): string {
   return luminance(colorHex) > 0.179 ? '#000000' : '#FFFFFF';
 }

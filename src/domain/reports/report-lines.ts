@@ -67,7 +67,7 @@ export const printedEntries = (weld: ReportWeld, settings: Settings): FullEntry[
     .filter((entry) => entry !== undefined);
 
 /** The lines that it prints, and those behind the status, stages and follow-up that every report gives. */
-export function linesVouchedFor(weld: ReportWeld, settings: Settings): Id[] {
+export function reportedLineIds(weld: ReportWeld, settings: Settings): Id[] {
   const openIds = openStatusIds(settings.statuses);
   const { results, closed, hand } = currentResults(weld, openIds);
   const lines = [

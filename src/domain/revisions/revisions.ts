@@ -32,7 +32,7 @@ export const revisionName = ({ revision }: Labelled): string =>
   revision ? `Rev ${revision}` : 'Unmarked';
 
 /** `superseded 6 Jan 2027` */
-export const revisionFate = (past: PastRevision): string =>
+export const revisionEndText = (past: PastRevision): string =>
   `${isSuperseded(past) ? 'superseded' : 'reverted'} ${formatDate(dayOf(past.endedAt))}`;
 
 /** `Supersedes Rev B, Rev A`; null for a drawing's first sheet. */

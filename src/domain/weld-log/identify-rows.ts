@@ -161,7 +161,7 @@ export async function identifyRows(
     found.rows.push({ logged, current: null, code: logged.code, placement });
   }
 
-  function settle(row: RowName): void {
+  function identifyUnmatched(row: RowName): void {
     const { code } = row.logged;
     const namesakes = byCode.get(row.code) ?? [];
     const [free, rival] = namesakes.filter(({ weld }) => !claimed.has(weld));
@@ -192,7 +192,7 @@ export async function identifyRows(
   const repeatedBefore = repeatedIds();
   // Known welds first, since a renamed one frees its ID.
   await mapInSlices([...weldOf], progress, ([row, weld]) => update(row, weld));
-  await mapInSlices(names.rows, progress, (row) => weldOf.has(row) || settle(row));
+  await mapInSlices(names.rows, progress, (row) => weldOf.has(row) || identifyUnmatched(row));
   found.rows.sort((a, b) => a.logged.row - b.logged.row);
   found.makesIdsPerDrawing = !isPerDrawing && repeatedIds() > repeatedBefore;
   return found;

@@ -76,8 +76,8 @@ function Chooser({ weld, takenIds, onDone }: ChooserProps): ReactElement {
           <WeldRow key={row.id} weld={row} isOpen={false} onPress={onDone} />
         ))}
       </View>
-      {found?.length === 0 && <Text tone="inkSoft">No other weld here. Search for its ID.</Text>}
-      {found?.[MOST_OFFERED] && <Text tone="inkSoft">Search to find the others.</Text>}
+      {found?.length === 0 && <Text tone="textMuted">No other weld here. Search for its ID.</Text>}
+      {found?.[MOST_OFFERED] && <Text tone="textMuted">Search to find the others.</Text>}
       <Button kind="quiet" label="Cancel" onPress={() => onDone(null)} />
     </BottomModal>
   );

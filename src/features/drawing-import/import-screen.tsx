@@ -16,17 +16,17 @@ import { FormAlreadyImported } from '../drawings/already-imported';
 import { DrawingFields } from '../drawings/drawing-fields';
 import type { DrawingSource } from '../drawings/drawing-source';
 import { useImportInput } from '../drawings/import-input';
-import { SheetPreview, SheetUnderWay } from '../drawings/sheet-preview';
+import { SheetPreview, SheetPlaceholder } from '../drawings/sheet-preview';
 import { useStagedSheet } from '../drawings/use-staged-sheet';
 import { useTitleBlock } from '../drawings/use-title-blocks';
 import { FormScreen } from '@/app-kit/forms/form-screen';
 import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
 import { NewRevision } from '../revisions/new-revision-screen';
-import type { RevisionSoFar } from '../revisions/revision-steps';
+import type { RevisionDraft } from '../revisions/revision-steps';
 import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useRead } from '@/app-kit/queries/use-read';
-import { PageSteps, type SetSoFar } from './page-steps';
-import { ResumedImport, type ImportSoFar } from './resumed-import';
+import { PageSteps, type PageSetDraft } from './page-steps';
+import { ResumedImport, type ImportDraft } from './resumed-import';
 import { ResumedSet } from './resumed-set';
 
 interface ImportProps {
@@ -42,7 +42,7 @@ export function ImportScreen(): ReactElement {
   const drawings = useRead(listDrawings, projectId);
   const [register, setRegister] = useState(drawings);
   if (drawings && !register) setRegister(drawings);
-  const soFar = useDraftInput<ImportSoFar | Required<SetSoFar> | RevisionSoFar>();
+  const soFar = useDraftInput<ImportDraft | Required<PageSetDraft> | RevisionDraft>();
   if (!register) return <AbsentScreen noun="drawing" />;
   if (source) return <ImportSteps {...{ projectId, source, register }} />;
   if (soFar && 'drawingId' in soFar)
@@ -127,7 +127,7 @@ function NewDrawingForm({
     <FormScreen
       {...screen}
       title="New drawing"
-      handed={{ fileName: source.file.name, pageNumber, sheet } satisfies ImportSoFar}
+      screenInput={{ fileName: source.file.name, pageNumber, sheet } satisfies ImportDraft}
       beforeSave={async () => setSubmitted(true)}
       onSave={async (values, store) => addDrawing(store, projectId, await finish(), values)}
       footer={<FormAlreadyImported {...{ register, onRevise }} />}
@@ -136,7 +136,7 @@ function NewDrawingForm({
       {sheet ? (
         <SheetPreview sheet={sheet} />
       ) : (
-        <SheetUnderWay
+        <SheetPlaceholder
           fraction={fraction}
           failure={failure && isSubmitted ? 'The drawing could not be prepared.' : failure}
           onCancel={goBack}

@@ -25,7 +25,7 @@ import { SetForm } from './set-form';
 import { useSourceCopy } from './use-source-copy';
 
 /** What the draft of several pages keeps. */
-export interface SetSoFar {
+export interface PageSetDraft {
   fileName: string;
   sourcePath?: StoredPath;
   chosen: number[];
@@ -40,7 +40,7 @@ interface Props {
   firstShown: number;
   /** One page, by a plain tap. Absent for a resumed set, which stays a set. */
   onChoose?: (pageNumber: number) => void;
-  resumed?: Required<SetSoFar>;
+  resumed?: Required<PageSetDraft>;
 }
 
 /** The page picker, and the steps that follow it when several pages are wanted. */
@@ -73,7 +73,7 @@ export function PageSteps({
     !resumed && (isChanged || step === 'reading' || step === 'details'),
   );
   const sourcePath = resumed?.sourcePath ?? copy;
-  const saving = useStepsDraft({ fileName, sourcePath, chosen, typed } satisfies SetSoFar, {
+  const saving = useStepsDraft({ fileName, sourcePath, chosen, typed } satisfies PageSetDraft, {
     isChanged: isChanged && sourcePath !== undefined,
     isResumed: resumed !== undefined,
   });

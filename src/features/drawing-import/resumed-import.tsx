@@ -12,7 +12,7 @@ import { FormScreen } from '@/app-kit/forms/form-screen';
 import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
 
 /** What an import's draft keeps. The picked file is gone after a restart, but its sheet is not. */
-export interface ImportSoFar {
+export interface ImportDraft {
   fileName: string;
   pageNumber: number;
   sheet?: Sheet;
@@ -22,14 +22,14 @@ export function ResumedImport({
   projectId,
   register,
   ...soFar
-}: Required<ImportSoFar> & { projectId: Id; register: readonly Drawing[] }): ReactElement {
+}: Required<ImportDraft> & { projectId: Id; register: readonly Drawing[] }): ReactElement {
   const form = useCheckedForm(drawingInput, { title: '', number: '', revision: '' });
   return (
     <FormScreen
       title="New drawing"
       subtitle={soFar.fileName}
       form={form}
-      handed={soFar}
+      screenInput={soFar}
       onSave={(values, store) => addDrawing(store, projectId, soFar.sheet, values)}
       footer={<FormAlreadyImported register={register} />}
       onSaved={(id) => router.replace(`/drawings/${id}`)}

@@ -8,12 +8,12 @@ import { Screen } from '@/ui/screen';
 
 import { closeSource, reopenSource, type DrawingSource } from '../drawings/drawing-source';
 import { useStore } from '@/app-kit/queries/store-context';
-import { PageSteps, type SetSoFar } from './page-steps';
+import { PageSteps, type PageSetDraft } from './page-steps';
 
 interface Props {
   projectId: Id;
   register: readonly Drawing[];
-  soFar: Required<SetSoFar>;
+  soFar: Required<PageSetDraft>;
 }
 
 /** Several pages that were being named when the app was cut short. */

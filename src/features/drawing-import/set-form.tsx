@@ -19,7 +19,7 @@ import { size, space } from '@/ui/tokens';
 import type { Saving } from '@/app-kit/drafts/use-draft-writer';
 import type { DrawingSource } from '../drawings/drawing-source';
 import type { ReadBlock } from '../drawings/use-title-blocks';
-import { pastPaywall, useAction } from '@/app-kit/actions/use-action';
+import { withPaywall, useAction } from '@/app-kit/actions/use-action';
 import { importPages } from './import-pages';
 import { SetRow } from './set-row';
 
@@ -65,7 +65,7 @@ export function SetForm({
     setFailure(undefined);
     try {
       if (
-        await pastPaywall(() =>
+        await withPaywall(() =>
           saving((store) => importPages(store, projectId, source, pages, watch)),
         )
       )
@@ -99,7 +99,7 @@ export function SetForm({
             />
           )}
           ListHeaderComponent={
-            <Text variant="small" tone="inkSoft">
+            <Text variant="small" tone="textMuted">
               Check each against its title block. Where that could not be read, a number that you
               type goes on down the pages, and a revision repeats.
             </Text>
@@ -118,7 +118,7 @@ export function SetForm({
             label={`Preparing drawing ${done + 1} of ${pages.length}`}
             fraction={done / pages.length}
           />
-          <Text tone="inkSoft">Keep the app open until this is done.</Text>
+          <Text tone="textMuted">Keep the app open until this is done.</Text>
         </Stack>
       )}
       <ActionBar>

@@ -54,7 +54,7 @@ export function SetRow({
   return (
     <View style={styles.row}>
       <Section title={`Page ${pageNumber}`}>
-        <View style={styles.desk}>
+        <View style={styles.backdrop}>
           <PagePicture
             {...{ pdf, pageNumber }}
             region={CORNER}
@@ -90,5 +90,5 @@ export function SetRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.s },
-  desk: { alignItems: 'center', overflow: 'hidden', backgroundColor: color.ground },
+  backdrop: { alignItems: 'center', overflow: 'hidden', backgroundColor: color.ground },
 });

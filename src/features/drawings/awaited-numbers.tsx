@@ -27,7 +27,7 @@ export function AwaitedNumbers({ projectId, number, onChoose }: Props): ReactEle
   const match = awaited.find(({ key }) => key === sought);
   if (match) {
     return (
-      <Text variant="small" tone="inkSoft">
+      <Text variant="small" tone="textMuted">
         Gets {countOf(match.weldCount, 'weld')} from the weld log.
       </Text>
     );
@@ -35,7 +35,7 @@ export function AwaitedNumbers({ projectId, number, onChoose }: Props): ReactEle
   const alike = awaited.filter(({ key }) => key.includes(sought));
   return (
     <Stack gap="xs">
-      <Text variant="small" tone="inkSoft">
+      <Text variant="small" tone="textMuted">
         The weld log’s welds wait for these numbers:
       </Text>
       <ChipRow>

@@ -4,15 +4,15 @@ import { useEffect } from 'react';
 import { createResultScreen } from '@/app-kit/navigation/screen-result';
 import { closeSource, type DrawingSource } from './drawing-source';
 
-const errand = createResultScreen<DrawingSource, never>();
+const importScreen = createResultScreen<DrawingSource, never>();
 
 /** Opens the screen that works on the file. */
-export const handOver = (source: DrawingSource, screen: Href): void =>
-  void errand.send(screen, source);
+export const openWithSource = (source: DrawingSource, screen: Href): void =>
+  void importScreen.open(screen, source);
 
 /** Closed when the screen goes. Null on a screen that was reached by its address alone. */
 export function useImportInput(): DrawingSource | null {
-  const source = errand.useInput()?.input ?? null;
+  const source = importScreen.useInput()?.input ?? null;
   useEffect(() => () => void (source && closeSource(source)), [source]);
   return source;
 }

@@ -70,7 +70,7 @@ export function PagePicker({
           <TextField label="Go to page" inputMode="numeric" onChangeText={goTo} />
         </View>
       )}
-      <View style={styles.desk} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View style={styles.backdrop} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         {width > 0 && (
           <FlatList
             key={columns}
@@ -117,7 +117,7 @@ export function PagePicker({
 }
 
 const styles = StyleSheet.create({
-  desk: { flex: 1, backgroundColor: color.ground },
+  backdrop: { flex: 1, backgroundColor: color.ground },
   cell: { alignItems: 'center', justifyContent: 'center', gap: space.xs },
   name: { minHeight: NAME_HEIGHT },
 });

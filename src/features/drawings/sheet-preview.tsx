@@ -44,7 +44,7 @@ export function SheetPreview({ sheet }: { sheet: Sheet }): ReactElement {
 }
 
 /** Holds the preview's place while the sheet is being made. */
-export function SheetUnderWay({
+export function SheetPlaceholder({
   fraction,
   failure,
   onCancel,

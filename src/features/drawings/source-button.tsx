@@ -13,7 +13,7 @@ import { Notice } from '@/ui/notice';
 import { Progress } from '@/ui/progress';
 
 import { openSource, pickDrawingFile, type DrawingOrigin } from './drawing-source';
-import { handOver } from './import-input';
+import { openWithSource } from './import-input';
 
 const ORIGINS: Answer<DrawingOrigin>[] = [
   { value: 'library', label: 'Photo library', icon: Images },
@@ -42,7 +42,7 @@ export function SourceButton({ label, question, next, gate }: Props): ReactEleme
       const file = await pickDrawingFile(origin);
       if (!file) return;
       setOpening(controller);
-      handOver(await openSource(origin, file, controller.signal), next);
+      openWithSource(await openSource(origin, file, controller.signal), next);
     } catch (error) {
       if (!controller.signal.aborted) setFailure(describeFailure(error));
     } finally {

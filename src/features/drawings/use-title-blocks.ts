@@ -22,7 +22,7 @@ export function useTitleBlock(
   pageNumber: number,
   onRead: (block: TitleBlock) => void,
 ): string | undefined {
-  const handOver = useStableCallback(onRead);
+  const notifyRead = useStableCallback(onRead);
   const [last, setLast] = useState<{ pageNumber: number; failure?: string }>();
   useLayoutEffect(() => {
     if (!pdf) return;
@@ -30,10 +30,10 @@ export function useTitleBlock(
     void titleBlockOf(pdf, pageNumber, work.signal).then(({ failure, ...block }) => {
       if (work.signal.aborted) return;
       setLast({ pageNumber, failure });
-      handOver(block);
+      notifyRead(block);
     });
     return () => work.abort();
-  }, [pdf, pageNumber, handOver]);
+  }, [pdf, pageNumber, notifyRead]);
   return last?.pageNumber === pageNumber ? last.failure : undefined;
 }
 

@@ -36,18 +36,18 @@ import { draftEntryOf } from './use-draft-entry';
 
 export function BulkEntryScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: Id }>();
-  const call = useBulkInput();
-  const welds = useReadOnce(listSelectedWelds, call?.input ?? []);
+  const request = useBulkInput();
+  const welds = useReadOnce(listSelectedWelds, request?.input ?? []);
   const stage = useReadOnce(getStageInHand, projectId);
-  if (!call) return <Redirect href={`/projects/${projectId}?tab=welds`} />;
+  if (!request) return <Redirect href={`/projects/${projectId}?tab=welds`} />;
   if (!welds || !stage) return <AbsentScreen noun="welds" />;
   return (
     <BulkEntryForm
       projectId={projectId}
-      selectedIds={call.input}
+      selectedIds={request.input}
       selected={welds}
       stage={stage}
-      onDone={call.finish}
+      onDone={request.finish}
     />
   );
 }
@@ -107,9 +107,9 @@ function BulkEntryForm({ projectId, selectedIds, selected, stage, onDone }: Prop
       title={`Inspect ${countOf(welds.length, 'weld')}`}
       subtitle="Each gets this entry"
       form={form}
-      handed={selectedIds}
-      hasWorkInHand={photos.hasWorkInHand}
-      beforeSave={photos.settle}
+      screenInput={selectedIds}
+      hasPendingWork={photos.hasPendingWork}
+      beforeSave={photos.waitForAll}
       onSave={save}
       onSaved={(done) => {
         onDone(done);

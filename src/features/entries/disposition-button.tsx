@@ -54,7 +54,7 @@ export const DispositionButton = steadyControl(function DispositionButton({
       </Row>
       <Text
         variant="strong"
-        tone={isChosen ? 'paper' : stage ? 'action' : 'ink'}
+        tone={isChosen ? 'paper' : stage ? 'action' : 'text'}
         style={styles.name}
       >
         {name}

@@ -78,8 +78,8 @@ function EntryForm({ detail, entry, stage, dispositionId = '' }: Props): ReactEl
       title={entry ? 'Edit entry' : isFirst ? 'New inspection' : 'New reinspection'}
       subtitle={joinParts(`Weld ${weld.code}`, drawingNameOf(detail))}
       form={form}
-      hasWorkInHand={photos.hasWorkInHand}
-      beforeSave={photos.settle}
+      hasPendingWork={photos.hasPendingWork}
+      beforeSave={photos.waitForAll}
       onSave={save}
       otherSave={goToNext && isInRound ? { label: 'Save and next', onSaved: goToNext } : undefined}
       removal={entry && { label: 'Delete entry', remove: () => confirmDeleteEntry(store, entry) }}

@@ -1,16 +1,16 @@
 // The welds that the list or the map showed when one was opened, for "Save and next".
 import type { Id } from '@/domain/records';
 
-let walk: readonly Id[] = [];
+let queue: readonly Id[] = [];
 
 /** Fixed from here on, since inspecting a weld may take it out of the filter. */
 export function startInspectionQueue(weldIds: readonly Id[]): void {
-  walk = weldIds;
+  queue = weldIds;
 }
 
 export function weldsAfter(weldId: Id): readonly Id[] {
-  const place = walk.indexOf(weldId);
-  return place < 0 ? [] : walk.slice(place + 1);
+  const place = queue.indexOf(weldId);
+  return place < 0 ? [] : queue.slice(place + 1);
 }
 
 type StepListener = (from: Id, to: Id) => void;
@@ -23,6 +23,6 @@ export function followInspectionQueue(listener: StepListener): () => void {
   return () => void listeners.delete(listener);
 }
 
-export function announceStep(from: Id, to: Id): void {
+export function announceNextWeld(from: Id, to: Id): void {
   for (const listener of listeners) listener(from, to);
 }

@@ -40,8 +40,8 @@ function NoteForm({ detail, note }: { detail: WeldDetail; note?: FullEntry }): R
       title={note ? 'Edit note' : 'New note'}
       subtitle={joinParts(`Weld ${detail.weld.code}`, drawingNameOf(detail))}
       form={form}
-      hasWorkInHand={photos.hasWorkInHand}
-      beforeSave={photos.settle}
+      hasPendingWork={photos.hasPendingWork}
+      beforeSave={photos.waitForAll}
       onSave={async (values, store) =>
         note ? updateEntry(store, note.id, values) : addEntry(store, detail.weld.id, values)
       }

@@ -5,7 +5,7 @@ import type { Id } from '@/domain/records';
 import { toast } from '@/ui/toast';
 
 import { useReadOnce } from '@/app-kit/queries/use-read';
-import { announceStep, weldsAfter } from './inspection-queue';
+import { announceNextWeld, weldsAfter } from './inspection-queue';
 
 /** Enough to step over welds that are deleted or cut out. */
 const LOOKED_AHEAD = 25;
@@ -24,7 +24,7 @@ export function useNextWeld(weldId: Id): (() => void) | null {
         source: key,
       });
     }
-    announceStep(weldId, next.id);
+    announceNextWeld(weldId, next.id);
     toast(`Saved. Now weld ${next.code}.`);
   };
 }

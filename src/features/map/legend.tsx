@@ -36,7 +36,7 @@ export const Legend = memo(function Legend({ welds, prefix }: Props): ReactEleme
           </Row>
         ))}
       {note !== '' && (
-        <Text {...words} tone="inkSoft" style={styles.tight}>
+        <Text {...words} tone="textMuted" style={styles.tight}>
           {note}
         </Text>
       )}

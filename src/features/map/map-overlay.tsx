@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.m,
     paddingVertical: space.s,
     borderRadius: size.radius,
-    backgroundColor: color.ink,
+    backgroundColor: color.text,
   },
   bottom: {
     ...across,

@@ -31,6 +31,6 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     paddingHorizontal: space.m,
-    backgroundColor: color.ink,
+    backgroundColor: color.text,
   },
 });

@@ -17,7 +17,7 @@ import { SheetLayer } from './sheet/sheet-layer';
 import type { Camera } from '@/ui/zoom/use-camera';
 import { useZoomGestures } from '@/ui/zoom/use-zoom-gestures';
 import { usePinDrag } from './use-pin-drag';
-import { useSettling } from './use-settling';
+import { useRedrawAtRest } from './use-redraw-at-rest';
 import { useWheelAndKeys } from '@/ui/zoom/use-wheel-and-keys';
 
 export interface Touch {
@@ -83,7 +83,7 @@ export function MapSurface({ drawing, camera, input, featuredId, ...shown }: Pro
     onTap,
     onHold: input.onHold && onHold,
   });
-  useSettling(camera, viewport);
+  useRedrawAtRest(camera, viewport);
 
   const surface = useRef<View>(null);
   useWheelAndKeys(surface, viewport, live);

@@ -43,7 +43,7 @@ export function MapWeldPanel({ place, onResize, onClose, ...card }: Props): Reac
 
 const styles = StyleSheet.create({
   // The card and the first line under it, which shows that there is more.
-  below: { height: 304 * TEXT_SCALE, maxHeight: '50%', borderTopWidth: 2, borderColor: color.ink },
+  below: { height: 304 * TEXT_SCALE, maxHeight: '50%', borderTopWidth: 2, borderColor: color.text },
 });
 
 const PLACES = { beside: panelStyles.beside, below: styles.below, whole: layout.fill };

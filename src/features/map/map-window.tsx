@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
-import { rememberingLayOut } from '@/domain/map/map-layout-memory';
+import { memoizedLayOut } from '@/domain/map/map-layout-cache';
 import { composeScene } from '@/domain/map/map-scene';
 import { viewportFor, type MapView, type Viewport } from '@/domain/map/map-view';
 import type { MapWeld } from '@/domain/map/map-weld';
@@ -71,7 +71,7 @@ export function MapWindow(props: Props): ReactElement {
     <BarText>
       {!isShort && <FullText>{strip}</FullText>}
       <BarLayout bar={props.hasBar && <MapBar {...{ strip, tools }}>{behaviour.bar}</MapBar>}>
-        <View style={styles.desk} onLayout={measure}>
+        <View style={styles.backdrop} onLayout={measure}>
           {viewport && (
             <MeasuredMap
               {...props}
@@ -98,7 +98,7 @@ function MeasuredMap({
 }: Props & { viewport: Viewport; seenHeight: number; hasButtons: boolean }): ReactElement {
   const { viewport, camera } = shown;
   const featuredId = featured?.id ?? null;
-  const [layOut] = useState(rememberingLayOut<MapWeld>);
+  const [layOut] = useState(memoizedLayOut<MapWeld>);
   const scene = useMemo(
     () => composeScene(welds, viewport, view, { prefix, featured, layOut }),
     [welds, viewport, view, prefix, featured, layOut],
@@ -134,7 +134,7 @@ function MeasuredMap({
 }
 
 const styles = StyleSheet.create({
-  desk: { flex: 1, backgroundColor: color.ground },
+  backdrop: { flex: 1, backgroundColor: color.ground },
   offer: {
     flexShrink: 1,
     flexDirection: 'row',

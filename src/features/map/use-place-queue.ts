@@ -4,7 +4,7 @@ import { placeWeld, type Placing } from '@/data/commands/welds/place-weld';
 import { listWeldsToTakeOn } from '@/data/queries/drawings/to-place';
 import type { MapWeld } from '@/domain/map/map-weld';
 import { pinColumns } from '@/domain/pins/pin-arrangement';
-import { advanced, queueOf, skipped, turnedTo, type PlaceQueue } from '@/domain/pins/place-queue';
+import { advanced, queueOf, skipped, movedTo, type PlaceQueue } from '@/domain/pins/place-queue';
 import type { Point } from '@/lib/plane';
 import type { Id } from '@/domain/records';
 import { isCutOut } from '@/domain/statuses/fixed-statuses';
@@ -23,7 +23,7 @@ export interface Placer {
   queue: Queue | undefined;
   put(pin: Point): void;
   skip(): void;
-  turnTo(id: Id): void;
+  goTo(id: Id): void;
   undo(): void;
   end(): void;
 }
@@ -69,20 +69,20 @@ export function usePlaceQueue(drawingId: Id, stored: MapWeld[]): Placer {
     welds,
     queue: round ?? fresh,
     skip: () => change(skipped),
-    turnTo: (id) => change((queue) => turnedTo(queue, id)),
+    goTo: (id) => change((queue) => movedTo(queue, id)),
     end: () => set(undefined),
     put(pin) {
       const weld = (latest.current ?? fresh)?.current;
       if (!weld) return;
       change(advanced);
       void save(weld, { drawingId, pin }, () =>
-        set(latest.current && turnedTo(latest.current, weld.id)),
+        set(latest.current && movedTo(latest.current, weld.id)),
       );
     },
     undo() {
       const weld = latest.current?.placed.at(-1);
       if (!weld) return;
-      change((queue) => turnedTo(queue, weld.id));
+      change((queue) => movedTo(queue, weld.id));
       // If the pin is still there, the round starts again from what is saved.
       void save(weld, { drawingId: weld.drawingId, pin: null }, () => set(undefined));
     },

@@ -55,8 +55,8 @@ export function WeldChooser({ title, welds, onPick, onClose }: Props): ReactElem
           );
         })}
       </View>
-      {found.length === 0 && <Text tone="inkSoft">No weld ID here contains that.</Text>}
-      {more > 0 && <Text tone="inkSoft">Search to reach {countOf(more, 'more weld')}.</Text>}
+      {found.length === 0 && <Text tone="textMuted">No weld ID here contains that.</Text>}
+      {more > 0 && <Text tone="textMuted">Search to reach {countOf(more, 'more weld')}.</Text>}
       <Button label="Cancel" kind="quiet" onPress={onClose} />
     </BottomModal>
   );

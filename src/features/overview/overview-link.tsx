@@ -35,7 +35,7 @@ export const OverviewLink = memo(function OverviewLink({
     >
       {awaiting !== '' && <Text variant="label">{awaiting}</Text>}
       {others !== '' && (
-        <Text variant="small" tone="inkSoft">
+        <Text variant="small" tone="textMuted">
           {others}
         </Text>
       )}

@@ -28,7 +28,7 @@ export function PaywallScreen(): ReactElement {
   const { placement } = useLocalSearchParams<{ placement?: string }>();
   const { terms, simulator } = useEntitlements();
   const { offers, askAgain } = useOffers();
-  const { request, busyWith, setback } = useCheckout();
+  const { request, busyWith, warning } = useCheckout();
   const [plan, setPlan] = useState<Plan>();
   const offer = offers?.find((offered) => offered.plan === plan) ?? offers?.[0];
 
@@ -58,7 +58,7 @@ export function PaywallScreen(): ReactElement {
       <ScrollBody
         actions={
           <>
-            <Notice kind="warning" message={offers === null ? STORE_UNAVAILABLE : setback} />
+            <Notice kind="warning" message={offers === null ? STORE_UNAVAILABLE : warning} />
             {offer && <Text variant="label">{chargeOf(offer)}</Text>}
             {offers === null ? (
               <Button kind="main" label="Try again" onPress={askAgain} />

@@ -17,10 +17,10 @@ export function PaywallTerms({ terms: { renewal, url } }: { terms: Terms }): Rea
         Inspections, photos and full PDF reports are always free. If a subscription ends, everything
         you recorded stays yours to read, edit and export.
       </Text>
-      <Text variant="small" tone="inkSoft">
+      <Text variant="small" tone="textMuted">
         {renewal}
       </Text>
-      <Text variant="small" tone="inkSoft">
+      <Text variant="small" tone="textMuted">
         There is no account. Your records stay on this device, and the app never sees your payment
         details.
       </Text>

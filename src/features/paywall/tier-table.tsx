@@ -18,10 +18,10 @@ export function TierTable({ marked }: { marked?: string }): ReactElement {
   return (
     <View role="table" aria-label="Free and Pro compared" style={styles.table}>
       <View role="row" style={styles.row}>
-        <Text role="columnheader" variant="caption" tone="inkSoft" style={styles.name}>
+        <Text role="columnheader" variant="caption" tone="textMuted" style={styles.name}>
           What you get
         </Text>
-        <Text role="columnheader" variant="caption" tone="inkSoft" style={styles.free}>
+        <Text role="columnheader" variant="caption" tone="textMuted" style={styles.free}>
           Free
         </Text>
         <Text role="columnheader" variant="caption" style={styles.pro}>

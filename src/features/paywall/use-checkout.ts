@@ -6,7 +6,7 @@ import { goBack } from '@/ui/header';
 import { toast } from '@/ui/toast';
 
 import { useAction } from '@/app-kit/actions/use-action';
-import { settlePaywall } from '@/app-kit/actions/open-paywall';
+import { resolvePaywall } from '@/app-kit/actions/open-paywall';
 import { OUTCOME_WORDS } from './outcome-words';
 import { useEntitlements } from './use-entitlements';
 
@@ -16,7 +16,7 @@ interface Checkout {
   request(what: Request): void;
   busyWith?: Request;
   /** Why the Paywall is still open after a request. */
-  setback?: string;
+  warning?: string;
 }
 
 export function useCheckout(): Checkout {
@@ -24,7 +24,10 @@ export function useCheckout(): Checkout {
   const navigation = useNavigation();
   const [state, setState] = useState<Omit<Checkout, 'request'>>({});
 
-  useEffect(() => () => settlePaywall(service.getStatus().then(({ active }) => active)), [service]);
+  useEffect(
+    () => () => resolvePaywall(service.getStatus().then(({ active }) => active)),
+    [service],
+  );
 
   const request = useAction(async (what: Request) => {
     setState({ busyWith: what });
@@ -37,7 +40,7 @@ export function useCheckout(): Checkout {
       what === 'restore' ? outcome !== 'restored' : ['unavailable', 'suspended'].includes(outcome);
     // The user may have left while the store was at work.
     const isInFront = navigation.isFocused();
-    if (staysOpen && isInFront) return setState({ setback: OUTCOME_WORDS[outcome] });
+    if (staysOpen && isInFront) return setState({ warning: OUTCOME_WORDS[outcome] });
     toast(OUTCOME_WORDS[outcome]);
     if (isInFront) goBack();
     else setState({});

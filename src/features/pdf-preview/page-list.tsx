@@ -64,7 +64,7 @@ export function PageList({ pdf, pages, room }: Props): ReactElement {
     setPageNumber(isAtEnd ? pages.length : Math.floor(placeAt(slots, eye)));
   }
 
-  function turnTo(page: number): void {
+  function goTo(page: number): void {
     // The last pages may share the screen, and so never reach its top.
     const isBack = page < pageNumber;
     scrollTo(isBack ? Math.min(page, Math.max(1, Math.ceil(reading.current.place) - 1)) : page);
@@ -118,7 +118,7 @@ export function PageList({ pdf, pages, room }: Props): ReactElement {
       <PreviewBar
         pageNumber={pageNumber}
         pageCount={pages.length}
-        onTurnTo={turnTo}
+        onGoTo={goTo}
         onZoomOut={zoom > 1 ? () => zoomBy(1 / ZOOM_STEP) : null}
         onZoomIn={zoom < MAX_ZOOM ? () => zoomBy(ZOOM_STEP) : null}
       />

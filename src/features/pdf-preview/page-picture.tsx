@@ -7,7 +7,7 @@ import { Text } from '@/ui/text';
 import { color } from '@/ui/tokens';
 
 /** A page that is flung past is never drawn. */
-const SETTLE_MS = 60;
+const DEBOUNCE_MS = 60;
 
 interface Props {
   pdf: OpenPdf;
@@ -33,7 +33,7 @@ export function PagePicture({ pdf, pageNumber, region, box, density, alt }: Prop
       pdf
         .picture({ pageNumber, region, within: { width, height }, format: 'jpeg' }, { signal })
         .then(setPicture, () => signal.aborted || setPicture(null));
-    }, SETTLE_MS);
+    }, DEBOUNCE_MS);
     return () => {
       clearTimeout(timer);
       controller.abort();
@@ -45,7 +45,7 @@ export function PagePicture({ pdf, pageNumber, region, box, density, alt }: Prop
     <View style={[styles.box, box]}>
       {picture === undefined && <ActivityIndicator color={color.border} aria-hidden />}
       {picture === null && (
-        <Text variant="small" tone="inkSoft" style={styles.failure}>
+        <Text variant="small" tone="textMuted" style={styles.failure}>
           This page can’t be shown.
         </Text>
       )}

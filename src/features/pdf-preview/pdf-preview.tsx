@@ -21,7 +21,7 @@ function Preview({ path }: { path: StoredPath }): ReactElement {
   const [room, setRoom] = useState<Size>();
   return (
     <View
-      style={styles.desk}
+      style={styles.backdrop}
       // A screen behind another is laid out at no size in a browser.
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setRoom(nativeEvent.layout)}
     >
@@ -41,5 +41,5 @@ function Preview({ path }: { path: StoredPath }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  desk: { flex: 1, overflow: 'hidden', backgroundColor: color.ground },
+  backdrop: { flex: 1, overflow: 'hidden', backgroundColor: color.ground },
 });

@@ -14,7 +14,7 @@ import { color } from '@/ui/tokens';
 interface Props {
   pageNumber: number;
   pageCount: number;
-  onTurnTo: (pageNumber: number) => void;
+  onGoTo: (pageNumber: number) => void;
   /** Null at the end of the range. */
   onZoomOut: (() => void) | null;
   onZoomIn: (() => void) | null;
@@ -23,7 +23,7 @@ interface Props {
 export function PreviewBar({
   pageNumber,
   pageCount,
-  onTurnTo,
+  onGoTo,
   onZoomOut,
   onZoomIn,
 }: Props): ReactElement {
@@ -35,14 +35,14 @@ export function PreviewBar({
           repeats
           icon={ChevronUp}
           disabled={pageNumber <= 1}
-          onPress={() => onTurnTo(pageNumber - 1)}
+          onPress={() => onGoTo(pageNumber - 1)}
         />
         <IconButton
           label="Next page"
           repeats
           icon={ChevronDown}
           disabled={pageNumber >= pageCount}
-          onPress={() => onTurnTo(pageNumber + 1)}
+          onPress={() => onGoTo(pageNumber + 1)}
         />
         <BarText>
           <Text variant="label" style={styles.indicator}>

@@ -7,7 +7,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MARK_INKS } from '@/domain/photos/markup';
+import { MARK_PALETTE } from '@/domain/photos/markup';
 import {
   MARK_COLORS,
   MARK_TOOLS,
@@ -56,8 +56,8 @@ export function MarkupTools({ pen, marking }: { pen: Pen; marking: Marking }): R
                   onPress={() => marking.setTool(tool)}
                   style={[styles.choice, isOn && styles.chosen]}
                 >
-                  <Icon color={isOn ? color.action : color.ink} size={size.icon} />
-                  <Text variant="label" tone={isOn ? 'action' : 'ink'}>
+                  <Icon color={isOn ? color.action : color.text} size={size.icon} />
+                  <Text variant="label" tone={isOn ? 'action' : 'text'}>
                     {name}
                   </Text>
                 </Tappable>
@@ -65,19 +65,21 @@ export function MarkupTools({ pen, marking }: { pen: Pen; marking: Marking }): R
             })}
           </Row>
           <Row role="radiogroup" aria-label="Colour" style={[layout.even, styles.group]}>
-            {MARK_COLORS.map((ink) => {
-              const isOn = ink === pen.color;
+            {MARK_COLORS.map((markColor) => {
+              const isOn = markColor === pen.color;
               return (
                 <Tappable
-                  key={ink}
+                  key={markColor}
                   role="radio"
-                  aria-label={COLOR_NAMES[ink]}
+                  aria-label={COLOR_NAMES[markColor]}
                   aria-checked={isOn}
-                  onPress={() => marking.setColor(ink)}
+                  onPress={() => marking.setColor(markColor)}
                   style={[styles.choice, isOn && styles.chosen]}
                 >
-                  <View style={[styles.swatch, { backgroundColor: MARK_INKS[ink].line }]}>
-                    {isOn && <Check color={MARK_INKS[ink].casing} size={20} strokeWidth={3} />}
+                  <View style={[styles.swatch, { backgroundColor: MARK_PALETTE[markColor].line }]}>
+                    {isOn && (
+                      <Check color={MARK_PALETTE[markColor].casing} size={20} strokeWidth={3} />
+                    )}
                   </View>
                 </Tappable>
               );
@@ -120,7 +122,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: size.line,
-    borderColor: color.ink,
+    borderColor: color.text,
     borderRadius: 17,
   },
   action: { flex: 1, paddingHorizontal: space.xs },

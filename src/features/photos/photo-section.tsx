@@ -70,7 +70,7 @@ export function PhotoSection({ intake }: { intake: PhotoIntake }): ReactElement 
         </Row>
       ))}
       {photos.length > 0 && (
-        <Text variant="small" tone="inkSoft">
+        <Text variant="small" tone="textMuted">
           Tap a photo to enlarge it or mark it up.
         </Text>
       )}
@@ -79,7 +79,7 @@ export function PhotoSection({ intake }: { intake: PhotoIntake }): ReactElement 
           <View style={[thumbnailFrame, styles.thumbnail, styles.placeholder]}>
             <ActivityIndicator color={color.action} aria-hidden />
           </View>
-          <Text tone="inkSoft">Adding photo…</Text>
+          <Text tone="textMuted">Adding photo…</Text>
         </Row>
       ))}
       <Notice kind="error" message={intake.failures.join('\n\n')}>

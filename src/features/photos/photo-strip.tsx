@@ -26,7 +26,7 @@ export function PhotoStrip({ photos }: { photos: readonly ShownPhoto[] }): React
               style={styles.thumbnail}
             />
             {photo.caption ? (
-              <Text aria-hidden variant="small" tone="inkSoft" numberOfLines={2}>
+              <Text aria-hidden variant="small" tone="textMuted" numberOfLines={2}>
                 {photo.caption}
               </Text>
             ) : null}

@@ -113,7 +113,7 @@ function OpenPhoto({ photo, index, count, onShow, onMarkUp }: OpenProps): ReactE
       }
     >
       <BarLayout bar={<View style={isShort && barStyles.beside}>{tools}</View>}>
-        <View style={styles.desk} onLayout={(event) => setFrame(event.nativeEvent.layout)}>
+        <View style={styles.backdrop} onLayout={(event) => setFrame(event.nativeEvent.layout)}>
           {viewport && (
             <ZoomablePhoto {...{ photo, showsMarkup, pen, viewport }} live={camera.live} />
           )}
@@ -131,7 +131,7 @@ function OpenPhoto({ photo, index, count, onShow, onMarkUp }: OpenProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  desk: { flex: 1, backgroundColor: color.ink },
+  backdrop: { flex: 1, backgroundColor: color.text },
   caption: { flexGrow: 0, maxHeight: '25%', borderBottomWidth: 1, borderColor: color.rule },
   words: { paddingHorizontal: space.l, paddingVertical: space.m },
   controls: { padding: space.s },

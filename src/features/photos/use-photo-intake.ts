@@ -27,7 +27,7 @@ export interface PhotoIntake {
   /** How many photos are still being processed. */
   waiting: number;
   /** A photo is not in the form yet, and would be lost with it. */
-  hasWorkInHand: boolean;
+  hasPendingWork: boolean;
   /** Why each photo that was not added was not. */
   failures: string[];
   /** Present while a photo that failed through no fault of its own is kept for another try. */
@@ -35,7 +35,7 @@ export interface PhotoIntake {
   dismissFailures(): void;
   add(source: PictureSource): void;
   /** For `beforeSave`: waits for the photos, and stops the save if one of them is missing. */
-  settle(): Promise<void>;
+  waitForAll(): Promise<void>;
 }
 
 interface Failure {
@@ -107,7 +107,7 @@ export function usePhotoIntake<Values extends WithPhotos>(
     enqueue(files.map((file) => ({ file, shotAt })));
   });
 
-  async function settle(): Promise<void> {
+  async function waitForAll(): Promise<void> {
     const seen = line.current.failures;
     if (seen.some(({ kept }) => kept)) enqueue(takeKept());
     // A photo may be added while Save waits.
@@ -120,11 +120,11 @@ export function usePhotoIntake<Values extends WithPhotos>(
   const hasKept = failures.some(({ kept }) => kept);
   return {
     waiting,
-    hasWorkInHand: waiting > 0 || hasKept,
+    hasPendingWork: waiting > 0 || hasKept,
     failures: failures.map(({ message }) => message),
     retry: hasKept ? () => enqueue(takeKept()) : null,
     dismissFailures: () => takeKept().forEach(({ file }) => void file.release()),
     add,
-    settle,
+    waitForAll,
   };
 }

@@ -6,7 +6,7 @@ import { AccessDenied, type PictureSource } from '@/platform/pictures/types';
 import { ask } from '@/ui/ask';
 import { runLongJob } from '@/ui/long-job';
 
-import { keepDraftsNow } from '@/app-kit/drafts/use-draft-writer';
+import { flushDrafts } from '@/app-kit/drafts/use-draft-writer';
 
 const ALLOW_ON_PHONE = 'Allow Camera for this app in the system settings, then try again.';
 const ALLOW_IN_BROWSER =
@@ -31,7 +31,7 @@ export async function pickPictures(
   source: PictureSource,
   { multiple = false }: { multiple?: boolean } = {},
 ): Promise<PickedFile[]> {
-  await keepDraftsNow();
+  await flushDrafts();
   try {
     return await pictures.pick(source, multiple, (work) =>
       runLongJob('Waiting for the pictures', work),

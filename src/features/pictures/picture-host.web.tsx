@@ -71,7 +71,7 @@ export function PictureHost(): ReactElement | null {
 const VIDEO: CSSProperties = { position: 'absolute', width: '100%', height: '100%' };
 
 const styles = StyleSheet.create({
-  picture: { flex: 1, backgroundColor: color.ink },
+  picture: { flex: 1, backgroundColor: color.text },
   cancel: { paddingHorizontal: space.xl },
   shutter: { flex: 1, minHeight: 88 },
 });

@@ -33,7 +33,7 @@ export function ProjectCard({ project }: { project: ProjectSummary }): ReactElem
           {project.isSample && <Tag label="Sample" />}
         </Row>
         {forWhom !== '' && (
-          <Text tone="inkSoft" numberOfLines={2}>
+          <Text tone="textMuted" numberOfLines={2}>
             {forWhom}
           </Text>
         )}
@@ -42,7 +42,7 @@ export function ProjectCard({ project }: { project: ProjectSummary }): ReactElem
       </Stack>
       <Row style={styles.foot}>
         <Text variant="label">{welds}</Text>
-        <Text variant="small" tone="inkSoft">
+        <Text variant="small" tone="textMuted">
           {modified}
         </Text>
       </Row>
@@ -51,7 +51,7 @@ export function ProjectCard({ project }: { project: ProjectSummary }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  card: { borderWidth: size.line, borderColor: color.ink },
+  card: { borderWidth: size.line, borderColor: color.text },
   top: { alignItems: 'flex-start' },
   foot: {
     flexWrap: 'wrap',

@@ -21,7 +21,7 @@ export function Welcome(): ReactElement {
         viewBox="0 0 280 160"
         aria-hidden
       >
-        <G stroke={color.ink} strokeWidth={2} strokeLinejoin="round">
+        <G stroke={color.text} strokeWidth={2} strokeLinejoin="round">
           <Rect x={30} y={118} width={220} height={20} fill={color.ground} />
           <Rect x={131} y={14} width={18} height={104} fill={color.ground} />
           <Path d="M131 94Q116 103 107 118H131ZM149 94Q164 103 173 118H149Z" fill={color.border} />
@@ -48,7 +48,7 @@ export function Welcome(): ReactElement {
       <Text role="heading" aria-level={2} variant="title" style={styles.centred}>
         No projects yet
       </Text>
-      <Text tone="inkSoft" style={styles.centred}>
+      <Text tone="textMuted" style={styles.centred}>
         Pin welds on a drawing, inspect them and hand over a signed report, with no signal.
       </Text>
     </Stack>

@@ -73,7 +73,7 @@ export function DrawingOrder({ drawings, onDone }: Props): ReactElement {
             title={item.title}
             detail={drawingReference(item)}
             leading={
-              <Text variant="strong" tone="inkSoft" style={styles.place}>
+              <Text variant="strong" tone="textMuted" style={styles.place}>
                 {index + 1}
               </Text>
             }
@@ -88,7 +88,7 @@ export function DrawingOrder({ drawings, onDone }: Props): ReactElement {
           list.current?.scrollToOffset({ offset: index * averageItemLength })
         }
         ListHeaderComponent={
-          <Text variant="small" tone="inkSoft" style={[layout.padded, styles.advice]}>
+          <Text variant="small" tone="textMuted" style={[layout.padded, styles.advice]}>
             Choose a drawing, then move it. The report follows this order.
           </Text>
         }

@@ -71,13 +71,13 @@ export const DrawingRow = memo(function DrawingRow({
     >
       {reference !== '' && <Text variant="label">{reference}</Text>}
       <Row gap="m" style={[layout.wrap, styles.counts]}>
-        <Text variant="small" tone="inkSoft">
+        <Text variant="small" tone="textMuted">
           {welds}
         </Text>
         {tally && <StatusCounts tally={tally} />}
       </Row>
       {earlier && (
-        <Text variant="small" tone="inkSoft" numberOfLines={2}>
+        <Text variant="small" tone="textMuted" numberOfLines={2}>
           {earlier}
         </Text>
       )}

@@ -20,7 +20,7 @@ export function AmendmentCard({ amendment, namesWeld }: Props): ReactElement {
     <Stack gap="s">
       <View>
         <Text variant="strong">{joinParts(namesWeld && weldCode, amendmentTitle(amendment))}</Text>
-        <Text variant="small" tone="inkSoft">
+        <Text variant="small" tone="textMuted">
           {[
             joinParts(formatInstant(madeAt), printedIn(amendment)),
             namesWeld && drawingName,

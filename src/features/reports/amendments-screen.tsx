@@ -22,7 +22,7 @@ export function AmendmentsScreen(): ReactElement {
         <LongList
           data={amendments && [...amendments].reverse()}
           ListHeaderComponent={
-            <Text variant="small" tone="inkSoft" style={styles.item}>
+            <Text variant="small" tone="textMuted" style={styles.item}>
               Changes to what an issued report printed, newest first. Later reports print them too.
             </Text>
           }

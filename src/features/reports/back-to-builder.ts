@@ -2,14 +2,14 @@ import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 
-import { holdPage } from '@/platform/leaving';
+import { interceptBrowserBack } from '@/platform/leaving';
 import { goBack } from '@/ui/header';
 
 /** While it is mounted, Back leads to the builder, since leaving the project drops the choices. */
 export function BackToBuilder({ onBack }: { onBack: () => void }): null {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  useEffect(() => (isFocused ? holdPage(goBack) : undefined), [isFocused]);
+  useEffect(() => (isFocused ? interceptBrowserBack(goBack) : undefined), [isFocused]);
   // Deleting the project goes to the list of projects, which is no step back.
   usePreventRemove(isFocused, ({ data: { action } }) =>
     action.type === 'POP_TO' ? navigation.dispatch(action) : onBack(),

@@ -31,7 +31,7 @@ function ExaminationForm({ project }: { project: Project }): ReactElement {
       form={form}
       onSave={(values, store) => saveExamination(store, project.id, values)}
     >
-      <Text variant="small" tone="inkSoft">
+      <Text variant="small" tone="textMuted">
         All optional. They go on the cover of this project’s reports from now on.
       </Text>
       {EXAMINATION_KEYS.map((key) => (

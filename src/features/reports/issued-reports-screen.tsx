@@ -18,7 +18,7 @@ import { Text } from '@/ui/text';
 import { useStore } from '@/app-kit/queries/store-context';
 import { useAction } from '@/app-kit/actions/use-action';
 import { useRead } from '@/app-kit/queries/use-read';
-import { reportBulk, reportName, reportState } from './report-words';
+import { reportSizeText, reportName, reportState } from './report-words';
 
 export function IssuedReportsScreen(): ReactElement {
   const store = useStore();
@@ -51,8 +51,8 @@ export function IssuedReportsScreen(): ReactElement {
                 )
               }
             >
-              <Text variant="small" tone="inkSoft">
-                {`${reportState(report)}\n${reportBulk(report)}`}
+              <Text variant="small" tone="textMuted">
+                {`${reportState(report)}\n${reportSizeText(report)}`}
               </Text>
             </ListRow>
           )}

@@ -55,7 +55,7 @@ export function ReportBuilder(props: Props): ReactElement | null {
       actions={
         <>
           <Notice kind="error" message={failure} />
-          <Text variant="small" tone="inkSoft" numberOfLines={2}>
+          <Text variant="small" tone="textMuted" numberOfLines={2}>
             {joinParts(
               estimate?.isCurrent && countOf(estimate.weldCount, 'weld'),
               choices.welder && `welder ${choices.welder}`,

@@ -21,7 +21,7 @@ import { PdfPreview } from '../pdf-preview/pdf-preview';
 import { outgoingFile } from '@/app-kit/files/outgoing-file';
 import { useStore } from '@/app-kit/queries/store-context';
 import { useAction } from '@/app-kit/actions/use-action';
-import { reportBulk, reportContent, reportName, reportState } from './report-words';
+import { reportSizeText, reportContent, reportName, reportState } from './report-words';
 
 interface Props {
   report: Report;
@@ -49,8 +49,8 @@ export function ReportPreview({ report, path, action, onIssued }: Props): ReactE
       <Row style={[layout.column, !isShort && styles.summary]}>
         <View style={layout.fill}>
           <Text variant="label">{reportName(report)}</Text>
-          <Text variant="small" tone="inkSoft">
-            {joinParts(!report.issuedAt && 'Draft', reportBulk(report))}
+          <Text variant="small" tone="textMuted">
+            {joinParts(!report.issuedAt && 'Draft', reportSizeText(report))}
           </Text>
         </View>
         {action}
@@ -60,7 +60,7 @@ export function ReportPreview({ report, path, action, onIssued }: Props): ReactE
   const bar = (
     <ActionBar>
       {isShort && summary}
-      <Text variant="small" tone="inkSoft">
+      <Text variant="small" tone="textMuted">
         {report.issuedAt
           ? joinParts(reportState(report), reportContent(report))
           : `${reportContent(report)}. Sharing or printing issues this report.`}

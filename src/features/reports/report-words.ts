@@ -9,7 +9,7 @@ export const reportState = ({ issuedAt, generatedAt }: Report): string =>
   issuedAt ? `Issued ${formatInstant(issuedAt)}` : `Draft of ${formatInstant(generatedAt)}`;
 
 /** `12 pages · 4.3 MB` */
-export const reportBulk = ({ pdfPath, pageCount, byteCount }: Report): string =>
+export const reportSizeText = ({ pdfPath, pageCount, byteCount }: Report): string =>
   joinParts(countOf(pageCount, 'page'), pdfPath ? fileSize(byteCount) : 'file removed');
 
 /** `Daily · 5 Jan 2027 · Signed` */

@@ -64,7 +64,7 @@ function RequiredStagesForm({ project }: { project: Project }): ReactElement {
         <StageRuleFields key={id} {...{ projectId, index, field }} onRemove={() => remove(index)} />
       ))}
       <Button icon={Plus} label="Add a rule" onPress={addRule} />
-      <Text variant="small" tone="inkSoft">
+      <Text variant="small" tone="textMuted">
         A rule requires more of the welds that have one value, such as a weld type or a welder. To
         pick welds yourself, select them in the list or on a map, then use Edit selected.
       </Text>

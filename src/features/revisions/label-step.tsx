@@ -10,7 +10,7 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 
-import { SheetPreview, SheetUnderWay } from '../drawings/sheet-preview';
+import { SheetPreview, SheetPlaceholder } from '../drawings/sheet-preview';
 import type { Staging } from '../drawings/use-staged-sheet';
 import { FormText } from '@/app-kit/forms/form-fields';
 import { useAction } from '@/app-kit/actions/use-action';
@@ -33,7 +33,7 @@ export function LabelStep({ drawing, form, staging, warning, onContinue }: Props
           {staging.sheet ? (
             <SheetPreview sheet={staging.sheet} />
           ) : (
-            <SheetUnderWay {...staging} onCancel={goBack} />
+            <SheetPlaceholder {...staging} onCancel={goBack} />
           )}
           <FormText name="revision" label="Revision" isCode selectTextOnFocus />
         </ScrollBody>

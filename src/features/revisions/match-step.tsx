@@ -83,7 +83,7 @@ export function MatchStep({ older, newer, onMatch, onCancel }: Props): ReactElem
               </Text>
               <Text
                 variant="small"
-                tone={refusal ? 'danger' : 'inkSoft'}
+                tone={refusal ? 'danger' : 'textMuted'}
                 role={refusal ? 'alert' : undefined}
               >
                 {refusal ?? ADVICE[points.length]}

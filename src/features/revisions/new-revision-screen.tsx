@@ -21,7 +21,7 @@ import { useTitleBlock } from '../drawings/use-title-blocks';
 import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
 import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useRead } from '@/app-kit/queries/use-read';
-import { RevisionSteps, type RevisionSoFar, type RevisionStepsProps } from './revision-steps';
+import { RevisionSteps, type RevisionDraft, type RevisionStepsProps } from './revision-steps';
 import type { ShownSheet } from './sheet-view';
 
 export function NewRevisionScreen(): ReactElement {
@@ -47,7 +47,7 @@ export function NewRevision({ drawingId, source, chosen }: Start): ReactElement 
   const drawing = useRead(getDrawing, drawingId);
   const welds = useRead(listWeldsOnDrawing, drawingId);
   const past = useRead(listPastRevisions, drawingId);
-  const soFar = useDraftInput<RevisionSoFar>();
+  const soFar = useDraftInput<RevisionDraft>();
   if (!drawing || !welds || !past)
     return <AbsentScreen noun="drawing" record={drawing && undefined} />;
   const current = { drawing, welds };
@@ -66,7 +66,7 @@ function ResumedRevision({
   past,
   soFar,
   sheet,
-}: Props & { soFar: RevisionSoFar; sheet: Sheet }): ReactElement {
+}: Props & { soFar: RevisionDraft; sheet: Sheet }): ReactElement {
   const [older] = useState(current);
   const form = useCheckedForm(revisionInput, { revision: soFar.revision });
   const staged = { sheet, finish: async () => sheet };

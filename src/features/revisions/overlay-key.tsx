@@ -12,7 +12,7 @@ export function OverlayKey({ caption }: { caption: string | null }): ReactElemen
   return (
     <Row gap="l" style={[layout.wrap, styles.key]}>
       {caption ? (
-        <Text variant="small" tone="inkSoft">
+        <Text variant="small" tone="textMuted">
           {caption}
         </Text>
       ) : (

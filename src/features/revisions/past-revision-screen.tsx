@@ -7,7 +7,7 @@ import { listWeldsOnDrawing } from '@/data/queries/welds/welds';
 import {
   alignmentToCurrent,
   isSuperseded,
-  revisionFate,
+  revisionEndText,
   revisionName,
   sheetOf,
   type PastRevision,
@@ -23,7 +23,7 @@ import { useCamera } from '@/ui/zoom/use-camera';
 import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useRead } from '@/app-kit/queries/use-read';
 import { SheetComparison } from './sheet-comparison';
-import { ONLY_LOOKING, SheetView, type ShownSheet } from './sheet-view';
+import { READ_ONLY, SheetView, type ShownSheet } from './sheet-view';
 import { useDifferences } from './use-differences';
 
 const DONE = <Button kind="main" label="Done" style={layout.fill} onPress={goBack} />;
@@ -47,7 +47,7 @@ export function PastRevisionScreen(): ReactElement {
   };
   return (
     <BarText>
-      <Screen title={drawing.title} subtitle={`${revisionName(past)}, ${revisionFate(past)}`}>
+      <Screen title={drawing.title} subtitle={`${revisionName(past)}, ${revisionEndText(past)}`}>
         <Notice
           message={`${revisionName(past)} is not the current sheet. Its pins are where they were, with today’s statuses.`}
         />
@@ -95,11 +95,6 @@ function Superseded({ then, now, past, all }: Props): ReactElement {
 function Reverted(shown: ShownSheet): ReactElement {
   const [camera, view] = useCamera();
   return (
-    <SheetView
-      {...shown}
-      camera={camera}
-      view={view}
-      behaviour={{ input: ONLY_LOOKING, bar: DONE }}
-    />
+    <SheetView {...shown} camera={camera} view={view} behaviour={{ input: READ_ONLY, bar: DONE }} />
   );
 }

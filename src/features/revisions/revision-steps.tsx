@@ -17,7 +17,7 @@ import { MatchStep } from './match-step';
 import type { ShownSheet } from './sheet-view';
 
 /** What a revision's draft keeps. The picked file is gone after a restart, but its sheet is not. */
-export interface RevisionSoFar extends RevisionInput {
+export interface RevisionDraft extends RevisionInput {
   drawingId: Id;
   sheet?: Sheet;
   match: PointMatch | null;
@@ -27,7 +27,7 @@ export interface RevisionStepsProps {
   older: ShownSheet;
   past: PastRevision[];
   staged: Staging & { finish: () => Promise<Sheet> };
-  resumed?: RevisionSoFar;
+  resumed?: RevisionDraft;
   form: UseFormReturn<RevisionInput>;
   /** A reason to doubt that this is the drawing's new sheet. */
   warning?: string | null;
@@ -64,7 +64,7 @@ export function RevisionSteps({
   const isChanged = match !== null || typed !== form.formState.defaultValues?.revision;
   useLeaveGuard(isChanged, isSaved, stepBack);
   const saving = useStepsDraft(
-    { drawingId: drawing.id, revision: typed, sheet: staging.sheet, match } satisfies RevisionSoFar,
+    { drawingId: drawing.id, revision: typed, sheet: staging.sheet, match } satisfies RevisionDraft,
     {
       isChanged: isChanged || resumed !== undefined,
       isResumed: resumed !== undefined,

@@ -15,7 +15,7 @@ import { returnWords } from '@/domain/revisions/revision-outcome';
 import {
   isOnRecord,
   isSuperseded,
-  revisionFate,
+  revisionEndText,
   revisionName,
   type PastRevision,
 } from '@/domain/revisions/revisions';
@@ -85,9 +85,9 @@ export function RevisionsScreen(): ReactElement {
         {[...all].reverse().map((past) => (
           <ListRow
             key={past.id}
-            aria-label={`${revisionName(past)}, ${revisionFate(past)}`}
+            aria-label={`${revisionName(past)}, ${revisionEndText(past)}`}
             title={revisionName(past)}
-            detail={revisionFate(past)}
+            detail={revisionEndText(past)}
             leading={<SheetThumbnail sheet={past} />}
             action={
               !isOnRecord(past, inspectedIds) && (
@@ -120,7 +120,7 @@ export function RevisionsScreen(): ReactElement {
               onPress={() => revert(previous)}
             />
           ) : (
-            <Text tone="inkSoft">
+            <Text tone="textMuted">
               When this sheet is reissued, add the revision here. You see what changed, and every
               weld is kept.
             </Text>

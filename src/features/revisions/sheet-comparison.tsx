@@ -7,7 +7,7 @@ import { Tabs } from '@/ui/tabs';
 
 import { useCamera } from '@/ui/zoom/use-camera';
 import { OverlayKey } from './overlay-key';
-import { NO_WELDS, ONLY_LOOKING, SheetView, type ShownSheet } from './sheet-view';
+import { NO_WELDS, READ_ONLY, SheetView, type ShownSheet } from './sheet-view';
 import type { Differences } from './use-differences';
 
 type Tab = 'older' | 'changes' | 'newer';
@@ -42,7 +42,7 @@ export function SheetComparison({
   );
   const shown = { older, newer, changes: { ...newer, drawing: overlaid } }[tab];
 
-  function turnTo(next: Tab): void {
+  function goTo(next: Tab): void {
     setTab(next);
     if ((next === 'older') === (tab === 'older')) return;
     const middle = carryOnto(next === 'older' ? inverseOf(alignment) : alignment, camera.middle());
@@ -60,7 +60,7 @@ export function SheetComparison({
           newer: revisionName(newer.drawing),
         }}
         current={tab}
-        onChange={turnTo}
+        onChange={goTo}
       />
       <OverlayKey caption={CAPTIONS[tab]} />
     </>
@@ -73,7 +73,7 @@ export function SheetComparison({
       camera={camera}
       view={view}
       behaviour={{
-        input: ONLY_LOOKING,
+        input: READ_ONLY,
         hint: tab === 'changes' && !path ? (failure ?? 'Comparing the sheets…') : undefined,
         offer: shown.welds.length > 0 && (
           <Button

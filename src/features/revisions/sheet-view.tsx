@@ -9,7 +9,7 @@ import type { Behaviour } from '../map/modes/mode';
 import type { Camera } from '@/ui/zoom/use-camera';
 
 export const NO_WELDS: Weld[] = [];
-export const ONLY_LOOKING: Behaviour['input'] = { onTap: () => undefined };
+export const READ_ONLY: Behaviour['input'] = { onTap: () => undefined };
 
 /** A drawing with one of its sheets, and the welds at their places on that sheet. */
 export interface ShownSheet {

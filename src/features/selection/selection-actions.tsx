@@ -39,7 +39,7 @@ export function SelectionActions({
   const open = useAction(async (form: 'inspect' | 'edit-welds') => {
     const chosen = (await listAll()).filter((id) => selection.ids?.has(id));
     const done =
-      chosen.length > 0 && (await bulkScreen.send(`/projects/${projectId}/${form}`, chosen));
+      chosen.length > 0 && (await bulkScreen.open(`/projects/${projectId}/${form}`, chosen));
     if (!done) return;
     selection.set(null);
     onDone(done);

@@ -6,7 +6,7 @@ import {
   deleteDisposition,
   updateDisposition,
 } from '@/data/commands/labels/dispositions';
-import { whyDispositionStays } from '@/data/queries/labels/label-uses';
+import { whyDispositionCannotBeDeleted } from '@/data/queries/labels/label-uses';
 import { getDisposition } from '@/data/queries/labels/labels';
 import { dispositionInput } from '@/domain/labels/label-input';
 import type { Disposition } from '@/domain/records';
@@ -26,7 +26,7 @@ import { confirmDeleteLabel, HiddenSwitch } from './label-form-parts';
 export function DispositionFormScreen(): ReactElement {
   const { dispositionId } = useLocalSearchParams<{ dispositionId: string }>();
   const disposition = useRead(getDisposition, dispositionId);
-  const whyItStays = useRead(whyDispositionStays, dispositionId);
+  const whyItStays = useRead(whyDispositionCannotBeDeleted, dispositionId);
   if (whyItStays === undefined) return <AbsentScreen noun="disposition" />;
   if (!disposition && dispositionId !== 'new') {
     return <AbsentScreen noun="disposition" record={disposition} />;

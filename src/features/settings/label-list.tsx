@@ -76,7 +76,7 @@ export function LabelList({
             }
           />
         ))}
-        <Text variant="small" tone="inkSoft" style={layout.padded}>
+        <Text variant="small" tone="textMuted" style={layout.padded}>
           {explanation}
         </Text>
       </ScrollBody>

@@ -7,7 +7,7 @@ import {
   deleteStatusLabel,
   updateStatusLabel,
 } from '@/data/commands/labels/status-labels';
-import { whyStatusStays } from '@/data/queries/labels/label-uses';
+import { whyStatusCannotBeDeleted } from '@/data/queries/labels/label-uses';
 import { previewStatusLabels } from '@/data/queries/statuses/status-previews';
 import type { Store } from '@/data/store';
 import { SaveCancelled } from '@/lib/failures';
@@ -32,7 +32,7 @@ import { LookFields } from './look-fields';
 export function StatusFormScreen(): ReactElement {
   const { statusId } = useLocalSearchParams<{ statusId: string }>();
   const { all } = useStatuses();
-  const whyItStays = useRead(whyStatusStays, statusId);
+  const whyItStays = useRead(whyStatusCannotBeDeleted, statusId);
   if (whyItStays === undefined) return <AbsentScreen noun="status" />;
   const status = all.find(({ id }) => id === statusId);
   if (!status && statusId !== 'new') return <AbsentScreen noun="status" record={null} />;

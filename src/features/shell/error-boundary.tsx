@@ -4,30 +4,30 @@ import type { ReactElement } from 'react';
 import { rootMessage } from '@/lib/failures';
 import { restart } from '@/platform/restart';
 
-import { discardOpenDrafts, hasOpenDraft, setDraftsAside } from '@/app-kit/drafts/draft-store';
-import { EXPORT_RECORDS } from './launch-trouble';
-import { TroubleScreen, type WayOut } from './trouble-screen';
+import { discardOpenDrafts, hasOpenDraft, stopResumingDrafts } from '@/app-kit/drafts/draft-store';
+import { EXPORT_RECORDS } from './launch-problems';
+import { RecoveryScreen, type RecoveryAction } from './recovery-screen';
 import { launched } from './use-launch';
 import { useSplashUntil } from './use-splash-until';
 
 /** The route or a resumed draft may be what throws, so each way out starts afresh without them. */
-const restartAfter = (change: typeof setDraftsAside) => async (): Promise<void> => {
+const restartAfter = (change: typeof stopResumingDrafts) => async (): Promise<void> => {
   await launched()
     ?.then(({ store }) => change(store))
     .catch(() => undefined);
   await restart();
 };
 
-const TO_PROJECTS: WayOut = {
+const TO_PROJECTS: RecoveryAction = {
   label: 'Go to Projects',
   kind: 'main',
-  take: restartAfter(setDraftsAside),
+  run: restartAfter(stopResumingDrafts),
 };
 
-const DISCARD_FORM: WayOut = {
+const DISCARD_FORM: RecoveryAction = {
   label: 'Discard unsaved form',
   kind: 'danger',
-  take: restartAfter(discardOpenDrafts),
+  run: restartAfter(discardOpenDrafts),
 };
 
 const FORM_ADVICE =
@@ -37,11 +37,11 @@ export function ErrorBoundary({ error }: ErrorBoundaryProps): ReactElement {
   useSplashUntil(true);
   const hasForm = hasOpenDraft();
   return (
-    <TroubleScreen
+    <RecoveryScreen
       title="Something went wrong"
       advice={`Your saved records are untouched.${hasForm ? FORM_ADVICE : ''}`}
       detail={rootMessage(error)}
-      waysOut={[TO_PROJECTS, ...(hasForm ? [DISCARD_FORM] : []), EXPORT_RECORDS]}
+      actions={[TO_PROJECTS, ...(hasForm ? [DISCARD_FORM] : []), EXPORT_RECORDS]}
     />
   );
 }

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { PRESENTATION, Stacked } from '@/platform/screens';
 
 import { followStack } from '@/app-kit/drafts/draft-store';
-import { followNearScreens, RouteKey } from '@/app-kit/queries/paused-queries';
+import { pauseCoveredScreens, RouteKey } from '@/app-kit/queries/paused-queries';
 import { useStore } from '@/app-kit/queries/store-context';
 
 const OPTIONS = { headerShown: false, presentation: PRESENTATION } as const;
@@ -27,7 +27,7 @@ export function Screens(): ReactElement {
       screenListeners={{
         state({ data }) {
           followStack(store, data.state.routes);
-          followNearScreens(client, data.state.routes);
+          pauseCoveredScreens(client, data.state.routes);
         },
       }}
     />

@@ -14,16 +14,16 @@ import { keepOffline } from '@/platform/offline';
 
 import { loadDrafts } from '@/app-kit/drafts/draft-store';
 import { loadLabels } from '@/app-kit/labels/labels';
-import { createQueryClient, refreshing } from '@/app-kit/queries/query-client';
-import { OTHER_TAB, troubleOf } from './launch-trouble';
-import type { Trouble } from './trouble-screen';
+import { createQueryClient, withQueryRefresh } from '@/app-kit/queries/query-client';
+import { OTHER_TAB, launchProblemOf } from './launch-problems';
+import type { Problem } from './recovery-screen';
 
 interface Launched {
   store: Store;
   queryClient: QueryClient;
 }
 
-type Launch = Launched | { trouble: Trouble };
+type Launch = Launched | { problem: Problem };
 
 async function launch(onBusy: () => void): Promise<Launched> {
   setNextTask(nextTask);
@@ -36,7 +36,7 @@ async function launch(onBusy: () => void): Promise<Launched> {
     now: () => instantOf(new Date()),
   });
   await Promise.all([loadDrafts(store), loadLabels(store, queryClient)]);
-  return { store: refreshing(store, queryClient), queryClient };
+  return { store: withQueryRefresh(store, queryClient), queryClient };
 }
 
 // Outlives the layout, which mounts again after an error: the database opens once.
@@ -48,8 +48,8 @@ export const launched = (): Promise<Launched> | undefined => launching;
 export function useLaunch(): Launch | undefined {
   const [state, setState] = useState<Launch>();
   useEffect(() => {
-    launching ??= launch(() => setState({ trouble: OTHER_TAB }));
-    launching.then(setState, (error: unknown) => setState({ trouble: troubleOf(error) }));
+    launching ??= launch(() => setState({ problem: OTHER_TAB }));
+    launching.then(setState, (error: unknown) => setState({ problem: launchProblemOf(error) }));
   }, []);
   return state;
 }

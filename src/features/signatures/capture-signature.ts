@@ -2,7 +2,8 @@ import type { StoredPath } from '@/domain/records';
 
 import { createResultScreen } from '@/app-kit/navigation/screen-result';
 
-export const signing = createResultScreen<null, StoredPath>();
+export const signatureScreen = createResultScreen<null, StoredPath>();
 
 /** Opens the pad. Gives the staged file, which the caller then holds, or null if left unsigned. */
-export const captureSignature = (): Promise<StoredPath | null> => signing.send('/signature', null);
+export const captureSignature = (): Promise<StoredPath | null> =>
+  signatureScreen.open('/signature', null);

@@ -46,9 +46,9 @@ export function SignaturePad({ strokes, onChange }: Props): ReactElement {
       onResponderGrant={putDown}
       onResponderMove={follow}
     >
-      <View style={styles.face}>
+      <View style={styles.contents}>
         <View style={styles.line}>
-          <Text variant="small" tone="inkSoft">
+          <Text variant="small" tone="textMuted">
             Sign above the line
           </Text>
         </View>
@@ -68,7 +68,7 @@ export function InkPath({ path, width }: { path: string; width: number }): React
     <Path
       d={path}
       fill="none"
-      stroke={color.ink}
+      stroke={color.text}
       strokeWidth={width}
       strokeLinecap="round"
       strokeLinejoin="round"
@@ -82,7 +82,7 @@ const NO_PANNING = { touchAction: 'none', userSelect: 'none' } as ViewStyle;
 const styles = StyleSheet.create({
   pad: { flex: 1, overflow: 'hidden' },
   // Touches must land on the pad itself, or their coordinates would count from a child's corner.
-  face: { flex: 1, pointerEvents: 'none' },
+  contents: { flex: 1, pointerEvents: 'none' },
   line: {
     position: 'absolute',
     top: '65%',

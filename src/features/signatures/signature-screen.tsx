@@ -12,12 +12,12 @@ import { Screen } from '@/ui/screen';
 
 import { useStore } from '@/app-kit/queries/store-context';
 import { useAction } from '@/app-kit/actions/use-action';
-import { signing } from './capture-signature';
+import { signatureScreen } from './capture-signature';
 import { SignaturePad } from './signature-pad';
 
 export function SignatureScreen(): ReactElement {
   const store = useStore();
-  const call = signing.useInput();
+  const request = signatureScreen.useInput();
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [wasRefused, setRefused] = useState(false);
   const isSigned = useRef(false);
@@ -26,12 +26,12 @@ export function SignatureScreen(): ReactElement {
     const signature = signatureOf(strokes);
     setRefused(!signature);
     if (!signature || isSigned.current) return;
-    call?.finish(await stageFile(store, 'signatures', 'svg', signatureToSvg(signature)));
+    request?.finish(await stageFile(store, 'signatures', 'svg', signatureToSvg(signature)));
     isSigned.current = true;
     goBack();
   });
 
-  if (!call) return <Redirect href="/" />;
+  if (!request) return <Redirect href="/" />;
   return (
     <Screen title="Signature">
       {/* A stroke to the right must not swipe the screen away. */}

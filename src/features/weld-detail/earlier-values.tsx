@@ -10,7 +10,7 @@ export function EarlierValues({ entry }: { entry: Pick<Entry, 'earlierValues'> }
   return (
     <>
       {[...(entry.earlierValues ?? [])].reverse().map((earlier, index) => (
-        <Text key={index} variant="small" tone="inkSoft">
+        <Text key={index} variant="small" tone="textMuted">
           {`Corrected on ${formatDate(dayOf(earlier.correctedAt))}. ${earlier.importedFrom} had ${resultText(earlier)}`}
         </Text>
       ))}

@@ -75,8 +75,8 @@ export const EntryCard = memo(function EntryCard({
             )}
           </Text>
           <View style={styles.when}>
-            {!isNote(entry) && <Text variant="small" tone="inkSoft">{`${kind} · `}</Text>}
-            <Text variant="small" tone="inkSoft">
+            {!isNote(entry) && <Text variant="small" tone="textMuted">{`${kind} · `}</Text>}
+            <Text variant="small" tone="textMuted">
               {when}
             </Text>
           </View>
@@ -100,7 +100,7 @@ export const EntryCard = memo(function EntryCard({
           ['Notes', entry.notes],
         ]}
       />
-      <Text variant="small" tone="inkSoft">
+      <Text variant="small" tone="textMuted">
         {joinParts(
           entry.inspectorName,
           entry.inspectorCert,

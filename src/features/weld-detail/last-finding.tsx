@@ -54,7 +54,7 @@ export function LastFinding({ weld, detail, result, onUndo }: Props): ReactEleme
         <Text
           aria-live="polite"
           variant={result ? 'label' : 'small'}
-          tone={result?.state === 'failed' ? 'danger' : 'ink'}
+          tone={result?.state === 'failed' ? 'danger' : 'text'}
           numberOfLines={IS_TEXT_LARGE ? 2 : 1}
         >
           {result

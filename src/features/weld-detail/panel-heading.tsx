@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
 });
 
 export const panelStyles = StyleSheet.create({
-  beside: { width: 400, height: '100%', borderLeftWidth: 2, borderColor: color.ink },
+  beside: { width: 400, height: '100%', borderLeftWidth: 2, borderColor: color.text },
 });

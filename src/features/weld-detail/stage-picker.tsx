@@ -39,7 +39,7 @@ export function StagePicker({ projectId, stage, inUse }: Props): ReactElement {
     <>
       <Tappable aria-label={`Stage: ${stage}`} onPress={() => setOpen(true)} style={styles.button}>
         <View style={styles.words}>
-          <Text variant="caption" tone="inkSoft">
+          <Text variant="caption" tone="textMuted">
             Stage
           </Text>
           <Text variant="strong" tone="action" numberOfLines={1}>

@@ -33,7 +33,7 @@ export function Timeline({ weld, history }: Props): ReactElement {
   return (
     <Section title="History">
       {lines.length === 0 ? (
-        <Text tone="inkSoft">Not inspected yet.</Text>
+        <Text tone="textMuted">Not inspected yet.</Text>
       ) : (
         <View role="list">
           {lines.map(({ id, entry, hand }, index) => {
@@ -55,7 +55,7 @@ export function Timeline({ weld, history }: Props): ReactElement {
                 ) : (
                   <>
                     <Text variant="strong">Set by hand to {hand.statusName}</Text>
-                    <Text variant="small" tone="inkSoft">
+                    <Text variant="small" tone="textMuted">
                       {joinParts(
                         formatInstant(hand.setAt),
                         hand.hasEnded && 'ended by a later result',

@@ -80,7 +80,7 @@ export const WeldRecord = memo(function WeldRecord({
           ]}
         />
       </Section>
-      <Text variant="small" tone="inkSoft">
+      <Text variant="small" tone="textMuted">
         {DISCLAIMER}
       </Text>
       {drawing && !isOnMap && (isPinned || !weld.cutOutOn) && (isPinned || !weld.cutOutOn) && (

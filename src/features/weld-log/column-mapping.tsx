@@ -88,7 +88,7 @@ export function ColumnMapping({ draft, log }: { draft: LogDraft; log: OpenedLog 
               trailing={
                 <Text
                   variant="label"
-                  tone={columns[column] ? 'action' : 'inkSoft'}
+                  tone={columns[column] ? 'action' : 'textMuted'}
                   style={styles.role}
                 >
                   {roleName(columns[column])}

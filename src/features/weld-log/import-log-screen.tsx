@@ -13,12 +13,12 @@ const LogImport = lazy(async () => ({ default: (await import('./spreadsheet-code
 
 export function ImportLogScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: Id }>();
-  const call = logImportScreen.useInput();
+  const request = logImportScreen.useInput();
   // If this fails, the system clears its cache folder in the end.
-  useEffect(() => () => void call?.input.release().catch(() => undefined), [call]);
-  if (!call) return <Redirect href={`/projects/${projectId}?tab=welds`} />;
+  useEffect(() => () => void request?.input.release().catch(() => undefined), [request]);
+  if (!request) return <Redirect href={`/projects/${projectId}?tab=welds`} />;
   return (
-    <Screen title="Import weld log" subtitle={call.input.name}>
+    <Screen title="Import weld log" subtitle={request.input.name}>
       <Suspense
         fallback={
           <ScrollBody>
@@ -28,9 +28,9 @@ export function ImportLogScreen(): ReactElement {
       >
         <LogImport
           projectId={projectId}
-          file={call.input}
+          file={request.input}
           onDone={(done) => {
-            call.finish(done);
+            request.finish(done);
             goBack();
           }}
         />

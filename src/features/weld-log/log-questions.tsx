@@ -58,7 +58,7 @@ function ResultWords({ draft, dispositions }: Props): ReactElement {
         .join(' · ')}
       startsOpen={reading.words.some(({ key }) => meaningOf(key) === undefined)}
     >
-      <Text variant="small" tone="inkSoft">
+      <Text variant="small" tone="textMuted">
         Results become entries that are marked as imported, in no inspector’s name.
       </Text>
       <Paged items={reading.words} first={12}>

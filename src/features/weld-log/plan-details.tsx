@@ -27,7 +27,7 @@ function Lines<Item>({ title, items, lineOf }: ListProps<Item>): ReactElement | 
             <View>
               <Text variant="strong">{line.title}</Text>
               {line.details.map((detail, index) => (
-                <Text key={index} variant="small" tone="inkSoft" numberOfLines={6}>
+                <Text key={index} variant="small" tone="textMuted" numberOfLines={6}>
                   {detail}
                 </Text>
               ))}

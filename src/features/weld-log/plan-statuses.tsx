@@ -27,7 +27,7 @@ function Closings({
   const chosen = draft.choices.closesIds ?? [];
   return (
     <Section title="Does the log close these?">
-      <Text variant="small" tone="inkSoft">
+      <Text variant="small" tone="textMuted">
         What you recorded stands unless you tick it. The log’s result is in the history either way.
       </Text>
       <Paged items={closings} first={10}>

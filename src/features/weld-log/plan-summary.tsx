@@ -25,8 +25,8 @@ function firstOf(names: string[]): string {
 function outcome({ reading, plan, openQuestions }: LogDraft): string | null {
   if (reading.welds.length === 0)
     return 'No row holds a weld. Check the sheet and its columns below.';
-  const isSettled = plan.added.length + plan.changed.length + openQuestions === 0;
-  return isSettled ? 'Nothing to import: the project has all that this log can add.' : null;
+  const hasNothingToDo = plan.added.length + plan.changed.length + openQuestions === 0;
+  return hasNothingToDo ? 'Nothing to import: the project has all that this log can add.' : null;
 }
 
 export function PlanSummary({ draft, log }: { draft: LogDraft; log: KnownLog }): ReactElement {

@@ -17,7 +17,7 @@ export function startLogImport(projectId: Id, onDone: (done: Done) => void): voi
     .then(async (file) => {
       if (!file) return;
       router.setParams({ tab: 'welds' });
-      const done = await logImportScreen.send(`/projects/${projectId}/import-log`, file);
+      const done = await logImportScreen.open(`/projects/${projectId}/import-log`, file);
       if (done) onDone(done);
     })
     .catch(showFailure);

@@ -22,11 +22,16 @@ import { FactFields } from './fact-fields';
 
 export function EditWeldsScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: Id }>();
-  const call = useBulkInput();
-  const welds = useReadOnce(listWeldsById, call?.input ?? []);
-  if (!call) return <Redirect href={`/projects/${projectId}?tab=welds`} />;
+  const request = useBulkInput();
+  const welds = useReadOnce(listWeldsById, request?.input ?? []);
+  if (!request) return <Redirect href={`/projects/${projectId}?tab=welds`} />;
   return welds ? (
-    <EditWeldsForm projectId={projectId} weldIds={call.input} welds={welds} onDone={call.finish} />
+    <EditWeldsForm
+      projectId={projectId}
+      weldIds={request.input}
+      welds={welds}
+      onDone={request.finish}
+    />
   ) : (
     <AbsentScreen noun="welds" />
   );
@@ -49,7 +54,7 @@ function EditWeldsForm({ projectId, weldIds, welds, onDone }: Props): ReactEleme
       title={`Edit ${counted}`}
       subtitle="Only what you change is set on each"
       form={form}
-      handed={weldIds}
+      screenInput={weldIds}
       onSave={async (values, store) => {
         const changes = editBetween(initial, values);
         if (Object.keys(changes).length === 0) return null;

@@ -23,12 +23,12 @@ interface Parts {
 }
 
 /** On one bar of signal a store can take minutes to give up. */
-export const PATIENCE_MS = 20_000;
+export const TIMEOUT_MS = 20_000;
 
 /** Null where the store fails or stays silent. */
 function answerTo<Answer>(question: Promise<Answer>): Promise<Answer | null> {
   return new Promise((resolve) => {
-    const timer = setTimeout(resolve, PATIENCE_MS, null);
+    const timer = setTimeout(resolve, TIMEOUT_MS, null);
     void question.then(resolve, () => resolve(null)).finally(() => clearTimeout(timer));
   });
 }

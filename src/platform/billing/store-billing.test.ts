@@ -1,6 +1,6 @@
 import { openEntitlements, settle } from '@tests/support/billing/entitlements';
 
-import { PATIENCE_MS } from './entitlement-service';
+import { TIMEOUT_MS } from './entitlement-service';
 
 const DAY = 24 * 60 * 60 * 1000;
 const isActive = async (service) => (await service.getStatus()).active;
@@ -88,7 +88,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     nativeModule.initConnection = () => new Promise(() => undefined);
     jest.useFakeTimers();
     const offers = service.getOffers();
-    jest.advanceTimersByTime(PATIENCE_MS);
+    jest.advanceTimersByTime(TIMEOUT_MS);
     expect(await offers).toBeNull();
   });
 });

@@ -1,4 +1,4 @@
 /** On a phone, the navigator itself reports every way out of a screen. */
-export function holdPage(_onBack: () => void): () => void {
+export function interceptBrowserBack(_onBack: () => void): () => void {
   return () => undefined;
 }

@@ -3,7 +3,7 @@ declare const navigation: EventTarget | undefined;
 type NavigateEvent = Event & { userInitiated?: boolean; navigationType?: string };
 
 /** The browser's Back button goes around the navigator. Until released, it calls `onBack` instead. */
-export function holdPage(onBack: () => void): () => void {
+export function interceptBrowserBack(onBack: () => void): () => void {
   const listeners = new AbortController();
   const options = { signal: listeners.signal };
 

@@ -1,5 +1,5 @@
 /** The reload comes well within this. If it never does, the records must open all the same. */
-const UPDATE_PATIENCE_MS = 10_000;
+const UPDATE_TIMEOUT_MS = 10_000;
 
 const reload = (): void => location.reload();
 
@@ -20,7 +20,7 @@ export async function keepOffline<Database>(opening: Promise<Database>): Promise
   const update = workers.controller && (await workers.getRegistration())?.waiting;
   if (update) {
     update.postMessage({ type: 'SKIP_WAITING' });
-    await new Promise((giveUp) => setTimeout(giveUp, UPDATE_PATIENCE_MS));
+    await new Promise((giveUp) => setTimeout(giveUp, UPDATE_TIMEOUT_MS));
   }
   workers.removeEventListener('controllerchange', reload);
 

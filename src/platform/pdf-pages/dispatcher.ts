@@ -50,7 +50,7 @@ export class Dispatcher {
   private readonly jobs = new Map<number, Pending>();
   private readonly listeners = new Set<() => void>();
   private orders: Order[] = [];
-  private handOver?: (orders: Order[]) => void;
+  private deliverOrders?: (orders: Order[]) => void;
   private lastId = 0;
   private engineId: number | null = null;
   private hasStarted = false;
@@ -72,7 +72,7 @@ export class Dispatcher {
       new Promise((resolve) => {
         this.hasStarted = true;
         clearTimeout(this.startLimit);
-        this.handOver = resolve;
+        this.deliverOrders = resolve;
         this.flush();
       }),
     read: async (sourceId, start, end) => {
@@ -130,7 +130,7 @@ export class Dispatcher {
       this.jobs.set(jobId, { ...options, sourceId, resolve, reject });
       if (this.engineId === null) {
         // An engine that was stopped may have asked for more on its way out.
-        this.handOver = undefined;
+        this.deliverOrders = undefined;
         this.setEngine(jobId);
       }
       const { size: sourceSize, chunkBytes } = source;
@@ -149,7 +149,7 @@ export class Dispatcher {
   stopEngine(reason: unknown): void {
     this.failJobs(reason);
     this.orders = [];
-    this.handOver = undefined;
+    this.deliverOrders = undefined;
     this.setEngine(null);
   }
 
@@ -170,9 +170,9 @@ export class Dispatcher {
   }
 
   private flush(): void {
-    if (!this.handOver || this.orders.length === 0) return;
-    this.handOver(this.orders.splice(0));
-    this.handOver = undefined;
+    if (!this.deliverOrders || this.orders.length === 0) return;
+    this.deliverOrders(this.orders.splice(0));
+    this.deliverOrders = undefined;
   }
 
   private setEngine(engineId: number | null): void {

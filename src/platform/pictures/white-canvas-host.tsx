@@ -10,7 +10,7 @@ interface Job {
 }
 
 /** A web view that never loads gives no sign of it, and Save would wait for ever. */
-const PATIENCE_MS = 60_000;
+const TIMEOUT_MS = 60_000;
 
 const channel = createHostChannel<Job, string>();
 
@@ -21,7 +21,7 @@ function Flattening({ input, resolve, reject }: HostRequest<Job, string>): React
   const pieces = useRef<string[]>([]);
   const giveUp = (): void => reject(new Error('There is too little memory for this picture.'));
   useEffect(() => {
-    const timer = setTimeout(() => reject(new Error('The picture took too long.')), PATIENCE_MS);
+    const timer = setTimeout(() => reject(new Error('The picture took too long.')), TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [reject]);
   return (

@@ -8,8 +8,8 @@ const LINE_END = /\r\n|[\n\r\v\f\u2028\u2029]/;
 const UNSPACED = /[\u2E80-\u312F\u3190-\u9FFF\uF900-\uFAFF\uFF01-\uFF9F\uD840-\uD8BF]/;
 const PLAIN = /^[ -\u058F]*$/;
 
-export const widthOf = (text: string, { face, size }: TextStyle): number =>
-  face.glyphs(text).width * size;
+export const widthOf = (text: string, { fontFace, size }: TextStyle): number =>
+  fontFace.glyphs(text).width * size;
 
 /** A word wider than its column, in pieces that fit. */
 function breakWord(word: string, style: TextStyle, width: number): string[] {

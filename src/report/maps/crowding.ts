@@ -6,7 +6,7 @@ import type { Spot } from './balloons';
 /** In points. Dots nearer than this run into each other. */
 const TOUCHING = 5;
 /** So many other dots within that reach leave no view of the drawing between their balloons. */
-const THRONG = { reach: 40, others: 8 };
+const CROWD = { reach: 40, others: 8 };
 /** The share of a view that its balloons may hide. */
 const MOST_COVERED = 0.17;
 
@@ -20,18 +20,18 @@ export function coversTooMuch(spots: readonly Spot[], { width, height }: Size): 
  * they count only from `mostOnOnePlace` up: a weld and its repair are no crowd.
  */
 export function crowdedSpots(spots: readonly Spot[], sheet: Box, mostOnOnePlace: number): Spot[] {
-  const grid = new BoxGrid(THRONG.reach);
+  const grid = new BoxGrid(CROWD.reach);
   const dots = spots.map(({ place }) => ({ ...pointOn(sheet, place), width: 0, height: 0 }));
   for (const dot of dots) grid.add(dot);
   const samePlace = Math.max(sheet.width, sheet.height) / 2000;
   return spots.filter((_, index) => {
     const dot = dots[index] as Box;
     let [others, together] = [0, 1];
-    return grid.some(dot, THRONG.reach, (other) => {
+    return grid.some(dot, CROWD.reach, (other) => {
       const apart = Math.hypot(dot.x - other.x, dot.y - other.y);
-      if (other === dot || apart > THRONG.reach) return false;
+      if (other === dot || apart > CROWD.reach) return false;
       if (apart < samePlace) return ++together > mostOnOnePlace;
-      return apart < TOUCHING || ++others >= THRONG.others;
+      return apart < TOUCHING || ++others >= CROWD.others;
     });
   });
 }

@@ -11,7 +11,9 @@ import { letterOf } from './key-tags';
 import { planMap } from './map-plan';
 import type { TextStyle } from '../pdf/canvas';
 
-const STYLE = { face: { glyphs: (text: string) => ({ width: 0.6 * text.length }) } } as TextStyle;
+const STYLE = {
+  fontFace: { glyphs: (text: string) => ({ width: 0.6 * text.length }) },
+} as TextStyle;
 const LETTER = { x: 48, y: 81, width: 696, height: 430 };
 const UPRIGHT = { x: 48, y: 81, width: 516, height: 610 };
 

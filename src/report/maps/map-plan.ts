@@ -90,12 +90,12 @@ export async function planMap(
 ): Promise<MapPlan> {
   const { sheet, bounds } = overview;
   const details: Detail[] = [];
-  let [staying, needy] = [spots, needingDetails(spots, overview)];
+  let [onOverview, needy] = [spots, needingDetails(spots, overview)];
   for (;;) {
-    const more = await planDetails(needy, without(staying, needy), overview, progress);
+    const more = await planDetails(needy, without(onOverview, needy), overview, progress);
     details.push(...more);
-    staying = without(
-      staying,
+    onOverview = without(
+      onOverview,
       more.flatMap((detail) => detail.spots),
     );
 
@@ -103,16 +103,16 @@ export async function planMap(
     const packed = pages.flat();
     const tags = placeTags(
       packed.map(({ item }) => item.key),
-      dotBoxes(staying, sheet),
+      dotBoxes(onOverview, sheet),
       bounds,
     );
     const obstacles = [
       ...tags.map((tag) => grown(tag, 1.5)),
-      ...dotBoxes(without(spots, staying), sheet),
+      ...dotBoxes(without(spots, onOverview), sheet),
     ];
-    const pins = overviewPins(staying, overview, obstacles);
+    const pins = overviewPins(onOverview, overview, obstacles);
     const failed = new Set(unreadable(pins).map((pin) => pin.weld.weld));
-    needy = staying.filter(({ weld }) => failed.has(weld));
+    needy = onOverview.filter(({ weld }) => failed.has(weld));
     if (needy.length > 0) continue;
 
     let index = 0;

@@ -2,7 +2,7 @@ import type { Pin } from '@/domain/pins/pin-geometry';
 import { PIN } from '@/domain/pins/pin-shape';
 import { grown, pointOn, type Box, type Point } from '@/lib/plane';
 import type { Id } from '@/domain/records';
-import { inkOn } from '@/domain/records/status-marks';
+import { textColorOn } from '@/domain/records/status-marks';
 
 import { recordTarget, type Composition } from '../composition';
 import { COLOR } from '../house-style';
@@ -10,7 +10,7 @@ import { BALLOON_TEXT_SIZE, PIN_SCALE, type Spot } from './balloons';
 import type { Numbered } from '../pdf/pdfkit';
 import { drawMark } from '../parts/status-key';
 
-const PEN = { color: COLOR.ink, width: PIN.outline * PIN_SCALE };
+const PEN = { color: COLOR.text, width: PIN.outline * PIN_SCALE };
 const HALO = { color: COLOR.paper, width: (PIN.outline + 2 * PIN.halo) * PIN_SCALE };
 const DOT_RADIUS = PIN.dotRadius * PIN_SCALE;
 /** Less, for a dot with no balloon, since such dots stand close. */
@@ -56,7 +56,7 @@ export function drawPins(composition: Composition, pins: readonly Pin<Spot>[]): 
     const { id, statusId } = spot.weld;
     canvas.stamp(dotStamp(composition, statusId), dot.x, dot.y);
     canvas.stamp(balloonStamp(composition, spot), balloon.x, balloon.y);
-    const color = inkOn(status(statusId).colorHex);
+    const color = textColorOn(status(statusId).colorHex);
     const style = { ...type.strong, size: BALLOON_TEXT_SIZE, color };
     canvas.text(text, textAt.x, textAt.y, style, 'centre');
     canvas.link(balloon, recordTarget(id));

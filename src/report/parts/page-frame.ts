@@ -57,7 +57,7 @@ export function pageFrame(snapshot: ReportSnapshot, file: PdfFile, type: Styles)
   function drawSampleMark(canvas: Canvas, size: Size): void {
     const [width, middle] = [widthOf(SAMPLE_MARK, type.label) + 14, size.width / 2];
     const tag = { x: middle - width / 2, y: HEADER_BASELINE - 9.5, width, height: 13 };
-    canvas.rectangle(tag, { fill: COLOR.ink });
+    canvas.rectangle(tag, { fill: COLOR.text });
     const style = { ...type.label, color: COLOR.paper };
     canvas.text(SAMPLE_MARK, middle, HEADER_BASELINE - 0.5, style, 'centre');
   }

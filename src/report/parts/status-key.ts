@@ -1,6 +1,6 @@
 import type { Box } from '@/lib/plane';
 import type { StatusLabel } from '@/domain/records';
-import { inkOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/records/status-marks';
+import { textColorOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/records/status-marks';
 
 import type { Composition } from '../composition';
 import { COLOR } from '../house-style';
@@ -16,7 +16,7 @@ export const KEY_WIDTH = 13.5;
 /** The status's mark, in the ink that shows on its colour. */
 export function drawMark(file: PdfFile, canvas: Canvas, status: StatusLabel, box: Box): void {
   const mark = file.stamp(`mark ${status.id}`, (stamp) => {
-    const pen = { color: inkOn(status.colorHex), width: MARK_STROKE };
+    const pen = { color: textColorOn(status.colorHex), width: MARK_STROKE };
     stamp.strokes(pathOperators(STATUS_MARKS[status.mark]), 0, 0, 1, pen);
   });
   canvas.stamp(mark, box.x, box.y, box.width / MARK_BOX);
@@ -25,7 +25,7 @@ export function drawMark(file: PdfFile, canvas: Canvas, status: StatusLabel, box
 /** A small pin, `KEY` across. */
 export const keyStamp = (file: PdfFile, status: StatusLabel): Numbered =>
   file.stamp(`key ${status.id}`, (canvas) => {
-    const paint = { fill: status.colorHex, pen: { color: COLOR.ink, width: 0.5 } };
+    const paint = { fill: status.colorHex, pen: { color: COLOR.text, width: 0.5 } };
     canvas.pill({ x: 0, y: 0, width: KEY, height: KEY }, paint);
     drawMark(file, canvas, status, { x: 1.5, y: 1.5, width: KEY - 3, height: KEY - 3 });
   });

@@ -36,7 +36,7 @@ function shareBar(tally: readonly Tally[], total: number, width: number): Strip 
       let x = left;
       for (const { status, count } of tally.filter((each) => each.count > 0)) {
         const box = { x, y, width: (width * count) / total, height: BAR_HEIGHT };
-        canvas.rectangle(box, { fill: status.colorHex, pen: { color: COLOR.ink, width: 0.5 } });
+        canvas.rectangle(box, { fill: status.colorHex, pen: { color: COLOR.text, width: 0.5 } });
         x += box.width;
       }
     },

@@ -1,10 +1,10 @@
 import type { Box } from '@/lib/plane';
 
 import type { Numbered } from './pdfkit';
-import type { Face } from './typeface';
+import type { FontFace } from './typeface';
 
 export interface TextStyle {
-  face: Face;
+  fontFace: FontFace;
   size: number;
   leading: number;
   color: string;
@@ -61,14 +61,14 @@ export class Canvas {
   private state = { fill: '', stroke: '', width: '' };
 
   text(text: string, x: number, baseline: number, style: TextStyle, align: Align = 'left'): void {
-    const { face, size } = style;
-    const { width, codes } = face.glyphs(text);
+    const { fontFace, size } = style;
+    const { width, codes } = fontFace.glyphs(text);
     if (!codes) return;
     const place = `${short(x - width * size * ALIGN[align])} ${short(baseline)}`;
     this.fillWith(style.color);
     const scale = short(size);
     this.operators.push(
-      `BT/${face.font.id} 1 Tf ${scale} 0 0 -${scale} ${place} Tm<${codes}>Tj ET`,
+      `BT/${fontFace.font.id} 1 Tf ${scale} 0 0 -${scale} ${place} Tm<${codes}>Tj ET`,
     );
   }
 

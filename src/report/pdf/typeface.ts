@@ -34,7 +34,7 @@ export function canPrint(font: Font, character: string): boolean {
 }
 
 /** One weight with its fallbacks. Each character is looked up once, and then only added up. */
-export class Face {
+export class FontFace {
   private readonly characters = new Map<string, FontGlyphs>();
   private readonly texts = new Map<string, Glyphs>();
   private readonly clusters = new Map<string, FontGlyphs[]>();
@@ -125,7 +125,7 @@ export class Face {
   }
 }
 
-export interface Typeface extends Record<Weight, Face> {
+export interface Typeface extends Record<Weight, FontFace> {
   fonts: PdfFont[];
 }
 
@@ -136,8 +136,8 @@ export function openTypeface(document: PdfDocument, files: FontFiles): Typeface 
   const strong = openFont(document, files.strong);
   const fallbacks = files.fallbacks.map((file) => openFont(document, file));
   return {
-    regular: new Face(regular, fallbacks),
-    strong: new Face(strong, fallbacks),
+    regular: new FontFace(regular, fallbacks),
+    strong: new FontFace(strong, fallbacks),
     fonts: [regular, strong, ...fallbacks],
   };
 }

@@ -1,4 +1,4 @@
-import { revisionFate, revisionName } from '@/domain/revisions/revisions';
+import { revisionEndText, revisionName } from '@/domain/revisions/revisions';
 
 import { mapTarget, type Section } from '../composition';
 import { paragraph } from '../layout/strips';
@@ -20,7 +20,7 @@ export const drawingRegister: Section = {
         ...drawing,
         others: snapshot.pastRevisions
           .filter(({ drawingId }) => drawingId === drawing.id)
-          .map((past) => `${revisionName(past)}, ${revisionFate(past)}`)
+          .map((past) => `${revisionName(past)}, ${revisionEndText(past)}`)
           .reverse(),
         weldCount: composition.weldsOn(drawing.id).length,
       })),

@@ -52,7 +52,7 @@ function signerRow({ snapshot, type, width }: Composition, signer: Signer): Row 
     if (!signature) return;
     const size = sizeToFit(signature, { width: inkRoom - 4 * INSET, height: INK_HEIGHT });
     const scale = size.width / signature.width;
-    const pen = { color: COLOR.ink, width: PEN_WIDTH / scale };
+    const pen = { color: COLOR.text, width: PEN_WIDTH / scale };
     canvas.strokes(pathOperators(signature.path), x, top + INK_HEIGHT - size.height, scale, pen);
   });
   const date = line('Date', dateRoom - INSET, (canvas, x, top) => {

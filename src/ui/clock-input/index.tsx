@@ -66,7 +66,7 @@ export function ClockInput({ label, mode, value, onChange }: ClockInputProps): R
         onPress={open}
         style={[inputStyles.box, styles.box]}
       >
-        <Text tone={value ? 'ink' : 'inkSoft'}>{shown}</Text>
+        <Text tone={value ? 'text' : 'textMuted'}>{shown}</Text>
       </Tappable>
       {picked && (
         <BottomModal title={label} onClose={close}>

@@ -41,6 +41,6 @@ const STYLE: CSSProperties = {
   border: `${size.line}px solid ${color.border}`,
   borderRadius: size.radius,
   background: color.paper,
-  color: color.ink,
+  color: color.text,
   font: `${atTextScale(type.body).fontSize}px ${type.body.fontFamily}`,
 };

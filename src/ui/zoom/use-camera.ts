@@ -9,7 +9,7 @@ export interface Camera {
   live: SharedValue<MapView>;
   isTouched: SharedValue<boolean>;
   /** Tells React of a view, so that it draws the pins for it. */
-  settle(view: MapView): void;
+  commit(view: MapView): void;
   /** The fraction of the sheet under the crosshair. */
   middle(): Point;
   fit(): void;
@@ -23,20 +23,20 @@ export interface Camera {
 export function useCamera(): [Camera, MapView] {
   const live = useSharedValue(WHOLE_VIEW);
   const isTouched = useSharedValue(false);
-  const [settled, setSettled] = useState(WHOLE_VIEW);
+  const [committed, setCommitted] = useState(WHOLE_VIEW);
   const camera = useMemo((): Camera => {
     // The sheet and its pins have moved already, so drawing them anew must hold up no frame.
-    const settle = (view: MapView): void => startTransition(() => setSettled(view));
+    const commit = (view: MapView): void => startTransition(() => setCommitted(view));
     const show = (view: MapView): void => {
       live.set(view);
-      settle(view);
+      commit(view);
     };
     const centreOn = ({ x, y }: Point, leastZoom = 1): void =>
       show({ x, y, zoom: Math.max(leastZoom, live.get().zoom) });
     return {
       live,
       isTouched,
-      settle,
+      commit,
       centreOn,
       middle: () => ({ x: live.get().x, y: live.get().y }),
       fit: () => show(WHOLE_VIEW),
@@ -48,5 +48,5 @@ export function useCamera(): [Camera, MapView] {
       },
     };
   }, [live, isTouched]);
-  return [camera, settled];
+  return [camera, committed];
 }

@@ -7,7 +7,7 @@ import { moved, requireUniqueName, type Step } from '@/domain/labels/labels';
 import type { Id } from '@/domain/records';
 
 import { existing } from '../../sql/existing';
-import { whyDispositionStays } from '../../queries/labels/label-uses';
+import { whyDispositionCannotBeDeleted } from '../../queries/labels/label-uses';
 import { getDisposition, getStatusLabel, listDispositions } from '../../queries/labels/labels';
 import { dispositions } from '../../schema';
 import type { Db, Store } from '../../store';
@@ -53,7 +53,7 @@ export function moveDisposition(store: Store, id: Id, step: Step): Promise<void>
 
 export function deleteDisposition(store: Store, id: Id): Promise<void> {
   return store.write(async (db) => {
-    const reason = await whyDispositionStays(db, id);
+    const reason = await whyDispositionCannotBeDeleted(db, id);
     if (reason) throw new Refusal(reason);
     await db.delete(dispositions).where(eq(dispositions.id, id));
   });

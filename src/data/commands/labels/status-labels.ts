@@ -8,7 +8,7 @@ import type { Id } from '@/domain/records';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
 
 import { existing } from '../../sql/existing';
-import { whyStatusStays } from '../../queries/labels/label-uses';
+import { whyStatusCannotBeDeleted } from '../../queries/labels/label-uses';
 import { getStatusLabel, listStatusLabels } from '../../queries/labels/labels';
 import { statusLabels } from '../../schema';
 import { recomputeWelds } from '../statuses/recompute-statuses';
@@ -65,7 +65,7 @@ export function moveStatusLabel(store: Store, id: Id, step: Step): Promise<void>
 
 export function deleteStatusLabel(store: Store, id: Id): Promise<void> {
   return store.write(async (db) => {
-    const reason = await whyStatusStays(db, id);
+    const reason = await whyStatusCannotBeDeleted(db, id);
     if (reason) throw new Refusal(reason);
     await db.delete(statusLabels).where(eq(statusLabels.id, id));
   });

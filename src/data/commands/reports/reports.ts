@@ -3,7 +3,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { pacer, stopIfCancelled } from '@/lib/watch-job';
 import type { Id } from '@/domain/records';
 import { describeChoices, reportFileName, type ReportSnapshot } from '@/domain/reports/report';
-import { linesVouchedFor } from '@/domain/reports/report-lines';
+import { reportedLineIds } from '@/domain/reports/report-lines';
 import { mapInSlices } from '@/lib/progress';
 import type { FileWriter } from '@/platform/files/types';
 
@@ -25,7 +25,7 @@ async function printedIdsOf(
   return Object.fromEntries(
     await mapInSlices(snapshot.welds, progress, (weld) => [
       weld.id,
-      linesVouchedFor(weld, snapshot),
+      reportedLineIds(weld, snapshot),
     ]),
   );
 }

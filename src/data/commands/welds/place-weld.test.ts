@@ -1,4 +1,4 @@
-import { advanced, queueOf, skipped, turnedTo, waitingIn } from '@/domain/pins/place-queue';
+import { advanced, queueOf, skipped, movedTo, waitingIn } from '@/domain/pins/place-queue';
 import { NO_FACTS } from '@/domain/welds/weld-facts';
 import {
   addSmallDrawing,
@@ -67,6 +67,6 @@ test('a skipped weld comes round again, and one that is undone is next', () => {
   const twoPlaced = advanced(advanced(skipped(queueOf([a, b, c]))));
   expect(twoPlaced).toMatchObject({ placed: [b, c], current: a });
   expect(advanced(twoPlaced).current).toBeUndefined();
-  const undone = turnedTo(twoPlaced, 'c');
+  const undone = movedTo(twoPlaced, 'c');
   expect([undone.current, waitingIn(undone)]).toEqual([c, [a, c]]);
 });

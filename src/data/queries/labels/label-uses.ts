@@ -9,7 +9,7 @@ import type { Db } from '../../store';
 const IN_USE = 'In use in your records, so it cannot be deleted. You can rename or hide it.';
 
 /** Why a status cannot be deleted; null where it can. */
-export async function whyStatusStays(db: Db, id: Id): Promise<string | null> {
+export async function whyStatusCannotBeDeleted(db: Db, id: Id): Promise<string | null> {
   if (id === PENDING) return 'Every weld starts with this status. You can rename and recolour it.';
   for (const table of [welds, entries, handStatuses]) {
     const use = db.select({ id: table.id }).from(table).where(eq(table.statusId, id));
@@ -22,7 +22,7 @@ export async function whyStatusStays(db: Db, id: Id): Promise<string | null> {
 }
 
 /** Why a disposition cannot be deleted; null where it can. */
-export async function whyDispositionStays(db: Db, id: Id): Promise<string | null> {
+export async function whyDispositionCannotBeDeleted(db: Db, id: Id): Promise<string | null> {
   const use = db.select({ id: entries.id }).from(entries).where(eq(entries.dispositionId, id));
   return (await use.limit(1).get()) ? IN_USE : null;
 }

@@ -78,11 +78,11 @@ function weigh(heading: string): Meaning | null {
     .flatMap((part) => meaningOfWords(plainWords(part)) ?? []);
   if (!first || others.some(({ field }) => field !== first.field)) return null;
   // `Weld / Length` is not a weld ID, though its first half alone would be.
-  const isLoose =
+  const isWeakMatch =
     first.field === 'code'
       ? first.rank < 3 && others.length === 0
       : first.field === 'drawing' && first.rank < 2;
-  return isLoose ? null : first;
+  return isWeakMatch ? null : first;
 }
 
 const MOST_REMEMBERED = 5000;

@@ -89,7 +89,7 @@ export function queue({ placer, ...map }: MapTools): Behaviour {
         {hasOthers && (
           <Button
             label="Another weld"
-            onPress={() => map.pickFrom('Welds to place', waiting, ({ id }) => placer.turnTo(id))}
+            onPress={() => map.pickFrom('Welds to place', waiting, ({ id }) => placer.goTo(id))}
           />
         )}
       </Stack>

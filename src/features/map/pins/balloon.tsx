@@ -7,7 +7,7 @@ import { CAP_HEIGHT } from '@/domain/pins/pin-text';
 import { grown, type Box } from '@/lib/plane';
 import type { StatusLabel } from '@/domain/records';
 import { CUT_OUT } from '@/domain/statuses/fixed-statuses';
-import { inkOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/records/status-marks';
+import { textColorOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/records/status-marks';
 import { color, font } from '@/ui/tokens';
 
 import { ROUND, spanning } from '../placing';
@@ -30,17 +30,17 @@ interface Props {
 /** Plain views and one small mark, because phones keep a bitmap for the whole area of each SVG. */
 export const Balloon = memo(function Balloon({ inset, text, status }: Props): ReactElement {
   const { width, height, textAt, mark } = balloonShape(text);
-  const ink = inkOn(status.colorHex);
-  const face = { left: inset, top: inset, width, height, backgroundColor: status.colorHex };
+  const textColor = textColorOn(status.colorHex);
+  const fill = { left: inset, top: inset, width, height, backgroundColor: status.colorHex };
   const line = {
     left: inset + textAt.x - width,
     top: inset + textAt.y - (PIN.fontSize * CAP_HEIGHT + LINE_HEIGHT) / 2,
     width: 2 * width,
-    color: ink,
+    color: textColor,
   };
   return (
     <>
-      <View style={[styles.face, face]} />
+      <View style={[styles.fill, fill]} />
       <Text
         allowFontScaling={false}
         style={[styles.text, line, status === CUT_OUT && styles.struck]}
@@ -56,7 +56,7 @@ export const Balloon = memo(function Balloon({ inset, text, status }: Props): Re
         <Path
           d={STATUS_MARKS[status.mark]}
           fill="none"
-          stroke={ink}
+          stroke={textColor}
           strokeWidth={MARK_STROKE}
           strokeLinecap="round"
           strokeLinejoin="round"
@@ -70,7 +70,7 @@ const halo = { outlineStyle: 'solid', outlineWidth: PIN.halo, outlineColor: colo
 
 const styles = StyleSheet.create({
   ring: { ...ROUND, backgroundColor: color.action },
-  face: { ...ROUND, ...halo, borderWidth: PIN.outline, borderColor: color.ink },
+  fill: { ...ROUND, ...halo, borderWidth: PIN.outline, borderColor: color.text },
   text: {
     position: 'absolute',
     fontFamily: font.strong,

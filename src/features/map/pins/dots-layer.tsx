@@ -53,7 +53,7 @@ function Patch({ viewport, live, scene, selectedIds, box }: Props & { box: Box }
     height: height / sheet.height,
   };
   const position = usePlacement(viewport, live, region, box);
-  const faces = useMemo(() => facesOf(dots, statuses), [dots, statuses]);
+  const fills = useMemo(() => fillsOf(dots, statuses), [dots, statuses]);
   const selected = selectedIds && dots.filter(({ weld }) => selectedIds.has(weld.id));
   return (
     <Animated.View testID="dots" aria-hidden style={[styles.patch, { width, height }, position]}>
@@ -63,7 +63,7 @@ function Patch({ viewport, live, scene, selectedIds, box }: Props & { box: Box }
         viewBox={[x, y, width, height].map((n) => n * FINE).join(' ')}
       >
         {selected?.[0] && discs('selected', selected.map(discAt).join(''), color.action, RINGED)}
-        {faces}
+        {fills}
       </Svg>
     </Animated.View>
   );
@@ -84,7 +84,7 @@ const discs = (key: string, d: string, stroke: string, diameter: number): ReactE
   />
 );
 
-function facesOf(dots: Dot<MapWeld>[], statuses: Statuses): ReactElement[] {
+function fillsOf(dots: Dot<MapWeld>[], statuses: Statuses): ReactElement[] {
   const paths = new Map<Id, string>();
   for (const each of dots)
     paths.set(each.weld.statusId, (paths.get(each.weld.statusId) ?? '') + discAt(each));
@@ -92,7 +92,7 @@ function facesOf(dots: Dot<MapWeld>[], statuses: Statuses): ReactElement[] {
   return [...paths]
     .sort(([, a], [, b]) => b.length - a.length)
     .flatMap(([id, d]) => [
-      discs(`${id} outline`, d, color.ink, DIAMETER + 2),
+      discs(`${id} outline`, d, color.text, DIAMETER + 2),
       discs(id, d, statuses.of(id).colorHex, DIAMETER),
     ]);
 }

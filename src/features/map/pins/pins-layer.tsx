@@ -25,9 +25,9 @@ interface Props {
 }
 
 /** Drops the last digits, which differ from zoom to zoom where nothing else does. */
-const steady = (value: number, digits: number): number => Number(value.toFixed(digits));
+const rounded = (value: number, digits: number): number => Number(value.toFixed(digits));
 
-const percent = (fraction: number): `${number}%` => `${steady(100 * fraction, 4)}%`;
+const percent = (fraction: number): `${number}%` => `${rounded(100 * fraction, 4)}%`;
 
 /**
  * One view with the sheet's own place and size, in which each pin lies at its percentages. So a pan
@@ -61,8 +61,8 @@ export const PinsLayer = memo(function PinsLayer({
           status={statuses.of(weld.statusId)}
           left={percent(dot.x / sheet.width)}
           top={percent(dot.y / sheet.height)}
-          offsetX={steady(balloon.x - dot.x, 2)}
-          offsetY={steady(balloon.y - dot.y, 2)}
+          offsetX={rounded(balloon.x - dot.x, 2)}
+          offsetY={rounded(balloon.y - dot.y, 2)}
           isFeatured={weld.id === featuredId}
           isSelected={selectedIds?.has(weld.id)}
           isHeld={weld.id === drag.heldId}

@@ -56,7 +56,7 @@ export const stemStyles = StyleSheet.create({
     borderTopWidth: LEADER_HALO,
     borderBottomWidth: LEADER_HALO,
     borderColor: color.paper,
-    backgroundColor: color.ink,
+    backgroundColor: color.text,
   },
   dot: {
     ...ROUND,
@@ -65,6 +65,6 @@ export const stemStyles = StyleSheet.create({
     height: 2 * DOT_RADIUS,
     borderWidth: PIN.halo,
     borderColor: color.paper,
-    backgroundColor: color.ink,
+    backgroundColor: color.text,
   },
 });

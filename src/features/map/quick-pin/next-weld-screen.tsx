@@ -27,9 +27,9 @@ import type { NextWeld } from './pin-run';
 
 export function NextWeldScreen(): ReactElement {
   const { drawingId } = useLocalSearchParams<{ drawingId: Id }>();
-  const call = nextWeldScreen.useInput();
-  if (!call) return <Redirect href={`/drawings/${drawingId}`} />;
-  return <NextWeldForm {...call.input} drawingId={drawingId} onDone={call.finish} />;
+  const request = nextWeldScreen.useInput();
+  if (!request) return <Redirect href={`/drawings/${drawingId}`} />;
+  return <NextWeldForm {...request.input} drawingId={drawingId} onDone={request.finish} />;
 }
 
 interface Props {
@@ -73,7 +73,7 @@ function NextWeldForm({ projectId, drawingId, next, onDone }: Props): ReactEleme
       title="Next weld"
       subtitle="Quick pin goes on from here"
       form={form}
-      hasWorkInHand={withPersonal !== next.withPersonal}
+      hasPendingWork={withPersonal !== next.withPersonal}
       onSave={check}
       onSaved={(changed) => {
         onDone(changed);

@@ -36,7 +36,7 @@ interface Props {
 /** What the next tap records, so that nothing is carried over unseen. */
 export function NextWeldStrip({ drawing: { id, projectId }, run, next }: Props): ReactElement {
   const change = useAction(async () => {
-    const changed = await nextWeldScreen.send(`/drawings/${id}/next-weld`, { projectId, next });
+    const changed = await nextWeldScreen.open(`/drawings/${id}/next-weld`, { projectId, next });
     if (changed) run.setNext(changed);
   });
   const personal = wordsFor(next.facts, PERSONAL);
@@ -52,7 +52,7 @@ export function NextWeldStrip({ drawing: { id, projectId }, run, next }: Props):
             </Text>
           )}
         </Text>
-        <Text variant="small" tone="inkSoft" {...oneLine}>
+        <Text variant="small" tone="textMuted" {...oneLine}>
           {wordsFor(next.facts, SHARED) || 'Tap here to set joint type, process, size'}
         </Text>
       </View>

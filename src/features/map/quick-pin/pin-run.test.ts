@@ -15,7 +15,7 @@ async function startRun() {
     new PinRun(
       {
         store,
-        pastPaywall: (work) =>
+        withPaywall: (work) =>
           work().then(
             (result) => ({ result }),
             (error) => {

@@ -33,7 +33,7 @@ export interface RunState {
 export interface RunServices {
   store: Store;
   /** Gives null where a free limit stopped the work and the user bought nothing. */
-  pastPaywall<Result>(work: () => Promise<Result>): Promise<{ result: Result } | null>;
+  withPaywall<Result>(work: () => Promise<Result>): Promise<{ result: Result } | null>;
   showFailure(error: unknown): Promise<void>;
 }
 
@@ -137,7 +137,7 @@ export class PinRun {
   /** The taps behind a refused one go with it, so that the user is told once. */
   private async saveOrTakeBack(tapped: Tapped): Promise<void> {
     try {
-      await this.services.pastPaywall(() => this.save([tapped]));
+      await this.services.withPaywall(() => this.save([tapped]));
     } finally {
       if (!this.savedIds.has(tapped.id)) this.backTo(tapped.id);
     }

@@ -6,7 +6,7 @@ import type { Drawing } from '@/domain/records';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
 
 import { useStore } from '@/app-kit/queries/store-context';
-import { pastPaywall, showFailure } from '@/app-kit/actions/use-action';
+import { withPaywall, showFailure } from '@/app-kit/actions/use-action';
 import { PinRun, type RunState } from './pin-run';
 
 const UNINSPECTED = { statusId: PENDING, stages: [] };
@@ -21,7 +21,7 @@ export function useQuickPin({ id, projectId }: Drawing, stored: MapWeld[]): Quic
   const store = useStore();
   const [changed, setChanged] = useState<RunState>();
   const [run] = useState(
-    () => new PinRun({ store, pastPaywall, showFailure }, { id, projectId }, setChanged),
+    () => new PinRun({ store, withPaywall, showFailure }, { id, projectId }, setChanged),
   );
   const { next, pins, undoneIds } = changed ?? run.state;
   const welds = useMemo(() => {

@@ -17,7 +17,7 @@ interface Options {
 
 /** Renders the part of a page that is in view, whenever the view rests. */
 export class DetailPainter {
-  private readonly life = new AbortController();
+  private readonly lifetime = new AbortController();
   private job?: AbortController;
   private timer?: ReturnType<typeof setTimeout>;
   private opening?: ReturnType<Options['open']>;
@@ -35,7 +35,7 @@ export class DetailPainter {
 
   close(): void {
     this.cancel();
-    this.life.abort();
+    this.lifetime.abort();
   }
 
   /** Nothing is painted until the next `follow`. */
@@ -56,7 +56,7 @@ export class DetailPainter {
     const { signal } = (this.job = new AbortController());
     try {
       // Not before it is needed, so that opening a sheet loads no PDF code.
-      const pdf = await (this.opening ??= this.options.open(this.life.signal));
+      const pdf = await (this.opening ??= this.options.open(this.lifetime.signal));
       const { region, pixels: within } = detail;
       const { uri } = await pdf.picture(
         { pageNumber: 1, region, within, format: 'jpeg' },

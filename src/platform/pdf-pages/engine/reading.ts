@@ -44,7 +44,7 @@ export class Reading {
   /** Those of the job that is under way. */
   readonly warnings: string[] = [];
   private readonly refusedPages = new Map<number, OverLimit>();
-  private pageInHand = 0;
+  private currentPageNumber = 0;
   private opened?: Opened;
   private failJob?: (reason: unknown) => void;
   private lastTurn: Promise<unknown> = Promise.resolve();
@@ -58,7 +58,7 @@ export class Reading {
   /** A page that was over a limit is not unpacked a second time. */
   async page(pageNumber: number): Promise<PDFPageProxy> {
     if (this.refusedPages.has(pageNumber)) throw this.refusedPages.get(pageNumber);
-    this.pageInHand = pageNumber;
+    this.currentPageNumber = pageNumber;
     return (await this.document).getPage(pageNumber);
   }
 
@@ -114,7 +114,7 @@ export class Reading {
       if (data.warning) this.warnings.push(data.warning);
       if (!data.overLimit) return;
       const refusal = new OverLimit(data.overLimit);
-      this.refusedPages.set(this.pageInHand, refusal);
+      this.refusedPages.set(this.currentPageNumber, refusal);
       this.failJob?.(refusal);
       this.close();
       port.terminate();

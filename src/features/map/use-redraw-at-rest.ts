@@ -15,7 +15,7 @@ const STALE_PAN = 2 * OVERSCAN;
  * Pins are drawn for one view and then only shifted. This has them drawn again when the fingers
  * lift or rest, or the view has gone far from that one, and so never once a frame.
  */
-export function useSettling({ live, isTouched, settle }: Camera, { fitted }: Viewport): void {
+export function useRedrawAtRest({ live, isTouched, commit }: Camera, { fitted }: Viewport): void {
   const drawn = useSharedValue<MapView | null>(null);
   const waiting = useRef<{ view: MapView; timer: ReturnType<typeof setTimeout> }>(undefined);
   useEffect(() => () => clearTimeout(waiting.current?.timer), []);
@@ -26,8 +26,8 @@ export function useSettling({ live, isTouched, settle }: Camera, { fitted }: Vie
     waiting.current = undefined;
     clearTimeout(timer);
     drawn.set(view);
-    settle(view);
-  }, [drawn, settle]);
+    commit(view);
+  }, [drawn, commit]);
 
   const onMove = useCallback(
     (view: MapView, isStale: boolean): void => {

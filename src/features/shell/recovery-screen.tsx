@@ -11,30 +11,30 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
 
-export interface WayOut {
+export interface RecoveryAction {
   label: string;
   kind?: ButtonKind;
-  take(): Promise<unknown>;
+  run(): Promise<unknown>;
 }
 
-export interface Trouble {
+export interface Problem {
   title: string;
   advice: string;
   /** The error's own words, for whoever is asked to help. */
   detail?: string;
-  waysOut?: WayOut[];
+  actions?: RecoveryAction[];
 }
 
 /** Fills the window when the app cannot carry on. Needs no store and no navigator. */
-export function TroubleScreen({ title, advice, detail, waysOut = [] }: Trouble): ReactElement {
+export function RecoveryScreen({ title, advice, detail, actions = [] }: Problem): ReactElement {
   const [busyWith, setBusyWith] = useState<string>();
   const [failure, setFailure] = useState<string>();
 
-  function follow({ label, take }: WayOut): void {
+  function follow({ label, run }: RecoveryAction): void {
     if (busyWith) return;
     setBusyWith(label);
     setFailure(undefined);
-    void take()
+    void run()
       .catch((error: unknown) => setFailure(describeFailure(error)))
       .finally(() => setBusyWith(undefined));
   }
@@ -45,18 +45,24 @@ export function TroubleScreen({ title, advice, detail, waysOut = [] }: Trouble):
         <EmptyState level={1} icon={TriangleAlert} title={title} advice={advice}>
           <Stack gap="m" style={styles.ways}>
             <Notice kind="error" message={failure} />
-            {waysOut.map((way) => (
+            {actions.map((action) => (
               <Button
-                key={way.label}
-                label={way.label}
-                kind={way.kind}
-                isBusy={busyWith === way.label}
-                onPress={() => follow(way)}
+                key={action.label}
+                label={action.label}
+                kind={action.kind}
+                isBusy={busyWith === action.label}
+                onPress={() => follow(action)}
               />
             ))}
           </Stack>
           {detail ? (
-            <Text variant="small" tone="inkSoft" numberOfLines={4} selectable style={styles.detail}>
+            <Text
+              variant="small"
+              tone="textMuted"
+              numberOfLines={4}
+              selectable
+              style={styles.detail}
+            >
               {detail}
             </Text>
           ) : null}

@@ -9,7 +9,7 @@ export type LayOut<Weld> = (
 ) => Pin<Weld>[];
 
 /** Lays pins out again only if a place or an ID has changed; most writes change just a status. */
-export function rememberingLayOut<Weld extends Pinnable>(): LayOut<Weld> {
+export function memoizedLayOut<Weld extends Pinnable>(): LayOut<Weld> {
   let last = { key: '', pins: [] as Pin<Weld>[] };
   return (welds, sheet, options) => {
     const places = welds.map(({ code, pinX, pinY, balloonX, balloonY }) => [

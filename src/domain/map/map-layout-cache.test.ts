@@ -1,11 +1,11 @@
-import { rememberingLayOut } from './map-layout-memory';
+import { memoizedLayOut } from './map-layout-cache';
 import { layOutPins } from '../pins/pin-geometry';
 
 test('a remembered layout equals a fresh one, whatever changed', () => {
   const sheet = { x: 0, y: 0, width: 400, height: 300 };
   const unpinned = { code: '1', pinX: null, pinY: null, statusId: 'pending' };
   const weld = { code: '2', pinX: 0.5, pinY: 0.5, statusId: 'pending' };
-  const layOut = rememberingLayOut<typeof weld | typeof unpinned>();
+  const layOut = memoizedLayOut<typeof weld | typeof unpinned>();
   const changes = [
     {},
     { statusId: 'hold' },
