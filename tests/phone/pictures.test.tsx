@@ -8,7 +8,8 @@ import { Image } from 'expo-image';
 import { Linking, Platform, Text, View } from 'react-native';
 
 import { pickPictures } from '@/features/pictures/pick-pictures';
-import { shrinkPicture } from '@/features/pictures/shrink-picture';
+import { pictures } from '@/platform/pictures';
+import { shrinkPicture } from '@/jobs/pictures/shrink-picture';
 import { describeFailure, LOW_STORAGE } from '@/lib/failures';
 import { flattenOnWhite } from '@/platform/pictures/white-canvas-host';
 import { ask } from '@/ui/ask';
@@ -172,7 +173,7 @@ const SIZES = [
 test('a picture is shrunk while decoding, never enlarged, and no cache keeps it', async () => {
   const saved = saveAs(JPEG);
   const file = await pick();
-  const { copies } = await shrinkPicture(file, SIZES);
+  const { copies } = await shrinkPicture(pictures, file, SIZES);
   expect(Image.loadAsync).toHaveBeenLastCalledWith(file.uri, { maxWidth: 1600, maxHeight: 1600 });
   expect(copies.map(({ widthPx, heightPx }) => [widthPx, heightPx])).toEqual([
     [640, 480],
@@ -185,21 +186,21 @@ test('a picture is shrunk while decoding, never enlarged, and no cache keeps it'
 test('a picture is never shrunk by more than half in one step', async () => {
   saveAs(JPEG);
   mockResize.mockClear();
-  await shrinkPicture(await pick(), [{ longestSide: 100, quality: 0.7 }]);
+  await shrinkPicture(pictures, await pick(), [{ longestSide: 100, quality: 0.7 }]);
   expect(mockResize.mock.calls.map(([{ width }]) => width)).toEqual([400, 200, 100]);
 });
 
 test('a write that was cut short is reported as low storage', async () => {
   saveAs(JPEG.subarray(0, 4096));
   const file = await pick();
-  expect(await shrinkPicture(file, SIZES).catch(describeFailure)).toBe(LOW_STORAGE);
+  expect(await shrinkPicture(pictures, file, SIZES).catch(describeFailure)).toBe(LOW_STORAGE);
 });
 
 test('a picture that may be transparent is laid on white first', async () => {
   const png = pngHeader(640, 480);
   saveAs(png);
   jest.mocked(flattenOnWhite).mockResolvedValue(JPEG.toString('base64'));
-  const { copies } = await shrinkPicture(await pick(png), SIZES);
+  const { copies } = await shrinkPicture(pictures, await pick(png), SIZES);
   expect(flattenOnWhite).toHaveBeenCalledWith({ png: png.toString('base64'), quality: 0.7 });
   expect(JPEG.equals(copies[0]!.bytes)).toBe(true);
 });

@@ -14,7 +14,7 @@ import { Notice } from '@/ui/notice';
 import { useDraftInput } from '@/app-kit/drafts/use-draft';
 import { FormAlreadyImported } from '../drawings/already-imported';
 import { DrawingFields } from '../drawings/drawing-fields';
-import type { DrawingSource } from '../drawings/drawing-source';
+import type { DrawingSource } from '@/jobs/drawings/drawing-source';
 import { useImportInput } from '../drawings/import-input';
 import { SheetPreview, SheetPlaceholder } from '../drawings/sheet-preview';
 import { useStagedSheet } from '../drawings/use-staged-sheet';

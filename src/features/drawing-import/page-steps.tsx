@@ -15,7 +15,7 @@ import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 
 import { useStepsDraft } from '@/app-kit/drafts/use-draft';
-import type { DrawingSource } from '../drawings/drawing-source';
+import type { DrawingSource } from '@/jobs/drawings/drawing-source';
 import { PagePicker } from '../drawings/page-picker';
 import { useTitleBlocks } from '../drawings/use-title-blocks';
 import { useLeaveGuard } from '@/app-kit/forms/use-leave-guard';

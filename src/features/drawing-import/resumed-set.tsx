@@ -6,7 +6,8 @@ import type { OpenPdf } from '@/platform/pdf-pages/types';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 
-import { closeSource, reopenSource, type DrawingSource } from '../drawings/drawing-source';
+import { closeSource, type DrawingSource } from '@/jobs/drawings/drawing-source';
+import { reopenSource } from './reopen-source';
 import { useStore } from '@/app-kit/queries/store-context';
 import { PageSteps, type PageSetDraft } from './page-steps';
 

@@ -6,6 +6,7 @@ import { describeFailure } from '@/lib/failures';
 import type { Drawing, Id } from '@/domain/records';
 import { countOf, joinParts } from '@/domain/records/wording';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
+import { pictures } from '@/platform/pictures';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
 import { KeyboardAwareScrollView } from '@/ui/keyboard';
@@ -17,10 +18,10 @@ import { Text } from '@/ui/text';
 import { size, space } from '@/ui/tokens';
 
 import type { Saving } from '@/app-kit/drafts/use-draft-writer';
-import type { DrawingSource } from '../drawings/drawing-source';
+import type { DrawingSource } from '@/jobs/drawings/drawing-source';
 import type { ReadBlock } from '../drawings/use-title-blocks';
 import { withPaywall, useAction } from '@/app-kit/actions/use-action';
-import { importPages } from './import-pages';
+import { importPages } from '@/jobs/drawings/import-pages';
 import { SetRow } from './set-row';
 
 interface Props {
@@ -66,7 +67,7 @@ export function SetForm({
     try {
       if (
         await withPaywall(() =>
-          saving((store) => importPages(store, projectId, source, pages, watch)),
+          saving((store) => importPages(store, pictures, projectId, source, pages, watch)),
         )
       )
         return onSaved();

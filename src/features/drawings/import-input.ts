@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 import { useEffect } from 'react';
 
 import { createResultScreen } from '@/app-kit/navigation/screen-result';
-import { closeSource, type DrawingSource } from './drawing-source';
+import { closeSource, type DrawingSource } from '@/jobs/drawings/drawing-source';
 
 const importScreen = createResultScreen<DrawingSource, never>();
 

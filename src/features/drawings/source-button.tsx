@@ -12,7 +12,9 @@ import { ON_ESCAPE } from '@/ui/escape';
 import { Notice } from '@/ui/notice';
 import { Progress } from '@/ui/progress';
 
-import { openSource, pickDrawingFile, type DrawingOrigin } from './drawing-source';
+import { openSource, type DrawingOrigin } from '@/jobs/drawings/drawing-source';
+import { openPdf } from '@/platform/pdf-pages';
+import { pickDrawingFile } from './pick-drawing-file';
 import { openWithSource } from './import-input';
 
 const ORIGINS: Answer<DrawingOrigin>[] = [
@@ -42,7 +44,7 @@ export function SourceButton({ label, question, next, gate }: Props): ReactEleme
       const file = await pickDrawingFile(origin);
       if (!file) return;
       setOpening(controller);
-      openWithSource(await openSource(origin, file, controller.signal), next);
+      openWithSource(await openSource(openPdf, origin, file, controller.signal), next);
     } catch (error) {
       if (!controller.signal.aborted) setFailure(describeFailure(error));
     } finally {

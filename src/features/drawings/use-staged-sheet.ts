@@ -5,8 +5,9 @@ import type { Sheet } from '@/domain/records';
 
 import { useStore } from '@/app-kit/queries/store-context';
 import { useStagedFiles } from '@/app-kit/files/use-staged-files';
-import type { DrawingSource } from './drawing-source';
-import { filesOf, stageSheet } from './stage-sheet';
+import { pictures } from '@/platform/pictures';
+import type { DrawingSource } from '@/jobs/drawings/drawing-source';
+import { filesOf, stageSheet } from '@/jobs/drawings/stage-sheet';
 
 export interface Staging {
   sheet?: Sheet;
@@ -31,7 +32,7 @@ export function useStagedSheet(
     async function stage(): Promise<Sheet> {
       setStaging({});
       try {
-        const sheet = await stageSheet(store, source, pageNumber, {
+        const sheet = await stageSheet(store, pictures, source, pageNumber, {
           signal: controller.signal,
           onProgress: (fraction) => setStaging({ fraction }),
         });

@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Viewport } from '@/domain/map/map-view';
+import type { Viewport } from '@/ui/zoom/view';
 import { boxAround, centreOf } from '@/lib/plane';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';

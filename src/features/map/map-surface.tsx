@@ -2,8 +2,8 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { weldsAt, type Scene } from '@/domain/map/map-scene';
-import { sheetBox, type Viewport } from '@/domain/map/map-view';
+import { weldsAt, type Scene } from './map-scene';
+import { sheetBox, type Viewport } from '@/ui/zoom/view';
 import type { MapWeld } from '@/domain/map/map-weld';
 import type { PinPart } from '@/domain/pins/pin-arrangement';
 import { boxBetween, contains, fractionAt, pointOn, type Box, type Point } from '@/lib/plane';

@@ -2,8 +2,8 @@ import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { memoizedLayOut } from '@/domain/map/map-layout-cache';
-import { composeScene } from '@/domain/map/map-scene';
-import { viewportFor, type MapView, type Viewport } from '@/domain/map/map-view';
+import { composeScene } from './map-scene';
+import { viewportFor, type MapView, type Viewport } from '@/ui/zoom/view';
 import type { MapWeld } from '@/domain/map/map-weld';
 import { pinPlace } from '@/domain/pins/pin-arrangement';
 import type { Size } from '@/lib/plane';

@@ -2,8 +2,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { REACH, type Dot, type Scene } from '@/domain/map/map-scene';
-import { sheetBox, type MapView, type Viewport } from '@/domain/map/map-view';
+import { REACH, type Dot, type Scene } from './map-scene';
+import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
 import type { MapWeld } from '@/domain/map/map-weld';
 import type { PinPart } from '@/domain/pins/pin-arrangement';
 import { gapTo } from '@/domain/pins/pin-shape';

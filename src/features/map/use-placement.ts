@@ -1,7 +1,7 @@
 import type { ViewStyle } from 'react-native';
 import { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { sheetBox, type MapView, type Viewport } from '@/domain/map/map-view';
+import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
 import type { Box, Size } from '@/lib/plane';
 
 /** Keeps a view that is laid out at `size`, in the window's corner, over those fractions of the sheet. */

@@ -2,8 +2,8 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { OVERSCAN } from '@/domain/map/map-scene';
-import type { MapView, Viewport } from '@/domain/map/map-view';
+import { OVERSCAN } from './map-scene';
+import type { MapView, Viewport } from '@/ui/zoom/view';
 
 import type { Camera } from '@/ui/zoom/use-camera';
 

@@ -4,7 +4,7 @@ import Scan from 'lucide-react-native/icons/scan';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Viewport } from '@/domain/map/map-view';
+import type { Viewport } from '@/ui/zoom/view';
 import { IconButton } from '@/ui/icon-button';
 import { color, size, space } from '@/ui/tokens';
 

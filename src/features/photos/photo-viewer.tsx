@@ -6,7 +6,7 @@ import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { formatInstant } from '@/lib/dates';
-import { viewportFor } from '@/domain/map/map-view';
+import { viewportFor } from '@/ui/zoom/view';
 import type { Mark } from '@/domain/records/photo-marks';
 import type { Size } from '@/lib/plane';
 import { BarLayout, barStyles } from '@/ui/bar-layout';

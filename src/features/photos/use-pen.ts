@@ -2,7 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { sheetBox, type MapView, type Viewport } from '@/domain/map/map-view';
+import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
 import { drawnTo, isDeliberate } from '@/domain/photos/markup';
 import type { Mark } from '@/domain/records/photo-marks';
 import { fractionAt, type Point } from '@/lib/plane';

@@ -5,13 +5,14 @@ import type { Instant } from '@/lib/dates';
 import { describeFailure, Refusal } from '@/lib/failures';
 import type { PhotoInput } from '@/domain/entries/entry-input';
 import type { PickedFile } from '@/platform/files/types';
+import { pictures } from '@/platform/pictures';
 import type { PictureSource } from '@/platform/pictures/types';
 
 import { pickPictures } from '../pictures/pick-pictures';
 import { useStore } from '@/app-kit/queries/store-context';
 import { useAction } from '@/app-kit/actions/use-action';
 import { useStagedFiles } from '@/app-kit/files/use-staged-files';
-import { stagePhoto } from './stage-photo';
+import { stagePhoto } from '@/jobs/pictures/stage-photo';
 
 export interface WithPhotos {
   photos: PhotoInput[];
@@ -73,7 +74,7 @@ export function usePhotoIntake<Values extends WithPhotos>(
     let kept: Job | null = null;
     try {
       if (!line.current.isOpen) return;
-      const files = await stagePhoto(store, job.file);
+      const files = await stagePhoto(store, pictures, job.file);
       hold(files.path, files.smallPath);
       const photo = { ...files, takenAt: files.takenAt ?? job.shotAt, caption: '', markup: [] };
       form.setValue('photos', [...form.getValues('photos'), photo], { shouldDirty: true });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { sheetBox, type MapView, type Viewport } from '@/domain/map/map-view';
+import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
 import { KeyPen } from '@/ui/key-pen';
 import { color } from '@/ui/tokens';
 

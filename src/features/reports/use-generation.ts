@@ -5,7 +5,9 @@ import type { Id } from '@/domain/records';
 import type { ReportChoices } from '@/domain/reports/report';
 
 import { useStore } from '@/app-kit/queries/store-context';
-import { generateDraft } from './generate-draft';
+import { makeReport } from '@/jobs/reports/make-report';
+import { confirmUnprintable } from './confirm-unprintable';
+import { loadReportFont } from './report-fonts';
 
 export interface Step {
   label: string;
@@ -32,7 +34,9 @@ export function useGeneration(projectId: Id, onDone: (draftId: Id) => void): Gen
     setFailure(null);
     setStep({ label: 'Reading the records' });
     try {
-      const draftId = await generateDraft(store, projectId, choices, {
+      const draftId = await makeReport(store, projectId, choices, {
+        loadFont: loadReportFont,
+        confirmUnprintable,
         signal,
         onProgress: (fraction, label) => signal.aborted || setStep({ label, fraction }),
       });

@@ -13,7 +13,7 @@ import {
 } from '@/domain/revisions/revisions';
 
 import { useDraftInput } from '@/app-kit/drafts/use-draft';
-import type { DrawingSource } from '../drawings/drawing-source';
+import type { DrawingSource } from '@/jobs/drawings/drawing-source';
 import { useImportInput } from '../drawings/import-input';
 import { PagePicker } from '../drawings/page-picker';
 import { useStagedSheet } from '../drawings/use-staged-sheet';

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 
-import type { MapView } from '@/domain/map/map-view';
+import type { MapView } from '@/ui/zoom/view';
 import { sharedPrefix } from '@/domain/pins/pin-text';
 import type { Drawing, Weld } from '@/domain/records';
 

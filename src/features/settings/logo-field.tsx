@@ -7,13 +7,14 @@ import type { Store } from '@/data/store';
 import { describeFailure } from '@/lib/failures';
 import type { StoredPath } from '@/domain/records';
 import type { PickedFile } from '@/platform/files/types';
+import { pictures } from '@/platform/pictures';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { layout, Row, Stack } from '@/ui/layout';
 import { color, size } from '@/ui/tokens';
 
 import { pickPictures } from '../pictures/pick-pictures';
-import { shrinkPicture } from '../pictures/shrink-picture';
+import { shrinkPicture } from '@/jobs/pictures/shrink-picture';
 import { useStore } from '@/app-kit/queries/store-context';
 import { StoredImage } from '@/app-kit/files/stored-image';
 import { useAction } from '@/app-kit/actions/use-action';
@@ -24,7 +25,7 @@ const LOGO_SIZE = { longestSide: 1200, quality: 0.95 };
 
 async function stageLogo(store: Store, file: PickedFile): Promise<StoredPath> {
   try {
-    const { copies } = await shrinkPicture(file, [LOGO_SIZE]);
+    const { copies } = await shrinkPicture(pictures, file, [LOGO_SIZE]);
     return await stageFile(store, 'branding', 'jpg', copies[0].bytes);
   } finally {
     await file.release();

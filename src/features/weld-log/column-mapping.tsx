@@ -13,7 +13,7 @@ import { space } from '@/ui/tokens';
 
 import { useAction } from '@/app-kit/actions/use-action';
 import { chooseRole, roleName } from './choose-role';
-import type { OpenedLog } from './open-log';
+import type { OpenedLog } from '@/jobs/weld-log/open-log';
 import { Paged } from './paged';
 import type { LogDraft } from './use-log-draft';
 

@@ -14,7 +14,7 @@ import { ScrollBody } from '@/ui/scroll-body';
 import type { Done } from '../selection/bulk-screen';
 import { useStore } from '@/app-kit/queries/store-context';
 import { LogPreview } from './log-preview';
-import { openLog, type OpenedLog } from './open-log';
+import { openLog, type OpenedLog } from '@/jobs/weld-log/open-log';
 
 interface Props {
   projectId: Id;

@@ -23,7 +23,7 @@ import { useStore } from '@/app-kit/queries/store-context';
 import { useAction } from '@/app-kit/actions/use-action';
 import { ColumnMapping } from './column-mapping';
 import { LogQuestions } from './log-questions';
-import type { OpenedLog } from './open-log';
+import type { OpenedLog } from '@/jobs/weld-log/open-log';
 import { PlanDetails } from './plan-details';
 import { PlanStatuses } from './plan-statuses';
 import { PlanSummary } from './plan-summary';

@@ -8,7 +8,7 @@ import { Notice } from '@/ui/notice';
 import { TitleBlock, type Fact } from '@/ui/title-block';
 import { Toggle } from '@/ui/toggle';
 
-import type { KnownLog } from './known-log';
+import type { KnownLog } from '@/jobs/weld-log/known-log';
 import type { LogDraft } from './use-log-draft';
 
 const count = (label: string, amount: number, noun: string): Fact => [

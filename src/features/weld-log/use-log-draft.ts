@@ -5,8 +5,14 @@ import type { ImportChoices } from '@/domain/weld-log/import-plan';
 import { progressOf } from '@/lib/watch-job';
 import type { Layout } from '@/exchange/weld-log/columns/layout';
 
-import type { OpenedLog } from './open-log';
-import { choicesOf, noAnswers, previewImport, type Answers, type Outcome } from './preview-import';
+import type { OpenedLog } from '@/jobs/weld-log/open-log';
+import {
+  choicesOf,
+  noAnswers,
+  previewImport,
+  type Answers,
+  type Outcome,
+} from '@/jobs/weld-log/preview-import';
 
 /** A log as the user has corrected it so far, and what importing that would do. */
 export interface LogDraft extends Omit<Answers, 'given'>, Omit<Outcome, 'answers'> {

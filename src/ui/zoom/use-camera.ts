@@ -1,7 +1,7 @@
 import { startTransition, useMemo, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
-import { revealing, WHOLE_VIEW, zoomed, type MapView, type Viewport } from '@/domain/map/map-view';
+import { revealing, WHOLE_VIEW, zoomed, type MapView, type Viewport } from './view';
 import { centreOf, type Box, type Point } from '@/lib/plane';
 
 export interface Camera {

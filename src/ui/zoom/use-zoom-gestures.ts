@@ -9,7 +9,7 @@ import {
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { panned, zoomed, type MapView, type Viewport } from '@/domain/map/map-view';
+import { panned, zoomed, type MapView, type Viewport } from './view';
 import { distance, type Point } from '@/lib/plane';
 import { doubleTapGuard } from '../double-tap/guard';
 

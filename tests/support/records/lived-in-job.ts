@@ -6,7 +6,7 @@ import { savePickList } from '@/data/commands/labels/pick-lists';
 import { createStatusLabel } from '@/data/commands/labels/status-labels';
 import { saveBranding } from '@/data/commands/reports/branding';
 import { issueReport } from '@/data/commands/reports/issue-report';
-import { saveDraft } from '@/data/commands/reports/reports';
+import { saveDraft } from '@/jobs/reports/save-draft';
 import { setStatusByHand } from '@/data/commands/statuses/hand-status';
 import { saveMapping } from '@/data/commands/weld-log/import-log';
 import { cutOutWeld } from '@/data/commands/welds/cut-out';

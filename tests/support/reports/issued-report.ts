@@ -1,5 +1,5 @@
 import { issueReport } from '@/data/commands/reports/issue-report';
-import { saveDraft } from '@/data/commands/reports/reports';
+import { saveDraft } from '@/jobs/reports/save-draft';
 import { getReportSnapshot } from '@/data/queries/reports/report-snapshot';
 import type { Store } from '@/data/store';
 import { FULL_REPORT, type ReportChoices } from '@/domain/reports/report';

@@ -30,7 +30,7 @@ import { getWeld } from '../../queries/welds/welds';
 import { linkEntriesToRevisions } from '../../upgrades/link-entries-to-revisions';
 import { addEntry } from '../entries/entries';
 import { issueReport } from '../reports/issue-report';
-import { saveDraft } from '../reports/reports';
+import { saveDraft } from '@/jobs/reports/save-draft';
 import { arrangePin, createWeld, deleteWeld, updateWeld } from '../welds/welds';
 
 const shift = (x: number): PointMatch => [

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Dot, Scene } from '@/domain/map/map-scene';
-import type { MapView, Viewport } from '@/domain/map/map-view';
+import type { Dot, Scene } from '../map-scene';
+import type { MapView, Viewport } from '@/ui/zoom/view';
 import type { MapWeld } from '@/domain/map/map-weld';
 import { PIN } from '@/domain/pins/pin-shape';
 import { grown, sharedPart, type Box } from '@/lib/plane';

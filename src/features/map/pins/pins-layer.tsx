@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { pinIn, type Scene } from '@/domain/map/map-scene';
-import { sheetBox, type MapView, type Viewport } from '@/domain/map/map-view';
+import { pinIn, type Scene } from '../map-scene';
+import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
 import type { MapWeld } from '@/domain/map/map-weld';
 import type { Id } from '@/domain/records';
 import { weldName } from '@/domain/records/wording';

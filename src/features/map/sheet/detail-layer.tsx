@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Viewport } from '@/domain/map/map-view';
+import type { Viewport } from '@/ui/zoom/view';
 import type { StoredPath } from '@/domain/records';
-import { detailInView } from '@/domain/map/sheet-detail';
+import { detailInView } from './sheet-detail';
 import { useStableCallback } from '@/ui/use-stable-callback';
 
 import { openStoredPdf } from '../../pdf-preview/use-stored-pdf';

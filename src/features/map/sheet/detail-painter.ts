@@ -1,4 +1,4 @@
-import type { Detail } from '@/domain/map/sheet-detail';
+import type { Detail } from './sheet-detail';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 
 /** Longer than the pins wait, so that they are drawn first, and a pause between swipes starts nothing. */

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import type { Viewport } from '@/domain/map/map-view';
+import type { Viewport } from '@/ui/zoom/view';
 import { WHOLE_SHEET } from '@/lib/plane';
 import type { Drawing } from '@/domain/records';
 import { color } from '@/ui/tokens';

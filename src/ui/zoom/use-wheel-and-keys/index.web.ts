@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { panned, zoomed } from '@/domain/map/map-view';
+import { panned, zoomed } from '../view';
 import { arrowStep } from '../../arrow-keys';
 
 import type { UseWheelAndKeys } from './types';

@@ -7,9 +7,10 @@ import { describeFailure, Refusal } from '@/lib/failures';
 import { drawingInput } from '@/domain/drawings/drawing-input';
 import { validate } from '@/domain/forms/fields';
 import type { Id } from '@/domain/records';
+import type { Pictures } from '@/platform/pictures/types';
 
-import type { DrawingSource } from '../drawings/drawing-source';
-import { filesOf, stageSheet } from '../drawings/stage-sheet';
+import type { DrawingSource } from './drawing-source';
+import { filesOf, stageSheet } from './stage-sheet';
 
 interface Watch {
   signal: AbortSignal;
@@ -28,6 +29,7 @@ async function onPage<Result>(pageNumber: number, work: () => Result): Promise<A
 /** Every page becomes a drawing, or none does and no file is left. One page is in memory at a time. */
 export async function importPages(
   store: Store,
+  pictures: Pictures,
   projectId: Id,
   source: DrawingSource,
   pages: readonly PageDetails[],
@@ -42,7 +44,7 @@ export async function importPages(
     for (const { pageNumber, ...input } of pages) {
       onProgress(staged.length);
       const sheet = await onPage(pageNumber, () =>
-        stageSheet(store, source, pageNumber, { signal }),
+        stageSheet(store, pictures, source, pageNumber, { signal }),
       );
       staged.push({ sheet, input });
     }

@@ -2,8 +2,9 @@ import { discardStaged, stageFile } from '@/data/files/staged-files';
 import type { Store } from '@/data/store';
 import type { PhotoFiles } from '@/domain/records';
 import type { PickedFile } from '@/platform/files/types';
+import type { Pictures } from '@/platform/pictures/types';
 
-import { shrinkPicture } from '../pictures/shrink-picture';
+import { shrinkPicture } from './shrink-picture';
 
 const SIZES = [
   { longestSide: 1600, quality: 0.7 },
@@ -12,8 +13,12 @@ const SIZES = [
 ] as const;
 
 /** Writes both copies or neither. The original, with its GPS tags, is never stored. */
-export async function stagePhoto(store: Store, file: PickedFile): Promise<PhotoFiles> {
-  const { header, copies } = await shrinkPicture(file, SIZES);
+export async function stagePhoto(
+  store: Store,
+  pictures: Pictures,
+  file: PickedFile,
+): Promise<PhotoFiles> {
+  const { header, copies } = await shrinkPicture(pictures, file, SIZES);
   const [{ bytes, widthPx, heightPx }, small] = copies;
   const path = await stageFile(store, 'photos', 'jpg', bytes);
   try {

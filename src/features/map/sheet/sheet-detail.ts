@@ -1,4 +1,4 @@
-import { sheetBox, type MapView, type Viewport } from './map-view';
+import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
 import { fractionAt, type Box, type Size } from '@/lib/plane';
 
 /** Until its pixels are shown larger than this, the stored picture is as sharp as the screen. */

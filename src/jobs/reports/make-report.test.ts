@@ -11,10 +11,10 @@ import {
 import { addDraft, snapshotOf } from '@tests/support/reports/issued-report';
 import { generateStored } from '@tests/support/reports/stored-report';
 
-import { getLastReport } from '../../queries/reports/reports';
-import { addEntry } from '../entries/entries';
-import { deleteProject } from '../projects/projects';
-import { createWeld } from '../welds/welds';
+import { getLastReport } from '@/data/queries/reports/reports';
+import { addEntry } from '@/data/commands/entries/entries';
+import { deleteProject } from '@/data/commands/projects/projects';
+import { createWeld } from '@/data/commands/welds/welds';
 
 const NOW = '2027-01-06T10:00:00+00:00';
 

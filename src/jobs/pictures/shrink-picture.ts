@@ -1,8 +1,12 @@
 import { createReadWriteLock } from '@/lib/read-write-lock';
 import { Refusal } from '@/lib/failures';
 import type { PickedFile } from '@/platform/files/types';
-import { pictures } from '@/platform/pictures';
-import { Undecodable, type CopySize, type PictureCopy } from '@/platform/pictures/types';
+import {
+  Undecodable,
+  type CopySize,
+  type PictureCopy,
+  type Pictures,
+} from '@/platform/pictures/types';
 
 import { inspectImage, type ImageHeader } from './inspect-image';
 
@@ -21,6 +25,7 @@ function whyUndecodable(name: string, format: string): string {
 }
 
 async function shrinkNow<Sizes extends readonly CopySize[]>(
+  pictures: Pictures,
   file: PickedFile,
   sizes: Sizes,
 ): Promise<Shrunk<Sizes>> {
@@ -42,8 +47,9 @@ const turns = createReadWriteLock();
  * `Refusal` that names it.
  */
 export function shrinkPicture<const Sizes extends readonly CopySize[]>(
+  pictures: Pictures,
   file: PickedFile,
   sizes: Sizes,
 ): Promise<Shrunk<Sizes>> {
-  return turns.write(() => shrinkNow(file, sizes));
+  return turns.write(() => shrinkNow(pictures, file, sizes));
 }

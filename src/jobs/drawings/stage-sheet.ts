@@ -4,6 +4,7 @@ import { stopIfCancelled, type Watch } from '@/lib/watch-job';
 import type { Sheet, StoredPath } from '@/domain/records';
 import type { PickedFile } from '@/platform/files/types';
 import type { OpenPdf, Size } from '@/platform/pdf-pages/types';
+import type { Pictures } from '@/platform/pictures/types';
 
 import { shrinkPicture } from '../pictures/shrink-picture';
 import type { DrawingSource } from './drawing-source';
@@ -16,9 +17,14 @@ const square = (side: number): Size => ({ width: side, height: side });
 
 type Track = (staging: Promise<StoredPath>) => Promise<StoredPath>;
 
-async function sheetOfPicture(store: Store, file: PickedFile, track: Track): Promise<Sheet> {
+async function sheetOfPicture(
+  store: Store,
+  pictures: Pictures,
+  file: PickedFile,
+  track: Track,
+): Promise<Sheet> {
   const [image, thumbnail] = (
-    await shrinkPicture(file, [
+    await shrinkPicture(pictures, file, [
       // Finer than a photo, since JPEG smudges thin lines and small print.
       { longestSide: LONGEST_SIDE, quality: 0.9 },
       { longestSide: THUMBNAIL_SIDE, quality: 0.8 },
@@ -82,6 +88,7 @@ export const filesOf = ({ imagePath, thumbnailPath, pdfPath }: Sheet): StoredPat
 /** Makes and stages the files of one drawing. When it fails or is cancelled, none is left. */
 export async function stageSheet(
   store: Store,
+  pictures: Pictures,
   { file, pdf }: DrawingSource,
   pageNumber: number,
   watch: Watch = {},
@@ -95,7 +102,7 @@ export async function stageSheet(
   try {
     const sheet = await (pdf
       ? sheetOfPage(store, pdf, pageNumber, track, watch)
-      : sheetOfPicture(store, file, track));
+      : sheetOfPicture(store, pictures, file, track));
     // A Save that is still waiting must not record a sheet that the user has cancelled.
     stopIfCancelled(watch.signal);
     return sheet;

@@ -1,25 +1,29 @@
-import { saveDraft } from '@/data/commands/reports/reports';
 import { getReportSnapshot } from '@/data/queries/reports/report-snapshot';
 import type { Store } from '@/data/store';
 import type { Id } from '@/domain/records';
 import type { ReportChoices } from '@/domain/reports/report';
-import type { Watcher } from '@/report';
+import type { FontName, Unprintable, Watcher } from '@/report';
 
-import { confirmUnprintable } from './confirm-unprintable';
-import { loadReportFont } from './report-fonts';
+import { saveDraft } from './save-draft';
 
-/** The new draft's ID, or null if the user would rather mend some text first. */
-export async function generateDraft(
+interface Services extends Watcher {
+  loadFont(name: FontName): Promise<Uint8Array>;
+  /** Given the texts that no font can print, if any. False gives up. */
+  confirmUnprintable(unprintable: Unprintable[]): Promise<boolean>;
+}
+
+/** What Generate does. Gives the new draft's ID, or null if the user would rather mend a text first. */
+export async function makeReport(
   store: Store,
   projectId: Id,
   choices: ReportChoices,
-  watcher: Watcher,
+  { loadFont, confirmUnprintable, ...watcher }: Services,
 ): Promise<Id | null> {
   const [{ chooseFonts, writeReport }, snapshot] = await Promise.all([
     import('@/report'),
     store.read((db) => getReportSnapshot(db, projectId, choices, store.now())),
   ]);
-  const { fonts, unprintable } = await chooseFonts(snapshot, loadReportFont);
+  const { fonts, unprintable } = await chooseFonts(snapshot, loadFont);
   if (watcher.signal?.aborted || !(await confirmUnprintable(unprintable))) return null;
   return saveDraft(
     store,
