@@ -26,19 +26,19 @@ export interface Question<Value> {
 interface Asked {
   question: Question<unknown>;
   resolve: (value: unknown) => void;
-  /** Set once the user has answered, while the sheet is on its way out. */
+  /** Set once the user has answered, while the modal is closing. */
   given?: { value: unknown };
 }
 
 let present: ((asked: Asked) => void) | undefined;
 
-/** A menu or a question. Gives null when the user backs out. */
+/** Shows a menu or a question. Returns null when the user backs out. */
 export function ask<Value>(question: Question<Value>): Promise<Value | null> {
   Keyboard.dismiss();
   return new Promise((resolve) => present?.({ question, resolve: resolve as Asked['resolve'] }));
 }
 
-/** For what cannot be undone. `action` names the button that does it. */
+/** Asks before something that cannot be undone. `action` labels the confirming button. */
 export async function confirm(title: string, message: string, action: string): Promise<boolean> {
   return (
     (await ask({ title, message, answers: [{ value: true, label: action, kind: 'danger' }] })) ??
@@ -56,7 +56,7 @@ export function AskHost(): ReactElement | null {
         return next;
       });
   }, []);
-  // iOS would refuse to show it beside another modal, and React Native would never try again.
+  // iOS refuses to present a second modal, and React Native would not try again.
   const mustWait = useHasOpenModal();
   if (!asked || mustWait) return null;
 
@@ -64,7 +64,7 @@ export function AskHost(): ReactElement | null {
     setAsked(null);
     asked.resolve(value);
   };
-  // iOS cannot present a picker or another sheet until this one has gone.
+  // iOS cannot present a picker or another modal until this one has closed.
   const answer = (value: unknown): void =>
     Platform.OS === 'ios' ? setAsked({ ...asked, given: { value } }) : finish(value);
   const { title, message, body, answers, cancelLabel = 'Cancel' } = asked.question;

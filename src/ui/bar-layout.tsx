@@ -7,7 +7,7 @@ import { useIsShort } from './use-is-short';
 
 const IsBeside = createContext(false);
 
-/** Whether the bar that asks stands beside its content. */
+/** Whether the enclosing bar is laid out beside its content, not below it. */
 export const useIsBarBeside = (): boolean => use(IsBeside);
 
 interface Props {
@@ -15,7 +15,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Content over its bar. In a short window the bar stands beside it, and leaves it the whole height. */
+/** Puts the bar below the content or, in a short window, beside it to leave the full height. */
 export function BarLayout({ bar, children }: Props): ReactElement {
   const isBeside = useIsShort() && Boolean(bar);
   return (

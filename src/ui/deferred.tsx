@@ -1,9 +1,9 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** False for the first frame. What follows is drawn in slices that give way to taps. */
+/** False for the first frame, then true in a low-priority render that taps can interrupt. */
 export const useIsDeferred = (): boolean => useDeferredValue(true, false);
 
-/** For what starts out of sight. */
+/** Renders its children after the first frame. Use it for content that starts off screen. */
 export function Deferred({ children }: { children: ReactNode }): ReactNode {
   return useIsDeferred() && children;
 }

@@ -1,2 +1,5 @@
-/** Marks a way out. In a browser, Escape presses the last such control of the screen in front. */
+/**
+ * Spread this on a Back or Cancel control. In a browser, Escape presses the last one on the front
+ * screen.
+ */
 export const ON_ESCAPE = { 'aria-keyshortcuts': 'Escape' };

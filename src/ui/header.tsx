@@ -9,7 +9,7 @@ import { BarText } from './large-text';
 import { Text } from './text';
 import { color, size, space } from './tokens';
 
-/** A screen opened by its address has nothing behind it. */
+/** A screen opened by its URL has no screen to go back to. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');

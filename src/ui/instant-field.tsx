@@ -10,7 +10,7 @@ import { TEXT_SCALE } from './text-scale';
 
 interface Props extends FieldProps {
   initial: Instant;
-  /** Gives empty text while the day or the time is unfinished. */
+  /** Returns empty text while the day or the time is unfinished. */
   onChange: (value: Instant) => void;
 }
 

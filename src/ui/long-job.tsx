@@ -18,7 +18,7 @@ interface Running {
 
 let present: ((running: Running | null) => void) | undefined;
 
-/** Shows progress over the whole app, so that no record changes meanwhile. Null if cancelled. */
+/** Runs a job behind a progress cover, so that no record changes meanwhile. Null if cancelled. */
 export async function runLongJob<Result>(
   label: string,
   work: (watch: Watch) => Promise<Result>,
@@ -42,7 +42,7 @@ export async function runLongJob<Result>(
   }
 }
 
-/** For work that may take long, and can be neither measured nor stopped. */
+/** Shows a spinner over the app, for work that has no progress and cannot be cancelled. */
 export function waitFor(label: string, work: () => Promise<void>): Promise<void> {
   present?.({ label });
   return work().finally(() => present?.(null));

@@ -25,12 +25,12 @@ export const ANY_ORIENTATION: ModalProps['supportedOrientations'] = [
   'landscape',
 ];
 
-/** With -1, a browser would open the sheet with the focus on its backdrop. */
+/** With a `tabIndex` of -1, a browser would open the modal with the focus on its backdrop. */
 const NEVER_FOCUSED = null as never;
 
 interface Props extends Pick<ModalProps, 'visible' | 'onDismiss'> {
   title: string;
-  /** On iOS a question waits until every other sheet has gone. */
+  /** On iOS a question waits until every other modal has closed. */
   isQuestion?: boolean;
   onClose: () => void;
   children: ReactNode;

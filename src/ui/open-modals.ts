@@ -1,6 +1,6 @@
 import { useEffect, useSyncExternalStore } from 'react';
 
-/** iOS takes a modal away a moment after React has, and says nothing to an unmounted one. */
+/** iOS dismisses a modal a moment after React unmounts it, and sends no event for that. */
 const LEAVING_MS = 150;
 
 const listeners = new Set<() => void>();

@@ -12,14 +12,14 @@ import { color, size } from './tokens';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
-  /** Takes both halves of a double tap, as zoom and Undo do. Any other control takes one. */
+  /** Accepts both taps of a double tap, as zoom and Undo do. Other controls ignore the second. */
   repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** What every control is made of: a gloved thumb's size, a role, and a visible press. */
+/** The base of every control: a target large enough for gloves, a role, and a pressed state. */
 export function Tappable({
   role = 'button',
   style,

@@ -9,7 +9,7 @@ const SHOWN_MS = 4000;
 
 let present: ((toast: { message: string }) => void) | undefined;
 
-/** A passing word that needs no answer. A failure belongs in a `Notice` or a question instead. */
+/** Shows a brief message that needs no answer. Use a `Notice` or a question for a failure. */
 export function toast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
   present?.({ message });

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { size } from './tokens';
 
-/** No phone is longer. A tablet's browser is short too while its keyboard is up, and must stay wide. */
+/** Wider than this is no phone, so a tablet stays wide while its keyboard makes the window short. */
 const LONGEST_PHONE = 1000;
 
 /** On a tablet in landscape, or a desktop. A large phone held sideways has the width, but not the height. */

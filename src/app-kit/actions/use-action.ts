@@ -8,7 +8,7 @@ import { openPaywall } from './open-paywall';
 
 /**
  * Runs `work`; if a free limit stops it, opens the Paywall and runs it again after a purchase.
- * Gives null where the user backs out, of that or of a question that the work asks.
+ * Returns null if the user backs out of the Paywall or of a question that the work asks.
  */
 export async function withPaywall<Result>(
   work: () => Promise<Result>,
@@ -31,7 +31,7 @@ export async function showFailure(error: unknown): Promise<void> {
   });
 }
 
-/** For a button outside a form: ignores a second tap while at work, and shows any failure. */
+/** Wraps a button's action outside a form: ignores taps while it runs, and shows any failure. */
 export function useAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
 ): (...args: Args) => void {

@@ -3,7 +3,7 @@ import { requireRoomFor, type Addition } from '@/data/queries/subscription/free-
 import { useStore } from '../queries/store-context';
 import { useAction } from './use-action';
 
-/** Checks the free limit before a form opens. The Paywall comes between where it is reached. */
+/** Checks the free limit before a form opens, and shows the Paywall first if it is reached. */
 export function useWithinLimit(): (addition: Addition, proceed: () => unknown) => void {
   const store = useStore();
   return useAction(async (addition: Addition, proceed: () => unknown) => {

@@ -1,4 +1,4 @@
-// The drafts, held in memory as well so that a form can open on its own without waiting.
+// Form drafts, cached in memory so that a form can open with its draft without waiting.
 import {
   deleteFormDraft,
   discardFormDraft,
@@ -19,7 +19,7 @@ let stack: DraftRoute[] = [];
 const opened = new Set<string>();
 
 export function draftRouteOf({ name, params = {} }: Route): DraftRoute {
-  // The router keeps notes of its own among the parameters.
+  // Parameters that start with two underscores are the router's own.
   const own = Object.entries(params).filter(([key]) => !key.startsWith('__'));
   return { name, params: Object.fromEntries(own.map(([key, value]) => [key, String(value)])) };
 }
@@ -55,8 +55,8 @@ export function dropDraft(store: Store, key: string): void {
 }
 
 /**
- * The record arrives and the draft goes in one transaction. The save gets a store of its own for that,
- * so that another write which happens meanwhile leaves the draft alone.
+ * Saves the record and deletes the draft in one transaction. `save` gets a wrapped store, so that
+ * an unrelated write at the same time leaves the draft alone.
  */
 export async function saveAndDeleteDraft<Result>(
   store: Store,
@@ -74,13 +74,13 @@ export async function saveAndDeleteDraft<Result>(
         return changed;
       }, options),
   });
-  // Some forms only hand their values on, and write nothing.
+  // Some forms only return their values, and write nothing.
   if (isDeleted) drafts.delete(key);
   else dropDraft(store, key);
   return result;
 }
 
-/** A form that leaves the stack was saved or given up, whichever way it went. */
+/** Drops the draft of each form that has left the stack, since it was saved or abandoned. */
 export function followStack(store: Store, routes: readonly Route[]): void {
   const before = stack;
   stack = routes.map(draftRouteOf);
@@ -92,7 +92,7 @@ const openKeys = (): string[] => [...opened].filter((key) => drafts.has(key));
 
 export const hasOpenDraft = (): boolean => openKeys().length > 0;
 
-/** Each stays for its own form, but with no way back to it the next launch resumes none. */
+/** Keeps each draft for when its form is next opened, but stops launch from reopening any. */
 export async function stopResumingDrafts(store: Store): Promise<void> {
   for (const [key, draft] of [...drafts]) await saveFormDraft(store, key, { ...draft, stack: [] });
 }

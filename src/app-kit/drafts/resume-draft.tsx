@@ -3,10 +3,10 @@ import { useEffect, useState } from 'react';
 
 import { latestDraft } from './draft-store';
 
-/** At launch, goes back to the form that was open when the app was cut short. */
+/** At launch, reopens the form that was open when the app was killed. */
 export function ResumeDraft(): null {
   const pathname = usePathname();
-  // A browser that reloads another address stays there; a form at that address finds its own draft.
+  // A browser that reloads another URL stays there, and a form at that URL finds its own draft.
   const [draft] = useState(() => (pathname === '/' ? latestDraft() : undefined));
   useEffect(() => {
     if (!draft) return;

@@ -5,7 +5,7 @@ import type { StoredPath } from '@/domain/records';
 
 import { useStore } from '../queries/store-context';
 
-/** Gives `hold`, which keeps staged files until the screen closes. Those not saved by then go. */
+/** Returns `hold`, which keeps staged files until the screen closes. Unsaved ones are then deleted. */
 export function useStagedFiles(): (...paths: StoredPath[]) => void {
   const store = useStore();
   const held = useRef<Set<StoredPath> | null>(null);

@@ -6,7 +6,7 @@ import { Row } from '@/ui/layout';
 import { color, space } from '@/ui/tokens';
 
 interface Props {
-  /** The field's, since a form has several Other chips. */
+  /** The field's label, which tells this Other chip from the form's others. */
   label: string;
   /** Opens the field's box. Left out while that is open. */
   onOther?: () => void;

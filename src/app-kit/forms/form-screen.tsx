@@ -16,14 +16,14 @@ interface Props<Values extends FieldValues, Result>
   extends HeaderProps, Omit<Saving<Values, Result>, 'onSave'> {
   /** Save through the store that it is given, whose write also deletes the form's draft. */
   onSave: (values: Values, store: Store) => Promise<Result>;
-  /** What the form acts on that its address does not say. Kept with its draft. */
+  /** Input that is not in the URL, such as the selected welds. It is stored with the draft. */
   screenInput?: unknown;
-  /** A button at the end of the form. `remove` gives whether the record is gone. */
+  /** A Delete button at the end of the form. `remove` returns whether the record was deleted. */
   removal?: { label: string; remove: () => Promise<boolean>; onRemoved?: () => void };
   children: ReactNode;
 }
 
-/** Every form: its fields over Save, with a draft so that a crash loses nothing. */
+/** The frame of every form: fields, a Save bar, and a draft so that a crash loses nothing. */
 export function FormScreen<Values extends FieldValues, Result>({
   title,
   subtitle,
@@ -35,7 +35,7 @@ export function FormScreen<Values extends FieldValues, Result>({
   ...saving
 }: Props<Values, Result>): ReactElement {
   const draft = useDraft(saving.form, screenInput);
-  /** The record is saved or gone, so leaving asks nothing. */
+  /** True once the record is saved or deleted, so that leaving does not ask to discard changes. */
   const isFinishedRef = useRef(false);
 
   const remove = useAction(async () => {

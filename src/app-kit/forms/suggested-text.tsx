@@ -25,7 +25,7 @@ export function SuggestedText({ suggestions, isList, ...text }: Props): ReactEle
   const [first] = useState(chosen);
   const [isTyping, setTyping] = useState(false);
   const words = suggestions.flatMap(split);
-  // What the form opens with leads, so that no value is saved from a chip that is out of sight.
+  // The initial value's chips come first, so that no value is saved from a chip out of sight.
   const offered = [...new Set([...first.filter((word) => words.includes(word)), ...words])];
   const hasBox = isTyping || words.length === 0 || chosen.some((word) => !words.includes(word));
 

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
-/** A form checked by its command's own schema. It hands over the values as typed. */
+/** A form validated by its command's schema. It submits the values as typed, not as parsed. */
 export function useCheckedForm<Values extends FieldValues>(
   schema: z.ZodType<unknown, Values>,
   initial: Values,

@@ -8,7 +8,7 @@ import { Text } from '@/ui/text';
 
 import { StatusChangeList } from './status-change-list';
 
-/** Gives whether to go on. It asks nothing where no status would change. */
+/** Returns whether to go on. It asks nothing where no status would change. */
 export async function confirmStatusChanges(
   previews: readonly StatusPreview[],
   { namesProjects = false } = {},

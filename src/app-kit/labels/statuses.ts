@@ -4,13 +4,13 @@ import { withCutOut } from '@/domain/statuses/fixed-statuses';
 export interface Statuses {
   /** In the user's order, hidden ones included. */
   all: StatusLabel[];
-  /** Those, and then Cut out: what totals and filters list. */
+  /** `all` followed by Cut out, as totals and filters list them. */
   lines: StatusLabel[];
   of(id: Id): StatusLabel;
   nameOf(id: Id): string;
 }
 
-/** For the moment between a record's arrival and that of a label added with it. */
+/** A placeholder for the moment when a record has been read but its new status label has not. */
 const UNREAD = {
   name: '',
   colorHex: '#FFFFFF',

@@ -2,9 +2,9 @@ import { router, type Href } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 export interface ResultScreen<Input, Result> {
-  /** Opens the screen. Gives its result, or null when the user leaves it without one. */
+  /** Opens the screen. Returns its result, or null when the user leaves it without one. */
   open(href: Href, input: Input): Promise<Result | null>;
-  /** For that screen. Null where it was reached by its address alone. */
+  /** Call this in the opened screen. Null if it was reached directly by its URL. */
   useInput(): ScreenInput<Input, Result> | null;
 }
 
@@ -13,7 +13,7 @@ export interface ScreenInput<Input, Result> {
   finish(result: Result | null): void;
 }
 
-/** A screen that is handed what cannot travel in an address, and answers with a result. */
+/** Links a caller to a screen that takes input which a URL cannot carry, and returns a result. */
 export function createResultScreen<Input, Result>(): ResultScreen<Input, Result> {
   let waiting: ScreenInput<Input, Result> | null = null;
   return {

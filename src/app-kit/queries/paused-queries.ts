@@ -1,19 +1,19 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect } from 'react';
 
-/** The route's key alone: `useRoute` would draw every reader again when a parameter changes. */
+/** Only the route's key, since `useRoute` would re-render every reader when a parameter changes. */
 export const RouteKey = createContext('');
 
-/** Time for the screen in front to be drawn. */
+/** Time for the front screen to render before the one behind it refetches. */
 const CATCH_UP_MS = 200;
 
-// Kept outside React, so that a screen is not drawn again merely for being covered.
+// Kept outside React, so that a screen does not re-render merely for being covered.
 let stackKeys: string[] = [];
 let pausedKeys: string[] = [];
 const pausingKeys = new Set<string>();
 let catchingUp: ReturnType<typeof setTimeout> | undefined;
 
-/** Whether a route is the one in front, or the one that a save may lead back to. */
+/** Whether a route's queries refetch after a write: the front screen's and the next one's do. */
 export const isLive = (routeKey: string): boolean => !pausedKeys.includes(routeKey);
 
 function setPausedKeys(client: QueryClient, keys: string[]): void {
@@ -24,7 +24,9 @@ function setPausedKeys(client: QueryClient, keys: string[]): void {
   );
 }
 
-/** Screens that have come near read what was written while they were far, the one in front first. */
+/**
+ * Pauses the queries of deeper screens. Resumed ones refetch what is stale, the front screen first.
+ */
 function updatePausedScreens(client: QueryClient): void {
   const covered = stackKeys.slice(0, -1);
   const paused = pausingKeys.has(stackKeys.at(-1) ?? '') ? covered : covered.slice(0, -1);
@@ -39,7 +41,7 @@ export function pauseCoveredScreens(client: QueryClient, routes: readonly { key:
   updatePausedScreens(client);
 }
 
-/** For a run of writes that do not leave the screen: the one behind reads once, when the run ends. */
+/** Also pauses the screen directly behind, for a series of writes. It refetches once at the end. */
 export function usePausedQueriesBehind(isPausing: boolean): void {
   const client = useQueryClient();
   const key = use(RouteKey);

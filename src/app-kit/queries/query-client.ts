@@ -5,13 +5,14 @@ import type { Store } from '@/data/store';
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      // Only a write makes a result stale. Nothing outlives its screen, so no form opens on old values.
+      // Only a write makes a result stale. Unused results are dropped, so no form opens on old
+      // values.
       queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false },
     },
   });
 }
 
-/** Results come one by one. Shown as they come, each would draw its screen once more. */
+/** Holds back query notifications until all results are in, so that each screen renders once. */
 async function batchRenders(read: () => Promise<void>): Promise<void> {
   const held: (() => void)[] = [];
   notifyManager.setScheduler((show) => held.push(show));
@@ -23,7 +24,7 @@ async function batchRenders(read: () => Promise<void>): Promise<void> {
   }
 }
 
-/** The same store, with each write done only once the screens have read its result. */
+/** Wraps the store so that a write resolves only after the live queries have refetched. */
 export function withQueryRefresh(store: Store, client: QueryClient): Store {
   return {
     ...store,

@@ -33,8 +33,8 @@ function useLive<Args extends unknown[], Result>(
 }
 
 /**
- * The live result of a query from `src/data`; undefined until first read. The screen in front and
- * the one that Back leads to stay current; those further behind catch up as they come nearer.
+ * The live result of a query from `src/data`; undefined until first read. The front screen and the
+ * one behind it refetch after each write. Deeper screens are paused until the user goes back.
  */
 export function useRead<Args extends unknown[], Result>(
   query: Query<Args, Result>,
@@ -51,7 +51,7 @@ export function useReadKeepingLast<Args extends unknown[], Result>(
   return useLive(query, args, { keepsLast: true });
 }
 
-/** For what a form need not see change, so that Save waits for no reading of it. */
+/** As `useRead`, but never refetched. Use it in forms, so that Save does not wait for the query. */
 export function useReadOnce<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   ...args: Args

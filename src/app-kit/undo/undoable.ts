@@ -17,7 +17,7 @@ export async function asUndoable(store: Store, projectId: Id, done: Done): Promi
 
 const unclaimed = new Map<Id, Promise<Undoable>>();
 
-/** No screen waits for a form that came back after a restart, so the next in front offers its Undo. */
+/** A form resumed after a restart has no caller to return to, so the next screen offers its Undo. */
 export function keepResumedUndo(store: Store, projectId: Id, done: Done): void {
   unclaimed.set(projectId, asUndoable(store, projectId, done));
 }

@@ -38,7 +38,7 @@ interface Props {
   pdf: OpenPdf;
   register: readonly Drawing[];
   firstShown: number;
-  /** One page, by a plain tap. Absent for a resumed set, which stays a set. */
+  /** Called when a tap chooses one page. Absent when an import of several pages is resumed. */
   onChoose?: (pageNumber: number) => void;
   resumed?: Required<PageSetDraft>;
 }
@@ -152,7 +152,7 @@ export function PageSteps({
 function useBookmarks(pdf: OpenPdf, isWanted: boolean): Record<number, string> {
   const [bookmarks, setBookmarks] = useState<Record<number, string>>({});
   useEffect(() => {
-    // Without them, the file's name gives the titles.
+    // If the bookmarks cannot be read, the titles come from the file's name.
     if (isWanted) pdf.bookmarks().then(setBookmarks, () => undefined);
   }, [pdf, isWanted]);
   return bookmarks;

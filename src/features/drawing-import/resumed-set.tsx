@@ -17,7 +17,7 @@ interface Props {
   soFar: Required<PageSetDraft>;
 }
 
-/** Several pages that were being named when the app was cut short. */
+/** Resumes an import of several pages that were being named when the app was killed. */
 export function ResumedSet({ soFar, ...props }: Props): ReactElement {
   const { files } = useStore();
   const [source, setSource] = useState<DrawingSource & { pdf: OpenPdf }>();

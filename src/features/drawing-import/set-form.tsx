@@ -124,7 +124,7 @@ export function SetForm({
       )}
       <ActionBar>
         <Notice kind="error" message={failure} />
-        {/* Apart from Save, so that a second tap on that cannot cancel. */}
+        {/* Placed away from Save, so that a second tap on Save cannot cancel. */}
         {done !== null && <Button label="Cancel" onPress={cancel} />}
         <Button kind="main" label="Save" isBusy={done !== null} onPress={save} />
       </ActionBar>

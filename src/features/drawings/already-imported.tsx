@@ -9,13 +9,13 @@ import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 
 interface Props {
-  /** As it was before this import, which would otherwise find itself once saved. */
+  /** The register before this import, or the new drawing would match itself once saved. */
   register: readonly Drawing[];
   details: Partial<DrawingInput>;
   onRevise?: (drawing: Drawing) => void;
 }
 
-/** Says so where the project has this drawing already. */
+/** Warns if the project has this drawing already. */
 export function AlreadyImported({ register, details, onRevise }: Props): ReactElement | null {
   const same = sameDrawingIn(register, details);
   if (!same) return null;
@@ -29,7 +29,7 @@ export function AlreadyImported({ register, details, onRevise }: Props): ReactEl
   );
 }
 
-/** The same, of what the form around it holds. */
+/** `AlreadyImported` for the values of the enclosing form. */
 export function FormAlreadyImported(props: Omit<Props, 'details'>): ReactElement {
   return <AlreadyImported {...props} details={useWatch<DrawingInput>()} />;
 }

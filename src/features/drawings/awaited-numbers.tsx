@@ -14,12 +14,12 @@ const MOST_OFFERED = 8;
 
 interface Props {
   projectId: Id;
-  /** As it stands in the field. */
+  /** The drawing number typed so far. */
   number: string;
   onChoose: (number: string) => void;
 }
 
-/** Under a drawing's number: the logged welds that it will get, or the numbers that have some. */
+/** Says which logged welds this drawing number will get, or offers numbers that have welds waiting. */
 export function AwaitedNumbers({ projectId, number, onChoose }: Props): ReactElement | null {
   const awaited = useRead(listAwaitedDrawings, projectId);
   if (!awaited?.length) return null;

@@ -10,7 +10,7 @@ const importScreen = createResultScreen<DrawingSource, never>();
 export const openWithSource = (source: DrawingSource, screen: Href): void =>
   void importScreen.open(screen, source);
 
-/** Closed when the screen goes. Null on a screen that was reached by its address alone. */
+/** The picked source, closed when the screen unmounts. Null if the screen was reached by its URL. */
 export function useImportInput(): DrawingSource | null {
   const source = importScreen.useInput()?.input ?? null;
   useEffect(() => () => void (source && closeSource(source)), [source]);

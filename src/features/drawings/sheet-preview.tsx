@@ -43,7 +43,7 @@ export function SheetPreview({ sheet }: { sheet: Sheet }): ReactElement {
   );
 }
 
-/** Holds the preview's place while the sheet is being made. */
+/** A placeholder for the preview while the sheet is being made. */
 export function SheetPlaceholder({
   fraction,
   failure,

@@ -4,7 +4,10 @@ import type { Entry } from '@/domain/records';
 import { openItemName } from '@/domain/statuses/status-words';
 import { ask, confirm } from '@/ui/ask';
 
-/** An inspection with no disposition takes the place of a result. Mostly a note was meant. */
+/**
+ * Asks whether an entry with no disposition is a note, since as an inspection it replaces the
+ * result.
+ */
 export async function askIfNote(values: EntryInput, hasResult: boolean): Promise<EntryInput> {
   if (values.dispositionId !== '' || !hasResult) return values;
   const kind = await ask<EntryInput['kind']>({
@@ -19,7 +22,10 @@ export async function askIfNote(values: EntryInput, hasResult: boolean): Promise
   return { ...values, kind };
 }
 
-/** A saved result never becomes a note, which would quietly bring back the result before it. */
+/**
+ * Confirms clearing a disposition. The entry cannot become a note: that would silently bring back
+ * the result before it.
+ */
 export async function confirmNoDisposition(values: EntryInput, entry: Entry): Promise<void> {
   if (values.dispositionId !== '' || !entry.statusId) return;
   const effect = `No disposition is chosen. The entry stays as an inspection, with no ${values.method} result.`;

@@ -16,7 +16,7 @@ interface Props {
   entry?: Entry;
 }
 
-/** A tick for each open item of another stage, such as an RT Reject that a UT Accept settles. */
+/** A checkbox for each open item of another stage, such as an RT Reject that a UT Accept closes. */
 export function ClosingField({ history, rules, entry }: Props): ReactElement[] {
   const { value = [], onChange } = useController<EntryInput, 'closesIds'>({
     name: 'closesIds',

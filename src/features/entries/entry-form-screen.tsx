@@ -34,7 +34,7 @@ export function EntryFormScreen(): ReactElement {
   if (!detail) return <AbsentScreen noun="weld" record={detail} />;
   const entry = detail.history.entries.find(({ id }) => id === entryId);
   if (entryId && !entry) return <AbsentScreen noun="entry" record={null} />;
-  // The key: nothing typed or photographed for one record may show up on another.
+  // The key resets the form, so that nothing typed or photographed carries over to another record.
   return <EntryForm key={entryId ?? weldId} {...{ detail, entry, stage, dispositionId }} />;
 }
 

@@ -15,9 +15,9 @@ import { FormText } from '@/app-kit/forms/form-fields';
 import { useLabels } from '@/app-kit/labels/labels';
 
 interface Props {
-  /** The welds' own stages, which the user's list may lack. */
+  /** Stages that these welds use, which the user's list may lack. */
   inUse: readonly string[];
-  /** Given the weld's earlier entries, the entry's type follows its stage. */
+  /** The weld's earlier entries. If given, choosing a stage also sets initial or reinspection. */
   earlier?: readonly Entry[];
 }
 
@@ -29,7 +29,7 @@ export function StageField({ inUse, earlier }: Props): ReactElement {
   const listed = useLabels().pickLists.method;
   const offered = inStageOrder([...listed, ...inUse, first].filter(Boolean), listed);
 
-  // The stages keep their order, so the chosen one may lie beyond the edge.
+  // For scrolling to the chosen stage, which may be off screen.
   const row = useRef<ScrollView>(null);
   const screen = useWindowDimensions();
   function reveal({ nativeEvent: { layout } }: LayoutChangeEvent): void {

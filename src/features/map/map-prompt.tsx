@@ -10,7 +10,7 @@ export interface Prompt {
   advice: string;
 }
 
-/** What a mode asks for. It stands in the strip, since over the sheet it would hide joints. */
+/** A mode's instruction. It goes in the strip, since over the sheet it would hide joints. */
 export function MapPrompt({ title, advice }: Prompt): ReactElement {
   return (
     <BarText>

@@ -22,7 +22,7 @@ interface Props extends Omit<WeldCardProps, 'detail'> {
   onClose: () => void;
 }
 
-/** Weld detail on the map. Its card is filled from the map's own weld, so a tap waits for no reading. */
+/** Weld detail on the map. Its card uses the weld that the map holds, so a tap waits for no query. */
 export function MapWeldPanel({ place, onResize, onClose, ...card }: Props): ReactElement {
   const detail = useRead(getWeldDetail, card.weld.id) ?? undefined;
   return (

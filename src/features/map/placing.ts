@@ -2,7 +2,7 @@ import type { ViewStyle } from 'react-native';
 
 import type { Box } from '@/lib/plane';
 
-/** Lets a browser move a view without painting it again, as phones do anyway. */
+/** Makes a browser move the view without repainting it, as phones do anyway. */
 export const OWN_LAYER = { willChange: 'transform' };
 
 /** A view that a transform takes from its parent's top left to its place. */

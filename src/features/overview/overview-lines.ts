@@ -30,7 +30,7 @@ interface Counts {
 /** The number leads, since a set of isometrics may share one title. */
 const titleUnder = ({ number, title }: Drawing): string | undefined => (number ? title : undefined);
 
-/** Headings and their counts. What counts nothing is left out. */
+/** Headings and their counts. Zero counts are left out. */
 export function overviewLines({
   work,
   today,

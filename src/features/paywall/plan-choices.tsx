@@ -6,7 +6,7 @@ import { Tag } from '@/ui/tag';
 
 const priceOf = ({ price, plan }: Offer): string => `${price} a ${PLAN_WORDS[plan].period}`;
 
-/** Stands directly above Purchase, as both stores ask. */
+/** The wording of the charge, shown directly above Purchase as both stores require. */
 export function chargeOf(offer: Offer): string {
   return offer.trial
     ? `Free trial for ${offer.trial}, then ${priceOf(offer)}. Renews until cancelled.`

@@ -10,7 +10,7 @@ import type { EntitlementService } from '@/platform/billing/types';
 import { useStore } from '@/app-kit/queries/store-context';
 import { openPaywall } from '@/app-kit/actions/open-paywall';
 
-// Outlives the layout, which mounts again after an error: the store is listened to once.
+// Outside React, so that billing gets one listener even if the layout remounts after an error.
 const services = new WeakMap<Store, EntitlementService>();
 
 function serviceOf(store: Store): EntitlementService {

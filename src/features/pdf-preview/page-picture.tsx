@@ -6,13 +6,13 @@ import type { OpenPdf, Region, Size } from '@/platform/pdf-pages/types';
 import { Text } from '@/ui/text';
 import { color } from '@/ui/tokens';
 
-/** A page that is flung past is never drawn. */
+/** A short delay, so that a page that is flung past is never rendered. */
 const DEBOUNCE_MS = 60;
 
 interface Props {
   pdf: OpenPdf;
   pageNumber: number;
-  /** The whole page by default. A constant, or the page is drawn at every render. */
+  /** The whole page by default. Pass a constant, or the page is drawn again at every render. */
   region?: Region;
   /** The room on screen. */
   box: Size;

@@ -15,7 +15,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Stretches what it holds while two fingers are down, and then has it laid out anew. */
+/** Scales its content during a pinch, then reports the factor so that it can be laid out again. */
 export function PinchArea({ least, most, onPinched, children }: Props): ReactElement {
   const factor = useSharedValue(1);
   const stretched = useAnimatedStyle(() => ({ transform: [{ scale: factor.get() }] }));

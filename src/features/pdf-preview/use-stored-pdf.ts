@@ -13,7 +13,7 @@ type Opened = { pdf: OpenPdf; pages: Size[] } | { failure: string };
 
 /** The app's own PDFs keep the entries of their pages together, or have one page. */
 const CHUNK_BYTES = 256 * 1024;
-/** Pages are measured a few at a time, so that drawing them can go in between. */
+/** Pages are measured in batches, so that rendering can run in between. */
 const [FIRST_MEASURED, MEASURED_AT_ONCE] = [4, 100];
 
 /** Open until `signal` is aborted. */

@@ -11,7 +11,7 @@ export interface Marking {
   finish(): void;
   setTool(tool: MarkTool): void;
   setColor(color: MarkColor): void;
-  /** Null while there is nothing to take back. */
+  /** Null while there is nothing to undo. */
   undo: (() => void) | null;
   clear: (() => void) | null;
 }
@@ -29,7 +29,7 @@ export function useMarking(marks: Mark[], onChange: (marks: Mark[]) => void): Ma
 
   function undo(): void {
     setEarlier(earlier?.slice(0, -1) ?? []);
-    // Marks from an earlier visit go one at a time too.
+    // With no history from this visit, Undo removes the last saved mark.
     onChange(earlier?.at(-1) ?? marks.slice(0, -1));
   }
 

@@ -22,7 +22,7 @@ interface Props {
   live: SharedValue<MapView>;
 }
 
-/** A photo answers the fingers and the wheel just as a drawing does. */
+/** Pans and zooms with the same gestures as a drawing. */
 export function ZoomablePhoto({ photo, showsMarkup, pen, viewport, live }: Props): ReactElement {
   const { draft, gesture: drag } = usePen(pen, viewport, live);
   const { widthPx, heightPx } = photo;

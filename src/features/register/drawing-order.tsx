@@ -24,7 +24,7 @@ interface Props {
   onDone: () => void;
 }
 
-/** The buttons stay under the thumb while the chosen drawing moves, so a long way is only more taps. */
+/** Reorders drawings. The buttons stay in place while the chosen one moves, for repeated taps. */
 export function DrawingOrder({ drawings, onDone }: Props): ReactElement {
   const store = useStore();
   const list = useRef<FlatList<Drawing>>(null);

@@ -13,7 +13,7 @@ import { space } from '@/ui/tokens';
 import { useRead } from '@/app-kit/queries/use-read';
 import { AmendmentCard } from './amendment-card';
 
-/** All of a project's, those of deleted welds included. */
+/** All of a project's amendments, those of deleted welds included. */
 export function AmendmentsScreen(): ReactElement {
   const amendments = useRead(listAmendments, useLocalSearchParams<{ projectId: Id }>().projectId);
   return (

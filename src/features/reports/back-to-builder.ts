@@ -10,7 +10,7 @@ export function BackToBuilder({ onBack }: { onBack: () => void }): null {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   useEffect(() => (isFocused ? interceptBrowserBack(goBack) : undefined), [isFocused]);
-  // Deleting the project goes to the list of projects, which is no step back.
+  // Only Back is intercepted, so that deleting the project can still leave the screen.
   usePreventRemove(isFocused, ({ data: { action } }) =>
     action.type === 'POP_TO' ? navigation.dispatch(action) : onBack(),
   );

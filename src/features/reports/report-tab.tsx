@@ -17,7 +17,7 @@ import { ReportPreview } from './report-preview';
 import { useGeneration } from './use-generation';
 import { useReportChoices, type Choosing, type ChoosingFor } from './use-report-choices';
 
-/** It stays mounted behind the other tabs, where it keeps the choices and reads nothing. */
+/** It stays mounted behind the other tabs to keep the choices, but runs no query there. */
 export function ReportTab({
   project,
   isShown,
@@ -25,7 +25,7 @@ export function ReportTab({
   project: Project;
   isShown: boolean;
 }): ReactElement {
-  // The key: nothing chosen or signed passes to another project or inspector.
+  // The key resets the choices and the signature for another project or inspector.
   return <KeptChoices key={`${project.id} ${project.inspectorId}`} {...{ project, isShown }} />;
 }
 

@@ -11,7 +11,7 @@ import { useStore } from '@/app-kit/queries/store-context';
 import { useRead } from '@/app-kit/queries/use-read';
 
 export interface Estimate {
-  /** False from a change of the choices until they have been counted. */
+  /** False while the estimate is being recomputed for changed choices. */
   isCurrent: boolean;
   weldCount: number;
   bytes: Record<ReportChoices['photoSize'], number>;
@@ -30,7 +30,7 @@ export function useEstimate(
     if (!sizes.has(path)) sizes.set(path, await files.size(path));
     return sizes.get(path) ?? null;
   }
-  // Without the choices that change no count, so that typing a number reads nothing.
+  // Ignores the choices that affect no count, so that typing a report number runs no query.
   const { number, signature, photoSize } = FULL_REPORT;
   const counted = { ...choices, number, signature, photoSize };
   const extent = useRead(getReportExtent, projectId, counted, today);

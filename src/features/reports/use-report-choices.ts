@@ -40,8 +40,8 @@ interface Defaults {
 export type ChoosingFor = (defaults: Defaults) => Choosing;
 
 /**
- * Keeps what the user changed in the builder, and gives the way to lay it over the defaults. The
- * signature in `choices` is always the one that the builder shows.
+ * Keeps the user's changes in the builder, and returns a function that merges them over the
+ * defaults. The signature in `choices` is always the one that the builder shows.
  */
 export function useReportChoices(): ChoosingFor {
   const hold = useStagedFiles();
@@ -67,7 +67,8 @@ export function useReportChoices(): ChoosingFor {
       here: drawn?.inspectorId === id ? drawn : null,
       none: null,
     }[wanted ?? 'saved'];
-    // A draft from before a restart keeps whatever has not been chosen since.
+    // Only explicit choices, so that a draft from before a restart is not compared with the
+    // defaults.
     const chosen: Partial<ReportChoices> = {
       ...(kind && { preset: presetOf(kind, today, statuses) }),
       ...changes,

@@ -14,9 +14,9 @@ import { useReadOnce } from '@/app-kit/queries/use-read';
 interface Props extends Omit<FieldProps, 'error'> {
   name: string;
   projectId: Id;
-  /** Required by the project anyway, so on and fixed. */
+  /** Stages that the project requires anyway, shown on and disabled. */
   inherited?: readonly string[];
-  /** In a form for several welds: required of only some, until the user taps them. */
+  /** In a bulk edit: stages that only some of the welds require, until the user taps them. */
   mixed?: { stages: string[]; onChange: (stages: string[]) => void };
 }
 

@@ -28,7 +28,7 @@ interface Props {
   onRemove: () => void;
 }
 
-/** One rule, folded once it is whole. */
+/** One rule's fields, folded once it is complete. */
 export function StageRuleFields({ projectId, index, field, onRemove }: Props): ReactElement | null {
   const rule = useWatch<ProjectStagesInput, 'stageRules'>({ name: 'stageRules' })[index];
   const inUse = useReadOnce(listValuesInUse, projectId, field);

@@ -43,7 +43,7 @@ function Question({
   const previews = useReadOnce(previewProjectStages, id, without);
   const awaiting = useReadOnce(countAwaiting, id, NO_FILTER);
   const answer = useAction((stages: ProjectStages) => {
-    // First, since iOS could not show a failure over this modal.
+    // Close first, since iOS cannot show a failure over this modal.
     onClose();
     return saveProjectStages(store, id, stages);
   });

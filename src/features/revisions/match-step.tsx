@@ -62,7 +62,7 @@ export function MatchStep({ older, newer, onMatch, onCancel }: Props): ReactElem
 
   function setPoint(): void {
     const [point, first] = [camera.middle(), points.at(-2)];
-    // The view fits after each point, so a second tap on the button must not set the next.
+    // The view resets after each point, so a second tap on the button zooms in and sets nothing.
     if (camera.live.get().zoom === 1) return camera.centreOn(point, AIMING_ZOOM);
     try {
       if (first) requireApart(drawing, first, point);

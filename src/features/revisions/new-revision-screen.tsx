@@ -29,7 +29,7 @@ export function NewRevisionScreen(): ReactElement {
   return <NewRevision drawingId={drawingId} source={useImportInput()} />;
 }
 
-/** What an import had settled before it turned out to be a revision. */
+/** What the user had chosen in an import before it turned out to be a revision. */
 interface Chosen {
   pageNumber: number;
   revision: string;
@@ -79,7 +79,7 @@ function PageChoice({
   source,
   chosen,
 }: Props & { source: DrawingSource; chosen?: Chosen }): ReactElement {
-  // Saving changes the drawing while this screen still shows, and would start another comparison.
+  // Frozen, since saving changes the drawing and would otherwise start another comparison.
   const [older] = useState(current);
   const { file, pdf } = source;
   const pageCount = pdf?.pageCount ?? 1;

@@ -32,13 +32,16 @@ export interface Differences {
   failure?: string;
   /** The welds around whose pins the drawing has changed. */
   affected: Weld[];
-  /** Of the pair's trial. */
+  /** How well each alignment in the pair's `trial` fits. */
   fits?: number[];
 }
 
 const UNDER_WAY: Differences = { affected: [] };
 
-/** In pixels. Lines that were rescaled or matched by hand lie further apart than those of a reprint. */
+/**
+ * Tolerance in pixels. Lines that were rescaled or matched by hand are further out than a
+ * reprint's.
+ */
 function slackFor({ older, newer, alignment }: SheetPair): number {
   const isUnmoved = alignment.every((term, at) => term === UNMOVED[at]);
   return isUnmoved && older.widthPx === newer.widthPx ? 1 : 2;
@@ -71,7 +74,7 @@ async function stageDifferences(
   };
 }
 
-/** The overlay of two sheets, in a file that lasts while `pair` stays the same. */
+/** Makes the overlay of two sheets, in a file that is kept until `pair` changes. */
 export function useDifferences(pair: SheetPair): Differences {
   const store = useStore();
   const [made, setMade] = useState<Differences & { pair: SheetPair }>();

@@ -12,7 +12,7 @@ export type { Done };
 /** The forms that act on many welds at once. */
 export const bulkScreen = createResultScreen<readonly Id[], Done>();
 
-/** After a restart the draft still knows the welds. */
+/** The selected weld IDs, from the caller or, after a restart, from the form's draft. */
 export function useBulkInput(): ScreenInput<readonly Id[], Done> | null {
   const weldIds = useDraftInput<Id[]>();
   const store = useStore();

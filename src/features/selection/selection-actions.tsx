@@ -18,7 +18,7 @@ interface Props {
   selection: Selection;
   /** The welds that the filter shows; undefined while they are being read. */
   shownIds: readonly Id[] | undefined;
-  /** Those that can be selected, once every save and search under way has ended. */
+  /** Lists the selectable welds, after waiting for any save or search under way. */
   listAll: () => Promise<readonly Id[]> | readonly Id[];
   onDone: (done: Done) => void;
 }
@@ -32,7 +32,7 @@ export function SelectionActions({
   onDone,
 }: Props): ReactElement {
   const isEmpty = !selection.ids?.size;
-  // A weld that a filter hides would be inspected or edited unseen.
+  // Deselects welds that the filter hides, so that none is changed without being shown.
   const { keepOnly } = selection;
   useEffect(() => shownIds && keepOnly(shownIds), [shownIds, keepOnly]);
   const selectAll = useAction(async () => selection.set(await listAll()));

@@ -17,7 +17,7 @@ export function HiddenSwitch(): ReactElement {
   );
 }
 
-/** Gives whether the label is gone. */
+/** Returns whether the label was deleted. */
 export async function confirmDeleteLabel(
   name: string,
   remove: () => Promise<void>,

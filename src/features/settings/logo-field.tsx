@@ -35,7 +35,7 @@ async function stageLogo(store: Store, file: PickedFile): Promise<StoredPath> {
 interface Props {
   path: StoredPath | null;
   onChange: (path: StoredPath | null) => void;
-  /** Is handed the work on a picked file, which Save waits for. */
+  /** Receives the processing of a picked file, so that Save can wait for it. */
   onWork: (work: Promise<void>) => void;
 }
 

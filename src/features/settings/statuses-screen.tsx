@@ -19,7 +19,7 @@ export function StatusesScreen(): ReactElement {
   const lastMove = useRef<Promise<unknown>>(undefined);
 
   async function move(id: Id, step: Step, earlier?: Promise<unknown>): Promise<void> {
-    // Quick taps take turns, or the second would be previewed against the order before the first.
+    // Moves are queued, or a quick second tap would be previewed against the old order.
     await Promise.allSettled([earlier]);
     const previews = await store.read(async (db) =>
       previewStatusLabels(db, id, movedStatuses(await listStatusLabels(db), id, step)),

@@ -12,7 +12,7 @@ const OPTIONS = { headerShown: false, presentation: PRESENTATION } as const;
 /** From iOS 26 a swipe anywhere goes back, which on a sheet is a pan. */
 const OVER_A_SHEET = { ...OPTIONS, fullScreenGestureEnabled: false };
 
-/** The stack of screens, which the drafts and the live reads follow. */
+/** The navigation stack. It reports each change to the draft store and the paused queries. */
 export function Screens(): ReactElement {
   const store = useStore();
   const client = useQueryClient();

@@ -1,7 +1,7 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
-// At import: by the first render the system may have taken the splash away already.
+// Called at import, since by the first render the system may have hidden the splash.
 void preventAutoHideAsync();
 
 export function useSplashUntil(isReady: boolean): void {

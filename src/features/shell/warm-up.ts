@@ -1,6 +1,6 @@
 import type { Store } from '@/data/store';
 
-// A screen's code first runs when the screen is first opened, which makes that tap the slowest.
+// Loaded ahead, since a screen's code otherwise first runs on the tap that opens it.
 const SCREENS = [
   (): unknown => require('../weld-detail/weld-screen'),
   (): unknown => require('../projects/project-screen'),
@@ -10,7 +10,7 @@ const SCREENS = [
 
 const PAUSE_MS = 200;
 
-/** Does what the first screen need not wait for, with room for taps between. Gives the way to stop. */
+/** Runs deferred launch work in steps, with pauses for taps. Returns a function that stops it. */
 export function warmUp(store: Store): () => void {
   // If this fails, the first write tries again and shows why.
   const clearUp = (): unknown => store.clearUp().catch(() => undefined);

@@ -4,6 +4,6 @@ import { createResultScreen } from '@/app-kit/navigation/screen-result';
 
 export const signatureScreen = createResultScreen<null, StoredPath>();
 
-/** Opens the pad. Gives the staged file, which the caller then holds, or null if left unsigned. */
+/** Opens the pad. Returns a staged file for the caller to hold, or null if left unsigned. */
 export const captureSignature = (): Promise<StoredPath | null> =>
   signatureScreen.open('/signature', null);

@@ -36,7 +36,7 @@ function ProjectRow({ project: { id, name, client } }: { project: Project }): Re
       detail={client}
       aria-label={`${name}, ${size}`}
       trailing={<Text variant="strong">{size}</Text>}
-      // Left open behind it, this screen would measure again at every save.
+      // Replaces this screen, which would otherwise measure every project again at each save.
       onPress={() => router.replace(`/projects/${id}`)}
     />
   );

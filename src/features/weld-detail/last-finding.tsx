@@ -18,7 +18,7 @@ import { size, space } from '@/ui/tokens';
 import { StageStrip } from '@/app-kit/labels/stage-strip';
 import type { QuickResult } from './quick-results';
 
-/** What keeps the weld open comes before anything later. */
+/** An open item is shown in preference to any later entry. */
 function findingOf({ weld, history, rules }: WeldDetail): string {
   const { openItems, hand, results } = currentResults(history, rules.openStatusIds);
   const line = openItems[0] ?? hand ?? results.at(-1);
@@ -45,7 +45,7 @@ interface Props {
   onUndo: () => void;
 }
 
-/** Of one height from weld to weld, so that the buttons under it stay put. */
+/** It has a fixed height, so that the buttons under it stay put from weld to weld. */
 export function LastFinding({ weld, detail, result, onUndo }: Props): ReactElement {
   return (
     <Row style={styles.row}>

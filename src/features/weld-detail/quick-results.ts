@@ -42,7 +42,7 @@ export function createQuickResults({ store, refresh, showFailure }: Services): Q
     for (const listener of listeners) listener();
   }
 
-  // The user may be several pins further on, and one message replaces another, so each names all.
+  // Each failure message lists every unsaved result, since it replaces the message before.
   let unsaved: string[] = [];
   async function report(what: string, error: unknown): Promise<void> {
     const named = (unsaved = [...unsaved, what]);

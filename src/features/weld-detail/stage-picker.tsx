@@ -20,11 +20,11 @@ import { useAction } from '@/app-kit/actions/use-action';
 interface Props {
   projectId: Id;
   stage: string;
-  /** The weld's own, which the user's list may lack. */
+  /** Stages that this weld uses, which the user's list may lack. */
   inUse: readonly StageResult[];
 }
 
-/** Shows the stage in hand, and changes it. */
+/** Shows and changes the stage in hand: the stage that one-tap results are recorded under. */
 export function StagePicker({ projectId, stage, inUse }: Props): ReactElement {
   const store = useStore();
   const listed = useLabels().pickLists.method;

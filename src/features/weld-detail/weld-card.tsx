@@ -30,13 +30,13 @@ export type CardWeld = Pick<Weld, 'id' | 'code' | 'statusId' | 'stages'>;
 export interface WeldCardProps {
   projectId: Id;
   weld: CardWeld;
-  /** Comes a moment after the weld. */
+  /** Undefined until it has been read, a moment after the weld shows. */
   detail: WeldDetail | undefined;
   stage: string;
   results: QuickResults;
 }
 
-/** A result is no longer news once the weld's history has moved on. */
+/** Whether the quick result is still the last thing that happened to the weld. */
 function isStillLast(
   result: QuickResult,
   { weld, detail }: Pick<WeldCardProps, 'weld' | 'detail'>,
@@ -50,7 +50,7 @@ function isStillLast(
   return entry?.editedAt === null && entry.sequence + 1 === nextSequence(entries, byHand);
 }
 
-/** The first part of Weld detail: where the weld stands, and a button for each disposition. */
+/** The first part of Weld detail: the weld's status, and a button for each disposition. */
 export function WeldCard({ projectId, weld, detail, stage, results }: WeldCardProps): ReactElement {
   const store = useStore();
   const { dispositions, statuses } = useLabels();

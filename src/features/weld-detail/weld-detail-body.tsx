@@ -14,13 +14,14 @@ interface Props extends WeldCardProps {
   children?: ReactNode;
 }
 
-/** The card, and under it the record, which is drawn after the card and gives way to taps. */
+/** The card, and under it the record, whose rendering is deferred. */
 export function WeldDetailBody({ onDeleted, isOnMap, children, ...card }: Props): ReactElement {
   const { id, statusId } = card.weld;
   const detail = useDeferredValue(card.detail, null);
   const scroller = useRef<ScrollView>(null);
   const isScrolled = useRef(false);
-  // A cut-out or a hand-set status is asked for at the foot, and shows at the top.
+  // Scrolls to the top, where a cut-out or a hand-set status shows; their buttons are at the
+  // bottom.
   useEffect(() => {
     if (isScrolled.current) scroller.current?.scrollTo({ y: 0, animated: false });
   }, [id, statusId]);

@@ -19,7 +19,7 @@ export function WeldPanel({
   const card = useStoredWeld(weldId);
   if (card === null) return null;
   return (
-    // Its place is kept while the next weld is read, so that nothing beside it moves.
+    // The panel keeps its space while the next weld is read, so that nothing beside it moves.
     <View style={panelStyles.beside}>
       {card && (
         <>

@@ -11,7 +11,7 @@ import { useLogExport } from './use-log-export';
 
 interface Props {
   projectId: Id;
-  /** The list's, which an export follows. */
+  /** The list's filter, which an export follows. */
   getFilter: () => WeldFilter;
   onImport?: () => void;
 }

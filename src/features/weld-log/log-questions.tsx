@@ -81,7 +81,7 @@ function ResultWords({ draft, dispositions }: Props): ReactElement {
   );
 }
 
-/** What the file leaves open. No answer is ever preselected, unless the user gave it before. */
+/** Questions that the file raises. No answer is preselected, unless the user gave it before. */
 export function LogQuestions({ draft, dispositions }: Props): ReactElement {
   const { reading, plan, options, choices } = draft;
   const { dateQuestion, repeatQuestion, hiddenCount, notices, words } = reading;

@@ -17,9 +17,9 @@ import {
 /** A log as the user has corrected it so far, and what importing that would do. */
 export interface LogDraft extends Omit<Answers, 'given'>, Omit<Outcome, 'answers'> {
   choices: ImportChoices;
-  /** An answer shows at once, and the reading and the plan of a long log follow. */
+  /** True while the rows and the plan are catching up with the latest answer. */
   isBehind: boolean;
-  /** Why they cannot follow. */
+  /** Why the plan could not be updated. */
   failure?: string;
   openQuestions: number;
   setLayout(layout: Layout): void;
@@ -57,7 +57,7 @@ export function useLogDraft(log: OpenedLog): LogDraft {
     isBehind: outcome.answers !== answers,
     failure: failed?.answers === answers ? failed.cause : undefined,
     openQuestions: unanswered.filter(Boolean).length,
-    // Answers about one sheet say nothing of another, and with other columns other rows differ.
+    // Answers do not carry over to another worksheet, and other columns raise other questions.
     setLayout: (next) =>
       setAnswers((old) =>
         next.table === old.layout.table

@@ -38,7 +38,7 @@ async function openWithinLimits(
 
 export function closeSource({ file, pdf }: DrawingSource): void {
   pdf?.close();
-  // The system clears its cache folder in the end.
+  // If this fails, the system clears its cache folder eventually.
   file.release().catch(() => undefined);
 }
 

@@ -43,7 +43,7 @@ const turns = createReadWriteLock();
 
 /**
  * Checks a picked file and makes one JPEG per size: upright, opaque, without metadata and never
- * enlarged. Pictures take turns, so that only one is ever decoded in memory. A bad file is a
+ * enlarged. Calls are queued, so that only one picture is decoded in memory. A bad file throws a
  * `Refusal` that names it.
  */
 export function shrinkPicture<const Sizes extends readonly CopySize[]>(

@@ -7,9 +7,9 @@ import type { CalendarDate } from '@/lib/dates';
 
 export interface KnownLog {
   fileName: string;
-  /** One for each sheet, the likeliest first. */
+  /** One for each worksheet, the likeliest first. */
   layouts: RankedLayout[];
-  /** That sheet with all others of its headings, if there are any. */
+  /** The likeliest worksheet joined with all others that have its headings, if there are any. */
   together: Layout | null;
   target: ImportTarget;
   saved: ReadonlyMap<string, SavedMapping>;

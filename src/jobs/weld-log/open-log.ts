@@ -14,7 +14,7 @@ import type { KnownLog } from './known-log';
 import { noAnswers, previewImport, type Outcome } from './preview-import';
 
 export interface OpenedLog extends KnownLog {
-  /** For the likeliest sheet, before any answer. */
+  /** The preview of the likeliest worksheet, before any answer. */
   first: Outcome;
 }
 

@@ -35,7 +35,7 @@ export function choicesOf(
   return { ...given, meanings };
 }
 
-/** The rows are read again only if the answers about them differ from those of `last`. */
+/** Plans the import. It reuses the rows of `last` if the layout and options are unchanged. */
 export async function previewImport(
   log: KnownLog,
   answers: Answers,

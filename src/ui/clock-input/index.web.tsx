@@ -9,7 +9,7 @@ import type { ClockInputProps } from './types';
 /** The browser's own date or time field. */
 export function ClockInput({ label, mode, value, onChange }: ClockInputProps): ReactElement {
   const input = useRef<HTMLInputElement>(null);
-  // To the page a half-typed field is empty: it sends no change, and React sees nothing to clear.
+  // A half-typed field reads as empty: it fires no change event, and React sees nothing to clear.
   function report({ currentTarget: field }: { currentTarget: HTMLInputElement }): void {
     const typed = field.validity.badInput ? HALF_TYPED : field.value;
     if (typed !== value) onChange(typed);

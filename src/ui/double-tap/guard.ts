@@ -15,8 +15,8 @@ interface Touch extends Point {
 const isNear = (one: Point, other: Point): boolean => distance(one, other) <= DOUBLE_TAP_DP;
 
 /**
- * Refuses the second half of a double tap, whatever has come up under the finger. Every tap that it
- * lets through is taken to have saved something or changed the screen, so no control has to say so.
+ * Ignores the second tap of a double tap, whichever control is under the finger by then. It assumes
+ * that every accepted tap saved something or changed the screen, so controls need not opt in.
  */
 export class DoubleTapGuard {
   /** Newest first. */
@@ -37,7 +37,9 @@ export class DoubleTapGuard {
     return touch !== undefined && this.followsAction(touch);
   }
 
-  /** `repeatable` names a control that may be pressed again at once. No other may in its place. */
+  /**
+   * Whether a press counts. `repeatable` identifies a control that takes both taps of a double tap.
+   */
   admitPress(time: number, repeatable?: string): boolean {
     const [touch] = this.touches;
     // Some screen readers send a mouse's click with no touch before it.
@@ -45,7 +47,7 @@ export class DoubleTapGuard {
     return !isByTouch || this.admit(touch, repeatable);
   }
 
-  /** A gesture carries no time, so its touch is found by where it began in the window. */
+  /** Whether a gesture counts. It has no timestamp, so its touch is found by where it began. */
   admitGesture(start: Point): boolean {
     const touch = this.touches.find((each) => isNear(each, start));
     return !touch || this.admit(touch);
@@ -58,7 +60,10 @@ export class DoubleTapGuard {
     return true;
   }
 
-  /** Also true of the touch that acted, which must not act again on what it has opened. */
+  /**
+   * Whether it is close in place and time to the last accepted touch. That touch itself counts, so
+   * that it cannot also press what it has opened.
+   */
   private followsAction(touch: Touch): boolean {
     const first = this.acted?.touch;
     if (!first || !isNear(first, touch)) return false;

@@ -15,7 +15,7 @@ function down(event: GestureResponderEvent): void {
 
 const up = (event: GestureResponderEvent): void => doubleTapGuard.touchUp(timeOf(event));
 
-/** Else a field that has come up under the finger would take the caret, or its text be selected. */
+/** Stops a field that has just appeared under the finger from taking the focus or a selection. */
 function keepFocus(event: GestureResponderEvent): void {
   if (doubleTapGuard.isInSecondTap()) event.preventDefault();
 }

@@ -3,5 +3,5 @@ export interface TypeStyle {
   lineHeight: number;
 }
 
-/** A type style at the user's text size, which `limit` holds back as `maxFontSizeMultiplier` does. */
+/** Scales a type style to the user's text size. `limit` caps it, like `maxFontSizeMultiplier`. */
 export type AtTextScale = <Style extends TypeStyle>(style: Style, limit?: number) => Style;

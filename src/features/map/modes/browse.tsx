@@ -14,7 +14,7 @@ const FIRST_STEP = 'Press and hold a joint to pin a weld. For many, use Quick pi
 export function browse(map: MapTools): Behaviour {
   const toPlace = map.placer.queue?.order.length ?? 0;
   const { hasPins, undoOffer } = map;
-  // Pinning a weld that the log has brought already would make a second one.
+  // Points to Place where logged welds await pins, since a new pin would duplicate one.
   const firstStep =
     toPlace > 0
       ? `${countOf(toPlace, 'weld')} to pin here. Tap Place, then each joint.`
@@ -24,7 +24,7 @@ export function browse(map: MapTools): Behaviour {
     input: {
       onTap: (touch) => map.pickAt(touch, map.openWeld),
       onHold(touch) {
-        // A gloved tap is often slow.
+        // A slow gloved tap arrives as a hold, so a hold on a pin opens its weld too.
         if (touch.welds.length > 0) map.pickAt(touch, map.openWeld);
         else if (touch.place) map.addWeld(touch.place);
       },

@@ -40,7 +40,7 @@ export interface MapTools extends Arranging {
   setMode(mode: Mode): void;
   openWeld(weld: MapWeld): void;
   addWeld(place: Point): void;
-  /** Settles which of the welds under a finger is meant, asking if there are several. */
+  /** Picks the weld under a touch, asking which if there are several. */
   pickAt(touch: Touch, then: (weld: MapWeld) => void): void;
   pickFrom(title: string, welds: MapWeld[], then: (weld: MapWeld) => void): void;
 }
@@ -52,7 +52,7 @@ export interface Behaviour {
   bar: ReactNode;
   /** A button that floats beside those for zoom. */
   offer?: ReactNode;
-  /** Over the sheet, so only for what soon goes. */
+  /** Shown over the sheet, so use it only for short-lived hints. */
   hint?: string;
   /** In place of the legend. */
   prompt?: Prompt;

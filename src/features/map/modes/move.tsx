@@ -63,7 +63,7 @@ export function move(map: MapTools, part: PinPart): Behaviour {
   };
 }
 
-/** Move mode's way for gloves and keyboards: one weld, by crosshair. */
+/** Moves one weld by crosshair instead of by dragging, for gloves and keyboards. */
 export function aim(map: MapTools, part: PinPart, weld: MapWeld): Behaviour {
   const now = arrangementOf(weld);
   const leave = (): void => map.setMode({ kind: 'move', part });

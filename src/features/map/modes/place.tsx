@@ -84,7 +84,7 @@ export function queue({ placer, ...map }: MapTools): Behaviour {
     input: { onTap: (touch) => touch.place && placer.put(touch.place) },
     offer: (
       <Stack gap="s">
-        {/* A weld that is on no drawing may well belong on another. */}
+        {/* Offers the next drawing when the welds left have none, since they may belong on another. */}
         {waiting.every(({ drawingId }) => !drawingId) && <NextDrawing drawing={map.drawing} />}
         {hasOthers && (
           <Button

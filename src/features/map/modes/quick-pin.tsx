@@ -8,7 +8,7 @@ import { NextWeldStrip } from '../quick-pin/next-weld-strip';
 import type { Behaviour, MapTools } from './mode';
 import { WorkTools } from './work-tools';
 
-/** One tap a weld. Its bar is laid out like Browse's, so nothing moves as it starts. */
+/** Each tap adds a weld. The bar is laid out like Browse's, so nothing moves when the mode starts. */
 export function quickPin(map: MapTools): Behaviour {
   const { run, next, pins } = map.quickPin;
   const last = pins.at(-1);

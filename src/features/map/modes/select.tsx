@@ -18,7 +18,7 @@ export function select(map: MapTools, isBoxing: boolean): Behaviour {
     ids,
     set: (next) => (next ? map.selection.set(next) : map.setMode(BROWSE)),
   };
-  /** Never a weld that the filter hides or that has no pin: it would be inspected unseen. */
+  /** Leaves out filtered and unpinned welds, so that none is inspected without being shown. */
   const idsIn = (box: Box): Id[] =>
     map.shown.flatMap((weld) => {
       const place = pinPlace(weld);

@@ -47,7 +47,10 @@ function NextWeldForm({ projectId, drawingId, next, onDone }: Props): ReactEleme
   const [withPersonal, setWithPersonal] = useState(next.withPersonal);
   const [refills, setRefills] = useState(0);
 
-  /** On fills in the last weld's; off takes them out again. What the user typed here stays. */
+  /**
+   * Switching on copies the last weld's welders, heats and date; off clears them. Typed values
+   * stay.
+   */
   function switchPersonal(isOn: boolean): void {
     setWithPersonal(isOn);
     const now = weldInput.safeParse(form.getValues()).data;
@@ -88,7 +91,7 @@ function NextWeldForm({ projectId, drawingId, next, onDone }: Props): ReactEleme
         isOn={withPersonal}
         onChange={switchPersonal}
       />
-      {/* The key opens the fold over values that the switch has just filled in. */}
+      {/* The key remounts the fields, so that their fold opens on the values just filled in. */}
       <FactFields key={refills} projectId={projectId} />
     </FormScreen>
   );

@@ -33,7 +33,7 @@ interface Props {
   next: NextWeld;
 }
 
-/** What the next tap records, so that nothing is carried over unseen. */
+/** Shows what the next tap records, so that no value is carried over without the user seeing it. */
 export function NextWeldStrip({ drawing: { id, projectId }, run, next }: Props): ReactElement {
   const change = useAction(async () => {
     const changed = await nextWeldScreen.open(`/drawings/${id}/next-weld`, { projectId, next });

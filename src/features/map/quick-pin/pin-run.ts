@@ -9,7 +9,7 @@ import { nextWeldId } from '@/domain/welds/weld-ids';
 
 /** What the next tap will make. */
 export interface NextWeld {
-  /** A forecast unless the user chose it: the transaction has the last word. */
+  /** Only a prediction unless the user chose it: the transaction assigns the final ID. */
   code: string;
   isCodeChosen: boolean;
   facts: WeldFacts;
@@ -26,13 +26,13 @@ export interface RunState {
   next: NextWeld | null;
   /** This run's pins, oldest first, saved or about to be. */
   pins: readonly Tapped[];
-  /** Taken back, and perhaps not yet deleted. */
+  /** Pins that were undone, and perhaps not yet deleted. */
   undoneIds: readonly Id[];
 }
 
 export interface RunServices {
   store: Store;
-  /** Gives null where a free limit stopped the work and the user bought nothing. */
+  /** Returns null where a free limit stopped the work and the user bought nothing. */
   withPaywall<Result>(work: () => Promise<Result>): Promise<{ result: Result } | null>;
   showFailure(error: unknown): Promise<void>;
 }
@@ -40,7 +40,7 @@ export interface RunServices {
 /** The save starts only once the pin has had the time to be drawn. */
 const DRAWING_MS = 50;
 
-/** All runs save in one line, so that the IDs of a sheet follow those of the sheet before. */
+/** All runs share one save queue, so that a sheet's IDs follow those of the sheet before. */
 const lastTurns = new WeakMap<Store, Promise<void>>();
 
 const inputOf = ({ id, place, facts, code, isCodeChosen }: Tapped): QuickPinInput => ({
@@ -50,7 +50,7 @@ const inputOf = ({ id, place, facts, code, isCodeChosen }: Tapped): QuickPinInpu
   code: isCodeChosen ? code : null,
 });
 
-/** Quick pin's taps: each shows at once and is saved in its turn, however fast they come. */
+/** A series of Quick pin taps. Each shows at once and is saved in order, however fast they come. */
 export class PinRun {
   state: RunState = { next: null, pins: [], undoneIds: [] };
   private readonly savedIds = new Set<Id>();
@@ -78,7 +78,7 @@ export class PinRun {
     this.begun = this.settled().then(read).catch(this.services.showFailure);
   }
 
-  /** Undo ends here, since the welds can now be opened and given entries. */
+  /** Ends the run and its Undo, since the welds can now be opened and given entries. */
   end(): void {
     this.begun = this.settled().then(() => this.set({ pins: [], undoneIds: [] }));
   }
@@ -107,7 +107,7 @@ export class PinRun {
   undo(): void {
     const last = this.state.pins.at(-1);
     if (!last) return;
-    // A later tap may take this one's ID, and so must be saved after it has gone.
+    // Starts a new batch, since a later tap may reuse this pin's ID and must wait for its deletion.
     this.waiting = undefined;
     this.backTo(last.id);
     this.set({ undoneIds: [...this.state.undoneIds, last.id] });
@@ -134,7 +134,7 @@ export class PinRun {
     });
   }
 
-  /** The taps behind a refused one go with it, so that the user is told once. */
+  /** A refused tap also removes those queued after it, so that the user is told once. */
   private async saveOrTakeBack(tapped: Tapped): Promise<void> {
     try {
       await this.services.withPaywall(() => this.save([tapped]));
@@ -153,7 +153,7 @@ export class PinRun {
     if (next && isForecastWrong && !next.isCodeChosen) this.setNext({ ...next, code: nextCode });
   }
 
-  /** To how things stood just before that pin. */
+  /** Restores the state from just before that pin. */
   private backTo(id: Id): void {
     const { pins } = this.state;
     const index = pins.findIndex((pin) => pin.id === id);

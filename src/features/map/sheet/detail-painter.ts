@@ -1,7 +1,9 @@
 import type { Detail } from './sheet-detail';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 
-/** Longer than the pins wait, so that they are drawn first, and a pause between swipes starts nothing. */
+/**
+ * Longer than the pins' delay, so that they redraw first and a pause between swipes starts nothing.
+ */
 const REST_MS = 250;
 
 export interface Tile extends Detail {
@@ -27,7 +29,10 @@ export class DetailPainter {
 
   constructor(private readonly options: Options) {}
 
-  /** The view has moved, which ends any work for the last one. `wanted` is asked when it rests. */
+  /**
+   * Call it when the view moves. It cancels the current render, and calls `wanted` once the view
+   * rests.
+   */
   follow(wanted: () => Detail | null): void {
     this.cancel();
     this.timer = setTimeout(() => void this.paint(wanted()), REST_MS);
@@ -55,7 +60,7 @@ export class DetailPainter {
     if (!detail || this.hasFailed) return show(null);
     const { signal } = (this.job = new AbortController());
     try {
-      // Not before it is needed, so that opening a sheet loads no PDF code.
+      // Opened lazily, so that opening a sheet loads no PDF code.
       const pdf = await (this.opening ??= this.options.open(this.lifetime.signal));
       const { region, pixels: within } = detail;
       const { uri } = await pdf.picture(
@@ -64,7 +69,7 @@ export class DetailPainter {
       );
       if (!signal.aborted) show({ ...detail, id: ++this.lastId, uri });
     } catch {
-      // The stored picture shows the same drawing, and a page that ran out of memory would again.
+      // No retry: the stored picture still shows, and a page that ran out of memory would again.
       if (!signal.aborted) this.hasFailed = true;
     }
   }
