@@ -18,7 +18,7 @@ const WITH_DOM = [
   'src/platform/pictures/canvas.ts',
 ];
 
-/** These run in plain Node as well as on a phone, and are handed the platform's services. */
+/** These run in plain Node as well as on a phone, and take the platform's services as arguments. */
 const CORE = ['jobs', 'data', 'report', 'exchange', 'domain', 'lib'];
 
 /** From the top down. Each may import only those below it, and those of its own rank. */

@@ -35,7 +35,7 @@ function workerSource() {
   }).outputFiles[0].text;
 }
 
-/** Gives the path of the module, written anew only where it would differ. */
+/** Returns the path of the module, written anew only where it would differ. */
 function packPdfjsResources() {
   const files = {};
   for (const [folder, pattern] of Object.entries(NEEDED)) {

@@ -1,5 +1,5 @@
 // What Node or a browser has, and a phone cannot be relied on to have. ESLint refuses these in the
-// app's own code, and phone-tests takes them away from its libraries too.
+// app's own code, and tests/phone takes them away from its libraries too.
 
 exports.MISSING_GLOBALS = [
   'Atomics',

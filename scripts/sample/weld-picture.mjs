@@ -12,7 +12,7 @@ const cross = ([a, b, c], [d, e, f]) => [b * f - c * e, c * d - a * f, a * e - b
 const inJoint = ([x, out, up]) => [x, (up - out) / Math.SQRT2, (up + out) / Math.SQRT2];
 const [UP, LAMP] = [inJoint([0, 0, 1]), unit(inJoint([-0.62, 0.42, 0.66]))];
 
-/** Paints on a 160 mm square, and gives the ink's cover at any point of it. */
+/** Paints on a 160 mm square, and returns the ink's cover at any point of it. */
 function stencil(paint) {
   const side = 160 * TEXELS;
   const pen = new OffscreenCanvas(side, side).getContext('2d');

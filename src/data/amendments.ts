@@ -52,8 +52,8 @@ export const AMENDMENT_TRIGGERS = WATCHED.flatMap(([owner, column, events]) => {
 });
 
 /**
- * Takes the welds' present values as the printed ones. For pins that only followed their joints to
- * another revision of the sheet: the drawing register says that once, for all of them.
+ * Records the welds' current values as printed, with no amendment. Use it for pins that only
+ * followed their joints to another revision, which the drawing register reports once for all.
  */
 export async function acceptAsPrinted(db: Db, weldIds: readonly Id[]): Promise<void> {
   const printed = await db
@@ -77,7 +77,7 @@ function keepAsPrinted(db: Db, current: Map<Id, Described>): Promise<void> {
   );
 }
 
-/** Adds the welds' present filter values to those that were kept, and gives the result. */
+/** Adds the welds' present filter values to those that were kept, and returns the result. */
 async function extendFilterValues(
   db: Db,
   weldIds: readonly Id[],
@@ -95,7 +95,7 @@ async function extendFilterValues(
   return new Map(rows.map(({ id, filterValues }) => [id, filterValues]));
 }
 
-/** Ends every transaction. A save that changed no value leaves nothing. */
+/** Runs at the end of every transaction. A save that changed no value adds no amendment. */
 export async function recordAmendments(
   db: Db,
   services: Pick<StoreServices, 'newId' | 'now'>,
@@ -138,6 +138,6 @@ export async function recordAmendments(
 
   const gone = kept.flatMap(({ id }) => (current.has(id) ? [] : id));
   await db.delete(printedRecords).where(isOneOf(printedRecords.id, gone));
-  // Those of a renamed weld's entries too, so that a later deletion names it rightly.
+  // Updates a renamed weld's entries too, so that a later deletion uses the new name.
   await keepAsPrinted(db, current);
 }

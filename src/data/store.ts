@@ -7,7 +7,7 @@ import type { FileStore } from '@/platform/files/types';
 
 export type Db = SqliteRemoteDatabase;
 
-/** Takes back the command that gave it, as one more command. */
+/** Reverses the command that returned it, in a transaction of its own. */
 export type Undo = () => Promise<void>;
 
 export interface WriteOptions {
@@ -25,16 +25,16 @@ export interface StoreServices {
 }
 
 /**
- * A query is `(db, …) => rows` and runs through `read`. A command is `(store, input) => result`
- * and calls `write` once. Neither may call the store from inside its turn, which would hang.
- * Either may send its reads together; writes go one by one, so that none follows a rollback.
+ * A query is `(db, …) => rows` and runs through `read`. A command is `(store, input) => result` and
+ * calls `write` once. Neither may call the store while it holds the lock, which would deadlock.
+ * Reads may be sent together; send writes one by one, so that none follows a rollback.
  */
 export interface Store extends Omit<StoreServices, 'connection'> {
   read<Result>(query: (db: Db) => Promise<Result>): Promise<Result>;
-  /** One transaction, amendments included. Files that it leaves without a record go afterwards. */
+  /** One transaction, amendments included. Files that it leaves without a record are then deleted. */
   write<Result>(change: (db: Db) => Promise<Result>, options?: WriteOptions): Promise<Result>;
-  /** A `write` that changes nothing a screen shows, so none reads again. */
+  /** A `write` after which no query refetches. Use it for changes that no screen shows. */
   writeWithoutRefresh: Store['write'];
-  /** Clears what an earlier run left behind. The first write does, if nothing has asked before. */
+  /** Clears what an earlier run left behind. The first write calls it if nothing has yet. */
   clearUp(): Promise<void>;
 }

@@ -22,7 +22,7 @@ const CHECKSUM_FOLLOWS = { flag: 4 as number } as Pick<ZipInputFile, 'flag'>;
 const [EARLIEST, LATEST] = [Date.UTC(1980, 0, 2), Date.UTC(2099, 0, 1)];
 
 export interface ZipWriter {
-  /** Gives the member's CRC-32. One member is added at a time. */
+  /** Returns the member's CRC-32. One member is added at a time. */
   add(name: string, source: ByteSource, advance?: Advance): Promise<number>;
   close(): Promise<void>;
 }

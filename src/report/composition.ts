@@ -11,7 +11,7 @@ import type { Bookmark } from './pdf/bookmarks';
 import type { PdfFile } from './pdf/pdf-file';
 import type { LoadPicture, ReadFile } from './pdf/pictures';
 
-/** What every section is handed. */
+/** The context that every section receives. */
 export interface Composition extends LookUps {
   snapshot: ReportSnapshot;
   file: PdfFile;
@@ -27,11 +27,11 @@ export interface Composition extends LookUps {
   /** Where each pinned weld has its balloon. The maps fill it in, for the sections after them. */
   mapPlaces: Map<Id, MapPlace>;
   names: Names;
-  /** The height of the closing sections, if only they follow the one being written; else 0. */
+  /** The height of the closing sections if only they follow the current one; otherwise 0. */
   closingHeight(): number;
-  /** Counts work as done, and lets the disk, the screen and Cancel have a turn. */
+  /** Counts work as done, and yields for disk writes, rendering and Cancel. */
   advance(work: number): Promise<void>;
-  /** The same turn, amid work that is not counted. */
+  /** Yields as `advance` does, without counting any work. */
   progress(): Promise<void>;
 }
 
@@ -42,7 +42,7 @@ export interface Section {
   isWanted?(snapshot: ReportSnapshot): boolean;
   /** The sum of what `write` passes to `advance`; a table row counts 1. */
   work(snapshot: ReportSnapshot): number;
-  /** Its height, where it is too slight to start the last page without the end of what precedes it. */
+  /** The height of a closing section: one too short to start the last page alone. */
   closingHeight?(composition: Composition): number | null;
   bookmarks?(snapshot: ReportSnapshot): Bookmark[];
   write(composition: Composition): Promise<void>;

@@ -2,11 +2,11 @@ import type { Drawing, Id, StatusLabel, Weld } from '@/domain/records';
 import { mappedDrawings, type Relative, type ReportSnapshot } from '@/domain/reports/report';
 import { withCutOut } from '@/domain/statuses/fixed-statuses';
 
-/** A snapshot's records by ID, since a search for each weld would cost the square of the job. */
+/** A snapshot's records by ID, since searching for each weld would take quadratic time. */
 export interface LookUps {
   /** Whether a link can lead to that weld. */
   hasWeld(id: Id): boolean;
-  /** A status, or a line of its own. */
+  /** One of the user's statuses, or Cut out. */
   status(id: Id): StatusLabel;
   drawing(id: Id | null): Drawing | undefined;
   hasMap(drawingId: Id): boolean;

@@ -86,7 +86,7 @@ function closingHeightOf(sections: readonly Section[], composition: Composition)
   return sum;
 }
 
-/** Streams the report to `write`, and gives its number of pages. */
+/** Streams the report to `write`, and returns its number of pages. */
 export async function writeReport(
   snapshot: ReportSnapshot,
   { fonts, read, write, signal, onProgress }: ReportServices,

@@ -23,7 +23,7 @@ function openPicker(mode: 'date' | 'time', value: string) {
   const timeZone = picker.timeZoneName ?? 'Europe/Istanbul';
   return {
     time: picker.value.toLocaleTimeString('en-GB', { timeZone, timeStyle: 'short' }),
-    /** Gives what the form is told. */
+    /** Returns what the form is told. */
     moveOn(hours: number) {
       act(() => picker.onValueChange({}, new Date(picker.value.getTime() + hours * 3_600_000)));
       if (!isAndroid) tap(screen.getByText('Done'));

@@ -12,7 +12,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 jest.useFakeTimers();
 
-/** Shortens a list, and gives the layout event that its last row still had on the way. */
+/** Shortens a list, and returns the layout event that its last row still had on the way. */
 function lateLayoutIn(List: typeof LongList) {
   const list = (data: string[]) => (
     <List data={data} renderItem={({ item }) => <Text>{item}</Text>} />

@@ -1,4 +1,4 @@
-// What the reports' recipients have in their hands. It reads plain rows, and uses neither
+// An independent model of what issued reports printed. It reads plain rows, and uses neither
 // `printed_records` nor the code that describes and compares records for the app's amendments.
 import { ok } from 'node:assert';
 
@@ -13,7 +13,7 @@ interface RecordState {
   values: string;
   /** Compared only on one sheet: the register, not an amendment, says that pins followed a revision. */
   pin?: { sheet: string; place: string };
-  /** An entry's copy of its weld's welders. The weld's amendment answers for a correction of them. */
+  /** An entry's copy of its weld's welders. The weld's amendment covers a correction of them. */
   welders?: string;
 }
 
@@ -131,7 +131,7 @@ export class PrintedModel {
     });
   }
 
-  /** A restored copy's reports answer for the copy's own records. */
+  /** A restored copy's reports count as having printed the copy's own records. */
   noteCopies(newIds: ReadonlyMap<string, string>) {
     for (const [id, newId] of newIds) {
       const text = JSON.stringify(this.papers.get(id));

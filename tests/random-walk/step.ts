@@ -26,7 +26,7 @@ export interface Walk {
   relaunch(): Promise<void>;
 }
 
-/** How often it is chosen, and what it does. A `Refusal` is an answer like any other. */
+/** How often a step is chosen, and what it does. A `Refusal` is a valid outcome. */
 export type Steps = Record<string, [weight: number, take: (walk: Walk) => Promise<unknown>]>;
 
 /** Thrown before a step has changed anything, so that another is chosen. */

@@ -26,7 +26,7 @@ function allFit(rows: readonly BackupRow[], column: SQLiteColumn): boolean {
   });
 }
 
-/** Every row has its table's shape, and all that it points to is in the backup too. */
+/** Checks that every row has its table's shape, and that all it refers to is in the backup. */
 export async function checkRecords(records: BackupRecords, progress: Progress): Promise<void> {
   const absent = [...SHARED_TABLES, ...PROJECT_TABLES]
     .map(getTableName)

@@ -10,7 +10,7 @@ import { PROJECT_TABLES, rowsOf, rowsOfProjects } from '../schema/backup-tables'
 
 /**
  * New IDs throughout the clashing projects, so that a copy shares no record with the project on the
- * device. The others keep theirs, by which the next restore knows them. Gives the copies.
+ * device. The others keep theirs, by which the next restore knows them. Returns the copies.
  */
 export async function makeCopies(
   store: Store,
@@ -24,7 +24,7 @@ export async function makeCopies(
       ({ id }) => id,
     ),
     ...rowsOfProjects(records, drawings, clashing).map(({ revisionId }) => revisionId),
-    // The device may still have a record that is deleted in the backup.
+    // Amendments can name a record that is deleted in the backup but still on the device.
     ...rowsOfProjects(records, amendments, clashing).flatMap((row) => [row.weldId, row.recordId]),
   ].filter(Boolean);
   const newIds = new Map(await mapInSlices(ids, progress, (id) => [id, store.newId()] as const));
@@ -34,7 +34,7 @@ export async function makeCopies(
   return clashing.map(copyOf);
 }
 
-/** No two cards are alike: each copy gets a name of its own, and a second sample is a plain copy. */
+/** Gives each copy a unique name, and makes a second sample an ordinary project. */
 export async function nameCopies(
   db: Db,
   records: BackupRecords,

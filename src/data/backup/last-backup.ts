@@ -4,7 +4,7 @@ import type { Project } from '@/domain/records';
 import { lastBackups } from '../schema';
 import type { Db } from '../store';
 
-/** Notes how far each project had got when it was backed up. */
+/** Records each project's `changeCount` at the time of the backup. */
 export async function noteBackup(
   db: Db,
   projects: readonly Project[],

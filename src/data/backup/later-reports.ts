@@ -1,5 +1,5 @@
-// A report that went out stays out. Replace takes a project back in time, but not what it has issued:
-// where the backup lacks a report, the device's amendments stay too, and the step back adds its own.
+// Replace takes a project back in time, but must keep what it has issued. Where the backup lacks an
+// issued report, that report and the device's amendments stay, and the restore adds its own.
 import { and, getTableName, isNotNull, sql } from 'drizzle-orm';
 
 import { changesBetween, type Amendment } from '@/domain/reports/amendment';
@@ -26,7 +26,10 @@ const union = (a: readonly string[] = [], b: readonly string[] = []): string[] =
   ...new Set([...a, ...b]),
 ];
 
-/** Adds those reports to the records, with all that their projects have printed and amended. */
+/**
+ * Adds reports issued since the backup to `records`, with their projects' printed records and
+ * amendments.
+ */
 export async function addLaterReports(
   db: Db,
   records: BackupRecords,

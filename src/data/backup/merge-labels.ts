@@ -71,7 +71,10 @@ export async function planLabels(
   };
 }
 
-/** A result word whose disposition is gone, or sets another status here, is asked again. */
+/**
+ * Forgets a result word whose disposition is gone or sets another status here, so it is asked
+ * again.
+ */
 function relinkMappings(records: BackupRecords, plan: LabelPlan): void {
   const sameMeaning = new Map([['', '']]);
   for (const { id, statusId } of rowsOf(records, dispositions)) {
@@ -89,7 +92,7 @@ function relinkMappings(records: BackupRecords, plan: LabelPlan): void {
   }
 }
 
-/** Saves the planned lists, and puts the records in the device's own IDs. */
+/** Saves the planned label lists, and rewrites the records to use the device's label IDs. */
 export async function mergeLabels(
   db: Db,
   records: BackupRecords,

@@ -23,7 +23,7 @@ function isSamePerson(a: Inspector, b: Inspector): boolean {
   );
 }
 
-/** Someone who typed their profile on both devices keeps one, and the records are given its ID. */
+/** Merges profiles of the same person, and gives the records the ID that the device has. */
 export async function mergeInspectors(
   db: Db,
   records: BackupRecords,
@@ -52,7 +52,7 @@ export async function fillInSettings(db: Db, records: BackupRecords): Promise<vo
   const hasOtherProjects = (await db.$count(projects)) > 0;
   for (const table of SETTINGS_TABLES) {
     for (const row of rowsOf(records, table)) {
-      // That list orders the stages of every weld on the device.
+      // Keeps the device's list of methods, since it orders the stages of other projects' welds.
       if (table === pickLists && row.name === 'method' && hasOtherProjects) continue;
       await db.insert(table).values(row).onConflictDoNothing();
     }

@@ -11,17 +11,14 @@ import { dispositions, inspectors, projects, reports, statusLabels } from '../sc
 import type { Db } from '../store';
 import { columnsOf, ofProjects, PROJECT_TABLES, SETTINGS_TABLES } from '../schema/backup-tables';
 
-/** That one; or, for null, every project but the sample. */
+/** The given project or, for null, every project but the sample. */
 export const listProjectsToBackUp = async (db: Db, projectId: Id | null): Promise<Project[]> =>
   db
     .select()
     .from(projects)
     .where(projectId ? eq(projects.id, projectId) : eq(projects.isSample, false));
 
-/**
- * Hands over what those projects need, a table at a time and a few rows at a time; for null, the
- * settings too.
- */
+/** Streams the projects' rows table by table, in small batches; for null, the settings too. */
 export async function readBackupRows(
   db: Db,
   projectId: Id | null,
@@ -48,7 +45,7 @@ export async function readBackupRows(
 
   const projectIds = (await listProjectsToBackUp(db, projectId)).map(({ id }) => id);
   for (const [at, table] of PROJECT_TABLES.entries()) {
-    // A draft report can be made again; an issued one cannot.
+    // Only issued reports, since a draft can be made again.
     await read(
       table,
       and(
@@ -69,7 +66,7 @@ export async function readBackupRows(
     await read(table);
 }
 
-/** The same rows, held whole. */
+/** As `readBackupRows`, but collected in memory. */
 export async function readBackupRecords(db: Db, projectId: Id | null): Promise<BackupRecords> {
   const records: BackupRecords = {};
   await readBackupRows(db, projectId, noProgress, async (table, rows) => {

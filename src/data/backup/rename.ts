@@ -2,7 +2,7 @@ import type { BackupRecords, BackupRow } from '@/domain/backup/backup';
 import type { Id } from '@/domain/records';
 import { mapInSlices, type Progress } from '@/lib/progress';
 
-/** Gives a text's replacement, or nothing to keep it. `field` is the name that it stands under. */
+/** Returns a text's replacement, or nothing to keep it. `field` is the text's column or key. */
 type Renaming = (text: string, field: string) => string | undefined;
 
 /**

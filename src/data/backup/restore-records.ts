@@ -93,7 +93,7 @@ export function restoreRecords(
       .select()
       .from(stagesInHand)
       .where(isOneOf(stagesInHand.projectId, replaced));
-    // The welds first, so that their triggers still find what was printed of them.
+    // Deletes the welds first, so that their triggers still find the printed records.
     await db.delete(welds).where(isOneOf(welds.projectId, later.projectIds));
     await db.delete(projects).where(isOneOf(projects.id, replaced));
 

@@ -4,7 +4,7 @@ import { getEntitlement, getSimulation } from '../queries/subscription/entitleme
 import { entitlement } from '../schema';
 import type { Store } from '../store';
 
-/** What the entitlement service is handed in place of the database. */
+/** The entitlement service's only access to the database. */
 export function entitlementRow(store: Store): EntitlementRow {
   const save = (fields: Partial<typeof entitlement.$inferInsert>): Promise<void> =>
     store.write(async (db) => void (await db.update(entitlement).set(fields)));

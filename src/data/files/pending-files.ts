@@ -1,6 +1,6 @@
-// A file is listed in `loose_files` before it is written, and again when a record lets go of it.
-// The sweep removes the released ones that no record names. So a crash at any point leaves
-// nothing that the next launch does not clear, and a shared photo goes with its last entry.
+// A file is listed in `pendingFiles` before it is written, and again when a record stops naming it.
+// The sweep deletes the released ones that no record names. So the next launch clears whatever a
+// crash leaves, and a shared photo is deleted with its last entry.
 import { and, eq, getTableName, notInArray, sql } from 'drizzle-orm';
 
 import { eachConcurrently } from '@/lib/concurrency-limit';
@@ -17,7 +17,7 @@ import type { Db } from '../store';
 /** Triggers, because they also see the rows that a cascade deletes. */
 export const FILE_TRIGGERS = FILE_COLUMNS.flatMap(({ table: owner, name }) => {
   const table = getTableName(owner);
-  // A draft's going must not take a file from the form that is still open.
+  // Deleting a draft must not release a file that its open form still holds.
   const ifListed = owner === formDraftFiles ? 'NOTHING' : 'UPDATE SET isReleased = 1';
   return Object.entries({ gone: 'DELETE', replaced: `UPDATE OF ${name}` }).map(
     ([suffix, event]) =>

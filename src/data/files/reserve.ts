@@ -16,11 +16,11 @@ export const RESERVE_FOLDER = 'reserve';
 const MARGIN = 1.1;
 
 export interface Reserve {
-  /** Brings it to the database's size, as far as there is room. Never rejects. */
+  /** Resizes the reserve to match the database, as far as there is room. Never rejects. */
   refill(): Promise<void>;
   /** Before a commit: sets aside as much more as the database has grown, or rejects. */
   grow(): Promise<void>;
-  /** If `work` fails for lack of space, runs it once more in the reserve's place. */
+  /** If `work` fails for lack of space, frees the reserve and runs it once more. */
   useIfFull<Result>(work: () => Promise<Result>): Promise<Result>;
 }
 
@@ -33,9 +33,9 @@ export async function releaseReserve(files: FileStore): Promise<void> {
   while (count > 0) await files.remove(pathOf(--count));
 }
 
-/** For use inside a write's turn. */
+/** Use it only while holding the write lock. */
 export function createReserve(connection: SqlConnection, files: FileStore): Reserve {
-  /** In files: those on the disk, and those that the database called for when last measured. */
+  /** Counts of reserve files: those on the disk, and those needed when last measured. */
   let [held, needed] = [0, Infinity];
 
   async function measure(): Promise<number> {
@@ -53,7 +53,7 @@ export function createReserve(connection: SqlConnection, files: FileStore): Rese
     try {
       while ((await files.size(pathOf(held))) === PIECE_BYTES) held++;
       needed = await measure();
-      // A power cut can leave the next one short.
+      // A power cut can leave the next file partly written.
       await files.remove(pathOf(held));
       await resize(needed);
     } catch {
@@ -79,7 +79,7 @@ export function createReserve(connection: SqlConnection, files: FileStore): Rese
       } catch (error) {
         if (!isOutOfSpace(error)) throw error;
       }
-      // Or the retry's own commit would set the space aside again.
+      // Stops the retry's own commit from refilling the reserve.
       needed = Infinity;
       return resize(0).then(work).finally(refill);
     },

@@ -16,7 +16,9 @@ export async function copyDatabase(connection: SqlConnection, files: FileStore):
   await writeWhole(files.create(UPGRADE_COPY), (write) => eachPiece(source, write));
 }
 
-/** Once upgraded records have opened a second time. Kept longer, these would outlast a deletion. */
+/**
+ * Call it once upgraded records have opened a second time, or these copies would keep deleted data.
+ */
 export async function removeRescueFiles(files: FileStore): Promise<void> {
   await Promise.allSettled([UPGRADE_COPY, RESCUE_EXPORT].map((path) => files.remove(path)));
 }

@@ -59,7 +59,7 @@ export async function listFullEntries(db: Db, weldIds: readonly Id[]): Promise<F
   return [...byId.values()];
 }
 
-/** The look-up of those lines by their weld. */
+/** Returns a look-up of those lines by weld ID. */
 export function historiesIn(
   rows: readonly Entry[],
   byHand: readonly HandStatus[],
@@ -75,7 +75,7 @@ export function historiesIn(
   return historyOf;
 }
 
-/** Gives the look-up of those welds' histories, without dimensions and photos. */
+/** Returns the look-up of those welds' histories, without dimensions and photos. */
 export async function listHistories(
   db: Db,
   weldIds: readonly Id[],

@@ -27,7 +27,7 @@ export interface WeldDetail {
 export const drawingNameOf = ({ weld, drawing }: WeldDetail): string | null =>
   drawing ? shortDrawingName(drawing) : weld.loggedDrawing;
 
-/** All that Weld detail and the entry form show, so that each is drawn once. */
+/** All that Weld detail and the entry form show, so that each renders once. */
 export async function getWeldDetail(db: Db, id: Id): Promise<WeldDetail | null> {
   const [weld, history, amendments, drawing] = await Promise.all([
     getWeld(db, id),

@@ -1,4 +1,4 @@
-// What a backup holds follows from the schema: a table that hangs from a project goes with it.
+// What a backup holds follows from the schema: every table whose foreign keys lead to a project.
 import { getTableName, inArray, is, sql, type SQL } from 'drizzle-orm';
 import { getTableConfig, SQLiteTable, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
@@ -39,7 +39,7 @@ export function ofProjects(table: SQLiteTable, projectIds: readonly Id[]): SQL |
 
 const ALL_TABLES = Object.values<unknown>(schema).filter((value) => is(value, SQLiteTable));
 
-/** About this device alone. The subscription above all never travels. */
+/** Tables about this device alone, the subscription among them. They are never backed up. */
 const DEVICE_TABLES: SQLiteTable[] = [
   schema.entitlement,
   schema.pendingFiles,
@@ -69,7 +69,7 @@ export const SETTINGS_TABLES = ALL_TABLES.filter(
 
 export const BACKED_UP_TABLES = [...SHARED_TABLES, ...PROJECT_TABLES, ...SETTINGS_TABLES];
 
-/** Left out, and worked out again on restoring, so that how the app indexes is no part of the format. */
+/** Left out of backups and recomputed on restore, so that they are no part of the format. */
 const DERIVED_COLUMNS: SQLiteColumn[] = [
   schema.welds.codeKey,
   schema.welds.sortKey,

@@ -17,7 +17,7 @@ export const entitlement = sqliteTable('entitlement', {
   simulation: text({ mode: 'json' }).$type<Simulation>(),
 });
 
-/** How far a project had got when it was last backed up. */
+/** Each project's state at its last backup. */
 export const lastBackups = sqliteTable('last_backups', {
   projectId: text()
     .primaryKey()
@@ -40,13 +40,13 @@ export const issuedNumbers = sqliteTable(
   (table) => [primaryKey({ columns: [table.seriesId, table.number] })],
 );
 
-/** A project's series of report numbers has its own ID, unless it is a restored copy of another. */
+/** A project's ID also identifies its series of report numbers, except for the copies listed here. */
 export const projectCopies = sqliteTable('project_copies', {
   id: text().primaryKey(),
   seriesId: text().notNull(),
 });
 
-/** What was typed into a form and not saved yet, by the form's place. */
+/** Unsaved form values, keyed by the form's route. */
 export const formDrafts = sqliteTable('form_drafts', {
   key: text().primaryKey(),
   draft: text(JSON_TEXT).$type<FormDraft>().notNull(),
@@ -59,7 +59,7 @@ export const formDraftFiles = sqliteTable('form_draft_files', {
   path: text().notNull(),
 });
 
-/** Files that may have no record: see `loose-files.ts`. */
+/** Files that may have no record: see `data/files/pending-files.ts`. */
 export const pendingFiles = sqliteTable('loose_files', {
   path: text().primaryKey(),
   isReleased: integer(BOOLEAN).notNull(),

@@ -25,7 +25,7 @@ export const drawings = sqliteTable(
     title: text().notNull(),
     number: text(),
     revision: text(),
-    /** Of the current sheet, which keeps it in `revisions`. Null where that is the drawing's own ID. */
+    /** The current sheet's ID, which it keeps once in `revisions`. Null means the drawing's own ID. */
     revisionId: text(),
     ...sheetColumns,
     sortOrder: integer().notNull(),

@@ -37,7 +37,7 @@ export function rowBy<Row>(select: Select<Row>): (db: Db, key: string) => Promis
   return async (db, key) => (await read(db, key))[0] ?? null;
 }
 
-/** For a query that hands its parameter to `isOneOf`. */
+/** For a query that passes its parameter to `isOneOf`. */
 export function rowsAmong<Row>(
   select: Select<Row>,
 ): (db: Db, keys: readonly string[]) => Promise<Row[]> {

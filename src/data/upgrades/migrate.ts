@@ -15,7 +15,10 @@ export class NewerRecords extends Refusal {
   }
 }
 
-/** After all the SQL, since this code knows only today's tables. No trigger watches yet, so it leaves no amendment. */
+/**
+ * Runs after all the SQL, since it knows only the current tables. No trigger exists yet, so it
+ * makes no amendment.
+ */
 async function upgradeRecords(db: Db, version: number): Promise<void> {
   const upgrades = upgradesFor('database', version);
   for (const upgrade of upgrades) await upgrade.settings(db);
@@ -27,7 +30,10 @@ async function upgradeRecords(db: Db, version: number): Promise<void> {
   );
 }
 
-/** Writes nothing until it has read the version and kept a copy. Gives whether it changed anything. */
+/**
+ * Writes nothing until it has read the version and kept a copy. Returns whether it changed
+ * anything.
+ */
 export async function migrate(
   connection: SqlConnection,
   db: Db,

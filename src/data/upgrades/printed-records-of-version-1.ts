@@ -44,7 +44,7 @@ function quotedValues(amendment: Amendment, statuses: readonly StatusLabel[]): F
   };
 }
 
-/** Every change ended by keeping the new words, so the present values are the ones behind them. */
+/** Version 1 updated the printed text at every change, so the current values are those behind it. */
 function addIdentities(kept: PrintedRecord, current: PrintedRecord): void {
   kept.sequence ??= current.sequence;
   for (const [key, value] of Object.entries(kept.values))
@@ -54,7 +54,7 @@ function addIdentities(kept: PrintedRecord, current: PrintedRecord): void {
 const isOld = ({ filterValues }: Pick<Amendment, 'filterValues'>): boolean =>
   filterValues.drawingId === undefined;
 
-/** It writes no amendment, and changes none's words. */
+/** It adds no amendment, and changes the wording of none. */
 export async function upgradePrintedRecords(db: Db, projectId: Id): Promise<void> {
   const printed = await db
     .select()

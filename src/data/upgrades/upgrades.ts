@@ -12,7 +12,7 @@ const UPGRADES: Upgrade[] = [fromVersion1];
 export const upgradesFor = (kind: keyof Upgrade['from'], version: number): Upgrade[] =>
   UPGRADES.filter(({ from }) => version <= from[kind]);
 
-/** Ends by working out every weld's status and keys by today's rules. */
+/** Ends by recomputing every weld's status and keys by the current rules. */
 export async function upgradeProjects(
   db: Db,
   upgrades: readonly Upgrade[],

@@ -13,7 +13,7 @@ export type BackupRecords = Record<string, BackupRow[]>;
 export interface BackupContents {
   /** The `BACKUP_VERSION` that made it. */
   version: number;
-  /** Everything also carries the user's settings. */
+  /** A backup of everything also carries the user's settings. */
   scope: 'project' | 'everything';
   madeAt: Instant;
   records: BackupRecords;

@@ -6,7 +6,7 @@ import { countOf } from '../records/wording';
 
 const WELDS_NAMED = 6;
 
-/** The user compares these times to choose, so each names its zone unless all are in the present one. */
+/** Compares the project with its backup. Times name their zone unless all are in the current one. */
 export function clashWords(
   own: readonly Pick<Project, 'name' | 'updatedAt'>[],
   madeAt: Instant,

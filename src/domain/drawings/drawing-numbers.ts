@@ -1,4 +1,4 @@
-// Which drawing a weld log means.
+// Matches the drawing numbers in a weld log to the project's drawings.
 import type { Drawing, Id, Weld } from '../records';
 import { weldIdKey } from '../welds/weld-ids';
 

@@ -31,7 +31,7 @@ export function awaitedDrawings(
   return [...byOrder].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, drawing]) => drawing);
 }
 
-/** `S-101` two pages on is `S-103`. A number with no digits has no sequel. */
+/** `S-101` two pages on is `S-103`. A number with no digits cannot be counted on. */
 function countedOn(number: string, pages: number): string {
   const [, head, digits, tail] = /^(.*\D|)(\d{1,15})(\D*)$/.exec(number.trim()) ?? [];
   if (!digits) return '';
@@ -46,8 +46,8 @@ interface Known {
 }
 
 /**
- * What is typed for a page stands, and then what its title block says. Failing those, a typed
- * revision repeats, and a typed number goes on down the log's drawings or else counts on.
+ * A page's typed values come first, then its title block's. Failing those, the last typed revision
+ * repeats, and the last typed number continues through the log's drawings or else counts up.
  */
 export function detailsOfSet(
   pageNumbers: readonly number[],

@@ -3,8 +3,8 @@ import type { Drawing } from '../records';
 import { weldIdKey } from '../welds/weld-ids';
 
 /**
- * The drawing of the register that an import seems to be again: by number, or by title where either
- * has none. Of several sheets under one number, that with the same title.
+ * Finds the drawing that an import seems to duplicate: by number, or by title where either has
+ * none. Among several sheets of one number, it takes the one with the same title.
  */
 export function sameDrawingIn<Listed extends Pick<Drawing, 'number' | 'title'>>(
   register: readonly Listed[],

@@ -1,6 +1,6 @@
 import { readTitleBlock } from './title-block';
 
-/** Each is its text, left edge, baseline and size. */
+/** Each run is its text, left edge, baseline and size. */
 const read = (...runs: [string, number, number, number][]) =>
   readTitleBlock(
     runs.map(([text, x, baseline, height]) => {

@@ -44,9 +44,9 @@ interface Cell {
   value: PrintedText;
 }
 
-/** In heights of the number's own lettering: a label further off belongs to some table. */
+/** In multiples of the drawing number's text height. A label further off belongs to some table. */
 const BLOCK_REACH = 24;
-/** In heights of a label: how wide its cell is taken to be, with and without a label after it. */
+/** A cell's assumed width in label heights, with and without a label after it. */
 const CELL_WIDTH = { most: 40, last: 12 };
 
 /** The first text below a label and within its cell, which ends where the next label starts. */
@@ -63,12 +63,12 @@ function textUnder(
     .filter((text) => text.y > label.y && !areLevel(text, label) && isInCell(text))
     .filter(({ y }) => y < baselineOf(label) + 4 * label.height)
     .sort((a, b) => a.y - b.y);
-  // Of one row, the nearest: a larger letter further along starts higher up.
+  // Takes the nearest text in the row, since a larger one further along starts higher up.
   const row = first ? [first, ...others.filter((text) => areLevel(text, first))] : [];
   return row.sort((a, b) => a.x - b.x)[0];
 }
 
-/** What a label heads: the rest of its run, or else the text under it or beside it. */
+/** A label's candidate values: the rest of its run, or else the text under it or beside it. */
 function valuesOf(label: PrintedText, name: RegExp, texts: Texts): PrintedText[] {
   const rest = label.text.replace(name, '').replace(/^[\s:]+/, '');
   if (rest) return [{ ...label, text: rest }];
@@ -162,7 +162,10 @@ const isZoneMark = (mark: PrintedText, texts: Texts): boolean =>
 
 const inOrder = (a: string, b: string): number => a.length - b.length || (a < b ? -1 : 1);
 
-/** The highest row that has a date. Where letters and numbers mix, only the firm knows which come last. */
+/**
+ * The highest dated revision in the table. None where letters and numbers mix, since their order is
+ * unknown.
+ */
 function latestInTable(head: PrintedText, texts: Texts): string | undefined {
   const isDated = (row: Box): boolean =>
     texts.some((text) => DATE.test(text.text) && areLevel(text, row) && text.x > row.x);
@@ -202,7 +205,7 @@ function wholeTitle({ label, value }: Cell, texts: Texts): string {
   return lines.map(({ text }) => text).join(' ');
 }
 
-/** `printed` is the level text in `TITLE_BLOCK_REGION`. */
+/** `printed` is the horizontal text in `TITLE_BLOCK_REGION`. */
 export function readTitleBlock(printed: Texts): TitleBlock {
   const texts = wholeRuns(printed, isLabel);
   const number = numberOf(texts);

@@ -4,7 +4,7 @@ import { isCutOut } from '../statuses/fixed-statuses';
 import type { DraftEntry, WeldSoFar } from '../statuses/forecast';
 import type { StatusRules } from '../statuses/weld-status';
 
-/** A cut-out weld lies under its replacement, and gets no entry that was meant for that. */
+/** Leaves out cut-out welds, which lie under their replacements and get selected with them. */
 export function toInspectTogether<W extends Pick<StatusSummary, 'statusId'>>(
   selected: readonly W[],
 ): readonly W[] {

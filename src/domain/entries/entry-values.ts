@@ -5,7 +5,7 @@ import type { Entry, FullEntry } from '../records';
 import { latestEntry } from '../statuses/entry-order';
 import { isSameStage } from '../welds/stages';
 
-/** A reinspection cites what its stage's last entry did. No disposition is ever preselected. */
+/** A reinspection copies the reference of its stage's last entry. No disposition is preselected. */
 export function newEntryValues(
   now: Instant,
   stage: string,

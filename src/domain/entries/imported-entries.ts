@@ -1,10 +1,10 @@
-// An entry from a weld log has at most a day, and is nobody's own.
+// An entry from a weld log has no time of day, perhaps no date, and no inspector.
 import { dayOf, formatDate, formatInstant, UNDATED, type CalendarDate } from '@/lib/dates';
 import type { EarlierValues, Entry } from '../records';
 import { repairText } from '../welds/weld-facts';
 import { joinParts } from '../records/wording';
 
-/** Stands where an inspector's name would, so that wherever a name shows, this does. */
+/** Stored as the inspector's name, so that it shows wherever a name would. */
 export const IMPORTED = 'Imported from a weld log';
 
 /** The stages of results whose log names no method. */

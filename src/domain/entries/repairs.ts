@@ -1,7 +1,7 @@
 import type { Entry, Id, Repair } from '../records';
 import { compareEntries } from '../statuses/entry-order';
 
-/** One repair may be checked by several stages. It takes a new open item to call for another. */
+/** One repair may be checked by several stages. Only a new open item starts another repair. */
 export function repairToInspect(earlier: readonly Entry[], openStatusIds: readonly Id[]): Repair {
   const inOrder = [...earlier].sort(compareEntries);
   const last = inOrder.findLast(({ repair }) => repair)?.repair;

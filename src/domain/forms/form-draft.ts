@@ -6,12 +6,12 @@ export interface DraftRoute {
   params: Record<string, string>;
 }
 
-/** What a form held when it was last looked at. */
+/** A form's unsaved values. */
 export interface FormDraft {
   /** The screens that led to the form, the form last. */
   stack: DraftRoute[];
   values: Record<string, unknown>;
-  /** What the form was handed that its address does not hold, such as the selected welds. */
+  /** The screen input, such as the selected welds. Stored drafts use this key, so keep its name. */
   handed?: unknown;
 }
 

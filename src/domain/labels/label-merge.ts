@@ -17,7 +17,7 @@ export interface Lists<L> {
   own: readonly L[];
   /** In the backup's order. */
   restored: readonly L[];
-  /** One that is not needed is matched if it can be, but never added. */
+  /** Whether to add a label that has no match on the device. */
   isNeeded(id: Id): boolean;
 }
 
@@ -57,7 +57,7 @@ function merge<L extends Label>(
     }
   }
 
-  // Ahead of those that it was ahead of, since the order decides between two open items on one weld.
+  // Inserts each added label ahead of those it preceded, since the order ranks a weld's open items.
   restored.forEach(({ id }, index) => {
     const label = added.get(id);
     if (!label) return;
@@ -71,8 +71,8 @@ function merge<L extends Label>(
 }
 
 /**
- * A status is the device's of the same ID, unless both its name and its Open item switch differ, or
- * else the one of the same name. With `keepsSwitches`, never one whose switch differs.
+ * A status matches the device's of the same ID, unless both its name and its Open item switch
+ * differ. Failing that, it matches by name. With `keepsSwitches`, the switches must always agree.
  */
 export function mergeStatuses(
   lists: Lists<StatusLabel>,
@@ -90,8 +90,8 @@ export function mergeStatuses(
 }
 
 /**
- * A disposition is the device's of the same ID, unless both its name and its status differ, or else
- * the one of the same name and status. Its status is already given as this device's.
+ * A disposition matches the device's of the same ID, unless both its name and its status differ.
+ * Failing that, it matches by name and status. Status IDs must be mapped to the device's first.
  */
 export function mergeDispositions(lists: Lists<Disposition>, newId: () => Id): Merge<Disposition> {
   return merge(lists, newId, {

@@ -1,6 +1,6 @@
 import type { Disposition, StatusLabel } from '../records';
 
-/** As the migrations leave a new install. */
+/** The labels that the migrations give a new install. */
 const STARTING = [
   ['pending', 'Pending', '#E5E7EB', 'dots', false],
   ['accepted', 'Accepted', '#007A5E', 'tick', false],

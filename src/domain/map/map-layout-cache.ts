@@ -8,7 +8,10 @@ export type LayOut<Weld> = (
   options: Pick<PinOptions, 'prefix' | 'bounds'>,
 ) => Pin<Weld>[];
 
-/** Lays pins out again only if a place or an ID has changed; most writes change just a status. */
+/**
+ * A memoised `layOutPins`, recomputed only if a place or an ID changes. Most writes change just a
+ * status.
+ */
 export function memoizedLayOut<Weld extends Pinnable>(): LayOut<Weld> {
   let last = { key: '', pins: [] as Pin<Weld>[] };
   return (welds, sheet, options) => {

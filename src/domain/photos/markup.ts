@@ -23,7 +23,7 @@ const LONGER_SIDE = 1000;
 const LINE_WIDTH = 10;
 const CASING_WIDTH = 18;
 const BARB = { length: 60, angle: Math.PI / 6.5 };
-/** Shorter than this is a slip of the glove. */
+/** A shorter stroke is taken as accidental. */
 const SHORTEST = 12;
 /** A finger reports far more points than a smooth line needs. */
 const CLOSEST_POINTS = 3;

@@ -56,7 +56,7 @@ export class BalloonRoom {
     for (const { x, y } of dots) this.dots.add(grown(speck(x, y), PIN.dotRadius * scale));
   }
 
-  /** Where the user dragged it, but never over its own dot, however small the sheet is drawn. */
+  /** Places a dragged balloon, but never over its own dot, however small the sheet is drawn. */
   chosen(dot: Point, size: Size, centre: Point): Box {
     const balloon = boxAround(centre, size);
     const shortest = (PIN.dotRadius + CLEARANCE) * this.scale;

@@ -1,6 +1,6 @@
 import type { Id } from '../records';
 
-/** One round of placing. Its order is fixed at the start, so it never waits for a save. */
+/** The welds to place. Their order is fixed at the start, so that no tap waits for a save. */
 export interface PlaceQueue<Item extends { id: Id }> {
   order: readonly Item[];
   /** In the order they were placed. */

@@ -13,7 +13,10 @@ function lettersOf(text: string): string[] {
 const bytesOf = (letters: readonly string[]): number =>
   new TextEncoder().encode(letters.join('')).length;
 
-/** The job, then the parts: `J-2207_Weld-report-001_2027-01-06.pdf`. Nothing that a file system or a mailer reads. */
+/**
+ * The job, then the parts: `J-2207_Weld-report-001_2027-01-06.pdf`. It has no character that is
+ * special to a file system or a mailer.
+ */
 export function fileNameFor(
   project: Pick<Project, 'name' | 'jobNumber'> | null,
   parts: readonly string[],

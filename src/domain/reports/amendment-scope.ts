@@ -51,7 +51,10 @@ function passedPreset(values: FilterValues, choices: ReportChoices, today: Calen
   );
 }
 
-/** Those of its welds, and of welds that were in its scope as printed. A Daily adds those made on its days. */
+/**
+ * The amendments of its welds, and of welds that were in its scope when printed. A Daily adds those
+ * made on its days.
+ */
 export function amendmentsInScope(
   all: readonly Amendment[],
   welds: readonly Pick<ReportWeld, 'id'>[],

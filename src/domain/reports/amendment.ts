@@ -6,11 +6,13 @@ import { reportNumbersText } from './report-number';
 export interface PrintedValue {
   field: string;
   text: string;
-  /** The stored value, unless the text is just that. It is what is compared: wording can change. */
+  /**
+   * The stored value, where it differs from the text. Comparisons use it, since wording can change.
+   */
   identity?: string;
 }
 
-/** A weld, an entry or a hand-set status, in words that outlast it. */
+/** What a report printed of a weld, an entry or a hand-set status. It outlasts the record. */
 export interface PrintedRecord {
   weldCode: string;
   drawingId: Id | null;
@@ -19,7 +21,7 @@ export interface PrintedRecord {
   entryName: string | null;
   /** An entry's place in the order of saving, which a log can change. It decides between two of one day. */
   sequence?: number;
-  /** Only those that are given. */
+  /** Empty values are left out. */
   values: Record<string, PrintedValue>;
 }
 
@@ -31,8 +33,9 @@ export interface Change {
 }
 
 /**
- * What reports choose their welds by: each value that a weld had when it was printed or amended.
- * A `day` is that of an entry, a hand-set status or the cut-out. No drawing is an empty `drawingId`.
+ * Every value that a report filter could have matched on a weld when it was printed or amended. A
+ * `day` is that of an entry, a hand-set status or the cut-out. An empty `drawingId` means no
+ * drawing.
  */
 export type FilterValues = Partial<
   Record<'statusId' | 'drawingId' | 'welder' | 'day' | 'followUpDue', string[]>

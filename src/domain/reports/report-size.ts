@@ -4,7 +4,7 @@ import type { ReportChoices } from './report';
 /** Most mail servers take this much. */
 export const EMAIL_BYTES = 20_000_000;
 
-/** The rest are taken to be like them, since asking for thousands of sizes is slow. */
+/** How many photos are sampled for size, since measuring thousands is slow. */
 export const PHOTOS_WEIGHED = 200;
 
 /** Up to this many welds a report is deflated whatever it holds, which takes little time. */

@@ -32,7 +32,7 @@ export interface ReportChoices {
   /** Empty for the next in the project's series. */
   number: string;
   preset: Preset;
-  /** Those left out, so that a drawing added later is in unless the user says otherwise. */
+  /** Stored as omissions, so that a drawing added later is included by default. */
   omittedDrawingIds: readonly Id[];
   /** Only welds with one of these; none means any. */
   statusIds: readonly Id[];
@@ -48,7 +48,7 @@ export interface ReportChoices {
   photosPerRow: 1 | 2 | 4;
   /** The 1600 px photos, or their 640 px copies. */
   photoSize: 'full' | 'small';
-  /** With its owner, so that it can never stand over another inspector's name. */
+  /** With its owner, so that it is never printed over another inspector's name. */
   signature: { path: StoredPath; inspectorId: Id } | null;
 }
 
@@ -175,7 +175,7 @@ export function choicesFault({ preset }: ReportChoices): string | null {
     : null;
 }
 
-/** A report of some welds has no map of a drawing on which none of them lies. */
+/** Separates out the drawings that have none of a filtered report's welds, which get no map. */
 export function sortDrawings<D extends Drawing>(
   drawings: readonly D[],
   welds: readonly Pick<Weld, 'drawingId'>[],
@@ -190,7 +190,7 @@ export function sortDrawings<D extends Drawing>(
   return sorted;
 }
 
-/** Nor of one on which none of them has a pin, though the register lists that drawing. */
+/** The drawings that get a map. A filtered report skips those on which none of its welds has a pin. */
 export function mappedDrawings<D extends Drawing>(
   drawings: readonly D[],
   welds: readonly Pick<Weld, 'drawingId' | 'pinX'>[],
@@ -207,7 +207,7 @@ const FILE_NAMES: Record<Preset['kind'], string> = {
   open: 'Open items',
 };
 
-/** Tells apart the reports that go in one email. A Daily has the days that it covers. */
+/** A file name that tells apart the reports in one email. A Daily's has the days that it covers. */
 export function reportFileName({
   project,
   number,

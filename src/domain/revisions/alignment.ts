@@ -28,7 +28,7 @@ export type PointMatch = readonly [PointPair, PointPair];
 
 export const UNMOVED: Alignment = [1, 0, 0, 1, 0, 0];
 
-/** Of the sheet's longer side. A slip of the crosshair grows as the two points come closer. */
+/** The least gap between the points, as a share of the longer side. Closer ones magnify a slip. */
 const LEAST_SPREAD = 0.1;
 /** Pixels are whole, so one page rendered at two sizes differs a little in shape. */
 const SAME_SHAPE = 0.002;

@@ -1,14 +1,14 @@
-// Checks two matched points against the ink of both sheets.
+// Checks two matched points against the lines of both sheets.
 import { alignmentOf, swapped, type Alignment, type PointMatch, type SheetSize } from './alignment';
 import { boundsOf, grown, type Box, type Point } from '@/lib/plane';
 
 /** Of the sheet, around the pins and the matched points. */
 const MARGIN = 0.03;
 const LEAST_FIT = 0.5;
-/** A symmetrical frame fits both ways round, and then the user's order stands. */
+/** How much better the swapped order must fit to win, since a symmetrical frame fits both ways. */
 const CLEAR_LEAD = 0.05;
 
-/** What to try, and where: a view may have moved while the border and the other views stayed. */
+/** The alignments to test, and the area to test in: one view may have moved while the rest stayed. */
 export function trialOf(
   from: SheetSize,
   to: SheetSize,
@@ -21,7 +21,7 @@ export function trialOf(
   };
 }
 
-/** From the share of ink that each alignment of the trial lays on ink. */
+/** Judges a match by the share of lines that coincide under each alignment of the trial. */
 export function judgeMatch([fit = 1, swappedFit = 0]: readonly number[]):
   'fits' | 'swapped' | 'misses' {
   const isBetterSwapped = swappedFit > fit + CLEAR_LEAD && 1 - swappedFit < (1 - fit) / 2;

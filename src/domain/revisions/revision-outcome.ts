@@ -4,7 +4,7 @@ import type { Id } from '../records';
 import { countOf } from '../records/wording';
 
 const MOST_NAMED = 3;
-/** A revision may redraw a few joints. With more changed, it is the view that has moved. */
+/** If more than this share of the pins is affected, the sheets are probably misaligned. */
 const MOST_AFFECTED = 1 / 3;
 
 type Named = { code: string };

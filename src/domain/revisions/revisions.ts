@@ -45,7 +45,7 @@ export function earlierRevisions(past: readonly PastRevision[]): string | null {
 export const nextRevision = ({ revision }: Labelled): string =>
   revision ? nextWeldId(revision, []) : 'A';
 
-/** Reports name a revision by its label, so two that stand may not share one. */
+/** Refuses the label of the current or a superseded revision, since reports name revisions by it. */
 export function takenLabelError(
   label: string,
   drawing: Labelled,
@@ -92,14 +92,14 @@ export function alignmentToCurrent(from: PastRevision, all: readonly PastRevisio
 export const alignmentBackTo = (past: PastRevision): Alignment | null =>
   isSuperseded(past) ? inverseOf(past.toNext) : past.fromCurrent;
 
-/** Whether it must be kept. A reverted sheet on which no entry was made need not be. */
+/** Whether a past revision must be kept. Only a reverted one with no entries can be deleted. */
 export const isOnRecord = (past: PastRevision, inspectedIds: readonly Id[]): boolean =>
   isSuperseded(past) || inspectedIds.includes(past.id);
 
 /**
- * Which of a drawing's sheets an entry with no link was made on, by when it was saved and the label
- * that it copied; none for the current one. A revert loses the time at which its sheet came in, so
- * where no label fits, the reverted sheet is taken: it then cannot be deleted.
+ * Finds the revision that an unlinked entry was made on, by its save time and copied label;
+ * undefined for the current one. A revert loses the time at which its sheet was added, so where no
+ * label fits, the reverted sheet is chosen, which protects it from deletion.
  */
 export function pastRevisionOf(
   entry: Pick<Entry, 'createdAt' | 'drawingRevision'>,

@@ -47,7 +47,7 @@ export function openItemsClosedBy(
 ): (Entry | HandStatus)[] {
   const isOpen = ({ statusId }: Entry | HandStatus): boolean =>
     rules.openStatusIds.includes(statusId ?? '');
-  // Most welds never had one, and a bulk entry asks about a thousand.
+  // A shortcut: most welds never had an open item, and a bulk entry checks a thousand.
   if (!weld.entries.some(isOpen) && !weld.byHand.some(isOpen)) return [];
   return forecast(draft, weld, rules).ends.filter(isOpen);
 }

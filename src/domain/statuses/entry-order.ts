@@ -4,7 +4,7 @@ import { isSameStage } from '../welds/stages';
 
 export type Ordered = Pick<Entry, 'performedAt' | 'sequence'>;
 
-/** As much of an entry as the status rule reads. */
+/** The fields of an entry that the status rule reads. */
 export type StatusEntry = Ordered &
   Pick<Entry, 'id' | 'kind' | 'method' | 'statusId' | 'closes' | 'followUpDate' | 'importedFrom'>;
 
@@ -28,7 +28,7 @@ export function nextSequence(...histories: (readonly { sequence: number }[])[]):
   return 1 + Math.max(0, ...histories.flat().map((line) => line.sequence));
 }
 
-/** A log gives at most a day. */
+/** A log gives no time of day, so an undated or same-day result has no certain order. */
 export const isOrderInDoubt = (imported: Ordered, other: Ordered): boolean =>
   imported.performedAt === UNDATED || dayOf(imported.performedAt) === dayOf(other.performedAt);
 

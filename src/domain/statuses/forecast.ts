@@ -19,7 +19,7 @@ export interface Forecast extends StatusSummary {
   ends: (Entry | HandStatus)[];
 }
 
-/** Giving an earlier entry another status counts as the inspector's next linked entry. */
+/** Changing an earlier entry's status ends a hand-set status, as a new entry would. */
 export function handStatusesAfterEdit(
   { entries, byHand }: WeldHistory,
   edited: StatusEntry,
@@ -55,7 +55,7 @@ export function forecast(draft: DraftEntry, weld: WeldSoFar, rules: StatusRules)
     after.openItems.some(
       (item) => item.id === id || (item === saved && item.statusId === statusId),
     );
-  // A log's reject that waited behind the inspector's own item is closed with it.
+  // An imported reject that the rule had left out is closed along with the inspector's own item.
   const overtaken = before.leftOut.filter(
     (entry) =>
       rules.openStatusIds.includes(entry.statusId ?? '') &&

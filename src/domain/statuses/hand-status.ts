@@ -4,8 +4,8 @@ import { PENDING } from './fixed-statuses';
 import { isSameStage } from '../welds/stages';
 
 /**
- * The inspector's next linked entry does, unless it is dated so far back that it decides nothing.
- * An imported one does only where the user said so.
+ * Whether an entry ends a hand-set status. The inspector's next linked entry does, unless it is
+ * backdated and already superseded. An imported one does only where the user said so.
  */
 export function endsHandStatus(
   entry: StatusEntry,
@@ -25,7 +25,7 @@ export function endsHandStatus(
 export const handStatusHasEnded = (hand: HandStatus, entries: readonly StatusEntry[]): boolean =>
   hand.hasEnded || entries.some((entry) => endsHandStatus(entry, hand, entries));
 
-/** The last one set, until it ends. Setting Pending takes back the one before. */
+/** The last hand-set status, unless it has ended. Setting Pending cancels the one before. */
 export function handStatusInForce(
   entries: readonly StatusEntry[],
   byHand: readonly HandStatus[],

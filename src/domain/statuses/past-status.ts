@@ -8,14 +8,15 @@ import { statusSummaryOf, type StatusRules, type StatusWeld } from './weld-statu
 export const countsFrom = ({ performedAt, createdAt }: Entry): CalendarDate =>
   dayOf(performedAt === UNDATED ? createdAt : performedAt);
 
-/** The weld as it stood at that day's end, under today's rules. Each line goes by its own clock. */
+/** The weld as it was at that day's end, under today's rules. Each line uses its own time zone. */
 export function weldAtEndOf<W extends StatusWeld & WeldHistory<Entry>>(
   day: CalendarDate,
   weld: W,
   rules: StatusRules,
 ): W & StatusSummary {
   const entries = weld.entries.filter((entry) => countsFrom(entry) <= day);
-  // The rule finds an ending entry by itself, unless that entry has been deleted.
+  // Needed only where the entry that ended it has been deleted; otherwise the rule finds that
+  // entry.
   const hadEnded = (hand: HandStatus): boolean =>
     hand.hasEnded &&
     (hand.endedOn ?? day) <= day &&

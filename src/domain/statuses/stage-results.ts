@@ -93,7 +93,7 @@ export function unansweredNotes<E extends StatusEntry>(
 }
 
 /**
- * Earliest first. Per stage, because a look at the surface does not answer a call for another
+ * Earliest first. Per stage, because a visual check does not answer a request for another
  * radiograph. A note closes none, and may open one.
  */
 export function openFollowUps<E extends StatusEntry>(

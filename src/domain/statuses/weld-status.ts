@@ -35,7 +35,7 @@ export function statusSummaryOf(
     return { stage, statusId: result.statusId, ...(closed.includes(result) && { isClosed: true }) };
   });
 
-  // A weld that is no longer there leaves nothing to do.
+  // A cut-out weld has no awaited stage and no follow-up.
   if (weld.cutOutOn) {
     const done = stages.filter(({ statusId }) => statusId !== null);
     return { statusId: CUT_OUT.id, stages: done, followUpDue: null };
@@ -48,7 +48,10 @@ export function statusSummaryOf(
   };
 }
 
-/** Only while the entries leave the weld Pending. One in force can always be taken back. */
+/**
+ * A status can be set by hand only while the entries leave the weld Pending, but can always be
+ * cleared.
+ */
 export function statusesToSetByHand(
   weld: StatusWeld,
   history: WeldHistory,

@@ -36,7 +36,7 @@ export function afterCheck(cached: Entitlement, holding: Holding, now: Instant):
   }
   if (holding === 'unlisted' && cached.isPro) {
     const missingSince = cached.missingSince ?? now;
-    // Either way round, so that a clock put back cannot hold the lapse off.
+    // Absolute, so that setting the clock back cannot postpone the lapse.
     const waited = Math.abs(epochOf(now) - epochOf(missingSince));
     if (waited < LAPSE_CONFIRMED_AFTER_MS) return { ...cached, missingSince };
   }

@@ -17,13 +17,13 @@ import { matchResults, type ResultMatches } from './match-results';
 import { equals, hasVerdictOf, isOpenAmong, isSameReport, type MeantResult } from './meant-results';
 
 export interface AppliedResults {
-  /** All of the weld's. One that does not change is the same object. */
+  /** All of the weld's entries. An unchanged one is the same object. */
   entries: Entry[];
-  /** The ID of the entry that each result is. */
+  /** The ID of each result's entry. */
   idOf: Map<MeantResult, string>;
 }
 
-/** So that an entry made in the app on that day is the later. */
+/** Midnight, so that an entry made in the app on that day comes later. */
 export const startOf = (day: CalendarDate): Instant => instantOf(localDate(day, '00:00'));
 
 /** Saving gives it an ID of its own, its weld, its welders, its file and its time of creation. */
@@ -63,7 +63,10 @@ function repairOf({ repair }: MeantResult, own: Repair | null, next: () => Repai
   return { number: (own ?? next()).number, welder, date };
 }
 
-/** A blank cell clears nothing. What the user let one verdict close, another does not. */
+/**
+ * Corrects an entry from a result. A blank cell clears nothing; a new verdict clears the closing
+ * ticks.
+ */
 function withResult(entry: Entry, result: MeantResult, nextRepair: () => Repair): Entry {
   const { method, day, time, reportNumber, followUpDate = entry.followUpDate } = result;
   const repair = repairOf(result, entry.repair, nextRepair);
@@ -140,7 +143,7 @@ export function applyResults(
     const [match, previous] = [matches.get(stage), lastOfStage.get(stage)];
     const known = match?.entryOf.get(result);
     if (known === null) continue;
-    // Where dates do not settle the order, the rule goes by the order of saving.
+    // Where dates do not decide the order, the rule goes by the order of saving.
     const isBehind = (other: Entry | undefined, entry: Entry): boolean =>
       other !== undefined &&
       isImported(other) &&
@@ -166,7 +169,7 @@ export function applyResults(
             isSameStage(other.method, known.method) &&
             other.sequence > known.sequence,
         );
-      // It is news to the inspector, so it outranks their entry of that day as a new result would.
+      // A newly open result outranks the inspector's entry of that day, as a new result would.
       const isReopened =
         isOpen(corrected) &&
         (!isOpen(known) ||

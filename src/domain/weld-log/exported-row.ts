@@ -1,5 +1,5 @@
-// What another project's export brings besides facts and results. The project that made an export
-// takes none of this back: it knows better than the file.
+// Applies what another project's export holds besides facts and results. A project ignores this
+// part of its own exports, since its records are more reliable than the file.
 import { epochOf, UNDATED } from '@/lib/dates';
 import type { Entry, HandStatus } from '../records';
 import { isImported, isNote, nextSequence } from '../statuses/entry-order';
@@ -41,7 +41,7 @@ function withNotes(weld: MergedWeld, row: ExportedRow, before: ExportedRow | und
     const isThat = (note: Pick<Entry, 'method' | 'followUpDate'>): boolean =>
       note.followUpDate === followUpDate && isSameStage(note.method, method);
     if ([...entries.filter(isNote), ...(before?.notes ?? [])].some(isThat)) continue;
-    // It is still open, so it came after every result that would have answered it.
+    // The follow-up is still open, so date its note no earlier than any result that would close it.
     const performedAt = entries
       .filter((entry) => isImported(entry) && !isNote(entry))
       .flatMap((entry) => (!method || isSameStage(entry.method, method) ? entry.performedAt : []))
@@ -70,7 +70,7 @@ function requiredStages(
   ];
 }
 
-/** It follows the export, but never takes the place of what the inspector set or recorded here. */
+/** Takes the export's hand-set status, unless the inspector has set or recorded something here. */
 function handStatus(
   weld: MergedWeld,
   { hand }: ExportedRow,

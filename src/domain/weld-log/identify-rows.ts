@@ -48,7 +48,7 @@ function clashOf(row: RowName, other: WeldName): IdClash {
   return { code: row.logged.code, drawings: [nameOf(other), nameOf(row)] };
 }
 
-/** Gives the function that says where a row's drawing is. */
+/** Returns a function that says where a row's drawing is. */
 async function placer(
   names: Names,
   { weldOf }: WeldMatches,
@@ -97,7 +97,8 @@ export async function identifyRows(
   await mapInSlices(names.present, progress, (name) =>
     taken.set(spotOf(name.weld, name.code), name),
   );
-  // In a log that names no drawing, a line stands for one if it did before, or if its IDs are taken.
+  // In a log with no drawings, the line number serves as one if it did before, or if the ID is
+  // taken.
   const isOnLineOfItsOwn = (row: RowName): boolean =>
     weldOf.has(row) ? weldOf.get(row)?.loggedDrawing === placeOf(row) : byCode.has(row.code);
   const ownLines = await groupBy(names.rows, progress, (row) =>
@@ -115,7 +116,7 @@ export async function identifyRows(
     void found.skipped.push({ row, reason });
   const warn = ({ logged: { row } }: RowName, reason: string): void =>
     void found.warnings.push({ row, reason });
-  /** False where another weld has that ID there. */
+  /** Claims an ID on a drawing. False if another weld has it there. */
   const take = (spot: string, row: RowName): boolean => !taken.has(spot) && !!taken.set(spot, row);
 
   function update(row: RowName, current: ProjectWeld): void {
@@ -152,7 +153,7 @@ export async function identifyRows(
       return row[key] && holder?.[key] && row[key] !== holder[key];
     });
     if (part) placement = waitingFor(joinParts(placement.loggedDrawing, row[part]));
-    // The reader found two welds where the file gives one name. Neither may be lost.
+    // Two welds in the file have the same name, so the row number keeps them apart.
     else if (holder && 'logged' in holder)
       placement = waitingFor(joinParts(placement.loggedDrawing, `row ${logged.row}`));
     if (!take(spotOf(placement, code), row))

@@ -22,9 +22,9 @@ export interface ImportPlan extends Omit<IdentifiedRows, 'rows'> {
   added: PlannedWeld[];
   changed: PlannedWeld[];
   unchanged: PlannedWeld[];
-  /** The `idClash` has no answer yet. */
+  /** True while the `idClash` has no answer. */
   isUndecided: boolean;
-  /** What an empty project will require of every weld, where an export has that otherwise. */
+  /** Required stages that an empty project takes over from an export, where they differ. */
   requiredStages: string[] | null;
 }
 
@@ -34,7 +34,7 @@ function stagesToRequire(log: readonly LoggedWeld[], target: ImportTarget): stri
   return `${stages}` === `${target.basis.rules.requiredStages}` ? null : stages;
 }
 
-/** Without it, an open item could be lost and its weld look accepted. */
+/** Finds a status of the row that this device lacks, which could make an open weld look accepted. */
 function missingStatus(
   { results, exported }: LoggedWeld,
   { statuses }: ImportBasis,
@@ -46,7 +46,7 @@ function missingStatus(
   ].find((name) => name && !statusNamed(statuses, name));
 }
 
-/** The same entries give another status under other settings, or the cell was typed over. */
+/** Warns where the status will differ from the exported one: other settings, or an edited cell. */
 function statusWarnings({ logged, current, status }: PlannedWeld, basis: ImportBasis): string[] {
   if (current || !logged.exported) return [];
   const statuses = withCutOut(basis.statuses);
@@ -57,7 +57,7 @@ function statusWarnings({ logged, current, status }: PlannedWeld, basis: ImportB
     : [];
 }
 
-/** A result typed in the wrong row is taken out again, and must not stand here unnoticed. */
+/** Warns of a result that an earlier log had and this one lacks, since it may have been a mistake. */
 function blankWarnings({ logged, current }: PlannedWeld, stages: ReadonlySet<string>): string[] {
   const blank = (current?.last?.results ?? []).filter(
     ({ method }) =>

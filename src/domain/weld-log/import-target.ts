@@ -8,7 +8,7 @@ export interface ProjectWeld extends Weld, WeldHistory<Entry> {
   last: LastLogged | null;
 }
 
-/** A plan holds for as long as these stay as they are. */
+/** The project state that a plan depends on. The plan is invalid once any of it changes. */
 export interface ImportBasis {
   changeCount: number;
   weldIdScope: WeldIdScope;

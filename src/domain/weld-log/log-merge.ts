@@ -33,7 +33,7 @@ export interface Merge extends ResultRemarks {
   changedEntries: { before: Entry; after: Entry }[];
   newByHand: HandStatus[];
   requiredStages: string[];
-  /** Whether or not the user has chosen them. */
+  /** Every item that the log could close, whether or not the user has chosen it. */
   closings: Closing[];
   isChanged: boolean;
   status: StatusSummary;
@@ -73,7 +73,7 @@ function lastLogged(
   const saysLess = !drawing || (was?.sheet && !is?.sheet && was.key === is?.key);
   const name = { code, drawing: saysLess ? (before?.drawing ?? null) : drawing };
   return {
-    // An export finds its welds by their record IDs, so it leaves the name to the contractor's log.
+    // An export is matched by record ID, so keep the name that the contractor's log uses.
     ...(exported && before ? { code: before.code, drawing: before.drawing } : name),
     line: logged.line ?? before?.line ?? null,
     facts: { ...before?.facts, ...someFacts(logged.facts, given) },

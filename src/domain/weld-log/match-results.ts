@@ -1,4 +1,4 @@
-// Which entry each of a row's results is, within one stage.
+// Matches each of a row's results to an entry, within one stage.
 import { dayPerformed } from '../entries/imported-entries';
 import type { Entry } from '../records';
 import { isImported } from '../statuses/entry-order';
@@ -18,7 +18,7 @@ import {
 export interface StageSoFar {
   /** Oldest first. */
   entries: readonly Entry[];
-  /** The one that counts. */
+  /** The entry that is the stage's current result. */
   result: Entry | undefined;
   /** What the last log gave for this stage. */
   lastLogged: readonly LastResult[];
@@ -39,7 +39,10 @@ export interface ResultMatches {
 
 type Fits = (result: MeantResult, entry: Entry) => boolean;
 
-/** By its date, or by its report number unless it is an open item: in doubt, the weld stays open. */
+/**
+ * Whether the result predates the imported entries, by date or else by report number. An open item
+ * never goes by report number, so that in doubt the weld stays open.
+ */
 function isEarlierExamination(result: MeantResult, imported: Entry[], isOpen: IsOpen): boolean {
   const { day, reportNumber: report, verdict } = result;
   if (day && imported.some((entry) => (dayPerformed(entry) ?? '') > day)) return true;
@@ -80,7 +83,7 @@ export function matchResults(
 
   pair(imported, equals);
   pair(inspectors, equals);
-  // The export chooses among the entries, so its order says nothing new about them.
+  // The project's own export holds only some entries, so it never reorders them.
   if (stage.isOwnRecord && entryOf.size === results.length) return { entryOf, isKnown: true };
   pair(imported, agreesWith);
   pair(
@@ -96,7 +99,7 @@ export function matchResults(
     if (at >= 0 && !entryOf.has(result)) entryOf.set(result, null);
   }
 
-  // The entries that stood in these cells before.
+  // The entries that an earlier log had in these cells.
   const recent = imported.slice(-results.length);
   pair(imported, (r, entry) => isOfThatReport(r, entry) && corrects(r, entry));
   pair(imported, (r, entry) => isOfThatDay(r, entry) && hasVerdictOf(r, entry));

@@ -14,7 +14,7 @@ export interface WeldMatches {
   ambiguous: Set<RowName>;
 }
 
-/** A row and a weld can match where their keys are equal and they fit. */
+/** One way to match: a row and a weld are candidates if their keys are equal and they fit. */
 interface Way {
   keyOf(name: WeldName): string | null;
   rowKeyOf?(row: RowName): string | null;
@@ -31,7 +31,7 @@ const withCode =
     return part ? `${name.code} ${weldIdKey(part)}` : null;
   };
 
-/** A line or spool that only stands for the drawing does not count. */
+/** Whether it names a real drawing, not a line or spool used in place of one. */
 const namesDrawing = ({ drawing, line, spool }: WeldName): boolean =>
   drawing !== null &&
   ![line, spool, `${line}${spool}`].some((part) => part && weldIdKey(part) === drawing.key);
@@ -83,7 +83,10 @@ function best<Item>(items: readonly Item[], scoreOf: (item: Item) => number): re
   return items.filter((_, at) => scores[at] === highest);
 }
 
-/** A renamed or moved weld goes by its logged name until the log has caught up, or has given that name to another. */
+/**
+ * The logged names that still identify their welds. A renamed or moved weld keeps its old one until
+ * the log has its new name, or gives the old one to another weld.
+ */
 async function loggedNamesInUse(names: Names, progress: Progress): Promise<KnownName[]> {
   const keyOf = ({ code, drawing }: WeldName): string => `${code} ${drawing?.key}`;
   const presentOf = new Map(names.present.map((name) => [name.weld, name]));
@@ -113,7 +116,7 @@ async function loggedNamesInUse(names: Names, progress: Progress): Promise<Known
   return names.logged.filter((_, at) => inUse[at]);
 }
 
-/** The surest ways come first, and each takes only the rows and welds that are left. */
+/** Tries the most reliable ways first, each on the rows and welds that are still unmatched. */
 export async function matchWelds(
   names: Names,
   findDrawing: (number: string | null) => Id | null,

@@ -1,4 +1,4 @@
-// A row's results once their words have a meaning, and how one compares with an entry.
+// A row's results with their words mapped to dispositions, and how one compares with an entry.
 import { dayPerformed } from '../entries/imported-entries';
 import { nameKey } from '../labels/labels';
 import type { Entry, Id, StatusLabel } from '../records';
@@ -65,7 +65,7 @@ export const repeats = (result: MeantResult, earlier: LastResult): boolean =>
   result.day === earlier.day &&
   isSameReport(result.reportNumber, earlier.reportNumber);
 
-/** A word with no meaning makes no result, and nor does one that only repeats the last of its stage. */
+/** Skips a word with no meaning, and a result that only repeats the last of its stage. */
 export function meantResults(
   results: readonly LoggedResult[],
   meanings: Meanings,
@@ -97,7 +97,7 @@ export function hasVerdictOf({ verdict }: MeantResult, entry: Entry): boolean {
   );
 }
 
-/** The result adds nothing to the entry. A blank cell contradicts nothing. */
+/** Whether the result adds nothing to the entry. A blank cell contradicts nothing. */
 export const agreesWith = (result: MeantResult, entry: Entry): boolean =>
   hasVerdictOf(result, entry) &&
   (!result.day || result.day === dayPerformed(entry)) &&
@@ -110,8 +110,8 @@ export const equals = (result: MeantResult, entry: Entry): boolean =>
   (result.followUpDate === undefined || result.followUpDate === entry.followUpDate);
 
 /**
- * It is where two of these hold: another report number, a later date, another verdict. So is any other
- * verdict after an open item. Otherwise the result corrects the entry.
+ * A result is a new examination if two of these hold: another report number, a later date, another
+ * verdict. So is any other verdict after an open item. Otherwise it corrects the entry.
  */
 export function isNewExamination(result: MeantResult, entry: Entry, isOpen: IsOpen): boolean {
   const [day, report] = [dayPerformed(entry), entry.reportNumber];

@@ -1,4 +1,4 @@
-// What settles a match that names alone leave open.
+// Breaks ties between matches that names alone cannot decide.
 import { factText, NO_FACTS, WELD_FACT_KEYS } from '../welds/weld-facts';
 import { weldIdKey } from '../welds/weld-ids';
 import type { KnownName, RowName } from './weld-names';
@@ -13,7 +13,10 @@ export function isElsewhere(row: RowName, { line, spool, weld }: KnownName): boo
   return differs(row.line, line, weld.location) || differs(row.spool, spool, weld.spool);
 }
 
-/** The facts on which a row agrees with a weld, as logged or as it is now, less those on which it does not. */
+/**
+ * A score: the facts on which a row agrees with a weld (as logged or as it is now), minus those
+ * that differ.
+ */
 export function resemblance({ logged }: RowName, { weld }: KnownName): number {
   const versions = [weld, { ...NO_FACTS, ...weld.last?.facts }];
   return WELD_FACT_KEYS.reduce((sum, key) => {

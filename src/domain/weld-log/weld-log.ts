@@ -49,7 +49,7 @@ export type ColumnRoles = (ColumnRole | null)[];
 /** For each result word, the ID of its disposition, or '' for a word that is no result. */
 export type Meanings = Record<string, string>;
 
-/** What the user settled for a set of headings. */
+/** The user's saved choices for a set of headings. */
 export interface SavedMapping {
   /** Only where the user corrected them. Otherwise each file's own cells help to decide. */
   columns?: ColumnRoles;
@@ -66,8 +66,8 @@ export interface LoggedResult {
   reportNumber: string | null;
   /** The repair that it inspects. Results with equal ones inspect one repair. */
   repair?: Omit<Repair, 'number'>;
-  // Only the app's own export gives the rest.
-  /** In place of a meaning for the word, where no disposition of that name gave that status. */
+  // Only the app's own export has the fields below.
+  /** The explicit result, where no current disposition has that name and status. */
   stated?: { dispositionName: string | null; statusName: string };
   /** `23:30:00-08:00`, where days alone would put results from two time zones out of order. */
   time?: string;

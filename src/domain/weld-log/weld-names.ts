@@ -40,7 +40,7 @@ export interface Names {
 export const sheetKeyOf = ({ drawing }: WeldName): string | null =>
   drawing && `${drawing.key} ${drawing.sheet}`;
 
-/** Where IDs restart and no column names the drawing, the line, spool or sheet stands for it. */
+/** Where IDs restart and no column names the drawing, the line, spool or sheet is used instead. */
 async function withDrawings(
   log: readonly LoggedWeld[],
   progress: Progress,

@@ -6,7 +6,7 @@ import { searchKey } from './search-key';
 export const searchWords = (text: string): string[] =>
   text.split(/[\s,;]+/).flatMap((word) => searchKey(word).replace(/^[-_./]+$/, '') || []);
 
-/** Such a number is inside most heat numbers, and means something only where it stands whole. */
+/** A short number occurs inside most heat numbers, so it must match a whole value. */
 export const isShortNumber = (key: string): boolean => /^\d{1,2}$/.test(key);
 
 /** `07`, `003` and `W` are inside most drawing numbers and titles. */

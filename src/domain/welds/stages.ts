@@ -13,7 +13,7 @@ export const includesStage = (stages: readonly string[], stage: string): boolean
 
 const SEEN_ON_THE_SPOT = ['VT', 'FIT-UP', 'FITUP', 'ROOT'];
 
-/** A test comes with a report of its own, often days later. A look at the joint does not. */
+/** A test such as RT has a report of its own, often days later. A visual check does not. */
 export const takesReportNumber = (stage: string): boolean =>
   !SEEN_ON_THE_SPOT.includes(stageKey(stage));
 

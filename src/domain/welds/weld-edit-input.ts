@@ -8,7 +8,7 @@ import { changedFacts, weldFactsInput, type WeldFactsInput } from './weld-facts-
 
 export const weldsFormInput = weldFactsInput.extend({
   requiredStages: stageList,
-  /** Required of only some of the welds, and left so. */
+  /** Stages that only some of the welds require, which the edit leaves alone. */
   keptStages: stageList,
 });
 

@@ -5,7 +5,7 @@ import { weldersText } from './weld-facts';
 const idsOnlyIn = (welders: readonly Welder[], others: readonly Welder[]): string[] =>
   [...new Set(welders.map(({ id }) => id))].filter((id) => others.every((each) => each.id !== id));
 
-/** What an entry should have copied, had its weld said `right` where it said `wrong`; null if it did. */
+/** The entry's welders with `wrong` corrected to `right`; null if nothing changes. */
 export function correctedWelders(
   { welders: copied }: Pick<Entry, 'welders'>,
   wrong: Welder[],

@@ -25,7 +25,10 @@ const BETWEEN_ROWS = ',\n';
 export const recordsText = (lines: readonly string[]): string =>
   `[\n${lines.join(BETWEEN_ROWS)}\n]\n`;
 
-/** A line at a time, since a whole table would hold the screen. Throws a SyntaxError for other text. */
+/**
+ * Parses a line at a time, since a whole table would freeze the screen. Throws a SyntaxError for
+ * other text.
+ */
 export function recordsIn(text: string, progress: Progress): Promise<BackupRow[]> {
   const list = text.trim();
   if (!list.startsWith('[') || !list.endsWith(']')) throw new SyntaxError('No list.');

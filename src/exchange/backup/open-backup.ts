@@ -89,7 +89,7 @@ function recordParts({ tables, members }: Manifest): { table: string; name: stri
       name: recordsMember(table, at + 1),
     }));
   });
-  // Leaving out one that follows a gap would drop its rows unnoticed.
+  // A part that follows a missing one would otherwise be skipped silently.
   if (Object.keys(members).filter((name) => name.startsWith('records/')).length > parts.length)
     throw altered('some of its records are missing');
   return parts;
@@ -109,7 +109,7 @@ export async function openBackup(file: ByteSource, progress: Progress): Promise<
   const { version, scope, madeAt, missingFiles, members } = manifest;
   const takeEntry = entryTaker(source);
 
-  /** Gives the member's size, if it is as declared. */
+  /** Returns the member's size, if it is as declared. */
   function check(name: string): number {
     const [entry, declared] = [listed.get(root + name), members[name]];
     if (!entry || !declared) throw altered(`${name} is missing`);

@@ -27,19 +27,19 @@ type Member = [name: string, source: ByteSource];
 export interface BackupWriter {
   /** A table's rows may come in many calls, one after the other. An empty table takes one too. */
   addRows(table: string, rows: readonly BackupRow[]): Promise<void>;
-  /** Adds the files and ends the zip. Gives those that the device no longer has. */
+  /** Adds the files and ends the zip. Returns those that the device no longer has. */
   finish(paths: readonly StoredPath[], files: FileStore, progress: Progress): Promise<StoredPath[]>;
 }
 
-/** Its first piece is read now, while the files before it are written. */
+/** Prefetches the member's first piece while the files before it are written. */
 function begun([name, { size, readRange }]: Member): Member {
   const first = readRange(0, Math.min(size, PIECE_BYTES));
-  // Whoever asks for it hears of a failure.
+  // A failure is thrown later, to whoever reads the piece.
   first.catch(() => undefined);
   return [name, { size, readRange: (start, end) => (start > 0 ? readRange(start, end) : first) }];
 }
 
-/** Gives the files that are missing. */
+/** Returns the files that are missing. */
 async function addFiles(
   add: (member: Member, advance: Advance) => Promise<void>,
   paths: readonly StoredPath[],
@@ -83,7 +83,7 @@ export async function startBackup(
     const table = tables.at(-1);
     if (!table) return;
     const source = textSource(recordsText(part.lines));
-    // A restore would refuse it, when the device that made it may be gone.
+    // Refuse now, since a restore would refuse it when this device may be gone.
     if ((recordBytes += source.size) > LARGEST_RECORDS)
       throw new Refusal('These are too many records for one backup. Back up each project alone.');
     await add([recordsMember(table, part.number), source]);

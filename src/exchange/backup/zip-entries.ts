@@ -43,7 +43,7 @@ export async function listEntries(source: ByteSource, wait: Progress): Promise<L
       await wait(0);
       if (entry.directory) continue;
       const { filename, uncompressedSize, crc32 } = entry;
-      // The one that was checked must be the one that is unpacked.
+      // With a repeated name, the entry that was checked might not be the one that is unpacked.
       if (listing.listed.has(filename)) throw new Error('A name occurs twice.');
       listing.listed.set(filename, { uncompressedSize, crc32 });
       if (filename.endsWith('.json')) listing.jsonEntries.set(filename, entry);
@@ -61,7 +61,7 @@ export async function listEntries(source: ByteSource, wait: Progress): Promise<L
   }
 }
 
-/** Gives each entry once. Taken in the order that they were written, none has to be held. */
+/** Returns a function that takes each entry once. Asked in written order, it has to buffer none. */
 export function entryTaker(source: ByteSource): (name: string) => Promise<FileEntry> {
   const entries = new ZipReader(new RangeReader(source), {
     checkCrc32: true,
@@ -73,7 +73,7 @@ export function entryTaker(source: ByteSource): (name: string) => Promise<FileEn
       passed.delete(name);
       if (found) return found;
       const next = await entries.next();
-      // Another taker may have passed this one meanwhile.
+      // A concurrent call may have read past this entry meanwhile.
       if (next.done && !passed.has(name)) throw new Error(`${name} is missing.`);
       if (!next.done && !next.value.directory) passed.set(next.value.filename, next.value);
     }

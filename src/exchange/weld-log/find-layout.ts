@@ -21,7 +21,7 @@ export const withoutHidden = (columns: ColumnRoles, { hiddenColumns }: Table): C
 
 type Saved = ReadonlyMap<string, SavedMapping>;
 
-/** The columns are as the user settled them for these headings before, or else as proposed. */
+/** Uses the columns that the user saved for these headings, or else proposes some. */
 export function layoutAt(table: Table, headerIndex: number, saved: Saved): Layout {
   const header = headerAt(table.rows, headerIndex);
   const settled = saved.get(headingsKey(header))?.columns;
@@ -40,7 +40,7 @@ function headerIndexOf({ rows }: Table, saved: Saved): number {
   const found = findHeader(rows);
   if (found && saved.has(headingsKey(found))) return found.index;
   const remembered = top.findIndex(({ cells }, index) => {
-    // A key holds its row's last heading, which rules most rows out cheaply.
+    // A saved key contains its last heading, which rules most rows out cheaply.
     const last = textOf(cells.findLast(Boolean)).replace(/\s+/g, ' ').toUpperCase();
     return (
       [...saved.keys()].some((key) => key.includes(last)) &&
@@ -58,7 +58,10 @@ export interface RankedLayout extends Layout {
 export const isAside = ({ isHidden, name }: Table): boolean =>
   isHidden || /example|sample|template|instruction/i.test(name);
 
-/** Each sheet's layout, the likeliest log first: not a blank form, an example or a list of repairs. */
+/**
+ * Each worksheet's layout, the likeliest log first: not a blank form, an example or a list of
+ * repairs.
+ */
 export async function rankLayouts(
   tables: readonly Table[],
   saved: Saved = new Map(),
@@ -83,7 +86,7 @@ export async function rankLayouts(
   return ranked.sort((a, b) => b.merit - a.merit);
 }
 
-/** The same for every file with those headings, so that what the user settled can be found again. */
+/** The same for every file with those headings, so that the user's saved mapping is found again. */
 export const headingsKey = ({ headings }: Header): string =>
   headings.join('\t').trimEnd().toUpperCase();
 

@@ -23,7 +23,7 @@ const EARLIER = / \(earlier(?: \d+)?\)$/;
 
 const NO_DISPOSITION = 'No disposition';
 
-/** In one cell, so that whoever types another result over it leaves no status behind. */
+/** Both go in one cell, so that typing another result over it also removes the old status. */
 export const statedResultText = (dispositionName: string | null, statusName: string): string =>
   `${dispositionName ?? NO_DISPOSITION} (status: ${statusName})`;
 

@@ -35,7 +35,7 @@ export interface Reading {
   notices: string[];
   dateQuestion: DateQuestion | null;
   repeatQuestion: RepeatQuestion | null;
-  /** Of rows that hold a weld. The user is asked about them. */
+  /** How many hidden rows hold a weld. The user is asked about them. */
   hiddenCount: number;
   /** Commonest first. */
   words: ResultWord[];

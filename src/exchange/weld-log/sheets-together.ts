@@ -1,4 +1,4 @@
-// A log that runs over several sheets: one a month, one an area or one an isometric.
+// A log that runs over several worksheets: one for each month, area or isometric.
 import { weldIdKey } from '@/domain/welds/weld-ids';
 
 import type { Layout } from './columns/layout';
@@ -7,7 +7,7 @@ import { SHEET_SPAN, textOf, type Table, type TableRow } from './table';
 
 const bodyOf = ({ table, header }: Layout): TableRow[] => table.rows.slice(header.index + 1);
 
-/** Whether most sheets start again at an ID that another has used. */
+/** Whether most worksheets start again at an ID that another has used. */
 function idsRestart(sheets: readonly Layout[], idColumn: number): boolean {
   const firsts = sheets.map((sheet) => {
     const first = bodyOf(sheet).find(({ cells }) => cells[idColumn]);
@@ -17,8 +17,8 @@ function idsRestart(sheets: readonly Layout[], idColumn: number): boolean {
 }
 
 /**
- * The likeliest sheet and all that have its headings, as one, in the workbook's order. Null where
- * there is no other. Where IDs restart and no column names the drawing, the sheet's name does.
+ * Joins the likeliest worksheet and all that have its headings, in the workbook's order. Null if
+ * there is no other. Where IDs restart and no column names the drawing, the worksheet's name does.
  */
 export function sheetsTogether(
   tables: readonly Table[],
@@ -42,7 +42,7 @@ export function sheetsTogether(
     bodyOf(sheet).map((row) => ({
       ...row,
       number: (index + 1) * SHEET_SPAN + row.number,
-      // Not on a row that is only numbered ahead, which would then pass for a weld.
+      // Adds no name to a row with only an ID, which would then be read as a weld.
       cells:
         row.cells.filter(Boolean).length > 1 ? withLast(row.cells, sheet.table.name) : row.cells,
     })),

@@ -24,10 +24,10 @@ export interface TableRow {
   isHidden?: boolean;
 }
 
-/** A sheet, or a text file. */
+/** A worksheet, or a text file. */
 export interface Table {
   name: string;
-  /** Only those that hold something. */
+  /** Only the non-empty rows. */
   rows: TableRow[];
   isHidden: boolean;
   /** In a text file, a stray separator shifts the rest of its row. */
@@ -35,19 +35,22 @@ export interface Table {
   /** Where the workbook counts its dates from 1904. */
   is1904?: boolean;
   hiddenColumns?: ReadonlySet<number>;
-  /** Where cells can be struck out unseen: any in this kind of file, or those that a rule formats. */
+  /**
+   * Set where strikethrough cannot be detected: anywhere in this kind of file, or where a rule
+   * applies it.
+   */
   unseenStrikes?: 'all' | 'conditional';
-  /** Of several sheets taken as one, their names. Each adds a `SHEET_SPAN` to its rows' numbers. */
+  /** The names of joined worksheets. Each adds a `WORKSHEET_SPAN` to its rows' numbers. */
   parts?: string[];
 }
 
 /** Columns beyond these are not read. */
 export const MOST_COLUMNS = 1000;
 
-/** More than a sheet has rows. */
+/** More than a worksheet has rows. */
 export const SHEET_SPAN = 2 ** 21;
 
-/** `12`, or among several sheets `12 of June`; with `last`, `12–15 of June`. */
+/** `12`, or among several worksheets `12 of June`; with `last`, `12–15 of June`. */
 export function rowPlace(row: number, { parts }: Pick<Table, 'parts'>, last = row): string {
   const numbers = [...new Set([row % SHEET_SPAN, last % SHEET_SPAN])].join('–');
   const sheet = parts?.[Math.floor(row / SHEET_SPAN) - 1];
@@ -62,7 +65,7 @@ export const columnLetter = (index: number): string =>
   (index >= 26 ? columnLetter(Math.floor(index / 26) - 1) : '') +
   String.fromCharCode(65 + (index % 26));
 
-/** `C12`; given a table of several sheets, `C12 of June`. */
+/** `C12`; in a table of several worksheets, `C12 of June`. */
 export const cellAddress = (
   row: number,
   column: number,

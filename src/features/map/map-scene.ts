@@ -16,7 +16,7 @@ const BUTTON_STRIP = 72;
 
 /** Half a gloved fingertip. */
 export const REACH = 28;
-/** Dots whose distances from a finger differ by less cannot be told apart. */
+/** In dp. Dots whose distances from a touch differ by less count as equally close. */
 const SAME_DISTANCE = 6;
 
 export interface Dot<Weld> {
@@ -71,7 +71,7 @@ export function composeScene<Weld extends Pinnable>(
   const chosen = named.map(({ weld }) => weld);
   if (featured && !chosen.includes(featured)) chosen.unshift(featured);
 
-  // The desk around a small sheet is room too. It does not depend on the pan, so balloons stay put.
+  // Balloons may use the space around a small sheet. This ignores the pan, so that they stay put.
   const balloonArea = {
     width: Math.max(width, seen.width),
     height: Math.max(height, seen.height - 2 * BUTTON_STRIP),
@@ -97,8 +97,8 @@ export function pinIn<Weld extends Pinnable>(
 }
 
 /**
- * The welds that a finger at `point` may mean: one where that is plain, nearest first otherwise.
- * `sheet` is where the sheet lies now, which may be at another zoom than the scene's.
+ * The welds that a touch at `point` may be aimed at, nearest first; just one where that is clear.
+ * `sheet` is the sheet's current box, which may be at another zoom than the scene's.
  */
 export function weldsAt<Weld>(scene: Scene<Weld>, sheet: Box, point: Point): Weld[] {
   const stretch = sheet.width / scene.sheet.width;

@@ -91,7 +91,7 @@ describe('where the project is on the device already', () => {
     );
     expect(store.storedPaths()).toHaveLength(fileCount);
 
-    // The copy's issued report still answers for the copy's own records.
+    // The copy's issued report still gets amendments for the copy's own records.
     await deleteWeld(store, copy.welds![3]!.id as string);
     expect(rowsIn(store, 'amendments').length).toBeGreaterThan(1);
   });

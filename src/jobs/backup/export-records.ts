@@ -3,7 +3,7 @@ import { zipWriter } from '@/exchange/zip-writer';
 import type { DatabaseFile } from '@/platform/database/types';
 import type { FileStore, FileWriter } from '@/platform/files/types';
 
-/** Zips the database as it lies, with any copy from before an upgrade. Needs no open store. */
+/** Zips the raw database files, with any copy from before an upgrade. Needs no open store. */
 export async function exportRecords(
   database: readonly DatabaseFile[],
   files: FileStore,

@@ -1,5 +1,5 @@
-// Fails each write of each command in turn. The folder as it lies at that moment stands for a crash;
-// the run that carries on stands for an error that the app survives.
+// Fails each write of each command in turn. A copy of the folder at that moment simulates a crash;
+// the run that carries on simulates an error that the app survives.
 import { createHash } from 'node:crypto';
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -114,7 +114,7 @@ function recordsAt(folder: string) {
   return records;
 }
 
-/** Launches again, and gives the records as they lay and the files that then remain. */
+/** Launches again, and returns the records as they lay and the files that then remain. */
 async function reopen(folder: string, launches: number) {
   const records = recordsAt(folder);
   while (--launches > 0) (await openNodeStore(folder)).sqlite.close();

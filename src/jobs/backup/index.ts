@@ -1,4 +1,5 @@
-// One door for all, loaded on first use: with two, the bundler loads what they share at launch.
+// Import backup code only from here, with `import()`. With a second entry point, the bundler would
+// load the code that they share at launch.
 export { exportRecords } from './export-records';
 export { makeBackup } from './make-backup';
 export { restoreBackup } from './restore-backup';

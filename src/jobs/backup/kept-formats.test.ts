@@ -22,7 +22,7 @@ const KEPT = readdirSync(FORMATS).filter((name) => name.startsWith('database-'))
 const unpacked = (kept: string, name: string) =>
   new Uint8Array(gunzipSync(readFileSync(join(FORMATS, kept, `${name}.gz`))));
 
-/** What a release made of a weld's history. Today's rule works it out again. */
+/** Columns derived from a weld's history, which the current rule recomputes. */
 const WORKED_OUT = ['statusId', 'statusMethod', 'otherResults', 'stages', 'followUpDue'];
 
 /** Every value that the kept backup holds is in the store, which can also report on it. */

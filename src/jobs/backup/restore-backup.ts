@@ -24,9 +24,9 @@ import { openBackup, type OpenBackup } from '@/exchange/backup/open-backup';
 export type Switches = 'backup' | 'device';
 
 export interface RestoreWatch extends Watch {
-  /** Asked where the device has a project of the backup's already. Null gives up. */
+  /** Asked where the device already has one of the backup's projects. Null cancels. */
   onClash(own: Project[], madeAt: Instant): Promise<Clash | null>;
-  /** Asked where the device's settings would change a weld's status or open items. Null gives up. */
+  /** Asked where the device's settings would change a weld's status or open items. Null cancels. */
   onStatusDifferences(differences: StatusDifferences): Promise<Switches | null>;
 }
 
@@ -94,7 +94,7 @@ async function restore(
   }
 }
 
-/** Nothing changes until the whole backup has been checked. Gives the restored projects. */
+/** Nothing changes until the whole backup has been checked. Returns the restored projects. */
 export function restoreBackup(
   store: Store,
   file: ByteSource & { name: string },

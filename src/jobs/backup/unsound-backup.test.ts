@@ -20,7 +20,7 @@ const rezipped = (change: (members: Members) => void) => (bytes: Uint8Array) => 
 const rewrite = (members: Members, name: string, change: (text: string) => string) => {
   members[name] = strToU8(change(strFromU8(members[name]!)));
 };
-/** An edit whose author also put the list of contents right. */
+/** Edits a member, and updates the manifest to match. */
 const forged = (name: string, change: (text: string) => string) =>
   rezipped((members) => {
     rewrite(members, name, change);

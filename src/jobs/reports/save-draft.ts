@@ -8,7 +8,7 @@ import { mapInSlices } from '@/lib/progress';
 import { progressOf, stopIfCancelled } from '@/lib/watch-job';
 import type { FileWriter } from '@/platform/files/types';
 
-/** Streams the PDF, and gives its number of pages. */
+/** Streams the PDF, and returns its number of pages. */
 type WritePdf = (write: FileWriter['write']) => Promise<number>;
 
 /** Replaces the project's draft. If `writePdf` throws, the last draft stays and nothing is added. */
@@ -33,7 +33,7 @@ export async function saveDraft(
         reportedLineIds(weld, snapshot),
       ]),
     );
-    // Closing the file can take a while after the last byte was handed over.
+    // Checks again, since closing the file can take a while after the last write.
     stopIfCancelled(signal);
     return await replaceDraft(store, snapshot, { pdfPath, pageCount, byteCount, printedIds });
   } finally {

@@ -3,7 +3,7 @@ import { openEntitlements, settle } from '@tests/support/billing/entitlements';
 
 const INACTIVE = { active: false, plan: null };
 
-/** One way to work the store behind the service, whichever it is. */
+/** Drives the store behind the service in the same way for every platform. */
 async function open(os) {
   const app = await openEntitlements(os);
   const row = entitlementRow(app.records);

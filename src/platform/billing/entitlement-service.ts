@@ -22,7 +22,7 @@ interface Parts {
   openPaywall: EntitlementService['register'];
 }
 
-/** On one bar of signal a store can take minutes to give up. */
+/** On a weak signal, a store can take minutes to fail. */
 export const TIMEOUT_MS = 20_000;
 
 /** Null where the store fails or stays silent. */

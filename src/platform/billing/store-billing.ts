@@ -34,7 +34,10 @@ export function storeBilling(): Billing {
   let onChange: (() => Promise<void>) | undefined;
   let listening: unknown;
 
-  /** Before every call: Play drops its connection when it updates, and a second costs nothing. */
+  /**
+   * Call it before every request: Play drops its connection when it updates, and reconnecting is
+   * cheap.
+   */
   async function connect(): Promise<void> {
     await requireNetwork();
     // First, because connecting delivers whatever was left unfinished.

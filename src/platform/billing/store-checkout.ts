@@ -62,7 +62,7 @@ export async function checkOut({ plan, playToken }: StoreOffer): Promise<Outcome
     const [purchase] = [result ?? []].flat();
     // Other calls raise error events too, so one counts only where this call says nothing.
     if (!purchase) return failed;
-    // StoreKit hands back an old transaction, in place of a new one, until it is finished.
+    // StoreKit returns an old transaction in place of a new one, until it is finished.
     if (!isInForce(purchase)) void finish(purchase);
     return outcomeOf(purchase);
   }, outcomeOfError);

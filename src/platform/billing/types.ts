@@ -37,7 +37,7 @@ export interface Simulator {
   end(): Promise<void>;
 }
 
-/** The last step to a store. Each call rejects when the store cannot be reached. */
+/** The adapter for one store. Each call rejects when the store cannot be reached. */
 export interface Billing {
   terms: Terms;
   /** Only the local service has one. */

@@ -31,7 +31,7 @@ export async function databaseFiles(): Promise<DatabaseFile[]> {
   return found;
 }
 
-/** The pool holds its files open, so it is the quota that fails them; SQLite drops that name. */
+/** The pool keeps its files open, so an I/O error means the quota ran out. SQLite hides that cause. */
 function explain(error: unknown): Error {
   // op-sqlite starts every message with the same advice for developers.
   const words = String(error).replace(/^.*Original error: /, '');
@@ -49,7 +49,7 @@ function spaceFor(bytes: number): number {
 /** Only one tab can hold the database. Another waits, and takes over when that one closes. */
 export async function openDatabase(onBusy: () => void): Promise<SqlConnection> {
   let isWaiting = true;
-  // On a slow device the time may pass before a free lock is handed over, so the browser is asked.
+  // On a slow device even a free lock can take this long, so ask the browser whether it is held.
   setTimeout(async () => {
     const { pending = [] } = await navigator.locks.query();
     if (isWaiting && pending.length > 0) onBusy();

@@ -1,5 +1,5 @@
-// What op-sqlite's worker gets when it asks for SQLite: see metro.config.js. By default a pool of
-// files that fails to open, as when the last page's worker has not let go yet, is deleted whole.
+// Replaces SQLite's module in op-sqlite's worker (see metro.config.js). By default SQLite deletes a
+// pool of files that fails to open, as when the last page's worker still holds it.
 import initSqlite from '@sqlite.org/sqlite-wasm';
 
 export default async function initKeepingPool(

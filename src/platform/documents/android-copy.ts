@@ -26,7 +26,7 @@ async function copyWhole({ uri, name }: DocumentPickerAsset, copy: File): Promis
   }
 }
 
-/** Android gives the address of another app's file, which may not be readable by ranges. */
+/** Android gives the URI of another app's file, which may not be readable by ranges. */
 export async function copyFromProvider(
   asset: DocumentPickerAsset,
   { signal, onProgress }: Watch,

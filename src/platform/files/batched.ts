@@ -4,7 +4,7 @@ import type { FileWriter } from './types';
 
 const BATCH_BYTES = 4 * 1024 * 1024;
 
-/** For where each write is a trip to another process, which costs more than its bytes do. */
+/** Batches small writes, where each is a call to another process that costs more than its bytes. */
 export function batched<Written>(writer: FileWriter<Written>): FileWriter<Written> {
   let [chunks, size]: [Uint8Array[], number] = [[], 0];
   async function flush(): Promise<void> {

@@ -4,7 +4,7 @@ import type { FileWriter } from '@/lib/write-whole';
 
 export type { FileWriter };
 
-/** An address that the platform's own views and share sheet can load. */
+/** A URI that the platform's own views and share sheet can load. */
 export interface FileLink {
   uri: string;
   release(): void;
@@ -27,7 +27,7 @@ export interface FileStore {
   link(path: StoredPath): Promise<FileLink>;
 }
 
-/** A file that the user handed over through a picker or the camera, outside the file store. */
+/** A file from a picker or the camera, outside the file store. */
 export interface PickedFile extends ByteSource {
   name: string;
   uri: string;

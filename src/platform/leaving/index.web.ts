@@ -2,7 +2,7 @@
 declare const navigation: EventTarget | undefined;
 type NavigateEvent = Event & { userInitiated?: boolean; navigationType?: string };
 
-/** The browser's Back button goes around the navigator. Until released, it calls `onBack` instead. */
+/** The browser's Back button bypasses the navigator. Until released, this makes it call `onBack`. */
 export function interceptBrowserBack(onBack: () => void): () => void {
   const listeners = new AbortController();
   const options = { signal: listeners.signal };

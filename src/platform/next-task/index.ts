@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-/** Calls back once waiting taps and drawing have had their turn. */
+/** Calls back after pending taps and rendering have been handled. */
 export function nextTask(callback: () => void): void {
   // Android stops timers while the app is in the background, but not React Native's own task queue.
   if (Platform.OS === 'android') requestIdleCallback(callback);

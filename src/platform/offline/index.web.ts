@@ -1,4 +1,4 @@
-/** The reload comes well within this. If it never does, the records must open all the same. */
+/** How long to wait for an update's reload before opening the records anyway. */
 const UPDATE_TIMEOUT_MS = 10_000;
 
 const reload = (): void => location.reload();

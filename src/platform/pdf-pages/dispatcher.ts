@@ -129,7 +129,7 @@ export class Dispatcher {
       options.signal?.addEventListener('abort', cancel);
       this.jobs.set(jobId, { ...options, sourceId, resolve, reject });
       if (this.engineId === null) {
-        // An engine that was stopped may have asked for more on its way out.
+        // Drops any request for orders that the stopped engine made while closing.
         this.deliverOrders = undefined;
         this.setEngine(jobId);
       }
@@ -138,7 +138,10 @@ export class Dispatcher {
     }).finally(() => options.signal?.removeEventListener('abort', cancel));
   }
 
-  /** The engine's code is at hand. A web view that cannot run it says nothing, so it is given a time limit. */
+  /**
+   * Call it once the engine's code has loaded. A web view that cannot run it is silent, hence a
+   * timeout.
+   */
   expectStart(engineId: number): void {
     if (engineId !== this.engineId || this.hasStarted) return;
     clearTimeout(this.startLimit);

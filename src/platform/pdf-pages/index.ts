@@ -8,7 +8,7 @@ const writingTo = ({ write, ...watch }: Output): JobOptions => ({
   onPiece: (piece) => write(fromBase64(piece)),
 });
 
-/** For while the user is busy elsewhere, since in a browser the engine's code takes a second to load. */
+/** Preloads the engine while the user is busy, since in a browser its code takes a second to load. */
 export const expectPdf = (): void => void import('./pdf-engine').catch(() => undefined);
 
 /** Rejects with a `Refusal` that names the cause. The caller closes what it opens. */

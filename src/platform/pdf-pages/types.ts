@@ -40,11 +40,11 @@ export interface OpenPdf {
   measure(first: number, count: number): Promise<Size[]>;
   /** By page number, for the pages that have one. Drawing sets name their sheets this way. */
   bookmarks(): Promise<Record<number, string>>;
-  /** The level text that shows in a part of a page, with a sideways page turned to read. */
+  /** The visible horizontal text in a part of a page, with a sideways page rotated to read. */
   words(pageNumber: number, region: Region, watch?: Watch): Promise<PrintedText[]>;
-  /** Writes an image file, and gives its size in pixels. */
+  /** Writes an image file, and returns its size in pixels. */
   render(view: PageView, output: Output): Promise<Size>;
-  /** The same image as a data address, for showing. */
+  /** The same image as a data URI, for display. */
   picture(view: PageView, watch?: Watch): Promise<Size & { uri: string }>;
   /**
    * Writes one page as a PDF of its own. False where the copy would not look like the page, or

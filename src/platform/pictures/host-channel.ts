@@ -12,7 +12,7 @@ interface HostChannel<Input, Output> {
   useRequest(): HostRequest<Input, Output> | null;
 }
 
-/** Lets plain code ask something of a view that is mounted once, in the root layout. */
+/** Lets code outside React send a request to a view that is mounted once, in the root layout. */
 export function createHostChannel<Input, Output>(): HostChannel<Input, Output> {
   let present: ((request: HostRequest<Input, Output> | null) => void) | undefined;
   let lastId = 0;

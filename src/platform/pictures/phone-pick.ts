@@ -17,7 +17,7 @@ import { pickedCopy } from '../files/picked-copy';
 import type { PickedFile } from '../files/types';
 import { AccessDenied, type Pictures } from './types';
 
-/** All are copied before the first is handed over, and Android refuses more than 100. */
+/** The picker copies all before it returns any, and Android refuses more than 100. */
 const MOST_AT_ONCE = 50;
 
 /** Anything else is re-encoded, which loses the camera's time and turns transparency black. */

@@ -4,12 +4,12 @@ const WAYS_OUT = '[data-screen]:not([inert]) [aria-keyshortcuts=Escape]';
 
 /** Escape presses the last control marked `ON_ESCAPE` on the screen in front. Dialogs close themselves. */
 export function leaveOnEscape(): void {
-  // A key that went down in a file picker or a date picker was meant for that.
+  // Ignores a key that went down in a file picker or a date picker.
   let isMeant = false;
   const onDown = ({ key, isComposing }: KeyboardEvent): void => {
     isMeant = key === 'Escape' && !isComposing && !hasDialog();
   };
-  // On the way up, which is when a dialog listens: one that this opens must not hear the same key.
+  // Acts on keyup, as dialogs do, so that a dialog which this opens does not get the same key.
   const onUp = (event: KeyboardEvent): void => {
     if (!isMeant || event.key !== 'Escape') return;
     isMeant = false;

@@ -1,4 +1,4 @@
-// Keeps the keyboard's focus on the screen in front, and on something that is there.
+// Keeps the keyboard's focus on the front screen, and on a control that still exists.
 
 const CONTROLS = 'input, textarea, [tabindex="0"]:not(:disabled, [role=none])';
 
@@ -52,7 +52,7 @@ function recoverFocus(): void {
   (successor ?? nearest)?.focus();
 }
 
-/** Watches only from a press of Tab to the next touch, so that fingers pay nothing for it. */
+/** Tracks the focus only from a press of Tab to the next touch, so that touch use is not slowed. */
 export function followFocus(): void {
   const changes = new MutationObserver(() => requestAnimationFrame(recoverFocus));
   const watched = { subtree: true, childList: true, attributeFilter: ['disabled', 'inert'] };

@@ -25,7 +25,7 @@ export function Stacked({ children }: { children: ReactNode }): ReactElement {
   const screen = useRef<HTMLDivElement>(null);
   useEffect(() => {
     if (!isInFront) return;
-    // After the first picture, since taking the focus makes the browser lay the page out.
+    // After the first paint, since taking the focus makes the browser lay the page out.
     const timer = setTimeout(() => screen.current && takeFocus(screen.current), FOCUS_AFTER_MS);
     return () => clearTimeout(timer);
   }, [isInFront]);

@@ -9,7 +9,7 @@ import type { Sharing } from './types';
 /** How iOS says that the print dialog was closed. */
 const PRINT_CANCELLED = 'ERR_PRINT_INCOMPLETE';
 
-// The stored file itself is handed over: a copy in the cache could be purged before it is sent.
+// Shares the stored file itself, since a copy in the cache could be purged before it is sent.
 export const sharing: Sharing = {
   // With no anchor an iPad's popover points at the bottom middle, where the main action is.
   share: ({ link, name, mimeType }) =>

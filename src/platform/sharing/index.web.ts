@@ -1,7 +1,7 @@
 import { batched } from '../files/batched';
 import type { OutgoingFile, ShareOutcome, Sharing } from './types';
 
-/** No event says when a download has taken hold of its address. */
+/** How long to keep the blob's URL, since no event says when a download has started. */
 const DOWNLOAD_START_MS = 60_000;
 
 function download({ link, name }: OutgoingFile): ShareOutcome {
@@ -50,7 +50,7 @@ const createTemporary: Sharing['createTemporary'] = async (name, mimeType) => {
   return batched({
     async write(bytes) {
       const part = new Blob([bytes as Uint8Array<ArrayBuffer>]);
-      // One for which the browser had no room fails only when it is read.
+      // A blob for which the browser had no room fails only when it is read.
       await part
         .slice(-1)
         .arrayBuffer()

@@ -8,16 +8,16 @@ export interface OutgoingFile {
   mimeType: string;
 }
 
-/** One that exists only to be shared. */
+/** A file that exists only to be shared. */
 export interface TemporaryFile extends OutgoingFile {
-  /** For when it has arrived: another app may still be reading it after the share sheet closes. */
+  /** Call it only once the file has arrived: another app may read it after the share sheet closes. */
   remove(): Promise<void>;
 }
 
 /** `unknown` is a share sheet that has closed: it does not say whether the file went anywhere. */
 export type ShareOutcome = 'downloaded' | 'cancelled' | 'unknown';
 
-/** One that the user chose, outside the app. */
+/** A folder that the user chose, outside the app. */
 export interface Folder {
   /** Overwrites nothing. The commit rejects unless the folder then holds every byte. */
   create(name: string, mimeType: string): Promise<FileWriter>;

@@ -20,7 +20,7 @@ export class Flow {
   canvas = new Canvas();
   body: Box;
   y: number;
-  /** Drawn at the top of each further page, such as a table's head. */
+  /** Drawn at the top of each further page, such as a table's header. */
   continuation: readonly Row[] = [];
   private size: Size;
   private firstY: number;
@@ -59,7 +59,7 @@ export class Flow {
     if (this.y > this.firstY) this.y += height;
   }
 
-  /** Turns the page unless the rows can stand together, or can at least begin well, on this one. */
+  /** Starts a new page unless the rows fit together on this one, or a good part of them does. */
   keep(rows: readonly Row[]): void {
     const height = rowsHeight(rows);
     const lead = rowsHeight(rows.slice(0, -1));
@@ -68,24 +68,27 @@ export class Flow {
     if (Math.min(needed, this.body.height / 2) > this.room && this.y > this.firstY) this.newPage();
   }
 
-  /** Turns the page if it has less room than this, unless that is over a `share` of any page. */
+  /** Starts a new page if less than `height` is left, unless that is over `share` of a whole page. */
   makeRoom(height: number, share = 0.6): void {
     if (height > this.room && height <= share * this.body.height && this.y > this.firstY)
       this.newPage();
   }
 
-  /** For the report's end, where the room that this leaves would be left on the last page anyway. */
+  /** A more generous `makeRoom` for the report's end, where the last page has spare room anyway. */
   makeRoomForEnd(height: number): void {
     this.makeRoom(height, 0.85);
   }
 
-  /** The rows stay together as `keep` has it, so a heading goes in with what follows it. */
+  /** Keeps the rows together by `keep`, so pass a heading along with what follows it. */
   add(...rows: Row[]): void {
     if (rows.length > 1) this.keep(rows);
     for (const row of rows) this.addRow(row);
   }
 
-  /** A tall row sends its last lines on, if the `after` points that follow it would not fit. */
+  /**
+   * A tall row moves its last lines to the next page if the `after` points that follow would not
+   * fit.
+   */
   addRow(whole: Row, after = 0): void {
     let row = whole;
     if (rowHeight(row) > this.room) this.keep([row]);
@@ -112,7 +115,7 @@ export class Flow {
     this.continuation = [];
   }
 
-  /** Right here, whether or not it fits. */
+  /** Draws at the current position, whether or not the row fits. */
   draw(row: Row): void {
     this.y += drawRow(this.canvas, row, this.body.x, this.y, this.body.width);
   }

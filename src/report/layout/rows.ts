@@ -5,7 +5,7 @@ export interface Cell {
   /** From the row's left edge. */
   x: number;
   strips: readonly Strip[];
-  /** The cell leads there, as far as the next cell. */
+  /** A link target for the area from this cell to the next. */
   link?: string;
 }
 
@@ -19,7 +19,7 @@ export interface Row {
   ruleBelow?: Pen;
   /** Upright rules, by their distance from the left edge. */
   uprights?: { at: readonly number[]; pen: Pen };
-  /** The whole row leads there. */
+  /** A link target for the whole row. */
   link?: string;
   /** The name by which links and page references find this row. */
   target?: string;
@@ -54,7 +54,7 @@ export function splitRow(row: Row, room: number): [Row, Row] {
   ];
 }
 
-/** Gives the row's height. */
+/** Returns the row's height. */
 export function drawRow(canvas: Canvas, row: Row, x: number, y: number, width: number): number {
   const height = rowHeight(row);
   if (row.fill) canvas.rectangle({ x, y, width, height }, { fill: row.fill });

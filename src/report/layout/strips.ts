@@ -2,7 +2,7 @@ import { ALIGN, type Align, type Canvas, type TextStyle } from '../pdf/canvas';
 import { isRightToLeft } from '../pdf/bidi';
 import { breakLines } from './lines';
 
-/** The least that a page break leaves whole: a line of text, a picture. */
+/** The smallest unit that a page break never splits: a line of text, or a picture. */
 export interface Strip {
   height: number;
   draw(canvas: Canvas, x: number, top: number): void;

@@ -70,7 +70,7 @@ function runsUnder(
   return false;
 }
 
-/** A leader is as long as the user likes where they dragged the balloon. */
+/** The pins that cannot be read at this size. A dragged balloon's leader may be of any length. */
 export const unreadable = (pins: readonly Pin<Spot>[]): Pin<Spot>[] =>
   pins.filter(
     (pin) =>

@@ -6,7 +6,7 @@ import { coversTooMuch, crowdedSpots, spanOf } from './crowding';
 
 /** Around a detail's dots, for their balloons. */
 const SURROUND = 26;
-/** So that the balloons of a knot at the sheet's edge can still fan out all round. */
+/** So that the balloons of a cluster at the sheet's edge can still fan out all round. */
 const BEYOND_SHEET = 70;
 /** A detail that enlarges less is not worth turning to. */
 const LEAST_ZOOM = 1.5;
@@ -15,7 +15,7 @@ const USUAL_OVER_NATURAL = 1.25;
 /** A few touching dots do not warrant another page. */
 const MOST_CROWDED = 0.15;
 const MOST_ON_ONE_PLACE = 12;
-/** Where enlarging can do no more, the balloons of so many may still fan out. */
+/** The most dots in one place whose balloons can still fan out, where enlarging cannot part them. */
 const MOST_INSEPARABLE = 16;
 
 /** The map of a whole sheet, from which details are taken. */
@@ -24,7 +24,7 @@ export interface Overview {
   sheet: Box;
   /** Where its balloons may go, and where the details go on their own pages. */
   bounds: Box;
-  /** How many times the overview's size the sheet is by nature, and at most worth drawing. */
+  /** The sheet's natural size, and the largest worth drawing, as multiples of the overview's. */
   naturalZoom: number;
   greatestZoom: number;
 }
@@ -52,7 +52,7 @@ export function viewAt(spots: readonly Spot[], window: Box, size: Size): Omit<Vi
   return { window, sheet: sheetBehind(window, size, focus, BEYOND_SHEET) };
 }
 
-/** The widest look at the spots in which they are all readable, if `window` allows one. */
+/** The least enlarged view in which all the spots are readable, if `window` allows one. */
 export function detailView(spots: readonly Spot[], window: Box, overview: Overview): View | null {
   const isAlone = spots.length === 1;
   if (!isAlone && coversTooMuch(spots, window)) return null;
@@ -75,7 +75,7 @@ export function detailView(spots: readonly Spot[], window: Box, overview: Overvi
     if (crowded <= MOST_CROWDED * spots.length || isClosest) {
       const pins = placeBalloons(spots, sheet, { bounds: window });
       if (unreadable(pins).length === 0) return { window, sheet, pins };
-      // No closer look parts dots on one place, and a layout that fails is the slowest kind.
+      // Gives up early: no zoom separates dots in one place, and a failing layout is the slowest.
       if (Math.max(span.width, span.height) * fitting < 1) return null;
     }
     if (zoom === fitting) return null;

@@ -26,7 +26,7 @@ interface Cut {
   isWide: boolean;
 }
 
-/** Across the side that fits a page worse, in a gap that is wide and near the middle. */
+/** Splits a group across the side that fits a page worse, at a wide gap near the middle. */
 function cutThrough(spots: readonly Spot[], { sheet, bounds }: Overview): Cut | null {
   const span = spanOf(spots, sheet);
   const axis = span.width / bounds.width >= span.height / bounds.height ? 'x' : 'y';
@@ -59,8 +59,8 @@ function detailOf(spots: Spot[], key: Box, overview: Overview): Detail | null {
 }
 
 /**
- * Details that show all of `needy`, and whichever of `others` lie among them. A group that one
- * detail cannot hold is cut in two, and welds on the very same place are dealt out.
+ * Plans details that show all of `needy`, and any of `others` among them. A group too large for one
+ * detail is cut in two, and welds in the very same place are spread over several.
  */
 export async function planDetails(
   needy: readonly Spot[],

@@ -107,7 +107,7 @@ export function drawDetail(
   drawCaption(composition, map, detail);
   if (map.sheet.object) canvas.excerpt(map.sheet.object, sheet, window);
   canvas.rectangle(window, { pen: RULE.plain });
-  // Neighbours show too, or their joints would seem to have been missed.
+  // Draws neighbouring dots too, or their joints would seem to have been missed.
   const inside = grown(window, -3);
   const inView = map.spots.filter(({ place }) => contains(inside, pointOn(sheet, place)));
   const own = new Set(pins.map((pin) => pin.weld));

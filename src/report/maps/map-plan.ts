@@ -19,7 +19,7 @@ const MOST_SHRUNK = 2.4;
 const SMALL_PART = 0.5;
 /** Fewer say nothing of the part's size, and each has its close-up anyway. */
 const FEWEST_IN_A_PART = 6;
-/** Beyond this share in details, the few balloons left would only puzzle. */
+/** If more than this share of the welds is in details, the rest go there too, to avoid confusion. */
 const MOST_IN_DETAILS = 0.6;
 
 export interface LetteredDetail extends View {

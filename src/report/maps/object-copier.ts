@@ -23,7 +23,7 @@ class Verbatim {
   }
 }
 
-/** The rest of a file hangs from these, and nothing drawn needs them. */
+/** Not copied: these refer to the rest of the file, and nothing drawn needs them. */
 const FOREIGN_TYPES = ['/Catalog', '/Pages', '/Page', '/Annot', '/Action', '/Filespec'];
 
 /** Carries objects from a parsed file into the report. Streams go as they are, still compressed. */

@@ -13,7 +13,7 @@ import { drawMark } from '../parts/status-key';
 const PEN = { color: COLOR.text, width: PIN.outline * PIN_SCALE };
 const HALO = { color: COLOR.paper, width: (PIN.outline + 2 * PIN.halo) * PIN_SCALE };
 const DOT_RADIUS = PIN.dotRadius * PIN_SCALE;
-/** Less, for a dot with no balloon, since such dots stand close. */
+/** The scale of a dot with no balloon, smaller since such dots lie close together. */
 const BARE_DOT = 0.75;
 
 const disc = (centre: Point, radius: number): Box =>

@@ -25,7 +25,8 @@ async function vectorOf(
   path: StoredPath,
   pixels: Size,
 ): Promise<Numbered | null> {
-  // The parser is a third of the report's code, and loading it all at once would hold the screen.
+  // Loaded lazily: the parser is a third of the report's code, and loading all at once would freeze
+  // the screen.
   const { embedPage } = await import('./vector-sheet');
   return read(path)
     .then((bytes) => embedPage(file.document, bytes, pixels))

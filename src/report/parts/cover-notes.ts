@@ -3,7 +3,7 @@ import type { ReportSnapshot } from '@/domain/reports/report';
 import { printedEntries } from '@/domain/reports/report-lines';
 import { countOf } from '@/domain/records/wording';
 
-/** The inspector signs the report, but did not make these. */
+/** Notes the imported entries, since the inspector signs the report but did not make them. */
 export function importedEntries(snapshot: ReportSnapshot): string {
   const entries = snapshot.welds.flatMap((weld) => printedEntries(weld, snapshot));
   const imported = entries.filter(({ importedFrom }) => importedFrom !== null).length;

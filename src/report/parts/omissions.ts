@@ -12,7 +12,7 @@ function statusNames({ statuses }: ReportSnapshot, ids: readonly Id[]): string[]
   return withCutOut(statuses).flatMap(({ id, name }) => (ids.includes(id) ? name : []));
 }
 
-/** What a weld had to be, to be in the report. Empty where every weld is. */
+/** Describes how the welds were selected. Empty if the report has them all. */
 export function selection(snapshot: ReportSnapshot): string {
   const { preset, statusIds, welder } = snapshot.choices;
   const listed = (ids: readonly Id[]): string[] =>
@@ -34,7 +34,7 @@ export function selection(snapshot: ReportSnapshot): string {
   return `Only welds ${tests.join('; and ')}.${snapshot.welds.length > 0 ? '' : ' There are none.'}`;
 }
 
-/** So that a part of the job can never be taken for the whole. */
+/** Says what was left out, so that a part of the job is never taken for the whole. */
 export function omissions(snapshot: ReportSnapshot): string {
   const { choices, omitted, welds } = snapshot;
   const names = omitted.drawings.map(fullDrawingName).join('; ');

@@ -16,7 +16,7 @@ import type { TableRows } from './table-flow';
 
 const TITLE = 'Open items';
 const REST_TITLE = 'Further open items';
-/** So many come first, even if that sends the summary to the next page. */
+/** At least this many open items precede the summary, even if that moves it to the next page. */
 const FEWEST_FIRST = 3;
 
 function twoLines(text: string, style: TextStyle, width: number): Strip[] {

@@ -21,7 +21,7 @@ const HEIGHTS = { 1: [190, 300], 2: [120, 190], 4: [80, 132] } as const;
 const [NARROWEST, WIDEST] = [0.75, 1.8];
 const LOST_SHAPE: Size = { width: 4, height: 3 };
 
-/** Where four may share a row, three do unless the fourth saves a row. */
+/** Groups photos into rows. Where four are allowed, it uses three unless four saves a row. */
 export const photoGroups = (photos: readonly Photo[], { photosPerRow }: ReportChoices): Photo[][] =>
   groupsOf(
     photos,
@@ -60,7 +60,7 @@ export async function photoRow(
   const full = rowAt(composition, shown, height);
   return (room) => {
     let [row, smaller] = [full, height];
-    // Somewhat smaller beside their entry is better than on the next page. Captions may wrap anew.
+    // Shrinks the photos a little to keep them on their entry's page. Captions may wrap again.
     while (rowHeight(row) > room) {
       smaller -= rowHeight(row) - room + 1;
       if (smaller < lowest) return full;

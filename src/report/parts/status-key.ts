@@ -13,7 +13,7 @@ export const KEY = 9.5;
 /** From the key's left edge to the words. */
 export const KEY_WIDTH = 13.5;
 
-/** The status's mark, in the ink that shows on its colour. */
+/** The status's mark, in black or white to contrast with its colour. */
 export function drawMark(file: PdfFile, canvas: Canvas, status: StatusLabel, box: Box): void {
   const mark = file.stamp(`mark ${status.id}`, (stamp) => {
     const pen = { color: textColorOn(status.colorHex), width: MARK_STROKE };

@@ -20,7 +20,7 @@ interface Tally {
   count: number;
 }
 
-/** The statuses in their order, then the lines of their own. A hidden one is listed only while a weld has it. */
+/** The statuses in their order, then Cut out. A hidden one is listed only while a weld has it. */
 function talliesOf(statuses: readonly StatusLabel[], welds: readonly Weld[]): Tally[] {
   const counts = tallyOf(welds);
   return withCutOut(statuses)

@@ -20,7 +20,7 @@ export async function writeBookmarks(
   placeOf: (target: string) => number,
   progress: () => Promise<void>,
 ): Promise<void> {
-  /** Gives the entries by which the parent finds them. */
+  /** Returns the entries by which the parent finds them. */
   async function writeLevel(level: readonly Bookmark[], parentId: number): Promise<string> {
     const ids = level.map(() => document.reserve());
     const pointer = (key: string, id?: number): string => (id ? `/${key} ${id} 0 R` : '');

@@ -1,5 +1,5 @@
-// The one door to pdfkit. It writes the file's objects, fonts and pictures; pages are drawn by
-// `Canvas`, because pdfkit's own text layout is many times slower on an engine without a JIT.
+// The only module that imports pdfkit, which writes the file's objects, fonts and pictures. Pages
+// are drawn by `Canvas`, because pdfkit's text layout is many times slower without a JIT.
 import '@/lib/text-decoder';
 
 import { create, type Font, type Subset } from 'fontkit';
@@ -7,7 +7,7 @@ import PDFDocument from 'pdfkit';
 
 import type { Output } from './output';
 
-/** Enough of an object to point at it from a page. */
+/** A reference to a PDF object, for use on a page. */
 export interface Numbered {
   id: number;
 }

@@ -23,7 +23,7 @@ function isWhole(bytes: Uint8Array): boolean {
   return tail.includes(bytes[0] === 0xff ? JPEG_END : PNG_END);
 }
 
-/** Each file is written once, as it is, and its bytes are let go straight away. */
+/** Each file is embedded once, unchanged, and its bytes are released straight away. */
 export function pictureLoader(document: PdfDocument, read: ReadFile): LoadPicture {
   const pictures = new Map<StoredPath, Promise<Picture | null>>();
 

@@ -17,7 +17,7 @@ export function readingAhead(read: ReadFile, upcoming: readonly StoredPath[]): R
     while (started.size < MOST_AHEAD && next < upcoming.length) {
       const later = upcoming[next++] as StoredPath;
       const reading = read(later);
-      // Whoever asks for it hears of a failure.
+      // A failure is thrown later, to whoever asks for the file.
       reading.catch(() => undefined);
       started.set(later, reading);
     }

@@ -41,7 +41,7 @@ export function shapedGlyphs(font: PdfFont, text: string, isBackward: boolean): 
     const { xAdvance = 0, xOffset = 0, yOffset = 0 } = run.positions[index] ?? {};
     // A joiner comes back as a space of no width.
     if (glyph.codePoints[0] === 0x20 && xAdvance === 0) return;
-    // Readers turn a backward line round character by character, a ligature's included.
+    // PDF readers reverse a right-to-left line character by character, even inside a ligature.
     const code = embed(
       font,
       glyph,

@@ -33,7 +33,7 @@ export function canPrint(font: Font, character: string): boolean {
   return codePoint >= 0x20 && font.hasGlyphForCodePoint(codePoint);
 }
 
-/** One weight with its fallbacks. Each character is looked up once, and then only added up. */
+/** One weight with its fallbacks. Each character's glyph is looked up once and cached. */
 export class FontFace {
   private readonly characters = new Map<string, FontGlyphs>();
   private readonly texts = new Map<string, Glyphs>();
@@ -56,7 +56,7 @@ export class FontFace {
 
   private simple(text: string): Glyphs {
     let width = 0;
-    // Joined, since adding up strings leaves a chain many times their size.
+    // Joined at the end, since repeated concatenation holds many times the text's size in memory.
     const codes: string[] = [];
     const { characters } = this;
     for (let at = 0, end = text.length; at < end; at++) {
@@ -113,7 +113,7 @@ export class FontFace {
   private lookUp(character: string): FontGlyphs {
     if (INVISIBLE.test(character)) return { font: this.font, width: 0, codes: '' };
     const font = this.fontFor([character]);
-    // Its number says exactly what was typed, where a box would say nothing.
+    // Prints the code point, which says what was typed where an empty box would not.
     if (!font) return { font: this.font, ...this.simple(`[${codePointName(character)}]`) };
     return plainGlyph(font, BLANK.test(character) ? 0x20 : (character.codePointAt(0) ?? 0));
   }

@@ -11,7 +11,7 @@ const TITLE = 'References';
 const HEIGHT = { empty: 66.5, head: 62, row: 6 };
 /** In characters. */
 const USUAL_LINE = 70;
-/** With more, it has substance enough to start the last page. */
+/** With more lines than this, the section is long enough to start the last page. */
 const FEW_LINES = 5;
 
 /** Each reference as typed, with the welds whose record gives it. */

@@ -20,7 +20,7 @@ interface Signer {
   role: string;
   name: string | null;
   detail?: string | null;
-  /** Without one the lines are left for a pen. */
+  /** Without one, the lines are left blank for signing on paper. */
   signature?: Signature | null;
 }
 

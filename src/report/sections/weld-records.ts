@@ -66,7 +66,7 @@ function notInspected({ snapshot, type, width }: Composition): Line {
   return { row: { cells: [{ x: INSET, strips }], padding: 4, ruleAbove: RULE.hair }, photos: [] };
 }
 
-/** `after` is the height of the closing sections, which the record's end goes with. */
+/** `after` is the height of the closing sections, which stay on a page with the record's end. */
 async function writeRecord(
   composition: Composition,
   weld: ReportWeld,

@@ -38,7 +38,7 @@ export function viewportFor({ width, height }: Size, pixels: Size, corner?: Size
   const room = grown(frame, -Math.min(FIT_MARGIN, width / 4, height / 4));
   const centred = fitInside(room, pixels);
   const covered = corner && { ...corner, x: width - corner.width, y: height - corner.height };
-  // In a window that is little more than its buttons, a covered corner is the smaller loss.
+  // Avoids the buttons only if that leaves the sheet at least half of the window's height.
   const makesWay = covered && overlap(centred, covered) && covered.y > height / 2;
   const fitted = makesWay ? fitInside({ ...room, height: covered.y - room.y }, pixels) : centred;
   const topZoom = Math.max(LEAST_TOP_ZOOM, (LARGEST_PIXEL * pixels.width) / fitted.width);
@@ -97,7 +97,7 @@ export function revealing(
     );
   }
   const by = { x: shift('x', 'width'), y: shift('y', 'height') };
-  // No bare desk above a sheet whose foot is covered.
+  // Leaves no empty space above a sheet whose bottom is covered.
   if (room.height < Math.min(viewport.frame.height, sheet.height))
     by.y = Math.min(by.y, Math.round(-sheet.y));
   if (by.x === 0 && by.y === 0) return null;

@@ -12,7 +12,7 @@ import type { Spot } from '../support/fingers';
 import { boxOf, sheet } from '../support/map';
 import { expect, test as base } from '../support/test';
 
-/** An inspector's day at the app: what they do, what it costs them, and what they send out. */
+/** Drives an inspector's working day, counting the taps and keeping the files sent out. */
 class Day {
   private pictures = 0;
   private readonly costs: string[] = [];

@@ -14,7 +14,7 @@ export interface Job {
   weldIds: string[];
 }
 
-/** A query that must give a row ever after the app has shown the save as done. */
+/** A query that must return a row from the moment that the app shows the save as done. */
 export type Receipt = [sql: string, ...values: (string | number)[]];
 
 interface Task {
@@ -71,7 +71,7 @@ export function chooseTask(dice: Dice, { projectId, weldIds }: Job): Task {
   return roll < 0.3 ? addingWelds(projectId) : inspecting(dice.pick(weldIds), roll < 0.7);
 }
 
-/** With the app closed. Gives whether the kill had cut a transaction short. */
+/** With the app closed. Returns whether the kill had cut a transaction short. */
 export async function checkRemains(page: Page, receipts: readonly Receipt[]) {
   const [pool, stored] = [await readPool(page), await storedPaths(page)];
   withCopy(pool, (sqlite) => {

@@ -28,7 +28,7 @@ async function setUp(page: Page, seed: number): Promise<Job> {
   }
 }
 
-/** Starts work and returns, with it still going on, at the moment chosen for the kill. */
+/** Starts work, and returns at the moment chosen for the kill while it is still running. */
 async function workUntilDoomed(page: Page, dice: Dice, job: Job, name: string, kept: Receipt[]) {
   const { path, save } = chooseTask(dice, job);
   const [isAtLaunch, moment] = [dice.chance(0.1), dice.roll()];

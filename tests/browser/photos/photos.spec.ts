@@ -110,7 +110,7 @@ test('a photo still in progress does not land on the next record', async ({ page
   await openWeld(page, 'W-002');
   await startEntry(page);
   await resume();
-  // Pictures take turns, so the abandoned one is finished before this one.
+  // Pictures are queued, so the abandoned one finishes before this one.
   await takePhoto(page);
   await saveEntry(page);
   await expect(thumbnails(page)).toHaveCount(1);

@@ -6,7 +6,7 @@ import { openWeld } from './welds';
 
 export const card = (page: Page) => page.getByRole('region', { name: 'Weld detail' });
 
-/** From the empty state to a map with that many welds, five to a row. Gives their IDs. */
+/** From the empty state to a map with that many welds, five to a row. Returns their IDs. */
 export async function openMapOf(page: Page, count: number) {
   const indexes = Array.from({ length: count }, (_, at) => at);
   const ids = indexes.map((at) => `W-${String(at + 1).padStart(3, '0')}`);

@@ -59,7 +59,7 @@ export function pickSheetFile(page: Page, file: TestFile) {
   return pickFiles(page, isPdf ? 'PDF file' : 'Photo library', file);
 }
 
-/** From the Drawings tab, as far as handing the file over. */
+/** From the Drawings tab, as far as picking the file. */
 export async function chooseDrawingFile(page: Page, file: TestFile) {
   await press(page, 'Import drawing');
   await pickSheetFile(page, file);

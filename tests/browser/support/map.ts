@@ -62,7 +62,7 @@ export async function longPress(page: Page, x: number, y: number) {
   await hand.up();
 }
 
-/** From the map back to the map, with one more weld. Gives the weld's ID. */
+/** From the map back to the map, with one more weld. Returns the weld's ID. */
 export async function pinWeld(page: Page, x: number, y: number, id?: string) {
   await longPress(page, x, y);
   if (id) await fill(page, { 'Weld ID': id });

@@ -36,9 +36,9 @@ function afterCall(owner: object, name: string, notice: (result: unknown) => voi
 }
 
 /**
- * Hands one page from test to test, with its storage erased. A new one would start a browser, which
- * is over a third of what a short test costs. The profile is on disk, as a user's is: a private
- * window keeps no compiled code, and sends each of SQLite's writes through another process.
+ * Reuses one page from test to test, with its storage erased. A new one would start a browser,
+ * which is over a third of what a short test costs. The profile is on disk, as a user's is: a
+ * private window keeps no compiled code, and sends each of SQLite's writes through another process.
  */
 export class PageKeeper {
   private kept?: { page: Page; options: string; sessions: CDPSession[]; isSpoilt: boolean };

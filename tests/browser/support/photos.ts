@@ -108,7 +108,7 @@ export async function difference(page: Page, one: Buffer, other: Buffer) {
   );
 }
 
-/** Adds one photo in the entry form, and gives the two files stored for it. */
+/** Adds one photo in the entry form, and returns the two files stored for it. */
 export async function addAndRead(page: Page, file: Upload) {
   const [before, count] = [await storedPaths(page), await thumbnails(page).count()];
   await choosePhotos(page, [file]);

@@ -75,7 +75,7 @@ export async function writeDatabase(page: Page, bytes: Buffer) {
   );
 }
 
-/** Closes the app and runs `sql` on its database. Gives the database as it then is. */
+/** Closes the app and runs `sql` on its database. Returns the database as it then is. */
 export async function alterDatabase(page: Page, sql: string) {
   await leaveApp(page);
   const bytes = withCopy(await readPool(page), (sqlite) => readFileSync(sqlite.exec(sql).name));

@@ -104,7 +104,7 @@ test('the second of two taps on Save and next saves nothing on the next weld', a
     },
   });
 
-  // A moment later it is meant, even on an empty form.
+  // A later tap counts, even on an empty form.
   await press(page, 'Save');
   await expect(heading(page, 'Weld W-002')).toBeVisible();
   await expect(timeline(page)).toHaveText([/^No disposition/]);

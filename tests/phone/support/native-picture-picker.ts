@@ -14,7 +14,7 @@ import { codedError } from './native-errors';
 export interface ChosenPicture {
   bytes?: Uint8Array;
   trouble?: keyof typeof TROUBLES;
-  /** Android hands back this address, uncopied, when its provider gives no type. */
+  /** Android returns this URI, uncopied, when its provider gives no type. */
   untypedUri?: string;
 }
 

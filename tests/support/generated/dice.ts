@@ -1,6 +1,6 @@
 export type Dice = ReturnType<typeof diceOf>;
 
-/** Chance that repeats itself for a seed. */
+/** A seeded random number generator. */
 export function diceOf(seed: number) {
   let state = seed >>> 0;
   /** From 0 up to 1. */

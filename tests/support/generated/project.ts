@@ -65,7 +65,7 @@ function sheetOf(index: number, { welds, drawings: count, onOneSheet }: ProjectS
   return 1 + Math.floor(((index - onOneSheet) * (count - 1)) / (welds - onOneSheet));
 }
 
-/** Makes the store a subscriber's, since most sizes pass the free limits. Gives the project's ID. */
+/** Makes the store a subscriber's, since most sizes pass the free limits. Returns the project's ID. */
 export async function generateProject(store: Store, shape: ProjectShape): Promise<string> {
   if (shape.photos > 0 && shape.welds === 0) throw new Error('Photos need at least one weld.');
   const dice = diceOf(shape.seed);

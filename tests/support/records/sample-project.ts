@@ -7,5 +7,5 @@ import type { Store } from '@/data/store';
 export const readSampleFile = async (name: SampleFile) =>
   new Uint8Array(await readFile(`assets/sample/${name}`));
 
-/** What “Open sample project” makes. Gives the project's ID. */
+/** What “Open sample project” makes. Returns the project's ID. */
 export const addSampleProject = (store: Store) => createSampleProject(store, readSampleFile);

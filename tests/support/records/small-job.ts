@@ -11,7 +11,7 @@ import type { WeldInput } from '@/domain/welds/weld-input';
 import { projectValues } from './project-values';
 import { openNodeStore, type NodeStore } from '../store/node-store';
 
-// Inputs as the forms hand them over. The files hold a few bytes, not pictures.
+// Inputs as the forms submit them. The files hold a few bytes, not pictures.
 
 export const weldValues = (values: Partial<WeldInput> = {}): WeldInput => ({
   code: 'W-001',

@@ -6,7 +6,7 @@ import type { Watcher } from '@/report';
 
 import { loadFont } from './report-job';
 
-/** What Generate does. Gives the draft. */
+/** What Generate does. Returns the draft. */
 export async function generateStored(
   store: Store,
   projectId: string,

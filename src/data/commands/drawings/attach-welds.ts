@@ -28,7 +28,7 @@ export async function attachLoggedWelds(
     .from(drawings)
     .where(eq(drawings.projectId, projectId))
     .orderBy(drawings.sortOrder);
-  // Drawings that have just been added stand at the register's end, and hold no weld.
+  // Newly added drawings are at the end of the register, and have no welds.
   const inUse = new Set(logged.map(({ drawingId }) => drawingId));
   const formerRegister = former
     ? register.map((drawing) => (drawing.id === former.id ? { ...drawing, ...former } : drawing))
@@ -42,7 +42,7 @@ export async function attachLoggedWelds(
     const wasPutThereByHand = drawingId !== null && findFormer(number) !== drawingId;
     return pinX === null && find(number) !== drawingId && !wasPutThereByHand;
   });
-  // All leave before any joins, since the same IDs may be on both sides.
+  // Detaches all before attaching any, since the same IDs may be on both drawings.
   await updateRows(
     db,
     welds,

@@ -50,7 +50,7 @@ async function openJob() {
     addWeld: (code: string, pin?: { x: number; y: number }) =>
       createWeld(store, projectId, weldValues({ code, drawingId }), pin),
     revert: async () => revertTo(store, (await past()).findLast(({ toNext }) => toNext)!.id),
-    /** Lets go of the staged files afterwards, as the screen does. */
+    /** Releases the staged files afterwards, as the screen does. */
     async revise(revision: string, match: PointMatch | null = null) {
       const stage = (type: string) => stageFile(store, 'drawings', type, Uint8Array.of(1));
       const files = {

@@ -52,13 +52,13 @@ interface SheetChange {
   next: Sheet & Pick<PastRevision, 'id' | 'revision'>;
   /** From the current sheet onto the next. */
   alignment: Alignment;
-  /** Of the sheet that is current until now. */
+  /** What becomes of the outgoing sheet. */
   fate: 'superseded' | 'reverted';
   /** At their places on the next sheet, or with none. */
   moved: readonly Weld[];
 }
 
-/** Files the current sheet among the past ones, with its pins as they are. */
+/** Stores the current sheet as a past revision, with its pins as they are. */
 async function setAside(
   store: Store,
   db: Db,
@@ -152,7 +152,10 @@ async function returnTo(store: Store, db: Db, sheets: Sheets, next: PastRevision
   await db.delete(revisions).where(eq(revisions.id, next.id));
 }
 
-/** Goes back to the revision before the current one, which is named so that a second tap cannot go back two. */
+/**
+ * Reverts to the previous revision. It takes that one's ID, so that a second tap cannot go back
+ * two.
+ */
 export function revertTo(store: Store, id: Id): Promise<void> {
   return store.write(async (db) => {
     const previous = existing(await getPastRevision(db, id), 'revision');

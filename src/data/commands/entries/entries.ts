@@ -62,7 +62,7 @@ interface NewEntry extends Omit<ValidEntry, 'kind'> {
   kind?: ValidEntry['kind'];
   /** Given, the entry is refused if it would close any open item but these. */
   mayCloseIds?: readonly Id[];
-  /** Its stage becomes the stage in hand. */
+  /** Also makes the entry's stage the project's stage in hand. */
   isInRound?: boolean;
 }
 

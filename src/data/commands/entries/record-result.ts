@@ -18,7 +18,7 @@ export interface RecordedResult {
   undo: Undo;
 }
 
-/** Undo asks no question, so it must never take later work with it, or pull an entry from under it. */
+/** Undo has no confirmation, so it refuses once the entry was edited or the weld has a later line. */
 function undoOf(store: Store, weldId: Id, added: AddedEntries): Undo {
   return () =>
     store.write(async (db) => {

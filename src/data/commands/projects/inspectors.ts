@@ -46,7 +46,7 @@ export function keepSignature(
   });
 }
 
-/** A profile that a project or an entry names is archived instead. */
+/** Deletes the profile, or archives it if a project or an entry names it. */
 export function removeInspector(store: Store, id: Id): Promise<void> {
   return store.write(async (db) => {
     const isIt = eq(inspectors.id, id);

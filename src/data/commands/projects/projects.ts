@@ -66,7 +66,7 @@ export async function saveExamination(
   });
 }
 
-/** What the duplicate error offers. */
+/** The remedy that the duplicate-ID error offers. */
 export function makeIdsUniquePerDrawing(store: Store, id: Id): Promise<void> {
   return store.write(async (db) => {
     await db.update(projects).set({ weldIdScope: 'drawing' }).where(eq(projects.id, id));

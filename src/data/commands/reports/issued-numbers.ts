@@ -1,4 +1,5 @@
-// The device remembers report numbers apart from the projects, which a restore can take back in time.
+// Issued report numbers are stored outside the projects, so that a restore cannot free one for
+// reuse.
 import type { Id } from '@/domain/records';
 
 import { seriesOf } from '../../queries/reports/reports';
@@ -10,7 +11,7 @@ export async function takeNumber(db: Db, projectId: Id, number: string): Promise
   await db.insert(issuedNumbers).values({ seriesId, number }).onConflictDoNothing();
 }
 
-/** A copy is the same job to whoever gets its reports. */
+/** Makes a restored copy share its original's report numbers, since clients see one job. */
 export async function shareSeries(db: Db, projectId: Id, copyId: Id): Promise<void> {
   await db.insert(projectCopies).values({ id: copyId, seriesId: await seriesOf(db, projectId) });
 }

@@ -1,5 +1,5 @@
-// The stage that the inspector is working through. It is stored, since a restart in a round of
-// fit-ups must not turn the next tap into a VT Accept.
+// The stage in hand is the one that the inspector is working through. It is stored, since a restart
+// in a round of fit-ups must not turn the next tap into a VT Accept.
 
 import type { Id } from '@/domain/records';
 

@@ -85,13 +85,13 @@ async function takeBack(store: Store, db: Db, projectId: Id, written: Written): 
   await touchProject(db, projectId, store.now());
   if (!isLastChange) return;
 
-  // No report has been issued since, so the records are again just as they were printed.
+  // No report has been issued since, so the amendments of the import and its Undo are dropped.
   await recordAmendments(db, store);
   const isSince = not(isOneOf(amendments.id, written.earlierAmendmentIds));
   await db.delete(amendments).where(and(eq(amendments.projectId, projectId), isSince));
 }
 
-/** Saves the plan that the user has seen: all of it or, also when `pause` throws, nothing. */
+/** Saves the previewed plan in one transaction. Nothing is saved if it fails or is cancelled. */
 export function importLog(
   store: Store,
   projectId: Id,
@@ -164,7 +164,7 @@ export function importLog(
   });
 }
 
-/** For the next file with those headings, in any project. */
+/** Remembers the mapping for the next file with those headings, in any project. */
 export async function saveMapping(
   store: Store,
   headingsKey: string,

@@ -24,7 +24,7 @@ function asCorrected(before: Entry, after: Entry, fileName: string, now: Instant
   return { ...after, earlierValues, importedFrom: fileName, editedAt: now };
 }
 
-/** The plan's lines of one weld's history, as rows to save. They are in nobody's name. */
+/** The planned lines of one weld's history, as rows to save. They have no inspector. */
 export function loggedLines(
   store: Store,
   weld: PlannedWeld & { id: Id },

@@ -63,7 +63,7 @@ function saveCutOut(store: Store, id: Id, input: CutOutInput, isNew: boolean): P
   });
 }
 
-/** The weld stays, with its history. Gives the new welds that replace it. */
+/** The weld stays, with its history. Returns the new welds that replace it. */
 export const cutOutWeld = async (store: Store, id: Id, input: CutOutInput): Promise<Id[]> =>
   saveCutOut(store, id, input, true);
 

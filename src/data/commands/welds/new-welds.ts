@@ -72,7 +72,7 @@ export type NewWeld = WeldFacts &
       keyof typeof NO_PIN | 'id' | 'replacesId' | 'loggedDrawing' | 'cutOutOn' | 'requiredStages'
     >
   > & {
-    /** Those that the caller inserts next, so that its status is worked out once. */
+    /** Entries that the caller inserts next, given here so that the status is computed once. */
     entries?: readonly Entry[];
   };
 

@@ -20,7 +20,7 @@ export interface QuickPinInput {
   code: string | null;
 }
 
-/** Saves all of the pins or none. Gives the ID that the next would get. */
+/** Saves all of the pins or none. Returns the ID that the next would get. */
 export async function quickPin(
   store: Store,
   { id: drawingId, projectId }: Pick<Drawing, 'id' | 'projectId'>,
@@ -42,7 +42,7 @@ export async function quickPin(
   });
 }
 
-/** Undo asks no question, so it must never take an inspection with it. */
+/** Undo has no confirmation, so it never deletes a weld that has been inspected. */
 export async function undoQuickPin(store: Store, id: Id): Promise<void> {
   const { entries, byHand } = await store.read((db) => getFullHistory(db, id));
   if (entries.length + byHand.length > 0) {

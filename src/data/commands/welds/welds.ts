@@ -75,7 +75,8 @@ export async function updateWeld(
     if (correctsWelders)
       await setEntryWelders(db, await listWelderCorrections(db, [id], input), 'corrected');
     const place = fields.drawingId === drawingId ? {} : NO_PIN;
-    // The key goes with the drawing, or the unique index would see the old ID on the new sheet.
+    // Sets the key along with the drawing, or the unique index would see the old ID on the new
+    // sheet.
     await updateRows(db, welds, [{ id, ...fields, ...place, codeKey: weldIdKey(fields.code) }]);
     await recomputeStatuses(store, db, [id]);
   });

@@ -30,7 +30,7 @@ export async function getPastRevision(db: Db, id: Id): Promise<PastRevision | nu
   return (await db.select().from(revisions).where(eq(revisions.id, id)).get()) ?? null;
 }
 
-/** Today's welds, each at the place that it had on that revision. */
+/** The current welds, each at the place that it had on that revision. */
 export async function listWeldsOnRevision(db: Db, revisionId: Id): Promise<Weld[]> {
   const { pinX, pinY, balloonX, balloonY } = revisionPins;
   return db

@@ -25,7 +25,7 @@ export const getDisposition = rowBy<Disposition>((db, id) =>
   db.select().from(dispositions).where(eq(dispositions.id, id)),
 );
 
-/** The user's own words, which nearly every screen shows. */
+/** The user's statuses, dispositions and pick-lists, which nearly every screen shows. */
 export interface Labels {
   statuses: StatusLabel[];
   dispositions: Disposition[];

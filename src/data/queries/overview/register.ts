@@ -15,7 +15,7 @@ export interface Register {
   work: WorkLeft;
 }
 
-/** All that the Drawings tab shows, so that it is drawn once and no row moves under a finger. */
+/** All that the Drawings tab shows, so that it renders once and no row moves under a finger. */
 export async function getRegister(db: Db, projectId: Id, on: CalendarDate): Promise<Register> {
   const [drawings, past, tallies, work] = await Promise.all([
     listDrawings(db, projectId),

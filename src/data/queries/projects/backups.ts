@@ -7,7 +7,7 @@ import { lastBackups } from '../../schema';
 import type { Db } from '../../store';
 import { getProject } from './projects';
 
-/** Null where a backup is not worth a word: for the sample, and before any work is done. */
+/** Null where no reminder is needed: for the sample, and before any work is done. */
 export async function getBackupState(db: Db, projectId: Id): Promise<BackupState | null> {
   const project = await getProject(db, projectId);
   const last = await db

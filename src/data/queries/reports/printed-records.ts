@@ -22,7 +22,7 @@ export interface Described {
   record: PrintedRecord;
 }
 
-/** Those welds with their entries and hand-set statuses as they stand, each by its own ID. */
+/** The current printed form of those welds, their entries and hand-set statuses, by record ID. */
 export async function describeRecords(db: Db, weldIds: readonly Id[]): Promise<Map<Id, Described>> {
   const welds = await listFullWelds(db, weldIds);
   const sheetIds = [...new Set(welds.flatMap((weld) => weld.drawingId ?? []))];

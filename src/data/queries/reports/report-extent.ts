@@ -11,7 +11,7 @@ import type { Db } from '../../store';
 import { listDrawings } from '../drawings/drawings';
 import { isOnDays, reportCondition } from './report-scope';
 
-/** The text of the rest is taken to be like theirs. */
+/** How many welds are sampled to estimate the text of all. */
 const WELDS_READ = 400;
 
 /** `printedEntries` in SQL, near enough for a count. */
@@ -29,7 +29,7 @@ function entryCondition({ preset, hasHistory }: ReportChoices): SQL | undefined 
 
 type Counts = ReportExtent['counts'];
 
-/** Of some welds: what each adds in text. */
+/** Measures the text of the sampled welds. */
 async function countText(
   db: Db,
   weldIds: readonly Id[],
@@ -64,7 +64,10 @@ async function countText(
   return { entries: 0, characters: 0, dimensions: 0, ...written, records };
 }
 
-/** All are counted: a few welds may hold them all, and they are most of the file. */
+/**
+ * Photos are counted in full, not sampled: a few welds may hold them all, and they are most of the
+ * file.
+ */
 async function countPhotos(
   db: Db,
   ofWelds: SQL | undefined,
@@ -103,7 +106,7 @@ export async function getReportExtent(
       .from(welds)
       .where(ofWelds)
       .groupBy(welds.drawingId),
-    // IDs are random too.
+    // IDs are random, so the first by ID are a fair sample.
     db.select({ id: welds.id }).from(welds).where(ofWelds).orderBy(welds.id).limit(WELDS_READ),
     listDrawings(db, projectId),
     countPhotos(db, ofWelds, choices),

@@ -11,7 +11,7 @@ import type { Db } from '../../store';
 import { weldCondition } from '../welds/filtered-welds';
 import { listFullWelds } from '../welds/full-welds';
 
-/** An instant begins with its day where it was recorded. */
+/** Compares as text, since an instant starts with its local date. */
 export const isOnDays = (
   instant: Column | SQL,
   { from, to }: Extract<Preset, { kind: 'daily' }>,
@@ -61,7 +61,7 @@ export async function reportCondition(
   if (statusIds.length === 0) return ofAnyStatus;
   if (preset.kind !== 'daily') return and(ofAnyStatus, weldCondition(projectId, { statusIds }));
 
-  // Only the current statuses are stored, and a Daily goes by those of its day.
+  // A Daily needs the statuses of its day, which are recomputed since only current ones are stored.
   const rules = await getStatusRules(db, projectId);
   const rows = await db.select({ id: welds.id }).from(welds).where(ofAnyStatus);
   const ofDays = await listFullWelds(

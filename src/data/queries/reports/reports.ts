@@ -26,7 +26,7 @@ export async function readSetting(db: Db, projectId: Id): Promise<Setting> {
   };
 }
 
-/** Differs once anything that the report printed does, since every change moves `changeCount`. */
+/** A fingerprint that changes with anything a report prints, since it includes `changeCount`. */
 export const basisOf = ({ project, inspector, branding: own, statuses }: Setting): string =>
   JSON.stringify([project, inspector, own, statuses]);
 

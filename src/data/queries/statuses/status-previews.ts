@@ -72,7 +72,7 @@ export async function previewProjectStages(
   return preview(db, projectId, await listWeldIds(db, projectId, {}), { rules });
 }
 
-/** A new weld type can change a status too, where a rule hangs on it. */
+/** A new weld type can change a status too, where a stage rule depends on it. */
 export async function previewWeldEdit(
   db: Db,
   weldIds: readonly Id[],
@@ -86,7 +86,7 @@ export async function previewWeldEdit(
   return preview(db, project.id, weldIds, { edit: (weld) => editedFields(weld, edit) });
 }
 
-/** By project. Only on these can that status's place or its Open item switch make a difference. */
+/** Weld IDs by project. Only these can be affected by that status's order or Open item switch. */
 export async function listWeldsThatUse(db: Db, statusId: Id): Promise<Map<Id, Id[]>> {
   const uses = [entries, handStatuses].map((table) =>
     inArray(

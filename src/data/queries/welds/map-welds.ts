@@ -8,7 +8,9 @@ import { welds } from '../../schema';
 import type { Db } from '../../store';
 import { listWeldIds } from './filtered-welds';
 
-/** Read after every write, so it comes as one JSON text: a thousand rows cost far more to hand over. */
+/**
+ * Read after every write, so it comes as one JSON text: a thousand rows are far slower to transfer.
+ */
 export async function listMapWelds(db: Db, drawingId: Id): Promise<MapWeld[]> {
   const [row] = await db.values<[string]>(sql`
     SELECT json_group_array(json_object(

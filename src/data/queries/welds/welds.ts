@@ -23,7 +23,7 @@ export const listWeldsById = tableRowsAmong(welds, (db, ids) =>
 
 export type SelectedWeld = Pick<Weld, 'id' | 'code' | 'specRef' | 'statusId' | 'cutOutOn'>;
 
-/** As much of each as the form that inspects them together needs. */
+/** The fields of each weld that the bulk entry form needs. */
 export const listSelectedWelds = rowsAmong<SelectedWeld>((db, ids) => {
   const { id, code, specRef, statusId, cutOutOn } = welds;
   return db
@@ -33,7 +33,7 @@ export const listSelectedWelds = rowsAmong<SelectedWeld>((db, ids) => {
     .orderBy(welds.sortKey);
 });
 
-/** For a command, which acts on all of them or on none. */
+/** Throws if any is missing, since a command acts on all of them or on none. */
 export async function requireWelds(db: Db, ids: readonly Id[]): Promise<Weld[]> {
   const found = await listWeldsById(db, ids);
   if (found.length < new Set(ids).size) {
@@ -77,7 +77,7 @@ export async function listReplacements(db: Db, id: Id): Promise<Weld[]> {
   return db.select().from(welds).where(eq(welds.replacesId, id)).orderBy(welds.sortKey);
 }
 
-/** The newest weld that a new one takes its facts from. A cut-out or its replacement is another job. */
+/** The newest weld, which a new one copies its facts from. Cut-outs and replacements are skipped. */
 export const getWeldToCarryFrom = rowBy<Weld>((db, projectId) =>
   db
     .select()

@@ -8,7 +8,9 @@ const DITTO = /^(["“”〃]|''|-do-|ditto|same as above)$/i;
 
 export const isDash = (text: string): boolean => DASHES.test(text);
 
-/** Not for a result, where NA can also mean "not accepted". */
+/**
+ * Whether a cell is only a placeholder. Do not use it on results, where NA can mean "not accepted".
+ */
 export const saysNothing = (text: string): boolean => isDash(text) || NOT_GIVEN.test(text);
 
 export const isDitto = (text: string): boolean => DITTO.test(text);

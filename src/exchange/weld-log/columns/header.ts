@@ -89,7 +89,7 @@ export function headerAt(rows: readonly TableRow[], index: number): Header {
   return best;
 }
 
-/** A quick way past the rows of a sheet that is no log, since weighing a heading takes long. */
+/** Skips data rows quickly in a worksheet that is not a log, since scoring a heading is slow. */
 function isMostlyValues({ cells }: TableRow): boolean {
   const texts = cells.filter(Boolean).map(textOf);
   return (

@@ -88,7 +88,7 @@ function weigh(heading: string): Meaning | null {
 const MOST_REMEMBERED = 5000;
 const remembered = new Map<string, Meaning | null>();
 
-/** The search for a header meets each text several times. */
+/** Cached, since the search for a header meets each text several times. */
 export function meaningOf(heading: string): Meaning | null {
   if (remembered.size > MOST_REMEMBERED) remembered.clear();
   if (!remembered.has(heading)) remembered.set(heading, weigh(heading));
@@ -109,7 +109,8 @@ export function meaningUnder(upper: string, lower: string): Meaning | null {
     const field = own.field === 'date' ? 'resultDate' : own.field;
     const pass = own.pass ?? (REEXAMINATION.test(plainWords(upper)) ? 'repair' : undefined);
     if (method) return { ...own, field, method: own.method ?? method, pass };
-    // Such as a pressure test's, whose result must not pass for another's.
+    // An unknown upper heading may be a pressure test's, whose result must not be read as
+    // another's.
     if (own.field !== 'date' && !own.method && upper.length <= 30) return { ...own, method: upper };
   }
   if (own.field === 'date' && /^weld(ing)?\b/.test(plainWords(upper))) {

@@ -44,7 +44,8 @@ export function sideColumns(header: Header, rows: readonly TableRow[], id: numbe
       (block.length <= 3 && filled > 0 && lastFilled(rows, block) < lastWeld / 2)
     );
   };
-  // With no empty column between, a second list of welders gives itself away by running on alone.
+  // With no empty column between, a second list of welders is known by rows where it alone has
+  // values.
   const firstWelder = main.find((column) => fieldOf(column) === 'welders') ?? Infinity;
   const unspaced = main.filter((column) => {
     if (fieldOf(column) !== 'welders' || column <= firstWelder) return false;

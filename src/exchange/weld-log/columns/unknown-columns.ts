@@ -57,7 +57,7 @@ const holdsDrawings = ({ heading, values }: Column): boolean =>
   !NOT_THE_NUMBER.test(plainWords(heading)) &&
   mostly(values, (value) => value.length > 2 && /\d/.test(value) && !looksLikeDate(value));
 
-/** Beside other results it is a stage of its own, so that it cannot close their rejects. */
+/** Beside other results, the column becomes its own stage, so that it cannot close their rejects. */
 function addResult(roles: ColumnRoles, { column, heading }: Column, hasMethods: boolean): void {
   const words = plainWords(heading);
   const [method] = METHODS.find(([, spelling]) => spelling.test(words)) ?? [];

@@ -1,4 +1,5 @@
-// How verdicts sound. That helps to find a column or a repair; only the user says what a word means.
+// Recognises verdict-like words, to find a column or a repair. Only the user says what a word
+// means.
 import { ACCEPT, plainWords, REJECT } from './spellings';
 
 const GOOD = `${ACCEPT}|satisfactory|good|conforms?|conforming|conforme|complies|compliant|nsd|id? o|io|erfullt|bestanden|accepte|aceptad[oa]|aprobad[oa]|aprovad[oa]|accettato|goedgekeurd|годен|合格`;

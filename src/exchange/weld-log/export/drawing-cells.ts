@@ -4,7 +4,7 @@ import type { ExportedWeld, LogSnapshot } from '@/domain/weld-log/weld-log';
 
 type DrawingCells = Record<'number' | 'sheet' | 'revision', string | null>;
 
-/** Gives the function that names a weld's drawing, so that no two welds of one ID have the same. */
+/** Returns a function that names a weld's drawing, so that no two welds of one ID have the same. */
 export function drawingsOf({ drawings, welds }: LogSnapshot): (weld: ExportedWeld) => DrawingCells {
   const named = namedDrawings(drawings);
   const counts = new Map<string, number>();
@@ -33,7 +33,7 @@ export function drawingsOf({ drawings, welds }: LogSnapshot): (weld: ExportedWel
     const [, number = loggedDrawing, sheet = null] =
       /^(.+) \/ ([1-9]\d*)$/.exec(loggedDrawing ?? '') ?? [];
     const cells = { number, sheet, revision: null };
-    // Another weld has its ID on that drawing, which is why it waits.
+    // The weld is off its drawing because another weld has its ID there.
     return onDrawings.has(keyOf(cells, code))
       ? { ...cells, number: loggedDrawing, sheet: 'not placed' }
       : cells;

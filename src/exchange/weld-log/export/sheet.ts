@@ -7,7 +7,7 @@ export type Value = string | number | { day: CalendarDate; time?: string } | nul
 export interface Column<Row> {
   heading: string;
   valueOf(row: Row): Value;
-  /** A client is not sent other columns with nothing in them. */
+  /** Keeps the column even when it is empty. Other empty columns are left out. */
   isAlwaysThere?: boolean;
 }
 
@@ -22,7 +22,7 @@ export const asDate = (day: CalendarDate | null | undefined): Value => (day ? { 
 export const isEmpty = (value: Value): value is '' | null | undefined =>
   value == null || value === '';
 
-/** Gives the function that makes a column for such rows. */
+/** Returns a function that makes a column for such rows. */
 export const columnsFor =
   <Row>() =>
   (heading: string, valueOf: (row: Row) => Value): Column<Row> => ({ heading, valueOf });

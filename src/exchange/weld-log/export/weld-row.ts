@@ -1,4 +1,4 @@
-// As much of a weld's history as its status and follow-ups depend on.
+// The part of a weld's history that its status and follow-ups depend on.
 import { dayOf } from '@/lib/dates';
 import { dayPerformed } from '@/domain/entries/imported-entries';
 import { isOpenAmong } from '@/domain/weld-log/meant-results';
@@ -25,7 +25,7 @@ export interface WeldRow {
   weld: ExportedWeld;
   /** Oldest first. */
   results: RowResult[];
-  /** So their dates do not give their order. */
+  /** True where results share a day, so that their dates do not give their order. */
   sharesDay: boolean;
   /** Results from two time zones can have their days the wrong way round. */
   needsTimes: boolean;
@@ -46,7 +46,7 @@ export function weldRowOf(weld: ExportedWeld, rules: StatusRules): WeldRow {
     ),
   }));
   const needed = new Set([...current.results, ...closers.flatMap(({ entry }) => entry ?? [])]);
-  // An undated result has its place in time from the one that it succeeds.
+  // An undated result is ordered by the dated one before it, so that one is exported too.
   for (const entry of [...needed].filter((each) => !dayPerformed(each))) {
     const dated = inOrder
       .slice(0, inOrder.indexOf(entry))

@@ -23,7 +23,7 @@ async function readTables(bytes: Uint8Array, progress: Progress): Promise<Table[
     const archive = await openArchive(bytes, progress);
     const tables = await readXlsx(archive);
     if (tables) return tables;
-    // SheetJS would unpack it with no limit.
+    // Checks the unpacked size first, since SheetJS would unpack it with no limit.
     for (const name of archive.names) await archive.read(name, () => undefined);
     return readOtherWorkbook(bytes, progress);
   }
@@ -35,7 +35,7 @@ async function readTables(bytes: Uint8Array, progress: Progress): Promise<Table[
   return [await readTextTable(text, subProgress(progress, 0.2, 1))];
 }
 
-/** The file's sheets that hold something. Its content says what kind it is, not its name. */
+/** The file's non-empty worksheets. Its kind is detected from its content, not its name. */
 export async function openLogFile(
   file: Pick<PickedFile, 'size' | 'readRange'>,
   progress = noProgress,

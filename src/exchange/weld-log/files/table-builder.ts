@@ -29,7 +29,7 @@ function applyMerges(rows: TableRow[], merges: Range[]): void {
   }
 }
 
-/** Takes a worksheet's cells as its file stores them, and gives the table that it shows. */
+/** Takes a worksheet's cells as its file stores them, and returns the table that it shows. */
 export class TableBuilder {
   private readonly rows: TableRow[] = [];
   private readonly hiddenColumns = new Set<number>();
@@ -63,7 +63,7 @@ export class TableBuilder {
   }
 
   addNumber(column: number, value: number, { format, font }: CellStyle, isFormula: boolean): void {
-    // It is what a formula makes of an empty cell.
+    // A formula that refers to an empty cell gives 0.
     if (isFormula && value === 0) return;
     const key = `${value} ${typeof format} ${format}`;
     const cell = this.numbers.get(key) ?? shownNumber(value, format, this.is1904);
@@ -73,7 +73,7 @@ export class TableBuilder {
   }
 
   addError(column: number, text: string): void {
-    // That is how a lookup says that it has nothing yet.
+    // #N/A only means that a lookup has no value yet, so it is not reported.
     if (text !== '#N/A') this.leaveOut({ column, cause: 'error', text });
   }
 

@@ -7,7 +7,7 @@ import { MOST_COLUMNS, type Table, type TableRow } from '../table';
 import { LONGEST_ROW, MAX_ROWS, rowTooLong, tooManyWelds, unclosedQuote } from './refusals';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-/** Of text: as much as is tried with each separator, and as is split between two pauses. */
+/** How many characters are tried with each separator, and parsed at a time. */
 const STRETCH = 30_000;
 /** Old Windows programs add it. */
 const END_OF_FILE = '\x1a';
@@ -19,7 +19,7 @@ const tidied = (cell: string): string => cell && cell.replace(TEXT_FORMULA, '$1'
 interface Line {
   cells: string[];
   isBroken: boolean;
-  /** Where the next begins. */
+  /** Where the next line begins. */
   end: number;
 }
 
@@ -36,7 +36,7 @@ function linesOf(text: string, delimiter: string): Line[] {
   return lines;
 }
 
-/** Those that hold something. `before` lines of the file came first. */
+/** The non-empty lines as rows. `before` is the number of earlier lines in the file. */
 const rowsOf = (lines: readonly Line[], before = 0): TableRow[] =>
   lines.flatMap(({ cells }, at) => (cells.some(Boolean) ? { number: before + at + 1, cells } : []));
 
@@ -76,7 +76,9 @@ async function allRows(text: string, delimiter: string, progress: Progress): Pro
   return rows;
 }
 
-/** The one under which the headings make most sense. Counting them fails on titles and on `1,5`. */
+/**
+ * Picks the separator that gives the best header. Counting separators fails on titles and on `1,5`.
+ */
 async function separatorOf(text: string, progress: Progress): Promise<string> {
   const tried = [];
   for (const delimiter of SEPARATORS) {

@@ -5,8 +5,8 @@ import { textOf, type Cell, type TableRow } from '../table';
 import { isDitto } from '../cells/cell-values';
 
 /**
- * Gives the function that is handed each row in turn, and fills in what it leaves to the one above:
- * ditto marks and, if asked, a blank drawing with its sheet and line.
+ * Returns a function to call on each row in order. It fills in values from the row above: ditto
+ * marks and, if asked, a blank drawing with its sheet and line.
  */
 export function carriedDown(
   columns: ColumnRoles,

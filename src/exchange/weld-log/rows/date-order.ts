@@ -37,7 +37,7 @@ interface Options {
   is1904?: boolean;
 }
 
-/** Reads dates in the light of all the log's others: one 25/12/2026 settles the order for all. */
+/** Infers the order of day and month from all the log's dates: one 25/12/2026 decides it. */
 export function dateReader(cells: Iterable<Cell>, { answer, today, is1904 }: Options): DateReader {
   const typed = new Map<string, DateReadings | undefined>();
   for (const cell of cells) {

@@ -1,4 +1,4 @@
-// Rows that are read, and that the user should look at.
+// Warnings about rows that are imported, but that the user should check.
 import type { LoggedWeld, RowRemark } from '@/domain/weld-log/weld-log';
 
 import { soundsRejected } from '../columns/verdicts';

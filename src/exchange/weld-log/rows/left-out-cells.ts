@@ -1,4 +1,4 @@
-// Cells that are not read as they stand, and how the preview names them.
+// Cells whose values are not imported, and how the preview names them.
 import type { ColumnRoles, LogField } from '@/domain/weld-log/weld-log';
 
 import { cellAddress, textOf, type Cell, type LeftOut, type TableRow } from '../table';
@@ -11,7 +11,7 @@ const SAVED_AS_DATE =
 const SHOWN_AS_TYPED = /^[1-9]\d?[-/.][1-9]\d?$/;
 const MAY_BE_DATES: LogField[] = [...DATE_FIELDS, 'result', 'remarks'];
 
-/** Gives the function that leaves out of a row each ID, size or code that has become a date. */
+/** Returns a function that leaves out of a row each ID, size or code that has become a date. */
 export function strayDateRemover(
   columns: ColumnRoles,
   trustsText: boolean,

@@ -4,7 +4,7 @@ import type { ReadRow } from './row-differences';
 const DECIMAL = /^(\d+[.,])(\d*[1-9])$/;
 
 /**
- * A spreadsheet makes 1.1 of the ID 1.10. Gives the function that says so of a second row for 1.1,
+ * A spreadsheet makes 1.1 of the ID 1.10. Returns a function that says so of a second row for 1.1,
  * where it disagrees with the first, or where the log has a 1.9 or a 1.11 and no 1.10.
  */
 export function lostZeroFinder(

@@ -28,7 +28,7 @@ function repeatedMethod(earlier: readonly LoggedResult[]): string | undefined {
 }
 
 /**
- * Gives the function that reads a row's results, re-shots last. A repair's welder moves from the
+ * Returns a function that reads a row's results, re-shots last. A repair's welder moves from the
  * weld's facts to the re-shot, once there is one.
  */
 export function resultReader(
@@ -59,12 +59,12 @@ export function resultReader(
     const text = (column: number): string => textOf(row.cells[column]);
     const typed = text(group.result).replace(/\s+/g, ' ');
     if (isOwn ? typed === '' : isDash(typed)) return null;
-    // The OK of a column that the app does not know need not mean what the others' does.
+    // An OK in an unrecognised column may mean something else than in the others.
     const isUnknown = groups.length > 1 && !meanings[group.result];
     const needsHeading = !isOwn && (group.isTick || isUnknown || MARK.test(typed));
     const word = needsHeading ? `${typed} under ${headings[group.result]}` : typed;
     let day = dayIn(row, group.date);
-    // It would outrank every entry made until then.
+    // A future date would outrank every entry made until then.
     if (day && day > today) {
       const reason = `“${text(group.date)}” is in the future, so that result gets no date`;
       warn({ row: row.number, reason });

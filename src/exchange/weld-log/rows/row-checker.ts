@@ -22,7 +22,7 @@ const FOOTER =
 const TOTAL = /^\W*((grand |sub ?-?)?totals?|summe|gesamt|totaal|totale)(?![\p{L}-])/iu;
 
 /**
- * Gives the function that says why a row is no weld: null for a weld, and '' for a row that has
+ * Returns a function that says why a row is no weld: null for a weld, and '' for a row that has
  * nothing in the log's columns.
  */
 export function rowChecker({ table, header, columns }: Layout): (row: TableRow) => string | null {

@@ -24,9 +24,9 @@ export interface RowOptions {
 export interface WeldRows {
   rows: TableRow[];
   skipped: RowRemark[];
-  /** Of rows that hold a weld, whether they are taken or not. */
+  /** How many hidden rows hold a weld, whether they are imported or not. */
   hiddenCount: number;
-  /** Rows, taken or not, with a cell that is not read as it stands. */
+  /** Rows, imported or not, with a cell whose value was left out. */
   incomplete: TableRow[];
   /** Rows with a result and no ID, as a merged ID cell leaves when it is saved as text. */
   strayResults: number[];

@@ -11,7 +11,7 @@ async function pageOf(pdf: PDFDocumentProxy, { dest }: Bookmark): Promise<number
   return (await pdf.getPageIndex(target?.[0])) + 1;
 }
 
-/** Only for pages with exactly one: several name the details on a sheet. */
+/** Titles only for pages with exactly one bookmark, since several name the details on a sheet. */
 export async function bookmarksOf(pdf: PDFDocumentProxy): Promise<Record<number, string>> {
   const titles = new Map<number, string | null>();
   for (const bookmark of leavesOf((await pdf.getOutline()) ?? [])) {

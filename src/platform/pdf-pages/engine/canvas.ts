@@ -5,13 +5,13 @@ import { opaquePng } from './opaque-png';
 
 const JPEG_QUALITY = 0.9;
 
-/** At least one each way. */
+/** Rounds to whole pixels, at least one each way. */
 export const wholePixels = ({ width, height }: Size): Size => ({
   width: Math.max(1, Math.round(width)),
   height: Math.max(1, Math.round(height)),
 });
 
-/** White. */
+/** A white canvas. */
 export function blankCanvas(size: Size): CanvasRenderingContext2D {
   const canvas = Object.assign(document.createElement('canvas'), wholePixels(size));
   const context = canvas.getContext('2d', { willReadFrequently: true });
@@ -49,7 +49,7 @@ async function jpegOf({ canvas }: CanvasRenderingContext2D): Promise<Uint8Array>
   return new Uint8Array(await jpeg.arrayBuffer());
 }
 
-/** Uses up the canvas. */
+/** Encodes the canvas and releases it. */
 export function encodeCanvas(
   context: CanvasRenderingContext2D,
   format: PageView['format'],

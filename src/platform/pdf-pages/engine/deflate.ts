@@ -1,6 +1,9 @@
 export type Bytes = Uint8Array<ArrayBuffer>;
 
-/** What `produce` writes, by the system's own deflate: one in JavaScript takes seconds over a sheet. */
+/**
+ * Compresses what `produce` writes with the system's deflate, since JavaScript takes seconds a
+ * sheet.
+ */
 export async function deflated(
   produce: (write: (bytes: Bytes) => Promise<void>) => Promise<void>,
 ): Promise<Bytes> {

@@ -18,7 +18,7 @@ const MATCH_SLACK = 0.002;
 /** One pixel in this many is tried, staggered from row to row. */
 const FIT_STRIDE = 7;
 
-/** Whether that much ink has its like within `slack` pixels of a place. */
+/** Whether there is similar ink within `slack` pixels of a place. */
 function isAnswered(
   { width, height, values }: Plane,
   x: number,

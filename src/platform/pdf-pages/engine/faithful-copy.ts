@@ -63,9 +63,9 @@ async function looksLike(
 }
 
 /**
- * The report prints this copy in place of the picture that the inspector pinned. It is made by
- * a second parser, which may read a damaged or edited file differently, so it is kept only if
- * it is drawn as the page is.
+ * Returns a copy of the page only if it renders like the original. The report prints it in place of
+ * the picture that was pinned, and a second parser makes it, which may read a damaged or edited
+ * file differently.
  */
 export async function faithfulCopy(page: PDFPageProxy, work: Work): Promise<Uint8Array | null> {
   const { ref, view, rotate, userUnit } = page;

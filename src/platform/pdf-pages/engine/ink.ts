@@ -38,7 +38,7 @@ export async function inkOf({ width, height, rows }: Pixels): Promise<Plane> {
   const paper = blankPlane({ width: TILES, height: TILES });
   paper.values.fill(DARKEST_PAPER);
   const tileOf = Uint8Array.from({ length: width }, (_, x) => (x * TILES) / width);
-  // Against white first, which is the whole answer for a sheet that was never on paper.
+  // Measures against white first, which is enough for a sheet that was not scanned or photographed.
   const [darkness, brightest] = [ink.values, paper.values];
   await inBands(ink, (top, bottom) => {
     const data = rows(top, bottom);

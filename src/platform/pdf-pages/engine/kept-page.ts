@@ -2,12 +2,12 @@ import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import type { Reading } from './reading';
 
-/** With what pdf.js said while parsing it, which it does not say a second time. */
+/** Kept with its warnings, which pdf.js gives only when it first parses the page. */
 const kept = new WeakMap<Reading, { page: PDFPageProxy; warnings: string[] }>();
 
 /**
- * A sheet is drawn several times running: whole, small, for proof, and a part for each zoom. So the
- * last page stays parsed. Any other lets go of its pictures, so that memory stays flat in a long file.
+ * Keeps the last page parsed, since a sheet is rendered several times running: whole, small, to
+ * check its copy, and at each zoom. Other pages are released, so memory stays flat in a long file.
  */
 export async function withPage<Result>(
   reading: Reading,

@@ -8,5 +8,5 @@ export function afterOtherEvents(resume: () => void): void {
   port2.postMessage(null);
 }
 
-/** In a browser the engine shares the screen's thread. */
+/** Yields to other events, since in a browser the engine shares the screen's thread. */
 export const otherEvents = (): Promise<void> => new Promise((resume) => afterOtherEvents(resume));

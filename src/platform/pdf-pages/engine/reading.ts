@@ -77,7 +77,7 @@ export class Reading {
     });
   }
 
-  /** One job at a time, which bounds the memory. A cancelled job gives up its turn at once. */
+  /** Runs one job at a time, to bound the memory. A cancelled job lets the next start at once. */
   inTurn<Result>(work: () => Promise<Result>, signal: AbortSignal): Promise<Result> {
     const turn = this.lastTurn.then(() => {
       signal.throwIfAborted();

@@ -12,7 +12,10 @@ function isBlank(pixels: Pixels): Promise<boolean> {
   );
 }
 
-/** Sound files cause warnings too, so most count only where they left the page blank. */
+/**
+ * Throws if the page rendered incompletely. Valid files warn too, so most warnings count only on a
+ * blank page.
+ */
 export async function requireWhole(pixels: Pixels, warnings: readonly string[]): Promise<void> {
   if (warnings.length === 0) return;
   if (warnings.some((each) => SKIPPED.test(each)) || (await isBlank(pixels))) {

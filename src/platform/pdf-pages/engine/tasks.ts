@@ -36,7 +36,7 @@ const TASKS: {
   render: (view, work) =>
     withPage(work.reading, view.pageNumber, async (page) => {
       const context = await paintPage(page, view, work.signal);
-      // A part of a sound page may well be blank.
+      // A part of a valid page may well be blank.
       if (!view.region) await requireWhole(pixelsOf(context), work.reading.warnings);
       const { width, height } = context.canvas;
       await work.send(await encodeCanvas(context, view.format));

@@ -36,7 +36,7 @@ async function shownRuns(pdf: PDFDocumentProxy, page: PDFPageProxy): Promise<Tex
   return runs;
 }
 
-/** The runs of level text that start in the region, with the page held as it reads. A scan has none. */
+/** The horizontal text that starts in the region, with the page rotated to read. A scan has none. */
 export async function wordsOf(
   page: PDFPageProxy,
   pdf: PDFDocumentProxy,

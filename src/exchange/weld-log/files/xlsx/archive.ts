@@ -15,7 +15,7 @@ export interface Archive {
   read(name: string, take: (piece: Uint8Array) => void): Promise<void>;
 }
 
-/** A sheet often comes before the texts and styles that it needs, so parts wait as they are packed. */
+/** A worksheet often precedes the texts and styles that it needs, so parts stay packed until read. */
 class StillDeflated extends UnzipPassThrough {
   static override compression = 8;
 }

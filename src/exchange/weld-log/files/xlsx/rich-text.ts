@@ -9,7 +9,7 @@ const ESCAPE = /_x([\da-f]{4})_/gi;
 export const withoutEscapes = (text: string): string =>
   text.replace(ESCAPE, (_, code: string) => String.fromCharCode(parseInt(code, 16)));
 
-/** Is handed the elements of one text after another. `take` gives the runs since it was last called. */
+/** Handles the XML elements of successive texts. `take` returns the runs since it was last called. */
 export function richTextReader(): Required<XmlHandler> & { take(): TextRun[] } {
   const runs: TextRun[] = [];
   let font: Font | undefined;

@@ -8,7 +8,7 @@ import { isTrue, readXml, type Attributes } from './read-xml';
 import { richTextReader, withoutEscapes } from './rich-text';
 import type { Styles } from './styles';
 
-/** What all of a workbook's sheets share. */
+/** What all of a workbook's worksheets share. */
 export interface Workbook {
   styles: Styles;
   texts: TextRun[][];
