@@ -231,7 +231,7 @@ test('an entry of another day counts as printed where it decided the printed sta
   expect(await changes()).toContain('Entry deleted, Disposition: Reject > ');
 });
 
-test('a Daily vouches for the entries behind that day’s status, and for no later one', async () => {
+test('a Daily counts as printed the entries behind that day’s status, and no later one', async () => {
   const { store, projectId, weldId, entryId, all } = await openJob();
   const add = (day: number, values: Parameters<typeof entryValues>[0]) =>
     addEntry(

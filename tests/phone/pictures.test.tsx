@@ -150,7 +150,7 @@ test('a choice that fills the disk says so and leaves nothing, but spares an ear
 });
 
 onAndroid(
-  "the user's own file is never handed on, since it would be removed after use",
+  "the user's own file is never returned, since it would be removed after use",
   async () => {
     picker.chosen = [{ untypedUri: 'content://gallery/17' }];
     await expect(pickSeveral()).rejects.toThrow('could not be read');

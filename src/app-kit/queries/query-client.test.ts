@@ -7,7 +7,7 @@ import { createQueryClient, withQueryRefresh } from './query-client';
 
 const routes = (...keys: string[]) => keys.map((key) => ({ key }));
 
-test('a write waits for the two nearest screens, and one further behind catches up on Back', async () => {
+test('a write waits for the top two screens, and a paused one refetches on Back', async () => {
   const client = createQueryClient();
   let saved = 0;
   const store = withQueryRefresh({ write: async () => ++saved } as unknown as Store, client);

@@ -20,7 +20,7 @@ import { getFullHistory } from '../queries/entries';
 
 const photosIn = (paths: string[]) => paths.filter((path) => path.startsWith('photos/'));
 
-test.each(['drawing', 'project'])('deleting a %s removes all that hangs from it', async (what) => {
+test.each(['drawing', 'project'])('deleting a %s removes all that belongs to it', async (what) => {
   const { store, projectId, drawingId, weldId } = await openSmallJob();
   await addEntry(store, weldId, entryValues({ photos: [await stagePhoto(store)] }));
   await (what === 'drawing' ? deleteDrawing(store, drawingId) : deleteProject(store, projectId));

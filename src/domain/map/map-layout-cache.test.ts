@@ -1,7 +1,7 @@
 import { memoizedLayOut } from './map-layout-cache';
 import { layOutPins } from '../pins/pin-geometry';
 
-test('a remembered layout equals a fresh one, whatever changed', () => {
+test('a memoised layout equals a fresh one, whatever changed', () => {
   const sheet = { x: 0, y: 0, width: 400, height: 300 };
   const unpinned = { code: '1', pinX: null, pinY: null, statusId: 'pending' };
   const weld = { code: '2', pinX: 0.5, pinY: 0.5, statusId: 'pending' };

@@ -14,13 +14,19 @@ import { currentResults, type WeldHistory } from '../statuses/stage-results';
 import { isSameStage, stageKey } from '../welds/stages';
 import type { LastLogged } from './weld-log';
 import { matchResults, type ResultMatches } from './match-results';
-import { equals, hasVerdictOf, isOpenAmong, isSameReport, type MeantResult } from './meant-results';
+import {
+  equals,
+  hasVerdictOf,
+  isOpenAmong,
+  isSameReport,
+  type InterpretedResult,
+} from './interpreted-results';
 
 export interface AppliedResults {
   /** All of the weld's entries. An unchanged one is the same object. */
   entries: Entry[];
   /** The ID of each result's entry. */
-  idOf: Map<MeantResult, string>;
+  idOf: Map<InterpretedResult, string>;
 }
 
 /** Midnight, so that an entry made in the app on that day comes later. */
@@ -56,7 +62,11 @@ export const blankEntry = (sequence: number): Entry => ({
   drawingRevision: null,
 });
 
-function repairOf({ repair }: MeantResult, own: Repair | null, next: () => Repair): Repair | null {
+function repairOf(
+  { repair }: InterpretedResult,
+  own: Repair | null,
+  next: () => Repair,
+): Repair | null {
   if (!repair) return own;
   const [welder, date] = [repair.welder ?? own?.welder ?? null, repair.date ?? own?.date ?? null];
   if (own?.welder === welder && own.date === date) return own;
@@ -67,7 +77,7 @@ function repairOf({ repair }: MeantResult, own: Repair | null, next: () => Repai
  * Corrects an entry from a result. A blank cell clears nothing; a new verdict clears the closing
  * ticks.
  */
-function withResult(entry: Entry, result: MeantResult, nextRepair: () => Repair): Entry {
+function withResult(entry: Entry, result: InterpretedResult, nextRepair: () => Repair): Entry {
   const { method, day, time, reportNumber, followUpDate = entry.followUpDate } = result;
   const repair = repairOf(result, entry.repair, nextRepair);
   const changes: Partial<Entry> = {
@@ -83,7 +93,7 @@ function withResult(entry: Entry, result: MeantResult, nextRepair: () => Repair)
 }
 
 function matchesByStage(
-  results: readonly MeantResult[],
+  results: readonly InterpretedResult[],
   history: WeldHistory<Entry>,
   last: LastLogged | null,
   openStatusIds: readonly string[],
@@ -125,7 +135,7 @@ function matchesByStage(
 }
 
 export function applyResults(
-  results: readonly MeantResult[],
+  results: readonly InterpretedResult[],
   history: WeldHistory<Entry>,
   last: LastLogged | null,
   openStatusIds: readonly string[],
@@ -134,7 +144,7 @@ export function applyResults(
   const isOpen = isOpenAmong(openStatusIds);
   const matches = matchesByStage(results, history, last, openStatusIds, isOwnRecord);
   const entries = [...history.entries];
-  const [idOf, lastOfStage] = [new Map<MeantResult, string>(), new Map<string, Entry>()];
+  const [idOf, lastOfStage] = [new Map<InterpretedResult, string>(), new Map<string, Entry>()];
   const firstNew = nextSequence(entries, history.byHand);
   let sequence = firstNew;
 

@@ -13,7 +13,7 @@ import type { ExportedRow } from './weld-log';
 import { blankEntry, startOf, type AppliedResults } from './apply-results';
 import { withClosings, type Closing } from './closings';
 import type { ImportBasis, ProjectWeld } from './import-target';
-import { statusNamed } from './meant-results';
+import { statusNamed } from './interpreted-results';
 
 export type MergedWeld = StatusWeld & WeldHistory<Entry>;
 

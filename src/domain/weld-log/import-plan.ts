@@ -1,7 +1,7 @@
 // What importing a log would do to a project. The preview shows it, and the command saves just that.
 import { identifyRows, type IdentifiedRow, type IdentifiedRows } from './identify-rows';
 import type { ImportBasis, ImportTarget } from './import-target';
-import { statusNamed } from './meant-results';
+import { statusNamed } from './interpreted-results';
 import { mergeLogged, type Merge, type MergeChoices } from './log-merge';
 import { subProgress, mapInSlices, noProgress } from '@/lib/progress';
 import { isImported } from '../statuses/entry-order';

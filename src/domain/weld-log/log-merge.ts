@@ -5,7 +5,12 @@ import { applyResults } from './apply-results';
 import { possibleClosings, withClosings, type Closing } from './closings';
 import { withExportedRow, type MergedWeld } from './exported-row';
 import type { ImportBasis, ProjectWeld } from './import-target';
-import { asLastResult, meantResults, withoutControls, type MeantResult } from './meant-results';
+import {
+  asLastResult,
+  interpretResults,
+  withoutControls,
+  type InterpretedResult,
+} from './interpreted-results';
 import { resultRemarks, type ResultRemarks } from './result-remarks';
 import type { Entry, HandStatus, Id, StatusSummary } from '../records';
 import { isSameStage } from '../welds/stages';
@@ -62,7 +67,7 @@ const differ = (a: LoggedFacts, b: LoggedFacts, key: LoggedFact): boolean =>
 function lastLogged(
   logged: LoggedWeld,
   given: readonly LoggedFact[],
-  results: readonly MeantResult[],
+  results: readonly InterpretedResult[],
   before: LastLogged | null,
 ): LastLogged {
   const { code, sheet, exported } = logged;
@@ -103,7 +108,7 @@ export function mergeLogged(
   const changes = overwritesEdits ? differing : differing.filter((key) => !edited.includes(key));
 
   const { openStatusIds } = basis.rules;
-  const results = meantResults(logged.results, meanings, basis);
+  const results = interpretResults(logged.results, meanings, basis);
   const isOwnRecord = current !== null && logged.exported?.recordId === current.id;
   const applied = applyResults(results, before, last, openStatusIds, isOwnRecord);
   let after: MergedWeld = {

@@ -12,8 +12,8 @@ import {
   isSameReport,
   repeats,
   type IsOpen,
-  type MeantResult,
-} from './meant-results';
+  type InterpretedResult,
+} from './interpreted-results';
 
 export interface StageSoFar {
   /** Oldest first. */
@@ -30,20 +30,24 @@ export interface StageSoFar {
 
 export interface ResultMatches {
   /** Null for a result that an earlier log brought and that has no entry now. A new one is not listed. */
-  entryOf: Map<MeantResult, Entry | null>;
+  entryOf: Map<InterpretedResult, Entry | null>;
   /** The imported entry that the row makes the last of its stage. */
   goesLast?: Entry;
   /** The row is as in the last log, or holds nothing new and ends with the stage's result. */
   isKnown: boolean;
 }
 
-type Fits = (result: MeantResult, entry: Entry) => boolean;
+type Fits = (result: InterpretedResult, entry: Entry) => boolean;
 
 /**
  * Whether the result predates the imported entries, by date or else by report number. An open item
  * never goes by report number, so that in doubt the weld stays open.
  */
-function isEarlierExamination(result: MeantResult, imported: Entry[], isOpen: IsOpen): boolean {
+function isEarlierExamination(
+  result: InterpretedResult,
+  imported: Entry[],
+  isOpen: IsOpen,
+): boolean {
   const { day, reportNumber: report, verdict } = result;
   if (day && imported.some((entry) => (dayPerformed(entry) ?? '') > day)) return true;
   const latest = imported.at(-1);
@@ -54,14 +58,14 @@ function isEarlierExamination(result: MeantResult, imported: Entry[], isOpen: Is
 
 /** `results` are in the log's order. Each gets the entry that it repeats or corrects. */
 export function matchResults(
-  results: readonly MeantResult[],
+  results: readonly InterpretedResult[],
   stage: StageSoFar,
   isOpen: IsOpen,
 ): ResultMatches {
   const last = results.at(-1);
   const imported = stage.entries.filter(isImported);
   const inspectors = stage.entries.filter((entry) => !isImported(entry));
-  const entryOf = new Map<MeantResult, Entry | null>();
+  const entryOf = new Map<InterpretedResult, Entry | null>();
   const isFree = (entry: Entry): boolean => ![...entryOf.values()].includes(entry);
   function pair(entries: readonly Entry[], fits: Fits): void {
     for (const result of results) {
@@ -106,7 +110,7 @@ export function matchResults(
   pair(recent, (r, entry) => hasVerdictOf(r, entry) && corrects(r, entry));
   pair(recent, corrects);
 
-  const isRepeated = (result: MeantResult): boolean => {
+  const isRepeated = (result: InterpretedResult): boolean => {
     const entry = entryOf.get(result);
     return entry === null || (entry !== undefined && agreesWith(result, entry));
   };

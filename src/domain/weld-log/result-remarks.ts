@@ -6,7 +6,12 @@ import { currentResults, type WeldHistory } from '../statuses/stage-results';
 import { isSameStage } from '../welds/stages';
 import { openItemName } from '../statuses/status-words';
 import type { AppliedResults } from './apply-results';
-import { agreesWith, isOpenAmong, isSameReport, type MeantResult } from './meant-results';
+import {
+  agreesWith,
+  isOpenAmong,
+  isSameReport,
+  type InterpretedResult,
+} from './interpreted-results';
 
 export interface ResultRemarks {
   /** Why an open item of the log counts against the inspector's entry, or does not count at all. */
@@ -15,7 +20,7 @@ export interface ResultRemarks {
 }
 
 /** An earlier log gave just this result, and a later one took its place. */
-function wasSuperseded(result: MeantResult, entries: readonly Entry[]): boolean {
+function wasSuperseded(result: InterpretedResult, entries: readonly Entry[]): boolean {
   return entries
     .filter(isImported)
     .flatMap((entry) => [entry, ...(entry.earlierValues ?? [])])

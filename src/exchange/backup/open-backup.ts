@@ -39,7 +39,7 @@ export interface OpenBackup extends BackupContents {
 const TOO_LARGE = 'holds more records than the app can read';
 
 /** The library stops at the declared size. A failed write is the device's fault, not the backup's. */
-async function pour(entry: FileEntry, write: FileWriter['write']): Promise<void> {
+async function streamEntry(entry: FileEntry, write: FileWriter['write']): Promise<void> {
   let writeFailure: unknown;
   const sink = new WritableStream<Uint8Array>({
     write: (chunk) =>
@@ -59,7 +59,7 @@ async function readJson<Json>(
 ): Promise<Json> {
   if (entry.uncompressedSize > LARGEST_JSON) throw new UnsoundBackup(TOO_LARGE);
   const pieces: Uint8Array[] = [];
-  await pour(entry, (piece) => wait(0).then(() => void pieces.push(piece)));
+  await streamEntry(entry, (piece) => wait(0).then(() => void pieces.push(piece)));
   try {
     return await parse(utf8toStringLoose(joined(pieces.splice(0))), wait);
   } catch (error) {
@@ -143,7 +143,7 @@ export async function openBackup(file: ByteSource, progress: Progress): Promise<
     },
     async unpack(path, write) {
       check(fileMember(path));
-      await pour(await takeEntry(root + fileMember(path)), write);
+      await streamEntry(await takeEntry(root + fileMember(path)), write);
     },
   };
 }

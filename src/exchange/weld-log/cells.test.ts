@@ -38,7 +38,7 @@ test('struck-out rows, cells and words are left out, and listed', async () => {
   });
 });
 
-// Written with xlwt. Its first sheet has two long texts, which run over several records.
+// Written with xlwt. Its first worksheet has two long texts, which run over several records.
 test('an .xls too is read as it shows: struck out, hidden, and ticked in Wingdings', async () => {
   expect(
     await proposalFor(readFileSync('tests/support/files/struck-and-hidden.xls')),
@@ -176,7 +176,7 @@ test('a column of codes that a script wrote as 1.0 loses the point, and sizes ke
   expect((await proposalFor('Weld No,Welder\n1.0,K1\n1.1,K1')).welds[0]?.weldId).toBe('1.0');
 });
 
-test('control characters and other unseen differences are not imported', async () => {
+test('control characters and other invisible differences are not imported', async () => {
   const row = 'W\x011\x02,Mun\u0303oz\x03\x04,\x05\x06a\u00A0b\vc\x07\x08\0\u200B';
   expect((await proposalFor(`Weld No,Welder,Remarks\n${row}\n\x1a`)).welds).toMatchObject([
     { weldId: 'W1', welders: ['Muñoz'], remarks: 'a b\nc' },
@@ -189,7 +189,7 @@ test('the app’s own CSV keeps its control characters', async () => {
   expect((await proposalFor(file)).welds).toMatchObject([{ remarks }]);
 });
 
-test('a link, a merge or hidden columns that reach over the whole sheet make no cells', async () => {
+test('a link, a merge or hidden columns that reach over the whole worksheet make no cells', async () => {
   const ranges = [
     '<cols><col min="5" max="16384" hidden="1"/></cols>',
     sheetXml([HEADINGS, ['W1', 'ISO-1', 'K1'], ['W2', '', 'K2']]),

@@ -96,7 +96,7 @@ test('a result takes its method from a column, and is never assumed to be visual
   expect(welds.map(({ results }) => results[0]?.method)).toEqual(['RT', 'log']);
 });
 
-test('the log is found on the fifth sheet, under a cover block, among 200 columns', async () => {
+test('the log is found on the fifth worksheet, under a cover block, among 200 columns', async () => {
   const filler = Array.from({ length: 196 }, (_, n) => `Field ${n}`);
   const { sheet, headerRow, welds } = await proposalFor(
     workbookOf({

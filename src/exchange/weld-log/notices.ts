@@ -63,7 +63,7 @@ function columnNotices({ table, header, columns, isCorrected }: Layout): string[
   return notices;
 }
 
-const UNSEEN_STRIKES: Record<NonNullable<Layout['table']['unseenStrikes']>, string> = {
+const UNDETECTED_STRIKES: Record<NonNullable<Layout['table']['undetectedStrikes']>, string> = {
   all: 'Struck-out and hidden cells cannot always be told in this kind of file, and are then read as they stand. If it has any, save it as .xlsx and import that.',
   conditional:
     'A rule of conditional formatting strikes cells out on this sheet. They are read as they stand, so delete or hide those rows first.',
@@ -71,11 +71,11 @@ const UNSEEN_STRIKES: Record<NonNullable<Layout['table']['unseenStrikes']>, stri
 
 export function noticesOf(layout: Layout, { incomplete, strayResults }: WeldRows): string[] {
   const strays = named(strayResults.map((row) => `row ${rowPlace(row, layout.table)}`));
-  const { unseenStrikes } = layout.table;
+  const { undetectedStrikes } = layout.table;
   return [
     ...cellNotices(layout, incomplete),
     ...(strays ? [`Results with no weld ID beside them are not imported: ${strays}.`] : []),
     ...columnNotices(layout),
-    ...(unseenStrikes ? [UNSEEN_STRIKES[unseenStrikes]] : []),
+    ...(undetectedStrikes ? [UNDETECTED_STRIKES[undetectedStrikes]] : []),
   ];
 }

@@ -8,7 +8,7 @@ import { tooManyWelds } from './files/refusals';
 import type { Layout } from './columns/layout';
 import { noticesOf } from './notices';
 import { dateReader, type DateQuestion } from './rows/date-order';
-import { secondTable, swappedDates, unreadRejects } from './rows/doubts';
+import { secondTable, swappedDates, unreadRejects } from './rows/row-warnings';
 import { DATE_FIELDS, type DateOrder } from './cells/log-dates';
 import { joinRepeats, type RepeatAnswer, type RepeatQuestion } from './rows/repeated-rows';
 import { weldReader } from './rows/weld-reader';

@@ -11,7 +11,7 @@ test.each(
   expect(await dated(date)).toMatchObject({ welds: [{ weldDate: '2026-12-14' }], questions: [] });
 });
 
-test('one date that can be read only one way settles the others', async () => {
+test('one date that can be read only one way decides the order for the others', async () => {
   expect((await dated('03/04/2026', '25/04/2026')).welds[0]?.weldDate).toBe('2026-04-03');
   expect((await dated('03/04/2026', '04/25/2026')).welds[0]?.weldDate).toBe('2026-03-04');
 });
@@ -25,7 +25,7 @@ test.each([[['03.04.2026']], [['26-12-14']], [['03/04/2026', '25/04/2026', '04/2
 );
 
 test.each(['31/02/2026', 'Dec 2026', '14 Dec', 'next week'])(
-  '%s is left out, with a word',
+  '%s is left out, with a warning',
   async (date) => {
     expect(await dated(date)).toMatchObject({
       welds: [{ weldDate: null }],
@@ -39,30 +39,33 @@ test('a result dated in the future gets no date, or it would outrank later entri
   expect([welds[0]?.results[0]?.day, warnings.length]).toEqual([null, 1]);
 });
 
-test.each(['xlsx', 'biff8'] as const)('values arrive as an %s sheet shows them', async (kind) => {
-  const number = (v: number, z: string) => ({ t: 'n', v, z });
-  const sheet = sheetOf([
-    ['Weld No', 'Welder', 'Size', 'Heat No', 'Weld Date', 'WPS'],
-    [
-      number(1.1, '0.00'),
-      number(7, '000'),
-      number(0.3125, '# ??/??'),
-      123456789012,
-      number(46085, 'dd/mm/yy'),
-      { t: 'e', v: 42 },
-    ],
-  ]);
-  expect((await proposalFor(workbookOf({ Log: sheet }, kind))).welds).toMatchObject([
-    {
-      weldId: '1.10',
-      welders: ['007'],
-      size: '5/16',
-      heatNumbers: ['123456789012'],
-      weldDate: '2026-03-04',
-      wps: null,
-    },
-  ]);
-});
+test.each(['xlsx', 'biff8'] as const)(
+  'values arrive as an %s worksheet shows them',
+  async (kind) => {
+    const number = (v: number, z: string) => ({ t: 'n', v, z });
+    const sheet = sheetOf([
+      ['Weld No', 'Welder', 'Size', 'Heat No', 'Weld Date', 'WPS'],
+      [
+        number(1.1, '0.00'),
+        number(7, '000'),
+        number(0.3125, '# ??/??'),
+        123456789012,
+        number(46085, 'dd/mm/yy'),
+        { t: 'e', v: 42 },
+      ],
+    ]);
+    expect((await proposalFor(workbookOf({ Log: sheet }, kind))).welds).toMatchObject([
+      {
+        weldId: '1.10',
+        welders: ['007'],
+        size: '5/16',
+        heatNumbers: ['123456789012'],
+        weldDate: '2026-03-04',
+        wps: null,
+      },
+    ]);
+  },
+);
 
 test('every row that is no weld is skipped with its reason', async () => {
   const { welds, skipped } = await proposalFor(

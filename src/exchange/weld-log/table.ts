@@ -39,7 +39,7 @@ export interface Table {
    * Set where strikethrough cannot be detected: anywhere in this kind of file, or where a rule
    * applies it.
    */
-  unseenStrikes?: 'all' | 'conditional';
+  undetectedStrikes?: 'all' | 'conditional';
   /** The names of joined worksheets. Each adds a `WORKSHEET_SPAN` to its rows' numbers. */
   parts?: string[];
 }
@@ -48,13 +48,13 @@ export interface Table {
 export const MOST_COLUMNS = 1000;
 
 /** More than a worksheet has rows. */
-export const SHEET_SPAN = 2 ** 21;
+export const WORKSHEET_SPAN = 2 ** 21;
 
 /** `12`, or among several worksheets `12 of June`; with `last`, `12–15 of June`. */
 export function rowPlace(row: number, { parts }: Pick<Table, 'parts'>, last = row): string {
-  const numbers = [...new Set([row % SHEET_SPAN, last % SHEET_SPAN])].join('–');
-  const sheet = parts?.[Math.floor(row / SHEET_SPAN) - 1];
-  return sheet ? `${numbers} of ${sheet}` : numbers;
+  const numbers = [...new Set([row % WORKSHEET_SPAN, last % WORKSHEET_SPAN])].join('–');
+  const worksheet = parts?.[Math.floor(row / WORKSHEET_SPAN) - 1];
+  return worksheet ? `${numbers} of ${worksheet}` : numbers;
 }
 
 export const textOf = (cell: Cell | undefined): string =>

@@ -37,7 +37,7 @@ export function ColumnMapping({ draft, log }: { draft: LogDraft; log: OpenedLog 
     .filter(({ column, samples }) => header.headings[column] || samples.length > 0);
   const unread = listed.filter(({ column, samples }) => !columns[column] && samples.length > 0);
 
-  const chooseSheet = useAction(async () => {
+  const chooseWorksheet = useAction(async () => {
     const answers = log.layouts.map((value) => ({
       value,
       label: joinParts(value.table.name, value.weldCount > 0 && countOf(value.weldCount, 'row')),
@@ -72,7 +72,7 @@ export function ColumnMapping({ draft, log }: { draft: LogDraft; log: OpenedLog 
     >
       <View style={styles.rows}>
         {log.layouts.length > 1 && (
-          <ListRow title="Sheet" detail={table.name} onPress={chooseSheet} />
+          <ListRow title="Sheet" detail={table.name} onPress={chooseWorksheet} />
         )}
         <ListRow
           title="Heading row"

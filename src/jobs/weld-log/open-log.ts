@@ -7,7 +7,7 @@ import type { Id } from '@/domain/records';
 import { subProgress, type Progress } from '@/lib/progress';
 import { openLogFile } from '@/exchange/weld-log/files/open-log-file';
 import { rankLayouts } from '@/exchange/weld-log/find-layout';
-import { sheetsTogether } from '@/exchange/weld-log/sheets-together';
+import { joinWorksheets } from '@/exchange/weld-log/join-worksheets';
 import type { PickedFile } from '@/platform/files/types';
 
 import type { KnownLog } from './known-log';
@@ -33,7 +33,7 @@ export async function openLog(
     methods: (await getPickLists(db)).method,
   }));
   const layouts = await rankLayouts(tables, known.saved, subProgress(progress, 0.55, 0.65));
-  const together = sheetsTogether(tables, layouts);
+  const together = joinWorksheets(tables, layouts);
   const log = { ...known, fileName: file.name, layouts, together, today: dayOf(store.now()) };
   return {
     ...log,

@@ -1,5 +1,5 @@
 import { entitlementRow } from '@/data/commands/entitlement';
-import { openEntitlements, settle } from '@tests/support/billing/entitlements';
+import { openEntitlements, flushEvents } from '@tests/support/billing/entitlements';
 
 const INACTIVE = { active: false, plan: null };
 
@@ -23,7 +23,7 @@ async function open(os) {
   return { ...app, shop: os === 'web' ? local : phone };
 }
 
-afterEach(settle);
+afterEach(flushEvents);
 
 describe.each([
   ['the App Store', 'ios'],
@@ -43,7 +43,7 @@ describe.each([
   test.each(['monthly', 'yearly'])('a %s purchase is announced once and kept', async (plan) => {
     const { service, events, launch } = await open(os);
     expect(await service.purchase(plan)).toBe('purchased');
-    await settle();
+    await flushEvents();
     expect(events).toEqual([
       { type: 'status', status: { active: true, plan } },
       { type: 'purchase', outcome: 'purchased' },
@@ -70,7 +70,7 @@ describe.each([
     await shop.answers('pending');
     await service.purchase('yearly');
     await shop.approves('yearly');
-    await settle();
+    await flushEvents();
     expect(await service.getStatus()).toEqual({ active: true, plan: 'yearly' });
   });
 
@@ -106,7 +106,7 @@ describe.each([
     test('cached Pro is honoured for as long as it lasts', async () => {
       const app = await open(os);
       await app.service.purchase('yearly');
-      await settle();
+      await flushEvents();
       await cutOff(app);
       await app.shop.holds(null);
       for (const hours of [1, 48, 24 * 400]) {
@@ -120,7 +120,7 @@ describe.each([
   test('Pro ends when the store keeps saying that it has', async () => {
     const { service, shop, device, events } = await open(os);
     await service.purchase('monthly');
-    await settle();
+    await flushEvents();
     await shop.holds(null);
     await service.check();
     device.hoursPassed = 2;

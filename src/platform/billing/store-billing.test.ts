@@ -1,4 +1,4 @@
-import { openEntitlements, settle } from '@tests/support/billing/entitlements';
+import { openEntitlements, flushEvents } from '@tests/support/billing/entitlements';
 
 import { TIMEOUT_MS } from './entitlement-service';
 
@@ -8,7 +8,7 @@ const isActive = async (service) => (await service.getStatus()).active;
 afterEach(async () => {
   jest.useRealTimers();
   delete process.env.EXPO_PUBLIC_BILLING;
-  await settle();
+  await flushEvents();
 });
 
 describe.each(['ios', 'android'])('on %s', (os) => {
@@ -29,14 +29,14 @@ describe.each(['ios', 'android'])('on %s', (os) => {
   test('a purchase is finished with the store', async () => {
     const { service, store } = await openEntitlements(os);
     await service.purchase('yearly');
-    await settle();
+    await flushEvents();
     expect([...store.finished]).toEqual([store.purchases[0].id]);
   });
 
   test('one empty answer does not end Pro, nor do two in quick succession', async () => {
     const { service, store, device, launch } = await openEntitlements(os);
     await service.purchase('yearly');
-    await settle();
+    await flushEvents();
     store.isStale = true;
     await service.check();
     await launch().check();
@@ -61,7 +61,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     const { service, store } = await openEntitlements(os);
     await service.check();
     store.announce(store.hold('something_else'));
-    await settle();
+    await flushEvents();
     expect([await isActive(service), store.finished.size]).toEqual([false, 0]);
   });
 
@@ -77,7 +77,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     const { requestPurchase } = nativeModule;
     nativeModule.requestPurchase = async (request) => {
       store.raise('query-product');
-      await settle();
+      await flushEvents();
       return requestPurchase(request);
     };
     expect(await service.purchase('monthly')).toBe('purchased');
@@ -107,7 +107,7 @@ describe('Google Play', () => {
     const { service, store, launch } = await openEntitlements('android');
     store.losesAcknowledgements = true;
     await service.purchase('yearly');
-    await settle();
+    await flushEvents();
     expect([await isActive(service), store.finished.size]).toEqual([true, 0]);
     store.losesAcknowledgements = false;
     await launch().check();
@@ -161,7 +161,7 @@ describe('the App Store', () => {
     expect(await isActive(service)).toBe(active);
   });
 
-  test('an expired transaction handed back for a purchase is finished, and grants nothing', async () => {
+  test('an expired transaction returned for a purchase is finished, and grants nothing', async () => {
     const { service, store, nativeModule } = await openEntitlements('ios');
     const old = store.hold('pro_monthly', { expirationDateIOS: Date.now() - DAY });
     store.isStale = true;

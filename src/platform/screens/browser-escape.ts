@@ -5,14 +5,14 @@ const WAYS_OUT = '[data-screen]:not([inert]) [aria-keyshortcuts=Escape]';
 /** Escape presses the last control marked `ON_ESCAPE` on the screen in front. Dialogs close themselves. */
 export function leaveOnEscape(): void {
   // Ignores a key that went down in a file picker or a date picker.
-  let isMeant = false;
+  let wentDownHere = false;
   const onDown = ({ key, isComposing }: KeyboardEvent): void => {
-    isMeant = key === 'Escape' && !isComposing && !hasDialog();
+    wentDownHere = key === 'Escape' && !isComposing && !hasDialog();
   };
   // Acts on keyup, as dialogs do, so that a dialog which this opens does not get the same key.
   const onUp = (event: KeyboardEvent): void => {
-    if (!isMeant || event.key !== 'Escape') return;
-    isMeant = false;
+    if (!wentDownHere || event.key !== 'Escape') return;
+    wentDownHere = false;
     event.stopPropagation();
     [...document.querySelectorAll<HTMLElement>(WAYS_OUT)].at(-1)?.click();
   };

@@ -107,7 +107,7 @@ test('three welds that stand apart on such a sheet keep their balloons', async (
   expect((await planned(scattered(3, 0.3, 0.4), overviewOf(2592, 1728))).details).toEqual([]);
 });
 
-test('four knots share one page', async () => {
+test('four clusters share one page', async () => {
   const knots = [0.1, 0.35, 0.6, 0.85].flatMap((start) => scattered(5, start, 0.01));
   expect((await planned(knots)).detailPages.map((page) => page.length)).toEqual([4]);
 });

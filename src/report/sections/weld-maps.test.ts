@@ -34,7 +34,7 @@ function follow(pdf: PdfContents, page: number, words: RegExp) {
   return { page: to.page, text: there?.text };
 }
 
-describe('a map with a knot of welds', () => {
+describe('a map with a cluster of welds', () => {
   let bytes: Buffer;
   let pdf: PdfContents;
   beforeAll(async () => {

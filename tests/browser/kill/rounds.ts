@@ -6,7 +6,7 @@ import { setTimeout as wait } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 
 import { checkRemains, chooseTask, type Job, type Receipt } from './job';
-import { startBrowser } from './mortal-browser';
+import { startBrowser } from './killable-browser';
 import { copyStoreToBrowser } from '../../../bench/browser-store';
 import { diceOf, type Dice } from '../../support/generated/dice';
 import { generateProject } from '../../support/generated/project';
@@ -29,7 +29,7 @@ async function setUp(page: Page, seed: number): Promise<Job> {
 }
 
 /** Starts work, and returns at the moment chosen for the kill while it is still running. */
-async function workUntilDoomed(page: Page, dice: Dice, job: Job, name: string, kept: Receipt[]) {
+async function workUntilKill(page: Page, dice: Dice, job: Job, name: string, kept: Receipt[]) {
   const { path, save } = chooseTask(dice, job);
   const [isAtLaunch, moment] = [dice.chance(0.1), dice.roll()];
   await page.goto(path, { waitUntil: 'commit' });
@@ -59,7 +59,7 @@ export async function killRepeatedly(address: string, seed: number, rounds: numb
         job ??= await setUp(page, seed);
         await leaveApp(page);
         inTransaction += Number(await checkRemains(page, receipts));
-        if (round < rounds) await workUntilDoomed(page, dice, job, `K${round}`, receipts);
+        if (round < rounds) await workUntilKill(page, dice, job, `K${round}`, receipts);
       } catch (error) {
         throw new Error(`Seed ${seed}, after ${round} kills: ${error}`, { cause: error });
       } finally {

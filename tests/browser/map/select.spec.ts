@@ -85,7 +85,7 @@ test('a visual Accept does not hide an RT Reject on the map', async ({ page }) =
   await expect(pin(page, 'Weld W-001, Rejected')).toBeVisible();
 });
 
-test('beside the map, Save and next walks through the filtered welds', async ({ page }) => {
+test('beside the map, Save and next steps through the filtered welds', async ({ page }) => {
   await page.setViewportSize({ width: 1200, height: 800 });
   await expect.poll(async () => (await boxOf(sheet(page))).width).toBeGreaterThan(600);
   await openWeld(page, 'W-002');

@@ -232,7 +232,7 @@ test('low storage is named, the choices are kept, and no file is left', async ({
   expect(await storedPaths(page, 'reports')).toEqual([]);
 });
 
-test('a browser that can share files is handed the PDF itself', async ({ page }) => {
+test('a browser that can share files is given the PDF itself', async ({ page }) => {
   await page.evaluate(() => {
     const share = async ({ files: [file] }: { files: File[] }) =>
       Object.assign(window, { shared: [file!.type, await file!.slice(0, 5).text()] });

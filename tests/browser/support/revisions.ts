@@ -75,17 +75,17 @@ export async function chooseRevisionFile(page: Page, file: TestFile) {
 /** As a finger does it: a rough tap that zooms in, then a closer one on a whole pixel. */
 export async function setPoint(page: Page, { x, y }: Spot) {
   await expect(button(page, 'Zoom to aim')).toBeVisible();
-  const fitted = await steadySpot(page, x, y);
+  const fitted = await spotAtRest(page, x, y);
   await page.touchscreen.tap(fitted.x + 7, fitted.y - 5);
   await expect(button(page, 'Set point')).toBeVisible();
-  const near = await steadySpot(page, x, y);
+  const near = await spotAtRest(page, x, y);
   await page.touchscreen.tap(Math.round(near.x), Math.round(near.y));
   await expect.poll(async () => (await spotOnSheet(page, x, y)).x).not.toBe(near.x);
   await press(page, 'Set point');
 }
 
 /** The sheet moves a frame after the buttons change. */
-async function steadySpot(page: Page, x: number, y: number) {
+async function spotAtRest(page: Page, x: number, y: number) {
   for (let frame = 0; frame < 3; frame++)
     await page.evaluate(() => new Promise(requestAnimationFrame));
   return spotOnSheet(page, x, y);

@@ -155,7 +155,7 @@ test('a file that is no log, or a log past the free limit, changes nothing', asy
   await expect(text(page, 'No welds yet')).toBeVisible();
 });
 
-test('a workbook with a sheet for each isometric comes in at once', async ({ page }) => {
+test('a workbook with a worksheet for each isometric comes in at once', async ({ page }) => {
   const rows = (welder: string) =>
     sheetOf([
       ['Weld No', 'Welder'],

@@ -73,7 +73,7 @@ test('a bulk edit sets what was changed and leaves each weld the rest', async ({
   await expect(button(page, /^Weld W-002/)).toContainText('5/16 · No pin yet · Welder 12');
 });
 
-test('Save and next walks through the filtered welds, each with a clean form', async ({ page }) => {
+test('Save and next steps through the filtered welds, each with a clean form', async ({ page }) => {
   await openWeld(page, 'W-002');
   await recordEntry(page, 'Hold');
   await press(page, 'Back');

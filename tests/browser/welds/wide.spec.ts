@@ -5,7 +5,9 @@ import { addWeld, expectWelds, openWeld, startEntry } from '../support/welds';
 
 test.use({ viewport: { width: 1180, height: 820 } });
 
-test('a weld opens beside the list, and Save and next turns it', async ({ page }) => {
+test('a weld opens beside the list, and Save and next replaces it with the next', async ({
+  page,
+}) => {
   await createProject(page);
   await addWeld(page);
   await addWeld(page);

@@ -3,11 +3,11 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 type Name = string | RegExp;
 
 /** Timers are fake, so this is a number of tries rather than a wait. */
-const PATIENCE = { timeout: 10_000, interval: 100 };
+const WAIT_OPTIONS = { timeout: 10_000, interval: 100 };
 
-export const find = (role: string, name: Name) => screen.findByRole(role, { name }, PATIENCE);
+export const find = (role: string, name: Name) => screen.findByRole(role, { name }, WAIT_OPTIONS);
 
-export const findText = (text: Name) => screen.findByText(text, {}, PATIENCE);
+export const findText = (text: Name) => screen.findByText(text, {}, WAIT_OPTIONS);
 
 export const press = async (name: Name, role = 'button') => userEvent.press(await find(role, name));
 
@@ -16,7 +16,7 @@ export const tap = (control: typeof screen.root) => fireEvent.press(control, { n
 
 export async function fill(values: Record<string, string>) {
   for (const [name, value] of Object.entries(values)) {
-    await userEvent.paste(await screen.findByLabelText(name, {}, PATIENCE), value);
+    await userEvent.paste(await screen.findByLabelText(name, {}, WAIT_OPTIONS), value);
   }
 }
 

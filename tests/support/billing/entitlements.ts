@@ -42,4 +42,4 @@ export async function openEntitlements(os: Place) {
 }
 
 /** Lets events that are on their way arrive, and their work finish. */
-export const settle = () => new Promise((done) => setImmediate(() => setImmediate(done)));
+export const flushEvents = () => new Promise((done) => setImmediate(() => setImmediate(done)));

@@ -45,14 +45,14 @@ export async function openLoggedJob(
     async addDrawing(number: string, title = 'Plan') {
       const file = () => stageFile(store, 'drawings', 'png', Uint8Array.of(1));
       const paths = { imagePath: await file(), thumbnailPath: await file(), pdfPath: null };
-      const sheet = {
+      const worksheet = {
         ...paths,
         widthPx: 4,
         heightPx: 3,
         sourceType: 'image',
         sourcePage: null,
       } as const;
-      return addDrawing(store, projectId, sheet, { title, number, revision: '' });
+      return addDrawing(store, projectId, worksheet, { title, number, revision: '' });
     },
   };
 }

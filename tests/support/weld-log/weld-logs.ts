@@ -28,8 +28,8 @@ export const sheetOf = (rows: unknown[][], merges: string[] = []): WorkSheet => 
   '!merges': merges.map(utils.decode_range),
 });
 
-export function workbookOf(sheets: Record<string, WorkSheet>, bookType: BookType = 'xlsx') {
-  const book = { SheetNames: Object.keys(sheets), Sheets: sheets };
+export function workbookOf(worksheets: Record<string, WorkSheet>, bookType: BookType = 'xlsx') {
+  const book = { SheetNames: Object.keys(worksheets), Sheets: worksheets };
   return new Uint8Array(write(book, { type: 'array', bookType }));
 }
 

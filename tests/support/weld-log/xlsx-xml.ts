@@ -18,11 +18,11 @@ const linksTo = (targets: Record<string, string>) =>
     .map(([kind, path]) => `<Relationship Id="${kind}" Type="${LINKS}/${kind}" Target="${path}"/>`)
     .join('')}</Relationships>`;
 
-export function xlsxOf(sheet: string, settings = '') {
+export function xlsxOf(worksheet: string, settings = '') {
   const parts = {
     '[Content_Types].xml': `<Types xmlns="${SCHEMAS}/package/2006/content-types"></Types>`,
     '_rels/.rels': linksTo({ officeDocument: 'xl/workbook.xml' }),
-    'xl/worksheets/sheet1.xml': `<worksheet ${MAIN}>${sheet}</worksheet>`,
+    'xl/worksheets/sheet1.xml': `<worksheet ${MAIN}>${worksheet}</worksheet>`,
     'xl/_rels/workbook.xml.rels': linksTo({
       worksheet: 'worksheets/sheet1.xml',
       styles: '/xl/Styles.xml',

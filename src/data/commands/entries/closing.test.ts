@@ -91,7 +91,7 @@ test('a bulk entry closes only the open items that it names', async () => {
   expect((await weld()).statusId).toBe('accepted');
 });
 
-test('the stage in hand follows the round, and not a note or an entry made aside', async () => {
+test('the stage in hand follows the round, and not a note or a one-off entry', async () => {
   const { store, projectId, weldId, add } = await openWeld();
   const inHand = () => store.read((db) => getStageInHand(db, projectId));
   expect(await inHand()).toBe('VT');

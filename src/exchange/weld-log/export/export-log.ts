@@ -21,10 +21,10 @@ export async function exportLog(
       subProgress(progress, 0.5, 1),
     );
   }
-  const sheets = [
+  const worksheets = [
     await weldsSheet(snapshot, subProgress(progress, 0, 0.1)),
     await historySheet(snapshot, subProgress(progress, 0.1, 0.2)),
     await weldersSheet(snapshot, subProgress(progress, 0.2, 0.2)),
   ];
-  return writeXlsx(sheets, subProgress(progress, 0.2, 1));
+  return writeXlsx(worksheets, subProgress(progress, 0.2, 1));
 }

@@ -1,7 +1,7 @@
 // The part of a weld's history that its status and follow-ups depend on.
 import { dayOf } from '@/lib/dates';
 import { dayPerformed } from '@/domain/entries/imported-entries';
-import { isOpenAmong } from '@/domain/weld-log/meant-results';
+import { isOpenAmong } from '@/domain/weld-log/interpreted-results';
 import type { Entry, HandStatus } from '@/domain/records';
 import { inspectionsInOrder, isNote } from '@/domain/statuses/entry-order';
 import { requiredStagesOf } from '@/domain/welds/required-stages';

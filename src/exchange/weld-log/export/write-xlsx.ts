@@ -5,7 +5,7 @@ import { subProgress, mapInSlices, meter, type Progress } from '@/lib/progress';
 import { textSource, zipWriter } from '../../zip-writer';
 import { columnLetter } from '../table';
 import { isEmpty, type OutSheet, type Value } from './sheet';
-import { fixedParts, MAIN, sheetPath, STYLE } from './xlsx-parts';
+import { fixedParts, MAIN, worksheetPath, STYLE } from './xlsx-parts';
 import { heightOf, widthsOf } from './xlsx-sizes';
 
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
@@ -26,12 +26,12 @@ const escaped = (text: string): string =>
 const rangeOf = ({ rows }: OutSheet): string =>
   `$A$1:$${columnLetter((rows[0]?.length ?? 0) - 1)}$${rows.length}`;
 
-async function sheetXml(
-  sheet: OutSheet,
+async function worksheetXml(
+  worksheet: OutSheet,
   indexOf: (text: string) => number,
   progress: Progress,
 ): Promise<string> {
-  const widths = await widthsOf(sheet.rows, subProgress(progress, 0, 0.2));
+  const widths = await widthsOf(worksheet.rows, subProgress(progress, 0, 0.2));
   const letters = widths.map((_, at) => columnLetter(at));
   function cell(value: Value, place: string, isHeading: boolean): string {
     if (isEmpty(value)) return '';
@@ -43,7 +43,7 @@ async function sheetXml(
       Date.parse(`${value.day}T${value.time ?? '00:00'}:00Z`) / DAY_MS + SERIAL_OF_1970;
     return `<c r="${place}" s="${value.time ? STYLE.dateTime : STYLE.date}"><v>${serial}</v></c>`;
   }
-  const rows = await mapInSlices(sheet.rows, subProgress(progress, 0.2, 1), (values, at) => {
+  const rows = await mapInSlices(worksheet.rows, subProgress(progress, 0.2, 1), (values, at) => {
     const cells = values.map((value, column) =>
       cell(value, `${letters[column]}${at + 1}`, at === 0),
     );
@@ -56,7 +56,7 @@ async function sheetXml(
   return `<worksheet ${MAIN}><sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>
 <sheetViews><sheetView workbookViewId="0"><pane xSplit="1" ySplit="1" topLeftCell="B2" activePane="bottomRight" state="frozen"/></sheetView></sheetViews>
 <cols>${columns.join('')}</cols><sheetData>${rows.join('')}</sheetData>
-<autoFilter ref="${rangeOf(sheet).replaceAll('$', '')}"/><printOptions gridLines="1"/><pageSetup orientation="landscape" fitToHeight="0"/></worksheet>`;
+<autoFilter ref="${rangeOf(worksheet).replaceAll('$', '')}"/><printOptions gridLines="1"/><pageSetup orientation="landscape" fitToHeight="0"/></worksheet>`;
 }
 
 async function zipped(parts: Record<string, string>, progress: Progress): Promise<Uint8Array> {
@@ -70,20 +70,22 @@ async function zipped(parts: Record<string, string>, progress: Progress): Promis
   return joined(pieces);
 }
 
-export async function writeXlsx(sheets: OutSheet[], progress: Progress): Promise<Uint8Array> {
+export async function writeXlsx(worksheets: OutSheet[], progress: Progress): Promise<Uint8Array> {
   const strings = new Map<string, number>();
   const indexOf = (text: string): number => {
     if (!strings.has(text)) strings.set(text, strings.size);
     return strings.get(text) ?? 0;
   };
-  const parts = fixedParts(sheets.map((sheet) => ({ name: sheet.name, range: rangeOf(sheet) })));
-  for (const [index, sheet] of sheets.entries()) {
+  const parts = fixedParts(
+    worksheets.map((worksheet) => ({ name: worksheet.name, range: rangeOf(worksheet) })),
+  );
+  for (const [index, worksheet] of worksheets.entries()) {
     const step = subProgress(
       progress,
-      (0.3 * index) / sheets.length,
-      (0.3 * (index + 1)) / sheets.length,
+      (0.3 * index) / worksheets.length,
+      (0.3 * (index + 1)) / worksheets.length,
     );
-    parts[`xl/${sheetPath(index)}`] = await sheetXml(sheet, indexOf, step);
+    parts[`xl/${worksheetPath(index)}`] = await worksheetXml(worksheet, indexOf, step);
   }
   const items = await mapInSlices(
     [...strings.keys()],

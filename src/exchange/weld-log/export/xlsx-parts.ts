@@ -33,22 +33,22 @@ function relations(targets: (readonly [kind: string, path: string])[]): string {
   return `<Relationships xmlns="${OFFICE}/package/2006/relationships">${each.join('')}</Relationships>`;
 }
 
-export const sheetPath = (index: number): string => `worksheets/sheet${index + 1}.xml`;
+export const worksheetPath = (index: number): string => `worksheets/sheet${index + 1}.xml`;
 
 /** `range` is the whole table's, such as `$A$1:$F$20`. */
-export function fixedParts(sheets: { name: string; range: string }[]): Record<string, string> {
+export function fixedParts(worksheets: { name: string; range: string }[]): Record<string, string> {
   const parts = [
-    ...sheets.map((_, at) => ['worksheet', sheetPath(at)] as const),
+    ...worksheets.map((_, at) => ['worksheet', worksheetPath(at)] as const),
     ['styles', 'styles.xml'] as const,
     ['sharedStrings', 'sharedStrings.xml'] as const,
   ];
   const types = [['sheet.main', 'workbook.xml'], ...parts].map(
     ([kind, path]) => `<Override PartName="/xl/${path}" ContentType="${MIME}.${kind}+xml"/>`,
   );
-  const tabs = sheets.map(
+  const tabs = worksheets.map(
     ({ name }, at) => `<sheet name="${name}" sheetId="${at + 1}" r:id="rId${at + 1}"/>`,
   );
-  const names = sheets.map(
+  const names = worksheets.map(
     ({ name, range }, at) =>
       `<definedName name="_xlnm._FilterDatabase" localSheetId="${at}" hidden="1">${name}!${range}</definedName><definedName name="_xlnm.Print_Titles" localSheetId="${at}">${name}!$1:$1</definedName>`,
   );

@@ -31,10 +31,10 @@ export async function readOtherWorkbook(
   const { SheetNames, Sheets, Workbook } = book;
   await progress(0);
   const styles = await readXlsStyles(book, subProgress(progress, 0, 0));
-  const unseenStrikes = styles ? undefined : 'all';
+  const undetectedStrikes = styles ? undefined : 'all';
   const tables: Table[] = [];
   for (const [position, name] of SheetNames.entries()) {
-    const sheet = Sheets[name] ?? {};
+    const worksheet = Sheets[name] ?? {};
     const table = new TableBuilder(Boolean(Workbook?.WBProps?.date1904));
     function add({ t, v, w, z, f }: CellObject, row: number, column: number): void {
       if (t === 'z') return;
@@ -46,9 +46,9 @@ export async function readOtherWorkbook(
       else if (typeof v === 'number') table.addNumber(column, v, style, f !== undefined);
       else table.addText(column, stored?.runsOf(text) ?? [{ text }], style);
     }
-    sheet['!cols']?.forEach((column, at) => column.hidden && table.hideColumns(at, at));
+    worksheet['!cols']?.forEach((column, at) => column.hidden && table.hideColumns(at, at));
     // The arrays are sparse, and entries and forEach pass over their holes.
-    const rows = Object.entries((sheet['!data'] ?? []) as CellObject[][]);
+    const rows = Object.entries((worksheet['!data'] ?? []) as CellObject[][]);
     const step = subProgress(
       progress,
       position / SheetNames.length,
@@ -56,11 +56,11 @@ export async function readOtherWorkbook(
     );
     await mapInSlices(rows, step, ([key, cells]) => {
       const row = Number(key);
-      table.startRow(row + 1, Boolean(sheet['!rows']?.[row]?.hidden));
+      table.startRow(row + 1, Boolean(worksheet['!rows']?.[row]?.hidden));
       cells.forEach((cell, column) => add(cell, row, column));
     });
     const isHidden = Boolean(Workbook?.Sheets?.[position]?.Hidden);
-    tables.push(table.finish(sheet['!merges'] ?? [], { name, isHidden, unseenStrikes }));
+    tables.push(table.finish(worksheet['!merges'] ?? [], { name, isHidden, undetectedStrikes }));
   }
   return tables;
 }

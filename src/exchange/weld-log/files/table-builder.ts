@@ -81,11 +81,14 @@ export class TableBuilder {
     if (part.column < MOST_COLUMNS) (this.keptRow().leftOut ??= []).push(part);
   }
 
-  finish(merges: Range[], sheet: Pick<Table, 'name' | 'isHidden' | 'unseenStrikes'>): Table {
+  finish(
+    merges: Range[],
+    worksheet: Pick<Table, 'name' | 'isHidden' | 'undetectedStrikes'>,
+  ): Table {
     const { rows, hiddenColumns, is1904 } = this;
     rows.sort((a, b) => a.number - b.number);
     applyMerges(rows, merges);
-    return { ...sheet, rows, hiddenColumns, is1904, isText: false };
+    return { ...worksheet, rows, hiddenColumns, is1904, isText: false };
   }
 
   private add(column: number, cell: Cell): void {

@@ -19,7 +19,7 @@ const MATCH_SLACK = 0.002;
 const FIT_STRIDE = 7;
 
 /** Whether there is similar ink within `slack` pixels of a place. */
-function isAnswered(
+function hasInkNear(
   { width, height, values }: Plane,
   x: number,
   y: number,
@@ -52,7 +52,7 @@ export async function fitOf(
         if (!contains(area, from) || !contains(WHOLE_SHEET, to)) continue;
         tried++;
         const [x, y] = [Math.floor(to.x * newer.width), Math.floor(to.y * newer.height)];
-        if (isAnswered(newer, x, y, ink, slack)) answered++;
+        if (hasInkNear(newer, x, y, ink, slack)) answered++;
       }
     }
   });
@@ -66,7 +66,7 @@ async function inkOnlyIn(own: Plane, other: Plane, slack: number): Promise<Plane
   await inBands(own, (top, bottom) => {
     for (let at = top * width; at < bottom * width; at++) {
       const ink = values[at] ?? 0;
-      if (ink >= LEAST_INK && !isAnswered(other, at % width, Math.floor(at / width), ink, slack))
+      if (ink >= LEAST_INK && !hasInkNear(other, at % width, Math.floor(at / width), ink, slack))
         only.values[at] = ink;
     }
   });

@@ -7,7 +7,7 @@ import type { Progress } from '@/lib/progress';
 import { PLAIN_STYLE, type CellStyle, type Font, type TextRun } from '../shown-cell';
 import { RecordReader } from './records';
 
-const [EXCEL_97, FONT, STYLE, SHEET, SHARED_TEXTS] = [0x600, 0x31, 0xe0, 0x85, 0xfc];
+const [EXCEL_97, FONT, STYLE, WORKSHEET, SHARED_TEXTS] = [0x600, 0x31, 0xe0, 0x85, 0xfc];
 const [SHARED_TEXT_CELL, NUMBER_CELLS] = [0xfd, 0xbd];
 /** A formula, two kinds of number, two of text, and a truth value. */
 const OTHER_CELLS = new Set([0x06, 0x203, 0x27e, 0x204, 0xd6, 0x205]);
@@ -16,7 +16,7 @@ const [COLUMNS, RECORDS_AT_ONCE] = [256, 1000];
 type FontChange = { from: number; font: Font | undefined };
 
 type StyleFinder = (
-  sheet: number,
+  worksheet: number,
   row: number,
   column: number,
 ) => CellStyle & { runsOf(text: string): TextRun[] };
@@ -64,18 +64,18 @@ export async function readXlsStyles(
 
   const [fonts, styles]: [Font[], CellStyle[]] = [[], []];
   type Cells = Map<number, { style: number; text?: number }>;
-  const sheetsByStart = new Map<number, Cells>();
+  const worksheetsByStart = new Map<number, Cells>();
   let cells: Cells = new Map();
   let changes = new Map<number, FontChange[]>();
   for (let count = 0; record.next(); count++) {
     if (count % RECORDS_AT_ONCE === 0) await progress(0);
     const { type } = record;
-    cells = sheetsByStart.get(record.start) ?? cells;
+    cells = worksheetsByStart.get(record.start) ?? cells;
     // No font has the number 4.
     if (type === FONT) fonts[fonts.length === 4 ? 5 : fonts.length] = readFont(record);
     else if (type === STYLE) {
       styles.push({ font: fonts[record.read(2)] ?? PLAIN_STYLE.font, format: record.read(2) });
-    } else if (type === SHEET) sheetsByStart.set(record.read(4), new Map());
+    } else if (type === WORKSHEET) worksheetsByStart.set(record.read(4), new Map());
     else if (type === SHARED_TEXTS) changes = readFontChanges(record, fonts);
     else if (type === SHARED_TEXT_CELL || type === NUMBER_CELLS || OTHER_CELLS.has(type)) {
       let place = record.read(2) * COLUMNS + record.read(2);
@@ -88,9 +88,9 @@ export async function readXlsStyles(
       }
     }
   }
-  const sheets = [...sheetsByStart.values()];
-  return (sheet, row, column) => {
-    const { style = -1, text = -1 } = sheets[sheet]?.get(row * COLUMNS + column) ?? {};
+  const worksheets = [...worksheetsByStart.values()];
+  return (worksheet, row, column) => {
+    const { style = -1, text = -1 } = worksheets[worksheet]?.get(row * COLUMNS + column) ?? {};
     const { font, format } = styles[style] ?? PLAIN_STYLE;
     return { font, format, runsOf: (whole) => runsOf(whole, changes.get(text)) };
   };

@@ -64,9 +64,9 @@ test.each([
     'rich text and a formula’s text',
     '<sheetData><row r="1"><c r="A1" t="inlineStr"><is><r><t>W</t></r><r><rPr><b/></rPr><t>1</t></r></is></c><c r="B1" t="str"><f>A1</f><v>W1</v></c></row></sheetData>',
   ],
-])('a sheet with %s reads as SheetJS reads it', (_, rows) => expectAsWhole(xlsxOf(rows)));
+])('a worksheet with %s reads as SheetJS reads it', (_, rows) => expectAsWhole(xlsxOf(rows)));
 
-test('a long sheet can be cancelled part of the way through its rows', async () => {
+test('a long worksheet can be cancelled part of the way through its rows', async () => {
   const long = workbookOf({ Log: sheetOf(Array.from({ length: 500 }, (_, n) => [`W${n}`])) });
   const progress = async (fraction: number) => {
     if (fraction > 0.5 && fraction < 0.9) throw new Error('Cancelled.');
@@ -108,7 +108,7 @@ test('a date is known in a regional format, and when counted from 1904', async (
   }
 });
 
-test('a sheet that breaks off is refused, not read in part', async () => {
+test('a worksheet that breaks off is refused, not read in part', async () => {
   await expect(openLog(xlsxOf('<sheetData><row><c><v>1</v></c></row><row><c>'))).rejects.toThrow(
     'damaged',
   );

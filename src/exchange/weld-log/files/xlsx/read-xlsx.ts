@@ -3,7 +3,7 @@ import type { Archive } from './archive';
 import { isTrue, readXml, unescaped } from './read-xml';
 import { readSharedTexts } from './rich-text';
 import { readStyles } from './styles';
-import { readWorksheet, type ListedSheet, type Workbook } from './worksheet';
+import { readWorksheet, type ListedWorksheet, type Workbook } from './worksheet';
 
 interface Link {
   id: string | undefined;
@@ -50,7 +50,7 @@ export async function readXlsx(archive: Archive): Promise<Table[] | null> {
     isUncalculated: false,
   };
   const linksById = new Map(links.map((link) => [link.id, link]));
-  const sheets = new Map<string, ListedSheet>();
+  const worksheets = new Map<string, ListedWorksheet>();
   await readXml(archive, main, {
     open(name, attributes) {
       if (name === 'workbookPr') workbook.is1904 ||= isTrue(attributes().date1904);
@@ -60,11 +60,12 @@ export async function readXlsx(archive: Archive): Promise<Table[] | null> {
       const [, id] = Object.entries(others).find(([key]) => key.endsWith(':id')) ?? [];
       const { kind, path = '' } = linksById.get(id) ?? {};
       if (kind === 'worksheet') {
-        sheets.set(path, { name: unescaped(title), isHidden: state !== 'visible', path });
+        worksheets.set(path, { name: unescaped(title), isHidden: state !== 'visible', path });
       }
     },
   });
   const tables: Table[] = [];
-  for (const sheet of sheets.values()) tables.push(await readWorksheet(archive, sheet, workbook));
+  for (const worksheet of worksheets.values())
+    tables.push(await readWorksheet(archive, worksheet, workbook));
   return tables;
 }

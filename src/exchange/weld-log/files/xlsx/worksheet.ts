@@ -17,7 +17,7 @@ export interface Workbook {
   isUncalculated: boolean;
 }
 
-export interface ListedSheet {
+export interface ListedWorksheet {
   name: string;
   isHidden: boolean;
   path: string;
@@ -34,14 +34,14 @@ function columnOf(address: string): number {
 
 export async function readWorksheet(
   archive: Archive,
-  { path, ...sheet }: ListedSheet,
+  { path, ...worksheet }: ListedWorksheet,
   { styles, texts, is1904, isUncalculated }: Workbook,
 ): Promise<Table> {
   const table = new TableBuilder(is1904);
   const merges: Range[] = [];
   const inline = richTextReader();
   let [row, column, text, isFormula, isInline] = [0, -1, '', false, false];
-  let unseenStrikes: Table['unseenStrikes'];
+  let undetectedStrikes: Table['undetectedStrikes'];
   let cell: Attributes = {};
   let value: string | undefined;
 
@@ -85,7 +85,7 @@ export async function readWorksheet(
           table.hideColumns(Number(min) - 1, Number(max) - 1);
       } else if (name === 'mergeCell') merges.push(utils.decode_range(attributes().ref ?? ''));
       else if (name === 'cfRule' && styles.conditional[Number(attributes().dxfId)]?.isStruck) {
-        unseenStrikes = 'conditional';
+        undetectedStrikes = 'conditional';
       }
     },
     text: (more) => (isInline ? inline.text(more) : (text += more)),
@@ -96,5 +96,5 @@ export async function readWorksheet(
       else if (name === 'c') addCell();
     },
   });
-  return table.finish(merges, { ...sheet, unseenStrikes });
+  return table.finish(merges, { ...worksheet, undetectedStrikes });
 }

@@ -10,7 +10,7 @@ import type { ImportBasis } from './import-target';
 
 export type Verdict = Pick<Entry, 'dispositionId' | 'dispositionName' | 'statusId' | 'statusName'>;
 
-export interface MeantResult extends LoggedResult {
+export interface InterpretedResult extends LoggedResult {
   verdict: Verdict;
 }
 
@@ -53,42 +53,47 @@ export const withoutControls = (text: string): string =>
 export const isSameReport = (a: string | null, b: string | null): boolean =>
   a === b || weldIdKey(withoutControls(a ?? '')) === weldIdKey(withoutControls(b ?? ''));
 
-export const asLastResult = ({ method, verdict, day, reportNumber }: MeantResult): LastResult => ({
+export const asLastResult = ({
+  method,
+  verdict,
+  day,
+  reportNumber,
+}: InterpretedResult): LastResult => ({
   method,
   dispositionId: verdict.dispositionId,
   day,
   reportNumber,
 });
 
-export const repeats = (result: MeantResult, earlier: LastResult): boolean =>
+export const repeats = (result: InterpretedResult, earlier: LastResult): boolean =>
   result.verdict.dispositionId === earlier.dispositionId &&
   result.day === earlier.day &&
   isSameReport(result.reportNumber, earlier.reportNumber);
 
 /** Skips a word with no meaning, and a result that only repeats the last of its stage. */
-export function meantResults(
+export function interpretResults(
   results: readonly LoggedResult[],
   meanings: Meanings,
   basis: ImportBasis,
-): MeantResult[] {
-  const meant: MeantResult[] = [];
+): InterpretedResult[] {
+  const interpreted: InterpretedResult[] = [];
   for (const logged of results) {
     const verdict = verdictOf(logged, meanings, basis);
     if (!verdict) continue;
     const result = { ...logged, verdict };
-    const before = meant.findLast(({ method }) => isSameStage(method, result.method));
+    const before = interpreted.findLast(({ method }) => isSameStage(method, result.method));
     // In the app's own export, each result is an entry.
     const isRepeat =
       before &&
       !result.closesStages &&
       repeats(result, asLastResult(before)) &&
       JSON.stringify(result.repair) === JSON.stringify(before.repair);
-    if (!isRepeat) meant.push(result);
+    if (!isRepeat) interpreted.push(result);
   }
-  return meant;
+  return interpreted;
 }
 
-export function hasVerdictOf({ verdict }: MeantResult, entry: Entry): boolean {
+export function hasVerdictOf({ verdict }: InterpretedResult, entry: Entry): boolean {
   if (verdict.dispositionId && entry.dispositionId)
     return verdict.dispositionId === entry.dispositionId;
   return (
@@ -98,12 +103,12 @@ export function hasVerdictOf({ verdict }: MeantResult, entry: Entry): boolean {
 }
 
 /** Whether the result adds nothing to the entry. A blank cell contradicts nothing. */
-export const agreesWith = (result: MeantResult, entry: Entry): boolean =>
+export const agreesWith = (result: InterpretedResult, entry: Entry): boolean =>
   hasVerdictOf(result, entry) &&
   (!result.day || result.day === dayPerformed(entry)) &&
   (!result.reportNumber || isSameReport(result.reportNumber, entry.reportNumber));
 
-export const equals = (result: MeantResult, entry: Entry): boolean =>
+export const equals = (result: InterpretedResult, entry: Entry): boolean =>
   hasVerdictOf(result, entry) &&
   result.day === dayPerformed(entry) &&
   isSameReport(result.reportNumber, entry.reportNumber) &&
@@ -113,7 +118,7 @@ export const equals = (result: MeantResult, entry: Entry): boolean =>
  * A result is a new examination if two of these hold: another report number, a later date, another
  * verdict. So is any other verdict after an open item. Otherwise it corrects the entry.
  */
-export function isNewExamination(result: MeantResult, entry: Entry, isOpen: IsOpen): boolean {
+export function isNewExamination(result: InterpretedResult, entry: Entry, isOpen: IsOpen): boolean {
   const [day, report] = [dayPerformed(entry), entry.reportNumber];
   const hasOtherVerdict = !hasVerdictOf(result, entry);
   const signs = [

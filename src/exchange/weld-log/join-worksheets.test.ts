@@ -2,15 +2,15 @@ import { openLog, sheetOf, TODAY, workbookOf } from '@tests/support/weld-log/wel
 
 import { rankLayouts } from './find-layout';
 import { readLog } from './read-log';
-import { sheetsTogether } from './sheets-together';
+import { joinWorksheets } from './join-worksheets';
 import { rowPlace } from './table';
 
 const HEADINGS = ['Weld No', 'Welder', 'WPS'];
 
-async function together(sheets: Record<string, unknown[][]>) {
-  const named = Object.entries(sheets).map(([name, rows]) => [name, sheetOf(rows)]);
+async function together(worksheets: Record<string, unknown[][]>) {
+  const named = Object.entries(worksheets).map(([name, rows]) => [name, sheetOf(rows)]);
   const tables = await openLog(workbookOf(Object.fromEntries(named)));
-  const layout = sheetsTogether(tables, await rankLayouts(tables));
+  const layout = joinWorksheets(tables, await rankLayouts(tables));
   if (!layout) return null;
   const { welds, skipped } = await readLog(layout, { today: TODAY });
   return {
@@ -19,7 +19,7 @@ async function together(sheets: Record<string, unknown[][]>) {
   };
 }
 
-test('a sheet for each isometric gives its name as the drawing, in the workbook’s order', async () => {
+test('a worksheet for each isometric gives its name as the drawing, in the workbook’s order', async () => {
   expect(
     await together({
       'P-2': [['Weld log'], HEADINGS, [1, '07', 'A'], [2]],
@@ -35,7 +35,7 @@ test('a sheet for each isometric gives its name as the drawing, in the workbook�
   });
 });
 
-test('a sheet for each month names no drawing, and a weld that two disagree on is named', async () => {
+test('a worksheet for each month names no drawing, and a weld that two disagree on is named', async () => {
   expect(
     await together({
       May: [HEADINGS, ['W1', '07', 'A']],
@@ -50,7 +50,7 @@ test('a sheet for each month names no drawing, and a weld that two disagree on i
   });
 });
 
-test('an example, and a sheet with other headings, are no part of the log', async () => {
+test('an example, and a worksheet with other headings, are no part of the log', async () => {
   expect(
     await together({
       Log: [HEADINGS, [1, '07', 'A'], [2, '07', 'A']],
