@@ -32,3 +32,16 @@ const migrations = readdirSync('migrations')
       .filter(Boolean),
   );
 writeFileSync('src/data/migrations.json', `${JSON.stringify(migrations, null, 2)}\n`);
+
+const snapshot = readdirSync('migrations/meta')
+  .filter((name) => name.endsWith('_snapshot.json'))
+  .sort()
+  .at(-1);
+writeFileSync(
+  'migrations/latest.ts',
+  `// Written by \`npm run migration\`, for src/data/schema/type-checks.ts.
+import type snapshot from './meta/${snapshot}';
+
+export type MigratedTables = typeof snapshot.tables;
+`,
+);

@@ -17,7 +17,7 @@ export const ENTRY_KIND_NAMES: Record<EntryKind, string> = {
 
 export const SET_BY_HAND = 'Status set by hand';
 
-export type HistoryLine<E extends Entry> = Pick<Entry, 'id' | 'performedAt' | 'sequence'> &
+export type HistoryLine<E> = Pick<Entry, 'id' | 'performedAt' | 'sequence'> &
   ({ entry: E; hand?: undefined } | { hand: HandStatus; entry?: undefined });
 
 /** A weld's entries and hand-set statuses as one list, oldest first, in the status rule's own order. */

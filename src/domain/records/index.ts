@@ -2,6 +2,10 @@ import type { CalendarDate, Instant } from '@/lib/dates';
 import type { Mark } from './photo-marks';
 import type { Examination } from './examination';
 import type { StatusMark } from './status-marks';
+import type { Welder } from './weld-field';
+import type { WeldFacts, WeldFieldWith } from './weld-fields';
+
+export type { Welder, WeldFacts };
 
 export type Id = string;
 
@@ -24,7 +28,7 @@ export type WeldIdScope = 'project' | 'drawing';
 
 /** Welds with that value in that field must have those stages: weld type CJP needs UT. */
 export interface StageRule {
-  field: Exclude<keyof WeldFacts, 'weldDate' | 'remarks'>;
+  field: WeldFieldWith<{ isInStageRules: true }>;
   value: string;
   stages: string[];
 }
@@ -72,31 +76,6 @@ export interface Drawing extends Sheet {
   number: string | null;
   revision: string | null;
   sortOrder: number;
-}
-
-export interface Welder {
-  id: string;
-  /** Such as root or cap; empty for the whole weld. */
-  pass: string;
-}
-
-/** What the user says about a weld, all of it optional. `weld-facts.ts` names and prints them. */
-export interface WeldFacts {
-  jointType: string | null;
-  process: string | null;
-  welders: Welder[];
-  size: string | null;
-  specRef: string | null;
-  weldType: string | null;
-  wps: string | null;
-  heatNumbers: string[];
-  weldDate: CalendarDate | null;
-  spool: string | null;
-  location: string | null;
-  shopOrField: string | null;
-  material: string | null;
-  thickness: string | null;
-  remarks: string | null;
 }
 
 export interface StageResult {

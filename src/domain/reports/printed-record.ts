@@ -1,12 +1,14 @@
-// What an amendment compares and quotes. A field that reports print belongs here too.
+// What an amendment compares and quotes: every row of `WELD_FIELDS` and `ENTRY_FIELDS`, and more.
 import type { PrintedRecord, PrintedValue } from './amendment';
-import { formatDate, formatInstant, instantInFull, toMinute } from '@/lib/dates';
+import { formatDate, formatInstant } from '@/lib/dates';
+import { isOfKind, type WeldFieldKey } from '../records/weld-fields';
+import { ENTRY_FIELDS } from '../entries/entry-fields';
 import { ENTRY_KIND_NAMES, SET_BY_HAND } from '../entries/history';
 import { whenPerformed } from '../entries/imported-entries';
-import type { FullEntry, HandStatus, Photo, Weld, WeldFacts } from '../records';
+import type { FullEntry, HandStatus, Photo, Weld } from '../records';
 import { originalPath } from '../records/stored-path';
-import { factText, repairText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '../welds/weld-facts';
-import { countOf, joinParts, measurement } from '../records/wording';
+import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '../welds/weld-facts';
+import { countOf, joinParts } from '../records/wording';
 
 type Values = PrintedRecord['values'];
 /** `stored` goes with every text that the app has formatted. Objects go as lists, whose order is fixed. */
@@ -29,14 +31,18 @@ function pinValue({ pinX, pinY }: Weld): Given {
   return ['pin', 'Pin', `${percent(x)} across, ${percent(y)} down`, [x, y]];
 }
 
-function factValues(weld: Weld): Given[] {
-  const stored: Partial<Record<keyof WeldFacts, Given[3]>> = {
-    welders: weld.welders.map(({ id, pass }) => [id, pass]),
-    heatNumbers: weld.heatNumbers,
-    weldDate: weld.weldDate,
-  };
-  return WELD_FACT_KEYS.map((key) => [key, WELD_FACT_NAMES[key], factText(weld, key), stored[key]]);
+function storedFact(weld: Weld, key: WeldFieldKey): Given[3] {
+  if (isOfKind(key, 'welders')) return weld[key].map(({ id, pass }) => [id, pass]);
+  return isOfKind(key, 'list') || isOfKind(key, 'date') ? weld[key] : null;
 }
+
+const factValues = (weld: Weld): Given[] =>
+  WELD_FACT_KEYS.map((key) => [
+    key,
+    WELD_FACT_NAMES[key],
+    factText(weld, key),
+    storedFact(weld, key),
+  ]);
 
 /** Of the weld's own columns, those that `weldValues` reads. */
 export const PRINTED_WELD_COLUMNS: (keyof Weld)[] = [
@@ -74,47 +80,13 @@ function photoValue({ path, caption, takenAt, markup }: Photo, index: number): G
   return [originalPath(path), 'Photo', text, [caption, takenAt, markup]];
 }
 
+const ENTRY_ROWS = Object.entries(ENTRY_FIELDS);
+
 export function entryValues(entry: FullEntry): Values {
-  const { discontinuities, dimensions, repair, followUpDate, inspectorName, inspectorCert } = entry;
-  const closed = entry.closes.map(({ name }) => name);
-  const typed = dimensions.map(({ label, value, required, unit }) => [
-    label,
-    value,
-    required,
-    unit,
-  ]);
-  const measured = dimensions.map((each) => `${each.label} ${measurement(each)}`.trim());
   return valuesOf([
-    [
-      'performedAt',
-      'Date and time',
-      whenPerformed(entry, instantInFull),
-      toMinute(entry.performedAt),
-    ],
-    ['kind', 'Type', ENTRY_KIND_NAMES[entry.kind], entry.kind],
-    ['method', 'Method', entry.method],
-    ['reportNumber', 'Method’s report', entry.reportNumber],
-    ['disposition', 'Disposition', entry.dispositionName],
-    ['status', 'Status', entry.statusName],
-    ['closes', 'Closes', closed.join(', '), closed],
-    ['observation', 'Observation', entry.observation],
-    ['discontinuities', 'Discontinuities', discontinuities.join(', '), discontinuities],
-    ['dimensions', 'Dimensions', measured.join('\n'), typed],
-    [
-      'repair',
-      'Repair',
-      repair && repairText(repair),
-      repair && [repair.number, repair.welder, repair.date],
-    ],
-    ['specRef', 'Reference', entry.specRef],
-    ['followUpDate', 'Follow-up', followUpDate && formatDate(followUpDate), followUpDate],
-    ['notes', 'Notes', entry.notes],
-    [
-      'inspector',
-      'Inspector',
-      joinParts(inspectorName, inspectorCert),
-      [inspectorName, inspectorCert],
-    ],
+    ...ENTRY_ROWS.map(([key, { printedLabel, text, stored }]): Given => {
+      return [key, printedLabel, text(entry), stored?.(entry)];
+    }),
     ...entry.photos.map(photoValue),
   ]);
 }

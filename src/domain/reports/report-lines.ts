@@ -1,5 +1,6 @@
 // Which of a weld's entries and photos a report prints.
 import { dayOf, type CalendarDate, type Instant } from '@/lib/dates';
+import type { PrintableEntry } from '../entries/entry-fields';
 import { weldHistory, type HistoryLine } from '../entries/history';
 import type { FullEntry, Id, Photo, StoredPath } from '../records';
 import type { ReportChoices, ReportSnapshot, ReportWeld } from './report';
@@ -10,7 +11,7 @@ import { handStatusInForce } from '../statuses/hand-status';
 import { currentResults, unansweredNotes, type WeldHistory } from '../statuses/stage-results';
 
 type Settings = Pick<ReportSnapshot, 'choices' | 'statuses'>;
-type Lines = readonly HistoryLine<FullEntry>[];
+type Lines = readonly HistoryLine<PrintableEntry>[];
 
 /** By the day on the clock where it was recorded, whatever the time zone here. */
 export const isInPeriod = (when: Instant | CalendarDate, { preset }: ReportChoices): boolean =>
@@ -61,7 +62,7 @@ export function printedLines(weld: ReportWeld, settings: Settings): Lines {
 }
 
 /** Oldest first, notes included. */
-export const printedEntries = (weld: ReportWeld, settings: Settings): FullEntry[] =>
+export const printedEntries = (weld: ReportWeld, settings: Settings): PrintableEntry[] =>
   printedLines(weld, settings)
     .map(({ entry }) => entry)
     .filter((entry) => entry !== undefined);
@@ -80,7 +81,7 @@ export function reportedLineIds(weld: ReportWeld, settings: Settings): Id[] {
   return [...new Set(lines.map(({ id }) => id))];
 }
 
-export const printedPhotos = (entry: FullEntry, { hasPhotos }: ReportChoices): Photo[] =>
+export const printedPhotos = (entry: PrintableEntry, { hasPhotos }: ReportChoices): Photo[] =>
   hasPhotos ? entry.photos : [];
 
 export const printedFile = (

@@ -8,7 +8,7 @@ const LEFT_OUT = 'Left out of the status: a log does not overrule the inspector'
 
 /** The entry whose tick closed that item. */
 export function closerOf<E extends Entry>(
-  item: E | HandStatus,
+  item: { id: Id },
   entries: readonly E[],
   openStatusIds: readonly Id[],
 ): E | undefined {
@@ -23,7 +23,7 @@ export function closerOf<E extends Entry>(
 
 /** What closed the line, what it closes, or that it does not count. A tick that does not hold says so. */
 export function closingRemarks(
-  line: Entry | HandStatus,
+  line: Pick<Entry, 'id' | 'closes'> | HandStatus,
   history: WeldHistory<Entry>,
   openStatusIds: readonly Id[],
 ): string[] {

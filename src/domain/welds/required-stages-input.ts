@@ -4,10 +4,11 @@ import type { StageRule } from '../records';
 import { inStageOrder } from './stages';
 import { WELD_FACT_KEYS } from './weld-facts';
 import { requiredText } from '../forms/fields';
+import { WELD_FIELDS } from '../records/weld-fields';
 
 /** The usual one first. */
-export const RULE_FIELDS = [...new Set(['weldType', ...WELD_FACT_KEYS])].filter(
-  (key): key is StageRule['field'] => key !== 'weldDate' && key !== 'remarks',
+export const RULE_FIELDS = [...new Set(['weldType' as const, ...WELD_FACT_KEYS])].filter(
+  (key): key is StageRule['field'] => WELD_FIELDS[key].isInStageRules,
 );
 
 /** Each stage once. */

@@ -1,16 +1,19 @@
 import type { Project, StageRule, Weld, WeldFacts } from '../records';
 import { weldersOf } from './weld-facts';
 import { weldIdKey } from './weld-ids';
+import { isOfKind } from '../records/weld-fields';
 
 export type ProjectStages = Pick<Project, 'requiredStages' | 'stageRules'>;
 
 /** A field may hold several values: two welders, two heats, or `GTAW, SMAW`. */
 export function fieldValues(weld: WeldFacts, field: StageRule['field']): string[] {
   if (field === 'welders') return weldersOf(weld, []);
-  if (field === 'heatNumbers') return weld.heatNumbers;
+  if (isOfKind(field, 'list')) return weld[field];
   const text = weld[field];
   if (!text) return [];
-  return field === 'process' ? [...new Set([text, ...text.split(/\s*[,+/&]\s*/)])] : [text];
+  return isOfKind(field, 'joinedText')
+    ? [...new Set([text, ...text.split(/\s*[,+/&]\s*/)])]
+    : [text];
 }
 
 const appliesTo = (weld: WeldFacts, { field, value }: StageRule): boolean =>

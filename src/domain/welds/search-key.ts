@@ -1,6 +1,7 @@
 import type { Entry, WeldFacts } from '../records';
-import { WELD_FACT_KEYS, weldersOf } from './weld-facts';
+import { weldersOf } from './weld-facts';
 import { weldIdKey } from './weld-ids';
+import { weldFieldsWhere } from '../records/weld-fields';
 
 const NOT_ASCII = /[^ -~]/g;
 const ACCENTS = /[\u0300-\u036f]/g;
@@ -19,10 +20,8 @@ export function searchKey(text: string): string {
   return key.replace(/(\d[-_./](?=\d))|[-_./]/g, '$1') || key;
 }
 
-// These are the same on most of a project's welds, and would bury a match on an ID.
-const UNSEARCHED: (keyof WeldFacts)[] = ['jointType', 'process', 'size', 'specRef'];
 // A date is looked for apart, or `07` would find every weld of July.
-const SEARCHED = WELD_FACT_KEYS.filter((key) => !UNSEARCHED.includes(key) && key !== 'weldDate');
+const SEARCHED = weldFieldsWhere(({ isSearched, kind }) => isSearched && kind !== 'date');
 
 /** The keys of all that Search finds a weld by, its ID first. A space, which no key holds, ends each. */
 export function weldSearchKey(

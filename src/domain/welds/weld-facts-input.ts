@@ -4,6 +4,12 @@ import type { WeldFacts } from '../records';
 import { factText, WELD_FACT_KEYS } from './weld-facts';
 import { splitWelders } from './split-welders';
 import { optionalDate, optionalText, text, wordList } from '../forms/fields';
+import {
+  isOfKind,
+  mapWeldFields,
+  type WELD_FIELDS,
+  type WeldFieldKey,
+} from '../records/weld-fields';
 
 const welderInput = z
   .object({ id: text(), pass: text() })
@@ -12,33 +18,32 @@ const welderInput = z
     error: 'Say who welded this pass.',
   });
 
-export const weldFactsInput = z.object({
-  jointType: optionalText,
-  process: optionalText,
+const INPUT_BY_KIND = {
+  text: optionalText,
+  joinedText: optionalText,
+  paragraph: optionalText,
+  list: wordList(/[,;\n]/),
+  date: optionalDate,
   welders: z.array(welderInput).transform((rows) => rows.flatMap((row) => splitWelders(row))),
-  size: optionalText,
-  specRef: optionalText,
-  weldType: optionalText,
-  wps: optionalText,
-  heatNumbers: wordList(/[,;\n]/),
-  weldDate: optionalDate,
-  spool: optionalText,
-  location: optionalText,
-  shopOrField: optionalText,
-  material: optionalText,
-  thickness: optionalText,
-  remarks: optionalText,
-});
+};
+
+type FieldInputs = {
+  [Key in WeldFieldKey]: (typeof INPUT_BY_KIND)[(typeof WELD_FIELDS)[Key]['kind']];
+};
+
+export const weldFactsInput = z.object(
+  mapWeldFields(({ kind }) => INPUT_BY_KIND[kind]) as FieldInputs,
+);
 
 export type WeldFactsInput = z.input<typeof weldFactsInput>;
 
 /** A weld's facts as its form holds them, with a row for the first welder even if there is none. */
 export function factsAsInput(facts: WeldFacts): WeldFactsInput {
-  return {
-    ...(Object.fromEntries(WELD_FACT_KEYS.map((key) => [key, facts[key] ?? ''])) as WeldFactsInput),
-    welders: facts.welders.length > 0 ? facts.welders : [{ id: '', pass: '' }],
-    heatNumbers: facts.heatNumbers.join(', '),
-  };
+  return mapWeldFields((_, key) => {
+    if (isOfKind(key, 'welders'))
+      return facts[key].length > 0 ? facts[key] : [{ id: '', pass: '' }];
+    return isOfKind(key, 'list') ? factText(facts, key) : (facts[key] ?? '');
+  }) as WeldFactsInput;
 }
 
 /** The facts that the user changed in a form. */

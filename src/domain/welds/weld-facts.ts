@@ -1,47 +1,17 @@
 import { formatDate } from '@/lib/dates';
+import { isOfKind, mapWeldFields, weldFieldsWhere } from '../records/weld-fields';
 import type { Entry, Repair, Welder, WeldFacts } from '../records';
 import { weldIdKey } from './weld-ids';
 import { splitWelders } from './split-welders';
 import { joinParts } from '../records/wording';
 
-/** What each fact is called, in the order that forms, records and reports give them. */
-export const WELD_FACT_NAMES: Record<keyof WeldFacts, string> = {
-  jointType: 'Joint type',
-  process: 'Process',
-  welders: 'Welder ID',
-  size: 'Size / length',
-  specRef: 'Specification reference',
-  weldType: 'Weld type',
-  wps: 'WPS',
-  heatNumbers: 'Heat numbers',
-  weldDate: 'Date welded',
-  spool: 'Spool or piece mark',
-  location: 'Location',
-  shopOrField: 'Shop or field',
-  material: 'Material',
-  thickness: 'Thickness',
-  remarks: 'Remarks',
-};
+export const WELD_FACT_NAMES = mapWeldFields(({ label }) => label);
 
-export const WELD_FACT_KEYS = Object.keys(WELD_FACT_NAMES) as (keyof WeldFacts)[];
+export const WELD_FACT_KEYS = weldFieldsWhere(() => true);
 
-export const NO_FACTS: WeldFacts = {
-  jointType: null,
-  process: null,
-  welders: [],
-  size: null,
-  specRef: null,
-  weldType: null,
-  wps: null,
-  heatNumbers: [],
-  weldDate: null,
-  spool: null,
-  location: null,
-  shopOrField: null,
-  material: null,
-  thickness: null,
-  remarks: null,
-};
+export const NO_FACTS = mapWeldFields(({ kind }) =>
+  kind === 'list' || kind === 'welders' ? [] : null,
+) as WeldFacts;
 
 export function pickFacts<Key extends keyof WeldFacts>(
   weld: WeldFacts,
@@ -51,13 +21,15 @@ export function pickFacts<Key extends keyof WeldFacts>(
 }
 
 /** Who made a weld, from what and when, is never assumed of the next one. */
-export const PERSONAL_FACTS = ['welders', 'heatNumbers', 'weldDate'] as const;
+export const PERSONAL_FACTS = weldFieldsWhere(({ carryOver }) => carryOver === 'ifAsked');
 
-/** What a new weld takes over from the last. Its location and remarks are its own. */
+const ALWAYS_CARRIED = weldFieldsWhere(({ carryOver }) => carryOver === 'always');
+
+/** What a new weld takes over from the last. */
 export function carriedFacts(last: WeldFacts | null, withPersonal = false): WeldFacts {
   if (!last) return NO_FACTS;
-  const personal = pickFacts(withPersonal ? last : NO_FACTS, PERSONAL_FACTS);
-  return { ...pickFacts(last, WELD_FACT_KEYS), ...personal, location: null, remarks: null };
+  const carried = withPersonal ? [...ALWAYS_CARRIED, ...PERSONAL_FACTS] : ALWAYS_CARRIED;
+  return { ...NO_FACTS, ...pickFacts(last, carried) };
 }
 
 /** `07 (root), 12 (cap)` */
@@ -66,10 +38,11 @@ export const weldersText = (welders: readonly Welder[]): string =>
 
 /** One fact as it is shown and printed; empty where it is not given. */
 export function factText(weld: WeldFacts, key: keyof WeldFacts): string {
-  if (key === 'welders') return weldersText(weld.welders);
-  if (key === 'heatNumbers') return weld.heatNumbers.join(', ');
-  if (key === 'weldDate') return weld.weldDate ? formatDate(weld.weldDate) : '';
-  return weld[key] ?? '';
+  if (!weld[key]?.length) return '';
+  if (isOfKind(key, 'welders')) return weldersText(weld[key]);
+  if (isOfKind(key, 'list')) return weld[key].join(', ');
+  const text = weld[key] ?? '';
+  return isOfKind(key, 'date') ? formatDate(text) : text;
 }
 
 /** `Repair 1 · welder 12 · 5 Jan 2027` */

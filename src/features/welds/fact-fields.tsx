@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 
 import type { WeldFactsInput } from '@/domain/welds/weld-facts-input';
-import type { Id, WeldFacts } from '@/domain/records';
-import { WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
+import type { Id } from '@/domain/records';
+import type { WeldField } from '@/domain/records/weld-field';
+import { WELD_FIELDS, weldFieldsWhere, type WeldFieldKey } from '@/domain/records/weld-fields';
 import { Fold } from '@/ui/fold';
 
 import { FormDate, FormText } from '@/app-kit/forms/form-fields';
@@ -11,27 +12,18 @@ import { SuggestedText } from '@/app-kit/forms/suggested-text';
 import { useRecentFacts, useSuggestions } from './use-suggestions';
 import { WelderRows } from './welder-rows';
 
-type Fact = keyof WeldFacts;
+const fieldsIn = (group: WeldField['form']['group']): WeldFieldKey[] =>
+  weldFieldsWhere(({ form }) => form.group === group).sort(
+    (a, b) => WELD_FIELDS[a].form.order - WELD_FIELDS[b].form.order,
+  );
 
-const USUAL: Fact[] = ['jointType', 'weldType', 'process', 'welders', 'specRef', 'size'];
-const TRACEABILITY: Fact[] = [
-  'wps',
-  'heatNumbers',
-  'weldDate',
-  'spool',
-  'location',
-  'shopOrField',
-  'material',
-  'thickness',
-  'remarks',
-];
-const LISTS: Fact[] = ['process', 'heatNumbers'];
-const CODES: Fact[] = ['process', 'wps', 'heatNumbers', 'spool', 'material'];
+const USUAL = fieldsIn('usual');
+const TRACEABILITY = fieldsIn('traceability');
 
 interface Props {
   projectId: Id;
   /** In a form for several welds, the facts on which they differ. */
-  mixed?: readonly Fact[];
+  mixed?: readonly WeldFieldKey[];
 }
 
 /** The fields of `weldFactsInput`, for one weld or many. */
@@ -40,22 +32,23 @@ export function FactFields({ projectId, mixed = [] }: Props): ReactElement | nul
   const { getValues } = useFormContext<WeldFactsInput>();
   if (!useRecentFacts(projectId)) return null;
 
-  function fieldFor(fact: Fact): ReactElement {
+  function fieldFor(fact: WeldFieldKey): ReactElement {
     const hint = mixed.includes(fact)
       ? 'Differs between these welds. Left empty, each keeps its own.'
       : undefined;
-    const field = { name: fact, label: WELD_FACT_NAMES[fact], hint };
-    if (fact === 'welders')
+    const { label, kind, form } = WELD_FIELDS[fact];
+    const field = { name: fact, label, hint };
+    if (kind === 'welders')
       return <WelderRows key={fact} suggestions={suggest(fact)} hint={hint} />;
-    if (fact === 'weldDate') return <FormDate key={fact} {...field} />;
-    if (fact === 'remarks') return <FormText key={fact} {...field} multiline />;
+    if (kind === 'date') return <FormDate key={fact} {...field} />;
+    if (kind === 'paragraph') return <FormText key={fact} {...field} multiline />;
     return (
       <SuggestedText
         key={fact}
         {...field}
         suggestions={suggest(fact)}
-        isList={LISTS.includes(fact)}
-        isCode={CODES.includes(fact)}
+        isList={kind === 'list' || kind === 'joinedText'}
+        isCode={form.isCode}
       />
     );
   }

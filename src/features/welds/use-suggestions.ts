@@ -1,5 +1,5 @@
 import { listRecentFacts } from '@/data/queries/welds/recent-values';
-import { isPickList } from '@/domain/labels/pick-lists';
+import { WELD_FIELDS } from '@/domain/records/weld-fields';
 import type { Id, WeldFacts } from '@/domain/records';
 
 import { useLabels } from '@/app-kit/labels/labels';
@@ -21,7 +21,8 @@ export function useSuggestions(projectId: Id): Suggest {
     const used = recent.flatMap((weld) =>
       fact === 'welders' ? weld.welders.map(({ id }) => id) : (weld[fact] ?? []),
     );
-    const listed = isPickList(fact) ? pickLists[fact] : [];
+    const { pickList } = WELD_FIELDS[fact].form;
+    const listed = pickList ? pickLists[pickList] : [];
     return [...[...new Set(used)].slice(0, RECENT_OFFERED), ...listed];
   };
 }

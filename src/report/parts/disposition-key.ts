@@ -1,4 +1,5 @@
-import type { Entry, HandStatus } from '@/domain/records';
+import type { PrintableEntry } from '@/domain/entries/entry-fields';
+import type { HandStatus } from '@/domain/records';
 import { isNote } from '@/domain/statuses/entry-order';
 import { isHandStatus } from '@/domain/statuses/stage-results';
 
@@ -7,7 +8,7 @@ import { paragraph, type Strip } from '../layout/strips';
 import { statusKey } from './status-key';
 
 /** What a line of the history decided, in its words at that time. A note decides nothing. */
-export function dispositionText(line: Entry | HandStatus): string {
+export function dispositionText(line: PrintableEntry | HandStatus): string {
   if (isHandStatus(line)) return line.statusName;
   return isNote(line) ? '' : (line.dispositionName ?? 'No disposition');
 }
@@ -15,7 +16,7 @@ export function dispositionText(line: Entry | HandStatus): string {
 /** Those words, after the mark of the status that they are linked to. */
 export function dispositionKey(
   composition: Composition,
-  line: Entry | HandStatus,
+  line: PrintableEntry | HandStatus,
   width: number,
   style = composition.type.body,
 ): Strip[] {

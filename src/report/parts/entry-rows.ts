@@ -1,12 +1,16 @@
-import { formatDate, formatInstant, instantInFull } from '@/lib/dates';
+import { formatInstant, instantInFull } from '@/lib/dates';
 import { ENTRY_KIND_NAMES, SET_BY_HAND } from '@/domain/entries/history';
-import { whenPerformed } from '@/domain/entries/imported-entries';
-import type { Dimension, FullEntry, HandStatus } from '@/domain/records';
+import {
+  ENTRY_FIELDS,
+  type EntryFieldKey,
+  type PrintableEntry,
+} from '@/domain/entries/entry-fields';
+import type { Dimension, HandStatus } from '@/domain/records';
 import type { ReportWeld } from '@/domain/reports/report';
 import { closingRemarks } from '@/domain/statuses/closing-entries';
 import { isNote } from '@/domain/statuses/entry-order';
 import { openStatusIds } from '@/domain/statuses/fixed-statuses';
-import { repairText, weldersText } from '@/domain/welds/weld-facts';
+import { weldersText } from '@/domain/welds/weld-facts';
 import { joinParts, measurement } from '@/domain/records/wording';
 
 import type { Composition } from '../composition';
@@ -32,7 +36,7 @@ function historyRow(width: number, who: Strip[], found: Strip[], decided: Strip[
 
 function remarks(
   { snapshot, type, width }: Composition,
-  line: FullEntry | HandStatus,
+  line: PrintableEntry | HandStatus,
   weld: ReportWeld,
 ): Strip[] {
   return closingRemarks(line, weld, openStatusIds(snapshot.statuses)).flatMap((remark) =>
@@ -40,7 +44,7 @@ function remarks(
   );
 }
 
-function findings(composition: Composition, entry: FullEntry, weld: ReportWeld): Strip[] {
+function findings(composition: Composition, entry: PrintableEntry, weld: ReportWeld): Strip[] {
   const { type, width, drawing } = composition;
   const room = columnsOf(width).found;
   const third = width / 6;
@@ -52,6 +56,8 @@ function findings(composition: Composition, entry: FullEntry, weld: ReportWeld):
           paragraph(value, style, room - third),
         )
       : [];
+  const field = (key: EntryFieldKey, style = type.body): Strip[] =>
+    pair(ENTRY_FIELDS[key].printedLabel, ENTRY_FIELDS[key].text(entry), style);
   const measured = (dimension: Dimension): Strip[] =>
     pair(dimension.label, measurement(dimension), type.strong);
   const revision = drawing(weld.drawingId)?.revision ?? null;
@@ -61,34 +67,31 @@ function findings(composition: Composition, entry: FullEntry, weld: ReportWeld):
   return spaced(
     3,
     remarks(composition, entry, weld),
-    paragraph(entry.repair && repairText(entry.repair), type.strong, room),
+    paragraph(ENTRY_FIELDS.repair.text(entry), type.strong, room),
     paragraph(entry.observation, type.body, room),
-    [
-      ...pair('Discontinuities', entry.discontinuities.join(', '), type.strong),
-      ...entry.dimensions.flatMap(measured),
-    ],
+    [...field('discontinuities', type.strong), ...entry.dimensions.flatMap(measured)],
     [
       ...pair(entry.method ? `${entry.method} report` : 'Report', entry.reportNumber),
       // Even where it is the weld's: an entry may cite none, and must not seem to cite that one.
-      ...pair('Reference', entry.specRef),
+      ...field('specRef'),
       // The entry's own copies, where the weld or its drawing has changed since.
       ...pair(
         'Welder at the time',
         weldersText(entry.welders) !== weldersText(weld.welders) && weldersText(entry.welders),
       ),
       ...pair('Drawing revision', entry.drawingRevision !== revision && revisionThen),
-      ...pair('Follow-up', entry.followUpDate && formatDate(entry.followUpDate)),
+      ...field('followUpDate'),
     ],
     entry.notes
       ? [
-          ...paragraph(!isNote(entry) && 'Notes', type.label, room),
+          ...paragraph(!isNote(entry) && ENTRY_FIELDS.notes.printedLabel, type.label, room),
           ...paragraph(entry.notes, type.body, room),
         ]
       : [],
   );
 }
 
-export function entryRow(composition: Composition, entry: FullEntry, weld: ReportWeld): Row {
+export function entryRow(composition: Composition, entry: PrintableEntry, weld: ReportWeld): Row {
   const { type, width } = composition;
   const columns = columnsOf(width);
   const found = findings(composition, entry, weld);
@@ -99,7 +102,7 @@ export function entryRow(composition: Composition, entry: FullEntry, weld: Repor
     width,
     [
       ...paragraph(joinParts(ENTRY_KIND_NAMES[entry.kind], entry.method), type.strong, who),
-      ...paragraph(whenPerformed(entry, instantInFull), type.body, who),
+      ...paragraph(ENTRY_FIELDS.performedAt.text(entry), type.body, who),
       ...paragraph(
         joinParts(entry.inspectorName, entry.inspectorCert, entry.importedFrom),
         type.small,

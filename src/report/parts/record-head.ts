@@ -1,10 +1,10 @@
 // What opens a weld's record: its band, its facts, and what it replaced or was replaced by.
 import { formatDate } from '@/lib/dates';
 import { pinPlace } from '@/domain/pins/pin-arrangement';
-import type { WeldFacts } from '@/domain/records';
 import type { Relative, ReportWeld } from '@/domain/reports/report';
-import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
+import { factText, WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
 import { joinParts } from '@/domain/records/wording';
+import { WELD_FIELDS } from '@/domain/records/weld-fields';
 
 import { mapTarget, recordTarget, type Composition } from '../composition';
 import { COLOR, INSET, RULE } from '../house-style';
@@ -16,9 +16,6 @@ import { NO_DRAWING } from '../names';
 import { stageMarks, stagesWidth } from './stage-marks';
 import { statusHead } from './status-basis';
 import { KEY_WIDTH, statusKey } from './status-key';
-
-/** The form's own name for it is wider than a column. */
-const FACT_NAMES: Record<keyof WeldFacts, string> = { ...WELD_FACT_NAMES, specRef: 'Reference' };
 
 /** The weld's ID, stages and status, which the entries under it may not share. */
 export function band(composition: Composition, weld: ReportWeld): Row {
@@ -81,5 +78,8 @@ export function weldFacts(composition: Composition, weld: ReportWeld): Fact[] {
           (composition.hasMap(drawing.id) ? mapTarget(drawing.id) : undefined),
       ]
     : ['Drawing', weld.loggedDrawing ?? NO_DRAWING];
-  return [place, ...WELD_FACT_KEYS.map((key): Fact => [FACT_NAMES[key], factText(weld, key)])];
+  return [
+    place,
+    ...WELD_FACT_KEYS.map((key): Fact => [WELD_FIELDS[key].printedLabel, factText(weld, key)]),
+  ];
 }

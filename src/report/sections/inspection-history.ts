@@ -1,6 +1,6 @@
 import { epochOf, instantInFull } from '@/lib/dates';
 import { ENTRY_KIND_NAMES, SET_BY_HAND } from '@/domain/entries/history';
-import { whenPerformed } from '@/domain/entries/imported-entries';
+import { ENTRY_FIELDS } from '@/domain/entries/entry-fields';
 import { printedLines } from '@/domain/reports/report-lines';
 import { mapInSlices } from '@/lib/progress';
 import { closingRemarks } from '@/domain/statuses/closing-entries';
@@ -28,7 +28,7 @@ export const inspectionHistory: Section = {
       printedLines(weld, snapshot).map(({ performedAt, entry, hand }) => {
         const line = entry ?? hand;
         const epoch = epochOf(performedAt);
-        const when = entry ? whenPerformed(entry, instantInFull) : instantInFull(performedAt);
+        const when = entry ? ENTRY_FIELDS.performedAt.text(entry) : instantInFull(performedAt);
         const name = entry ? joinParts(ENTRY_KIND_NAMES[entry.kind], entry.method) : SET_BY_HAND;
         return { weld, entry, line, epoch, when, name };
       }),
@@ -40,7 +40,7 @@ export const inspectionHistory: Section = {
       items,
       link: ({ weld }) => recordTarget(weld.id),
       columns: [
-        { head: 'Date and time', text: ({ when }) => when },
+        { head: ENTRY_FIELDS.performedAt.printedLabel, text: ({ when }) => when },
         { head: 'Weld', text: ({ weld }) => names.weld(weld), style: type.strong },
         {
           head: 'Entry',
@@ -50,9 +50,9 @@ export const inspectionHistory: Section = {
             ...paragraph(closingRemarks(line, weld, openIds).join('\n'), type.small, width),
           ],
         },
-        { head: 'Inspector', text: ({ entry }) => entry?.inspectorName },
+        { head: ENTRY_FIELDS.inspector.printedLabel, text: ({ entry }) => entry?.inspectorName },
         {
-          head: 'Disposition',
+          head: ENTRY_FIELDS.disposition.printedLabel,
           text: ({ line }) => dispositionText(line),
           cell: ({ line }, width) => dispositionKey(composition, line, width),
           extraWidth: KEY_WIDTH,

@@ -8,6 +8,7 @@ import {
   isShortNumber,
   searchWords,
 } from '@/domain/welds/search-terms';
+import { weldFieldsWhere } from '@/domain/records/weld-fields';
 
 import { isOneOf } from '../../sql/conditions';
 import { rowsBy } from '../../sql/prepared';
@@ -16,6 +17,8 @@ import type { Db } from '../../store';
 
 /** A longer search is a pasted sentence, and is looked for only as a whole. */
 const MOST_WORDS = 8;
+
+const SEARCHED_DATES = weldFieldsWhere(({ isSearched, kind }) => isSearched && kind === 'date');
 
 function wordsOf(search: string): string[] {
   const words = searchWords(search);
@@ -66,7 +69,7 @@ export async function searchCondition(
       numbers.length > 0
         ? and(isNull(welds.drawingId), isOneOf(welds.loggedDrawing, numbers))
         : undefined,
-      date ? sql`${welds.weldDate} GLOB ${date}` : undefined,
+      ...(date ? SEARCHED_DATES.map((field) => sql`${welds[field]} GLOB ${date}`) : []),
     );
   }
 

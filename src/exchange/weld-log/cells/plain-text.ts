@@ -1,12 +1,18 @@
 // What other programs leave in a cell's text, and nobody typed.
 import type { ColumnRoles, LogField } from '@/domain/weld-log/weld-log';
+import { weldFieldsWhere } from '@/domain/records/weld-fields';
 
 import { textOf, type Cell, type TableRow } from '../table';
 
 const UNSEEN = /[\0-\x08\x0b-\x1f\x7f\u00AD\u200B\u2060\uFEFF]/g;
 const PLAIN = /^[ -~]*$/;
 const WITH_POINT = /^\d+\.0$/;
-const CODES: LogField[] = ['code', 'sheet', 'welders', 'heatNumbers', 'reportNumber'];
+const CODES: LogField[] = [
+  'code',
+  'sheet',
+  'reportNumber',
+  ...weldFieldsWhere(({ kind }) => kind === 'welders' || kind === 'list'),
+];
 
 /** Databases write a line break as a vertical tab, and macOS an accent apart from its letter. */
 const asSeen = (text: string): string =>

@@ -1,4 +1,5 @@
 import type { ColumnRole, ColumnRoles, LogField } from '@/domain/weld-log/weld-log';
+import { weldFieldsWhere } from '@/domain/records/weld-fields';
 
 import { isOwnLayout, ownRole } from '../own-layout';
 import { looksLikeDate } from '../cells/log-dates';
@@ -14,12 +15,7 @@ export const SINGLE_FIELDS: LogField[] = [
   'code',
   'sheet',
   'line',
-  'size',
-  'thickness',
-  'weldDate',
-  'weldType',
-  'jointType',
-  'shopOrField',
+  ...weldFieldsWhere(({ log }) => log.columns === 'one'),
   'cutOutOn',
   'replaces',
 ];

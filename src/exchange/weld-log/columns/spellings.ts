@@ -1,6 +1,8 @@
 // How logs spell their headings, in English, German, French, Spanish, Portuguese, Italian, Dutch,
 // the Nordic languages, Polish, Turkish, Russian and Chinese. Patterns match `plainWords`.
 import type { LogField } from '@/domain/weld-log/weld-log';
+import { WELD_FIELDS, type WeldFieldKey } from '@/domain/records/weld-fields';
+import { WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
 
 /** Lower case, no accents or punctuation, and `no` for every way of writing "number". */
 export function plainWords(heading: string): string {
@@ -67,8 +69,16 @@ export const MOST_WORDS = 7;
 
 export type Spelled = LogField | 'date' | 'status' | 'welderName';
 
+type Spelling = [field: Spelled, rank: number, pattern: RegExp];
+
+/** A weld field's label, and the headings that its row lists. Plain words need no escaping. */
+function listedSpelling(key: WeldFieldKey): Spelling {
+  const { label, log } = WELD_FIELDS[key];
+  return [key, 2, new RegExp(`^(?:${[label, ...log.headings].map(plainWords).join('|')})$`)];
+}
+
 /** The first match counts. Of two columns for one value, the higher `rank` wins. */
-export const SPELLINGS: [field: Spelled, rank: number, pattern: RegExp][] = [
+export const SPELLINGS: Spelling[] = [
   ['code', 3, madeOf([WELD, ID], 'map|field|shop|new|unique')],
   ['code', 3, /^(wn|w no|wid|w id|j no|焊口号|焊口编号|焊缝编号|焊缝号)$/],
   ['code', 2, madeOf([WELD])],
@@ -159,7 +169,6 @@ export const SPELLINGS: [field: Spelled, rank: number, pattern: RegExp][] = [
       `weld|welding|soudage|soldadura|soldagem|used|${PASS}|${WHICH}`,
     ),
   ],
-  ['process', 2, /^weld(ing)? method$/],
   ['material', 2, madeOf([MATERIAL], `${WHICH}|${TYPE}|grade|spec|specification`)],
   ['spool', 2, madeOf(['spool|piece|pc|assembly|member|carrete'], `${ID}|or|pipe`)],
   ['line', 2, madeOf(['line|pipeline|(?:rohr)?leitungs?|ligne|linea|linha'], `${ID}|pipe`)],
@@ -170,11 +179,6 @@ export const SPELLINGS: [field: Spelled, rank: number, pattern: RegExp][] = [
       ['location|section|area|zone|grid|gridline|elevation|ort|emplacement|ubicacion|local'],
       'weld|joint|no|line',
     ),
-  ],
-  [
-    'specRef',
-    2,
-    /^(spec(ification)?( ref(erence)?)?|acceptance (criteria|standard|code)|welding code)$/,
   ],
   [
     'remarks',
@@ -189,6 +193,7 @@ export const SPELLINGS: [field: Spelled, rank: number, pattern: RegExp][] = [
   ['cutOutOn', 2, /^(cut ?out (on|date)|date cut ?out)$/],
   ['replaces', 2, /^replaces( weld)?$/],
   ['status', 1, /^(weld |joint |final |current )?(status|estado|statut)$/],
+  ...WELD_FACT_KEYS.map(listedSpelling),
 ];
 
 export const METHODS: [method: string, spellings: RegExp][] = [

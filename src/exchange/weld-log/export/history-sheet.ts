@@ -2,9 +2,10 @@ import { formatOffset, timeOf } from '@/lib/dates';
 import { ENTRY_KIND_NAMES, SET_BY_HAND, weldHistory } from '@/domain/entries/history';
 import { dayPerformed, resultText } from '@/domain/entries/imported-entries';
 import { subProgress, mapInSlices, type Progress } from '@/lib/progress';
-import { repairText, weldersText } from '@/domain/welds/weld-facts';
+import { weldersText } from '@/domain/welds/weld-facts';
 import type { LogSnapshot } from '@/domain/weld-log/weld-log';
 import { measurement } from '@/domain/records/wording';
+import { ENTRY_FIELDS, type EntryFieldKey } from '@/domain/entries/entry-fields';
 
 import { drawingsOf } from './drawing-cells';
 import { asDate, columnsFor, sheetOf, type OutSheet } from './sheet';
@@ -19,6 +20,8 @@ export async function historySheet(snapshot: LogSnapshot, progress: Progress): P
   );
   const lines = histories.flat();
   const column = columnsFor<(typeof lines)[number]>();
+  const field = (key: EntryFieldKey): ReturnType<typeof column> =>
+    column(ENTRY_FIELDS[key].label, ({ entry }) => entry && ENTRY_FIELDS[key].text(entry));
   const columns = [
     column('Weld ID', ({ weld }) => weld.code),
     column('Drawing', ({ weld }) => drawingOf(weld).number),
@@ -30,23 +33,27 @@ export async function historySheet(snapshot: LogSnapshot, progress: Progress): P
     }),
     column('Time zone', ({ hasTime, performedAt }) => (hasTime ? formatOffset(performedAt) : null)),
     column('Entry', ({ entry }) => (entry ? ENTRY_KIND_NAMES[entry.kind] : SET_BY_HAND)),
-    column('Method', ({ entry }) => entry?.method),
-    column('Disposition', ({ entry }) => entry?.dispositionName),
+    field('method'),
+    field('disposition'),
     column('Status given', ({ entry, hand }) => (entry ?? hand).statusName),
-    column('Closes', ({ entry }) => entry?.closes.map(({ name }) => name).join('\n')),
-    column('Observation', ({ entry }) => entry?.observation),
-    column('Discontinuities', ({ entry }) => entry?.discontinuities.join(', ')),
-    column('Dimensions', ({ entry }) =>
+    column(ENTRY_FIELDS.closes.label, ({ entry }) =>
+      entry?.closes.map(({ name }) => name).join('\n'),
+    ),
+    field('observation'),
+    field('discontinuities'),
+    column(ENTRY_FIELDS.dimensions.label, ({ entry }) =>
       entry?.dimensions.map((one) => `${one.label}: ${measurement(one)}`).join('\n'),
     ),
-    column('Repair', ({ entry }) => entry?.repair && repairText(entry.repair)),
-    column('Report number', ({ entry }) => entry?.reportNumber),
-    column('Specification reference', ({ entry }) => entry?.specRef),
-    column('Follow-up date', ({ entry }) => asDate(entry?.followUpDate)),
+    field('repair'),
+    field('reportNumber'),
+    field('specRef'),
+    column(ENTRY_FIELDS.followUpDate.label, ({ entry }) => asDate(entry?.followUpDate)),
     column('Welders then', ({ entry }) => entry && weldersText(entry.welders)),
     column('Photos', ({ entry }) => entry?.photos.length || null),
-    column('Notes', ({ entry }) => entry?.notes),
-    column('Inspector', ({ entry }) => (entry?.importedFrom ? null : entry?.inspectorName)),
+    field('notes'),
+    column(ENTRY_FIELDS.inspector.label, ({ entry }) =>
+      entry?.importedFrom ? null : entry?.inspectorName,
+    ),
     column('Certification number', ({ entry }) => entry?.inspectorCert),
     column('Imported from', ({ entry }) => entry?.importedFrom),
     column('Corrected from', ({ entry }) => entry?.earlierValues?.map(resultText).join('\n')),

@@ -2,8 +2,9 @@ import { dayOf } from '@/lib/dates';
 import { subProgress, mapInSlices, type Progress } from '@/lib/progress';
 import { withCutOut } from '@/domain/statuses/fixed-statuses';
 import { stagesWords } from '@/domain/statuses/status-words';
-import { factText, WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
+import { factText } from '@/domain/welds/weld-facts';
 import { LOG_FIELD_NAMES, type LogSnapshot } from '@/domain/weld-log/weld-log';
+import { isOfKind, weldFieldsWhere, type WeldFieldKey } from '@/domain/records/weld-fields';
 
 import { listText, noteText } from '../own-cells';
 import { FIRST_HEADINGS, OWN_HEADINGS, passHeading, welderHeading } from '../own-layout';
@@ -11,6 +12,9 @@ import { drawingsOf } from './drawing-cells';
 import { resultColumns } from './result-columns';
 import { asDate, columnsFor, sheetOf, type Column, type OutSheet } from './sheet';
 import { weldRowOf, type WeldRow } from './weld-row';
+
+const SHORT_FIELDS = weldFieldsWhere(({ kind }) => kind !== 'paragraph');
+const PARAGRAPHS = weldFieldsWhere(({ kind }) => kind === 'paragraph');
 
 const column = columnsFor<WeldRow>();
 const always = (one: Column<WeldRow>): Column<WeldRow> => ({ ...one, isAlwaysThere: true });
@@ -23,6 +27,13 @@ function welderColumns(rows: readonly WeldRow[]): Column<WeldRow>[] {
   ]).flat();
 }
 
+function fieldColumns(key: WeldFieldKey, rows: readonly WeldRow[]): Column<WeldRow>[] {
+  if (key === 'welders') return welderColumns(rows);
+  const heading = LOG_FIELD_NAMES[key];
+  if (isOfKind(key, 'date')) return [column(heading, ({ weld }) => asDate(weld[key]))];
+  return [column(heading, ({ weld }) => factText(weld, key))];
+}
+
 /** A row for each weld, with all that decides its status. */
 export async function weldsSheet(snapshot: LogSnapshot, progress: Progress): Promise<OutSheet> {
   const { welds, statuses, rules } = snapshot;
@@ -33,12 +44,6 @@ export async function weldsSheet(snapshot: LogSnapshot, progress: Progress): Pro
   const names = new Map(withCutOut(statuses).map(({ id, name }) => [id, name]));
   const nameOf = (statusId: string): string => names.get(statusId) ?? '';
   const [id, drawing, revision, status] = FIRST_HEADINGS;
-  const facts = WELD_FACT_KEYS.filter((key) => key !== 'remarks').flatMap((key) => {
-    if (key === 'welders') return welderColumns(rows);
-    return column(LOG_FIELD_NAMES[key], ({ weld }) =>
-      key === 'weldDate' ? asDate(weld[key]) : factText(weld, key),
-    );
-  });
   const columns = [
     always(column(id, ({ weld }) => weld.code)),
     always(column(drawing, ({ weld }) => drawingOf(weld).number)),
@@ -46,14 +51,14 @@ export async function weldsSheet(snapshot: LogSnapshot, progress: Progress): Pro
     always(column(revision, ({ weld }) => drawingOf(weld).revision)),
     always(column(status, ({ weld }) => nameOf(weld.statusId))),
     always(column(OWN_HEADINGS.stages, ({ weld }) => stagesWords(weld, nameOf))),
-    ...facts,
+    ...SHORT_FIELDS.flatMap((key) => fieldColumns(key, rows)),
     ...resultColumns(rows, snapshot, nameOf),
     column(OWN_HEADINGS.followUpDue, ({ weld }) => asDate(weld.followUpDue)),
     column(OWN_HEADINGS.hand, ({ hand }) => hand && nameOf(hand.statusId)),
     column(OWN_HEADINGS.handDay, ({ hand }) => hand && asDate(dayOf(hand.setAt))),
     column(LOG_FIELD_NAMES.cutOutOn, ({ weld }) => asDate(weld.cutOutOn)),
     column(LOG_FIELD_NAMES.replaces, ({ weld }) => weld.replaces),
-    column(LOG_FIELD_NAMES.remarks, ({ weld }) => weld.remarks),
+    ...PARAGRAPHS.flatMap((key) => fieldColumns(key, rows)),
     // A reader seldom needs the rest; an import does.
     column(OWN_HEADINGS.projectStages, () => listText(rules.requiredStages)),
     column(OWN_HEADINGS.weldStages, ({ ownStages }) => listText(ownStages)),

@@ -2,6 +2,7 @@ import { subProgress, mapInSlices, type Progress } from '@/lib/progress';
 import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
 import { weldIdKey } from '@/domain/welds/weld-ids';
 import type { LoggedFacts, LoggedWeld, RowRemark } from '@/domain/weld-log/weld-log';
+import { isOfKind, weldFieldsWhere, type WeldFieldKey } from '@/domain/records/weld-fields';
 
 import { soundsRejected } from '../columns/verdicts';
 import type { Layout } from '../columns/layout';
@@ -29,15 +30,15 @@ interface Joined {
 }
 
 /** Who welded it, when and how. */
-const OF_A_REPAIR = ['welders', 'weldDate', 'wps', 'process'];
+const OF_A_REPAIR = weldFieldsWhere(({ log }) => log.describes === 'welding');
 
 function addFacts(to: LoggedFacts, more: LoggedFacts, facts = WELD_FACT_KEYS): void {
   for (const fact of facts) {
     if (!more[fact]?.length || more[fact] === to[fact]) continue;
     if (!to[fact]?.length) Object.assign(to, { [fact]: more[fact] });
     else if (fact === 'welders') to.welders = distinctWelders([...to.welders, ...more.welders]);
-    else if (fact === 'heatNumbers') to[fact] = [...new Set([...to[fact], ...more[fact]])];
-    else if (fact === 'weldDate') to.weldDate = [to.weldDate, more.weldDate].sort()[1] ?? null;
+    else if (isOfKind(fact, 'list')) to[fact] = [...new Set([...to[fact], ...more[fact]])];
+    else if (isOfKind(fact, 'date')) to[fact] = [to[fact], more[fact]].sort()[1] ?? null;
     else {
       const [was, is] = [factText(to, fact), factText(more, fact)];
       const isNew = !weldIdKey(`,${was},`).includes(weldIdKey(`,${is},`));
@@ -47,7 +48,7 @@ function addFacts(to: LoggedFacts, more: LoggedFacts, facts = WELD_FACT_KEYS): v
 }
 
 /** Welded again after a reject: by someone else or on a later day, and otherwise the same joint. */
-function isRepair(weld: LoggedWeld, later: LoggedWeld, clashes: readonly string[]): boolean {
+function isRepair(weld: LoggedWeld, later: LoggedWeld, clashes: readonly WeldFieldKey[]): boolean {
   if (!clashes.includes('welders') && !clashes.includes('weldDate')) return false;
   if (!clashes.every((fact) => OF_A_REPAIR.includes(fact))) return false;
   const welded = clashes.includes('weldDate') ? later.facts.weldDate : null;

@@ -1,7 +1,8 @@
 // What speaks against two rows with one ID being one weld.
-import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
+import { factText, WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
 import { weldIdKey } from '@/domain/welds/weld-ids';
 import type { LoggedFacts, LoggedWeld } from '@/domain/weld-log/weld-log';
+import { weldFieldsWhere, type WeldFieldKey } from '@/domain/records/weld-fields';
 
 import { knownMethod, plainWords } from '../columns/spellings';
 import type { Layout } from '../columns/layout';
@@ -25,17 +26,15 @@ export interface Difference {
   explanation: 'drawing' | 'method' | 'above' | null;
 }
 
-type Fact = (typeof WELD_FACT_KEYS)[number];
-
 const ROW_COUNTER =
   /^((s|sr|sl|ser|serial|seq|row|item|lfd) )?no$|^(sn|sno|sr|seq|serial|row|item)$/;
-const PLACES: Fact[] = ['location', 'spool', 'shopOrField'];
+const PLACES = weldFieldsWhere(({ log }) => log.describes === 'place');
+const COMPARED = weldFieldsWhere(({ log }) => log.describes !== 'row');
 
 /** Those that both give, and not alike. Remarks differ freely. */
-export const clashingFacts = (a: LoggedFacts, b: LoggedFacts): Fact[] =>
-  WELD_FACT_KEYS.filter((fact) => {
-    if (fact === 'remarks' || !a[fact]?.length || !b[fact]?.length || a[fact] === b[fact])
-      return false;
+export const clashingFacts = (a: LoggedFacts, b: LoggedFacts): WeldFieldKey[] =>
+  COMPARED.filter((fact) => {
+    if (!a[fact]?.length || !b[fact]?.length || a[fact] === b[fact]) return false;
     return weldIdKey(factText(a, fact)) !== weldIdKey(factText(b, fact));
   });
 
@@ -43,7 +42,7 @@ export const clashingFacts = (a: LoggedFacts, b: LoggedFacts): Fact[] =>
 export function rowComparer({
   header: { headings },
   columns,
-}: Layout): (first: ReadRow, later: ReadRow, clashes: Fact[]) => Difference[] {
+}: Layout): (first: ReadRow, later: ReadRow, clashes: WeldFieldKey[]) => Difference[] {
   const columnOf = (...fields: string[]): number =>
     columns.findIndex((role) => role && fields.includes(role.field));
   const unread = isOwnLayout(headings) ? [] : headings.flatMap((_, at) => (columns[at] ? [] : at));

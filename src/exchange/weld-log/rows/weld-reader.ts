@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@/lib/dates';
 import { NO_FACTS } from '@/domain/welds/weld-facts';
 import type { LogField, LoggedFacts, LoggedWeld } from '@/domain/weld-log/weld-log';
+import { isOfKind } from '@/domain/records/weld-fields';
 
 import { withOwnCells } from '../own-cells';
 import { isOwnLayout, passColumn } from '../own-layout';
@@ -19,6 +20,15 @@ function mistakenFor(text: string, field: LogField): 'number' | 'date' | null {
   if (ROUNDED.test(text)) return 'number';
   const isShortCode = field === 'code' || field === 'size' || field === 'thickness';
   return isShortCode && /\b20[2-4]\d\b/.test(text) && looksLikeDate(text) ? 'date' : null;
+}
+
+/** The app's own export reads back exactly, a repeated value included. */
+const joinedList = (earlier: readonly string[], text: string, isOwn: boolean): string[] =>
+  isOwn ? [...earlier, ...text.split(', ')] : [...new Set([...earlier, ...heatsIn(text)])];
+
+function joinedText(earlier: string | null, text: string, between: string): string {
+  if (!earlier) return text;
+  return earlier.split(between).includes(text) ? earlier : earlier + between + text;
 }
 
 interface Setting extends ResultSetting {
@@ -54,7 +64,7 @@ export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
   }
 
   return (row) => {
-    const facts: LoggedFacts = { ...NO_FACTS, welders: [], heatNumbers: [], cutOutOn: null };
+    const facts: LoggedFacts = { ...NO_FACTS, welders: [], cutOutOn: null };
     const weld: LoggedWeld = {
       row: row.number,
       code: '',
@@ -91,7 +101,6 @@ export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
         case 'drawing':
           weld.drawing = weld.drawing ? `${weld.drawing} / ${text}` : text;
           break;
-        case 'weldDate':
         case 'cutOutOn':
           facts[field] = dayIn(row, column);
           break;
@@ -101,21 +110,18 @@ export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
           else
             facts.welders.push({ id: text, pass: textOf(row.cells[passColumn(headings, column)]) });
           break;
-        case 'heatNumbers':
-          facts.heatNumbers.push(...(isOwn ? text.split(', ') : heatsIn(text)));
-          break;
-        default: {
-          const [earlier, between] = [facts[field], field === 'remarks' ? '\n' : ', '];
-          if (!earlier?.split(between).includes(text)) {
-            facts[field] = earlier ? earlier + between + text : text;
-          }
-        }
+        default:
+          if (isOfKind(field, 'date')) facts[field] = dayIn(row, column);
+          else if (isOfKind(field, 'list')) facts[field] = joinedList(facts[field], text, isOwn);
+          else
+            facts[field] = joinedText(
+              facts[field],
+              text,
+              isOfKind(field, 'paragraph') ? '\n' : ', ',
+            );
       }
     }
-    if (!isOwn) {
-      facts.welders = distinctWelders(facts.welders);
-      facts.heatNumbers = [...new Set(facts.heatNumbers)];
-    }
+    if (!isOwn) facts.welders = distinctWelders(facts.welders);
     weld.results = resultsIn(row, facts);
     for (const part of row.leftOut ?? []) {
       if (columns[part.column]) warn({ row: row.number, reason: leftOutReason(row, part) });
