@@ -111,7 +111,7 @@ type WithoutRow =
   | 'statusId'
   | 'inspectorId'
   | 'editedAt'
-  // Copied from the weld and its drawing. Editing the entry leaves them as they are.
+  // Copied from the weld and its drawing. A corrected welder is an amendment to the weld.
   | 'welders'
   | 'drawingRevision';
 

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { listRecentDimensions } from '@/data/queries/welds/recent-values';
 import type { EntryInput } from '@/domain/entries/entry-input';
+import { ENTRY_FIELDS } from '@/domain/entries/entry-fields';
 import { Chip, ChipRow } from '@/ui/chip';
 import { IconButton } from '@/ui/icon-button';
 import { IS_TEXT_LARGE } from '@/ui/large-text';
@@ -48,7 +49,7 @@ export function DimensionRows({ typed }: { typed: TypedField }): ReactElement {
   }
 
   return (
-    <Section title="Dimensions">
+    <Section title={ENTRY_FIELDS.dimensions.label}>
       {fields.map(({ id }, index) => (
         <Stack
           key={id}

@@ -2,10 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import type { EntryInput } from '@/domain/entries/entry-input';
+import { ENTRY_FIELDS } from '@/domain/entries/entry-fields';
 import { Chip, ChipRow } from '@/ui/chip';
 import { Field } from '@/ui/field';
 
 import { useLabels } from '@/app-kit/labels/labels';
+
+const LABEL = ENTRY_FIELDS.discontinuities.label;
 
 export function DiscontinuityField(): ReactElement | null {
   const { value, onChange } = useController<EntryInput, 'discontinuities'>({
@@ -17,7 +20,7 @@ export function DiscontinuityField(): ReactElement | null {
     onChange(value.includes(word) ? value.filter((other) => other !== word) : [...value, word]);
   return (
     // The chosen ones are repeated in the label, since their chips may be scrolled out of sight.
-    <Field label={value.length > 0 ? `Discontinuities: ${value.join(', ')}` : 'Discontinuities'}>
+    <Field label={value.length > 0 ? `${LABEL}: ${value.join(', ')}` : LABEL}>
       <ChipRow>
         {[...offered].map((word) => (
           <Chip key={word} label={word} isOn={value.includes(word)} onPress={() => toggle(word)} />

@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 
 import type { EntryInput } from '@/domain/entries/entry-input';
 import type { Entry } from '@/domain/records';
+import { ENTRY_FIELDS } from '@/domain/entries/entry-fields';
 import { ClearChoice } from '@/ui/choices';
 import { Field } from '@/ui/field';
 import { layout, Row } from '@/ui/layout';
@@ -27,8 +28,12 @@ export function DispositionField({ entry }: { entry?: Entry }): ReactElement {
     return disposition.isHidden ? [] : disposition;
   });
   return (
-    <Field label="Disposition">
-      <Row role="radiogroup" aria-label="Disposition" style={[layout.wrap, layout.even]}>
+    <Field label={ENTRY_FIELDS.disposition.label}>
+      <Row
+        role="radiogroup"
+        aria-label={ENTRY_FIELDS.disposition.label}
+        style={[layout.wrap, layout.even]}
+      >
         {offered.map(({ id, name, statusId }) => (
           <DispositionButton
             key={id}

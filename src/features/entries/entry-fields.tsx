@@ -6,6 +6,7 @@ import type { EntryInput } from '@/domain/entries/entry-input';
 import type { Entry, Id } from '@/domain/records';
 import { isNote } from '@/domain/statuses/entry-order';
 import { takesReportNumber } from '@/domain/welds/stages';
+import { ENTRY_FIELDS } from '@/domain/entries/entry-fields';
 import { Deferred } from '@/ui/deferred';
 import { Section } from '@/ui/layout';
 
@@ -84,7 +85,7 @@ const Findings = memo(function Findings(): ReactElement {
     <>
       <ReportNumber />
       <DiscontinuityField />
-      <FormText name="observation" label="Observation" multiline style={SHORT} />
+      <FormText name="observation" label={ENTRY_FIELDS.observation.label} multiline style={SHORT} />
     </>
   );
 });
@@ -94,7 +95,9 @@ const SHORT = { minHeight: 72 };
 function ReportNumber(): ReactElement | null {
   const isTest = useIsTest();
   const isTyped = useWatch<EntryInput, 'reportNumber'>({ name: 'reportNumber' }) !== '';
-  return isTest || isTyped ? <FormText name="reportNumber" label="Report number" isCode /> : null;
+  return isTest || isTyped ? (
+    <FormText name="reportNumber" label={ENTRY_FIELDS.reportNumber.label} isCode />
+  ) : null;
 }
 
 /** A look is recorded on the spot. A test's result often comes days later, so its date comes sooner. */
@@ -124,17 +127,19 @@ const Details = memo(function Details({ projectId, detail }: Subject): ReactElem
   const isRead = useRecentFacts(projectId) !== undefined;
   return (
     <Section title="Details">
-      <FormDate name="followUpDate" label="Follow-up date" />
+      <FormDate name="followUpDate" label={ENTRY_FIELDS.followUpDate.label} />
       <PerformedAt ofTest={false} />
-      {detail && <FormChoices name="kind" label="Type" choices={KINDS} isCompact />}
+      {detail && (
+        <FormChoices name="kind" label={ENTRY_FIELDS.kind.label} choices={KINDS} isCompact />
+      )}
       {isRead && (
         <SuggestedText
           name="specRef"
-          label="Specification reference"
+          label={ENTRY_FIELDS.specRef.label}
           suggestions={suggest('specRef')}
         />
       )}
-      <FormText name="notes" label="Notes" multiline />
+      <FormText name="notes" label={ENTRY_FIELDS.notes.label} multiline />
     </Section>
   );
 });

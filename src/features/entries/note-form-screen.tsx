@@ -7,6 +7,7 @@ import { newNoteValues, savedEntryValues } from '@/domain/entries/entry-values';
 import { noteInput } from '@/domain/entries/entry-input';
 import type { FullEntry, Id } from '@/domain/records';
 import { joinParts } from '@/domain/records/wording';
+import { ENTRY_FIELDS } from '@/domain/entries/entry-fields';
 
 import { FormDate, FormText } from '@/app-kit/forms/form-fields';
 import { FormScreen } from '@/app-kit/forms/form-screen';
@@ -56,8 +57,10 @@ function NoteForm({ detail, note }: { detail: WeldDetail; note?: FullEntry }): R
       <PhotoSection intake={photos} />
       <PerformedAtField label="Noted on" />
       {/* One that was saved from the entry form may have these. */}
-      {note?.followUpDate ? <FormDate name="followUpDate" label="Follow-up date" /> : null}
-      {note?.notes ? <FormText name="notes" label="Notes" multiline /> : null}
+      {note?.followUpDate ? (
+        <FormDate name="followUpDate" label={ENTRY_FIELDS.followUpDate.label} />
+      ) : null}
+      {note?.notes ? <FormText name="notes" label={ENTRY_FIELDS.notes.label} multiline /> : null}
     </FormScreen>
   );
 }

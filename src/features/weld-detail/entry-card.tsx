@@ -5,18 +5,19 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDate, formatInstant } from '@/lib/dates';
+import { formatInstant } from '@/lib/dates';
 import { ENTRY_KIND_NAMES } from '@/domain/entries/history';
 import { whenPerformed } from '@/domain/entries/imported-entries';
 import type { FullEntry, Weld } from '@/domain/records';
-import { isNote } from '@/domain/statuses/entry-order';
+import { isImported, isNote } from '@/domain/statuses/entry-order';
 import { repairText, weldersText } from '@/domain/welds/weld-facts';
 import { joinParts, measurement } from '@/domain/records/wording';
+import { ENTRY_FIELDS, type EntryFieldKey } from '@/domain/entries/entry-fields';
 import { ask } from '@/ui/ask';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { TitleBlock } from '@/ui/title-block';
+import { TitleBlock, type Fact } from '@/ui/title-block';
 import { space } from '@/ui/tokens';
 
 import { PhotoStrip } from '../photos/photo-strip';
@@ -44,6 +45,10 @@ export const EntryCard = memo(function EntryCard({
   const welders = weldersText(entry.welders);
   const when = whenPerformed(entry);
   const noun = isNote(entry) ? 'note' : 'entry';
+  const field = (key: EntryFieldKey): Fact => [
+    ENTRY_FIELDS[key].label,
+    ENTRY_FIELDS[key].text(entry),
+  ];
 
   const openMenu = useAction(async () => {
     const choice = await ask({
@@ -52,9 +57,7 @@ export const EntryCard = memo(function EntryCard({
         ...(isNote(entry)
           ? []
           : [{ value: 'follow', label: 'Reinspect by this method', icon: RotateCw }]),
-        ...(entry.importedFrom === null
-          ? [{ value: 'edit', label: `Edit ${noun}`, icon: Pencil }]
-          : []),
+        ...(!isImported(entry) ? [{ value: 'edit', label: `Edit ${noun}`, icon: Pencil }] : []),
         { value: 'delete', label: `Delete ${noun}`, icon: Trash, kind: 'danger' },
       ],
     });
@@ -89,15 +92,15 @@ export const EntryCard = memo(function EntryCard({
       <PhotoStrip photos={entry.photos} />
       <TitleBlock
         facts={[
-          ['Discontinuities', entry.discontinuities.join(', ')],
+          field('discontinuities'),
           ...entry.dimensions.map(
             (dimension) => [dimension.label, measurement(dimension)] as const,
           ),
-          ['Report number', entry.reportNumber],
+          field('reportNumber'),
           ['Welder at the time', welders !== weldersText(weldersNow) ? welders : null],
-          ['Specification reference', entry.specRef],
-          ['Follow-up date', entry.followUpDate && formatDate(entry.followUpDate)],
-          ['Notes', entry.notes],
+          field('specRef'),
+          field('followUpDate'),
+          field('notes'),
         ]}
       />
       <Text variant="small" tone="textMuted">

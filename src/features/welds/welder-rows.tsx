@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
 import type { WeldFactsInput } from '@/domain/welds/weld-facts-input';
+import { WELD_FIELDS } from '@/domain/records/weld-fields';
 import { Button } from '@/ui/button';
 import { layout, Row, Stack } from '@/ui/layout';
 
@@ -32,10 +33,10 @@ export function WelderRows({
         <Stack key={key} gap="s">
           <SuggestedText
             name={`welders.${index}.id`}
-            label={numbered('Welder ID', index)}
+            label={numbered(WELD_FIELDS.welders.label, index)}
             hint={hint}
             suggestions={suggestions}
-            isCode
+            isCode={WELD_FIELDS.welders.form.isCode}
           />
           {hasPasses && (
             <SuggestedText
