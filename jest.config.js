@@ -42,6 +42,10 @@ const IMPORT_AS_REQUIRE = '@babel/plugin-transform-dynamic-import';
 function phone(platform) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [, options] = preset.transform['\\.[jt]sx?$'];
+  const babel = (caller) => [
+    '<rootDir>/tests/phone/support/babel-once.js',
+    { ...options, caller: { ...options.caller, ...caller }, plugins: [IMPORT_AS_REQUIRE] },
+  ];
   return {
     ...preset,
     displayName: platform,
@@ -49,10 +53,9 @@ function phone(platform) {
     moduleNameMapper: { ...SOURCE, ...preset.moduleNameMapper },
     transform: {
       '\\.(jpg|pdf|png|ttf|xml)$': '<rootDir>/tests/phone/support/asset-transformer.js',
-      '\\.m?[jt]sx?$': [
-        '<rootDir>/tests/phone/support/babel-once.js',
-        { ...options, plugins: [IMPORT_AS_REQUIRE] },
-      ],
+      // As in a build, React Compiler takes the app's own code only.
+      '^(?!.*node_modules).*/src/.*\\.tsx?$': babel({ supportsReactCompiler: true }),
+      '\\.m?[jt]sx?$': babel(),
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${UNCOMPILED.join('|')}|`),

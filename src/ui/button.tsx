@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Glyph } from './glyph';
-import { steadyControl } from './steady-control';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
 import { color, size, space } from './tokens';
@@ -20,7 +19,7 @@ interface Props extends Omit<TappableProps, 'children'> {
   isBusy?: boolean;
 }
 
-export const Button = steadyControl(function Button({
+export function Button({
   label,
   kind = 'plain',
   icon,
@@ -47,7 +46,7 @@ export const Button = steadyControl(function Button({
       </Text>
     </Tappable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   base: {

@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { IS_TEXT_LARGE } from './large-text';
 import { useIsDeferred } from './deferred';
-import { steadyControl } from './steady-control';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
 import { color, size, space } from './tokens';
@@ -17,14 +16,7 @@ interface Props extends Omit<TappableProps, 'children'> {
   count?: number;
 }
 
-export const Chip = steadyControl(function Chip({
-  label,
-  isOn,
-  leading,
-  count,
-  style,
-  ...props
-}: Props): ReactElement {
+export function Chip({ label, isOn, leading, count, style, ...props }: Props): ReactElement {
   return (
     <Tappable
       role={isOn === undefined ? 'button' : 'checkbox'}
@@ -49,7 +41,7 @@ export const Chip = steadyControl(function Chip({
       )}
     </Tappable>
   );
-});
+}
 
 /** About what a phone's width holds. */
 const IN_SIGHT = 4;
@@ -62,9 +54,9 @@ export function ChipRow({
   children: ReactNode;
   ref?: Ref<ScrollView>;
 }): ReactElement {
-  const chips = Children.toArray(children);
   const isWhole = useIsDeferred();
   const isWide = useIsWide();
+  const chips = Children.toArray(children);
   // A mouse cannot scroll sideways.
   if (isWide) return <View style={styles.wrapped}>{chips}</View>;
   return (

@@ -5,7 +5,6 @@ import { Button } from './button';
 import { Field, type FieldProps } from './field';
 import { IS_TEXT_LARGE } from './large-text';
 import { layout } from './layout';
-import { steadyControl } from './steady-control';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import { color, size, space } from './tokens';
@@ -34,14 +33,7 @@ interface RadioProps extends Omit<Choice<unknown>, 'value'> {
   onPress: () => void;
 }
 
-const Radio = steadyControl(function Radio({
-  label,
-  detail,
-  badge,
-  isChosen,
-  isCompact,
-  onPress,
-}: RadioProps): ReactElement {
+function Radio({ label, detail, badge, isChosen, isCompact, onPress }: RadioProps): ReactElement {
   return (
     <Tappable
       role="radio"
@@ -62,7 +54,7 @@ const Radio = steadyControl(function Radio({
       {badge}
     </Tappable>
   );
-});
+}
 
 /** A radio group. */
 export function Choices<Value extends string | number>({

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ClockInput } from './clock-input';
@@ -13,11 +13,7 @@ export interface DateFieldProps extends FieldProps {
   onChange: (value: string) => void;
 }
 
-export const DateField = memo(function DateField({
-  value,
-  onChange,
-  ...field
-}: DateFieldProps): ReactElement {
+export function DateField({ value, onChange, ...field }: DateFieldProps): ReactElement {
   return (
     <Field {...field}>
       <Row gap="xs">
@@ -28,4 +24,4 @@ export const DateField = memo(function DateField({
       </Row>
     </Field>
   );
-});
+}

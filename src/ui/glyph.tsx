@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 interface Props {
   icon: LucideIcon;
@@ -8,6 +8,6 @@ interface Props {
 }
 
 /** An icon that is not drawn again with its control: each is several SVG components. */
-export const Glyph = memo(function Glyph({ icon: Icon, ...look }: Props): ReactElement {
-  return <Icon {...look} />;
-});
+export function Glyph({ icon: Icon, color, size }: Props): ReactElement {
+  return <Icon color={color} size={size} />;
+}

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Glyph } from './glyph';
-import { steadyControl } from './steady-control';
 import { Tappable, type TappableProps } from './tappable';
 import { color, size } from './tokens';
 
@@ -13,19 +12,13 @@ interface Props extends Omit<TappableProps, 'children'> {
   tone?: keyof typeof color;
 }
 
-export const IconButton = steadyControl(function IconButton({
-  label,
-  icon,
-  tone = 'action',
-  style,
-  ...props
-}: Props): ReactElement {
+export function IconButton({ label, icon, tone = 'action', style, ...props }: Props): ReactElement {
   return (
     <Tappable aria-label={label} {...props} style={[styles.button, style]}>
       <Glyph icon={icon} color={color[tone]} size={size.icon + 2} />
     </Tappable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: size.radius },

@@ -6,7 +6,7 @@ import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 function Cell({ onLayout, ...props }: ViewProps): ReactElement {
   function reportSize(event: LayoutChangeEvent): void {
     try {
-      onLayout?.(event);
+      if (onLayout) onLayout(event);
     } catch (error) {
       if (!String(error).includes('index out of bounds')) throw error;
     }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -13,13 +13,7 @@ const MARGIN = 3.5;
 const SIDE = MARK_BOX + 2 * MARGIN;
 
 /** A status's colour and mark, without its name. */
-export const StatusDot = memo(function StatusDot({
-  status,
-  size = 26,
-}: {
-  status: Look;
-  size?: number;
-}): ReactElement {
+export function StatusDot({ status, size = 26 }: { status: Look; size?: number }): ReactElement {
   return (
     <Svg
       width={size}
@@ -45,6 +39,6 @@ export const StatusDot = memo(function StatusDot({
       />
     </Svg>
   );
-});
+}
 
 const styles = StyleSheet.create({ dot: { flexShrink: 0 } });

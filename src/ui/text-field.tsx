@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { Field, inputStyles, type FieldProps } from './field';
@@ -12,7 +12,7 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 
 const AS_TYPED = { autoCorrect: false, spellCheck: false, autoCapitalize: 'characters' } as const;
 
-export const TextField = memo(function TextField({
+export function TextField({
   label,
   hint,
   error,
@@ -39,7 +39,7 @@ export const TextField = memo(function TextField({
       />
     </Field>
   );
-});
+}
 
 const styles = StyleSheet.create({
   tall: { minHeight: 96, paddingVertical: space.m, textAlignVertical: 'top' },

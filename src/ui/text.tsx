@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { useTextLimit } from './large-text';
@@ -10,17 +10,12 @@ interface Props extends TextProps {
   tone?: keyof typeof color;
 }
 
-export const Text = memo(function Text({
-  variant = 'body',
-  tone = 'text',
-  style,
-  ...props
-}: Props): ReactElement {
+export function Text({ variant = 'body', tone = 'text', style, ...props }: Props): ReactElement {
   const inherited = useTextLimit();
   const limit = props.maxFontSizeMultiplier ?? inherited;
   const look = limit && limit < TEXT_SCALE ? atTextScale(type[variant], limit) : variants[variant];
   return <NativeText {...props} maxFontSizeMultiplier={limit} style={[look, tones[tone], style]} />;
-});
+}
 
 // Made once: a style written in place is worked out again for every text that is drawn.
 const variants = StyleSheet.create(

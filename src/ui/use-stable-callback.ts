@@ -1,6 +1,9 @@
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 
-/** One function for the component's life that calls the latest, so that nothing is rebuilt for it. */
+/**
+ * One function for the component's life that calls the latest. React Compiler makes a new function
+ * whenever what it reads changes, which would rebuild a gesture or draw every row of a list again.
+ */
 export function useStableCallback<Args extends unknown[], Result>(
   callback: (...args: Args) => Result,
 ): (...args: Args) => Result {
@@ -8,5 +11,5 @@ export function useStableCallback<Args extends unknown[], Result>(
   useLayoutEffect(() => {
     latest.current = callback;
   });
-  return useCallback((...args) => latest.current(...args), []);
+  return (...args) => latest.current(...args);
 }

@@ -53,9 +53,10 @@ export function useDraftWriter(
     else dropDraft(store, key);
   });
 
-  const scheduleWrite = useStableCallback(() => {
-    state.current.timer ??= setTimeout(writeOrDrop, WRITE_EVERY_MS);
-  });
+  const scheduleWrite = (): void => {
+    if (state.current.timer === undefined)
+      state.current.timer = setTimeout(writeOrDrop, WRITE_EVERY_MS);
+  };
 
   useEffect(() => {
     const current = state.current;

@@ -1,8 +1,7 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { toast } from '@/ui/toast';
-import { useStableCallback } from '@/ui/use-stable-callback';
 
 import { draftAt } from './draft-store';
 import { useDraftKey, useDraftWriter, type Saving } from './use-draft-writer';
@@ -46,14 +45,14 @@ export function useDraft<Values extends FieldValues>(
   const inputText = JSON.stringify(screenInput);
   useEffect(scheduleWrite, [inputText, scheduleWrite]);
 
-  const restore = useStableCallback(() => {
+  const restore = useEffectEvent(() => {
     if (!found) return;
     // Over the form's own values, in case an update has given it more fields since.
     form.reset({ ...form.getValues(), ...found.values }, { keepDefaultValues: true });
     setFound(undefined);
     toast(IS_BACK);
   });
-  useLayoutEffect(restore, [restore]);
+  useLayoutEffect(() => restore(), []);
 
   return { isReady: !found, saving };
 }

@@ -1,6 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { memo, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { StoredPath } from '@/domain/records';
@@ -32,11 +32,7 @@ interface Props extends Pick<ImageProps, 'contentFit' | 'allowDownscaling'> {
 }
 
 /** Not drawn again with its row: in a browser, expo-image lays the page out each time. */
-export const StoredImage = memo(function StoredImage({
-  path,
-  style,
-  ...image
-}: Props): ReactElement {
+export function StoredImage({ path, style, ...image }: Props): ReactElement {
   const uri = useFileUri(path);
   const [damagedUri, setDamagedUri] = useState<string>();
   const isLost = uri === null || (uri !== undefined && uri === damagedUri);
@@ -63,7 +59,7 @@ export const StoredImage = memo(function StoredImage({
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },

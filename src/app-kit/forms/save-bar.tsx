@@ -27,6 +27,9 @@ export interface Saving<Values extends FieldValues, Result> {
   footer?: ReactNode;
 }
 
+/** Takes the whole state, since the library changes `errors` in place. */
+const hasErrors = ({ errors }: { errors: object }): boolean => Object.keys(errors).length > 0;
+
 /** One record for any number of taps on Save, and a failure that keeps the form. */
 export function SaveBar<Values extends FieldValues, Result>({
   form,
@@ -39,10 +42,10 @@ export function SaveBar<Values extends FieldValues, Result>({
   footer,
   isFinishedRef,
 }: Saving<Values, Result> & { isFinishedRef: RefObject<boolean> }): ReactElement {
-  const { isDirty, errors } = useFormState({ control: form.control });
+  const formState = useFormState({ control: form.control });
   const [isSaving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string>();
-  const isChanged = isDirty || hasPendingWork;
+  const isChanged = formState.isDirty || hasPendingWork;
   useLeaveGuard(isChanged, isFinishedRef, onStepBack);
 
   async function saveValid(values: Values, goOn: typeof onSaved): Promise<void> {
@@ -57,7 +60,7 @@ export function SaveBar<Values extends FieldValues, Result>({
     setSaving(true);
     setFailure(undefined);
     try {
-      await beforeSave?.();
+      if (beforeSave) await beforeSave();
       await form.handleSubmit((values) => saveValid(values, goOn))();
     } catch (error) {
       if (error instanceof Refusal && error.field) {
@@ -72,7 +75,7 @@ export function SaveBar<Values extends FieldValues, Result>({
   });
 
   // The marked field may be scrolled out of sight.
-  const unsaved = Object.keys(errors).length > 0 ? 'Not saved yet. Check the marked field.' : null;
+  const unsaved = hasErrors(formState) ? 'Not saved yet. Check the marked field.' : null;
 
   return (
     <>

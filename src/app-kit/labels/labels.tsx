@@ -1,5 +1,5 @@
 import { useQuery, type FetchQueryOptions, type QueryClient } from '@tanstack/react-query';
-import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 
 import { getLabels, type Labels } from '@/data/queries/labels/labels';
 import type { Store } from '@/data/store';
@@ -24,7 +24,7 @@ export async function loadLabels(store: Store, client: QueryClient): Promise<voi
 
 export function LabelsProvider({ children }: { children: ReactNode }): ReactElement | null {
   const { data } = useQuery({ ...labelsIn(useStore()), throwOnError: true });
-  const labels = useMemo(() => data && { ...data, statuses: statusesOf(data.statuses) }, [data]);
+  const labels = data && { ...data, statuses: statusesOf(data.statuses) };
   return labels ? <LabelsContext value={labels}>{children}</LabelsContext> : null;
 }
 

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { dayOf, type CalendarDate } from '@/lib/dates';
+import { dayOf, epochOf, type CalendarDate, type Instant } from '@/lib/dates';
 
 import { useStore } from './store-context';
 
@@ -21,4 +21,9 @@ function watchClock(check: () => void): () => void {
 export function useToday(): CalendarDate {
   const store = useStore();
   return useSyncExternalStore(watchClock, () => dayOf(store.now()));
+}
+
+export function useIsInFuture(instant: Instant): boolean {
+  const store = useStore();
+  return useSyncExternalStore(watchClock, () => epochOf(instant) > epochOf(store.now()));
 }

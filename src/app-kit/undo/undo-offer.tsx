@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { getProject } from '@/data/queries/projects/projects';
 import type { Id } from '@/domain/records';
@@ -27,11 +27,9 @@ export function useUndoOffer(projectId: Id): UndoOffer {
   const changeCount = useRead(getProject, projectId)?.changeCount ?? 0;
   const [last, setLast] = useState<Undoable>();
   const offer = useAction(async (done: Done) => setLast(await asUndoable(store, projectId, done)));
-  useFocusEffect(
-    useCallback(() => {
-      takeResumedUndo(projectId).then((resumed) => resumed && setLast(resumed), showFailure);
-    }, [projectId]),
-  );
+  useFocusEffect(() => {
+    takeResumedUndo(projectId).then((resumed) => resumed && setLast(resumed), showFailure);
+  });
   const undo = useAction(async () => {
     await last?.undo();
     setLast(undefined);

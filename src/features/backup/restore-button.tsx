@@ -17,6 +17,7 @@ import { pickDocument } from '@/app-kit/files/pick-document';
 import { useStore } from '@/app-kit/queries/store-context';
 import { useAction } from '@/app-kit/actions/use-action';
 import type { Switches } from '@/jobs/backup/restore-backup';
+import { loadBackupCode } from './load-backup-code';
 
 // Mail and chat apps hand a zip over under any of these.
 const ZIP_TYPES = ['application/zip', 'application/x-zip-compressed', 'application/octet-stream'];
@@ -52,7 +53,7 @@ export function RestoreButton(): ReactElement {
     const file = await pickDocument(ZIP_TYPES);
     if (!file) return;
     const projectIds = await runLongJob('Restoring the backup', async (watch) =>
-      (await import('@/jobs/backup')).restoreBackup(store, file, {
+      (await loadBackupCode()).restoreBackup(store, file, {
         ...watch,
         onClash: (own, madeAt) => askAboutClash(own, madeAt, store.now()),
         onStatusDifferences: askAboutStatuses,

@@ -13,6 +13,7 @@ import { toast } from '@/ui/toast';
 import { useStore } from '@/app-kit/queries/store-context';
 import { useAction } from '@/app-kit/actions/use-action';
 import type { MadeBackup } from '@/jobs/backup/make-backup';
+import { loadBackupCode } from './load-backup-code';
 
 /** Null where the user cancels. */
 type Make = <Written>(
@@ -74,7 +75,7 @@ export function useBackUp(projectId: Id | null): () => void {
   const store = useStore();
   const make: Make = (create) =>
     runLongJob('Making the backup', async (watch) => {
-      const { makeBackup } = await import('@/jobs/backup');
+      const { makeBackup } = await loadBackupCode();
       return makeBackup(store, projectId, (name) => create(name, 'application/zip'), watch);
     });
   return useAction(async () => {

@@ -59,7 +59,7 @@ function ImportSteps(props: ImportProps): ReactElement {
   const hasPages = pdf !== null && pdf.pageCount > 1;
   const [pageNumber, setPageNumber] = useState(1);
   const [isChoosing, setChoosing] = useState(hasPages);
-  const [revised, setRevised] = useState<Drawing | null>(null);
+  const [revised, setRevised] = useState<{ id: Id; revision: string } | null>(null);
   const blank = (page?: number): DrawingInput => ({
     title: suggestTitle(file.name, props.register.length + 1, page),
     number: '',
@@ -79,11 +79,7 @@ function ImportSteps(props: ImportProps): ReactElement {
   }
 
   if (revised) {
-    const chosen = {
-      pageNumber,
-      revision: form.getValues('revision'),
-      onBack: () => setRevised(null),
-    };
+    const chosen = { pageNumber, revision: revised.revision, onBack: () => setRevised(null) };
     return <NewRevision drawingId={revised.id} source={props.source} chosen={chosen} />;
   }
   return pdf && isChoosing ? (
@@ -93,7 +89,7 @@ function ImportSteps(props: ImportProps): ReactElement {
       {...props}
       form={form}
       unread={unread}
-      onRevise={setRevised}
+      onRevise={({ id }) => setRevised({ id, revision: form.getValues('revision') })}
       pageNumber={pageNumber}
       subtitle={joinParts(hasPages && `Page ${pageNumber}`, file.name)}
       onStepBack={hasPages ? () => setChoosing(true) : undefined}

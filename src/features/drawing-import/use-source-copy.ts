@@ -5,7 +5,6 @@ import { stopIfCancelled } from '@/lib/watch-job';
 import { eachPiece } from '@/lib/pieces';
 import type { StoredPath } from '@/domain/records';
 import type { PickedFile } from '@/platform/files/types';
-import { useStableCallback } from '@/ui/use-stable-callback';
 
 import { useStore } from '@/app-kit/queries/store-context';
 import { useStagedFiles } from '@/app-kit/files/use-staged-files';
@@ -13,7 +12,7 @@ import { useStagedFiles } from '@/app-kit/files/use-staged-files';
 /** A picked file is gone after a restart, so a draft needs a copy. Without room there is none. */
 export function useSourceCopy(file: PickedFile, isWanted: boolean): StoredPath | undefined {
   const store = useStore();
-  const hold = useStableCallback(useStagedFiles());
+  const hold = useStagedFiles();
   const [path, setPath] = useState<StoredPath>();
   const isDue = isWanted && !path;
   useEffect(() => {

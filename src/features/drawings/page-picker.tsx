@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { countOf, joinParts } from '@/domain/records/wording';
@@ -42,7 +42,7 @@ export function PagePicker({
   const { scale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const list = useRef<FlatList<number>>(null);
-  const pages = useMemo(() => Array.from({ length: pdf.pageCount }, (_, at) => at + 1), [pdf]);
+  const pages = Array.from({ length: pdf.pageCount }, (_, at) => at + 1);
 
   const columns = Math.max(2, Math.min(5, Math.floor(width / NARROWEST_CELL)));
   const cellWidth = width / columns;

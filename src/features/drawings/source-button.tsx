@@ -47,9 +47,8 @@ export function SourceButton({ label, question, next, gate }: Props): ReactEleme
       openWithSource(await openSource(openPdf, origin, file, controller.signal), next);
     } catch (error) {
       if (!controller.signal.aborted) setFailure(describeFailure(error));
-    } finally {
-      setOpening((current) => (current === controller ? undefined : current));
     }
+    setOpening((current) => (current === controller ? undefined : current));
   }
 
   async function start(): Promise<void> {

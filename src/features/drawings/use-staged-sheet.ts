@@ -45,7 +45,7 @@ export function useStagedSheet(
         throw error;
       }
     }
-    return { controller, finish: () => (attempt ??= stage()) };
+    return { controller, finish: () => (attempt = attempt ?? stage()) };
   });
   useEffect(() => {
     finish().catch(() => undefined);

@@ -1,9 +1,8 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 
 import { rootMessage } from '@/lib/failures';
 import { readTitleBlock, TITLE_BLOCK_REGION, type TitleBlock } from '@/domain/drawings/title-block';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
-import { useStableCallback } from '@/ui/use-stable-callback';
 
 /** `failure` is for the user, where the page's text could not be had at all. */
 export type ReadBlock = TitleBlock & { failure?: string };
@@ -22,7 +21,7 @@ export function useTitleBlock(
   pageNumber: number,
   onRead: (block: TitleBlock) => void,
 ): string | undefined {
-  const notifyRead = useStableCallback(onRead);
+  const notifyRead = useEffectEvent(onRead);
   const [last, setLast] = useState<{ pageNumber: number; failure?: string }>();
   useLayoutEffect(() => {
     if (!pdf) return;
@@ -33,7 +32,7 @@ export function useTitleBlock(
       notifyRead(block);
     });
     return () => work.abort();
-  }, [pdf, pageNumber, notifyRead]);
+  }, [pdf, pageNumber]);
   return last?.pageNumber === pageNumber ? last.failure : undefined;
 }
 

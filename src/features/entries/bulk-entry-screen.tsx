@@ -1,5 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { addEntryToEach } from '@/data/commands/entries/entries';
 import { listSelectedWelds, type SelectedWeld } from '@/data/queries/welds/welds';
@@ -45,7 +45,8 @@ export function BulkEntryScreen(): ReactElement {
     <BulkEntryForm
       projectId={projectId}
       selectedIds={request.input}
-      selected={welds}
+      welds={toInspectTogether(welds)}
+      selectedCount={welds.length}
       stage={stage}
       onDone={request.finish}
     />
@@ -55,17 +56,25 @@ export function BulkEntryScreen(): ReactElement {
 interface Props {
   projectId: Id;
   selectedIds: readonly Id[];
-  selected: SelectedWeld[];
+  /** Those of the selected welds that can be inspected. */
+  welds: readonly SelectedWeld[];
+  selectedCount: number;
   stage: string;
   onDone: (done: Done) => void;
 }
 
-function BulkEntryForm({ projectId, selectedIds, selected, stage, onDone }: Props): ReactElement {
+function BulkEntryForm({
+  projectId,
+  selectedIds,
+  welds,
+  selectedCount,
+  stage,
+  onDone,
+}: Props): ReactElement {
   const store = useStore();
   const { dispositions } = useLabels();
-  const welds = useMemo(() => toInspectTogether(selected), [selected]);
-  const weldIds = useMemo(() => welds.map(({ id }) => id), [welds]);
-  const leftOut = selected.length - welds.length;
+  const weldIds = welds.map(({ id }) => id);
+  const leftOut = selectedCount - welds.length;
   const specRef = welds[0]?.specRef ?? null;
   const isShared = welds.every((weld) => weld.specRef === specRef);
   const form = useCheckedForm(

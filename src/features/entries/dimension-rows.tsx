@@ -35,8 +35,8 @@ export function DimensionRows({ typed }: { typed: TypedField }): ReactElement {
     name: 'dimensions',
   });
   const { getValues } = useFormContext<EntryInput>();
-  const recent = useReadOnce(listRecentDimensions) ?? [];
   const listed = useLabels().pickLists.dimension;
+  const recent = useReadOnce(listRecentDimensions) ?? [];
   const labels = new Set([...recent.map(({ label }) => label), ...listed]);
 
   function add(label: string): void {

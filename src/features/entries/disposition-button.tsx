@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import type { Disposition } from '@/domain/records';
 import { Row } from '@/ui/layout';
 import { StatusDot } from '@/ui/status-dot';
-import { steadyControl } from '@/ui/steady-control';
 import { Tappable, type TappableProps } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { TEXT_SCALE } from '@/ui/text-scale';
@@ -23,7 +22,7 @@ interface Props extends Omit<TappableProps, 'children'>, Pick<Disposition, 'name
 const SHORT_NAME = 7;
 
 /** Four share a phone's width. */
-export const DispositionButton = steadyControl(function DispositionButton({
+export function DispositionButton({
   name,
   statusId,
   stage,
@@ -61,7 +60,7 @@ export const DispositionButton = steadyControl(function DispositionButton({
       </Text>
     </Tappable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import type { WeldDetail } from '@/data/queries/weld-detail';
@@ -45,7 +45,15 @@ interface Props extends Subject {
 }
 
 /** The fields of `entryInput`. What a reject needs comes first, and fits a phone's screen. */
-export function EntryFields({ photos, typed, children, ...subject }: Props): ReactElement {
+export function EntryFields({
+  photos,
+  typed,
+  children,
+  projectId,
+  detail,
+  entry,
+}: Props): ReactElement {
+  const subject = { projectId, detail, entry };
   return (
     <>
       <Result {...subject} />
@@ -54,7 +62,7 @@ export function EntryFields({ photos, typed, children, ...subject }: Props): Rea
       <Deferred>
         <PhotoSection intake={photos} />
         <Circumstances {...subject} />
-        <Dimensions typed={typed} />
+        <DimensionRows typed={typed} />
         <Details {...subject} />
       </Deferred>
     </>
@@ -64,10 +72,7 @@ export function EntryFields({ photos, typed, children, ...subject }: Props): Rea
 const useIsTest = (): boolean =>
   takesReportNumber(useWatch<EntryInput, 'method'>({ name: 'method' }));
 
-// Each part follows the form by itself, and is not drawn again with the screen around it.
-const Dimensions = memo(DimensionRows);
-
-const Result = memo(function Result({ detail, entry }: Subject): ReactElement {
+function Result({ detail, entry }: Subject): ReactElement {
   return (
     <>
       <StageField
@@ -78,9 +83,9 @@ const Result = memo(function Result({ detail, entry }: Subject): ReactElement {
       {detail && <ClosingField history={detail.history} rules={detail.rules} entry={entry} />}
     </>
   );
-});
+}
 
-const Findings = memo(function Findings(): ReactElement {
+function Findings(): ReactElement {
   return (
     <>
       <ReportNumber />
@@ -88,7 +93,7 @@ const Findings = memo(function Findings(): ReactElement {
       <FormText name="observation" label={ENTRY_FIELDS.observation.label} multiline style={SHORT} />
     </>
   );
-});
+}
 
 const SHORT = { minHeight: 72 };
 
@@ -105,11 +110,7 @@ function PerformedAt({ ofTest }: { ofTest: boolean }): ReactElement | null {
   return useIsTest() === ofTest ? <PerformedAtField label="Inspected on" /> : null;
 }
 
-const Circumstances = memo(function Circumstances({
-  projectId,
-  detail,
-  entry,
-}: Subject): ReactElement {
+function Circumstances({ projectId, detail, entry }: Subject): ReactElement {
   const suggest = useSuggestions(projectId);
   const earlier = detail?.history.entries.filter((each) => each !== entry && !isNote(each)) ?? [];
   return (
@@ -120,9 +121,9 @@ const Circumstances = memo(function Circumstances({
       )}
     </>
   );
-});
+}
 
-const Details = memo(function Details({ projectId, detail }: Subject): ReactElement {
+function Details({ projectId, detail }: Subject): ReactElement {
   const suggest = useSuggestions(projectId);
   const isRead = useRecentFacts(projectId) !== undefined;
   return (
@@ -142,4 +143,4 @@ const Details = memo(function Details({ projectId, detail }: Subject): ReactElem
       <FormText name="notes" label={ENTRY_FIELDS.notes.label} multiline />
     </Section>
   );
-});
+}

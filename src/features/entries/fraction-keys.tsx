@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -14,17 +14,14 @@ export interface TypedField {
 
 export function useTypedField(): TypedField {
   const [name, setName] = useState<string | null>(null);
-  return useMemo(
-    () => ({
-      name,
-      stop: () => setName(null),
-      watch: (watched) => ({
-        onFocus: () => setName(watched),
-        onBlur: () => setName((current) => (current === watched ? null : current)),
-      }),
+  return {
+    name,
+    stop: () => setName(null),
+    watch: (watched) => ({
+      onFocus: () => setName(watched),
+      onBlur: () => setName((current) => (current === watched ? null : current)),
     }),
-    [name],
-  );
+  };
 }
 
 /** In a browser, pressing a key would take the focus from the field. Phones ignore this. */

@@ -1,16 +1,26 @@
 // The welds that the list or the map showed when one was opened, for "Save and next".
+import { useSyncExternalStore } from 'react';
+
 import type { Id } from '@/domain/records';
 
 let queue: readonly Id[] = [];
+const queueListeners = new Set<() => void>();
 
 /** Fixed from here on, since inspecting a weld may take it out of the filter. */
 export function startInspectionQueue(weldIds: readonly Id[]): void {
   queue = weldIds;
+  for (const listener of queueListeners) listener();
 }
 
-export function weldsAfter(weldId: Id): readonly Id[] {
-  const place = queue.indexOf(weldId);
-  return place < 0 ? [] : queue.slice(place + 1);
+function subscribe(listener: () => void): () => void {
+  queueListeners.add(listener);
+  return () => queueListeners.delete(listener);
+}
+
+export function useWeldsAfter(weldId: Id): readonly Id[] {
+  const weldIds = useSyncExternalStore(subscribe, () => queue);
+  const place = weldIds.indexOf(weldId);
+  return place < 0 ? [] : weldIds.slice(place + 1);
 }
 
 type StepListener = (from: Id, to: Id) => void;

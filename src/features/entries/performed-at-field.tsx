@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { epochOf, formatOffset, instantOf, offsetOf } from '@/lib/dates';
+import { formatOffset, instantOf, offsetOf } from '@/lib/dates';
 import type { EntryInput } from '@/domain/entries/entry-input';
 import { InstantField } from '@/ui/instant-field';
 import { Notice } from '@/ui/notice';
 
-import { useStore } from '@/app-kit/queries/store-context';
+import { useIsInFuture } from '@/app-kit/queries/use-today';
 
 export function PerformedAtField({ label }: { label: string }): ReactElement {
   const { field, fieldState } = useController<EntryInput, 'performedAt'>({ name: 'performedAt' });
   const { value } = field;
-  const isAhead = epochOf(value) > epochOf(useStore().now());
+  const isAhead = useIsInFuture(value);
   const isElsewhere = value !== '' && offsetOf(value) !== offsetOf(instantOf(new Date(value)));
   return (
     <>

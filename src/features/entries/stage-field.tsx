@@ -27,11 +27,11 @@ export function StageField({ inUse, earlier }: Props): ReactElement {
   const [first] = useState(field.value);
   const [isTyping, setTyping] = useState(first === '');
   const listed = useLabels().pickLists.method;
-  const offered = inStageOrder([...listed, ...inUse, first].filter(Boolean), listed);
-
   // For scrolling to the chosen stage, which may be off screen.
   const row = useRef<ScrollView>(null);
   const screen = useWindowDimensions();
+  const offered = inStageOrder([...listed, ...inUse, first].filter(Boolean), listed);
+
   function reveal({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const hidden = layout.x + layout.width + space.xxl - screen.width;
     if (hidden > 0) row.current?.scrollTo({ x: hidden, animated: false });

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { forecast, type WeldSoFar } from '@/domain/statuses/forecast';
 import { endingWords, forecastWords } from '@/domain/statuses/forecast-words';
@@ -17,11 +17,7 @@ interface Props {
 }
 
 /** Says what status the welds will have once this form is saved, and what saving will close. */
-export const StatusForecast = memo(function StatusForecast({
-  draft,
-  welds,
-  rules,
-}: Props): ReactElement | null {
+export function StatusForecast({ draft, welds, rules }: Props): ReactElement | null {
   const statuses = useStatuses();
   if (draft.performedAt === '') return null;
   const outcomes = welds.map((weld) => forecast(draft, weld, rules));
@@ -41,4 +37,4 @@ export const StatusForecast = memo(function StatusForecast({
       </Stack>
     </Row>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { listWeldsSoFar, type WeldsSoFar } from '@/data/queries/statuses/welds-so-far';
@@ -18,11 +18,7 @@ export function useBulkPlan(projectId: Id, weldIds: readonly Id[]): Planned | nu
   // The tapped choice shows first.
   const draft = useDeferredValue(useDraftEntry());
   const agreedIds = useWatch<EntryInput, 'closesIds'>({ name: 'closesIds' });
-  return useMemo(
-    () =>
-      read
-        ? { ...planBulkEntry(draft, read.welds, read.rules, agreedIds), rules: read.rules, draft }
-        : null,
-    [draft, read, agreedIds],
-  );
+  return read
+    ? { ...planBulkEntry(draft, read.welds, read.rules, agreedIds), rules: read.rules, draft }
+    : null;
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import type { EntryInput } from '@/domain/entries/entry-input';
@@ -31,8 +30,5 @@ export function useDraftEntry(entry?: Entry): FormEntry {
   const [dispositionId, performedAt, method] = useWatch<EntryInput, typeof DECIDING>({
     name: DECIDING,
   });
-  return useMemo(
-    () => draftEntryOf({ dispositionId, performedAt, method }, dispositions, entry),
-    [dispositionId, performedAt, method, dispositions, entry],
-  );
+  return draftEntryOf({ dispositionId, performedAt, method }, dispositions, entry);
 }

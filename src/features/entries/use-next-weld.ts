@@ -5,7 +5,7 @@ import type { Id } from '@/domain/records';
 import { toast } from '@/ui/toast';
 
 import { useReadOnce } from '@/app-kit/queries/use-read';
-import { announceNextWeld, weldsAfter } from './inspection-queue';
+import { announceNextWeld, useWeldsAfter } from './inspection-queue';
 
 /** Enough to step over welds that are deleted or cut out. */
 const LOOKED_AHEAD = 25;
@@ -13,7 +13,7 @@ const LOOKED_AHEAD = 25;
 /** Turns the entry form, and the Weld detail behind it, to the next weld. Null after the last. */
 export function useNextWeld(weldId: Id): (() => void) | null {
   const navigation = useNavigation();
-  const next = useReadOnce(firstExistingWeld, weldsAfter(weldId).slice(0, LOOKED_AHEAD));
+  const next = useReadOnce(firstExistingWeld, useWeldsAfter(weldId).slice(0, LOOKED_AHEAD));
   if (!next) return null;
   return () => {
     for (const { key, params } of navigation.getState()?.routes.slice(-2) ?? []) {

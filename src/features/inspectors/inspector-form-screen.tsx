@@ -10,7 +10,6 @@ import {
 } from '@/data/commands/projects/inspectors';
 import { getInspector, isInspectorInUse } from '@/data/queries/projects/inspectors';
 import { expiryWarning } from '@/domain/inspectors/certificate';
-import { dayOf } from '@/lib/dates';
 import { inspectorInput } from '@/domain/inspectors/inspector-input';
 import type { Id, Inspector } from '@/domain/records';
 import { confirm } from '@/ui/ask';
@@ -25,6 +24,7 @@ import { SignatureField } from '../signatures/signature-field';
 import { useStore } from '@/app-kit/queries/store-context';
 import { useAction } from '@/app-kit/actions/use-action';
 import { useRead } from '@/app-kit/queries/use-read';
+import { useToday } from '@/app-kit/queries/use-today';
 
 const REMOVAL = {
   used: {
@@ -58,6 +58,7 @@ function InspectorForm({
   isInUse?: boolean;
 }): ReactElement {
   const store = useStore();
+  const today = useToday();
   const form = useCheckedForm(inspectorInput, {
     ...asFormText(inspector, ['name', 'certNumber', 'certExpiry', 'company']),
     signaturePath: inspector?.signaturePath ?? null,
@@ -93,7 +94,7 @@ function InspectorForm({
       <FormText name="name" label="Inspector name" autoFocus={!inspector} autoCapitalize="words" />
       <FormText name="certNumber" label="Certification number" isCode />
       <FormDate name="certExpiry" label="Certification expiry" />
-      <Notice kind="warning" message={expiryWarning({ certExpiry }, dayOf(store.now()))} />
+      <Notice kind="warning" message={expiryWarning({ certExpiry }, today)} />
       <FormText name="company" label="Company" autoCapitalize="words" />
       <SignatureField label="Signature" path={signature.value} onChange={signature.onChange} />
     </FormScreen>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { Activity, memo, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Activity, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { MapWeld } from '@/domain/map/map-weld';
@@ -9,7 +9,6 @@ import type { Drawing, Id } from '@/domain/records';
 import { NO_FILTER } from '@/domain/welds/weld-filter';
 import { countOf } from '@/domain/records/wording';
 import { layout } from '@/ui/layout';
-import { useStableCallback } from '@/ui/use-stable-callback';
 
 import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
 import { useUndoOffer } from '@/app-kit/undo/undo-offer';
@@ -53,7 +52,7 @@ interface Props {
   onOpen: (id: Id) => void;
 }
 
-export const DrawingMap = memo(function DrawingMap({
+export function DrawingMap({
   drawing,
   storedWelds,
   showId,
@@ -78,7 +77,7 @@ export const DrawingMap = memo(function DrawingMap({
   const withinLimit = useWithinLimit();
   const { welds } = arranging;
   const { filter, setFilter, shown } = useMapFilter(drawing, welds);
-  const prefix = useMemo(() => sharedPrefix(welds.map(({ code }) => code)), [welds]);
+  const prefix = sharedPrefix(welds.map(({ code }) => code));
 
   function setMode(next: Mode): void {
     if (next.kind !== 'select') selection.set(null);
@@ -88,12 +87,12 @@ export const DrawingMap = memo(function DrawingMap({
     changeMode(next);
   }
 
-  const centreOnShown = useStableCallback(() => {
+  const centreOnShown = useEffectEvent(() => {
     const weld = welds.find(({ id }) => id === showId);
     const place = weld && pinPlace(weld);
     if (place) camera.centreOn(place, SHOWING_ZOOM);
   });
-  useEffect(centreOnShown, [centreOnShown, showId]);
+  useEffect(() => centreOnShown(), [showId]);
 
   const { id: drawingId, projectId } = drawing;
   const tools: MapTools = {
@@ -152,4 +151,4 @@ export const DrawingMap = memo(function DrawingMap({
       {choice && <WeldChooser {...choice} onClose={() => setChoice(null)} />}
     </View>
   );
-});
+}

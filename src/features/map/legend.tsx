@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { MapWeld } from '@/domain/map/map-weld';
@@ -19,7 +19,7 @@ interface Props {
 const words = { variant: 'caption', maxFontSizeMultiplier: LARGEST_STRIP_TEXT } as const;
 
 /** The statuses that the shown welds have. Three lines fit the strip; more would scroll. */
-export const Legend = memo(function Legend({ welds, prefix }: Props): ReactElement {
+export function Legend({ welds, prefix }: Props): ReactElement {
   const statuses = useStatuses();
   const tally = tallyOf(welds);
   const note = welds.length === 0 ? 'No welds' : prefix && `Pins omit “${prefix}”`;
@@ -42,7 +42,7 @@ export const Legend = memo(function Legend({ welds, prefix }: Props): ReactEleme
       )}
     </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   legend: {

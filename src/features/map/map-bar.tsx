@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { barStyles, useIsBarBeside } from '@/ui/bar-layout';
 import { Glyph } from '@/ui/glyph';
 import { layout, Row } from '@/ui/layout';
-import { steadyControl } from '@/ui/steady-control';
 import { Tappable, type TappableProps } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
@@ -50,12 +49,7 @@ interface Props extends Omit<TappableProps, 'children'> {
   isOn?: boolean;
 }
 
-export const ToolButton = steadyControl(function ToolButton({
-  label,
-  icon,
-  isOn,
-  ...props
-}: Props): ReactElement {
+export function ToolButton({ label, icon, isOn, ...props }: Props): ReactElement {
   return (
     <Tappable
       role={isOn === undefined ? 'button' : 'switch'}
@@ -70,7 +64,7 @@ export const ToolButton = steadyControl(function ToolButton({
       </Text>
     </Tappable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   tall: { alignSelf: 'stretch' },

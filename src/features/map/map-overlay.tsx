@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -43,7 +43,7 @@ export function Hint({ hint }: Pick<Props, 'hint'>): ReactElement {
   );
 }
 
-const Crosshair = memo(function Crosshair({ viewport }: Pick<Props, 'viewport'>): ReactElement {
+function Crosshair({ viewport }: Pick<Props, 'viewport'>): ReactElement {
   const square = boxAround(centreOf(viewport.fitted), {
     width: CROSSHAIR_SIDE,
     height: CROSSHAIR_SIDE,
@@ -62,7 +62,7 @@ const Crosshair = memo(function Crosshair({ viewport }: Pick<Props, 'viewport'>)
       </Svg>
     </View>
   );
-});
+}
 
 const across = { position: 'absolute', left: space.m, right: space.m } as const;
 

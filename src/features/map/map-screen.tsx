@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getDrawing } from '@/data/queries/drawings/drawings';
@@ -15,7 +15,7 @@ import { useIsWide } from '@/ui/use-is-wide';
 
 import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useRead } from '@/app-kit/queries/use-read';
-import { useLatestResults, useQuickResults } from '../weld-detail/use-quick-results';
+import { useQuickResults, useWeldsWithResults } from '../weld-detail/use-quick-results';
 import { DrawingMap } from './drawing-map';
 import { MapWeldPanel } from './map-weld-panel';
 import { useMapCard } from './use-map-card';
@@ -34,16 +34,7 @@ export function MapScreen(): ReactElement {
   const isWide = useIsWide();
 
   const results = useQuickResults();
-  const latest = useLatestResults(results);
-  const welds = useMemo(
-    () =>
-      Object.values(latest).some(({ summary }) => summary)
-        ? stored?.map((weld) =>
-            latest[weld.id]?.summary ? { ...weld, ...latest[weld.id]?.summary } : weld,
-          )
-        : stored,
-    [stored, latest],
-  );
+  const welds = useWeldsWithResults(stored, results);
   const open = welds?.find(({ id }) => id === card.openId);
   // The card is drawn first, and the ring around its pin a frame later.
   const featuredId = useDeferredValue(open?.id ?? null);

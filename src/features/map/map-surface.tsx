@@ -46,8 +46,16 @@ interface Props {
   input: MapInput;
 }
 
-export function MapSurface({ drawing, camera, input, featuredId, ...shown }: Props): ReactElement {
-  const { viewport, scene } = shown;
+export function MapSurface({
+  drawing,
+  camera,
+  input,
+  featuredId,
+  viewport,
+  scene,
+  selectedIds,
+}: Props): ReactElement {
+  const shown = { viewport, scene, selectedIds };
   const { live, isTouched } = camera;
 
   // A box may reach onto the desk, so this is not held to the sheet as `fractionAt` is.

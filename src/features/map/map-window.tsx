@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { memoizedLayOut } from '@/domain/map/map-layout-cache';
@@ -12,7 +12,6 @@ import { BarLayout } from '@/ui/bar-layout';
 import { BarText, FullText } from '@/ui/large-text';
 import { color, space } from '@/ui/tokens';
 import { useIsShort } from '@/ui/use-is-short';
-import { useStableCallback } from '@/ui/use-stable-callback';
 
 import { MapBar } from './map-bar';
 import { Hint, MapOverlay } from './map-overlay';
@@ -47,10 +46,7 @@ export function MapWindow(props: Props): ReactElement {
   const isShort = useIsShort();
   const fitsInBar = props.hasBar && frame !== null && (isShort || frame.width >= ROOM_FOR_ALL);
   const corner = fitsInBar ? undefined : ZOOM_CORNER;
-  const viewport = useMemo(
-    () => frame && viewportFor(frame, { width: widthPx, height: heightPx }, corner),
-    [frame, widthPx, heightPx, corner],
-  );
+  const viewport = frame && viewportFor(frame, { width: widthPx, height: heightPx }, corner);
   const measure = ({ nativeEvent }: LayoutChangeEvent): void => {
     const { width, height } = nativeEvent.layout;
     // A window with no room has no stage.
@@ -94,32 +90,31 @@ function MeasuredMap({
   hasButtons,
   seenHeight,
   featured,
-  ...shown
+  drawing,
+  viewport,
+  camera,
+  hasBar,
 }: Props & { viewport: Viewport; seenHeight: number; hasButtons: boolean }): ReactElement {
-  const { viewport, camera } = shown;
   const featuredId = featured?.id ?? null;
   const [layOut] = useState(memoizedLayOut<MapWeld>);
-  const scene = useMemo(
-    () => composeScene(welds, viewport, view, { prefix, featured, layOut }),
-    [welds, viewport, view, prefix, featured, layOut],
-  );
+  const scene = composeScene(welds, viewport, view, { prefix, featured, layOut });
 
   // The weld's panel shrinks the window and turns to other welds, and its pin must stay in view.
-  const revealFeatured = useStableCallback(() => {
+  const revealFeatured = useEffectEvent(() => {
     const place = featured && pinPlace(featured);
-    const room = shown.hasBar
+    const room = hasBar
       ? viewport.frame
       : { ...viewport.frame, height: seenHeight - ZOOM_CORNER.height };
     if (place && !behaviour.hasCrosshair) camera.reveal(viewport, place, room);
   });
-  useEffect(revealFeatured, [revealFeatured, viewport.frame.width, seenHeight, featuredId]);
+  useEffect(() => revealFeatured(), [viewport.frame.width, seenHeight, featuredId]);
 
   // This hint stays for as long as the sheet is crowded, so it takes only a corner that is free.
   const crowded = scene.hasDotsInView && !behaviour.hint && <Hint hint={CROWDED} />;
   return (
     <>
       <MapSurface
-        {...shown}
+        {...{ drawing, viewport, camera }}
         featuredId={featuredId}
         scene={scene}
         input={behaviour.input}

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -23,27 +23,25 @@ interface BoxDrag {
 export function useBoxDrag(onBox: (box: Box) => void): BoxDrag {
   const start = useSharedValue<Point | null>(null);
   const box = useSharedValue<Box | null>(null);
-  const gesture = useMemo((): OneFingerDrag => {
-    const touch = (finger: Point): void => {
-      'worklet';
-      start.set(finger);
-    };
-    const follow = (finger: Point): boolean => {
-      'worklet';
-      const from = start.get();
-      if (from) box.set(boxBetween(from, finger));
-      return from !== null;
-    };
-    const drop = (isWanted: boolean): void => {
-      'worklet';
-      const drawn = box.get();
-      start.set(null);
-      box.set(null);
-      if (drawn && isWanted) scheduleOnRN(onBox, drawn);
-    };
-    return { touch, follow, drop };
-  }, [start, box, onBox]);
-  return { box, gesture };
+
+  const touch = (finger: Point): void => {
+    'worklet';
+    start.set(finger);
+  };
+  const follow = (finger: Point): boolean => {
+    'worklet';
+    const from = start.get();
+    if (from) box.set(boxBetween(from, finger));
+    return from !== null;
+  };
+  const drop = (isWanted: boolean): void => {
+    'worklet';
+    const drawn = box.get();
+    start.set(null);
+    box.set(null);
+    if (drawn && isWanted) scheduleOnRN(onBox, drawn);
+  };
+  return { box, gesture: { touch, follow, drop } };
 }
 
 export function SelectionBox({ box }: Pick<BoxDrag, 'box'>): ReactElement {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { arrangePin } from '@/data/commands/welds/welds';
 import type { MapWeld } from '@/domain/map/map-weld';
@@ -27,12 +27,10 @@ export function useArranging(stored: MapWeld[]): Arranging {
   const [unread, setUnread] = useState<(Change & { over: MapWeld[] }) | null>(null);
   const [undoings, setUndoings] = useState<Change[]>([]);
 
-  const welds = useMemo(() => {
-    if (unread?.over !== stored) return stored;
-    return stored.map((weld) =>
-      weld.id === unread.id ? { ...weld, ...pinColumns(unread.to) } : weld,
-    );
-  }, [stored, unread]);
+  const welds =
+    unread?.over === stored
+      ? stored.map((weld) => (weld.id === unread.id ? { ...weld, ...pinColumns(unread.to) } : weld))
+      : stored;
 
   const save = async (change: Change): Promise<boolean> => {
     setUnread({ ...change, over: stored });

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import type { Id } from '@/domain/records';
@@ -22,24 +22,22 @@ export function useMapCard(): MapCard {
   const [openId, open] = useState<Id | null>(null);
   const [isWhole, setWhole] = useState(false);
   const [isWide, isShort] = [useIsWide(), useIsShort()];
-  const close = useCallback(() => {
+  const close = (): void => {
     open(null);
     setWhole(false);
-  }, []);
+  };
 
   useEffect(() => followInspectionQueue((from, to) => open((id) => (id === from ? to : id))), []);
 
   const isOpen = openId !== null;
-  useFocusEffect(
-    useCallback(() => {
-      if (!isOpen || Platform.OS !== 'android') return;
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        close();
-        return true;
-      });
-      return () => listener.remove();
-    }, [isOpen, close]),
-  );
+  useFocusEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => listener.remove();
+  });
 
   const place = isWide || isShort ? 'beside' : isWhole ? 'whole' : 'below';
   return { openId, place, open, close, resize: () => setWhole(!isWhole) };

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { listMatchingIds } from '@/data/queries/welds/map-welds';
 import type { MapWeld } from '@/domain/map/map-weld';
@@ -18,11 +18,6 @@ export function useMapFilter({ id, projectId }: Drawing, welds: MapWeld[]): MapF
   const { awaiting } = useLocalSearchParams<{ awaiting?: string }>();
   const [filter, setFilter] = useState<WeldFilter>({ awaiting });
   const matching = useReadKeepingLast(listMatchingIds, projectId, id, filter);
-  const isOn = isFiltering(filter);
-  const shown = useMemo(() => {
-    if (!isOn || !matching) return welds;
-    const ids = new Set(matching);
-    return welds.filter((weld) => ids.has(weld.id));
-  }, [welds, matching, isOn]);
-  return { filter, setFilter, shown };
+  const ids = isFiltering(filter) && matching && new Set(matching);
+  return { filter, setFilter, shown: ids ? welds.filter((weld) => ids.has(weld.id)) : welds };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -78,35 +78,31 @@ export function usePinDrag({ viewport, live, scene, part, onDrop }: Options): Pi
     handles.set(movable.map((each) => handleOf(each, scene.sheet)));
   }, [handles, scene, part]);
 
-  const gesture = useMemo((): PinDrag['gesture'] => {
-    const release = (id: Id, to: Point | null): void => {
-      if (to) onDrop(id, to);
-      setHeldId(null);
-    };
-    const touch = (finger: Point): void => {
-      'worklet';
-      grip.set(gripAt(handles.get(), sheetBox(viewport, live.get()), finger, part));
-    };
-    const follow = (finger: Point): boolean => {
-      'worklet';
-      const held = grip.get();
-      if (!held) return false;
-      const to = { x: finger.x + held.offset.x, y: finger.y + held.offset.y };
-      place.set(fractionAt(sheetBox(viewport, live.get()), to));
-      if (!held.isMoving) {
-        grip.set({ id: held.id, offset: held.offset, isMoving: true });
-        scheduleOnRN(setHeldId, held.id);
-      }
-      return true;
-    };
-    const drop = (isWanted: boolean): void => {
-      'worklet';
-      const held = grip.get();
-      grip.set(null);
-      if (held?.isMoving) scheduleOnRN(release, held.id, isWanted ? place.get() : null);
-    };
-    return { touch, follow, drop };
-  }, [viewport, live, part, onDrop, grip, handles, place]);
-
-  return useMemo(() => ({ heldId, part, place, gesture }), [heldId, part, place, gesture]);
+  const release = (id: Id, to: Point | null): void => {
+    if (to) onDrop(id, to);
+    setHeldId(null);
+  };
+  const touch = (finger: Point): void => {
+    'worklet';
+    grip.set(gripAt(handles.get(), sheetBox(viewport, live.get()), finger, part));
+  };
+  const follow = (finger: Point): boolean => {
+    'worklet';
+    const held = grip.get();
+    if (!held) return false;
+    const to = { x: finger.x + held.offset.x, y: finger.y + held.offset.y };
+    place.set(fractionAt(sheetBox(viewport, live.get()), to));
+    if (!held.isMoving) {
+      grip.set({ id: held.id, offset: held.offset, isMoving: true });
+      scheduleOnRN(setHeldId, held.id);
+    }
+    return true;
+  };
+  const drop = (isWanted: boolean): void => {
+    'worklet';
+    const held = grip.get();
+    grip.set(null);
+    if (held?.isMoving) scheduleOnRN(release, held.id, isWanted ? place.get() : null);
+  };
+  return { heldId, part, place, gesture: { touch, follow, drop } };
 }

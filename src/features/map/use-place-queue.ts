@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { placeWeld, type Placing } from '@/data/commands/welds/place-weld';
 import { listWeldsToTakeOn } from '@/data/queries/drawings/to-place';
@@ -28,21 +28,27 @@ export interface Placer {
   end(): void;
 }
 
+function withUnsaved(stored: MapWeld[], unsaved: Queued[], drawingId: Id): MapWeld[] {
+  if (unsaved.length === 0) return stored;
+  const changed = new Map(unsaved.map((weld) => [weld.id, weld]));
+  const here = [...changed.values()].filter((weld) => weld.drawingId === drawingId);
+  return [...stored.filter(({ id }) => !changed.has(id)), ...here];
+}
+
 /** The drawing's own welds with no pin come first, then those that are on no drawing. */
+function freshQueue(welds: MapWeld[], others: Queued[], unsaved: Queued[], drawingId: Id): Queue {
+  const own = welds
+    .filter((weld) => weld.pinX === null && !isCutOut(weld))
+    .map((weld) => ({ ...weld, drawingId }));
+  return queueOf([...own, ...others.filter(({ id }) => !unsaved.some((weld) => weld.id === id))]);
+}
+
 export function usePlaceQueue(drawingId: Id, stored: MapWeld[]): Placer {
   const store = useStore();
   const others = useRead(listWeldsToTakeOn, drawingId);
   const [unsaved, setUnsaved] = useState<Queued[]>([]);
-  const { welds, fresh } = useMemo(() => {
-    const changed = new Map(unsaved.map((weld) => [weld.id, weld]));
-    const isKept = ({ id }: MapWeld): boolean => !changed.has(id);
-    const here = [...changed.values()].filter((weld) => weld.drawingId === drawingId);
-    const all = changed.size > 0 ? [...stored.filter(isKept), ...here] : stored;
-    const own = all
-      .filter((weld) => weld.pinX === null && !isCutOut(weld))
-      .map((weld) => ({ ...weld, drawingId }));
-    return { welds: all, fresh: others && queueOf([...own, ...others.filter(isKept)]) };
-  }, [stored, others, unsaved, drawingId]);
+  const welds = withUnsaved(stored, unsaved, drawingId);
+  const fresh = others && freshQueue(welds, others, unsaved, drawingId);
   const [round, setRound] = useState<Queue>();
   // Two taps may arrive before one render, and the second must already mean the next weld.
   const latest = useRef<Queue>(undefined);

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -6,6 +6,7 @@ import { OVERSCAN } from './map-scene';
 import type { MapView, Viewport } from '@/ui/zoom/view';
 
 import type { Camera } from '@/ui/zoom/use-camera';
+import { useStableCallback } from '@/ui/use-stable-callback';
 
 const REST_MS = 120;
 const STALE_ZOOM = 2.5;
@@ -20,23 +21,20 @@ export function useRedrawAtRest({ live, isTouched, commit }: Camera, { fitted }:
   const waiting = useRef<{ view: MapView; timer: ReturnType<typeof setTimeout> }>(undefined);
   useEffect(() => () => clearTimeout(waiting.current?.timer), []);
 
-  const onRest = useCallback((): void => {
+  // React Compiler does not memoise what only Reanimated's hooks depend on.
+  const onRest = useStableCallback(() => {
     if (!waiting.current) return;
     const { view, timer } = waiting.current;
     waiting.current = undefined;
     clearTimeout(timer);
     drawn.set(view);
     commit(view);
-  }, [drawn, commit]);
-
-  const onMove = useCallback(
-    (view: MapView, isStale: boolean): void => {
-      clearTimeout(waiting.current?.timer);
-      waiting.current = { view, timer: setTimeout(onRest, REST_MS) };
-      if (isStale) onRest();
-    },
-    [onRest],
-  );
+  });
+  const onMove = useStableCallback((view: MapView, isStale: boolean): void => {
+    clearTimeout(waiting.current?.timer);
+    waiting.current = { view, timer: setTimeout(onRest, REST_MS) };
+    if (isStale) onRest();
+  });
 
   useAnimatedReaction(
     () => isTouched.get(),

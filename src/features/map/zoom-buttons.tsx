@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Scan from 'lucide-react-native/icons/scan';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Viewport } from '@/ui/zoom/view';
@@ -18,7 +18,7 @@ export const ZOOM_CORNER = {
   height: size.target + 2 * size.line + space.s + space.xs,
 };
 
-export const ZoomButtons = memo(function ZoomButtons({
+export function ZoomButtons({
   viewport,
   camera,
 }: {
@@ -42,7 +42,7 @@ export const ZoomButtons = memo(function ZoomButtons({
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   group: {

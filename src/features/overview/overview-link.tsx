@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { WorkLeft } from '@/data/queries/overview/overview';
 import type { Id } from '@/domain/records';
@@ -11,7 +11,7 @@ import { Text } from '@/ui/text';
 import { StatusTally } from '@/app-kit/labels/status-tally';
 
 /** The project at a glance, at the head of its first tab. */
-export const OverviewLink = memo(function OverviewLink({
+export function OverviewLink({
   projectId,
   work,
 }: {
@@ -42,4 +42,4 @@ export const OverviewLink = memo(function OverviewLink({
       <StatusTally tally={work.tally} />
     </ListRow>
   );
-});
+}

@@ -1,9 +1,9 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import {
   FlatList,
-  PixelRatio,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
   type NativeScrollEvent,
 } from 'react-native';
@@ -29,6 +29,7 @@ interface Props {
 }
 
 export function PageList({ pdf, pages, room }: Props): ReactElement {
+  const { scale } = useWindowDimensions();
   const [zoom, setZoom] = useState(1);
   const [pageNumber, setPageNumber] = useState(1);
   const list = useRef<FlatList<Slot>>(null);
@@ -37,8 +38,8 @@ export function PageList({ pdf, pages, room }: Props): ReactElement {
   const columnWidth = Math.min(room.width, size.wideWindow) * zoom;
   const listWidth = Math.max(room.width, columnWidth);
   const pageWidth = columnWidth - 2 * space.s;
-  const slots = useMemo(() => slotsOf(pages, pageWidth, space.s), [pages, pageWidth]);
-  const density = Math.min(PixelRatio.get(), MOST_PIXELS_ACROSS / pageWidth);
+  const slots = slotsOf(pages, pageWidth, space.s);
+  const density = Math.min(scale, MOST_PIXELS_ACROSS / pageWidth);
 
   // The place being read. Until a new size is laid out, scroll events say nothing about it.
   const reading = useRef({ place: 1, across: 0, slots });

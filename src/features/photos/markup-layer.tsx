@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -12,11 +12,7 @@ interface Props {
 }
 
 /** Lies over a photo that covers the same box, and is cropped as that is. */
-export const MarkupLayer = memo(function MarkupLayer({
-  marks,
-  widthPx,
-  heightPx,
-}: Props): ReactElement | null {
+export function MarkupLayer({ marks, widthPx, heightPx }: Props): ReactElement | null {
   if (marks.length === 0) return null;
   const shape = { width: widthPx, height: heightPx };
   const { width, height } = markupSize(shape);
@@ -42,6 +38,6 @@ export const MarkupLayer = memo(function MarkupLayer({
       </Svg>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ layer: { overflow: 'hidden', pointerEvents: 'none' } });

@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -64,10 +64,7 @@ function OpenPhoto({ photo, index, count, onShow, onMarkUp }: OpenProps): ReactE
   const [camera] = useCamera();
   const [frame, setFrame] = useState<Size | null>(null);
   const { widthPx, heightPx, caption, takenAt } = photo;
-  const viewport = useMemo(
-    () => frame && viewportFor(frame, { width: widthPx, height: heightPx }),
-    [frame, widthPx, heightPx],
-  );
+  const viewport = frame && viewportFor(frame, { width: widthPx, height: heightPx });
   const [showsMarkup, showMarkup] = useState(true);
   const marking = useMarking(photo.markup, (marks) => onMarkUp?.(index, marks));
   const { pen } = marking;

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -42,25 +42,22 @@ export function usePen(
   });
 
   const hasPen = pen !== null;
-  const gesture = useMemo(
-    (): OneFingerDrag => ({
-      touch(finger) {
-        'worklet';
-        start.set(hasPen ? fractionAt(sheetBox(viewport, live.get()), finger) : null);
-      },
-      follow(finger) {
-        'worklet';
-        const from = start.get();
-        if (from) scheduleOnRN(extend, from, fractionAt(sheetBox(viewport, live.get()), finger));
-        return from !== null;
-      },
-      drop(isWanted) {
-        'worklet';
-        if (start.get()) scheduleOnRN(end, isWanted);
-        start.set(null);
-      },
-    }),
-    [hasPen, viewport, live, start, extend, end],
-  );
+  const gesture: OneFingerDrag = {
+    touch(finger) {
+      'worklet';
+      start.set(hasPen ? fractionAt(sheetBox(viewport, live.get()), finger) : null);
+    },
+    follow(finger) {
+      'worklet';
+      const from = start.get();
+      if (from) scheduleOnRN(extend, from, fractionAt(sheetBox(viewport, live.get()), finger));
+      return from !== null;
+    },
+    drop(isWanted) {
+      'worklet';
+      if (start.get()) scheduleOnRN(end, isWanted);
+      start.set(null);
+    },
+  };
   return { draft, gesture };
 }

@@ -70,14 +70,17 @@ export function usePhotoIntake<Values extends WithPhotos>(
     setFailures(next);
   }
 
+  async function addToForm(job: Job): Promise<void> {
+    const files = await stagePhoto(store, pictures, job.file);
+    hold(files.path, files.smallPath);
+    const photo = { ...files, takenAt: files.takenAt ?? job.shotAt, caption: '', markup: [] };
+    form.setValue('photos', [...form.getValues('photos'), photo], { shouldDirty: true });
+  }
+
   async function process(job: Job): Promise<void> {
     let kept: Job | null = null;
     try {
-      if (!line.current.isOpen) return;
-      const files = await stagePhoto(store, pictures, job.file);
-      hold(files.path, files.smallPath);
-      const photo = { ...files, takenAt: files.takenAt ?? job.shotAt, caption: '', markup: [] };
-      form.setValue('photos', [...form.getValues('photos'), photo], { shouldDirty: true });
+      if (line.current.isOpen) await addToForm(job);
     } catch (error) {
       const isBadFile = error instanceof Refusal;
       if (!isBadFile && line.current.isOpen) kept = job;
@@ -85,10 +88,9 @@ export function usePhotoIntake<Values extends WithPhotos>(
         ? error.message
         : `“${job.file.name}” was not added. ${describeFailure(error)}`;
       showFailures([...line.current.failures, { message, kept }]);
-    } finally {
-      setWaiting((count) => count - 1);
-      if (!kept) void job.file.release();
     }
+    setWaiting((count) => count - 1);
+    if (!kept) void job.file.release();
   }
 
   function enqueue(jobs: Job[]): void {

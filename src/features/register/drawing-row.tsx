@@ -31,6 +31,7 @@ interface Props {
   tally: Tally | undefined;
 }
 
+/** In `memo`, since the list calls `renderItem` for every row as it scrolls. */
 export const DrawingRow = memo(function DrawingRow({
   drawing,
   past = [],

@@ -1,6 +1,6 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { getRegister } from '@/data/queries/overview/register';
@@ -23,11 +23,7 @@ import { ImportAction } from '../drawings/import-action';
 const A_FEW_SCREENS = { initialNumToRender: 5, maxToRenderPerBatch: 3, windowSize: 3 };
 
 /** The drawing register. */
-export const DrawingsTab = memo(function DrawingsTab({
-  projectId,
-}: {
-  projectId: Id;
-}): ReactElement | null {
+export function DrawingsTab({ projectId }: { projectId: Id }): ReactElement | null {
   const register = useReadKeepingLast(getRegister, projectId, useToday());
   const [isOrdering, setOrdering] = useState(false);
   if (!register) return null;
@@ -72,4 +68,4 @@ export const DrawingsTab = memo(function DrawingsTab({
       />
     </BarLayout>
   );
-});
+}

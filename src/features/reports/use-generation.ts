@@ -33,17 +33,18 @@ export function useGeneration(projectId: Id, onDone: (draftId: Id) => void): Gen
   async function run(choices: ReportChoices, signal: AbortSignal): Promise<void> {
     setFailure(null);
     setStep({ label: 'Reading the records' });
-    try {
-      const draftId = await makeReport(store, projectId, choices, {
-        loadFont: loadReportFont,
-        confirmUnprintable,
-        signal,
-        onProgress: (fraction, label) => signal.aborted || setStep({ label, fraction }),
+    await makeReport(store, projectId, choices, {
+      loadFont: loadReportFont,
+      confirmUnprintable,
+      signal,
+      onProgress: (fraction, label) => signal.aborted || setStep({ label, fraction }),
+    })
+      .then((draftId) => {
+        if (draftId && !signal.aborted) onDone(draftId);
+      })
+      .catch((error: unknown) => {
+        if (!signal.aborted) setFailure(describeFailure(error));
       });
-      if (draftId && !signal.aborted) onDone(draftId);
-    } catch (error) {
-      if (!signal.aborted) setFailure(describeFailure(error));
-    }
     running.current = null;
     setStep(null);
   }

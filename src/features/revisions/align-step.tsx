@@ -1,12 +1,17 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { alignmentOf, haveSameShape, swapped, type PointMatch } from '@/domain/revisions/alignment';
 import { judgeMatch, trialOf } from '@/domain/revisions/match-check';
 import { pinPlace } from '@/domain/pins/pin-arrangement';
-import type { Drawing } from '@/domain/records';
-import { outcomeOf, outcomeWords, seemsOutOfLine } from '@/domain/revisions/revision-outcome';
+import type { Drawing, Weld } from '@/domain/records';
+import {
+  outcomeOf,
+  outcomeWords,
+  seemsOutOfLine,
+  type Outcome,
+} from '@/domain/revisions/revision-outcome';
 import { drawingReference } from '@/domain/records/wording';
 import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
@@ -19,7 +24,7 @@ import { toast } from '@/ui/toast';
 import { useAction } from '@/app-kit/actions/use-action';
 import { SheetComparison } from './sheet-comparison';
 import type { ShownSheet } from './sheet-view';
-import { useDifferences } from './use-differences';
+import { useDifferences, type SheetPair } from './use-differences';
 
 const UNMATCHED = {
   notice: 'The sheets do not line up at the pins. Match two points, and the pins will follow.',
@@ -39,6 +44,18 @@ interface Props {
   onSave: () => Promise<void>;
 }
 
+function alignedPair(
+  { drawing, welds }: ShownSheet,
+  newer: Drawing,
+  match: PointMatch | null,
+): SheetPair & { outcome: Outcome<Weld> } {
+  const alignment = alignmentOf(drawing, newer, match);
+  const outcome = outcomeOf(welds, alignment);
+  const pins = welds.flatMap((weld) => pinPlace(weld) ?? []);
+  const trial = match ? trialOf(drawing, newer, match, pins) : undefined;
+  return { older: drawing, newer, alignment, trial, welds: outcome.following, outcome };
+}
+
 /** Shows the new sheet over the old, with every pin where saving would put it. */
 export function AlignStep({
   older,
@@ -48,17 +65,9 @@ export function AlignStep({
   onCorrect,
   onSave,
 }: Props): ReactElement {
-  const { outcome, pair } = useMemo(() => {
-    const alignment = alignmentOf(older.drawing, newer, match);
-    const outcome = outcomeOf(older.welds, alignment);
-    const pins = older.welds.flatMap((weld) => pinPlace(weld) ?? []);
-    const trial = match ? trialOf(older.drawing, newer, match, pins) : undefined;
-    return {
-      outcome,
-      pair: { older: older.drawing, newer, alignment, trial, welds: outcome.following },
-    };
-  }, [older.drawing, older.welds, newer, match]);
+  const pair = alignedPair(older, newer, match);
   const differences = useDifferences(pair);
+  const { outcome } = pair;
 
   const verdict = judgeMatch(differences.fits ?? []);
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { getDrawing } from '@/data/queries/drawings/drawings';
 import { listPastRevisions, listWeldsOnRevision } from '@/data/queries/drawings/revisions';
@@ -70,15 +70,12 @@ interface Props {
 
 function Superseded({ then, now, past, all }: Props): ReactElement {
   const newer = now.drawing;
-  const pair = useMemo(
-    () => ({
-      older: past,
-      newer,
-      alignment: alignmentToCurrent(past, all),
-      welds: [],
-    }),
-    [past, all, newer],
-  );
+  const pair = {
+    older: past,
+    newer,
+    alignment: alignmentToCurrent(past, all),
+    welds: [],
+  };
   const differences = useDifferences(pair);
   return (
     <SheetComparison

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useRef, useState, type ReactElement } from 'react';
+import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { addRevision } from '@/data/commands/drawings/revisions';
 import type { PointMatch } from '@/domain/revisions/alignment';
@@ -49,10 +49,7 @@ export function RevisionSteps({
   const [step, setStep] = useState<'label' | 'align' | 'match'>('label');
   const [revision, setRevision] = useState('');
   const [match, setMatch] = useState(resumed?.match ?? null);
-  const newer = useMemo(
-    () => staging.sheet && { ...drawing, ...staging.sheet, revision },
-    [drawing, staging.sheet, revision],
-  );
+  const newer = staging.sheet && { ...drawing, ...staging.sheet, revision };
 
   const isSaved = useRef(false);
   const stepBack = {
@@ -61,7 +58,8 @@ export function RevisionSteps({
     match: () => setStep('align'),
   }[step];
   const typed = useWatch({ control: form.control, name: 'revision' });
-  const isChanged = match !== null || typed !== form.formState.defaultValues?.revision;
+  const { defaultValues } = useFormState({ control: form.control });
+  const isChanged = match !== null || typed !== defaultValues?.revision;
   useLeaveGuard(isChanged, isSaved, stepBack);
   const saving = useStepsDraft(
     { drawingId: drawing.id, revision: typed, sheet: staging.sheet, match } satisfies RevisionDraft,

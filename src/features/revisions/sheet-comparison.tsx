@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { carryOnto, inverseOf, type Alignment } from '@/domain/revisions/alignment';
 import { revisionName } from '@/domain/revisions/revisions';
@@ -36,10 +36,7 @@ export function SheetComparison({
   const [hasPins, setHasPins] = useState(true);
   const [camera, view] = useCamera();
   const { path, failure } = differences;
-  const overlaid = useMemo(
-    () => (path ? { ...newer.drawing, imagePath: path, pdfPath: null } : newer.drawing),
-    [newer.drawing, path],
-  );
+  const overlaid = path ? { ...newer.drawing, imagePath: path, pdfPath: null } : newer.drawing;
   const shown = { older, newer, changes: { ...newer, drawing: overlaid } }[tab];
 
   function goTo(next: Tab): void {
@@ -52,7 +49,6 @@ export function SheetComparison({
 
   const strip = (
     <>
-      {' '}
       <Tabs
         tabs={{
           older: revisionName(older.drawing),

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { MapView } from '@/ui/zoom/view';
 import { sharedPrefix } from '@/domain/pins/pin-text';
@@ -26,6 +26,6 @@ interface Props extends ShownSheet {
 
 /** The map's window on a sheet whose pins cannot be changed. */
 export function SheetView(props: Props): ReactElement {
-  const prefix = useMemo(() => sharedPrefix(props.welds.map(({ code }) => code)), [props.welds]);
+  const prefix = sharedPrefix(props.welds.map(({ code }) => code));
   return <MapWindow {...props} prefix={prefix} featured={undefined} hasBar />;
 }

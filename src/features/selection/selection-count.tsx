@@ -1,11 +1,10 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Id } from '@/domain/records';
 import { layout } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
-import { useStableCallback } from '@/ui/use-stable-callback';
 
 import { showFailure } from '@/app-kit/actions/use-action';
 import type { Selection } from './use-selection';
@@ -19,14 +18,14 @@ interface Props {
 export function SelectionCount({ selection, listAll }: Props): ReactElement {
   const { ids } = selection;
   const [run, setRun] = useState<{ ends: Selection['ids']; ids: readonly Id[] }>();
-  const list = useStableCallback(async () => listAll());
+  const list = useEffectEvent(async () => listAll());
   useEffect(() => {
     if (ids?.size !== 2) return;
     list().then((all) => {
       const [first = -1, last = -1] = [...ids].map((id) => all.indexOf(id)).sort((a, b) => a - b);
       setRun({ ends: ids, ids: first < 0 ? [] : all.slice(first, last + 1) });
     }, showFailure);
-  }, [ids, list]);
+  }, [ids]);
 
   const between = run?.ends === ids ? run.ids.length - 2 : 0;
   const offer = `Add ${between} between`;

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import type { Id } from '@/domain/records';
 
@@ -14,19 +14,19 @@ export interface Selection {
 
 export function useSelection(): Selection {
   const [ids, setIds] = useState<ReadonlySet<Id> | null>(null);
-  const set = useCallback((next: Iterable<Id> | null) => setIds(next && new Set(next)), []);
-  const toggle = useCallback((id: Id) => {
+  const set = (next: Iterable<Id> | null): void => setIds(next && new Set(next));
+  const toggle = (id: Id): void => {
     setIds((before) => {
       const after = new Set(before);
       if (!after.delete(id)) after.add(id);
       return after;
     });
-  }, []);
-  const keepOnly = useCallback((shown: readonly Id[]) => {
+  };
+  const keepOnly = (shown: readonly Id[]): void => {
     setIds((before) => {
       const kept = shown.filter((id) => before?.has(id));
       return before && kept.length < before.size ? new Set(kept) : before;
     });
-  }, []);
+  };
   return { ids, set, toggle, keepOnly };
 }

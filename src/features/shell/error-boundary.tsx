@@ -1,5 +1,5 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { rootMessage } from '@/lib/failures';
 import { restart } from '@/platform/restart';
@@ -35,7 +35,7 @@ const FORM_ADVICE =
 
 export function ErrorBoundary({ error }: ErrorBoundaryProps): ReactElement {
   useSplashUntil(true);
-  const hasForm = hasOpenDraft();
+  const [hasForm] = useState(hasOpenDraft);
   return (
     <RecoveryScreen
       title="Something went wrong"

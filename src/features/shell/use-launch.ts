@@ -42,14 +42,17 @@ async function launch(onBusy: () => void): Promise<Launched> {
 // Outlives the layout, which mounts again after an error: the database opens once.
 let launching: Promise<Launched> | undefined;
 
+const launchOnce = (onBusy: () => void): Promise<Launched> => (launching ??= launch(onBusy));
+
 export const launched = (): Promise<Launched> | undefined => launching;
 
 /** Opens the records. Undefined until there is something to show. */
 export function useLaunch(): Launch | undefined {
   const [state, setState] = useState<Launch>();
   useEffect(() => {
-    launching ??= launch(() => setState({ problem: OTHER_TAB }));
-    launching.then(setState, (error: unknown) => setState({ problem: launchProblemOf(error) }));
+    launchOnce(() => setState({ problem: OTHER_TAB })).then(setState, (error: unknown) =>
+      setState({ problem: launchProblemOf(error) }),
+    );
   }, []);
   return state;
 }

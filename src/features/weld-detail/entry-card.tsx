@@ -2,7 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatInstant } from '@/lib/dates';
@@ -35,11 +35,7 @@ interface Props {
   remark: string;
 }
 
-export const EntryCard = memo(function EntryCard({
-  entry,
-  weldersNow,
-  remark,
-}: Props): ReactElement {
+export function EntryCard({ entry, weldersNow, remark }: Props): ReactElement {
   const store = useStore();
   const kind = ENTRY_KIND_NAMES[entry.kind];
   const welders = weldersText(entry.welders);
@@ -115,7 +111,7 @@ export const EntryCard = memo(function EntryCard({
       <EarlierValues entry={entry} />
     </Stack>
   );
-});
+}
 
 const styles = StyleSheet.create({
   // A narrow screen breaks the line before the date, not inside it.

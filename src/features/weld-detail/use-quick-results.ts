@@ -3,6 +3,7 @@ import { useState, useSyncExternalStore } from 'react';
 
 import { useStore } from '@/app-kit/queries/store-context';
 import { showFailure } from '@/app-kit/actions/use-action';
+import type { MapWeld } from '@/domain/map/map-weld';
 import { createQuickResults, type QuickResult, type QuickResults } from './quick-results';
 
 /** For as long as the screen lasts. */
@@ -17,3 +18,16 @@ export function useQuickResults(): QuickResults {
 
 export const useLatestResults = (results: QuickResults): Readonly<Record<string, QuickResult>> =>
   useSyncExternalStore(results.subscribe, results.latest);
+
+/** With the statuses of the results that have not been read back yet. */
+export function useWeldsWithResults(
+  stored: MapWeld[] | undefined,
+  results: QuickResults,
+): MapWeld[] | undefined {
+  const latest = useLatestResults(results);
+  if (!Object.values(latest).some(({ summary }) => summary)) return stored;
+  return stored?.map((weld) => {
+    const summary = latest[weld.id]?.summary;
+    return summary ? { ...weld, ...summary } : weld;
+  });
+}

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { deleteWeld } from '@/data/commands/welds/welds';
 import type { WeldDetail } from '@/data/queries/weld-detail';
-import { dayOf, formatDate } from '@/lib/dates';
+import { formatDate } from '@/lib/dates';
 import { DISCLAIMER } from '@/domain/statuses/fixed-statuses';
 import { currentResults, openFollowUps } from '@/domain/statuses/stage-results';
 import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
@@ -19,6 +19,7 @@ import { TitleBlock } from '@/ui/title-block';
 import { Timeline } from './timeline';
 import { useStore } from '@/app-kit/queries/store-context';
 import { useAction } from '@/app-kit/actions/use-action';
+import { useToday } from '@/app-kit/queries/use-today';
 import { CutOutButton, Lineage } from './lineage';
 import { WeldAmendments } from './weld-amendments';
 import { SetStatusButton } from './set-status-button';
@@ -30,15 +31,10 @@ interface Props {
 }
 
 /** Weld detail below its card: the history, then the facts. */
-export const WeldRecord = memo(function WeldRecord({
-  detail,
-  onDeleted,
-  isOnMap,
-}: Props): ReactElement {
+export function WeldRecord({ detail, onDeleted, isOnMap }: Props): ReactElement {
   const store = useStore();
   const { weld, history, drawing, amendments, rules } = detail;
-  const current = currentResults(history, rules.openStatusIds);
-  const today = dayOf(store.now());
+  const today = useToday();
 
   const remove = useAction(async () => {
     const count = history.entries.length;
@@ -52,6 +48,7 @@ export const WeldRecord = memo(function WeldRecord({
     onDeleted();
   });
 
+  const current = currentResults(history, rules.openStatusIds);
   const isPinned = weld.pinX !== null;
   return (
     <>
@@ -97,4 +94,4 @@ export const WeldRecord = memo(function WeldRecord({
       <Button kind="danger" label="Delete weld" onPress={remove} style={layout.apart} />
     </>
   );
-});
+}

@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import type { Id } from '@/domain/records';
 import { useIsWide } from '@/ui/use-is-wide';
-import { useStableCallback } from '@/ui/use-stable-callback';
 
 interface OpenWeld {
   /** The weld that is open beside the map or the list. */
@@ -18,8 +17,7 @@ export function useOpenWeld(): OpenWeld {
   const isWide = useIsWide();
   // In the address, so that "Save and next" can turn it.
   const { weldId } = useLocalSearchParams<{ weldId?: Id }>();
-  const open = useStableCallback((id: Id) =>
-    isWide ? router.setParams({ weldId: id }) : router.navigate(`/welds/${id}`),
-  );
+  const open = (id: Id): void =>
+    isWide ? router.setParams({ weldId: id }) : router.navigate(`/welds/${id}`);
   return { besideId: isWide ? weldId : undefined, open, close };
 }

@@ -29,6 +29,7 @@ interface Props {
 export function WeldFilterBar({ projectId, base, filter, wraps, onChange }: Props): ReactElement {
   const { search = '', statusIds = [], awaiting } = filter;
   const lines = useStatuses().lines;
+  const isOneLine = useIsShort() && !wraps;
   // The welds that match come first.
   const counted = useDeferredValue(search);
   const counts =
@@ -68,8 +69,6 @@ export function WeldFilterBar({ projectId, base, filter, wraps, onChange }: Prop
   ));
   const chips = [...(base.statusIds ? [] : statusChips), ...(base.awaiting ? [] : stageChips)];
 
-  const isOneLine = useIsShort() && !wraps;
-
   return (
     <Stack gap="s" style={[styles.bar, isOneLine && styles.oneLine]}>
       <View style={isOneLine && styles.search}>
@@ -93,6 +92,7 @@ interface ChipProps {
   onPress: (id: Id) => void;
 }
 
+/** In `memo`, since each key that is typed makes the list of chips anew. */
 const StatusChip = memo(function StatusChip({ status, onPress, ...chip }: ChipProps): ReactElement {
   return (
     <Chip

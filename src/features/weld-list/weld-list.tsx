@@ -1,5 +1,5 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listWeldIds, listWeldRows } from '@/data/queries/welds/filtered-welds';
@@ -52,13 +52,12 @@ export function WeldList({
   const selection = useSelection();
   const { besideId: openId, open: openWeld, close } = useOpenWeld();
 
-  const setFilter = useStableCallback((next: WeldFilter) =>
-    setView({ own: next, most: FIRST_PAGE }),
-  );
-  const showMore = useStableCallback(() => {
-    if (welds?.length === most) setView({ own, most: most * 2 });
-  });
+  const setFilter = (next: WeldFilter): void => setView({ own: next, most: FIRST_PAGE });
+  const showMore = (): void => {
+    if (welds?.length === most) setView((view) => ({ ...view, most: most * 2 }));
+  };
   const listAll = (): Promise<Id[]> => store.read((db) => listWeldIds(db, projectId, filter));
+  // These two read the filter, and the rows must not be drawn again for each key that is typed.
   const open = useStableCallback((id: Id) => {
     openWeld(id);
     startInspectionQueue([]);
@@ -67,28 +66,21 @@ export function WeldList({
   });
 
   const getFilter = useStableCallback(() => filter);
-  const head = useMemo(
-    () => <LogButtons projectId={projectId} getFilter={getFilter} onImport={onImport} />,
-    [projectId, getFilter, onImport],
-  );
+  const head = <LogButtons projectId={projectId} getFilter={getFilter} onImport={onImport} />;
   const isEmpty = welds?.length === 0 && !isFiltering(filter);
   const isNarrowed = isFiltering(own);
-  const empty = useMemo(
-    () =>
-      isEmpty ? (
-        <EmptyState
-          icon={ListChecks}
-          title="No welds yet"
-          advice="Open a drawing and press and hold on a joint to pin a weld there, or import the contractor’s weld log."
-        />
-      ) : !isNarrowed ? (
-        <EmptyState title="None left" advice="No weld belongs in this list now." />
-      ) : (
-        <EmptyState title="No weld matches" advice="Try another search or status.">
-          <Button label="Show all welds" onPress={() => setFilter(NO_FILTER)} />
-        </EmptyState>
-      ),
-    [isEmpty, isNarrowed, setFilter],
+  const empty = isEmpty ? (
+    <EmptyState
+      icon={ListChecks}
+      title="No welds yet"
+      advice="Open a drawing and press and hold on a joint to pin a weld there, or import the contractor’s weld log."
+    />
+  ) : !isNarrowed ? (
+    <EmptyState title="None left" advice="No weld belongs in this list now." />
+  ) : (
+    <EmptyState title="No weld matches" advice="Try another search or status.">
+      <Button label="Show all welds" onPress={() => setFilter(NO_FILTER)} />
+    </EmptyState>
   );
 
   if (!welds) return null;

@@ -36,6 +36,7 @@ function detailOf(weld: ListedWeld): string {
   return joinParts(place, welders[0] && `Welder\u00a0${weldersText(welders)}`);
 }
 
+/** In `memo`, since the list calls `renderItem` for every row whenever its data changes. */
 export const WeldRow = memo(function WeldRow({
   weld,
   isOpen,

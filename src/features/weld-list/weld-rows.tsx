@@ -1,4 +1,4 @@
-import { memo, useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { ListedWeld } from '@/data/queries/welds/filtered-welds';
 import type { Id } from '@/domain/records';
@@ -24,7 +24,7 @@ const A_SCREEN_AT_ONCE = { initialDrawBatchSize: 8 };
 const idOf = ({ id }: ListedWeld): Id => id;
 
 /** Each drawing of the list measures its rows, so it stays as it is while a key is typed. */
-export const WeldRows = memo(function WeldRows({
+export function WeldRows({
   welds,
   openId,
   selectedIds,
@@ -33,16 +33,13 @@ export const WeldRows = memo(function WeldRows({
   head,
   empty,
 }: Props): ReactElement {
-  const renderRow = useCallback(
-    ({ item }: { item: ListedWeld }) => (
-      <WeldRow
-        weld={item}
-        isOpen={item.id === openId}
-        isSelected={selectedIds?.has(item.id)}
-        onPress={onPress}
-      />
-    ),
-    [openId, selectedIds, onPress],
+  const renderRow = ({ item }: { item: ListedWeld }): ReactElement => (
+    <WeldRow
+      weld={item}
+      isOpen={item.id === openId}
+      isSelected={selectedIds?.has(item.id)}
+      onPress={onPress}
+    />
   );
   return (
     <LongList
@@ -60,4 +57,4 @@ export const WeldRows = memo(function WeldRows({
       ListEmptyComponent={empty}
     />
   );
-});
+}

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import type { Project } from '@/domain/records';
 import { Button } from '@/ui/button';
 import { layout } from '@/ui/layout';
-import { useStableCallback } from '@/ui/use-stable-callback';
 
 import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
 import type { UndoOffer } from '@/app-kit/undo/undo-offer';
@@ -18,7 +17,7 @@ export function WeldsTab({ project, undo }: { project: Project; undo: UndoOffer 
     withinLimit({ limit: 'welds', projectId: project.id }, () =>
       router.navigate(`/projects/${project.id}/new-weld`),
     );
-  const importLog = useStableCallback(() => startLogImport(project.id, undo.offer));
+  const importLog = (): void => startLogImport(project.id, undo.offer);
   return (
     <WeldList
       projectId={project.id}

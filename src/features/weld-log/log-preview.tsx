@@ -56,32 +56,35 @@ export function LogPreview({ projectId, log, onDone }: Props): ReactElement {
   // Statuses lead, unless they depend on questions. Decided once, so that no answer moves under the finger.
   const [asksFirst] = useState(openQuestions > 0 || !hasIdColumn(layout));
 
+  async function runImport(signal: AbortSignal): Promise<void> {
+    const onProgress = (fraction: number): void => bar.current?.(fraction);
+
+    if (reading.welds.length > 0) {
+      const columns = layout.isCorrected ? layout.columns : undefined;
+      const mapping = { columns, meanings: choices.meanings };
+      await saveMapping(store, headingsKey(layout.header), mapping);
+    }
+    const { added, changed, undo } = await importLog(
+      store,
+      projectId,
+      { plan, fileName: log.fileName },
+      progressOf({ signal, onProgress }),
+    );
+    const message = joinParts(
+      added > 0 && `${countOf(added, 'weld')} added`,
+      changed > 0 && `${countOf(changed, 'weld')} changed`,
+    );
+    onDone(message ? { message, undo } : null);
+  }
+
   const finish = useAction(async () => {
     const controller = new AbortController();
-    const onProgress = (fraction: number): void => bar.current?.(fraction);
     setRunning(controller);
-    try {
-      if (reading.welds.length > 0) {
-        const columns = layout.isCorrected ? layout.columns : undefined;
-        const mapping = { columns, meanings: choices.meanings };
-        await saveMapping(store, headingsKey(layout.header), mapping);
-      }
-      const { added, changed, undo } = await importLog(
-        store,
-        projectId,
-        { plan, fileName: log.fileName },
-        progressOf({ signal: controller.signal, onProgress }),
-      );
-      const message = joinParts(
-        added > 0 && `${countOf(added, 'weld')} added`,
-        changed > 0 && `${countOf(changed, 'weld')} changed`,
-      );
-      onDone(message ? { message, undo } : null);
-    } catch (error) {
-      if (!controller.signal.aborted) throw error;
-    } finally {
-      setRunning(undefined);
-    }
+    await runImport(controller.signal)
+      .catch((error: unknown) => {
+        if (!controller.signal.aborted) throw error;
+      })
+      .finally(() => setRunning(undefined));
   });
 
   const actions = running ? (

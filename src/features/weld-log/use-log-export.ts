@@ -21,6 +21,9 @@ const MIME_TYPES: Record<LogFormat, string> = {
   csv: 'text/csv',
 };
 
+const loadSpreadsheetCode = (): Promise<typeof import('./spreadsheet-code')> =>
+  import('./spreadsheet-code');
+
 export function useLogExport(projectId: Id): {
   start(format: LogFormat, filter: WeldFilter): void;
 } {
@@ -29,7 +32,7 @@ export function useLogExport(projectId: Id): {
     const made = await runLongJob('Exporting the weld log', async (watch) => {
       const progress = progressOf(watch);
       const [{ exportLog }, snapshot] = await Promise.all([
-        import('./spreadsheet-code'),
+        loadSpreadsheetCode(),
         store.read((db) => getLogSnapshot(db, projectId, filter, subProgress(progress, 0, 0.3))),
       ]);
       const bytes = await exportLog(snapshot, format, subProgress(progress, 0.3, 1));

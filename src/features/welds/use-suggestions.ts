@@ -15,8 +15,8 @@ export const useRecentFacts = (projectId: Id): WeldFacts[] | undefined =>
 
 /** For each fact: what the project's newest welds have, then its pick-list. */
 export function useSuggestions(projectId: Id): Suggest {
-  const recent = useRecentFacts(projectId) ?? [];
   const { pickLists } = useLabels();
+  const recent = useRecentFacts(projectId) ?? [];
   return (fact) => {
     const used = recent.flatMap((weld) =>
       fact === 'welders' ? weld.welders.map(({ id }) => id) : (weld[fact] ?? []),

@@ -90,13 +90,13 @@ function WeldForm({ title, projectId, initial, pin, save }: Props): ReactElement
 
   async function saveWeld(values: WeldInput, store: Store): Promise<string | null> {
     const isMoved = values.drawingId !== form.formState.defaultValues?.drawingId;
-    try {
-      const id = await save(values, store, pin && !isMoved ? pin : undefined);
-      return isMoved && values.drawingId ? `/drawings/${values.drawingId}?place=${id}` : null;
-    } catch (error) {
-      setOnAnotherDrawing(error instanceof DuplicateWeldId && error.isOnAnotherDrawing);
-      throw error;
-    }
+    const id = await save(values, store, pin && !isMoved ? pin : undefined).catch(
+      (error: unknown) => {
+        setOnAnotherDrawing(error instanceof DuplicateWeldId && error.isOnAnotherDrawing);
+        throw error;
+      },
+    );
+    return isMoved && values.drawingId ? `/drawings/${values.drawingId}?place=${id}` : null;
   }
 
   const allowRepeats = useAction(async () => {

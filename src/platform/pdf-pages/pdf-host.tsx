@@ -10,13 +10,15 @@ const WEB_VIEW = {
   onRenderProcessGone: dispatcher.loseEngine,
 };
 
+const loadEngine = (): Promise<{ default: typeof PdfEngine }> => import('./pdf-engine');
+
 /** Mounted once, in the root layout. It loads the engine, and keeps it only while a file is open. */
 export function PdfHost(): ReactElement | null {
   const engineId = useSyncExternalStore(dispatcher.subscribe, dispatcher.wantedEngine);
   const [Engine, setEngine] = useState<typeof PdfEngine>();
   useEffect(() => {
     if (engineId === null) return;
-    import('./pdf-engine').then(
+    loadEngine().then(
       (loaded) => {
         setEngine(() => loaded.default);
         dispatcher.expectStart(engineId);

@@ -2,7 +2,7 @@
 
 import { toBase64 } from '@exodus/bytes/base64.js';
 import type { DOMProps } from 'expo/dom';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { jpegOnWhite } from './canvas';
 
@@ -38,12 +38,13 @@ async function flatten({ quality, read, write }: Props): Promise<void> {
 
 /** Lays one PNG on white, which a phone's image manipulator cannot do. */
 export default function WhiteCanvas(props: Props): null {
-  useEffect(() => {
+  const start = useEffectEvent(() => {
     flatten(props).then(
       () => props.finish(null),
       (error: Error) => props.finish(error.message),
     );
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- mounted once per picture
-  }, []);
+  });
+  // It is mounted once for each picture.
+  useEffect(() => start(), []);
   return null;
 }

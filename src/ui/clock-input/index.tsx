@@ -39,6 +39,11 @@ export function ClockInput({ label, mode, value, onChange }: ClockInputProps): R
   const close = (): void => setPicked(null);
   const shown = value === '' ? 'Not set' : mode === 'date' ? formatDate(value) : value;
 
+  function accept(date: Date): void {
+    close();
+    onChange(toValue(date));
+  }
+
   function open(): void {
     Keyboard.dismiss();
     const start = toDate(value);
@@ -51,11 +56,6 @@ export function ClockInput({ label, mode, value, onChange }: ClockInputProps): R
         value: start,
         onValueChange: (_, date) => accept(date),
       });
-  }
-
-  function accept(date: Date): void {
-    close();
-    onChange(toValue(date));
   }
 
   return (

@@ -1,4 +1,4 @@
-import { startTransition, useMemo, useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { revealing, WHOLE_VIEW, zoomed, type MapView, type Viewport } from './view';
@@ -24,29 +24,29 @@ export function useCamera(): [Camera, MapView] {
   const live = useSharedValue(WHOLE_VIEW);
   const isTouched = useSharedValue(false);
   const [committed, setCommitted] = useState(WHOLE_VIEW);
-  const camera = useMemo((): Camera => {
-    // The sheet and its pins have moved already, so drawing them anew must hold up no frame.
-    const commit = (view: MapView): void => startTransition(() => setCommitted(view));
-    const show = (view: MapView): void => {
-      live.set(view);
-      commit(view);
-    };
-    const centreOn = ({ x, y }: Point, leastZoom = 1): void =>
-      show({ x, y, zoom: Math.max(leastZoom, live.get().zoom) });
-    return {
-      live,
-      isTouched,
-      commit,
-      centreOn,
-      middle: () => ({ x: live.get().x, y: live.get().y }),
-      fit: () => show(WHOLE_VIEW),
-      zoomBy: (viewport, factor) =>
-        show(zoomed(viewport, live.get(), factor, centreOf(viewport.fitted))),
-      reveal(viewport, place, room) {
-        const view = revealing(viewport, live.get(), place, room);
-        if (view) show(view);
-      },
-    };
-  }, [live, isTouched]);
+
+  // The sheet and its pins have moved already, so drawing them anew must hold up no frame.
+  const commit = (view: MapView): void => startTransition(() => setCommitted(view));
+  const show = (view: MapView): void => {
+    live.set(view);
+    commit(view);
+  };
+  const centreOn = ({ x, y }: Point, leastZoom = 1): void =>
+    show({ x, y, zoom: Math.max(leastZoom, live.get().zoom) });
+  const camera: Camera = {
+    live,
+    isTouched,
+    commit,
+    centreOn,
+    middle: () => ({ x: live.get().x, y: live.get().y }),
+    fit: () => show(WHOLE_VIEW),
+    zoomBy: (viewport, factor) =>
+      show(zoomed(viewport, live.get(), factor, centreOf(viewport.fitted))),
+    reveal(viewport, place, room) {
+      const view = revealing(viewport, live.get(), place, room);
+      if (view) show(view);
+    },
+  };
+
   return [camera, committed];
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import {
   Gesture,
   PointerType,
@@ -49,93 +48,104 @@ function spreadOf({ allTouches: [one, two] }: GestureTouchEvent): Spread | null 
   return { x: (one.x + two.x) / 2, y: (one.y + two.y) / 2, span: Math.max(1, distance(one, two)) };
 }
 
-/** Every callback here runs on the UI thread. Points count from the window's top left. */
-export function useZoomGestures({
-  viewport,
-  live,
-  drag,
-  isTouched,
-  onTap,
-  onHold,
-}: Options): ComposedGesture {
-  const lastSpread = useSharedValue<Spread | null>(null);
+interface Fingers {
+  lastSpread: SharedValue<Spread | null>;
   /** What the fingers have done since the last frame. */
-  const stretch = useSharedValue<{ from: Spread; to: Spread } | null>(null);
+  stretch: SharedValue<{ from: Spread; to: Spread } | null>;
   /** A finger means the spot where it landed, not the one that it rolled to. */
-  const landing = useSharedValue<TouchData | null>(null);
-  return useMemo(() => {
-    const report = (touch: TouchData | null, pointer: PointerType, isHold: boolean): void => {
-      // The library also takes Enter on a pin for a tap, but the pin answers keys itself.
-      if (!touch || pointer === PointerType.KEY) return;
-      if (!doubleTapGuard.admitGesture({ x: touch.absoluteX, y: touch.absoluteY })) return;
-      (isHold ? onHold : onTap)?.({ x: touch.x, y: touch.y });
-    };
-    const zoom = (): void => {
-      'worklet';
-      const done = stretch.get();
-      stretch.set(null);
-      if (!done) return;
-      const { from, to } = done;
-      const view = zoomed(viewport, live.get(), to.span / from.span, from);
-      live.set(panned(viewport, view, { x: to.x - from.x, y: to.y - from.y }));
-    };
-    // Two fingers are followed here, not by a pinch gesture: that one starts late, and its focal
-    // point counts from the page in a browser but from the view on phones.
-    const pinch = (touches: GestureTouchEvent): void => {
-      'worklet';
-      const before = lastSpread.get();
-      const now = spreadOf(touches);
-      lastSpread.set(now);
-      if (!before || !now) return;
-      // Each finger may report by itself, and the pins should move only once a frame.
-      const earlier = stretch.get();
-      stretch.set({ from: earlier?.from ?? before, to: now });
-      if (!earlier) requestAnimationFrame(zoom);
-    };
-    const pan = Gesture.Pan()
-      .minDistance(onTap ? TAP_SLOP : STROKE_SLOP)
-      .averageTouches(true)
-      .onTouchesDown((touches) => {
-        lastSpread.set(spreadOf(touches));
-        const isAlone = touches.numberOfTouches === 1;
-        landing.set(isAlone ? (touches.changedTouches[0] ?? null) : null);
-        if (!isAlone) drag.drop(false);
-      })
-      .onTouchesMove(pinch)
-      .onTouchesUp(() => lastSpread.set(null))
-      .onBegin(({ x, y }) => {
-        isTouched?.set(true);
-        drag.touch({ x, y });
-      })
-      .onStart(({ x, y, translationX, translationY }) => {
-        // The library leaves out the way that the finger went before it was known for a pan.
-        const from = landing.get();
-        if (!from || drag.follow({ x, y })) return;
-        const missed = { x: x - from.x - translationX, y: y - from.y - translationY };
-        live.set(panned(viewport, live.get(), missed));
-      })
-      .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
-        if (numberOfPointers > 1 || drag.follow({ x, y })) return;
-        live.set(panned(viewport, live.get(), { x: changeX, y: changeY }));
-      })
-      .onFinalize((_, isComplete) => {
-        isTouched?.set(false);
-        drag.drop(isComplete);
-      });
-    const hold = Gesture.LongPress()
-      .enabled(onHold !== undefined)
-      .minDuration(HOLD_MS)
-      .maxDistance(TAP_SLOP)
-      .onStart(({ pointerType }) => scheduleOnRN(report, landing.get(), pointerType, true));
-    const tap = Gesture.Tap()
-      .maxDuration(4 * HOLD_MS)
-      .maxDistance(TAP_SLOP)
-      .onTouchesDown(({ numberOfTouches }, state) => {
-        if (numberOfTouches > 1) state.fail();
-      })
-      .onEnd(({ pointerType }, isComplete) => {
-        if (isComplete) scheduleOnRN(report, landing.get(), pointerType, false);
-      });
-    return Gesture.Race(pan, hold, tap);
-  }, [viewport, live, lastSpread, stretch, landing, drag, isTouched, onTap, onHold]);
+  landing: SharedValue<TouchData | null>;
+}
+
+/** Apart, since React Compiler memoises no call that is given a shared value made in the same hook. */
+function useFingers(): Fingers {
+  return {
+    lastSpread: useSharedValue<Spread | null>(null),
+    stretch: useSharedValue<{ from: Spread; to: Spread } | null>(null),
+    landing: useSharedValue<TouchData | null>(null),
+  };
+}
+
+export function useZoomGestures(options: Options): ComposedGesture {
+  const fingers = useFingers();
+  return zoomGestures(options, fingers);
+}
+
+/** Every callback here runs on the UI thread. Points count from the window's top left. */
+function zoomGestures(
+  { viewport, live, drag, isTouched, onTap, onHold }: Options,
+  { lastSpread, stretch, landing }: Fingers,
+): ComposedGesture {
+  const report = (touch: TouchData | null, pointer: PointerType, isHold: boolean): void => {
+    // The library also takes Enter on a pin for a tap, but the pin answers keys itself.
+    if (!touch || pointer === PointerType.KEY) return;
+    if (!doubleTapGuard.admitGesture({ x: touch.absoluteX, y: touch.absoluteY })) return;
+    (isHold ? onHold : onTap)?.({ x: touch.x, y: touch.y });
+  };
+  const zoom = (): void => {
+    'worklet';
+    const done = stretch.get();
+    stretch.set(null);
+    if (!done) return;
+    const { from, to } = done;
+    const view = zoomed(viewport, live.get(), to.span / from.span, from);
+    live.set(panned(viewport, view, { x: to.x - from.x, y: to.y - from.y }));
+  };
+  // Two fingers are followed here, not by a pinch gesture: that one starts late, and its focal
+  // point counts from the page in a browser but from the view on phones.
+  const pinch = (touches: GestureTouchEvent): void => {
+    'worklet';
+    const before = lastSpread.get();
+    const now = spreadOf(touches);
+    lastSpread.set(now);
+    if (!before || !now) return;
+    // Each finger may report by itself, and the pins should move only once a frame.
+    const earlier = stretch.get();
+    stretch.set({ from: earlier?.from ?? before, to: now });
+    if (!earlier) requestAnimationFrame(zoom);
+  };
+  const pan = Gesture.Pan()
+    .minDistance(onTap ? TAP_SLOP : STROKE_SLOP)
+    .averageTouches(true)
+    .onTouchesDown((touches) => {
+      lastSpread.set(spreadOf(touches));
+      const isAlone = touches.numberOfTouches === 1;
+      landing.set(isAlone ? (touches.changedTouches[0] ?? null) : null);
+      if (!isAlone) drag.drop(false);
+    })
+    .onTouchesMove(pinch)
+    .onTouchesUp(() => lastSpread.set(null))
+    .onBegin(({ x, y }) => {
+      isTouched?.set(true);
+      drag.touch({ x, y });
+    })
+    .onStart(({ x, y, translationX, translationY }) => {
+      // The library leaves out the way that the finger went before it was known for a pan.
+      const from = landing.get();
+      if (!from || drag.follow({ x, y })) return;
+      const missed = { x: x - from.x - translationX, y: y - from.y - translationY };
+      live.set(panned(viewport, live.get(), missed));
+    })
+    .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
+      if (numberOfPointers > 1 || drag.follow({ x, y })) return;
+      live.set(panned(viewport, live.get(), { x: changeX, y: changeY }));
+    })
+    .onFinalize((_, isComplete) => {
+      isTouched?.set(false);
+      drag.drop(isComplete);
+    });
+  const hold = Gesture.LongPress()
+    .enabled(onHold !== undefined)
+    .minDuration(HOLD_MS)
+    .maxDistance(TAP_SLOP)
+    .onStart(({ pointerType }) => scheduleOnRN(report, landing.get(), pointerType, true));
+  const tap = Gesture.Tap()
+    .maxDuration(4 * HOLD_MS)
+    .maxDistance(TAP_SLOP)
+    .onTouchesDown(({ numberOfTouches }, state) => {
+      if (numberOfTouches > 1) state.fail();
+    })
+    .onEnd(({ pointerType }, isComplete) => {
+      if (isComplete) scheduleOnRN(report, landing.get(), pointerType, false);
+    });
+  return Gesture.Race(pan, hold, tap);
 }

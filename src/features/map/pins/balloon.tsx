@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -28,7 +28,7 @@ interface Props {
 }
 
 /** Plain views and one small mark, because phones keep a bitmap for the whole area of each SVG. */
-export const Balloon = memo(function Balloon({ inset, text, status }: Props): ReactElement {
+export function Balloon({ inset, text, status }: Props): ReactElement {
   const { width, height, textAt, mark } = balloonShape(text);
   const textColor = textColorOn(status.colorHex);
   const fill = { left: inset, top: inset, width, height, backgroundColor: status.colorHex };
@@ -64,7 +64,7 @@ export const Balloon = memo(function Balloon({ inset, text, status }: Props): Re
       </Svg>
     </>
   );
-});
+}
 
 const halo = { outlineStyle: 'solid', outlineWidth: PIN.halo, outlineColor: color.paper } as const;
 

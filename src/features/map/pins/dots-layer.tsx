@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
@@ -32,7 +32,7 @@ interface Props {
  * Every weld without a balloon, as one path for each status. Android keeps a bitmap of an SVG's
  * whole size, so this covers the part of the sheet near the window, never the zoomed sheet.
  */
-export const DotsLayer = memo(function DotsLayer(props: Props): ReactElement | null {
+export function DotsLayer(props: Props): ReactElement | null {
   const { area, sheet, dots } = props.scene;
   if (dots.length === 0) return null;
   const box = sharedPart(area, grown(sheet, RINGED / 2));
@@ -40,7 +40,7 @@ export const DotsLayer = memo(function DotsLayer(props: Props): ReactElement | n
   return (
     <Patch key={[sheet.width, box.x, box.y, box.width, box.height].join()} {...props} box={box} />
   );
-});
+}
 
 function Patch({ viewport, live, scene, selectedIds, box }: Props & { box: Box }): ReactElement {
   const statuses = useStatuses();
@@ -53,7 +53,7 @@ function Patch({ viewport, live, scene, selectedIds, box }: Props & { box: Box }
     height: height / sheet.height,
   };
   const position = usePlacement(viewport, live, region, box);
-  const fills = useMemo(() => fillsOf(dots, statuses), [dots, statuses]);
+  const fills = fillsOf(dots, statuses);
   const selected = selectedIds && dots.filter(({ weld }) => selectedIds.has(weld.id));
   return (
     <Animated.View testID="dots" aria-hidden style={[styles.patch, { width, height }, position]}>

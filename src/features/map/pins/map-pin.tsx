@@ -15,7 +15,7 @@ export const TOP_PIN = 500;
 
 const ACTIVATE = [{ name: 'activate' }];
 
-/** Plain values only, so that a pin whose look is unchanged is not drawn again. */
+/** Plain values only, for `memo`: when one pin changes, React Compiler makes every pin's element anew. */
 interface Props {
   id: Id;
   code: string;
@@ -45,6 +45,7 @@ export const MapPin = memo(function MapPin(props: Props): ReactElement {
   const balloon = { x: inset, y: inset, width, height };
   const dot = { x: -target.x, y: -target.y };
   const end = leaderEnd(balloon, dot);
+  const leaderLength = Math.round(distance(dot, end));
   const place: ViewStyle = {
     left: props.left,
     top: props.top,
@@ -52,7 +53,7 @@ export const MapPin = memo(function MapPin(props: Props): ReactElement {
     marginTop: target.y,
     width: target.width,
     // A long leader passes under the balloons nearer in, not across their text.
-    zIndex: Math.max(1, TOP_PIN - Math.round(distance(dot, end))),
+    zIndex: Math.max(1, TOP_PIN - leaderLength),
   };
   // In a browser, a click that no pointer made has a count of 0.
   const keyboard = { onClick: ({ detail }: { detail?: number }) => detail === 0 && onActivate(id) };

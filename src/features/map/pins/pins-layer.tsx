@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
@@ -33,7 +33,7 @@ const percent = (fraction: number): `${number}%` => `${rounded(100 * fraction, 4
  * One view with the sheet's own place and size, in which each pin lies at its percentages. So a pan
  * or a zoom animates this view alone, however many pins there are, and they keep their size.
  */
-export const PinsLayer = memo(function PinsLayer({
+export function PinsLayer({
   viewport,
   live,
   scene,
@@ -80,7 +80,7 @@ export const PinsLayer = memo(function PinsLayer({
       )}
     </Animated.View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   layer: { ...ANCHORED, ...OWN_LAYER, pointerEvents: 'box-none' },

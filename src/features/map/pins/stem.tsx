@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { PIN } from '@/domain/pins/pin-shape';
@@ -35,7 +35,7 @@ interface Props {
 }
 
 /** The dot on the joint, and the leader from there to the balloon. */
-export const Stem = memo(function Stem({ code, dotX, dotY, endX, endY }: Props): ReactElement {
+export function Stem({ code, dotX, dotY, endX, endY }: Props): ReactElement {
   const line = leaderTransform({ x: dotX, y: dotY }, { x: endX, y: endY });
   return (
     <>
@@ -43,7 +43,7 @@ export const Stem = memo(function Stem({ code, dotX, dotY, endX, endY }: Props):
       <View testID={`dot ${code}`} style={[stemStyles.dot, { left: dotX, top: dotY }]} />
     </>
   );
-});
+}
 
 /** Both are centred on their parent's top left. */
 export const stemStyles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import type { MapWeld } from '@/domain/map/map-weld';
 import { pinColumns } from '@/domain/pins/pin-arrangement';
@@ -17,6 +17,23 @@ export interface QuickPin extends RunState {
   welds: MapWeld[];
 }
 
+function withUnsaved(
+  stored: MapWeld[],
+  { pins, undoneIds }: Pick<RunState, 'pins' | 'undoneIds'>,
+): MapWeld[] {
+  if (pins.length + undoneIds.length === 0) return stored;
+  const storedIds = new Set(stored.map((weld) => weld.id));
+  const unsaved = pins
+    .filter((pin) => !storedIds.has(pin.id))
+    .map((pin) => ({
+      ...UNINSPECTED,
+      ...pinColumns({ pin: pin.place, balloon: null }),
+      id: pin.id,
+      code: pin.code,
+    }));
+  return [...stored.filter((weld) => !undoneIds.includes(weld.id)), ...unsaved];
+}
+
 export function useQuickPin({ id, projectId }: Drawing, stored: MapWeld[]): QuickPin {
   const store = useStore();
   const [changed, setChanged] = useState<RunState>();
@@ -24,18 +41,6 @@ export function useQuickPin({ id, projectId }: Drawing, stored: MapWeld[]): Quic
     () => new PinRun({ store, withPaywall, showFailure }, { id, projectId }, setChanged),
   );
   const { next, pins, undoneIds } = changed ?? run.state;
-  const welds = useMemo(() => {
-    if (pins.length + undoneIds.length === 0) return stored;
-    const storedIds = new Set(stored.map((weld) => weld.id));
-    const unsaved = pins
-      .filter((pin) => !storedIds.has(pin.id))
-      .map((pin) => ({
-        ...UNINSPECTED,
-        ...pinColumns({ pin: pin.place, balloon: null }),
-        id: pin.id,
-        code: pin.code,
-      }));
-    return [...stored.filter((weld) => !undoneIds.includes(weld.id)), ...unsaved];
-  }, [stored, pins, undoneIds]);
+  const welds = withUnsaved(stored, { pins, undoneIds });
   return { run, next, pins, undoneIds, welds };
 }

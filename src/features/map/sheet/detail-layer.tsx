@@ -44,18 +44,17 @@ export function DetailLayer({ pdfPath, pictureWidth, viewport, camera }: Props):
     return () => opened.close();
   }, [files, pdfPath]);
 
-  const follow = useStableCallback(() =>
-    painter.current?.follow(() => detailInView(viewport, live.get(), pictureWidth, density)),
-  );
-  useEffect(follow, [follow, viewport, density]);
+  const follow = (): void =>
+    painter.current?.follow(() => detailInView(viewport, live.get(), pictureWidth, density));
+  useEffect(follow, [follow]);
   // In a browser the painting shares a thread with the fingers, so it gives way to them.
-  const progress = useStableCallback(() => painter.current?.cancel());
+  const pause = useStableCallback(() => painter.current?.cancel());
   useAnimatedReaction(
     () => (isTouched.get() ? null : live.get()),
     (view, previous) => {
-      if (view !== previous) scheduleOnRN(view ? follow : progress);
+      if (view !== previous) scheduleOnRN(view ? follow : pause);
     },
-    [follow, progress],
+    [follow, pause],
   );
 
   return (

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -22,11 +22,7 @@ interface Props {
 }
 
 /** The drawing. Zoom is a transform, so its view never outgrows what a phone can hold. */
-export const SheetLayer = memo(function SheetLayer({
-  drawing,
-  viewport,
-  camera,
-}: Props): ReactElement {
+export function SheetLayer({ drawing, viewport, camera }: Props): ReactElement {
   const ratio = LAID_OUT_SIDE / Math.max(drawing.widthPx, drawing.heightPx);
   const width = Math.ceil(drawing.widthPx * ratio);
   const height = Math.ceil(drawing.heightPx * ratio);
@@ -49,7 +45,7 @@ export const SheetLayer = memo(function SheetLayer({
       )}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   sheet: { position: 'absolute', left: 0, top: 0, backgroundColor: color.paper },
