@@ -9,6 +9,7 @@ import { checkWithQpdf, hasQpdf, readPdf } from '@tests/support/pdf/read-pdf';
 import { storedPages } from '@tests/support/pdf/stored-page';
 import { compareMaps, drawnBy, otherReaders, sheetsIn } from '@tests/support/reports/map-pixels';
 import { aSnapshot, aWeld, jpeg, reportOf } from '@tests/support/reports/report-job';
+import { SAMPLE_WITH_A_NOTE, withoutNotes } from '@tests/support/pdf/without-notes';
 
 type Stored = Awaited<ReturnType<typeof storedPages>>;
 
@@ -109,7 +110,8 @@ const isTried = (index: number) => !!process.env.ALL_PAGES || index < 4 || index
 
 for (const name of samples) {
   test(`${name} prints as its source does`, async () => {
-    const source = new Uint8Array(readFileSync(samplePath(name)));
+    const file = new Uint8Array(readFileSync(samplePath(name)));
+    const source = name === SAMPLE_WITH_A_NOTE ? await withoutNotes(file) : file;
     const report = await expectLikeSource(source, await storedPages(source, isTried));
     for (const reader of otherReaders) {
       const inSource = drawnBy(reader, source, 1).complaints;

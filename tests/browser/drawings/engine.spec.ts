@@ -146,6 +146,26 @@ test('markups with no stored look are drawn, on the map and in the page that rep
     expect(text).toContain(words);
 });
 
+test('a note at the edge of a turned page is level and whole on the map', async ({ page }) => {
+  const [height, width] = SHEET;
+  const note = {
+    Subtype: 'Text',
+    Rect: [100, width - 20, 120, width],
+    Contents: PDFString.of('HOLD, do not weld this joint'),
+  };
+  const file = await rawPdf(TITLE_BLOCK, (node, { context }) => {
+    node.set(PDFName.Rotate, context.obj(90));
+    node.addAnnot(context.register(context.obj(note)));
+  });
+  await importDrawing(page, file);
+  const { image, pdf } = await storedSheet(page);
+  const { data, channels, ...size } = decode(image);
+  expect(size).toMatchObject({ width: 2 * width, height: 2 * height });
+  const at = channels * 2 * (102 * size.width + width - 100);
+  expect([...data.subarray(at, at + 3)]).toEqual([255, 245, 153]);
+  expect(readPdf(pdf!).text).toContain('Note: HOLD, do not weld this joint');
+});
+
 const GREY = { BitsPerComponent: 1, ColorSpace: 'DeviceGray' };
 const SCANS = {
   'in grey': { entries: GREY, inkBit: 0, ink: [0, 0, 0] },

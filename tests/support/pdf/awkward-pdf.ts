@@ -35,7 +35,12 @@ const REDLINES = [
   { Subtype: 'Square', Rect: [570, 480, 660, 560], IC: [1, 1, 0], CA: 0.5 },
   { Subtype: 'Circle', Rect: [570, 380, 690, 460] },
   { Subtype: 'Line', Rect: [420, 300, 560, 400], L: [430, 310, 550, 390] },
-  { Subtype: 'Polygon', Rect: [580, 250, 700, 360], Vertices: [590, 260, 690, 270, 640, 350] },
+  // Back to its first corner, since pdf.js by itself leaves a polygon open.
+  {
+    Subtype: 'Polygon',
+    Rect: [580, 250, 700, 360],
+    Vertices: [590, 260, 690, 270, 640, 350, 590, 260],
+  },
   { Subtype: 'Ink', Rect: [380, 210, 560, 290], InkList: [[390, 220, 450, 280, 550, 230]] },
 ];
 

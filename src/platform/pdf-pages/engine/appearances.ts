@@ -10,6 +10,7 @@ import {
   type PDFPageLeaf,
 } from '@cantoo/pdf-lib';
 
+import type { ShownPage } from '../markup/markup';
 import { plainMarkup } from '../markup/plain-markup';
 import { entry, markupOf, numbersAt } from './entries';
 import type { PageCopier } from './page-copier';
@@ -69,8 +70,12 @@ function placedAppearance(
   });
 }
 
-function plainAppearance(annotation: PDFDict, context: PDFContext): PDFRawStream | null {
-  const form = plainMarkup(markupOf(annotation));
+function plainAppearance(
+  annotation: PDFDict,
+  context: PDFContext,
+  shown: ShownPage,
+): PDFRawStream | null {
+  const form = plainMarkup(markupOf(annotation), shown);
   return form && context.flateStream(form.content, { Type: 'XObject', ...form.entries });
 }
 
@@ -79,6 +84,7 @@ export function drawAppearances(
   original: PDFPageLeaf,
   page: PDFPageLeaf,
   copier: PageCopier,
+  shown: ShownPage,
 ): string {
   const { context } = page;
   const operators: string[] = [];
@@ -89,7 +95,7 @@ export function drawAppearances(
     const form =
       ref instanceof PDFRef
         ? placedAppearance(annotation, ref, context, copier)
-        : plainAppearance(annotation, context);
+        : plainAppearance(annotation, context, shown);
     if (!form) continue;
     copier.copyEntry(annotation, form.dict, 'OC');
     const name = PDFName.of(`Annotation.${operators.length}`);

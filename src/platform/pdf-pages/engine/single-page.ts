@@ -10,16 +10,13 @@ import {
 
 import { sealed } from '@/lib/page-seal';
 
+import type { ShownPage } from '../markup/markup';
 import { drawAppearances } from './appearances';
 import { deflated, type Bytes } from './deflate';
 import { contentOf, PageCopier } from './page-copier';
 
-/** Which page, and how it is shown: as pdf.js reads it, with what it inherits resolved. */
-export interface PageFrame {
+export interface PageFrame extends ShownPage {
   ref: { num: number; gen: number };
-  /** The crop box, within the media box. */
-  view: number[];
-  rotate: number;
   userUnit: number;
 }
 
@@ -45,7 +42,7 @@ export async function singlePagePdf(source: PDFDocument, frame: PageFrame): Prom
   const content = joinedContent(original);
   const page = target.addPage().node;
   page.set(PDFName.Resources, copier.usedResources(original.Resources(), content));
-  const appearances = drawAppearances(original, page, copier);
+  const appearances = drawAppearances(original, page, copier, frame);
   const whole = appearances ? mergeIntoTypedArray('q\n', content, 'Q\n', appearances) : content;
   const stream = context.stream(await deflated((write) => write(whole as Bytes)), {
     Filter: 'FlateDecode',

@@ -4,6 +4,13 @@ import type { Point } from '@/lib/plane';
 export type Markup = (key: string) => Plain;
 export type Plain = number | string | Plain[] | Markup | undefined;
 
+/** How a page is shown: as pdf.js reads it, with what it inherits resolved. */
+export interface ShownPage {
+  /** The crop box, within the media box. */
+  view: number[];
+  rotate: number;
+}
+
 const COLOR_OPERATORS: Record<number, string> = { 1: 'g', 3: 'rg', 4: 'k' };
 
 export const listOf = (value: Plain): Plain[] => (Array.isArray(value) ? value : []);

@@ -14,6 +14,7 @@ import {
   textOf,
   type Markup,
   type Plain,
+  type ShownPage,
 } from './markup';
 import { cloud, ellipseIn, lineEnd, path, rectangle, type Pen } from './shapes';
 
@@ -129,30 +130,37 @@ ${lettering(
 }
 
 /** A sheet cannot be tapped to open a note, so its words are written out where its icon would be. */
-function note(markup: Markup): string {
+function note(markup: Markup, { view, rotate }: ShownPage): string {
   const kind = NOTES.get(markup('Subtype'));
   // A reply lies on top of what it answers.
   if (!kind || markup('IRT')) return '';
   const words = canLetter(contentsOf(markup)) ? contentsOf(markup) : 'see the original PDF';
   const text = words ? `${kind}: ${words}` : kind;
-  const [icon, size] = [rectOf(markup), sizeOfText(text, NOTE.size, NOTE.width)];
+  const size = sizeOfText(text, NOTE.size, NOTE.width);
+  const [width, height] = rotate % 180 ? [size.height, size.width] : [size.width, size.height];
+  const icon = grown(rectOf(markup), -NOTE.margin);
+  const page = grown(boundsOf(pointsOf(view)), -NOTE.margin);
+  // From the corner of the icon that is shown top left, and moved in where it would leave the page.
+  const x = rotate < 180 ? icon.x : icon.x + icon.width - width;
+  const y = rotate === 90 || rotate === 180 ? icon.y : icon.y + icon.height - height;
   const box = {
-    ...size,
-    x: icon.x + NOTE.margin,
-    y: icon.y + icon.height - NOTE.margin - size.height,
+    x: Math.max(page.x, Math.min(x, page.x + page.width - width)),
+    y: Math.min(Math.max(y, page.y), page.y + page.height - height),
+    width,
+    height,
   };
   return `1 0.96 0.6 rg 0 G 0.5 w ${rectangle(grown(box, NOTE.margin))} B 0 g
-${lettering(text, grown(box, 0.01), NOTE)}`;
+${lettering(text, grown(box, 0.01), { size: NOTE.size, degrees: rotate })}`;
 }
 
-function shapeOf(markup: Markup): string {
+function shapeOf(markup: Markup, page: ShownPage): string {
   switch (markup('Subtype')) {
     case 'Highlight':
       return overText(markup, (box) => `${rectangle(box)} f`);
     case 'Underline':
       return overText(markup, (box) => `0.571 w ${rule(box, box.y + 1.3)}`);
     case 'StrikeOut':
-      return overText(markup, (box) => rule(box, box.y + box.height / 2));
+      return overText(markup, (box) => `1 w ${rule(box, box.y + box.height / 2)}`);
     case 'Line':
       return openLine(markup, pointsOf(markup('L')));
     case 'PolyLine':
@@ -177,7 +185,7 @@ function shapeOf(markup: Markup): string {
     case 'Stamp':
       return stamp(markup);
     default:
-      return note(markup);
+      return note(markup, page);
   }
 }
 
@@ -192,8 +200,8 @@ interface Form {
 }
 
 /** Null for a kind that has no shape of its own. */
-export function plainMarkup(markup: Markup): Form | null {
-  const shape = pointsOf(markup('Rect')).length === 2 && shapeOf(markup);
+export function plainMarkup(markup: Markup, page: ShownPage): Form | null {
+  const shape = pointsOf(markup('Rect')).length === 2 && shapeOf(markup, page);
   if (!shape) return null;
   const isHighlight = markup('Subtype') === 'Highlight';
   const color = fillWith(markup('C')) || (isHighlight ? '1 1 0 rg' : '0 g');

@@ -1,5 +1,6 @@
 // The private parts of pdf.js's worker that this folder uses, as they are in the pinned version.
 // `scripts/pdfjs-resources.cjs` hands them over by name.
+import type { ShownPage } from '../markup/markup';
 
 export interface Dict {
   /** The file that it belongs to. */
@@ -60,6 +61,14 @@ export interface Image {
   createImageData(forceRGBA: boolean, asBitmap: boolean): Promise<object>;
 }
 
+interface Page extends ShownPage {
+  /** Each is a `Dict` or a reference to one. */
+  annotations: unknown[];
+  xref: { fetchIfRefAsync(value: unknown): Promise<object> };
+  getContentStream(): Promise<Stream>;
+  getOperatorList(options: object): Promise<unknown>;
+}
+
 interface Annotation {
   appearance: Stream | null;
   rectangle: number[];
@@ -76,7 +85,7 @@ export interface Internals extends Record<
   ImageKind: { GRAYSCALE_1BPP: number };
   Name: { new (): { name: string }; get(name: string): object };
   OPS: { beginMarkedContentProps: number };
-  Page: { prototype: { getContentStream(): Promise<Stream> } };
+  Page: { prototype: Page };
   PartialEvaluator: { prototype: Evaluator };
   PDFImage: {
     prototype: Image;

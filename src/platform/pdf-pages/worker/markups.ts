@@ -1,9 +1,9 @@
-import type { Markup, Plain } from '../markup/markup';
+import type { Markup, Plain, ShownPage } from '../markup/markup';
 import { plainMarkup } from '../markup/plain-markup';
 import { override, type Dict, type Internals } from './internals';
 
 export function drawPlainMarkups(internals: Internals): void {
-  const { Annotation, Name, Stream, stringToPDFString } = internals;
+  const { Annotation, Name, Page, Stream, stringToPDFString } = internals;
 
   function toPlain(value: unknown): Plain {
     if (value instanceof Name) return value.name;
@@ -29,13 +29,31 @@ export function drawPlainMarkups(internals: Internals): void {
     return dict;
   }
 
+  // pdf.js does not tell an annotation which page it is on.
+  const pages = new WeakMap<object, ShownPage>();
+  override(
+    Page.prototype,
+    'getOperatorList',
+    (original) =>
+      async function (options) {
+        // A damaged annotation is left for pdf.js to warn of.
+        await Promise.allSettled(
+          this.annotations.map(async (each) =>
+            pages.set(await this.xref.fetchIfRefAsync(each), this),
+          ),
+        );
+        return original.call(this, options);
+      },
+  );
+
   override(
     Annotation.prototype,
     'setAppearance',
     (original) =>
       function (dict) {
         original.call(this, dict);
-        const form = this.appearance ? null : plainMarkup(markupOf(dict));
+        const page = pages.get(dict);
+        const form = page && !this.appearance && plainMarkup(markupOf(dict), page);
         if (!form) return;
         const bytes = new TextEncoder().encode(form.content);
         this.appearance = new Stream(bytes, 0, bytes.length, toDict(form.entries, dict.xref));
