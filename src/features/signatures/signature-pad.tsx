@@ -7,6 +7,7 @@ import { fitInk, STROKE_WIDTH, strokePath, type Stroke } from '@/domain/inspecto
 import { KeyPen } from '@/ui/key-pen';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
+import { useNoFling } from '@/ui/use-no-fling';
 
 interface Props {
   strokes: readonly Stroke[];
@@ -14,6 +15,8 @@ interface Props {
 }
 
 export function SignaturePad({ strokes, onChange }: Props): ReactElement {
+  const pad = useRef<View>(null);
+  useNoFling(pad);
   // The touch that draws, and the pad's corner on the page when it came down.
   const pen = useRef({ identifier: '', left: 0, top: 0 });
   const start = (at: Point): void => onChange((drawn) => [...drawn, [at]]);
@@ -36,6 +39,7 @@ export function SignaturePad({ strokes, onChange }: Props): ReactElement {
 
   return (
     <View
+      ref={pad}
       testID="signature-pad"
       role="group"
       aria-label="Signature pad"

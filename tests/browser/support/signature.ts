@@ -11,8 +11,6 @@ export async function drawSignature(page: Page) {
     const type = step === 0 ? 'touchStart' : 'touchMove';
     await finger.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
   }
-  // Lifted at speed, it is a fling to Chromium, which spends the next tap on stopping that.
-  await page.waitForTimeout(150);
   await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await finger.detach();
 }

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { panned, zoomed } from '../view';
 import { arrowStep } from '../../arrow-keys';
+import { useNoFling } from '../../use-no-fling';
 
 import type { UseWheelAndKeys } from './types';
 
@@ -24,6 +25,7 @@ function needsArrows(element: Element | null): boolean {
 
 /** Zooms by the wheel, pans by the arrow keys, and keeps the browser's own handling away. */
 export const useWheelAndKeys: UseWheelAndKeys = (surface, viewport, live) => {
+  useNoFling(surface);
   useEffect(() => {
     const element = surface.current as unknown as HTMLElement;
     const listening = new AbortController();
@@ -48,8 +50,6 @@ export const useWheelAndKeys: UseWheelAndKeys = (surface, viewport, live) => {
       .closest<HTMLElement>('[data-screen], [aria-modal]')
       ?.addEventListener('keydown', pan, options);
     const claim = (touch: TouchEvent): void => void (touch.cancelable && touch.preventDefault());
-    // Else Chromium takes a quick stroke for a fling, and spends the next tap on stopping it.
-    element.addEventListener('touchmove', claim, options);
     // Else the click that follows a tap lands on the screen that the tap has opened.
     element.addEventListener('touchend', claim, options);
     // Nothing above the map follows a finger, and React would look for a listener at each move.
