@@ -123,6 +123,7 @@ test.each([
   ['UTF-8', 'Preheat the joint to 150°C and then hold it there for the test', null],
   ['Windows-1252', 'Ø114', 'd8313134'],
   ['Windows-1251', 'Иванов', 'c8e2e0edeee2'],
+  ['Windows-1254', 'Ayşe Yılmaz', '4179fe652059fd6c6d617a'],
   ['Shift JIS', 'さとう', '82b382c682a4'],
 ])('the one cell that is not plain English is read right in %s', async (_, remarks, hex) => {
   const start = Buffer.from('Weld ID,Welder,Remarks\nW-1,07,ok\nW-2,07,');
@@ -133,6 +134,17 @@ test.each([
   ]);
   expect((await proposalFor(file)).welds[1]).toMatchObject({ remarks });
 });
+
+test.each(['Ø114', '½', 'Muñoz', 'Søren', 'São João', 'Ibáñez', 'Þór'])(
+  'a lone %s does not make a Windows-1252 log pass for another code page, short or long',
+  async (remarks) => {
+    for (const length of [1, 60]) {
+      const rows = Array.from({ length }, (_, at) => `W-${at},07,Visual check good\n`).join('');
+      const file = Buffer.from(`Weld ID,Welder,Remarks\n${rows}W-99,07,${remarks}\n`, 'latin1');
+      expect((await proposalFor(file)).welds.at(-1)).toMatchObject({ remarks });
+    }
+  },
+);
 
 test('a picture is refused', async () => {
   await expect(proposalFor(readFileSync('assets/icons/adaptive.png'))).rejects.toThrow(

@@ -5,7 +5,7 @@ import { chardet } from 'jschardet';
 
 import { notASpreadsheet } from './refusals';
 
-/** The detector's names, and the decoder's. Given more to choose from, it reads a lone Ø as Ř. */
+/** The detector's names, and the decoder's. Given cp1250 too, it reads a lone Ø as Ř. */
 const ENCODINGS: Record<string, string> = {
   ascii: 'utf-8',
   'utf-8': 'utf-8',
@@ -13,6 +13,7 @@ const ENCODINGS: Record<string, string> = {
   'utf-16': 'utf-16',
   cp1252: 'windows-1252',
   cp1251: 'windows-1251',
+  cp1254: 'windows-1254',
   gb18030: 'gb18030',
   cp932: 'shift_jis',
   cp949: 'euc-kr',
