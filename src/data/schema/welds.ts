@@ -57,6 +57,7 @@ export const welds = sqliteTable(
     /** No foreign key, since Cut out is not one of the user's labels. */
     statusId: text().notNull(),
     stages: text(JSON_TEXT).$type<StageResult[]>().notNull().default([]),
+    /** Each awaited stage by its `stageKey`, since two welds may spell one stage differently. */
     awaited: text(JSON_TEXT).$type<string[]>().notNull().default([]),
   },
   (table) => [

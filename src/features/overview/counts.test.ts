@@ -192,3 +192,24 @@ test.each(SEEDS)(
     expect(changedCount).toBeGreaterThan(0);
   },
 );
+
+test.each([
+  ['Ferrite', 'FERRITE'],
+  ['Härte', 'HÄRTE'],
+])(
+  'an unlisted stage typed as %s and as %s is awaited once, by both welds',
+  async (...spellings) => {
+    const { store, projectId } = await openSmallJob();
+    const ids = [];
+    for (const [at, method] of spellings.entries()) {
+      ids.push(await createWeld(store, projectId, weldValues({ code: `F${at}` })));
+      await addEntry(store, ids[at], entryValues({ method, dispositionId: '' }));
+    }
+    await addEntry(store, ids[0], entryValues({ method: 'VT', dispositionId: 'accept' }));
+    const [, ...unlisted] = await store.read((db) => countAwaiting(db, projectId, {}));
+    expect(unlisted).toMatchObject([{ count: 2 }]);
+    expect(spellings).toContain(unlisted[0].stage);
+    for (const awaiting of spellings)
+      expect(await store.read((db) => listWeldIds(db, projectId, { awaiting }))).toEqual(ids);
+  },
+);

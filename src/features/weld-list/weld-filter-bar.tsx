@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { countAwaiting, countMatches } from '@/data/queries/welds/filtered-welds';
 import type { Id, StatusLabel } from '@/domain/records';
+import { isSameStage } from '@/domain/welds/stages';
 import type { WeldFilter } from '@/domain/welds/weld-filter';
 import { Chip, ChipRow } from '@/ui/chip';
 import { layout, Row, Stack } from '@/ui/layout';
@@ -56,15 +57,19 @@ export function WeldFilterBar({ projectId, base, filter, wraps, onChange }: Prop
         onPress={toggle}
       />
     ));
+  const isChosen = (stage: string): boolean => !!awaiting && isSameStage(stage, awaiting);
   // The chip that is on stays after its last weld has gone, or it could not be switched off.
-  const stages = new Set([...awaited.map(({ stage }) => stage), ...(awaiting ? [awaiting] : [])]);
-  const stageChips = [...stages].map((stage) => (
+  const emptied =
+    awaiting && !awaited.some(({ stage }) => isChosen(stage))
+      ? [{ stage: awaiting, count: 0 }]
+      : [];
+  const stageChips = [...awaited, ...emptied].map(({ stage, count }) => (
     <Chip
       key={`awaiting ${stage}`}
       label={`Awaiting ${stage}`}
-      count={awaited.find((each) => each.stage === stage)?.count ?? 0}
-      isOn={stage === awaiting}
-      onPress={() => onChange({ ...filter, awaiting: stage === awaiting ? undefined : stage })}
+      count={count}
+      isOn={isChosen(stage)}
+      onPress={() => onChange({ ...filter, awaiting: isChosen(stage) ? undefined : stage })}
     />
   ));
   const chips = [...(base.statusIds ? [] : statusChips), ...(base.awaiting ? [] : stageChips)];

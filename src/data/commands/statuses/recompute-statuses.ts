@@ -14,6 +14,7 @@ import {
   type StatusWeld,
 } from '@/domain/statuses/weld-status';
 import { welderKeysOf } from '@/domain/welds/weld-facts';
+import { stageKey } from '@/domain/welds/stages';
 import { weldIdKey, weldIdSortKey } from '@/domain/welds/weld-ids';
 
 import { updateRows } from '../../sql/bulk';
@@ -41,7 +42,7 @@ export function derivedColumns(
   const summary = statusSummaryOf(weld, history, rules);
   return {
     ...summary,
-    awaited: awaitedStages(summary),
+    awaited: awaitedStages(summary).map(stageKey),
     codeKey: weldIdKey(weld.code),
     sortKey: weldIdSortKey(weld.code),
     searchKey: weldSearchKey(weld, history.entries),

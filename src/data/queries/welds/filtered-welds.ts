@@ -2,6 +2,8 @@ import { and, count, eq, gt, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 
 import type { Id, Project, Weld } from '@/domain/records';
 import { tallyOf, type Tally } from '@/domain/statuses/tally';
+import { awaitedStages } from '@/domain/statuses/weld-status';
+import { inStageOrder, stageKey } from '@/domain/welds/stages';
 import type { WeldFilter } from '@/domain/welds/weld-filter';
 import { weldIdKey } from '@/domain/welds/weld-ids';
 
@@ -22,7 +24,7 @@ export function weldCondition(
   return and(
     eq(welds.projectId, projectId),
     statusIds.length > 0 ? isOneOf(welds.statusId, statusIds) : undefined,
-    awaiting ? holdsAny(welds.awaited, [awaiting]) : undefined,
+    awaiting ? holdsAny(welds.awaited, [stageKey(awaiting)]) : undefined,
     drawingId ? eq(welds.drawingId, drawingId) : undefined,
     filter.hasNoDrawing ? isNull(welds.drawingId) : undefined,
     welder ? holdsAny(welds.welderKeys, [weldIdKey(welder)]) : undefined,
@@ -129,7 +131,8 @@ export async function countAwaiting(
   const condition = await matchCondition(db, projectId, { ...filter, awaiting: undefined });
   const [rows, { method: listed }] = await Promise.all([
     db
-      .select({ awaited: welds.awaited, weldCount: count() })
+      // The stages of any one weld of the group give the spelling.
+      .select({ awaited: welds.awaited, stages: welds.stages, weldCount: count() })
       .from(welds)
       .where(and(ne(welds.awaited, []), condition))
       .groupBy(welds.awaited),
@@ -137,8 +140,9 @@ export async function countAwaiting(
   ]);
   const counts = new Map<string, number>();
   for (const { awaited, weldCount } of rows)
-    for (const stage of awaited) counts.set(stage, (counts.get(stage) ?? 0) + weldCount);
-  return [...new Set([...listed, ...[...counts.keys()].sort()])]
-    .map((stage) => ({ stage, count: counts.get(stage) ?? 0 }))
-    .filter((awaited) => awaited.count > 0);
+    for (const key of awaited) counts.set(key, (counts.get(key) ?? 0) + weldCount);
+  return inStageOrder(rows.flatMap(awaitedStages), listed).map((stage) => ({
+    stage,
+    count: counts.get(stageKey(stage)) ?? 0,
+  }));
 }
