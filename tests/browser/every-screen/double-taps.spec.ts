@@ -17,7 +17,6 @@ for (const tour of TOURS) {
     await page.addInitScript(recordTapEffects);
     await page.evaluate(recordTapEffects);
     const unanswered: string[] = [];
-    let count = 0;
 
     // For the length of the walk, every click of the tour and of its helpers is a double tap.
     const locators = Object.getPrototypeOf(page.locator('body')) as Locator;
@@ -28,14 +27,13 @@ for (const tour of TOURS) {
       const [first, ...later] = await page.evaluate<string[][]>('tapEffects.splice(0)');
       expect(later, `Later taps on ${this}`).toEqual([[], []]);
       if (!first?.length) unanswered.push(String(this));
-      count++;
     };
     try {
       await tour.walk(page, (_, landmark) => landmark.first().waitFor());
     } finally {
       locators.click = click;
     }
-    // This shows that an action would have been seen. A few begin only later, as Share does.
-    expect(unanswered.length, unanswered.join('\n')).toBeLessThanOrEqual(count / 4);
+    // This shows that an action would have been seen.
+    expect(unanswered, 'First taps with no effect').toEqual([]);
   });
 }

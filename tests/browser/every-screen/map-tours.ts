@@ -31,6 +31,12 @@ export const MAP_TOURS: Tour[] = [
       await see('page-picker', button(page, 'Page 2'));
       await press(page, 'Page 2');
       await see('drawing-form', button(page, 'Enlarge the title block'));
+      await field(page, 'Drawing number').fill('S-301');
+      await see('already-imported', text(page, 'is in this project already'));
+      await press(page, 'Add as its revision');
+      await button(page, 'Continue').waitFor();
+      await press(page, 'Back');
+      await field(page, 'Drawing number').fill('');
       await press(page, 'Back');
       await press(page, 'Several pages');
       await press(page, 'Select all');
@@ -57,6 +63,15 @@ export const MAP_TOURS: Tour[] = [
       await see('revisions', button(page, /superseded/));
       await press(page, /superseded/);
       await see('past-revision', tab(page, 'Changes'));
+      await press(page, 'Done');
+      await press(page, 'Revert to Rev B');
+      await see('revert', dialog(page));
+      await answer(page, 'Revert');
+      await see('revisions-reverted', button(page, 'Make Rev C current again'));
+      await press(page, 'Make Rev C current again');
+      await see('current-again', dialog(page));
+      await answer(page, 'Make current');
+      await button(page, 'Rev C, current').waitFor();
     },
   },
   {

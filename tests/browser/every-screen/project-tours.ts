@@ -48,7 +48,7 @@ export const PROJECT_TOURS: Tour[] = [
       await answer(page, 'Back');
       await unfold(page);
       await press(page, 'Leg');
-      await field(page, 'Value').click();
+      await field(page, 'Required').click();
       await see('entry-form', page.getByLabel('Fraction keys'));
       await press(page, 'Back');
       await see('question', dialog(page));

@@ -11,22 +11,60 @@ export function recordTapEffects(): void {
   const note = (effect: string) => handled?.eventPhase && taps.at(-1)?.push(effect);
 
   addEventListener('pointerdown', () => isDoubleTapping() && taps.push([]), true);
-  for (const type of ['pointerup', 'mousedown', 'click'])
+  for (const type of ['pointerup', 'mousedown', 'mouseup', 'click'])
     addEventListener(type, (event) => event.isTrusted && (handled = event), true);
 
   // Not classes and styles, which show a press whether or not it counts.
-  const attributeFilter = ['inert', 'aria-busy', 'aria-checked', 'aria-expanded', 'aria-label'];
+  const attributeFilter = [
+    'inert',
+    'aria-busy',
+    'aria-checked',
+    'aria-disabled',
+    'aria-selected',
+    'aria-expanded',
+    'aria-label',
+  ];
   new MutationObserver(() => note('changed the screen')).observe(document, {
     subtree: true,
     childList: true,
     characterData: true,
     attributeFilter,
   });
+  // A step back within a screen is drawn only after the touch. React's root has a bit for each
+  // kind of render that is due; the lowest two are for those that it does at once.
+  addEventListener(
+    'pointerdown',
+    () => {
+      const [, { stateNode: root }] = Object.entries(document.getElementById('root')!).find(
+        ([key]) => key.startsWith('__reactContainer'),
+      )!;
+      let due: number = root.pendingLanes;
+      Object.defineProperty(root, 'pendingLanes', {
+        get: () => due,
+        set(lanes: number) {
+          if (lanes & ~due & ~0b11) note('asked for another render');
+          due = lanes;
+        },
+      });
+    },
+    { capture: true, once: true },
+  );
   addEventListener('focusin', ({ target }) => {
-    if ((target as Element).matches('input, textarea')) note('entered a field');
+    // The browser moves the focus after `mousedown` has been handled, and before `mouseup`.
+    if (
+      (target as Element).matches('input, textarea') &&
+      (handled?.eventPhase || handled?.type === 'mousedown')
+    )
+      taps.at(-1)?.push('entered a field');
   });
   for (const [owner, name, effect] of [
     [Worker.prototype, 'postMessage', 'used the database'],
+    [StorageManager.prototype, 'getDirectory', 'opened a stored file'],
+    [FileSystemDirectoryHandle.prototype, 'getDirectoryHandle', 'opened a stored file'],
+    [FileSystemDirectoryHandle.prototype, 'getFileHandle', 'opened a stored file'],
+    [MediaDevices.prototype, 'getUserMedia', 'opened the camera'],
+    [CanvasRenderingContext2D.prototype, 'drawImage', 'took a picture'],
+    [OffscreenCanvasRenderingContext2D.prototype, 'drawImage', 'took a picture'],
     [History.prototype, 'go', 'went back'],
     [HTMLElement.prototype, 'click', 'picked or sent a file'],
   ] as const) {
