@@ -29,6 +29,31 @@ test('a real drawing’s title block is read', async ({ page }) => {
   await expect(field(page, 'Drawing number')).toHaveValue('EXTPRO-V1 1130.00');
   await expect(field(page, 'Title')).toHaveValue('Barrel inlet');
   await expect(field(page, 'Revision')).toHaveValue('A');
+  await press(page, 'Back');
+  await chooseDrawingFile(page, samplePath('drawings/open-extruder-frame-3p.pdf'));
+  await press(page, 'Page 1');
+  await expect(field(page, 'Revision')).toHaveValue('A');
+});
+
+const TITLE_BLOCKS = {
+  'layers.pdf': { 'Drawing number': 'S-101', Revision: 'B' },
+  'userunit.pdf': { 'Drawing number': 'S-101', Revision: 'B' },
+  'iso-line-number.pdf': { 'Drawing number': '150 CW 1001 A1A', Revision: '1' },
+  'rev-large-letter.pdf': {
+    Title: 'Mockup External Wall Systems Door Details',
+    'Drawing number': 'AR-80050',
+    Revision: 'T0',
+  },
+};
+
+test('the samples with awkward title blocks are read as they show', async ({ page }) => {
+  test.skip(!hasSamples, 'Needs the sample files.');
+  for (const [name, values] of Object.entries(TITLE_BLOCKS)) {
+    await chooseDrawingFile(page, samplePath(`cases/${name}`));
+    for (const [label, value] of Object.entries(values))
+      await expect(field(page, label), `${label} of ${name}`).toHaveValue(value);
+    await press(page, 'Back');
+  }
 });
 
 test('pages that say nothing take the weld log’s numbers from one tap', async ({ page }) => {
