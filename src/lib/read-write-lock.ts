@@ -1,26 +1,15 @@
-type Turn = <Result>(work: () => Promise<Result>) => Promise<Result>;
+import { Semaphore } from 'async-mutex';
 
-const nothing = (): void => undefined;
-const ended = (work: Promise<unknown>): Promise<void> => work.then(nothing, nothing);
+type Locked = <Result>(work: () => Promise<Result>) => Promise<Result>;
 
-/**
- * One connection serves all, and a statement sent during another's transaction would join it. So a
- * write has its turn alone, and reads share theirs. Turns come in the order they were asked for.
- */
-export function createReadWriteLock(): { write: Turn; read: Turn } {
-  let lastAlone = Promise.resolve();
-  let all = Promise.resolve();
+/** Far more than the screens send together. One beyond it would only wait for another to end. */
+const MOST_READS = 64;
+
+/** Reads run together, and a write alone: it takes every place. All start in the order of asking. */
+export function createReadWriteLock(): { write: Locked; read: Locked } {
+  const places = new Semaphore(MOST_READS);
   return {
-    write(work) {
-      const turn = all.then(work);
-      all = lastAlone = ended(turn);
-      return turn;
-    },
-    read(work) {
-      const turn = lastAlone.then(work);
-      const turnEnded = ended(turn);
-      all = all.then(() => turnEnded);
-      return turn;
-    },
+    read: (work) => places.runExclusive(work),
+    write: (work) => places.runExclusive(work, MOST_READS),
   };
 }

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { useEffect, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
@@ -54,10 +55,11 @@ export function usePhotoIntake<Values extends WithPhotos>(
   const hold = useStagedFiles();
   const [waiting, setWaiting] = useState(0);
   const [failures, setFailures] = useState<Failure[]>([]);
-  const line = useRef({ last: Promise.resolve(), failures: [] as Failure[], isOpen: true });
+  const [queue] = useState(() => new Mutex());
+  const latest = useRef({ failures: [] as Failure[], isOpen: true });
 
   useEffect(() => {
-    const state = line.current;
+    const state = latest.current;
     state.isOpen = true;
     return () => {
       state.isOpen = false;
@@ -66,7 +68,7 @@ export function usePhotoIntake<Values extends WithPhotos>(
   }, []);
 
   function showFailures(next: Failure[]): void {
-    line.current.failures = next;
+    latest.current.failures = next;
     setFailures(next);
   }
 
@@ -80,14 +82,14 @@ export function usePhotoIntake<Values extends WithPhotos>(
   async function process(job: Job): Promise<void> {
     let kept: Job | null = null;
     try {
-      if (line.current.isOpen) await addToForm(job);
+      if (latest.current.isOpen) await addToForm(job);
     } catch (error) {
       const isBadFile = error instanceof Refusal;
-      if (!isBadFile && line.current.isOpen) kept = job;
+      if (!isBadFile && latest.current.isOpen) kept = job;
       const message = isBadFile
         ? error.message
         : `“${job.file.name}” was not added. ${describeFailure(error)}`;
-      showFailures([...line.current.failures, { message, kept }]);
+      showFailures([...latest.current.failures, { message, kept }]);
     }
     setWaiting((count) => count - 1);
     if (!kept) void job.file.release();
@@ -95,11 +97,11 @@ export function usePhotoIntake<Values extends WithPhotos>(
 
   function enqueue(jobs: Job[]): void {
     setWaiting((count) => count + jobs.length);
-    for (const job of jobs) line.current.last = line.current.last.then(() => process(job));
+    for (const job of jobs) void queue.runExclusive(() => process(job));
   }
 
   function takeKept(): Job[] {
-    const jobs = line.current.failures.flatMap(({ kept }) => kept ?? []);
+    const jobs = latest.current.failures.flatMap(({ kept }) => kept ?? []);
     showFailures([]);
     return jobs;
   }
@@ -111,13 +113,13 @@ export function usePhotoIntake<Values extends WithPhotos>(
   });
 
   async function waitForAll(): Promise<void> {
-    const seen = line.current.failures;
+    const seen = latest.current.failures;
     if (seen.some(({ kept }) => kept)) enqueue(takeKept());
-    // A photo may be added while Save waits.
-    for (let awaited; awaited !== line.current.last;) await (awaited = line.current.last);
-    const missed = line.current.failures.find((failure) => !seen.includes(failure));
+    // This also waits for a photo that is added meanwhile.
+    await queue.waitForUnlock();
+    const missed = latest.current.failures.find((failure) => !seen.includes(failure));
     if (missed) throw new Refusal(`Not saved yet. ${missed.message}`);
-    if (!line.current.isOpen) throw new Refusal('The form was closed.');
+    if (!latest.current.isOpen) throw new Refusal('The form was closed.');
   }
 
   const hasKept = failures.some(({ kept }) => kept);

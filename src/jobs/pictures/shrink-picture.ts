@@ -1,4 +1,5 @@
-import { createReadWriteLock } from '@/lib/read-write-lock';
+import { Mutex } from 'async-mutex';
+
 import { Refusal } from '@/lib/failures';
 import type { PickedFile } from '@/platform/files/types';
 import {
@@ -39,7 +40,7 @@ async function shrinkNow<Sizes extends readonly CopySize[]>(
   }
 }
 
-const turns = createReadWriteLock();
+const decoding = new Mutex();
 
 /**
  * Checks a picked file and makes one JPEG per size: upright, opaque, without metadata and never
@@ -51,5 +52,5 @@ export function shrinkPicture<const Sizes extends readonly CopySize[]>(
   file: PickedFile,
   sizes: Sizes,
 ): Promise<Shrunk<Sizes>> {
-  return turns.write(() => shrinkNow(pictures, file, sizes));
+  return decoding.runExclusive(() => shrinkNow(pictures, file, sizes));
 }

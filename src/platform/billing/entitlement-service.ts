@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import type { Instant } from '@/lib/dates';
 import {
   afterCheck,
@@ -40,13 +42,13 @@ const isPlan = (holding: Holding | null): holding is Plan =>
 export function entitlementService({ billing, row, now, openPaywall }: Parts): EntitlementService {
   const listeners = new Set<(event: EntitlementEvent) => void>();
   const emit = (event: EntitlementEvent): void => listeners.forEach((listen) => listen(event));
-  let lastSave: Promise<unknown> = Promise.resolve();
+  const saving = new Mutex();
   let questionsAsked = 0;
   let latestAnswered = 0;
 
   /** An answer to an older question must not undo a newer one, such as a purchase. */
   function record(question: number, holding: Holding): Promise<void> {
-    const saving = lastSave.then(async () => {
+    return saving.runExclusive(async () => {
       if (question < latestAnswered) return;
       latestAnswered = question;
       const cached = await row.read();
@@ -55,8 +57,6 @@ export function entitlementService({ billing, row, now, openPaywall }: Parts): E
       if (next.isPro === cached.isPro && next.plan === cached.plan) return;
       emit({ type: 'status', status: { active: next.isPro, plan: next.plan } });
     });
-    lastSave = saving.catch(() => undefined);
-    return saving;
   }
 
   async function askStore(): Promise<Holding | null> {

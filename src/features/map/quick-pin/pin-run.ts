@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { quickPin, undoQuickPin, type QuickPinInput } from '@/data/commands/welds/quick-pin';
 import { getWeldToCarryFrom, suggestWeldId } from '@/data/queries/welds/welds';
 import type { Store } from '@/data/store';
@@ -40,8 +42,8 @@ export interface RunServices {
 /** The save starts only once the pin has had the time to be drawn. */
 const DRAWING_MS = 50;
 
-/** All runs share one save queue, so that a sheet's IDs follow those of the sheet before. */
-const lastTurns = new WeakMap<Store, Promise<void>>();
+/** All runs share one queue, so that the IDs on a drawing follow those on the drawing before. */
+const saves = new Mutex();
 
 const inputOf = ({ id, place, facts, code, isCodeChosen }: Tapped): QuickPinInput => ({
   id,
@@ -85,7 +87,7 @@ export class PinRun {
 
   /** Resolves once every tap so far is saved or refused. */
   settled(): Promise<void> {
-    return this.begun.then(() => lastTurns.get(this.services.store));
+    return this.begun.then(() => saves.waitForUnlock());
   }
 
   setNext(next: NextWeld): void {
@@ -111,7 +113,7 @@ export class PinRun {
     this.waiting = undefined;
     this.backTo(last.id);
     this.set({ undoneIds: [...this.state.undoneIds, last.id] });
-    this.inTurn(async () => {
+    this.enqueue(async () => {
       try {
         if (this.savedIds.has(last.id)) await undoQuickPin(this.services.store, last.id);
       } catch (error) {
@@ -125,7 +127,7 @@ export class PinRun {
     if (this.waiting) return void this.waiting.push(tapped);
     const batch = (this.waiting = [tapped]);
     const drawn = new Promise((resolve) => setTimeout(resolve, DRAWING_MS));
-    this.inTurn(async () => {
+    this.enqueue(async () => {
       await drawn;
       if (this.waiting === batch) this.waiting = undefined;
       // If one of them is refused, those before it must still be saved.
@@ -160,9 +162,8 @@ export class PinRun {
     if (index >= 0) this.set({ pins: pins.slice(0, index), next: pins[index] });
   }
 
-  private inTurn(work: () => Promise<void>): void {
-    const { store, showFailure } = this.services;
-    lastTurns.set(store, Promise.resolve(lastTurns.get(store)).then(work).catch(showFailure));
+  private enqueue(work: () => Promise<void>): void {
+    void saves.runExclusive(() => work().catch(this.services.showFailure));
   }
 
   private set(change: Partial<RunState>): void {

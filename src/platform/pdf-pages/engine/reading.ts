@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import {
   getDocument,
@@ -47,7 +48,7 @@ export class Reading {
   private currentPageNumber = 0;
   private opened?: Opened;
   private failJob?: (reason: unknown) => void;
-  private lastTurn: Promise<unknown> = Promise.resolve();
+  private readonly jobs = new Mutex();
 
   constructor(readonly source: ByteSource) {}
 
@@ -78,8 +79,8 @@ export class Reading {
   }
 
   /** Runs one job at a time, to bound the memory. A cancelled job lets the next start at once. */
-  inTurn<Result>(work: () => Promise<Result>, signal: AbortSignal): Promise<Result> {
-    const turn = this.lastTurn.then(() => {
+  runJob<Result>(work: () => Promise<Result>, signal: AbortSignal): Promise<Result> {
+    return this.jobs.runExclusive(() => {
       signal.throwIfAborted();
       this.warnings.length = 0;
       return new Promise<Result>((resolve, reject) => {
@@ -88,8 +89,6 @@ export class Reading {
         work().then(resolve, reject);
       });
     });
-    this.lastTurn = turn.catch(() => undefined);
-    return turn;
   }
 
   /** The next job opens the file again. */

@@ -38,7 +38,7 @@ function outcomeOf(
         }
       },
     });
-  return reading.inTurn(work, signal).then(
+  return reading.runJob(work, signal).then(
     (result) => ({ result }),
     (error: unknown) => ({ fault: faultOf(error), detail: String(error) }),
   );
