@@ -1,5 +1,8 @@
-/** Lets the screen draw and show how far the work is. It throws once the work is cancelled. */
-export type Progress = (fraction: number) => Promise<void>;
+/**
+ * Long work awaits this often. It lets the screen draw, and throws once the work is cancelled.
+ * `fraction` is the share of the caller's own items that is done; without one the bar stays.
+ */
+export type Progress = (fraction?: number) => Promise<void>;
 
 /** A few milliseconds of work on a phone, and enough that waiting costs nothing beside it. */
 const ITEMS_AT_ONCE = 50;
@@ -9,13 +12,28 @@ const ITEMS_TO_A_BATCH = 200;
 
 export const noProgress: Progress = async () => undefined;
 
-/** For a step that takes the work from one fraction to another. */
-export const subProgress =
-  (progress: Progress, from: number, to: number): Progress =>
-  (fraction) =>
-    progress(from + fraction * (to - from));
+/** For a pass that only lets the screen draw, because another pass of its step moves the bar. */
+export const uncounted =
+  (progress: Progress): Progress =>
+  () =>
+    progress();
 
-/** A pause that is told how much more has been done. */
+/** Counts through several parts, such as tables, as through one: each gets its share of the bar. */
+export function splitProgress<Part>(
+  progress: Progress,
+  parts: readonly Part[],
+  sizeOf: (part: Part) => number,
+): [Part, Progress][] {
+  const total = parts.reduce((sum, part) => sum + sizeOf(part), 0) || 1;
+  let next = 0;
+  return parts.map((part) => {
+    const [before, size] = [next, sizeOf(part)];
+    next += size;
+    return [part, (fraction = 0) => progress((before + fraction * size) / total)];
+  });
+}
+
+/** As `Progress`, but told how much more of a known total has been done. */
 export type Advance = (amount: number) => Promise<void>;
 
 export function meter(total: number, progress: Progress): Advance {

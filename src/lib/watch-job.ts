@@ -35,26 +35,17 @@ export function setNextTask(platformsOwn: NextTask): void {
   nextTask = platformsOwn;
 }
 
-/** Gives a pause to await often. Now and then it lets the screen draw; it throws once cancelled. */
-export function pacer(signal: AbortSignal | undefined, onPause: () => void): () => Promise<void> {
-  let due = 0;
-  return async () => {
+/** Makes a job's `Progress`. The fraction that it reports never goes back. */
+export function progressOf({ signal, onProgress }: Watch = {}): Progress {
+  let [reached, due] = [0, 0];
+  return async (fraction = 0) => {
+    if (fraction > reached) reached = fraction;
     if (Date.now() >= due) {
-      onPause();
+      onProgress?.(reached);
       // On a phone the files answer at once, so only a new task lets a tap through.
       await new Promise<void>((resume) => nextTask(resume));
       due = Date.now() + SLICE_MS;
     }
     stopIfCancelled(signal);
-  };
-}
-
-/** The pause for a job that is watched. Its progress never goes back. */
-export function progressOf({ signal, onProgress }: Watch): Progress {
-  let reached = 0;
-  const progress = pacer(signal, () => onProgress?.(reached));
-  return (fraction) => {
-    reached = Math.max(reached, fraction);
-    return progress();
   };
 }

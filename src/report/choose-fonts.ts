@@ -1,4 +1,4 @@
-import { pacer } from '@/lib/watch-job';
+import { progressOf } from '@/lib/watch-job';
 import type { ReportSnapshot } from '@/domain/reports/report';
 import { printedLines, printedPhotos } from '@/domain/reports/report-lines';
 import { openItemsOf } from '@/domain/reports/report-open-items';
@@ -31,7 +31,7 @@ const BEYOND_ASCII = /[^\n -~]/;
 
 /** Each character beyond ASCII, with the first record in which it stands. */
 async function rareCharacters(snapshot: ReportSnapshot): Promise<Map<string, string>> {
-  const progress = pacer(undefined, () => undefined);
+  const progress = progressOf();
   const found = new Map<string, string>();
   // Every text at any depth, so that a field added later cannot be missed.
   function search(name: string, record: unknown): void {

@@ -1,5 +1,5 @@
 import { Refusal } from '@/lib/failures';
-import { pacer } from '@/lib/watch-job';
+import { progressOf } from '@/lib/watch-job';
 import type { StoredPath } from '@/domain/records';
 import type { ReportSnapshot } from '@/domain/reports/report';
 import { printedEntries, printedFile, printedPhotos } from '@/domain/reports/report-lines';
@@ -109,7 +109,10 @@ export async function writeReport(
   const sections = SECTIONS.filter((section) => section.isWanted?.(snapshot) ?? true);
 
   let [done, total, current] = [0, 0, cover];
-  const progress = pacer(signal, () => onProgress?.(done && done / total, current.title));
+  const progress = progressOf({
+    signal,
+    onProgress: (share) => onProgress?.(share, current.title),
+  });
   for (const section of sections) {
     await progress();
     total += section.work(snapshot);
@@ -134,7 +137,7 @@ export async function writeReport(
     async advance(work) {
       done += work;
       await file.output.drain();
-      await progress();
+      await progress(done / total);
     },
   };
 

@@ -3,7 +3,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { BackupRecords, BackupRow } from '@/domain/backup/backup';
 import type { Id, Project } from '@/domain/records';
-import { subProgress, inBatches, noProgress, type Progress } from '@/lib/progress';
+import { inBatches, noProgress, splitProgress, type Progress } from '@/lib/progress';
 
 import { isOneOf } from '../sql/conditions';
 import { rowMaker } from '../sql/prepared';
@@ -44,7 +44,7 @@ export async function readBackupRows(
   }
 
   const projectIds = (await listProjectsToBackUp(db, projectId)).map(({ id }) => id);
-  for (const [at, table] of PROJECT_TABLES.entries()) {
+  for (const [table, step] of splitProgress(progress, PROJECT_TABLES, () => 1)) {
     // Only issued reports, since a draft can be made again.
     await read(
       table,
@@ -52,7 +52,7 @@ export async function readBackupRows(
         ofProjects(table, projectIds) ?? undefined,
         table === reports ? isNotNull(reports.issuedAt) : undefined,
       ),
-      subProgress(progress, at / PROJECT_TABLES.length, (at + 1) / PROJECT_TABLES.length),
+      step,
     );
   }
   await read(

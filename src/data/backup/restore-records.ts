@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import type { BackupContents, BackupRecords } from '@/domain/backup/backup';
 import type { Id, Project } from '@/domain/records';
-import { subProgress, inBatches, mapInSlices, meter, type Progress } from '@/lib/progress';
+import { inBatches, mapInSlices, splitProgress, uncounted, type Progress } from '@/lib/progress';
 
 import { insertRows } from '../sql/bulk';
 import { deleteUnusedSampleInspectors } from '../commands/projects/inspectors';
@@ -56,15 +56,9 @@ async function addDerivedColumns(
 }
 
 async function insertProjects(db: Db, records: BackupRecords, progress: Progress): Promise<void> {
-  const total = PROJECT_TABLES.reduce((sum, table) => sum + rowsOf(records, table).length, 0);
-  const advance = meter(total, progress);
-  for (const table of PROJECT_TABLES) {
-    await inBatches(
-      rowsOf(records, table),
-      () => advance(0),
-      (rows) => insertRows(db, table, rows).then(() => advance(rows.length)),
-    );
-  }
+  const tables = splitProgress(progress, PROJECT_TABLES, (table) => rowsOf(records, table).length);
+  for (const [table, step] of tables)
+    await inBatches(rowsOf(records, table), step, (rows) => insertRows(db, table, rows));
 }
 
 /**
@@ -78,7 +72,7 @@ export function restoreRecords(
   progress: Progress,
 ): Promise<Id[]> {
   const { records } = backup;
-  const wait = subProgress(progress, 0, 0);
+  const wait = uncounted(progress);
   return store.write(async (db) => {
     await db.run(sql`PRAGMA defer_foreign_keys = ON`);
     await mergeLabels(db, records, await planLabels(db, backup, store.newId, keepsSwitches), wait);
@@ -99,8 +93,8 @@ export function restoreRecords(
 
     await nameCopies(db, records, copyIds);
     await fillInSettings(db, records);
-    await addDerivedColumns(db, records, subProgress(progress, 0, 0.3));
-    await insertProjects(db, records, subProgress(progress, 0.3, 1));
+    await addDerivedColumns(db, records, wait);
+    await insertProjects(db, records, progress);
     await insertRows(db, stagesInHand, inHand);
     for (const { projectId, number } of rowsOf(records, reports))
       await takeNumber(db, projectId, number);

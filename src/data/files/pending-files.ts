@@ -4,7 +4,7 @@
 import { and, eq, getTableName, notInArray, sql } from 'drizzle-orm';
 
 import { eachConcurrently } from '@/lib/concurrency-limit';
-import { pacer } from '@/lib/watch-job';
+import { progressOf } from '@/lib/watch-job';
 import type { StoredPath } from '@/domain/records';
 import type { FileStore } from '@/platform/files/types';
 
@@ -64,7 +64,7 @@ export async function sweepFiles(db: Db, files: FileStore): Promise<void> {
     .where(and(isReleased, notInArray(pendingFiles.path, NAMED_PATHS)));
   const stuck: StoredPath[] = [];
   // A phone removes a file on the calling thread, and a deleted project may leave thousands.
-  const progress = unnamed.length > FEW_FILES ? pacer(undefined, () => undefined) : undefined;
+  const progress = unnamed.length > FEW_FILES ? progressOf() : undefined;
   await eachConcurrently(unnamed, async ({ path }) => {
     await progress?.();
     await files.remove(path).catch(() => stuck.push(path));

@@ -3,7 +3,7 @@ import { identifyRows, type IdentifiedRow, type IdentifiedRows } from './identif
 import type { ImportBasis, ImportTarget } from './import-target';
 import { statusNamed } from './interpreted-results';
 import { mergeLogged, type Merge, type MergeChoices } from './log-merge';
-import { subProgress, mapInSlices, noProgress } from '@/lib/progress';
+import { mapInSlices, noProgress, uncounted } from '@/lib/progress';
 import { isImported } from '../statuses/entry-order';
 import { withCutOut } from '../statuses/fixed-statuses';
 import type { LoggedWeld } from './weld-log';
@@ -80,7 +80,7 @@ export async function planImport(
     log,
     target,
     choices.idsRestart,
-    subProgress(progress, 0, 0),
+    uncounted(progress),
   );
   const requiredStages = stagesToRequire(log, target);
   const plan: ImportPlan = {

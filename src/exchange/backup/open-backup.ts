@@ -10,7 +10,7 @@ import {
 } from '@/domain/backup/backup';
 import { joined, type ByteSource } from '@/lib/pieces';
 import type { StoredPath } from '@/domain/records';
-import { subProgress, type Progress } from '@/lib/progress';
+import { splitProgress, uncounted, type Progress } from '@/lib/progress';
 import type { FileWriter } from '@/platform/files/types';
 
 import {
@@ -59,7 +59,7 @@ async function readJson<Json>(
 ): Promise<Json> {
   if (entry.uncompressedSize > LARGEST_JSON) throw new UnsoundBackup(TOO_LARGE);
   const pieces: Uint8Array[] = [];
-  await streamEntry(entry, (piece) => wait(0).then(() => void pieces.push(piece)));
+  await streamEntry(entry, (piece) => wait().then(() => void pieces.push(piece)));
   try {
     return await parse(utf8toStringLoose(joined(pieces.splice(0))), wait);
   } catch (error) {
@@ -73,7 +73,7 @@ async function readManifest(entry: FileEntry, wait: Progress): Promise<Manifest>
   if (format !== FORMAT) throw new UnsoundBackup(FOREIGN);
   if (Number(version) > BACKUP_VERSION)
     throw new UnsoundBackup('was made by a newer version. Update the app to restore it');
-  await wait(0);
+  await wait();
   const manifest = manifestShape.safeParse(json).data;
   if (!manifest) throw altered(`${MANIFEST} is incomplete`);
   return manifest;
@@ -97,7 +97,7 @@ function recordParts({ tables, members }: Manifest): { table: string; name: stri
 
 /** Checks the archive against its own list of contents, and reads the records. */
 export async function openBackup(file: ByteSource, progress: Progress): Promise<OpenBackup> {
-  const [source, wait] = [readInBlocks(file), subProgress(progress, 0, 0)];
+  const [source, wait] = [readInBlocks(file), uncounted(progress)];
   const { listed, jsonEntries } = await listEntries(source, wait);
   // One that was unpacked and zipped again has everything inside one more folder.
   const manifestEntry = [...jsonEntries.values()].find(
@@ -121,11 +121,11 @@ export async function openBackup(file: ByteSource, progress: Progress): Promise<
   }
 
   const parts = recordParts(manifest);
-  if (parts.reduce((sum, { name }) => sum + check(name), 0) > LARGEST_RECORDS)
+  const sizeOf = ({ name }: { name: string }): number => check(name);
+  if (parts.reduce((sum, part) => sum + sizeOf(part), 0) > LARGEST_RECORDS)
     throw new UnsoundBackup(TOO_LARGE);
   const records: BackupRecords = Object.fromEntries(parts.map(({ table }) => [table, []]));
-  for (const [at, { table, name }] of parts.entries()) {
-    const step = subProgress(progress, at / parts.length, (at + 1) / parts.length);
+  for (const [{ table, name }, step] of splitProgress(progress, parts, sizeOf)) {
     for (const row of await readJson(jsonEntries.get(root + name)!, step, recordsIn))
       records[table]!.push(row);
   }

@@ -3,7 +3,7 @@ import { Refusal } from '@/lib/failures';
 import { eachConcurrently } from '@/lib/concurrency-limit';
 import { PIECE_BYTES, type ByteSource } from '@/lib/pieces';
 import type { StoredPath } from '@/domain/records';
-import { subProgress, meter, type Advance, type Progress } from '@/lib/progress';
+import { meter, uncounted, type Advance, type Progress } from '@/lib/progress';
 import type { FileStore, FileWriter } from '@/platform/files/types';
 
 import { textSource, zipWriter } from '../zip-writer';
@@ -48,7 +48,7 @@ async function addFiles(
 ): Promise<StoredPath[]> {
   const sources = new Map<StoredPath, ByteSource | null>();
   await eachConcurrently(paths, async (path) => {
-    await progress((0.1 * sources.size) / paths.length);
+    await progress();
     sources.set(path, await files.open(path));
   });
   const present = paths.flatMap((path): Member[] => {
@@ -56,7 +56,7 @@ async function addFiles(
     return source ? [[fileMember(path), source]] : [];
   });
   const bytes = present.reduce((sum, [, { size }]) => sum + size, 0);
-  const advance = meter(bytes, subProgress(progress, 0.1, 1));
+  const advance = meter(bytes, progress);
   const ahead: Member[] = [];
   for (const member of present)
     if (ahead.push(begun(member)) > FILES_AHEAD) await add(ahead.shift()!, advance);
@@ -64,15 +64,18 @@ async function addFiles(
   return paths.filter((path) => !sources.get(path));
 }
 
-/** `wait` lets the screen draw while records are written. */
+/** `progress` only lets the screen draw while records are written: their reader counts them. */
 export async function startBackup(
   about: Pick<BackupContents, 'scope' | 'madeAt'>,
   write: FileWriter['write'],
-  wait: () => Promise<void>,
+  progress: Progress,
 ): Promise<BackupWriter> {
   const zip = zipWriter(write, 'stored', new Date(about.madeAt));
   const members: Manifest['members'] = {};
-  async function add([name, source]: Member, advance: Advance = wait): Promise<void> {
+  async function add(
+    [name, source]: Member,
+    advance: Advance = uncounted(progress),
+  ): Promise<void> {
     members[name] = { size: source.size, crc32: await zip.add(name, source, advance) };
   }
 

@@ -40,7 +40,7 @@ export async function listEntries(source: ByteSource, wait: Progress): Promise<L
       checkOverlappingEntry: true,
     });
     for await (const entry of zip.getEntriesGenerator()) {
-      await wait(0);
+      await wait();
       if (entry.directory) continue;
       const { filename, uncompressedSize, crc32 } = entry;
       // With a repeated name, the entry that was checked might not be the one that is unpacked.
@@ -51,7 +51,7 @@ export async function listEntries(source: ByteSource, wait: Progress): Promise<L
     return listing;
   } catch (error) {
     // Throws again if the cause was that the work is cancelled.
-    await wait(0);
+    await wait();
     if ((error as Error).message === ERR_UNSAFE_FILENAME)
       throw new UnsoundBackup('holds a path that leaves its folder');
     const [p, k] = await source.readRange(0, Math.min(2, source.size));

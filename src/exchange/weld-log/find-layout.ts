@@ -1,5 +1,5 @@
 // Where a file's welds are, and what each column holds.
-import { subProgress, noProgress } from '@/lib/progress';
+import { noProgress, splitProgress } from '@/lib/progress';
 import type { ColumnRole, ColumnRoles, SavedMapping } from '@/domain/weld-log/weld-log';
 
 import { findHeader, HEADER_SEARCH_ROWS, headerAt, type Header } from './columns/header';
@@ -68,9 +68,8 @@ export async function rankLayouts(
   progress = noProgress,
 ): Promise<RankedLayout[]> {
   const ranked: (RankedLayout & { merit: number })[] = [];
-  for (const [at, table] of tables.entries()) {
-    const step = subProgress(progress, at / tables.length, (at + 1) / tables.length);
-    await step(0);
+  for (const [table, step] of splitProgress(progress, tables, ({ rows }) => rows.length)) {
+    await step();
     const layout = layoutAt(table, headerIndexOf(table, saved), saved);
     const { header, columns } = layout;
     const rows = hasIdColumn(layout)

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@/lib/dates';
 import { MAX_LOG_WELDS } from '@/domain/records/size-limits';
-import { subProgress, mapInSlices, noProgress } from '@/lib/progress';
+import { mapInSlices, noProgress, uncounted } from '@/lib/progress';
 import type { LoggedWeld, RowRemark } from '@/domain/weld-log/weld-log';
 
 import { columnsFor } from './columns/columns-for';
@@ -67,7 +67,7 @@ export async function readLog(
   const { table, header, columns } = layout;
   const id = columns.findIndex((role) => role?.field === 'code');
   if (id < 0) return NOTHING_READ;
-  const sorted = await weldRows(layout, options, subProgress(progress, 0, 0.3));
+  const sorted = await weldRows(layout, options, uncounted(progress));
   const { rows, skipped, hiddenCount, subheadings } = sorted;
   if (rows.length > MAX_LOG_WELDS) throw tooManyWelds();
 
@@ -82,13 +82,13 @@ export async function readLog(
   const warn = (remark: RowRemark): void => void warnings.push(remark);
   const readRow = weldReader({ header, columns, dates, today, warn });
   let section = '';
-  const read = await mapInSlices(rows, subProgress(progress, 0.3, 0.9), (row) => {
+  const read = await mapInSlices(rows, progress, (row) => {
     const weld = readRow(row);
     section = weld.drawing ?? weld.line ?? subheadings.get(row.number) ?? section;
     return { row, weld, section };
   });
   const unread = unreadRejects(layout, read);
-  const joined = await joinRepeats(read, layout, options.repeats, subProgress(progress, 0.9, 1));
+  const joined = await joinRepeats(read, layout, options.repeats, uncounted(progress));
   return {
     welds: joined.welds,
     skipped: [...skipped, ...joined.skipped].sort(byRow),

@@ -1,6 +1,6 @@
 import { listProjectFiles } from '@/data/queries/projects/project-files';
 import type { Store } from '@/data/store';
-import { pacer } from '@/lib/watch-job';
+import { progressOf } from '@/lib/watch-job';
 import type { Id } from '@/domain/records';
 
 const FILES_AT_ONCE = 50;
@@ -8,7 +8,7 @@ const FILES_AT_ONCE = 50;
 /** The size of a project's drawings, photos and reports. */
 export async function projectBytes(store: Store, id: Id, signal?: AbortSignal): Promise<number> {
   const paths = await store.read((db) => listProjectFiles(db, id));
-  const progress = pacer(undefined, () => undefined);
+  const progress = progressOf();
   let bytes = 0;
   while (paths.length > 0 && !signal?.aborted) {
     const sizes = paths.splice(-FILES_AT_ONCE).map((path) => store.files.size(path));

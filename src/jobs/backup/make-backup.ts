@@ -6,9 +6,10 @@ import { dayOf, timeOf } from '@/lib/dates';
 import { fileNameFor } from '@/domain/projects/file-name';
 import { progressOf, type Watch } from '@/lib/watch-job';
 import type { Id, StoredPath } from '@/domain/records';
-import { subProgress } from '@/lib/progress';
 import { writeWhole, type FileWriter } from '@/lib/write-whole';
 import { startBackup } from '@/exchange/backup/write-backup';
+
+import { stepsOf } from '../steps';
 
 export interface MadeBackup<Written> {
   file: Written;
@@ -24,7 +25,8 @@ export async function makeBackup<Written>(
   create: (name: string) => Promise<FileWriter<Written>>,
   watch: Watch = {},
 ): Promise<MadeBackup<Written>> {
-  const [madeAt, progress] = [store.now(), progressOf(watch)];
+  const steps = stepsOf(progressOf(watch), { records: 20, files: 80 });
+  const madeAt = store.now();
   const projects = await store.read((db) => listProjectsToBackUp(db, projectId));
   const name = fileNameFor(
     (projectId && projects[0]) || null,
@@ -34,15 +36,15 @@ export async function makeBackup<Written>(
   let missingFiles: StoredPath[] = [];
   const file = await writeWhole(create(name), async (write) => {
     const scope = projectId ? 'project' : 'everything';
-    const backup = await startBackup({ scope, madeAt }, write, () => progress(0));
+    const backup = await startBackup({ scope, madeAt }, write, steps.records);
     const paths = new Set<StoredPath>();
     await store.read((db) =>
-      readBackupRows(db, projectId, subProgress(progress, 0, 0.2), (table, rows) => {
+      readBackupRows(db, projectId, steps.records, (table, rows) => {
         for (const path of pathsOf({ [table]: rows })) paths.add(path);
         return backup.addRows(table, rows);
       }),
     );
-    missingFiles = await backup.finish([...paths], store.files, subProgress(progress, 0.2, 1));
+    missingFiles = await backup.finish([...paths], store.files, steps.files);
   });
   return {
     file,

@@ -14,11 +14,13 @@ import { eachConcurrently } from '@/lib/concurrency-limit';
 import { progressOf, type Watch } from '@/lib/watch-job';
 import type { ByteSource } from '@/lib/pieces';
 import type { Id, Project, StoredPath } from '@/domain/records';
-import { subProgress, meter, type Progress } from '@/lib/progress';
+import { meter, uncounted, type Progress } from '@/lib/progress';
 import { copyPath } from '@/domain/records/stored-path';
 import { fileSize } from '@/domain/records/wording';
 import type { Produce } from '@/lib/write-whole';
 import { openBackup, type OpenBackup } from '@/exchange/backup/open-backup';
+
+import { stepsOf } from '../steps';
 
 /** Whose Open item switches hold for the restored welds. */
 export type Switches = 'backup' | 'device';
@@ -62,20 +64,20 @@ async function restore(
   source: ByteSource,
   watch: RestoreWatch,
 ): Promise<Id[] | null> {
-  const progress = progressOf(watch);
-  const backup = await openBackup(source, subProgress(progress, 0, 0.04));
+  const steps = stepsOf(progressOf(watch), { read: 4, check: 1, plan: 5, files: 80, save: 10 });
+  const backup = await openBackup(source, steps.read);
   upgradeBackup(backup);
-  await checkRecords(backup.records, subProgress(progress, 0.04, 0.05));
-  const { paths, moved, bytes } = await planFiles(store, backup, subProgress(progress, 0.05, 0.1));
+  await checkRecords(backup.records, steps.check);
+  const { paths, moved, bytes } = await planFiles(store, backup, steps.plan);
   const own = await store.read((db) => listClashes(db, backup.records));
   const clash = own.length > 0 ? await watch.onClash(own, backup.madeAt) : 'keep both';
   if (!clash) return null;
   const plan = await store.read((db) => planLabels(db, backup, store.newId, false));
-  const differences = await statusDifferences(backup, plan, subProgress(progress, 0.1, 0.1));
+  const differences = await statusDifferences(backup, plan, uncounted(steps.plan));
   const switches = differences ? await watch.onStatusDifferences(differences) : 'device';
   if (!switches) return null;
 
-  const advance = meter(bytes, subProgress(progress, 0.1, 0.9));
+  const advance = meter(bytes, steps.files);
   const files = paths.map((path): [StoredPath, Produce] => [
     moved.get(path) ?? path,
     (write) => backup.unpack(path, (chunk) => advance(chunk.length).then(() => write(chunk))),
@@ -83,9 +85,9 @@ async function restore(
   try {
     await stageAll(store, files);
     if (moved.size > 0)
-      await rename(backup.records, subProgress(progress, 0.9, 0.9), (text) => moved.get(text));
+      await rename(backup.records, uncounted(steps.save), (text) => moved.get(text));
     const choices = { clash, keepsSwitches: switches === 'backup' };
-    return await restoreRecords(store, backup, choices, subProgress(progress, 0.9, 1));
+    return await restoreRecords(store, backup, choices, steps.save);
   } finally {
     await discardStaged(
       store,

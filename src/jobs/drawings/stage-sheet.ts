@@ -6,12 +6,14 @@ import type { PickedFile } from '@/platform/files/types';
 import type { OpenPdf, Size } from '@/platform/pdf-pages/types';
 import type { Pictures } from '@/platform/pictures/types';
 
+import { stepsOf } from '../steps';
 import { shrinkPicture } from '../pictures/shrink-picture';
 import type { DrawingSource } from './drawing-source';
 
 const PIXELS_PER_POINT = 2;
 const LONGEST_SIDE = 4096;
 const THUMBNAIL_SIDE = 320;
+const PAGE_STEPS = { picture: 40, thumbnail: 10, read: 40, copy: 10 };
 
 const square = (side: number): Size => ({ width: side, height: side });
 
@@ -48,6 +50,8 @@ async function sheetOfPage(
   track: Track,
   { signal, onProgress }: Watch,
 ): Promise<Sheet> {
+  // The PDF engine lets the screen draw and hears of a Cancel itself, so the steps only move the bar.
+  const steps = stepsOf(async (fraction = 0) => onProgress?.(fraction), PAGE_STEPS);
   let size = square(0);
   let hasCopy = false;
   const imagePath = await track(
@@ -56,18 +60,17 @@ async function sheetOfPage(
       size = await pdf.render({ ...view, format: 'png' }, { write, signal });
     }),
   );
-  onProgress?.(0.4);
+  await steps.picture(1);
   const thumbnailPath = await track(
     stageStream(store, 'drawings', 'jpg', async (write) => {
       const view = { pageNumber, within: square(THUMBNAIL_SIDE) };
       await pdf.render({ ...view, format: 'jpeg' }, { write, signal });
     }),
   );
-  onProgress?.(0.5);
+  await steps.thumbnail(1);
   const pdfPath = await track(
     stageStream(store, 'drawings', 'pdf', async (write) => {
-      const onRead = (fraction: number): void => onProgress?.(0.5 + 0.4 * fraction);
-      hasCopy = await pdf.extract(pageNumber, { write, signal, onProgress: onRead });
+      hasCopy = await pdf.extract(pageNumber, { write, signal, onProgress: steps.read });
     }),
   );
   if (!hasCopy) await discardStaged(store, [pdfPath]);

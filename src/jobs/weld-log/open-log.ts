@@ -4,12 +4,13 @@ import { getImportTarget, listSavedMappings } from '@/data/queries/weld-log';
 import type { Store } from '@/data/store';
 import { dayOf } from '@/lib/dates';
 import type { Id } from '@/domain/records';
-import { subProgress, type Progress } from '@/lib/progress';
+import type { Progress } from '@/lib/progress';
 import { openLogFile } from '@/exchange/weld-log/files/open-log-file';
 import { rankLayouts } from '@/exchange/weld-log/find-layout';
 import { joinWorksheets } from '@/exchange/weld-log/join-worksheets';
 import type { PickedFile } from '@/platform/files/types';
 
+import { stepsOf } from '../steps';
 import type { KnownLog } from './known-log';
 import { noAnswers, previewImport, type Outcome } from './preview-import';
 
@@ -25,18 +26,19 @@ export async function openLog(
   file: PickedFile,
   progress: Progress,
 ): Promise<OpenedLog> {
-  const tables = await openLogFile(file, subProgress(progress, 0, 0.45));
+  const steps = stepsOf(progress, { file: 45, project: 10, layouts: 10, preview: 35 });
+  const tables = await openLogFile(file, steps.file);
   const known = await store.read(async (db) => ({
-    target: await getImportTarget(db, projectId, subProgress(progress, 0.45, 0.55)),
+    target: await getImportTarget(db, projectId, steps.project),
     saved: await listSavedMappings(db),
     dispositions: await listDispositions(db),
     methods: (await getPickLists(db)).method,
   }));
-  const layouts = await rankLayouts(tables, known.saved, subProgress(progress, 0.55, 0.65));
+  const layouts = await rankLayouts(tables, known.saved, steps.layouts);
   const together = joinWorksheets(tables, layouts);
   const log = { ...known, fileName: file.name, layouts, together, today: dayOf(store.now()) };
   return {
     ...log,
-    first: await previewImport(log, noAnswers(layouts[0]!), subProgress(progress, 0.65, 1)),
+    first: await previewImport(log, noAnswers(layouts[0]!), steps.preview),
   };
 }

@@ -1,10 +1,11 @@
 import { planImport, type ImportChoices, type ImportPlan } from '@/domain/weld-log/import-plan';
-import { subProgress, type Progress } from '@/lib/progress';
+import type { Progress } from '@/lib/progress';
 import type { Layout } from '@/exchange/weld-log/columns/layout';
 import { headingsKey } from '@/exchange/weld-log/find-layout';
 import { knownMeanings } from '@/exchange/weld-log/questions';
 import { readLog, type Reading, type ReadOptions } from '@/exchange/weld-log/read-log';
 
+import { stepsOf } from '../steps';
 import type { KnownLog } from './known-log';
 
 /** All that the user has said about a log so far. */
@@ -42,16 +43,12 @@ export async function previewImport(
   progress: Progress,
   last?: Outcome,
 ): Promise<Outcome> {
+  const steps = stepsOf(progress, { rows: 60, plan: 40 });
   const { layout, options } = answers;
   const reading =
     last?.answers.layout === layout && last.answers.options === options
       ? last.reading
-      : await readLog(layout, { ...options, today: log.today }, subProgress(progress, 0, 0.6));
-  const plan = await planImport(
-    reading.welds,
-    log.target,
-    choicesOf(log, answers),
-    subProgress(progress, 0.6, 1),
-  );
+      : await readLog(layout, { ...options, today: log.today }, steps.rows);
+  const plan = await planImport(reading.welds, log.target, choicesOf(log, answers), steps.plan);
   return { answers, reading, plan };
 }

@@ -1,9 +1,9 @@
 import { FileMode, type File } from 'expo-file-system';
 
-import { pacer } from '@/lib/watch-job';
+import { progressOf } from '@/lib/watch-job';
 
 /** A handle reads on the calling thread, so a job made of reads alone would never let a tap through. */
-const progress = pacer(undefined, () => undefined);
+const progress = progressOf();
 
 export async function readRangeOf(file: File, start: number, end: number): Promise<Uint8Array> {
   await progress();

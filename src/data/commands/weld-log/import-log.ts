@@ -3,7 +3,7 @@ import { and, eq, not } from 'drizzle-orm';
 import { Refusal } from '@/lib/failures';
 import type { ImportPlan, PlannedWeld } from '@/domain/weld-log/import-plan';
 import type { Id, Project } from '@/domain/records';
-import { subProgress, inBatches, mapInSlices, noProgress } from '@/lib/progress';
+import { inBatches, mapInSlices, noProgress, splitProgress, uncounted } from '@/lib/progress';
 import type { SavedMapping } from '@/domain/weld-log/weld-log';
 
 import { recordAmendments } from '../../amendments';
@@ -99,7 +99,7 @@ export function importLog(
   progress = noProgress,
 ): Promise<Imported> {
   const withIds = (list: PlannedWeld[]): Promise<ImportedWeld[]> =>
-    mapInSlices(list, subProgress(progress, 0, 0), (weld) => ({
+    mapInSlices(list, uncounted(progress), (weld) => ({
       ...weld,
       id: weld.current?.id ?? store.newId(),
     }));
@@ -133,11 +133,10 @@ export function importLog(
       endedByHand.push(...wrote.endedByHand);
     }
     // Changed welds first, since a new one may take the ID of one that is renamed.
-    const middle = changed.length / (changed.length + added.length || 1);
-    await inBatches(changed, subProgress(progress, 0, middle), write);
-    await inBatches(added, subProgress(progress, middle, 1), write);
+    for (const [list, step] of splitProgress(progress, [changed, added], ({ length }) => length))
+      await inBatches(list, step, write);
     const relogged: ImportedWeld[] = [];
-    await inBatches(unchanged, subProgress(progress, 1, 1), async (part) => {
+    await inBatches(unchanged, uncounted(progress), async (part) => {
       const some = part.filter(
         ({ last, current }) => JSON.stringify(last) !== JSON.stringify(current?.last),
       );

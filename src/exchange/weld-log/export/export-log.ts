@@ -1,30 +1,25 @@
-import { subProgress, noProgress } from '@/lib/progress';
+import { noProgress, uncounted } from '@/lib/progress';
 import type { LogSnapshot } from '@/domain/weld-log/weld-log';
 
 import { historySheet } from './history-sheet';
 import { weldersSheet } from './welders-sheet';
 import { weldsSheet } from './welds-sheet';
 import { writeCsv } from './write-csv';
-import { writeXlsx } from './write-xlsx';
+import { workbookParts, zipParts } from './write-xlsx';
 
 export type LogFormat = 'xlsx' | 'csv';
 
-/** A CSV holds one table, the welds. */
+/** A CSV holds one table, the welds. The last argument has a `Progress` for each step. */
 export async function exportLog(
   snapshot: LogSnapshot,
   format: LogFormat,
-  progress = noProgress,
+  { welds = noProgress, history = noProgress, text = noProgress, zip = noProgress } = {},
 ): Promise<Uint8Array> {
-  if (format === 'csv') {
-    return writeCsv(
-      await weldsSheet(snapshot, subProgress(progress, 0, 0.5)),
-      subProgress(progress, 0.5, 1),
-    );
-  }
+  if (format === 'csv') return writeCsv(await weldsSheet(snapshot, welds), text);
   const worksheets = [
-    await weldsSheet(snapshot, subProgress(progress, 0, 0.1)),
-    await historySheet(snapshot, subProgress(progress, 0.1, 0.2)),
-    await weldersSheet(snapshot, subProgress(progress, 0.2, 0.2)),
+    await weldsSheet(snapshot, welds),
+    await historySheet(snapshot, history),
+    await weldersSheet(snapshot, uncounted(history)),
   ];
-  return writeXlsx(worksheets, subProgress(progress, 0.2, 1));
+  return zipParts(await workbookParts(worksheets, text), zip);
 }

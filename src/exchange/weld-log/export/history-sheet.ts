@@ -1,7 +1,7 @@
 import { formatOffset, timeOf } from '@/lib/dates';
 import { ENTRY_KIND_NAMES, SET_BY_HAND, weldHistory } from '@/domain/entries/history';
 import { dayPerformed, resultText } from '@/domain/entries/imported-entries';
-import { subProgress, mapInSlices, type Progress } from '@/lib/progress';
+import { mapInSlices, uncounted, type Progress } from '@/lib/progress';
 import { weldersText } from '@/domain/welds/weld-facts';
 import type { LogSnapshot } from '@/domain/weld-log/weld-log';
 import { measurement } from '@/domain/records/wording';
@@ -13,7 +13,7 @@ import { asDate, columnsFor, sheetOf, type OutSheet } from './sheet';
 /** Every entry and every status set by hand, weld by weld, oldest first. */
 export async function historySheet(snapshot: LogSnapshot, progress: Progress): Promise<OutSheet> {
   const drawingOf = drawingsOf(snapshot);
-  const histories = await mapInSlices(snapshot.welds, subProgress(progress, 0, 0.3), (weld) =>
+  const histories = await mapInSlices(snapshot.welds, uncounted(progress), (weld) =>
     weldHistory(weld.entries, weld.byHand).map((line) => {
       return { ...line, weld, hasTime: !line.entry?.importedFrom };
     }),
@@ -58,5 +58,5 @@ export async function historySheet(snapshot: LogSnapshot, progress: Progress): P
     column('Imported from', ({ entry }) => entry?.importedFrom),
     column('Corrected from', ({ entry }) => entry?.earlierValues?.map(resultText).join('\n')),
   ];
-  return sheetOf('History', lines, columns, subProgress(progress, 0.3, 1));
+  return sheetOf('History', lines, columns, progress);
 }

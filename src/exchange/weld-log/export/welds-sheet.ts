@@ -1,5 +1,5 @@
 import { dayOf } from '@/lib/dates';
-import { subProgress, mapInSlices, type Progress } from '@/lib/progress';
+import { mapInSlices, uncounted, type Progress } from '@/lib/progress';
 import { withCutOut } from '@/domain/statuses/fixed-statuses';
 import { stagesWords } from '@/domain/statuses/status-words';
 import { factText } from '@/domain/welds/weld-facts';
@@ -37,9 +37,7 @@ function fieldColumns(key: WeldFieldKey, rows: readonly WeldRow[]): Column<WeldR
 /** A row for each weld, with all that decides its status. */
 export async function weldsSheet(snapshot: LogSnapshot, progress: Progress): Promise<OutSheet> {
   const { welds, statuses, rules } = snapshot;
-  const rows = await mapInSlices(welds, subProgress(progress, 0, 0.3), (weld) =>
-    weldRowOf(weld, rules),
-  );
+  const rows = await mapInSlices(welds, uncounted(progress), (weld) => weldRowOf(weld, rules));
   const drawingOf = drawingsOf(snapshot);
   const names = new Map(withCutOut(statuses).map(({ id, name }) => [id, name]));
   const nameOf = (statusId: string): string => names.get(statusId) ?? '';
@@ -68,5 +66,5 @@ export async function weldsSheet(snapshot: LogSnapshot, progress: Progress): Pro
     ),
     column(OWN_HEADINGS.recordId, ({ weld }) => weld.id),
   ];
-  return sheetOf('Welds', rows, columns, subProgress(progress, 0.3, 1));
+  return sheetOf('Welds', rows, columns, progress);
 }

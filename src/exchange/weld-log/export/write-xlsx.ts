@@ -1,6 +1,6 @@
 // SheetJS's free edition writes no bold, frozen or wrapping cells, and a two-line note needs the last.
 import { joined } from '@/lib/pieces';
-import { subProgress, mapInSlices, meter, type Progress } from '@/lib/progress';
+import { mapInSlices, meter, splitProgress, uncounted, type Progress } from '@/lib/progress';
 
 import { textSource, zipWriter } from '../../zip-writer';
 import { columnLetter } from '../table';
@@ -31,7 +31,7 @@ async function worksheetXml(
   indexOf: (text: string) => number,
   progress: Progress,
 ): Promise<string> {
-  const widths = await widthsOf(worksheet.rows, subProgress(progress, 0, 0.2));
+  const widths = await widthsOf(worksheet.rows, uncounted(progress));
   const letters = widths.map((_, at) => columnLetter(at));
   function cell(value: Value, place: string, isHeading: boolean): string {
     if (isEmpty(value)) return '';
@@ -43,7 +43,7 @@ async function worksheetXml(
       Date.parse(`${value.day}T${value.time ?? '00:00'}:00Z`) / DAY_MS + SERIAL_OF_1970;
     return `<c r="${place}" s="${value.time ? STYLE.dateTime : STYLE.date}"><v>${serial}</v></c>`;
   }
-  const rows = await mapInSlices(worksheet.rows, subProgress(progress, 0.2, 1), (values, at) => {
+  const rows = await mapInSlices(worksheet.rows, progress, (values, at) => {
     const cells = values.map((value, column) =>
       cell(value, `${letters[column]}${at + 1}`, at === 0),
     );
@@ -59,7 +59,10 @@ async function worksheetXml(
 <autoFilter ref="${rangeOf(worksheet).replaceAll('$', '')}"/><printOptions gridLines="1"/><pageSetup orientation="landscape" fitToHeight="0"/></worksheet>`;
 }
 
-async function zipped(parts: Record<string, string>, progress: Progress): Promise<Uint8Array> {
+export async function zipParts(
+  parts: Record<string, string>,
+  progress: Progress,
+): Promise<Uint8Array> {
   const pieces: Uint8Array[] = [];
   const zip = zipWriter(async (piece) => void pieces.push(piece), 'deflated');
   const total = Object.values(parts).reduce((sum, { length }) => sum + length, 0);
@@ -70,7 +73,11 @@ async function zipped(parts: Record<string, string>, progress: Progress): Promis
   return joined(pieces);
 }
 
-export async function writeXlsx(worksheets: OutSheet[], progress: Progress): Promise<Uint8Array> {
+/** The XML of each part of the workbook, by its path in the zip. */
+export async function workbookParts(
+  worksheets: OutSheet[],
+  progress: Progress,
+): Promise<Record<string, string>> {
   const strings = new Map<string, number>();
   const indexOf = (text: string): number => {
     if (!strings.has(text)) strings.set(text, strings.size);
@@ -79,19 +86,15 @@ export async function writeXlsx(worksheets: OutSheet[], progress: Progress): Pro
   const parts = fixedParts(
     worksheets.map((worksheet) => ({ name: worksheet.name, range: rangeOf(worksheet) })),
   );
-  for (const [index, worksheet] of worksheets.entries()) {
-    const step = subProgress(
-      progress,
-      (0.3 * index) / worksheets.length,
-      (0.3 * (index + 1)) / worksheets.length,
-    );
+  const counted = splitProgress(progress, worksheets, ({ rows }) => rows.length);
+  for (const [index, [worksheet, step]] of counted.entries()) {
     parts[`xl/${worksheetPath(index)}`] = await worksheetXml(worksheet, indexOf, step);
   }
   const items = await mapInSlices(
     [...strings.keys()],
-    subProgress(progress, 0.3, 0.3),
+    uncounted(progress),
     (text) => `<si><t xml:space="preserve">${escaped(text)}</t></si>`,
   );
   parts['xl/sharedStrings.xml'] = `<sst ${MAIN}>${items.join('')}</sst>`;
-  return zipped(parts, subProgress(progress, 0.3, 1));
+  return parts;
 }

@@ -1,6 +1,6 @@
 import { Refusal } from '@/lib/failures';
 import { MAX_LOG_BYTES } from '@/domain/records/size-limits';
-import { subProgress, noProgress, type Progress } from '@/lib/progress';
+import { noProgress, type Progress } from '@/lib/progress';
 import type { PickedFile } from '@/platform/files/types';
 
 import type { Table } from '../table';
@@ -30,9 +30,9 @@ async function readTables(bytes: Uint8Array, progress: Progress): Promise<Table[
   if (startsWith(OLD_EXCEL)) return readOtherWorkbook(bytes, progress);
   if (startsWith(PDF)) throw notASpreadsheet();
   const text = decodeText(bytes);
-  await progress(0.2);
+  await progress();
   if (MARKUP.test(text.slice(0, 1000))) return readOtherWorkbook(text, progress);
-  return [await readTextTable(text, subProgress(progress, 0.2, 1))];
+  return [await readTextTable(text, progress)];
 }
 
 /** The file's non-empty worksheets. Its kind is detected from its content, not its name. */
@@ -42,7 +42,7 @@ export async function openLogFile(
 ): Promise<Table[]> {
   if (file.size > MAX_LOG_BYTES) throw tooLarge();
   if (file.size === 0) throw empty();
-  await progress(0);
+  await progress();
   const tables = await readTables(await file.readRange(0, file.size), progress).catch((error) => {
     throw error instanceof Refusal ? error : Object.assign(notASpreadsheet(), { cause: error });
   });

@@ -1,7 +1,7 @@
 // Every workbook but an .xlsx: an .xls above all, and also a web page, XML, .ods or .xlsb.
 import { read, type CellObject, type WorkBook } from '@e965/xlsx';
 
-import { subProgress, mapInSlices, type Progress } from '@/lib/progress';
+import { mapInSlices, splitProgress, uncounted, type Progress } from '@/lib/progress';
 
 import type { Table } from '../table';
 import { locked } from './refusals';
@@ -26,14 +26,14 @@ export async function readOtherWorkbook(
   data: Uint8Array | string,
   progress: Progress,
 ): Promise<Table[]> {
-  await progress(0);
+  await progress();
   const book = parse(data);
   const { SheetNames, Sheets, Workbook } = book;
-  await progress(0);
-  const styles = await readXlsStyles(book, subProgress(progress, 0, 0));
+  await progress();
+  const styles = await readXlsStyles(book, uncounted(progress));
   const undetectedStrikes = styles ? undefined : 'all';
   const tables: Table[] = [];
-  for (const [position, name] of SheetNames.entries()) {
+  for (const [position, [name, step]] of splitProgress(progress, SheetNames, () => 1).entries()) {
     const worksheet = Sheets[name] ?? {};
     const table = new TableBuilder(Boolean(Workbook?.WBProps?.date1904));
     function add({ t, v, w, z, f }: CellObject, row: number, column: number): void {
@@ -49,11 +49,6 @@ export async function readOtherWorkbook(
     worksheet['!cols']?.forEach((column, at) => column.hidden && table.hideColumns(at, at));
     // The arrays are sparse, and entries and forEach pass over their holes.
     const rows = Object.entries((worksheet['!data'] ?? []) as CellObject[][]);
-    const step = subProgress(
-      progress,
-      position / SheetNames.length,
-      (position + 1) / SheetNames.length,
-    );
     await mapInSlices(rows, step, ([key, cells]) => {
       const row = Number(key);
       table.startRow(row + 1, Boolean(worksheet['!rows']?.[row]?.hidden));

@@ -82,7 +82,7 @@ async function allRows(text: string, delimiter: string, progress: Progress): Pro
 async function separatorOf(text: string, progress: Progress): Promise<string> {
   const tried = [];
   for (const delimiter of SEPARATORS) {
-    await progress(0);
+    await progress();
     const rows = rowsOf(linesOf(text.slice(0, STRETCH), delimiter));
     const splitRows = rows.filter(({ cells }) => cells.length > 1).length;
     tried.push({ delimiter, score: findHeader(rows)?.score ?? 0, splitRows });
@@ -100,7 +100,7 @@ function isSpaced(text: string, separator: string): boolean {
 async function plainLines(typed: string, progress: Progress): Promise<string> {
   const pieces: string[] = [];
   for (let start = 0, end; start < typed.length; start = end) {
-    await progress(0);
+    await progress();
     end = start + STRETCH;
     if (typed.startsWith('\r\n', end - 1)) end++;
     const piece = typed.slice(start, end);

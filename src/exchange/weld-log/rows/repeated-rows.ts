@@ -1,4 +1,4 @@
-import { subProgress, mapInSlices, type Progress } from '@/lib/progress';
+import { mapInSlices, uncounted, type Progress } from '@/lib/progress';
 import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
 import { weldIdKey } from '@/domain/welds/weld-ids';
 import type { LoggedFacts, LoggedWeld, RowRemark } from '@/domain/weld-log/weld-log';
@@ -149,11 +149,11 @@ export async function joinRepeats(
 
   const groups = isVersion1Export(layout.header.headings)
     ? rows.map((row) => [row])
-    : (await groupRows(rows, subProgress(progress, 0, 0.5))).map(inOrderWelded);
+    : (await groupRows(rows, progress)).map(inOrderWelded);
   const pairs = groups.flatMap((group) =>
     group.slice(1).map((later) => [group[0]!, later] as const),
   );
-  await mapInSlices(pairs, subProgress(progress, 0.5, 1), (pair) => add(...pair));
+  await mapInSlices(pairs, uncounted(progress), (pair) => add(...pair));
   const welds = groups.map((group) => group[0]!.weld);
   // A question names only the first few, and a method must be among them.
   const rank = ({ explanation }: Difference): number => (explanation === 'method' ? 0 : 1);

@@ -68,7 +68,7 @@ export async function readXlsStyles(
   let cells: Cells = new Map();
   let changes = new Map<number, FontChange[]>();
   for (let count = 0; record.next(); count++) {
-    if (count % RECORDS_AT_ONCE === 0) await progress(0);
+    if (count % RECORDS_AT_ONCE === 0) await progress();
     const { type } = record;
     cells = worksheetsByStart.get(record.start) ?? cells;
     // No font has the number 4.

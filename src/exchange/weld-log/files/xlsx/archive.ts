@@ -52,7 +52,7 @@ export async function openArchive(bytes: Uint8Array, progress: Progress): Promis
   });
   zip.register(StillDeflated);
   for (const piece of piecesOf(bytes, PIECE)) {
-    await progress(0);
+    await progress();
     zip.push(piece);
   }
 
