@@ -4,7 +4,7 @@
 const LABEL = '\n%Sum ';
 const SEAL_LENGTH = LABEL.length + 8;
 
-/** A word at a time: a standard checksum takes several times as long without a JIT. */
+/** Part of the stored format, so it must not change. CRC-32 takes three times as long without a JIT. */
 function sealOf(bytes: Uint8Array): string {
   const words = new Int32Array(Math.ceil(bytes.length / 4));
   new Uint8Array(words.buffer).set(bytes);
