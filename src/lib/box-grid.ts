@@ -2,7 +2,7 @@ import type { Box } from './plane';
 
 const COLUMNS = 2 ** 15;
 
-/** Boxes filed by the cells they touch, so that a search costs what is nearby, not what exists. */
+/** A spatial index of boxes by grid cell, so that a search visits only nearby boxes. */
 export class BoxGrid {
   private readonly cells = new Map<number, Box[]>();
 
@@ -22,8 +22,8 @@ export class BoxGrid {
   }
 
   /**
-   * Tries at least every box within `margin` of `area`, and some more than once. Laying out pins
-   * is mostly this loop, so it makes no object and no function.
+   * Tests at least every box within `margin` of `area`, some more than once. It allocates nothing,
+   * since pin layout spends most of its time here.
    */
   some(area: Box, margin: number, test: (box: Box, area: Box) => boolean): boolean {
     const { cellSize, cells } = this;

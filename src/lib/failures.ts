@@ -15,7 +15,7 @@ export class SaveCancelled extends Error {}
 export const LOW_STORAGE =
   'Not enough storage. Free some space on this device and try again. Nothing you entered is lost.';
 
-// How browsers, SQLite, Android and iOS each say it.
+// How browsers, SQLite, Android and iOS each report a full disk.
 const OUT_OF_SPACE =
   /QuotaExceeded|storage quota|SQLITE_FULL|disk is full|ENOSPC|No space left|enough space|out of space/i;
 

@@ -1,4 +1,4 @@
-/** A file in the making: it exists whole after `commit`, or not at all. */
+/** An atomic file write: the file exists whole after `commit`, or not at all. */
 export interface FileWriter<Written = void> {
   /** The chunk may be held for a while, so the caller does not change it afterwards. */
   write(chunk: Uint8Array): Promise<void>;

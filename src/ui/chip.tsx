@@ -43,7 +43,7 @@ export function Chip({ label, isOn, leading, count, style, ...props }: Props): R
   );
 }
 
-/** About what a phone's width holds. */
+/** About how many chips fit a phone's width. */
 const IN_SIGHT = 4;
 
 /** One line of chips that scrolls sideways, out to the edges of a padded parent. Wide windows wrap it. */

@@ -23,7 +23,7 @@ export interface ChoicesProps<Value> extends FieldProps {
   onChange: (value: Value) => void;
   /** Side by side, for short labels. */
   isCompact?: boolean;
-  /** Shows a button that takes the choice back. */
+  /** Shows a button that clears the choice. */
   onClear?: () => void;
 }
 

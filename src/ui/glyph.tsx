@@ -7,7 +7,7 @@ interface Props {
   size: number;
 }
 
-/** An icon that is not drawn again with its control: each is several SVG components. */
+/** An icon, memoised because each is several SVG components. */
 export function Glyph({ icon: Icon, color, size }: Props): ReactElement {
   return <Icon color={color} size={size} />;
 }

@@ -14,7 +14,7 @@ function Cell({ onLayout, ...props }: ViewProps): ReactElement {
   return <View {...props} onLayout={reportSize} />;
 }
 
-/** A list that draws only the rows near the screen. Use it in place of FlashList. */
+/** A list that renders only the rows near the screen. Use it in place of FlashList. */
 export function LongList<Item>(props: FlashListProps<Item>): ReactElement {
   return <FlashList CellRendererComponent={Cell} {...props} />;
 }

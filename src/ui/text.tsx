@@ -17,7 +17,7 @@ export function Text({ variant = 'body', tone = 'text', style, ...props }: Props
   return <NativeText {...props} maxFontSizeMultiplier={limit} style={[look, tones[tone], style]} />;
 }
 
-// Made once: a style written in place is worked out again for every text that is drawn.
+// Created once, since an inline style would be resolved again for every text that renders.
 const variants = StyleSheet.create(
   Object.fromEntries(Object.entries(type).map(([name, look]) => [name, atTextScale(look)])),
 );

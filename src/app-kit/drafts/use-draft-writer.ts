@@ -14,7 +14,7 @@ const WRITE_EVERY_MS = 250;
 
 const openForms = new Set<() => Promise<void>>();
 
-/** Android may end the app while a camera or picker is in front, so it must reopen on this form. */
+/** Writes the open forms' drafts now, since Android may kill the app behind a camera or picker. */
 export async function flushDrafts(): Promise<void> {
   await Promise.all([...openForms].map((write) => write()));
 }
@@ -24,10 +24,10 @@ export function useDraftKey(): string {
   return useState(() => draftKeyOf(draftRouteOf(route)))[0];
 }
 
-/** Gives the save a store through which the record arrives and the draft goes in one transaction. */
+/** Runs `save` with a store whose write also deletes the draft, in the same transaction. */
 export type Saving = <Result>(save: (store: Store) => Promise<Result>) => Promise<Result>;
 
-/** Soon after each `scheduleWrite`, stores the screen's draft, or drops it if nothing is changed. */
+/** Soon after each `scheduleWrite`, writes the screen's draft, or drops it if nothing has changed. */
 export function useDraftWriter(
   contentsNow: () => Omit<FormDraft, 'stack'>,
   isChanged: () => boolean,

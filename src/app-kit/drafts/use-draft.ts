@@ -10,7 +10,7 @@ const IS_BACK = 'Your unsaved form is back.';
 
 const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
 
-/** What this screen's form was handed before the app was cut short. */
+/** The screen input that was stored with this screen's draft, if there is one. */
 export function useDraftInput<Input>(): Input | undefined {
   const key = useDraftKey();
   return useState(() => draftAt(key)?.handed as Input | undefined)[0];
@@ -30,7 +30,7 @@ export function useDraft<Values extends FieldValues>(
   const key = useDraftKey();
   const [found, setFound] = useState(() => {
     const draft = draftAt(key);
-    // One left for other welds or another file is not this form's.
+    // Ignores a draft that was left for other welds or another file.
     return isSame(draft?.handed, screenInput) ? draft : undefined;
   });
   const { scheduleWrite, saving } = useDraftWriter(
@@ -47,7 +47,7 @@ export function useDraft<Values extends FieldValues>(
 
   const restore = useEffectEvent(() => {
     if (!found) return;
-    // Over the form's own values, in case an update has given it more fields since.
+    // Merged over the defaults, in case an app update has added fields since.
     form.reset({ ...form.getValues(), ...found.values }, { keepDefaultValues: true });
     setFound(undefined);
     toast(IS_BACK);
@@ -57,7 +57,7 @@ export function useDraft<Values extends FieldValues>(
   return { isReady: !found, saving };
 }
 
-/** For work that spans several steps and is no single form. It comes back through `useHandedBefore`. */
+/** Keeps a draft of a flow with several steps. Read it back with `useDraftInput`. */
 export function useStepsDraft(
   soFar: object,
   { isChanged, isResumed }: Record<'isChanged' | 'isResumed', boolean>,

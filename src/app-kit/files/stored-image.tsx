@@ -8,7 +8,7 @@ import { color, size } from '@/ui/tokens';
 
 import { useStore } from '../queries/store-context';
 
-/** An address for a stored file: undefined while it is looked up, null if the file is missing. */
+/** A URI for a stored file: undefined while it is looked up, null if the file is missing. */
 function useFileUri(path: StoredPath): string | null | undefined {
   const { files } = useStore();
   const [found, setFound] = useState<{ path: StoredPath; uri: string | null }>();
@@ -31,7 +31,7 @@ interface Props extends Pick<ImageProps, 'contentFit' | 'allowDownscaling'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Not drawn again with its row: in a browser, expo-image lays the page out each time. */
+/** Memoised, since in a browser expo-image forces a page layout at every render. */
 export function StoredImage({ path, style, ...image }: Props): ReactElement {
   const uri = useFileUri(path);
   const [damagedUri, setDamagedUri] = useState<string>();

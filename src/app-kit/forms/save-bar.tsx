@@ -14,9 +14,9 @@ export interface Saving<Values extends FieldValues, Result> {
   form: UseFormReturn<Values>;
   /** Work that Save waits for, such as photos still being processed. */
   beforeSave?: () => Promise<void>;
-  /** Such work counts as a change, so that leaving asks first. */
+  /** Whether such work is under way. It counts as a change, so that leaving asks first. */
   hasPendingWork?: boolean;
-  /** For a form that is a later step of its screen: where every kind of Back leads. */
+  /** For a form that is a later step of its screen: called by every kind of Back. */
   onStepBack?: () => void;
   onSave: (values: Values) => Promise<Result>;
   /** Goes back by default. */
@@ -30,7 +30,7 @@ export interface Saving<Values extends FieldValues, Result> {
 /** Takes the whole state, since the library changes `errors` in place. */
 const hasErrors = ({ errors }: { errors: object }): boolean => Object.keys(errors).length > 0;
 
-/** One record for any number of taps on Save, and a failure that keeps the form. */
+/** The Save button. Repeated taps save once, and a failure leaves the form open with its values. */
 export function SaveBar<Values extends FieldValues, Result>({
   form,
   beforeSave,

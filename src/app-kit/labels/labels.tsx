@@ -17,7 +17,7 @@ const labelsIn = (store: Store): FetchQueryOptions<Labels> => ({
   gcTime: Infinity,
 });
 
-/** At launch, so that no screen waits for them. */
+/** Reads the labels at launch, so that no screen waits for them. */
 export async function loadLabels(store: Store, client: QueryClient): Promise<void> {
   await client.fetchQuery(labelsIn(store));
 }

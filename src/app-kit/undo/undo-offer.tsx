@@ -15,13 +15,13 @@ import { asUndoable, takeResumedUndo, type Done, type Undoable } from './undoabl
 
 export interface UndoOffer {
   offer(done: Done): void;
-  /** For a button of one's own; null when there is nothing to undo. */
+  /** For a caller that has its own Undo button; null when there is nothing to undo. */
   undo: (() => void) | null;
   /** The line with its Undo button, for an action bar; null when there is nothing to undo. */
   line: ReactElement | null;
 }
 
-/** The offer stands until anything else in the project changes, so Undo never takes later work. */
+/** Offers Undo until anything else in the project changes, so that it never reverts later work. */
 export function useUndoOffer(projectId: Id): UndoOffer {
   const store = useStore();
   const changeCount = useRead(getProject, projectId)?.changeCount ?? 0;

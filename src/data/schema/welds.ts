@@ -73,7 +73,7 @@ export const welds = sqliteTable(
   ],
 );
 
-/** Where each pin was when its revision ended. */
+/** Where each pin was when its revision stopped being current. */
 export const revisionPins = sqliteTable(
   'revision_pins',
   {
@@ -94,7 +94,7 @@ export const revisionPins = sqliteTable(
   ],
 );
 
-/** Apart from the welds, since only an import reads it. */
+/** What logs last said of each weld. A separate table, since only an import reads it. */
 export const loggedWelds = sqliteTable('logged_welds', {
   id: text()
     .primaryKey()

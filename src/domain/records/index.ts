@@ -43,7 +43,7 @@ export interface Project {
   startDate: CalendarDate | null;
   scopeNotes: string | null;
   examination: Examination;
-  /** Within what a weld ID is unique. */
+  /** Whether weld IDs are unique per project or per drawing. */
   weldIdScope: WeldIdScope;
   /** The stages that every weld must have. */
   requiredStages: string[];
@@ -61,7 +61,7 @@ export interface Project {
 export interface Sheet {
   imagePath: StoredPath;
   thumbnailPath: StoredPath;
-  /** The one page, for a sheet that came from a PDF. */
+  /** A single-page PDF, for a sheet that came from a PDF. */
   pdfPath: StoredPath | null;
   widthPx: number;
   heightPx: number;

@@ -11,7 +11,7 @@ import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '../welds/weld-facts';
 import { countOf, joinParts } from '../records/wording';
 
 type Values = PrintedRecord['values'];
-/** `stored` goes with every text that the app has formatted. Objects go as lists, whose order is fixed. */
+/** Give `stored` whenever the text is formatted. Pass objects as lists, whose order is fixed. */
 type Given = [key: string, field: string, text: string | null, stored?: string | unknown[] | null];
 
 function valuesOf(given: readonly Given[]): Values {
@@ -23,7 +23,7 @@ function valuesOf(given: readonly Given[]): Values {
   return values;
 }
 
-/** To a hundredth of a percent, so that a move too small to quote is none. */
+/** Rounded to a hundredth of a percent, so that a move too small to print is not a change. */
 function pinValue({ pinX, pinY }: Weld): Given {
   if (pinX === null || pinY === null) return ['pin', 'Pin', null];
   const [x, y] = [Math.round(pinX * 10_000), Math.round(pinY * 10_000)];

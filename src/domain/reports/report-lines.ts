@@ -49,7 +49,7 @@ function linesUnder({ entries, byHand }: ReportWeld, { choices, statuses }: Sett
   );
 }
 
-/** Nearly every section asks, and a snapshot never changes. */
+/** A cache, since nearly every section asks and a snapshot never changes. */
 const lastAsked = new WeakMap<ReportWeld, { choices: ReportChoices; lines: Lines }>();
 
 /** Oldest first. */
@@ -67,7 +67,10 @@ export const printedEntries = (weld: ReportWeld, settings: Settings): PrintableE
     .map(({ entry }) => entry)
     .filter((entry) => entry !== undefined);
 
-/** The lines that it prints, and those behind the status, stages and follow-up that every report gives. */
+/**
+ * The lines that the report prints, plus those that decide its printed status, stages and
+ * follow-up.
+ */
 export function reportedLineIds(weld: ReportWeld, settings: Settings): Id[] {
   const openIds = openStatusIds(settings.statuses);
   const { results, closed, hand } = currentResults(weld, openIds);
@@ -97,7 +100,8 @@ export function hasRecord(weld: ReportWeld, settings: Settings): boolean {
     choices.recordStatusIds.includes(weld.statusId) ||
     printedEntries(weld, settings).some(
       (entry) =>
-        // A reject that was repaired or cut out since is still the story that the reader wants.
+        // Earlier entries count too, so that a reject that was repaired or cut out still gets a
+        // record.
         choices.recordStatusIds.includes(entry.statusId ?? '') ||
         isNote(entry) ||
         entry.notes ||

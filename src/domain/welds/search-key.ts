@@ -20,7 +20,7 @@ export function searchKey(text: string): string {
   return key.replace(/(\d[-_./](?=\d))|[-_./]/g, '$1') || key;
 }
 
-// A date is looked for apart, or `07` would find every weld of July.
+// Dates are searched separately, or `07` would find every weld of July.
 const SEARCHED = weldFieldsWhere(({ isSearched, kind }) => isSearched && kind !== 'date');
 
 /** The keys of all that Search finds a weld by, its ID first. A space, which no key holds, ends each. */

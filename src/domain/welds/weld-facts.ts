@@ -20,7 +20,7 @@ export function pickFacts<Key extends keyof WeldFacts>(
   return Object.fromEntries(keys.map((key) => [key, weld[key]])) as Pick<WeldFacts, Key>;
 }
 
-/** Who made a weld, from what and when, is never assumed of the next one. */
+/** Welders, heat numbers and the date do not carry over to the next weld by default. */
 export const PERSONAL_FACTS = weldFieldsWhere(({ carryOver }) => carryOver === 'ifAsked');
 
 const ALWAYS_CARRIED = weldFieldsWhere(({ carryOver }) => carryOver === 'always');

@@ -33,7 +33,7 @@ test.each([
   ]);
 });
 
-test('a sheet that declares a million rows, many formatted and empty, gives its few welds', async () => {
+test('a worksheet that declares a million rows, many formatted and empty, gives its few welds', async () => {
   const parts = unzipSync(workbookOf({ Log: sheetOf(ROWS) }));
   const blanks = Array.from(
     { length: 150_000 },

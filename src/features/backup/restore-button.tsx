@@ -19,7 +19,7 @@ import { useAction } from '@/app-kit/actions/use-action';
 import type { Switches } from '@/jobs/backup/restore-backup';
 import { loadBackupCode } from './load-backup-code';
 
-// Mail and chat apps hand a zip over under any of these.
+// Mail and chat apps label a zip with any of these types.
 const ZIP_TYPES = ['application/zip', 'application/x-zip-compressed', 'application/octet-stream'];
 
 function askAboutClash(own: Project[], madeAt: Instant, now: Instant): Promise<Clash | null> {

@@ -15,12 +15,12 @@ import { useAction } from '@/app-kit/actions/use-action';
 import type { MadeBackup } from '@/jobs/backup/make-backup';
 import { loadBackupCode } from './load-backup-code';
 
-/** Null where the user cancels. */
+/** Writes the backup to the file that `create` opens. Null if the user cancels. */
 type Make = <Written>(
   create: (name: string, mimeType: string) => Promise<FileWriter<Written>>,
 ) => Promise<MadeBackup<Written> | null>;
 
-/** Gives the backup only where it is known to have left the app. */
+/** Makes and sends the backup. Returns it only if it is known to have left the app. */
 type Send = (make: Make) => Promise<MadeBackup<unknown> | null>;
 
 const askIfSaved = (): Promise<true | null> =>

@@ -9,7 +9,10 @@ import type { PickedFile } from '@/platform/files/types';
 import { useStore } from '@/app-kit/queries/store-context';
 import { useStagedFiles } from '@/app-kit/files/use-staged-files';
 
-/** A picked file is gone after a restart, so a draft needs a copy. Without room there is none. */
+/**
+ * Copies the picked file for the draft, since it is gone after a restart. A full disk gives no
+ * copy.
+ */
 export function useSourceCopy(file: PickedFile, isWanted: boolean): StoredPath | undefined {
   const store = useStore();
   const hold = useStagedFiles();

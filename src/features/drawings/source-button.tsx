@@ -26,7 +26,7 @@ const ORIGINS: Answer<DrawingOrigin>[] = [
 interface Props {
   label: string;
   question: string;
-  /** The screen that is handed the file. */
+  /** The screen that receives the file. */
   next: Href;
   /** Decides whether to start at all. */
   gate?: (start: () => Promise<void>) => void;

@@ -4,7 +4,7 @@ import { rootMessage } from '@/lib/failures';
 import { readTitleBlock, TITLE_BLOCK_REGION, type TitleBlock } from '@/domain/drawings/title-block';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 
-/** `failure` is for the user, where the page's text could not be had at all. */
+/** `failure` is a message for the user, set if the page's text could not be read. */
 export type ReadBlock = TitleBlock & { failure?: string };
 
 const titleBlockOf = (pdf: OpenPdf, pageNumber: number, signal: AbortSignal): Promise<ReadBlock> =>
@@ -13,8 +13,8 @@ const titleBlockOf = (pdf: OpenPdf, pageNumber: number, signal: AbortSignal): Pr
   }));
 
 /**
- * Reads one page, and gives the failure if there is one. A layout effect, so that it goes before the
- * drawing of the sheet, which takes longer.
+ * Reads one page's title block, and returns any failure. It uses a layout effect, to queue ahead of
+ * the slower rendering of the sheet.
  */
 export function useTitleBlock(
   pdf: OpenPdf | null,
@@ -36,7 +36,7 @@ export function useTitleBlock(
   return last?.pageNumber === pageNumber ? last.failure : undefined;
 }
 
-/** Reads the pages in turn, and keeps what it has read when others are asked for. */
+/** Reads the pages' title blocks one by one, and keeps earlier results when the pages change. */
 export function useTitleBlocks(
   pdf: OpenPdf,
   pageNumbers: readonly number[],

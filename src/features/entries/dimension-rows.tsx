@@ -66,7 +66,7 @@ export function DimensionRows({ typed }: { typed: TypedField }): ReactElement {
               label="Remove dimension"
               icon={X}
               onPress={() => {
-                // Its field goes without losing the focus, and the fraction keys must not outlive it.
+                // A removed field fires no blur event, so hide the fraction keys here.
                 typed.stop();
                 remove(index);
               }}

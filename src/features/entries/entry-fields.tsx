@@ -31,7 +31,7 @@ const KINDS = [
 
 interface Subject {
   projectId: Id;
-  /** Absent for many welds, where each one's history gives its type. */
+  /** Absent for a bulk entry, where each weld's own history decides the entry's type. */
   detail?: WeldDetail;
   /** The entry being corrected. */
   entry?: Entry;
@@ -105,7 +105,7 @@ function ReportNumber(): ReactElement | null {
   ) : null;
 }
 
-/** A look is recorded on the spot. A test's result often comes days later, so its date comes sooner. */
+/** The date field sits higher up for a test such as RT, whose result often comes days later. */
 function PerformedAt({ ofTest }: { ofTest: boolean }): ReactElement | null {
   return useIsTest() === ofTest ? <PerformedAtField label="Inspected on" /> : null;
 }

@@ -6,7 +6,7 @@ import type { Id } from '@/domain/records';
 let queue: readonly Id[] = [];
 const queueListeners = new Set<() => void>();
 
-/** Fixed from here on, since inspecting a weld may take it out of the filter. */
+/** Takes a fixed copy of the order, since inspecting a weld may take it out of the filter. */
 export function startInspectionQueue(weldIds: readonly Id[]): void {
   queue = weldIds;
   for (const listener of queueListeners) listener();
@@ -27,7 +27,7 @@ type StepListener = (from: Id, to: Id) => void;
 
 const listeners = new Set<StepListener>();
 
-/** For the map behind the form, whose open weld is in no address. */
+/** Tells the map behind the form about each next weld, since its open weld is not in the URL. */
 export function followInspectionQueue(listener: StepListener): () => void {
   listeners.add(listener);
   return () => void listeners.delete(listener);

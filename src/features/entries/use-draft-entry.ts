@@ -24,7 +24,7 @@ export function draftEntryOf(
   return { id: entry?.id, performedAt, method, dispositionName, statusId, closes: [] };
 }
 
-/** As much of the enclosing form as decides a status, before any tick. */
+/** The enclosing form's values that decide a status, without its closing ticks. */
 export function useDraftEntry(entry?: Entry): FormEntry {
   const { dispositions } = useLabels();
   const [dispositionId, performedAt, method] = useWatch<EntryInput, typeof DECIDING>({

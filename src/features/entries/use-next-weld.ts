@@ -10,7 +10,10 @@ import { announceNextWeld, useWeldsAfter } from './inspection-queue';
 /** Enough to step over welds that are deleted or cut out. */
 const LOOKED_AHEAD = 25;
 
-/** Turns the entry form, and the Weld detail behind it, to the next weld. Null after the last. */
+/**
+ * Returns a function that moves the form, and Weld detail behind it, to the next weld. Null after
+ * the last.
+ */
 export function useNextWeld(weldId: Id): (() => void) | null {
   const navigation = useNavigation();
   const next = useReadOnce(firstExistingWeld, useWeldsAfter(weldId).slice(0, LOOKED_AHEAD));

@@ -29,11 +29,11 @@ import { useMapFilter } from './use-map-filter';
 import { usePlaceQueue } from './use-place-queue';
 import { WeldChooser, type Choice } from './weld-chooser';
 
-/** Near enough to tell the joint, far enough to tell where on the sheet it is. */
+/** Close enough to see the joint, wide enough to see where on the sheet it is. */
 const SHOWING_ZOOM = 3;
-/** These show every weld, since a joint whose pin is hidden would be pinned twice. */
+/** These modes ignore the filter, since a joint whose pin is hidden would be pinned twice. */
 const PINNING: Mode['kind'][] = ['add', 'quickPin', 'queue', 'place'];
-/** In these each tap is a write, and the next tap must not wait for the screen behind. */
+/** In these modes each tap is a write, so the queries of the screen behind are paused. */
 const RUNS: Mode['kind'][] = ['quickPin', 'queue', 'move', 'aim'];
 
 interface Props {
@@ -68,7 +68,7 @@ export function DrawingMap({
   usePausedQueriesBehind(RUNS.includes(mode.kind) || openId !== null);
   const [choice, setChoice] = useState<Choice | null>(null);
   const [camera, view] = useCamera();
-  // Each lays its unsaved changes over the welds of the one before.
+  // Each hook adds its optimistic changes to the welds from the one before.
   const placer = usePlaceQueue(drawing.id, storedWelds);
   const quickPin = useQuickPin(drawing, placer.welds);
   const arranging = useArranging(quickPin.welds);

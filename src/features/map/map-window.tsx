@@ -38,7 +38,7 @@ interface Props {
   featured: MapWeld | undefined;
 }
 
-/** The desk that the drawing lies on, and its buttons. They float only where the bar is too narrow. */
+/** The area that shows the drawing, and its buttons, which float only where the bar is too narrow. */
 export function MapWindow(props: Props): ReactElement {
   const [frame, setFrame] = useState<Size | null>(null);
   const [seenHeight, setSeenHeight] = useState(0);
@@ -49,7 +49,7 @@ export function MapWindow(props: Props): ReactElement {
   const viewport = frame && viewportFor(frame, { width: widthPx, height: heightPx }, corner);
   const measure = ({ nativeEvent }: LayoutChangeEvent): void => {
     const { width, height } = nativeEvent.layout;
-    // A window with no room has no stage.
+    // Ignores a layout with no size, in which no sheet can be fitted.
     if (width === 0 || height === 0) return;
     setSeenHeight(height);
     // A weld's card only covers the window's foot, so that the sheet and its pins stay as they are.
@@ -99,7 +99,7 @@ function MeasuredMap({
   const [layOut] = useState(memoizedLayOut<MapWeld>);
   const scene = composeScene(welds, viewport, view, { prefix, featured, layOut });
 
-  // The weld's panel shrinks the window and turns to other welds, and its pin must stay in view.
+  // The weld's panel shrinks the window and can move to another weld, whose pin must stay in view.
   const revealFeatured = useEffectEvent(() => {
     const place = featured && pinPlace(featured);
     const room = hasBar
@@ -109,7 +109,7 @@ function MeasuredMap({
   });
   useEffect(() => revealFeatured(), [viewport.frame.width, seenHeight, featuredId]);
 
-  // This hint stays for as long as the sheet is crowded, so it takes only a corner that is free.
+  // This hint lasts as long as the sheet is crowded, so it gives way to a mode's own hint.
   const crowded = scene.hasDotsInView && !behaviour.hint && <Hint hint={CROWDED} />;
   return (
     <>

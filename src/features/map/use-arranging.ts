@@ -14,11 +14,11 @@ interface Change {
 }
 
 export interface Arranging {
-  /** With the latest move in it already, so that a dropped pin does not spring back for a moment. */
+  /** With the latest move applied optimistically, so that a dropped pin does not spring back. */
   welds: MapWeld[];
-  /** Gives false, after showing why, if it could not be saved. */
+  /** Returns false, after showing why, if it could not be saved. */
   arrange(weld: MapWeld, to: Arrangement): Promise<boolean>;
-  /** Null when there is nothing to undo. Gives the weld that it put back. */
+  /** Null when there is nothing to undo. Returns the weld that it put back. */
   undo: (() => Id) | null;
 }
 

@@ -17,7 +17,7 @@ interface MapCard {
   resize(): void;
 }
 
-/** Which weld is open on the map. It is no route, since a change of route costs more than a tap may. */
+/** Which weld is open on the map. It is state, not a route, since navigating is too slow for a tap. */
 export function useMapCard(): MapCard {
   const [openId, open] = useState<Id | null>(null);
   const [isWhole, setWhole] = useState(false);

@@ -11,7 +11,10 @@ import { centreOf, distance, fractionAt, pointOn, type Box, type Point } from '@
 import type { OneFingerDrag } from '@/ui/zoom/use-zoom-gestures';
 import type { Id } from '@/domain/records';
 
-/** Holds at any zoom, so a pin can be taken before the scene has caught up with a pinch. */
+/**
+ * A pin's grab area, independent of zoom, so that it works before the scene catches up with a
+ * pinch.
+ */
 interface Handle {
   id: Id;
   place: Point;
@@ -43,7 +46,7 @@ interface Options {
   onDrop: (id: Id, place: Point) => void;
 }
 
-/** A weld that shows as a dot is taken by that alone. */
+/** A weld with no balloon is grabbed by its dot. */
 function handleOf(
   { weld, dot, balloon = { ...dot, width: 0, height: 0 } }: Dot<MapWeld> & { balloon?: Box },
   sheet: Box,

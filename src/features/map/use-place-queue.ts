@@ -89,7 +89,7 @@ export function usePlaceQueue(drawingId: Id, stored: MapWeld[]): Placer {
       const weld = latest.current?.placed.at(-1);
       if (!weld) return;
       change((queue) => movedTo(queue, weld.id));
-      // If the pin is still there, the round starts again from what is saved.
+      // If the Undo cannot be saved, the queue starts again from the stored welds.
       void save(weld, { drawingId: weld.drawingId, pin: null }, () => set(undefined));
     },
   };

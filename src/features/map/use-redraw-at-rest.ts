@@ -13,8 +13,8 @@ const STALE_ZOOM = 2.5;
 const STALE_PAN = 2 * OVERSCAN;
 
 /**
- * Pins are drawn for one view and then only shifted. This has them drawn again when the fingers
- * lift or rest, or the view has gone far from that one, and so never once a frame.
+ * During a gesture, pins are only shifted. This lays them out again when the fingers lift or rest,
+ * or the view has moved a long way, instead of at every frame.
  */
 export function useRedrawAtRest({ live, isTouched, commit }: Camera, { fitted }: Viewport): void {
   const drawn = useSharedValue<MapView | null>(null);

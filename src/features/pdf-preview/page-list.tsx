@@ -41,7 +41,7 @@ export function PageList({ pdf, pages, room }: Props): ReactElement {
   const slots = slotsOf(pages, pageWidth, space.s);
   const density = Math.min(scale, MOST_PIXELS_ACROSS / pageWidth);
 
-  // The place being read. Until a new size is laid out, scroll events say nothing about it.
+  // The reading position. Scroll events are ignored until a new size has been laid out.
   const reading = useRef({ place: 1, across: 0, slots });
   const scrollTo = (place: number): void =>
     list.current?.scrollToOffset({ offset: offsetOf(slots, place), animated: false });

@@ -31,7 +31,7 @@ interface Props {
   /** Null while the viewer is closed. */
   index: number | null;
   onShow: (index: number | null) => void;
-  /** Only in a form, since markup is part of the entry and changes as that does. */
+  /** Given only in a form, since markup is part of the entry and is saved with it. */
   onMarkUp?: (index: number, marks: Mark[]) => void;
 }
 

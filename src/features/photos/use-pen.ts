@@ -16,7 +16,7 @@ export interface Pen extends Pick<Mark, 'tool' | 'color'> {
 
 /**
  * With a pen, one finger draws, and a second takes the stroke back and zooms instead. Without one,
- * the finger pans. Gives the mark that is being drawn.
+ * the finger pans. Returns the mark that is being drawn.
  */
 export function usePen(
   pen: Pen | null,

@@ -28,9 +28,9 @@ interface Job {
 export interface PhotoIntake {
   /** How many photos are still being processed. */
   waiting: number;
-  /** A photo is not in the form yet, and would be lost with it. */
+  /** True while a photo has yet to reach the form, and would be lost by leaving. */
   hasPendingWork: boolean;
-  /** Why each photo that was not added was not. */
+  /** A message for each photo that could not be added. */
   failures: string[];
   /** Present while a photo that failed through no fault of its own is kept for another try. */
   retry: (() => void) | null;
@@ -42,7 +42,7 @@ export interface PhotoIntake {
 
 interface Failure {
   message: string;
-  /** A camera photo exists nowhere else, so a full disk must not cost it. */
+  /** Kept for a retry, since a camera photo exists nowhere else and a full disk must not lose it. */
   kept: Job | null;
 }
 

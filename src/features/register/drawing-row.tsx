@@ -26,7 +26,7 @@ import { SheetThumbnail } from '../drawings/sheet-thumbnail';
 
 interface Props {
   drawing: RegisteredDrawing;
-  /** The whole project's, so that a row is not drawn again when another changes. */
+  /** All the project's past revisions, so that a row does not re-render when another changes. */
   past: readonly PastRevision[] | undefined;
   tally: Tally | undefined;
 }

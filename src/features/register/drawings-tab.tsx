@@ -19,7 +19,7 @@ import { DrawingOrder } from './drawing-order';
 import { DrawingRow } from './drawing-row';
 import { ImportAction } from '../drawings/import-action';
 
-/** By default a list draws twenty-one screens of rows, each with a picture to load. */
+/** By default a list renders twenty-one screens of rows, each with a picture to load. */
 const A_FEW_SCREENS = { initialNumToRender: 5, maxToRenderPerBatch: 3, windowSize: 3 };
 
 /** The drawing register. */

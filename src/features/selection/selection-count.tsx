@@ -14,7 +14,7 @@ interface Props {
   listAll: () => Promise<readonly Id[]> | readonly Id[];
 }
 
-/** How many welds are selected. With two, a tap on it takes in the run from one to the other. */
+/** How many welds are selected. With exactly two, a tap on it selects the range between them. */
 export function SelectionCount({ selection, listAll }: Props): ReactElement {
   const { ids } = selection;
   const [run, setRun] = useState<{ ends: Selection['ids']; ids: readonly Id[] }>();

@@ -39,7 +39,7 @@ async function launch(onBusy: () => void): Promise<Launched> {
   return { store: withQueryRefresh(store, queryClient), queryClient };
 }
 
-// Outlives the layout, which mounts again after an error: the database opens once.
+// Outside React, so that the database opens once even if the layout remounts after an error.
 let launching: Promise<Launched> | undefined;
 
 const launchOnce = (onBusy: () => void): Promise<Launched> => (launching ??= launch(onBusy));

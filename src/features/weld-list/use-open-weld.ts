@@ -15,7 +15,7 @@ const close = (): void => router.setParams({ weldId: undefined });
 /** A weld opens beside the screen where there is room, and otherwise over it. */
 export function useOpenWeld(): OpenWeld {
   const isWide = useIsWide();
-  // In the address, so that "Save and next" can turn it.
+  // Kept in the URL, so that "Save and next" can change it.
   const { weldId } = useLocalSearchParams<{ weldId?: Id }>();
   const open = (id: Id): void =>
     isWide ? router.setParams({ weldId: id }) : router.navigate(`/welds/${id}`);

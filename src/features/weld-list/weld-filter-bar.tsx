@@ -18,7 +18,7 @@ import { useReadKeepingLast } from '@/app-kit/queries/use-read';
 
 interface Props {
   projectId: Id;
-  /** What the list or map is of, which no chip can change. */
+  /** The fixed part of the filter, which no chip can change. */
   base: WeldFilter;
   filter: WeldFilter;
   /** Shows every chip at once, where there is the height for it. */
@@ -31,7 +31,7 @@ export function WeldFilterBar({ projectId, base, filter, wraps, onChange }: Prop
   const { search = '', statusIds = [], awaiting } = filter;
   const lines = useStatuses().lines;
   const isOneLine = useIsShort() && !wraps;
-  // The welds that match come first.
+  // Deferred, so that the matching welds render before the counts.
   const counted = useDeferredValue(search);
   const counts =
     useReadKeepingLast(countMatches, projectId, { search: counted, awaiting, ...base }) ?? {};

@@ -29,7 +29,7 @@ const FIRST_PAGE = 24;
 
 interface Props {
   projectId: Id;
-  /** What the list is of. The user's own search and statuses narrow it further. */
+  /** The fixed part of the filter. The user's search and statuses narrow it further. */
   base?: WeldFilter;
   /** Shown beside Select. */
   action?: ReactNode;
@@ -61,7 +61,7 @@ export function WeldList({
   const open = useStableCallback((id: Id) => {
     openWeld(id);
     startInspectionQueue([]);
-    // After the weld's own reads, which must not wait for it.
+    // In a later task, so that the opened weld's queries run first.
     setTimeout(() => void listAll().then(startInspectionQueue));
   });
 

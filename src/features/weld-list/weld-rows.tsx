@@ -19,11 +19,11 @@ interface Props {
 }
 
 const NO_ANCHOR = { disabled: true };
-/** By default the list is drawn and measured anew for every two rows, until the screen is full. */
+/** By default the list renders and measures two rows at a time, until the screen is full. */
 const A_SCREEN_AT_ONCE = { initialDrawBatchSize: 8 };
 const idOf = ({ id }: ListedWeld): Id => id;
 
-/** Each drawing of the list measures its rows, so it stays as it is while a key is typed. */
+/** Memoised, since each render measures the rows and would slow typing in Search. */
 export function WeldRows({
   welds,
   openId,

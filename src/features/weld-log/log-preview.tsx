@@ -35,7 +35,7 @@ interface Props {
   onDone(done: Done | null): void;
 }
 
-/** It holds its own fraction, since drawing the preview again goes through every row of the plan. */
+/** It keeps the progress in its own state, since re-rendering the preview goes through every row. */
 function Importing({ ref }: { ref: Ref<(fraction: number) => void> }): ReactElement {
   const [fraction, setFraction] = useState(0);
   useImperativeHandle(ref, () => setFraction, []);
@@ -53,7 +53,8 @@ export function LogPreview({ projectId, log, onDone }: Props): ReactElement {
   const statusChanges = plan.changed.filter(
     ({ current, status }) => current?.statusId !== status.statusId,
   ).length;
-  // Statuses lead, unless they depend on questions. Decided once, so that no answer moves under the finger.
+  // Statuses come first unless they depend on questions. Fixed at mount, so no answer moves under a
+  // finger.
   const [asksFirst] = useState(openQuestions > 0 || !hasIdColumn(layout));
 
   async function runImport(signal: AbortSignal): Promise<void> {

@@ -9,7 +9,9 @@ const RECENT_OFFERED = 6;
 
 export type Suggest = (fact: keyof WeldFacts) => string[];
 
-/** Undefined until read. A form waits for it, or its boxes would turn into chips under the finger. */
+/**
+ * Undefined until read. A form waits for it, or its text boxes would become chips under the finger.
+ */
 export const useRecentFacts = (projectId: Id): WeldFacts[] | undefined =>
   useReadOnce(listRecentFacts, projectId);
 

@@ -11,7 +11,7 @@ const PIECE_LENGTH = 512 * 1024;
 
 interface Props {
   quality: number;
-  /** Gives a part of a PNG in base64, and nothing past its end. */
+  /** Returns a part of a PNG in base64, and nothing past its end. */
   read(start: number, length: number): Promise<string>;
   /** Takes a part of the JPEG in base64. */
   write(piece: string): Promise<void>;

@@ -16,7 +16,7 @@ type Stored = Awaited<ReturnType<typeof storedPages>>;
 const mapPagesOf = (report: Uint8Array) =>
   sheetsIn(report).flatMap((sheet, index) => (sheet ? { ...sheet, page: index + 1 } : []));
 
-/** Gives the report, in which each map differs from its source in under 1 of 200 inked pixels. */
+/** Returns the report, in which each map differs from its source in under 1 of 200 inked pixels. */
 async function expectLikeSource(source: Uint8Array, { numbers, drawings, files }: Stored) {
   const report = await reportOf(aSnapshot({ drawings }), files);
   const maps = mapPagesOf(report);

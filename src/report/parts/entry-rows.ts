@@ -61,7 +61,7 @@ function findings(composition: Composition, entry: PrintableEntry, weld: ReportW
   const measured = (dimension: Dimension): Strip[] =>
     pair(dimension.label, measurement(dimension), type.strong);
   const revision = drawing(weld.drawingId)?.revision ?? null;
-  // Silence would say that the entry was made on the current sheet.
+  // Printing nothing would imply that the entry was made on the current sheet.
   const revisionThen =
     entry.drawingRevision ?? (composition.wasRevised(weld.drawingId) && 'Not recorded');
   return spaced(
@@ -72,7 +72,8 @@ function findings(composition: Composition, entry: PrintableEntry, weld: ReportW
     [...field('discontinuities', type.strong), ...entry.dimensions.flatMap(measured)],
     [
       ...pair(entry.method ? `${entry.method} report` : 'Report', entry.reportNumber),
-      // Even where it is the weld's: an entry may cite none, and must not seem to cite that one.
+      // Printed even where it equals the weld's, so that an entry with none does not seem to cite
+      // that.
       ...field('specRef'),
       // The entry's own copies, where the weld or its drawing has changed since.
       ...pair(

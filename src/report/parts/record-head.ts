@@ -60,7 +60,7 @@ export function lineageRows(composition: Composition, weld: ReportWeld): Row[] {
   const facts: Fact[] = [
     ...replaced.map((o) => fact('Replaces', o)),
     ['Cut out', weld.cutOutOn && formatDate(weld.cutOutOn)],
-    // In a Daily, the cut-out may be still to come.
+    // A Daily may be of a day before the cut-out.
     ...(weld.cutOutOn ? replacements : []).map((o) => fact('Replaced by', o)),
   ];
   return factRows(composition, facts, { columns: 4, style: type.strong }).map((row, index) => {

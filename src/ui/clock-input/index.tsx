@@ -25,7 +25,8 @@ const CONVERSIONS: Record<ClockInputProps['mode'], Conversion> = {
     toDate: (time) => new Date(`2000-01-15T${time || timeOf(instantOf(new Date()))}:00Z`),
     toValue: (date) => timeOf(date.toISOString()),
   },
-  // Noon is safe from that. In UTC, the calendar would mark another day as today for part of each day.
+  // Local noon keeps its day despite that. With UTC, the calendar would mark the wrong day as today
+  // for part of each day.
   date: {
     toDate: (day) => localDate(day || dayOf(instantOf(new Date()))),
     toValue: (date) => dayOf(instantOf(date)),

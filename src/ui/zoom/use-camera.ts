@@ -8,7 +8,7 @@ export interface Camera {
   /** Follows the fingers on the UI thread. */
   live: SharedValue<MapView>;
   isTouched: SharedValue<boolean>;
-  /** Tells React of a view, so that it draws the pins for it. */
+  /** Copies a view into React state, so that the pins are laid out for it. */
   commit(view: MapView): void;
   /** The fraction of the sheet under the crosshair. */
   middle(): Point;
@@ -19,13 +19,13 @@ export interface Camera {
   reveal(viewport: Viewport, place: Point, room: Box): void;
 }
 
-/** Gives the camera, and the view that it last came to rest on. */
+/** Returns the camera, and the view that it last came to rest on. */
 export function useCamera(): [Camera, MapView] {
   const live = useSharedValue(WHOLE_VIEW);
   const isTouched = useSharedValue(false);
   const [committed, setCommitted] = useState(WHOLE_VIEW);
 
-  // The sheet and its pins have moved already, so drawing them anew must hold up no frame.
+  // A transition, since the sheet and its pins have moved already and must not drop a frame.
   const commit = (view: MapView): void => startTransition(() => setCommitted(view));
   const show = (view: MapView): void => {
     live.set(view);

@@ -12,16 +12,16 @@ import { panned, zoomed, type MapView, type Viewport } from './view';
 import { distance, type Point } from '@/lib/plane';
 import { doubleTapGuard } from '../double-tap/guard';
 
-/** A gloved finger rolls up to 20 while it means to stay still. */
+/** In dp. A gloved finger rolls up to 20 during a tap. */
 const TAP_SLOP = 21;
-/** Where a tap means nothing, a stroke can start sooner. */
+/** Where there is no tap handler, a drag can start sooner. */
 const STROKE_SLOP = 10;
 const HOLD_MS = 450;
 
 /** Worklets that may take a one-finger drag in place of the pan. */
 export interface OneFingerDrag {
   touch(finger: Point): void;
-  /** False if the finger holds nothing, so that it pans. */
+  /** Returns false if the finger is dragging nothing; the view then pans. */
   follow(finger: Point): boolean;
   drop(isWanted: boolean): void;
 }
@@ -50,9 +50,9 @@ function spreadOf({ allTouches: [one, two] }: GestureTouchEvent): Spread | null 
 
 interface Fingers {
   lastSpread: SharedValue<Spread | null>;
-  /** What the fingers have done since the last frame. */
+  /** The pinch's movement since the last frame. */
   stretch: SharedValue<{ from: Spread; to: Spread } | null>;
-  /** A finger means the spot where it landed, not the one that it rolled to. */
+  /** A tap counts where the finger landed, not where it rolled to. */
   landing: SharedValue<TouchData | null>;
 }
 
@@ -76,7 +76,7 @@ function zoomGestures(
   { lastSpread, stretch, landing }: Fingers,
 ): ComposedGesture {
   const report = (touch: TouchData | null, pointer: PointerType, isHold: boolean): void => {
-    // The library also takes Enter on a pin for a tap, but the pin answers keys itself.
+    // The library also reports Enter on a pin as a tap, but the pin handles keys itself.
     if (!touch || pointer === PointerType.KEY) return;
     if (!doubleTapGuard.admitGesture({ x: touch.absoluteX, y: touch.absoluteY })) return;
     (isHold ? onHold : onTap)?.({ x: touch.x, y: touch.y });
@@ -119,7 +119,7 @@ function zoomGestures(
       drag.touch({ x, y });
     })
     .onStart(({ x, y, translationX, translationY }) => {
-      // The library leaves out the way that the finger went before it was known for a pan.
+      // Adds the distance moved before the pan was recognised, which the library leaves out.
       const from = landing.get();
       if (!from || drag.follow({ x, y })) return;
       const missed = { x: x - from.x - translationX, y: y - from.y - translationY };

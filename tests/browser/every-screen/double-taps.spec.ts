@@ -8,7 +8,7 @@ import { TOURS } from './tours';
 
 test.use({ deviceScaleFactor: 1 });
 
-/** Both count from the first tap, so one walk tries both. */
+/** Both count from the first tap, so one tour tries both. */
 const GAPS_MS = [100, 300];
 
 for (const tour of TOURS) {
@@ -18,7 +18,7 @@ for (const tour of TOURS) {
     await page.evaluate(recordTapEffects);
     const unanswered: string[] = [];
 
-    // For the length of the walk, every click of the tour and of its helpers is a double tap.
+    // During the tour, every click of the tour and of its helpers is a double tap.
     const locators = Object.getPrototypeOf(page.locator('body')) as Locator;
     const { click } = locators;
     locators.click = async function (this: Locator) {

@@ -15,7 +15,7 @@ import { getProject } from '../projects/projects';
 import { bestMatchesFirst, searchCondition } from './weld-search';
 import { IS_TO_PLACE } from './welds';
 
-/** The one meaning of a filter, for the list, the map, the log and the report. */
+/** A filter as SQL, shared by the list, the map, the log and the report. */
 export function weldCondition(
   projectId: Id,
   filter: WeldFilter & { search?: never },
@@ -34,7 +34,7 @@ export function weldCondition(
   );
 }
 
-/** With the search, which has to read the drawings' names first. */
+/** `weldCondition` plus the search, which has to read the drawings' names first. */
 async function matchCondition(
   db: Db,
   projectId: Id,
@@ -98,7 +98,7 @@ export async function listWeldRows(
 
 export async function listWeldIds(db: Db, projectId: Id, filter: WeldFilter): Promise<Id[]> {
   const order = await weldOrder(db, projectId, filter);
-  // As one value, since thousands of rows take longer to hand over than to find.
+  // As one JSON value, since thousands of rows take longer to transfer than to find.
   const ids = sql<string>`json_group_array(${welds.id} ORDER BY ${sql.join(order, sql`, `)})`;
   const [row] = await db.values<[string]>(
     sql`SELECT ${ids} FROM ${welds} WHERE ${await matchCondition(db, projectId, filter)}`,

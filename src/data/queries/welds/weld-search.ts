@@ -79,7 +79,7 @@ export async function searchCondition(
   return or(whole, and(isNowhere, ...words.map(matches)));
 }
 
-/** The very ID that is sought, then IDs that hold it. */
+/** Orders an exact ID match first, then IDs that contain the search. */
 export function bestMatchesFirst(search: string): SQL[] {
   const phrase = searchKey(search);
   if (!phrase) return [];

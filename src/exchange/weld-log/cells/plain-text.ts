@@ -1,4 +1,4 @@
-// What other programs leave in a cell's text, and nobody typed.
+// Removes what other programs leave in a cell's text that nobody typed.
 import type { ColumnRoles, LogField } from '@/domain/weld-log/weld-log';
 import { weldFieldsWhere } from '@/domain/records/weld-fields';
 
@@ -20,7 +20,7 @@ const asSeen = (text: string): string =>
     ? text
     : text.replaceAll('\v', '\n').replaceAll('\u00A0', ' ').replace(UNSEEN, '').normalize().trim();
 
-/** Gives the function that tidies one of those rows. */
+/** Returns a function that tidies one of those rows. */
 export function textTidier(
   rows: readonly TableRow[],
   columns: ColumnRoles,

@@ -10,7 +10,7 @@ import { sideColumns } from './side-tables';
 import { MOST_RESULT_WORDS, withRolesByValues } from './unknown-columns';
 import { isVerdictWord } from './verdicts';
 
-/** One column each. The others join the values of several. */
+/** Fields that take one column each. The others join the values of several. */
 export const SINGLE_FIELDS: LogField[] = [
   'code',
   'sheet',

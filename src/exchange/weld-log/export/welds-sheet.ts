@@ -57,7 +57,7 @@ export async function weldsSheet(snapshot: LogSnapshot, progress: Progress): Pro
     column(LOG_FIELD_NAMES.cutOutOn, ({ weld }) => asDate(weld.cutOutOn)),
     column(LOG_FIELD_NAMES.replaces, ({ weld }) => weld.replaces),
     ...PARAGRAPHS.flatMap((key) => fieldColumns(key, rows)),
-    // A reader seldom needs the rest; an import does.
+    // The remaining columns are mostly for importing the file again.
     column(OWN_HEADINGS.projectStages, () => listText(rules.requiredStages)),
     column(OWN_HEADINGS.weldStages, ({ ownStages }) => listText(ownStages)),
     column(OWN_HEADINGS.notes, ({ notes }) => listText(notes.map(noteText))),

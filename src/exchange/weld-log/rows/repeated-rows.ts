@@ -29,7 +29,7 @@ interface Joined {
   question: RepeatQuestion | null;
 }
 
-/** Who welded it, when and how. */
+/** The fields that a repair may change: who welded it, when and how. */
 const OF_A_REPAIR = weldFieldsWhere(({ log }) => log.describes === 'welding');
 
 function addFacts(to: LoggedFacts, more: LoggedFacts, facts = WELD_FACT_KEYS): void {

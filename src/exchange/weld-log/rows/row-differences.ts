@@ -1,4 +1,4 @@
-// What speaks against two rows with one ID being one weld.
+// The differences that suggest two rows with one ID are not the same weld.
 import { factText, WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
 import { weldIdKey } from '@/domain/welds/weld-ids';
 import type { LoggedFacts, LoggedWeld } from '@/domain/weld-log/weld-log';
@@ -31,14 +31,14 @@ const ROW_COUNTER =
 const PLACES = weldFieldsWhere(({ log }) => log.describes === 'place');
 const COMPARED = weldFieldsWhere(({ log }) => log.describes !== 'row');
 
-/** Those that both give, and not alike. Remarks differ freely. */
+/** The facts for which both rows have values that differ. Remarks are ignored. */
 export const clashingFacts = (a: LoggedFacts, b: LoggedFacts): WeldFieldKey[] =>
   COMPARED.filter((fact) => {
     if (!a[fact]?.length || !b[fact]?.length || a[fact] === b[fact]) return false;
     return weldIdKey(factText(a, fact)) !== weldIdKey(factText(b, fact));
   });
 
-/** Gives the function that compares two rows, of which the caller knows the clashing facts. */
+/** Returns a function that compares two rows, of which the caller knows the clashing facts. */
 export function rowComparer({
   header: { headings },
   columns,

@@ -35,7 +35,7 @@ interface Setting extends ResultSetting {
   dates: DateReader;
 }
 
-/** Gives the function that reads one row. */
+/** Returns a function that reads one row. */
 export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
   const { header, columns, dates, warn } = setting;
   const { headings } = header;

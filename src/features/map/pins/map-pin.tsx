@@ -10,7 +10,7 @@ import { OWN_LAYER } from '../placing';
 import { Balloon, Ring } from './balloon';
 import { Stem } from './stem';
 
-/** The stacking order that no pin at rest reaches. */
+/** A z-index above that of every pin at rest. */
 export const TOP_PIN = 500;
 
 const ACTIVATE = [{ name: 'activate' }];

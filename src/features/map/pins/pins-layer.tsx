@@ -24,7 +24,7 @@ interface Props {
   onActivate: (id: Id) => void;
 }
 
-/** Drops the last digits, which differ from zoom to zoom where nothing else does. */
+/** Drops floating-point noise, which would otherwise change a pin's props at every zoom. */
 const rounded = (value: number, digits: number): number => Number(value.toFixed(digits));
 
 const percent = (fraction: number): `${number}%` => `${rounded(100 * fraction, 4)}%`;

@@ -26,7 +26,7 @@ interface Props extends Placed {
   pictureWidth: number;
 }
 
-/** Keeps a PDF drawing sharp: the part in view, from the kept page, over the stored picture. */
+/** Keeps a PDF drawing sharp, by rendering the visible part of its page over the stored picture. */
 export function DetailLayer({ pdfPath, pictureWidth, viewport, camera }: Props): ReactElement {
   const { live, isTouched } = camera;
   const { files } = useStore();
@@ -47,7 +47,7 @@ export function DetailLayer({ pdfPath, pictureWidth, viewport, camera }: Props):
   const follow = (): void =>
     painter.current?.follow(() => detailInView(viewport, live.get(), pictureWidth, density));
   useEffect(follow, [follow]);
-  // In a browser the painting shares a thread with the fingers, so it gives way to them.
+  // In a browser, rendering shares a thread with touches, so a touch cancels it.
   const pause = useStableCallback(() => painter.current?.cancel());
   useAnimatedReaction(
     () => (isTouched.get() ? null : live.get()),

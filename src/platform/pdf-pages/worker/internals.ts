@@ -1,5 +1,5 @@
 // The private parts of pdf.js's worker that this folder uses, as they are in the pinned version.
-// `scripts/pdfjs-resources.cjs` hands them over by name.
+// `scripts/pdfjs-resources.cjs` passes them in by name.
 import type { ShownPage } from '../markup/markup';
 
 export interface Dict {

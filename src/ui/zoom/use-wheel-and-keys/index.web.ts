@@ -23,7 +23,7 @@ function needsArrows(element: Element | null): boolean {
   );
 }
 
-/** Zooms by the wheel, pans by the arrow keys, and keeps the browser's own handling away. */
+/** Zooms by the wheel, pans by the arrow keys, and prevents the browser's default handling. */
 export const useWheelAndKeys: UseWheelAndKeys = (surface, viewport, live) => {
   useNoFling(surface);
   useEffect(() => {
@@ -45,14 +45,14 @@ export const useWheelAndKeys: UseWheelAndKeys = (surface, viewport, live) => {
       event.preventDefault();
       live.set(panned(viewport, live.get(), { x: -step.x, y: -step.y }));
     };
-    // On the whole screen, so that the focus can rest on the button that uses the crosshair.
+    // Listens on the whole screen, so that the arrows work while a crosshair button has the focus.
     element
       .closest<HTMLElement>('[data-screen], [aria-modal]')
       ?.addEventListener('keydown', pan, options);
     const claim = (touch: TouchEvent): void => void (touch.cancelable && touch.preventDefault());
     // Else the click that follows a tap lands on the screen that the tap has opened.
     element.addEventListener('touchend', claim, options);
-    // Nothing above the map follows a finger, and React would look for a listener at each move.
+    // No ancestor handles these events, and React would search for a listener at every move.
     for (const move of ['touchmove', 'pointermove']) {
       element.addEventListener(move, (event) => event.stopPropagation(), options);
     }
