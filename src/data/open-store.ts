@@ -31,7 +31,7 @@ export async function openStore({ connection, ...services }: StoreServices): Pro
   const db = databaseOver(connection);
   const wasMigrated = await migrate(connection, db, services.files);
   if (!wasMigrated) await removeRescueFiles(services.files);
-  // One connection serves all, and a statement sent during another's transaction would join it.
+  // There is one connection, and a statement sent during another's transaction would join it.
   const lock = createReadWriteLock();
   const reserve = createReserve(connection, services.files);
 

@@ -1,8 +1,8 @@
 import { splitProgress, type Progress } from '@/lib/progress';
 
 /**
- * A job names its steps here, in order, each with its rough share of the time. The layers below are
- * handed one step's `Progress`, and only count their own items.
+ * Splits a job's progress into named steps, in order, each weighted by its rough share of the time.
+ * Lower layers get one step's `Progress`, and only count their own items.
  */
 export function stepsOf<Name extends string>(
   progress: Progress,

@@ -1,2 +1,2 @@
-/** A check for the compiler: it fails, naming them, if the union has any members. */
+/** A compile-time check that a union is empty. The error names any members. */
 export type None<Members extends never> = Members;

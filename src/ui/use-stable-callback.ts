@@ -1,8 +1,8 @@
 import { useLayoutEffect, useRef } from 'react';
 
 /**
- * One function for the component's life that calls the latest. React Compiler makes a new function
- * whenever what it reads changes, which would rebuild a gesture or draw every row of a list again.
+ * Returns a function with a stable identity that calls the latest callback. React Compiler makes a
+ * new one whenever what it reads changes, which would rebuild a gesture or re-render a whole list.
  */
 export function useStableCallback<Args extends unknown[], Result>(
   callback: (...args: Args) => Result,

@@ -94,8 +94,8 @@ export function entryValues(entry: FullEntry): Values {
 export const entryName = (entry: FullEntry): string =>
   joinParts(ENTRY_KIND_NAMES[entry.kind], entry.method, whenPerformed(entry));
 
-export const handValues = ({ statusName }: HandStatus): Values =>
+export const handStatusValues = ({ statusName }: HandStatus): Values =>
   valuesOf([['status', 'Status', statusName]]);
 
-export const handName = ({ setAt }: HandStatus): string =>
+export const handStatusName = ({ setAt }: HandStatus): string =>
   joinParts(SET_BY_HAND, formatInstant(setAt));

@@ -32,7 +32,7 @@ export interface BackupWriter {
 }
 
 /** Prefetches the member's first piece while the files before it are written. */
-function begun([name, { size, readRange }]: Member): Member {
+function prefetched([name, { size, readRange }]: Member): Member {
   const first = readRange(0, Math.min(size, PIECE_BYTES));
   // A failure is thrown later, to whoever reads the piece.
   first.catch(() => undefined);
@@ -59,7 +59,7 @@ async function addFiles(
   const advance = meter(bytes, progress);
   const ahead: Member[] = [];
   for (const member of present)
-    if (ahead.push(begun(member)) > FILES_AHEAD) await add(ahead.shift()!, advance);
+    if (ahead.push(prefetched(member)) > FILES_AHEAD) await add(ahead.shift()!, advance);
   for (const member of ahead) await add(member, advance);
   return paths.filter((path) => !sources.get(path));
 }

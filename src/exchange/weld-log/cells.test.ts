@@ -4,18 +4,24 @@ import { hasSamples, samplePath } from '@tests/support/files/samples';
 import {
   openLog,
   proposalFor,
-  sheetOf,
+  worksheetOf,
   TODAY,
   workbookOf,
 } from '@tests/support/weld-log/weld-logs';
-import { corrected, sheetXml, struck, textCell, xlsxOf } from '@tests/support/weld-log/xlsx-xml';
+import {
+  corrected,
+  worksheetXml,
+  struck,
+  textCell,
+  xlsxOf,
+} from '@tests/support/weld-log/xlsx-xml';
 
 import { headingsKey, rankLayouts, withRole } from './find-layout';
 import { readLog } from './read-log';
 
 const HEADINGS = ['Weld No', 'Drawing', 'Welder', 'RT Result'];
 
-const logOf = (rows: string[][], hidden = {}) => xlsxOf(sheetXml([HEADINGS, ...rows], hidden));
+const logOf = (rows: string[][], hidden = {}) => xlsxOf(worksheetXml([HEADINGS, ...rows], hidden));
 const layoutOf = async (file: Uint8Array, saved = new Map()) =>
   (await rankLayouts(await openLog(file), saved))[0]!;
 
@@ -58,10 +64,10 @@ test('an .xls too is read as it shows: struck out, hidden, and ticked in Wingdin
 test('where striking out cannot be seen, the preview says so', async () => {
   const rows = [HEADINGS, ['W1', 'ISO-1', 'K1', 'ACC']];
   const rule = '<conditionalFormatting sqref="A2:D9"><cfRule dxfId="0"/></conditionalFormatting>';
-  expect((await proposalFor(xlsxOf(sheetXml(rows) + rule))).notices).toEqual([
+  expect((await proposalFor(xlsxOf(worksheetXml(rows) + rule))).notices).toEqual([
     expect.stringContaining('conditional formatting'),
   ]);
-  expect(await proposalFor(workbookOf({ Log: sheetOf(rows) }, 'ods'))).toMatchObject({
+  expect(await proposalFor(workbookOf({ Log: worksheetOf(rows) }, 'ods'))).toMatchObject({
     welds: [{ weldId: 'W1' }],
     notices: [expect.stringContaining('save it as .xlsx')],
   });
@@ -131,7 +137,7 @@ test('a formula with no saved value and an error are named by their cells', asyn
 });
 
 test('a formula’s 0 is no value in a workbook that was never calculated', async () => {
-  const sheet = sheetXml([HEADINGS, ['W1', 'ISO-1', 'K1', '<c><f>Z1</f><v>0</v></c>']]);
+  const sheet = worksheetXml([HEADINGS, ['W1', 'ISO-1', 'K1', '<c><f>Z1</f><v>0</v></c>']]);
   const { warnings } = await proposalFor(xlsxOf(sheet, '<calcPr fullCalcOnLoad="1"/>'));
   expect(warnings).toEqual([{ row: 2, reason: 'D2 holds a formula with no saved value' }]);
 });
@@ -143,7 +149,7 @@ const withDates = (date: string) => [
 ];
 
 test.each([
-  ['a workbook', xlsxOf(sheetXml(withDates('<c s="2"><v>46024</v></c>')))],
+  ['a workbook', xlsxOf(worksheetXml(withDates('<c s="2"><v>46024</v></c>')))],
   ['a CSV', withDates('2-Jan').join('\n')],
 ])('an ID or a size that became a date in %s is left out, and named', async (_, file) => {
   expect(await proposalFor(file)).toMatchObject({
@@ -192,7 +198,7 @@ test('the app’s own CSV keeps its control characters', async () => {
 test('a link, a merge or hidden columns that reach over the whole worksheet make no cells', async () => {
   const ranges = [
     '<cols><col min="5" max="16384" hidden="1"/></cols>',
-    sheetXml([HEADINGS, ['W1', 'ISO-1', 'K1'], ['W2', '', 'K2']]),
+    worksheetXml([HEADINGS, ['W1', 'ISO-1', 'K1'], ['W2', '', 'K2']]),
     `<mergeCells>${'<mergeCell ref="B2:B1048576"/>'.repeat(1000)}</mergeCells>`,
     '<hyperlinks><hyperlink ref="D1:Z1048576" location="A1"/></hyperlinks>',
   ];

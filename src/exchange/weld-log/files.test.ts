@@ -4,7 +4,7 @@ import { deflateRawSync } from 'node:zlib';
 import { strFromU8, strToU8, unzipSync, Zip, zipSync, type ZipInputFile } from 'fflate';
 
 import { hasSamples, samplePath } from '@tests/support/files/samples';
-import { proposalFor, sheetOf, workbookOf } from '@tests/support/weld-log/weld-logs';
+import { proposalFor, worksheetOf, workbookOf } from '@tests/support/weld-log/weld-logs';
 
 import { openLogFile } from './files/open-log-file';
 
@@ -34,7 +34,7 @@ test.each([
 });
 
 test('a worksheet that declares a million rows, many formatted and empty, gives its few welds', async () => {
-  const parts = unzipSync(workbookOf({ Log: sheetOf(ROWS) }));
+  const parts = unzipSync(workbookOf({ Log: worksheetOf(ROWS) }));
   const blanks = Array.from(
     { length: 150_000 },
     (_, n) => `<row r="${n + 3}"><c r="A${n + 3}" s="0"/></row>`,
@@ -65,7 +65,7 @@ test.each([
   ['an empty file', () => ' \n', /empty/],
   ['a PDF', () => '%PDF-1.7\n', /not a spreadsheet/],
   ['another kind of archive', () => zipSync({ 'a.txt': strToU8('a') }), /not a spreadsheet/],
-  ['half a workbook', () => workbookOf({ Log: sheetOf(ROWS) }).slice(0, 9000), /damaged/],
+  ['half a workbook', () => workbookOf({ Log: worksheetOf(ROWS) }).slice(0, 9000), /damaged/],
   [
     'prose about welds',
     () => 'Open the map | Map, Weld\nthen add one, Save',

@@ -24,14 +24,14 @@ type Saved = ReadonlyMap<string, SavedMapping>;
 /** Uses the columns that the user saved for these headings, or else proposes some. */
 export function layoutAt(table: Table, headerIndex: number, saved: Saved): Layout {
   const header = headerAt(table.rows, headerIndex);
-  const settled = saved.get(headingsKey(header))?.columns;
-  const columns = settled
+  const savedColumns = saved.get(headingsKey(header))?.columns;
+  const columns = savedColumns
     ? withoutHidden(
-        header.headings.map((_, column) => settled[column] ?? null),
+        header.headings.map((_, column) => savedColumns[column] ?? null),
         table,
       )
     : proposeColumns(header, table);
-  return { table, header, columns, isCorrected: Boolean(settled) };
+  return { table, header, columns, isCorrected: Boolean(savedColumns) };
 }
 
 /** With no header that it knows, the first of the fullest rows is offered for the user to map. */

@@ -1,4 +1,4 @@
-import { proposalFor, sheetOf, workbookOf } from '@tests/support/weld-log/weld-logs';
+import { proposalFor, worksheetOf, workbookOf } from '@tests/support/weld-log/weld-logs';
 
 import { meaningOf } from './columns/heading-meaning';
 
@@ -61,7 +61,9 @@ const GROUPED = [
 test.each([
   [
     'merged',
-    workbookOf({ Log: sheetOf(GROUPED, ['A1:K1', 'A2:A3', 'B2:B3', 'C2:D2', 'F2:G2', 'H2:J2']) }),
+    workbookOf({
+      Log: worksheetOf(GROUPED, ['A1:K1', 'A2:A3', 'B2:B3', 'C2:D2', 'F2:G2', 'H2:J2']),
+    }),
   ],
   ['saved as CSV', GROUPED.join('\n')],
 ])('a header of two rows, %s, gives each method its own date and report', async (_, file) => {
@@ -100,17 +102,17 @@ test('the log is found on the fifth worksheet, under a cover block, among 200 co
   const filler = Array.from({ length: 196 }, (_, n) => `Field ${n}`);
   const { sheet, headerRow, welds } = await proposalFor(
     workbookOf({
-      Cover: sheetOf([['Weld log']]),
-      Example: sheetOf([
+      Cover: worksheetOf([['Weld log']]),
+      Example: worksheetOf([
         ['Weld No', 'Welder', 'WPS', 'Size'],
         ['X1', 'A', 'B', '1'],
       ]),
-      Welders: sheetOf([
+      Welders: worksheetOf([
         ['No', 'Welder ID', 'Welder name'],
         [1, 'K7', 'Kim'],
       ]),
-      Blank: sheetOf([['Weld No', 'Welder', 'WPS', 'Size', 'Drawing']]),
-      Data: sheetOf([
+      Blank: worksheetOf([['Weld No', 'Welder', 'WPS', 'Size', 'Drawing']]),
+      Data: worksheetOf([
         ['Project', 'Unit 4', 'Drawing', 'Various'],
         [],
         ['No', ...filler, 'Weld No', 'Welder', 'WPS'],

@@ -1,4 +1,4 @@
-import { openLog, sheetOf, TODAY, workbookOf } from '@tests/support/weld-log/weld-logs';
+import { openLog, worksheetOf, TODAY, workbookOf } from '@tests/support/weld-log/weld-logs';
 
 import { rankLayouts } from './find-layout';
 import { readLog } from './read-log';
@@ -8,7 +8,7 @@ import { rowPlace } from './table';
 const HEADINGS = ['Weld No', 'Welder', 'WPS'];
 
 async function together(worksheets: Record<string, unknown[][]>) {
-  const named = Object.entries(worksheets).map(([name, rows]) => [name, sheetOf(rows)]);
+  const named = Object.entries(worksheets).map(([name, rows]) => [name, worksheetOf(rows)]);
   const tables = await openLog(workbookOf(Object.fromEntries(named)));
   const layout = joinWorksheets(tables, await rankLayouts(tables));
   if (!layout) return null;

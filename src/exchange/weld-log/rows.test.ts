@@ -1,4 +1,4 @@
-import { proposalFor, sheetOf, workbookOf } from '@tests/support/weld-log/weld-logs';
+import { proposalFor, worksheetOf, workbookOf } from '@tests/support/weld-log/weld-logs';
 
 const dated = (...dates: string[]) =>
   proposalFor(['Weld No;Weld Date', ...dates.map((date, n) => `W${n};${date}`)].join('\n'));
@@ -43,7 +43,7 @@ test.each(['xlsx', 'biff8'] as const)(
   'values arrive as an %s worksheet shows them',
   async (kind) => {
     const number = (v: number, z: string) => ({ t: 'n', v, z });
-    const sheet = sheetOf([
+    const sheet = worksheetOf([
       ['Weld No', 'Welder', 'Size', 'Heat No', 'Weld Date', 'WPS'],
       [
         number(1.1, '0.00'),
@@ -102,7 +102,7 @@ test('merged cells and ditto marks carry down, and a weld may take two rows', as
     ['"', 3, 'N/A'],
   ];
   expect(
-    (await proposalFor(workbookOf({ Log: sheetOf(rows, ['A2:A4', 'B2:B3']) }))).welds,
+    (await proposalFor(workbookOf({ Log: worksheetOf(rows, ['A2:A4', 'B2:B3']) }))).welds,
   ).toMatchObject([
     { weldId: '1', drawing: 'P-1', welders: ['07', '11'] },
     { weldId: '2', drawing: 'P-1', welders: ['A', 'B'] },

@@ -57,7 +57,7 @@ export function WeldList({
     if (welds?.length === most) setView((view) => ({ ...view, most: most * 2 }));
   };
   const listAll = (): Promise<Id[]> => store.read((db) => listWeldIds(db, projectId, filter));
-  // These two read the filter, and the rows must not be drawn again for each key that is typed.
+  // Stable callbacks: both read the filter, and the rows must not re-render at each keystroke.
   const open = useStableCallback((id: Id) => {
     openWeld(id);
     startInspectionQueue([]);

@@ -50,7 +50,7 @@ async function sheetOfPage(
   track: Track,
   { signal, onProgress }: Watch,
 ): Promise<Sheet> {
-  // The PDF engine lets the screen draw and hears of a Cancel itself, so the steps only move the bar.
+  // The PDF engine yields and handles Cancel itself, so the steps only report progress.
   const steps = stepsOf(async (fraction = 0) => onProgress?.(fraction), PAGE_STEPS);
   let size = square(0);
   let hasCopy = false;

@@ -8,11 +8,14 @@ import { saveDraft } from './save-draft';
 
 interface Services extends Watcher {
   loadFont(name: FontName): Promise<Uint8Array>;
-  /** Given the texts that no font can print, if any. False gives up. */
+  /** Asks about any texts that no font can print. False cancels the report. */
   confirmUnprintable(unprintable: Unprintable[]): Promise<boolean>;
 }
 
-/** What Generate does. Gives the new draft's ID, or null if the user would rather mend a text first. */
+/**
+ * What Generate does. Returns the new draft's ID, or null if the user would rather mend a text
+ * first.
+ */
 export async function makeReport(
   store: Store,
   projectId: Id,

@@ -51,7 +51,7 @@ function listCopies(): (File | Directory)[] {
 }
 
 function pickedFrom({ type, uri, fileName }: ImagePickerAsset, index: number): PickedFile {
-  // Android does not copy a file of unknown type: its address is that of the user's own file.
+  // Android does not copy a file of unknown type: its URI is that of the user's own file.
   if (type !== 'image') throw new Refusal(UNREADABLE);
   // Android's picker names a picture by a number, which tells the user nothing.
   return pickedCopy(new File(uri), (Platform.OS === 'ios' && fileName) || `Picture ${index + 1}`);

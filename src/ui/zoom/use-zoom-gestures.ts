@@ -56,7 +56,9 @@ interface Fingers {
   landing: SharedValue<TouchData | null>;
 }
 
-/** Apart, since React Compiler memoises no call that is given a shared value made in the same hook. */
+/**
+ * A separate hook: React Compiler memoises no call that takes a shared value made in the same hook.
+ */
 function useFingers(): Fingers {
   return {
     lastSpread: useSharedValue<Spread | null>(null),

@@ -29,11 +29,11 @@ for (const tour of TOURS) {
       if (!first?.length) unanswered.push(String(this));
     };
     try {
-      await tour.walk(page, (_, landmark) => landmark.first().waitFor());
+      await tour.run(page, (_, landmark) => landmark.first().waitFor());
     } finally {
       locators.click = click;
     }
-    // This shows that an action would have been seen.
+    // Checks that the recorder sees first taps, so that it would see a second one too.
     expect(unanswered, 'First taps with no effect').toEqual([]);
   });
 }

@@ -52,7 +52,7 @@ for (const [viewport, textScale, claim] of [
       test(`${tour.name} ${claim}`, async ({ page }) => {
         test.slow();
         const seen = new Set<string | undefined>();
-        await tour.walk(page, async (screen, landmark) => {
+        await tour.run(page, async (screen, landmark) => {
           await landmark.first().waitFor();
           seen.add(routeOf(page));
           // With SCREENS set to a folder, a picture of each screen is saved there.

@@ -21,7 +21,7 @@ export const MAP_TOURS: Tour[] = [
   {
     name: 'the import and the revisions of drawings',
     covers: /\/(revisions|import$)/,
-    async walk(page, see) {
+    async run(page, see) {
       await subscribe(page);
       await openSample(page);
       await press(page, 'Import drawing');
@@ -77,7 +77,7 @@ export const MAP_TOURS: Tour[] = [
   {
     name: 'the modes of the map',
     covers: /^\/drawings|\/(inspect|edit-welds|new-weld)$/,
-    async walk(page, see) {
+    async run(page, see) {
       await openSample(page);
       await see('drawings', button(page, /^Pipe rack bent/));
       await press(page, /^Options for Pipe rack bent/);
@@ -137,7 +137,7 @@ export const MAP_TOURS: Tour[] = [
   {
     name: 'the card of a weld and a note',
     covers: /\/note$/,
-    async walk(page, see) {
+    async run(page, see) {
       await openMapOf(page, 2);
       await openWeld(page, 'W-002');
       await see('card', button(page, 'Record Accept'));

@@ -20,7 +20,7 @@ export const PROJECT_TOURS: Tour[] = [
   {
     name: 'a weld, its entries and their photos',
     covers: /^\/welds/,
-    async walk(page, see) {
+    async run(page, see) {
       await openSample(page);
       await tab(page, 'Welds').click();
       await checkbox(page, 'Rejected').click();
@@ -65,7 +65,7 @@ export const PROJECT_TOURS: Tour[] = [
   },
   {
     name: 'long work and a launch that fails',
-    async walk(page, see) {
+    async run(page, see) {
       await openSample(page);
       // Each job waits for its code, and so stays on the screen.
       await page.route(/\.js$/, () => {});
@@ -83,7 +83,7 @@ export const PROJECT_TOURS: Tour[] = [
   {
     name: 'the counts, the log and the reports',
     covers: /^/,
-    async walk(page, see) {
+    async run(page, see) {
       await openSample(page);
       await press(page, 'Project options');
       await see('project-options', dialog(page));

@@ -8,7 +8,7 @@ export const SETTINGS_TOURS: Tour[] = [
   {
     name: 'the settings and the paywall',
     covers: /^\/(settings|paywall)/,
-    async walk(page, see) {
+    async run(page, see) {
       await press(page, 'Settings');
       await see('settings', button(page, 'Upgrade'));
       await press(page, 'Status labels');
@@ -50,7 +50,7 @@ export const SETTINGS_TOURS: Tour[] = [
   {
     name: 'the first screens and the inspectors',
     covers: /^\/($|inspectors|signature|projects\/new)/,
-    async walk(page, see) {
+    async run(page, see) {
       await see('projects-empty', button(page, 'Create project'));
       const junk = { name: 'junk.zip', mimeType: 'application/zip', buffer: Buffer.from('junk') };
       await pickFiles(page, 'Restore backup', junk);

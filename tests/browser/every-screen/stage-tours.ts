@@ -7,7 +7,7 @@ export const STAGE_TOURS: Tour[] = [
   {
     name: 'required stages and what is awaited',
     covers: /required-stages$/,
-    async walk(page, see) {
+    async run(page, see) {
       await openSample(page);
       await press(page, 'What is left to do');
       await press(page, 'Required stages');
@@ -36,7 +36,7 @@ export const STAGE_TOURS: Tour[] = [
   },
   {
     name: 'the question of an upgraded project and the choice of a replacement',
-    async walk(page, see) {
+    async run(page, see) {
       await openSample(page);
       await alterDatabase(page, 'UPDATE projects SET asksRequiredStages = 1');
       await page.goto('/');

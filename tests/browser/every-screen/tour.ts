@@ -9,7 +9,7 @@ export interface Tour {
   name: string;
   /** The routes that it must show. */
   covers?: RegExp;
-  walk(page: Page, see: See): Promise<void>;
+  run(page: Page, see: See): Promise<void>;
 }
 
 export const dialog = (page: Page) => page.getByRole('dialog');

@@ -1,4 +1,4 @@
-import { corrected, sheetXml, struck, xlsxOf } from '../../support/weld-log/xlsx-xml';
+import { corrected, worksheetXml, struck, xlsxOf } from '../../support/weld-log/xlsx-xml';
 import { answer, button, press, text } from '../support/controls';
 import { createProject } from '../support/projects';
 import { expect, test } from '../support/test';
@@ -16,7 +16,7 @@ test('what a workbook strikes out or hides is named, and imported only if chosen
     ['W3', 'K3', 'REJ'],
     ['W4', 'K4', '<c><f>C4</f></c>'],
   ];
-  const buffer = Buffer.from(xlsxOf(sheetXml(rows, { rows: [4], column: 2 })));
+  const buffer = Buffer.from(xlsxOf(worksheetXml(rows, { rows: [4], column: 2 })));
   await chooseLog(page, { name: 'log.xlsx', mimeType: 'application/zip', buffer });
   await expect(text(page, 'What is struck out is not imported: row 2, C3.')).toBeVisible();
   await expect(text(page, 'Formulas with no saved value are not imported: C5.')).toBeVisible();

@@ -1,6 +1,6 @@
 import { read, utils } from '@e965/xlsx';
 
-import { sheetOf, workbookOf } from '../../support/weld-log/weld-logs';
+import { worksheetOf, workbookOf } from '../../support/weld-log/weld-logs';
 import { answer, button, fill, press, tab, text, toggle } from '../support/controls';
 import { drawingPdf, importDrawing } from '../support/drawings';
 import { expectDotAt, spotOnSheet } from '../support/map';
@@ -157,7 +157,7 @@ test('a file that is no log, or a log past the free limit, changes nothing', asy
 
 test('a workbook with a worksheet for each isometric comes in at once', async ({ page }) => {
   const rows = (welder: string) =>
-    sheetOf([
+    worksheetOf([
       ['Weld No', 'Welder'],
       [1, welder],
       [2, welder],

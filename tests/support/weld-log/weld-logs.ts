@@ -23,7 +23,7 @@ export function openLog(file: LogFile) {
 /** What `npm run read-log` prints. */
 export const proposalFor = async (file: LogFile) => describeLog(await openLog(file), TODAY);
 
-export const sheetOf = (rows: unknown[][], merges: string[] = []): WorkSheet => ({
+export const worksheetOf = (rows: unknown[][], merges: string[] = []): WorkSheet => ({
   ...utils.aoa_to_sheet(rows),
   '!merges': merges.map(utils.decode_range),
 });

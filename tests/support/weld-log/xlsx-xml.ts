@@ -44,7 +44,7 @@ export const corrected = (from: string, to: string) =>
   `<c t="inlineStr"><is><r><rPr><strike/></rPr><t>${from}</t></r><r><t> ${to}</t></r></is></c>`;
 
 /** Each cell is its XML, or plain text. `hidden` counts rows and columns from 1. */
-export function sheetXml(rows: string[][], hidden: { rows?: number[]; column?: number } = {}) {
+export function worksheetXml(rows: string[][], hidden: { rows?: number[]; column?: number } = {}) {
   const columns = hidden.column
     ? `<cols><col min="${hidden.column}" max="${hidden.column}" hidden="1"/></cols>`
     : '';

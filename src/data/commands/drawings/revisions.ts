@@ -59,7 +59,7 @@ interface SheetChange {
 }
 
 /** Stores the current sheet as a past revision, with its pins as they are. */
-async function setAside(
+async function storeAsPastRevision(
   store: Store,
   db: Db,
   { drawing, past }: Sheets,
@@ -98,7 +98,7 @@ async function changeSheet(
   change: SheetChange,
 ): Promise<void> {
   const [{ drawing }, { next, moved }] = [sheets, change];
-  await setAside(store, db, sheets, change);
+  await storeAsPastRevision(store, db, sheets, change);
   await db
     .update(drawings)
     .set({ ...sheetOf(next), revision: next.revision, revisionId: next.id })

@@ -2,8 +2,8 @@ import type { PrintedRecord } from '@/domain/reports/amendment';
 import {
   entryName,
   entryValues,
-  handName,
-  handValues,
+  handStatusName,
+  handStatusValues,
   weldValues,
 } from '@/domain/reports/printed-record';
 import type { Id } from '@/domain/records';
@@ -53,7 +53,7 @@ export async function describeRecords(db: Db, weldIds: readonly Id[]): Promise<M
     add(weldId, null, weldValues(weld, { drawing: drawingName, replaced: replacedName }));
     for (const entry of weld.entries)
       add(entry.id, entryName(entry), entryValues(entry), entry.sequence);
-    for (const hand of weld.byHand) add(hand.id, handName(hand), handValues(hand));
+    for (const hand of weld.byHand) add(hand.id, handStatusName(hand), handStatusValues(hand));
   }
   return described;
 }

@@ -4,7 +4,7 @@ import { weldFieldsWhere } from '@/domain/records/weld-fields';
 
 import { textOf, type Cell, type TableRow } from '../table';
 
-const UNSEEN = /[\0-\x08\x0b-\x1f\x7f\u00AD\u200B\u2060\uFEFF]/g;
+const INVISIBLE = /[\0-\x08\x0b-\x1f\x7f\u00AD\u200B\u2060\uFEFF]/g;
 const PLAIN = /^[ -~]*$/;
 const WITH_POINT = /^\d+\.0$/;
 const CODES: LogField[] = [
@@ -18,7 +18,12 @@ const CODES: LogField[] = [
 const asSeen = (text: string): string =>
   PLAIN.test(text)
     ? text
-    : text.replaceAll('\v', '\n').replaceAll('\u00A0', ' ').replace(UNSEEN, '').normalize().trim();
+    : text
+        .replaceAll('\v', '\n')
+        .replaceAll('\u00A0', ' ')
+        .replace(INVISIBLE, '')
+        .normalize()
+        .trim();
 
 /** Returns a function that tidies one of those rows. */
 export function textTidier(

@@ -1,9 +1,9 @@
 import { noProgress, uncounted } from '@/lib/progress';
 import type { LogSnapshot } from '@/domain/weld-log/weld-log';
 
-import { historySheet } from './history-sheet';
-import { weldersSheet } from './welders-sheet';
-import { weldsSheet } from './welds-sheet';
+import { historyWorksheet } from './history-worksheet';
+import { weldersWorksheet } from './welders-worksheet';
+import { weldsWorksheet } from './welds-worksheet';
 import { writeCsv } from './write-csv';
 import { workbookParts, zipParts } from './write-xlsx';
 
@@ -15,11 +15,11 @@ export async function exportLog(
   format: LogFormat,
   { welds = noProgress, history = noProgress, text = noProgress, zip = noProgress } = {},
 ): Promise<Uint8Array> {
-  if (format === 'csv') return writeCsv(await weldsSheet(snapshot, welds), text);
+  if (format === 'csv') return writeCsv(await weldsWorksheet(snapshot, welds), text);
   const worksheets = [
-    await weldsSheet(snapshot, welds),
-    await historySheet(snapshot, history),
-    await weldersSheet(snapshot, uncounted(history)),
+    await weldsWorksheet(snapshot, welds),
+    await historyWorksheet(snapshot, history),
+    await weldersWorksheet(snapshot, uncounted(history)),
   ];
   return zipParts(await workbookParts(worksheets, text), zip);
 }

@@ -6,7 +6,7 @@ import type { LogSnapshot } from '@/domain/weld-log/weld-log';
 
 import { listText, statedResultText } from '../own-cells';
 import { resultHeading, type ResultPart } from '../own-layout';
-import { asDate, type Column, type Value } from './sheet';
+import { asDate, type Column, type Value } from './worksheet';
 import type { RowResult, WeldRow } from './weld-row';
 
 /** The columns of each stage in use, in the user's order of stages. */

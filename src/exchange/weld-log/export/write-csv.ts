@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 
 import { mapInSlices, type Progress } from '@/lib/progress';
 
-import type { OutSheet, Value } from './sheet';
+import type { Worksheet, Value } from './worksheet';
 
 /** Without it Excel reads UTF-8 as Windows-1252. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -21,7 +21,7 @@ function textOf(value: Value): string {
   return isAtRisk ? `\t${value}` : value;
 }
 
-export async function writeCsv({ rows }: OutSheet, progress: Progress): Promise<Uint8Array> {
+export async function writeCsv({ rows }: Worksheet, progress: Progress): Promise<Uint8Array> {
   // All in quotes, or a spreadsheet that splits at semicolons would find a formula after one.
   const lines = await mapInSlices(rows, progress, (row) =>
     Papa.unparse([row.map(textOf)], { quotes: true }),

@@ -4,7 +4,7 @@ import { mapInSlices, meter, splitProgress, uncounted, type Progress } from '@/l
 
 import { textSource, zipWriter } from '../../zip-writer';
 import { columnLetter } from '../table';
-import { isEmpty, type OutSheet, type Value } from './sheet';
+import { isEmpty, type Worksheet, type Value } from './worksheet';
 import { fixedParts, MAIN, worksheetPath, STYLE } from './xlsx-parts';
 import { heightOf, widthsOf } from './xlsx-sizes';
 
@@ -23,11 +23,11 @@ const escaped = (text: string): string =>
     .replace(/</g, '&lt;')
     .replace(/>/g, '&gt;');
 
-const rangeOf = ({ rows }: OutSheet): string =>
+const rangeOf = ({ rows }: Worksheet): string =>
   `$A$1:$${columnLetter((rows[0]?.length ?? 0) - 1)}$${rows.length}`;
 
 async function worksheetXml(
-  worksheet: OutSheet,
+  worksheet: Worksheet,
   indexOf: (text: string) => number,
   progress: Progress,
 ): Promise<string> {
@@ -75,7 +75,7 @@ export async function zipParts(
 
 /** The XML of each part of the workbook, by its path in the zip. */
 export async function workbookParts(
-  worksheets: OutSheet[],
+  worksheets: Worksheet[],
   progress: Progress,
 ): Promise<Record<string, string>> {
   const strings = new Map<string, number>();

@@ -1,6 +1,6 @@
 import { mapInSlices, type Progress } from '@/lib/progress';
 
-import { isEmpty, type Value } from './sheet';
+import { isEmpty, type Value } from './worksheet';
 
 const [NARROWEST, WIDEST, FILTER_BUTTON] = [9, 50, 4];
 const [LINE_HEIGHT, TALLEST_ROW] = [15, 409];

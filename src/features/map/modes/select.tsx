@@ -44,7 +44,7 @@ export function select(map: MapTools, isBoxing: boolean): Behaviour {
           projectId={map.drawing.projectId}
           selection={selection}
           shownIds={map.shown.map(({ id }) => id)}
-          listAll={() => map.quickPin.run.settled().then(() => idsIn(WHOLE_SHEET))}
+          listAll={() => map.quickPin.run.whenSaved().then(() => idsIn(WHOLE_SHEET))}
           onDone={(done) => {
             toast(done.message);
             map.undoOffer.offer(done);

@@ -15,7 +15,7 @@ export const TOP_PIN = 500;
 
 const ACTIVATE = [{ name: 'activate' }];
 
-/** Plain values only, for `memo`: when one pin changes, React Compiler makes every pin's element anew. */
+/** Primitive values only, for `memo`: when one pin changes, every pin's element is created again. */
 interface Props {
   id: Id;
   code: string;

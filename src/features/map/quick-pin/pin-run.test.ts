@@ -32,7 +32,7 @@ async function startRun() {
   const run = newRun();
   run.begin();
   const saved = async () => {
-    await run.settled();
+    await run.whenSaved();
     return store.read((db) => listWeldsOnDrawing(db, drawingId));
   };
   const tap = (count: number) => {
@@ -60,7 +60,7 @@ test('taps that outrun the saves share a transaction, and a later run waits for 
   const later = newRun();
   later.begin();
   later.pin({ x: 0.9, y: 0.9 });
-  await later.settled();
+  await later.whenSaved();
   const shown = [...run.state.pins, ...later.state.pins].map(({ id, code }) => ({ id, code }));
   expect((await saved()).slice(1)).toMatchObject(shown);
   expect(shown.at(-1)?.code).toBe('W-007');

@@ -77,16 +77,16 @@ export class PinRun {
       const facts = carriedFacts(last, withPersonal);
       this.set({ next: { code, isCodeChosen: false, facts, withPersonal } });
     };
-    this.begun = this.settled().then(read).catch(this.services.showFailure);
+    this.begun = this.whenSaved().then(read).catch(this.services.showFailure);
   }
 
   /** Ends the run and its Undo, since the welds can now be opened and given entries. */
   end(): void {
-    this.begun = this.settled().then(() => this.set({ pins: [], undoneIds: [] }));
+    this.begun = this.whenSaved().then(() => this.set({ pins: [], undoneIds: [] }));
   }
 
   /** Resolves once every tap so far is saved or refused. */
-  settled(): Promise<void> {
+  whenSaved(): Promise<void> {
     return this.begun.then(() => saves.waitForUnlock());
   }
 

@@ -50,7 +50,7 @@ export function serve(bridge: Bridge): () => void {
   const running = new Map<number, AbortController>();
   let isServing = true;
 
-  async function obey(order: Order): Promise<void> {
+  async function handleOrder(order: Order): Promise<void> {
     if (order.kind === 'cancel') return running.get(order.jobId)?.abort();
     if (order.kind === 'close') {
       readings.get(order.sourceId)?.close();
@@ -67,7 +67,7 @@ export function serve(bridge: Bridge): () => void {
 
   void (async () => {
     while (isServing)
-      for (const order of await bridge.takeOrders()) if (isServing) void obey(order);
+      for (const order of await bridge.takeOrders()) if (isServing) void handleOrder(order);
   })();
 
   return () => {

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 
 import { noProgress } from '@/lib/progress';
 import { hasSamples, samplePath } from '@tests/support/files/samples';
-import { openLog, sheetOf, workbookOf } from '@tests/support/weld-log/weld-logs';
+import { openLog, worksheetOf, workbookOf } from '@tests/support/weld-log/weld-logs';
 import { xlsxOf } from '@tests/support/weld-log/xlsx-xml';
 
 import { textOf, type Table } from '../../table';
@@ -43,8 +43,8 @@ test('any cells read as SheetJS reads the whole workbook', async () => {
   );
   const rows = fc.array(fc.array(cell, { maxLength: 5 }), { maxLength: 5 });
   const property = fc.asyncProperty(rows, rows, fc.boolean(), async (first, second, bookSST) => {
-    const book = utils.book_new(sheetOf(structuredClone(first), ['A1:B2']), 'One');
-    utils.book_append_sheet(book, sheetOf(structuredClone(second)), 'Two');
+    const book = utils.book_new(worksheetOf(structuredClone(first), ['A1:B2']), 'One');
+    utils.book_append_sheet(book, worksheetOf(structuredClone(second)), 'Two');
     await expectAsWhole(new Uint8Array(write(book, { type: 'array', bookSST })));
   });
   await fc.assert(property, { seed: 1, numRuns: 60 });
@@ -67,7 +67,7 @@ test.each([
 ])('a worksheet with %s reads as SheetJS reads it', (_, rows) => expectAsWhole(xlsxOf(rows)));
 
 test('a long worksheet can be cancelled part of the way through its rows', async () => {
-  const long = workbookOf({ Log: sheetOf(Array.from({ length: 500 }, (_, n) => [`W${n}`])) });
+  const long = workbookOf({ Log: worksheetOf(Array.from({ length: 500 }, (_, n) => [`W${n}`])) });
   const progress = async (fraction: number) => {
     if (fraction > 0.5 && fraction < 0.9) throw new Error('Cancelled.');
   };
@@ -97,7 +97,7 @@ test('entities, escapes and CDATA are decoded, and a phonetic guide is not read'
 
 test('a character is whole wherever a piece of the file ends', async () => {
   const rows = Array.from({ length: 400 }, (_, n) => [`${n}${'焊😀'.repeat(90)}`]);
-  const [table] = await openLog(workbookOf({ Log: sheetOf(rows) }));
+  const [table] = await openLog(workbookOf({ Log: worksheetOf(rows) }));
   expect(table?.rows.map(({ cells }) => cells.map(textOf))).toEqual(rows);
 });
 

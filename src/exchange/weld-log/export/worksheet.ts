@@ -11,7 +11,7 @@ export interface Column<Row> {
   isAlwaysThere?: boolean;
 }
 
-export interface OutSheet {
+export interface Worksheet {
   name: string;
   /** The first holds the headings. */
   rows: Value[][];
@@ -27,12 +27,12 @@ export const columnsFor =
   <Row>() =>
   (heading: string, valueOf: (row: Row) => Value): Column<Row> => ({ heading, valueOf });
 
-export async function sheetOf<Row>(
+export async function worksheetOf<Row>(
   name: string,
   items: readonly Row[],
   columns: Column<Row>[],
   progress: Progress,
-): Promise<OutSheet> {
+): Promise<Worksheet> {
   const rows = await mapInSlices(items, progress, (item) =>
     columns.map(({ valueOf }) => valueOf(item)),
   );

@@ -8,10 +8,13 @@ import { measurement } from '@/domain/records/wording';
 import { ENTRY_FIELDS, type EntryFieldKey } from '@/domain/entries/entry-fields';
 
 import { drawingsOf } from './drawing-cells';
-import { asDate, columnsFor, sheetOf, type OutSheet } from './sheet';
+import { asDate, columnsFor, worksheetOf, type Worksheet } from './worksheet';
 
 /** Every entry and every status set by hand, weld by weld, oldest first. */
-export async function historySheet(snapshot: LogSnapshot, progress: Progress): Promise<OutSheet> {
+export async function historyWorksheet(
+  snapshot: LogSnapshot,
+  progress: Progress,
+): Promise<Worksheet> {
   const drawingOf = drawingsOf(snapshot);
   const histories = await mapInSlices(snapshot.welds, uncounted(progress), (weld) =>
     weldHistory(weld.entries, weld.byHand).map((line) => {
@@ -58,5 +61,5 @@ export async function historySheet(snapshot: LogSnapshot, progress: Progress): P
     column('Imported from', ({ entry }) => entry?.importedFrom),
     column('Corrected from', ({ entry }) => entry?.earlierValues?.map(resultText).join('\n')),
   ];
-  return sheetOf('History', lines, columns, progress);
+  return worksheetOf('History', lines, columns, progress);
 }

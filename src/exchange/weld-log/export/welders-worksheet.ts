@@ -5,15 +5,15 @@ import { weldersOf } from '@/domain/welds/weld-facts';
 import { weldIdKey, weldIdSortKey } from '@/domain/welds/weld-ids';
 import type { ExportedWeld, LogSnapshot } from '@/domain/weld-log/weld-log';
 
-import { columnsFor, sheetOf, type OutSheet } from './sheet';
+import { columnsFor, worksheetOf, type Worksheet } from './worksheet';
 
 const NOBODY = 'No welder given';
 
 /** A weld counts once for everyone who touched it, repairs included. */
-export async function weldersSheet(
+export async function weldersWorksheet(
   { welds, statuses }: LogSnapshot,
   progress: Progress,
-): Promise<OutSheet> {
+): Promise<Worksheet> {
   const welders = new Map<string, { name: string; own: Set<ExportedWeld> }>();
   await mapInSlices(welds, progress, (weld) => {
     const names = weldersOf(weld, weld.entries);
@@ -36,5 +36,5 @@ export async function weldersSheet(
     column('Welds welded or repaired', ({ count }) => count),
     ...lines.map(({ id, name }) => column(name, ({ tally }) => tally[id] ?? 0)),
   ];
-  return sheetOf('Welders', rows, columns, progress);
+  return worksheetOf('Welders', rows, columns, progress);
 }

@@ -10,7 +10,7 @@ import { listText, noteText } from '../own-cells';
 import { FIRST_HEADINGS, OWN_HEADINGS, passHeading, welderHeading } from '../own-layout';
 import { drawingsOf } from './drawing-cells';
 import { resultColumns } from './result-columns';
-import { asDate, columnsFor, sheetOf, type Column, type OutSheet } from './sheet';
+import { asDate, columnsFor, worksheetOf, type Column, type Worksheet } from './worksheet';
 import { weldRowOf, type WeldRow } from './weld-row';
 
 const SHORT_FIELDS = weldFieldsWhere(({ kind }) => kind !== 'paragraph');
@@ -35,7 +35,10 @@ function fieldColumns(key: WeldFieldKey, rows: readonly WeldRow[]): Column<WeldR
 }
 
 /** A row for each weld, with all that decides its status. */
-export async function weldsSheet(snapshot: LogSnapshot, progress: Progress): Promise<OutSheet> {
+export async function weldsWorksheet(
+  snapshot: LogSnapshot,
+  progress: Progress,
+): Promise<Worksheet> {
   const { welds, statuses, rules } = snapshot;
   const rows = await mapInSlices(welds, uncounted(progress), (weld) => weldRowOf(weld, rules));
   const drawingOf = drawingsOf(snapshot);
@@ -66,5 +69,5 @@ export async function weldsSheet(snapshot: LogSnapshot, progress: Progress): Pro
     ),
     column(OWN_HEADINGS.recordId, ({ weld }) => weld.id),
   ];
-  return sheetOf('Welds', rows, columns, progress);
+  return worksheetOf('Welds', rows, columns, progress);
 }
