@@ -73,7 +73,7 @@ test('a project is backed up and restored, and the database exported, with only 
   expect(fileCount()).toBe(2 * files);
   await find('heading', /\(restored\)/);
 
-  void EXPORT_RECORDS.take();
+  void EXPORT_RECORDS.run();
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(3), LONG);
   const exported = unzipSync(new Uint8Array(readFileSync(lastShared())))['records.sqlite'];
   expect(readFileSync(join(deviceFolder, 'Library/records/records.sqlite')).equals(exported)).toBe(

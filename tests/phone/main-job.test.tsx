@@ -9,7 +9,7 @@ import { printAsync } from 'expo-print';
 import { renderRouter } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 
-import { fill, find, findText, layOut, press } from './support/controls';
+import { fill, find, findText, findValue, layOut, press } from './support/controls';
 import { deviceFolder } from './support/device-folder';
 import { chooseDocument, documentCopies } from './support/native-document-picker';
 import { readPdf } from '../support/pdf/read-pdf';
@@ -36,6 +36,10 @@ async function importPdf() {
   chooseDocument('Élévation B.pdf', readFileSync('assets/sample/drawing-vector.pdf'));
   await press('Import drawing');
   await press('PDF file');
+  await findText('Élévation B.pdf');
+  // The title block's title takes the place of the file's name, a moment after the form opens.
+  await findValue('PIPE RACK BENT PB-3');
+  await fill({ Title: 'Élévation B' });
   await press('Save');
   await find('heading', /Élévation B/);
   await press('Back');

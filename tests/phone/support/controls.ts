@@ -2,12 +2,17 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 type Name = string | RegExp;
 
-/** Timers are fake, so this is a number of tries rather than a wait. */
+/**
+ * Timers are fake, so this is a number of tries rather than a wait. The stand-ins must therefore do
+ * their I/O synchronously, or a busy machine would need more tries.
+ */
 const WAIT_OPTIONS = { timeout: 10_000, interval: 100 };
 
 export const find = (role: string, name: Name) => screen.findByRole(role, { name }, WAIT_OPTIONS);
 
 export const findText = (text: Name) => screen.findByText(text, {}, WAIT_OPTIONS);
+
+export const findValue = (value: Name) => screen.findByDisplayValue(value, {}, WAIT_OPTIONS);
 
 export const press = async (name: Name, role = 'button') => userEvent.press(await find(role, name));
 
