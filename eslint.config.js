@@ -157,7 +157,7 @@ module.exports = defineConfig(
   },
   {
     files: ['src/**/*.tsx'],
-    ignores: ['src/ui/{tappable,sheet}.tsx'],
+    ignores: ['src/ui/{tappable,modal}.tsx'],
     rules: { 'no-restricted-imports': ['error', { patterns: [UNGUARDED] }] },
   },
   forbid(['src/**/*.{ts,tsx}'], [NODE, SQL, ALL_ICONS]),
