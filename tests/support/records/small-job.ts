@@ -56,6 +56,9 @@ afterEach(() => opened.splice(0).forEach((store) => store.destroy()));
 /** A store that is removed after the test. */
 export async function openTestStore(...args: Parameters<typeof openNodeStore>) {
   const store = await openNodeStore(...args);
+  // A journal file costs every transaction, and matters only to a test that brings its own folder.
+  const [folder] = args;
+  if (!folder) store.sqlite.pragma('journal_mode = MEMORY');
   opened.push(store);
   return store;
 }
