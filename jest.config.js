@@ -49,6 +49,7 @@ function phone(platform) {
   return {
     ...preset,
     displayName: platform,
+    roots: ['<rootDir>/tests/phone'],
     testMatch: ['<rootDir>/tests/phone/**/*.test.tsx'],
     moduleNameMapper: { ...SOURCE, ...preset.moduleNameMapper },
     transform: {
@@ -65,24 +66,28 @@ function phone(platform) {
   };
 }
 
+const IN_NODE = {
+  testEnvironment: 'node',
+  roots: ['<rootDir>/src'],
+  sandboxInjectedGlobals: BUSY_GLOBALS,
+  moduleNameMapper: SOURCE,
+  transform: { '\\.(m?js|tsx?)$': '<rootDir>/tests/support/jest/quick-transformer.js' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!@exodus/|@zip.js/|exifreader/|image-meta/|jschardet/|saxen/|expo-iap/|expo/virtual/|${PDFKIT})`,
+  ],
+};
+
+/** The slow fault injections, which `npm test` leaves to `npm run test:all`. */
+const FAULTS = '**/src/jobs/backup/{faults,full-disk}.test.ts';
+
 module.exports = {
   // The first phone test compiles the whole app.
   testTimeout: 600_000,
   // Jest keeps much of each phone test's app in memory, so its worker is replaced from time to time.
   workerIdleMemoryLimit: '1500MB',
   projects: [
-    {
-      displayName: 'core',
-      testEnvironment: 'node',
-      roots: ['<rootDir>/src'],
-      sandboxInjectedGlobals: BUSY_GLOBALS,
-      testMatch: ['<rootDir>/src/**/*.test.ts'],
-      moduleNameMapper: SOURCE,
-      transform: { '\\.(m?js|tsx?)$': '<rootDir>/tests/support/jest/quick-transformer.js' },
-      transformIgnorePatterns: [
-        `/node_modules/(?!@exodus/|@zip.js/|exifreader/|image-meta/|jschardet/|saxen/|expo-iap/|expo/virtual/|${PDFKIT})`,
-      ],
-    },
+    { ...IN_NODE, displayName: 'core', testMatch: ['<rootDir>/src/**/*.test.ts', `!${FAULTS}`] },
+    { ...IN_NODE, displayName: 'faults', testMatch: [FAULTS] },
     phone('ios'),
     phone('android'),
   ],

@@ -20,7 +20,7 @@ const CHECKS = {
   Autolinking: checkAutolinking,
   Codegen: checkCodegen,
   'Hermes bundles, with no browser-only module': checkBundles,
-  // For a run that `npm test` follows, which has these tests too.
+  // For a run that `npm run test:all` follows, which has these tests too.
   ...(!process.argv.includes('--no-tests') && {
     'The app under the iOS and Android presets': runPhoneTests,
   }),

@@ -1,64 +1,46 @@
-// `npm test`: installs and builds where needed, runs Jest and Playwright, and adds up their counts.
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { existsSync, mkdtempSync, openSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+// `npm test` and `npm run test:all`: installs and builds where needed, runs Jest and Playwright, and
+// adds up their counts. `--all` adds the remaining tests to the everyday ones; `--rest` runs only those.
+import { availableParallelism } from 'node:os';
+import { parseArgs } from 'node:util';
 
 import { installTools } from './lib/install.mjs';
-import { attempt, installed, main, ROOT } from './lib/run.mjs';
-import { buildWebIfChanged } from './lib/web-build.mjs';
+import { main } from './lib/run.mjs';
+import { runJest, runPlaywright } from './lib/test-runners.mjs';
 
-/** A runner that crashes, or fails outside any test, counts as one failure. */
-function tally(status, reportPath, count) {
-  const counts = existsSync(reportPath)
-    ? count(JSON.parse(readFileSync(reportPath, 'utf8')))
-    : { passed: 0, failed: 1, skipped: 0 };
-  return { ...counts, failed: Math.max(counts.failed, status === 0 ? 0 : 1) };
+// One part selects these and the other leaves them out, so every test is in exactly one.
+const [CORE, FIRST_PHONE] = ['core', 'ios'];
+const ACCEPTANCE = String.raw`acceptance[\\/]`;
+
+const cores = availableParallelism();
+const workersFor = (share, least) => `--maxWorkers=${Math.max(least, Math.floor(cores * share))}`;
+
+async function runEveryday() {
+  // Each further worker would compile the whole app again, at the same moment as the first.
+  const phone = runJest([workersFor(1 / 4, 1), '--selectProjects', FIRST_PHONE]);
+  const browser = runPlaywright(['--grep', ACCEPTANCE]);
+  // The core tests spread well over cores, so where there are few they go last.
+  if (cores <= 2) await Promise.race([phone, browser]);
+  return Promise.all([phone, browser, runJest([workersFor(1 / 2, 2), '--selectProjects', CORE])]);
 }
 
-/** Beside the browser tests, whose waits leave it room. Its output is held back until it ends. */
-async function runJest(folder) {
-  const [reportPath, logPath] = [join(folder, 'jest.json'), join(folder, 'jest.log')];
-  const log = openSync(logPath, 'w');
-  const args = [
-    installed('jest/bin/jest.js'),
-    '--maxWorkers=25%',
-    '--json',
-    `--outputFile=${reportPath}`,
-  ];
-  const jest = spawn(process.execPath, args, { cwd: ROOT, stdio: ['ignore', log, log] });
-  const [status] = await once(jest, 'exit');
-  process.stdout.write(readFileSync(logPath));
-  return tally(status, reportPath, (report) => ({
-    passed: report.numPassedTests,
-    failed: report.numFailedTests + report.numRuntimeErrorTestSuites,
-    skipped: report.numPendingTests + report.numTodoTests,
-  }));
-}
-
-function runPlaywright(folder) {
-  const reportPath = join(folder, 'e2e.json');
-  const args = [installed('@playwright/test/cli.js'), 'test', '--reporter=list,json'];
-  const env = { PLAYWRIGHT_JSON_OUTPUT_FILE: reportPath };
-  return tally(attempt(process.execPath, args, { env }).status, reportPath, ({ stats }) => ({
-    passed: stats.expected,
-    failed: stats.unexpected + stats.flaky,
-    skipped: stats.skipped,
-  }));
-}
+const runRest = () =>
+  Promise.all([
+    runJest([workersFor(1 / 4, 1), '--ignoreProjects', CORE, FIRST_PHONE]),
+    runPlaywright(['--grep-invert', ACCEPTANCE]),
+  ]);
 
 await main(async () => {
+  const options = { all: { type: 'boolean' }, rest: { type: 'boolean' } };
+  const { all, rest } = parseArgs({ options }).values;
   installTools();
   (await import('./lib/install-browser.mjs')).installBrowser();
-  await buildWebIfChanged();
 
-  const reports = mkdtempSync(join(tmpdir(), 'weld-tests-'));
-  const runs = await Promise.all([runJest(reports), runPlaywright(reports)]);
-  rmSync(reports, { recursive: true });
+  const runs = [];
+  if (!rest) runs.push(...(await runEveryday()));
+  if (all || rest) runs.push(...(await runRest()));
 
   const total = (kind) => runs.reduce((sum, counts) => sum + counts[kind], 0);
-  const skipped = total('skipped') > 0 ? `, ${total('skipped')} skipped` : '';
-  console.log(`\n${total('passed')} passed, ${total('failed')} failed${skipped}`);
+  if (total('skipped') > 0) console.log(`\n${total('skipped')} skipped`);
+  console.log(`\n${total('passed')} passed, ${total('failed')} failed`);
   process.exitCode = total('failed') > 0 ? 1 : 0;
 });
