@@ -10,12 +10,12 @@ import { statusLabels } from '../schema';
 import {
   BACKED_UP_TABLES,
   columnsOf,
-  pathsOf,
   PROJECT_TABLES,
   referencesOf,
   rowsOf,
   SHARED_TABLES,
 } from '../schema/backup-tables';
+import { pathsOf } from './named-paths';
 
 function allFit(rows: readonly BackupRow[], column: SQLiteColumn): boolean {
   const { name, notNull, enumValues, dataType } = column;

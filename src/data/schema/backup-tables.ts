@@ -3,7 +3,7 @@ import { getTableName, inArray, is, sql, type SQL } from 'drizzle-orm';
 import { getTableConfig, SQLiteTable, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { BackupRecords, BackupRow } from '@/domain/backup/backup';
-import type { Id, StoredPath } from '@/domain/records';
+import type { Id } from '@/domain/records';
 
 import { isOneOf } from '../sql/conditions';
 import * as schema from '.';
@@ -99,12 +99,4 @@ export function rowsOfProjects(
       : projectIds,
   );
   return rowsOf(records, table).filter((row) => owners.has(row[owner?.column.name ?? 'id']));
-}
-
-/** Each file that the records name, once. */
-export function pathsOf(records: BackupRecords): StoredPath[] {
-  const named = schema.FILE_COLUMNS.flatMap(({ table, name }) =>
-    rowsOf(records, table).map((row) => row[name]),
-  );
-  return [...new Set(named.filter((path) => typeof path === 'string'))];
 }

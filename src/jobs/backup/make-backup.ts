@@ -1,6 +1,6 @@
 import { noteBackup } from '@/data/backup/last-backup';
 import { listProjectsToBackUp, readBackupRows } from '@/data/backup/read-records';
-import { pathsOf } from '@/data/schema/backup-tables';
+import { pathsOf } from '@/data/backup/named-paths';
 import type { Store } from '@/data/store';
 import { dayOf, timeOf } from '@/lib/dates';
 import { fileNameFor } from '@/domain/projects/file-name';

@@ -3,7 +3,7 @@ import { planLabels } from '@/data/backup/merge-labels';
 import { rename } from '@/data/backup/rename';
 import { listClashes, restoreRecords, type Clash } from '@/data/backup/restore-records';
 import { statusDifferences } from '@/data/backup/status-differences';
-import { pathsOf } from '@/data/schema/backup-tables';
+import { pathsOf } from '@/data/backup/named-paths';
 import { discardStaged, stageAll } from '@/data/files/staged-files';
 import type { Store } from '@/data/store';
 import { upgradeBackup } from '@/data/upgrades/upgrade-backup';
