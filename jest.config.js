@@ -68,7 +68,7 @@ function phone(platform) {
 
 const IN_NODE = {
   testEnvironment: 'node',
-  roots: ['<rootDir>/src'],
+  roots: ['<rootDir>/src', '<rootDir>/scripts'],
   sandboxInjectedGlobals: BUSY_GLOBALS,
   moduleNameMapper: SOURCE,
   transform: { '\\.(m?js|tsx?)$': '<rootDir>/tests/support/jest/quick-transformer.js' },
@@ -86,7 +86,7 @@ module.exports = {
   // Jest keeps much of each phone test's app in memory, so its worker is replaced from time to time.
   workerIdleMemoryLimit: '1500MB',
   projects: [
-    { ...IN_NODE, displayName: 'core', testMatch: ['<rootDir>/src/**/*.test.ts', `!${FAULTS}`] },
+    { ...IN_NODE, displayName: 'core', testMatch: ['**/*.test.ts', `!${FAULTS}`] },
     { ...IN_NODE, displayName: 'faults', testMatch: [FAULTS] },
     phone('ios'),
     phone('android'),

@@ -6,7 +6,7 @@ import { join, relative, sep } from 'node:path';
 
 import ts from 'typescript';
 
-import { ROOT } from './lib/run.mjs';
+const ROOT = process.cwd();
 
 /** The bundler gives each platform its own twin of a file, so each has its own imports. */
 const SUFFIXES = [
