@@ -1,6 +1,7 @@
 import type { Drawing, Id, StatusLabel, Weld } from '@/domain/records';
 import { mappedDrawings, type Relative, type ReportSnapshot } from '@/domain/reports/report';
 import { withCutOut } from '@/domain/statuses/fixed-statuses';
+import { groupBy } from '@/lib/group-by';
 
 /** A snapshot's records by ID, since searching for each weld would take quadratic time. */
 export interface LookUps {
@@ -16,16 +17,11 @@ export interface LookUps {
   relatives(weld: Weld): Record<'replaced' | 'replacements', Relative[]>;
 }
 
-function groupedBy<Item, Key extends keyof Item>(
+function lookUpBy<Item, Key extends keyof Item>(
   items: readonly Item[],
   key: Key,
 ): (value: Item[Key] | null) => Item[] {
-  const groups = new Map<Item[Key] | null, Item[]>();
-  for (const item of items) {
-    const group = groups.get(item[key]);
-    if (group) group.push(item);
-    else groups.set(item[key], [item]);
-  }
+  const groups = groupBy<Item, Item[Key] | null>(items, (item) => item[key]);
   return (value) => groups.get(value) ?? [];
 }
 
@@ -37,8 +33,8 @@ export function lookUpsIn(snapshot: ReportSnapshot): LookUps {
   const mapped = new Set(
     mappedDrawings(snapshot.drawings, welds, snapshot.choices).map(({ id }) => id),
   );
-  const revisionsOf = groupedBy(snapshot.pastRevisions, 'drawingId');
-  const [withId, replacing] = [groupedBy(lineage, 'id'), groupedBy(lineage, 'replacesId')];
+  const revisionsOf = lookUpBy(snapshot.pastRevisions, 'drawingId');
+  const [withId, replacing] = [lookUpBy(lineage, 'id'), lookUpBy(lineage, 'replacesId')];
   return {
     hasWeld: (id) => weldIds.has(id),
     status(id) {
@@ -48,7 +44,7 @@ export function lookUpsIn(snapshot: ReportSnapshot): LookUps {
     },
     drawing: (id) => drawings.get(id ?? ''),
     hasMap: (id) => mapped.has(id),
-    weldsOn: groupedBy(welds, 'drawingId'),
+    weldsOn: lookUpBy(welds, 'drawingId'),
     wasRevised: (id) => revisionsOf(id).length > 0,
     relatives: ({ id, replacesId }) => ({
       replaced: withId(replacesId),

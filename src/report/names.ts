@@ -1,6 +1,12 @@
 import type { Drawing, Id, Weld } from '@/domain/records';
 import type { ReportSnapshot } from '@/domain/reports/report';
-import { fullDrawingName, joinParts, shortDrawingName } from '@/domain/records/wording';
+import {
+  fullDrawingName,
+  joinParts,
+  numberOrTitle,
+  shortDrawingName,
+} from '@/domain/records/wording';
+import { groupBy } from '@/lib/group-by';
 
 export interface Names {
   /** The shortest name that no other drawing of the project has. */
@@ -19,11 +25,10 @@ function distinctNames(
 ): Map<Id | null, string> {
   const names = new Map<Id | null, string>();
   for (const nameOf of shortestFirst) {
-    const uses = new Map<string, number>();
-    for (const name of drawings.map(nameOf)) uses.set(name, (uses.get(name) ?? 0) + 1);
+    const byName = groupBy(drawings, nameOf);
     for (const drawing of drawings) {
       const name = nameOf(drawing);
-      if (!names.has(drawing.id) && uses.get(name) === 1) names.set(drawing.id, name);
+      if (!names.has(drawing.id) && byName.get(name)?.length === 1) names.set(drawing.id, name);
     }
   }
   drawings.forEach((drawing, index) => {
@@ -37,7 +42,7 @@ export function namesIn({ project, drawings, omitted }: ReportSnapshot): Names {
   const all = [...drawings, ...omitted.drawings, ...omitted.bareDrawings];
   const names = distinctNames(all.sort((a, b) => a.sortOrder - b.sortOrder));
   // A weld outlives its drawing's revisions, so its name has one only to tell two drawings apart.
-  const ofWelds = distinctNames(all, [({ number, title }) => number ?? title, ...NAMES]);
+  const ofWelds = distinctNames(all, [numberOrTitle, ...NAMES]);
   return {
     drawing: (id) => names.get(id),
     weld: ({ code, drawingId, loggedDrawing }) =>

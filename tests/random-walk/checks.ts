@@ -1,6 +1,7 @@
 import { strictEqual } from 'node:assert';
 
-import { derivedColumns, listWeldsWithHistory } from '@/data/commands/statuses/recompute-statuses';
+import { derivedColumns } from '@/data/commands/statuses/recompute-statuses';
+import { getWeldsAndRules } from '@/data/queries/statuses/welds-and-rules';
 import { getWorkLeft, tallyByDrawing } from '@/data/queries/overview/overview';
 import { listProjects } from '@/data/queries/projects/projects';
 import { countMatches } from '@/data/queries/welds/filtered-welds';
@@ -16,13 +17,16 @@ const same = (actual: unknown, expected: unknown) =>
 
 const weldsOf = (store: NodeStore, projectId: string) =>
   store.read((db) =>
-    listWeldsWithHistory(db, column(store, 'SELECT id FROM welds WHERE projectId = ?', projectId)),
+    getWeldsAndRules(
+      db,
+      projectId,
+      column(store, 'SELECT id FROM welds WHERE projectId = ?', projectId),
+    ),
   );
 
 export async function checkStatuses(store: NodeStore, projectId: string) {
-  const read = await weldsOf(store, projectId);
-  for (const weld of read?.welds ?? [])
-    same(weld, { ...weld, ...derivedColumns(weld, read!.historyOf(weld.id), read!.rules) });
+  const { welds, rules } = await weldsOf(store, projectId);
+  for (const weld of welds) same(weld, { ...weld, ...derivedColumns(weld, weld, rules) });
 }
 
 const statusesIn = (...tallies: Tally[]) =>
@@ -33,7 +37,7 @@ const statusesIn = (...tallies: Tally[]) =>
 
 /** Every total counts each weld once, under a status that exists. */
 export async function checkTotals(store: NodeStore, projectId: string) {
-  const welds = (await weldsOf(store, projectId))?.welds ?? [];
+  const welds = (await weldsOf(store, projectId)).welds;
   const known = [...column(store, 'SELECT id FROM status_labels'), 'cut-out'];
   const statuses = welds.map(({ statusId }) => known.find((id) => id === statusId)).sort();
   await store.read(async (db) => {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { StatusLabel } from '@/domain/records';
 import type { StatusChange } from '@/domain/statuses/status-changes';
-import { countOf, unbroken } from '@/domain/records/wording';
+import { countOf, firstFew, unbroken } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
 import { Glyph } from '@/ui/glyph';
 import { layout, Row, Stack } from '@/ui/layout';
@@ -31,7 +31,6 @@ function NamedStatus({ status }: { status: StatusLabel }): ReactElement {
 function Change({ from, to, welds }: StatusChange): ReactElement {
   const statuses = useStatuses();
   const [most, setMost] = useState(NAMED_AT_FIRST);
-  const unnamed = welds.length - most;
   return (
     <Stack
       role="group"
@@ -45,10 +44,9 @@ function Change({ from, to, welds }: StatusChange): ReactElement {
         <NamedStatus status={statuses.of(to)} />
       </Row>
       <Text variant="small">
-        {countOf(welds.length, 'weld')}: {welds.slice(0, most).map(unbroken).join(', ')}
-        {unnamed > 0 && ` and ${countOf(unnamed, 'more', 'more')}`}
+        {countOf(welds.length, 'weld')}: {firstFew(welds.map(unbroken), most)}
       </Text>
-      {unnamed > 0 && (
+      {welds.length > most && (
         <Button kind="quiet" label="Show more" onPress={() => setMost(most + MORE_AT_A_TAP)} />
       )}
     </Stack>

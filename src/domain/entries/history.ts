@@ -8,6 +8,7 @@ import {
   type Ordered,
 } from '../statuses/entry-order';
 import { isSameStage } from '../welds/stages';
+import { isOpenAmong } from '../statuses/open-items';
 
 export const ENTRY_KIND_NAMES: Record<EntryKind, string> = {
   initial: 'Initial inspection',
@@ -29,9 +30,7 @@ export function weldHistory<E extends Entry>(
   const lineOf = (entry: E, { performedAt }: Ordered = entry): HistoryLine<E> => {
     return { id: entry.id, performedAt, sequence: entry.sequence, entry };
   };
-  const inspections = inspectionsInOrder(entries, ({ statusId }) =>
-    openStatusIds.includes(statusId ?? ''),
-  );
+  const inspections = inspectionsInOrder(entries, isOpenAmong(openStatusIds));
   // An imported result may follow an entry that is dated later. It then sorts at that one's time.
   const ranked = [
     ...inspections.map((entry, at) =>
@@ -43,20 +42,6 @@ export function weldHistory<E extends Entry>(
     }),
   ];
   return ranked.sort(compareEntries).map((line) => (line.entry ? lineOf(line.entry) : line));
-}
-
-type OfMethod = Ordered & Pick<Entry, 'method' | 'kind'>;
-
-/** By date alone, newest first, without notes. `currentResults` says which entries count. */
-export function latestPerMethod<E extends OfMethod>(entries: readonly E[]): E[] {
-  const latest: E[] = [];
-  for (const entry of entries
-    .filter((each) => !isNote(each))
-    .sort(compareEntries)
-    .reverse()) {
-    if (!latest.some(({ method }) => isSameStage(method, entry.method))) latest.push(entry);
-  }
-  return latest;
 }
 
 /** A weld's first entry of a method is that method's initial inspection. */

@@ -3,6 +3,7 @@ import { openItemsClosedBy } from '../statuses/closing';
 import type { DraftEntry, WeldSoFar } from '../statuses/forecast';
 import { takesReportNumber } from '../welds/stages';
 import type { StatusRules } from '../statuses/weld-status';
+import { isOpenAmong } from '../statuses/open-items';
 
 /**
  * A disposition saves at once if it is no open item, closes none, and its stage takes no report
@@ -10,11 +11,12 @@ import type { StatusRules } from '../statuses/weld-status';
  */
 export function savesInOneTap(
   draft: DraftEntry,
-  { statusId }: Pick<StatusSummary, 'statusId'>,
+  weld: Pick<StatusSummary, 'statusId'>,
   openStatusIds: readonly Id[],
   read?: { weld: WeldSoFar; rules: StatusRules },
 ): boolean {
-  if (openStatusIds.includes(draft.statusId ?? '') || takesReportNumber(draft.method)) return false;
-  if (!openStatusIds.includes(statusId)) return true;
+  const isOpen = isOpenAmong(openStatusIds);
+  if (isOpen(draft) || takesReportNumber(draft.method)) return false;
+  if (!isOpen(weld)) return true;
   return read !== undefined && openItemsClosedBy(draft, read.weld, read.rules).length === 0;
 }

@@ -1,8 +1,16 @@
 import type { Dimension, Drawing } from '.';
 
+const withCommas = (count: number): string => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
 /** `1 weld`, `2 welds`, `1,200 entries` */
 export function countOf(count: number, one: string, many = `${one}s`): string {
-  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? one : many}`;
+  return `${withCommas(count)} ${count === 1 ? one : many}`;
+}
+
+/** `W-001, W-002 and 3 more` */
+export function firstFew(names: readonly string[], most: number, formatCount = withCommas): string {
+  const named = names.slice(0, most).join(', ');
+  return names.length > most ? `${named} and ${formatCount(names.length - most)} more` : named;
 }
 
 /** The parts that are there, with a dot between. */
@@ -14,17 +22,25 @@ export function joinParts(...parts: (string | null | undefined | false)[]): stri
 export const unbroken = (text: string): string =>
   text.replaceAll(' ', '\u00a0').replaceAll('-', '-\u2060');
 
+/** `Rev B` */
+export const revisionText = (revision: string | null): string | null =>
+  revision ? `Rev ${revision}` : null;
+
+/** A drawing's name whatever its revision: `S-101`, or its title where it has no number. */
+export const numberOrTitle = ({ number, title }: Pick<Drawing, 'number' | 'title'>): string =>
+  number ?? title;
+
 /** `S-101 · Rev B` */
 export function drawingReference({
   number,
   revision,
 }: Pick<Drawing, 'number' | 'revision'>): string {
-  return joinParts(number, revision && `Rev ${revision}`);
+  return joinParts(number, revisionText(revision));
 }
 
 /** `S-101 · Rev B`, with the title in place of a missing number. */
-export const shortDrawingName = ({ number, title, revision }: Drawing): string =>
-  drawingReference({ number: number ?? title, revision });
+export const shortDrawingName = (drawing: Drawing): string =>
+  drawingReference({ number: numberOrTitle(drawing), revision: drawing.revision });
 
 /** `S-101 · Rev B · Column splices` */
 export const fullDrawingName = (drawing: Drawing): string =>

@@ -7,6 +7,7 @@ import { openStatusIds } from '../statuses/fixed-statuses';
 import { currentResults, isHandStatus, unansweredNotes } from '../statuses/stage-results';
 import { isSameStage } from '../welds/stages';
 import { joinParts, measurement } from '../records/wording';
+import { isOpenAmong } from '../statuses/open-items';
 
 /** A stage's result, or a status set by hand, that keeps its weld open. */
 export interface OpenItem {
@@ -52,7 +53,5 @@ function openItemsOn(weld: ReportWeld, openIds: readonly Id[]): OpenItem[] {
 /** In the order of the welds. A weld that was cut out has none. */
 export function openItemsOf({ welds, statuses }: ReportSnapshot): OpenItem[] {
   const openIds = openStatusIds(statuses);
-  return welds
-    .filter(({ statusId }) => openIds.includes(statusId))
-    .flatMap((weld) => openItemsOn(weld, openIds));
+  return welds.filter(isOpenAmong(openIds)).flatMap((weld) => openItemsOn(weld, openIds));
 }

@@ -1,7 +1,7 @@
 import { carried, type Alignment } from './alignment';
 import { arrangementOf, pinColumns, pinPlace, type PinColumns } from '../pins/pin-arrangement';
 import type { Id } from '../records';
-import { countOf } from '../records/wording';
+import { countOf, firstFew } from '../records/wording';
 
 const MOST_NAMED = 3;
 /** If more than this share of the pins is affected, the sheets are probably misaligned. */
@@ -50,9 +50,8 @@ export function seemsOutOfLine({ following }: Outcome<Named>, affected: readonly
 }
 
 function named(welds: readonly Named[]): string {
-  const codes = welds.slice(0, MOST_NAMED).map(({ code }) => code);
-  const more = welds.length - codes.length;
-  return codes.join(', ') + (more > 0 ? ` and ${countOf(more, 'more', 'more')}` : '');
+  const codes = welds.map(({ code }) => code);
+  return firstFew(codes, MOST_NAMED);
 }
 
 export function outcomeWords(

@@ -3,6 +3,7 @@ import { dayOf, epochOf, formatDate, type Instant } from '@/lib/dates';
 import type { Drawing, Entry, Id, Sheet } from '../records';
 import type { TitleBlock } from '../drawings/title-block';
 import { nextWeldId, weldIdKey } from '../welds/weld-ids';
+import { revisionText } from '../records/wording';
 
 /** A sheet that its drawing no longer shows. The current one is in the drawing's own record. */
 export interface PastRevision extends Sheet {
@@ -29,7 +30,7 @@ export function sheetOf(source: Sheet): Sheet {
 }
 
 export const revisionName = ({ revision }: Labelled): string =>
-  revision ? `Rev ${revision}` : 'Unmarked';
+  revisionText(revision) ?? 'Unmarked';
 
 /** `superseded 6 Jan 2027` */
 export const revisionEndText = (past: PastRevision): string =>

@@ -3,6 +3,7 @@ import type { Entry, HandStatus, Id } from '../records';
 import { inspectionsInOrder } from './entry-order';
 import { currentResults, type WeldHistory } from './stage-results';
 import { closesWords, openItemName } from './status-words';
+import { closersAmong, isOpenAmong } from './open-items';
 
 const LEFT_OUT = 'Left out of the status: a log does not overrule the inspector';
 
@@ -12,13 +13,8 @@ export function closerOf<E extends Entry>(
   entries: readonly E[],
   openStatusIds: readonly Id[],
 ): E | undefined {
-  const isOpen = ({ statusId }: E): boolean => openStatusIds.includes(statusId ?? '');
-  const inspections = inspectionsInOrder(entries, isOpen);
-  return inspections
-    .slice(inspections.findIndex(({ id }) => id === item.id) + 1)
-    .find(
-      (later) => later.statusId && !isOpen(later) && later.closes.some(({ id }) => id === item.id),
-    );
+  const isOpen = isOpenAmong(openStatusIds);
+  return closersAmong(inspectionsInOrder(entries, isOpen), item, isOpen)[0];
 }
 
 /** What closed the line, what it closes, or that it does not count. A tick that does not hold says so. */

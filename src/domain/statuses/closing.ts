@@ -7,6 +7,7 @@ import { currentResults, isHandStatus, type WeldHistory } from './stage-results'
 import { isSameStage } from '../welds/stages';
 import { openItemName } from './status-words';
 import type { StatusRules } from './weld-status';
+import { isOpenAmong } from './open-items';
 
 /** The open items of other stages that this entry could close. A saved tick keeps its words. */
 export function itemsToTick(
@@ -45,8 +46,7 @@ export function openItemsClosedBy(
   weld: WeldSoFar,
   rules: StatusRules,
 ): (Entry | HandStatus)[] {
-  const isOpen = ({ statusId }: Entry | HandStatus): boolean =>
-    rules.openStatusIds.includes(statusId ?? '');
+  const isOpen = isOpenAmong(rules.openStatusIds);
   // A shortcut: most welds never had an open item, and a bulk entry checks a thousand.
   if (!weld.entries.some(isOpen) && !weld.byHand.some(isOpen)) return [];
   return forecast(draft, weld, rules).ends.filter(isOpen);

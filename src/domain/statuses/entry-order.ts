@@ -1,6 +1,7 @@
 import { dayOf, epochOf, UNDATED } from '@/lib/dates';
 import type { Entry } from '../records';
 import { isSameStage } from '../welds/stages';
+import { isTickedToClose } from './open-items';
 
 export type Ordered = Pick<Entry, 'performedAt' | 'sequence'>;
 
@@ -52,7 +53,7 @@ export function inspectionsInOrder<E extends StatusEntry>(
     for (const { entry: earlier, time } of timed.slice(0, index)) {
       const follows =
         (isSameStage(entry.method, earlier.method) && (isImported(earlier) || isOpen(entry))) ||
-        entry.closes.some(({ id }) => id === earlier.id);
+        isTickedToClose(entry, earlier);
       if (follows && isOrderInDoubt(entry, earlier)) own.time = Math.max(own.time, time);
     }
   });

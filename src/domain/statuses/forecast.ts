@@ -5,6 +5,7 @@ import { endsHandStatus } from './hand-status';
 import { currentResults, isHandStatus, type WeldHistory } from './stage-results';
 import { isSameStage } from '../welds/stages';
 import { statusSummaryOf, type StatusRules, type StatusWeld } from './weld-status';
+import { isOpenAmong } from './open-items';
 
 /** With an `id`, it corrects that entry. */
 export type DraftEntry = Pick<Entry, 'performedAt' | 'method' | 'statusId' | 'closes'> &
@@ -49,6 +50,7 @@ export function forecast(draft: DraftEntry, weld: WeldSoFar, rules: StatusRules)
   };
   const before = currentResults(weld, rules.openStatusIds);
   const after = currentResults(history, rules.openStatusIds);
+  const isOpen = isOpenAmong(rules.openStatusIds);
   const isResult = after.results.includes(saved);
   // A second Reject takes the place of the first, and closes nothing.
   const staysOpen = ({ id, statusId }: Entry | HandStatus): boolean =>
@@ -57,10 +59,7 @@ export function forecast(draft: DraftEntry, weld: WeldSoFar, rules: StatusRules)
     );
   // An imported reject that the rule had left out is closed along with the inspector's own item.
   const overtaken = before.leftOut.filter(
-    (entry) =>
-      rules.openStatusIds.includes(entry.statusId ?? '') &&
-      isResult &&
-      isSameStage(entry.method, draft.method),
+    (entry) => isOpen(entry) && isResult && isSameStage(entry.method, draft.method),
   );
   return {
     ...statusSummaryOf(weld, history, rules),

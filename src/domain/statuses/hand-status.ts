@@ -2,6 +2,7 @@ import type { HandStatus } from '../records';
 import { compareEntries, isImported, isNote, type StatusEntry } from './entry-order';
 import { PENDING } from './fixed-statuses';
 import { isSameStage } from '../welds/stages';
+import { isTickedToClose } from './open-items';
 
 /**
  * Whether an entry ends a hand-set status. The inspector's next linked entry does, unless it is
@@ -12,7 +13,7 @@ export function endsHandStatus(
   hand: HandStatus,
   entries: readonly StatusEntry[],
 ): boolean {
-  if (isImported(entry)) return entry.closes.some(({ id }) => id === hand.id);
+  if (isImported(entry)) return isTickedToClose(entry, hand);
   if (!entry.statusId || entry.sequence < hand.sequence) return false;
   const supersedes = (other: StatusEntry): boolean =>
     !isNote(other) && isSameStage(other.method, entry.method) && compareEntries(other, entry) > 0;

@@ -10,6 +10,7 @@ import {
 } from './entry-order';
 import { handStatusInForce } from './hand-status';
 import { isSameStage, stageKey } from '../welds/stages';
+import { closersAmong, isOpenAmong, isTickedToClose } from './open-items';
 
 export interface WeldHistory<E extends StatusEntry = StatusEntry> {
   entries: readonly E[];
@@ -34,8 +35,7 @@ export function currentResults<E extends StatusEntry>(
   openStatusIds: readonly Id[],
 ): CurrentResults<E> {
   const rank = ({ statusId }: E | HandStatus): number => openStatusIds.indexOf(statusId ?? '');
-  const isOpen = (line: E | HandStatus): boolean => rank(line) >= 0;
-  const names = (entry: E, item: E): boolean => entry.closes.some(({ id }) => id === item.id);
+  const isOpen = isOpenAmong(openStatusIds);
   const inspections = inspectionsInOrder(entries, isOpen);
   const set = handStatusInForce(entries, byHand);
   // An Accepted set by hand must not come back once a log has rejected the weld.
@@ -48,14 +48,11 @@ export function currentResults<E extends StatusEntry>(
   const hand = isOverruled ? undefined : set;
 
   const isClosed = (item: E): boolean =>
-    isOpen(item) &&
-    inspections
-      .slice(inspections.indexOf(item) + 1)
-      .some((later) => later.statusId && !isOpen(later) && names(later, item));
+    isOpen(item) && closersAmong(inspections, item, isOpen).length > 0;
 
   function wouldOverrule(imported: E, result: E | undefined): boolean {
     if (result && isOpen(result) && !isClosed(result))
-      return !isImported(result) && !names(imported, result);
+      return !isImported(result) && !isTickedToClose(imported, result);
     return (
       hand !== undefined &&
       imported.sequence > hand.sequence &&

@@ -1,4 +1,5 @@
 import type { Id, StatusSummary } from '../records';
+import { groupBy } from '@/lib/group-by';
 
 /** The number of welds that have each status. Each weld counts once, so the numbers add up. */
 export type Tally = Record<Id, number>;
@@ -15,11 +16,7 @@ export function tallyOf(welds: readonly Counted[]): Tally {
 export function talliesBy(
   welds: readonly (Counted & { key: string | null })[],
 ): Record<string, Tally> {
-  const groups = new Map<string, Counted[]>();
-  for (const weld of welds) {
-    const key = weld.key ?? '';
-    if (!groups.get(key)?.push(weld)) groups.set(key, [weld]);
-  }
+  const groups = groupBy(welds, ({ key }) => key ?? '');
   return Object.fromEntries([...groups].map(([key, group]) => [key, tallyOf(group)]));
 }
 

@@ -14,13 +14,8 @@ import { currentResults, type WeldHistory } from '../statuses/stage-results';
 import { isSameStage, stageKey } from '../welds/stages';
 import type { LastLogged } from './weld-log';
 import { matchResults, type ResultMatches } from './match-results';
-import {
-  equals,
-  hasVerdictOf,
-  isOpenAmong,
-  isSameReport,
-  type InterpretedResult,
-} from './interpreted-results';
+import { equals, hasVerdictOf, isSameReport, type InterpretedResult } from './interpreted-results';
+import { isOpenAmong } from '../statuses/open-items';
 
 export interface AppliedResults {
   /** All of the weld's entries. An unchanged one is the same object. */

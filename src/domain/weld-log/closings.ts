@@ -4,7 +4,7 @@ import { inspectionsInOrder, isImported, isOrderInDoubt } from '../statuses/entr
 import { currentResults, isHandStatus, type WeldHistory } from '../statuses/stage-results';
 import { isSameStage } from '../welds/stages';
 import { openItemName } from '../statuses/status-words';
-import { isOpenAmong } from './interpreted-results';
+import { isOpenAmong } from '../statuses/open-items';
 
 /** An open item or a hand-set status, and the imported entry that could close it. */
 export interface Closing {

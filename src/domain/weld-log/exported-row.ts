@@ -7,13 +7,14 @@ import { PENDING } from '../statuses/fixed-statuses';
 import { handStatusInForce } from '../statuses/hand-status';
 import { requiredStagesOf } from '../welds/required-stages';
 import type { WeldHistory } from '../statuses/stage-results';
-import { isSameStage } from '../welds/stages';
+import { includesStage, isSameStage } from '../welds/stages';
 import { statusesToSetByHand, type StatusWeld } from '../statuses/weld-status';
 import type { ExportedRow } from './weld-log';
 import { blankEntry, startOf, type AppliedResults } from './apply-results';
 import { withClosings, type Closing } from './closings';
 import type { ImportBasis, ProjectWeld } from './import-target';
 import { statusNamed } from './interpreted-results';
+import { isTickedToClose } from '../statuses/open-items';
 
 export type MergedWeld = StatusWeld & WeldHistory<Entry>;
 
@@ -28,8 +29,7 @@ function closingsOf({ entries, idOf }: AppliedResults, current: ProjectWeld | nu
       const item = logged.findLast((other) => isSameStage(other.result.method, stage))?.entry;
       if (!item || !isImported(item) || !isImported(entry)) return [];
       // A result typed over the closed one is not closed by the old tick.
-      const isOldTick =
-        entry.closes.some(({ id }) => id === item.id) || (isOld(entry) && !isOld(item));
+      const isOldTick = isTickedToClose(entry, item) || (isOld(entry) && !isOld(item));
       return isOldTick ? [] : { item, entry };
     }),
   );
@@ -60,13 +60,13 @@ function requiredStages(
 ): string[] {
   const stagesOf = (of?: ExportedRow): string[] =>
     of ? [...of.projectStages, ...of.weldStages] : [];
-  const has = (stages: readonly string[], stage: string): boolean =>
-    stages.some((each) => isSameStage(each, stage));
   const [now, then] = [stagesOf(row), stagesOf(before)];
   const known = [...then, ...requiredStagesOf(weld, rules)];
   return [
-    ...weld.requiredStages.filter((stage) => has(now, stage) || !has(then, stage)),
-    ...now.filter((stage) => !has(known, stage)),
+    ...weld.requiredStages.filter(
+      (stage) => includesStage(now, stage) || !includesStage(then, stage),
+    ),
+    ...now.filter((stage) => !includesStage(known, stage)),
   ];
 }
 

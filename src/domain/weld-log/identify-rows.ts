@@ -5,7 +5,7 @@ import { mapInSlices, type Progress } from '@/lib/progress';
 import { weldIdKey } from '../welds/weld-ids';
 import type { LoggedWeld, RowRemark } from './weld-log';
 import { joinParts } from '../records/wording';
-import { groupBy } from '@/lib/group-by';
+import { groupInSlices } from '@/lib/group-by';
 import type { ImportTarget, ProjectWeld } from './import-target';
 import { matchWelds, type WeldMatches } from './match-welds';
 import { renumberedWelds } from './renumbered-drawings';
@@ -91,7 +91,7 @@ export async function identifyRows(
   const { weldOf, claimed, ambiguous } = matches;
   const renumbered = await renumberedWelds(names, matches, progress);
   const placementOf = await placer(names, matches, findDrawing, progress);
-  const byCode = await groupBy(names.present, progress, ({ code }) => code);
+  const byCode = await groupInSlices(names.present, progress, ({ code }) => code);
   const spotOf = (place: Placement, code: string): string => `${drawingKeyOf(place)} ${code}`;
   const taken = new Map<string, WeldName>();
   await mapInSlices(names.present, progress, (name) =>
@@ -101,7 +101,7 @@ export async function identifyRows(
   // taken.
   const isOnLineOfItsOwn = (row: RowName): boolean =>
     weldOf.has(row) ? weldOf.get(row)?.loggedDrawing === placeOf(row) : byCode.has(row.code);
-  const ownLines = await groupBy(names.rows, progress, (row) =>
+  const ownLines = await groupInSlices(names.rows, progress, (row) =>
     !row.drawing && !row.recordId && isOnLineOfItsOwn(row) ? placeOf(row) : null,
   );
 

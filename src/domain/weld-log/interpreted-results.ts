@@ -1,25 +1,19 @@
 // A row's results with their words mapped to dispositions, and how one compares with an entry.
 import { dayPerformed } from '../entries/imported-entries';
 import { nameKey } from '../labels/labels';
-import type { Entry, Id, StatusLabel } from '../records';
+import type { Entry, StatusLabel } from '../records';
 import { PENDING } from '../statuses/fixed-statuses';
 import { isSameStage } from '../welds/stages';
 import { weldIdKey } from '../welds/weld-ids';
 import type { LastResult, LoggedResult, Meanings } from './weld-log';
 import type { ImportBasis } from './import-target';
+import type { IsOpen } from '../statuses/open-items';
 
 export type Verdict = Pick<Entry, 'dispositionId' | 'dispositionName' | 'statusId' | 'statusName'>;
 
 export interface InterpretedResult extends LoggedResult {
   verdict: Verdict;
 }
-
-export type IsOpen = (line: Pick<Entry, 'statusId'>) => boolean;
-
-export const isOpenAmong =
-  (openStatusIds: readonly Id[]): IsOpen =>
-  ({ statusId }) =>
-    openStatusIds.includes(statusId ?? '');
 
 export const statusNamed = (
   statuses: readonly StatusLabel[],

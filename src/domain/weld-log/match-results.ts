@@ -11,9 +11,9 @@ import {
   isNewExamination,
   isSameReport,
   repeats,
-  type IsOpen,
   type InterpretedResult,
 } from './interpreted-results';
+import type { IsOpen } from '../statuses/open-items';
 
 export interface StageSoFar {
   /** Oldest first. */

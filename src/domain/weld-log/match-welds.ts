@@ -2,7 +2,7 @@
 import type { Id } from '../records';
 import { mapInSlices, type Progress } from '@/lib/progress';
 import { weldIdKey } from '../welds/weld-ids';
-import { groupBy } from '@/lib/group-by';
+import { groupInSlices } from '@/lib/group-by';
 import type { ProjectWeld } from './import-target';
 import { isElsewhere, resemblance } from './resemblance';
 import { sheetKeyOf, type KnownName, type Names, type RowName, type WeldName } from './weld-names';
@@ -90,8 +90,8 @@ function best<Item>(items: readonly Item[], scoreOf: (item: Item) => number): re
 async function loggedNamesInUse(names: Names, progress: Progress): Promise<KnownName[]> {
   const keyOf = ({ code, drawing }: WeldName): string => `${code} ${drawing?.key}`;
   const presentOf = new Map(names.present.map((name) => [name.weld, name]));
-  const rows = await groupBy(names.rows, progress, keyOf);
-  const welds = await groupBy(names.present, progress, keyOf);
+  const rows = await groupInSlices(names.rows, progress, keyOf);
+  const welds = await groupInSlices(names.present, progress, keyOf);
   const find = <Name extends WeldName>(
     among: Map<string, Name[]>,
     name: WeldName,
@@ -145,17 +145,17 @@ export async function matchWelds(
     for (const way of ways) {
       const free = known.filter(({ weld }) => !claimed.has(weld));
       const open = free.length > 0 ? names.rows.filter((row) => !weldOf.has(row)) : [];
-      const rows = await groupBy(open, progress, way.rowKeyOf ?? way.keyOf);
+      const rows = await groupInSlices(open, progress, way.rowKeyOf ?? way.keyOf);
       if (rows.size === 0) continue;
-      const welds = await groupBy(free, progress, way.keyOf);
+      const welds = await groupInSlices(free, progress, way.keyOf);
       await mapInSlices([...rows], progress, ([key, some]) =>
         pair(some, welds.get(key) ?? [], way),
       );
     }
   }
 
-  const rowsByCode = await groupBy(names.rows, progress, ({ code }) => code);
-  const weldsByCode = await groupBy(names.present, progress, ({ code }) => code);
+  const rowsByCode = await groupInSlices(names.rows, progress, ({ code }) => code);
+  const weldsByCode = await groupInSlices(names.present, progress, ({ code }) => code);
   const onItsDrawing: Way = {
     keyOf: withCode(({ drawing }) => drawing?.key),
     fits: ({ drawing }, { weld }) =>

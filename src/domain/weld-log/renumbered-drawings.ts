@@ -1,7 +1,7 @@
 import { mapInSlices, type Progress } from '@/lib/progress';
 import { weldersText } from '../welds/weld-facts';
 import type { LoggedFacts } from './weld-log';
-import { groupBy } from '@/lib/group-by';
+import { groupInSlices } from '@/lib/group-by';
 import type { WeldMatches } from './match-welds';
 import { sheetKeyOf, type KnownName, type Names, type RowName, type WeldName } from './weld-names';
 
@@ -36,12 +36,14 @@ export async function renumberedWelds(
   if (gone.length === 0) return found;
 
   const fresh = names.rows.filter((row) => !weldOf.has(row) && !before.has(row.drawing?.key));
-  const goneSheets = await groupBy(gone, progress, sheetKeyOf);
+  const goneSheets = await groupInSlices(gone, progress, sheetKeyOf);
   const byClue = await Promise.all(
-    [0, 1].map((at) => groupBy(gone, progress, (name) => cluesOf(name, name.weld.last?.facts)[at])),
+    [0, 1].map((at) =>
+      groupInSlices(gone, progress, (name) => cluesOf(name, name.weld.last?.facts)[at]),
+    ),
   );
   await mapInSlices(
-    [...(await groupBy(fresh, progress, sheetKeyOf)).values()],
+    [...(await groupInSlices(fresh, progress, sheetKeyOf)).values()],
     progress,
     (rows) => {
       const alike = new Set(

@@ -6,12 +6,8 @@ import { currentResults, type WeldHistory } from '../statuses/stage-results';
 import { isSameStage } from '../welds/stages';
 import { openItemName } from '../statuses/status-words';
 import type { AppliedResults } from './apply-results';
-import {
-  agreesWith,
-  isOpenAmong,
-  isSameReport,
-  type InterpretedResult,
-} from './interpreted-results';
+import { agreesWith, isSameReport, type InterpretedResult } from './interpreted-results';
+import { isOpenAmong } from '../statuses/open-items';
 
 export interface ResultRemarks {
   /** Why an open item of the log counts against the inspector's entry, or does not count at all. */

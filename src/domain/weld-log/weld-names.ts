@@ -9,7 +9,7 @@ import type { Id } from '../records';
 import { mapInSlices, type Progress } from '@/lib/progress';
 import { weldIdKey } from '../welds/weld-ids';
 import type { LoggedWeld } from './weld-log';
-import { groupBy } from '@/lib/group-by';
+import { groupInSlices } from '@/lib/group-by';
 import type { ImportTarget, ProjectWeld } from './import-target';
 
 export interface WeldName {
@@ -60,7 +60,7 @@ async function withDrawings(
   let best = { way: ways[0]!, toldApart: 0 };
   for (const way of ways) {
     if (best.toldApart === bare.length) break;
-    const { size } = await groupBy(bare, progress, (row) => {
+    const { size } = await groupInSlices(bare, progress, (row) => {
       const { drawing, sheet } = way(row);
       return `${drawing && withSheet(drawing, sheet)} ${weldIdKey(row.code)}`;
     });

@@ -1,6 +1,6 @@
 // What the preview says of the file as a whole: what is not read, and what was guessed.
 import { LOG_FIELD_NAMES } from '@/domain/weld-log/weld-log';
-import { countOf } from '@/domain/records/wording';
+import { firstFew } from '@/domain/records/wording';
 
 import type { Layout } from './columns/layout';
 import { isOwnLayout } from './own-layout';
@@ -18,13 +18,7 @@ const ABOUT_CELLS: Record<LeftOut['cause'], (places: string) => string> = {
     `The spreadsheet has turned values such as 1-2 or 3/4 into dates, which are not imported: ${places}. Format those cells as text and type them again.`,
 };
 
-function named(places: readonly string[]): string {
-  const more = places.length - MOST_NAMED;
-  return (
-    places.slice(0, MOST_NAMED).join(', ') +
-    (more > 0 ? ` and ${countOf(more, 'more', 'more')}` : '')
-  );
-}
+const named = (places: readonly string[]): string => firstFew(places, MOST_NAMED);
 
 function cellNotices({ table, columns }: Layout, rows: readonly TableRow[]): string[] {
   return Object.entries(ABOUT_CELLS).flatMap(([cause, sentence]) => {

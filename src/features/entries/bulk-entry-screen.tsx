@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { addEntryToEach } from '@/data/commands/entries/entries';
 import { listSelectedWelds, type SelectedWeld } from '@/data/queries/welds/welds';
 import { getStageInHand } from '@/data/queries/statuses/stage-in-hand';
-import { listWeldsSoFar } from '@/data/queries/statuses/welds-so-far';
+import { getWeldsAndRules } from '@/data/queries/statuses/welds-and-rules';
 import type { Store } from '@/data/store';
 import { planBulkEntry, toInspectTogether } from '@/domain/entries/bulk-entry';
 import { newEntryValues } from '@/domain/entries/entry-values';
@@ -85,7 +85,7 @@ function BulkEntryForm({
   const typed = useTypedField();
 
   async function save(typedValues: EntryInput, saver: Store): Promise<Done> {
-    const read = await store.read((db) => listWeldsSoFar(db, projectId, weldIds));
+    const read = await store.read((db) => getWeldsAndRules(db, projectId, weldIds));
     const values = await askIfNote(
       typedValues,
       read.welds.some(({ entries }) => entries.some(({ statusId }) => statusId)),

@@ -1,7 +1,7 @@
 import { useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { listWeldsSoFar, type WeldsSoFar } from '@/data/queries/statuses/welds-so-far';
+import { getWeldsAndRules, type WeldsAndRules } from '@/data/queries/statuses/welds-and-rules';
 import { planBulkEntry, type BulkPlan } from '@/domain/entries/bulk-entry';
 import type { EntryInput } from '@/domain/entries/entry-input';
 import type { Id } from '@/domain/records';
@@ -9,12 +9,12 @@ import type { Id } from '@/domain/records';
 import { useReadOnce } from '@/app-kit/queries/use-read';
 import { useDraftEntry, type FormEntry } from './use-draft-entry';
 
-type Planned = BulkPlan<WeldsSoFar['welds'][number]> &
-  Pick<WeldsSoFar, 'rules'> & { draft: FormEntry };
+type Planned = BulkPlan<WeldsAndRules['welds'][number]> &
+  Pick<WeldsAndRules, 'rules'> & { draft: FormEntry };
 
 /** Null until the histories are read, so that the form opens without waiting for a thousand of them. */
 export function useBulkPlan(projectId: Id, weldIds: readonly Id[]): Planned | null {
-  const read = useReadOnce(listWeldsSoFar, projectId, weldIds);
+  const read = useReadOnce(getWeldsAndRules, projectId, weldIds);
   // The tapped choice shows first.
   const draft = useDeferredValue(useDraftEntry());
   const agreedIds = useWatch<EntryInput, 'closesIds'>({ name: 'closesIds' });

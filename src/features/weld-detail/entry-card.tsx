@@ -11,7 +11,7 @@ import { whenPerformed } from '@/domain/entries/imported-entries';
 import type { FullEntry, Weld } from '@/domain/records';
 import { isImported, isNote } from '@/domain/statuses/entry-order';
 import { repairText, weldersText } from '@/domain/welds/weld-facts';
-import { joinParts, measurement } from '@/domain/records/wording';
+import { joinParts, measurement, revisionText } from '@/domain/records/wording';
 import { ENTRY_FIELDS, type EntryFieldKey } from '@/domain/entries/entry-fields';
 import { ask } from '@/ui/ask';
 import { IconButton } from '@/ui/icon-button';
@@ -103,7 +103,7 @@ export function EntryCard({ entry, weldersNow, remark }: Props): ReactElement {
         {joinParts(
           entry.inspectorName,
           entry.inspectorCert,
-          entry.drawingRevision && `Rev ${entry.drawingRevision}`,
+          revisionText(entry.drawingRevision),
           entry.importedFrom,
           entry.editedAt && `edited ${formatInstant(entry.editedAt)}`,
         )}

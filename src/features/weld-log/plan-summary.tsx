@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { resultText } from '@/domain/entries/imported-entries';
-import { countOf } from '@/domain/records/wording';
+import { countOf, firstFew } from '@/domain/records/wording';
 import { ONLY_AN_ID } from '@/exchange/weld-log/rows/weld-rows';
 import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -16,11 +16,7 @@ const count = (label: string, amount: number, noun: string): Fact => [
   amount > 0 ? countOf(amount, noun) : null,
 ];
 
-function firstOf(names: string[]): string {
-  const distinct = [...new Set(names)];
-  const more = distinct.length > 3 ? ` and ${distinct.length - 3} more` : '';
-  return distinct.slice(0, 3).join(', ') + more;
-}
+const firstOf = (names: string[]): string => firstFew([...new Set(names)], 3, String);
 
 function outcome({ reading, plan, openQuestions }: LogDraft): string | null {
   if (reading.welds.length === 0)

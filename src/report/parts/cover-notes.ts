@@ -2,11 +2,12 @@
 import type { ReportSnapshot } from '@/domain/reports/report';
 import { printedEntries } from '@/domain/reports/report-lines';
 import { countOf } from '@/domain/records/wording';
+import { isImported } from '@/domain/statuses/entry-order';
 
 /** Notes the imported entries, since the inspector signs the report but did not make them. */
 export function importedEntries(snapshot: ReportSnapshot): string {
   const entries = snapshot.welds.flatMap((weld) => printedEntries(weld, snapshot));
-  const imported = entries.filter(({ importedFrom }) => importedFrom !== null).length;
+  const imported = entries.filter(isImported).length;
   if (imported === 0) return '';
   const share = `${countOf(imported, 'entry', 'entries')} of ${entries.length}`;
   return `${share}, each marked as imported. They repeat the log, and are not the inspector’s own.`;

@@ -1,5 +1,6 @@
 import type { ReportSnapshot } from '@/domain/reports/report';
 import { printedLines } from '@/domain/reports/report-lines';
+import { addToGroup } from '@/lib/group-by';
 
 import type { Section } from '../composition';
 import { namesIn } from '../names';
@@ -21,9 +22,7 @@ function citations(snapshot: ReportSnapshot): [reference: string, codes: string[
   for (const weld of snapshot.welds) {
     const ofEntries = printedLines(weld, snapshot).map(({ entry }) => entry?.specRef);
     for (const reference of new Set([weld.specRef, ...ofEntries])) {
-      if (!reference) continue;
-      if (!cited.has(reference)) cited.set(reference, []);
-      cited.get(reference)?.push(names.weld(weld));
+      if (reference) addToGroup(cited, reference, names.weld(weld));
     }
   }
   return [...cited].sort(([a], [b]) => (a < b ? -1 : 1));

@@ -19,15 +19,12 @@ import { getProjectInspector } from '../../queries/projects/inspectors';
 import { getDisposition, getStatusLabel } from '../../queries/labels/labels';
 import { requireWelds } from '../../queries/welds/welds';
 import { dimensions, entries, handStatuses, photos } from '../../schema';
-import {
-  listWeldsWithHistory,
-  recomputeStatuses,
-  saveStatuses,
-} from '../statuses/recompute-statuses';
+import { recomputeStatuses, saveStatuses } from '../statuses/recompute-statuses';
 import { keepStageInHand } from '../statuses/stage-in-hand';
 import { getStatusRules } from '../../queries/statuses/status-rules';
 import type { Db, Store, Undo } from '../../store';
 import { touchProject } from '../touch-project';
+import { listWeldsWithHistory } from '../../queries/welds/welds-with-history';
 
 type DispositionWords = Pick<Entry, 'dispositionName' | 'statusId' | 'statusName'>;
 
@@ -142,7 +139,8 @@ export async function insertEntries(
   for (const row of rows) historyOf(row.weldId).entries.push(row);
   await touchProject(db, projectId, store.now());
   if (entry.isInRound && entry.kind !== 'note') await keepStageInHand(db, projectId, entry.method);
-  return { entryIds, endedByHand: await saveStatuses(db, { projectId, welds, historyOf, rules }) };
+  const withHistory = welds.map((weld) => Object.assign(weld, historyOf(weld.id)));
+  return { entryIds, endedByHand: await saveStatuses(db, { welds: withHistory, rules }) };
 }
 
 export async function addEntry(
@@ -197,12 +195,12 @@ export async function updateEntry(store: Store, id: Id, input: EntryInput): Prom
     }
     const words =
       entry.dispositionId === dispositionId ? {} : await dispositionWords(db, entry.dispositionId);
-    const { historyOf, rules } = existing(await listWeldsWithHistory(db, [weldId]), 'weld');
-    const history = historyOf(weldId);
-    const closes = tickedItems({ ...before, ...entry, ...words }, entry.closesIds, history, rules);
+    const weld = existing((await listWeldsWithHistory(db, [weldId]))[0], 'weld');
+    const rules = await getStatusRules(db, weld.projectId);
+    const closes = tickedItems({ ...before, ...entry, ...words }, entry.closesIds, weld, rules);
     const changes = { ...entry, ...words, id, closes };
     await updateRows(db, entries, [changes]);
-    await updateRows(db, handStatuses, handStatusesAfterEdit(history, { ...before, ...changes }));
+    await updateRows(db, handStatuses, handStatusesAfterEdit(weld, { ...before, ...changes }));
     await db.delete(dimensions).where(eq(dimensions.entryId, id));
     await db.delete(photos).where(eq(photos.entryId, id));
     await insertParts(store, db, [id], entry);

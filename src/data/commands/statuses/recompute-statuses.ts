@@ -19,11 +19,11 @@ import { weldIdKey, weldIdSortKey } from '@/domain/welds/weld-ids';
 
 import { updateRows } from '../../sql/bulk';
 import { touchProject } from '../touch-project';
-import { listHistories } from '../../queries/entries';
-import { listWeldsById } from '../../queries/welds/welds';
 import { handStatuses, projects, welds } from '../../schema';
 import type { Db, Store } from '../../store';
 import { getStatusRules } from '../../queries/statuses/status-rules';
+import { listWeldsWithHistory, type WeldWithHistory } from '../../queries/welds/welds-with-history';
+import type { WeldsAndRules } from '../../queries/statuses/welds-and-rules';
 
 interface DerivedColumns extends StatusSummary {
   awaited: string[];
@@ -50,42 +50,24 @@ export function derivedColumns(
   };
 }
 
-/** Welds of one project, with all that their statuses depend on. */
-export interface WeldsWithHistory {
-  projectId: Id;
-  welds: readonly Weld[];
-  historyOf(weldId: Id): WeldHistory<Entry>;
-  rules: StatusRules;
-}
-
-/** Null where none of them exists. */
-export async function listWeldsWithHistory(
-  db: Db,
-  weldIds: readonly Id[],
-): Promise<WeldsWithHistory | null> {
-  const [rows, historyOf] = await Promise.all([
-    listWeldsById(db, weldIds),
-    listHistories(db, weldIds),
-  ]);
-  const projectId = rows[0]?.projectId;
-  if (!projectId) return null;
-  return { projectId, welds: rows, historyOf, rules: await getStatusRules(db, projectId) };
-}
-
 /** Gives the hand-set statuses that it ended, which only an Undo may bring back. */
-export async function saveStatuses(db: Db, read: WeldsWithHistory): Promise<Id[]> {
+export async function saveStatuses(db: Db, read: WeldsAndRules): Promise<Id[]> {
   const ended: Pick<HandStatus, 'id' | 'hasEnded' | 'endedOn'>[] = [];
   const derived = read.welds.map((weld) => {
-    const history = read.historyOf(weld.id);
-    for (const hand of history.byHand.filter(({ hasEnded }) => !hasEnded)) {
-      const ending = history.entries.find((entry) => endsHandStatus(entry, hand, history.entries));
+    for (const hand of weld.byHand.filter(({ hasEnded }) => !hasEnded)) {
+      const ending = weld.entries.find((entry) => endsHandStatus(entry, hand, weld.entries));
       if (ending) ended.push({ id: hand.id, hasEnded: true, endedOn: countsFrom(ending) });
     }
-    return { id: weld.id, ...derivedColumns(weld, history, read.rules) };
+    return { id: weld.id, ...derivedColumns(weld, weld, read.rules) };
   });
   await updateRows(db, handStatuses, ended);
   await updateRows(db, welds, derived);
   return ended.map(({ id }) => id);
+}
+
+async function saveUnderPresentRules(db: Db, found: WeldWithHistory[]): Promise<Id[]> {
+  if (!found[0]) return [];
+  return saveStatuses(db, { welds: found, rules: await getStatusRules(db, found[0].projectId) });
 }
 
 /** Ends every command that changes a project's welds or their history. Gives what `saveStatuses` does. */
@@ -94,18 +76,16 @@ export async function recomputeStatuses(
   db: Db,
   weldIds: readonly Id[],
 ): Promise<Id[]> {
-  const read = await listWeldsWithHistory(db, weldIds);
-  if (!read) return [];
-  await touchProject(db, read.projectId, store.now());
-  return saveStatuses(db, read);
+  const found = await listWeldsWithHistory(db, weldIds);
+  if (found[0]) await touchProject(db, found[0].projectId, store.now());
+  return saveUnderPresentRules(db, found);
 }
 
 /** After a change to the rules, for welds of one project. It does not count as a change to it. */
 export function recomputeWelds(db: Db, weldIds: readonly Id[]): Promise<void> {
-  return inBatches(weldIds, noProgress, async (ids) => {
-    const read = await listWeldsWithHistory(db, ids);
-    if (read) await saveStatuses(db, read);
-  });
+  return inBatches(weldIds, noProgress, async (ids) =>
+    saveUnderPresentRules(db, await listWeldsWithHistory(db, ids)),
+  );
 }
 
 export async function recomputeProject(db: Db, projectId: Id): Promise<void> {

@@ -1,6 +1,6 @@
 import { drawingAndSheetKey } from '@/domain/drawings/drawing-numbers';
 import type { PlannedWeld } from '@/domain/weld-log/import-plan';
-import { groupBy } from '@/lib/group-by';
+import { groupInSlices } from '@/lib/group-by';
 import { LOGGED_FACTS, someFacts } from '@/domain/weld-log/log-merge';
 import type { Id, Weld } from '@/domain/records';
 import { noProgress } from '@/lib/progress';
@@ -112,7 +112,7 @@ export async function writeLoggedWelds(
 
 /** A new weld that replaces a cut-out one of the same log is linked to it, on its own drawing first. */
 export async function linkReplacements(db: Db, all: readonly ImportedWeld[]): Promise<void> {
-  const cutOut = await groupBy(
+  const cutOut = await groupInSlices(
     all,
     noProgress,
     ({ logged }) => logged.facts.cutOutOn && weldIdKey(logged.code),

@@ -9,16 +9,18 @@ import { inBatches, noProgress } from '@/lib/progress';
 import { openStatusIds } from '@/domain/statuses/fixed-statuses';
 import { groupStatusChanges, type StatusChange } from '@/domain/statuses/status-changes';
 import { statusSummaryOf, type StatusRules } from '@/domain/statuses/weld-status';
+import { numberOrTitle } from '@/domain/records/wording';
+import { addToGroup } from '@/lib/group-by';
 
 import { existing } from '../../sql/existing';
 import { listDrawings } from '../drawings/drawings';
-import { listHistories } from '../entries';
 import { listWeldIds } from '../welds/filtered-welds';
 import { getProject } from '../projects/projects';
-import { getWeld, listWeldsById } from '../welds/welds';
+import { getWeld } from '../welds/welds';
 import { entries, handStatuses, welds } from '../../schema';
 import type { Db } from '../../store';
 import { getStatusRules } from './status-rules';
+import { listWeldsWithHistory } from '../welds/welds-with-history';
 
 export interface StatusPreview {
   projectName: string;
@@ -43,7 +45,7 @@ async function preview(
     listDrawings(db, projectId),
   ]);
   const { name: projectName, weldIdScope } = existing(project, 'project');
-  const drawingNames = new Map(drawings.map(({ id, number, title }) => [id, number ?? title]));
+  const drawingNames = new Map(drawings.map((drawing) => [drawing.id, numberOrTitle(drawing)]));
   function nameOf({ code, drawingId, loggedDrawing }: Weld): string {
     const drawing = drawingNames.get(drawingId ?? '') ?? loggedDrawing;
     return weldIdScope === 'drawing' && drawing ? `${code} (${drawing})` : code;
@@ -52,10 +54,9 @@ async function preview(
   const rules = { ...present, ...proposal.rules };
   const outcomes: { name: string; from: Id; to: Id }[] = [];
   await inBatches(weldIds, noProgress, async (ids) => {
-    const [rows, historyOf] = await Promise.all([listWeldsById(db, ids), listHistories(db, ids)]);
-    for (const weld of rows) {
+    for (const weld of await listWeldsWithHistory(db, ids)) {
       const edited = { ...weld, ...proposal.edit?.(weld) };
-      const to = statusSummaryOf(edited, historyOf(weld.id), rules).statusId;
+      const to = statusSummaryOf(edited, weld, rules).statusId;
       outcomes.push({ name: nameOf(weld), from: weld.statusId, to });
     }
   });
@@ -100,8 +101,7 @@ export async function listWeldsThatUse(db: Db, statusId: Id): Promise<Map<Id, Id
     .where(or(...uses))
     .orderBy(welds.sortKey);
   const byProject = new Map<Id, Id[]>();
-  for (const { id, projectId } of rows)
-    if (!byProject.get(projectId)?.push(id)) byProject.set(projectId, [id]);
+  for (const { id, projectId } of rows) addToGroup(byProject, projectId, id);
   return byProject;
 }
 

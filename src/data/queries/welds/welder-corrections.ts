@@ -4,8 +4,7 @@ import type { Id, Welder } from '@/domain/records';
 import { correctedWelders } from '@/domain/welds/welder-correction';
 
 import type { Db } from '../../store';
-import { listHistories } from '../entries';
-import { listWeldsById } from './welds';
+import { listWeldsWithHistory } from './welds-with-history';
 
 export interface WelderCorrection {
   entryId: Id;
@@ -21,12 +20,9 @@ export async function listWelderCorrections(
 ): Promise<WelderCorrection[]> {
   const { welders } = validate(weldEditInput, input);
   if (!welders) return [];
-  const [welds, historyOf] = await Promise.all([
-    listWeldsById(db, weldIds),
-    listHistories(db, weldIds),
-  ]);
+  const welds = await listWeldsWithHistory(db, weldIds);
   return welds.flatMap((weld) =>
-    historyOf(weld.id).entries.flatMap((entry) => {
+    weld.entries.flatMap((entry) => {
       const corrected = correctedWelders(entry, weld.welders, welders);
       return corrected ? { entryId: entry.id, copied: entry.welders, corrected } : [];
     }),

@@ -1,18 +1,18 @@
 import { drawingNameIn, namedDrawings, withSheet } from '@/domain/drawings/drawing-numbers';
 import { weldIdKey } from '@/domain/welds/weld-ids';
 import type { ExportedWeld, LogSnapshot } from '@/domain/weld-log/weld-log';
+import { groupBy } from '@/lib/group-by';
 
 type DrawingCells = Record<'number' | 'sheet' | 'revision', string | null>;
 
 /** Returns a function that names a weld's drawing, so that no two welds of one ID have the same. */
 export function drawingsOf({ drawings, welds }: LogSnapshot): (weld: ExportedWeld) => DrawingCells {
   const named = namedDrawings(drawings);
-  const counts = new Map<string, number>();
-  for (const { key } of named) counts.set(key, (counts.get(key) ?? 0) + 1);
+  const byKey = groupBy(named, ({ key }) => key);
   const revisions = new Map(drawings.map(({ id, revision }) => [id, revision]));
   const byId = new Map<string | null, DrawingCells>(
     named.map(({ id, key, text, sheet }) => {
-      const needsSheet = counts.get(key) !== 1 && drawingNameIn(text).sheet !== sheet;
+      const needsSheet = byKey.get(key)?.length !== 1 && drawingNameIn(text).sheet !== sheet;
       return [
         id,
         { number: text, sheet: needsSheet ? sheet : null, revision: revisions.get(id) ?? null },

@@ -1,14 +1,14 @@
 // The part of a weld's history that its status and follow-ups depend on.
 import { dayOf } from '@/lib/dates';
 import { dayPerformed } from '@/domain/entries/imported-entries';
-import { isOpenAmong } from '@/domain/weld-log/interpreted-results';
 import type { Entry, HandStatus } from '@/domain/records';
 import { inspectionsInOrder, isNote } from '@/domain/statuses/entry-order';
 import { requiredStagesOf } from '@/domain/welds/required-stages';
 import { currentResults, openFollowUps } from '@/domain/statuses/stage-results';
-import { inStageOrder, isSameStage, stageKey } from '@/domain/welds/stages';
+import { includesStage, inStageOrder, isSameStage, stageKey } from '@/domain/welds/stages';
 import type { StatusRules } from '@/domain/statuses/weld-status';
 import type { ExportedWeld, LoggedNote } from '@/domain/weld-log/weld-log';
+import { closersAmong, isOpenAmong } from '@/domain/statuses/open-items';
 
 import { resultLabel } from '../own-cells';
 
@@ -41,9 +41,7 @@ export function weldRowOf(weld: ExportedWeld, rules: StatusRules): WeldRow {
   const inOrder = inspectionsInOrder(weld.entries, isOpen);
   const closers = current.closed.map((item) => ({
     stage: item.method,
-    entry: inOrder.findLast(
-      (entry) => entry.statusId && !isOpen(entry) && entry.closes.some(({ id }) => id === item.id),
-    ),
+    entry: closersAmong(inOrder, item, isOpen).at(-1),
   }));
   const needed = new Set([...current.results, ...closers.flatMap(({ entry }) => entry ?? [])]);
   // An undated result is ordered by the dated one before it, so that one is exported too.
@@ -76,7 +74,7 @@ export function weldRowOf(weld: ExportedWeld, rules: StatusRules): WeldRow {
       }),
     ),
     ownStages: inStageOrder(requiredStagesOf(weld, rules), rules.stageOrder).filter(
-      (stage) => !rules.requiredStages.some((each) => isSameStage(each, stage)),
+      (stage) => !includesStage(rules.requiredStages, stage),
     ),
   };
 }

@@ -1,0 +1,29 @@
+import type { Entry, Id } from '../records';
+
+export type IsOpen = (line: Pick<Entry, 'statusId'>) => boolean;
+
+type Ticking = Pick<Entry, 'id' | 'statusId' | 'closes'>;
+
+/** For a weld, an entry or a hand-set status. One with no linked status is no open item. */
+export const isOpenAmong =
+  (openStatusIds: readonly Id[]): IsOpen =>
+  ({ statusId }) =>
+    openStatusIds.includes(statusId ?? '');
+
+/** The user ticked that the entry closes the item, whether or not the tick holds. */
+export const isTickedToClose = (entry: Pick<Entry, 'closes'>, item: { id: Id }): boolean =>
+  entry.closes.some(({ id }) => id === item.id);
+
+/**
+ * Of a weld's inspections in order, those whose tick closes the item: each is later than it, and
+ * linked to a status that is no open item.
+ */
+export function closersAmong<E extends Ticking>(
+  inspections: readonly E[],
+  item: { id: Id },
+  isOpen: IsOpen,
+): E[] {
+  return inspections
+    .slice(inspections.findIndex(({ id }) => id === item.id) + 1)
+    .filter((later) => later.statusId && !isOpen(later) && isTickedToClose(later, item));
+}
