@@ -1,6 +1,5 @@
 import { Refusal } from '@/lib/failures';
 import { stopIfCancelled, type Watch } from '@/lib/watch-job';
-import type { StoredPath } from '@/domain/records';
 import { MAX_PDF_BYTES, MAX_PDF_PAGES } from '@/domain/records/size-limits';
 import { countOf } from '@/domain/records/wording';
 import type { PickedFile } from '@/platform/files/types';
