@@ -44,7 +44,7 @@ function Change({ from, to, welds }: StatusChange): ReactElement {
         <NamedStatus status={statuses.of(to)} />
       </Row>
       <Text variant="small">
-        {countOf(welds.length, 'weld')}: {firstFew(welds.map(unbroken), most)}
+        {countOf(welds.length, 'weld')}: {firstFew(welds, most, { formatName: unbroken })}
       </Text>
       {welds.length > most && (
         <Button kind="quiet" label="Show more" onPress={() => setMost(most + MORE_AT_A_TAP)} />

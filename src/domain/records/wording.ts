@@ -8,8 +8,12 @@ export function countOf(count: number, one: string, many = `${one}s`): string {
 }
 
 /** `W-001, W-002 and 3 more` */
-export function firstFew(names: readonly string[], most: number, formatCount = withCommas): string {
-  const named = names.slice(0, most).join(', ');
+export function firstFew(
+  names: readonly string[],
+  most: number,
+  { formatName = (name: string) => name, formatCount = withCommas } = {},
+): string {
+  const named = names.slice(0, most).map(formatName).join(', ');
   return names.length > most ? `${named} and ${formatCount(names.length - most)} more` : named;
 }
 

@@ -13,10 +13,12 @@ const NAMED = 12;
 
 /** Which welds a form is about to change, and their statuses as they are now. */
 export function SelectedWelds({ welds }: { welds: readonly SelectedWeld[] }): ReactElement {
-  const codes = welds.map(({ code }) => unbroken(code));
+  const codes = welds.map(({ code }) => code);
   return (
     <View role="group" aria-label="Present statuses" style={styles.box}>
-      <Text variant="small">{firstFew(codes, NAMED, String)}</Text>
+      <Text variant="small">
+        {firstFew(codes, NAMED, { formatName: unbroken, formatCount: String })}
+      </Text>
       <StatusTally tally={tallyOf(welds)} />
     </View>
   );

@@ -16,7 +16,8 @@ const count = (label: string, amount: number, noun: string): Fact => [
   amount > 0 ? countOf(amount, noun) : null,
 ];
 
-const firstOf = (names: string[]): string => firstFew([...new Set(names)], 3, String);
+const firstOf = (names: string[]): string =>
+  firstFew([...new Set(names)], 3, { formatCount: String });
 
 function outcome({ reading, plan, openQuestions }: LogDraft): string | null {
   if (reading.welds.length === 0)
