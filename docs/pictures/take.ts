@@ -20,12 +20,19 @@ test('the map, a weld and the report', async ({ page }) => {
   await press(page, /^Pipe rack bent/);
   await pin(page, /^Weld W-014/).waitFor();
   await page.getByTestId('sheet').locator('img').first().waitFor();
+  await openWeld(page, 'W-008');
+  await page
+    .getByRole('region', { name: 'Weld detail' })
+    .getByText('Awaiting VT')
+    .first()
+    .waitFor();
   await take('map');
 
-  await openWeld(page, 'W-014');
+  await openWeld(page, 'W-011');
+  await press(page, 'Show history');
   await thumbnails(page).last().locator('img').waitFor();
   await button(page, 'Entry options')
-    .last()
+    .first()
     .evaluate((entry) => entry.scrollIntoView());
   await take('weld');
   await press(page, 'Back');
