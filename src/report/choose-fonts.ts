@@ -54,7 +54,8 @@ async function rareCharacters(snapshot: ReportSnapshot): Promise<Map<string, str
   }
   for (const weld of snapshot.welds) {
     const lines = printedLines(weld, snapshot).map(
-      ({ entry, hand }) => hand ?? { ...entry, photos: printedPhotos(entry, snapshot.choices) },
+      ({ entry, handStatus }) =>
+        handStatus ?? { ...entry, photos: printedPhotos(entry, snapshot.choices) },
     );
     search(`Weld ${weld.code}`, { ...weld, entries: lines, byHand: null });
     await progress();

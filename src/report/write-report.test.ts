@@ -157,11 +157,15 @@ test('history keeps its own words, and has the statuses set by hand', async () =
     welders: [{ id: 'W11', pass: '' }],
     drawingRevision: 'A',
   });
-  const hand = { statusId: 'hold', statusName: 'Waiting', setAt: '2027-01-02T10:00:00+00:00' };
+  const handStatus = {
+    statusId: 'hold',
+    statusName: 'Waiting',
+    setAt: '2027-01-02T10:00:00+00:00',
+  };
   const weld = aWeld('W-1', {
     welders: [{ id: 'W07', pass: '' }],
     entries: [entry],
-    byHand: [{ ...hand, id: 'h', weldId: '', sequence: 0, hasEnded: true }],
+    byHand: [{ ...handStatus, id: 'h', weldId: '', sequence: 0, hasEnded: true }],
   });
   const { text } = await read(aSnapshot({ welds: [weld] }));
   expect(text).toContain('Welder at the time W11 Drawing revision A');

@@ -71,7 +71,7 @@ export function historiesIn(
     return history;
   }
   for (const entry of rows) historyOf(entry.weldId).entries.push(entry);
-  for (const hand of byHand) historyOf(hand.weldId).byHand.push(hand);
+  for (const handStatus of byHand) historyOf(handStatus.weldId).byHand.push(handStatus);
   return historyOf;
 }
 

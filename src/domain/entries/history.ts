@@ -19,7 +19,7 @@ export const ENTRY_KIND_NAMES: Record<EntryKind, string> = {
 export const SET_BY_HAND = 'Status set by hand';
 
 export type HistoryLine<E> = Pick<Entry, 'id' | 'performedAt' | 'sequence'> &
-  ({ entry: E; hand?: undefined } | { hand: HandStatus; entry?: undefined });
+  ({ entry: E; handStatus?: undefined } | { handStatus: HandStatus; entry?: undefined });
 
 /** A weld's entries and hand-set statuses as one list, oldest first, in the status rule's own order. */
 export function weldHistory<E extends Entry>(
@@ -31,14 +31,20 @@ export function weldHistory<E extends Entry>(
     return { id: entry.id, performedAt, sequence: entry.sequence, entry };
   };
   const inspections = inspectionsInOrder(entries, isOpenAmong(openStatusIds));
-  // An imported result may follow an entry that is dated later. It then sorts at that one's time.
+  // An imported result may count after an entry that is dated later. It then sorts at that entry's
+  // time.
   const ranked = [
     ...inspections.map((entry, at) =>
       lineOf(entry, isImported(entry) ? latestEntry(inspections.slice(0, at + 1)) : entry),
     ),
     ...entries.filter(isNote).map((note) => lineOf(note)),
-    ...byHand.map((hand): HistoryLine<E> => {
-      return { id: hand.id, performedAt: hand.setAt, sequence: hand.sequence, hand };
+    ...byHand.map((handStatus): HistoryLine<E> => {
+      return {
+        id: handStatus.id,
+        performedAt: handStatus.setAt,
+        sequence: handStatus.sequence,
+        handStatus,
+      };
     }),
   ];
   return ranked.sort(compareEntries).map((line) => (line.entry ? lineOf(line.entry) : line));

@@ -38,14 +38,14 @@ function currentEntries(history: WeldHistory<FullEntry>, openIds: readonly Id[])
 
 function linesUnder({ entries, byHand }: ReportWeld, { choices, statuses }: Settings): Lines {
   let shown = entries.filter(({ performedAt }) => isInPeriod(performedAt, choices));
-  let hands = byHand;
+  let handStatuses = byHand;
   if (!choices.hasHistory) {
-    hands = byHand.filter((hand) => hand === handStatusInForce(entries, byHand));
-    shown = currentEntries({ entries: shown, byHand: hands }, openStatusIds(statuses));
+    handStatuses = byHand.filter((handStatus) => handStatus === handStatusInForce(entries, byHand));
+    shown = currentEntries({ entries: shown, byHand: handStatuses }, openStatusIds(statuses));
   }
   return weldHistory(
     shown,
-    hands.filter(({ setAt }) => isInPeriod(setAt, choices)),
+    handStatuses.filter(({ setAt }) => isInPeriod(setAt, choices)),
   );
 }
 
@@ -73,13 +73,13 @@ export const printedEntries = (weld: ReportWeld, settings: Settings): PrintableE
  */
 export function reportedLineIds(weld: ReportWeld, settings: Settings): Id[] {
   const openIds = openStatusIds(settings.statuses);
-  const { results, closed, hand } = currentResults(weld, openIds);
+  const { results, closed, handStatus } = currentResults(weld, openIds);
   const lines = [
     ...printedLines(weld, settings),
     ...results,
     ...closed.flatMap((item) => closerOf(item, weld.entries, openIds) ?? []),
     ...unansweredNotes(weld.entries, results).filter(({ followUpDate }) => followUpDate),
-    ...(hand ? [hand] : []),
+    ...(handStatus ? [handStatus] : []),
   ];
   return [...new Set(lines.map(({ id }) => id))];
 }

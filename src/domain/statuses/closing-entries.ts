@@ -1,4 +1,4 @@
-// What the status rule made of single lines of a history, for those who read it.
+// Explains, for display, how the status rule treated each line of a history.
 import type { Entry, HandStatus, Id } from '../records';
 import { inspectionsInOrder } from './entry-order';
 import { currentResults, type WeldHistory } from './stage-results';

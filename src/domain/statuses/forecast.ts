@@ -29,8 +29,8 @@ export function handStatusesAfterEdit(
   if (before?.statusId === edited.statusId) return [...byHand];
   const others = entries.filter((entry) => entry !== before);
   const asNew = { ...edited, sequence: nextSequence(entries, byHand) };
-  return byHand.map((hand) =>
-    endsHandStatus(asNew, hand, others) ? { ...hand, hasEnded: true } : hand,
+  return byHand.map((handStatus) =>
+    endsHandStatus(asNew, handStatus, others) ? { ...handStatus, hasEnded: true } : handStatus,
   );
 }
 
@@ -68,7 +68,7 @@ export function forecast(draft: DraftEntry, weld: WeldSoFar, rules: StatusRules)
       ...[...before.openItems, ...overtaken].filter(
         (item) => !isHandStatus(item) && !staysOpen(item),
       ),
-      ...(before.hand && !after.hand ? [before.hand] : []),
+      ...(before.handStatus && !after.handStatus ? [before.handStatus] : []),
     ],
   };
 }

@@ -10,21 +10,24 @@ import { isTickedToClose } from './open-items';
  */
 export function endsHandStatus(
   entry: StatusEntry,
-  hand: HandStatus,
+  handStatus: HandStatus,
   entries: readonly StatusEntry[],
 ): boolean {
-  if (isImported(entry)) return isTickedToClose(entry, hand);
-  if (!entry.statusId || entry.sequence < hand.sequence) return false;
+  if (isImported(entry)) return isTickedToClose(entry, handStatus);
+  if (!entry.statusId || entry.sequence < handStatus.sequence) return false;
   const supersedes = (other: StatusEntry): boolean =>
     !isNote(other) && isSameStage(other.method, entry.method) && compareEntries(other, entry) > 0;
   return (
-    compareEntries(entry, { performedAt: hand.setAt, sequence: hand.sequence }) > 0 ||
+    compareEntries(entry, { performedAt: handStatus.setAt, sequence: handStatus.sequence }) > 0 ||
     !entries.some(supersedes)
   );
 }
 
-export const handStatusHasEnded = (hand: HandStatus, entries: readonly StatusEntry[]): boolean =>
-  hand.hasEnded || entries.some((entry) => endsHandStatus(entry, hand, entries));
+export const handStatusHasEnded = (
+  handStatus: HandStatus,
+  entries: readonly StatusEntry[],
+): boolean =>
+  handStatus.hasEnded || entries.some((entry) => endsHandStatus(entry, handStatus, entries));
 
 /** The last hand-set status, unless it has ended. Setting Pending cancels the one before. */
 export function handStatusInForce(

@@ -17,11 +17,14 @@ export function weldAtEndOf<W extends StatusWeld & WeldHistory<Entry>>(
   const entries = weld.entries.filter((entry) => countsFrom(entry) <= day);
   // Needed only where the entry that ended it has been deleted; otherwise the rule finds that
   // entry.
-  const hadEnded = (hand: HandStatus): boolean =>
-    hand.hasEnded &&
-    (hand.endedOn ?? day) <= day &&
-    !weld.entries.some((entry) => endsHandStatus(entry, hand, weld.entries));
-  const asThen = (hand: HandStatus): HandStatus => ({ ...hand, hasEnded: hadEnded(hand) });
+  const hadEnded = (handStatus: HandStatus): boolean =>
+    handStatus.hasEnded &&
+    (handStatus.endedOn ?? day) <= day &&
+    !weld.entries.some((entry) => endsHandStatus(entry, handStatus, weld.entries));
+  const asThen = (handStatus: HandStatus): HandStatus => ({
+    ...handStatus,
+    hasEnded: hadEnded(handStatus),
+  });
   const then = {
     ...weld,
     entries,

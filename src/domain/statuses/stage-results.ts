@@ -23,7 +23,7 @@ export interface CurrentResults<E extends StatusEntry> {
   /** Of those, the open items that a tick on an entry of another stage has closed. */
   closed: E[];
   /** The status set by hand, while it is in force. */
-  hand: HandStatus | undefined;
+  handStatus: HandStatus | undefined;
   /** The results and the hand-set status that are open items and not closed, in the user's order. */
   openItems: (E | HandStatus)[];
   /** Imported results that would close what the inspector recorded. They are shown, and do not count. */
@@ -45,7 +45,7 @@ export function currentResults<E extends StatusEntry>(
     inspections.some(
       (entry) => isOpen(entry) && isImported(entry) && entry.sequence > set.sequence,
     );
-  const hand = isOverruled ? undefined : set;
+  const handStatus = isOverruled ? undefined : set;
 
   const isClosed = (item: E): boolean =>
     isOpen(item) && closersAmong(inspections, item, isOpen).length > 0;
@@ -54,8 +54,8 @@ export function currentResults<E extends StatusEntry>(
     if (result && isOpen(result) && !isClosed(result))
       return !isImported(result) && !isTickedToClose(imported, result);
     return (
-      hand !== undefined &&
-      imported.sequence > hand.sequence &&
+      handStatus !== undefined &&
+      imported.sequence > handStatus.sequence &&
       !isOpen(imported) &&
       imported.closes.length === 0
     );
@@ -68,10 +68,13 @@ export function currentResults<E extends StatusEntry>(
     else byStage.set(key, entry);
   }
   const results = inspections.filter((entry) => byStage.get(stageKey(entry.method)) === entry);
-  const openItems = [...results.filter((result) => !isClosed(result)), ...(hand ? [hand] : [])]
+  const openItems = [
+    ...results.filter((result) => !isClosed(result)),
+    ...(handStatus ? [handStatus] : []),
+  ]
     .filter(isOpen)
     .sort((a, b) => rank(a) - rank(b));
-  return { results, closed: results.filter(isClosed), hand, openItems, leftOut };
+  return { results, closed: results.filter(isClosed), handStatus, openItems, leftOut };
 }
 
 export const isHandStatus = (line: StatusEntry | HandStatus): line is HandStatus => 'setAt' in line;

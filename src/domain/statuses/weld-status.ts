@@ -25,7 +25,7 @@ export function statusSummaryOf(
   rules: StatusRules,
 ): StatusSummary {
   const current = currentResults(history, rules.openStatusIds);
-  const { results, closed, openItems, hand } = current;
+  const { results, closed, openItems, handStatus } = current;
   const stages = inStageOrder(
     [...requiredStagesOf(weld, rules), ...results.map(({ method }) => method)],
     rules.stageOrder,
@@ -42,7 +42,7 @@ export function statusSummaryOf(
   }
   const latest = awaitedStages({ stages }).length > 0 ? undefined : results.at(-1);
   return {
-    statusId: (openItems[0] ?? latest ?? hand)?.statusId ?? PENDING,
+    statusId: (openItems[0] ?? latest ?? handStatus)?.statusId ?? PENDING,
     stages,
     followUpDue: openFollowUps(history.entries, current)[0] ?? null,
   };
@@ -57,8 +57,8 @@ export function statusesToSetByHand(
   history: WeldHistory,
   rules: StatusRules,
 ): 'any' | 'pending only' | 'none' {
-  const { hand, leftOut } = currentResults(history, rules.openStatusIds);
+  const { handStatus, leftOut } = currentResults(history, rules.openStatusIds);
   const entries = history.entries.filter((entry) => !leftOut.includes(entry));
   if (statusSummaryOf(weld, { entries, byHand: [] }, rules).statusId === PENDING) return 'any';
-  return hand && !weld.cutOutOn ? 'pending only' : 'none';
+  return handStatus && !weld.cutOutOn ? 'pending only' : 'none';
 }

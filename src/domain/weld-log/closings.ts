@@ -20,7 +20,7 @@ export function possibleClosings(
 ): Closing[] {
   if (history.byHand.length === 0 && history.entries.every(isImported)) return [];
   const isOpen = isOpenAmong(openStatusIds);
-  const { openItems, hand, leftOut } = currentResults(history, openStatusIds);
+  const { openItems, handStatus, leftOut } = currentResults(history, openStatusIds);
   const logged = inspectionsInOrder(history.entries, isOpen).filter(
     (entry) => isImported(entry) && loggedIds.includes(entry.id),
   );
@@ -31,8 +31,9 @@ export function possibleClosings(
     const mayBeLater = entry.sequence > item.sequence && isOrderInDoubt(entry, item);
     return leftOut.includes(entry) || mayBeLater ? [{ item, entry }] : [];
   });
-  const entry = hand && logged.findLast((each) => each.sequence > hand.sequence && !isOpen(each));
-  return entry ? [...closings, { item: hand, entry }] : closings;
+  const entry =
+    handStatus && logged.findLast((each) => each.sequence > handStatus.sequence && !isOpen(each));
+  return entry ? [...closings, { item: handStatus, entry }] : closings;
 }
 
 export const withClosings = (entries: readonly Entry[], closings: readonly Closing[]): Entry[] =>

@@ -15,7 +15,7 @@ type Planned = BulkPlan<WeldsAndRules['welds'][number]> &
 /** Null until the histories are read, so that the form opens without waiting for a thousand of them. */
 export function useBulkPlan(projectId: Id, weldIds: readonly Id[]): Planned | null {
   const read = useReadOnce(getWeldsAndRules, projectId, weldIds);
-  // The tapped choice shows first.
+  // Deferred, so that the tapped choice renders before the plan is recomputed.
   const draft = useDeferredValue(useDraftEntry());
   const agreedIds = useWatch<EntryInput, 'closesIds'>({ name: 'closesIds' });
   return read

@@ -29,7 +29,7 @@ import { openEntryForm, openNoteForm } from '../entries/open-entry-form';
 
 interface Props {
   entry: FullEntry;
-  /** The weld's, as they are now. */
+  /** The weld's current welders. */
   weldersNow: Weld['welders'];
   /** What it closes, what closed it, or that it does not count. */
   remark: string;

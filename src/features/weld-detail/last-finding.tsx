@@ -20,8 +20,8 @@ import type { QuickResult } from './quick-results';
 
 /** An open item is shown in preference to any later entry. */
 function findingOf({ weld, history, rules }: WeldDetail): string {
-  const { openItems, hand, results } = currentResults(history, rules.openStatusIds);
-  const line = openItems[0] ?? hand ?? results.at(-1);
+  const { openItems, handStatus, results } = currentResults(history, rules.openStatusIds);
+  const line = openItems[0] ?? handStatus ?? results.at(-1);
   const owed = openItems.length === 0 && awaitingWords(weld);
   if (!line) return owed || 'No inspection yet';
   if (isHandStatus(line)) return joinParts(owed, openItemName(line));

@@ -36,8 +36,8 @@ export function Timeline({ weld, history }: Props): ReactElement {
         <Text tone="textMuted">Not inspected yet.</Text>
       ) : (
         <View role="list">
-          {lines.map(({ id, entry, hand }, index) => {
-            const { statusId } = entry ?? hand;
+          {lines.map(({ id, entry, handStatus }, index) => {
+            const { statusId } = entry ?? handStatus;
             return (
               <Stop
                 key={id}
@@ -54,11 +54,11 @@ export function Timeline({ weld, history }: Props): ReactElement {
                   />
                 ) : (
                   <>
-                    <Text variant="strong">Set by hand to {hand.statusName}</Text>
+                    <Text variant="strong">Set by hand to {handStatus.statusName}</Text>
                     <Text variant="small" tone="textMuted">
                       {joinParts(
-                        formatInstant(hand.setAt),
-                        hand.hasEnded && 'ended by a later result',
+                        formatInstant(handStatus.setAt),
+                        handStatus.hasEnded && 'ended by a later result',
                       )}
                     </Text>
                   </>

@@ -116,16 +116,20 @@ export function entryRow(composition: Composition, entry: PrintableEntry, weld: 
   );
 }
 
-export function handStatusRow(composition: Composition, hand: HandStatus, weld: ReportWeld): Row {
+export function handStatusRow(
+  composition: Composition,
+  handStatus: HandStatus,
+  weld: ReportWeld,
+): Row {
   const { type, width } = composition;
   const { who, decided } = columnsOf(width);
   return historyRow(
     width,
     [
       ...paragraph(SET_BY_HAND, type.strong, who),
-      ...paragraph(instantInFull(hand.setAt), type.body, who),
+      ...paragraph(instantInFull(handStatus.setAt), type.body, who),
     ],
-    remarks(composition, hand, weld),
-    dispositionKey(composition, hand, decided, type.strong),
+    remarks(composition, handStatus, weld),
+    dispositionKey(composition, handStatus, decided, type.strong),
   );
 }

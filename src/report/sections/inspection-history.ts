@@ -25,8 +25,8 @@ export const inspectionHistory: Section = {
     const { snapshot, type, names, progress } = composition;
     const openIds = openStatusIds(snapshot.statuses);
     const ofWelds = await mapInSlices(snapshot.welds, progress, (weld) =>
-      printedLines(weld, snapshot).map(({ performedAt, entry, hand }) => {
-        const line = entry ?? hand;
+      printedLines(weld, snapshot).map(({ performedAt, entry, handStatus }) => {
+        const line = entry ?? handStatus;
         const epoch = epochOf(performedAt);
         const when = entry ? ENTRY_FIELDS.performedAt.text(entry) : instantInFull(performedAt);
         const name = entry ? joinParts(ENTRY_KIND_NAMES[entry.kind], entry.method) : SET_BY_HAND;

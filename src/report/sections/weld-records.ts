@@ -45,8 +45,10 @@ interface Line {
 async function linesOf(composition: Composition, weld: ReportWeld): Promise<Line[]> {
   const { snapshot, advance } = composition;
   const lines: Line[] = [];
-  for (const { entry, hand } of printedLines(weld, snapshot)) {
-    const row = entry ? entryRow(composition, entry, weld) : handStatusRow(composition, hand, weld);
+  for (const { entry, handStatus } of printedLines(weld, snapshot)) {
+    const row = entry
+      ? entryRow(composition, entry, weld)
+      : handStatusRow(composition, handStatus, weld);
     const photos: PhotoRow[] = [];
     for (const some of photoGroups(
       entry ? printedPhotos(entry, snapshot.choices) : [],

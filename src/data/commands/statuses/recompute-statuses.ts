@@ -50,13 +50,13 @@ export function derivedColumns(
   };
 }
 
-/** Gives the hand-set statuses that it ended, which only an Undo may bring back. */
+/** Stores the recomputed statuses. Returns the IDs of hand-set statuses that it ended, for Undo. */
 export async function saveStatuses(db: Db, read: WeldsAndRules): Promise<Id[]> {
   const ended: Pick<HandStatus, 'id' | 'hasEnded' | 'endedOn'>[] = [];
   const derived = read.welds.map((weld) => {
-    for (const hand of weld.byHand.filter(({ hasEnded }) => !hasEnded)) {
-      const ending = weld.entries.find((entry) => endsHandStatus(entry, hand, weld.entries));
-      if (ending) ended.push({ id: hand.id, hasEnded: true, endedOn: countsFrom(ending) });
+    for (const handStatus of weld.byHand.filter(({ hasEnded }) => !hasEnded)) {
+      const ending = weld.entries.find((entry) => endsHandStatus(entry, handStatus, weld.entries));
+      if (ending) ended.push({ id: handStatus.id, hasEnded: true, endedOn: countsFrom(ending) });
     }
     return { id: weld.id, ...derivedColumns(weld, weld, read.rules) };
   });
@@ -70,7 +70,10 @@ async function saveUnderPresentRules(db: Db, found: WeldWithHistory[]): Promise<
   return saveStatuses(db, { welds: found, rules: await getStatusRules(db, found[0].projectId) });
 }
 
-/** Ends every command that changes a project's welds or their history. Gives what `saveStatuses` does. */
+/**
+ * Call this at the end of every command that changes welds or their history. Returns as
+ * `saveStatuses`.
+ */
 export async function recomputeStatuses(
   store: Store,
   db: Db,
@@ -81,7 +84,7 @@ export async function recomputeStatuses(
   return saveUnderPresentRules(db, found);
 }
 
-/** After a change to the rules, for welds of one project. It does not count as a change to it. */
+/** Recomputes welds of one project after a change to the rules, without marking it as modified. */
 export function recomputeWelds(db: Db, weldIds: readonly Id[]): Promise<void> {
   return inBatches(weldIds, noProgress, async (ids) =>
     saveUnderPresentRules(db, await listWeldsWithHistory(db, ids)),

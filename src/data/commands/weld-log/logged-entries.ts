@@ -48,11 +48,11 @@ export function loggedLines(
     changed: weld.changedEntries.map(({ before, after }) =>
       asCorrected(before, after, importedFrom, now),
     ),
-    byHand: weld.newByHand.map((hand) => ({
-      ...hand,
+    byHand: weld.newByHand.map((handStatus) => ({
+      ...handStatus,
       id: store.newId(),
       weldId,
-      setAt: hand.setAt === UNDATED ? toMinute(now) : hand.setAt,
+      setAt: handStatus.setAt === UNDATED ? toMinute(now) : handStatus.setAt,
     })),
   };
 }

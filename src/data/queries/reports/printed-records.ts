@@ -53,7 +53,8 @@ export async function describeRecords(db: Db, weldIds: readonly Id[]): Promise<M
     add(weldId, null, weldValues(weld, { drawing: drawingName, replaced: replacedName }));
     for (const entry of weld.entries)
       add(entry.id, entryName(entry), entryValues(entry), entry.sequence);
-    for (const hand of weld.byHand) add(hand.id, handStatusName(hand), handStatusValues(hand));
+    for (const handStatus of weld.byHand)
+      add(handStatus.id, handStatusName(handStatus), handStatusValues(handStatus));
   }
   return described;
 }

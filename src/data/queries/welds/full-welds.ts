@@ -21,7 +21,7 @@ export async function listFullWelds(
     ]);
     for (const weld of rows) byId.set(weld.id, Object.assign(weld, { entries: [], byHand: [] }));
     for (const entry of entries) byId.get(entry.weldId)?.entries.push(entry);
-    for (const hand of byHand) byId.get(hand.weldId)?.byHand.push(hand);
+    for (const handStatus of byHand) byId.get(handStatus.weldId)?.byHand.push(handStatus);
   });
   return ids.flatMap((id) => byId.get(id) ?? []);
 }

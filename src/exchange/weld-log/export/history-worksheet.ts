@@ -38,7 +38,7 @@ export async function historyWorksheet(
     column('Entry', ({ entry }) => (entry ? ENTRY_KIND_NAMES[entry.kind] : SET_BY_HAND)),
     field('method'),
     field('disposition'),
-    column('Status given', ({ entry, hand }) => (entry ?? hand).statusName),
+    column('Status given', ({ entry, handStatus }) => (entry ?? handStatus).statusName),
     column(ENTRY_FIELDS.closes.label, ({ entry }) =>
       entry?.closes.map(({ name }) => name).join('\n'),
     ),

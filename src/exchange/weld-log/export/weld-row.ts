@@ -29,7 +29,7 @@ export interface WeldRow {
   sharesDay: boolean;
   /** Results from two time zones can have their days the wrong way round. */
   needsTimes: boolean;
-  hand: HandStatus | undefined;
+  handStatus: HandStatus | undefined;
   notes: LoggedNote[];
   /** Required by a rule or of this weld alone, and not of every weld. */
   ownStages: string[];
@@ -67,7 +67,7 @@ export function weldRowOf(weld: ExportedWeld, rules: StatusRules): WeldRow {
     results,
     sharesDay: entries.length > 1 && new Set(days).size < entries.length,
     needsTimes: days.some((day, at) => day < (days[at - 1] ?? day)),
-    hand: current.hand,
+    handStatus: current.handStatus,
     notes: weld.entries.filter(isNote).flatMap((note) =>
       openFollowUps([note], answered).map((followUpDate) => {
         return { followUpDate, method: note.method, day: dayOf(note.performedAt) };
