@@ -1,6 +1,5 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 
 import { weldsAt, type Scene } from './map-scene';
 import { sheetBox, type Viewport } from '@/ui/zoom/view';
@@ -19,6 +18,7 @@ import { useZoomGestures } from '@/ui/zoom/use-zoom-gestures';
 import { usePinDrag } from './use-pin-drag';
 import { useRedrawAtRest } from './use-redraw-at-rest';
 import { useWheelAndKeys } from '@/ui/zoom/use-wheel-and-keys';
+import { GestureArea } from '@/ui/zoom/gesture-area';
 
 export interface Touch {
   /** The fraction of the sheet, or null on the desk around it. */
@@ -97,14 +97,12 @@ export function MapSurface({
   useWheelAndKeys(surface, viewport, live);
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View ref={surface} collapsable={false} style={[StyleSheet.absoluteFill, styles.surface]}>
-        <SheetLayer drawing={drawing} viewport={viewport} camera={camera} />
-        <DotsLayer {...shown} live={live} />
-        <PinsLayer {...shown} {...{ live, featuredId, drag, onActivate }} />
-        {input.onBox && <SelectionBox box={boxing.box} />}
-      </View>
-    </GestureDetector>
+    <GestureArea gesture={gesture} ref={surface} style={[StyleSheet.absoluteFill, styles.surface]}>
+      <SheetLayer drawing={drawing} viewport={viewport} camera={camera} />
+      <DotsLayer {...shown} live={live} />
+      <PinsLayer {...shown} {...{ live, featuredId, drag, onActivate }} />
+      {input.onBox && <SelectionBox box={boxing.box} />}
+    </GestureArea>
   );
 }
 

@@ -1,6 +1,5 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
@@ -10,6 +9,7 @@ import { color } from '@/ui/tokens';
 import { useZoomGestures } from '@/ui/zoom/use-zoom-gestures';
 import { useWheelAndKeys } from '@/ui/zoom/use-wheel-and-keys';
 import { StoredImage } from '@/app-kit/files/stored-image';
+import { GestureArea } from '@/ui/zoom/gesture-area';
 import { MarkupLayer } from './markup-layer';
 import type { ShownPhoto } from './photo-thumbnail';
 import { usePen, type Pen } from './use-pen';
@@ -36,21 +36,19 @@ export function ZoomablePhoto({ photo, showsMarkup, pen, viewport, live }: Props
   });
   return (
     <>
-      <GestureDetector gesture={gesture}>
-        <View ref={surface} collapsable={false} style={styles.surface}>
-          <Animated.View testID="photo" style={[styles.photo, { width, height }, position]}>
-            <StoredImage
-              path={photo.path}
-              alt={photo.caption || 'Photo with no caption'}
-              contentFit="fill"
-              allowDownscaling={false}
-              style={styles.image}
-            />
-            {showsMarkup && <MarkupLayer marks={photo.markup} {...{ widthPx, heightPx }} />}
-            {draft && <MarkupLayer marks={[draft]} {...{ widthPx, heightPx }} />}
-          </Animated.View>
-        </View>
-      </GestureDetector>
+      <GestureArea gesture={gesture} ref={surface} style={styles.surface}>
+        <Animated.View testID="photo" style={[styles.photo, { width, height }, position]}>
+          <StoredImage
+            path={photo.path}
+            alt={photo.caption || 'Photo with no caption'}
+            contentFit="fill"
+            allowDownscaling={false}
+            style={styles.image}
+          />
+          {showsMarkup && <MarkupLayer marks={photo.markup} {...{ widthPx, heightPx }} />}
+          {draft && <MarkupLayer marks={[draft]} {...{ widthPx, heightPx }} />}
+        </Animated.View>
+      </GestureArea>
       {/* Outside the detector, which would take Space for a touch. */}
       {pen && <KeyPen onStart={drag.touch} onMove={drag.follow} onEnd={() => drag.drop(true)} />}
     </>

@@ -1,4 +1,6 @@
 // The results recorded by one tap on a card, from the tap until the screens have read them back.
+import { replaceEqualDeep } from '@tanstack/react-query';
+
 import { recordResult, type RecordedResult } from '@/data/commands/entries/record-result';
 import type { Store } from '@/data/store';
 import { describeFailure, Refusal } from '@/lib/failures';
@@ -13,10 +15,14 @@ export interface QuickResult extends Partial<Pick<RecordedResult, 'entryId' | 'u
   stagesBefore: StatusSummary['stages'];
 }
 
+type PinStatuses = Readonly<Record<Id, Pick<StatusSummary, 'statusId' | 'stages'>>>;
+
 export interface QuickResults {
   subscribe(listener: () => void): () => void;
   /** Each weld's last result, by the weld's ID. */
   latest(): Readonly<Record<Id, QuickResult>>;
+  /** Of the results that have not been read back. A commit that gives what was expected changes nothing here. */
+  unreadStatuses(): PinStatuses;
   record(
     weld: Pick<Weld, 'id' | 'code' | 'stages'>,
     stage: string,
@@ -32,13 +38,23 @@ interface Services {
   showFailure(error: unknown): Promise<void>;
 }
 
+function unreadStatusesIn(results: Record<Id, QuickResult>): PinStatuses {
+  return Object.fromEntries(
+    Object.entries(results).flatMap(([id, { summary }]) =>
+      summary ? [[id, { statusId: summary.statusId, stages: summary.stages }]] : [],
+    ),
+  );
+}
+
 export function createQuickResults({ store, refresh, showFailure }: Services): QuickResults {
   let latest: Record<Id, QuickResult> = {};
+  let unread: PinStatuses = {};
   const listeners = new Set<() => void>();
 
   function set(weldId: Id, result: QuickResult | null): void {
     const { [weldId]: _, ...others } = latest;
     latest = result ? { ...others, [weldId]: result } : others;
+    unread = replaceEqualDeep(unread, unreadStatusesIn(latest));
     for (const listener of listeners) listener();
   }
 
@@ -56,6 +72,7 @@ export function createQuickResults({ store, refresh, showFailure }: Services): Q
       return () => listeners.delete(listener);
     },
     latest: () => latest,
+    unreadStatuses: () => unread,
     async record({ id, code, stages }, stage, disposition, summary) {
       if (latest[id]?.state === 'saving') return;
       const result = { stagesBefore: stages, name: `${stage} ${disposition.name}` };

@@ -24,10 +24,7 @@ export function useWeldsWithResults(
   stored: MapWeld[] | undefined,
   results: QuickResults,
 ): MapWeld[] | undefined {
-  const latest = useLatestResults(results);
-  if (!Object.values(latest).some(({ summary }) => summary)) return stored;
-  return stored?.map((weld) => {
-    const summary = latest[weld.id]?.summary;
-    return summary ? { ...weld, ...summary } : weld;
-  });
+  const unread = useSyncExternalStore(results.subscribe, results.unreadStatuses);
+  if (Object.keys(unread).length === 0) return stored;
+  return stored?.map((weld) => (unread[weld.id] ? { ...weld, ...unread[weld.id] } : weld));
 }

@@ -19,6 +19,7 @@ import { openEntryForm, openNoteForm } from '../entries/open-entry-form';
 import { useLabels } from '@/app-kit/labels/labels';
 import { useStore } from '@/app-kit/queries/store-context';
 import { showFailure, useAction } from '@/app-kit/actions/use-action';
+import { useStableCallback } from '@/ui/use-stable-callback';
 import { LastFinding } from './last-finding';
 import type { QuickResult, QuickResults } from './quick-results';
 import { StagePicker } from './stage-picker';
@@ -53,7 +54,7 @@ function isStillLast(
 /** The first part of Weld detail: the weld's status, and a button for each disposition. */
 export function WeldCard({ projectId, weld, detail, stage, results }: WeldCardProps): ReactElement {
   const store = useStore();
-  const { dispositions, statuses } = useLabels();
+  const { statuses } = useLabels();
   const last = useLatestResults(results)[weld.id];
   const result = last && isStillLast(last, { weld, detail }) ? last : undefined;
   const isReinspection = detail
@@ -74,26 +75,13 @@ export function WeldCard({ projectId, weld, detail, stage, results }: WeldCardPr
     await results.record(weld, stage, disposition, read && forecast(draft, read.weld, read.rules));
   }
 
+  const onRecord = useStableCallback((chosen: Disposition) => record(chosen).catch(showFailure));
   const undo = useAction(() => results.undo(weld.id));
 
   return (
     <Stack gap="s">
       <LastFinding weld={weld} detail={detail} result={result} onUndo={undo} />
-      {!isCutOut(weld) && (
-        <Row style={[layout.wrap, layout.even]}>
-          {dispositions
-            .filter(({ isHidden }) => !isHidden)
-            .map((disposition) => (
-              <DispositionButton
-                key={disposition.id}
-                name={disposition.name}
-                statusId={disposition.statusId}
-                stage={stage}
-                onPress={() => record(disposition).catch(showFailure)}
-              />
-            ))}
-        </Row>
-      )}
+      {!isCutOut(weld) && <RecordButtons stage={stage} onRecord={onRecord} />}
       <Row style={[layout.even, layout.stackedIfLarge]}>
         <StagePicker projectId={projectId} stage={stage} inUse={weld.stages} />
         <Button
@@ -104,6 +92,31 @@ export function WeldCard({ projectId, weld, detail, stage, results }: WeldCardPr
         <Button label="Add note" onPress={() => openNoteForm(weld.id)} style={styles.note} />
       </Row>
     </Stack>
+  );
+}
+
+interface ButtonsProps {
+  stage: string;
+  onRecord: (disposition: Disposition) => void;
+}
+
+/** The same for every weld, so they are not drawn again from one to the next. */
+function RecordButtons({ stage, onRecord }: ButtonsProps): ReactElement {
+  const { dispositions } = useLabels();
+  return (
+    <Row style={[layout.wrap, layout.even]}>
+      {dispositions
+        .filter(({ isHidden }) => !isHidden)
+        .map((disposition) => (
+          <DispositionButton
+            key={disposition.id}
+            name={disposition.name}
+            statusId={disposition.statusId}
+            stage={stage}
+            onPress={() => onRecord(disposition)}
+          />
+        ))}
+    </Row>
   );
 }
 

@@ -62,7 +62,9 @@ function Patch({ viewport, live, scene, selectedIds, box }: Props & { box: Box }
         height={height}
         viewBox={[x, y, width, height].map((n) => n * FINE).join(' ')}
       >
-        {selected?.[0] && discs('selected', selected.map(discAt).join(''), color.action, RINGED)}
+        {selected?.[0] && (
+          <Discs d={selected.map(discAt).join('')} stroke={color.action} diameter={RINGED} />
+        )}
         {fills}
       </Svg>
     </Animated.View>
@@ -73,16 +75,20 @@ function Patch({ viewport, live, scene, selectedIds, box }: Props & { box: Box }
 const discAt = ({ dot }: Dot<MapWeld>): string =>
   `M${Math.round(dot.x * FINE)} ${Math.round(dot.y * FINE)}h1`;
 
-const discs = (key: string, d: string, stroke: string, diameter: number): ReactElement => (
-  <Path
-    key={key}
-    d={d}
-    fill="none"
-    stroke={stroke}
-    strokeWidth={diameter * FINE}
-    strokeLinecap="round"
-  />
-);
+/** A component, so that a path which has not changed is not drawn again. */
+function Discs({
+  d,
+  stroke,
+  diameter,
+}: {
+  d: string;
+  stroke: string;
+  diameter: number;
+}): ReactElement {
+  return (
+    <Path d={d} fill="none" stroke={stroke} strokeWidth={diameter * FINE} strokeLinecap="round" />
+  );
+}
 
 function fillsOf(dots: Dot<MapWeld>[], statuses: Statuses): ReactElement[] {
   const paths = new Map<Id, string>();
@@ -92,8 +98,8 @@ function fillsOf(dots: Dot<MapWeld>[], statuses: Statuses): ReactElement[] {
   return [...paths]
     .sort(([, a], [, b]) => b.length - a.length)
     .flatMap(([id, d]) => [
-      discs(`${id} outline`, d, color.text, DIAMETER + 2),
-      discs(id, d, statuses.of(id).colorHex, DIAMETER),
+      <Discs key={`${id} outline`} d={d} stroke={color.text} diameter={DIAMETER + 2} />,
+      <Discs key={id} d={d} stroke={statuses.of(id).colorHex} diameter={DIAMETER} />,
     ]);
 }
 
