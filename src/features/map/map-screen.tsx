@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useDeferredValue, type ReactElement } from 'react';
+import { Activity, useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getDrawing } from '@/data/queries/drawings/drawings';
@@ -36,6 +36,9 @@ export function MapScreen(): ReactElement {
   const results = useQuickResults();
   const welds = useWeldsWithResults(stored, results);
   const open = welds?.find(({ id }) => id === card.openId);
+  // A closed card is only hidden, since showing it again takes far less time than making it anew.
+  const [onCard, setOnCard] = useState(open);
+  if (open && open !== onCard) setOnCard(open);
   // The card is drawn first, and the ring around its pin a frame later.
   const featuredId = useDeferredValue(open?.id ?? null);
 
@@ -77,16 +80,18 @@ export function MapScreen(): ReactElement {
             />
           )}
         </View>
-        {open && stage !== undefined && (
-          <MapWeldPanel
-            projectId={drawing.projectId}
-            weld={open}
-            stage={stage}
-            results={results}
-            place={card.place}
-            onResize={card.resize}
-            onClose={card.close}
-          />
+        {onCard && stage !== undefined && (
+          <Activity mode={open ? 'visible' : 'hidden'}>
+            <MapWeldPanel
+              projectId={drawing.projectId}
+              weld={onCard}
+              stage={stage}
+              results={results}
+              place={card.place}
+              onResize={card.resize}
+              onClose={card.close}
+            />
+          </Activity>
         )}
       </View>
     </Screen>

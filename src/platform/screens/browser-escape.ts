@@ -1,4 +1,4 @@
-import { hasDialog } from './browser-focus';
+import { hasDialog, isShown } from './browser-focus';
 
 const WAYS_OUT = '[data-screen]:not([inert]) [aria-keyshortcuts=Escape]';
 
@@ -14,7 +14,7 @@ export function leaveOnEscape(): void {
     if (!wentDownHere || event.key !== 'Escape') return;
     wentDownHere = false;
     event.stopPropagation();
-    [...document.querySelectorAll<HTMLElement>(WAYS_OUT)].at(-1)?.click();
+    [...document.querySelectorAll<HTMLElement>(WAYS_OUT)].findLast(isShown)?.click();
   };
   addEventListener('keydown', onDown, true);
   addEventListener('keyup', onUp, true);

@@ -4,6 +4,9 @@ const CONTROLS = 'input, textarea, [tabindex="0"]:not(:disabled, [role=none])';
 
 export const hasDialog = (): boolean => document.querySelector('[role=dialog]') !== null;
 
+/** A hidden `Activity` leaves its elements in the page. */
+export const isShown = (element: Element): boolean => element.getClientRects().length > 0;
+
 /** Each screen's control that had the focus last, to which Back returns. */
 const lastFocused = new WeakMap<Element, HTMLElement>();
 
@@ -36,8 +39,10 @@ function remember(control: HTMLElement): void {
 /** Passes a lost focus to the control that now stands in its place, or else to the nearest one. */
 function recoverFocus(): void {
   const { activeElement, body } = document;
-  const isLost = activeElement === body || activeElement?.matches(':disabled');
-  if (!held || !isLost) return;
+  if (!held || !activeElement) return;
+  const isLost =
+    activeElement === body || activeElement.matches(':disabled') || !isShown(activeElement);
+  if (!isLost) return;
   const { layer, ancestors, place } = held;
   if (!layer.isConnected || layer.inert) {
     const front = document.querySelector<HTMLElement>('[data-screen]:not([inert])');
@@ -46,9 +51,9 @@ function recoverFocus(): void {
   const successor = document
     .elementFromPoint(place.x + place.width / 2, place.y + place.height / 2)
     ?.closest<HTMLElement>(CONTROLS);
-  const [nearest] = ancestors.flatMap(
-    (box) => (box.isConnected && box.querySelector<HTMLElement>(CONTROLS)) || [],
-  );
+  const nearest = ancestors
+    .flatMap((box) => [...box.querySelectorAll<HTMLElement>(CONTROLS)])
+    .find(isShown);
   (successor ?? nearest)?.focus();
 }
 

@@ -26,6 +26,31 @@ test('a good weld takes two taps with no change of route, and Undo takes it back
   expect(page.url()).toBe(address);
 });
 
+test('a card that opens again shows what was recorded meanwhile, and a closed one takes no Escape', async ({
+  page,
+}) => {
+  await openMapOf(page, 1);
+  await accept(page, 'W-001');
+  await expect(timeline(page)).toHaveCount(1);
+  await press(page, 'Close weld');
+  await press(page, 'Select');
+  await press(page, 'Select all');
+  await press(page, 'Inspect selected');
+  await radio(page, 'Accept').click();
+  await field(page, 'Observation').fill('Seen again');
+  await press(page, 'Save');
+
+  await openWeld(page, 'W-001');
+  await expect(timeline(page)).toHaveCount(2);
+  await expect(text(page, /^VT Accept · Seen again/)).toBeVisible();
+  await expect(card(page).getByRole('button', { name: 'Undo' })).toBeHidden();
+
+  await page.keyboard.press('Escape');
+  await expect(card(page)).toBeHidden();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Import drawing')).toBeVisible();
+});
+
 test('the card leaves the tapped pin and its neighbours in view', async ({ page }) => {
   await openMapOf(page, 20);
   await press(page, 'Zoom in');
