@@ -23,26 +23,28 @@ export function StageStrip({ stages }: Pick<StatusSummary, 'stages'>): ReactElem
       aria-label={stagesWords({ stages }, statuses.nameOf)}
       style={styles.strip}
     >
-      {stages.map(({ stage, statusId, isClosed }) => {
-        const status = statusId ? statuses.of(statusId) : NO_STATUS;
-        return (
-          <Row key={stage} gap="xs" style={styles.stage}>
-            <Text variant="small" numberOfLines={1} style={styles.stage}>
-              {stage}
-            </Text>
-            <StatusDot
-              status={isClosed ? { ...status, colorHex: color.paper } : status}
-              size={18}
-            />
-            {isClosed && (
-              <Text variant="small" tone="textMuted">
-                closed
-              </Text>
-            )}
-          </Row>
-        );
-      })}
+      {stages.map((result) => (
+        <StageMark key={result.stage} {...result} />
+      ))}
     </View>
+  );
+}
+
+function StageMark({ stage, statusId, isClosed }: StatusSummary['stages'][number]): ReactElement {
+  const statuses = useStatuses();
+  const status = statusId ? statuses.of(statusId) : NO_STATUS;
+  return (
+    <Row gap="xs" style={styles.stage}>
+      <Text variant="small" numberOfLines={1} style={styles.stage}>
+        {stage}
+      </Text>
+      <StatusDot status={isClosed ? { ...status, colorHex: color.paper } : status} size={18} />
+      {isClosed && (
+        <Text variant="small" tone="textMuted">
+          closed
+        </Text>
+      )}
+    </Row>
   );
 }
 

@@ -84,6 +84,22 @@ export function WeldList({
   );
 
   if (!welds) return null;
+  const buttons = (
+    <>
+      {undo.line}
+      <Row>
+        {action}
+        {!isEmpty && (
+          <Button
+            icon={ListChecks}
+            label="Select"
+            onPress={() => selection.set([])}
+            style={layout.fill}
+          />
+        )}
+      </Row>
+    </>
+  );
   const bar = (
     <ActionBar>
       {selection.ids ? (
@@ -95,20 +111,7 @@ export function WeldList({
           onDone={undo.offer}
         />
       ) : (
-        <>
-          {undo.line}
-          <Row>
-            {action}
-            {!isEmpty && (
-              <Button
-                icon={ListChecks}
-                label="Select"
-                onPress={() => selection.set([])}
-                style={layout.fill}
-              />
-            )}
-          </Row>
-        </>
+        buttons
       )}
     </ActionBar>
   );
