@@ -39,7 +39,7 @@ export function MapScreen(): ReactElement {
   // A closed card is only hidden, since showing it again takes far less time than making it anew.
   const [onCard, setOnCard] = useState(open);
   if (open && open !== onCard) setOnCard(open);
-  // The card is drawn first, and the ring around its pin a frame later.
+  // Deferred, so that the card renders first and the ring around its pin a frame later.
   const featuredId = useDeferredValue(open?.id ?? null);
 
   if (!drawing) return <AbsentScreen noun="drawing" record={drawing} />;
@@ -67,7 +67,7 @@ export function MapScreen(): ReactElement {
         <View style={open && card.place === 'whole' ? styles.covered : layout.fill}>
           {welds && (
             <DrawingMap
-              // Moves to undo, and the view, mean nothing on another revision.
+              // The key resets the view and the Undo history when the revision changes.
               key={drawing.imagePath}
               drawing={drawing}
               storedWelds={welds}

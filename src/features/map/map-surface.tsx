@@ -21,17 +21,17 @@ import { useWheelAndKeys } from '@/ui/zoom/use-wheel-and-keys';
 import { GestureArea } from '@/ui/zoom/gesture-area';
 
 export interface Touch {
-  /** The fraction of the sheet, or null on the desk around it. */
+  /** The fraction of the sheet, or null outside the sheet. */
   place: Point | null;
-  /** Those that the finger may mean, nearest first. */
+  /** The welds within reach of the touch, nearest first. */
   welds: MapWeld[];
 }
 
-/** What a mode makes of the fingers. Pan and zoom work in every mode. */
+/** A mode's touch handlers. Pan and zoom work in every mode. */
 export interface MapInput {
   onTap(touch: Touch): void;
   onHold?(touch: Touch): void;
-  /** Given, one finger draws a box in place of panning. In fractions of the sheet. */
+  /** If given, one finger draws a box instead of panning. The box is in fractions of the sheet. */
   onBox?(box: Box): void;
   drag?: { part: PinPart; onDrop(id: Id, place: Point): void };
 }
@@ -58,7 +58,7 @@ export function MapSurface({
   const shown = { viewport, scene, selectedIds };
   const { live, isTouched } = camera;
 
-  // A box may reach onto the desk, so this is not held to the sheet as `fractionAt` is.
+  // Unlike `fractionAt`, this is not clamped, since a box may reach beyond the sheet.
   const exactAt = ({ x, y }: Point): Point => {
     const sheet = sheetBox(viewport, live.get());
     return { x: (x - sheet.x) / sheet.width, y: (y - sheet.y) / sheet.height };

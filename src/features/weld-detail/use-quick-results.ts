@@ -6,7 +6,7 @@ import { showFailure } from '@/app-kit/actions/use-action';
 import type { MapWeld } from '@/domain/map/map-weld';
 import { createQuickResults, type QuickResult, type QuickResults } from './quick-results';
 
-/** For as long as the screen lasts. */
+/** One store of quick results for the life of the screen. */
 export function useQuickResults(): QuickResults {
   const store = useStore();
   const client = useQueryClient();

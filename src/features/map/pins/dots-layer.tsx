@@ -36,7 +36,7 @@ export function DotsLayer(props: Props): ReactElement | null {
   const { area, sheet, dots } = props.scene;
   if (dots.length === 0) return null;
   const box = sharedPart(area, grown(sheet, RINGED / 2));
-  // A new one starts with the right transform; an updated one would get it a frame late.
+  // The key remounts it with the right transform; an update would apply that a frame late.
   return (
     <Patch key={[sheet.width, box.x, box.y, box.width, box.height].join()} {...props} box={box} />
   );
