@@ -1,8 +1,8 @@
 const { readdirSync } = require('node:fs');
 const { builtinModules } = require('node:module');
 
-const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 const typescript = require('typescript-eslint');
 
 const phone = require('./scripts/phone-checks/lint-rules.cjs');
@@ -95,7 +95,7 @@ module.exports = defineConfig(
   {
     rules: {
       'import/order': [
-        'off',
+        'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
           pathGroups: [{ pattern: '{@,@tests}/**', group: 'internal' }],

@@ -2,9 +2,9 @@
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import { dayOf, instantOf } from '../src/lib/dates';
 import { describeLog } from '../src/exchange/weld-log/describe-log';
 import { openLogFile } from '../src/exchange/weld-log/files/open-log-file';
+import { dayOf, instantOf } from '../src/lib/dates';
 
 export default async function printLog([name, ...more]: string[]): Promise<void> {
   if (!name || more.length > 0) throw new Error('Usage: npm run -s read-log -- FILE');

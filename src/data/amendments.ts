@@ -4,14 +4,11 @@
 import { getTableName, inArray, sql } from 'drizzle-orm';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { Id } from '@/domain/records';
 import { changesBetween, type Amendment, type FilterValues } from '@/domain/reports/amendment';
 import { filterValuesOf, mergeFilterValues } from '@/domain/reports/amendment-scope';
 import { PRINTED_WELD_COLUMNS } from '@/domain/reports/printed-record';
-import type { Id } from '@/domain/records';
 
-import { insertRows, updateRows } from './sql/bulk';
-import { isOneOf } from './sql/conditions';
-import { allRows } from './sql/prepared';
 import { describeRecords, type Described } from './queries/reports/printed-records';
 import {
   amendments,
@@ -22,6 +19,9 @@ import {
   printedRecords,
   welds,
 } from './schema';
+import { insertRows, updateRows } from './sql/bulk';
+import { isOneOf } from './sql/conditions';
+import { allRows } from './sql/prepared';
 import type { Db, StoreServices } from './store';
 
 /** Temporary, and empty between transactions. */

@@ -1,16 +1,16 @@
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
+import { createReadWriteLock } from '@/lib/read-write-lock';
 import type { SqlConnection } from '@/platform/database/types';
 
 import { AMENDMENT_TRIGGERS, recordAmendments, TOUCHED_TABLE } from './amendments';
-import { shrinkDatabase } from './sql/database-size';
 import { FILE_TRIGGERS, releaseAllFiles, sweepFiles } from './files/pending-files';
-import { migrate } from './upgrades/migrate';
 import { createReserve } from './files/reserve';
-import { inTransaction } from './sql/transaction';
-import { createReadWriteLock } from '@/lib/read-write-lock';
 import { removeRescueFiles } from './files/upgrade-copy';
+import { shrinkDatabase } from './sql/database-size';
+import { inTransaction } from './sql/transaction';
 import type { Db, Store, StoreServices } from './store';
+import { migrate } from './upgrades/migrate';
 
 function databaseOver(connection: SqlConnection): Db {
   return drizzle(async (sql, params, method) => {

@@ -1,7 +1,7 @@
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import type { Instant } from '@/lib/dates';
 import type { Id } from '@/domain/records';
+import type { Instant } from '@/lib/dates';
 import type { SqlConnection } from '@/platform/database/types';
 import type { FileStore } from '@/platform/files/types';
 

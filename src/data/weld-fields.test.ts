@@ -2,13 +2,13 @@
 import { WELD_FIELDS, weldFieldsWhere, type WeldFieldKey } from '@/domain/records/weld-fields';
 import { carriedFacts, factText, WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
 import { meaningOf } from '@/exchange/weld-log/columns/heading-meaning';
-
 import { readPdf } from '@tests/support/pdf/read-pdf';
 import { openSmallJob } from '@tests/support/records/small-job';
 import { addIssuedReport } from '@tests/support/reports/issued-report';
 import { generateStored } from '@tests/support/reports/stored-report';
 import { exportFile } from '@tests/support/weld-log/export-round-trip';
 import { importFile } from '@tests/support/weld-log/weld-logs';
+
 import { updateWelds } from './commands/welds/welds';
 import { listAmendments } from './queries/reports/amendments';
 import { listWeldIds } from './queries/welds/filtered-welds';

@@ -1,7 +1,8 @@
+import { crc32 } from 'node:zlib';
+
 import CRC32 from 'crc-32';
 import fc from 'fast-check';
 import { unzipSync } from 'fflate';
-import { crc32 } from 'node:zlib';
 
 import { PIECE_BYTES, type ByteSource } from '@/lib/pieces';
 import { noProgress } from '@/lib/progress';

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { expiryWarning } from '@/domain/inspectors/certificate';
+
 import {
   dayOf,
   epochOf,

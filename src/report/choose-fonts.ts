@@ -1,7 +1,7 @@
-import { progressOf } from '@/lib/watch-job';
 import type { ReportSnapshot } from '@/domain/reports/report';
 import { printedLines, printedPhotos } from '@/domain/reports/report-lines';
 import { openItemsOf } from '@/domain/reports/report-open-items';
+import { progressOf } from '@/lib/watch-job';
 
 import { readFont } from './pdf/pdfkit';
 import { canPrint, codePointName, type FontFiles } from './pdf/typeface';

@@ -1,6 +1,6 @@
+import type { Signature } from '@/domain/inspectors/signature';
 import type { Id } from '@/domain/records';
 import type { ReportSnapshot } from '@/domain/reports/report';
-import type { Signature } from '@/domain/inspectors/signature';
 
 import type { Styles } from './house-style';
 import type { Flow } from './layout/flow';

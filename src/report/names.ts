@@ -1,11 +1,11 @@
 import type { Drawing, Id, Weld } from '@/domain/records';
-import type { ReportSnapshot } from '@/domain/reports/report';
 import {
   fullDrawingName,
   joinParts,
   numberOrTitle,
   shortDrawingName,
 } from '@/domain/records/wording';
+import type { ReportSnapshot } from '@/domain/reports/report';
 import { groupBy } from '@/lib/group-by';
 
 export interface Names {

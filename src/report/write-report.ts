@@ -1,11 +1,11 @@
-import { Refusal } from '@/lib/failures';
-import { progressOf } from '@/lib/watch-job';
+import { signatureFromSvg, type Signature } from '@/domain/inspectors/signature';
 import type { StoredPath } from '@/domain/records';
+import { joinParts } from '@/domain/records/wording';
 import type { ReportSnapshot } from '@/domain/reports/report';
 import { printedEntries, printedFile, printedPhotos } from '@/domain/reports/report-lines';
 import { isMostlyPhotos } from '@/domain/reports/report-size';
-import { signatureFromSvg, type Signature } from '@/domain/inspectors/signature';
-import { joinParts } from '@/domain/records/wording';
+import { Refusal } from '@/lib/failures';
+import { progressOf } from '@/lib/watch-job';
 
 import type { Composition, Section } from './composition';
 import { APP_NAME, MARGIN, reportTitle, stylesOf } from './house-style';

@@ -3,8 +3,8 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 import { Button, type ButtonKind } from './button';
-import { useHasOpenModal } from './open-modals';
 import { BottomModal } from './modal';
+import { useHasOpenModal } from './open-modals';
 import { Text } from './text';
 
 export interface Answer<Value> {

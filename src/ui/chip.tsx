@@ -1,8 +1,8 @@
 import { Children, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { IS_TEXT_LARGE } from './large-text';
 import { useIsDeferred } from './deferred';
+import { IS_TEXT_LARGE } from './large-text';
 import { Tappable, type TappableProps } from './tappable';
 import { Text } from './text';
 import { color, size, space } from './tokens';

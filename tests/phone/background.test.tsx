@@ -1,7 +1,7 @@
 import { renderHook, waitFor } from '@testing-library/react-native';
 
-import { progressOf } from '@/lib/watch-job';
 import { useLaunch } from '@/features/shell/use-launch';
+import { progressOf } from '@/lib/watch-job';
 
 import { onAndroid } from './support/on-android';
 

@@ -8,9 +8,9 @@ import { Image } from 'expo-image';
 import { Linking, Platform, Text, View } from 'react-native';
 
 import { pickPictures } from '@/features/pictures/pick-pictures';
-import { pictures } from '@/platform/pictures';
 import { shrinkPicture } from '@/jobs/pictures/shrink-picture';
 import { describeFailure, LOW_STORAGE } from '@/lib/failures';
+import { pictures } from '@/platform/pictures';
 import { flattenOnWhite } from '@/platform/pictures/white-canvas-host';
 import { ask } from '@/ui/ask';
 import { LongJobHost } from '@/ui/long-job';

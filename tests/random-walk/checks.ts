@@ -1,9 +1,9 @@
 import { strictEqual } from 'node:assert';
 
 import { derivedColumns } from '@/data/commands/statuses/recompute-statuses';
-import { getWeldsAndRules } from '@/data/queries/statuses/welds-and-rules';
 import { getWorkLeft, tallyByDrawing } from '@/data/queries/overview/overview';
 import { listProjects } from '@/data/queries/projects/projects';
+import { getWeldsAndRules } from '@/data/queries/statuses/welds-and-rules';
 import { countMatches } from '@/data/queries/welds/filtered-welds';
 import type { Tally } from '@/domain/statuses/tally';
 

@@ -10,8 +10,8 @@ import {
   makeCurrentAgain,
   revertTo,
 } from '@/data/commands/drawings/revisions';
-import type { PointMatch } from '@/domain/revisions/alignment';
 import type { Sheet } from '@/domain/records';
+import type { PointMatch } from '@/domain/revisions/alignment';
 
 import { anyOf, column, idsOf, oneOf, stage, unlessAtLeast, type Steps, type Walk } from './step';
 

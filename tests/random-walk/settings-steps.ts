@@ -4,14 +4,14 @@ import {
   updateDisposition,
 } from '@/data/commands/labels/dispositions';
 import { savePickList } from '@/data/commands/labels/pick-lists';
-import { makeIdsUniquePerDrawing } from '@/data/commands/projects/projects';
-import { saveProjectStages } from '@/data/commands/statuses/required-stages';
 import {
   createStatusLabel,
   deleteStatusLabel,
   moveStatusLabel,
   updateStatusLabel,
 } from '@/data/commands/labels/status-labels';
+import { makeIdsUniquePerDrawing } from '@/data/commands/projects/projects';
+import { saveProjectStages } from '@/data/commands/statuses/required-stages';
 import { listDispositions, listStatusLabels } from '@/data/queries/labels/labels';
 import type { StatusLabel } from '@/domain/records';
 

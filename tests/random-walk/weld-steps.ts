@@ -9,8 +9,8 @@ import {
   updateWelds,
 } from '@/data/commands/welds/welds';
 import { getWeld } from '@/data/queries/welds/welds';
-import { factsAsInput, type WeldFactsInput } from '@/domain/welds/weld-facts-input';
 import { NO_FACTS } from '@/domain/welds/weld-facts';
+import { factsAsInput, type WeldFactsInput } from '@/domain/welds/weld-facts-input';
 
 import {
   anyOf,

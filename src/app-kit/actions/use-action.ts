@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 
-import { describeFailure, SaveCancelled } from '@/lib/failures';
 import { FreeLimitReached } from '@/domain/subscription/free-limits';
+import { describeFailure, SaveCancelled } from '@/lib/failures';
 import { ask } from '@/ui/ask';
 
 import { openPaywall } from './open-paywall';

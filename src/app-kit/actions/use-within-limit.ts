@@ -1,7 +1,7 @@
 import { requireRoomFor, type Addition } from '@/data/queries/subscription/free-limits';
 
-import { useStore } from '../queries/store-context';
 import { useAction } from './use-action';
+import { useStore } from '../queries/store-context';
 
 /** Checks the free limit before a form opens, and shows the Paywall first if it is reached. */
 export function useWithinLimit(): (addition: Addition, proceed: () => unknown) => void {

@@ -5,9 +5,9 @@ import type { Store } from '@/data/store';
 import { pathsIn, draftKeyOf, type FormDraft } from '@/domain/forms/form-draft';
 import { useStableCallback } from '@/ui/use-stable-callback';
 
-import { useStore } from '../queries/store-context';
-import { useStagedFiles } from '../files/use-staged-files';
 import { dropDraft, saveAndDeleteDraft, writeDraft, draftRouteOf } from './draft-store';
+import { useStagedFiles } from '../files/use-staged-files';
+import { useStore } from '../queries/store-context';
 
 /** With the write itself, this stays under the half second of typing that a crash may cost. */
 const WRITE_EVERY_MS = 250;

@@ -1,5 +1,5 @@
-import { Refusal } from '@/lib/failures';
 import type { StoredPath } from '@/domain/records';
+import { Refusal } from '@/lib/failures';
 import type { FileStore } from '@/platform/files/types';
 import type { ByteSource } from '@/platform/pdf-pages/types';
 

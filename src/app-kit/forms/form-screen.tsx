@@ -8,9 +8,9 @@ import { layout } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 
-import { useDraft } from '../drafts/use-draft';
-import { useAction } from '../actions/use-action';
 import { SaveBar, type Saving } from './save-bar';
+import { useAction } from '../actions/use-action';
+import { useDraft } from '../drafts/use-draft';
 
 interface Props<Values extends FieldValues, Result>
   extends HeaderProps, Omit<Saving<Values, Result>, 'onSave'> {

@@ -7,8 +7,8 @@ import { goBack } from '@/ui/header';
 import { layout, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 
-import { withPaywall, useAction } from '../actions/use-action';
 import { useLeaveGuard } from './use-leave-guard';
+import { withPaywall, useAction } from '../actions/use-action';
 
 export interface Saving<Values extends FieldValues, Result> {
   form: UseFormReturn<Values>;

@@ -1,8 +1,8 @@
 import { Fragment } from 'react';
 
 import type { StatusPreview } from '@/data/queries/statuses/status-previews';
-import { changedCount } from '@/domain/statuses/status-changes';
 import { countOf } from '@/domain/records/wording';
+import { changedCount } from '@/domain/statuses/status-changes';
 import { ask } from '@/ui/ask';
 import { Text } from '@/ui/text';
 

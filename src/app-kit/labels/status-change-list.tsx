@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { StatusLabel } from '@/domain/records';
-import type { StatusChange } from '@/domain/statuses/status-changes';
 import { countOf, firstFew, unbroken } from '@/domain/records/wording';
+import type { StatusChange } from '@/domain/statuses/status-changes';
 import { Button } from '@/ui/button';
 import { Glyph } from '@/ui/glyph';
 import { layout, Row, Stack } from '@/ui/layout';

@@ -8,10 +8,10 @@ import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
-import { useStore } from '../queries/store-context';
-import { showFailure, useAction } from '../actions/use-action';
-import { useRead } from '../queries/use-read';
 import { asUndoable, takeResumedUndo, type Done, type Undoable } from './undoable';
+import { showFailure, useAction } from '../actions/use-action';
+import { useStore } from '../queries/store-context';
+import { useRead } from '../queries/use-read';
 
 export interface UndoOffer {
   offer(done: Done): void;

@@ -2,11 +2,12 @@ import { getTableName } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { altered, UnsoundBackup, type BackupRecords, type BackupRow } from '@/domain/backup/backup';
-import type { Progress } from '@/lib/progress';
-import { PENDING } from '@/domain/statuses/fixed-statuses';
 import { isStoredPath } from '@/domain/records/stored-path';
+import { PENDING } from '@/domain/statuses/fixed-statuses';
+import type { Progress } from '@/lib/progress';
 
 import { statusLabels } from '../schema';
+import { pathsOf } from './named-paths';
 import {
   BACKED_UP_TABLES,
   columnsOf,
@@ -15,7 +16,6 @@ import {
   rowsOf,
   SHARED_TABLES,
 } from '../schema/backup-tables';
-import { pathsOf } from './named-paths';
 
 function allFit(rows: readonly BackupRow[], column: SQLiteColumn): boolean {
   const { name, notNull, enumValues, dataType } = column;

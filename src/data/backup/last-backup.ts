@@ -1,5 +1,5 @@
-import type { Instant } from '@/lib/dates';
 import type { Project } from '@/domain/records';
+import type { Instant } from '@/lib/dates';
 
 import { lastBackups } from '../schema';
 import type { Db } from '../store';

@@ -2,18 +2,18 @@
 // issued report, that report and the device's amendments stay, and the restore adds its own.
 import { and, getTableName, isNotNull, sql } from 'drizzle-orm';
 
-import { changesBetween, type Amendment } from '@/domain/reports/amendment';
-import { filterValuesOf, mergeFilterValues } from '@/domain/reports/amendment-scope';
 import type { BackupRecords } from '@/domain/backup/backup';
 import type { Id } from '@/domain/records';
+import { changesBetween, type Amendment } from '@/domain/reports/amendment';
+import { filterValuesOf, mergeFilterValues } from '@/domain/reports/amendment-scope';
 
-import { insertRows } from '../sql/bulk';
-import { isOneOf } from '../sql/conditions';
 import { listAmendments } from '../queries/reports/amendments';
 import { describeRecords } from '../queries/reports/printed-records';
 import { amendments, printedRecords, reports } from '../schema';
-import type { Db, Store } from '../store';
 import { rowsOf } from '../schema/backup-tables';
+import { insertRows } from '../sql/bulk';
+import { isOneOf } from '../sql/conditions';
+import type { Db, Store } from '../store';
 
 export interface LaterReports {
   /** The projects that have issued a report which the backup lacks. */

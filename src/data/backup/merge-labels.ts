@@ -2,9 +2,9 @@ import { notInArray } from 'drizzle-orm';
 
 import type { BackupContents, BackupRecords } from '@/domain/backup/backup';
 import { mergeDispositions, mergeStatuses, type Merge } from '@/domain/labels/label-merge';
+import { areStartingLabels } from '@/domain/labels/starting-labels';
 import type { Disposition, Id, StatusLabel } from '@/domain/records';
 import type { Progress } from '@/lib/progress';
-import { areStartingLabels } from '@/domain/labels/starting-labels';
 
 import { listDispositions, listStatusLabels } from '../queries/labels/labels';
 import {

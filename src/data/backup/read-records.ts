@@ -5,11 +5,11 @@ import type { BackupRecords, BackupRow } from '@/domain/backup/backup';
 import type { Id, Project } from '@/domain/records';
 import { inBatches, noProgress, splitProgress, type Progress } from '@/lib/progress';
 
+import { dispositions, inspectors, projects, reports, statusLabels } from '../schema';
+import { columnsOf, ofProjects, PROJECT_TABLES, SETTINGS_TABLES } from '../schema/backup-tables';
 import { isOneOf } from '../sql/conditions';
 import { rowMaker } from '../sql/prepared';
-import { dispositions, inspectors, projects, reports, statusLabels } from '../schema';
 import type { Db } from '../store';
-import { columnsOf, ofProjects, PROJECT_TABLES, SETTINGS_TABLES } from '../schema/backup-tables';
 
 /** The given project or, for null, every project but the sample. */
 export const listProjectsToBackUp = async (db: Db, projectId: Id | null): Promise<Project[]> =>

@@ -4,25 +4,25 @@ import type { BackupContents, BackupRecords } from '@/domain/backup/backup';
 import type { Id, Project } from '@/domain/records';
 import { inBatches, mapInSlices, splitProgress, uncounted, type Progress } from '@/lib/progress';
 
-import { insertRows } from '../sql/bulk';
-import { deleteUnusedSampleInspectors } from '../commands/projects/inspectors';
-import { takeNumber } from '../commands/reports/issued-numbers';
-import { countChange } from '../commands/touch-project';
-import { isOneOf } from '../sql/conditions';
-import { existing } from '../sql/existing';
-import { historiesIn } from '../queries/entries';
-import { getLabels } from '../queries/labels/labels';
-import { entries, handStatuses, projects, reports, stagesInHand, welds } from '../schema';
-import { derivedColumns } from '../commands/statuses/recompute-statuses';
-import { statusRulesOf } from '../queries/statuses/status-rules';
-import type { Db, Store } from '../store';
-import { upgradeProjects, upgradesFor } from '../upgrades/upgrades';
 import { makeCopies, nameCopies } from './copies';
 import { noteBackup } from './last-backup';
 import { addLaterReports, recordRestorations } from './later-reports';
 import { mergeLabels, planLabels } from './merge-labels';
 import { fillInSettings, mergeInspectors } from './merge-settings';
+import { deleteUnusedSampleInspectors } from '../commands/projects/inspectors';
+import { takeNumber } from '../commands/reports/issued-numbers';
+import { derivedColumns } from '../commands/statuses/recompute-statuses';
+import { countChange } from '../commands/touch-project';
+import { historiesIn } from '../queries/entries';
+import { getLabels } from '../queries/labels/labels';
+import { statusRulesOf } from '../queries/statuses/status-rules';
+import { entries, handStatuses, projects, reports, stagesInHand, welds } from '../schema';
+import type { Db, Store } from '../store';
 import { PROJECT_TABLES, rowsOf } from '../schema/backup-tables';
+import { insertRows } from '../sql/bulk';
+import { isOneOf } from '../sql/conditions';
+import { existing } from '../sql/existing';
+import { upgradeProjects, upgradesFor } from '../upgrades/upgrades';
 
 /** What to do where a restored project is on the device already. */
 export type Clash = 'keep both' | 'replace';

@@ -1,15 +1,15 @@
 import type { BackupContents, StatusDifferences } from '@/domain/backup/backup';
 import type { Id, StatusLabel } from '@/domain/records';
-import { mapInSlices, type Progress } from '@/lib/progress';
 import { openStatusIds } from '@/domain/statuses/fixed-statuses';
 import { currentResults } from '@/domain/statuses/stage-results';
 import { statusSummaryOf } from '@/domain/statuses/weld-status';
+import { mapInSlices, type Progress } from '@/lib/progress';
 
-import { existing } from '../sql/existing';
 import { historiesIn } from '../queries/entries';
 import { entries, handStatuses, projects, statusLabels, welds } from '../schema';
 import { inOrder, type LabelPlan } from './merge-labels';
 import { rowsOf } from '../schema/backup-tables';
+import { existing } from '../sql/existing';
 
 const nameIn = (labels: readonly StatusLabel[], id: Id | null): string =>
   labels.find((label) => label.id === id)?.name ?? '';

@@ -2,9 +2,9 @@ import { eq, sql } from 'drizzle-orm';
 
 import { pathsIn, type FormDraft } from '@/domain/forms/form-draft';
 
-import { insertRows } from '../sql/bulk';
 import { holdFiles } from '../files/pending-files';
 import { formDraftFiles, formDrafts } from '../schema';
+import { insertRows } from '../sql/bulk';
 import type { Db, Store } from '../store';
 
 /** Oldest first. */

@@ -1,7 +1,7 @@
 import type { Id } from '@/domain/records';
 
-import { updateRows } from '../sql/bulk';
 import type { dispositions, drawings, statusLabels } from '../schema';
+import { updateRows } from '../sql/bulk';
 import type { Db } from '../store';
 
 export function placeAfter(inOrder: readonly { sortOrder: number }[]): number {

@@ -1,10 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
 
-import type { Instant } from '@/lib/dates';
 import type { Id } from '@/domain/records';
+import type { Instant } from '@/lib/dates';
 
-import { prepared } from '../sql/prepared';
 import { projects } from '../schema';
+import { prepared } from '../sql/prepared';
 import type { Db } from '../store';
 
 const ONE_MORE = { changeCount: sql`${projects.changeCount} + 1` };

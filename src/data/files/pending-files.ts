@@ -3,15 +3,15 @@
 // crash leaves, and a shared photo is deleted with its last entry.
 import { and, eq, getTableName, notInArray, sql } from 'drizzle-orm';
 
+import type { StoredPath } from '@/domain/records';
 import { eachConcurrently } from '@/lib/concurrency-limit';
 import { progressOf } from '@/lib/watch-job';
-import type { StoredPath } from '@/domain/records';
 import type { FileStore } from '@/platform/files/types';
 
+import { FILE_COLUMNS, formDraftFiles, pendingFiles } from '../schema';
 import { insertRows } from '../sql/bulk';
 import { isOneOf } from '../sql/conditions';
 import { allRows } from '../sql/prepared';
-import { FILE_COLUMNS, formDraftFiles, pendingFiles } from '../schema';
 import type { Db } from '../store';
 
 /** Triggers, because they also see the rows that a cascade deletes. */

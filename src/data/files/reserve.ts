@@ -1,9 +1,9 @@
 // SQLite copies each page to a journal before changing it, so even deleting takes free space: at worst
 // as much as the database. The app sets that much aside in files of zeros, and gives it up for a write
 // that must work on a full disk.
+import type { StoredPath } from '@/domain/records';
 import { isOutOfSpace } from '@/lib/failures';
 import { PIECE_BYTES } from '@/lib/pieces';
-import type { StoredPath } from '@/domain/records';
 import { writeWhole } from '@/lib/write-whole';
 import type { SqlConnection } from '@/platform/database/types';
 import type { FileStore } from '@/platform/files/types';

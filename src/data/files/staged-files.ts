@@ -1,5 +1,5 @@
-import { eachConcurrently } from '@/lib/concurrency-limit';
 import type { StoredPath } from '@/domain/records';
+import { eachConcurrently } from '@/lib/concurrency-limit';
 import { writeWhole, type Produce } from '@/lib/write-whole';
 
 import { holdFiles, releaseFiles } from './pending-files';

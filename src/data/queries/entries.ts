@@ -2,9 +2,9 @@ import { eq, getTableColumns } from 'drizzle-orm';
 
 import type { Entry, FullEntry, HandStatus, Id } from '@/domain/records';
 
+import { dimensions, entries, handStatuses, photos } from '../schema';
 import { isOneOf } from '../sql/conditions';
 import { rowBy, tableRowsAmong } from '../sql/prepared';
-import { dimensions, entries, handStatuses, photos } from '../schema';
 import type { Db } from '../store';
 
 export interface History<E extends Entry> {

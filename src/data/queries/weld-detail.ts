@@ -1,14 +1,14 @@
-import type { Amendment } from '@/domain/reports/amendment';
 import type { Drawing, FullEntry, Id, Weld } from '@/domain/records';
-import type { StatusRules } from '@/domain/statuses/weld-status';
 import { shortDrawingName } from '@/domain/records/wording';
+import type { Amendment } from '@/domain/reports/amendment';
+import type { StatusRules } from '@/domain/statuses/weld-status';
 
-import { getStageInHand } from './statuses/stage-in-hand';
-import { getStatusRules } from './statuses/status-rules';
 import type { Db } from '../store';
-import { listWeldAmendments } from './reports/amendments';
 import { getDrawingOfWeld } from './drawings/drawings';
 import { getFullHistory, type History } from './entries';
+import { listWeldAmendments } from './reports/amendments';
+import { getStageInHand } from './statuses/stage-in-hand';
+import { getStatusRules } from './statuses/status-rules';
 import { getWeld, listReplacements } from './welds/welds';
 
 export interface WeldDetail {

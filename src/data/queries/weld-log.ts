@@ -1,20 +1,20 @@
 import { eq } from 'drizzle-orm';
 
-import type { ImportBasis, ImportTarget } from '@/domain/weld-log/import-target';
 import type { Id } from '@/domain/records';
-import { noProgress } from '@/lib/progress';
-import type { WeldFilter } from '@/domain/welds/weld-filter';
+import type { ImportBasis, ImportTarget } from '@/domain/weld-log/import-target';
 import type { LogSnapshot, SavedMapping } from '@/domain/weld-log/weld-log';
+import type { WeldFilter } from '@/domain/welds/weld-filter';
+import { noProgress } from '@/lib/progress';
 
-import { existing } from '../sql/existing';
 import { loggedWelds, logMappings, welds } from '../schema';
-import { statusRulesOf } from './statuses/status-rules';
+import { existing } from '../sql/existing';
 import type { Db } from '../store';
 import { listDrawings } from './drawings/drawings';
-import { listWeldIds } from './welds/filtered-welds';
-import { listFullWelds } from './welds/full-welds';
 import { getLabels } from './labels/labels';
 import { getProject } from './projects/projects';
+import { statusRulesOf } from './statuses/status-rules';
+import { listWeldIds } from './welds/filtered-welds';
+import { listFullWelds } from './welds/full-welds';
 import { listWeldsById } from './welds/welds';
 
 export async function getImportBasis(db: Db, projectId: Id): Promise<ImportBasis> {

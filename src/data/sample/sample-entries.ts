@@ -1,5 +1,5 @@
-import type { Mark } from '@/domain/records/photo-marks';
 import type { Dimension, Id } from '@/domain/records';
+import type { Mark } from '@/domain/records/photo-marks';
 
 import type { SamplePicture } from './sample-files';
 

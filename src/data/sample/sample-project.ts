@@ -1,11 +1,10 @@
 import { eq } from 'drizzle-orm';
 
-import { addDays, dayOf, withWallClock, type Instant } from '@/lib/dates';
 import type { ValidEntry } from '@/domain/entries/entry-input';
 import type { Disposition, Id, PhotoFiles, Sheet, StoredPath } from '@/domain/records';
 import { DEFAULT_STAGE } from '@/domain/welds/stages';
+import { addDays, dayOf, withWallClock, type Instant } from '@/lib/dates';
 
-import { listDispositions } from '../queries/labels/labels';
 import { SAMPLE_ENTRIES, SAMPLE_MARKUP, type SampleEntry } from './sample-entries';
 import {
   PICTURE_SIZE,
@@ -16,11 +15,12 @@ import {
 } from './sample-files';
 import { SAMPLE_DRAWING, SAMPLE_INSPECTOR, SAMPLE_PROJECT, SAMPLE_WELDS } from './sample-records';
 import { sampleSignature } from './sample-signature';
-import { drawings, inspectors, projects } from '../schema';
-import { discardStaged, stageFile, type FileFolder } from '../files/staged-files';
-import type { Db, Store } from '../store';
 import { insertEntries } from '../commands/entries/entries';
 import { insertWelds } from '../commands/welds/new-welds';
+import { discardStaged, stageFile, type FileFolder } from '../files/staged-files';
+import { listDispositions } from '../queries/labels/labels';
+import { drawings, inspectors, projects } from '../schema';
+import type { Db, Store } from '../store';
 
 type Stage = (folder: FileFolder, extension: string, bytes: Uint8Array) => Promise<StoredPath>;
 

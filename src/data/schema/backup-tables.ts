@@ -5,8 +5,8 @@ import { getTableConfig, SQLiteTable, type SQLiteColumn } from 'drizzle-orm/sqli
 import type { BackupRecords, BackupRow } from '@/domain/backup/backup';
 import type { Id } from '@/domain/records';
 
-import { isOneOf } from '../sql/conditions';
 import * as schema from '.';
+import { isOneOf } from '../sql/conditions';
 
 interface Reference {
   column: SQLiteColumn;

@@ -1,7 +1,7 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Simulation } from '@/domain/subscription/entitlement';
 import type { FormDraft } from '@/domain/forms/form-draft';
+import type { Simulation } from '@/domain/subscription/entitlement';
 
 import { BOOLEAN, CASCADE, JSON_TEXT } from './options';
 import { projects } from './projects';

@@ -1,7 +1,7 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Mark } from '@/domain/records/photo-marks';
 import type { ClosedItem, EarlierValues, Repair, Welder } from '@/domain/records';
+import type { Mark } from '@/domain/records/photo-marks';
 
 import { BOOLEAN, CASCADE, JSON_TEXT } from './options';
 import { inspectors } from './projects';

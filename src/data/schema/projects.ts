@@ -1,7 +1,7 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Examination } from '@/domain/records/examination';
 import type { StageRule } from '@/domain/records';
+import type { Examination } from '@/domain/records/examination';
 
 import { BOOLEAN, JSON_TEXT } from './options';
 

@@ -1,7 +1,7 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Change, FilterValues, PrintedRecord } from '@/domain/reports/amendment';
 import type { Id } from '@/domain/records';
+import type { Change, FilterValues, PrintedRecord } from '@/domain/reports/amendment';
 import type { ReportChoices, ReportFormat } from '@/domain/reports/report';
 
 import { BOOLEAN, CASCADE, JSON_TEXT } from './options';

@@ -3,14 +3,14 @@ import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { Id } from '@/domain/records';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
 
+import { entries, projects, reports, statusLabels, welds } from '../schema';
+import { renamedCutOutStatuses } from './own-cut-out-status';
 import { rowsOf } from '../schema/backup-tables';
 import { updateRows } from '../sql/bulk';
 import { isOneOf } from '../sql/conditions';
-import { entries, projects, reports, statusLabels, welds } from '../schema';
 import type { Db } from '../store';
 import { linkEntriesToRevisions } from './link-entries-to-revisions';
 import { upgradePrintedRecords } from './printed-records-of-version-1';
-import { renamedCutOutStatuses } from './own-cut-out-status';
 import type { Upgrade } from './upgrade';
 
 /** Every other status starts as an open item, the user's own too. */

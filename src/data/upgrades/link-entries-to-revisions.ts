@@ -3,9 +3,9 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Id } from '@/domain/records';
 import { pastRevisionOf, type PastRevision } from '@/domain/revisions/revisions';
 
-import { updateRows } from '../sql/bulk';
 import { listProjectRevisions } from '../queries/drawings/revisions';
 import { drawings, entries, revisionPins, revisions, welds } from '../schema';
+import { updateRows } from '../sql/bulk';
 import type { Db } from '../store';
 
 /** Version 1 kept only the label. A current sheet goes by its drawing's ID until the next is added. */

@@ -2,11 +2,11 @@ import { Refusal } from '@/lib/failures';
 import type { SqlConnection } from '@/platform/database/types';
 import type { FileStore } from '@/platform/files/types';
 
+import { copyDatabase } from '../files/upgrade-copy';
 import MIGRATIONS from '../migrations.json';
 import { projects } from '../schema';
-import type { Db } from '../store';
 import { inTransaction } from '../sql/transaction';
-import { copyDatabase } from '../files/upgrade-copy';
+import type { Db } from '../store';
 import { upgradeProjects, upgradesFor } from './upgrades';
 
 export class NewerRecords extends Refusal {

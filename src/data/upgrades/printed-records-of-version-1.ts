@@ -1,18 +1,18 @@
 // Version 1 kept only the words that a report printed: no stored values, and no filter values.
 import { and, eq, like } from 'drizzle-orm';
 
+import type { Id, StatusLabel } from '@/domain/records';
 import type { Amendment, FilterValues, PrintedRecord } from '@/domain/reports/amendment';
 import { filterValuesOf, mergeFilterValues } from '@/domain/reports/amendment-scope';
-import type { CalendarDate } from '@/lib/dates';
-import type { Id, StatusLabel } from '@/domain/records';
-import { inBatches, noProgress } from '@/lib/progress';
 import { openStatusIds } from '@/domain/statuses/fixed-statuses';
+import type { CalendarDate } from '@/lib/dates';
+import { inBatches, noProgress } from '@/lib/progress';
 
-import { updateRows } from '../sql/bulk';
-import { listAmendments } from '../queries/reports/amendments';
 import { listStatusLabels } from '../queries/labels/labels';
+import { listAmendments } from '../queries/reports/amendments';
 import { describeRecords } from '../queries/reports/printed-records';
 import { amendments, printedRecords, reports } from '../schema';
+import { updateRows } from '../sql/bulk';
 import type { Db } from '../store';
 
 // The wording of version 1, whatever today's is.

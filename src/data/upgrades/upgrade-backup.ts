@@ -2,8 +2,8 @@ import { getTableName } from 'drizzle-orm';
 
 import type { BackupContents } from '@/domain/backup/backup';
 
-import { BACKED_UP_TABLES, columnsOf, PROJECT_TABLES, rowsOf } from '../schema/backup-tables';
 import { upgradesFor } from './upgrades';
+import { BACKED_UP_TABLES, columnsOf, PROJECT_TABLES, rowsOf } from '../schema/backup-tables';
 
 /** Gives an older backup's rows today's tables and columns, in place, as the SQL migrations would. */
 export function upgradeBackup({ records, version }: BackupContents): void {

@@ -1,5 +1,6 @@
 import { formatInstant, type Instant } from '@/lib/dates';
 import { Refusal } from '@/lib/failures';
+
 import { MAX_PROJECT_NAME_LENGTH } from '../records/size-limits';
 
 /** Goes up with any change to what a backup holds; older ones are then upgraded as they are read. */

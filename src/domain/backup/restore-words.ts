@@ -1,8 +1,9 @@
-import type { StatusDifferences } from './backup';
 import { formatInstant, instantInFull, offsetOf, type Instant } from '@/lib/dates';
+
+import type { StatusDifferences } from './backup';
 import type { Project } from '../records';
-import { groupStatusChanges } from '../statuses/status-changes';
 import { countOf } from '../records/wording';
+import { groupStatusChanges } from '../statuses/status-changes';
 
 const WELDS_NAMED = 6;
 

@@ -1,7 +1,8 @@
 // Reads a drawing's number, title and revision from the words printed in its title block. It only
 // proposes, and gives nothing where it is unsure: a wrong value is worse than none.
-import type { DrawingInput } from './drawing-input';
 import { centreOf, distance, grown, type Box } from '@/lib/plane';
+
+import type { DrawingInput } from './drawing-input';
 import {
   areLevel,
   baselineOf,

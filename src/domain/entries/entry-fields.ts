@@ -4,10 +4,10 @@ import { formatDate, instantInFull, toMinute } from '@/lib/dates';
 import type { None } from '@/lib/none';
 
 import type { FullEntry } from '../records';
-import { joinParts, measurement } from '../records/wording';
-import { repairText } from '../welds/weld-facts';
 import { ENTRY_KIND_NAMES } from './history';
 import { whenPerformed } from './imported-entries';
+import { joinParts, measurement } from '../records/wording';
+import { repairText } from '../welds/weld-facts';
 
 export interface EntryField<Property extends keyof FullEntry = keyof FullEntry> {
   /** On screen and in an export. */

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { toMinute } from '@/lib/dates';
-import { MARK_COLORS, MARK_TOOLS } from '../records/photo-marks';
-import { MAX_METHOD_LENGTH } from '../records/size-limits';
+
 import {
   instant,
   optionalDate,
@@ -11,6 +10,8 @@ import {
   requiredText,
   text,
 } from '../forms/fields';
+import { MARK_COLORS, MARK_TOOLS } from '../records/photo-marks';
+import { MAX_METHOD_LENGTH } from '../records/size-limits';
 
 const dimensionInput = z
   .object({ label: text(), value: text(), required: text(), unit: text() })

@@ -1,6 +1,7 @@
 import { toMinute, type Instant } from '@/lib/dates';
-import { usualKind } from './history';
+
 import type { EntryInput } from './entry-input';
+import { usualKind } from './history';
 import type { Entry, FullEntry } from '../records';
 import { latestEntry } from '../statuses/entry-order';
 import { isSameStage } from '../welds/stages';

@@ -7,8 +7,8 @@ import {
   latestEntry,
   type Ordered,
 } from '../statuses/entry-order';
-import { isSameStage } from '../welds/stages';
 import { isOpenAmong } from '../statuses/open-items';
+import { isSameStage } from '../welds/stages';
 
 export const ENTRY_KIND_NAMES: Record<EntryKind, string> = {
   initial: 'Initial inspection',

@@ -1,8 +1,9 @@
 // An entry from a weld log has no time of day, perhaps no date, and no inspector.
 import { dayOf, formatDate, formatInstant, UNDATED, type CalendarDate } from '@/lib/dates';
+
 import type { EarlierValues, Entry } from '../records';
-import { repairText } from '../welds/weld-facts';
 import { joinParts } from '../records/wording';
+import { repairText } from '../welds/weld-facts';
 
 /** Stored as the inspector's name, so that it shows wherever a name would. */
 export const IMPORTED = 'Imported from a weld log';

@@ -1,9 +1,9 @@
 import type { Id, StatusSummary } from '../records';
 import { openItemsClosedBy } from '../statuses/closing';
 import type { DraftEntry, WeldSoFar } from '../statuses/forecast';
-import { takesReportNumber } from '../welds/stages';
-import type { StatusRules } from '../statuses/weld-status';
 import { isOpenAmong } from '../statuses/open-items';
+import type { StatusRules } from '../statuses/weld-status';
+import { takesReportNumber } from '../welds/stages';
 
 /**
  * A disposition saves at once if it is no open item, closes none, and its stage takes no report

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { isWholeDate } from '@/lib/dates';
 import { Refusal } from '@/lib/failures';
+
 import { MAX_TEXT_LENGTH } from '../records/size-limits';
 import { countOf } from '../records/wording';
 

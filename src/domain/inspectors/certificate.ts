@@ -1,4 +1,5 @@
 import { formatDate, type CalendarDate } from '@/lib/dates';
+
 import type { Inspector } from '../records';
 
 /** A certificate is valid through its expiry day. The warning blocks nothing. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { STATUS_MARKS, type StatusMark } from '../records/status-marks';
 import { optionalId, requiredText } from '../forms/fields';
+import { STATUS_MARKS, type StatusMark } from '../records/status-marks';
 
 /** A label has to fit a legend and a table column. */
 const MAX_LABEL_LENGTH = 40;

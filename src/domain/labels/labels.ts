@@ -1,9 +1,10 @@
 // Rules shared by the two lists that the user edits: status labels and dispositions.
 import { Refusal } from '@/lib/failures';
+
 import type { Id, StatusLabel } from '../records';
-import { searchKey } from '../welds/search-key';
 import { STATUS_MARKS, type StatusMark } from '../records/status-marks';
 import { CUT_OUT, PENDING } from '../statuses/fixed-statuses';
+import { searchKey } from '../welds/search-key';
 
 interface Label {
   id: Id;

@@ -1,6 +1,7 @@
+import type { Box } from '@/lib/plane';
+
 import { pinPlace } from '../pins/pin-arrangement';
 import { layOutPins, type Pin, type Pinnable, type PinOptions } from '../pins/pin-geometry';
-import type { Box } from '@/lib/plane';
 
 export type LayOut<Weld> = (
   welds: readonly Weld[],

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { drawnTo, isDeliberate, markStrokes } from './markup';
-import { MARK_TOOLS, type Mark } from '../records/photo-marks';
 import { photoInput } from '../entries/entry-input';
+import { MARK_TOOLS, type Mark } from '../records/photo-marks';
 
 const LANDSCAPE = { width: 1600, height: 1200 };
 const line = (tool: Mark['tool'], ...xy: [number, number][]) =>

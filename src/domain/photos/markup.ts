@@ -1,7 +1,8 @@
 // What an inspector draws over a photo. One geometry serves the screen and the report.
 import { distance, type Point, type Size } from '@/lib/plane';
-import type { Mark, MarkColor } from '../records/photo-marks';
+
 import { strokePath } from '../inspectors/signature';
+import type { Mark, MarkColor } from '../records/photo-marks';
 
 /** Each has a casing of the opposite lightness, so it shows on any steel, and in greyscale. */
 export const MARK_PALETTE: Record<MarkColor, { line: string; casing: string }> = {

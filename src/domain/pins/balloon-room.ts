@@ -1,6 +1,7 @@
 import { BoxGrid } from '@/lib/box-grid';
-import { gapTo, leaderEnd, PIN } from './pin-shape';
 import { boxAround, centreOf, distance, grown, type Box, type Point, type Size } from '@/lib/plane';
+
+import { gapTo, leaderEnd, PIN } from './pin-shape';
 
 /** Lengths of leader to try, at scale 1. */
 const LEADERS = [14, 28, 46, 68, 94, 124, 160, 200];

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
+import { centreOf, contains, fractionAt, grown, pointOn } from '@/lib/plane';
+
 import { gapBetween } from './balloon-room';
 import { layOutPins } from './pin-geometry';
 import { gapTo } from './pin-shape';
 import { pinTextWidth, sharedPrefix } from './pin-text';
-import { centreOf, contains, fractionAt, grown, pointOn } from '@/lib/plane';
 
 const SEEDED = { seed: 5, numRuns: 150 };
 const SHEET = { x: 36, y: 90, width: 540, height: 400 };

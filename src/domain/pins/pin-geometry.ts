@@ -1,8 +1,9 @@
+import { pointOn, type Box, type Point } from '@/lib/plane';
+
 import { BalloonRoom } from './balloon-room';
 import { balloonPlace, pinPlace, type PinColumns } from './pin-arrangement';
 import { balloonShape, leaderEnd, PIN, type BalloonShape } from './pin-shape';
 import { sharedPrefix } from './pin-text';
-import { pointOn, type Box, type Point } from '@/lib/plane';
 
 export interface Pinnable extends PinColumns {
   code: string;

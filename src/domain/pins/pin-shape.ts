@@ -1,5 +1,6 @@
-import { CAP_HEIGHT, pinTextWidth } from './pin-text';
 import type { Box, Point, Size } from '@/lib/plane';
+
+import { CAP_HEIGHT, pinTextWidth } from './pin-text';
 
 /** A pin's measures at scale 1, which is its size on screen in dp. */
 export const PIN = {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { EXAMINATION_NAMES } from '../records/examination';
 import { optionalText } from '../forms/fields';
+import { EXAMINATION_NAMES } from '../records/examination';
 
 export const examinationInput = z.object({
   contractor: optionalText,

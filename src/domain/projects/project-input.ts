@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { MAX_PROJECT_NAME_LENGTH } from '../records/size-limits';
 import { optionalDate, optionalText, requiredText } from '../forms/fields';
 import { inspectorInput } from '../inspectors/inspector-input';
+import { MAX_PROJECT_NAME_LENGTH } from '../records/size-limits';
 
 export const projectInput = z
   .object({

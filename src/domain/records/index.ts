@@ -1,6 +1,7 @@
 import type { CalendarDate, Instant } from '@/lib/dates';
-import type { Mark } from './photo-marks';
+
 import type { Examination } from './examination';
+import type { Mark } from './photo-marks';
 import type { StatusMark } from './status-marks';
 import type { Welder } from './weld-field';
 import type { WeldFacts, WeldFieldWith } from './weld-fields';

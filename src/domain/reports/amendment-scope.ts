@@ -1,7 +1,8 @@
 // Which amendments a report prints. An edit or a deletion can take a weld out of a report's scope, and
 // it must not then vanish unnamed from that report's next issue.
-import type { Amendment, FilterValues } from './amendment';
 import { dayOf, type CalendarDate } from '@/lib/dates';
+
+import type { Amendment, FilterValues } from './amendment';
 import type { Id } from '../records';
 import type { ReportChoices, ReportWeld } from './report';
 import { isInPeriod } from './report-lines';

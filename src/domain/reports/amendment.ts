@@ -1,4 +1,5 @@
 import type { Instant } from '@/lib/dates';
+
 import type { Id } from '../records';
 import { reportNumbersText } from './report-number';
 

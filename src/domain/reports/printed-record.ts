@@ -1,14 +1,15 @@
 // What an amendment compares and quotes: every row of `WELD_FIELDS` and `ENTRY_FIELDS`, and more.
-import type { PrintedRecord, PrintedValue } from './amendment';
 import { formatDate, formatInstant } from '@/lib/dates';
-import { isOfKind, type WeldFieldKey } from '../records/weld-fields';
+
+import type { PrintedRecord, PrintedValue } from './amendment';
 import { ENTRY_FIELDS } from '../entries/entry-fields';
 import { ENTRY_KIND_NAMES, SET_BY_HAND } from '../entries/history';
 import { whenPerformed } from '../entries/imported-entries';
 import type { FullEntry, HandStatus, Photo, Weld } from '../records';
 import { originalPath } from '../records/stored-path';
-import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '../welds/weld-facts';
+import { isOfKind, type WeldFieldKey } from '../records/weld-fields';
 import { countOf, joinParts } from '../records/wording';
+import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '../welds/weld-facts';
 
 type Values = PrintedRecord['values'];
 /** Give `stored` whenever the text is formatted. Pass objects as lists, whose order is fixed. */

@@ -1,5 +1,6 @@
 // Which of a weld's entries and photos a report prints.
 import { dayOf, type CalendarDate, type Instant } from '@/lib/dates';
+
 import type { PrintableEntry } from '../entries/entry-fields';
 import { weldHistory, type HistoryLine } from '../entries/history';
 import type { FullEntry, Id, Photo, StoredPath } from '../records';

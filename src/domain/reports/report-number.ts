@@ -1,4 +1,5 @@
 import { Refusal } from '@/lib/failures';
+
 import { nextWeldId, weldIdKey } from '../welds/weld-ids';
 
 const FIRST_NUMBER = '001';

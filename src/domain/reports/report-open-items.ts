@@ -1,13 +1,14 @@
 import { dayOf, formatDate, type CalendarDate } from '@/lib/dates';
+
 import { IMPORTED } from '../entries/imported-entries';
 import type { FullEntry, Id } from '../records';
 import type { ReportSnapshot, ReportWeld } from './report';
+import { joinParts, measurement } from '../records/wording';
 import { isImported } from '../statuses/entry-order';
 import { openStatusIds } from '../statuses/fixed-statuses';
+import { isOpenAmong } from '../statuses/open-items';
 import { currentResults, isHandStatus, unansweredNotes } from '../statuses/stage-results';
 import { isSameStage } from '../welds/stages';
-import { joinParts, measurement } from '../records/wording';
-import { isOpenAmong } from '../statuses/open-items';
 
 /** A stage's result, or a status set by hand, that keeps its weld open. */
 export interface OpenItem {

@@ -1,5 +1,6 @@
-import type { Amendment } from './amendment';
 import { isWholeDate, dayOf, formatDate, type CalendarDate, type Instant } from '@/lib/dates';
+
+import type { Amendment } from './amendment';
 import { fileNameFor } from '../projects/file-name';
 import type {
   Branding,
@@ -13,11 +14,11 @@ import type {
   StoredPath,
   Weld,
 } from '../records';
+import { joinParts } from '../records/wording';
 import type { PastRevision } from '../revisions/revisions';
 import { openStatusIds } from '../statuses/fixed-statuses';
 import { weldAtEndOf } from '../statuses/past-status';
 import type { StatusRules } from '../statuses/weld-status';
-import { joinParts } from '../records/wording';
 
 /** Which welds and entries a report is about, before any filter. */
 export type Preset =

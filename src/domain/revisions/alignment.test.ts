@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 
+import { Refusal } from '@/lib/failures';
+import type { Point } from '@/lib/plane';
+
 import {
   alignmentOf,
   carried,
@@ -9,8 +12,6 @@ import {
   UNMOVED,
   type SheetSize,
 } from './alignment';
-import { Refusal } from '@/lib/failures';
-import type { Point } from '@/lib/plane';
 
 const SEEDED = { seed: 6, numRuns: 500 };
 const between = (min: number, max: number) =>

@@ -1,5 +1,4 @@
 import { Refusal } from '@/lib/failures';
-import type { Arrangement } from '../pins/pin-arrangement';
 import {
   contains,
   distance,
@@ -11,6 +10,8 @@ import {
   type Box,
   type Point,
 } from '@/lib/plane';
+
+import type { Arrangement } from '../pins/pin-arrangement';
 import type { Sheet } from '../records';
 
 export type SheetSize = Pick<Sheet, 'widthPx' | 'heightPx'>;

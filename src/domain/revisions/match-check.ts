@@ -1,6 +1,7 @@
 // Checks two matched points against the lines of both sheets.
-import { alignmentOf, swapped, type Alignment, type PointMatch, type SheetSize } from './alignment';
 import { boundsOf, grown, type Box, type Point } from '@/lib/plane';
+
+import { alignmentOf, swapped, type Alignment, type PointMatch, type SheetSize } from './alignment';
 
 /** Of the sheet, around the pins and the matched points. */
 const MARGIN = 0.03;

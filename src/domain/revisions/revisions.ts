@@ -1,9 +1,10 @@
-import { chained, inverseOf, UNMOVED, type Alignment } from './alignment';
 import { dayOf, epochOf, formatDate, type Instant } from '@/lib/dates';
-import type { Drawing, Entry, Id, Sheet } from '../records';
+
+import { chained, inverseOf, UNMOVED, type Alignment } from './alignment';
 import type { TitleBlock } from '../drawings/title-block';
-import { nextWeldId, weldIdKey } from '../welds/weld-ids';
+import type { Drawing, Entry, Id, Sheet } from '../records';
 import { revisionText } from '../records/wording';
+import { nextWeldId, weldIdKey } from '../welds/weld-ids';
 
 /** A sheet that its drawing no longer shows. The current one is in the drawing's own record. */
 export interface PastRevision extends Sheet {

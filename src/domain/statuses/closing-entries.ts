@@ -1,9 +1,9 @@
 // Explains, for display, how the status rule treated each line of a history.
 import type { Entry, HandStatus, Id } from '../records';
 import { inspectionsInOrder } from './entry-order';
+import { closersAmong, isOpenAmong } from './open-items';
 import { currentResults, type WeldHistory } from './stage-results';
 import { closesWords, openItemName } from './status-words';
-import { closersAmong, isOpenAmong } from './open-items';
 
 const LEFT_OUT = 'Left out of the status: a log does not overrule the inspector';
 

@@ -1,13 +1,14 @@
 // An open item is closed by a later entry of its stage, or by a tick on an entry of another.
 import { Refusal } from '@/lib/failures';
+
 import type { ClosedItem, Entry, HandStatus, Id } from '../records';
 import { compareEntries } from './entry-order';
 import { forecast, type DraftEntry, type WeldSoFar } from './forecast';
+import { isOpenAmong } from './open-items';
 import { currentResults, isHandStatus, type WeldHistory } from './stage-results';
-import { isSameStage } from '../welds/stages';
 import { openItemName } from './status-words';
 import type { StatusRules } from './weld-status';
-import { isOpenAmong } from './open-items';
+import { isSameStage } from '../welds/stages';
 
 /** The open items of other stages that this entry could close. A saved tick keeps its words. */
 export function itemsToTick(

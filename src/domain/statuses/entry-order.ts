@@ -1,7 +1,8 @@
 import { dayOf, epochOf, UNDATED } from '@/lib/dates';
+
 import type { Entry } from '../records';
-import { isSameStage } from '../welds/stages';
 import { isTickedToClose } from './open-items';
+import { isSameStage } from '../welds/stages';
 
 export type Ordered = Pick<Entry, 'performedAt' | 'sequence'>;
 

@@ -2,10 +2,10 @@ import type { Entry, Id } from '../records';
 import { CUT_OUT, PENDING } from './fixed-statuses';
 import type { DraftEntry, Forecast } from './forecast';
 import { isHandStatus } from './stage-results';
-import { isSameStage } from '../welds/stages';
 import { openItemName } from './status-words';
 import { tallyOf } from './tally';
 import { awaitedStages } from './weld-status';
+import { isSameStage } from '../welds/stages';
 
 type Chosen = DraftEntry & Pick<Entry, 'dispositionName'>;
 

@@ -2,10 +2,10 @@
 import type { Entry, HandStatus, StatusSummary } from '../records';
 import { nextSequence, type StatusEntry } from './entry-order';
 import { endsHandStatus } from './hand-status';
-import { currentResults, isHandStatus, type WeldHistory } from './stage-results';
-import { isSameStage } from '../welds/stages';
-import { statusSummaryOf, type StatusRules, type StatusWeld } from './weld-status';
 import { isOpenAmong } from './open-items';
+import { currentResults, isHandStatus, type WeldHistory } from './stage-results';
+import { statusSummaryOf, type StatusRules, type StatusWeld } from './weld-status';
+import { isSameStage } from '../welds/stages';
 
 /** With an `id`, it corrects that entry. */
 export type DraftEntry = Pick<Entry, 'performedAt' | 'method' | 'statusId' | 'closes'> &

@@ -1,8 +1,8 @@
 import type { HandStatus } from '../records';
 import { compareEntries, isImported, isNote, type StatusEntry } from './entry-order';
 import { PENDING } from './fixed-statuses';
-import { isSameStage } from '../welds/stages';
 import { isTickedToClose } from './open-items';
+import { isSameStage } from '../welds/stages';
 
 /**
  * Whether an entry ends a hand-set status. The inspector's next linked entry does, unless it is

@@ -1,4 +1,5 @@
 import { dayOf, UNDATED, type CalendarDate } from '@/lib/dates';
+
 import type { Entry, HandStatus, StatusSummary } from '../records';
 import { endsHandStatus } from './hand-status';
 import type { WeldHistory } from './stage-results';

@@ -1,5 +1,6 @@
 // Which lines of a weld's history count now.
 import type { CalendarDate } from '@/lib/dates';
+
 import type { HandStatus, Id } from '../records';
 import {
   compareEntries,
@@ -9,8 +10,8 @@ import {
   type StatusEntry,
 } from './entry-order';
 import { handStatusInForce } from './hand-status';
-import { isSameStage, stageKey } from '../welds/stages';
 import { closersAmong, isOpenAmong, isTickedToClose } from './open-items';
+import { isSameStage, stageKey } from '../welds/stages';
 
 export interface WeldHistory<E extends StatusEntry = StatusEntry> {
   entries: readonly E[];

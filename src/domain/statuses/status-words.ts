@@ -1,4 +1,5 @@
 import { formatDate, dayOf, UNDATED } from '@/lib/dates';
+
 import type { Entry, HandStatus, Id, StatusSummary } from '../records';
 import { isHandStatus } from './stage-results';
 import { awaitedStages } from './weld-status';

@@ -1,5 +1,6 @@
-import type { Id, StatusSummary } from '../records';
 import { groupBy } from '@/lib/group-by';
+
+import type { Id, StatusSummary } from '../records';
 
 /** The number of welds that have each status. Each weld counts once, so the numbers add up. */
 export type Tally = Record<Id, number>;

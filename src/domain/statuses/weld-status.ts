@@ -2,8 +2,8 @@
 // judges nothing.
 import type { Id, StageResult, StatusSummary, Weld, WeldFacts } from '../records';
 import { CUT_OUT, PENDING } from './fixed-statuses';
-import { requiredStagesOf, type ProjectStages } from '../welds/required-stages';
 import { currentResults, openFollowUps, type WeldHistory } from './stage-results';
+import { requiredStagesOf, type ProjectStages } from '../welds/required-stages';
 import { inStageOrder, isSameStage } from '../welds/stages';
 
 /** The user's settings that a status depends on. */

@@ -1,4 +1,5 @@
 import { dayOf, epochOf, type Instant } from '@/lib/dates';
+
 import type { FreeLimit } from './free-limits';
 
 export type Plan = 'monthly' | 'yearly';

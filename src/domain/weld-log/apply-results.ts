@@ -1,21 +1,22 @@
 // A weld's entries as they will be once a row's results are in.
 import { instantOf, localDate, UNDATED, type CalendarDate, type Instant } from '@/lib/dates';
-import { repairToInspect } from '../entries/repairs';
+
+import { equals, hasVerdictOf, isSameReport, type InterpretedResult } from './interpreted-results';
+import type { LastLogged } from './weld-log';
 import { usualKind } from '../entries/history';
 import { dayPerformed, IMPORTED, UNNAMED_STAGES } from '../entries/imported-entries';
+import { repairToInspect } from '../entries/repairs';
 import type { Entry, Repair } from '../records';
+import { matchResults, type ResultMatches } from './match-results';
 import {
   inspectionsInOrder,
   isImported,
   isOrderInDoubt,
   nextSequence,
 } from '../statuses/entry-order';
+import { isOpenAmong } from '../statuses/open-items';
 import { currentResults, type WeldHistory } from '../statuses/stage-results';
 import { isSameStage, stageKey } from '../welds/stages';
-import type { LastLogged } from './weld-log';
-import { matchResults, type ResultMatches } from './match-results';
-import { equals, hasVerdictOf, isSameReport, type InterpretedResult } from './interpreted-results';
-import { isOpenAmong } from '../statuses/open-items';
 
 export interface AppliedResults {
   /** All of the weld's entries. An unchanged one is the same object. */

@@ -1,10 +1,10 @@
 // An imported result closes nothing of the inspector's unless the user says so.
 import type { Entry, HandStatus, Id } from '../records';
 import { inspectionsInOrder, isImported, isOrderInDoubt } from '../statuses/entry-order';
-import { currentResults, isHandStatus, type WeldHistory } from '../statuses/stage-results';
-import { isSameStage } from '../welds/stages';
-import { openItemName } from '../statuses/status-words';
 import { isOpenAmong } from '../statuses/open-items';
+import { currentResults, isHandStatus, type WeldHistory } from '../statuses/stage-results';
+import { openItemName } from '../statuses/status-words';
+import { isSameStage } from '../welds/stages';
 
 /** An open item or a hand-set status, and the imported entry that could close it. */
 export interface Closing {

@@ -1,20 +1,21 @@
 // Applies what another project's export holds besides facts and results. A project ignores this
 // part of its own exports, since its records are more reliable than the file.
 import { epochOf, UNDATED } from '@/lib/dates';
+
 import type { Entry, HandStatus } from '../records';
-import { isImported, isNote, nextSequence } from '../statuses/entry-order';
-import { PENDING } from '../statuses/fixed-statuses';
-import { handStatusInForce } from '../statuses/hand-status';
-import { requiredStagesOf } from '../welds/required-stages';
-import type { WeldHistory } from '../statuses/stage-results';
-import { includesStage, isSameStage } from '../welds/stages';
-import { statusesToSetByHand, type StatusWeld } from '../statuses/weld-status';
-import type { ExportedRow } from './weld-log';
 import { blankEntry, startOf, type AppliedResults } from './apply-results';
 import { withClosings, type Closing } from './closings';
 import type { ImportBasis, ProjectWeld } from './import-target';
 import { statusNamed } from './interpreted-results';
+import type { ExportedRow } from './weld-log';
+import { isImported, isNote, nextSequence } from '../statuses/entry-order';
+import { PENDING } from '../statuses/fixed-statuses';
+import { handStatusInForce } from '../statuses/hand-status';
 import { isTickedToClose } from '../statuses/open-items';
+import type { WeldHistory } from '../statuses/stage-results';
+import { statusesToSetByHand, type StatusWeld } from '../statuses/weld-status';
+import { requiredStagesOf } from '../welds/required-stages';
+import { includesStage, isSameStage } from '../welds/stages';
 
 export type MergedWeld = StatusWeld & WeldHistory<Entry>;
 

@@ -1,15 +1,16 @@
 // For each row: the weld that it is about, or where its new weld goes, or why it is skipped.
-import { drawingFinder, drawingKeyOf, drawingNameIn, withSheet } from '../drawings/drawing-numbers';
-import type { Id, Weld } from '../records';
-import { mapInSlices, type Progress } from '@/lib/progress';
-import { weldIdKey } from '../welds/weld-ids';
-import type { LoggedWeld, RowRemark } from './weld-log';
-import { joinParts } from '../records/wording';
 import { groupInSlices } from '@/lib/group-by';
+import { mapInSlices, type Progress } from '@/lib/progress';
+
 import type { ImportTarget, ProjectWeld } from './import-target';
 import { matchWelds, type WeldMatches } from './match-welds';
 import { renumberedWelds } from './renumbered-drawings';
+import type { LoggedWeld, RowRemark } from './weld-log';
 import { namesOf, sheetKeyOf, type Names, type RowName, type WeldName } from './weld-names';
+import { drawingFinder, drawingKeyOf, drawingNameIn, withSheet } from '../drawings/drawing-numbers';
+import type { Id, Weld } from '../records';
+import { joinParts } from '../records/wording';
+import { weldIdKey } from '../welds/weld-ids';
 
 /** One ID in two places, which may be one weld or two. */
 export interface IdClash {

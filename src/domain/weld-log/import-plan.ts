@@ -1,12 +1,13 @@
 // What importing a log would do to a project. The preview shows it, and the command saves just that.
+import { mapInSlices, noProgress, uncounted } from '@/lib/progress';
+
 import { identifyRows, type IdentifiedRow, type IdentifiedRows } from './identify-rows';
 import type { ImportBasis, ImportTarget } from './import-target';
 import { statusNamed } from './interpreted-results';
 import { mergeLogged, type Merge, type MergeChoices } from './log-merge';
-import { mapInSlices, noProgress, uncounted } from '@/lib/progress';
+import type { LoggedWeld } from './weld-log';
 import { isImported } from '../statuses/entry-order';
 import { withCutOut } from '../statuses/fixed-statuses';
-import type { LoggedWeld } from './weld-log';
 
 export type { IdClash } from './identify-rows';
 

@@ -1,8 +1,8 @@
 import type { NumberedDrawing } from '../drawings/drawing-numbers';
 import type { Disposition, Entry, StatusLabel, Weld, WeldIdScope } from '../records';
+import type { LastLogged } from './weld-log';
 import type { WeldHistory } from '../statuses/stage-results';
 import type { StatusRules } from '../statuses/weld-status';
-import type { LastLogged } from './weld-log';
 
 export interface ProjectWeld extends Weld, WeldHistory<Entry> {
   last: LastLogged | null;

@@ -1,13 +1,13 @@
 // A row's results with their words mapped to dispositions, and how one compares with an entry.
+import type { LastResult, LoggedResult, Meanings } from './weld-log';
 import { dayPerformed } from '../entries/imported-entries';
 import { nameKey } from '../labels/labels';
 import type { Entry, StatusLabel } from '../records';
+import type { ImportBasis } from './import-target';
 import { PENDING } from '../statuses/fixed-statuses';
+import type { IsOpen } from '../statuses/open-items';
 import { isSameStage } from '../welds/stages';
 import { weldIdKey } from '../welds/weld-ids';
-import type { LastResult, LoggedResult, Meanings } from './weld-log';
-import type { ImportBasis } from './import-target';
-import type { IsOpen } from '../statuses/open-items';
 
 export type Verdict = Pick<Entry, 'dispositionId' | 'dispositionName' | 'statusId' | 'statusName'>;
 

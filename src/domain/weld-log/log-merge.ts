@@ -1,6 +1,6 @@
 // What one row of a log brings to one weld.
 import { formatDate } from '@/lib/dates';
-import { drawingNameIn, withSheet } from '../drawings/drawing-numbers';
+
 import { applyResults } from './apply-results';
 import { possibleClosings, withClosings, type Closing } from './closings';
 import { withExportedRow, type MergedWeld } from './exported-row';
@@ -12,11 +12,12 @@ import {
   type InterpretedResult,
 } from './interpreted-results';
 import { resultRemarks, type ResultRemarks } from './result-remarks';
+import { drawingNameIn, withSheet } from '../drawings/drawing-numbers';
 import type { Entry, HandStatus, Id, StatusSummary } from '../records';
-import { isSameStage } from '../welds/stages';
-import { statusSummaryOf } from '../statuses/weld-status';
-import { factText, NO_FACTS, WELD_FACT_KEYS } from '../welds/weld-facts';
 import type { LastLogged, LoggedFacts, LoggedWeld, Meanings } from './weld-log';
+import { statusSummaryOf } from '../statuses/weld-status';
+import { isSameStage } from '../welds/stages';
+import { factText, NO_FACTS, WELD_FACT_KEYS } from '../welds/weld-facts';
 
 export type LoggedFact = keyof LoggedFacts;
 

@@ -1,9 +1,6 @@
 // Matches each of a row's results to an entry, within one stage.
 import { dayPerformed } from '../entries/imported-entries';
 import type { Entry } from '../records';
-import { isImported } from '../statuses/entry-order';
-import { weldIdSortKey } from '../welds/weld-ids';
-import type { LastResult } from './weld-log';
 import {
   agreesWith,
   equals,
@@ -13,7 +10,10 @@ import {
   repeats,
   type InterpretedResult,
 } from './interpreted-results';
+import type { LastResult } from './weld-log';
+import { isImported } from '../statuses/entry-order';
 import type { IsOpen } from '../statuses/open-items';
+import { weldIdSortKey } from '../welds/weld-ids';
 
 export interface StageSoFar {
   /** Oldest first. */

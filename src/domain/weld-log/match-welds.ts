@@ -1,11 +1,12 @@
 // Which weld of the project each row of a log is about.
-import type { Id } from '../records';
-import { mapInSlices, type Progress } from '@/lib/progress';
-import { weldIdKey } from '../welds/weld-ids';
 import { groupInSlices } from '@/lib/group-by';
+import { mapInSlices, type Progress } from '@/lib/progress';
+
+import type { Id } from '../records';
 import type { ProjectWeld } from './import-target';
 import { isElsewhere, resemblance } from './resemblance';
 import { sheetKeyOf, type KnownName, type Names, type RowName, type WeldName } from './weld-names';
+import { weldIdKey } from '../welds/weld-ids';
 
 export interface WeldMatches {
   weldOf: Map<RowName, ProjectWeld>;

@@ -1,9 +1,10 @@
-import { mapInSlices, type Progress } from '@/lib/progress';
-import { weldersText } from '../welds/weld-facts';
-import type { LoggedFacts } from './weld-log';
 import { groupInSlices } from '@/lib/group-by';
+import { mapInSlices, type Progress } from '@/lib/progress';
+
 import type { WeldMatches } from './match-welds';
+import type { LoggedFacts } from './weld-log';
 import { sheetKeyOf, type KnownName, type Names, type RowName, type WeldName } from './weld-names';
+import { weldersText } from '../welds/weld-facts';
 
 /** What may be a revision, or as well part of the number: `ISO-1_R2`, `ISO-1B`. */
 const SUFFIX = /[-_.(/]?(R\d{1,2}|[A-Z])\)?$/;

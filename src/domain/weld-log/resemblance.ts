@@ -1,7 +1,7 @@
 // Breaks ties between matches that names alone cannot decide.
+import type { KnownName, RowName } from './weld-names';
 import { factText, NO_FACTS, WELD_FACT_KEYS } from '../welds/weld-facts';
 import { weldIdKey } from '../welds/weld-ids';
-import type { KnownName, RowName } from './weld-names';
 
 /** Earlier logs had the weld on another line or spool than this row gives. */
 export function isElsewhere(row: RowName, { line, spool, weld }: KnownName): boolean {

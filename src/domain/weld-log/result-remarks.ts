@@ -1,13 +1,13 @@
 // What the user should know of a row's results, where the status alone would not tell them.
 import { dayPerformed } from '../entries/imported-entries';
 import type { Entry, Id } from '../records';
-import { compareEntries, isImported, isNote } from '../statuses/entry-order';
-import { currentResults, type WeldHistory } from '../statuses/stage-results';
-import { isSameStage } from '../welds/stages';
-import { openItemName } from '../statuses/status-words';
 import type { AppliedResults } from './apply-results';
 import { agreesWith, isSameReport, type InterpretedResult } from './interpreted-results';
+import { compareEntries, isImported, isNote } from '../statuses/entry-order';
 import { isOpenAmong } from '../statuses/open-items';
+import { currentResults, type WeldHistory } from '../statuses/stage-results';
+import { openItemName } from '../statuses/status-words';
+import { isSameStage } from '../welds/stages';
 
 export interface ResultRemarks {
   /** Why an open item of the log counts against the inspector's entry, or does not count at all. */

@@ -1,12 +1,12 @@
 // What a plan does to statuses, as the preview tells it.
-import { drawingNameIn, withSheet } from '../drawings/drawing-numbers';
+import type { Closing } from './closings';
 import type { ImportPlan, PlannedWeld } from './import-plan';
+import { drawingNameIn, withSheet } from '../drawings/drawing-numbers';
 import { isCutOut, PENDING } from '../statuses/fixed-statuses';
-import { inStageOrder, isSameStage } from '../welds/stages';
 import { groupStatusChanges, type StatusChange } from '../statuses/status-changes';
 import { tallyOf, type Tally } from '../statuses/tally';
 import { awaitedStages } from '../statuses/weld-status';
-import type { Closing } from './closings';
+import { inStageOrder, isSameStage } from '../welds/stages';
 
 export interface StatusOutcome {
   /** Of welds that the project has. Those to or from an open item come first. */

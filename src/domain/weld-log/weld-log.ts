@@ -1,5 +1,6 @@
 // What a weld log says, once its cells have been read.
 import type { CalendarDate } from '@/lib/dates';
+
 import type {
   Disposition,
   Drawing,

@@ -1,4 +1,7 @@
 // What a row calls its weld, and what the project and its earlier logs call theirs.
+import { groupInSlices } from '@/lib/group-by';
+import { mapInSlices, type Progress } from '@/lib/progress';
+
 import {
   drawingNameIn,
   namedDrawings,
@@ -6,11 +9,9 @@ import {
   type DrawingName,
 } from '../drawings/drawing-numbers';
 import type { Id } from '../records';
-import { mapInSlices, type Progress } from '@/lib/progress';
-import { weldIdKey } from '../welds/weld-ids';
-import type { LoggedWeld } from './weld-log';
-import { groupInSlices } from '@/lib/group-by';
 import type { ImportTarget, ProjectWeld } from './import-target';
+import type { LoggedWeld } from './weld-log';
+import { weldIdKey } from '../welds/weld-ids';
 
 export interface WeldName {
   /** The key of the weld ID. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { optionalDate } from '../forms/fields';
 import { weldIdInput } from './weld-input';
+import { optionalDate } from '../forms/fields';
 
 export const cutOutInput = z.object({
   cutOutOn: optionalDate.refine((day) => day !== null, 'Enter the day it was cut out.'),

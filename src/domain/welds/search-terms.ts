@@ -1,5 +1,6 @@
 // What a search may mean besides a weld's own text: several words, a drawing, a date.
 import { MONTHS } from '@/lib/dates';
+
 import type { Drawing } from '../records';
 import { searchKey } from './search-key';
 

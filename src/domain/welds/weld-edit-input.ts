@@ -2,8 +2,8 @@
 import { z } from 'zod';
 
 import type { Weld, WeldFacts } from '../records';
-import { includesStage, inStageOrder } from './stages';
 import { stageList } from './required-stages-input';
+import { includesStage, inStageOrder } from './stages';
 import { changedFacts, weldFactsInput, type WeldFactsInput } from './weld-facts-input';
 
 export const weldsFormInput = weldFactsInput.extend({

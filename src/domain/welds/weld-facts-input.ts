@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import type { WeldFacts } from '../records';
-import { factText, WELD_FACT_KEYS } from './weld-facts';
 import { splitWelders } from './split-welders';
+import { factText, WELD_FACT_KEYS } from './weld-facts';
 import { optionalDate, optionalText, text, wordList } from '../forms/fields';
 import {
   isOfKind,

@@ -1,8 +1,9 @@
 import { formatDate } from '@/lib/dates';
-import { isOfKind, mapWeldFields, weldFieldsWhere } from '../records/weld-fields';
+
 import type { Entry, Repair, Welder, WeldFacts } from '../records';
-import { weldIdKey } from './weld-ids';
 import { splitWelders } from './split-welders';
+import { weldIdKey } from './weld-ids';
+import { isOfKind, mapWeldFields, weldFieldsWhere } from '../records/weld-fields';
 import { joinParts } from '../records/wording';
 
 export const WELD_FACT_NAMES = mapWeldFields(({ label }) => label);

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@/lib/dates';
+
 import type { Id } from '../records';
 
 /** Which of a project's welds to show, export or report. Every part that is given must match. */

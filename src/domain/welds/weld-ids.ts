@@ -1,4 +1,5 @@
 import { Refusal } from '@/lib/failures';
+
 import type { WeldIdScope } from '../records';
 
 const FIRST_WELD_ID = 'W-001';

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { MAX_WELD_ID_LENGTH } from '../records/size-limits';
-import { weldIdKey } from './weld-ids';
-import { optionalId, requiredText } from '../forms/fields';
 import { stageList } from './required-stages-input';
 import { weldFactsInput } from './weld-facts-input';
+import { weldIdKey } from './weld-ids';
+import { optionalId, requiredText } from '../forms/fields';
+import { MAX_WELD_ID_LENGTH } from '../records/size-limits';
 
 const NO_WELD_ID = 'Enter a weld ID.';
 

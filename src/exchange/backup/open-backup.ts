@@ -8,8 +8,8 @@ import {
   type BackupContents,
   type BackupRecords,
 } from '@/domain/backup/backup';
-import { joined, type ByteSource } from '@/lib/pieces';
 import type { StoredPath } from '@/domain/records';
+import { joined, type ByteSource } from '@/lib/pieces';
 import { splitProgress, uncounted, type Progress } from '@/lib/progress';
 import type { FileWriter } from '@/platform/files/types';
 

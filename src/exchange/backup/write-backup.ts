@@ -1,8 +1,8 @@
 import { BACKUP_VERSION, type BackupContents, type BackupRow } from '@/domain/backup/backup';
-import { Refusal } from '@/lib/failures';
-import { eachConcurrently } from '@/lib/concurrency-limit';
-import { PIECE_BYTES, type ByteSource } from '@/lib/pieces';
 import type { StoredPath } from '@/domain/records';
+import { eachConcurrently } from '@/lib/concurrency-limit';
+import { Refusal } from '@/lib/failures';
+import { PIECE_BYTES, type ByteSource } from '@/lib/pieces';
 import { meter, uncounted, type Advance, type Progress } from '@/lib/progress';
 import type { FileStore, FileWriter } from '@/platform/files/types';
 

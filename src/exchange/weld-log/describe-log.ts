@@ -1,8 +1,8 @@
-import type { CalendarDate } from '@/lib/dates';
-import { Refusal } from '@/lib/failures';
 import { planImport } from '@/domain/weld-log/import-plan';
 import { EMPTY_PROJECT } from '@/domain/weld-log/import-target';
 import type { ColumnRole, LoggedFacts, LoggedResult, RowRemark } from '@/domain/weld-log/weld-log';
+import type { CalendarDate } from '@/lib/dates';
+import { Refusal } from '@/lib/failures';
 
 import { hasIdColumn, NO_ID_COLUMN, rankLayouts } from './find-layout';
 import {

@@ -1,6 +1,6 @@
 // Where a file's welds are, and what each column holds.
-import { noProgress, splitProgress } from '@/lib/progress';
 import type { ColumnRole, ColumnRoles, SavedMapping } from '@/domain/weld-log/weld-log';
+import { noProgress, splitProgress } from '@/lib/progress';
 
 import { findHeader, HEADER_SEARCH_ROWS, headerAt, type Header } from './columns/header';
 import type { Layout } from './columns/layout';

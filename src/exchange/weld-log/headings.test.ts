@@ -22,6 +22,7 @@ const SPELLINGS = {
   thickness: 'Schedule|Wall Thk',
   material: 'Base Metal|Werkstoff',
   process: 'Weld Process',
+  specRef: 'Welding Code',
   remarks: 'Remarks|Bemerkungen',
   result: 'Pass_Fail|NDE Result|RT Acc/Rej|Visual Result|VT Accept|Repair RT result|Ergebnis',
   resultDate: 'RT Date|Inspection Date|UT report date|Fit-up date',

@@ -1,8 +1,8 @@
 import { openLog, worksheetOf, TODAY, workbookOf } from '@tests/support/weld-log/weld-logs';
 
 import { rankLayouts } from './find-layout';
-import { readLog } from './read-log';
 import { joinWorksheets } from './join-worksheets';
+import { readLog } from './read-log';
 import { rowPlace } from './table';
 
 const HEADINGS = ['Weld No', 'Welder', 'WPS'];

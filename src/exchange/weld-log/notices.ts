@@ -1,6 +1,6 @@
 // What the preview says of the file as a whole: what is not read, and what was guessed.
-import { LOG_FIELD_NAMES } from '@/domain/weld-log/weld-log';
 import { firstFew } from '@/domain/records/wording';
+import { LOG_FIELD_NAMES } from '@/domain/weld-log/weld-log';
 
 import type { Layout } from './columns/layout';
 import { isOwnLayout } from './own-layout';

@@ -1,7 +1,7 @@
 // How the app's own export words what no other log holds, and how that is read back.
-import type { CalendarDate } from '@/lib/dates';
-import { isSameStage } from '@/domain/welds/stages';
 import type { LoggedNote, LoggedResult, LoggedWeld } from '@/domain/weld-log/weld-log';
+import { isSameStage } from '@/domain/welds/stages';
+import type { CalendarDate } from '@/lib/dates';
 
 import { isOwnLayout, isVersion1Export, OWN_HEADINGS, resultHeading } from './own-layout';
 import { textOf, type TableRow } from './table';

@@ -1,8 +1,8 @@
-import { formatDate } from '@/lib/dates';
-import type { IdClash } from '@/domain/weld-log/import-plan';
 import type { Disposition } from '@/domain/records';
-import type { Meanings } from '@/domain/weld-log/weld-log';
 import { countOf } from '@/domain/records/wording';
+import type { IdClash } from '@/domain/weld-log/import-plan';
+import type { Meanings } from '@/domain/weld-log/weld-log';
+import { formatDate } from '@/lib/dates';
 
 import type { Layout } from './columns/layout';
 import { isOwnLayout } from './own-layout';

@@ -1,16 +1,16 @@
-import type { CalendarDate } from '@/lib/dates';
 import { MAX_LOG_WELDS } from '@/domain/records/size-limits';
-import { mapInSlices, noProgress, uncounted } from '@/lib/progress';
 import type { LoggedWeld, RowRemark } from '@/domain/weld-log/weld-log';
+import type { CalendarDate } from '@/lib/dates';
+import { mapInSlices, noProgress, uncounted } from '@/lib/progress';
 
+import { DATE_FIELDS, type DateOrder } from './cells/log-dates';
 import { columnsFor } from './columns/columns-for';
-import { tooManyWelds } from './files/refusals';
 import type { Layout } from './columns/layout';
+import { tooManyWelds } from './files/refusals';
 import { noticesOf } from './notices';
 import { dateReader, type DateQuestion } from './rows/date-order';
-import { secondTable, swappedDates, unreadRejects } from './rows/row-warnings';
-import { DATE_FIELDS, type DateOrder } from './cells/log-dates';
 import { joinRepeats, type RepeatAnswer, type RepeatQuestion } from './rows/repeated-rows';
+import { secondTable, swappedDates, unreadRejects } from './rows/row-warnings';
 import { weldReader } from './rows/weld-reader';
 import { weldRows, type RowOptions } from './rows/weld-rows';
 

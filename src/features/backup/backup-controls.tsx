@@ -2,6 +2,7 @@ import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useRead } from '@/app-kit/queries/use-read';
 import { getBackupState } from '@/data/queries/projects/backups';
 import { backupWords } from '@/domain/backup/backup';
 import type { Id } from '@/domain/records';
@@ -12,7 +13,6 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { color } from '@/ui/tokens';
 
-import { useRead } from '@/app-kit/queries/use-read';
 import { useBackUp } from './use-back-up';
 
 /** For the project's header. A dot says that there is work which no backup holds. */

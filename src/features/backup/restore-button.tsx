@@ -2,21 +2,21 @@ import { router } from 'expo-router';
 import HardDriveUpload from 'lucide-react-native/icons/hard-drive-upload';
 import type { ReactElement } from 'react';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { pickDocument } from '@/app-kit/files/pick-document';
+import { useStore } from '@/app-kit/queries/store-context';
 import type { Clash } from '@/data/backup/restore-records';
 import type { StatusDifferences } from '@/domain/backup/backup';
-import type { Instant } from '@/lib/dates';
-import type { Project } from '@/domain/records';
 import { clashWords, differenceWords } from '@/domain/backup/restore-words';
+import type { Project } from '@/domain/records';
 import { countOf } from '@/domain/records/wording';
+import type { Switches } from '@/jobs/backup/restore-backup';
+import type { Instant } from '@/lib/dates';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { runLongJob } from '@/ui/long-job';
 import { toast } from '@/ui/toast';
 
-import { pickDocument } from '@/app-kit/files/pick-document';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
-import type { Switches } from '@/jobs/backup/restore-backup';
 import { loadBackupCode } from './load-backup-code';
 
 // Mail and chat apps label a zip with any of these types.

@@ -1,18 +1,18 @@
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import Share from 'lucide-react-native/icons/share';
 
-import { isOutOfSpace, Refusal, rootMessage } from '@/lib/failures';
+import { useAction } from '@/app-kit/actions/use-action';
+import { useStore } from '@/app-kit/queries/store-context';
 import type { Id } from '@/domain/records';
 import { countOf } from '@/domain/records/wording';
+import type { MadeBackup } from '@/jobs/backup/make-backup';
+import { isOutOfSpace, Refusal, rootMessage } from '@/lib/failures';
 import type { FileWriter } from '@/platform/files/types';
 import { sharing } from '@/platform/sharing';
 import { ask } from '@/ui/ask';
 import { runLongJob } from '@/ui/long-job';
 import { toast } from '@/ui/toast';
 
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
-import type { MadeBackup } from '@/jobs/backup/make-backup';
 import { loadBackupCode } from './load-backup-code';
 
 /** Writes the backup to the file that `create` opens. Null if the user cancels. */

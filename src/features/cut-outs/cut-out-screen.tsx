@@ -4,22 +4,22 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
-import { correctCutOut, cutOutWeld } from '@/data/commands/welds/cut-out';
-import { getWeld, listReplacements, suggestWeldId } from '@/data/queries/welds/welds';
-import { dayOf } from '@/lib/dates';
-import { cutOutInput } from '@/domain/welds/cut-out-input';
-import type { Id, Weld } from '@/domain/records';
-import { nextWeldId } from '@/domain/welds/weld-ids';
-import { Button } from '@/ui/button';
-import { layout, Row, Section } from '@/ui/layout';
-import { Text } from '@/ui/text';
-
 import { FormDate, FormText } from '@/app-kit/forms/form-fields';
 import { FormScreen } from '@/app-kit/forms/form-screen';
 import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
 import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useStore } from '@/app-kit/queries/store-context';
 import { useReadOnce } from '@/app-kit/queries/use-read';
+import { correctCutOut, cutOutWeld } from '@/data/commands/welds/cut-out';
+import { getWeld, listReplacements, suggestWeldId } from '@/data/queries/welds/welds';
+import type { Id, Weld } from '@/domain/records';
+import { cutOutInput } from '@/domain/welds/cut-out-input';
+import { nextWeldId } from '@/domain/welds/weld-ids';
+import { dayOf } from '@/lib/dates';
+import { Button } from '@/ui/button';
+import { layout, Row, Section } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
 import { LinkedWeldsField } from './linked-welds-field';
 
 export function CutOutScreen(): ReactElement {

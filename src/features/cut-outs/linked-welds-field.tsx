@@ -4,19 +4,19 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { useReadKeepingLast } from '@/app-kit/queries/use-read';
 import { listWeldRows } from '@/data/queries/welds/filtered-welds';
 import { listWeldsById } from '@/data/queries/welds/welds';
-import type { CutOutInput } from '@/domain/welds/cut-out-input';
 import type { Id, Weld } from '@/domain/records';
+import type { CutOutInput } from '@/domain/welds/cut-out-input';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row } from '@/ui/layout';
+import { BottomModal } from '@/ui/modal';
 import { Notice } from '@/ui/notice';
 import { SearchField } from '@/ui/search-field';
-import { BottomModal } from '@/ui/modal';
 import { Text } from '@/ui/text';
 
-import { useReadKeepingLast } from '@/app-kit/queries/use-read';
 import { WeldRow } from '../weld-list/weld-row';
 
 const MOST_OFFERED = 5;

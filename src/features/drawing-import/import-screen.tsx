@@ -2,32 +2,32 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
+import { useDraftInput } from '@/app-kit/drafts/use-draft';
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useRead } from '@/app-kit/queries/use-read';
 import { addDrawing } from '@/data/commands/drawings/drawings';
 import { listDrawings } from '@/data/queries/drawings/drawings';
-import { suggestTitle } from '@/domain/drawings/drawing-title';
 import { drawingInput, type DrawingInput } from '@/domain/drawings/drawing-input';
+import { suggestTitle } from '@/domain/drawings/drawing-title';
 import type { Drawing, Id } from '@/domain/records';
 import { joinParts } from '@/domain/records/wording';
+import type { DrawingSource } from '@/jobs/drawings/drawing-source';
 import { goBack } from '@/ui/header';
 import { Notice } from '@/ui/notice';
 
-import { useDraftInput } from '@/app-kit/drafts/use-draft';
+import { PageSteps, type PageSetDraft } from './page-steps';
+import { ResumedImport, type ImportDraft } from './resumed-import';
+import { ResumedSet } from './resumed-set';
 import { FormAlreadyImported } from '../drawings/already-imported';
 import { DrawingFields } from '../drawings/drawing-fields';
-import type { DrawingSource } from '@/jobs/drawings/drawing-source';
 import { useImportInput } from '../drawings/import-input';
 import { SheetPreview, SheetPlaceholder } from '../drawings/sheet-preview';
 import { useStagedSheet } from '../drawings/use-staged-sheet';
 import { useTitleBlock } from '../drawings/use-title-blocks';
-import { FormScreen } from '@/app-kit/forms/form-screen';
-import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
 import { NewRevision } from '../revisions/new-revision-screen';
 import type { RevisionDraft } from '../revisions/revision-steps';
-import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
-import { useRead } from '@/app-kit/queries/use-read';
-import { PageSteps, type PageSetDraft } from './page-steps';
-import { ResumedImport, type ImportDraft } from './resumed-import';
-import { ResumedSet } from './resumed-set';
 
 interface ImportProps {
   projectId: Id;

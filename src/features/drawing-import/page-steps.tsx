@@ -1,10 +1,15 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 
+import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
+import { useStepsDraft } from '@/app-kit/drafts/use-draft';
+import { useLeaveGuard } from '@/app-kit/forms/use-leave-guard';
+import { useRead } from '@/app-kit/queries/use-read';
 import { listAwaitedDrawings } from '@/data/queries/drawings/awaited-drawings';
 import { detailsOfSet, type TypedDetails } from '@/domain/drawings/drawing-set';
 import { namesNothing, suggestTitle } from '@/domain/drawings/drawing-title';
 import type { Drawing, Id, StoredPath } from '@/domain/records';
+import type { DrawingSource } from '@/jobs/drawings/drawing-source';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
@@ -14,15 +19,10 @@ import { Progress } from '@/ui/progress';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 
-import { useStepsDraft } from '@/app-kit/drafts/use-draft';
-import type { DrawingSource } from '@/jobs/drawings/drawing-source';
-import { PagePicker } from '../drawings/page-picker';
-import { useTitleBlocks } from '../drawings/use-title-blocks';
-import { useLeaveGuard } from '@/app-kit/forms/use-leave-guard';
-import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
-import { useRead } from '@/app-kit/queries/use-read';
 import { SetForm } from './set-form';
 import { useSourceCopy } from './use-source-copy';
+import { PagePicker } from '../drawings/page-picker';
+import { useTitleBlocks } from '../drawings/use-title-blocks';
 
 /** What the draft of several pages keeps. */
 export interface PageSetDraft {

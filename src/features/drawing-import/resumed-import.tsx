@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
 import { addDrawing } from '@/data/commands/drawings/drawings';
 import { drawingInput } from '@/domain/drawings/drawing-input';
 import type { Drawing, Id, Sheet } from '@/domain/records';
@@ -8,8 +10,6 @@ import type { Drawing, Id, Sheet } from '@/domain/records';
 import { FormAlreadyImported } from '../drawings/already-imported';
 import { DrawingFields } from '../drawings/drawing-fields';
 import { SheetPreview } from '../drawings/sheet-preview';
-import { FormScreen } from '@/app-kit/forms/form-screen';
-import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
 
 /** What an import's draft keeps. The picked file is gone after a restart, but its sheet is not. */
 export interface ImportDraft {

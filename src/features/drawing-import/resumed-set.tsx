@@ -1,15 +1,15 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { describeFailure } from '@/lib/failures';
+import { useStore } from '@/app-kit/queries/store-context';
 import type { Drawing, Id } from '@/domain/records';
+import { closeSource, type DrawingSource } from '@/jobs/drawings/drawing-source';
+import { describeFailure } from '@/lib/failures';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 
-import { closeSource, type DrawingSource } from '@/jobs/drawings/drawing-source';
-import { reopenSource } from './reopen-source';
-import { useStore } from '@/app-kit/queries/store-context';
 import { PageSteps, type PageSetDraft } from './page-steps';
+import { reopenSource } from './reopen-source';
 
 interface Props {
   projectId: Id;

@@ -1,10 +1,14 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, type ScrollViewProps } from 'react-native';
 
+import { withPaywall, useAction } from '@/app-kit/actions/use-action';
+import type { Saving } from '@/app-kit/drafts/use-draft-writer';
 import type { PageDetails, TypedDetails } from '@/domain/drawings/drawing-set';
-import { describeFailure } from '@/lib/failures';
 import type { Drawing, Id } from '@/domain/records';
 import { countOf, joinParts } from '@/domain/records/wording';
+import type { DrawingSource } from '@/jobs/drawings/drawing-source';
+import { importPages } from '@/jobs/drawings/import-pages';
+import { describeFailure } from '@/lib/failures';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 import { pictures } from '@/platform/pictures';
 import { ActionBar } from '@/ui/action-bar';
@@ -17,12 +21,8 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { size, space } from '@/ui/tokens';
 
-import type { Saving } from '@/app-kit/drafts/use-draft-writer';
-import type { DrawingSource } from '@/jobs/drawings/drawing-source';
-import type { ReadBlock } from '../drawings/use-title-blocks';
-import { withPaywall, useAction } from '@/app-kit/actions/use-action';
-import { importPages } from '@/jobs/drawings/import-pages';
 import { SetRow } from './set-row';
+import type { ReadBlock } from '../drawings/use-title-blocks';
 
 interface Props {
   projectId: Id;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { PageDetails } from '@/domain/drawings/drawing-set';
 import type { DrawingInput } from '@/domain/drawings/drawing-input';
+import type { PageDetails } from '@/domain/drawings/drawing-set';
 import type { Drawing, Id } from '@/domain/records';
 import type { OpenPdf, Region } from '@/platform/pdf-pages/types';
 import { layout, Row, Section } from '@/ui/layout';

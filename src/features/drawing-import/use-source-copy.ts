@@ -1,13 +1,12 @@
 import { useEffect, useState } from 'react';
 
-import { stageStream } from '@/data/files/staged-files';
-import { stopIfCancelled } from '@/lib/watch-job';
-import { eachPiece } from '@/lib/pieces';
-import type { StoredPath } from '@/domain/records';
-import type { PickedFile } from '@/platform/files/types';
-
-import { useStore } from '@/app-kit/queries/store-context';
 import { useStagedFiles } from '@/app-kit/files/use-staged-files';
+import { useStore } from '@/app-kit/queries/store-context';
+import { stageStream } from '@/data/files/staged-files';
+import type { StoredPath } from '@/domain/records';
+import { eachPiece } from '@/lib/pieces';
+import { stopIfCancelled } from '@/lib/watch-job';
+import type { PickedFile } from '@/platform/files/types';
 
 /**
  * Copies the picked file for the draft, since it is gone after a restart. A full disk gives no

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import type { DrawingInput } from '@/domain/drawings/drawing-input';
-import type { Drawing } from '@/domain/records';
 import { sameDrawingIn } from '@/domain/drawings/same-drawing';
+import type { Drawing } from '@/domain/records';
 import { shortDrawingName } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';

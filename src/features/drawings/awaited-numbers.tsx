@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { useRead } from '@/app-kit/queries/use-read';
 import { listAwaitedDrawings } from '@/data/queries/drawings/awaited-drawings';
 import type { Id } from '@/domain/records';
-import { weldIdKey } from '@/domain/welds/weld-ids';
 import { countOf } from '@/domain/records/wording';
+import { weldIdKey } from '@/domain/welds/weld-ids';
 import { Chip, ChipRow } from '@/ui/chip';
 import { Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
-
-import { useRead } from '@/app-kit/queries/use-read';
 
 const MOST_OFFERED = 8;
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { FormText } from '@/app-kit/forms/form-fields';
 import type { DrawingInput } from '@/domain/drawings/drawing-input';
 import type { Id } from '@/domain/records';
 import { layout, Row } from '@/ui/layout';
 import { TEXT_SCALE } from '@/ui/text-scale';
 
-import { FormText } from '@/app-kit/forms/form-fields';
 import { AwaitedNumbers } from './awaited-numbers';
 
 export function DrawingFields({ projectId }: { projectId: Id }): ReactElement {

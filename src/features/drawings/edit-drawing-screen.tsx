@@ -1,16 +1,16 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { updateDrawing } from '@/data/commands/drawings/drawings';
-import { getDrawing } from '@/data/queries/drawings/drawings';
-import { drawingInput } from '@/domain/drawings/drawing-input';
-import type { Drawing } from '@/domain/records';
-
 import { FormScreen } from '@/app-kit/forms/form-screen';
 import { asFormText, useCheckedForm } from '@/app-kit/forms/use-checked-form';
 import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useStore } from '@/app-kit/queries/store-context';
 import { useRead } from '@/app-kit/queries/use-read';
+import { updateDrawing } from '@/data/commands/drawings/drawings';
+import { getDrawing } from '@/data/queries/drawings/drawings';
+import { drawingInput } from '@/domain/drawings/drawing-input';
+import type { Drawing } from '@/domain/records';
+
 import { confirmDeleteDrawing } from './confirm-delete-drawing';
 import { DrawingFields } from './drawing-fields';
 import { SheetPreview } from './sheet-preview';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
 import type { Id } from '@/domain/records';
 
-import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
 import { SourceButton } from './source-button';
 
 export function ImportAction({ projectId }: { projectId: Id }): ReactElement {

@@ -3,6 +3,7 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { StoredImage } from '@/app-kit/files/stored-image';
 import type { Sheet } from '@/domain/records';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
@@ -12,7 +13,6 @@ import { Progress } from '@/ui/progress';
 import { color, size, space } from '@/ui/tokens';
 import { useIsWide } from '@/ui/use-is-wide';
 
-import { StoredImage } from '@/app-kit/files/stored-image';
 import type { Staging } from './use-staged-sheet';
 
 /** How much of the sheet's longer side a title block takes, at most. */

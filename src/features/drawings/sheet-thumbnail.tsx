@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { StoredImage } from '@/app-kit/files/stored-image';
 import type { Sheet } from '@/domain/records';
 import { color } from '@/ui/tokens';
-
-import { StoredImage } from '@/app-kit/files/stored-image';
 
 export function SheetThumbnail({ sheet }: { sheet: Sheet }): ReactElement {
   return (

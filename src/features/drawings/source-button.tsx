@@ -5,17 +5,17 @@ import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { openSource, type DrawingOrigin } from '@/jobs/drawings/drawing-source';
 import { describeFailure } from '@/lib/failures';
+import { openPdf } from '@/platform/pdf-pages';
 import { ask, type Answer } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { ON_ESCAPE } from '@/ui/escape';
 import { Notice } from '@/ui/notice';
 import { Progress } from '@/ui/progress';
 
-import { openSource, type DrawingOrigin } from '@/jobs/drawings/drawing-source';
-import { openPdf } from '@/platform/pdf-pages';
-import { pickDrawingFile } from './pick-drawing-file';
 import { openWithSource } from './import-input';
+import { pickDrawingFile } from './pick-drawing-file';
 
 const ORIGINS: Answer<DrawingOrigin>[] = [
   { value: 'library', label: 'Photo library', icon: Images },

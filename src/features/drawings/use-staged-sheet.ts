@@ -1,13 +1,12 @@
 import { useEffect, useState } from 'react';
 
-import { describeFailure } from '@/lib/failures';
-import type { Sheet } from '@/domain/records';
-
-import { useStore } from '@/app-kit/queries/store-context';
 import { useStagedFiles } from '@/app-kit/files/use-staged-files';
-import { pictures } from '@/platform/pictures';
+import { useStore } from '@/app-kit/queries/store-context';
+import type { Sheet } from '@/domain/records';
 import type { DrawingSource } from '@/jobs/drawings/drawing-source';
 import { filesOf, stageSheet } from '@/jobs/drawings/stage-sheet';
+import { describeFailure } from '@/lib/failures';
+import { pictures } from '@/platform/pictures';
 
 export interface Staging {
   sheet?: Sheet;

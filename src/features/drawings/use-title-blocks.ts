@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 
-import { rootMessage } from '@/lib/failures';
 import { readTitleBlock, TITLE_BLOCK_REGION, type TitleBlock } from '@/domain/drawings/title-block';
+import { rootMessage } from '@/lib/failures';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 
 /** `failure` is a message for the user, set if the page's text could not be read. */

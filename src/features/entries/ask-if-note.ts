@@ -1,7 +1,7 @@
-import { SaveCancelled } from '@/lib/failures';
 import type { EntryInput } from '@/domain/entries/entry-input';
 import type { Entry } from '@/domain/records';
 import { openItemName } from '@/domain/statuses/status-words';
+import { SaveCancelled } from '@/lib/failures';
 import { ask, confirm } from '@/ui/ask';
 
 /**

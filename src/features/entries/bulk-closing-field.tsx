@@ -3,8 +3,8 @@ import { useController, useFormState } from 'react-hook-form';
 
 import type { EntryInput } from '@/domain/entries/entry-input';
 import type { Id } from '@/domain/records';
-import { openItemName } from '@/domain/statuses/status-words';
 import { countOf } from '@/domain/records/wording';
+import { openItemName } from '@/domain/statuses/status-words';
 import { Notice } from '@/ui/notice';
 import { Toggle } from '@/ui/toggle';
 

@@ -1,16 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { addEntryToEach } from '@/data/commands/entries/entries';
-import { listSelectedWelds, type SelectedWeld } from '@/data/queries/welds/welds';
-import { getStageInHand } from '@/data/queries/statuses/stage-in-hand';
-import { getWeldsAndRules } from '@/data/queries/statuses/welds-and-rules';
-import type { Store } from '@/data/store';
-import { planBulkEntry, toInspectTogether } from '@/domain/entries/bulk-entry';
-import { newEntryValues } from '@/domain/entries/entry-values';
-import { Refusal } from '@/lib/failures';
-import { entryInput, type EntryInput } from '@/domain/entries/entry-input';
-import type { Id } from '@/domain/records';
 import { isNote } from '@/domain/statuses/entry-order';
 import { countOf } from '@/domain/records/wording';
 import { goBack } from '@/ui/header';
@@ -26,6 +16,17 @@ import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useLabels } from '@/app-kit/labels/labels';
 import { useStore } from '@/app-kit/queries/store-context';
 import { useReadOnce } from '@/app-kit/queries/use-read';
+import { addEntryToEach } from '@/data/commands/entries/entries';
+import { getStageInHand } from '@/data/queries/statuses/stage-in-hand';
+import { getWeldsAndRules } from '@/data/queries/statuses/welds-and-rules';
+import { listSelectedWelds, type SelectedWeld } from '@/data/queries/welds/welds';
+import type { Store } from '@/data/store';
+import { planBulkEntry, toInspectTogether } from '@/domain/entries/bulk-entry';
+import { entryInput, type EntryInput } from '@/domain/entries/entry-input';
+import { newEntryValues } from '@/domain/entries/entry-values';
+import type { Id } from '@/domain/records';
+import { Refusal } from '@/lib/failures';
+
 import { askIfNote } from './ask-if-note';
 import { BulkClosingField } from './bulk-closing-field';
 import { EntryFields } from './entry-fields';

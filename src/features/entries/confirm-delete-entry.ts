@@ -4,9 +4,9 @@ import { getWeldDetail } from '@/data/queries/weld-detail';
 import type { Db, Store } from '@/data/store';
 import { whenPerformed } from '@/domain/entries/imported-entries';
 import type { Entry } from '@/domain/records';
+import { joinParts } from '@/domain/records/wording';
 import { isNote } from '@/domain/statuses/entry-order';
 import { statusSummaryOf } from '@/domain/statuses/weld-status';
-import { joinParts } from '@/domain/records/wording';
 import { confirm } from '@/ui/ask';
 
 /** Empty where the status stays as it is. */

@@ -4,18 +4,18 @@ import type { ReactElement } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { FormText } from '@/app-kit/forms/form-fields';
+import { useLabels } from '@/app-kit/labels/labels';
+import { useReadOnce } from '@/app-kit/queries/use-read';
 import { listRecentDimensions } from '@/data/queries/welds/recent-values';
-import type { EntryInput } from '@/domain/entries/entry-input';
 import { ENTRY_FIELDS } from '@/domain/entries/entry-fields';
+import type { EntryInput } from '@/domain/entries/entry-input';
 import { Chip, ChipRow } from '@/ui/chip';
 import { IconButton } from '@/ui/icon-button';
 import { IS_TEXT_LARGE } from '@/ui/large-text';
 import { layout, Row, Section, Stack } from '@/ui/layout';
 import { color, size, space } from '@/ui/tokens';
 
-import { FormText } from '@/app-kit/forms/form-fields';
-import { useLabels } from '@/app-kit/labels/labels';
-import { useReadOnce } from '@/app-kit/queries/use-read';
 import type { TypedField } from './fraction-keys';
 
 // The full keyboard: a number pad cannot type 5/16, <1/32 or, in some countries, a point.

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import type { EntryInput } from '@/domain/entries/entry-input';
+import { useLabels } from '@/app-kit/labels/labels';
 import { ENTRY_FIELDS } from '@/domain/entries/entry-fields';
+import type { EntryInput } from '@/domain/entries/entry-input';
 import { Chip, ChipRow } from '@/ui/chip';
 import { Field } from '@/ui/field';
-
-import { useLabels } from '@/app-kit/labels/labels';
 
 const LABEL = ENTRY_FIELDS.discontinuities.label;
 

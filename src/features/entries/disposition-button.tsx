@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { NO_STATUS } from '@/app-kit/labels/stage-strip';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
 import type { Disposition } from '@/domain/records';
 import { Row } from '@/ui/layout';
 import { StatusDot } from '@/ui/status-dot';
@@ -8,9 +10,6 @@ import { Tappable, type TappableProps } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { TEXT_SCALE } from '@/ui/text-scale';
 import { color, size, space } from '@/ui/tokens';
-
-import { NO_STATUS } from '@/app-kit/labels/stage-strip';
-import { useStatuses } from '@/app-kit/labels/use-statuses';
 
 interface Props extends Omit<TappableProps, 'children'>, Pick<Disposition, 'name' | 'statusId'> {
   /** Given for a button that records, so that the stage is read at each tap. Otherwise it is a radio. */

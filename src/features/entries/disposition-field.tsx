@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
+import { useLabels } from '@/app-kit/labels/labels';
+import { ENTRY_FIELDS } from '@/domain/entries/entry-fields';
 import type { EntryInput } from '@/domain/entries/entry-input';
 import type { Entry } from '@/domain/records';
-import { ENTRY_FIELDS } from '@/domain/entries/entry-fields';
 import { ClearChoice } from '@/ui/choices';
 import { Field } from '@/ui/field';
 import { layout, Row } from '@/ui/layout';
 
-import { useLabels } from '@/app-kit/labels/labels';
 import { DispositionButton } from './disposition-button';
 
 /** An entry being corrected offers its own disposition in the words it was saved with. */

@@ -1,20 +1,17 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { FormChoices, FormDate, FormText } from '@/app-kit/forms/form-fields';
+import { SuggestedText } from '@/app-kit/forms/suggested-text';
 import type { WeldDetail } from '@/data/queries/weld-detail';
+import { ENTRY_FIELDS } from '@/domain/entries/entry-fields';
 import type { EntryInput } from '@/domain/entries/entry-input';
 import type { Entry, Id } from '@/domain/records';
 import { isNote } from '@/domain/statuses/entry-order';
 import { takesReportNumber } from '@/domain/welds/stages';
-import { ENTRY_FIELDS } from '@/domain/entries/entry-fields';
 import { Deferred } from '@/ui/deferred';
 import { Section } from '@/ui/layout';
 
-import { FormChoices, FormDate, FormText } from '@/app-kit/forms/form-fields';
-import { SuggestedText } from '@/app-kit/forms/suggested-text';
-import { PhotoSection } from '../photos/photo-section';
-import type { PhotoIntake } from '../photos/use-photo-intake';
-import { useRecentFacts, useSuggestions } from '../welds/use-suggestions';
 import { ClosingField } from './closing-field';
 import { DimensionRows } from './dimension-rows';
 import { DiscontinuityField } from './discontinuity-field';
@@ -23,6 +20,9 @@ import type { TypedField } from './fraction-keys';
 import { PerformedAtField } from './performed-at-field';
 import { RepairFields } from './repair-fields';
 import { StageField } from './stage-field';
+import { PhotoSection } from '../photos/photo-section';
+import type { PhotoIntake } from '../photos/use-photo-intake';
+import { useRecentFacts, useSuggestions } from '../welds/use-suggestions';
 
 const KINDS = [
   { value: 'initial', label: 'Initial' },

@@ -2,21 +2,20 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { addEntry, updateEntry } from '@/data/commands/entries/entries';
-import { drawingNameOf, getWeldDetail, type WeldDetail } from '@/data/queries/weld-detail';
-import type { Store } from '@/data/store';
-import { newEntryValues, savedEntryValues } from '@/domain/entries/entry-values';
-import { entryInput, type EntryInput } from '@/domain/entries/entry-input';
-import type { FullEntry, Id } from '@/domain/records';
-import { tickedItems } from '@/domain/statuses/closing';
-import { joinParts } from '@/domain/records/wording';
-
 import { FormScreen } from '@/app-kit/forms/form-screen';
 import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
-import { usePhotoIntake } from '../photos/use-photo-intake';
 import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useStore } from '@/app-kit/queries/store-context';
 import { useReadOnce } from '@/app-kit/queries/use-read';
+import { addEntry, updateEntry } from '@/data/commands/entries/entries';
+import { drawingNameOf, getWeldDetail, type WeldDetail } from '@/data/queries/weld-detail';
+import type { Store } from '@/data/store';
+import { entryInput, type EntryInput } from '@/domain/entries/entry-input';
+import { newEntryValues, savedEntryValues } from '@/domain/entries/entry-values';
+import type { FullEntry, Id } from '@/domain/records';
+import { joinParts } from '@/domain/records/wording';
+import { tickedItems } from '@/domain/statuses/closing';
+
 import { askIfNote, confirmNoDisposition } from './ask-if-note';
 import { confirmDeleteEntry } from './confirm-delete-entry';
 import { EntryFields } from './entry-fields';
@@ -25,6 +24,7 @@ import type { EntryFormParams } from './open-entry-form';
 import { StatusForecast } from './status-forecast';
 import { useDraftEntry } from './use-draft-entry';
 import { useNextWeld } from './use-next-weld';
+import { usePhotoIntake } from '../photos/use-photo-intake';
 
 export function EntryFormScreen(): ReactElement {
   const { weldId, entryId, stage, dispositionId } = useLocalSearchParams<

@@ -1,24 +1,24 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { addEntry, updateEntry } from '@/data/commands/entries/entries';
-import { drawingNameOf, getWeldDetail, type WeldDetail } from '@/data/queries/weld-detail';
-import { newNoteValues, savedEntryValues } from '@/domain/entries/entry-values';
-import { noteInput } from '@/domain/entries/entry-input';
-import type { FullEntry, Id } from '@/domain/records';
-import { joinParts } from '@/domain/records/wording';
-import { ENTRY_FIELDS } from '@/domain/entries/entry-fields';
-
 import { FormDate, FormText } from '@/app-kit/forms/form-fields';
 import { FormScreen } from '@/app-kit/forms/form-screen';
 import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
-import { PhotoSection } from '../photos/photo-section';
-import { usePhotoIntake } from '../photos/use-photo-intake';
 import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useStore } from '@/app-kit/queries/store-context';
 import { useReadOnce } from '@/app-kit/queries/use-read';
+import { addEntry, updateEntry } from '@/data/commands/entries/entries';
+import { drawingNameOf, getWeldDetail, type WeldDetail } from '@/data/queries/weld-detail';
+import { ENTRY_FIELDS } from '@/domain/entries/entry-fields';
+import { noteInput } from '@/domain/entries/entry-input';
+import { newNoteValues, savedEntryValues } from '@/domain/entries/entry-values';
+import type { FullEntry, Id } from '@/domain/records';
+import { joinParts } from '@/domain/records/wording';
+
 import { confirmDeleteEntry } from './confirm-delete-entry';
 import { PerformedAtField } from './performed-at-field';
+import { PhotoSection } from '../photos/photo-section';
+import { usePhotoIntake } from '../photos/use-photo-intake';
 
 export function NoteFormScreen(): ReactElement {
   const { weldId, entryId } = useLocalSearchParams<{ weldId: Id; entryId?: Id }>();

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { formatOffset, instantOf, offsetOf } from '@/lib/dates';
+import { useIsInFuture } from '@/app-kit/queries/use-today';
 import type { EntryInput } from '@/domain/entries/entry-input';
+import { formatOffset, instantOf, offsetOf } from '@/lib/dates';
 import { InstantField } from '@/ui/instant-field';
 import { Notice } from '@/ui/notice';
-
-import { useIsInFuture } from '@/app-kit/queries/use-today';
 
 export function PerformedAtField({ label }: { label: string }): ReactElement {
   const { field, fieldState } = useController<EntryInput, 'performedAt'>({ name: 'performedAt' });

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { repairToInspect } from '@/domain/entries/repairs';
-import type { EntryInput } from '@/domain/entries/entry-input';
-import type { Entry } from '@/domain/records';
-import { openStatusIds } from '@/domain/statuses/fixed-statuses';
-import { Toggle } from '@/ui/toggle';
-
 import { FormDate, FormText } from '@/app-kit/forms/form-fields';
 import { SuggestedText } from '@/app-kit/forms/suggested-text';
 import { asFormText } from '@/app-kit/forms/use-checked-form';
 import { useStatuses } from '@/app-kit/labels/use-statuses';
+import type { EntryInput } from '@/domain/entries/entry-input';
+import { repairToInspect } from '@/domain/entries/repairs';
+import type { Entry } from '@/domain/records';
+import { openStatusIds } from '@/domain/statuses/fixed-statuses';
+import { Toggle } from '@/ui/toggle';
 
 export function RepairFields({
   earlier,

@@ -2,17 +2,16 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useWindowDimensions, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
-import { usualKind } from '@/domain/entries/history';
+import { FormText } from '@/app-kit/forms/form-fields';
+import { useLabels } from '@/app-kit/labels/labels';
 import type { EntryInput } from '@/domain/entries/entry-input';
+import { usualKind } from '@/domain/entries/history';
 import type { Entry } from '@/domain/records';
 import { inStageOrder, isSameStage } from '@/domain/welds/stages';
 import { Chip, ChipRow } from '@/ui/chip';
 import { Field } from '@/ui/field';
 import { Stack } from '@/ui/layout';
 import { space } from '@/ui/tokens';
-
-import { FormText } from '@/app-kit/forms/form-fields';
-import { useLabels } from '@/app-kit/labels/labels';
 
 interface Props {
   /** Stages that these welds use, which the user's list may lack. */

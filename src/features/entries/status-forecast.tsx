@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useStatuses } from '@/app-kit/labels/use-statuses';
 import { forecast, type WeldSoFar } from '@/domain/statuses/forecast';
 import { endingWords, forecastWords } from '@/domain/statuses/forecast-words';
 import type { StatusRules } from '@/domain/statuses/weld-status';
@@ -7,7 +8,6 @@ import { layout, Row, Stack } from '@/ui/layout';
 import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 
-import { useStatuses } from '@/app-kit/labels/use-statuses';
 import type { FormEntry } from './use-draft-entry';
 
 interface Props {

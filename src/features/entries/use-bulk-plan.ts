@@ -1,12 +1,12 @@
 import { useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { useReadOnce } from '@/app-kit/queries/use-read';
 import { getWeldsAndRules, type WeldsAndRules } from '@/data/queries/statuses/welds-and-rules';
 import { planBulkEntry, type BulkPlan } from '@/domain/entries/bulk-entry';
 import type { EntryInput } from '@/domain/entries/entry-input';
 import type { Id } from '@/domain/records';
 
-import { useReadOnce } from '@/app-kit/queries/use-read';
 import { useDraftEntry, type FormEntry } from './use-draft-entry';
 
 type Planned = BulkPlan<WeldsAndRules['welds'][number]> &

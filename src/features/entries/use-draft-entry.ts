@@ -1,10 +1,9 @@
 import { useWatch } from 'react-hook-form';
 
+import { useLabels } from '@/app-kit/labels/labels';
 import type { EntryInput } from '@/domain/entries/entry-input';
 import type { Disposition, Entry } from '@/domain/records';
 import type { DraftEntry } from '@/domain/statuses/forecast';
-
-import { useLabels } from '@/app-kit/labels/labels';
 
 const DECIDING = ['dispositionId', 'performedAt', 'method'] as const;
 

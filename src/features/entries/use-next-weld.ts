@@ -1,10 +1,10 @@
 import { useNavigation } from 'expo-router';
 
+import { useReadOnce } from '@/app-kit/queries/use-read';
 import { firstExistingWeld } from '@/data/queries/welds/welds';
 import type { Id } from '@/domain/records';
 import { toast } from '@/ui/toast';
 
-import { useReadOnce } from '@/app-kit/queries/use-read';
 import { announceNextWeld, useWeldsAfter } from './inspection-queue';
 
 /** Enough to step over welds that are deleted or cut out. */

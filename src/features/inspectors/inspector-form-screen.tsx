@@ -2,6 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { FormDate, FormText } from '@/app-kit/forms/form-fields';
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { asFormText, useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useRead } from '@/app-kit/queries/use-read';
+import { useToday } from '@/app-kit/queries/use-today';
 import {
   createInspector,
   removeInspector,
@@ -16,15 +24,7 @@ import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 
-import { FormDate, FormText } from '@/app-kit/forms/form-fields';
-import { FormScreen } from '@/app-kit/forms/form-screen';
-import { asFormText, useCheckedForm } from '@/app-kit/forms/use-checked-form';
-import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { SignatureField } from '../signatures/signature-field';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
-import { useRead } from '@/app-kit/queries/use-read';
-import { useToday } from '@/app-kit/queries/use-today';
 
 const REMOVAL = {
   used: {

@@ -3,6 +3,9 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
+import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
+import { useRead } from '@/app-kit/queries/use-read';
+import { useToday } from '@/app-kit/queries/use-today';
 import { listInspectors } from '@/data/queries/projects/inspectors';
 import { expiryWarning } from '@/domain/inspectors/certificate';
 import { joinParts } from '@/domain/records/wording';
@@ -13,10 +16,6 @@ import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 import { Tag } from '@/ui/tag';
 import { Text } from '@/ui/text';
-
-import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
-import { useRead } from '@/app-kit/queries/use-read';
-import { useToday } from '@/app-kit/queries/use-today';
 
 export function InspectorsScreen(): ReactElement {
   const today = useToday();

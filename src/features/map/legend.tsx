@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useStatuses } from '@/app-kit/labels/use-statuses';
 import type { MapWeld } from '@/domain/map/map-weld';
 import { tallyOf } from '@/domain/statuses/tally';
 import { Row } from '@/ui/layout';
@@ -8,7 +9,6 @@ import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import { useStatuses } from '@/app-kit/labels/use-statuses';
 import { LARGEST_STRIP_TEXT } from './map-strip';
 
 interface Props {

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Drawing } from '@/domain/records';
-import { isFiltering, NO_FILTER, type WeldFilter } from '@/domain/welds/weld-filter';
 import { countOf } from '@/domain/records/wording';
+import { isFiltering, NO_FILTER, type WeldFilter } from '@/domain/welds/weld-filter';
 import { Button } from '@/ui/button';
 import { Glyph } from '@/ui/glyph';
 import { IconButton } from '@/ui/icon-button';
@@ -15,8 +15,8 @@ import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
 
-import { WeldFilterBar } from '../weld-list/weld-filter-bar';
 import { LARGEST_STRIP_TEXT } from './map-strip';
+import { WeldFilterBar } from '../weld-list/weld-filter-bar';
 
 interface Props {
   drawing: Drawing;

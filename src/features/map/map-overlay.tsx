@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Viewport } from '@/ui/zoom/view';
 import { boxAround, centreOf } from '@/lib/plane';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
+import type { Viewport } from '@/ui/zoom/view';
 
 import type { Behaviour } from './modes/mode';
 import { spanning } from './placing';

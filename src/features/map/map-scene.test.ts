@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
-import { composeScene, weldsAt } from './map-scene';
-import { sheetBox, viewportFor, WHOLE_VIEW } from '@/ui/zoom/view';
 import { moved } from '@/domain/pins/pin-arrangement';
 import { centreOf, contains, pointOn } from '@/lib/plane';
+import { sheetBox, viewportFor, WHOLE_VIEW } from '@/ui/zoom/view';
+
+import { composeScene, weldsAt } from './map-scene';
 
 const SEEDED = { seed: 5, numRuns: 200 };
 const STAGE = viewportFor({ width: 390, height: 640 }, { width: 4096, height: 2896 });

@@ -1,9 +1,9 @@
 import { memoizedLayOut, type LayOut } from '@/domain/map/map-layout-cache';
-import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
 import { pinPlace } from '@/domain/pins/pin-arrangement';
 import { layOutPins, type Pin, type Pinnable } from '@/domain/pins/pin-geometry';
 import { gapTo } from '@/domain/pins/pin-shape';
 import { boxAround, centreOf, contains, grown, pointOn, type Box, type Point } from '@/lib/plane';
+import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
 
 /** Drawn beyond the window's edges, so that a pan has something to bring in. */
 export const OVERSCAN = 160;

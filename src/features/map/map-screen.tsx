@@ -4,21 +4,21 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { Activity, useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useRead } from '@/app-kit/queries/use-read';
 import { getDrawing } from '@/data/queries/drawings/drawings';
-import { listMapWelds } from '@/data/queries/welds/map-welds';
 import { getStageInHand } from '@/data/queries/statuses/stage-in-hand';
+import { listMapWelds } from '@/data/queries/welds/map-welds';
 import { drawingReference } from '@/domain/records/wording';
 import { IconButton } from '@/ui/icon-button';
 import { layout } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { useIsWide } from '@/ui/use-is-wide';
 
-import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
-import { useRead } from '@/app-kit/queries/use-read';
-import { useQuickResults, useWeldsWithResults } from '../weld-detail/use-quick-results';
 import { DrawingMap } from './drawing-map';
 import { MapWeldPanel } from './map-weld-panel';
 import { useMapCard } from './use-map-card';
+import { useQuickResults, useWeldsWithResults } from '../weld-detail/use-quick-results';
 
 export function MapScreen(): ReactElement {
   const { drawingId, show, place, queue } = useLocalSearchParams<{

@@ -1,24 +1,25 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { weldsAt, type Scene } from './map-scene';
-import { sheetBox, type Viewport } from '@/ui/zoom/view';
 import type { MapWeld } from '@/domain/map/map-weld';
 import type { PinPart } from '@/domain/pins/pin-arrangement';
-import { boxBetween, contains, fractionAt, pointOn, type Box, type Point } from '@/lib/plane';
 import type { Drawing, Id } from '@/domain/records';
+import { boxBetween, contains, fractionAt, pointOn, type Box, type Point } from '@/lib/plane';
 import { useStableCallback } from '@/ui/use-stable-callback';
+import { GestureArea } from '@/ui/zoom/gesture-area';
+import type { Camera } from '@/ui/zoom/use-camera';
+import { useWheelAndKeys } from '@/ui/zoom/use-wheel-and-keys';
+import { useZoomGestures } from '@/ui/zoom/use-zoom-gestures';
+import { sheetBox, type Viewport } from '@/ui/zoom/view';
+import { weldsAt, type Scene } from './map-scene';
 
 import { DotsLayer } from './pins/dots-layer';
 import { PinsLayer } from './pins/pins-layer';
 import { SelectionBox, useBoxDrag } from './selection-box';
 import { SheetLayer } from './sheet/sheet-layer';
-import type { Camera } from '@/ui/zoom/use-camera';
-import { useZoomGestures } from '@/ui/zoom/use-zoom-gestures';
+
 import { usePinDrag } from './use-pin-drag';
 import { useRedrawAtRest } from './use-redraw-at-rest';
-import { useWheelAndKeys } from '@/ui/zoom/use-wheel-and-keys';
-import { GestureArea } from '@/ui/zoom/gesture-area';
 
 export interface Touch {
   /** The fraction of the sheet, or null outside the sheet. */

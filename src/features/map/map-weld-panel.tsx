@@ -3,13 +3,13 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useRead } from '@/app-kit/queries/use-read';
 import { getWeldDetail } from '@/data/queries/weld-detail';
 import { IconButton } from '@/ui/icon-button';
 import { layout } from '@/ui/layout';
 import { TEXT_SCALE } from '@/ui/text-scale';
 import { color } from '@/ui/tokens';
 
-import { useRead } from '@/app-kit/queries/use-read';
 import { PanelHeading, panelStyles } from '../weld-detail/panel-heading';
 import type { WeldCardProps } from '../weld-detail/weld-card';
 import { WeldDetailBody } from '../weld-detail/weld-detail-body';

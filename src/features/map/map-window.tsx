@@ -2,22 +2,22 @@ import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode 
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { memoizedLayOut } from '@/domain/map/map-layout-cache';
-import { composeScene } from './map-scene';
-import { viewportFor, type MapView, type Viewport } from '@/ui/zoom/view';
 import type { MapWeld } from '@/domain/map/map-weld';
 import { pinPlace } from '@/domain/pins/pin-arrangement';
-import type { Size } from '@/lib/plane';
 import type { Drawing } from '@/domain/records';
+import type { Size } from '@/lib/plane';
 import { BarLayout } from '@/ui/bar-layout';
 import { BarText, FullText } from '@/ui/large-text';
 import { color, space } from '@/ui/tokens';
 import { useIsShort } from '@/ui/use-is-short';
+import type { Camera } from '@/ui/zoom/use-camera';
+import { viewportFor, type MapView, type Viewport } from '@/ui/zoom/view';
 
 import { MapBar } from './map-bar';
 import { Hint, MapOverlay } from './map-overlay';
+import { composeScene } from './map-scene';
 import { MapSurface } from './map-surface';
 import type { Behaviour } from './modes/mode';
-import type { Camera } from '@/ui/zoom/use-camera';
 import { ZOOM_CORNER, ZoomButtons } from './zoom-buttons';
 
 const CROWDED = 'Zoom in to read the weld IDs.';

@@ -9,9 +9,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { boxBetween, type Box, type Point } from '@/lib/plane';
 import { color } from '@/ui/tokens';
+import type { OneFingerDrag } from '@/ui/zoom/use-zoom-gestures';
 
 import { ANCHORED, OWN_LAYER } from './placing';
-import type { OneFingerDrag } from '@/ui/zoom/use-zoom-gestures';
 
 interface BoxDrag {
   /** In the window; null while none is being drawn. */

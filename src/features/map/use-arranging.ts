@@ -1,12 +1,11 @@
 import { useState } from 'react';
 
+import { showFailure } from '@/app-kit/actions/use-action';
+import { useStore } from '@/app-kit/queries/store-context';
 import { arrangePin } from '@/data/commands/welds/welds';
 import type { MapWeld } from '@/domain/map/map-weld';
 import { arrangementOf, pinColumns, type Arrangement } from '@/domain/pins/pin-arrangement';
 import type { Id } from '@/domain/records';
-
-import { useStore } from '@/app-kit/queries/store-context';
-import { showFailure } from '@/app-kit/actions/use-action';
 
 interface Change {
   id: Id;

@@ -6,8 +6,8 @@ import type { Id } from '@/domain/records';
 import { useIsShort } from '@/ui/use-is-short';
 import { useIsWide } from '@/ui/use-is-wide';
 
-import { followInspectionQueue } from '../entries/inspection-queue';
 import type { PanelPlace } from './map-weld-panel';
+import { followInspectionQueue } from '../entries/inspection-queue';
 
 interface MapCard {
   openId: Id | null;

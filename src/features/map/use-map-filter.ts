@@ -1,12 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { useReadKeepingLast } from '@/app-kit/queries/use-read';
 import { listMatchingIds } from '@/data/queries/welds/map-welds';
 import type { MapWeld } from '@/domain/map/map-weld';
 import type { Drawing } from '@/domain/records';
 import { isFiltering, type WeldFilter } from '@/domain/welds/weld-filter';
-
-import { useReadKeepingLast } from '@/app-kit/queries/use-read';
 
 interface MapFiltering {
   filter: WeldFilter;

@@ -2,14 +2,15 @@ import { useEffect, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { REACH, type Dot, type Scene } from './map-scene';
-import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
 import type { MapWeld } from '@/domain/map/map-weld';
 import type { PinPart } from '@/domain/pins/pin-arrangement';
 import { gapTo } from '@/domain/pins/pin-shape';
+import type { Id } from '@/domain/records';
 import { centreOf, distance, fractionAt, pointOn, type Box, type Point } from '@/lib/plane';
 import type { OneFingerDrag } from '@/ui/zoom/use-zoom-gestures';
-import type { Id } from '@/domain/records';
+import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
+
+import { REACH, type Dot, type Scene } from './map-scene';
 
 /**
  * A pin's grab area, independent of zoom, so that it works before the scene catches up with a

@@ -1,17 +1,16 @@
 import { useRef, useState } from 'react';
 
+import { showFailure } from '@/app-kit/actions/use-action';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useRead } from '@/app-kit/queries/use-read';
 import { placeWeld, type Placing } from '@/data/commands/welds/place-weld';
 import { listWeldsToTakeOn } from '@/data/queries/drawings/to-place';
 import type { MapWeld } from '@/domain/map/map-weld';
 import { pinColumns } from '@/domain/pins/pin-arrangement';
 import { advanced, queueOf, skipped, movedTo, type PlaceQueue } from '@/domain/pins/place-queue';
-import type { Point } from '@/lib/plane';
 import type { Id } from '@/domain/records';
 import { isCutOut } from '@/domain/statuses/fixed-statuses';
-
-import { useStore } from '@/app-kit/queries/store-context';
-import { showFailure } from '@/app-kit/actions/use-action';
-import { useRead } from '@/app-kit/queries/use-read';
+import type { Point } from '@/lib/plane';
 
 type Queued = MapWeld & { drawingId: Id | null };
 type Queue = PlaceQueue<Queued>;

@@ -1,8 +1,8 @@
 import type { ViewStyle } from 'react-native';
 import { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
 import type { Box, Size } from '@/lib/plane';
+import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
 
 /** Keeps a view that is laid out at `size`, in the window's corner, over those fractions of the sheet. */
 export function usePlacement(

@@ -2,11 +2,11 @@ import { useEffect, useRef } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { OVERSCAN } from './map-scene';
+import { useStableCallback } from '@/ui/use-stable-callback';
+import type { Camera } from '@/ui/zoom/use-camera';
 import type { MapView, Viewport } from '@/ui/zoom/view';
 
-import type { Camera } from '@/ui/zoom/use-camera';
-import { useStableCallback } from '@/ui/use-stable-callback';
+import { OVERSCAN } from './map-scene';
 
 const REST_MS = 120;
 const STALE_ZOOM = 2.5;

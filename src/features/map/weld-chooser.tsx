@@ -1,18 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useStatuses } from '@/app-kit/labels/use-statuses';
 import type { MapWeld } from '@/domain/map/map-weld';
-import { StatusDot } from '@/ui/status-dot';
+import { countOf, joinParts, weldName } from '@/domain/records/wording';
 import { awaitingWords } from '@/domain/statuses/status-words';
 import { weldIdKey } from '@/domain/welds/weld-ids';
-import { countOf, joinParts, weldName } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
 import { BottomModal } from '@/ui/modal';
+import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
-
-import { useStatuses } from '@/app-kit/labels/use-statuses';
 
 const MOST_ROWS = 12;
 

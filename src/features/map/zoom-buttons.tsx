@@ -4,11 +4,10 @@ import Scan from 'lucide-react-native/icons/scan';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Viewport } from '@/ui/zoom/view';
 import { IconButton } from '@/ui/icon-button';
 import { color, size, space } from '@/ui/tokens';
-
 import type { Camera } from '@/ui/zoom/use-camera';
+import type { Viewport } from '@/ui/zoom/view';
 
 const STEP = 2;
 

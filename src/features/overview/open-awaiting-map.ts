@@ -4,8 +4,8 @@ import { listDrawings } from '@/data/queries/drawings/drawings';
 import { tallyByDrawing } from '@/data/queries/overview/overview';
 import type { Store } from '@/data/store';
 import type { Id } from '@/domain/records';
-import { totalOf } from '@/domain/statuses/tally';
 import { countOf, joinParts, shortDrawingName } from '@/domain/records/wording';
+import { totalOf } from '@/domain/statuses/tally';
 import { ask } from '@/ui/ask';
 import { toast } from '@/ui/toast';
 

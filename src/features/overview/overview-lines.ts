@@ -1,10 +1,10 @@
 import type { RegisteredDrawing } from '@/data/queries/drawings/drawings';
 import type { WorkLeft } from '@/data/queries/overview/overview';
-import type { CalendarDate } from '@/lib/dates';
 import type { Drawing, Id, StatusLabel } from '@/domain/records';
+import { shortDrawingName } from '@/domain/records/wording';
 import { totalOf, type Tally } from '@/domain/statuses/tally';
 import type { WeldFilter } from '@/domain/welds/weld-filter';
-import { shortDrawingName } from '@/domain/records/wording';
+import type { CalendarDate } from '@/lib/dates';
 
 /** A count, and the filter that lists its welds. */
 export interface CountLine {

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { StatusTally } from '@/app-kit/labels/status-tally';
 import type { WorkLeft } from '@/data/queries/overview/overview';
 import type { Id } from '@/domain/records';
-import { totalOf } from '@/domain/statuses/tally';
 import { countOf, joinParts } from '@/domain/records/wording';
+import { totalOf } from '@/domain/statuses/tally';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
-
-import { StatusTally } from '@/app-kit/labels/status-tally';
 
 /** The project at a glance, at the head of its first tab. */
 export function OverviewLink({

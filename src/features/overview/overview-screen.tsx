@@ -3,6 +3,12 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { StatusTally } from '@/app-kit/labels/status-tally';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useRead } from '@/app-kit/queries/use-read';
+import { useToday } from '@/app-kit/queries/use-today';
 import { listDrawings } from '@/data/queries/drawings/drawings';
 import { getWorkLeft, tallyByDrawing, tallyByWelder } from '@/data/queries/overview/overview';
 import type { Id } from '@/domain/records';
@@ -17,16 +23,10 @@ import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import { openQueue } from '../drawings/open-queue';
-import { StatusTally } from '@/app-kit/labels/status-tally';
-import { useStatuses } from '@/app-kit/labels/use-statuses';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
-import { useRead } from '@/app-kit/queries/use-read';
-import { useToday } from '@/app-kit/queries/use-today';
-import { openWeldList } from '../weld-list/weld-list-screen';
 import { openAwaitingMap } from './open-awaiting-map';
 import { overviewLines } from './overview-lines';
+import { openQueue } from '../drawings/open-queue';
+import { openWeldList } from '../weld-list/weld-list-screen';
 
 export function OverviewScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: Id }>();

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { useRead } from '@/app-kit/queries/use-read';
 import { isPro } from '@/data/queries/subscription/free-limits';
 import { STORE_UNAVAILABLE, type Plan } from '@/domain/subscription/entitlement';
 import { FREE_LIMIT_MESSAGES } from '@/domain/subscription/free-limits';
@@ -13,7 +14,6 @@ import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 import { Text } from '@/ui/text';
 
-import { useRead } from '@/app-kit/queries/use-read';
 import { PaywallTerms } from './paywall-terms';
 import { chargeOf, PlanChoices } from './plan-choices';
 import { TierTable } from './tier-table';

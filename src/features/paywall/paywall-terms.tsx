@@ -2,12 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
+import { useAction } from '@/app-kit/actions/use-action';
 import type { Terms } from '@/platform/billing/types';
 import { Button } from '@/ui/button';
 import { layout, Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
-
-import { useAction } from '@/app-kit/actions/use-action';
 
 export function PaywallTerms({ terms: { renewal, url } }: { terms: Terms }): ReactElement {
   const open = useAction((address: string) => Linking.openURL(address));

@@ -1,12 +1,12 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import { resolvePaywall } from '@/app-kit/actions/open-paywall';
+import { useAction } from '@/app-kit/actions/use-action';
 import type { Plan } from '@/domain/subscription/entitlement';
 import { goBack } from '@/ui/header';
 import { toast } from '@/ui/toast';
 
-import { useAction } from '@/app-kit/actions/use-action';
-import { resolvePaywall } from '@/app-kit/actions/open-paywall';
 import { OUTCOME_WORDS } from './outcome-words';
 import { useEntitlements } from './use-entitlements';
 

@@ -1,14 +1,13 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { openPaywall } from '@/app-kit/actions/open-paywall';
+import { useStore } from '@/app-kit/queries/store-context';
 import { entitlementRow } from '@/data/commands/entitlement';
 import type { Store } from '@/data/store';
 import { openBilling } from '@/platform/billing';
 import { entitlementService } from '@/platform/billing/entitlement-service';
 import type { EntitlementService } from '@/platform/billing/types';
-
-import { useStore } from '@/app-kit/queries/store-context';
-import { openPaywall } from '@/app-kit/actions/open-paywall';
 
 // Outside React, so that billing gets one listener even if the layout remounts after an error.
 const services = new WeakMap<Store, EntitlementService>();

@@ -1,13 +1,12 @@
 import { useEffect, useState } from 'react';
 
-import { describeFailure } from '@/lib/failures';
+import { storedSource } from '@/app-kit/files/stored-source';
+import { useStore } from '@/app-kit/queries/store-context';
 import type { StoredPath } from '@/domain/records';
+import { describeFailure } from '@/lib/failures';
 import type { FileStore } from '@/platform/files/types';
 import { openPdf } from '@/platform/pdf-pages';
 import type { OpenPdf, Size } from '@/platform/pdf-pages/types';
-
-import { useStore } from '@/app-kit/queries/store-context';
-import { storedSource } from '@/app-kit/files/stored-source';
 
 type Opened = { pdf: OpenPdf; pages: Size[] } | { failure: string };
 

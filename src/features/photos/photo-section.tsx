@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { FormText } from '@/app-kit/forms/form-fields';
 import type { StoredPath } from '@/domain/records';
 import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
@@ -14,7 +15,6 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
 
-import { FormText } from '@/app-kit/forms/form-fields';
 import { PhotoThumbnail, thumbnailFrame } from './photo-thumbnail';
 import { PhotoViewer } from './photo-viewer';
 import type { PhotoIntake, WithPhotos } from './use-photo-intake';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { StoredImage } from '@/app-kit/files/stored-image';
 import type { Photo } from '@/domain/records';
 import { Tappable } from '@/ui/tappable';
 import { color } from '@/ui/tokens';
 
-import { StoredImage } from '@/app-kit/files/stored-image';
 import { MarkupLayer } from './markup-layer';
 
 /** A saved photo, or one that is still in a form. */

@@ -5,21 +5,21 @@ import { useState, type ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { formatInstant } from '@/lib/dates';
-import { viewportFor } from '@/ui/zoom/view';
 import type { Mark } from '@/domain/records/photo-marks';
+import { formatInstant } from '@/lib/dates';
 import type { Size } from '@/lib/plane';
 import { BarLayout, barStyles } from '@/ui/bar-layout';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Stack } from '@/ui/layout';
-import { Screen } from '@/ui/screen';
 import { ANY_ORIENTATION } from '@/ui/modal';
+import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
 import { useIsShort } from '@/ui/use-is-short';
-
 import { useCamera } from '@/ui/zoom/use-camera';
+import { viewportFor } from '@/ui/zoom/view';
+
 import { MarkupTools, TOOLS } from './markup-tools';
 import type { ShownPhoto } from './photo-thumbnail';
 import { useMarking } from './use-marking';

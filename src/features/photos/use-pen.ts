@@ -2,13 +2,12 @@ import { useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
 import { drawnTo, isDeliberate } from '@/domain/photos/markup';
 import type { Mark } from '@/domain/records/photo-marks';
 import { fractionAt, type Point } from '@/lib/plane';
 import { useStableCallback } from '@/ui/use-stable-callback';
-
 import type { OneFingerDrag } from '@/ui/zoom/use-zoom-gestures';
+import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
 
 export interface Pen extends Pick<Mark, 'tool' | 'color'> {
   onDraw: (mark: Mark) => void;

@@ -2,18 +2,18 @@ import { Mutex } from 'async-mutex';
 import { useEffect, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { useStagedFiles } from '@/app-kit/files/use-staged-files';
+import { useStore } from '@/app-kit/queries/store-context';
+import type { PhotoInput } from '@/domain/entries/entry-input';
+import { stagePhoto } from '@/jobs/pictures/stage-photo';
 import type { Instant } from '@/lib/dates';
 import { describeFailure, Refusal } from '@/lib/failures';
-import type { PhotoInput } from '@/domain/entries/entry-input';
 import type { PickedFile } from '@/platform/files/types';
 import { pictures } from '@/platform/pictures';
 import type { PictureSource } from '@/platform/pictures/types';
 
 import { pickPictures } from '../pictures/pick-pictures';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
-import { useStagedFiles } from '@/app-kit/files/use-staged-files';
-import { stagePhoto } from '@/jobs/pictures/stage-photo';
 
 export interface WithPhotos {
   photos: PhotoInput[];

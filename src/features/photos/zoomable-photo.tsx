@@ -2,14 +2,14 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
+import { StoredImage } from '@/app-kit/files/stored-image';
 import { KeyPen } from '@/ui/key-pen';
 import { color } from '@/ui/tokens';
-
-import { useZoomGestures } from '@/ui/zoom/use-zoom-gestures';
-import { useWheelAndKeys } from '@/ui/zoom/use-wheel-and-keys';
-import { StoredImage } from '@/app-kit/files/stored-image';
 import { GestureArea } from '@/ui/zoom/gesture-area';
+import { useWheelAndKeys } from '@/ui/zoom/use-wheel-and-keys';
+import { useZoomGestures } from '@/ui/zoom/use-zoom-gestures';
+import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
+
 import { MarkupLayer } from './markup-layer';
 import type { ShownPhoto } from './photo-thumbnail';
 import { usePen, type Pen } from './use-pen';

@@ -1,12 +1,11 @@
 import Settings from 'lucide-react-native/icons/settings';
 
+import { flushDrafts } from '@/app-kit/drafts/use-draft-writer';
 import type { PickedFile } from '@/platform/files/types';
 import { pictures } from '@/platform/pictures';
 import { AccessDenied, type PictureSource } from '@/platform/pictures/types';
 import { ask } from '@/ui/ask';
 import { runLongJob } from '@/ui/long-job';
-
-import { flushDrafts } from '@/app-kit/drafts/use-draft-writer';
 
 const ALLOW_ON_PHONE = 'Allow Camera for this app in the system settings, then try again.';
 const ALLOW_IN_BROWSER =

@@ -2,6 +2,8 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
+import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
+import { FormText } from '@/app-kit/forms/form-fields';
 import { BLANK_INSPECTOR } from '@/domain/inspectors/inspector-input';
 import type { ProjectInput } from '@/domain/projects/project-input';
 import type { Inspector } from '@/domain/records';
@@ -10,9 +12,6 @@ import { Button } from '@/ui/button';
 import { Choices } from '@/ui/choices';
 import { Field } from '@/ui/field';
 import { Stack } from '@/ui/layout';
-
-import { FormText } from '@/app-kit/forms/form-fields';
-import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
 
 /** Picks the project's inspector, or makes a new profile without leaving the form. */
 export function InspectorPicker({ inspectors }: { inspectors: Inspector[] }): ReactElement {

@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { StatusTally } from '@/app-kit/labels/status-tally';
 import type { ProjectSummary } from '@/data/queries/projects/projects';
-import { dayOf, formatDate } from '@/lib/dates';
-import { totalOf } from '@/domain/statuses/tally';
 import { countOf, joinParts } from '@/domain/records/wording';
+import { totalOf } from '@/domain/statuses/tally';
+import { dayOf, formatDate } from '@/lib/dates';
 import { layout, Row, Stack } from '@/ui/layout';
 import { Tag } from '@/ui/tag';
 import { Tappable } from '@/ui/tappable';
@@ -13,7 +14,6 @@ import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
 
 import { BackupReminder } from '../backup/backup-controls';
-import { StatusTally } from '@/app-kit/labels/status-tally';
 
 export function ProjectCard({ project }: { project: ProjectSummary }): ReactElement {
   const welds = countOf(totalOf(project.tally), 'weld');

@@ -1,18 +1,18 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { createProject, updateProject } from '@/data/commands/projects/projects';
-import { listInspectors } from '@/data/queries/projects/inspectors';
-import { getProject } from '@/data/queries/projects/projects';
-import { projectInput } from '@/domain/projects/project-input';
-import type { Inspector, Project } from '@/domain/records';
-
 import { FormChoices, FormDate, FormText } from '@/app-kit/forms/form-fields';
 import { FormScreen } from '@/app-kit/forms/form-screen';
 import { asFormText, useCheckedForm } from '@/app-kit/forms/use-checked-form';
 import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useStore } from '@/app-kit/queries/store-context';
 import { useRead } from '@/app-kit/queries/use-read';
+import { createProject, updateProject } from '@/data/commands/projects/projects';
+import { listInspectors } from '@/data/queries/projects/inspectors';
+import { getProject } from '@/data/queries/projects/projects';
+import { projectInput } from '@/domain/projects/project-input';
+import type { Inspector, Project } from '@/domain/records';
+
 import { confirmDeleteProject } from './confirm-delete-project';
 import { InspectorPicker } from './inspector-picker';
 

@@ -7,28 +7,28 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useRead } from '@/app-kit/queries/use-read';
+import { useUndoOffer } from '@/app-kit/undo/undo-offer';
 import { getProject } from '@/data/queries/projects/projects';
 import type { Project } from '@/domain/records';
-import { NO_FILTER } from '@/domain/welds/weld-filter';
 import { joinParts } from '@/domain/records/wording';
+import { NO_FILTER } from '@/domain/welds/weld-filter';
 import { ask } from '@/ui/ask';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
 import { Tabs } from '@/ui/tabs';
 
+import { confirmDeleteProject } from './confirm-delete-project';
 import { BackUpButton } from '../backup/backup-controls';
 import { DrawingsTab } from '../register/drawings-tab';
 import { ReportTab } from '../reports/report-tab';
 import { UpgradeQuestion } from '../required-stages/upgrade-question';
-import { useUndoOffer } from '@/app-kit/undo/undo-offer';
-import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
-import { useRead } from '@/app-kit/queries/use-read';
+import { WeldsTab } from '../weld-list/welds-tab';
 import { startLogImport } from '../weld-log/start-log-import';
 import { useLogExport } from '../weld-log/use-log-export';
-import { WeldsTab } from '../weld-list/welds-tab';
-import { confirmDeleteProject } from './confirm-delete-project';
 
 const TABS = { drawings: 'Drawings', welds: 'Welds', report: 'Report' };
 

@@ -4,19 +4,19 @@ import Settings from 'lucide-react-native/icons/settings';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
+import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
+import { useRead } from '@/app-kit/queries/use-read';
 import { listProjects } from '@/data/queries/projects/projects';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 
-import { RestoreButton } from '../backup/restore-button';
-import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
-import { OpenSampleButton } from '../sample/open-sample-button';
-import { UnprotectedNotice } from '../storage/unprotected-notice';
-import { useRead } from '@/app-kit/queries/use-read';
 import { ProjectCard } from './project-card';
 import { Welcome } from './welcome';
+import { RestoreButton } from '../backup/restore-button';
+import { OpenSampleButton } from '../sample/open-sample-button';
+import { UnprotectedNotice } from '../storage/unprotected-notice';
 
 export function ProjectsScreen(): ReactElement {
   const projects = useRead(listProjects);

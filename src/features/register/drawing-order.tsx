@@ -3,6 +3,8 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { showFailure } from '@/app-kit/actions/use-action';
+import { useStore } from '@/app-kit/queries/store-context';
 import { moveDrawing } from '@/data/commands/drawings/drawings';
 import type { Step } from '@/domain/labels/labels';
 import type { Drawing, Id } from '@/domain/records';
@@ -15,9 +17,6 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { CheckBox } from '@/ui/toggle';
 import { color, space } from '@/ui/tokens';
-
-import { useStore } from '@/app-kit/queries/store-context';
-import { showFailure } from '@/app-kit/actions/use-action';
 
 interface Props {
   drawings: readonly Drawing[];

@@ -7,21 +7,21 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { StatusCounts } from '@/app-kit/labels/status-tally';
+import { useStore } from '@/app-kit/queries/store-context';
 import type { RegisteredDrawing } from '@/data/queries/drawings/drawings';
+import { countOf, drawingReference, joinParts } from '@/domain/records/wording';
 import { earlierRevisions, type PastRevision } from '@/domain/revisions/revisions';
 import type { Tally } from '@/domain/statuses/tally';
-import { countOf, drawingReference, joinParts } from '@/domain/records/wording';
 import { ask } from '@/ui/ask';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
-import { openQueue } from '../drawings/open-queue';
-import { StatusCounts } from '@/app-kit/labels/status-tally';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
 import { confirmDeleteDrawing } from '../drawings/confirm-delete-drawing';
+import { openQueue } from '../drawings/open-queue';
 import { SheetThumbnail } from '../drawings/sheet-thumbnail';
 
 interface Props {

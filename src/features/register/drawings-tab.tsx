@@ -3,6 +3,8 @@ import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
+import { useReadKeepingLast } from '@/app-kit/queries/use-read';
+import { useToday } from '@/app-kit/queries/use-today';
 import { getRegister } from '@/data/queries/overview/register';
 import type { Id } from '@/domain/records';
 import { ActionBar } from '@/ui/action-bar';
@@ -11,13 +13,11 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { layout } from '@/ui/layout';
 
-import { BackupLine } from '../backup/backup-controls';
-import { OverviewLink } from '../overview/overview-link';
-import { useReadKeepingLast } from '@/app-kit/queries/use-read';
-import { useToday } from '@/app-kit/queries/use-today';
 import { DrawingOrder } from './drawing-order';
 import { DrawingRow } from './drawing-row';
+import { BackupLine } from '../backup/backup-controls';
 import { ImportAction } from '../drawings/import-action';
+import { OverviewLink } from '../overview/overview-link';
 
 /** By default a list renders twenty-one screens of rows, each with a picture to load. */
 const A_FEW_SCREENS = { initialNumToRender: 5, maxToRenderPerBatch: 3, windowSize: 3 };

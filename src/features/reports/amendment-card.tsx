@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { joinParts } from '@/domain/records/wording';
 import { amendmentTitle, NO_VALUE, printedIn, type Amendment } from '@/domain/reports/amendment';
 import { formatInstant } from '@/lib/dates';
-import { joinParts } from '@/domain/records/wording';
 import { Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { TitleBlock } from '@/ui/title-block';

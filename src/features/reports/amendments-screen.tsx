@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useRead } from '@/app-kit/queries/use-read';
 import { listAmendments } from '@/data/queries/reports/amendments';
 import type { Id } from '@/domain/records';
 import { layout } from '@/ui/layout';
@@ -10,7 +11,6 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import { useRead } from '@/app-kit/queries/use-read';
 import { AmendmentCard } from './amendment-card';
 
 /** All of a project's amendments, those of deleted welds included. */

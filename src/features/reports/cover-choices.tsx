@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 
-import { EXAMINATION_KEYS, EXAMINATION_NAMES } from '@/domain/records/examination';
 import type { Project } from '@/domain/records';
-import { nextReportNumber, reportNumberFault } from '@/domain/reports/report-number';
+import { EXAMINATION_KEYS, EXAMINATION_NAMES } from '@/domain/records/examination';
 import { countOf, joinParts } from '@/domain/records/wording';
+import { nextReportNumber, reportNumberFault } from '@/domain/reports/report-number';
 import { Button } from '@/ui/button';
 import { Fold } from '@/ui/fold';
 import { TextField } from '@/ui/text-field';

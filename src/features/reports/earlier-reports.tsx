@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useRead } from '@/app-kit/queries/use-read';
 import { countAmendments } from '@/data/queries/reports/amendments';
 import { countIssuedReports, type Report } from '@/data/queries/reports/reports';
 import type { Id } from '@/domain/records';
@@ -10,7 +11,6 @@ import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { color, space } from '@/ui/tokens';
 
-import { useRead } from '@/app-kit/queries/use-read';
 import { reportContent, reportName, reportState } from './report-words';
 
 interface Props {

@@ -1,18 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { saveExamination } from '@/data/commands/projects/projects';
-import { getProject } from '@/data/queries/projects/projects';
-import { EXAMINATION_KEYS, EXAMINATION_NAMES } from '@/domain/records/examination';
-import { examinationInput } from '@/domain/projects/examination-input';
-import type { Id, Project } from '@/domain/records';
-import { Text } from '@/ui/text';
-
 import { FormText } from '@/app-kit/forms/form-fields';
 import { FormScreen } from '@/app-kit/forms/form-screen';
 import { asFormText, useCheckedForm } from '@/app-kit/forms/use-checked-form';
 import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useRead } from '@/app-kit/queries/use-read';
+import { saveExamination } from '@/data/commands/projects/projects';
+import { getProject } from '@/data/queries/projects/projects';
+import { examinationInput } from '@/domain/projects/examination-input';
+import type { Id, Project } from '@/domain/records';
+import { EXAMINATION_KEYS, EXAMINATION_NAMES } from '@/domain/records/examination';
+import { Text } from '@/ui/text';
 
 export function ExaminationScreen(): ReactElement {
   const project = useRead(getProject, useLocalSearchParams<{ projectId: Id }>().projectId);

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { useRead } from '@/app-kit/queries/use-read';
 import { tallyByWelder } from '@/data/queries/overview/overview';
 import type { Id, StatusLabel } from '@/domain/records';
 import { joinParts } from '@/domain/records/wording';
 import { Fold } from '@/ui/fold';
 
-import { useRead } from '@/app-kit/queries/use-read';
 import { ChipChoices } from './chip-choices';
 import { StatusChips } from './status-chips';
 import type { Choosing } from './use-report-choices';

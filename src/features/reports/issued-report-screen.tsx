@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useRead } from '@/app-kit/queries/use-read';
 import { getIssuedReport } from '@/data/queries/reports/reports';
 import type { Id } from '@/domain/records';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 
-import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
-import { useRead } from '@/app-kit/queries/use-read';
 import { ReportPreview } from './report-preview';
 import { reportName, reportState } from './report-words';
 

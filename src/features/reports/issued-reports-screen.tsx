@@ -3,6 +3,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useRead } from '@/app-kit/queries/use-read';
 import { removeReportFile } from '@/data/commands/reports/issue-report';
 import { listIssuedReports, type Report } from '@/data/queries/reports/reports';
 import type { Id } from '@/domain/records';
@@ -15,9 +18,6 @@ import { LongList } from '@/ui/long-list';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
-import { useRead } from '@/app-kit/queries/use-read';
 import { reportSizeText, reportName, reportState } from './report-words';
 
 export function IssuedReportsScreen(): ReactElement {

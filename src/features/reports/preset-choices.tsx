@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { isWholeDate } from '@/lib/dates';
 import type { StatusLabel } from '@/domain/records';
 import { choicesFault, PRESET_NAMES, type Preset } from '@/domain/reports/report';
+import { isWholeDate } from '@/lib/dates';
 import { DateField } from '@/ui/date-field';
 import { Toggle } from '@/ui/toggle';
 

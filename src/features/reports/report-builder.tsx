@@ -1,12 +1,14 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 
+import { useStatuses } from '@/app-kit/labels/use-statuses';
+import { useRead } from '@/app-kit/queries/use-read';
 import { listDrawings } from '@/data/queries/drawings/drawings';
 import { listIssuedNumbers, type Report } from '@/data/queries/reports/reports';
 import { expiryWarning } from '@/domain/inspectors/certificate';
-import type { CalendarDate } from '@/lib/dates';
 import type { Inspector, Project } from '@/domain/records';
 import { countOf, fileSize, joinParts } from '@/domain/records/wording';
+import type { CalendarDate } from '@/lib/dates';
 import { Button } from '@/ui/button';
 import { Deferred } from '@/ui/deferred';
 import { Section } from '@/ui/layout';
@@ -14,8 +16,6 @@ import { Notice } from '@/ui/notice';
 import { ScrollBody } from '@/ui/scroll-body';
 import { Text } from '@/ui/text';
 
-import { useStatuses } from '@/app-kit/labels/use-statuses';
-import { useRead } from '@/app-kit/queries/use-read';
 import { ContentChoices } from './content-choices';
 import { CoverChoices } from './cover-choices';
 import { DrawingChoices } from './drawing-choices';

@@ -3,6 +3,9 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { outgoingFile } from '@/app-kit/files/outgoing-file';
+import { useStore } from '@/app-kit/queries/store-context';
 import { issueReport } from '@/data/commands/reports/issue-report';
 import type { Report } from '@/data/queries/reports/reports';
 import type { StoredPath } from '@/domain/records';
@@ -17,11 +20,8 @@ import { Text } from '@/ui/text';
 import { size, space } from '@/ui/tokens';
 import { useIsShort } from '@/ui/use-is-short';
 
-import { PdfPreview } from '../pdf-preview/pdf-preview';
-import { outgoingFile } from '@/app-kit/files/outgoing-file';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
 import { reportSizeText, reportContent, reportName, reportState } from './report-words';
+import { PdfPreview } from '../pdf-preview/pdf-preview';
 
 interface Props {
   report: Report;

@@ -2,14 +2,14 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
 
+import { useStatuses } from '@/app-kit/labels/use-statuses';
+import { useRead } from '@/app-kit/queries/use-read';
+import { useToday } from '@/app-kit/queries/use-today';
 import { getProjectInspector } from '@/data/queries/projects/inspectors';
 import { getLastReport, type Report } from '@/data/queries/reports/reports';
 import type { Id, Project } from '@/domain/records';
 import { Button } from '@/ui/button';
 
-import { useStatuses } from '@/app-kit/labels/use-statuses';
-import { useRead } from '@/app-kit/queries/use-read';
-import { useToday } from '@/app-kit/queries/use-today';
 import { BackToBuilder } from './back-to-builder';
 import { GenerationProgress } from './generation-progress';
 import { ReportBuilder } from './report-builder';

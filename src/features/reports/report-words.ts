@@ -1,6 +1,6 @@
 import type { Report } from '@/data/queries/reports/reports';
-import { formatInstant } from '@/lib/dates';
 import { countOf, fileSize, joinParts } from '@/domain/records/wording';
+import { formatInstant } from '@/lib/dates';
 
 export const reportName = ({ number }: Report): string => `Report ${number}`;
 

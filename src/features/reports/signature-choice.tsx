@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { useStore } from '@/app-kit/queries/store-context';
 import { keepSignature } from '@/data/commands/projects/inspectors';
 import type { Inspector } from '@/domain/records';
 import { Button } from '@/ui/button';
 import { Choices, type Choice } from '@/ui/choices';
 
-import { SignatureView } from '../signatures/signature-view';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
 import type { Choosing, Signing } from './use-report-choices';
+import { SignatureView } from '../signatures/signature-view';
 
 interface Props {
   inspector: Inspector;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { EMAIL_BYTES } from '@/domain/reports/report-size';
 import { fileSize } from '@/domain/records/wording';
+import { EMAIL_BYTES } from '@/domain/reports/report-size';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 

@@ -1,14 +1,13 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useStore } from '@/app-kit/queries/store-context';
+import { useRead } from '@/app-kit/queries/use-read';
 import { getReportExtent } from '@/data/queries/reports/report-extent';
-import type { CalendarDate } from '@/lib/dates';
 import type { Id, StoredPath } from '@/domain/records';
 import { FULL_REPORT, type ReportChoices } from '@/domain/reports/report';
 import { estimateBytes } from '@/domain/reports/report-size';
-
-import { useStore } from '@/app-kit/queries/store-context';
-import { useRead } from '@/app-kit/queries/use-read';
+import type { CalendarDate } from '@/lib/dates';
 
 export interface Estimate {
   /** False while the estimate is being recomputed for changed choices. */

@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { describeFailure } from '@/lib/failures';
+import { useStore } from '@/app-kit/queries/store-context';
 import type { Id } from '@/domain/records';
 import type { ReportChoices } from '@/domain/reports/report';
-
-import { useStore } from '@/app-kit/queries/store-context';
 import { makeReport } from '@/jobs/reports/make-report';
+import { describeFailure } from '@/lib/failures';
+
 import { confirmUnprintable } from './confirm-unprintable';
 import { loadReportFont } from './report-fonts';
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import type { CalendarDate } from '@/lib/dates';
+import { useAction } from '@/app-kit/actions/use-action';
+import { useStagedFiles } from '@/app-kit/files/use-staged-files';
 import type { Inspector, StatusLabel } from '@/domain/records';
 import {
   FULL_REPORT,
@@ -9,10 +10,9 @@ import {
   type ReportChoices,
   type ReportFormat,
 } from '@/domain/reports/report';
+import type { CalendarDate } from '@/lib/dates';
 
 import { captureSignature } from '../signatures/capture-signature';
-import { useAction } from '@/app-kit/actions/use-action';
-import { useStagedFiles } from '@/app-kit/files/use-staged-files';
 
 export type Signing = 'saved' | 'here' | 'none';
 

@@ -3,28 +3,28 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { confirmStatusChanges } from '@/app-kit/labels/confirm-status-changes';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useRead } from '@/app-kit/queries/use-read';
 import { saveProjectStages } from '@/data/commands/statuses/required-stages';
 import { getProject } from '@/data/queries/projects/projects';
 import { previewProjectStages } from '@/data/queries/statuses/status-previews';
 import type { Store } from '@/data/store';
-import { SaveCancelled } from '@/lib/failures';
+import type { Id, Project } from '@/domain/records';
 import {
   projectStagesInput,
   RULE_FIELDS,
   type ProjectStagesInput,
 } from '@/domain/welds/required-stages-input';
-import type { Id, Project } from '@/domain/records';
 import { WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
+import { SaveCancelled } from '@/lib/failures';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
 
-import { FormScreen } from '@/app-kit/forms/form-screen';
-import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
-import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
-import { confirmStatusChanges } from '@/app-kit/labels/confirm-status-changes';
-import { useAction } from '@/app-kit/actions/use-action';
-import { useRead } from '@/app-kit/queries/use-read';
 import { StageChips } from './stage-chips';
 import { StageRuleFields } from './stage-rule-fields';
 

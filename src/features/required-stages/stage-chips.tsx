@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
+import { useLabels } from '@/app-kit/labels/labels';
+import { useReadOnce } from '@/app-kit/queries/use-read';
 import { listStagesToRequire } from '@/data/queries/welds/values-in-use';
 import type { Id } from '@/domain/records';
 import { includesStage, inStageOrder, isSameStage } from '@/domain/welds/stages';
 import { Chip } from '@/ui/chip';
 import { Field, type FieldProps } from '@/ui/field';
 import { layout, Row } from '@/ui/layout';
-
-import { useLabels } from '@/app-kit/labels/labels';
-import { useReadOnce } from '@/app-kit/queries/use-read';
 
 interface Props extends Omit<FieldProps, 'error'> {
   name: string;

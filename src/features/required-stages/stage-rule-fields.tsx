@@ -2,20 +2,20 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { SuggestedText } from '@/app-kit/forms/suggested-text';
+import { useLabels } from '@/app-kit/labels/labels';
+import { useReadOnce } from '@/app-kit/queries/use-read';
 import { listValuesInUse } from '@/data/queries/welds/values-in-use';
-import type { ProjectStagesInput } from '@/domain/welds/required-stages-input';
 import { isPickList } from '@/domain/labels/pick-lists';
 import type { Id, StageRule } from '@/domain/records';
+import { countOf, joinParts } from '@/domain/records/wording';
+import type { ProjectStagesInput } from '@/domain/welds/required-stages-input';
 import { WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
 import { weldIdKey } from '@/domain/welds/weld-ids';
-import { countOf, joinParts } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
 import { Fold } from '@/ui/fold';
 import { Row } from '@/ui/layout';
 
-import { SuggestedText } from '@/app-kit/forms/suggested-text';
-import { useLabels } from '@/app-kit/labels/labels';
-import { useReadOnce } from '@/app-kit/queries/use-read';
 import { StageChips } from './stage-chips';
 
 /** A job can have a thousand spools, and the rest are quicker typed than scrolled to. */

@@ -1,22 +1,21 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { StatusChangeList } from '@/app-kit/labels/status-change-list';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useReadOnce } from '@/app-kit/queries/use-read';
 import { saveProjectStages } from '@/data/commands/statuses/required-stages';
-import { countAwaiting } from '@/data/queries/welds/filtered-welds';
 import { previewProjectStages } from '@/data/queries/statuses/status-previews';
+import { countAwaiting } from '@/data/queries/welds/filtered-welds';
 import type { Project } from '@/domain/records';
+import { countOf } from '@/domain/records/wording';
 import type { ProjectStages } from '@/domain/welds/required-stages';
 import { DEFAULT_STAGE, isSameStage } from '@/domain/welds/stages';
 import { NO_FILTER } from '@/domain/welds/weld-filter';
-import { countOf } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
 import { BottomModal } from '@/ui/modal';
 import { Text } from '@/ui/text';
-
-import { StatusChangeList } from '@/app-kit/labels/status-change-list';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
-import { useReadOnce } from '@/app-kit/queries/use-read';
 
 const isVisual = (stage: string): boolean => isSameStage(stage, DEFAULT_STAGE);
 

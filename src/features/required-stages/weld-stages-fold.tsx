@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
+import { useLabels } from '@/app-kit/labels/labels';
+import { useRead } from '@/app-kit/queries/use-read';
 import { getProject } from '@/data/queries/projects/projects';
-import type { WeldsFormInput } from '@/domain/welds/weld-edit-input';
-import { weldFactsInput } from '@/domain/welds/weld-facts-input';
 import type { Id } from '@/domain/records';
 import { requiredStagesOf } from '@/domain/welds/required-stages';
 import { inStageOrder } from '@/domain/welds/stages';
+import type { WeldsFormInput } from '@/domain/welds/weld-edit-input';
 import { NO_FACTS } from '@/domain/welds/weld-facts';
+import { weldFactsInput } from '@/domain/welds/weld-facts-input';
 import { Fold } from '@/ui/fold';
 
-import { useLabels } from '@/app-kit/labels/labels';
-import { useRead } from '@/app-kit/queries/use-read';
 import { StageChips } from './stage-chips';
 
 /** In the form of one weld or of several: what they must have, and the user's additions to it. */

@@ -2,17 +2,18 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { alignmentOf, haveSameShape, swapped, type PointMatch } from '@/domain/revisions/alignment';
-import { judgeMatch, trialOf } from '@/domain/revisions/match-check';
+import { useAction } from '@/app-kit/actions/use-action';
 import { pinPlace } from '@/domain/pins/pin-arrangement';
 import type { Drawing, Weld } from '@/domain/records';
+import { drawingReference } from '@/domain/records/wording';
+import { alignmentOf, haveSameShape, swapped, type PointMatch } from '@/domain/revisions/alignment';
+import { judgeMatch, trialOf } from '@/domain/revisions/match-check';
 import {
   outcomeOf,
   outcomeWords,
   seemsOutOfLine,
   type Outcome,
 } from '@/domain/revisions/revision-outcome';
-import { drawingReference } from '@/domain/records/wording';
 import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { BarText } from '@/ui/large-text';
@@ -21,7 +22,6 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 
-import { useAction } from '@/app-kit/actions/use-action';
 import { SheetComparison } from './sheet-comparison';
 import type { ShownSheet } from './sheet-view';
 import { useDifferences, type SheetPair } from './use-differences';

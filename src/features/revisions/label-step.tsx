@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { FormProvider, type UseFormReturn } from 'react-hook-form';
 
-import type { RevisionInput } from '@/domain/revisions/revision-input';
+import { useAction } from '@/app-kit/actions/use-action';
+import { FormText } from '@/app-kit/forms/form-fields';
 import type { Drawing } from '@/domain/records';
 import { fullDrawingName } from '@/domain/records/wording';
+import type { RevisionInput } from '@/domain/revisions/revision-input';
 import { Button } from '@/ui/button';
 import { goBack } from '@/ui/header';
 import { Notice } from '@/ui/notice';
@@ -12,8 +14,6 @@ import { ScrollBody } from '@/ui/scroll-body';
 
 import { SheetPreview, SheetPlaceholder } from '../drawings/sheet-preview';
 import type { Staging } from '../drawings/use-staged-sheet';
-import { FormText } from '@/app-kit/forms/form-fields';
-import { useAction } from '@/app-kit/actions/use-action';
 
 interface Props {
   drawing: Drawing;

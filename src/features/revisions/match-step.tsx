@@ -3,11 +3,11 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Drawing } from '@/domain/records';
 import { requireApart, type PointMatch } from '@/domain/revisions/alignment';
+import { revisionName } from '@/domain/revisions/revisions';
 import { describeFailure } from '@/lib/failures';
 import type { Point } from '@/lib/plane';
-import type { Drawing } from '@/domain/records';
-import { revisionName } from '@/domain/revisions/revisions';
 import { Button } from '@/ui/button';
 import { ON_ESCAPE } from '@/ui/escape';
 import { BarText } from '@/ui/large-text';
@@ -15,11 +15,11 @@ import { layout, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
-
-import { ToolButton } from '../map/map-bar';
 import { useCamera } from '@/ui/zoom/use-camera';
+
 import { PointReminder, REMINDER_SIDE } from './point-reminder';
 import { NO_WELDS, SheetView } from './sheet-view';
+import { ToolButton } from '../map/map-bar';
 
 /** On a phone, a slip of one dp is then under 0.05% of the sheet. */
 const AIMING_ZOOM = 6;

@@ -1,28 +1,28 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { useDraftInput } from '@/app-kit/drafts/use-draft';
+import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useRead } from '@/app-kit/queries/use-read';
 import { getDrawing } from '@/data/queries/drawings/drawings';
 import { listPastRevisions } from '@/data/queries/drawings/revisions';
 import { listWeldsOnDrawing } from '@/data/queries/welds/welds';
-import { revisionInput } from '@/domain/revisions/revision-input';
 import type { Id, Sheet } from '@/domain/records';
+import { revisionInput } from '@/domain/revisions/revision-input';
 import {
   proposedRevision,
   wrongSheetWarning,
   type PastRevision,
 } from '@/domain/revisions/revisions';
-
-import { useDraftInput } from '@/app-kit/drafts/use-draft';
 import type { DrawingSource } from '@/jobs/drawings/drawing-source';
+
+import { RevisionSteps, type RevisionDraft, type RevisionStepsProps } from './revision-steps';
+import type { ShownSheet } from './sheet-view';
 import { useImportInput } from '../drawings/import-input';
 import { PagePicker } from '../drawings/page-picker';
 import { useStagedSheet } from '../drawings/use-staged-sheet';
 import { useTitleBlock } from '../drawings/use-title-blocks';
-import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
-import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
-import { useRead } from '@/app-kit/queries/use-read';
-import { RevisionSteps, type RevisionDraft, type RevisionStepsProps } from './revision-steps';
-import type { ShownSheet } from './sheet-view';
 
 export function NewRevisionScreen(): ReactElement {
   const { drawingId } = useLocalSearchParams<{ drawingId: string }>();

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useRead } from '@/app-kit/queries/use-read';
 import { getDrawing } from '@/data/queries/drawings/drawings';
 import { listPastRevisions, listWeldsOnRevision } from '@/data/queries/drawings/revisions';
 import { listWeldsOnDrawing } from '@/data/queries/welds/welds';
@@ -18,10 +20,8 @@ import { BarText } from '@/ui/large-text';
 import { layout } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
-
 import { useCamera } from '@/ui/zoom/use-camera';
-import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
-import { useRead } from '@/app-kit/queries/use-read';
+
 import { SheetComparison } from './sheet-comparison';
 import { READ_ONLY, SheetView, type ShownSheet } from './sheet-view';
 import { useDifferences } from './use-differences';

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Point } from '@/lib/plane';
-import type { Sheet } from '@/domain/records';
-import { color } from '@/ui/tokens';
-
 import { StoredImage } from '@/app-kit/files/stored-image';
+import type { Sheet } from '@/domain/records';
+import type { Point } from '@/lib/plane';
+import { color } from '@/ui/tokens';
 
 export const REMINDER_SIDE = 96;
 /** So that an eighth of the sheet shows. */

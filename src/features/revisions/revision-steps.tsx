@@ -2,19 +2,19 @@ import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 
+import { useStepsDraft } from '@/app-kit/drafts/use-draft';
+import { useLeaveGuard } from '@/app-kit/forms/use-leave-guard';
 import { addRevision } from '@/data/commands/drawings/revisions';
+import type { Id, Sheet } from '@/domain/records';
 import type { PointMatch } from '@/domain/revisions/alignment';
 import type { RevisionInput } from '@/domain/revisions/revision-input';
-import type { Id, Sheet } from '@/domain/records';
 import { takenLabelError, type PastRevision } from '@/domain/revisions/revisions';
 
-import { useStepsDraft } from '@/app-kit/drafts/use-draft';
-import type { Staging } from '../drawings/use-staged-sheet';
-import { useLeaveGuard } from '@/app-kit/forms/use-leave-guard';
 import { AlignStep } from './align-step';
 import { LabelStep } from './label-step';
 import { MatchStep } from './match-step';
 import type { ShownSheet } from './sheet-view';
+import type { Staging } from '../drawings/use-staged-sheet';
 
 /** What a revision's draft keeps. The picked file is gone after a restart, but its sheet is not. */
 export interface RevisionDraft extends RevisionInput {

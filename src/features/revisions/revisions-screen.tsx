@@ -4,6 +4,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useRead } from '@/app-kit/queries/use-read';
 import { deleteRevision, makeCurrentAgain, revertTo } from '@/data/commands/drawings/revisions';
 import { getDrawing } from '@/data/queries/drawings/drawings';
 import {
@@ -11,6 +15,7 @@ import {
   listInspectedRevisionIds,
   listPastRevisions,
 } from '@/data/queries/drawings/revisions';
+import { joinParts } from '@/domain/records/wording';
 import { returnWords } from '@/domain/revisions/revision-outcome';
 import {
   isOnRecord,
@@ -19,7 +24,6 @@ import {
   revisionName,
   type PastRevision,
 } from '@/domain/revisions/revisions';
-import { joinParts } from '@/domain/records/wording';
 import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
@@ -31,10 +35,6 @@ import { Text } from '@/ui/text';
 
 import { SheetThumbnail } from '../drawings/sheet-thumbnail';
 import { SourceButton } from '../drawings/source-button';
-import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
-import { useRead } from '@/app-kit/queries/use-read';
 
 export function RevisionsScreen(): ReactElement {
   const { drawingId } = useLocalSearchParams<{ drawingId: string }>();

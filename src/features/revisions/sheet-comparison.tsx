@@ -4,8 +4,8 @@ import { carryOnto, inverseOf, type Alignment } from '@/domain/revisions/alignme
 import { revisionName } from '@/domain/revisions/revisions';
 import { Button } from '@/ui/button';
 import { Tabs } from '@/ui/tabs';
-
 import { useCamera } from '@/ui/zoom/use-camera';
+
 import { OverlayKey } from './overlay-key';
 import { NO_WELDS, READ_ONLY, SheetView, type ShownSheet } from './sheet-view';
 import type { Differences } from './use-differences';

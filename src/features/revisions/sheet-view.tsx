@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import type { MapView } from '@/ui/zoom/view';
 import { sharedPrefix } from '@/domain/pins/pin-text';
 import type { Drawing, Weld } from '@/domain/records';
+import type { Camera } from '@/ui/zoom/use-camera';
+import type { MapView } from '@/ui/zoom/view';
 
 import { MapWindow } from '../map/map-window';
 import type { Behaviour } from '../map/modes/mode';
-import type { Camera } from '@/ui/zoom/use-camera';
 
 export const NO_WELDS: Weld[] = [];
 export const READ_ONLY: Behaviour['input'] = { onTap: () => undefined };

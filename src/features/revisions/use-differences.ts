@@ -1,17 +1,16 @@
 import { useEffect, useState } from 'react';
 
+import { storedSource } from '@/app-kit/files/stored-source';
+import { useStore } from '@/app-kit/queries/store-context';
 import { discardStaged, stageStream } from '@/data/files/staged-files';
 import type { Store } from '@/data/store';
-import { UNMOVED, type Alignment } from '@/domain/revisions/alignment';
-import { describeFailure, LOW_STORAGE } from '@/lib/failures';
 import { pinPlace } from '@/domain/pins/pin-arrangement';
 import type { Sheet, StoredPath, Weld } from '@/domain/records';
+import { UNMOVED, type Alignment } from '@/domain/revisions/alignment';
+import { describeFailure, LOW_STORAGE } from '@/lib/failures';
 import { comparePictures } from '@/platform/pdf-pages';
 import type { Compared, Comparison } from '@/platform/pdf-pages/types';
 import { color } from '@/ui/tokens';
-
-import { useStore } from '@/app-kit/queries/store-context';
-import { storedSource } from '@/app-kit/files/stored-source';
 
 /** A 3 mm letter on an A1 sheet is still 11 pixels high, at little over half the memory of 4096. */
 const LONGEST_SIDE = 3072;

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState, type ReactElement } from 'react';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { useStore } from '@/app-kit/queries/store-context';
 import { createSampleProject } from '@/data/sample/sample-project';
 import { Button } from '@/ui/button';
 
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
 import { readBundledFile } from './bundled-files';
 
 export function OpenSampleButton(): ReactElement {

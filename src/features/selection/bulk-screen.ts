@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import type { Id } from '@/domain/records';
-
 import { useDraftInput } from '@/app-kit/drafts/use-draft';
 import { createResultScreen, type ScreenInput } from '@/app-kit/navigation/screen-result';
 import { useStore } from '@/app-kit/queries/store-context';
 import { keepResumedUndo, type Done } from '@/app-kit/undo/undoable';
+import type { Id } from '@/domain/records';
 
 export type { Done };
 

@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 
+import { useRead } from '@/app-kit/queries/use-read';
 import { listWeldIds } from '@/data/queries/welds/filtered-welds';
 import type { WeldFilter } from '@/domain/welds/weld-filter';
 
-import { useRead } from '@/app-kit/queries/use-read';
 import { SelectionActions } from './selection-actions';
 
 type Props = Omit<ComponentProps<typeof SelectionActions>, 'shownIds'> & { filter: WeldFilter };

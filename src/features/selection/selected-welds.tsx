@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { StatusTally } from '@/app-kit/labels/status-tally';
 import type { SelectedWeld } from '@/data/queries/welds/welds';
-import { tallyOf } from '@/domain/statuses/tally';
 import { firstFew, unbroken } from '@/domain/records/wording';
+import { tallyOf } from '@/domain/statuses/tally';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
-
-import { StatusTally } from '@/app-kit/labels/status-tally';
 
 const NAMED = 12;
 

@@ -2,13 +2,13 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAction } from '@/app-kit/actions/use-action';
 import type { Id } from '@/domain/records';
 import { Button } from '@/ui/button';
 import { ON_ESCAPE } from '@/ui/escape';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row } from '@/ui/layout';
 
-import { useAction } from '@/app-kit/actions/use-action';
 import { bulkScreen, type Done } from './bulk-screen';
 import { SelectionCount } from './selection-count';
 import type { Selection } from './use-selection';

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { showFailure } from '@/app-kit/actions/use-action';
 import type { Id } from '@/domain/records';
 import { layout } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 
-import { showFailure } from '@/app-kit/actions/use-action';
 import type { Selection } from './use-selection';
 
 interface Props {

@@ -1,19 +1,19 @@
 import { useRef, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
+import { openPaywall } from '@/app-kit/actions/open-paywall';
+import { FormText } from '@/app-kit/forms/form-fields';
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { asFormText, useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { useRead } from '@/app-kit/queries/use-read';
 import { saveBranding } from '@/data/commands/reports/branding';
 import { getBranding } from '@/data/queries/reports/branding';
-import { brandingInput } from '@/domain/reports/branding-input';
 import type { Branding } from '@/domain/records';
+import { brandingInput } from '@/domain/reports/branding-input';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 
-import { FormText } from '@/app-kit/forms/form-fields';
-import { FormScreen } from '@/app-kit/forms/form-screen';
-import { asFormText, useCheckedForm } from '@/app-kit/forms/use-checked-form';
-import { openPaywall } from '@/app-kit/actions/open-paywall';
-import { useRead } from '@/app-kit/queries/use-read';
 import { LogoField } from './logo-field';
 
 export function BrandingScreen(): ReactElement {

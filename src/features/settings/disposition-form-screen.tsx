@@ -1,6 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { FormChoices, FormText } from '@/app-kit/forms/form-fields';
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { asFormText, useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useRead } from '@/app-kit/queries/use-read';
 import {
   createDisposition,
   deleteDisposition,
@@ -14,13 +21,6 @@ import { PENDING } from '@/domain/statuses/fixed-statuses';
 import { Notice } from '@/ui/notice';
 import { StatusDot } from '@/ui/status-dot';
 
-import { FormChoices, FormText } from '@/app-kit/forms/form-fields';
-import { FormScreen } from '@/app-kit/forms/form-screen';
-import { asFormText, useCheckedForm } from '@/app-kit/forms/use-checked-form';
-import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
-import { useStatuses } from '@/app-kit/labels/use-statuses';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useRead } from '@/app-kit/queries/use-read';
 import { confirmDeleteLabel, HiddenSwitch } from './label-form-parts';
 
 export function DispositionFormScreen(): ReactElement {

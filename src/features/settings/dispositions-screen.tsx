@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useLabels } from '@/app-kit/labels/labels';
+import { useStore } from '@/app-kit/queries/store-context';
 import { moveDisposition } from '@/data/commands/labels/dispositions';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
 import { StatusDot } from '@/ui/status-dot';
 
-import { useLabels } from '@/app-kit/labels/labels';
-import { useStore } from '@/app-kit/queries/store-context';
 import { LabelList } from './label-list';
 
 export function DispositionsScreen(): ReactElement {

@@ -3,6 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 
+import { showFailure } from '@/app-kit/actions/use-action';
 import type { Step } from '@/domain/labels/labels';
 import type { Id } from '@/domain/records';
 import { joinParts } from '@/domain/records/wording';
@@ -13,8 +14,6 @@ import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 import { Text } from '@/ui/text';
-
-import { showFailure } from '@/app-kit/actions/use-action';
 
 interface Item {
   id: Id;

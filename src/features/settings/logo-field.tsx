@@ -2,10 +2,15 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { StoredImage } from '@/app-kit/files/stored-image';
+import { useStagedFiles } from '@/app-kit/files/use-staged-files';
+import { useStore } from '@/app-kit/queries/store-context';
 import { stageFile } from '@/data/files/staged-files';
 import type { Store } from '@/data/store';
-import { describeFailure } from '@/lib/failures';
 import type { StoredPath } from '@/domain/records';
+import { shrinkPicture } from '@/jobs/pictures/shrink-picture';
+import { describeFailure } from '@/lib/failures';
 import type { PickedFile } from '@/platform/files/types';
 import { pictures } from '@/platform/pictures';
 import { Button } from '@/ui/button';
@@ -14,11 +19,6 @@ import { layout, Row, Stack } from '@/ui/layout';
 import { color, size } from '@/ui/tokens';
 
 import { pickPictures } from '../pictures/pick-pictures';
-import { shrinkPicture } from '@/jobs/pictures/shrink-picture';
-import { useStore } from '@/app-kit/queries/store-context';
-import { StoredImage } from '@/app-kit/files/stored-image';
-import { useAction } from '@/app-kit/actions/use-action';
-import { useStagedFiles } from '@/app-kit/files/use-staged-files';
 
 /** Four inches at 300 dpi, and a quality that keeps lettering clean. */
 const LOGO_SIZE = { longestSide: 1200, quality: 0.95 };

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { FormText } from '@/app-kit/forms/form-fields';
 import { statusLabelInput, type StatusLabelInput } from '@/domain/labels/label-input';
 import { STATUS_COLORS } from '@/domain/labels/labels';
 import type { StatusLabel } from '@/domain/records';
@@ -11,8 +12,6 @@ import { Notice } from '@/ui/notice';
 import { StatusDot } from '@/ui/status-dot';
 import { Tappable } from '@/ui/tappable';
 import { color, size, space } from '@/ui/tokens';
-
-import { FormText } from '@/app-kit/forms/form-fields';
 
 const CHANGED = { shouldDirty: true, shouldValidate: true };
 

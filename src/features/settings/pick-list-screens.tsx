@@ -1,6 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { FormText } from '@/app-kit/forms/form-fields';
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { useLabels } from '@/app-kit/labels/labels';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { savePickList } from '@/data/commands/labels/pick-lists';
 import { pickListInput } from '@/domain/labels/pick-list-input';
 import { isPickList, PICK_LISTS, type PickList } from '@/domain/labels/pick-lists';
@@ -8,12 +13,6 @@ import { Button } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
-
-import { FormText } from '@/app-kit/forms/form-fields';
-import { FormScreen } from '@/app-kit/forms/form-screen';
-import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
-import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
-import { useLabels } from '@/app-kit/labels/labels';
 
 export function PickListsScreen(): ReactElement {
   const lists = useLabels().pickLists;

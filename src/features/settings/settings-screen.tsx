@@ -12,6 +12,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useRead } from '@/app-kit/queries/use-read';
 import { isPro } from '@/data/queries/subscription/free-limits';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -19,10 +20,9 @@ import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 import { color, size, space } from '@/ui/tokens';
 
+import { SubscriptionSection } from './subscription-section';
 import { useBackUp } from '../backup/use-back-up';
 import { useEntitlements } from '../paywall/use-entitlements';
-import { useRead } from '@/app-kit/queries/use-read';
-import { SubscriptionSection } from './subscription-section';
 
 function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (

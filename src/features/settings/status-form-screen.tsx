@@ -2,6 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
+import { FormText } from '@/app-kit/forms/form-fields';
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { confirmStatusChanges } from '@/app-kit/labels/confirm-status-changes';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useRead } from '@/app-kit/queries/use-read';
 import {
   createStatusLabel,
   deleteStatusLabel,
@@ -10,22 +18,14 @@ import {
 import { whyStatusCannotBeDeleted } from '@/data/queries/labels/label-uses';
 import { previewStatusLabels } from '@/data/queries/statuses/status-previews';
 import type { Store } from '@/data/store';
-import { SaveCancelled } from '@/lib/failures';
 import { statusLabelInput, type StatusLabelInput } from '@/domain/labels/label-input';
 import { unusedLook } from '@/domain/labels/labels';
 import type { StatusLabel } from '@/domain/records';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
+import { SaveCancelled } from '@/lib/failures';
 import { Notice } from '@/ui/notice';
 import { Toggle } from '@/ui/toggle';
 
-import { FormText } from '@/app-kit/forms/form-fields';
-import { FormScreen } from '@/app-kit/forms/form-screen';
-import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
-import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
-import { confirmStatusChanges } from '@/app-kit/labels/confirm-status-changes';
-import { useStatuses } from '@/app-kit/labels/use-statuses';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useRead } from '@/app-kit/queries/use-read';
 import { confirmDeleteLabel, HiddenSwitch } from './label-form-parts';
 import { LookFields } from './look-fields';
 

@@ -1,6 +1,9 @@
 import { router } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 
+import { confirmStatusChanges } from '@/app-kit/labels/confirm-status-changes';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
+import { useStore } from '@/app-kit/queries/store-context';
 import { moveStatusLabel } from '@/data/commands/labels/status-labels';
 import { listStatusLabels } from '@/data/queries/labels/labels';
 import { previewStatusLabels } from '@/data/queries/statuses/status-previews';
@@ -9,9 +12,6 @@ import type { Id } from '@/domain/records';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
 import { StatusDot } from '@/ui/status-dot';
 
-import { confirmStatusChanges } from '@/app-kit/labels/confirm-status-changes';
-import { useStatuses } from '@/app-kit/labels/use-statuses';
-import { useStore } from '@/app-kit/queries/store-context';
 import { LabelList } from './label-list';
 
 export function StatusesScreen(): ReactElement {

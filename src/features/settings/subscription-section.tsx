@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { useRead } from '@/app-kit/queries/use-read';
 import { getEntitlement } from '@/data/queries/subscription/entitlement';
-import { dayOf, formatDate } from '@/lib/dates';
-import { PLAN_WORDS } from '@/domain/subscription/entitlement';
 import { joinParts } from '@/domain/records/wording';
+import { PLAN_WORDS } from '@/domain/subscription/entitlement';
+import { dayOf, formatDate } from '@/lib/dates';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -12,8 +14,6 @@ import { toast } from '@/ui/toast';
 
 import { OUTCOME_WORDS } from '../paywall/outcome-words';
 import { useEntitlements } from '../paywall/use-entitlements';
-import { useAction } from '@/app-kit/actions/use-action';
-import { useRead } from '@/app-kit/queries/use-read';
 
 const MISSING =
   'The store did not list your subscription when last asked. Pro ends if it says so again.';

@@ -1,10 +1,10 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { discardOpenDrafts, hasOpenDraft, stopResumingDrafts } from '@/app-kit/drafts/draft-store';
 import { rootMessage } from '@/lib/failures';
 import { restart } from '@/platform/restart';
 
-import { discardOpenDrafts, hasOpenDraft, stopResumingDrafts } from '@/app-kit/drafts/draft-store';
 import { EXPORT_RECORDS } from './launch-problems';
 import { RecoveryScreen, type RecoveryAction } from './recovery-screen';
 import { launched } from './use-launch';

@@ -1,5 +1,5 @@
-import { NewerRecords } from '@/data/upgrades/migrate';
 import { releaseReserve } from '@/data/files/reserve';
+import { NewerRecords } from '@/data/upgrades/migrate';
 import { isOutOfSpace, LOW_STORAGE, rootMessage } from '@/lib/failures';
 import { writeWhole } from '@/lib/write-whole';
 import { databaseFiles } from '@/platform/database';

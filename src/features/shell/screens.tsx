@@ -2,11 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { PRESENTATION, Stacked } from '@/platform/screens';
-
 import { followStack } from '@/app-kit/drafts/draft-store';
 import { pauseCoveredScreens, RouteKey } from '@/app-kit/queries/paused-queries';
 import { useStore } from '@/app-kit/queries/store-context';
+import { PRESENTATION, Stacked } from '@/platform/screens';
 
 const OPTIONS = { headerShown: false, presentation: PRESENTATION } as const;
 /** From iOS 26 a swipe anywhere goes back, which on a sheet is a pan. */

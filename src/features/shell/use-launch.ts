@@ -2,6 +2,9 @@ import type { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 
+import { loadDrafts } from '@/app-kit/drafts/draft-store';
+import { loadLabels } from '@/app-kit/labels/labels';
+import { createQueryClient, withQueryRefresh } from '@/app-kit/queries/query-client';
 import { openStore } from '@/data/open-store';
 import type { Store } from '@/data/store';
 import { instantOf } from '@/lib/dates';
@@ -12,9 +15,6 @@ import { clearLeftovers } from '@/platform/leftovers';
 import { nextTask } from '@/platform/next-task';
 import { keepOffline } from '@/platform/offline';
 
-import { loadDrafts } from '@/app-kit/drafts/draft-store';
-import { loadLabels } from '@/app-kit/labels/labels';
-import { createQueryClient, withQueryRefresh } from '@/app-kit/queries/query-client';
 import { OTHER_TAB, launchProblemOf } from './launch-problems';
 import type { Problem } from './recovery-screen';
 

@@ -1,6 +1,5 @@
-import type { StoredPath } from '@/domain/records';
-
 import { createResultScreen } from '@/app-kit/navigation/screen-result';
+import type { StoredPath } from '@/domain/records';
 
 export const signatureScreen = createResultScreen<null, StoredPath>();
 

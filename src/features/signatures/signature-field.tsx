@@ -1,13 +1,13 @@
 import Signature from 'lucide-react-native/icons/signature';
 import type { ReactElement } from 'react';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { useStagedFiles } from '@/app-kit/files/use-staged-files';
 import type { StoredPath } from '@/domain/records';
 import { Button } from '@/ui/button';
 import { Field, type FieldProps } from '@/ui/field';
 import { layout, Row, Stack } from '@/ui/layout';
 
-import { useAction } from '@/app-kit/actions/use-action';
-import { useStagedFiles } from '@/app-kit/files/use-staged-files';
 import { captureSignature } from './capture-signature';
 import { SignatureView } from './signature-view';
 

@@ -2,8 +2,8 @@ import { useRef, type Dispatch, type ReactElement, type SetStateAction } from 'r
 import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Point } from '@/lib/plane';
 import { fitInk, STROKE_WIDTH, strokePath, type Stroke } from '@/domain/inspectors/signature';
+import type { Point } from '@/lib/plane';
 import { KeyPen } from '@/ui/key-pen';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';

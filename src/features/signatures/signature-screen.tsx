@@ -1,6 +1,8 @@
 import { Redirect, Stack as Navigator } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { useStore } from '@/app-kit/queries/store-context';
 import { stageFile } from '@/data/files/staged-files';
 import { signatureOf, signatureToSvg, type Stroke } from '@/domain/inspectors/signature';
 import { ActionBar } from '@/ui/action-bar';
@@ -10,8 +12,6 @@ import { layout, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
 import { signatureScreen } from './capture-signature';
 import { SignaturePad } from './signature-pad';
 

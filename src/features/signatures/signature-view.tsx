@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import type { StoredPath } from '@/domain/records';
+import { useStore } from '@/app-kit/queries/store-context';
 import { signatureFromSvg } from '@/domain/inspectors/signature';
+import type { StoredPath } from '@/domain/records';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
 
-import { useStore } from '@/app-kit/queries/store-context';
 import { InkPath } from './signature-pad';
 
 export function SignatureView({ path }: { path: StoredPath }): ReactElement {

@@ -1,7 +1,7 @@
 import { listProjectFiles } from '@/data/queries/projects/project-files';
 import type { Store } from '@/data/store';
-import { progressOf } from '@/lib/watch-job';
 import type { Id } from '@/domain/records';
+import { progressOf } from '@/lib/watch-job';
 
 const FILES_AT_ONCE = 50;
 

@@ -3,6 +3,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useStore } from '@/app-kit/queries/store-context';
+import { useRead } from '@/app-kit/queries/use-read';
 import { listProjects } from '@/data/queries/projects/projects';
 import type { Project } from '@/domain/records';
 import { fileSize } from '@/domain/records/wording';
@@ -13,8 +15,6 @@ import { ScrollBody } from '@/ui/scroll-body';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import { useStore } from '@/app-kit/queries/store-context';
-import { useRead } from '@/app-kit/queries/use-read';
 import { projectBytes } from './project-bytes';
 import { UnprotectedNotice } from './unprotected-notice';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { dayOf, formatDate } from '@/lib/dates';
 import { resultText } from '@/domain/entries/imported-entries';
 import type { Entry } from '@/domain/records';
+import { dayOf, formatDate } from '@/lib/dates';
 import { Text } from '@/ui/text';
 
 /** What an imported entry said before later logs corrected it, the latest first. */

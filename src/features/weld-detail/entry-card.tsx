@@ -5,14 +5,16 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatInstant } from '@/lib/dates';
+import { useAction } from '@/app-kit/actions/use-action';
+import { useStore } from '@/app-kit/queries/store-context';
+import { ENTRY_FIELDS, type EntryFieldKey } from '@/domain/entries/entry-fields';
 import { ENTRY_KIND_NAMES } from '@/domain/entries/history';
 import { whenPerformed } from '@/domain/entries/imported-entries';
 import type { FullEntry, Weld } from '@/domain/records';
+import { joinParts, measurement, revisionText } from '@/domain/records/wording';
 import { isImported, isNote } from '@/domain/statuses/entry-order';
 import { repairText, weldersText } from '@/domain/welds/weld-facts';
-import { joinParts, measurement, revisionText } from '@/domain/records/wording';
-import { ENTRY_FIELDS, type EntryFieldKey } from '@/domain/entries/entry-fields';
+import { formatInstant } from '@/lib/dates';
 import { ask } from '@/ui/ask';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row, Stack } from '@/ui/layout';
@@ -20,12 +22,10 @@ import { Text } from '@/ui/text';
 import { TitleBlock, type Fact } from '@/ui/title-block';
 import { space } from '@/ui/tokens';
 
-import { PhotoStrip } from '../photos/photo-strip';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
-import { confirmDeleteEntry } from '../entries/confirm-delete-entry';
 import { EarlierValues } from './earlier-values';
+import { confirmDeleteEntry } from '../entries/confirm-delete-entry';
 import { openEntryForm, openNoteForm } from '../entries/open-entry-form';
+import { PhotoStrip } from '../photos/photo-strip';
 
 interface Props {
   entry: FullEntry;

@@ -2,20 +2,20 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { StageStrip } from '@/app-kit/labels/stage-strip';
 import type { WeldDetail } from '@/data/queries/weld-detail';
-import { formatDate } from '@/lib/dates';
 import { dayPerformed } from '@/domain/entries/imported-entries';
 import type { StatusSummary } from '@/domain/records';
+import { joinParts } from '@/domain/records/wording';
 import { currentResults, isHandStatus } from '@/domain/statuses/stage-results';
 import { awaitingWords, openItemName } from '@/domain/statuses/status-words';
-import { joinParts } from '@/domain/records/wording';
+import { formatDate } from '@/lib/dates';
 import { Button } from '@/ui/button';
 import { IS_TEXT_LARGE } from '@/ui/large-text';
 import { layout, Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { size, space } from '@/ui/tokens';
 
-import { StageStrip } from '@/app-kit/labels/stage-strip';
 import type { QuickResult } from './quick-results';
 
 /** An open item is shown in preference to any later entry. */

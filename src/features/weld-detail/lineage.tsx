@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { useStore } from '@/app-kit/queries/store-context';
 import { withdrawCutOut } from '@/data/commands/welds/cut-out';
 import type { WeldDetail } from '@/data/queries/weld-detail';
-import { formatDate } from '@/lib/dates';
 import type { Weld } from '@/domain/records';
+import { formatDate } from '@/lib/dates';
 import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
-
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
 
 function Links({ welds }: { welds: Weld[] }): ReactElement {
   return (

@@ -3,8 +3,8 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { recordResult, type RecordedResult } from '@/data/commands/entries/record-result';
 import type { Store } from '@/data/store';
-import { describeFailure, Refusal } from '@/lib/failures';
 import type { Disposition, Id, StatusSummary, Weld } from '@/domain/records';
+import { describeFailure, Refusal } from '@/lib/failures';
 
 export interface QuickResult extends Partial<Pick<RecordedResult, 'entryId' | 'undo'>> {
   /** `VT Accept` */

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
+import { useStore } from '@/app-kit/queries/store-context';
 import { setStatusByHand } from '@/data/commands/statuses/hand-status';
 import type { WeldDetail } from '@/data/queries/weld-detail';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
@@ -8,9 +11,6 @@ import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
 
 import { openEntryForm } from '../entries/open-entry-form';
-import { useStatuses } from '@/app-kit/labels/use-statuses';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
 
 export function SetStatusButton({ weld, history, rules }: WeldDetail): ReactElement {
   const statuses = useStatuses();

@@ -2,6 +2,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { useLabels } from '@/app-kit/labels/labels';
+import { useStore } from '@/app-kit/queries/store-context';
 import { setStageInHand } from '@/data/commands/statuses/stage-in-hand';
 import type { Id, StageResult } from '@/domain/records';
 import { inStageOrder, isSameStage } from '@/domain/welds/stages';
@@ -12,10 +15,6 @@ import { BottomModal } from '@/ui/modal';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
-
-import { useLabels } from '@/app-kit/labels/labels';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
 
 interface Props {
   projectId: Id;

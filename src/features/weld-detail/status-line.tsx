@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useStatuses } from '@/app-kit/labels/use-statuses';
 import type { Id } from '@/domain/records';
 import { joinParts } from '@/domain/records/wording';
 import { layout, Row } from '@/ui/layout';
 import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
-
-import { useStatuses } from '@/app-kit/labels/use-statuses';
 
 /** A weld's status, under its heading where the screen's own header does not name the weld. */
 export function StatusLine({

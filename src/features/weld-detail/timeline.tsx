@@ -1,21 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NO_STATUS } from '@/app-kit/labels/stage-strip';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
 import type { History } from '@/data/queries/entries';
-import { formatInstant } from '@/lib/dates';
 import { weldHistory } from '@/domain/entries/history';
 import type { FullEntry, StatusLabel, Weld } from '@/domain/records';
+import { joinParts } from '@/domain/records/wording';
+import { closingRemarks } from '@/domain/statuses/closing-entries';
 import { isNote } from '@/domain/statuses/entry-order';
 import { openStatusIds } from '@/domain/statuses/fixed-statuses';
-import { closingRemarks } from '@/domain/statuses/closing-entries';
-import { joinParts } from '@/domain/records/wording';
+import { formatInstant } from '@/lib/dates';
 import { layout, Section } from '@/ui/layout';
 import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
 
-import { NO_STATUS } from '@/app-kit/labels/stage-strip';
-import { useStatuses } from '@/app-kit/labels/use-statuses';
 import { EntryCard } from './entry-card';
 
 const NOTE = { colorHex: color.paper, mark: 'ring' } as const;

@@ -1,9 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, useSyncExternalStore } from 'react';
 
-import { useStore } from '@/app-kit/queries/store-context';
 import { showFailure } from '@/app-kit/actions/use-action';
+import { useStore } from '@/app-kit/queries/store-context';
 import type { MapWeld } from '@/domain/map/map-weld';
+
 import { createQuickResults, type QuickResult, type QuickResults } from './quick-results';
 
 /** One store of quick results for the life of the screen. */

@@ -1,7 +1,7 @@
+import { useRead } from '@/app-kit/queries/use-read';
 import { getWeldDetail, type WeldDetail } from '@/data/queries/weld-detail';
 import type { Id } from '@/domain/records';
 
-import { useRead } from '@/app-kit/queries/use-read';
 import { useLatestResults, useQuickResults } from './use-quick-results';
 import type { WeldCardProps } from './weld-card';
 

@@ -1,29 +1,29 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { showFailure, useAction } from '@/app-kit/actions/use-action';
+import { useLabels } from '@/app-kit/labels/labels';
+import { useStore } from '@/app-kit/queries/store-context';
 import type { WeldDetail } from '@/data/queries/weld-detail';
-import { toMinute } from '@/lib/dates';
-import { savesInOneTap } from '@/domain/entries/one-tap';
 import { usualKind } from '@/domain/entries/history';
+import { savesInOneTap } from '@/domain/entries/one-tap';
 import type { Disposition, Id, Weld } from '@/domain/records';
 import { nextSequence } from '@/domain/statuses/entry-order';
 import { isCutOut, openStatusIds } from '@/domain/statuses/fixed-statuses';
 import { forecast } from '@/domain/statuses/forecast';
 import { isSameStage } from '@/domain/welds/stages';
+import { toMinute } from '@/lib/dates';
 import { Button } from '@/ui/button';
 import { layout, Row, Stack } from '@/ui/layout';
 import { space } from '@/ui/tokens';
-
-import { DispositionButton } from '../entries/disposition-button';
-import { openEntryForm, openNoteForm } from '../entries/open-entry-form';
-import { useLabels } from '@/app-kit/labels/labels';
-import { useStore } from '@/app-kit/queries/store-context';
-import { showFailure, useAction } from '@/app-kit/actions/use-action';
 import { useStableCallback } from '@/ui/use-stable-callback';
+
 import { LastFinding } from './last-finding';
 import type { QuickResult, QuickResults } from './quick-results';
 import { StagePicker } from './stage-picker';
 import { useLatestResults } from './use-quick-results';
+import { DispositionButton } from '../entries/disposition-button';
+import { openEntryForm, openNoteForm } from '../entries/open-entry-form';
 
 /** As much of a weld as the map already holds. */
 export type CardWeld = Pick<Weld, 'id' | 'code' | 'statusId' | 'stages'>;

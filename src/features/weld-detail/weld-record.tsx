@@ -2,13 +2,16 @@ import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useToday } from '@/app-kit/queries/use-today';
 import { deleteWeld } from '@/data/commands/welds/welds';
 import type { WeldDetail } from '@/data/queries/weld-detail';
-import { formatDate } from '@/lib/dates';
+import { countOf, drawingReference } from '@/domain/records/wording';
 import { DISCLAIMER } from '@/domain/statuses/fixed-statuses';
 import { currentResults, openFollowUps } from '@/domain/statuses/stage-results';
 import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
-import { countOf, drawingReference } from '@/domain/records/wording';
+import { formatDate } from '@/lib/dates';
 import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { layout, Section } from '@/ui/layout';
@@ -16,13 +19,10 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { TitleBlock } from '@/ui/title-block';
 
-import { Timeline } from './timeline';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
-import { useToday } from '@/app-kit/queries/use-today';
 import { CutOutButton, Lineage } from './lineage';
-import { WeldAmendments } from './weld-amendments';
 import { SetStatusButton } from './set-status-button';
+import { Timeline } from './timeline';
+import { WeldAmendments } from './weld-amendments';
 
 interface Props {
   detail: WeldDetail;

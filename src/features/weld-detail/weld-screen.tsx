@@ -2,13 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { drawingNameOf } from '@/data/queries/weld-detail';
 import type { Id } from '@/domain/records';
 import { goBack } from '@/ui/header';
 import { Screen } from '@/ui/screen';
 import { space } from '@/ui/tokens';
 
-import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { EditWeldButton } from './edit-weld-button';
 import { StatusLine } from './status-line';
 import { useStoredWeld } from './use-stored-weld';

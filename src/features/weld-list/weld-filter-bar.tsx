@@ -1,6 +1,8 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useStatuses } from '@/app-kit/labels/use-statuses';
+import { useReadKeepingLast } from '@/app-kit/queries/use-read';
 import { countAwaiting, countMatches } from '@/data/queries/welds/filtered-welds';
 import type { Id, StatusLabel } from '@/domain/records';
 import { isSameStage } from '@/domain/welds/stages';
@@ -12,9 +14,6 @@ import { StatusDot } from '@/ui/status-dot';
 import { color, space } from '@/ui/tokens';
 import { useIsShort } from '@/ui/use-is-short';
 import { useStableCallback } from '@/ui/use-stable-callback';
-
-import { useStatuses } from '@/app-kit/labels/use-statuses';
-import { useReadKeepingLast } from '@/app-kit/queries/use-read';
 
 interface Props {
   projectId: Id;

@@ -1,11 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useUndoOffer } from '@/app-kit/undo/undo-offer';
 import type { Id } from '@/domain/records';
 import type { WeldFilter } from '@/domain/welds/weld-filter';
 import { Screen } from '@/ui/screen';
 
-import { useUndoOffer } from '@/app-kit/undo/undo-offer';
 import { WeldList } from './weld-list';
 
 export function openWeldList(projectId: Id, title: string, filter: WeldFilter): void {

@@ -2,8 +2,11 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listWeldIds, listWeldRows } from '@/data/queries/welds/filtered-welds';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useRead, useReadKeepingLast } from '@/app-kit/queries/use-read';
+import type { UndoOffer } from '@/app-kit/undo/undo-offer';
 import { getProject } from '@/data/queries/projects/projects';
+import { listWeldIds, listWeldRows } from '@/data/queries/welds/filtered-welds';
 import type { Id } from '@/domain/records';
 import { isFiltering, NO_FILTER, type WeldFilter } from '@/domain/welds/weld-filter';
 import { ActionBar } from '@/ui/action-bar';
@@ -13,17 +16,14 @@ import { EmptyState } from '@/ui/empty-state';
 import { layout, Row } from '@/ui/layout';
 import { useStableCallback } from '@/ui/use-stable-callback';
 
-import { ListSelectionActions } from '../selection/list-selection-actions';
-import type { UndoOffer } from '@/app-kit/undo/undo-offer';
-import { useSelection } from '../selection/use-selection';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useRead, useReadKeepingLast } from '@/app-kit/queries/use-read';
-import { LogButtons } from '../weld-log/log-buttons';
 import { useOpenWeld } from './use-open-weld';
-import { startInspectionQueue } from '../entries/inspection-queue';
 import { WeldFilterBar } from './weld-filter-bar';
 import { WeldPanel } from './weld-panel';
 import { WeldRows } from './weld-rows';
+import { startInspectionQueue } from '../entries/inspection-queue';
+import { ListSelectionActions } from '../selection/list-selection-actions';
+import { useSelection } from '../selection/use-selection';
+import { LogButtons } from '../weld-log/log-buttons';
 
 const FIRST_PAGE = 24;
 

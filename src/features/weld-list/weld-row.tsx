@@ -1,20 +1,19 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { StageStrip } from '@/app-kit/labels/stage-strip';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
 import type { ListedWeld } from '@/data/queries/welds/filtered-welds';
 import type { Id } from '@/domain/records';
+import { joinParts, weldName } from '@/domain/records/wording';
 import { isCutOut } from '@/domain/statuses/fixed-statuses';
 import { weldersText } from '@/domain/welds/weld-facts';
-import { joinParts, weldName } from '@/domain/records/wording';
 import { IS_TEXT_LARGE } from '@/ui/large-text';
 import { ListRow } from '@/ui/list-row';
 import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { CheckBox } from '@/ui/toggle';
 import { color } from '@/ui/tokens';
-
-import { StageStrip } from '@/app-kit/labels/stage-strip';
-import { useStatuses } from '@/app-kit/labels/use-statuses';
 
 interface Props {
   weld: ListedWeld;

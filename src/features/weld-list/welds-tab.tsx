@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
+import type { UndoOffer } from '@/app-kit/undo/undo-offer';
 import type { Project } from '@/domain/records';
 import { Button } from '@/ui/button';
 import { layout } from '@/ui/layout';
 
-import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
-import type { UndoOffer } from '@/app-kit/undo/undo-offer';
-import { startLogImport } from '../weld-log/start-log-import';
 import { WeldList } from './weld-list';
+import { startLogImport } from '../weld-log/start-log-import';
 
 export function WeldsTab({ project, undo }: { project: Project; undo: UndoOffer }): ReactElement {
   const withinLimit = useWithinLimit();

@@ -1,5 +1,5 @@
-import { LOG_FIELD_NAMES, type ColumnRole, type LogField } from '@/domain/weld-log/weld-log';
 import { joinParts } from '@/domain/records/wording';
+import { LOG_FIELD_NAMES, type ColumnRole, type LogField } from '@/domain/weld-log/weld-log';
 import { ask } from '@/ui/ask';
 
 const NOT_IMPORTED = 'Not imported';

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAction } from '@/app-kit/actions/use-action';
 import { countOf, joinParts } from '@/domain/records/wording';
 import { HEADER_SEARCH_ROWS } from '@/exchange/weld-log/columns/header';
 import { hasIdColumn, layoutAt, withRole } from '@/exchange/weld-log/find-layout';
 import { columnLetter, textOf, type TableRow } from '@/exchange/weld-log/table';
+import type { OpenedLog } from '@/jobs/weld-log/open-log';
 import { ask } from '@/ui/ask';
 import { Fold } from '@/ui/fold';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import { useAction } from '@/app-kit/actions/use-action';
 import { chooseRole, roleName } from './choose-role';
-import type { OpenedLog } from '@/jobs/weld-log/open-log';
 import { Paged } from './paged';
 import type { LogDraft } from './use-log-draft';
 

@@ -1,9 +1,11 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { useStore } from '@/app-kit/queries/store-context';
+import type { Id } from '@/domain/records';
+import { openLog, type OpenedLog } from '@/jobs/weld-log/open-log';
 import { describeFailure } from '@/lib/failures';
 import { progressOf } from '@/lib/watch-job';
-import type { Id } from '@/domain/records';
 import type { PickedFile } from '@/platform/files/types';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -11,10 +13,8 @@ import { goBack } from '@/ui/header';
 import { Progress } from '@/ui/progress';
 import { ScrollBody } from '@/ui/scroll-body';
 
-import type { Done } from '../selection/bulk-screen';
-import { useStore } from '@/app-kit/queries/store-context';
 import { LogPreview } from './log-preview';
-import { openLog, type OpenedLog } from '@/jobs/weld-log/open-log';
+import type { Done } from '../selection/bulk-screen';
 
 interface Props {
   projectId: Id;

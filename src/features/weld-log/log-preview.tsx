@@ -7,27 +7,27 @@ import {
   type Ref,
 } from 'react';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { useStore } from '@/app-kit/queries/store-context';
 import { importLog, saveMapping } from '@/data/commands/weld-log/import-log';
-import { progressOf } from '@/lib/watch-job';
 import type { Id } from '@/domain/records';
 import { countOf, joinParts } from '@/domain/records/wording';
 import { hasIdColumn, headingsKey, NO_ID_COLUMN } from '@/exchange/weld-log/find-layout';
+import type { OpenedLog } from '@/jobs/weld-log/open-log';
+import { progressOf } from '@/lib/watch-job';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Progress } from '@/ui/progress';
 import { ScrollBody } from '@/ui/scroll-body';
 import { Text } from '@/ui/text';
 
-import type { Done } from '../selection/bulk-screen';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
 import { ColumnMapping } from './column-mapping';
 import { LogQuestions } from './log-questions';
-import type { OpenedLog } from '@/jobs/weld-log/open-log';
 import { PlanDetails } from './plan-details';
 import { PlanStatuses } from './plan-statuses';
 import { PlanSummary } from './plan-summary';
 import { useLogDraft } from './use-log-draft';
+import type { Done } from '../selection/bulk-screen';
 
 interface Props {
   projectId: Id;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { formatDate } from '@/lib/dates';
 import type { Disposition } from '@/domain/records';
 import { countOf } from '@/domain/records/wording';
+import type { DateOrder } from '@/exchange/weld-log/cells/log-dates';
 import {
   dateQuestionText,
   hiddenQuestionText,
   idQuestionText,
 } from '@/exchange/weld-log/questions';
-import type { DateOrder } from '@/exchange/weld-log/cells/log-dates';
+import { formatDate } from '@/lib/dates';
 import { Choices } from '@/ui/choices';
 import { Fold } from '@/ui/fold';
 import { Section } from '@/ui/layout';

@@ -1,14 +1,14 @@
 // The preview's words for a plan.
 import { withSheet } from '@/domain/drawings/drawing-numbers';
 import { SET_BY_HAND } from '@/domain/entries/history';
-import type { PlannedWeld } from '@/domain/weld-log/import-plan';
 import { resultText } from '@/domain/entries/imported-entries';
-import { loggedText } from '@/domain/weld-log/log-merge';
 import type { Entry } from '@/domain/records';
+import { joinParts } from '@/domain/records/wording';
 import { isNote } from '@/domain/statuses/entry-order';
 import { closesWords } from '@/domain/statuses/status-words';
+import type { PlannedWeld } from '@/domain/weld-log/import-plan';
+import { loggedText } from '@/domain/weld-log/log-merge';
 import { LOG_FIELD_NAMES, type RowRemark } from '@/domain/weld-log/weld-log';
-import { joinParts } from '@/domain/records/wording';
 import { rowPlace, type Table } from '@/exchange/weld-log/table';
 
 export interface Line {

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 
+import { StatusChangeList } from '@/app-kit/labels/status-change-list';
 import { resultText } from '@/domain/entries/imported-entries';
-import { statusOutcomeOf, type StatusOutcome } from '@/domain/weld-log/status-outcome';
+import { countOf } from '@/domain/records/wording';
 import { withCutOut } from '@/domain/statuses/fixed-statuses';
 import { openItemName } from '@/domain/statuses/status-words';
-import { countOf } from '@/domain/records/wording';
+import { statusOutcomeOf, type StatusOutcome } from '@/domain/weld-log/status-outcome';
 import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { Toggle } from '@/ui/toggle';
 
-import { StatusChangeList } from '@/app-kit/labels/status-change-list';
 import { Paged } from './paged';
 import type { LogDraft } from './use-log-draft';
 

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { resultText } from '@/domain/entries/imported-entries';
 import { countOf, firstFew } from '@/domain/records/wording';
 import { ONLY_AN_ID } from '@/exchange/weld-log/rows/weld-rows';
+import type { KnownLog } from '@/jobs/weld-log/known-log';
 import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { TitleBlock, type Fact } from '@/ui/title-block';
 import { Toggle } from '@/ui/toggle';
 
-import type { KnownLog } from '@/jobs/weld-log/known-log';
 import type { LogDraft } from './use-log-draft';
 
 const count = (label: string, amount: number, noun: string): Fact => [

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 
+import { showFailure } from '@/app-kit/actions/use-action';
+import { pickDocument } from '@/app-kit/files/pick-document';
 import type { Id } from '@/domain/records';
 
-import { pickDocument } from '@/app-kit/files/pick-document';
-import type { Done } from '../selection/bulk-screen';
-import { showFailure } from '@/app-kit/actions/use-action';
 import { logImportScreen } from './import-result';
+import type { Done } from '../selection/bulk-screen';
 
 /** Mail and cloud apps give a CSV many types, and a file of an unlisted one cannot be picked. */
 const ANY_FILE = ['*/*'];

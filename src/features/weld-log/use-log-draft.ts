@@ -1,10 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { describeFailure } from '@/lib/failures';
 import type { ImportChoices } from '@/domain/weld-log/import-plan';
-import { progressOf } from '@/lib/watch-job';
 import type { Layout } from '@/exchange/weld-log/columns/layout';
-
 import type { OpenedLog } from '@/jobs/weld-log/open-log';
 import {
   choicesOf,
@@ -13,6 +10,8 @@ import {
   type Answers,
   type Outcome,
 } from '@/jobs/weld-log/preview-import';
+import { describeFailure } from '@/lib/failures';
+import { progressOf } from '@/lib/watch-job';
 
 /** A log as the user has corrected it so far, and what importing that would do. */
 export interface LogDraft extends Omit<Answers, 'given'>, Omit<Outcome, 'answers'> {

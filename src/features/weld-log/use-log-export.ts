@@ -1,15 +1,14 @@
+import { useAction } from '@/app-kit/actions/use-action';
+import { outgoingFile } from '@/app-kit/files/outgoing-file';
+import { useStore } from '@/app-kit/queries/store-context';
 import type { Id } from '@/domain/records';
-import type { WeldFilter } from '@/domain/welds/weld-filter';
 import { countOf } from '@/domain/records/wording';
+import type { WeldFilter } from '@/domain/welds/weld-filter';
 import type { LogFormat } from '@/exchange/weld-log/export/export-log';
 import { stageLogExport } from '@/jobs/weld-log/stage-log-export';
 import { sharing } from '@/platform/sharing';
 import { runLongJob } from '@/ui/long-job';
 import { toast } from '@/ui/toast';
-
-import { outgoingFile } from '@/app-kit/files/outgoing-file';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
 
 const MIME_TYPES: Record<LogFormat, string> = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',

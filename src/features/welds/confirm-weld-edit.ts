@@ -1,18 +1,17 @@
+import { confirmStatusChanges } from '@/app-kit/labels/confirm-status-changes';
 import type { EditOptions } from '@/data/commands/welds/welds';
+import { previewWeldEdit } from '@/data/queries/statuses/status-previews';
 import {
   listWelderCorrections,
   type WelderCorrection,
 } from '@/data/queries/welds/welder-corrections';
-import { previewWeldEdit } from '@/data/queries/statuses/status-previews';
 import type { Store } from '@/data/store';
-import { SaveCancelled } from '@/lib/failures';
-import type { WeldEditInput } from '@/domain/welds/weld-edit-input';
 import type { Id } from '@/domain/records';
-import { weldersText } from '@/domain/welds/weld-facts';
 import { countOf } from '@/domain/records/wording';
+import type { WeldEditInput } from '@/domain/welds/weld-edit-input';
+import { weldersText } from '@/domain/welds/weld-facts';
+import { SaveCancelled } from '@/lib/failures';
 import { ask } from '@/ui/ask';
-
-import { confirmStatusChanges } from '@/app-kit/labels/confirm-status-changes';
 
 const MOST_NAMED = 6;
 

@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { listDrawings } from '@/data/queries/drawings/drawings';
-import type { WeldInput } from '@/domain/welds/weld-input';
-import type { Id } from '@/domain/records';
-import { drawingReference } from '@/domain/records/wording';
-import { Button } from '@/ui/button';
-import { Stack } from '@/ui/layout';
-
 import { FormChoices } from '@/app-kit/forms/form-fields';
 import { useRead } from '@/app-kit/queries/use-read';
+import { listDrawings } from '@/data/queries/drawings/drawings';
+import type { Id } from '@/domain/records';
+import { drawingReference } from '@/domain/records/wording';
+import type { WeldInput } from '@/domain/welds/weld-input';
+import { Button } from '@/ui/button';
+import { Stack } from '@/ui/layout';
 
 /** More than this, and only the weld's own drawing shows until the user asks for the rest. */
 const SHOWN_AT_ONCE = 4;

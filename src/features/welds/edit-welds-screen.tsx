@@ -1,24 +1,24 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { updateWelds } from '@/data/commands/welds/welds';
-import { listWeldsById } from '@/data/queries/welds/welds';
-import { commonStages, editBetween, weldsFormInput } from '@/domain/welds/weld-edit-input';
-import { factsAsInput } from '@/domain/welds/weld-facts-input';
-import type { Id, Weld } from '@/domain/records';
-import { commonFacts } from '@/domain/welds/weld-facts';
-import { countOf } from '@/domain/records/wording';
-import { goBack } from '@/ui/header';
-
 import { FormScreen } from '@/app-kit/forms/form-screen';
 import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useReadOnce } from '@/app-kit/queries/use-read';
+import { updateWelds } from '@/data/commands/welds/welds';
+import { listWeldsById } from '@/data/queries/welds/welds';
+import type { Id, Weld } from '@/domain/records';
+import { countOf } from '@/domain/records/wording';
+import { commonStages, editBetween, weldsFormInput } from '@/domain/welds/weld-edit-input';
+import { commonFacts } from '@/domain/welds/weld-facts';
+import { factsAsInput } from '@/domain/welds/weld-facts-input';
+import { goBack } from '@/ui/header';
+
+import { confirmWeldEdit } from './confirm-weld-edit';
+import { FactFields } from './fact-fields';
 import { WeldStagesFold } from '../required-stages/weld-stages-fold';
 import { useBulkInput, type Done } from '../selection/bulk-screen';
 import { SelectedWelds } from '../selection/selected-welds';
-import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
-import { useReadOnce } from '@/app-kit/queries/use-read';
-import { confirmWeldEdit } from './confirm-weld-edit';
-import { FactFields } from './fact-fields';
 
 export function EditWeldsScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: Id }>();

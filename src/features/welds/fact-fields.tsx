@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 
-import type { WeldFactsInput } from '@/domain/welds/weld-facts-input';
+import { FormDate, FormText } from '@/app-kit/forms/form-fields';
+import { SuggestedText } from '@/app-kit/forms/suggested-text';
 import type { Id } from '@/domain/records';
 import type { WeldField } from '@/domain/records/weld-field';
 import { WELD_FIELDS, weldFieldsWhere, type WeldFieldKey } from '@/domain/records/weld-fields';
+import type { WeldFactsInput } from '@/domain/welds/weld-facts-input';
 import { Fold } from '@/ui/fold';
 
-import { FormDate, FormText } from '@/app-kit/forms/form-fields';
-import { SuggestedText } from '@/app-kit/forms/suggested-text';
 import { useRecentFacts, useSuggestions } from './use-suggestions';
 import { WelderRows } from './welder-rows';
 

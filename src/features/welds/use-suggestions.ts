@@ -1,9 +1,8 @@
-import { listRecentFacts } from '@/data/queries/welds/recent-values';
-import { WELD_FIELDS } from '@/domain/records/weld-fields';
-import type { Id, WeldFacts } from '@/domain/records';
-
 import { useLabels } from '@/app-kit/labels/labels';
 import { useReadOnce } from '@/app-kit/queries/use-read';
+import { listRecentFacts } from '@/data/queries/welds/recent-values';
+import type { Id, WeldFacts } from '@/domain/records';
+import { WELD_FIELDS } from '@/domain/records/weld-fields';
 
 const RECENT_OFFERED = 6;
 

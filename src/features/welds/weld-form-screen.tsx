@@ -1,32 +1,32 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { useAction } from '@/app-kit/actions/use-action';
+import { FormText } from '@/app-kit/forms/form-fields';
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useRead } from '@/app-kit/queries/use-read';
 import { makeIdsUniquePerDrawing } from '@/data/commands/projects/projects';
 import { createWeld, updateWeld } from '@/data/commands/welds/welds';
 import { getWeld, getWeldToCarryFrom, suggestWeldId } from '@/data/queries/welds/welds';
 import type { Store } from '@/data/store';
-import { editBetween } from '@/domain/welds/weld-edit-input';
-import { factsAsInput } from '@/domain/welds/weld-facts-input';
-import { weldInput, type PinInput, type WeldInput } from '@/domain/welds/weld-input';
 import type { Id } from '@/domain/records';
+import { editBetween } from '@/domain/welds/weld-edit-input';
 import { carriedFacts } from '@/domain/welds/weld-facts';
+import { factsAsInput } from '@/domain/welds/weld-facts-input';
 import { DuplicateWeldId } from '@/domain/welds/weld-ids';
+import { weldInput, type PinInput, type WeldInput } from '@/domain/welds/weld-input';
 import { Button } from '@/ui/button';
 import { goBack } from '@/ui/header';
 import { Notice } from '@/ui/notice';
 
-import { FormText } from '@/app-kit/forms/form-fields';
-import { FormScreen } from '@/app-kit/forms/form-screen';
-import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
-import { WeldStagesFold } from '../required-stages/weld-stages-fold';
-import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useAction } from '@/app-kit/actions/use-action';
-import { useRead } from '@/app-kit/queries/use-read';
 import { confirmWeldEdit } from './confirm-weld-edit';
 import { DrawingPicker } from './drawing-picker';
 import { FactFields } from './fact-fields';
 import { useRecentFacts } from './use-suggestions';
+import { WeldStagesFold } from '../required-stages/weld-stages-fold';
 
 export function NewWeldScreen(): ReactElement {
   const {

@@ -3,13 +3,12 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
-import type { WeldFactsInput } from '@/domain/welds/weld-facts-input';
-import { WELD_FIELDS } from '@/domain/records/weld-fields';
-import { Button } from '@/ui/button';
-import { layout, Row, Stack } from '@/ui/layout';
-
 import { SuggestedText } from '@/app-kit/forms/suggested-text';
 import { useLabels } from '@/app-kit/labels/labels';
+import { WELD_FIELDS } from '@/domain/records/weld-fields';
+import type { WeldFactsInput } from '@/domain/welds/weld-facts-input';
+import { Button } from '@/ui/button';
+import { layout, Row, Stack } from '@/ui/layout';
 
 /** One welder, or several with their passes. */
 export function WelderRows({

@@ -12,7 +12,6 @@ import { addRevision } from '@/data/commands/drawings/revisions';
 import { addEntry, addEntryToEach } from '@/data/commands/entries/entries';
 import { deleteProject } from '@/data/commands/projects/projects';
 import { issueReport } from '@/data/commands/reports/issue-report';
-import { saveDraft } from '../reports/save-draft';
 import { createWeld, deleteWeld } from '@/data/commands/welds/welds';
 import { RESERVE_FOLDER } from '@/data/files/reserve';
 import { discardStaged, stageFile } from '@/data/files/staged-files';
@@ -33,6 +32,8 @@ import { watchingWrites } from '@tests/support/store/faulty-services';
 import { openNodeStore } from '@tests/support/store/node-store';
 import { damageIn, namedPaths, recordsIn } from '@tests/support/store/store-state';
 import { importFile } from '@tests/support/weld-log/weld-logs';
+
+import { saveDraft } from '../reports/save-draft';
 
 const NOW = '2027-01-06T09:00:00+00:00';
 const LOG =

@@ -1,13 +1,13 @@
 import { noteBackup } from '@/data/backup/last-backup';
-import { listProjectsToBackUp, readBackupRows } from '@/data/backup/read-records';
 import { pathsOf } from '@/data/backup/named-paths';
+import { listProjectsToBackUp, readBackupRows } from '@/data/backup/read-records';
 import type { Store } from '@/data/store';
-import { dayOf, timeOf } from '@/lib/dates';
 import { fileNameFor } from '@/domain/projects/file-name';
-import { progressOf, type Watch } from '@/lib/watch-job';
 import type { Id, StoredPath } from '@/domain/records';
-import { writeWhole, type FileWriter } from '@/lib/write-whole';
 import { startBackup } from '@/exchange/backup/write-backup';
+import { dayOf, timeOf } from '@/lib/dates';
+import { progressOf, type Watch } from '@/lib/watch-job';
+import { writeWhole, type FileWriter } from '@/lib/write-whole';
 
 import { stepsOf } from '../steps';
 

@@ -1,24 +1,24 @@
 import { checkRecords } from '@/data/backup/check-records';
 import { planLabels } from '@/data/backup/merge-labels';
+import { pathsOf } from '@/data/backup/named-paths';
 import { rename } from '@/data/backup/rename';
 import { listClashes, restoreRecords, type Clash } from '@/data/backup/restore-records';
 import { statusDifferences } from '@/data/backup/status-differences';
-import { pathsOf } from '@/data/backup/named-paths';
 import { discardStaged, stageAll } from '@/data/files/staged-files';
 import type { Store } from '@/data/store';
 import { upgradeBackup } from '@/data/upgrades/upgrade-backup';
 import { UnsoundBackup, type StatusDifferences } from '@/domain/backup/backup';
-import type { Instant } from '@/lib/dates';
-import { Refusal } from '@/lib/failures';
-import { eachConcurrently } from '@/lib/concurrency-limit';
-import { progressOf, type Watch } from '@/lib/watch-job';
-import type { ByteSource } from '@/lib/pieces';
 import type { Id, Project, StoredPath } from '@/domain/records';
-import { meter, uncounted, type Progress } from '@/lib/progress';
 import { copyPath } from '@/domain/records/stored-path';
 import { fileSize } from '@/domain/records/wording';
-import type { Produce } from '@/lib/write-whole';
 import { openBackup, type OpenBackup } from '@/exchange/backup/open-backup';
+import { eachConcurrently } from '@/lib/concurrency-limit';
+import type { Instant } from '@/lib/dates';
+import { Refusal } from '@/lib/failures';
+import type { ByteSource } from '@/lib/pieces';
+import { meter, uncounted, type Progress } from '@/lib/progress';
+import { progressOf, type Watch } from '@/lib/watch-job';
+import type { Produce } from '@/lib/write-whole';
 
 import { stepsOf } from '../steps';
 

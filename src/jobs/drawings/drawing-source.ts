@@ -1,7 +1,7 @@
-import { Refusal } from '@/lib/failures';
-import { stopIfCancelled, type Watch } from '@/lib/watch-job';
 import { MAX_PDF_BYTES, MAX_PDF_PAGES } from '@/domain/records/size-limits';
 import { countOf } from '@/domain/records/wording';
+import { Refusal } from '@/lib/failures';
+import { stopIfCancelled, type Watch } from '@/lib/watch-job';
 import type { PickedFile } from '@/platform/files/types';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 import type { PictureSource } from '@/platform/pictures/types';

@@ -1,12 +1,12 @@
 import { addDrawings, type NewDrawing } from '@/data/commands/drawings/drawings';
-import { requireRoomFor } from '@/data/queries/subscription/free-limits';
 import { discardStaged } from '@/data/files/staged-files';
+import { requireRoomFor } from '@/data/queries/subscription/free-limits';
 import type { Store } from '@/data/store';
-import type { PageDetails } from '@/domain/drawings/drawing-set';
-import { describeFailure, Refusal } from '@/lib/failures';
 import { drawingInput } from '@/domain/drawings/drawing-input';
+import type { PageDetails } from '@/domain/drawings/drawing-set';
 import { validate } from '@/domain/forms/fields';
 import type { Id } from '@/domain/records';
+import { describeFailure, Refusal } from '@/lib/failures';
 import type { Pictures } from '@/platform/pictures/types';
 
 import type { DrawingSource } from './drawing-source';

@@ -1,13 +1,13 @@
 import { discardStaged, stageFile, stageStream } from '@/data/files/staged-files';
 import type { Store } from '@/data/store';
-import { stopIfCancelled, type Watch } from '@/lib/watch-job';
 import type { Sheet, StoredPath } from '@/domain/records';
+import { stopIfCancelled, type Watch } from '@/lib/watch-job';
 import type { PickedFile } from '@/platform/files/types';
 import type { OpenPdf, Size } from '@/platform/pdf-pages/types';
 import type { Pictures } from '@/platform/pictures/types';
 
-import { stepsOf } from '../steps';
 import { shrinkPicture } from '../pictures/shrink-picture';
+import { stepsOf } from '../steps';
 import type { DrawingSource } from './drawing-source';
 
 const PIXELS_PER_POINT = 2;

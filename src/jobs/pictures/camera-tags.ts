@@ -2,8 +2,8 @@ import { createReader } from 'exifreader/core';
 import { avif, heic, jpeg, png, tiff, webp } from 'exifreader/formats';
 import { DateTimeOriginal, OffsetTimeOriginal, Orientation } from 'exifreader/tags/exif';
 
-import { instantOf, type Instant } from '@/lib/dates';
 import { instant } from '@/domain/forms/fields';
+import { instantOf, type Instant } from '@/lib/dates';
 
 export interface CameraTags {
   /** EXIF's 1 to 8; from 5 up, the stored pixels lie on their side. */

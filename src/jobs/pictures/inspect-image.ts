@@ -1,7 +1,7 @@
 import { imageMeta, type ImageMeta } from 'image-meta';
 
-import { Refusal } from '@/lib/failures';
 import { MAX_IMAGE_BYTES, MAX_IMAGE_PIXELS, MEGABYTE } from '@/domain/records/size-limits';
+import { Refusal } from '@/lib/failures';
 import type { PickedFile } from '@/platform/files/types';
 import type { PictureFacts } from '@/platform/pictures/types';
 

@@ -1,3 +1,7 @@
+import { addEntry } from '@/data/commands/entries/entries';
+import { deleteProject } from '@/data/commands/projects/projects';
+import { createWeld } from '@/data/commands/welds/welds';
+import { getLastReport } from '@/data/queries/reports/reports';
 import { isStoredPath } from '@/domain/records/stored-path';
 import { FULL_REPORT, reportFileName, type ReportChoices } from '@/domain/reports/report';
 import { describeFailure, LOW_STORAGE } from '@/lib/failures';
@@ -10,11 +14,6 @@ import {
 } from '@tests/support/records/small-job';
 import { addDraft, snapshotOf } from '@tests/support/reports/issued-report';
 import { generateStored } from '@tests/support/reports/stored-report';
-
-import { getLastReport } from '@/data/queries/reports/reports';
-import { addEntry } from '@/data/commands/entries/entries';
-import { deleteProject } from '@/data/commands/projects/projects';
-import { createWeld } from '@/data/commands/welds/welds';
 
 const NOW = '2027-01-06T10:00:00+00:00';
 

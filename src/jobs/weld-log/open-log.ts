@@ -2,12 +2,12 @@ import { listDispositions } from '@/data/queries/labels/labels';
 import { getPickLists } from '@/data/queries/labels/pick-lists';
 import { getImportTarget, listSavedMappings } from '@/data/queries/weld-log';
 import type { Store } from '@/data/store';
-import { dayOf } from '@/lib/dates';
 import type { Id } from '@/domain/records';
-import type { Progress } from '@/lib/progress';
 import { openLogFile } from '@/exchange/weld-log/files/open-log-file';
 import { rankLayouts } from '@/exchange/weld-log/find-layout';
 import { joinWorksheets } from '@/exchange/weld-log/join-worksheets';
+import { dayOf } from '@/lib/dates';
+import type { Progress } from '@/lib/progress';
 import type { PickedFile } from '@/platform/files/types';
 
 import { stepsOf } from '../steps';

@@ -1,9 +1,9 @@
 import { planImport, type ImportChoices, type ImportPlan } from '@/domain/weld-log/import-plan';
-import type { Progress } from '@/lib/progress';
 import type { Layout } from '@/exchange/weld-log/columns/layout';
 import { headingsKey } from '@/exchange/weld-log/find-layout';
 import { knownMeanings } from '@/exchange/weld-log/questions';
 import { readLog, type Reading, type ReadOptions } from '@/exchange/weld-log/read-log';
+import type { Progress } from '@/lib/progress';
 
 import { stepsOf } from '../steps';
 import type { KnownLog } from './known-log';

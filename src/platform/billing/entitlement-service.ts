@@ -1,12 +1,12 @@
 import { Mutex } from 'async-mutex';
 
-import type { Instant } from '@/lib/dates';
 import {
   afterCheck,
   isWorthSaving,
   type Holding,
   type Plan,
 } from '@/domain/subscription/entitlement';
+import type { Instant } from '@/lib/dates';
 
 import type {
   Billing,

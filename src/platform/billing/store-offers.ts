@@ -6,8 +6,8 @@ import {
   type ProductSubscriptionIOS,
 } from 'expo-iap';
 
-import { PLANS, STORE_UNAVAILABLE, type Offer } from '@/domain/subscription/entitlement';
 import { countOf } from '@/domain/records/wording';
+import { PLANS, STORE_UNAVAILABLE, type Offer } from '@/domain/subscription/entitlement';
 
 import { PRODUCT_IDS } from './products';
 

@@ -1,9 +1,9 @@
 import { ANDROID_DATABASE_PATH, IOS_LIBRARY_PATH, open } from '@op-engineering/op-sqlite';
 import { File } from 'expo-file-system';
 
-import { readRangeOf } from '../files/read-range';
 import { connectionTo, DATABASE_NAME } from './connection';
 import type { DatabaseFile, SqlConnection } from './types';
+import { readRangeOf } from '../files/read-range';
 
 /** A folder of its own, which plugins/ios-no-backup.js keeps out of iCloud. */
 const FOLDER = 'records';

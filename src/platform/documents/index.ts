@@ -2,9 +2,9 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { pickedCopy } from '../files/picked-copy';
 import { copyFromProvider } from './android-copy';
 import type { OpenDocumentPicker } from './types';
+import { pickedCopy } from '../files/picked-copy';
 
 export const openDocumentPicker: OpenDocumentPicker = async (type, showCopy) => {
   // The picker copies on the UI thread. iOS has fetched the file by then, and only clones it.

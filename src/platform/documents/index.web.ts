@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { pickedFrom } from '../files/browser-file';
 import type { OpenDocumentPicker } from './types';
+import { pickedFrom } from '../files/browser-file';
 
 export const openDocumentPicker: OpenDocumentPicker = async (type) => {
   // Unasked, the picker reads the whole file into a string.

@@ -2,9 +2,9 @@ import { File, FileMode, Paths } from 'expo-file-system';
 
 import type { StoredPath } from '@/domain/records';
 
-import { readRangeOf } from './read-range';
 import { hasOwnFolder } from './own-folder';
 import { storeFolder } from './phone-folders';
+import { readRangeOf } from './read-range';
 import type { FileStore } from './types';
 
 const fileAt = (path: StoredPath): File => new File(storeFolder(), ...path.split('/'));

@@ -1,5 +1,5 @@
-import type { ByteSource } from '@/lib/pieces';
 import type { StoredPath } from '@/domain/records';
+import type { ByteSource } from '@/lib/pieces';
 import type { FileWriter } from '@/lib/write-whole';
 
 export type { FileWriter };

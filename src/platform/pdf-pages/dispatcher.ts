@@ -1,6 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
-import { Refusal } from '@/lib/failures';
 import {
   MAX_PAGE_BYTES,
   MAX_PAGE_LINES,
@@ -8,6 +7,7 @@ import {
   MEGABYTE,
 } from '@/domain/records/size-limits';
 import { countOf } from '@/domain/records/wording';
+import { Refusal } from '@/lib/failures';
 
 import type { Bridge, Fault, Order, TaskInput, TaskName, TaskResult } from './protocol';
 import type { ByteSource, Watch } from './types';

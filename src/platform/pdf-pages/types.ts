@@ -1,8 +1,8 @@
+import type { PrintedText } from '@/domain/drawings/printed-text';
 import type { Alignment } from '@/domain/revisions/alignment';
-import type { Watch } from '@/lib/watch-job';
 import type { ByteSource as Bytes } from '@/lib/pieces';
 import type { Box, Point, Size } from '@/lib/plane';
-import type { PrintedText } from '@/domain/drawings/printed-text';
+import type { Watch } from '@/lib/watch-job';
 
 import type { FileWriter } from '../files/types';
 

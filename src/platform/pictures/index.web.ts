@@ -1,8 +1,8 @@
-import { pickedFrom } from '../files/browser-file';
 import { takePicture } from './browser-camera';
 import { jpegOnWhite } from './canvas';
 import { fitWithin, largestOf } from './fit';
 import { Undecodable, type PictureCopy, type Pictures } from './types';
+import { pickedFrom } from '../files/browser-file';
 
 function chooseFiles(multiple: boolean): Promise<File[]> {
   const input = document.createElement('input');

@@ -13,9 +13,9 @@ import { Platform } from 'react-native';
 import { LOW_STORAGE, Refusal } from '@/lib/failures';
 import { unlessCancelled } from '@/lib/watch-job';
 
+import { AccessDenied, type Pictures } from './types';
 import { pickedCopy } from '../files/picked-copy';
 import type { PickedFile } from '../files/types';
-import { AccessDenied, type Pictures } from './types';
 
 /** The picker copies all before it returns any, and Android refuses more than 100. */
 const MOST_AT_ONCE = 50;

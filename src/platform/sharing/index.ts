@@ -2,9 +2,9 @@ import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import { fileStore } from '../files';
-import { TEMPORARY_FOLDER } from '../files/phone-folders';
 import { pickFolder } from './phone-folder';
 import type { Sharing } from './types';
+import { TEMPORARY_FOLDER } from '../files/phone-folders';
 
 /** How iOS says that the print dialog was closed. */
 const PRINT_CANCELLED = 'ERR_PRINT_INCOMPLETE';

@@ -1,5 +1,5 @@
-import { batched } from '../files/batched';
 import type { OutgoingFile, ShareOutcome, Sharing } from './types';
+import { batched } from '../files/batched';
 
 /** How long to keep the blob's URL, since no event says when a download has started. */
 const DOWNLOAD_START_MS = 60_000;

@@ -1,9 +1,9 @@
 import { Directory, File, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import type { Folder } from './types';
 import { batched } from '../files/batched';
 import type { FileWriter } from '../files/types';
-import type { Folder } from './types';
 
 /** How iOS and Android say that the picker was closed. */
 const CANCELLED = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];

@@ -1,8 +1,8 @@
 import type { Box, Size } from '@/lib/plane';
 
+import { drawRow, rowHeight, rowsHeight, splitRow, type Row } from './rows';
 import { Canvas } from '../pdf/canvas';
 import type { PdfFile } from '../pdf/pdf-file';
-import { drawRow, rowHeight, rowsHeight, splitRow, type Row } from './rows';
 
 /** Rows up to this height move to the next page whole. Taller ones break, and leave no hole. */
 const TALLEST_KEPT = 230;

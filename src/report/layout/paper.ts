@@ -1,5 +1,5 @@
-import { fitInside, type Size } from '@/lib/plane';
 import type { ReportChoices } from '@/domain/reports/report';
+import { fitInside, type Size } from '@/lib/plane';
 
 const US_LETTER: Size = { width: 612, height: 792 };
 

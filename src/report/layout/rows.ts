@@ -1,5 +1,5 @@
-import type { Canvas, Pen } from '../pdf/canvas';
 import { gap, heightOf, type Strip } from './strips';
+import type { Canvas, Pen } from '../pdf/canvas';
 
 export interface Cell {
   /** From the row's left edge. */

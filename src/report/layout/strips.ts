@@ -1,6 +1,6 @@
-import { ALIGN, type Align, type Canvas, type TextStyle } from '../pdf/canvas';
-import { isRightToLeft } from '../pdf/bidi';
 import { breakLines } from './lines';
+import { isRightToLeft } from '../pdf/bidi';
+import { ALIGN, type Align, type Canvas, type TextStyle } from '../pdf/canvas';
 
 /** The smallest unit that a page break never splits: a line of text, or a picture. */
 export interface Strip {

@@ -1,8 +1,8 @@
-import { layOutPins, type Pin, type PinOptions } from '@/domain/pins/pin-geometry';
 import { pinPlace } from '@/domain/pins/pin-arrangement';
+import { layOutPins, type Pin, type PinOptions } from '@/domain/pins/pin-geometry';
 import { balloonShape, gapTo, PIN, type BalloonShape } from '@/domain/pins/pin-shape';
-import { contains, distance, type Box, type Point } from '@/lib/plane';
 import type { Weld } from '@/domain/records';
+import { contains, distance, type Box, type Point } from '@/lib/plane';
 
 import { shorten, widthOf } from '../layout/lines';
 import type { TextStyle } from '../pdf/canvas';

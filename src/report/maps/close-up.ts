@@ -1,13 +1,13 @@
-import { grown, pointOn, type Box, type Size } from '@/lib/plane';
 import type { Weld } from '@/domain/records';
+import { grown, pointOn, type Box, type Size } from '@/lib/plane';
 
 import type { Composition } from '../composition';
 import { COLOR, RULE } from '../house-style';
+import { sheetBehind } from './detail-view';
 import { widthOf } from '../layout/lines';
 import { rowsHeight, spacer, type Row } from '../layout/rows';
 import type { MapPlace } from '../map-place';
 import type { Canvas } from '../pdf/canvas';
-import { sheetBehind } from './detail-view';
 
 const SIZE: Size = { width: 124, height: 58 };
 const GAP = 3;

@@ -1,7 +1,7 @@
 import { PDFArray, PDFDict, PDFName, PDFRef, type PDFObject } from '@cantoo/pdf-lib';
 
-import type { PdfDocument } from '../pdf/pdfkit';
 import type { ObjectCopier } from './object-copier';
+import type { PdfDocument } from '../pdf/pdfkit';
 
 const OFF = PDFName.of('OFF');
 

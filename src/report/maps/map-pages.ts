@@ -1,18 +1,18 @@
-import { centreOf, contains, grown, pointOn, type Box } from '@/lib/plane';
 import { countOf, joinParts } from '@/domain/records/wording';
+import { centreOf, contains, grown, pointOn, type Box } from '@/lib/plane';
 
 import type { Composition } from '../composition';
 import { COLOR, RULE } from '../house-style';
+import type { Spot } from './balloons';
+import type { Overview } from './detail-view';
+import { TAG_HEIGHT, tagWidth } from './key-tags';
+import type { LetteredDetail, MapPlan } from './map-plan';
+import { drawDots, drawPins } from './pins';
+import type { Sheet } from './sheet';
+import { CAPTION_HEIGHT } from './tiles';
 import { widthOf } from '../layout/lines';
 import { baselineAt } from '../layout/strips';
 import { drawLostPicture } from '../parts/lost-picture';
-import { drawDots, drawPins } from './pins';
-import type { Spot } from './balloons';
-import { TAG_HEIGHT, tagWidth } from './key-tags';
-import type { LetteredDetail, MapPlan } from './map-plan';
-import type { Overview } from './detail-view';
-import type { Sheet } from './sheet';
-import { CAPTION_HEIGHT } from './tiles';
 
 const KEY_PEN = { color: COLOR.accent, width: 1 };
 const KEY_HALO = { color: COLOR.paper, width: 2.4 };

@@ -1,14 +1,14 @@
 import type { Pin } from '@/domain/pins/pin-geometry';
 import { PIN } from '@/domain/pins/pin-shape';
-import { grown, pointOn, type Box, type Point } from '@/lib/plane';
 import type { Id } from '@/domain/records';
 import { textColorOn } from '@/domain/records/status-marks';
+import { grown, pointOn, type Box, type Point } from '@/lib/plane';
 
 import { recordTarget, type Composition } from '../composition';
 import { COLOR } from '../house-style';
 import { BALLOON_TEXT_SIZE, PIN_SCALE, type Spot } from './balloons';
-import type { Numbered } from '../pdf/pdfkit';
 import { drawMark } from '../parts/status-key';
+import type { Numbered } from '../pdf/pdfkit';
 
 const PEN = { color: COLOR.text, width: PIN.outline * PIN_SCALE };
 const HALO = { color: COLOR.paper, width: (PIN.outline + 2 * PIN.halo) * PIN_SCALE };

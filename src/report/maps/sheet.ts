@@ -1,5 +1,5 @@
-import type { Size } from '@/lib/plane';
 import type { Drawing, StoredPath } from '@/domain/records';
+import type { Size } from '@/lib/plane';
 
 import type { Composition } from '../composition';
 import type { Numbered } from '../pdf/pdfkit';

@@ -7,9 +7,9 @@ import { hasSamples, samplePath } from '@tests/support/files/samples';
 import { awkwardPdf, PLACES, SECRET, SHEET_COUNT } from '@tests/support/pdf/awkward-pdf';
 import { checkWithQpdf, hasQpdf, readPdf } from '@tests/support/pdf/read-pdf';
 import { storedPages } from '@tests/support/pdf/stored-page';
+import { SAMPLE_WITH_A_NOTE, withoutNotes } from '@tests/support/pdf/without-notes';
 import { compareMaps, drawnBy, otherReaders, sheetsIn } from '@tests/support/reports/map-pixels';
 import { aSnapshot, aWeld, jpeg, reportOf } from '@tests/support/reports/report-job';
-import { SAMPLE_WITH_A_NOTE, withoutNotes } from '@tests/support/pdf/without-notes';
 
 type Stored = Awaited<ReturnType<typeof storedPages>>;
 

@@ -11,9 +11,9 @@ import {
 import { isIntact } from '@/lib/page-seal';
 import type { Box, Size } from '@/lib/plane';
 
-import type { PdfDocument, PdfObject } from '../pdf/pdfkit';
 import { keepLayers } from './layers';
 import { ObjectCopier } from './object-copier';
+import type { PdfDocument, PdfObject } from '../pdf/pdfkit';
 
 /** The picture's sides are rounded to whole pixels. */
 const PIXELS_OFF = 2;

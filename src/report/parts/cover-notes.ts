@@ -1,7 +1,7 @@
 // What the cover's totals alone would hide.
+import { countOf } from '@/domain/records/wording';
 import type { ReportSnapshot } from '@/domain/reports/report';
 import { printedEntries } from '@/domain/reports/report-lines';
-import { countOf } from '@/domain/records/wording';
 import { isImported } from '@/domain/statuses/entry-order';
 
 /** Notes the imported entries, since the inspector signs the report but did not make them. */

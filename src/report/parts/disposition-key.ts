@@ -4,8 +4,8 @@ import { isNote } from '@/domain/statuses/entry-order';
 import { isHandStatus } from '@/domain/statuses/stage-results';
 
 import type { Composition } from '../composition';
-import { paragraph, type Strip } from '../layout/strips';
 import { statusKey } from './status-key';
+import { paragraph, type Strip } from '../layout/strips';
 
 /** What a line of the history decided, in its words at that time. A note decides nothing. */
 export function dispositionText(line: PrintableEntry | HandStatus): string {

@@ -1,23 +1,23 @@
-import { formatInstant, instantInFull } from '@/lib/dates';
-import { ENTRY_KIND_NAMES, SET_BY_HAND } from '@/domain/entries/history';
 import {
   ENTRY_FIELDS,
   type EntryFieldKey,
   type PrintableEntry,
 } from '@/domain/entries/entry-fields';
+import { ENTRY_KIND_NAMES, SET_BY_HAND } from '@/domain/entries/history';
 import type { Dimension, HandStatus } from '@/domain/records';
+import { joinParts, measurement } from '@/domain/records/wording';
 import type { ReportWeld } from '@/domain/reports/report';
 import { closingRemarks } from '@/domain/statuses/closing-entries';
 import { isNote } from '@/domain/statuses/entry-order';
 import { openStatusIds } from '@/domain/statuses/fixed-statuses';
 import { weldersText } from '@/domain/welds/weld-facts';
-import { joinParts, measurement } from '@/domain/records/wording';
+import { formatInstant, instantInFull } from '@/lib/dates';
 
 import type { Composition } from '../composition';
 import { INSET, RULE } from '../house-style';
+import { dispositionKey } from './disposition-key';
 import type { Row } from '../layout/rows';
 import { beside, paragraph, spaced, type Strip } from '../layout/strips';
-import { dispositionKey } from './disposition-key';
 
 /** Who and when, what was found, what was decided: on the sixths that the weld's facts use. */
 function columnsOf(width: number): Record<'who' | 'found' | 'decided', number> {

@@ -1,9 +1,9 @@
-import { formatDate } from '@/lib/dates';
-import { followUpDay, periodText, type ReportSnapshot } from '@/domain/reports/report';
-import { withCutOut } from '@/domain/statuses/fixed-statuses';
-import { hasRecord, isInPeriod } from '@/domain/reports/report-lines';
 import type { Id } from '@/domain/records';
 import { countOf, fullDrawingName } from '@/domain/records/wording';
+import { followUpDay, periodText, type ReportSnapshot } from '@/domain/reports/report';
+import { hasRecord, isInPeriod } from '@/domain/reports/report-lines';
+import { withCutOut } from '@/domain/statuses/fixed-statuses';
+import { formatDate } from '@/lib/dates';
 
 const either = (words: readonly string[]): string =>
   [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' or ');

@@ -1,18 +1,18 @@
-import { formatDate } from '@/lib/dates';
+import { countOf } from '@/domain/records/wording';
 import { followUpDay } from '@/domain/reports/report';
 import { openItemsOf, type OpenItem } from '@/domain/reports/report-open-items';
-import { countOf } from '@/domain/records/wording';
+import { formatDate } from '@/lib/dates';
 
 import { recordTarget, type Composition } from '../composition';
 import { INSET, RULE } from '../house-style';
-import { breakLines, shorten } from '../layout/lines';
-import { rowHeight, rowsHeight, type Row } from '../layout/rows';
-import { paragraph, type Strip } from '../layout/strips';
-import type { TextStyle } from '../pdf/canvas';
 import { heading } from './headings';
 import { KEY_WIDTH, statusKey } from './status-key';
 import { layOutTable, type Column } from './table';
 import type { TableRows } from './table-flow';
+import { breakLines, shorten } from '../layout/lines';
+import { rowHeight, rowsHeight, type Row } from '../layout/rows';
+import { paragraph, type Strip } from '../layout/strips';
+import type { TextStyle } from '../pdf/canvas';
 
 const TITLE = 'Open items';
 const REST_TITLE = 'Further open items';

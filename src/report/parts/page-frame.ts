@@ -1,7 +1,7 @@
-import type { Box, Size } from '@/lib/plane';
+import { joinParts } from '@/domain/records/wording';
 import type { ReportSnapshot } from '@/domain/reports/report';
 import { DISCLAIMER } from '@/domain/statuses/fixed-statuses';
-import { joinParts } from '@/domain/records/wording';
+import type { Box, Size } from '@/lib/plane';
 
 import { APP_NAME, COLOR, MARGIN, reportTitle, RULE, type Styles } from '../house-style';
 import type { PageFrame } from '../layout/flow';

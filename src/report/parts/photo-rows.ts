@@ -1,18 +1,18 @@
-import { instantInFull } from '@/lib/dates';
-import type { Size } from '@/lib/plane';
 import type { Photo } from '@/domain/records';
 import type { ReportChoices } from '@/domain/reports/report';
 import { printedFile } from '@/domain/reports/report-lines';
+import { instantInFull } from '@/lib/dates';
+import type { Size } from '@/lib/plane';
 
 import type { Composition } from '../composition';
 import { INSET, RULE } from '../house-style';
+import { drawLostPicture } from './lost-picture';
+import { drawMarkup } from './photo-markup';
 import { groupsOf } from '../layout/groups';
 import { sizeToFit } from '../layout/paper';
 import { rowHeight, type Row } from '../layout/rows';
 import { gap, paragraph, type Strip } from '../layout/strips';
 import type { Picture } from '../pdf/pictures';
-import { drawLostPicture } from './lost-picture';
-import { drawMarkup } from './photo-markup';
 
 const GUTTER = 6;
 /** The least and the greatest height of a row's photos, by the most that share it. */

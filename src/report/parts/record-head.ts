@@ -1,21 +1,21 @@
 // What opens a weld's record: its band, its facts, and what it replaced or was replaced by.
-import { formatDate } from '@/lib/dates';
 import { pinPlace } from '@/domain/pins/pin-arrangement';
+import { WELD_FIELDS } from '@/domain/records/weld-fields';
+import { joinParts } from '@/domain/records/wording';
 import type { Relative, ReportWeld } from '@/domain/reports/report';
 import { factText, WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
-import { joinParts } from '@/domain/records/wording';
-import { WELD_FIELDS } from '@/domain/records/weld-fields';
+import { formatDate } from '@/lib/dates';
 
 import { mapTarget, recordTarget, type Composition } from '../composition';
 import { COLOR, INSET, RULE } from '../house-style';
-import { widthOf } from '../layout/lines';
-import type { Row } from '../layout/rows';
-import { paragraph } from '../layout/strips';
 import { factRows, type Fact } from './facts';
+import { paragraph } from '../layout/strips';
 import { NO_DRAWING } from '../names';
 import { stageMarks, stagesWidth } from './stage-marks';
 import { statusHead } from './status-basis';
 import { KEY_WIDTH, statusKey } from './status-key';
+import { widthOf } from '../layout/lines';
+import type { Row } from '../layout/rows';
 
 /** The weld's ID, stages and status, which the entries under it may not share. */
 export function band(composition: Composition, weld: ReportWeld): Row {

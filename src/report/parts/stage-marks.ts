@@ -3,10 +3,10 @@ import type { StageResult, StatusLabel } from '@/domain/records';
 
 import type { Composition } from '../composition';
 import { COLOR } from '../house-style';
+import { KEY, keyStamp } from './status-key';
 import { shorten, widthOf } from '../layout/lines';
 import { baselineAt, inLines, type Piece, type Strip } from '../layout/strips';
 import type { TextStyle } from '../pdf/canvas';
-import { KEY, keyStamp } from './status-key';
 
 const AWAITED = '–';
 const CLOSED = 'closed';

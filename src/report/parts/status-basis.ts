@@ -1,11 +1,11 @@
 // What a reader must know to read the statuses: as of when, and by which rule.
-import { dayOf, formatDate } from '@/lib/dates';
+import { countOf, joinParts } from '@/domain/records/wording';
 import { statusDay, type ReportSnapshot } from '@/domain/reports/report';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
-import { inStageOrder, isSameStage } from '@/domain/welds/stages';
 import { awaitedStages } from '@/domain/statuses/weld-status';
+import { inStageOrder, isSameStage } from '@/domain/welds/stages';
 import { WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
-import { countOf, joinParts } from '@/domain/records/wording';
+import { dayOf, formatDate } from '@/lib/dates';
 
 import type { Composition } from '../composition';
 

@@ -1,6 +1,6 @@
-import type { Box } from '@/lib/plane';
 import type { StatusLabel } from '@/domain/records';
 import { textColorOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/records/status-marks';
+import type { Box } from '@/lib/plane';
 
 import type { Composition } from '../composition';
 import { COLOR } from '../house-style';

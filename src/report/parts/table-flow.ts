@@ -1,8 +1,8 @@
 import type { Composition } from '../composition';
 import { SECTION_GAP } from '../house-style';
+import { continued, heading } from './headings';
 import { rowHeight, rowsHeight, type Row } from '../layout/rows';
 import type { Strip } from '../layout/strips';
-import { continued, heading } from './headings';
 
 export interface TableRows<Item> {
   title: string;

@@ -2,12 +2,12 @@ import { mapInSlices } from '@/lib/progress';
 
 import type { Composition } from '../composition';
 import { COLOR, INSET, RULE } from '../house-style';
+import { writeEmptySection } from './headings';
+import { flowTable, type TableRows } from './table-flow';
 import { widthOf } from '../layout/lines';
 import type { Row } from '../layout/rows';
 import { paragraph, type Strip } from '../layout/strips';
 import type { Align, TextStyle } from '../pdf/canvas';
-import { writeEmptySection } from './headings';
-import { flowTable, type TableRows } from './table-flow';
 
 export interface Column<Item> {
   head: string;

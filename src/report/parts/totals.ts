@@ -4,12 +4,12 @@ import { tallyOf } from '@/domain/statuses/tally';
 
 import type { Composition } from '../composition';
 import { COLOR, INSET, RULE } from '../house-style';
+import { KEY_WIDTH, statusKey } from './status-key';
+import { shareWidth } from './table';
 import { groupsOf } from '../layout/groups';
 import { widthOf } from '../layout/lines';
 import { plainRow, type Row } from '../layout/rows';
 import { gap, paragraph, type Strip } from '../layout/strips';
-import { KEY_WIDTH, statusKey } from './status-key';
-import { shareWidth } from './table';
 
 const MOST_IN_A_ROW = 8;
 const NARROWEST = 54;

@@ -1,6 +1,6 @@
+import { joinParts } from '@/domain/records/wording';
 import { amendmentTitle, NO_VALUE, printedIn, type Amendment } from '@/domain/reports/amendment';
 import { instantInFull } from '@/lib/dates';
-import { joinParts } from '@/domain/records/wording';
 
 import { recordTarget, type Composition, type Section } from '../composition';
 import { INSET, RULE } from '../house-style';

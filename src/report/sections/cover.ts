@@ -1,11 +1,11 @@
 import { expiryWarning } from '@/domain/inspectors/certificate';
-import { dayOf, formatDate, instantInFull } from '@/lib/dates';
 import { EXAMINATION_KEYS, EXAMINATION_NAMES } from '@/domain/records/examination';
+import { countOf, joinParts } from '@/domain/records/wording';
 import { followUpDay, periodText, type ReportSnapshot } from '@/domain/reports/report';
 import { printedEntries, printedPhotos } from '@/domain/reports/report-lines';
 import { openItemsOf } from '@/domain/reports/report-open-items';
 import { isImported, isNote } from '@/domain/statuses/entry-order';
-import { countOf, joinParts } from '@/domain/records/wording';
+import { dayOf, formatDate, instantInFull } from '@/lib/dates';
 
 import type { Composition, Section } from '../composition';
 import { INSET, reportTitle, RULE } from '../house-style';

@@ -1,11 +1,11 @@
-import { epochOf, instantInFull } from '@/lib/dates';
-import { ENTRY_KIND_NAMES, SET_BY_HAND } from '@/domain/entries/history';
 import { ENTRY_FIELDS } from '@/domain/entries/entry-fields';
+import { ENTRY_KIND_NAMES, SET_BY_HAND } from '@/domain/entries/history';
+import { joinParts } from '@/domain/records/wording';
 import { printedLines } from '@/domain/reports/report-lines';
-import { mapInSlices } from '@/lib/progress';
 import { closingRemarks } from '@/domain/statuses/closing-entries';
 import { openStatusIds } from '@/domain/statuses/fixed-statuses';
-import { joinParts } from '@/domain/records/wording';
+import { epochOf, instantInFull } from '@/lib/dates';
+import { mapInSlices } from '@/lib/progress';
 
 import { recordTarget, type Section } from '../composition';
 import { paragraph } from '../layout/strips';

@@ -1,8 +1,8 @@
-import { dayOf, formatDate } from '@/lib/dates';
-import type { ReportSnapshot } from '@/domain/reports/report';
-import { printedEntries } from '@/domain/reports/report-lines';
 import type { Signature } from '@/domain/inspectors/signature';
 import { countOf, joinParts } from '@/domain/records/wording';
+import type { ReportSnapshot } from '@/domain/reports/report';
+import { printedEntries } from '@/domain/reports/report-lines';
+import { dayOf, formatDate } from '@/lib/dates';
 
 import type { Composition, Section } from '../composition';
 import { COLOR, INSET, reportTitle, RULE, SECTION_GAP } from '../house-style';

@@ -1,9 +1,9 @@
-import { formatDate } from '@/lib/dates';
 import { dayPerformed } from '@/domain/entries/imported-entries';
 import type { ReportWeld } from '@/domain/reports/report';
 import { hasRecord, printedEntries } from '@/domain/reports/report-lines';
 import { stagesWords } from '@/domain/statuses/status-words';
 import { weldersText } from '@/domain/welds/weld-facts';
+import { formatDate } from '@/lib/dates';
 
 import { recordTarget, type Composition, type Section } from '../composition';
 import { pageReference } from '../parts/page-reference';

@@ -1,8 +1,8 @@
 import { prefixNote, sharedPrefix } from '@/domain/pins/pin-text';
-import { fitInside, type Size } from '@/lib/plane';
 import type { Drawing, Weld } from '@/domain/records';
-import { mappedDrawings, type ReportSnapshot } from '@/domain/reports/report';
 import { countOf, fullDrawingName, joinParts } from '@/domain/records/wording';
+import { mappedDrawings, type ReportSnapshot } from '@/domain/reports/report';
+import { fitInside, type Size } from '@/lib/plane';
 
 import { mapTarget, type Composition, type Section } from '../composition';
 import { shorten, widthOf } from '../layout/lines';

@@ -1,8 +1,9 @@
 import { startTransition, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
-import { revealing, WHOLE_VIEW, zoomed, type MapView, type Viewport } from './view';
 import { centreOf, type Box, type Point } from '@/lib/plane';
+
+import { revealing, WHOLE_VIEW, zoomed, type MapView, type Viewport } from './view';
 
 export interface Camera {
   /** Follows the fingers on the UI thread. */

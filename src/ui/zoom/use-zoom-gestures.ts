@@ -8,8 +8,9 @@ import {
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { panned, zoomed, type MapView, type Viewport } from './view';
 import { distance, type Point } from '@/lib/plane';
+
+import { panned, zoomed, type MapView, type Viewport } from './view';
 import { doubleTapGuard } from '../double-tap/guard';
 
 /** In dp. A gloved finger rolls up to 20 during a tap. */

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { panned, sheetBox, viewportFor, WHOLE_VIEW, zoomed } from './view';
 import { centreOf, contains, fractionAt, grown, pointOn } from '@/lib/plane';
+
+import { panned, sheetBox, viewportFor, WHOLE_VIEW, zoomed } from './view';
 
 const SEEDED = { seed: 5, numRuns: 200 };
 const STAGE = viewportFor({ width: 390, height: 640 }, { width: 4096, height: 2896 });

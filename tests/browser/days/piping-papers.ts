@@ -1,8 +1,8 @@
 import { PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
 import { utils, write } from '@e965/xlsx';
 
-import { asPdfFile } from '../support/drawings';
 import { drawFrame, onSheet, SHEET } from './sheet-frame';
+import { asPdfFile } from '../support/drawings';
 
 const pad = (n: number) => String(n).padStart(2, '0');
 

@@ -1,10 +1,10 @@
 import type { Locator } from '@playwright/test';
 
+import { recordTapEffects } from './tap-effects';
+import { TOURS } from './tours';
 import { doubleTap } from '../support/fingers';
 import { middleOf } from '../support/map';
 import { expect, test } from '../support/test';
-import { recordTapEffects } from './tap-effects';
-import { TOURS } from './tours';
 
 test.use({ deviceScaleFactor: 1 });
 

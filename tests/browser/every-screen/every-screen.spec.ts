@@ -3,13 +3,13 @@ import { readdirSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 
+import { layoutFaults } from './layout-faults';
+import { openSample } from './tour';
+import { TOURS } from './tours';
 import { button, field, press, tab, text } from '../support/controls';
 import { boxOf, pin, sheet } from '../support/map';
 import { expect, test } from '../support/test';
 import { openWeld, startEntry } from '../support/welds';
-import { layoutFaults } from './layout-faults';
-import { openSample } from './tour';
-import { TOURS } from './tours';
 
 const SMALL = { width: 360, height: 640 };
 const SIDEWAYS = { width: 844, height: 390 };

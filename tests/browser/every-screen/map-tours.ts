@@ -1,3 +1,4 @@
+import { dialog, openSample, type Tour } from './tour';
 import { openMapOf } from '../support/card';
 import {
   answer,
@@ -15,7 +16,6 @@ import { pin, sheet } from '../support/map';
 import { subscribe } from '../support/paywall';
 import { chooseRevisionFile } from '../support/revisions';
 import { addWeld, openWeld } from '../support/welds';
-import { dialog, openSample, type Tour } from './tour';
 
 export const MAP_TOURS: Tour[] = [
   {

@@ -1,3 +1,4 @@
+import { dialog, openSample, unfold, type Tour } from './tour';
 import {
   answer,
   button,
@@ -14,7 +15,6 @@ import { shareReport } from '../support/report';
 import { alterDatabase } from '../support/stored-database';
 import { answerLogQuestion, chooseLog, csvFile } from '../support/weld-log';
 import { openWeld, startEntry } from '../support/welds';
-import { dialog, openSample, unfold, type Tour } from './tour';
 
 export const PROJECT_TOURS: Tour[] = [
   {

@@ -1,8 +1,8 @@
+import { dialog, type Tour } from './tour';
 import { answer, button, field, fill, heading, press, radio, text } from '../support/controls';
 import { pickFiles } from '../support/files';
 import { chooseLogo, purchase } from '../support/paywall';
 import { drawSignature } from '../support/signature';
-import { dialog, type Tour } from './tour';
 
 export const SETTINGS_TOURS: Tour[] = [
   {

@@ -1,7 +1,7 @@
+import { dialog, openSample, type Tour } from './tour';
 import { answer, button, checkbox, press, tab } from '../support/controls';
 import { alterDatabase } from '../support/stored-database';
 import { openWeld } from '../support/welds';
-import { dialog, openSample, type Tour } from './tour';
 
 export const STAGE_TOURS: Tour[] = [
   {

@@ -1,8 +1,8 @@
 // `npm run kill-test -- [--rounds N] [--browsers N] [--seed N]`
 import { parseArgs } from 'node:util';
 
-import { serve } from '../../../scripts/lib/server.mjs';
 import { killRepeatedly } from './rounds';
+import { serve } from '../../../scripts/lib/server.mjs';
 
 export default async function killTest(args: string[]): Promise<void> {
   const { values } = parseArgs({

@@ -4,8 +4,8 @@ import { join } from 'node:path';
 
 import type { BrowserType, CDPSession, LaunchOptions, Page } from '@playwright/test';
 
-import { tapAtHumanPace } from './pace';
 import { removeStreamIterator } from './like-safari';
+import { tapAtHumanPace } from './pace';
 
 /** After any of these the page is no longer as a new one would be. */
 const LASTING = {

@@ -1,7 +1,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
-import { serve } from '../../../scripts/lib/server.mjs';
 import { PageKeeper } from './page-keeper';
+import { serve } from '../../../scripts/lib/server.mjs';
 
 export { expect };
 

@@ -1,5 +1,5 @@
-import { addDays } from '@/lib/dates';
 import type { ValidEntry } from '@/domain/entries/entry-input';
+import { addDays } from '@/lib/dates';
 
 import type { Dice } from './dice';
 

@@ -1,6 +1,6 @@
 import JOINTS from '@/data/sample/joints.json';
-import { addDays, type CalendarDate } from '@/lib/dates';
 import { NO_FACTS } from '@/domain/welds/weld-facts';
+import { addDays, type CalendarDate } from '@/lib/dates';
 
 import type { Dice } from './dice';
 

@@ -6,7 +6,6 @@ import { savePickList } from '@/data/commands/labels/pick-lists';
 import { createStatusLabel } from '@/data/commands/labels/status-labels';
 import { saveBranding } from '@/data/commands/reports/branding';
 import { issueReport } from '@/data/commands/reports/issue-report';
-import { saveDraft } from '@/jobs/reports/save-draft';
 import { setStatusByHand } from '@/data/commands/statuses/hand-status';
 import { saveMapping } from '@/data/commands/weld-log/import-log';
 import { cutOutWeld } from '@/data/commands/welds/cut-out';
@@ -15,6 +14,7 @@ import { discardStaged, stageFile } from '@/data/files/staged-files';
 import { listDrawings } from '@/data/queries/drawings/drawings';
 import { getReportSnapshot } from '@/data/queries/reports/report-snapshot';
 import { FULL_REPORT } from '@/domain/reports/report';
+import { saveDraft } from '@/jobs/reports/save-draft';
 
 import { entryValues } from './entry-values';
 import { addSampleProject } from './sample-project';

@@ -1,8 +1,8 @@
 import { issueReport } from '@/data/commands/reports/issue-report';
-import { saveDraft } from '@/jobs/reports/save-draft';
 import { getReportSnapshot } from '@/data/queries/reports/report-snapshot';
 import type { Store } from '@/data/store';
 import { FULL_REPORT, type ReportChoices } from '@/domain/reports/report';
+import { saveDraft } from '@/jobs/reports/save-draft';
 
 // For tests of the rules about reports. The file holds a few bytes, not a PDF.
 

@@ -3,8 +3,8 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import { drawingFinder } from '@/domain/drawings/drawing-numbers';
 import type { Drawing, Id } from '@/domain/records';
 
-import { updateRows } from '../../sql/bulk';
 import { drawings, welds } from '../../schema';
+import { updateRows } from '../../sql/bulk';
 import type { Db } from '../../store';
 
 /**

@@ -1,21 +1,21 @@
 import { eq } from 'drizzle-orm';
 
-import { Refusal } from '@/lib/failures';
 import { drawingInput, type DrawingInput } from '@/domain/drawings/drawing-input';
 import { validate } from '@/domain/forms/fields';
 import { moved, type Step } from '@/domain/labels/labels';
 import type { Drawing, Id, Sheet } from '@/domain/records';
 import { takenLabelError } from '@/domain/revisions/revisions';
+import { Refusal } from '@/lib/failures';
 
+import { attachLoggedWelds } from './attach-welds';
+import { getDrawing } from '../../queries/drawings/drawings';
+import { listPastRevisions } from '../../queries/drawings/revisions';
+import { getProject } from '../../queries/projects/projects';
+import { requireRoomFor } from '../../queries/subscription/free-limits';
+import { drawings } from '../../schema';
 import { insertRows } from '../../sql/bulk';
 import { existing } from '../../sql/existing';
-import { requireRoomFor } from '../../queries/subscription/free-limits';
-import { getDrawing } from '../../queries/drawings/drawings';
-import { getProject } from '../../queries/projects/projects';
-import { listPastRevisions } from '../../queries/drawings/revisions';
-import { drawings } from '../../schema';
 import type { Db, Store } from '../../store';
-import { attachLoggedWelds } from './attach-welds';
 import { placeAfter, saveOrder } from '../sort-order';
 import { touchProject } from '../touch-project';
 

@@ -7,6 +7,7 @@ import { carry, type PointMatch } from '@/domain/revisions/alignment';
 import { returnWords } from '@/domain/revisions/revision-outcome';
 import { alignmentToCurrent, nextRevision } from '@/domain/revisions/revisions';
 import { FreeLimitReached } from '@/domain/subscription/free-limits';
+import { saveDraft } from '@/jobs/reports/save-draft';
 import {
   addSmallDrawing,
   entryValues,
@@ -30,7 +31,6 @@ import { getWeld } from '../../queries/welds/welds';
 import { linkEntriesToRevisions } from '../../upgrades/link-entries-to-revisions';
 import { addEntry } from '../entries/entries';
 import { issueReport } from '../reports/issue-report';
-import { saveDraft } from '@/jobs/reports/save-draft';
 import { arrangePin, createWeld, deleteWeld, updateWeld } from '../welds/welds';
 
 const shift = (x: number): PointMatch => [

@@ -1,5 +1,8 @@
 import { eq } from 'drizzle-orm';
 
+import { validate } from '@/domain/forms/fields';
+import { arrangementOf, pinColumns, pinPlace } from '@/domain/pins/pin-arrangement';
+import type { Drawing, Id, Sheet, Weld } from '@/domain/records';
 import {
   alignmentOf,
   chained,
@@ -7,11 +10,7 @@ import {
   type Alignment,
   type PointMatch,
 } from '@/domain/revisions/alignment';
-import { Refusal } from '@/lib/failures';
-import { validate } from '@/domain/forms/fields';
 import { matchInput, revisionInput, type RevisionInput } from '@/domain/revisions/revision-input';
-import { arrangementOf, pinColumns, pinPlace } from '@/domain/pins/pin-arrangement';
-import type { Drawing, Id, Sheet, Weld } from '@/domain/records';
 import { outcomeOf } from '@/domain/revisions/revision-outcome';
 import {
   alignmentBackTo,
@@ -22,10 +21,9 @@ import {
   takenLabelError,
   type PastRevision,
 } from '@/domain/revisions/revisions';
+import { Refusal } from '@/lib/failures';
 
 import { acceptAsPrinted } from '../../amendments';
-import { insertRows, updateRows } from '../../sql/bulk';
-import { existing } from '../../sql/existing';
 import { getDrawing, getDrawingWithRevisionId } from '../../queries/drawings/drawings';
 import {
   getOutcomeOfReturn,
@@ -35,6 +33,8 @@ import {
 } from '../../queries/drawings/revisions';
 import { listWeldsOnDrawing } from '../../queries/welds/welds';
 import { drawings, revisionPins, revisions, welds } from '../../schema';
+import { insertRows, updateRows } from '../../sql/bulk';
+import { existing } from '../../sql/existing';
 import type { Db, Store } from '../../store';
 import { touchProject } from '../touch-project';
 

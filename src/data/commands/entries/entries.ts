@@ -1,30 +1,30 @@
 import { eq } from 'drizzle-orm';
 
-import { Refusal } from '@/lib/failures';
-import { usualKind } from '@/domain/entries/history';
 import { entryInput, type EntryInput, type ValidEntry } from '@/domain/entries/entry-input';
+import { usualKind } from '@/domain/entries/history';
 import { validate } from '@/domain/forms/fields';
-import { entryValues } from '@/domain/reports/printed-record';
 import type { Entry, FullEntry, Id } from '@/domain/records';
+import { entryValues } from '@/domain/reports/printed-record';
 import { openItemsClosedBy, tickedItems, WouldCloseOpenItem } from '@/domain/statuses/closing';
 import { isNote, nextSequence } from '@/domain/statuses/entry-order';
 import { handStatusesAfterEdit } from '@/domain/statuses/forecast';
+import { Refusal } from '@/lib/failures';
 
+import { listRevisionsUnder } from '../../queries/drawings/drawings';
+import { getEntry, listFullEntries, listHistories } from '../../queries/entries';
+import { getDisposition, getStatusLabel } from '../../queries/labels/labels';
+import { getProjectInspector } from '../../queries/projects/inspectors';
+import { getStatusRules } from '../../queries/statuses/status-rules';
+import { requireWelds } from '../../queries/welds/welds';
+import { listWeldsWithHistory } from '../../queries/welds/welds-with-history';
+import { dimensions, entries, handStatuses, photos } from '../../schema';
 import { insertRows, updateRows } from '../../sql/bulk';
 import { isOneOf } from '../../sql/conditions';
 import { existing } from '../../sql/existing';
-import { listRevisionsUnder } from '../../queries/drawings/drawings';
-import { getEntry, listFullEntries, listHistories } from '../../queries/entries';
-import { getProjectInspector } from '../../queries/projects/inspectors';
-import { getDisposition, getStatusLabel } from '../../queries/labels/labels';
-import { requireWelds } from '../../queries/welds/welds';
-import { dimensions, entries, handStatuses, photos } from '../../schema';
+import type { Db, Store, Undo } from '../../store';
 import { recomputeStatuses, saveStatuses } from '../statuses/recompute-statuses';
 import { keepStageInHand } from '../statuses/stage-in-hand';
-import { getStatusRules } from '../../queries/statuses/status-rules';
-import type { Db, Store, Undo } from '../../store';
 import { touchProject } from '../touch-project';
-import { listWeldsWithHistory } from '../../queries/welds/welds-with-history';
 
 type DispositionWords = Pick<Entry, 'dispositionName' | 'statusId' | 'statusName'>;
 

@@ -1,16 +1,16 @@
-import { newEntryValues } from '@/domain/entries/entry-values';
-import { Refusal } from '@/lib/failures';
 import { entryInput } from '@/domain/entries/entry-input';
+import { newEntryValues } from '@/domain/entries/entry-values';
 import { validate } from '@/domain/forms/fields';
 import type { Id, StatusSummary } from '@/domain/records';
 import { nextSequence } from '@/domain/statuses/entry-order';
+import { Refusal } from '@/lib/failures';
 
-import { existing } from '../../sql/existing';
+import { insertEntries, takeBackEntries, type AddedEntries } from './entries';
 import { listHistories } from '../../queries/entries';
 import { getWeld } from '../../queries/welds/welds';
-import { recomputeStatuses } from '../statuses/recompute-statuses';
+import { existing } from '../../sql/existing';
 import type { Store, Undo } from '../../store';
-import { insertEntries, takeBackEntries, type AddedEntries } from './entries';
+import { recomputeStatuses } from '../statuses/recompute-statuses';
 
 export interface RecordedResult {
   entryId: Id;

@@ -1,15 +1,15 @@
 import { eq } from 'drizzle-orm';
 
-import { Refusal } from '@/lib/failures';
 import { validate } from '@/domain/forms/fields';
 import { dispositionInput, type DispositionInput } from '@/domain/labels/label-input';
 import { moved, requireUniqueName, type Step } from '@/domain/labels/labels';
 import type { Id } from '@/domain/records';
+import { Refusal } from '@/lib/failures';
 
-import { existing } from '../../sql/existing';
 import { whyDispositionCannotBeDeleted } from '../../queries/labels/label-uses';
 import { getDisposition, getStatusLabel, listDispositions } from '../../queries/labels/labels';
 import { dispositions } from '../../schema';
+import { existing } from '../../sql/existing';
 import type { Db, Store } from '../../store';
 import { placeAfter, saveOrder } from '../sort-order';
 

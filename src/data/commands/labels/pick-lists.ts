@@ -1,12 +1,12 @@
-import { Refusal } from '@/lib/failures';
 import { validate } from '@/domain/forms/fields';
 import { pickListInput, type PickListInput } from '@/domain/labels/pick-list-input';
 import type { PickList } from '@/domain/labels/pick-lists';
 import { MAX_METHOD_LENGTH } from '@/domain/records/size-limits';
+import { Refusal } from '@/lib/failures';
 
 import { pickLists } from '../../schema';
-import { recomputeEveryProject } from '../statuses/recompute-statuses';
 import type { Store } from '../../store';
+import { recomputeEveryProject } from '../statuses/recompute-statuses';
 
 export async function savePickList(
   store: Store,

@@ -1,20 +1,20 @@
 import { eq } from 'drizzle-orm';
 
-import { Refusal } from '@/lib/failures';
 import { validate } from '@/domain/forms/fields';
 import { statusLabelInput, type StatusLabelInput } from '@/domain/labels/label-input';
 import { movedStatuses, requireFreeStatusName, type Step } from '@/domain/labels/labels';
 import type { Id } from '@/domain/records';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
+import { Refusal } from '@/lib/failures';
 
-import { existing } from '../../sql/existing';
 import { whyStatusCannotBeDeleted } from '../../queries/labels/label-uses';
 import { getStatusLabel, listStatusLabels } from '../../queries/labels/labels';
-import { statusLabels } from '../../schema';
-import { recomputeWelds } from '../statuses/recompute-statuses';
 import { listWeldsThatUse } from '../../queries/statuses/status-previews';
+import { statusLabels } from '../../schema';
+import { existing } from '../../sql/existing';
 import type { Db, Store } from '../../store';
 import { placeAfter, saveOrder } from '../sort-order';
+import { recomputeWelds } from '../statuses/recompute-statuses';
 
 async function recomputeUsesOf(db: Db, id: Id): Promise<void> {
   for (const weldIds of (await listWeldsThatUse(db, id)).values())

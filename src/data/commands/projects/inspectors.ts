@@ -5,10 +5,10 @@ import { validate } from '@/domain/forms/fields';
 import { inspectorInput, type InspectorInput } from '@/domain/inspectors/inspector-input';
 import type { Id, StoredPath } from '@/domain/records';
 
-import { existing } from '../../sql/existing';
-import { requireRoomFor } from '../../queries/subscription/free-limits';
 import { getInspector, isInspectorInUse } from '../../queries/projects/inspectors';
+import { requireRoomFor } from '../../queries/subscription/free-limits';
 import { inspectors } from '../../schema';
+import { existing } from '../../sql/existing';
 import type { Db, Store } from '../../store';
 
 export async function insertInspector(

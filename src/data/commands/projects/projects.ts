@@ -1,17 +1,17 @@
 import { count, eq, gt } from 'drizzle-orm';
 
-import { Refusal } from '@/lib/failures';
-import { examinationInput, type ExaminationInput } from '@/domain/projects/examination-input';
 import { validate } from '@/domain/forms/fields';
+import { examinationInput, type ExaminationInput } from '@/domain/projects/examination-input';
 import { projectInput, type ProjectInput } from '@/domain/projects/project-input';
 import type { Id } from '@/domain/records';
+import { Refusal } from '@/lib/failures';
 
-import { existing } from '../../sql/existing';
-import { requireRoomFor } from '../../queries/subscription/free-limits';
-import { getProject } from '../../queries/projects/projects';
-import { projects, welds } from '../../schema';
-import type { Db, Store } from '../../store';
 import { deleteUnusedSampleInspectors, insertInspector } from './inspectors';
+import { getProject } from '../../queries/projects/projects';
+import { requireRoomFor } from '../../queries/subscription/free-limits';
+import { projects, welds } from '../../schema';
+import { existing } from '../../sql/existing';
+import type { Db, Store } from '../../store';
 import { touchProject } from '../touch-project';
 
 export async function createProject(store: Store, input: ProjectInput): Promise<Id> {

@@ -1,6 +1,6 @@
-import { Refusal } from '@/lib/failures';
-import { brandingInput, type BrandingInput } from '@/domain/reports/branding-input';
 import { validate } from '@/domain/forms/fields';
+import { brandingInput, type BrandingInput } from '@/domain/reports/branding-input';
+import { Refusal } from '@/lib/failures';
 
 import { isPro } from '../../queries/subscription/free-limits';
 import { branding } from '../../schema';

@@ -1,20 +1,20 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 
-import { filterValuesOf, mergeFilterValues } from '@/domain/reports/amendment-scope';
-import { Refusal } from '@/lib/failures';
 import type { Id } from '@/domain/records';
+import { filterValuesOf, mergeFilterValues } from '@/domain/reports/amendment-scope';
 import { weldAsReported } from '@/domain/reports/report';
+import { Refusal } from '@/lib/failures';
 import { inBatches, noProgress } from '@/lib/progress';
 
+import { takeNumber } from './issued-numbers';
+import { describeRecords } from '../../queries/reports/printed-records';
+import { whyWithdrawn } from '../../queries/reports/reports';
+import { getStatusRules } from '../../queries/statuses/status-rules';
+import { printedRecords, reports } from '../../schema';
 import { insertRows } from '../../sql/bulk';
 import { isOneOf } from '../../sql/conditions';
 import { existing } from '../../sql/existing';
-import { describeRecords } from '../../queries/reports/printed-records';
-import { whyWithdrawn } from '../../queries/reports/reports';
-import { printedRecords, reports } from '../../schema';
-import { getStatusRules } from '../../queries/statuses/status-rules';
 import type { Db, Store } from '../../store';
-import { takeNumber } from './issued-numbers';
 import { countChange } from '../touch-project';
 
 type ReportRow = typeof reports.$inferSelect;

@@ -1,17 +1,17 @@
-import { toMinute } from '@/lib/dates';
-import { Refusal } from '@/lib/failures';
 import type { Id } from '@/domain/records';
-import { recomputeStatuses } from './recompute-statuses';
 import { nextSequence } from '@/domain/statuses/entry-order';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
 import { statusesToSetByHand } from '@/domain/statuses/weld-status';
+import { toMinute } from '@/lib/dates';
+import { Refusal } from '@/lib/failures';
 
-import { existing } from '../../sql/existing';
+import { recomputeStatuses } from './recompute-statuses';
 import { listHistories } from '../../queries/entries';
 import { getStatusLabel } from '../../queries/labels/labels';
+import { getStatusRules } from '../../queries/statuses/status-rules';
 import { getWeld } from '../../queries/welds/welds';
 import { handStatuses } from '../../schema';
-import { getStatusRules } from '../../queries/statuses/status-rules';
+import { existing } from '../../sql/existing';
 import type { Store } from '../../store';
 
 export function setStatusByHand(store: Store, weldId: Id, statusId: Id): Promise<void> {

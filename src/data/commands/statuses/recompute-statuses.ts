@@ -2,8 +2,6 @@
 import { eq } from 'drizzle-orm';
 
 import type { Entry, HandStatus, Id, StatusSummary, Weld } from '@/domain/records';
-import { weldSearchKey } from '@/domain/welds/search-key';
-import { inBatches, noProgress } from '@/lib/progress';
 import { endsHandStatus } from '@/domain/statuses/hand-status';
 import { countsFrom } from '@/domain/statuses/past-status';
 import type { WeldHistory } from '@/domain/statuses/stage-results';
@@ -13,17 +11,19 @@ import {
   type StatusRules,
   type StatusWeld,
 } from '@/domain/statuses/weld-status';
-import { welderKeysOf } from '@/domain/welds/weld-facts';
+import { weldSearchKey } from '@/domain/welds/search-key';
 import { stageKey } from '@/domain/welds/stages';
+import { welderKeysOf } from '@/domain/welds/weld-facts';
 import { weldIdKey, weldIdSortKey } from '@/domain/welds/weld-ids';
+import { inBatches, noProgress } from '@/lib/progress';
 
-import { updateRows } from '../../sql/bulk';
-import { touchProject } from '../touch-project';
-import { handStatuses, projects, welds } from '../../schema';
-import type { Db, Store } from '../../store';
 import { getStatusRules } from '../../queries/statuses/status-rules';
-import { listWeldsWithHistory, type WeldWithHistory } from '../../queries/welds/welds-with-history';
 import type { WeldsAndRules } from '../../queries/statuses/welds-and-rules';
+import { listWeldsWithHistory, type WeldWithHistory } from '../../queries/welds/welds-with-history';
+import { handStatuses, projects, welds } from '../../schema';
+import { updateRows } from '../../sql/bulk';
+import type { Db, Store } from '../../store';
+import { touchProject } from '../touch-project';
 
 interface DerivedColumns extends StatusSummary {
   awaited: string[];

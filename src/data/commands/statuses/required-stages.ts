@@ -1,13 +1,13 @@
 import { eq } from 'drizzle-orm';
 
 import { validate } from '@/domain/forms/fields';
-import { projectStagesInput, type ProjectStagesInput } from '@/domain/welds/required-stages-input';
 import type { Id } from '@/domain/records';
+import { projectStagesInput, type ProjectStagesInput } from '@/domain/welds/required-stages-input';
 
-import { existing } from '../../sql/existing';
+import { recomputeProject } from './recompute-statuses';
 import { getProject } from '../../queries/projects/projects';
 import { projects } from '../../schema';
-import { recomputeProject } from './recompute-statuses';
+import { existing } from '../../sql/existing';
 import type { Store } from '../../store';
 import { touchProject } from '../touch-project';
 

@@ -1,20 +1,11 @@
 import { and, eq, not } from 'drizzle-orm';
 
-import { Refusal } from '@/lib/failures';
-import type { ImportPlan, PlannedWeld } from '@/domain/weld-log/import-plan';
 import type { Id, Project } from '@/domain/records';
-import { inBatches, mapInSlices, noProgress, splitProgress, uncounted } from '@/lib/progress';
+import type { ImportPlan, PlannedWeld } from '@/domain/weld-log/import-plan';
 import type { SavedMapping } from '@/domain/weld-log/weld-log';
+import { Refusal } from '@/lib/failures';
+import { inBatches, mapInSlices, noProgress, splitProgress, uncounted } from '@/lib/progress';
 
-import { recordAmendments } from '../../amendments';
-import { updateRows } from '../../sql/bulk';
-import { isOneOf } from '../../sql/conditions';
-import { requireRoomFor } from '../../queries/subscription/free-limits';
-import { getImportBasis } from '../../queries/weld-log';
-import { amendments, entries, handStatuses, logMappings, projects, welds } from '../../schema';
-import { recomputeStatuses } from '../statuses/recompute-statuses';
-import type { Db, Store, Undo } from '../../store';
-import { takeBackEntries } from '../entries/entries';
 import {
   columnsOf,
   linkReplacements,
@@ -23,6 +14,15 @@ import {
   type AddedLines,
   type ImportedWeld,
 } from './logged-welds';
+import { recordAmendments } from '../../amendments';
+import { requireRoomFor } from '../../queries/subscription/free-limits';
+import { getImportBasis } from '../../queries/weld-log';
+import { amendments, entries, handStatuses, logMappings, projects, welds } from '../../schema';
+import { updateRows } from '../../sql/bulk';
+import { isOneOf } from '../../sql/conditions';
+import type { Db, Store, Undo } from '../../store';
+import { takeBackEntries } from '../entries/entries';
+import { recomputeStatuses } from '../statuses/recompute-statuses';
 import { touchProject } from '../touch-project';
 
 export interface LogImport {

@@ -1,7 +1,7 @@
-import { toMinute, UNDATED, type Instant } from '@/lib/dates';
-import type { PlannedWeld } from '@/domain/weld-log/import-plan';
 import { resultText } from '@/domain/entries/imported-entries';
 import type { Entry, HandStatus, Id } from '@/domain/records';
+import type { PlannedWeld } from '@/domain/weld-log/import-plan';
+import { toMinute, UNDATED, type Instant } from '@/lib/dates';
 
 import type { Store } from '../../store';
 

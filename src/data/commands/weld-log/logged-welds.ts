@@ -1,21 +1,21 @@
 import { drawingAndSheetKey } from '@/domain/drawings/drawing-numbers';
-import type { PlannedWeld } from '@/domain/weld-log/import-plan';
-import { groupInSlices } from '@/lib/group-by';
-import { LOGGED_FACTS, someFacts } from '@/domain/weld-log/log-merge';
 import type { Id, Weld } from '@/domain/records';
-import { noProgress } from '@/lib/progress';
-import { weldIdKey } from '@/domain/welds/weld-ids';
+import type { PlannedWeld } from '@/domain/weld-log/import-plan';
+import { LOGGED_FACTS, someFacts } from '@/domain/weld-log/log-merge';
 import type { LastLogged } from '@/domain/weld-log/weld-log';
+import { weldIdKey } from '@/domain/welds/weld-ids';
+import { groupInSlices } from '@/lib/group-by';
+import { noProgress } from '@/lib/progress';
 
+import { loggedLines } from './logged-entries';
+import { entries, handStatuses, loggedWelds, welds } from '../../schema';
 import { insertRows, updateRows } from '../../sql/bulk';
 import { isOneOf } from '../../sql/conditions';
 import { existing } from '../../sql/existing';
-import { entries, handStatuses, loggedWelds, welds } from '../../schema';
 import type { Db, Store } from '../../store';
 import type { AddedEntries } from '../entries/entries';
-import { loggedLines } from './logged-entries';
-import { checkIdentities, insertWelds } from '../welds/new-welds';
 import { recomputeStatuses } from '../statuses/recompute-statuses';
+import { checkIdentities, insertWelds } from '../welds/new-welds';
 
 export type ImportedWeld = PlannedWeld & { id: Id };
 

@@ -1,19 +1,19 @@
 import { eq } from 'drizzle-orm';
 
-import { Refusal } from '@/lib/failures';
-import { cutOutInput, type CutOutInput } from '@/domain/welds/cut-out-input';
 import { validate } from '@/domain/forms/fields';
 import type { Id, Weld } from '@/domain/records';
+import { cutOutInput, type CutOutInput } from '@/domain/welds/cut-out-input';
 import { carriedFacts } from '@/domain/welds/weld-facts';
 import { DuplicateWeldId, weldIdKey } from '@/domain/welds/weld-ids';
+import { Refusal } from '@/lib/failures';
 
-import { isOneOf } from '../../sql/conditions';
-import { existing } from '../../sql/existing';
+import { insertWelds } from './new-welds';
 import { getWeld, requireWelds } from '../../queries/welds/welds';
 import { welds } from '../../schema';
-import { recomputeStatuses } from '../statuses/recompute-statuses';
+import { isOneOf } from '../../sql/conditions';
+import { existing } from '../../sql/existing';
 import type { Db, Store } from '../../store';
-import { insertWelds } from './new-welds';
+import { recomputeStatuses } from '../statuses/recompute-statuses';
 
 /** They start at the cut-out weld's place. */
 async function addReplacements(store: Store, db: Db, weld: Weld, codes: string[]): Promise<Id[]> {

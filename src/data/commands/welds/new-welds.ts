@@ -1,18 +1,18 @@
 import { eq } from 'drizzle-orm';
 
 import { drawingKeyOf, type OnDrawing } from '@/domain/drawings/drawing-numbers';
-import { Refusal } from '@/lib/failures';
 import type { Entry, Id, Weld, WeldFacts } from '@/domain/records';
 import { DuplicateWeldId, weldIdKey } from '@/domain/welds/weld-ids';
+import { Refusal } from '@/lib/failures';
 
-import { insertRows } from '../../sql/bulk';
-import { existing } from '../../sql/existing';
-import { requireRoomFor } from '../../queries/subscription/free-limits';
 import { getProject } from '../../queries/projects/projects';
+import { getStatusRules } from '../../queries/statuses/status-rules';
+import { requireRoomFor } from '../../queries/subscription/free-limits';
 import { listWeldsWithKeys } from '../../queries/welds/welds';
 import { drawings, welds } from '../../schema';
+import { insertRows } from '../../sql/bulk';
+import { existing } from '../../sql/existing';
 import type { Db, Store } from '../../store';
-import { getStatusRules } from '../../queries/statuses/status-rules';
 import { derivedColumns } from '../statuses/recompute-statuses';
 import { touchProject } from '../touch-project';
 

@@ -1,15 +1,15 @@
 import { eq } from 'drizzle-orm';
 
 import { validate } from '@/domain/forms/fields';
-import { pinInput, type PinInput } from '@/domain/welds/weld-input';
 import { pinColumns } from '@/domain/pins/pin-arrangement';
 import type { Id } from '@/domain/records';
+import { pinInput, type PinInput } from '@/domain/welds/weld-input';
 
-import { existing } from '../../sql/existing';
+import { checkIdentities } from './new-welds';
 import { getWeld } from '../../queries/welds/welds';
 import { welds } from '../../schema';
+import { existing } from '../../sql/existing';
 import type { Store } from '../../store';
-import { checkIdentities } from './new-welds';
 import { recomputeStatuses } from '../statuses/recompute-statuses';
 
 /** With no pin, the weld is back in the queue: that of its drawing, or of the whole project. */

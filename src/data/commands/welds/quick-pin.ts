@@ -1,15 +1,15 @@
-import { Refusal } from '@/lib/failures';
 import { validate } from '@/domain/forms/fields';
-import { weldFactsInput, type WeldFactsInput } from '@/domain/welds/weld-facts-input';
-import { pinInput, weldIdInput, type PinInput } from '@/domain/welds/weld-input';
 import { pinColumns } from '@/domain/pins/pin-arrangement';
 import type { Drawing, Id } from '@/domain/records';
+import { weldFactsInput, type WeldFactsInput } from '@/domain/welds/weld-facts-input';
+import { pinInput, weldIdInput, type PinInput } from '@/domain/welds/weld-input';
+import { Refusal } from '@/lib/failures';
 
+import { insertWelds } from './new-welds';
+import { deleteWeld } from './welds';
 import { getFullHistory } from '../../queries/entries';
 import { suggestWeldId } from '../../queries/welds/welds';
 import type { Store } from '../../store';
-import { insertWelds } from './new-welds';
-import { deleteWeld } from './welds';
 
 export interface QuickPinInput {
   /** From the caller, which shows the pin before it is saved. */

@@ -1,13 +1,15 @@
 import { eq } from 'drizzle-orm';
 
-import { Refusal } from '@/lib/failures';
 import { validate } from '@/domain/forms/fields';
+import { pinColumns, type Arrangement } from '@/domain/pins/pin-arrangement';
+import type { Id } from '@/domain/records';
 import {
   editedFields,
   weldEditInput,
   type EditedFields,
   type WeldEditInput,
 } from '@/domain/welds/weld-edit-input';
+import { weldIdKey } from '@/domain/welds/weld-ids';
 import {
   arrangementInput,
   pinInput,
@@ -15,20 +17,18 @@ import {
   type PinInput,
   type WeldInput,
 } from '@/domain/welds/weld-input';
-import { pinColumns, type Arrangement } from '@/domain/pins/pin-arrangement';
-import type { Id } from '@/domain/records';
-import { weldIdKey } from '@/domain/welds/weld-ids';
+import { Refusal } from '@/lib/failures';
 
-import { updateRows } from '../../sql/bulk';
-import { existing } from '../../sql/existing';
+import { checkIdentities, insertWelds, NO_PIN } from './new-welds';
 import {
   listWelderCorrections,
   type WelderCorrection,
 } from '../../queries/welds/welder-corrections';
 import { getWeld, requireWelds } from '../../queries/welds/welds';
 import { entries, welds } from '../../schema';
+import { updateRows } from '../../sql/bulk';
+import { existing } from '../../sql/existing';
 import type { Db, Store, Undo } from '../../store';
-import { checkIdentities, insertWelds, NO_PIN } from './new-welds';
 import { recomputeStatuses } from '../statuses/recompute-statuses';
 import { touchProject } from '../touch-project';
 

@@ -2,9 +2,9 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Drawing, Id } from '@/domain/records';
 
+import { drawings, welds } from '../../schema';
 import { isOneOf } from '../../sql/conditions';
 import { rowBy, rowsAmong, rowsBy } from '../../sql/prepared';
-import { drawings, welds } from '../../schema';
 import { IS_TO_PLACE } from '../welds/welds';
 
 export interface RegisteredDrawing extends Drawing {

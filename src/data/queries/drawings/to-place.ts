@@ -3,10 +3,10 @@ import { and, eq, isNull, notInArray, or } from 'drizzle-orm';
 import { drawingFinder } from '@/domain/drawings/drawing-numbers';
 import type { Id, Weld } from '@/domain/records';
 
-import { isOneOf } from '../../sql/conditions';
-import { welds } from '../../schema';
-import type { Db } from '../../store';
 import { getDrawing, listDrawings } from './drawings';
+import { welds } from '../../schema';
+import { isOneOf } from '../../sql/conditions';
+import type { Db } from '../../store';
 import { IS_TO_PLACE } from '../welds/welds';
 
 /** The project's welds that are on no drawing, whose log names no other, and whose IDs are free here. */

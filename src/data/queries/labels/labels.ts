@@ -3,10 +3,10 @@ import { eq } from 'drizzle-orm';
 import type { PickList } from '@/domain/labels/pick-lists';
 import type { Disposition, StatusLabel } from '@/domain/records';
 
-import { allRows, rowBy } from '../../sql/prepared';
-import { dispositions, statusLabels } from '../../schema';
-import type { Db } from '../../store';
 import { getPickLists } from './pick-lists';
+import { dispositions, statusLabels } from '../../schema';
+import { allRows, rowBy } from '../../sql/prepared';
+import type { Db } from '../../store';
 
 /** Hidden ones too: records that use them still show them. */
 export const listStatusLabels = allRows<StatusLabel>((db) =>

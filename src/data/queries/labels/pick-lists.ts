@@ -1,7 +1,7 @@
 import { PICK_LISTS, type PickList } from '@/domain/labels/pick-lists';
 
-import { allRows } from '../../sql/prepared';
 import { pickLists } from '../../schema';
+import { allRows } from '../../sql/prepared';
 import type { Db } from '../../store';
 
 const listEdited = allRows((db) => db.select().from(pickLists));

@@ -1,10 +1,10 @@
 import { and, count, eq, isNull, sql } from 'drizzle-orm';
 
-import type { CalendarDate } from '@/lib/dates';
 import type { Id } from '@/domain/records';
 import { talliesBy, tallyOf, type Tally } from '@/domain/statuses/tally';
 import type { WeldFilter } from '@/domain/welds/weld-filter';
 import { weldIdSortKey } from '@/domain/welds/weld-ids';
+import type { CalendarDate } from '@/lib/dates';
 
 import { welds } from '../../schema';
 import type { Db } from '../../store';

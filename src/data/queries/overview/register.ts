@@ -1,11 +1,11 @@
-import type { CalendarDate } from '@/lib/dates';
 import type { Id } from '@/domain/records';
 import type { PastRevision } from '@/domain/revisions/revisions';
 import type { Tally } from '@/domain/statuses/tally';
+import type { CalendarDate } from '@/lib/dates';
 
+import { getWorkLeft, tallyByDrawing, type WorkLeft } from './overview';
 import type { Db } from '../../store';
 import { listDrawings, type RegisteredDrawing } from '../drawings/drawings';
-import { getWorkLeft, tallyByDrawing, type WorkLeft } from './overview';
 import { listProjectRevisions } from '../drawings/revisions';
 
 export interface Register {

@@ -3,9 +3,9 @@ import { eq } from 'drizzle-orm';
 import type { BackupState } from '@/domain/backup/backup';
 import type { Id } from '@/domain/records';
 
+import { getProject } from './projects';
 import { lastBackups } from '../../schema';
 import type { Db } from '../../store';
-import { getProject } from './projects';
 
 /** Null where no reminder is needed: for the sample, and before any work is done. */
 export async function getBackupState(db: Db, projectId: Id): Promise<BackupState | null> {

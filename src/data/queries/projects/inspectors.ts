@@ -2,8 +2,8 @@ import { eq, getTableColumns } from 'drizzle-orm';
 
 import type { Id, Inspector } from '@/domain/records';
 
-import { rowBy } from '../../sql/prepared';
 import { entries, inspectors, projects } from '../../schema';
+import { rowBy } from '../../sql/prepared';
 import type { Db } from '../../store';
 
 /** The user's own profiles, archived ones last. The sample's inspector is not among them. */

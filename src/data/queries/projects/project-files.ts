@@ -2,8 +2,8 @@ import { and, isNotNull } from 'drizzle-orm';
 
 import type { Id, StoredPath } from '@/domain/records';
 
-import { ofProjects } from '../../schema/backup-tables';
 import { FILE_COLUMNS } from '../../schema';
+import { ofProjects } from '../../schema/backup-tables';
 import type { Db } from '../../store';
 
 /** Each file that the project's records name, once. */

@@ -1,11 +1,11 @@
 import { count, eq } from 'drizzle-orm';
 
-import { epochOf } from '@/lib/dates';
 import type { Project } from '@/domain/records';
 import { talliesBy, type Tally } from '@/domain/statuses/tally';
+import { epochOf } from '@/lib/dates';
 
-import { rowBy } from '../../sql/prepared';
 import { projects, welds } from '../../schema';
+import { rowBy } from '../../sql/prepared';
 import type { Db } from '../../store';
 
 export interface ProjectSummary extends Project {

@@ -1,10 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
 
-import type { Amendment } from '@/domain/reports/amendment';
 import type { Id } from '@/domain/records';
+import type { Amendment } from '@/domain/reports/amendment';
 
-import { rowsBy } from '../../sql/prepared';
 import { amendments } from '../../schema';
+import { rowsBy } from '../../sql/prepared';
 import type { Db } from '../../store';
 
 /** Oldest first. */

@@ -1,8 +1,8 @@
 import type { Branding } from '@/domain/records';
 
-import { isPro } from '../subscription/free-limits';
 import { branding } from '../../schema';
 import type { Db } from '../../store';
+import { isPro } from '../subscription/free-limits';
 
 /** Null without a subscription. What was saved is kept, and comes back with the next one. */
 export async function getBranding(db: Db): Promise<Branding | null> {

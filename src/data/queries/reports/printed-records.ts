@@ -1,3 +1,5 @@
+import type { Id } from '@/domain/records';
+import { shortDrawingName } from '@/domain/records/wording';
 import type { PrintedRecord } from '@/domain/reports/amendment';
 import {
   entryName,
@@ -6,12 +8,10 @@ import {
   handStatusValues,
   weldValues,
 } from '@/domain/reports/printed-record';
-import type { Id } from '@/domain/records';
 import type { ReportWeld } from '@/domain/reports/report';
-import { shortDrawingName } from '@/domain/records/wording';
 
-import { isOneOf } from '../../sql/conditions';
 import { drawings } from '../../schema';
+import { isOneOf } from '../../sql/conditions';
 import type { Db } from '../../store';
 import { listFullWelds } from '../welds/full-welds';
 import { listWeldsById } from '../welds/welds';

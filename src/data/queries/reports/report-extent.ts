@@ -1,15 +1,15 @@
 import { and, count, eq, inArray, max, or, sql, type SQL } from 'drizzle-orm';
 
-import type { CalendarDate } from '@/lib/dates';
 import type { Id } from '@/domain/records';
 import { mappedDrawings, sortDrawings, type ReportChoices } from '@/domain/reports/report';
 import { PHOTOS_WEIGHED, type ReportExtent } from '@/domain/reports/report-size';
+import type { CalendarDate } from '@/lib/dates';
 
-import { isOneOf } from '../../sql/conditions';
+import { isOnDays, reportCondition } from './report-scope';
 import { amendments, entries, photos, welds } from '../../schema';
+import { isOneOf } from '../../sql/conditions';
 import type { Db } from '../../store';
 import { listDrawings } from '../drawings/drawings';
-import { isOnDays, reportCondition } from './report-scope';
 
 /** How many welds are sampled to estimate the text of all. */
 const WELDS_READ = 400;

@@ -1,13 +1,13 @@
 import { and, between, inArray, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
 
-import type { CalendarDate } from '@/lib/dates';
 import type { Id } from '@/domain/records';
 import { weldAsReported, type Preset, type ReportChoices } from '@/domain/reports/report';
+import type { CalendarDate } from '@/lib/dates';
 
-import { isOneOf } from '../../sql/conditions';
 import { entries, handStatuses, welds } from '../../schema';
-import { getStatusRules } from '../statuses/status-rules';
+import { isOneOf } from '../../sql/conditions';
 import type { Db } from '../../store';
+import { getStatusRules } from '../statuses/status-rules';
 import { weldCondition } from '../welds/filtered-welds';
 import { listFullWelds } from '../welds/full-welds';
 

@@ -1,9 +1,7 @@
 import { and, eq, isNotNull, or, type SQL } from 'drizzle-orm';
 
-import { amendmentsInScope } from '@/domain/reports/amendment-scope';
-import { dayOf, type Instant } from '@/lib/dates';
-import { Refusal } from '@/lib/failures';
 import type { Id } from '@/domain/records';
+import { amendmentsInScope } from '@/domain/reports/amendment-scope';
 import {
   choicesFault,
   sortDrawings,
@@ -13,17 +11,19 @@ import {
   type ReportWeld,
 } from '@/domain/reports/report';
 import { reportNumberOf } from '@/domain/reports/report-number';
+import { dayOf, type Instant } from '@/lib/dates';
+import { Refusal } from '@/lib/failures';
 
-import { welds } from '../../schema';
-import { getStatusRules } from '../statuses/status-rules';
-import type { Db } from '../../store';
 import { listAmendments } from './amendments';
-import { listDrawings } from '../drawings/drawings';
-import { weldOrder } from '../welds/filtered-welds';
-import { listFullWelds } from '../welds/full-welds';
 import { reportCondition } from './report-scope';
 import { listIssuedNumbers, readSetting } from './reports';
+import { welds } from '../../schema';
+import type { Db } from '../../store';
+import { listDrawings } from '../drawings/drawings';
 import { listProjectRevisions } from '../drawings/revisions';
+import { getStatusRules } from '../statuses/status-rules';
+import { weldOrder } from '../welds/filtered-welds';
+import { listFullWelds } from '../welds/full-welds';
 
 async function listReportWelds(
   db: Db,

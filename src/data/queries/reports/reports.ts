@@ -1,17 +1,17 @@
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 
-import type { Instant } from '@/lib/dates';
 import type { Id, StoredPath } from '@/domain/records';
 import type { ReportChoices, ReportFormat, ReportSnapshot } from '@/domain/reports/report';
 import { reportNumberFault } from '@/domain/reports/report-number';
 import { weldIdSortKey } from '@/domain/welds/weld-ids';
+import type { Instant } from '@/lib/dates';
 
-import { existing } from '../../sql/existing';
-import { issuedNumbers, projectCopies, reports } from '../../schema';
-import type { Db } from '../../store';
 import { getBranding } from './branding';
-import { getProjectInspector } from '../projects/inspectors';
+import { issuedNumbers, projectCopies, reports } from '../../schema';
+import { existing } from '../../sql/existing';
+import type { Db } from '../../store';
 import { listStatusLabels } from '../labels/labels';
+import { getProjectInspector } from '../projects/inspectors';
 import { getProject } from '../projects/projects';
 
 /** What a report takes from outside the project's drawings and welds. */

@@ -3,8 +3,8 @@ import { eq } from 'drizzle-orm';
 import type { Id } from '@/domain/records';
 import { DEFAULT_STAGE } from '@/domain/welds/stages';
 
-import { rowBy } from '../../sql/prepared';
 import { stagesInHand } from '../../schema';
+import { rowBy } from '../../sql/prepared';
 import type { Db } from '../../store';
 
 const getRow = rowBy((db, projectId) =>

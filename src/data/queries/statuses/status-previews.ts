@@ -2,24 +2,24 @@
 import { eq, inArray, or } from 'drizzle-orm';
 
 import { validate } from '@/domain/forms/fields';
-import { projectStagesInput, type ProjectStagesInput } from '@/domain/welds/required-stages-input';
-import { editedFields, weldEditInput, type WeldEditInput } from '@/domain/welds/weld-edit-input';
 import type { Id, StatusLabel, Weld } from '@/domain/records';
-import { inBatches, noProgress } from '@/lib/progress';
+import { numberOrTitle } from '@/domain/records/wording';
 import { openStatusIds } from '@/domain/statuses/fixed-statuses';
 import { groupStatusChanges, type StatusChange } from '@/domain/statuses/status-changes';
 import { statusSummaryOf, type StatusRules } from '@/domain/statuses/weld-status';
-import { numberOrTitle } from '@/domain/records/wording';
+import { projectStagesInput, type ProjectStagesInput } from '@/domain/welds/required-stages-input';
+import { editedFields, weldEditInput, type WeldEditInput } from '@/domain/welds/weld-edit-input';
 import { addToGroup } from '@/lib/group-by';
+import { inBatches, noProgress } from '@/lib/progress';
 
-import { existing } from '../../sql/existing';
-import { listDrawings } from '../drawings/drawings';
-import { listWeldIds } from '../welds/filtered-welds';
-import { getProject } from '../projects/projects';
-import { getWeld } from '../welds/welds';
-import { entries, handStatuses, welds } from '../../schema';
-import type { Db } from '../../store';
 import { getStatusRules } from './status-rules';
+import { entries, handStatuses, welds } from '../../schema';
+import { existing } from '../../sql/existing';
+import type { Db } from '../../store';
+import { listDrawings } from '../drawings/drawings';
+import { getProject } from '../projects/projects';
+import { listWeldIds } from '../welds/filtered-welds';
+import { getWeld } from '../welds/welds';
 import { listWeldsWithHistory } from '../welds/welds-with-history';
 
 export interface StatusPreview {

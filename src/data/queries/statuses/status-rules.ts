@@ -1,12 +1,12 @@
 import type { Id } from '@/domain/records';
 import { openStatusIds } from '@/domain/statuses/fixed-statuses';
-import type { ProjectStages } from '@/domain/welds/required-stages';
 import type { StatusRules } from '@/domain/statuses/weld-status';
+import type { ProjectStages } from '@/domain/welds/required-stages';
 
 import { existing } from '../../sql/existing';
+import type { Db } from '../../store';
 import { getLabels, type Labels } from '../labels/labels';
 import { getProject } from '../projects/projects';
-import type { Db } from '../../store';
 
 export const statusRulesOf = (
   { requiredStages, stageRules }: ProjectStages,

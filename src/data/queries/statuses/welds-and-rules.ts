@@ -1,8 +1,8 @@
 import type { Id } from '@/domain/records';
 import type { StatusRules } from '@/domain/statuses/weld-status';
 
-import type { Db } from '../../store';
 import { getStatusRules } from './status-rules';
+import type { Db } from '../../store';
 import { listWeldsWithHistory, type WeldWithHistory } from '../welds/welds-with-history';
 
 /** Welds of one project, with all that their statuses depend on. */

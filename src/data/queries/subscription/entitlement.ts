@@ -1,7 +1,7 @@
 import type { Entitlement, Simulation } from '@/domain/subscription/entitlement';
 
-import { existing } from '../../sql/existing';
 import { entitlement } from '../../schema';
+import { existing } from '../../sql/existing';
 import type { Db } from '../../store';
 
 export async function getEntitlement(db: Db): Promise<Entitlement> {

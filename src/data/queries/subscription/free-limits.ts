@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
-import { fitsFreeLimit, FreeLimitReached, type FreeLimit } from '@/domain/subscription/free-limits';
 import type { Id } from '@/domain/records';
+import { fitsFreeLimit, FreeLimitReached, type FreeLimit } from '@/domain/subscription/free-limits';
 
 import { drawings, entitlement, inspectors, projects, welds } from '../../schema';
 import type { Db } from '../../store';

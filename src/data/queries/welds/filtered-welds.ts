@@ -7,13 +7,13 @@ import { inStageOrder, stageKey } from '@/domain/welds/stages';
 import type { WeldFilter } from '@/domain/welds/weld-filter';
 import { weldIdKey } from '@/domain/welds/weld-ids';
 
-import { holdsAny, isOneOf } from '../../sql/conditions';
+import { bestMatchesFirst, searchCondition } from './weld-search';
+import { IS_TO_PLACE } from './welds';
 import { drawings, welds } from '../../schema';
+import { holdsAny, isOneOf } from '../../sql/conditions';
 import type { Db } from '../../store';
 import { getPickLists } from '../labels/pick-lists';
 import { getProject } from '../projects/projects';
-import { bestMatchesFirst, searchCondition } from './weld-search';
-import { IS_TO_PLACE } from './welds';
 
 /** A filter as SQL, shared by the list, the map, the log and the report. */
 export function weldCondition(

@@ -4,9 +4,9 @@ import type { MapWeld } from '@/domain/map/map-weld';
 import type { Id } from '@/domain/records';
 import { isFiltering, type WeldFilter } from '@/domain/welds/weld-filter';
 
+import { listWeldIds } from './filtered-welds';
 import { welds } from '../../schema';
 import type { Db } from '../../store';
-import { listWeldIds } from './filtered-welds';
 
 /**
  * Read after every write, so it comes as one JSON text: a thousand rows are far slower to transfer.

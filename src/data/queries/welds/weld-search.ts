@@ -1,6 +1,7 @@
 import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Id } from '@/domain/records';
+import { weldFieldsWhere } from '@/domain/records/weld-fields';
 import { searchKey } from '@/domain/welds/search-key';
 import {
   datePattern,
@@ -8,11 +9,10 @@ import {
   isShortNumber,
   searchWords,
 } from '@/domain/welds/search-terms';
-import { weldFieldsWhere } from '@/domain/records/weld-fields';
 
+import { drawings, welds } from '../../schema';
 import { isOneOf } from '../../sql/conditions';
 import { rowsBy } from '../../sql/prepared';
-import { drawings, welds } from '../../schema';
 import type { Db } from '../../store';
 
 /** A longer search is a pasted sentence, and is looked for only as a whole. */

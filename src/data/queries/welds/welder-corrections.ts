@@ -1,10 +1,10 @@
 import { validate } from '@/domain/forms/fields';
-import { weldEditInput, type WeldEditInput } from '@/domain/welds/weld-edit-input';
 import type { Id, Welder } from '@/domain/records';
+import { weldEditInput, type WeldEditInput } from '@/domain/welds/weld-edit-input';
 import { correctedWelders } from '@/domain/welds/welder-correction';
 
-import type { Db } from '../../store';
 import { listWeldsWithHistory } from './welds-with-history';
+import type { Db } from '../../store';
 
 export interface WelderCorrection {
   entryId: Id;

@@ -1,12 +1,12 @@
 import { and, between, desc, eq, isNull, sql } from 'drizzle-orm';
 
-import { Refusal } from '@/lib/failures';
 import type { Id, Weld } from '@/domain/records';
 import { firstWeldId, nextWeldId, seriesRange } from '@/domain/welds/weld-ids';
+import { Refusal } from '@/lib/failures';
 
+import { welds } from '../../schema';
 import { isOneOf } from '../../sql/conditions';
 import { rowBy, rowsAmong, tableRowsAmong } from '../../sql/prepared';
-import { welds } from '../../schema';
 import type { Db } from '../../store';
 import { getProject } from '../projects/projects';
 

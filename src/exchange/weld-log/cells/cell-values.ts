@@ -1,6 +1,6 @@
 import type { Welder } from '@/domain/records';
-import { weldIdKey } from '@/domain/welds/weld-ids';
 import { splitWelders } from '@/domain/welds/split-welders';
+import { weldIdKey } from '@/domain/welds/weld-ids';
 
 const DASHES = /^[-–—_.\/\\?\s]*$/;
 const NOT_GIVEN = /^(#?n[./ ]?a\.?|tb[acd]|nil|none|null|nan|#(ref|value|name|div\/0|num)[!?])$/i;

@@ -1,5 +1,5 @@
-import { addDays, type CalendarDate } from '@/lib/dates';
 import type { LogField } from '@/domain/weld-log/weld-log';
+import { addDays, type CalendarDate } from '@/lib/dates';
 
 import type { Cell } from '../table';
 

@@ -1,6 +1,6 @@
 // Removes what other programs leave in a cell's text that nobody typed.
-import type { ColumnRoles, LogField } from '@/domain/weld-log/weld-log';
 import { weldFieldsWhere } from '@/domain/records/weld-fields';
+import type { ColumnRoles, LogField } from '@/domain/weld-log/weld-log';
 
 import { textOf, type Cell, type TableRow } from '../table';
 

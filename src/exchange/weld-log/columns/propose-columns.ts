@@ -1,8 +1,8 @@
-import type { ColumnRole, ColumnRoles, LogField } from '@/domain/weld-log/weld-log';
 import { weldFieldsWhere } from '@/domain/records/weld-fields';
+import type { ColumnRole, ColumnRoles, LogField } from '@/domain/weld-log/weld-log';
 
-import { isOwnLayout, ownRole } from '../own-layout';
 import { looksLikeDate } from '../cells/log-dates';
+import { isOwnLayout, ownRole } from '../own-layout';
 import { textOf, type Table, type TableRow } from '../table';
 import type { Header } from './header';
 import type { Meaning } from './heading-meaning';

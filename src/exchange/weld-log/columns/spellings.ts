@@ -1,7 +1,7 @@
 // How logs spell their headings, in English, German, French, Spanish, Portuguese, Italian, Dutch,
 // the Nordic languages, Polish, Turkish, Russian and Chinese. Patterns match `plainWords`.
-import type { LogField } from '@/domain/weld-log/weld-log';
 import { WELD_FIELDS, type WeldFieldKey } from '@/domain/records/weld-fields';
+import type { LogField } from '@/domain/weld-log/weld-log';
 import { WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
 
 /** Lower case, no accents or punctuation, and `no` for every way of writing "number". */
@@ -79,6 +79,7 @@ function listedSpelling(key: WeldFieldKey): Spelling {
 
 /** The first match counts. Of two columns for one value, the higher `rank` wins. */
 export const SPELLINGS: Spelling[] = [
+  ['specRef', 2, /^welding code$/],
   ['code', 3, madeOf([WELD, ID], 'map|field|shop|new|unique')],
   ['code', 3, /^(wn|w no|wid|w id|j no|焊口号|焊口编号|焊缝编号|焊缝号)$/],
   ['code', 2, madeOf([WELD])],

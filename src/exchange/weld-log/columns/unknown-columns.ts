@@ -2,9 +2,9 @@
 import { MAX_METHOD_LENGTH } from '@/domain/records/size-limits';
 import type { ColumnRoles } from '@/domain/weld-log/weld-log';
 
+import { isGeneral, resultColumns } from './result-columns';
 import { saysNothing } from '../cells/cell-values';
 import { looksLikeDate } from '../cells/log-dates';
-import { isGeneral, resultColumns } from './result-columns';
 import { textOf, type TableRow } from '../table';
 import { knownMethod, METHODS, plainWords, REEXAMINATION } from './spellings';
 import { isVerdictWord } from './verdicts';

@@ -1,6 +1,6 @@
 import { drawingNameIn, namedDrawings, withSheet } from '@/domain/drawings/drawing-numbers';
-import { weldIdKey } from '@/domain/welds/weld-ids';
 import type { ExportedWeld, LogSnapshot } from '@/domain/weld-log/weld-log';
+import { weldIdKey } from '@/domain/welds/weld-ids';
 import { groupBy } from '@/lib/group-by';
 
 type DrawingCells = Record<'number' | 'sheet' | 'revision', string | null>;

@@ -1,5 +1,5 @@
-import { noProgress, uncounted } from '@/lib/progress';
 import type { LogSnapshot } from '@/domain/weld-log/weld-log';
+import { noProgress, uncounted } from '@/lib/progress';
 
 import { historyWorksheet } from './history-worksheet';
 import { weldersWorksheet } from './welders-worksheet';

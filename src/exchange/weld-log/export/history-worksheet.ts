@@ -1,11 +1,11 @@
-import { formatOffset, timeOf } from '@/lib/dates';
+import { ENTRY_FIELDS, type EntryFieldKey } from '@/domain/entries/entry-fields';
 import { ENTRY_KIND_NAMES, SET_BY_HAND, weldHistory } from '@/domain/entries/history';
 import { dayPerformed, resultText } from '@/domain/entries/imported-entries';
-import { mapInSlices, uncounted, type Progress } from '@/lib/progress';
-import { weldersText } from '@/domain/welds/weld-facts';
-import type { LogSnapshot } from '@/domain/weld-log/weld-log';
 import { measurement } from '@/domain/records/wording';
-import { ENTRY_FIELDS, type EntryFieldKey } from '@/domain/entries/entry-fields';
+import type { LogSnapshot } from '@/domain/weld-log/weld-log';
+import { weldersText } from '@/domain/welds/weld-facts';
+import { formatOffset, timeOf } from '@/lib/dates';
+import { mapInSlices, uncounted, type Progress } from '@/lib/progress';
 
 import { drawingsOf } from './drawing-cells';
 import { asDate, columnsFor, worksheetOf, type Worksheet } from './worksheet';

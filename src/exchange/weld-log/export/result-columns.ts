@@ -1,13 +1,13 @@
 import { dayPerformed } from '@/domain/entries/imported-entries';
 import type { Entry, Id } from '@/domain/records';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
-import { inStageOrder, isSameStage } from '@/domain/welds/stages';
 import type { LogSnapshot } from '@/domain/weld-log/weld-log';
+import { inStageOrder, isSameStage } from '@/domain/welds/stages';
 
 import { listText, statedResultText } from '../own-cells';
 import { resultHeading, type ResultPart } from '../own-layout';
-import { asDate, type Column, type Value } from './worksheet';
 import type { RowResult, WeldRow } from './weld-row';
+import { asDate, type Column, type Value } from './worksheet';
 
 /** The columns of each stage in use, in the user's order of stages. */
 export function resultColumns(

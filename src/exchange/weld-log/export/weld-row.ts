@@ -1,14 +1,14 @@
 // The part of a weld's history that its status and follow-ups depend on.
-import { dayOf } from '@/lib/dates';
 import { dayPerformed } from '@/domain/entries/imported-entries';
 import type { Entry, HandStatus } from '@/domain/records';
 import { inspectionsInOrder, isNote } from '@/domain/statuses/entry-order';
-import { requiredStagesOf } from '@/domain/welds/required-stages';
+import { closersAmong, isOpenAmong } from '@/domain/statuses/open-items';
 import { currentResults, openFollowUps } from '@/domain/statuses/stage-results';
-import { includesStage, inStageOrder, isSameStage, stageKey } from '@/domain/welds/stages';
 import type { StatusRules } from '@/domain/statuses/weld-status';
 import type { ExportedWeld, LoggedNote } from '@/domain/weld-log/weld-log';
-import { closersAmong, isOpenAmong } from '@/domain/statuses/open-items';
+import { requiredStagesOf } from '@/domain/welds/required-stages';
+import { includesStage, inStageOrder, isSameStage, stageKey } from '@/domain/welds/stages';
+import { dayOf } from '@/lib/dates';
 
 import { resultLabel } from '../own-cells';
 

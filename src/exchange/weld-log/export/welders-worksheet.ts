@@ -1,9 +1,9 @@
-import { mapInSlices, type Progress } from '@/lib/progress';
 import { withCutOut } from '@/domain/statuses/fixed-statuses';
 import { tallyOf } from '@/domain/statuses/tally';
+import type { ExportedWeld, LogSnapshot } from '@/domain/weld-log/weld-log';
 import { weldersOf } from '@/domain/welds/weld-facts';
 import { weldIdKey, weldIdSortKey } from '@/domain/welds/weld-ids';
-import type { ExportedWeld, LogSnapshot } from '@/domain/weld-log/weld-log';
+import { mapInSlices, type Progress } from '@/lib/progress';
 
 import { columnsFor, worksheetOf, type Worksheet } from './worksheet';
 

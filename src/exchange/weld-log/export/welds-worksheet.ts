@@ -1,17 +1,17 @@
-import { dayOf } from '@/lib/dates';
-import { mapInSlices, uncounted, type Progress } from '@/lib/progress';
+import { isOfKind, weldFieldsWhere, type WeldFieldKey } from '@/domain/records/weld-fields';
 import { withCutOut } from '@/domain/statuses/fixed-statuses';
 import { stagesWords } from '@/domain/statuses/status-words';
-import { factText } from '@/domain/welds/weld-facts';
 import { LOG_FIELD_NAMES, type LogSnapshot } from '@/domain/weld-log/weld-log';
-import { isOfKind, weldFieldsWhere, type WeldFieldKey } from '@/domain/records/weld-fields';
+import { factText } from '@/domain/welds/weld-facts';
+import { dayOf } from '@/lib/dates';
+import { mapInSlices, uncounted, type Progress } from '@/lib/progress';
 
 import { listText, noteText } from '../own-cells';
 import { FIRST_HEADINGS, OWN_HEADINGS, passHeading, welderHeading } from '../own-layout';
 import { drawingsOf } from './drawing-cells';
 import { resultColumns } from './result-columns';
-import { asDate, columnsFor, worksheetOf, type Column, type Worksheet } from './worksheet';
 import { weldRowOf, type WeldRow } from './weld-row';
+import { asDate, columnsFor, worksheetOf, type Column, type Worksheet } from './worksheet';
 
 const SHORT_FIELDS = weldFieldsWhere(({ kind }) => kind !== 'paragraph');
 const PARAGRAPHS = weldFieldsWhere(({ kind }) => kind === 'paragraph');

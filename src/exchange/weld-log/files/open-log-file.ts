@@ -1,5 +1,5 @@
-import { Refusal } from '@/lib/failures';
 import { MAX_LOG_BYTES } from '@/domain/records/size-limits';
+import { Refusal } from '@/lib/failures';
 import { noProgress, type Progress } from '@/lib/progress';
 import type { PickedFile } from '@/platform/files/types';
 

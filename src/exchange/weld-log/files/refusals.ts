@@ -1,6 +1,6 @@
-import { Refusal } from '@/lib/failures';
 import { MAX_LOG_BYTES, MAX_LOG_WELDS, MAX_UNPACKED_LOG_BYTES } from '@/domain/records/size-limits';
 import { countOf } from '@/domain/records/wording';
+import { Refusal } from '@/lib/failures';
 
 /** Leaves room for titles, totals and rows that are numbered ahead. */
 export const MAX_ROWS = 2 * MAX_LOG_WELDS;

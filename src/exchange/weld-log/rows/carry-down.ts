@@ -1,8 +1,8 @@
 import type { ColumnRoles } from '@/domain/weld-log/weld-log';
 
+import { isDitto } from '../cells/cell-values';
 import { columnsFor } from '../columns/columns-for';
 import { textOf, type Cell, type TableRow } from '../table';
-import { isDitto } from '../cells/cell-values';
 
 /**
  * Returns a function to call on each row in order. It fills in values from the row above: ditto

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@/lib/dates';
 
-import type { Cell } from '../table';
 import { readingsOf, type DateOrder, type DateReadings } from '../cells/log-dates';
+import type { Cell } from '../table';
 
 export interface DateQuestion {
   /** A date of the log, as typed, and the day that each possible order makes of it. */

@@ -1,6 +1,6 @@
 import { drawingAndSheetKey } from '@/domain/drawings/drawing-numbers';
-import { mapInSlices, type Progress } from '@/lib/progress';
 import { weldIdKey } from '@/domain/welds/weld-ids';
+import { mapInSlices, type Progress } from '@/lib/progress';
 
 import type { ReadRow } from './row-differences';
 

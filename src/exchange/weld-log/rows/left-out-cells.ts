@@ -1,8 +1,8 @@
 // Cells whose values are not imported, and how the preview names them.
 import type { ColumnRoles, LogField } from '@/domain/weld-log/weld-log';
 
-import { cellAddress, textOf, type Cell, type LeftOut, type TableRow } from '../table';
 import { DATE_FIELDS } from '../cells/log-dates';
+import { cellAddress, textOf, type Cell, type LeftOut, type TableRow } from '../table';
 
 /** How a spreadsheet saves, as text, the date that it made of `1-2` or `5/16`. */
 const SAVED_AS_DATE =

@@ -1,14 +1,14 @@
-import { mapInSlices, uncounted, type Progress } from '@/lib/progress';
+import { isOfKind, weldFieldsWhere, type WeldFieldKey } from '@/domain/records/weld-fields';
+import type { LoggedFacts, LoggedWeld, RowRemark } from '@/domain/weld-log/weld-log';
 import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
 import { weldIdKey } from '@/domain/welds/weld-ids';
-import type { LoggedFacts, LoggedWeld, RowRemark } from '@/domain/weld-log/weld-log';
-import { isOfKind, weldFieldsWhere, type WeldFieldKey } from '@/domain/records/weld-fields';
+import { mapInSlices, uncounted, type Progress } from '@/lib/progress';
 
-import { soundsRejected } from '../columns/verdicts';
+import { distinctWelders, repairWelder } from '../cells/cell-values';
 import type { Layout } from '../columns/layout';
+import { soundsRejected } from '../columns/verdicts';
 import { isVersion1Export } from '../own-layout';
 import { rowPlace } from '../table';
-import { distinctWelders, repairWelder } from '../cells/cell-values';
 import { groupRows } from './group-rows';
 import { lostZeroFinder } from './lost-zeros';
 import { clashingFacts, rowComparer, type Difference, type ReadRow } from './row-differences';

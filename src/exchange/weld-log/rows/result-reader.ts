@@ -1,14 +1,14 @@
-import type { CalendarDate } from '@/lib/dates';
 import { MAX_METHOD_LENGTH } from '@/domain/records/size-limits';
 import type { ColumnRoles, LoggedFacts, LoggedResult, RowRemark } from '@/domain/weld-log/weld-log';
+import type { CalendarDate } from '@/lib/dates';
 
+import { isDash, repairWelder, saysNothing, weldersIn } from '../cells/cell-values';
 import { columnsFor } from '../columns/columns-for';
 import type { Header } from '../columns/header';
+import { resultColumns, type ResultColumns } from '../columns/result-columns';
 import { knownMethod } from '../columns/spellings';
 import { isOwnLayout } from '../own-layout';
 import { textOf, type TableRow } from '../table';
-import { isDash, repairWelder, saysNothing, weldersIn } from '../cells/cell-values';
-import { resultColumns, type ResultColumns } from '../columns/result-columns';
 
 /** A tick, a yes or a no says nothing without its heading. */
 const MARK = /^([^\p{L}\p{N}]+|[xynv01]|yes|no|true|false|ja|nein|oui|non|si)$/iu;

@@ -1,14 +1,14 @@
 import { MAX_TEXT_LENGTH, MAX_WELD_ID_LENGTH } from '@/domain/records/size-limits';
-import { weldIdKey } from '@/domain/welds/weld-ids';
-import type { LogField } from '@/domain/weld-log/weld-log';
 import { countOf } from '@/domain/records/wording';
+import type { LogField } from '@/domain/weld-log/weld-log';
+import { weldIdKey } from '@/domain/welds/weld-ids';
 
+import { isDitto, saysNothing } from '../cells/cell-values';
 import { columnsFor } from '../columns/columns-for';
 import { meaningOf } from '../columns/heading-meaning';
 import type { Layout } from '../columns/layout';
 import { isOwnLayout } from '../own-layout';
 import { textOf, type TableRow } from '../table';
-import { isDitto, saysNothing } from '../cells/cell-values';
 import { leftOutReason } from './left-out-cells';
 
 export const ONLY_AN_ID = 'only a number';

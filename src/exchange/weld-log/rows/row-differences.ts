@@ -1,14 +1,14 @@
 // The differences that suggest two rows with one ID are not the same weld.
+import { weldFieldsWhere, type WeldFieldKey } from '@/domain/records/weld-fields';
+import type { LoggedFacts, LoggedWeld } from '@/domain/weld-log/weld-log';
 import { factText, WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
 import { weldIdKey } from '@/domain/welds/weld-ids';
-import type { LoggedFacts, LoggedWeld } from '@/domain/weld-log/weld-log';
-import { weldFieldsWhere, type WeldFieldKey } from '@/domain/records/weld-fields';
 
-import { knownMethod, plainWords } from '../columns/spellings';
+import { saysNothing } from '../cells/cell-values';
 import type { Layout } from '../columns/layout';
+import { knownMethod, plainWords } from '../columns/spellings';
 import { isOwnLayout } from '../own-layout';
 import { columnLetter, textOf, type TableRow } from '../table';
-import { saysNothing } from '../cells/cell-values';
 
 export interface ReadRow {
   weld: LoggedWeld;

@@ -1,8 +1,8 @@
 // Warnings about rows that are imported, but that the user should check.
 import type { LoggedWeld, RowRemark } from '@/domain/weld-log/weld-log';
 
-import { soundsRejected } from '../columns/verdicts';
 import type { Layout } from '../columns/layout';
+import { soundsRejected } from '../columns/verdicts';
 import { isOwnLayout } from '../own-layout';
 import { columnLetter, textOf, type TableRow } from '../table';
 

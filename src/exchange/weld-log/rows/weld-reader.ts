@@ -1,16 +1,16 @@
-import type { CalendarDate } from '@/lib/dates';
-import { NO_FACTS } from '@/domain/welds/weld-facts';
-import type { LogField, LoggedFacts, LoggedWeld } from '@/domain/weld-log/weld-log';
 import { isOfKind } from '@/domain/records/weld-fields';
+import type { LogField, LoggedFacts, LoggedWeld } from '@/domain/weld-log/weld-log';
+import { NO_FACTS } from '@/domain/welds/weld-facts';
+import type { CalendarDate } from '@/lib/dates';
 
+import { distinctWelders, heatsIn, saysNothing, weldersIn } from '../cells/cell-values';
 import { withOwnCells } from '../own-cells';
 import { isOwnLayout, passColumn } from '../own-layout';
 import { textOf, type TableRow } from '../table';
-import { distinctWelders, heatsIn, saysNothing, weldersIn } from '../cells/cell-values';
 import type { DateReader } from './date-order';
 import { leftOutReason } from './left-out-cells';
-import { looksLikeDate } from '../cells/log-dates';
 import { resultReader, type ResultSetting } from './result-reader';
+import { looksLikeDate } from '../cells/log-dates';
 
 /** What a spreadsheet has made of `12E45` or of a long number. */
 const ROUNDED = /^\d(?:[.,]\d+)?E\+\d+$/;

@@ -1,5 +1,5 @@
-import { mapInSlices, type Progress } from '@/lib/progress';
 import type { RowRemark } from '@/domain/weld-log/weld-log';
+import { mapInSlices, type Progress } from '@/lib/progress';
 
 import { columnsFor } from '../columns/columns-for';
 import type { Layout } from '../columns/layout';
@@ -7,8 +7,8 @@ import { isOwnLayout } from '../own-layout';
 import { textOf, type TableRow } from '../table';
 import { carriedDown } from './carry-down';
 import { strayDateRemover } from './left-out-cells';
-import { textTidier } from '../cells/plain-text';
 import { A_NOTE, HEADINGS_AGAIN, NO_ID, ONLY_AN_ID, rowChecker } from './row-checker';
+import { textTidier } from '../cells/plain-text';
 
 export { ONLY_AN_ID };
 

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 
+import type { UndoOffer } from '@/app-kit/undo/undo-offer';
 import type { MapWeld } from '@/domain/map/map-weld';
 import type { PinPart } from '@/domain/pins/pin-arrangement';
-import type { Point } from '@/lib/plane';
 import type { Drawing, Id } from '@/domain/records';
+import type { Point } from '@/lib/plane';
+import type { Camera } from '@/ui/zoom/use-camera';
 
-import type { UndoOffer } from '@/app-kit/undo/undo-offer';
 import type { Selection } from '../../selection/use-selection';
 import type { Prompt } from '../map-prompt';
 import type { MapInput, Touch } from '../map-surface';
 import type { QuickPin } from '../quick-pin/use-quick-pin';
 import type { Arranging } from '../use-arranging';
-import type { Camera } from '@/ui/zoom/use-camera';
 import type { Placer } from '../use-place-queue';
 
 export type Mode =

@@ -4,8 +4,8 @@ import X from 'lucide-react-native/icons/x';
 
 import type { MapWeld } from '@/domain/map/map-weld';
 import { waitingIn } from '@/domain/pins/place-queue';
-import type { Point } from '@/lib/plane';
 import { countOf, joinParts } from '@/domain/records/wording';
+import type { Point } from '@/lib/plane';
 import { Button } from '@/ui/button';
 import { ON_ESCAPE } from '@/ui/escape';
 import { goBack } from '@/ui/header';

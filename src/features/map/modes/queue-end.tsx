@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useRead } from '@/app-kit/queries/use-read';
 import { listDrawings } from '@/data/queries/drawings/drawings';
 import type { Drawing } from '@/domain/records';
 import { Button } from '@/ui/button';
 import { ON_ESCAPE } from '@/ui/escape';
 import { layout } from '@/ui/layout';
-
-import { useRead } from '@/app-kit/queries/use-read';
 
 const MAIN = { kind: 'main', style: layout.fill } as const;
 

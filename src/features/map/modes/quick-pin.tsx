@@ -4,9 +4,9 @@ import { Button } from '@/ui/button';
 import { layout } from '@/ui/layout';
 
 import { ToolButton } from '../map-bar';
-import { NextWeldStrip } from '../quick-pin/next-weld-strip';
 import type { Behaviour, MapTools } from './mode';
 import { WorkTools } from './work-tools';
+import { NextWeldStrip } from '../quick-pin/next-weld-strip';
 
 /** Each tap adds a weld. The bar is laid out like Browse's, so nothing moves when the mode starts. */
 export function quickPin(map: MapTools): Behaviour {

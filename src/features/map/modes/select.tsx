@@ -1,8 +1,8 @@
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 
 import { pinPlace } from '@/domain/pins/pin-arrangement';
-import { contains, WHOLE_SHEET, type Box } from '@/lib/plane';
 import type { Id } from '@/domain/records';
+import { contains, WHOLE_SHEET, type Box } from '@/lib/plane';
 import { layout, Stack } from '@/ui/layout';
 import { toast } from '@/ui/toast';
 

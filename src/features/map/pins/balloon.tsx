@@ -4,10 +4,10 @@ import Svg, { Path } from 'react-native-svg';
 
 import { balloonShape, PIN } from '@/domain/pins/pin-shape';
 import { CAP_HEIGHT } from '@/domain/pins/pin-text';
-import { grown, type Box } from '@/lib/plane';
 import type { StatusLabel } from '@/domain/records';
-import { CUT_OUT } from '@/domain/statuses/fixed-statuses';
 import { textColorOn, MARK_BOX, MARK_STROKE, STATUS_MARKS } from '@/domain/records/status-marks';
+import { CUT_OUT } from '@/domain/statuses/fixed-statuses';
+import { grown, type Box } from '@/lib/plane';
 import { color, font } from '@/ui/tokens';
 
 import { ROUND, spanning } from '../placing';

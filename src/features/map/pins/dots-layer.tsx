@@ -3,16 +3,16 @@ import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Dot, Scene } from '../map-scene';
-import type { MapView, Viewport } from '@/ui/zoom/view';
-import type { MapWeld } from '@/domain/map/map-weld';
-import { PIN } from '@/domain/pins/pin-shape';
-import { grown, sharedPart, type Box } from '@/lib/plane';
-import type { Id } from '@/domain/records';
-import { color } from '@/ui/tokens';
-
 import type { Statuses } from '@/app-kit/labels/statuses';
 import { useStatuses } from '@/app-kit/labels/use-statuses';
+import type { MapWeld } from '@/domain/map/map-weld';
+import { PIN } from '@/domain/pins/pin-shape';
+import type { Id } from '@/domain/records';
+import { grown, sharedPart, type Box } from '@/lib/plane';
+import { color } from '@/ui/tokens';
+import type { MapView, Viewport } from '@/ui/zoom/view';
+
+import type { Dot, Scene } from '../map-scene';
 import { ANCHORED, OWN_LAYER } from '../placing';
 import { usePlacement } from '../use-placement';
 

@@ -10,8 +10,8 @@ import type { MapWeld } from '@/domain/map/map-weld';
 import type { PinPart } from '@/domain/pins/pin-arrangement';
 import type { Pin } from '@/domain/pins/pin-geometry';
 import { leaderEnd } from '@/domain/pins/pin-shape';
-import { boxAround, pointOn, type Box, type Point } from '@/lib/plane';
 import type { StatusLabel } from '@/domain/records';
+import { boxAround, pointOn, type Box, type Point } from '@/lib/plane';
 
 import { ANCHORED } from '../placing';
 import { Balloon, Ring } from './balloon';

@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { balloonShape, leaderEnd } from '@/domain/pins/pin-shape';
-import { distance, grown } from '@/lib/plane';
 import type { Id, StatusLabel } from '@/domain/records';
+import { distance, grown } from '@/lib/plane';
 import { size } from '@/ui/tokens';
 
 import { OWN_LAYER } from '../placing';

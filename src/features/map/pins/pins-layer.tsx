@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { pinIn, type Scene } from '../map-scene';
-import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
+import { useStatuses } from '@/app-kit/labels/use-statuses';
 import type { MapWeld } from '@/domain/map/map-weld';
 import type { Id } from '@/domain/records';
 import { weldName } from '@/domain/records/wording';
+import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
 
-import { useStatuses } from '@/app-kit/labels/use-statuses';
+import { pinIn, type Scene } from '../map-scene';
 import { ANCHORED, OWN_LAYER } from '../placing';
 import type { PinDrag } from '../use-pin-drag';
 import { HeldPin } from './held-pin';

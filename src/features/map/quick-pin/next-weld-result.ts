@@ -1,6 +1,6 @@
+import { createResultScreen } from '@/app-kit/navigation/screen-result';
 import type { Id } from '@/domain/records';
 
-import { createResultScreen } from '@/app-kit/navigation/screen-result';
 import type { NextWeld } from './pin-run';
 
 /** The form that changes what Quick pin makes next. */

@@ -1,10 +1,13 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { FormText } from '@/app-kit/forms/form-fields';
+import { FormScreen } from '@/app-kit/forms/form-screen';
+import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { useStore } from '@/app-kit/queries/store-context';
+import { useRead } from '@/app-kit/queries/use-read';
 import { checkIdentities } from '@/data/commands/welds/new-welds';
 import { getWeldToCarryFrom } from '@/data/queries/welds/welds';
-import { factsAsInput } from '@/domain/welds/weld-facts-input';
-import { weldInput, type WeldInput } from '@/domain/welds/weld-input';
 import type { Id } from '@/domain/records';
 import {
   factText,
@@ -13,17 +16,14 @@ import {
   pickFacts,
   WELD_FACT_KEYS,
 } from '@/domain/welds/weld-facts';
+import { factsAsInput } from '@/domain/welds/weld-facts-input';
+import { weldInput, type WeldInput } from '@/domain/welds/weld-input';
 import { goBack } from '@/ui/header';
 import { Toggle } from '@/ui/toggle';
 
-import { FormText } from '@/app-kit/forms/form-fields';
-import { FormScreen } from '@/app-kit/forms/form-screen';
-import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
-import { useStore } from '@/app-kit/queries/store-context';
-import { useRead } from '@/app-kit/queries/use-read';
-import { FactFields } from '../../welds/fact-fields';
 import { nextWeldScreen } from './next-weld-result';
 import type { NextWeld } from './pin-run';
+import { FactFields } from '../../welds/fact-fields';
 
 export function NextWeldScreen(): ReactElement {
   const { drawingId } = useLocalSearchParams<{ drawingId: Id }>();

@@ -2,16 +2,16 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAction } from '@/app-kit/actions/use-action';
 import type { Drawing, WeldFacts } from '@/domain/records';
-import { factText, PERSONAL_FACTS, WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
 import { joinParts } from '@/domain/records/wording';
+import { factText, PERSONAL_FACTS, WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
 import { Glyph } from '@/ui/glyph';
 import { layout } from '@/ui/layout';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
 
-import { useAction } from '@/app-kit/actions/use-action';
 import { LARGEST_STRIP_TEXT } from '../map-strip';
 import { nextWeldScreen } from './next-weld-result';
 import type { NextWeld, PinRun } from './pin-run';

@@ -3,11 +3,11 @@ import { Mutex } from 'async-mutex';
 import { quickPin, undoQuickPin, type QuickPinInput } from '@/data/commands/welds/quick-pin';
 import { getWeldToCarryFrom, suggestWeldId } from '@/data/queries/welds/welds';
 import type { Store } from '@/data/store';
-import { factsAsInput } from '@/domain/welds/weld-facts-input';
-import type { Point } from '@/lib/plane';
 import type { Drawing, Id, WeldFacts } from '@/domain/records';
 import { carriedFacts } from '@/domain/welds/weld-facts';
+import { factsAsInput } from '@/domain/welds/weld-facts-input';
 import { nextWeldId } from '@/domain/welds/weld-ids';
+import type { Point } from '@/lib/plane';
 
 /** What the next tap will make. */
 export interface NextWeld {

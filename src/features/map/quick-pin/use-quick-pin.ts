@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
+import { withPaywall, showFailure } from '@/app-kit/actions/use-action';
+import { useStore } from '@/app-kit/queries/store-context';
 import type { MapWeld } from '@/domain/map/map-weld';
 import { pinColumns } from '@/domain/pins/pin-arrangement';
 import type { Drawing } from '@/domain/records';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
 
-import { useStore } from '@/app-kit/queries/store-context';
-import { withPaywall, showFailure } from '@/app-kit/actions/use-action';
 import { PinRun, type RunState } from './pin-run';
 
 const UNINSPECTED = { statusId: PENDING, stages: [] };

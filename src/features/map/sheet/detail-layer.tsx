@@ -4,15 +4,15 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Viewport } from '@/ui/zoom/view';
-import type { StoredPath } from '@/domain/records';
-import { detailInView } from './sheet-detail';
-import { useStableCallback } from '@/ui/use-stable-callback';
-
-import { openStoredPdf } from '../../pdf-preview/use-stored-pdf';
 import { useStore } from '@/app-kit/queries/store-context';
-import { ANCHORED, OWN_LAYER } from '../placing';
+import type { StoredPath } from '@/domain/records';
+import { useStableCallback } from '@/ui/use-stable-callback';
 import type { Camera } from '@/ui/zoom/use-camera';
+import type { Viewport } from '@/ui/zoom/view';
+
+import { detailInView } from './sheet-detail';
+import { openStoredPdf } from '../../pdf-preview/use-stored-pdf';
+import { ANCHORED, OWN_LAYER } from '../placing';
 import { usePlacement } from '../use-placement';
 import { DetailPainter, type Tile } from './detail-painter';
 

@@ -1,5 +1,6 @@
-import type { Detail } from './sheet-detail';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
+
+import type { Detail } from './sheet-detail';
 
 /**
  * Longer than the pins' delay, so that they redraw first and a pause between swipes starts nothing.

@@ -1,5 +1,5 @@
-import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
 import { fractionAt, type Box, type Size } from '@/lib/plane';
+import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
 
 /** Until its pixels are shown larger than this, the stored picture is as sharp as the screen. */
 const SHARP_ENOUGH = 1.1;

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import type { Viewport } from '@/ui/zoom/view';
-import { WHOLE_SHEET } from '@/lib/plane';
-import type { Drawing } from '@/domain/records';
-import { color } from '@/ui/tokens';
-
 import { StoredImage } from '@/app-kit/files/stored-image';
+import type { Drawing } from '@/domain/records';
+import { WHOLE_SHEET } from '@/lib/plane';
+import { color } from '@/ui/tokens';
 import type { Camera } from '@/ui/zoom/use-camera';
+import type { Viewport } from '@/ui/zoom/view';
+
 import { usePlacement } from '../use-placement';
 import { DetailLayer } from './detail-layer';
 

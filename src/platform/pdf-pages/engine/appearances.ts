@@ -10,10 +10,10 @@ import {
   type PDFPageLeaf,
 } from '@cantoo/pdf-lib';
 
-import type { ShownPage } from '../markup/markup';
-import { plainMarkup } from '../markup/plain-markup';
 import { entry, markupOf, numbersAt } from './entries';
 import type { PageCopier } from './page-copier';
+import type { ShownPage } from '../markup/markup';
+import { plainMarkup } from '../markup/plain-markup';
 
 /** The flags Invisible, Hidden and NoView. */
 const NOT_SHOWN = 1 | 2 | 32;

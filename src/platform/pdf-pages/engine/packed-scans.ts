@@ -4,9 +4,9 @@ import { OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { boundsOf, cornersOf, grown, sharedPart, type Box } from '@/lib/plane';
 
-import { LEAST_SCAN_PIXELS, type PackedScan } from '../worker/messages';
 import { blankCanvas, pixelsOf, release } from './canvas';
 import { shrinkBits } from './shrink-bits';
+import { LEAST_SCAN_PIXELS, type PackedScan } from '../worker/messages';
 
 const STENCIL = { ink: [0, 0, 0, 255], paper: [0, 0, 0, 0] };
 

@@ -1,5 +1,5 @@
-import { Mutex } from 'async-mutex';
 import { fromBase64 } from '@exodus/bytes/base64.js';
+import { Mutex } from 'async-mutex';
 import {
   getDocument,
   PDFDataRangeTransport,
@@ -12,8 +12,8 @@ import {
 import { files, worker as workerSource } from 'pdfjs-resources';
 
 import type { ByteSource } from '../types';
-import type { WorkerMessage } from '../worker/messages';
 import { OverLimit } from './faults';
+import type { WorkerMessage } from '../worker/messages';
 
 const WORKER_URL = URL.createObjectURL(new Blob([workerSource], { type: 'text/javascript' }));
 

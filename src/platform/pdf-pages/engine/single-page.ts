@@ -10,10 +10,10 @@ import {
 
 import { sealed } from '@/lib/page-seal';
 
-import type { ShownPage } from '../markup/markup';
 import { drawAppearances } from './appearances';
 import { deflated, type Bytes } from './deflate';
 import { contentOf, PageCopier } from './page-copier';
+import type { ShownPage } from '../markup/markup';
 
 export interface PageFrame extends ShownPage {
   ref: { num: number; gen: number };

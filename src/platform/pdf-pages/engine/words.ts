@@ -1,8 +1,8 @@
 import { Util, type PDFDocumentProxy, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { TextItem } from 'pdfjs-dist/types/src/display/api';
 
-import { contains } from '@/lib/plane';
 import type { PrintedText } from '@/domain/drawings/printed-text';
+import { contains } from '@/lib/plane';
 
 import type { Region } from '../types';
 import { LAYER_TAG } from '../worker/messages';

@@ -1,10 +1,10 @@
 // Counts a page's bytes and lines before pdf.js parses them, so that one over a limit ends at once.
-import { joined } from '@/lib/pieces';
 import {
   MAX_PAGE_BYTES,
   MAX_PAGE_LINES,
   MAX_PAGE_PICTURE_BYTES,
 } from '@/domain/records/size-limits';
+import { joined } from '@/lib/pieces';
 
 import { countLines } from './count-lines';
 import { override, type Internals, type PackedStream, type Stream } from './internals';

@@ -1,6 +1,6 @@
+import { override, type Dict, type Internals } from './internals';
 import type { Markup, Plain, ShownPage } from '../markup/markup';
 import { plainMarkup } from '../markup/plain-markup';
-import { override, type Dict, type Internals } from './internals';
 
 export function drawPlainMarkups(internals: Internals): void {
   const { Annotation, Name, Page, Stream, stringToPDFString } = internals;

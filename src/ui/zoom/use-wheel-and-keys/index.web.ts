@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 
-import { panned, zoomed } from '../view';
+import type { UseWheelAndKeys } from './types';
 import { arrowStep } from '../../arrow-keys';
 import { useNoFling } from '../../use-no-fling';
-
-import type { UseWheelAndKeys } from './types';
+import { panned, zoomed } from '../view';
 
 const PIXELS_TO_DOUBLE = 300;
 const PIXELS_PER_LINE = 30;

@@ -1,9 +1,9 @@
-import type { Table } from '../../table';
 import type { Archive } from './archive';
 import { isTrue, readXml, unescaped } from './read-xml';
 import { readSharedTexts } from './rich-text';
 import { readStyles } from './styles';
 import { readWorksheet, type ListedWorksheet, type Workbook } from './worksheet';
+import type { Table } from '../../table';
 
 interface Link {
   id: string | undefined;
