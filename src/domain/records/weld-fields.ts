@@ -1,6 +1,6 @@
 // To add a field: give it a row here and a column in `data/schema/welds.ts`, then run
 // `npm run migration`. The type check fails until all three are done.
-import type { FieldKind, ValueByKind, WeldField } from './weld-field';
+import type { FieldKind, ValueByKind, WeldField } from './field-settings';
 
 /** What the user can say about a weld, in the order of its record, a report and an export. */
 export const WELD_FIELDS = {

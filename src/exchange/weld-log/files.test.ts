@@ -151,3 +151,13 @@ test('a picture is refused', async () => {
     'not a spreadsheet',
   );
 });
+
+test('only a guessed code page comes with samples, and the right letters are among them', async () => {
+  const samplesOf = async (encoding: 'utf8' | 'latin1') => {
+    const bytes = Buffer.from('Weld ID,Remarks\nW-1,Défaut à la racine\n', encoding);
+    const [table] = await openLogFile({ size: bytes.length, readRange: async () => bytes });
+    return table!.codePages!.map(({ words }) => words);
+  };
+  expect(await samplesOf('utf8')).toEqual([]);
+  expect(await samplesOf('latin1')).toContain('Défaut, à');
+});

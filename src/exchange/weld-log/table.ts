@@ -1,5 +1,7 @@
 import type { CalendarDate } from '@/lib/dates';
 
+import type { CodePageSample } from './code-pages';
+
 /** The text that a spreadsheet shows. One that holds a real date gives that too. */
 export type Cell = string | { text: string; day: CalendarDate | null };
 
@@ -40,6 +42,8 @@ export interface Table {
    * applies it.
    */
   undetectedStrikes?: 'all' | 'conditional';
+  /** For text whose code page had to be guessed. */
+  codePages?: CodePageSample[];
   /** The names of joined worksheets. Each adds a `WORKSHEET_SPAN` to its rows' numbers. */
   parts?: string[];
 }

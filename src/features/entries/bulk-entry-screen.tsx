@@ -1,19 +1,10 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { isNote } from '@/domain/statuses/entry-order';
-import { countOf } from '@/domain/records/wording';
-import { goBack } from '@/ui/header';
-import { Deferred } from '@/ui/deferred';
-import { Notice } from '@/ui/notice';
-
 import { FormScreen } from '@/app-kit/forms/form-screen';
 import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
-import { usePhotoIntake } from '../photos/use-photo-intake';
-import { useBulkInput, type Done } from '../selection/bulk-screen';
-import { SelectedWelds } from '../selection/selected-welds';
-import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useLabels } from '@/app-kit/labels/labels';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useStore } from '@/app-kit/queries/store-context';
 import { useReadOnce } from '@/app-kit/queries/use-read';
 import { addEntryToEach } from '@/data/commands/entries/entries';
@@ -25,7 +16,12 @@ import { planBulkEntry, toInspectTogether } from '@/domain/entries/bulk-entry';
 import { entryInput, type EntryInput } from '@/domain/entries/entry-input';
 import { newEntryValues } from '@/domain/entries/entry-values';
 import type { Id } from '@/domain/records';
+import { countOf } from '@/domain/records/wording';
+import { isNote } from '@/domain/statuses/entry-order';
 import { Refusal } from '@/lib/failures';
+import { Deferred } from '@/ui/deferred';
+import { goBack } from '@/ui/header';
+import { Notice } from '@/ui/notice';
 
 import { askIfNote } from './ask-if-note';
 import { BulkClosingField } from './bulk-closing-field';
@@ -34,6 +30,9 @@ import { FractionKeys, useTypedField } from './fraction-keys';
 import { StatusForecast } from './status-forecast';
 import { useBulkPlan } from './use-bulk-plan';
 import { draftEntryOf } from './use-draft-entry';
+import { usePhotoIntake } from '../photos/use-photo-intake';
+import { useBulkInput, type Done } from '../selection/bulk-screen';
+import { SelectedWelds } from '../selection/selected-welds';
 
 export function BulkEntryScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: Id }>();

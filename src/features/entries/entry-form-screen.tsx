@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { FormScreen } from '@/app-kit/forms/form-screen';
 import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
 import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useStore } from '@/app-kit/queries/store-context';
-import { useReadOnce } from '@/app-kit/queries/use-read';
+import { useRead } from '@/app-kit/queries/use-read';
 import { addEntry, updateEntry } from '@/data/commands/entries/entries';
 import { drawingNameOf, getWeldDetail, type WeldDetail } from '@/data/queries/weld-detail';
 import type { Store } from '@/data/store';
@@ -30,7 +30,8 @@ export function EntryFormScreen(): ReactElement {
   const { weldId, entryId, stage, dispositionId } = useLocalSearchParams<
     { weldId: Id } & EntryFormParams
   >();
-  const detail = useReadOnce(getWeldDetail, weldId);
+  // The weld's card has read this already, so the form opens in one render.
+  const detail = useRead(getWeldDetail, weldId);
   if (!detail) return <AbsentScreen noun="weld" record={detail} />;
   const entry = detail.history.entries.find(({ id }) => id === entryId);
   if (entryId && !entry) return <AbsentScreen noun="entry" record={null} />;
@@ -43,7 +44,9 @@ interface Props extends EntryFormParams {
   entry: FullEntry | undefined;
 }
 
-function EntryForm({ detail, entry, stage, dispositionId = '' }: Props): ReactElement {
+function EntryForm(props: Props): ReactElement {
+  // As they were when it opened, so that Save does not render the whole form again.
+  const [{ detail, entry, stage, dispositionId = '' }] = useState(props);
   const { weld, history, stageInHand } = detail;
   const store = useStore();
   const form = useCheckedForm(

@@ -18,7 +18,7 @@ import { useIsWide } from '@/ui/use-is-wide';
 import { DrawingMap } from './drawing-map';
 import { MapWeldPanel } from './map-weld-panel';
 import { useMapCard } from './use-map-card';
-import { useQuickResults, useWeldsWithResults } from '../weld-detail/use-quick-results';
+import { MapResults, useQuickResults } from '../weld-detail/use-quick-results';
 
 export function MapScreen(): ReactElement {
   const { drawingId, show, place, queue } = useLocalSearchParams<{
@@ -28,13 +28,12 @@ export function MapScreen(): ReactElement {
     queue?: string;
   }>();
   const drawing = useRead(getDrawing, drawingId);
-  const stored = useRead(listMapWelds, drawingId);
+  const welds = useRead(listMapWelds, drawingId);
   const stage = useRead(getStageInHand, drawing?.projectId ?? '');
   const card = useMapCard();
   const isWide = useIsWide();
 
   const results = useQuickResults();
-  const welds = useWeldsWithResults(stored, results);
   const open = welds?.find(({ id }) => id === card.openId);
   // A closed card is only hidden, since showing it again takes far less time than making it anew.
   const [onCard, setOnCard] = useState(open);
@@ -66,18 +65,20 @@ export function MapScreen(): ReactElement {
       <View style={card.place === 'beside' ? styles.sideBySide : layout.fill}>
         <View style={open && card.place === 'whole' ? styles.covered : layout.fill}>
           {welds && (
-            <DrawingMap
-              // The key resets the view and the Undo history when the revision changes.
-              key={drawing.imagePath}
-              drawing={drawing}
-              storedWelds={welds}
-              showId={show}
-              placeId={place}
-              startsQueue={queue !== undefined}
-              openId={featuredId}
-              hasBar={isWide || !open}
-              onOpen={card.open}
-            />
+            <MapResults value={results}>
+              <DrawingMap
+                // The key resets the view and the Undo history when the revision changes.
+                key={drawing.imagePath}
+                drawing={drawing}
+                storedWelds={welds}
+                showId={show}
+                placeId={place}
+                startsQueue={queue !== undefined}
+                openId={featuredId}
+                hasBar={isWide || !open}
+                onOpen={card.open}
+              />
+            </MapResults>
           )}
         </View>
         {onCard && stage !== undefined && (

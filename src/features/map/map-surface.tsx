@@ -11,13 +11,12 @@ import type { Camera } from '@/ui/zoom/use-camera';
 import { useWheelAndKeys } from '@/ui/zoom/use-wheel-and-keys';
 import { useZoomGestures } from '@/ui/zoom/use-zoom-gestures';
 import { sheetBox, type Viewport } from '@/ui/zoom/view';
-import { weldsAt, type Scene } from './map-scene';
 
+import { weldsAt, type Scene } from './map-scene';
 import { DotsLayer } from './pins/dots-layer';
 import { PinsLayer } from './pins/pins-layer';
 import { SelectionBox, useBoxDrag } from './selection-box';
 import { SheetLayer } from './sheet/sheet-layer';
-
 import { usePinDrag } from './use-pin-drag';
 import { useRedrawAtRest } from './use-redraw-at-rest';
 

@@ -11,6 +11,7 @@ import { TEXT_SCALE } from '@/ui/text-scale';
 import { color } from '@/ui/tokens';
 
 import { PanelHeading, panelStyles } from '../weld-detail/panel-heading';
+import { useLatestResults } from '../weld-detail/use-quick-results';
 import type { WeldCardProps } from '../weld-detail/weld-card';
 import { WeldDetailBody } from '../weld-detail/weld-detail-body';
 
@@ -23,11 +24,19 @@ interface Props extends Omit<WeldCardProps, 'detail'> {
 }
 
 /** Weld detail on the map. Its card uses the weld that the map holds, so a tap waits for no query. */
-export function MapWeldPanel({ place, onResize, onClose, ...card }: Props): ReactElement {
-  const detail = useRead(getWeldDetail, card.weld.id) ?? undefined;
+export function MapWeldPanel({
+  place,
+  onResize,
+  onClose,
+  weld: stored,
+  ...card
+}: Props): ReactElement {
+  const detail = useRead(getWeldDetail, stored.id) ?? undefined;
+  const unread = useLatestResults(card.results)[stored.id]?.summary;
+  const weld = unread ? { ...stored, ...unread } : stored;
   return (
     <View role="region" aria-label="Weld detail" style={PLACES[place]}>
-      <PanelHeading weld={card.weld} onClose={onClose}>
+      <PanelHeading weld={weld} onClose={onClose}>
         {place !== 'beside' && (
           <IconButton
             label={place === 'below' ? 'Show history' : 'Show map'}
@@ -36,7 +45,7 @@ export function MapWeldPanel({ place, onResize, onClose, ...card }: Props): Reac
           />
         )}
       </PanelHeading>
-      <WeldDetailBody {...card} detail={detail} onDeleted={onClose} isOnMap />
+      <WeldDetailBody {...card} weld={weld} detail={detail} onDeleted={onClose} isOnMap />
     </View>
   );
 }

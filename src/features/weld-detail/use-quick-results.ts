@@ -1,9 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useState, useSyncExternalStore } from 'react';
+import { createContext, use, useState, useSyncExternalStore } from 'react';
 
 import { showFailure } from '@/app-kit/actions/use-action';
 import { useStore } from '@/app-kit/queries/store-context';
-import type { MapWeld } from '@/domain/map/map-weld';
 
 import { createQuickResults, type QuickResult, type QuickResults } from './quick-results';
 
@@ -20,12 +19,17 @@ export function useQuickResults(): QuickResults {
 export const useLatestResults = (results: QuickResults): Readonly<Record<string, QuickResult>> =>
   useSyncExternalStore(results.subscribe, results.latest);
 
-/** With the statuses of the results that have not been read back yet. */
-export function useWeldsWithResults(
-  stored: MapWeld[] | undefined,
-  results: QuickResults,
-): MapWeld[] | undefined {
-  const unread = useSyncExternalStore(results.subscribe, results.unreadStatuses);
-  if (Object.keys(unread).length === 0) return stored;
-  return stored?.map((weld) => (unread[weld.id] ? { ...weld, ...unread[weld.id] } : weld));
+/** The map's results, for its pins. Absent where a sheet is only looked at. */
+export const MapResults = createContext<QuickResults | null>(null);
+
+const NONE = {};
+const neverChanges = (): (() => void) => () => undefined;
+
+/** Only the pins follow a result before it is read back, so that a tap does not redraw the whole map. */
+export function useUnreadStatuses(): ReturnType<QuickResults['unreadStatuses']> {
+  const results = use(MapResults);
+  return useSyncExternalStore(
+    results?.subscribe ?? neverChanges,
+    () => results?.unreadStatuses() ?? NONE,
+  );
 }

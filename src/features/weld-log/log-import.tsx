@@ -27,16 +27,23 @@ export function LogImport({ projectId, file, onDone }: Props): ReactElement {
   const [fraction, setFraction] = useState(0);
   const [log, setLog] = useState<OpenedLog>();
   const [failure, setFailure] = useState<string>();
+  const [codePage, setCodePage] = useState<string>();
   useEffect(() => {
     const controller = new AbortController();
     const progress = progressOf({ signal: controller.signal, onProgress: setFraction });
-    openLog(store, projectId, file, progress).then(setLog, (error) => {
+    openLog(store, projectId, file, progress, codePage).then(setLog, (error) => {
       if (!controller.signal.aborted) setFailure(describeFailure(error));
     });
     return () => controller.abort();
-  }, [store, projectId, file]);
+  }, [store, projectId, file, codePage]);
 
-  if (log) return <LogPreview projectId={projectId} log={log} onDone={onDone} />;
+  function readAgainAs(chosen: string): void {
+    setLog(undefined);
+    setCodePage(chosen);
+  }
+
+  if (log)
+    return <LogPreview projectId={projectId} log={log} onCodePage={readAgainAs} onDone={onDone} />;
   return (
     <ScrollBody actions={<Button label={failure ? 'Close' : 'Cancel'} onPress={goBack} />}>
       {failure ? (

@@ -21,6 +21,7 @@ import { Progress } from '@/ui/progress';
 import { ScrollBody } from '@/ui/scroll-body';
 import { Text } from '@/ui/text';
 
+import { CodePageNotice } from './code-page-notice';
 import { ColumnMapping } from './column-mapping';
 import { LogQuestions } from './log-questions';
 import { PlanDetails } from './plan-details';
@@ -32,6 +33,7 @@ import type { Done } from '../selection/bulk-screen';
 interface Props {
   projectId: Id;
   log: OpenedLog;
+  onCodePage(encoding: string): void;
   onDone(done: Done | null): void;
 }
 
@@ -42,7 +44,7 @@ function Importing({ ref }: { ref: Ref<(fraction: number) => void> }): ReactElem
   return <Progress label="Importing" fraction={fraction} />;
 }
 
-export function LogPreview({ projectId, log, onDone }: Props): ReactElement {
+export function LogPreview({ projectId, log, onCodePage, onDone }: Props): ReactElement {
   const store = useStore();
   const draft = useLogDraft(log);
   const { layout, choices, reading, plan, openQuestions, isBehind, failure } = draft;
@@ -112,6 +114,9 @@ export function LogPreview({ projectId, log, onDone }: Props): ReactElement {
       />
     </>
   );
+  const codePageNotice = (
+    <CodePageNotice samples={layout.table.codePages ?? []} onChoose={onCodePage} />
+  );
   return (
     <ScrollBody actions={actions}>
       {hasIdColumn(layout) ? (
@@ -119,14 +124,18 @@ export function LogPreview({ projectId, log, onDone }: Props): ReactElement {
           {!asksFirst && <PlanStatuses draft={draft} />}
           <LogQuestions draft={draft} dispositions={log.dispositions} />
           {asksFirst && <PlanStatuses draft={draft} />}
+          {codePageNotice}
           <PlanSummary draft={draft} log={log} />
           <PlanDetails draft={draft} />
         </>
       ) : (
-        <Notice
-          kind="error"
-          message={`${NO_ID_COLUMN} If this is one, choose that column below.`}
-        />
+        <>
+          {codePageNotice}
+          <Notice
+            kind="error"
+            message={`${NO_ID_COLUMN} If this is one, choose that column below.`}
+          />
+        </>
       )}
       <ColumnMapping draft={draft} log={log} />
     </ScrollBody>

@@ -4,7 +4,7 @@ import { useFormContext } from 'react-hook-form';
 import { FormDate, FormText } from '@/app-kit/forms/form-fields';
 import { SuggestedText } from '@/app-kit/forms/suggested-text';
 import type { Id } from '@/domain/records';
-import type { WeldField } from '@/domain/records/weld-field';
+import type { WeldField } from '@/domain/records/field-settings';
 import { WELD_FIELDS, weldFieldsWhere, type WeldFieldKey } from '@/domain/records/weld-fields';
 import type { WeldFactsInput } from '@/domain/welds/weld-facts-input';
 import { Fold } from '@/ui/fold';

@@ -25,9 +25,10 @@ export async function openLog(
   projectId: Id,
   file: PickedFile,
   progress: Progress,
+  codePage?: string,
 ): Promise<OpenedLog> {
   const steps = stepsOf(progress, { file: 45, project: 10, layouts: 10, preview: 35 });
-  const tables = await openLogFile(file, steps.file);
+  const tables = await openLogFile(file, steps.file, codePage);
   const known = await store.read(async (db) => ({
     target: await getImportTarget(db, projectId, steps.project),
     saved: await listSavedMappings(db),

@@ -50,3 +50,15 @@ test('rows that differ in an unread column are one weld only if the user says so
   await expect(button(page, 'Weld 1, Rejected')).toContainText('Süd');
   await expect(button(page, 'Weld 1, Accepted')).toContainText('Nord');
 });
+
+test('a CSV whose alphabet was guessed shows its letters, and is read again in the one that is chosen', async ({
+  page,
+}) => {
+  const buffer = Buffer.from('Weld No,Welder\nW1,\xa3ukasz\nW2,Dvo\xf8\xe1k', 'latin1');
+  await chooseLog(page, { name: 'log.csv', mimeType: 'text/csv', buffer });
+  await press(page, 'The letters are wrong');
+  await answer(page, 'Łukasz, Dvořák (Central European)');
+  await expect(text(page, /Check these letters: Łukasz, Dvořák$/)).toBeVisible();
+  await finishImport(page);
+  await expect(button(page, /^Weld W\d/)).toContainText(['Łukasz', 'Dvořák']);
+});

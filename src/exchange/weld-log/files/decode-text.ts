@@ -19,15 +19,17 @@ const ENCODINGS: Record<string, string> = {
   cp949: 'euc-kr',
 };
 
-export function decodeText(bytes: Uint8Array): string {
-  const { encoding } = chardet.detect(bytes, {
+/** `chosen` is the user's answer, where the letters came out wrong. */
+export function decodeText(bytes: Uint8Array, chosen?: string): { text: string; encoding: string } {
+  const { encoding: detected } = chardet.detect(bytes, {
     // The only accent may be in the last row.
     maxBytes: bytes.length,
     includeEncodings: Object.keys(ENCODINGS),
     compatNames: false,
   });
-  const text = legacyHookDecode(bytes, ENCODINGS[encoding ?? 'utf-8']);
+  const encoding = chosen ?? ENCODINGS[detected ?? ''] ?? 'utf-8';
+  const text = legacyHookDecode(bytes, encoding);
   // It names none for a picture, nor for text that is full of control characters.
-  if (encoding === null && text.includes('\uFFFD')) throw notASpreadsheet();
-  return text;
+  if (detected === null && text.includes('\uFFFD')) throw notASpreadsheet();
+  return { text, encoding };
 }

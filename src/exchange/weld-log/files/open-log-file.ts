@@ -3,6 +3,7 @@ import { Refusal } from '@/lib/failures';
 import { noProgress, type Progress } from '@/lib/progress';
 import type { PickedFile } from '@/platform/files/types';
 
+import { codePageSamples } from '../code-pages';
 import type { Table } from '../table';
 import { decodeText } from './decode-text';
 import { readOtherWorkbook } from './other-workbooks';
@@ -17,7 +18,11 @@ const PDF = [0x25, 0x50, 0x44, 0x46];
 /** Many programs export a web page or XML under the name .xls. */
 const MARKUP = /^\s*<(\?xml|!doctype|html|table|meta|head|style)/i;
 
-async function readTables(bytes: Uint8Array, progress: Progress): Promise<Table[]> {
+async function readTables(
+  bytes: Uint8Array,
+  progress: Progress,
+  codePage?: string,
+): Promise<Table[]> {
   const startsWith = (mark: number[]): boolean => mark.every((byte, at) => bytes[at] === byte);
   if (startsWith(ZIP)) {
     const archive = await openArchive(bytes, progress);
@@ -29,21 +34,26 @@ async function readTables(bytes: Uint8Array, progress: Progress): Promise<Table[
   }
   if (startsWith(OLD_EXCEL)) return readOtherWorkbook(bytes, progress);
   if (startsWith(PDF)) throw notASpreadsheet();
-  const text = decodeText(bytes);
+  const { text, encoding } = decodeText(bytes, codePage);
   await progress();
-  if (MARKUP.test(text.slice(0, 1000))) return readOtherWorkbook(text, progress);
-  return [await readTextTable(text, progress)];
+  const tables = MARKUP.test(text.slice(0, 1000))
+    ? await readOtherWorkbook(text, progress)
+    : [await readTextTable(text, progress)];
+  const codePages = codePageSamples(bytes, text, encoding);
+  return tables.map((table) => ({ ...table, codePages }));
 }
 
 /** The file's non-empty worksheets. Its kind is detected from its content, not its name. */
 export async function openLogFile(
   file: Pick<PickedFile, 'size' | 'readRange'>,
   progress = noProgress,
+  codePage?: string,
 ): Promise<Table[]> {
   if (file.size > MAX_LOG_BYTES) throw tooLarge();
   if (file.size === 0) throw empty();
   await progress();
-  const tables = await readTables(await file.readRange(0, file.size), progress).catch((error) => {
+  const bytes = await file.readRange(0, file.size);
+  const tables = await readTables(bytes, progress, codePage).catch((error) => {
     throw error instanceof Refusal ? error : Object.assign(notASpreadsheet(), { cause: error });
   });
   await progress(1);

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { useStatuses } from '@/app-kit/labels/use-statuses';
 import type { MapWeld } from '@/domain/map/map-weld';
-import type { Id } from '@/domain/records';
+import type { Id, StatusLabel } from '@/domain/records';
 import { weldName } from '@/domain/records/wording';
 import { sheetBox, type MapView, type Viewport } from '@/ui/zoom/view';
 
@@ -13,6 +13,7 @@ import { ANCHORED, OWN_LAYER } from '../placing';
 import type { PinDrag } from '../use-pin-drag';
 import { HeldPin } from './held-pin';
 import { MapPin } from './map-pin';
+import { useUnreadStatuses } from '../../weld-detail/use-quick-results';
 
 interface Props {
   viewport: Viewport;
@@ -43,6 +44,8 @@ export function PinsLayer({
   onActivate,
 }: Props): ReactElement {
   const statuses = useStatuses();
+  const unread = useUnreadStatuses();
+  const statusOf = (weld: MapWeld): StatusLabel => statuses.of((unread[weld.id] ?? weld).statusId);
   const position = useAnimatedStyle(() => {
     const { x, y, width, height } = sheetBox(viewport, live.get());
     return { width, height, transform: [{ translateX: x }, { translateY: y }] };
@@ -57,8 +60,8 @@ export function PinsLayer({
           id={weld.id}
           code={weld.code}
           text={text}
-          name={weldName(weld.code, statuses.nameOf(weld.statusId))}
-          status={statuses.of(weld.statusId)}
+          name={weldName(weld.code, statusOf(weld).name)}
+          status={statusOf(weld)}
           left={percent(dot.x / sheet.width)}
           top={percent(dot.y / sheet.height)}
           offsetX={rounded(balloon.x - dot.x, 2)}
@@ -72,7 +75,7 @@ export function PinsLayer({
       {held && drag.part && (
         <HeldPin
           pin={held}
-          status={statuses.of(held.weld.statusId)}
+          status={statusOf(held.weld)}
           part={drag.part}
           sheet={sheet}
           place={drag.place}
