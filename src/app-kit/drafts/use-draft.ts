@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { toast } from '@/ui/toast';
+import { useStableCallback } from '@/ui/use-stable-callback';
 
 import { draftAt } from './draft-store';
 import { useDraftKey, useDraftWriter, type Saving } from './use-draft-writer';
@@ -45,14 +46,14 @@ export function useDraft<Values extends FieldValues>(
   const inputText = JSON.stringify(screenInput);
   useEffect(scheduleWrite, [inputText, scheduleWrite]);
 
-  const restore = useEffectEvent(() => {
+  const restore = useStableCallback(() => {
     if (!found) return;
     // Merged over the defaults, in case an app update has added fields since.
     form.reset({ ...form.getValues(), ...found.values }, { keepDefaultValues: true });
     setFound(undefined);
     toast(IS_BACK);
   });
-  useLayoutEffect(() => restore(), []);
+  useLayoutEffect(restore, [restore]);
 
   return { isReady: !found, saving };
 }

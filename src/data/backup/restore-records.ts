@@ -17,11 +17,11 @@ import { historiesIn } from '../queries/entries';
 import { getLabels } from '../queries/labels/labels';
 import { statusRulesOf } from '../queries/statuses/status-rules';
 import { entries, handStatuses, projects, reports, stagesInHand, welds } from '../schema';
-import type { Db, Store } from '../store';
 import { PROJECT_TABLES, rowsOf } from '../schema/backup-tables';
 import { insertRows } from '../sql/bulk';
 import { isOneOf } from '../sql/conditions';
 import { existing } from '../sql/existing';
+import type { Db, Store } from '../store';
 import { upgradeProjects, upgradesFor } from '../upgrades/upgrades';
 
 /** What to do where a restored project is on the device already. */

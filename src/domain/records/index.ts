@@ -1,9 +1,9 @@
 import type { CalendarDate, Instant } from '@/lib/dates';
 
 import type { Examination } from './examination';
+import type { Welder } from './field-settings';
 import type { Mark } from './photo-marks';
 import type { StatusMark } from './status-marks';
-import type { Welder } from './field-settings';
 import type { WeldFacts, WeldFieldWith } from './weld-fields';
 
 export type { Welder, WeldFacts };

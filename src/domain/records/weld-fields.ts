@@ -1,5 +1,6 @@
 // To add a field: give it a row here and a column in `data/schema/welds.ts`, then run
-// `npm run migration`. The type check fails until all three are done.
+// `npm run migration`. The type check fails until all three are done. Backups change too:
+// see "Adding a weld field" in docs/architecture.md.
 import type { FieldKind, ValueByKind, WeldField } from './field-settings';
 
 /** What the user can say about a weld, in the order of its record, a report and an export. */

@@ -48,9 +48,7 @@ export function LinkedWeldsField({ weld }: { weld: Weld }): ReactElement {
         </Row>
       ))}
       <Notice kind="error" message={fieldState.error?.message} />
-      <Row>
-        <Button icon={Link} label="Link an existing weld" onPress={() => setChoosing(true)} />
-      </Row>
+      <Button icon={Link} label="Link an existing weld" onPress={() => setChoosing(true)} />
       {isChoosing && <Chooser weld={weld} takenIds={[weld.id, ...ids]} onDone={finish} />}
     </>
   );

@@ -51,8 +51,14 @@ export function MapWeldPanel({
 }
 
 const styles = StyleSheet.create({
-  // The card and the first line under it, which shows that there is more.
-  below: { height: 304 * TEXT_SCALE, maxHeight: '50%', borderTopWidth: 2, borderColor: color.text },
+  below: {
+    // The card and the first line under it, which shows that there is more.
+    height: 304 * TEXT_SCALE,
+    // With large text, the heading alone takes much of half a screen.
+    maxHeight: TEXT_SCALE > 1.5 ? '60%' : '50%',
+    borderTopWidth: 2,
+    borderColor: color.text,
+  },
 });
 
 const PLACES = { beside: panelStyles.beside, below: styles.below, whole: layout.fill };

@@ -1,4 +1,4 @@
-import { startTransition, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { centreOf, type Box, type Point } from '@/lib/plane';
@@ -25,9 +25,16 @@ export function useCamera(): [Camera, MapView] {
   const live = useSharedValue(WHOLE_VIEW);
   const isTouched = useSharedValue(false);
   const [committed, setCommitted] = useState(WHOLE_VIEW);
+  const latest = useRef(WHOLE_VIEW);
 
-  // A transition, since the sheet and its pins have moved already and must not drop a frame.
-  const commit = (view: MapView): void => startTransition(() => setCommitted(view));
+  const commit = (view: MapView): void => {
+    const { x, y, zoom } = latest.current;
+    // A view that a button showed is committed again when the map comes to rest.
+    if (view.x === x && view.y === y && view.zoom === zoom) return;
+    latest.current = view;
+    // A transition, since the sheet and its pins have moved already and must not drop a frame.
+    startTransition(() => setCommitted(view));
+  };
   const show = (view: MapView): void => {
     live.set(view);
     commit(view);

@@ -224,7 +224,7 @@ test('Steel: 300 welds on 12 sheets, from one PDF to the reports and a backup', 
   expect(rejects.text).toMatch(/6 Jan 2027, 13:0.*Indication 3\/8 deep.*UT-0031/s);
   expect(rejects.text).toMatch(/Undersize Leg 1\/4 \(required 5\/16\).* Drawing revision A/);
   expect(
-    rejects.pages.find((each) => each.text.includes('Undersize'))!.pictures.length,
+    rejects.pages.find((each) => each.text.includes('Undersize Leg'))!.pictures.length,
   ).toBeGreaterThanOrEqual(2);
 
   await test.step('the phone is lost, and a new one has everything', async () => {

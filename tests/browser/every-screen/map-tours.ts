@@ -52,6 +52,8 @@ export const MAP_TOURS: Tour[] = [
       await chooseRevisionFile(page, await drawingPdf());
       await see('revision-label', field(page, 'Revision'));
       await press(page, 'Continue');
+      await button(page, 'Match points').waitFor();
+      await text(page, 'Comparing the sheets…').waitFor({ state: 'hidden' });
       await see('revision-check', button(page, 'Match points'));
       await press(page, 'Match points');
       await see('revision-match', button(page, 'Zoom to aim'));
