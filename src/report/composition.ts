@@ -1,5 +1,5 @@
 import type { Signature } from '@/domain/inspectors/signature';
-import type { Id } from '@/domain/records';
+import type { Id, StoredPath } from '@/domain/records';
 import type { ReportSnapshot } from '@/domain/reports/report';
 
 import type { Styles } from './house-style';
@@ -44,6 +44,8 @@ export interface Section {
   work(snapshot: ReportSnapshot): number;
   /** The height of a closing section: one too short to start the last page alone. */
   closingHeight?(composition: Composition): number | null;
+  /** In the order in which it prints them, so that they can be read ahead. */
+  photoFiles?(snapshot: ReportSnapshot): StoredPath[];
   bookmarks?(snapshot: ReportSnapshot): Bookmark[];
   write(composition: Composition): Promise<void>;
 }

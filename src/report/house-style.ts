@@ -1,19 +1,14 @@
 // Every colour, rule and size of type in the report. Colour is kept for statuses, and for one
 // blue that still reads as dark in greyscale.
-import type { Preset, ReportChoices } from '@/domain/reports/report';
+import type { ReportChoices } from '@/domain/reports/report';
+import { REPORT_KINDS } from '@/domain/reports/report-kinds';
 
 import type { Pen, TextStyle } from './pdf/canvas';
 import type { Typeface, Weight } from './pdf/typeface';
 
 export const APP_NAME = 'Welding Inspection Report';
 
-const TITLES: Record<Preset['kind'], string> = {
-  full: 'Weld inspection report',
-  daily: 'Daily weld inspection report',
-  open: 'Open items report',
-};
-
-export const reportTitle = ({ preset }: ReportChoices): string => TITLES[preset.kind];
+export const reportTitle = ({ preset }: ReportChoices): string => REPORT_KINDS[preset.kind].title;
 
 export const COLOR = {
   paper: '#FFFFFF',

@@ -1,8 +1,6 @@
 import { signatureFromSvg, type Signature } from '@/domain/inspectors/signature';
-import type { StoredPath } from '@/domain/records';
 import { joinParts } from '@/domain/records/wording';
 import type { ReportSnapshot } from '@/domain/reports/report';
-import { printedEntries, printedFile, printedPhotos } from '@/domain/reports/report-lines';
 import { isMostlyPhotos } from '@/domain/reports/report-size';
 import { Refusal } from '@/lib/failures';
 import { progressOf } from '@/lib/watch-job';
@@ -19,27 +17,7 @@ import { PdfFile } from './pdf/pdf-file';
 import { pictureLoader, type ReadFile } from './pdf/pictures';
 import { readingAhead } from './pdf/read-ahead';
 import type { FontFiles } from './pdf/typeface';
-import { amendments } from './sections/amendments';
-import { cover } from './sections/cover';
-import { drawingRegister } from './sections/drawing-register';
-import { inspectionHistory } from './sections/inspection-history';
-import { references } from './sections/references';
-import { signatures } from './sections/signatures';
-import { weldIndex } from './sections/weld-index';
-import { weldMaps } from './sections/weld-maps';
-import { weldRecords } from './sections/weld-records';
-
-const SECTIONS: readonly Section[] = [
-  cover,
-  drawingRegister,
-  weldMaps,
-  weldIndex,
-  weldRecords,
-  inspectionHistory,
-  amendments,
-  references,
-  signatures,
-];
+import { SECTIONS } from './sections-by-kind';
 
 export interface Watcher {
   signal?: AbortSignal;
@@ -61,18 +39,6 @@ function readSignature(path: string, read: ReadFile): Promise<Signature> {
     .catch(() => {
       throw new Refusal('The signature could not be read. Sign again, or choose No signature.');
     });
-}
-
-/** In the order in which the records print them. */
-function photoFiles(snapshot: ReportSnapshot): StoredPath[] {
-  const { welds, choices } = snapshot;
-  const files: StoredPath[] = [];
-  for (const weld of welds) {
-    for (const entry of printedEntries(weld, snapshot)) {
-      for (const photo of printedPhotos(entry, choices)) files.push(printedFile(photo, choices));
-    }
-  }
-  return files;
 }
 
 /** Zero unless all of the sections are closing ones. */
@@ -100,15 +66,16 @@ export async function writeReport(
     CreationDate: new Date(snapshot.generatedAt),
   };
   const file = new PdfFile(info, fonts, write);
-  const photos = photoFiles(snapshot);
+  const [first, ...rest] = SECTIONS[choices.preset.kind];
+  const sections = [first, ...rest.filter((section) => section.isWanted?.(snapshot) ?? true)];
+  const photos = sections.flatMap((section) => section.photoFiles?.(snapshot) ?? []);
   file.deflatesText = !isMostlyPhotos(
     { photos: photos.length, welds: snapshot.welds.length },
     choices.photoSize,
   );
   const type = stylesOf(file.typeface);
-  const sections = SECTIONS.filter((section) => section.isWanted?.(snapshot) ?? true);
 
-  let [done, total, current] = [0, 0, cover];
+  let [done, total, current] = [0, 0, first];
   const progress = progressOf({
     signal,
     onProgress: (share) => onProgress?.(share, current.title),

@@ -1,6 +1,7 @@
 import { isWholeDate, dayOf, formatDate, type CalendarDate, type Instant } from '@/lib/dates';
 
 import type { Amendment } from './amendment';
+import { REPORT_KINDS, type Preset } from './report-kinds';
 import { fileNameFor } from '../projects/file-name';
 import type {
   Branding,
@@ -19,14 +20,6 @@ import type { PastRevision } from '../revisions/revisions';
 import { openStatusIds } from '../statuses/fixed-statuses';
 import { weldAtEndOf } from '../statuses/past-status';
 import type { StatusRules } from '../statuses/weld-status';
-
-/** Which welds and entries a report is about, before any filter. */
-export type Preset =
-  | { kind: 'full' }
-  /** One day, or a range that includes both, by the clock where each entry was recorded. */
-  | { kind: 'daily'; from: CalendarDate; to: CalendarDate | null }
-  /** A follow-up is due from its day on. */
-  | { kind: 'open'; statusIds: readonly Id[]; hasFollowUpsDue: boolean };
 
 /** What the user decides in the builder. */
 export interface ReportChoices {
@@ -112,14 +105,12 @@ export interface ReportSnapshot {
   };
 }
 
-export const PRESET_NAMES: Record<Preset['kind'], string> = {
-  full: 'Full',
-  daily: 'Daily',
-  open: 'Open items',
-};
+/** The kinds that the Report tab offers. */
+export const BUILDER_KINDS = ['full', 'daily', 'open'] as const;
+export type BuilderKind = (typeof BUILDER_KINDS)[number];
 
 export function presetOf(
-  kind: Preset['kind'],
+  kind: BuilderKind,
   today: CalendarDate,
   statuses: readonly StatusLabel[],
 ): Preset {
@@ -157,7 +148,7 @@ const isNarrowed = ({ preset, statusIds, welder }: ReportChoices): boolean =>
 export function describeChoices(choices: ReportChoices): string {
   const { preset, statusIds, welder, omittedDrawingIds } = choices;
   return joinParts(
-    PRESET_NAMES[preset.kind],
+    REPORT_KINDS[preset.kind].name,
     preset.kind === 'daily' && periodText(preset.from, preset.to),
     welder && `welder ${welder}`,
     statusIds.length + omittedDrawingIds.length > 0 && 'filtered',
@@ -202,12 +193,6 @@ export function mappedDrawings<D extends Drawing>(
   return drawings.filter(({ id }) => pinned.has(id));
 }
 
-const FILE_NAMES: Record<Preset['kind'], string> = {
-  full: 'Weld report',
-  daily: 'Daily report',
-  open: 'Open items',
-};
-
 /** A file name that tells apart the reports in one email. A Daily's has the days that it covers. */
 export function reportFileName({
   project,
@@ -215,7 +200,7 @@ export function reportFileName({
   generatedAt,
   choices: { preset, welder },
 }: Pick<ReportSnapshot, 'project' | 'number' | 'generatedAt' | 'choices'>): string {
-  const kind = `${FILE_NAMES[preset.kind]} ${number}`;
+  const kind = `${REPORT_KINDS[preset.kind].fileName} ${number}`;
   const days =
     preset.kind === 'daily' ? [preset.from, preset.to ?? preset.from] : [dayOf(generatedAt)];
   const when = [...new Set(days)].join(' to ');

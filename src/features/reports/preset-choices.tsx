@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { StatusLabel } from '@/domain/records';
-import { choicesFault, PRESET_NAMES, type Preset } from '@/domain/reports/report';
+import { BUILDER_KINDS, choicesFault } from '@/domain/reports/report';
+import { REPORT_KINDS, type Preset } from '@/domain/reports/report-kinds';
 import { isWholeDate } from '@/lib/dates';
 import { DateField } from '@/ui/date-field';
 import { Toggle } from '@/ui/toggle';
@@ -10,7 +11,7 @@ import { ChipChoices } from './chip-choices';
 import { StatusChips } from './status-chips';
 import type { Choosing } from './use-report-choices';
 
-const KINDS = Object.entries(PRESET_NAMES) as [Preset['kind'], string][];
+const KINDS = BUILDER_KINDS.map((kind) => [kind, REPORT_KINDS[kind].name] as const);
 
 interface Props {
   lines: readonly StatusLabel[];

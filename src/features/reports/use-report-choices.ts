@@ -6,7 +6,7 @@ import type { Inspector, StatusLabel } from '@/domain/records';
 import {
   FULL_REPORT,
   presetOf,
-  type Preset,
+  type BuilderKind,
   type ReportChoices,
   type ReportFormat,
 } from '@/domain/reports/report';
@@ -22,7 +22,7 @@ export interface Choosing {
   choices: ReportChoices;
   change(some: Changes): void;
   /** Until the user alters it, a Daily is of today, and Open items follows the statuses' switches. */
-  setKind(kind: Preset['kind']): void;
+  setKind(kind: BuilderKind): void;
   /** Whether a draft made with those choices is the report that the user has asked for. */
   agreesWith(draft: ReportChoices): boolean;
   signing: Signing;
@@ -46,7 +46,7 @@ export type ChoosingFor = (defaults: Defaults) => Choosing;
 export function useReportChoices(): ChoosingFor {
   const hold = useStagedFiles();
   const [changes, setChanges] = useState<Changes>({});
-  const [kind, setKind] = useState<Preset['kind']>();
+  const [kind, setKind] = useState<BuilderKind>();
   const [wanted, setWanted] = useState<Signing>();
   const [drawn, setDrawn] = useState<ReportChoices['signature']>(null);
 

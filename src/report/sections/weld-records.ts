@@ -1,7 +1,9 @@
+import type { StoredPath } from '@/domain/records';
 import type { ReportSnapshot, ReportWeld } from '@/domain/reports/report';
 import {
   hasRecord,
   printedEntries,
+  printedFile,
   printedLines,
   printedPhotos,
 } from '@/domain/reports/report-lines';
@@ -110,8 +112,20 @@ async function writeRecord(
   });
 }
 
+function photoFiles(snapshot: ReportSnapshot): StoredPath[] {
+  const { welds, choices } = snapshot;
+  const files: StoredPath[] = [];
+  for (const weld of welds) {
+    for (const entry of printedEntries(weld, snapshot)) {
+      for (const photo of printedPhotos(entry, choices)) files.push(printedFile(photo, choices));
+    }
+  }
+  return files;
+}
+
 export const weldRecords: Section = {
   title: TITLE,
+  photoFiles,
   isWanted: (snapshot) => snapshot.welds.some((weld) => hasRecord(weld, snapshot)),
   work: (snapshot) => recorded(snapshot).reduce((sum, weld) => sum + workOf(weld, snapshot), 0),
   bookmarks(snapshot) {

@@ -1,7 +1,8 @@
 import { and, between, inArray, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
 
 import type { Id } from '@/domain/records';
-import { weldAsReported, type Preset, type ReportChoices } from '@/domain/reports/report';
+import { weldAsReported, type ReportChoices } from '@/domain/reports/report';
+import type { Preset } from '@/domain/reports/report-kinds';
 import type { CalendarDate } from '@/lib/dates';
 
 import { entries, handStatuses, welds } from '../../schema';

@@ -1,0 +1,27 @@
+import type { CalendarDate } from '@/lib/dates';
+
+import type { Id } from '../records';
+
+/** Which kind of paper a report is, and which welds and entries it is about before any filter. */
+export type Preset =
+  | { kind: 'full' }
+  /** One day, or a range that includes both, by the clock where each entry was recorded. */
+  | { kind: 'daily'; from: CalendarDate; to: CalendarDate | null }
+  /** A follow-up is due from its day on. */
+  | { kind: 'open'; statusIds: readonly Id[]; hasFollowUpsDue: boolean };
+
+export type ReportKind = Preset['kind'];
+
+interface KindWords {
+  /** In the builder and in lists. */
+  name: string;
+  /** On the paper. */
+  title: string;
+  fileName: string;
+}
+
+export const REPORT_KINDS: Record<ReportKind, KindWords> = {
+  full: { name: 'Full', title: 'Weld inspection report', fileName: 'Weld report' },
+  daily: { name: 'Daily', title: 'Daily weld inspection report', fileName: 'Daily report' },
+  open: { name: 'Open items', title: 'Open items report', fileName: 'Open items' },
+};

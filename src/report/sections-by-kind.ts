@@ -1,0 +1,33 @@
+import type { ReportKind } from '@/domain/reports/report-kinds';
+
+import type { Section } from './composition';
+import { amendments } from './sections/amendments';
+import { cover } from './sections/cover';
+import { drawingRegister } from './sections/drawing-register';
+import { inspectionHistory } from './sections/inspection-history';
+import { references } from './sections/references';
+import { signatures } from './sections/signatures';
+import { weldIndex } from './sections/weld-index';
+import { weldMaps } from './sections/weld-maps';
+import { weldRecords } from './sections/weld-records';
+
+/** The first is always printed, and is left out of the contents. */
+type Sections = readonly [Section, ...Section[]];
+
+const FULL: Sections = [
+  cover,
+  drawingRegister,
+  weldMaps,
+  weldIndex,
+  weldRecords,
+  inspectionHistory,
+  amendments,
+  references,
+  signatures,
+];
+
+export const SECTIONS: Record<ReportKind, Sections> = {
+  full: FULL,
+  daily: FULL,
+  open: FULL,
+};
