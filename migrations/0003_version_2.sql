@@ -1,3 +1,32 @@
+CREATE TABLE `welder_profiles` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`stamp` text NOT NULL,
+	`name` text,
+	`company` text,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `welder_profiles_by_project` ON `welder_profiles` (`projectId`);--> statement-breakpoint
+CREATE TABLE `welder_qualifications` (
+	`id` text PRIMARY KEY NOT NULL,
+	`welderId` text NOT NULL,
+	`sortOrder` integer NOT NULL,
+	`process` text,
+	`description` text,
+	`expiresOn` text,
+	FOREIGN KEY (`welderId`) REFERENCES `welder_profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `welder_qualifications_by_welder` ON `welder_qualifications` (`welderId`);--> statement-breakpoint
+CREATE TABLE `welder_spellings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`welderId` text NOT NULL,
+	`stamp` text NOT NULL,
+	FOREIGN KEY (`welderId`) REFERENCES `welder_profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `welder_spellings_by_welder` ON `welder_spellings` (`welderId`);--> statement-breakpoint
 CREATE TABLE `stages_in_hand` (
 	`projectId` text PRIMARY KEY NOT NULL,
 	`stage` text NOT NULL,
@@ -12,12 +41,15 @@ CREATE INDEX `welds_by_awaited` ON `welds` (`projectId`,`awaited`);--> statement
 CREATE UNIQUE INDEX `welds_by_code` ON `welds` (`projectId`,`codeKey`,`drawingId`,`code`);--> statement-breakpoint
 ALTER TABLE `projects` ADD `requiredStages` text DEFAULT '["VT"]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `projects` ADD `stageRules` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
+ALTER TABLE `projects` ADD `continuityMonths` integer;--> statement-breakpoint
 ALTER TABLE `projects` ADD `asksRequiredStages` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `drawings` ADD `revisionId` text;--> statement-breakpoint
 ALTER TABLE `revisions` ADD `fromCurrent` text;--> statement-breakpoint
 ALTER TABLE `status_labels` ADD `isOpenItem` integer DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE `entries` ADD `closes` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `entries` ADD `earlierValues` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
+ALTER TABLE `entries` ADD `technicianName` text;--> statement-breakpoint
+ALTER TABLE `entries` ADD `technicianCert` text;--> statement-breakpoint
 ALTER TABLE `entries` ADD `revisionId` text;--> statement-breakpoint
 ALTER TABLE `hand_statuses` ADD `endedOn` text;--> statement-breakpoint
 ALTER TABLE `amendments` ADD `recordId` text;--> statement-breakpoint

@@ -78,6 +78,14 @@ export function addDays(day: CalendarDate, days: number): CalendarDate {
   return new Date(Date.parse(day) + days * 24 * 60 * MINUTE).toISOString().slice(0, 10);
 }
 
+/** A day that the later month lacks becomes its last: six months from 31 August is 28 February. */
+export function addMonths(day: CalendarDate, months: number): CalendarDate {
+  const [year = 0, month = 1, date = 1] = day.split('-').map(Number);
+  const sameDay = Date.UTC(year, month - 1 + months, date);
+  const lastDay = Date.UTC(year, month + months, 0);
+  return new Date(Math.min(sameDay, lastDay)).toISOString().slice(0, 10);
+}
+
 /** `5 Jan 2027`: a spelled month reads the same on both sides of the Atlantic. */
 export function formatDate(day: CalendarDate): string {
   return `${Number(day.slice(8, 10))} ${MONTHS[Number(day.slice(5, 7)) - 1]} ${day.slice(0, 4)}`;

@@ -38,6 +38,8 @@ export const entries = sqliteTable(
     statusName: text(),
     inspectorName: text().notNull(),
     inspectorCert: text(),
+    technicianName: text(),
+    technicianCert: text(),
     welders: text(JSON_TEXT).$type<Welder[]>().notNull(),
     drawingRevision: text(),
     /** The sheet that it was made on, current or past, whatever that is labelled now. */

@@ -2,6 +2,7 @@ export * from './projects';
 export * from './drawings';
 export * from './settings';
 export * from './welds';
+export * from './welders';
 export * from './entries';
 export * from './reports';
 export * from './device';

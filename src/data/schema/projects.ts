@@ -34,6 +34,8 @@ export const projects = sqliteTable('projects', {
     .default('project'),
   requiredStages: text(JSON_TEXT).$type<string[]>().notNull().default(['VT']),
   stageRules: text(JSON_TEXT).$type<StageRule[]>().notNull().default([]),
+  /** The longest gap that the user allows between a welder's welds of one process. */
+  continuityMonths: integer(),
   asksRequiredStages: integer(BOOLEAN).notNull().default(false),
   isSample: integer(BOOLEAN).notNull().default(false),
   createdAt: text().notNull(),

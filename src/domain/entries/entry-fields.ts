@@ -88,6 +88,11 @@ export const ENTRY_FIELDS = {
     stored: ({ followUpDate }) => followUpDate,
   }),
   notes: field<'notes'>({ label: 'Notes', text: ({ notes }) => notes }),
+  technician: field<'technicianName' | 'technicianCert'>({
+    label: 'Technician',
+    text: ({ technicianName, technicianCert }) => joinParts(technicianName, technicianCert),
+    stored: ({ technicianName, technicianCert }) => [technicianName, technicianCert],
+  }),
   inspector: field<'inspectorName' | 'inspectorCert'>({
     label: 'Inspector',
     text: ({ inspectorName, inspectorCert }) => joinParts(inspectorName, inspectorCert),

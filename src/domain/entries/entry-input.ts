@@ -44,7 +44,14 @@ export const photoInput = z.object({
 
 export type PhotoInput = z.input<typeof photoInput>;
 
+export const technicianInput = z.object({
+  technicianName: requiredText('Enter the name of the technician who made the examination.'),
+  technicianCert: optionalText,
+});
+
 const entryFields = z.object({
+  // Only a technician's result has these.
+  ...technicianInput.partial().shape,
   kind: z.enum(['initial', 'reinspection', 'note']),
   method: text(MAX_METHOD_LENGTH),
   reportNumber: optionalText,

@@ -41,6 +41,10 @@ export function savedEntryValues(entry: FullEntry): EntryInput {
   const { kind, method, performedAt, discontinuities, repair, dimensions } = entry;
   return {
     ...{ kind, method, performedAt, discontinuities, dimensions },
+    ...(entry.technicianName && {
+      technicianName: entry.technicianName,
+      technicianCert: entry.technicianCert ?? '',
+    }),
     specRef: entry.specRef ?? '',
     dispositionId: entry.dispositionId ?? '',
     observation: entry.observation ?? '',

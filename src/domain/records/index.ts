@@ -197,6 +197,9 @@ export interface Entry {
   /** Null for an entry from a weld log, whose file `importedFrom` names. */
   inspectorId: Id | null;
   importedFrom: string | null;
+  /** Who made the examination, where the inspector only recorded its result. */
+  technicianName?: string | null;
+  technicianCert?: string | null;
   createdAt: Instant;
   editedAt: Instant | null;
   /** Oldest first. Only an imported entry has any. */

@@ -20,6 +20,7 @@ import type { TypedField } from './fraction-keys';
 import { PerformedAtField } from './performed-at-field';
 import { RepairFields } from './repair-fields';
 import { StageField } from './stage-field';
+import { TechnicianFields } from './technician-fields';
 import { PhotoSection } from '../photos/photo-section';
 import type { PhotoIntake } from '../photos/use-photo-intake';
 import { useRecentFacts, useSuggestions } from '../welds/use-suggestions';
@@ -116,6 +117,7 @@ function Circumstances({ projectId, detail, entry }: Subject): ReactElement {
   return (
     <>
       <PerformedAt ofTest />
+      {entry?.technicianName ? <TechnicianFields /> : null}
       {(earlier.length > 0 || entry?.repair) && (
         <RepairFields earlier={earlier} welders={suggest('welders')} />
       )}

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '@/app-kit/actions/use-action';
 import { useStore } from '@/app-kit/queries/store-context';
+import { certifiedAuthor } from '@/domain/entries/entry-author';
 import { ENTRY_FIELDS, type EntryFieldKey } from '@/domain/entries/entry-fields';
 import { ENTRY_KIND_NAMES } from '@/domain/entries/history';
 import { whenPerformed } from '@/domain/entries/imported-entries';
@@ -101,8 +102,7 @@ export function EntryCard({ entry, weldersNow, remark }: Props): ReactElement {
       />
       <Text variant="small" tone="textMuted">
         {joinParts(
-          entry.inspectorName,
-          entry.inspectorCert,
+          certifiedAuthor(entry),
           revisionText(entry.drawingRevision),
           entry.importedFrom,
           entry.editedAt && `edited ${formatInstant(entry.editedAt)}`,

@@ -1,5 +1,5 @@
 // What the cover's totals alone would hide.
-import { countOf } from '@/domain/records/wording';
+import { countOf, firstFew } from '@/domain/records/wording';
 import type { ReportSnapshot } from '@/domain/reports/report';
 import { printedEntries } from '@/domain/reports/report-lines';
 import { isImported } from '@/domain/statuses/entry-order';
@@ -11,4 +11,13 @@ export function importedEntries(snapshot: ReportSnapshot): string {
   if (imported === 0) return '';
   const share = `${countOf(imported, 'entry', 'entries')} of ${entries.length}`;
   return `${share}, each marked as imported. They repeat the log, and are not the inspector’s own.`;
+}
+
+/** The same for a technician's results. */
+export function technicianEntries(snapshot: ReportSnapshot): string {
+  const entries = snapshot.welds.flatMap((weld) => printedEntries(weld, snapshot));
+  const names = entries.flatMap(({ technicianName }) => technicianName ?? []);
+  if (names.length === 0) return '';
+  const share = `${countOf(names.length, 'entry', 'entries')} of ${entries.length}`;
+  return `${share}, examined by ${firstFew([...new Set(names)], 6)} and recorded by the inspector.`;
 }

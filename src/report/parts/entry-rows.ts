@@ -1,3 +1,4 @@
+import { certifiedAuthor } from '@/domain/entries/entry-author';
 import {
   ENTRY_FIELDS,
   type EntryFieldKey,
@@ -105,7 +106,7 @@ export function entryRow(composition: Composition, entry: PrintableEntry, weld: 
       ...paragraph(joinParts(ENTRY_KIND_NAMES[entry.kind], entry.method), type.strong, who),
       ...paragraph(ENTRY_FIELDS.performedAt.text(entry), type.body, who),
       ...paragraph(
-        joinParts(entry.inspectorName, entry.inspectorCert, entry.importedFrom),
+        joinParts(certifiedAuthor(entry), entry.importedFrom),
         type.small,
         who,
       ),

@@ -13,7 +13,7 @@ import { widthOf } from '../layout/lines';
 import { sizeToFit } from '../layout/paper';
 import { plainRow, rowsHeight, spacer, type Row } from '../layout/rows';
 import { beside, gap, paragraph, type Strip } from '../layout/strips';
-import { importedEntries } from '../parts/cover-notes';
+import { importedEntries, technicianEntries } from '../parts/cover-notes';
 import { factRows, type Fact } from '../parts/facts';
 import { heading } from '../parts/headings';
 import { omissions, selection } from '../parts/omissions';
@@ -137,6 +137,7 @@ function noteRows(composition: Composition): Row[] {
     ...grid(
       1,
       ['From a weld log', importedEntries(snapshot)],
+      ['From a technician', technicianEntries(snapshot)],
       ['Left out of this report', omissions(snapshot)],
     ),
   ];

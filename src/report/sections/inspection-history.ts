@@ -1,3 +1,4 @@
+import { entryAuthor } from '@/domain/entries/entry-author';
 import { ENTRY_FIELDS } from '@/domain/entries/entry-fields';
 import { ENTRY_KIND_NAMES, SET_BY_HAND } from '@/domain/entries/history';
 import { joinParts } from '@/domain/records/wording';
@@ -50,7 +51,7 @@ export const inspectionHistory: Section = {
             ...paragraph(closingRemarks(line, weld, openIds).join('\n'), type.small, width),
           ],
         },
-        { head: ENTRY_FIELDS.inspector.printedLabel, text: ({ entry }) => entry?.inspectorName },
+        { head: ENTRY_FIELDS.inspector.printedLabel, text: ({ entry }) => entry && entryAuthor(entry) },
         {
           head: ENTRY_FIELDS.disposition.printedLabel,
           text: ({ line }) => dispositionText(line),

@@ -1,7 +1,7 @@
 import { ENTRY_FIELDS, type EntryFieldKey } from '@/domain/entries/entry-fields';
 import { ENTRY_KIND_NAMES, SET_BY_HAND, weldHistory } from '@/domain/entries/history';
 import { dayPerformed, resultText } from '@/domain/entries/imported-entries';
-import { measurement } from '@/domain/records/wording';
+import { joinParts, measurement } from '@/domain/records/wording';
 import type { LogSnapshot } from '@/domain/weld-log/weld-log';
 import { weldersText } from '@/domain/welds/weld-facts';
 import { formatOffset, timeOf } from '@/lib/dates';
@@ -25,6 +25,10 @@ export async function historyWorksheet(
   const column = columnsFor<(typeof lines)[number]>();
   const field = (key: EntryFieldKey): ReturnType<typeof column> =>
     column(ENTRY_FIELDS[key].label, ({ entry }) => entry && ENTRY_FIELDS[key].text(entry));
+  const recordedBy = column(
+    'Recorded by',
+    ({ entry }) => entry?.technicianName && joinParts(entry.inspectorName, entry.inspectorCert),
+  );
   const columns = [
     column('Weld ID', ({ weld }) => weld.code),
     column('Drawing', ({ weld }) => drawingOf(weld).number),
@@ -55,9 +59,12 @@ export async function historyWorksheet(
     column('Photos', ({ entry }) => entry?.photos.length || null),
     field('notes'),
     column(ENTRY_FIELDS.inspector.label, ({ entry }) =>
-      entry?.importedFrom ? null : entry?.inspectorName,
+      entry?.importedFrom ? null : (entry?.technicianName ?? entry?.inspectorName),
     ),
-    column('Certification number', ({ entry }) => entry?.inspectorCert),
+    column('Certification number', ({ entry }) =>
+      entry?.technicianName ? entry.technicianCert : entry?.inspectorCert,
+    ),
+    ...(lines.some(({ entry }) => entry?.technicianName) ? [recordedBy] : []),
     column('Imported from', ({ entry }) => entry?.importedFrom),
     column('Corrected from', ({ entry }) => entry?.earlierValues?.map(resultText).join('\n')),
   ];
