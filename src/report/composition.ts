@@ -9,7 +9,7 @@ import type { MapPlace } from './map-place';
 import type { Names } from './names';
 import type { Bookmark } from './pdf/bookmarks';
 import type { PdfFile } from './pdf/pdf-file';
-import type { LoadPicture, ReadFile } from './pdf/pictures';
+import type { LoadPicture, Picture, ReadFile } from './pdf/pictures';
 
 /** The context that every section receives. */
 export interface Composition extends LookUps {
@@ -22,6 +22,7 @@ export interface Composition extends LookUps {
   /** The sections after the cover. */
   contents: readonly Section[];
   signature: Signature | null;
+  seal: Picture | null;
   read: ReadFile;
   picture: LoadPicture;
   /** Where each pinned weld has its balloon. The maps fill it in, for the sections after them. */

@@ -1,8 +1,6 @@
-import { signatureFromSvg, type Signature } from '@/domain/inspectors/signature';
 import { joinParts } from '@/domain/records/wording';
-import type { ReportSnapshot } from '@/domain/reports/report';
+import { sealOf, type ReportSnapshot } from '@/domain/reports/report';
 import { isMostlyPhotos } from '@/domain/reports/report-size';
-import { Refusal } from '@/lib/failures';
 import { progressOf } from '@/lib/watch-job';
 
 import type { Composition, Section } from './composition';
@@ -18,6 +16,7 @@ import { pictureLoader, type ReadFile } from './pdf/pictures';
 import { readingAhead } from './pdf/read-ahead';
 import type { FontFiles } from './pdf/typeface';
 import { SECTIONS } from './sections-by-kind';
+import { readSeal, readSignature } from './signing';
 
 export interface Watcher {
   signal?: AbortSignal;
@@ -30,15 +29,6 @@ export interface ReportServices extends Watcher {
   fonts: FontFiles;
   read: ReadFile;
   write: WriteBytes;
-}
-
-/** Unlike a lost photo this stops the report, which must not go out unsigned by accident. */
-function readSignature(path: string, read: ReadFile): Promise<Signature> {
-  return read(path)
-    .then(signatureFromSvg)
-    .catch(() => {
-      throw new Refusal('The signature could not be read. Sign again, or choose No signature.');
-    });
 }
 
 /** Zero unless all of the sections are closing ones. */
@@ -85,6 +75,7 @@ export async function writeReport(
     total += section.work(snapshot);
   }
 
+  const picture = pictureLoader(file.document, readingAhead(read, [...new Set(photos)]));
   const composition: Composition = {
     ...lookUpsIn(snapshot),
     snapshot,
@@ -94,7 +85,8 @@ export async function writeReport(
     width: paper.width - 2 * MARGIN,
     contents: sections.slice(1),
     signature: choices.signature && (await readSignature(choices.signature.path, read)),
-    picture: pictureLoader(file.document, readingAhead(read, [...new Set(photos)])),
+    seal: await readSeal(sealOf(inspector, choices), picture),
+    picture,
     read,
     mapPlaces: new Map(),
     names: namesIn(snapshot),

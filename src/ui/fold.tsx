@@ -13,12 +13,21 @@ interface Props {
   /** What is inside, shown while it is folded. */
   summary: string;
   startsOpen?: boolean;
+  /** Opens it and holds it open, as for an error inside. */
+  mustOpen?: boolean;
   children: ReactNode;
 }
 
 /** Keeps rarely used fields out of the way. */
-export function Fold({ title, summary, startsOpen = false, children }: Props): ReactElement {
+export function Fold({
+  title,
+  summary,
+  startsOpen = false,
+  mustOpen,
+  children,
+}: Props): ReactElement {
   const [isOpen, setOpen] = useState(startsOpen);
+  if (mustOpen && !isOpen) setOpen(true);
   const Chevron = isOpen ? ChevronUp : ChevronDown;
   return (
     <Stack>

@@ -42,6 +42,7 @@ export async function mergeInspectors(
     same.certExpiry ??= theirs.certExpiry;
     same.company ??= theirs.company;
     same.signaturePath ??= theirs.signaturePath;
+    same.sealPath ??= theirs.sealPath;
     await db.update(inspectors).set(same).where(eq(inspectors.id, same.id));
   }
   await renameIds(records, progress, { inspectorId: ids });

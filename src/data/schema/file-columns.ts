@@ -8,6 +8,7 @@ import { branding } from './settings';
 /** Every column that holds a stored path. A file lives while one of these names it. */
 export const FILE_COLUMNS = [
   inspectors.signaturePath,
+  inspectors.sealPath,
   drawings.imagePath,
   drawings.thumbnailPath,
   drawings.pdfPath,

@@ -12,6 +12,7 @@ export const inspectors = sqliteTable('inspectors', {
   certExpiry: text(),
   company: text(),
   signaturePath: text(),
+  sealPath: text(),
   isSample: integer(BOOLEAN).notNull().default(false),
   isArchived: integer(BOOLEAN).notNull().default(false),
   createdAt: text().notNull(),
@@ -23,6 +24,7 @@ export const projects = sqliteTable('projects', {
   client: text(),
   site: text(),
   jobNumber: text(),
+  permitNumber: text(),
   inspectorId: text()
     .notNull()
     .references(() => inspectors.id),

@@ -8,6 +8,7 @@ export const inspectorInput = z.object({
   certExpiry: optionalDate,
   company: optionalText,
   signaturePath: z.string().nullable(),
+  sealPath: z.string().nullish(),
 });
 
 export type InspectorInput = z.input<typeof inspectorInput>;

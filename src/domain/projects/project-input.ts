@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { optionalDate, optionalText, requiredText } from '../forms/fields';
 import { inspectorInput } from '../inspectors/inspector-input';
+import { EXAMINATION_KEYS } from '../records/examination';
 import { MAX_PROJECT_NAME_LENGTH } from '../records/size-limits';
 
 export const projectInput = z
@@ -10,11 +11,13 @@ export const projectInput = z
     client: optionalText,
     site: optionalText,
     jobNumber: optionalText,
+    permitNumber: optionalText,
     inspectorId: z.string(),
     /** Saved with the project, in place of `inspectorId`. */
     newInspector: inspectorInput.nullable(),
     startDate: optionalDate,
     scopeNotes: optionalText,
+    examination: z.partialRecord(z.enum(EXAMINATION_KEYS), optionalText),
     weldIdScope: z.enum(['project', 'drawing']),
   })
   .refine((project) => project.inspectorId !== '' || project.newInspector !== null, {

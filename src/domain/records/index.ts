@@ -20,6 +20,8 @@ export interface Inspector {
   certExpiry: CalendarDate | null;
   company: string | null;
   signaturePath: StoredPath | null;
+  /** A picture of a stamp or seal, which is printed only beside this inspector's signature. */
+  sealPath: StoredPath | null;
   isSample: boolean;
   isArchived: boolean;
   createdAt: Instant;
@@ -40,6 +42,7 @@ export interface Project {
   client: string | null;
   site: string | null;
   jobNumber: string | null;
+  permitNumber: string | null;
   inspectorId: Id;
   startDate: CalendarDate | null;
   scopeNotes: string | null;

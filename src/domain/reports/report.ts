@@ -44,6 +44,8 @@ export interface ReportChoices {
   photoSize: 'full' | 'small';
   /** With its owner, so that it is never printed over another inspector's name. */
   signature: { path: StoredPath; inspectorId: Id } | null;
+  /** Whether the inspector's stamp or seal, if there is one, goes beside the signature. */
+  hasSeal: boolean;
 }
 
 /** What a project's next report takes over from its last. */
@@ -64,7 +66,15 @@ export const FULL_REPORT: ReportChoices = {
   photosPerRow: 4,
   photoSize: 'full',
   signature: null,
+  hasSeal: true,
 };
+
+/** A seal goes only with its owner's signature. */
+export const sealOf = (
+  inspector: Inspector,
+  { signature, hasSeal }: Pick<ReportChoices, 'signature' | 'hasSeal'>,
+): StoredPath | null =>
+  hasSeal && signature?.inspectorId === inspector.id ? inspector.sealPath : null;
 
 export interface ReportWeld extends Weld {
   entries: FullEntry[];

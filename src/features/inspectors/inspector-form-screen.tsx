@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { useAction } from '@/app-kit/actions/use-action';
@@ -24,6 +24,7 @@ import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 
+import { PictureField } from '../pictures/picture-field';
 import { SignatureField } from '../signatures/signature-field';
 
 const REMOVAL = {
@@ -62,9 +63,12 @@ function InspectorForm({
   const form = useCheckedForm(inspectorInput, {
     ...asFormText(inspector, ['name', 'certNumber', 'certExpiry', 'company']),
     signaturePath: inspector?.signaturePath ?? null,
+    sealPath: inspector?.sealPath ?? null,
   });
   const certExpiry = useWatch({ control: form.control, name: 'certExpiry' });
   const signature = useController({ control: form.control, name: 'signaturePath' }).field;
+  const seal = useController({ control: form.control, name: 'sealPath' }).field;
+  const sealWork = useRef(Promise.resolve());
   const restore = useAction((id: Id) => restoreInspector(store, id));
   const { verb, effect } = isInUse ? REMOVAL.used : REMOVAL.unused;
 
@@ -79,6 +83,7 @@ function InspectorForm({
     <FormScreen
       title={inspector ? 'Inspector profile' : 'New inspector'}
       form={form}
+      beforeSave={() => sealWork.current}
       onSave={async (values, store) =>
         inspector ? updateInspector(store, inspector.id, values) : createInspector(store, values)
       }
@@ -97,6 +102,12 @@ function InspectorForm({
       <Notice kind="warning" message={expiryWarning({ certExpiry }, today)} />
       <FormText name="company" label="Company" autoCapitalize="words" />
       <SignatureField label="Signature" path={signature.value} onChange={signature.onChange} />
+      <PictureField
+        kind="seal"
+        path={seal.value ?? null}
+        onChange={seal.onChange}
+        onWork={(work) => (sealWork.current = work)}
+      />
     </FormScreen>
   );
 }

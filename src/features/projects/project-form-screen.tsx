@@ -12,8 +12,10 @@ import { listInspectors } from '@/data/queries/projects/inspectors';
 import { getProject } from '@/data/queries/projects/projects';
 import { projectInput } from '@/domain/projects/project-input';
 import type { Inspector, Project } from '@/domain/records';
+import { EXAMINATION_KEYS } from '@/domain/records/examination';
 
 import { confirmDeleteProject } from './confirm-delete-project';
+import { ExaminationFields } from './examination-fields';
 import { InspectorPicker } from './inspector-picker';
 
 const ID_SCOPES = [
@@ -42,12 +44,15 @@ function ProjectForm({
   inspectors: Inspector[];
 }): ReactElement {
   const store = useStore();
+  const { show } = useLocalSearchParams<{ show?: 'examination' }>();
   const offered = inspectors.filter(
     ({ id, isArchived }) => !isArchived || id === project?.inspectorId,
   );
   const onlyInspector = offered.length === 1 ? offered[0] : undefined;
   const form = useCheckedForm(projectInput, {
     ...asFormText(project, ['name', 'client', 'site', 'jobNumber', 'startDate', 'scopeNotes']),
+    permitNumber: project?.permitNumber ?? '',
+    examination: asFormText(project?.examination, EXAMINATION_KEYS),
     inspectorId: project?.inspectorId ?? onlyInspector?.id ?? '',
     newInspector: null,
     weldIdScope: project?.weldIdScope ?? 'project',
@@ -74,8 +79,10 @@ function ProjectForm({
       <FormText name="client" label="Client" autoCapitalize="words" />
       <FormText name="site" label="Site" autoCapitalize="words" />
       <FormText name="jobNumber" label="Job number" isCode />
+      <FormText name="permitNumber" label="Permit number" isCode />
       <FormDate name="startDate" label="Start date" />
       <FormText name="scopeNotes" label="Scope notes" multiline />
+      <ExaminationFields startsOpen={show === 'examination'} />
       <FormChoices name="weldIdScope" label="Weld IDs" choices={ID_SCOPES} />
     </FormScreen>
   );

@@ -44,7 +44,7 @@ export function CoverChoices({ project, issued, choosing }: Props): ReactElement
       <Button
         icon={Pencil}
         label="Examination details"
-        onPress={() => router.navigate(`/projects/${project.id}/examination`)}
+        onPress={() => router.navigate(`/projects/${project.id}/edit?show=examination`)}
       />
     </Fold>
   );

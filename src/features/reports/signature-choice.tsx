@@ -7,6 +7,7 @@ import type { Inspector } from '@/domain/records';
 import { Button } from '@/ui/button';
 import { Choices, type Choice } from '@/ui/choices';
 
+import { SealChoice } from './seal-choice';
 import type { Choosing, Signing } from './use-report-choices';
 import { SignatureView } from '../signatures/signature-view';
 
@@ -44,6 +45,7 @@ export function SignatureChoice({ inspector, choosing }: Props): ReactElement {
           { value: 'none', label: 'No signature', detail: 'Leaves a line for a pen' },
         ]}
       />
+      <SealChoice inspector={inspector} choices={choices} onChange={choosing.change} />
     </>
   );
 }

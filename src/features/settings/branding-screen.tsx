@@ -14,7 +14,7 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 
-import { LogoField } from './logo-field';
+import { PictureField } from '../pictures/picture-field';
 
 export function BrandingScreen(): ReactElement {
   const branding = useRead(getBranding);
@@ -47,7 +47,12 @@ function BrandingForm({ branding }: { branding: Branding }): ReactElement {
       beforeSave={() => logoWork.current}
       onSave={(values, store) => saveBranding(store, values)}
     >
-      <LogoField path={value} onChange={onChange} onWork={(work) => (logoWork.current = work)} />
+      <PictureField
+        kind="logo"
+        path={value}
+        onChange={onChange}
+        onWork={(work) => (logoWork.current = work)}
+      />
       <FormText name="companyName" label="Company name" autoCapitalize="words" />
       <FormText
         name="footerText"

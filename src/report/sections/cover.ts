@@ -10,12 +10,12 @@ import { dayOf, formatDate, instantInFull } from '@/lib/dates';
 import type { Composition, Section } from '../composition';
 import { INSET, reportTitle, RULE } from '../house-style';
 import { widthOf } from '../layout/lines';
-import { sizeToFit } from '../layout/paper';
-import { plainRow, rowsHeight, spacer, type Row } from '../layout/rows';
-import { beside, gap, paragraph, type Strip } from '../layout/strips';
+import { plainRow, rowsHeight, type Row } from '../layout/rows';
+import { beside, gap, paragraph } from '../layout/strips';
 import { importedEntries, technicianEntries } from '../parts/cover-notes';
 import { factRows, type Fact } from '../parts/facts';
 import { heading } from '../parts/headings';
+import { brandRows, projectFacts } from '../parts/letterhead';
 import { omissions, selection } from '../parts/omissions';
 import { openItemRows } from '../parts/open-items';
 import { pageReference } from '../parts/page-reference';
@@ -28,26 +28,6 @@ const LOGO = { width: 170, height: 52 };
 const CONTENTS_COLUMNS = 4;
 /** Closer than sections stand, so that the first page holds more open items. */
 const GAP = 12;
-
-/** A subscriber's logo and company name. */
-async function letterhead({ snapshot, type, width, picture }: Composition): Promise<Row[]> {
-  const { logoPath, companyName } = snapshot.branding ?? {};
-  const logo = logoPath ? await picture(logoPath) : null;
-  if (!logo && !companyName) return [spacer(8)];
-  const size = logo ? sizeToFit(logo, LOGO) : { width: 0, height: 0 };
-  const mark: Strip = {
-    height: size.height,
-    draw: (canvas, x, y) => logo && canvas.picture(logo.object, { x, y, ...size }),
-  };
-  const start = logo ? size.width + 16 : 0;
-  const name = paragraph(companyName, type.subheading, width - start, logo ? 'right' : 'left');
-  const centring = gap(Math.max(0, size.height - name.length * type.subheading.leading) / 2);
-  const cells = [
-    { x: 0, strips: [mark] },
-    { x: start, strips: [centring, ...name] },
-  ];
-  return [{ cells }, { ...spacer(10), ruleBelow: RULE.heavy }, spacer(18)];
-}
 
 function period({ welds, choices }: ReportSnapshot): string | null {
   if (choices.preset.kind === 'daily') return periodText(choices.preset.from, choices.preset.to);
@@ -67,10 +47,7 @@ function titleBlock(composition: Composition): Row[] {
   const { examination } = project;
   const hasImported = snapshot.choices.preset.kind !== 'daily' && importedEntries(snapshot) !== '';
   const job: Fact[] = [
-    ['Client', project.client],
-    [EXAMINATION_NAMES.contractor, examination.contractor],
-    ['Site', project.site],
-    ['Job number', project.jobNumber],
+    ...projectFacts(project),
     ['Project start', project.startDate && formatDate(project.startDate)],
   ];
   const grid = (facts: Fact[], style = type.lead, columns = 3): Row[] =>
@@ -173,7 +150,7 @@ export const cover: Section = {
     const { name } = snapshot.project;
     const style = widthOf(name, type.title) > 1.6 * width ? type.longTitle : type.title;
     flow.canvas.target(TITLE, 0);
-    flow.add(...(await letterhead(composition)));
+    flow.add(...(await brandRows(composition, LOGO)));
     flow.add(plainRow([...paragraph(reportTitle(snapshot.choices), type.heading, width), gap(2)]));
     const time = statusTime(snapshot);
     const about = [selection(snapshot), time && `${time}.`].flatMap((text) =>

@@ -6,10 +6,12 @@ export const projectValues = (values: Partial<ProjectInput> = {}): ProjectInput 
   client: '',
   site: '',
   jobNumber: '',
+  permitNumber: '',
   inspectorId: '',
   newInspector: { ...BLANK_INSPECTOR, name: 'Dana Ortiz', certNumber: 'CWI 1' },
   startDate: '',
   scopeNotes: '',
+  examination: {},
   weldIdScope: 'project',
   ...values,
 });

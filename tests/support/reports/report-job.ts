@@ -156,6 +156,7 @@ export const aSnapshot = ({ project, inspector, choices, omitted, ...rest }: Ove
       id: 'job',
       name: 'Bay 3 Columns',
       inspectorId: 'dana',
+      permitNumber: null,
       examination: {},
       requiredStages: ['VT'],
       stageRules: [],

@@ -1,7 +1,6 @@
 import { count, eq, gt } from 'drizzle-orm';
 
 import { validate } from '@/domain/forms/fields';
-import { examinationInput, type ExaminationInput } from '@/domain/projects/examination-input';
 import { projectInput, type ProjectInput } from '@/domain/projects/project-input';
 import type { Id } from '@/domain/records';
 import { Refusal } from '@/lib/failures';
@@ -49,19 +48,6 @@ export async function updateProject(store: Store, id: Id, input: ProjectInput): 
     if (weldIdScope === 'drawing' && fields.weldIdScope === 'project')
       await requireDistinctIds(db, id);
     await db.update(projects).set(fields).where(eq(projects.id, id));
-    await touchProject(db, id, store.now());
-  });
-}
-
-export async function saveExamination(
-  store: Store,
-  id: Id,
-  input: ExaminationInput,
-): Promise<void> {
-  const examination = validate(examinationInput, input);
-  await store.write(async (db) => {
-    existing(await getProject(db, id), 'project');
-    await db.update(projects).set({ examination }).where(eq(projects.id, id));
     await touchProject(db, id, store.now());
   });
 }

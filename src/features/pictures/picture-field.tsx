@@ -18,28 +18,50 @@ import { Field } from '@/ui/field';
 import { layout, Row, Stack } from '@/ui/layout';
 import { color, size } from '@/ui/tokens';
 
-import { pickPictures } from '../pictures/pick-pictures';
+import { pickPictures } from './pick-pictures';
 
-/** Four inches at 300 dpi, and a quality that keeps lettering clean. */
-const LOGO_SIZE = { longestSide: 1200, quality: 0.95 };
+/** Sized for 300 dpi on paper. */
+const KINDS = {
+  logo: {
+    label: 'Logo',
+    hint: 'Printed at the head of each report, on white.',
+    folder: 'branding',
+    longestSide: 1200,
+  },
+  seal: {
+    label: 'Stamp or seal',
+    hint: 'A picture of it on white paper, cropped close. Printed only beside this inspector’s signature.',
+    folder: 'signatures',
+    longestSide: 600,
+  },
+} as const;
+type Kind = keyof typeof KINDS;
 
-async function stageLogo(store: Store, file: PickedFile): Promise<StoredPath> {
+/** Keeps lettering clean. */
+const QUALITY = 0.95;
+
+async function stagePicture(store: Store, kind: Kind, file: PickedFile): Promise<StoredPath> {
+  const { folder, longestSide } = KINDS[kind];
   try {
-    const { copies } = await shrinkPicture(pictures, file, [LOGO_SIZE]);
-    return await stageFile(store, 'branding', 'jpg', copies[0].bytes);
+    const { copies } = await shrinkPicture(pictures, file, [{ longestSide, quality: QUALITY }]);
+    return await stageFile(store, folder, 'jpg', copies[0].bytes);
   } finally {
     await file.release();
   }
 }
 
 interface Props {
+  kind: Kind;
   path: StoredPath | null;
   onChange: (path: StoredPath | null) => void;
   /** Receives the processing of a picked file, so that Save can wait for it. */
   onWork: (work: Promise<void>) => void;
 }
 
-export function LogoField({ path, onChange, onWork }: Props): ReactElement {
+/** A picture that reports print. Each choice is a new file, so none ever changes. */
+export function PictureField({ kind, path, onChange, onWork }: Props): ReactElement {
+  const { label, hint } = KINDS[kind];
+  const noun = label.toLowerCase();
   const store = useStore();
   const hold = useStagedFiles();
   const [state, setState] = useState<{ isBusy?: boolean; error?: string }>({});
@@ -48,7 +70,7 @@ export function LogoField({ path, onChange, onWork }: Props): ReactElement {
     const [file] = await pickPictures('library');
     if (!file) return;
     setState({ isBusy: true });
-    const work = stageLogo(store, file).then((staged) => {
+    const work = stagePicture(store, kind, file).then((staged) => {
       hold(staged);
       onChange(staged);
     });
@@ -61,21 +83,26 @@ export function LogoField({ path, onChange, onWork }: Props): ReactElement {
   });
 
   return (
-    <Field label="Logo" hint="Printed on the cover, on white." error={state.error}>
+    <Field label={label} hint={hint} error={state.error}>
       <Stack gap="s">
         {path && (
-          <StoredImage path={path} alt="Your logo" contentFit="contain" style={styles.logo} />
+          <StoredImage
+            path={path}
+            alt={`Your ${noun}`}
+            contentFit="contain"
+            style={styles.picture}
+          />
         )}
         <Row style={layout.wrap}>
           <Button
-            label="Choose logo"
+            label={`Choose ${noun}`}
             icon={ImagePlus}
             isBusy={state.isBusy}
             onPress={choose}
             style={layout.share}
           />
           {path && (
-            <Button label="Remove logo" onPress={() => onChange(null)} style={layout.share} />
+            <Button label={`Remove ${noun}`} onPress={() => onChange(null)} style={layout.share} />
           )}
         </Row>
       </Stack>
@@ -84,5 +111,5 @@ export function LogoField({ path, onChange, onWork }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  logo: { height: 140, borderWidth: 1, borderColor: color.rule, borderRadius: size.radius },
+  picture: { height: 140, borderWidth: 1, borderColor: color.rule, borderRadius: size.radius },
 });

@@ -1,1 +1,0 @@
-export { ExaminationScreen as default } from '@/features/reports/examination-screen';
