@@ -39,6 +39,8 @@ ALTER TABLE `welds` ADD `stages` text DEFAULT '[]' NOT NULL;--> statement-breakp
 ALTER TABLE `welds` ADD `awaited` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 CREATE INDEX `welds_by_awaited` ON `welds` (`projectId`,`awaited`);--> statement-breakpoint
 CREATE UNIQUE INDEX `welds_by_code` ON `welds` (`projectId`,`codeKey`,`drawingId`,`code`);--> statement-breakpoint
+ALTER TABLE `inspectors` ADD `sealPath` text;--> statement-breakpoint
+ALTER TABLE `projects` ADD `permitNumber` text;--> statement-breakpoint
 ALTER TABLE `projects` ADD `requiredStages` text DEFAULT '["VT"]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `projects` ADD `stageRules` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `projects` ADD `continuityMonths` integer;--> statement-breakpoint
