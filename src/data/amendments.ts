@@ -1,7 +1,7 @@
 // Issuing a report keeps the values of each record that it printed. Triggers note such a record when
 // anything changes it, cascades included, and every transaction ends by comparing it with what was
 // kept. So no command has to know of amendments, and none can miss one.
-import { getTableName, inArray, sql } from 'drizzle-orm';
+import { and, eq, getTableName, inArray, isNotNull, sql } from 'drizzle-orm';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Id } from '@/domain/records';
@@ -9,7 +9,12 @@ import { changesBetween, type Amendment, type FilterValues } from '@/domain/repo
 import { filterValuesOf, mergeFilterValues } from '@/domain/reports/amendment-scope';
 import { PRINTED_WELD_COLUMNS } from '@/domain/reports/printed-record';
 
-import { describeRecords, type Described } from './queries/reports/printed-records';
+import {
+  describeRecords,
+  describeSubjects,
+  type Described,
+} from './queries/reports/printed-records';
+import { PRINTED_SUBJECTS } from './queries/reports/printed-subjects';
 import {
   amendments,
   dimensions,
@@ -35,6 +40,9 @@ const WATCHED = [
   [handStatuses, 'id', ['DELETE', 'UPDATE']],
   [dimensions, 'entryId', ['DELETE', 'UPDATE', 'INSERT']],
   [photos, 'entryId', ['DELETE', 'UPDATE', 'INSERT']],
+  ...Object.values(PRINTED_SUBJECTS).flatMap(({ idColumns }) =>
+    idColumns.map(({ table, name }) => [table, name, ['DELETE', 'UPDATE', 'INSERT']] as const),
+  ),
 ] as const;
 
 export const TOUCHED_TABLE =
@@ -44,7 +52,7 @@ export const AMENDMENT_TRIGGERS = WATCHED.flatMap(([owner, column, events]) => {
   const table = getTableName(owner);
   return events.map(
     (event, index) =>
-      `CREATE TEMP TRIGGER IF NOT EXISTS ${table}_amended_${index} AFTER ${event} ON ${table} BEGIN
+      `CREATE TEMP TRIGGER IF NOT EXISTS ${table}_${column}_amended_${index} AFTER ${event} ON ${table} BEGIN
          INSERT INTO touched_records SELECT id FROM printed_records
          WHERE id = ${event === 'INSERT' ? 'new' : 'old'}.${column} ON CONFLICT DO NOTHING;
        END`,
@@ -95,6 +103,37 @@ async function extendFilterValues(
   return new Map(rows.map(({ id, filterValues }) => [id, filterValues]));
 }
 
+/** Has the project's printed subjects compared, after a change that the triggers could not see. */
+export async function recheckSubjects(db: Db, projectId: Id): Promise<void> {
+  const ids = await db
+    .select({ id: printedRecords.id })
+    .from(printedRecords)
+    .where(and(eq(printedRecords.projectId, projectId), isNotNull(printedRecords.subject)))
+    .except(db.select().from(touched));
+  await insertRows(db, touched, ids);
+}
+
+/** The subjects as they are now, less the later values that no paper has printed yet. */
+async function describeWatchedSubjects(
+  db: Db,
+  kept: readonly (typeof printedRecords.$inferSelect)[],
+): Promise<Map<Id, Described>> {
+  const current = await describeSubjects(db, kept);
+  for (const { id, subject, record: before } of kept) {
+    const [after, laterKeys] = [
+      current.get(id)?.record,
+      PRINTED_SUBJECTS[subject ?? '']?.laterKeys,
+    ];
+    if (!after || !laterKeys) continue;
+    after.values = Object.fromEntries(
+      Object.entries(after.values).filter(
+        ([key]) => key in before.values || !laterKeys.includes(key),
+      ),
+    );
+  }
+  return current;
+}
+
 /** Runs at the end of every transaction. A save that changed no value adds no amendment. */
 export async function recordAmendments(
   db: Db,
@@ -108,8 +147,11 @@ export async function recordAmendments(
     .orderBy(sql`rowid`);
   await db.delete(touched);
 
-  const weldIds = [...new Set(kept.map(({ weldId }) => weldId))];
-  const current = await describeRecords(db, weldIds);
+  const weldIds = [...new Set(kept.flatMap(({ weldId }) => weldId || []))];
+  const current = new Map([
+    ...(await describeRecords(db, weldIds)),
+    ...(await describeWatchedSubjects(db, kept)),
+  ]);
   const valuesByWeld = await extendFilterValues(db, weldIds, current);
   const madeAt = services.now();
   const made = kept.flatMap(({ id, record: before, ...printed }): Amendment[] => {
@@ -119,7 +161,7 @@ export async function recordAmendments(
     // Named as the weld is now, or as it last was.
     const { weldCode, drawingId, drawingName } = current.get(printed.weldId)?.record ?? before;
     const names = { weldCode, drawingId, drawingName, entryName: before.entryName };
-    const filterValues = valuesByWeld.get(printed.weldId) ?? {};
+    const filterValues = valuesByWeld.get(printed.weldId) ?? printed.filterValues;
     return [
       {
         ...printed,

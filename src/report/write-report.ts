@@ -1,5 +1,6 @@
 import { joinParts } from '@/domain/records/wording';
 import { sealOf, type ReportSnapshot } from '@/domain/reports/report';
+import { numberAndIssue } from '@/domain/reports/report-series';
 import { isMostlyPhotos } from '@/domain/reports/report-size';
 import { progressOf } from '@/lib/watch-job';
 
@@ -50,7 +51,7 @@ export async function writeReport(
   const { project, inspector, choices } = snapshot;
   const paper = paperOf(choices);
   const info = {
-    Title: joinParts(`${reportTitle(choices)} ${snapshot.number}`, project.name),
+    Title: joinParts(`${reportTitle(choices)} ${numberAndIssue(snapshot)}`, project.name),
     Author: inspector.name,
     Creator: snapshot.branding?.companyName ?? APP_NAME,
     CreationDate: new Date(snapshot.generatedAt),

@@ -8,7 +8,7 @@ import { changesBetween, type Amendment } from '@/domain/reports/amendment';
 import { filterValuesOf, mergeFilterValues } from '@/domain/reports/amendment-scope';
 
 import { listAmendments } from '../queries/reports/amendments';
-import { describeRecords } from '../queries/reports/printed-records';
+import { describeRecords, describeSubjects } from '../queries/reports/printed-records';
 import { amendments, printedRecords, reports } from '../schema';
 import { rowsOf } from '../schema/backup-tables';
 import { insertRows } from '../sql/bulk';
@@ -76,11 +76,15 @@ export async function recordRestorations(
   printedIds: ReadonlySet<Id>,
 ): Promise<void> {
   const all = await listAmendments(db, projectId);
-  const current = await describeRecords(
-    db,
-    union(all.flatMap(({ weldId, isDeletion }) => (isDeletion ? weldId : []))),
-  );
-  const back = [...current].filter(([id]) => !printedIds.has(id));
+  const deletions = all.filter(({ isDeletion }) => isDeletion);
+  const current = [
+    ...(await describeRecords(db, union(deletions.flatMap(({ weldId }) => weldId || [])))),
+    ...(await describeSubjects(
+      db,
+      deletions.map(({ subject, recordId }) => ({ subject, id: recordId ?? '' })),
+    )),
+  ];
+  const back = current.filter(([id]) => !printedIds.has(id));
   // Version 1 knew an amended record only by its weld and its name.
   const idsByName = new Map(
     back.map(([id, each]) => [`${each.weldId} ${each.record.entryName}`, id]),
@@ -88,11 +92,19 @@ export async function recordRestorations(
   const latest = new Map(
     all.map((each) => [each.recordId ?? idsByName.get(`${each.weldId} ${each.entryName}`), each]),
   );
-  const restored = back.flatMap(([id, { weldId, weld, record }]) => {
+  const restored = back.flatMap(([id, { subject, weldId, weld, record }]) => {
     const deletion = latest.get(id);
     if (!deletion?.isDeletion) return [];
-    const filterValues = mergeFilterValues(deletion.filterValues, filterValuesOf(weld));
-    return { id, projectId, weldId, record, filterValues, reportNumbers: deletion.reportNumbers };
+    const filterValues = mergeFilterValues(deletion.filterValues, weld && filterValuesOf(weld));
+    return {
+      id,
+      projectId,
+      subject,
+      weldId,
+      record,
+      filterValues,
+      reportNumbers: deletion.reportNumbers,
+    };
   });
 
   const restoredIds = restored.map(({ id }) => id);

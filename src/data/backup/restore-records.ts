@@ -9,6 +9,7 @@ import { noteBackup } from './last-backup';
 import { addLaterReports, recordRestorations } from './later-reports';
 import { mergeLabels, planLabels } from './merge-labels';
 import { fillInSettings, mergeInspectors } from './merge-settings';
+import { recheckSubjects } from '../amendments';
 import { deleteUnusedSampleInspectors } from '../commands/projects/inspectors';
 import { takeNumber } from '../commands/reports/issued-numbers';
 import { derivedColumns } from '../commands/statuses/recompute-statuses';
@@ -96,13 +97,13 @@ export function restoreRecords(
     await addDerivedColumns(db, records, wait);
     await insertProjects(db, records, progress);
     await insertRows(db, stagesInHand, inHand);
-    for (const { projectId, number } of rowsOf(records, reports))
-      await takeNumber(db, projectId, number);
+    for (const report of rowsOf(records, reports)) await takeNumber(db, report);
     await noteBackup(db, rowsOf(records, projects), backup.madeAt);
     const projectIds = rowsOf(records, projects).map(({ id }) => id);
     await upgradeProjects(db, upgradesFor('backup', backup.version), projectIds);
     for (const projectId of later.projectIds) {
       await recordRestorations(store, db, projectId, later.printedIds);
+      await recheckSubjects(db, projectId);
       await countChange(db, projectId);
     }
     await deleteUnusedSampleInspectors(db);

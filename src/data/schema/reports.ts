@@ -1,8 +1,10 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Id } from '@/domain/records';
-import type { Change, FilterValues, PrintedRecord } from '@/domain/reports/amendment';
+import type { Change, FilterValues, PrintedRecord, SubjectId } from '@/domain/reports/amendment';
 import type { ReportChoices, ReportFormat } from '@/domain/reports/report';
+import type { ReportKind } from '@/domain/reports/report-kinds';
+import { SERIES_KEYS } from '@/domain/reports/report-series';
 
 import { BOOLEAN, CASCADE, JSON_TEXT } from './options';
 import { projects } from './projects';
@@ -31,11 +33,19 @@ export const reports = sqliteTable(
     signaturePath: text(),
     /** A draft's welds, each with the entries and hand-set statuses that it prints. */
     printedIds: text(JSON_TEXT).$type<Record<Id, Id[]>>().notNull(),
+    /** A draft's other records. */
+    printedSubjects: text(JSON_TEXT).$type<SubjectId[]>().notNull().default([]),
+    /** Null in a report of version 1. */
+    kind: text().$type<ReportKind>(),
+    series: text({ enum: SERIES_KEYS }).notNull().default('report'),
+    /** The record whose own paper it is, such as a notice. The paper outlasts it. */
+    recordId: text(),
+    issue: integer().notNull().default(1),
   },
   (table) => [index('reports_by_project').on(table.projectId)],
 );
 
-/** Each weld, entry and hand-set status that an issued report printed: see `amendments.ts`. */
+/** Each record that an issued report printed: see `amendments.ts`. */
 export const printedRecords = sqliteTable(
   'printed_records',
   {
@@ -43,6 +53,7 @@ export const printedRecords = sqliteTable(
     projectId: text()
       .notNull()
       .references(() => projects.id, CASCADE),
+    subject: text(),
     weldId: text().notNull(),
     reportNumbers: text(JSON_TEXT).$type<string[]>().notNull(),
     record: text(JSON_TEXT).$type<PrintedRecord>().notNull(),
@@ -60,6 +71,7 @@ export const amendments = sqliteTable(
     projectId: text()
       .notNull()
       .references(() => projects.id, CASCADE),
+    subject: text(),
     weldId: text().notNull(),
     recordId: text(),
     weldCode: text().notNull(),

@@ -4,7 +4,7 @@ import { dayOf, type CalendarDate } from '@/lib/dates';
 
 import type { Amendment, FilterValues } from './amendment';
 import type { Id } from '../records';
-import type { ReportChoices, ReportWeld } from './report';
+import type { ReportChoices, ReportSnapshot, ReportWeld } from './report';
 import { isInPeriod } from './report-lines';
 import { weldersOf } from '../welds/weld-facts';
 import { weldIdKey } from '../welds/weld-ids';
@@ -46,6 +46,7 @@ function passedPreset(values: FilterValues, choices: ReportChoices, today: Calen
   const { preset } = choices;
   if (preset.kind === 'full') return true;
   if (preset.kind === 'daily') return days.some((day) => isInPeriod(day, choices));
+  if (preset.kind !== 'open') return false;
   return (
     hadStatus(values, preset.statusIds) ||
     (preset.hasFollowUpsDue && followUpDue.some((due) => due <= today))
@@ -53,23 +54,24 @@ function passedPreset(values: FilterValues, choices: ReportChoices, today: Calen
 }
 
 /**
- * The amendments of its welds, and of welds that were in its scope when printed. A Daily adds those
+ * The amendments of its welds and subjects, and of those that were in its scope when printed. A Daily adds those
  * made on its days.
  */
 export function amendmentsInScope(
   all: readonly Amendment[],
-  welds: readonly Pick<ReportWeld, 'id'>[],
-  choices: ReportChoices,
+  { welds, subjects, choices }: Pick<ReportSnapshot, 'welds' | 'subjects' | 'choices'>,
   today: CalendarDate,
 ): Amendment[] {
-  const weldIds = new Set(welds.map(({ id }) => id));
-  for (const { weldId, filterValues } of all) {
+  const ownerOf = ({ weldId, recordId }: Amendment): Id | null => weldId || recordId;
+  const ownerIds = new Set<Id | null>([...welds, ...subjects].map(({ id }) => id));
+  for (const amendment of all) {
+    const { filterValues } = amendment;
     if (passedFilters(filterValues, choices) && passedPreset(filterValues, choices, today))
-      weldIds.add(weldId);
+      ownerIds.add(ownerOf(amendment));
   }
   const isOfItsDays = ({ madeAt, filterValues }: Amendment): boolean =>
     choices.preset.kind === 'daily' &&
     isInPeriod(madeAt, choices) &&
     passedFilters(filterValues, choices);
-  return all.filter((amendment) => weldIds.has(amendment.weldId) || isOfItsDays(amendment));
+  return all.filter((amendment) => ownerIds.has(ownerOf(amendment)) || isOfItsDays(amendment));
 }

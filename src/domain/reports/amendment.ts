@@ -13,12 +13,20 @@ export interface PrintedValue {
   identity?: string;
 }
 
-/** What a report printed of a weld, an entry or a hand-set status. It outlasts the record. */
+/** A printed record that is no part of a weld, such as a notice. */
+export interface SubjectId {
+  /** Its kind: a key of `PRINTED_SUBJECTS`. */
+  subject: string;
+  id: Id;
+}
+
+/** What a report printed of a weld, an entry, a hand-set status or a subject. It outlasts the record. */
 export interface PrintedRecord {
+  /** Empty for a subject. */
   weldCode: string;
   drawingId: Id | null;
   drawingName: string | null;
-  /** Names the entry; null for the weld itself. */
+  /** Names the entry or the subject; null for the weld itself. */
   entryName: string | null;
   /** An entry's place in the order of saving, which a log can change. It decides between two of one day. */
   sequence?: number;
@@ -46,9 +54,11 @@ export type FilterValues = Partial<
 export interface Amendment extends Omit<PrintedRecord, 'values' | 'sequence'> {
   id: Id;
   projectId: Id;
-  /** The weld may no longer exist. */
+  /** Null for a weld and the lines of its history. */
+  subject: string | null;
+  /** The weld may no longer exist. Empty for a subject. */
   weldId: Id;
-  /** The weld, entry or hand-set status. Null in an amendment of version 1. */
+  /** The weld, entry, hand-set status or subject. Null in an amendment of version 1. */
   recordId: Id | null;
   madeAt: Instant;
   isDeletion: boolean;
@@ -77,9 +87,15 @@ export function changesBetween(before: PrintedRecord, after: PrintedRecord | und
   ];
 }
 
-/** `Entry edited`, `Weld deleted` */
-export function amendmentTitle({ entryName, isDeletion, isRestoration }: Amendment): string {
-  const record = entryName ? 'Entry' : 'Weld';
+/** `Entry edited`, `Weld deleted`, `Notice NCN-001 edited` */
+export function amendmentTitle({
+  subject,
+  entryName,
+  isDeletion,
+  isRestoration,
+}: Amendment): string {
+  const ofWeld = entryName ? 'Entry' : 'Weld';
+  const record = subject ? entryName : ofWeld;
   if (isRestoration) return `${record} restored`;
   return `${record} ${isDeletion ? 'deleted' : 'edited'}`;
 }

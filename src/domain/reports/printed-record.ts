@@ -13,9 +13,14 @@ import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '../welds/weld-facts';
 
 type Values = PrintedRecord['values'];
 /** Give `stored` whenever the text is formatted. Pass objects as lists, whose order is fixed. */
-type Given = [key: string, field: string, text: string | null, stored?: string | unknown[] | null];
+export type Given = [
+  key: string,
+  field: string,
+  text: string | null,
+  stored?: string | unknown[] | null,
+];
 
-function valuesOf(given: readonly Given[]): Values {
+export function valuesOf(given: readonly Given[]): Values {
   const values: Record<string, PrintedValue> = {};
   for (const [key, field, text, stored] of given) {
     const identity = Array.isArray(stored) ? JSON.stringify(stored) : stored;

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@/lib/dates';
 
 import type { Id } from '../records';
+import type { Series } from './report-series';
 
 /** Which kind of paper a report is, and which welds and entries it is about before any filter. */
 export type Preset =
@@ -12,16 +13,24 @@ export type Preset =
 
 export type ReportKind = Preset['kind'];
 
-interface KindWords {
+interface KindSettings {
   /** In the builder and in lists. */
   name: string;
   /** On the paper. */
   title: string;
   fileName: string;
+  /** Left out, it is numbered among the reports. */
+  series?: Series;
 }
 
-export const REPORT_KINDS: Record<ReportKind, KindWords> = {
+export const REPORT_KINDS: Record<ReportKind, KindSettings> = {
   full: { name: 'Full', title: 'Weld inspection report', fileName: 'Weld report' },
   daily: { name: 'Daily', title: 'Daily weld inspection report', fileName: 'Daily report' },
   open: { name: 'Open items', title: 'Open items report', fileName: 'Open items' },
 };
+
+export const seriesOfPreset = ({ kind }: Preset): Series => REPORT_KINDS[kind].series ?? 'report';
+
+/** A preset with a `recordId` is that record's own paper, whose issues all bear one number. */
+export const recordIdOf = (preset: { kind: ReportKind; recordId?: Id }): Id | null =>
+  preset.recordId ?? null;

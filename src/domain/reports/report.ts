@@ -1,7 +1,9 @@
 import { isWholeDate, dayOf, formatDate, type CalendarDate, type Instant } from '@/lib/dates';
 
-import type { Amendment } from './amendment';
+import type { Amendment, SubjectId } from './amendment';
 import { REPORT_KINDS, type Preset } from './report-kinds';
+import type { PaperNumber } from './report-series';
+import type { SnapshotParts } from './snapshot-parts';
 import { fileNameFor } from '../projects/file-name';
 import type {
   Branding,
@@ -84,8 +86,7 @@ export interface ReportWeld extends Weld {
 export type Relative = Pick<Weld, 'id' | 'code' | 'drawingId' | 'replacesId'>;
 
 /** Everything that a report prints, read at one moment. */
-export interface ReportSnapshot {
-  number: string;
+export interface ReportSnapshot extends PaperNumber, Partial<SnapshotParts> {
   generatedAt: Instant;
   choices: ReportChoices;
   project: Project;
@@ -101,6 +102,8 @@ export interface ReportSnapshot {
   welds: ReportWeld[];
   /** Every weld of the project that was cut out or replaces one, in the report or not. */
   lineage: Relative[];
+  /** The records besides welds that it prints, which amendments watch once it is issued. */
+  subjects: SubjectId[];
   amendments: Amendment[];
   omitted: {
     /** Those that the user left out, and the number of welds on them. */
@@ -207,10 +210,11 @@ export function mappedDrawings<D extends Drawing>(
 export function reportFileName({
   project,
   number,
+  issue,
   generatedAt,
   choices: { preset, welder },
-}: Pick<ReportSnapshot, 'project' | 'number' | 'generatedAt' | 'choices'>): string {
-  const kind = `${REPORT_KINDS[preset.kind].fileName} ${number}`;
+}: Pick<ReportSnapshot, 'project' | 'number' | 'issue' | 'generatedAt' | 'choices'>): string {
+  const kind = `${REPORT_KINDS[preset.kind].fileName} ${number}${issue > 1 ? ` issue ${issue}` : ''}`;
   const days =
     preset.kind === 'daily' ? [preset.from, preset.to ?? preset.from] : [dayOf(generatedAt)];
   const when = [...new Set(days)].join(' to ');

@@ -24,7 +24,7 @@ export function AmendmentCard({ amendment, namesWeld }: Props): ReactElement {
           {[
             joinParts(formatInstant(madeAt), printedIn(amendment)),
             namesWeld && drawingName,
-            entryName,
+            !amendment.subject && entryName,
           ]
             .filter(Boolean)
             .join('\n')}

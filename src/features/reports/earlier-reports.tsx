@@ -7,11 +7,12 @@ import { countAmendments } from '@/data/queries/reports/amendments';
 import { countIssuedReports, type Report } from '@/data/queries/reports/reports';
 import type { Id } from '@/domain/records';
 import { countOf, joinParts } from '@/domain/records/wording';
+import { paperName } from '@/domain/reports/report-series';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { color, space } from '@/ui/tokens';
 
-import { reportContent, reportName, reportState } from './report-words';
+import { reportContent, reportState } from './report-words';
 
 interface Props {
   projectId: Id;
@@ -21,16 +22,10 @@ interface Props {
 }
 
 /** Nothing until the project has a report. */
-export function EarlierReports({
-  projectId,
-  last,
-  outdated,
-  onOpenLast,
-}: Props): ReactElement | null {
+export function EarlierReports({ projectId, last, outdated, onOpenLast }: Props): ReactElement {
   const amendmentCount = useRead(countAmendments, projectId) ?? 0;
   const issuedCount = useRead(countIssuedReports, projectId) ?? 0;
-  if (!last) return null;
-  const canOpen = last.pdfPath !== null && !outdated;
+  const canOpen = last !== null && last.pdfPath !== null && !outdated;
   return (
     <>
       <Notice message={outdated} />
@@ -39,7 +34,7 @@ export function EarlierReports({
           {canOpen && (
             <ListRow
               title="Open last report"
-              detail={joinParts(reportName(last), reportState(last), reportContent(last))}
+              detail={joinParts(paperName(last), reportState(last), reportContent(last))}
               onPress={onOpenLast}
             />
           )}

@@ -5,11 +5,12 @@ import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useRead } from '@/app-kit/queries/use-read';
 import { getIssuedReport } from '@/data/queries/reports/reports';
 import type { Id } from '@/domain/records';
+import { paperName } from '@/domain/reports/report-series';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 
 import { ReportPreview } from './report-preview';
-import { reportName, reportState } from './report-words';
+import { reportState } from './report-words';
 
 export function IssuedReportScreen(): ReactElement {
   const report = useRead(getIssuedReport, useLocalSearchParams<{ reportId: Id }>().reportId);
@@ -20,7 +21,7 @@ export function IssuedReportScreen(): ReactElement {
         <ReportPreview report={report} path={report.pdfPath} />
       ) : (
         <EmptyState
-          title={`${reportName(report)} has no file here`}
+          title={`${paperName(report)} has no file here`}
           advice={`${reportState(report)}. Its file was removed, so use the copy that was sent.`}
         />
       )}

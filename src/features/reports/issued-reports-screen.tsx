@@ -10,6 +10,7 @@ import { removeReportFile } from '@/data/commands/reports/issue-report';
 import { listIssuedReports, type Report } from '@/data/queries/reports/reports';
 import type { Id } from '@/domain/records';
 import { fileSize } from '@/domain/records/wording';
+import { paperName, numberAndIssue } from '@/domain/reports/report-series';
 import { confirm } from '@/ui/ask';
 import { IconButton } from '@/ui/icon-button';
 import { layout } from '@/ui/layout';
@@ -18,14 +19,14 @@ import { LongList } from '@/ui/long-list';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
-import { reportSizeText, reportName, reportState } from './report-words';
+import { reportSizeText, reportState } from './report-words';
 
 export function IssuedReportsScreen(): ReactElement {
   const store = useStore();
   const reports = useRead(listIssuedReports, useLocalSearchParams<{ projectId: Id }>().projectId);
   const removeFile = useAction(async (report: Report) => {
     const isSure = await confirm(
-      `Remove the file of report ${report.number}?`,
+      `Remove the file of report ${numberAndIssue(report)}?`,
       `This frees ${fileSize(report.byteCount)}. The report stays in this list, but cannot be opened or shared again.`,
       'Remove file',
     );
@@ -38,13 +39,13 @@ export function IssuedReportsScreen(): ReactElement {
           data={reports}
           renderItem={({ item: report }) => (
             <ListRow
-              title={reportName(report)}
+              title={paperName(report)}
               detail={report.title}
               onPress={() => router.navigate(`/reports/${report.id}`)}
               action={
                 report.pdfPath && (
                   <IconButton
-                    label={`Remove the file of report ${report.number}`}
+                    label={`Remove the file of report ${numberAndIssue(report)}`}
                     icon={Trash}
                     onPress={() => removeFile(report)}
                   />

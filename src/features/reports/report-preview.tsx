@@ -10,6 +10,7 @@ import { issueReport } from '@/data/commands/reports/issue-report';
 import type { Report } from '@/data/queries/reports/reports';
 import type { StoredPath } from '@/domain/records';
 import { joinParts } from '@/domain/records/wording';
+import { paperName, SERIES } from '@/domain/reports/report-series';
 import { sharing } from '@/platform/sharing';
 import { ActionBar } from '@/ui/action-bar';
 import { BarLayout } from '@/ui/bar-layout';
@@ -20,7 +21,7 @@ import { Text } from '@/ui/text';
 import { size, space } from '@/ui/tokens';
 import { useIsShort } from '@/ui/use-is-short';
 
-import { reportSizeText, reportContent, reportName, reportState } from './report-words';
+import { reportSizeText, reportContent, reportState } from './report-words';
 import { PdfPreview } from '../pdf-preview/pdf-preview';
 
 interface Props {
@@ -48,7 +49,7 @@ export function ReportPreview({ report, path, action, onIssued }: Props): ReactE
     <BarText>
       <Row style={[layout.column, !isShort && styles.summary]}>
         <View style={layout.fill}>
-          <Text variant="label">{reportName(report)}</Text>
+          <Text variant="label">{paperName(report)}</Text>
           <Text variant="small" tone="textMuted">
             {joinParts(!report.issuedAt && 'Draft', reportSizeText(report))}
           </Text>
@@ -63,7 +64,7 @@ export function ReportPreview({ report, path, action, onIssued }: Props): ReactE
       <Text variant="small" tone="textMuted">
         {report.issuedAt
           ? joinParts(reportState(report), reportContent(report))
-          : `${reportContent(report)}. Sharing or printing issues this report.`}
+          : `${reportContent(report)}. Sharing or printing issues this ${SERIES[report.series].noun.toLowerCase()}.`}
       </Text>
       <Row style={layout.even}>
         <Button icon={Printer} label="Print" onPress={() => send('print')} style={layout.fill} />

@@ -2,8 +2,6 @@ import type { Report } from '@/data/queries/reports/reports';
 import { countOf, fileSize, joinParts } from '@/domain/records/wording';
 import { formatInstant } from '@/lib/dates';
 
-export const reportName = ({ number }: Report): string => `Report ${number}`;
-
 /** `Draft of 6 Jan 2027, 15:30`, `Issued 6 Jan 2027, 15:32` */
 export const reportState = ({ issuedAt, generatedAt }: Report): string =>
   issuedAt ? `Issued ${formatInstant(issuedAt)}` : `Draft of ${formatInstant(generatedAt)}`;

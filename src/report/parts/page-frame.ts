@@ -1,5 +1,6 @@
 import { joinParts } from '@/domain/records/wording';
 import type { ReportSnapshot } from '@/domain/reports/report';
+import { paperName } from '@/domain/reports/report-series';
 import { DISCLAIMER } from '@/domain/statuses/fixed-statuses';
 import type { Box, Size } from '@/lib/plane';
 
@@ -47,7 +48,7 @@ export function pageFrame(snapshot: ReportSnapshot, file: PdfFile, type: Styles)
       type.strong,
       half,
     );
-    const report = `Report ${snapshot.number}`;
+    const report = paperName(snapshot);
     const job = shorten(joinParts(report, project.jobNumber, project.name), type.soft, half);
     canvas.text(owner, MARGIN, HEADER_BASELINE, type.strong);
     canvas.text(job, width - MARGIN, HEADER_BASELINE, type.soft, 'right');

@@ -10,7 +10,7 @@ import { tableHead } from '../parts/table';
 import { flowTable } from '../parts/table-flow';
 
 const TITLE = 'Amendments';
-const NOTE = 'Changes to welds and entries that an issued report had printed, oldest first.';
+const NOTE = 'Changes to records that an issued report had printed, oldest first.';
 /** Where each column starts, in sixths of the width. */
 const COLUMNS = { record: 0, field: 1.8, was: 3, now: 4.5 };
 
@@ -45,13 +45,13 @@ function changeStrips(composition: Composition, { changes, isDeletion }: Amendme
 
 function amendmentRow(composition: Composition, amendment: Amendment): Row {
   const { type, hasWeld } = composition;
-  const { weldId, weldCode, drawingName, entryName, madeAt } = amendment;
+  const { subject, weldId, weldCode, drawingName, entryName, madeAt } = amendment;
   const room = start(composition, 'field') - 3 * INSET;
   const record = [
     ...paragraph(joinParts(weldCode, drawingName), type.strong, room),
-    ...paragraph(entryName, type.small, room),
-    gap(2),
-    ...paragraph(amendmentTitle(amendment), type.body, room),
+    ...paragraph(!subject && entryName, type.small, room),
+    gap(subject ? 0 : 2),
+    ...paragraph(amendmentTitle(amendment), subject ? type.strong : type.body, room),
     ...paragraph(instantInFull(madeAt), type.small, room),
     ...paragraph(printedIn(amendment), type.small, room),
   ];

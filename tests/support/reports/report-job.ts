@@ -169,6 +169,9 @@ export const aSnapshot = ({ project, inspector, choices, omitted, ...rest }: Ove
     drawings: [aDrawing()],
     welds: [],
     pastRevisions: [],
+    series: 'report',
+    issue: 1,
+    subjects: [],
     lineage: [],
     amendments: [],
     omitted: {

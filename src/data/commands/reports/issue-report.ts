@@ -7,7 +7,11 @@ import { Refusal } from '@/lib/failures';
 import { inBatches, noProgress } from '@/lib/progress';
 
 import { takeNumber } from './issued-numbers';
-import { describeRecords } from '../../queries/reports/printed-records';
+import {
+  describeRecords,
+  describeSubjects,
+  type Described,
+} from '../../queries/reports/printed-records';
 import { whyWithdrawn } from '../../queries/reports/reports';
 import { getStatusRules } from '../../queries/statuses/status-rules';
 import { printedRecords, reports } from '../../schema';
@@ -19,32 +23,44 @@ import { countChange } from '../touch-project';
 
 type ReportRow = typeof reports.$inferSelect;
 
+async function keepRecords(
+  db: Db,
+  { projectId, number }: ReportRow,
+  records: readonly (readonly [Id, Described])[],
+): Promise<void> {
+  const ids = records.map(([id]) => id);
+  const before = await db.delete(printedRecords).where(isOneOf(printedRecords.id, ids)).returning({
+    id: printedRecords.id,
+    numbers: printedRecords.reportNumbers,
+    values: printedRecords.filterValues,
+  });
+  const earlier = new Map(before.map((row) => [row.id, row]));
+  const rows = records.map(([id, { subject, weldId, record, filterValues: own }]) => {
+    const { numbers = [], values } = earlier.get(id) ?? {};
+    const filterValues = mergeFilterValues(values, own);
+    const reportNumbers = numbers.includes(number) ? numbers : [...numbers, number];
+    return { id, projectId, subject, weldId, record, filterValues, reportNumbers };
+  });
+  await insertRows(db, printedRecords, rows);
+}
+
 /** Keeps what the report says of each record, for `recordAmendments` to compare. */
 async function keepPrinted(db: Db, report: ReportRow): Promise<void> {
-  const { projectId, number, printedIds } = report;
+  const { projectId, printedIds, printedSubjects } = report;
   const choices = existing(report.choices, 'draft');
   const rules = await getStatusRules(db, projectId);
   await inBatches(Object.keys(printedIds), noProgress, async (some) => {
     const described = await describeRecords(db, some);
     const ids = some.flatMap((weldId) => [weldId, ...(printedIds[weldId] ?? [])]);
-    const before = await db
-      .delete(printedRecords)
-      .where(isOneOf(printedRecords.id, ids))
-      .returning({
-        id: printedRecords.id,
-        numbers: printedRecords.reportNumbers,
-        values: printedRecords.filterValues,
-      });
-    const earlier = new Map(before.map((row) => [row.id, row]));
-    const rows = ids.map((id) => {
-      const { weldId, weld, record } = existing(described.get(id), 'record');
-      const { numbers = [], values } = earlier.get(id) ?? {};
-      const own = id === weldId ? filterValuesOf(weldAsReported(weld, choices, rules)) : {};
-      const filterValues = mergeFilterValues(values, own);
-      return { id, projectId, weldId, record, filterValues, reportNumbers: [...numbers, number] };
+    const records = ids.map((id) => {
+      const each = existing(described.get(id), 'record');
+      const filterValues =
+        id === each.weldId ? filterValuesOf(weldAsReported(each.weld, choices, rules)) : {};
+      return [id, { ...each, filterValues }] as const;
     });
-    await insertRows(db, printedRecords, rows);
+    await keepRecords(db, report, records);
   });
+  await keepRecords(db, report, [...(await describeSubjects(db, printedSubjects))]);
 }
 
 /**
@@ -60,13 +76,20 @@ export function issueReport(store: Store, id: Id): Promise<void> {
     if (report.issuedAt) return;
     const reason = await whyWithdrawn(db, report.projectId, report);
     if (reason) throw new Refusal(reason);
-    await takeNumber(db, report.projectId, report.number);
-    await keepPrinted(db, report);
+    await takeNumber(db, report);
     await countChange(db, report.projectId);
     await db
       .update(reports)
-      .set({ issuedAt: store.now(), basis: null, choices: null, printedIds: {} })
+      .set({
+        issuedAt: store.now(),
+        basis: null,
+        choices: null,
+        printedIds: {},
+        printedSubjects: [],
+      })
       .where(eq(reports.id, id));
+    // Last, since a record takes its name from the number that was just issued.
+    await keepPrinted(db, report);
   });
 }
 

@@ -1,13 +1,17 @@
 // Issued report numbers are stored outside the projects, so that a restore cannot free one for
 // reuse.
 import type { Id } from '@/domain/records';
+import type { PaperNumber } from '@/domain/reports/report-series';
 
 import { seriesOf } from '../../queries/reports/reports';
 import { issuedNumbers, projectCopies } from '../../schema';
 import type { Db } from '../../store';
 
-export async function takeNumber(db: Db, projectId: Id, number: string): Promise<void> {
-  const seriesId = await seriesOf(db, projectId);
+export async function takeNumber(
+  db: Db,
+  { projectId, series, number }: PaperNumber & { projectId: Id },
+): Promise<void> {
+  const seriesId = await seriesOf(db, projectId, series);
   await db.insert(issuedNumbers).values({ seriesId, number }).onConflictDoNothing();
 }
 

@@ -2,6 +2,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Id, StoredPath } from '@/domain/records';
 import { describeChoices, type ReportSnapshot } from '@/domain/reports/report';
+import { recordIdOf } from '@/domain/reports/report-kinds';
 
 import { getProject } from '../../queries/projects/projects';
 import { basisOf } from '../../queries/reports/reports';
@@ -17,10 +18,10 @@ interface DraftFile {
   printedIds: Record<Id, Id[]>;
 }
 
-/** Records a staged PDF as the project's one draft report. */
+/** Records a staged PDF as the project's one draft, of whatever kind. */
 export function replaceDraft(store: Store, snapshot: ReportSnapshot, file: DraftFile): Promise<Id> {
   const projectId = snapshot.project.id;
-  const { paper, mapPaper, photosPerRow } = snapshot.choices;
+  const { preset, paper, mapPaper, photosPerRow } = snapshot.choices;
   return store.write(async (db) => {
     existing(await getProject(db, projectId), 'project');
     await db.delete(reports).where(and(eq(reports.projectId, projectId), isNull(reports.issuedAt)));
@@ -29,7 +30,12 @@ export function replaceDraft(store: Store, snapshot: ReportSnapshot, file: Draft
       ...file,
       id,
       projectId,
+      kind: preset.kind,
+      recordId: recordIdOf(preset),
+      series: snapshot.series,
       number: snapshot.number,
+      issue: snapshot.issue,
+      printedSubjects: snapshot.subjects,
       title: describeChoices(snapshot.choices),
       choices: snapshot.choices,
       generatedAt: snapshot.generatedAt,

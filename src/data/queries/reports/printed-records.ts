@@ -1,6 +1,6 @@
 import type { Id } from '@/domain/records';
 import { shortDrawingName } from '@/domain/records/wording';
-import type { PrintedRecord } from '@/domain/reports/amendment';
+import type { FilterValues, PrintedRecord } from '@/domain/reports/amendment';
 import {
   entryName,
   entryValues,
@@ -10,6 +10,7 @@ import {
 } from '@/domain/reports/printed-record';
 import type { ReportWeld } from '@/domain/reports/report';
 
+import { PRINTED_SUBJECTS } from './printed-subjects';
 import { drawings } from '../../schema';
 import { isOneOf } from '../../sql/conditions';
 import type { Db } from '../../store';
@@ -17,13 +18,18 @@ import { listFullWelds } from '../welds/full-welds';
 import { listWeldsById } from '../welds/welds';
 
 export interface Described {
+  subject: string | null;
   weldId: Id;
-  weld: ReportWeld;
+  /** A subject has none, and gives its `filterValues` itself. */
+  weld?: ReportWeld;
+  filterValues?: FilterValues;
   record: PrintedRecord;
 }
 
+type OfWeld = Described & { weld: ReportWeld };
+
 /** The current printed form of those welds, their entries and hand-set statuses, by record ID. */
-export async function describeRecords(db: Db, weldIds: readonly Id[]): Promise<Map<Id, Described>> {
+export async function describeRecords(db: Db, weldIds: readonly Id[]): Promise<Map<Id, OfWeld>> {
   const welds = await listFullWelds(db, weldIds);
   const sheetIds = [...new Set(welds.flatMap((weld) => weld.drawingId ?? []))];
   const sheets = await db.select().from(drawings).where(isOneOf(drawings.id, sheetIds));
@@ -36,7 +42,7 @@ export async function describeRecords(db: Db, weldIds: readonly Id[]): Promise<M
     ...replaced.map(({ id, code }) => [id, code] as const),
   ]);
 
-  const described = new Map<Id, Described>();
+  const described = new Map<Id, OfWeld>();
   for (const weld of welds) {
     const { id: weldId, code: weldCode, drawingId } = weld;
     const drawingName = names.get(drawingId) ?? null;
@@ -47,7 +53,7 @@ export async function describeRecords(db: Db, weldIds: readonly Id[]): Promise<M
       sequence?: number,
     ): void {
       const record = { weldCode, drawingId, drawingName, entryName: name, sequence, values };
-      described.set(id, { weldId, weld, record });
+      described.set(id, { subject: null, weldId, weld, record });
     }
     const replacedName = names.get(weld.replacesId) ?? null;
     add(weldId, null, weldValues(weld, { drawing: drawingName, replaced: replacedName }));
@@ -55,6 +61,23 @@ export async function describeRecords(db: Db, weldIds: readonly Id[]): Promise<M
       add(entry.id, entryName(entry), entryValues(entry), entry.sequence);
     for (const handStatus of weld.byHand)
       add(handStatus.id, handStatusName(handStatus), handStatusValues(handStatus));
+  }
+  return described;
+}
+
+/** As `describeRecords`, for the subjects among those records. */
+export async function describeSubjects(
+  db: Db,
+  records: readonly { subject: string | null; id: Id }[],
+): Promise<Map<Id, Described>> {
+  const described = new Map<Id, Described>();
+  for (const [subject, { describe }] of Object.entries(PRINTED_SUBJECTS)) {
+    const ids = records.flatMap((each) => (each.subject === subject ? each.id : []));
+    if (ids.length === 0) continue;
+    for (const { id, name, values, filterValues } of await describe(db, [...new Set(ids)])) {
+      const record = { weldCode: '', drawingId: null, drawingName: null, entryName: name, values };
+      described.set(id, { subject, weldId: '', filterValues, record });
+    }
   }
   return described;
 }

@@ -18,20 +18,7 @@ export const isOnDays = (
   { from, to }: Extract<Preset, { kind: 'daily' }>,
 ): SQL => between(sql`substr(${instant}, 1, 10)`, from, to ?? from);
 
-function presetCondition(
-  db: Db,
-  projectId: Id,
-  preset: Preset,
-  today: CalendarDate,
-): SQL | undefined {
-  if (preset.kind === 'full') return undefined;
-  if (preset.kind === 'open') {
-    const { statusIds, hasFollowUpsDue } = preset;
-    return or(
-      statusIds.length > 0 ? weldCondition(projectId, { statusIds }) : sql`0`,
-      hasFollowUpsDue ? lte(welds.followUpDue, today) : undefined,
-    );
-  }
+function workedOnDays(db: Db, preset: Extract<Preset, { kind: 'daily' }>): SQL | undefined {
   const inPeriod = (column: Column): SQL => isOnDays(column, preset);
   return or(
     inPeriod(welds.cutOutOn),
@@ -44,6 +31,27 @@ function presetCondition(
       db.select({ id: handStatuses.weldId }).from(handStatuses).where(inPeriod(handStatuses.setAt)),
     ),
   );
+}
+
+function presetCondition(
+  db: Db,
+  projectId: Id,
+  preset: Preset,
+  today: CalendarDate,
+): SQL | undefined {
+  switch (preset.kind) {
+    case 'daily':
+      return workedOnDays(db, preset);
+    case 'open':
+      return or(
+        preset.statusIds.length > 0
+          ? weldCondition(projectId, { statusIds: preset.statusIds })
+          : sql`0`,
+        preset.hasFollowUpsDue ? lte(welds.followUpDue, today) : undefined,
+      );
+    default:
+      return undefined;
+  }
 }
 
 /** The welds of a report. */

@@ -10,11 +10,15 @@ import {
   type ReportSnapshot,
   type ReportWeld,
 } from '@/domain/reports/report';
+import { recordIdOf, seriesOfPreset } from '@/domain/reports/report-kinds';
 import { reportNumberOf } from '@/domain/reports/report-number';
+import type { PaperNumber } from '@/domain/reports/report-series';
 import { dayOf, type Instant } from '@/lib/dates';
 import { Refusal } from '@/lib/failures';
 
 import { listAmendments } from './amendments';
+import { listIssues } from './issues';
+import { PARTS } from './parts-by-kind';
 import { reportCondition } from './report-scope';
 import { listIssuedNumbers, readSetting } from './reports';
 import { welds } from '../../schema';
@@ -45,6 +49,40 @@ async function listReportWelds(
 const countEntries = (some: readonly ReportWeld[]): number =>
   some.reduce((sum, { entries }) => sum + entries.length, 0);
 
+/** A record's paper keeps the number of its first issue. */
+async function numberPaper(
+  db: Db,
+  projectId: Id,
+  { preset, number: typed }: ReportChoices,
+): Promise<PaperNumber & Pick<ReportSnapshot, 'earlierIssues'>> {
+  const [series, recordId] = [seriesOfPreset(preset), recordIdOf(preset)];
+  const earlier = recordId ? await listIssues(db, recordId) : [];
+  const last = earlier.at(-1);
+  return {
+    series,
+    number:
+      last?.number ?? reportNumberOf(typed, await listIssuedNumbers(db, projectId, series), series),
+    issue: (last?.issue ?? 0) + 1,
+    earlierIssues: earlier.map(({ issuedAt }) => issuedAt),
+  };
+}
+
+async function addParts(db: Db, common: ReportSnapshot): Promise<ReportSnapshot> {
+  let snapshot = common;
+  for (const read of PARTS[common.choices.preset.kind]) {
+    const { subjects = [], ...part } = await read(db, snapshot);
+    snapshot = { ...snapshot, ...part, subjects: [...snapshot.subjects, ...subjects] };
+  }
+  return snapshot;
+}
+
+async function addAmendments(db: Db, snapshot: ReportSnapshot): Promise<ReportSnapshot> {
+  const all = await listAmendments(db, snapshot.project.id);
+  const amendments = amendmentsInScope(all, snapshot, dayOf(snapshot.generatedAt));
+  const amendmentCount = all.length - amendments.length;
+  return { ...snapshot, amendments, omitted: { ...snapshot.omitted, amendmentCount } };
+}
+
 export async function getReportSnapshot(
   db: Db,
   projectId: Id,
@@ -57,7 +95,7 @@ export async function getReportSnapshot(
   }
   const fault = choicesFault(choices);
   if (fault) throw new Refusal(fault);
-  const number = reportNumberOf(choices.number, await listIssuedNumbers(db, projectId));
+  const number = await numberPaper(db, projectId, choices);
 
   const today = dayOf(generatedAt);
   const ofProject = eq(welds.projectId, projectId);
@@ -71,12 +109,10 @@ export async function getReportSnapshot(
     choices,
   );
   const weldCount = unchosen.reduce((sum, drawing) => sum + drawing.weldCount, 0);
-  const allAmendments = await listAmendments(db, projectId);
-  const amendments = amendmentsInScope(allAmendments, included, choices, today);
   const { id, code, drawingId, replacesId } = welds;
-  return {
+  const common: ReportSnapshot = {
     ...setting,
-    number,
+    ...number,
     generatedAt,
     choices,
     stageOrder: rules.stageOrder,
@@ -88,14 +124,16 @@ export async function getReportSnapshot(
       .from(welds)
       .where(and(ofProject, or(isNotNull(welds.cutOutOn), isNotNull(replacesId))))
       .orderBy(welds.sortKey),
-    amendments,
+    subjects: [],
+    amendments: [],
     omitted: {
       drawings: unchosen,
       weldCount,
       bareDrawings: bare,
       unmatchedCount: (await db.$count(welds, ofProject)) - weldCount - included.length,
-      amendmentCount: allAmendments.length - amendments.length,
+      amendmentCount: 0,
       laterEntryCount: countEntries(current) - countEntries(included),
     },
   };
+  return addAmendments(db, await addParts(db, common));
 }

@@ -1,8 +1,15 @@
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Id, StoredPath } from '@/domain/records';
-import type { ReportChoices, ReportFormat, ReportSnapshot } from '@/domain/reports/report';
+import {
+  BUILDER_KINDS,
+  type ReportChoices,
+  type ReportFormat,
+  type ReportSnapshot,
+} from '@/domain/reports/report';
+import type { ReportKind } from '@/domain/reports/report-kinds';
 import { reportNumberFault } from '@/domain/reports/report-number';
+import { SERIES_KEYS, type PaperNumber, type Series } from '@/domain/reports/report-series';
 import { weldIdSortKey } from '@/domain/welds/weld-ids';
 import type { Instant } from '@/lib/dates';
 
@@ -30,9 +37,10 @@ export async function readSetting(db: Db, projectId: Id): Promise<Setting> {
 export const basisOf = ({ project, inspector, branding: own, statuses }: Setting): string =>
   JSON.stringify([project, inspector, own, statuses]);
 
-export interface Report {
+export interface Report extends PaperNumber {
   id: Id;
-  number: string;
+  /** Null in a report of version 1. */
+  kind: ReportKind | null;
   /** Such as `Daily · 5 Jan 2027`. */
   title: string;
   generatedAt: Instant;
@@ -52,7 +60,10 @@ export interface Report {
 
 const REPORT = {
   id: reports.id,
+  kind: reports.kind,
+  series: reports.series,
   number: reports.number,
+  issue: reports.issue,
   title: reports.title,
   generatedAt: reports.generatedAt,
   issuedAt: reports.issuedAt,
@@ -63,12 +74,11 @@ const REPORT = {
   signaturePath: reports.signaturePath,
 };
 
-/** The draft, or else the report issued last. */
-export async function getLastReport(db: Db, projectId: Id): Promise<Report | null> {
+async function getLast(db: Db, projectId: Id, condition?: SQL): Promise<Report | null> {
   const row = await db
     .select({ ...REPORT, basis: reports.basis, choices: reports.choices })
     .from(reports)
-    .where(eq(reports.projectId, projectId))
+    .where(and(eq(reports.projectId, projectId), condition))
     .orderBy(sql`rowid DESC`)
     .limit(1)
     .get();
@@ -78,6 +88,14 @@ export async function getLastReport(db: Db, projectId: Id): Promise<Report | nul
     !report.issuedAt && (await whyWithdrawn(db, projectId, { ...report, basis })) !== null;
   return { ...report, isWithdrawn };
 }
+
+/** Of the builder's kinds: the draft, or else the report issued last. */
+export const getLastReport = (db: Db, projectId: Id): Promise<Report | null> =>
+  getLast(db, projectId, or(isNull(reports.kind), inArray(reports.kind, [...BUILDER_KINDS])));
+
+/** Of any kind: the draft, or else the paper issued last. */
+export const getLastPaper = (db: Db, projectId: Id): Promise<Report | null> =>
+  getLast(db, projectId);
 
 const listIssued = async (db: Db, condition: SQL): Promise<Report[]> =>
   db
@@ -89,16 +107,23 @@ const listIssued = async (db: Db, condition: SQL): Promise<Report[]> =>
 export const getIssuedReport = async (db: Db, reportId: Id): Promise<Report | null> =>
   (await listIssued(db, eq(reports.id, reportId)))[0] ?? null;
 
-export const seriesOf = async (db: Db, projectId: Id): Promise<Id> =>
-  (await db.select().from(projectCopies).where(eq(projectCopies.id, projectId)).get())?.seriesId ??
-  projectId;
+/** The key under which a series' issued numbers are stored. */
+export async function seriesOf(db: Db, projectId: Id, series: Series = 'report'): Promise<string> {
+  const copy = await db.select().from(projectCopies).where(eq(projectCopies.id, projectId)).get();
+  const jobId = copy?.seriesId ?? projectId;
+  return series === 'report' ? jobId : `${jobId} ${series}`;
+}
 
 /** Those of the project and of its restored copies, in the order of issue. */
-export async function listIssuedNumbers(db: Db, projectId: Id): Promise<string[]> {
+export async function listIssuedNumbers(
+  db: Db,
+  projectId: Id,
+  series: Series = 'report',
+): Promise<string[]> {
   const rows = await db
     .select()
     .from(issuedNumbers)
-    .where(eq(issuedNumbers.seriesId, await seriesOf(db, projectId)))
+    .where(eq(issuedNumbers.seriesId, await seriesOf(db, projectId, series)))
     .orderBy(sql`rowid`);
   return rows.map((row) => row.number);
 }
@@ -110,15 +135,24 @@ export const countIssuedReports = async (db: Db, projectId: Id): Promise<number>
 export async function whyWithdrawn(
   db: Db,
   projectId: Id,
-  draft: { number: string; basis: string | null },
+  draft: PaperNumber & { basis: string | null },
 ): Promise<string | null> {
   if (draft.basis !== basisOf(await readSetting(db, projectId)))
     return 'The records have changed since this report was made. Generate it again.';
-  return reportNumberFault(draft.number, await listIssuedNumbers(db, projectId));
+  if (draft.issue > 1) return null;
+  return reportNumberFault(
+    draft.number,
+    await listIssuedNumbers(db, projectId, draft.series),
+    draft.series,
+  );
 }
 
-/** The highest number first. */
+function compareIssued(a: PaperNumber, b: PaperNumber): number {
+  if (a.series !== b.series) return SERIES_KEYS.indexOf(a.series) - SERIES_KEYS.indexOf(b.series);
+  if (a.number === b.number) return b.issue - a.issue;
+  return weldIdSortKey(a.number) < weldIdSortKey(b.number) ? 1 : -1;
+}
+
+/** Papers of every kind: series by series, and in each the highest number first. */
 export const listIssuedReports = async (db: Db, projectId: Id): Promise<Report[]> =>
-  (await listIssued(db, eq(reports.projectId, projectId))).sort((a, b) =>
-    weldIdSortKey(a.number) < weldIdSortKey(b.number) ? 1 : -1,
-  );
+  (await listIssued(db, eq(reports.projectId, projectId))).sort(compareIssued);

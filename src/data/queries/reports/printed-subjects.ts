@@ -1,0 +1,4 @@
+import type { PrintedSubject } from './snapshot-part';
+
+/** The records besides welds that papers print. The keys are stored, so they never change. */
+export const PRINTED_SUBJECTS: Record<string, PrintedSubject> = {};
