@@ -54,8 +54,15 @@ ALTER TABLE `entries` ADD `technicianName` text;--> statement-breakpoint
 ALTER TABLE `entries` ADD `technicianCert` text;--> statement-breakpoint
 ALTER TABLE `entries` ADD `revisionId` text;--> statement-breakpoint
 ALTER TABLE `hand_statuses` ADD `endedOn` text;--> statement-breakpoint
+ALTER TABLE `amendments` ADD `subject` text;--> statement-breakpoint
 ALTER TABLE `amendments` ADD `recordId` text;--> statement-breakpoint
 ALTER TABLE `amendments` ADD `isRestoration` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `amendments` ADD `filterValues` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE `printed_records` ADD `subject` text;--> statement-breakpoint
 ALTER TABLE `printed_records` ADD `filterValues` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
-ALTER TABLE `reports` ADD `choices` text;
+ALTER TABLE `reports` ADD `choices` text;--> statement-breakpoint
+ALTER TABLE `reports` ADD `printedSubjects` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
+ALTER TABLE `reports` ADD `kind` text;--> statement-breakpoint
+ALTER TABLE `reports` ADD `series` text DEFAULT 'report' NOT NULL;--> statement-breakpoint
+ALTER TABLE `reports` ADD `recordId` text;--> statement-breakpoint
+ALTER TABLE `reports` ADD `issue` integer DEFAULT 1 NOT NULL;
