@@ -7,6 +7,7 @@ import { AMENDMENT_TRIGGERS, recordAmendments, TOUCHED_TABLE } from './amendment
 import { FILE_TRIGGERS, releaseAllFiles, sweepFiles } from './files/pending-files';
 import { createReserve } from './files/reserve';
 import { removeRescueFiles } from './files/upgrade-copy';
+import { UNCITED_ATTACHMENT_TRIGGER } from './schema';
 import { shrinkDatabase } from './sql/database-size';
 import { inTransaction } from './sql/transaction';
 import type { Db, Store, StoreServices } from './store';
@@ -25,6 +26,7 @@ async function watchRecords(connection: SqlConnection): Promise<void> {
   await connection.run('PRAGMA temp_store = MEMORY');
   await connection.run(TOUCHED_TABLE);
   await Promise.all([...FILE_TRIGGERS, ...AMENDMENT_TRIGGERS].map((sql) => connection.run(sql)));
+  await connection.run(UNCITED_ATTACHMENT_TRIGGER);
 }
 
 export async function openStore({ connection, ...services }: StoreServices): Promise<Store> {

@@ -5,6 +5,7 @@ import { discardStaged } from '@/data/files/staged-files';
 import type { StoreServices } from '@/data/store';
 import { Refusal } from '@/lib/failures';
 
+import { ATTACHMENT_STEPS } from './attachment-steps';
 import { checkFiles, checkStatuses, checkTotals } from './checks';
 import { DRAWING_STEPS } from './drawing-steps';
 import { ENTRY_STEPS } from './entry-steps';
@@ -21,6 +22,7 @@ import { expectExportChangesNothing } from '../support/weld-log/export-round-tri
 const STEPS: Steps = {
   ...WELD_STEPS,
   ...ENTRY_STEPS,
+  ...ATTACHMENT_STEPS,
   ...DRAWING_STEPS,
   ...SETTINGS_STEPS,
   ...PAPERWORK_STEPS,

@@ -6,7 +6,14 @@ import { holdFiles, releaseFiles } from './pending-files';
 import type { Store } from '../store';
 
 export type FileFolder =
-  'drawings' | 'photos' | 'signatures' | 'reports' | 'branding' | 'imports' | 'exports';
+  | 'drawings'
+  | 'photos'
+  | 'attachments'
+  | 'signatures'
+  | 'reports'
+  | 'branding'
+  | 'imports'
+  | 'exports';
 
 /** Streams a new file. It stays until it is discarded with no record naming it, or the app restarts. */
 export function stageStream(

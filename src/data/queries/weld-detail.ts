@@ -1,9 +1,14 @@
+import { eq, exists, getTableColumns } from 'drizzle-orm';
+
 import type { Drawing, FullEntry, Id, Weld } from '@/domain/records';
 import { shortDrawingName } from '@/domain/records/wording';
 import type { Amendment } from '@/domain/reports/amendment';
 import type { StatusRules } from '@/domain/statuses/weld-status';
 
+import { attachments, welds } from '../schema';
+import { rowBy } from '../sql/prepared';
 import type { Db } from '../store';
+import { listWeldAttachments, type EntryAttachment } from './attachments/attachments';
 import { getDrawingOfWeld } from './drawings/drawings';
 import { getFullHistory, type History } from './entries';
 import { listWeldAmendments } from './reports/amendments';
@@ -21,26 +26,52 @@ export interface WeldDetail {
   replacements: Weld[];
   rules: StatusRules;
   stageInHand: string;
+  attachments: EntryAttachment[];
 }
 
 /** Where IDs restart on each drawing, a weld's ID alone does not say which it is. */
 export const drawingNameOf = ({ weld, drawing }: WeldDetail): string | null =>
   drawing ? shortDrawingName(drawing) : weld.loggedDrawing;
 
+/** The flag spares a project without attachments a query on every weld that it opens. */
+const getFlaggedWeld = rowBy((db, id) =>
+  db
+    .select({
+      weld: getTableColumns(welds),
+      mayCite: exists(
+        db.select().from(attachments).where(eq(attachments.projectId, welds.projectId)),
+      ),
+    })
+    .from(welds)
+    .where(eq(welds.id, id)),
+);
+
 /** All that Weld detail and the entry form show, so that each renders once. */
 export async function getWeldDetail(db: Db, id: Id): Promise<WeldDetail | null> {
-  const [weld, history, amendments, drawing] = await Promise.all([
-    getWeld(db, id),
+  const [found, history, amendments, drawing] = await Promise.all([
+    getFlaggedWeld(db, id),
     getFullHistory(db, id),
     listWeldAmendments(db, id),
     getDrawingOfWeld(db, id),
   ]);
-  if (!weld) return null;
-  const [replaced, replacements, rules, stageInHand] = await Promise.all([
+  if (!found) return null;
+  const { weld, mayCite } = found;
+  const [replaced, replacements, rules, stageInHand, cited] = await Promise.all([
     weld.replacesId ? getWeld(db, weld.replacesId) : null,
     weld.cutOutOn ? listReplacements(db, id) : [],
     getStatusRules(db, weld.projectId),
     getStageInHand(db, weld.projectId),
+    mayCite ? listWeldAttachments(db, id) : [],
   ]);
-  return { weld, history, amendments, drawing, replaced, replacements, rules, stageInHand };
+  return {
+    weld,
+    history,
+    amendments,
+    drawing,
+    replaced,
+    replacements,
+    rules,
+    stageInHand,
+    attachments: cited,
+  };
 }

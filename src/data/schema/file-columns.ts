@@ -1,3 +1,4 @@
+import { attachmentPages, attachments } from './attachments';
 import { formDraftFiles } from './device';
 import { drawings, revisions } from './drawings';
 import { photos } from './entries';
@@ -17,6 +18,8 @@ export const FILE_COLUMNS = [
   revisions.pdfPath,
   photos.path,
   photos.smallPath,
+  attachments.path,
+  attachmentPages.path,
   reports.pdfPath,
   reports.signaturePath,
   branding.logoPath,

@@ -4,6 +4,7 @@ export * from './settings';
 export * from './welds';
 export * from './welders';
 export * from './entries';
+export * from './attachments';
 export * from './reports';
 export * from './device';
 export * from './file-columns';

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { toMinute } from '@/lib/dates';
 
+import { attachmentsInput } from '../attachments/attachment';
 import {
   instant,
   optionalDate,
@@ -73,6 +74,8 @@ const entryFields = z.object({
   notes: optionalText,
   dimensions: z.array(dimensionInput).transform((rows) => rows.filter((row) => row.value !== '')),
   photos: z.array(photoInput),
+  /** Without it, an edited entry keeps those that it has. */
+  attachments: attachmentsInput.optional(),
 });
 
 export const entryInput = entryFields

@@ -29,6 +29,7 @@ export function newEntryValues(
     discontinuities: [],
     dimensions: [],
     photos: [],
+    attachments: [],
   };
 }
 

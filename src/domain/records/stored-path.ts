@@ -2,7 +2,7 @@ import type { Id, StoredPath } from '.';
 
 /** One of the file store's own folders, then one or two plain names. */
 const STORED_PATH =
-  /^(drawings|photos|signatures|reports|branding)(\/[\p{L}\p{N}_-][\p{L}\p{M}\p{N}_.-]{0,200}){1,2}$/u;
+  /^(drawings|photos|attachments|signatures|reports|branding)(\/[\p{L}\p{N}_-][\p{L}\p{M}\p{N}_.-]{0,200}){1,2}$/u;
 
 export const isStoredPath = (path: unknown): path is StoredPath =>
   typeof path === 'string' && STORED_PATH.test(path);

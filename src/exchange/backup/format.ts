@@ -60,7 +60,8 @@ To read it without the app:
   records/     The records, as JSON, one to a line. A kind that has many goes on in further
                files: entries.json, entries.2.json and so on. Records point to each other by id:
                an entry has a weldId, a photo has an entryId.
-  files/       Drawings, photos, signatures and issued reports, under the paths that records give.
+  files/       Drawings, photos, attachments, signatures and issued reports, under the paths
+               that records give.
   backup.json  The format's version, and the size and CRC-32 of every other file here.
 
 A pin's place (pinX, pinY) is a fraction of its drawing's width and height, from the top left.

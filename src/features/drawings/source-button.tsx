@@ -1,27 +1,18 @@
 import type { Href } from 'expo-router';
-import Camera from 'lucide-react-native/icons/camera';
-import FileText from 'lucide-react-native/icons/file-text';
-import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { openSource, type DrawingOrigin } from '@/jobs/drawings/drawing-source';
 import { describeFailure } from '@/lib/failures';
 import { openPdf } from '@/platform/pdf-pages';
-import { ask, type Answer } from '@/ui/ask';
+import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { ON_ESCAPE } from '@/ui/escape';
 import { Notice } from '@/ui/notice';
 import { Progress } from '@/ui/progress';
 
 import { openWithSource } from './import-input';
-import { pickDrawingFile } from './pick-drawing-file';
-
-const ORIGINS: Answer<DrawingOrigin>[] = [
-  { value: 'library', label: 'Photo library', icon: Images },
-  { value: 'camera', label: 'Camera', icon: Camera },
-  { value: 'pdf', label: 'PDF file', icon: FileText },
-];
+import { ORIGINS, pickDrawingFile } from './pick-drawing-file';
 
 interface Props {
   label: string;

@@ -21,6 +21,7 @@ import { PerformedAtField } from './performed-at-field';
 import { RepairFields } from './repair-fields';
 import { StageField } from './stage-field';
 import { TechnicianFields } from './technician-fields';
+import { AttachmentsField } from '../attachments/attachments-field';
 import { PhotoSection } from '../photos/photo-section';
 import type { PhotoIntake } from '../photos/use-photo-intake';
 import { useRecentFacts, useSuggestions } from '../welds/use-suggestions';
@@ -62,6 +63,7 @@ export function EntryFields({
       <Findings />
       <Deferred>
         <PhotoSection intake={photos} />
+        <Attachments projectId={projectId} />
         <Circumstances {...subject} />
         <DimensionRows typed={typed} />
         <Details {...subject} />
@@ -104,6 +106,13 @@ function ReportNumber(): ReactElement | null {
   return isTest || isTyped ? (
     <FormText name="reportNumber" label={ENTRY_FIELDS.reportNumber.label} isCode />
   ) : null;
+}
+
+/** Only a test has a lab's report. Any other entry takes a file from its options. */
+function Attachments({ projectId }: Subject): ReactElement | null {
+  const isTest = useIsTest();
+  const files = useWatch<EntryInput, 'attachments'>({ name: 'attachments' });
+  return isTest || files?.length ? <AttachmentsField projectId={projectId} /> : null;
 }
 
 /** The date field sits higher up for a test such as RT, whose result often comes days later. */

@@ -47,12 +47,15 @@ interface Props extends EntryFormParams {
 function EntryForm(props: Props): ReactElement {
   // As they were when it opened, so that Save does not render the whole form again.
   const [{ detail, entry, stage, dispositionId = '' }] = useState(props);
-  const { weld, history, stageInHand } = detail;
+  const { weld, history, stageInHand, attachments } = detail;
   const store = useStore();
   const form = useCheckedForm(
     entryInput,
     entry
-      ? savedEntryValues(entry)
+      ? {
+          ...savedEntryValues(entry),
+          attachments: attachments.filter(({ entryId }) => entryId === entry.id),
+        }
       : {
           ...newEntryValues(store.now(), stage ?? stageInHand, weld.specRef, history.entries),
           dispositionId,

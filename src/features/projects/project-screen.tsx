@@ -3,6 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileInput from 'lucide-react-native/icons/file-input';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -47,6 +48,7 @@ export function ProjectScreen(): ReactElement {
       answers: [
         { value: 'edit', label: 'Edit project', icon: Pencil },
         { value: 'stages', label: 'Required stages', icon: ListChecks },
+        { value: 'attachments', label: 'Attachments', icon: Paperclip },
         { value: 'import', label: 'Import weld log', icon: FileInput },
         { value: 'export', label: 'Export weld log', icon: FileOutput },
         { value: 'delete', label: 'Delete project', icon: Trash, kind: 'danger' },
@@ -54,6 +56,7 @@ export function ProjectScreen(): ReactElement {
     });
     if (choice === 'edit') router.push(`/projects/${opened.id}/edit`);
     if (choice === 'stages') router.push(`/projects/${opened.id}/required-stages`);
+    if (choice === 'attachments') router.push(`/projects/${opened.id}/attachments`);
     if (choice === 'import') startLogImport(opened.id, undo.offer);
     if (choice === 'export') logExport.start('xlsx', NO_FILTER);
     if (choice === 'delete' && (await confirmDeleteProject(store, opened))) router.dismissTo('/');

@@ -5,7 +5,7 @@ import { progressOf } from '@/lib/watch-job';
 
 const FILES_AT_ONCE = 50;
 
-/** The size of a project's drawings, photos and reports. */
+/** The size of a project's drawings, photos, attachments and reports. */
 export async function projectBytes(store: Store, id: Id, signal?: AbortSignal): Promise<number> {
   const paths = await store.read((db) => listProjectFiles(db, id));
   const progress = progressOf();

@@ -1,4 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
@@ -7,11 +8,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '@/app-kit/actions/use-action';
 import { useStore } from '@/app-kit/queries/store-context';
+import type { Attachment } from '@/domain/attachments/attachment';
 import { certifiedAuthor } from '@/domain/entries/entry-author';
 import { ENTRY_FIELDS, type EntryFieldKey } from '@/domain/entries/entry-fields';
 import { ENTRY_KIND_NAMES } from '@/domain/entries/history';
 import { whenPerformed } from '@/domain/entries/imported-entries';
-import type { FullEntry, Weld } from '@/domain/records';
+import type { FullEntry, Id, Weld } from '@/domain/records';
 import { joinParts, measurement, revisionText } from '@/domain/records/wording';
 import { isImported, isNote } from '@/domain/statuses/entry-order';
 import { repairText, weldersText } from '@/domain/welds/weld-facts';
@@ -24,19 +26,29 @@ import { TitleBlock, type Fact } from '@/ui/title-block';
 import { space } from '@/ui/tokens';
 
 import { EarlierValues } from './earlier-values';
+import { attachToEntry } from '../attachments/attach-file';
+import { AttachedFiles } from '../attachments/attached-files';
 import { confirmDeleteEntry } from '../entries/confirm-delete-entry';
 import { openEntryForm, openNoteForm } from '../entries/open-entry-form';
 import { PhotoStrip } from '../photos/photo-strip';
 
 interface Props {
   entry: FullEntry;
+  projectId: Id;
+  attachments: readonly Attachment[];
   /** The weld's current welders. */
   weldersNow: Weld['welders'];
   /** What it closes, what closed it, or that it does not count. */
   remark: string;
 }
 
-export function EntryCard({ entry, weldersNow, remark }: Props): ReactElement {
+export function EntryCard({
+  entry,
+  projectId,
+  attachments,
+  weldersNow,
+  remark,
+}: Props): ReactElement {
   const store = useStore();
   const kind = ENTRY_KIND_NAMES[entry.kind];
   const welders = weldersText(entry.welders);
@@ -55,12 +67,14 @@ export function EntryCard({ entry, weldersNow, remark }: Props): ReactElement {
           ? []
           : [{ value: 'follow', label: 'Reinspect by this method', icon: RotateCw }]),
         ...(!isImported(entry) ? [{ value: 'edit', label: `Edit ${noun}`, icon: Pencil }] : []),
+        { value: 'attach', label: 'Attach file', icon: Paperclip },
         { value: 'delete', label: `Delete ${noun}`, icon: Trash, kind: 'danger' },
       ],
     });
     if (choice === 'follow') openEntryForm(entry.weldId, { stage: entry.method });
     if (choice === 'edit')
       (isNote(entry) ? openNoteForm : openEntryForm)(entry.weldId, { entryId: entry.id });
+    if (choice === 'attach') await attachToEntry(store, projectId, entry);
     if (choice === 'delete') await confirmDeleteEntry(store, entry);
   });
 
@@ -100,6 +114,9 @@ export function EntryCard({ entry, weldersNow, remark }: Props): ReactElement {
           field('notes'),
         ]}
       />
+      {attachments.length > 0 && (
+        <AttachedFiles files={attachments} owner={{ entryId: entry.id }} />
+      )}
       <Text variant="small" tone="textMuted">
         {joinParts(
           certifiedAuthor(entry),

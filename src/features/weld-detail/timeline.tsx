@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { NO_STATUS } from '@/app-kit/labels/stage-strip';
 import { useStatuses } from '@/app-kit/labels/use-statuses';
+import type { EntryAttachment } from '@/data/queries/attachments/attachments';
 import type { History } from '@/data/queries/entries';
 import { weldHistory } from '@/domain/entries/history';
 import type { FullEntry, StatusLabel, Weld } from '@/domain/records';
@@ -23,10 +24,11 @@ const NOTE = { colorHex: color.paper, mark: 'ring' } as const;
 interface Props {
   weld: Weld;
   history: History<FullEntry>;
+  attachments: readonly EntryAttachment[];
 }
 
 /** A weld's history, newest first. */
-export function Timeline({ weld, history }: Props): ReactElement {
+export function Timeline({ weld, history, attachments }: Props): ReactElement {
   const statuses = useStatuses();
   const openIds = openStatusIds(statuses.all);
   const lines = weldHistory(history.entries, history.byHand, openIds).reverse();
@@ -49,6 +51,8 @@ export function Timeline({ weld, history }: Props): ReactElement {
                 {entry ? (
                   <EntryCard
                     entry={entry}
+                    projectId={weld.projectId}
+                    attachments={attachments.filter(({ entryId }) => entryId === id)}
                     weldersNow={weld.welders}
                     remark={closingRemarks(entry, history, openIds).join('\n')}
                   />

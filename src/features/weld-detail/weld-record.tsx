@@ -60,7 +60,7 @@ export function WeldRecord({ detail, onDeleted, isOnMap }: Props): ReactElement 
         />
       ))}
       <Lineage {...detail} />
-      <Timeline weld={weld} history={history} />
+      <Timeline attachments={detail.attachments} weld={weld} history={history} />
       <WeldAmendments amendments={amendments} />
       <Section title="Facts">
         <TitleBlock

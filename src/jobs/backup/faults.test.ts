@@ -7,6 +7,7 @@ import { join } from 'node:path';
 
 import Database from 'better-sqlite3';
 
+import { attach } from '@/data/commands/attachments';
 import { deleteDrawing } from '@/data/commands/drawings/drawings';
 import { addRevision } from '@/data/commands/drawings/revisions';
 import { addEntry, addEntryToEach } from '@/data/commands/entries/entries';
@@ -20,6 +21,7 @@ import { getReportSnapshot } from '@/data/queries/reports/report-snapshot';
 import type { Store, StoreServices } from '@/data/store';
 import { FULL_REPORT } from '@/domain/reports/report';
 import { describeFailure, LOW_STORAGE } from '@/lib/failures';
+import { stageSmallAttachment } from '@tests/support/records/attachments';
 import {
   addSmallDrawing,
   entryValues,
@@ -92,6 +94,8 @@ const COMMANDS: Record<string, Command> = {
     addEntry(store, weldId, await withPhotos(store, 2)),
   'a bulk entry': async (store, { weldId, otherId }) =>
     addEntryToEach(store, [weldId, otherId], await withPhotos(store, 1)),
+  'attaching a file': async (store, { projectId }) =>
+    attach(store, projectId, await stageSmallAttachment(store), [{}]),
   'deleting a weld': (store, { weldId }) => deleteWeld(store, weldId),
   'deleting a drawing': (store, { drawingId }) => deleteDrawing(store, drawingId),
   'deleting a project': (store, { projectId }) => deleteProject(store, projectId),

@@ -24,7 +24,7 @@ const SPLIT_IT = 'Save the pages that you need as a smaller PDF, and import that
 async function openWithinLimits(
   openPdf: PdfOpener,
   file: PickedFile,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<OpenPdf> {
   if (file.size > MAX_PDF_BYTES) {
     throw new Refusal(`This PDF is over ${MAX_PDF_BYTES / 2 ** 20} MB. ${SPLIT_IT}`);
@@ -46,7 +46,7 @@ export async function openSource(
   openPdf: PdfOpener,
   origin: DrawingOrigin,
   file: PickedFile,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<DrawingSource> {
   try {
     if (origin === 'pdf') return { file, pdf: await openWithinLimits(openPdf, file, signal) };

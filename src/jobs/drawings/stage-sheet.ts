@@ -1,12 +1,13 @@
 import { discardStaged, stageFile, stageStream } from '@/data/files/staged-files';
 import type { Store } from '@/data/store';
 import type { Sheet, StoredPath } from '@/domain/records';
-import { stopIfCancelled, type Watch } from '@/lib/watch-job';
+import type { Watch } from '@/lib/watch-job';
 import type { PickedFile } from '@/platform/files/types';
 import type { OpenPdf, Size } from '@/platform/pdf-pages/types';
 import type { Pictures } from '@/platform/pictures/types';
 
 import { shrinkPicture } from '../pictures/shrink-picture';
+import { stagingTogether, type Track } from '../staging-together';
 import { stepsOf } from '../steps';
 import type { DrawingSource } from './drawing-source';
 
@@ -16,8 +17,6 @@ const THUMBNAIL_SIDE = 320;
 const PAGE_STEPS = { picture: 40, thumbnail: 10, read: 40, copy: 10 };
 
 const square = (side: number): Size => ({ width: side, height: side });
-
-type Track = (staging: Promise<StoredPath>) => Promise<StoredPath>;
 
 async function sheetOfPicture(
   store: Store,
@@ -89,28 +88,16 @@ export const filesOf = ({ imagePath, thumbnailPath, pdfPath }: Sheet): StoredPat
   pdfPath ? [imagePath, thumbnailPath, pdfPath] : [imagePath, thumbnailPath];
 
 /** Makes and stages the files of one drawing. When it fails or is cancelled, none is left. */
-export async function stageSheet(
+export function stageSheet(
   store: Store,
   pictures: Pictures,
   { file, pdf }: DrawingSource,
   pageNumber: number,
   watch: Watch = {},
 ): Promise<Sheet> {
-  const staged: StoredPath[] = [];
-  const track: Track = async (staging) => {
-    const path = await staging;
-    staged.push(path);
-    return path;
-  };
-  try {
-    const sheet = await (pdf
+  return stagingTogether(store, watch.signal, (track) =>
+    pdf
       ? sheetOfPage(store, pdf, pageNumber, track, watch)
-      : sheetOfPicture(store, pictures, file, track));
-    // A Save that is still waiting must not record a sheet that the user has cancelled.
-    stopIfCancelled(watch.signal);
-    return sheet;
-  } catch (error) {
-    await discardStaged(store, staged);
-    throw error;
-  }
+      : sheetOfPicture(store, pictures, file, track),
+  );
 }

@@ -1,4 +1,5 @@
 // The sample project made into a real job, with something in every table that a backup holds.
+import { attach } from '@/data/commands/attachments';
 import { addRevision } from '@/data/commands/drawings/revisions';
 import { addEntry } from '@/data/commands/entries/entries';
 import { createDisposition } from '@/data/commands/labels/dispositions';
@@ -13,9 +14,11 @@ import { updateWelds } from '@/data/commands/welds/welds';
 import { discardStaged, stageFile } from '@/data/files/staged-files';
 import { listDrawings } from '@/data/queries/drawings/drawings';
 import { getReportSnapshot } from '@/data/queries/reports/report-snapshot';
+import { pathsOfAttachment, THE_PROJECT } from '@/domain/attachments/attachment';
 import { FULL_REPORT } from '@/domain/reports/report';
 import { saveDraft } from '@/jobs/reports/save-draft';
 
+import { stageSmallAttachment } from './attachments';
 import { entryValues } from './entry-values';
 import { addSampleProject } from './sample-project';
 import { listWelds } from '../store/list-welds';
@@ -46,6 +49,9 @@ export async function addLivedInJob(store: NodeStore) {
     weldIds[1]!,
     entryValues({ dispositionId, method: 'MT', notes: 'Muñoz said “hold”\n=A1' }),
   );
+  const procedure = await stageSmallAttachment(store, 'WPS-1');
+  await attach(store, projectId, procedure, [THE_PROJECT]);
+  await discardStaged(store, pathsOfAttachment(procedure));
   await setStatusByHand(store, weldIds[5]!, 'hold');
   await cutOutWeld(store, weldIds[16]!, {
     cutOutOn: '2027-01-05',

@@ -22,6 +22,7 @@ import { insertRows, updateRows } from '../../sql/bulk';
 import { isOneOf } from '../../sql/conditions';
 import { existing } from '../../sql/existing';
 import type { Db, Store, Undo } from '../../store';
+import { linkAttachments, setAttachments } from '../attachments';
 import { recomputeStatuses, saveStatuses } from '../statuses/recompute-statuses';
 import { keepStageInHand } from '../statuses/stage-in-hand';
 import { touchProject } from '../touch-project';
@@ -136,6 +137,8 @@ export async function insertEntries(
   const entryIds = rows.map(({ id }) => id);
   await insertRows(db, entries, rows);
   await insertParts(store, db, entryIds, entry);
+  const owners = entryIds.map((entryId) => ({ entryId }));
+  await linkAttachments(store, db, projectId, entry.attachments ?? [], owners);
   for (const row of rows) historyOf(row.weldId).entries.push(row);
   await touchProject(db, projectId, store.now());
   if (entry.isInRound && entry.kind !== 'note') await keepStageInHand(db, projectId, entry.method);
@@ -204,6 +207,8 @@ export async function updateEntry(store: Store, id: Id, input: EntryInput): Prom
     await db.delete(dimensions).where(eq(dimensions.entryId, id));
     await db.delete(photos).where(eq(photos.entryId, id));
     await insertParts(store, db, [id], entry);
+    if (entry.attachments)
+      await setAttachments(store, db, weld.projectId, entry.attachments, { entryId: id });
     if (
       JSON.stringify(entryValues(before)) !== JSON.stringify(entryValues(await readEntry(db, id)))
     ) {

@@ -1,0 +1,1 @@
+export { AttachmentFormScreen as default } from '@/features/attachments/attachment-form-screen';

@@ -1,0 +1,1 @@
+export { AttachmentsScreen as default } from '@/features/attachments/attachments-screen';

@@ -1,0 +1,46 @@
+import Paperclip from 'lucide-react-native/icons/paperclip';
+
+import { listAttachments } from '@/data/queries/attachments/attachments';
+import type { Store } from '@/data/store';
+import type { AttachmentFile } from '@/domain/attachments/attachment';
+import type { Id } from '@/domain/records';
+import { stageAttachment } from '@/jobs/attachments/stage-attachment';
+import { closeSource, openSource, type DrawingOrigin } from '@/jobs/drawings/drawing-source';
+import { formatInstant } from '@/lib/dates';
+import { openPdf } from '@/platform/pdf-pages';
+import { pictures } from '@/platform/pictures';
+import { ask, type Answer } from '@/ui/ask';
+import { runLongJob } from '@/ui/long-job';
+
+import { attachmentChooser } from './attachment-chooser';
+import { ORIGINS, pickDrawingFile } from '../drawings/pick-drawing-file';
+
+const SAVED: Answer<'saved'> = {
+  value: 'saved',
+  label: 'Already in this project',
+  icon: Paperclip,
+};
+
+/** Asks for a file and stages it. Null if the user backs out. The caller saves or discards its files. */
+export async function pickAttachment(
+  store: Store,
+  projectId: Id,
+  unsaved: readonly AttachmentFile[] = [],
+): Promise<AttachmentFile | null> {
+  const saved = await store.read((db) => listAttachments(db, projectId));
+  const origin = await ask<DrawingOrigin | 'saved'>({
+    title: 'Attach a file',
+    answers: saved.length > 0 ? [...ORIGINS, SAVED] : ORIGINS,
+  });
+  if (origin === 'saved') return attachmentChooser.open(`/projects/${projectId}/attachments`, null);
+  const file = origin && (await pickDrawingFile(origin));
+  if (!origin || !file) return null;
+  // A camera names its file with a random ID.
+  const name = origin === 'camera' ? `Picture of ${formatInstant(store.now())}` : undefined;
+  return runLongJob('Attaching the file', async (watch) => {
+    const source = await openSource(openPdf, origin, file, watch.signal);
+    return stageAttachment(store, pictures, projectId, source, { ...watch, name, unsaved }).finally(
+      () => closeSource(source),
+    );
+  });
+}
