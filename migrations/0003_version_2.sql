@@ -27,6 +27,41 @@ CREATE TABLE `welder_spellings` (
 );
 --> statement-breakpoint
 CREATE INDEX `welder_spellings_by_welder` ON `welder_spellings` (`welderId`);--> statement-breakpoint
+CREATE TABLE `attachment_links` (
+	`id` text PRIMARY KEY NOT NULL,
+	`attachmentId` text NOT NULL,
+	`entryId` text,
+	`welderId` text,
+	FOREIGN KEY (`attachmentId`) REFERENCES `attachments`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`entryId`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`welderId`) REFERENCES `welder_profiles`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `attachment_links_by_attachment` ON `attachment_links` (`attachmentId`);--> statement-breakpoint
+CREATE INDEX `attachment_links_by_entry` ON `attachment_links` (`entryId`);--> statement-breakpoint
+CREATE INDEX `attachment_links_by_welder` ON `attachment_links` (`welderId`);--> statement-breakpoint
+CREATE TABLE `attachment_pages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`attachmentId` text NOT NULL,
+	`pageNumber` integer NOT NULL,
+	`path` text NOT NULL,
+	`width` real NOT NULL,
+	`height` real NOT NULL,
+	FOREIGN KEY (`attachmentId`) REFERENCES `attachments`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `attachment_pages_by_attachment` ON `attachment_pages` (`attachmentId`);--> statement-breakpoint
+CREATE TABLE `attachments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`name` text NOT NULL,
+	`path` text NOT NULL,
+	`byteCount` integer NOT NULL,
+	`addedAt` text NOT NULL,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `attachments_by_project` ON `attachments` (`projectId`);--> statement-breakpoint
 CREATE TABLE `stages_in_hand` (
 	`projectId` text PRIMARY KEY NOT NULL,
 	`stage` text NOT NULL,
