@@ -59,7 +59,7 @@ test('search finds a weld by the searched fields, and by no others', async () =>
 test('a new weld takes over the fields whose rows say so', async () => {
   const weld = await weldOf(await openFilledJob());
   const carried = (isAsked: boolean) =>
-    WELD_FACT_KEYS.filter((key) => factText(carriedFacts(weld, isAsked), key));
+    WELD_FACT_KEYS.filter((key) => factText(carriedFacts(weld, {}, isAsked), key));
   expect(carried(false)).toEqual(weldFieldsWhere(({ carryOver }) => carryOver === 'always'));
   expect(carried(true)).toEqual(weldFieldsWhere(({ carryOver }) => carryOver !== 'never'));
 });

@@ -2,6 +2,7 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { StageRule } from '@/domain/records';
 import type { Examination } from '@/domain/records/examination';
+import type { OwnFields } from '@/domain/records/own-fields';
 
 import { BOOLEAN, JSON_TEXT } from './options';
 
@@ -38,6 +39,7 @@ export const projects = sqliteTable('projects', {
   stageRules: text(JSON_TEXT).$type<StageRule[]>().notNull().default([]),
   /** The longest gap that the user allows between a welder's welds of one process. */
   continuityMonths: integer(),
+  ownFields: text(JSON_TEXT).$type<OwnFields>().notNull().default({}),
   asksRequiredStages: integer(BOOLEAN).notNull().default(false),
   isSample: integer(BOOLEAN).notNull().default(false),
   createdAt: text().notNull(),

@@ -9,6 +9,7 @@ import {
 } from 'drizzle-orm/sqlite-core';
 
 import type { StageResult, Welder } from '@/domain/records';
+import type { OwnValues } from '@/domain/records/own-fields';
 import type { LastLogged } from '@/domain/weld-log/weld-log';
 
 import { drawings, revisions } from './drawings';
@@ -37,12 +38,15 @@ export const welds = sqliteTable(
     wps: text(),
     heatNumbers: text(JSON_TEXT).$type<string[]>().notNull(),
     weldDate: text(),
+    line: text(),
     spool: text(),
+    testPackage: text(),
     location: text(),
     shopOrField: text(),
     material: text(),
     thickness: text(),
     remarks: text(),
+    ownValues: text(JSON_TEXT).$type<OwnValues>().notNull().default({}),
     loggedDrawing: text(),
     requiredStages: text(JSON_TEXT).$type<string[]>().notNull().default([]),
     cutOutOn: text(),

@@ -1,7 +1,7 @@
 import { Placeholder, sql, type Column, type SQL } from 'drizzle-orm';
 
 /** `IN` with one parameter, so that a list of any length stays under SQLite's limit on them. */
-export function isOneOf(column: Column, values: readonly string[] | Placeholder): SQL {
+export function isOneOf(column: Column | SQL, values: readonly string[] | Placeholder): SQL {
   const list = values instanceof Placeholder ? values : JSON.stringify(values);
   return sql`(${column} IN (SELECT value FROM json_each(${list})))`;
 }

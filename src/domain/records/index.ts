@@ -2,6 +2,7 @@ import type { CalendarDate, Instant } from '@/lib/dates';
 
 import type { Examination } from './examination';
 import type { Welder } from './field-settings';
+import type { OwnFieldKey, OwnFields } from './own-fields';
 import type { Mark } from './photo-marks';
 import type { StatusMark } from './status-marks';
 import type { WeldFacts, WeldFieldWith } from './weld-fields';
@@ -31,7 +32,7 @@ export type WeldIdScope = 'project' | 'drawing';
 
 /** Welds with that value in that field must have those stages: weld type CJP needs UT. */
 export interface StageRule {
-  field: WeldFieldWith<{ isInStageRules: true }>;
+  field: WeldFieldWith<{ isInStageRules: true }> | OwnFieldKey;
   value: string;
   stages: string[];
 }
@@ -52,6 +53,7 @@ export interface Project {
   /** The stages that every weld must have. */
   requiredStages: string[];
   stageRules: StageRule[];
+  ownFields: OwnFields;
   /** An upgrade required VT of results that came from a log, and the user has yet to confirm it. */
   asksRequiredStages: boolean;
   isSample: boolean;

@@ -18,3 +18,5 @@ export const MAX_PROJECT_NAME_LENGTH = 120;
 export const MAX_WELD_ID_LENGTH = 60;
 /** A method shows beside the status, wherever that does. */
 export const MAX_METHOD_LENGTH = 60;
+/** The name of a project's own weld field heads a column. */
+export const MAX_FIELD_NAME_LENGTH = 60;

@@ -2,6 +2,7 @@
 // `npm run migration`. The type check fails until all three are done. Backups change too:
 // see "Adding a weld field" in docs/architecture.md.
 import type { FieldKind, ValueByKind, WeldField } from './field-settings';
+import type { OwnValues } from './own-fields';
 
 /** What the user can say about a weld, in the order of its record, a report and an export. */
 export const WELD_FIELDS = {
@@ -108,21 +109,41 @@ export const WELD_FIELDS = {
     isInStageRules: false,
     log: { headings: [], columns: 'one', describes: 'welding' },
   },
-  spool: {
-    label: 'Spool or piece mark',
-    printedLabel: 'Spool or piece mark',
+  line: {
+    label: 'Line',
+    printedLabel: 'Line',
     kind: 'text',
     form: { group: 'traceability', order: 4, isCode: true, pickList: null },
     carryOver: 'always',
     isSearched: true,
     isInStageRules: true,
+    log: { headings: [], columns: 'one', describes: 'place' },
+  },
+  spool: {
+    label: 'Spool or piece mark',
+    printedLabel: 'Spool or piece mark',
+    kind: 'text',
+    form: { group: 'traceability', order: 5, isCode: true, pickList: null },
+    carryOver: 'always',
+    isSearched: true,
+    isInStageRules: true,
     log: { headings: [], columns: 'several', describes: 'place' },
+  },
+  testPackage: {
+    label: 'Test package',
+    printedLabel: 'Test package',
+    kind: 'text',
+    form: { group: 'traceability', order: 6, isCode: true, pickList: null },
+    carryOver: 'always',
+    isSearched: true,
+    isInStageRules: true,
+    log: { headings: ['TP', 'TP no'], columns: 'one', describes: 'place' },
   },
   location: {
     label: 'Location',
     printedLabel: 'Location',
     kind: 'text',
-    form: { group: 'traceability', order: 5, isCode: false, pickList: null },
+    form: { group: 'traceability', order: 7, isCode: false, pickList: null },
     carryOver: 'never',
     isSearched: true,
     isInStageRules: true,
@@ -132,7 +153,7 @@ export const WELD_FIELDS = {
     label: 'Shop or field',
     printedLabel: 'Shop or field',
     kind: 'text',
-    form: { group: 'traceability', order: 6, isCode: false, pickList: 'shopOrField' },
+    form: { group: 'traceability', order: 8, isCode: false, pickList: 'shopOrField' },
     carryOver: 'always',
     isSearched: true,
     isInStageRules: true,
@@ -142,7 +163,7 @@ export const WELD_FIELDS = {
     label: 'Material',
     printedLabel: 'Material',
     kind: 'text',
-    form: { group: 'traceability', order: 7, isCode: true, pickList: null },
+    form: { group: 'traceability', order: 9, isCode: true, pickList: null },
     carryOver: 'always',
     isSearched: true,
     isInStageRules: true,
@@ -152,7 +173,7 @@ export const WELD_FIELDS = {
     label: 'Thickness',
     printedLabel: 'Thickness',
     kind: 'text',
-    form: { group: 'traceability', order: 8, isCode: false, pickList: null },
+    form: { group: 'traceability', order: 10, isCode: false, pickList: null },
     carryOver: 'always',
     isSearched: true,
     isInStageRules: true,
@@ -162,7 +183,7 @@ export const WELD_FIELDS = {
     label: 'Remarks',
     printedLabel: 'Remarks',
     kind: 'paragraph',
-    form: { group: 'traceability', order: 9, isCode: false, pickList: null },
+    form: { group: 'traceability', order: 11, isCode: false, pickList: null },
     carryOver: 'never',
     isSearched: true,
     isInStageRules: false,
@@ -180,7 +201,9 @@ export type WeldFieldWith<Settings extends Partial<WeldField>> = {
 }[WeldFieldKey];
 
 /** A weld's value in each field. All may be empty. */
-export type WeldFacts = { [Key in WeldFieldKey]: ValueByKind[Fields[Key]['kind']] };
+export type WeldFacts = { [Key in WeldFieldKey]: ValueByKind[Fields[Key]['kind']] } & {
+  ownValues: OwnValues;
+};
 
 export const weldFieldsWhere = (isWanted: (field: WeldField) => boolean): WeldFieldKey[] =>
   (Object.keys(WELD_FIELDS) as WeldFieldKey[]).filter((key) => isWanted(WELD_FIELDS[key]));

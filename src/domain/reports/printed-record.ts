@@ -6,9 +6,11 @@ import { ENTRY_FIELDS } from '../entries/entry-fields';
 import { ENTRY_KIND_NAMES, SET_BY_HAND } from '../entries/history';
 import { whenPerformed } from '../entries/imported-entries';
 import type { FullEntry, HandStatus, Photo, Weld } from '../records';
+import type { OwnFields } from '../records/own-fields';
 import { originalPath } from '../records/stored-path';
 import { isOfKind, type WeldFieldKey } from '../records/weld-fields';
 import { countOf, joinParts } from '../records/wording';
+import { fieldText, ownFieldsOf } from '../welds/project-fields';
 import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '../welds/weld-facts';
 
 type Values = PrintedRecord['values'];
@@ -58,6 +60,7 @@ export const PRINTED_WELD_COLUMNS: (keyof Weld)[] = [
   'pinY',
   'cutOutOn',
   'replacesId',
+  'ownValues',
   ...WELD_FACT_KEYS,
 ];
 
@@ -65,12 +68,18 @@ export const PRINTED_WELD_COLUMNS: (keyof Weld)[] = [
 export function weldValues(
   weld: Weld,
   names: Record<'drawing' | 'replaced', string | null>,
+  ownFields: OwnFields,
 ): Values {
   return valuesOf([
     ['code', 'Weld ID', weld.code],
     ['drawing', 'Drawing', names.drawing, weld.drawingId],
     pinValue(weld),
     ...factValues(weld),
+    ...ownFieldsOf({ ownFields }).map(({ key, label }): Given => [
+      key,
+      label,
+      fieldText(weld, key),
+    ]),
     ['cutOutOn', 'Cut out', weld.cutOutOn && formatDate(weld.cutOutOn), weld.cutOutOn],
     ['replaces', 'Replaces', names.replaced, weld.replacesId],
   ]);

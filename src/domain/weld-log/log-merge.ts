@@ -19,7 +19,7 @@ import { statusSummaryOf } from '../statuses/weld-status';
 import { isSameStage } from '../welds/stages';
 import { factText, NO_FACTS, WELD_FACT_KEYS } from '../welds/weld-facts';
 
-export type LoggedFact = keyof LoggedFacts;
+export type LoggedFact = Exclude<keyof LoggedFacts, 'ownValues'>;
 
 export interface MergeChoices {
   meanings: Meanings;
@@ -81,7 +81,7 @@ function lastLogged(
   return {
     // An export is matched by record ID, so keep the name that the contractor's log uses.
     ...(exported && before ? { code: before.code, drawing: before.drawing } : name),
-    line: logged.line ?? before?.line ?? null,
+    line: logged.facts.line ?? before?.line ?? null,
     facts: { ...before?.facts, ...someFacts(logged.facts, given) },
     results: [
       ...(before?.results ?? []).filter(

@@ -10,7 +10,9 @@ export function isElsewhere(row: RowName, { line, spool, weld }: KnownName): boo
     logged !== null &&
     given !== logged &&
     !`${logged}, ${now}`.split(', ').some((part) => weldIdKey(part) === weldIdKey(given));
-  return differs(row.line, line, weld.location) || differs(row.spool, spool, weld.spool);
+  // Version 1 kept a line as the location.
+  const lineNow = `${weld.line}, ${weld.location}`;
+  return differs(row.line, line, lineNow) || differs(row.spool, spool, weld.spool);
 }
 
 /**

@@ -29,7 +29,7 @@ export function statusOutcomeOf(plan: ImportPlan): StatusOutcome {
   const { rules, weldIdScope } = plan.basis;
   function nameOf({ code, logged }: PlannedWeld): string {
     const isIdEnough = weldIdScope === 'project' && !plan.makesIdsPerDrawing;
-    const place = logged.drawing ?? logged.line;
+    const place = logged.drawing ?? logged.facts.line;
     if (isIdEnough || !place) return code;
     const { number, sheet } = drawingNameIn(withSheet(place, logged.sheet));
     return `${code} on ${withSheet(number, sheet)}`;

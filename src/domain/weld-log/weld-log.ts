@@ -21,7 +21,6 @@ export const LOG_FIELD_NAMES = {
   code: 'Weld ID',
   drawing: 'Drawing',
   sheet: 'Sheet of drawing',
-  line: 'Line number',
   ...WELD_FACT_NAMES,
   result: 'Result',
   resultDate: 'Date of result',
@@ -106,7 +105,6 @@ export interface LoggedWeld {
   /** As typed, with any revision. */
   drawing: string | null;
   sheet: string | null;
-  line: string | null;
   facts: LoggedFacts;
   /** The ID of the cut-out weld that this one replaces. */
   replaces: string | null;

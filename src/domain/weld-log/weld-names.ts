@@ -50,11 +50,11 @@ async function withDrawings(
   const bare = log.filter(isBare);
   const ways: ((row: LoggedWeld) => Pick<LoggedWeld, 'drawing' | 'sheet'>)[] = [
     () => ({ drawing: null, sheet: null }),
-    ({ line, sheet }) => ({ drawing: line, sheet }),
+    ({ facts, sheet }) => ({ drawing: facts.line, sheet }),
     ({ facts }) => ({ drawing: facts.spool, sheet: null }),
     ({ sheet }) => ({ drawing: sheet, sheet: null }),
-    ({ line, facts, sheet }) => ({
-      drawing: [line, facts.spool].filter(Boolean).join(' ') || null,
+    ({ facts, sheet }) => ({
+      drawing: [facts.line, facts.spool].filter(Boolean).join(' ') || null,
       sheet,
     }),
   ];
@@ -86,7 +86,7 @@ export async function namesOf(
     logged,
     code: weldIdKey(logged.code),
     drawing: drawingIn(logged.drawing && withSheet(logged.drawing, logged.sheet)),
-    line: logged.line,
+    line: logged.facts.line,
     spool: logged.facts.spool,
     recordId: logged.exported?.recordId ?? null,
   }));

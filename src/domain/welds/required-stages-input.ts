@@ -1,15 +1,10 @@
 import { z } from 'zod';
 
-import type { StageRule } from '../records';
+import { isGroupingKey, type GroupingKey } from './project-fields';
 import { inStageOrder } from './stages';
-import { WELD_FACT_KEYS } from './weld-facts';
 import { requiredText } from '../forms/fields';
-import { WELD_FIELDS } from '../records/weld-fields';
 
-/** The usual one first. */
-export const RULE_FIELDS = [...new Set(['weldType' as const, ...WELD_FACT_KEYS])].filter(
-  (key): key is StageRule['field'] => WELD_FIELDS[key].isInStageRules,
-);
+export const groupingKeyInput = z.custom<GroupingKey>(isGroupingKey, 'Choose a field.');
 
 /** Each stage once. */
 export const stageList = z
@@ -20,7 +15,7 @@ export const projectStagesInput = z.object({
   requiredStages: stageList,
   stageRules: z.array(
     z.object({
-      field: z.enum(RULE_FIELDS, 'Choose a field.'),
+      field: groupingKeyInput,
       value: requiredText('Choose or enter a value.'),
       stages: stageList.refine(
         (stages) => stages.length > 0,

@@ -31,6 +31,7 @@ export function weldSearchKey(
   return [
     weld.code,
     ...SEARCHED.flatMap((key) => (key === 'welders' ? weldersOf(weld, entries) : weld[key])),
+    ...Object.values(weld.ownValues),
     ...entries.map(({ reportNumber }) => reportNumber),
   ]
     .map((text) => (text ? `${searchKey(text)} ` : ''))

@@ -1,10 +1,12 @@
 // One edit of one weld or many: it sets what it names, and leaves each weld the rest.
 import { z } from 'zod';
 
+import { storedOwnValues } from './own-values';
 import type { Weld, WeldFacts } from '../records';
 import { stageList } from './required-stages-input';
 import { includesStage, inStageOrder } from './stages';
 import { changedFacts, weldFactsInput, type WeldFactsInput } from './weld-facts-input';
+import type { OwnFields } from '../records/own-fields';
 
 export const weldsFormInput = weldFactsInput.extend({
   requiredStages: stageList,
@@ -22,7 +24,12 @@ export type WeldEdit = z.output<typeof weldEditInput>;
 
 export type EditedFields = Partial<WeldFacts & Pick<Weld, 'requiredStages'>>;
 
-export function editedFields(weld: Weld, { keptStages = [], ...fields }: WeldEdit): EditedFields {
+export function editedFields(
+  weld: Weld,
+  { keptStages = [], ...edit }: WeldEdit,
+  ownFields: OwnFields,
+): EditedFields {
+  const fields = { ...edit, ownValues: storedOwnValues(ownFields, weld.ownValues, edit.ownValues) };
   if (!fields.requiredStages) return fields;
   const kept = weld.requiredStages.filter((stage) => includesStage(keptStages, stage));
   const stages = [...kept, ...fields.requiredStages];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { WeldFacts } from '../records';
+import { differingOwnKeys } from './own-values';
 import { splitWelders } from './split-welders';
 import { factText, WELD_FACT_KEYS } from './weld-facts';
 import { optionalDate, optionalText, text, wordList } from '../forms/fields';
@@ -31,19 +32,22 @@ type FieldInputs = {
   [Key in WeldFieldKey]: (typeof INPUT_BY_KIND)[(typeof WELD_FIELDS)[Key]['kind']];
 };
 
-export const weldFactsInput = z.object(
-  mapWeldFields(({ kind }) => INPUT_BY_KIND[kind]) as FieldInputs,
-);
+export const weldFactsInput = z.object({
+  ...(mapWeldFields(({ kind }) => INPUT_BY_KIND[kind]) as FieldInputs),
+  /** An empty value clears its field. A field that is left out stays as it is. */
+  ownValues: z.record(z.templateLiteral(['own_', z.string()]), text().optional()).default({}),
+});
 
 export type WeldFactsInput = z.input<typeof weldFactsInput>;
 
 /** A weld's facts as its form holds them, with a row for the first welder even if there is none. */
 export function factsAsInput(facts: WeldFacts): WeldFactsInput {
-  return mapWeldFields((_, key) => {
+  const builtIn = mapWeldFields((_, key) => {
     if (isOfKind(key, 'welders'))
       return facts[key].length > 0 ? facts[key] : [{ id: '', pass: '' }];
     return isOfKind(key, 'list') ? factText(facts, key) : (facts[key] ?? '');
-  }) as WeldFactsInput;
+  });
+  return { ...builtIn, ownValues: facts.ownValues } as WeldFactsInput;
 }
 
 /** The facts that the user changed in a form. */
@@ -53,5 +57,11 @@ export function changedFacts(
 ): Partial<WeldFactsInput> {
   const [was, is] = [weldFactsInput.parse(before), weldFactsInput.parse(after)];
   const changed = WELD_FACT_KEYS.filter((key) => factText(was, key) !== factText(is, key));
-  return Object.fromEntries(changed.map((key) => [key, after[key]]));
+  const own = differingOwnKeys(was.ownValues, is.ownValues);
+  return {
+    ...Object.fromEntries(changed.map((key) => [key, after[key]])),
+    ...(own.length > 0 && {
+      ownValues: Object.fromEntries(own.map((key) => [key, is.ownValues[key] ?? ''])),
+    }),
+  };
 }

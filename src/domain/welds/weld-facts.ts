@@ -1,18 +1,26 @@
 import { formatDate } from '@/lib/dates';
 
 import type { Entry, Repair, Welder, WeldFacts } from '../records';
+import { differingOwnKeys, pickOwnValues } from './own-values';
 import { splitWelders } from './split-welders';
 import { weldIdKey } from './weld-ids';
-import { isOfKind, mapWeldFields, weldFieldsWhere } from '../records/weld-fields';
+import { ownKeysOf, type OwnFieldKey, type OwnFields } from '../records/own-fields';
+import {
+  isOfKind,
+  mapWeldFields,
+  weldFieldsWhere,
+  type WeldFieldKey,
+} from '../records/weld-fields';
 import { joinParts } from '../records/wording';
 
 export const WELD_FACT_NAMES = mapWeldFields(({ label }) => label);
 
 export const WELD_FACT_KEYS = weldFieldsWhere(() => true);
 
-export const NO_FACTS = mapWeldFields(({ kind }) =>
-  kind === 'list' || kind === 'welders' ? [] : null,
-) as WeldFacts;
+export const NO_FACTS = {
+  ...mapWeldFields(({ kind }) => (kind === 'list' || kind === 'welders' ? [] : null)),
+  ownValues: {},
+} as WeldFacts;
 
 export function pickFacts<Key extends keyof WeldFacts>(
   weld: WeldFacts,
@@ -21,16 +29,28 @@ export function pickFacts<Key extends keyof WeldFacts>(
   return Object.fromEntries(keys.map((key) => [key, weld[key]])) as Pick<WeldFacts, Key>;
 }
 
+export const factsOf = (weld: WeldFacts): WeldFacts =>
+  pickFacts(weld, [...WELD_FACT_KEYS, 'ownValues']);
+
 /** Welders, heat numbers and the date do not carry over to the next weld by default. */
 export const PERSONAL_FACTS = weldFieldsWhere(({ carryOver }) => carryOver === 'ifAsked');
 
 const ALWAYS_CARRIED = weldFieldsWhere(({ carryOver }) => carryOver === 'always');
 
 /** What a new weld takes over from the last. */
-export function carriedFacts(last: WeldFacts | null, withPersonal = false): WeldFacts {
+export function carriedFacts(
+  last: WeldFacts | null,
+  ownFields: OwnFields,
+  withPersonal = false,
+): WeldFacts {
   if (!last) return NO_FACTS;
   const carried = withPersonal ? [...ALWAYS_CARRIED, ...PERSONAL_FACTS] : ALWAYS_CARRIED;
-  return { ...NO_FACTS, ...pickFacts(last, carried) };
+  const own = ownKeysOf(ownFields).filter((key) => ownFields[key]?.carriesOver);
+  return {
+    ...NO_FACTS,
+    ...pickFacts(last, carried),
+    ownValues: pickOwnValues(last.ownValues, own),
+  };
 }
 
 /** `07 (root), 12 (cap)` */
@@ -38,7 +58,7 @@ export const weldersText = (welders: readonly Welder[]): string =>
   welders.map(({ id, pass }) => (pass ? `${id} (${pass})` : id)).join(', ');
 
 /** One fact as it is shown and printed; empty where it is not given. */
-export function factText(weld: WeldFacts, key: keyof WeldFacts): string {
+export function factText(weld: WeldFacts, key: WeldFieldKey): string {
   if (!weld[key]?.length) return '';
   if (isOfKind(key, 'welders')) return weldersText(weld[key]);
   if (isOfKind(key, 'list')) return weld[key].join(', ');
@@ -68,11 +88,19 @@ export const welderKeysOf: typeof weldersOf = (weld, entries) => [
 /** The facts that all the welds share, and the names of those on which they differ. */
 export function commonFacts(welds: readonly WeldFacts[]): {
   facts: WeldFacts;
-  mixed: (keyof WeldFacts)[];
+  mixed: (WeldFieldKey | OwnFieldKey)[];
 } {
   const [first = NO_FACTS] = welds;
   const mixed = WELD_FACT_KEYS.filter((key) =>
     welds.some((weld) => factText(weld, key) !== factText(first, key)),
   );
-  return { facts: { ...pickFacts(first, WELD_FACT_KEYS), ...pickFacts(NO_FACTS, mixed) }, mixed };
+  const mixedOwn = new Set(
+    welds.flatMap((weld) => differingOwnKeys(weld.ownValues, first.ownValues)),
+  );
+  const shared = ownKeysOf(first.ownValues).filter((key) => !mixedOwn.has(key));
+  const ownValues = pickOwnValues(first.ownValues, shared);
+  return {
+    facts: { ...factsOf(first), ...pickFacts(NO_FACTS, mixed), ownValues },
+    mixed: [...mixed, ...mixedOwn],
+  };
 }

@@ -1,6 +1,9 @@
 import type { CalendarDate } from '@/lib/dates';
 
 import type { Id } from '../records';
+import type { GroupingKey } from './project-fields';
+
+export type FieldFilter = Partial<Record<GroupingKey, string>>;
 
 /** Which of a project's welds to show, export or report. Every part that is given must match. */
 export interface WeldFilter {
@@ -12,6 +15,8 @@ export interface WeldFilter {
   drawingId?: Id;
   hasNoDrawing?: boolean;
   welder?: string;
+  /** The value that each of these fields must have. An empty one finds the welds with none. */
+  values?: FieldFilter;
   /** Open follow-ups that fall before that day, on it, or after it. */
   followUp?: { when: 'overdue' | 'today' | 'later'; on: CalendarDate };
   isUnplaced?: boolean;
@@ -19,6 +24,9 @@ export interface WeldFilter {
 
 export const NO_FILTER: WeldFilter = {};
 
-export function isFiltering({ statusIds = [], ...rest }: WeldFilter): boolean {
-  return statusIds.length > 0 || Object.values(rest).some(Boolean);
+export const filteredValues = (values: FieldFilter = {}): [GroupingKey, string][] =>
+  Object.entries(values).filter((pair): pair is [GroupingKey, string] => pair[1] !== undefined);
+
+export function isFiltering({ statusIds = [], values, ...rest }: WeldFilter): boolean {
+  return statusIds.length + filteredValues(values).length > 0 || Object.values(rest).some(Boolean);
 }

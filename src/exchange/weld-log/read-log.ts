@@ -84,7 +84,7 @@ export async function readLog(
   let section = '';
   const read = await mapInSlices(rows, progress, (row) => {
     const weld = readRow(row);
-    section = weld.drawing ?? weld.line ?? subheadings.get(row.number) ?? section;
+    section = weld.drawing ?? weld.facts.line ?? subheadings.get(row.number) ?? section;
     return { row, weld, section };
   });
   const unread = unreadRejects(layout, read);

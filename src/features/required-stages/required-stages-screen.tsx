@@ -14,12 +14,8 @@ import { getProject } from '@/data/queries/projects/projects';
 import { previewProjectStages } from '@/data/queries/statuses/status-previews';
 import type { Store } from '@/data/store';
 import type { Id, Project } from '@/domain/records';
-import {
-  projectStagesInput,
-  RULE_FIELDS,
-  type ProjectStagesInput,
-} from '@/domain/welds/required-stages-input';
-import { WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
+import { fieldLabel, groupingFieldsOf } from '@/domain/welds/project-fields';
+import { projectStagesInput, type ProjectStagesInput } from '@/domain/welds/required-stages-input';
 import { SaveCancelled } from '@/lib/failures';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
@@ -41,7 +37,9 @@ function RequiredStagesForm({ project }: { project: Project }): ReactElement {
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'stageRules' });
 
   const addRule = useAction(async () => {
-    const answers = RULE_FIELDS.map((value) => ({ value, label: WELD_FACT_NAMES[value] }));
+    // The usual one first.
+    const keys = new Set(['weldType' as const, ...groupingFieldsOf(project).map(({ key }) => key)]);
+    const answers = [...keys].map((value) => ({ value, label: fieldLabel(project, value) }));
     const field = await ask({ title: 'Choose the welds by', answers });
     if (field) append({ field, value: '', stages: [] }, { shouldFocus: false });
   });
@@ -61,7 +59,12 @@ function RequiredStagesForm({ project }: { project: Project }): ReactElement {
         hint="A weld awaits each required stage until it has a result. You can require none."
       />
       {fields.map(({ id, field }, index) => (
-        <StageRuleFields key={id} {...{ projectId, index, field }} onRemove={() => remove(index)} />
+        <StageRuleFields
+          key={id}
+          {...{ projectId, index, field }}
+          label={fieldLabel(project, field)}
+          onRemove={() => remove(index)}
+        />
       ))}
       <Button icon={Plus} label="Add a rule" onPress={addRule} />
       <Text variant="small" tone="textMuted">

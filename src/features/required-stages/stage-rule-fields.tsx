@@ -10,7 +10,6 @@ import { isPickList } from '@/domain/labels/pick-lists';
 import type { Id, StageRule } from '@/domain/records';
 import { countOf, joinParts } from '@/domain/records/wording';
 import type { ProjectStagesInput } from '@/domain/welds/required-stages-input';
-import { WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
 import { weldIdKey } from '@/domain/welds/weld-ids';
 import { Button } from '@/ui/button';
 import { Fold } from '@/ui/fold';
@@ -25,11 +24,18 @@ interface Props {
   projectId: Id;
   index: number;
   field: StageRule['field'];
+  label: string;
   onRemove: () => void;
 }
 
 /** One rule's fields, folded once it is complete. */
-export function StageRuleFields({ projectId, index, field, onRemove }: Props): ReactElement | null {
+export function StageRuleFields({
+  projectId,
+  index,
+  field,
+  label,
+  onRemove,
+}: Props): ReactElement | null {
   const rule = useWatch<ProjectStagesInput, 'stageRules'>({ name: 'stageRules' })[index];
   const inUse = useReadOnce(listValuesInUse, projectId, field);
   const { pickLists } = useLabels();
@@ -43,13 +49,13 @@ export function StageRuleFields({ projectId, index, field, onRemove }: Props): R
   const isWhole = key !== '' && rule.stages.length > 0;
   return (
     <Fold
-      title={`${WELD_FACT_NAMES[field]} is ${rule.value.trim() || '…'}`}
+      title={`${label} is ${rule.value.trim() || '…'}`}
       summary={isWhole ? joinParts(`Requires ${rule.stages.join(', ')}`, welds) : 'Not finished'}
       startsOpen={!isWhole}
     >
       <SuggestedText
         name={`stageRules.${index}.value`}
-        label={WELD_FACT_NAMES[field]}
+        label={label}
         hint={key ? `${welds} now, and any that get this value later.` : 'Choose one value.'}
         suggestions={[
           ...inUse.slice(0, MOST_OFFERED).map(({ value }) => value),

@@ -6,6 +6,7 @@ import { SuggestedText } from '@/app-kit/forms/suggested-text';
 import type { Id } from '@/domain/records';
 import type { WeldField } from '@/domain/records/field-settings';
 import { WELD_FIELDS, weldFieldsWhere, type WeldFieldKey } from '@/domain/records/weld-fields';
+import type { FieldKey } from '@/domain/welds/project-fields';
 import type { WeldFactsInput } from '@/domain/welds/weld-facts-input';
 import { Fold } from '@/ui/fold';
 
@@ -23,7 +24,7 @@ const TRACEABILITY = fieldsIn('traceability');
 interface Props {
   projectId: Id;
   /** In a form for several welds, the facts on which they differ. */
-  mixed?: readonly WeldFieldKey[];
+  mixed?: readonly FieldKey[];
 }
 
 /** The fields of `weldFactsInput`, for one weld or many. */

@@ -10,6 +10,7 @@ import { useStore } from '@/app-kit/queries/store-context';
 import { useRead } from '@/app-kit/queries/use-read';
 import { makeIdsUniquePerDrawing } from '@/data/commands/projects/projects';
 import { createWeld, updateWeld } from '@/data/commands/welds/welds';
+import { getProject } from '@/data/queries/projects/projects';
 import { getWeld, getWeldToCarryFrom, suggestWeldId } from '@/data/queries/welds/welds';
 import type { Store } from '@/data/store';
 import type { Id } from '@/domain/records';
@@ -37,13 +38,20 @@ export function NewWeldScreen(): ReactElement {
   } = useLocalSearchParams<{ projectId: Id; drawingId?: Id; x?: string; y?: string }>();
   const code = useRead(suggestWeldId, projectId, drawingId);
   const last = useRead(getWeldToCarryFrom, projectId);
+  const project = useRead(getProject, projectId);
   const recent = useRecentFacts(projectId);
-  if (code === undefined || last === undefined || !recent) return <AbsentScreen noun="weld" />;
+  if (code === undefined || last === undefined || !recent || !project)
+    return <AbsentScreen noun="weld" />;
   return (
     <WeldForm
       title="New weld"
       projectId={projectId}
-      initial={{ ...factsAsInput(carriedFacts(last)), code, drawingId, requiredStages: [] }}
+      initial={{
+        ...factsAsInput(carriedFacts(last, project.ownFields)),
+        code,
+        drawingId,
+        requiredStages: [],
+      }}
       pin={x && y ? { x: Number(x), y: Number(y) } : null}
       save={(values, store, pin) => createWeld(store, projectId, values, pin)}
     />

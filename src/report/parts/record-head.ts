@@ -1,9 +1,10 @@
 // What opens a weld's record: its band, its facts, and what it replaced or was replaced by.
 import { pinPlace } from '@/domain/pins/pin-arrangement';
+import { isOwnKey } from '@/domain/records/own-fields';
 import { WELD_FIELDS } from '@/domain/records/weld-fields';
 import { joinParts } from '@/domain/records/wording';
 import type { Relative, ReportWeld } from '@/domain/reports/report';
-import { factText, WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
+import { fieldsOf, fieldText } from '@/domain/welds/project-fields';
 import { formatDate } from '@/lib/dates';
 
 import { mapTarget, recordTarget, type Composition } from '../composition';
@@ -80,6 +81,9 @@ export function weldFacts(composition: Composition, weld: ReportWeld): Fact[] {
     : ['Drawing', weld.loggedDrawing ?? NO_DRAWING];
   return [
     place,
-    ...WELD_FACT_KEYS.map((key): Fact => [WELD_FIELDS[key].printedLabel, factText(weld, key)]),
+    ...fieldsOf(composition.snapshot.project).map(({ key, label }): Fact => [
+      isOwnKey(key) ? label : WELD_FIELDS[key].printedLabel,
+      fieldText(weld, key),
+    ]),
   ];
 }

@@ -3,8 +3,8 @@ import { countOf, joinParts } from '@/domain/records/wording';
 import { statusDay, type ReportSnapshot } from '@/domain/reports/report';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
 import { awaitedStages } from '@/domain/statuses/weld-status';
+import { fieldLabel } from '@/domain/welds/project-fields';
 import { inStageOrder, isSameStage } from '@/domain/welds/stages';
-import { WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
 import { dayOf, formatDate } from '@/lib/dates';
 
 import type { Composition } from '../composition';
@@ -47,7 +47,7 @@ export function requiredText(snapshot: ReportSnapshot): string {
       requiredStages.length > 0 && `${requiredStages.join(', ')} on every weld`,
       ...stageRules.map(
         ({ field, value, stages }) =>
-          `${stages.join(', ')} where ${WELD_FACT_NAMES[field]} is ${value}`,
+          `${stages.join(', ')} where ${fieldLabel(snapshot.project, field)} is ${value}`,
       ),
       ...countedStages(ofWelds, snapshot, 'chosen weld'),
     ) || 'None'

@@ -8,6 +8,7 @@ import { DuplicateWeldId, weldIdKey } from '@/domain/welds/weld-ids';
 import { Refusal } from '@/lib/failures';
 
 import { insertWelds } from './new-welds';
+import { getProject } from '../../queries/projects/projects';
 import { getWeld, requireWelds } from '../../queries/welds/welds';
 import { welds } from '../../schema';
 import { isOneOf } from '../../sql/conditions';
@@ -19,7 +20,13 @@ import { recomputeStatuses } from '../statuses/recompute-statuses';
 async function addReplacements(store: Store, db: Db, weld: Weld, codes: string[]): Promise<Id[]> {
   const { projectId, drawingId, pinX, pinY, location, loggedDrawing, requiredStages } = weld;
   const place = { drawingId, pinX, pinY, location, loggedDrawing };
-  const inherited = { ...carriedFacts(weld), ...place, requiredStages, replacesId: weld.id };
+  const { ownFields } = existing(await getProject(db, projectId), 'project');
+  const inherited = {
+    ...carriedFacts(weld, ownFields),
+    ...place,
+    requiredStages,
+    replacesId: weld.id,
+  };
   const added = codes.map((code) => ({ ...inherited, code }));
   try {
     return await insertWelds(store, db, projectId, added);

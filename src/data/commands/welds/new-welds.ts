@@ -2,11 +2,13 @@ import { eq } from 'drizzle-orm';
 
 import { drawingKeyOf, type OnDrawing } from '@/domain/drawings/drawing-numbers';
 import type { Entry, Id, Weld, WeldFacts } from '@/domain/records';
+import { storedOwnValues } from '@/domain/welds/own-values';
 import { DuplicateWeldId, weldIdKey } from '@/domain/welds/weld-ids';
 import { Refusal } from '@/lib/failures';
 
+import { getLabels } from '../../queries/labels/labels';
 import { getProject } from '../../queries/projects/projects';
-import { getStatusRules } from '../../queries/statuses/status-rules';
+import { statusRulesOf } from '../../queries/statuses/status-rules';
 import { requireRoomFor } from '../../queries/subscription/free-limits';
 import { listWeldsWithKeys } from '../../queries/welds/welds';
 import { drawings, welds } from '../../schema';
@@ -86,6 +88,8 @@ export async function insertWelds(
   if (added.length === 0) return [];
   await requireRoomFor(db, { limit: 'welds', projectId, count: added.length });
   const createdAt = store.now();
+  const [found, labels] = await Promise.all([getProject(db, projectId), getLabels(db)]);
+  const project = existing(found, 'project');
   const rows = added.map((weld) => ({
     ...weld,
     id: weld.id ?? store.newId(),
@@ -93,8 +97,9 @@ export async function insertWelds(
     createdAt,
     cutOutOn: weld.cutOutOn ?? null,
     requiredStages: weld.requiredStages ?? [],
+    ownValues: storedOwnValues(project.ownFields, weld.ownValues),
   }));
-  const rules = await getStatusRules(db, projectId);
+  const rules = statusRulesOf(project, labels);
   await checkIdentities(db, projectId, rows);
   await insertRows(
     db,

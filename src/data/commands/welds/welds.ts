@@ -2,7 +2,9 @@ import { eq } from 'drizzle-orm';
 
 import { validate } from '@/domain/forms/fields';
 import { pinColumns, type Arrangement } from '@/domain/pins/pin-arrangement';
-import type { Id } from '@/domain/records';
+import type { Id, Weld } from '@/domain/records';
+import { ownKeysOf, type OwnFieldKey } from '@/domain/records/own-fields';
+import { storedOwnValues } from '@/domain/welds/own-values';
 import {
   editedFields,
   weldEditInput,
@@ -20,11 +22,12 @@ import {
 import { Refusal } from '@/lib/failures';
 
 import { checkIdentities, insertWelds, NO_PIN } from './new-welds';
+import { getOwnFields } from '../../queries/projects/projects';
 import {
   listWelderCorrections,
   type WelderCorrection,
 } from '../../queries/welds/welder-corrections';
-import { getWeld, requireWelds } from '../../queries/welds/welds';
+import { getWeld, listWeldsById, requireWelds } from '../../queries/welds/welds';
 import { entries, welds } from '../../schema';
 import { updateRows } from '../../sql/bulk';
 import { existing } from '../../sql/existing';
@@ -70,16 +73,41 @@ export async function updateWeld(
 ): Promise<void> {
   const fields = validate(weldInput, input);
   await store.write(async (db) => {
-    const { projectId, drawingId, loggedDrawing } = existing(await getWeld(db, id), 'weld');
+    const {
+      projectId,
+      drawingId,
+      loggedDrawing,
+      ownValues: held,
+    } = existing(await getWeld(db, id), 'weld');
     await checkIdentities(db, projectId, [{ ...fields, id, loggedDrawing }]);
     if (correctsWelders)
       await setEntryWelders(db, await listWelderCorrections(db, [id], input), 'corrected');
     const place = fields.drawingId === drawingId ? {} : NO_PIN;
+    const ownValues = storedOwnValues(await getOwnFields(db, projectId), held, fields.ownValues);
     // Sets the key along with the drawing, or the unique index would see the old ID on the new
     // sheet.
-    await updateRows(db, welds, [{ id, ...fields, ...place, codeKey: weldIdKey(fields.code) }]);
+    await updateRows(db, welds, [
+      { id, ...fields, ...place, ownValues, codeKey: weldIdKey(fields.code) },
+    ]);
     await recomputeStatuses(store, db, [id]);
   });
+}
+
+/** Only those fields, since the others may have been edited meanwhile. */
+async function putBackOwnValues(db: Db, earlier: Weld[], keys: OwnFieldKey[]): Promise<void> {
+  if (!earlier[0] || keys.length === 0) return;
+  const fields = await getOwnFields(db, earlier[0].projectId);
+  const valuesOf = new Map(
+    earlier.map(({ id, ownValues }) => [
+      id,
+      Object.fromEntries(keys.map((key) => [key, ownValues[key]])),
+    ]),
+  );
+  const rows = (await listWeldsById(db, [...valuesOf.keys()])).map(({ id, ownValues }) => ({
+    id,
+    ownValues: storedOwnValues(fields, ownValues, valuesOf.get(id)),
+  }));
+  await updateRows(db, welds, rows);
 }
 
 /** Sets the given facts and required stages on every weld, and leaves their others as they are. */
@@ -93,8 +121,12 @@ export async function updateWelds(
   return store.write(async (db) => {
     const found = await requireWelds(db, ids);
     const corrections = correctsWelders ? await listWelderCorrections(db, ids, input) : [];
-    const after = found.map((weld) => ({ id: weld.id, ...editedFields(weld, edit) }));
-    const keys = Object.keys(after[0] ?? {}) as (keyof EditedFields)[];
+    const projectId = found[0]?.projectId ?? '';
+    const ownFields = await getOwnFields(db, projectId);
+    const after = found.map((weld) => ({ id: weld.id, ...editedFields(weld, edit, ownFields) }));
+    const keys = Object.keys(after[0] ?? {}).filter(
+      (key) => key !== 'ownValues',
+    ) as (keyof EditedFields)[];
     const before = found.map((weld) => ({
       ...Object.fromEntries(keys.map((key) => [key, weld[key]])),
       id: weld.id,
@@ -105,6 +137,7 @@ export async function updateWelds(
     return () =>
       store.write(async (later) => {
         await updateRows(later, welds, before);
+        await putBackOwnValues(later, found, ownKeysOf(edit.ownValues ?? {}));
         await setEntryWelders(later, corrections, 'copied');
         await recomputeStatuses(store, later, ids);
       });

@@ -25,7 +25,7 @@ export interface WorkLeft {
 }
 
 export async function getWorkLeft(db: Db, projectId: Id, on: CalendarDate): Promise<WorkLeft> {
-  const countOf = (filter: Omit<WeldFilter, 'search'>): Promise<number> =>
+  const countOf = (filter: Omit<WeldFilter, 'search' | 'values'>): Promise<number> =>
     db.$count(welds, weldCondition(projectId, filter));
   const [counted, awaiting, overdue, dueToday, dueLater, unplaced, unassigned] = await Promise.all([
     db.select(COUNTED).from(welds).where(eq(welds.projectId, projectId)).groupBy(welds.statusId),

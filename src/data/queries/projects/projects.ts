@@ -1,6 +1,7 @@
 import { count, eq } from 'drizzle-orm';
 
-import type { Project } from '@/domain/records';
+import type { Id, Project } from '@/domain/records';
+import type { OwnFields } from '@/domain/records/own-fields';
 import { talliesBy, type Tally } from '@/domain/statuses/tally';
 import { epochOf } from '@/lib/dates';
 
@@ -30,3 +31,6 @@ export async function listProjects(db: Db): Promise<ProjectSummary[]> {
 export const getProject = rowBy<Project>((db, id) =>
   db.select().from(projects).where(eq(projects.id, id)),
 );
+
+export const getOwnFields = async (db: Db, projectId: Id): Promise<OwnFields> =>
+  (await getProject(db, projectId))?.ownFields ?? {};

@@ -1,4 +1,5 @@
 import type { Id } from '@/domain/records';
+import type { OwnFields } from '@/domain/records/own-fields';
 import { shortDrawingName } from '@/domain/records/wording';
 import type { FilterValues, PrintedRecord } from '@/domain/reports/amendment';
 import {
@@ -14,6 +15,7 @@ import { PRINTED_SUBJECTS } from './printed-subjects';
 import { drawings } from '../../schema';
 import { isOneOf } from '../../sql/conditions';
 import type { Db } from '../../store';
+import { getOwnFields } from '../projects/projects';
 import { listFullWelds } from '../welds/full-welds';
 import { listWeldsById } from '../welds/welds';
 
@@ -41,6 +43,9 @@ export async function describeRecords(db: Db, weldIds: readonly Id[]): Promise<M
     ...sheets.map((sheet) => [sheet.id, shortDrawingName(sheet)] as const),
     ...replaced.map(({ id, code }) => [id, code] as const),
   ]);
+  const projectIds = new Set(welds.map(({ projectId }) => projectId));
+  const ownFields = new Map<Id, OwnFields>();
+  for (const id of projectIds) ownFields.set(id, await getOwnFields(db, id));
 
   const described = new Map<Id, OfWeld>();
   for (const weld of welds) {
@@ -56,7 +61,15 @@ export async function describeRecords(db: Db, weldIds: readonly Id[]): Promise<M
       described.set(id, { subject: null, weldId, weld, record });
     }
     const replacedName = names.get(weld.replacesId) ?? null;
-    add(weldId, null, weldValues(weld, { drawing: drawingName, replaced: replacedName }));
+    add(
+      weldId,
+      null,
+      weldValues(
+        weld,
+        { drawing: drawingName, replaced: replacedName },
+        ownFields.get(weld.projectId) ?? {},
+      ),
+    );
     for (const entry of weld.entries)
       add(entry.id, entryName(entry), entryValues(entry), entry.sequence);
     for (const handStatus of weld.byHand)

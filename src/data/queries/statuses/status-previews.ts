@@ -83,8 +83,11 @@ export async function previewWeldEdit(
   const first = await getWeld(db, weldIds[0] ?? '');
   const project = first && (await getProject(db, first.projectId));
   if (!project) return [];
-  if (!edit.requiredStages && !project.stageRules.some(({ field }) => field in edit)) return [];
-  return preview(db, project.id, weldIds, { edit: (weld) => editedFields(weld, edit) });
+  const named = { ...edit, ...edit.ownValues };
+  if (!edit.requiredStages && !project.stageRules.some(({ field }) => field in named)) return [];
+  return preview(db, project.id, weldIds, {
+    edit: (weld) => editedFields(weld, edit, project.ownFields),
+  });
 }
 
 /** Weld IDs by project. Only these can be affected by that status's order or Open item switch. */

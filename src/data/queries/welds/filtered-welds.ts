@@ -4,9 +4,10 @@ import type { Id, Project, Weld } from '@/domain/records';
 import { tallyOf, type Tally } from '@/domain/statuses/tally';
 import { awaitedStages } from '@/domain/statuses/weld-status';
 import { inStageOrder, stageKey } from '@/domain/welds/stages';
-import type { WeldFilter } from '@/domain/welds/weld-filter';
+import { filteredValues, type WeldFilter } from '@/domain/welds/weld-filter';
 import { weldIdKey } from '@/domain/welds/weld-ids';
 
+import { valueCondition } from './values-in-use';
 import { bestMatchesFirst, searchCondition } from './weld-search';
 import { IS_TO_PLACE } from './welds';
 import { drawings, welds } from '../../schema';
@@ -18,7 +19,7 @@ import { getProject } from '../projects/projects';
 /** A filter as SQL, shared by the list, the map, the log and the report. */
 export function weldCondition(
   projectId: Id,
-  filter: WeldFilter & { search?: never },
+  filter: WeldFilter & { search?: never; values?: never },
 ): SQL | undefined {
   const { statusIds = [], awaiting, drawingId, welder, followUp, isUnplaced } = filter;
   return and(
@@ -34,13 +35,17 @@ export function weldCondition(
   );
 }
 
-/** `weldCondition` plus the search, which has to read the drawings' names first. */
-async function matchCondition(
+/** `weldCondition` plus the search and the fields' values, which have to read first. */
+export async function matchCondition(
   db: Db,
   projectId: Id,
-  { search = '', ...filter }: WeldFilter,
+  { search = '', values, ...filter }: WeldFilter,
 ): Promise<SQL | undefined> {
-  return and(weldCondition(projectId, filter), await searchCondition(db, projectId, search));
+  const read = await Promise.all([
+    searchCondition(db, projectId, search),
+    ...filteredValues(values).map(([key, value]) => valueCondition(db, projectId, key, value)),
+  ]);
+  return and(weldCondition(projectId, filter), ...read);
 }
 
 type Scope = Project['weldIdScope'] | undefined;

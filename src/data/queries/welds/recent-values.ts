@@ -1,7 +1,7 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
 import type { Dimension, Id, WeldFacts } from '@/domain/records';
-import { pickFacts, WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
+import { factsOf } from '@/domain/welds/weld-facts';
 
 import { dimensions, welds } from '../../schema';
 import type { Db } from '../../store';
@@ -18,7 +18,7 @@ export async function listRecentFacts(db: Db, projectId: Id): Promise<WeldFacts[
     .where(eq(welds.projectId, projectId))
     .orderBy(NEWEST_FIRST)
     .limit(LOOKED_AT);
-  return recent.map((weld) => pickFacts(weld, WELD_FACT_KEYS));
+  return recent.map(factsOf);
 }
 
 /** What was measured lately, newest first. */

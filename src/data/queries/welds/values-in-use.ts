@@ -1,14 +1,59 @@
-import { count, eq } from 'drizzle-orm';
+import { count, eq, sql, type SQL } from 'drizzle-orm';
 
-import type { Id, StageRule } from '@/domain/records';
-import { fieldValues } from '@/domain/welds/required-stages';
+import type { Id, WeldFacts } from '@/domain/records';
+import { isOwnKey } from '@/domain/records/own-fields';
+import {
+  fieldValues,
+  hasFieldValue,
+  type FieldKey,
+  type GroupingKey,
+} from '@/domain/welds/project-fields';
 import { DEFAULT_STAGE, inStageOrder } from '@/domain/welds/stages';
 import { NO_FACTS } from '@/domain/welds/weld-facts';
 import { weldIdKey } from '@/domain/welds/weld-ids';
 
 import { welds } from '../../schema';
+import { isOneOf } from '../../sql/conditions';
 import type { Db } from '../../store';
 import { getPickLists } from '../labels/pick-lists';
+
+/** The text that a weld stores for a field, or null. */
+export const storedField = (key: FieldKey): SQL<string | null> =>
+  isOwnKey(key) ? sql`(${welds.ownValues} ->> ${`$.${key}`})` : sql`${welds[key]}`;
+
+/** Each text that the project's welds store for that field, as the facts of a weld with nothing else. */
+async function listStored(
+  db: Db,
+  projectId: Id,
+  key: GroupingKey,
+): Promise<{ stored: string; facts: WeldFacts; weldCount: number }[]> {
+  const rows = await db.values<[string | null, number]>(
+    sql`SELECT ${storedField(key)}, ${count()} FROM ${welds} WHERE ${eq(welds.projectId, projectId)} GROUP BY 1`,
+  );
+  const factsWith = (stored: string): WeldFacts =>
+    isOwnKey(key)
+      ? { ...NO_FACTS, ownValues: { [key]: stored } }
+      : { ...NO_FACTS, [key]: welds[key].mapFromDriverValue(stored) };
+  return rows.map(([stored, weldCount]) => ({
+    stored: stored ?? '',
+    facts: stored ? factsWith(stored) : NO_FACTS,
+    weldCount,
+  }));
+}
+
+/** Compared here and not by SQLite, so that a filter finds the same welds as a rule. */
+export async function valueCondition(
+  db: Db,
+  projectId: Id,
+  key: GroupingKey,
+  value: string,
+): Promise<SQL> {
+  const all = await listStored(db, projectId, key);
+  const matching = all.flatMap(({ stored, facts }) =>
+    hasFieldValue(facts, key, value) ? stored : [],
+  );
+  return isOneOf(sql`coalesce(${storedField(key)}, '')`, matching);
+}
 
 export interface ValueInUse {
   value: string;
@@ -19,16 +64,11 @@ export interface ValueInUse {
 export async function listValuesInUse(
   db: Db,
   projectId: Id,
-  field: StageRule['field'],
+  field: GroupingKey,
 ): Promise<ValueInUse[]> {
-  const rows = await db
-    .select({ held: welds[field], weldCount: count() })
-    .from(welds)
-    .where(eq(welds.projectId, projectId))
-    .groupBy(welds[field]);
   const byKey = new Map<string, ValueInUse>();
-  for (const { held, weldCount } of rows) {
-    const values = fieldValues({ ...NO_FACTS, [field]: held }, field);
+  for (const { facts, weldCount } of await listStored(db, projectId, field)) {
+    const values = fieldValues(facts, field);
     for (const [key, value] of new Map(values.map((each) => [weldIdKey(each), each]))) {
       const known = byKey.get(key) ?? { value, weldCount: 0 };
       byKey.set(key, { ...known, weldCount: known.weldCount + weldCount });

@@ -14,7 +14,6 @@ import { isVerdictWord } from './verdicts';
 export const SINGLE_FIELDS: LogField[] = [
   'code',
   'sheet',
-  'line',
   ...weldFieldsWhere(({ log }) => log.columns === 'one'),
   'cutOutOn',
   'replaces',

@@ -174,6 +174,16 @@ export const SPELLINGS: Spelling[] = [
   ['spool', 2, madeOf(['spool|piece|pc|assembly|member|carrete'], `${ID}|or|pipe`)],
   ['line', 2, madeOf(['line|pipeline|(?:rohr)?leitungs?|ligne|linea|linha'], `${ID}|pipe`)],
   [
+    'testPackage',
+    3,
+    madeOf(
+      [
+        '(?:hydro ?)?(?:test|hydro) ?(?:package|pack|pkg|pk|circuit|loop)|prufkreis|paquete prueba|pacote teste',
+      ],
+      `${ID}|pressure|piping`,
+    ),
+  ],
+  [
     'location',
     2,
     madeOf(

@@ -18,7 +18,7 @@ export async function groupRows(
     const { weld } = row;
     const id = `${drawingAndSheetKey(weld)} ${weldIdKey(weld.code)} ${weld.exported?.recordId}`;
     const spool = weld.drawing ? null : weld.facts.spool;
-    const place = `${weldIdKey(weld.line ?? '')} ${weldIdKey(spool ?? '')}`;
+    const place = `${weldIdKey(weld.facts.line ?? '')} ${weldIdKey(spool ?? '')}`;
     const namesakes = byId.get(id) ?? new Map<string, ReadRow[]>();
     const [only] = place === ' ' && namesakes.size === 1 ? namesakes.values() : [];
     const group = namesakes.get(place) ?? only ?? [];

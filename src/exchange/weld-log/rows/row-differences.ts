@@ -62,7 +62,7 @@ export function rowComparer({
   }
 
   function inSections(first: ReadRow, later: ReadRow): Difference[] {
-    const isNamed = ({ weld }: ReadRow): boolean => Boolean(weld.drawing ?? weld.line);
+    const isNamed = ({ weld }: ReadRow): boolean => Boolean(weld.drawing ?? weld.facts.line);
     if (first.section === later.section || (isNamed(first) && isNamed(later))) return [];
     const column = columnOf('drawing', 'line');
     const [heading, values] = [

@@ -31,6 +31,8 @@ function joinedText(earlier: string | null, text: string, between: string): stri
   return earlier.split(between).includes(text) ? earlier : earlier + between + text;
 }
 
+const onOneLine = (text: string): string => text.replace(/\s*\n\s*/g, ' ');
+
 interface Setting extends ResultSetting {
   dates: DateReader;
 }
@@ -46,11 +48,7 @@ export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
   const mapped = columns
     .flatMap((role, column) => (role ? { ...role, column } : []))
     // Heat 1 and Heat 2 are the two sides of the joint, wherever their columns stand.
-    .sort((a, b) => positionOf(a) - positionOf(b))
-    // A line both tells welds apart and says where they are.
-    .flatMap((role) =>
-      role.field === 'line' ? [role, { ...role, field: 'location' as const }] : role,
-    );
+    .sort((a, b) => positionOf(a) - positionOf(b));
   const resultsIn = resultReader(setting, dayIn);
 
   function dayIn({ cells, number: row }: TableRow, column: number): CalendarDate | null {
@@ -70,7 +68,6 @@ export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
       code: '',
       drawing: null,
       sheet: null,
-      line: null,
       facts,
       replaces: null,
       results: [],
@@ -91,9 +88,11 @@ export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
         case 'repairDate':
           break;
         case 'code':
-        case 'line':
         case 'replaces':
-          weld[field] = text.replace(/\s*\n\s*/g, ' ');
+          weld[field] = onOneLine(text);
+          break;
+        case 'line':
+          facts.line = isOwn ? text : onOneLine(text);
           break;
         case 'sheet':
           weld.sheet = isOwn ? text : text.normalize('NFKC');

@@ -9,13 +9,7 @@ import { useRead } from '@/app-kit/queries/use-read';
 import { checkIdentities } from '@/data/commands/welds/new-welds';
 import { getWeldToCarryFrom } from '@/data/queries/welds/welds';
 import type { Id } from '@/domain/records';
-import {
-  factText,
-  NO_FACTS,
-  PERSONAL_FACTS,
-  pickFacts,
-  WELD_FACT_KEYS,
-} from '@/domain/welds/weld-facts';
+import { factsOf, factText, NO_FACTS, PERSONAL_FACTS, pickFacts } from '@/domain/welds/weld-facts';
 import { factsAsInput } from '@/domain/welds/weld-facts-input';
 import { weldInput, type WeldInput } from '@/domain/welds/weld-input';
 import { goBack } from '@/ui/header';
@@ -68,7 +62,7 @@ function NextWeldForm({ projectId, drawingId, next, onDone }: Props): ReactEleme
     const { code } = weld;
     await store.read((db) => checkIdentities(db, projectId, [{ id: '', code, drawingId }]));
     const isCodeChosen = next.isCodeChosen || code !== next.code;
-    return { code, isCodeChosen, facts: pickFacts(weld, WELD_FACT_KEYS), withPersonal };
+    return { code, isCodeChosen, facts: factsOf(weld), withPersonal };
   }
 
   return (

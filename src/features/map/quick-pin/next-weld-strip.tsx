@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '@/app-kit/actions/use-action';
 import type { Drawing, WeldFacts } from '@/domain/records';
+import type { WeldFieldKey } from '@/domain/records/weld-fields';
 import { joinParts } from '@/domain/records/wording';
 import { factText, PERSONAL_FACTS, WELD_FACT_KEYS } from '@/domain/welds/weld-facts';
 import { Glyph } from '@/ui/glyph';
@@ -16,13 +17,11 @@ import { LARGEST_STRIP_TEXT } from '../map-strip';
 import { nextWeldScreen } from './next-weld-result';
 import type { NextWeld, PinRun } from './pin-run';
 
-type Fact = keyof WeldFacts;
-
-const PERSONAL: readonly Fact[] = PERSONAL_FACTS;
+const PERSONAL: readonly WeldFieldKey[] = PERSONAL_FACTS;
 const SHARED = WELD_FACT_KEYS.filter((key) => !PERSONAL.includes(key));
-const LEAD: Partial<Record<Fact, string>> = { welders: 'welder ', heatNumbers: 'heat ' };
+const LEAD: Partial<Record<WeldFieldKey, string>> = { welders: 'welder ', heatNumbers: 'heat ' };
 
-const wordsFor = (facts: WeldFacts, keys: readonly Fact[]): string =>
+const wordsFor = (facts: WeldFacts, keys: readonly WeldFieldKey[]): string =>
   joinParts(...keys.map((key) => factText(facts, key) && (LEAD[key] ?? '') + factText(facts, key)));
 
 const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: LARGEST_STRIP_TEXT };
@@ -53,7 +52,8 @@ export function NextWeldStrip({ drawing: { id, projectId }, run, next }: Props):
           )}
         </Text>
         <Text variant="small" tone="textMuted" {...oneLine}>
-          {wordsFor(next.facts, SHARED) || 'Tap here to set joint type, process, size'}
+          {joinParts(wordsFor(next.facts, SHARED), ...Object.values(next.facts.ownValues)) ||
+            'Tap here to set joint type, process, size'}
         </Text>
       </View>
       <Glyph icon={Pencil} color={color.action} size={size.icon} />

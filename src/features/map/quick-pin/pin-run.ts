@@ -1,9 +1,11 @@
 import { Mutex } from 'async-mutex';
 
 import { quickPin, undoQuickPin, type QuickPinInput } from '@/data/commands/welds/quick-pin';
+import { getProject } from '@/data/queries/projects/projects';
 import { getWeldToCarryFrom, suggestWeldId } from '@/data/queries/welds/welds';
 import type { Store } from '@/data/store';
 import type { Drawing, Id, WeldFacts } from '@/domain/records';
+import type { OwnFields } from '@/domain/records/own-fields';
 import { carriedFacts } from '@/domain/welds/weld-facts';
 import { factsAsInput } from '@/domain/welds/weld-facts-input';
 import { nextWeldId } from '@/domain/welds/weld-ids';
@@ -56,6 +58,7 @@ const inputOf = ({ id, place, facts, code, isCodeChosen }: Tapped): QuickPinInpu
 export class PinRun {
   state: RunState = { next: null, pins: [], undoneIds: [] };
   private readonly savedIds = new Set<Id>();
+  private ownFields: OwnFields = {};
   private begun: Promise<void> = Promise.resolve();
   /** Taps that will share the next transaction. */
   private waiting?: Tapped[];
@@ -70,11 +73,13 @@ export class PinRun {
     const { id, projectId } = this.drawing;
     const withPersonal = this.state.next?.withPersonal ?? false;
     const read = async (): Promise<void> => {
-      const { code, last } = await this.services.store.read(async (db) => ({
+      const { code, last, project } = await this.services.store.read(async (db) => ({
         code: await suggestWeldId(db, projectId, id),
         last: await getWeldToCarryFrom(db, projectId),
+        project: await getProject(db, projectId),
       }));
-      const facts = carriedFacts(last, withPersonal);
+      this.ownFields = project?.ownFields ?? {};
+      const facts = carriedFacts(last, this.ownFields, withPersonal);
       this.set({ next: { code, isCodeChosen: false, facts, withPersonal } });
     };
     this.begun = this.whenSaved().then(read).catch(this.services.showFailure);
@@ -99,7 +104,7 @@ export class PinRun {
       const { next, pins } = this.state;
       if (!next) return;
       const tapped = { ...next, id: this.services.store.newId(), place };
-      const facts = carriedFacts(next.facts, next.withPersonal);
+      const facts = carriedFacts(next.facts, this.ownFields, next.withPersonal);
       const code = nextWeldId(next.code, []);
       this.set({ pins: [...pins, tapped], next: { ...next, code, isCodeChosen: false, facts } });
       this.saveSoon(tapped);
