@@ -69,6 +69,9 @@ CREATE TABLE `stages_in_hand` (
 );
 --> statement-breakpoint
 DROP INDEX `welds_by_code`;--> statement-breakpoint
+ALTER TABLE `welds` ADD `line` text;--> statement-breakpoint
+ALTER TABLE `welds` ADD `testPackage` text;--> statement-breakpoint
+ALTER TABLE `welds` ADD `ownValues` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `welds` ADD `requiredStages` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `welds` ADD `stages` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `welds` ADD `awaited` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
@@ -79,6 +82,7 @@ ALTER TABLE `projects` ADD `permitNumber` text;--> statement-breakpoint
 ALTER TABLE `projects` ADD `requiredStages` text DEFAULT '["VT"]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `projects` ADD `stageRules` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `projects` ADD `continuityMonths` integer;--> statement-breakpoint
+ALTER TABLE `projects` ADD `ownFields` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `projects` ADD `asksRequiredStages` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `drawings` ADD `revisionId` text;--> statement-breakpoint
 ALTER TABLE `revisions` ADD `fromCurrent` text;--> statement-breakpoint

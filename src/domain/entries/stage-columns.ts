@@ -3,8 +3,8 @@ import type { CalendarDate } from '@/lib/dates';
 
 import { dayPerformed } from './imported-entries';
 import type { Entry, Id, StageResult, StatusSummary } from '../records';
-import { inStageOrder, isSameStage } from '../welds/stages';
 import { currentResults, type WeldHistory } from '../statuses/stage-results';
+import { inStageOrder, isSameStage } from '../welds/stages';
 
 type Staged = Pick<StatusSummary, 'stages'>;
 
