@@ -1,19 +1,22 @@
 import { eq, exists, getTableColumns } from 'drizzle-orm';
 
 import type { Drawing, FullEntry, Id, Weld } from '@/domain/records';
+import type { OwnFields } from '@/domain/records/own-fields';
 import { shortDrawingName } from '@/domain/records/wording';
 import type { Amendment } from '@/domain/reports/amendment';
 import type { StatusRules } from '@/domain/statuses/weld-status';
 
 import { attachments, welds } from '../schema';
-import { rowBy } from '../sql/prepared';
 import type { Db } from '../store';
 import { listWeldAttachments, type EntryAttachment } from './attachments/attachments';
 import { getDrawingOfWeld } from './drawings/drawings';
 import { getFullHistory, type History } from './entries';
+import { getLabels } from './labels/labels';
+import { getProject } from './projects/projects';
+import { rowBy } from '../sql/prepared';
 import { listWeldAmendments } from './reports/amendments';
 import { getStageInHand } from './statuses/stage-in-hand';
-import { getStatusRules } from './statuses/status-rules';
+import { statusRulesOf } from './statuses/status-rules';
 import { getWeld, listReplacements } from './welds/welds';
 
 export interface WeldDetail {
@@ -25,6 +28,7 @@ export interface WeldDetail {
   replaced: Weld | null;
   replacements: Weld[];
   rules: StatusRules;
+  ownFields: OwnFields;
   stageInHand: string;
   attachments: EntryAttachment[];
 }
@@ -56,13 +60,16 @@ export async function getWeldDetail(db: Db, id: Id): Promise<WeldDetail | null> 
   ]);
   if (!found) return null;
   const { weld, mayCite } = found;
-  const [replaced, replacements, rules, stageInHand, cited] = await Promise.all([
+  const [replaced, replacements, project, labels, stageInHand, cited] = await Promise.all([
     weld.replacesId ? getWeld(db, weld.replacesId) : null,
     weld.cutOutOn ? listReplacements(db, id) : [],
-    getStatusRules(db, weld.projectId),
+    getProject(db, weld.projectId),
+    getLabels(db),
     getStageInHand(db, weld.projectId),
     mayCite ? listWeldAttachments(db, id) : [],
   ]);
+  if (!project) return null;
+  const [rules, { ownFields }] = [statusRulesOf(project, labels), project];
   return {
     weld,
     history,
@@ -71,6 +78,7 @@ export async function getWeldDetail(db: Db, id: Id): Promise<WeldDetail | null> 
     replaced,
     replacements,
     rules,
+    ownFields,
     stageInHand,
     attachments: cited,
   };

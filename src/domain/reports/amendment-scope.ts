@@ -6,17 +6,20 @@ import type { Amendment, FilterValues } from './amendment';
 import type { Id } from '../records';
 import type { ReportChoices, ReportSnapshot, ReportWeld } from './report';
 import { isInPeriod } from './report-lines';
+import { valuesByField } from '../welds/project-fields';
 import { weldersOf } from '../welds/weld-facts';
+import { filteredValues } from '../welds/weld-filter';
 import { weldIdKey } from '../welds/weld-ids';
 
 export function mergeFilterValues(...all: (FilterValues | undefined)[]): FilterValues {
   const merged: Record<string, string[]> = {};
-  for (const [key, values] of all.flatMap((each) => Object.entries(each ?? {})))
+  for (const [key, values = []] of all.flatMap((each) => Object.entries(each ?? {})))
     if (values.length > 0) merged[key] = [...new Set([...(merged[key] ?? []), ...values])];
   return merged;
 }
 
 export const filterValuesOf = (weld: ReportWeld): FilterValues => ({
+  ...valuesByField(weld),
   statusId: [weld.statusId],
   drawingId: [weld.drawingId ?? ''],
   welder: weldersOf(weld, weld.entries),
@@ -31,12 +34,17 @@ export const filterValuesOf = (weld: ReportWeld): FilterValues => ({
 const hadStatus = ({ statusId = [] }: FilterValues, chosen: readonly Id[]): boolean =>
   statusId.some((id) => chosen.includes(id));
 
+/** Blanks are not kept, so any weld may once have had none. */
+const hadValue = (held: readonly string[] = [], value: string): boolean =>
+  value === '' || held.map(weldIdKey).includes(weldIdKey(value));
+
 function passedFilters(values: FilterValues, choices: ReportChoices): boolean {
   const { drawingId = [''], welder: welders = [] } = values;
   const { statusIds, welder, omittedDrawingIds } = choices;
   return (
     drawingId.some((id) => !omittedDrawingIds.includes(id)) &&
     (statusIds.length === 0 || hadStatus(values, statusIds)) &&
+    filteredValues(choices.values).every(([key, value]) => hadValue(values[key], value)) &&
     (welder === null || welders.map(weldIdKey).includes(weldIdKey(welder)))
   );
 }

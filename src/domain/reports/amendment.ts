@@ -2,6 +2,7 @@ import type { Instant } from '@/lib/dates';
 
 import type { Id } from '../records';
 import { reportNumbersText } from './report-number';
+import type { GroupingKey } from '../welds/project-fields';
 
 /** One thing that a report says of a record. */
 export interface PrintedValue {
@@ -47,7 +48,7 @@ export interface Change {
  * drawing.
  */
 export type FilterValues = Partial<
-  Record<'statusId' | 'drawingId' | 'welder' | 'day' | 'followUpDue', string[]>
+  Record<'statusId' | 'drawingId' | 'welder' | 'day' | 'followUpDue' | GroupingKey, string[]>
 >;
 
 /** A change to something that an issued report printed. It is never edited or removed. */

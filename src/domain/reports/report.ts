@@ -22,6 +22,7 @@ import type { PastRevision } from '../revisions/revisions';
 import { openStatusIds } from '../statuses/fixed-statuses';
 import { weldAtEndOf } from '../statuses/past-status';
 import type { StatusRules } from '../statuses/weld-status';
+import { filteredValues, isFiltering, type FieldFilter } from '../welds/weld-filter';
 
 /** What the user decides in the builder. */
 export interface ReportChoices {
@@ -33,6 +34,8 @@ export interface ReportChoices {
   /** Only welds with one of these; none means any. */
   statusIds: readonly Id[];
   welder: string | null;
+  /** Only welds with these values, such as one test package. */
+  values?: FieldFilter;
   hasPhotos: boolean;
   hasHistory: boolean;
   /** Compact gives a record only to a weld with photos, notes or, now or earlier, one of `recordStatusIds`. */
@@ -154,17 +157,22 @@ export function weldAsReported(
   return day ? weldAtEndOf(day, weld, rules) : weld;
 }
 
-const isNarrowed = ({ preset, statusIds, welder }: ReportChoices): boolean =>
-  preset.kind !== 'full' || statusIds.length > 0 || welder !== null;
+const chosenValues = (values?: FieldFilter): string[] =>
+  filteredValues(values).map(([, value]) => value);
+
+const isNarrowed = ({ preset, statusIds, welder, values }: ReportChoices): boolean =>
+  preset.kind !== 'full' || statusIds.length > 0 || welder !== null || isFiltering({ values });
 
 /** `Full`, `Daily · 5 Jan 2027`, `Full · filtered`: what tells issued reports apart in their list. */
 export function describeChoices(choices: ReportChoices): string {
   const { preset, statusIds, welder, omittedDrawingIds } = choices;
+  const values = chosenValues(choices.values);
   return joinParts(
     REPORT_KINDS[preset.kind].name,
     preset.kind === 'daily' && periodText(preset.from, preset.to),
     welder && `welder ${welder}`,
-    statusIds.length + omittedDrawingIds.length > 0 && 'filtered',
+    ...values,
+    (statusIds.length + omittedDrawingIds.length > 0 || values.includes('')) && 'filtered',
   );
 }
 
@@ -212,11 +220,15 @@ export function reportFileName({
   number,
   issue,
   generatedAt,
-  choices: { preset, welder },
+  choices: { preset, welder, values },
 }: Pick<ReportSnapshot, 'project' | 'number' | 'issue' | 'generatedAt' | 'choices'>): string {
   const kind = `${REPORT_KINDS[preset.kind].fileName} ${number}${issue > 1 ? ` issue ${issue}` : ''}`;
   const days =
     preset.kind === 'daily' ? [preset.from, preset.to ?? preset.from] : [dayOf(generatedAt)];
   const when = [...new Set(days)].join(' to ');
-  return fileNameFor(project, [kind, welder ? `Welder ${welder}` : '', when], 'pdf');
+  return fileNameFor(
+    project,
+    [kind, welder ? `Welder ${welder}` : '', ...chosenValues(values), when],
+    'pdf',
+  );
 }

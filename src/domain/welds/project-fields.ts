@@ -57,6 +57,17 @@ export function fieldValues(weld: WeldFacts, key: GroupingKey): string[] {
   return isOfKind(key, 'joinedText') ? [...new Set([text, ...text.split(/\s*[,+/&]\s*/)])] : [text];
 }
 
+const BUILT_IN_GROUPING = groupingFieldsOf({ ownFields: {} }).map(({ key }) => key);
+
+/** All that a filter could find the weld by. */
+export function valuesByField(weld: WeldFacts): Partial<Record<GroupingKey, string[]>> {
+  return Object.fromEntries(
+    [...BUILT_IN_GROUPING, ...ownKeysOf(weld.ownValues)]
+      .map((key) => [key, fieldValues(weld, key)] as const)
+      .filter(([, values]) => values.length > 0),
+  );
+}
+
 /** Values compare as weld IDs do. An empty one matches the welds that have none. */
 export function hasFieldValue(weld: WeldFacts, key: GroupingKey, value: string): boolean {
   const held = fieldValues(weld, key);

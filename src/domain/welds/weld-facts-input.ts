@@ -5,6 +5,7 @@ import { differingOwnKeys } from './own-values';
 import { splitWelders } from './split-welders';
 import { factText, WELD_FACT_KEYS } from './weld-facts';
 import { optionalDate, optionalText, text, wordList } from '../forms/fields';
+import type { OwnFields } from '../records/own-fields';
 import {
   isOfKind,
   mapWeldFields,
@@ -41,13 +42,14 @@ export const weldFactsInput = z.object({
 export type WeldFactsInput = z.input<typeof weldFactsInput>;
 
 /** A weld's facts as its form holds them, with a row for the first welder even if there is none. */
-export function factsAsInput(facts: WeldFacts): WeldFactsInput {
+export function factsAsInput(facts: WeldFacts, ownFields: OwnFields = {}): WeldFactsInput {
   const builtIn = mapWeldFields((_, key) => {
     if (isOfKind(key, 'welders'))
       return facts[key].length > 0 ? facts[key] : [{ id: '', pass: '' }];
     return isOfKind(key, 'list') ? factText(facts, key) : (facts[key] ?? '');
   });
-  return { ...builtIn, ownValues: facts.ownValues } as WeldFactsInput;
+  const blanks = Object.fromEntries(Object.keys(ownFields).map((key) => [key, '']));
+  return { ...builtIn, ownValues: { ...blanks, ...facts.ownValues } } as WeldFactsInput;
 }
 
 /** The facts that the user changed in a form. */

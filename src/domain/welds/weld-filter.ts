@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@/lib/dates';
 
 import type { Id } from '../records';
-import type { GroupingKey } from './project-fields';
+import { fieldLabel, type GroupingKey, type WithOwnFields } from './project-fields';
 
 export type FieldFilter = Partial<Record<GroupingKey, string>>;
 
@@ -26,6 +26,12 @@ export const NO_FILTER: WeldFilter = {};
 
 export const filteredValues = (values: FieldFilter = {}): [GroupingKey, string][] =>
   Object.entries(values).filter((pair): pair is [GroupingKey, string] => pair[1] !== undefined);
+
+/** `Test package: TP-4`, `Line: none` */
+export const filteredValueText = (
+  project: WithOwnFields,
+  [key, value]: [GroupingKey, string],
+): string => `${fieldLabel(project, key)}: ${value || 'none'}`;
 
 export function isFiltering({ statusIds = [], values, ...rest }: WeldFilter): boolean {
   return statusIds.length + filteredValues(values).length > 0 || Object.values(rest).some(Boolean);

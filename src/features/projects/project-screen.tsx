@@ -5,6 +5,7 @@ import FileOutput from 'lucide-react-native/icons/file-output';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pencil from 'lucide-react-native/icons/pencil';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
@@ -48,6 +49,7 @@ export function ProjectScreen(): ReactElement {
       answers: [
         { value: 'edit', label: 'Edit project', icon: Pencil },
         { value: 'stages', label: 'Required stages', icon: ListChecks },
+        { value: 'fields', label: 'Weld fields', icon: TextCursorInput },
         { value: 'attachments', label: 'Attachments', icon: Paperclip },
         { value: 'import', label: 'Import weld log', icon: FileInput },
         { value: 'export', label: 'Export weld log', icon: FileOutput },
@@ -56,6 +58,7 @@ export function ProjectScreen(): ReactElement {
     });
     if (choice === 'edit') router.push(`/projects/${opened.id}/edit`);
     if (choice === 'stages') router.push(`/projects/${opened.id}/required-stages`);
+    if (choice === 'fields') router.push(`/projects/${opened.id}/weld-fields`);
     if (choice === 'attachments') router.push(`/projects/${opened.id}/attachments`);
     if (choice === 'import') startLogImport(opened.id, undo.offer);
     if (choice === 'export') logExport.start('xlsx', NO_FILTER);

@@ -2,13 +2,16 @@ import type { ReactElement } from 'react';
 
 import { useRead } from '@/app-kit/queries/use-read';
 import { tallyByWelder } from '@/data/queries/overview/overview';
+import { getProject } from '@/data/queries/projects/projects';
 import type { Id, StatusLabel } from '@/domain/records';
 import { joinParts } from '@/domain/records/wording';
+import { filteredValues, filteredValueText } from '@/domain/welds/weld-filter';
 import { Fold } from '@/ui/fold';
 
 import { ChipChoices } from './chip-choices';
 import { StatusChips } from './status-chips';
 import type { Choosing } from './use-report-choices';
+import { FieldFilterChips } from '../weld-fields/field-filter-chips';
 
 interface Props {
   projectId: Id;
@@ -17,7 +20,8 @@ interface Props {
 }
 
 export function FilterChoices({ projectId, lines, choosing }: Props): ReactElement {
-  const { statusIds, welder } = choosing.choices;
+  const { statusIds, welder, values } = choosing.choices;
+  const project = useRead(getProject, projectId);
   const names = lines.flatMap(({ id, name }) => (statusIds.includes(id) ? name : []));
   return (
     <Fold
@@ -25,6 +29,7 @@ export function FilterChoices({ projectId, lines, choosing }: Props): ReactEleme
       summary={joinParts(
         names.join(', ') || 'Any status',
         welder ? `Welder ${welder}` : 'Any welder',
+        ...filteredValues(values).map((pair) => project && filteredValueText(project, pair)),
       )}
     >
       <StatusChips
@@ -34,6 +39,11 @@ export function FilterChoices({ projectId, lines, choosing }: Props): ReactEleme
         onChange={(chosen) => choosing.change({ statusIds: chosen })}
       />
       <WelderChoice projectId={projectId} choosing={choosing} />
+      <FieldFilterChips
+        projectId={projectId}
+        values={values}
+        onChange={(chosen) => choosing.change({ values: chosen })}
+      />
     </Fold>
   );
 }

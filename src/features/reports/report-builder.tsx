@@ -8,6 +8,7 @@ import { listIssuedNumbers, type Report } from '@/data/queries/reports/reports';
 import { expiryWarning } from '@/domain/inspectors/certificate';
 import type { Inspector, Project } from '@/domain/records';
 import { countOf, fileSize, joinParts } from '@/domain/records/wording';
+import { filteredValues, filteredValueText } from '@/domain/welds/weld-filter';
 import type { CalendarDate } from '@/lib/dates';
 import { Button } from '@/ui/button';
 import { Deferred } from '@/ui/deferred';
@@ -59,6 +60,7 @@ export function ReportBuilder(props: Props): ReactElement | null {
             {joinParts(
               estimate?.isCurrent && countOf(estimate.weldCount, 'weld'),
               choices.welder && `welder ${choices.welder}`,
+              ...filteredValues(choices.values).map((pair) => filteredValueText(project, pair)),
               choices.statusIds.length > 0 && 'filtered',
               estimate?.isCurrent && `about ${fileSize(estimate.bytes[choices.photoSize])}`,
               choices.signature ? `Signed by ${inspector.name}` : 'Unsigned',

@@ -10,7 +10,7 @@ import type { WeldDetail } from '@/data/queries/weld-detail';
 import { countOf, drawingReference } from '@/domain/records/wording';
 import { DISCLAIMER } from '@/domain/statuses/fixed-statuses';
 import { currentResults, openFollowUps } from '@/domain/statuses/stage-results';
-import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
+import { fieldsOf, fieldText } from '@/domain/welds/project-fields';
 import { formatDate } from '@/lib/dates';
 import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
@@ -65,7 +65,7 @@ export function WeldRecord({ detail, onDeleted, isOnMap }: Props): ReactElement 
       <Section title="Facts">
         <TitleBlock
           facts={[
-            ...WELD_FACT_KEYS.map((key) => [WELD_FACT_NAMES[key], factText(weld, key)] as const),
+            ...fieldsOf(detail).map(({ key, label }) => [label, fieldText(weld, key)] as const),
             [
               'Drawing',
               drawing

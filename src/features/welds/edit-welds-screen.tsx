@@ -4,10 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { FormScreen } from '@/app-kit/forms/form-screen';
 import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
 import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
-import { useReadOnce } from '@/app-kit/queries/use-read';
+import { useRead, useReadOnce } from '@/app-kit/queries/use-read';
 import { updateWelds } from '@/data/commands/welds/welds';
+import { getProject } from '@/data/queries/projects/projects';
 import { listWeldsById } from '@/data/queries/welds/welds';
 import type { Id, Weld } from '@/domain/records';
+import type { OwnFields } from '@/domain/records/own-fields';
 import { countOf } from '@/domain/records/wording';
 import { commonStages, editBetween, weldsFormInput } from '@/domain/welds/weld-edit-input';
 import { commonFacts } from '@/domain/welds/weld-facts';
@@ -24,12 +26,14 @@ export function EditWeldsScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: Id }>();
   const request = useBulkInput();
   const welds = useReadOnce(listWeldsById, request?.input ?? []);
+  const project = useRead(getProject, projectId);
   if (!request) return <Redirect href={`/projects/${projectId}?tab=welds`} />;
-  return welds ? (
+  return welds && project ? (
     <EditWeldsForm
       projectId={projectId}
       weldIds={request.input}
       welds={welds}
+      ownFields={project.ownFields}
       onDone={request.finish}
     />
   ) : (
@@ -41,12 +45,13 @@ interface Props {
   projectId: Id;
   weldIds: readonly Id[];
   welds: Weld[];
+  ownFields: OwnFields;
   onDone: (done: Done | null) => void;
 }
 
-function EditWeldsForm({ projectId, weldIds, welds, onDone }: Props): ReactElement {
+function EditWeldsForm({ projectId, weldIds, welds, ownFields, onDone }: Props): ReactElement {
   const [{ facts, mixed }] = useState(() => commonFacts(welds));
-  const [initial] = useState(() => ({ ...factsAsInput(facts), ...commonStages(welds) }));
+  const [initial] = useState(() => ({ ...factsAsInput(facts, ownFields), ...commonStages(welds) }));
   const form = useCheckedForm(weldsFormInput, initial);
   const counted = countOf(welds.length, 'weld');
   return (

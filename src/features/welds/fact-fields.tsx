@@ -3,10 +3,12 @@ import { useFormContext } from 'react-hook-form';
 
 import { FormDate, FormText } from '@/app-kit/forms/form-fields';
 import { SuggestedText } from '@/app-kit/forms/suggested-text';
+import { useRead } from '@/app-kit/queries/use-read';
+import { getProject } from '@/data/queries/projects/projects';
 import type { Id } from '@/domain/records';
 import type { WeldField } from '@/domain/records/field-settings';
 import { WELD_FIELDS, weldFieldsWhere, type WeldFieldKey } from '@/domain/records/weld-fields';
-import type { FieldKey } from '@/domain/welds/project-fields';
+import { ownFieldsOf, type FieldKey } from '@/domain/welds/project-fields';
 import type { WeldFactsInput } from '@/domain/welds/weld-facts-input';
 import { Fold } from '@/ui/fold';
 
@@ -31,12 +33,17 @@ interface Props {
 export function FactFields({ projectId, mixed = [] }: Props): ReactElement | null {
   const suggest = useSuggestions(projectId);
   const { getValues } = useFormContext<WeldFactsInput>();
-  if (!useRecentFacts(projectId)) return null;
+  const project = useRead(getProject, projectId);
+  const recent = useRecentFacts(projectId);
+  if (!recent || !project) return null;
 
-  function fieldFor(fact: WeldFieldKey): ReactElement {
-    const hint = mixed.includes(fact)
+  const hintFor = (key: FieldKey): string | undefined =>
+    mixed.includes(key)
       ? 'Differs between these welds. Left empty, each keeps its own.'
       : undefined;
+
+  function fieldFor(fact: WeldFieldKey): ReactElement {
+    const hint = hintFor(fact);
     const { label, kind, form } = WELD_FIELDS[fact];
     const field = { name: fact, label, hint };
     if (kind === 'welders')
@@ -57,6 +64,15 @@ export function FactFields({ projectId, mixed = [] }: Props): ReactElement | nul
   return (
     <>
       {USUAL.map(fieldFor)}
+      {ownFieldsOf(project).map(({ key, label }) => (
+        <SuggestedText
+          key={key}
+          name={`ownValues.${key}`}
+          label={label}
+          hint={hintFor(key)}
+          suggestions={suggest(key)}
+        />
+      ))}
       <Fold
         title="Traceability"
         summary="WPS, heat numbers, date welded, spool, material"

@@ -11,7 +11,8 @@ import { useRead } from '@/app-kit/queries/use-read';
 import { makeIdsUniquePerDrawing } from '@/data/commands/projects/projects';
 import { createWeld, updateWeld } from '@/data/commands/welds/welds';
 import { getProject } from '@/data/queries/projects/projects';
-import { getWeld, getWeldToCarryFrom, suggestWeldId } from '@/data/queries/welds/welds';
+import { getWeldDetail } from '@/data/queries/weld-detail';
+import { getWeldToCarryFrom, suggestWeldId } from '@/data/queries/welds/welds';
 import type { Store } from '@/data/store';
 import type { Id } from '@/domain/records';
 import { editBetween } from '@/domain/welds/weld-edit-input';
@@ -47,7 +48,7 @@ export function NewWeldScreen(): ReactElement {
       title="New weld"
       projectId={projectId}
       initial={{
-        ...factsAsInput(carriedFacts(last, project.ownFields)),
+        ...factsAsInput(carriedFacts(last, project.ownFields), project.ownFields),
         code,
         drawingId,
         requiredStages: [],
@@ -60,10 +61,16 @@ export function NewWeldScreen(): ReactElement {
 
 export function EditWeldScreen(): ReactElement {
   const { weldId } = useLocalSearchParams<{ weldId: Id }>();
-  const weld = useRead(getWeld, weldId);
-  if (!weld) return <AbsentScreen noun="weld" record={weld} />;
+  const detail = useRead(getWeldDetail, weldId);
+  if (!detail) return <AbsentScreen noun="weld" record={detail} />;
+  const { weld, ownFields } = detail;
   const { code, drawingId, requiredStages } = weld;
-  const initial = { ...factsAsInput(weld), code, drawingId: drawingId ?? '', requiredStages };
+  const initial = {
+    ...factsAsInput(weld, ownFields),
+    code,
+    drawingId: drawingId ?? '',
+    requiredStages,
+  };
 
   async function save(values: WeldInput, store: Store): Promise<Id> {
     const options = await confirmWeldEdit(store, [weldId], editBetween(initial, values));

@@ -3,6 +3,8 @@ import { countOf, fullDrawingName } from '@/domain/records/wording';
 import { followUpDay, periodText, type ReportSnapshot } from '@/domain/reports/report';
 import { hasRecord, isInPeriod } from '@/domain/reports/report-lines';
 import { withCutOut } from '@/domain/statuses/fixed-statuses';
+import { fieldLabel } from '@/domain/welds/project-fields';
+import { filteredValues } from '@/domain/welds/weld-filter';
 import { formatDate } from '@/lib/dates';
 
 const either = (words: readonly string[]): string =>
@@ -29,6 +31,9 @@ export function selection(snapshot: ReportSnapshot): string {
       ].join(', or '),
     ...listed(statusIds),
     welder && `welded or repaired by ${welder}`,
+    ...filteredValues(snapshot.choices.values).map(
+      ([key, value]) => `whose ${fieldLabel(snapshot.project, key)} is ${value || 'not given'}`,
+    ),
   ].filter(Boolean);
   if (tests.length === 0) return '';
   return `Only welds ${tests.join('; and ')}.${snapshot.welds.length > 0 ? '' : ' There are none.'}`;

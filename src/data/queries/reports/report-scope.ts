@@ -9,7 +9,7 @@ import { entries, handStatuses, welds } from '../../schema';
 import { isOneOf } from '../../sql/conditions';
 import type { Db } from '../../store';
 import { getStatusRules } from '../statuses/status-rules';
-import { weldCondition } from '../welds/filtered-welds';
+import { matchCondition, weldCondition } from '../welds/filtered-welds';
 import { listFullWelds } from '../welds/full-welds';
 
 /** Compares as text, since an instant starts with its local date. */
@@ -63,7 +63,7 @@ export async function reportCondition(
 ): Promise<SQL | undefined> {
   const { preset, statusIds, welder, omittedDrawingIds } = choices;
   const ofAnyStatus = and(
-    weldCondition(projectId, { welder: welder ?? undefined }),
+    await matchCondition(db, projectId, { welder: welder ?? undefined, values: choices.values }),
     sql`${isOneOf(welds.drawingId, omittedDrawingIds)} IS NOT 1`,
     presetCondition(db, projectId, preset, today),
   );

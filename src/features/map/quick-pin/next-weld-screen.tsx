@@ -4,11 +4,14 @@ import { useState, type ReactElement } from 'react';
 import { FormText } from '@/app-kit/forms/form-fields';
 import { FormScreen } from '@/app-kit/forms/form-screen';
 import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
+import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useStore } from '@/app-kit/queries/store-context';
 import { useRead } from '@/app-kit/queries/use-read';
 import { checkIdentities } from '@/data/commands/welds/new-welds';
+import { getProject } from '@/data/queries/projects/projects';
 import { getWeldToCarryFrom } from '@/data/queries/welds/welds';
 import type { Id } from '@/domain/records';
+import type { OwnFields } from '@/domain/records/own-fields';
 import { factsOf, factText, NO_FACTS, PERSONAL_FACTS, pickFacts } from '@/domain/welds/weld-facts';
 import { factsAsInput } from '@/domain/welds/weld-facts-input';
 import { weldInput, type WeldInput } from '@/domain/welds/weld-input';
@@ -22,21 +25,31 @@ import { FactFields } from '../../welds/fact-fields';
 export function NextWeldScreen(): ReactElement {
   const { drawingId } = useLocalSearchParams<{ drawingId: Id }>();
   const request = nextWeldScreen.useInput();
+  const project = useRead(getProject, request?.input.projectId ?? '');
   if (!request) return <Redirect href={`/drawings/${drawingId}`} />;
-  return <NextWeldForm {...request.input} drawingId={drawingId} onDone={request.finish} />;
+  if (!project) return <AbsentScreen noun="project" record={project} />;
+  return (
+    <NextWeldForm
+      {...request.input}
+      ownFields={project.ownFields}
+      drawingId={drawingId}
+      onDone={request.finish}
+    />
+  );
 }
 
 interface Props {
   projectId: Id;
   drawingId: Id;
   next: NextWeld;
+  ownFields: OwnFields;
   onDone: (next: NextWeld) => void;
 }
 
-function NextWeldForm({ projectId, drawingId, next, onDone }: Props): ReactElement {
+function NextWeldForm({ projectId, drawingId, next, ownFields, onDone }: Props): ReactElement {
   const store = useStore();
   const last = useRead(getWeldToCarryFrom, projectId);
-  const initial = { ...factsAsInput(next.facts), code: next.code, drawingId };
+  const initial = { ...factsAsInput(next.facts, ownFields), code: next.code, drawingId };
   const form = useCheckedForm(weldInput, initial);
   const [withPersonal, setWithPersonal] = useState(next.withPersonal);
   const [refills, setRefills] = useState(0);

@@ -1,0 +1,1 @@
+export { OwnFieldFormScreen as default } from '@/features/weld-fields/own-field-form-screen';

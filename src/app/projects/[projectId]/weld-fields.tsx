@@ -1,0 +1,1 @@
+export { OwnFieldsScreen as default } from '@/features/weld-fields/own-fields-screen';
