@@ -2,6 +2,7 @@ import { attachmentPages, attachments } from './attachments';
 import { formDraftFiles } from './device';
 import { drawings, revisions } from './drawings';
 import { photos } from './entries';
+import { notices } from './notices';
 import { inspectors } from './projects';
 import { reports } from './reports';
 import { branding } from './settings';
@@ -22,6 +23,7 @@ export const FILE_COLUMNS = [
   attachmentPages.path,
   reports.pdfPath,
   reports.signaturePath,
+  notices.closingSignaturePath,
   branding.logoPath,
   formDraftFiles.path,
 ];

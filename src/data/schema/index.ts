@@ -5,6 +5,7 @@ export * from './welds';
 export * from './welders';
 export * from './entries';
 export * from './attachments';
+export * from './notices';
 export * from './reports';
 export * from './device';
 export * from './file-columns';

@@ -41,6 +41,8 @@ export const reports = sqliteTable(
     /** The record whose own paper it is, such as a notice. The paper outlasts it. */
     recordId: text(),
     issue: integer().notNull().default(1),
+    /** Who issued it. Null in a report of version 1. */
+    inspectorName: text(),
   },
   (table) => [index('reports_by_project').on(table.projectId)],
 );

@@ -20,7 +20,7 @@ export interface OpenItem {
   followUpDate: CalendarDate | null;
 }
 
-function findingOf(entry: FullEntry): string {
+export function findingOf(entry: FullEntry): string {
   const said = entry.observation?.toLowerCase() ?? '';
   const unsaid = entry.discontinuities.filter((name) => !said.startsWith(name.toLowerCase()));
   const found =

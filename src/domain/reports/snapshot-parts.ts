@@ -1,7 +1,12 @@
+import type { Notice } from '../notices/notice';
 import type { Instant } from '@/lib/dates';
 
 /** What only some kinds of paper print. `data/queries/reports/parts-by-kind.ts` reads it. */
 export interface SnapshotParts {
   /** When each earlier issue of a record's paper went out, oldest first. */
   earlierIssues: Instant[];
+  /** The one whose paper this is. */
+  notice: Notice;
+  /** Those that the paper lists. None is a draft. */
+  notices: Notice[];
 }

@@ -19,7 +19,7 @@ const REST_TITLE = 'Further open items';
 /** At least this many open items precede the summary, even if that moves it to the next page. */
 const FEWEST_FIRST = 3;
 
-function twoLines(text: string, style: TextStyle, width: number): Strip[] {
+export function twoLines(text: string, style: TextStyle, width: number): Strip[] {
   const [first, ...rest] = breakLines(text.replace(/\s+/g, ' '), style, width);
   return [first, shorten(rest.join(' '), style, width)].flatMap((line) =>
     paragraph(line, style, width),

@@ -35,6 +35,7 @@ export function replaceDraft(store: Store, snapshot: ReportSnapshot, file: Draft
       series: snapshot.series,
       number: snapshot.number,
       issue: snapshot.issue,
+      inspectorName: snapshot.inspector.name,
       printedSubjects: snapshot.subjects,
       title: describeChoices(snapshot.choices),
       choices: snapshot.choices,

@@ -1,0 +1,36 @@
+import { noticeName, noticesOnDays } from '@/domain/notices/notice';
+import { LATER_NOTICE_KEYS, noticeValues } from '@/domain/reports/notice-values';
+import { recordIdOf } from '@/domain/reports/report-kinds';
+import { Refusal } from '@/lib/failures';
+
+import type { PartReader, PrintedSubject } from './snapshot-part';
+import { notices, noticeWelds } from '../../schema';
+import { existing } from '../../sql/existing';
+import { getNotice, listNotices } from '../notices/notices';
+
+const subject = 'notice';
+
+/** For the notice's own paper. */
+export const readNotice: PartReader = async (db, { choices }) => {
+  const notice = existing(await getNotice(db, recordIdOf(choices.preset) ?? ''), 'notice');
+  if (notice.welds.length === 0)
+    throw new Refusal('The welds of this draft were deleted. Edit it to choose others.');
+  return { notice, subjects: [{ subject, id: notice.id }] };
+};
+
+/** For a paper that lists them: a Daily has those of its days, and any other all that were issued. */
+export const readNotices: PartReader = async (db, { project, choices: { preset } }) => {
+  const issued = (await listNotices(db, project.id)).filter((notice) => notice.issued);
+  const listed =
+    preset.kind === 'daily' ? noticesOnDays(issued, preset.from, preset.to ?? preset.from) : issued;
+  return { notices: listed, subjects: listed.map(({ id }) => ({ subject, id })) };
+};
+
+export const printedNotice: PrintedSubject = {
+  idColumns: [notices.id, noticeWelds.noticeId],
+  laterKeys: LATER_NOTICE_KEYS,
+  describe: async (db, ids) =>
+    (await Promise.all(ids.map((id) => getNotice(db, id)))).flatMap((notice) =>
+      notice ? { id: notice.id, name: noticeName(notice), values: noticeValues(notice) } : [],
+    ),
+};
