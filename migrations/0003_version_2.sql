@@ -62,6 +62,41 @@ CREATE TABLE `attachments` (
 );
 --> statement-breakpoint
 CREATE INDEX `attachments_by_project` ON `attachments` (`projectId`);--> statement-breakpoint
+CREATE TABLE `notice_welds` (
+	`id` text PRIMARY KEY NOT NULL,
+	`noticeId` text NOT NULL,
+	`sortOrder` integer NOT NULL,
+	`weldId` text NOT NULL,
+	`weldName` text NOT NULL,
+	`findingId` text,
+	FOREIGN KEY (`noticeId`) REFERENCES `notices`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `notice_welds_by_notice` ON `notice_welds` (`noticeId`);--> statement-breakpoint
+CREATE INDEX `notice_welds_by_weld` ON `notice_welds` (`weldId`);--> statement-breakpoint
+CREATE TABLE `notices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`createdAt` text NOT NULL,
+	`addressee` text,
+	`responsibleParty` text,
+	`description` text NOT NULL,
+	`requirement` text,
+	`toldWhom` text,
+	`toldHow` text,
+	`toldAt` text,
+	`responseDue` text,
+	`response` text,
+	`respondedBy` text,
+	`respondedOn` text,
+	`correctiveAction` text,
+	`disposition` text,
+	`closing` text,
+	`closingSignaturePath` text,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `notices_by_project` ON `notices` (`projectId`);--> statement-breakpoint
 CREATE TABLE `stages_in_hand` (
 	`projectId` text PRIMARY KEY NOT NULL,
 	`stage` text NOT NULL,
@@ -104,4 +139,5 @@ ALTER TABLE `reports` ADD `printedSubjects` text DEFAULT '[]' NOT NULL;--> state
 ALTER TABLE `reports` ADD `kind` text;--> statement-breakpoint
 ALTER TABLE `reports` ADD `series` text DEFAULT 'report' NOT NULL;--> statement-breakpoint
 ALTER TABLE `reports` ADD `recordId` text;--> statement-breakpoint
-ALTER TABLE `reports` ADD `issue` integer DEFAULT 1 NOT NULL;
+ALTER TABLE `reports` ADD `issue` integer DEFAULT 1 NOT NULL;--> statement-breakpoint
+ALTER TABLE `reports` ADD `inspectorName` text;
