@@ -1,10 +1,14 @@
 import type { ReportKind } from '@/domain/reports/report-kinds';
 
 import type { Section } from './composition';
+import { noticeEnding } from './notice/ending';
+import { noticeFindings } from './notice/findings';
+import { noticeStatement } from './notice/statement';
 import { amendments } from './sections/amendments';
 import { cover } from './sections/cover';
 import { drawingRegister } from './sections/drawing-register';
 import { inspectionHistory } from './sections/inspection-history';
+import { noticeRegister } from './sections/notice-register';
 import { references } from './sections/references';
 import { signatures } from './sections/signatures';
 import { weldIndex } from './sections/weld-index';
@@ -16,6 +20,7 @@ type Sections = readonly [Section, ...Section[]];
 
 const FULL: Sections = [
   cover,
+  noticeRegister,
   drawingRegister,
   weldMaps,
   weldIndex,
@@ -27,6 +32,7 @@ const FULL: Sections = [
 ];
 
 export const SECTIONS: Record<ReportKind, Sections> = {
+  notice: [noticeStatement, noticeFindings, amendments, noticeEnding],
   full: FULL,
   daily: FULL,
   open: FULL,

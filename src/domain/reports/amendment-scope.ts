@@ -5,6 +5,7 @@ import { dayOf, type CalendarDate } from '@/lib/dates';
 import type { Amendment, FilterValues } from './amendment';
 import type { Id } from '../records';
 import type { ReportChoices, ReportSnapshot, ReportWeld } from './report';
+import { recordIdOf } from './report-kinds';
 import { isInPeriod } from './report-lines';
 import { valuesByField } from '../welds/project-fields';
 import { weldersOf } from '../welds/weld-facts';
@@ -63,13 +64,20 @@ function passedPreset(values: FilterValues, choices: ReportChoices, today: Calen
 
 /**
  * The amendments of its welds and subjects, and of those that were in its scope when printed. A Daily adds those
- * made on its days.
+ * made on its days. A record's own paper has the changes to its earlier issues.
  */
 export function amendmentsInScope(
   all: readonly Amendment[],
-  { welds, subjects, choices }: Pick<ReportSnapshot, 'welds' | 'subjects' | 'choices'>,
+  {
+    number,
+    welds,
+    subjects,
+    choices,
+  }: Pick<ReportSnapshot, 'number' | 'welds' | 'subjects' | 'choices'>,
   today: CalendarDate,
 ): Amendment[] {
+  if (recordIdOf(choices.preset))
+    return all.filter(({ reportNumbers }) => reportNumbers.includes(number));
   const ownerOf = ({ weldId, recordId }: Amendment): Id | null => weldId || recordId;
   const ownerIds = new Set<Id | null>([...welds, ...subjects].map(({ id }) => id));
   for (const amendment of all) {

@@ -28,7 +28,7 @@ function citedLines(weld: ReportWeld, openIds: readonly Id[]): (FullEntry | Hand
 /** The oldest line that a notice raised now would cite, or else the latest of the history. */
 export function firstFindingId(weld: ReportWeld, openIds: readonly Id[]): Id | null {
   const cited = citedLines(weld, openIds).map(({ id }) => id);
-  const history = weldHistory(weld.entries, weld.byHand);
+  const history = weldHistory(weld.entries, weld.byHand, openIds);
   return (history.find(({ id }) => cited.includes(id)) ?? history.at(-1))?.id ?? null;
 }
 

@@ -6,6 +6,7 @@ import type { Series } from './report-series';
 /** Which kind of paper a report is, and which welds and entries it is about before any filter. */
 export type Preset =
   | { kind: 'full' }
+  | { kind: 'notice'; recordId: Id }
   /** One day, or a range that includes both, by the clock where each entry was recorded. */
   | { kind: 'daily'; from: CalendarDate; to: CalendarDate | null }
   /** A follow-up is due from its day on. */
@@ -24,6 +25,12 @@ interface KindSettings {
 }
 
 export const REPORT_KINDS: Record<ReportKind, KindSettings> = {
+  notice: {
+    name: 'Nonconformance notice',
+    title: 'Nonconformance notice',
+    fileName: 'Notice',
+    series: 'notice',
+  },
   full: { name: 'Full', title: 'Weld inspection report', fileName: 'Weld report' },
   daily: { name: 'Daily', title: 'Daily weld inspection report', fileName: 'Daily report' },
   open: { name: 'Open items', title: 'Open items report', fileName: 'Open items' },

@@ -1,17 +1,18 @@
 // Which of a weld's entries and photos a report prints.
 import { dayOf, type CalendarDate, type Instant } from '@/lib/dates';
 
+import type { ReportChoices, ReportSnapshot, ReportWeld } from './report';
 import type { PrintableEntry } from '../entries/entry-fields';
 import { weldHistory, type HistoryLine } from '../entries/history';
+import type { Notice } from '../notices/notice';
 import type { FullEntry, Id, Photo, StoredPath } from '../records';
-import type { ReportChoices, ReportSnapshot, ReportWeld } from './report';
 import { closerOf } from '../statuses/closing-entries';
 import { compareEntries, isNote } from '../statuses/entry-order';
 import { openStatusIds } from '../statuses/fixed-statuses';
 import { handStatusInForce } from '../statuses/hand-status';
 import { currentResults, unansweredNotes, type WeldHistory } from '../statuses/stage-results';
 
-type Settings = Pick<ReportSnapshot, 'choices' | 'statuses'>;
+type Settings = Pick<ReportSnapshot, 'choices' | 'statuses' | 'notice'>;
 type Lines = readonly HistoryLine<PrintableEntry>[];
 
 /** By the day on the clock where it was recorded, whatever the time zone here. */
@@ -50,6 +51,21 @@ function linesUnder({ entries, byHand }: ReportWeld, { choices, statuses }: Sett
   );
 }
 
+/** From the finding that the notice cites, or from an older one that is open, to the latest line. */
+function linesSinceFinding(weld: ReportWeld, notice: Notice, openIds: readonly Id[]): Lines {
+  const lines = weldHistory(weld.entries, weld.byHand, openIds);
+  const starts = [
+    notice.welds.find(({ id }) => id === weld.id)?.findingId,
+    ...currentResults(weld, openIds).openItems.map(({ id }) => id),
+  ];
+  return lines.slice(
+    Math.max(
+      0,
+      lines.findIndex(({ id }) => starts.includes(id)),
+    ),
+  );
+}
+
 /** A cache, since nearly every section asks and a snapshot never changes. */
 const lastAsked = new WeakMap<ReportWeld, { choices: ReportChoices; lines: Lines }>();
 
@@ -57,7 +73,9 @@ const lastAsked = new WeakMap<ReportWeld, { choices: ReportChoices; lines: Lines
 export function printedLines(weld: ReportWeld, settings: Settings): Lines {
   const last = lastAsked.get(weld);
   if (last?.choices === settings.choices) return last.lines;
-  const lines = linesUnder(weld, settings);
+  const lines = settings.notice
+    ? linesSinceFinding(weld, settings.notice, openStatusIds(settings.statuses))
+    : linesUnder(weld, settings);
   lastAsked.set(weld, { choices: settings.choices, lines });
   return lines;
 }

@@ -1,5 +1,6 @@
-import type { Notice } from '../notices/notice';
 import type { Instant } from '@/lib/dates';
+
+import type { Notice } from '../notices/notice';
 
 /** What only some kinds of paper print. `data/queries/reports/parts-by-kind.ts` reads it. */
 export interface SnapshotParts {

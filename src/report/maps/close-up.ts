@@ -8,22 +8,26 @@ import { widthOf } from '../layout/lines';
 import { rowsHeight, spacer, type Row } from '../layout/rows';
 import type { MapPlace } from '../map-place';
 import type { Canvas } from '../pdf/canvas';
+import type { PdfFile } from '../pdf/pdf-file';
+import type { Numbered } from '../pdf/pdfkit';
 
 const SIZE: Size = { width: 124, height: 58 };
 const GAP = 3;
 const RING = 5.5;
 const LABEL_HEIGHT = 10;
 
-function drawCloseUp({ file, type }: Composition, canvas: Canvas, window: Box, on: MapPlace): void {
-  const sheet = sheetBehind(window, on.size, on.place, SIZE.height / 2);
-  if (on.sheet) canvas.excerpt(on.sheet, sheet, window);
-  // A ring, so that the joint itself stays in view.
-  const ring = file.stamp('close-up ring', (stamp) => {
+/** A ring, so that the joint itself stays in view. */
+export const ringStamp = (file: PdfFile): Numbered =>
+  file.stamp('close-up ring', (stamp) => {
     const centre = { x: 0, y: 0, width: 0, height: 0 };
     stamp.pill(grown(centre, RING), { pen: { color: COLOR.paper, width: 3.2 } });
     stamp.pill(grown(centre, RING), { pen: { color: COLOR.accent, width: 1.6 } });
     stamp.pill(grown(centre, 1), { fill: COLOR.accent });
   });
+
+function drawCloseUp({ file, type }: Composition, canvas: Canvas, window: Box, on: MapPlace): void {
+  const sheet = sheetBehind(window, on.size, on.place, SIZE.height / 2);
+  if (on.sheet) canvas.excerpt(on.sheet, sheet, window);
   const frame = file.stamp(`close-up of ${on.target}`, (stamp) => {
     const words = `${on.name}, page ${file.pageOf(on.target)}`;
     const width = widthOf(words, type.footer) + 6;
@@ -38,7 +42,7 @@ function drawCloseUp({ file, type }: Composition, canvas: Canvas, window: Box, o
     stamp.rectangle({ x: 0, y: 0, ...SIZE }, { pen: RULE.plain });
   });
   const { x, y } = pointOn(sheet, on.place);
-  canvas.stamp(ring, x, y);
+  canvas.stamp(ringStamp(file), x, y);
   canvas.stamp(frame, window.x, window.y);
   canvas.link(window, on.target);
 }

@@ -24,7 +24,11 @@ export function noticeTable({ snapshot, type }: Composition): Table<Notice> {
       { head: 'Issued', text: ({ issued }) => issued && formatDate(dayOf(issued.issuedAt)) },
       {
         head: 'Welds',
-        text: ({ welds }) => weldNames(welds.filter(({ sortOrder }) => sortOrder !== null), 4),
+        text: ({ welds }) =>
+          weldNames(
+            welds.filter(({ sortOrder }) => sortOrder !== null),
+            4,
+          ),
       },
       {
         head: 'Nonconformance',

@@ -30,7 +30,11 @@ export async function closeNotice(store: Store, id: Id, input: ClosingInput): Pr
       remarks,
       inspectorName: inspector.name,
       inspectorDetail: joinParts(inspector.certNumber, inspector.company),
-      welds: notice.welds.map(({ name, statusName, hasOpenItem }) => ({ name, statusName, hasOpenItem })),
+      welds: notice.welds.map(({ name, statusName, hasOpenItem }) => ({
+        name,
+        statusName,
+        hasOpenItem,
+      })),
     };
     await db
       .update(notices)

@@ -3,7 +3,12 @@ import type { z } from 'zod';
 
 import { validate } from '@/domain/forms/fields';
 import { noticeName, type Notice } from '@/domain/notices/notice';
-import { noticeInput, responseInput, type NoticeInput, type ResponseInput } from '@/domain/notices/notice-input';
+import {
+  noticeInput,
+  responseInput,
+  type NoticeInput,
+  type ResponseInput,
+} from '@/domain/notices/notice-input';
 import type { Id } from '@/domain/records';
 import { firstFindingId } from '@/domain/reports/notice-findings';
 import { Refusal } from '@/lib/failures';

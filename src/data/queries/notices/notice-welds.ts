@@ -26,7 +26,9 @@ export async function listNamedWelds(db: Db, projectId: Id, condition: SQL): Pro
       statusName: statusLabels.name,
       isOpenItem: statusLabels.isOpenItem,
       scope: projects.weldIdScope,
-      drawing: sql<string | null>`coalesce(${drawings.number}, ${drawings.title}, ${welds.loggedDrawing})`,
+      drawing: sql<
+        string | null
+      >`coalesce(${drawings.number}, ${drawings.title}, ${welds.loggedDrawing})`,
     })
     .from(welds)
     .innerJoin(projects, eq(projects.id, welds.projectId))
@@ -65,7 +67,11 @@ export async function getNoticeWelds(
     .from(noticeWelds)
     .where(isOneOf(noticeWelds.noticeId, noticeIds))
     .orderBy(noticeWelds.sortOrder);
-  const present = await readWithReplacements(db, projectId, rows.map(({ weldId }) => weldId));
+  const present = await readWithReplacements(
+    db,
+    projectId,
+    rows.map(({ weldId }) => weldId),
+  );
   const replacing = groupBy([...present.values()], ({ replacesId }) => replacesId);
 
   function weldsOf(cited: typeof rows): NoticeWeld[] {

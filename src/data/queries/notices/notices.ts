@@ -28,7 +28,10 @@ async function complete(db: Db, rows: readonly Row[]): Promise<Notice[]> {
     getNoticeWelds(db, projectId, ids),
   ]);
   const issues = new Map(
-    firstIssues.map(({ recordId: id, issuedAt: at, ...rest }) => [id, at ? { ...rest, issuedAt: at } : null]),
+    firstIssues.map(({ recordId: id, issuedAt: at, ...rest }) => [
+      id,
+      at ? { ...rest, issuedAt: at } : null,
+    ]),
   );
   return rows
     .map((row): Notice => {
@@ -46,7 +49,14 @@ export async function getNotice(db: Db, id: Id): Promise<Notice | null> {
 }
 
 export const listNotices = async (db: Db, projectId: Id): Promise<Notice[]> =>
-  complete(db, await db.select().from(notices).where(eq(notices.projectId, projectId)).orderBy(notices.createdAt));
+  complete(
+    db,
+    await db
+      .select()
+      .from(notices)
+      .where(eq(notices.projectId, projectId))
+      .orderBy(notices.createdAt),
+  );
 
 export const countNotices = async (db: Db, projectId: Id): Promise<number> =>
   db.$count(notices, eq(notices.projectId, projectId));

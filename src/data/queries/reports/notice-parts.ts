@@ -1,4 +1,5 @@
-import { noticeName, noticesOnDays } from '@/domain/notices/notice';
+import { noticeName } from '@/domain/notices/notice';
+import { noticesInScope } from '@/domain/reports/notice-scope';
 import { LATER_NOTICE_KEYS, noticeValues } from '@/domain/reports/notice-values';
 import { recordIdOf } from '@/domain/reports/report-kinds';
 import { Refusal } from '@/lib/failures';
@@ -18,11 +19,9 @@ export const readNotice: PartReader = async (db, { choices }) => {
   return { notice, subjects: [{ subject, id: notice.id }] };
 };
 
-/** For a paper that lists them: a Daily has those of its days, and any other all that were issued. */
-export const readNotices: PartReader = async (db, { project, choices: { preset } }) => {
-  const issued = (await listNotices(db, project.id)).filter((notice) => notice.issued);
-  const listed =
-    preset.kind === 'daily' ? noticesOnDays(issued, preset.from, preset.to ?? preset.from) : issued;
+/** For a paper that lists them. */
+export const readNotices: PartReader = async (db, snapshot) => {
+  const listed = noticesInScope(await listNotices(db, snapshot.project.id), snapshot);
   return { notices: listed, subjects: listed.map(({ id }) => ({ subject, id })) };
 };
 

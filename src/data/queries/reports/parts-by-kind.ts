@@ -1,10 +1,12 @@
 import type { ReportKind } from '@/domain/reports/report-kinds';
 
+import { readNotice, readNotices } from './notice-parts';
 import type { PartReader } from './snapshot-part';
 
 /** What each kind of paper reads besides its welds and drawings, in this order. */
 export const PARTS: Record<ReportKind, readonly PartReader[]> = {
-  full: [],
-  daily: [],
-  open: [],
+  notice: [readNotice],
+  full: [readNotices],
+  daily: [readNotices],
+  open: [readNotices],
 };

@@ -1,4 +1,7 @@
+import { printedNotice } from './notice-parts';
 import type { PrintedSubject } from './snapshot-part';
 
 /** The records besides welds that papers print. The keys are stored, so they never change. */
-export const PRINTED_SUBJECTS: Record<string, PrintedSubject> = {};
+export const PRINTED_SUBJECTS: Record<string, PrintedSubject> = {
+  notice: printedNotice,
+};

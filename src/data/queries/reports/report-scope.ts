@@ -8,6 +8,7 @@ import type { CalendarDate } from '@/lib/dates';
 import { entries, handStatuses, welds } from '../../schema';
 import { isOneOf } from '../../sql/conditions';
 import type { Db } from '../../store';
+import { getNotice } from '../notices/notices';
 import { getStatusRules } from '../statuses/status-rules';
 import { matchCondition, weldCondition } from '../welds/filtered-welds';
 import { listFullWelds } from '../welds/full-welds';
@@ -62,6 +63,13 @@ export async function reportCondition(
   today: CalendarDate,
 ): Promise<SQL | undefined> {
   const { preset, statusIds, welder, omittedDrawingIds } = choices;
+  if (preset.kind === 'notice') {
+    const cited = (await getNotice(db, preset.recordId))?.welds ?? [];
+    return isOneOf(
+      welds.id,
+      cited.flatMap(({ id, statusId }) => (statusId ? id : [])),
+    );
+  }
   const ofAnyStatus = and(
     await matchCondition(db, projectId, { welder: welder ?? undefined, values: choices.values }),
     sql`${isOneOf(welds.drawingId, omittedDrawingIds)} IS NOT 1`,
