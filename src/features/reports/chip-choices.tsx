@@ -7,7 +7,8 @@ import { layout, Row } from '@/ui/layout';
 
 interface Props<Value> extends FieldProps {
   choices: readonly (readonly [value: Value, label: string])[];
-  value: Value;
+  /** None is on while this is not among the choices. */
+  value: unknown;
   onChange: (value: Value) => void;
 }
 
