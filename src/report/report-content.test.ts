@@ -65,7 +65,7 @@ test('a record has the facts that were given, and no label or column for the oth
     expect(text).toContain(words);
   }
   expect(text).not.toMatch(
-    /Welder ID|Joint|Material|Follow-up|Gauges|Contractor|Left out|Amendments/,
+    /Welder ID|Joint|Material|Follow-up|Gauges|Contractor|leaves out|Amendments/,
   );
 });
 
@@ -116,13 +116,36 @@ test('the cover says how the welds were chosen and what that left out', async ()
       omitted: { unmatchedCount: 280, bareDrawings: [aDrawing({ id: 'other' })] },
     }),
   );
-  for (const words of [
-    'Only welds with status Rejected or Hold, or with a follow-up due by 6 Jan 2027; and welded or repaired by 07.',
-    '280 other welds. 1 drawing with none of this report’s welds.',
-    'Full records of 1 weld without photos, notes or status Rejected.',
-  ]) {
-    expect(pages[0].text).toContain(words);
-  }
+  expect(pages[0].text).toContain(
+    'This report covers 2 of the project’s 282 welds (those welded or repaired by 07 and with status Rejected or Hold, or with a follow-up due by 6 Jan 2027), and leaves out the details of 1 weld listed only in the index.',
+  );
+});
+
+test.each([
+  [0, {}, 'a project with no welds.'],
+  [1, {}, 'the project’s 1 weld.'],
+  [2, {}, 'all 2 welds of the project.'],
+  [
+    0,
+    { weldCount: 9, drawings: Array.from({ length: 7 }, (_, at) => aDrawing({ id: `${at}` })) },
+    'none of the project’s 9 welds, and leaves out 7 drawings with 9 welds.',
+  ],
+])('the scope of %i welds is one sentence', async (count, omitted, words) => {
+  const { pages } = await read(aSnapshot({ welds: unpinned(count), omitted }));
+  expect(pages[0].text).toContain(`This report covers ${words}`);
+});
+
+test('a drawing with no welds is in the register, and has a map page only if asked', async () => {
+  const job = {
+    drawings: [aDrawing(), aDrawing({ id: 'x', number: 'S-102' })],
+    welds: [aWeld('1')],
+  };
+  const usual = await read(aSnapshot(job));
+  expect(usual.text).toMatch(/S-102 [^#]* 0 None/);
+  expect(usual.text).not.toContain('Weld map S-102');
+  const asked = await read(aSnapshot({ ...job, choices: { hasEmptyMaps: true } }));
+  expect(asked.text).toContain('Weld map S-102');
+  expect(asked.pages).toHaveLength(usual.pages.length + 1);
 });
 
 test('amendments print with their date and earlier values, for a deleted weld too', async () => {

@@ -112,7 +112,7 @@ test.each([true, false])(
     const { cover, records } = await print({ hasHistory });
     expect(cover).toContain('VT Reject Undercut 6 Jan 2027 Summary 1 inspection entry · 1 note');
     expect(cover).toContain('0 Pending 0 Accepted 1 Rejected');
-    expect(records).toMatch(/Undercut.*East end.*Note 4 Jan 2027.*Foreman told/s);
+    expect(records).toMatch(/East end Undercut.*Note 4 Jan 2027.*Foreman told/s);
     expect(records).not.toContain('No disposition');
   },
 );

@@ -143,7 +143,9 @@ test('what is left out is absent, and the cover says so', async () => {
       omitted: { drawings: [aDrawing({ number: 'S-900' })], weldCount: 4 },
     }),
   );
-  expect(pdf.pages[0].text).toMatch(/1 drawing with 4 welds: S-900.*Photos\. Inspection history/);
+  expect(pdf.pages[0].text).toMatch(
+    /leaves out photos, the history .* and 1 drawing \(S-900\) with 4 welds\./,
+  );
   expect(pdf.text).toMatch(/Slag line.*Built up/);
   expect(pdf.text).not.toMatch(/Undersize|East end/);
   expect(pdf.pages.flatMap((page) => page.pictures)).toHaveLength(1);

@@ -17,6 +17,10 @@ export function firstFew(
   return names.length > most ? `${named} and ${formatCount(names.length - most)} more` : named;
 }
 
+/** `A, B and C` */
+export const inProse = (words: readonly string[], joint: 'and' | 'or' = 'and'): string =>
+  [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(` ${joint} `);
+
 /** The parts that are there, with a dot between. */
 export function joinParts(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -38,6 +38,8 @@ export interface ReportChoices {
   values?: FieldFilter;
   hasPhotos: boolean;
   hasHistory: boolean;
+  /** Whether a drawing with no welds gets a map page. Never so in a filtered report. */
+  hasEmptyMaps: boolean;
   /** Compact gives a record only to a weld with photos, notes or, now or earlier, one of `recordStatusIds`. */
   layout: 'full' | 'compact';
   recordStatusIds: readonly Id[];
@@ -64,6 +66,7 @@ export const FULL_REPORT: ReportChoices = {
   welder: null,
   hasPhotos: true,
   hasHistory: true,
+  hasEmptyMaps: false,
   layout: 'full',
   recordStatusIds: [],
   paper: 'letter',
@@ -160,7 +163,7 @@ export function weldAsReported(
 const chosenValues = (values?: FieldFilter): string[] =>
   filteredValues(values).map(([, value]) => value);
 
-const isNarrowed = ({ preset, statusIds, welder, values }: ReportChoices): boolean =>
+export const isNarrowed = ({ preset, statusIds, welder, values }: ReportChoices): boolean =>
   preset.kind !== 'full' || statusIds.length > 0 || welder !== null || isFiltering({ values });
 
 /** `Full`, `Daily · 5 Jan 2027`, `Full · filtered`: what tells issued reports apart in their list. */
@@ -203,15 +206,16 @@ export function sortDrawings<D extends Drawing>(
   return sorted;
 }
 
-/** The drawings that get a map. A filtered report skips those on which none of its welds has a pin. */
+/** The drawings that get a map: those with welds, and in a filtered report with a pin. */
 export function mappedDrawings<D extends Drawing>(
   drawings: readonly D[],
   welds: readonly Pick<Weld, 'drawingId' | 'pinX'>[],
   choices: ReportChoices,
 ): readonly D[] {
-  if (!isNarrowed(choices)) return drawings;
-  const pinned = new Set(welds.map(({ drawingId, pinX }) => pinX !== null && drawingId));
-  return drawings.filter(({ id }) => pinned.has(id));
+  const isWhole = !isNarrowed(choices);
+  if (isWhole && choices.hasEmptyMaps) return drawings;
+  const used = new Set(welds.map(({ drawingId, pinX }) => (isWhole || pinX !== null) && drawingId));
+  return drawings.filter(({ id }) => used.has(id));
 }
 
 /** A file name that tells apart the reports in one email. A Daily's has the days that it covers. */

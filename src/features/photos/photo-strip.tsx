@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { Id } from '@/domain/records';
 import { Button } from '@/ui/button';
 import { Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -11,7 +12,12 @@ import { PhotoViewer } from './photo-viewer';
 /** The rest are a tap away, so that a weld's screen costs the same however many it has. */
 const MOST_SHOWN = 6;
 
-export function PhotoStrip({ photos }: { photos: readonly ShownPhoto[] }): ReactElement | null {
+interface Props {
+  photos: readonly ShownPhoto[];
+  weldId?: Id;
+}
+
+export function PhotoStrip({ photos, weldId }: Props): ReactElement | null {
   const [shown, setShown] = useState<number | null>(null);
   if (photos.length === 0) return null;
   return (
@@ -39,7 +45,7 @@ export function PhotoStrip({ photos }: { photos: readonly ShownPhoto[] }): React
           onPress={() => setShown(MOST_SHOWN)}
         />
       )}
-      <PhotoViewer photos={photos} index={shown} onShow={setShown} />
+      <PhotoViewer photos={photos} index={shown} onShow={setShown} weldId={weldId} />
     </>
   );
 }

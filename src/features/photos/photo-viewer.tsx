@@ -1,18 +1,21 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import type { Id } from '@/domain/records';
 import type { Mark } from '@/domain/records/photo-marks';
 import { formatInstant } from '@/lib/dates';
 import type { Size } from '@/lib/plane';
 import { BarLayout, barStyles } from '@/ui/bar-layout';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
-import { layout, Stack } from '@/ui/layout';
+import { layout, Row, Stack } from '@/ui/layout';
 import { ANY_ORIENTATION } from '@/ui/modal';
+import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
@@ -23,6 +26,7 @@ import { viewportFor } from '@/ui/zoom/view';
 import { MarkupTools, TOOLS } from './markup-tools';
 import type { ShownPhoto } from './photo-thumbnail';
 import { useMarking } from './use-marking';
+import { useSharePhoto } from './use-share-photo';
 import { ViewerControls } from './viewer-controls';
 import { ZoomablePhoto } from './zoomable-photo';
 
@@ -33,14 +37,18 @@ interface Props {
   onShow: (index: number | null) => void;
   /** Given only in a form, since markup is part of the entry and is saved with it. */
   onMarkUp?: (index: number, marks: Mark[]) => void;
+  /** A shared photo's file is named after it. */
+  weldId?: Id;
 }
 
-export function PhotoViewer({ photos, index, onShow, onMarkUp }: Props): ReactElement | null {
+export function PhotoViewer({ photos, index, onShow, ...rest }: Props): ReactElement | null {
   const photo = index === null ? undefined : photos[index];
   if (index === null || !photo) return null;
   return (
     <Modal
       aria-label="Photo viewer"
+      // Otherwise iOS takes the app out of the window, with the web view that draws shared markup.
+      presentationStyle="overFullScreen"
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={ANY_ORIENTATION}
@@ -48,19 +56,19 @@ export function PhotoViewer({ photos, index, onShow, onMarkUp }: Props): ReactEl
     >
       {/* On Android a modal lies outside the root layout's gestures. */}
       <GestureHandlerRootView>
-        <OpenPhoto photo={photo} index={index} count={photos.length} {...{ onShow, onMarkUp }} />
+        <OpenPhoto photo={photo} index={index} count={photos.length} onShow={onShow} {...rest} />
       </GestureHandlerRootView>
     </Modal>
   );
 }
 
-interface OpenProps extends Pick<Props, 'onShow' | 'onMarkUp'> {
+interface OpenProps extends Pick<Props, 'onShow' | 'onMarkUp' | 'weldId'> {
   photo: ShownPhoto;
   index: number;
   count: number;
 }
 
-function OpenPhoto({ photo, index, count, onShow, onMarkUp }: OpenProps): ReactElement {
+function OpenPhoto({ photo, index, count, onShow, onMarkUp, weldId }: OpenProps): ReactElement {
   const [camera] = useCamera();
   const [frame, setFrame] = useState<Size | null>(null);
   const { widthPx, heightPx, caption, takenAt } = photo;
@@ -69,6 +77,9 @@ function OpenPhoto({ photo, index, count, onShow, onMarkUp }: OpenProps): ReactE
   const marking = useMarking(photo.markup, (marks) => onMarkUp?.(index, marks));
   const { pen } = marking;
   const isShort = useIsShort();
+  const { share, isBusy, failure } = useSharePhoto();
+  const shareAsShown = (): void =>
+    share({ photo: showsMarkup ? photo : { ...photo, markup: [] }, number: index + 1, weldId });
   const markUp = (): void => {
     showMarkup(true);
     marking.begin();
@@ -84,7 +95,19 @@ function OpenPhoto({ photo, index, count, onShow, onMarkUp }: OpenProps): ReactE
   ) : (
     <Stack gap="s" style={[layout.column, styles.controls]}>
       <ViewerControls {...{ index, count }} onStep={step} onZoom={zoomBy} onFit={camera.fit} />
-      {onMarkUp && <Button kind="main" icon={PenLine} label="Mark up" onPress={markUp} />}
+      <Notice kind="error" message={failure?.path === photo.path ? failure.message : null} />
+      <Row style={layout.even}>
+        <Button
+          icon={Share}
+          label="Share"
+          isBusy={isBusy}
+          onPress={shareAsShown}
+          style={layout.fill}
+        />
+        {onMarkUp && (
+          <Button kind="main" icon={PenLine} label="Mark up" onPress={markUp} style={layout.fill} />
+        )}
+      </Row>
     </Stack>
   );
 

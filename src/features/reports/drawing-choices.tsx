@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { RegisteredDrawing } from '@/data/queries/drawings/drawings';
 import { countOf, drawingReference, joinParts } from '@/domain/records/wording';
+import { isNarrowed } from '@/domain/reports/report';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/layout';
 import { Toggle } from '@/ui/toggle';
@@ -21,9 +22,19 @@ export function DrawingChoices({ drawings, choosing }: Props): ReactElement | nu
   const omitted = choosing.choices.omittedDrawingIds;
   const omit = (omittedDrawingIds: string[]): void => choosing.change({ omittedDrawingIds });
   const hasAll = drawings.every(({ id }) => !omitted.includes(id));
+  const empty = drawings.filter(({ id, weldCount }) => weldCount === 0 && !omitted.includes(id));
   if (drawings.length === 0) return null;
   return (
     <Section title="Drawings and their welds">
+      {empty.length > 0 && !isNarrowed(choosing.choices) && (
+        <Toggle
+          role="switch"
+          label="Map pages with no welds"
+          detail={`${countOf(empty.length, 'drawing')}, otherwise only in the register`}
+          isOn={choosing.choices.hasEmptyMaps}
+          onChange={(hasEmptyMaps) => choosing.change({ hasEmptyMaps })}
+        />
+      )}
       {drawings.length > FEW_DRAWINGS && (
         <Button
           label={hasAll ? 'Select none' : 'Select all'}

@@ -100,7 +100,7 @@ export function EntryCard({
       {remark !== '' && <Text variant="label">{remark}</Text>}
       {entry.repair && <Text variant="label">{repairText(entry.repair)}</Text>}
       {entry.observation !== null && <Text selectable>{entry.observation}</Text>}
-      <PhotoStrip photos={entry.photos} />
+      <PhotoStrip photos={entry.photos} weldId={entry.weldId} />
       <TitleBlock
         facts={[
           field('discontinuities'),

@@ -1,7 +1,7 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import { dispatcher, EngineLost, type JobOptions } from './dispatcher';
-import type { ByteSource, Compared, Comparison, OpenPdf, Output, Watch } from './types';
+import type { ByteSource, Compared, Comparison, OpenPdf, Output, Overlay, Watch } from './types';
 
 const writingTo = ({ write, ...watch }: Output): JobOptions => ({
   ...watch,
@@ -41,6 +41,18 @@ export async function openPdf(source: ByteSource, watch?: Watch): Promise<OpenPd
     close();
     throw error;
   }
+}
+
+/** Writes a JPEG of a picture with strokes over it. False if the picture cannot be read. */
+export function drawOverPicture(
+  picture: ByteSource,
+  overlay: Overlay,
+  output: Output,
+): Promise<boolean> {
+  const id = dispatcher.attach(picture);
+  return dispatcher
+    .run(id, 'drawOver', overlay, writingTo(output))
+    .finally(() => dispatcher.detach(id));
 }
 
 /** Writes a PNG of two pictures' differences. */

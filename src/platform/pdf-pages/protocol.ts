@@ -2,7 +2,7 @@
 // everything here is JSON, and bytes are base64.
 import type { PrintedText } from '@/domain/drawings/printed-text';
 
-import type { Compared, Comparison, PageView, Region, Size } from './types';
+import type { Compared, Comparison, Overlay, PageView, Region, Size } from './types';
 
 /** A multiple of three, so that pieces of base64 can be joined as text. */
 export const PIECE_BYTES = 3 * 256 * 1024;
@@ -15,6 +15,7 @@ export interface Tasks {
   render(view: PageView): Size;
   extract(pageNumber: number): boolean;
   compare(input: Comparison & { olderBytes: number }): Compared;
+  drawOver(input: Overlay): boolean;
 }
 
 export type TaskName = keyof Tasks;

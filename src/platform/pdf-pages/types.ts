@@ -1,4 +1,5 @@
 import type { PrintedText } from '@/domain/drawings/printed-text';
+import type { MarkStroke } from '@/domain/photos/markup';
 import type { Alignment } from '@/domain/revisions/alignment';
 import type { ByteSource as Bytes } from '@/lib/pieces';
 import type { Box, Point, Size } from '@/lib/plane';
@@ -52,6 +53,12 @@ export interface OpenPdf {
    */
   extract(pageNumber: number, output: Output): Promise<boolean>;
   close(): void;
+}
+
+export interface Overlay {
+  strokes: MarkStroke[];
+  /** The picture's width, in the strokes' units. */
+  width: number;
 }
 
 /** How to lay an older sheet's picture over a newer one's. */

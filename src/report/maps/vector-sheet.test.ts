@@ -11,6 +11,8 @@ import { SAMPLE_WITH_A_NOTE, withoutNotes } from '@tests/support/pdf/without-not
 import { compareMaps, drawnBy, otherReaders, sheetsIn } from '@tests/support/reports/map-pixels';
 import { aSnapshot, aWeld, jpeg, reportOf } from '@tests/support/reports/report-job';
 
+const choices = { hasEmptyMaps: true };
+
 type Stored = Awaited<ReturnType<typeof storedPages>>;
 
 const mapPagesOf = (report: Uint8Array) =>
@@ -18,7 +20,7 @@ const mapPagesOf = (report: Uint8Array) =>
 
 /** Returns the report, in which each map differs from its source in under 1 of 200 inked pixels. */
 async function expectLikeSource(source: Uint8Array, { numbers, drawings, files }: Stored) {
-  const report = await reportOf(aSnapshot({ drawings }), files);
+  const report = await reportOf(aSnapshot({ drawings, choices }), files);
   const maps = mapPagesOf(report);
   expect(maps.map(({ isVector }) => isVector)).toEqual(numbers.map(() => true));
   const pairs = maps.map(({ page }, index): [number, number] => [numbers[index], page]);
@@ -41,7 +43,7 @@ describe('a sheet with layers, transparency, a stamp and redlines', () => {
   });
 
   (otherReaders.length > 0 ? test : test.skip)('does so in Poppler and MuPDF too', async () => {
-    const report = await reportOf(aSnapshot({ drawings: stored.drawings }), stored.files);
+    const report = await reportOf(aSnapshot({ drawings: stored.drawings, choices }), stored.files);
     const [sheet] = mapPagesOf(report);
     for (const reader of otherReaders) {
       const { colorAt, complaints } = drawnBy(reader, report, sheet.page);
@@ -87,7 +89,10 @@ describe('a sheet with layers, transparency, a stamp and redlines', () => {
     const drawings = [...Object.keys(damaged), 'lost'].map((id) => {
       return { ...stored.drawings[0], id, pdfPath: id, imagePath: 'picture' };
     });
-    const report = await reportOf(aSnapshot({ drawings }), { ...damaged, picture: jpeg(80, 60) });
+    const report = await reportOf(aSnapshot({ drawings, choices }), {
+      ...damaged,
+      picture: jpeg(80, 60),
+    });
     expect(mapPagesOf(report).map(({ isVector }) => isVector)).toEqual(
       drawings.map(({ id }) => id === 'whole'),
     );

@@ -36,18 +36,23 @@ function historyRow(width: number, who: Strip[], found: Strip[], decided: Strip[
 }
 
 function remarks(
-  { snapshot, type, width }: Composition,
+  { snapshot, type }: Composition,
   line: PrintableEntry | HandStatus,
   weld: ReportWeld,
+  room: number,
 ): Strip[] {
   return closingRemarks(line, weld, openStatusIds(snapshot.statuses)).flatMap((remark) =>
-    paragraph(`${remark}.`, type.strong, columnsOf(width).found),
+    paragraph(`${remark}.`, type.strong, room),
   );
 }
 
-function findings(composition: Composition, entry: PrintableEntry, weld: ReportWeld): Strip[] {
+export function findings(
+  composition: Composition,
+  entry: PrintableEntry,
+  weld: ReportWeld,
+  room: number,
+): Strip[] {
   const { type, width, drawing } = composition;
-  const room = columnsOf(width).found;
   const third = width / 6;
   const pair = (label: string, value: string | null | false, style = type.body): Strip[] =>
     value
@@ -67,7 +72,7 @@ function findings(composition: Composition, entry: PrintableEntry, weld: ReportW
     entry.drawingRevision ?? (composition.wasRevised(weld.drawingId) && 'Not recorded');
   return spaced(
     3,
-    remarks(composition, entry, weld),
+    remarks(composition, entry, weld, room),
     paragraph(ENTRY_FIELDS.repair.text(entry), type.strong, room),
     paragraph(entry.observation, type.body, room),
     [...field('discontinuities', type.strong), ...entry.dimensions.flatMap(measured)],
@@ -93,26 +98,38 @@ function findings(composition: Composition, entry: PrintableEntry, weld: ReportW
   );
 }
 
+const kindAndTime = ({ type }: Composition, entry: PrintableEntry, room: number): Strip[] => [
+  ...paragraph(joinParts(ENTRY_KIND_NAMES[entry.kind], entry.method), type.strong, room),
+  ...paragraph(ENTRY_FIELDS.performedAt.text(entry), type.body, room),
+];
+
+const authorship = ({ type }: Composition, entry: PrintableEntry, room: number): Strip[] => [
+  ...paragraph(joinParts(certifiedAuthor(entry), entry.importedFrom), type.small, room),
+  ...paragraph(entry.editedAt && `Edited ${formatInstant(entry.editedAt)}`, type.small, room),
+];
+
 export function entryRow(composition: Composition, entry: PrintableEntry, weld: ReportWeld): Row {
   const { type, width } = composition;
   const columns = columnsOf(width);
-  const found = findings(composition, entry, weld);
+  const found = findings(composition, entry, weld, columns.found);
   // With nothing found, a long name has the room to stay on one line.
   const [who, decided] = [columns.who + (found.length > 0 ? 0 : columns.found), columns.decided];
-  const { editedAt } = entry;
   return historyRow(
     width,
-    [
-      ...paragraph(joinParts(ENTRY_KIND_NAMES[entry.kind], entry.method), type.strong, who),
-      ...paragraph(ENTRY_FIELDS.performedAt.text(entry), type.body, who),
-      ...paragraph(
-        joinParts(certifiedAuthor(entry), entry.importedFrom),
-        type.small,
-        who,
-      ),
-      ...paragraph(editedAt && `Edited ${formatInstant(editedAt)}`, type.small, who),
-    ],
+    [...kindAndTime(composition, entry, who), ...authorship(composition, entry, who)],
     found,
+    dispositionKey(composition, entry, decided, type.strong),
+  );
+}
+
+/** Who, when and what was decided, across the page, for findings that stand beside a photo. */
+export function entryHeadRow(composition: Composition, entry: PrintableEntry): Row {
+  const { type, width } = composition;
+  const { who, found, decided } = columnsOf(width);
+  return historyRow(
+    width,
+    kindAndTime(composition, entry, who),
+    authorship(composition, entry, found),
     dispositionKey(composition, entry, decided, type.strong),
   );
 }
@@ -123,14 +140,14 @@ export function handStatusRow(
   weld: ReportWeld,
 ): Row {
   const { type, width } = composition;
-  const { who, decided } = columnsOf(width);
+  const { who, found, decided } = columnsOf(width);
   return historyRow(
     width,
     [
       ...paragraph(SET_BY_HAND, type.strong, who),
       ...paragraph(instantInFull(handStatus.setAt), type.body, who),
     ],
-    remarks(composition, handStatus, weld),
+    remarks(composition, handStatus, weld, found),
     dispositionKey(composition, handStatus, decided, type.strong),
   );
 }

@@ -16,9 +16,9 @@ import { importedEntries, technicianEntries } from '../parts/cover-notes';
 import { factRows, type Fact } from '../parts/facts';
 import { heading } from '../parts/headings';
 import { brandRows, projectFacts } from '../parts/letterhead';
-import { omissions, selection } from '../parts/omissions';
 import { openItemRows } from '../parts/open-items';
 import { pageReference } from '../parts/page-reference';
+import { scopeSentence } from '../parts/scope-sentence';
 import { awaitedText, countingRule, requiredText, statusTime } from '../parts/status-basis';
 import { flowTable } from '../parts/table-flow';
 import { totalRows } from '../parts/totals';
@@ -115,7 +115,6 @@ function noteRows(composition: Composition): Row[] {
       1,
       ['From a weld log', importedEntries(snapshot)],
       ['From a technician', technicianEntries(snapshot)],
-      ['Left out of this report', omissions(snapshot)],
     ),
   ];
 }
@@ -153,7 +152,7 @@ export const cover: Section = {
     flow.add(...(await brandRows(composition, LOGO)));
     flow.add(plainRow([...paragraph(reportTitle(snapshot.choices), type.heading, width), gap(2)]));
     const time = statusTime(snapshot);
-    const about = [selection(snapshot), time && `${time}.`].flatMap((text) =>
+    const about = [scopeSentence(snapshot), time && `${time}.`].flatMap((text) =>
       paragraph(text, type.lead, width),
     );
     flow.add(plainRow([...paragraph(name, style, width), ...about, gap(12)]));

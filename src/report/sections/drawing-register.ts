@@ -35,10 +35,10 @@ export const drawingRegister: Section = {
           head: 'Map page',
           text: () => '0000',
           align: 'right',
-          cell: ({ id }, width) =>
+          cell: ({ id, weldCount }, width) =>
             hasMap(id)
               ? [pageReference(composition, mapTarget(id), width)]
-              : paragraph('No pins', type.soft, width, 'right'),
+              : paragraph(weldCount > 0 ? 'No pins' : 'None', type.soft, width, 'right'),
         },
       ],
     });

@@ -95,7 +95,9 @@ test.each([
   'with %j, only the maps take the larger paper, turned as each sheet is',
   async (choices, sizes) => {
     const drawings = [aDrawing(), aDrawing({ id: 'tall', heightPx: 600 })];
-    const { pages } = readPdf(await reportOf(aSnapshot({ drawings, choices })));
+    const { pages } = readPdf(
+      await reportOf(aSnapshot({ drawings, choices: { ...choices, hasEmptyMaps: true } })),
+    );
     const found = pages.map(({ width, height }) => `${Math.round(width)}×${Math.round(height)}`);
     expect(found.slice(0, 4)).toEqual(sizes);
   },

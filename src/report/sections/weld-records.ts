@@ -1,3 +1,4 @@
+import type { PrintableEntry } from '@/domain/entries/entry-fields';
 import type { StoredPath } from '@/domain/records';
 import type { ReportSnapshot, ReportWeld } from '@/domain/reports/report';
 import {
@@ -7,17 +8,19 @@ import {
   printedLines,
   printedPhotos,
 } from '@/domain/reports/report-lines';
+import { openStatusIds } from '@/domain/statuses/fixed-statuses';
 
 import { recordTarget, type Composition, type Section } from '../composition';
 import { INSET, RULE, SECTION_GAP } from '../house-style';
+import { groupsOf } from '../layout/groups';
 import { rowHeight, rowsHeight, type Row } from '../layout/rows';
 import { paragraph } from '../layout/strips';
 import { withCloseUp } from '../maps/close-up';
 import { namesIn } from '../names';
-import { entryRow, handStatusRow } from '../parts/entry-rows';
+import { entryHeadRow, entryRow, findings, handStatusRow } from '../parts/entry-rows';
 import { factRows } from '../parts/facts';
 import { continued, heading } from '../parts/headings';
-import { photoGroups, photoRow, type PhotoRow } from '../parts/photo-rows';
+import { LARGE, photoBesideText, photoGroups, photoRow, type PhotoRow } from '../parts/photo-rows';
 import { band, lineageRows, weldFacts } from '../parts/record-head';
 import { stageMarksKey } from '../parts/stage-marks';
 
@@ -42,24 +45,46 @@ const recorded = (snapshot: ReportSnapshot): ReportWeld[] =>
 interface Line {
   row: Row;
   photos: PhotoRow[];
+  /** The findings stand beside the first photo, so no page ends between it and `row`. */
+  needsFirstPhoto?: boolean;
+}
+
+async function entryLine(
+  composition: Composition,
+  entry: PrintableEntry,
+  weld: ReportWeld,
+): Promise<Line> {
+  const { snapshot, advance } = composition;
+  const { choices } = snapshot;
+  const all = printedPhotos(entry, choices);
+  const [first, ...others] = all;
+  // One to a row is larger still.
+  const isLarge =
+    first &&
+    choices.photosPerRow > 1 &&
+    openStatusIds(snapshot.statuses).includes(entry.statusId ?? '');
+  const lead =
+    isLarge &&
+    (await photoBesideText(composition, first, (room) => findings(composition, entry, weld, room)));
+  const photos = lead ? [lead] : [];
+  if (lead) await advance(PHOTO_WORK);
+  for (const some of isLarge ? groupsOf(lead ? others : all, 2) : photoGroups(all, choices)) {
+    photos.push(await photoRow(composition, some, isLarge ? LARGE : undefined));
+    await advance(some.length * PHOTO_WORK);
+  }
+  return lead
+    ? { row: entryHeadRow(composition, entry), photos, needsFirstPhoto: true }
+    : { row: entryRow(composition, entry, weld), photos };
 }
 
 async function linesOf(composition: Composition, weld: ReportWeld): Promise<Line[]> {
-  const { snapshot, advance } = composition;
   const lines: Line[] = [];
-  for (const { entry, handStatus } of printedLines(weld, snapshot)) {
-    const row = entry
-      ? entryRow(composition, entry, weld)
-      : handStatusRow(composition, handStatus, weld);
-    const photos: PhotoRow[] = [];
-    for (const some of photoGroups(
-      entry ? printedPhotos(entry, snapshot.choices) : [],
-      snapshot.choices,
-    )) {
-      photos.push(await photoRow(composition, some));
-      await advance(some.length * PHOTO_WORK);
-    }
-    lines.push({ row, photos });
+  for (const { entry, handStatus } of printedLines(weld, composition.snapshot)) {
+    lines.push(
+      entry
+        ? await entryLine(composition, entry, weld)
+        : { row: handStatusRow(composition, handStatus, weld), photos: [] },
+    );
   }
   return lines;
 }
@@ -89,7 +114,11 @@ async function writeRecord(
     if (after > 0 && line === last) {
       flow.makeRoomForEnd(height + rowsHeight(line.photos.map((each) => each(Infinity))) + after);
     }
-    if (flow.room <= LARGEST_HOLE) flow.keep(photos ? [...rows, photos(flow.room - height)] : rows);
+    if (photos && line.needsFirstPhoto) {
+      if (flow.room < flow.body.height / 2)
+        flow.makeRoom(height + rowHeight(photos(flow.room - height)), 1);
+    } else if (flow.room <= LARGEST_HOLE)
+      flow.keep(photos ? [...rows, photos(flow.room - height)] : rows);
     else if (before.length > 0) flow.makeRoom(height, 1 / 3);
   }
 
@@ -101,7 +130,7 @@ async function writeRecord(
   keepTogether(head, first);
   await flow.block(head, [continued(composition, names.weld(weld))], async () => {
     for (const line of [first, ...rest]) {
-      if (line !== first) keepTogether([], line);
+      if (line !== first || line.needsFirstPhoto) keepTogether([], line);
       flow.addRow(line.row, line === last && line.photos.length === 0 ? after : 0);
       for (const photos of line.photos) {
         if (after > 0 && photos === last.photos.at(-1))

@@ -1,9 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { answer, button, fill, press, radio } from '../support/controls';
+import { download } from '../support/files';
 import { drag, fingers, pinch } from '../support/fingers';
 import { boxOf } from '../support/map';
-import { addAndRead, paint, thumbnails, upload } from '../support/photos';
+import { addAndRead, lookAt, metadataMarkers, paint, thumbnails, upload } from '../support/photos';
 import { createProject } from '../support/projects';
 import { redSpot } from '../support/sheets';
 import { readStored, storedPaths } from '../support/stored-files';
@@ -115,4 +116,27 @@ test('a mark made while zoomed stays on its spot through saving and editing, on 
   const files = await Promise.all((await storedPaths(page)).map((path) => readStored(page, path)));
   expect(files).toHaveLength(2);
   expect(files.some((file) => file.equals(original))).toBe(true);
+});
+
+test('a photo is shared as it is shown, under its weld’s name and with no metadata', async ({
+  page,
+}) => {
+  await radio(page, 'Circle').tap();
+  await draw(page, [0.62, 0.3], [0.78, 0.3]);
+  await press(page, 'Done');
+  await page.keyboard.press('Escape');
+  await saveEntry(page);
+  await thumbnails(page).click();
+
+  const { name, bytes } = await download(page, 'Share');
+  expect(name).toBe('Bay-3-Columns_W-001_Photo-1.jpg');
+  expect((await lookAt(page, bytes, 1)).size).toEqual([800, 600]);
+  expect(await redSpot(page, bytes)).toEqual({
+    x: expect.closeTo(0.7, 1.5),
+    y: expect.closeTo(0.3, 1.5),
+  });
+  expect(metadataMarkers(bytes)).toEqual([]);
+
+  await press(page, 'Hide markup');
+  expect((await download(page, 'Share')).bytes.equals(original)).toBe(true);
 });

@@ -82,7 +82,7 @@ test('the builder’s choices and a signature made there reach the PDF', async (
   // They outlast a look at another tab.
   await tab(page, 'Welds').click();
   const signed = await generateReport(page);
-  expect(readPdf(signed).text).toContain('1 drawing with 0 welds: Portal frame. Photos.');
+  expect(readPdf(signed).text).toContain('leaves out photos and 1 drawing (Portal frame).');
   expect(isSigned(signed)).toBe(true);
 
   await press(page, 'New report');

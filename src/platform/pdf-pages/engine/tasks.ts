@@ -2,6 +2,7 @@ import type { TaskInput, TaskName, TaskResult } from '../protocol';
 import { bookmarksOf } from './bookmarks';
 import { encodeCanvas, pixelsOf } from './canvas';
 import { compare } from './compare';
+import { drawOver } from './draw-over';
 import { faithfulCopy } from './faithful-copy';
 import { withPage } from './kept-page';
 import { paintPage } from './paint-page';
@@ -51,6 +52,7 @@ const TASKS: {
     }),
 
   compare,
+  drawOver,
 };
 
 export function runTask<Name extends TaskName>(
