@@ -4,6 +4,9 @@ import type { Section } from './composition';
 import { noticeEnding } from './notice/ending';
 import { noticeFindings } from './notice/findings';
 import { noticeStatement } from './notice/statement';
+import { attachmentList } from './package/attachment-list';
+import { attachmentPages } from './package/attachment-pages';
+import { weldLog } from './package/weld-log';
 import { amendments } from './sections/amendments';
 import { cover } from './sections/cover';
 import { drawingRegister } from './sections/drawing-register';
@@ -36,4 +39,15 @@ export const SECTIONS: Record<ReportKind, Sections> = {
   full: FULL,
   daily: FULL,
   open: FULL,
+  package: [
+    cover,
+    weldLog,
+    weldMaps,
+    drawingRegister,
+    noticeRegister,
+    amendments,
+    attachmentList,
+    signatures,
+    attachmentPages,
+  ],
 };

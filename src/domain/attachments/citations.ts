@@ -5,7 +5,10 @@ import { searchKey } from '../welds/search-key';
 
 /** One place where a file is attached. With no entry and no welder, that is the project. */
 export interface Citation {
+  id: Id;
   entryId: Id | null;
+  weldId: Id | null;
+  /** With its drawing, where IDs restart on each. */
   weldCode: string | null;
   welderId: Id | null;
   stamp: string | null;

@@ -53,7 +53,7 @@ function passedFilters(values: FilterValues, choices: ReportChoices): boolean {
 function passedPreset(values: FilterValues, choices: ReportChoices, today: CalendarDate): boolean {
   const { day: days = [], followUpDue = [] } = values;
   const { preset } = choices;
-  if (preset.kind === 'full') return true;
+  if (preset.kind === 'full' || preset.kind === 'package') return true;
   if (preset.kind === 'daily') return days.some((day) => isInPeriod(day, choices));
   if (preset.kind !== 'open') return false;
   return (

@@ -1,11 +1,13 @@
 import type { CalendarDate } from '@/lib/dates';
 
+import type { PackagePreset } from '../package/package';
 import type { Id } from '../records';
 import type { Series } from './report-series';
 
 /** Which kind of paper a report is, and which welds and entries it is about before any filter. */
 export type Preset =
   | { kind: 'full' }
+  | PackagePreset
   | { kind: 'notice'; recordId: Id }
   /** One day, or a range that includes both, by the clock where each entry was recorded. */
   | { kind: 'daily'; from: CalendarDate; to: CalendarDate | null }
@@ -32,6 +34,12 @@ export const REPORT_KINDS: Record<ReportKind, KindSettings> = {
     series: 'notice',
   },
   full: { name: 'Full', title: 'Weld inspection report', fileName: 'Weld report' },
+  package: {
+    name: 'Turnover package',
+    title: 'Turnover package',
+    fileName: 'Turnover package',
+    series: 'package',
+  },
   daily: { name: 'Daily', title: 'Daily weld inspection report', fileName: 'Daily report' },
   open: { name: 'Open items', title: 'Open items report', fileName: 'Open items' },
 };

@@ -1,9 +1,11 @@
 import type { Instant } from '@/lib/dates';
 
 import type { Notice } from '../notices/notice';
+import type { PackedAttachment } from '../package/package';
 
 /** What only some kinds of paper print. `data/queries/reports/parts-by-kind.ts` reads it. */
 export interface SnapshotParts {
+  attachments: PackedAttachment[];
   /** When each earlier issue of a record's paper went out, oldest first. */
   earlierIssues: Instant[];
   /** The one whose paper this is. */

@@ -119,3 +119,9 @@ export class DuplicateWeldId extends Refusal {
     super(`Weld ${code} already exists ${where}. Use another ID.`, 'code');
   }
 }
+
+/** For sorting any names as weld IDs sort: `RT-9` before `RT-10`. */
+export function compareNaturally(a: string, b: string): number {
+  const [one, other] = [weldIdSortKey(a), weldIdSortKey(b)];
+  return Number(one > other) - Number(one < other);
+}

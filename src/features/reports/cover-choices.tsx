@@ -5,7 +5,9 @@ import type { ReactElement } from 'react';
 import type { Project } from '@/domain/records';
 import { EXAMINATION_KEYS, EXAMINATION_NAMES } from '@/domain/records/examination';
 import { countOf, joinParts } from '@/domain/records/wording';
+import { seriesOfPreset } from '@/domain/reports/report-kinds';
 import { nextReportNumber, reportNumberFault } from '@/domain/reports/report-number';
+import { SERIES } from '@/domain/reports/report-series';
 import { Button } from '@/ui/button';
 import { Fold } from '@/ui/fold';
 import { TextField } from '@/ui/text-field';
@@ -21,23 +23,25 @@ interface Props {
 }
 
 export function CoverChoices({ project, issued, choosing }: Props): ReactElement {
-  const { number } = choosing.choices;
-  const next = nextReportNumber(issued);
+  const { number, preset } = choosing.choices;
+  const series = seriesOfPreset(preset);
+  const { noun } = SERIES[series];
+  const next = nextReportNumber(issued, series);
   const given = EXAMINATION_KEYS.filter((key) => project.examination[key]);
   return (
     <Fold
       title="Number and details"
       summary={joinParts(
-        `Report ${number.trim() || next}`,
+        `${noun} ${number.trim() || next}`,
         given.length > 0 ? countOf(given.length, 'examination detail') : 'No examination details',
       )}
     >
       <TextField
         isCode
-        label="Report number"
+        label={`${noun} number`}
         hint={`Left empty, it is ${next}.`}
         value={number}
-        error={reportNumberFault(number, issued) ?? undefined}
+        error={reportNumberFault(number, issued, series) ?? undefined}
         onChangeText={(typed) => choosing.change({ number: typed })}
       />
       <TitleBlock facts={given.map((key) => [EXAMINATION_NAMES[key], project.examination[key]])} />

@@ -23,6 +23,7 @@ import { DrawingChoices } from './drawing-choices';
 import { EarlierReports } from './earlier-reports';
 import { FilterChoices } from './filter-choices';
 import { LayoutChoices } from './layout-choices';
+import { PackageLink } from './package-link';
 import { PresetChoices } from './preset-choices';
 import { SignatureChoice } from './signature-choice';
 import { SizeOffer } from './size-offer';
@@ -74,6 +75,7 @@ export function ReportBuilder(props: Props): ReactElement | null {
       <SizeOffer estimate={estimate} choosing={choosing} />
       <PresetChoices {...{ lines, choosing }} />
       <ContentChoices {...{ lines, choosing }} />
+      <PackageLink projectId={project.id} />
       <EarlierReports projectId={project.id} {...{ last, outdated, onOpenLast }} />
       <Section title="Signature">
         <SignatureChoice inspector={inspector} choosing={choosing} />

@@ -7,6 +7,7 @@ import { makeReport } from '@/jobs/reports/make-report';
 import { describeFailure } from '@/lib/failures';
 
 import { confirmUnprintable } from './confirm-unprintable';
+import { confirmUnreadable } from './confirm-unreadable';
 import { loadReportFont } from './report-fonts';
 
 export interface Step {
@@ -36,6 +37,7 @@ export function useGeneration(projectId: Id, onDone: (draftId: Id) => void): Gen
     await makeReport(store, projectId, choices, {
       loadFont: loadReportFont,
       confirmUnprintable,
+      confirmUnreadable,
       signal,
       onProgress: (fraction, label) => signal.aborted || setStep({ label, fraction }),
     })

@@ -1,5 +1,5 @@
 import type { AttachmentFile } from '@/domain/attachments/attachment';
-import { PIECE_BYTES, type ByteSource } from '@/lib/pieces';
+import { areSameBytes, PIECE_BYTES, type ByteSource } from '@/lib/pieces';
 import type { Progress } from '@/lib/progress';
 import { progressOf } from '@/lib/watch-job';
 import type { FileStore } from '@/platform/files/types';
@@ -8,7 +8,7 @@ async function areEqual(one: ByteSource, other: ByteSource, progress: Progress):
   for (let start = 0; start < one.size; start += PIECE_BYTES) {
     const end = Math.min(start + PIECE_BYTES, one.size);
     const [a, b] = await Promise.all([one.readRange(start, end), other.readRange(start, end)]);
-    for (let at = 0; at < end - start; at++) if (a[at] !== b[at]) return false;
+    if (!areSameBytes(a, b)) return false;
     await progress();
   }
   return true;

@@ -10,6 +10,8 @@ interface Services extends Watcher {
   loadFont(name: FontName): Promise<Uint8Array>;
   /** Asks about any texts that no font can print. False cancels the report. */
   confirmUnprintable(unprintable: Unprintable[]): Promise<boolean>;
+  /** Asks the same of a package's attachments that cannot be copied, if there are any. */
+  confirmUnreadable?(names: string[]): Promise<boolean>;
 }
 
 /**
@@ -20,12 +22,21 @@ export async function makeReport(
   store: Store,
   projectId: Id,
   choices: ReportChoices,
-  { loadFont, confirmUnprintable, ...watcher }: Services,
+  { loadFont, confirmUnprintable, confirmUnreadable, ...watcher }: Services,
 ): Promise<Id | null> {
-  const [{ chooseFonts, writeReport }, snapshot] = await Promise.all([
+  const [{ checkAttachments, chooseFonts, writeReport }, snapshot] = await Promise.all([
     import('@/report'),
     store.read((db) => getReportSnapshot(db, projectId, choices, store.now())),
   ]);
+  snapshot.attachments &&= await checkAttachments(
+    snapshot.attachments,
+    store.files.read,
+    watcher.signal,
+  );
+  const unreadable = snapshot.attachments?.flatMap(({ name, absence }) =>
+    absence === 'unreadable' ? name : [],
+  );
+  if (unreadable?.length && !(await confirmUnreadable?.(unreadable))) return null;
   const { fonts, unprintable } = await chooseFonts(snapshot, loadFont);
   if (watcher.signal?.aborted || !(await confirmUnprintable(unprintable))) return null;
   return saveDraft(

@@ -23,6 +23,9 @@ export class Flow {
   /** Drawn at the top of each further page, such as a table's header. */
   continuation: readonly Row[] = [];
   private size: Size;
+  private pageFrame: PageFrame;
+  /** Of the pages that rows flow on to. */
+  private usualSize: Size;
   private firstY: number;
 
   constructor(
@@ -30,7 +33,8 @@ export class Flow {
     private readonly frame: PageFrame,
     readonly paper: Size,
   ) {
-    this.size = paper;
+    this.size = this.usualSize = paper;
+    this.pageFrame = frame;
     this.body = frame.body(paper);
     this.y = this.firstY = this.body.y;
   }
@@ -39,18 +43,28 @@ export class Flow {
     return this.body.y + this.body.height - this.y;
   }
 
-  newPage(size = this.paper): void {
+  newPage(size = this.usualSize, frame = this.frame): void {
     this.finishPage();
     this.canvas = new Canvas();
     this.size = size;
-    this.body = this.frame.body(size);
+    this.pageFrame = frame;
+    this.body = frame.body(size);
     this.y = this.body.y;
     for (const row of this.continuation) this.draw(row);
     this.firstY = this.y;
   }
 
+  /** What `write` adds goes on pages of its own, of that size. */
+  async onPaper(size: Size, write: () => Promise<void>): Promise<void> {
+    this.usualSize = size;
+    this.newPage();
+    await write();
+    this.usualSize = this.paper;
+    this.y = Infinity;
+  }
+
   finishPage(): void {
-    this.frame.draw(this.canvas, this.size, this.file.pageCount + 1);
+    this.pageFrame.draw(this.canvas, this.size, this.file.pageCount + 1);
     this.file.addPage(this.size, this.canvas);
   }
 

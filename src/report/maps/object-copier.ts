@@ -9,6 +9,7 @@ import {
 } from '@cantoo/pdf-lib';
 
 import type { PdfDocument, PdfObject } from '../pdf/pdfkit';
+import type { SharedStreams } from '../pdf/shared-streams';
 
 /** PDF syntax that pdfkit writes as it is, where it would round a number or re-encode a text. */
 class Verbatim {
@@ -33,6 +34,7 @@ export class ObjectCopier {
   constructor(
     private readonly source: PDFContext,
     private readonly document: PdfDocument,
+    private readonly shared?: SharedStreams,
   ) {}
 
   /** As pdfkit's data. */
@@ -59,9 +61,22 @@ export class ObjectCopier {
     return data;
   }
 
+  /** Only a stream that leads to no other object is known by its own entries and bytes. */
+  private copyShared(stream: PDFRawStream): PdfObject | undefined {
+    if (!this.shared) return undefined;
+    const entries = stream.dict.entries().map(([key, value]) => [key, this.source.lookup(value)]);
+    if (entries.some(([, value]) => value instanceof PDFRawStream)) return undefined;
+    const syntax = entries.flat().join(' ');
+    if (/\d R\b/.test(syntax)) return undefined;
+    return this.shared.once(syntax, stream.contents, () => this.copyStream(stream, {}));
+  }
+
   private copyReferenced(ref: PDFRef): PdfObject {
-    const [object, copy] = [this.source.lookup(ref), this.document.ref()];
+    const object = this.source.lookup(ref);
+    const shared = object instanceof PDFRawStream ? this.copyShared(object) : undefined;
+    const copy = shared ?? this.document.ref();
     this.copies.set(ref, copy);
+    if (shared) return shared;
     if (object instanceof PDFRawStream) return this.copyStream(object, {}, copy);
     copy.data = this.copy(object) ?? null;
     copy.end();

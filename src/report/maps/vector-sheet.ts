@@ -14,6 +14,7 @@ import type { Box, Size } from '@/lib/plane';
 import { keepLayers } from './layers';
 import { ObjectCopier } from './object-copier';
 import type { PdfDocument, PdfObject } from '../pdf/pdfkit';
+import type { SharedStreams } from '../pdf/shared-streams';
 
 /** The picture's sides are rounded to whole pixels. */
 const PIXELS_OFF = 2;
@@ -70,9 +71,10 @@ export async function embedPage(
   document: PdfDocument,
   bytes: Uint8Array,
   pixels: Size,
+  shared?: SharedStreams,
 ): Promise<PdfObject> {
   const { catalog, page, crop, quarterTurns, content } = await readPage(bytes, pixels);
-  const copier = new ObjectCopier(page.context, document);
+  const copier = new ObjectCopier(page.context, document, shared);
   keepLayers(catalog, copier, document);
   const Page = copier.copyStream(content, {
     Type: 'XObject',

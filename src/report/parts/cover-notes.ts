@@ -1,4 +1,5 @@
 // What the cover's totals alone would hide.
+import { includedAttachments } from '@/domain/package/package';
 import { countOf, firstFew } from '@/domain/records/wording';
 import type { ReportSnapshot } from '@/domain/reports/report';
 import { printedEntries } from '@/domain/reports/report-lines';
@@ -20,4 +21,17 @@ export function technicianEntries(snapshot: ReportSnapshot): string {
   if (names.length === 0) return '';
   const share = `${countOf(names.length, 'entry', 'entries')} of ${entries.length}`;
   return `${share}, examined by ${firstFew([...new Set(names)], 6)} and recorded by the inspector.`;
+}
+
+export function attachmentsNote({ attachments = [] }: ReportSnapshot): string {
+  const included = includedAttachments(attachments);
+  const pageCount = included.reduce((sum, { pages }) => sum + pages.length, 0);
+  const absent = attachments.flatMap(({ name, absence }) => (absence ? name : []));
+  return [
+    included.length > 0 &&
+      `${countOf(included.length, 'file')}, on the last ${pageCount > 1 ? countOf(pageCount, 'page') : 'page'}.`,
+    absent.length > 0 && `Not included: ${firstFew(absent, 8)}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

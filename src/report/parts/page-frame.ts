@@ -11,6 +11,7 @@ import { drawRow, plainRow } from '../layout/rows';
 import { heightOf, paragraph, type Strip } from '../layout/strips';
 import type { Canvas } from '../pdf/canvas';
 import type { PdfFile } from '../pdf/pdf-file';
+import type { Numbered } from '../pdf/pdfkit';
 
 export const CREDIT = `Made with the ${APP_NAME} app`;
 export const SAMPLE_MARK = 'SAMPLE · NOT A REAL INSPECTION';
@@ -20,6 +21,13 @@ const HEADER_RULE = 45;
 const BODY_TOP = 58;
 const FOOT = 26;
 const PAGE_NUMBER_WIDTH = 90;
+
+/** It ends at the point where it is placed. */
+export const pageNumberStamp = (file: PdfFile, type: Styles, pageNumber: number): Numbered =>
+  file.stamp(`page ${pageNumber}`, (canvas) => {
+    const style = { ...type.strong, size: 7.5 };
+    canvas.text(`Page ${pageNumber} of ${file.pageCount}`, 0, 0, style, 'right');
+  });
 
 /** The header and the footer: one stamp for each page size, and one for each page's number. */
 export function pageFrame(snapshot: ReportSnapshot, file: PdfFile, type: Styles): PageFrame {
@@ -75,10 +83,7 @@ export function pageFrame(snapshot: ReportSnapshot, file: PdfFile, type: Styles)
         if (project.isSample) drawSampleMark(canvas, size);
         drawFooter(canvas, size);
       });
-      const number = file.stamp(`page ${pageNumber}`, (canvas) => {
-        const style = { ...type.strong, size: 7.5 };
-        canvas.text(`Page ${pageNumber} of ${file.pageCount}`, 0, 0, style, 'right');
-      });
+      const number = pageNumberStamp(file, type, pageNumber);
       page.stamp(frame, 0, 0);
       page.stamp(number, size.width - MARGIN, size.height - FOOT - 2.3);
     },

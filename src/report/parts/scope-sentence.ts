@@ -57,6 +57,7 @@ function omissions(snapshot: ReportSnapshot): string[] {
     drawings.length > MOST_DRAWINGS_NAMED ? '' : ` (${drawings.map(numberOrTitle).join(', ')})`;
   const theirWelds = weldCount > 0 ? ` with ${countOf(weldCount, 'weld')}` : '';
   return [
+    ...(choices.preset.kind === 'package' ? ['findings', 'notes'] : []),
     !choices.hasPhotos && 'photos',
     !choices.hasHistory && 'the history before each stage’s result',
     indexed > 0 && `the details of ${countOf(indexed, 'weld')} listed only in the index`,

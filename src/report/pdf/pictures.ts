@@ -18,7 +18,7 @@ const PNG_END = 'IEND';
 const TAIL_BYTES = 64;
 
 /** A file cut short still has a good header, and would print as half a picture. */
-function isWhole(bytes: Uint8Array): boolean {
+export function isWhole(bytes: Uint8Array): boolean {
   const tail = String.fromCharCode(...bytes.subarray(-TAIL_BYTES));
   return tail.includes(bytes[0] === 0xff ? JPEG_END : PNG_END);
 }

@@ -12,7 +12,7 @@ import { INSET, reportTitle, RULE } from '../house-style';
 import { widthOf } from '../layout/lines';
 import { plainRow, rowsHeight, type Row } from '../layout/rows';
 import { beside, gap, paragraph } from '../layout/strips';
-import { importedEntries, technicianEntries } from '../parts/cover-notes';
+import { attachmentsNote, importedEntries, technicianEntries } from '../parts/cover-notes';
 import { factRows, type Fact } from '../parts/facts';
 import { heading } from '../parts/headings';
 import { brandRows, projectFacts } from '../parts/letterhead';
@@ -114,6 +114,7 @@ function noteRows(composition: Composition): Row[] {
     ...grid(
       1,
       ['From a weld log', importedEntries(snapshot)],
+      ['Attachments', attachmentsNote(snapshot)],
       ['From a technician', technicianEntries(snapshot)],
     ),
   ];

@@ -81,7 +81,8 @@ async function writeMap(
   const unpinned = welds.length - spots.length;
   const notes = joinParts(
     countOf(welds.length, 'weld'),
-    unpinned > 0 && `${unpinned} with no pin, listed in the weld index`,
+    unpinned > 0 &&
+      `${unpinned} with no pin, listed in the weld ${snapshot.choices.preset.kind === 'package' ? 'log' : 'index'}`,
     prefixNote(prefix),
   );
   const height = flow.room - rowsHeight(footOf(composition, welds, notes, ''));

@@ -2,15 +2,13 @@ import { and, eq, inArray, isNull, type Column, type SQL } from 'drizzle-orm';
 
 import type { Attachment, AttachmentOwner } from '@/domain/attachments/attachment';
 import type { Id } from '@/domain/records';
-import { weldIdSortKey } from '@/domain/welds/weld-ids';
+import { compareNaturally } from '@/domain/welds/weld-ids';
 import { groupBy } from '@/lib/group-by';
 
 import { attachmentLinks, attachmentPages, attachments, entries } from '../../schema';
 import { isOneOf } from '../../sql/conditions';
 import { rowsBy } from '../../sql/prepared';
 import type { Db } from '../../store';
-
-const compareNames = (a: string, b: string): number => Number(a > b) - Number(a < b);
 
 /** By name, in natural order. */
 async function listWhere(db: Db, condition: SQL | undefined): Promise<Attachment[]> {
@@ -30,14 +28,17 @@ async function listWhere(db: Db, condition: SQL | undefined): Promise<Attachment
       ...row,
       pages: (pages.get(row.id) ?? []).map(({ path, width, height }) => ({ path, width, height })),
     }))
-    .sort((a, b) => compareNames(weldIdSortKey(a.name), weldIdSortKey(b.name)));
+    .sort((a, b) => compareNaturally(a.name, b.name));
 }
 
 export const listAttachments = (db: Db, projectId: Id): Promise<Attachment[]> =>
   listWhere(db, eq(attachments.projectId, projectId));
 
+export const listAttachmentsById = (db: Db, ids: readonly Id[]): Promise<Attachment[]> =>
+  listWhere(db, isOneOf(attachments.id, ids));
+
 export const getAttachment = async (db: Db, id: Id): Promise<Attachment | null> =>
-  (await listWhere(db, eq(attachments.id, id)))[0] ?? null;
+  (await listAttachmentsById(db, [id]))[0] ?? null;
 
 export function isLinkOf({ entryId, welderId }: AttachmentOwner): SQL | undefined {
   const is = (column: Column, id?: Id | null): SQL => (id ? eq(column, id) : isNull(column));
@@ -66,7 +67,7 @@ export type EntryAttachment = Attachment & { entryId: Id };
 export async function listWeldAttachments(db: Db, weldId: Id): Promise<EntryAttachment[]> {
   const links = groupBy(await linksOfWeld(db, weldId), ({ attachmentId }) => attachmentId);
   if (links.size === 0) return [];
-  return (await listWhere(db, isOneOf(attachments.id, [...links.keys()]))).flatMap(
+  return (await listAttachmentsById(db, [...links.keys()])).flatMap(
     (attachment) =>
       links.get(attachment.id)?.map(({ entryId }) => ({ ...attachment, entryId })) ?? [],
   );

@@ -1,39 +1,56 @@
-import { and, eq, isNotNull, notInArray } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, notInArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Attachment } from '@/domain/attachments/attachment';
-import type { CitedAttachment } from '@/domain/attachments/citations';
+import type { Citation, CitedAttachment } from '@/domain/attachments/citations';
 import type { Entry, Id } from '@/domain/records';
 import { searchKey } from '@/domain/welds/search-key';
 import { isSameStage } from '@/domain/welds/stages';
 import { groupBy } from '@/lib/group-by';
 
 import { getAttachment, listAttachments } from './attachments';
-import { attachmentLinks, attachments, entries, welderProfiles, welds } from '../../schema';
+import {
+  attachmentLinks,
+  attachments,
+  drawings,
+  entries,
+  projects,
+  welderProfiles,
+  welds,
+} from '../../schema';
 import { isOneOf } from '../../sql/conditions';
 import type { Db } from '../../store';
 
-async function withCitations(db: Db, files: readonly Attachment[]): Promise<CitedAttachment[]> {
-  if (files.length === 0) return [];
-  const { attachmentId, entryId, welderId } = attachmentLinks;
-  const links = await db
+/** `W-012`, or `12 (P-1201-03)` where IDs restart on each drawing. */
+const WELD_NAME = sql<string>`${welds.code} || coalesce((
+  SELECT ' (' || coalesce(${drawings.number}, ${drawings.title}, ${welds.loggedDrawing}) || ')'
+  FROM ${projects} LEFT JOIN ${drawings} ON ${drawings.id} = ${welds.drawingId}
+  WHERE ${projects.id} = ${welds.projectId} AND ${projects.weldIdScope} = 'drawing'), '')`;
+
+export async function listCitations(
+  db: Db,
+  condition: SQL,
+): Promise<(Citation & { attachmentId: Id; name: string })[]> {
+  return db
     .select({
-      attachmentId,
-      entryId,
-      welderId,
-      weldCode: welds.code,
+      ...getTableColumns(attachmentLinks),
+      name: attachments.name,
+      weldId: entries.weldId,
+      weldCode: WELD_NAME,
       stamp: welderProfiles.stamp,
     })
     .from(attachmentLinks)
-    .leftJoin(welderProfiles, eq(welderProfiles.id, welderId))
-    .leftJoin(entries, eq(entries.id, entryId))
+    .innerJoin(attachments, eq(attachments.id, attachmentLinks.attachmentId))
+    .leftJoin(welderProfiles, eq(welderProfiles.id, attachmentLinks.welderId))
+    .leftJoin(entries, eq(entries.id, attachmentLinks.entryId))
     .leftJoin(welds, eq(welds.id, entries.weldId))
-    .where(
-      isOneOf(
-        attachmentId,
-        files.map(({ id }) => id),
-      ),
-    )
+    .where(condition)
     .orderBy(welds.sortKey, welderProfiles.stamp);
+}
+
+async function withCitations(db: Db, files: readonly Attachment[]): Promise<CitedAttachment[]> {
+  if (files.length === 0) return [];
+  const ids = files.map(({ id }) => id);
+  const links = await listCitations(db, isOneOf(attachmentLinks.attachmentId, ids));
   const byFile = groupBy(links, (link) => link.attachmentId);
   return files.map((file) => ({ ...file, citations: byFile.get(file.id) ?? [] }));
 }
@@ -65,7 +82,7 @@ export async function listEntriesLacking(
   const rows = await db
     .select({
       entryId: entries.id,
-      weldCode: welds.code,
+      weldCode: WELD_NAME,
       method: entries.method,
       reportNumber: entries.reportNumber,
     })

@@ -1,6 +1,7 @@
 import type { ReportKind } from '@/domain/reports/report-kinds';
 
 import { readNotice, readNotices } from './notice-parts';
+import { readAttachments } from './package-attachments';
 import type { PartReader } from './snapshot-part';
 
 /** What each kind of paper reads besides its welds and drawings, in this order. */
@@ -9,4 +10,5 @@ export const PARTS: Record<ReportKind, readonly PartReader[]> = {
   full: [readNotices],
   daily: [readNotices],
   open: [readNotices],
+  package: [readNotices, readAttachments],
 };

@@ -1,7 +1,10 @@
 import { printedNotice } from './notice-parts';
+import { printedAttachment, printedCitation } from './package-attachments';
 import type { PrintedSubject } from './snapshot-part';
 
 /** The records besides welds that papers print. The keys are stored, so they never change. */
 export const PRINTED_SUBJECTS: Record<string, PrintedSubject> = {
+  attachment: printedAttachment,
+  citation: printedCitation,
   notice: printedNotice,
 };

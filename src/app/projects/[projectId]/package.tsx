@@ -1,0 +1,1 @@
+export { PackageScreen as default } from '@/features/package/package-screen';
