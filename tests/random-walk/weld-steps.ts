@@ -1,4 +1,5 @@
 import { correctCutOut, cutOutWeld, withdrawCutOut } from '@/data/commands/welds/cut-out';
+import { removeOwnField, saveOwnField } from '@/data/commands/welds/own-fields';
 import { placeWeld } from '@/data/commands/welds/place-weld';
 import { quickPin, undoQuickPin } from '@/data/commands/welds/quick-pin';
 import {
@@ -8,7 +9,9 @@ import {
   updateWeld,
   updateWelds,
 } from '@/data/commands/welds/welds';
+import { getOwnFields } from '@/data/queries/projects/projects';
 import { getWeld } from '@/data/queries/welds/welds';
+import { ownKeysOf } from '@/domain/records/own-fields';
 import { NO_FACTS } from '@/domain/welds/weld-facts';
 import { factsAsInput, type WeldFactsInput } from '@/domain/welds/weld-facts-input';
 
@@ -17,6 +20,7 @@ import {
   DAYS,
   idsOf,
   offerUndo,
+  oneOf,
   someOf,
   STAGES,
   unlessAtLeast,
@@ -52,7 +56,7 @@ const FACTS: Partial<WeldFactsInput>[] = [
   { weldType: 'Fillet', size: '5/16' },
   { size: '6,5', process: 'GTAW, SMAW' },
   { heatNumbers: 'H1, 0042', weldDate: DAYS[0] },
-  { spool: 'SP-9', location: '6"-P-101' },
+  { spool: 'SP-9', line: '6"-P-101', testPackage: 'TP-1', location: 'Bay 2' },
   { remarks: 'Two\nlines, “quoted”' },
   { weldType: '', size: '', remarks: '', weldDate: '', spool: '' },
 ];
@@ -60,6 +64,10 @@ const FACTS: Partial<WeldFactsInput>[] = [
 const anyPin = ({ dice }: Walk) => ({ x: dice.below(101) / 100, y: dice.below(101) / 100 });
 const anyFacts = ({ dice }: Walk) => ({ ...factsAsInput(NO_FACTS), ...dice.pick(FACTS) });
 const anyDrawingOrNone = (walk: Walk) => walk.dice.pick([...idsOf(walk, 'drawings'), '']);
+
+const FIELD_NAMES = ['X-ray %', 'PWHT', 'VT result', 'Status'];
+const anyOwnField = async (walk: Walk) =>
+  oneOf(walk, ownKeysOf(await walk.store.read((db) => getOwnFields(db, walk.projectId))));
 
 export const someWelds = (walk: Walk) => [
   ...new Set([anyOf(walk, 'welds'), ...someOf(walk, idsOf(walk, 'welds'))]),
@@ -117,6 +125,30 @@ export const WELD_STEPS: Steps = {
       const options = { correctsWelders: dice.chance(0.5) };
       offerUndo(walk, await updateWelds(store, someWelds(walk), edit, options));
     },
+  ],
+  'add or rename a weld field': [
+    2,
+    async (walk) => {
+      const { store, projectId, dice } = walk;
+      const field = { label: dice.pick(FIELD_NAMES), carriesOver: dice.chance(0.5) };
+      await saveOwnField(
+        store,
+        projectId,
+        field,
+        dice.chance(0.3) ? await anyOwnField(walk) : undefined,
+      );
+    },
+  ],
+  'fill a weld field': [
+    3,
+    async (walk) => {
+      const ownValues = { [await anyOwnField(walk)]: walk.dice.pick(['5%', 'Reject', '007', '']) };
+      offerUndo(walk, await updateWelds(walk.store, someWelds(walk), { ownValues }));
+    },
+  ],
+  'remove a weld field': [
+    1,
+    async (walk) => removeOwnField(walk.store, walk.projectId, await anyOwnField(walk)),
   ],
   'move a pin': [
     2,

@@ -20,10 +20,11 @@ import { listWeldsById } from './welds/welds';
 export async function getImportBasis(db: Db, projectId: Id): Promise<ImportBasis> {
   const [found, labels] = await Promise.all([getProject(db, projectId), getLabels(db)]);
   const project = existing(found, 'project');
-  const [{ changeCount, weldIdScope }, { statuses, dispositions }] = [project, labels];
+  const [{ changeCount, weldIdScope, ownFields }, { statuses, dispositions }] = [project, labels];
   return {
     changeCount,
     weldIdScope,
+    ownFields,
     statuses,
     dispositions,
     rules: statusRulesOf(project, labels),

@@ -6,6 +6,7 @@ import type { ImportBasis, ImportTarget } from './import-target';
 import { statusNamed } from './interpreted-results';
 import { mergeLogged, type Merge, type MergeChoices } from './log-merge';
 import type { LoggedWeld } from './weld-log';
+import type { OwnFields } from '../records/own-fields';
 import { isImported } from '../statuses/entry-order';
 import { withCutOut } from '../statuses/fixed-statuses';
 
@@ -14,6 +15,8 @@ export type { IdClash } from './identify-rows';
 export interface ImportChoices extends MergeChoices {
   /** The answer to an `IdClash`. Until it is given, the welds count as different. */
   idsRestart?: boolean;
+  /** The weld fields that the kept columns add to the project. */
+  newFields?: OwnFields;
 }
 
 export interface PlannedWeld extends IdentifiedRow, Merge {}
@@ -27,7 +30,13 @@ export interface ImportPlan extends Omit<IdentifiedRows, 'rows'> {
   isUndecided: boolean;
   /** Required stages that an empty project takes over from an export, where they differ. */
   requiredStages: string[] | null;
+  newFields: OwnFields;
 }
+
+export const ownFieldsAfter = ({ basis, newFields }: ImportPlan): OwnFields => ({
+  ...basis.ownFields,
+  ...newFields,
+});
 
 function stagesToRequire(log: readonly LoggedWeld[], target: ImportTarget): string[] | null {
   const stages = log[0]?.exported?.projectStages;
@@ -87,6 +96,7 @@ export async function planImport(
   const plan: ImportPlan = {
     ...found,
     ...{ basis: target.basis, added: [], changed: [], unchanged: [], requiredStages },
+    newFields: choices.newFields ?? {},
     isUndecided: found.idClash !== null && choices.idsRestart === undefined,
   };
   const basis = {

@@ -1,6 +1,7 @@
 import type { NumberedDrawing } from '../drawings/drawing-numbers';
 import type { Disposition, Entry, StatusLabel, Weld, WeldIdScope } from '../records';
 import type { LastLogged } from './weld-log';
+import type { OwnFields } from '../records/own-fields';
 import type { WeldHistory } from '../statuses/stage-results';
 import type { StatusRules } from '../statuses/weld-status';
 
@@ -13,6 +14,7 @@ export interface ImportBasis {
   changeCount: number;
   weldIdScope: WeldIdScope;
   rules: StatusRules;
+  ownFields: OwnFields;
   statuses: readonly StatusLabel[];
   dispositions: readonly Disposition[];
 }
@@ -29,6 +31,7 @@ export const EMPTY_PROJECT: ImportTarget = {
     changeCount: 0,
     weldIdScope: 'project',
     rules: { requiredStages: [], stageRules: [], openStatusIds: [], stageOrder: [] },
+    ownFields: {},
     statuses: [],
     dispositions: [],
   },

@@ -15,11 +15,14 @@ import { resultRemarks, type ResultRemarks } from './result-remarks';
 import { drawingNameIn, withSheet } from '../drawings/drawing-numbers';
 import type { Entry, HandStatus, Id, StatusSummary } from '../records';
 import type { LastLogged, LoggedFacts, LoggedWeld, Meanings } from './weld-log';
+import { isOwnKey, ownKeysOf } from '../records/own-fields';
 import { statusSummaryOf } from '../statuses/weld-status';
+import { pickOwnValues } from '../welds/own-values';
+import { fieldText, type FieldKey } from '../welds/project-fields';
 import { isSameStage } from '../welds/stages';
-import { factText, NO_FACTS, WELD_FACT_KEYS } from '../welds/weld-facts';
+import { NO_FACTS, WELD_FACT_KEYS } from '../welds/weld-facts';
 
-export type LoggedFact = Exclude<keyof LoggedFacts, 'ownValues'>;
+export type LoggedFact = FieldKey | 'cutOutOn';
 
 export interface MergeChoices {
   meanings: Meanings;
@@ -56,13 +59,26 @@ const NO_WELD: MergedWeld = {
 };
 
 export const loggedText = (facts: LoggedFacts, key: LoggedFact): string =>
-  key === 'cutOutOn' ? (facts.cutOutOn ? formatDate(facts.cutOutOn) : '') : factText(facts, key);
+  key === 'cutOutOn' ? (facts.cutOutOn ? formatDate(facts.cutOutOn) : '') : fieldText(facts, key);
 
-export const someFacts = (facts: LoggedFacts, keys: readonly LoggedFact[]): Partial<LoggedFacts> =>
-  Object.fromEntries(keys.map((key) => [key, facts[key]]));
+const storedFact = (facts: LoggedFacts, key: LoggedFact): { length: number } | null | undefined =>
+  isOwnKey(key) ? facts.ownValues[key] : facts[key];
+
+/** Those facts, to be spread over `base`, whose other own values they include. */
+export function someFacts(
+  facts: LoggedFacts,
+  keys: readonly LoggedFact[],
+  base: Partial<LoggedFacts> | undefined,
+): Partial<LoggedFacts> {
+  return {
+    ...Object.fromEntries(keys.flatMap((key) => (isOwnKey(key) ? [] : [[key, facts[key]]]))),
+    ownValues: { ...base?.ownValues, ...pickOwnValues(facts.ownValues, keys.filter(isOwnKey)) },
+  };
+}
 
 const differ = (a: LoggedFacts, b: LoggedFacts, key: LoggedFact): boolean =>
-  a[key] !== b[key] && withoutControls(loggedText(a, key)) !== withoutControls(loggedText(b, key));
+  storedFact(a, key) !== storedFact(b, key) &&
+  withoutControls(loggedText(a, key)) !== withoutControls(loggedText(b, key));
 
 /** What this row leaves out is remembered from the log before. */
 function lastLogged(
@@ -82,7 +98,7 @@ function lastLogged(
     // An export is matched by record ID, so keep the name that the contractor's log uses.
     ...(exported && before ? { code: before.code, drawing: before.drawing } : name),
     line: logged.facts.line ?? before?.line ?? null,
-    facts: { ...before?.facts, ...someFacts(logged.facts, given) },
+    facts: { ...before?.facts, ...someFacts(logged.facts, given, before?.facts) },
     results: [
       ...(before?.results ?? []).filter(
         (earlier) => !results.some(({ method }) => isSameStage(method, earlier.method)),
@@ -101,7 +117,9 @@ export function mergeLogged(
   basis: ImportBasis,
 ): Merge {
   const [before, last] = [current ?? NO_WELD, current?.last ?? null];
-  const given = LOGGED_FACTS.filter((key) => logged.facts[key]?.length);
+  const given = [...LOGGED_FACTS, ...ownKeysOf(logged.facts.ownValues)].filter(
+    (key) => storedFact(logged.facts, key)?.length,
+  );
   const differing = given.filter((key) => !current || differ(current, logged.facts, key));
   const edited = differing.filter(
     (key) => current && differ(current, { ...NO_WELD, ...last?.facts }, key),
@@ -114,7 +132,7 @@ export function mergeLogged(
   const applied = applyResults(results, before, last, openStatusIds, isOwnRecord);
   let after: MergedWeld = {
     ...before,
-    ...someFacts(logged.facts, changes),
+    ...someFacts(logged.facts, changes, before),
     entries: applied.entries,
   };
   if (logged.exported && !isOwnRecord)

@@ -18,6 +18,7 @@ import { WELD_FACT_NAMES } from '../welds/weld-facts';
 
 /** What a column can hold, in the order that the user chooses from. */
 export const LOG_FIELD_NAMES = {
+  own: 'Its own weld field',
   code: 'Weld ID',
   drawing: 'Drawing',
   sheet: 'Sheet of drawing',
@@ -39,6 +40,8 @@ export interface ColumnRole {
   method?: string;
   /** A welder's pass, or which round of one method's results this is. */
   pass?: string;
+  /** The name of the project's own field that the column is kept as. */
+  label?: string;
   /** Chosen while the column was hidden, so it is read whether it is hidden or not. */
   isChosenHidden?: boolean;
 }

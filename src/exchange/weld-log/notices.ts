@@ -41,7 +41,7 @@ function columnNotices({ table, header, columns, isCorrected }: Layout): string[
     .filter((column) => headings[column] && !columns[column])
     .map((column) => `${headings[column]} (${columnLetter(column)})`);
   const guessed = columns.flatMap((role, column) =>
-    role && meanings[column] === null
+    role && role.field !== 'own' && meanings[column] === null
       ? `“${headings[column]}” is read as ${LOG_FIELD_NAMES[role.field]}`
       : [],
   );

@@ -3,7 +3,13 @@ import type { LoggedNote, LoggedResult, LoggedWeld } from '@/domain/weld-log/wel
 import { isSameStage } from '@/domain/welds/stages';
 import type { CalendarDate } from '@/lib/dates';
 
-import { isOwnLayout, isVersion1Export, OWN_HEADINGS, resultHeading } from './own-layout';
+import {
+  isOwnLayout,
+  isVersion1Export,
+  OWN_FIELD_MARK,
+  OWN_HEADINGS,
+  resultHeading,
+} from './own-layout';
 import { textOf, type TableRow } from './table';
 
 /** `VT, RT`. An item with a comma stands in quotation marks. */
@@ -14,6 +20,21 @@ const listIn = (text: string): string[] =>
   (text.match(/"(?:[^"]|"")*"|[^,\s][^,]*/g) ?? []).map((item) =>
     item.startsWith('"') ? item.slice(1, -1).replaceAll('""', '"') : item.trim(),
   );
+
+/** The names of the project's own fields by their headings. An export lists them, since they can be anything. */
+export function ownFieldLabels(
+  headings: readonly string[],
+  rows: readonly TableRow[],
+): Map<string, string> {
+  const column = isOwnLayout(headings) ? headings.indexOf(OWN_HEADINGS.ownFields) : -1;
+  const listed = column < 0 ? '' : textOf(rows.find(({ cells }) => cells[column])?.cells[column]);
+  return new Map(
+    listIn(listed).map((label) => [
+      headings.includes(label + OWN_FIELD_MARK) ? label + OWN_FIELD_MARK : label,
+      label,
+    ]),
+  );
+}
 
 /** Heads the columns of a stage's result or, with `before`, of an entry that came before it. */
 export const resultLabel = (stage: string, before: number): string =>

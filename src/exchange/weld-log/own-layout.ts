@@ -15,8 +15,12 @@ export const OWN_HEADINGS = {
   handDay: 'Set by hand on',
   projectStages: 'Required of every weld',
   weldStages: 'Required of this weld',
+  ownFields: 'Own fields',
   recordId: 'Record ID',
 };
+
+/** Ends the heading of a project's own field whose name another column has. */
+export const OWN_FIELD_MARK = ' (own field)';
 
 const PASS_OF = 'Pass of welder ';
 

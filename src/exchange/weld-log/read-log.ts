@@ -1,3 +1,4 @@
+import type { OwnFields } from '@/domain/records/own-fields';
 import { MAX_LOG_WELDS } from '@/domain/records/size-limits';
 import type { LoggedWeld, RowRemark } from '@/domain/weld-log/weld-log';
 import type { CalendarDate } from '@/lib/dates';
@@ -5,6 +6,7 @@ import { mapInSlices, noProgress, uncounted } from '@/lib/progress';
 
 import { DATE_FIELDS, type DateOrder } from './cells/log-dates';
 import { columnsFor } from './columns/columns-for';
+import { keptFields, type KeptFields } from './columns/kept-columns';
 import type { Layout } from './columns/layout';
 import { tooManyWelds } from './files/refusals';
 import { noticesOf } from './notices';
@@ -18,6 +20,8 @@ export interface ReadOptions extends RowOptions {
   today: CalendarDate;
   dateOrder?: DateOrder;
   repeats?: RepeatAnswer;
+  /** Those of the project, which the kept columns fill. */
+  ownFields?: OwnFields;
 }
 
 export interface ResultWord {
@@ -39,11 +43,12 @@ export interface Reading {
   hiddenCount: number;
   /** Commonest first. */
   words: ResultWord[];
+  newFields: KeptFields['newFields'];
 }
 
 const NOTHING_READ: Reading = {
   ...{ welds: [], skipped: [], warnings: [], notices: [], words: [] },
-  ...{ dateQuestion: null, repeatQuestion: null, hiddenCount: 0 },
+  ...{ dateQuestion: null, repeatQuestion: null, hiddenCount: 0, newFields: {} },
 };
 
 export const byRow = (a: RowRemark, b: RowRemark): number => a.row - b.row;
@@ -58,7 +63,7 @@ function wordsOf(welds: readonly LoggedWeld[]): ResultWord[] {
   return [...words.values()].sort((a, b) => b.count - a.count);
 }
 
-/** What the log says, read by that layout. It knows nothing of the project. */
+/** What the log says, read by that layout. It knows nothing of the project's welds. */
 export async function readLog(
   layout: Layout,
   options: ReadOptions,
@@ -80,7 +85,8 @@ export async function readLog(
   const warnings = dated.flatMap((column) => swappedDates(rows, column));
   warnings.push(...secondTable(layout, id));
   const warn = (remark: RowRemark): void => void warnings.push(remark);
-  const readRow = weldReader({ header, columns, dates, today, warn });
+  const { keyByColumn, newFields } = keptFields(layout, options.ownFields ?? {});
+  const readRow = weldReader({ header, columns, dates, keyByColumn, today, warn });
   let section = '';
   const read = await mapInSlices(rows, progress, (row) => {
     const weld = readRow(row);
@@ -97,6 +103,7 @@ export async function readLog(
     dateQuestion: dates.question,
     repeatQuestion: joined.question,
     hiddenCount,
+    newFields,
     words: wordsOf(joined.welds),
   };
 }

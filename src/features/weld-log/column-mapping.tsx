@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAction } from '@/app-kit/actions/use-action';
 import { countOf, joinParts } from '@/domain/records/wording';
 import { HEADER_SEARCH_ROWS } from '@/exchange/weld-log/columns/header';
+import { keptLabel, withProjectFields } from '@/exchange/weld-log/columns/kept-columns';
 import { hasIdColumn, layoutAt, withRole } from '@/exchange/weld-log/find-layout';
 import { columnLetter, textOf, type TableRow } from '@/exchange/weld-log/table';
 import type { OpenedLog } from '@/jobs/weld-log/open-log';
@@ -25,6 +26,7 @@ const rowName = (row: TableRow | undefined): string =>
 export function ColumnMapping({ draft, log }: { draft: LogDraft; log: OpenedLog }): ReactElement {
   const { layout, setLayout } = draft;
   const { table, header, columns } = layout;
+  const { ownFields } = log.target.basis;
   const body = table.rows.slice(header.index + 1, header.index + 1 + SAMPLED_ROWS);
   const listed = header.headings
     .map((heading, column) => ({
@@ -48,11 +50,14 @@ export function ColumnMapping({ draft, log }: { draft: LogDraft; log: OpenedLog 
     const rows = table.rows.slice(0, HEADER_SEARCH_ROWS);
     const answers = rows.map((row, value) => ({ value, label: rowName(row) }));
     const index = await ask({ title: 'Which row holds the headings?', answers });
-    if (index !== null) setLayout(layoutAt(table, index, log.saved));
+    if (index !== null) setLayout(withProjectFields(layoutAt(table, index, log.saved), ownFields));
   });
   const chooseColumn = useAction(async (column: number, name: string) => {
     const methods = new Set([...columns.flatMap((role) => role?.method ?? []), ...log.methods]);
-    const role = await chooseRole(name, [...methods]);
+    const role = await chooseRole(name, [...methods], {
+      label: keptLabel(layout, column),
+      ownFields,
+    });
     if (role !== undefined) setLayout(withRole(layout, column, role));
   });
 

@@ -24,6 +24,7 @@ import { Text } from '@/ui/text';
 import { CodePageNotice } from './code-page-notice';
 import { ColumnMapping } from './column-mapping';
 import { LogQuestions } from './log-questions';
+import { OtherColumns } from './other-columns';
 import { PlanDetails } from './plan-details';
 import { PlanStatuses } from './plan-statuses';
 import { PlanSummary } from './plan-summary';
@@ -125,6 +126,7 @@ export function LogPreview({ projectId, log, onCodePage, onDone }: Props): React
           <LogQuestions draft={draft} dispositions={log.dispositions} />
           {asksFirst && <PlanStatuses draft={draft} />}
           {codePageNotice}
+          <OtherColumns layout={layout} setKept={draft.setKept} />
           <PlanSummary draft={draft} log={log} />
           <PlanDetails draft={draft} />
         </>

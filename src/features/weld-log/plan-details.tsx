@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ownFieldsAfter, type PlannedWeld } from '@/domain/weld-log/import-plan';
 import { byRow } from '@/exchange/weld-log/read-log';
 import { Fold } from '@/ui/fold';
 import { Text } from '@/ui/text';
@@ -41,6 +42,7 @@ function Lines<Item>({ title, items, lineOf }: ListProps<Item>): ReactElement | 
 
 export function PlanDetails({ draft }: { draft: LogDraft }): ReactElement {
   const { layout, reading, plan } = draft;
+  const lineOf = (weld: PlannedWeld): Line => weldLine(weld, ownFieldsAfter(plan));
   const asItIs = (line: Line): Line => line;
   const warnings = remarkLines([...reading.warnings, ...plan.warnings].sort(byRow), layout.table);
   const skipped = remarkLines([...reading.skipped, ...plan.skipped].sort(byRow), layout.table);
@@ -48,9 +50,9 @@ export function PlanDetails({ draft }: { draft: LogDraft }): ReactElement {
   return (
     <>
       <Lines title="Worth checking" items={warnings} lineOf={asItIs} />
-      <Lines title="Changed" items={plan.changed} lineOf={weldLine} />
-      <Lines title="Added" items={plan.added} lineOf={weldLine} />
-      <Lines title="Edits kept" items={kept} lineOf={weldLine} />
+      <Lines title="Changed" items={plan.changed} lineOf={lineOf} />
+      <Lines title="Added" items={plan.added} lineOf={lineOf} />
+      <Lines title="Edits kept" items={kept} lineOf={lineOf} />
       <Lines title="Skipped" items={skipped} lineOf={asItIs} />
     </>
   );

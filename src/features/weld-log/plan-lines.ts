@@ -3,12 +3,14 @@ import { withSheet } from '@/domain/drawings/drawing-numbers';
 import { SET_BY_HAND } from '@/domain/entries/history';
 import { resultText } from '@/domain/entries/imported-entries';
 import type { Entry } from '@/domain/records';
+import { isOwnKey, type OwnFields } from '@/domain/records/own-fields';
 import { joinParts } from '@/domain/records/wording';
 import { isNote } from '@/domain/statuses/entry-order';
 import { closesWords } from '@/domain/statuses/status-words';
 import type { PlannedWeld } from '@/domain/weld-log/import-plan';
 import { loggedText } from '@/domain/weld-log/log-merge';
 import { LOG_FIELD_NAMES, type RowRemark } from '@/domain/weld-log/weld-log';
+import { fieldLabel } from '@/domain/welds/project-fields';
 import { rowPlace, type Table } from '@/exchange/weld-log/table';
 
 export interface Line {
@@ -24,10 +26,11 @@ function entryLine(entry: Entry, before?: Entry): string {
   return joinParts(is, closes || 'Now the latest of its stage');
 }
 
-export function weldLine(weld: PlannedWeld): Line {
+export function weldLine(weld: PlannedWeld, ownFields: OwnFields): Line {
   const { logged, current, code, changes, edited, placement, requiredStages } = weld;
   const facts = [...new Set([...changes, ...edited])].map((key) => {
-    const [name, given] = [LOG_FIELD_NAMES[key], loggedText(logged.facts, key)];
+    const name = isOwnKey(key) ? fieldLabel({ ownFields }, key) : LOG_FIELD_NAMES[key];
+    const given = loggedText(logged.facts, key);
     if (!current) return `${name}: ${given}`;
     const own = loggedText(current, key) || 'blank';
     return changes.includes(key)

@@ -62,6 +62,12 @@ export function PlanSummary({ draft, log }: { draft: LogDraft; log: KnownLog }):
           count('Corrected entries', corrected.length, 'result'),
           count('Skipped', reading.skipped.length + plan.skipped.length, 'row'),
           ['Drawings to import later', firstOf(awaited)],
+          [
+            'New weld fields',
+            Object.values(plan.newFields)
+              .map(({ label }) => label)
+              .join(', '),
+          ],
           ['Weld IDs', plan.makesIdsPerDrawing ? 'Become unique per drawing' : null],
           [
             'Required of every weld',

@@ -22,6 +22,8 @@ export interface LogDraft extends Omit<Answers, 'given'>, Omit<Outcome, 'answers
   failure?: string;
   openQuestions: number;
   setLayout(layout: Layout): void;
+  /** As `setLayout`, where only kept columns differ, which leaves every answer standing. */
+  setKept(layout: Layout): void;
   setOptions(options: Answers['options']): void;
   setChoices(choices: Partial<ImportChoices>): void;
 }
@@ -63,6 +65,7 @@ export function useLogDraft(log: OpenedLog): LogDraft {
           ? { ...old, layout: next, options: { ...old.options, repeats: undefined } }
           : noAnswers(next),
       ),
+    setKept: (next) => setAnswers((old) => ({ ...old, layout: next })),
     setOptions: (changed) =>
       setAnswers((old) => ({ ...old, options: { ...old.options, ...changed } })),
     setChoices: (changed) =>

@@ -3,6 +3,7 @@ import { getPickLists } from '@/data/queries/labels/pick-lists';
 import { getImportTarget, listSavedMappings } from '@/data/queries/weld-log';
 import type { Store } from '@/data/store';
 import type { Id } from '@/domain/records';
+import { withProjectFields } from '@/exchange/weld-log/columns/kept-columns';
 import { openLogFile } from '@/exchange/weld-log/files/open-log-file';
 import { rankLayouts } from '@/exchange/weld-log/find-layout';
 import { joinWorksheets } from '@/exchange/weld-log/join-worksheets';
@@ -35,7 +36,8 @@ export async function openLog(
     dispositions: await listDispositions(db),
     methods: (await getPickLists(db)).method,
   }));
-  const layouts = await rankLayouts(tables, known.saved, steps.layouts);
+  const ranked = await rankLayouts(tables, known.saved, steps.layouts);
+  const layouts = ranked.map((layout) => withProjectFields(layout, known.target.basis.ownFields));
   const together = joinWorksheets(tables, layouts);
   const log = { ...known, fileName: file.name, layouts, together, today: dayOf(store.now()) };
   return {

@@ -11,7 +11,7 @@ import type { KnownLog } from './known-log';
 /** All that the user has said about a log so far. */
 export interface Answers {
   layout: Layout;
-  options: Omit<ReadOptions, 'today'>;
+  options: Omit<ReadOptions, 'today' | 'ownFields'>;
   given: ImportChoices;
 }
 
@@ -48,7 +48,12 @@ export async function previewImport(
   const reading =
     last?.answers.layout === layout && last.answers.options === options
       ? last.reading
-      : await readLog(layout, { ...options, today: log.today }, steps.rows);
-  const plan = await planImport(reading.welds, log.target, choicesOf(log, answers), steps.plan);
+      : await readLog(
+          layout,
+          { ...options, today: log.today, ownFields: log.target.basis.ownFields },
+          steps.rows,
+        );
+  const choices = { ...choicesOf(log, answers), newFields: reading.newFields };
+  const plan = await planImport(reading.welds, log.target, choices, steps.plan);
   return { answers, reading, plan };
 }

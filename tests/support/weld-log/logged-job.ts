@@ -5,14 +5,12 @@ import { stageFile } from '@/data/files/staged-files';
 import { getLogSnapshot } from '@/data/queries/weld-log';
 import type { EntryInput } from '@/domain/entries/entry-input';
 import { dayPerformed } from '@/domain/entries/imported-entries';
-import type { ImportChoices } from '@/domain/weld-log/import-plan';
 
-import { importFile, planFor } from './weld-logs';
+import { importFile, planFor, type LogChoices } from './weld-logs';
 import { entryValues, openTestStore, projectValues } from '../records/small-job';
 import type { NodeStore } from '../store/node-store';
 
 type Log = Uint8Array | string[];
-type Choices = Partial<ImportChoices> & { fileName?: string };
 
 const fileOf = (log: Log) => (Array.isArray(log) ? log.join('\n') : log);
 
@@ -28,8 +26,8 @@ export async function openLoggedJob(
   const weld = async (code: string) => (await all()).find((each) => each.code === code)!;
   return {
     ...{ store, projectId, all, weld },
-    plan: (log: Log, choices?: Choices) => planFor(store, projectId, fileOf(log), choices),
-    load: (log: Log, choices?: Choices) => importFile(store, projectId, fileOf(log), choices),
+    plan: (log: Log, choices?: LogChoices) => planFor(store, projectId, fileOf(log), choices),
+    load: (log: Log, choices?: LogChoices) => importFile(store, projectId, fileOf(log), choices),
     status: async (code: string) => (await weld(code)).statusId,
     /** `RT Reject 2026-12-15 R1`, in the order of saving. */
     entries: async (code: string) =>

@@ -4,6 +4,11 @@ import { importLog } from '@/data/commands/weld-log/import-log';
 import { getImportTarget } from '@/data/queries/weld-log';
 import type { Store } from '@/data/store';
 import { planImport, type ImportChoices } from '@/domain/weld-log/import-plan';
+import {
+  keepableColumns,
+  withKept,
+  withProjectFields,
+} from '@/exchange/weld-log/columns/kept-columns';
 import { describeLog } from '@/exchange/weld-log/describe-log';
 import { openLogFile } from '@/exchange/weld-log/files/open-log-file';
 import { rankLayouts } from '@/exchange/weld-log/find-layout';
@@ -14,6 +19,9 @@ import { dayOf } from '@/lib/dates';
 export const TODAY = '2027-01-06';
 
 type LogFile = Uint8Array | string;
+
+/** `keeps` are the headings that the user ticks under Keep other columns. */
+export type LogChoices = Partial<ImportChoices> & { fileName?: string; keeps?: string[] };
 
 export function openLog(file: LogFile) {
   const bytes = typeof file === 'string' ? new TextEncoder().encode(file) : file;
@@ -38,24 +46,31 @@ export async function planFor(
   store: Store,
   projectId: string,
   file: LogFile,
-  choices: Partial<ImportChoices> = {},
+  { keeps = [], ...choices }: LogChoices = {},
 ) {
-  const layout = (await rankLayouts(await openLog(file)))[0]!;
-  const { welds } = await readLog(layout, { today: [TODAY, dayOf(store.now())].sort()[1]! });
   const target = await store.read((db) => getImportTarget(db, projectId));
+  const { ownFields } = target.basis;
+  const proposed = withProjectFields((await rankLayouts(await openLog(file)))[0]!, ownFields);
+  const ticked = keepableColumns(proposed).filter(({ label }) => keeps.includes(label));
+  const layout = withKept(
+    proposed,
+    ticked.map(({ column }) => column),
+  );
+  const today = [TODAY, dayOf(store.now())].sort()[1]!;
+  const { welds, newFields } = await readLog(layout, { today, ownFields });
   const meanings = knownMeanings(
     layout,
     { ACC: 'accept', REJ: 'reject' },
     target.basis.dispositions,
   );
-  return planImport(welds, target, { meanings, ...choices });
+  return planImport(welds, target, { meanings, newFields, ...choices });
 }
 
 export async function importFile(
   store: Store,
   projectId: string,
   file: LogFile,
-  { fileName = 'log.csv', ...choices }: Partial<ImportChoices> & { fileName?: string } = {},
+  { fileName = 'log.csv', ...choices }: LogChoices = {},
   pause?: Parameters<typeof importLog>[3],
 ) {
   const plan = await planFor(store, projectId, file, choices);

@@ -1,8 +1,10 @@
 import { and, eq, not } from 'drizzle-orm';
 
 import type { Id, Project } from '@/domain/records';
-import type { ImportPlan, PlannedWeld } from '@/domain/weld-log/import-plan';
+import { ownKeysOf } from '@/domain/records/own-fields';
+import { ownFieldsAfter, type ImportPlan, type PlannedWeld } from '@/domain/weld-log/import-plan';
 import type { SavedMapping } from '@/domain/weld-log/weld-log';
+import { storedOwnValues } from '@/domain/welds/own-values';
 import { Refusal } from '@/lib/failures';
 import { inBatches, mapInSlices, noProgress, splitProgress, uncounted } from '@/lib/progress';
 
@@ -15,6 +17,7 @@ import {
   type ImportedWeld,
 } from './logged-welds';
 import { recordAmendments } from '../../amendments';
+import { getOwnFields } from '../../queries/projects/projects';
 import { requireRoomFor } from '../../queries/subscription/free-limits';
 import { getImportBasis } from '../../queries/weld-log';
 import { amendments, entries, handStatuses, logMappings, projects, welds } from '../../schema';
@@ -24,6 +27,7 @@ import type { Db, Store, Undo } from '../../store';
 import { takeBackEntries } from '../entries/entries';
 import { recomputeStatuses } from '../statuses/recompute-statuses';
 import { touchProject } from '../touch-project';
+import { removeUnusedFields } from '../welds/own-fields';
 
 export interface LogImport {
   fileName: string;
@@ -52,6 +56,7 @@ const idsOf = (rows: readonly { id: Id }[]): Id[] => rows.map(({ id }) => id);
 function settingsOf(plan: ImportPlan, when: 'before' | 'after'): Partial<Project> {
   const { makesIdsPerDrawing, requiredStages, basis } = plan;
   return {
+    ...(when === 'after' && { ownFields: ownFieldsAfter(plan) }),
     ...(makesIdsPerDrawing && { weldIdScope: when === 'after' ? 'drawing' : basis.weldIdScope }),
     ...(requiredStages && {
       requiredStages: when === 'after' ? requiredStages : basis.rules.requiredStages,
@@ -62,6 +67,7 @@ function settingsOf(plan: ImportPlan, when: 'before' | 'after'): Partial<Project
 async function takeBack(store: Store, db: Db, projectId: Id, written: Written): Promise<void> {
   const { plan, added, changed, relogged } = written;
   const isLastChange = (await getImportBasis(db, projectId)).changeCount === written.changeCount;
+  const ownFields = await getOwnFields(db, projectId);
   await takeBackEntries(db, written);
   await db.delete(handStatuses).where(isOneOf(handStatuses.id, written.handStatusIds));
   const corrected = changed.flatMap(({ changedEntries }) => changedEntries);
@@ -74,13 +80,17 @@ async function takeBack(store: Store, db: Db, projectId: Id, written: Written): 
   await updateRows(
     db,
     welds,
-    changed.map((weld) => columnsOf(weld, 'before')),
+    changed.map((weld) => {
+      const before = columnsOf(weld, 'before');
+      return { ...before, ownValues: storedOwnValues(ownFields, before.ownValues ?? {}) };
+    }),
   );
   await setLastLogged(
     db,
     [...changed, ...relogged].map(({ id, current }) => ({ id, last: current?.last ?? null })),
   );
   await updateRows(db, projects, [{ ...settingsOf(plan, 'before'), id: projectId }]);
+  await removeUnusedFields(store, db, projectId, ownKeysOf(plan.newFields));
   await recomputeStatuses(store, db, idsOf(changed));
   await touchProject(db, projectId, store.now());
   if (!isLastChange) return;

@@ -29,8 +29,8 @@ export function columnsOf(weld: ImportedWeld, when: 'before' | 'after'): Importe
   return {
     ...{ id: weld.id, code, requiredStages },
     ...{ drawingId: current.drawingId, loggedDrawing: current.loggedDrawing },
-    ...someFacts(current, LOGGED_FACTS),
-    ...(when === 'after' && { ...someFacts(logged.facts, changes), ...placement }),
+    ...someFacts(current, LOGGED_FACTS, current),
+    ...(when === 'after' && { ...someFacts(logged.facts, changes, current), ...placement }),
   };
 }
 

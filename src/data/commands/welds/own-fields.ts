@@ -24,7 +24,7 @@ import type { Db, Store } from '../../store';
 import { recomputeWelds } from '../statuses/recompute-statuses';
 import { touchProject } from '../touch-project';
 
-export async function setOwnFields(
+async function setOwnFields(
   store: Store,
   db: Db,
   projectId: Id,
@@ -84,4 +84,18 @@ export function removeOwnField(store: Store, projectId: Id, key: OwnFieldKey): P
     },
     { usesReserve: true },
   );
+}
+
+/** For the Undo of an import that added them. */
+export async function removeUnusedFields(
+  store: Store,
+  db: Db,
+  projectId: Id,
+  keys: readonly OwnFieldKey[],
+): Promise<void> {
+  for (const key of keys) {
+    const { weldCount, ruleIn } = await getOwnFieldUses(db, projectId, key);
+    const { [key]: unused, ...kept } = await getOwnFields(db, projectId);
+    if (unused && weldCount === 0 && !ruleIn) await setOwnFields(store, db, projectId, kept);
+  }
 }

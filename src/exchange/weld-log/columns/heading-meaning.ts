@@ -68,7 +68,10 @@ const COUNT_OR_REVISION = /^(no|number|#)\W* of \w+s$|^\w+[\W_]+rev(ision)?\W*(n
 function weigh(heading: string): Meaning | null {
   if (heading.length > LONGEST_HEADING || !/\p{L}|#/u.test(heading)) return null;
   if (COUNT_OR_REVISION.test(heading)) return null;
-  const whole = meaningOfWords(plainWords(heading));
+  // The 5 of `RT 5%` is not a fifth shot.
+  const whole = meaningOfWords(plainWords(heading.replace(/\b\d ?%/, '')));
+  // `X-ray %` is how many welds need one, whatever its cells look like.
+  if (/(^|[^\d ]) ?%/.test(heading) && (!whole || whole.field === 'bare')) return null;
   if (whole) return whole;
   const unbracketed = heading.replace(/[([][^)\]]*[)\]]/g, ' ');
   const parts = [unbracketed, ...unbracketed.split(/\s\/\s|\/(?=.{5})|\||\n(?=.*\s)/)];

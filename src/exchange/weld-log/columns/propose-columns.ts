@@ -2,6 +2,7 @@ import { weldFieldsWhere } from '@/domain/records/weld-fields';
 import type { ColumnRole, ColumnRoles, LogField } from '@/domain/weld-log/weld-log';
 
 import { looksLikeDate } from '../cells/log-dates';
+import { ownFieldLabels } from '../own-cells';
 import { isOwnLayout, ownRole } from '../own-layout';
 import { textOf, type Table, type TableRow } from '../table';
 import type { Header } from './header';
@@ -103,7 +104,11 @@ export function proposeColumns(header: Header, table: Table): ColumnRoles {
   const body = table.rows.slice(header.index + 1);
   const rows = body.slice(0, SAMPLED_ROWS);
   const isHidden = (column: number): boolean => Boolean(table.hiddenColumns?.has(column));
-  const shown = header.meanings.map((meaning, column) => (isHidden(column) ? null : meaning));
+  const labels = ownFieldLabels(headings, body);
+  const labelOf = (column: number): string | undefined => labels.get(headings[column] ?? '');
+  const shown = header.meanings.map((meaning, column) =>
+    isHidden(column) || labelOf(column) ? null : meaning,
+  );
   const bestFor = (field: string, among: (Meaning | null)[]): number => {
     const ranks = among.map((meaning, column) => {
       if (meaning?.field !== field) return 0;
@@ -115,6 +120,8 @@ export function proposeColumns(header: Header, table: Table): ColumnRoles {
   const meanings = shown.map((meaning, column) => (side.has(column) ? null : meaning));
   const best = new Map(['drawing', ...SINGLE_FIELDS].map((one) => [one, bestFor(one, meanings)]));
   const roles = meanings.map((meaning, column) => {
+    const label = labelOf(column);
+    if (label && !isHidden(column)) return { field: 'own', label } as const;
     const isOutranked = (best.get(meaning?.field ?? '') ?? column) !== column;
     const role = isOutranked ? null : roleOf(column, meanings, rows);
     const own = isHidden(column) ? null : ownRole(headings, column);

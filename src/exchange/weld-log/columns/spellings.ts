@@ -207,6 +207,9 @@ export const SPELLINGS: Spelling[] = [
   ...WELD_FACT_KEYS.map(listedSpelling),
 ];
 
+export const ROW_COUNTER =
+  /^((s|sr|sl|ser|serial|seq|row|item|lfd) )?no$|^(sn|sno|sr|seq|serial|row|item)$/;
+
 export const METHODS: [method: string, spellings: RegExp][] = [
   ['fit-up', /\b(fit ?up|fitting up)\b/],
   ['PWHT', /\bpwht\b/],

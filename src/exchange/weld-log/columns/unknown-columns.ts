@@ -25,7 +25,7 @@ interface Column {
 }
 
 /** From the whole log, since a column of re-shots may be empty for thousands of rows. */
-function firstValues(rows: readonly TableRow[], column: number): string[] {
+export function firstValues(rows: readonly TableRow[], column: number): string[] {
   const values: string[] = [];
   for (let at = 0; at < rows.length && values.length < SAMPLED_VALUES; at++) {
     const cell = rows[at]?.cells[column];

@@ -2,12 +2,19 @@ import { isOfKind, weldFieldsWhere, type WeldFieldKey } from '@/domain/records/w
 import { withCutOut } from '@/domain/statuses/fixed-statuses';
 import { stagesWords } from '@/domain/statuses/status-words';
 import { LOG_FIELD_NAMES, type LogSnapshot } from '@/domain/weld-log/weld-log';
+import { fieldText, ownFieldsOf } from '@/domain/welds/project-fields';
 import { factText } from '@/domain/welds/weld-facts';
 import { dayOf } from '@/lib/dates';
 import { mapInSlices, uncounted, type Progress } from '@/lib/progress';
 
 import { listText, noteText } from '../own-cells';
-import { FIRST_HEADINGS, OWN_HEADINGS, passHeading, welderHeading } from '../own-layout';
+import {
+  FIRST_HEADINGS,
+  OWN_FIELD_MARK,
+  OWN_HEADINGS,
+  passHeading,
+  welderHeading,
+} from '../own-layout';
 import { drawingsOf } from './drawing-cells';
 import { resultColumns } from './result-columns';
 import { weldRowOf, type WeldRow } from './weld-row';
@@ -44,8 +51,12 @@ export async function weldsWorksheet(
   const drawingOf = drawingsOf(snapshot);
   const names = new Map(withCutOut(statuses).map(({ id, name }) => [id, name]));
   const nameOf = (statusId: string): string => names.get(statusId) ?? '';
+  const own = ownFieldsOf(snapshot.project).filter(({ key }) =>
+    welds.some((weld) => fieldText(weld, key)),
+  );
+  const ownLabels = listText(own.map(({ label }) => label));
   const [id, drawing, revision, status] = FIRST_HEADINGS;
-  const columns = [
+  const before = [
     always(column(id, ({ weld }) => weld.code)),
     always(column(drawing, ({ weld }) => drawingOf(weld).number)),
     column(LOG_FIELD_NAMES.sheet, ({ weld }) => drawingOf(weld).sheet),
@@ -53,6 +64,8 @@ export async function weldsWorksheet(
     always(column(status, ({ weld }) => nameOf(weld.statusId))),
     always(column(OWN_HEADINGS.stages, ({ weld }) => stagesWords(weld, nameOf))),
     ...SHORT_FIELDS.flatMap((key) => fieldColumns(key, rows)),
+  ];
+  const after = [
     ...resultColumns(rows, snapshot, nameOf),
     column(OWN_HEADINGS.followUpDue, ({ weld }) => asDate(weld.followUpDue)),
     column(OWN_HEADINGS.hand, ({ handStatus }) => handStatus && nameOf(handStatus.statusId)),
@@ -67,7 +80,12 @@ export async function weldsWorksheet(
     column(OWN_HEADINGS.order, ({ results, sharesDay, needsTimes }) =>
       sharesDay || needsTimes ? listText(results.map(({ label }) => label)) : null,
     ),
+    column(OWN_HEADINGS.ownFields, () => ownLabels),
     column(OWN_HEADINGS.recordId, ({ weld }) => weld.id),
   ];
-  return worksheetOf('Welds', rows, columns, progress);
+  const taken = new Set([...before, ...after].map(({ heading }) => heading));
+  const ownColumns = own.map(({ key, label }) =>
+    column(taken.has(label) ? label + OWN_FIELD_MARK : label, ({ weld }) => fieldText(weld, key)),
+  );
+  return worksheetOf('Welds', rows, [...before, ...ownColumns, ...after], progress);
 }

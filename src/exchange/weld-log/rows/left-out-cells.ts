@@ -9,7 +9,7 @@ const SAVED_AS_DATE =
   /^(\d\d?-(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)|(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)-\d\d)$/;
 /** Some spreadsheets make a date of it and still show it as it was typed. */
 const SHOWN_AS_TYPED = /^[1-9]\d?[-/.][1-9]\d?$/;
-const MAY_BE_DATES: LogField[] = [...DATE_FIELDS, 'result', 'remarks'];
+const MAY_BE_DATES: LogField[] = [...DATE_FIELDS, 'result', 'remarks', 'own'];
 
 /** Returns a function that leaves out of a row each ID, size or code that has become a date. */
 export function strayDateRemover(

@@ -1,5 +1,7 @@
+import { ownKeysOf } from '@/domain/records/own-fields';
 import { isOfKind, weldFieldsWhere, type WeldFieldKey } from '@/domain/records/weld-fields';
 import type { LoggedFacts, LoggedWeld, RowRemark } from '@/domain/weld-log/weld-log';
+import { fieldText } from '@/domain/welds/project-fields';
 import { factText, WELD_FACT_KEYS, WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
 import { weldIdKey } from '@/domain/welds/weld-ids';
 import { mapInSlices, uncounted, type Progress } from '@/lib/progress';
@@ -32,18 +34,21 @@ interface Joined {
 /** The fields that a repair may change: who welded it, when and how. */
 const OF_A_REPAIR = weldFieldsWhere(({ log }) => log.describes === 'welding');
 
+const withText = (was: string, is: string): string =>
+  weldIdKey(`,${was},`).includes(weldIdKey(`,${is},`)) ? was : `${was}, ${is}`;
+
 function addFacts(to: LoggedFacts, more: LoggedFacts, facts = WELD_FACT_KEYS): void {
+  for (const key of ownKeysOf(more.ownValues)) {
+    const [was, is] = [fieldText(to, key), fieldText(more, key)];
+    to.ownValues[key] = was ? withText(was, is) : is;
+  }
   for (const fact of facts) {
     if (!more[fact]?.length || more[fact] === to[fact]) continue;
     if (!to[fact]?.length) Object.assign(to, { [fact]: more[fact] });
     else if (fact === 'welders') to.welders = distinctWelders([...to.welders, ...more.welders]);
     else if (isOfKind(fact, 'list')) to[fact] = [...new Set([...to[fact], ...more[fact]])];
     else if (isOfKind(fact, 'date')) to[fact] = [to[fact], more[fact]].sort()[1] ?? null;
-    else {
-      const [was, is] = [factText(to, fact), factText(more, fact)];
-      const isNew = !weldIdKey(`,${was},`).includes(weldIdKey(`,${is},`));
-      if (isNew) to[fact] = `${was}, ${is}`;
-    }
+    else to[fact] = withText(factText(to, fact), factText(more, fact));
   }
 }
 

@@ -4,7 +4,7 @@ import type { LogField } from '@/domain/weld-log/weld-log';
 import { weldIdKey } from '@/domain/welds/weld-ids';
 
 import { isDitto, saysNothing } from '../cells/cell-values';
-import { columnsFor } from '../columns/columns-for';
+import { columnsFor, isUnderstood } from '../columns/columns-for';
 import { meaningOf } from '../columns/heading-meaning';
 import type { Layout } from '../columns/layout';
 import { isOwnLayout } from '../own-layout';
@@ -28,7 +28,9 @@ const TOTAL = /^\W*((grand |sub ?-?)?totals?|summe|gesamt|totaal|totale)(?![\p{L
 export function rowChecker({ table, header, columns }: Layout): (row: TableRow) => string | null {
   const isOwn = isOwnLayout(header.headings);
   const id = columns.findIndex((role) => role?.field === 'code');
-  const others = columns.flatMap((role, column) => (role && column !== id ? column : []));
+  const others = columns.flatMap((role, column) =>
+    isUnderstood(role) && column !== id ? column : [],
+  );
   const places = columnsFor(columns, PLACE_FIELDS);
   const body = table.rows.slice(header.index + 1);
   const headerRows = table.rows.slice(Math.max(0, header.index - 2), header.index + 1);
@@ -51,7 +53,7 @@ export function rowChecker({ table, header, columns }: Layout): (row: TableRow) 
     if (lostId) return leftOutReason(row, lostId);
     if (code === '' && filled.length === 0) return '';
     if (code.length > MAX_WELD_ID_LENGTH) return 'too long for a weld ID';
-    if (filled.some(({ length }) => length > MAX_TEXT_LENGTH)) {
+    if (columns.some((role, at) => role && textOf(row.cells[at]).length > MAX_TEXT_LENGTH)) {
       return `a cell of over ${countOf(MAX_TEXT_LENGTH, 'character')}`;
     }
     if (isOwn) return weldIdKey(code) === '' ? NO_ID : null;

@@ -5,8 +5,9 @@ import { factText, WELD_FACT_NAMES } from '@/domain/welds/weld-facts';
 import { weldIdKey } from '@/domain/welds/weld-ids';
 
 import { saysNothing } from '../cells/cell-values';
+import { isUnderstood } from '../columns/columns-for';
 import type { Layout } from '../columns/layout';
-import { knownMethod, plainWords } from '../columns/spellings';
+import { knownMethod, plainWords, ROW_COUNTER } from '../columns/spellings';
 import { isOwnLayout } from '../own-layout';
 import { columnLetter, textOf, type TableRow } from '../table';
 
@@ -26,8 +27,6 @@ export interface Difference {
   explanation: 'drawing' | 'method' | 'above' | null;
 }
 
-const ROW_COUNTER =
-  /^((s|sr|sl|ser|serial|seq|row|item|lfd) )?no$|^(sn|sno|sr|seq|serial|row|item)$/;
 const PLACES = weldFieldsWhere(({ log }) => log.describes === 'place');
 const COMPARED = weldFieldsWhere(({ log }) => log.describes !== 'row');
 
@@ -45,7 +44,9 @@ export function rowComparer({
 }: Layout): (first: ReadRow, later: ReadRow, clashes: WeldFieldKey[]) => Difference[] {
   const columnOf = (...fields: string[]): number =>
     columns.findIndex((role) => role && fields.includes(role.field));
-  const unread = isOwnLayout(headings) ? [] : headings.flatMap((_, at) => (columns[at] ? [] : at));
+  const unread = isOwnLayout(headings)
+    ? []
+    : headings.flatMap((_, at) => (isUnderstood(columns[at]) ? [] : at));
   const counters = unread.filter((at) => ROW_COUNTER.test(plainWords(headings[at] ?? '')));
 
   function inUnreadColumn(first: ReadRow, later: ReadRow, column: number): Difference | [] {

@@ -1,6 +1,7 @@
 // Warnings about rows that are imported, but that the user should check.
 import type { LoggedWeld, RowRemark } from '@/domain/weld-log/weld-log';
 
+import { isUnderstood } from '../columns/columns-for';
 import type { Layout } from '../columns/layout';
 import { soundsRejected } from '../columns/verdicts';
 import { isOwnLayout } from '../own-layout';
@@ -41,7 +42,10 @@ export function unreadRejects(
 ): RowRemark[] {
   if (isOwnLayout(header.headings)) return [];
   return header.meanings.flatMap((meaning, column) => {
-    if (columns[column] || (meaning && !['status', 'result', 'bare'].includes(meaning.field)))
+    if (
+      isUnderstood(columns[column]) ||
+      (meaning && !['status', 'result', 'bare'].includes(meaning.field))
+    )
       return [];
     const words = new Set<string>();
     for (const { row } of rows) {
@@ -55,7 +59,7 @@ export function unreadRejects(
       if (!rejects.has(text) || weld.results.some(({ word }) => soundsRejected(word))) return [];
       return {
         row: row.number,
-        reason: `“${text}” under ${header.headings[column]} is not imported`,
+        reason: `“${text}” under ${header.headings[column]} is not imported${columns[column] ? ' as a result' : ''}`,
       };
     });
   });

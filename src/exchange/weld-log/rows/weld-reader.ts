@@ -1,12 +1,13 @@
 import { isOfKind } from '@/domain/records/weld-fields';
 import type { LogField, LoggedFacts, LoggedWeld } from '@/domain/weld-log/weld-log';
 import { NO_FACTS } from '@/domain/welds/weld-facts';
-import type { CalendarDate } from '@/lib/dates';
+import { formatDate, type CalendarDate } from '@/lib/dates';
 
-import { distinctWelders, heatsIn, saysNothing, weldersIn } from '../cells/cell-values';
+import { distinctWelders, heatsIn, isDash, saysNothing, weldersIn } from '../cells/cell-values';
+import type { KeptFields } from '../columns/kept-columns';
 import { withOwnCells } from '../own-cells';
 import { isOwnLayout, passColumn } from '../own-layout';
-import { textOf, type TableRow } from '../table';
+import { textOf, type Cell, type TableRow } from '../table';
 import type { DateReader } from './date-order';
 import { leftOutReason } from './left-out-cells';
 import { resultReader, type ResultSetting } from './result-reader';
@@ -33,13 +34,20 @@ function joinedText(earlier: string | null, text: string, between: string): stri
 
 const onOneLine = (text: string): string => text.replace(/\s*\n\s*/g, ' ');
 
+/** As the spreadsheet shows it, but for a date in figures, whose order depends on who opens the file. */
+const keptText = (cell: Cell | undefined): string =>
+  typeof cell === 'object' && cell.day && /^\d+\/\d+\/\d+$/.test(cell.text)
+    ? formatDate(cell.day)
+    : textOf(cell);
+
 interface Setting extends ResultSetting {
   dates: DateReader;
+  keyByColumn: KeptFields['keyByColumn'];
 }
 
 /** Returns a function that reads one row. */
 export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
-  const { header, columns, dates, warn } = setting;
+  const { header, columns, dates, keyByColumn, warn } = setting;
   const { headings } = header;
   const isOwn = isOwnLayout(headings);
   const isBlank = isOwn ? (text: string) => text === '' : saysNothing;
@@ -62,7 +70,7 @@ export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
   }
 
   return (row) => {
-    const facts: LoggedFacts = { ...NO_FACTS, welders: [], cutOutOn: null };
+    const facts: LoggedFacts = { ...NO_FACTS, welders: [], ownValues: {}, cutOutOn: null };
     const weld: LoggedWeld = {
       row: row.number,
       code: '',
@@ -81,6 +89,7 @@ export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
         warn({ row: row.number, reason });
       }
       switch (field) {
+        case 'own':
         case 'result':
         case 'resultDate':
         case 'reportNumber':
@@ -119,6 +128,11 @@ export function weldReader(setting: Setting): (row: TableRow) => LoggedWeld {
               isOfKind(field, 'paragraph') ? '\n' : ', ',
             );
       }
+    }
+    for (const [column, key] of keyByColumn) {
+      const text = keptText(row.cells[column]);
+      if (isOwn ? text : !isDash(text))
+        facts.ownValues[key] = joinedText(facts.ownValues[key] ?? null, text, ', ');
     }
     if (!isOwn) facts.welders = distinctWelders(facts.welders);
     weld.results = resultsIn(row, facts);
