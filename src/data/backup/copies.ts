@@ -3,7 +3,7 @@ import type { Id } from '@/domain/records';
 import { mapInSlices, type Progress } from '@/lib/progress';
 
 import { shareSeries } from '../commands/reports/issued-numbers';
-import { amendments, drawings, projects, reports } from '../schema';
+import { amendments, drawings, picks, projects, reports } from '../schema';
 import type { Db, Store } from '../store';
 import { rename } from './rename';
 import { PROJECT_TABLES, rowsOf, rowsOfProjects } from '../schema/backup-tables';
@@ -27,6 +27,7 @@ export async function makeCopies(
     // Amendments and papers can name a record that is deleted in the backup but still on the device.
     ...rowsOfProjects(records, amendments, clashing).flatMap((row) => [row.weldId, row.recordId]),
     ...rowsOfProjects(records, reports, clashing).map(({ recordId }) => recordId),
+    ...rowsOfProjects(records, picks, clashing).flatMap((row) => [row.weldId, row.tracedWeldId]),
   ].filter(Boolean);
   const newIds = new Map(await mapInSlices(ids, progress, (id) => [id, store.newId()] as const));
   await rename(records, progress, (text) => newIds.get(text));

@@ -11,10 +11,11 @@ import type { Db } from '../store';
 import { listWeldAttachments, type EntryAttachment } from './attachments/attachments';
 import { getDrawingOfWeld } from './drawings/drawings';
 import { getFullHistory, type History } from './entries';
+import { rowBy } from '../sql/prepared';
 import { getLabels } from './labels/labels';
 import { getProject } from './projects/projects';
-import { rowBy } from '../sql/prepared';
 import { listWeldAmendments } from './reports/amendments';
+import { getWeldSampling, type WeldSampling } from './sampling/weld-sampling';
 import { getStageInHand } from './statuses/stage-in-hand';
 import { statusRulesOf } from './statuses/status-rules';
 import { getWeld, listReplacements } from './welds/welds';
@@ -30,6 +31,7 @@ export interface WeldDetail {
   rules: StatusRules;
   ownFields: OwnFields;
   stageInHand: string;
+  sampling: WeldSampling | null;
   attachments: EntryAttachment[];
 }
 
@@ -81,5 +83,6 @@ export async function getWeldDetail(db: Db, id: Id): Promise<WeldDetail | null> 
     ownFields,
     stageInHand,
     attachments: cited,
+    sampling: await getWeldSampling(db, project, { ...weld, ...history }, rules.openStatusIds),
   };
 }

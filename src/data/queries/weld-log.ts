@@ -4,7 +4,7 @@ import type { Id } from '@/domain/records';
 import type { ImportBasis, ImportTarget } from '@/domain/weld-log/import-target';
 import type { LogSnapshot, SavedMapping } from '@/domain/weld-log/weld-log';
 import type { WeldFilter } from '@/domain/welds/weld-filter';
-import { noProgress } from '@/lib/progress';
+import { noProgress, uncounted } from '@/lib/progress';
 
 import { loggedWelds, logMappings, welds } from '../schema';
 import { existing } from '../sql/existing';
@@ -12,6 +12,7 @@ import type { Db } from '../store';
 import { listDrawings } from './drawings/drawings';
 import { getLabels } from './labels/labels';
 import { getProject } from './projects/projects';
+import { listExportedLots } from './sampling/printed-sampling';
 import { statusRulesOf } from './statuses/status-rules';
 import { listWeldIds } from './welds/filtered-welds';
 import { listFullWelds } from './welds/full-welds';
@@ -63,7 +64,8 @@ export async function getLogSnapshot(
   filter: WeldFilter,
   progress = noProgress,
 ): Promise<LogSnapshot> {
-  const listed = await listFullWelds(db, await listWeldIds(db, projectId, filter), progress);
+  const ids = await listWeldIds(db, projectId, filter);
+  const listed = await listFullWelds(db, ids, progress);
   const replaced = await listWeldsById(
     db,
     listed.flatMap(({ replacesId }) => replacesId ?? []),
@@ -74,6 +76,7 @@ export async function getLogSnapshot(
     ...{ statuses, dispositions, rules },
     project: existing(await getProject(db, projectId), 'project'),
     drawings: await listDrawings(db, projectId),
+    lots: await listExportedLots(db, projectId, ids, uncounted(progress)),
     welds: listed.map((weld) =>
       Object.assign(weld, { replaces: codes.get(weld.replacesId) ?? null }),
     ),

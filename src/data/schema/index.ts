@@ -6,6 +6,7 @@ export * from './welders';
 export * from './entries';
 export * from './attachments';
 export * from './notices';
+export * from './sampling';
 export * from './reports';
 export * from './device';
 export * from './file-columns';

@@ -1,6 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { StageRule } from '@/domain/records';
+import type { SamplingPlan, StageRule } from '@/domain/records';
 import type { Examination } from '@/domain/records/examination';
 import type { OwnFields } from '@/domain/records/own-fields';
 
@@ -44,5 +44,6 @@ export const projects = sqliteTable('projects', {
   isSample: integer(BOOLEAN).notNull().default(false),
   createdAt: text().notNull(),
   updatedAt: text().notNull(),
+  sampling: text(JSON_TEXT).$type<SamplingPlan>(),
   changeCount: integer().notNull().default(0),
 });

@@ -37,6 +37,24 @@ export interface StageRule {
   stages: string[];
 }
 
+/** This method, on this share of each lot and of each welder's welds in it. */
+export interface SamplingRule {
+  method: string;
+  /** Null for all welds. */
+  only: Pick<StageRule, 'field' | 'value'> | null;
+  /** With a `percentField`, it is for the welds on which that is blank, and may be null. */
+  percent: number | null;
+  percentField: StageRule['field'] | null;
+  /** Null for one lot. */
+  lotBy: StageRule['field'] | 'drawing' | 'month' | null;
+}
+
+export interface SamplingPlan {
+  rules: SamplingRule[];
+  /** The open items that are no verdict on the welder, such as Hold. */
+  notRejects: { statusId: Id }[];
+}
+
 export interface Project {
   id: Id;
   name: string;
@@ -56,6 +74,8 @@ export interface Project {
   ownFields: OwnFields;
   /** An upgrade required VT of results that came from a log, and the user has yet to confirm it. */
   asksRequiredStages: boolean;
+  /** Null until the user sets it up. */
+  sampling: SamplingPlan | null;
   isSample: boolean;
   createdAt: Instant;
   updatedAt: Instant;

@@ -2,6 +2,7 @@ import type { Instant } from '@/lib/dates';
 
 import type { Notice } from '../notices/notice';
 import type { PackedAttachment } from '../package/package';
+import type { PrintedSampling } from '../sampling/sampling-summary';
 
 /** What only some kinds of paper print. `data/queries/reports/parts-by-kind.ts` reads it. */
 export interface SnapshotParts {
@@ -12,4 +13,5 @@ export interface SnapshotParts {
   notice: Notice;
   /** Those that the paper lists. None is a draft. */
   notices: Notice[];
+  sampling: PrintedSampling;
 }

@@ -13,6 +13,7 @@ import type {
   Weld,
   WeldFacts,
 } from '../records';
+import type { LotTally } from '../sampling/welder-tally';
 import type { StatusRules } from '../statuses/weld-status';
 import { WELD_FACT_NAMES } from '../welds/weld-facts';
 
@@ -151,4 +152,5 @@ export interface LogSnapshot {
   dispositions: readonly Disposition[];
   rules: StatusRules;
   welds: ExportedWeld[];
+  lots: LotTally[];
 }

@@ -20,6 +20,8 @@ export interface WeldFilter {
   /** Open follow-ups that fall before that day, on it, or after it. */
   followUp?: { when: 'overdue' | 'today' | 'later'; on: CalendarDate };
   isUnplaced?: boolean;
+  /** For a count that no other part can express, such as one of the sampling tally. */
+  ids?: readonly Id[];
 }
 
 export const NO_FILTER: WeldFilter = {};

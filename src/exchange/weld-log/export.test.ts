@@ -47,8 +47,10 @@ test('a workbook keeps text as text, has real dates and filters, and counts by w
   expect(Sheets.Welds?.['!autofilter']?.ref).toBe(Sheets.Welds?.['!ref']);
   expect(history).toMatchObject([{ Method: 'RT', Inspector: 'Dana Ortiz' }, { Method: 'VT' }]);
   expect(welders).toMatchObject([
-    { Welder: '07', 'Welds welded or repaired': 2, Pending: 1, Rejected: 1 },
-    { Welder: 'Muñoz', 'Welds welded or repaired': 1, Accepted: 0 },
+    { Welder: '07', Method: 'VT', Welds: 1, Examined: 0, 'First-time rejects': 0 },
+    { Welder: '07', Method: 'RT', Welds: 1, Examined: 0, 'First-time rejects': 0 },
+    { Welder: 'Muñoz', Method: 'VT', Welds: 1, Examined: 1, 'First-time rejects': 0 },
+    { Welder: 'Muñoz', Method: 'RT', Welds: 1, Examined: 1, 'First-time rejects': 1 },
   ]);
 });
 

@@ -1,7 +1,10 @@
 import type { RegisteredDrawing } from '@/data/queries/drawings/drawings';
 import type { WorkLeft } from '@/data/queries/overview/overview';
+import type { FirstRejects } from '@/data/queries/sampling/first-rejects';
 import type { Drawing, Id, StatusLabel } from '@/domain/records';
 import { shortDrawingName } from '@/domain/records/wording';
+import { shortfallText } from '@/domain/sampling/sampling-words';
+import type { Shortfall } from '@/domain/sampling/shortfalls';
 import { totalOf, type Tally } from '@/domain/statuses/tally';
 import type { WeldFilter } from '@/domain/welds/weld-filter';
 import type { CalendarDate } from '@/lib/dates';
@@ -16,6 +19,8 @@ export interface CountLine {
   tally?: Tally;
   /** Leads to the queue of one of these drawings, in place of the list. */
   placeOn?: Drawing[];
+  /** Leads to the sampling tally, in place of the list. */
+  isShortfall?: boolean;
 }
 
 interface Counts {
@@ -25,6 +30,16 @@ interface Counts {
   drawings: RegisteredDrawing[];
   byDrawing: Record<Id, Tally>;
   byWelder: { welder: string; tally: Tally }[];
+  firstRejects?: FirstRejects[];
+  shortfalls?: Shortfall[] | null;
+}
+
+/** A repaired weld has left its reject's status, so the statuses alone would hide it. */
+function rejectsText(all: readonly FirstRejects[], welder: string): string | undefined {
+  const own = all.flatMap(({ welderKey, method, count }) =>
+    welderKey === welder ? `${method}\u00a0${count}` : [],
+  );
+  return own.length > 0 ? `First-time rejects: ${own.join(', ')}` : undefined;
 }
 
 /** The number leads, since a set of isometrics may share one title. */
@@ -38,9 +53,18 @@ export function overviewLines({
   drawings,
   byDrawing,
   byWelder,
+  firstRejects = [],
+  shortfalls,
 }: Counts): (string | CountLine)[] {
   const onNoDrawing = byDrawing[''] ?? {};
   const sections: Record<string, CountLine[]> = {
+    Sampling: (shortfalls ?? []).map((shortfall) => ({
+      title: `${shortfall.method} still to pick`,
+      detail: shortfallText(shortfall),
+      count: shortfall.toPick,
+      filter: {},
+      isShortfall: true,
+    })),
     Waiting: [
       ...work.awaiting.map(({ stage, count }) => ({
         title: `Awaiting ${stage}`,
@@ -69,7 +93,13 @@ export function overviewLines({
       return { title: status.name, status, count, filter: { statusIds: [status.id] } };
     }),
     'By welder': byWelder.map(({ welder, tally }) => {
-      return { title: `Welder ${welder}`, tally, count: totalOf(tally), filter: { welder } };
+      return {
+        title: `Welder ${welder}`,
+        detail: rejectsText(firstRejects, welder),
+        tally,
+        count: totalOf(tally),
+        filter: { welder },
+      };
     }),
     // Last, since these two have a line for each of what may be hundreds of drawings.
     'Place on the map': [

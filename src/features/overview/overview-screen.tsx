@@ -11,11 +11,13 @@ import { useRead } from '@/app-kit/queries/use-read';
 import { useToday } from '@/app-kit/queries/use-today';
 import { listDrawings } from '@/data/queries/drawings/drawings';
 import { getWorkLeft, tallyByDrawing, tallyByWelder } from '@/data/queries/overview/overview';
+import { listFirstRejects } from '@/data/queries/sampling/first-rejects';
+import { listShortfalls } from '@/data/queries/sampling/sampling';
 import type { Id } from '@/domain/records';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
-import { layout, Section } from '@/ui/layout';
+import { layout, Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { LongList } from '@/ui/long-list';
 import { Screen } from '@/ui/screen';
@@ -36,10 +38,14 @@ export function OverviewScreen(): ReactElement {
   const drawings = useRead(listDrawings, projectId);
   const byDrawing = useRead(tallyByDrawing, projectId);
   const byWelder = useRead(tallyByWelder, projectId);
+  const firstRejects = useRead(listFirstRejects, projectId);
+  const shortfalls = useRead(listShortfalls, projectId);
   const statuses = useStatuses();
   const showOnMap = useAction((stage: string) => openAwaitingMap(store, projectId, stage));
-  const isRead = work && drawings && byDrawing && byWelder;
+  const isRead =
+    work && drawings && byDrawing && byWelder && firstRejects && shortfalls !== undefined;
 
+  const openSampling = (): void => router.navigate(`/projects/${projectId}/sampling`);
   const mapButton = (stage: string | undefined): ReactElement | undefined =>
     stage && drawings?.length ? (
       <IconButton
@@ -60,6 +66,8 @@ export function OverviewScreen(): ReactElement {
               drawings,
               byDrawing,
               byWelder,
+              firstRejects,
+              shortfalls,
               lines: statuses.lines,
             })}
             getItemType={(line) => typeof line}
@@ -77,9 +85,11 @@ export function OverviewScreen(): ReactElement {
                   trailing={<Text variant="title">{line.count}</Text>}
                   action={mapButton(line.filter.awaiting)}
                   onPress={() =>
-                    line.placeOn
-                      ? openQueue(line.placeOn)
-                      : openWeldList(projectId, line.title, line.filter)
+                    line.isShortfall
+                      ? openSampling()
+                      : line.placeOn
+                        ? openQueue(line.placeOn)
+                        : openWeldList(projectId, line.title, line.filter)
                   }
                 >
                   {line.tally && <StatusTally tally={line.tally} />}
@@ -90,10 +100,14 @@ export function OverviewScreen(): ReactElement {
         </View>
       )}
       <ActionBar>
-        <Button
-          label="Required stages"
-          onPress={() => router.navigate(`/projects/${projectId}/required-stages`)}
-        />
+        <Row style={layout.even}>
+          <Button
+            label="Required stages"
+            onPress={() => router.navigate(`/projects/${projectId}/required-stages`)}
+            style={layout.fill}
+          />
+          {shortfalls && <Button label="Sampling" onPress={openSampling} style={layout.fill} />}
+        </Row>
       </ActionBar>
     </Screen>
   );

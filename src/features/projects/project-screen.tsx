@@ -6,6 +6,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
+import Percent from 'lucide-react-native/icons/percent';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
@@ -50,6 +51,7 @@ export function ProjectScreen(): ReactElement {
         { value: 'edit', label: 'Edit project', icon: Pencil },
         { value: 'stages', label: 'Required stages', icon: ListChecks },
         { value: 'fields', label: 'Weld fields', icon: TextCursorInput },
+        { value: 'sampling', label: 'Sampling', icon: Percent },
         { value: 'attachments', label: 'Attachments', icon: Paperclip },
         { value: 'import', label: 'Import weld log', icon: FileInput },
         { value: 'export', label: 'Export weld log', icon: FileOutput },
@@ -59,6 +61,7 @@ export function ProjectScreen(): ReactElement {
     if (choice === 'edit') router.push(`/projects/${opened.id}/edit`);
     if (choice === 'stages') router.push(`/projects/${opened.id}/required-stages`);
     if (choice === 'fields') router.push(`/projects/${opened.id}/weld-fields`);
+    if (choice === 'sampling') router.push(`/projects/${opened.id}/sampling`);
     if (choice === 'attachments') router.push(`/projects/${opened.id}/attachments`);
     if (choice === 'import') startLogImport(opened.id, undo.offer);
     if (choice === 'export') logExport.start('xlsx', NO_FILTER);

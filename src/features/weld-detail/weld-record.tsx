@@ -23,6 +23,7 @@ import { CutOutButton, Lineage } from './lineage';
 import { SetStatusButton } from './set-status-button';
 import { Timeline } from './timeline';
 import { WeldAmendments } from './weld-amendments';
+import { WeldPicks } from '../picks/weld-picks';
 
 interface Props {
   detail: WeldDetail;
@@ -52,6 +53,7 @@ export function WeldRecord({ detail, onDeleted, isOnMap }: Props): ReactElement 
   const isPinned = weld.pinX !== null;
   return (
     <>
+      {detail.sampling && <WeldPicks weld={weld} sampling={detail.sampling} />}
       {(weld.cutOutOn ? [] : openFollowUps(history.entries, current)).map((due, index) => (
         <Notice
           key={index}

@@ -32,6 +32,7 @@ export function weldCondition(
     followUp &&
       { overdue: lt, today: eq, later: gt }[followUp.when](welds.followUpDue, followUp.on),
     isUnplaced ? IS_TO_PLACE : undefined,
+    filter.ids && isOneOf(welds.id, filter.ids),
   );
 }
 

@@ -1,3 +1,4 @@
+import { sampledFields } from '@/domain/sampling/sampling-plan';
 import { and, count, eq, isNotNull, type SQL } from 'drizzle-orm';
 
 import type { Id } from '@/domain/records';
@@ -33,6 +34,7 @@ export async function getOwnFieldUses(
       .leftJoin(printedRecords, eq(printedRecords.id, welds.id))
       .where(hasOwnValue(projectId, key)),
   ]);
-  const ruleIn = project?.stageRules.some(({ field }) => field === key) ? 'Required stages' : null;
+  const isSampledBy = project?.sampling && sampledFields(project.sampling).includes(key);
+  const ruleIn = project?.stageRules.some(({ field }) => field === key) ? 'Required stages' : isSampledBy ? 'Sampling' : null;
   return { weldCount: 0, printedCount: 0, ...counts, ruleIn };
 }

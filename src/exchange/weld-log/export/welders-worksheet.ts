@@ -1,40 +1,26 @@
-import { withCutOut } from '@/domain/statuses/fixed-statuses';
-import { tallyOf } from '@/domain/statuses/tally';
-import type { ExportedWeld, LogSnapshot } from '@/domain/weld-log/weld-log';
-import { weldersOf } from '@/domain/welds/weld-facts';
-import { weldIdKey, weldIdSortKey } from '@/domain/welds/weld-ids';
-import { mapInSlices, type Progress } from '@/lib/progress';
+import { NO_WELDER_NAME } from '@/domain/sampling/sampling-words';
+import { inOrder, placeOfValue } from '@/domain/sampling/welder-tally';
+import type { LogSnapshot } from '@/domain/weld-log/weld-log';
+import { groupBy } from '@/lib/group-by';
+import type { Progress } from '@/lib/progress';
 
 import { columnsFor, worksheetOf, type Worksheet } from './worksheet';
 
-const NOBODY = 'No welder given';
-
-/** A weld counts once for everyone who touched it, repairs included. */
-export async function weldersWorksheet(
-  { welds, statuses }: LogSnapshot,
-  progress: Progress,
-): Promise<Worksheet> {
-  const welders = new Map<string, { name: string; own: Set<ExportedWeld> }>();
-  await mapInSlices(welds, progress, (weld) => {
-    const names = weldersOf(weld, weld.entries);
-    for (const name of names.length > 0 ? names : [NOBODY]) {
-      const welder = welders.get(weldIdKey(name)) ?? { name, own: new Set() };
-      welders.set(weldIdKey(name), welder);
-      welder.own.add(weld);
-    }
-  });
-  const place = (name: string): string => (name === NOBODY ? '\uFFFF' : weldIdSortKey(name));
-  const rows = [...welders.values()]
-    .sort((a, b) => (place(a.name) < place(b.name) ? -1 : 1))
-    .map(({ name, own }) => ({ name, count: own.size, tally: tallyOf([...own]) }));
+/** The sampling tally, welder by welder. It has no total rows, so that a column can be filtered. */
+export function weldersWorksheet({ lots }: LogSnapshot, progress: Progress): Promise<Worksheet> {
+  const all = lots.flatMap((lot) => lot.rows.map((row) => ({ ...row, lot })));
+  const byWelder = groupBy(all, ({ key }) => key);
+  const rows = inOrder(byWelder, ([key]) => placeOfValue(key)).flatMap(([, own]) => own);
   const column = columnsFor<(typeof rows)[number]>();
-  const lines = withCutOut(statuses).filter(
-    ({ id, isHidden }) => !isHidden || rows.some(({ tally }) => tally[id]),
-  );
   const columns = [
-    column('Welder', ({ name }) => name),
-    column('Welds welded or repaired', ({ count }) => count),
-    ...lines.map(({ id, name }) => column(name, ({ tally }) => tally[id] ?? 0)),
+    column('Welder', ({ welder }) => welder ?? NO_WELDER_NAME),
+    column('Method', ({ lot }) => lot.method),
+    column('Lot', ({ lot }) => lot.name),
+    column('Welds', ({ counts }) => counts.welds),
+    column('Examined', ({ counts }) => counts.examined),
+    column('First-time rejects', ({ counts }) => counts.rejects),
+    column('Tracers', ({ counts }) => counts.tracers),
+    column('Re-examinations', ({ counts }) => counts.reshots),
   ];
   return worksheetOf('Welders', rows, columns, progress);
 }

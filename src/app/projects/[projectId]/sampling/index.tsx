@@ -1,0 +1,1 @@
+export { SamplingScreen as default } from '@/features/sampling/sampling-screen';

@@ -1,0 +1,1 @@
+export { PicksScreen as default } from '@/features/picks/picks-screen';

@@ -1,0 +1,1 @@
+export { SamplingRulesScreen as default } from '@/features/sampling/sampling-rules-screen';

@@ -1,0 +1,1 @@
+export { CountedWeldsScreen as default } from '@/features/sampling/counted-welds-screen';

@@ -1,0 +1,83 @@
+// What one weld adds to the tally of one method.
+import type { Entry, Id, SamplingPlan, Weld, WeldFacts } from '../records';
+import { inspectionsInOrder, isNote, type StatusEntry } from '../statuses/entry-order';
+import { PENDING } from '../statuses/fixed-statuses';
+import { isOpenAmong } from '../statuses/open-items';
+import { isSameStage } from '../welds/stages';
+
+export type SampledEntry = StatusEntry &
+  Pick<Entry, 'welders'> & {
+    /** The one welder that the user gave this entry's reject to. */
+    assignedTo: string | null;
+  };
+
+export interface SampledWeld extends Pick<Weld, 'id' | 'cutOutOn' | 'welders'> {
+  /** Only those that the rules name are filled in, and never the welders. */
+  facts: WeldFacts;
+  drawingName: string | null;
+  /** By `stageKey`. */
+  awaited: readonly string[];
+}
+
+/** Welders are given by their keys. */
+export interface Joint {
+  weldId: Id;
+  /** Those that the weld names now, and those that its first examination named. */
+  welders: readonly string[];
+  /** Those whose work the first examination saw. */
+  examinedFor: readonly string[];
+  /** Those whom its first-time reject counts against; empty if it has none. */
+  rejectedFor: readonly string[];
+  state: 'unexamined' | 'requested' | 'examined';
+  isTracer: boolean;
+  reshots: number;
+}
+
+/** The key of the row for welds that name no welder. */
+export const NO_WELDER = '';
+
+export interface ResultStatuses {
+  openStatusIds: readonly Id[];
+  rejectStatusIds: readonly Id[];
+}
+
+export const resultStatusesOf = (
+  { notRejects }: Pick<SamplingPlan, 'notRejects'>,
+  openStatusIds: readonly Id[],
+): ResultStatuses => ({
+  openStatusIds,
+  rejectStatusIds: openStatusIds.filter((id) => notRejects.every((not) => not.statusId !== id)),
+});
+
+export interface Examinations<E> {
+  /** The method's entries that have a result, oldest first. */
+  results: E[];
+  firstReject: E | undefined;
+}
+
+/**
+ * A reject is a first-time one if it was the weld's first verdict when it was saved. So no entry saved
+ * later can take it away, whatever date that bears.
+ */
+export function examinationsOf<E extends StatusEntry>(
+  entries: readonly E[],
+  method: string,
+  { openStatusIds, rejectStatusIds }: ResultStatuses,
+): Examinations<E> {
+  const isOpen = isOpenAmong(openStatusIds);
+  const isReject = isOpenAmong(rejectStatusIds);
+  const own = entries.filter(
+    (entry) =>
+      !isNote(entry) &&
+      entry.statusId &&
+      entry.statusId !== PENDING &&
+      isSameStage(entry.method, method),
+  );
+  const results = own.length > 1 ? inspectionsInOrder(own, isOpen) : own;
+  const verdicts = results.filter((entry) => isReject(entry) || !isOpen(entry));
+  const firstReject = verdicts.findLast(
+    (entry, at) =>
+      isReject(entry) && verdicts.slice(0, at).every(({ sequence }) => sequence > entry.sequence),
+  );
+  return { results, firstReject };
+}
