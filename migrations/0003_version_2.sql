@@ -97,6 +97,32 @@ CREATE TABLE `notices` (
 );
 --> statement-breakpoint
 CREATE INDEX `notices_by_project` ON `notices` (`projectId`);--> statement-breakpoint
+CREATE TABLE `assigned_rejects` (
+	`id` text PRIMARY KEY NOT NULL,
+	`welder` text NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `entries`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `picks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`weldId` text NOT NULL,
+	`weldName` text NOT NULL,
+	`method` text NOT NULL,
+	`kind` text NOT NULL,
+	`lot` text NOT NULL,
+	`welder` text,
+	`drawnFrom` integer,
+	`tracedWeldId` text,
+	`tracedWeldName` text,
+	`pickedAt` text NOT NULL,
+	`pickedBy` text NOT NULL,
+	`withdrawnAt` text,
+	`withdrawalReason` text,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `picks_by_project` ON `picks` (`projectId`,`weldId`);--> statement-breakpoint
 CREATE TABLE `stages_in_hand` (
 	`projectId` text PRIMARY KEY NOT NULL,
 	`stage` text NOT NULL,
@@ -119,6 +145,7 @@ ALTER TABLE `projects` ADD `stageRules` text DEFAULT '[]' NOT NULL;--> statement
 ALTER TABLE `projects` ADD `continuityMonths` integer;--> statement-breakpoint
 ALTER TABLE `projects` ADD `ownFields` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `projects` ADD `asksRequiredStages` integer DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE `projects` ADD `sampling` text;--> statement-breakpoint
 ALTER TABLE `drawings` ADD `revisionId` text;--> statement-breakpoint
 ALTER TABLE `revisions` ADD `fromCurrent` text;--> statement-breakpoint
 ALTER TABLE `status_labels` ADD `isOpenItem` integer DEFAULT true NOT NULL;--> statement-breakpoint
