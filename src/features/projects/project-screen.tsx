@@ -5,8 +5,8 @@ import FileOutput from 'lucide-react-native/icons/file-output';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pencil from 'lucide-react-native/icons/pencil';
-import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Percent from 'lucide-react-native/icons/percent';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 

@@ -1,8 +1,8 @@
-import { sampledFields } from '@/domain/sampling/sampling-plan';
 import { and, count, eq, isNotNull, type SQL } from 'drizzle-orm';
 
 import type { Id } from '@/domain/records';
 import type { OwnFieldKey } from '@/domain/records/own-fields';
+import { sampledFields } from '@/domain/sampling/sampling-plan';
 
 import { storedField } from './values-in-use';
 import { printedRecords, welds } from '../../schema';
@@ -35,6 +35,10 @@ export async function getOwnFieldUses(
       .where(hasOwnValue(projectId, key)),
   ]);
   const isSampledBy = project?.sampling && sampledFields(project.sampling).includes(key);
-  const ruleIn = project?.stageRules.some(({ field }) => field === key) ? 'Required stages' : isSampledBy ? 'Sampling' : null;
+  const ruleIn = project?.stageRules.some(({ field }) => field === key)
+    ? 'Required stages'
+    : isSampledBy
+      ? 'Sampling'
+      : null;
   return { weldCount: 0, printedCount: 0, ...counts, ruleIn };
 }
