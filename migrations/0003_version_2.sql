@@ -27,6 +27,29 @@ CREATE TABLE `welder_spellings` (
 );
 --> statement-breakpoint
 CREATE INDEX `welder_spellings_by_welder` ON `welder_spellings` (`welderId`);--> statement-breakpoint
+CREATE TABLE `nde_requests` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`method` text NOT NULL,
+	`addressee` text,
+	`neededBy` text,
+	`instructions` text,
+	`createdAt` text NOT NULL,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `nde_requests_by_project` ON `nde_requests` (`projectId`);--> statement-breakpoint
+CREATE TABLE `requested_welds` (
+	`id` text PRIMARY KEY NOT NULL,
+	`requestId` text NOT NULL,
+	`weldId` text NOT NULL,
+	`earlierEntryIds` text DEFAULT '[]' NOT NULL,
+	FOREIGN KEY (`requestId`) REFERENCES `nde_requests`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`weldId`) REFERENCES `welds`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `requested_welds_by_request` ON `requested_welds` (`requestId`);--> statement-breakpoint
+CREATE INDEX `requested_welds_by_weld` ON `requested_welds` (`weldId`);--> statement-breakpoint
 CREATE TABLE `attachment_links` (
 	`id` text PRIMARY KEY NOT NULL,
 	`attachmentId` text NOT NULL,

@@ -7,6 +7,7 @@ import { noticeStatement } from './notice/statement';
 import { attachmentList } from './package/attachment-list';
 import { attachmentPages } from './package/attachment-pages';
 import { weldLog } from './package/weld-log';
+import { requestSheet } from './request/request-sheet';
 import { amendments } from './sections/amendments';
 import { cover } from './sections/cover';
 import { drawingRegister } from './sections/drawing-register';
@@ -35,6 +36,7 @@ const FULL: Sections = [
 ];
 
 export const SECTIONS: Record<ReportKind, Sections> = {
+  request: [requestSheet, weldMaps],
   notice: [noticeStatement, noticeFindings, amendments, noticeEnding],
   full: FULL,
   daily: FULL,

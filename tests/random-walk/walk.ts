@@ -14,6 +14,7 @@ import { PrintedModel } from './printed-model';
 import { SETTINGS_STEPS } from './settings-steps';
 import { column, idsOf, NothingToDo, type Steps, type Walk } from './step';
 import { WELD_STEPS } from './weld-steps';
+import { WELDER_STEPS } from './welder-steps';
 import { diceOf, type Dice } from '../support/generated/dice';
 import { projectValues } from '../support/records/project-values';
 import { openNodeStore } from '../support/store/node-store';
@@ -21,6 +22,7 @@ import { expectExportChangesNothing } from '../support/weld-log/export-round-tri
 
 const STEPS: Steps = {
   ...WELD_STEPS,
+  ...WELDER_STEPS,
   ...ENTRY_STEPS,
   ...ATTACHMENT_STEPS,
   ...DRAWING_STEPS,

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Id } from '@/domain/records';
 import type { ImportBasis, ImportTarget } from '@/domain/weld-log/import-target';
 import type { LogSnapshot, SavedMapping } from '@/domain/weld-log/weld-log';
+import { respellingsOf } from '@/domain/welders/respelling';
 import type { WeldFilter } from '@/domain/welds/weld-filter';
 import { noProgress, uncounted } from '@/lib/progress';
 
@@ -14,6 +15,7 @@ import { getLabels } from './labels/labels';
 import { getProject } from './projects/projects';
 import { listExportedLots } from './sampling/printed-sampling';
 import { statusRulesOf } from './statuses/status-rules';
+import { listWelderProfiles } from './welders/welder-profiles';
 import { listWeldIds } from './welds/filtered-welds';
 import { listFullWelds } from './welds/full-welds';
 import { listWeldsById } from './welds/welds';
@@ -47,6 +49,7 @@ export async function getImportTarget(
   return {
     basis: await getImportBasis(db, projectId),
     drawings: await listDrawings(db, projectId),
+    mergedStamps: respellingsOf(await listWelderProfiles(db, projectId)),
     welds: full.map((weld) => Object.assign(weld, { last: lastOf.get(weld.id) ?? null })),
   };
 }

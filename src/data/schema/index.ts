@@ -3,6 +3,7 @@ export * from './drawings';
 export * from './settings';
 export * from './welds';
 export * from './welders';
+export * from './requests';
 export * from './entries';
 export * from './attachments';
 export * from './notices';

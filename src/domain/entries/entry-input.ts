@@ -50,7 +50,7 @@ export const technicianInput = z.object({
   technicianCert: optionalText,
 });
 
-const entryFields = z.object({
+export const entryFields = z.object({
   // Only a technician's result has these.
   ...technicianInput.partial().shape,
   kind: z.enum(['initial', 'reinspection', 'note']),

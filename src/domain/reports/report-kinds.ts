@@ -8,6 +8,7 @@ import type { Series } from './report-series';
 export type Preset =
   | { kind: 'full' }
   | PackagePreset
+  | { kind: 'request'; recordId: Id }
   | { kind: 'notice'; recordId: Id }
   /** One day, or a range that includes both, by the clock where each entry was recorded. */
   | { kind: 'daily'; from: CalendarDate; to: CalendarDate | null }
@@ -27,6 +28,7 @@ interface KindSettings {
 }
 
 export const REPORT_KINDS: Record<ReportKind, KindSettings> = {
+  request: { name: 'NDE request', title: 'NDE request', fileName: 'Request', series: 'request' },
   notice: {
     name: 'Nonconformance notice',
     title: 'Nonconformance notice',

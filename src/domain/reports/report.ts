@@ -84,6 +84,13 @@ export const sealOf = (
 ): StoredPath | null =>
   hasSeal && signature?.inspectorId === inspector.id ? inspector.sealPath : null;
 
+/** What makes a report's choices those of an NDE request's paper. */
+export const requestChoices = (recordId: Id): Partial<ReportChoices> => ({
+  preset: { kind: 'request', recordId },
+  hasHistory: false,
+  hasPhotos: false,
+});
+
 export interface ReportWeld extends Weld {
   entries: FullEntry[];
   byHand: HandStatus[];

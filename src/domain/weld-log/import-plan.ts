@@ -5,6 +5,7 @@ import { identifyRows, type IdentifiedRow, type IdentifiedRows } from './identif
 import type { ImportBasis, ImportTarget } from './import-target';
 import { statusNamed } from './interpreted-results';
 import { mergeLogged, type Merge, type MergeChoices } from './log-merge';
+import { withMergedStamps } from './merged-stamps';
 import type { LoggedWeld } from './weld-log';
 import type { OwnFields } from '../records/own-fields';
 import { isImported } from '../statuses/entry-order';
@@ -86,8 +87,9 @@ export async function planImport(
   choices: ImportChoices,
   progress = noProgress,
 ): Promise<ImportPlan> {
+  const respelled = withMergedStamps(log, target.mergedStamps);
   const { rows, ...found } = await identifyRows(
-    log,
+    respelled.rows,
     target,
     choices.idsRestart,
     uncounted(progress),
@@ -106,14 +108,15 @@ export async function planImport(
   const stages = new Set(log.flatMap(({ results }) => results.map(({ method }) => method)));
 
   await mapInSlices(rows, progress, (identified) => {
-    const { logged, current, code, placement } = identified;
+    const { current, code, placement } = identified;
+    const logged = respelled.rowFor(identified.logged, current);
     const { row } = logged;
     const missing = missingStatus(logged, basis);
     if (missing) {
       const reason = `there is no status “${missing}” here; add it in Settings, and import again`;
       return void plan.skipped.push({ row, reason });
     }
-    const weld = { ...identified, ...mergeLogged(logged, current, choices, basis) };
+    const weld = { ...identified, logged, ...mergeLogged(logged, current, choices, basis) };
     for (const reason of [
       ...weld.warnings,
       ...statusWarnings(weld, basis),

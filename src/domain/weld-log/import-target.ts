@@ -4,6 +4,7 @@ import type { LastLogged } from './weld-log';
 import type { OwnFields } from '../records/own-fields';
 import type { WeldHistory } from '../statuses/stage-results';
 import type { StatusRules } from '../statuses/weld-status';
+import type { Respellings } from '../welders/respelling';
 
 export interface ProjectWeld extends Weld, WeldHistory<Entry> {
   last: LastLogged | null;
@@ -24,6 +25,7 @@ export interface ImportTarget {
   basis: ImportBasis;
   drawings: readonly NumberedDrawing[];
   welds: readonly ProjectWeld[];
+  mergedStamps?: Respellings;
 }
 
 export const EMPTY_PROJECT: ImportTarget = {

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import type { EntryInput } from '@/domain/entries/entry-input';
-import type { Entry } from '@/domain/records';
+import type { ClosedItem, Entry, Id } from '@/domain/records';
 import { itemsToTick } from '@/domain/statuses/closing';
 import type { WeldHistory } from '@/domain/statuses/stage-results';
 import type { StatusRules } from '@/domain/statuses/weld-status';
@@ -17,11 +16,21 @@ interface Props {
 }
 
 /** A checkbox for each open item of another stage, such as an RT Reject that a UT Accept closes. */
-export function ClosingField({ history, rules, entry }: Props): ReactElement[] {
-  const { value = [], onChange } = useController<EntryInput, 'closesIds'>({
-    name: 'closesIds',
-  }).field;
-  return itemsToTick(useDraftEntry(entry), history, rules).map(({ id, name }) => (
+export function ClosingField({ history, rules, entry }: Props): ReactElement {
+  return (
+    <ClosingTicks field="closesIds" items={itemsToTick(useDraftEntry(entry), history, rules)} />
+  );
+}
+
+export function ClosingTicks({
+  field,
+  items,
+}: {
+  field: string;
+  items: ClosedItem[];
+}): ReactElement[] {
+  const { value = [], onChange } = useController<Record<string, Id[]>>({ name: field }).field;
+  return items.map(({ id, name }) => (
     <Toggle
       key={id}
       role="checkbox"

@@ -3,16 +3,13 @@ import { useController } from 'react-hook-form';
 
 import { useLabels } from '@/app-kit/labels/labels';
 import { ENTRY_FIELDS } from '@/domain/entries/entry-fields';
-import type { EntryInput } from '@/domain/entries/entry-input';
 import { Chip, ChipRow } from '@/ui/chip';
 import { Field } from '@/ui/field';
 
 const LABEL = ENTRY_FIELDS.discontinuities.label;
 
-export function DiscontinuityField(): ReactElement | null {
-  const { value, onChange } = useController<EntryInput, 'discontinuities'>({
-    name: 'discontinuities',
-  }).field;
+export function DiscontinuityField({ name = 'discontinuities' }): ReactElement | null {
+  const { value, onChange } = useController<Record<string, string[]>>({ name }).field;
   const [saved] = useState(value);
   const offered = new Set([...saved, ...useLabels().pickLists.discontinuity]);
   const toggle = (word: string): void =>

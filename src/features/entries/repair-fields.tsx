@@ -5,20 +5,21 @@ import { FormDate, FormText } from '@/app-kit/forms/form-fields';
 import { SuggestedText } from '@/app-kit/forms/suggested-text';
 import { asFormText } from '@/app-kit/forms/use-checked-form';
 import { useStatuses } from '@/app-kit/labels/use-statuses';
-import type { EntryInput } from '@/domain/entries/entry-input';
 import { repairToInspect } from '@/domain/entries/repairs';
 import type { Entry } from '@/domain/records';
 import { openStatusIds } from '@/domain/statuses/fixed-statuses';
 import { Toggle } from '@/ui/toggle';
 
 export function RepairFields({
+  name = 'repair',
   earlier,
   welders,
 }: {
+  name?: string;
   earlier: readonly Entry[];
   welders: string[];
 }): ReactElement {
-  const { value, onChange } = useController<EntryInput, 'repair'>({ name: 'repair' }).field;
+  const { value, onChange } = useController({ name }).field;
   const repair = repairToInspect(earlier, openStatusIds(useStatuses().all));
   return (
     <>
@@ -32,9 +33,14 @@ export function RepairFields({
       />
       {value && (
         <>
-          <FormText name="repair.number" label="Repair number" isCode />
-          <SuggestedText name="repair.welder" label="Repair welder" suggestions={welders} isCode />
-          <FormDate name="repair.date" label="Date repaired" />
+          <FormText name={`${name}.number`} label="Repair number" isCode />
+          <SuggestedText
+            name={`${name}.welder`}
+            label="Repair welder"
+            suggestions={welders}
+            isCode
+          />
+          <FormDate name={`${name}.date`} label="Date repaired" />
         </>
       )}
     </>

@@ -2,10 +2,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileInput from 'lucide-react-native/icons/file-input';
 import FileOutput from 'lucide-react-native/icons/file-output';
+import HardHat from 'lucide-react-native/icons/hard-hat';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Percent from 'lucide-react-native/icons/percent';
+import Radiation from 'lucide-react-native/icons/radiation';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -52,6 +54,8 @@ export function ProjectScreen(): ReactElement {
         { value: 'stages', label: 'Required stages', icon: ListChecks },
         { value: 'fields', label: 'Weld fields', icon: TextCursorInput },
         { value: 'sampling', label: 'Sampling', icon: Percent },
+        { value: 'welders', label: 'Welders', icon: HardHat },
+        { value: 'requests', label: 'NDE requests', icon: Radiation },
         { value: 'attachments', label: 'Attachments', icon: Paperclip },
         { value: 'import', label: 'Import weld log', icon: FileInput },
         { value: 'export', label: 'Export weld log', icon: FileOutput },
@@ -62,6 +66,8 @@ export function ProjectScreen(): ReactElement {
     if (choice === 'stages') router.push(`/projects/${opened.id}/required-stages`);
     if (choice === 'fields') router.push(`/projects/${opened.id}/weld-fields`);
     if (choice === 'sampling') router.push(`/projects/${opened.id}/sampling`);
+    if (choice === 'welders' || choice === 'requests')
+      router.push(`/projects/${opened.id}/${choice}`);
     if (choice === 'attachments') router.push(`/projects/${opened.id}/attachments`);
     if (choice === 'import') startLogImport(opened.id, undo.offer);
     if (choice === 'export') logExport.start('xlsx', NO_FILTER);

@@ -13,6 +13,10 @@ import { addRevision } from '@/data/commands/drawings/revisions';
 import { addEntry, addEntryToEach } from '@/data/commands/entries/entries';
 import { deleteProject } from '@/data/commands/projects/projects';
 import { issueReport } from '@/data/commands/reports/issue-report';
+import { recordResults } from '@/data/commands/requests/record-results';
+import { createRequest } from '@/data/commands/requests/requests';
+import { mergeStamps } from '@/data/commands/welders/merge-stamps';
+import { saveWelder } from '@/data/commands/welders/welder-profiles';
 import { createWeld, deleteWeld } from '@/data/commands/welds/welds';
 import { RESERVE_FOLDER } from '@/data/files/reserve';
 import { discardStaged, stageFile } from '@/data/files/staged-files';
@@ -22,6 +26,7 @@ import type { Store, StoreServices } from '@/data/store';
 import { FULL_REPORT } from '@/domain/reports/report';
 import { describeFailure, LOW_STORAGE } from '@/lib/failures';
 import { stageSmallAttachment } from '@tests/support/records/attachments';
+import { requestValues, resultsValues } from '@tests/support/records/requests';
 import {
   addSmallDrawing,
   entryValues,
@@ -29,6 +34,7 @@ import {
   stagePhoto,
   weldValues,
 } from '@tests/support/records/small-job';
+import { welderValues } from '@tests/support/records/welder-values';
 import { backUp, restore } from '@tests/support/store/backups';
 import { watchingWrites } from '@tests/support/store/faulty-services';
 import { openNodeStore } from '@tests/support/store/node-store';
@@ -72,12 +78,18 @@ async function makeJob() {
   const second = weldValues({ code: 'W-002', drawingId });
   const otherId = await createWeld(store, projectId, second, { x: 0.5, y: 0.5 });
   await addEntry(store, weldId, await withPhotos(store, 1));
+  await saveWelder(store, projectId, welderValues('K7'));
+  const requestId = await createRequest(
+    store,
+    projectId,
+    requestValues([weldId], { method: 'VT' }),
+  );
   await issueReport(store, await generate(store, projectId));
   const backup = await backUp(store, projectId);
   await addEntry(store, otherId, await withPhotos(store, 1));
   const reportId = await generate(store, projectId);
   await discardStaged(store, store.storedPaths());
-  return { ...job, otherId, reportId, backup, folder: copyOf(store.folder) };
+  return { ...job, requestId, otherId, reportId, backup, folder: copyOf(store.folder) };
 }
 
 type Job = Awaited<ReturnType<typeof makeJob>>;
@@ -96,6 +108,10 @@ const COMMANDS: Record<string, Command> = {
     addEntryToEach(store, [weldId, otherId], await withPhotos(store, 1)),
   'attaching a file': async (store, { projectId }) =>
     attach(store, projectId, await stageSmallAttachment(store), [{}]),
+  'merging two stamps': (store, { projectId }) =>
+    mergeStamps(store, projectId, { from: '07', into: 'K7' }),
+  'entering a request’s results': (store, { requestId, weldId }) =>
+    recordResults(store, requestId, resultsValues({ [weldId]: { dispositionId: 'reject' } })),
   'deleting a weld': (store, { weldId }) => deleteWeld(store, weldId),
   'deleting a drawing': (store, { drawingId }) => deleteDrawing(store, drawingId),
   'deleting a project': (store, { projectId }) => deleteProject(store, projectId),

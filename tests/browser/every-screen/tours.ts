@@ -2,6 +2,13 @@ import { MAP_TOURS } from './map-tours';
 import { PROJECT_TOURS } from './project-tours';
 import { SETTINGS_TOURS } from './settings-tours';
 import { STAGE_TOURS } from './stage-tours';
+import { WELDER_TOURS } from './welder-tours';
 
 /** Each route must be shown by the first tour that covers it; the last covers all the rest. */
-export const TOURS = [...SETTINGS_TOURS, ...MAP_TOURS, ...STAGE_TOURS, ...PROJECT_TOURS];
+export const TOURS = [
+  ...WELDER_TOURS,
+  ...SETTINGS_TOURS,
+  ...MAP_TOURS,
+  ...STAGE_TOURS,
+  ...PROJECT_TOURS,
+];

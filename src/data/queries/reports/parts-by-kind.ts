@@ -2,10 +2,12 @@ import type { ReportKind } from '@/domain/reports/report-kinds';
 
 import { readNotice, readNotices } from './notice-parts';
 import { readAttachments } from './package-attachments';
+import { readRequest } from './printed-request';
 import type { PartReader } from './snapshot-part';
 
 /** What each kind of paper reads besides its welds and drawings, in this order. */
 export const PARTS: Record<ReportKind, readonly PartReader[]> = {
+  request: [readRequest],
   notice: [readNotice],
   full: [readNotices],
   daily: [readNotices],

@@ -1,9 +1,13 @@
 import { printedNotice } from './notice-parts';
 import { printedAttachment, printedCitation } from './package-attachments';
+import { printedRequest } from './printed-request';
+import { printedWelder } from './printed-welders';
 import type { PrintedSubject } from './snapshot-part';
 
 /** The records besides welds that papers print. The keys are stored, so they never change. */
 export const PRINTED_SUBJECTS: Record<string, PrintedSubject> = {
+  request: printedRequest,
+  welder: printedWelder,
   attachment: printedAttachment,
   citation: printedCitation,
   notice: printedNotice,

@@ -5,6 +5,7 @@ import { weldAsReported, type ReportChoices } from '@/domain/reports/report';
 import type { Preset } from '@/domain/reports/report-kinds';
 import type { CalendarDate } from '@/lib/dates';
 
+import { isAwaitedOn } from './printed-request';
 import { entries, handStatuses, welds } from '../../schema';
 import { isOneOf } from '../../sql/conditions';
 import type { Db } from '../../store';
@@ -70,6 +71,7 @@ export async function reportCondition(
       cited.flatMap(({ id, statusId }) => (statusId ? id : [])),
     );
   }
+  if (preset.kind === 'request') return isAwaitedOn(db, preset.recordId);
   const ofAnyStatus = and(
     await matchCondition(db, projectId, { welder: welder ?? undefined, values: choices.values }),
     sql`${isOneOf(welds.drawingId, omittedDrawingIds)} IS NOT 1`,

@@ -7,6 +7,12 @@ import { numberOrTitle } from '@/domain/records/wording';
 import { openStatusIds } from '@/domain/statuses/fixed-statuses';
 import { groupStatusChanges, type StatusChange } from '@/domain/statuses/status-changes';
 import { statusSummaryOf, type StatusRules } from '@/domain/statuses/weld-status';
+import {
+  respelledRules,
+  respelledWelders,
+  respellingOf,
+  type StampMerge,
+} from '@/domain/welders/respelling';
 import { projectStagesInput, type ProjectStagesInput } from '@/domain/welds/required-stages-input';
 import { editedFields, weldEditInput, type WeldEditInput } from '@/domain/welds/weld-edit-input';
 import { addToGroup } from '@/lib/group-by';
@@ -87,6 +93,24 @@ export async function previewWeldEdit(
   if (!edit.requiredStages && !project.stageRules.some(({ field }) => field in named)) return [];
   return preview(db, project.id, weldIds, {
     edit: (weld) => editedFields(weld, edit, project.ownFields),
+  });
+}
+
+/** A stage that is required of one stamp's welds is then required of the other's too. */
+export async function previewStampMerge(
+  db: Db,
+  projectId: Id,
+  merge: StampMerge,
+): Promise<StatusPreview[]> {
+  const project = existing(await getProject(db, projectId), 'project');
+  if (!project.stageRules.some(({ field }) => field === 'welders')) return [];
+  const respellings = respellingOf(merge);
+  const ids = await Promise.all(
+    [merge.from, merge.into].map((welder) => listWeldIds(db, projectId, { welder })),
+  );
+  return preview(db, projectId, [...new Set(ids.flat())], {
+    rules: respelledRules(project, respellings),
+    edit: (weld) => ({ welders: respelledWelders(weld.welders, respellings) }),
   });
 }
 

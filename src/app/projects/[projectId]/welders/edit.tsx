@@ -1,0 +1,1 @@
+export { WelderFormScreen as default } from '@/features/welders/welder-form-screen';

@@ -1,0 +1,1 @@
+export { WeldersScreen as default } from '@/features/welders/welders-screen';

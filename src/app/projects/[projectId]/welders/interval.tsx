@@ -1,0 +1,1 @@
+export { IntervalScreen as default } from '@/features/welders/interval-screen';

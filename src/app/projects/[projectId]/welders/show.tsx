@@ -1,0 +1,1 @@
+export { WelderScreen as default } from '@/features/welders/welder-screen';
