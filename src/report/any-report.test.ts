@@ -160,14 +160,22 @@ test.each(Object.entries(CASES))(
       const recorded = welds
         .filter(
           (weld) =>
+            name !== 'Daily' ||
+            STATUSES.find(({ id }) => id === weld.statusId)?.isOpenItem ||
+            weld.entries.filter(isShown).some((entry) => entry.notes || entry.photos.length > 0),
+        )
+        .filter(
+          (weld) =>
             choices.layout !== 'compact' ||
             weld.entries.some(({ statusId }) => statusId === 'rejected') ||
             weld.entries.some((entry) => entry.notes || entry.photos.length > 0),
         )
         .map((weld) => ({ ...weld, entries: weld.entries.filter(isShown) }));
+      const { contractor, standard, procedure } = project.examination;
+      const heading = name === 'Daily' ? [project.client, contractor, standard, procedure] : [project, drawings];
       const printed = (tag: string) => pdf.text.includes(tag);
       expect(
-        tagsIn([project, drawings, amendments, recorded]).filter((tag) => !printed(tag)),
+        tagsIn([heading, amendments, recorded]).filter((tag) => !printed(tag)),
       ).toEqual([]);
       const otherDays = welds.flatMap((weld) => weld.entries.filter((entry) => !isShown(entry)));
       const pageOf = (title: string) => pdf.bookmarks.find((mark) => mark.title === title)!.page;
@@ -182,7 +190,9 @@ test.each(Object.entries(CASES))(
         ),
       ).toEqual([]);
 
-      const afterMaps = pdf.pages.slice(pageOf('Weld index') - 1);
+      const mapsAt = pdf.bookmarks.findIndex(({ title }) => title === 'Weld maps');
+      const pastMaps = pdf.bookmarks[mapsAt + 1].page;
+      const afterMaps = pdf.pages.slice(pastMaps - 1);
       const photos = recorded.flatMap((weld) => weld.entries.flatMap((entry) => entry.photos));
       expect(
         afterMaps
@@ -193,13 +203,14 @@ test.each(Object.entries(CASES))(
       // The first line of a record's band, or of an index row, begins with the weld's number.
       const numberOf = (text = '') => /^W-\d+/.exec(text)?.[0];
       const landsOn = ({ to }: { to: { page: number; y: number } }) =>
-        to.page < pageOf('Weld index')
+        to.page < pastMaps
           ? []
           : numberOf(pdf.pages[to.page - 1].texts.find(({ y }) => y > to.y && y < to.y + 12)?.text);
       const pins = pdf.pages
-        .slice(pageOf('Weld maps') - 1, pageOf('Weld index') - 1)
+        .slice(pageOf('Weld maps') - 1, pastMaps - 1)
         .flatMap((page) => page.links.flatMap(landsOn));
-      const pinned = welds.filter((weld) => weld.drawingId && weld.pinX !== null);
+      // A Daily's other pins lead to its table, where several welds share a line.
+      const pinned = (name === 'Daily' ? recorded : welds).filter((weld) => weld.drawingId && weld.pinX !== null);
       expect([...new Set(pins)].sort()).toEqual(pinned.map(({ code }) => numberOf(code)));
 
       // Rows of the index, history and amendments, and the names in a cut-out, say where they lead.

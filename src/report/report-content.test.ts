@@ -32,9 +32,9 @@ const disputed = () =>
 test('a visual Accept hides no RT Reject, even in a daily report that lacks the RT entry', async () => {
   const preset = { kind: 'daily', from: '2027-01-05', to: null } as const;
   const pdf = await read(aSnapshot({ welds: [disputed()], choices: { preset } }));
-  expect(pdf.pages[0].text).toMatch(/Daily weld inspection report.*on 5 Jan 2027/);
+  expect(pdf.pages[0].text).toMatch(/Daily weld inspection report.*5 Jan 2027/);
   expect(pdf.pages[0].text).toMatch(
-    /RT Reject Slag line.*0 Accepted 1 Rejected.* 1 entry of earlier days/,
+    /1 weld: 1 Rejected.*W-1 VT Accept Rejected.*RT Reject Slag line 4 Jan 2027/,
   );
   const [, record] = pdf.text.split('W-1 VT RT Status on 5 Jan 2027 Rejected');
   expect(record).toContain('Even profile');

@@ -8,6 +8,8 @@ import { attachmentList } from './package/attachment-list';
 import { attachmentPages } from './package/attachment-pages';
 import { weldLog } from './package/weld-log';
 import { requestSheet } from './request/request-sheet';
+import { dailyFirstPage } from './daily/first-page';
+import { generalPhotos } from './daily/general-photos';
 import { amendments } from './sections/amendments';
 import { cover } from './sections/cover';
 import { drawingRegister } from './sections/drawing-register';
@@ -39,7 +41,7 @@ export const SECTIONS: Record<ReportKind, Sections> = {
   request: [requestSheet, weldMaps],
   notice: [noticeStatement, noticeFindings, amendments, noticeEnding],
   full: FULL,
-  daily: FULL,
+  daily: [dailyFirstPage, generalPhotos, weldMaps, weldRecords, amendments],
   open: FULL,
   package: [
     cover,

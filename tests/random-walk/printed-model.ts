@@ -31,6 +31,9 @@ const NOT_PRINTED = {
   hand_statuses: 'statusId hasEnded endedOn',
   dimensions: '',
   photos: 'id smallPath',
+  days: 'projectId',
+  day_checks: 'id sortOrder',
+  day_photos: 'id smallPath',
 };
 
 const BLANKS = Object.fromEntries(
@@ -75,6 +78,13 @@ function readRecords(store: NodeStore) {
   for (const table of ['dimensions', 'photos'] as const)
     for (const row of rows(store, `SELECT * FROM ${table} ORDER BY sortOrder`))
       records[row.entryId].values += printedValues(table, row);
+  for (const row of rows(store, 'SELECT * FROM days'))
+    records[row.id] = { weldId: '', values: printedValues('days', row) };
+  const used = 'SELECT dayId FROM day_checks WHERE coalesce(answer, remark) NOT NULL';
+  for (const row of rows(store, `SELECT * FROM day_checks WHERE dayId IN (${used}) ORDER BY question`))
+    records[row.dayId].values += printedValues('day_checks', row);
+  for (const row of rows(store, 'SELECT * FROM day_photos ORDER BY sortOrder'))
+    records[row.dayId].values += printedValues('day_photos', row);
   return records;
 }
 
@@ -94,6 +104,7 @@ export function idsIn(store: NodeStore, projectId: string) {
     'id, revisionId FROM drawings WHERE projectId = ?',
     `id FROM revisions WHERE drawingId ${of('drawings')}`,
     'id FROM welds WHERE projectId = ?',
+    'id FROM days WHERE projectId = ?',
     `id FROM entries WHERE weldId ${of('welds')}`,
     `id FROM hand_statuses WHERE weldId ${of('welds')}`,
     'id FROM reports WHERE projectId = ? AND issuedAt NOT NULL',
@@ -123,8 +134,9 @@ export class PrintedModel {
 
   noteReport(store: NodeStore, reportId: string, snapshot: ReportSnapshot) {
     const { records, amendments } = readState(store);
+    const dayIds = snapshot.daily?.days.map(({ id }) => id) ?? [];
     this.papers.set(reportId, {
-      records: Object.fromEntries(surelyPrinted(snapshot).map((id) => [id, records[id]])),
+      records: Object.fromEntries([...surelyPrinted(snapshot), ...dayIds].map((id) => [id, records[id]])),
       amendmentIds: amendments.flatMap((row) =>
         row.projectId === snapshot.project.id ? row.id : [],
       ),

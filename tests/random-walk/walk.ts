@@ -7,6 +7,7 @@ import { Refusal } from '@/lib/failures';
 
 import { ATTACHMENT_STEPS } from './attachment-steps';
 import { checkFiles, checkStatuses, checkTotals } from './checks';
+import { DAY_STEPS } from './day-steps';
 import { DRAWING_STEPS } from './drawing-steps';
 import { ENTRY_STEPS } from './entry-steps';
 import { PAPERWORK_STEPS } from './paperwork-steps';
@@ -26,6 +27,7 @@ const STEPS: Steps = {
   ...ENTRY_STEPS,
   ...ATTACHMENT_STEPS,
   ...DRAWING_STEPS,
+  ...DAY_STEPS,
   ...SETTINGS_STEPS,
   ...PAPERWORK_STEPS,
 };

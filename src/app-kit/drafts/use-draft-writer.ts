@@ -10,13 +10,21 @@ import { useStagedFiles } from '../files/use-staged-files';
 import { useStore } from '../queries/store-context';
 
 /** With the write itself, this stays under the half second of typing that a crash may cost. */
-const WRITE_EVERY_MS = 250;
+export const WRITE_EVERY_MS = 250;
 
 const openForms = new Set<() => Promise<void>>();
 
 /** Writes the open forms' drafts now, since Android may kill the app behind a camera or picker. */
 export async function flushDrafts(): Promise<void> {
   await Promise.all([...openForms].map((write) => write()));
+}
+
+/** Has `flushDrafts` call `write` while the form is open. */
+export function useFlushWithDrafts(write: () => Promise<void>): void {
+  useEffect(() => {
+    openForms.add(write);
+    return () => void openForms.delete(write);
+  }, [write]);
 }
 
 export function useDraftKey(): string {
@@ -58,11 +66,10 @@ export function useDraftWriter(
       state.current.timer = setTimeout(writeOrDrop, WRITE_EVERY_MS);
   };
 
+  useFlushWithDrafts(write);
   useEffect(() => {
     const current = state.current;
-    openForms.add(write);
     return () => {
-      openForms.delete(write);
       clearTimeout(current.timer);
       current.timer = undefined;
     };

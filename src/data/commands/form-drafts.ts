@@ -20,18 +20,20 @@ export async function deleteFormDraft(db: Db, key: string): Promise<void> {
 }
 
 /** The draft keeps its files across a restart. The open form holds them until it closes. */
-export function saveFormDraft(store: Store, key: string, draft: FormDraft): Promise<void> {
+export async function putFormDraft(db: Db, key: string, draft: FormDraft): Promise<void> {
   const paths = pathsIn(draft);
-  return store.writeWithoutRefresh(async (db) => {
-    await holdFiles(db, paths);
-    await deleteFormDraft(db, key);
-    await db.insert(formDrafts).values({ key, draft });
-    await insertRows(
-      db,
-      formDraftFiles,
-      paths.map((path) => ({ draftKey: key, path })),
-    );
-  });
+  await holdFiles(db, paths);
+  await deleteFormDraft(db, key);
+  await db.insert(formDrafts).values({ key, draft });
+  await insertRows(
+    db,
+    formDraftFiles,
+    paths.map((path) => ({ draftKey: key, path })),
+  );
+}
+
+export function saveFormDraft(store: Store, key: string, draft: FormDraft): Promise<void> {
+  return store.writeWithoutRefresh((db) => putFormDraft(db, key, draft));
 }
 
 export function discardFormDraft(store: Store, key: string): Promise<void> {

@@ -5,6 +5,7 @@ import type { Disposition, Id, PhotoFiles, Sheet, StoredPath } from '@/domain/re
 import { DEFAULT_STAGE } from '@/domain/welds/stages';
 import { addDays, dayOf, withWallClock, type Instant } from '@/lib/dates';
 
+import { insertSampleDays } from './sample-days';
 import { SAMPLE_ENTRIES, SAMPLE_MARKUP, type SampleEntry } from './sample-entries';
 import {
   PICTURE_SIZE,
@@ -117,6 +118,7 @@ async function insertSample(store: Store, db: Db, files: Files): Promise<Id> {
       await insertEntries(store, db, ids.slice(index, index + 1), { ...dated, specRef });
     }
   }
+  await insertSampleDays(store, db, projectId, files.pictures);
   return projectId;
 }
 

@@ -1,4 +1,5 @@
 import { attachmentPages, attachments } from './attachments';
+import { dayPhotos } from './days';
 import { formDraftFiles } from './device';
 import { drawings, revisions } from './drawings';
 import { photos } from './entries';
@@ -21,6 +22,8 @@ export const FILE_COLUMNS = [
   photos.smallPath,
   attachments.path,
   attachmentPages.path,
+  dayPhotos.path,
+  dayPhotos.smallPath,
   reports.pdfPath,
   reports.signaturePath,
   notices.closingSignaturePath,

@@ -8,6 +8,7 @@ export * from './entries';
 export * from './attachments';
 export * from './notices';
 export * from './sampling';
+export * from './days';
 export * from './reports';
 export * from './device';
 export * from './file-columns';

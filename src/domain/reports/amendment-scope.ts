@@ -4,8 +4,8 @@ import { dayOf, type CalendarDate } from '@/lib/dates';
 
 import type { Amendment, FilterValues } from './amendment';
 import type { Id } from '../records';
-import type { ReportChoices, ReportSnapshot, ReportWeld } from './report';
 import { recordIdOf } from './report-kinds';
+import { statusDay, type ReportChoices, type ReportSnapshot, type ReportWeld } from './report';
 import { isInPeriod } from './report-lines';
 import { valuesByField } from '../welds/project-fields';
 import { weldersOf } from '../welds/weld-facts';
@@ -31,6 +31,13 @@ export const filterValuesOf = (weld: ReportWeld): FilterValues => ({
   ],
   followUpDue: weld.followUpDue ? [weld.followUpDue] : [],
 });
+
+/** A Daily also prints welds that are only still open, and its day then counts as one of theirs. */
+export function filterValuesAsPrinted(weld: ReportWeld, choices: ReportChoices): FilterValues {
+  const [values, day] = [filterValuesOf(weld), statusDay(choices)];
+  const isCarried = day && !values.day?.some((own) => isInPeriod(own, choices));
+  return isCarried ? mergeFilterValues(values, { day: [day] }) : values;
+}
 
 const hadStatus = ({ statusId = [] }: FilterValues, chosen: readonly Id[]): boolean =>
   statusId.some((id) => chosen.includes(id));

@@ -102,7 +102,7 @@ export function amendmentTitle({
 }
 
 /** `Printed in reports 001 to 004, 007` */
-export const printedIn = ({ reportNumbers }: Amendment): string =>
+export const printedIn = ({ reportNumbers }: Pick<Amendment, 'reportNumbers'>): string =>
   `Printed in ${reportNumbers.length === 1 ? 'report' : 'reports'} ${reportNumbersText(reportNumbers)}`;
 
 export const NO_VALUE = '(none)';

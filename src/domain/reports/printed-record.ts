@@ -85,7 +85,7 @@ export function weldValues(
   ]);
 }
 
-function photoValue({ path, caption, takenAt, markup }: Photo, index: number): Given {
+export function photoValue({ path, caption, takenAt, markup }: Photo, index: number): Given {
   const text = joinParts(
     `Photo ${index + 1}`,
     caption,

@@ -7,10 +7,12 @@ import { weldHistory, type HistoryLine } from '../entries/history';
 import type { Notice } from '../notices/notice';
 import type { FullEntry, Id, Photo, StoredPath } from '../records';
 import { closerOf } from '../statuses/closing-entries';
-import { compareEntries, isNote } from '../statuses/entry-order';
+import { compareEntries, inspectionsInOrder, isNote } from '../statuses/entry-order';
 import { openStatusIds } from '../statuses/fixed-statuses';
 import { handStatusInForce } from '../statuses/hand-status';
+import { isOpenAmong } from '../statuses/open-items';
 import { currentResults, unansweredNotes, type WeldHistory } from '../statuses/stage-results';
+import { isSameStage } from '../welds/stages';
 
 type Settings = Pick<ReportSnapshot, 'choices' | 'statuses' | 'notice'>;
 type Lines = readonly HistoryLine<PrintableEntry>[];
@@ -86,6 +88,29 @@ export const printedEntries = (weld: ReportWeld, settings: Settings): PrintableE
     .map(({ entry }) => entry)
     .filter((entry) => entry !== undefined);
 
+/** The inspections of that entry's stage that count, oldest first. */
+export function inspectionsOfStage(
+  { method }: Pick<FullEntry, 'method'>,
+  weld: ReportWeld,
+  openIds: readonly Id[],
+): FullEntry[] {
+  const { leftOut } = currentResults(weld, openIds);
+  return inspectionsInOrder(weld.entries, isOpenAmong(openIds)).filter(
+    (other) => isSameStage(other.method, method) && !leftOut.includes(other),
+  );
+}
+
+/** The open item that the entry reinspects. A Daily names it beside the entry. */
+export function itemReinspected(
+  entry: Pick<FullEntry, 'id' | 'method'>,
+  weld: ReportWeld,
+  openIds: readonly Id[],
+): FullEntry | undefined {
+  const ofStage = inspectionsOfStage(entry, weld, openIds);
+  const before = ofStage[ofStage.findIndex(({ id }) => id === entry.id) - 1];
+  return before && isOpenAmong(openIds)(before) ? before : undefined;
+}
+
 /**
  * The lines that the report prints, plus those that decide its printed status, stages and
  * follow-up.
@@ -99,6 +124,9 @@ export function reportedLineIds(weld: ReportWeld, settings: Settings): Id[] {
     ...closed.flatMap((item) => closerOf(item, weld.entries, openIds) ?? []),
     ...unansweredNotes(weld.entries, results).filter(({ followUpDate }) => followUpDate),
     ...(handStatus ? [handStatus] : []),
+    ...(settings.choices.preset.kind === 'daily' ? printedEntries(weld, settings) : []).flatMap(
+      (entry) => itemReinspected(entry, weld, openIds) ?? [],
+    ),
   ];
   return [...new Set(lines.map(({ id }) => id))];
 }
@@ -114,6 +142,12 @@ export const printedFile = (
 /** Whether the weld gets a record, besides its row in the index. */
 export function hasRecord(weld: ReportWeld, settings: Settings): boolean {
   const { choices } = settings;
+  const hasPhotoOrNote = (entry: PrintableEntry): boolean =>
+    isNote(entry) || Boolean(entry.notes) || printedPhotos(entry, choices).length > 0;
+  if (choices.preset.kind === 'daily') {
+    const isOpen = isOpenAmong(openStatusIds(settings.statuses));
+    return isOpen(weld) || printedEntries(weld, settings).some(hasPhotoOrNote);
+  }
   return (
     choices.layout === 'full' ||
     choices.recordStatusIds.includes(weld.statusId) ||
@@ -121,10 +155,7 @@ export function hasRecord(weld: ReportWeld, settings: Settings): boolean {
       (entry) =>
         // Earlier entries count too, so that a reject that was repaired or cut out still gets a
         // record.
-        choices.recordStatusIds.includes(entry.statusId ?? '') ||
-        isNote(entry) ||
-        entry.notes ||
-        printedPhotos(entry, choices).length > 0,
+        choices.recordStatusIds.includes(entry.statusId ?? '') || hasPhotoOrNote(entry),
     )
   );
 }

@@ -1,6 +1,6 @@
 import { dayOf, formatDate, type CalendarDate } from '@/lib/dates';
 
-import { IMPORTED } from '../entries/imported-entries';
+import { dayPerformed, IMPORTED } from '../entries/imported-entries';
 import type { FullEntry, Id } from '../records';
 import type { ReportSnapshot, ReportWeld } from './report';
 import { joinParts, measurement } from '../records/wording';
@@ -17,6 +17,8 @@ export interface OpenItem {
   /** `RT Reject`, or the name of a status set by hand. */
   result: string;
   finding: string;
+  /** Null for an imported result with no date. */
+  since: CalendarDate | null;
   followUpDate: CalendarDate | null;
 }
 
@@ -38,21 +40,25 @@ function openItemsOn(weld: ReportWeld, openIds: readonly Id[]): OpenItem[] {
   return openItems.map((item) => {
     const own = { weld, statusId: item.statusId ?? weld.statusId };
     if (isHandStatus(item)) {
-      const finding = `Set by hand on ${formatDate(dayOf(item.setAt))}`;
-      return { ...own, result: item.statusName, finding, followUpDate: earliest(notes) };
+      const since = dayOf(item.setAt);
+      const finding = `Set by hand on ${formatDate(since)}`;
+      return { ...own, result: item.statusName, finding, since, followUpDate: earliest(notes) };
     }
     const ofStage = notes.filter(({ method }) => !method || isSameStage(method, item.method));
     return {
       ...own,
       result: `${item.method} ${item.dispositionName}`,
       finding: findingOf(item),
+      since: dayPerformed(item),
       followUpDate: earliest([item, ...ofStage]),
     };
   });
 }
 
-/** In the order of the welds. A weld that was cut out has none. */
-export function openItemsOf({ welds, statuses }: ReportSnapshot): OpenItem[] {
+/** In the order of the welds, and then those that a Daily carries from earlier days. A weld that was cut out has none. */
+export function openItemsOf({ welds, daily, statuses }: ReportSnapshot): OpenItem[] {
   const openIds = openStatusIds(statuses);
-  return welds.filter(isOpenAmong(openIds)).flatMap((weld) => openItemsOn(weld, openIds));
+  return [...welds, ...(daily?.earlierOpen ?? [])]
+    .filter(isOpenAmong(openIds))
+    .flatMap((weld) => openItemsOn(weld, openIds));
 }

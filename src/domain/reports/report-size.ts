@@ -31,7 +31,7 @@ const BYTES = {
 };
 const BYTES_OF_MAP = 3500;
 /** Mostly the fonts, which grow with the letters in use. */
-const BYTES_TO_START = { empty: 34_000, withWelds: 46_000 };
+const BYTES_TO_START = { empty: 31_000, withWelds: 46_000 };
 const GROWTH_UNDEFLATED = 3;
 
 export interface ReportExtent {
@@ -41,11 +41,13 @@ export interface ReportExtent {
   /** A photo that entries share is stored once. */
   photoFileCount: number;
   somePhotos: Pick<Photo, 'path' | 'smallPath'>[];
+  /** A Daily's general photos, which are all weighed. */
+  dayPhotos: Pick<Photo, 'path' | 'smallPath'>[];
 }
 
 /** The file's size with either size of photo. Pictures go into it as they are stored. */
 export async function estimateBytes(
-  { sheets, counts, photoFileCount, somePhotos }: ReportExtent,
+  { sheets, counts, photoFileCount, somePhotos, dayPhotos }: ReportExtent,
   sizeOf: (path: StoredPath) => Promise<number | null>,
 ): Promise<Record<ReportChoices['photoSize'], number>> {
   async function weigh(paths: readonly StoredPath[]): Promise<number> {
@@ -65,7 +67,8 @@ export async function estimateBytes(
     file: 'path' | 'smallPath',
   ): Promise<number> {
     const photos = share * (await weigh(somePhotos.map((photo) => photo[file])));
-    return rest + text * (isMostlyPhotos(counts, size) ? GROWTH_UNDEFLATED : 1) + photos;
+    const general = await weigh(dayPhotos.map((photo) => photo[file]));
+    return rest + general + text * (isMostlyPhotos(counts, size) ? GROWTH_UNDEFLATED : 1) + photos;
   }
   return { full: await withPhotos('full', 'path'), small: await withPhotos('small', 'smallPath') };
 }

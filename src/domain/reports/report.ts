@@ -152,6 +152,13 @@ export const periodText = (from: CalendarDate, to: CalendarDate | null): string 
 export const statusDay = ({ preset }: ReportChoices): CalendarDate | null =>
   preset.kind === 'daily' ? (preset.to ?? preset.from) : null;
 
+export const isOfSeveralDays = ({ preset }: ReportChoices): boolean =>
+  preset.kind === 'daily' && (preset.to ?? preset.from) !== preset.from;
+
+/** Whether the user has left welds out, besides those that the kind leaves out. */
+export const isFiltered = ({ statusIds, welder, values, omittedDrawingIds }: ReportChoices): boolean =>
+  statusIds.length + omittedDrawingIds.length > 0 || welder !== null || isFiltering({ values });
+
 /** The day by which a follow-up counts as due. */
 export function followUpDay({ choices, generatedAt }: ReportSnapshot): CalendarDate {
   const [day, today] = [statusDay(choices), dayOf(generatedAt)];

@@ -3,6 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 
 import { useAction } from '@/app-kit/actions/use-action';
 import { useStore } from '@/app-kit/queries/store-context';
+import { saveKeptDays } from '@/data/commands/days/days';
 import type { Id } from '@/domain/records';
 import { countOf } from '@/domain/records/wording';
 import type { MadeBackup } from '@/jobs/backup/make-backup';
@@ -75,6 +76,8 @@ export function useBackUp(projectId: Id | null): () => void {
   const store = useStore();
   const make: Make = (create) =>
     runLongJob('Making the backup', async (watch) => {
+      // A full disk must not stop the backup.
+      await saveKeptDays(store).catch(() => undefined);
       const { makeBackup } = await loadBackupCode();
       return makeBackup(store, projectId, (name) => create(name, 'application/zip'), watch);
     });

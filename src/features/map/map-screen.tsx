@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Layers from 'lucide-react-native/icons/layers';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { Activity, useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -49,6 +50,11 @@ export function MapScreen(): ReactElement {
       onBack={open && !isWide ? card.close : undefined}
       actions={
         <>
+          <IconButton
+            label="Daily report"
+            icon={NotebookText}
+            onPress={() => router.push(`/projects/${drawing.projectId}/daily`)}
+          />
           <IconButton
             label="Revisions"
             icon={Layers}

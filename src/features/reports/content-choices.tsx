@@ -16,15 +16,19 @@ interface Props {
 /** How much is printed of each weld. */
 export function ContentChoices({ lines, choosing: { choices, change } }: Props): ReactElement {
   const isCompact = choices.layout === 'compact';
+  const photos = (
+    <Toggle
+      role="switch"
+      label="Photos"
+      detail={choices.hasPhotos && choices.photoSize === 'small' ? 'At 640 px' : null}
+      isOn={choices.hasPhotos}
+      onChange={(hasPhotos) => change({ hasPhotos })}
+    />
+  );
+  if (choices.preset.kind === 'daily') return photos;
   return (
     <View>
-      <Toggle
-        role="switch"
-        label="Photos"
-        detail={choices.hasPhotos && choices.photoSize === 'small' ? 'At 640 px' : null}
-        isOn={choices.hasPhotos}
-        onChange={(hasPhotos) => change({ hasPhotos })}
-      />
+      {photos}
       <Toggle
         role="switch"
         label="Inspection history"

@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import type { StatusLabel } from '@/domain/records';
 import { BUILDER_KINDS, choicesFault } from '@/domain/reports/report';
 import { REPORT_KINDS, type Preset } from '@/domain/reports/report-kinds';
-import { isWholeDate } from '@/lib/dates';
-import { DateField } from '@/ui/date-field';
 import { Toggle } from '@/ui/toggle';
 
 import { ChipChoices } from './chip-choices';
@@ -30,23 +28,6 @@ export function PresetChoices({ lines, choosing }: Props): ReactElement {
         value={preset.kind}
         onChange={(kind) => kind !== preset.kind && choosing.setKind(kind)}
       />
-      {preset.kind === 'daily' && (
-        <>
-          <DateField
-            label="Day"
-            value={preset.from}
-            error={isWholeDate(preset.from) ? undefined : fault}
-            onChange={(from) => set({ ...preset, from })}
-          />
-          <DateField
-            label="Last day"
-            hint="For a range of days."
-            value={preset.to ?? ''}
-            error={isWholeDate(preset.from) ? fault : undefined}
-            onChange={(to) => set({ ...preset, to: to || null })}
-          />
-        </>
-      )}
       {preset.kind === 'open' && (
         <>
           <StatusChips

@@ -1,6 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 
+import { useAction } from '@/app-kit/actions/use-action';
 import { useStatuses } from '@/app-kit/labels/use-statuses';
 import { useRead } from '@/app-kit/queries/use-read';
 import { listDrawings } from '@/data/queries/drawings/drawings';
@@ -19,6 +20,7 @@ import { Text } from '@/ui/text';
 
 import { ContentChoices } from './content-choices';
 import { CoverChoices } from './cover-choices';
+import { DailyChoices } from './daily-choices';
 import { DrawingChoices } from './drawing-choices';
 import { EarlierReports } from './earlier-reports';
 import { FilterChoices } from './filter-choices';
@@ -29,6 +31,7 @@ import { SignatureChoice } from './signature-choice';
 import { SizeOffer } from './size-offer';
 import { useEstimate } from './use-estimate';
 import type { Choosing } from './use-report-choices';
+import type { OpenDay } from '../days/day-form';
 
 interface Props {
   project: Project;
@@ -39,18 +42,28 @@ interface Props {
   outdated: string | null;
   choosing: Choosing;
   failure: string | null;
+  /** False on a screen that is for one kind. */
+  hasKinds: boolean;
+  onDayChanged: () => void;
   onOpenLast: () => void;
   onGenerate: () => void;
 }
 
 export function ReportBuilder(props: Props): ReactElement | null {
-  const { project, inspector, today, last, outdated, choosing, failure, onOpenLast, onGenerate } =
+  const { project, inspector, today, last, outdated, choosing, failure, hasKinds, onDayChanged } =
     props;
   const { choices } = choosing;
   const drawings = useRead(listDrawings, project.id);
   const issued = useRead(listIssuedNumbers, project.id);
   const lines = useStatuses()?.lines;
   const estimate = useEstimate(project.id, choices, today);
+  const dayRef = useRef<OpenDay>(null);
+  const afterSavingDay = useAction(async (goOn: () => void) => {
+    await dayRef.current?.save();
+    goOn();
+  });
+  const onOpenLast = (): void => afterSavingDay(props.onOpenLast);
+  const onGenerate = (): void => afterSavingDay(props.onGenerate);
   if (!drawings || !issued || !lines) return null;
   return (
     <ScrollBody
@@ -73,7 +86,15 @@ export function ReportBuilder(props: Props): ReactElement | null {
     >
       <Notice kind="warning" message={expiryWarning(inspector, today)} />
       <SizeOffer estimate={estimate} choosing={choosing} />
-      <PresetChoices {...{ lines, choosing }} />
+      {hasKinds && <PresetChoices {...{ lines, choosing }} />}
+      {choices.preset.kind === 'daily' && (
+        <DailyChoices
+          projectId={project.id}
+          preset={choices.preset}
+          dayRef={dayRef}
+          {...{ choosing, onDayChanged }}
+        />
+      )}
       <ContentChoices {...{ lines, choosing }} />
       <PackageLink projectId={project.id} />
       <EarlierReports projectId={project.id} {...{ last, outdated, onOpenLast }} />

@@ -8,6 +8,8 @@ import { useToday } from '@/app-kit/queries/use-today';
 import { getProjectInspector } from '@/data/queries/projects/inspectors';
 import { getLastReport, type Report } from '@/data/queries/reports/reports';
 import type { Id, Project } from '@/domain/records';
+import type { BuilderKind } from '@/domain/reports/report';
+import type { CalendarDate } from '@/lib/dates';
 import { Button } from '@/ui/button';
 
 import { BackToBuilder } from './back-to-builder';
@@ -17,26 +19,27 @@ import { ReportPreview } from './report-preview';
 import { useGeneration } from './use-generation';
 import { useReportChoices, type Choosing, type ChoosingFor } from './use-report-choices';
 
-/** It stays mounted behind the other tabs to keep the choices, but runs no query there. */
-export function ReportTab({
-  project,
-  isShown,
-}: {
+interface TabProps {
   project: Project;
   isShown: boolean;
-}): ReactElement {
-  // The key resets the choices and the signature for another project or inspector.
-  return <KeptChoices key={`${project.id} ${project.inspectorId}`} {...{ project, isShown }} />;
+  onlyKind?: BuilderKind;
 }
 
-function KeptChoices({ project, isShown }: Parameters<typeof ReportTab>[0]): ReactElement | null {
-  const choosingFor = useReportChoices();
-  return isShown ? <Reporting {...{ project, choosingFor }} /> : null;
+/** It stays mounted behind the other tabs to keep the choices, but runs no query there. */
+export function ReportTab(props: TabProps): ReactElement {
+  // The key resets the choices and the signature for another project or inspector.
+  return <KeptChoices key={`${props.project.id} ${props.project.inspectorId}`} {...props} />;
+}
+
+function KeptChoices({ project, isShown, onlyKind }: TabProps): ReactElement | null {
+  const choosingFor = useReportChoices(onlyKind);
+  return isShown ? <Reporting {...{ project, choosingFor }} hasKinds={!onlyKind} /> : null;
 }
 
 interface Props {
   project: Project;
   choosingFor: ChoosingFor;
+  hasKinds: boolean;
 }
 
 function whyOutdated(last: Report | null, { agreesWith }: Choosing): string | null {
@@ -46,15 +49,22 @@ function whyOutdated(last: Report | null, { agreesWith }: Choosing): string | nu
     : null;
 }
 
-function Reporting({ project, choosingFor }: Props): ReactElement | null {
+function Reporting({ project, choosingFor, hasKinds }: Props): ReactElement | null {
   const inspector = useRead(getProjectInspector, project.id);
   const last = useRead(getLastReport, project.id);
   const today = useToday();
   const statuses = useStatuses().all;
   const [openId, setOpenId] = useState<Id | null>(null);
+  // Midnight must not swap the day's record under someone who is writing it.
+  const [heldDay, holdDay] = useState<CalendarDate | null>(null);
   const { step, failure, start, cancel } = useGeneration(project.id, setOpenId);
   if (!inspector || last === undefined) return null;
-  const choosing = choosingFor({ inspector, today, statuses, format: last?.format });
+  const choosing = choosingFor({
+    inspector,
+    today: heldDay ?? today,
+    statuses,
+    format: last?.format,
+  });
 
   if (step) {
     return (
@@ -90,7 +100,8 @@ function Reporting({ project, choosingFor }: Props): ReactElement | null {
   }
   return (
     <ReportBuilder
-      {...{ project, inspector, today, last, choosing, failure }}
+      {...{ project, inspector, today, last, choosing, failure, hasKinds }}
+      onDayChanged={() => holdDay(heldDay ?? today)}
       outdated={whyOutdated(last, choosing)}
       onOpenLast={() => setOpenId(last?.id ?? null)}
       onGenerate={() => {

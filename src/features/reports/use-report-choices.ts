@@ -43,10 +43,10 @@ export type ChoosingFor = (defaults: Defaults) => Choosing;
  * Keeps the user's changes in the builder, and returns a function that merges them over the
  * defaults. The signature in `choices` is always the one that the builder shows.
  */
-export function useReportChoices(): ChoosingFor {
+export function useReportChoices(firstKind?: BuilderKind): ChoosingFor {
   const hold = useStagedFiles();
   const [changes, setChanges] = useState<Changes>({});
-  const [kind, setKind] = useState<BuilderKind>();
+  const [kind, setKind] = useState(firstKind);
   const [wanted, setWanted] = useState<Signing>();
   const [drawn, setDrawn] = useState<ReportChoices['signature']>(null);
 
@@ -72,6 +72,8 @@ export function useReportChoices(): ChoosingFor {
     const chosen: Partial<ReportChoices> = {
       ...(kind && { preset: presetOf(kind, today, statuses) }),
       ...changes,
+      // A Daily has no such switch, and must not follow one that was set for another kind.
+      ...(kind === 'daily' && { hasHistory: true }),
       ...(wanted && { signature }),
     };
     return {

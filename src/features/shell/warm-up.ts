@@ -1,3 +1,4 @@
+import { saveKeptDays } from '@/data/commands/days/days';
 import type { Store } from '@/data/store';
 
 // Loaded ahead, since a screen's code otherwise first runs on the tap that opens it.
@@ -13,7 +14,11 @@ const PAUSE_MS = 200;
 /** Runs deferred launch work in steps, with pauses for taps. Returns a function that stops it. */
 export function warmUp(store: Store): () => void {
   // If this fails, the first write tries again and shows why.
-  const clearUp = (): unknown => store.clearUp().catch(() => undefined);
+  const clearUp = (): unknown =>
+    store
+      .clearUp()
+      .then(() => saveKeptDays(store))
+      .catch(() => undefined);
   const timers = [clearUp, ...SCREENS].map((step, place) =>
     setTimeout(step, (place + 1) * PAUSE_MS),
   );

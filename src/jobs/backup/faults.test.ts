@@ -8,6 +8,8 @@ import { join } from 'node:path';
 import Database from 'better-sqlite3';
 
 import { attach } from '@/data/commands/attachments';
+import { saveDay } from '@/data/commands/days/days';
+import { dayValues } from '@tests/support/records/day-values';
 import { deleteDrawing } from '@/data/commands/drawings/drawings';
 import { addRevision } from '@/data/commands/drawings/revisions';
 import { addEntry, addEntryToEach } from '@/data/commands/entries/entries';
@@ -112,6 +114,16 @@ const COMMANDS: Record<string, Command> = {
     mergeStamps(store, projectId, { from: '07', into: 'K7' }),
   'entering a request’s results': (store, { requestId, weldId }) =>
     recordResults(store, requestId, resultsValues({ [weldId]: { dispositionId: 'reject' } })),
+  'saving a day’s record': async (store, { projectId }) =>
+    saveDay(
+      store,
+      { projectId, day: '2027-01-06' },
+      dayValues({
+        workObserved: 'Level 2',
+        checks: [{ id: 'check', question: 'Preheat?', answer: 'yes', remark: '' }],
+        photos: [await stagePhoto(store)],
+      }),
+    ),
   'deleting a weld': (store, { weldId }) => deleteWeld(store, weldId),
   'deleting a drawing': (store, { drawingId }) => deleteDrawing(store, drawingId),
   'deleting a project': (store, { projectId }) => deleteProject(store, projectId),

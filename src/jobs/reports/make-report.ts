@@ -1,7 +1,9 @@
+import { startDay } from '@/data/commands/days/days';
 import { getReportSnapshot } from '@/data/queries/reports/report-snapshot';
 import type { Store } from '@/data/store';
 import type { Id } from '@/domain/records';
-import type { ReportChoices } from '@/domain/reports/report';
+import { choicesFault, type ReportChoices } from '@/domain/reports/report';
+import { dayOf, type CalendarDate } from '@/lib/dates';
 import type { FontName, Unprintable, Watcher } from '@/report';
 
 import { saveDraft } from './save-draft';
@@ -14,6 +16,14 @@ interface Services extends Watcher {
   confirmUnreadable?(names: string[]): Promise<boolean>;
 }
 
+/** A Daily's day, or of a range the last that has begun. */
+function dayToSignFor(choices: ReportChoices, today: CalendarDate): CalendarDate | null {
+  const { preset } = choices;
+  if (preset.kind !== 'daily' || choicesFault(choices)) return null;
+  const last = preset.to ?? preset.from;
+  return preset.from <= today && today < last ? today : last;
+}
+
 /**
  * What Generate does. Returns the new draft's ID, or null if the user would rather mend a text
  * first.
@@ -24,6 +34,8 @@ export async function makeReport(
   choices: ReportChoices,
   { loadFont, confirmUnprintable, confirmUnreadable, ...watcher }: Services,
 ): Promise<Id | null> {
+  const day = dayToSignFor(choices, dayOf(store.now()));
+  if (day) await startDay(store, { projectId, day });
   const [{ checkAttachments, chooseFonts, writeReport }, snapshot] = await Promise.all([
     import('@/report'),
     store.read((db) => getReportSnapshot(db, projectId, choices, store.now())),

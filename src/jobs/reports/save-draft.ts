@@ -27,8 +27,9 @@ export async function saveDraft(
     });
   });
   try {
+    const printed = [...snapshot.welds, ...(snapshot.daily?.earlierOpen ?? [])];
     const printedIds = Object.fromEntries(
-      await mapInSlices(snapshot.welds, progressOf({ signal }), (weld): [Id, Id[]] => [
+      await mapInSlices(printed, progressOf({ signal }), (weld): [Id, Id[]] => [
         weld.id,
         reportedLineIds(weld, snapshot),
       ]),

@@ -26,12 +26,11 @@ export function twoLines(text: string, style: TextStyle, width: number): Strip[]
   );
 }
 
-function columnsOf(composition: Composition): Column<OpenItem>[] {
-  const { snapshot, type, names, status } = composition;
+/** What is open, without the weld. */
+export function itemColumns(composition: Composition): Column<OpenItem>[] {
+  const { snapshot, type, status } = composition;
   const today = followUpDay(snapshot);
   return [
-    { head: 'Weld', text: ({ weld }) => weld.code, style: type.strong },
-    { head: 'Drawing', text: ({ weld }) => names.drawing(weld.drawingId) ?? weld.loggedDrawing },
     {
       head: 'Stage',
       text: ({ result }) => result,
@@ -48,6 +47,15 @@ function columnsOf(composition: Composition): Column<OpenItem>[] {
       head: 'Follow-up',
       text: ({ followUpDate: day }) => day && `${formatDate(day)}${day < today ? ', overdue' : ''}`,
     },
+  ];
+}
+
+function columnsOf(composition: Composition): Column<OpenItem>[] {
+  const { type, names } = composition;
+  return [
+    { head: 'Weld', text: ({ weld }) => weld.code, style: type.strong },
+    { head: 'Drawing', text: ({ weld }) => names.drawing(weld.drawingId) ?? weld.loggedDrawing },
+    ...itemColumns(composition),
   ];
 }
 

@@ -16,7 +16,7 @@ function withStatus({ statuses }: ReportSnapshot, ids: readonly Id[]): string {
 }
 
 /** Empty if no kind or filter selects among the welds. */
-function selection(snapshot: ReportSnapshot): string {
+export function selection(snapshot: ReportSnapshot): string {
   const { preset, statusIds, welder, values } = snapshot.choices;
   const isOpen = preset.kind === 'open';
   const either = [

@@ -29,8 +29,7 @@ const CONTENTS_COLUMNS = 4;
 /** Closer than sections stand, so that the first page holds more open items. */
 const GAP = 12;
 
-function period({ welds, choices }: ReportSnapshot): string | null {
-  if (choices.preset.kind === 'daily') return periodText(choices.preset.from, choices.preset.to);
+function period({ welds }: ReportSnapshot): string | null {
   // What a weld log reports was not inspected under this report.
   const own = welds.flatMap((weld) => weld.entries.filter((e) => !isImported(e) && !isNote(e)));
   const days = own.map((entry) => dayOf(entry.performedAt)).sort();
@@ -45,7 +44,7 @@ function titleBlock(composition: Composition): Row[] {
   const verb = expiryWarning(inspector, dayOf(snapshot.generatedAt)) ? 'Expired' : 'Valid through';
   const certification = [certNumber, certExpiry && `${verb} ${formatDate(certExpiry)}`];
   const { examination } = project;
-  const hasImported = snapshot.choices.preset.kind !== 'daily' && importedEntries(snapshot) !== '';
+  const hasImported = importedEntries(snapshot) !== '';
   const job: Fact[] = [
     ...projectFacts(project),
     ['Project start', project.startDate && formatDate(project.startDate)],

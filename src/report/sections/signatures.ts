@@ -11,7 +11,7 @@ import { ownSigner, signatureBlock, type Signer } from '../parts/signature-block
 const TITLE = 'Signatures';
 
 /** Those who made entries besides the project's inspector, as the entries name them. */
-function otherInspectors(snapshot: ReportSnapshot): Signer[] {
+export function otherInspectors(snapshot: ReportSnapshot): Signer[] {
   const { welds, inspector } = snapshot;
   const others = welds
     .flatMap((w) => printedEntries(w, snapshot))

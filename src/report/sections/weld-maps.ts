@@ -2,6 +2,7 @@ import { prefixNote, sharedPrefix } from '@/domain/pins/pin-text';
 import type { Drawing, Weld } from '@/domain/records';
 import { countOf, fullDrawingName, joinParts } from '@/domain/records/wording';
 import { mappedDrawings, type ReportSnapshot } from '@/domain/reports/report';
+import type { ReportKind } from '@/domain/reports/report-kinds';
 import { fitInside, type Size } from '@/lib/plane';
 
 import { mapTarget, type Composition, type Section } from '../composition';
@@ -19,6 +20,7 @@ import { statusTime } from '../parts/status-basis';
 
 const TITLE = 'Weld maps';
 const MAP_WORK = 100;
+const WELD_LISTS: Partial<Record<ReportKind, string>> = { daily: 'table of welds', package: 'weld log' };
 const FOOT_GAP = 6;
 /** Of the sheet's natural size: a close-up shows enough around the weld to know the place again. */
 const CLOSE_UP = { usual: 0.5, closest: 1 };
@@ -79,10 +81,10 @@ async function writeMap(
   const prefix = sharedPrefix(welds.map(({ code }) => code));
   const spots = spotsOf(welds, prefix, type.strong);
   const unpinned = welds.length - spots.length;
+  const list = WELD_LISTS[snapshot.choices.preset.kind] ?? 'weld index';
   const notes = joinParts(
     countOf(welds.length, 'weld'),
-    unpinned > 0 &&
-      `${unpinned} with no pin, listed in the weld ${snapshot.choices.preset.kind === 'package' ? 'log' : 'index'}`,
+    unpinned > 0 && `${unpinned} with no pin, listed in the ${list}`,
     prefixNote(prefix),
   );
   const height = flow.room - rowsHeight(footOf(composition, welds, notes, ''));

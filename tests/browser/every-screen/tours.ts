@@ -1,3 +1,4 @@
+import { DAILY_TOURS } from './daily-tours';
 import { MAP_TOURS } from './map-tours';
 import { PROJECT_TOURS } from './project-tours';
 import { SETTINGS_TOURS } from './settings-tours';
@@ -10,5 +11,6 @@ export const TOURS = [
   ...SETTINGS_TOURS,
   ...MAP_TOURS,
   ...STAGE_TOURS,
+  ...DAILY_TOURS,
   ...PROJECT_TOURS,
 ];

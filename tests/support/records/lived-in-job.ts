@@ -1,5 +1,6 @@
 // The sample project made into a real job, with something in every table that a backup holds.
 import { attach } from '@/data/commands/attachments';
+import { saveChecklist, saveStatement } from '@/data/commands/days/saved-words';
 import { addRevision } from '@/data/commands/drawings/revisions';
 import { addEntry } from '@/data/commands/entries/entries';
 import { createDisposition } from '@/data/commands/labels/dispositions';
@@ -61,6 +62,8 @@ export async function addLivedInJob(store: NodeStore) {
   await importFile(store, projectId, log);
   await saveMapping(store, 'weld no|ut result|ut date', { meanings: { ACC: 'accept' } });
   await savePickList(store, 'process', { words: '111\n141' });
+  await saveChecklist(store, { name: 'Shop visit', questions: ['WPS posted?'] });
+  await saveStatement(store, 'Seen by me.');
   await saveBranding(store, { logoPath: null, companyName: 'Ortiz Inspection', footerText: '' });
 
   const copy = async (path: string) =>

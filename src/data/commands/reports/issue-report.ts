@@ -1,7 +1,7 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 
 import type { Id } from '@/domain/records';
-import { filterValuesOf, mergeFilterValues } from '@/domain/reports/amendment-scope';
+import { filterValuesAsPrinted, mergeFilterValues } from '@/domain/reports/amendment-scope';
 import { weldAsReported } from '@/domain/reports/report';
 import { Refusal } from '@/lib/failures';
 import { inBatches, noProgress } from '@/lib/progress';
@@ -55,7 +55,9 @@ async function keepPrinted(db: Db, report: ReportRow): Promise<void> {
     const records = ids.map((id) => {
       const each = existing(described.get(id), 'record');
       const filterValues =
-        id === each.weldId ? filterValuesOf(weldAsReported(each.weld, choices, rules)) : {};
+        id === each.weldId
+          ? filterValuesAsPrinted(weldAsReported(each.weld, choices, rules), choices)
+          : {};
       return [id, { ...each, filterValues }] as const;
     });
     await keepRecords(db, report, records);

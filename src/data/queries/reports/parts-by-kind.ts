@@ -3,6 +3,7 @@ import type { ReportKind } from '@/domain/reports/report-kinds';
 import { readNotice, readNotices } from './notice-parts';
 import { readAttachments } from './package-attachments';
 import { readRequest } from './printed-request';
+import { readDaily } from './daily-part';
 import type { PartReader } from './snapshot-part';
 
 /** What each kind of paper reads besides its welds and drawings, in this order. */
@@ -10,7 +11,7 @@ export const PARTS: Record<ReportKind, readonly PartReader[]> = {
   request: [readRequest],
   notice: [readNotice],
   full: [readNotices],
-  daily: [readNotices],
+  daily: [readDaily, readNotices],
   open: [readNotices],
   package: [readNotices, readAttachments],
 };

@@ -2,6 +2,7 @@ import { printedNotice } from './notice-parts';
 import { printedAttachment, printedCitation } from './package-attachments';
 import { printedRequest } from './printed-request';
 import { printedWelder } from './printed-welders';
+import { DAY_SUBJECT } from './daily-part';
 import type { PrintedSubject } from './snapshot-part';
 
 /** The records besides welds that papers print. The keys are stored, so they never change. */
@@ -11,4 +12,5 @@ export const PRINTED_SUBJECTS: Record<string, PrintedSubject> = {
   attachment: printedAttachment,
   citation: printedCitation,
   notice: printedNotice,
+  day: DAY_SUBJECT,
 };

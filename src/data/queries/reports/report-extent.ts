@@ -1,15 +1,18 @@
 import { and, count, eq, inArray, max, or, sql, type SQL } from 'drizzle-orm';
 
-import type { Id } from '@/domain/records';
+import type { Id, Photo } from '@/domain/records';
 import { mappedDrawings, sortDrawings, type ReportChoices } from '@/domain/reports/report';
 import { PHOTOS_WEIGHED, type ReportExtent } from '@/domain/reports/report-size';
+import { openStatusIds } from '@/domain/statuses/fixed-statuses';
 import type { CalendarDate } from '@/lib/dates';
 
 import { isOnDays, reportCondition } from './report-scope';
 import { amendments, entries, photos, welds } from '../../schema';
 import { isOneOf } from '../../sql/conditions';
 import type { Db } from '../../store';
+import { listDays } from '../days/days';
 import { listDrawings } from '../drawings/drawings';
+import { listStatusLabels } from '../labels/labels';
 
 /** How many welds are sampled to estimate the text of all. */
 const WELDS_READ = 400;
@@ -36,19 +39,24 @@ async function countText(
   choices: ReportChoices,
 ): Promise<Pick<Counts, 'records' | 'entries' | 'characters' | 'dimensions'>> {
   const ofEntries = and(isOneOf(entries.weldId, weldIds), entryCondition(choices));
+  const isDaily = choices.preset.kind === 'daily';
+  const statusIds = isDaily ? openStatusIds(await listStatusLabels(db)) : choices.recordStatusIds;
   const noteworthy = or(
-    inArray(entries.statusId, [...choices.recordStatusIds]),
+    inArray(entries.statusId, [...statusIds]),
     eq(entries.kind, 'note'),
     sql`entries.notes NOT NULL`,
     choices.hasPhotos ? sql`EXISTS (SELECT 1 FROM photos WHERE entryId = entries.id)` : undefined,
   );
   const hasRecord = or(
-    isOneOf(welds.statusId, choices.recordStatusIds),
+    // Only the current status is stored, which a Daily does not go by.
+    isDaily ? undefined : isOneOf(welds.statusId, statusIds),
     inArray(
       welds.id,
       db.select({ id: entries.weldId }).from(entries).where(and(ofEntries, noteworthy)),
     ),
   );
+  const isRecorded = and(isOneOf(welds.id, weldIds), hasRecord);
+  const recordedIds = db.select({ id: welds.id }).from(welds).where(isRecorded);
   const [written] = await db
     .select({
       entries: count(),
@@ -56,11 +64,9 @@ async function countText(
       dimensions: sql<number>`total((SELECT count(*) FROM dimensions WHERE entryId = entries.id))`,
     })
     .from(entries)
-    .where(ofEntries);
+    .where(and(ofEntries, isDaily ? inArray(entries.weldId, recordedIds) : undefined));
   const records =
-    choices.layout === 'full'
-      ? weldIds.length
-      : await db.$count(welds, and(isOneOf(welds.id, weldIds), hasRecord));
+    choices.layout === 'full' && !isDaily ? weldIds.length : await db.$count(welds, isRecorded);
   return { entries: 0, characters: 0, dimensions: 0, ...written, records };
 }
 
@@ -90,6 +96,16 @@ async function countPhotos(
     .orderBy(photos.path)
     .limit(PHOTOS_WEIGHED);
   return { shown: some[0]?.shown ?? 0, photoFileCount: some[0]?.files ?? 0, somePhotos: some };
+}
+
+async function listDayPhotos(
+  db: Db,
+  projectId: Id,
+  { preset, hasPhotos }: ReportChoices,
+): Promise<Photo[]> {
+  if (preset.kind !== 'daily' || !hasPhotos) return [];
+  const days = await listDays(db, projectId, preset.from, preset.to ?? preset.from);
+  return days.flatMap((day) => day.photos);
 }
 
 /** How much a report would hold, without reading its records. */
@@ -122,6 +138,7 @@ export async function getReportExtent(
   const share = weldCount / (someWelds.length || 1);
   return {
     ...files,
+    dayPhotos: await listDayPhotos(db, projectId, choices),
     sheets: mappedDrawings(listed, byDrawing, choices).map(
       (each) => each.pdfPath ?? each.imagePath,
     ),
@@ -129,7 +146,8 @@ export async function getReportExtent(
       welds: weldCount,
       records: share * text.records,
       entries: share * text.entries,
-      historyLines: choices.hasHistory ? share * text.entries : 0,
+      historyLines:
+        choices.hasHistory && choices.preset.kind !== 'daily' ? share * text.entries : 0,
       characters: share * text.characters,
       dimensions: share * text.dimensions,
       photos: shown,

@@ -56,6 +56,17 @@ function presetCondition(
   }
 }
 
+/** The builder's filters, but for the statuses, which a Daily takes from its own day. */
+export const filterCondition = async (
+  db: Db,
+  projectId: Id,
+  { welder, values, omittedDrawingIds }: ReportChoices,
+): Promise<SQL | undefined> =>
+  and(
+    await matchCondition(db, projectId, { welder: welder ?? undefined, values }),
+    sql`${isOneOf(welds.drawingId, omittedDrawingIds)} IS NOT 1`,
+  );
+
 /** The welds of a report. */
 export async function reportCondition(
   db: Db,
@@ -63,7 +74,7 @@ export async function reportCondition(
   choices: ReportChoices,
   today: CalendarDate,
 ): Promise<SQL | undefined> {
-  const { preset, statusIds, welder, omittedDrawingIds } = choices;
+  const { preset, statusIds } = choices;
   if (preset.kind === 'notice') {
     const cited = (await getNotice(db, preset.recordId))?.welds ?? [];
     return isOneOf(
@@ -73,8 +84,7 @@ export async function reportCondition(
   }
   if (preset.kind === 'request') return isAwaitedOn(db, preset.recordId);
   const ofAnyStatus = and(
-    await matchCondition(db, projectId, { welder: welder ?? undefined, values: choices.values }),
-    sql`${isOneOf(welds.drawingId, omittedDrawingIds)} IS NOT 1`,
+    await filterCondition(db, projectId, choices),
     presetCondition(db, projectId, preset, today),
   );
   if (statusIds.length === 0) return ofAnyStatus;

@@ -85,8 +85,12 @@ test.each<[Partial<ReportChoices>, string, number]>([
   const extent = await store.read((db) =>
     getReportExtent(db, projectId, { ...FULL_REPORT, ...some }, '2027-01-06'),
   );
-  const records = welds.filter((weld) => hasRecord(weld, snapshot)).length;
-  expect(extent.counts).toMatchObject({ welds: welds.length, records, entries });
+  const recorded = welds.filter((weld) => hasRecord(weld, snapshot));
+  expect(extent.counts).toMatchObject({
+    welds: welds.length,
+    records: recorded.length,
+    entries: (snapshot.daily ? recorded : welds).flatMap((weld) => printedEntries(weld, snapshot)).length,
+  });
 });
 
 test('a daily report has no map of a drawing with none of its welds', async () => {
