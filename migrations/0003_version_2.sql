@@ -146,6 +146,56 @@ CREATE TABLE `picks` (
 );
 --> statement-breakpoint
 CREATE INDEX `picks_by_project` ON `picks` (`projectId`,`weldId`);--> statement-breakpoint
+CREATE TABLE `day_checks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`dayId` text NOT NULL,
+	`sortOrder` integer NOT NULL,
+	`question` text NOT NULL,
+	`answer` text,
+	`remark` text,
+	FOREIGN KEY (`dayId`) REFERENCES `days`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `day_checks_by_day` ON `day_checks` (`dayId`);--> statement-breakpoint
+CREATE TABLE `day_photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`dayId` text NOT NULL,
+	`sortOrder` integer NOT NULL,
+	`path` text NOT NULL,
+	`smallPath` text NOT NULL,
+	`widthPx` integer NOT NULL,
+	`heightPx` integer NOT NULL,
+	`takenAt` text,
+	`caption` text,
+	`markup` text DEFAULT '[]' NOT NULL,
+	FOREIGN KEY (`dayId`) REFERENCES `days`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `day_photos_by_day` ON `day_photos` (`dayId`);--> statement-breakpoint
+CREATE TABLE `days` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`day` text NOT NULL,
+	`arrival` text,
+	`departure` text,
+	`weather` text,
+	`people` text,
+	`workObserved` text,
+	`statement` text,
+	`distribution` text,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `days_by_project` ON `days` (`projectId`,`day`);--> statement-breakpoint
+CREATE TABLE `saved_checklists` (
+	`name` text PRIMARY KEY NOT NULL,
+	`questions` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `saved_statements` (
+	`words` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `stages_in_hand` (
 	`projectId` text PRIMARY KEY NOT NULL,
 	`stage` text NOT NULL,
