@@ -19,6 +19,7 @@ const TABLES = {
   projectId: 'projects',
   drawingId: 'drawings',
   weldId: 'welds',
+  noticeId: 'notices',
   inspectorId: 'inspectors',
   statusId: 'status_labels',
   dispositionId: 'dispositions',

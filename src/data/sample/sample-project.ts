@@ -14,6 +14,7 @@ import {
   type ReadSampleFile,
   type SampleFile,
 } from './sample-files';
+import { insertSampleNotice } from './sample-notice';
 import { SAMPLE_DRAWING, SAMPLE_INSPECTOR, SAMPLE_PROJECT, SAMPLE_WELDS } from './sample-records';
 import { sampleSignature } from './sample-signature';
 import { insertEntries } from '../commands/entries/entries';
@@ -119,6 +120,7 @@ async function insertSample(store: Store, db: Db, files: Files): Promise<Id> {
     }
   }
   await insertSampleDays(store, db, projectId, files.pictures);
+  await insertSampleNotice(store, db, projectId);
   return projectId;
 }
 

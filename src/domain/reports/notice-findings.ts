@@ -73,3 +73,9 @@ export function startingWords(
     requirement: [...new Set(welds.flatMap(({ requirements }) => requirements))].join('\n'),
   };
 }
+
+/** Those with an open item, if any has one: a box drawn on the map takes in sound welds too. */
+export function startingWelds(selected: readonly WeldFindings[]): readonly WeldFindings[] {
+  const open = selected.filter(({ hasOpenItem }) => hasOpenItem);
+  return open.length > 0 ? open : selected;
+}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { StatusTally } from '@/app-kit/labels/status-tally';
 import type { WorkLeft } from '@/data/queries/overview/overview';
+import { isOpen } from '@/domain/notices/notice';
 import type { Id } from '@/domain/records';
 import { countOf, joinParts } from '@/domain/records/wording';
 import { totalOf } from '@/domain/statuses/tally';
@@ -21,7 +22,11 @@ export function OverviewLink({
   const awaiting = joinParts(
     ...work.awaiting.map(({ stage, count }) => `Awaiting\u00a0${stage}\u00a0${count}`),
   );
+  const openCount = work.notices.filter(isOpen).length;
+  const draftCount = work.notices.length - openCount;
   const others = joinParts(
+    openCount > 0 && countOf(openCount, 'open notice'),
+    draftCount > 0 && countOf(draftCount, 'draft notice'),
     work.overdue > 0 && `${countOf(work.overdue, 'follow-up')} overdue`,
     work.dueToday > 0 && `${countOf(work.dueToday, 'follow-up')} due today`,
     work.dueLater > 0 && countOf(work.dueLater, 'later follow-up'),

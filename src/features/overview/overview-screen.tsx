@@ -13,7 +13,9 @@ import { listDrawings } from '@/data/queries/drawings/drawings';
 import { getWorkLeft, tallyByDrawing, tallyByWelder } from '@/data/queries/overview/overview';
 import { listFirstRejects } from '@/data/queries/sampling/first-rejects';
 import { listShortfalls } from '@/data/queries/sampling/sampling';
+import type { Notice } from '@/domain/notices/notice';
 import type { Id } from '@/domain/records';
+import { countOf } from '@/domain/records/wording';
 import { ActionBar } from '@/ui/action-bar';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
@@ -28,6 +30,7 @@ import { space } from '@/ui/tokens';
 import { openAwaitingMap } from './open-awaiting-map';
 import { overviewLines } from './overview-lines';
 import { openQueue } from '../drawings/open-queue';
+import { NoticeRow } from '../notices/notice-row';
 import { openWeldList } from '../weld-list/weld-list-screen';
 
 export function OverviewScreen(): ReactElement {
@@ -70,6 +73,7 @@ export function OverviewScreen(): ReactElement {
               shortfalls,
               lines: statuses.lines,
             })}
+            ListHeaderComponent={<UnclosedNotices projectId={projectId} notices={work.notices} />}
             getItemType={(line) => typeof line}
             renderItem={({ item: line }) =>
               typeof line === 'string' ? (
@@ -110,6 +114,34 @@ export function OverviewScreen(): ReactElement {
         </Row>
       </ActionBar>
     </Screen>
+  );
+}
+
+const MOST_NOTICES = 4;
+
+function UnclosedNotices({
+  projectId,
+  notices,
+}: {
+  projectId: Id;
+  notices: readonly Notice[];
+}): ReactElement | null {
+  if (notices.length === 0) return null;
+  return (
+    <>
+      <View style={styles.heading}>
+        <Section title="Notices" />
+      </View>
+      {notices.slice(0, MOST_NOTICES).map((notice) => (
+        <NoticeRow key={notice.id} notice={notice} />
+      ))}
+      {notices.length > MOST_NOTICES && (
+        <ListRow
+          title={countOf(notices.length - MOST_NOTICES, 'more notice')}
+          onPress={() => router.navigate(`/projects/${projectId}/notices`)}
+        />
+      )}
+    </>
   );
 }
 

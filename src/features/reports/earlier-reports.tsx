@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRead } from '@/app-kit/queries/use-read';
+import { countNotices } from '@/data/queries/notices/notices';
 import { countAmendments } from '@/data/queries/reports/amendments';
 import { countIssuedReports, type Report } from '@/data/queries/reports/reports';
 import type { Id } from '@/domain/records';
@@ -21,15 +22,16 @@ interface Props {
   onOpenLast: () => void;
 }
 
-/** Nothing until the project has a report. */
+/** Nothing until the project has a report or a notice. */
 export function EarlierReports({ projectId, last, outdated, onOpenLast }: Props): ReactElement {
   const amendmentCount = useRead(countAmendments, projectId) ?? 0;
   const issuedCount = useRead(countIssuedReports, projectId) ?? 0;
+  const noticeCount = useRead(countNotices, projectId) ?? 0;
   const canOpen = last !== null && last.pdfPath !== null && !outdated;
   return (
     <>
       <Notice message={outdated} />
-      {(canOpen || issuedCount > 0) && (
+      {(canOpen || noticeCount > 0 || issuedCount > 0) && (
         <View style={styles.rows}>
           {canOpen && (
             <ListRow
@@ -43,6 +45,13 @@ export function EarlierReports({ projectId, last, outdated, onOpenLast }: Props)
               title="Issued reports"
               detail={countOf(issuedCount, 'report')}
               onPress={() => router.navigate(`/projects/${projectId}/reports`)}
+            />
+          )}
+          {noticeCount > 0 && (
+            <ListRow
+              title="Notices"
+              detail={countOf(noticeCount, 'nonconformance notice')}
+              onPress={() => router.navigate(`/projects/${projectId}/notices`)}
             />
           )}
           {amendmentCount > 0 && (

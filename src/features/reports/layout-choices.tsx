@@ -28,6 +28,21 @@ const PHOTO_SIZES = [
 const labelOf = <Value,>(choices: readonly (readonly [Value, string])[], value: Value): string =>
   choices.find(([each]) => each === value)?.[1] ?? '';
 
+export function PaperSizeChoice({
+  choosing: { choices, change },
+}: {
+  choosing: Pick<Choosing, 'choices' | 'change'>;
+}): ReactElement {
+  return (
+    <ChipChoices
+      label="Paper"
+      choices={PAPERS}
+      value={choices.paper}
+      onChange={(paper) => change({ paper })}
+    />
+  );
+}
+
 export function LayoutChoices({
   choosing: { choices, change },
 }: {
@@ -42,12 +57,7 @@ export function LayoutChoices({
         choices.hasPhotos && `${labelOf(PHOTOS_PER_ROW, choices.photosPerRow)} to a row`,
       )}
     >
-      <ChipChoices
-        label="Paper"
-        choices={PAPERS}
-        value={choices.paper}
-        onChange={(paper) => change({ paper })}
-      />
+      <PaperSizeChoice choosing={{ choices, change }} />
       <ChipChoices
         label="Paper for maps"
         choices={MAP_PAPERS}

@@ -14,9 +14,11 @@ import { SignatureView } from '../signatures/signature-view';
 interface Props {
   inspector: Inspector;
   choosing: Choosing;
+  /** What is being signed. */
+  noun?: string;
 }
 
-export function SignatureChoice({ inspector, choosing }: Props): ReactElement {
+export function SignatureChoice({ inspector, choosing, noun = 'report' }: Props): ReactElement {
   const { choices, signing, setSigning } = choosing;
   const saved: Choice<Signing>[] = [{ value: 'saved', label: 'Saved signature' }];
   const store = useStore();
@@ -39,7 +41,7 @@ export function SignatureChoice({ inspector, choosing }: Props): ReactElement {
           ...(inspector.signaturePath ? saved : []),
           {
             value: 'here',
-            label: 'Sign this report',
+            label: `Sign this ${noun}`,
             detail: signing === 'here' ? 'Tap to sign again' : null,
           },
           { value: 'none', label: 'No signature', detail: 'Leaves a line for a pen' },

@@ -8,10 +8,12 @@ import { Button } from '@/ui/button';
 import { ON_ESCAPE } from '@/ui/escape';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row } from '@/ui/layout';
+import { space } from '@/ui/tokens';
 
 import { bulkScreen, type Done } from './bulk-screen';
 import { SelectionCount } from './selection-count';
 import type { Selection } from './use-selection';
+import { startNotice } from '../notices/start-notice';
 
 interface Props {
   projectId: Id;
@@ -36,8 +38,14 @@ export function SelectionActions({
   const { keepOnly } = selection;
   useEffect(() => shownIds && keepOnly(shownIds), [shownIds, keepOnly]);
   const selectAll = useAction(async () => selection.set(await listAll()));
+  const listChosen = async (): Promise<Id[]> =>
+    (await listAll()).filter((id) => selection.ids?.has(id));
+  const issueNotice = useAction(async () => {
+    const chosen = await listChosen();
+    if (chosen.length > 0 && (await startNotice(projectId, chosen))) selection.set(null);
+  });
   const open = useAction(async (form: 'inspect' | 'edit-welds') => {
-    const chosen = (await listAll()).filter((id) => selection.ids?.has(id));
+    const chosen = await listChosen();
     const done =
       chosen.length > 0 && (await bulkScreen.open(`/projects/${projectId}/${form}`, chosen));
     if (!done) return;
@@ -61,7 +69,13 @@ export function SelectionActions({
           label="Edit selected"
           disabled={isEmpty}
           onPress={() => open('edit-welds')}
-          style={styles.edit}
+          style={styles.other}
+        />
+        <Button
+          label="Issue notice"
+          disabled={isEmpty}
+          onPress={issueNotice}
+          style={styles.other}
         />
         <Button
           kind="main"
@@ -75,4 +89,7 @@ export function SelectionActions({
   );
 }
 
-const styles = StyleSheet.create({ edit: { flex: 4 }, inspect: { flex: 5 } });
+const styles = StyleSheet.create({
+  other: { flex: 4, paddingHorizontal: 0, paddingVertical: 0 },
+  inspect: { flex: 5, paddingHorizontal: space.xs, paddingVertical: 0 },
+});

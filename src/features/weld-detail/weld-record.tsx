@@ -4,8 +4,10 @@ import type { ReactElement } from 'react';
 
 import { useAction } from '@/app-kit/actions/use-action';
 import { useStore } from '@/app-kit/queries/store-context';
+import { useRead } from '@/app-kit/queries/use-read';
 import { useToday } from '@/app-kit/queries/use-today';
 import { deleteWeld } from '@/data/commands/welds/welds';
+import { listWeldNotices } from '@/data/queries/notices/notices';
 import type { WeldDetail } from '@/data/queries/weld-detail';
 import { countOf, drawingReference } from '@/domain/records/wording';
 import { DISCLAIMER } from '@/domain/statuses/fixed-statuses';
@@ -23,6 +25,7 @@ import { CutOutButton, Lineage } from './lineage';
 import { SetStatusButton } from './set-status-button';
 import { Timeline } from './timeline';
 import { WeldAmendments } from './weld-amendments';
+import { IssueNoticeButton, WeldNotices } from '../notices/weld-notices';
 import { WeldPicks } from '../picks/weld-picks';
 
 interface Props {
@@ -36,6 +39,7 @@ export function WeldRecord({ detail, onDeleted, isOnMap }: Props): ReactElement 
   const store = useStore();
   const { weld, history, drawing, amendments, rules } = detail;
   const today = useToday();
+  const notices = useRead(listWeldNotices, weld.id);
 
   const remove = useAction(async () => {
     const count = history.entries.length;
@@ -51,9 +55,13 @@ export function WeldRecord({ detail, onDeleted, isOnMap }: Props): ReactElement 
 
   const current = currentResults(history, rules.openStatusIds);
   const isPinned = weld.pinX !== null;
+  const lacksNotice =
+    rules.openStatusIds.includes(weld.statusId) && notices?.every(({ closing }) => closing);
   return (
     <>
       {detail.sampling && <WeldPicks weld={weld} sampling={detail.sampling} />}
+      {lacksNotice && <IssueNoticeButton weld={weld} />}
+      {notices && <WeldNotices notices={notices} />}
       {(weld.cutOutOn ? [] : openFollowUps(history.entries, current)).map((due, index) => (
         <Notice
           key={index}
@@ -92,6 +100,7 @@ export function WeldRecord({ detail, onDeleted, isOnMap }: Props): ReactElement 
         />
       )}
       {!weld.cutOutOn && <SetStatusButton {...detail} />}
+      {notices && !lacksNotice && <IssueNoticeButton weld={weld} />}
       <CutOutButton weld={weld} />
       <Button kind="danger" label="Delete weld" onPress={remove} style={layout.apart} />
     </>

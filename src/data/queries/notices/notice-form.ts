@@ -22,6 +22,9 @@ export interface NoticeOffers {
   /** The last notice's, or else the contractor. */
   usualAddressee: string;
   addressees: string[];
+  peopleTold: string[];
+  /** By weld ID, the other unclosed notice that has it. */
+  noticeNames: Record<Id, string>;
 }
 
 /** What a notice's form offers, so that little has to be typed. */
@@ -29,6 +32,7 @@ export async function getNoticeOffers(
   db: Db,
   projectId: Id,
   weldIds: readonly Id[],
+  editedId?: Id,
 ): Promise<NoticeOffers | null> {
   const project = await getProject(db, projectId);
   if (!project) return null;
@@ -38,11 +42,11 @@ export async function getNoticeOffers(
     listNamedWelds(db, projectId, sql`${or(isOneOf(welds.id, weldIds), statusLabels.isOpenItem)}`),
   ]);
   const asked = new Set(weldIds);
-  const cited = new Set(
-    earlier.flatMap((notice) => (notice.closing ? [] : notice.welds.map(({ id }) => id))),
-  );
+  const noticeNames: Record<Id, string> = {};
+  for (const notice of earlier.filter(({ id, closing }) => !closing && id !== editedId))
+    for (const { id } of notice.welds) noticeNames[id] = notice.issued?.number ?? 'a draft';
   const names = new Map(named.map(({ id, name }) => [id, name]));
-  const otherIds = [...names.keys()].filter((id) => !asked.has(id) && !cited.has(id));
+  const otherIds = [...names.keys()].filter((id) => !asked.has(id) && !noticeNames[id]);
   const read = async (ids: readonly Id[]): Promise<WeldFindings[]> =>
     (await listFullWelds(db, ids)).map((weld) =>
       findingsOn(weld, names.get(weld.id) ?? weld.code, openStatusIds),
@@ -54,6 +58,8 @@ export async function getNoticeOffers(
   return {
     given: await read(weldIds),
     others: await read(otherIds.slice(0, MOST_OTHERS)),
+    noticeNames,
+    peopleTold: [...new Set(earlier.flatMap(({ toldWhom }) => toldWhom ?? []).reverse())],
     usualAddressee: usual[0] ?? '',
     addressees: [...new Set(project.client ? [...usual, project.client] : usual)],
   };

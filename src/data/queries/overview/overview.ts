@@ -1,5 +1,6 @@
 import { and, count, eq, isNull, sql } from 'drizzle-orm';
 
+import type { Notice } from '@/domain/notices/notice';
 import type { Id } from '@/domain/records';
 import { talliesBy, tallyOf, type Tally } from '@/domain/statuses/tally';
 import type { WeldFilter } from '@/domain/welds/weld-filter';
@@ -8,6 +9,7 @@ import type { CalendarDate } from '@/lib/dates';
 
 import { welds } from '../../schema';
 import type { Db } from '../../store';
+import { listUnclosedNotices } from '../notices/notices';
 import { countAwaiting, weldCondition, type AwaitedStage } from '../welds/filtered-welds';
 import { IS_TO_PLACE } from '../welds/welds';
 
@@ -22,29 +24,42 @@ export interface WorkLeft {
   unplaced: number;
   /** On no drawing, and waiting for none that a log named. */
   unassigned: number;
+  /** The open ones, then the drafts. */
+  notices: Notice[];
 }
 
 export async function getWorkLeft(db: Db, projectId: Id, on: CalendarDate): Promise<WorkLeft> {
   const countOf = (filter: Omit<WeldFilter, 'search' | 'values'>): Promise<number> =>
     db.$count(welds, weldCondition(projectId, filter));
-  const [counted, awaiting, overdue, dueToday, dueLater, unplaced, unassigned] = await Promise.all([
-    db.select(COUNTED).from(welds).where(eq(welds.projectId, projectId)).groupBy(welds.statusId),
-    countAwaiting(db, projectId, {}),
-    countOf({ followUp: { when: 'overdue', on } }),
-    countOf({ followUp: { when: 'today', on } }),
-    countOf({ followUp: { when: 'later', on } }),
-    countOf({ isUnplaced: true }),
-    db.$count(
-      welds,
-      and(
-        eq(welds.projectId, projectId),
-        isNull(welds.drawingId),
-        isNull(welds.loggedDrawing),
-        IS_TO_PLACE,
+  const [notices, counted, awaiting, overdue, dueToday, dueLater, unplaced, unassigned] =
+    await Promise.all([
+      listUnclosedNotices(db, projectId),
+      db.select(COUNTED).from(welds).where(eq(welds.projectId, projectId)).groupBy(welds.statusId),
+      countAwaiting(db, projectId, {}),
+      countOf({ followUp: { when: 'overdue', on } }),
+      countOf({ followUp: { when: 'today', on } }),
+      countOf({ followUp: { when: 'later', on } }),
+      countOf({ isUnplaced: true }),
+      db.$count(
+        welds,
+        and(
+          eq(welds.projectId, projectId),
+          isNull(welds.drawingId),
+          isNull(welds.loggedDrawing),
+          IS_TO_PLACE,
+        ),
       ),
-    ),
-  ]);
-  return { tally: tallyOf(counted), awaiting, overdue, dueToday, dueLater, unplaced, unassigned };
+    ]);
+  return {
+    tally: tallyOf(counted),
+    notices,
+    awaiting,
+    overdue,
+    dueToday,
+    dueLater,
+    unplaced,
+    unassigned,
+  };
 }
 
 /** Of all the welds, or of those that await one stage. */

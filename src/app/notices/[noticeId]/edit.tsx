@@ -1,0 +1,1 @@
+export { EditNoticeScreen as default } from '@/features/notices/notice-form-screen';

@@ -1,0 +1,1 @@
+export { NewNoticeScreen as default } from '@/features/notices/notice-form-screen';
