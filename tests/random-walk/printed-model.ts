@@ -85,6 +85,9 @@ function readRecords(store: NodeStore) {
     records[row.dayId].values += printedValues('day_checks', row);
   for (const row of rows(store, 'SELECT * FROM day_photos ORDER BY sortOrder'))
     records[row.dayId].values += printedValues('day_photos', row);
+  const cited = 'SELECT group_concat(weldId) FROM notice_welds WHERE noticeId = notices.id';
+  for (const row of rows(store, `SELECT *, (${cited}) AS cited FROM notices`))
+    records[row.id] = { weldId: '', values: JSON.stringify(row) };
   return records;
 }
 
@@ -107,6 +110,7 @@ export function idsIn(store: NodeStore, projectId: string) {
     'id FROM days WHERE projectId = ?',
     `id FROM entries WHERE weldId ${of('welds')}`,
     `id FROM hand_statuses WHERE weldId ${of('welds')}`,
+    'id FROM notices WHERE projectId = ?',
     'id FROM reports WHERE projectId = ? AND issuedAt NOT NULL',
     'id, recordId FROM amendments WHERE projectId = ?',
   ].flatMap((from) =>

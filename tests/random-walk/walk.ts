@@ -10,6 +10,7 @@ import { checkFiles, checkStatuses, checkTotals } from './checks';
 import { DAY_STEPS } from './day-steps';
 import { DRAWING_STEPS } from './drawing-steps';
 import { ENTRY_STEPS } from './entry-steps';
+import { NOTICE_STEPS } from './notice-steps';
 import { PAPERWORK_STEPS } from './paperwork-steps';
 import { PrintedModel } from './printed-model';
 import { SETTINGS_STEPS } from './settings-steps';
@@ -29,6 +30,7 @@ const STEPS: Steps = {
   ...DRAWING_STEPS,
   ...DAY_STEPS,
   ...SETTINGS_STEPS,
+  ...NOTICE_STEPS,
   ...PAPERWORK_STEPS,
 };
 const BY_WEIGHT = Object.entries(STEPS).flatMap(([name, [weight]]) =>

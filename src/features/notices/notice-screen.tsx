@@ -67,7 +67,7 @@ function ShownNotice({ notice }: { notice: Notice }): ReactElement {
       <Message kind="error" message={paper.failure} />
       <Text variant="small" tone="textMuted" numberOfLines={2}>
         {joinParts(
-          issued && `Issue ${issues.length + 1}`,
+          issued && (closing ? 'New issue, with the closing' : 'New issue'),
           choosing.choices.signature ? `Signed by ${inspector.name}` : 'Unsigned',
         )}
       </Text>

@@ -13,6 +13,10 @@ import { dayValues } from '@tests/support/records/day-values';
 import { deleteDrawing } from '@/data/commands/drawings/drawings';
 import { addRevision } from '@/data/commands/drawings/revisions';
 import { addEntry, addEntryToEach } from '@/data/commands/entries/entries';
+import { closeNotice } from '@/data/commands/notices/closing';
+import { createNotice, updateNotice } from '@/data/commands/notices/notices';
+import { closingValues, noticeValues, paperOf } from '@tests/support/records/notices';
+import { addIssuedReport } from '@tests/support/reports/issued-report';
 import { deleteProject } from '@/data/commands/projects/projects';
 import { issueReport } from '@/data/commands/reports/issue-report';
 import { recordResults } from '@/data/commands/requests/record-results';
@@ -87,11 +91,13 @@ async function makeJob() {
     requestValues([weldId], { method: 'VT' }),
   );
   await issueReport(store, await generate(store, projectId));
+  const noticeId = await createNotice(store, projectId, noticeValues([weldId]));
+  await addIssuedReport(store, projectId, paperOf(noticeId));
   const backup = await backUp(store, projectId);
   await addEntry(store, otherId, await withPhotos(store, 1));
   const reportId = await generate(store, projectId);
   await discardStaged(store, store.storedPaths());
-  return { ...job, requestId, otherId, reportId, backup, folder: copyOf(store.folder) };
+  return { ...job, noticeId, requestId, otherId, reportId, backup, folder: copyOf(store.folder) };
 }
 
 type Job = Awaited<ReturnType<typeof makeJob>>;
@@ -124,6 +130,9 @@ const COMMANDS: Record<string, Command> = {
         photos: [await stagePhoto(store)],
       }),
     ),
+  'raising a notice': (store, { projectId, otherId }) => createNotice(store, projectId, noticeValues([otherId])),
+  'editing an issued notice': (store, { noticeId, otherId }) => updateNotice(store, noticeId, noticeValues([otherId])),
+  'closing a notice': (store, { noticeId }) => closeNotice(store, noticeId, closingValues()),
   'deleting a weld': (store, { weldId }) => deleteWeld(store, weldId),
   'deleting a drawing': (store, { drawingId }) => deleteDrawing(store, drawingId),
   'deleting a project': (store, { projectId }) => deleteProject(store, projectId),

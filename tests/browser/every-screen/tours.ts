@@ -1,5 +1,6 @@
 import { DAILY_TOURS } from './daily-tours';
 import { MAP_TOURS } from './map-tours';
+import { NOTICE_TOURS } from './notice-tours';
 import { PROJECT_TOURS } from './project-tours';
 import { SETTINGS_TOURS } from './settings-tours';
 import { STAGE_TOURS } from './stage-tours';
@@ -10,6 +11,7 @@ export const TOURS = [
   ...WELDER_TOURS,
   ...SETTINGS_TOURS,
   ...MAP_TOURS,
+  ...NOTICE_TOURS,
   ...STAGE_TOURS,
   ...DAILY_TOURS,
   ...PROJECT_TOURS,

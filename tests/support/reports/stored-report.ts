@@ -1,4 +1,4 @@
-import { getLastReport } from '@/data/queries/reports/reports';
+import { getLastPaper } from '@/data/queries/reports/reports';
 import type { Store } from '@/data/store';
 import { FULL_REPORT, type ReportChoices } from '@/domain/reports/report';
 import { makeReport } from '@/jobs/reports/make-report';
@@ -15,6 +15,6 @@ export async function generateStored(
 ) {
   const services = { ...watcher, loadFont, confirmUnprintable: async () => true };
   await makeReport(store, projectId, { ...FULL_REPORT, ...choices }, services);
-  const report = (await store.read((db) => getLastReport(db, projectId)))!;
+  const report = (await store.read((db) => getLastPaper(db, projectId)))!;
   return { ...report, read: () => store.files.read(report.pdfPath!) };
 }

@@ -3,16 +3,19 @@
 import type { Id } from '@/domain/records';
 import type { PaperNumber } from '@/domain/reports/report-series';
 
-import { seriesOf } from '../../queries/reports/reports';
+import { issuesKeyOf, seriesOf } from '../../queries/reports/reports';
 import { issuedNumbers, projectCopies } from '../../schema';
 import type { Db } from '../../store';
 
 export async function takeNumber(
   db: Db,
-  { projectId, series, number }: PaperNumber & { projectId: Id },
+  { projectId, series, number, issue }: PaperNumber & { projectId: Id },
 ): Promise<void> {
   const seriesId = await seriesOf(db, projectId, series);
-  await db.insert(issuedNumbers).values({ seriesId, number }).onConflictDoNothing();
+  const rows = [{ seriesId, number }];
+  if (issue > 1)
+    rows.push({ seriesId: await issuesKeyOf(db, projectId, { series, number }), number: String(issue) });
+  await db.insert(issuedNumbers).values(rows).onConflictDoNothing();
 }
 
 /** Makes a restored copy share its original's report numbers, since clients see one job. */

@@ -6,7 +6,7 @@ import { joinParts } from '@/domain/records/wording';
 import { CUT_OUT, isCutOut } from '@/domain/statuses/fixed-statuses';
 import { groupBy } from '@/lib/group-by';
 
-import { drawings, noticeWelds, projects, statusLabels, welds } from '../../schema';
+import { amendments, drawings, noticeWelds, projects, statusLabels, welds } from '../../schema';
 import { isOneOf } from '../../sql/conditions';
 import type { Db } from '../../store';
 
@@ -56,6 +56,20 @@ async function readWithReplacements(db: Db, projectId: Id, ids: Id[]): Promise<M
   }
 }
 
+/** What deleted welds were called at the end, as the amendments of their deletion name them. */
+async function readLastNames(db: Db, ids: readonly Id[]): Promise<Map<Id, string>> {
+  if (ids.length === 0) return new Map();
+  const { weldId, weldCode, drawingName } = amendments;
+  const rows = await db
+    .select({ weldId, weldCode, drawingName, scope: projects.weldIdScope })
+    .from(amendments)
+    .innerJoin(projects, eq(projects.id, amendments.projectId))
+    .where(and(isOneOf(weldId, ids), eq(amendments.recordId, weldId), eq(amendments.isDeletion, true)));
+  return new Map(
+    rows.map((row) => [row.weldId, joinParts(row.weldCode, row.scope === 'drawing' && row.drawingName)]),
+  );
+}
+
 /** The welds of each of a project's notices, deleted ones included. */
 export async function getNoticeWelds(
   db: Db,
@@ -72,11 +86,13 @@ export async function getNoticeWelds(
     projectId,
     rows.map(({ weldId }) => weldId),
   );
+  const lastNames = await readLastNames(db, rows.flatMap(({ weldId }) => (present.has(weldId) ? [] : weldId)));
   const replacing = groupBy([...present.values()], ({ replacesId }) => replacesId);
 
   function weldsOf(cited: typeof rows): NoticeWeld[] {
     const all = new Map<Id, NoticeWeld>();
-    for (const { weldId: id, weldName: name, sortOrder, findingId } of cited) {
+    for (const { weldId: id, weldName, sortOrder, findingId } of cited) {
+      const name = lastNames.get(id) ?? weldName;
       const deleted = { id, name, statusId: null, statusName: null, hasOpenItem: false };
       all.set(id, { ...(present.get(id) ?? deleted), sortOrder, findingId });
     }

@@ -20,7 +20,7 @@ import { listAmendments } from './amendments';
 import { listIssues } from './issues';
 import { PARTS } from './parts-by-kind';
 import { reportCondition } from './report-scope';
-import { listIssuedNumbers, readSetting } from './reports';
+import { getLastIssue, listIssuedNumbers, readSetting } from './reports';
 import { welds } from '../../schema';
 import type { Db } from '../../store';
 import { listDrawings } from '../drawings/drawings';
@@ -62,7 +62,7 @@ async function numberPaper(
     series,
     number:
       last?.number ?? reportNumberOf(typed, await listIssuedNumbers(db, projectId, series), series),
-    issue: (last?.issue ?? 0) + 1,
+    issue: last ? (await getLastIssue(db, projectId, last)) + 1 : 1,
     earlierIssues: earlier.map(({ issuedAt }) => issuedAt),
   };
 }

@@ -9,7 +9,7 @@ import {
 } from '@/domain/reports/report';
 import type { ReportKind } from '@/domain/reports/report-kinds';
 import { reportNumberFault } from '@/domain/reports/report-number';
-import { SERIES_KEYS, type PaperNumber, type Series } from '@/domain/reports/report-series';
+import { paperName, SERIES_KEYS, type PaperNumber, type Series } from '@/domain/reports/report-series';
 import { weldIdSortKey } from '@/domain/welds/weld-ids';
 import type { Instant } from '@/lib/dates';
 
@@ -114,6 +114,16 @@ export async function seriesOf(db: Db, projectId: Id, series: Series = 'report')
   return series === 'report' ? jobId : `${jobId} ${series}`;
 }
 
+/** The key under which one paper's later issues are stored. */
+export const issuesKeyOf = async (db: Db, projectId: Id, { series, number }: Omit<PaperNumber, 'issue'>): Promise<string> =>
+  `${await seriesOf(db, projectId, series)} ${number}`;
+
+/** The highest issue of a paper that the project or a restored copy has issued; at least 1. */
+export async function getLastIssue(db: Db, projectId: Id, paper: Omit<PaperNumber, 'issue'>): Promise<number> {
+  const rows = await db.select().from(issuedNumbers).where(eq(issuedNumbers.seriesId, await issuesKeyOf(db, projectId, paper)));
+  return Math.max(1, ...rows.map((row) => Number(row.number)));
+}
+
 /** Those of the project and of its restored copies, in the order of issue. */
 export async function listIssuedNumbers(
   db: Db,
@@ -139,7 +149,10 @@ export async function whyWithdrawn(
 ): Promise<string | null> {
   if (draft.basis !== basisOf(await readSetting(db, projectId)))
     return 'The records have changed since this report was made. Generate it again.';
-  if (draft.issue > 1) return null;
+  if (draft.issue > 1) {
+    const isTaken = draft.issue <= (await getLastIssue(db, projectId, draft));
+    return isTaken ? `${paperName(draft)} has been issued. Generate this one again.` : null;
+  }
   return reportNumberFault(
     draft.number,
     await listIssuedNumbers(db, projectId, draft.series),
