@@ -10,21 +10,19 @@ import { ringStamp } from '../maps/close-up';
 import { sheetBehind } from '../maps/detail-view';
 import { loadSheet, type Sheet } from '../maps/sheet';
 import type { Canvas } from '../pdf/canvas';
-import type { Numbered } from '../pdf/pdfkit';
 
 /** Of the sheet's natural size, at which its lettering can still be read. */
 const SCALE = 0.7;
 /** A small sheet is enlarged until the close-up shows at most this much of its width. */
 const MOST_SHOWN = 0.4;
-const KEY_SHARE = 0.26;
+const KEY_SHARE = 0.17;
 
 /** A weld's close-up with its caption, at any size. */
 export type Place = (size: Size) => Strip[];
 
-/** The whole sheet in the corner away from the weld, with a dot on its place. */
+/** The sheet's outline in the corner away from the weld, with a dot on its place. */
 function drawKeyPlan(
   canvas: Canvas,
-  object: Numbered,
   window: Box,
   sheet: Box,
   place: Point,
@@ -36,9 +34,7 @@ function drawKeyPlan(
   const isWeldLeft = pointOn(sheet, place).x <= window.x + window.width / 2 + 1;
   const x = isWeldLeft ? window.x + window.width - size.width : window.x;
   const key = { ...size, x, y: window.y + window.height - size.height };
-  canvas.rectangle(key, { fill: COLOR.paper });
-  canvas.excerpt(object, key, key);
-  canvas.rectangle(key, { pen: RULE.plain });
+  canvas.rectangle(key, { fill: COLOR.ground, pen: RULE.plain });
   canvas.pill(grown({ ...pointOn(key, place), width: 0, height: 0 }, 1.8), { fill: COLOR.accent });
 }
 
@@ -61,11 +57,11 @@ export function placesIn(composition: Composition): (weld: Weld) => Promise<Plac
         const sheet = sheetBehind(window, shown, place, size.height / 4);
         const centre = pointOn(sheet, place);
         canvas.excerpt(object, sheet, window);
-        drawKeyPlan(canvas, object, window, sheet, place);
+        drawKeyPlan(canvas, window, sheet, place);
         canvas.stamp(ringStamp(file), centre.x, centre.y, 1.5);
         canvas.rectangle(window, { pen: RULE.plain });
       };
-      const caption = `${weld.code} on ${names.drawing(drawing.id)}`;
+      const caption = `${weld.code} on ${names.drawing(drawing.id)}. Inset: place on sheet`;
       return [
         { height: size.height, draw },
         gap(2),

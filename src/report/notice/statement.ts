@@ -84,7 +84,7 @@ function headFacts({ snapshot }: Composition, notice: Notice): Fact[] {
     ['Raised by', issued ? issued.inspectorName : snapshot.inspector.name],
     ['First issued', issued && formatDate(dayOf(issued.issuedAt))],
     [cited.length === 1 ? 'Weld' : 'Welds', weldNames(cited, MOST_NAMED)],
-    [NOTICE_LABELS.responseDue, responseDue && formatDate(responseDue)],
+    [NOTICE_LABELS.responseDue, responseDue && !closing ? formatDate(responseDue) : null],
     ['State', closing ? stateText(notice, closing.closedOn) : 'Open'],
   ];
 }

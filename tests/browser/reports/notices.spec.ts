@@ -3,6 +3,7 @@ import { button, checkbox, field, fill, heading, press, tab, text } from '../sup
 import { createProject } from '../support/projects';
 import { shareReport } from '../support/report';
 import { drawSignature } from '../support/signature';
+import { untilStored } from '../support/stored-files';
 import { expect, test } from '../support/test';
 import { addWeld, openWeld, recordEntry } from '../support/welds';
 
@@ -73,8 +74,8 @@ test('a selection on the map starts a notice, whose form survives a restart', as
   await checkbox(page, 'W-017').click();
   await expect(field(page, 'Nonconformance')).toHaveValue(/^W-011: Undersize.*\nW-013: .*\nW-016: .*$/);
   await fill(page, { 'Responsible party': 'Night shift' });
-  DRAFTWAIT
-  await page.reload();
+  await untilStored(page, 'Night shift');
+  await page.goto('/');
   await expect(field(page, 'Responsible party')).toHaveValue('Night shift');
   await press(page, 'Save');
   await expect(heading(page, 'Draft notice')).toBeVisible();
