@@ -1,7 +1,12 @@
 import { deepStrictEqual } from 'node:assert';
 
 import { closeNotice, reopenNotice } from '@/data/commands/notices/closing';
-import { createNotice, deleteDraftNotice, recordResponse, updateNotice } from '@/data/commands/notices/notices';
+import {
+  createNotice,
+  deleteDraftNotice,
+  recordResponse,
+  updateNotice,
+} from '@/data/commands/notices/notices';
 import { issueReport } from '@/data/commands/reports/issue-report';
 
 import { anyOf, column, stage, type Steps, type Walk } from './step';
@@ -28,7 +33,11 @@ async function close(walk: Walk) {
   const statuses = () => column(store, 'SELECT statusId FROM welds').join();
   const before = statuses();
   const [inspectorId] = column(store, 'SELECT inspectorId FROM projects WHERE id = ?', projectId);
-  await closeNotice(store, id, closingValues({ inspectorId, signaturePath: await stage(walk, 'signatures') }));
+  await closeNotice(
+    store,
+    id,
+    closingValues({ inspectorId, signaturePath: await stage(walk, 'signatures') }),
+  );
   deepStrictEqual(statuses(), before);
 }
 
@@ -41,13 +50,23 @@ export const NOTICE_STEPS: Steps = {
     },
   ],
   'issue a notice again': [0.5, async (walk) => issue(walk, anyOf(walk, 'notices'))],
-  'edit a notice': [1, async (walk) => updateNotice(walk.store, anyOf(walk, 'notices'), anyValues(walk))],
+  'edit a notice': [
+    1,
+    async (walk) => updateNotice(walk.store, anyOf(walk, 'notices'), anyValues(walk)),
+  ],
   'record a response': [
     1,
     async (walk) =>
-      recordResponse(walk.store, anyOf(walk, 'notices'), responseValues({ response: walk.dice.pick(['Agreed.', '']) })),
+      recordResponse(
+        walk.store,
+        anyOf(walk, 'notices'),
+        responseValues({ response: walk.dice.pick(['Agreed.', '']) }),
+      ),
   ],
   'close a notice': [1, close],
   'reopen a notice': [0.5, async (walk) => reopenNotice(walk.store, anyOf(walk, 'notices'))],
-  'delete a draft notice': [0.5, async (walk) => deleteDraftNotice(walk.store, anyOf(walk, 'notices'))],
+  'delete a draft notice': [
+    0.5,
+    async (walk) => deleteDraftNotice(walk.store, anyOf(walk, 'notices')),
+  ],
 };

@@ -81,7 +81,10 @@ function readRecords(store: NodeStore) {
   for (const row of rows(store, 'SELECT * FROM days'))
     records[row.id] = { weldId: '', values: printedValues('days', row) };
   const used = 'SELECT dayId FROM day_checks WHERE coalesce(answer, remark) NOT NULL';
-  for (const row of rows(store, `SELECT * FROM day_checks WHERE dayId IN (${used}) ORDER BY question`))
+  for (const row of rows(
+    store,
+    `SELECT * FROM day_checks WHERE dayId IN (${used}) ORDER BY question`,
+  ))
     records[row.dayId].values += printedValues('day_checks', row);
   for (const row of rows(store, 'SELECT * FROM day_photos ORDER BY sortOrder'))
     records[row.dayId].values += printedValues('day_photos', row);
@@ -140,7 +143,9 @@ export class PrintedModel {
     const { records, amendments } = readState(store);
     const dayIds = snapshot.daily?.days.map(({ id }) => id) ?? [];
     this.papers.set(reportId, {
-      records: Object.fromEntries([...surelyPrinted(snapshot), ...dayIds].map((id) => [id, records[id]])),
+      records: Object.fromEntries(
+        [...surelyPrinted(snapshot), ...dayIds].map((id) => [id, records[id]]),
+      ),
       amendmentIds: amendments.flatMap((row) =>
         row.projectId === snapshot.project.id ? row.id : [],
       ),

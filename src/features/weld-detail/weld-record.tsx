@@ -47,7 +47,9 @@ export function WeldRecord({ detail, onDeleted, isOnMap }: Props): ReactElement 
       count > 0
         ? `Its pin and ${countOf(count, 'entry', 'entries')}, with any photos, go`
         : 'Its pin goes';
-    const cited = notices?.some(({ issued }) => issued) ? ' Its notices stay, and name it as deleted.' : '';
+    const cited = notices?.some(({ issued }) => issued)
+      ? ' Its notices stay, and name it as deleted.'
+      : '';
     const warning = `${lost} with it.${cited} This cannot be undone.`;
     if (!(await confirm(`Delete weld ${weld.code}?`, warning, 'Delete'))) return;
     await deleteWeld(store, weld.id);

@@ -9,14 +9,11 @@ import Database from 'better-sqlite3';
 
 import { attach } from '@/data/commands/attachments';
 import { saveDay } from '@/data/commands/days/days';
-import { dayValues } from '@tests/support/records/day-values';
 import { deleteDrawing } from '@/data/commands/drawings/drawings';
 import { addRevision } from '@/data/commands/drawings/revisions';
 import { addEntry, addEntryToEach } from '@/data/commands/entries/entries';
 import { closeNotice } from '@/data/commands/notices/closing';
 import { createNotice, updateNotice } from '@/data/commands/notices/notices';
-import { closingValues, noticeValues, paperOf } from '@tests/support/records/notices';
-import { addIssuedReport } from '@tests/support/reports/issued-report';
 import { deleteProject } from '@/data/commands/projects/projects';
 import { issueReport } from '@/data/commands/reports/issue-report';
 import { recordResults } from '@/data/commands/requests/record-results';
@@ -32,6 +29,8 @@ import type { Store, StoreServices } from '@/data/store';
 import { FULL_REPORT } from '@/domain/reports/report';
 import { describeFailure, LOW_STORAGE } from '@/lib/failures';
 import { stageSmallAttachment } from '@tests/support/records/attachments';
+import { dayValues } from '@tests/support/records/day-values';
+import { closingValues, noticeValues, paperOf } from '@tests/support/records/notices';
 import { requestValues, resultsValues } from '@tests/support/records/requests';
 import {
   addSmallDrawing,
@@ -41,6 +40,7 @@ import {
   weldValues,
 } from '@tests/support/records/small-job';
 import { welderValues } from '@tests/support/records/welder-values';
+import { addIssuedReport } from '@tests/support/reports/issued-report';
 import { backUp, restore } from '@tests/support/store/backups';
 import { watchingWrites } from '@tests/support/store/faulty-services';
 import { openNodeStore } from '@tests/support/store/node-store';
@@ -130,8 +130,10 @@ const COMMANDS: Record<string, Command> = {
         photos: [await stagePhoto(store)],
       }),
     ),
-  'raising a notice': (store, { projectId, otherId }) => createNotice(store, projectId, noticeValues([otherId])),
-  'editing an issued notice': (store, { noticeId, otherId }) => updateNotice(store, noticeId, noticeValues([otherId])),
+  'raising a notice': (store, { projectId, otherId }) =>
+    createNotice(store, projectId, noticeValues([otherId])),
+  'editing an issued notice': (store, { noticeId, otherId }) =>
+    updateNotice(store, noticeId, noticeValues([otherId])),
   'closing a notice': (store, { noticeId }) => closeNotice(store, noticeId, closingValues()),
   'deleting a weld': (store, { weldId }) => deleteWeld(store, weldId),
   'deleting a drawing': (store, { drawingId }) => deleteDrawing(store, drawingId),

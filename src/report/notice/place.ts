@@ -21,12 +21,7 @@ const KEY_SHARE = 0.17;
 export type Place = (size: Size) => Strip[];
 
 /** The sheet's outline in the corner away from the weld, with a dot on its place. */
-function drawKeyPlan(
-  canvas: Canvas,
-  window: Box,
-  sheet: Box,
-  place: Point,
-): void {
+function drawKeyPlan(canvas: Canvas, window: Box, sheet: Box, place: Point): void {
   const size = sizeToFit(sheet, {
     width: window.width * KEY_SHARE,
     height: window.height * KEY_SHARE,

@@ -13,7 +13,9 @@ async function send(page) {
   return { name, text: readPdf(bytes).text.replace(/\s+/g, ' ') };
 }
 
-test('a notice goes from a reject to its signed closing, and a change after its issue is amended', async ({ page }) => {
+test('a notice goes from a reject to its signed closing, and a change after its issue is amended', async ({
+  page,
+}) => {
   await createProject(page);
   await addWeld(page);
   await openWeld(page, 'W-001');
@@ -72,7 +74,9 @@ test('a selection on the map starts a notice, whose form survives a restart', as
   await expect(text(page, 'Left out: 16 welds with no open item.')).toBeVisible();
   await expect(text(page, 'Already on a notice: W-017 (a draft).')).toBeVisible();
   await checkbox(page, 'W-017').click();
-  await expect(field(page, 'Nonconformance')).toHaveValue(/^W-011: Undersize.*\nW-013: .*\nW-016: .*$/);
+  await expect(field(page, 'Nonconformance')).toHaveValue(
+    /^W-011: Undersize.*\nW-013: .*\nW-016: .*$/,
+  );
   await fill(page, { 'Responsible party': 'Night shift' });
   await untilStored(page, 'Night shift');
   await page.goto('/');

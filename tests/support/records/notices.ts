@@ -1,6 +1,9 @@
 import type { ClosingInput, NoticeInput, ResponseInput } from '@/domain/notices/notice-input';
 
-export const noticeValues = (weldIds: string[], values: Partial<NoticeInput> = {}): NoticeInput => ({
+export const noticeValues = (
+  weldIds: string[],
+  values: Partial<NoticeInput> = {},
+): NoticeInput => ({
   weldIds,
   addressee: 'Acme Steel',
   responsibleParty: '',

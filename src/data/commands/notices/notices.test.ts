@@ -2,7 +2,12 @@ import { isReadyToClose, stateText } from '@/domain/notices/notice';
 import { amendmentTitle } from '@/domain/reports/amendment';
 import { startingWelds, startingWords } from '@/domain/reports/notice-findings';
 import { paperName } from '@/domain/reports/report-series';
-import { closingValues, noticeValues, paperOf, responseValues } from '@tests/support/records/notices';
+import {
+  closingValues,
+  noticeValues,
+  paperOf,
+  responseValues,
+} from '@tests/support/records/notices';
 import { entryValues, openSmallJob, weldValues } from '@tests/support/records/small-job';
 import { addDraft, addIssuedReport, snapshotOf } from '@tests/support/reports/issued-report';
 import { backUp, restore, rowsIn } from '@tests/support/store/backups';
@@ -134,7 +139,9 @@ test('closing over an open item needs a reason, changes no weld, and says so for
   await closeNotice(store, id, closingValues());
   expect(rowsIn(store, 'welds')).toEqual(before);
   await record(weldId, 'accept');
-  expect(stateText(await read(), '2027-01-09')).toBe('Closed 5 Jan 2027, with W-001 (Rejected) still open');
+  expect(stateText(await read(), '2027-01-09')).toBe(
+    'Closed 5 Jan 2027, with W-001 (Rejected) still open',
+  );
 });
 
 test('another inspector’s signature cannot close a notice', async () => {
@@ -154,10 +161,18 @@ test('each Daily has the notice from its issue to its closing, as it stood that 
   await closeNotice(store, id, closingValues());
   const states = [];
   for (const from of [5, 6, 7, 8, 9].map((day) => `2027-01-0${day}`)) {
-    const { notices } = await snapshotOf(store, projectId, { preset: { kind: 'daily', from, to: null } });
+    const { notices } = await snapshotOf(store, projectId, {
+      preset: { kind: 'daily', from, to: null },
+    });
     states.push(notices!.map((notice) => stateText(notice, from)).join());
   }
-  expect(states).toEqual(['', 'Open', 'Open, response recorded', expect.stringMatching(/^Closed 8 Jan/), '']);
+  expect(states).toEqual([
+    '',
+    'Open',
+    'Open, response recorded',
+    expect.stringMatching(/^Closed 8 Jan/),
+    '',
+  ]);
   expect((await snapshotOf(store, projectId, { welder: '11' })).notices).toEqual([]);
 });
 
@@ -170,7 +185,9 @@ test('a notice starts from the findings of the selected welds that have an open 
   await record(ids[2], 'accept', { observation: 'Good.', specRef: 'Note 9' });
   const dimensions = [{ label: 'Leg size', value: '1/4', required: '5/16', unit: 'in' }];
   await record(ids[3], 'repair', { dimensions });
-  const { given, usualAddressee } = (await store.read((db) => getNoticeOffers(db, projectId, ids)))!;
+  const { given, usualAddressee } = (await store.read((db) =>
+    getNoticeOffers(db, projectId, ids),
+  ))!;
   expect(startingWords(startingWelds(given))).toEqual({
     description: 'W-001, W-002: Undersize.\nW-004: Leg size 1/4 in (required 5/16 in)',
     requirement: 'Note 4\nLeg size 5/16 in',
@@ -187,16 +204,24 @@ test('a restored copy has its own notice, signature and amendments, and shares t
   await issue();
   const [copyId] = (await restore(store, await backUp(store, projectId), 'keep both'))!;
   const [copy] = await store.read((db) => listNotices(db, copyId));
-  expect(copy).toMatchObject({ issued: { number: 'NCN-001' }, welds: [{ statusName: 'Rejected' }] });
+  expect(copy).toMatchObject({
+    issued: { number: 'NCN-001' },
+    welds: [{ statusName: 'Rejected' }],
+  });
   expect(copy.welds[0].id).not.toBe(weldId);
   expect([...(await store.files.read(copy.closingSignaturePath!))]).toEqual([1]);
 
   await reopenNotice(store, copy.id);
-  expect([await amended(), await amended(copyId)]).toEqual([[], [['Notice NCN-001 edited', 'Closed: ']]]);
+  expect([await amended(), await amended(copyId)]).toEqual([
+    [],
+    [['Notice NCN-001 edited', 'Closed: ']],
+  ]);
   const next = await createNotice(store, copyId, noticeValues([copy.welds[0].id]));
   expect((await snapshotOf(store, copyId, paperOf(next))).number).toBe('NCN-002');
   await issue();
-  expect(paperName(await snapshotOf(store, copyId, paperOf(copy.id)))).toBe('Notice NCN-001, issue 4');
+  expect(paperName(await snapshotOf(store, copyId, paperOf(copy.id)))).toBe(
+    'Notice NCN-001, issue 4',
+  );
 
   await discardStaged(store, store.storedPaths());
   for (const each of [projectId, copyId]) await deleteProject(store, each);

@@ -14,7 +14,10 @@ export async function takeNumber(
   const seriesId = await seriesOf(db, projectId, series);
   const rows = [{ seriesId, number }];
   if (issue > 1)
-    rows.push({ seriesId: await issuesKeyOf(db, projectId, { series, number }), number: String(issue) });
+    rows.push({
+      seriesId: await issuesKeyOf(db, projectId, { series, number }),
+      number: String(issue),
+    });
   await db.insert(issuedNumbers).values(rows).onConflictDoNothing();
 }
 

@@ -64,9 +64,14 @@ async function readLastNames(db: Db, ids: readonly Id[]): Promise<Map<Id, string
     .select({ weldId, weldCode, drawingName, scope: projects.weldIdScope })
     .from(amendments)
     .innerJoin(projects, eq(projects.id, amendments.projectId))
-    .where(and(isOneOf(weldId, ids), eq(amendments.recordId, weldId), eq(amendments.isDeletion, true)));
+    .where(
+      and(isOneOf(weldId, ids), eq(amendments.recordId, weldId), eq(amendments.isDeletion, true)),
+    );
   return new Map(
-    rows.map((row) => [row.weldId, joinParts(row.weldCode, row.scope === 'drawing' && row.drawingName)]),
+    rows.map((row) => [
+      row.weldId,
+      joinParts(row.weldCode, row.scope === 'drawing' && row.drawingName),
+    ]),
   );
 }
 
@@ -86,7 +91,10 @@ export async function getNoticeWelds(
     projectId,
     rows.map(({ weldId }) => weldId),
   );
-  const lastNames = await readLastNames(db, rows.flatMap(({ weldId }) => (present.has(weldId) ? [] : weldId)));
+  const lastNames = await readLastNames(
+    db,
+    rows.flatMap(({ weldId }) => (present.has(weldId) ? [] : weldId)),
+  );
   const replacing = groupBy([...present.values()], ({ replacesId }) => replacesId);
 
   function weldsOf(cited: typeof rows): NoticeWeld[] {

@@ -9,7 +9,12 @@ import {
 } from '@/domain/reports/report';
 import type { ReportKind } from '@/domain/reports/report-kinds';
 import { reportNumberFault } from '@/domain/reports/report-number';
-import { paperName, SERIES_KEYS, type PaperNumber, type Series } from '@/domain/reports/report-series';
+import {
+  paperName,
+  SERIES_KEYS,
+  type PaperNumber,
+  type Series,
+} from '@/domain/reports/report-series';
 import { weldIdSortKey } from '@/domain/welds/weld-ids';
 import type { Instant } from '@/lib/dates';
 
@@ -115,12 +120,22 @@ export async function seriesOf(db: Db, projectId: Id, series: Series = 'report')
 }
 
 /** The key under which one paper's later issues are stored. */
-export const issuesKeyOf = async (db: Db, projectId: Id, { series, number }: Omit<PaperNumber, 'issue'>): Promise<string> =>
-  `${await seriesOf(db, projectId, series)} ${number}`;
+export const issuesKeyOf = async (
+  db: Db,
+  projectId: Id,
+  { series, number }: Omit<PaperNumber, 'issue'>,
+): Promise<string> => `${await seriesOf(db, projectId, series)} ${number}`;
 
 /** The highest issue of a paper that the project or a restored copy has issued; at least 1. */
-export async function getLastIssue(db: Db, projectId: Id, paper: Omit<PaperNumber, 'issue'>): Promise<number> {
-  const rows = await db.select().from(issuedNumbers).where(eq(issuedNumbers.seriesId, await issuesKeyOf(db, projectId, paper)));
+export async function getLastIssue(
+  db: Db,
+  projectId: Id,
+  paper: Omit<PaperNumber, 'issue'>,
+): Promise<number> {
+  const rows = await db
+    .select()
+    .from(issuedNumbers)
+    .where(eq(issuedNumbers.seriesId, await issuesKeyOf(db, projectId, paper)));
   return Math.max(1, ...rows.map((row) => Number(row.number)));
 }
 
