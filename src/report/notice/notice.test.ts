@@ -28,10 +28,6 @@ async function openSample() {
     const report = await generateStored(store, projectId, { signature, ...choices });
     await issueReport(store, report.id);
     const bytes = await report.read();
-    require('fs').writeFileSync(
-      `/tmp/scratch/notices/p${(globalThis.nn = (globalThis.nn ?? 0) + 1)}.pdf`,
-      bytes,
-    ); // SCRATCH
     const pdf = readPdf(bytes);
     expect(layoutFaults(pdf)).toEqual([]);
     return { ...report, bytes, pages: pdf.pages, text: pdf.text.replace(/\s+/g, ' ') };
