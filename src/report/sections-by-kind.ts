@@ -16,10 +16,12 @@ import { drawingRegister } from './sections/drawing-register';
 import { inspectionHistory } from './sections/inspection-history';
 import { noticeRegister } from './sections/notice-register';
 import { references } from './sections/references';
+import { samplingPicks } from './sections/sampling-picks';
 import { signatures } from './sections/signatures';
 import { weldIndex } from './sections/weld-index';
 import { weldMaps } from './sections/weld-maps';
 import { weldRecords } from './sections/weld-records';
+import { welderTally } from './sections/welder-tally';
 
 /** The first is always printed, and is left out of the contents. */
 type Sections = readonly [Section, ...Section[]];
@@ -47,6 +49,8 @@ export const SECTIONS: Record<ReportKind, Sections> = {
     cover,
     weldLog,
     weldMaps,
+    welderTally,
+    samplingPicks,
     drawingRegister,
     noticeRegister,
     amendments,

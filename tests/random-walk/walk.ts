@@ -13,6 +13,7 @@ import { ENTRY_STEPS } from './entry-steps';
 import { NOTICE_STEPS } from './notice-steps';
 import { PAPERWORK_STEPS } from './paperwork-steps';
 import { PrintedModel } from './printed-model';
+import { SAMPLING_STEPS } from './sampling-steps';
 import { SETTINGS_STEPS } from './settings-steps';
 import { column, idsOf, NothingToDo, type Steps, type Walk } from './step';
 import { WELD_STEPS } from './weld-steps';
@@ -31,6 +32,7 @@ const STEPS: Steps = {
   ...DAY_STEPS,
   ...SETTINGS_STEPS,
   ...NOTICE_STEPS,
+  ...SAMPLING_STEPS,
   ...PAPERWORK_STEPS,
 };
 const BY_WEIGHT = Object.entries(STEPS).flatMap(([name, [weight]]) =>

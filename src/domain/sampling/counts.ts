@@ -16,6 +16,7 @@ const SHARES = {
   rejects: (joint, welder) => names(joint.rejectedFor, welder),
   examinedWithTracers: (joint, welder) => names(joint.examinedFor, welder),
   tracers: ({ isTracer }) => isTracer,
+  untraced: (joint, welder) => joint.isUntraced && names(joint.rejectedFor, welder),
   reshots: (joint, welder) => names(joint.examinedFor, welder) && joint.reshots,
 } satisfies Record<string, Share>;
 
@@ -31,6 +32,7 @@ export const COUNT_NAMES: Record<CountName | 'target' | 'toPick', string> = {
   rejects: 'First-time rejects',
   examinedWithTracers: 'Examined, with tracers',
   tracers: 'Tracers',
+  untraced: 'Rejects with no tracers',
   reshots: 'Re-shots',
 };
 
@@ -75,6 +77,7 @@ export function countsOf(
     rejects: sum(SHARES.rejects),
     examinedWithTracers: sum(SHARES.examinedWithTracers),
     tracers: sum(SHARES.tracers),
+    untraced: sum(SHARES.untraced),
     reshots: sum(SHARES.reshots),
   };
 }

@@ -30,6 +30,8 @@ export interface Joint {
   rejectedFor: readonly string[];
   state: 'unexamined' | 'requested' | 'examined';
   isTracer: boolean;
+  /** It has a first-time reject and no tracer, and its welder has a weld left to be one. */
+  isUntraced: boolean;
   reshots: number;
 }
 

@@ -29,3 +29,15 @@ export const shortfallsOf = (lots: readonly LotTally[]): Shortfall[] =>
     }
     return { method, toPick, welders: inOrder(welders, placeOfValue), lotCount: short.length };
   });
+
+/** For each method that has any, the number of rejects with no tracers. */
+export function untracedOf(lots: readonly LotTally[]): { method: string; count: number }[] {
+  const byMethod = groupBy(
+    lots.filter(({ counts }) => counts.untraced > 0),
+    ({ method }) => method,
+  );
+  return [...byMethod].map(([method, own]) => ({
+    method,
+    count: own.reduce((sum, { counts }) => sum + counts.untraced, 0),
+  }));
+}

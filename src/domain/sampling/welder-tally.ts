@@ -3,28 +3,17 @@
 import { addToGroup, groupBy } from '@/lib/group-by';
 import { remembering } from '@/lib/remembering';
 
-import type { Id, SamplingRule, Welder } from '../records';
+import type { Id, SamplingRule } from '../records';
 import { countsOf, type Counts } from './counts';
-import {
-  examinationsOf,
-  NO_WELDER,
-  type Joint,
-  type ResultStatuses,
-  type SampledEntry,
-  type SampledWeld,
-} from './joints';
+import { jointMaker, markUntraced, type JointBasis } from './joint-maker';
+import { NO_WELDER, type Joint, type SampledWeld } from './joints';
 import { lotName, placerOf, type FieldNamer, type Placement } from './lots';
-import type { WeldPick } from './picks';
 import { isSameStage, stageKey } from '../welds/stages';
-import { weldersOf } from '../welds/weld-facts';
-import { weldIdKey, weldIdSortKey } from '../welds/weld-ids';
+import { weldIdSortKey } from '../welds/weld-ids';
 
-export interface TallyBasis extends ResultStatuses {
+export interface TallyBasis extends JointBasis {
   welds: readonly SampledWeld[];
-  entriesByWeld: ReadonlyMap<Id, readonly SampledEntry[]>;
   rules: readonly SamplingRule[];
-  /** Those that have not been withdrawn. */
-  tracers: readonly Pick<WeldPick, 'weldId' | 'method'>[];
   fieldName: FieldNamer;
 }
 
@@ -70,7 +59,6 @@ export interface MethodTally {
 }
 
 const LAST = '\uFFFF';
-const NOBODY = [NO_WELDER];
 
 export const inOrder = <Item>(items: Iterable<Item>, placeOf: (item: Item) => string): Item[] =>
   Array.from(items, (item) => ({ item, place: placeOf(item) }))
@@ -82,66 +70,6 @@ export const placeOfValue = (text: string): string => (text === '' ? LAST : weld
 
 /** As a `stageKey`, which holds no space. */
 export const methodOfLot = (lotKey: string): string => lotKey.split(' ', 1).join();
-
-/** Gives welders' keys, and keeps the first spelling of each in `stamps`. */
-function welderKeyer(stamps: Map<string, string>): (welders: readonly Welder[]) => string[] {
-  const keysIn = remembering((typed) => {
-    const found = weldersOf({ welders: [{ id: typed, pass: '' }] }, []);
-    for (const stamp of found)
-      if (!stamps.has(weldIdKey(stamp))) stamps.set(weldIdKey(stamp), stamp);
-    return [...new Set(found.map(weldIdKey))];
-  });
-  return (welders) =>
-    welders.length === 1 && welders[0]
-      ? keysIn(welders[0].id)
-      : [...new Set(welders.flatMap(({ id }) => keysIn(id)))];
-}
-
-/** Gives null for a weld that was cut out unexamined, which counts nowhere. */
-function jointMaker(
-  method: string,
-  basis: TallyBasis,
-  stamps: Map<string, string>,
-): (weld: SampledWeld) => Joint | null {
-  const keysOf = welderKeyer(stamps);
-  const methodKey = stageKey(method);
-  const tracerIds = new Set(
-    basis.tracers.flatMap((pick) => (isSameStage(pick.method, method) ? pick.weldId : [])),
-  );
-  return ({ id: weldId, welders, cutOutOn, awaited }) => {
-    const present = keysOf(welders);
-    const entries = basis.entriesByWeld.get(weldId);
-    const found = entries && examinationsOf(entries, method, basis);
-    const first = found?.firstReject ?? found?.results[0];
-    if (!found || !first) {
-      if (cutOutOn) return null;
-      const isRequested = awaited.includes(methodKey);
-      return {
-        weldId,
-        welders: present.length > 0 ? present : NOBODY,
-        examinedFor: [],
-        rejectedFor: [],
-        state: isRequested ? 'requested' : 'unexamined',
-        isTracer: isRequested && tracerIds.has(weldId),
-        reshots: 0,
-      };
-    }
-    // The entry's own welders, so that a reject stays theirs when another welder takes the joint over.
-    const examinedFor = [keysOf(first.welders), present].find(({ length }) => length > 0) ?? NOBODY;
-    const assigned = examinedFor.filter(
-      (key) => first.assignedTo && key === weldIdKey(first.assignedTo),
-    );
-    return {
-      weldId,
-      welders: [...new Set([...present, ...examinedFor])],
-      examinedFor,
-      rejectedFor: !found.firstReject ? [] : assigned.length > 0 ? assigned : examinedFor,
-      state: 'examined',
-      isTracer: tracerIds.has(weldId),
-      reshots: found.results.length - 1,
-    };
-  };
-}
 
 /** One method's lots, each with a row for every welder. */
 export function tallyMethod(method: string, basis: TallyBasis): MethodTally {
@@ -190,6 +118,7 @@ export function tallyMethod(method: string, basis: TallyBasis): MethodTally {
     }));
   }
 
+  markUntraced([...groups.values()], method, basis);
   const namesakes = groupBy([...groups.values()], ({ name }) => name);
   const lots = inOrder(groups, ([key]) => key).map(([key, { placement, name, joints }]): Lot => {
     const { rule, percent } = placement;

@@ -5,7 +5,8 @@ import type { Id } from '@/domain/records';
 import { countOf } from '@/domain/records/wording';
 import type { SamplingSummary } from '@/domain/sampling/sampling-summary';
 import { shortfallText } from '@/domain/sampling/sampling-words';
-import type { Shortfall } from '@/domain/sampling/shortfalls';
+import { untracedOf, type Shortfall } from '@/domain/sampling/shortfalls';
+import { stageKey } from '@/domain/welds/stages';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { Fold } from '@/ui/fold';
@@ -16,7 +17,7 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
 import { WHOLE_TALLY, type TallyView } from './tally-lines';
-import { openUnread } from '../picks/sampling-routes';
+import { openCounted, openUnread } from '../picks/sampling-routes';
 
 /** More would push the table off the first screen. */
 const MOST_WARNINGS_OPEN = 1;
@@ -48,6 +49,19 @@ export function TallyHead({ projectId, summary, shortfalls, view, onChange }: Pr
         </Text>
       ))}
       {shortfalls.length === 0 && <Text>Nothing is left to pick for your targets.</Text>}
+      {untracedOf(lots).map(({ method, count }) => (
+        <Button
+          key={method}
+          label={`${countOf(count, `${method} reject`)} with no tracers`}
+          onPress={() =>
+            openCounted(projectId, {
+              row: { lot: stageKey(method), welder: null },
+              count: 'untraced',
+              subtitle: method,
+            })
+          }
+        />
+      ))}
       {warnings.length > MOST_WARNINGS_OPEN ? (
         <Fold
           title="Percentages not read"

@@ -20,13 +20,20 @@ import { recordResults } from '@/data/commands/requests/record-results';
 import { createRequest } from '@/data/commands/requests/requests';
 import { mergeStamps } from '@/data/commands/welders/merge-stamps';
 import { saveWelder } from '@/data/commands/welders/welder-profiles';
+import { assignReject } from '@/data/commands/sampling/assign-reject';
+import { drawAtRandom, pickWelds, withdrawPick } from '@/data/commands/sampling/picks';
+import { saveSamplingPlan } from '@/data/commands/sampling/sampling-plan';
 import { createWeld, deleteWeld } from '@/data/commands/welds/welds';
 import { RESERVE_FOLDER } from '@/data/files/reserve';
 import { discardStaged, stageFile } from '@/data/files/staged-files';
 import MIGRATIONS from '@/data/migrations.json';
+import { getFullHistory } from '@/data/queries/entries';
 import { getReportSnapshot } from '@/data/queries/reports/report-snapshot';
+import { listPicks } from '@/data/queries/sampling/picks';
+import { listLots } from '@/data/queries/sampling/sampling';
 import type { Store, StoreServices } from '@/data/store';
 import { FULL_REPORT } from '@/domain/reports/report';
+import { BLANK_RULE } from '@/domain/sampling/sampling-input';
 import { describeFailure, LOW_STORAGE } from '@/lib/failures';
 import { stageSmallAttachment } from '@tests/support/records/attachments';
 import { dayValues } from '@tests/support/records/day-values';
@@ -77,6 +84,17 @@ async function withPhotos(store: Store, count: number) {
   return entryValues({ dispositionId: 'reject', photos });
 }
 
+const sample = (store: Store, projectId: string, percent: string) =>
+  saveSamplingPlan(store, projectId, {
+    rules: [{ ...BLANK_RULE, method: 'PT', percent }],
+    notRejectIds: [],
+  });
+
+async function choose(store: Store, projectId: string, weldId: string) {
+  const [lot] = await store.read((db) => listLots(db, projectId));
+  return pickWelds(store, projectId, { lot: lot!.key, welder: null }, [weldId]);
+}
+
 /** Two welds with photos, an issued report, a draft one, and a backup from before the last entry. */
 async function makeJob() {
   const { store, ...job } = await openSmallJob(undefined, (own) => ({ ...own, now: () => NOW }));
@@ -90,6 +108,8 @@ async function makeJob() {
     projectId,
     requestValues([weldId], { method: 'VT' }),
   );
+  await sample(store, projectId, '100');
+  await choose(store, projectId, otherId);
   await issueReport(store, await generate(store, projectId));
   const noticeId = await createNotice(store, projectId, noticeValues([weldId]));
   await addIssuedReport(store, projectId, paperOf(noticeId));
@@ -143,6 +163,17 @@ const COMMANDS: Record<string, Command> = {
     const files = { imagePath: await stage(), thumbnailPath: await stage(), pdfPath: null };
     const sheet = { widthPx: 4, heightPx: 3, sourceType: 'image', sourcePage: null } as const;
     return addRevision(store, drawingId, { ...files, ...sheet }, { revision: 'B' }, null);
+  },
+  'saving sampling rules': (store, { projectId }) => sample(store, projectId, '5'),
+  'picking a weld': (store, { projectId, weldId }) => choose(store, projectId, weldId),
+  'drawing welds at random': (store, { projectId }) => drawAtRandom(store, projectId),
+  async 'withdrawing a pick'(store, { projectId }) {
+    const [pick] = await store.read((db) => listPicks(db, projectId));
+    return withdrawPick(store, pick!.id, null);
+  },
+  async 'assigning a reject'(store, { weldId }) {
+    const { entries } = await store.read((db) => getFullHistory(db, weldId));
+    return assignReject(store, entries[0]!.id, '07');
   },
   'generating a report': (store, { projectId }) => generate(store, projectId),
   'issuing a report': (store, { reportId }) => issueReport(store, reportId),

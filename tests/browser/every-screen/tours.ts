@@ -2,6 +2,7 @@ import { DAILY_TOURS } from './daily-tours';
 import { MAP_TOURS } from './map-tours';
 import { NOTICE_TOURS } from './notice-tours';
 import { PROJECT_TOURS } from './project-tours';
+import { SAMPLING_TOURS } from './sampling-tours';
 import { SETTINGS_TOURS } from './settings-tours';
 import { STAGE_TOURS } from './stage-tours';
 import { WELDER_TOURS } from './welder-tours';
@@ -14,5 +15,6 @@ export const TOURS = [
   ...NOTICE_TOURS,
   ...STAGE_TOURS,
   ...DAILY_TOURS,
+  ...SAMPLING_TOURS,
   ...PROJECT_TOURS,
 ];

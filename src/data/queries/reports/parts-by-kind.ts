@@ -5,6 +5,7 @@ import { readAttachments } from './package-attachments';
 import { readRequest } from './printed-request';
 import { readDaily } from './daily-part';
 import type { PartReader } from './snapshot-part';
+import { readSamplingPart } from '../sampling/printed-sampling';
 
 /** What each kind of paper reads besides its welds and drawings, in this order. */
 export const PARTS: Record<ReportKind, readonly PartReader[]> = {
@@ -13,5 +14,5 @@ export const PARTS: Record<ReportKind, readonly PartReader[]> = {
   full: [readNotices],
   daily: [readDaily, readNotices],
   open: [readNotices],
-  package: [readNotices, readAttachments],
+  package: [readNotices, readSamplingPart, readAttachments],
 };

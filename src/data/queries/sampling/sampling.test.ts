@@ -56,7 +56,9 @@ test('tracers and re-shots stay out of the percentage, and repairs erase no reje
     pickWelds(job.store, job.projectId, { rejectedId, method: 'RT' }, ids);
   await job.shoot(w1, 'accept');
   await job.shoot(w2, 'reject');
+  expect((await job.counts()).A.untraced).toBe(1);
   await trace(w2, [w3, w4]);
+  expect((await job.counts()).A.untraced).toBe(0);
   expect((await job.counts()).A).toMatchObject({
     examined: 2,
     requested: 0,

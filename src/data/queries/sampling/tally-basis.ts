@@ -133,7 +133,7 @@ export async function getTallyBasis(
     which === 'in use' ? countAwaiting(db, projectId, { ids }) : [],
     readRows<TallyBasis['tracers'][number]>(
       db,
-      sql`json_object('weldId', ${picks.weldId}, 'method', ${picks.method})`,
+      sql`json_object('weldId', ${picks.weldId}, 'method', ${picks.method}, 'tracedWeldId', ${picks.tracedWeldId})`,
       sql`${picks} WHERE ${eq(picks.projectId, projectId)} AND ${picks.kind} = 'tracer' AND ${picks.withdrawnAt} IS NULL`,
     ),
   ]);
