@@ -1,7 +1,16 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import { dispatcher, EngineLost, type JobOptions } from './dispatcher';
-import type { ByteSource, Compared, Comparison, OpenPdf, Output, Overlay, Watch } from './types';
+import type {
+  ByteSource,
+  Compared,
+  Comparison,
+  OpenPdf,
+  Output,
+  Overlay,
+  Watch,
+  WeldFinder,
+} from './types';
 
 const writingTo = ({ write, ...watch }: Output): JobOptions => ({
   ...watch,
@@ -74,4 +83,23 @@ export function comparePictures(
   return dispatcher
     .run(id, 'compare', { ...comparison, olderBytes }, writingTo(output))
     .finally(() => dispatcher.detach(id));
+}
+
+/** The caller closes what it opens. */
+export function openWeldFinder(): WeldFinder {
+  // The engine stops with its last source. This one saves starting a web view for every sheet.
+  const held = dispatcher.attach({ size: 0, readRange: async () => new Uint8Array() });
+  function reading<Result>(
+    source: ByteSource,
+    run: (id: number) => Promise<Result>,
+  ): Promise<Result> {
+    const id = dispatcher.attach(source);
+    return run(id).finally(() => dispatcher.detach(id));
+  }
+  return {
+    onPage: (pdf, watch) => reading(pdf, (id) => dispatcher.run(id, 'findOnPage', 1, watch)),
+    onPicture: (picture, watch) =>
+      reading(picture, (id) => dispatcher.run(id, 'findOnPicture', null, watch)),
+    close: () => dispatcher.detach(held),
+  };
 }

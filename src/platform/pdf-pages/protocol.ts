@@ -1,6 +1,7 @@
 // What passes between the app and the engine. On a phone the engine is in a web view, so
 // everything here is JSON, and bytes are base64.
 import type { PrintedText } from '@/domain/drawings/printed-text';
+import type { FoundWeld } from '@/domain/weld-finder/found-weld';
 
 import type { Compared, Comparison, Overlay, PageView, Region, Size } from './types';
 
@@ -16,6 +17,8 @@ export interface Tasks {
   extract(pageNumber: number): boolean;
   compare(input: Comparison & { olderBytes: number }): Compared;
   drawOver(input: Overlay): boolean;
+  findOnPage(pageNumber: number): FoundWeld[];
+  findOnPicture(input: null): FoundWeld[];
 }
 
 export type TaskName = keyof Tasks;

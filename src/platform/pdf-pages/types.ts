@@ -1,6 +1,7 @@
 import type { PrintedText } from '@/domain/drawings/printed-text';
 import type { MarkStroke } from '@/domain/photos/markup';
 import type { Alignment } from '@/domain/revisions/alignment';
+import type { FoundWeld } from '@/domain/weld-finder/found-weld';
 import type { ByteSource as Bytes } from '@/lib/pieces';
 import type { Box, Point, Size } from '@/lib/plane';
 import type { Watch } from '@/lib/watch-job';
@@ -81,4 +82,12 @@ export interface Compared {
   changedSpots: number[];
   /** For each alignment of the trial, the share of the older ink that it lays on newer ink. */
   fits: number[];
+}
+
+/** Finds the weld dots of one sheet after another. Each gives them in order along the pipe. */
+export interface WeldFinder {
+  /** On the first page of a PDF. */
+  onPage(pdf: ByteSource, watch?: Watch): Promise<FoundWeld[]>;
+  onPicture(picture: ByteSource, watch?: Watch): Promise<FoundWeld[]>;
+  close(): void;
 }

@@ -2,27 +2,12 @@ import { inverseOf } from '@/domain/revisions/alignment';
 
 import type { TaskInput } from '../protocol';
 import type { Compared, Size } from '../types';
-import { blankCanvas, pixelsOf, release, wholePixels } from './canvas';
 import { differencesOf, fitOf } from './differences';
-import { inkOf, laidOver, type Plane } from './ink';
+import { laidOver } from './ink';
 import { opaquePng } from './opaque-png';
 import { overlayOf } from './overlay';
+import { readInk } from './read-ink';
 import type { Work } from './work';
-
-/** The canvas does any shrinking, which it does without dropping thin lines. */
-async function readInk(bytes: Uint8Array, sizeFor: (own: Size) => Size): Promise<Plane> {
-  const picture = await createImageBitmap(new Blob([bytes as Uint8Array<ArrayBuffer>]));
-  const { width, height } = wholePixels(sizeFor(picture));
-  function rows(top: number, bottom: number): Uint8ClampedArray {
-    const band = blankCanvas({ width, height: bottom - top });
-    band.imageSmoothingQuality = 'high';
-    band.drawImage(picture, 0, -top, width, height);
-    const data = pixelsOf(band).rows(0, bottom - top);
-    release(band);
-    return data;
-  }
-  return inkOf({ width, height, rows }).finally(() => picture.close());
-}
 
 function shrunk({ width, height }: Size, scale: number): Size {
   return { width: width * Math.min(1, scale), height: height * Math.min(1, scale) };

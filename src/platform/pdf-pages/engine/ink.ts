@@ -32,8 +32,11 @@ export function valueAt({ width, height, values }: Plane, across: number, down: 
   return upper * (1 - y + top) + lower * (y - top);
 }
 
-/** A line in any colour counts as ink. */
-export async function inkOf({ width, height, rows }: Pixels): Promise<Plane> {
+/** A line in any colour counts as ink: in full, or `byBrightness`, which all but drops a highlighter. */
+export async function inkOf(
+  { width, height, rows }: Pixels,
+  { byBrightness = false } = {},
+): Promise<Plane> {
   const ink = blankPlane({ width, height });
   const paper = blankPlane({ width: TILES, height: TILES });
   paper.values.fill(DARKEST_PAPER);
@@ -45,7 +48,10 @@ export async function inkOf({ width, height, rows }: Pixels): Promise<Plane> {
     for (let y = top, at = top * width, from = 0; y < bottom; y++) {
       const row = Math.floor((y * TILES) / height) * TILES;
       for (let x = 0; x < width; x++, at++, from += 4) {
-        const light = Math.min(data[from] ?? 0, data[from + 1] ?? 0, data[from + 2] ?? 0);
+        const red = data[from] ?? 0;
+        const green = data[from + 1] ?? 0;
+        const blue = data[from + 2] ?? 0;
+        const light = byBrightness ? (3 * red + 4 * green + blue) >> 3 : Math.min(red, green, blue);
         const tile = row + (tileOf[x] ?? 0);
         darkness[at] = 255 - light;
         if (light > (brightest[tile] ?? 0)) brightest[tile] = light;

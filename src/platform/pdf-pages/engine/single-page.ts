@@ -1,10 +1,13 @@
 import {
   PDFArray,
+  PDFDict,
   PDFDocument,
+  PDFHexString,
   PDFName,
   PDFPageLeaf,
   PDFRawStream,
   PDFRef,
+  PDFString,
   mergeIntoTypedArray,
 } from '@cantoo/pdf-lib';
 
@@ -12,8 +15,10 @@ import { sealed } from '@/lib/page-seal';
 
 import { drawAppearances } from './appearances';
 import { deflated, type Bytes } from './deflate';
+import { markupOf } from './entries';
 import { contentOf, PageCopier } from './page-copier';
-import type { ShownPage } from '../markup/markup';
+import { STROKED_TEXT } from './sheet-texts';
+import { numbersOf, textOf, type ShownPage } from '../markup/markup';
 
 export interface PageFrame extends ShownPage {
   ref: { num: number; gen: number };
@@ -26,6 +31,25 @@ function joinedContent(page: PDFPageLeaf): Uint8Array {
     .map((each) => page.context.lookup(each))
     .filter((each) => each instanceof PDFRawStream);
   return mergeIntoTypedArray(...streams.flatMap((stream) => [contentOf(stream), '\n']));
+}
+
+/** These annotations draw nothing. They say what the strokes under them spell, for Find welds. */
+function keepStrokedText(original: PDFPageLeaf, page: PDFPageLeaf): void {
+  for (const each of original.Annots()?.asArray() ?? []) {
+    const annotation = original.context.lookup(each);
+    if (!(annotation instanceof PDFDict)) continue;
+    const markup = markupOf(annotation);
+    if (markup('T') !== STROKED_TEXT) continue;
+    const kept = page.context.obj({
+      Type: 'Annot',
+      Subtype: 'Square',
+      Rect: numbersOf(markup('Rect')),
+      Border: [0, 0, 0],
+      T: PDFString.of(STROKED_TEXT),
+      Contents: PDFHexString.fromText(textOf(markup('Contents'))),
+    });
+    page.addAnnot(page.context.register(kept));
+  }
 }
 
 /**
@@ -49,6 +73,7 @@ export async function singlePagePdf(source: PDFDocument, frame: PageFrame): Prom
   });
   page.set(PDFName.Contents, context.register(stream));
   page.delete(PDFName.Annots);
+  keepStrokedText(original, page);
   page.set(PDFName.MediaBox, context.obj(frame.view));
   page.set(PDFName.CropBox, context.obj(frame.view));
   page.set(PDFName.Rotate, context.obj(frame.rotate));

@@ -4,6 +4,7 @@ import { encodeCanvas, pixelsOf } from './canvas';
 import { compare } from './compare';
 import { drawOver } from './draw-over';
 import { faithfulCopy } from './faithful-copy';
+import { findOnPage, findOnPicture } from './find-welds';
 import { withPage } from './kept-page';
 import { paintPage } from './paint-page';
 import { requireWhole } from './require-whole';
@@ -53,6 +54,8 @@ const TASKS: {
 
   compare,
   drawOver,
+  findOnPage,
+  findOnPicture,
 };
 
 export function runTask<Name extends TaskName>(

@@ -1,40 +1,15 @@
 import { Util, type PDFDocumentProxy, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import type { TextItem } from 'pdfjs-dist/types/src/display/api';
 
 import type { PrintedText } from '@/domain/drawings/printed-text';
 import { contains } from '@/lib/plane';
 
 import type { Region } from '../types';
-import { LAYER_TAG } from '../worker/messages';
+import { shownRuns } from './shown-runs';
 
 /** More than any title block holds. It bounds what crosses the bridge. */
 const MOST_TEXTS = 2000;
 /** Dimensions run both ways, so a sheet lies on its side only if far more of its text does. */
 const UPRIGHT_WEIGHT = 4;
-
-type Item = TextItem | { type: string; tag?: string | null };
-
-async function shownRuns(pdf: PDFDocumentProxy, page: PDFPageProxy): Promise<TextItem[]> {
-  const layers = await pdf.getOptionalContentConfig();
-  const isHidden = (tag?: string | null): boolean =>
-    !!tag?.startsWith(LAYER_TAG) && !layers.isVisible(JSON.parse(tag.slice(LAYER_TAG.length)));
-  // Not getTextContent, which iterates the stream: Safari cannot.
-  const stream: ReadableStream<{ items: Item[] }> = page.streamTextContent({
-    includeMarkedContent: true,
-  });
-  const reader = stream.getReader();
-  const runs: TextItem[] = [];
-  const hiding: boolean[] = [];
-  for (let read = await reader.read(); !read.done; read = await reader.read()) {
-    for (const item of read.value.items) {
-      if ('str' in item) {
-        if (item.str.trim() && !hiding.includes(true)) runs.push(item);
-      } else if (item.type === 'endMarkedContent') hiding.pop();
-      else hiding.push(isHidden(item.tag));
-    }
-  }
-  return runs;
-}
 
 /** The horizontal text that starts in the region, with the page rotated to read. A scan has none. */
 export async function wordsOf(

@@ -1,0 +1,96 @@
+import type { Point } from '@/lib/plane';
+
+import { FAINT, inkAt, quantile, stepFrom, type Ink } from './ink';
+import { seenFrom, type SheetText } from './sheet-text';
+
+/** What is drawn round a text. A sheet keeps one shape for welds, and others for parts and spools. */
+export interface Enclosure {
+  shape: 'none' | 'round' | 'box' | 'diamond' | 'other';
+  /** How far it is from the text's middle, in evenly spread directions from the text's own. */
+  reaches: number[];
+}
+
+const RAYS = 72;
+const ANGLES = Array.from({ length: RAYS }, (_, ray) => (2 * Math.PI * ray) / RAYS);
+const ORIGIN = { x: 0, y: 0 };
+/** In heights of the text. */
+const [MARGIN, MOST_ROOM] = [0.08, 2.4];
+/** As a share of its size. */
+const MOST_MISFIT = 0.06;
+
+/** Each gives 1 on the outline of its shape, for a point in halves of the shape's width and height. */
+const SHAPES = {
+  round: ({ x, y }: Point) => Math.hypot(x, y),
+  box: ({ x, y }: Point) => Math.max(Math.abs(x), Math.abs(y)),
+  diamond: ({ x, y }: Point) => Math.abs(x) + Math.abs(y),
+};
+
+const edgeOfText = ({ width, height }: SheetText, angle: number, margin: number): number =>
+  Math.min(
+    (width / 2 + margin * height) / Math.abs(Math.cos(angle)),
+    (height / 2 + margin * height) / Math.abs(Math.sin(angle)),
+  );
+
+function firstInk(ink: Ink, text: SheetText, angle: number): number {
+  const start = edgeOfText(text, angle, MARGIN);
+  for (let length = start; length < start + MOST_ROOM * text.height; length += 0.5) {
+    const { x, y } = stepFrom(text.centre, text.angle + angle, length);
+    if (inkAt(ink, x, y) >= FAINT) return length;
+  }
+  return Infinity;
+}
+
+function shapeOf(outline: readonly Point[]): Enclosure['shape'] {
+  const [xs, ys] = [outline.map(({ x }) => x), outline.map(({ y }) => y)];
+  const [left, right, top, bottom] = [
+    Math.min(...xs),
+    Math.max(...xs),
+    Math.min(...ys),
+    Math.max(...ys),
+  ];
+  const points = outline.map(({ x, y }) => ({
+    x: (2 * x - left - right) / (right - left),
+    y: (2 * y - top - bottom) / (bottom - top),
+  }));
+  const [best] = (['round', 'box', 'diamond'] as const)
+    .map((shape) => {
+      const sizes = points.map(SHAPES[shape]);
+      const usual = quantile(sizes, 0.5);
+      return {
+        shape,
+        misfit: quantile(
+          sizes.map((size) => Math.abs(size / usual - 1)),
+          0.75,
+        ),
+      };
+    })
+    .sort((a, b) => a.misfit - b.misfit);
+  return best && best.misfit <= MOST_MISFIT ? best.shape : 'other';
+}
+
+export function enclosureOf(ink: Ink, text: SheetText): Enclosure {
+  const reaches: number[] = [];
+  for (const angle of ANGLES) {
+    const reach = firstInk(ink, text, angle);
+    if (reach === Infinity)
+      return { shape: 'none', reaches: ANGLES.map((each) => edgeOfText(text, each, 0.5)) };
+    reaches.push(reach);
+  }
+  return {
+    shape: shapeOf(ANGLES.map((angle, ray) => stepFrom(ORIGIN, angle, reaches[ray]!))),
+    reaches,
+  };
+}
+
+/** How far the enclosure is from the text's middle, in that direction on the sheet. */
+export function reachAt(text: SheetText, { reaches }: Enclosure, angle: number): number {
+  const ray = (((angle - text.angle) / (2 * Math.PI) + 2) % 1) * RAYS;
+  const [before, share] = [Math.floor(ray), ray % 1];
+  return reaches[before]! * (1 - share) + reaches[(before + 1) % RAYS]! * share;
+}
+
+/** Negative for a point inside. */
+export function distanceOutside(text: SheetText, enclosure: Enclosure, point: Point): number {
+  const { x, y } = seenFrom(text.centre, 0, point);
+  return Math.hypot(x, y) - reachAt(text, enclosure, Math.atan2(y, x));
+}

@@ -1,0 +1,90 @@
+// Follows the lines that leave a label, round their bends, to the dots that they point at.
+import { distance, type Point } from '@/lib/plane';
+
+import { distanceOutside, reachAt, type Enclosure } from './enclosure';
+import { DEGREE, FAINT, inkAt, stepFrom, turnBetween, type Ink } from './ink';
+import { linesFrom, weightOf, type Line } from './lines';
+import { seenFrom, type SheetText } from './sheet-text';
+import type { Disc } from './thick-spots';
+
+interface Stretch extends Line {
+  start: Point;
+}
+
+const MOST_BENDS = 2;
+/** In heights of the text. */
+const [CLEARANCE, LONGEST] = [0.35, 40];
+/** In a dot's radii: how far from its middle a leader may pass, stop short, or run on. */
+const AIM = { aside: 0.7, short: 2.4 };
+
+/** The points where lines cross a ring just outside the enclosure. */
+function exitsOf(ink: Ink, text: SheetText, enclosure: Enclosure): Point[] {
+  const clearance = Math.max(5, CLEARANCE * text.height);
+  const count = Math.ceil(4 * Math.PI * (Math.max(...enclosure.reaches) + clearance));
+  const ring = Array.from({ length: count }, (_, at) => {
+    const angle = (2 * Math.PI * at) / count;
+    return stepFrom(text.centre, angle, reachAt(text, enclosure, angle) + clearance);
+  });
+  const inked = ring.map(({ x, y }) => inkAt(ink, x, y) >= FAINT);
+  return inked.flatMap((isInked, first) => {
+    if (!isInked || inked.at(first - 1)) return [];
+    let last = first;
+    while (inked[(last + 1) % count]) last++;
+    return ring[Math.round((first + last) / 2) % count]!;
+  });
+}
+
+function dotAhead<Dot extends Disc>(
+  { start, angle, length }: Stretch,
+  dots: readonly Dot[],
+): Dot | undefined {
+  return dots
+    .filter((dot) => {
+      const { x, y } = seenFrom(start, angle, dot);
+      return x > 0 && x <= length + AIM.short * dot.radius && Math.abs(y) <= AIM.aside * dot.radius;
+    })
+    .sort((a, b) => distance(start, a) - distance(start, b))[0];
+}
+
+/** A leader that ends on the pipe, or on any other line, meets two ways on. A bend has one. */
+function afterBend(ink: Ink, stretch: Stretch, height: number): Stretch | undefined {
+  const weight = weightOf(ink, stretch.start, stretch, 255);
+  let found: Stretch[] = [];
+  for (let back = 0.5; back <= 2 * weight + 2; back++) {
+    const start = stepFrom(stretch.start, stretch.angle, stretch.length - back);
+    const lines = linesFrom(ink, start, 0.7 * height, LONGEST * height);
+    found = [...found, ...lines.map((line) => ({ ...line, start }))];
+  }
+  const onward = found
+    .filter(({ angle }) => turnBetween(angle, stretch.angle) < 150 * DEGREE)
+    .sort((a, b) => b.length - a.length);
+  const [next] = onward;
+  if (!next || onward.some(({ angle }) => turnBetween(angle, next.angle) > 20 * DEGREE))
+    return undefined;
+  return weightOf(ink, next.start, next, 255) <= 1.5 * weight + 0.5 ? next : undefined;
+}
+
+/** For each line that leaves the label, the dot that it leads to, or null. */
+export function leaderEnds<Dot extends Disc>(
+  ink: Ink,
+  text: SheetText,
+  enclosure: Enclosure,
+  dots: readonly Dot[],
+): (Dot | null)[] {
+  const outside = (point: Point): number => distanceOutside(text, enclosure, point);
+  return exitsOf(ink, text, enclosure).flatMap((start) => {
+    const back = 2 * outside(start);
+    const line = linesFrom(ink, start, 0.4 * text.height, LONGEST * text.height).find(
+      // A line that only passes by does not come out of the enclosure.
+      ({ angle }) => outside(stepFrom(start, angle, -back)) <= 0,
+    );
+    if (!line) return [];
+    let stretch: Stretch | undefined = { ...line, start };
+    for (let bends = 0; stretch && bends <= MOST_BENDS; bends++) {
+      const dot = dotAhead(stretch, dots);
+      if (dot) return dot;
+      stretch = afterBend(ink, stretch, text.height);
+    }
+    return null;
+  });
+}
