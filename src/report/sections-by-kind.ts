@@ -1,6 +1,8 @@
 import type { ReportKind } from '@/domain/reports/report-kinds';
 
 import type { Section } from './composition';
+import { dailyFirstPage } from './daily/first-page';
+import { generalPhotos } from './daily/general-photos';
 import { noticeEnding } from './notice/ending';
 import { noticeFindings } from './notice/findings';
 import { noticeStatement } from './notice/statement';
@@ -8,8 +10,6 @@ import { attachmentList } from './package/attachment-list';
 import { attachmentPages } from './package/attachment-pages';
 import { weldLog } from './package/weld-log';
 import { requestSheet } from './request/request-sheet';
-import { dailyFirstPage } from './daily/first-page';
-import { generalPhotos } from './daily/general-photos';
 import { amendments } from './sections/amendments';
 import { cover } from './sections/cover';
 import { drawingRegister } from './sections/drawing-register';
@@ -22,6 +22,7 @@ import { weldIndex } from './sections/weld-index';
 import { weldMaps } from './sections/weld-maps';
 import { weldRecords } from './sections/weld-records';
 import { welderTally } from './sections/welder-tally';
+import { welders } from './sections/welders';
 
 /** The first is always printed, and is left out of the contents. */
 type Sections = readonly [Section, ...Section[]];
@@ -51,6 +52,7 @@ export const SECTIONS: Record<ReportKind, Sections> = {
     weldMaps,
     welderTally,
     samplingPicks,
+    welders,
     drawingRegister,
     noticeRegister,
     amendments,

@@ -2,6 +2,7 @@
 import { formatDate, formatInstant } from '@/lib/dates';
 
 import type { PrintedRecord, PrintedValue } from './amendment';
+import { entryAuthor } from '../entries/entry-author';
 import { ENTRY_FIELDS } from '../entries/entry-fields';
 import { ENTRY_KIND_NAMES, SET_BY_HAND } from '../entries/history';
 import { whenPerformed } from '../entries/imported-entries';
@@ -107,7 +108,12 @@ export function entryValues(entry: FullEntry): Values {
 }
 
 export const entryName = (entry: FullEntry): string =>
-  joinParts(ENTRY_KIND_NAMES[entry.kind], entry.method, whenPerformed(entry));
+  joinParts(
+    ENTRY_KIND_NAMES[entry.kind],
+    entry.method,
+    whenPerformed(entry),
+    entry.technicianName && entryAuthor(entry),
+  );
 
 export const handStatusValues = ({ statusName }: HandStatus): Values =>
   valuesOf([['status', 'Status', statusName]]);

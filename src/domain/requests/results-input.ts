@@ -3,6 +3,10 @@ import { z } from 'zod';
 import { attachmentsInput } from '../attachments/attachment';
 import { entryFields, technicianInput } from '../entries/entry-input';
 import { requiredText } from '../forms/fields';
+import type { Entry } from '../records';
+
+export const hasFindings = (row: Pick<Entry, 'observation' | 'discontinuities'>): boolean =>
+  Boolean(row.observation) || row.discontinuities.length > 0;
 
 const resultInput = entryFields
   .pick({
@@ -12,11 +16,10 @@ const resultInput = entryFields
     repair: true,
     closesIds: true,
   })
-  .refine(
-    (row) =>
-      row.dispositionId || !(row.observation || row.repair || row.discontinuities.length > 0),
-    { path: ['dispositionId'], error: 'Choose a result for this weld, or clear its findings.' },
-  );
+  .refine((row) => row.dispositionId || !(hasFindings(row) || row.repair), {
+    path: ['dispositionId'],
+    error: 'Choose a result for this weld, or clear its findings.',
+  });
 
 export const resultsInput = technicianInput.extend({
   reportNumber: requiredText('Enter the number of the technician’s report.'),

@@ -9,7 +9,7 @@ import { ENTRY_FIELDS } from '@/domain/entries/entry-fields';
 import { joinParts } from '@/domain/records/wording';
 import { LINE_STATES } from '@/domain/requests/request-lines';
 import { closingOf, type ResultsBasis } from '@/domain/requests/result-closing';
-import type { ResultsInput } from '@/domain/requests/results-input';
+import { hasFindings, type ResultsInput } from '@/domain/requests/results-input';
 import { isNote } from '@/domain/statuses/entry-order';
 import { isOpenAmong } from '@/domain/statuses/open-items';
 import { closesWords } from '@/domain/statuses/status-words';
@@ -39,10 +39,9 @@ export function ResultRow({ line, basis }: Props): ReactElement {
   const result = useWatch<ResultsInput, typeof path>({ name: path });
   const [wantsFindings, setWantsFindings] = useState(false);
   const chosen = basis.dispositions.find(({ id }) => id === result.dispositionId);
-  const hasFindings =
+  const showsFindings =
     wantsFindings ||
-    result.observation !== '' ||
-    result.discontinuities.length > 0 ||
+    hasFindings(result) ||
     (chosen !== undefined && isOpenAmong(basis.rules.openStatusIds)(chosen));
   const { toTick, closed } = closingOf(result, weld, basis);
 
@@ -58,7 +57,7 @@ export function ResultRow({ line, basis }: Props): ReactElement {
             )}
           </Text>
         </View>
-        {!hasFindings && (
+        {!showsFindings && (
           <IconButton
             label="Add findings"
             icon={MessageSquarePlus}
@@ -83,7 +82,7 @@ export function ResultRow({ line, basis }: Props): ReactElement {
       {toTick.length > 0 && <ClosingTicks field={`${path}.closesIds`} items={toTick} />}
       {closed.length > 0 && <Notice message={`${closesWords({ closes: closed })}.`} />}
       {((earlier && chosen) || result.repair) && <Repair weld={weld} name={`${path}.repair`} />}
-      {hasFindings && (
+      {showsFindings && (
         <>
           <DiscontinuityField name={`${path}.discontinuities`} />
           <FormText

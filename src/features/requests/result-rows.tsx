@@ -5,7 +5,7 @@ import { useAction } from '@/app-kit/actions/use-action';
 import type { RequestDetail } from '@/data/queries/requests/request-detail';
 import { countOf } from '@/domain/records/wording';
 import { closingOf } from '@/domain/requests/result-closing';
-import { noResult, type ResultsInput } from '@/domain/requests/results-input';
+import { hasFindings, noResult, type ResultsInput } from '@/domain/requests/results-input';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { useIsDeferred } from '@/ui/deferred';
@@ -38,7 +38,7 @@ export function ResultRows({ request }: { request: RequestDetail }): ReactElemen
     const dispositionId = await ask({
       title: `One result for ${countOf(rest.length, 'weld')}`,
       message:
-        'For those with none yet. A weld on which it would close an open item is left to you.',
+        'For those with none yet. A weld with findings, or with an open item that it would close, is left to you.',
       answers: basis.dispositions.flatMap(({ id, name, isHidden }) =>
         isHidden ? [] : { value: id, label: name },
       ),
@@ -47,7 +47,8 @@ export function ResultRows({ request }: { request: RequestDetail }): ReactElemen
     const results = { ...getValues('results') };
     for (const { weld } of rest) {
       const result = { ...noResult(), ...results[weld.id], dispositionId };
-      if (closingOf(result, weld, basis).closed.length === 0) results[weld.id] = result;
+      if (!hasFindings(result) && closingOf(result, weld, basis).closed.length === 0)
+        results[weld.id] = result;
     }
     setValue('results', results, { shouldDirty: true });
   });

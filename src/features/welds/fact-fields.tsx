@@ -47,7 +47,9 @@ export function FactFields({ projectId, mixed = [] }: Props): ReactElement | nul
     const { label, kind, form } = WELD_FIELDS[fact];
     const field = { name: fact, label, hint };
     if (kind === 'welders')
-      return <WelderRows key={fact} suggestions={suggest(fact)} hint={hint} />;
+      return (
+        <WelderRows key={fact} projectId={projectId} suggestions={suggest(fact)} hint={hint} />
+      );
     if (kind === 'date') return <FormDate key={fact} {...field} />;
     if (kind === 'paragraph') return <FormText key={fact} {...field} multiline />;
     return (

@@ -5,16 +5,21 @@ import { useFieldArray } from 'react-hook-form';
 
 import { SuggestedText } from '@/app-kit/forms/suggested-text';
 import { useLabels } from '@/app-kit/labels/labels';
+import type { Id } from '@/domain/records';
 import { WELD_FIELDS } from '@/domain/records/weld-fields';
 import type { WeldFactsInput } from '@/domain/welds/weld-facts-input';
 import { Button } from '@/ui/button';
 import { layout, Row, Stack } from '@/ui/layout';
 
+import { WelderWarnings } from './welder-warnings';
+
 /** One welder, or several with their passes. */
 export function WelderRows({
+  projectId,
   suggestions,
   hint,
 }: {
+  projectId: Id;
   suggestions: string[];
   hint?: string;
 }): ReactElement {
@@ -48,6 +53,7 @@ export function WelderRows({
           )}
         </Stack>
       ))}
+      <WelderWarnings projectId={projectId} />
       <Row style={layout.wrap}>
         <Button
           kind="quiet"

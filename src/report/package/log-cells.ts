@@ -16,6 +16,7 @@ import { statusKey } from '../parts/status-key';
 import type { TextStyle } from '../pdf/canvas';
 
 export const IMPORTED_MARK = '†';
+export const TECHNICIAN_MARK = '‡';
 export const PHRASE_GAP = 5;
 const RESULT_GAP = 3;
 
@@ -100,6 +101,9 @@ export function entryPhrases(setting: LogSetting, entry: Entry): Phrase[] {
       : []),
     ...cited,
     { text: date, style: muted },
+    ...(entry.technicianName
+      ? [{ text: entry.technicianName + TECHNICIAN_MARK, style: muted }]
+      : []),
   ];
 }
 

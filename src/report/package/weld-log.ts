@@ -13,7 +13,13 @@ import {
 import { inStageOrder } from '@/domain/welds/stages';
 import { mapInSlices } from '@/lib/progress';
 
-import { IMPORTED_MARK, logSetting, phraseLines, type LogSetting } from './log-cells';
+import {
+  IMPORTED_MARK,
+  logSetting,
+  phraseLines,
+  TECHNICIAN_MARK,
+  type LogSetting,
+} from './log-cells';
 import {
   fieldColumn,
   stageColumn,
@@ -66,16 +72,16 @@ function noteOf(
       '[A1] is attachment A1',
     welds.some(({ entries }) => entries.some(isImported)) &&
       `${IMPORTED_MARK} imported from a weld log`,
+    welds.some(({ entries }) => entries.some(({ technicianName }) => technicianName)) &&
+      `${TECHNICIAN_MARK} the technician, whose result the inspector recorded`,
   );
-  const values = welds
-    .slice(0, 1)
-    .flatMap((weld) =>
-      shared.map((field) => ({
-        label: field.label,
-        text: fieldText(weld, field.key),
-        style: styles.plain,
-      })),
-    );
+  const values = welds.slice(0, 1).flatMap((weld) =>
+    shared.map((field) => ({
+      label: field.label,
+      text: fieldText(weld, field.key),
+      style: styles.plain,
+    })),
+  );
   const later = further.map(({ head }) => head).join(', ');
   const lead = { text: 'On every weld:', style: styles.strong };
   return [

@@ -30,8 +30,10 @@ const CONTENTS_COLUMNS = 4;
 const GAP = 12;
 
 function period({ welds }: ReportSnapshot): string | null {
-  // What a weld log reports was not inspected under this report.
-  const own = welds.flatMap((weld) => weld.entries.filter((e) => !isImported(e) && !isNote(e)));
+  // What a weld log or a technician reports was not inspected under this report.
+  const own = welds.flatMap((weld) =>
+    weld.entries.filter((e) => !isImported(e) && !e.technicianName && !isNote(e)),
+  );
   const days = own.map((entry) => dayOf(entry.performedAt)).sort();
   const [first, last] = [days[0], days.at(-1)];
   return first && last ? periodText(first, last) : null;
@@ -44,7 +46,7 @@ function titleBlock(composition: Composition): Row[] {
   const verb = expiryWarning(inspector, dayOf(snapshot.generatedAt)) ? 'Expired' : 'Valid through';
   const certification = [certNumber, certExpiry && `${verb} ${formatDate(certExpiry)}`];
   const { examination } = project;
-  const hasImported = importedEntries(snapshot) !== '';
+  const hasOthers = importedEntries(snapshot) !== '' || technicianEntries(snapshot) !== '';
   const job: Fact[] = [
     ...projectFacts(project),
     ['Project start', project.startDate && formatDate(project.startDate)],
@@ -55,7 +57,7 @@ function titleBlock(composition: Composition): Row[] {
     ...grid([
       ['Report number', snapshot.number],
       ['Report date', instantInFull(snapshot.generatedAt)],
-      [hasImported ? 'Inspector’s own entries' : 'Inspections', period(snapshot)],
+      [hasOthers ? 'Inspector’s own entries' : 'Inspections', period(snapshot)],
     ]),
     // A fourth fact would otherwise have a row to itself.
     ...grid(job, type.lead, job.filter(([, value]) => value).length === 4 ? 4 : 3),

@@ -20,7 +20,11 @@ import { statusTime } from '../parts/status-basis';
 
 const TITLE = 'Weld maps';
 const MAP_WORK = 100;
-const WELD_LISTS: Partial<Record<ReportKind, string>> = { daily: 'table of welds', package: 'weld log' };
+const WELD_LISTS: Partial<Record<ReportKind, string>> = {
+  daily: 'table of welds',
+  package: 'weld log',
+  request: 'table of welds',
+};
 const FOOT_GAP = 6;
 /** Of the sheet's natural size: a close-up shows enough around the weld to know the place again. */
 const CLOSE_UP = { usual: 0.5, closest: 1 };

@@ -23,10 +23,8 @@ export const WELDER_TOURS: Tour[] = [
       await see('welder-form', button(page, 'Remove qualification'));
       await press(page, 'Save');
       await press(page, 'Merge with another stamp');
-      await see('merge-stamps', button(page, /^Merge with \d/).first());
-      await button(page, /^Merge with \d/)
-        .first()
-        .click();
+      await see('merge-stamps', button(page, 'Merge with K7'));
+      await press(page, 'Merge with K7');
       await see('which-spelling', dialog(page));
       await answer(page, /change 0 welds$/);
       await see('welders', button(page, 'Undo'));

@@ -39,7 +39,7 @@ test.beforeEach(async ({ page }) => {
 
 test('a request goes out under its own number, with each weld’s facts and its map', async ({
   page,
-}, info) => {
+}) => {
   await page.getByRole('tab', { name: 'Drawings' }).click();
   await importDrawing(page, await drawingPdf(), { title: 'Feed line', number: 'ISO-1' });
   await alterDatabase(page, 'UPDATE welds SET pinX = 0.2 * code, pinY = 0.5');
@@ -51,7 +51,6 @@ test('a request goes out under its own number, with each weld’s facts and its 
     Instructions: 'Shoot after 18:00.',
   });
   const bytes = await issueRequest(page);
-  await info.attach('request.pdf', { body: bytes });
   const pdf = readPdf(bytes);
   for (const words of [
     'NDE request: RT',

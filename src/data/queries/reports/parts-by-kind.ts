@@ -1,9 +1,10 @@
 import type { ReportKind } from '@/domain/reports/report-kinds';
 
+import { readDaily } from './daily-part';
 import { readNotice, readNotices } from './notice-parts';
 import { readAttachments } from './package-attachments';
 import { readRequest } from './printed-request';
-import { readDaily } from './daily-part';
+import { readWelders } from './printed-welders';
 import type { PartReader } from './snapshot-part';
 import { readSamplingPart } from '../sampling/printed-sampling';
 
@@ -14,5 +15,5 @@ export const PARTS: Record<ReportKind, readonly PartReader[]> = {
   full: [readNotices],
   daily: [readDaily, readNotices],
   open: [readNotices],
-  package: [readNotices, readSamplingPart, readAttachments],
+  package: [readNotices, readSamplingPart, readWelders, readAttachments],
 };
