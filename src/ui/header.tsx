@@ -21,7 +21,7 @@ export interface HeaderProps {
   /** Null on the home screen. */
   onBack?: (() => void) | null;
   actions?: ReactNode;
-  /** Under the header, or in a short window beside the title. */
+  /** Under the header, or in a short or wide window beside the title. */
   tabs?: ReactNode;
   /** In a modal, where the screen behind already holds the page's landmarks. */
   isModal?: boolean;

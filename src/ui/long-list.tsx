@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 
 /** A row can report its size after a search has shortened the list, and FlashList throws at that. */
@@ -15,6 +15,8 @@ function Cell({ onLayout, ...props }: ViewProps): ReactElement {
 }
 
 /** A list that renders only the rows near the screen. Use it in place of FlashList. */
-export function LongList<Item>(props: FlashListProps<Item>): ReactElement {
+export function LongList<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactElement {
   return <FlashList CellRendererComponent={Cell} {...props} />;
 }

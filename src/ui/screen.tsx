@@ -6,6 +6,7 @@ import { Header, type HeaderProps } from './header';
 import { layout } from './layout';
 import { color } from './tokens';
 import { useIsShort } from './use-is-short';
+import { useIsWide } from './use-is-wide';
 
 /** A header over a body that fills the rest, clear of notches and the home bar. */
 export function Screen({
@@ -15,12 +16,13 @@ export function Screen({
 }: HeaderProps & { children?: ReactNode }): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
-  const isShort = useIsShort();
+  const [isShort, isWide] = [useIsShort(), useIsWide()];
+  const hasTabsInHeader = isShort || isWide;
   return (
     <View style={[styles.screen, insets]}>
-      <Header {...header} tabs={isShort && tabs} />
+      <Header {...header} tabs={hasTabsInHeader && tabs} />
       <View role={header.isModal ? undefined : 'main'} style={layout.fill}>
-        {!isShort && tabs}
+        {!hasTabsInHeader && tabs}
         {children}
       </View>
     </View>

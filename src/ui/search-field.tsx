@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View, type ViewStyle } from 'react-native';
 
 import { inputStyles } from './field';
 import { Glyph } from './glyph';
@@ -12,9 +12,10 @@ interface Props {
   placeholder: string;
   value: string;
   onChange: (value: string) => void;
+  style?: ViewStyle;
 }
 
-export function SearchField({ placeholder, value, onChange }: Props): ReactElement {
+export function SearchField({ placeholder, value, onChange, style }: Props): ReactElement {
   return (
     <View style={styles.field}>
       <TextInput
@@ -27,13 +28,24 @@ export function SearchField({ placeholder, value, onChange }: Props): ReactEleme
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[inputStyles.box, inputStyles.text, styles.input]}
+        style={[
+          inputStyles.box,
+          inputStyles.text,
+          styles.input,
+          value !== '' && styles.clearable,
+          style,
+        ]}
       />
       <View style={styles.lens}>
         <Glyph icon={Search} color={color.textMuted} size={size.icon} />
       </View>
       {value !== '' && (
-        <IconButton label="Clear" icon={X} onPress={() => onChange('')} style={styles.clear} />
+        <IconButton
+          label="Clear"
+          icon={X}
+          onPress={() => onChange('')}
+          style={[styles.clear, style]}
+        />
       )}
     </View>
   );
@@ -41,7 +53,8 @@ export function SearchField({ placeholder, value, onChange }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
-  input: { paddingLeft: size.icon + 2 * space.m, paddingRight: size.target },
+  input: { paddingLeft: size.icon + 2 * space.m },
+  clearable: { paddingRight: size.target },
   lens: { position: 'absolute', left: space.m, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

@@ -39,6 +39,9 @@ export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
 export const size = {
   target: 56,
   mainTarget: 64,
+  /** In and above the table of a wide window, which has to show many rows. */
+  denseTarget: 44,
+  tableRow: 36,
   icon: 24,
   radius: 4,
   line: 1.5,

@@ -14,6 +14,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) })
 
 async function chooseLog(name: string, bytes: Uint8Array) {
   chooseDocument(name, bytes);
+  await press('Project options');
   await press('Import weld log');
 }
 
@@ -25,7 +26,6 @@ test('a phone imports a CSV, shares the log as a workbook, and reads that back',
   await fill({ 'Inspector name': 'Dana Ortiz' });
   await press('Save');
 
-  await press('Project options');
   await chooseLog(
     'log.csv',
     Uint8Array.from('Weld No;Welder\n007;Muñoz\n', (letter) => letter.charCodeAt(0)),
@@ -35,6 +35,7 @@ test('a phone imports a CSV, shares the log as a workbook, and reads that back',
   await findText('1 weld added');
   expect(documentCopies()).toEqual([]);
 
+  await press('Project options');
   await press('Export weld log');
   await findText('1 weld exported');
   const shared = fileURLToPath(jest.mocked(shareAsync).mock.calls[0][0]);

@@ -17,6 +17,8 @@ export interface UndoOffer {
   offer(done: Done): void;
   /** For a caller that has its own Undo button; null when there is nothing to undo. */
   undo: (() => void) | null;
+  /** What it would undo. */
+  message?: string;
   /** The line with its Undo button, for an action bar; null when there is nothing to undo. */
   line: ReactElement | null;
 }
@@ -38,6 +40,7 @@ export function useUndoOffer(projectId: Id): UndoOffer {
   return {
     offer,
     undo,
+    message: last.message,
     line: (
       <Row>
         <Text role="status" variant="label" style={layout.fill}>

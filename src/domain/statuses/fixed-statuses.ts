@@ -26,3 +26,8 @@ export const openStatusIds = (labels: readonly StatusLabel[]): Id[] =>
 
 export const DISCLAIMER =
   'Statuses and dispositions are the inspector’s own entries. The app does not judge code compliance, acceptance or fitness for service.';
+
+export const openItemsFirst = (statuses: readonly StatusLabel[]): StatusLabel[] => [
+  ...statuses.filter(({ isOpenItem }) => isOpenItem),
+  ...statuses.filter(({ isOpenItem }) => !isOpenItem),
+];

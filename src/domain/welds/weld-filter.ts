@@ -38,3 +38,10 @@ export const filteredValueText = (
 export function isFiltering({ statusIds = [], values, ...rest }: WeldFilter): boolean {
   return statusIds.length + filteredValues(values).length > 0 || Object.values(rest).some(Boolean);
 }
+
+/** The fixed part of a list's filter, with what the user has added to it. */
+export const narrowed = (base: WeldFilter, added: WeldFilter): WeldFilter => ({
+  ...added,
+  ...base,
+  values: { ...added.values, ...base.values },
+});

@@ -71,7 +71,7 @@ function Chooser({ weld, takenIds, onDone }: ChooserProps): ReactElement {
       <SearchField placeholder="Weld, drawing, welder…" value={search} onChange={setSearch} />
       <View>
         {found?.slice(0, MOST_OFFERED).map((row) => (
-          <WeldRow key={row.id} weld={row} isOpen={false} onPress={onDone} />
+          <WeldRow key={row.id} weld={row} onPress={onDone} />
         ))}
       </View>
       {found?.length === 0 && <Text tone="textMuted">No other weld here. Search for its ID.</Text>}

@@ -20,7 +20,6 @@ import { useUndoOffer } from '@/app-kit/undo/undo-offer';
 import { getProject } from '@/data/queries/projects/projects';
 import type { Project } from '@/domain/records';
 import { joinParts } from '@/domain/records/wording';
-import { NO_FILTER } from '@/domain/welds/weld-filter';
 import { ask } from '@/ui/ask';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
@@ -44,7 +43,7 @@ export function ProjectScreen(): ReactElement {
   const project = useRead(getProject, params.projectId);
   // Here, so that an import can still be undone after a look at another tab.
   const undo = useUndoOffer(params.projectId);
-  const logExport = useLogExport(params.projectId);
+  const { start: exportLog, filterRef } = useLogExport(params.projectId);
 
   const openMenu = useAction(async (opened: Project) => {
     const choice = await ask({
@@ -58,7 +57,8 @@ export function ProjectScreen(): ReactElement {
         { value: 'requests', label: 'NDE requests', icon: Radiation },
         { value: 'attachments', label: 'Attachments', icon: Paperclip },
         { value: 'import', label: 'Import weld log', icon: FileInput },
-        { value: 'export', label: 'Export weld log', icon: FileOutput },
+        { value: 'xlsx', label: 'Export weld log', icon: FileOutput },
+        { value: 'csv', label: 'Export as CSV', icon: FileOutput },
         { value: 'delete', label: 'Delete project', icon: Trash, kind: 'danger' },
       ],
     });
@@ -70,7 +70,7 @@ export function ProjectScreen(): ReactElement {
       router.push(`/projects/${opened.id}/${choice}`);
     if (choice === 'attachments') router.push(`/projects/${opened.id}/attachments`);
     if (choice === 'import') startLogImport(opened.id, undo.offer);
-    if (choice === 'export') logExport.start('xlsx', NO_FILTER);
+    if (choice === 'xlsx' || choice === 'csv') exportLog(choice);
     if (choice === 'delete' && (await confirmDeleteProject(store, opened))) router.dismissTo('/');
   });
 
@@ -88,7 +88,7 @@ export function ProjectScreen(): ReactElement {
       }
     >
       {tab === 'drawings' && <DrawingsTab projectId={project.id} />}
-      {tab === 'welds' && <WeldsTab project={project} undo={undo} />}
+      {tab === 'welds' && <WeldsTab project={project} undo={undo} filterRef={filterRef} />}
       <ReportTab project={project} isShown={tab === 'report'} />
       {project.asksRequiredStages && <UpgradeQuestion project={project} />}
     </Screen>

@@ -2,15 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useRead } from '@/app-kit/queries/use-read';
-import { useUndoOffer } from '@/app-kit/undo/undo-offer';
 import { listCountedIds, listUnreadIds } from '@/data/queries/sampling/sampling';
 import type { Db } from '@/data/store';
 import type { Id } from '@/domain/records';
 import { COUNT_NAMES } from '@/domain/sampling/counts';
-import { Screen } from '@/ui/screen';
 
 import { fromParam, type Counted } from '../picks/sampling-routes';
-import { WeldList } from '../weld-list/weld-list';
+import { SomeWelds } from '../weld-list/weld-list-screen';
 
 const listIds = (
   db: Db,
@@ -31,13 +29,12 @@ export function CountedWeldsScreen(): ReactElement {
   }>();
   const counted = fromParam<Counted>(params.counted);
   const ids = useRead(listIds, projectId, counted, fromParam<string>(params.unread));
-  const undo = useUndoOffer(projectId);
   return (
-    <Screen
+    <SomeWelds
+      projectId={projectId}
       title={counted ? COUNT_NAMES[counted.count] : 'Percentage not read'}
       subtitle={counted?.subtitle}
-    >
-      {ids && <WeldList projectId={projectId} base={{ ids }} undo={undo} />}
-    </Screen>
+      base={ids && { ids }}
+    />
   );
 }

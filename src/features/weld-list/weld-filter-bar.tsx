@@ -1,19 +1,28 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useStatuses } from '@/app-kit/labels/use-statuses';
 import { useReadKeepingLast } from '@/app-kit/queries/use-read';
 import { countAwaiting, countMatches } from '@/data/queries/welds/filtered-welds';
 import type { Id, StatusLabel } from '@/domain/records';
+import { openItemsFirst } from '@/domain/statuses/fixed-statuses';
 import { isSameStage } from '@/domain/welds/stages';
-import type { WeldFilter } from '@/domain/welds/weld-filter';
+import {
+  isFiltering,
+  narrowed,
+  type FieldFilter,
+  type WeldFilter,
+} from '@/domain/welds/weld-filter';
 import { Chip, ChipRow } from '@/ui/chip';
+import { BarText } from '@/ui/large-text';
 import { layout, Row, Stack } from '@/ui/layout';
 import { SearchField } from '@/ui/search-field';
 import { StatusDot } from '@/ui/status-dot';
-import { color, space } from '@/ui/tokens';
+import { color, size, space } from '@/ui/tokens';
 import { useIsShort } from '@/ui/use-is-short';
 import { useStableCallback } from '@/ui/use-stable-callback';
+
+import { AddValue, ChosenValues } from '../weld-fields/field-filter-chips';
 
 interface Props {
   projectId: Id;
@@ -22,20 +31,37 @@ interface Props {
   filter: WeldFilter;
   /** Shows every chip at once, where there is the height for it. */
   wraps?: boolean;
+  /** The buttons of a table, which share its dense lines with the search and the chips. */
+  tools?: ReactNode;
   onChange: (filter: WeldFilter) => void;
 }
 
-/** Search, statuses and awaited stages, for the list and the map alike. */
-export function WeldFilterBar({ projectId, base, filter, wraps, onChange }: Props): ReactElement {
-  const { search = '', statusIds = [], awaiting } = filter;
-  const lines = useStatuses().lines;
+/** Search, field values, statuses and awaited stages, for the list and the map alike. */
+export function WeldFilterBar({
+  projectId,
+  base,
+  filter,
+  wraps,
+  tools,
+  onChange,
+}: Props): ReactElement {
+  const { search = '', statusIds = [], awaiting, values } = filter;
+  const lines = openItemsFirst(useStatuses().lines);
   const isOneLine = useIsShort() && !wraps;
   // Deferred, so that the matching welds render before the counts.
   const counted = useDeferredValue(search);
   const counts =
-    useReadKeepingLast(countMatches, projectId, { search: counted, awaiting, ...base }) ?? {};
+    useReadKeepingLast(
+      countMatches,
+      projectId,
+      narrowed(base, { search: counted, awaiting, values }),
+    ) ?? {};
   const awaited =
-    useReadKeepingLast(countAwaiting, projectId, { search: counted, statusIds, ...base }) ?? [];
+    useReadKeepingLast(
+      countAwaiting,
+      projectId,
+      narrowed(base, { search: counted, statusIds, values }),
+    ) ?? [];
   const toggle = useStableCallback((id: Id) =>
     onChange({
       ...filter,
@@ -45,6 +71,7 @@ export function WeldFilterBar({ projectId, base, filter, wraps, onChange }: Prop
     }),
   );
 
+  const style = tools ? styles.dense : undefined;
   const statusChips = lines
     .filter(({ id, isHidden }) => !isHidden || counts[id] || statusIds.includes(id))
     .map((status) => (
@@ -54,6 +81,7 @@ export function WeldFilterBar({ projectId, base, filter, wraps, onChange }: Prop
         count={counts[status.id] ?? 0}
         isOn={statusIds.includes(status.id)}
         onPress={toggle}
+        style={style}
       />
     ));
   const isChosen = (stage: string): boolean => !!awaiting && isSameStage(stage, awaiting);
@@ -67,21 +95,50 @@ export function WeldFilterBar({ projectId, base, filter, wraps, onChange }: Prop
       key={`awaiting ${stage}`}
       label={`Awaiting ${stage}`}
       count={count}
+      style={style}
       isOn={isChosen(stage)}
       onPress={() => onChange({ ...filter, awaiting: isChosen(stage) ? undefined : stage })}
     />
   ));
-  const chips = [...(base.statusIds ? [] : statusChips), ...(base.awaiting ? [] : stageChips)];
-
-  return (
-    <Stack gap="s" style={[styles.bar, isOneLine && styles.oneLine]}>
-      <View style={isOneLine && styles.search}>
+  const byField = {
+    projectId,
+    values,
+    style,
+    onChange: (next: FieldFilter) => onChange({ ...filter, values: next }),
+  };
+  const chips = [
+    ...(isFiltering({ values }) ? [<ChosenValues key="values" {...byField} />] : []),
+    ...(base.statusIds ? [] : statusChips),
+    ...(base.awaiting ? [] : stageChips),
+  ];
+  const finding = (
+    <Row gap="xs" style={(isOneLine || Boolean(tools)) && styles.search}>
+      <View style={layout.fill}>
         <SearchField
-          placeholder={isOneLine ? 'Search' : 'Weld, drawing, welder…'}
+          placeholder={isOneLine || tools ? 'Search' : 'Weld, drawing, welder…'}
           value={search}
           onChange={(typed) => onChange({ ...filter, search: typed })}
+          style={style}
         />
       </View>
+      <AddValue {...byField} isIcon />
+    </Row>
+  );
+
+  if (tools) {
+    return (
+      <BarText>
+        <View style={styles.toolbar}>
+          {finding}
+          {chips}
+          {tools}
+        </View>
+      </BarText>
+    );
+  }
+  return (
+    <Stack gap="s" style={[styles.bar, isOneLine && styles.oneLine]}>
+      {finding}
       <View style={isOneLine && layout.fill}>
         {wraps ? <Row style={layout.wrap}>{chips}</Row> : <ChipRow>{chips}</ChipRow>}
       </View>
@@ -94,6 +151,7 @@ interface ChipProps {
   count: number;
   isOn: boolean;
   onPress: (id: Id) => void;
+  style?: ViewStyle;
 }
 
 /** In `memo`, since each key that is typed makes the list of chips anew. */
@@ -116,5 +174,15 @@ const styles = StyleSheet.create({
     borderColor: color.rule,
   },
   oneLine: { flexDirection: 'row', gap: space.xl, paddingVertical: space.xs },
-  search: { width: 184 },
+  search: { width: 244 },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.xs,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s - 2,
+    borderBottomWidth: 1,
+    borderColor: color.rule,
+  },
+  dense: { minHeight: size.denseTarget },
 });

@@ -13,11 +13,9 @@ import { ListRow } from '@/ui/list-row';
 import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { CheckBox } from '@/ui/toggle';
-import { color } from '@/ui/tokens';
 
 interface Props {
   weld: ListedWeld;
-  isOpen: boolean;
   /** Given while welds are being selected. */
   isSelected?: boolean;
   onPress: (id: Id) => void;
@@ -36,12 +34,7 @@ function detailOf(weld: ListedWeld): string {
 }
 
 /** In `memo`, since the list calls `renderItem` for every row whenever its data changes. */
-export const WeldRow = memo(function WeldRow({
-  weld,
-  isOpen,
-  isSelected,
-  onPress,
-}: Props): ReactElement {
+export const WeldRow = memo(function WeldRow({ weld, isSelected, onPress }: Props): ReactElement {
   const statuses = useStatuses();
   const status = statuses.of(weld.statusId);
   const isSelecting = isSelected !== undefined;
@@ -61,12 +54,10 @@ export const WeldRow = memo(function WeldRow({
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelected}
       aria-label={weldName(weld.code, status.name)}
-      aria-current={isOpen || undefined}
       title={weld.code}
       detail={detailOf(weld)}
       leading={
         <>
-          {isOpen && <View style={styles.open} />}
           {isSelecting && <CheckBox isOn={isSelected} />}
           <StatusDot status={status} size={32} />
         </>
@@ -81,14 +72,6 @@ export const WeldRow = memo(function WeldRow({
 });
 
 const styles = StyleSheet.create({
-  open: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: 0,
-    width: 6,
-    backgroundColor: color.action,
-  },
   status: { maxWidth: '40%', flexShrink: 0, alignItems: 'flex-end' },
   name: { textAlign: 'right' },
 });

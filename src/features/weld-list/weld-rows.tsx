@@ -6,27 +6,30 @@ import { LongList } from '@/ui/long-list';
 
 import { WeldRow } from './weld-row';
 
-interface Props {
-  welds: ListedWeld[];
-  /** The weld that is shown beside the list. */
-  openId?: Id;
-  /** Given while welds are being selected. */
-  selectedIds: ReadonlySet<Id> | null;
-  onPress: (id: Id) => void;
-  onNearEnd: () => void;
-  head: ReactElement;
-  empty: ReactElement;
-}
+export const LIST_BEHAVIOUR = {
+  drawDistance: 120,
+  keyboardShouldPersistTaps: 'handled',
+  keyboardDismissMode: 'on-drag',
+  maintainVisibleContentPosition: { disabled: true },
+} as const;
 
-const NO_ANCHOR = { disabled: true };
 /** By default the list renders and measures two rows at a time, until the screen is full. */
 const A_SCREEN_AT_ONCE = { initialDrawBatchSize: 8 };
 const idOf = ({ id }: ListedWeld): Id => id;
 
+interface Props {
+  welds: ListedWeld[];
+  /** Given while welds are being selected. */
+  selectedIds: ReadonlySet<Id> | null;
+  onPress: (id: Id) => void;
+  onNearEnd: () => void;
+  head?: ReactElement;
+  empty: ReactElement;
+}
+
 /** Memoised, since each render measures the rows and would slow typing in Search. */
 export function WeldRows({
   welds,
-  openId,
   selectedIds,
   onPress,
   onNearEnd,
@@ -34,23 +37,15 @@ export function WeldRows({
   empty,
 }: Props): ReactElement {
   const renderRow = ({ item }: { item: ListedWeld }): ReactElement => (
-    <WeldRow
-      weld={item}
-      isOpen={item.id === openId}
-      isSelected={selectedIds?.has(item.id)}
-      onPress={onPress}
-    />
+    <WeldRow weld={item} isSelected={selectedIds?.has(item.id)} onPress={onPress} />
   );
   return (
     <LongList
+      {...LIST_BEHAVIOUR}
       data={welds}
       keyExtractor={idOf}
       renderItem={renderRow}
       overrideProps={A_SCREEN_AT_ONCE}
-      drawDistance={120}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={NO_ANCHOR}
       onEndReachedThreshold={1}
       onEndReached={onNearEnd}
       ListHeaderComponent={head}

@@ -1,17 +1,21 @@
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 
 import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
 import type { UndoOffer } from '@/app-kit/undo/undo-offer';
 import type { Project } from '@/domain/records';
-import { Button } from '@/ui/button';
-import { layout } from '@/ui/layout';
+import type { WeldFilter } from '@/domain/welds/weld-filter';
 
 import { WeldList } from './weld-list';
 import { startLogImport } from '../weld-log/start-log-import';
 
-export function WeldsTab({ project, undo }: { project: Project; undo: UndoOffer }): ReactElement {
+interface Props {
+  project: Project;
+  undo: UndoOffer;
+  filterRef: Ref<WeldFilter>;
+}
+
+export function WeldsTab({ project, undo, filterRef }: Props): ReactElement {
   const withinLimit = useWithinLimit();
   const addWeld = (): void =>
     withinLimit({ limit: 'welds', projectId: project.id }, () =>
@@ -23,7 +27,8 @@ export function WeldsTab({ project, undo }: { project: Project; undo: UndoOffer 
       projectId={project.id}
       undo={undo}
       onImport={importLog}
-      action={<Button icon={Plus} label="New weld" onPress={addWeld} style={layout.fill} />}
+      onAdd={addWeld}
+      filterRef={filterRef}
     />
   );
 }

@@ -18,11 +18,12 @@ import { deleteProject } from '@/data/commands/projects/projects';
 import { issueReport } from '@/data/commands/reports/issue-report';
 import { recordResults } from '@/data/commands/requests/record-results';
 import { createRequest } from '@/data/commands/requests/requests';
-import { mergeStamps } from '@/data/commands/welders/merge-stamps';
-import { saveWelder } from '@/data/commands/welders/welder-profiles';
 import { assignReject } from '@/data/commands/sampling/assign-reject';
 import { drawAtRandom, pickWelds, withdrawPick } from '@/data/commands/sampling/picks';
 import { saveSamplingPlan } from '@/data/commands/sampling/sampling-plan';
+import { mergeStamps } from '@/data/commands/welders/merge-stamps';
+import { saveWelder } from '@/data/commands/welders/welder-profiles';
+import { removeOwnField, saveOwnField } from '@/data/commands/welds/own-fields';
 import { createWeld, deleteWeld } from '@/data/commands/welds/welds';
 import { RESERVE_FOLDER } from '@/data/files/reserve';
 import { discardStaged, stageFile } from '@/data/files/staged-files';
@@ -58,7 +59,7 @@ import { saveDraft } from '../reports/save-draft';
 
 const NOW = '2027-01-06T09:00:00+00:00';
 const LOG =
-  'Drawing,Weld No,Welder,RT Result,RT Date\nS-101,W-001,07,REJ,2027-01-05\nS-101,W9,K7,ACC,';
+  'Drawing,Weld No,Welder,RT Result,RT Date,Paint\nS-101,W-001,07,REJ,2027-01-05,Red\nS-101,W9,K7,ACC,,';
 
 const scratch = mkdtempSync(join(tmpdir(), 'weld-faults-'));
 afterAll(() => rmSync(scratch, { recursive: true, force: true }));
@@ -99,7 +100,8 @@ async function choose(store: Store, projectId: string, weldId: string) {
 async function makeJob() {
   const { store, ...job } = await openSmallJob(undefined, (own) => ({ ...own, now: () => NOW }));
   const { projectId, drawingId, weldId } = job;
-  const second = weldValues({ code: 'W-002', drawingId });
+  const field = await saveOwnField(store, projectId, { label: 'Class', carriesOver: true });
+  const second = weldValues({ code: 'W-002', drawingId, ownValues: { [field]: 'A1' } });
   const otherId = await createWeld(store, projectId, second, { x: 0.5, y: 0.5 });
   await addEntry(store, weldId, await withPhotos(store, 1));
   await saveWelder(store, projectId, welderValues('K7'));
@@ -117,7 +119,16 @@ async function makeJob() {
   await addEntry(store, otherId, await withPhotos(store, 1));
   const reportId = await generate(store, projectId);
   await discardStaged(store, store.storedPaths());
-  return { ...job, noticeId, requestId, otherId, reportId, backup, folder: copyOf(store.folder) };
+  return {
+    ...job,
+    noticeId,
+    requestId,
+    otherId,
+    field,
+    reportId,
+    backup,
+    folder: copyOf(store.folder),
+  };
 }
 
 type Job = Awaited<ReturnType<typeof makeJob>>;
@@ -177,7 +188,9 @@ const COMMANDS: Record<string, Command> = {
   },
   'generating a report': (store, { projectId }) => generate(store, projectId),
   'issuing a report': (store, { reportId }) => issueReport(store, reportId),
-  'importing a weld log': (store, { projectId }) => importFile(store, projectId, LOG),
+  'importing a weld log': (store, { projectId }) =>
+    importFile(store, projectId, LOG, { keeps: ['Paint'] }),
+  'removing a weld field': (store, { projectId, field }) => removeOwnField(store, projectId, field),
   'restoring over a project': restoring('replace'),
   'restoring beside a project': restoring('keep both'),
 };

@@ -131,10 +131,11 @@ test('Piping: 600 welds on 40 isometrics, from the contractor’s log and back t
   });
 
   await day.at('2027-01-06T15:30');
-  const log = await day.task('send the log back', 4, async () => {
+  const log = await day.task('send the log back', 5, async () => {
     await press(page, 'Back');
     await day.closeWeld();
     await press(page, 'Clear');
+    await press(page, 'Project options');
     return day.send('Export weld log');
   });
   const touched = await day.task('send what welder 07 touched, in Excel', 4, async () => {

@@ -1,4 +1,5 @@
 import { DAILY_TOURS } from './daily-tours';
+import { FIELD_TOURS } from './field-tours';
 import { MAP_TOURS } from './map-tours';
 import { NOTICE_TOURS } from './notice-tours';
 import { PROJECT_TOURS } from './project-tours';
@@ -16,5 +17,6 @@ export const TOURS = [
   ...STAGE_TOURS,
   ...DAILY_TOURS,
   ...SAMPLING_TOURS,
+  ...FIELD_TOURS,
   ...PROJECT_TOURS,
 ];

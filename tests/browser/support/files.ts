@@ -9,8 +9,9 @@ export async function pickFiles(
   page: Page,
   name: string,
   files: Parameters<FileChooser['setFiles']>[0],
+  act = press,
 ) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, name)]);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), act(page, name)]);
   await chooser.setFiles(files);
 }
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { heading, press, tab } from './controls';
+import { answer, heading, press, tab } from './controls';
 import type { TestFile } from './drawings';
 import { download, pickFiles } from './files';
 
@@ -12,8 +12,8 @@ export const csvFile = (lines: string[], name = 'log.csv') => ({
 
 /** From Project detail to the import's preview. */
 export async function chooseLog(page: Page, file: TestFile) {
-  await tab(page, 'Welds').click();
-  await pickFiles(page, 'Import weld log', file);
+  await press(page, 'Project options');
+  await pickFiles(page, 'Import weld log', file, answer);
   await heading(page, 'Import weld log').waitFor();
 }
 
@@ -31,6 +31,7 @@ export async function finishImport(page: Page) {
 
 /** On the Welds tab. */
 export async function downloadLog(page: Page, control: string | RegExp = 'Export weld log') {
+  await press(page, 'Project options');
   const { name, bytes } = await download(page, control);
   return { name, buffer: bytes };
 }

@@ -70,6 +70,11 @@ export async function weldOrder(db: Db, projectId: Id, filter: WeldFilter = {}):
   return orderIn((await getProject(db, projectId))?.weldIdScope, filter);
 }
 
+/** For a query that joins `drawings`. */
+export const DRAWING_NAME = sql<
+  string | null
+>`coalesce(${drawings.number}, ${drawings.title}, ${welds.loggedDrawing})`;
+
 const LISTED = {
   id: welds.id,
   code: welds.code,
@@ -90,11 +95,8 @@ export async function listWeldRows(
   filter: WeldFilter,
   most: number,
 ): Promise<ListedWeld[]> {
-  const name = sql<
-    string | null
-  >`coalesce(${drawings.number}, ${drawings.title}, ${welds.loggedDrawing})`;
   return db
-    .select({ ...LISTED, drawingName: name })
+    .select({ ...LISTED, drawingName: DRAWING_NAME })
     .from(welds)
     .leftJoin(drawings, eq(drawings.id, welds.drawingId))
     .where(await matchCondition(db, projectId, filter))

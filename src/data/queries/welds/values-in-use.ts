@@ -21,7 +21,15 @@ import { getPickLists } from '../labels/pick-lists';
 export const storedField = (key: FieldKey): SQL<string | null> =>
   isOwnKey(key) ? sql`(${welds.ownValues} ->> ${`$.${key}`})` : sql`${welds[key]}`;
 
-/** Each text that the project's welds store for that field, as the facts of a weld with nothing else. */
+/** The facts of a weld that has that `storedField`, and nothing else. */
+export function factsWith(key: FieldKey, stored: string | null): WeldFacts {
+  if (!stored) return NO_FACTS;
+  return isOwnKey(key)
+    ? { ...NO_FACTS, ownValues: { [key]: stored } }
+    : { ...NO_FACTS, [key]: welds[key].mapFromDriverValue(stored) };
+}
+
+/** Each text that the project's welds store for that field. */
 async function listStored(
   db: Db,
   projectId: Id,
@@ -30,13 +38,9 @@ async function listStored(
   const rows = await db.values<[string | null, number]>(
     sql`SELECT ${storedField(key)}, ${count()} FROM ${welds} WHERE ${eq(welds.projectId, projectId)} GROUP BY 1`,
   );
-  const factsWith = (stored: string): WeldFacts =>
-    isOwnKey(key)
-      ? { ...NO_FACTS, ownValues: { [key]: stored } }
-      : { ...NO_FACTS, [key]: welds[key].mapFromDriverValue(stored) };
   return rows.map(([stored, weldCount]) => ({
     stored: stored ?? '',
-    facts: stored ? factsWith(stored) : NO_FACTS,
+    facts: factsWith(key, stored),
     weldCount,
   }));
 }

@@ -116,3 +116,10 @@ export async function suggestWeldId(
     rivals.map((rival) => rival.code),
   );
 }
+
+const getAnyWeldId = rowBy((db, projectId) =>
+  db.select({ id: welds.id }).from(welds).where(eq(welds.projectId, projectId)).limit(1),
+);
+
+export const hasWelds = async (db: Db, projectId: Id): Promise<boolean> =>
+  (await getAnyWeldId(db, projectId)) !== null;

@@ -1,3 +1,4 @@
+import { isOwnLayout } from '../own-layout';
 import { MOST_COLUMNS, textOf, type TableRow } from '../table';
 import { meaningUnder, type Meaning } from './heading-meaning';
 
@@ -104,6 +105,8 @@ export function findHeader(rows: readonly TableRow[]): Header | null {
     if (best && best.score >= 8 && index > best.index + 12) break;
     if (isMostlyValues(rows[index]!)) continue;
     const header = headerAt(rows, index);
+    // An own field's name and its first value could otherwise pass for a heading of two rows.
+    if (isOwnLayout(header.headings)) return header;
     const idColumn = header.meanings.findIndex((meaning) => meaning?.field === 'code');
     const isWeld = /^\d+$/.test(textOf(rows[index]?.cells[idColumn]));
     if (!isWeld && header.score > (best?.score ?? 0)) best = header;
