@@ -4,9 +4,8 @@ import { FormProvider } from 'react-hook-form';
 import { FormText } from '@/app-kit/forms/form-fields';
 import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
 import { useStore } from '@/app-kit/queries/store-context';
-import { useReadOnce } from '@/app-kit/queries/use-read';
 import type { ProjectDay } from '@/data/commands/days/write-day';
-import { getDayForm, type StoredDayForm } from '@/data/queries/days/days';
+import type { StoredDayForm } from '@/data/queries/days/days';
 import { dayInput, newDayInput, type DayInput } from '@/domain/days/day-input';
 import { DAY_FIELDS } from '@/domain/days/day-record';
 import { validate } from '@/domain/forms/fields';
@@ -23,6 +22,7 @@ import { ChecklistFold } from './checklist-fold';
 import { StatementFold } from './statement-fold';
 import { TimeField } from './time-field';
 import { unwrittenDay, useDaySaving } from './use-day-saving';
+import { useStoredDay } from './use-stored-day';
 import { PhotoSection } from '../photos/photo-section';
 import { usePhotoIntake } from '../photos/use-photo-intake';
 
@@ -38,8 +38,8 @@ interface Props extends ProjectDay {
 
 /** A day's record, which is stored as it is typed. Give it a key for each day. */
 export function DayForm(props: Props): ReactElement | null {
-  const stored = useReadOnce(getDayForm, props.projectId, props.day);
-  return stored ? <DayFields {...props} stored={stored} /> : null;
+  const { stored, opening } = useStoredDay(props);
+  return stored ? <DayFields key={opening} {...props} stored={stored} /> : null;
 }
 
 function startingValues(stored: StoredDayForm, which: ProjectDay, newId: () => Id): DayInput {
@@ -73,7 +73,8 @@ function DayFields({
   useImperativeHandle(ref, () => ({
     async save() {
       await intake.waitForAll();
-      await form.handleSubmit(save, () => validate(dayInput, form.getValues()))();
+      await form.handleSubmit(save)();
+      validate(dayInput, form.getValues());
     },
   }));
 
@@ -89,7 +90,7 @@ function DayFields({
       <FormText
         name="workObserved"
         label={DAY_FIELDS.workObserved}
-        hint="All of the day’s record is optional, and is saved as you type."
+        hint="All optional, and saved as you type."
         multiline
         style={TALL}
       />
@@ -105,6 +106,7 @@ function DayFields({
           name="distribution"
           label={DAY_FIELDS.distribution}
           hint="Who gets the report. It carries over to the next day."
+          multiline
         />
         <Field label="General photos">
           <PhotoSection intake={intake} />
@@ -116,4 +118,5 @@ function DayFields({
   );
 }
 
-const TALL = { minHeight: 168 };
+// A phone's field grows with its text by itself; a browser's needs `fieldSizing`.
+const TALL = { minHeight: 168, fieldSizing: 'content' };

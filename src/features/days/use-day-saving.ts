@@ -79,7 +79,14 @@ export function useDaySaving(
 
   useEffect(() => {
     retryUnwritten();
-    return form.subscribe({ formState: { values: true }, callback: noteChange });
+    // The form also reports a field that appears, and a needless save would withdraw a draft report.
+    let seen = JSON.stringify(form.getValues());
+    function callback(): void {
+      const now = JSON.stringify(form.getValues());
+      if (now !== seen) noteChange();
+      seen = now;
+    }
+    return form.subscribe({ formState: { values: true }, callback });
   }, [form, noteChange, retryUnwritten]);
   useEffect(
     () => (isFocused ? () => void save().catch(() => undefined) : undefined),

@@ -83,9 +83,10 @@ function Reporting({ project, choosingFor, hasKinds }: Props): ReactElement | nu
         <ReportPreview
           report={last}
           path={last.pdfPath}
-          onIssued={() =>
-            choosing.choices.number.trim() === last.number && choosing.change({ number: '' })
-          }
+          onIssued={() => {
+            holdDay(null);
+            if (choosing.choices.number.trim() === last.number) choosing.change({ number: '' });
+          }}
           action={
             <Button
               kind="quiet"

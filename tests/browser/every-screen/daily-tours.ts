@@ -7,7 +7,7 @@ export const DAILY_TOURS: Tour[] = [
     covers: /\/daily$/,
     async run(page, see) {
       await openSample(page);
-      await press(page, /Pipe rack bent PB-3/);
+      await press(page, /^Pipe rack bent PB-3/);
       await press(page, 'Daily report');
       await see('daily', field(page, 'Work observed'));
       await button(page, 'Edit questions').scrollIntoViewIfNeeded();

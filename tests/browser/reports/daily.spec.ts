@@ -1,8 +1,18 @@
 import type { Page } from '@playwright/test';
 
 import { readPdf } from '../../support/pdf/read-pdf';
-import { answer, button, checkbox, field, fill, press, radio, tab, text } from '../support/controls';
-import { openNewMap, pin, quickPin } from '../support/map';
+import {
+  answer,
+  button,
+  checkbox,
+  field,
+  fill,
+  press,
+  radio,
+  tab,
+  text,
+} from '../support/controls';
+import { openNewMap, pin, pinWeld } from '../support/map';
 import { takePhoto, thumbnails } from '../support/photos';
 import { createProject } from '../support/projects';
 import { shareReport } from '../support/report';
@@ -29,10 +39,11 @@ async function kill(page: Page) {
   await page.reload();
 }
 
-test('from the map, a signed Daily goes out in six taps, with the last keystroke', async ({ page }) => {
+test('from the map, a signed Daily goes out in six taps, with the last keystroke', async ({
+  page,
+}) => {
   await openNewMap(page);
-  await quickPin(page, [0.5, 0.5]);
-  await page.reload();
+  await pinWeld(page, 0.5, 0.5);
   await pin(page, /^Weld W-001/).click();
   await press(page, 'Record Accept');
   await page.evaluate('window.taps = 0; addEventListener("pointerdown", () => taps++, true)');
@@ -53,7 +64,9 @@ test('from the map, a signed Daily goes out in six taps, with the last keystroke
   await expect(button(page, 'Record Reject')).toBeVisible();
 });
 
-test('the record survives a kill, and only questions and distribution reach the next day', async ({ page }) => {
+test('the record survives a kill, and only questions and distribution reach the next day', async ({
+  page,
+}) => {
   await createProject(page);
   await openDaily(page, '2027-01-04');
   await page.getByLabel('Arrival', { exact: true }).fill('07:30');
@@ -92,11 +105,16 @@ test('the record survives a kill, and only questions and distribution reach the 
   );
 });
 
-test('a sentence typed into an issued day is one amendment, also after a kill', async ({ page }) => {
+test('a sentence typed into an issued day is one amendment, also after a kill', async ({
+  page,
+}) => {
   await createProject(page);
   await openDaily(page);
   await fill(page, { 'Work observed': 'Morning.' });
   await press(page, 'Generate');
+  await press(page, 'Options');
+  await field(page, 'Weather').click();
+  await press(page, 'Open last report');
   await press(page, 'Options');
   await fill(page, { Weather: 'Fog' });
   await press(page, 'Open last report');
@@ -113,7 +131,9 @@ test('a sentence typed into an issued day is one amendment, also after a kill', 
   await expect(text(page, /Was: Morning\.\s+Now: Morning\. Afternoon\./)).toBeVisible();
 });
 
-test('a checklist and a statement that were kept serve another job, unanswered and unticked', async ({ page }) => {
+test('a checklist and a statement that were kept serve another job, unanswered and unticked', async ({
+  page,
+}) => {
   await createProject(page);
   await openDaily(page);
   await press(page, 'Checklist');
