@@ -61,7 +61,7 @@ function intervalWarning({ process, own, shared }: LastWeld, reckoning: Reckonin
   if (end >= today && !isNear(end, reckoning)) return [];
   const work = [process, 'weld', own && shared && 'of their own'].filter(Boolean).join(' ');
   const interval = `The interval of ${countOf(intervalMonths, 'month')} ${end < today ? 'ended' : 'ends'}`;
-  return [`No ${work} recorded since ${formatDate(last.on)}. ${interval} on ${formatDate(end)}.`];
+  return [`No ${work} is dated after ${formatDate(last.on)}. ${interval} on ${formatDate(end)}.`];
 }
 
 export function welderWarnings(welder: RegisteredWelder, reckoning: Reckoning): string[] {

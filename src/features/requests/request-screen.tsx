@@ -14,6 +14,7 @@ import { numberAndIssue } from '@/domain/reports/report-series';
 import { awaitedText, REQUEST_LABELS, requestName } from '@/domain/requests/request';
 import { formatDate, formatInstant } from '@/lib/dates';
 import { Button } from '@/ui/button';
+import { useIsDeferred } from '@/ui/deferred';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -30,6 +31,9 @@ import { usePaper } from '../reports/use-paper';
 import { usePaperChoices } from '../reports/use-paper-choices';
 import { Paged } from '../weld-log/paged';
 
+/** About how many rows fit a phone. */
+const IN_SIGHT = 7;
+
 export function RequestScreen(): ReactElement {
   const request = useRead(getRequestDetail, useLocalSearchParams<{ requestId: Id }>().requestId);
   if (!request) return <AbsentScreen noun="request" record={request} />;
@@ -41,6 +45,7 @@ function Request({ request }: { request: RequestDetail }): ReactElement {
   const issues = useRead(listIssues, id) ?? [];
   const paper = usePaper(projectId);
   const setup = usePaperChoices(projectId);
+  const isWhole = useIsDeferred();
   const undo = useUndoOffer(projectId);
   const awaited = lines.filter(({ state }) => state === 'awaited').length;
   const canGenerate = setup && awaited > 0;
@@ -104,7 +109,7 @@ function Request({ request }: { request: RequestDetail }): ReactElement {
           />
           <Section title="Welds">
             <View style={styles.rows}>
-              <Paged items={lines} first={20}>
+              <Paged items={isWhole ? lines : lines.slice(0, IN_SIGHT)} first={20}>
                 {(line) => <RequestLineRow line={line} />}
               </Paged>
             </View>
@@ -124,7 +129,7 @@ function Request({ request }: { request: RequestDetail }): ReactElement {
               </View>
             </Section>
           )}
-          {canGenerate && (
+          {isWhole && canGenerate && (
             <Section title="Signature">
               <SignatureChoice {...setup} />
             </Section>

@@ -9,7 +9,7 @@ import { useToday } from '@/app-kit/queries/use-today';
 import { useUndoOffer } from '@/app-kit/undo/undo-offer';
 import { getWelderRegister } from '@/data/queries/welders/welder-register';
 import type { Id } from '@/domain/records';
-import { countOf, joinParts } from '@/domain/records/wording';
+import { countOf, joinParts, unbroken } from '@/domain/records/wording';
 import { searchWelders } from '@/domain/welders/register';
 import { welderWarnings } from '@/domain/welders/welder-warnings';
 import { welderName } from '@/domain/welders/welder-words';
@@ -49,7 +49,7 @@ export function WeldersScreen(): ReactElement {
       {undo.line}
       <Row style={layout.even}>
         <Button
-          label={intervalMonths ? `Interval: ${countOf(intervalMonths, 'month')}` : 'Set interval'}
+          label={intervalMonths ? `Interval: ${unbroken(countOf(intervalMonths, 'month'))}` : 'Set interval'}
           onPress={() => router.navigate(`/projects/${projectId}/welders/interval`)}
           style={layout.fill}
         />
@@ -104,6 +104,7 @@ export function WeldersScreen(): ReactElement {
             renderItem={({ item: welder }) => (
               <ListRow
                 aria-label={`Welder ${welderName(welder)}`}
+                accessibilityHint={welder.warnings.join(' ')}
                 title={welderName(welder)}
                 detail={joinParts(welder.company, countOf(welder.weldCount, 'weld'))}
                 onPress={() => openWelder(projectId, welder.stamp, 'show')}

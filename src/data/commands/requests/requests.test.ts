@@ -4,6 +4,7 @@ import { savedEntryValues } from '@/domain/entries/entry-values';
 import { requestChoices } from '@/domain/reports/report';
 import { stageSmallAttachment } from '@tests/support/records/attachments';
 import { requestValues, resultsValues } from '@tests/support/records/requests';
+import { openSampledJob } from '@tests/support/records/sampled-job';
 import { addIssuedReport, snapshotOf } from '@tests/support/reports/issued-report';
 import { backUp, restore, rowsIn } from '@tests/support/store/backups';
 import { exportFile } from '@tests/support/weld-log/export-round-trip';
@@ -17,6 +18,7 @@ import { getRequestDetail } from '../../queries/requests/request-detail';
 import { listRequests } from '../../queries/requests/requests';
 import { listTechnicians } from '../../queries/requests/technicians';
 import { deleteEntry, updateEntry } from '../entries/entries';
+import { pickWelds } from '../sampling/picks';
 import { saveProjectStages } from '../statuses/required-stages';
 import { deleteWeld } from '../welds/welds';
 
@@ -211,4 +213,20 @@ test('the export and amendments name the technician, and the inspector who recor
   expect(await job.changes()).toEqual([
     { field: 'Technician', was: 'Mei Reyes · RT Level II', now: 'Mai Reyes · RT Level II' },
   ]);
+});
+
+test('picks and tracers are requested as such, and their results reach the tally', async () => {
+  const job = await openSampledJob();
+  const { store, projectId } = job;
+  const [first, second] = await job.weld(3, 'A');
+  const reasons = async () =>
+    (await store.read((db) => listDueWelds(db, projectId)))[0].welds.map(({ reason }) => reason);
+  await pickWelds(store, projectId, await job.rowOf('A'), [first]);
+  expect(await reasons()).toEqual(['Chosen pick']);
+
+  const id = await createRequest(store, projectId, requestValues([first]));
+  await recordResults(store, id, resultsValues({ [first]: REJECT }));
+  await pickWelds(store, projectId, { rejectedId: first, method: 'RT' }, [second]);
+  expect(await reasons()).toEqual(['Re-shot after the RT Reject of 5 Jan 2027', 'Tracer of W1']);
+  expect((await job.counts()).A).toMatchObject({ examined: 1, rejects: 1 });
 });

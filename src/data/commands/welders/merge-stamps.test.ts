@@ -1,5 +1,6 @@
 import { weldersText } from '@/domain/welds/weld-facts';
 import { stageSmallAttachment } from '@tests/support/records/attachments';
+import { openSampledJob } from '@tests/support/records/sampled-job';
 import { qualificationValues, welderValues } from '@tests/support/records/welder-values';
 import { addIssuedReport } from '@tests/support/reports/issued-report';
 import { expectExportChangesNothing } from '@tests/support/weld-log/export-round-trip';
@@ -11,6 +12,8 @@ import { listAmendments } from '../../queries/reports/amendments';
 import { previewStampMerge } from '../../queries/statuses/status-previews';
 import { listWelderCards } from '../../queries/welders/welder-cards';
 import { getWelderRegister } from '../../queries/welders/welder-register';
+import { assignReject } from '../sampling/assign-reject';
+import { pickWelds } from '../sampling/picks';
 import { saveProjectStages } from '../statuses/required-stages';
 import { updateWelds } from '../welds/welds';
 
@@ -154,3 +157,19 @@ test.each([[['W7']], [['07']], [['W7', '07']]])(
     expect(await state()).toEqual(before);
   },
 );
+
+test('a sampling rule, a pick and an assigned reject follow the merge', async () => {
+  const job = await openSampledJob();
+  const { store, projectId } = job;
+  store.sqlite.exec(
+    `UPDATE projects SET sampling = json_set(sampling, '$.rules[0].only', json('{"field":"welders","value":"W7"}'))`,
+  );
+  const [shared] = await job.weld(1, 'W7 B');
+  await job.weld(2, 'K7');
+  await pickWelds(store, projectId, await job.rowOf('W7'), [shared]);
+  await assignReject(store, await job.shoot(shared, 'reject'), 'W7');
+  await mergeStamps(store, projectId, { from: 'W7', into: 'K7' });
+  const { K7, W7 } = await job.counts();
+  expect([K7, W7]).toMatchObject([{ welds: 3, rejects: 1 }, undefined]);
+  expect(await job.picks()).toMatchObject([{ welder: 'K7' }]);
+});

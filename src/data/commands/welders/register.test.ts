@@ -51,7 +51,7 @@ test('six months from a last SMAW weld on 31 August run through 28 February', as
   expect(await job.warnings('2030-01-01')).toEqual([]);
 
   await saveWelderInterval(job.store, job.projectId, { months: ' 6 months' });
-  const since = 'No SMAW weld recorded since 31 Aug 2026. The interval of 6 months';
+  const since = 'No SMAW weld is dated after 31 Aug 2026. The interval of 6 months';
   expect(await job.warnings('2027-01-06')).toEqual([]);
   expect(await job.warnings('2027-02-28')).toEqual([`${since} ends on 28 Feb 2027.`]);
   expect(await job.warnings('2027-03-01')).toEqual([`${since} ended on 28 Feb 2027.`]);
@@ -80,7 +80,7 @@ test('neither a shared joint of two processes nor a date still to come hides a g
     { process: 'SMAW', own: { code: '1' }, shared: { code: '2' } },
   ]);
   expect(await job.warnings('2026-11-01')).toEqual([
-    expect.stringContaining('No SMAW weld of their own recorded since 1 Mar 2026'),
+    expect.stringContaining('No SMAW weld of their own is dated after 1 Mar 2026'),
   ]);
 });
 
