@@ -196,6 +196,15 @@ CREATE TABLE `saved_statements` (
 	`words` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `final_letters` (
+	`id` text PRIMARY KEY NOT NULL,
+	`addressee` text,
+	`subject` text,
+	`statement` text,
+	`copiesTo` text,
+	FOREIGN KEY (`id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `stages_in_hand` (
 	`projectId` text PRIMARY KEY NOT NULL,
 	`stage` text NOT NULL,

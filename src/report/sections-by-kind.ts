@@ -3,6 +3,9 @@ import type { ReportKind } from '@/domain/reports/report-kinds';
 import type { Section } from './composition';
 import { dailyFirstPage } from './daily/first-page';
 import { generalPhotos } from './daily/general-photos';
+import { letterPage } from './letter/letter-page';
+import { awaitedList, openItemList, reportList } from './letter/lists';
+import { samplingLeft } from './letter/sampling-left';
 import { noticeEnding } from './notice/ending';
 import { noticeFindings } from './notice/findings';
 import { noticeStatement } from './notice/statement';
@@ -42,6 +45,7 @@ const FULL: Sections = [
 
 export const SECTIONS: Record<ReportKind, Sections> = {
   request: [requestSheet, weldMaps],
+  letter: [letterPage, openItemList, awaitedList, samplingLeft, noticeRegister, reportList],
   notice: [noticeStatement, noticeFindings, amendments, noticeEnding],
   full: FULL,
   daily: [dailyFirstPage, generalPhotos, weldMaps, weldRecords, amendments],

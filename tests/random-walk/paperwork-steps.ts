@@ -3,8 +3,10 @@ import { ok } from 'node:assert';
 import type { Clash } from '@/data/backup/restore-records';
 import { deleteProject } from '@/data/commands/projects/projects';
 import { issueReport, removeReportFile } from '@/data/commands/reports/issue-report';
+import { saveLetter } from '@/data/commands/reports/letter';
 import { listStatusLabels } from '@/data/queries/labels/labels';
-import { presetOf } from '@/domain/reports/report';
+import { letterChoices } from '@/domain/reports/final-letter';
+import { FULL_REPORT, presetOf } from '@/domain/reports/report';
 
 import { DRAWING_NUMBERS } from './drawing-steps';
 import { idsIn } from './printed-model';
@@ -21,6 +23,7 @@ import {
   type Walk,
 } from './step';
 import { CODES } from './weld-steps';
+import { letterValues } from '../support/records/letter-values';
 import { addDraft, snapshotOf } from '../support/reports/issued-report';
 import { backUp, restore } from '../support/store/backups';
 import { exportFile } from '../support/weld-log/export-round-trip';
@@ -86,6 +89,17 @@ export const PAPERWORK_STEPS: Steps = {
     async (walk) => issueReport(walk.store, anyOf(walk, 'reports', 'issuedAt IS NULL')),
   ],
   'issue a report': [5, async (walk) => issueReport(walk.store, await generate(walk))],
+  'issue a final letter': [
+    1,
+    async ({ store, dice, projectId, printed }) => {
+      await saveLetter(store, projectId, letterValues({ subject: dice.pick(['', 'Bay 3']) }));
+      const choices = letterChoices(projectId, FULL_REPORT);
+      const snapshot = await snapshotOf(store, projectId, choices);
+      const id = await addDraft(store, projectId, choices);
+      printed.noteReport(store, id, snapshot);
+      await issueReport(store, id);
+    },
+  ],
   'remove a report’s file': [
     1,
     async (walk) => removeReportFile(walk.store, anyOf(walk, 'reports')),

@@ -10,5 +10,6 @@ export * from './notices';
 export * from './sampling';
 export * from './days';
 export * from './reports';
+export * from './letters';
 export * from './device';
 export * from './file-columns';

@@ -6,6 +6,7 @@ import type { Series } from './report-series';
 
 /** Which kind of paper a report is, and which welds and entries it is about before any filter. */
 export type Preset =
+  | { kind: 'letter'; recordId: Id }
   | { kind: 'full' }
   | PackagePreset
   | { kind: 'request'; recordId: Id }
@@ -29,6 +30,12 @@ interface KindSettings {
 
 export const REPORT_KINDS: Record<ReportKind, KindSettings> = {
   request: { name: 'NDE request', title: 'NDE request', fileName: 'Request', series: 'request' },
+  letter: {
+    name: 'Final letter',
+    title: 'Final letter',
+    fileName: 'Final letter',
+    series: 'letter',
+  },
   notice: {
     name: 'Nonconformance notice',
     title: 'Nonconformance notice',

@@ -1,12 +1,13 @@
 import type { Instant } from '@/lib/dates';
 
+import type { PrintedLetter } from './printed-letter';
+import type { DayRecord } from '../days/day-record';
 import type { Notice } from '../notices/notice';
 import type { PackedAttachment } from '../package/package';
+import type { FullEntry, HandStatus, Id, Weld } from '../records';
 import type { PrintedRequest } from '../requests/request';
 import type { PrintedSampling } from '../sampling/sampling-summary';
 import type { WelderRegister } from '../welders/register';
-import type { DayRecord } from '../days/day-record';
-import type { FullEntry, HandStatus, Id, Weld } from '../records';
 
 export interface DailyPart {
   /** Those of its days that have a record, oldest first. */
@@ -21,6 +22,7 @@ export interface DailyPart {
 
 /** What only some kinds of paper print. `data/queries/reports/parts-by-kind.ts` reads it. */
 export interface SnapshotParts {
+  letter: PrintedLetter;
   attachments: PackedAttachment[];
   /** When each earlier issue of a record's paper went out, oldest first. */
   earlierIssues: Instant[];

@@ -34,7 +34,7 @@ const REMOVAL = {
   },
   unused: {
     verb: 'Delete',
-    effect: 'The profile and its signature are removed. This cannot be undone.',
+    effect: 'The profile, its signature and any seal are removed. This cannot be undone.',
   },
 };
 

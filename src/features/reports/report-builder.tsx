@@ -25,6 +25,7 @@ import { DrawingChoices } from './drawing-choices';
 import { EarlierReports } from './earlier-reports';
 import { FilterChoices } from './filter-choices';
 import { LayoutChoices } from './layout-choices';
+import { LetterLink } from './letter-link';
 import { PackageLink } from './package-link';
 import { PresetChoices } from './preset-choices';
 import { SignatureChoice } from './signature-choice';
@@ -105,6 +106,7 @@ export function ReportBuilder(props: Props): ReactElement | null {
         <CoverChoices {...{ project, issued, choosing }} />
         <LayoutChoices choosing={choosing} />
         <FilterChoices projectId={project.id} {...{ lines, choosing }} />
+        {choices.preset.kind === 'full' && <LetterLink projectId={project.id} />}
         <DrawingChoices drawings={drawings} choosing={choosing} />
       </Deferred>
     </ScrollBody>

@@ -16,6 +16,7 @@ import { closeNotice } from '@/data/commands/notices/closing';
 import { createNotice, updateNotice } from '@/data/commands/notices/notices';
 import { deleteProject } from '@/data/commands/projects/projects';
 import { issueReport } from '@/data/commands/reports/issue-report';
+import { saveLetter } from '@/data/commands/reports/letter';
 import { recordResults } from '@/data/commands/requests/record-results';
 import { createRequest } from '@/data/commands/requests/requests';
 import { assignReject } from '@/data/commands/sampling/assign-reject';
@@ -38,6 +39,7 @@ import { BLANK_RULE } from '@/domain/sampling/sampling-input';
 import { describeFailure, LOW_STORAGE } from '@/lib/failures';
 import { stageSmallAttachment } from '@tests/support/records/attachments';
 import { dayValues } from '@tests/support/records/day-values';
+import { letterValues } from '@tests/support/records/letter-values';
 import { closingValues, noticeValues, paperOf } from '@tests/support/records/notices';
 import { requestValues, resultsValues } from '@tests/support/records/requests';
 import {
@@ -186,6 +188,7 @@ const COMMANDS: Record<string, Command> = {
     const { entries } = await store.read((db) => getFullHistory(db, weldId));
     return assignReject(store, entries[0]!.id, '07');
   },
+  'saving a final letter': (store, { projectId }) => saveLetter(store, projectId, letterValues()),
   'generating a report': (store, { projectId }) => generate(store, projectId),
   'issuing a report': (store, { reportId }) => issueReport(store, reportId),
   'importing a weld log': (store, { projectId }) =>

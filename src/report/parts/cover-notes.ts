@@ -1,9 +1,24 @@
 // What the cover's totals alone would hide.
 import { includedAttachments } from '@/domain/package/package';
 import { countOf, firstFew } from '@/domain/records/wording';
-import type { ReportSnapshot } from '@/domain/reports/report';
+import { periodText, type ReportSnapshot } from '@/domain/reports/report';
 import { printedEntries } from '@/domain/reports/report-lines';
-import { isImported } from '@/domain/statuses/entry-order';
+import { isImported, isNote } from '@/domain/statuses/entry-order';
+import { dayOf } from '@/lib/dates';
+
+import type { Fact } from './facts';
+
+/** What a weld log or a technician reports was not inspected under this paper. */
+export function inspectionPeriod({ welds }: ReportSnapshot): Fact {
+  const inspections = welds.flatMap((weld) => weld.entries.filter((entry) => !isNote(entry)));
+  const own = inspections.filter((entry) => !isImported(entry) && !entry.technicianName);
+  const days = own.map((entry) => dayOf(entry.performedAt)).sort();
+  const [first, last] = [days[0], days.at(-1)];
+  return [
+    own.length < inspections.length ? 'Inspector’s own entries' : 'Inspections',
+    first && last && periodText(first, last),
+  ];
+}
 
 /** Notes the imported entries, since the inspector signs the report but did not make them. */
 export function importedEntries(snapshot: ReportSnapshot): string {

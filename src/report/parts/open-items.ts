@@ -50,7 +50,7 @@ export function itemColumns(composition: Composition): Column<OpenItem>[] {
   ];
 }
 
-function columnsOf(composition: Composition): Column<OpenItem>[] {
+export function openItemColumns(composition: Composition): Column<OpenItem>[] {
   const { type, names } = composition;
   return [
     { head: 'Weld', text: ({ weld }) => weld.code, style: type.strong },
@@ -78,7 +78,7 @@ export async function openItemRows(
   const note = `${countOf(items.length, 'item')} on ${countOf(weldCount, 'weld')} of this report`;
   const { head, rowOf } = await layOutTable(composition, {
     items,
-    columns: columnsOf(composition),
+    columns: openItemColumns(composition),
     link: ({ weld }) => recordTarget(weld.id),
   });
   const top = [heading(composition, TITLE, note), head];

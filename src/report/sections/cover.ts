@@ -1,10 +1,10 @@
 import { expiryWarning } from '@/domain/inspectors/certificate';
 import { EXAMINATION_KEYS, EXAMINATION_NAMES } from '@/domain/records/examination';
 import { countOf, joinParts } from '@/domain/records/wording';
-import { followUpDay, periodText, type ReportSnapshot } from '@/domain/reports/report';
+import { followUpDay, type ReportSnapshot } from '@/domain/reports/report';
 import { printedEntries, printedPhotos } from '@/domain/reports/report-lines';
 import { openItemsOf } from '@/domain/reports/report-open-items';
-import { isImported, isNote } from '@/domain/statuses/entry-order';
+import { isNote } from '@/domain/statuses/entry-order';
 import { dayOf, formatDate, instantInFull } from '@/lib/dates';
 
 import type { Composition, Section } from '../composition';
@@ -12,14 +12,19 @@ import { INSET, reportTitle, RULE } from '../house-style';
 import { widthOf } from '../layout/lines';
 import { plainRow, rowsHeight, type Row } from '../layout/rows';
 import { beside, gap, paragraph } from '../layout/strips';
-import { attachmentsNote, importedEntries, technicianEntries } from '../parts/cover-notes';
+import {
+  attachmentsNote,
+  importedEntries,
+  inspectionPeriod,
+  technicianEntries,
+} from '../parts/cover-notes';
 import { factRows, type Fact } from '../parts/facts';
 import { heading } from '../parts/headings';
 import { brandRows, projectFacts } from '../parts/letterhead';
 import { openItemRows } from '../parts/open-items';
 import { pageReference } from '../parts/page-reference';
 import { scopeSentence } from '../parts/scope-sentence';
-import { awaitedText, countingRule, requiredText, statusTime } from '../parts/status-basis';
+import { awaitedText, countingRule, requiredText } from '../parts/status-basis';
 import { flowTable } from '../parts/table-flow';
 import { totalRows } from '../parts/totals';
 
@@ -29,16 +34,6 @@ const CONTENTS_COLUMNS = 4;
 /** Closer than sections stand, so that the first page holds more open items. */
 const GAP = 12;
 
-function period({ welds }: ReportSnapshot): string | null {
-  // What a weld log or a technician reports was not inspected under this report.
-  const own = welds.flatMap((weld) =>
-    weld.entries.filter((e) => !isImported(e) && !e.technicianName && !isNote(e)),
-  );
-  const days = own.map((entry) => dayOf(entry.performedAt)).sort();
-  const [first, last] = [days[0], days.at(-1)];
-  return first && last ? periodText(first, last) : null;
-}
-
 function titleBlock(composition: Composition): Row[] {
   const { snapshot, type } = composition;
   const { project, inspector } = snapshot;
@@ -46,7 +41,6 @@ function titleBlock(composition: Composition): Row[] {
   const verb = expiryWarning(inspector, dayOf(snapshot.generatedAt)) ? 'Expired' : 'Valid through';
   const certification = [certNumber, certExpiry && `${verb} ${formatDate(certExpiry)}`];
   const { examination } = project;
-  const hasOthers = importedEntries(snapshot) !== '' || technicianEntries(snapshot) !== '';
   const job: Fact[] = [
     ...projectFacts(project),
     ['Project start', project.startDate && formatDate(project.startDate)],
@@ -57,7 +51,7 @@ function titleBlock(composition: Composition): Row[] {
     ...grid([
       ['Report number', snapshot.number],
       ['Report date', instantInFull(snapshot.generatedAt)],
-      [hasOthers ? 'Inspector’s own entries' : 'Inspections', period(snapshot)],
+      inspectionPeriod(snapshot),
     ]),
     // A fourth fact would otherwise have a row to itself.
     ...grid(job, type.lead, job.filter(([, value]) => value).length === 4 ? 4 : 3),
@@ -153,10 +147,7 @@ export const cover: Section = {
     flow.canvas.target(TITLE, 0);
     flow.add(...(await brandRows(composition, LOGO)));
     flow.add(plainRow([...paragraph(reportTitle(snapshot.choices), type.heading, width), gap(2)]));
-    const time = statusTime(snapshot);
-    const about = [scopeSentence(snapshot), time && `${time}.`].flatMap((text) =>
-      paragraph(text, type.lead, width),
-    );
+    const about = paragraph(scopeSentence(snapshot), type.lead, width);
     flow.add(plainRow([...paragraph(name, style, width), ...about, gap(12)]));
     for (const row of titleBlock(composition)) flow.add(row);
 

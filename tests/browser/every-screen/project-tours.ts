@@ -121,6 +121,9 @@ export const PROJECT_TOURS: Tour[] = [
       await press(page, 'Examination details');
       await see('examination', field(page, 'Lighting'));
       await press(page, 'Back');
+      await press(page, 'Final letter');
+      await see('final-letter', field(page, 'Statement'));
+      await press(page, 'Back');
       await press(page, 'Generate');
       await see('report-preview', button(page, 'Next page'));
       await shareReport(page);

@@ -16,14 +16,14 @@ type Call = (action: string, ...args: unknown[]) => Promise<any>; // eslint-disa
 /** Set by a test, for the web views that start after it. */
 export const webView: { fault: 'never starts' | 'gives no text' | null } = { fault: null };
 
-async function readAcross(call: Call, { sourceId, sourceSize }: Job) {
+async function readAcross(call: Call, { sourceId, sourceSize, task }: Job) {
   const pieces = [];
   for (let at = 0; at < sourceSize; at += PIECE_BYTES) {
     const piece = await call('read', sourceId, at, Math.min(sourceSize, at + PIECE_BYTES));
     pieces.push(Buffer.from(piece, 'base64'));
   }
   const bytes = Buffer.concat(pieces);
-  return { bytes, pages: readPdf(bytes).pages };
+  return { bytes, pages: task === 'drawOver' ? [] : readPdf(bytes).pages };
 }
 
 function wordsIn(page, region) {
@@ -32,13 +32,15 @@ function wordsIn(page, region) {
   );
 }
 
-/** Pages come out blank, and a page's copy is the whole file. */
+/** Pages come out blank, and a page's copy is the whole file. Strokes follow their picture as JSON. */
 function perform({ task, input }: Job, { bytes, pages }) {
   if (task === 'countPages') return { result: pages.length };
   if (task === 'measure') {
     const sizes = pages.map(({ width, height }) => ({ width, height }));
     return { result: sizes.slice(input.first - 1).slice(0, input.count) };
   }
+  if (task === 'drawOver')
+    return { result: true, output: Buffer.concat([bytes, Buffer.from(JSON.stringify(input))]) };
   if (task === 'extract') return { result: true, output: bytes };
   const page = pages[input.pageNumber - 1];
   if (task === 'words') {

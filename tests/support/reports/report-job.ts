@@ -160,6 +160,7 @@ export const aSnapshot = ({ project, inspector, choices, omitted, ...rest }: Ove
       examination: {},
       requiredStages: ['VT'],
       stageRules: [],
+      ownFields: {},
       ...project,
     },
     inspector: { id: 'dana', name: 'Dana Ortiz', certNumber: 'CWI 21071234', ...inspector },

@@ -1,8 +1,9 @@
+import { DAY_SUBJECT } from './daily-part';
+import { printedLetter } from './letter';
 import { printedNotice } from './notice-parts';
 import { printedAttachment, printedCitation } from './package-attachments';
 import { printedRequest } from './printed-request';
 import { printedWelder } from './printed-welders';
-import { DAY_SUBJECT } from './daily-part';
 import type { PrintedSubject } from './snapshot-part';
 
 /** The records besides welds that papers print. The keys are stored, so they never change. */
@@ -11,6 +12,7 @@ export const PRINTED_SUBJECTS: Record<string, PrintedSubject> = {
   welder: printedWelder,
   attachment: printedAttachment,
   citation: printedCitation,
+  letter: printedLetter,
   notice: printedNotice,
   day: DAY_SUBJECT,
 };
