@@ -2,7 +2,7 @@ import { and, eq, inArray, notInArray } from 'drizzle-orm';
 
 import {
   attachmentNameInput,
-  attachmentsInput,
+  attachmentInput,
   type AttachmentFile,
   type AttachmentOwner,
 } from '@/domain/attachments/attachment';
@@ -18,6 +18,13 @@ import { isOneOf } from '../sql/conditions';
 import { existing } from '../sql/existing';
 import type { Db, Store } from '../store';
 
+async function insertPages(store: Store, db: Db, id: Id, file: AttachmentFile): Promise<void> {
+  const pages = file.pages.map((page, index) => {
+    return { ...page, id: store.newId(), attachmentId: id, pageNumber: index + 1 };
+  });
+  await insertRows(db, attachmentPages, pages);
+}
+
 async function findOrInsert(
   store: Store,
   db: Db,
@@ -31,10 +38,7 @@ async function findOrInsert(
   if (known) return known.id;
   const id = store.newId();
   await insertRows(db, attachments, [{ ...file, id, projectId, addedAt: store.now() }]);
-  const pages = file.pages.map((page, index) => {
-    return { ...page, id: store.newId(), attachmentId: id, pageNumber: index + 1 };
-  });
-  await insertRows(db, attachmentPages, pages);
+  await insertPages(store, db, id, file);
   return id;
 }
 
@@ -96,8 +100,8 @@ export async function attach(
   file: AttachmentFile,
   owners: readonly AttachmentOwner[],
 ): Promise<void> {
-  const files = validate(attachmentsInput, [file]);
-  const entryIds = owners.flatMap(({ entryId }) => entryId ?? []);
+  const files = [validate(attachmentInput, file)];
+  const entryIds = [...new Set(owners.flatMap(({ entryId }) => entryId ?? []))];
   await store.write(async (db) => {
     existing(await getProject(db, projectId), 'project');
     const found = await db.$count(entries, isOneOf(entries.id, entryIds));
@@ -130,6 +134,16 @@ export async function renameAttachment(
   await changeAttachment(store, id, (db) =>
     db.update(attachments).set(values).where(eq(attachments.id, id)),
   );
+}
+
+/** For a report that the lab has reissued. It keeps its name, and all that cites it. */
+export async function replaceAttachmentFile(store: Store, id: Id, input: AttachmentFile): Promise<void> {
+  const file = validate(attachmentInput, input);
+  await changeAttachment(store, id, async (db) => {
+    await db.update(attachments).set({ path: file.path, byteCount: file.byteCount }).where(eq(attachments.id, id));
+    await db.delete(attachmentPages).where(eq(attachmentPages.attachmentId, id));
+    await insertPages(store, db, id, file);
+  });
 }
 
 /** From that owner alone. Its files go if nothing else cites it. */

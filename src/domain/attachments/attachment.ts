@@ -17,7 +17,7 @@ const pageInput = z.object({
   height: z.number().positive(),
 });
 
-const attachmentInput = attachmentNameInput.extend({
+export const attachmentInput = attachmentNameInput.extend({
   /** The PDF byte for byte as it was picked, or the picture, which is also its only page. */
   path: z.string(),
   byteCount: z.int(),

@@ -1,8 +1,9 @@
-import { attach, detach } from '@/data/commands/attachments';
+import { attach, detach, replaceAttachmentFile } from '@/data/commands/attachments';
 import { discardStaged } from '@/data/files/staged-files';
 import { countLinks, listEntriesLacking } from '@/data/queries/attachments/citations';
 import type { Store } from '@/data/store';
 import {
+  attachmentSummary,
   pathsOfAttachment,
   type Attachment,
   type AttachmentFile,
@@ -11,7 +12,6 @@ import {
 import type { Entry, Id } from '@/domain/records';
 import { countOf, firstFew } from '@/domain/records/wording';
 import { ask, confirm } from '@/ui/ask';
-import { toast } from '@/ui/toast';
 
 import { pickAttachment } from './pick-attachment';
 
@@ -20,14 +20,13 @@ export async function attachFile(
   store: Store,
   projectId: Id,
   ownersOf: (file: AttachmentFile) => Promise<AttachmentOwner[]> | AttachmentOwner[],
+  { offersSaved = true } = {},
 ): Promise<void> {
-  const file = await pickAttachment(store, projectId);
+  const file = await pickAttachment(store, projectId, { offersSaved });
   if (!file) return;
   try {
     const owners = await ownersOf(file);
-    if (owners.length === 0) return;
-    await attach(store, projectId, file, owners);
-    toast(`${file.name} is attached.`);
+    if (owners.length > 0) await attach(store, projectId, file, owners);
   } finally {
     await discardStaged(store, pathsOfAttachment(file));
   }
@@ -55,6 +54,18 @@ export function attachToEntry(store: Store, projectId: Id, entry: Entry): Promis
     });
     return chosen ?? [];
   });
+}
+
+export async function replaceFile(store: Store, { id, projectId, name }: Attachment): Promise<void> {
+  const file = await pickAttachment(store, projectId, { offersSaved: false, replacedId: id });
+  // One with an ID is another of the project's attachments, as the user has just been told.
+  if (!file || 'id' in file) return;
+  try {
+    const effect = `${file.name} (${attachmentSummary(file)}) takes its place wherever it is attached. The earlier file is deleted.`;
+    if (await confirm(`Replace ${name}?`, effect, 'Replace')) await replaceAttachmentFile(store, id, file);
+  } finally {
+    await discardStaged(store, pathsOfAttachment(file));
+  }
 }
 
 export async function confirmDetach(

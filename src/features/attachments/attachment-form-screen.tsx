@@ -1,3 +1,5 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { replaceFile } from './attach-file';
 import { useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
@@ -9,7 +11,7 @@ import { FormScreen } from '@/app-kit/forms/form-screen';
 import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
 import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useStore } from '@/app-kit/queries/store-context';
-import { useReadOnce } from '@/app-kit/queries/use-read';
+import { useRead } from '@/app-kit/queries/use-read';
 import { deleteAttachment, renameAttachment } from '@/data/commands/attachments';
 import { getCitedAttachment } from '@/data/queries/attachments/citations';
 import { attachmentNameInput, attachmentSummary, isPdf } from '@/domain/attachments/attachment';
@@ -23,7 +25,7 @@ import { Text } from '@/ui/text';
 
 export function AttachmentFormScreen(): ReactElement {
   const { attachmentId } = useLocalSearchParams<{ attachmentId: Id }>();
-  const attachment = useReadOnce(getCitedAttachment, attachmentId);
+  const attachment = useRead(getCitedAttachment, attachmentId);
   if (!attachment) return <AbsentScreen noun="attachment" record={attachment} />;
   return <AttachmentForm attachment={attachment} />;
 }
@@ -36,6 +38,8 @@ function AttachmentForm({ attachment }: { attachment: CitedAttachment }): ReactE
   const share = useAction(async () =>
     sharing.share(await outgoingFile(store.files, path, mimeType)),
   );
+
+  const replace = useAction(() => replaceFile(store, attachment));
 
   async function remove(): Promise<boolean> {
     const isSure = await confirm(
@@ -60,6 +64,7 @@ function AttachmentForm({ attachment }: { attachment: CitedAttachment }): ReactE
         <Text>{citedByText(citations, 200)}</Text>
       </Field>
       <Button icon={Share} label="Share file" onPress={share} />
+<Button icon={RefreshCw} label="Replace file" onPress={replace} />
     </FormScreen>
   );
 }

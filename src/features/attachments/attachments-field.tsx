@@ -35,7 +35,7 @@ export function AttachmentsField({ projectId, label = 'Attachments', hint }: Pro
   }).field;
 
   const add = useAction(async () => {
-    const file = await pickAttachment(store, projectId, files);
+    const file = await pickAttachment(store, projectId, { unsaved: files });
     if (!file || files.some(({ path }) => path === file.path)) return;
     hold(...pathsOfAttachment(file));
     onChange(attachmentsInput.parse([...files, file]));

@@ -39,7 +39,7 @@ export function AttachmentsScreen(): ReactElement {
   const chooser = attachmentChooser.useInput();
   const all = useRead(listCitedAttachments, projectId);
   const [search, setSearch] = useState('');
-  const add = useAction(() => attachFile(store, projectId, () => [THE_PROJECT]));
+  const add = useAction(() => attachFile(store, projectId, () => [THE_PROJECT], { offersSaved: false }));
 
   function choose(file: CitedAttachment): void {
     chooser?.finish(file);

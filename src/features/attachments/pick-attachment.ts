@@ -1,3 +1,4 @@
+import { toast } from '@/ui/toast';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 
 import { listAttachments } from '@/data/queries/attachments/attachments';
@@ -21,26 +22,38 @@ const SAVED: Answer<'saved'> = {
   icon: Paperclip,
 };
 
+interface Options {
+  /** What an open form holds, and may not have saved. */
+  unsaved?: readonly AttachmentFile[];
+  /** False where only a file from outside makes sense. */
+  offersSaved?: boolean;
+  /** Its own file is staged anew if it is picked again, which mends a damaged page. */
+  replacedId?: Id;
+}
+
 /** Asks for a file and stages it. Null if the user backs out. The caller saves or discards its files. */
 export async function pickAttachment(
   store: Store,
   projectId: Id,
-  unsaved: readonly AttachmentFile[] = [],
+  { unsaved = [], offersSaved = true, replacedId }: Options = {},
 ): Promise<AttachmentFile | null> {
   const saved = await store.read((db) => listAttachments(db, projectId));
+  const known = [...saved.filter(({ id }) => id !== replacedId), ...unsaved];
   const origin = await ask<DrawingOrigin | 'saved'>({
     title: 'Attach a file',
-    answers: saved.length > 0 ? [...ORIGINS, SAVED] : ORIGINS,
+    answers: offersSaved && saved.length > 0 ? [...ORIGINS, SAVED] : ORIGINS,
   });
   if (origin === 'saved') return attachmentChooser.open(`/projects/${projectId}/attachments`, null);
   const file = origin && (await pickDrawingFile(origin));
   if (!origin || !file) return null;
   // A camera names its file with a random ID.
   const name = origin === 'camera' ? `Picture of ${formatInstant(store.now())}` : undefined;
-  return runLongJob('Attaching the file', async (watch) => {
+  const staged = await runLongJob('Attaching the file', async (watch) => {
     const source = await openSource(openPdf, origin, file, watch.signal);
-    return stageAttachment(store, pictures, projectId, source, { ...watch, name, unsaved }).finally(
+    return stageAttachment(store, pictures, projectId, source, { ...watch, name, known }).finally(
       () => closeSource(source),
     );
   });
+  if (staged && known.includes(staged)) toast(`That file is in this project already, as ${staged.name}.`);
+  return staged;
 }

@@ -8,7 +8,7 @@ export async function confirmUnreadable(names: readonly string[]): Promise<boole
   const them = names.length === 1 ? 'it' : 'them';
   const answer = await ask({
     title: `${countOf(names.length, 'attachment')} cannot be copied`,
-    message: `Missing or damaged on this device: ${firstFew(names, MOST_NAMED)}.\n\nAttach ${them} again, or generate a package that lists ${them} as not included.`,
+    message: `Missing or damaged on this device: ${firstFew(names, MOST_NAMED)}.\n\nReplace ${them} under Attachments, or generate a package that lists ${them} as not included.`,
     answers: [{ value: true, label: `Generate without ${them}` }],
   });
   return answer === true;

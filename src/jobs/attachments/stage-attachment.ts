@@ -1,5 +1,4 @@
 import { discardStaged, stageNamedStream, stageStream } from '@/data/files/staged-files';
-import { listAttachments } from '@/data/queries/attachments/attachments';
 import { getProject } from '@/data/queries/projects/projects';
 import { existing } from '@/data/sql/existing';
 import type { Store } from '@/data/store';
@@ -69,31 +68,29 @@ async function stagePages(
 
 interface Options extends Watch {
   name?: string;
-  /** Those that an open form holds, and has not saved. */
-  unsaved?: readonly AttachmentFile[];
+  /** The files that it may turn out to be. */
+  known: readonly AttachmentFile[];
 }
 
 /**
  * Stages a picked file with each of its pages, so that a fault shows now and not on the day of the
- * package. A file that the project has already is returned as it is, and nothing is written.
+ * package. A known file is returned as it is, and nothing is written.
  */
 export async function stageAttachment(
   store: Store,
   pictures: Pictures,
   projectId: Id,
   { file, pdf }: DrawingSource,
-  { name = nameFromFile(file.name), unsaved = [], ...watch }: Options = {},
+  { name = nameFromFile(file.name), known, ...watch }: Options,
 ): Promise<AttachmentFile> {
-  const [project, saved] = await store.read((db) =>
-    Promise.all([getProject(db, projectId), listAttachments(db, projectId)]),
-  );
+  const project = await store.read((db) => getProject(db, projectId));
   const fileName = fileNameFor(existing(project, 'project'), [name], pdf ? 'pdf' : 'jpg');
 
   async function keep(
     bytes: ByteSource,
     pagesOf: (path: StoredPath, track: Track) => Promise<AttachmentPage[]>,
   ): Promise<AttachmentFile> {
-    const same = await findSameFile(store.files, [...saved, ...unsaved], bytes, watch.signal);
+    const same = await findSameFile(store.files, known, bytes, watch.signal);
     if (same) return same;
     return stagingTogether(store, watch.signal, async (track) => {
       const path = await track(

@@ -6,7 +6,7 @@ import { pageReference } from '../parts/page-reference';
 import { writeTable } from '../parts/table';
 
 const TITLE = 'List of attachments';
-const NOTE = 'Each follows as it was attached, fitted to the paper under one line of this package.';
+const NOTE = 'Each follows once, with its stamps and markups, fitted to the paper.';
 const ABSENCES = { 'left out': 'Left out by choice', unreadable: 'File missing or damaged' };
 
 export const attachmentList: Section = {

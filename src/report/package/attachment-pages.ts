@@ -64,7 +64,7 @@ export const attachmentPages: Section = {
         // The list has promised it by now, so the package must not go out with a gap.
         if (!object) {
           throw new Refusal(
-            `Page ${index + 1} of ${attachment.name} could not be copied. Attach it again, or leave it out.`,
+            `Page ${index + 1} of ${attachment.name} could not be copied. Replace its file, or leave it out.`,
           );
         }
         const frame = attachmentFrame(composition, attachment, index);

@@ -41,7 +41,6 @@ import { flowTable } from '../parts/table-flow';
 
 const TITLE = 'Weld log';
 const REMARK_GAP = 12;
-const ROW_WORK = 3;
 /** What a reader looks up and down a log for. These have the first claim to a column. */
 const LEADING: readonly FieldKey[] = ['welders', 'wps', 'heatNumbers', 'weldDate', 'size'];
 
@@ -149,33 +148,35 @@ async function writeLog(setting: LogSetting): Promise<void> {
     ofFields.push({ ...field, ...fieldColumn(setting, welds, field) });
     await progress();
   }
-  const runs = splitStages(ofStages, roomBeside([first, last], width));
+  const [run = [], ...further] = splitStages(ofStages, roomBeside([first, last], width));
   const leading = LEADING.flatMap((key) => ofFields.filter((column) => column.key === key));
   const fitting = fittingIn(
     [...new Set([...leading, ...ofFields])],
-    roomBeside([first, ...(runs[0] ?? []), last], width),
+    roomBeside([first, ...run, last], width),
   );
   const overflow = varying.filter(({ key }) => !fitting.some((column) => column.key === key));
 
-  const counting = {
-    ...setting,
-    advance: (count: number) => setting.advance((count * ROW_WORK) / runs.length),
-  };
-  for (const [index, run] of runs.entries()) {
-    const isFirst = index === 0;
-    const facts = ofFields.filter((column) => isFirst && fitting.includes(column));
-    await flowTable(counting, {
-      title: isFirst ? TITLE : `${TITLE}, further stages`,
-      note: isFirst ? noteOf(setting, shared, runs.slice(1).flat()) : undefined,
-      items: rows,
-      ...tableOf(setting, [first, ...facts, ...run, last], isFirst ? overflow : null),
+  const facts = ofFields.filter((column) => fitting.includes(column));
+  await flowTable(setting, {
+    title: TITLE,
+    note: noteOf(setting, shared, further.flat()),
+    items: rows,
+    ...tableOf(setting, [first, ...facts, ...run, last], overflow),
+  });
+  for (const later of further) {
+    const places = later.map((column) => ofStages.indexOf(column));
+    await flowTable({ ...setting, advance: progress }, {
+      title: `${TITLE}, further stages`,
+      note: 'Only the welds that have or await one of these stages.',
+      items: rows.filter(({ results }) => places.some((place) => results[place]?.length)),
+      ...tableOf(setting, [first, ...later, last], null),
     });
   }
 }
 
 export const weldLog: Section = {
   title: TITLE,
-  work: ({ welds }) => welds.length * ROW_WORK,
+  work: ({ welds }) => welds.length,
   async write(composition) {
     const { snapshot, flow } = composition;
     if (snapshot.welds.length === 0)

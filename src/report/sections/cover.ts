@@ -1,3 +1,5 @@
+import { filteredValues, filteredValueText } from '@/domain/welds/weld-filter';
+import { SERIES } from '@/domain/reports/report-series';
 import { expiryWarning } from '@/domain/inspectors/certificate';
 import { EXAMINATION_KEYS, EXAMINATION_NAMES } from '@/domain/records/examination';
 import { countOf, joinParts } from '@/domain/records/wording';
@@ -49,8 +51,8 @@ function titleBlock(composition: Composition): Row[] {
     factRows(composition, facts, { columns, style, isBoxed: true });
   return [
     ...grid([
-      ['Report number', snapshot.number],
-      ['Report date', instantInFull(snapshot.generatedAt)],
+      [`${SERIES[snapshot.series].noun} number`, snapshot.number],
+      [`${SERIES[snapshot.series].noun} date`, instantInFull(snapshot.generatedAt)],
       inspectionPeriod(snapshot),
     ]),
     // A fourth fact would otherwise have a row to itself.
@@ -137,6 +139,10 @@ function contentsRows(composition: Composition): Row[] {
   }));
 }
 
+/** With the line or test package, by which one binder is told from the next. */
+const titleOf = ({ project, choices }: ReportSnapshot): string =>
+  joinParts(reportTitle(choices), ...filteredValues(choices.values).map((pair) => filteredValueText(project, pair)));
+
 export const cover: Section = {
   title: TITLE,
   work: (snapshot) => 1 + openItemsOf(snapshot).length,
@@ -146,7 +152,7 @@ export const cover: Section = {
     const style = widthOf(name, type.title) > 1.6 * width ? type.longTitle : type.title;
     flow.canvas.target(TITLE, 0);
     flow.add(...(await brandRows(composition, LOGO)));
-    flow.add(plainRow([...paragraph(reportTitle(snapshot.choices), type.heading, width), gap(2)]));
+    flow.add(plainRow([...paragraph(titleOf(snapshot), type.heading, width), gap(2)]));
     const about = paragraph(scopeSentence(snapshot), type.lead, width);
     flow.add(plainRow([...paragraph(name, style, width), ...about, gap(12)]));
     for (const row of titleBlock(composition)) flow.add(row);

@@ -2,6 +2,7 @@ import { DAILY_TOURS } from './daily-tours';
 import { FIELD_TOURS } from './field-tours';
 import { MAP_TOURS } from './map-tours';
 import { NOTICE_TOURS } from './notice-tours';
+import { PACKAGE_TOURS } from './package-tours';
 import { PROJECT_TOURS } from './project-tours';
 import { SAMPLING_TOURS } from './sampling-tours';
 import { SETTINGS_TOURS } from './settings-tours';
@@ -18,5 +19,6 @@ export const TOURS = [
   ...DAILY_TOURS,
   ...SAMPLING_TOURS,
   ...FIELD_TOURS,
+  ...PACKAGE_TOURS,
   ...PROJECT_TOURS,
 ];

@@ -9,13 +9,21 @@ import { aDrawing } from '../reports/report-job';
 /** How pdf.js reads each page. */
 const pageFrames = (pdf: Uint8Array): PageFrame[] => askPdfjs(pdf, 'frames');
 
+function shownSize(frame: PageFrame) {
+  const [left = 0, bottom = 0, right = 0, top = 0] = frame.view;
+  const sides = [right - left, top - bottom].map((side) => side * frame.userUnit);
+  const [width = 0, height = 0] = frame.rotate % 180 ? sides.reverse() : sides;
+  return { width, height };
+}
+
+/** Of each page, cropped and turned, in points. */
+export const shownSizes = (pdf: Uint8Array) => pageFrames(pdf).map(shownSize);
+
 const parsed = new WeakMap<Uint8Array, Promise<PDFDocument>>();
 
 /** The drawing and its one file. It has no picture, so a report can only show it as vectors. */
 async function storedPage(pdf: Uint8Array, frame: PageFrame, id = 'sheet') {
-  const [left = 0, bottom = 0, right = 0, top = 0] = frame.view;
-  const sides = [right - left, top - bottom].map((side) => side * frame.userUnit);
-  const [width = 0, height = 0] = frame.rotate % 180 ? sides.reverse() : sides;
+  const { width, height } = shownSize(frame);
   const scale = Math.min(2, 4096 / Math.max(width, height));
   const drawing = aDrawing({
     id,
