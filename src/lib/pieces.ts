@@ -29,8 +29,13 @@ export function joined(pieces: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
   return whole;
 }
 
+/** Four bytes at a time where both allow it, since each turn of a loop is slow without a JIT. */
 export function areSameBytes(one: Uint8Array, other: Uint8Array): boolean {
   if (one.length !== other.length) return false;
-  for (let at = 0; at < one.length; at++) if (one[at] !== other[at]) return false;
+  const words = (one.byteOffset | other.byteOffset) % 4 === 0 ? one.length >> 2 : 0;
+  const wordsOf = (bytes: Uint8Array): Int32Array => new Int32Array(bytes.buffer, words && bytes.byteOffset, words);
+  const [a, b] = [wordsOf(one), wordsOf(other)];
+  for (let at = 0; at < words; at++) if (a[at] !== b[at]) return false;
+  for (let at = 4 * words; at < one.length; at++) if (one[at] !== other[at]) return false;
   return true;
 }

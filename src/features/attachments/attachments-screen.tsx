@@ -64,7 +64,7 @@ export function AttachmentsScreen(): ReactElement {
             data={all && searchAttachments(all, search)}
             keyExtractor={({ id }) => id}
             keyboardShouldPersistTaps="handled"
-            ListEmptyComponent={all && <NoAttachments isSearch={search !== ''} />}
+            ListEmptyComponent={all && <NoAttachments projectId={projectId} isSearch={search !== ''} />}
             renderItem={({ item }) => (
               <AttachmentRow
                 file={item}
@@ -91,7 +91,7 @@ export function AttachmentsScreen(): ReactElement {
   );
 }
 
-function NoAttachments({ isSearch }: { isSearch: boolean }): ReactElement {
+function NoAttachments({ projectId, isSearch }: { projectId: Id; isSearch: boolean }): ReactElement {
   if (isSearch)
     return <EmptyState title="Nothing matches" advice="Try a part of the name, or a weld ID." />;
   return (
@@ -99,6 +99,7 @@ function NoAttachments({ isSearch }: { isSearch: boolean }): ReactElement {
       icon={Paperclip}
       title="No attachments yet"
       advice="Attach the job’s papers here, such as a WPS. A lab’s report goes on its entry, from Entry options. The turnover package carries them all."
-    />
+    >
+<Button kind="quiet" label="Turnover package" onPress={() => router.navigate(`/projects/${projectId}/package`)} /></EmptyState>
   );
 }

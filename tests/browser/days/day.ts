@@ -13,7 +13,7 @@ import { boxOf, sheet } from '../support/map';
 import { expect, test as base } from '../support/test';
 
 /** Drives an inspector's working day, counting the taps and keeping the files sent out. */
-class Day {
+export class Day {
   private pictures = 0;
   private readonly costs: string[] = [];
 

@@ -48,6 +48,8 @@ export const LOGGED_WELDS = ISOMETRICS.flatMap((isometric, sheet) =>
     const n = sheet * JOINTS.length + joint;
     return {
       isometric,
+      line: `6-CWR-${isometric.split('-')[1]}`,
+      percent: sheet < 36 ? '5%' : '10%',
       id: `${joint + 1}`,
       root: WELDERS[n % 5]!,
       cap: WELDERS[(n + 1 + (sheet % 2)) % 5]!,
@@ -61,7 +63,8 @@ export const LOGGED_WELDS = ISOMETRICS.flatMap((isometric, sheet) =>
 
 // prettier-ignore
 const HEADINGS = [
-  'ISO DWG NO.', 'Spool No.', 'Joint No', 'Shop/Field', 'Weld Type', 'Dia inch', 'Schedule', 'WPS No.',
+  'ISO DWG NO.', 'Line No.', 'X-ray %',
+  'Spool No.', 'Joint No', 'Shop/Field', 'Weld Type', 'Dia inch', 'Schedule', 'WPS No.',
   'ROOT WELDER NO', 'CAPPING\nWELDER NO', 'HEAT NO. 1', 'HEAT NO. 2', 'WELDING DATE',
   'VT Acc/Rej', 'VT Date', 'RT Acc/Rej', 'RT Date', 'RT Report No', 'Remarks',
 ];
@@ -69,8 +72,9 @@ const HEADINGS = [
 /** As a contractor keeps it: behind a cover sheet, under a title, in the contractor's own words. */
 export function contractorsLog() {
   // prettier-ignore
-  const rows = LOGGED_WELDS.map(({ isometric, id, root, cap, heats, weldedOn, isSeen, isShot }) => [
-    isometric, `SP-${pad(Math.ceil(Number(id) / 5))}`, Number(id), Number(id) % 5 ? 'Shop' : 'Field',
+  const rows = LOGGED_WELDS.map(({ isometric, line, percent, id, root, cap, heats, weldedOn, isSeen, isShot }) => [
+    isometric, line, percent,
+    `SP-${pad(Math.ceil(Number(id) / 5))}`, Number(id), Number(id) % 5 ? 'Shop' : 'Field',
     'BW', 6, 'Sch 40', 'WPS-P1-04', root, cap, ...heats, weldedOn,
     ...(isSeen ? ['ACC', new Date(2026, 11, 21)] : ['', '']),
     ...(isShot && isSeen ? ['ACC', new Date(2026, 11, 22), 'RT-0398'] : ['', '', '']),

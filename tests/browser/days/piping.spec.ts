@@ -1,3 +1,4 @@
+import { workToTurnover } from './piping-turnover';
 import { read, utils } from '@e965/xlsx';
 
 import { faultsIn, test } from './day';
@@ -30,7 +31,7 @@ function rowsOf(workbook: Buffer, sheet: string) {
   return utils.sheet_to_json<Record<string, string>>(read(workbook).Sheets[sheet]!, { raw: false });
 }
 
-test('Piping: 600 welds on 40 isometrics, from the contractor’s log and back to Excel', async ({
+test('Piping: 600 welds on 40 isometrics, from the contractor’s log to Excel and the turnover package', async ({
   page,
   day,
 }) => {
@@ -39,10 +40,11 @@ test('Piping: 600 welds on 40 isometrics, from the contractor’s log and back t
     day.createProject('Unit 12 cooling water', 'Gulf Coast Refining'),
   );
 
-  await day.task('import the log, subscribing on the way', 6, async () => {
+  await day.task('import the log, subscribing on the way', 7, async () => {
     await chooseLog(page, contractorsLog());
     await radio(page, 'Different welds').click();
     await radio(page, 'Accept').click();
+    await checkbox(page, 'X-ray %').click();
     await day.look();
     await press(page, 'Import');
     await purchase(page);
@@ -199,4 +201,6 @@ test('Piping: 600 welds on 40 isometrics, from the contractor’s log and back t
   expect(pdf.text).toContain('07 (repair)');
   expect(pdf.text).toMatch(/Replaced by 16.*RT-0412.*Repair 1 · welder 07.*RT-0419/s);
   expect(pdf.pages.at(-1)!.text).toMatch(/Reject.*Signatures/s);
+
+  await workToTurnover(page, day);
 });

@@ -4,7 +4,7 @@ import { answer, button, checkbox, heading, press, radio, text } from '../suppor
 import { pickSheetFile } from '../support/drawings';
 import { createProject } from '../support/projects';
 import { answerLogQuestion, chooseLog, csvFile, finishImport } from '../support/weld-log';
-import { openWeld } from '../support/welds';
+import { openWeld, startEntry } from '../support/welds';
 
 const LOG = [
   'Weld No,Line No,Test Package,Welder,RT Result,RT Date,RT Report No',
@@ -37,7 +37,8 @@ export const PACKAGE_TOURS: Tour[] = [
       await press(page, 'RT-14');
       await see('attachment-viewer', dialog(page).getByRole('img'));
       await page.keyboard.press('Escape');
-      await press(page, 'Add reinspection');
+      await startEntry(page);
+      await radio(page, 'RT').click();
       await press(page, 'Attach file');
       await see('attach-a-file', dialog(page));
       await answer(page, 'Already in this project');
