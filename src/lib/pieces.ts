@@ -33,7 +33,8 @@ export function joined(pieces: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
 export function areSameBytes(one: Uint8Array, other: Uint8Array): boolean {
   if (one.length !== other.length) return false;
   const words = (one.byteOffset | other.byteOffset) % 4 === 0 ? one.length >> 2 : 0;
-  const wordsOf = (bytes: Uint8Array): Int32Array => new Int32Array(bytes.buffer, words && bytes.byteOffset, words);
+  const wordsOf = (bytes: Uint8Array): Int32Array =>
+    new Int32Array(bytes.buffer, words && bytes.byteOffset, words);
   const [a, b] = [wordsOf(one), wordsOf(other)];
   for (let at = 0; at < words; at++) if (a[at] !== b[at]) return false;
   for (let at = 4 * words; at < one.length; at++) if (one[at] !== other[at]) return false;

@@ -137,10 +137,17 @@ export async function renameAttachment(
 }
 
 /** For a report that the lab has reissued. It keeps its name, and all that cites it. */
-export async function replaceAttachmentFile(store: Store, id: Id, input: AttachmentFile): Promise<void> {
+export async function replaceAttachmentFile(
+  store: Store,
+  id: Id,
+  input: AttachmentFile,
+): Promise<void> {
   const file = validate(attachmentInput, input);
   await changeAttachment(store, id, async (db) => {
-    await db.update(attachments).set({ path: file.path, byteCount: file.byteCount }).where(eq(attachments.id, id));
+    await db
+      .update(attachments)
+      .set({ path: file.path, byteCount: file.byteCount })
+      .where(eq(attachments.id, id));
     await db.delete(attachmentPages).where(eq(attachmentPages.attachmentId, id));
     await insertPages(store, db, id, file);
   });

@@ -56,13 +56,17 @@ export function attachToEntry(store: Store, projectId: Id, entry: Entry): Promis
   });
 }
 
-export async function replaceFile(store: Store, { id, projectId, name }: Attachment): Promise<void> {
+export async function replaceFile(
+  store: Store,
+  { id, projectId, name }: Attachment,
+): Promise<void> {
   const file = await pickAttachment(store, projectId, { offersSaved: false, replacedId: id });
   // One with an ID is another of the project's attachments, as the user has just been told.
   if (!file || 'id' in file) return;
   try {
     const effect = `${file.name} (${attachmentSummary(file)}) takes its place wherever it is attached. The earlier file is deleted.`;
-    if (await confirm(`Replace ${name}?`, effect, 'Replace')) await replaceAttachmentFile(store, id, file);
+    if (await confirm(`Replace ${name}?`, effect, 'Replace'))
+      await replaceAttachmentFile(store, id, file);
   } finally {
     await discardStaged(store, pathsOfAttachment(file));
   }

@@ -1,6 +1,5 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { replaceFile } from './attach-file';
 import { useLocalSearchParams } from 'expo-router';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
@@ -22,6 +21,8 @@ import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { Text } from '@/ui/text';
+
+import { replaceFile } from './attach-file';
 
 export function AttachmentFormScreen(): ReactElement {
   const { attachmentId } = useLocalSearchParams<{ attachmentId: Id }>();
@@ -64,7 +65,7 @@ function AttachmentForm({ attachment }: { attachment: CitedAttachment }): ReactE
         <Text>{citedByText(citations, 200)}</Text>
       </Field>
       <Button icon={Share} label="Share file" onPress={share} />
-<Button icon={RefreshCw} label="Replace file" onPress={replace} />
+      <Button icon={RefreshCw} label="Replace file" onPress={replace} />
     </FormScreen>
   );
 }

@@ -39,7 +39,9 @@ export function AttachmentsScreen(): ReactElement {
   const chooser = attachmentChooser.useInput();
   const all = useRead(listCitedAttachments, projectId);
   const [search, setSearch] = useState('');
-  const add = useAction(() => attachFile(store, projectId, () => [THE_PROJECT], { offersSaved: false }));
+  const add = useAction(() =>
+    attachFile(store, projectId, () => [THE_PROJECT], { offersSaved: false }),
+  );
 
   function choose(file: CitedAttachment): void {
     chooser?.finish(file);
@@ -64,7 +66,9 @@ export function AttachmentsScreen(): ReactElement {
             data={all && searchAttachments(all, search)}
             keyExtractor={({ id }) => id}
             keyboardShouldPersistTaps="handled"
-            ListEmptyComponent={all && <NoAttachments projectId={projectId} isSearch={search !== ''} />}
+            ListEmptyComponent={
+              all && <NoAttachments projectId={projectId} isSearch={search !== ''} />
+            }
             renderItem={({ item }) => (
               <AttachmentRow
                 file={item}
@@ -91,7 +95,13 @@ export function AttachmentsScreen(): ReactElement {
   );
 }
 
-function NoAttachments({ projectId, isSearch }: { projectId: Id; isSearch: boolean }): ReactElement {
+function NoAttachments({
+  projectId,
+  isSearch,
+}: {
+  projectId: Id;
+  isSearch: boolean;
+}): ReactElement {
   if (isSearch)
     return <EmptyState title="Nothing matches" advice="Try a part of the name, or a weld ID." />;
   return (
@@ -100,6 +110,11 @@ function NoAttachments({ projectId, isSearch }: { projectId: Id; isSearch: boole
       title="No attachments yet"
       advice="Attach the job’s papers here, such as a WPS. A lab’s report goes on its entry, from Entry options. The turnover package carries them all."
     >
-<Button kind="quiet" label="Turnover package" onPress={() => router.navigate(`/projects/${projectId}/package`)} /></EmptyState>
+      <Button
+        kind="quiet"
+        label="Turnover package"
+        onPress={() => router.navigate(`/projects/${projectId}/package`)}
+      />
+    </EmptyState>
   );
 }

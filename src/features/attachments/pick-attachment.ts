@@ -1,4 +1,3 @@
-import { toast } from '@/ui/toast';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 
 import { listAttachments } from '@/data/queries/attachments/attachments';
@@ -12,6 +11,7 @@ import { openPdf } from '@/platform/pdf-pages';
 import { pictures } from '@/platform/pictures';
 import { ask, type Answer } from '@/ui/ask';
 import { runLongJob } from '@/ui/long-job';
+import { toast } from '@/ui/toast';
 
 import { attachmentChooser } from './attachment-chooser';
 import { ORIGINS, pickDrawingFile } from '../drawings/pick-drawing-file';
@@ -54,6 +54,7 @@ export async function pickAttachment(
       () => closeSource(source),
     );
   });
-  if (staged && known.includes(staged)) toast(`That file is in this project already, as ${staged.name}.`);
+  if (staged && known.includes(staged))
+    toast(`That file is in this project already, as ${staged.name}.`);
   return staged;
 }

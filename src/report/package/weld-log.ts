@@ -165,12 +165,15 @@ async function writeLog(setting: LogSetting): Promise<void> {
   });
   for (const later of further) {
     const places = later.map((column) => ofStages.indexOf(column));
-    await flowTable({ ...setting, advance: progress }, {
-      title: `${TITLE}, further stages`,
-      note: 'Only the welds that have or await one of these stages.',
-      items: rows.filter(({ results }) => places.some((place) => results[place]?.length)),
-      ...tableOf(setting, [first, ...later, last], null),
-    });
+    await flowTable(
+      { ...setting, advance: progress },
+      {
+        title: `${TITLE}, further stages`,
+        note: 'Only the welds that have or await one of these stages.',
+        items: rows.filter(({ results }) => places.some((place) => results[place]?.length)),
+        ...tableOf(setting, [first, ...later, last], null),
+      },
+    );
   }
 }
 

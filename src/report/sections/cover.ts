@@ -1,12 +1,12 @@
-import { filteredValues, filteredValueText } from '@/domain/welds/weld-filter';
-import { SERIES } from '@/domain/reports/report-series';
 import { expiryWarning } from '@/domain/inspectors/certificate';
 import { EXAMINATION_KEYS, EXAMINATION_NAMES } from '@/domain/records/examination';
 import { countOf, joinParts } from '@/domain/records/wording';
 import { followUpDay, type ReportSnapshot } from '@/domain/reports/report';
 import { printedEntries, printedPhotos } from '@/domain/reports/report-lines';
 import { openItemsOf } from '@/domain/reports/report-open-items';
+import { SERIES } from '@/domain/reports/report-series';
 import { isNote } from '@/domain/statuses/entry-order';
+import { filteredValues, filteredValueText } from '@/domain/welds/weld-filter';
 import { dayOf, formatDate, instantInFull } from '@/lib/dates';
 
 import type { Composition, Section } from '../composition';
@@ -141,7 +141,10 @@ function contentsRows(composition: Composition): Row[] {
 
 /** With the line or test package, by which one binder is told from the next. */
 const titleOf = ({ project, choices }: ReportSnapshot): string =>
-  joinParts(reportTitle(choices), ...filteredValues(choices.values).map((pair) => filteredValueText(project, pair)));
+  joinParts(
+    reportTitle(choices),
+    ...filteredValues(choices.values).map((pair) => filteredValueText(project, pair)),
+  );
 
 export const cover: Section = {
   title: TITLE,

@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { readPdf } from '../../support/pdf/read-pdf';
-import { chooseAttachment, labReportFile, openAttachments, openPackageBuilder } from '../support/attachments';
+import {
+  chooseAttachment,
+  labReportFile,
+  openAttachments,
+  openPackageBuilder,
+} from '../support/attachments';
 import { answer, button, fill, heading, press, radio, tab, text } from '../support/controls';
 import { asPdfFile, drawingPicture, pickSheetFile } from '../support/drawings';
 import { download } from '../support/files';
@@ -25,7 +30,9 @@ async function startRadiograph(page: Page, weldId: string) {
 
 test.beforeEach(({ page }) => createProject(page));
 
-test('a job with no piping meets no attachment in a visual entry, and no package', async ({ page }) => {
+test('a job with no piping meets no attachment in a visual entry, and no package', async ({
+  page,
+}) => {
   await tab(page, 'Report').click();
   await button(page, 'Filters').waitFor();
   await expect(button(page, 'Turnover package')).toHaveCount(0);
@@ -36,7 +43,9 @@ test('a job with no piping meets no attachment in a visual entry, and no package
   await expect(button(page, 'Attach file')).toHaveCount(0);
 });
 
-test('a lab’s report outlasts a restart in its form, and is stored once however it is cited', async ({ page }) => {
+test('a lab’s report outlasts a restart in its form, and is stored once however it is cited', async ({
+  page,
+}) => {
   const report = await labReportFile('RT-14', { pages: 2 });
   await startRadiograph(page, 'W-001');
   await chooseAttachment(page, report);
@@ -77,7 +86,9 @@ test('a lab’s report outlasts a restart in its form, and is stored once howeve
   await expectFiles(page, 0);
 });
 
-test('a report that comes later goes on every entry of its number, and its reissue replaces it', async ({ page }) => {
+test('a report that comes later goes on every entry of its number, and its reissue replaces it', async ({
+  page,
+}) => {
   await startRadiograph(page, 'W-001');
   await saveEntry(page);
   await press(page, 'Back');
@@ -107,7 +118,9 @@ test('a report that comes later goes on every entry of its number, and its reiss
   expect(pdf.pages.at(-1)!.text).toMatch(/report RT-14R1.*REVIEWED.*A1\s+RT-14, reissued/s);
 });
 
-test('a picture picked twice is stored once, and a form that is left keeps none', async ({ page }) => {
+test('a picture picked twice is stored once, and a form that is left keeps none', async ({
+  page,
+}) => {
   await startRadiograph(page, 'W-001');
   await chooseAttachment(page, drawingPicture());
   await button(page, 'frame').waitFor();

@@ -1,10 +1,12 @@
-import { shownSizes } from '../../support/pdf/stored-page';
-import { PDFDocument } from '@cantoo/pdf-lib';
-import type { Size } from '@/lib/plane';
 import { readdirSync, readFileSync } from 'node:fs';
+
+import { PDFDocument } from '@cantoo/pdf-lib';
+
+import type { Size } from '@/lib/plane';
 
 import { hasSamples, samplePath } from '../../support/files/samples';
 import { checkWithQpdf, hasQpdf, readPdf } from '../../support/pdf/read-pdf';
+import { shownSizes } from '../../support/pdf/stored-page';
 import { chooseAttachment, openAttachments, openPackageBuilder } from '../support/attachments';
 import { button, press, text } from '../support/controls';
 import { createProject } from '../support/projects';
@@ -60,14 +62,18 @@ for (const name of names.filter((each) => each !== LOCKED)) {
     const original = readFileSync(path);
     const [pages, made] = [shownSizes(original), readPdf(bytes)];
     // A page is kept as a picture where its copy would not look like it.
-    const pictures = (await storedPaths(page, 'attachments/')).filter((each) => !each.endsWith('.pdf'));
+    const pictures = (await storedPaths(page, 'attachments/')).filter(
+      (each) => !each.endsWith('.pdf'),
+    );
     expect(pictures.length).toBeLessThan(pages.length / 50);
     const first = made.bookmarks.at(-1)!.page - 1;
     expect(made.pages).toHaveLength(first + pages.length);
     if (name === ANNOTATED) return expect(made.text).toContain('Note: This is a text annotation.');
     for (const [index, size] of [...pages.entries()].slice(-MOST_COMPARED)) {
       const copy = popplerPage(await cropped(bytes, first + index, size), first + index + 1, SIDE);
-      expect(await likeness(page, copy, popplerPage(original, index + 1, SIDE))).toBeGreaterThan(0.9);
+      expect(await likeness(page, copy, popplerPage(original, index + 1, SIDE))).toBeGreaterThan(
+        0.9,
+      );
     }
   });
 }

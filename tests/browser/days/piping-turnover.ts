@@ -19,7 +19,10 @@ export async function workToTurnover(page: Page, day: Day) {
       const row = checkbox(page, new RegExp(`^Weld ${id},`)).filter({ hasText: ISOMETRIC });
       // The list draws only the rows near the screen.
       await expect(async () => {
-        if ((await row.count()) === 0) await checkbox(page, /^Weld /).last().scrollIntoViewIfNeeded();
+        if ((await row.count()) === 0)
+          await checkbox(page, /^Weld /)
+            .last()
+            .scrollIntoViewIfNeeded();
         await row.waitFor({ timeout: 500 });
       }).toPass({ timeout: 20_000 });
       await row.click();

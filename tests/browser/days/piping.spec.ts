@@ -1,8 +1,8 @@
-import { workToTurnover } from './piping-turnover';
 import { read, utils } from '@e965/xlsx';
 
 import { faultsIn, test } from './day';
 import { contractorsLog, isometrics, JOINTS, LOGGED_WELDS } from './piping-papers';
+import { workToTurnover } from './piping-turnover';
 import { screen } from './settings';
 import { readPdf } from '../../support/pdf/read-pdf';
 import {

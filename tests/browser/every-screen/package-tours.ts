@@ -1,5 +1,10 @@
 import { dialog, unfold, type Tour } from './tour';
-import { chooseAttachment, labReportFile, openAttachments, openPackageBuilder } from '../support/attachments';
+import {
+  chooseAttachment,
+  labReportFile,
+  openAttachments,
+  openPackageBuilder,
+} from '../support/attachments';
 import { answer, button, checkbox, heading, press, radio, text } from '../support/controls';
 import { pickSheetFile } from '../support/drawings';
 import { createProject } from '../support/projects';
@@ -21,7 +26,8 @@ export const PACKAGE_TOURS: Tour[] = [
     async run(page, see) {
       await createProject(page);
       await chooseLog(page, csvFile(LOG));
-      for (const word of ['Accept', 'Reject']) await answerLogQuestion(page, new RegExp(word), word);
+      for (const word of ['Accept', 'Reject'])
+        await answerLogQuestion(page, new RegExp(word), word);
       await finishImport(page);
       await openAttachments(page);
       await see('no-attachments', heading(page, 'No attachments yet'));
