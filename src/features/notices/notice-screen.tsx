@@ -99,7 +99,7 @@ function ShownNotice({ notice }: { notice: Notice }): ReactElement {
       {paper.view ?? (
         <ScrollBody actions={bar}>
           {!issued && (
-            <Message message="Generate it, then share or print it. That gives it its number and opens it." />
+            <Message message="To issue and number this notice, tap Generate, then Share or Print." />
           )}
           {isReadyToClose(notice) && (
             <Message message="Its welds have no open item now.">

@@ -8,7 +8,6 @@ import { Button } from '@/ui/button';
 import { ON_ESCAPE } from '@/ui/escape';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row } from '@/ui/layout';
-import { space } from '@/ui/tokens';
 
 import { bulkScreen, type Done } from './bulk-screen';
 import { SelectionCount } from './selection-count';
@@ -69,20 +68,20 @@ export function SelectionActions({
           label="Edit selected"
           disabled={isEmpty}
           onPress={() => open('edit-welds')}
-          style={styles.other}
+          style={[styles.tight, styles.wide]}
         />
         <Button
           label="Issue notice"
           disabled={isEmpty}
           onPress={issueNotice}
-          style={styles.other}
+          style={[styles.tight, styles.narrow]}
         />
         <Button
           kind="main"
           label="Inspect selected"
           disabled={isEmpty}
           onPress={() => open('inspect')}
-          style={styles.inspect}
+          style={[styles.tight, styles.wide]}
         />
       </Row>
     </>
@@ -90,6 +89,7 @@ export function SelectionActions({
 }
 
 const styles = StyleSheet.create({
-  other: { flex: 4, paddingHorizontal: 0, paddingVertical: 0 },
-  inspect: { flex: 5, paddingHorizontal: space.xs, paddingVertical: 0 },
+  tight: { paddingHorizontal: 0, paddingVertical: 0 },
+  wide: { flex: 4 },
+  narrow: { flex: 3 },
 });

@@ -26,6 +26,9 @@ const TITLE = 'Findings';
 const GUTTER = 6;
 /** The close-up of a weld that has no photo to stand beside. */
 const SMALL_PLACE: Size = { width: 166, height: 100 };
+const TALLEST_BESIDE = 190;
+
+type Line = ReturnType<typeof printedLines>[number];
 
 const photosOf = (weld: ReportWeld, snapshot: ReportSnapshot): Photo[] =>
   printedEntries(weld, snapshot).flatMap((entry) => printedPhotos(entry, snapshot.choices));
@@ -57,24 +60,51 @@ async function photoBesidePlace(
   };
 }
 
-function factsOf(composition: Composition, weld: ReportWeld, place: Place | null): Row[] {
-  const [facts, style] = [weldFacts(composition, weld), composition.type.body];
-  if (!place) return factRows(composition, facts, { columns: 6, style });
+const lineRow = (composition: Composition, weld: ReportWeld, { entry, handStatus }: Line): Row =>
+  entry ? entryRow(composition, entry, weld) : handStatusRow(composition, handStatus, weld);
+
+const factsOf = (composition: Composition, weld: ReportWeld, columns: number): Row[] => [
+  ...factRows(composition, weldFacts(composition, weld), { columns, style: composition.type.body }),
+  ...lineageRows(composition, weld),
+];
+
+/** The facts and those lines, with the close-up at their right. */
+function besidePlace(
+  composition: Composition,
+  weld: ReportWeld,
+  lines: readonly Line[],
+  place: Place,
+): Row {
   const width = composition.width - SMALL_PLACE.width - INSET;
-  const strips = factRows({ ...composition, width }, facts, { columns: 4, style }).map(
-    (row): Strip => ({
-      height: rowHeight(row),
-      draw: (canvas, x, y) => void drawRow(canvas, row, x, y, width),
-    }),
-  );
-  return [
-    {
-      cells: [
-        { x: 0, strips },
-        { x: width, strips: [gap(4), ...place(SMALL_PLACE)] },
-      ],
-    },
+  const narrowed = { ...composition, width: width - INSET };
+  const rows = [
+    ...factsOf(narrowed, weld, 4),
+    ...lines.map((line) => lineRow(narrowed, weld, line)),
   ];
+  const strips = rows.map((row): Strip => ({
+    height: rowHeight(row),
+    draw: (canvas, x, y) => void drawRow(canvas, row, x, y, narrowed.width),
+  }));
+  return {
+    cells: [
+      { x: 0, strips },
+      { x: width, strips: [gap(4), ...place(SMALL_PLACE)] },
+    ],
+  };
+}
+
+/** What stands under the weld's band, and the lines that are left to follow at full width. */
+function openingOf(
+  composition: Composition,
+  weld: ReportWeld,
+  place: Place | null,
+): { rows: Row[]; lines: readonly Line[] } {
+  const lines = printedLines(weld, composition.snapshot);
+  if (!place) return { rows: factsOf(composition, weld, 6), lines };
+  const whole = besidePlace(composition, weld, lines, place);
+  return rowHeight(whole) <= TALLEST_BESIDE
+    ? { rows: [whole], lines: [] }
+    : { rows: [besidePlace(composition, weld, [], place)], lines };
 }
 
 /** `after` is the height of the signature, which stays on a page with the last weld's end. */
@@ -87,12 +117,12 @@ async function writeWeld(
   const { snapshot, flow, names } = composition;
   const [firstPhoto] = photosOf(weld, snapshot);
   const isFirst = weld === snapshot.welds[0];
+  const { rows, lines } = openingOf(composition, weld, firstPhoto ? null : place);
   // Rows that wait to go on one page with what follows them.
   let lead: Row[] = [
     ...(isFirst ? [{ cells: [], target: TITLE }] : []),
     band(composition, weld),
-    ...factsOf(composition, weld, firstPhoto ? null : place),
-    ...lineageRows(composition, weld),
+    ...rows,
   ];
   function addLead(isEnd: boolean, photos?: PhotoRow): void {
     const kept = isEnd ? after : 0;
@@ -104,14 +134,11 @@ async function writeWeld(
     lead = [];
   }
 
-  const lines = printedLines(weld, snapshot);
   if (lines.length === 0) addLead(true);
-  for (const [index, { entry, handStatus }] of lines.entries()) {
+  for (const [index, line] of lines.entries()) {
     const isLast = index === lines.length - 1;
-    lead.push(
-      entry ? entryRow(composition, entry, weld) : handStatusRow(composition, handStatus, weld),
-    );
-    const photos = entry ? printedPhotos(entry, snapshot.choices) : [];
+    lead.push(lineRow(composition, weld, line));
+    const photos = line.entry ? printedPhotos(line.entry, snapshot.choices) : [];
     const hasPlace = place && firstPhoto && photos[0] === firstPhoto;
     const pairs = groupsOf(hasPlace ? photos.slice(1) : photos, 2);
     if (photos.length === 0) addLead(isLast);

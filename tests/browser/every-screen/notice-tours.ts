@@ -22,8 +22,15 @@ export const NOTICE_TOURS: Tour[] = [
       await see('delete-draft-notice', dialog(page));
       await answer(page, 'Delete');
 
+      await tab(page, 'Welds').waitFor();
+      await page.getByLabel('Search', { exact: true }).fill('W-017');
+      await button(page, /^Weld W-001,/).waitFor({ state: 'hidden' });
       await openWeld(page, 'W-017');
       await see('weld-with-notice', button(page, /^Draft notice/));
+      await press(page, 'Back');
+      await tab(page, 'Drawings').click();
+      await press(page, 'What is left to do');
+      await see('notices-left', button(page, /^Draft notice/));
       await press(page, 'Back');
       await tab(page, 'Report').click();
       await press(page, 'Notices');

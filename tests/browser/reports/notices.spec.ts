@@ -23,7 +23,7 @@ test('a notice goes from a reject to its signed closing, and a change after its 
   await press(page, 'Issue notice');
   await expect(field(page, 'Nonconformance')).toHaveValue('Crack at the toe.');
   await fill(page, { To: 'Acme Steel', Requirement: 'Note 4', 'Who was told': 'J. Ruiz' });
-  await press(page, 'By phone');
+  await checkbox(page, 'By phone').click();
   await press(page, 'Save');
   const first = await send(page);
   expect(first.name).toMatch(/_Notice-NCN-001_/);
@@ -67,7 +67,7 @@ test('a notice goes from a reject to its signed closing, and a change after its 
 
 test('a selection on the map starts a notice, whose form survives a restart', async ({ page }) => {
   await press(page, 'Open sample project');
-  await press(page, /Pipe rack bent PB-3/);
+  await press(page, /^Pipe rack bent PB-3/);
   await press(page, 'Select');
   await press(page, 'Select all');
   await press(page, 'Issue notice');
