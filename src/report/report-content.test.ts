@@ -148,6 +148,14 @@ test('a drawing with no welds is in the register, and has a map page only if ask
   expect(asked.pages).toHaveLength(usual.pages.length + 1);
 });
 
+test('the cover never counts an open item that it has room to name', async () => {
+  const project = { scopeNotes: 'A line\n'.repeat(22) };
+  for (const count of [3, 4, 5, 6, 7]) {
+    const welds = Array.from({ length: count }, disputed);
+    expect((await read(aSnapshot({ project, welds }))).text).not.toContain('And 1 more');
+  }
+});
+
 test('amendments print with their date and earlier values, for a deleted weld too', async () => {
   const weld = weldWithStatus('W-1');
   const amendments = [

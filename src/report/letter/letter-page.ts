@@ -46,7 +46,7 @@ function endingRows(composition: Composition): Row[] {
   const strips = paragraph(copies, type.body, width - 2 * INSET);
   return [
     ...standingRows(composition),
-    spacer(GAP),
+    spacer(8),
     ...signatureBlock(composition, [{ ...own, detail }], 'full'),
     ...(copies ? [{ cells: [{ x: INSET, strips }], padding: 4 }] : []),
   ];

@@ -14,7 +14,7 @@ import { gap, paragraph } from '../layout/strips';
 import { factRows, type Fact } from '../parts/facts';
 import { heading } from '../parts/headings';
 import { countingRule, requiredText } from '../parts/status-basis';
-import { totalRows } from '../parts/totals';
+import { talliesOf } from '../parts/totals';
 
 const MOST_NAMED = 4;
 
@@ -75,10 +75,13 @@ export function standingRows(composition: Composition): Row[] {
   if (snapshot.welds.length === 0)
     return [heading(composition, title, 'The project has no welds.'), ...outstanding];
   const rule = `${countingRule(composition)} Required stages: ${requiredText(snapshot)}.${importedText(snapshot)}`;
+  const totals = talliesOf(snapshot.statuses, snapshot.welds).flatMap(({ status, count }) =>
+    count > 0 ? countOf(count, status.name, status.name) : [],
+  );
+  const counted = `${countOf(snapshot.welds.length, 'weld')}: ${totals.join(', ')}`;
   return [
-    heading(composition, title),
-    ...totalRows(composition),
-    plainRow([gap(3), ...paragraph(rule, type.small, width), gap(6)]),
+    heading(composition, title, paragraph(counted, type.lead, width)),
     ...outstanding,
+    plainRow([gap(3), ...paragraph(rule, type.small, width)]),
   ];
 }

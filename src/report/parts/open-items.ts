@@ -83,10 +83,13 @@ export async function openItemRows(
   });
   const top = [heading(composition, TITLE, note), head];
   const lines: Row[] = [];
-  let left = room - rowsHeight([...top, lineRow(composition, REST_TITLE)]);
+  const moreHeight = rowHeight(lineRow(composition, REST_TITLE));
+  let left = room - rowsHeight(top) - moreHeight;
   for (const item of items) {
     const row = rowOf(item);
-    if ((left -= rowHeight(row)) < 0 && lines.length >= FEWEST_FIRST) break;
+    // The last item may take the place of the line that would count it.
+    const extra = rowHeight(row) - (item === items.at(-1) ? moreHeight : 0);
+    if (extra > 0 && (left -= extra) < 0 && lines.length >= FEWEST_FIRST) break;
     lines.push(row);
   }
   const [shown, rest] = [lines.length, items.slice(lines.length)];

@@ -19,6 +19,8 @@ const SIZES = {
   full: { ink: 46, seal: { width: 126, height: 108 }, padding: 7 },
 } satisfies Record<string, { ink: number; seal: Size; padding: number }>;
 
+type BlockSize = keyof typeof SIZES;
+
 export interface Signer {
   role: string;
   name: string | null;
@@ -37,16 +39,20 @@ export function ownSigner({ snapshot: { inspector }, signature, seal }: Composit
   return { role: 'Inspector', name: inspector.name, detail, signature, seal };
 }
 
-/** Who signs, then the signature, the date and the seal. */
+const sealSizeOf = ({ signature, seal }: Signer, size: BlockSize): Size =>
+  signature && seal ? sizeToFit(seal, SIZES[size].seal) : { width: 0, height: 0 };
+
+/** Who signs, then the signature, the date, all within `across`, and then the seal. */
 function signerRow(
-  { snapshot, type, width }: Composition,
-  { signature, signedOn = dayOf(snapshot.generatedAt), ...signer }: Signer,
-  size: keyof typeof SIZES,
+  { snapshot, type }: Composition,
+  signer: Signer,
+  size: BlockSize,
+  across: number,
 ): Row {
+  const { signature, signedOn = dayOf(snapshot.generatedAt) } = signer;
   const { ink: height, padding } = SIZES[size];
   const seal = signature ? signer.seal : null;
-  const sealSize = seal ? sizeToFit(seal, SIZES[size].seal) : { width: 0, height: 0 };
-  const across = width - (seal ? sealSize.width + 3 * INSET : 0);
+  const sealSize = sealSizeOf(signer, size);
   const [nameRoom, inkRoom, dateRoom] = [across * 0.38, across * 0.38, across * 0.24];
   const line = (label: string, room: number, drawAbove: Strip['draw']): Strip[] => [
     {
@@ -92,10 +98,12 @@ function signerRow(
 export function signatureBlock(
   composition: Composition,
   signers: readonly Signer[] = [ownSigner(composition)],
-  size: keyof typeof SIZES = 'compact',
+  size: BlockSize = 'compact',
 ): Row[] {
+  const sealWidth = Math.max(...signers.map((signer) => sealSizeOf(signer, size).width));
+  const across = composition.width - (sealWidth > 0 ? sealWidth + 3 * INSET : 0);
   return signers.map((signer, index) => ({
-    ...signerRow(composition, signer, size),
+    ...signerRow(composition, signer, size, across),
     ruleAbove: index === 0 ? RULE.heavy : undefined,
   }));
 }

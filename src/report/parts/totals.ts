@@ -21,7 +21,7 @@ interface Tally {
 }
 
 /** The statuses in their order, then Cut out. A hidden one is listed only while a weld has it. */
-function talliesOf(statuses: readonly StatusLabel[], welds: readonly Weld[]): Tally[] {
+export function talliesOf(statuses: readonly StatusLabel[], welds: readonly Weld[]): Tally[] {
   const counts = tallyOf(welds);
   return withCutOut(statuses)
     .map((status) => ({ status, count: counts[status.id] ?? 0 }))

@@ -32,7 +32,6 @@ import { totalRows } from '../parts/totals';
 
 const TITLE = 'Cover';
 const LOGO = { width: 170, height: 52 };
-const CONTENTS_COLUMNS = 4;
 /** Closer than sections stand, so that the first page holds more open items. */
 const GAP = 12;
 
@@ -43,10 +42,20 @@ function titleBlock(composition: Composition): Row[] {
   const verb = expiryWarning(inspector, dayOf(snapshot.generatedAt)) ? 'Expired' : 'Valid through';
   const certification = [certNumber, certExpiry && `${verb} ${formatDate(certExpiry)}`];
   const { examination } = project;
-  const job: Fact[] = [
+  const ofProject: Fact[] = [
     ...projectFacts(project),
     ['Project start', project.startDate && formatDate(project.startDate)],
   ];
+  const job = ofProject.filter(([, value]) => value);
+  // One row leads. The others join the examination details, which leaves room for open items.
+  const leading = job.length === 4 ? 4 : 3;
+  const details = [
+    ...job.slice(leading),
+    ...EXAMINATION_KEYS.filter((key) => key !== 'contractor' && examination[key]).map(
+      (key): Fact => [EXAMINATION_NAMES[key], examination[key]],
+    ),
+  ];
+  const savesRow = Math.ceil(details.length / 4) < Math.ceil(details.length / 3);
   const grid = (facts: Fact[], style = type.lead, columns = 3): Row[] =>
     factRows(composition, facts, { columns, style, isBoxed: true });
   return [
@@ -55,20 +64,13 @@ function titleBlock(composition: Composition): Row[] {
       [`${SERIES[snapshot.series].noun} date`, instantInFull(snapshot.generatedAt)],
       inspectionPeriod(snapshot),
     ]),
-    // A fourth fact would otherwise have a row to itself.
-    ...grid(job, type.lead, job.filter(([, value]) => value).length === 4 ? 4 : 3),
+    ...grid(job.slice(0, leading), type.lead, leading),
     ...grid([
       ['Inspector', inspector.name],
       ['Certification', certification.filter(Boolean).join('\n')],
       ['Inspector’s company', inspector.company],
     ]),
-    ...grid(
-      EXAMINATION_KEYS.filter((key) => key !== 'contractor').map((key) => [
-        EXAMINATION_NAMES[key],
-        examination[key],
-      ]),
-      type.body,
-    ),
+    ...grid(details, type.body, savesRow ? 4 : 3),
     ...grid([['Scope', project.scopeNotes]], type.body, 1),
   ];
 }
@@ -120,8 +122,11 @@ function noteRows(composition: Composition): Row[] {
 /** Down each column and then across. */
 function contentsRows(composition: Composition): Row[] {
   const { contents, type, width } = composition;
-  const depth = Math.ceil(contents.length / CONTENTS_COLUMNS);
-  const step = (width + 3 * INSET) / CONTENTS_COLUMNS;
+  const across = width + 3 * INSET;
+  const widest = Math.max(...contents.map(({ title }) => widthOf(`${title} 000`, type.body)));
+  const columns = widest + 5 * INSET > across / 4 ? 3 : 4;
+  const depth = Math.ceil(contents.length / columns);
+  const step = across / columns;
   const room = step - 5 * INSET;
   return Array.from({ length: depth }, (_, line) => ({
     cells: contents
@@ -168,7 +173,10 @@ export const cover: Section = {
     const contents = [heading(composition, 'Contents'), ...contentsRows(composition)];
     // However many items are open, the totals stay on the first page.
     const room = flow.room - rowsHeight([...summary, ...notes]) - 3 * GAP;
-    const open = await openItemRows(composition, room);
+    let open = await openItemRows(composition, room);
+    // Unless the title block is too tall for that: then the items may fill the page.
+    if (open.rest && rowsHeight([...open.rows, ...summary]) + 2 * GAP > flow.room)
+      open = await openItemRows(composition, flow.room - GAP);
 
     function add(rows: Row[], together: number): void {
       if (rows.length === 0) return;
