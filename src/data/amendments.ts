@@ -1,7 +1,7 @@
 // Issuing a report keeps the values of each record that it printed. Triggers note such a record when
 // anything changes it, cascades included, and every transaction ends by comparing it with what was
 // kept. So no command has to know of amendments, and none can miss one.
-import { and, eq, getTableName, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, getTableName, inArray, isNotNull, max, sql } from 'drizzle-orm';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Id } from '@/domain/records';
@@ -33,6 +33,15 @@ import type { Db, StoreServices } from './store';
 const touched = sqliteTable('touched_records', { id: text().primaryKey() });
 
 const firstTouched = allRows((db) => db.select().from(touched).limit(1));
+
+export const hasTouchedRecords = async (db: Db): Promise<boolean> =>
+  (await firstTouched(db)).length > 0;
+
+/** For a merge, which compares them itself. */
+export const takeTouchedIds = async (db: Db): Promise<Id[]> =>
+  (await db.delete(touched).returning()).map(({ id }) => id);
+
+export type Printed = typeof printedRecords.$inferSelect;
 
 const WATCHED = [
   [welds, 'id', ['DELETE', `UPDATE OF ${PRINTED_WELD_COLUMNS.join(', ')}`]],
@@ -85,8 +94,8 @@ function keepAsPrinted(db: Db, current: Map<Id, Described>): Promise<void> {
   );
 }
 
-/** Adds the welds' present filter values to those that were kept, and returns the result. */
-async function extendFilterValues(
+/** The welds' present filter values, added to those that were kept. */
+async function allFilterValues(
   db: Db,
   weldIds: readonly Id[],
   current: Map<Id, Described>,
@@ -99,7 +108,6 @@ async function extendFilterValues(
     const weld = current.get(row.id)?.weld;
     row.filterValues = mergeFilterValues(row.filterValues, weld && filterValuesOf(weld));
   }
-  await updateRows(db, printedRecords, rows);
   return new Map(rows.map(({ id, filterValues }) => [id, filterValues]));
 }
 
@@ -116,7 +124,7 @@ export async function recheckSubjects(db: Db, projectId: Id): Promise<void> {
 /** The subjects as they are now, less the later values that no paper has printed yet. */
 async function describeWatchedSubjects(
   db: Db,
-  kept: readonly (typeof printedRecords.$inferSelect)[],
+  kept: readonly Printed[],
 ): Promise<Map<Id, Described>> {
   const current = await describeSubjects(db, kept);
   for (const { id, subject, record: before } of kept) {
@@ -134,12 +142,61 @@ async function describeWatchedSubjects(
   return current;
 }
 
-/** Runs at the end of every transaction. A save that changed no value adds no amendment. */
+/** The records as they are now, and for each of `kept` its amendment, if it has changed. */
+export async function compareWithPrinted(
+  db: Db,
+  kept: readonly Printed[],
+  services: Pick<StoreServices, 'newId' | 'now'>,
+): Promise<{ current: Map<Id, Described>; found: (Amendment | null)[]; valuesByWeld: Map<Id, FilterValues> }> {
+  const weldIds = [...new Set(kept.flatMap(({ weldId }) => weldId || []))];
+  const current = new Map([
+    ...(await describeRecords(db, weldIds)),
+    ...(await describeWatchedSubjects(db, kept)),
+  ]);
+  const valuesByWeld = await allFilterValues(db, weldIds, current);
+  const madeAt = services.now();
+  const found = kept.map(({ id, record: before, ...printed }): Amendment | null => {
+    const after = current.get(id)?.record;
+    const changes = changesBetween(before, after);
+    if (changes.length === 0) return null;
+    // Named as the weld is now, or as it last was.
+    const { weldCode, drawingId, drawingName } = current.get(printed.weldId)?.record ?? before;
+    const names = { weldCode, drawingId, drawingName, entryName: before.entryName };
+    const filterValues = valuesByWeld.get(printed.weldId) ?? printed.filterValues;
+    return {
+      ...printed,
+      ...names,
+      filterValues,
+      id: services.newId(),
+      madeAt,
+      recordId: id,
+      isDeletion: !after,
+      isRestoration: false,
+      changes,
+    };
+  });
+  return { current, found, valuesByWeld };
+}
+
+export async function addAmendments(db: Db, made: readonly Amendment[]): Promise<void> {
+  if (made.length === 0) return;
+  const last = await db
+    .select({ sequence: max(amendments.sequence) })
+    .from(amendments)
+    .get();
+  const first = (last?.sequence ?? 0) + 1;
+  await insertRows(
+    db,
+    amendments,
+    made.map((each, at) => ({ ...each, sequence: first + at })),
+  );
+}
+
+/** Runs at the end of every transaction that touched a printed record. A save that changed no value adds no amendment. */
 export async function recordAmendments(
   db: Db,
   services: Pick<StoreServices, 'newId' | 'now'>,
 ): Promise<void> {
-  if ((await firstTouched(db)).length === 0) return;
   const kept = await db
     .select()
     .from(printedRecords)
@@ -147,36 +204,11 @@ export async function recordAmendments(
     .orderBy(sql`rowid`);
   await db.delete(touched);
 
-  const weldIds = [...new Set(kept.flatMap(({ weldId }) => weldId || []))];
-  const current = new Map([
-    ...(await describeRecords(db, weldIds)),
-    ...(await describeWatchedSubjects(db, kept)),
-  ]);
-  const valuesByWeld = await extendFilterValues(db, weldIds, current);
-  const madeAt = services.now();
-  const made = kept.flatMap(({ id, record: before, ...printed }): Amendment[] => {
-    const after = current.get(id)?.record;
-    const changes = changesBetween(before, after);
-    if (changes.length === 0) return [];
-    // Named as the weld is now, or as it last was.
-    const { weldCode, drawingId, drawingName } = current.get(printed.weldId)?.record ?? before;
-    const names = { weldCode, drawingId, drawingName, entryName: before.entryName };
-    const filterValues = valuesByWeld.get(printed.weldId) ?? printed.filterValues;
-    return [
-      {
-        ...printed,
-        ...names,
-        filterValues,
-        id: services.newId(),
-        madeAt,
-        recordId: id,
-        isDeletion: !after,
-        isRestoration: false,
-        changes,
-      },
-    ];
-  });
-  await insertRows(db, amendments, made);
+  const { current, found, valuesByWeld } = await compareWithPrinted(db, kept, services);
+  await updateRows(db, printedRecords, [...valuesByWeld].map(([id, filterValues]) => ({ id, filterValues })));
+  await addAmendments(    db,
+    found.filter((each) => each !== null),
+  );
 
   const gone = kept.flatMap(({ id }) => (current.has(id) ? [] : id));
   await db.delete(printedRecords).where(isOneOf(printedRecords.id, gone));

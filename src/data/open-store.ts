@@ -3,13 +3,20 @@ import { drizzle } from 'drizzle-orm/sqlite-proxy';
 import { createReadWriteLock } from '@/lib/read-write-lock';
 import type { SqlConnection } from '@/platform/database/types';
 
-import { AMENDMENT_TRIGGERS, recordAmendments, TOUCHED_TABLE } from './amendments';
+import {
+  AMENDMENT_TRIGGERS,
+  hasTouchedRecords,
+  recordAmendments,
+  TOUCHED_TABLE,
+} from './amendments';
 import { FILE_TRIGGERS, releaseAllFiles, sweepFiles } from './files/pending-files';
 import { createReserve } from './files/reserve';
 import { removeRescueFiles } from './files/upgrade-copy';
 import { UNCITED_ATTACHMENT_TRIGGER } from './schema';
 import { shrinkDatabase } from './sql/database-size';
 import { inTransaction } from './sql/transaction';
+import { CHANGED_TABLE, changeTriggers, listChangedRows } from './stamps/changed-rows';
+import { stampChanges } from './stamps/stamp-changes';
 import type { Db, Store, StoreServices } from './store';
 import { migrate } from './upgrades/migrate';
 
@@ -25,7 +32,12 @@ async function watchRecords(connection: SqlConnection): Promise<void> {
   // Android gives SQLite no folder for temporary files.
   await connection.run('PRAGMA temp_store = MEMORY');
   await connection.run(TOUCHED_TABLE);
-  await Promise.all([...FILE_TRIGGERS, ...AMENDMENT_TRIGGERS].map((sql) => connection.run(sql)));
+  await connection.run(CHANGED_TABLE);
+  await Promise.all(
+    [...FILE_TRIGGERS, ...AMENDMENT_TRIGGERS, ...changeTriggers()].map((sql) =>
+      connection.run(sql),
+    ),
+  );
   await connection.run(UNCITED_ATTACHMENT_TRIGGER);
 }
 
@@ -40,7 +52,10 @@ export async function openStore({ connection, ...services }: StoreServices): Pro
   const transact: Store['write'] = async (change) => {
     const result = await inTransaction(connection, async () => {
       const changed = await change(db);
-      await recordAmendments(db, services);
+      // Asked together, since most saves need neither and a tap waits for the answers.
+      const [rows, isAmended] = await Promise.all([listChangedRows(db), hasTouchedRecords(db)]);
+      if (isAmended) await recordAmendments(db, services);
+      await stampChanges(db, rows, services.newId);
       await reserve.grow();
       return changed;
     });

@@ -21,9 +21,11 @@ const CHECKSUM_FOLLOWS = { flag: 4 as number } as Pick<ZipInputFile, 'flag'>;
 /** A zip holds no other years, and a phone with a flat battery can wake in 1970. */
 const [EARLIEST, LATEST] = [Date.UTC(1980, 0, 2), Date.UTC(2099, 0, 1)];
 
+export type Packing = keyof typeof PACKINGS;
+
 export interface ZipWriter {
   /** Returns the member's CRC-32. One member is added at a time. */
-  add(name: string, source: ByteSource, advance?: Advance): Promise<number>;
+  add(name: string, source: ByteSource, advance?: Advance, packing?: Packing): Promise<number>;
   close(): Promise<void>;
 }
 
@@ -35,10 +37,9 @@ export function textSource(text: string): ByteSource {
 /** Streams a zip through fflate, whose own checksum takes twice as long without a JIT. */
 export function zipWriter(
   write: FileWriter['write'],
-  packing: keyof typeof PACKINGS,
+  usualPacking: Packing,
   madeAt = new Date(),
 ): ZipWriter {
-  const { compression, pieceBytes } = PACKINGS[packing];
   const mtime = Math.min(Math.max(madeAt.getTime(), EARLIEST), LATEST);
   const made: Uint8Array[] = [];
   const zip = new Zip((error, piece) => {
@@ -49,7 +50,8 @@ export function zipWriter(
     for (const piece of made.splice(0)) await write(piece);
   }
   return {
-    async add(filename, source, advance) {
+    async add(filename, source, advance, packing = usualPacking) {
+      const { compression, pieceBytes } = PACKINGS[packing];
       const { size } = source;
       const member: ZipInputFile = {
         ...READABLE_UNIX_FILE,

@@ -26,7 +26,7 @@ interface Paper {
 /** Every other column counts as printed, so a new one must be amended or be named here. */
 const NOT_PRINTED = {
   welds:
-    'projectId pinX pinY balloonX balloonY loggedDrawing requiredStages sheet codeKey sortKey searchKey welderKeys followUpDue statusId stages awaited',
+    'projectId pinX pinY balloonX balloonY loggedDrawing requiredStages sheet codeKey sortKey searchKey welderKeys followUpDue statusId stages awaited isMadeHere',
   entries: 'dispositionId statusId inspectorId revisionId editedAt closes welders',
   hand_statuses: 'statusId hasEnded endedOn',
   dimensions: '',

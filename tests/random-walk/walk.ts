@@ -35,7 +35,7 @@ const STEPS: Steps = {
   ...SAMPLING_STEPS,
   ...PAPERWORK_STEPS,
 };
-const BY_WEIGHT = Object.entries(STEPS).flatMap(([name, [weight]]) =>
+export const BY_WEIGHT = Object.entries(STEPS).flatMap(([name, [weight]]) =>
   Array<string>(weight * 10).fill(name),
 );
 const GOING_BACK = ['undo', 'restore with Replace', 'restore with Keep both'];
@@ -47,7 +47,7 @@ const [MOST_PROJECTS, MOST_AMENDMENTS] = [2, 60];
 export type Counts = Record<string, { done: number; refused: number }>;
 
 /** IDs and a clock that repeat for a seed. */
-function seededServices(dice: Dice, minutes: () => number) {
+export function seededServices(dice: Dice, minutes: () => number) {
   const hex = (length: number) =>
     Array.from({ length }, () => dice.below(16).toString(16)).join('');
   return (services: StoreServices): StoreServices => ({
@@ -59,7 +59,7 @@ function seededServices(dice: Dice, minutes: () => number) {
 }
 
 /** Without this, half of the time goes on SQLite's file locks and on parsing the same statements. */
-async function openQuickStore(...args: Parameters<typeof openNodeStore>) {
+export async function openQuickStore(...args: Parameters<typeof openNodeStore>) {
   const store = await openNodeStore(...args);
   const { sqlite } = store;
   sqlite.pragma('locking_mode = EXCLUSIVE');
@@ -88,7 +88,7 @@ async function chooseProject(walk: Walk) {
 }
 
 /** `taken` gets the step's name first, so that a failure can be put down to it. */
-async function takeStep(
+export async function takeStep(
   walk: Walk,
   choices: string[],
   taken: string[],

@@ -27,6 +27,7 @@ import {
   type Steps,
   type Walk,
 } from './step';
+import { emptyRecentlyDeleted } from '@/data/commands/deleted/empty-deleted';
 
 const MOST_WELDS = 7;
 
@@ -179,5 +180,6 @@ export const WELD_STEPS: Steps = {
     2,
     async (walk) => withdrawCutOut(walk.store, anyOf(walk, 'welds', 'cutOutOn NOT NULL')),
   ],
+  'empty Recently deleted': [0.5, async (walk) => emptyRecentlyDeleted(walk.store, walk.projectId)],
   'delete a weld': [3, async (walk) => deleteWeld(walk.store, anyOf(walk, 'welds'))],
 };

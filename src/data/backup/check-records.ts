@@ -6,7 +6,7 @@ import { isStoredPath } from '@/domain/records/stored-path';
 import { PENDING } from '@/domain/statuses/fixed-statuses';
 import type { Progress } from '@/lib/progress';
 
-import { statusLabels } from '../schema';
+import { deletedRecords, statusLabels } from '../schema';
 import { pathsOf } from './named-paths';
 import {
   BACKED_UP_TABLES,
@@ -16,6 +16,7 @@ import {
   rowsOf,
   SHARED_TABLES,
 } from '../schema/backup-tables';
+import { filesOf, keyOf, tableOfKey } from '../stamps/record-tables';
 
 function allFit(rows: readonly BackupRow[], column: SQLiteColumn): boolean {
   const { name, notNull, enumValues, dataType } = column;
@@ -48,6 +49,12 @@ export async function checkRecords(records: BackupRecords, progress: Progress): 
       if (!rows.every((row) => present.has(row[column.name])))
         throw altered(`one of its ${name} has a ${column.name} that leads nowhere`);
     }
+  }
+  for (const { key, row } of rowsOf(records, deletedRecords)) {
+    const table = tableOfKey(key);
+    const fits = table && keyOf(table, row) === key && filesOf(table, row).every(isStoredPath);
+    if (!fits || !table.columns.every((column) => allFit([row], column)))
+      throw altered('one of its recently deleted records is wrong');
   }
   if (!rowsOf(records, statusLabels).some(({ id, isOpenItem }) => id === PENDING && !isOpenItem))
     throw altered('its Pending status is missing');

@@ -1,12 +1,23 @@
-import { copyName, isCopyName, type BackupRecords } from '@/domain/backup/backup';
+import { copyName, isCopyName, type BackupRecords, type BackupRow } from '@/domain/backup/backup';
 import type { Id } from '@/domain/records';
 import { mapInSlices, type Progress } from '@/lib/progress';
 
 import { shareSeries } from '../commands/reports/issued-numbers';
-import { amendments, drawings, picks, projects, reports } from '../schema';
+import {
+  amendments,
+  deletedRecords,
+  recordStamps,
+  drawings,
+  picks,
+  projects,
+  reports,
+} from '../schema';
 import type { Db, Store } from '../store';
 import { rename } from './rename';
 import { PROJECT_TABLES, rowsOf, rowsOfProjects } from '../schema/backup-tables';
+
+/** They hold a record's key, in which its ID is one part. */
+const KEY_COLUMNS = ['key', 'wentWith', 'recordKey'];
 
 /**
  * New IDs throughout the clashing projects, so that a copy shares no record with the project on the
@@ -24,14 +35,21 @@ export async function makeCopies(
       ({ id }) => id,
     ),
     ...rowsOfProjects(records, drawings, clashing).map(({ revisionId }) => revisionId),
+    ...rowsOfProjects(records, deletedRecords, clashing).flatMap(({ row }) => [
+      (row as BackupRow).id,
+      (row as BackupRow).revisionId,
+    ]),
     // Amendments and papers can name a record that is deleted in the backup but still on the device.
     ...rowsOfProjects(records, amendments, clashing).flatMap((row) => [row.weldId, row.recordId]),
     ...rowsOfProjects(records, reports, clashing).map(({ recordId }) => recordId),
     ...rowsOfProjects(records, picks, clashing).flatMap((row) => [row.weldId, row.tracedWeldId]),
+    ...rowsOfProjects(records, recordStamps, clashing).map(({ key }) => String(key).split('/')[1]),
   ].filter(Boolean);
   const newIds = new Map(await mapInSlices(ids, progress, (id) => [id, store.newId()] as const));
-  await rename(records, progress, (text) => newIds.get(text));
   const copyOf = (id: Id): Id => newIds.get(id) ?? id;
+  await rename(records, progress, (text, field) =>
+    KEY_COLUMNS.includes(field) ? text.split('/').map(copyOf).join('/') : newIds.get(text),
+  );
   for (const id of clashing) await shareSeries(db, id, copyOf(id));
   return clashing.map(copyOf);
 }

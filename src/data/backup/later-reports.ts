@@ -4,16 +4,14 @@ import { and, getTableName, isNotNull, sql } from 'drizzle-orm';
 
 import type { BackupRecords } from '@/domain/backup/backup';
 import type { Id } from '@/domain/records';
-import { changesBetween, type Amendment } from '@/domain/reports/amendment';
-import { filterValuesOf, mergeFilterValues } from '@/domain/reports/amendment-scope';
+import { mergeFilterValues } from '@/domain/reports/amendment-scope';
+import { union } from '@/lib/union';
 
 import { listAmendments } from '../queries/reports/amendments';
-import { describeRecords, describeSubjects } from '../queries/reports/printed-records';
 import { amendments, printedRecords, reports } from '../schema';
 import { rowsOf } from '../schema/backup-tables';
-import { insertRows } from '../sql/bulk';
 import { isOneOf } from '../sql/conditions';
-import type { Db, Store } from '../store';
+import type { Db } from '../store';
 
 export interface LaterReports {
   /** The projects that have issued a report which the backup lacks. */
@@ -21,10 +19,6 @@ export interface LaterReports {
   /** Their printed records that the device has not deleted. */
   printedIds: Set<Id>;
 }
-
-const union = (a: readonly string[] = [], b: readonly string[] = []): string[] => [
-  ...new Set([...a, ...b]),
-];
 
 /**
  * Adds reports issued since the backup to `records`, with their projects' printed records and
@@ -66,70 +60,4 @@ export async function addLaterReports(
   }
   records[getTableName(printedRecords)] = [...printed.values()];
   return { projectIds, printedIds: new Set(printedHere.map(({ id }) => id)) };
-}
-
-/** Each printed record that was deleted and is now back gets an amendment, and is watched again. */
-export async function recordRestorations(
-  store: Store,
-  db: Db,
-  projectId: Id,
-  printedIds: ReadonlySet<Id>,
-): Promise<void> {
-  const all = await listAmendments(db, projectId);
-  const deletions = all.filter(({ isDeletion }) => isDeletion);
-  const current = [
-    ...(await describeRecords(db, union(deletions.flatMap(({ weldId }) => weldId || [])))),
-    ...(await describeSubjects(
-      db,
-      deletions.map(({ subject, recordId }) => ({ subject, id: recordId ?? '' })),
-    )),
-  ];
-  const back = current.filter(([id]) => !printedIds.has(id));
-  // Version 1 knew an amended record only by its weld and its name.
-  const idsByName = new Map(
-    back.map(([id, each]) => [`${each.weldId} ${each.record.entryName}`, id]),
-  );
-  const latest = new Map(
-    all.map((each) => [each.recordId ?? idsByName.get(`${each.weldId} ${each.entryName}`), each]),
-  );
-  const restored = back.flatMap(([id, { subject, weldId, weld, record }]) => {
-    const deletion = latest.get(id);
-    if (!deletion?.isDeletion) return [];
-    const filterValues = mergeFilterValues(deletion.filterValues, weld && filterValuesOf(weld));
-    return {
-      id,
-      projectId,
-      subject,
-      weldId,
-      record,
-      filterValues,
-      reportNumbers: deletion.reportNumbers,
-    };
-  });
-
-  const restoredIds = restored.map(({ id }) => id);
-  const inBackup = await db
-    .delete(printedRecords)
-    .where(isOneOf(printedRecords.id, restoredIds))
-    .returning({ id: printedRecords.id, numbers: printedRecords.reportNumbers });
-  const numbersInBackup = new Map(inBackup.map(({ id, numbers }) => [id, numbers]));
-  for (const row of restored)
-    row.reportNumbers = union(numbersInBackup.get(row.id), row.reportNumbers);
-  await insertRows(db, printedRecords, restored);
-
-  const madeAt = store.now();
-  await insertRows(
-    db,
-    amendments,
-    restored.map(({ id, record, ...printed }): Amendment => ({
-      ...printed,
-      ...record,
-      id: store.newId(),
-      recordId: id,
-      madeAt,
-      isDeletion: false,
-      isRestoration: true,
-      changes: changesBetween({ ...record, values: {} }, record),
-    })),
-  );
 }

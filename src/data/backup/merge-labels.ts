@@ -8,6 +8,8 @@ import type { Progress } from '@/lib/progress';
 
 import { listDispositions, listStatusLabels } from '../queries/labels/labels';
 import {
+  deletedRecords,
+  lostValues,
   dispositions,
   entries,
   handStatuses,
@@ -46,7 +48,12 @@ export async function planLabels(
   if (areStartingLabels(ownStatuses, ownDispositions) && (await db.$count(projects)) === 0)
     return { statuses: takenWhole(theirStatuses), dispositions: takenWhole(theirDispositions) };
 
-  const users = [...rowsOf(records, entries), ...rowsOf(records, handStatuses)];
+  const users = [
+    ...rowsOf(records, entries),
+    ...rowsOf(records, handStatuses),
+    ...rowsOf(records, deletedRecords).map(({ row }) => row),
+    ...rowsOf(records, lostValues).map(({ lost }) => lost),
+  ];
   const logged = rowsOf(records, loggedWelds).flatMap(({ last }) => last.results);
   const isAmong =
     (ids: Set<unknown>) =>
@@ -92,13 +99,7 @@ function relinkMappings(records: BackupRecords, plan: LabelPlan): void {
   }
 }
 
-/** Saves the planned label lists, and rewrites the records to use the device's label IDs. */
-export async function mergeLabels(
-  db: Db,
-  records: BackupRecords,
-  plan: LabelPlan,
-  progress: Progress,
-): Promise<void> {
+export async function saveLabels(db: Db, plan: LabelPlan): Promise<void> {
   const lists = [
     [statusLabels, plan.statuses.labels],
     [dispositions, plan.dispositions.labels],
@@ -109,6 +110,14 @@ export async function mergeLabels(
     for (const label of labels)
       await db.insert(table).values(label).onConflictDoUpdate({ target: table.id, set: label });
   }
+}
+
+/** Rewrites the records to use the device's label IDs. */
+export async function renameLabels(
+  records: BackupRecords,
+  plan: LabelPlan,
+  progress: Progress,
+): Promise<void> {
   relinkMappings(records, plan);
   await renameIds(records, progress, {
     statusId: plan.statuses.ids,

@@ -23,19 +23,20 @@ function isSamePerson(a: Inspector, b: Inspector): boolean {
   );
 }
 
-/** Merges profiles of the same person, and gives the records the ID that the device has. */
-export async function mergeInspectors(
+/** Gives the records the device's ID for each person. Returns the profiles to add or fill in. */
+export async function planInspectors(
   db: Db,
   records: BackupRecords,
   progress: Progress,
-): Promise<void> {
+): Promise<(typeof inspectors.$inferSelect)[]> {
+  const profiles: (typeof inspectors.$inferSelect)[] = [];
   const own = await db.select().from(inspectors).orderBy(inspectors.isArchived);
   const ids = new Map<Id, Id>();
   for (const theirs of rowsOf(records, inspectors)) {
     if (own.some(({ id }) => id === theirs.id)) continue;
     const same = own.find((each) => isSamePerson(each, theirs));
     if (!same) {
-      await db.insert(inspectors).values(theirs);
+      profiles.push(theirs);
       continue;
     }
     ids.set(theirs.id, same.id);
@@ -43,9 +44,10 @@ export async function mergeInspectors(
     same.company ??= theirs.company;
     same.signaturePath ??= theirs.signaturePath;
     same.sealPath ??= theirs.sealPath;
-    await db.update(inspectors).set(same).where(eq(inspectors.id, same.id));
+    profiles.push(same);
   }
   await renameIds(records, progress, { inspectorId: ids });
+  return profiles;
 }
 
 /** Call it while the device holds only the projects that the restore leaves alone. */

@@ -5,7 +5,14 @@ import type { BackupRecords, BackupRow } from '@/domain/backup/backup';
 import type { Id, Project } from '@/domain/records';
 import { inBatches, noProgress, splitProgress, type Progress } from '@/lib/progress';
 
-import { dispositions, inspectors, projects, reports, statusLabels } from '../schema';
+import {
+  deletedRecords,
+  dispositions,
+  inspectors,
+  projects,
+  reports,
+  statusLabels,
+} from '../schema';
 import { columnsOf, ofProjects, PROJECT_TABLES, SETTINGS_TABLES } from '../schema/backup-tables';
 import { isOneOf } from '../sql/conditions';
 import { rowMaker } from '../sql/prepared';
@@ -38,7 +45,10 @@ export async function readBackupRows(
             WHERE rowid IN (SELECT value FROM json_each(${JSON.stringify(some.flat())})) ORDER BY rowid`,
       );
       const rows = cells.map(rowMaker(columns));
-      for (const { inspectorId } of rows) if (inspectorId) inspectorIds.add(inspectorId as Id);
+      for (const row of rows) {
+        const { inspectorId } = table === deletedRecords ? (row.row as BackupRow) : row;
+        if (inspectorId) inspectorIds.add(inspectorId as Id);
+      }
       await take(name, rows);
     });
   }
@@ -67,9 +77,13 @@ export async function readBackupRows(
 }
 
 /** As `readBackupRows`, but collected in memory. */
-export async function readBackupRecords(db: Db, projectId: Id | null): Promise<BackupRecords> {
+export async function readBackupRecords(
+  db: Db,
+  projectId: Id | null,
+  progress: Progress = noProgress,
+): Promise<BackupRecords> {
   const records: BackupRecords = {};
-  await readBackupRows(db, projectId, noProgress, async (table, rows) => {
+  await readBackupRows(db, projectId, progress, async (table, rows) => {
     (records[table] ??= []).push(...rows);
   });
   return records;

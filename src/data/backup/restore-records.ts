@@ -1,15 +1,17 @@
 import { sql } from 'drizzle-orm';
 
 import type { BackupContents, BackupRecords } from '@/domain/backup/backup';
-import type { Id, Project } from '@/domain/records';
+import type { Id, Project, StoredPath } from '@/domain/records';
 import { inBatches, mapInSlices, splitProgress, uncounted, type Progress } from '@/lib/progress';
 
 import { makeCopies, nameCopies } from './copies';
 import { noteBackup } from './last-backup';
-import { addLaterReports, recordRestorations } from './later-reports';
-import { mergeLabels, planLabels } from './merge-labels';
-import { fillInSettings, mergeInspectors } from './merge-settings';
+import { addLaterReports } from './later-reports';
+import { planLabels, renameLabels, saveLabels } from './merge-labels';
+import { fillInSettings, planInspectors } from './merge-settings';
 import { recheckSubjects } from '../amendments';
+import { noteExchanged } from './exchanged-files';
+import { pathsOf } from './named-paths';
 import { deleteUnusedSampleInspectors } from '../commands/projects/inspectors';
 import { takeNumber } from '../commands/reports/issued-numbers';
 import { derivedColumns } from '../commands/statuses/recompute-statuses';
@@ -17,13 +19,24 @@ import { countChange } from '../commands/touch-project';
 import { historiesIn } from '../queries/entries';
 import { getLabels } from '../queries/labels/labels';
 import { statusRulesOf } from '../queries/statuses/status-rules';
-import { entries, handStatuses, projects, reports, stagesInHand, welds } from '../schema';
+import { recordRestorations } from '../restorations';
+import {
+  entries,
+  handStatuses,
+  inspectors,
+  projects,
+  reports,
+  stagesInHand,
+  welds,
+} from '../schema';
 import { PROJECT_TABLES, rowsOf } from '../schema/backup-tables';
-import { insertRows } from '../sql/bulk';
+import { insertRows, upsertRows } from '../sql/bulk';
 import { isOneOf } from '../sql/conditions';
 import { existing } from '../sql/existing';
+import { forgetChangedRows } from '../stamps/changed-rows';
 import type { Db, Store } from '../store';
 import { upgradeProjects, upgradesFor } from '../upgrades/upgrades';
+import { onlyProjects } from './only-projects';
 
 /** What to do where a restored project is on the device already. */
 export type Clash = 'keep both' | 'replace';
@@ -33,6 +46,8 @@ export interface RestoreChoices {
   /** A status whose Open item switch differs from the device's is added beside it. */
   keepsSwitches: boolean;
 }
+
+export const projectsIn = (records: BackupRecords): Project[] => rowsOf(records, projects);
 
 /** The device's own copies of the backup's projects. */
 export async function listClashes(db: Db, records: BackupRecords): Promise<Project[]> {
@@ -56,7 +71,12 @@ async function addDerivedColumns(
   });
 }
 
-async function insertProjects(db: Db, records: BackupRecords, progress: Progress): Promise<void> {
+export async function insertRecords(
+  db: Db,
+  records: BackupRecords,
+  progress: Progress,
+): Promise<void> {
+  await addDerivedColumns(db, records, uncounted(progress));
   const tables = splitProgress(progress, PROJECT_TABLES, (table) => rowsOf(records, table).length);
   for (const [table, step] of tables)
     await inBatches(rowsOf(records, table), step, (rows) => insertRows(db, table, rows));
@@ -68,7 +88,7 @@ async function insertProjects(db: Db, records: BackupRecords, progress: Progress
  */
 export function restoreRecords(
   store: Store,
-  backup: BackupContents,
+  backup: BackupContents & { missingFiles: ReadonlySet<StoredPath> },
   { clash, keepsSwitches }: RestoreChoices,
   progress: Progress,
 ): Promise<Id[]> {
@@ -76,8 +96,10 @@ export function restoreRecords(
   const wait = uncounted(progress);
   return store.write(async (db) => {
     await db.run(sql`PRAGMA defer_foreign_keys = ON`);
-    await mergeLabels(db, records, await planLabels(db, backup, store.newId, keepsSwitches), wait);
-    await mergeInspectors(db, records, wait);
+    const labels = await planLabels(db, backup, store.newId, keepsSwitches);
+    await saveLabels(db, labels);
+    await renameLabels(records, labels, wait);
+    await upsertRows(db, inspectors, await planInspectors(db, records, wait));
 
     const clashing = (await listClashes(db, records)).map(({ id }) => id);
     const replaced = clash === 'replace' ? clashing : [];
@@ -94,8 +116,7 @@ export function restoreRecords(
 
     await nameCopies(db, records, copyIds);
     await fillInSettings(db, records);
-    await addDerivedColumns(db, records, wait);
-    await insertProjects(db, records, progress);
+    await insertRecords(db, records, progress);
     await insertRows(db, stagesInHand, inHand);
     for (const report of rowsOf(records, reports)) await takeNumber(db, report);
     await noteBackup(db, rowsOf(records, projects), backup.madeAt);
@@ -106,7 +127,16 @@ export function restoreRecords(
       await recheckSubjects(db, projectId);
       await countChange(db, projectId);
     }
+    for (const projectId of projectIds) {
+      const paths = pathsOf(onlyProjects(records, [projectId]));
+      await noteExchanged(
+        db,
+        projectId,
+        paths.map((path) => [path, backup.missingFiles.has(path)] as const),
+      );
+    }
     await deleteUnusedSampleInspectors(db);
+    await forgetChangedRows(db);
     return projectIds;
   });
 }

@@ -19,6 +19,7 @@ import { listCitedAttachments, listEntriesLacking } from '../queries/attachments
 import { listProjectFiles } from '../queries/projects/project-files';
 import { getWeldDetail } from '../queries/weld-detail';
 import { welderProfiles } from '../schema';
+import { emptyRecentlyDeleted } from './deleted/empty-deleted';
 
 async function openJob() {
   const job = await openSmallJob();
@@ -59,6 +60,8 @@ test('a file is stored once however often it is cited, and goes with the last ci
   await detach(store, id, THE_PROJECT);
   expect([await job.cited(), await job.fileCount()]).toEqual([['Weld W-002'], 3]);
   await deleteWeld(store, otherId);
+  expect([await job.cited(), await job.fileCount()]).toEqual([[], 3]);
+  await emptyRecentlyDeleted(store, job.projectId);
   expect([await job.cited(), await job.fileCount()]).toEqual([[], 0]);
 });
 

@@ -17,6 +17,7 @@ import { deleteProject } from '../commands/projects/projects';
 import { createWeld, deleteWeld } from '../commands/welds/welds';
 import { openStore } from '../open-store';
 import { getFullHistory } from '../queries/entries';
+import { emptyRecentlyDeleted } from '../commands/deleted/empty-deleted';
 
 const photosIn = (paths: string[]) => paths.filter((path) => path.startsWith('photos/'));
 
@@ -45,6 +46,8 @@ test('a photo on three welds goes with the last of them', async () => {
   expect((await entryOn(weldId)).photos).toMatchObject([{ path: photo.path }]);
   expect(photosIn(store.storedPaths())).toHaveLength(2);
   await deleteEntry(store, (await entryOn(weldId)).id);
+  expect(photosIn(store.storedPaths())).toHaveLength(2);
+  await emptyRecentlyDeleted(store, projectId);
   expect(photosIn(store.storedPaths())).toEqual([]);
 });
 

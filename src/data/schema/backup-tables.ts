@@ -49,6 +49,8 @@ const DEVICE_TABLES: SQLiteTable[] = [
   schema.stagesInHand,
   schema.issuedNumbers,
   schema.projectCopies,
+  schema.ownDevices,
+  schema.exchangedFiles,
 ];
 
 export const PROJECT_TABLES = ALL_TABLES.filter(
@@ -76,6 +78,7 @@ const DERIVED_COLUMNS: SQLiteColumn[] = [
   schema.welds.searchKey,
   schema.welds.welderKeys,
   schema.welds.awaited,
+  schema.welds.isMadeHere,
 ];
 
 export const columnsOf = (table: SQLiteTable): SQLiteColumn[] =>
@@ -100,3 +103,4 @@ export function rowsOfProjects(
   );
   return rowsOf(records, table).filter((row) => owners.has(row[owner?.column.name ?? 'id']));
 }
+

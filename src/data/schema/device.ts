@@ -33,6 +33,28 @@ export const stagesInHand = sqliteTable('stages_in_hand', {
   stage: text().notNull(),
 });
 
+/** The ID under which this device stamps its changes to a project. */
+export const ownDevices = sqliteTable('own_devices', {
+  projectId: text()
+    .primaryKey()
+    .references(() => projects.id, CASCADE),
+  deviceId: text().notNull(),
+});
+
+/** A project's files that came from another device or were sent to one. Send changes leaves them out. */
+export const exchangedFiles = sqliteTable(
+  'exchanged_files',
+  {
+    projectId: text()
+      .notNull()
+      .references(() => projects.id, CASCADE),
+    path: text().notNull(),
+    /** Its record came without it. A later merge brings it, if that file holds it. */
+    isMissing: integer(BOOLEAN).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.projectId, table.path] })],
+);
+
 /** Every report number that this device has seen issued. It outlasts the project. */
 export const issuedNumbers = sqliteTable(
   'issued_numbers',

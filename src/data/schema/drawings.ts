@@ -15,6 +15,8 @@ const sheetColumns = {
   sourcePage: integer(),
 };
 
+export const SHEET_COLUMNS = Object.keys(sheetColumns) as (keyof typeof sheetColumns)[];
+
 export const drawings = sqliteTable(
   'drawings',
   {

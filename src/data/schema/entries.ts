@@ -1,6 +1,6 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { ClosedItem, EarlierValues, Repair, Welder } from '@/domain/records';
+import type { ClosedItem, EarlierValues, Id, Repair, Welder } from '@/domain/records';
 import type { Mark } from '@/domain/records/photo-marks';
 
 import { BOOLEAN, CASCADE, JSON_TEXT } from './options';
@@ -44,6 +44,7 @@ export const entries = sqliteTable(
     drawingRevision: text(),
     /** The sheet that it was made on, current or past, whatever that is labelled now. */
     revisionId: text(),
+    unseenIds: text(JSON_TEXT).$type<Id[]>(),
   },
   (table) => [index('entries_by_weld').on(table.weldId)],
 );
@@ -97,6 +98,7 @@ export const handStatuses = sqliteTable(
     setAt: text().notNull(),
     hasEnded: integer(BOOLEAN).notNull().default(false),
     endedOn: text(),
+    unseenIds: text(JSON_TEXT).$type<Id[]>(),
   },
   (table) => [index('hand_statuses_by_weld').on(table.weldId)],
 );

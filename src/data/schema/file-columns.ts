@@ -3,6 +3,7 @@ import { dayPhotos } from './days';
 import { formDraftFiles } from './device';
 import { drawings, revisions } from './drawings';
 import { photos } from './entries';
+import { deletedRecords, lostValues } from './merging';
 import { notices } from './notices';
 import { inspectors } from './projects';
 import { reports } from './reports';
@@ -27,6 +28,10 @@ export const FILE_COLUMNS = [
   reports.pdfPath,
   reports.signaturePath,
   notices.closingSignaturePath,
+  deletedRecords.firstPath,
+  deletedRecords.secondPath,
+  deletedRecords.thirdPath,
+  lostValues.path,
   branding.logoPath,
   formDraftFiles.path,
 ];

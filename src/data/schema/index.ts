@@ -11,5 +11,6 @@ export * from './sampling';
 export * from './days';
 export * from './reports';
 export * from './letters';
+export * from './merging';
 export * from './device';
 export * from './file-columns';

@@ -80,7 +80,10 @@ export const amendments = sqliteTable(
     drawingId: text(),
     drawingName: text(),
     entryName: text(),
+    /** Above that of every amendment which its device held. Zero in version 1. */
+    sequence: integer().notNull().default(0),
     madeAt: text().notNull(),
+    reason: text(),
     isDeletion: integer(BOOLEAN).notNull(),
     isRestoration: integer(BOOLEAN).notNull().default(false),
     changes: text(JSON_TEXT).$type<Change[]>().notNull(),

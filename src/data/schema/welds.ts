@@ -1,5 +1,6 @@
 import {
   index,
+  integer,
   primaryKey,
   real,
   sqliteTable,
@@ -13,7 +14,7 @@ import type { OwnValues } from '@/domain/records/own-fields';
 import type { LastLogged } from '@/domain/weld-log/weld-log';
 
 import { drawings, revisions } from './drawings';
-import { CASCADE, JSON_TEXT } from './options';
+import { BOOLEAN, CASCADE, JSON_TEXT } from './options';
 import { projects } from './projects';
 
 export const welds = sqliteTable(
@@ -52,6 +53,8 @@ export const welds = sqliteTable(
     cutOutOn: text(),
     replacesId: text().references((): AnySQLiteColumn => welds.id, { onDelete: 'set null' }),
     createdAt: text().notNull(),
+    /** False for a weld that a merge brought, which the next ID and carried values pass over. */
+    isMadeHere: integer(BOOLEAN).notNull().default(true),
     // The rest follow from the weld and its history: see `derivedColumns`.
     codeKey: text().notNull(),
     sortKey: text().notNull(),
@@ -67,7 +70,7 @@ export const welds = sqliteTable(
   (table) => [
     // With the ID as typed, since older records may hold two IDs that now have one key.
     uniqueIndex('welds_by_code').on(table.projectId, table.codeKey, table.drawingId, table.code),
-    index('welds_by_age').on(table.projectId),
+    index('welds_by_age').on(table.projectId, table.isMadeHere),
     index('welds_by_status').on(table.projectId, table.statusId, table.drawingId),
     index('welds_by_awaited').on(table.projectId, table.awaited),
     index('welds_by_follow_up').on(table.projectId, table.followUpDue),

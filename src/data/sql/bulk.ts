@@ -19,15 +19,47 @@ function asTable(columns: readonly Column[], rows: readonly object[]): SQL {
   return sql`SELECT ${sql.raw(cells)} FROM json_each(${JSON.stringify(values)})`;
 }
 
+function insertion(table: SQLiteTable, rows: readonly object[]): SQL {
+  const columns: Column[] = Object.values(getTableColumns(table));
+  const names = sql.raw(columns.map(({ name }) => `"${name}"`).join(', '));
+  return sql`INSERT INTO ${table} (${names}) ${asTable(columns, rows)}`;
+}
+
 export async function insertRows<Table extends SQLiteTable>(
   db: Db,
   table: Table,
   rows: readonly InferInsertModel<Table>[],
 ): Promise<void> {
+  if (rows.length > 0) await db.run(insertion(table, rows));
+}
+
+/** A row that is there already is overwritten in place, so nothing that refers to it is deleted. */
+export async function upsertRows<Table extends SQLiteTable>(
+  db: Db,
+  table: Table,
+  rows: readonly InferInsertModel<Table>[],
+): Promise<void> {
   if (rows.length === 0) return;
-  const columns: Column[] = Object.values(getTableColumns(table));
-  const names = sql.raw(columns.map(({ name }) => `"${name}"`).join(', '));
-  await db.run(sql`INSERT INTO ${table} (${names}) ${asTable(columns, rows)}`);
+  const changes = Object.values<Column>(getTableColumns(table)).flatMap(({ name, primary }) =>
+    primary ? [] : `"${name}" = excluded."${name}"`,
+  );
+  await db.run(
+    sql`${insertion(table, rows)} WHERE true ON CONFLICT DO UPDATE SET ${sql.raw(changes.join(', '))}`,
+  );
+}
+
+/** Deletes the rows that match one of these in the given columns. */
+export async function deleteRows(
+  db: Db,
+  table: SQLiteTable,
+  columnNames: readonly string[],
+  rows: readonly object[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const columns = Object.values<Column>(getTableColumns(table)).filter(({ name }) =>
+    columnNames.includes(name),
+  );
+  await db.delete(table).where(sql`(${sql.join(columns, sql`, `)}) IN (${asTable(columns, rows)})`);
 }
 
 /** Sets the columns that the first row names, on each row by its `id`. */

@@ -30,7 +30,8 @@ test('every column that holds a path is watched', () => {
     .filter(({ name }) => /path$/i.test(name));
   const named = (columns: typeof pathColumns) =>
     columns.map(({ table, name }) => `${getTableName(table)}.${name}`).sort();
-  expect(named(schema.FILE_COLUMNS)).toEqual(named(pathColumns));
+  // The list of exchanged files keeps none of them.
+  expect(named([...schema.FILE_COLUMNS, schema.exchangedFiles.path])).toEqual(named(pathColumns));
 });
 
 const bytesIn = (folder: string) => readFileSync(join(folder, 'records.sqlite'));

@@ -11,11 +11,17 @@ export type BackupRow = Record<string, unknown>;
 /** Rows by the name of their table. */
 export type BackupRecords = Record<string, BackupRow[]>;
 
+/** The files that a smaller backup goes without. It still holds every record. */
+export const LEFT_OUT = ['exchanged files', 'photos'] as const;
+
+export type LeftOut = (typeof LEFT_OUT)[number];
+
 export interface BackupContents {
   /** The `BACKUP_VERSION` that made it. */
   version: number;
   /** A backup of everything also carries the user's settings. */
   scope: 'project' | 'everything';
+  leftOut?: LeftOut;
   madeAt: Instant;
   records: BackupRecords;
 }

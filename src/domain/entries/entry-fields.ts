@@ -120,7 +120,7 @@ type WithoutRow =
   | 'welders'
   | 'drawingRevision';
 
-type Unprinted = 'weldId' | 'dispositionId' | 'createdAt' | 'earlierValues';
+type Unprinted = 'weldId' | 'dispositionId' | 'createdAt' | 'earlierValues' | 'unseenIds';
 
 /** An entry as a report is given it, so that it cannot print what amendments do not watch. */
 export type PrintableEntry = Pick<FullEntry, InRows | WithoutRow>;

@@ -229,6 +229,8 @@ export interface Entry {
   editedAt: Instant | null;
   /** Oldest first. Only an imported entry has any. */
   earlierValues?: EarlierValues[];
+  /** The weld's lines that were made on another device, with neither knowing of the other. */
+  unseenIds?: Id[] | null;
   // Copied when the entry is saved, so that later changes elsewhere do not rewrite history.
   dispositionName: string | null;
   statusId: Id | null;
@@ -255,6 +257,8 @@ export interface HandStatus {
   hasEnded: boolean;
   /** The day of the entry that ended it, where that is known. */
   endedOn?: CalendarDate | null;
+  /** As an entry's. */
+  unseenIds?: Id[] | null;
 }
 
 export interface StatusLabel {

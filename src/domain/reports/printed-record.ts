@@ -33,7 +33,7 @@ export function valuesOf(given: readonly Given[]): Values {
 }
 
 /** Rounded to a hundredth of a percent, so that a move too small to print is not a change. */
-function pinValue({ pinX, pinY }: Weld): Given {
+export function pinValue({ pinX, pinY }: Weld): Given {
   if (pinX === null || pinY === null) return ['pin', 'Pin', null];
   const [x, y] = [Math.round(pinX * 10_000), Math.round(pinY * 10_000)];
   const percent = (hundredths: number): string => `${(hundredths / 100).toFixed(2)}%`;

@@ -25,12 +25,13 @@ export const isInPeriod = (when: Instant | CalendarDate, { preset }: ReportChoic
 /** Each stage's result, what closed it, what the rule leaves out, and the notes made since. */
 function currentEntries(history: WeldHistory<FullEntry>, openIds: readonly Id[]): FullEntry[] {
   const { entries } = history;
-  const { results, closed, leftOut, openItems } = currentResults(history, openIds);
+  const { results, closed, leftOut, rivals, openItems } = currentResults(history, openIds);
   const open = results.filter((result) => openItems.includes(result));
   const current = [
     ...results,
     ...closed.map((item) => closerOf(item, entries, openIds)),
     ...leftOut,
+    ...rivals,
     ...unansweredNotes(entries, results),
   ];
   return entries.filter(
@@ -44,7 +45,8 @@ function linesUnder({ entries, byHand }: ReportWeld, { choices, statuses }: Sett
   let shown = entries.filter(({ performedAt }) => isInPeriod(performedAt, choices));
   let handStatuses = byHand;
   if (!choices.hasHistory) {
-    handStatuses = byHand.filter((handStatus) => handStatus === handStatusInForce(entries, byHand));
+    const inForce = handStatusInForce(entries, byHand, isOpenAmong(openStatusIds(statuses)));
+    handStatuses = byHand.filter((handStatus) => handStatus === inForce);
     shown = currentEntries({ entries: shown, byHand: handStatuses }, openStatusIds(statuses));
   }
   return weldHistory(

@@ -1,9 +1,10 @@
 // Explains, for display, how the status rule treated each line of a history.
 import type { Entry, HandStatus, Id } from '../records';
 import { inspectionsInOrder } from './entry-order';
-import { closersAmong, isOpenAmong } from './open-items';
-import { currentResults, type WeldHistory } from './stage-results';
+import { closersAmong, hadNotSeen, isOpenAmong } from './open-items';
+import { currentResults, isHandStatus, type WeldHistory } from './stage-results';
 import { closesWords, openItemName } from './status-words';
+import { isSameStage } from '../welds/stages';
 
 const LEFT_OUT = 'Left out of the status: a log does not overrule the inspector';
 
@@ -24,12 +25,23 @@ export function closingRemarks(
   openStatusIds: readonly Id[],
 ): string[] {
   const { entries } = history;
-  if (entries.every(({ closes, importedFrom }) => closes.length === 0 && !importedFrom)) return [];
-  const { openItems, leftOut } = currentResults(history, openStatusIds);
+  if (entries.every((each) => each.closes.length === 0 && !each.importedFrom && !each.unseenIds))
+    return [];
+  const { openItems, leftOut, results, rivals } = currentResults(history, openStatusIds);
   const isStillOpen = ({ id }: { id: Id }): boolean => openItems.some((item) => item.id === id);
   const closer = isStillOpen(line) ? undefined : closerOf(line, entries, openStatusIds);
   const ticks = 'closes' in line ? line.closes : [];
+  const passed = [...results, ...rivals].find((each) => each.id === line.id && !isStillOpen(each));
+  const unseen = openItems.filter(
+    (item) =>
+      passed &&
+      hadNotSeen(passed, item) &&
+      (isHandStatus(item) || isSameStage(item.method, passed.method)),
+  );
   return [
+    ...unseen.map(
+      (item) => `Does not close the ${openItemName(item)}, which was on another device`,
+    ),
     closer ? `Closed by the ${openItemName(closer)}` : '',
     closesWords({ closes: ticks.filter((tick) => !isStillOpen(tick)) }),
     ...ticks

@@ -4,13 +4,13 @@ import { Refusal } from '@/lib/failures';
 import type { ClosedItem, Entry, HandStatus, Id } from '../records';
 import { compareEntries } from './entry-order';
 import { forecast, type DraftEntry, type WeldSoFar } from './forecast';
-import { isOpenAmong } from './open-items';
+import { hadNotSeen, isOpenAmong } from './open-items';
 import { currentResults, isHandStatus, type WeldHistory } from './stage-results';
 import { openItemName } from './status-words';
 import type { StatusRules } from './weld-status';
 import { isSameStage } from '../welds/stages';
 
-/** The open items of other stages that this entry could close. A saved tick keeps its words. */
+/** The open items of other stages or devices that this entry could close. A saved tick keeps its words. */
 export function itemsToTick(
   draft: Omit<DraftEntry, 'closes'>,
   { entries, byHand }: WeldHistory<Entry>,
@@ -21,7 +21,8 @@ export function itemsToTick(
   const others = entries.filter((entry) => entry !== corrected);
   const moment = { performedAt: draft.performedAt, sequence: corrected?.sequence ?? Infinity };
   const canClose = (item: Entry): boolean =>
-    !isSameStage(item.method, draft.method) && compareEntries(moment, item) > 0;
+    (!isSameStage(item.method, draft.method) || hadNotSeen(corrected ?? {}, item)) &&
+    compareEntries(moment, item) > 0;
   const saved = (corrected?.closes ?? []).filter(({ id }) =>
     others.every((entry) => entry.id !== id || canClose(entry)),
   );

@@ -4,20 +4,29 @@ import type { Entry } from '../records';
 import { isTickedToClose } from './open-items';
 import { isSameStage } from '../welds/stages';
 
-export type Ordered = Pick<Entry, 'performedAt' | 'sequence'>;
+type Saved = Pick<Entry, 'sequence'> & Partial<Pick<Entry, 'id'>>;
+
+export type Ordered = Saved & Pick<Entry, 'performedAt'>;
 
 /** The fields of an entry that the status rule reads. */
 export type StatusEntry = Ordered &
-  Pick<Entry, 'id' | 'kind' | 'method' | 'statusId' | 'closes' | 'followUpDate' | 'importedFrom'>;
+  Pick<
+    Entry,
+    'id' | 'kind' | 'method' | 'statusId' | 'closes' | 'followUpDate' | 'importedFrom' | 'unseenIds'
+  >;
 
 export const isNote = ({ kind }: Pick<Entry, 'kind'>): boolean => kind === 'note';
 
 export const isImported = ({ importedFrom }: Pick<Entry, 'importedFrom'>): boolean =>
   importedFrom !== null;
 
+/** Two devices can give lines one sequence. Their IDs then order them, alike on every device. */
+export const compareSaved = (a: Saved, b: Saved): number =>
+  a.sequence - b.sequence || (a.id && b.id ? Number(a.id > b.id) - Number(a.id < b.id) : 0);
+
 /** Oldest first; of two at the same time, the one saved last comes last. */
 export function compareEntries(a: Ordered, b: Ordered): number {
-  return epochOf(a.performedAt) - epochOf(b.performedAt) || a.sequence - b.sequence;
+  return epochOf(a.performedAt) - epochOf(b.performedAt) || compareSaved(a, b);
 }
 
 export function latestEntry<E extends Ordered>(entries: readonly E[]): E | undefined {
@@ -46,7 +55,7 @@ export function inspectionsInOrder<E extends StatusEntry>(
 ): E[] {
   const timed = entries
     .filter((entry) => !isNote(entry))
-    .sort((a, b) => a.sequence - b.sequence)
+    .sort(compareSaved)
     .map((entry) => ({ entry, time: epochOf(entry.performedAt) }));
   timed.forEach((own, index) => {
     const { entry } = own;
@@ -59,6 +68,6 @@ export function inspectionsInOrder<E extends StatusEntry>(
     }
   });
   return timed
-    .sort((a, b) => a.time - b.time || a.entry.sequence - b.entry.sequence)
+    .sort((a, b) => a.time - b.time || compareSaved(a.entry, b.entry))
     .map(({ entry }) => entry);
 }

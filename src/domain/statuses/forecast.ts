@@ -43,6 +43,7 @@ export function forecast(draft: DraftEntry, weld: WeldSoFar, rules: StatusRules)
     kind: 'initial',
     importedFrom: null,
     followUpDate: null,
+    unseenIds: corrected?.unseenIds,
   };
   const history = {
     entries: [...weld.entries.filter((entry) => entry !== corrected), saved],

@@ -1,19 +1,20 @@
 import type { HandStatus } from '../records';
-import { compareEntries, isImported, isNote, type StatusEntry } from './entry-order';
+import { compareEntries, compareSaved, isImported, isNote, type StatusEntry } from './entry-order';
 import { PENDING } from './fixed-statuses';
-import { isTickedToClose } from './open-items';
+import { hadNotSeen, isTickedToClose, type IsOpen } from './open-items';
 import { isSameStage } from '../welds/stages';
 
 /**
  * Whether an entry ends a hand-set status. The inspector's next linked entry does, unless it is
- * backdated and already superseded. An imported one does only where the user said so.
+ * backdated and already superseded. An imported one, or one from a device that did not hold the
+ * status, does only where the user said so.
  */
 export function endsHandStatus(
   entry: StatusEntry,
   handStatus: HandStatus,
   entries: readonly StatusEntry[],
 ): boolean {
-  if (isImported(entry)) return isTickedToClose(entry, handStatus);
+  if (isImported(entry) || hadNotSeen(entry, handStatus)) return isTickedToClose(entry, handStatus);
   if (!entry.statusId || entry.sequence < handStatus.sequence) return false;
   const supersedes = (other: StatusEntry): boolean =>
     !isNote(other) && isSameStage(other.method, entry.method) && compareEntries(other, entry) > 0;
@@ -29,11 +30,21 @@ export const handStatusHasEnded = (
 ): boolean =>
   handStatus.hasEnded || entries.some((entry) => endsHandStatus(entry, handStatus, entries));
 
-/** The last hand-set status, unless it has ended. Setting Pending cancels the one before. */
+/**
+ * The last hand-set status, unless it has ended. Setting Pending cancels the one before. Where two
+ * devices each set one, an open item outranks the other.
+ */
 export function handStatusInForce(
   entries: readonly StatusEntry[],
   byHand: readonly HandStatus[],
+  isOpen: IsOpen,
 ): HandStatus | undefined {
-  const [last] = [...byHand].sort((a, b) => b.sequence - a.sequence);
-  return last && last.statusId !== PENDING && !handStatusHasEnded(last, entries) ? last : undefined;
+  const isInForce = (set: HandStatus): boolean =>
+    set.statusId !== PENDING && !handStatusHasEnded(set, entries);
+  const latest = byHand
+    .filter((set) =>
+      byHand.every((other) => compareSaved(other, set) <= 0 || hadNotSeen(other, set)),
+    )
+    .sort(compareSaved);
+  return latest.filter(isOpen).findLast(isInForce) ?? latest.slice(-1).find(isInForce);
 }

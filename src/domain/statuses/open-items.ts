@@ -14,6 +14,10 @@ export const isOpenAmong =
 export const isTickedToClose = (entry: Pick<Entry, 'closes'>, item: { id: Id }): boolean =>
   entry.closes.some(({ id }) => id === item.id);
 
+/** The line was saved on a device that did not hold the item. */
+export const hadNotSeen = (line: Pick<Entry, 'unseenIds'>, item: { id: Id }): boolean =>
+  line.unseenIds?.includes(item.id) ?? false;
+
 /**
  * Of a weld's inspections in order, those whose tick closes the item: each is later than it, and
  * linked to a status that is no open item.

@@ -10,7 +10,7 @@ import {
   type StatusEntry,
 } from './entry-order';
 import { handStatusInForce } from './hand-status';
-import { closersAmong, isOpenAmong, isTickedToClose } from './open-items';
+import { closersAmong, hadNotSeen, isOpenAmong, isTickedToClose } from './open-items';
 import { isSameStage, stageKey } from '../welds/stages';
 
 export interface WeldHistory<E extends StatusEntry = StatusEntry> {
@@ -29,6 +29,8 @@ export interface CurrentResults<E extends StatusEntry> {
   openItems: (E | HandStatus)[];
   /** Imported results that would close what the inspector recorded. They are shown, and do not count. */
   leftOut: E[];
+  /** Each would be its stage's result, but for an open item that its device did not hold. */
+  rivals: E[];
 }
 
 export function currentResults<E extends StatusEntry>(
@@ -38,13 +40,15 @@ export function currentResults<E extends StatusEntry>(
   const rank = ({ statusId }: E | HandStatus): number => openStatusIds.indexOf(statusId ?? '');
   const isOpen = isOpenAmong(openStatusIds);
   const inspections = inspectionsInOrder(entries, isOpen);
-  const set = handStatusInForce(entries, byHand);
-  // An Accepted set by hand must not come back once a log has rejected the weld.
+  const set = handStatusInForce(entries, byHand, isOpen);
+  // An Accepted set by hand must not come back once a log or another device has rejected the weld.
   const isOverruled =
     set &&
     !isOpen(set) &&
     inspections.some(
-      (entry) => isOpen(entry) && isImported(entry) && entry.sequence > set.sequence,
+      (entry) =>
+        isOpen(entry) &&
+        (hadNotSeen(entry, set) || (isImported(entry) && entry.sequence > set.sequence)),
     );
   const handStatus = isOverruled ? undefined : set;
 
@@ -62,20 +66,31 @@ export function currentResults<E extends StatusEntry>(
     );
   }
 
-  const [byStage, leftOut]: [Map<string, E>, E[]] = [new Map(), []];
+  /** An entry closes only what its device held, unless the user said otherwise. */
+  const outlasts = (item: E, entry: E): boolean =>
+    hadNotSeen(entry, item) && isOpen(item) && !isClosed(item);
+
+  // A stage holds its latest entry, after any open items that outlast it.
+  const [byStage, leftOut]: [Map<string, E[]>, E[]] = [new Map(), []];
   for (const entry of inspections) {
     const key = stageKey(entry.method);
-    if (isImported(entry) && wouldOverrule(entry, byStage.get(key))) leftOut.push(entry);
-    else byStage.set(key, entry);
+    const held = byStage.get(key) ?? [];
+    const replaced = held.length > 0 ? held.filter((item) => !outlasts(item, entry)) : [undefined];
+    if (isImported(entry) && replaced.some((item) => wouldOverrule(entry, item)))
+      leftOut.push(entry);
+    else byStage.set(key, [...held.filter((item) => outlasts(item, entry)), entry]);
   }
-  const results = inspections.filter((entry) => byStage.get(stageKey(entry.method)) === entry);
-  const openItems = [
-    ...results.filter((result) => !isClosed(result)),
-    ...(handStatus ? [handStatus] : []),
-  ]
+  const isStillOpen = (entry: E): boolean => isOpen(entry) && !isClosed(entry);
+  const heldFor = ({ method }: E): E[] => byStage.get(stageKey(method)) ?? [];
+  const resultAmong = (held: E[]): E | undefined =>
+    held.length > 1 ? held.filter(isStillOpen).sort((a, b) => rank(a) - rank(b))[0] : held[0];
+  const current = inspections.filter((entry) => heldFor(entry).includes(entry));
+  const results = current.filter((entry) => resultAmong(heldFor(entry)) === entry);
+  const rivals = current.filter((entry) => !results.includes(entry));
+  const openItems = [...current.filter(isStillOpen), ...(handStatus ? [handStatus] : [])]
     .filter(isOpen)
     .sort((a, b) => rank(a) - rank(b));
-  return { results, closed: results.filter(isClosed), handStatus, openItems, leftOut };
+  return { results, closed: results.filter(isClosed), handStatus, openItems, leftOut, rivals };
 }
 
 export const isHandStatus = (line: StatusEntry | HandStatus): line is HandStatus => 'setAt' in line;

@@ -11,7 +11,7 @@ import type { ExportedRow } from './weld-log';
 import { isImported, isNote, nextSequence } from '../statuses/entry-order';
 import { PENDING } from '../statuses/fixed-statuses';
 import { handStatusInForce } from '../statuses/hand-status';
-import { isTickedToClose } from '../statuses/open-items';
+import { isTickedToClose, isOpenAmong } from '../statuses/open-items';
 import type { WeldHistory } from '../statuses/stage-results';
 import { statusesToSetByHand, type StatusWeld } from '../statuses/weld-status';
 import { requiredStagesOf } from '../welds/required-stages';
@@ -81,7 +81,7 @@ function handStatus(
   const idOf = (set: ExportedRow['hand'] | undefined): string =>
     (set && statusNamed(statuses, set.statusName)?.id) ?? PENDING;
   const [statusId, lastId] = [idOf(hand), idOf(current?.last?.exported?.hand)];
-  const inForce = handStatusInForce(weld.entries, weld.byHand);
+  const inForce = handStatusInForce(weld.entries, weld.byHand, isOpenAmong(rules.openStatusIds));
   const hasNewEntries = weld.entries.length > (current?.entries.length ?? 0);
   const isNeeded = inForce
     ? inForce.statusId === lastId && (statusId !== lastId || hasNewEntries)

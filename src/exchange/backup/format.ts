@@ -1,7 +1,7 @@
 // The layout of a backup, as docs/backup-format.md describes it.
 import { z } from 'zod';
 
-import type { BackupRow } from '@/domain/backup/backup';
+import { LEFT_OUT, type BackupRow } from '@/domain/backup/backup';
 import { MEGABYTE } from '@/domain/records/size-limits';
 import { mapInSlices, type Progress } from '@/lib/progress';
 
@@ -43,6 +43,7 @@ export const manifestShape = z.object({
   format: z.literal(FORMAT),
   version: z.int().positive(),
   scope: z.enum(['project', 'everything']),
+  leftOut: z.enum(LEFT_OUT).optional(),
   madeAt: z.iso.datetime({ offset: true }),
   tables: z.array(z.string()),
   /** Files that records name, but that the device no longer had. */
@@ -66,4 +67,8 @@ To read it without the app:
 
 A pin's place (pinX, pinY) is a fraction of its drawing's width and height, from the top left.
 Times carry the UTC offset of the place where they were recorded.
+`;
+
+export const NOT_WHOLE = `This is no full backup. It holds every record, but not every file that they name.
+
 `;

@@ -28,7 +28,9 @@ import { readInBlocks } from './read-in-blocks';
 import { entryTaker, FOREIGN, listEntries } from './zip-entries';
 
 export interface OpenBackup extends BackupContents {
-  /** In bytes. Null for a file that was already missing when the backup was made. */
+  /** Those that its device did not have. */
+  missingFiles: StoredPath[];
+  /** In bytes. Null for a file that was missing or left out when the backup was made. */
   sizeOf(path: StoredPath): number | null;
   /** In the order of the zip's members, which is the cheapest to unpack. */
   inOrder(paths: readonly StoredPath[]): StoredPath[];
@@ -106,7 +108,7 @@ export async function openBackup(file: ByteSource, progress: Progress): Promise<
   if (!manifestEntry) throw new UnsoundBackup(FOREIGN);
   const root = manifestEntry.filename.slice(0, -MANIFEST.length);
   const manifest = await readManifest(manifestEntry, wait);
-  const { version, scope, madeAt, missingFiles, members } = manifest;
+  const { version, scope, leftOut, madeAt, missingFiles, members } = manifest;
   const takeEntry = entryTaker(source);
 
   /** Returns the member's size, if it is as declared. */
@@ -134,9 +136,12 @@ export async function openBackup(file: ByteSource, progress: Progress): Promise<
   return {
     version,
     scope,
+    leftOut,
+    missingFiles,
     madeAt,
     records,
-    sizeOf: (path) => (missing.has(path) ? null : check(fileMember(path))),
+    sizeOf: (path) =>
+      missing.has(path) || (leftOut && !members[fileMember(path)]) ? null : check(fileMember(path)),
     inOrder(paths) {
       const wanted = new Map(paths.map((path) => [root + fileMember(path), path]));
       return [...listed.keys()].flatMap((name) => wanted.get(name) ?? []);

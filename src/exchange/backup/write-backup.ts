@@ -6,12 +6,13 @@ import { PIECE_BYTES, type ByteSource } from '@/lib/pieces';
 import { meter, uncounted, type Advance, type Progress } from '@/lib/progress';
 import type { FileStore, FileWriter } from '@/platform/files/types';
 
-import { textSource, zipWriter } from '../zip-writer';
+import { textSource, zipWriter, type Packing } from '../zip-writer';
 import {
   fileMember,
   FORMAT,
   LARGEST_RECORDS,
   MANIFEST,
+  NOT_WHOLE,
   PART_LENGTH,
   READ_ME,
   recordsMember,
@@ -66,7 +67,7 @@ async function addFiles(
 
 /** `progress` only lets the screen draw while records are written: their reader counts them. */
 export async function startBackup(
-  about: Pick<BackupContents, 'scope' | 'madeAt'>,
+  about: Pick<BackupContents, 'scope' | 'madeAt' | 'leftOut'>,
   write: FileWriter['write'],
   progress: Progress,
 ): Promise<BackupWriter> {
@@ -75,8 +76,9 @@ export async function startBackup(
   async function add(
     [name, source]: Member,
     advance: Advance = uncounted(progress),
+    packing?: Packing,
   ): Promise<void> {
-    members[name] = { size: source.size, crc32: await zip.add(name, source, advance) };
+    members[name] = { size: source.size, crc32: await zip.add(name, source, advance, packing) };
   }
 
   const tables: string[] = [];
@@ -89,11 +91,12 @@ export async function startBackup(
     // Refuse now, since a restore would refuse it when this device may be gone.
     if ((recordBytes += source.size) > LARGEST_RECORDS)
       throw new Refusal('These are too many records for one backup. Back up each project alone.');
-    await add([recordsMember(table, part.number), source]);
+    // Records are most of a file that is meant for email, and little of any other.
+    await add([recordsMember(table, part.number), source], undefined, about.leftOut && 'deflated');
     part = { number: nextNumber, lines: [], length: 0 };
   }
 
-  await add(['README.txt', textSource(READ_ME)]);
+  await add(['README.txt', textSource(about.leftOut ? NOT_WHOLE + READ_ME : READ_ME)]);
   return {
     async addRows(table, rows) {
       if (table !== tables.at(-1)) {

@@ -57,6 +57,7 @@ export function RestoreButton(): ReactElement {
         ...watch,
         onClash: (own, madeAt) => askAboutClash(own, madeAt, store.now()),
         onStatusDifferences: askAboutStatuses,
+        onPreview: async () => null,
       }),
     ).finally(() => file.release());
     if (projectIds?.length === 1) router.navigate(`/projects/${projectIds[0]}`);

@@ -5,6 +5,8 @@ import { getTableName } from 'drizzle-orm';
 import type { Clash } from '@/data/backup/restore-records';
 import { PROJECT_TABLES } from '@/data/schema/backup-tables';
 import type { Store } from '@/data/store';
+import type { LeftOut } from '@/domain/backup/backup';
+import type { MergeAnswers, MergePreview, MergeQuestion } from '@/domain/merge/merge';
 import { makeBackup } from '@/jobs/backup/make-backup';
 import { restoreBackup, type RestoreWatch } from '@/jobs/backup/restore-backup';
 import { joined } from '@/lib/pieces';
@@ -18,13 +20,18 @@ export async function stageBackup(store: Store, projectId: string | null) {
 }
 
 /** A backup that is saved off the device. */
-export async function backUp(store: Store, projectId: string | null) {
+export async function backUp(store: Store, projectId: string | null, leftOut?: LeftOut) {
   const chunks: Uint8Array[] = [];
-  const { file, noteSaved } = await makeBackup(store, projectId, async () => ({
-    write: async (chunk) => void chunks.push(chunk),
-    commit: async () => joined(chunks),
-    abandon: async () => undefined,
-  }));
+  const { file, noteSaved } = await makeBackup(
+    store,
+    projectId,
+    async () => ({
+      write: async (chunk) => void chunks.push(chunk),
+      commit: async () => joined(chunks),
+      abandon: async () => undefined,
+    }),
+    { leftOut },
+  );
   await noteSaved();
   return file;
 }
@@ -32,7 +39,7 @@ export async function backUp(store: Store, projectId: string | null) {
 export function restore(
   store: Store,
   bytes: Uint8Array,
-  clash: Clash | null = null,
+  clash: Clash | 'merge' | null = null,
   watch: Partial<RestoreWatch> = {},
 ) {
   const readRange = async (start: number, end: number) => bytes.slice(start, end);
@@ -40,8 +47,33 @@ export function restore(
   return restoreBackup(store, file, {
     onClash: async () => clash,
     onStatusDifferences: () => Promise.reject(new Error('It asked about statuses.')),
+    onPreview: async () => ({}),
     ...watch,
   });
+}
+
+export const sendChanges = (store: Store, projectId: string) =>
+  backUp(store, projectId, 'exchanged files');
+
+/** Answers each question as it comes up, and returns the last preview. */
+export async function merge(
+  store: Store,
+  bytes: Uint8Array,
+  answerTo: (question: MergeQuestion) => string | undefined = () => undefined,
+) {
+  let preview: MergePreview | undefined;
+  await restore(store, bytes, 'merge', {
+    async onPreview(previewWith) {
+      for (let answers: MergeAnswers = {}; ;) {
+        preview = await previewWith(answers);
+        const given = { ...answers };
+        for (const each of preview.questions) given[each.id] ??= answerTo(each) ?? each.answer;
+        if (preview.questions.every(({ id, answer }) => given[id] === answer)) return answers;
+        answers = given;
+      }
+    },
+  });
+  return preview!;
 }
 
 export const rowsIn = (store: NodeStore, table: string) =>

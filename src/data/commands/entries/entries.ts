@@ -21,8 +21,10 @@ import { dimensions, entries, handStatuses, photos } from '../../schema';
 import { insertRows, updateRows } from '../../sql/bulk';
 import { isOneOf } from '../../sql/conditions';
 import { existing } from '../../sql/existing';
+import { keyById } from '../../stamps/record-tables';
 import type { Db, Store, Undo } from '../../store';
 import { linkAttachments, setAttachments } from '../attachments';
+import { keepDeleted } from '../deleted/keep-deleted';
 import { recomputeStatuses, saveStatuses } from '../statuses/recompute-statuses';
 import { keepStageInHand } from '../statuses/stage-in-hand';
 import { touchProject } from '../touch-project';
@@ -44,6 +46,7 @@ async function insertParts(
   db: Db,
   entryIds: readonly Id[],
   parts: Pick<ValidEntry, 'dimensions' | 'photos'>,
+  earlier: FullEntry['photos'] = [],
 ): Promise<void> {
   const onEach = <Part>(list: Part[]): (Part & { entryId: Id; sortOrder: number })[] =>
     entryIds.flatMap((entryId) => list.map((part, sortOrder) => ({ ...part, entryId, sortOrder })));
@@ -51,7 +54,11 @@ async function insertParts(
   await insertRows(
     db,
     photos,
-    onEach(parts.photos).map((photo) => ({ ...photo, id: store.newId() })),
+    onEach(parts.photos).map((photo) => ({
+      ...photo,
+      // A merge knows a photo by its ID, so an edit keeps it.
+      id: earlier.find(({ path }) => path === photo.path)?.id ?? store.newId(),
+    })),
   );
 }
 
@@ -206,7 +213,7 @@ export async function updateEntry(store: Store, id: Id, input: EntryInput): Prom
     await updateRows(db, handStatuses, handStatusesAfterEdit(weld, { ...before, ...changes }));
     await db.delete(dimensions).where(eq(dimensions.entryId, id));
     await db.delete(photos).where(eq(photos.entryId, id));
-    await insertParts(store, db, [id], entry);
+    await insertParts(store, db, [id], entry, before.photos);
     if (entry.attachments)
       await setAttachments(store, db, weld.projectId, entry.attachments, { entryId: id });
     if (
@@ -223,6 +230,7 @@ export function deleteEntry(store: Store, id: Id): Promise<void> {
     async (db) => {
       const { weldId } = existing(await getEntry(db, id), 'entry');
       await db.delete(entries).where(eq(entries.id, id));
+      await keepDeleted(store, db, keyById(entries, id));
       await recomputeStatuses(store, db, [weldId]);
     },
     { usesReserve: true },

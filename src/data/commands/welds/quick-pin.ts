@@ -48,5 +48,5 @@ export async function undoQuickPin(store: Store, id: Id): Promise<void> {
   if (entries.length + byHand.length > 0) {
     throw new Refusal('That weld has a history now. To delete it, open the weld.');
   }
-  await deleteWeld(store, id);
+  await deleteWeld(store, id, { isUndo: true });
 }

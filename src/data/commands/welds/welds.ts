@@ -31,7 +31,9 @@ import { getWeld, listWeldsById, requireWelds } from '../../queries/welds/welds'
 import { entries, welds } from '../../schema';
 import { updateRows } from '../../sql/bulk';
 import { existing } from '../../sql/existing';
+import { keyById } from '../../stamps/record-tables';
 import type { Db, Store, Undo } from '../../store';
+import { keepDeleted } from '../deleted/keep-deleted';
 import { recomputeStatuses } from '../statuses/recompute-statuses';
 import { touchProject } from '../touch-project';
 
@@ -155,11 +157,13 @@ export async function arrangePin(store: Store, id: Id, arrangement: Arrangement)
   });
 }
 
-export function deleteWeld(store: Store, id: Id): Promise<void> {
+/** It goes to Recently deleted, unless its making is being undone. */
+export function deleteWeld(store: Store, id: Id, { isUndo = false } = {}): Promise<void> {
   return store.write(
     async (db) => {
       const { projectId } = existing(await getWeld(db, id), 'weld');
       await db.delete(welds).where(eq(welds.id, id));
+      if (!isUndo) await keepDeleted(store, db, keyById(welds, id));
       await touchProject(db, projectId, store.now());
     },
     { usesReserve: true },

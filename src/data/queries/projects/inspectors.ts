@@ -5,6 +5,7 @@ import type { Id, Inspector } from '@/domain/records';
 import { entries, inspectors, projects } from '../../schema';
 import { rowBy } from '../../sql/prepared';
 import type { Db } from '../../store';
+import { isNamedInDeleted } from '../deleted/named-in-deleted';
 
 /** The user's own profiles, archived ones last. The sample's inspector is not among them. */
 export async function listInspectors(db: Db): Promise<Inspector[]> {
@@ -30,6 +31,7 @@ export const getProjectInspector = rowBy<Inspector>((db, projectId) =>
 export async function isInspectorInUse(db: Db, id: Id): Promise<boolean> {
   return (
     (await db.$count(projects, eq(projects.inspectorId, id))) > 0 ||
-    (await db.$count(entries, eq(entries.inspectorId, id))) > 0
+    (await db.$count(entries, eq(entries.inspectorId, id))) > 0 ||
+    isNamedInDeleted(db, 'inspectorId', id)
   );
 }

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 
 import type { Id } from '@/domain/records';
 import type { Amendment } from '@/domain/reports/amendment';
@@ -7,13 +7,19 @@ import { amendments } from '../../schema';
 import { rowsBy } from '../../sql/prepared';
 import type { Db } from '../../store';
 
+/** The same on every device. Those of version 1 have no sequence, and keep their stored order. */
+const IN_ORDER = [
+  amendments.sequence,
+  sql`iif(${amendments.sequence} = 0, rowid, ${amendments.id})`,
+];
+
 /** Oldest first. */
-export const listAmendments = async (db: Db, projectId: Id): Promise<Amendment[]> =>
+export const listAmendments = async (db: Db, projectId: Id): Promise<(typeof amendments.$inferSelect)[]> =>
   db
     .select()
     .from(amendments)
     .where(eq(amendments.projectId, projectId))
-    .orderBy(sql`rowid`);
+    .orderBy(...IN_ORDER);
 
 /** Newest first, like the weld's timeline. */
 export const listWeldAmendments = rowsBy<Amendment>((db, weldId) =>
@@ -21,7 +27,7 @@ export const listWeldAmendments = rowsBy<Amendment>((db, weldId) =>
     .select()
     .from(amendments)
     .where(eq(amendments.weldId, weldId))
-    .orderBy(sql`rowid DESC`),
+    .orderBy(...IN_ORDER.map(desc)),
 );
 
 export const countAmendments = async (db: Db, projectId: Id): Promise<number> =>

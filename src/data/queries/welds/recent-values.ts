@@ -3,12 +3,12 @@ import { desc, eq, sql } from 'drizzle-orm';
 import type { Dimension, Id, WeldFacts } from '@/domain/records';
 import { factsOf } from '@/domain/welds/weld-facts';
 
+import { NEWEST_FIRST } from './welds';
 import { dimensions, welds } from '../../schema';
 import type { Db } from '../../store';
 
 /** How far back suggestions look, so that a form opens as fast in a large project. */
 const LOOKED_AT = 40;
-const NEWEST_FIRST = desc(sql`rowid`);
 
 /** The facts of the project's newest welds, newest first. */
 export async function listRecentFacts(db: Db, projectId: Id): Promise<WeldFacts[]> {
@@ -23,5 +23,9 @@ export async function listRecentFacts(db: Db, projectId: Id): Promise<WeldFacts[
 
 /** What was measured lately, newest first. */
 export async function listRecentDimensions(db: Db): Promise<Dimension[]> {
-  return db.select().from(dimensions).orderBy(NEWEST_FIRST).limit(LOOKED_AT);
+  return db
+    .select()
+    .from(dimensions)
+    .orderBy(desc(sql`rowid`))
+    .limit(LOOKED_AT);
 }

@@ -1,4 +1,4 @@
-import { and, between, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, between, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Id, Weld } from '@/domain/records';
 import { firstWeldId, nextWeldId, seriesRange } from '@/domain/welds/weld-ids';
@@ -10,7 +10,8 @@ import { rowBy, rowsAmong, tableRowsAmong } from '../../sql/prepared';
 import type { Db } from '../../store';
 import { getProject } from '../projects/projects';
 
-const NEWEST_FIRST = desc(sql`rowid`);
+/** This device's own welds come first, so that a merge does not change what the next weld is like. */
+export const NEWEST_FIRST = sql`${welds.isMadeHere} DESC, rowid DESC`;
 
 /** A weld that was cut out leaves nothing to place. */
 export const IS_TO_PLACE = and(isNull(welds.pinX), isNull(welds.cutOutOn));

@@ -1,0 +1,42 @@
+import { eq } from 'drizzle-orm';
+
+import type { Id, StoredPath } from '@/domain/records';
+
+import { exchangedFiles } from '../schema';
+import { deleteRows, upsertRows } from '../sql/bulk';
+import type { Db } from '../store';
+
+/** By path, whether the file is missing here. */
+export type Exchanged = Map<StoredPath, boolean>;
+
+export async function getExchangedFiles(db: Db, projectId: Id): Promise<Exchanged> {
+  const { path, isMissing } = exchangedFiles;
+  const rows = await db
+    .select({ path, isMissing })
+    .from(exchangedFiles)
+    .where(eq(exchangedFiles.projectId, projectId));
+  return new Map(rows.map((row) => [row.path, row.isMissing]));
+}
+
+export const noteExchanged = (
+  db: Db,
+  projectId: Id,
+  files: Iterable<readonly [StoredPath, boolean]>,
+): Promise<void> =>
+  upsertRows(
+    db,
+    exchangedFiles,
+    [...files].map(([path, isMissing]) => ({ projectId, path, isMissing })),
+  );
+
+export const forgetExchanged = (
+  db: Db,
+  projectId: Id,
+  paths: readonly StoredPath[],
+): Promise<void> =>
+  deleteRows(
+    db,
+    exchangedFiles,
+    ['projectId', 'path'],
+    paths.map((path) => ({ projectId, path })),
+  );

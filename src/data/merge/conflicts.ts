@@ -1,0 +1,121 @@
+// One field with two values, of which neither replaced the other.
+import { str as crc32Of } from 'crc-32';
+
+import type { BackupRow } from '@/domain/backup/backup';
+import type { Drawing, Id } from '@/domain/records';
+import { revisionName } from '@/domain/revisions/revisions';
+import { openStatusIds } from '@/domain/statuses/fixed-statuses';
+import { weldIdSortKey } from '@/domain/welds/weld-ids';
+
+import { ask, makePresent, otherSide, SIDES, type Merge, type Side } from './merge-state';
+import { deviceName, fieldWords, recordName } from './merge-words';
+import type { HeldRecord } from './project-copy';
+import { sheetIdOf, sideWithSamePlace } from './sheets';
+import { drawings, entries, lostValues, welds } from '../schema';
+import { isBlank, textOf, type Field } from '../stamps/fields';
+import { filesOf, type RecordTable } from '../stamps/record-tables';
+
+/** Each device's version of a record. */
+export type Rivals = Record<Side, HeldRecord>;
+
+export const isUnasked = ({ rules: { unasked } }: RecordTable, field: string): boolean =>
+  unasked === 'all' || (unasked?.includes(field) ?? false);
+
+/** How strongly a version is the default. It is the same on both devices, so they agree unasked. */
+function meritOf(merge: Merge, { table, row }: HeldRecord, field: Field): (number | string)[] {
+  const values = field.valuesIn(row);
+  const isOpen = openStatusIds(merge.labels.statuses).includes(row.statusId as Id);
+  return [
+    // An open item, then no result, and last one that passes the weld.
+    table.table === entries && field.name === 'result'
+      ? 2 * Number(isOpen) + Number(!row.statusId)
+      : 0,
+    field.name === 'sheet' ? weldIdSortKey(String(row.revision ?? '')) : '',
+    Number(!isBlank(values)),
+    textOf(values).length,
+    textOf(values),
+  ];
+}
+
+function defaultSide(merge: Merge, rivals: Rivals, field: Field): Side {
+  const [own, theirs] = [meritOf(merge, rivals.here, field), meritOf(merge, rivals.there, field)];
+  const at = own.findIndex((merit, index) => merit !== theirs[index]);
+  return at >= 0 && own[at]! < theirs[at]! ? 'there' : 'here';
+}
+
+function joinedLists({ here, there }: Rivals, { name }: Field): BackupRow {
+  const all = [here, there].flatMap(({ row }) => row[name] as unknown[]);
+  const texts = [...new Set(all.map((each) => JSON.stringify(each)))].sort();
+  return { [name]: texts.map((text) => JSON.parse(text) as unknown) };
+}
+
+function askAboutRevisions(merge: Merge, rivals: Rivals, answer: Side): Side {
+  const drawingOn = (side: Side): Drawing => rivals[side].row as unknown as Drawing;
+  if (sheetIdOf(rivals.here.row) === sheetIdOf(rivals.there.row)) return answer;
+  return ask(merge, {
+    id: `${rivals.here.key} sheet`,
+    kind: 'revision',
+    subject: recordName(merge, rivals.here),
+    detail:
+      'Each device has another revision. Which is current? The other is kept among its revisions.',
+    options: SIDES.map((value) => {
+      return { value, label: `${deviceName(merge, value)}: ${revisionName(drawingOn(value))}` };
+    }),
+    answer,
+  });
+}
+
+function keepLostValue(merge: Merge, loser: HeldRecord, side: Side, field: Field): void {
+  const lost = field.valuesIn(loser.row);
+  if (isBlank(lost)) return;
+  const { label, text } = fieldWords(merge, loser, field);
+  makePresent(merge, lostValues, {
+    // The same on every device that settles this conflict, so it is listed once.
+    id: `${loser.key.split('/').slice(1).join('-')}-${crc32Of(field.name + textOf(lost)) >>> 0}`,
+    projectId: merge.projectId,
+    recordKey: loser.key,
+    field: field.name,
+    lost,
+    path: filesOf(loser.table, lost)[0] ?? null,
+    subject: recordName(merge, loser),
+    label,
+    words: text,
+    heldBy: merge[side].inspectorName,
+    lostAt: merge.now,
+  });
+}
+
+function winningSide(merge: Merge, rivals: Rivals, field: Field): Side {
+  const { table, key } = rivals.here;
+  const answer = defaultSide(merge, rivals, field);
+  if (isUnasked(table, field.name)) return answer;
+  if (table.table === drawings && field.name === 'sheet')
+    return askAboutRevisions(merge, rivals, answer);
+  // The label goes with its sheet: see `mergeSheets`.
+  if (table.table === drawings && field.name === 'revision')
+    if (sheetIdOf(rivals.here.row) !== sheetIdOf(rivals.there.row)) return answer;
+  const unmoved =
+    table.table === welds && field.name === 'place' && sideWithSamePlace(merge, rivals);
+  if (unmoved) return unmoved;
+
+  const wordsOn = (side: Side): ReturnType<typeof fieldWords> =>
+    fieldWords(merge, rivals[side], field);
+  const winner = ask(merge, {
+    id: `${key} ${field.name}`,
+    kind: 'field',
+    subject: recordName(merge, rivals.here),
+    detail: `${wordsOn('here').label}: changed on both devices.`,
+    options: SIDES.map((value) => {
+      return { value, label: `${deviceName(merge, value)}: ${wordsOn(value).text}` };
+    }),
+    answer,
+  });
+  keepLostValue(merge, rivals[otherSide(winner)], otherSide(winner), field);
+  return winner;
+}
+
+/** Returns the field's values. Those that lose go to Recently deleted. */
+export function settleConflict(merge: Merge, rivals: Rivals, field: Field): BackupRow {
+  if (rivals.here.table.rules.lists?.includes(field.name)) return joinedLists(rivals, field);
+  return field.valuesIn(rivals[winningSide(merge, rivals, field)].row);
+}

@@ -1,0 +1,83 @@
+import type { Id } from '@/domain/records';
+import { changesBetween, type Amendment } from '@/domain/reports/amendment';
+import { filterValuesOf, mergeFilterValues } from '@/domain/reports/amendment-scope';
+import { union } from '@/lib/union';
+
+import { addAmendments } from './amendments';
+import { listAmendments } from './queries/reports/amendments';
+import { describeRecords, describeSubjects } from './queries/reports/printed-records';
+import { printedRecords } from './schema';
+import { insertRows } from './sql/bulk';
+import { isOneOf } from './sql/conditions';
+import type { Db, Store } from './store';
+
+/** Each printed record that was deleted and is now back gets an amendment, and is watched again. */
+export async function recordRestorations(
+  store: Store,
+  db: Db,
+  projectId: Id,
+  printedIds: ReadonlySet<Id>,
+): Promise<void> {
+  const all = (await listAmendments(db, projectId)).filter(
+    (each) => each.isDeletion || each.isRestoration,
+  );
+  const deletions = all.filter(({ isDeletion }) => isDeletion);
+  const current = [
+    ...(await describeRecords(db, union(deletions.flatMap(({ weldId }) => weldId || [])))),
+    ...(await describeSubjects(
+      db,
+      deletions.map(({ subject, recordId }) => ({ subject, id: recordId ?? '' })),
+    )),
+  ];
+  const back = current.filter(([id]) => !printedIds.has(id));
+  // Version 1 knew an amended record only by its weld and its name.
+  const idsByName = new Map(
+    back.map(([id, each]) => [`${each.weldId} ${each.record.entryName}`, id]),
+  );
+  const latest = new Map(
+    all.map((each) => [each.recordId ?? idsByName.get(`${each.weldId} ${each.entryName}`), each]),
+  );
+  const restored = back.flatMap(([id, { subject, weldId, weld, record }]) => {
+    const deletion = latest.get(id);
+    if (!deletion?.isDeletion) return [];
+    const filterValues = mergeFilterValues(deletion.filterValues, weld && filterValuesOf(weld));
+    return {
+      // The same on every device that restores it, so a merge lists it once.
+      amendmentId: `${deletion.id}-back`,
+      id,
+      projectId,
+      subject,
+      weldId,
+      record,
+      filterValues,
+      reportNumbers: deletion.reportNumbers,
+    };
+  });
+
+  const restoredIds = restored.map(({ id }) => id);
+  const inBackup = await db
+    .delete(printedRecords)
+    .where(isOneOf(printedRecords.id, restoredIds))
+    .returning();
+  const earlier = new Map(inBackup.map((row) => [row.id, row]));
+  for (const row of restored) {
+    row.reportNumbers = union(earlier.get(row.id)?.reportNumbers, row.reportNumbers);
+    row.filterValues = mergeFilterValues(earlier.get(row.id)?.filterValues, row.filterValues);
+  }
+  await insertRows(db, printedRecords, restored);
+
+  const madeAt = store.now();
+  await addAmendments(
+    db,
+    restored.map(({ id, amendmentId, record, ...printed }): Amendment => ({
+      ...printed,
+      ...record,
+      id: amendmentId,
+      recordId: id,
+      madeAt,
+      isDeletion: false,
+      isRestoration: true,
+      changes: changesBetween({ ...record, values: {} }, record),
+    })),
+  );
+}
