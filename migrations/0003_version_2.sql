@@ -205,6 +205,65 @@ CREATE TABLE `final_letters` (
 	FOREIGN KEY (`id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `deleted_records` (
+	`key` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`row` text NOT NULL,
+	`deletion` text NOT NULL,
+	`firstPath` text,
+	`secondPath` text,
+	`thirdPath` text,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `deleted_records_by_project` ON `deleted_records` (`projectId`);--> statement-breakpoint
+CREATE TABLE `lost_values` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`recordKey` text NOT NULL,
+	`field` text NOT NULL,
+	`lost` text NOT NULL,
+	`path` text,
+	`subject` text NOT NULL,
+	`label` text NOT NULL,
+	`words` text NOT NULL,
+	`heldBy` text NOT NULL,
+	`lostAt` text NOT NULL,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `lost_values_by_project` ON `lost_values` (`projectId`);--> statement-breakpoint
+CREATE TABLE `record_stamps` (
+	`key` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`stamps` text NOT NULL,
+	`wentWith` text,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `record_stamps_by_project` ON `record_stamps` (`projectId`);--> statement-breakpoint
+CREATE TABLE `seen_changes` (
+	`projectId` text NOT NULL,
+	`deviceId` text NOT NULL,
+	`count` integer NOT NULL,
+	PRIMARY KEY(`projectId`, `deviceId`),
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `exchanged_files` (
+	`projectId` text NOT NULL,
+	`path` text NOT NULL,
+	`isMissing` integer NOT NULL,
+	PRIMARY KEY(`projectId`, `path`),
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `own_devices` (
+	`projectId` text PRIMARY KEY NOT NULL,
+	`deviceId` text NOT NULL,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `stages_in_hand` (
 	`projectId` text PRIMARY KEY NOT NULL,
 	`stage` text NOT NULL,
@@ -212,14 +271,17 @@ CREATE TABLE `stages_in_hand` (
 );
 --> statement-breakpoint
 DROP INDEX `welds_by_code`;--> statement-breakpoint
+DROP INDEX `welds_by_age`;--> statement-breakpoint
 ALTER TABLE `welds` ADD `line` text;--> statement-breakpoint
 ALTER TABLE `welds` ADD `testPackage` text;--> statement-breakpoint
 ALTER TABLE `welds` ADD `ownValues` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `welds` ADD `requiredStages` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
+ALTER TABLE `welds` ADD `isMadeHere` integer DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE `welds` ADD `stages` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `welds` ADD `awaited` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 CREATE INDEX `welds_by_awaited` ON `welds` (`projectId`,`awaited`);--> statement-breakpoint
 CREATE UNIQUE INDEX `welds_by_code` ON `welds` (`projectId`,`codeKey`,`drawingId`,`code`);--> statement-breakpoint
+CREATE INDEX `welds_by_age` ON `welds` (`projectId`,`isMadeHere`);--> statement-breakpoint
 ALTER TABLE `inspectors` ADD `sealPath` text;--> statement-breakpoint
 ALTER TABLE `projects` ADD `permitNumber` text;--> statement-breakpoint
 ALTER TABLE `projects` ADD `requiredStages` text DEFAULT '["VT"]' NOT NULL;--> statement-breakpoint
@@ -236,9 +298,13 @@ ALTER TABLE `entries` ADD `earlierValues` text DEFAULT '[]' NOT NULL;--> stateme
 ALTER TABLE `entries` ADD `technicianName` text;--> statement-breakpoint
 ALTER TABLE `entries` ADD `technicianCert` text;--> statement-breakpoint
 ALTER TABLE `entries` ADD `revisionId` text;--> statement-breakpoint
+ALTER TABLE `entries` ADD `unseenIds` text;--> statement-breakpoint
 ALTER TABLE `hand_statuses` ADD `endedOn` text;--> statement-breakpoint
+ALTER TABLE `hand_statuses` ADD `unseenIds` text;--> statement-breakpoint
 ALTER TABLE `amendments` ADD `subject` text;--> statement-breakpoint
 ALTER TABLE `amendments` ADD `recordId` text;--> statement-breakpoint
+ALTER TABLE `amendments` ADD `sequence` integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE `amendments` ADD `reason` text;--> statement-breakpoint
 ALTER TABLE `amendments` ADD `isRestoration` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `amendments` ADD `filterValues` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `printed_records` ADD `subject` text;--> statement-breakpoint

@@ -147,7 +147,11 @@ export async function compareWithPrinted(
   db: Db,
   kept: readonly Printed[],
   services: Pick<StoreServices, 'newId' | 'now'>,
-): Promise<{ current: Map<Id, Described>; found: (Amendment | null)[]; valuesByWeld: Map<Id, FilterValues> }> {
+): Promise<{
+  current: Map<Id, Described>;
+  found: (Amendment | null)[];
+  valuesByWeld: Map<Id, FilterValues>;
+}> {
   const weldIds = [...new Set(kept.flatMap(({ weldId }) => weldId || []))];
   const current = new Map([
     ...(await describeRecords(db, weldIds)),
@@ -205,8 +209,13 @@ export async function recordAmendments(
   await db.delete(touched);
 
   const { current, found, valuesByWeld } = await compareWithPrinted(db, kept, services);
-  await updateRows(db, printedRecords, [...valuesByWeld].map(([id, filterValues]) => ({ id, filterValues })));
-  await addAmendments(    db,
+  await updateRows(
+    db,
+    printedRecords,
+    [...valuesByWeld].map(([id, filterValues]) => ({ id, filterValues })),
+  );
+  await addAmendments(
+    db,
     found.filter((each) => each !== null),
   );
 

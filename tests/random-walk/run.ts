@@ -1,8 +1,8 @@
 // `npm run random-walk -- [--steps N] [--seed N] [--jobs N]`
 import { parseArgs } from 'node:util';
 
-import { randomWalk } from './walk';
 import { walkThreeDevices } from './three-devices';
+import { randomWalk } from './walk';
 
 /** Spreads the steps over that many jobs, each on three devices. Returns the questions asked. */
 async function shareJobs(seed: number, steps: number, jobs: number) {
@@ -27,7 +27,9 @@ export default async function run(args: string[]): Promise<void> {
     throw new Error('--steps and --seed take whole numbers from 1 up.');
   const start = performance.now();
   const [seed, steps] = [Number(values.seed), Number(values.steps)];
-  console.table(await (values.jobs ? shareJobs(seed, steps, Number(values.jobs)) : randomWalk(seed, steps)));
+  console.table(
+    await (values.jobs ? shareJobs(seed, steps, Number(values.jobs)) : randomWalk(seed, steps)),
+  );
   const seconds = Math.round((performance.now() - start) / 1000);
   console.log(`${values.steps} steps in ${seconds} s. Every check held after each.`);
 }

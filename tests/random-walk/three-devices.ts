@@ -8,6 +8,7 @@ import { recomputeStatuses } from '@/data/commands/statuses/recompute-statuses';
 import { entries, welds } from '@/data/schema';
 import { RECORD_TABLES } from '@/data/stamps/record-tables';
 import type { MergePreview } from '@/domain/merge/merge';
+import { originalPath } from '@/domain/records/stored-path';
 
 import { checkStatuses } from './checks';
 import { PrintedModel } from './printed-model';
@@ -19,7 +20,6 @@ import { projectValues } from '../support/records/project-values';
 import { backUp, merge, restore } from '../support/store/backups';
 import type { NodeStore } from '../support/store/node-store';
 import { damageIn, namedPaths, recordsIn } from '../support/store/store-state';
-import { originalPath } from '@/domain/records/stored-path';
 
 /** Labels belong to a device, and these steps throw work away on purpose. */
 const LEFT_OUT = [
@@ -40,24 +40,39 @@ function inOneForm(value: unknown): unknown {
   if (typeof value === 'string')
     return /^[[{]/.test(value) ? inOneForm(JSON.parse(value)) : value.replace(/\.copy-[\w-]+/g, '');
   if (typeof value !== 'object' || value === null) return value;
-  return Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)).flatMap(([key, each]) => (each === null ? [] : [[key, inOneForm(each)]]));
+  return Object.entries(value)
+    .sort(([a], [b]) => (a < b ? -1 : 1))
+    .flatMap(([key, each]) => (each === null ? [] : [[key, inOneForm(each)]]));
 }
 
 function sharedState({ store }: Walk) {
   const selects = [
-    ...RECORD_TABLES.filter(({ name }) => name !== 'lost_values').map(({ name, keyColumns, stampedColumns }) => `"${[...keyColumns, ...stampedColumns].join('", "')}" FROM ${name === 'reports' ? 'issued' : name}`),
+    ...RECORD_TABLES.filter(({ name }) => name !== 'lost_values').map(
+      ({ name, keyColumns, stampedColumns }) =>
+        `"${[...keyColumns, ...stampedColumns].join('", "')}" FROM ${name === 'reports' ? 'issued' : name}`,
+    ),
     'id, statusId, stages FROM welds',
     'id, unseenIds FROM entries',
     'id, (SELECT group_concat(value ORDER BY value) FROM json_each(reportNumbers)) AS numbers FROM printed_records',
   ];
-  return selects.flatMap((select) =>
-    [...rows(store, `WITH issued AS (SELECT * FROM reports WHERE issuedAt NOT NULL) SELECT ${select}`)].map((row) => `${select.split(' ').at(-1)} ${JSON.stringify(inOneForm(row))}`),
-  ).sort();
+  return selects
+    .flatMap((select) =>
+      [
+        ...rows(
+          store,
+          `WITH issued AS (SELECT * FROM reports WHERE issuedAt NOT NULL) SELECT ${select}`,
+        ),
+      ].map((row) => `${select.split(' ').at(-1)} ${JSON.stringify(inOneForm(row))}`),
+    )
+    .sort();
 }
 
 function sharedFiles(store: NodeStore) {
   const drafts = column(store, 'SELECT pdfPath FROM reports WHERE issuedAt IS NULL');
-  return store.storedPaths().filter((path) => !drafts.includes(path)).map(originalPath);
+  return store
+    .storedPaths()
+    .filter((path) => !drafts.includes(path))
+    .map(originalPath);
 }
 
 /** How often each weld, entry, photo and typed remark is on the device, Recently deleted included. */
@@ -84,7 +99,8 @@ async function typeRemark(walk: Walk, text: string) {
   if (!weldId) return;
   const [entryId] = column(store, 'SELECT id FROM entries WHERE weldId = ? ORDER BY id', weldId);
   await store.write(async (db) => {
-    if (entryId && dice.chance(0.5)) await db.update(entries).set({ notes: text }).where(eq(entries.id, entryId));
+    if (entryId && dice.chance(0.5))
+      await db.update(entries).set({ notes: text }).where(eq(entries.id, entryId));
     else await db.update(welds).set({ remarks: text }).where(eq(welds.id, weldId));
     await recomputeStatuses(store, db, [weldId]);
   });
@@ -103,14 +119,19 @@ class Story {
 
   async watch(walk: Walk, work: () => Promise<unknown>) {
     const read = () => rows(walk.store, 'SELECT * FROM entries');
-    const [before, entriesBefore] = [enteredOn(walk), new Set(read().map((row) => JSON.stringify(row)))];
+    const [before, entriesBefore] = [
+      enteredOn(walk),
+      new Set(read().map((row) => JSON.stringify(row))),
+    ];
     await work();
     const [after, all] = [enteredOn(walk), read()];
     const count = (list: string[], item: string) => list.filter((each) => each === item).length;
     for (const item of after) this.entered.add(item);
-    for (const item of before) if (count(after, item) < count(before, item)) this.takenBack.add(item);
+    for (const item of before)
+      if (count(after, item) < count(before, item)) this.takenBack.add(item);
     for (const { id, weldId } of all.filter((row) => !entriesBefore.has(JSON.stringify(row))))
-      for (const other of all) if (other.weldId === weldId) this.seenTogether.add([id, other.id].sort().join());
+      for (const other of all)
+        if (other.weldId === weldId) this.seenTogether.add([id, other.id].sort().join());
   }
 
   checkNoRejectIsClosedUnseen({ store }: Walk) {
@@ -121,26 +142,50 @@ class Story {
        AND weldId IN (SELECT id FROM welds WHERE statusId = 'accepted')`,
     );
     for (const { id, weldId } of closed) {
-      const knew = (other: Row) => this.seenTogether.has([id, other.id].sort().join()) || other.closes.includes(id);
-      ok(all.some((other) => other.weldId === weldId && other.id !== id && knew(other)), `Nobody who saw ${id} closed it.`);
+      const knew = (other: Row) =>
+        this.seenTogether.has([id, other.id].sort().join()) || other.closes.includes(id);
+      ok(
+        all.some((other) => other.weldId === weldId && other.id !== id && knew(other)),
+        `Nobody who saw ${id} closed it.`,
+      );
     }
   }
 }
 
-async function mergeAndCheck(walk: Walk, file: Uint8Array, story: Story, isChoosy: boolean): Promise<MergePreview> {
+async function mergeAndCheck(
+  walk: Walk,
+  file: Uint8Array,
+  story: Story,
+  isChoosy: boolean,
+): Promise<MergePreview> {
   const { store, dice, projectId } = walk;
   const before = statusesOn(walk);
-  const preview = await merge(store, file, ({ options }) => (isChoosy ? dice.pick(options).value : undefined));
+  const preview = await merge(store, file, ({ options }) =>
+    isChoosy ? dice.pick(options).value : undefined,
+  );
   walk.undo = undefined;
   ok(damageIn(store.sqlite).length === 0, 'The database is unsound.');
   await checkStatuses(store, projectId);
   story.checkNoRejectIsClosedUnseen(walk);
   const after = statusesOn(walk);
   const changed = [...before].filter(([id, status]) => after.has(id) && after.get(id) !== status);
-  const shown = preview.statusChanges.flatMap(({ to, welds: names }) => (to === 'Deleted' ? [] : names));
+  const shown = preview.statusChanges.flatMap(({ to, welds: names }) =>
+    to === 'Deleted' ? [] : names,
+  );
   ok(shown.length >= changed.length, 'A status changed that the preview did not show.');
 
-  const everything = () => Object.entries(recordsIn(store.sqlite)).flatMap(([table, all]) => [all].flat().map((row) => table + JSON.stringify(table === 'printed_records' ? [row.id, row.reportNumbers] : row))).sort();
+  const everything = () =>
+    Object.entries(recordsIn(store.sqlite))
+      .flatMap(([table, all]) =>
+        [all]
+          .flat()
+          .map(
+            (row) =>
+              table +
+              JSON.stringify(table === 'printed_records' ? [row.id, row.reportNumbers] : row),
+          ),
+      )
+      .sort();
   const once = everything();
   const again = await merge(store, file);
   deepStrictEqual([again.incoming, again.questions, again.statusChanges], [[], [], []]);
@@ -149,13 +194,19 @@ async function mergeAndCheck(walk: Walk, file: Uint8Array, story: Story, isChoos
 }
 
 function sameLines(actual: string[], expected: string[]) {
-  const only = (a: string[], b: string[], sign: string) => { const others = new Set(b); return a.filter((line) => !others.has(line)).map((line) => sign + line); };
+  const only = (a: string[], b: string[], sign: string) => {
+    const others = new Set(b);
+    return a.filter((line) => !others.has(line)).map((line) => sign + line);
+  };
   const differing = [...only(actual, expected, '+ '), ...only(expected, actual, '- ')];
   ok(differing.length === 0, differing.join('\n'));
 }
 
 /** Returns how many questions of each kind were asked. */
-export async function walkThreeDevices(seed: number, steps: number): Promise<Record<string, number>> {
+export async function walkThreeDevices(
+  seed: number,
+  steps: number,
+): Promise<Record<string, number>> {
   const [dice, story, taken] = [diceOf(seed), new Story(), [] as string[]];
   const devices: Walk[] = [];
   for (const [at, apart] of CLOCKS_APART_IN_MINUTES.entries()) {
@@ -187,8 +238,16 @@ export async function walkThreeDevices(seed: number, steps: number): Promise<Rec
   try {
     for (let step = 0; step < steps; step++) {
       const [walk, odds] = [dice.pick(devices), dice.below(100)];
-      if (odds < 8) files.push(await backUp(walk.store, walk.projectId, dice.pick(['exchanged files', 'photos', undefined] as const)));
-      else if (odds < 16 && files.length > 0) await deliver(walk, dice.pick(files.slice(-4)), dice.chance(0.5));
+      if (odds < 8)
+        files.push(
+          await backUp(
+            walk.store,
+            walk.projectId,
+            dice.pick(['exchanged files', 'photos', undefined] as const),
+          ),
+        );
+      else if (odds < 16 && files.length > 0)
+        await deliver(walk, dice.pick(files.slice(-4)), dice.chance(0.5));
       else if (odds < 28) await story.watch(walk, () => typeRemark(walk, `Remark ${step}.`));
       else await story.watch(walk, () => takeStep(walk, WORK, taken));
     }
@@ -202,19 +261,28 @@ export async function walkThreeDevices(seed: number, steps: number): Promise<Rec
     await meet();
     // What one device deleted for good goes to the Recently deleted of another, which then passes it on.
     await meet();
-    const deletedOn = ({ store }: Walk) => column(store, 'SELECT key FROM deleted_records UNION SELECT id FROM lost_values');
+    const deletedOn = ({ store }: Walk) =>
+      column(store, 'SELECT key FROM deleted_records UNION SELECT id FROM lost_values');
     for (const other of others) sameLines(deletedOn(other), deletedOn(first));
     const kept = new Set([...enteredOn(first), ...story.takenBack]);
-    deepStrictEqual([...story.entered].filter((item) => !kept.has(item)), []);
+    deepStrictEqual(
+      [...story.entered].filter((item) => !kept.has(item)),
+      [],
+    );
     for (const { store } of devices) {
       const missing = column(store, 'SELECT path FROM exchanged_files WHERE isMissing');
-      sameLines(store.storedPaths(), namedPaths(store.sqlite).filter((path) => !missing.includes(path)));
+      sameLines(
+        store.storedPaths(),
+        namedPaths(store.sqlite).filter((path) => !missing.includes(path)),
+      );
       sameLines(sharedFiles(store), sharedFiles(first.store));
     }
   } catch (cause) {
     const where = `Seed ${seed} fails at step ${taken.length}, after: ${taken.slice(-4).join('; ')}.`;
     const folders = devices.map(({ store }) => store.folder).join(' ');
-    throw new Error(`${where}\nIts stores are left in ${folders}\n${(cause as Error).stack}`, { cause });
+    throw new Error(`${where}\nIts stores are left in ${folders}\n${(cause as Error).stack}`, {
+      cause,
+    });
   }
   for (const { store } of devices) store.destroy();
   return asked;

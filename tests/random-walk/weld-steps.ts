@@ -1,3 +1,4 @@
+import { emptyRecentlyDeleted } from '@/data/commands/deleted/empty-deleted';
 import { correctCutOut, cutOutWeld, withdrawCutOut } from '@/data/commands/welds/cut-out';
 import { removeOwnField, saveOwnField } from '@/data/commands/welds/own-fields';
 import { placeWeld } from '@/data/commands/welds/place-weld';
@@ -27,7 +28,6 @@ import {
   type Steps,
   type Walk,
 } from './step';
-import { emptyRecentlyDeleted } from '@/data/commands/deleted/empty-deleted';
 
 const MOST_WELDS = 7;
 

@@ -12,6 +12,7 @@ import { fillInSettings, planInspectors } from './merge-settings';
 import { recheckSubjects } from '../amendments';
 import { noteExchanged } from './exchanged-files';
 import { pathsOf } from './named-paths';
+import { onlyProjects } from './only-projects';
 import { deleteUnusedSampleInspectors } from '../commands/projects/inspectors';
 import { takeNumber } from '../commands/reports/issued-numbers';
 import { derivedColumns } from '../commands/statuses/recompute-statuses';
@@ -36,7 +37,6 @@ import { existing } from '../sql/existing';
 import { forgetChangedRows } from '../stamps/changed-rows';
 import type { Db, Store } from '../store';
 import { upgradeProjects, upgradesFor } from '../upgrades/upgrades';
-import { onlyProjects } from './only-projects';
 
 /** What to do where a restored project is on the device already. */
 export type Clash = 'keep both' | 'replace';

@@ -11,13 +11,13 @@ import {
 import { nodeConnection } from '@tests/support/store/node-connection';
 
 import { discardStaged, stageStream } from './staged-files';
+import { emptyRecentlyDeleted } from '../commands/deleted/empty-deleted';
 import { deleteDrawing } from '../commands/drawings/drawings';
 import { addEntry, addEntryToEach, deleteEntry, updateEntry } from '../commands/entries/entries';
 import { deleteProject } from '../commands/projects/projects';
 import { createWeld, deleteWeld } from '../commands/welds/welds';
 import { openStore } from '../open-store';
 import { getFullHistory } from '../queries/entries';
-import { emptyRecentlyDeleted } from '../commands/deleted/empty-deleted';
 
 const photosIn = (paths: string[]) => paths.filter((path) => path.startsWith('photos/'));
 

@@ -3,11 +3,17 @@
 import { str as crc32Of } from 'crc-32';
 
 import type { Id } from '@/domain/records';
-import { changesBetween, type Amendment, type Change, type PrintedRecord } from '@/domain/reports/amendment';
+import {
+  changesBetween,
+  type Amendment,
+  type Change,
+  type PrintedRecord,
+} from '@/domain/reports/amendment';
 import { mergeFilterValues } from '@/domain/reports/amendment-scope';
 import { weldIdSortKey } from '@/domain/welds/weld-ids';
 import { groupBy } from '@/lib/group-by';
 import { inBatches, mapInSlices, type Progress } from '@/lib/progress';
+import { union } from '@/lib/union';
 
 import { otherSide, rowIn, rowsIn, SIDES, type Merge, type Side } from './merge-state';
 import { sheetChange } from './sheets';
@@ -19,7 +25,6 @@ import { deleteRows, upsertRows } from '../sql/bulk';
 import { isSameCell } from '../stamps/fields';
 import { keyById } from '../stamps/record-tables';
 import type { Db, Store } from '../store';
-import { union } from '@/lib/union';
 
 interface Version {
   side: Side;
@@ -99,7 +104,9 @@ export async function amendMerged(
     );
     const made = versions.flatMap((version, at) => {
       const amendment = found[at];
-      const changes = amendment?.changes.filter((change) => !isTold(version, amendment, change, current.get(version.printed.id)?.record));
+      const changes = amendment?.changes.filter(
+        (change) => !isTold(version, amendment, change, current.get(version.printed.id)?.record),
+      );
       if (!amendment || !changes?.length) return [];
       const reportNumbers = inOrder(amendment.reportNumbers);
       // The same on every device that makes this merge, so it is listed once.
@@ -118,11 +125,10 @@ export async function amendMerged(
     await addAmendments(db, [...new Map(made.map((each) => [each.id, each])).values()]);
 
     const rows = groups.map((group) => {
-      const all = group.map(({ printed }) => printed);
-      const [first, numbers] = [
-        all[0]!,
-        union(all.flatMap(({ reportNumbers }) => reportNumbers)),
-      ];
+      const all = SIDES.flatMap((one) =>
+        group.flatMap(({ side, printed }) => (side === one ? printed : [])),
+      );
+      const [first, numbers] = [all[0]!, union(all.flatMap(({ reportNumbers }) => reportNumbers))];
       return {
         ...first,
         weldId: current.get(first.id)?.weldId ?? first.weldId,

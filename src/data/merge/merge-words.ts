@@ -68,6 +68,7 @@ const NAMES = new Map([
     schema.ndeRequests,
     ({ method, createdAt }) => `${method} request of ${formatInstant(createdAt)}`,
   ),
+  named(schema.finalLetters, () => 'Final letter'),
   named(schema.picks, ({ method, weldName }) => `${method} pick of ${weldName}`),
   named(schema.welderProfiles, ({ stamp }) => `Welder ${stamp}`),
   named(schema.attachments, ({ name }) => `Attachment ${name}`),

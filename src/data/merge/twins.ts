@@ -2,10 +2,12 @@
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { BackupRow } from '@/domain/backup/backup';
+import type { Id } from '@/domain/records';
 import { originalPath } from '@/domain/records/stored-path';
 import { stageKey } from '@/domain/welds/stages';
 import { weldIdKey } from '@/domain/welds/weld-ids';
 import { groupBy } from '@/lib/group-by';
+import { union } from '@/lib/union';
 
 import { settleConflict } from './conflicts';
 import {
@@ -21,8 +23,6 @@ import { isPresent, type HeldRecord, type MergeRecord, type ProjectCopy } from '
 import * as schema from '../schema';
 import { fieldsBetween, isBlank, textOf } from '../stamps/fields';
 import { keyById, keyOf } from '../stamps/record-tables';
-import { union } from '@/lib/union';
-import type { Id } from '@/domain/records';
 
 /** What makes two records of a table the same thing; null for one that has no twin. */
 export type Identity = (row: never, holder: Merge | ProjectCopy) => unknown[] | null;
@@ -153,7 +153,8 @@ export function join(merge: Merge, pairs: readonly Twins[]): void {
     const row = withIds(record.row, ids) as BackupRow;
     if (row === record.row) continue;
     // These only ever grow, since a merge takes those of both sides.
-    if (row.unseenIds) row.unseenIds = union(row.unseenIds as Id[], record.row!.unseenIds as Id[]).sort();
+    if (row.unseenIds)
+      row.unseenIds = union(row.unseenIds as Id[], record.row!.unseenIds as Id[]).sort();
     const key = keyOf(record.table, row);
     if (key === record.key) edit(merge, key, row);
     else if (isPresent(record) && !merge.records.has(key))

@@ -103,4 +103,3 @@ export function rowsOfProjects(
   );
   return rowsOf(records, table).filter((row) => owners.has(row[owner?.column.name ?? 'id']));
 }
-

@@ -20,13 +20,18 @@ export async function dropOrphans(db: Db, changed: readonly ChangedRow[]): Promi
   const before = gone.size;
   for (const { name, owners } of RECORD_TABLES) {
     for (const { column, tableName } of owners) {
-      const ids = [...gone].flatMap((each) => (each.startsWith(`${tableName}/`) ? each.slice(tableName.length + 1) : []));
+      const ids = [...gone].flatMap((each) =>
+        each.startsWith(`${tableName}/`) ? each.slice(tableName.length + 1) : [],
+      );
       if (ids.length === 0) continue;
       const isOrphan = and(like(key, `${name}/%`), isOneOf(sql`${row}->>${column}`, ids));
       for (const orphan of await db.delete(deletedRecords).where(isOrphan).returning({ key }))
         gone.add(orphan.key);
     }
   }
-  const lost = await db.delete(lostValues).where(isOneOf(lostValues.recordKey, [...gone])).returning({ id: lostValues.id });
+  const lost = await db
+    .delete(lostValues)
+    .where(isOneOf(lostValues.recordKey, [...gone]))
+    .returning({ id: lostValues.id });
   return gone.size > before || lost.length > 0;
 }

@@ -83,7 +83,9 @@ export function changesBetween(before: PrintedRecord, after: PrintedRecord | und
     },
   );
   if (changes.length > 0 || before.sequence === after?.sequence) return changes;
-  return [{ field: 'Order in the history', was: `No. ${before.sequence}`, now: `No. ${after?.sequence}` }];
+  return [
+    { field: 'Order in the history', was: `No. ${before.sequence}`, now: `No. ${after?.sequence}` },
+  ];
 }
 
 /** `Entry edited`, `Weld deleted`, `Notice NCN-001 edited` */

@@ -1,5 +1,6 @@
 import { getExchangedFiles, forgetExchanged, noteExchanged } from '@/data/backup/exchanged-files';
 import { pathsOf } from '@/data/backup/named-paths';
+import { onlyProjects } from '@/data/backup/only-projects';
 import { readBackupRecords } from '@/data/backup/read-records';
 import { rename } from '@/data/backup/rename';
 import { compareCopies } from '@/data/merge/compare-copies';
@@ -8,7 +9,6 @@ import type { Merge } from '@/data/merge/merge-state';
 import { previewMerge } from '@/data/merge/preview-merge';
 import { saveMerge } from '@/data/merge/save-merge';
 import { filesOfChanges } from '@/data/merge/what-changes';
-import { onlyProjects } from '@/data/backup/only-projects';
 import type { Store } from '@/data/store';
 import type { MergeAnswers, MergePreview } from '@/domain/merge/merge';
 import type { Id, StoredPath } from '@/domain/records';
@@ -86,9 +86,8 @@ export async function mergeProject(
   const paths = brought.map((path) => inBackup.get(path)!);
   await requireRoom(store, backup, paths);
 
-  const lacked = backup.missingFiles
-    .map((path) => moved.get(path) ?? path)
-    .filter((path) => isHere.has(path));
+  const missingThere = new Set<unknown>([undefined, ...backup.missingFiles]);
+  const lacked = [...isHere].filter((path) => missingThere.has(inBackup.get(path)));
   const noted = new Map([...inBackup.keys()].map((path) => [path, false]));
   for (const path of missing) noted.set(path, true);
   await withFiles(store, backup, { paths, moved }, steps.files, () =>

@@ -13,7 +13,13 @@ import { stageFile } from '@/data/files/staged-files';
 import { suggestWeldId } from '@/data/queries/welds/welds';
 import type { Store } from '@/data/store';
 import { FORMATS } from '@tests/formats/kept-formats';
-import { entryValues, openSmallJob, openTestStore, stagePhoto, weldValues } from '@tests/support/records/small-job';
+import {
+  entryValues,
+  openSmallJob,
+  openTestStore,
+  stagePhoto,
+  weldValues,
+} from '@tests/support/records/small-job';
 import { openTwoDevices, valuesOn } from '@tests/support/records/two-devices';
 import { addDraft } from '@tests/support/reports/issued-report';
 import { backUp, merge, restore, sendChanges } from '@tests/support/store/backups';
@@ -28,7 +34,15 @@ const STATUSES = 'statusId FROM welds ORDER BY sortKey';
 /** The new sheet shows everything that much further right. */
 async function revise(store: Store, drawingId: string, revision: string, shift: number) {
   const path = () => stageFile(store, 'drawings', 'png', Uint8Array.of(1));
-  const sheet = { imagePath: await path(), thumbnailPath: await path(), pdfPath: null, widthPx: 4, heightPx: 3, sourceType: 'image', sourcePage: null } as const;
+  const sheet = {
+    imagePath: await path(),
+    thumbnailPath: await path(),
+    pdfPath: null,
+    widthPx: 4,
+    heightPx: 3,
+    sourceType: 'image',
+    sourcePage: null,
+  } as const;
   const pair = (at: number) => ({ from: { x: at, y: at }, to: { x: at + shift, y: at } });
   await addRevision(store, drawingId, sheet, { revision }, [pair(0.1), pair(0.6)]);
 }
@@ -39,7 +53,10 @@ test('edits to different fields both stay, and one field changed twice is asked 
   await updateWelds(laptop, [weldId], { size: '1/4', spool: 'SP-1' });
   const { questions } = await send(laptop, phone, () => 'there');
   expect(questions).toMatchObject([
-    { subject: 'Weld W-001', options: [{ label: 'This device: 5/16' }, { label: 'The other device: 1/4' }] },
+    {
+      subject: 'Weld W-001',
+      options: [{ label: 'This device: 5/16' }, { label: 'The other device: 1/4' }],
+    },
   ]);
   expect((await send(phone, laptop)).questions).toEqual([]);
   for (const store of [phone, laptop]) {
@@ -62,26 +79,37 @@ test('saving an entry again renews neither its photos nor its dimensions', async
     photos: [{ ...saved.photos[0], caption: 'Toe' }],
   });
   expect((await send(laptop, phone)).questions).toEqual([]);
-  expect(valuesOn(phone, 'observation || value || caption FROM entries, dimensions, photos')).toEqual(['Undersize3/16Toe']);
+  expect(
+    valuesOn(phone, 'observation || value || caption FROM entries, dimensions, photos'),
+  ).toEqual(['Undersize3/16Toe']);
 });
 
 test.each([
   ['open', 'rejected'],
   ['closed', 'accepted'],
-])('a later Accept from a device that did not hold the Reject, answered “%s”', async (answer, status) => {
-  const { phone, laptop, weldId, send } = await openTwoDevices();
-  await addEntry(phone, weldId, result('reject', 4));
-  await addEntry(laptop, weldId, result('accept', 9));
-  const defaults: string[] = [];
-  const preview = await send(phone, laptop, (question) => defaults.push(question.answer) && answer);
-  expect(defaults).toEqual(['open']);
-  expect(preview.statusChanges).toEqual(answer === 'open' ? [{ from: 'Accepted', to: 'Rejected', welds: ['W-001'] }] : []);
-  expect((await send(laptop, phone)).questions).toEqual([]);
-  expect([phone, laptop].flatMap((store) => valuesOn(store, STATUSES))).toEqual([status, status]);
+])(
+  'a later Accept from a device that did not hold the Reject, answered “%s”',
+  async (answer, status) => {
+    const { phone, laptop, weldId, send } = await openTwoDevices();
+    await addEntry(phone, weldId, result('reject', 4));
+    await addEntry(laptop, weldId, result('accept', 9));
+    const defaults: string[] = [];
+    const preview = await send(
+      phone,
+      laptop,
+      (question) => defaults.push(question.answer) && answer,
+    );
+    expect(defaults).toEqual(['open']);
+    expect(preview.statusChanges).toEqual(
+      answer === 'open' ? [{ from: 'Accepted', to: 'Rejected', welds: ['W-001'] }] : [],
+    );
+    expect((await send(laptop, phone)).questions).toEqual([]);
+    expect([phone, laptop].flatMap((store) => valuesOn(store, STATUSES))).toEqual([status, status]);
 
-  await addEntry(phone, weldId, result('accept', 5));
-  expect(valuesOn(phone, STATUSES)).toEqual(['accepted']);
-});
+    await addEntry(phone, weldId, result('accept', 5));
+    expect(valuesOn(phone, STATUSES)).toEqual(['accepted']);
+  },
+);
 
 test('a Hold set by hand outlasts the other device’s Accept, and its Accepted by hand', async () => {
   const { phone, laptop, weldId, send } = await openTwoDevices();
@@ -97,7 +125,9 @@ test('a Hold set by hand outlasts the other device’s Accept, and its Accepted 
 
 test('one device’s stage and the other’s Accept make no result that nobody recorded', async () => {
   let id = '';
-  const { phone, laptop, send } = await openTwoDevices(async ({ store, weldId }) => (id = await addEntry(store, weldId, result('reject', 4))));
+  const { phone, laptop, send } = await openTwoDevices(
+    async ({ store, weldId }) => (id = await addEntry(store, weldId, result('reject', 4))),
+  );
   await updateEntry(phone, id, result('reject', 4, { method: 'RT' }));
   await updateEntry(laptop, id, result('accept', 4));
   await send(phone, laptop);
@@ -106,7 +136,9 @@ test('one device’s stage and the other’s Accept make no result that nobody r
 
 test('no default brings back an Accept that was deleted', async () => {
   let id = '';
-  const { phone, laptop, send } = await openTwoDevices(async ({ store, weldId }) => (id = await addEntry(store, weldId, result('accept', 4))));
+  const { phone, laptop, send } = await openTwoDevices(
+    async ({ store, weldId }) => (id = await addEntry(store, weldId, result('accept', 4))),
+  );
   await deleteEntry(phone, id);
   await updateEntry(laptop, id, result('accept', 4, { notes: 'East side' }));
   expect((await send(laptop, phone)).questions).toMatchObject([{ kind: 'deletion' }]);
@@ -131,10 +163,14 @@ test('a deleted drawing goes for good, with its files, unless the other device w
   await deleteDrawing(phone, drawingId);
   await addEntry(laptop, weldId, result('reject', 4));
   const deletion = await sendChanges(phone, projectId);
-  expect((await merge(tablet, deletion)).statusChanges).toEqual([{ from: 'Pending', to: 'Deleted', welds: ['W-001'] }]);
+  expect((await merge(tablet, deletion)).statusChanges).toEqual([
+    { from: 'Pending', to: 'Deleted', welds: ['W-001'] },
+  ]);
   expect(tablet.storedPaths()).toEqual([]);
 
-  expect((await merge(laptop, deletion)).questions).toMatchObject([{ subject: 'Drawing S-101', answer: 'keep' }]);
+  expect((await merge(laptop, deletion)).questions).toMatchObject([
+    { subject: 'Drawing S-101', answer: 'keep' },
+  ]);
   expect((await send(laptop, phone)).missingFiles).toEqual([]);
   expect(valuesOn(phone, STATUSES)).toEqual(['rejected']);
   expect(phone.storedPaths()).toEqual(laptop.storedPaths());
@@ -143,32 +179,48 @@ test('a deleted drawing goes for good, with its files, unless the other device w
 test('one weld ID made on both devices is renumbered alike on both, even if their files cross', async () => {
   const { phone, laptop, projectId, send } = await openTwoDevices();
   for (const store of [phone, laptop])
-    for (const code of ['W-002', 'W-003']) await createWeld(store, projectId, weldValues({ code, spool: store.folder }));
+    for (const code of ['W-002', 'W-003'])
+      await createWeld(store, projectId, weldValues({ code, spool: store.folder }));
   const files = [await sendChanges(phone, projectId), await sendChanges(laptop, projectId)];
   await merge(laptop, files[0]);
   await merge(phone, files[1]);
-  expect(valuesOn(phone, 'code FROM welds ORDER BY sortKey').join()).toBe('W-001,W-002,W-003,W-004,W-005');
+  expect(valuesOn(phone, 'code FROM welds ORDER BY sortKey').join()).toBe(
+    'W-001,W-002,W-003,W-004,W-005',
+  );
   expect(new Set(valuesOn(phone, "spool FROM welds WHERE code > 'W-003'")).size).toBe(1);
   expect(await send(phone, laptop)).toMatchObject({ questions: [], incoming: [] });
 });
 
 test('later work on a weld that was joined to its twin goes to the twin, unasked', async () => {
   const { phone, laptop, projectId, send } = await openTwoDevices();
-  const add = async (store: typeof phone) => ({ store, id: await createWeld(store, projectId, weldValues({ code: 'W-002' })) });
-  const [kept, joined] = [await add(phone), await add(laptop)].sort((a, b) => (a.id < b.id ? -1 : 1));
+  const add = async (store: typeof phone) => ({
+    store,
+    id: await createWeld(store, projectId, weldValues({ code: 'W-002' })),
+  });
+  const [kept, joined] = [await add(phone), await add(laptop)].sort((a, b) =>
+    a.id < b.id ? -1 : 1,
+  );
   await send(joined.store, kept.store, () => 'same');
   await addEntry(joined.store, joined.id, result('reject', 4));
   await updateWelds(joined.store, [joined.id], { size: '1/4' });
   expect((await send(joined.store, kept.store)).questions).toEqual([]);
-  expect(valuesOn(kept.store, "id || size || statusId FROM welds WHERE code > 'W-001'")).toEqual([`${kept.id}1/4rejected`]);
+  expect(valuesOn(kept.store, "id || size || statusId FROM welds WHERE code > 'W-001'")).toEqual([
+    `${kept.id}1/4rejected`,
+  ]);
 });
 
 test('a log imported on both devices gives each weld and each result once', async () => {
   const { phone, laptop, projectId, send } = await openTwoDevices();
   const log = 'Weld No,RT Result,RT Date\nP-1,REJ,2027-01-04\nP-2,ACC,2027-01-04';
-  for (const store of [phone, laptop]) await importFile(store, projectId, log, { meanings: { ACC: 'accept', REJ: 'reject' } });
+  for (const store of [phone, laptop])
+    await importFile(store, projectId, log, { meanings: { ACC: 'accept', REJ: 'reject' } });
   await send(laptop, phone);
-  expect(valuesOn(phone, 'code || dispositionName FROM entries JOIN welds ON welds.id = weldId ORDER BY 1')).toEqual(['P-1Reject', 'P-2Accept']);
+  expect(
+    valuesOn(
+      phone,
+      'code || dispositionName FROM entries JOIN welds ON welds.id = weldId ORDER BY 1',
+    ),
+  ).toEqual(['P-1Reject', 'P-2Accept']);
 });
 
 test('pins placed on an earlier or a rival revision follow their joints, and the rival is kept', async () => {
@@ -181,10 +233,17 @@ test('pins placed on an earlier or a rival revision follow their joints, and the
 
   await revise(laptop, drawingId, 'B', 0.1);
   await createWeld(laptop, projectId, weldValues({ code: 'W-003', drawingId }), { x: 0.2, y: 0.5 });
-  expect((await send(laptop, phone)).questions).toMatchObject([{ kind: 'revision', answer: 'here' }]);
+  expect((await send(laptop, phone)).questions).toMatchObject([
+    { kind: 'revision', answer: 'here' },
+  ]);
   await send(phone, laptop);
   expect(valuesOn(laptop, PINS)).toEqual([0.45, 0.7, 0.3]);
-  expect(valuesOn(laptop, 'revision FROM drawings UNION ALL SELECT revision FROM (SELECT * FROM revisions ORDER BY sequence)')).toEqual(['C', 'A', 'B']);
+  expect(
+    valuesOn(
+      laptop,
+      'revision FROM drawings UNION ALL SELECT revision FROM (SELECT * FROM revisions ORDER BY sequence)',
+    ),
+  ).toEqual(['C', 'A', 'B']);
 });
 
 test('an edit to what the other device printed meanwhile leaves one amendment', async () => {
@@ -196,7 +255,10 @@ test('an edit to what the other device printed meanwhile leaves one amendment', 
   await merge(laptop, fromPhone);
   await updateWelds(laptop, [weldId], { size: '3/8' });
   await send(laptop, phone);
-  expect(valuesOn(phone, "changes->>'$[0].now' FROM amendments ORDER BY sequence")).toEqual(['1/4', '3/8']);
+  expect(valuesOn(phone, "changes->>'$[0].now' FROM amendments ORDER BY sequence")).toEqual([
+    '1/4',
+    '3/8',
+  ]);
 });
 
 test('the next ID stays in this device’s own series', async () => {
@@ -215,7 +277,9 @@ test('Send changes leaves out what was sent, and what went astray comes with a l
   await send(phone, laptop);
   expect((await send(laptop, phone)).missingFiles).toEqual([]);
   expect(phone.storedPaths()).toEqual(laptop.storedPaths());
-  await expect(restore(await openTestStore(), await sendChanges(laptop, projectId))).rejects.toThrow('holds only changes to “Bay 3 Columns”');
+  await expect(
+    restore(await openTestStore(), await sendChanges(laptop, projectId)),
+  ).rejects.toThrow('holds only changes to “Bay 3 Columns”');
 });
 
 test('Replace with a backup without photos keeps the photos that are here', async () => {
@@ -234,14 +298,19 @@ test('a file of another job is refused by name, and a cancelled merge changes no
   await addEntry(laptop, weldId, result('reject', 4));
   const before = recordsIn(phone.sqlite);
   await expect(
-    restore(phone, await backUp(other.store, other.projectId), null, { mergeInto: { id: projectId, name: 'Bay 3' } }),
+    restore(phone, await backUp(other.store, other.projectId), null, {
+      mergeInto: { id: projectId, name: 'Bay 3' },
+    }),
   ).rejects.toThrow('“job.zip” is of another job. It holds “Bay 3 Columns”');
-  expect(await restore(phone, await backUp(laptop, projectId), 'merge', { onPreview: async () => null })).toBeNull();
+  expect(
+    await restore(phone, await backUp(laptop, projectId), 'merge', { onPreview: async () => null }),
+  ).toBeNull();
   expect(recordsIn(phone.sqlite)).toEqual(before);
 });
 
 test('a backup of version 1 merges into its upgraded database, and undoes nothing done since', async () => {
-  const kept = (name: string) => new Uint8Array(gunzipSync(readFileSync(join(FORMATS, 'database-2-backup-1', `${name}.gz`))));
+  const kept = (name: string) =>
+    new Uint8Array(gunzipSync(readFileSync(join(FORMATS, 'database-2-backup-1', `${name}.gz`))));
   const folder = mkdtempSync(join(tmpdir(), 'weld-store-'));
   writeFileSync(join(folder, 'records.sqlite'), kept('records.sqlite'));
   const store = await openTestStore(folder);
@@ -249,7 +318,13 @@ test('a backup of version 1 merges into its upgraded database, and undoes nothin
   await updateWelds(store, [edited], { size: '9/16' });
   await deleteWeld(store, deleted);
   const amendments = valuesOn(store, 'id FROM amendments');
-  expect(await merge(store, kept('backup.zip'))).toMatchObject({ incoming: [], questions: [], statusChanges: [] });
-  expect(valuesOn(store, `size FROM welds WHERE id IN ('${edited}', '${deleted}')`)).toEqual(['9/16']);
+  expect(await merge(store, kept('backup.zip'))).toMatchObject({
+    incoming: [],
+    questions: [],
+    statusChanges: [],
+  });
+  expect(valuesOn(store, `size FROM welds WHERE id IN ('${edited}', '${deleted}')`)).toEqual([
+    '9/16',
+  ]);
   expect(valuesOn(store, 'id FROM amendments')).toEqual(amendments);
 });

@@ -1,6 +1,7 @@
 import { checkRecords } from '@/data/backup/check-records';
 import { planLabels } from '@/data/backup/merge-labels';
 import { pathsOf } from '@/data/backup/named-paths';
+import { onlyProjects } from '@/data/backup/only-projects';
 import { rename } from '@/data/backup/rename';
 import {
   listClashes,
@@ -11,7 +12,6 @@ import {
 } from '@/data/backup/restore-records';
 import { statusDifferences } from '@/data/backup/status-differences';
 import { listProjectFiles } from '@/data/queries/projects/project-files';
-import { onlyProjects } from '@/data/backup/only-projects';
 import type { Store } from '@/data/store';
 import { upgradeBackup } from '@/data/upgrades/upgrade-backup';
 import { UnsoundBackup, type StatusDifferences } from '@/domain/backup/backup';

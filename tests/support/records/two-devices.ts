@@ -12,8 +12,11 @@ export async function openTwoDevices(prepare?: (job: SmallJob) => Promise<unknow
   await prepare?.(job);
   const [phone, laptop] = [job.store, await openTestStore()];
   await restore(laptop, await backUp(phone, job.projectId));
-  const send = async (from: NodeStore, to: NodeStore, answerTo?: (question: MergeQuestion) => string) =>
-    merge(to, await sendChanges(from, job.projectId), answerTo);
+  const send = async (
+    from: NodeStore,
+    to: NodeStore,
+    answerTo?: (question: MergeQuestion) => string,
+  ) => merge(to, await sendChanges(from, job.projectId), answerTo);
   return { ...job, phone, laptop, send };
 }
 

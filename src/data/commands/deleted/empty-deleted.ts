@@ -20,7 +20,9 @@ export function emptyRecentlyDeleted(store: Store, projectId: Id): Promise<void>
       await db.delete(lostValues).where(eq(lostValues.projectId, projectId));
       await db
         .delete(deletedRecords)
-        .where(and(eq(deletedRecords.projectId, projectId), notInArray(deletedRecords.key, JOINED)));
+        .where(
+          and(eq(deletedRecords.projectId, projectId), notInArray(deletedRecords.key, JOINED)),
+        );
       await touchProject(db, projectId, store.now());
     },
     { usesReserve: true, shrinksDatabase: true },

@@ -14,7 +14,10 @@ const IN_ORDER = [
 ];
 
 /** Oldest first. */
-export const listAmendments = async (db: Db, projectId: Id): Promise<(typeof amendments.$inferSelect)[]> =>
+export const listAmendments = async (
+  db: Db,
+  projectId: Id,
+): Promise<(typeof amendments.$inferSelect)[]> =>
   db
     .select()
     .from(amendments)
