@@ -1,4 +1,5 @@
 import { deleteEntry } from '@/data/commands/entries/entries';
+import { listAttachmentsOf } from '@/data/queries/attachments/attachments';
 import { getStatusLabel } from '@/data/queries/labels/labels';
 import { getWeldDetail } from '@/data/queries/weld-detail';
 import type { Db, Store } from '@/data/store';
@@ -24,9 +25,12 @@ export async function confirmDeleteEntry(store: Store, entry: Entry): Promise<bo
   const noun = isNote(entry) ? 'note' : 'entry';
   const name = joinParts(entry.method, entry.dispositionName, whenPerformed(entry));
   const effect = await store.read((db) => statusChangeWithout(db, entry));
+  const cited = await store.read((db) => listAttachmentsOf(db, { entryId: entry.id }));
+  const files =
+    cited.length > 0 ? ' Its attachments go too, unless they are attached elsewhere.' : '';
   const isSure = await confirm(
     `Delete this ${noun}?`,
-    `The ${noun} (${name}) and its photos are removed${effect}. This cannot be undone.`,
+    `The ${noun} (${name}) and its photos are removed${effect}.${files} This cannot be undone.`,
     'Delete',
   );
   if (isSure) await deleteEntry(store, entry.id);

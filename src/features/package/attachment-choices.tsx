@@ -10,6 +10,8 @@ import { Button } from '@/ui/button';
 import { Fold } from '@/ui/fold';
 import { Toggle } from '@/ui/toggle';
 
+import { Paged } from '../weld-log/paged';
+
 interface Props {
   projectId: Id;
   attachments: readonly CitedAttachment[];
@@ -42,23 +44,26 @@ export function AttachmentChoices({
             isOn={hasAttachments}
             onChange={(isOn) => changePreset({ hasAttachments: isOn })}
           />
-          {hasAttachments &&
-            packed.map(({ id, name, citations, absence }) => (
-              <Toggle
-                key={id}
-                role="checkbox"
-                label={name}
-                detail={citedByText(citations, 3)}
-                isOn={!absence}
-                onChange={(isOn) =>
-                  changePreset({
-                    omittedAttachmentIds: isOn
-                      ? omitted.filter((other) => other !== id)
-                      : [...omitted, id],
-                  })
-                }
-              />
-            ))}
+          {hasAttachments && (
+            <Paged items={packed} first={20}>
+              {({ id, name, citations, absence }) => (
+                <Toggle
+                  key={id}
+                  role="checkbox"
+                  label={name}
+                  detail={citedByText(citations, 3)}
+                  isOn={!absence}
+                  onChange={(isOn) =>
+                    changePreset({
+                      omittedAttachmentIds: isOn
+                        ? omitted.filter((other) => other !== id)
+                        : [...omitted, id],
+                    })
+                  }
+                />
+              )}
+            </Paged>
+          )}
         </View>
       )}
     </Fold>

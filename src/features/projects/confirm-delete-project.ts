@@ -7,7 +7,7 @@ import { waitFor } from '@/ui/long-job';
 export async function confirmDeleteProject(store: Store, project: Project): Promise<boolean> {
   const isSure = await confirm(
     `Delete ${project.name}?`,
-    'Its drawings, welds, entries, photos and reports are removed from this device. This cannot be undone.',
+    'Its drawings, welds, entries, photos, attachments and reports are removed from this device. This cannot be undone.',
     'Delete',
   );
   if (isSure) await waitFor('Deleting the project', () => deleteProject(store, project.id));

@@ -62,7 +62,7 @@ export function StorageScreen(): ReactElement {
             <Text variant="small" tone="textMuted">
               {projects.length === 0
                 ? 'No projects yet. Each will be listed here with its size.'
-                : 'Sizes count drawings, photos and reports. To free space, back up a finished project and then delete it. The app keeps some room aside, so deleting works even when the device is full.'}{' '}
+                : 'Sizes count drawings, photos, attachments and reports. To free space, back up a finished project and then delete it. The app keeps some room aside, so deleting works even when the device is full.'}{' '}
               Temporary files are cleared each time the app starts.
             </Text>
           </Section>

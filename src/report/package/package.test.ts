@@ -47,7 +47,7 @@ async function openJob() {
       store,
       projectId,
       { ...OF_LINE, ...choices },
-      { loadFont, confirmUnprintable: async () => true, confirmUnreadable },
+      { loadFont, confirmUnprintable: async (found) => found.length === 0, confirmUnreadable },
     );
   async function generate(choices?: Partial<ReportChoices>) {
     await make(choices);

@@ -53,7 +53,7 @@ test('a lab’s report outlasts a restart in its form, and is stored once howeve
   await untilStored(page, '"name":"RT-14"');
   await page.goto('/');
   await press(page, 'RT-14');
-  await expect(page.getByRole('dialog').getByRole('img').first()).toBeVisible();
+  await expect(page.getByRole('dialog').getByRole('img', { name: 'Page 1' })).toBeVisible();
   await page.keyboard.press('Escape');
   await saveEntry(page);
   await press(page, 'Back');

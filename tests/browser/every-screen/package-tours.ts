@@ -41,7 +41,7 @@ export const PACKAGE_TOURS: Tour[] = [
       await button(page, 'Remove RT-14').scrollIntoViewIfNeeded();
       await see('entry-attachment', button(page, 'Remove RT-14'));
       await press(page, 'RT-14');
-      await see('attachment-viewer', dialog(page).getByRole('img'));
+      await see('attachment-viewer', dialog(page).getByRole('img', { name: 'Page 1' }));
       await page.keyboard.press('Escape');
       await startEntry(page);
       await radio(page, 'RT').click();
