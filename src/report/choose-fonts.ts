@@ -27,7 +27,8 @@ export interface Unprintable {
 
 /** In JSON, which spells control characters out. */
 const HAS_RARE = /[^ -~]|\\[ubf]/;
-const BEYOND_ASCII = /[^\n -~]/;
+/** U+FFFF is no character: keys use it to sort last. */
+const BEYOND_ASCII = /[^\n -~\uFFFF]/;
 
 /** Each character beyond ASCII, with the first record in which it stands. */
 async function rareCharacters(snapshot: ReportSnapshot): Promise<Map<string, string>> {

@@ -74,7 +74,8 @@ async function contentsOf(pdf, number) {
       return { text: str, x, y: height - baseline - size * 0.7, width: across, height: size * 0.7 };
     });
   const links = [];
-  for (const { rect, dest } of await page.getAnnotations()) {
+  for (const { subtype, rect, dest } of await page.getAnnotations()) {
+    if (subtype !== 'Link') continue;
     const [x, bottom, right, top] = rect;
     links.push({
       x,
