@@ -156,6 +156,16 @@ test('the cover never counts an open item that it has room to name', async () =>
   }
 });
 
+test('a compact index with every column breaks no status on A4', async () => {
+  const welders = ['root', 'fill', 'cap'].map((pass) => ({ id: 'B12', pass }));
+  const facts = { welders, jointType: 'Corner', wps: 'WPS-310', followUpDue: '2027-09-27' };
+  const entries = ['VT', 'MT'].map((method) => anEntry({ method }));
+  const welds = [{ ...weldWithStatus('W-001', { entries }), ...facts }, disputed()];
+  const choices = { paper: 'a4', layout: 'compact', recordStatusIds: ['rejected'] } as const;
+  const { text } = await read(aSnapshot({ welds, choices }));
+  expect(text).toMatch(/WPS-310 5 Jan 2027 VT MT Accepted 27 Sep/);
+});
+
 test('amendments print with their date and earlier values, for a deleted weld too', async () => {
   const weld = weldWithStatus('W-1');
   const amendments = [

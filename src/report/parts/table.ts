@@ -32,6 +32,10 @@ export interface Table<Item> extends Omit<TableRows<Item>, 'head' | 'rowOf'> {
 
 /** Measuring only the longest few keeps a long table cheap; wider text still wraps. */
 const MEASURED_TEXTS = 12;
+const MANY_COLUMNS = 8;
+const GUTTER_SAVED = 7;
+
+const sum = (lengths: readonly number[]): number => lengths.reduce((all, each) => all + each, 0);
 
 /** Zero for an empty column. */
 async function wantedWidth<Item>(
@@ -91,14 +95,19 @@ export async function layOutTable<Item>(
     const wanted = await wantedWidth(composition, column, table.items);
     if (wanted > 0) filled.push({ column, wanted });
   }
+  const wanted = filled.map((each) => Math.min(each.wanted, width));
+  const isCrowded = filled.length >= MANY_COLUMNS && sum(wanted) > width;
+  // A crowded table has narrower gutters, and spares the room of its marks, so that no word breaks.
+  const saved = isCrowded ? GUTTER_SAVED : 0;
+  const spared = filled.map(({ column }) => (isCrowded ? (column.extraWidth ?? 0) : 0));
   const widths = shareWidth(
-    filled.map(({ wanted }) => Math.min(wanted, width)),
-    width,
+    wanted.map((each, index) => each - (spared[index] ?? 0)),
+    width + saved * (filled.length - 1) - sum(spared),
   );
   let edge = 0;
   const columns = filled.map(({ column }, index) => {
-    const [x, outer] = [edge + INSET, widths[index] ?? 0];
-    edge += outer;
+    const [x, outer] = [edge + INSET, (widths[index] ?? 0) + (spared[index] ?? 0)];
+    edge += outer - saved;
     return { ...column, x, width: outer - 2 * INSET };
   });
 
