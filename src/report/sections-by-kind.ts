@@ -2,10 +2,10 @@ import type { ReportKind } from '@/domain/reports/report-kinds';
 
 import type { Section } from './composition';
 import { dailyFirstPage } from './daily/first-page';
-import { generalPhotos } from './daily/general-photos';
 import { letterPage } from './letter/letter-page';
 import { awaitedList, openItemList, reportList } from './letter/lists';
 import { samplingLeft } from './letter/sampling-left';
+import { photosAfterRecords, photosAfterSignature } from './daily/general-photos';
 import { noticeEnding } from './notice/ending';
 import { noticeFindings } from './notice/findings';
 import { noticeStatement } from './notice/statement';
@@ -48,7 +48,7 @@ export const SECTIONS: Record<ReportKind, Sections> = {
   letter: [letterPage, openItemList, awaitedList, samplingLeft, noticeRegister, reportList],
   notice: [noticeStatement, noticeFindings, amendments, noticeEnding],
   full: FULL,
-  daily: [dailyFirstPage, generalPhotos, weldMaps, weldRecords, amendments],
+  daily: [dailyFirstPage, photosAfterSignature, weldMaps, weldRecords, photosAfterRecords, amendments],
   open: FULL,
   package: [
     cover,

@@ -12,7 +12,7 @@ import type { FullEntry, HandStatus, Id } from '../records';
 import { joinParts, revisionText } from '../records/wording';
 import { closingRemarks } from '../statuses/closing-entries';
 import { isImported, isNote } from '../statuses/entry-order';
-import { CUT_OUT, openStatusIds, withCutOut } from '../statuses/fixed-statuses';
+import { CUT_OUT, openStatusIds } from '../statuses/fixed-statuses';
 import { isOpenAmong } from '../statuses/open-items';
 import { currentResults } from '../statuses/stage-results';
 import { awaitingWords, openItemName } from '../statuses/status-words';
@@ -35,6 +35,8 @@ interface Result {
 export interface DailyLine extends Result {
   /** In list order, all of one drawing and of one status. */
   welds: [ReportWeld, ...ReportWeld[]];
+  /** Their current status, if they have been opened or cut out since. */
+  laterStatusId: Id | undefined;
   /** Given only where every weld of the line has the same. */
   finding: string;
 }
@@ -112,11 +114,10 @@ export async function dailyLines(
   snapshot: ReportSnapshot,
   progress: Progress = noProgress,
 ): Promise<DailyLine[]> {
-  const statusNames = new Map(withCutOut(snapshot.statuses).map(({ id, name }) => [id, name]));
   const byWeld = await mapInSlices(snapshot.welds, progress, (weld) => {
-    const since = statusNames.get(snapshot.daily?.laterStatusIds[weld.id] ?? '');
+    const laterStatusId = snapshot.daily?.laterStatusIds[weld.id];
     return resultsOf(weld, snapshot).map(({ finding, ...own }) => {
-      const result = { ...own, remarks: joinParts(since && `Since then: ${since}`, own.remarks) };
+      const result = { ...own, laterStatusId };
       const drawing = weld.drawingId ?? weld.loggedDrawing;
       const like = { ...result, stage: stageKey(result.stage) };
       const key = JSON.stringify([like, drawing, weld.statusId, awaitingWords(weld)]);

@@ -1,6 +1,6 @@
 import type { DayRecord } from '@/domain/days/day-record';
 import { isOfSeveralDays, type ReportSnapshot } from '@/domain/reports/report';
-import { printedFile } from '@/domain/reports/report-lines';
+import { hasRecord, printedFile } from '@/domain/reports/report-lines';
 import { formatDate } from '@/lib/dates';
 
 import { blockHeading } from './blocks';
@@ -22,10 +22,9 @@ const photoFiles = (snapshot: ReportSnapshot): string[] =>
   );
 
 /** The day's photos that belong to no weld. */
-export const generalPhotos: Section = {
+const generalPhotos: Section = {
   title: TITLE,
   photoFiles,
-  isWanted: (snapshot) => daysWithPhotos(snapshot).length > 0,
   work: (snapshot) => photoFiles(snapshot).length * PHOTO_WORK,
   async write(composition) {
     const { snapshot, flow, advance } = composition;
@@ -47,3 +46,14 @@ export const generalPhotos: Section = {
     }
   },
 };
+
+const photosWhere = (hasRecords: boolean): Section => ({
+  ...generalPhotos,
+  isWanted: (snapshot) =>
+    daysWithPhotos(snapshot).length > 0 &&
+    snapshot.welds.some((weld) => hasRecord(weld, snapshot)) === hasRecords,
+});
+
+// A map has its page to itself, so the photos follow the records if there are any, or else the signature.
+export const photosAfterSignature = photosWhere(false);
+export const photosAfterRecords = photosWhere(true);

@@ -12,14 +12,16 @@ import { writeRows, writeText } from './blocks';
 import { noResults } from './scope';
 import { weldColumns } from './weld-columns';
 import { recordTarget, type Composition } from '../composition';
+import { INSET } from '../house-style';
 import { widthOf } from '../layout/lines';
-import type { Row } from '../layout/rows';
-import { beside, paragraph, type Strip } from '../layout/strips';
+import type { Cell, Row } from '../layout/rows';
+import { beside, gap, heightOf, paragraph, type Strip } from '../layout/strips';
 import { KEY_WIDTH, statusKey } from '../parts/status-key';
 import { layOutTable, type Column } from '../parts/table';
 
 const TITLE = 'Welds inspected';
 const MOST_WELDERS = 8;
+const WIDEST_WELDERS = 64;
 /** A longer observation is left to the weld's record. */
 const LONGEST_FINDING = 120;
 
@@ -41,19 +43,27 @@ function weldersText({ welds }: DailyLine): string {
 /** Only the weld's status has a mark, so that an accepted fit-up never looks like an accepted weld. */
 function statusColumn(composition: Composition): Column<DailyLine> {
   const { type, status } = composition;
+  const nameOf = ({ welds: [weld] }: DailyLine): string => status(weld.statusId).name;
+  const notesOf = ({ welds: [weld], laterStatusId }: DailyLine): string[] => [
+    awaitingWords(weld),
+    laterStatusId ? `Since then: ${status(laterStatusId).name}` : '',
+  ];
   return {
     head: 'Weld status',
-    text: ({ welds: [weld] }) => joinParts(status(weld.statusId).name, awaitingWords(weld)),
-    measure: ({ welds: [weld] }) =>
+    text: (line) => joinParts(nameOf(line), ...notesOf(line)),
+    measure: (line) =>
       KEY_WIDTH +
       Math.max(
-        widthOf(status(weld.statusId).name, type.body),
-        widthOf(awaitingWords(weld), type.small),
+        widthOf(nameOf(line), type.body),
+        ...notesOf(line).map((note) => widthOf(note, type.caption)),
       ),
-    cell: ({ welds: [weld] }, width) => [
-      ...statusKey(composition, status(weld.statusId), width),
-      ...beside([], KEY_WIDTH, paragraph(awaitingWords(weld), type.small, width - KEY_WIDTH)),
-    ],
+    cell(line, width) {
+      const notes = notesOf(line).flatMap((note) => paragraph(note, type.caption, width - KEY_WIDTH));
+      return [
+        ...statusKey(composition, status(line.welds[0].statusId), width),
+        ...beside([], KEY_WIDTH, notes),
+      ];
+    },
   };
 }
 
@@ -75,14 +85,22 @@ function columnsOf(composition: Composition): Column<DailyLine>[] {
     statusColumn(composition),
     { head: 'Qty', text: (line) => String(line.welds.length), align: 'right' },
     drawing,
-    { head: 'Welder', text: weldersText },
     {
-      head: 'Remarks',
-      text: ({ remarks, finding }) =>
-        joinParts(remarks, finding.length <= LONGEST_FINDING && finding),
-      style: type.caption,
+      head: 'Welder',
+      text: weldersText,
+      measure: (line) => Math.min(WIDEST_WELDERS, widthOf(weldersText(line), type.body)),
     },
   ];
+}
+
+/** Across the table under the row's cells, since a column would leave the welds too little room. */
+function remarksCell({ type, width }: Composition, { remarks, finding }: DailyLine, row: Row): Cell {
+  const text = joinParts(remarks, finding.length <= LONGEST_FINDING && finding);
+  const tallest = row.cells
+    .map(({ strips }) => strips)
+    .reduce((a, b) => (heightOf(b) > heightOf(a) ? b : a));
+  const above = tallest.map(({ height }) => gap(height));
+  return { x: INSET, strips: [...above, ...paragraph(text, type.small, width - 2 * INSET)] };
 }
 
 /** Where the pins of welds with no record lead. */
@@ -106,7 +124,7 @@ export async function writeResults(composition: Composition): Promise<void> {
     const hasOneRecord = line.welds.length === 1 && bare.length === 0;
     return {
       ...row,
-      cells: [...row.cells, { x: 0, strips: [targets(bare)] }],
+      cells: [...row.cells, remarksCell(composition, line, row), { x: 0, strips: [targets(bare)] }],
       link: hasOneRecord ? recordTarget(line.welds[0].id) : undefined,
     };
   };
