@@ -172,11 +172,10 @@ test.each(Object.entries(CASES))(
         )
         .map((weld) => ({ ...weld, entries: weld.entries.filter(isShown) }));
       const { contractor, standard, procedure } = project.examination;
-      const heading = name === 'Daily' ? [project.client, contractor, standard, procedure] : [project, drawings];
+      const heading =
+        name === 'Daily' ? [project.client, contractor, standard, procedure] : [project, drawings];
       const printed = (tag: string) => pdf.text.includes(tag);
-      expect(
-        tagsIn([heading, amendments, recorded]).filter((tag) => !printed(tag)),
-      ).toEqual([]);
+      expect(tagsIn([heading, amendments, recorded]).filter((tag) => !printed(tag))).toEqual([]);
       const otherDays = welds.flatMap((weld) => weld.entries.filter((entry) => !isShown(entry)));
       const pageOf = (title: string) => pdf.bookmarks.find((mark) => mark.title === title)!.page;
       // The cover quotes the finding of an item that is still open, whatever its day.
@@ -210,7 +209,9 @@ test.each(Object.entries(CASES))(
         .slice(pageOf('Weld maps') - 1, pastMaps - 1)
         .flatMap((page) => page.links.flatMap(landsOn));
       // A Daily's other pins lead to its table, where several welds share a line.
-      const pinned = (name === 'Daily' ? recorded : welds).filter((weld) => weld.drawingId && weld.pinX !== null);
+      const pinned = (name === 'Daily' ? recorded : welds).filter(
+        (weld) => weld.drawingId && weld.pinX !== null,
+      );
       expect([...new Set(pins)].sort()).toEqual(pinned.map(({ code }) => numberOf(code)));
 
       // Rows of the index, history and amendments, and the names in a cut-out, say where they lead.
@@ -220,9 +221,12 @@ test.each(Object.entries(CASES))(
           return text ? [[numberOf(text), landsOn(link)]] : [];
         }),
       );
-      const inTable = name === 'Daily' ? welds.filter(({ id }) => !recorded.some((w) => w.id === id)) : [];
+      const inTable =
+        name === 'Daily' ? welds.filter(({ id }) => !recorded.some((w) => w.id === id)) : [];
       const leadsAstray = ([says, lands]: unknown[]) =>
-        inTable.some(({ code }) => numberOf(code) === says) ? !Array.isArray(lands) : says !== lands;
+        inTable.some(({ code }) => numberOf(code) === says)
+          ? !Array.isArray(lands)
+          : says !== lands;
       expect(named.filter(leadsAstray)).toEqual([]);
       expect(named.map(([says]) => says)).toEqual(
         expect.arrayContaining(recorded.map(({ code }) => numberOf(code))),

@@ -48,7 +48,14 @@ export const SECTIONS: Record<ReportKind, Sections> = {
   letter: [letterPage, openItemList, awaitedList, samplingLeft, noticeRegister, reportList],
   notice: [noticeStatement, noticeFindings, amendments, noticeEnding],
   full: FULL,
-  daily: [dailyFirstPage, photosAfterSignature, weldMaps, weldRecords, photosAfterRecords, amendments],
+  daily: [
+    dailyFirstPage,
+    photosAfterSignature,
+    weldMaps,
+    weldRecords,
+    photosAfterRecords,
+    amendments,
+  ],
   open: FULL,
   package: [
     cover,

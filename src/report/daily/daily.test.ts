@@ -16,6 +16,7 @@ import {
   stagePhoto,
   weldValues,
 } from '@tests/support/records/small-job';
+import { addIssuedReport } from '@tests/support/reports/issued-report';
 import { jpeg } from '@tests/support/reports/report-job';
 import { generateStored } from '@tests/support/reports/stored-report';
 
@@ -25,7 +26,8 @@ const date = (day: number) => `2027-01-0${day}`;
 
 async function openJob(weldCount: number) {
   const { store, projectId, drawingId, weldId } = await openSmallJob(undefined, atNow);
-  store.sqlite.exec(`UPDATE entitlement SET isPro = 1; UPDATE projects SET client = 'Harbor Transit',
+  store.sqlite
+    .exec(`UPDATE entitlement SET isPro = 1; UPDATE projects SET client = 'Harbor Transit',
     site = '400 Dock Road, Tacoma', jobNumber = 'J-2207', permitNumber = 'BLD-26-0412',
     examination = '{"contractor":"Northwest Erectors","standard":"Project spec 05 12 00"}'`);
   const ids = [weldId];
@@ -121,7 +123,9 @@ test('an Accept reads as an accepted weld only where the weld is one', async () 
   expect(first).toContain('W-001 to W-008 Fit-up Accept Pending Awaiting VT');
   expect(first).toContain('W-009 VT Accept, superseded Rejected');
   expect(first).toContain('W-010 VT Accept Rejected');
-  expect(first).toMatch(/W-011 VT Accept Accepted Since then: Rejected 1 .*W-012 VT Accept Accepted 1/);
+  expect(first).toMatch(
+    /W-011 VT Accept Accepted Since then: Rejected 1 .*W-012 VT Accept Accepted 1/,
+  );
 });
 
 test('open items, old and new, stand as at that day’s end', async () => {
@@ -168,13 +172,20 @@ test('a range gives each day’s own record and results', async () => {
     { id: 'b', question: 'Wind screens up?', answer: null, remark: '' },
   ];
   await job.write(3, { workObserved: 'Sunday' });
-  await job.write(4, { arrival: '07:00', workObserved: 'Monday', statement: 'It conforms.', checks });
+  await job.write(4, {
+    arrival: '07:00',
+    workObserved: 'Monday',
+    statement: 'It conforms.',
+    checks,
+  });
   await job.write(6, { weather: 'Sleet', workObserved: 'Wednesday', distribution: 'Engineer' });
   const { first } = await job.daily(4, 7);
   expect(first).toMatch(
     /4 Jan 2027 to 7 Jan 2027.*Monday Statement It conforms\..*N\/A Wind screens up\? Not answered 6 Jan 2027 Weather Sleet.*Wednesday Welds inspected/,
   );
-  expect(first).toMatch(/4 Jan 2027 W-001 to W-003 VT.*6 Jan 2027 W-004 VT.*Distribution: Engineer S/);
+  expect(first).toMatch(
+    /4 Jan 2027 W-001 to W-003 VT.*6 Jan 2027 W-004 VT.*Distribution: Engineer S/,
+  );
   expect(first).not.toContain('Sunday');
 });
 
@@ -211,4 +222,15 @@ test('the sample project has a Daily for today and for yesterday', async () => {
       /Work observed.*Open items.*W-017.*Checklist.*Statement.*Signature/,
     );
   }
+});
+
+test('an open notice is on the first page, above the signature', async () => {
+  const store = await openTestStore(undefined, atNow);
+  const projectId = await addSampleProject(store);
+  const recordId = store.sqlite.prepare('SELECT id FROM notices').pluck().get();
+  await addIssuedReport(store, projectId, { preset: { kind: 'notice', recordId } });
+  const report = await generateStored(store, projectId, dailyOf(date(8)));
+  expect(readPdf(await report.read()).pages[0].text).toMatch(
+    /Open items.*Nonconformance notices 1 open.*NCN-001.*Signature/,
+  );
 });

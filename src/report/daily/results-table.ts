@@ -58,7 +58,9 @@ function statusColumn(composition: Composition): Column<DailyLine> {
         ...notesOf(line).map((note) => widthOf(note, type.caption)),
       ),
     cell(line, width) {
-      const notes = notesOf(line).flatMap((note) => paragraph(note, type.caption, width - KEY_WIDTH));
+      const notes = notesOf(line).flatMap((note) =>
+        paragraph(note, type.caption, width - KEY_WIDTH),
+      );
       return [
         ...statusKey(composition, status(line.welds[0].statusId), width),
         ...beside([], KEY_WIDTH, notes),
@@ -94,7 +96,11 @@ function columnsOf(composition: Composition): Column<DailyLine>[] {
 }
 
 /** Across the table under the row's cells, since a column would leave the welds too little room. */
-function remarksCell({ type, width }: Composition, { remarks, finding }: DailyLine, row: Row): Cell {
+function remarksCell(
+  { type, width }: Composition,
+  { remarks, finding }: DailyLine,
+  row: Row,
+): Cell {
   const text = joinParts(remarks, finding.length <= LONGEST_FINDING && finding);
   const tallest = row.cells
     .map(({ strips }) => strips)

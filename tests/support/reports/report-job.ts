@@ -158,6 +158,7 @@ export const aSnapshot = ({ project, inspector, choices, omitted, ...rest }: Ove
       inspectorId: 'dana',
       permitNumber: null,
       examination: {},
+      ownFields: {},
       requiredStages: ['VT'],
       stageRules: [],
       ownFields: {},
