@@ -2,10 +2,10 @@ import type { ReportKind } from '@/domain/reports/report-kinds';
 
 import type { Section } from './composition';
 import { dailyFirstPage } from './daily/first-page';
+import { photosAfterRecords, photosAfterSignature } from './daily/general-photos';
 import { letterPage } from './letter/letter-page';
 import { awaitedList, openItemList, reportList } from './letter/lists';
 import { samplingLeft } from './letter/sampling-left';
-import { photosAfterRecords, photosAfterSignature } from './daily/general-photos';
 import { noticeEnding } from './notice/ending';
 import { noticeFindings } from './notice/findings';
 import { noticeStatement } from './notice/statement';

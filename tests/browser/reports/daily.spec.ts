@@ -17,6 +17,8 @@ import { takePhoto, thumbnails } from '../support/photos';
 import { createProject } from '../support/projects';
 import { shareReport } from '../support/report';
 import { drawSignature } from '../support/signature';
+import { alterDatabase } from '../support/stored-database';
+import { untilStored } from '../support/stored-files';
 import { expect, test } from '../support/test';
 
 const day = (page: Page) => page.getByLabel('Day', { exact: true });
@@ -33,9 +35,9 @@ async function send(page: Page) {
   return readPdf((await shareReport(page)).bytes);
 }
 
-/** Half a second of typing is the most that a kill may cost. A reload runs no closing code. */
-async function kill(page: Page) {
-  await page.waitForTimeout(700);
+/** A reload runs no closing code, so the words must have reached the disk by themselves. */
+async function killAfter(page: Page, lastWords: string) {
+  await untilStored(page, lastWords);
   await page.reload();
 }
 
@@ -84,7 +86,7 @@ test('the record survives a kill, and only questions and distribution reach the 
   await fill(page, { Statement: 'Seen by me.' });
   await field(page, 'Work observed').pressSequentially('Level 2');
 
-  await kill(page);
+  await killAfter(page, 'Level 2');
   await expect(radio(page, 'Full').first()).toBeChecked();
   await openDaily(page, '2027-01-05');
   await expect(field(page, 'Distribution')).toHaveValue('Engineer');
@@ -125,7 +127,7 @@ test('a sentence typed into an issued day is one amendment, also after a kill', 
   await field(page, 'Work observed').press('End');
   await page.keyboard.type(' Afternoon.', { delay: 100 });
 
-  await kill(page);
+  await killAfter(page, 'Morning. Afternoon.');
   await expect(text(page, '1 change to what was issued')).toBeVisible();
   await press(page, 'Amendments');
   await expect(text(page, /Was: Morning\.\s+Now: Morning\. Afternoon\./)).toBeVisible();
@@ -160,6 +162,29 @@ test('a checklist and a statement that were kept serve another job, unanswered a
   await press(page, 'Use Shop');
   await radio(page, 'Yes').click();
   expect((await send(page)).text).toMatch(/Ovens on\? Yes Statement Seen by me\./);
+});
+
+test('a save that fails says so, stops Generate, and keeps what was typed', async ({ page }) => {
+  await createProject(page);
+  const address = page.url();
+  await alterDatabase(
+    page,
+    `CREATE TRIGGER full BEFORE INSERT ON days WHEN new.weather IS NULL
+     BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`,
+  );
+  await page.goto(address);
+  await openDaily(page);
+  await fill(page, { 'Work observed': 'Level 2' });
+  await expect(text(page, 'The day’s record is not saved.')).toBeVisible();
+  await press(page, 'Generate');
+  await answer(page, 'Close');
+  await tab(page, 'Drawings').click();
+  await tab(page, 'Report').click();
+  await expect(field(page, 'Work observed')).toHaveValue('Level 2');
+
+  await fill(page, { Weather: 'Fog' });
+  await expect(text(page, 'The day’s record is not saved.')).toBeHidden();
+  expect((await send(page)).text).toMatch(/Fog.*Level 2/);
 });
 
 test.describe('with a keyboard', () => {
