@@ -91,6 +91,8 @@ function readRecords(store: NodeStore) {
   const cited = 'SELECT group_concat(weldId) FROM notice_welds WHERE noticeId = notices.id';
   for (const row of rows(store, `SELECT *, (${cited}) AS cited FROM notices`))
     records[row.id] = { weldId: '', values: JSON.stringify(row) };
+  for (const row of rows(store, 'SELECT * FROM final_letters'))
+    records[row.id] = { weldId: '', values: JSON.stringify(row) };
   return records;
 }
 
@@ -113,6 +115,7 @@ export function idsIn(store: NodeStore, projectId: string) {
     'id FROM days WHERE projectId = ?',
     `id FROM entries WHERE weldId ${of('welds')}`,
     `id FROM hand_statuses WHERE weldId ${of('welds')}`,
+    'id FROM final_letters WHERE projectId = ?',
     'id FROM notices WHERE projectId = ?',
     'id FROM reports WHERE projectId = ? AND issuedAt NOT NULL',
     'id, recordId FROM amendments WHERE projectId = ?',

@@ -20,6 +20,9 @@ import { dispositionKey } from './disposition-key';
 import type { Row } from '../layout/rows';
 import { beside, paragraph, spaced, type Strip } from '../layout/strips';
 
+/** Holds a word such as Reinforcement where the entry has only part of the page's width. */
+const NARROWEST_LABEL = 74;
+
 /** Who and when, what was found, what was decided: on the sixths that the weld's facts use. */
 function columnsOf(width: number): Record<'who' | 'found' | 'decided', number> {
   const room = (sixths: number): number => (width * sixths) / 6 - 2 * INSET;
@@ -53,7 +56,7 @@ export function findings(
   room: number,
 ): Strip[] {
   const { type, width, drawing } = composition;
-  const third = width / 6;
+  const third = Math.max(NARROWEST_LABEL, width / 6);
   const pair = (label: string, value: string | null | false, style = type.body): Strip[] =>
     value
       ? beside(
