@@ -58,14 +58,16 @@ export function countsOf(
   welder: string | null,
   percent: number | null,
 ): Counts {
+  // Most joints are unexamined, and those add to no other count.
+  const others = joints.filter((joint) => !SHARES.unexamined(joint));
+  const unexamined = joints.length - others.length;
   function sum(shareOf: Share): number {
     let total = 0;
-    for (const joint of joints) total += Number(shareOf(joint, welder));
+    for (const joint of others) total += Number(shareOf(joint, welder));
     return total;
   }
   const examined = sum(SHARES.examined);
   const requested = sum(SHARES.requested);
-  const unexamined = sum(SHARES.unexamined);
   const target = percent === null ? null : targetOf(joints.length, percent);
   return {
     welds: joints.length,

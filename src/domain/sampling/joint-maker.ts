@@ -20,6 +20,7 @@ export interface JointBasis extends ResultStatuses {
   tracers: readonly Pick<WeldPick, 'weldId' | 'method' | 'tracedWeldId'>[];
 }
 
+const NONE: readonly string[] = [];
 const NOBODY = [NO_WELDER];
 
 /** Gives welders' keys, and keeps the first spelling of each in `stamps`. */
@@ -58,8 +59,8 @@ export function jointMaker(
       return {
         weldId,
         welders: present.length > 0 ? present : NOBODY,
-        examinedFor: [],
-        rejectedFor: [],
+        examinedFor: NONE,
+        rejectedFor: NONE,
         state: isRequested ? 'requested' : 'unexamined',
         isTracer: isRequested && tracerIds.has(weldId),
         isUntraced: false,

@@ -14,7 +14,7 @@ export interface Placement {
   /** The weld's value in the rule's lot field; empty where it has none. A month is `2027-01`. */
   value: string;
   percent: number | null;
-  /** Where the rule's percentage field gave no number: what it held, or empty for a blank. */
+  /** Where the weld has no percentage: what its field held, or empty for a blank. */
   unread: string | null;
 }
 
@@ -47,7 +47,8 @@ function placerUnder(
     const value = lotValue(weld, rule);
     if (!percentField) return { rule, value, percent: rule.percent, unread: null };
     const own = read(typedOn(weld));
-    if (own === 'blank') return { rule, value, percent: rule.percent, unread: '' };
+    if (own === 'blank')
+      return { rule, value, percent: rule.percent, unread: rule.percent === null ? '' : null };
     if (own === 'unreadable') return { rule, value, percent: null, unread: typedOn(weld) };
     return { rule, value, percent: own, unread: null };
   };

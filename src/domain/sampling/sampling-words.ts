@@ -22,7 +22,7 @@ export function ruleText(
   { method, only, percent, percentField, lotBy }: SamplingRule,
   nameOf: FieldNamer,
 ): string {
-  const fallback = percent === null ? '' : ` (${percent}% where blank)`;
+  const fallback = percent === null ? '' : ` (${percent}% where blank or NA)`;
   const amount = percentField
     ? `the percentage in ${nameOf(percentField)}${fallback}, for`
     : `${percent}% of`;
@@ -35,7 +35,7 @@ export function ruleText(
 export const countingRuleLines = (rejectNames: readonly string[]): string[] => [
   'Whole joints are counted, and a target is rounded up, for the lot and for each welder. Welds with different percentages are separate lots. A cut-out weld counts only if it was examined; its replacement is a joint of its own.',
   'A joint with two welders counts once for the lot, and once for each welder. Its reject counts for each, unless the inspector assigns it.',
-  'Examined joints have a result; requested ones await their first. Still to pick is the target less both, as far as joints are left. Tracers and re-shots have their own columns, and are not part of the percentage.',
+  'Examined joints have a result; requested ones await their first. Still to pick is the target less both, as far as joints are left. Tracers, awaited ones too, and re-shots have their own columns, and are not part of the percentage.',
   `The reject rate is rejects at first examination over joints examined, tracers included. A later repair never erases a reject. ${
     rejectNames.length > 0
       ? `A reject is a result of ${rejectNames.join(' or ')}.`
@@ -46,12 +46,12 @@ export const countingRuleLines = (rejectNames: readonly string[]): string[] => [
 
 /** `names` are those of its first few welds. */
 export function unreadText(
-  { method, fieldName, typed, percent, weldIds }: UnreadPercentage,
+  { method, fieldName, typed, weldIds }: UnreadPercentage,
   names: readonly string[],
 ): string {
   const more = weldIds.length - names.length;
   const welds = `${countOf(weldIds.length, 'weld')}: ${names.join(', ')}${more > 0 ? ` and ${more} more` : ''}`;
-  const counted = `Counted ${percent === null ? 'with no target' : `at ${percent}%`} for ${method}.`;
+  const counted = `Counted with no target for ${method}.`;
   return typed === ''
     ? `${fieldName} is blank or NA on ${welds}. ${counted}`
     : `${fieldName} “${typed}” is no clear ${method} percentage on ${welds}. ${counted}`;

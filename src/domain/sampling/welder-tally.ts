@@ -48,8 +48,6 @@ export interface UnreadPercentage {
   fieldName: string;
   /** Empty for a blank. */
   typed: string;
-  /** What they are counted at instead. */
-  percent: number | null;
   weldIds: Id[];
 }
 
@@ -102,7 +100,6 @@ export function tallyMethod(method: string, basis: TallyBasis): MethodTally {
         method,
         fieldName: fieldName(rule.percentField),
         typed,
-        percent,
         weldIds: [],
       });
     unread.get(cause)?.weldIds.push(weld.id);

@@ -62,7 +62,7 @@ export function PicksScreen(): ReactElement {
   const renderPick = ({ item: pick }: { item: ListedPick }): ReactElement => (
     <ListRow
       aria-label={`Weld ${pick.weldName}, ${pickKindText(pick)}, ${PICK_STATES[pick.state]}`}
-      title={pick.weldName}
+      title={`Weld ${pick.weldName}`}
       onPress={() => router.navigate(`/welds/${pick.weldId}`)}
       action={
         pick.state === 'awaited' && (

@@ -41,7 +41,7 @@ function rejectText(
   const reject = entryId
     ? `First-time ${method} reject, ${whose}.`
     : `${method} reject after its first examination.`;
-  return `${reject} ${tracerCount > 0 ? `${countOf(tracerCount, 'tracer')}:` : 'No tracers.'}`;
+  return `${reject} ${tracerCount > 0 ? `It has ${countOf(tracerCount, 'tracer')}:` : 'It has no tracers.'}`;
 }
 
 /** In Weld detail: a reject's tracers, and why the weld itself was picked. */
@@ -58,7 +58,7 @@ export function WeldPicks({
     const welder = await ask({
       title: `Whose ${method} reject is it?`,
       message:
-        'The joint still counts as examined for each. The tally’s paper says that you assigned it.',
+        'The joint still counts as examined for each. A turnover package says that you assigned it.',
       answers: [
         ...welders.map((value) => ({ value, label: `Welder ${value}` })),
         { value: '', label: 'Each welder' },

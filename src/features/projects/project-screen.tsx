@@ -18,6 +18,7 @@ import { useStore } from '@/app-kit/queries/store-context';
 import { useRead } from '@/app-kit/queries/use-read';
 import { useUndoOffer } from '@/app-kit/undo/undo-offer';
 import { getProject } from '@/data/queries/projects/projects';
+import { listLots } from '@/data/queries/sampling/sampling';
 import type { Project } from '@/domain/records';
 import { joinParts } from '@/domain/records/wording';
 import { ask } from '@/ui/ask';
@@ -46,6 +47,9 @@ export function ProjectScreen(): ReactElement {
   const { start: exportLog, filterRef } = useLogExport(params.projectId);
 
   const openMenu = useAction(async (opened: Project) => {
+    // Counts while the user reads the menu. The tally's own screen reports any failure.
+    if (opened.sampling?.rules.length)
+      store.read((db) => listLots(db, opened.id)).catch(() => undefined);
     const choice = await ask({
       title: opened.name,
       answers: [

@@ -44,7 +44,7 @@ export function PickActions({ projectId, source, pool, weldIds }: Props): ReactE
     if (row) await showDrawn(await drawAtRandom(store, projectId, row));
     else
       toast(
-        `Picked for ${method}: ${firstFew(await pickWelds(store, projectId, source, weldIds), 3)}`,
+        `${countOf((await pickWelds(store, projectId, source, weldIds)).length, noun)} picked for ${method}`,
       );
     goBack();
   });

@@ -44,7 +44,7 @@ export function PickScreen(): ReactElement {
 
 function poolText({ method, welders, toPick, rejected, candidates }: PickPool): string {
   const whose = welders.length > 0 ? ` by welder ${welders.join(' or ')}` : '';
-  const left = `${countOf(candidates.length, 'weld')}${whose} with no ${method} in this lot.`;
+  const left = `This lot has ${countOf(candidates.length, 'weld')}${whose} with no ${method}.`;
   if (rejected) return `For the reject of weld ${rejected.name}. ${left}`;
   return toPick > 0 ? `${toPick} still to pick. ${left}` : left;
 }

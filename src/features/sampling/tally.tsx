@@ -1,35 +1,31 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList } from 'react-native';
 
-import { useAction } from '@/app-kit/actions/use-action';
-import { useStatuses } from '@/app-kit/labels/use-statuses';
-import { useStore } from '@/app-kit/queries/store-context';
-import { drawAtRandom } from '@/data/commands/sampling/picks';
 import type { Id } from '@/domain/records';
 import { joinParts } from '@/domain/records/wording';
 import type { SamplingSummary } from '@/domain/sampling/sampling-summary';
-import { pickEffectText, shortfallText } from '@/domain/sampling/sampling-words';
 import { shortfallsOf } from '@/domain/sampling/shortfalls';
-import { PENDING } from '@/domain/statuses/fixed-statuses';
-import { ActionBar } from '@/ui/action-bar';
-import { ask } from '@/ui/ask';
 import { BarLayout } from '@/ui/bar-layout';
 import { Button } from '@/ui/button';
+import { useIsDeferred } from '@/ui/deferred';
 import { EmptyState } from '@/ui/empty-state';
-import { layout, Row, Section, Stack } from '@/ui/layout';
-import { LongList } from '@/ui/long-list';
+import { layout, Section, Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/use-is-wide';
 import { useStableCallback } from '@/ui/use-stable-callback';
 
-import { showDrawn } from './show-drawn';
+import { TallyActions } from './tally-actions';
 import { TallyHead } from './tally-head';
 import { tallyLines, WHOLE_TALLY, type TallyLine } from './tally-lines';
 import { TallyRow, type Figure } from './tally-row';
 import { openCounted, openPicking } from '../picks/sampling-routes';
 
-const NO_ANCHOR = { disabled: true };
+/** About as many rows as a phone shows under the head. The rest follow the first frame. */
+const IN_SIGHT = 4;
+/** For a FlatList, since `LongList` lays its rows out several times before it shows any. */
+const A_FEW_SCREENS = { initialNumToRender: IN_SIGHT, maxToRenderPerBatch: IN_SIGHT, windowSize: 5 };
+
+const keyOf = ({ lot, welder }: TallyLine): string => `${lot.key} ${welder}`;
 
 export function Tally({
   projectId,
@@ -38,11 +34,13 @@ export function Tally({
   projectId: Id;
   summary: SamplingSummary;
 }): ReactElement {
-  const store = useStore();
-  const statuses = useStatuses();
   const isWide = useIsWide();
   const [view, setView] = useState(WHOLE_TALLY);
+  const isWhole = useIsDeferred();
   const shortfalls = shortfallsOf(summary.lots);
+  const rows = isWhole
+    ? tallyLines(summary.lots, view)
+    : tallyLines(summary.lots.slice(0, IN_SIGHT), view).slice(0, IN_SIGHT);
 
   const open = useStableCallback(({ lot, welder, name, counts }: TallyLine, figure: Figure) => {
     const row = { lot: lot.key, welder };
@@ -62,40 +60,18 @@ export function Tally({
     } else openPicking(projectId, row);
   });
 
-  const drawAll = useAction(async () => {
-    const lines = shortfalls.map((each) => `${each.method}: ${shortfallText(each)}.`);
-    const isAgreed = await ask({
-      title: 'Draw all that is still to pick?',
-      message: [...lines, pickEffectText(statuses.nameOf(PENDING))].join('\n\n'),
-      answers: [{ value: true, label: 'Draw at random', kind: 'main' }],
-    });
-    if (isAgreed) await showDrawn(await drawAtRandom(store, projectId));
-  });
-
-  const bar = (
-    <ActionBar>
-      <Row style={layout.even}>
-        <Button
-          label="Picks"
-          onPress={() => router.navigate(`/projects/${projectId}/sampling/picks`)}
-          style={shortfalls.length === 0 && layout.fill}
-        />
-        {shortfalls.length > 0 && (
-          <Button kind="main" label="Draw all at random" onPress={drawAll} style={layout.fill} />
-        )}
-      </Row>
-    </ActionBar>
-  );
   return (
-    <BarLayout bar={bar}>
-      <View style={[layout.fill, layout.column]}>
-        <LongList
-          data={tallyLines(summary.lots, view)}
+    <BarLayout
+      bar={<TallyActions projectId={projectId} lots={summary.lots} shortfalls={shortfalls} />}
+    >
+      
+        <FlatList
+          data={rows}
           renderItem={({ item }) => <TallyRow line={item} isWide={isWide} onOpen={open} />}
-          drawDistance={120}
+          keyExtractor={keyOf} {...A_FEW_SCREENS} style={layout.fill} contentContainerStyle={layout.column}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={NO_ANCHOR}
+          
           ListHeaderComponent={
             <TallyHead {...{ projectId, summary, shortfalls, view }} onChange={setView} />
           }
@@ -112,23 +88,25 @@ export function Tally({
             )
           }
           ListFooterComponent={
-            <Stack style={layout.padded}>
-              <Section title="How this is counted">
-                {summary.rules.map((rule) => (
-                  <Text key={rule} variant="label">
-                    {rule}
-                  </Text>
-                ))}
-                {summary.countingRule.map((line) => (
-                  <Text key={line} variant="small" tone="textMuted">
-                    {line}
-                  </Text>
-                ))}
-              </Section>
-            </Stack>
+            !isWhole ? null : (
+              <Stack style={layout.padded}>
+                <Section title="How this is counted">
+                  {summary.rules.map((rule) => (
+                    <Text key={rule} variant="label">
+                      {rule}
+                    </Text>
+                  ))}
+                  {summary.countingRule.map((line) => (
+                    <Text key={line} variant="small" tone="textMuted">
+                      {line}
+                    </Text>
+                  ))}
+                </Section>
+              </Stack>
+            )
           }
         />
-      </View>
+      
     </BarLayout>
   );
 }

@@ -15,17 +15,21 @@ import { isSameStage } from '@/domain/welds/stages';
 
 import { getNamedWelds } from './named-welds';
 import { getTallyBasis, type ReadBasis } from './tally-basis';
+import { untilChanged } from '../../sql/until-changed';
 import type { Db } from '../../store';
 import { getProject } from '../projects/projects';
 
 const MOST_NAMED = 6;
 
+const getTallies = untilChanged(async (db, projectId) => {
+  const basis = await getTallyBasis(db, projectId, 'sampled');
+  return { basis, tallies: basis.methods.map((method) => tallyMethod(method, basis)) };
+});
+
 /** The lots of one sampled method, or of all. */
 export async function listLots(db: Db, projectId: Id, method?: string): Promise<Lot[]> {
-  const basis = await getTallyBasis(db, projectId, 'sampled');
-  return basis.methods
-    .filter((each) => method === undefined || isSameStage(each, method))
-    .flatMap((each) => tallyMethod(each, basis).lots);
+  const lots = (await getTallies(db, projectId)).tallies.flatMap((tally) => tally.lots);
+  return lots.filter((lot) => method === undefined || isSameStage(lot.method, method));
 }
 
 export async function summaryOf(
@@ -57,8 +61,7 @@ export async function hasSampling(db: Db, projectId: Id): Promise<boolean> {
 /** Null where no sampling is set up. */
 export async function getSampling(db: Db, projectId: Id): Promise<SamplingSummary | null> {
   if (!(await hasSampling(db, projectId))) return null;
-  const basis = await getTallyBasis(db, projectId, 'sampled');
-  const tallies = basis.methods.map((method) => tallyMethod(method, basis));
+  const { basis, tallies } = await getTallies(db, projectId);
   return summaryOf(db, projectId, basis, tallies);
 }
 
