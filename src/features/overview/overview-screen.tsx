@@ -45,8 +45,7 @@ export function OverviewScreen(): ReactElement {
   const shortfalls = useRead(listShortfalls, projectId);
   const statuses = useStatuses();
   const showOnMap = useAction((stage: string) => openAwaitingMap(store, projectId, stage));
-  const isRead =
-    work && drawings && byDrawing && byWelder && shortfalls !== undefined;
+  const isRead = work && drawings && byDrawing && byWelder && shortfalls !== undefined;
 
   const openSampling = (): void => router.navigate(`/projects/${projectId}/sampling`);
   const mapButton = (stage: string | undefined): ReactElement | undefined =>

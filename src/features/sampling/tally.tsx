@@ -23,7 +23,11 @@ import { openCounted, openPicking } from '../picks/sampling-routes';
 /** About as many rows as a phone shows under the head. The rest follow the first frame. */
 const IN_SIGHT = 4;
 /** For a FlatList, since `LongList` lays its rows out several times before it shows any. */
-const A_FEW_SCREENS = { initialNumToRender: IN_SIGHT, maxToRenderPerBatch: IN_SIGHT, windowSize: 5 };
+const A_FEW_SCREENS = {
+  initialNumToRender: IN_SIGHT,
+  maxToRenderPerBatch: IN_SIGHT,
+  windowSize: 5,
+};
 
 const keyOf = ({ lot, welder }: TallyLine): string => `${lot.key} ${welder}`;
 
@@ -64,49 +68,50 @@ export function Tally({
     <BarLayout
       bar={<TallyActions projectId={projectId} lots={summary.lots} shortfalls={shortfalls} />}
     >
-      
-        <FlatList
-          data={rows}
-          renderItem={({ item }) => <TallyRow line={item} isWide={isWide} onOpen={open} />}
-          keyExtractor={keyOf} {...A_FEW_SCREENS} style={layout.fill} contentContainerStyle={layout.column}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          
-          ListHeaderComponent={
-            <TallyHead {...{ projectId, summary, shortfalls, view }} onChange={setView} />
-          }
-          ListEmptyComponent={
-            summary.lots.length === 0 ? (
-              <EmptyState
-                title="No welds yet"
-                advice="Pin welds or import a weld log, and they are counted here."
-              />
-            ) : (
-              <EmptyState title="No row matches" advice="Try another welder or lot.">
-                <Button label="Show all rows" onPress={() => setView(WHOLE_TALLY)} />
-              </EmptyState>
-            )
-          }
-          ListFooterComponent={
-            !isWhole ? null : (
-              <Stack style={layout.padded}>
-                <Section title="How this is counted">
-                  {summary.rules.map((rule) => (
-                    <Text key={rule} variant="label">
-                      {rule}
-                    </Text>
-                  ))}
-                  {summary.countingRule.map((line) => (
-                    <Text key={line} variant="small" tone="textMuted">
-                      {line}
-                    </Text>
-                  ))}
-                </Section>
-              </Stack>
-            )
-          }
-        />
-      
+      <FlatList
+        data={rows}
+        renderItem={({ item }) => <TallyRow line={item} isWide={isWide} onOpen={open} />}
+        keyExtractor={keyOf}
+        {...A_FEW_SCREENS}
+        style={layout.fill}
+        contentContainerStyle={layout.column}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+
+        ListHeaderComponent={
+          <TallyHead {...{ projectId, summary, shortfalls, view }} onChange={setView} />
+        }
+        ListEmptyComponent={
+          summary.lots.length === 0 ? (
+            <EmptyState
+              title="No welds yet"
+              advice="Pin welds or import a weld log, and they are counted here."
+            />
+          ) : (
+            <EmptyState title="No row matches" advice="Try another welder or lot.">
+              <Button label="Show all rows" onPress={() => setView(WHOLE_TALLY)} />
+            </EmptyState>
+          )
+        }
+        ListFooterComponent={
+          !isWhole ? null : (
+            <Stack style={layout.padded}>
+              <Section title="How this is counted">
+                {summary.rules.map((rule) => (
+                  <Text key={rule} variant="label">
+                    {rule}
+                  </Text>
+                ))}
+                {summary.countingRule.map((line) => (
+                  <Text key={line} variant="small" tone="textMuted">
+                    {line}
+                  </Text>
+                ))}
+              </Section>
+            </Stack>
+          )
+        }
+      />
     </BarLayout>
   );
 }

@@ -23,7 +23,7 @@ export const SAMPLING_TOURS: Tour[] = [
       await chooseRuleField(page, 'Applies to', 'One Line');
       await checkbox(page, '6-P-101').click();
       await press(page, 'Add a rule');
-      await checkbox(page, 'UT').last().click();
+      await checkbox(page, 'PMI').last().click();
       await press(page, 'Percentage from: One number for all');
       await answer(page, 'Specification reference');
       await press(page, 'What counts as a reject');
