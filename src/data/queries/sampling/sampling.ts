@@ -40,14 +40,17 @@ export async function summaryOf(
 ): Promise<SamplingSummary> {
   const unread = tallies.flatMap((tally) => tally.unread);
   const firstIds = unread.map(({ weldIds }) => weldIds.slice(0, MOST_NAMED));
-  const named = await getNamedWelds(db, projectId, firstIds.flat());
+  const named = [...(await getNamedWelds(db, projectId, firstIds.flat())).values()];
   return {
     lots: tallies.flatMap(({ lots }) => lots.map(withoutJoints)),
     rules: basis.rules.map((rule) => ruleText(rule, basis.fieldName)),
     countingRule: countingRuleLines(basis.rejectNames),
     warnings: unread.map((each, at) => ({
       key: each.key,
-      message: unreadText(each, firstIds[at]?.flatMap((id) => named.get(id)?.name ?? []) ?? []),
+      message: unreadText(
+        each,
+        named.flatMap(({ id, name }) => (firstIds[at]?.includes(id) ? name : [])),
+      ),
       weldIds: each.weldIds,
     })),
   };
