@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { StatusSummary } from '@/domain/records';
 import { stagesWords } from '@/domain/statuses/status-words';
-import { Row } from '@/ui/layout';
 import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { color, space } from '@/ui/tokens';
@@ -34,7 +33,7 @@ function StageMark({ stage, statusId, isClosed }: StatusSummary['stages'][number
   const statuses = useStatuses();
   const status = statusId ? statuses.of(statusId) : NO_STATUS;
   return (
-    <Row gap="xs" style={styles.stage}>
+    <View style={styles.mark}>
       <Text variant="small" numberOfLines={1} style={styles.stage}>
         {stage}
       </Text>
@@ -44,7 +43,7 @@ function StageMark({ stage, statusId, isClosed }: StatusSummary['stages'][number
           closed
         </Text>
       )}
-    </Row>
+    </View>
   );
 }
 
@@ -57,5 +56,6 @@ const styles = StyleSheet.create({
     columnGap: space.m,
     rowGap: 2,
   },
+  mark: { flexDirection: 'row', alignItems: 'center', gap: space.xs, flexShrink: 1 },
   stage: { flexShrink: 1 },
 });

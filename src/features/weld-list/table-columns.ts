@@ -43,3 +43,9 @@ export function tableColumns({ fields, stages, longest }: TableContents): TableC
     ...others.filter(({ key }) => !isOwnKey(key)),
   ];
 }
+
+/** Those that start within that width. */
+export function columnsWithin(columns: readonly TableColumn[], width: number): TableColumn[] {
+  const [first, ...others] = columns;
+  return first && width > 0 ? [first, ...columnsWithin(others, width - first.width)] : [];
+}

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useStatuses } from '@/app-kit/labels/use-statuses';
 import { useReadKeepingLast } from '@/app-kit/queries/use-read';
-import { countAwaiting, countMatches } from '@/data/queries/welds/filtered-welds';
+import { countForChips, type ChipCounts } from '@/data/queries/welds/filtered-welds';
 import type { Id, StatusLabel } from '@/domain/records';
 import { openItemsFirst } from '@/domain/statuses/fixed-statuses';
 import { isSameStage } from '@/domain/welds/stages';
@@ -23,6 +23,8 @@ import { useIsShort } from '@/ui/use-is-short';
 import { useStableCallback } from '@/ui/use-stable-callback';
 
 import { AddValue, ChosenValues } from '../weld-fields/field-filter-chips';
+
+const UNCOUNTED: ChipCounts = { counts: {}, awaited: [] };
 
 interface Props {
   projectId: Id;
@@ -50,18 +52,12 @@ export function WeldFilterBar({
   const isOneLine = useIsShort() && !wraps;
   // Deferred, so that the matching welds render before the counts.
   const counted = useDeferredValue(search);
-  const counts =
+  const { counts, awaited } =
     useReadKeepingLast(
-      countMatches,
+      countForChips,
       projectId,
-      narrowed(base, { search: counted, awaiting, values }),
-    ) ?? {};
-  const awaited =
-    useReadKeepingLast(
-      countAwaiting,
-      projectId,
-      narrowed(base, { search: counted, statusIds, values }),
-    ) ?? [];
+      narrowed(base, { search: counted, statusIds, awaiting, values }),
+    ) ?? UNCOUNTED;
   const toggle = useStableCallback((id: Id) =>
     onChange({
       ...filter,
@@ -70,6 +66,7 @@ export function WeldFilterBar({
         : [...statusIds, id],
     }),
   );
+  const setValues = useStableCallback((next: FieldFilter) => onChange({ ...filter, values: next }));
 
   const style = tools ? styles.dense : undefined;
   const statusChips = lines
@@ -104,7 +101,7 @@ export function WeldFilterBar({
     projectId,
     values,
     style,
-    onChange: (next: FieldFilter) => onChange({ ...filter, values: next }),
+    onChange: setValues,
   };
   const chips = [
     ...(isFiltering({ values }) ? [<ChosenValues key="values" {...byField} />] : []),

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -15,7 +15,7 @@ import { LongList } from '@/ui/long-list';
 import { space } from '@/ui/tokens';
 
 import type { RowsProps } from './filtered-rows';
-import { tableColumns } from './table-columns';
+import { columnsWithin, tableColumns } from './table-columns';
 import { TableHead } from './table-head';
 import { TableRow } from './table-row';
 import { CHECK_WIDTH, ROW_HEIGHT } from './table-styles';
@@ -44,7 +44,8 @@ export function WeldTable({
   onPress,
   empty,
 }: Props): ReactElement | null {
-  const inSight = Math.ceil(useWindowDimensions().height / ROW_HEIGHT);
+  const screen = useWindowDimensions();
+  const inSight = Math.ceil(screen.height / ROW_HEIGHT);
   const [top, setTop] = useState(0);
   const contents = useRead(getTableContents, projectId);
   const rows = useReadKeepingLast(getTableRows, projectId, filter, sort, [
@@ -62,7 +63,10 @@ export function WeldTable({
 
   const columns = contents && tableColumns(contents);
   const positions = positionsUpTo(rows?.count ?? 0);
+  // The columns that start out of sight are drawn after the first frame with rows.
+  const isWhole = useDeferredValue(Boolean(columns && rows));
   if (!columns || !rows) return null;
+  const drawn = isWhole ? columns : columnsWithin(columns, screen.width);
 
   const isSelecting = selectedIds !== null;
   const width = columns.reduce(
@@ -73,7 +77,8 @@ export function WeldTable({
     const weld = rows.welds[index - rows.from];
     return (
       <TableRow
-        {...{ weld, columns, frozen, onPress }}
+        {...{ weld, frozen, onPress }}
+        columns={drawn}
         isOpen={weld?.id === openId}
         isSelected={weld && selectedIds?.has(weld.id)}
       />

@@ -77,7 +77,7 @@ export function FactFields({ projectId, mixed = [] }: Props): ReactElement | nul
       ))}
       <Fold
         title="Traceability"
-        summary="WPS, heat numbers, date welded, spool, material"
+        summary="WPS, heat numbers, date welded, line, spool, material"
         startsOpen={TRACEABILITY.some((fact) => getValues(fact) !== '' || mixed.includes(fact))}
       >
         {TRACEABILITY.map(fieldFor)}

@@ -154,3 +154,21 @@ export async function countAwaiting(
     count: counts.get(stageKey(stage)) ?? 0,
   }));
 }
+
+export interface ChipCounts {
+  counts: Tally;
+  awaited: AwaitedStage[];
+}
+
+/** As one query, so that the chips render once. */
+export async function countForChips(
+  db: Db,
+  projectId: Id,
+  filter: WeldFilter,
+): Promise<ChipCounts> {
+  const [counts, awaited] = await Promise.all([
+    countMatches(db, projectId, filter),
+    countAwaiting(db, projectId, filter),
+  ]);
+  return { counts, awaited };
+}
