@@ -1,6 +1,6 @@
 import './support/phone-globals';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
@@ -19,8 +19,8 @@ test('a tablet sorts the table of welds, and filters it by a field', async () =>
   await waitFor(() => expect(firstRow()).toHaveAccessibleName(/Rejected$/));
 
   await press('Filter by field');
-  await press('Welder ID');
-  await press('M2');
+  await userEvent.press(await screen.findByLabelText('Welder ID'));
+  await userEvent.press(await screen.findByLabelText('M2'));
   await find('checkbox', 'Welder ID: M2');
   await waitFor(() => expect(screen.queryAllByText('K7')).toEqual([]));
   expect(firstRow()).toHaveTextContent(/M2/);

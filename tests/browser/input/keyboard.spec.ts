@@ -80,9 +80,16 @@ test('the whole job can be done by keyboard alone', async ({ page }) => {
 test('the focus goes into each screen and dialog, and Escape brings it back', async ({ page }) => {
   await enter(page, 'Open sample project');
   await expectFocusAtTop(page, 'Pipe Rack 3');
-  for (const next of ['Back', 'Back up project', 'Project options']) {
+  for (const next of [
+    'Back',
+    'Drawings',
+    'Welds',
+    'Report',
+    'Back up project',
+    'Project options',
+  ]) {
     await keys(page, 'Tab');
-    await expect(button(page, next)).toBeFocused();
+    await expect(button(page, next).or(page.getByRole('tab', { name: next }))).toBeFocused();
   }
   await keys(page, 'Enter');
   await expect(button(page, 'Edit project')).toBeFocused();

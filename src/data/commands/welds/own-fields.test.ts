@@ -85,6 +85,17 @@ test('a replacement takes only the fields that carry over', async () => {
   expect(await find({ values: { testPackage: 'TP-1' } })).toEqual([weldId, added]);
 });
 
+test('a replacement awaits what a rule required by a field that does not carry over', async () => {
+  const { store, projectId, weldId, chart, find } = await openJob();
+  const stageRules = [{ field: chart, value: 'HT-9', stages: ['hardness'] }];
+  await saveProjectStages(store, projectId, { requiredStages: ['VT'], stageRules });
+  const added = await cutOutWeld(store, weldId, {
+    cutOutOn: '2027-01-05',
+    replacements: [{ code: 'W-001A' }],
+  });
+  expect(await find({ awaiting: 'hardness' })).toEqual(added);
+});
+
 test('a rule requires stages by an own field, which then cannot be removed', async () => {
   const { store, projectId, weldId, pipeClass, find } = await openJob();
   await addEntry(store, weldId, entryValues({ dispositionId: 'accept' }));
