@@ -59,13 +59,17 @@ function EditRequestForm({ request }: { request: RequestDetail }): ReactElement 
     return isSure;
   }
 
+  // Past the request's own screen. A form opened by its URL has none behind it.
+  const leave = (): void =>
+    router.canDismiss() ? router.dismiss(2) : router.replace(`/projects/${projectId}/requests`);
+
   return (
     <FormScreen
       title="Edit request"
       subtitle={requestName(request)}
       form={form}
       onSave={(values, saver) => updateRequest(saver, id, values)}
-      removal={{ label: 'Delete request', remove, onRemoved: () => router.dismiss(2) }}
+      removal={{ label: 'Delete request', remove, onRemoved: leave }}
     >
       <Notice
         message={
