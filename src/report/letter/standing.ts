@@ -11,6 +11,7 @@ import { samplingLeftWords } from './sampling-left';
 import type { Composition } from '../composition';
 import { plainRow, type Row } from '../layout/rows';
 import { gap, paragraph } from '../layout/strips';
+import { technicianEntries } from '../parts/cover-notes';
 import { factRows, type Fact } from '../parts/facts';
 import { heading } from '../parts/headings';
 import { countingRule, requiredText } from '../parts/status-basis';
@@ -58,6 +59,11 @@ function importedText(snapshot: ReportSnapshot): string {
   return ` Results on ${countOf(length, 'weld')} repeat a weld log, and are not the inspector’s own.`;
 }
 
+function technicianText(snapshot: ReportSnapshot): string {
+  const share = technicianEntries(snapshot);
+  return share && ` From a technician: ${share}`;
+}
+
 /** The totals, and in short whatever is still open or awaited. */
 export function standingRows(composition: Composition): Row[] {
   const { snapshot, type, width } = composition;
@@ -74,7 +80,7 @@ export function standingRows(composition: Composition): Row[] {
   });
   if (snapshot.welds.length === 0)
     return [heading(composition, title, 'The project has no welds.'), ...outstanding];
-  const rule = `${countingRule(composition)} Required stages: ${requiredText(snapshot)}.${importedText(snapshot)}`;
+  const rule = `${countingRule(composition)} Required stages: ${requiredText(snapshot)}.${importedText(snapshot)}${technicianText(snapshot)}`;
   const totals = talliesOf(snapshot.statuses, snapshot.welds).flatMap(({ status, count }) =>
     count > 0 ? countOf(count, status.name, status.name) : [],
   );
