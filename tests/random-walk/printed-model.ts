@@ -115,7 +115,6 @@ export function idsIn(store: NodeStore, projectId: string) {
     'id FROM days WHERE projectId = ?',
     `id FROM entries WHERE weldId ${of('welds')}`,
     `id FROM hand_statuses WHERE weldId ${of('welds')}`,
-    'id FROM final_letters WHERE projectId = ?',
     'id FROM notices WHERE projectId = ?',
     'id FROM reports WHERE projectId = ? AND issuedAt NOT NULL',
     'id, recordId FROM amendments WHERE projectId = ?',
