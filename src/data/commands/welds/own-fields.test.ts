@@ -138,7 +138,7 @@ test('a report of one test package prints its welds’ own fields, and says how 
   const report = await generateStored(store, projectId, { values: { testPackage: 'TP-1' } });
   const text = readPdf(await report.read()).text.replace(/\s+/g, ' ');
   expect(report.title).toBe('Full · TP-1');
-  expect(text).toContain('Only welds whose Test package is TP-1.');
+  expect(text).toContain('1 of the project’s 2 welds (those whose Test package is TP-1)');
   expect(text.replaceAll(' ', '')).toMatch(/PipeclassA1/i);
   expect(text).not.toContain('W-002');
 });
