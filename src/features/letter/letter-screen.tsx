@@ -21,6 +21,7 @@ import { Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
+import { Text } from '@/ui/text';
 
 import { LastIssue } from './last-issue';
 import { PrintedWithLetter } from './printed-with-letter';
@@ -63,6 +64,9 @@ function Letter({ project, words, inspector, choosing }: Props): ReactElement {
   const actions = (
     <>
       <Notice kind="error" message={paper.failure} />
+      <Text variant="small" tone="textMuted" numberOfLines={2}>
+        {choosing.choices.signature ? `Signed by ${inspector.name}` : 'Unsigned'}
+      </Text>
       <Button kind="main" icon={FileText} label="Generate" onPress={generate} />
     </>
   );
