@@ -61,7 +61,7 @@ test('a file is stored once however often it is cited, and goes with the last ci
   expect([await job.cited(), await job.fileCount()]).toEqual([['Weld W-002'], 3]);
   await deleteWeld(store, otherId);
   expect([await job.cited(), await job.fileCount()]).toEqual([[], 3]);
-  await emptyRecentlyDeleted(store, job.projectId);
+  await emptyRecentlyDeleted(store, projectId);
   expect([await job.cited(), await job.fileCount()]).toEqual([[], 0]);
 });
 

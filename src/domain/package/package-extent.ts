@@ -13,13 +13,13 @@ export interface PackageExtent {
   unattachedReports: string[];
 }
 
-/** `60 welds · 12 attachments of 4.3 MB` */
+/** `60 welds · 12 attachments (4.3 MB)` */
 export function extentText({ tally, attachments }: PackageExtent, preset: PackagePreset): string {
   const included = includedAttachments(packAttachments(attachments, preset));
   const bytes = included.reduce((sum, { byteCount }) => sum + byteCount, 0);
   return joinParts(
     countOf(totalOf(tally), 'weld'),
-    included.length > 0 && `${countOf(included.length, 'attachment')} of ${fileSize(bytes)}`,
+    included.length > 0 && `${countOf(included.length, 'attachment')} (${fileSize(bytes)})`,
   );
 }
 

@@ -47,7 +47,8 @@ function sized(
 ): Pick<LogColumn, 'head' | 'least' | 'wanted'> {
   const least =
     Math.min(WIDEST_UNBROKEN, Math.max(unbroken, widest(wordsIn([head]), type.label))) + 1;
-  return { head, least, wanted: Math.max(least, Math.min(WIDEST, whole) + 1) };
+  const headInTwoLines = 0.6 * widthOf(head, type.label);
+  return { head, least, wanted: Math.max(least, headInTwoLines, Math.min(WIDEST, whole) + 1) };
 }
 
 export function weldColumn(setting: LogSetting, welds: readonly ReportWeld[]): LogColumn {

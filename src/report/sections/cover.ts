@@ -113,8 +113,8 @@ function noteRows(composition: Composition): Row[] {
     ...grid(
       1,
       ['From a weld log', importedEntries(snapshot)],
-      ['Attachments', attachmentsNote(snapshot)],
       ['From a technician', technicianEntries(snapshot)],
+      ['Attachments', attachmentsNote(snapshot)],
     ),
   ];
 }

@@ -15,16 +15,16 @@ const REJECTED = `2 · ${ISOMETRIC}`;
 
 export async function workToTurnover(page: Page, day: Day) {
   async function pick(...weldIds: string[]) {
+    await checkbox(page, /^Weld /)
+      .first()
+      .hover();
     for (const id of weldIds) {
       const row = checkbox(page, new RegExp(`^Weld ${id},`)).filter({ hasText: ISOMETRIC });
       // The list draws only the rows near the screen.
       await expect(async () => {
-        if ((await row.count()) === 0)
-          await checkbox(page, /^Weld /)
-            .last()
-            .scrollIntoViewIfNeeded();
+        if ((await row.count()) === 0) await page.mouse.wheel(0, 250);
         await row.waitFor({ timeout: 500 });
-      }).toPass({ timeout: 20_000 });
+      }).toPass({ timeout: 20_000, intervals: [0] });
       await row.click();
     }
     await day.look();
@@ -135,6 +135,6 @@ export async function workToTurnover(page: Page, day: Day) {
   expect(pdf.bookmarks.at(-1)!.children).toEqual(['A1 · RT-0431', 'A2 · RT-0440']);
   expect(pdf.text.match(/Radiographic report RT-\d+/g)).toHaveLength(3);
   expect(pdf.text.replace(/\s+/g, ' ')).toMatch(
-    /Accept RT-0440 ?\[A2\] 11 Jan 2027\S* After repair 1 by 11 Earlier: Reject RT-0431 ?\[A1\] 8 Jan 2027.*Tracer of 2/,
+    /Accept RT-0440 ?\[A2\] 11 Jan 2027 Mei Reyes‡ After repair 1 by 11 Earlier: Reject RT-0431 ?\[A1\] 8 Jan 2027.*Tracer of 2/,
   );
 }
