@@ -54,15 +54,15 @@ export function ProjectScreen(): ReactElement {
       title: opened.name,
       answers: [
         { value: 'edit', label: 'Edit project', icon: Pencil },
+        { value: 'import', label: 'Import weld log', icon: FileInput },
+        { value: 'xlsx', label: 'Export weld log', icon: FileOutput },
+        { value: 'csv', label: 'Export as CSV', icon: FileOutput },
         { value: 'stages', label: 'Required stages', icon: ListChecks },
         { value: 'fields', label: 'Weld fields', icon: TextCursorInput },
         { value: 'sampling', label: 'Sampling', icon: Percent },
         { value: 'welders', label: 'Welders', icon: HardHat },
         { value: 'requests', label: 'NDE requests', icon: Radiation },
         { value: 'attachments', label: 'Attachments', icon: Paperclip },
-        { value: 'import', label: 'Import weld log', icon: FileInput },
-        { value: 'xlsx', label: 'Export weld log', icon: FileOutput },
-        { value: 'csv', label: 'Export as CSV', icon: FileOutput },
         { value: 'delete', label: 'Delete project', icon: Trash, kind: 'danger' },
       ],
     });

@@ -36,6 +36,14 @@ function remember(control: HTMLElement): void {
   held = { layer, ancestors, place: control.getBoundingClientRect() };
 }
 
+/** A dialog that is too long for the window would open with the focus on the box that scrolls it. */
+function onFocus(target: HTMLElement): void {
+  const isScroller = target.matches('[role=dialog] div:not([tabindex])');
+  const first = isByKeyboard && isScroller ? target.querySelector<HTMLElement>(CONTROLS) : null;
+  if (first) first.focus({ preventScroll: true });
+  else remember(target);
+}
+
 /** Passes a lost focus to the control that now stands in its place, or else to the nearest one. */
 function recoverFocus(): void {
   const { activeElement, body } = document;
@@ -75,5 +83,5 @@ export function followFocus(): void {
   };
   addEventListener('keydown', onKey, true);
   addEventListener('pointerdown', onPointer, true);
-  addEventListener('focusin', ({ target }) => remember(target as HTMLElement));
+  addEventListener('focusin', ({ target }) => onFocus(target as HTMLElement));
 }
