@@ -4,6 +4,7 @@ import type { Id } from '@/domain/records';
 
 import { getProject } from '../../queries/projects/projects';
 import { getLetter } from '../../queries/reports/letter';
+import { recordRestorations } from '../../restorations';
 import { finalLetters } from '../../schema';
 import { existing } from '../../sql/existing';
 import type { Store } from '../../store';
@@ -19,6 +20,8 @@ export async function saveLetter(store: Store, projectId: Id, input: LetterInput
       .insert(finalLetters)
       .values({ ...words, id: projectId })
       .onConflictDoUpdate({ target: finalLetters.id, set: words });
+    // Replace can take away a letter that was issued, and this one has the same ID.
+    if (!before) await recordRestorations(store, db, projectId, new Set());
     await touchProject(db, projectId, store.now());
   });
 }
