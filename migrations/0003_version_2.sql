@@ -290,7 +290,10 @@ ALTER TABLE `projects` ADD `continuityMonths` integer;--> statement-breakpoint
 ALTER TABLE `projects` ADD `ownFields` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `projects` ADD `asksRequiredStages` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `projects` ADD `sampling` text;--> statement-breakpoint
+ALTER TABLE `projects` ADD `isArchived` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `drawings` ADD `revisionId` text;--> statement-breakpoint
+ALTER TABLE `drawings` ADD `quarterTurns` integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE `revisions` ADD `quarterTurns` integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE `revisions` ADD `fromCurrent` text;--> statement-breakpoint
 ALTER TABLE `status_labels` ADD `isOpenItem` integer DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE `entries` ADD `closes` text DEFAULT '[]' NOT NULL;--> statement-breakpoint

@@ -14,6 +14,7 @@ import type { Sheet } from '@/domain/records';
 import type { PointMatch } from '@/domain/revisions/alignment';
 
 import { anyOf, column, idsOf, oneOf, stage, unlessAtLeast, type Steps, type Walk } from './step';
+import { rotate } from '../support/records/turn-drawing';
 
 export const DRAWING_NUMBERS = ['S-101', 'S-101', 'ISO-2', ''];
 
@@ -62,6 +63,10 @@ export const DRAWING_STEPS: Steps = {
   'edit a drawing': [
     1,
     async (walk) => updateDrawing(walk.store, anyOf(walk, 'drawings'), anyDetails(walk)),
+  ],
+  'rotate a drawing': [
+    3,
+    async (walk) => rotate(walk.store, anyOf(walk, 'drawings'), 1 + walk.dice.below(3)),
   ],
   'move a drawing': [0.5, async (walk) => moveDrawing(walk.store, anyOf(walk, 'drawings'), -1)],
   'delete a drawing': [0.7, async (walk) => deleteDrawing(walk.store, anyOf(walk, 'drawings'))],

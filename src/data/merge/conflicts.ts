@@ -10,7 +10,7 @@ import { weldIdSortKey } from '@/domain/welds/weld-ids';
 import { ask, makePresent, otherSide, SIDES, type Merge, type Side } from './merge-state';
 import { deviceName, fieldWords, recordName } from './merge-words';
 import type { HeldRecord } from './project-copy';
-import { sheetIdOf, sideWithSamePlace } from './sheets';
+import { hasFollowedSheet, sheetIdOf, sideWithNewRevision, sideWithSamePlace } from './sheets';
 import { drawings, entries, lostValues, welds } from '../schema';
 import { isBlank, textOf, type Field } from '../stamps/fields';
 import { filesOf, type RecordTable } from '../stamps/record-tables';
@@ -22,7 +22,8 @@ export const isUnasked = ({ rules: { unasked } }: RecordTable, field: string): b
   unasked === 'all' || (unasked?.includes(field) ?? false);
 
 /** How strongly a version is the default. It is the same on both devices, so they agree unasked. */
-function meritOf(merge: Merge, { table, row }: HeldRecord, field: Field): (number | string)[] {
+function meritOf(merge: Merge, rivals: Rivals, side: Side, field: Field): (number | string)[] {
+  const { table, row } = rivals[side];
   const values = field.valuesIn(row);
   const isOpen = openStatusIds(merge.labels.statuses).includes(row.statusId as Id);
   return [
@@ -31,6 +32,7 @@ function meritOf(merge: Merge, { table, row }: HeldRecord, field: Field): (numbe
       ? 2 * Number(isOpen) + Number(!row.statusId)
       : 0,
     field.name === 'sheet' ? weldIdSortKey(String(row.revision ?? '')) : '',
+    Number(field.name === 'place' && !hasFollowedSheet(merge, side, rivals[side])),
     Number(!isBlank(values)),
     textOf(values).length,
     textOf(values),
@@ -38,7 +40,10 @@ function meritOf(merge: Merge, { table, row }: HeldRecord, field: Field): (numbe
 }
 
 function defaultSide(merge: Merge, rivals: Rivals, field: Field): Side {
-  const [own, theirs] = [meritOf(merge, rivals.here, field), meritOf(merge, rivals.there, field)];
+  const [own, theirs] = [
+    meritOf(merge, rivals, 'here', field),
+    meritOf(merge, rivals, 'there', field),
+  ];
   const at = own.findIndex((merit, index) => merit !== theirs[index]);
   return at >= 0 && own[at]! < theirs[at]! ? 'there' : 'here';
 }
@@ -52,6 +57,8 @@ function joinedLists({ here, there }: Rivals, { name }: Field): BackupRow {
 function askAboutRevisions(merge: Merge, rivals: Rivals, answer: Side): Side {
   const drawingOn = (side: Side): Drawing => rivals[side].row as unknown as Drawing;
   if (sheetIdOf(rivals.here.row) === sheetIdOf(rivals.there.row)) return answer;
+  const revised = sideWithNewRevision(merge, rivals);
+  if (revised) return revised;
   return ask(merge, {
     id: `${rivals.here.key} sheet`,
     kind: 'revision',

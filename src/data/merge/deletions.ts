@@ -18,6 +18,7 @@ import {
 } from './merge-state';
 import { deviceName, recordName } from './merge-words';
 import { isPresent, keepsMore, type HeldRecord, type MergeRecord } from './project-copy';
+import { hasFollowedSheet } from './sheets';
 import { keeperOf } from './twins';
 import { drawings, entries, welds } from '../schema';
 import { fieldsBetween, textOf } from '../stamps/fields';
@@ -32,8 +33,10 @@ function isWorkedOn(merge: Merge, side: Side, own: HeldRecord): boolean {
   const [{ table }, other] = [own, records.get(own.key)];
   if (table.rules.unasked === 'all') return false;
   if (!other) return true;
-  const counts = (field: string): boolean =>
-    field === PRESENCE ? own.presence === 'present' : !isUnasked(table, field);
+  function counts(field: string): boolean {
+    if (field === 'place' && hasFollowedSheet(merge, side, own)) return false;
+    return field === PRESENCE ? own.presence === 'present' : !isUnasked(table, field);
+  }
   if (Object.entries(own.stamps).some(([field, stamp]) => counts(field) && !hasSeen(seen, stamp)))
     return true;
   // An edit made in version 1 has no stamp, and shows only in what the merge took from it.

@@ -1,6 +1,7 @@
-// A pin is a fraction of one sheet. Where the copies show different sheets of a drawing, pins from
-// the one that gives way are carried onto the other.
+// A pin is a fraction of one sheet. Where the copies show different sheets of a drawing, or one
+// sheet turned two ways, pins from the one that gives way are carried onto the other.
 import type { BackupRow } from '@/domain/backup/backup';
+import { hasSeen } from '@/domain/merge/stamp';
 import { arrangementOf, pinColumns } from '@/domain/pins/pin-arrangement';
 import type { Id, Weld } from '@/domain/records';
 import {
@@ -11,12 +12,8 @@ import {
   UNMOVED,
   type Alignment,
 } from '@/domain/revisions/alignment';
-import {
-  alignmentToCurrent,
-  isSuperseded,
-  sheetOf,
-  type PastRevision,
-} from '@/domain/revisions/revisions';
+import { asStored, turnedPin, UNTURNED, type Turned } from '@/domain/revisions/quarter-turns';
+import { alignmentOntoCurrent, isSuperseded, sheetOf } from '@/domain/revisions/revisions';
 import { groupBy } from '@/lib/group-by';
 import { distance } from '@/lib/plane';
 
@@ -47,6 +44,8 @@ const PLACE = fieldNamed(recordTable(welds), 'place');
 
 export const sheetIdOf = (drawing: BackupRow): Id => (drawing.revisionId ?? drawing.id) as Id;
 
+type PastRevision = typeof revisions.$inferSelect;
+
 const pastByCopy = new WeakMap<ProjectCopy, Map<Id, PastRevision[]>>();
 
 /** Oldest first. */
@@ -61,13 +60,37 @@ function pastRevisions(copy: ProjectCopy, drawingId: Id): PastRevision[] {
   return pastByCopy.get(copy)!.get(drawingId) ?? [];
 }
 
-/** From one of a drawing's sheets onto the one that this copy shows. */
-function toCurrent(copy: ProjectCopy, drawingId: Id, sheetId: Id): Alignment | null {
-  if (sheetIdOf(rowIn(copy, drawings, drawingId)!) === sheetId) return UNMOVED;
-  const all = pastRevisions(copy, drawingId);
-  const past = all.find(({ id }) => id === sheetId);
-  if (past && isSuperseded(past)) return alignmentToCurrent(past, all);
-  return past?.fromCurrent ? inverseOf(past.fromCurrent) : null;
+/** From one of a drawing's sheets, turned that way, onto the one that this copy shows. */
+const toCurrent = (
+  copy: ProjectCopy,
+  drawingId: Id,
+  sheetId: Id,
+  { quarterTurns }: Turned = UNTURNED,
+): Alignment | null =>
+  alignmentOntoCurrent(
+    { sheetId, quarterTurns },
+    rowIn(copy, drawings, drawingId)!,
+    pastRevisions(copy, drawingId),
+  );
+
+/** The side with a new revision, where the other has only turned the sheet that it supersedes. */
+export function sideWithNewRevision(
+  merge: Merge,
+  rivals: Record<Side, HeldRecord>,
+): Side | undefined {
+  return SIDES.find((side) => {
+    const [own, other] = [rivals[side].row, rivals[otherSide(side)].row];
+    const isUnknownThere = !merge[otherSide(side)].records.has(keyById(revisions, sheetIdOf(own)));
+    const history = pastRevisions(merge[side], own.id as Id).filter(isSuperseded);
+    return isUnknownThere && history.some(({ id }) => id === sheetIdOf(other));
+  });
+}
+
+/** Whether that side last moved the weld's pin along with its sheet, and not by hand. */
+export function hasFollowedSheet(merge: Merge, side: Side, { row, stamps }: HeldRecord): boolean {
+  const drawing = merge[side].records.get(keyById(drawings, row.drawingId));
+  const [pin, sheet] = [stamps[PLACE.name], drawing?.stamps[SHEET.name]];
+  return pin !== undefined && pin.deviceId === sheet?.deviceId && pin.count === sheet.count;
 }
 
 interface SheetChange {
@@ -102,7 +125,9 @@ export function sheetChange(merge: Merge, drawingId: Id): SheetChange | null {
 function alignmentFor(merge: Merge, side: Side, { row, deletion }: HeldRecord): Alignment | null {
   const drawingId = row.drawingId as Id;
   const change = sheetChange(merge, drawingId);
-  const own = deletion?.sheetId ? toCurrent(merge[side], drawingId, deletion.sheetId) : UNMOVED;
+  const own = deletion?.sheetId
+    ? toCurrent(merge[side], drawingId, deletion.sheetId, deletion)
+    : UNMOVED;
   return own && change && change.winner !== side ? chained(own, change.alignment) : own;
 }
 
@@ -131,9 +156,17 @@ function mergeHistory(merge: Merge, drawingId: Id, { winner, alignment }: SheetC
     rowIn(kept, drawings, drawingId)!,
     rowIn(lost, drawings, drawingId)!,
   ];
+  // Turning a sheet changes neither its label nor its history.
+  if (current.revisionId === outgoing.revisionId) return;
   const history = pastRevisions(kept, drawingId);
   edit(merge, keyById(drawings, drawingId), { revision: current.revision });
-  for (const past of history) makePresent(merge, revisions, past);
+  const lostStamp = lost.records.get(keyById(drawings, drawingId))!.stamps[SHEET.name];
+  const isUnseen = lostStamp && !hasSeen(kept.seen, lostStamp);
+  for (const past of history) {
+    // The side that turned a sheet no longer has the unturned files.
+    const turned = isUnseen && past.id === sheetIdOf(outgoing) && sheetOf(outgoing);
+    makePresent(merge, revisions, { ...past, ...turned });
+  }
   const asPast = merge.records.get(keyById(revisions, sheetIdOf(current)));
   if (isPresent(asPast)) setPresence(merge, asPast.key, GONE);
 
@@ -153,13 +186,13 @@ function mergeHistory(merge: Merge, drawingId: Id, { winner, alignment }: SheetC
       drawingId,
       sequence: (history.at(-1)?.sequence ?? 0) + 1 + at,
       toNext: null,
-      fromCurrent: onward && inverseOf(chained(onward, alignment)),
+      fromCurrent: onward && asStored(inverseOf(chained(onward, alignment)), current, UNTURNED),
     });
   });
   if (!rivals.includes(last)) return;
   for (const weld of rowsIn(lost, welds)) {
     if (weld.drawingId !== drawingId || weld.pinX === null) continue;
-    const pin = pinColumns(arrangementOf(weld));
+    const pin = turnedPin(weld, outgoing, UNTURNED);
     makePresent(merge, revisionPins, { revisionId: last.id, weldId: weld.id, ...pin });
   }
 }
@@ -175,8 +208,9 @@ function carryPin(merge: Merge, weld: HeldRecord): void {
   if (!alignments.includes(UNMOVED))
     edit(merge, weld.key, pinColumns(placeOf(weld, alignments[0] ?? null)));
   if (!weld.deletion) return;
-  const sheetId = sheetIdOf(rowIn(merge, drawings, weld.row.drawingId)!);
-  put(merge, { ...merge.records.get(weld.key)!, deletion: { ...weld.deletion, sheetId } });
+  const drawing = rowIn(merge, drawings, weld.row.drawingId)!;
+  const sheet = { sheetId: sheetIdOf(drawing), quarterTurns: drawing.quarterTurns };
+  put(merge, { ...merge.records.get(weld.key)!, deletion: { ...weld.deletion, ...sheet } });
 }
 
 export function mergeSheets(merge: Merge): void {

@@ -13,6 +13,7 @@ const sheetColumns = {
   heightPx: integer().notNull(),
   sourceType: text({ enum: ['image', 'pdfPage'] }).notNull(),
   sourcePage: integer(),
+  quarterTurns: integer().notNull().default(0),
 };
 
 export const SHEET_COLUMNS = Object.keys(sheetColumns) as (keyof typeof sheetColumns)[];

@@ -38,8 +38,9 @@ export const recordStamps = sqliteTable(
 export interface Deletion {
   deletedAt: Instant;
   deletedBy: string;
-  /** For a weld: the revision that its pin was placed on. */
+  /** For a weld: the revision that its pin was placed on, and how that was turned. */
   sheetId?: Id;
+  quarterTurns?: number;
   /** Two devices each made this record, and a merge joined it to that one. It is not listed. */
   joinedTo?: Id;
 }

@@ -46,4 +46,5 @@ export const projects = sqliteTable('projects', {
   updatedAt: text().notNull(),
   sampling: text(JSON_TEXT).$type<SamplingPlan>(),
   changeCount: integer().notNull().default(0),
+  isArchived: integer(BOOLEAN).notNull().default(false),
 });

@@ -80,7 +80,7 @@ export const welds = sqliteTable(
   ],
 );
 
-/** Where each pin was when its revision stopped being current. */
+/** Where each pin was when its revision stopped being current, on the unturned sheet. */
 export const revisionPins = sqliteTable(
   'revision_pins',
   {

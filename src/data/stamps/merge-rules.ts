@@ -26,7 +26,7 @@ const rules = <Table extends SQLiteTable>(
 export const MERGE_RULES = new Map([
   rules(schema.projects, {
     objects: ['examination', 'ownFields'],
-    local: ['inspectorId', 'isSample', 'updatedAt', 'changeCount'],
+    local: ['inspectorId', 'isSample', 'isArchived', 'updatedAt', 'changeCount'],
     lists: ['requiredStages', 'stageRules'],
     unasked: ['asksRequiredStages'],
   }),

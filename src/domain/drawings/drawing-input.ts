@@ -9,3 +9,8 @@ export const drawingInput = z.object({
 });
 
 export type DrawingInput = z.input<typeof drawingInput>;
+
+/** With the quarter turns that the user has given the preview. The files are turned at Save. */
+export const drawingFormInput = drawingInput.extend({ turns: z.number().int().optional() });
+
+export type DrawingFormInput = z.input<typeof drawingFormInput>;

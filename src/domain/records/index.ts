@@ -77,6 +77,8 @@ export interface Project {
   /** Null until the user sets it up. */
   sampling: SamplingPlan | null;
   isSample: boolean;
+  /** Folded away in this device's list of projects. */
+  isArchived?: boolean;
   createdAt: Instant;
   updatedAt: Instant;
   /** Goes up with every change to the project's records, whatever the clock says. */
@@ -93,6 +95,8 @@ export interface Sheet {
   heightPx: number;
   sourceType: 'image' | 'pdfPage';
   sourcePage: number | null;
+  /** How far the user has rotated it, clockwise. Its files and its size are turned already. */
+  quarterTurns?: number;
 }
 
 export interface Drawing extends Sheet {

@@ -1,6 +1,7 @@
 import { dayOf, epochOf, formatDate, type Instant } from '@/lib/dates';
 
 import { chained, inverseOf, UNMOVED, type Alignment } from './alignment';
+import { asShown, turnBetween, type Turned } from './quarter-turns';
 import type { TitleBlock } from '../drawings/title-block';
 import type { Drawing, Entry, Id, Sheet } from '../records';
 import { revisionText } from '../records/wording';
@@ -14,7 +15,7 @@ export interface PastRevision extends Sheet {
   sequence: number;
   revision: string | null;
   endedAt: Instant;
-  /** Onto the revision that superseded it. Null for one that was reverted. */
+  /** Onto the revision that superseded it. Null for one that was reverted. See `asStored`. */
   toNext: Alignment | null;
   /** From the current sheet onto a reverted one. Version 1 of the app did not keep it. */
   fromCurrent: Alignment | null;
@@ -25,9 +26,11 @@ type Labelled = Pick<Drawing, 'revision'>;
 export const isSuperseded = (past: PastRevision): past is PastRevision & { toNext: Alignment } =>
   past.toNext !== null;
 
-export function sheetOf(source: Sheet): Sheet {
+export function sheetOf(source: Sheet): Required<Sheet> {
   const { imagePath, thumbnailPath, pdfPath, widthPx, heightPx, sourceType, sourcePage } = source;
-  return { imagePath, thumbnailPath, pdfPath, widthPx, heightPx, sourceType, sourcePage };
+  const files = { imagePath, thumbnailPath, pdfPath };
+  const quarterTurns = source.quarterTurns ?? 0;
+  return { ...files, widthPx, heightPx, sourceType, sourcePage, quarterTurns };
 }
 
 export const revisionName = ({ revision }: Labelled): string =>
@@ -83,16 +86,38 @@ export function wrongSheetWarning(
 }
 
 /** From a superseded revision onto the current one, through all between. `all` is oldest first. */
-export function alignmentToCurrent(from: PastRevision, all: readonly PastRevision[]): Alignment {
-  return all
+export function alignmentToCurrent(
+  from: PastRevision,
+  all: readonly PastRevision[],
+  current: Turned,
+): Alignment {
+  const stored = all
     .filter(isSuperseded)
     .filter(({ sequence }) => sequence >= from.sequence)
     .reduce((so, { toNext }) => chained(so, toNext), UNMOVED);
+  return asShown(stored, from, current);
 }
 
 /** From the current sheet onto the one before it, or onto a reverted one. */
-export const alignmentBackTo = (past: PastRevision): Alignment | null =>
-  isSuperseded(past) ? inverseOf(past.toNext) : past.fromCurrent;
+export function alignmentBackTo(past: PastRevision, current: Turned): Alignment | null {
+  const stored = isSuperseded(past) ? inverseOf(past.toNext) : past.fromCurrent;
+  return stored && asShown(stored, current, past);
+}
+
+/** From any of a drawing's sheets, as it was turned then, onto the current one. Null if not known. */
+export function alignmentOntoCurrent(
+  from: Turned & { sheetId?: Id },
+  drawing: Turned & { id: Id; revisionId: Id | null },
+  all: readonly PastRevision[],
+): Alignment | null {
+  if (from.sheetId === (drawing.revisionId ?? drawing.id)) return turnBetween(from, drawing);
+  const found = all.find(({ id }) => id === from.sheetId);
+  if (!found) return null;
+  const past = { ...found, quarterTurns: from.quarterTurns };
+  if (isSuperseded(found)) return alignmentToCurrent(past, all, drawing);
+  const back = alignmentBackTo(past, drawing);
+  return back && inverseOf(back);
+}
 
 /** Whether a past revision must be kept. Only a reverted one with no entries can be deleted. */
 export const isOnRecord = (past: PastRevision, inspectedIds: readonly Id[]): boolean =>

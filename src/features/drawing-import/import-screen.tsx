@@ -9,7 +9,7 @@ import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useRead } from '@/app-kit/queries/use-read';
 import { addDrawing } from '@/data/commands/drawings/drawings';
 import { listDrawings } from '@/data/queries/drawings/drawings';
-import { drawingInput, type DrawingInput } from '@/domain/drawings/drawing-input';
+import { drawingFormInput, type DrawingFormInput } from '@/domain/drawings/drawing-input';
 import { suggestTitle } from '@/domain/drawings/drawing-title';
 import type { Drawing, Id } from '@/domain/records';
 import { joinParts } from '@/domain/records/wording';
@@ -23,9 +23,10 @@ import { ResumedSet } from './resumed-set';
 import { FormAlreadyImported } from '../drawings/already-imported';
 import { DrawingFields } from '../drawings/drawing-fields';
 import { useImportInput } from '../drawings/import-input';
-import { SheetPreview, SheetPlaceholder } from '../drawings/sheet-preview';
+import { FormSheetPreview, SheetPlaceholder } from '../drawings/sheet-preview';
 import { useStagedSheet } from '../drawings/use-staged-sheet';
 import { useTitleBlock } from '../drawings/use-title-blocks';
+import { useTurnSheet } from '../drawings/use-turn-sheet';
 import { NewRevision } from '../revisions/new-revision-screen';
 import type { RevisionDraft } from '../revisions/revision-steps';
 
@@ -60,12 +61,13 @@ function ImportSteps(props: ImportProps): ReactElement {
   const [pageNumber, setPageNumber] = useState(1);
   const [isChoosing, setChoosing] = useState(hasPages);
   const [revised, setRevised] = useState<{ id: Id; revision: string } | null>(null);
-  const blank = (page?: number): DrawingInput => ({
+  const blank = (page?: number): DrawingFormInput => ({
     title: suggestTitle(file.name, props.register.length + 1, page),
     number: '',
     revision: '',
+    turns: 0,
   });
-  const form = useCheckedForm(drawingInput, blank());
+  const form = useCheckedForm(drawingFormInput, blank());
 
   const unread = useTitleBlock(isChoosing ? null : pdf, pageNumber, (block) => {
     if (Object.keys(block).length > 0)
@@ -98,7 +100,7 @@ function ImportSteps(props: ImportProps): ReactElement {
 }
 
 interface FormProps extends ImportProps {
-  form: UseFormReturn<DrawingInput>;
+  form: UseFormReturn<DrawingFormInput>;
   pageNumber: number;
   subtitle: string;
   /** Why the title block could not be read. */
@@ -117,6 +119,7 @@ function NewDrawingForm({
   ...screen
 }: FormProps): ReactElement {
   const { finish, sheet, fraction, failure } = useStagedSheet(source, pageNumber);
+  const turn = useTurnSheet();
   // Once Save has been pressed, the form itself gives the cause.
   const [isSubmitted, setSubmitted] = useState(false);
   return (
@@ -125,12 +128,14 @@ function NewDrawingForm({
       title="New drawing"
       screenInput={{ fileName: source.file.name, pageNumber, sheet } satisfies ImportDraft}
       beforeSave={async () => setSubmitted(true)}
-      onSave={async (values, store) => addDrawing(store, projectId, await finish(), values)}
+      onSave={async (values, store) =>
+        addDrawing(store, projectId, await turn(await finish(), values.turns), values)
+      }
       footer={<FormAlreadyImported {...{ register, onRevise }} />}
       onSaved={(id) => router.replace(`/drawings/${id}`)}
     >
       {sheet ? (
-        <SheetPreview sheet={sheet} />
+        <FormSheetPreview sheet={sheet} />
       ) : (
         <SheetPlaceholder
           fraction={fraction}

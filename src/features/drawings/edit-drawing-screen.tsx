@@ -8,12 +8,13 @@ import { useStore } from '@/app-kit/queries/store-context';
 import { useRead } from '@/app-kit/queries/use-read';
 import { updateDrawing } from '@/data/commands/drawings/drawings';
 import { getDrawing } from '@/data/queries/drawings/drawings';
-import { drawingInput } from '@/domain/drawings/drawing-input';
+import { drawingFormInput } from '@/domain/drawings/drawing-input';
 import type { Drawing } from '@/domain/records';
 
 import { confirmDeleteDrawing } from './confirm-delete-drawing';
 import { DrawingFields } from './drawing-fields';
-import { SheetPreview } from './sheet-preview';
+import { FormSheetPreview } from './sheet-preview';
+import { useTurnSheet } from './use-turn-sheet';
 
 export function EditDrawingScreen(): ReactElement {
   const { drawingId } = useLocalSearchParams<{ drawingId: string }>();
@@ -27,19 +28,28 @@ export function EditDrawingScreen(): ReactElement {
 
 function DrawingForm({ drawing }: { drawing: Drawing }): ReactElement {
   const store = useStore();
-  const form = useCheckedForm(drawingInput, asFormText(drawing, ['title', 'number', 'revision']));
+  const form = useCheckedForm(drawingFormInput, {
+    ...asFormText(drawing, ['title', 'number', 'revision']),
+    turns: 0,
+  });
+  const turn = useTurnSheet();
   return (
     <FormScreen
       title="Edit drawing"
       form={form}
-      onSave={(values, store) => updateDrawing(store, drawing.id, values)}
+      onSave={async (values, store) =>
+        updateDrawing(store, drawing.id, values, {
+          from: drawing,
+          to: await turn(drawing, values.turns),
+        })
+      }
       removal={{
         label: 'Delete drawing',
         remove: () => confirmDeleteDrawing(store, drawing),
         onRemoved: () => router.dismissTo(`/projects/${drawing.projectId}`),
       }}
     >
-      <SheetPreview sheet={drawing} />
+      <FormSheetPreview sheet={drawing} />
       <DrawingFields projectId={drawing.projectId} />
     </FormScreen>
   );

@@ -1,10 +1,14 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw-square';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { StoredImage } from '@/app-kit/files/stored-image';
+import type { DrawingFormInput } from '@/domain/drawings/drawing-input';
 import type { Sheet } from '@/domain/records';
+import { boxAround, centreOf, fitInside, grown, type Box, type Size } from '@/lib/plane';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Stack } from '@/ui/layout';
@@ -20,27 +24,71 @@ const TITLE_BLOCK = 0.4;
 
 const useFrame = (): StyleProp<ViewStyle> => [styles.frame, { minHeight: useIsWide() ? 380 : 240 }];
 
+/** Where a sheet of that shape lies in the frame: whole, or with its bottom right corner enlarged. */
+function boxIn(frame: Size, shape: Size, isEnlarged: boolean): Box {
+  if (!isEnlarged) return fitInside(grown({ x: 0, y: 0, ...frame }, -space.s), shape);
+  const aspectRatio = shape.width / shape.height;
+  const width = (frame.width / TITLE_BLOCK) * Math.min(1, aspectRatio ** 2);
+  const height = width / aspectRatio;
+  return { x: frame.width - width, y: frame.height - height, width, height };
+}
+
+interface Props {
+  sheet: Sheet;
+  /** Clockwise quarter turns. Only the preview turns, so that a tap shows at once. */
+  turns: number;
+  onTurn: (turns: number) => void;
+}
+
 /** The sheet, or its bottom right corner, where the number and revision to type in are printed. */
-export function SheetPreview({ sheet }: { sheet: Sheet }): ReactElement {
+export function SheetPreview({ sheet, turns, onTurn }: Props): ReactElement {
   const [isEnlarged, setEnlarged] = useState(false);
-  const aspectRatio = sheet.widthPx / sheet.heightPx;
-  const width = `${(100 / TITLE_BLOCK) * Math.min(1, aspectRatio ** 2)}%` as const;
+  const [frame, setFrame] = useState<Size>();
+  const turned = ({ width, height }: Size): Size =>
+    turns % 2 ? { width: height, height: width } : { width, height };
+  const shape = turned({ width: sheet.widthPx, height: sheet.heightPx });
+  const shown = frame && boxIn(frame, shape, isEnlarged);
+  const box = shown && boxAround(centreOf(shown), turned(shown));
   return (
-    <View style={useFrame()}>
-      <StoredImage
-        path={sheet.imagePath}
-        alt="Preview of the drawing"
-        contentFit="contain"
-        style={isEnlarged ? [styles.corner, { width, aspectRatio }] : styles.whole}
-      />
+    <View
+      style={useFrame()}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setFrame({ width: layout.width, height: layout.height })
+      }
+    >
+      {box && (
+        <StoredImage
+          path={sheet.imagePath}
+          alt={turns ? `Preview of the drawing, rotated ${turns * 90}°` : 'Preview of the drawing'}
+          contentFit="contain"
+          style={[
+            styles.picture,
+            { left: box.x, top: box.y, width: box.width, height: box.height },
+            { transform: [{ rotate: `${turns * 90}deg` }] },
+          ]}
+        />
+      )}
       <IconButton
         label={isEnlarged ? 'Show the whole sheet' : 'Enlarge the title block'}
         icon={isEnlarged ? ZoomOut : ZoomIn}
         onPress={() => setEnlarged(!isEnlarged)}
-        style={styles.zoom}
+        style={[styles.tool, { left: space.s }]}
+      />
+      <IconButton
+        label="Rotate"
+        repeats
+        icon={RotateCw}
+        onPress={() => onTurn((turns + 1) % 4)}
+        style={[styles.tool, { right: space.s }]}
       />
     </View>
   );
+}
+
+/** Keeps its turns in the enclosing form: see `drawingFormInput`. */
+export function FormSheetPreview({ sheet }: Pick<Props, 'sheet'>): ReactElement {
+  const { field } = useController<DrawingFormInput, 'turns'>({ name: 'turns' });
+  return <SheetPreview sheet={sheet} turns={field.value ?? 0} onTurn={field.onChange} />;
 }
 
 /** A placeholder for the preview while the sheet is being made. */
@@ -69,12 +117,10 @@ const styles = StyleSheet.create({
     backgroundColor: color.ground,
   },
   waiting: { justifyContent: 'center' },
-  whole: { flex: 1, margin: space.s },
-  corner: { position: 'absolute', right: 0, bottom: 0 },
-  zoom: {
+  picture: { position: 'absolute' },
+  tool: {
     position: 'absolute',
     top: space.s,
-    left: space.s,
     borderWidth: size.line,
     borderColor: color.action,
     backgroundColor: color.paper,

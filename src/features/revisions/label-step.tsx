@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FormProvider, type UseFormReturn } from 'react-hook-form';
+import { FormProvider, useFormState, type UseFormReturn } from 'react-hook-form';
 
 import { useAction } from '@/app-kit/actions/use-action';
 import { FormText } from '@/app-kit/forms/form-fields';
@@ -20,18 +20,32 @@ interface Props {
   form: UseFormReturn<RevisionInput>;
   staging: Staging;
   warning?: string | null;
+  turns: number;
+  onTurn: (turns: number) => void;
   onContinue: (values: RevisionInput) => Promise<void>;
 }
 
-export function LabelStep({ drawing, form, staging, warning, onContinue }: Props): ReactElement {
+export function LabelStep({
+  drawing,
+  form,
+  staging,
+  warning,
+  onContinue,
+  ...turning
+}: Props): ReactElement {
   const goOn = useAction(() => form.handleSubmit(onContinue)());
+  const { isSubmitting } = useFormState({ control: form.control });
   return (
     <FormProvider {...form}>
       <Screen title="New revision" subtitle={fullDrawingName(drawing)}>
-        <ScrollBody actions={<Button kind="main" label="Continue" onPress={() => goOn()} />}>
+        <ScrollBody
+          actions={
+            <Button kind="main" label="Continue" isBusy={isSubmitting} onPress={() => goOn()} />
+          }
+        >
           <Notice kind="warning" message={warning} />
           {staging.sheet ? (
-            <SheetPreview sheet={staging.sheet} />
+            <SheetPreview sheet={staging.sheet} {...turning} />
           ) : (
             <SheetPlaceholder {...staging} onCancel={goBack} />
           )}

@@ -73,7 +73,7 @@ function Superseded({ then, now, past, all }: Props): ReactElement {
   const pair = {
     older: past,
     newer,
-    alignment: alignmentToCurrent(past, all),
+    alignment: alignmentToCurrent(past, all, now.drawing),
     welds: [],
   };
   const differences = useDifferences(pair);

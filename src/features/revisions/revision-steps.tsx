@@ -8,18 +8,20 @@ import { addRevision } from '@/data/commands/drawings/revisions';
 import type { Id, Sheet } from '@/domain/records';
 import type { PointMatch } from '@/domain/revisions/alignment';
 import type { RevisionInput } from '@/domain/revisions/revision-input';
-import { takenLabelError, type PastRevision } from '@/domain/revisions/revisions';
+import { sheetOf, takenLabelError, type PastRevision } from '@/domain/revisions/revisions';
 
 import { AlignStep } from './align-step';
 import { LabelStep } from './label-step';
 import { MatchStep } from './match-step';
 import type { ShownSheet } from './sheet-view';
 import type { Staging } from '../drawings/use-staged-sheet';
+import { useTurnSheet } from '../drawings/use-turn-sheet';
 
 /** What a revision's draft keeps. The picked file is gone after a restart, but its sheet is not. */
 export interface RevisionDraft extends RevisionInput {
   drawingId: Id;
   sheet?: Sheet;
+  turns?: number;
   match: PointMatch | null;
 }
 
@@ -49,7 +51,10 @@ export function RevisionSteps({
   const [step, setStep] = useState<'label' | 'align' | 'match'>('label');
   const [revision, setRevision] = useState('');
   const [match, setMatch] = useState(resumed?.match ?? null);
-  const newer = staging.sheet && { ...drawing, ...staging.sheet, revision };
+  const [turns, setTurns] = useState(resumed?.turns ?? 0);
+  const [turned, setTurned] = useState<Sheet>();
+  const turn = useTurnSheet();
+  const newer = turned && { ...drawing, ...sheetOf(turned), revision };
 
   const isSaved = useRef(false);
   const stepBack = {
@@ -59,10 +64,16 @@ export function RevisionSteps({
   }[step];
   const typed = useWatch({ control: form.control, name: 'revision' });
   const { defaultValues } = useFormState({ control: form.control });
-  const isChanged = match !== null || typed !== defaultValues?.revision;
+  const isChanged = match !== null || turns !== 0 || typed !== defaultValues?.revision;
   useLeaveGuard(isChanged, isSaved, stepBack);
   const saving = useStepsDraft(
-    { drawingId: drawing.id, revision: typed, sheet: staging.sheet, match } satisfies RevisionDraft,
+    {
+      drawingId: drawing.id,
+      revision: typed,
+      sheet: staging.sheet,
+      turns,
+      match,
+    } satisfies RevisionDraft,
     {
       isChanged: isChanged || resumed !== undefined,
       isResumed: resumed !== undefined,
@@ -73,13 +84,24 @@ export function RevisionSteps({
     const message = takenLabelError(values.revision, drawing, past);
     if (message) return form.setError('revision', { message }, { shouldFocus: true });
     // A failure shows in the preview's place.
-    if (!(await finish().catch(() => null))) return;
+    const sheet = await finish().catch(() => null);
+    if (!sheet) return;
+    setTurned(turned ?? (await turn(sheet, turns)));
     setRevision(values.revision.trim());
     setStep('align');
   }
 
+  function onTurn(next: number): void {
+    setTurns(next);
+    setTurned(undefined);
+    // Its points were taken on the sheet as it stood.
+    setMatch(null);
+  }
+
   if (step === 'label' || !newer)
-    return <LabelStep {...{ drawing, form, staging, warning }} onContinue={acceptLabel} />;
+    return (
+      <LabelStep {...{ drawing, form, staging, warning, turns, onTurn }} onContinue={acceptLabel} />
+    );
   if (step === 'match') {
     const onMatch = (points: PointMatch): void => {
       setMatch(points);

@@ -8,6 +8,7 @@ import type {
   OpenPdf,
   Output,
   Overlay,
+  SheetTurner,
   Watch,
   WeldFinder,
 } from './types';
@@ -85,21 +86,37 @@ export function comparePictures(
     .finally(() => dispatcher.detach(id));
 }
 
+/** The engine stops with its last source. An empty one saves starting a web view for every file. */
+function holdEngine(): { close(): void } {
+  const held = dispatcher.attach({ size: 0, readRange: async () => new Uint8Array() });
+  return { close: () => dispatcher.detach(held) };
+}
+
+function reading<Result>(
+  source: ByteSource,
+  run: (id: number) => Promise<Result>,
+): Promise<Result> {
+  const id = dispatcher.attach(source);
+  return run(id).finally(() => dispatcher.detach(id));
+}
+
+/** The caller closes what it opens. */
+export const openSheetTurner = (): SheetTurner => ({
+  turn: (file, format, turns, output) =>
+    reading(file, (id) =>
+      format === 'pdf'
+        ? dispatcher.run(id, 'turnPage', turns, writingTo(output))
+        : dispatcher.run(id, 'turnPicture', { turns, format }, writingTo(output)),
+    ),
+  ...holdEngine(),
+});
+
 /** The caller closes what it opens. */
 export function openWeldFinder(): WeldFinder {
-  // The engine stops with its last source. This one saves starting a web view for every sheet.
-  const held = dispatcher.attach({ size: 0, readRange: async () => new Uint8Array() });
-  function reading<Result>(
-    source: ByteSource,
-    run: (id: number) => Promise<Result>,
-  ): Promise<Result> {
-    const id = dispatcher.attach(source);
-    return run(id).finally(() => dispatcher.detach(id));
-  }
   return {
     onPage: (pdf, watch) => reading(pdf, (id) => dispatcher.run(id, 'findOnPage', 1, watch)),
     onPicture: (picture, watch) =>
       reading(picture, (id) => dispatcher.run(id, 'findOnPicture', null, watch)),
-    close: () => dispatcher.detach(held),
+    ...holdEngine(),
   };
 }

@@ -19,6 +19,8 @@ export interface Tasks {
   drawOver(input: Overlay): boolean;
   findOnPage(pageNumber: number): FoundWeld[];
   findOnPicture(input: null): FoundWeld[];
+  turnPicture(input: { turns: number; format: PageView['format'] }): boolean;
+  turnPage(turns: number): boolean;
 }
 
 export type TaskName = keyof Tasks;

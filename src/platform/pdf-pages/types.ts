@@ -91,3 +91,14 @@ export interface WeldFinder {
   onPicture(picture: ByteSource, watch?: Watch): Promise<FoundWeld[]>;
   close(): void;
 }
+
+/** Writes copies of a sheet's files, turned clockwise by quarters. False for one that it cannot read. */
+export interface SheetTurner {
+  turn(
+    file: ByteSource,
+    format: PageView['format'] | 'pdf',
+    turns: number,
+    output: Output,
+  ): Promise<boolean>;
+  close(): void;
+}

@@ -19,10 +19,12 @@ export async function keepDeleted(store: Store, db: Db, key: string): Promise<vo
   );
   const { projectId } = record;
   const drawingId = record.oldRow?.drawingId as Id | undefined;
+  const drawing = drawingId ? await getDrawingWithRevisionId(db, drawingId) : null;
   const deletion = {
     deletedAt: store.now(),
     deletedBy: existing(await getProjectInspector(db, projectId), 'inspector').name,
-    sheetId: drawingId ? (await getDrawingWithRevisionId(db, drawingId))?.revisionId : undefined,
+    sheetId: drawing?.revisionId,
+    quarterTurns: drawing?.quarterTurns,
   };
   await insertRows(
     db,

@@ -8,6 +8,7 @@ import { takenLabelError } from '@/domain/revisions/revisions';
 import { Refusal } from '@/lib/failures';
 
 import { attachLoggedWelds } from './attach-welds';
+import { turnDrawing, type SheetTurn } from './turn-drawing';
 import { getDrawing } from '../../queries/drawings/drawings';
 import { listPastRevisions } from '../../queries/drawings/revisions';
 import { getProject } from '../../queries/projects/projects';
@@ -76,7 +77,12 @@ export function moveDrawing(store: Store, id: Id, step: Step): Promise<void> {
   });
 }
 
-export async function updateDrawing(store: Store, id: Id, input: DrawingInput): Promise<void> {
+export async function updateDrawing(
+  store: Store,
+  id: Id,
+  input: DrawingInput,
+  turn?: SheetTurn,
+): Promise<void> {
   const fields = validate(drawingInput, input);
   await store.write(async (db) => {
     const former = existing(await getDrawing(db, id), 'drawing');
@@ -87,6 +93,7 @@ export async function updateDrawing(store: Store, id: Id, input: DrawingInput): 
       if (error) throw new Refusal(error, 'revision');
     }
     await db.update(drawings).set(fields).where(eq(drawings.id, id));
+    if (turn) await turnDrawing(db, former, turn);
     await attachLoggedWelds(db, projectId, former);
     await touchProject(db, projectId, store.now());
   });

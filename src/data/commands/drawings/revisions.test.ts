@@ -289,7 +289,7 @@ test('revisions go back one at a time, and the first lines up with the last', as
   await revise('B', shift(0.25));
   await revise('C', shift(0.125));
   const all = await past();
-  expect(carry(alignmentToCurrent(all[0]!, all), { x: 0.25, y: 0.5 })).toEqual(
+  expect(carry(alignmentToCurrent(all[0]!, all, {}), { x: 0.25, y: 0.5 })).toEqual(
     (await placeOf(weldId)).pin,
   );
   await expect(revertTo(store, all[0]!.id)).rejects.toThrow('Only the latest');

@@ -10,6 +10,7 @@ import {
   type Alignment,
   type PointMatch,
 } from '@/domain/revisions/alignment';
+import { asStored, turnedPin, UNTURNED } from '@/domain/revisions/quarter-turns';
 import { matchInput, revisionInput, type RevisionInput } from '@/domain/revisions/revision-input';
 import { outcomeOf } from '@/domain/revisions/revision-outcome';
 import {
@@ -63,9 +64,10 @@ async function storeAsPastRevision(
   store: Store,
   db: Db,
   { drawing, past }: Sheets,
-  { alignment, fate }: SheetChange,
+  { next, fate, ...change }: SheetChange,
 ): Promise<void> {
   const { revisionId } = drawing;
+  const alignment = asStored(change.alignment, drawing, next);
   const back = inverseOf(alignment);
   await updateRows(
     db,
@@ -87,7 +89,7 @@ async function storeAsPastRevision(
   await insertRows(
     db,
     revisionPins,
-    pinned.map((weld) => ({ ...weld, revisionId, weldId: weld.id })),
+    pinned.map((weld) => ({ ...turnedPin(weld, drawing, UNTURNED), revisionId, weldId: weld.id })),
   );
 }
 
@@ -145,7 +147,7 @@ async function returnTo(store: Store, db: Db, sheets: Sheets, next: PastRevision
   const { returning, following, fallen } = await getOutcomeOfReturn(db, next);
   await changeSheet(store, db, sheets, {
     next,
-    alignment: alignmentBackTo(next) ?? alignmentOf(sheets.drawing, next, null),
+    alignment: alignmentBackTo(next, sheets.drawing) ?? alignmentOf(sheets.drawing, next, null),
     fate: isSuperseded(next) ? 'reverted' : 'superseded',
     moved: [...returning, ...following, ...fallen],
   });

@@ -1,9 +1,11 @@
 import { eq, getTableColumns, inArray } from 'drizzle-orm';
 
 import type { Id, Weld } from '@/domain/records';
+import { turnedPin, UNTURNED } from '@/domain/revisions/quarter-turns';
 import { outcomeOfReturn, type ReturnOutcome } from '@/domain/revisions/revision-outcome';
 import { alignmentBackTo, type PastRevision } from '@/domain/revisions/revisions';
 
+import { getDrawing } from './drawings';
 import { drawings, entries, revisionPins, revisions, welds } from '../../schema';
 import type { Db } from '../../store';
 import { listWeldsOnDrawing } from '../welds/welds';
@@ -33,12 +35,14 @@ export async function getPastRevision(db: Db, id: Id): Promise<PastRevision | nu
 /** The current welds, each at the place that it had on that revision. */
 export async function listWeldsOnRevision(db: Db, revisionId: Id): Promise<Weld[]> {
   const { pinX, pinY, balloonX, balloonY } = revisionPins;
-  return db
+  const past = (await getPastRevision(db, revisionId)) ?? UNTURNED;
+  const rows = await db
     .select({ ...getTableColumns(welds), pinX, pinY, balloonX, balloonY })
     .from(revisionPins)
     .innerJoin(welds, eq(welds.id, revisionPins.weldId))
     .where(eq(revisionPins.revisionId, revisionId))
     .orderBy(welds.sortKey);
+  return rows.map((weld) => ({ ...weld, ...turnedPin(weld, UNTURNED, past) }));
 }
 
 /** What making a past sheet current would do to the pins of its drawing. */
@@ -47,7 +51,7 @@ export async function getOutcomeOfReturn(db: Db, past: PastRevision): Promise<Re
   return outcomeOfReturn(
     await listWeldsOnDrawing(db, past.drawingId),
     then.filter(({ drawingId }) => drawingId === past.drawingId),
-    alignmentBackTo(past),
+    alignmentBackTo(past, (await getDrawing(db, past.drawingId)) ?? UNTURNED),
   );
 }
 

@@ -8,6 +8,7 @@ import { findOnPage, findOnPicture } from './find-welds';
 import { withPage } from './kept-page';
 import { paintPage } from './paint-page';
 import { requireWhole } from './require-whole';
+import { turnPage, turnPicture } from './turn';
 import { wordsOf } from './words';
 import type { Work } from './work';
 
@@ -56,6 +57,8 @@ const TASKS: {
   drawOver,
   findOnPage,
   findOnPicture,
+  turnPicture,
+  turnPage,
 };
 
 export function runTask<Name extends TaskName>(
