@@ -90,7 +90,9 @@ test('Piping: 600 welds on 40 isometrics, from the contractor’s log to Excel a
     await press(page, 'Back');
     await tab(page, 'Welds').click();
     await day.type({ Search: '1201-03 12' });
-    await expect(button(page, /^Weld \d+,/).first()).toContainText(`12${ISOMETRIC}`);
+    await expect(button(page, /^Weld \d+,/).first()).toContainText(
+      new RegExp(`^12(Accepted)?${ISOMETRIC}`),
+    );
     await day.look();
     await openWeld(page, '12');
     await day.look();
