@@ -50,7 +50,12 @@ export async function paintPage(
   });
   const internals = task._internalRenderTask as unknown as RenderInternals;
   internals._useRequestAnimationFrame = false;
+  let hasBegun = false;
   task.onContinue = (resume: () => void): void => {
+    // pdf.js builds this matrix up for the page, and sets it whole for a markup. A canvas rounds the
+    // two differently, so a copy with its markups drawn in would not look like its page.
+    if (!hasBegun) internals.gfx.ctx.setTransform(internals.gfx.ctx.getTransform());
+    hasBegun = true;
     drawPackedScans(internals.gfx);
     afterOtherEvents(resume);
   };

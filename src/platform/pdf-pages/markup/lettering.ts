@@ -64,7 +64,8 @@ interface Style {
 export function lettering(text: string, box: Box, style: Style): string {
   const { across = 0, down = 0, degrees = 0 } = style;
   const [width, height] = degrees % 180 ? [box.height, box.width] : [box.width, box.height];
-  const fits = (taken: Size): boolean => taken.width <= width && taken.height <= height;
+  // A line that just fills the box must fit however the box's numbers were rounded in reading.
+  const fits = (taken: Size): boolean => taken.width <= width && taken.height <= height + 1e-6;
   let size = Math.max(SMALLEST_SIZE, Math.min(style.size, height / LINE_HEIGHT));
   while (size > SMALLEST_SIZE && !fits(sizeOfText(text, size, width))) size *= 0.95;
 
