@@ -2,37 +2,39 @@ import { BoxGrid } from '@/lib/box-grid';
 import { boxAround, overlap } from '@/lib/plane';
 import { mapInSlices, uncounted, type Progress } from '@/lib/progress';
 
-import type { Ink } from './ink';
-import { measureBlob, type Blob } from './roundness';
-import { depthsOf, thickSpotsOf } from './thick-spots';
+import { quantile, type Ink } from './ink';
+import { measureOval } from './ovals';
+import { measureBlob, ringOf, type Blob } from './roundness';
+import { withoutSeams } from './seams';
+import { thickSpotsOf } from './thick-spots';
 
-/** Of solid ink. The first parts a dot from blurred neighbours, and the second finds one in colour. */
-const LEVELS = [0.7, 0.33];
+/** How the sheet is drawn. */
+export interface Pen {
+  /** The darkness of its solid ink. */
+  solid: number;
+  /** The weight of its ordinary strokes, in pixels. */
+  stroke: number;
+}
+
 const LEAST_ROUNDNESS = -0.2;
 /** Of the sheet's longer side: from 1.2 mm across on A0 to 5 mm on A4. */
 const RADII = { least: 1 / 2000, most: 1 / 120 };
+/** Where ordinary strokes cross, the ink is not this many of them wide. */
+const LEAST_STROKES = 3.3;
 
 /** Decides between two readings of one blob. */
 const meritOf = ({ radius, roundness }: Blob): number => radius * (1 + roundness) ** 2;
 
-/** Every piece of solid ink that has a dot's size and is not plainly angular. */
-export async function blobsOf(ink: Ink, solid: number, progress: Progress): Promise<Blob[]> {
-  const side = Math.max(ink.width, ink.height);
-  const measured: (Blob | null)[][] = [];
-  for (const level of LEVELS) {
-    const spots = await thickSpotsOf(await depthsOf(ink, level * solid, progress), progress);
-    measured.push(await mapInSlices(spots, uncounted(progress), (spot) => measureBlob(ink, spot)));
-    await progress(measured.length / LEVELS.length);
-  }
+/** Filling seams also fills small rings and knots of lines, which had far more paper in them. */
+function isSeamedDot(ink: Ink, blob: Blob): boolean {
+  if (blob.roundness < 0.3) return false;
+  const inside = [0.4, 0.6, 0.8].flatMap((radii) => ringOf(ink, blob, radii));
+  return quantile(inside, 0.12) >= blob.darkness / 2;
+}
+
+function onceEach(blobs: Blob[]): Blob[] {
   const taken = new BoxGrid(64);
-  return measured
-    .flat()
-    .filter((blob) => blob !== null)
-    .filter(({ darkness }) => darkness >= 0.45 * solid)
-    .filter(
-      ({ radius }) => radius >= Math.max(2.5, RADII.least * side) && radius <= RADII.most * side,
-    )
-    .filter(({ roundness }) => roundness >= LEAST_ROUNDNESS)
+  return blobs
     .sort((a, b) => meritOf(b) - meritOf(a))
     .filter((blob) => {
       const core = boxAround(blob, { width: blob.radius, height: blob.radius });
@@ -40,4 +42,28 @@ export async function blobsOf(ink: Ink, solid: number, progress: Progress): Prom
       taken.add(core);
       return true;
     });
+}
+
+/** Every piece of solid ink that has a dot's size and is not plainly angular. */
+export async function blobsOf(ink: Ink, { solid, stroke }: Pen, progress: Progress): Promise<Blob[]> {
+  const side = Math.max(ink.width, ink.height);
+  const least = Math.max(2.5, RADII.least * side, (LEAST_STROKES * stroke) / 2);
+  const pause = uncounted(progress);
+  async function blobsAt(picture: Ink, level: number): Promise<Blob[]> {
+    const spots = await thickSpotsOf(picture, level, pause);
+    const large = spots.filter(({ radius }) => radius >= 0.8 * least);
+    return (await mapInSlices(large, pause, (spot) => [measureBlob(picture, spot), measureOval(picture, spot)])).flat().filter((blob) => blob !== null);
+  }
+  // The darkest ink parts a dot from blurred neighbours, and paler ink shows one in colour.
+  const dark = await blobsAt(ink, 0.7 * solid);
+  await progress(0.25);
+  const pale = await blobsAt(ink, 0.33 * solid);
+  await progress(0.5);
+  const mended = await blobsAt(await withoutSeams(ink, 0.5 * solid, pause), 0.5 * solid);
+  await progress(0.8);
+  return onceEach(
+    [...dark, ...pale, ...mended.filter((blob) => !process.env.NOSEAM && isSeamedDot(ink, blob))]
+      .filter(({ radius }) => radius >= least && radius <= RADII.most * side)
+      .filter(({ darkness, roundness }) => darkness >= 0.35 * solid && roundness >= LEAST_ROUNDNESS),
+  );
 }

@@ -14,6 +14,8 @@ export interface Blob extends Disc {
   spokes: number;
   /** As an angle. An arrowhead's point is wider than a dot's pipe. */
   widestSpoke: number;
+  /** The direction of its length, if it is an oval. */
+  axis?: number;
 }
 
 const RAYS = Array.from({ length: 72 }, (_, at) => at * 5 * DEGREE);
@@ -26,7 +28,8 @@ const FACING_OUT = Math.cos(14 * DEGREE);
 
 const slackOf = (radius: number): number => Math.max(0.45, 0.08 * radius);
 
-const ringOf = (ink: Ink, disc: Disc, radii: number): number[] =>
+/** The ink on a ring of that many radii. */
+export const ringOf = (ink: Ink, disc: Disc, radii: number): number[] =>
   RAYS.map((angle) => {
     const { x, y } = stepFrom(disc, angle, radii * disc.radius);
     return inkAt(ink, x, y);

@@ -8,18 +8,18 @@ export interface Disc extends Point {
 }
 
 /** For each pixel, how far it is from paper, in steps of `1 / STRAIGHT` pixels. */
-export interface Depths extends Size {
+interface Depths extends Size {
   steps: Uint8Array;
 }
 
 /** 7 / 5 is near enough to √2. */
-export const STRAIGHT = 5;
+const STRAIGHT = 5;
 const DIAGONAL = 7;
 const ROWS_AT_ONCE = 128;
 /** Any smaller, and a dot cannot be told from a corner. */
 const LEAST_RADIUS = 2.5;
 /** A line keeps its depth. At a dot's rim, what is left is that of the pipe. */
-const MOST_DEPTH_AT_RIM = 0.8;
+const MOST_DEPTH_AT_RIM = 0.85;
 const RIM = Array.from({ length: 24 }, (_, at) => ({
   x: Math.cos((at * Math.PI) / 12),
   y: Math.sin((at * Math.PI) / 12),
@@ -44,7 +44,7 @@ function deepenUp(width: number, steps: Uint8Array, y: number): void {
 }
 
 /** A chamfer distance transform of the ink that is darker than `level`. */
-export async function depthsOf(ink: Ink, level: number, progress: Progress): Promise<Depths> {
+async function depthsOf(ink: Ink, level: number, progress: Progress): Promise<Depths> {
   const { width, height } = ink;
   const steps = new Uint8Array(width * height);
   for (let y = 1; y < height - 1; y++) {
@@ -83,7 +83,8 @@ function spotsInRow({ width, steps }: Depths, y: number): Disc[] {
 }
 
 /** Wherever the ink is thicker than all around it: dots, but also arrowheads, corners and letters. */
-export async function thickSpotsOf(depths: Depths, progress: Progress): Promise<Disc[]> {
+export async function thickSpotsOf(ink: Ink, level: number, progress: Progress): Promise<Disc[]> {
+  const depths = await depthsOf(ink, level, progress);
   const spots: Disc[] = [];
   for (let y = 1; y < depths.height - 1; y++) {
     if (y % ROWS_AT_ONCE === 0) await progress();

@@ -17,11 +17,15 @@ interface Label {
   /** The letters before the number. */
   prefix: string;
   dot: Disc | null;
+  /** Without one, it only stands beside its dot. */
+  hasLeader: boolean;
 }
 
 /** Such as 7, A, W-100-R1, F44W1R1 and 12RW. */
 const WELD_ID = /^(?:[A-Z]|[A-Z]{0,4}[-. ]?\d{1,5}(?:[-./]?[A-Z]{1,2}\d{0,2}|[-.]\d{1,3}){0,2})$/i;
 const SAYS_WELD = /^(?:[A-Z]{0,2}W|WELD|WN|J|JT)$/;
+/** West 603 is no weld. */
+const COORDINATE = /^(?:[NESW]|EL) \d{3}/;
 /** In heights of the text. */
 const FARTHEST = 45;
 const MOST = 0.6;
@@ -34,7 +38,7 @@ function dotBeside(text: SheetText, enclosure: Enclosure, dots: readonly Disc[])
     .map((dot) => ({ dot, gap: Math.max(dot.radius, distanceOutside(text, enclosure, dot)) }))
     .sort((a, b) => a.gap - b.gap);
   if (!nearest || nearest.gap > 2.5 * text.height) return null;
-  return next && next.gap < 2 * nearest.gap + text.height ? null : nearest.dot;
+  return next && next.gap < 2 * nearest.gap ? null : nearest.dot;
 }
 
 function labelOf(
@@ -50,9 +54,10 @@ function labelOf(
   if (texts.some(sharesEnclosure)) return null;
   const prefix = prefixOf(text.text);
   const ends = leaderEnds(ink, text, enclosure, dots);
-  if (ends.length === 0 && SAYS_WELD.test(prefix)) ends.push(dotBeside(text, enclosure, dots));
+  const hasLeader = ends.length > 0;
+  if (!hasLeader && (shape !== 'none' || SAYS_WELD.test(prefix))) ends.push(dotBeside(text, enclosure, dots));
   const [dot = null, ...others] = new Set(ends.filter((end) => end !== null));
-  return { code: text.text, shape, prefix, dot: others.length === 0 ? dot : null };
+  return { code: text.text, shape, prefix, hasLeader, dot: others.length === 0 ? dot : null };
 }
 
 const dotCount = (labels: readonly Label[]): number =>
@@ -61,6 +66,15 @@ const dotCount = (labels: readonly Label[]): number =>
 /** A part number is printed at every such part, and a weld number once. */
 const repeats = (labels: readonly Label[]): boolean =>
   new Set(labels.map(({ code }) => code)).size < 0.8 * labels.length;
+
+/** A label that only stands beside a dot counts if it says weld, or if that is the sheet's way. */
+function withoutBystanders(labels: readonly Label[], dots: number): Label[] {
+  const beside = labels.filter(({ hasLeader }) => !hasLeader);
+  const byShape = groupBy(beside, ({ shape }) => shape);
+  const counts = ({ hasLeader, prefix, shape }: Label): boolean =>
+    hasLeader || (shape !== 'none' && SAYS_WELD.test(prefix)) || dotCount(byShape.get(shape) ?? []) >= Math.max(3, MOST * dots);
+  return labels.map((label) => (counts(label) ? label : { ...label, dot: null }));
+}
 
 function weldLabels(labels: readonly Label[], dots: number): Label[] {
   const kinds = [...groupBy(labels, ({ shape, prefix }) => `${shape} ${prefix}`).values()];
@@ -95,13 +109,14 @@ export async function weldNumbersOf(
   const texts = wholeTexts(runs);
   const labels: Label[] = [];
   for (const text of texts) {
-    if (!WELD_ID.test(text.text) || text.height > Math.max(ink.width, ink.height) / 30) continue;
+    if (!WELD_ID.test(text.text) || COORDINATE.test(text.text)) continue;
+    if ( text.height > Math.max(ink.width, ink.height) / 30) continue;
     if (!dots.some((dot) => distance(dot, text.centre) < FARTHEST * text.height)) continue;
     await progress();
     const label = labelOf(ink, text, texts, dots);
     if (label) labels.push(label);
   }
-  const numbers = weldLabels(labels, dots.length);
+  const numbers = weldLabels(withoutBystanders(labels, dots.length), dots.length);
   const agree = (a: Label, b: Label): boolean =>
     (a.dot === b.dot) === (a.code.toUpperCase() === b.code.toUpperCase());
   return new Map(

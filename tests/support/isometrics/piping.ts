@@ -40,7 +40,17 @@ export function dotMarks(style: Style, pens: Pens, joint: Joint, isField: boolea
   if (style.dot === 'curve') return [{ kind: 'disc', centre: joint, radius }, ...cross];
   if (style.dot === 'polygon')
     return [{ kind: 'fill', points: polygon(joint, radius, radius, 10) }, ...cross];
-  const pen = radius / 3.5;
+  if (style.dot === 'triangles') {
+    const rim = polygon(joint, radius, radius, 16);
+    return [...rim.map((corner, n): Mark => ({ kind: 'fill', points: [joint, corner, rim.at(n - 1)!] })), ...cross];
+  }
+  if (style.dot === 'oval') {
+    const points = polygon({ x: 0, y: 0 }, 1.15 * radius, 1.15 * radius, 24).map(({ x, y }) =>
+      step(step(joint, joint.angle, x), acrossOf(joint.angle), y),
+    );
+    return [{ kind: 'fill', points }, ...cross];
+  }
+  const pen = radius / 4.5;
   const zigzag = Array.from({ length: 17 }, (_, n) =>
     step(joint, QUARTER + (n % 2 ? 1 : -1) * Math.acos(1 - n / 8), radius - pen / 2),
   );

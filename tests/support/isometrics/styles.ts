@@ -1,7 +1,7 @@
 import type { Shape } from './marks';
 
 export interface Style {
-  dot: 'polygon' | 'curve' | 'scribble';
+  dot: 'polygon' | 'curve' | 'scribble' | 'triangles' | 'oval';
   /** Null for an engineering issue, which has dots and no numbers. */
   numbers: { shape: Shape; as: 'text' | 'strokes' | 'markup'; shop: string; field: string } | null;
   /** Round part numbers, supports and spool marks. */
@@ -52,8 +52,7 @@ export const STYLES = {
     bentShare: 0.3,
     isInsulated: false,
   },
-  strokedEllipses: {
-    dot: 'polygon',
+  strokedEllipses: { dot: 'triangles',
     numbers: { shape: 'ellipse', as: 'strokes', shop: '', field: 'FW' },
     partShape: 'hexagon',
     leaderEnd: 'arrow',
@@ -68,6 +67,7 @@ export const STYLES = {
     bentShare: 0.5,
     isInsulated: true,
   },
+  ovals: { dot: 'oval', numbers: { shape: 'hexagon', as: 'text', shop: 'BW-', field: 'FW-' }, partShape: 'box', leaderEnd: 'gap', bentShare: 0, isInsulated: false },
 } satisfies Record<string, Style>;
 
 export type StyleName = keyof typeof STYLES;
