@@ -41,18 +41,19 @@ test('the sample has 20 welds in all five statuses, and one repair story', async
   );
 });
 
-test('its records give the true sizes of its files, and its drawing has no alpha channel', async () => {
+test('its records give the true sizes of its files, and its drawings have no alpha channel', async () => {
   const store = await openTestStore();
   await addSampleProject(store);
-  const sheet = (await store.read((db) => db.select().from(drawings).get()))!;
+  const sheets = (await store.read(async (db) => db.select().from(drawings))).map((sheet) => ({ ...sheet, path: sheet.imagePath }));
+  expect(sheets).toHaveLength(2);
   const pictures = await store.read(async (db) => db.select().from(photos));
   expect(pictures).toHaveLength(7);
-  for (const { path, widthPx, heightPx } of [...pictures, { ...sheet, path: sheet.imagePath }]) {
+  for (const { path, widthPx, heightPx } of [...pictures, ...sheets]) {
     const bytes = new Uint8Array(await store.files.read(path));
     expect(imageMeta(bytes)).toMatchObject({ width: widthPx, height: heightPx });
   }
   const [COLOUR_TYPE, RGB] = [25, 2];
-  expect((await store.files.read(sheet.imagePath))[COLOUR_TYPE]).toBe(RGB);
+  for (const { path } of sheets) expect((await store.files.read(path))[COLOUR_TYPE]).toBe(RGB);
 });
 
 test('it neither meets a free limit nor uses one up', async () => {
@@ -68,7 +69,7 @@ test('opening it twice makes one, and deleting it leaves nothing', async () => {
   const store = await openTestStore();
   const [first, second] = await Promise.all([addSampleProject(store), addSampleProject(store)]);
   expect(second).toBe(first);
-  expect(store.storedPaths()).toHaveLength(18);
+  expect(store.storedPaths()).toHaveLength(21);
   await deleteProject(store, first);
   expect(store.storedPaths()).toEqual([]);
   expect(store.sqlite.prepare('SELECT * FROM inspectors').all()).toEqual([]);

@@ -10,12 +10,13 @@ import { SAMPLE_ENTRIES, SAMPLE_MARKUP, type SampleEntry } from './sample-entrie
 import {
   PICTURE_SIZE,
   SAMPLE_PICTURES,
-  SHEET_SIZE,
+  SHEET_SIZES,
   type ReadSampleFile,
   type SampleFile,
+  type SampleSheet,
 } from './sample-files';
 import { insertSampleNotice } from './sample-notice';
-import { SAMPLE_DRAWING, SAMPLE_INSPECTOR, SAMPLE_PROJECT, SAMPLE_WELDS } from './sample-records';
+import { SAMPLE_DRAWING, SAMPLE_INSPECTOR, SAMPLE_ISOMETRIC, SAMPLE_PROJECT, SAMPLE_WELDS } from './sample-records';
 import { sampleSignature } from './sample-signature';
 import { insertEntries } from '../commands/entries/entries';
 import { insertWelds } from '../commands/welds/new-welds';
@@ -29,6 +30,7 @@ type Stage = (folder: FileFolder, extension: string, bytes: Uint8Array) => Promi
 interface Files {
   signaturePath: StoredPath;
   sheet: Sheet;
+  isometric: Sheet;
   pictures: Map<string, Omit<PhotoFiles, 'takenAt'>>;
 }
 
@@ -41,15 +43,16 @@ async function stageFiles(stage: Stage, read: ReadSampleFile): Promise<Files> {
     const smallPath = await copy('photos', `${name}-small.jpg`);
     pictures.set(name, { ...PICTURE_SIZE, path, smallPath });
   }
-  const sheet: Sheet = {
-    ...SHEET_SIZE,
-    imagePath: await copy('drawings', 'drawing.png'),
-    thumbnailPath: await copy('drawings', 'drawing-small.png'),
-    pdfPath: await copy('drawings', 'drawing-vector.pdf'),
+  const sheetOf = async (name: SampleSheet): Promise<Sheet> => ({
+    ...SHEET_SIZES[name],
+    imagePath: await copy('drawings', `${name}.png`),
+    thumbnailPath: await copy('drawings', `${name}-small.png`),
+    pdfPath: await copy('drawings', `${name}-vector.pdf`),
     sourceType: 'pdfPage',
     sourcePage: 1,
-  };
-  return { pictures, sheet, signaturePath: await stage('signatures', 'svg', sampleSignature()) };
+  });
+  const [sheet, isometric] = [await sheetOf('drawing'), await sheetOf('isometric')];
+  return { pictures, sheet, isometric, signaturePath: await stage('signatures', 'svg', sampleSignature()) };
 }
 
 /** Dated back from today, so that its follow-ups are always due soon. */
@@ -105,7 +108,7 @@ async function insertSample(store: Store, db: Db, files: Files): Promise<Id> {
   });
   await db
     .insert(drawings)
-    .values({ ...SAMPLE_DRAWING, ...files.sheet, id: drawingId, projectId, sortOrder: 1 });
+    .values([{ ...SAMPLE_DRAWING, ...files.sheet, id: drawingId, projectId, sortOrder: 1 }, { ...SAMPLE_ISOMETRIC, ...files.isometric, id: store.newId(), projectId, sortOrder: 2 }]);
   const dispositions = await listDispositions(db);
   const ids = await insertWelds(
     store,

@@ -20,6 +20,9 @@ export const SAMPLE_INSPECTOR = {
 
 export const SAMPLE_DRAWING = { title: 'Pipe rack bent PB-3', number: 'S-301', revision: 'B' };
 
+/** It has no pins yet, so that Find welds can be tried on it. */
+export const SAMPLE_ISOMETRIC = { title: 'Cooling water return', number: 'P-1204', revision: '0' };
+
 type Procedure = Partial<WeldFacts>;
 
 const procedure = (

@@ -2,10 +2,9 @@ import { BoxGrid } from '@/lib/box-grid';
 import { boxAround, overlap } from '@/lib/plane';
 import { mapInSlices, uncounted, type Progress } from '@/lib/progress';
 
-import { quantile, type Ink } from './ink';
+import type { Ink } from './ink';
 import { measureOval } from './ovals';
-import { measureBlob, ringOf, type Blob } from './roundness';
-import { withoutSeams } from './seams';
+import { measureBlob, type Blob } from './roundness';
 import { thickSpotsOf } from './thick-spots';
 
 /** How the sheet is drawn. */
@@ -25,13 +24,6 @@ const LEAST_STROKES = 3.3;
 /** Decides between two readings of one blob. */
 const meritOf = ({ radius, roundness }: Blob): number => radius * (1 + roundness) ** 2;
 
-/** Filling seams also fills small rings and knots of lines, which had far more paper in them. */
-function isSeamedDot(ink: Ink, blob: Blob): boolean {
-  if (blob.roundness < 0.3) return false;
-  const inside = [0.4, 0.6, 0.8].flatMap((radii) => ringOf(ink, blob, radii));
-  return quantile(inside, 0.12) >= blob.darkness / 2;
-}
-
 function onceEach(blobs: Blob[]): Blob[] {
   const taken = new BoxGrid(64);
   return blobs
@@ -49,20 +41,18 @@ export async function blobsOf(ink: Ink, { solid, stroke }: Pen, progress: Progre
   const side = Math.max(ink.width, ink.height);
   const least = Math.max(2.5, RADII.least * side, (LEAST_STROKES * stroke) / 2);
   const pause = uncounted(progress);
-  async function blobsAt(picture: Ink, level: number): Promise<Blob[]> {
-    const spots = await thickSpotsOf(picture, level, pause);
+  async function blobsAt(level: number): Promise<Blob[]> {
+    const spots = await thickSpotsOf(ink, level, pause);
     const large = spots.filter(({ radius }) => radius >= 0.8 * least);
-    return (await mapInSlices(large, pause, (spot) => [measureBlob(picture, spot), measureOval(picture, spot)])).flat().filter((blob) => blob !== null);
+    return (await mapInSlices(large, pause, (spot) => [measureBlob(ink, spot), measureOval(ink, spot)])).flat().filter((blob) => blob !== null);
   }
   // The darkest ink parts a dot from blurred neighbours, and paler ink shows one in colour.
-  const dark = await blobsAt(ink, 0.7 * solid);
-  await progress(0.25);
-  const pale = await blobsAt(ink, 0.33 * solid);
-  await progress(0.5);
-  const mended = await blobsAt(await withoutSeams(ink, 0.5 * solid, pause), 0.5 * solid);
+  const dark = await blobsAt(0.7 * solid);
+  await progress(0.4);
+  const pale = await blobsAt(0.33 * solid);
   await progress(0.8);
   return onceEach(
-    [...dark, ...pale, ...mended.filter((blob) => !process.env.NOSEAM && isSeamedDot(ink, blob))]
+    [...dark, ...pale]
       .filter(({ radius }) => radius >= least && radius <= RADII.most * side)
       .filter(({ darkness, roundness }) => darkness >= 0.35 * solid && roundness >= LEAST_ROUNDNESS),
   );

@@ -31,13 +31,13 @@ const edgeOfText = ({ width, height }: SheetText, angle: number, margin: number)
     (height / 2 + margin * height) / Math.abs(Math.sin(angle)),
   );
 
-function firstInk(ink: Ink, text: SheetText, angle: number): number {
+function firstInk(ink: Ink, text: SheetText, angle: number): number | null {
   const start = edgeOfText(text, angle, MARGIN);
   for (let length = start; length < start + MOST_ROOM * text.height; length += 0.5) {
     const { x, y } = stepFrom(text.centre, text.angle + angle, length);
     if (inkAt(ink, x, y) >= FAINT) return length;
   }
-  return Infinity;
+  return null;
 }
 
 function shapeOf(outline: readonly Point[]): Enclosure['shape'] {
@@ -69,17 +69,13 @@ function shapeOf(outline: readonly Point[]): Enclosure['shape'] {
 }
 
 export function enclosureOf(ink: Ink, text: SheetText): Enclosure {
-  const reaches: number[] = [];
-  for (const angle of ANGLES) {
-    const reach = firstInk(ink, text, angle);
-    if (reach === Infinity)
-      return { shape: 'none', reaches: ANGLES.map((each) => edgeOfText(text, each, 0.5)) };
-    reaches.push(reach);
-  }
-  return {
-    shape: shapeOf(ANGLES.map((angle, ray) => stepFrom(ORIGIN, angle, reaches[ray]!))),
-    reaches,
-  };
+  const hits = ANGLES.map((angle) => firstInk(ink, text, angle));
+  const misses = hits.filter((hit) => hit === null).length;
+  // A tight enclosure cuts the corners of the text's box, where the rays then start outside it.
+  const reaches = ANGLES.map((angle, ray) => hits[ray] ?? edgeOfText(text, angle, 0));
+  const shape = shapeOf(ANGLES.map((angle, ray) => stepFrom(ORIGIN, angle, reaches[ray]!)));
+  if (misses <= (shape === 'other' ? 0 : RAYS / 3)) return { shape, reaches };
+  return { shape: 'none', reaches: ANGLES.map((angle) => edgeOfText(text, angle, 0.5)) };
 }
 
 /** How far the enclosure is from the text's middle, in that direction on the sheet. */

@@ -1,8 +1,8 @@
 // Follows the lines that leave a label, round their bends, to the dots that they point at.
-import { distance, type Point } from '@/lib/plane';
+import type { Point } from '@/lib/plane';
 
 import { distanceOutside, reachAt, type Enclosure } from './enclosure';
-import { DEGREE, FAINT, inkAt, stepFrom, turnBetween, type Ink } from './ink';
+import { DEGREE, FAINT, inkAt, inkRun, stepFrom, turnBetween, type Ink } from './ink';
 import { linesFrom, weightOf, type Line } from './lines';
 import { seenFrom, type SheetText } from './sheet-text';
 import type { Disc } from './thick-spots';
@@ -14,7 +14,7 @@ interface Stretch extends Line {
 const MOST_BENDS = 2;
 /** In heights of the text. */
 const [CLEARANCE, LONGEST] = [0.35, 40];
-/** In a dot's radii: how far from its middle a leader may pass, stop short, or run on. */
+/** In a dot's radii: how far from its middle a leader may pass, and stop short. */
 const AIM = { aside: 0.7, short: 2.4 };
 
 /** The points where lines cross a ring just outside the enclosure. */
@@ -34,16 +34,9 @@ function exitsOf(ink: Ink, text: SheetText, enclosure: Enclosure): Point[] {
   });
 }
 
-function dotAhead<Dot extends Disc>(
-  { start, angle, length }: Stretch,
-  dots: readonly Dot[],
-): Dot | undefined {
-  return dots
-    .filter((dot) => {
-      const { x, y } = seenFrom(start, angle, dot);
-      return x > 0 && x <= length + AIM.short * dot.radius && Math.abs(y) <= AIM.aside * dot.radius;
-    })
-    .sort((a, b) => distance(start, a) - distance(start, b))[0];
+function pointsAt({ start, angle, length }: Stretch, dot: Disc): boolean {
+  const { x, y } = seenFrom(start, angle, dot);
+  return x > 0 && x <= length + AIM.short * dot.radius && Math.abs(y) <= AIM.aside * dot.radius;
 }
 
 /** A leader that ends on the pipe, or on any other line, meets two ways on. A bend has one. */
@@ -73,16 +66,21 @@ export function leaderEnds<Dot extends Disc>(
 ): (Dot | null)[] {
   const outside = (point: Point): number => distanceOutside(text, enclosure, point);
   return exitsOf(ink, text, enclosure).flatMap((start) => {
-    const back = 2 * outside(start);
+    // A line that only passes by neither comes out of the enclosure nor ends on it.
+    function isAttached({ angle }: Line): boolean {
+      const behind = (length: number): number => outside(stepFrom(start, angle, -length));
+      const end = inkRun(ink, start, angle + Math.PI, FAINT, LONGEST * text.height);
+      return behind(2 * outside(start)) <= 0 || behind(end) <= outside(start) / 2;
+    }
     const line = linesFrom(ink, start, 0.4 * text.height, LONGEST * text.height).find(
-      // A line that only passes by does not come out of the enclosure.
-      ({ angle }) => outside(stepFrom(start, angle, -back)) <= 0,
+      isAttached
     );
     if (!line) return [];
     let stretch: Stretch | undefined = { ...line, start };
     for (let bends = 0; stretch && bends <= MOST_BENDS; bends++) {
-      const dot = dotAhead(stretch, dots);
-      if (dot) return dot;
+      const [dot, ...others] = dots.filter((each) => pointsAt(stretch!, each));
+      // A leader that runs through one dot to another could mean either.
+      if (dot) return others.length === 0 ? dot : null;
       stretch = afterBend(ink, stretch, text.height);
     }
     return null;

@@ -18,10 +18,17 @@ const goesOn = ({ arms }: Candidate, { angle }: Arm): boolean =>
 const repeated = (dots: Candidate[]): Candidate[] =>
   dots.filter((dot) => dots.some((other) => other !== dot && haveOneSize(other, dot)));
 
-/** One clean dot is enough, or three crossed ones. Rough blobs on a table's rules are not. */
+/** A blurred arrowhead can be as round as a dot, but it is smaller. */
+function largest(dots: Candidate[]): Candidate[] {
+  const radii = dots.map(({ radius }) => radius);
+  const least = 0.72 * quantile(radii, 0.85);
+  return dots.filter(({ radius }) => radius >= least);
+}
+
+/** One clean dot is enough, or three rough or crossed ones. Rough blobs on a table's rules are not. */
 function areConvincing(dots: readonly Candidate[]): boolean {
-  const evidence = dots.reduce((sum, { roundness }) => sum + Math.max(0.17, roundness), 0);
-  return evidence >= 0.5 && dots.some((dot) => isClean(dot) || isCrossed(dot) || pipesOf(dot, LENGTHS.run).some(isSlanted));
+  const evidence = dots.reduce((sum, { roundness }) => sum + (roundness >= 0.5 ? 3 : roundness >= 0.35 ? 1.5 : 1), 0);
+  return evidence >= 3 && dots.some((dot) => isClean(dot) || isCrossed(dot) || pipesOf(dot, LENGTHS.run).some(isSlanted));
 }
 
 function plainestOf(bold: Candidate[], stroke: number): Candidate[] {
@@ -29,13 +36,13 @@ function plainestOf(bold: Candidate[], stroke: number): Candidate[] {
   const onPipe = bold.filter((dot) =>
     pipesOf(dot, LENGTHS.run, thick).some((pipe) => goesOn(dot, pipe) && (isSlanted(pipe) || pipe.length >= LENGTHS.long)),
   );
-  const usual = [...new Set([...onPipe.filter(isPlain), ...repeated(onPipe.filter(isCrossed))])];
+  const usual = largest([...new Set([...onPipe.filter(isPlain), ...repeated(onPipe.filter(isCrossed))])]);
   if (areConvincing(usual)) return usual;
   // Where every line is plotted alike, only its angle tells the pipe.
   const onThinLine = repeated(
     bold.filter((dot) => isClean(dot) && pipesOf(dot, LENGTHS.run).some((pipe) => isIsometric(pipe) && goesOn(dot, pipe))),
   );
-  if (onThinLine.length > 0) return onThinLine;
+  if (onThinLine.length > 0) return largest(onThinLine);
   // A threaded or flanged line may have a single field weld, where it ties in.
   return bold.filter(
     (dot) => isCrossed(dot) && dot.roundness >= 0.15 && 2 * dot.radius >= STROKES.loneDot * stroke && pipesOf(dot, LENGTHS.stub, thick).some(({ weight }) => weight < dot.radius),
@@ -46,8 +53,5 @@ export function modelsAmong(candidates: readonly Candidate[], { solid, stroke }:
   const bold = candidates.filter(
     (dot) => dot.isJoined && 2 * dot.radius >= (isPlain(dot) ? STROKES.plainDot : STROKES.dot) * stroke && (dot.darkness >= 0.75 * solid || mayBeColoured(dot)),
   );
-  const models = plainestOf(bold, stroke);
-  const radii = models.map(({ radius }) => radius);
-  const least = 0.6 * quantile(radii, 0.8);
-  return models.filter(({ radius }) => radius >= least);
+  return plainestOf(bold, stroke);
 }

@@ -29,7 +29,7 @@ const FACING_OUT = Math.cos(14 * DEGREE);
 const slackOf = (radius: number): number => Math.max(0.45, 0.08 * radius);
 
 /** The ink on a ring of that many radii. */
-export const ringOf = (ink: Ink, disc: Disc, radii: number): number[] =>
+const ringOf = (ink: Ink, disc: Disc, radii: number): number[] =>
   RAYS.map((angle) => {
     const { x, y } = stepFrom(disc, angle, radii * disc.radius);
     return inkAt(ink, x, y);

@@ -17,7 +17,7 @@ export function seenFrom(origin: Point, angle: number, point: Point): Point {
 }
 
 /** In heights of the text. */
-const GAPS = { least: -0.4, space: 0.3, most: 0.8 };
+const GAPS = { least: -0.4, space: 0.3, most: 1.1 };
 
 /**
  * Joins runs that follow one another on a line, since some programs print letter by letter, and

@@ -20,6 +20,8 @@ const REACH = { fitting: 8, fittings: 40 };
 
 const isLevel = ({ angle }: Arm): boolean => Math.abs(Math.sin(angle)) < Math.sin(10 * DEGREE);
 
+const isOval = ({ axis }: Candidate): boolean => axis !== undefined;
+
 function dotsLike(models: readonly Candidate[], candidates: readonly Candidate[]): Dot[] {
   const usual = (measure: (dot: Candidate) => number, share = 0.5): number => quantile(models.map(measure), share);
   const radius = usual((dot) => dot.radius);
@@ -40,7 +42,9 @@ function dotsLike(models: readonly Candidate[], candidates: readonly Candidate[]
     );
   function reachOf(dot: Candidate): number {
     if (pipesOf(dot, LENGTHS.stub, leastWeight).length > 0) return REACH.fittings;
-    if (dot.arms.length < 2 || !(matchesModel(dot) || isClean(dot))) return 0;
+    // An oval between fittings is more often the middle of a valve.
+    if (isOval(dot) && !models.some(isOval)) return 0;
+    if (Math.max(dot.arms.length, dot.spokes) < 2 || !(matchesModel(dot) || isClean(dot))) return 0;
     if (isPlain(dot)) return REACH.fittings;
     if (isCrossed(dot)) return 2 * REACH.fitting;
     return dot.roundness >= 0 ? REACH.fitting : 0;

@@ -60,6 +60,9 @@ function labelOf(
   return { code: text.text, shape, prefix, hasLeader, dot: others.length === 0 ? dot : null };
 }
 
+/** Nearly all else on a sheet is bare or boxed, so those have more to prove. */
+const isBalloon = ({ shape }: Label): boolean => shape !== 'box' && shape !== 'none';
+
 const dotCount = (labels: readonly Label[]): number =>
   new Set(labels.flatMap(({ dot }) => dot ?? [])).size;
 
@@ -89,12 +92,12 @@ function weldLabels(labels: readonly Label[], dots: number): Label[] {
     (a, b) => dotCount(b) - dotCount(a),
   );
   const named = pointing.filter(({ prefix }) => SAYS_WELD.test(prefix));
-  const isRound = usual[0]?.shape === 'round';
-  if (dotCount(usual) < (isRound ? Math.max(2, dots / 3) : Math.max(3, dots / 2))) return named;
-  // Field welds may have a shape of their own. A box, though, is the usual shape of all else.
+  const least = usual.some(isBalloon) ? Math.max(Math.min(2, dots), dots / 3) : Math.max(3, dots / 2);
+  if (dotCount(usual) < least) return named;
+  // Field welds may have a shape of their own.
   const taken = new Set([...usual, ...named].map(({ dot }) => dot));
   const others = pointing.filter(
-    ({ shape, dot }) => shape !== 'box' && shape !== 'none' && !taken.has(dot),
+    (label) => isBalloon(label) && !taken.has(label.dot),
   );
   return [...new Set([...usual, ...named, ...others])];
 }

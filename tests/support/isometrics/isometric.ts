@@ -11,6 +11,8 @@ export interface IsometricOptions extends Partial<TitleBlock> {
   style?: StyleName;
   /** How many, up to about 30; or their numbers, in order along the pipe. */
   welds?: number | readonly string[];
+  /** Straight runs of pipe. Six or more have every look-alike between them. */
+  legs?: number;
 }
 
 export interface Isometric {
@@ -24,6 +26,7 @@ export function anIsometric({
   seed,
   style: name = 'circles',
   welds = 15,
+  legs,
   ...titles
 }: IsometricOptions): Isometric {
   const dice = diceOf(seed);
@@ -37,7 +40,7 @@ export function anIsometric({
     dice,
     style,
     pens,
-    routeOf(dice, Math.max(6, Math.ceil(count / 3))),
+    routeOf(dice, legs ?? Math.max(6, Math.ceil(count / 3))),
   );
   while (joints.length > count) joints.splice(dice.below(joints.length), 1);
   const labels: Label[] = [];
