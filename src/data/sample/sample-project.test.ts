@@ -44,7 +44,10 @@ test('the sample has 20 welds in all five statuses, and one repair story', async
 test('its records give the true sizes of its files, and its drawings have no alpha channel', async () => {
   const store = await openTestStore();
   await addSampleProject(store);
-  const sheets = (await store.read(async (db) => db.select().from(drawings))).map((sheet) => ({ ...sheet, path: sheet.imagePath }));
+  const sheets = (await store.read(async (db) => db.select().from(drawings))).map((sheet) => ({
+    ...sheet,
+    path: sheet.imagePath,
+  }));
   expect(sheets).toHaveLength(2);
   const pictures = await store.read(async (db) => db.select().from(photos));
   expect(pictures).toHaveLength(7);

@@ -16,7 +16,13 @@ import {
   type SampleSheet,
 } from './sample-files';
 import { insertSampleNotice } from './sample-notice';
-import { SAMPLE_DRAWING, SAMPLE_INSPECTOR, SAMPLE_ISOMETRIC, SAMPLE_PROJECT, SAMPLE_WELDS } from './sample-records';
+import {
+  SAMPLE_DRAWING,
+  SAMPLE_INSPECTOR,
+  SAMPLE_ISOMETRIC,
+  SAMPLE_PROJECT,
+  SAMPLE_WELDS,
+} from './sample-records';
 import { sampleSignature } from './sample-signature';
 import { insertEntries } from '../commands/entries/entries';
 import { insertWelds } from '../commands/welds/new-welds';
@@ -52,7 +58,12 @@ async function stageFiles(stage: Stage, read: ReadSampleFile): Promise<Files> {
     sourcePage: 1,
   });
   const [sheet, isometric] = [await sheetOf('drawing'), await sheetOf('isometric')];
-  return { pictures, sheet, isometric, signaturePath: await stage('signatures', 'svg', sampleSignature()) };
+  return {
+    pictures,
+    sheet,
+    isometric,
+    signaturePath: await stage('signatures', 'svg', sampleSignature()),
+  };
 }
 
 /** Dated back from today, so that its follow-ups are always due soon. */
@@ -106,9 +117,10 @@ async function insertSample(store: Store, db: Db, files: Files): Promise<Id> {
     createdAt,
     updatedAt: createdAt,
   });
-  await db
-    .insert(drawings)
-    .values([{ ...SAMPLE_DRAWING, ...files.sheet, id: drawingId, projectId, sortOrder: 1 }, { ...SAMPLE_ISOMETRIC, ...files.isometric, id: store.newId(), projectId, sortOrder: 2 }]);
+  await db.insert(drawings).values([
+    { ...SAMPLE_DRAWING, ...files.sheet, id: drawingId, projectId, sortOrder: 1 },
+    { ...SAMPLE_ISOMETRIC, ...files.isometric, id: store.newId(), projectId, sortOrder: 2 },
+  ]);
   const dispositions = await listDispositions(db);
   const ids = await insertWelds(
     store,

@@ -37,14 +37,22 @@ function onceEach(blobs: Blob[]): Blob[] {
 }
 
 /** Every piece of solid ink that has a dot's size and is not plainly angular. */
-export async function blobsOf(ink: Ink, { solid, stroke }: Pen, progress: Progress): Promise<Blob[]> {
+export async function blobsOf(
+  ink: Ink,
+  { solid, stroke }: Pen,
+  progress: Progress,
+): Promise<Blob[]> {
   const side = Math.max(ink.width, ink.height);
   const least = Math.max(2.5, RADII.least * side, (LEAST_STROKES * stroke) / 2);
   const pause = uncounted(progress);
   async function blobsAt(level: number): Promise<Blob[]> {
     const spots = await thickSpotsOf(ink, level, pause);
     const large = spots.filter(({ radius }) => radius >= 0.8 * least);
-    return (await mapInSlices(large, pause, (spot) => [measureBlob(ink, spot), measureOval(ink, spot)])).flat().filter((blob) => blob !== null);
+    return (
+      await mapInSlices(large, pause, (spot) => [measureBlob(ink, spot), measureOval(ink, spot)])
+    )
+      .flat()
+      .filter((blob) => blob !== null);
   }
   // The darkest ink parts a dot from blurred neighbours, and paler ink shows one in colour.
   const dark = await blobsAt(0.7 * solid);
@@ -54,6 +62,8 @@ export async function blobsOf(ink: Ink, { solid, stroke }: Pen, progress: Progre
   return onceEach(
     [...dark, ...pale]
       .filter(({ radius }) => radius >= least && radius <= RADII.most * side)
-      .filter(({ darkness, roundness }) => darkness >= 0.35 * solid && roundness >= LEAST_ROUNDNESS),
+      .filter(
+        ({ darkness, roundness }) => darkness >= 0.35 * solid && roundness >= LEAST_ROUNDNESS,
+      ),
   );
 }

@@ -2,7 +2,7 @@
 import { mapInSlices, type Progress } from '@/lib/progress';
 
 import { isArrowTowards } from './flow-arrow';
-import { DEGREE, inkReaches, type Ink } from './ink';
+import { DEGREE, inkReaches, turnBetween, type Ink } from './ink';
 import { linesFrom, weightOf, type Line } from './lines';
 import type { Blob } from './roundness';
 
@@ -37,13 +37,22 @@ export const isCrossed = ({ roundness, spokes, widestSpoke }: Blob): boolean =>
 export const mayBeColoured = (blob: Blob): boolean =>
   isClean(blob) && blob.spokes <= 4 && blob.widestSpoke >= 15 * DEGREE;
 
-export const haveOneSize = (a: Blob, b: Blob): boolean => Math.abs(a.radius - b.radius) <= 0.12 * b.radius;
+export const haveOneSize = (a: Blob, b: Blob): boolean =>
+  Math.abs(a.radius - b.radius) <= 0.12 * b.radius;
 
 /** Frames, tables and legends have only level and upright lines. */
-export const isSlanted = ({ angle }: Line): boolean => Math.abs(Math.sin(2 * angle)) > Math.sin(20 * DEGREE);
+export const isSlanted = ({ angle }: Line): boolean =>
+  Math.abs(Math.sin(2 * angle)) > Math.sin(20 * DEGREE);
 
 export const pipesOf = ({ arms, radius }: Candidate, leastLength: number, leastWeight = 0): Arm[] =>
-  arms.filter(({ length, weight }) => length >= leastLength && weight >= leastWeight && weight <= WIDEST_PIPE.weight * radius);
+  arms.filter(
+    ({ length, weight }) =>
+      length >= leastLength && weight >= leastWeight && weight <= WIDEST_PIPE.weight * radius,
+  );
+
+/** A leader that ends in a dot has nothing on the other side. */
+export const goesOn = ({ arms }: Candidate, { angle }: Arm): boolean =>
+  arms.some((arm) => turnBetween(arm.angle, angle) > 110 * DEGREE);
 
 export const pipeWeightOf = (dot: Candidate): number =>
   Math.max(0, ...pipesOf(dot, LENGTHS.stub).map(({ weight }) => weight));
@@ -56,26 +65,36 @@ function isRoundEnough({ roundness, spokes, widestSpoke }: Blob): boolean {
 }
 
 /** Three long lines cross at every point of isometric graph paper. */
-const isOnGrid = ({ arms }: Candidate): boolean => arms.filter(({ length }) => length >= LENGTHS.long).length >= 6;
+const isOnGrid = ({ arms }: Candidate): boolean =>
+  arms.filter(({ length }) => length >= LENGTHS.long).length >= 6;
 
 /** A blurred arrowhead is an oval that lies along its line. An oval dot lies across it. */
 const isArrow = (ink: Ink, blob: Candidate): boolean =>
   blob.axis === undefined
     ? blob.arms.some(({ angle }) => isArrowTowards(ink, blob, angle))
-    : blob.spokes <= 2 && Math.abs(Math.sin((blob.arms[0]?.angle ?? 0) - blob.axis)) < Math.sin(12 * DEGREE);
+    : blob.spokes <= 2 &&
+      Math.abs(Math.sin((blob.arms[0]?.angle ?? 0) - blob.axis)) < Math.sin(12 * DEGREE);
 
 function withArms(ink: Ink, blob: Blob): Candidate {
   const { radius, darkness } = blob;
-  const arms = linesFrom(ink, blob, LENGTHS.arm * radius, (LENGTHS.long + 1) * radius).map((line) => ({
-    angle: line.angle,
-    length: line.length / radius,
-    weight: weightOf(ink, blob, line, darkness),
-  }));
-  const isJoined = arms.some(({ length }) => length >= LENGTHS.long) || inkReaches(ink, blob, LENGTHS.long * radius);
+  const arms = linesFrom(ink, blob, LENGTHS.arm * radius, (LENGTHS.long + 1) * radius).map(
+    (line) => ({
+      angle: line.angle,
+      length: line.length / radius,
+      weight: weightOf(ink, blob, line, darkness),
+    }),
+  );
+  const isJoined =
+    arms.some(({ length }) => length >= LENGTHS.long) ||
+    inkReaches(ink, blob, LENGTHS.long * radius);
   return { ...blob, arms, isJoined };
 }
 
-export async function candidatesAmong(ink: Ink, blobs: readonly Blob[], progress: Progress): Promise<Candidate[]> {
+export async function candidatesAmong(
+  ink: Ink,
+  blobs: readonly Blob[],
+  progress: Progress,
+): Promise<Candidate[]> {
   const round = blobs.filter(isRoundEnough).slice(0, MOST_CANDIDATES);
   const armed = await mapInSlices(round, progress, (blob) => withArms(ink, blob));
   return armed.filter((blob) => !isOnGrid(blob) && !isArrow(ink, blob));

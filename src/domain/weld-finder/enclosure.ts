@@ -14,7 +14,7 @@ const RAYS = 72;
 const ANGLES = Array.from({ length: RAYS }, (_, ray) => (2 * Math.PI * ray) / RAYS);
 const ORIGIN = { x: 0, y: 0 };
 /** In heights of the text. */
-const [MARGIN, MOST_ROOM] = [0.08, 2.4];
+const [MARGIN, MOST_ROOM] = [0.12, 2.4];
 /** As a share of its size. */
 const MOST_MISFIT = 0.06;
 
@@ -68,13 +68,28 @@ function shapeOf(outline: readonly Point[]): Enclosure['shape'] {
   return best && best.misfit <= MOST_MISFIT ? best.shape : 'other';
 }
 
+/** Between the nearest rays on either side that are known. */
+function between(reaches: readonly number[], known: readonly number[], ray: number): number {
+  const after = known.find((each) => each >= ray) ?? known[0]! + RAYS;
+  const before = known.findLast((each) => each <= ray) ?? known.at(-1)! - RAYS;
+  const share = (ray - before) / (after - before || 1);
+  return reaches.at(before)! * (1 - share) + reaches[after % RAYS]! * share;
+}
+
 export function enclosureOf(ink: Ink, text: SheetText): Enclosure {
   const hits = ANGLES.map((angle) => firstInk(ink, text, angle));
-  const misses = hits.filter((hit) => hit === null).length;
   // A tight enclosure cuts the corners of the text's box, where the rays then start outside it.
   const reaches = ANGLES.map((angle, ray) => hits[ray] ?? edgeOfText(text, angle, 0));
-  const shape = shapeOf(ANGLES.map((angle, ray) => stepFrom(ORIGIN, angle, reaches[ray]!)));
-  if (misses <= (shape === 'other' ? 0 : RAYS / 3)) return { shape, reaches };
+  // A ray that starts in ink has met a tall letter, unless most do: then it is the enclosure.
+  const all = ANGLES.map((_, ray) => ray);
+  const clear = all.filter((ray) => hits[ray] !== edgeOfText(text, ANGLES[ray]!, MARGIN));
+  const known = clear.length > RAYS / 2 ? clear : all;
+  const whole = all.map((ray) => between(reaches, known, ray));
+  const [shape = 'other'] = [reaches, whole]
+    .map((lengths) => shapeOf(ANGLES.map((angle, ray) => stepFrom(ORIGIN, angle, lengths[ray]!))))
+    .filter((each) => each !== 'other');
+  const misses = hits.filter((hit) => hit === null).length;
+  if (misses <= (shape === 'other' ? 0 : RAYS / 3)) return { shape, reaches: whole };
   return { shape: 'none', reaches: ANGLES.map((angle) => edgeOfText(text, angle, 0.5)) };
 }
 

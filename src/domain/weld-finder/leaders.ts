@@ -72,9 +72,7 @@ export function leaderEnds<Dot extends Disc>(
       const end = inkRun(ink, start, angle + Math.PI, FAINT, LONGEST * text.height);
       return behind(2 * outside(start)) <= 0 || behind(end) <= outside(start) / 2;
     }
-    const line = linesFrom(ink, start, 0.4 * text.height, LONGEST * text.height).find(
-      isAttached
-    );
+    const line = linesFrom(ink, start, 0.4 * text.height, LONGEST * text.height).find(isAttached);
     if (!line) return [];
     let stretch: Stretch | undefined = { ...line, start };
     for (let bends = 0; stretch && bends <= MOST_BENDS; bends++) {

@@ -1,8 +1,20 @@
 // The candidates that are plainly dots on a pipe. They show the size of this sheet's dots and the
 // weight of its pipe. A sheet that has none is taken to have no welds.
 import type { Pen } from './blobs';
-import { haveOneSize, isClean, isCrossed, isPlain, isSlanted, LENGTHS, mayBeColoured, pipesOf, type Arm, type Candidate } from './candidates';
-import { DEGREE, quantile, turnBetween } from './ink';
+import {
+  goesOn,
+  haveOneSize,
+  isClean,
+  isCrossed,
+  isPlain,
+  isSlanted,
+  LENGTHS,
+  mayBeColoured,
+  pipesOf,
+  type Arm,
+  type Candidate,
+} from './candidates';
+import { DEGREE, quantile } from './ink';
 
 /** Across, in the sheet's ordinary strokes. */
 const STROKES = { plainDot: 3.7, dot: 4.3, loneDot: 7, thickLine: 1.35 };
@@ -10,10 +22,6 @@ const STROKES = { plainDot: 3.7, dot: 4.3, loneDot: 7, thickLine: 1.35 };
 /** Within 4° of 30°, or of 60° on a sheet that lies on its side. */
 const isIsometric = (arm: Arm): boolean =>
   isSlanted(arm) && Math.abs(Math.sin(6 * arm.angle)) < Math.sin(6 * 4 * DEGREE);
-
-/** A leader that ends in a dot has nothing on the other side. */
-const goesOn = ({ arms }: Candidate, { angle }: Arm): boolean =>
-  arms.some((arm) => turnBetween(arm.angle, angle) > 110 * DEGREE);
 
 const repeated = (dots: Candidate[]): Candidate[] =>
   dots.filter((dot) => dots.some((other) => other !== dot && haveOneSize(other, dot)));
@@ -27,31 +35,52 @@ function largest(dots: Candidate[]): Candidate[] {
 
 /** One clean dot is enough, or three rough or crossed ones. Rough blobs on a table's rules are not. */
 function areConvincing(dots: readonly Candidate[]): boolean {
-  const evidence = dots.reduce((sum, { roundness }) => sum + (roundness >= 0.5 ? 3 : roundness >= 0.35 ? 1.5 : 1), 0);
-  return evidence >= 3 && dots.some((dot) => isClean(dot) || isCrossed(dot) || pipesOf(dot, LENGTHS.run).some(isSlanted));
+  const evidence = dots.reduce(
+    (sum, { roundness }) => sum + (roundness >= 0.5 ? 3 : roundness >= 0.35 ? 1.5 : 1),
+    0,
+  );
+  return (
+    evidence >= 3 &&
+    dots.some((dot) => isClean(dot) || isCrossed(dot) || pipesOf(dot, LENGTHS.run).some(isSlanted))
+  );
 }
 
 function plainestOf(bold: Candidate[], stroke: number): Candidate[] {
   const thick = STROKES.thickLine * stroke;
   const onPipe = bold.filter((dot) =>
-    pipesOf(dot, LENGTHS.run, thick).some((pipe) => goesOn(dot, pipe) && (isSlanted(pipe) || pipe.length >= LENGTHS.long)),
+    pipesOf(dot, LENGTHS.run, thick).some(
+      (pipe) => goesOn(dot, pipe) && (isSlanted(pipe) || pipe.length >= LENGTHS.long),
+    ),
   );
-  const usual = largest([...new Set([...onPipe.filter(isPlain), ...repeated(onPipe.filter(isCrossed))])]);
+  const usual = largest([
+    ...new Set([...onPipe.filter(isPlain), ...repeated(onPipe.filter(isCrossed))]),
+  ]);
   if (areConvincing(usual)) return usual;
   // Where every line is plotted alike, only its angle tells the pipe.
   const onThinLine = repeated(
-    bold.filter((dot) => isClean(dot) && pipesOf(dot, LENGTHS.run).some((pipe) => isIsometric(pipe) && goesOn(dot, pipe))),
+    bold.filter(
+      (dot) =>
+        isClean(dot) &&
+        pipesOf(dot, LENGTHS.run).some((pipe) => isIsometric(pipe) && goesOn(dot, pipe)),
+    ),
   );
   if (onThinLine.length > 0) return largest(onThinLine);
   // A threaded or flanged line may have a single field weld, where it ties in.
   return bold.filter(
-    (dot) => isCrossed(dot) && dot.roundness >= 0.15 && 2 * dot.radius >= STROKES.loneDot * stroke && pipesOf(dot, LENGTHS.stub, thick).some(({ weight }) => weight < dot.radius),
+    (dot) =>
+      isCrossed(dot) &&
+      dot.roundness >= 0.15 &&
+      2 * dot.radius >= STROKES.loneDot * stroke &&
+      pipesOf(dot, LENGTHS.stub, thick).some(({ weight }) => weight < dot.radius),
   );
 }
 
 export function modelsAmong(candidates: readonly Candidate[], { solid, stroke }: Pen): Candidate[] {
   const bold = candidates.filter(
-    (dot) => dot.isJoined && 2 * dot.radius >= (isPlain(dot) ? STROKES.plainDot : STROKES.dot) * stroke && (dot.darkness >= 0.75 * solid || mayBeColoured(dot)),
+    (dot) =>
+      dot.isJoined &&
+      2 * dot.radius >= (isPlain(dot) ? STROKES.plainDot : STROKES.dot) * stroke &&
+      (dot.darkness >= 0.75 * solid || mayBeColoured(dot)),
   );
   return plainestOf(bold, stroke);
 }

@@ -2,7 +2,16 @@ import { loadImage } from '@napi-rs/canvas';
 
 import { anIsometric, type Isometric } from '@tests/support/isometrics/isometric';
 import { pictureOf, scanOf } from '@tests/support/isometrics/isometric-picture';
-import { closed, DEGREE, line, outlineAround, step, widthOfText, type Mark, type Shape } from '@tests/support/isometrics/marks';
+import {
+  closed,
+  DEGREE,
+  line,
+  outlineAround,
+  step,
+  widthOfText,
+  type Mark,
+  type Shape,
+} from '@tests/support/isometrics/marks';
 import { scoreOf } from '@tests/support/isometrics/score';
 
 import { proposeWelds } from './propose-welds';
@@ -49,7 +58,8 @@ function label(text: string, n: number, shape: Shape = 'circle', way = UP): Mark
   return [words(text, centre), closed(0.5, outline), line(0.5, joint(n), step(centre, way, -half))];
 }
 
-const codesOf = async (...marks: Mark[][]) => (await propose([...run(), ...marks.flat()])).map(({ code }) => code);
+const codesOf = async (...marks: Mark[][]) =>
+  (await propose([...run(), ...marks.flat()])).map(({ code }) => code);
 
 test('the dots of a scan are found, and none of the things that look like them', async () => {
   const sheet = anIsometric({ seed: 3, style: 'engineering', welds: 18 });
@@ -63,7 +73,11 @@ test('a sheet with every look-alike and no weld gives nothing, printed or scanne
 });
 
 test('a blank, a black and a tiny picture give nothing', async () => {
-  for (const [side, darkness] of [[300, 0], [300, 255], [1, 255]] as const) {
+  for (const [side, darkness] of [
+    [300, 0],
+    [300, 255],
+    [1, 255],
+  ] as const) {
     const values = new Uint8Array(side * side).fill(darkness);
     expect(await proposeWelds({ width: side, height: side, values }, [])).toEqual([]);
   }
@@ -71,7 +85,10 @@ test('a blank, a black and a tiny picture give nothing', async () => {
 
 test('dots are found on a pipe that is plotted thin, but not at the ends of leaders', async () => {
   expect(await propose(run(0.5))).toHaveLength(4);
-  const leaders = [0, 1, 2].flatMap((n) => [dot(joint(n)), line(0.5, joint(n), step(joint(n), -30 * DEGREE, 150))]);
+  const leaders = [0, 1, 2].flatMap((n) => [
+    dot(joint(n)),
+    line(0.5, joint(n), step(joint(n), -30 * DEGREE, 150)),
+  ]);
   expect(await propose(leaders)).toEqual([]);
 });
 
@@ -80,12 +97,16 @@ test('welds are listed along the pipe, even where it doubles back beside itself'
   const back = [4, 2, 0.5].map((n) => step(joint(n), UP, -45));
   const pipe = line(2, joint(-1), joint(5), step(joint(5), UP, -45), step(joint(-1), UP, -45));
   const found = await propose([pipe, ...[...out, ...back].map(dot), run().at(-1)!]);
-  expect(found.map(({ y }) => Math.round(y * 792))).toEqual([...out, ...back].map(({ y }) => Math.round(y)));
+  expect(found.map(({ y }) => Math.round(y * 792))).toEqual(
+    [...out, ...back].map(({ y }) => Math.round(y)),
+  );
 });
 
 test('a dot with no pipe of its own is doubtful', async () => {
   const beyond = joint(4.6);
-  const flange = [-20, 20].map((turn) => line(0.5, beyond, step(beyond, (210 + turn) * DEGREE, 12)));
+  const flange = [-20, 20].map((turn) =>
+    line(0.5, beyond, step(beyond, (210 + turn) * DEGREE, 12)),
+  );
   const found = await propose([...run(), dot(beyond), ...flange]);
   expect(found.map(({ isDoubtful }) => isDoubtful)).toEqual([false, false, false, false, true]);
 });
@@ -97,14 +118,29 @@ describe('a weld number', () => {
   });
 
   test('is not a support or a part number that points at a dot', async () => {
-    expect(await codesOf(label('S11', 1, 'box'), label('4', 2, 'box'))).toEqual([null, null, null, null]);
+    expect(await codesOf(label('S11', 1, 'box'), label('4', 2, 'box'))).toEqual([
+      null,
+      null,
+      null,
+      null,
+    ]);
     const numbered = [label('1', 0), label('2', 1), label('3', 2)];
-    expect(await codesOf(...numbered, label('S11', 3, 'box'), label('9', 1, 'box', -UP))).toEqual(['1', '2', '3', null]);
+    expect(await codesOf(...numbered, label('S11', 3, 'box'), label('9', 1, 'box', -UP))).toEqual([
+      '1',
+      '2',
+      '3',
+      null,
+    ]);
   });
 
   test('is left out where two dots have it, or one dot has two', async () => {
     const numbered = [label('1', 0), label('2', 1), label('3', 2), label('1', 3)];
-    expect(await codesOf(...numbered, label('5', 2, 'circle', -UP))).toEqual([null, '2', null, null]);
+    expect(await codesOf(...numbered, label('5', 2, 'circle', -UP))).toEqual([
+      null,
+      '2',
+      null,
+      null,
+    ]);
   });
 
   test('needs no leader where most dots have theirs beside them', async () => {
@@ -118,7 +154,9 @@ describe('a weld number', () => {
 
   test('is read whole where it is printed digit by digit', async () => {
     const [, ...balloon] = label('12', 1);
-    const digits = [...'12'].map((digit, n) => words(digit, step(step(joint(1), UP, 40), 0, 4 * n - 2)));
+    const digits = [...'12'].map((digit, n) =>
+      words(digit, step(step(joint(1), UP, 40), 0, 4 * n - 2)),
+    );
     expect(await codesOf(label('11', 0), balloon, digits)).toEqual(['11', '12', null, null]);
   });
 });

@@ -3,7 +3,21 @@ import { distance } from '@/lib/plane';
 import { uncounted, type Progress } from '@/lib/progress';
 
 import { blobsOf } from './blobs';
-import { candidatesAmong, haveOneSize, isClean, isCrossed, isPlain, isSlanted, LENGTHS, mayBeColoured, pipesOf, pipeWeightOf, type Arm, type Candidate } from './candidates';
+import {
+  candidatesAmong,
+  goesOn,
+  haveOneSize,
+  isClean,
+  isCrossed,
+  isPlain,
+  isSlanted,
+  LENGTHS,
+  mayBeColoured,
+  pipesOf,
+  pipeWeightOf,
+  type Arm,
+  type Candidate,
+} from './candidates';
 import { DEGREE, quantile, solidInkOf, type Ink } from './ink';
 import { usualWeightOf } from './lines';
 import { modelsAmong } from './model-dots';
@@ -15,15 +29,16 @@ export interface Dot extends Disc {
   pipeInk: number;
 }
 
-/** How far a dot with no run of pipe may be from another, in radii: one fitting, or a few. */
-const REACH = { fitting: 8, fittings: 40 };
+/** How far a dot with no long pipe may be from another, in radii: one fitting, a few, or a spool. */
+const REACH = { fitting: 8, fittings: 40, spool: 60 };
 
 const isLevel = ({ angle }: Arm): boolean => Math.abs(Math.sin(angle)) < Math.sin(10 * DEGREE);
 
 const isOval = ({ axis }: Candidate): boolean => axis !== undefined;
 
 function dotsLike(models: readonly Candidate[], candidates: readonly Candidate[]): Dot[] {
-  const usual = (measure: (dot: Candidate) => number, share = 0.5): number => quantile(models.map(measure), share);
+  const usual = (measure: (dot: Candidate) => number, share = 0.5): number =>
+    quantile(models.map(measure), share);
   const radius = usual((dot) => dot.radius);
   const leastWeight = 0.5 * usual(pipeWeightOf);
   const leastDarkness = 0.9 * usual((dot) => dot.darkness, 0.2);
@@ -33,14 +48,22 @@ function dotsLike(models: readonly Candidate[], candidates: readonly Candidate[]
     if (dot.darkness < leastDarkness && !mayBeColoured(dot)) return false;
     if (matchesModel(dot)) return true;
     const size = dot.radius / radius;
-    return size <= 1.6 && (isClean(dot) ? size >= 0.6 : (isPlain(dot) || isCrossed(dot)) && size >= 0.75);
+    return (
+      size <= 1.6 && (isClean(dot) ? size >= 0.6 : (isPlain(dot) || isCrossed(dot)) && size >= 0.75)
+    );
   }
   const isOnPipe = (dot: Candidate): boolean =>
     dot.isJoined &&
     pipesOf(dot, LENGTHS.stub, leastWeight).some(
-      (pipe) => pipe.length >= LENGTHS.long || (isClean(dot) ? !isLevel(pipe) : pipe.length >= LENGTHS.run && isSlanted(pipe)),
+      (pipe) =>
+        pipe.length >= LENGTHS.long ||
+        (isClean(dot) ? !isLevel(pipe) : pipe.length >= LENGTHS.run && isSlanted(pipe)),
     );
   function reachOf(dot: Candidate): number {
+    const isOnSpool =
+      isClean(dot) &&
+      pipesOf(dot, LENGTHS.run, leastWeight).some((pipe) => goesOn(dot, pipe) && !isLevel(pipe));
+    if (isOnSpool) return REACH.spool;
     if (pipesOf(dot, LENGTHS.stub, leastWeight).length > 0) return REACH.fittings;
     // An oval between fittings is more often the middle of a valve.
     if (isOval(dot) && !models.some(isOval)) return 0;
@@ -55,7 +78,8 @@ function dotsLike(models: readonly Candidate[], candidates: readonly Candidate[]
   const dots = new Set([...models, ...alike.filter(isOnPipe)]);
   // A set is walked to its end as it grows, so a chain of fittings is followed.
   for (const dot of dots) {
-    for (const [at, other] of alike.entries()) if (distance(dot, other) <= reaches[at]!) dots.add(other);
+    for (const [at, other] of alike.entries())
+      if (distance(dot, other) <= reaches[at]!) dots.add(other);
   }
   // With no pipe and no neighbour, it may be on the dashed piece that belongs to the next sheet.
   const isStranded = (dot: Candidate): boolean =>

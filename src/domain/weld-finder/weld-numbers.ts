@@ -55,7 +55,8 @@ function labelOf(
   const prefix = prefixOf(text.text);
   const ends = leaderEnds(ink, text, enclosure, dots);
   const hasLeader = ends.length > 0;
-  if (!hasLeader && (shape !== 'none' || SAYS_WELD.test(prefix))) ends.push(dotBeside(text, enclosure, dots));
+  if (!hasLeader && (shape !== 'none' || SAYS_WELD.test(prefix)))
+    ends.push(dotBeside(text, enclosure, dots));
   const [dot = null, ...others] = new Set(ends.filter((end) => end !== null));
   return { code: text.text, shape, prefix, hasLeader, dot: others.length === 0 ? dot : null };
 }
@@ -75,7 +76,9 @@ function withoutBystanders(labels: readonly Label[], dots: number): Label[] {
   const beside = labels.filter(({ hasLeader }) => !hasLeader);
   const byShape = groupBy(beside, ({ shape }) => shape);
   const counts = ({ hasLeader, prefix, shape }: Label): boolean =>
-    hasLeader || (shape !== 'none' && SAYS_WELD.test(prefix)) || dotCount(byShape.get(shape) ?? []) >= Math.max(3, MOST * dots);
+    hasLeader ||
+    (shape !== 'none' && SAYS_WELD.test(prefix)) ||
+    dotCount(byShape.get(shape) ?? []) >= Math.max(3, MOST * dots);
   return labels.map((label) => (counts(label) ? label : { ...label, dot: null }));
 }
 
@@ -92,13 +95,13 @@ function weldLabels(labels: readonly Label[], dots: number): Label[] {
     (a, b) => dotCount(b) - dotCount(a),
   );
   const named = pointing.filter(({ prefix }) => SAYS_WELD.test(prefix));
-  const least = usual.some(isBalloon) ? Math.max(Math.min(2, dots), dots / 3) : Math.max(3, dots / 2);
+  const least = usual.some(isBalloon)
+    ? Math.max(Math.min(2, dots), dots / 3)
+    : Math.max(3, dots / 2);
   if (dotCount(usual) < least) return named;
   // Field welds may have a shape of their own.
   const taken = new Set([...usual, ...named].map(({ dot }) => dot));
-  const others = pointing.filter(
-    (label) => isBalloon(label) && !taken.has(label.dot),
-  );
+  const others = pointing.filter((label) => isBalloon(label) && !taken.has(label.dot));
   return [...new Set([...usual, ...named, ...others])];
 }
 
@@ -113,7 +116,7 @@ export async function weldNumbersOf(
   const labels: Label[] = [];
   for (const text of texts) {
     if (!WELD_ID.test(text.text) || COORDINATE.test(text.text)) continue;
-    if ( text.height > Math.max(ink.width, ink.height) / 30) continue;
+    if (text.height > Math.max(ink.width, ink.height) / 30) continue;
     if (!dots.some((dot) => distance(dot, text.centre) < FARTHEST * text.height)) continue;
     await progress();
     const label = labelOf(ink, text, texts, dots);

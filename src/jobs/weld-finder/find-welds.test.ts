@@ -29,7 +29,9 @@ test('a lost picture does not stop the set, and a damaged page is searched by it
   const { files, sheets, finder } = await openSet();
   await files.remove(sheets[1]!.imagePath);
   const findings: Finding[] = [];
-  await findWeldsInSet(files, () => finder, sheets, { onFound: (_, finding) => findings.push(finding) });
+  await findWeldsInSet(files, () => finder, sheets, {
+    onFound: (_, finding) => findings.push(finding),
+  });
   expect(findings).toMatchObject([
     { welds: [{ code: 'page 1' }] },
     { failure: 'This drawing’s picture is no longer on this device.' },
@@ -42,7 +44,10 @@ test('after Cancel no more sheets are reported, and the engine is let go', async
   const { files, sheets, finder } = await openSet();
   const controller = new AbortController();
   const onFound = jest.fn(() => controller.abort());
-  const searching = findWeldsInSet(files, () => finder, sheets, { signal: controller.signal, onFound });
+  const searching = findWeldsInSet(files, () => finder, sheets, {
+    signal: controller.signal,
+    onFound,
+  });
   await expect(searching).rejects.toThrow('Cancelled.');
   expect(onFound).toHaveBeenCalledTimes(1);
   expect(finder.close).toHaveBeenCalledTimes(1);

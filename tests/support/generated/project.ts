@@ -3,7 +3,7 @@ import { entitlementRow } from '@/data/commands/entitlement';
 import { insertEntries } from '@/data/commands/entries/entries';
 import { insertWelds } from '@/data/commands/welds/new-welds';
 import { discardStaged, stageFile, type FileFolder } from '@/data/files/staged-files';
-import { SHEET_SIZE, type SampleFile } from '@/data/sample/sample-files';
+import { SHEET_SIZES, type SampleFile } from '@/data/sample/sample-files';
 import { sampleSignature } from '@/data/sample/sample-signature';
 import { drawings, inspectors, projects } from '@/data/schema';
 import type { Store } from '@/data/store';
@@ -40,7 +40,7 @@ async function stageFiles(store: Store, shape: ProjectShape, dice: Dice) {
   const sheets: Sheet[] = [];
   while (sheets.length < shape.drawings) {
     sheets.push({
-      ...SHEET_SIZE,
+      ...SHEET_SIZES.drawing,
       imagePath: await copy('drawing.png'),
       thumbnailPath: await copy('drawing-small.png'),
       pdfPath: await copy('drawing-vector.pdf'),

@@ -42,7 +42,10 @@ export function dotMarks(style: Style, pens: Pens, joint: Joint, isField: boolea
     return [{ kind: 'fill', points: polygon(joint, radius, radius, 10) }, ...cross];
   if (style.dot === 'triangles') {
     const rim = polygon(joint, radius, radius, 16);
-    return [...rim.map((corner, n): Mark => ({ kind: 'fill', points: [joint, corner, rim.at(n - 1)!] })), ...cross];
+    return [
+      ...rim.map((corner, n): Mark => ({ kind: 'fill', points: [joint, corner, rim.at(n - 1)!] })),
+      ...cross,
+    ];
   }
   if (style.dot === 'oval') {
     const points = polygon({ x: 0, y: 0 }, 1.15 * radius, 1.15 * radius, 24).map(({ x, y }) =>

@@ -52,7 +52,8 @@ export const STYLES = {
     bentShare: 0.3,
     isInsulated: false,
   },
-  strokedEllipses: { dot: 'triangles',
+  strokedEllipses: {
+    dot: 'triangles',
     numbers: { shape: 'ellipse', as: 'strokes', shop: '', field: 'FW' },
     partShape: 'hexagon',
     leaderEnd: 'arrow',
@@ -67,7 +68,14 @@ export const STYLES = {
     bentShare: 0.5,
     isInsulated: true,
   },
-  ovals: { dot: 'oval', numbers: { shape: 'hexagon', as: 'text', shop: 'BW-', field: 'FW-' }, partShape: 'box', leaderEnd: 'gap', bentShare: 0, isInsulated: false },
+  ovals: {
+    dot: 'oval',
+    numbers: { shape: 'hexagon', as: 'text', shop: 'BW-', field: 'FW-' },
+    partShape: 'box',
+    leaderEnd: 'gap',
+    bentShare: 0,
+    isInsulated: false,
+  },
 } satisfies Record<string, Style>;
 
 export type StyleName = keyof typeof STYLES;
