@@ -176,6 +176,7 @@ CREATE TABLE `days` (
 	`id` text PRIMARY KEY NOT NULL,
 	`projectId` text NOT NULL,
 	`day` text NOT NULL,
+	`inspectorId` text,
 	`arrival` text,
 	`departure` text,
 	`weather` text,
@@ -183,10 +184,11 @@ CREATE TABLE `days` (
 	`workObserved` text,
 	`statement` text,
 	`distribution` text,
-	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`inspectorId`) REFERENCES `inspectors`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `days_by_project` ON `days` (`projectId`,`day`);--> statement-breakpoint
+CREATE INDEX `days_by_project` ON `days` (`projectId`,`day`);--> statement-breakpoint
 CREATE TABLE `saved_checklists` (
 	`name` text PRIMARY KEY NOT NULL,
 	`questions` text NOT NULL
@@ -283,7 +285,13 @@ CREATE INDEX `welds_by_awaited` ON `welds` (`projectId`,`awaited`);--> statement
 CREATE UNIQUE INDEX `welds_by_code` ON `welds` (`projectId`,`codeKey`,`drawingId`,`code`);--> statement-breakpoint
 CREATE INDEX `welds_by_age` ON `welds` (`projectId`,`isMadeHere`);--> statement-breakpoint
 ALTER TABLE `inspectors` ADD `sealPath` text;--> statement-breakpoint
+ALTER TABLE `inspectors` ADD `isFromFile` integer DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE `inspectors` ADD `heldSignaturePath` text;--> statement-breakpoint
+ALTER TABLE `inspectors` ADD `heldSealPath` text;--> statement-breakpoint
 ALTER TABLE `projects` ADD `permitNumber` text;--> statement-breakpoint
+ALTER TABLE `projects` ADD `asksInspector` integer DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE `projects` ADD `numberPrefix` text;--> statement-breakpoint
+ALTER TABLE `projects` ADD `otherPrefixes` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `projects` ADD `requiredStages` text DEFAULT '["VT"]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `projects` ADD `stageRules` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `projects` ADD `continuityMonths` integer;--> statement-breakpoint
@@ -318,4 +326,7 @@ ALTER TABLE `reports` ADD `kind` text;--> statement-breakpoint
 ALTER TABLE `reports` ADD `series` text DEFAULT 'report' NOT NULL;--> statement-breakpoint
 ALTER TABLE `reports` ADD `recordId` text;--> statement-breakpoint
 ALTER TABLE `reports` ADD `issue` integer DEFAULT 1 NOT NULL;--> statement-breakpoint
-ALTER TABLE `reports` ADD `inspectorName` text;
+ALTER TABLE `reports` ADD `inspectorName` text;--> statement-breakpoint
+ALTER TABLE `reports` ADD `prefix` text;--> statement-breakpoint
+ALTER TABLE `issued_numbers` ADD `prefix` text;--> statement-breakpoint
+ALTER TABLE `issued_numbers` ADD `isMerged` integer DEFAULT false NOT NULL;

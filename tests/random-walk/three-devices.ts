@@ -3,10 +3,12 @@ import { deepStrictEqual, ok } from 'node:assert';
 
 import { eq } from 'drizzle-orm';
 
+import { sayWhoIsInspecting } from '@/data/commands/projects/inspecting-here';
 import { createProject } from '@/data/commands/projects/projects';
 import { recomputeStatuses } from '@/data/commands/statuses/recompute-statuses';
 import { entries, welds } from '@/data/schema';
 import { RECORD_TABLES } from '@/data/stamps/record-tables';
+import { BLANK_INSPECTOR } from '@/domain/inspectors/inspector-input';
 import type { MergePreview } from '@/domain/merge/merge';
 import { originalPath } from '@/domain/records/stored-path';
 
@@ -17,7 +19,7 @@ import { column, idsOf, IS_OPEN, type Walk } from './step';
 import { BY_WEIGHT, openQuickStore, seededServices, takeStep } from './walk';
 import { diceOf } from '../support/generated/dice';
 import { projectValues } from '../support/records/project-values';
-import { backUp, merge, restore } from '../support/store/backups';
+import { backUp, merge, restoreUnanswered } from '../support/store/backups';
 import type { NodeStore } from '../support/store/node-store';
 import { damageIn, namedPaths, recordsIn } from '../support/store/store-state';
 
@@ -223,8 +225,13 @@ export async function walkThreeDevices(
     walk.store.sqlite.exec('UPDATE entitlement SET isPro = 1');
     const [first] = devices;
     walk.projectId = first?.projectId ?? (await createProject(walk.store, projectValues()));
-    if (first) await restore(walk.store, await backUp(first.store, first.projectId));
-    else while (taken.length < 25) await story.watch(walk, () => takeStep(walk, WORK, taken));
+    if (first) {
+      await restoreUnanswered(walk.store, await backUp(first.store, first.projectId));
+      // The first inspector's laptop, and a second inspector's phone.
+      const [ownId] = column(walk.store, 'SELECT inspectorId FROM projects');
+      const who = at === 1 ? ownId! : { ...BLANK_INSPECTOR, name: 'Marco Reyes' };
+      await sayWhoIsInspecting(walk.store, walk.projectId, { who, hasMoved: false });
+    } else while (taken.length < 25) await story.watch(walk, () => takeStep(walk, WORK, taken));
     devices.push(walk);
   }
 

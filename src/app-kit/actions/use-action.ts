@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 
+import { InspectorUnknown } from '@/domain/inspectors/inspector-unknown';
 import { FreeLimitReached } from '@/domain/subscription/free-limits';
 import { describeFailure, SaveCancelled } from '@/lib/failures';
 import { ask } from '@/ui/ask';
@@ -16,7 +17,7 @@ export async function withPaywall<Result>(
   try {
     return { result: await work() };
   } catch (error) {
-    if (error instanceof SaveCancelled) return null;
+    if (error instanceof SaveCancelled || error instanceof InspectorUnknown) return null;
     if (!(error instanceof FreeLimitReached)) throw error;
     return (await openPaywall(error.limit)) ? { result: await work() } : null;
   }

@@ -2,26 +2,14 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
 import type { BackupRecords } from '@/domain/backup/backup';
-import { nameKey } from '@/domain/labels/labels';
-import type { Id, Inspector } from '@/domain/records';
+import { isSamePerson } from '@/domain/inspectors/same-person';
+import type { Id } from '@/domain/records';
 import type { Progress } from '@/lib/progress';
 
 import { branding, inspectors, pickLists, projects } from '../schema';
 import type { Db } from '../store';
 import { renameIds } from './rename';
 import { rowsOf, SETTINGS_TABLES } from '../schema/backup-tables';
-
-/** With no certificate to tell two people of one name apart, the company must agree too. */
-function isSamePerson(a: Inspector, b: Inspector): boolean {
-  const agree = (field: 'name' | 'certNumber' | 'company'): boolean =>
-    nameKey(a[field] ?? '') === nameKey(b[field] ?? '');
-  return (
-    a.isSample === b.isSample &&
-    agree('name') &&
-    agree('certNumber') &&
-    (a.certNumber !== null || agree('company'))
-  );
-}
 
 /** Gives the records the device's ID for each person. Returns the profiles to add or fill in. */
 export async function planInspectors(
@@ -30,20 +18,26 @@ export async function planInspectors(
   progress: Progress,
 ): Promise<(typeof inspectors.$inferSelect)[]> {
   const profiles: (typeof inspectors.$inferSelect)[] = [];
-  const own = await db.select().from(inspectors).orderBy(inspectors.isArchived);
+  const own = await db
+    .select()
+    .from(inspectors)
+    .orderBy(inspectors.isFromFile, inspectors.isArchived);
   const ids = new Map<Id, Id>();
   for (const theirs of rowsOf(records, inspectors)) {
     if (own.some(({ id }) => id === theirs.id)) continue;
     const same = own.find((each) => isSamePerson(each, theirs));
+    const heldSignaturePath = theirs.signaturePath ?? theirs.heldSignaturePath;
+    const heldSealPath = theirs.sealPath ?? theirs.heldSealPath;
     if (!same) {
-      profiles.push(theirs);
+      const held = { signaturePath: null, sealPath: null, heldSignaturePath, heldSealPath };
+      profiles.push({ ...theirs, ...held, isFromFile: true });
       continue;
     }
     ids.set(theirs.id, same.id);
     same.certExpiry ??= theirs.certExpiry;
     same.company ??= theirs.company;
-    same.signaturePath ??= theirs.signaturePath;
-    same.sealPath ??= theirs.sealPath;
+    if (!same.signaturePath) same.heldSignaturePath ??= heldSignaturePath;
+    if (!same.sealPath) same.heldSealPath ??= heldSealPath;
     profiles.push(same);
   }
   await renameIds(records, progress, { inspectorId: ids });

@@ -46,7 +46,9 @@ export async function readBackupRows(
       );
       const rows = cells.map(rowMaker(columns));
       for (const row of rows) {
-        const { inspectorId } = table === deletedRecords ? (row.row as BackupRow) : row;
+        const record = table === deletedRecords ? (row.row as BackupRow) : row;
+        // A notice names an inspector only in its closing.
+        const { inspectorId } = (record.closing as BackupRow | null) ?? record;
         if (inspectorId) inspectorIds.add(inspectorId as Id);
       }
       await take(name, rows);

@@ -13,6 +13,7 @@ import { recheckSubjects } from '../amendments';
 import { noteExchanged } from './exchanged-files';
 import { pathsOf } from './named-paths';
 import { onlyProjects } from './only-projects';
+import { keepOwnSettings } from './own-settings';
 import { deleteUnusedSampleInspectors } from '../commands/projects/inspectors';
 import { takeNumber } from '../commands/reports/issued-numbers';
 import { derivedColumns } from '../commands/statuses/recompute-statuses';
@@ -101,7 +102,9 @@ export function restoreRecords(
     await renameLabels(records, labels, wait);
     await upsertRows(db, inspectors, await planInspectors(db, records, wait));
 
-    const clashing = (await listClashes(db, records)).map(({ id }) => id);
+    const own = await listClashes(db, records);
+    keepOwnSettings(records, own);
+    const clashing = own.map(({ id }) => id);
     const replaced = clash === 'replace' ? clashing : [];
     const copyIds =
       clashing.length > replaced.length ? await makeCopies(store, db, records, clashing, wait) : [];

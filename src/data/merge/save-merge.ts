@@ -10,6 +10,7 @@ import { amendMerged } from './amend-merged';
 import { rowIn, rowsIn, type Merge } from './merge-state';
 import { haveSameRow, isPresent, type MergeRecord } from './project-copy';
 import { changesHere, changesTable, weldsToRecompute, type RecordChange } from './what-changes';
+import { notePrefixes } from '../backup/own-settings';
 import { takeNumber } from '../commands/reports/issued-numbers';
 import { recomputeWelds } from '../commands/statuses/recompute-statuses';
 import { touchProject } from '../commands/touch-project';
@@ -168,7 +169,9 @@ export async function saveMerge(
 
   await inBatches(weldsToRecompute(merge), progress, (ids) => recomputeWelds(db, ids));
   for (const report of rowsIn(merge, reports))
-    if (!merge.here.records.has(keyById(reports, report.id))) await takeNumber(db, report);
+    if (!merge.here.records.has(keyById(reports, report.id)))
+      await takeNumber(db, report, { isMerged: true });
+  await notePrefixes(db, project, rowIn(merge.there, projects, project.id)!);
   await amendMerged(store, db, merge, progress);
   if (inTables.length > 0 || hasNewDeleted) await touchProject(db, merge.projectId, store.now());
 }

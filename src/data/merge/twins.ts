@@ -50,7 +50,7 @@ const IDENTITIES = [
         ],
   ),
   sameBy(schema.photos, ({ entryId, path }) => [entryId, originalPath(path)]),
-  sameBy(schema.days, ({ day }) => [day]),
+  sameBy(schema.days, ({ day, inspectorId }) => [day, inspectorId]),
   sameBy(schema.dayChecks, ({ dayId, question }) => [dayId, question]),
   sameBy(schema.welderProfiles, ({ stamp }) => [weldIdKey(stamp)]),
   sameBy(schema.welderSpellings, ({ welderId, stamp }) => [welderId, weldIdKey(stamp)]),

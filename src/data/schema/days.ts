@@ -1,9 +1,9 @@
-import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Mark } from '@/domain/records/photo-marks';
 
 import { CASCADE, JSON_TEXT } from './options';
-import { projects } from './projects';
+import { inspectors, projects } from './projects';
 
 export const days = sqliteTable(
   'days',
@@ -13,6 +13,7 @@ export const days = sqliteTable(
       .notNull()
       .references(() => projects.id, CASCADE),
     day: text().notNull(),
+    inspectorId: text().references(() => inspectors.id),
     arrival: text(),
     departure: text(),
     weather: text(),
@@ -21,7 +22,8 @@ export const days = sqliteTable(
     statement: text(),
     distribution: text(),
   },
-  (table) => [uniqueIndex('days_by_project').on(table.projectId, table.day)],
+  // Not unique by inspector, since a restore may find that two profiles are one person.
+  (table) => [index('days_by_project').on(table.projectId, table.day)],
 );
 
 export const dayChecks = sqliteTable(

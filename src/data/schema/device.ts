@@ -58,7 +58,13 @@ export const exchangedFiles = sqliteTable(
 /** Every report number that this device has seen issued. It outlasts the project. */
 export const issuedNumbers = sqliteTable(
   'issued_numbers',
-  { seriesId: text().notNull(), number: text().notNull() },
+  {
+    seriesId: text().notNull(),
+    number: text().notNull(),
+    prefix: text(),
+    /** It came in by a merge, so this device does not count on from it. */
+    isMerged: integer(BOOLEAN).notNull().default(false),
+  },
   (table) => [primaryKey({ columns: [table.seriesId, table.number] })],
 );
 

@@ -13,6 +13,8 @@ import { branding } from './settings';
 export const FILE_COLUMNS = [
   inspectors.signaturePath,
   inspectors.sealPath,
+  inspectors.heldSignaturePath,
+  inspectors.heldSealPath,
   drawings.imagePath,
   drawings.thumbnailPath,
   drawings.pdfPath,

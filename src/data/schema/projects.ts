@@ -14,6 +14,10 @@ export const inspectors = sqliteTable('inspectors', {
   company: text(),
   signaturePath: text(),
   sealPath: text(),
+  isFromFile: integer(BOOLEAN).notNull().default(false),
+  /** What a file brought. Nothing shows or prints them until the user says "I am this person". */
+  heldSignaturePath: text(),
+  heldSealPath: text(),
   isSample: integer(BOOLEAN).notNull().default(false),
   isArchived: integer(BOOLEAN).notNull().default(false),
   createdAt: text().notNull(),
@@ -29,6 +33,9 @@ export const projects = sqliteTable('projects', {
   inspectorId: text()
     .notNull()
     .references(() => inspectors.id),
+  asksInspector: integer(BOOLEAN).notNull().default(false),
+  numberPrefix: text(),
+  otherPrefixes: text(JSON_TEXT).$type<string[]>().notNull().default([]),
   startDate: text(),
   scopeNotes: text(),
   examination: text(JSON_TEXT).$type<Examination>().notNull().default({}),

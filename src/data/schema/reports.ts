@@ -41,8 +41,10 @@ export const reports = sqliteTable(
     /** The record whose own paper it is, such as a notice. The paper outlasts it. */
     recordId: text(),
     issue: integer().notNull().default(1),
-    /** Who issued it. Null in a report of version 1. */
+    /** Who issued it. Null in a report of version 1, or from a device that had not been told. */
     inspectorName: text(),
+    /** That of the device which made it, even where the number was typed without it. */
+    prefix: text(),
   },
   (table) => [index('reports_by_project').on(table.projectId)],
 );

@@ -26,7 +26,16 @@ const rules = <Table extends SQLiteTable>(
 export const MERGE_RULES = new Map([
   rules(schema.projects, {
     objects: ['examination', 'ownFields'],
-    local: ['inspectorId', 'isSample', 'isArchived', 'updatedAt', 'changeCount'],
+    local: [
+      'inspectorId',
+      'asksInspector',
+      'numberPrefix',
+      'otherPrefixes',
+      'isSample',
+      'isArchived',
+      'updatedAt',
+      'changeCount',
+    ],
     lists: ['requiredStages', 'stageRules'],
     unasked: ['asksRequiredStages'],
   }),

@@ -30,11 +30,12 @@ export interface Check {
   remark: string | null;
 }
 
-/** The inspector's account of one day on a project. Arrival and departure are `HH:mm`. */
+/** One inspector's account of one day on a project. Arrival and departure are `HH:mm`. */
 export interface DayRecord extends Record<DayField, string | null> {
   id: Id;
   projectId: Id;
   day: CalendarDate;
+  inspectorId: Id | null;
   checks: Check[];
   /** They belong to no weld. */
   photos: Photo[];

@@ -25,6 +25,7 @@ export interface NoticeWeld extends WeldStanding {
 export interface Closing {
   closedOn: CalendarDate;
   remarks: string | null;
+  inspectorId: Id;
   inspectorName: string;
   /** The certificate and the company. */
   inspectorDetail: string;

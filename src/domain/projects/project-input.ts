@@ -4,6 +4,15 @@ import { optionalDate, optionalText, requiredText } from '../forms/fields';
 import { inspectorInput } from '../inspectors/inspector-input';
 import { EXAMINATION_KEYS } from '../records/examination';
 import { MAX_PROJECT_NAME_LENGTH } from '../records/size-limits';
+import { weldIdKey } from '../welds/weld-ids';
+
+/** Case, spaces, dots and dashes do not count, so `m.r.-` is `MR`. Empty is none. */
+const prefixInput = z
+  .string()
+  .transform((typed) => weldIdKey(typed).replace(/[.-]/g, '') || null)
+  .refine((prefix) => prefix === null || /^\p{L}{1,6}\d{0,2}$/u.test(prefix), {
+    error: 'Use up to 6 letters, and after them up to 2 digits.',
+  });
 
 export const projectInput = z
   .object({
@@ -15,6 +24,8 @@ export const projectInput = z
     inspectorId: z.string(),
     /** Saved with the project, in place of `inspectorId`. */
     newInspector: inspectorInput.nullable(),
+    /** Left out, it stays as it is. */
+    numberPrefix: prefixInput.optional(),
     startDate: optionalDate,
     scopeNotes: optionalText,
     examination: z.partialRecord(z.enum(EXAMINATION_KEYS), optionalText),

@@ -23,6 +23,8 @@ export interface Inspector {
   signaturePath: StoredPath | null;
   /** A picture of a stamp or seal, which is printed only beside this inspector's signature. */
   sealPath: StoredPath | null;
+  /** It came with a backup, and the user has not said that it is their own. */
+  isFromFile: boolean;
   isSample: boolean;
   isArchived: boolean;
   createdAt: Instant;
@@ -62,7 +64,14 @@ export interface Project {
   site: string | null;
   jobNumber: string | null;
   permitNumber: string | null;
+  /** Who is inspecting on this device; while it asks, who was on the one that the project came from. */
   inspectorId: Id;
+  /** It came from a file, and the user has yet to say who is inspecting here. */
+  asksInspector: boolean;
+  /** What this device's paper numbers start with. Null on a job's first device. See `prefixOf`. */
+  numberPrefix: string | null;
+  /** Those that the job's other devices are known to use. */
+  otherPrefixes: string[];
   startDate: CalendarDate | null;
   scopeNotes: string | null;
   examination: Examination;

@@ -1,37 +1,43 @@
 import { Refusal } from '@/lib/failures';
 
+import { withPrefix } from './number-prefix';
 import { SERIES, type Series } from './report-series';
 import { nextWeldId, weldIdKey } from '../welds/weld-ids';
 
 const LONGEST_REPORT_NUMBER = 40;
 
-/** Counts on from the last issued, as weld IDs do: `VT-014` is followed by `VT-015`. */
-export function nextReportNumber(issued: readonly string[], series: Series = 'report'): string {
-  const last = issued.at(-1);
-  return last === undefined ? SERIES[series].firstNumber : nextWeldId(last, issued);
+/** Where one of a job's series stands on this device. */
+export interface Numbering {
+  series: Series;
+  prefix: string | null;
+  /** By any device, as far as this one knows. */
+  issued: readonly string[];
+  /** The last that this device issued with its prefix. */
+  lastOwn: string | null;
 }
 
-export function reportNumberFault(
-  typed: string,
-  issued: readonly string[],
-  series: Series = 'report',
-): string | null {
+const twinOf = (typed: string, issued: readonly string[]): string | undefined =>
+  issued.find((number) => weldIdKey(number) === weldIdKey(typed));
+
+/** Counts on from the device's last, as weld IDs do: `VT-014` is followed by `VT-015`. */
+export function nextReportNumber({ series, prefix, issued, lastOwn }: Numbering): string {
+  const from = withPrefix(prefix, lastOwn ?? SERIES[series].firstNumber);
+  return lastOwn || twinOf(from, issued) ? nextWeldId(from, issued) : from;
+}
+
+export function reportNumberFault(typed: string, { series, issued }: Numbering): string | null {
   if (typed.trim().length > LONGEST_REPORT_NUMBER) {
     return `Use at most ${LONGEST_REPORT_NUMBER} characters for the report number.`;
   }
-  const twin = issued.find((number) => weldIdKey(number) === weldIdKey(typed));
+  const twin = twinOf(typed, issued);
   const advice = series === 'report' ? 'Use another number.' : 'Generate this one again.';
   return twin ? `${SERIES[series].noun} ${twin} has been issued. ${advice}` : null;
 }
 
-/** What the user typed, or else the next. `issued` is in the order of issue. */
-export function reportNumberOf(
-  typed: string,
-  issued: readonly string[],
-  series: Series = 'report',
-): string {
-  if (!typed.trim()) return nextReportNumber(issued, series);
-  const fault = reportNumberFault(typed, issued, series);
+/** What the user typed, or else the next. */
+export function reportNumberOf(typed: string, numbering: Numbering): string {
+  if (!typed.trim()) return nextReportNumber(numbering);
+  const fault = reportNumberFault(typed, numbering);
   if (fault) throw new Refusal(fault, 'number');
   return typed.trim();
 }

@@ -24,6 +24,7 @@ import { confirm } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 
+import { ArrivedProfile } from './arrived-profile';
 import { PictureField } from '../pictures/picture-field';
 import { SignatureField } from '../signatures/signature-field';
 
@@ -48,6 +49,7 @@ export function EditInspectorScreen(): ReactElement {
   const isInUse = useRead(isInspectorInUse, inspectorId);
   if (!inspector || isInUse === undefined)
     return <AbsentScreen noun="inspector" record={inspector} />;
+  if (inspector.isFromFile) return <ArrivedProfile inspector={inspector} isInUse={isInUse} />;
   return <InspectorForm inspector={inspector} isInUse={isInUse} />;
 }
 

@@ -39,6 +39,7 @@ export function InspectorsScreen(): ReactElement {
         )}
         {inspectors?.map((inspector) => {
           const warning = expiryWarning(inspector, today);
+          const tag = inspector.isFromFile ? 'From a file' : inspector.isArchived && 'Archived';
           return (
             <ListRow
               key={inspector.id}
@@ -46,9 +47,9 @@ export function InspectorsScreen(): ReactElement {
               detail={joinParts(
                 inspector.certNumber,
                 inspector.company,
-                !inspector.signaturePath && 'No signature yet',
+                !inspector.signaturePath && !inspector.isFromFile && 'No signature yet',
               )}
-              trailing={inspector.isArchived ? <Tag label="Archived" /> : undefined}
+              trailing={tag ? <Tag label={tag} /> : undefined}
               onPress={() => router.navigate(`/inspectors/${inspector.id}`)}
             >
               {warning && (

@@ -6,7 +6,7 @@ import { FormText } from '@/app-kit/forms/form-fields';
 import { FormScreen } from '@/app-kit/forms/form-screen';
 import { useCheckedForm } from '@/app-kit/forms/use-checked-form';
 import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
-import { useRead, useReadOnce } from '@/app-kit/queries/use-read';
+import { useRead } from '@/app-kit/queries/use-read';
 import { useToday } from '@/app-kit/queries/use-today';
 import { closeNotice } from '@/data/commands/notices/closing';
 import { getNotice } from '@/data/queries/notices/notices';
@@ -16,10 +16,13 @@ import { noticeName, openWeldNames, type Notice } from '@/domain/notices/notice'
 import { closingInput, type ClosingInput } from '@/domain/notices/notice-input';
 import type { Id, Inspector } from '@/domain/records';
 import { formatDate } from '@/lib/dates';
+import { goBack } from '@/ui/header';
 import { Section } from '@/ui/layout';
 import { Notice as Message } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
 
 import { NoticeWelds } from './notice-welds';
+import { WhoIsInspectingCard } from '../inspectors/who-is-inspecting-card';
 import { SignatureField } from '../signatures/signature-field';
 
 export function ClosingScreen(): ReactElement {
@@ -33,8 +36,15 @@ export function ClosingScreen(): ReactElement {
 }
 
 function WithInspector({ notice }: { notice: Notice }): ReactElement {
-  const inspector = useReadOnce(getProjectInspector, notice.projectId);
-  return inspector ? <ClosingForm {...{ notice, inspector }} /> : <AbsentScreen noun="notice" />;
+  const inspector = useRead(getProjectInspector, notice.projectId);
+  if (!inspector) return <AbsentScreen noun="notice" />;
+  return inspector.isUnconfirmed ? (
+    <Screen title="Close notice" subtitle={noticeName(notice)}>
+      <WhoIsInspectingCard projectId={notice.projectId} onLater={goBack} />
+    </Screen>
+  ) : (
+    <ClosingForm {...{ notice, inspector }} />
+  );
 }
 
 function ClosingForm({

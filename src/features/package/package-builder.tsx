@@ -6,7 +6,7 @@ import { useRead, useReadKeepingLast } from '@/app-kit/queries/use-read';
 import { useToday } from '@/app-kit/queries/use-today';
 import { listDrawings } from '@/data/queries/drawings/drawings';
 import { getPackageExtent } from '@/data/queries/reports/package-extent';
-import { listIssuedNumbers } from '@/data/queries/reports/reports';
+import { getNumbering } from '@/data/queries/reports/reports';
 import { expiryWarning } from '@/domain/inspectors/certificate';
 import { WHOLE_PACKAGE, type PackagePreset } from '@/domain/package/package';
 import { extentText } from '@/domain/package/package-extent';
@@ -57,7 +57,7 @@ export function PackageBuilder({
   const today = useToday();
   const { lines } = useStatuses();
   const drawings = useRead(listDrawings, projectId);
-  const issued = useRead(listIssuedNumbers, projectId, 'package');
+  const numbering = useRead(getNumbering, projectId, 'package');
   // Without the choices that affect no count, so that changing those runs no query.
   const scope = { ...choices, preset: WHOLE_PACKAGE, number: FULL_REPORT.number };
   const extent = useReadKeepingLast(getPackageExtent, projectId, scope, today);
@@ -96,7 +96,7 @@ export function PackageBuilder({
           />
         )}
         <LogChoices {...{ project, preset, changePreset }} />
-        {issued && <CoverChoices {...{ project, issued, choosing }} />}
+        {numbering && <CoverChoices {...{ project, numbering, choosing }} />}
         <LayoutChoices choosing={choosing} />
         <FilterChoices {...{ projectId, lines, choosing }} />
         {drawings && <DrawingChoices drawings={drawings} choosing={choosing} />}

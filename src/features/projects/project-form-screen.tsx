@@ -10,6 +10,7 @@ import { useRead } from '@/app-kit/queries/use-read';
 import { createProject, updateProject } from '@/data/commands/projects/projects';
 import { listInspectors } from '@/data/queries/projects/inspectors';
 import { getProject } from '@/data/queries/projects/projects';
+import { isOnSeveralDevices } from '@/data/queries/reports/prefixes';
 import { projectInput } from '@/domain/projects/project-input';
 import type { Inspector, Project } from '@/domain/records';
 import { EXAMINATION_KEYS } from '@/domain/records/examination';
@@ -32,21 +33,25 @@ export function EditProjectScreen(): ReactElement {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const project = useRead(getProject, projectId);
   const inspectors = useRead(listInspectors);
-  if (!project || !inspectors) return <AbsentScreen noun="project" record={project} />;
-  return <ProjectForm project={project} inspectors={inspectors} />;
+  const hasPrefix = useRead(isOnSeveralDevices, projectId);
+  if (!project || !inspectors || hasPrefix === undefined)
+    return <AbsentScreen noun="project" record={project} />;
+  return <ProjectForm {...{ project, inspectors, hasPrefix }} />;
 }
 
 function ProjectForm({
   project,
   inspectors,
+  hasPrefix,
 }: {
   project?: Project;
   inspectors: Inspector[];
+  hasPrefix?: boolean;
 }): ReactElement {
   const store = useStore();
   const { show } = useLocalSearchParams<{ show?: 'examination' }>();
   const offered = inspectors.filter(
-    ({ id, isArchived }) => !isArchived || id === project?.inspectorId,
+    ({ id, isArchived, isFromFile }) => !(isArchived || isFromFile) || id === project?.inspectorId,
   );
   const onlyInspector = offered.length === 1 ? offered[0] : undefined;
   const form = useCheckedForm(projectInput, {
@@ -55,6 +60,7 @@ function ProjectForm({
     examination: asFormText(project?.examination, EXAMINATION_KEYS),
     inspectorId: project?.inspectorId ?? onlyInspector?.id ?? '',
     newInspector: null,
+    numberPrefix: project?.numberPrefix ?? '',
     weldIdScope: project?.weldIdScope ?? 'project',
   });
 
@@ -75,7 +81,15 @@ function ProjectForm({
       }
     >
       <FormText name="name" label="Project name" autoFocus={!project} autoCapitalize="words" />
-      {!project?.isSample && <InspectorPicker inspectors={offered} />}
+      {!project?.isSample && !project?.asksInspector && <InspectorPicker inspectors={offered} />}
+      {hasPrefix && !project?.asksInspector && (
+        <FormText
+          isCode
+          name="numberPrefix"
+          label="Number prefix"
+          hint="Starts the numbers of this device’s reports and notices. Only one device on a job may have none."
+        />
+      )}
       <FormText name="client" label="Client" autoCapitalize="words" />
       <FormText name="site" label="Site" autoCapitalize="words" />
       <FormText name="jobNumber" label="Job number" isCode />

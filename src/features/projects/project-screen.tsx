@@ -28,6 +28,7 @@ import { Tabs } from '@/ui/tabs';
 
 import { confirmDeleteProject } from './confirm-delete-project';
 import { BackUpButton } from '../backup/backup-controls';
+import { WhoIsInspectingCard } from '../inspectors/who-is-inspecting-card';
 import { DrawingsTab } from '../register/drawings-tab';
 import { ReportTab } from '../reports/report-tab';
 import { UpgradeQuestion } from '../required-stages/upgrade-question';
@@ -91,6 +92,7 @@ export function ProjectScreen(): ReactElement {
         </>
       }
     >
+      {project.asksInspector && <WhoIsInspectingCard projectId={project.id} />}
       {tab === 'drawings' && <DrawingsTab projectId={project.id} />}
       {tab === 'welds' && <WeldsTab project={project} undo={undo} filterRef={filterRef} />}
       <ReportTab project={project} isShown={tab === 'report'} />

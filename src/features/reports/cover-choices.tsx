@@ -5,8 +5,11 @@ import type { ReactElement } from 'react';
 import type { Project } from '@/domain/records';
 import { EXAMINATION_KEYS, EXAMINATION_NAMES } from '@/domain/records/examination';
 import { countOf, joinParts } from '@/domain/records/wording';
-import { seriesOfPreset } from '@/domain/reports/report-kinds';
-import { nextReportNumber, reportNumberFault } from '@/domain/reports/report-number';
+import {
+  nextReportNumber,
+  reportNumberFault,
+  type Numbering,
+} from '@/domain/reports/report-number';
 import { SERIES } from '@/domain/reports/report-series';
 import { Button } from '@/ui/button';
 import { Fold } from '@/ui/fold';
@@ -17,16 +20,14 @@ import type { Choosing } from './use-report-choices';
 
 interface Props {
   project: Project;
-  /** The numbers of the issued reports. */
-  issued: readonly string[];
+  numbering: Numbering;
   choosing: Choosing;
 }
 
-export function CoverChoices({ project, issued, choosing }: Props): ReactElement {
-  const { number, preset } = choosing.choices;
-  const series = seriesOfPreset(preset);
-  const { noun } = SERIES[series];
-  const next = nextReportNumber(issued, series);
+export function CoverChoices({ project, numbering, choosing }: Props): ReactElement {
+  const { number } = choosing.choices;
+  const { noun } = SERIES[numbering.series];
+  const next = nextReportNumber(numbering);
   const given = EXAMINATION_KEYS.filter((key) => project.examination[key]);
   return (
     <Fold
@@ -41,7 +42,7 @@ export function CoverChoices({ project, issued, choosing }: Props): ReactElement
         label={`${noun} number`}
         hint={`Left empty, it is ${next}.`}
         value={number}
-        error={reportNumberFault(number, issued, series) ?? undefined}
+        error={reportNumberFault(number, numbering) ?? undefined}
         onChangeText={(typed) => choosing.change({ number: typed })}
       />
       <TitleBlock facts={given.map((key) => [EXAMINATION_NAMES[key], project.examination[key]])} />

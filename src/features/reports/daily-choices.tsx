@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Id } from '@/domain/records';
+import type { Project } from '@/domain/records';
 import { choicesFault } from '@/domain/reports/report';
 import type { Preset } from '@/domain/reports/report-kinds';
 import { addDays, formatDate, isWholeDate, type CalendarDate } from '@/lib/dates';
@@ -13,7 +13,8 @@ import { layout, Row } from '@/ui/layout';
 import { TEXT_SCALE } from '@/ui/text-scale';
 
 import type { Choosing } from './use-report-choices';
-import { DayForm, type OpenDay } from '../days/day-form';
+import type { OpenDay } from '../days/day-form';
+import { DayRecords } from '../days/day-records';
 
 /** The record of an earlier day of a longer range is reached by choosing that day alone. */
 const MOST_DAY_CHIPS = 31;
@@ -25,7 +26,7 @@ const daysOf = (from: CalendarDate, to: CalendarDate): CalendarDate[] =>
   );
 
 interface Props {
-  projectId: Id;
+  project: Project;
   preset: Extract<Preset, { kind: 'daily' }>;
   choosing: Choosing;
   dayRef: Ref<OpenDay>;
@@ -34,7 +35,7 @@ interface Props {
 
 /** The day or days of a Daily, and the record of one of them. */
 export function DailyChoices(props: Props): ReactElement {
-  const { projectId, preset, choosing, dayRef, onDayChanged } = props;
+  const { project, preset, choosing, dayRef, onDayChanged } = props;
   const [picked, pick] = useState<CalendarDate>();
   const set = (next: Preset): void => choosing.change({ preset: next });
   const fault = choicesFault(choosing.choices) ?? undefined;
@@ -80,15 +81,7 @@ export function DailyChoices(props: Props): ReactElement {
           </View>
         </Field>
       )}
-      {shown && (
-        <DayForm
-          key={shown}
-          projectId={projectId}
-          day={shown}
-          ref={dayRef}
-          onChange={onDayChanged}
-        />
-      )}
+      {shown && <DayRecords project={project} day={shown} ref={dayRef} onChange={onDayChanged} />}
     </>
   );
 }

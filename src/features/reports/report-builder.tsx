@@ -5,7 +5,7 @@ import { useAction } from '@/app-kit/actions/use-action';
 import { useStatuses } from '@/app-kit/labels/use-statuses';
 import { useRead } from '@/app-kit/queries/use-read';
 import { listDrawings } from '@/data/queries/drawings/drawings';
-import { listIssuedNumbers, type Report } from '@/data/queries/reports/reports';
+import { getNumbering, type Report } from '@/data/queries/reports/reports';
 import { expiryWarning } from '@/domain/inspectors/certificate';
 import type { Inspector, Project } from '@/domain/records';
 import { countOf, fileSize, joinParts } from '@/domain/records/wording';
@@ -55,7 +55,7 @@ export function ReportBuilder(props: Props): ReactElement | null {
     props;
   const { choices } = choosing;
   const drawings = useRead(listDrawings, project.id);
-  const issued = useRead(listIssuedNumbers, project.id);
+  const numbering = useRead(getNumbering, project.id, 'report');
   const lines = useStatuses()?.lines;
   const estimate = useEstimate(project.id, choices, today);
   const dayRef = useRef<OpenDay>(null);
@@ -65,7 +65,7 @@ export function ReportBuilder(props: Props): ReactElement | null {
   });
   const onOpenLast = (): void => afterSavingDay(props.onOpenLast);
   const onGenerate = (): void => afterSavingDay(props.onGenerate);
-  if (!drawings || !issued || !lines) return null;
+  if (!drawings || !numbering || !lines) return null;
   return (
     <ScrollBody
       actions={
@@ -90,7 +90,7 @@ export function ReportBuilder(props: Props): ReactElement | null {
       {hasKinds && <PresetChoices {...{ lines, choosing }} />}
       {choices.preset.kind === 'daily' && (
         <DailyChoices
-          projectId={project.id}
+          project={project}
           preset={choices.preset}
           dayRef={dayRef}
           {...{ choosing, onDayChanged }}
@@ -103,7 +103,7 @@ export function ReportBuilder(props: Props): ReactElement | null {
         <SignatureChoice inspector={inspector} choosing={choosing} />
       </Section>
       <Deferred>
-        <CoverChoices {...{ project, issued, choosing }} />
+        <CoverChoices {...{ project, numbering, choosing }} />
         <LayoutChoices choosing={choosing} />
         <FilterChoices projectId={project.id} {...{ lines, choosing }} />
         {choices.preset.kind === 'full' && <LetterLink projectId={project.id} />}

@@ -27,12 +27,12 @@ interface TabProps {
 
 /** It stays mounted behind the other tabs to keep the choices, but runs no query there. */
 export function ReportTab(props: TabProps): ReactElement {
-  // The key resets the choices and the signature for another project or inspector.
-  return <KeptChoices key={`${props.project.id} ${props.project.inspectorId}`} {...props} />;
+  // The key resets the choices and the signature for another project.
+  return <KeptChoices key={props.project.id} {...props} />;
 }
 
 function KeptChoices({ project, isShown, onlyKind }: TabProps): ReactElement | null {
-  const choosingFor = useReportChoices(onlyKind);
+  const choosingFor = useReportChoices(project.id, onlyKind);
   return isShown ? <Reporting {...{ project, choosingFor }} hasKinds={!onlyKind} /> : null;
 }
 

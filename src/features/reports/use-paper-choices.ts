@@ -11,7 +11,7 @@ import { useReportChoices, type Choosing } from './use-report-choices';
 export function usePaperChoices(
   projectId: Id,
 ): { inspector: Inspector; choosing: Choosing } | undefined {
-  const choosingFor = useReportChoices();
+  const choosingFor = useReportChoices(projectId);
   const inspector = useRead(getProjectInspector, projectId);
   const last = useRead(getLastPaper, projectId);
   const today = useToday();

@@ -2,7 +2,9 @@ import { useState } from 'react';
 
 import { useAction } from '@/app-kit/actions/use-action';
 import { useStagedFiles } from '@/app-kit/files/use-staged-files';
-import type { Inspector, StatusLabel } from '@/domain/records';
+import { useStore } from '@/app-kit/queries/store-context';
+import { requireInspector } from '@/data/queries/projects/inspectors';
+import type { Id, Inspector, StatusLabel } from '@/domain/records';
 import {
   FULL_REPORT,
   presetOf,
@@ -43,25 +45,30 @@ export type ChoosingFor = (defaults: Defaults) => Choosing;
  * Keeps the user's changes in the builder, and returns a function that merges them over the
  * defaults. The signature in `choices` is always the one that the builder shows.
  */
-export function useReportChoices(firstKind?: BuilderKind): ChoosingFor {
+export function useReportChoices(projectId: Id, firstKind?: BuilderKind): ChoosingFor {
+  const store = useStore();
   const hold = useStagedFiles();
   const [changes, setChanges] = useState<Changes>({});
   const [kind, setKind] = useState(firstKind);
-  const [wanted, setWanted] = useState<Signing>();
+  // By inspector, so that one person's choice is never taken for another's.
+  const [wantedBy, setWantedBy] = useState<Record<Id, Signing>>({});
   const [drawn, setDrawn] = useState<ReportChoices['signature']>(null);
 
-  const sign = useAction(async (signing: Signing, { id }: Inspector) => {
+  const sign = useAction(async (signing: Signing, shown: Inspector) => {
+    const { id } =
+      signing === 'here' ? await store.read((db) => requireInspector(db, projectId)) : shown;
     if (signing === 'here') {
       const path = await captureSignature();
       if (!path) return;
       hold(path);
       setDrawn({ path, inspectorId: id });
     }
-    setWanted(signing);
+    setWantedBy({ [id]: signing });
   });
 
   return ({ inspector, today, statuses, format }) => {
     const { id, signaturePath } = inspector;
+    const wanted = wantedBy[id];
     const signature = {
       saved: signaturePath ? { path: signaturePath, inspectorId: id } : null,
       here: drawn?.inspectorId === id ? drawn : null,

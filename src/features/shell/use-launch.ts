@@ -17,6 +17,7 @@ import { keepOffline } from '@/platform/offline';
 
 import { OTHER_TAB, launchProblemOf } from './launch-problems';
 import type { Problem } from './recovery-screen';
+import { withInspectorQuestion } from '../inspectors/with-inspector-question';
 
 interface Launched {
   store: Store;
@@ -36,7 +37,7 @@ async function launch(onBusy: () => void): Promise<Launched> {
     now: () => instantOf(new Date()),
   });
   await Promise.all([loadDrafts(store), loadLabels(store, queryClient)]);
-  return { store: withQueryRefresh(store, queryClient), queryClient };
+  return { store: withInspectorQuestion(withQueryRefresh(store, queryClient)), queryClient };
 }
 
 // Outside React, so that the database opens once even if the layout remounts after an error.

@@ -51,7 +51,7 @@ import {
 } from '@tests/support/records/small-job';
 import { welderValues } from '@tests/support/records/welder-values';
 import { addIssuedReport } from '@tests/support/reports/issued-report';
-import { backUp, restore } from '@tests/support/store/backups';
+import { backUp, restoreUnanswered } from '@tests/support/store/backups';
 import { watchingWrites } from '@tests/support/store/faulty-services';
 import { openNodeStore } from '@tests/support/store/node-store';
 import { damageIn, namedPaths, recordsIn } from '@tests/support/store/store-state';
@@ -139,7 +139,7 @@ type Command = (store: Store, job: Job) => Promise<unknown>;
 const restoring =
   (clash: 'replace' | 'keep both'): Command =>
   (store, { backup }) =>
-    restore(store, backup, clash);
+    restoreUnanswered(store, backup, clash);
 
 const COMMANDS: Record<string, Command> = {
   'importing a drawing': (store, { projectId }) => addSmallDrawing(store, projectId),

@@ -15,10 +15,10 @@ import { plainRow, rowsHeight, type Row } from '../layout/rows';
 import { gap, paragraph, spaced } from '../layout/strips';
 import type { Fact } from '../parts/facts';
 import { letterheadRows } from '../parts/letterhead';
-import { ownSigner, signatureBlock } from '../parts/signature-block';
+import { signatureBlock } from '../parts/signature-block';
+import { alsoInspectedBy, inspectorSigners } from '../parts/signers';
 import { layOutTable } from '../parts/table';
 import { noticeTable } from '../sections/notice-register';
-import { otherInspectors } from '../sections/signatures';
 
 const TITLE = 'Daily report';
 const PAGE_WORK = 10;
@@ -31,6 +31,7 @@ function headFacts(snapshot: ReportSnapshot, record: DayRecord | undefined): Fac
     [EXAMINATION_NAMES.procedure, project.examination.procedure],
     ['Inspector', name],
     ['Certification', isExpired ? `Expired ${formatDate(certExpiry)}` : null],
+    alsoInspectedBy(snapshot),
     ...(record ? dayFacts(record) : []),
   ];
 }
@@ -52,7 +53,7 @@ function signingRows(composition: Composition, days: readonly DayRecord[]): Row[
     paragraph(smallPrint(snapshot), type.small, room),
   );
   return [
-    ...signatureBlock(composition, [ownSigner(composition), ...otherInspectors(snapshot)]),
+    ...signatureBlock(composition, inspectorSigners(composition)),
     { cells: [{ x: INSET, strips }], padding: 4 },
   ];
 }

@@ -14,6 +14,7 @@ import { gap, paragraph } from '../layout/strips';
 import { technicianEntries } from '../parts/cover-notes';
 import { factRows, type Fact } from '../parts/facts';
 import { heading } from '../parts/headings';
+import { othersShare } from '../parts/signers';
 import { countingRule, requiredText } from '../parts/status-basis';
 import { talliesOf } from '../parts/totals';
 
@@ -80,7 +81,7 @@ export function standingRows(composition: Composition): Row[] {
   });
   if (snapshot.welds.length === 0)
     return [heading(composition, title, 'The project has no welds.'), ...outstanding];
-  const rule = `${countingRule(composition)} Required stages: ${requiredText(snapshot)}.${importedText(snapshot)}${technicianText(snapshot)}`;
+  const rule = `${countingRule(composition)} Required stages: ${requiredText(snapshot)}.${importedText(snapshot)}${technicianText(snapshot)}${othersShare(snapshot)}`;
   const totals = talliesOf(snapshot.statuses, snapshot.welds).flatMap(({ status, count }) =>
     count > 0 ? countOf(count, status.name, status.name) : [],
   );

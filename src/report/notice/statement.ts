@@ -5,9 +5,11 @@ import {
   stateText,
   toldText,
   weldNames,
+  type Closing,
   type Notice,
 } from '@/domain/notices/notice';
-import { firstFew } from '@/domain/records/wording';
+import type { StoredPath } from '@/domain/records';
+import { firstFew, joinParts } from '@/domain/records/wording';
 import { numberAndIssue } from '@/domain/reports/report-series';
 import { dayOf, formatDate } from '@/lib/dates';
 import { groupBy } from '@/lib/group-by';
@@ -89,10 +91,27 @@ function headFacts({ snapshot }: Composition, notice: Notice): Fact[] {
   ];
 }
 
+/** Only the one who closed it can put that signature on a new issue. Anyone else's says it in words. */
+async function closerRows(
+  composition: Composition,
+  { inspectorId, inspectorName: name, inspectorDetail: detail, closedOn }: Closing,
+  path: StoredPath | null,
+): Promise<Row[]> {
+  if (inspectorId !== composition.snapshot.inspector.id)
+    return boxedRows(
+      composition,
+      ['Closed by', joinParts(name, detail)],
+      ['Closed on', formatDate(closedOn)],
+    );
+  const signature = path ? await readSignature(path, composition.read) : null;
+  const signer = { role: 'Closed by', name, detail, signature, signedOn: closedOn };
+  return signatureBlock(composition, [signer]).map((row) => ({ ...row, ruleAbove: undefined }));
+}
+
 async function writeClosing(composition: Composition, notice: Notice): Promise<void> {
-  const { closing, closingSignaturePath: path } = notice;
+  const { closing, closingSignaturePath } = notice;
   if (!closing) return;
-  const { type, read } = composition;
+  const { type } = composition;
   const byStatus = groupBy(closing.welds, ({ statusName }) => statusName ?? 'Deleted');
   const statuses = [...byStatus].map(
     ([status, welds]) =>
@@ -101,13 +120,6 @@ async function writeClosing(composition: Composition, notice: Notice): Promise<v
         MOST_NAMED,
       )}`,
   );
-  const signer = {
-    role: 'Closed by',
-    name: closing.inspectorName,
-    detail: closing.inspectorDetail,
-    signature: path ? await readSignature(path, read) : null,
-    signedOn: closing.closedOn,
-  };
   await writeBlock(composition, 'Closing', [
     ...textRows(composition, closingWarning(notice), type.strong, COLOR.ground),
     ...textRows(composition, closing.remarks, type.lead),
@@ -115,7 +127,7 @@ async function writeClosing(composition: Composition, notice: Notice): Promise<v
       `Welds at the closing, on ${formatDate(closing.closedOn)}`,
       statuses.join('\n'),
     ]),
-    ...signatureBlock(composition, [signer]).map((row) => ({ ...row, ruleAbove: undefined })),
+    ...(await closerRows(composition, closing, closingSignaturePath)),
   ]);
 }
 

@@ -25,6 +25,8 @@ export interface Signer {
   role: string;
   name: string | null;
   detail?: string | null;
+  /** What they sign for, where several inspectors share a report. */
+  share?: string;
   /** Without one, the lines are left blank for signing on paper. */
   signature?: Signature | null;
   /** Printed only beside a signature. */
@@ -79,6 +81,7 @@ function signerRow(
     ...paragraph(signer.role, type.label, nameRoom - 3 * INSET),
     ...paragraph(signer.name, type.subheading, nameRoom - 3 * INSET),
     ...paragraph(signer.detail, type.soft, nameRoom - 3 * INSET),
+    ...paragraph(signer.share, type.body, nameRoom - 3 * INSET),
   ];
   const centring = gap(Math.max(0, sealSize.height - Math.max(heightOf(ink), heightOf(who))) / 2);
   const cells: Cell[] = [

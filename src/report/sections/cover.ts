@@ -26,6 +26,7 @@ import { brandRows, projectFacts } from '../parts/letterhead';
 import { openItemRows } from '../parts/open-items';
 import { pageReference } from '../parts/page-reference';
 import { scopeSentence } from '../parts/scope-sentence';
+import { alsoInspectedBy } from '../parts/signers';
 import { awaitedText, countingRule, requiredText } from '../parts/status-basis';
 import { flowTable } from '../parts/table-flow';
 import { totalRows } from '../parts/totals';
@@ -70,6 +71,7 @@ function titleBlock(composition: Composition): Row[] {
       ['Certification', certification.filter(Boolean).join('\n')],
       ['Inspector’s company', inspector.company],
     ]),
+    ...grid([alsoInspectedBy(snapshot)], type.lead, 1),
     ...grid(details, type.body, savesRow ? 4 : 3),
     ...grid([['Scope', project.scopeNotes]], type.body, 1),
   ];

@@ -1,3 +1,4 @@
+import { ARRIVAL_TOURS } from './arrival-tours';
 import { DAILY_TOURS } from './daily-tours';
 import { FIELD_TOURS } from './field-tours';
 import { MAP_TOURS } from './map-tours';
@@ -17,6 +18,7 @@ export const TOURS = [
   ...NOTICE_TOURS,
   ...STAGE_TOURS,
   ...DAILY_TOURS,
+  ...ARRIVAL_TOURS,
   ...SAMPLING_TOURS,
   ...FIELD_TOURS,
   ...PACKAGE_TOURS,

@@ -3,6 +3,8 @@ import { crc32 } from 'node:zlib';
 import { getTableName } from 'drizzle-orm';
 
 import type { Clash } from '@/data/backup/restore-records';
+import { sayWhoIsInspecting } from '@/data/commands/projects/inspecting-here';
+import { getProject } from '@/data/queries/projects/projects';
 import { PROJECT_TABLES } from '@/data/schema/backup-tables';
 import type { Store } from '@/data/store';
 import type { LeftOut } from '@/domain/backup/backup';
@@ -36,7 +38,8 @@ export async function backUp(store: Store, projectId: string | null, leftOut?: L
   return file;
 }
 
-export function restore(
+/** A project that is new to the device is left asking who is inspecting. */
+export function restoreUnanswered(
   store: Store,
   bytes: Uint8Array,
   clash: Clash | 'merge' | null = null,
@@ -50,6 +53,16 @@ export function restore(
     onPreview: async () => ({}),
     ...watch,
   });
+}
+
+/** Answers as on a new phone: the file's inspector, whose job has moved here. */
+export async function restore(...args: Parameters<typeof restoreUnanswered>) {
+  const [[store], projectIds] = [args, await restoreUnanswered(...args)];
+  for (const id of projectIds ?? []) {
+    const { asksInspector, inspectorId } = (await store.read((db) => getProject(db, id)))!;
+    if (asksInspector) await sayWhoIsInspecting(store, id, { who: inspectorId, hasMoved: true });
+  }
+  return projectIds;
 }
 
 export const sendChanges = (store: Store, projectId: string) =>

@@ -20,7 +20,7 @@ import { deleteFormDraft, putFormDraft } from '../form-drafts';
 import { touchProject } from '../touch-project';
 
 async function commit(store: Store, db: Db, which: ProjectDay, valid: ValidDay): Promise<void> {
-  await deleteFormDraft(db, dayDraftKey(which.projectId, which.day));
+  await deleteFormDraft(db, await dayDraftKey(db, which.projectId, which.day));
   // A form saves as it closes, which may be because its project was deleted.
   if (!(await getProject(db, which.projectId))) return;
   await writeDay(store, db, which, valid);
@@ -38,7 +38,7 @@ export function keepDay(store: Store, which: ProjectDay, input: DayInput): Promi
     if (valid && (await listReportsOfDay(db, projectId, day)).length === 0)
       return commit(store, db, which, valid);
     const draft = { stack: [], values: input, handed: which };
-    return putFormDraft(db, dayDraftKey(projectId, day), draft);
+    return putFormDraft(db, await dayDraftKey(db, projectId, day), draft);
   });
 }
 
@@ -54,9 +54,12 @@ const IS_DAY_DRAFT = like(formDrafts.key, `${DAY_DRAFT_PREFIX}%`);
 export async function saveKeptDays(store: Store): Promise<void> {
   if ((await store.read(async (db) => db.$count(formDrafts, IS_DAY_DRAFT))) === 0) return;
   await store.write(async (db) => {
-    for (const { draft } of await db.select().from(formDrafts).where(IS_DAY_DRAFT)) {
+    for (const { key, draft } of await db.select().from(formDrafts).where(IS_DAY_DRAFT)) {
       const valid = dayInput.safeParse(draft.values).data;
-      if (valid) await commit(store, db, draft.handed as ProjectDay, valid);
+      const which = draft.handed as ProjectDay;
+      if (!(await getProject(db, which.projectId))) await deleteFormDraft(db, key);
+      else if (valid && key === (await dayDraftKey(db, which.projectId, which.day)))
+        await commit(store, db, which, valid);
     }
   });
 }
@@ -68,8 +71,8 @@ export async function saveKeptDays(store: Store): Promise<void> {
 export function startDay(store: Store, which: ProjectDay): Promise<void> {
   const { projectId, day } = which;
   return store.writeWithoutRefresh(async (db) => {
-    existing(await getProject(db, projectId), 'project');
-    if ((await listDays(db, projectId, day)).length > 0) return;
+    const { asksInspector } = existing(await getProject(db, projectId), 'project');
+    if (asksInspector || (await listDays(db, projectId, day)).length > 0) return;
     const input = newDayInput(await getCarriedOver(db, projectId, day), store.newId);
     await writeDay(store, db, which, validate(dayInput, input));
   });

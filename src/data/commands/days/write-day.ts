@@ -5,6 +5,7 @@ import type { Id } from '@/domain/records';
 import type { CalendarDate } from '@/lib/dates';
 
 import { listDays } from '../../queries/days/days';
+import { requireInspector } from '../../queries/projects/inspectors';
 import { dayChecks, dayPhotos, days } from '../../schema';
 import { insertRows, updateRows } from '../../sql/bulk';
 import { isOneOf } from '../../sql/conditions';
@@ -36,17 +37,18 @@ async function setRows<Table extends typeof dayChecks | typeof dayPhotos>(
   );
 }
 
-/** Creates or replaces the day's record, inside the caller's transaction. */
+/** Creates or replaces the inspector's record of the day, inside the caller's transaction. */
 export async function writeDay(
   store: Pick<Store, 'newId'>,
   db: Db,
   { projectId, day }: ProjectDay,
   { checks, photos, ...texts }: ValidDay,
 ): Promise<void> {
+  const { id: inspectorId } = await requireInspector(db, projectId);
   const [before] = await listDays(db, projectId, day);
   const dayId = before?.id ?? store.newId();
   if (before) await db.update(days).set(texts).where(eq(days.id, dayId));
-  else await db.insert(days).values({ ...texts, id: dayId, projectId, day });
+  else await db.insert(days).values({ ...texts, id: dayId, projectId, day, inspectorId });
 
   const checkRows = checks.map((check, sortOrder) => ({ ...check, dayId, sortOrder }));
   await setRows(db, dayChecks, dayId, before?.checks ?? [], checkRows);

@@ -1,7 +1,7 @@
 import type { Id } from '@/domain/records';
 
 import { getDrawingWithRevisionId } from '../../queries/drawings/drawings';
-import { getProjectInspector } from '../../queries/projects/inspectors';
+import { requireInspector } from '../../queries/projects/inspectors';
 import { attachments, deletedRecords } from '../../schema';
 import { insertRows } from '../../sql/bulk';
 import { isOneOf } from '../../sql/conditions';
@@ -22,7 +22,7 @@ export async function keepDeleted(store: Store, db: Db, key: string): Promise<vo
   const drawing = drawingId ? await getDrawingWithRevisionId(db, drawingId) : null;
   const deletion = {
     deletedAt: store.now(),
-    deletedBy: existing(await getProjectInspector(db, projectId), 'inspector').name,
+    deletedBy: (await requireInspector(db, projectId)).name,
     sheetId: drawing?.revisionId,
     quarterTurns: drawing?.quarterTurns,
   };

@@ -13,7 +13,7 @@ import { Refusal } from '@/lib/failures';
 import { listRevisionsUnder } from '../../queries/drawings/drawings';
 import { getEntry, listFullEntries, listHistories } from '../../queries/entries';
 import { getDisposition, getStatusLabel } from '../../queries/labels/labels';
-import { getProjectInspector } from '../../queries/projects/inspectors';
+import { requireInspector } from '../../queries/projects/inspectors';
 import { getStatusRules } from '../../queries/statuses/status-rules';
 import { requireWelds } from '../../queries/welds/welds';
 import { listWeldsWithHistory } from '../../queries/welds/welds-with-history';
@@ -104,11 +104,10 @@ export async function insertEntries(
     dispositionWords(db, entry.dispositionId),
   ]);
   const { projectId } = existing(welds[0], 'weld');
-  const [rules, profile] = await Promise.all([
+  const [rules, inspector] = await Promise.all([
     getStatusRules(db, projectId),
-    getProjectInspector(db, projectId),
+    requireInspector(db, projectId),
   ]);
-  const inspector = existing(profile, 'inspector');
   const revisions = new Map(sheets.map((sheet) => [sheet.drawingId, sheet]));
   const shared = {
     ...entry,

@@ -9,9 +9,8 @@ import { dayOf } from '@/lib/dates';
 import { Refusal } from '@/lib/failures';
 
 import { changeNotice, requireOpen } from './notices';
-import { getProjectInspector } from '../../queries/projects/inspectors';
+import { requireInspector } from '../../queries/projects/inspectors';
 import { notices } from '../../schema';
-import { existing } from '../../sql/existing';
 import type { Store } from '../../store';
 
 /** Dated today, in the name of the project's inspector. It changes no weld. */
@@ -19,7 +18,7 @@ export async function closeNotice(store: Store, id: Id, input: ClosingInput): Pr
   const { remarks, inspectorId, signaturePath } = validate(closingInput, input);
   await changeNotice(store, id, async (db, notice) => {
     requireOpen(notice);
-    const inspector = existing(await getProjectInspector(db, notice.projectId), 'inspector');
+    const inspector = await requireInspector(db, notice.projectId);
     if (signaturePath && inspectorId !== inspector.id)
       throw new Refusal(`That signature is not ${inspector.name}’s. Sign again.`, 'signaturePath');
     const stillOpen = openWeldNames(notice.welds, 3);
@@ -28,6 +27,7 @@ export async function closeNotice(store: Store, id: Id, input: ClosingInput): Pr
     const closing: Closing = {
       closedOn: dayOf(store.now()),
       remarks,
+      inspectorId: inspector.id,
       inspectorName: inspector.name,
       inspectorDetail: joinParts(inspector.certNumber, inspector.company),
       welds: notice.welds.map(({ name, statusName, hasOpenItem }) => ({

@@ -1,8 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import { validate } from '@/domain/forms/fields';
 import { inspectorInput, type InspectorInput } from '@/domain/inspectors/inspector-input';
+import { isSamePerson } from '@/domain/inspectors/same-person';
 import type { Id, StoredPath } from '@/domain/records';
 
 import { getInspector, isInspectorInUse } from '../../queries/projects/inspectors';
@@ -17,6 +18,20 @@ export async function insertInspector(
   fields: z.output<typeof inspectorInput>,
 ): Promise<Id> {
   await requireRoomFor(db, { limit: 'inspectors' });
+  // One person keeps one profile, so that their entries and days stay theirs.
+  const arrived = await db.select().from(inspectors).where(eq(inspectors.isFromFile, true));
+  const same = arrived.find((each) => isSamePerson(each, { ...fields, isSample: false }));
+  if (same) {
+    const [certExpiry, company] = [
+      fields.certExpiry ?? same.certExpiry,
+      fields.company ?? same.company,
+    ];
+    await db
+      .update(inspectors)
+      .set({ ...fields, certExpiry, company, isFromFile: false, isArchived: false })
+      .where(eq(inspectors.id, same.id));
+    return same.id;
+  }
   const id = store.newId();
   await db.insert(inspectors).values({ ...fields, id, createdAt: store.now() });
   return id;
@@ -46,7 +61,25 @@ export function keepSignature(
   });
 }
 
-/** Deletes the profile, or archives it if a project or an entry names it. */
+/** Makes the profile the user's own, with any signature and seal that a file brought for it. */
+export async function makeOwn(db: Db, id: Id): Promise<void> {
+  await db
+    .update(inspectors)
+    .set({
+      isFromFile: false,
+      signaturePath: sql`coalesce(${inspectors.signaturePath}, ${inspectors.heldSignaturePath})`,
+      sealPath: sql`coalesce(${inspectors.sealPath}, ${inspectors.heldSealPath})`,
+      heldSignaturePath: null,
+      heldSealPath: null,
+    })
+    .where(eq(inspectors.id, id));
+}
+
+/** "I am this person". No free limit gates it, as none gates a restore. */
+export const claimInspector = (store: Store, id: Id): Promise<void> =>
+  store.write((db) => makeOwn(db, id));
+
+/** Deletes the profile, or archives it if a project, an entry or a day names it. */
 export function removeInspector(store: Store, id: Id): Promise<void> {
   return store.write(async (db) => {
     const isIt = eq(inspectors.id, id);

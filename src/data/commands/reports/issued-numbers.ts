@@ -9,10 +9,17 @@ import type { Db } from '../../store';
 
 export async function takeNumber(
   db: Db,
-  { projectId, series, number, issue }: PaperNumber & { projectId: Id },
+  {
+    projectId,
+    series,
+    number,
+    issue,
+    prefix,
+  }: PaperNumber & { projectId: Id; prefix: string | null },
+  { isMerged = false } = {},
 ): Promise<void> {
   const seriesId = await seriesOf(db, projectId, series);
-  const rows = [{ seriesId, number }];
+  const rows: (typeof issuedNumbers.$inferInsert)[] = [{ seriesId, number, prefix, isMerged }];
   if (issue > 1)
     rows.push({
       seriesId: await issuesKeyOf(db, projectId, { series, number }),

@@ -1,6 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Id, StoredPath } from '@/domain/records';
+import { prefixOf } from '@/domain/reports/number-prefix';
 import { describeChoices, type ReportSnapshot } from '@/domain/reports/report';
 import { recordIdOf } from '@/domain/reports/report-kinds';
 
@@ -35,7 +36,8 @@ export function replaceDraft(store: Store, snapshot: ReportSnapshot, file: Draft
       series: snapshot.series,
       number: snapshot.number,
       issue: snapshot.issue,
-      inspectorName: snapshot.inspector.name,
+      inspectorName: snapshot.project.asksInspector ? null : snapshot.inspector.name,
+      prefix: prefixOf(snapshot.project),
       printedSubjects: snapshot.subjects,
       title: describeChoices(snapshot.choices),
       choices: snapshot.choices,

@@ -8,7 +8,7 @@ import { isSameStage } from '@/domain/welds/stages';
 import { Refusal } from '@/lib/failures';
 import { groupBy } from '@/lib/group-by';
 
-import { getProjectInspector } from '../../queries/projects/inspectors';
+import { requireInspector } from '../../queries/projects/inspectors';
 import { getNamedWelds } from '../../queries/sampling/named-welds';
 import { getPickPool, type PickSource } from '../../queries/sampling/pick-pool';
 import { listLots, type RowKey } from '../../queries/sampling/sampling';
@@ -34,7 +34,7 @@ async function insertPicks(
   const methodsOf = (id: Id): string[] => byWeld.get(id)?.map(({ method }) => method) ?? [];
   const ids = [...byWeld.keys()];
   const named = await getNamedWelds(db, projectId, ids);
-  const { name: pickedBy } = existing(await getProjectInspector(db, projectId), 'inspector');
+  const { name: pickedBy } = await requireInspector(db, projectId);
   const pickedAt = store.now();
 
   // An earlier pick whose stage was taken off the weld by hand must not come back with the new one.

@@ -20,11 +20,13 @@ import { listAmendments } from './amendments';
 import { listIssues } from './issues';
 import { PARTS } from './parts-by-kind';
 import { reportCondition } from './report-scope';
-import { getLastIssue, listIssuedNumbers, readSetting } from './reports';
+import { getLastIssue, getNumbering, readSetting } from './reports';
 import { welds } from '../../schema';
 import type { Db } from '../../store';
+import { listOthersDayIds } from '../days/days';
 import { listDrawings } from '../drawings/drawings';
 import { listProjectRevisions } from '../drawings/revisions';
+import { requireInspector } from '../projects/inspectors';
 import { getStatusRules } from '../statuses/status-rules';
 import { weldOrder } from '../welds/filtered-welds';
 import { listFullWelds } from '../welds/full-welds';
@@ -60,8 +62,7 @@ async function numberPaper(
   const last = earlier.at(-1);
   return {
     series,
-    number:
-      last?.number ?? reportNumberOf(typed, await listIssuedNumbers(db, projectId, series), series),
+    number: last?.number ?? reportNumberOf(typed, await getNumbering(db, projectId, series)),
     issue: last ? (await getLastIssue(db, projectId, last)) + 1 : 1,
     earlierIssues: earlier.map(({ issuedAt }) => issuedAt),
   };
@@ -78,7 +79,12 @@ async function addParts(db: Db, common: ReportSnapshot): Promise<ReportSnapshot>
 
 async function addAmendments(db: Db, snapshot: ReportSnapshot): Promise<ReportSnapshot> {
   const all = await listAmendments(db, snapshot.project.id);
-  const amendments = amendmentsInScope(all, snapshot, dayOf(snapshot.generatedAt));
+  // An amendment quotes the record, and a Daily gives only its own inspector's account.
+  const othersDays = new Set<Id | null>(
+    snapshot.daily ? await listOthersDayIds(db, snapshot.project.id) : [],
+  );
+  const printable = all.filter(({ recordId }) => !othersDays.has(recordId));
+  const amendments = amendmentsInScope(printable, snapshot, dayOf(snapshot.generatedAt));
   const amendmentCount = all.length - amendments.length;
   return { ...snapshot, amendments, omitted: { ...snapshot.omitted, amendmentCount } };
 }
@@ -90,6 +96,8 @@ export async function getReportSnapshot(
   generatedAt: Instant,
 ): Promise<ReportSnapshot> {
   const setting = await readSetting(db, projectId);
+  // A notice, request or letter says who it is from, signed or not.
+  if (choices.signature || recordIdOf(choices.preset)) await requireInspector(db, projectId);
   if (choices.signature && choices.signature.inspectorId !== setting.inspector.id) {
     throw new Refusal(`That signature is not ${setting.inspector.name}’s. Sign again.`);
   }

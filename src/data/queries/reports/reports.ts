@@ -1,6 +1,7 @@
 import { and, eq, inArray, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Id, StoredPath } from '@/domain/records';
+import { prefixOf } from '@/domain/reports/number-prefix';
 import {
   BUILDER_KINDS,
   type ReportChoices,
@@ -8,7 +9,7 @@ import {
   type ReportSnapshot,
 } from '@/domain/reports/report';
 import type { ReportKind } from '@/domain/reports/report-kinds';
-import { reportNumberFault } from '@/domain/reports/report-number';
+import { reportNumberFault, type Numbering } from '@/domain/reports/report-number';
 import {
   paperName,
   SERIES_KEYS,
@@ -80,11 +81,18 @@ const REPORT = {
 };
 
 async function getLast(db: Db, projectId: Id, condition?: SQL): Promise<Report | null> {
+  const project = await getProject(db, projectId);
+  if (!project) return null;
   const row = await db
     .select({ ...REPORT, basis: reports.basis, choices: reports.choices })
     .from(reports)
     .where(and(eq(reports.projectId, projectId), condition))
-    .orderBy(sql`rowid DESC`)
+    .orderBy(
+      sql`${reports.issuedAt} IS NULL DESC`,
+      sql`${reports.prefix} IS ${prefixOf(project)} DESC`,
+      // Among one device's papers, this is the order of issue.
+      sql`rowid DESC`,
+    )
     .limit(1)
     .get();
   if (!row) return null;
@@ -94,11 +102,11 @@ async function getLast(db: Db, projectId: Id, condition?: SQL): Promise<Report |
   return { ...report, isWithdrawn };
 }
 
-/** Of the builder's kinds: the draft, or else the report issued last. */
+/** Of the builder's kinds: the draft, or else the last that this device issued, or else another's. */
 export const getLastReport = (db: Db, projectId: Id): Promise<Report | null> =>
   getLast(db, projectId, or(isNull(reports.kind), inArray(reports.kind, [...BUILDER_KINDS])));
 
-/** Of any kind: the draft, or else the paper issued last. */
+/** The same, of any kind. */
 export const getLastPaper = (db: Db, projectId: Id): Promise<Report | null> =>
   getLast(db, projectId);
 
@@ -139,18 +147,22 @@ export async function getLastIssue(
   return Math.max(1, ...rows.map((row) => Number(row.number)));
 }
 
-/** Those of the project and of its restored copies, in the order of issue. */
-export async function listIssuedNumbers(
-  db: Db,
-  projectId: Id,
-  series: Series = 'report',
-): Promise<string[]> {
+/** A project shares its numbers with its restored copies. */
+export async function getNumbering(db: Db, projectId: Id, series: Series): Promise<Numbering> {
+  const project = await getProject(db, projectId);
+  const prefix = project && prefixOf(project);
   const rows = await db
     .select()
     .from(issuedNumbers)
     .where(eq(issuedNumbers.seriesId, await seriesOf(db, projectId, series)))
     .orderBy(sql`rowid`);
-  return rows.map((row) => row.number);
+  const own = rows.filter((row) => row.prefix === prefix && !row.isMerged);
+  return {
+    series,
+    prefix,
+    issued: rows.map((row) => row.number),
+    lastOwn: own.at(-1)?.number ?? null,
+  };
 }
 
 export const countIssuedReports = async (db: Db, projectId: Id): Promise<number> =>
@@ -168,11 +180,7 @@ export async function whyWithdrawn(
     const isTaken = draft.issue <= (await getLastIssue(db, projectId, draft));
     return isTaken ? `${paperName(draft)} has been issued. Generate this one again.` : null;
   }
-  return reportNumberFault(
-    draft.number,
-    await listIssuedNumbers(db, projectId, draft.series),
-    draft.series,
-  );
+  return reportNumberFault(draft.number, await getNumbering(db, projectId, draft.series));
 }
 
 function compareIssued(a: PaperNumber, b: PaperNumber): number {

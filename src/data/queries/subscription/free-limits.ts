@@ -23,7 +23,11 @@ async function countExisting(db: Db, addition: Addition): Promise<number> {
     case 'inspectors':
       return db.$count(
         inspectors,
-        and(eq(inspectors.isSample, false), eq(inspectors.isArchived, false)),
+        and(
+          eq(inspectors.isSample, false),
+          eq(inspectors.isArchived, false),
+          eq(inspectors.isFromFile, false),
+        ),
       );
     case 'drawings':
       return db.$count(drawings, eq(drawings.projectId, addition.projectId));
