@@ -14,6 +14,7 @@ export const color = {
   dangerTint: '#FBECEA',
   warning: '#5F3B00',
   warningTint: '#FFF3D1',
+  doubt: '#FFC233',
   removed: '#D55E00',
   added: '#0033CC',
   scrim: 'rgba(17, 24, 32, 0.6)',

@@ -3,6 +3,7 @@ import { correctCutOut, cutOutWeld, withdrawCutOut } from '@/data/commands/welds
 import { removeOwnField, saveOwnField } from '@/data/commands/welds/own-fields';
 import { placeWeld } from '@/data/commands/welds/place-weld';
 import { quickPin, undoQuickPin } from '@/data/commands/welds/quick-pin';
+import { saveProposals } from '@/data/commands/welds/save-proposals';
 import {
   arrangePin,
   createWeld,
@@ -10,8 +11,12 @@ import {
   updateWeld,
   updateWelds,
 } from '@/data/commands/welds/welds';
+import { getDrawing } from '@/data/queries/drawings/drawings';
+import { getSheetRecords } from '@/data/queries/drawings/sheet-records';
 import { getOwnFields } from '@/data/queries/projects/projects';
 import { getWeld } from '@/data/queries/welds/welds';
+import { pinsToSave } from '@/domain/proposals/proposal';
+import { proposalsOf } from '@/domain/proposals/proposals';
 import { ownKeysOf } from '@/domain/records/own-fields';
 import { NO_FACTS } from '@/domain/welds/weld-facts';
 import { factsAsInput, type WeldFactsInput } from '@/domain/welds/weld-facts-input';
@@ -101,6 +106,26 @@ export const WELD_STEPS: Steps = {
       const pin = { id: store.newId(), pin: anyPin(walk), facts: anyFacts(walk), code: null };
       await quickPin(store, { id: anyOf(walk, 'drawings'), projectId }, pin);
       walk.undo = () => undoQuickPin(store, pin.id);
+    },
+  ],
+  'find welds': [
+    3,
+    async (walk) => {
+      unlessAtLeast(MOST_WELDS, idsOf(walk, 'welds'));
+      const { store, dice } = walk;
+      const id = anyOf(walk, 'drawings');
+      const [drawing, records] = await store.read((db) =>
+        Promise.all([getDrawing(db, id), getSheetRecords(db, id)]),
+      );
+      const codes = [
+        dice.pick(CODES),
+        dice.pick([null, ...records!.welds.map(({ code }) => code)]),
+      ];
+      const found = codes.map((code) => ({ ...anyPin(walk), code, isDoubtful: false }));
+      offerUndo(
+        walk,
+        await saveProposals(store, drawing!, pinsToSave(proposalsOf(found, records!))),
+      );
     },
   ],
   'edit a weld': [

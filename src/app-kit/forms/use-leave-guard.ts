@@ -6,6 +6,14 @@ import { interceptBrowserBack } from '@/platform/leaving';
 import { ask } from '@/ui/ask';
 import { goBack } from '@/ui/header';
 
+export const confirmDiscard = (): Promise<boolean | null> =>
+  ask({
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    answers: [{ value: true, label: 'Discard', kind: 'danger' }],
+    cancelLabel: 'Keep editing',
+  });
+
 /**
  * Asks before a changed form is left, by whichever way: button, swipe or the system's Back.
  * Where the screen has an earlier step, those ways lead to `stepBack` instead.
@@ -21,14 +29,6 @@ export function useLeaveGuard(
   useEffect(() => (isHeld ? interceptBrowserBack(goBack) : undefined), [isHeld]);
   usePreventRemove(isGuarded, async ({ data }) => {
     if (stepBack && !isFinished.current) return stepBack();
-    const mayLeave =
-      isFinished.current ||
-      (await ask({
-        title: 'Discard your changes?',
-        message: 'What you entered here has not been saved.',
-        answers: [{ value: true, label: 'Discard', kind: 'danger' }],
-        cancelLabel: 'Keep editing',
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (isFinished.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 }

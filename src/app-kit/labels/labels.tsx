@@ -3,6 +3,7 @@ import { createContext, use, type ReactElement, type ReactNode } from 'react';
 
 import { getLabels, type Labels } from '@/data/queries/labels/labels';
 import type { Store } from '@/data/store';
+import type { StatusLabel } from '@/domain/records';
 
 import { statusesOf, type Statuses } from './statuses';
 import { useStore } from '../queries/store-context';
@@ -26,6 +27,18 @@ export function LabelsProvider({ children }: { children: ReactNode }): ReactElem
   const { data } = useQuery({ ...labelsIn(useStore()), throwOnError: true });
   const labels = data && { ...data, statuses: statusesOf(data.statuses) };
   return labels ? <LabelsContext value={labels}>{children}</LabelsContext> : null;
+}
+
+/** Puts other statuses in place of the user's, for pins that are not saved welds. */
+export function WithStatuses({
+  statuses,
+  children,
+}: {
+  statuses: StatusLabel[];
+  children: ReactNode;
+}): ReactElement {
+  const labels = { ...useLabels(), statuses: statusesOf(statuses) };
+  return <LabelsContext value={labels}>{children}</LabelsContext>;
 }
 
 /** The statuses, dispositions and pick-lists as they are now. */

@@ -17,7 +17,7 @@ export async function asUndoable(store: Store, projectId: Id, done: Done): Promi
 
 const unclaimed = new Map<Id, Promise<Undoable>>();
 
-/** A form resumed after a restart has no caller to return to, so the next screen offers its Undo. */
+/** Has the next screen offer the Undo, since a screen resumed after a restart has no caller. */
 export function keepResumedUndo(store: Store, projectId: Id, done: Done): void {
   unclaimed.set(projectId, asUndoable(store, projectId, done));
 }

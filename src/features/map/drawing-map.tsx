@@ -10,10 +10,11 @@ import { pinPlace } from '@/domain/pins/pin-arrangement';
 import { sharedPrefix } from '@/domain/pins/pin-text';
 import type { Drawing, Id } from '@/domain/records';
 import { countOf } from '@/domain/records/wording';
-import { NO_FILTER } from '@/domain/welds/weld-filter';
+import { isFiltering, NO_FILTER } from '@/domain/welds/weld-filter';
 import { layout } from '@/ui/layout';
 import { useCamera } from '@/ui/zoom/use-camera';
 
+import { FindWeldsButton } from './find-welds-button';
 import { Legend } from './legend';
 import { MapFilter } from './map-filter';
 import { MapPrompt } from './map-prompt';
@@ -27,6 +28,7 @@ import { useQuickPin } from './quick-pin/use-quick-pin';
 import { useArranging } from './use-arranging';
 import { useMapFilter } from './use-map-filter';
 import { usePlaceQueue } from './use-place-queue';
+import { useSnapping } from './use-snapping';
 import { WeldChooser, type Choice } from './weld-chooser';
 
 /** Close enough to see the joint, wide enough to see where on the sheet it is. */
@@ -35,6 +37,7 @@ const SHOWING_ZOOM = 3;
 const PINNING: Mode['kind'][] = ['add', 'quickPin', 'queue', 'place'];
 /** In these modes each tap is a write, so the queries of the screen behind are paused. */
 const RUNS: Mode['kind'][] = ['quickPin', 'queue', 'move', 'aim'];
+const SNAPPING: Mode['kind'][] = ['quickPin', 'queue', 'place'];
 
 interface Props {
   drawing: Drawing;
@@ -77,6 +80,7 @@ export function DrawingMap({
   const withinLimit = useWithinLimit();
   const { welds } = arranging;
   const { filter, setFilter, shown } = useMapFilter(drawing, welds);
+  const snap = useSnapping(drawing, welds, SNAPPING.includes(mode.kind));
   const prefix = sharedPrefix(welds.map(({ code }) => code));
 
   function setMode(next: Mode): void {
@@ -100,6 +104,7 @@ export function DrawingMap({
     ...{ drawing, camera, shown, quickPin, selection, undoOffer },
     hasPins: welds.some(pinPlace),
     placer,
+    snap,
     setMode,
     openWeld(weld) {
       startInspectionQueue(shown.map(({ id }) => id));
@@ -128,6 +133,9 @@ export function DrawingMap({
           <MapPrompt {...behaviour.prompt} />
         ) : (
           <Legend welds={shown} prefix={prefix} />
+        )}
+        {mode.kind === 'browse' && !isFiltering(filter) && (
+          <FindWeldsButton drawing={drawing} hasLabel={!tools.hasPins} />
         )}
         {!PINNING.includes(mode.kind) && (
           <MapFilter

@@ -73,8 +73,8 @@ export function MapScreen(): ReactElement {
           {welds && (
             <MapResults value={results}>
               <DrawingMap
-                // The key resets the view and the Undo history when the revision changes.
-                key={drawing.imagePath}
+                // The key resets the view and the Undo history for a new revision or a queue.
+                key={`${drawing.imagePath} ${queue}`}
                 drawing={drawing}
                 storedWelds={welds}
                 showId={show}

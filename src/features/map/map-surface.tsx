@@ -4,7 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import type { MapWeld } from '@/domain/map/map-weld';
 import type { PinPart } from '@/domain/pins/pin-arrangement';
 import type { Drawing, Id } from '@/domain/records';
-import { boxBetween, contains, fractionAt, pointOn, type Box, type Point } from '@/lib/plane';
+import {
+  boxBetween,
+  contains,
+  fractionAt,
+  pointOn,
+  type Box,
+  type Point,
+  type Size,
+} from '@/lib/plane';
 import { useStableCallback } from '@/ui/use-stable-callback';
 import { GestureArea } from '@/ui/zoom/gesture-area';
 import type { Camera } from '@/ui/zoom/use-camera';
@@ -25,6 +33,8 @@ export interface Touch {
   place: Point | null;
   /** The welds within reach of the touch, nearest first. */
   welds: MapWeld[];
+  /** The sheet's size on screen. */
+  sheet: Size;
 }
 
 /** A mode's touch handlers. Pan and zoom work in every mode. */
@@ -66,7 +76,7 @@ export function MapSurface({
   const touchAt = (point: Point): Touch => {
     const sheet = sheetBox(viewport, live.get());
     const place = contains(sheet, point) ? fractionAt(sheet, point) : null;
-    return { place, welds: weldsAt(scene, sheet, point) };
+    return { place, sheet, welds: weldsAt(scene, sheet, point) };
   };
   const onTap = useStableCallback((point: Point) => input.onTap(touchAt(point)));
   const onHold = useStableCallback((point: Point) => input.onHold?.(touchAt(point)));
@@ -76,7 +86,7 @@ export function MapSurface({
   );
   const onActivate = useStableCallback((id: Id) => {
     const welds = scene.pins.map(({ weld }) => weld).filter((weld) => weld.id === id);
-    input.onTap({ place: null, welds });
+    input.onTap({ place: null, sheet: scene.sheet, welds });
   });
 
   const part = input.drag?.part ?? null;

@@ -15,6 +15,7 @@ import { layout } from '@/ui/layout';
 
 import { DrawingOrder } from './drawing-order';
 import { DrawingRow } from './drawing-row';
+import { FindWeldsLink } from './find-welds-link';
 import { BackupLine } from '../backup/backup-controls';
 import { ImportAction } from '../drawings/import-action';
 import { OverviewLink } from '../overview/overview-link';
@@ -44,7 +45,12 @@ export function DrawingsTab({ projectId }: { projectId: Id }): ReactElement | nu
         {...A_FEW_SCREENS}
         style={layout.fill}
         contentContainerStyle={layout.column}
-        ListHeaderComponent={<OverviewLink projectId={projectId} work={work} />}
+        ListHeaderComponent={
+          <>
+            <OverviewLink projectId={projectId} work={work} />
+            <FindWeldsLink projectId={projectId} drawings={drawings} />
+          </>
+        }
         ListFooterComponent={
           <>
             {drawings.length > 1 && (

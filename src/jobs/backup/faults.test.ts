@@ -25,10 +25,12 @@ import { saveSamplingPlan } from '@/data/commands/sampling/sampling-plan';
 import { mergeStamps } from '@/data/commands/welders/merge-stamps';
 import { saveWelder } from '@/data/commands/welders/welder-profiles';
 import { removeOwnField, saveOwnField } from '@/data/commands/welds/own-fields';
+import { saveProposals } from '@/data/commands/welds/save-proposals';
 import { createWeld, deleteWeld } from '@/data/commands/welds/welds';
 import { RESERVE_FOLDER } from '@/data/files/reserve';
 import { discardStaged, stageFile } from '@/data/files/staged-files';
 import MIGRATIONS from '@/data/migrations.json';
+import { getDrawing } from '@/data/queries/drawings/drawings';
 import { getFullHistory } from '@/data/queries/entries';
 import { getReportSnapshot } from '@/data/queries/reports/report-snapshot';
 import { listPicks } from '@/data/queries/sampling/picks';
@@ -180,6 +182,11 @@ const COMMANDS: Record<string, Command> = {
   'saving sampling rules': (store, { projectId }) => sample(store, projectId, '5'),
   'picking a weld': (store, { projectId, weldId }) => choose(store, projectId, weldId),
   'drawing welds at random': (store, { projectId }) => drawAtRandom(store, projectId),
+  async 'saving proposed welds'(store, { drawingId }) {
+    const drawing = await store.read((db) => getDrawing(db, drawingId));
+    const pins = ['1', '2'].map((code) => ({ weldId: null, code, place: { x: 0.1, y: 0.1 } }));
+    return saveProposals(store, drawing!, pins);
+  },
   async 'withdrawing a pick'(store, { projectId }) {
     const [pick] = await store.read((db) => listPicks(db, projectId));
     return withdrawPick(store, pick!.id, null);

@@ -1,7 +1,7 @@
-import { PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
 import { utils, write } from '@e965/xlsx';
 
-import { drawFrame, onSheet, SHEET } from './sheet-frame';
+import { anIsometric } from '../../support/isometrics/isometric';
+import { isometricsPdf } from '../../support/isometrics/isometric-pdf';
 import { asPdfFile } from '../support/drawings';
 
 const pad = (n: number) => String(n).padStart(2, '0');
@@ -12,45 +12,27 @@ export const ISOMETRICS = Array.from(
   (_, n) => `P-${1201 + Math.floor(n / 4)}-${pad((n % 4) + 1)}`,
 );
 
-/** Fifteen joints along a run that turns as an isometric does: east, up, south. */
-const RUN = [...'EEUUSSSEEUSSEE'].reduce(
-  (run, turn) => {
-    const { x, y } = run.at(-1)!;
-    const step = { E: [78, 45], S: [78, -45], U: [0, 90] }[turn]!;
-    return [...run, { x: x + step[0]!, y: y + step[1]! }];
-  },
-  [{ x: 150, y: 260 }],
+const WELD_IDS = Array.from({ length: 15 }, (_, n) => `${n + 1}`);
+
+export const SHEETS = ISOMETRICS.map((number, n) =>
+  anIsometric({ seed: n + 1, number, welds: WELD_IDS }),
 );
 
-export const JOINTS = RUN.map(onSheet);
-
-export async function isometrics() {
-  const pdf = await PDFDocument.create();
-  const font = await pdf.embedFont(StandardFonts.Helvetica);
-  for (const number of ISOMETRICS) {
-    const page = pdf.addPage(SHEET);
-    drawFrame(page, font, 'COOLING WATER RETURN', number, '0');
-    RUN.forEach((end, n) => {
-      page.drawCircle({ ...end, size: 3 });
-      if (n > 0) page.drawLine({ start: RUN[n - 1]!, end, thickness: 2 });
-    });
-    // Forty at full size would take most of the test's time to import.
-    page.scale(0.5, 0.5);
-  }
-  return asPdfFile(await pdf.save(), 'Unit 12 isometrics.pdf');
-}
+/** At half size, since forty at full size would take most of the test's time to import. */
+export const isometrics = async () =>
+  asPdfFile(await isometricsPdf(SHEETS, 0.5), 'Unit 12 isometrics.pdf');
 
 const WELDERS = ['07', '11', '14', '23', '31'];
 
 /** Numbers restart on every isometric. One in ten has been radiographed, and the last three are still to be looked at. */
 export const LOGGED_WELDS = ISOMETRICS.flatMap((isometric, sheet) =>
-  JOINTS.map((_, joint) => {
-    const n = sheet * JOINTS.length + joint;
+  WELD_IDS.map((id, joint) => {
+    const n = sheet * WELD_IDS.length + joint;
     return {
       isometric,
       line: `6-CWR-${isometric.split('-')[1]}`,
       percent: sheet < 36 ? '5%' : '10%',
-      id: `${joint + 1}`,
+      id,
       root: WELDERS[n % 5]!,
       cap: WELDERS[(n + 1 + (sheet % 2)) % 5]!,
       heats: [`12E${45 + (n % 3)}`, `0${8810 + (n % 4)}`],

@@ -1,7 +1,7 @@
 import { read, utils } from '@e965/xlsx';
 
 import { faultsIn, test } from './day';
-import { contractorsLog, isometrics, JOINTS, LOGGED_WELDS } from './piping-papers';
+import { contractorsLog, isometrics, ISOMETRICS, LOGGED_WELDS, SHEETS } from './piping-papers';
 import { workToTurnover } from './piping-turnover';
 import { screen } from './settings';
 import { readPdf } from '../../support/pdf/read-pdf';
@@ -66,23 +66,24 @@ test('Piping: 600 welds on 40 isometrics, from the contractor’s log to Excel a
     await day.until(button(page, /P-1201-01 .*15 welds · 15 to place/));
   });
 
-  await day.task('place the 30 welds of two isometrics', 30 + 4, async () => {
-    await press(page, /P-1201-02 .*15 to place/);
-    await button(page, 'Place 15 welds').waitFor();
+  await day.task('place all 600 welds', 42, async () => {
+    await press(page, 'Find welds');
+    for (const number of ISOMETRICS) {
+      await text(page, `${number} · Rev 0`).waitFor();
+      await day.until(text(page, 'Log expects 15'));
+      await expect(text(page, /^\d+ proposed/)).toHaveText('15 proposed');
+      if (number === ISOMETRIC) await day.look();
+      await press(page, 'Save');
+    }
+    await heading(page, '600 welds placed').waitFor();
     await day.look();
-    await press(page, 'Place 15 welds');
-    await text(page, 'Weld 1 · 15 left').waitFor();
-    await day.tapJoints(JOINTS);
-    await button(page, 'Next drawing').waitFor();
-    await day.look();
-    await press(page, 'Next drawing');
-    await text(page, `${ISOMETRIC} · Rev 0`).waitFor();
-    await text(page, 'Weld 1 · 15 left').waitFor();
-    await day.look();
-    await day.tapJoints(JOINTS);
-    await expectDotAt(page, '15', JOINTS[14]!.x, JOINTS[14]!.y);
     await press(page, 'Done');
+  });
+
+  await day.task('look at an isometric', 1, async () => {
+    await press(page, /P-1201-03 .*15 welds$/);
     await expect(legend(page)).toContainText('3 Pending12 Accepted');
+    for (const { code, x, y } of SHEETS[2]!.welds) await expectDotAt(page, code!, x, y);
   });
 
   await day.at('2027-01-06T09:00');

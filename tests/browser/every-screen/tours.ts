@@ -1,6 +1,7 @@
 import { ARRIVAL_TOURS } from './arrival-tours';
 import { DAILY_TOURS } from './daily-tours';
 import { FIELD_TOURS } from './field-tours';
+import { FIND_WELDS_TOURS } from './find-welds-tours';
 import { MAP_TOURS } from './map-tours';
 import { NOTICE_TOURS } from './notice-tours';
 import { PACKAGE_TOURS } from './package-tours';
@@ -13,6 +14,7 @@ import { WELDER_TOURS } from './welder-tours';
 /** Each route must be shown by the first tour that covers it; the last covers all the rest. */
 export const TOURS = [
   ...WELDER_TOURS,
+  ...FIND_WELDS_TOURS,
   ...SETTINGS_TOURS,
   ...MAP_TOURS,
   ...NOTICE_TOURS,

@@ -6,6 +6,7 @@ import { runInNewContext } from 'node:vm';
 import { createCanvas } from '@napi-rs/canvas';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 
+import type { FoundWeld } from '@/domain/weld-finder/found-weld';
 import { contains } from '@/lib/plane';
 import { PIECE_BYTES, type Job } from '@/platform/pdf-pages/protocol';
 
@@ -14,7 +15,10 @@ import { readPdf } from '../../support/pdf/read-pdf';
 type Call = (action: string, ...args: unknown[]) => Promise<any>; // eslint-disable-line @typescript-eslint/no-explicit-any
 
 /** Set by a test, for the web views that start after it. */
-export const webView: { fault: 'never starts' | 'gives no text' | null } = { fault: null };
+export const webView: { fault: 'never starts' | 'gives no text' | null; dots: FoundWeld[] } = {
+  fault: null,
+  dots: [],
+};
 
 async function readAcross(call: Call, { sourceId, sourceSize, task }: Job) {
   const pieces = [];
@@ -23,7 +27,7 @@ async function readAcross(call: Call, { sourceId, sourceSize, task }: Job) {
     pieces.push(Buffer.from(piece, 'base64'));
   }
   const bytes = Buffer.concat(pieces);
-  return { bytes, pages: task === 'drawOver' ? [] : readPdf(bytes).pages };
+  return { bytes, pages: ['drawOver', 'findOnPicture'].includes(task) ? [] : readPdf(bytes).pages };
 }
 
 function wordsIn(page, region) {
@@ -41,6 +45,7 @@ function perform({ task, input }: Job, { bytes, pages }) {
   }
   if (task === 'drawOver')
     return { result: true, output: Buffer.concat([bytes, Buffer.from(JSON.stringify(input))]) };
+  if (task === 'findOnPage' || task === 'findOnPicture') return { result: webView.dots };
   if (task === 'extract') return { result: true, output: bytes };
   const page = pages[input.pageNumber - 1];
   if (task === 'words') {

@@ -12,6 +12,10 @@ export interface RegisteredDrawing extends Drawing {
   unplacedCount: number;
 }
 
+/** It has no welds yet, or some that have no pin. */
+export const awaitsPins = ({ weldCount, unplacedCount }: RegisteredDrawing): boolean =>
+  weldCount === 0 || unplacedCount > 0;
+
 export const listDrawings = rowsBy<RegisteredDrawing>((db, projectId) =>
   db
     .select({

@@ -40,6 +40,8 @@ export interface MapTools extends Arranging {
   setMode(mode: Mode): void;
   openWeld(weld: MapWeld): void;
   addWeld(place: Point): void;
+  /** Gives `put` the touch's place on the sheet, or the middle of the weld dot under it. */
+  snap(touch: Touch, put: (place: Point) => unknown): void;
   /** Picks the weld under a touch, asking which if there are several. */
   pickAt(touch: Touch, then: (weld: MapWeld) => void): void;
   pickFrom(title: string, welds: MapWeld[], then: (weld: MapWeld) => void): void;

@@ -29,7 +29,7 @@ export function place(map: MapTools, weld: MapWeld): Behaviour {
     prompt: { title: `Place weld ${weld.code}`, advice: TAP_JOINT },
     hasCrosshair: true,
     featuredId: weld.id,
-    input: { onTap: (touch) => touch.place && void put(touch.place) },
+    input: { onTap: (touch) => map.snap(touch, put) },
     bar: (
       <>
         <ToolButton {...ON_ESCAPE} label="Cancel" icon={X} onPress={goBack} />
@@ -81,7 +81,7 @@ export function queue({ placer, ...map }: MapTools): Behaviour {
     },
     hasCrosshair: true,
     featuredId: last?.id,
-    input: { onTap: (touch) => touch.place && placer.put(touch.place) },
+    input: { onTap: (touch) => map.snap(touch, placer.put) },
     offer: (
       <Stack gap="s">
         {/* Offers the next drawing when the welds left have none, since they may belong on another. */}

@@ -16,7 +16,7 @@ export function quickPin(map: MapTools): Behaviour {
     hint: last ? undefined : 'Each tap pins a weld.',
     hasCrosshair: true,
     featuredId: last?.id,
-    input: { onTap: ({ place }) => place && run.pin(place) },
+    input: { onTap: (touch) => map.snap(touch, (place) => run.pin(place)) },
     strip: next && <NextWeldStrip drawing={map.drawing} run={run} next={next} />,
     bar: (
       <>

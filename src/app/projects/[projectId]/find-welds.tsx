@@ -1,0 +1,1 @@
+export { FindWeldsScreen as default } from '@/features/find-welds/find-welds-screen';

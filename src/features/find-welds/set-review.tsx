@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+
+import { useUndoOffer } from '@/app-kit/undo/undo-offer';
+import type { Drawing, Id } from '@/domain/records';
+import { joinParts, numberOrTitle } from '@/domain/records/wording';
+
+import { SetSummary, type SavedPins } from './set-summary';
+import { SheetReview, type ReviewDraft } from './sheet-review';
+import { hasDots, useFindings } from './use-findings';
+
+interface Props {
+  projectId: Id;
+  drawings: Drawing[];
+  resumed?: ReviewDraft;
+}
+
+/** After a restart, the sheet that was being corrected comes first. */
+function startingAt(drawings: Drawing[], resumed?: ReviewDraft): Drawing[] {
+  const first = Math.max(
+    0,
+    drawings.findIndex(({ imagePath }) => imagePath === resumed?.sheet),
+  );
+  return [...drawings.slice(first), ...drawings.slice(0, first)];
+}
+
+/** Sheet after sheet. One with no dots takes no tap, and is named at the end. */
+export function SetReview({ projectId, drawings: given, resumed }: Props): ReactElement {
+  const [drawings] = useState(() => startingAt(given, resumed));
+  const findings = useFindings(drawings);
+  const [{ from, earlier }, goTo] = useState<{ from: number; earlier?: ReviewDraft }>({
+    from: 0,
+    earlier: resumed,
+  });
+  const [saved, setSaved] = useState<SavedPins>({});
+  const undoOffer = useUndoOffer(projectId);
+
+  const at = drawings.findIndex(({ id }, index) => {
+    const finding = findings[id];
+    return index >= from && (!finding || hasDots(finding));
+  });
+  const drawing = drawings[at];
+  if (!drawing) return <SetSummary {...{ projectId, findings, saved }} undoLine={undoOffer.line} />;
+  return (
+    <SheetReview
+      key={drawing.id}
+      drawing={drawing}
+      finding={findings[drawing.id]}
+      earlier={earlier}
+      isResumed={earlier !== undefined && earlier === resumed}
+      inSet={{
+        position: `${at + 1} of ${drawings.length}`,
+        skip: () => goTo({ from: at + 1 }),
+        undo: undoOffer.undo,
+      }}
+      onSaved={({ message, undo, pins, draft }) => {
+        setSaved({ ...saved, [drawing.id]: pins });
+        goTo({ from: at + 1 });
+        undoOffer.offer({
+          message: joinParts(numberOrTitle(drawing), message),
+          async undo() {
+            await undo();
+            setSaved(saved);
+            goTo({ from: at, earlier: draft });
+          },
+        });
+      }}
+    />
+  );
+}
