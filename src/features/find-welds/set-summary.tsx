@@ -62,7 +62,9 @@ export function SetSummary({ projectId, findings, saved, undoLine }: Props): Rea
                   aria-label={`${title}, ${detail}`}
                   title={title}
                   detail={detail}
-                  onPress={() => router.push(`/drawings/${item.id}`)}
+                  onPress={() =>
+                    router.push(`/drawings/${item.id}${item.unplacedCount > 0 ? '?queue=1' : ''}`)
+                  }
                 />
               );
             }}

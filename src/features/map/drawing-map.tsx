@@ -135,7 +135,7 @@ export function DrawingMap({
           <Legend welds={shown} prefix={prefix} />
         )}
         {mode.kind === 'browse' && !isFiltering(filter) && (
-          <FindWeldsButton drawing={drawing} hasLabel={!tools.hasPins} />
+          <FindWeldsButton drawing={drawing} hasPins={tools.hasPins} />
         )}
         {!PINNING.includes(mode.kind) && (
           <MapFilter

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Waypoints from 'lucide-react-native/icons/waypoints';
+import DotOnLine from 'lucide-react-native/icons/git-commit-horizontal';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,26 +10,26 @@ import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
 
+import { LARGEST_STRIP_TEXT } from './map-strip';
+
 interface Props {
   drawing: Drawing;
-  /** False once the sheet is pinned, when the legend needs the room. */
-  hasLabel: boolean;
+  /** The legend then needs the room, so the label is shorter. */
+  hasPins: boolean;
 }
 
 /** In the strip, where it hides no joint. */
-export function FindWeldsButton({ drawing: { id, projectId }, hasLabel }: Props): ReactElement {
+export function FindWeldsButton({ drawing: { id, projectId }, hasPins }: Props): ReactElement {
   return (
     <Tappable
       aria-label="Find welds"
       onPress={() => router.push(`/projects/${projectId}/find-welds?drawing=${id}`)}
       style={styles.button}
     >
-      <Glyph icon={Waypoints} color={color.action} size={size.icon - 4} />
-      {hasLabel && !IS_TEXT_LARGE && (
-        <Text variant="label" tone="action">
-          Find welds
-        </Text>
-      )}
+      <Glyph icon={DotOnLine} color={color.action} size={size.icon - 4} />
+      <Text variant="label" tone="action" maxFontSizeMultiplier={LARGEST_STRIP_TEXT}>
+        {hasPins || IS_TEXT_LARGE ? 'Find' : 'Find welds'}
+      </Text>
     </Tappable>
   );
 }

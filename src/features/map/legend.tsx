@@ -51,8 +51,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignContent: 'center',
     columnGap: space.s,
-    paddingLeft: space.m,
-    paddingRight: space.xs,
+    paddingLeft: space.s,
   },
   tight: { letterSpacing: 0 },
 });
