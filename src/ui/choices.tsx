@@ -12,6 +12,8 @@ import { color, size, space } from './tokens';
 export interface Choice<Value> {
   value: Value;
   label: string;
+  /** For a screen reader, in place of the label. */
+  name?: string;
   detail?: string | null;
   /** Shown after the label, such as a status mark. */
   badge?: ReactNode;
@@ -33,11 +35,19 @@ interface RadioProps extends Omit<Choice<unknown>, 'value'> {
   onPress: () => void;
 }
 
-function Radio({ label, detail, badge, isChosen, isCompact, onPress }: RadioProps): ReactElement {
+function Radio({
+  label,
+  name = label,
+  detail,
+  badge,
+  isChosen,
+  isCompact,
+  onPress,
+}: RadioProps): ReactElement {
   return (
     <Tappable
       role="radio"
-      aria-label={label}
+      aria-label={name}
       aria-checked={isChosen}
       onPress={onPress}
       style={[styles.choice, isCompact && layout.share, isChosen && styles.chosen]}

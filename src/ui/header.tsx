@@ -18,6 +18,8 @@ export function goBack(): void {
 export interface HeaderProps {
   title: string;
   subtitle?: string | null;
+  /** Smaller and on two lines, for a title such as a drawing number, whose end matters most. */
+  isTitleLong?: boolean;
   /** Null on the home screen. */
   onBack?: (() => void) | null;
   actions?: ReactNode;
@@ -30,6 +32,7 @@ export interface HeaderProps {
 export function Header({
   title,
   subtitle,
+  isTitleLong,
   onBack = goBack,
   actions,
   tabs,
@@ -39,12 +42,14 @@ export function Header({
     <BarText>
       <View role={isModal ? undefined : 'banner'} style={styles.header}>
         {onBack && <IconButton {...ON_ESCAPE} label="Back" icon={ArrowLeft} onPress={onBack} />}
-        <View style={[styles.titles, !onBack && styles.homeTitle]}>
+        <View
+          style={[styles.titles, !onBack && styles.homeTitle, isTitleLong && styles.threeLines]}
+        >
           <Text
             role="heading"
             aria-level={1}
-            variant={onBack ? 'title' : 'display'}
-            numberOfLines={subtitle ? 1 : 2}
+            variant={isTitleLong ? 'label' : onBack ? 'title' : 'display'}
+            numberOfLines={subtitle && !isTitleLong ? 1 : 2}
           >
             {title}
           </Text>
@@ -72,5 +77,6 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, paddingVertical: space.xs },
   tabs: { width: size.sideBar, alignSelf: 'flex-end', marginHorizontal: space.s },
+  threeLines: { paddingVertical: 0 },
   homeTitle: { paddingLeft: space.m },
 });

@@ -1,3 +1,4 @@
+import { copyPins } from '@/data/commands/drawings/copy-pins';
 import {
   addDrawing,
   deleteDrawing,
@@ -10,10 +11,21 @@ import {
   makeCurrentAgain,
   revertTo,
 } from '@/data/commands/drawings/revisions';
+import { setArchived } from '@/data/commands/projects/projects';
 import type { Sheet } from '@/domain/records';
 import type { PointMatch } from '@/domain/revisions/alignment';
 
-import { anyOf, column, idsOf, oneOf, stage, unlessAtLeast, type Steps, type Walk } from './step';
+import {
+  anyOf,
+  column,
+  idsOf,
+  offerUndo,
+  oneOf,
+  stage,
+  unlessAtLeast,
+  type Steps,
+  type Walk,
+} from './step';
 import { rotate } from '../support/records/turn-drawing';
 
 export const DRAWING_NUMBERS = ['S-101', 'S-101', 'ISO-2', ''];
@@ -67,6 +79,23 @@ export const DRAWING_STEPS: Steps = {
   'rotate a drawing': [
     3,
     async (walk) => rotate(walk.store, anyOf(walk, 'drawings'), 1 + walk.dice.below(3)),
+  ],
+  'copy a drawing’s pins': [
+    2,
+    async (walk) => {
+      unlessAtLeast(12, idsOf(walk, 'welds'));
+      const target = idsOf(walk, 'drawings').length < 3 ? 'piece' : 'drawing';
+      const to = {
+        target,
+        pieceMark: `B${walk.dice.below(4)}`,
+        drawingId: anyOf(walk, 'drawings'),
+      } as const;
+      offerUndo(walk, (await copyPins(walk.store, anyOf(walk, 'drawings'), to)).undo);
+    },
+  ],
+  'archive the project': [
+    0.5,
+    async (walk) => setArchived(walk.store, walk.projectId, walk.dice.chance(0.5)),
   ],
   'move a drawing': [0.5, async (walk) => moveDrawing(walk.store, anyOf(walk, 'drawings'), -1)],
   'delete a drawing': [0.7, async (walk) => deleteDrawing(walk.store, anyOf(walk, 'drawings'))],

@@ -1,6 +1,6 @@
 import type { Id } from '@/domain/records';
 
-import type { dispositions, drawings, statusLabels } from '../schema';
+import type { dispositions, statusLabels } from '../schema';
 import { updateRows } from '../sql/bulk';
 import type { Db } from '../store';
 
@@ -10,7 +10,7 @@ export function placeAfter(inOrder: readonly { sortOrder: number }[]): number {
 
 export function saveOrder(
   db: Db,
-  table: typeof statusLabels | typeof dispositions | typeof drawings,
+  table: typeof statusLabels | typeof dispositions,
   ids: readonly Id[],
 ): Promise<void> {
   return updateRows(

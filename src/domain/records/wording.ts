@@ -50,6 +50,10 @@ export function drawingReference({
 export const shortDrawingName = (drawing: Drawing): string =>
   drawingReference({ number: numberOrTitle(drawing), revision: drawing.revision });
 
+/** What stands under `numberOrTitle`: `Rev B · Column splices`. */
+export const drawingSubtitle = ({ number, revision, title }: Drawing): string =>
+  joinParts(revisionText(revision), number && title);
+
 /** `S-101 · Rev B · Column splices` */
 export const fullDrawingName = (drawing: Drawing): string =>
   drawing.number ? joinParts(drawingReference(drawing), drawing.title) : shortDrawingName(drawing);

@@ -1,25 +1,27 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import Layers from 'lucide-react-native/icons/layers';
-import NotebookText from 'lucide-react-native/icons/notebook-text';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { Activity, useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
-import { useRead } from '@/app-kit/queries/use-read';
-import { getDrawing } from '@/data/queries/drawings/drawings';
+import { useRead, useReadKeepingLast } from '@/app-kit/queries/use-read';
+import { getMapDrawing } from '@/data/queries/drawings/drawings';
 import { getStageInHand } from '@/data/queries/statuses/stage-in-hand';
 import { listMapWelds } from '@/data/queries/welds/map-welds';
-import { drawingReference } from '@/domain/records/wording';
-import { IconButton } from '@/ui/icon-button';
+import { pinPlace } from '@/domain/pins/pin-arrangement';
+import { drawingSubtitle, numberOrTitle } from '@/domain/records/wording';
 import { layout } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { useIsShort } from '@/ui/use-is-short';
 import { useIsWide } from '@/ui/use-is-wide';
 
 import { DrawingMap } from './drawing-map';
+import { MapActions } from './map-actions';
 import { MapWeldPanel } from './map-weld-panel';
 import { useMapCard } from './use-map-card';
 import { MapResults, useQuickResults } from '../weld-detail/use-quick-results';
+
+/** About how many characters of a title fit beside three buttons on a small phone. */
+const TITLE_ROOM = 10;
 
 export function MapScreen(): ReactElement {
   const { drawingId, show, place, queue } = useLocalSearchParams<{
@@ -28,11 +30,13 @@ export function MapScreen(): ReactElement {
     place?: string;
     queue?: string;
   }>();
-  const drawing = useRead(getDrawing, drawingId);
+  // The last one stays while the next is read, so that Next is still there for a second tap.
+  const drawing = useReadKeepingLast(getMapDrawing, drawingId);
   const welds = useRead(listMapWelds, drawingId);
   const stage = useRead(getStageInHand, drawing?.projectId ?? '');
   const card = useMapCard();
   const isWide = useIsWide();
+  const hasRoom = useIsShort() || isWide;
 
   const results = useQuickResults();
   const open = welds?.find(({ id }) => id === card.openId);
@@ -45,36 +49,33 @@ export function MapScreen(): ReactElement {
   if (!drawing) return <AbsentScreen noun="drawing" record={drawing} />;
   return (
     <Screen
-      title={drawing.title}
-      subtitle={drawingReference(drawing)}
+      title={numberOrTitle(drawing)}
+      subtitle={drawingSubtitle(drawing)}
+      isTitleLong={!hasRoom && numberOrTitle(drawing).length > TITLE_ROOM}
       onBack={open && !isWide ? card.close : undefined}
       actions={
-        <>
-          <IconButton
-            label="Daily report"
-            icon={NotebookText}
-            onPress={() => router.push(`/projects/${drawing.projectId}/daily`)}
-          />
-          <IconButton
-            label="Revisions"
-            icon={Layers}
-            onPress={() => router.navigate(`/drawings/${drawingId}/revisions`)}
-          />
-          <IconButton
-            label="Edit drawing"
-            icon={Pencil}
-            onPress={() => router.push(`/drawings/${drawingId}/edit`)}
-          />
-        </>
+        <MapActions
+          {...{ drawing, hasRoom }}
+          hasPins={welds?.some(pinPlace) ?? false}
+          onShow={(id) => {
+            card.close();
+            router.setParams({
+              drawingId: id,
+              show: undefined,
+              place: undefined,
+              queue: undefined,
+            });
+          }}
+        />
       }
     >
       <View style={card.place === 'beside' ? styles.sideBySide : layout.fill}>
         <View style={open && card.place === 'whole' ? styles.covered : layout.fill}>
-          {welds && (
+          {welds && drawing.id === drawingId && (
             <MapResults value={results}>
               <DrawingMap
-                // The key resets the view and the Undo history for a new revision or a queue.
-                key={`${drawing.imagePath} ${queue}`}
+                // The key resets the view and the Undo history for another sheet or a queue.
+                key={`${drawing.id} ${drawing.imagePath} ${queue}`}
                 drawing={drawing}
                 storedWelds={welds}
                 showId={show}

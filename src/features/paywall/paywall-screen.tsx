@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { useRead } from '@/app-kit/queries/use-read';
-import { isPro } from '@/data/queries/subscription/free-limits';
+import { countArchivedProjects, isPro } from '@/data/queries/subscription/free-limits';
 import { STORE_UNAVAILABLE, type Plan } from '@/domain/subscription/entitlement';
 import { FREE_LIMIT_MESSAGES } from '@/domain/subscription/free-limits';
 import { Button } from '@/ui/button';
@@ -30,6 +30,7 @@ export function PaywallScreen(): ReactElement {
   const { offers, askAgain } = useOffers();
   const { request, busyWith, warning } = useCheckout();
   const [plan, setPlan] = useState<Plan>();
+  const hasArchived = Boolean(useRead(countArchivedProjects));
   const offer = offers?.find((offered) => offered.plan === plan) ?? offers?.[0];
 
   // A pending purchase can be approved while this is open.
@@ -75,6 +76,7 @@ export function PaywallScreen(): ReactElement {
         }
       >
         <Text variant="title">{REASONS.get(placement) ?? 'Any size of job, under your name.'}</Text>
+        {placement === 'projects' && hasArchived && <Text>An archived project still counts.</Text>}
         <Notice message={simulator?.notice} />
         {offers === undefined && <Progress label="Asking the store for prices" />}
         {offers && offer && <PlanChoices offers={offers} value={offer.plan} onChange={setPlan} />}

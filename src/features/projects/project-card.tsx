@@ -31,6 +31,7 @@ export function ProjectCard({ project }: { project: ProjectSummary }): ReactElem
             {project.name}
           </Text>
           {project.isSample && <Tag label="Sample" />}
+          {project.isArchived && <Tag label="Archived" />}
         </Row>
         {forWhom !== '' && (
           <Text tone="textMuted" numberOfLines={2}>

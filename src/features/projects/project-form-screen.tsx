@@ -12,8 +12,9 @@ import { listInspectors } from '@/data/queries/projects/inspectors';
 import { getProject } from '@/data/queries/projects/projects';
 import { isOnSeveralDevices } from '@/data/queries/reports/prefixes';
 import { projectInput } from '@/domain/projects/project-input';
-import type { Inspector, Project } from '@/domain/records';
+import type { Id, Inspector, Project } from '@/domain/records';
 import { EXAMINATION_KEYS } from '@/domain/records/examination';
+import { Notice } from '@/ui/notice';
 
 import { confirmDeleteProject } from './confirm-delete-project';
 import { ExaminationFields } from './examination-fields';
@@ -25,8 +26,11 @@ const ID_SCOPES = [
 ];
 
 export function NewProjectScreen(): ReactElement {
+  const { like: likeId = '' } = useLocalSearchParams<{ like?: string }>();
+  const like = useRead(getProject, likeId);
   const inspectors = useRead(listInspectors);
-  return inspectors ? <ProjectForm inspectors={inspectors} /> : <AbsentScreen noun="project" />;
+  if (like === undefined || !inspectors) return <AbsentScreen noun="project" />;
+  return <ProjectForm like={like} inspectors={inspectors} />;
 }
 
 export function EditProjectScreen(): ReactElement {
@@ -41,10 +45,13 @@ export function EditProjectScreen(): ReactElement {
 
 function ProjectForm({
   project,
+  like,
   inspectors,
   hasPrefix,
 }: {
   project?: Project;
+  /** The project that a new one is set up like. */
+  like?: Project | null;
   inspectors: Inspector[];
   hasPrefix?: boolean;
 }): ReactElement {
@@ -54,24 +61,33 @@ function ProjectForm({
     ({ id, isArchived, isFromFile }) => !(isArchived || isFromFile) || id === project?.inspectorId,
   );
   const onlyInspector = offered.length === 1 ? offered[0] : undefined;
+  const likeInspector = offered.find(({ id }) => id === like?.inspectorId);
+  const settings = project ?? like;
   const form = useCheckedForm(projectInput, {
-    ...asFormText(project, ['name', 'client', 'site', 'jobNumber', 'startDate', 'scopeNotes']),
+    ...asFormText(project, ['name', 'site', 'jobNumber', 'startDate', 'scopeNotes']),
+    client: settings?.client ?? '',
     permitNumber: project?.permitNumber ?? '',
-    examination: asFormText(project?.examination, EXAMINATION_KEYS),
-    inspectorId: project?.inspectorId ?? onlyInspector?.id ?? '',
+    examination: asFormText(settings?.examination, EXAMINATION_KEYS),
+    inspectorId: project?.inspectorId ?? (likeInspector ?? onlyInspector)?.id ?? '',
     newInspector: null,
     numberPrefix: project?.numberPrefix ?? '',
-    weldIdScope: project?.weldIdScope ?? 'project',
+    weldIdScope: settings?.weldIdScope ?? 'project',
   });
+
+  function openNew(id: Id | void): void {
+    // Back should lead to the list, and not to the project that was copied.
+    if (like) router.dismissTo('/');
+    router[like ? 'push' : 'replace'](`/projects/${id}`);
+  }
 
   return (
     <FormScreen
       title={project ? 'Edit project' : 'New project'}
       form={form}
       onSave={async (values, store) =>
-        project ? updateProject(store, project.id, values) : createProject(store, values)
+        project ? updateProject(store, project.id, values) : createProject(store, values, like?.id)
       }
-      onSaved={project ? undefined : (id) => router.replace(`/projects/${id}`)}
+      onSaved={project ? undefined : openNew}
       removal={
         project && {
           label: 'Delete project',
@@ -80,6 +96,12 @@ function ProjectForm({
         }
       }
     >
+      <Notice
+        message={
+          like &&
+          `Set up like ${like.name}, with its fields, stages, sampling rules and welders. No drawing, weld or report is copied.`
+        }
+      />
       <FormText name="name" label="Project name" autoFocus={!project} autoCapitalize="words" />
       {!project?.isSample && !project?.asksInspector && <InspectorPicker inspectors={offered} />}
       {hasPrefix && !project?.asksInspector && (

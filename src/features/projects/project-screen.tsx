@@ -1,4 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileInput from 'lucide-react-native/icons/file-input';
 import FileOutput from 'lucide-react-native/icons/file-output';
@@ -13,10 +16,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { useAction } from '@/app-kit/actions/use-action';
+import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
 import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useStore } from '@/app-kit/queries/store-context';
 import { useRead } from '@/app-kit/queries/use-read';
 import { useUndoOffer } from '@/app-kit/undo/undo-offer';
+import { setArchived } from '@/data/commands/projects/projects';
 import { getProject } from '@/data/queries/projects/projects';
 import { listLots } from '@/data/queries/sampling/sampling';
 import type { Project } from '@/domain/records';
@@ -25,6 +30,7 @@ import { ask } from '@/ui/ask';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
 import { Tabs } from '@/ui/tabs';
+import { toast } from '@/ui/toast';
 
 import { confirmDeleteProject } from './confirm-delete-project';
 import { BackUpButton } from '../backup/backup-controls';
@@ -46,6 +52,7 @@ export function ProjectScreen(): ReactElement {
   // Here, so that an import can still be undone after a look at another tab.
   const undo = useUndoOffer(params.projectId);
   const { start: exportLog, filterRef } = useLogExport(params.projectId);
+  const withinLimit = useWithinLimit();
 
   const openMenu = useAction(async (opened: Project) => {
     // Counts while the user reads the menu. The tally's own screen reports any failure.
@@ -64,6 +71,12 @@ export function ProjectScreen(): ReactElement {
         { value: 'welders', label: 'Welders', icon: HardHat },
         { value: 'requests', label: 'NDE requests', icon: Radiation },
         { value: 'attachments', label: 'Attachments', icon: Paperclip },
+        ...(opened.isSample
+          ? []
+          : [{ value: 'like', label: 'New job like this one', icon: CopyPlus }]),
+        opened.isArchived
+          ? { value: 'unarchive', label: 'Unarchive project', icon: ArchiveRestore }
+          : { value: 'archive', label: 'Archive project', icon: Archive },
         { value: 'delete', label: 'Delete project', icon: Trash, kind: 'danger' },
       ],
     });
@@ -76,6 +89,14 @@ export function ProjectScreen(): ReactElement {
     if (choice === 'attachments') router.push(`/projects/${opened.id}/attachments`);
     if (choice === 'import') startLogImport(opened.id, undo.offer);
     if (choice === 'xlsx' || choice === 'csv') exportLog(choice);
+    if (choice === 'like')
+      withinLimit({ limit: 'projects' }, () => router.push(`/projects/new?like=${opened.id}`));
+    if (choice === 'unarchive') await setArchived(store, opened.id, false);
+    if (choice === 'archive') {
+      await setArchived(store, opened.id, true);
+      toast('Moved to Archived.');
+      router.dismissTo('/');
+    }
     if (choice === 'delete' && (await confirmDeleteProject(store, opened))) router.dismissTo('/');
   });
 
@@ -83,7 +104,12 @@ export function ProjectScreen(): ReactElement {
   return (
     <Screen
       title={project.name}
-      subtitle={joinParts(project.isSample && 'Sample', project.jobNumber, project.client)}
+      subtitle={joinParts(
+        project.isSample && 'Sample',
+        project.isArchived && 'Archived',
+        project.jobNumber,
+        project.client,
+      )}
       tabs={<Tabs tabs={TABS} current={tab} onChange={(next) => router.setParams({ tab: next })} />}
       actions={
         <>

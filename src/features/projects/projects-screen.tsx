@@ -12,7 +12,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 
-import { ProjectCard } from './project-card';
+import { ProjectList } from './project-list';
 import { Welcome } from './welcome';
 import { RestoreButton } from '../backup/restore-button';
 import { OpenSampleButton } from '../sample/open-sample-button';
@@ -56,9 +56,7 @@ export function ProjectsScreen(): ReactElement {
           }
         >
           {isEmpty && <Welcome />}
-          {projects.map((project) => (
-            <ProjectCard key={project.id} project={project} />
-          ))}
+          <ProjectList projects={projects} />
           {!projects.some((project) => project.isSample) && <OpenSampleButton />}
           <RestoreButton />
           {projects.some((project) => !project.isSample) && <UnprotectedNotice />}

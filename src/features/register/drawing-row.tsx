@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Layers from 'lucide-react-native/icons/layers';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -11,7 +12,15 @@ import { useAction } from '@/app-kit/actions/use-action';
 import { StatusCounts } from '@/app-kit/labels/status-tally';
 import { useStore } from '@/app-kit/queries/store-context';
 import type { RegisteredDrawing } from '@/data/queries/drawings/drawings';
-import { countOf, drawingReference, joinParts } from '@/domain/records/wording';
+import {
+  countOf,
+  drawingReference,
+  joinParts,
+  numberOrTitle,
+  revisionText,
+  shortDrawingName,
+  unbroken,
+} from '@/domain/records/wording';
 import { earlierRevisions, type PastRevision } from '@/domain/revisions/revisions';
 import type { Tally } from '@/domain/statuses/tally';
 import { ask } from '@/ui/ask';
@@ -46,31 +55,35 @@ export const DrawingRow = memo(function DrawingRow({
 
   const openMenu = useAction(async () => {
     const choice = await ask({
-      title: drawing.title,
+      title: shortDrawingName(drawing),
       answers: [
         ...(toPlace ? [{ value: 'place', label: 'Place welds', icon: MapPin }] : []),
         { value: 'revisions', label: 'Revisions', icon: Layers },
         { value: 'edit', label: 'Edit drawing', icon: Pencil },
+        ...(drawing.weldCount > unplacedCount
+          ? [{ value: 'copy', label: 'Copy pins', icon: Copy }]
+          : []),
         { value: 'delete', label: 'Delete drawing', icon: Trash, kind: 'danger' },
       ],
     });
     if (choice === 'place') await openQueue([drawing]);
     if (choice === 'revisions') router.navigate(`/drawings/${drawing.id}/revisions`);
     if (choice === 'edit') router.navigate(`/drawings/${drawing.id}/edit`);
+    if (choice === 'copy') router.navigate(`/drawings/${drawing.id}/copy-pins`);
     if (choice === 'delete') await confirmDeleteDrawing(store, drawing);
   });
 
   return (
     <ListRow
       aria-label={[drawing.title, reference, welds, earlier].filter(Boolean).join(', ')}
-      title={drawing.title}
+      title={joinParts(numberOrTitle(drawing), unbroken(revisionText(drawing.revision) ?? ''))}
       leading={<SheetThumbnail sheet={drawing} />}
       action={
         <IconButton label={`Options for ${drawing.title}`} icon={Ellipsis} onPress={openMenu} />
       }
       onPress={() => router.navigate(`/drawings/${drawing.id}`)}
     >
-      {reference !== '' && <Text variant="label">{reference}</Text>}
+      {drawing.number !== null && <Text numberOfLines={2}>{drawing.title}</Text>}
       <Row gap="m" style={[layout.wrap, styles.counts]}>
         <Text variant="small" tone="textMuted">
           {welds}

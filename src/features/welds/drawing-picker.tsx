@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { FormChoices } from '@/app-kit/forms/form-fields';
 import { useRead } from '@/app-kit/queries/use-read';
 import { listDrawings } from '@/data/queries/drawings/drawings';
 import type { Id } from '@/domain/records';
-import { drawingReference } from '@/domain/records/wording';
 import type { WeldInput } from '@/domain/welds/weld-input';
 import { Button } from '@/ui/button';
 import { Stack } from '@/ui/layout';
+
+import { DrawingChoices } from '../drawings/drawing-choices';
 
 /** More than this, and only the weld's own drawing shows until the user asks for the rest. */
 const SHOWN_AT_ONCE = 4;
@@ -21,17 +21,9 @@ export function DrawingPicker({ projectId }: { projectId: Id }): ReactElement | 
   const isFolded = !isUnfolded && drawings.length > SHOWN_AT_ONCE;
   return (
     <Stack gap="s">
-      <FormChoices
-        name="drawingId"
-        label="Drawing"
+      <DrawingChoices
         hint={fieldState.isDirty ? 'After saving, you pick its place on that drawing.' : undefined}
-        choices={drawings
-          .filter(({ id }) => !isFolded || id === field.value)
-          .map((drawing) => ({
-            value: drawing.id,
-            label: drawing.title,
-            detail: drawingReference(drawing),
-          }))}
+        drawings={drawings.filter(({ id }) => !isFolded || id === field.value)}
       />
       {isFolded && <Button label="Choose a drawing" onPress={() => setUnfolded(true)} />}
     </Stack>

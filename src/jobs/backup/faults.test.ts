@@ -9,12 +9,13 @@ import Database from 'better-sqlite3';
 
 import { attach } from '@/data/commands/attachments';
 import { saveDay } from '@/data/commands/days/days';
+import { copyPins } from '@/data/commands/drawings/copy-pins';
 import { deleteDrawing } from '@/data/commands/drawings/drawings';
 import { addRevision } from '@/data/commands/drawings/revisions';
 import { addEntry, addEntryToEach } from '@/data/commands/entries/entries';
 import { closeNotice } from '@/data/commands/notices/closing';
 import { createNotice, updateNotice } from '@/data/commands/notices/notices';
-import { deleteProject } from '@/data/commands/projects/projects';
+import { createProject, deleteProject } from '@/data/commands/projects/projects';
 import { issueReport } from '@/data/commands/reports/issue-report';
 import { saveLetter } from '@/data/commands/reports/letter';
 import { recordResults } from '@/data/commands/requests/record-results';
@@ -50,7 +51,9 @@ import {
   openSmallJob,
   stagePhoto,
   weldValues,
+  projectValues,
 } from '@tests/support/records/small-job';
+import { rotate } from '@tests/support/records/turn-drawing';
 import { welderValues } from '@tests/support/records/welder-values';
 import { addIssuedReport } from '@tests/support/reports/issued-report';
 import { backUp, restoreUnanswered } from '@tests/support/store/backups';
@@ -104,6 +107,7 @@ async function choose(store: Store, projectId: string, weldId: string) {
 async function makeJob() {
   const { store, ...job } = await openSmallJob(undefined, (own) => ({ ...own, now: () => NOW }));
   const { projectId, drawingId, weldId } = job;
+  store.sqlite.exec('UPDATE entitlement SET isPro = 1');
   const field = await saveOwnField(store, projectId, { label: 'Class', carriesOver: true });
   const second = weldValues({ code: 'W-002', drawingId, ownValues: { [field]: 'A1' } });
   const otherId = await createWeld(store, projectId, second, { x: 0.5, y: 0.5 });
@@ -173,6 +177,11 @@ const COMMANDS: Record<string, Command> = {
   'deleting a weld': (store, { weldId }) => deleteWeld(store, weldId),
   'deleting a drawing': (store, { drawingId }) => deleteDrawing(store, drawingId),
   'deleting a project': (store, { projectId }) => deleteProject(store, projectId),
+  'rotating a drawing': (store, { drawingId }) => rotate(store, drawingId, 1),
+  'copying pins': (store, { drawingId }) =>
+    copyPins(store, drawingId, { target: 'piece', pieceMark: 'B2', drawingId: '' }),
+  'copying a project’s setup': (store, { projectId }) =>
+    createProject(store, projectValues(), projectId),
   async 'adding a revision'(store, { drawingId }) {
     const stage = () => stageFile(store, 'drawings', 'png', Uint8Array.of(4, 5));
     const files = { imagePath: await stage(), thumbnailPath: await stage(), pdfPath: null };

@@ -1,4 +1,5 @@
 import { answer, button, press, tab, text } from '../support/controls';
+import { mapOption } from '../support/drawings';
 import { openNewMap, quickPin } from '../support/map';
 import { choosePhotos, paint, upload } from '../support/photos';
 import { storedPaths } from '../support/stored-files';
@@ -21,7 +22,7 @@ test('acceptance check 12: deleting a drawing takes its four welds and their pho
   // Each photo has a small copy.
   expect(await storedPaths(page, 'photos')).toHaveLength(8);
 
-  await press(page, 'Edit drawing');
+  await mapOption(page, 'Edit drawing');
   await press(page, 'Delete drawing');
   await expect(text(page, 'This also deletes its 4 welds')).toBeVisible();
   await answer(page, 'Delete');

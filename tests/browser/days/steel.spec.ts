@@ -16,7 +16,7 @@ import {
   text,
   toggle,
 } from '../support/controls';
-import { chooseDrawingFile } from '../support/drawings';
+import { chooseDrawingFile, mapHeader } from '../support/drawings';
 import { pickFiles } from '../support/files';
 import { drag } from '../support/fingers';
 import { boxOf, expectDotAt, legend, pin } from '../support/map';
@@ -161,7 +161,7 @@ test('Steel: 300 welds on 12 sheets, from one PDF to the reports and a backup', 
     await day.until(text(page, '25 pins follow'));
     await day.look();
     await press(page, 'Save');
-    await expect(text(page, `${THIRD.number} · Rev B`)).toBeVisible();
+    await expect(mapHeader(page, THIRD.number, 'B')).toBeVisible();
     await expect(legend(page)).toContainText('14 Pending10 Accepted1 Rejected');
     await expectDotAt(page, 'W-061', JOINTS[10]!.x, JOINTS[10]!.y);
   });
@@ -214,7 +214,8 @@ test('Steel: 300 welds on 12 sheets, from one PDF to the reports and a backup', 
     expect.arrayContaining(['023', '024', '025']),
   );
   const named = [...today.pages[0]!.text.matchAll(/W-(\d+)(?: to W-(\d+))?/g)].flatMap(
-    ([, first, last = first]) => Array.from({ length: +last! - +first! + 1 }, (_, n) => +first! + n),
+    ([, first, last = first]) =>
+      Array.from({ length: +last! - +first! + 1 }, (_, n) => +first! + n),
   );
   expect(new Set(named).size).toBe(61);
   expect(today.text).not.toContain('W-062');
@@ -240,7 +241,7 @@ test('Steel: 300 welds on 12 sheets, from one PDF to the reports and a backup', 
       '239 Pending59 Accepted2 Rejected',
     );
     await drawingRow(phone, THIRD).click();
-    await expect(text(phone, `${THIRD.number} · Rev B`)).toBeVisible();
+    await expect(mapHeader(phone, THIRD.number, 'B')).toBeVisible();
     await openWeld(phone, 'W-061');
     await expect(thumbnails(phone).getByTestId('markup')).toHaveCount(2);
     await phone.close();

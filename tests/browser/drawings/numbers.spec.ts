@@ -1,7 +1,7 @@
 import { hasSamples, samplePath } from '../../support/files/samples';
 import { steelSet } from '../days/steel-papers';
 import { button, field, fill, press, radio, tab, text } from '../support/controls';
-import { chooseDrawingFile, drawingPdf } from '../support/drawings';
+import { chooseDrawingFile, drawingPdf, mapOption } from '../support/drawings';
 import { createProject } from '../support/projects';
 import { expect, test } from '../support/test';
 import { chooseLog, csvFile, finishImport } from '../support/weld-log';
@@ -18,7 +18,7 @@ test('a page brings what its title block says, and leaves what was typed', async
   await press(page, 'Page 3');
   await expect(field(page, 'Drawing number')).toHaveValue('S-103');
   await press(page, 'Save');
-  await press(page, 'Revisions');
+  await mapOption(page, 'Revisions');
   await expect(text(page, 'S-103 · Mezzanine')).toBeVisible();
   await expect(button(page, /^Rev A/)).toBeVisible();
 });

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { color } from '../../../src/ui/tokens';
 import { answer, button, field, fill, press, tab, text } from '../support/controls';
-import { chooseDrawingFile, drawingPdf, importDrawing } from '../support/drawings';
+import { chooseDrawingFile, drawingPdf, importDrawing, mapHeader } from '../support/drawings';
 import { dotPlace, expectDotAt, pin, pinWeld, sheet } from '../support/map';
 import { createProject } from '../support/projects';
 import {
@@ -62,7 +62,7 @@ test('a revision that is shifted, rotated and scaled takes each pin along, and c
   await press(page, 'Save');
 
   await expect(button(page, 'Place 1 weld')).toBeVisible();
-  await expect(text(page, 'S-101 · Rev B')).toBeVisible();
+  await expect(mapHeader(page, 'S-101', 'B')).toBeVisible();
   for (const id of ['W-1', 'W-2'] as const) {
     const [dot, joint] = [await dotPlace(page, id), b.placeOf(JOINTS[id])];
     expect(Math.hypot(dot.x - joint.x, (dot.y - joint.y) * b.shape)).toBeLessThan(0.002);

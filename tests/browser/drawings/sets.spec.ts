@@ -76,9 +76,9 @@ test('several pages come in with one typed number and one reading of the file, a
   await press(page, 'Save');
 
   await expect(register(page)).toContainText([
-    /Bay 3, page 1S-109 · Rev B/,
-    /North gableS-110 · Rev B/,
-    /Bay 3, page 4S-112 · Rev C/,
+    /S-109 · Rev\sBBay 3, page 1/,
+    /S-110 · Rev\sBNorth gable/,
+    /S-112 · Rev\sCBay 3, page 4/,
   ]);
   expect((await read.evaluate(({ bytes }) => bytes)) / file.buffer.length).toBeCloseTo(1, 1);
   await expect

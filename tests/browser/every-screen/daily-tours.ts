@@ -1,5 +1,6 @@
 import { dialog, openSample, type Tour } from './tour';
 import { answer, button, checkbox, field, fill, press, radio } from '../support/controls';
+import { mapOption } from '../support/drawings';
 
 export const DAILY_TOURS: Tour[] = [
   {
@@ -8,7 +9,7 @@ export const DAILY_TOURS: Tour[] = [
     async run(page, see) {
       await openSample(page);
       await press(page, /^Pipe rack bent PB-3/);
-      await press(page, 'Daily report');
+      await mapOption(page, 'Daily report');
       await see('daily', field(page, 'Work observed'));
       await button(page, 'Edit questions').scrollIntoViewIfNeeded();
       await see('daily-checklist', radio(page, 'N/A'));

@@ -11,7 +11,7 @@ import {
   text,
   toggle,
 } from '../support/controls';
-import { chooseDrawingFile, drawingPdf } from '../support/drawings';
+import { chooseDrawingFile, drawingPdf, mapOption } from '../support/drawings';
 import { pin, sheet } from '../support/map';
 import { subscribe } from '../support/paywall';
 import { chooseRevisionFile } from '../support/revisions';
@@ -61,7 +61,7 @@ export const MAP_TOURS: Tour[] = [
       await press(page, 'Save');
       await answer(page, 'Save anyway');
       await button(page, 'Add weld').waitFor();
-      await press(page, 'Revisions');
+      await mapOption(page, 'Revisions');
       await see('revisions', button(page, /superseded/));
       await press(page, /superseded/);
       await see('past-revision', tab(page, 'Changes'));

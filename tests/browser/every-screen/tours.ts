@@ -6,6 +6,7 @@ import { MAP_TOURS } from './map-tours';
 import { NOTICE_TOURS } from './notice-tours';
 import { PACKAGE_TOURS } from './package-tours';
 import { PROJECT_TOURS } from './project-tours';
+import { REPEAT_TOURS } from './repeat-tours';
 import { SAMPLING_TOURS } from './sampling-tours';
 import { SETTINGS_TOURS } from './settings-tours';
 import { STAGE_TOURS } from './stage-tours';
@@ -16,6 +17,7 @@ export const TOURS = [
   ...WELDER_TOURS,
   ...FIND_WELDS_TOURS,
   ...SETTINGS_TOURS,
+  ...REPEAT_TOURS,
   ...MAP_TOURS,
   ...NOTICE_TOURS,
   ...STAGE_TOURS,

@@ -12,6 +12,7 @@ import {
   tab,
   text,
 } from '../support/controls';
+import { mapOption } from '../support/drawings';
 import { openNewMap, pin, pinWeld } from '../support/map';
 import { takePhoto, thumbnails } from '../support/photos';
 import { createProject } from '../support/projects';
@@ -50,7 +51,7 @@ test('from the map, a signed Daily goes out in six taps, with the last keystroke
   await press(page, 'Record Accept');
   await page.evaluate('window.taps = 0; addEventListener("pointerdown", () => taps++, true)');
 
-  await press(page, 'Daily report');
+  await mapOption(page, 'Daily report');
   await radio(page, 'Sign this report').click();
   await drawSignature(page);
   await press(page, 'Save');

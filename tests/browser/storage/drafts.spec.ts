@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { answer, button, field, fill, heading, press, radio, tab, text } from '../support/controls';
-import { chooseDrawingFile, drawingPdf, importDrawing } from '../support/drawings';
+import { chooseDrawingFile, drawingPdf, importDrawing, mapHeader } from '../support/drawings';
 import { dotPlace, pinWeld } from '../support/map';
 import { takePhoto, thumbnails } from '../support/photos';
 import { createProject } from '../support/projects';
@@ -134,7 +134,7 @@ test('a revision comes back with its sheet, its label and its matched points', a
   await expect(field(page, 'Revision')).toHaveValue('IFC');
   await press(page, 'Continue');
   await press(page, 'Save');
-  await expect(text(page, 'S-101 · Rev IFC')).toBeVisible();
+  await expect(mapHeader(page, 'S-101', 'IFC')).toBeVisible();
   await expect
     .poll(async () => (await dotPlace(page, 'W-1')).x)
     .toBeCloseTo(b.placeOf(FEATURES.leftKnee).x, 2);

@@ -2,7 +2,7 @@ import { degrees, PDFDocument, rgb, StandardFonts } from '@cantoo/pdf-lib';
 import type { Page } from '@playwright/test';
 import { encode } from 'fast-png';
 
-import { button, field, fill, press } from './controls';
+import { answer, button, field, fill, press } from './controls';
 import { pickFiles } from './files';
 
 /** A path, or a file made in the test. */
@@ -88,3 +88,16 @@ export async function importDrawing(
   await page.waitForURL(/\/drawings\/[^/]+$/);
   return page.url().split('/').pop()!;
 }
+
+/** A button of the map's header. An upright phone has it in a menu once there are several drawings. */
+export async function mapOption(page: Page, name: string) {
+  const menu = button(page, 'Drawing options');
+  await menu.or(button(page, name)).waitFor();
+  if (!(await menu.isVisible())) return press(page, name);
+  await menu.click();
+  await answer(page, name);
+}
+
+/** The header of the map, while it shows that drawing and revision. */
+export const mapHeader = (page: Page, number: string, revision: string) =>
+  page.getByRole('banner').filter({ hasText: `${number}Rev ${revision} ·` });

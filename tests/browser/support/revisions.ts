@@ -2,7 +2,7 @@ import { concatTransformationMatrix, PDFDocument, rgb, StandardFonts } from '@ca
 import { expect, type Page } from '@playwright/test';
 
 import { button, press } from './controls';
-import { asPdfFile, pickSheetFile, type TestFile } from './drawings';
+import { asPdfFile, pickSheetFile, type TestFile, mapOption } from './drawings';
 import type { Spot } from './fingers';
 import { spotOnSheet } from './map';
 
@@ -67,7 +67,7 @@ export async function issueOfFrame({
 
 /** From the map to the form that asks for the revision's letter. */
 export async function chooseRevisionFile(page: Page, file: TestFile) {
-  await press(page, 'Revisions');
+  await mapOption(page, 'Revisions');
   await press(page, 'Add revision');
   await pickSheetFile(page, file);
 }

@@ -14,10 +14,10 @@ import { listPastRevisions } from '../../queries/drawings/revisions';
 import { getProject } from '../../queries/projects/projects';
 import { requireRoomFor } from '../../queries/subscription/free-limits';
 import { drawings } from '../../schema';
-import { insertRows } from '../../sql/bulk';
+import { insertRows, updateRows } from '../../sql/bulk';
 import { existing } from '../../sql/existing';
 import type { Db, Store } from '../../store';
-import { placeAfter, saveOrder } from '../sort-order';
+import { placeAfter } from '../sort-order';
 import { touchProject } from '../touch-project';
 
 export interface NewDrawing {
@@ -71,8 +71,18 @@ export async function addDrawing(
 export function moveDrawing(store: Store, id: Id, step: Step): Promise<void> {
   return store.write(async (db) => {
     const { projectId } = existing(await getDrawing(db, id), 'drawing');
-    const ids = (await listRegister(db, projectId)).map((drawing) => drawing.id);
-    await saveOrder(db, drawings, moved(ids, id, step));
+    const places = new Map(
+      (await listRegister(db, projectId)).map((each) => [each.id, each.sortOrder]),
+    );
+    const rows = moved([...places.keys()], id, step).map((each, at) => ({
+      id: each,
+      sortOrder: at + 1,
+    }));
+    await updateRows(
+      db,
+      drawings,
+      rows.filter((row) => row.sortOrder !== places.get(row.id)),
+    );
     await touchProject(db, projectId, store.now());
   });
 }

@@ -5,6 +5,7 @@ import { projectInput, type ProjectInput } from '@/domain/projects/project-input
 import type { Id, Project } from '@/domain/records';
 import { Refusal } from '@/lib/failures';
 
+import { copySetup } from './copy-setup';
 import { deleteUnusedSampleInspectors, insertInspector } from './inspectors';
 import { getInspector } from '../../queries/projects/inspectors';
 import { getProject } from '../../queries/projects/projects';
@@ -33,7 +34,8 @@ async function requireFreePrefix(db: Db, project: Project, prefix?: string | nul
     );
 }
 
-export async function createProject(store: Store, input: ProjectInput): Promise<Id> {
+/** With `likeId`, it is set up as that project is. */
+export async function createProject(store: Store, input: ProjectInput, likeId?: Id): Promise<Id> {
   const { newInspector, ...fields } = validate(projectInput, input);
   return store.write(async (db) => {
     await requireRoomFor(db, { limit: 'projects' });
@@ -41,6 +43,7 @@ export async function createProject(store: Store, input: ProjectInput): Promise<
     await requireOwnProfile(db, fields.inspectorId);
     const [id, now] = [store.newId(), store.now()];
     await db.insert(projects).values({ ...fields, id, createdAt: now, updatedAt: now });
+    if (likeId) await copySetup(store, db, likeId, id);
     return id;
   });
 }
@@ -81,6 +84,13 @@ export function makeIdsUniquePerDrawing(store: Store, id: Id): Promise<void> {
     await db.update(projects).set({ weldIdScope: 'drawing' }).where(eq(projects.id, id));
     await touchProject(db, id, store.now());
   });
+}
+
+/** It changes no record, so the project is not modified and needs no new backup. */
+export async function setArchived(store: Store, id: Id, isArchived: boolean): Promise<void> {
+  await store.write(async (db) =>
+    db.update(projects).set({ isArchived }).where(eq(projects.id, id)),
+  );
 }
 
 export function deleteProject(store: Store, id: Id): Promise<void> {

@@ -1,12 +1,9 @@
 import { eq } from 'drizzle-orm';
 
 import { validate } from '@/domain/forms/fields';
-import type { Id, Project, Weld, WeldFacts } from '@/domain/records';
-import { isOwnKey } from '@/domain/records/own-fields';
-import { sampledFields } from '@/domain/sampling/sampling-plan';
+import { inheritedFacts } from '@/domain/projects/inherited-facts';
+import type { Id, Weld } from '@/domain/records';
 import { cutOutInput, type CutOutInput } from '@/domain/welds/cut-out-input';
-import { pickOwnValues } from '@/domain/welds/own-values';
-import { carriedFacts } from '@/domain/welds/weld-facts';
 import { DuplicateWeldId, weldIdKey } from '@/domain/welds/weld-ids';
 import { Refusal } from '@/lib/failures';
 
@@ -18,19 +15,6 @@ import { isOneOf } from '../../sql/conditions';
 import { existing } from '../../sql/existing';
 import type { Db, Store } from '../../store';
 import { recomputeStatuses } from '../statuses/recompute-statuses';
-
-/** An own value that a rule goes by is always inherited, or a replacement would need fewer stages. */
-function inheritedFacts(weld: Weld, { ownFields, stageRules, sampling }: Project): WeldFacts {
-  const carried = carriedFacts(weld, ownFields);
-  const ruled = [
-    ...stageRules.map(({ field }) => field),
-    ...(sampling ? sampledFields(sampling) : []),
-  ];
-  return {
-    ...carried,
-    ownValues: { ...carried.ownValues, ...pickOwnValues(weld.ownValues, ruled.filter(isOwnKey)) },
-  };
-}
 
 /** They start at the cut-out weld's place. */
 async function addReplacements(store: Store, db: Db, weld: Weld, codes: string[]): Promise<Id[]> {

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import type { Drawing, Id } from '@/domain/records';
 
@@ -30,6 +30,28 @@ export const listDrawings = rowsBy<RegisteredDrawing>((db, projectId) =>
 
 export const getDrawing = rowBy<Drawing>((db, id) =>
   db.select().from(drawings).where(eq(drawings.id, id)),
+);
+
+export interface MapDrawing extends Drawing {
+  previousId: Id | null;
+  nextId: Id | null;
+}
+
+/** A merge can give two drawings one `sortOrder`. The register then lists them by row, and so does this. */
+const neighbour = (side: '<' | '>', order: 'ASC' | 'DESC'): SQL<Id | null> =>
+  sql`${sql.raw(`(SELECT other.id FROM drawings AS other WHERE other.projectId = drawings.projectId
+    AND (other.sortOrder, other.rowid) ${side} (drawings.sortOrder, drawings.rowid)
+    ORDER BY other.sortOrder ${order}, other.rowid ${order} LIMIT 1)`)}`;
+
+export const getMapDrawing = rowBy<MapDrawing>((db, id) =>
+  db
+    .select({
+      ...getTableColumns(drawings),
+      previousId: neighbour('<', 'DESC'),
+      nextId: neighbour('>', 'ASC'),
+    })
+    .from(drawings)
+    .where(eq(drawings.id, id)),
 );
 
 export const getDrawingOfWeld = rowBy<Drawing>((db, weldId) =>

@@ -44,3 +44,6 @@ export async function hasRoomFor(db: Db, addition: Addition): Promise<boolean> {
 export async function requireRoomFor(db: Db, addition: Addition): Promise<void> {
   if (!(await hasRoomFor(db, addition))) throw new FreeLimitReached(addition.limit);
 }
+
+export const countArchivedProjects = async (db: Db): Promise<number> =>
+  db.$count(projects, and(eq(projects.isSample, false), eq(projects.isArchived, true)));

@@ -1,0 +1,1 @@
+export { CopyPinsScreen as default } from '@/features/drawings/copy-pins-screen';
