@@ -6,7 +6,7 @@ import type { StoredPath } from '@/domain/records';
 import type { Progress } from '@/lib/progress';
 
 import type { Comparison } from './merge-state';
-import { differingKeys, projectCopyOf } from './project-copy';
+import { differingKeys, inspectorNameIn, projectCopyOf } from './project-copy';
 import { planLabels, renameLabels, saveLabels } from '../backup/merge-labels';
 import { planInspectors } from '../backup/merge-settings';
 import { pathsOf } from '../backup/named-paths';
@@ -51,8 +51,8 @@ export async function compareCopies(
   progress: Progress,
 ): Promise<Compared> {
   let { records } = backup;
-  const { id: projectId, inspectorId } = rowsOf(records, projects)[0]!;
-  const inspectorName = rowsOf(records, inspectors).find(({ id }) => id === inspectorId)!.name;
+  const { id: projectId } = rowsOf(records, projects)[0]!;
+  const inspectorName = inspectorNameIn(records);
   const [plan, profiles, labels, next] = await store.read(
     async (db) =>
       [

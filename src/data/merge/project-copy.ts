@@ -77,9 +77,8 @@ export async function projectCopyOf(rows: BackupRecords, progress: Progress): Pr
       add(keyOf(table, row), table, row, null),
     );
   }
-  const inspectorId = rowsOf(rows, projects)[0]?.inspectorId;
   return {
-    inspectorName: rowsOf(rows, inspectors).find(({ id }) => id === inspectorId)?.name ?? '',
+    inspectorName: inspectorNameIn(rows),
     records,
     seen: new Map(rowsOf(rows, seenChanges).map(({ deviceId, count }) => [deviceId, count])),
     printed: new Map(rowsOf(rows, printedRecords).map((row) => [row.id, row])),
@@ -102,4 +101,11 @@ export async function differingKeys(
     if (!isSame) keys.push(theirs.key);
   });
   return keys;
+}
+
+/** Whose device holds those rows of one project. */
+export function inspectorNameIn(rows: BackupRecords): string {
+  const [project] = rowsOf(rows, projects);
+  if (project?.asksInspector) return 'Unnamed inspector';
+  return rowsOf(rows, inspectors).find(({ id }) => id === project?.inspectorId)?.name ?? '';
 }

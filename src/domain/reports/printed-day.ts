@@ -21,7 +21,9 @@ export function printedDay(record: DayRecord): DayRecord {
 export const answerText = ({ answer }: Check): string =>
   answer ? ANSWER_NAMES[answer] : 'Not answered';
 
-export const dayName = ({ day }: DayRecord): string => `Record of ${formatDate(day)}`;
+/** With its author, since another inspector's report may print an amendment to it. */
+export const dayName = ({ day }: DayRecord, author: { name: string } | null): string =>
+  `Record of ${formatDate(day)}${author ? ` by ${author.name}` : ''}`;
 
 /** Keyed by the question, since a restored copy has other IDs and a removed line moves the rest. */
 function checkValue(check: Check, index: number, all: readonly Check[]): Given {

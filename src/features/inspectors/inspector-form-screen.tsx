@@ -12,11 +12,16 @@ import { useRead } from '@/app-kit/queries/use-read';
 import { useToday } from '@/app-kit/queries/use-today';
 import {
   createInspector,
+  disownInspector,
   removeInspector,
   restoreInspector,
   updateInspector,
 } from '@/data/commands/projects/inspectors';
-import { getInspector, isInspectorInUse } from '@/data/queries/projects/inspectors';
+import {
+  getInspector,
+  inspectsOnSecondDevice,
+  isInspectorInUse,
+} from '@/data/queries/projects/inspectors';
 import { expiryWarning } from '@/domain/inspectors/certificate';
 import { inspectorInput } from '@/domain/inspectors/inspector-input';
 import type { Id, Inspector } from '@/domain/records';
@@ -72,6 +77,8 @@ function InspectorForm({
   const seal = useController({ control: form.control, name: 'sealPath' }).field;
   const sealWork = useRef(Promise.resolve());
   const restore = useAction((id: Id) => restoreInspector(store, id));
+  const mayDisown = useRead(inspectsOnSecondDevice, inspector?.id ?? '');
+  const disown = useAction((id: Id) => disownInspector(store, id));
   const { verb, effect } = isInUse ? REMOVAL.used : REMOVAL.unused;
 
   async function remove({ id, name }: Inspector): Promise<boolean> {
@@ -110,6 +117,9 @@ function InspectorForm({
         onChange={seal.onChange}
         onWork={(work) => (sealWork.current = work)}
       />
+      {inspector && mayDisown && (
+        <Button label="This is not me" onPress={() => disown(inspector.id)} />
+      )}
     </FormScreen>
   );
 }

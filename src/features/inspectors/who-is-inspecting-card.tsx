@@ -9,12 +9,15 @@ import { listCandidates } from '@/data/queries/projects/inspectors';
 import type { Id } from '@/domain/records';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
+import { IS_TEXT_LARGE } from '@/ui/large-text';
 import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
+import { useIsShort } from '@/ui/use-is-short';
 
 import {
   answersAmong,
+  askWhoIsInspecting,
   inspectAs,
   MovedChoice,
   WHO_IS_INSPECTING,
@@ -34,7 +37,12 @@ export function WhoIsInspectingCard({ projectId, onLater }: Props): ReactElement
   const [hasMoved, setMoved] = useState(false);
   const [isClosed, setClosed] = useState(false);
   const answer = useAction((person: Person) => inspectAs(store, projectId, person, hasMoved));
+  const askWho = useAction(() => askWhoIsInspecting(store, projectId));
+  const isShort = useIsShort();
   if (!candidates || isClosed) return null;
+  // The answers would leave no room to read the project.
+  if (IS_TEXT_LARGE || isShort)
+    return <Button kind="quiet" label={WHO_IS_INSPECTING} style={styles.card} onPress={askWho} />;
   return (
     <ScrollView style={styles.card} contentContainerStyle={[layout.column, styles.content]}>
       <Row style={styles.heading}>
@@ -54,7 +62,6 @@ export function WhoIsInspectingCard({ projectId, onLater }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  // It scrolls where the text is large or the screen short, and leaves room to read the project.
   card: {
     flexGrow: 0,
     flexShrink: 0,

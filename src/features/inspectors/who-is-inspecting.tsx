@@ -31,8 +31,8 @@ export function MovedChoice({ onChange }: { onChange: (hasMoved: boolean) => voi
   return (
     <Toggle
       role="checkbox"
-      label="The job has moved here for good"
-      detail="Go on with the old device’s numbers"
+      label="The old device is lost or retired"
+      detail="This one goes on with its numbers"
       isOn={isOn}
       onChange={(hasMoved) => {
         setOn(hasMoved);

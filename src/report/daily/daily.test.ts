@@ -106,7 +106,7 @@ test('a day with nothing at all is one signed page, and what is added later is a
   await issueReport(job.store, id);
   await job.write(8, { workObserved: 'Rained off.' });
   expect((await job.daily(8)).pdf.text).toMatch(
-    /Record of 8 Jan 2027 edited.*Work observed \(none\) Rained off\./,
+    /Record of 8 Jan 2027 by \w+ \w+ edited.*Work observed \(none\) Rained off\./,
   );
 });
 

@@ -1,7 +1,6 @@
 import { dialog, openSample, type Tour } from './tour';
-import { answer, button, field, fill, press, radio, tab } from '../support/controls';
+import { answer, button, field, fill, press, radio, tab, text } from '../support/controls';
 import { download, pickFiles } from '../support/files';
-import { whoIsInspecting } from '../support/inspectors';
 
 export const ARRIVAL_TOURS: Tour[] = [
   {
@@ -14,8 +13,7 @@ export const ARRIVAL_TOURS: Tour[] = [
       await answer(page, 'Delete project');
       await answer(page, 'Delete');
       await pickFiles(page, 'Restore backup', { name, mimeType: 'application/zip', buffer: bytes });
-      await see('who-card', whoIsInspecting(page));
-      await press(page, 'Answer later');
+      await see('who-card', text(page, 'Who is inspecting here?'));
       await tab(page, 'Report').click();
       await radio(page, 'Daily').click();
       await press(page, /^Record of /);
@@ -31,6 +29,10 @@ export const ARRIVAL_TOURS: Tour[] = [
       await press(page, 'Project options');
       await answer(page, 'Edit project');
       await see('number-prefix', field(page, 'Number prefix'));
+      await page.goto('/inspectors');
+      await press(page, /^Marco Reyes/);
+      await press(page, 'This is not me');
+      await see('profile-from-file', button(page, 'I am this person'));
     },
   },
 ];

@@ -47,6 +47,8 @@ const test = base.extend<{ other: Page }>({
 test('the first entry asks who is inspecting, loses nothing on Cancel, and then goes on', async ({
   other,
 }) => {
+  await press(other, 'Answer later');
+  await expect(whoIsInspecting(other)).toBeHidden();
   await tab(other, 'Welds').click();
   await openWeld(other, 'W-001');
   await startEntry(other);
@@ -93,7 +95,7 @@ test('the saved signature is offered only once the user says who they are', asyn
   await radio(other, 'Sign this report').click();
   await answer(other, 'Cancel');
   await expect(heading(other, 'Bay 3 Columns')).toBeVisible();
-  await checkbox(other, 'The job has moved here for good').click();
+  await checkbox(other, 'The old device is lost or retired').click();
   await inspectAs(other, 'Dana Ortiz');
   await expect(radio(other, 'Saved signature')).toBeChecked();
   await expect(text(other, /^Report 001/)).toBeVisible();

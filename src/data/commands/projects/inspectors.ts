@@ -8,7 +8,7 @@ import type { Id, StoredPath } from '@/domain/records';
 
 import { getInspector, isInspectorInUse } from '../../queries/projects/inspectors';
 import { requireRoomFor } from '../../queries/subscription/free-limits';
-import { inspectors } from '../../schema';
+import { inspectors, projects } from '../../schema';
 import { existing } from '../../sql/existing';
 import type { Db, Store } from '../../store';
 
@@ -78,6 +78,19 @@ export async function makeOwn(db: Db, id: Id): Promise<void> {
 /** "I am this person". No free limit gates it, as none gates a restore. */
 export const claimInspector = (store: Store, id: Id): Promise<void> =>
   store.write((db) => makeOwn(db, id));
+
+/** Takes "I am this person" back. The projects that were in that name ask again. */
+export function disownInspector(store: Store, id: Id): Promise<void> {
+  return store.write(async (db) => {
+    const { signaturePath, sealPath } = existing(await getInspector(db, id), 'inspector');
+    const held = { heldSignaturePath: signaturePath, heldSealPath: sealPath };
+    await db
+      .update(inspectors)
+      .set({ ...held, isFromFile: true, signaturePath: null, sealPath: null })
+      .where(eq(inspectors.id, id));
+    await db.update(projects).set({ asksInspector: true }).where(eq(projects.inspectorId, id));
+  });
+}
 
 /** Deletes the profile, or archives it if a project, an entry or a day names it. */
 export function removeInspector(store: Store, id: Id): Promise<void> {

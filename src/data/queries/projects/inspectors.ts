@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, inArray, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNotNull, or } from 'drizzle-orm';
 
 import { InspectorUnknown } from '@/domain/inspectors/inspector-unknown';
 import type { Id, Inspector } from '@/domain/records';
@@ -69,6 +69,11 @@ export async function listCandidates(db: Db, projectId: Id): Promise<Inspector[]
     .where(or(isOwn, ...named.map((ids) => inArray(id, ids))))
     .orderBy(isFromFile, name);
 }
+
+/** Whether the user answered a job from another device with this profile. */
+export const inspectsOnSecondDevice = async (db: Db, id: Id): Promise<boolean> =>
+  (await db.$count(projects, and(eq(projects.inspectorId, id), isNotNull(projects.numberPrefix)))) >
+  0;
 
 export async function isInspectorInUse(db: Db, id: Id): Promise<boolean> {
   return (

@@ -12,6 +12,7 @@ import { dayChecks, dayPhotos, days, entries, handStatuses, welds } from '../../
 import { isOneOf } from '../../sql/conditions';
 import type { Db } from '../../store';
 import { listDays, listDaysById } from '../days/days';
+import { getInspector } from '../projects/inspectors';
 import { getStatusRules } from '../statuses/status-rules';
 import { weldCondition, weldOrder } from '../welds/filtered-welds';
 import { listFullWelds } from '../welds/full-welds';
@@ -83,10 +84,12 @@ export const readDaily: PartReader = async (db, snapshot) => {
 export const DAY_SUBJECT: PrintedSubject = {
   idColumns: [days.id, dayChecks.dayId, dayPhotos.dayId],
   describe: async (db, ids) =>
-    (await listDaysById(db, ids)).map((record) => ({
-      id: record.id,
-      name: dayName(record),
-      values: dayValues(record),
-      filterValues: { day: [record.day] },
-    })),
+    Promise.all(
+      (await listDaysById(db, ids)).map(async (record) => ({
+        id: record.id,
+        name: dayName(record, await getInspector(db, record.inspectorId ?? '')),
+        values: dayValues(record),
+        filterValues: { day: [record.day] },
+      })),
+    ),
 };
