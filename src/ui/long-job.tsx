@@ -18,27 +18,38 @@ interface Running {
 
 let present: ((running: Running | null) => void) | undefined;
 
+/** For a job that stops to show a screen of its own. */
+interface JobCover {
+  hide(): void;
+  show(label: string): void;
+}
+
 /** Runs a job behind a progress cover, so that no record changes meanwhile. Null if cancelled. */
 export async function runLongJob<Result>(
   label: string,
-  work: (watch: Watch) => Promise<Result>,
+  work: (watch: Watch, cover: JobCover) => Promise<Result>,
 ): Promise<Result | null> {
   const job = new AbortController();
   const cancel = (): void => job.abort();
   let shownPercent = -1;
+  let shownLabel: string | null = null;
+  function show(next: string | null): void {
+    [shownLabel, shownPercent] = [next, -1];
+    present?.(next === null ? null : { label: next, cancel });
+  }
   function onProgress(fraction: number): void {
     const percent = Math.floor(fraction * 100);
-    if (percent > shownPercent) present?.({ label, fraction, cancel });
+    if (shownLabel && percent > shownPercent) present?.({ label: shownLabel, fraction, cancel });
     shownPercent = percent;
   }
-  present?.({ label, cancel });
+  show(label);
   try {
-    return await work({ signal: job.signal, onProgress });
+    return await work({ signal: job.signal, onProgress }, { show, hide: () => show(null) });
   } catch (error) {
     if (job.signal.aborted) return null;
     throw error;
   } finally {
-    present?.(null);
+    show(null);
   }
 }
 

@@ -9,7 +9,7 @@ import { color, size } from '@/ui/tokens';
 import { useStore } from '../queries/store-context';
 
 /** A URI for a stored file: undefined while it is looked up, null if the file is missing. */
-function useFileUri(path: StoredPath): string | null | undefined {
+export function useFileUri(path: StoredPath): string | null | undefined {
   const { files } = useStore();
   const [found, setFound] = useState<{ path: StoredPath; uri: string | null }>();
   useEffect(() => {

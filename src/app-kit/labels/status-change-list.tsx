@@ -12,10 +12,13 @@ import { StatusDot } from '@/ui/status-dot';
 import { Text } from '@/ui/text';
 import { color, size, space } from '@/ui/tokens';
 
+import type { Statuses } from './statuses';
 import { useStatuses } from './use-statuses';
 
 const NAMED_AT_FIRST = 12;
 const MORE_AT_A_TAP = 200;
+/** In place of the status that a new weld never had. */
+const NEW = 'New';
 
 function NamedStatus({ status }: { status: StatusLabel }): ReactElement {
   return (
@@ -28,18 +31,17 @@ function NamedStatus({ status }: { status: StatusLabel }): ReactElement {
   );
 }
 
-function Change({ from, to, welds }: StatusChange): ReactElement {
-  const statuses = useStatuses();
+function Change({ from, to, welds, statuses }: StatusChange & { statuses: Statuses }): ReactElement {
   const [most, setMost] = useState(NAMED_AT_FIRST);
   return (
     <Stack
       role="group"
-      aria-label={`${statuses.nameOf(from)} to ${statuses.nameOf(to)}`}
+      aria-label={`${from ? statuses.nameOf(from) : NEW} to ${statuses.nameOf(to)}`}
       gap="xs"
       style={styles.change}
     >
       <Row style={layout.wrap}>
-        <NamedStatus status={statuses.of(from)} />
+        {from ? <NamedStatus status={statuses.of(from)} /> : <Text variant="strong">{NEW}</Text>}
         <Glyph icon={ArrowRight} color={color.text} size={20} />
         <NamedStatus status={statuses.of(to)} />
       </Row>
@@ -53,12 +55,19 @@ function Change({ from, to, welds }: StatusChange): ReactElement {
   );
 }
 
+interface Props {
+  changes: readonly StatusChange[];
+  /** In place of the device's own. */
+  statuses?: Statuses;
+}
+
 /** Old status → new, each with its count and its welds. */
-export function StatusChangeList({ changes }: { changes: readonly StatusChange[] }): ReactElement {
+export function StatusChangeList({ changes, statuses }: Props): ReactElement {
+  const own = useStatuses();
   return (
     <Stack gap="s">
       {changes.map((change) => (
-        <Change key={`${change.from} ${change.to}`} {...change} />
+        <Change key={`${change.from} ${change.to}`} {...change} statuses={statuses ?? own} />
       ))}
     </Stack>
   );

@@ -1,9 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Id, StoredPath } from '@/domain/records';
 
 import { exchangedFiles } from '../schema';
 import { deleteRows, upsertRows } from '../sql/bulk';
+import { isOneOf } from '../sql/conditions';
 import type { Db } from '../store';
 
 /** By path, whether the file is missing here. */
@@ -16,6 +17,16 @@ export async function getExchangedFiles(db: Db, projectId: Id): Promise<Exchange
     .from(exchangedFiles)
     .where(eq(exchangedFiles.projectId, projectId));
   return new Map(rows.map((row) => [row.path, row.isMissing]));
+}
+
+/** The files that these projects' records arrived without. */
+export async function listMissingFiles(db: Db, projectIds: readonly Id[]): Promise<StoredPath[]> {
+  const { path, projectId, isMissing } = exchangedFiles;
+  const rows = await db
+    .select({ path })
+    .from(exchangedFiles)
+    .where(and(isOneOf(projectId, projectIds), eq(isMissing, true)));
+  return rows.map((row) => row.path);
 }
 
 export const noteExchanged = (

@@ -122,7 +122,7 @@ export function restoreRecords(
     await insertRecords(db, records, progress);
     await insertRows(db, stagesInHand, inHand);
     for (const report of rowsOf(records, reports)) await takeNumber(db, report);
-    await noteBackup(db, rowsOf(records, projects), backup.madeAt);
+    if (!backup.leftOut) await noteBackup(db, rowsOf(records, projects), backup.madeAt);
     const projectIds = rowsOf(records, projects).map(({ id }) => id);
     await upgradeProjects(db, upgradesFor('backup', backup.version), projectIds);
     for (const projectId of later.projectIds) {

@@ -64,7 +64,7 @@ function askAboutRevisions(merge: Merge, rivals: Rivals, answer: Side): Side {
     kind: 'revision',
     subject: recordName(merge, rivals.here),
     detail:
-      'Each device has another revision. Which is current? The other is kept among its revisions.',
+      'Each device shows another revision. Which is current?',
     options: SIDES.map((value) => {
       return { value, label: `${deviceName(merge, value)}: ${revisionName(drawingOn(value))}` };
     }),
@@ -111,7 +111,7 @@ function winningSide(merge: Merge, rivals: Rivals, field: Field): Side {
     id: `${key} ${field.name}`,
     kind: 'field',
     subject: recordName(merge, rivals.here),
-    detail: `${wordsOn('here').label}: changed on both devices.`,
+    detail: `The devices disagree on “${wordsOn('here').label}”. Which is right?`,
     options: SIDES.map((value) => {
       return { value, label: `${deviceName(merge, value)}: ${wordsOn(value).text}` };
     }),

@@ -16,7 +16,7 @@ import {
   type Merge,
   type Side,
 } from './merge-state';
-import { deviceName, recordName } from './merge-words';
+import { deviceInProse, recordName } from './merge-words';
 import { isPresent, keepsMore, type HeldRecord, type MergeRecord } from './project-copy';
 import { hasFollowedSheet } from './sheets';
 import { keeperOf } from './twins';
@@ -69,7 +69,7 @@ function isKept(merge: Merge, side: Side, own: HeldRecord): boolean {
     id: `${key} ${PRESENCE}`,
     kind: 'deletion',
     subject: recordName(merge, own),
-    detail: `${deviceName(merge, otherSide(side))} deleted it. ${deviceName(merge, side)} has new work on it.`,
+    detail: `It was deleted on ${deviceInProse(merge, otherSide(side))}, but ${deviceInProse(merge, side)} has new work on it. Keep it?`,
     options: [
       { value: 'keep', label: 'Keep it' },
       { value: 'delete', label: 'Put it in Recently deleted' },

@@ -1,32 +1,52 @@
 // How a merge's questions, and the values that lose in it, are put to the user.
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { ANSWER_NAMES, DAY_FIELDS, type Answer } from '@/domain/days/day-record';
+import { entryAuthor } from '@/domain/entries/entry-author';
 import { ENTRY_FIELDS, type EntryField } from '@/domain/entries/entry-fields';
 import { ENTRY_KIND_NAMES } from '@/domain/entries/history';
 import { whenPerformed } from '@/domain/entries/imported-entries';
-import type { Dimension, FullEntry, Weld } from '@/domain/records';
+import { LETTER_LABELS } from '@/domain/letter/letter';
+import { NOTICE_LABELS } from '@/domain/notices/notice';
+import type { Dimension, Entry, FullEntry, HandStatus, Id, Project, Weld } from '@/domain/records';
 import { EXAMINATION_NAMES, type ExaminationKey } from '@/domain/records/examination';
 import { isOwnKey } from '@/domain/records/own-fields';
 import { WELD_FIELDS, type WeldFieldKey } from '@/domain/records/weld-fields';
 import { countOf, joinParts, measurement, numberOrTitle } from '@/domain/records/wording';
 import { NO_VALUE } from '@/domain/reports/amendment';
 import { pinValue } from '@/domain/reports/printed-record';
-import { fieldLabel } from '@/domain/welds/project-fields';
+import { REQUEST_LABELS } from '@/domain/requests/request';
+import { ruleText } from '@/domain/sampling/sampling-words';
+import { isHandStatus } from '@/domain/statuses/stage-results';
+import { openItemName } from '@/domain/statuses/status-words';
+import { fieldLabel, type FieldKey } from '@/domain/welds/project-fields';
 import { factText } from '@/domain/welds/weld-facts';
 import { formatDate, formatInstant } from '@/lib/dates';
 
-import { mergedProject, rowIn, type Merge, type Side } from './merge-state';
+import { mergedProject, rowIn, rowsIn, type Merge, type Side } from './merge-state';
 import type { HeldRecord } from './project-copy';
 import * as schema from '../schema';
 import type { Field } from '../stamps/fields';
 import { ownerKeysOf } from '../stamps/record-tables';
 
-/** `This device`, `Sam Lee’s device` */
-export function deviceName({ here, there }: Merge, side: Side): string {
-  if (side === 'here') return 'This device';
+const capitalised = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);
+
+/** `this device`, `Sam Lee’s device` */
+export function deviceInProse({ here, there }: Merge, side: Side): string {
+  if (side === 'here') return 'this device';
   return there.inspectorName === here.inspectorName
-    ? 'The other device'
+    ? 'the other device'
     : `${there.inspectorName}’s device`;
+}
+
+export const deviceName = (merge: Merge, side: Side): string =>
+  capitalised(deviceInProse(merge, side));
+
+/** `VT Reject of 5 Jan 2027 (Dana Ortiz)` */
+export function lineName(line: Entry | HandStatus): string {
+  if (isHandStatus(line)) return openItemName(line);
+  const dispositionName = line.dispositionName ?? 'entry';
+  return `${openItemName({ ...line, dispositionName })} (${line.importedFrom ?? entryAuthor(line)})`;
 }
 
 /** `W-012`, or `12 on ISO-4` where IDs restart on each drawing. */
@@ -46,6 +66,9 @@ const named = <Table extends SQLiteTable>(
   name: (row: Table['$inferSelect'], merge: Merge) => string,
 ): [SQLiteTable, Namer] => [table, name];
 
+const paperNumberOf = (merge: Merge, id: Id): string | undefined =>
+  rowsIn(merge, schema.reports).find(({ recordId }) => recordId === id)?.number;
+
 /** Any other record goes by its owner's name. */
 const NAMES = new Map([
   named(schema.projects, () => 'Project'),
@@ -63,10 +86,10 @@ const NAMES = new Map([
     );
   }),
   named(schema.days, ({ day }) => `Day’s record of ${formatDate(day)}`),
-  named(schema.notices, ({ createdAt }) => `Notice begun ${formatInstant(createdAt)}`),
+  named(schema.notices, ({ id, createdAt }, merge) => `Notice ${paperNumberOf(merge, id) ?? `begun ${formatInstant(createdAt)}`}`),
   named(
     schema.ndeRequests,
-    ({ method, createdAt }) => `${method} request of ${formatInstant(createdAt)}`,
+    ({ id, method, createdAt }, merge) => `${method} request ${paperNumberOf(merge, id) ?? `of ${formatInstant(createdAt)}`}`,
   ),
   named(schema.finalLetters, () => 'Final letter'),
   named(schema.picks, ({ method, weldName }) => `${method} pick of ${weldName}`),
@@ -75,11 +98,23 @@ const NAMES = new Map([
   named(schema.amendments, ({ madeAt }) => `Amendment of ${formatInstant(madeAt)}`),
 ]);
 
+/** These follow their owner's name. */
+const PART_NAMES = new Map<SQLiteTable, string>([
+  [schema.photos, 'Photo'],
+  [schema.dayPhotos, 'Photo'],
+  [schema.handStatuses, 'Status set by hand'],
+  [schema.welderQualifications, 'Qualification'],
+]);
+
+export const hasName = ({ table: { table } }: HeldRecord): boolean =>
+  NAMES.has(table) || PART_NAMES.has(table);
+
 export function recordName(merge: Merge, { table, row }: HeldRecord): string {
   const name = NAMES.get(table.table);
   if (name) return name(row as never, merge);
   const owner = merge.records.get(ownerKeysOf(table, row)[0] ?? '');
-  return owner?.row ? recordName(merge, owner as HeldRecord) : 'Project';
+  const ownerName = owner?.row ? recordName(merge, owner as HeldRecord) : 'Project';
+  return joinParts(ownerName, PART_NAMES.get(table.table));
 }
 
 const LABELS: Record<string, string> = {
@@ -90,18 +125,28 @@ const LABELS: Record<string, string> = {
   weldId: 'Weld',
   weldIdScope: 'Weld IDs are unique per',
   stageRules: 'Required stages',
+  ownFields: 'Weld field',
+  continuityMonths: 'Months of welder continuity',
+  technicianCert: 'Technician’s certificate',
 };
+
+/** As the record's own form names its fields. */
+const FORM_LABELS = new Map<SQLiteTable, Record<string, string>>([
+  [schema.days, DAY_FIELDS],
+  [schema.notices, { ...NOTICE_LABELS, toldHow: 'How they were told', toldAt: 'When they were told' }],
+  [schema.ndeRequests, REQUEST_LABELS],
+  [schema.finalLetters, LETTER_LABELS],
+]);
 
 /** `workObserved` is `Work observed`. */
 const spelledOut = (name: string): string =>
-  name
-    .replace(/\..*/, '')
-    .replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`)
-    .replace(/^./, (letter) => letter.toUpperCase());
+  capitalised(name.replace(/\..*/, '').replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`));
 
 function plainText(value: unknown): string {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (typeof value === 'string' && /^\d{4}-\d\d-\d\d$/.test(value)) return formatDate(value);
+  if (typeof value === 'string' && /^\d{4}-\d\d-\d\dT[\d:.]+[+-]\d\d:\d\d$/.test(value))
+    return formatInstant(value);
   if (typeof value !== 'object' || value === null) return String(value ?? '');
   return Object.entries(value)
     .flatMap(([key, each]) => (/(^id|Id|Path)$/.test(key) ? [] : plainText(each) || []))
@@ -129,7 +174,15 @@ function ownWords(merge: Merge, { table, row }: HeldRecord, name: string): Parti
   if (name === 'weldId' || name === 'replacesId')
     return { text: rowIn(merge, schema.welds, row[name])?.code ?? '' };
   if (table.table === schema.welds) return weldWords(merge, row as unknown as Weld, name);
-  if (table.table === schema.dayChecks) return { label: `${String(row.question)} (${name})` };
+  if (table.table === schema.dayChecks && name !== 'question')
+    return name === 'answer'
+      ? { label: String(row.question), text: ANSWER_NAMES[row.answer as Answer] ?? '' }
+      : { label: `${String(row.question)} (${name})` };
+  if (name === 'sampling') {
+    const nameOf = (key: FieldKey): string => fieldLabel(mergedProject(merge), key);
+    const rules = (row as unknown as Project).sampling?.rules ?? [];
+    return { text: rules.map((rule) => ruleText(rule, nameOf)).join(' ') };
+  }
   if (name === 'dimension')
     return { text: `${String(row.label)} ${measurement(row as unknown as Dimension)}` };
   if (name === 'markup') return { text: countOf((row.markup as unknown[]).length, 'mark') };
@@ -148,7 +201,7 @@ function ownWords(merge: Merge, { table, row }: HeldRecord, name: string): Parti
 export function fieldWords(merge: Merge, record: HeldRecord, field: Field): FieldWords {
   const { label, text } = ownWords(merge, record, field.name);
   return {
-    label: label ?? LABELS[field.name] ?? spelledOut(field.name),
+    label: label ?? FORM_LABELS.get(record.table.table)?.[field.name] ?? LABELS[field.name] ?? spelledOut(field.name),
     text: (text ?? plainText(field.valuesIn(record.row))) || NO_VALUE,
   };
 }

@@ -1,8 +1,8 @@
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { IncomingCount, MergePreview } from '@/domain/merge/merge';
+import { DELETED, type IncomingCount, type MergeFiles, type MergePreview } from '@/domain/merge/merge';
 import type { Id } from '@/domain/records';
-import { CUT_OUT } from '@/domain/statuses/fixed-statuses';
+import { withCutOut } from '@/domain/statuses/fixed-statuses';
 import { groupStatusChanges } from '@/domain/statuses/status-changes';
 import { statusSummaryOf } from '@/domain/statuses/weld-status';
 import { weldIdSortKey } from '@/domain/welds/weld-ids';
@@ -12,42 +12,62 @@ import { mapInSlices, type Progress } from '@/lib/progress';
 import { isUnasked } from './conflicts';
 import { changedIn, mergedProject, rowIn, rowsIn, type Merge } from './merge-state';
 import { weldCodeIn } from './merge-words';
+import { deletions, endedItems, renumbered } from './preview-losses';
 import { isPresent } from './project-copy';
 import { keeperOf } from './twins';
-import { weldsToRecompute } from './what-changes';
+import { changesHere, changesTable, weldsToRecompute } from './what-changes';
 import { historiesIn } from '../queries/entries';
 import { statusRulesOf } from '../queries/statuses/status-rules';
 import * as schema from '../schema';
 import { fieldsBetween } from '../stamps/fields';
 import { keyById, RECORD_TABLES } from '../stamps/record-tables';
 
-const COUNTED: [SQLiteTable, IncomingCount['noun']][] = [
-  [schema.projects, ['project', 'projects']],
-  [schema.drawings, ['drawing', 'drawings']],
-  [schema.welds, ['weld', 'welds']],
-  [schema.entries, ['entry', 'entries']],
-  [schema.dimensions, ['dimension', 'dimensions']],
-  [schema.handStatuses, ['status set by hand', 'statuses set by hand']],
-  [schema.photos, ['photo', 'photos']],
-  [schema.days, ['day’s record', 'days’ records']],
-  [schema.reports, ['issued paper', 'issued papers']],
-  [schema.notices, ['notice', 'notices']],
-  [schema.ndeRequests, ['NDE request', 'NDE requests']],
-  [schema.picks, ['pick', 'picks']],
-  [schema.welderProfiles, ['welder', 'welders']],
-  [schema.attachments, ['attachment', 'attachments']],
-  [schema.amendments, ['amendment', 'amendments']],
+const COUNTED: [table: SQLiteTable, name: string][] = [
+  [schema.projects, 'Project details'],
+  [schema.drawings, 'Drawings'],
+  [schema.welds, 'Welds'],
+  [schema.entries, 'Entries'],
+  [schema.dimensions, 'Dimensions'],
+  [schema.handStatuses, 'Statuses set by hand'],
+  [schema.photos, 'Photos'],
+  [schema.days, 'Days’ records'],
+  [schema.reports, 'Issued papers'],
+  [schema.notices, 'Notices'],
+  [schema.ndeRequests, 'NDE requests'],
+  [schema.picks, 'Picks'],
+  [schema.welderProfiles, 'Welders'],
+  [schema.attachments, 'Attachments'],
+  [schema.amendments, 'Amendments'],
 ];
 
-function countIn(merge: Merge, tables: SQLiteTable[], noun: IncomingCount['noun']): IncomingCount {
-  const count = { noun, added: 0, changed: 0, deleted: 0 };
-  for (const after of tables.flatMap((table) => changedIn(merge, table))) {
-    const before = merge.here.records.get(after.key);
+function countIn(merge: Merge, tables: SQLiteTable[], name: string): IncomingCount {
+  const count = { name, added: 0, changed: 0, deleted: 0 };
+  const changed = tables.flatMap((table) => changedIn(merge, table));
+  // To the user, a record that was joined to the other device's twin is still the one they had.
+  const joined = new Map(
+    changed.flatMap(({ key, deletion }) => {
+      const own = merge.here.records.get(key);
+      return deletion?.joinedTo && isPresent(own) ? [[keeperOf(merge, key)?.key, own]] : [];
+    }),
+  );
+  for (const after of changed) {
+    const before = merge.here.records.get(after.key) ?? joined.get(after.key);
     if (isPresent(before) && isPresent(after)) {
       const fields = fieldsBetween(after.table, before.row, after.row);
-      count.changed += Number(fields.some(({ name }) => !isUnasked(after.table, name)));
+      count.changed += Number(fields.some((field) => !isUnasked(after.table, field.name)));
     } else if (isPresent(after)) count.added++;
-    else if (isPresent(before)) count.deleted++;
+    else if (isPresent(before) && !keeperOf(merge, after.key)) count.deleted++;
+  }
+  return count;
+}
+
+/** Records that come straight into Recently deleted, or that the other device has emptied from it. */
+function countRecentlyDeleted(merge: Merge): IncomingCount {
+  const count = { name: 'In Recently deleted', added: 0, changed: 0, deleted: 0 };
+  for (const { before, after } of changesHere(merge)) {
+    if (after.wentWith || (after.deletion ?? before?.deletion)?.joinedTo) continue;
+    if (after.presence === 'deleted' && !before?.row) count.added++;
+    if (after.presence === 'gone' && before?.presence === 'deleted') count.deleted++;
   }
   return count;
 }
@@ -57,8 +77,9 @@ function countIncoming(merge: Merge): IncomingCount[] {
     rules.unasked === 'all' || COUNTED.some(([counted]) => counted === table) ? [] : table,
   );
   return [
-    ...COUNTED.map(([table, noun]) => countIn(merge, [table], noun)),
-    countIn(merge, others, ['other detail', 'other details']),
+    ...COUNTED.map(([table, name]) => countIn(merge, [table], name)),
+    countIn(merge, others, 'Other details'),
+    countRecentlyDeleted(merge),
   ].filter(({ added, changed, deleted }) => added + changed + deleted > 0);
 }
 
@@ -74,16 +95,21 @@ function repeatedNumbers(merge: Merge): string[] {
   );
 }
 
+const hasWorkToSend = (merge: Merge): boolean =>
+  [...merge.changed].some((key) =>
+    changesTable({ before: merge.there.records.get(key), after: merge.records.get(key)! }),
+  );
+
 export async function previewMerge(
   merge: Merge,
   progress: Progress,
-): Promise<Omit<MergePreview, 'madeAt' | 'missingFiles'>> {
+): Promise<Omit<MergePreview, 'madeAt' | keyof MergeFiles>> {
   const project = mergedProject(merge);
   const [rules, entries] = [statusRulesOf(project, merge.labels), rowsIn(merge, schema.entries)];
   const historyOf = historiesIn(entries, rowsIn(merge, schema.handStatuses));
-  const nameOf = (statusId: Id): string =>
-    [...merge.labels.statuses, CUT_OUT].find(({ id }) => id === statusId)?.name ?? '';
-  const outcomes = await mapInSlices(weldsToRecompute(merge), progress, (id) => {
+  const [statuses, weldIds] = [withCutOut(merge.labels.statuses), weldsToRecompute(merge)];
+  const nameOf = (statusId: Id): string => statuses.find(({ id }) => id === statusId)?.name ?? '';
+  const outcomes = await mapInSlices(weldIds, progress, (id) => {
     const [before, after] = [merge.here, merge].map(({ records }) =>
       records.get(keyById(schema.welds, id)),
     );
@@ -96,7 +122,7 @@ export async function previewMerge(
       sortKey: weldIdSortKey(name),
       shownId: shown?.id,
       from: isPresent(before) ? nameOf(before.row.statusId as Id) : '',
-      to: shown ? nameOf(statusSummaryOf(shown, historyOf(shown.id), rules).statusId) : 'Deleted',
+      to: shown ? nameOf(statusSummaryOf(shown, historyOf(shown.id), rules).statusId) : DELETED,
     };
   });
   outcomes.sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1));
@@ -106,6 +132,7 @@ export async function previewMerge(
     ({ id }) => !isPresent(merge.here.records.get(keyById(schema.entries, id))),
   );
   return {
+    projectId: merge.projectId,
     projectName: project.name,
     from: merge.there.inspectorName,
     incoming: countIncoming(merge),
@@ -116,6 +143,11 @@ export async function previewMerge(
     newWelds: groupStatusChanges(
       outcomes.filter(({ from, shownId }) => !from && !knownIds.has(shownId)),
     ),
+    statuses,
+    endedItems: endedItems(merge, weldIds, historyOf),
+    deletions: deletions(merge),
+    renumbered: renumbered(merge),
+    hasWorkToSend: hasWorkToSend(merge),
     questions: merge.questions,
     repeatedNumbers: repeatedNumbers(merge),
   };

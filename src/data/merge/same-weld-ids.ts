@@ -1,15 +1,16 @@
 // One weld ID made on both devices: they are the same weld, or one is renumbered.
 import { drawingKeyOf } from '@/domain/drawings/drawing-numbers';
+import { TWIN_LETTERS } from '@/domain/merge/merge';
 import type { Weld } from '@/domain/records';
 import { firstWeldId, nextWeldId, weldIdKey, weldIdSortKey } from '@/domain/welds/weld-ids';
 import { groupBy } from '@/lib/group-by';
 
 import { ask, edit, rowIn, rowsIn, SIDES, type Merge, type Side } from './merge-state';
-import { deviceName, fieldWords, recordName } from './merge-words';
+import { recordName } from './merge-words';
 import type { HeldRecord, ProjectCopy } from './project-copy';
+import { twinDescriber } from './twin-welds';
 import { findTwins, join, joinAgain, type Twins } from './twins';
 import { loggedWelds, projects, welds } from '../schema';
-import { fieldNamed } from '../stamps/fields';
 
 const weldOf = ({ row }: HeldRecord): Weld => row as unknown as Weld;
 
@@ -53,7 +54,7 @@ export function settleWeldIds(merge: Merge): void {
   if (!pairs[0]) return;
   // One device keeps its whole run of numbers, and both pick the same device.
   const keepsNumbers = sideOf(merge, pairs[0][0]);
-  const nextFree = freeIds(merge);
+  const [nextFree, describeTwins] = [freeIds(merge), twinDescriber(merge)];
   const isPrinted = (weld: HeldRecord): boolean =>
     SIDES.some((side) => merge[side].printed.has(weldOf(weld).id));
   const isLogged = (weld: HeldRecord): boolean =>
@@ -65,19 +66,18 @@ export function settleWeldIds(merge: Merge): void {
     const usual =
       unprinted.findLast((weld) => sideOf(merge, weld) !== keepsNumbers) ?? unprinted.at(-1)!;
     const free = nextFree(weldOf(pair[0]));
-    const deviceOf = (weld: HeldRecord): string => deviceName(merge, sideOf(merge, weld));
-    const placeOf = (weld: HeldRecord): string =>
-      fieldWords(merge, weld, fieldNamed(weld.table, 'place')).text;
+    const twins = describeTwins(bySide.map((weld) => [weldOf(weld), sideOf(merge, weld)]));
     const answer = ask(merge, {
       id: `${pair[0].key} ${pair[1].key}`,
       kind: 'same ID',
       subject: recordName(merge, pair[0]),
-      detail: bySide.map((weld) => `${deviceOf(weld)}: ${placeOf(weld)}`).join('\n'),
+      detail: `${twins.isSameSpot ? 'They are pinned at the same spot. ' : ''}Is this one weld, or two?`,
+      twins,
       options: [
-        { value: 'same', label: 'The same weld' },
-        ...bySide.map((weld, at) => ({
+        { value: 'same', label: 'One weld: join their records' },
+        ...TWIN_LETTERS.map((letter, at) => ({
           value: SIDES[at]!,
-          label: `${deviceOf(weld)}: renumber to ${free.code}`,
+          label: `Two welds: ${letter} becomes ${free.code}`,
         })),
       ],
       // A log gives every device the same IDs. Otherwise joining them could put one weld's Accept on another.

@@ -9,7 +9,7 @@ import { isSameStage } from '@/domain/welds/stages';
 import { groupBy } from '@/lib/group-by';
 
 import { ask, changedIn, edit, rowsIn, SIDES, type Merge, type Side } from './merge-state';
-import { recordName } from './merge-words';
+import { lineName, recordName } from './merge-words';
 import { isPresent, type HeldRecord } from './project-copy';
 import { keeperOf } from './twins';
 import { historiesIn, type History } from '../queries/entries';
@@ -90,10 +90,10 @@ function askAboutClosing(
       id: `${keyOfLine(closer)} closes ${item.id}`,
       kind: 'closing',
       subject: recordName(merge, merge.records.get(keyById(welds, weldId)) as HeldRecord),
-      detail: `The ${openItemName(closer)} was recorded on a device that did not hold the ${tick.name}.`,
+      detail: `The ${lineName(closer)} was recorded without the ${lineName(item)} in view. Does it close it?`,
       options: [
-        { value: 'open', label: `The ${tick.name} stays open` },
-        { value: 'closed', label: `The ${closer.dispositionName} closes it` },
+        { value: 'open', label: `No, the ${tick.name} stays open` },
+        { value: 'closed', label: `Yes, the ${closer.dispositionName} closes it` },
       ],
       answer: 'open',
     });

@@ -18,7 +18,7 @@ export function clashWords(
     ? formatInstant
     : instantInFull;
   const here = own.map(({ name, updatedAt }) => `${name}, modified ${when(updatedAt)}`).join('; ');
-  return `On this device: ${here}. The backup was made ${when(madeAt)}.\n\nReplace removes whatever was recorded here that the backup does not hold. Issued reports stay.`;
+  return `On this device: ${here}. The backup was made ${when(madeAt)}.\n\nMerge joins the work of both, and first shows what would change. Keep both adds a separate copy. Replace removes whatever was recorded here that the backup does not hold. Issued reports stay.`;
 }
 
 export function differenceWords({ changes, noLongerOpen }: StatusDifferences): string {
@@ -32,7 +32,7 @@ export function differenceWords({ changes, noLongerOpen }: StatusDifferences): s
       ? ['This device has other Open item switches than the backup, or another order of statuses.']
       : [
           `${names} ${noLongerOpen.length === 1 ? 'is an open item' : 'are open items'} in the backup, but not on this device.`,
-          'The restored welds can stay open, under a separate status. Either way, your other projects do not change.',
+          'The backup’s welds can stay open, under a separate status. Either way, your other projects do not change.',
         ];
   const list = lines.length > 0 && `With this device’s settings:\n${lines.join('\n')}`;
   return [cause, list, effect].filter(Boolean).join('\n\n');

@@ -4,8 +4,9 @@ import Share from 'lucide-react-native/icons/share';
 import { useAction } from '@/app-kit/actions/use-action';
 import { useStore } from '@/app-kit/queries/store-context';
 import { saveKeptDays } from '@/data/commands/days/days';
+import type { LeftOut } from '@/domain/backup/backup';
+import { filesText } from '@/domain/backup/missing-files';
 import type { Id } from '@/domain/records';
-import { countOf } from '@/domain/records/wording';
 import type { MadeBackup } from '@/jobs/backup/make-backup';
 import { isOutOfSpace, Refusal, rootMessage } from '@/lib/failures';
 import type { FileWriter } from '@/platform/files/types';
@@ -15,6 +16,7 @@ import { runLongJob } from '@/ui/long-job';
 import { toast } from '@/ui/toast';
 
 import { loadBackupCode } from './load-backup-code';
+import { CHANGES_SENT, NO_FULL_BACKUP, SENDING_WORDS, type SendingWords } from './sending-words';
 
 /** Writes the backup to the file that `create` opens. Null if the user cancels. */
 type Make = <Written>(
@@ -22,23 +24,14 @@ type Make = <Written>(
 ) => Promise<MadeBackup<Written> | null>;
 
 /** Makes and sends the backup. Returns it only if it is known to have left the app. */
-type Send = (make: Make) => Promise<MadeBackup<unknown> | null>;
+type Send = (make: Make, words: SendingWords) => Promise<MadeBackup<unknown> | null>;
 
-const askIfSaved = (): Promise<true | null> =>
-  ask<true>({
-    title: 'Was the backup saved?',
-    message:
-      'The app cannot see where it went. Check that it has arrived before you answer, since the app then removes its own copy of the file.',
-    answers: [{ value: true, label: 'Yes, it was saved', kind: 'main' }],
-    cancelLabel: 'Not saved',
-  });
-
-const share: Send = async (make) => {
+const share: Send = async (make, { hasLeft }) => {
   const made = await make(sharing.createTemporary);
   if (!made) return null;
   try {
     const outcome = await sharing.share(made.file);
-    const isSaved = outcome === 'unknown' ? await askIfSaved() : outcome === 'downloaded';
+    const isSaved = outcome === 'unknown' ? !hasLeft || (await ask(hasLeft)) : outcome === 'downloaded';
     return isSaved ? made : null;
   } finally {
     await made.file.remove();
@@ -54,42 +47,44 @@ function explainFolderFailure(error: unknown): never {
   );
 }
 
-const saveToFolder: Send = async (make) => {
+const saveToFolder: Send = async (make, { inFolder }) => {
   const folder = await sharing.pickFolder?.();
   const made = folder ? await make(folder.create).catch(explainFolderFailure) : null;
-  if (made) toast('Backup saved to the folder.');
+  if (made) toast(inFolder);
   return made;
 };
 
-const askWhere = (): Promise<Send | null> =>
+const askWhere = ({ where }: SendingWords): Promise<Send | null> =>
   ask<Send>({
-    title: 'Where should the backup go?',
-    message: 'A backup that stays on this device is lost with it.',
+    ...where,
     answers: [
       { value: saveToFolder, label: 'Save to folder', icon: FolderDown, kind: 'main' },
       { value: share, label: 'Share', icon: Share },
     ],
   });
 
-/** Backs up one project, or for null everything. */
-export function useBackUp(projectId: Id | null): () => void {
+/** Backs up one project, or for null everything. With `leftOut` it makes a smaller file. */
+export function useBackUp(projectId: Id | null, leftOut?: LeftOut): () => void {
   const store = useStore();
+  const words = SENDING_WORDS[leftOut ?? 'nothing'];
   const make: Make = (create) =>
-    runLongJob('Making the backup', async (watch) => {
+    runLongJob(words.making, async (watch) => {
       // A full disk must not stop the backup.
       await saveKeptDays(store).catch(() => undefined);
       const { makeBackup } = await loadBackupCode();
-      return makeBackup(store, projectId, (name) => create(name, 'application/zip'), watch);
+      return makeBackup(store, projectId, (name) => create(name, 'application/zip'), { ...watch, leftOut });
     });
   return useAction(async () => {
-    const send = sharing.pickFolder ? await askWhere() : share;
-    const made = await send?.(make);
+    const send = sharing.pickFolder ? await askWhere(words) : share;
+    const made = await send?.(make, words);
     if (!made) return;
     await made.noteSaved();
-    if (made.missingFiles.length === 0) return;
+    if (leftOut === 'exchanged files') toast(CHANGES_SENT);
+    if (leftOut === 'photos') await ask({ ...NO_FULL_BACKUP, answers: [], cancelLabel: 'Close' });
+    if (leftOut || made.missingFiles.length === 0) return;
     await ask({
       title: 'Backed up, with gaps',
-      message: `The backup holds every record, but not ${countOf(made.missingFiles.length, 'file')} that this device no longer has. An earlier backup may, so keep it.`,
+      message: `The backup holds every record, but not ${filesText(made.missingFiles)} that this device does not have. An earlier backup or another device may, so keep those.`,
       answers: [],
       cancelLabel: 'Close',
     });

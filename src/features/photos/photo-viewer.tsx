@@ -6,6 +6,8 @@ import { useState, type ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useFileUri } from '@/app-kit/files/stored-image';
+import { MISSING_FILE_CURE } from '@/domain/backup/missing-files';
 import type { Id } from '@/domain/records';
 import type { Mark } from '@/domain/records/photo-marks';
 import { formatInstant } from '@/lib/dates';
@@ -77,6 +79,7 @@ function OpenPhoto({ photo, index, count, onShow, onMarkUp, weldId }: OpenProps)
   const marking = useMarking(photo.markup, (marks) => onMarkUp?.(index, marks));
   const { pen } = marking;
   const isShort = useIsShort();
+  const isMissing = useFileUri(photo.path) === null;
   const { share, isBusy, failure } = useSharePhoto();
   const shareAsShown = (): void =>
     share({ photo: showsMarkup ? photo : { ...photo, markup: [] }, number: index + 1, weldId });
@@ -95,6 +98,7 @@ function OpenPhoto({ photo, index, count, onShow, onMarkUp, weldId }: OpenProps)
   ) : (
     <Stack gap="s" style={[layout.column, styles.controls]}>
       <ViewerControls {...{ index, count }} onStep={step} onZoom={zoomBy} onFit={camera.fit} />
+      <Notice kind="warning" message={isMissing ? `This photo is not on this device. ${MISSING_FILE_CURE}` : null} />
       <Notice kind="error" message={failure?.path === photo.path ? failure.message : null} />
       <Row style={layout.even}>
         <Button

@@ -6,16 +6,19 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileInput from 'lucide-react-native/icons/file-input';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import HardHat from 'lucide-react-native/icons/hard-hat';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Merge from 'lucide-react-native/icons/merge';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Percent from 'lucide-react-native/icons/percent';
 import Radiation from 'lucide-react-native/icons/radiation';
+import Send from 'lucide-react-native/icons/send';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
-import { useAction } from '@/app-kit/actions/use-action';
+import { showFailure, useAction } from '@/app-kit/actions/use-action';
 import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
 import { AbsentScreen } from '@/app-kit/navigation/absent-screen';
 import { useStore } from '@/app-kit/queries/store-context';
@@ -35,6 +38,8 @@ import { toast } from '@/ui/toast';
 import { confirmDeleteProject } from './confirm-delete-project';
 import { BackUpButton } from '../backup/backup-controls';
 import { WhoIsInspectingCard } from '../inspectors/who-is-inspecting-card';
+import { takeInFile } from '../backup/take-in-file';
+import { useBackUp } from '../backup/use-back-up';
 import { DrawingsTab } from '../register/drawings-tab';
 import { ReportTab } from '../reports/report-tab';
 import { UpgradeQuestion } from '../required-stages/upgrade-question';
@@ -53,6 +58,8 @@ export function ProjectScreen(): ReactElement {
   const undo = useUndoOffer(params.projectId);
   const { start: exportLog, filterRef } = useLogExport(params.projectId);
   const withinLimit = useWithinLimit();
+  const sendChanges = useBackUp(params.projectId, 'exchanged files');
+  const backUpWithoutPhotos = useBackUp(params.projectId, 'photos');
 
   const openMenu = useAction(async (opened: Project) => {
     // Counts while the user reads the menu. The tally's own screen reports any failure.
@@ -77,6 +84,9 @@ export function ProjectScreen(): ReactElement {
         opened.isArchived
           ? { value: 'unarchive', label: 'Unarchive project', icon: ArchiveRestore }
           : { value: 'archive', label: 'Archive project', icon: Archive },
+        { value: 'send', label: 'Send changes', icon: Send },
+        { value: 'merge', label: 'Merge a file', icon: Merge },
+        { value: 'small backup', label: 'Back up without photos', icon: ImageOff },
         { value: 'delete', label: 'Delete project', icon: Trash, kind: 'danger' },
       ],
     });
@@ -97,6 +107,10 @@ export function ProjectScreen(): ReactElement {
       toast('Moved to Archived.');
       router.dismissTo('/');
     }
+    if (choice === 'send') sendChanges();
+    // Not awaited: a browser may never say that its picker was closed.
+    if (choice === 'merge') takeInFile(store, opened).catch(showFailure);
+    if (choice === 'small backup') backUpWithoutPhotos();
     if (choice === 'delete' && (await confirmDeleteProject(store, opened))) router.dismissTo('/');
   });
 

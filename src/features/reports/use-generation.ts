@@ -7,7 +7,7 @@ import { makeReport } from '@/jobs/reports/make-report';
 import { describeFailure } from '@/lib/failures';
 
 import { confirmUnprintable } from './confirm-unprintable';
-import { confirmUnreadable } from './confirm-unreadable';
+import { confirmMissingPictures, confirmUnreadable } from './confirm-unreadable';
 import { loadReportFont } from './report-fonts';
 
 export interface Step {
@@ -38,6 +38,7 @@ export function useGeneration(projectId: Id, onDone: (draftId: Id) => void): Gen
       loadFont: loadReportFont,
       confirmUnprintable,
       confirmUnreadable,
+      confirmMissingPictures,
       signal,
       onProgress: (fraction, label) => signal.aborted || setStep({ label, fraction }),
     })

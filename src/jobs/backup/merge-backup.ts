@@ -3,6 +3,7 @@ import { pathsOf } from '@/data/backup/named-paths';
 import { onlyProjects } from '@/data/backup/only-projects';
 import { readBackupRecords } from '@/data/backup/read-records';
 import { rename } from '@/data/backup/rename';
+import { countChange } from '@/data/commands/touch-project';
 import { compareCopies } from '@/data/merge/compare-copies';
 import { mergeCopies } from '@/data/merge/merge-copies';
 import type { Merge } from '@/data/merge/merge-state';
@@ -71,13 +72,21 @@ export async function mergeProject(
     };
   }
 
+  const wasMissing = (path: StoredPath): boolean => exchanged.get(path) === true;
+  const lackedThere = backup.missingFiles
+    .map((path) => moved.get(path) ?? path)
+    .filter((path) => isHere.has(path));
+
   let shown: Merge | undefined;
   const answers = await onPreview(async (given) => {
     const merge = (shown = await mergeCopies(comparison, given, wait));
+    const files = filesFor(merge);
     return {
       ...(await previewMerge(merge, wait)),
       madeAt: backup.madeAt,
-      missingFiles: filesFor(merge).missing,
+      missingFiles: files.missing,
+      foundFiles: files.brought.filter(wasMissing),
+      lackedThere,
     };
   });
   if (!answers) return false;
@@ -94,6 +103,8 @@ export async function mergeProject(
     store.write(async (db) => {
       await saveShared(db);
       await saveMerge(store, db, merge, steps.save);
+      // No backup of this device holds a file that has only now arrived.
+      if (brought.some(wasMissing)) await countChange(db, projectId);
       await noteExchanged(
         db,
         projectId,

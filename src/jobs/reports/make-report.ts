@@ -6,6 +6,7 @@ import { choicesFault, type ReportChoices } from '@/domain/reports/report';
 import { dayOf, type CalendarDate } from '@/lib/dates';
 import type { FontName, Unprintable, Watcher } from '@/report';
 
+import { lacksPictures } from './lacks-pictures';
 import { saveDraft } from './save-draft';
 
 interface Services extends Watcher {
@@ -14,6 +15,8 @@ interface Services extends Watcher {
   confirmUnprintable(unprintable: Unprintable[]): Promise<boolean>;
   /** Asks the same of a package's attachments that cannot be copied, if there are any. */
   confirmUnreadable?(names: string[]): Promise<boolean>;
+  /** And of photos or drawings that their records arrived without. */
+  confirmMissingPictures?(): Promise<boolean>;
 }
 
 /** A Daily's day, or of a range the last that has begun. */
@@ -32,7 +35,7 @@ export async function makeReport(
   store: Store,
   projectId: Id,
   choices: ReportChoices,
-  { loadFont, confirmUnprintable, confirmUnreadable, ...watcher }: Services,
+  { loadFont, confirmUnprintable, confirmUnreadable, confirmMissingPictures, ...watcher }: Services,
 ): Promise<Id | null> {
   const day = dayToSignFor(choices, dayOf(store.now()));
   if (day) await startDay(store, { projectId, day });
@@ -49,6 +52,7 @@ export async function makeReport(
     absence === 'unreadable' ? name : [],
   );
   if (unreadable?.length && !(await confirmUnreadable?.(unreadable))) return null;
+  if (confirmMissingPictures && (await lacksPictures(store, snapshot)) && !(await confirmMissingPictures())) return null;
   const { fonts, unprintable } = await chooseFonts(snapshot, loadFont);
   if (watcher.signal?.aborted || !(await confirmUnprintable(unprintable))) return null;
   return saveDraft(
