@@ -31,7 +31,12 @@ function NamedStatus({ status }: { status: StatusLabel }): ReactElement {
   );
 }
 
-function Change({ from, to, welds, statuses }: StatusChange & { statuses: Statuses }): ReactElement {
+function Change({
+  from,
+  to,
+  welds,
+  statuses,
+}: StatusChange & { statuses: Statuses }): ReactElement {
   const [most, setMost] = useState(NAMED_AT_FIRST);
   return (
     <Stack

@@ -63,8 +63,7 @@ function askAboutRevisions(merge: Merge, rivals: Rivals, answer: Side): Side {
     id: `${rivals.here.key} sheet`,
     kind: 'revision',
     subject: recordName(merge, rivals.here),
-    detail:
-      'Each device shows another revision. Which is current?',
+    detail: 'Each device shows another revision. Which is current?',
     options: SIDES.map((value) => {
       return { value, label: `${deviceName(merge, value)}: ${revisionName(drawingOn(value))}` };
     }),

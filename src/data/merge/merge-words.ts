@@ -86,10 +86,15 @@ const NAMES = new Map([
     );
   }),
   named(schema.days, ({ day }) => `Day’s record of ${formatDate(day)}`),
-  named(schema.notices, ({ id, createdAt }, merge) => `Notice ${paperNumberOf(merge, id) ?? `begun ${formatInstant(createdAt)}`}`),
+  named(
+    schema.notices,
+    ({ id, createdAt }, merge) =>
+      `Notice ${paperNumberOf(merge, id) ?? `begun ${formatInstant(createdAt)}`}`,
+  ),
   named(
     schema.ndeRequests,
-    ({ id, method, createdAt }, merge) => `${method} request ${paperNumberOf(merge, id) ?? `of ${formatInstant(createdAt)}`}`,
+    ({ id, method, createdAt }, merge) =>
+      `${method} request ${paperNumberOf(merge, id) ?? `of ${formatInstant(createdAt)}`}`,
   ),
   named(schema.finalLetters, () => 'Final letter'),
   named(schema.picks, ({ method, weldName }) => `${method} pick of ${weldName}`),
@@ -133,7 +138,10 @@ const LABELS: Record<string, string> = {
 /** As the record's own form names its fields. */
 const FORM_LABELS = new Map<SQLiteTable, Record<string, string>>([
   [schema.days, DAY_FIELDS],
-  [schema.notices, { ...NOTICE_LABELS, toldHow: 'How they were told', toldAt: 'When they were told' }],
+  [
+    schema.notices,
+    { ...NOTICE_LABELS, toldHow: 'How they were told', toldAt: 'When they were told' },
+  ],
   [schema.ndeRequests, REQUEST_LABELS],
   [schema.finalLetters, LETTER_LABELS],
 ]);
@@ -201,7 +209,11 @@ function ownWords(merge: Merge, { table, row }: HeldRecord, name: string): Parti
 export function fieldWords(merge: Merge, record: HeldRecord, field: Field): FieldWords {
   const { label, text } = ownWords(merge, record, field.name);
   return {
-    label: label ?? FORM_LABELS.get(record.table.table)?.[field.name] ?? LABELS[field.name] ?? spelledOut(field.name),
+    label:
+      label ??
+      FORM_LABELS.get(record.table.table)?.[field.name] ??
+      LABELS[field.name] ??
+      spelledOut(field.name),
     text: (text ?? plainText(field.valuesIn(record.row))) || NO_VALUE,
   };
 }

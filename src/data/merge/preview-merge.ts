@@ -1,6 +1,11 @@
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { DELETED, type IncomingCount, type MergeFiles, type MergePreview } from '@/domain/merge/merge';
+import {
+  DELETED,
+  type IncomingCount,
+  type MergeFiles,
+  type MergePreview,
+} from '@/domain/merge/merge';
 import type { Id } from '@/domain/records';
 import { withCutOut } from '@/domain/statuses/fixed-statuses';
 import { groupStatusChanges } from '@/domain/statuses/status-changes';

@@ -35,7 +35,10 @@ export function BackupLine({ projectId }: { projectId: Id }): ReactElement | nul
   return (
     <View style={layout.padded}>
       {state.isBehind ? (
-        <Notice kind="warning" message={`${words}. This device may hold the only copy of that work.`}>
+        <Notice
+          kind="warning"
+          message={`${words}. This device may hold the only copy of that work.`}
+        >
           <Button label="Make a backup" onPress={backUp} />
         </Notice>
       ) : (

@@ -18,7 +18,11 @@ const ZIP_TYPES = ['application/zip', 'application/x-zip-compressed', 'applicati
 /** By file. After a merge that failed or was cancelled, the same file opens with the same answers. */
 const unmergedAnswers = new Map<string, MergeAnswers>();
 
-async function tellOutcome(store: Store, projectIds: Id[], previews: MergePreview[]): Promise<void> {
+async function tellOutcome(
+  store: Store,
+  projectIds: Id[],
+  previews: MergePreview[],
+): Promise<void> {
   const restored = projectIds.filter((id) => previews.every(({ projectId }) => projectId !== id));
   const missing = await store.read((db) => listMissingFiles(db, restored));
   if (missing.length > 0) await tellOfMissingFiles(missing);

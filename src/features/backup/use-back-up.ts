@@ -31,7 +31,8 @@ const share: Send = async (make, { hasLeft }) => {
   if (!made) return null;
   try {
     const outcome = await sharing.share(made.file);
-    const isSaved = outcome === 'unknown' ? !hasLeft || (await ask(hasLeft)) : outcome === 'downloaded';
+    const isSaved =
+      outcome === 'unknown' ? !hasLeft || (await ask(hasLeft)) : outcome === 'downloaded';
     return isSaved ? made : null;
   } finally {
     await made.file.remove();
@@ -72,7 +73,10 @@ export function useBackUp(projectId: Id | null, leftOut?: LeftOut): () => void {
       // A full disk must not stop the backup.
       await saveKeptDays(store).catch(() => undefined);
       const { makeBackup } = await loadBackupCode();
-      return makeBackup(store, projectId, (name) => create(name, 'application/zip'), { ...watch, leftOut });
+      return makeBackup(store, projectId, (name) => create(name, 'application/zip'), {
+        ...watch,
+        leftOut,
+      });
     });
   return useAction(async () => {
     const send = sharing.pickFolder ? await askWhere(words) : share;

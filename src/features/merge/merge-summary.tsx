@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { StatusChangeList } from '@/app-kit/labels/status-change-list';
 import { statusesOf } from '@/app-kit/labels/statuses';
+import { filesText } from '@/domain/backup/missing-files';
 import { DELETED, type MergeLine, type MergePreview } from '@/domain/merge/merge';
 import {
   hasNothingNew,
@@ -12,7 +13,6 @@ import {
   passingChanges,
   repeatedNumbersText,
 } from '@/domain/merge/preview-words';
-import { filesText } from '@/domain/backup/missing-files';
 import { CUT_OUT } from '@/domain/statuses/fixed-statuses';
 import { formatInstant } from '@/lib/dates';
 import { EmptyState } from '@/ui/empty-state';

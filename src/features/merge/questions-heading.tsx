@@ -35,7 +35,10 @@ export function QuestionsHeading({ kind, questions, onAnswer }: Props): ReactEle
         {advice}
       </Text>
       {questions.length > 1 && (
-        <Button label={`Answer ${countOf(questions.length, 'question')} at once`} onPress={answerAll} />
+        <Button
+          label={`Answer ${countOf(questions.length, 'question')} at once`}
+          onPress={answerAll}
+        />
       )}
     </Section>
   );

@@ -98,7 +98,10 @@ function OpenPhoto({ photo, index, count, onShow, onMarkUp, weldId }: OpenProps)
   ) : (
     <Stack gap="s" style={[layout.column, styles.controls]}>
       <ViewerControls {...{ index, count }} onStep={step} onZoom={zoomBy} onFit={camera.fit} />
-      <Notice kind="warning" message={isMissing ? `This photo is not on this device. ${MISSING_FILE_CURE}` : null} />
+      <Notice
+        kind="warning"
+        message={isMissing ? `This photo is not on this device. ${MISSING_FILE_CURE}` : null}
+      />
       <Notice kind="error" message={failure?.path === photo.path ? failure.message : null} />
       <Row style={layout.even}>
         <Button

@@ -52,7 +52,12 @@ export async function makeReport(
     absence === 'unreadable' ? name : [],
   );
   if (unreadable?.length && !(await confirmUnreadable?.(unreadable))) return null;
-  if (confirmMissingPictures && (await lacksPictures(store, snapshot)) && !(await confirmMissingPictures())) return null;
+  if (
+    confirmMissingPictures &&
+    (await lacksPictures(store, snapshot)) &&
+    !(await confirmMissingPictures())
+  )
+    return null;
   const { fonts, unprintable } = await chooseFonts(snapshot, loadFont);
   if (watcher.signal?.aborted || !(await confirmUnprintable(unprintable))) return null;
   return saveDraft(
