@@ -37,9 +37,9 @@ import { toast } from '@/ui/toast';
 
 import { confirmDeleteProject } from './confirm-delete-project';
 import { BackUpButton } from '../backup/backup-controls';
-import { WhoIsInspectingCard } from '../inspectors/who-is-inspecting-card';
 import { takeInFile } from '../backup/take-in-file';
 import { useBackUp } from '../backup/use-back-up';
+import { WhoIsInspectingCard } from '../inspectors/who-is-inspecting-card';
 import { DrawingsTab } from '../register/drawings-tab';
 import { ReportTab } from '../reports/report-tab';
 import { UpgradeQuestion } from '../required-stages/upgrade-question';

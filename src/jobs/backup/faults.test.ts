@@ -27,7 +27,7 @@ import { mergeStamps } from '@/data/commands/welders/merge-stamps';
 import { saveWelder } from '@/data/commands/welders/welder-profiles';
 import { removeOwnField, saveOwnField } from '@/data/commands/welds/own-fields';
 import { saveProposals } from '@/data/commands/welds/save-proposals';
-import { createWeld, deleteWeld } from '@/data/commands/welds/welds';
+import { createWeld, deleteWeld, updateWelds } from '@/data/commands/welds/welds';
 import { RESERVE_FOLDER } from '@/data/files/reserve';
 import { discardStaged, stageFile } from '@/data/files/staged-files';
 import MIGRATIONS from '@/data/migrations.json';
@@ -49,6 +49,7 @@ import {
   addSmallDrawing,
   entryValues,
   openSmallJob,
+  openTestStore,
   stagePhoto,
   weldValues,
   projectValues,
@@ -56,7 +57,7 @@ import {
 import { rotate } from '@tests/support/records/turn-drawing';
 import { welderValues } from '@tests/support/records/welder-values';
 import { addIssuedReport } from '@tests/support/reports/issued-report';
-import { backUp, restoreUnanswered } from '@tests/support/store/backups';
+import { backUp, restore, restoreUnanswered, sendChanges } from '@tests/support/store/backups';
 import { watchingWrites } from '@tests/support/store/faulty-services';
 import { openNodeStore } from '@tests/support/store/node-store';
 import { damageIn, namedPaths, recordsIn } from '@tests/support/store/store-state';
@@ -103,6 +104,16 @@ async function choose(store: Store, projectId: string, weldId: string) {
   return pickWelds(store, projectId, { lot: lot!.key, welder: null }, [weldId]);
 }
 
+/** New files, an edit to a printed weld, and the deletion of one that is then inspected here. */
+async function changesFromAnotherDevice(backup: Uint8Array, ids: Record<string, string>) {
+  const store = await openTestStore();
+  await restore(store, backup);
+  await addEntry(store, ids.weldId, await withPhotos(store, 1));
+  await updateWelds(store, [ids.weldId], { size: '1/4' });
+  await deleteWeld(store, ids.otherId);
+  return sendChanges(store, ids.projectId);
+}
+
 /** Two welds with photos, an issued report, a draft one, and a backup from before the last entry. */
 async function makeJob() {
   const { store, ...job } = await openSmallJob(undefined, (own) => ({ ...own, now: () => NOW }));
@@ -124,6 +135,7 @@ async function makeJob() {
   const noticeId = await createNotice(store, projectId, noticeValues([weldId]));
   await addIssuedReport(store, projectId, paperOf(noticeId));
   const backup = await backUp(store, projectId);
+  const changes = await changesFromAnotherDevice(backup, { ...job, otherId });
   await addEntry(store, otherId, await withPhotos(store, 1));
   const reportId = await generate(store, projectId);
   await discardStaged(store, store.storedPaths());
@@ -135,6 +147,7 @@ async function makeJob() {
     field,
     reportId,
     backup,
+    changes,
     folder: copyOf(store.folder),
   };
 }
@@ -210,6 +223,7 @@ const COMMANDS: Record<string, Command> = {
   'importing a weld log': (store, { projectId }) =>
     importFile(store, projectId, LOG, { keeps: ['Paint'] }),
   'removing a weld field': (store, { projectId, field }) => removeOwnField(store, projectId, field),
+  'merging another device’s changes': (store, { changes }) => restore(store, changes, 'merge'),
   'restoring over a project': restoring('replace'),
   'restoring beside a project': restoring('keep both'),
 };

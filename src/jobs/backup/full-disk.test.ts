@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { deleteDrawing } from '@/data/commands/drawings/drawings';
+import { addEntryToEach } from '@/data/commands/entries/entries';
 import { deleteProject } from '@/data/commands/projects/projects';
 import { removeReportFile } from '@/data/commands/reports/issue-report';
 import { createWeld } from '@/data/commands/welds/welds';
@@ -11,9 +12,15 @@ import { getBackupState } from '@/data/queries/projects/backups';
 import { listProjects } from '@/data/queries/projects/projects';
 import { describeFailure, LOW_STORAGE } from '@/lib/failures';
 import { generateProject } from '@tests/support/generated/project';
-import { openSmallJob, weldValues } from '@tests/support/records/small-job';
+import {
+  entryValues,
+  openSmallJob,
+  openTestStore,
+  stagePhoto,
+  weldValues,
+} from '@tests/support/records/small-job';
 import { addIssuedReport } from '@tests/support/reports/issued-report';
-import { backUp, restore, rowsIn } from '@tests/support/store/backups';
+import { backUp, contentsOf, restore, rowsIn, sendChanges } from '@tests/support/store/backups';
 import { bytesIn, onSmallDisk } from '@tests/support/store/faulty-services';
 import { damageIn, namedPaths } from '@tests/support/store/store-state';
 
@@ -67,4 +74,25 @@ test('records never take the room that deleting them will need', async () => {
   disk.size = bytesIn(store.folder);
   await deleteProject(store, largeId);
   expect(await store.read(listProjects)).toHaveLength(1);
+});
+
+test('a merge with no room changes nothing, and the same file merges once there is some', async () => {
+  const { store, largeId, disk } = await openFull();
+  const laptop = await openTestStore();
+  await restore(laptop, await backUp(store, largeId));
+  const weldIds = rowsIn(laptop, 'welds').map(({ id }) => id);
+  const photos = [await stagePhoto(laptop)];
+  await addEntryToEach(laptop, weldIds, entryValues({ dispositionId: 'hold', photos }));
+  const [changes, before] = [await sendChanges(laptop, largeId), await contentsOf(store)];
+
+  const failures = new Set();
+  for (disk.size = bytesIn(store.folder); ; disk.size += 500_000) {
+    const outcome = await restore(store, changes).catch(describeFailure);
+    if (typeof outcome !== 'string') break;
+    expect([LOW_STORAGE, expect.stringMatching(/^“job.zip” needs/)]).toContainEqual(outcome);
+    failures.add(outcome);
+    expect(await contentsOf(store)).toEqual(before);
+  }
+  expect(failures).toContain(LOW_STORAGE);
+  expect(rowsIn(store, 'photos')).toHaveLength(600);
 });

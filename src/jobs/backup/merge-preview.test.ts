@@ -4,7 +4,12 @@ import { createWeld, deleteWeld, updateWelds } from '@/data/commands/welds/welds
 import { getBackupState } from '@/data/queries/projects/backups';
 import type { Store } from '@/data/store';
 import { cautionText, hasNothingNew, mergedText } from '@/domain/merge/preview-words';
-import { entryValues, openTestStore, stagePhoto, weldValues } from '@tests/support/records/small-job';
+import {
+  entryValues,
+  openTestStore,
+  stagePhoto,
+  weldValues,
+} from '@tests/support/records/small-job';
 import { openTwoDevices } from '@tests/support/records/two-devices';
 import { snapshotOf } from '@tests/support/reports/issued-report';
 import { backUp, contentsOf, merge, restore, sendChanges } from '@tests/support/store/backups';
@@ -20,10 +25,22 @@ const withPhoto = async (store: Store, weldId: string) =>
 type Ids = Record<'weldId' | 'entryId' | 'drawingId', string>;
 
 test.each<[string, string, (store: Store, ids: Ids) => Promise<unknown>]>([
-  ['closed by the VT Accept of 5 Jan 2027', '1 weld becomes Accepted · 1 open item ends', (store, { weldId }) => addEntry(store, weldId, result('accept', 5))],
-  ['edited to VT Accept', '1 weld becomes Accepted · 1 open item ends', (store, { entryId }) => updateEntry(store, entryId, result('accept', 4))],
+  [
+    'closed by the VT Accept of 5 Jan 2027',
+    '1 weld becomes Accepted · 1 open item ends',
+    (store, { weldId }) => addEntry(store, weldId, result('accept', 5)),
+  ],
+  [
+    'edited to VT Accept',
+    '1 weld becomes Accepted · 1 open item ends',
+    (store, { entryId }) => updateEntry(store, entryId, result('accept', 4)),
+  ],
   ['deleted', '1 open item ends · 1 deletion', (store, { entryId }) => deleteEntry(store, entryId)],
-  ['its weld is deleted', '1 open item ends · 1 deletion', (store, { weldId }) => deleteWeld(store, weldId)],
+  [
+    'its weld is deleted',
+    '1 open item ends · 1 deletion',
+    (store, { weldId }) => deleteWeld(store, weldId),
+  ],
 ])('the preview names a Reject that ends: %s', async (cause, caution, work) => {
   let entryId = '';
   const { phone, laptop, send, ...ids } = await openTwoDevices(
@@ -39,7 +56,8 @@ test.each<[string, string, (store: Store, ids: Ids) => Promise<unknown>]>([
 
 test('it names an open item that ends even where another keeps the status', async () => {
   const { phone, laptop, weldId, send } = await openTwoDevices(async ({ store, weldId }) => {
-    for (const method of ['VT', 'RT']) await addEntry(store, weldId, result('reject', 4, { method }));
+    for (const method of ['VT', 'RT'])
+      await addEntry(store, weldId, result('reject', 4, { method }));
   });
   await addEntry(laptop, weldId, result('accept', 5, { method: 'RT' }));
   expect(await send(laptop, phone)).toMatchObject({
@@ -60,9 +78,16 @@ test('two welds with one ID come with their pins and results, and joined they ar
   const { phone, laptop, projectId, drawingId } = await openTwoDevices();
   const values = weldValues({ code: 'W-002', drawingId });
   await createWeld(phone, projectId, values, { x: 0.5, y: 0.5 });
-  await addEntry(laptop, await createWeld(laptop, projectId, values, { x: 0.505, y: 0.5 }), result('reject', 4));
+  await addEntry(
+    laptop,
+    await createWeld(laptop, projectId, values, { x: 0.505, y: 0.5 }),
+    result('reject', 4),
+  );
   const files = [await sendChanges(laptop, projectId), await sendChanges(phone, projectId)];
-  const previews = [await merge(phone, files[0], () => 'same'), await merge(laptop, files[1], () => 'same')];
+  const previews = [
+    await merge(phone, files[0], () => 'same'),
+    await merge(laptop, files[1], () => 'same'),
+  ];
   expect(previews[0].questions[0].twins).toMatchObject({
     isSameSpot: true,
     welds: [
@@ -72,7 +97,9 @@ test('two welds with one ID come with their pins and results, and joined they ar
   });
   for (const { deletions, newWelds, incoming } of previews) {
     expect([deletions, newWelds]).toEqual([[], []]);
-    expect(incoming.filter(({ name, added, deleted }) => name === 'Welds' && added + deleted > 0)).toEqual([]);
+    expect(
+      incoming.filter(({ name, added, deleted }) => name === 'Welds' && added + deleted > 0),
+    ).toEqual([]);
   }
 });
 
@@ -91,10 +118,13 @@ test('the reminder comes back only if a merge brought something, and it says whe
 });
 
 test('photos that a restore went without are asked about, and are news when they come', async () => {
-  const { phone, projectId, send } = await openTwoDevices(({ store, weldId }) => withPhoto(store, weldId));
+  const { phone, projectId, send } = await openTwoDevices(({ store, weldId }) =>
+    withPhoto(store, weldId),
+  );
   const tablet = await openTestStore();
   const state = () => tablet.read((db) => getBackupState(db, projectId));
-  const lacks = async (hasPhotos: boolean) => lacksPictures(tablet, await snapshotOf(tablet, projectId, { hasPhotos }));
+  const lacks = async (hasPhotos: boolean) =>
+    lacksPictures(tablet, await snapshotOf(tablet, projectId, { hasPhotos }));
   await restore(tablet, await backUp(phone, projectId, 'photos'));
   expect(await state()).toEqual({ backedUpAt: null, isBehind: true });
   expect([await lacks(true), await lacks(false)]).toEqual([true, false]);
@@ -132,5 +162,7 @@ test('a preview that the records have outrun is not merged', async () => {
   const { phone, laptop, projectId, weldId } = await openTwoDevices();
   await addEntry(laptop, weldId, result('accept', 5));
   const onPreview = () => addEntry(phone, weldId, result('reject', 4)).then(() => ({}));
-  await expect(restore(phone, await sendChanges(laptop, projectId), 'merge', { onPreview })).rejects.toThrow('has changed since the preview');
+  await expect(
+    restore(phone, await sendChanges(laptop, projectId), 'merge', { onPreview }),
+  ).rejects.toThrow('has changed since the preview');
 });

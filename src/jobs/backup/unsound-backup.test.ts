@@ -31,11 +31,13 @@ const forged = (name: string, change: (text: string) => string) =>
 const lastFile = (members: Members) =>
   Object.keys(members).findLast((name) => name.startsWith('files/'))!;
 
-async function setUp() {
+/** With `hasJob`, the other device holds the job as it was before its entry. */
+async function setUp(hasJob = false) {
   const { store, projectId, weldId } = await openSmallJob();
+  const other = await openTestStore();
+  if (hasJob) await restore(other, await backUp(store, projectId));
   const photo = await stagePhoto(store);
   await addEntry(store, weldId, entryValues({ dispositionId: 'reject', photos: [photo] }));
-  const other = await openTestStore();
   return { other, bytes: await backUp(store, projectId), before: await contentsOf(other) };
 }
 
@@ -95,12 +97,14 @@ test.each<[string, (bytes: Uint8Array) => Uint8Array, string]>([
     },
     'is not what it declares',
   ],
-])('%s: refused by name, with nothing changed', async (_, spoil, cause) => {
-  const { other, bytes, before } = await setUp();
-  await expect(restore(other, spoil(bytes))).rejects.toThrow(
-    new RegExp(`^“job.zip” .*${cause}.*Nothing was changed`),
-  );
-  expect(await contentsOf(other)).toEqual(before);
+])('%s: a restore and a merge refuse it by name, with nothing changed', async (_, spoil, cause) => {
+  for (const isMerge of [false, true]) {
+    const { other, bytes, before } = await setUp(isMerge);
+    await expect(restore(other, spoil(bytes), 'merge')).rejects.toThrow(
+      new RegExp(`^“job.zip” .*${cause}.*Nothing was changed`),
+    );
+    expect(await contentsOf(other)).toEqual(before);
+  }
 });
 
 test('a backup with no room, or cancelled, changes nothing either', async () => {

@@ -1,34 +1,29 @@
-import type { Page } from '@playwright/test';
-
-import { dialog, openSample, type Tour } from './tour';
+import { dialog, type Tour } from './tour';
 import { accept, recordInForm } from '../support/card';
-import { answer, button, heading, press, tab, text } from '../support/controls';
+import { answer, button, heading, press, text } from '../support/controls';
+import { importDrawing } from '../support/drawings';
 import { download } from '../support/files';
-import { quickPin } from '../support/map';
+import { quickPin, sheet } from '../support/map';
 import { caution, chooseBackup, chooseToMerge, finishMerge, sendChanges } from '../support/merge';
+import { createProject } from '../support/projects';
 import { openWeld } from '../support/welds';
-
-/** From Project detail to its Welds tab. Returns the ID of the first new weld. */
-async function pinTwo(page: Page, x: number) {
-  await press(page, /^Pipe rack bent/);
-  await quickPin(page, [x, 0.42], [0.7, 0.6]);
-  await press(page, 'Back');
-  await tab(page, 'Welds').click();
-  await page.getByLabel('Search').fill('W-026');
-  return 'W-026';
-}
 
 export const MERGE_TOURS: Tour[] = [
   {
     name: 'merging and the smaller backups',
     covers: /\[projectId\]\/merge$/,
     async run(page, see) {
-      await openSample(page);
+      await createProject(page);
+      await importDrawing(page, 'assets/sample/drawing.png');
+      await sheet(page).waitFor();
+      await press(page, 'Back');
       await press(page, 'Project options');
       const morning = await download(page, 'Back up without photos', answer);
       await see('no-full-backup', heading(page, 'This is no full backup'));
       await answer(page, 'Close');
-      await accept(page, await pinTwo(page, 0.3));
+      await press(page, /(No|0) welds/);
+      await quickPin(page, [0.3, 0.42], [0.7, 0.6]);
+      await accept(page, 'W-001');
       await press(page, 'Back');
       const theirs = await sendChanges(page);
 
@@ -37,7 +32,9 @@ export const MERGE_TOURS: Tour[] = [
       await chooseBackup(page, morning.bytes);
       await see('project-already-here', button(page, 'Keep both'));
       await answer(page, 'Replace');
-      await openWeld(page, await pinTwo(page, 0.36));
+      await press(page, /(No|0) welds/);
+      await quickPin(page, [0.36, 0.42], [0.7, 0.6]);
+      await openWeld(page, 'W-001');
       await recordInForm(page, 'Reject');
       await press(page, 'Back');
 

@@ -3,6 +3,7 @@ import { DAILY_TOURS } from './daily-tours';
 import { FIELD_TOURS } from './field-tours';
 import { FIND_WELDS_TOURS } from './find-welds-tours';
 import { MAP_TOURS } from './map-tours';
+import { MERGE_TOURS } from './merge-tours';
 import { NOTICE_TOURS } from './notice-tours';
 import { PACKAGE_TOURS } from './package-tours';
 import { PROJECT_TOURS } from './project-tours';
@@ -26,5 +27,6 @@ export const TOURS = [
   ...SAMPLING_TOURS,
   ...FIELD_TOURS,
   ...PACKAGE_TOURS,
+  ...MERGE_TOURS,
   ...PROJECT_TOURS,
 ];

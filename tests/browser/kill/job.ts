@@ -1,6 +1,9 @@
 // The work that the browser is killed in the middle of, and what must be left of it.
 import { expect, type Page } from '@playwright/test';
 
+import type { Store } from '@/data/store';
+
+import { merging } from './merging';
 import type { Dice } from '../../support/generated/dice';
 import { damageIn, namedPaths } from '../../support/store/store-state';
 import { button, fill, press, radio, tab } from '../support/controls';
@@ -12,12 +15,13 @@ import { addWeld, saveEntry, startEntry } from '../support/welds';
 export interface Job {
   projectId: string;
   weldIds: string[];
+  otherDevice: Store;
 }
 
 /** A query that must return a row from the moment that the app shows the save as done. */
 export type Receipt = [sql: string, ...values: (string | number)[]];
 
-interface Task {
+export interface Task {
   path: string;
   /** Ends on the screen where it began. `name` is new each time. */
   save(page: Page, name: string, acknowledge: (receipt: Receipt) => void): Promise<void>;
@@ -65,8 +69,9 @@ const reporting = (projectId: string): Task => ({
   },
 });
 
-export function chooseTask(dice: Dice, { projectId, weldIds }: Job): Task {
+export function chooseTask(dice: Dice, { projectId, weldIds, otherDevice }: Job): Task {
   const roll = dice.roll();
+  if (roll > 0.88) return merging(projectId, otherDevice);
   if (roll < 0.07) return reporting(projectId);
   return roll < 0.3 ? addingWelds(projectId) : inspecting(dice.pick(weldIds), roll < 0.7);
 }

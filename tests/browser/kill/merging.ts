@@ -10,7 +10,7 @@ import { diceOf } from '../../support/generated/dice';
 import { generatedWeld } from '../../support/generated/welds';
 import { entryValues } from '../../support/records/entry-values';
 import { backUp } from '../../support/store/backups';
-import { button, tab } from '../support/controls';
+import { button, field, tab } from '../support/controls';
 import { chooseToMerge, finishMerge } from '../support/merge';
 
 const WELDS = 20;
@@ -38,7 +38,7 @@ export const merging = (projectId: string, otherDevice: Store) => ({
     // Wherever the kill falls, it is all there or none of it.
     acknowledge([`SELECT 1 WHERE ${arrived} IN (0, ?)`, name, name, 2 * WELDS]);
     await tab(page, 'Welds').click();
-    await page.getByLabel('Search').fill(`${name}-1`);
+    await field(page, 'Search').fill(`${name}-1`);
     await chooseToMerge(page, await backUp(otherDevice, projectId));
     await finishMerge(page);
     await button(page, `Weld ${name}-1, Accepted`).waitFor();

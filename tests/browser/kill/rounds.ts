@@ -5,32 +5,32 @@ import { setTimeout as wait } from 'node:timers/promises';
 
 import type { Page } from '@playwright/test';
 
-import { checkRemains, chooseTask, type Job, type Receipt } from './job';
+import { checkRemains, chooseTask, type Job, type Receipt, type Task } from './job';
 import { startBrowser } from './killable-browser';
 import { copyStoreToBrowser } from '../../../bench/browser-store';
 import { diceOf, type Dice } from '../../support/generated/dice';
 import { generateProject } from '../../support/generated/project';
-import { openNodeStore } from '../../support/store/node-store';
+import { openNodeStore, type NodeStore } from '../../support/store/node-store';
 import { button } from '../support/controls';
 import { leaveApp } from '../support/stored-database';
 
 const LAUNCH_MS = 1000;
 
-async function setUp(page: Page, seed: number): Promise<Job> {
-  const store = await openNodeStore();
-  try {
-    const projectId = await generateProject(store, { welds: 20, photos: 0, drawings: 1, seed });
-    await copyStoreToBrowser(page, store.folder);
-    const ids = store.sqlite.prepare('SELECT id FROM welds WHERE cutOutOn IS NULL ORDER BY code');
-    return { projectId, weldIds: ids.pluck().all() as string[] };
-  } finally {
-    store.destroy();
-  }
+async function setUp(page: Page, store: NodeStore, seed: number): Promise<Job> {
+  const projectId = await generateProject(store, { welds: 20, photos: 0, drawings: 1, seed });
+  await copyStoreToBrowser(page, store.folder);
+  const ids = store.sqlite.prepare('SELECT id FROM welds WHERE cutOutOn IS NULL ORDER BY code');
+  return { projectId, weldIds: ids.pluck().all() as string[], otherDevice: store };
 }
 
 /** Starts work, and returns at the moment chosen for the kill while it is still running. */
-async function workUntilKill(page: Page, dice: Dice, job: Job, name: string, kept: Receipt[]) {
-  const { path, save } = chooseTask(dice, job);
+async function workUntilKill(
+  page: Page,
+  dice: Dice,
+  { path, save }: Task,
+  name: string,
+  kept: Receipt[],
+) {
   const [isAtLaunch, moment] = [dice.chance(0.1), dice.roll()];
   await page.goto(path, { waitUntil: 'commit' });
   if (isAtLaunch) return wait(moment * LAUNCH_MS);
@@ -47,7 +47,13 @@ async function workUntilKill(page: Page, dice: Dice, job: Job, name: string, kep
 }
 
 /** Kills one browser so many times over one job, and throws at the first loss or damage. */
-export async function killRepeatedly(address: string, seed: number, rounds: number) {
+export async function killRepeatedly(
+  address: string,
+  seed: number,
+  rounds: number,
+  choose = chooseTask,
+) {
+  const store = await openNodeStore();
   const profile = mkdtempSync(join(tmpdir(), 'weld-kill-'));
   const [dice, receipts] = [diceOf(seed), [] as Receipt[]];
   let job: Job | undefined;
@@ -56,10 +62,11 @@ export async function killRepeatedly(address: string, seed: number, rounds: numb
     for (let round = 0; round <= rounds; round++) {
       const { page, kill } = await startBrowser(profile, address);
       try {
-        job ??= await setUp(page, seed);
+        job ??= await setUp(page, store, seed);
         await leaveApp(page);
         inTransaction += Number(await checkRemains(page, receipts));
-        if (round < rounds) await workUntilKill(page, dice, job, `K${round}`, receipts);
+        if (round < rounds)
+          await workUntilKill(page, dice, choose(dice, job), `K${round}`, receipts);
       } catch (error) {
         throw new Error(`Seed ${seed}, after ${round} kills: ${error}`, { cause: error });
       } finally {
@@ -67,6 +74,7 @@ export async function killRepeatedly(address: string, seed: number, rounds: numb
       }
     }
   } finally {
+    store.destroy();
     rmSync(profile, { recursive: true, force: true, maxRetries: 5 });
   }
   return { saves: receipts.length, inTransaction };

@@ -2,11 +2,29 @@ import type { Page } from '@playwright/test';
 
 import { readPdf } from '../../support/pdf/read-pdf';
 import { accept, openMapOf, recordInForm } from '../support/card';
-import { answer, browserBack, button, fill, heading, press, radio, tab, text } from '../support/controls';
+import {
+  answer,
+  browserBack,
+  button,
+  fill,
+  heading,
+  press,
+  radio,
+  tab,
+  text,
+} from '../support/controls';
 import { download } from '../support/files';
 import { inspectAs, inspectAsNew } from '../support/inspectors';
 import { boxOf, quickPin } from '../support/map';
-import { caution, chooseBackup, chooseToMerge, finishMerge, mergePreview, question, sendChanges } from '../support/merge';
+import {
+  caution,
+  chooseBackup,
+  chooseToMerge,
+  finishMerge,
+  mergePreview,
+  question,
+  sendChanges,
+} from '../support/merge';
 import { tapAtHumanPace } from '../support/pace';
 import { takePhoto, thumbnails } from '../support/photos';
 import { createProject } from '../support/projects';
@@ -36,7 +54,10 @@ async function setClient(page: Page, client: string) {
   await tab(page, 'Welds').waitFor();
 }
 
-test('two inspectors pin one sheet, settle a conflict, and issue one report', async ({ page: dana, other: marco }) => {
+test('two inspectors pin one sheet, settle a conflict, and issue one report', async ({
+  page: dana,
+  other: marco,
+}) => {
   test.slow();
   await openMapOf(dana, 1);
   await press(dana, 'Back');
@@ -45,7 +66,10 @@ test('two inspectors pin one sheet, settle a conflict, and issue one report', as
   await inspectAsNew(marco, 'Marco Reyes');
 
   // Each makes a W-002 and a W-003. Only the first is one joint.
-  for (const [page, x] of [[dana, 0.2], [marco, 0.8]] as const) {
+  for (const [page, x] of [
+    [dana, 0.2],
+    [marco, 0.8],
+  ] as const) {
     await setClient(page, page === dana ? 'Acme' : 'Acme Steel');
     await press(page, /1 weld/);
     await quickPin(page, [0.5, 0.4], [x, 0.7]);
@@ -66,7 +90,9 @@ test('two inspectors pin one sheet, settle a conflict, and issue one report', as
   await press(dana, 'Answer 2 questions at once');
   await answer(dana, 'Join those pinned at the same spot');
   await question(dana, 'Weld W-002').getByRole('radio').last().scrollIntoViewIfNeeded();
-  await expect(question(dana, 'Weld W-003')).toContainText(/VT Reject .*Dana Ortiz.*VT Accept .*Marco Reyes/s);
+  await expect(question(dana, 'Weld W-003')).toContainText(
+    /VT Reject .*Dana Ortiz.*VT Accept .*Marco Reyes/s,
+  );
   await question(dana, 'Weld W-003').getByLabel('Two welds: B becomes W-004').click();
   await radio(dana, 'This device: Acme').click();
   await expect(caution(dana)).toHaveText('1 weld becomes Accepted · 1 weld ID changes');
@@ -86,7 +112,13 @@ test('two inspectors pin one sheet, settle a conflict, and issue one report', as
   await finishMerge(marco);
   for (const page of [dana, marco]) {
     await tab(page, 'Welds').click();
-    await expectWelds(page, 'W-001, Pending', 'W-002, Pending', 'W-003, Rejected', 'W-004, Accepted');
+    await expectWelds(
+      page,
+      'W-001, Pending',
+      'W-002, Pending',
+      'W-003, Rejected',
+      'W-004, Accepted',
+    );
     await expect(page.getByRole('banner')).toHaveText('Bay 3 ColumnsAcme');
   }
 
@@ -97,12 +129,18 @@ test('two inspectors pin one sheet, settle a conflict, and issue one report', as
   expect(report).toMatch(/W-003.*Dana Ortiz.*W-004.*Marco Reyes/);
 });
 
-test('600 questions take one answer, and no single answer moves under the finger', async ({ page, other }) => {
+test('600 questions take one answer, and no single answer moves under the finger', async ({
+  page,
+  other,
+}) => {
   test.slow();
   await createProject(page);
   await chooseBackup(other, await backUp(page));
   await inspectAs(other, 'Dana Ortiz');
-  const log = csvFile(['Weld No,Welder', ...Array.from({ length: 600 }, (_, at) => `P-${at + 1},07`)]);
+  const log = csvFile([
+    'Weld No,Welder',
+    ...Array.from({ length: 600 }, (_, at) => `P-${at + 1},07`),
+  ]);
   for (const device of [page, other]) await chooseLog(device, log).then(() => finishImport(device));
   await chooseToMerge(page, await sendChanges(other));
   await press(page, '600 questions');
@@ -124,7 +162,10 @@ test('600 questions take one answer, and no single answer moves under the finger
   await expect(button(page, /^Bay 3 Columns.*600 welds/)).toBeVisible();
 });
 
-test('a backup without photos says so at each step, and a full one cures it', async ({ page, other }) => {
+test('a backup without photos says so at each step, and a full one cures it', async ({
+  page,
+  other,
+}) => {
   await createProject(page);
   await addWeld(page);
   await openWeld(page, 'W-001');
