@@ -27,19 +27,24 @@ function dotsNear(
   return dots.filter((dot) => gap(dot) <= reach).sort((a, b) => gap(a) - gap(b));
 }
 
-/** A pin stands for one dot: the one under it, else a near one with its number, else the nearest. */
+/**
+ * A pin stands for one dot: the one under it, else a near one with its number, else the nearest
+ * that has no other weld's number.
+ */
 export function unpinnedDots(
   dots: readonly FoundWeld[],
   welds: readonly KnownWeld[],
   sheet: Size,
 ): FoundWeld[] {
+  const known = new Set(welds.map(({ code }) => weldIdKey(code)));
   const pinned = new Set(
     welds.map((weld) => {
       const pin = pinPlace(weld);
       if (!pin) return undefined;
       const near = dotsNear(dots, pin, sheet, NEAR_DOT);
       const numbered = near.find(({ code }) => code && weldIdKey(code) === weldIdKey(weld.code));
-      return dotsNear(near, pin, sheet, ON_DOT)[0] ?? numbered ?? near[0];
+      const unclaimed = near.find(({ code }) => !code || !known.has(weldIdKey(code)));
+      return dotsNear(near, pin, sheet, ON_DOT)[0] ?? numbered ?? unclaimed;
     }),
   );
   return dots.filter((dot) => !pinned.has(dot));

@@ -3,6 +3,9 @@ import { Refusal } from '@/lib/failures';
 /** Drawings and welds count per project. The sample project and its inspector do not count. */
 export const FREE_LIMITS = { projects: 1, drawings: 2, welds: 25, inspectors: 1 } as const;
 
+/** What the sample comes with. Only what is added to it counts, so its isometric can be pinned. */
+export const SAMPLE_HOLDS = { drawings: 2, welds: 20 } as const;
+
 export type FreeLimit = keyof typeof FREE_LIMITS;
 
 export const FREE_LIMIT_MESSAGES: Record<FreeLimit, string> = {

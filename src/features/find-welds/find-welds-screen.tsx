@@ -41,7 +41,7 @@ function OneSheet({ drawing, resumed }: { drawing: Drawing; resumed?: ReviewDraf
   return (
     <SheetReview
       drawing={drawing}
-      finding={findings[drawing.id]}
+      finding={findings[drawing.imagePath]}
       earlier={resumed}
       isResumed={resumed !== undefined}
       onSaved={(done) => {

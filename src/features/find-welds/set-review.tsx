@@ -25,7 +25,7 @@ function startingAt(drawings: Drawing[], resumed?: ReviewDraft): Drawing[] {
 
 /** Sheet after sheet. One with no dots takes no tap, and is named at the end. */
 export function SetReview({ projectId, drawings: given, resumed }: Props): ReactElement {
-  const [drawings] = useState(() => startingAt(given, resumed));
+  const [drawings, setDrawings] = useState(() => startingAt(given, resumed));
   const findings = useFindings(drawings);
   const [{ from, earlier }, goTo] = useState<{ from: number; earlier?: ReviewDraft }>({
     from: 0,
@@ -34,17 +34,28 @@ export function SetReview({ projectId, drawings: given, resumed }: Props): React
   const [saved, setSaved] = useState<SavedPins>({});
   const undoOffer = useUndoOffer(projectId);
 
-  const at = drawings.findIndex(({ id }, index) => {
-    const finding = findings[id];
+  const at = drawings.findIndex(({ imagePath }, index) => {
+    const finding = findings[imagePath];
     return index >= from && (!finding || hasDots(finding));
   });
   const drawing = drawings[at];
-  if (!drawing) return <SetSummary {...{ projectId, findings, saved }} undoLine={undoOffer.line} />;
+  if (!drawing) {
+    return (
+      <SetSummary
+        {...{ projectId, findings, saved }}
+        undoLine={undoOffer.line}
+        onSearch={(arrivals) => {
+          setDrawings(arrivals);
+          goTo({ from: 0 });
+        }}
+      />
+    );
+  }
   return (
     <SheetReview
       key={drawing.id}
       drawing={drawing}
-      finding={findings[drawing.id]}
+      finding={findings[drawing.imagePath]}
       earlier={earlier}
       isResumed={earlier !== undefined && earlier === resumed}
       inSet={{
@@ -53,13 +64,14 @@ export function SetReview({ projectId, drawings: given, resumed }: Props): React
         undo: undoOffer.undo,
       }}
       onSaved={({ message, undo, pins, draft }) => {
-        setSaved({ ...saved, [drawing.id]: pins });
+        setSaved({ ...saved, [drawing.imagePath]: pins });
         goTo({ from: at + 1 });
         undoOffer.offer({
           message: joinParts(numberOrTitle(drawing), message),
           async undo() {
             await undo();
             setSaved(saved);
+            setDrawings(drawings);
             goTo({ from: at, earlier: draft });
           },
         });

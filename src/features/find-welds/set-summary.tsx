@@ -6,7 +6,7 @@ import { useRead } from '@/app-kit/queries/use-read';
 import { awaitsPins, listDrawings } from '@/data/queries/drawings/drawings';
 import type { ProposedPin } from '@/domain/proposals/proposal';
 import { savedWords } from '@/domain/proposals/proposal-words';
-import type { Id } from '@/domain/records';
+import type { Drawing, Id, StoredPath } from '@/domain/records';
 import { countOf, joinParts, shortDrawingName } from '@/domain/records/wording';
 import type { Finding } from '@/jobs/weld-finder/find-welds';
 import { ActionBar } from '@/ui/action-bar';
@@ -20,14 +20,16 @@ import { Screen } from '@/ui/screen';
 
 import { hasDots, type Findings } from './use-findings';
 
-/** By drawing id. */
-export type SavedPins = Record<Id, ProposedPin[]>;
+/** By picture. */
+export type SavedPins = Record<StoredPath, ProposedPin[]>;
 
 interface Props {
   projectId: Id;
   findings: Findings;
   saved: SavedPins;
   undoLine: ReactElement | null;
+  /** Searches the drawings that an import added or revised during the review. */
+  onSearch: (arrivals: Drawing[]) => void;
 }
 
 function whyUnsaved(finding: Finding | undefined): string {
@@ -37,11 +39,24 @@ function whyUnsaved(finding: Finding | undefined): string {
 }
 
 /** What a set's review saved, and the drawings that it left to pin by hand. */
-export function SetSummary({ projectId, findings, saved, undoLine }: Props): ReactElement {
+export function SetSummary({
+  projectId,
+  findings,
+  saved,
+  undoLine,
+  onSearch,
+}: Props): ReactElement {
   const left = useRead(listDrawings, projectId)?.filter(awaitsPins);
+  const arrivals = left?.filter(({ imagePath }) => !findings[imagePath]) ?? [];
   const bar = (
     <ActionBar>
       {undoLine}
+      {arrivals.length > 0 && (
+        <Button
+          label={`Search ${countOf(arrivals.length, 'new sheet')}`}
+          onPress={() => onSearch(arrivals)}
+        />
+      )}
       <Button kind="main" label="Done" onPress={goBack} />
     </ActionBar>
   );
@@ -54,7 +69,7 @@ export function SetSummary({ projectId, findings, saved, undoLine }: Props): Rea
             renderItem={({ item }) => {
               const title = shortDrawingName(item);
               const detail = joinParts(
-                !saved[item.id] && whyUnsaved(findings[item.id]),
+                !saved[item.imagePath] && whyUnsaved(findings[item.imagePath]),
                 item.unplacedCount > 0 && `${item.unplacedCount} to place`,
               );
               return (

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 
 import { showFailure } from '@/app-kit/actions/use-action';
 import { useStore } from '@/app-kit/queries/store-context';
-import type { Drawing, Id } from '@/domain/records';
+import type { Drawing, StoredPath } from '@/domain/records';
 import { findWeldsInSet, type Finding } from '@/jobs/weld-finder/find-welds';
 import { openWeldFinder } from '@/platform/pdf-pages';
 
-/** By drawing id. A drawing that has not been searched yet is missing. */
-export type Findings = Partial<Record<Id, Finding>>;
+/** By picture, which a revision or a rotation replaces. One not searched yet is missing. */
+export type Findings = Partial<Record<StoredPath, Finding>>;
 
 /** Searches the drawings in turn, ahead of the user, until the screen is left. */
 export function useFindings(drawings: readonly Drawing[]): Findings {
@@ -17,7 +17,8 @@ export function useFindings(drawings: readonly Drawing[]): Findings {
     const search = new AbortController();
     findWeldsInSet(files, openWeldFinder, drawings, {
       signal: search.signal,
-      onFound: ({ id }, finding) => setFindings((earlier) => ({ ...earlier, [id]: finding })),
+      onFound: ({ imagePath }, finding) =>
+        setFindings((earlier) => ({ ...earlier, [imagePath]: finding })),
     }).catch((error: unknown) => (search.signal.aborted ? undefined : showFailure(error)));
     return () => search.abort();
   }, [files, drawings]);

@@ -102,6 +102,21 @@ test('unnumbered dots place no logged weld, and Place and Quick pin snap to them
   await expect(tab(page, 'Drawings')).toBeVisible();
 });
 
+test('the sample’s isometric is pinned in two taps, and a second search proposes nothing', async ({
+  page,
+}) => {
+  await press(page, 'Open sample project');
+  await press(page, /P-1204.*welds/);
+  await press(page, 'Find welds');
+  await text(page, /^14 proposed$/).waitFor();
+  await press(page, 'Save');
+  await expect(legend(page)).toContainText('14 Pending');
+  await press(page, 'Find welds');
+  await text(page, 'Every dot has a pin').waitFor();
+  await press(page, 'Done');
+  await expect(legend(page)).toContainText('14 Pending');
+});
+
 test('a sheet with no dots says so, and proposes nothing', async ({ page }) => {
   await press(page, 'Open sample project');
   await press(page, /Pipe rack bent.*welds/);

@@ -1,4 +1,5 @@
 import { BLANK_INSPECTOR } from '@/domain/inspectors/inspector-input';
+import { addSampleProject } from '@tests/support/records/sample-project';
 import {
   addSmallDrawing,
   entryValues,
@@ -69,6 +70,16 @@ test('creations that race each other cannot pass a limit, and a bulk one is chec
 
   await deleteWeld(job.store, job.weldId);
   expect(await room(1)).toBe(true);
+});
+
+test.each([
+  ['drawings', 2],
+  ['welds', 25],
+])('the sample has room for as many more %s as an empty project', async (limit, most) => {
+  const { store } = await openSmallJob();
+  const projectId = await addSampleProject(store);
+  const room = (count) => store.read((db) => hasRoomFor(db, { limit, projectId, count }));
+  expect([await room(most), await room(most + 1)]).toEqual([true, false]);
 });
 
 test('after a lapse, records beyond the limits can still be edited and inspected', async () => {

@@ -1,7 +1,12 @@
 import { and, eq } from 'drizzle-orm';
 
 import type { Id } from '@/domain/records';
-import { fitsFreeLimit, FreeLimitReached, type FreeLimit } from '@/domain/subscription/free-limits';
+import {
+  fitsFreeLimit,
+  FreeLimitReached,
+  SAMPLE_HOLDS,
+  type FreeLimit,
+} from '@/domain/subscription/free-limits';
 
 import { drawings, entitlement, inspectors, projects, welds } from '../../schema';
 import type { Db } from '../../store';
@@ -30,9 +35,13 @@ async function countExisting(db: Db, addition: Addition): Promise<number> {
         ),
       );
     case 'drawings':
-      return db.$count(drawings, eq(drawings.projectId, addition.projectId));
-    case 'welds':
-      return db.$count(welds, eq(welds.projectId, addition.projectId));
+    case 'welds': {
+      const { limit, projectId } = addition;
+      const table = { drawings, welds }[limit];
+      const held = await db.$count(table, eq(table.projectId, projectId));
+      const isSample = and(eq(projects.id, projectId), eq(projects.isSample, true));
+      return (await db.$count(projects, isSample)) > 0 ? held - SAMPLE_HOLDS[limit] : held;
+    }
   }
 }
 
