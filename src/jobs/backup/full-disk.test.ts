@@ -82,7 +82,7 @@ test('a merge with no room changes nothing, and the same file merges once there 
   await restore(laptop, await backUp(store, largeId));
   const weldIds = rowsIn(laptop, 'welds').map(({ id }) => id);
   const photos = [await stagePhoto(laptop)];
-  await addEntryToEach(laptop, weldIds, entryValues({ dispositionId: 'hold', photos }));
+  await addEntryToEach(laptop, weldIds, entryValues({ kind: 'note', notes: 'Painted.', photos }));
   const [changes, before] = [await sendChanges(laptop, largeId), await contentsOf(store)];
 
   const failures = new Set();

@@ -1,5 +1,5 @@
 import { dialog, type Tour } from './tour';
-import { accept, recordInForm } from '../support/card';
+import { accept, leaveCardAndMap, recordInForm } from '../support/card';
 import { answer, button, heading, press, text } from '../support/controls';
 import { importDrawing } from '../support/drawings';
 import { download } from '../support/files';
@@ -24,7 +24,7 @@ export const MERGE_TOURS: Tour[] = [
       await press(page, /(No|0) welds/);
       await quickPin(page, [0.3, 0.42], [0.7, 0.6]);
       await accept(page, 'W-001');
-      await press(page, 'Back');
+      await leaveCardAndMap(page);
       const theirs = await sendChanges(page);
 
       // Back at the morning's records, this device is another one.
@@ -36,7 +36,7 @@ export const MERGE_TOURS: Tour[] = [
       await quickPin(page, [0.36, 0.42], [0.7, 0.6]);
       await openWeld(page, 'W-001');
       await recordInForm(page, 'Reject');
-      await press(page, 'Back');
+      await leaveCardAndMap(page);
 
       await chooseToMerge(page, theirs);
       await see('merge-preview', caution(page));

@@ -23,6 +23,8 @@ export type Receipt = [sql: string, ...values: (string | number)[]];
 
 export interface Task {
   path: string;
+  /** Leads up to the save. No kill is spent on it, since it writes nothing. */
+  prepare?(page: Page, name: string): Promise<void>;
   /** Ends on the screen where it began. `name` is new each time. */
   save(page: Page, name: string, acknowledge: (receipt: Receipt) => void): Promise<void>;
 }

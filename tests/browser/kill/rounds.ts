@@ -27,7 +27,7 @@ async function setUp(page: Page, store: NodeStore, seed: number): Promise<Job> {
 async function workUntilKill(
   page: Page,
   dice: Dice,
-  { path, save }: Task,
+  { path, prepare, save }: Task,
   name: string,
   kept: Receipt[],
 ) {
@@ -37,13 +37,18 @@ async function workUntilKill(
 
   // The first save sets the pace, so that on any machine the kill can fall anywhere in the next.
   let saves = 0;
-  const saveOne = () => save(page, `${name}-${++saves}`, (receipt) => kept.push(receipt));
+  async function nextSave() {
+    const saveName = `${name}-${++saves}`;
+    await prepare?.(page, saveName);
+    return () => save(page, saveName, (receipt) => kept.push(receipt));
+  }
   await button(page, 'Back').waitFor();
+  const first = await nextSave();
   const start = performance.now();
-  await saveOne();
+  await first();
   const pace = performance.now() - start;
-  const keepSaving = (): Promise<never> => saveOne().then(keepSaving);
-  await Promise.race([keepSaving(), wait(moment * pace)]);
+  const keepSaving = (one: typeof first): Promise<never> => one().then(nextSave).then(keepSaving);
+  await Promise.race([keepSaving(await nextSave()), wait(moment * pace)]);
 }
 
 /** Kills one browser so many times over one job, and throws at the first loss or damage. */

@@ -1,7 +1,10 @@
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+
 import type { Page } from '@playwright/test';
 
 import { readPdf } from '../../support/pdf/read-pdf';
-import { accept, openMapOf, recordInForm } from '../support/card';
+import { accept, leaveCardAndMap, openMapOf, recordInForm } from '../support/card';
 import {
   answer,
   browserBack,
@@ -77,7 +80,7 @@ test('two inspectors pin one sheet, settle a conflict, and issue one report', as
   await openWeld(dana, 'W-003');
   await recordInForm(dana, 'Reject');
   await accept(marco, 'W-003');
-  for (const page of [dana, marco]) await press(page, 'Back');
+  for (const page of [dana, marco]) await leaveCardAndMap(page);
   await backUp(dana);
   await expect(text(dana, /^Backed up /)).toBeVisible();
 
@@ -201,4 +204,23 @@ test('a backup without photos says so at each step, and a full one cures it', as
   await expect(text(other, '2 files (photos)')).toBeVisible();
   await finishMerge(other);
   expect(await storedPaths(other, 'photos')).toEqual(await storedPaths(page, 'photos'));
+});
+
+test('a backup of 0.1.0 is refused by another job, and merges into its own', async ({ page }) => {
+  const old = gunzipSync(readFileSync('tests/formats/database-2-backup-1/backup.zip.gz'));
+  await createProject(page);
+  await chooseToMerge(page, old);
+  await expect(text(page, /^“job.zip” is of another job. It holds “Pipe Rack 3”/)).toBeVisible();
+  await answer(page, 'Close');
+  await press(page, 'Back');
+  await chooseBackup(page, old);
+  await inspectAs(page, 'Dana Ortiz');
+  await setClient(page, 'Acme');
+
+  await press(page, 'Back');
+  await chooseBackup(page, old);
+  await answer(page, 'Merge');
+  await expect(heading(page, 'Nothing new')).toBeVisible();
+  await finishMerge(page);
+  await expect(page.getByRole('banner')).toContainText('Acme');
 });

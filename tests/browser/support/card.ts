@@ -41,3 +41,10 @@ export async function recordInForm(page: Page, disposition: string) {
   await press(page, 'Save');
   await button(page, 'Add reinspection').waitFor();
 }
+
+/** From a map with its card open to Project detail. */
+export async function leaveCardAndMap(page: Page) {
+  await press(page, 'Close weld');
+  await card(page).waitFor({ state: 'hidden' });
+  await press(page, 'Back');
+}
