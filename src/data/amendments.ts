@@ -17,6 +17,7 @@ import {
 import { PRINTED_SUBJECTS } from './queries/reports/printed-subjects';
 import {
   amendments,
+  assignedRejects,
   dimensions,
   entries,
   handStatuses,
@@ -49,6 +50,7 @@ const WATCHED = [
   [handStatuses, 'id', ['DELETE', 'UPDATE']],
   [dimensions, 'entryId', ['DELETE', 'UPDATE', 'INSERT']],
   [photos, 'entryId', ['DELETE', 'UPDATE', 'INSERT']],
+  [assignedRejects, 'id', ['DELETE', 'UPDATE', 'INSERT']],
   ...Object.values(PRINTED_SUBJECTS).flatMap(({ idColumns }) =>
     idColumns.map(({ table, name }) => [table, name, ['DELETE', 'UPDATE', 'INSERT']] as const),
   ),

@@ -78,6 +78,8 @@ function readRecords(store: NodeStore) {
   for (const table of ['dimensions', 'photos'] as const)
     for (const row of rows(store, `SELECT * FROM ${table} ORDER BY sortOrder`))
       records[row.entryId].values += printedValues(table, row);
+  for (const row of rows(store, 'SELECT * FROM assigned_rejects'))
+    records[row.id].values += row.welder;
   for (const row of rows(store, 'SELECT * FROM days'))
     records[row.id] = { weldId: '', values: printedValues('days', row) };
   const used = 'SELECT dayId FROM day_checks WHERE coalesce(answer, remark) NOT NULL';

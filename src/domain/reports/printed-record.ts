@@ -98,11 +98,13 @@ export function photoValue({ path, caption, takenAt, markup }: Photo, index: num
 
 const ENTRY_ROWS = Object.entries(ENTRY_FIELDS);
 
-export function entryValues(entry: FullEntry): Values {
+/** `assignedTo` is the one welder that the tally counts its reject against. */
+export function entryValues(entry: FullEntry, assignedTo: string | null = null): Values {
   return valuesOf([
     ...ENTRY_ROWS.map(([key, { printedLabel, text, stored }]): Given => {
       return [key, printedLabel, text(entry), stored?.(entry)];
     }),
+    ['assignedTo', 'Reject assigned to', assignedTo],
     ...entry.photos.map(photoValue),
   ]);
 }

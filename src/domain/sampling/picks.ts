@@ -62,11 +62,12 @@ export function pickKindText({ kind, drawnFrom, tracedWeldName }: WeldPick): str
   return kind === 'random' ? `Random, from ${countOf(drawnFrom ?? 0, 'weld')}` : 'Chosen';
 }
 
+export const withdrawalText = ({ withdrawnAt, withdrawalReason }: WeldPick): string | null =>
+  withdrawnAt && joinParts(formatInstant(withdrawnAt), withdrawalReason);
+
 /** `Awaited`, `Withdrawn 5 Jan 2027, 10:00 · Cannot be reached` */
-export const pickStateText = ({ state, withdrawnAt, withdrawalReason }: ListedPick): string =>
-  withdrawnAt
-    ? joinParts(`${PICK_STATES.withdrawn} ${formatInstant(withdrawnAt)}`, withdrawalReason)
-    : PICK_STATES[state];
+export const pickStateText = (pick: ListedPick): string =>
+  pick.withdrawnAt ? `${PICK_STATES.withdrawn} ${withdrawalText(pick)}` : PICK_STATES[pick.state];
 
 export const isInForce = ({ state }: ListedPick): boolean =>
   state === 'awaited' || state === 'examined';

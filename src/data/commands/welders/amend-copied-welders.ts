@@ -1,8 +1,8 @@
 import type { Entry } from '@/domain/records';
 import { weldersText } from '@/domain/welds/weld-facts';
 
-import { amendments, printedRecords } from '../../schema';
-import { insertRows } from '../../sql/bulk';
+import { addAmendments } from '../../amendments';
+import { printedRecords } from '../../schema';
 import { isOneOf } from '../../sql/conditions';
 import type { Db, Store } from '../../store';
 
@@ -35,9 +35,10 @@ export async function amendCopiedWelders(
       recordId: id,
       madeAt: store.now(),
       isDeletion: false,
+      isRestoration: false,
       changes: [{ field: 'Welder at the time', was, now }],
-      filterValues: printed.get(weldId)?.filterValues,
+      filterValues: (printed.get(weldId) ?? row).filterValues,
     };
   });
-  await insertRows(db, amendments, made);
+  await addAmendments(db, made);
 }

@@ -67,8 +67,13 @@ test('a printed entry on a joint that another welder took over gets its own amen
   const job = await openJob();
   await job.retype('1', '12');
   await addIssuedReport(job.store, job.projectId);
+  for (const stamp of ['30', '31']) await job.retype('2', stamp);
   await job.merge();
-  expect(await job.changes()).toContain('1 Welder at the time: W7 → 07');
+  expect((await job.changes()).slice(0, 3)).toEqual([
+    '2 Welder ID: 07 → 30',
+    '2 Welder ID: 30 → 31',
+    '1 Welder at the time: W7 → 07',
+  ]);
 });
 
 test('next week’s log with the old spelling undoes nothing, and its new welds get the kept one', async () => {

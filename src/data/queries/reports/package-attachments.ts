@@ -9,11 +9,12 @@ import {
 } from '@/domain/attachments/citations';
 import { packAttachments } from '@/domain/package/package';
 import type { Id } from '@/domain/records';
-import { filterValuesOf } from '@/domain/reports/amendment-scope';
+import { originalPath } from '@/domain/records/stored-path';
 import { valuesOf } from '@/domain/reports/printed-record';
 import { weldIdKey } from '@/domain/welds/weld-ids';
 import { dayOf } from '@/lib/dates';
 
+import { getFilterValues } from './filter-values';
 import { reportCondition } from './report-scope';
 import type { PartReader, PrintedSubject } from './snapshot-part';
 import { attachmentLinks, attachments, welds } from '../../schema';
@@ -21,7 +22,6 @@ import { isOneOf } from '../../sql/conditions';
 import type { Db } from '../../store';
 import { listAttachmentsById } from '../attachments/attachments';
 import { listCitations, listCitedAttachments } from '../attachments/citations';
-import { listFullWelds } from '../welds/full-welds';
 
 /** What the chosen welds' entries cite, the papers of their welders, and the project's own. */
 export async function listPackageAttachments(
@@ -67,20 +67,16 @@ export const printedAttachment: PrintedSubject = {
       name: `Attachment ${file.name}`,
       values: valuesOf([
         ['name', 'Name', file.name],
-        ['file', 'File', attachmentSummary(file), [file.pages.length, file.byteCount]],
+        ['file', 'File', attachmentSummary(file), [originalPath(file.path)]],
       ]),
     })),
 };
 
-/** It has its weld's filter values, so that the line's next package says that the file was removed. */
 export const printedCitation: PrintedSubject = {
   idColumns: [attachmentLinks.id],
   async describe(db, ids) {
     const citations = await listCitations(db, isOneOf(attachmentLinks.id, ids));
-    const cited = await listFullWelds(db, [
-      ...new Set(citations.flatMap(({ weldId }) => weldId ?? [])),
-    ]);
-    const valuesByWeld = new Map(cited.map((weld) => [weld.id, filterValuesOf(weld)]));
+    const valuesByWeld = await getFilterValues(db, citations);
     return citations.map((citation) => {
       const { id, name, attachmentId, entryId, welderId, weldId } = citation;
       return {
@@ -89,7 +85,7 @@ export const printedCitation: PrintedSubject = {
         values: valuesOf([
           ['owner', 'Attached to', citedByText([citation], 1), entryId ?? welderId ?? attachmentId],
         ]),
-        filterValues: valuesByWeld.get(weldId ?? ''),
+        filterValues: valuesByWeld.get(weldId),
       };
     });
   },

@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+
 import type { Id } from '@/domain/records';
 import type { OwnFields } from '@/domain/records/own-fields';
 import { shortDrawingName } from '@/domain/records/wording';
@@ -12,7 +14,7 @@ import {
 import type { ReportWeld } from '@/domain/reports/report';
 
 import { PRINTED_SUBJECTS } from './printed-subjects';
-import { drawings } from '../../schema';
+import { assignedRejects, drawings, entries } from '../../schema';
 import { isOneOf } from '../../sql/conditions';
 import type { Db } from '../../store';
 import { getOwnFields } from '../projects/projects';
@@ -30,6 +32,16 @@ export interface Described {
 
 type OfWeld = Described & { weld: ReportWeld };
 
+/** By entry. */
+async function getAssignedWelders(db: Db, weldIds: readonly Id[]): Promise<Map<Id, string>> {
+  const rows = await db
+    .select({ id: assignedRejects.id, welder: assignedRejects.welder })
+    .from(entries)
+    .innerJoin(assignedRejects, eq(assignedRejects.id, entries.id))
+    .where(isOneOf(entries.weldId, weldIds));
+  return new Map(rows.map(({ id, welder }) => [id, welder]));
+}
+
 /** The current printed form of those welds, their entries and hand-set statuses, by record ID. */
 export async function describeRecords(db: Db, weldIds: readonly Id[]): Promise<Map<Id, OfWeld>> {
   const welds = await listFullWelds(db, weldIds);
@@ -46,6 +58,7 @@ export async function describeRecords(db: Db, weldIds: readonly Id[]): Promise<M
   const projectIds = new Set(welds.map(({ projectId }) => projectId));
   const ownFields = new Map<Id, OwnFields>();
   for (const id of projectIds) ownFields.set(id, await getOwnFields(db, id));
+  const assigned = await getAssignedWelders(db, weldIds);
 
   const described = new Map<Id, OfWeld>();
   for (const weld of welds) {
@@ -71,7 +84,7 @@ export async function describeRecords(db: Db, weldIds: readonly Id[]): Promise<M
       ),
     );
     for (const entry of weld.entries)
-      add(entry.id, entryName(entry), entryValues(entry), entry.sequence);
+      add(entry.id, entryName(entry), entryValues(entry, assigned.get(entry.id)), entry.sequence);
     for (const handStatus of weld.byHand)
       add(handStatus.id, handStatusName(handStatus), handStatusValues(handStatus));
   }

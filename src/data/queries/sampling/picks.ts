@@ -13,15 +13,11 @@ import type { Db } from '../../store';
 import { previewWeldEdit } from '../statuses/status-previews';
 import { getWeld } from '../welds/welds';
 
-/** Oldest first, withdrawn ones too. Given a weld, only its own picks and its tracers. */
-export async function listPicks(db: Db, projectId: Id, weldId?: Id): Promise<ListedPick[]> {
-  const ofWeld = weldId ? or(eq(picks.weldId, weldId), eq(picks.tracedWeldId, weldId)) : undefined;
-  const rows = await db
-    .select()
-    .from(picks)
-    .where(and(eq(picks.projectId, projectId), ofWeld));
+/** Completes picks of one project. They come back oldest first. */
+export async function withPresentWelds(db: Db, rows: readonly WeldPick[]): Promise<ListedPick[]> {
+  if (!rows[0]) return [];
   const ids = rows.flatMap((pick) => [pick.weldId, pick.tracedWeldId ?? pick.weldId]);
-  const named = await getNamedWelds(db, projectId, ids);
+  const named = await getNamedWelds(db, rows[0].projectId, ids);
   return rows
     .map((row) => {
       const weld = named.get(row.weldId);
@@ -35,6 +31,16 @@ export async function listPicks(db: Db, projectId: Id, weldId?: Id): Promise<Lis
     })
     .sort((a, b) => a.time - b.time || (a.place < b.place ? -1 : Number(a.place > b.place)))
     .map(({ pick }) => pick);
+}
+
+/** Oldest first, withdrawn ones too. Given a weld, only its own picks and its tracers. */
+export async function listPicks(db: Db, projectId: Id, weldId?: Id): Promise<ListedPick[]> {
+  const ofWeld = weldId ? or(eq(picks.weldId, weldId), eq(picks.tracedWeldId, weldId)) : undefined;
+  const rows = await db
+    .select()
+    .from(picks)
+    .where(and(eq(picks.projectId, projectId), ofWeld));
+  return withPresentWelds(db, rows);
 }
 
 export async function previewWithdrawal(

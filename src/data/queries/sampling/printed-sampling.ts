@@ -95,11 +95,10 @@ export async function readSamplingPart(
   db: Db,
   { project, welds }: ReportSnapshot,
 ): Promise<Partial<ReportSnapshot>> {
-  return {
-    sampling: await getPrintedSampling(
-      db,
-      project.id,
-      welds.map(({ id }) => id),
-    ),
-  };
+  const sampling = await getPrintedSampling(
+    db,
+    project.id,
+    welds.map(({ id }) => id),
+  );
+  return { sampling, subjects: sampling.picks.map(({ id }) => ({ subject: 'pick', id })) };
 }
