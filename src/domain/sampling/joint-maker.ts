@@ -2,6 +2,7 @@ import { remembering } from '@/lib/remembering';
 
 import type { Id, Welder } from '../records';
 import {
+  countShots,
   examinationsOf,
   NO_WELDER,
   type Joint,
@@ -10,6 +11,7 @@ import {
   type SampledWeld,
 } from './joints';
 import type { WeldPick } from './picks';
+import { isOpenAmong } from '../statuses/open-items';
 import { isSameStage, stageKey } from '../welds/stages';
 import { weldersOf } from '../welds/weld-facts';
 import { weldIdKey } from '../welds/weld-ids';
@@ -45,6 +47,7 @@ export function jointMaker(
 ): (weld: SampledWeld) => Joint | null {
   const keysOf = welderKeyer(stamps);
   const methodKey = stageKey(method);
+  const isOpen = isOpenAmong(basis.openStatusIds);
   const tracerIds = new Set(
     basis.tracers.flatMap((pick) => (isSameStage(pick.method, method) ? pick.weldId : [])),
   );
@@ -72,15 +75,17 @@ export function jointMaker(
     const assigned = examinedFor.filter(
       (key) => first.assignedTo && key === weldIdKey(first.assignedTo),
     );
+    // A passed shot does not cover a welder whom the weld no longer names.
+    const staysTheirs = present.length === 0 || found.results.some(isOpen);
     return {
       weldId,
-      welders: [...new Set([...present, ...examinedFor])],
+      welders: staysTheirs ? [...new Set([...present, ...examinedFor])] : present,
       examinedFor,
       rejectedFor: !found.firstReject ? [] : assigned.length > 0 ? assigned : examinedFor,
       state: 'examined',
       isTracer: tracerIds.has(weldId),
       isUntraced: false,
-      reshots: found.results.length - 1,
+      reshots: found.results[1] ? countShots(found.results, basis.openStatusIds) - 1 : 0,
     };
   };
 }

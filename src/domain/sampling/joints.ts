@@ -1,12 +1,13 @@
 // What one weld adds to the tally of one method.
 import type { Entry, Id, SamplingPlan, Weld, WeldFacts } from '../records';
-import { inspectionsInOrder, isNote, type StatusEntry } from '../statuses/entry-order';
+import { inspectionsInOrder, isImported, isNote, type StatusEntry } from '../statuses/entry-order';
 import { PENDING } from '../statuses/fixed-statuses';
 import { isOpenAmong } from '../statuses/open-items';
 import { isSameStage } from '../welds/stages';
+import { weldIdKey } from '../welds/weld-ids';
 
 export type SampledEntry = StatusEntry &
-  Pick<Entry, 'welders'> & {
+  Pick<Entry, 'welders' | 'reportNumber'> & {
     /** The one welder that the user gave this entry's reject to. */
     assignedTo: string | null;
   };
@@ -22,7 +23,7 @@ export interface SampledWeld extends Pick<Weld, 'id' | 'cutOutOn' | 'welders'> {
 /** Welders are given by their keys. */
 export interface Joint {
   weldId: Id;
-  /** Those that the weld names now, and those that its first examination named. */
+  /** Those that the weld names now, and, unless it only ever passed, its first examination's. */
   welders: readonly string[];
   /** Those whose work the first examination saw. */
   examinedFor: readonly string[];
@@ -82,4 +83,25 @@ export function examinationsOf<E extends StatusEntry>(
       isReject(entry) && verdicts.slice(0, at).every(({ sequence }) => sequence > entry.sequence),
   );
   return { results, firstReject };
+}
+
+/**
+ * A log and the inspector often give one shot different dates, and the import then keeps both. Two
+ * rejects with no report number may be a failed repair, so those stay two.
+ */
+export function countShots(results: readonly SampledEntry[], openStatusIds: readonly Id[]): number {
+  const areOneShot = (logged: SampledEntry, own: SampledEntry): boolean =>
+    logged.statusId === own.statusId &&
+    (logged.reportNumber && own.reportNumber
+      ? weldIdKey(logged.reportNumber) === weldIdKey(own.reportNumber)
+      : !isOpenAmong(openStatusIds)(own) &&
+        Math.abs(results.indexOf(logged) - results.indexOf(own)) === 1);
+  const unpaired = new Set(results.filter((entry) => !isImported(entry)));
+  let shots = unpaired.size;
+  for (const logged of results.filter(isImported)) {
+    const twin = [...unpaired].find((own) => areOneShot(logged, own));
+    if (twin) unpaired.delete(twin);
+    else shots++;
+  }
+  return shots;
 }

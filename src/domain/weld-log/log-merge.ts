@@ -11,6 +11,7 @@ import {
   withoutControls,
   type InterpretedResult,
 } from './interpreted-results';
+import { withLoggedWelders } from './logged-welders';
 import { resultRemarks, type ResultRemarks } from './result-remarks';
 import { drawingNameIn, withSheet } from '../drawings/drawing-numbers';
 import type { Entry, HandStatus, Id, StatusSummary } from '../records';
@@ -140,6 +141,12 @@ export function mergeLogged(
   const closings = possibleClosings(after, [...applied.idOf.values()], openStatusIds);
   const chosen = closings.filter(({ item }) => closesIds.includes(item.id));
   if (chosen.length > 0) after.entries = withClosings(after.entries, chosen);
+  if (current && changes.includes('welders'))
+    after.entries = withLoggedWelders(
+      after.entries,
+      [current.welders, after.welders],
+      openStatusIds,
+    );
 
   const newEntries = after.entries.slice(before.entries.length);
   const newByHand = after.byHand.slice(before.byHand.length);

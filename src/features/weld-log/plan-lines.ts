@@ -11,6 +11,7 @@ import type { PlannedWeld } from '@/domain/weld-log/import-plan';
 import { loggedText } from '@/domain/weld-log/log-merge';
 import { LOG_FIELD_NAMES, type RowRemark } from '@/domain/weld-log/weld-log';
 import { fieldLabel } from '@/domain/welds/project-fields';
+import { weldersText } from '@/domain/welds/weld-facts';
 import { rowPlace, type Table } from '@/exchange/weld-log/table';
 
 export interface Line {
@@ -23,7 +24,8 @@ function entryLine(entry: Entry, before?: Entry): string {
   const closes = entry.closes.length > (before?.closes.length ?? 0) && closesWords(entry);
   if (!before) return joinParts(`${isNote(entry) ? 'Note' : 'New entry'}: ${is}`, closes);
   if (was !== is) return `Corrected: ${joinParts(is, closes)}\nWas: ${was}`;
-  return joinParts(is, closes || 'Now the latest of its stage');
+  const welders = before.welders !== entry.welders && `Now welded by ${weldersText(entry.welders)}`;
+  return joinParts(is, joinParts(closes, welders) || 'Now the latest of its stage');
 }
 
 export function weldLine(weld: PlannedWeld, ownFields: OwnFields): Line {

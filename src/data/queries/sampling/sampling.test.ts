@@ -211,3 +211,41 @@ test('a filtered export counts a sampled lot whole', async () => {
     'A,RT,Line P-1,2,1,1,0,0',
   ]);
 });
+
+test('a log that repeats the inspector’s results under the day of the shot adds no re-shot', async () => {
+  const job = await openSampledJob();
+  const [numbered, bare, repaired, shotTwice] = await job.weld(4, 'A');
+  await job.shoot(numbered, 'accept', { reportNumber: 'RT-1' });
+  await job.shoot(bare, 'accept');
+  await job.shoot(repaired, 'reject', { reportNumber: 'RT-1' });
+  await job.shoot(repaired, 'accept', { reportNumber: 'RT-2' });
+  await job.shoot(shotTwice, 'accept', { reportNumber: 'RT-2' });
+  const rows = ['W1,ACC', 'W2,ACC', 'W3,REJ', 'W4,ACC'].map((row) => `${row},2027-01-02,rt-1`);
+  const log = ['Weld No,RT Result,RT Date,RT Report', ...rows].join('\n');
+  await importFile(job.store, job.projectId, log);
+  expect((await job.counts()).A).toMatchObject({ examined: 4, rejects: 1, reshots: 2 });
+});
+
+test('a shot does not stay with a welder whom a later log takes off the weld', async () => {
+  const { store, projectId, ...job } = await openSampledJob();
+  const load = (...rows: string[]) =>
+    importFile(store, projectId, ['Weld No,Welder,RT Result', ...rows].join('\n'));
+  const shots = async () =>
+    (await job.summary()).lots[0].rows.map(
+      ({ key, counts }) => `${key} ${counts.examined}/${counts.welds} -${counts.rejects}`,
+    );
+  await load('1,A,ACC', '2,A,', '3,A,', '4,D,REJ');
+  const [, own] = await store.read(async (db) =>
+    listCountedIds(db, projectId, { lot: 'RT', welder: 'A' }, 'welds'),
+  );
+  await job.shoot(own, 'accept');
+  const before = await shots();
+  expect(before).toEqual(['A 2/3 -0', 'D 1/1 -1']);
+
+  // The log's own result follows it. The inspector's names another welder, so it counts for neither.
+  const { undo } = await load('1,B,ACC', '2,C,', '4,E,REJ');
+  expect(await shots()).toEqual(['A 0/1 -0', 'B 1/1 -0', 'C 0/1 -0', 'D 1/1 -1', 'E 0/1 -0']);
+  expect(await job.counts()).toMatchObject({ A: { toPick: 1 }, lot: { examined: 3 } });
+  await undo();
+  expect(await shots()).toEqual(before);
+});

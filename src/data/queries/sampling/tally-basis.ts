@@ -92,6 +92,7 @@ async function listSampledEntries(
     statusId,
     importedFrom,
     entries.followUpDate,
+    entries.reportNumber,
   ];
   const cells = [
     ...plain.map((column) => sql`${column.name}, ${column}`),
