@@ -105,13 +105,19 @@ export const openWeldNames = (welds: readonly WeldStanding[], most = MOST_NAMED)
 export const toldText = ({ toldWhom, toldHow, toldAt }: Notice): string =>
   joinParts(toldWhom, toldHow, toldAt && formatInstant(toldAt));
 
-/** A bare "Closed" would read as "mended", so it names any weld that was not. */
+/** A bare "Closed" would read as "mended", so it names any weld that was not, or no longer is. */
 export function stateText(notice: Notice, today: CalendarDate): string {
   const { issued, closing, responseDue } = notice;
   if (!issued) return 'Not issued';
   if (closing) {
     const left = openWeldNames(closing.welds, 3);
-    return `Closed ${formatDate(closing.closedOn)}${left && `, with ${left} still open`}`;
+    const wasLeft = ({ name }: WeldStanding): boolean =>
+      closing.welds.some((weld) => weld.hasOpenItem && weld.name === name);
+    const since = openWeldNames(
+      notice.welds.filter((weld) => weld.hasOpenItem && !wasLeft(weld)),
+      3,
+    );
+    return `Closed ${formatDate(closing.closedOn)}${left && `, with ${left} still open`}${since && `; open since then: ${since}`}`;
   }
   if (hasResponse(notice)) return 'Open, response recorded';
   if (!responseDue) return 'Open';

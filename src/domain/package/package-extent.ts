@@ -11,6 +11,7 @@ export interface PackageExtent {
   attachments: CitedAttachment[];
   /** Report numbers that its entries give, none of which has a file attached. */
   unattachedReports: string[];
+  outstanding: string[];
 }
 
 /** `60 welds · 12 attachments (4.3 MB)` */
@@ -24,7 +25,7 @@ export function extentText({ tally, attachments }: PackageExtent, preset: Packag
 }
 
 export function packageWarnings(
-  { tally, unattachedReports }: PackageExtent,
+  { tally, unattachedReports, outstanding }: PackageExtent,
   statuses: readonly StatusLabel[],
 ): string[] {
   if (totalOf(tally) === 0) return ['No weld matches these choices.'];
@@ -33,6 +34,7 @@ export function packageWarnings(
     .map(({ id, name }) => `${tally[id]} ${name}`);
   return [
     unfinished.length > 0 && `Among these welds: ${unfinished.join(', ')}.`,
+    ...outstanding.map((words) => `${words}.`),
     unattachedReports.length > 0 && `No file is attached for ${firstFew(unattachedReports, 6)}.`,
   ].filter((line) => line !== false);
 }

@@ -1,11 +1,11 @@
 import { isFiltered, type ReportSnapshot } from './report';
 import { isOpen, noticesOnDays, type Notice } from '../notices/notice';
+import type { Id } from '../records';
+
+type Scope = Pick<ReportSnapshot, 'choices' | 'daily'> & { welds: readonly { id: Id }[] };
 
 /** The notices that a report lists. One that the user has filtered lists only those of its welds. */
-export function noticesInScope(
-  all: readonly Notice[],
-  { choices, welds, daily }: Pick<ReportSnapshot, 'choices' | 'welds' | 'daily'>,
-): Notice[] {
+export function noticesInScope(all: readonly Notice[], { choices, welds, daily }: Scope): Notice[] {
   const { preset } = choices;
   const weldIds = isFiltered(choices)
     ? new Set([...welds, ...(daily?.earlierOpen ?? [])].map(({ id }) => id))

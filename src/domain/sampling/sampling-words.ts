@@ -1,4 +1,6 @@
-import type { Shortfall } from './shortfalls';
+import { groupBy } from '@/lib/group-by';
+
+import { shortfallsOf, untracedOf, type Shortfall } from './shortfalls';
 import type { SamplingRule } from '../records';
 import { lotFieldName, type FieldNamer } from './lots';
 import type { LotTally, UnreadPercentage } from './welder-tally';
@@ -34,7 +36,7 @@ export function ruleText(
 /** The trade disagrees on this arithmetic, so it is printed wherever the tally is. */
 export const countingRuleLines = (rejectNames: readonly string[]): string[] => [
   'Whole joints are counted, and a target is rounded up, for the lot and for each welder. Welds with different percentages are separate lots. A cut-out weld counts only if it was examined; its replacement is a joint of its own.',
-  'A joint with two welders counts once for the lot, and once for each welder. Its reject counts for each, unless the inspector assigns it.',
+  'A joint with two welders counts once for the lot, and once for each welder. Its reject counts for each, unless the inspector assigns it. A passed examination counts for a welder only if the weld named that welder then, and still does.',
   'Examined joints have a result; requested ones await their first. Still to pick is the target less both, as far as joints are left. Tracers, awaited ones too, and re-shots have their own columns, and are not part of the percentage.',
   `The reject rate is rejects at first examination over joints examined, tracers included. A later repair never erases a reject. ${
     rejectNames.length > 0
@@ -62,6 +64,23 @@ export function shortfallText({ welders, lotCount }: Shortfall): string {
   const lots = countOf(lotCount, 'lot');
   if (welders.length === 0) return `In ${lots}`;
   return `${welders.length > 1 ? 'Welders' : 'Welder'} ${firstFew(welders, 12)}, in ${lots}`;
+}
+
+/** What those lots still need, though no weld of theirs may await anything. */
+export function samplingLeftWords(lots: readonly LotTally[]): string[] {
+  const unread = lots.filter(({ isSampled, percent }) => isSampled && percent === null);
+  return [
+    ...shortfallsOf(lots).map(
+      ({ method, lotCount }) => `${method} still to pick in ${countOf(lotCount, 'lot')}`,
+    ),
+    ...untracedOf(lots).map(
+      ({ method, count }) => `${countOf(count, `${method} reject`)} with no tracers`,
+    ),
+    ...[...groupBy(unread, ({ method }) => method)].map(([method, own]) => {
+      const count = own.reduce((sum, { counts }) => sum + counts.welds, 0);
+      return `${countOf(count, 'weld')} with no ${method} percentage`;
+    }),
+  ];
 }
 
 export const pickEffectText = (pendingName: string): string =>

@@ -15,23 +15,21 @@ export function noResults({ choices }: ReportSnapshot): string {
 export function filterText(snapshot: ReportSnapshot): string {
   const selected = selection(snapshot);
   const names = snapshot.omitted.drawings.map(fullDrawingName).join('; ');
-  return [
-    selected && `Only welds ${selected}.`,
-    names && `Leaves out the welds on ${names}.`,
-  ]
+  return [selected && `Only welds ${selected}.`, names && `Leaves out the welds on ${names}.`]
     .filter(Boolean)
     .join(' ');
 }
 
 /** As of when the statuses stand, and what is not printed. */
 export function smallPrint(snapshot: ReportSnapshot): string {
-  const { choices, omitted, welds, amendments } = snapshot;
+  const { choices, omitted, welds, amendments, daily } = snapshot;
   return [
     `${statusTime(snapshot)}.`,
     omitted.laterEntryCount > 0 &&
       `Left out: ${countOf(omitted.laterEntryCount, 'entry', 'entries')} of later days, by which a status may have changed since.`,
     welds.some((weld) => !hasRecord(weld, snapshot)) &&
       'Only welds with an open item, a photo or a note have a full record.',
+    daily?.earlierOpen.length && 'A weld that is only still open from before has no map or record.',
     !choices.hasPhotos && 'Photos are left out.',
     amendments.length > 0 &&
       `This report ends with ${countOf(amendments.length, 'amendment')} to earlier ones.`,

@@ -108,6 +108,15 @@ test('with every weld accepted, a lot that is short of its sample is still await
   );
 });
 
+test('welds whose percentage cannot be read do not leave nothing awaited', async () => {
+  const { store, projectId, weld } = await openSampledJob({ percent: '', percentField: 'spool' });
+  for (const id of await weld(2, '07', { spool: 'spot' }))
+    await addEntry(store, id, entryValues({ dispositionId: 'accept' }));
+  await saveLetter(store, projectId, letterValues());
+  const draft = await generateStored(store, projectId, letterChoices(projectId, FULL_REPORT));
+  expect(readPdf(await draft.read()).text).toMatch(/Awaited 2 welds with no RT\s+percentage/);
+});
+
 test('there is no letter without the user’s statement', async () => {
   const { store, projectId, print } = await openJob();
   await saveLetter(store, projectId, letterValues({ statement: ' \n' }));

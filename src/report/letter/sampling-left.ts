@@ -1,8 +1,6 @@
 // A lot that is short of its sample has no weld that awaits anything, so no other list shows it.
-import { countOf } from '@/domain/records/wording';
 import type { ReportSnapshot } from '@/domain/reports/report';
 import { COUNT_NAMES, type Counts } from '@/domain/sampling/counts';
-import { shortfallsOf, untracedOf } from '@/domain/sampling/shortfalls';
 import type { LotTally } from '@/domain/sampling/welder-tally';
 
 import type { Section } from '../composition';
@@ -26,18 +24,6 @@ const linesOf = ({ letter }: ReportSnapshot): Line[] =>
 
 const warningsOf = ({ letter }: ReportSnapshot): string =>
   (letter?.sampling?.warnings ?? []).map(({ message }) => message).join(' ');
-
-export function samplingLeftWords({ letter }: ReportSnapshot): string[] {
-  const lots = letter?.sampling?.lots ?? [];
-  return [
-    ...shortfallsOf(lots).map(
-      ({ method, lotCount }) => `${method} still to pick in ${countOf(lotCount, 'lot')}`,
-    ),
-    ...untracedOf(lots).map(
-      ({ method, count }) => `${countOf(count, `${method} reject`)} with no tracers`,
-    ),
-  ];
-}
 
 export const samplingLeft: Section = {
   title: TITLE,

@@ -4,10 +4,10 @@ import { awaitedOf, type Awaited } from '@/domain/reports/final-letter';
 import type { ReportSnapshot } from '@/domain/reports/report';
 import { printedEntries } from '@/domain/reports/report-lines';
 import { openItemsOf } from '@/domain/reports/report-open-items';
+import { samplingLeftWords } from '@/domain/sampling/sampling-words';
 import { isImported } from '@/domain/statuses/entry-order';
 import { dayOf, formatDate } from '@/lib/dates';
 
-import { samplingLeftWords } from './sampling-left';
 import type { Composition } from '../composition';
 import { plainRow, type Row } from '../layout/rows';
 import { gap, paragraph } from '../layout/strips';
@@ -37,7 +37,7 @@ function awaitedText(snapshot: ReportSnapshot): string {
       ...stages.map((stage) => counted(`${stage.what} on`, [stage])),
       counted('Follow-up on', followUps),
       counted('Replacement of', replacements, 'cut-out'),
-      ...samplingLeftWords(snapshot),
+      ...samplingLeftWords(snapshot.letter?.sampling?.lots ?? []),
     ) || 'Nothing'
   );
 }

@@ -1,9 +1,17 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { attach, deleteAttachment, detach } from '@/data/commands/attachments';
+import {
+  attach,
+  deleteAttachment,
+  detach,
+  replaceAttachmentFile,
+} from '@/data/commands/attachments';
 import { addEntry, addEntryToEach } from '@/data/commands/entries/entries';
+import { createNotice } from '@/data/commands/notices/notices';
 import { issueReport } from '@/data/commands/reports/issue-report';
+import { saveSamplingPlan } from '@/data/commands/sampling/sampling-plan';
+import { cutOutWeld } from '@/data/commands/welds/cut-out';
 import { saveOwnField } from '@/data/commands/welds/own-fields';
 import { updateWelds } from '@/data/commands/welds/welds';
 import { listCitedAttachments } from '@/data/queries/attachments/citations';
@@ -12,8 +20,10 @@ import { getPackageExtent, isPackageLikely } from '@/data/queries/reports/packag
 import { getLastPaper } from '@/data/queries/reports/reports';
 import { THE_PROJECT } from '@/domain/attachments/attachment';
 import { WHOLE_PACKAGE } from '@/domain/package/package';
+import { packageWarnings } from '@/domain/package/package-extent';
 import { amendmentTitle } from '@/domain/reports/amendment';
 import { FULL_REPORT, type ReportChoices } from '@/domain/reports/report';
+import { BLANK_RULE } from '@/domain/sampling/sampling-input';
 import { makeReport } from '@/jobs/reports/make-report';
 import { labReport } from '@tests/support/pdf/lab-report';
 import {
@@ -24,9 +34,11 @@ import {
   type PdfContents,
 } from '@tests/support/pdf/read-pdf';
 import { stagePdfAttachment } from '@tests/support/records/attachments';
+import { noticeValues, paperOf } from '@tests/support/records/notices';
 import { addPipingJob, resultOn } from '@tests/support/records/piping-job';
 import { readSampleFile } from '@tests/support/records/sample-project';
 import { openSmallJob, openTestStore } from '@tests/support/records/small-job';
+import { addIssuedReport } from '@tests/support/reports/issued-report';
 import { loadFont } from '@tests/support/reports/report-fonts';
 import { backUp, restore } from '@tests/support/store/backups';
 import { importFile } from '@tests/support/weld-log/weld-logs';
@@ -224,6 +236,38 @@ test('taking away what an issued package held is an amendment in the line’s ne
   const { draft, pdf } = await generate();
   expect(draft.number).toBe('TP-002');
   expect(pdf.text).toMatch(/Link to RT-10 deleted.*TP-001.*Weld W-2/s);
+});
+
+test('a lab’s reissue of the very same size is an amendment too', async () => {
+  const { store, projectId, named } = await openJob();
+  await addIssuedReport(store, projectId, OF_LINE);
+  const { id, byteCount } = await named('RT-10');
+  const reissue = await stagePdfAttachment(store, 'RT-10', await labReport('RT-19'));
+  await replaceAttachmentFile(store, id, { ...reissue, byteCount });
+  expect((await store.read((db) => listAmendments(db, projectId))).map(amendmentTitle)).toEqual([
+    'Attachment RT-10 edited',
+  ]);
+});
+
+test('where every weld is accepted or cut out, the builder and the cover say what is not done', async () => {
+  const { store, projectId, weldIds, generate } = await openJob();
+  const rules = [{ ...BLANK_RULE, method: 'RT', percent: '50', lotBy: 'line' as const }];
+  await saveSamplingPlan(store, projectId, { rules, notRejectIds: ['hold'] });
+  for (const id of [weldIds[1], weldIds[12]]) {
+    const noticeId = await createNotice(store, projectId, noticeValues([id]));
+    await addIssuedReport(store, projectId, paperOf(noticeId));
+  }
+  await cutOutWeld(store, weldIds[4], { cutOutOn: '2026-12-20', replacements: [] });
+  const { id } = store.sqlite.prepare("SELECT id FROM welds WHERE code = 'W-15'").get()!;
+  await updateWelds(store, [id], { line: 'P-1202' });
+
+  const left =
+    'Notice NCN-001 is open · RT still to pick in 1 lot · 2 RT rejects with no tracers · ' +
+    '1 cut-out with no replacement · 1 replacement outside this package';
+  const [cover] = (await generate()).pdf.pages;
+  expect(cover.text.replace(/\s+/g, ' ')).toContain(`Outstanding ${left}`);
+  const extent = await store.read((db) => getPackageExtent(db, projectId, OF_LINE, '2027-01-06'));
+  expect(packageWarnings(extent, [])).toEqual(left.split(' · ').map((each) => `${each}.`));
 });
 
 test('a package with no welds says so', async () => {

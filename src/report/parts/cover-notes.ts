@@ -1,6 +1,7 @@
 // What the cover's totals alone would hide.
+import { outstandingIn } from '@/domain/package/outstanding';
 import { includedAttachments } from '@/domain/package/package';
-import { countOf, firstFew } from '@/domain/records/wording';
+import { countOf, firstFew, joinParts } from '@/domain/records/wording';
 import { periodText, type ReportSnapshot } from '@/domain/reports/report';
 import { printedEntries } from '@/domain/reports/report-lines';
 import { isImported, isNote } from '@/domain/statuses/entry-order';
@@ -36,6 +37,13 @@ export function technicianEntries(snapshot: ReportSnapshot): string {
   if (names.length === 0) return '';
   const share = `${countOf(names.length, 'entry', 'entries')} of ${entries.length}`;
   return `${share}, examined by ${firstFew([...new Set(names)], 6)} and recorded by the inspector.`;
+}
+
+/** Of a package, which the client takes as the end of that work. */
+export function outstandingNote(snapshot: ReportSnapshot): string {
+  const { choices, notices = [], sampling } = snapshot;
+  if (choices.preset.kind !== 'package') return '';
+  return joinParts(...outstandingIn({ ...snapshot, notices, lots: sampling?.lots ?? [] }));
 }
 
 export function attachmentsNote({ attachments = [] }: ReportSnapshot): string {

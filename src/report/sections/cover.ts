@@ -18,6 +18,7 @@ import {
   attachmentsNote,
   importedEntries,
   inspectionPeriod,
+  outstandingNote,
   technicianEntries,
 } from '../parts/cover-notes';
 import { factRows, type Fact } from '../parts/facts';
@@ -112,6 +113,11 @@ function noteRows(composition: Composition): Row[] {
     ...(snapshot.welds.length > 0
       ? grid(2, ['Awaiting', awaitedText(snapshot)], ['Required stages', requiredText(snapshot)])
       : []),
+    ...factRows(composition, [['Outstanding', outstandingNote(snapshot)]], {
+      columns: 1,
+      style: type.strong,
+      isBoxed: true,
+    }),
     ...grid(
       1,
       ['From a weld log', importedEntries(snapshot)],

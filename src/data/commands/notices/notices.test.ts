@@ -19,7 +19,7 @@ import { getNoticeOffers } from '../../queries/notices/notice-form';
 import { getNotice, listNotices, listWeldNotices } from '../../queries/notices/notices';
 import { listAmendments } from '../../queries/reports/amendments';
 import { listIssuedReports } from '../../queries/reports/reports';
-import { addEntry } from '../entries/entries';
+import { addEntry, deleteEntry } from '../entries/entries';
 import { deleteProject } from '../projects/projects';
 import { issueReport } from '../reports/issue-report';
 import { cutOutWeld } from '../welds/cut-out';
@@ -142,6 +142,17 @@ test('closing over an open item needs a reason, changes no weld, and says so for
   expect(stateText(await read(), '2027-01-09')).toBe(
     'Closed 5 Jan 2027, with W-001 (Rejected) still open',
   );
+});
+
+test('a closed notice does not read as mended once its weld is open again', async () => {
+  const { store, projectId, weldId, id, issue, read, record, clock } = await openJob();
+  await issue();
+  const acceptId = await record(weldId, 'accept');
+  await closeNotice(store, id, closingValues());
+  expect(stateText(await read(), clock.day)).toBe('Closed 5 Jan 2027');
+  await deleteEntry(store, acceptId);
+  const [listed] = (await snapshotOf(store, projectId)).notices!;
+  expect(stateText(listed, clock.day)).toBe('Closed 5 Jan 2027; open since then: W-001 (Rejected)');
 });
 
 test('another inspector’s signature cannot close a notice', async () => {
