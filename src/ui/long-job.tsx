@@ -18,6 +18,20 @@ interface Running {
 
 let present: ((running: Running | null) => void) | undefined;
 
+/** Those under way, including one that has hidden its cover. */
+const jobs = new Set<Promise<unknown>>();
+
+function tracked<Result>(job: Promise<Result>): Promise<Result> {
+  const ending = job.finally(() => void jobs.delete(ending));
+  jobs.add(ending);
+  return ending;
+}
+
+/** Work in the background awaits this before it changes a record. */
+export async function untilNoLongJob(): Promise<void> {
+  while (jobs.size > 0) await Promise.allSettled([...jobs]);
+}
+
 /** For a job that stops to show a screen of its own. */
 interface JobCover {
   hide(): void;
@@ -44,7 +58,7 @@ export async function runLongJob<Result>(
   }
   show(label);
   try {
-    return await work({ signal: job.signal, onProgress }, { show, hide: () => show(null) });
+    return await tracked(work({ signal: job.signal, onProgress }, { show, hide: () => show(null) }));
   } catch (error) {
     if (job.signal.aborted) return null;
     throw error;
@@ -56,7 +70,7 @@ export async function runLongJob<Result>(
 /** Shows a spinner over the app, for work that has no progress and cannot be cancelled. */
 export function waitFor(label: string, work: () => Promise<void>): Promise<void> {
   present?.({ label });
-  return work().finally(() => present?.(null));
+  return tracked(work()).finally(() => present?.(null));
 }
 
 /** Mounted once, in the root layout. */

@@ -88,6 +88,10 @@ export function followStack(store: Store, routes: readonly Route[]): void {
   for (const key of before.map(draftKeyOf)) if (!open.has(key)) dropDraft(store, key);
 }
 
+/** Whether a screen of that record is open, in front or behind. */
+export const isOnStack = (id: string): boolean =>
+  stack.some(({ params }) => Object.values(params).includes(id));
+
 const openKeys = (): string[] => [...opened].filter((key) => drafts.has(key));
 
 export const hasOpenDraft = (): boolean => openKeys().length > 0;

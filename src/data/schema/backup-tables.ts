@@ -45,6 +45,7 @@ const DEVICE_TABLES: SQLiteTable[] = [
   schema.pendingFiles,
   schema.formDrafts,
   schema.formDraftFiles,
+  schema.incomingSheets,
   schema.lastBackups,
   schema.stagesInHand,
   schema.issuedNumbers,

@@ -3,6 +3,7 @@ import { dayPhotos } from './days';
 import { formDraftFiles } from './device';
 import { drawings, revisions } from './drawings';
 import { photos } from './entries';
+import { incomingSheets } from './incoming-sheets';
 import { deletedRecords, lostValues } from './merging';
 import { notices } from './notices';
 import { inspectors } from './projects';
@@ -36,4 +37,5 @@ export const FILE_COLUMNS = [
   lostValues.path,
   branding.logoPath,
   formDraftFiles.path,
+  incomingSheets.sourcePath,
 ];

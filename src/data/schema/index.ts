@@ -13,4 +13,5 @@ export * from './reports';
 export * from './letters';
 export * from './merging';
 export * from './device';
+export * from './incoming-sheets';
 export * from './file-columns';

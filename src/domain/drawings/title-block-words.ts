@@ -4,6 +4,9 @@ export const NUMBER =
   /^(?:(?:drawing|dwg|drg|iso|isometric|document|doc)\.?\s*(?:(?:drawing|dwg|drg)\.?\s*)?(?:(?:number|no|nr)\b|#)|zeichnungs-?(?:nummer|nr)\b)\.?/i;
 /** Building drawings are numbered by sheet, but elsewhere that only counts pages. */
 export const SHEET_NUMBER = /^sheet(?:\s*(?:number|no))?\b\.?/i;
+export const SHEET = /^(?:sheet|sht|sh|blatt)\b\.?(?:\s*(?:number|no|nr)\b\.?)?/i;
+/** `2`, `02 OF 05`, `2/5`: the sheet, and how many there are. */
+export const SHEET_COUNT = /^0*([1-9]\d{0,2})(?:\s*(?:of|von|\/)\s*0*(\d{1,3})?)?$/i;
 /** An isometric often goes by the line that it shows. */
 export const LINE_NUMBER = /^(?:pipe\s*)?line\s*(?:number|no|nr|ref)\b\.?/i;
 export const TITLE = /^(?:(?:drawing|dwg|sheet)\.?\s*(?:title|name)|title|benennung)\b/i;

@@ -27,6 +27,8 @@ import {
   NUMBER,
   REFERENCES,
   REVISION,
+  SHEET,
+  SHEET_COUNT,
   SHEET_NUMBER,
   TITLE,
 } from './title-block-words';
@@ -206,6 +208,9 @@ function wholeTitle({ label, value }: Cell, texts: Texts): string {
   return lines.map(({ text }) => text).join(' ');
 }
 
+const isNear = (text: PrintedText, anchor: PrintedText): boolean =>
+  distance(text, anchor) < BLOCK_REACH * anchor.height + anchor.width;
+
 /** `printed` is the horizontal text in `TITLE_BLOCK_REGION`. */
 export function readTitleBlock(printed: Texts): TitleBlock {
   const texts = wholeRuns(printed, isLabel);
@@ -213,8 +218,7 @@ export function readTitleBlock(printed: Texts): TitleBlock {
   const titles = cellsOf(texts, TITLE, isTitle);
   const anchor = number ?? titles.at(-1)?.value;
   if (!anchor) return {};
-  const isInBlock = ({ value }: Cell): boolean =>
-    distance(value, anchor) < BLOCK_REACH * anchor.height + anchor.width;
+  const isInBlock = ({ value }: Cell): boolean => isNear(value, anchor);
   const nearest = (cells: Cell[]): Cell | undefined =>
     cells
       .filter(isInBlock)
@@ -230,4 +234,16 @@ export function readTitleBlock(printed: Texts): TitleBlock {
     ...(title && { title: wholeTitle(title, texts) }),
     ...(revision && { revision }),
   };
+}
+
+/** Which sheet of its drawing this is. Nothing where it is the only one. */
+export function readSheetOf(printed: Texts): { sheet?: string } {
+  const texts = wholeRuns(printed, isLabel);
+  const number = numberOf(texts);
+  // Further off, it is a note that a pipe goes on on another sheet.
+  const cells = cellsOf(texts, SHEET, (text) => SHEET_COUNT.test(text)).filter(
+    ({ value }) => number && isNear(value, number),
+  );
+  const [, sheet, total] = SHEET_COUNT.exec(theOnly(cells.map(({ value }) => value.text)) ?? '') ?? [];
+  return sheet && total !== '1' ? { sheet } : {};
 }

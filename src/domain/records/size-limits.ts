@@ -4,6 +4,9 @@ export const MAX_IMAGE_BYTES = 50 * MEGABYTE;
 export const MAX_IMAGE_PIXELS = 200_000_000;
 export const MAX_PDF_BYTES = 150 * MEGABYTE;
 export const MAX_PDF_PAGES = 2000;
+/** Of a set of drawings. The bytes are counted unpacked. */
+export const MAX_SET_SHEETS = 2000;
+export const MAX_SET_BYTES = 2048 * MEGABYTE;
 /** Of one page of a PDF. The bytes are counted unpacked. */
 export const MAX_PAGE_LINES = 1_000_000;
 export const MAX_PAGE_BYTES = 100 * MEGABYTE;

@@ -1,31 +1,13 @@
 // The zip library's description of an entry takes some kilobytes, so few are held at a time.
-import {
-  configure,
-  ERR_UNSAFE_FILENAME,
-  Reader,
-  ZipReader,
-  type FileEntry,
-} from '@zip.js/zip.js/lib/zip-core-native.js';
+import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 
 import { UnsoundBackup } from '@/domain/backup/backup';
-import { PIECE_BYTES, type ByteSource } from '@/lib/pieces';
+import type { ByteSource } from '@/lib/pieces';
 import type { Progress } from '@/lib/progress';
 
-// Phones have no workers, and the library checks several chunks with no pause between them.
-configure({ useWebWorkers: false, chunkSize: PIECE_BYTES / 4 });
+import { UnsafeName, zipEntries } from '../zip-reader';
 
 export const FOREIGN = 'is not a backup made by this app';
-
-class RangeReader extends Reader<ByteSource> {
-  constructor(private readonly source: ByteSource) {
-    super(source);
-    this.size = source.size;
-  }
-
-  override readUint8Array(start: number, length: number): Promise<Uint8Array> {
-    return this.source.readRange(start, Math.min(start + length, this.size));
-  }
-}
 
 interface Listing {
   listed: Map<string, Pick<FileEntry, 'uncompressedSize' | 'crc32'>>;
@@ -35,11 +17,7 @@ interface Listing {
 export async function listEntries(source: ByteSource, wait: Progress): Promise<Listing> {
   const listing: Listing = { listed: new Map(), jsonEntries: new Map() };
   try {
-    const zip = new ZipReader(new RangeReader(source), {
-      checkCrc32: true,
-      checkOverlappingEntry: true,
-    });
-    for await (const entry of zip.getEntriesGenerator()) {
+    for await (const entry of zipEntries(source, { checkOverlappingEntry: true })) {
       await wait();
       if (entry.directory) continue;
       const { filename, uncompressedSize, crc32 } = entry;
@@ -52,7 +30,7 @@ export async function listEntries(source: ByteSource, wait: Progress): Promise<L
   } catch (error) {
     // Throws again if the cause was that the work is cancelled.
     await wait();
-    if ((error as Error).message === ERR_UNSAFE_FILENAME)
+    if (error instanceof UnsafeName)
       throw new UnsoundBackup('holds a path that leaves its folder');
     const [p, k] = await source.readRange(0, Math.min(2, source.size));
     throw new UnsoundBackup(
@@ -63,9 +41,7 @@ export async function listEntries(source: ByteSource, wait: Progress): Promise<L
 
 /** Returns a function that takes each entry once. Asked in written order, it has to buffer none. */
 export function entryTaker(source: ByteSource): (name: string) => Promise<FileEntry> {
-  const entries = new ZipReader(new RangeReader(source), {
-    checkCrc32: true,
-  }).getEntriesGenerator();
+  const entries = zipEntries(source, {});
   const passed = new Map<string, FileEntry>();
   return async (name) => {
     for (;;) {

@@ -2,7 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 
-import { pickDocument } from '@/app-kit/files/pick-document';
+import { pickDocument, pickDocuments } from '@/app-kit/files/pick-document';
 import type { DrawingOrigin } from '@/jobs/drawings/drawing-source';
 import type { PickedFile } from '@/platform/files/types';
 import { expectPdf } from '@/platform/pdf-pages';
@@ -19,6 +19,17 @@ export const ORIGINS: Answer<DrawingOrigin>[] = [
 export async function pickDrawingFile(origin: DrawingOrigin): Promise<PickedFile | null> {
   if (origin !== 'pdf') return (await pickPictures(origin))[0] ?? null;
   const picking = pickDocument(['application/pdf']);
+  expectPdf();
+  return picking;
+}
+
+/** Windows and some Android apps give a zip the second type. */
+const SET_TYPES = ['application/pdf', 'application/zip', 'application/x-zip-compressed', 'image/jpeg', 'image/png'];
+
+/** As many as the user likes. The file picker offers zips and pictures too. */
+export function pickDrawingFiles(origin: DrawingOrigin): Promise<PickedFile[]> {
+  if (origin !== 'pdf') return pickPictures(origin, { multiple: origin === 'library' });
+  const picking = pickDocuments(SET_TYPES);
   expectPdf();
   return picking;
 }

@@ -1,6 +1,8 @@
 import { saveKeptDays } from '@/data/commands/days/days';
 import type { Store } from '@/data/store';
 
+import { continueImports } from '../drawing-sets/background-import';
+
 // Loaded ahead, since a screen's code otherwise first runs on the tap that opens it.
 const SCREENS = [
   (): unknown => require('../weld-detail/weld-screen'),
@@ -18,7 +20,8 @@ export function warmUp(store: Store): () => void {
     store
       .clearUp()
       .then(() => saveKeptDays(store))
-      .catch(() => undefined);
+      .catch(() => undefined)
+      .then(() => continueImports(store));
   const timers = [clearUp, ...SCREENS].map((step, place) =>
     setTimeout(step, (place + 1) * PAUSE_MS),
   );

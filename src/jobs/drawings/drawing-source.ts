@@ -1,11 +1,13 @@
+import type { StoredPath } from '@/domain/records';
 import { MAX_PDF_BYTES, MAX_PDF_PAGES } from '@/domain/records/size-limits';
 import { countOf } from '@/domain/records/wording';
 import { Refusal } from '@/lib/failures';
 import { stopIfCancelled, type Watch } from '@/lib/watch-job';
-import type { PickedFile } from '@/platform/files/types';
+import type { FileStore, PickedFile } from '@/platform/files/types';
 import type { OpenPdf } from '@/platform/pdf-pages/types';
 import type { PictureSource } from '@/platform/pictures/types';
 
+import { kindOfFile } from './file-kind';
 import { inspectImage } from '../pictures/inspect-image';
 
 export type DrawingOrigin = PictureSource | 'pdf';
@@ -17,7 +19,7 @@ export interface DrawingSource {
   pdf: OpenPdf | null;
 }
 
-type PdfOpener = (file: PickedFile, watch: Watch) => Promise<OpenPdf>;
+export type PdfOpener = (file: PickedFile, watch: Watch) => Promise<OpenPdf>;
 
 const SPLIT_IT = 'Save the pages that you need as a smaller PDF, and import that.';
 
@@ -57,4 +59,21 @@ export async function openSource(
     closeSource({ file, pdf: null });
     throw error;
   }
+}
+
+/** `openSource` for a file that may be a PDF or a picture. */
+export const openFile = async (openPdf: PdfOpener, file: PickedFile, signal?: AbortSignal): Promise<DrawingSource> =>
+  openSource(openPdf, (await kindOfFile(file)) === 'picture' ? 'library' : 'pdf', file, signal);
+
+/** A file that was copied into the store, as though it had been picked again. */
+export async function reopenSource(
+  files: FileStore,
+  openPdf: PdfOpener,
+  path: StoredPath,
+  name: string,
+): Promise<DrawingSource> {
+  const bytes = await files.open(path);
+  if (!bytes) throw new Refusal('This file is no longer on this device.');
+  const { uri, release } = await files.link(path);
+  return openFile(openPdf, { ...bytes, name, uri, release: async () => release() });
 }

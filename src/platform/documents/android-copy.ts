@@ -4,8 +4,9 @@ import { File, Paths } from 'expo-file-system';
 import { copyAsync as copyAsStream } from 'expo-file-system/legacy';
 
 import { describeFailure, LOW_STORAGE, Refusal } from '@/lib/failures';
-import { unlessCancelled, type Watch } from '@/lib/watch-job';
+import { stopIfCancelled, unlessCancelled, type Watch } from '@/lib/watch-job';
 
+import { unreadableFile } from './unreadable-file';
 import { pickedCopy } from '../files/picked-copy';
 import type { PickedFile } from '../files/types';
 
@@ -27,7 +28,7 @@ async function copyWhole({ uri, name }: DocumentPickerAsset, copy: File): Promis
 }
 
 /** Android gives the URI of another app's file, which may not be readable by ranges. */
-export async function copyFromProvider(
+async function copyFromProvider(
   asset: DocumentPickerAsset,
   { signal, onProgress }: Watch,
 ): Promise<PickedFile> {
@@ -47,4 +48,27 @@ export async function copyFromProvider(
   } finally {
     clearInterval(measuring);
   }
+}
+
+/** One after another. A full disk or Cancel leaves no copy. */
+export async function copyFromProviders(
+  assets: readonly DocumentPickerAsset[],
+  { signal, onProgress }: Watch,
+): Promise<PickedFile[]> {
+  const files: PickedFile[] = [];
+  const advance = (fraction: number): void => onProgress?.((files.length + fraction) / assets.length);
+  for (const asset of assets) {
+    try {
+      stopIfCancelled(signal);
+      files.push(await copyFromProvider(asset, { signal, onProgress: advance }));
+      advance(0);
+    } catch (error) {
+      if (assets.length === 1 || !(error instanceof Refusal)) {
+        await Promise.allSettled(files.map((file) => file.release()));
+        throw error;
+      }
+      files.push(unreadableFile(asset.name, error));
+    }
+  }
+  return files;
 }

@@ -21,6 +21,7 @@ import { placeAfter } from '../sort-order';
 import { touchProject } from '../touch-project';
 
 export interface NewDrawing {
+  id?: Id;
   /** Its files are staged already. */
   sheet: Sheet;
   input: DrawingInput;
@@ -33,29 +34,32 @@ const listRegister = async (db: Db, projectId: Id): Promise<Pick<Drawing, 'id' |
     .where(eq(drawings.projectId, projectId))
     .orderBy(drawings.sortOrder);
 
-/** At the end of the register, in the order given: all of them, or none. */
-export async function addDrawings(
+/** At the end of the register, in the order given. */
+export async function insertDrawings(
   store: Store,
+  db: Db,
   projectId: Id,
   added: readonly NewDrawing[],
 ): Promise<Id[]> {
-  const valid = added.map(({ sheet, input }) => ({ ...sheet, ...validate(drawingInput, input) }));
-  return store.write(async (db) => {
-    existing(await getProject(db, projectId), 'project');
-    await requireRoomFor(db, { limit: 'drawings', projectId, count: valid.length });
-    const first = placeAfter(await listRegister(db, projectId));
-    const rows = valid.map((fields, index) => ({
-      ...fields,
-      id: store.newId(),
-      projectId,
-      sortOrder: first + index,
-    }));
-    await insertRows(db, drawings, rows);
-    await attachLoggedWelds(db, projectId);
-    await touchProject(db, projectId, store.now());
-    return rows.map(({ id }) => id);
-  });
+  existing(await getProject(db, projectId), 'project');
+  const first = placeAfter(await listRegister(db, projectId));
+  const rows = added.map(({ id = store.newId(), sheet, input }, index) => ({
+    ...sheet,
+    ...validate(drawingInput, input),
+    id,
+    projectId,
+    sortOrder: first + index,
+  }));
+  await requireRoomFor(db, { limit: 'drawings', projectId, count: rows.length });
+  await insertRows(db, drawings, rows);
+  await attachLoggedWelds(db, projectId);
+  await touchProject(db, projectId, store.now());
+  return rows.map(({ id }) => id);
 }
+
+/** All of them, or none. */
+export const addDrawings = (store: Store, projectId: Id, added: readonly NewDrawing[]): Promise<Id[]> =>
+  store.write((db) => insertDrawings(store, db, projectId, added));
 
 export async function addDrawing(
   store: Store,

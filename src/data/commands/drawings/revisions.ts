@@ -118,8 +118,9 @@ async function changeSheet(
 }
 
 /** The sheet's files are staged already. It is no new drawing, so no free limit applies. */
-export async function addRevision(
+export async function insertRevision(
   store: Store,
+  db: Db,
   drawingId: Id,
   sheet: Sheet,
   input: RevisionInput,
@@ -127,20 +128,26 @@ export async function addRevision(
 ): Promise<void> {
   const { revision } = validate(revisionInput, input);
   const points = validate(matchInput, match);
-  await store.write(async (db) => {
-    const sheets = await readSheets(db, drawingId);
-    const error = takenLabelError(revision, sheets.drawing, sheets.past);
-    if (error) throw new Refusal(error, 'revision');
-    const alignment = alignmentOf(sheets.drawing, sheet, points);
-    const { following, fallen } = outcomeOf(await listWeldsOnDrawing(db, drawingId), alignment);
-    await changeSheet(store, db, sheets, {
-      next: { ...sheet, id: store.newId(), revision },
-      alignment,
-      fate: 'superseded',
-      moved: [...following, ...fallen],
-    });
+  const sheets = await readSheets(db, drawingId);
+  const error = takenLabelError(revision, sheets.drawing, sheets.past);
+  if (error) throw new Refusal(error, 'revision');
+  const alignment = alignmentOf(sheets.drawing, sheet, points);
+  const { following, fallen } = outcomeOf(await listWeldsOnDrawing(db, drawingId), alignment);
+  await changeSheet(store, db, sheets, {
+    next: { ...sheet, id: store.newId(), revision },
+    alignment,
+    fate: 'superseded',
+    moved: [...following, ...fallen],
   });
 }
+
+export const addRevision = (
+  store: Store,
+  drawingId: Id,
+  sheet: Sheet,
+  input: RevisionInput,
+  match: PointMatch | null,
+): Promise<void> => store.write((db) => insertRevision(store, db, drawingId, sheet, input, match));
 
 /** The pins that were on it return exactly, and those placed since are carried over. */
 async function returnTo(store: Store, db: Db, sheets: Sheets, next: PastRevision): Promise<void> {

@@ -1,0 +1,1 @@
+export { IncomingSheetScreen as default } from '@/features/drawing-sets/incoming-sheet-screen';
