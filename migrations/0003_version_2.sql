@@ -272,6 +272,25 @@ CREATE TABLE `stages_in_hand` (
 	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `incoming_sheets` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`sortOrder` integer NOT NULL,
+	`fileName` text NOT NULL,
+	`sourcePath` text,
+	`fingerprint` text,
+	`pageNumber` integer DEFAULT 1 NOT NULL,
+	`pageCount` integer DEFAULT 1 NOT NULL,
+	`state` text DEFAULT 'unread' NOT NULL,
+	`printed` text,
+	`typed` text,
+	`isTicked` integer,
+	`plan` text,
+	`failure` text,
+	`attempts` integer DEFAULT 0 NOT NULL,
+	FOREIGN KEY (`projectId`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 DROP INDEX `welds_by_code`;--> statement-breakpoint
 DROP INDEX `welds_by_age`;--> statement-breakpoint
 ALTER TABLE `welds` ADD `line` text;--> statement-breakpoint

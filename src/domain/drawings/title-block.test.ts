@@ -1,12 +1,22 @@
-import { readTitleBlock } from './title-block';
+import { readSheetOf, readTitleBlock } from './title-block';
 
-/** Each run is its text, left edge, baseline and size. */
-const read = (...runs: [string, number, number, number][]) =>
-  readTitleBlock(
-    runs.map(([text, x, baseline, height]) => {
-      return { text, x, y: baseline - height, width: text.length * height * 0.5, height };
-    }),
-  );
+/** A text, with its left edge, baseline and size. */
+type Run = [string, number, number, number];
+
+const printed = (runs: Run[]) =>
+  runs.map(([text, x, baseline, height]) => {
+    return { text, x, y: baseline - height, width: text.length * height * 0.5, height };
+  });
+
+const read = (...runs: Run[]) => readTitleBlock(printed(runs));
+
+test('the sheet is read beside the number, unless it is the only one', () => {
+  const sheetOf = (...runs: Run[]) => readSheetOf(printed([['DWG NO: P-1201', 900, 760, 10], ...runs])).sheet;
+  expect(sheetOf(['SHEET 03 OF 05', 1050, 760, 8])).toBe('3');
+  expect(sheetOf(['SHT.', 1050, 745, 6], ['2/4', 1050, 760, 10])).toBe('2');
+  expect(sheetOf(['SHEET', 1050, 745, 6], ['1 OF 1', 1050, 760, 10])).toBeUndefined();
+  expect(sheetOf(['SHEET 4', 520, 420, 8])).toBeUndefined();
+});
 
 test('values under their labels are read, and not those of the cells around them', () => {
   expect(

@@ -1,5 +1,6 @@
 import { ARRIVAL_TOURS } from './arrival-tours';
 import { DAILY_TOURS } from './daily-tours';
+import { DRAWING_SET_TOURS } from './drawing-set-tours';
 import { FIELD_TOURS } from './field-tours';
 import { FIND_WELDS_TOURS } from './find-welds-tours';
 import { MAP_TOURS } from './map-tours';
@@ -19,6 +20,7 @@ export const TOURS = [
   ...FIND_WELDS_TOURS,
   ...SETTINGS_TOURS,
   ...REPEAT_TOURS,
+  ...DRAWING_SET_TOURS,
   ...MAP_TOURS,
   ...NOTICE_TOURS,
   ...STAGE_TOURS,

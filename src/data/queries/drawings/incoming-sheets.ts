@@ -81,7 +81,8 @@ async function listKnownDrawings(
   }
   let last = register.at(-1)?.sortOrder ?? 0;
   for (const { plan, failure, ...sheet } of sheets) {
-    if (!plan || failure) continue;
+    const isOrphan = sheet.state === 'held' && !known.has(plan?.revisesId ?? '');
+    if (!plan || failure || isOrphan) continue;
     const drawing = known.get(plan.revisesId ?? '') ?? {
       id: sheet.id,
       number: plan.number || null,
