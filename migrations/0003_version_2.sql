@@ -284,6 +284,7 @@ CREATE TABLE `incoming_sheets` (
 	`state` text DEFAULT 'unread' NOT NULL,
 	`printed` text,
 	`typed` text,
+	`turns` integer DEFAULT 0 NOT NULL,
 	`isTicked` integer,
 	`plan` text,
 	`failure` text,

@@ -1,4 +1,5 @@
 import { copyPins } from '@/data/commands/drawings/copy-pins';
+import { finishSheet } from '@/data/commands/drawing-sets/finish-sheet';
 import {
   addDrawing,
   deleteDrawing,
@@ -26,6 +27,7 @@ import {
   type Steps,
   type Walk,
 } from './step';
+import { queueSheet } from '../support/records/drawing-set';
 import { rotate } from '../support/records/turn-drawing';
 
 export const DRAWING_NUMBERS = ['S-101', 'S-101', 'ISO-2', ''];
@@ -70,6 +72,20 @@ export const DRAWING_STEPS: Steps = {
     async (walk) => {
       unlessAtLeast(3, idsOf(walk, 'drawings'));
       await addDrawing(walk.store, walk.projectId, await newSheet(walk), anyDetails(walk));
+    },
+  ],
+  'import a set': [
+    1,
+    async (walk) => {
+      unlessAtLeast(3, idsOf(walk, 'drawings'));
+      const { store, projectId } = walk;
+      const id = await queueSheet(
+        store,
+        projectId,
+        await stage(walk, 'drawings'),
+        anyDetails(walk),
+      );
+      await finishSheet(store, id, await newSheet(walk), () => false);
     },
   ],
   'edit a drawing': [

@@ -24,7 +24,7 @@ export function useFileUri(path: StoredPath): string | null | undefined {
   return found?.path === path ? found.uri : undefined;
 }
 
-interface Props extends Pick<ImageProps, 'contentFit' | 'contentPosition' | 'allowDownscaling'> {
+interface Props extends Pick<ImageProps, 'contentFit' | 'allowDownscaling'> {
   path: StoredPath;
   /** Empty where the control around the picture names it. */
   alt: string;

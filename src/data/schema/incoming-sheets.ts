@@ -24,6 +24,7 @@ export const incomingSheets = sqliteTable('incoming_sheets', {
   state: text({ enum: INCOMING_STATES }).notNull().default('unread'),
   printed: text(JSON_TEXT).$type<Partial<SheetDetails>>(),
   typed: text(JSON_TEXT).$type<SheetDetails>(),
+  turns: integer().notNull().default(0),
   isTicked: integer(BOOLEAN),
   plan: text(JSON_TEXT).$type<SheetPlan>(),
   failure: text(),

@@ -7,18 +7,25 @@ import { DATE } from '../drawings/title-block-words';
 const COPY_MARK = /(?:\s\(\d{1,2}\)|\s(?:- )?copy(?: \d+)?)+$/i;
 const END = String.raw`[)\]]?(?![a-z\d])`;
 const REVISIONS = [
-  new RegExp(String.raw`[\s,_([.-]rev(?:ision)?[\s._-]*([a-z]?\d{1,2}[a-z]?|[a-z]{1,2})${END}`, 'i'),
+  new RegExp(
+    String.raw`[\s,_([.-]rev(?:ision)?[\s._-]*([a-z]?\d{1,2}[a-z]?|[a-z]{1,2})${END}`,
+    'i',
+  ),
   /\[([A-Z]?\d{1,2}|[A-Z])\]/,
   /\(([A-Z])\)/,
 ];
 const SHEETS = [
-  new RegExp(String.raw`[\s,_(-](?:sheet|sht|sh)[\s._-]*0*(\d{1,3})(?:[\s_]*of[\s_]*\d+)?${END}`, 'i'),
+  new RegExp(
+    String.raw`[\s,_(-](?:sheet|sht|sh)[\s._-]*0*(\d{1,3})(?:[\s_]*of[\s_]*\d+)?${END}`,
+    'i',
+  ),
   new RegExp(String.raw`[\s,_(]0*(\d{1,3})[\s_]*of[\s_]*\d+${END}`, 'i'),
 ];
 /** Straight after the number: `_B`, ` R0`. */
 const BARE_REVISIONS = [/^[\s_]R(\d{1,2})(?=$|[\s_])/, /^_([A-Z])(?=$|_)/, /^ ([A-Z])$/];
 /** A word with a digit, with the short codes that are joined to it: `FR 3000.01`, `2041_ST_001`. */
-const NUMBER = /(?:^|[\s_,])((?:[A-Z]{1,3}[ _])?[^\s_,]*\d[^\s_,]*(?:(?:_[A-Z]{1,3})*_[A-QS-Z]*\d[^\s_,]*)*)/g;
+const NUMBER =
+  /(?:^|[\s_,])((?:[A-Z]{1,3}[ _])?[^\s_,]*\d[^\s_,]*(?:(?:_[A-Z]{1,3})*_[A-QS-Z]*\d[^\s_,]*)*)/g;
 /** A date or a running number in front only sorts the files. */
 const SORTING_PREFIX = /^(?:\d{1,3}[.)]?(?: - | )|(?:20\d\d-?[01]\d-?[0-3]\d)[\s_-]+)(?=\D.*\d)/;
 const EDGES = /^[\s,.–-]+|[\s,–-]+$/g;

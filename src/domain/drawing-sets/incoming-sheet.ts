@@ -1,13 +1,15 @@
 import { z } from 'zod';
 
-import { drawingInput, type DrawingInput } from '../drawings/drawing-input';
+import { drawingFormInput, type DrawingInput } from '../drawings/drawing-input';
 import { optionalText } from '../forms/fields';
 import type { Id, StoredPath } from '../records';
 
-export const sheetDetailsInput = drawingInput.extend({ sheet: optionalText });
+export const sheetFormInput = drawingFormInput.extend({ sheet: optionalText });
+
+export type SheetFormInput = z.input<typeof sheetFormInput>;
 
 /** Each is empty where it is unknown. */
-export type SheetDetails = Required<z.input<typeof sheetDetailsInput>>;
+export type SheetDetails = Required<Omit<SheetFormInput, 'turns'>>;
 
 /** What Save decided for a sheet. */
 export interface SheetPlan extends Required<DrawingInput> {
@@ -37,6 +39,8 @@ export interface IncomingSheet {
   state: (typeof INCOMING_STATES)[number];
   printed: Partial<SheetDetails> | null;
   typed: SheetDetails | null;
+  /** Clockwise quarter turns. */
+  turns: number;
   /** Null until the user ticks or clears it. */
   isTicked: boolean | null;
   plan: SheetPlan | null;

@@ -34,7 +34,10 @@ function byRevision(revision: string, drawing: KnownDrawing): Omit<RegisterMatch
   const { order, isSure } = compareRevisions(revision, drawing.revision ?? '');
   if (order === 0) return { kind: 'same', doubt: null };
   if (!revision)
-    return { kind: 'same', doubt: `It gives no revision. The project has Rev ${drawing.revision}.` };
+    return {
+      kind: 'same',
+      doubt: `It gives no revision. The project has Rev ${drawing.revision}.`,
+    };
   if (drawing.supersededRevisions.some((past) => revisionKey(past) === revisionKey(revision)))
     return { kind: 'older', doubt: null };
   const doubt = drawing.revision

@@ -18,6 +18,7 @@ const incoming = ({ file, ...printed }: Given, at: number): IncomingSheet => ({
   state: 'read',
   printed: { number: 'S-1', title: 'Plan', ...printed },
   typed: null,
+  turns: 0,
   isTicked: null,
   plan: null,
   failure: null,
@@ -40,7 +41,9 @@ const review = (sheets: Given[], register: Partial<KnownDrawing>[] = []) =>
 
 /** `+` is ticked, and `?` unsure. */
 const marks = (...given: Parameters<typeof review>) =>
-  review(...given).map((row) => `${row.isTicked ? '+' : ''}${row.mark ?? 'new'}${row.doubt ? '?' : ''}`);
+  review(...given).map(
+    (row) => `${row.isTicked ? '+' : ''}${row.mark ?? 'new'}${row.doubt ? '?' : ''}`,
+  );
 
 test.each([
   ['B', 'B', 'same'],

@@ -30,7 +30,11 @@ function reviewedLine({ sheet, details, mark, doubt, note, isTicked }: ReviewedS
   return {
     id: sheet.id,
     kind: 'reviewed',
-    heading: joinParts(number || title, details.sheet && `Sheet ${details.sheet}`, revisionText(revision)),
+    heading: joinParts(
+      number || title,
+      details.sheet && `Sheet ${details.sheet}`,
+      revisionText(revision),
+    ),
     title: number && title !== number ? title : null,
     source: sourceName(sheet),
     tags: [...(mark ? [MARK_LABELS[mark]] : []), ...(doubt ? [UNSURE] : [])],
@@ -69,7 +73,10 @@ export const linesOfSet = (
 ];
 
 /** What Save will do: `12 new drawings · 2 new revisions · 3 left out` */
-export function saveSummary(sheets: readonly IncomingSheet[], reviewed: readonly ReviewedSheet[]): string {
+export function saveSummary(
+  sheets: readonly IncomingSheet[],
+  reviewed: readonly ReviewedSheet[],
+): string {
   const ticked = reviewed.filter(({ isTicked }) => isTicked);
   const revisions = ticked.filter(({ revises }) => revises).length;
   const leftOut = sheets.filter(isInReview).length - ticked.length;

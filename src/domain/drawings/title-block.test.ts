@@ -11,7 +11,8 @@ const printed = (runs: Run[]) =>
 const read = (...runs: Run[]) => readTitleBlock(printed(runs));
 
 test('the sheet is read beside the number, unless it is the only one', () => {
-  const sheetOf = (...runs: Run[]) => readSheetOf(printed([['DWG NO: P-1201', 900, 760, 10], ...runs])).sheet;
+  const sheetOf = (...runs: Run[]) =>
+    readSheetOf(printed([['DWG NO: P-1201', 900, 760, 10], ...runs])).sheet;
   expect(sheetOf(['SHEET 03 OF 05', 1050, 760, 8])).toBe('3');
   expect(sheetOf(['SHT.', 1050, 745, 6], ['2/4', 1050, 760, 10])).toBe('2');
   expect(sheetOf(['SHEET', 1050, 745, 6], ['1 OF 1', 1050, 760, 10])).toBeUndefined();

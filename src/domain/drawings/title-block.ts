@@ -244,6 +244,7 @@ export function readSheetOf(printed: Texts): { sheet?: string } {
   const cells = cellsOf(texts, SHEET, (text) => SHEET_COUNT.test(text)).filter(
     ({ value }) => number && isNear(value, number),
   );
-  const [, sheet, total] = SHEET_COUNT.exec(theOnly(cells.map(({ value }) => value.text)) ?? '') ?? [];
+  const [, sheet, total] =
+    SHEET_COUNT.exec(theOnly(cells.map(({ value }) => value.text)) ?? '') ?? [];
   return sheet && total !== '1' ? { sheet } : {};
 }

@@ -30,8 +30,7 @@ export async function listEntries(source: ByteSource, wait: Progress): Promise<L
   } catch (error) {
     // Throws again if the cause was that the work is cancelled.
     await wait();
-    if (error instanceof UnsafeName)
-      throw new UnsoundBackup('holds a path that leaves its folder');
+    if (error instanceof UnsafeName) throw new UnsoundBackup('holds a path that leaves its folder');
     const [p, k] = await source.readRange(0, Math.min(2, source.size));
     throw new UnsoundBackup(
       p === 0x50 && k === 0x4b ? 'is cut short or damaged. Copy it again' : FOREIGN,

@@ -60,7 +60,7 @@ function ImportSteps(props: ImportProps): ReactElement {
   const hasPages = pdf !== null && pdf.pageCount > 1;
   const [pageNumber, setPageNumber] = useState(1);
   const [isChoosing, setChoosing] = useState(hasPages);
-  const [revised, setRevised] = useState<{ id: Id; revision: string } | null>(null);
+  const [revised, setRevised] = useState<{ id: Id; revision: string; turns?: number } | null>(null);
   const blank = (page?: number): DrawingFormInput => ({
     title: suggestTitle(file.name, props.register.length + 1, page),
     number: '',
@@ -81,8 +81,9 @@ function ImportSteps(props: ImportProps): ReactElement {
   }
 
   if (revised) {
-    const chosen = { pageNumber, revision: revised.revision, onBack: () => setRevised(null) };
-    return <NewRevision drawingId={revised.id} source={props.source} chosen={chosen} />;
+    const { id, ...typed } = revised;
+    const chosen = { ...typed, pageNumber, onBack: () => setRevised(null) };
+    return <NewRevision drawingId={id} source={props.source} chosen={chosen} />;
   }
   return pdf && isChoosing ? (
     <PageSteps {...props} pdf={pdf} firstShown={pageNumber} onChoose={choose} />
@@ -91,7 +92,9 @@ function ImportSteps(props: ImportProps): ReactElement {
       {...props}
       form={form}
       unread={unread}
-      onRevise={({ id }) => setRevised({ id, revision: form.getValues('revision') })}
+      onRevise={({ id }) =>
+        setRevised({ id, revision: form.getValues('revision'), turns: form.getValues('turns') })
+      }
       pageNumber={pageNumber}
       subtitle={joinParts(hasPages && `Page ${pageNumber}`, file.name)}
       onStepBack={hasPages ? () => setChoosing(true) : undefined}

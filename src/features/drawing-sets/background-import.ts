@@ -8,7 +8,7 @@ import { hasIncomingSheets } from '@/data/queries/drawings/incoming-sheets';
 import type { Store } from '@/data/store';
 import { importIncoming } from '@/jobs/drawings/set-importer';
 import { describeFailure } from '@/lib/failures';
-import { holdEngine, openPdf } from '@/platform/pdf-pages';
+import { holdEngine, openPdf, openSheetTurner } from '@/platform/pdf-pages';
 import { pictures } from '@/platform/pictures';
 import { untilNoLongJob } from '@/ui/long-job';
 
@@ -46,7 +46,13 @@ async function run(store: Store): Promise<void> {
   const awake = activateKeepAwakeAsync(AWAKE_TAG);
   awake.catch(() => undefined);
   try {
-    await importIncoming(store, { openPdf, pictures, isInUse: isOnStack, untilFree: untilNoLongJob });
+    await importIncoming(store, {
+      openPdf,
+      openSheetTurner,
+      pictures,
+      isInUse: isOnStack,
+      untilFree: untilNoLongJob,
+    });
   } finally {
     engine.close();
     await awake.then(() => deactivateKeepAwake(AWAKE_TAG)).catch(() => undefined);

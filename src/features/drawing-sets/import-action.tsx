@@ -19,8 +19,8 @@ import { useStableCallback } from '@/ui/use-stable-callback';
 import { continueImports, useImportStatus } from './background-import';
 import { IncomingLine } from './incoming-line';
 import { openWithSource } from '../drawings/import-input';
-import { pickDrawingFiles } from '../drawings/pick-drawing-file';
 import { OriginButton, useOpening } from '../drawings/origin-button';
+import { pickDrawingFiles } from '../drawings/pick-drawing-file';
 
 /** One PDF or picture goes to its form. Several, or a zip, go to the review list. */
 export function ImportAction({ projectId }: { projectId: Id }): ReactElement {

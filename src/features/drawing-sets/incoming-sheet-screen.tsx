@@ -11,19 +11,22 @@ import { correctSheet } from '@/data/commands/drawing-sets/review';
 import { getDrawingSet } from '@/data/queries/drawings/incoming-sheets';
 import {
   baseName,
-  sheetDetailsInput,
+  sheetFormInput,
   sourceName,
   type IncomingSheet,
 } from '@/domain/drawing-sets/incoming-sheet';
 import type { ReviewedSheet } from '@/domain/drawing-sets/review';
 import type { Id } from '@/domain/records';
+import type { DrawingSource } from '@/jobs/drawings/drawing-source';
 import { EmptyState } from '@/ui/empty-state';
+import { goBack } from '@/ui/header';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 
-import { SourcePreview } from './source-preview';
 import { DrawingFields } from '../drawings/drawing-fields';
-import { useStoredSource } from '../drawings/use-stored-source';
+import { FormSheetPreview, SheetPlaceholder } from '../drawings/sheet-preview';
+import { useStagedSheet } from '../drawings/use-staged-sheet';
+import { useStoredSource, type StoredSource } from '../drawings/use-stored-source';
 import { NewRevision } from '../revisions/new-revision-screen';
 import type { RevisionDraft } from '../revisions/revision-steps';
 
@@ -35,12 +38,18 @@ export function IncomingSheetScreen(): ReactElement {
   const reviewed = set?.reviewed.find((row) => row.sheet.id === sheetId);
   if (reviewed) return <DetailsForm {...reviewed} />;
   if (sheet?.state === 'held' && sheet.plan?.revisesId)
-    return <HeldRevision sheet={sheet} drawingId={sheet.plan.revisesId} revision={sheet.plan.revision} />;
+    return (
+      <HeldRevision sheet={sheet} drawingId={sheet.plan.revisesId} revision={sheet.plan.revision} />
+    );
   return <AbsentScreen noun="sheet" record={set && null} />;
 }
 
+const useSourceOf = ({ sourcePath, fileName }: IncomingSheet): StoredSource =>
+  useStoredSource(sourcePath ?? '', baseName(fileName));
+
 function DetailsForm({ sheet, details, doubt }: ReviewedSheet): ReactElement {
-  const form = useCheckedForm(sheetDetailsInput, details);
+  const form = useCheckedForm(sheetFormInput, { ...details, turns: sheet.turns });
+  const { source, failure } = useSourceOf(sheet);
   return (
     <FormScreen
       title="Sheet details"
@@ -48,11 +57,35 @@ function DetailsForm({ sheet, details, doubt }: ReviewedSheet): ReactElement {
       form={form}
       onSave={(values, store) => correctSheet(store, sheet.id, values)}
     >
-      <SourcePreview sheet={sheet} />
+      {source ? (
+        <Preview source={source} pageNumber={sheet.pageNumber} />
+      ) : (
+        <SheetPlaceholder failure={failure} onCancel={goBack} />
+      )}
       <Notice kind="warning" message={doubt} />
       <DrawingFields projectId={sheet.projectId} />
-      <FormText name="sheet" label="Sheet" hint="Only if several sheets share this number." isCode />
+      <FormText
+        name="sheet"
+        label="Sheet"
+        hint="Only if several sheets share this number."
+        isCode
+      />
     </FormScreen>
+  );
+}
+
+function Preview({
+  source,
+  pageNumber,
+}: {
+  source: DrawingSource;
+  pageNumber: number;
+}): ReactElement {
+  const { sheet, fraction, failure } = useStagedSheet(source, pageNumber);
+  return sheet ? (
+    <FormSheetPreview sheet={sheet} />
+  ) : (
+    <SheetPlaceholder {...{ fraction, failure }} onCancel={goBack} />
   );
 }
 
@@ -63,12 +96,13 @@ interface HeldProps {
 }
 
 function HeldRevision({ sheet, drawingId, revision }: HeldProps): ReactElement {
-  const { source, failure } = useStoredSource(sheet.sourcePath ?? '', baseName(sheet.fileName));
+  const { source, failure } = useSourceOf(sheet);
+  const { pageNumber, turns } = sheet;
   const soFar = useDraftInput<RevisionDraft>();
   const start = { drawingId, heldId: sheet.id };
   if (soFar?.sheet) return <NewRevision {...start} source={null} />;
   if (source)
-    return <NewRevision {...start} source={source} chosen={{ pageNumber: sheet.pageNumber, revision }} />;
+    return <NewRevision {...start} source={source} chosen={{ pageNumber, revision, turns }} />;
   return (
     <Screen title="New revision">
       {failure && <EmptyState title="Import this file again" advice={failure} />}

@@ -47,9 +47,14 @@ export function SetActions({ projectId, set, onSaved }: Props): ReactElement {
     <ActionBar>
       <Notice kind="error" message={failure} />
       {queued > 0 && !failure && <Progress label={`${countOf(queued, 'sheet')} to come`} />}
-      {(failedIds.length > 0 || failure !== undefined) && <Button label="Try again" onPress={retry} />}
+      {(failedIds.length > 0 || failure !== undefined) && (
+        <Button label="Try again" onPress={retry} />
+      )}
       {unread > 0 && (
-        <Progress label="Reading title blocks" fraction={reviewed.length / (reviewed.length + unread)} />
+        <Progress
+          label="Reading title blocks"
+          fraction={reviewed.length / (reviewed.length + unread)}
+        />
       )}
       {isReviewing && unread === 0 && (
         <Text role="status" variant="label">

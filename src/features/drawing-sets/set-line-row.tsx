@@ -15,7 +15,12 @@ interface Props extends Record<'onOpen' | 'onTick' | 'onDiscard', (line: SetLine
   line: SetLine;
 }
 
-export const SetLineRow = memo(function SetLineRow({ line, onOpen, onTick, onDiscard }: Props): ReactElement {
+export const SetLineRow = memo(function SetLineRow({
+  line,
+  onOpen,
+  onTick,
+  onDiscard,
+}: Props): ReactElement {
   const { kind, heading, title, source, tags, note, warning, isTicked } = line;
   const words = (
     <>

@@ -69,7 +69,12 @@ export function OriginButton({ label, question, opening, onChoose, gate }: Props
   ) : (
     <>
       <Notice kind="error" message={opening.failure} />
-      <Button kind="main" icon={Plus} label={label} onPress={() => (gate ? gate(start) : start())} />
+      <Button
+        kind="main"
+        icon={Plus}
+        label={label}
+        onPress={() => (gate ? gate(start) : start())}
+      />
     </>
   );
 }

@@ -24,7 +24,13 @@ export async function pickDrawingFile(origin: DrawingOrigin): Promise<PickedFile
 }
 
 /** Windows and some Android apps give a zip the second type. */
-const SET_TYPES = ['application/pdf', 'application/zip', 'application/x-zip-compressed', 'image/jpeg', 'image/png'];
+const SET_TYPES = [
+  'application/pdf',
+  'application/zip',
+  'application/x-zip-compressed',
+  'image/jpeg',
+  'image/png',
+];
 
 /** As many as the user likes. The file picker offers zips and pictures too. */
 export function pickDrawingFiles(origin: DrawingOrigin): Promise<PickedFile[]> {

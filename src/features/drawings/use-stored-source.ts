@@ -6,15 +6,15 @@ import { closeSource, reopenSource, type DrawingSource } from '@/jobs/drawings/d
 import { describeFailure } from '@/lib/failures';
 import { openPdf } from '@/platform/pdf-pages';
 
-interface Opened {
+export interface StoredSource {
   source?: DrawingSource;
   failure?: string;
 }
 
 /** Keeps the stored copy of a picked file open while the screen is. */
-export function useStoredSource(path: StoredPath, name: string): Opened {
+export function useStoredSource(path: StoredPath, name: string): StoredSource {
   const { files } = useStore();
-  const [opened, setOpened] = useState<Opened>({});
+  const [opened, setOpened] = useState<StoredSource>({});
   useEffect(() => {
     const opening = reopenSource(files, openPdf, path, name);
     opening.then(

@@ -21,7 +21,7 @@ import { DrawingOrder } from './drawing-order';
 import { DrawingRow } from './drawing-row';
 import { FindWeldsLink } from './find-welds-link';
 import { BackupLine } from '../backup/backup-controls';
-import { ImportAction } from '../drawings/import-action';
+import { ImportAction } from '../drawing-sets/import-action';
 import { OverviewLink } from '../overview/overview-link';
 
 /** By default a list renders twenty-one screens of rows, each with a picture to load. */

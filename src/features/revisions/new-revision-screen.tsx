@@ -10,11 +10,7 @@ import { listPastRevisions } from '@/data/queries/drawings/revisions';
 import { listWeldsOnDrawing } from '@/data/queries/welds/welds';
 import type { Id, Sheet } from '@/domain/records';
 import { revisionInput } from '@/domain/revisions/revision-input';
-import {
-  proposedRevision,
-  wrongSheetWarning,
-  type PastRevision,
-} from '@/domain/revisions/revisions';
+import { proposedRevision, wrongSheetWarning } from '@/domain/revisions/revisions';
 import type { DrawingSource } from '@/jobs/drawings/drawing-source';
 
 import { RevisionSteps, type RevisionDraft, type RevisionStepsProps } from './revision-steps';
@@ -33,7 +29,8 @@ export function NewRevisionScreen(): ReactElement {
 interface Chosen {
   pageNumber: number;
   revision: string;
-  onBack: () => void;
+  turns?: number;
+  onBack?: () => void;
 }
 
 interface Start {
@@ -41,9 +38,10 @@ interface Start {
   /** Null after a restart, when the draft has the sheet. */
   source: DrawingSource | null;
   chosen?: Chosen;
+  heldId?: Id;
 }
 
-export function NewRevision({ drawingId, source, chosen }: Start): ReactElement {
+export function NewRevision({ drawingId, source, chosen, heldId }: Start): ReactElement {
   const drawing = useRead(getDrawing, drawingId);
   const welds = useRead(listWeldsOnDrawing, drawingId);
   const past = useRead(listPastRevisions, drawingId);
@@ -51,31 +49,33 @@ export function NewRevision({ drawingId, source, chosen }: Start): ReactElement 
   if (!drawing || !welds || !past)
     return <AbsentScreen noun="drawing" record={drawing && undefined} />;
   const current = { drawing, welds };
-  if (source) return <PageChoice {...{ current, past, source, chosen }} />;
-  if (soFar?.sheet) return <ResumedRevision {...{ current, past, soFar }} sheet={soFar.sheet} />;
+  if (source) return <PageChoice {...{ current, past, heldId, source, chosen }} />;
+  if (soFar?.sheet)
+    return <ResumedRevision {...{ current, past, heldId, soFar }} sheet={soFar.sheet} />;
   return <Redirect href={`/drawings/${drawingId}/revisions`} />;
 }
 
-interface Props {
+interface Props extends Pick<RevisionStepsProps, 'past' | 'heldId'> {
   current: ShownSheet;
-  past: PastRevision[];
 }
 
 function ResumedRevision({
   current,
   past,
+  heldId,
   soFar,
   sheet,
 }: Props & { soFar: RevisionDraft; sheet: Sheet }): ReactElement {
   const [older] = useState(current);
   const form = useCheckedForm(revisionInput, { revision: soFar.revision });
   const staged = { sheet, finish: async () => sheet };
-  return <RevisionSteps {...{ older, past, staged, form }} resumed={soFar} />;
+  return <RevisionSteps {...{ older, past, heldId, staged, form }} resumed={soFar} />;
 }
 
 function PageChoice({
   current,
   past,
+  heldId,
   source,
   chosen,
 }: Props & { source: DrawingSource; chosen?: Chosen }): ReactElement {
@@ -100,7 +100,8 @@ function PageChoice({
     <PagePicker pdf={pdf} fileName={file.name} firstShown={pageNumber} onChoose={choose} />
   ) : (
     <PickedRevision
-      {...{ older, past, source, pageNumber, form }}
+      {...{ older, past, heldId, source, pageNumber, form }}
+      firstTurns={chosen?.turns}
       typedRevision={chosen?.revision}
       onStepBack={chosen?.onBack ?? (pageCount > 1 ? () => setChoosing(true) : undefined)}
     />

@@ -4,11 +4,13 @@ import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { useStepsDraft } from '@/app-kit/drafts/use-draft';
 import { useLeaveGuard } from '@/app-kit/forms/use-leave-guard';
+import { addHeldRevision } from '@/data/commands/drawing-sets/finish-sheet';
 import { addRevision } from '@/data/commands/drawings/revisions';
 import type { Id, Sheet } from '@/domain/records';
 import type { PointMatch } from '@/domain/revisions/alignment';
 import type { RevisionInput } from '@/domain/revisions/revision-input';
 import { sheetOf, takenLabelError, type PastRevision } from '@/domain/revisions/revisions';
+import { goBack } from '@/ui/header';
 
 import { AlignStep } from './align-step';
 import { LabelStep } from './label-step';
@@ -30,6 +32,10 @@ export interface RevisionStepsProps {
   past: PastRevision[];
   staged: Staging & { finish: () => Promise<Sheet> };
   resumed?: RevisionDraft;
+  /** The sheet of a set that these steps check. */
+  heldId?: Id;
+  /** Quarter turns that the user gave the sheet before these steps. */
+  firstTurns?: number;
   form: UseFormReturn<RevisionInput>;
   /** A reason to doubt that this is the drawing's new sheet. */
   warning?: string | null;
@@ -43,6 +49,8 @@ export function RevisionSteps({
   past,
   staged: { finish, ...staging },
   resumed,
+  heldId,
+  firstTurns = 0,
   form,
   warning,
   onStepBack,
@@ -51,7 +59,7 @@ export function RevisionSteps({
   const [step, setStep] = useState<'label' | 'align' | 'match'>('label');
   const [revision, setRevision] = useState('');
   const [match, setMatch] = useState(resumed?.match ?? null);
-  const [turns, setTurns] = useState(resumed?.turns ?? 0);
+  const [turns, setTurns] = useState(resumed?.turns ?? firstTurns);
   const [turned, setTurned] = useState<Sheet>();
   const turn = useTurnSheet();
   const newer = turned && { ...drawing, ...sheetOf(turned), revision };
@@ -64,7 +72,7 @@ export function RevisionSteps({
   }[step];
   const typed = useWatch({ control: form.control, name: 'revision' });
   const { defaultValues } = useFormState({ control: form.control });
-  const isChanged = match !== null || turns !== 0 || typed !== defaultValues?.revision;
+  const isChanged = match !== null || turns !== firstTurns || typed !== defaultValues?.revision;
   useLeaveGuard(isChanged, isSaved, stepBack);
   const saving = useStepsDraft(
     {
@@ -118,9 +126,15 @@ export function RevisionSteps({
   }
   const save = async (): Promise<void> => {
     if (isSaved.current) return;
-    await saving((store) => addRevision(store, drawing.id, newer, { revision }, match));
+    await saving((store) =>
+      heldId
+        ? addHeldRevision(store, { heldId, drawingId: drawing.id }, newer, { revision }, match)
+        : addRevision(store, drawing.id, newer, { revision }, match),
+    );
     isSaved.current = true;
-    router.dismissTo(`/drawings/${drawing.id}`);
+    // The set's list may have more to check.
+    if (heldId) goBack();
+    else router.dismissTo(`/drawings/${drawing.id}`);
   };
   return (
     <AlignStep

@@ -10,6 +10,7 @@ import Database from 'better-sqlite3';
 import { attach } from '@/data/commands/attachments';
 import { saveDay } from '@/data/commands/days/days';
 import { copyPins } from '@/data/commands/drawings/copy-pins';
+import { finishSheet } from '@/data/commands/drawing-sets/finish-sheet';
 import { deleteDrawing } from '@/data/commands/drawings/drawings';
 import { addRevision } from '@/data/commands/drawings/revisions';
 import { addEntry, addEntryToEach } from '@/data/commands/entries/entries';
@@ -42,6 +43,7 @@ import { BLANK_RULE } from '@/domain/sampling/sampling-input';
 import { describeFailure, LOW_STORAGE } from '@/lib/failures';
 import { stageSmallAttachment } from '@tests/support/records/attachments';
 import { dayValues } from '@tests/support/records/day-values';
+import { queueSheet } from '@tests/support/records/drawing-set';
 import { letterValues } from '@tests/support/records/letter-values';
 import { closingValues, noticeValues, paperOf } from '@tests/support/records/notices';
 import { requestValues, resultsValues } from '@tests/support/records/requests';
@@ -93,6 +95,17 @@ async function withPhotos(store: Store, count: number) {
   return entryValues({ dispositionId: 'reject', photos });
 }
 
+const stageTinyFile = (store: Store) => stageFile(store, 'drawings', 'png', Uint8Array.of(4, 5));
+
+async function stageTinySheet(store: Store) {
+  const files = {
+    imagePath: await stageTinyFile(store),
+    thumbnailPath: await stageTinyFile(store),
+    pdfPath: null,
+  };
+  return { ...files, widthPx: 4, heightPx: 3, sourceType: 'image', sourcePage: null } as const;
+}
+
 const sample = (store: Store, projectId: string, percent: string) =>
   saveSamplingPlan(store, projectId, {
     rules: [{ ...BLANK_RULE, method: 'PT', percent }],
@@ -138,9 +151,13 @@ async function makeJob() {
   const changes = await changesFromAnotherDevice(backup, { ...job, otherId });
   await addEntry(store, otherId, await withPhotos(store, 1));
   const reportId = await generate(store, projectId);
+  const queuedId = await queueSheet(store, projectId, await stageTinyFile(store), {
+    number: 'S-102',
+  });
   await discardStaged(store, store.storedPaths());
   return {
     ...job,
+    queuedId,
     noticeId,
     requestId,
     otherId,
@@ -195,12 +212,10 @@ const COMMANDS: Record<string, Command> = {
     copyPins(store, drawingId, { target: 'piece', pieceMark: 'B2', drawingId: '' }),
   'copying a project’s setup': (store, { projectId }) =>
     createProject(store, projectValues(), projectId),
-  async 'adding a revision'(store, { drawingId }) {
-    const stage = () => stageFile(store, 'drawings', 'png', Uint8Array.of(4, 5));
-    const files = { imagePath: await stage(), thumbnailPath: await stage(), pdfPath: null };
-    const sheet = { widthPx: 4, heightPx: 3, sourceType: 'image', sourcePage: null } as const;
-    return addRevision(store, drawingId, { ...files, ...sheet }, { revision: 'B' }, null);
-  },
+  'adding a revision': async (store, { drawingId }) =>
+    addRevision(store, drawingId, await stageTinySheet(store), { revision: 'B' }, null),
+  'bringing in a sheet of a set': async (store, { queuedId }) =>
+    finishSheet(store, queuedId, await stageTinySheet(store), () => false),
   'saving sampling rules': (store, { projectId }) => sample(store, projectId, '5'),
   'picking a weld': (store, { projectId, weldId }) => choose(store, projectId, weldId),
   'drawing welds at random': (store, { projectId }) => drawAtRandom(store, projectId),

@@ -1,6 +1,12 @@
 import { strToU8, zipSync } from 'fflate';
 
-import { correctSheet, discardSheets, retrySheets, saveSet, tickSheets } from '@/data/commands/drawing-sets/review';
+import {
+  correctSheet,
+  discardSheets,
+  retrySheets,
+  saveSet,
+  tickSheets,
+} from '@/data/commands/drawing-sets/review';
 import { deleteDrawing } from '@/data/commands/drawings/drawings';
 import { addRevision } from '@/data/commands/drawings/revisions';
 import { deleteProject } from '@/data/commands/projects/projects';
@@ -54,7 +60,8 @@ async function openJob({ isPro = true } = {}) {
     ...job,
     drawings,
     set: (from = store) => from.read((db) => getDrawingSet(db, projectId)),
-    register: async (from = store) => (await drawings(from)).map((each) => `${each.number} ${each.revision}`),
+    register: async (from = store) =>
+      (await drawings(from)).map((each) => `${each.number} ${each.revision}`),
     copies: () => store.storedPaths().filter((path) => path.startsWith('imports/')),
     async save(...names: string[]) {
       await receiveSet(store, projectId, names.map(picture));
@@ -109,7 +116,9 @@ test('a member that unpacks to more than it declares is refused', async () => {
 test('a zip of too many files, or Cancel, leaves nothing', async () => {
   const { store, projectId, set, copies } = await openJob();
   const names = Array.from({ length: 2001 }, (_, at) => `B${at}.png`);
-  const zip = zipSync(Object.fromEntries(names.map((name) => [name, new Uint8Array()])), { level: 0 });
+  const zip = zipSync(Object.fromEntries(names.map((name) => [name, new Uint8Array()])), {
+    level: 0,
+  });
   await expect(receiveSet(store, projectId, [picked('set.zip', zip)])).rejects.toThrow('2,000');
 
   const job = new AbortController();
@@ -133,7 +142,9 @@ test('the free limit is checked for the whole set, and revisions do not count', 
 test('after a restart the rest come in, each once', async () => {
   const { store, save, register, copies } = await openJob();
   await save('B1_A.png', 'B2_A.png', 'B3_A.png');
-  await new Promise((killed) => void run(store, (name) => name === 'B2_A.png' && new Promise(killed)));
+  await new Promise(
+    (killed) => void run(store, (name) => name === 'B2_A.png' && new Promise(killed)),
+  );
   expect(await register()).toEqual(['S-101 A', 'B1 A']);
   const again = await openTestStore(store.folder);
   await run(again);
@@ -159,7 +170,10 @@ test('a full disk stops the set at once, and Try again goes on with it', async (
   const { sheets } = await set();
   expect(sheets.map(({ failure }) => failure)).toEqual([LOW_STORAGE, LOW_STORAGE]);
   expect(decode).toHaveBeenCalledTimes(1);
-  await retrySheets(store, sheets.map(({ id }) => id));
+  await retrySheets(
+    store,
+    sheets.map(({ id }) => id),
+  );
   await run(store);
   expect(await register()).toEqual(['S-101 A', 'B1 A', 'B2 A']);
 });

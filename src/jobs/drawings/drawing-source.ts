@@ -62,7 +62,11 @@ export async function openSource(
 }
 
 /** `openSource` for a file that may be a PDF or a picture. */
-export const openFile = async (openPdf: PdfOpener, file: PickedFile, signal?: AbortSignal): Promise<DrawingSource> =>
+export const openFile = async (
+  openPdf: PdfOpener,
+  file: PickedFile,
+  signal?: AbortSignal,
+): Promise<DrawingSource> =>
   openSource(openPdf, (await kindOfFile(file)) === 'picture' ? 'library' : 'pdf', file, signal);
 
 /** A file that was copied into the store, as though it had been picked again. */

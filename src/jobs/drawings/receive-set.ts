@@ -1,6 +1,10 @@
 import { buf as crc32Of } from 'crc-32';
 
-import { expectFiles, noteCopies, type FileCopy } from '@/data/commands/drawing-sets/incoming-files';
+import {
+  expectFiles,
+  noteCopies,
+  type FileCopy,
+} from '@/data/commands/drawing-sets/incoming-files';
 import { discardSheets } from '@/data/commands/drawing-sets/review';
 import { discardStaged, stageAll } from '@/data/files/staged-files';
 import type { Store } from '@/data/store';

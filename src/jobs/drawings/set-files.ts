@@ -57,7 +57,10 @@ async function membersOf(zip: PickedFile, wait: Progress): Promise<SetFile[]> {
     // A name is only shown, and never used as a path.
     for await (const entry of zipEntries(readInBlocks(zip), { filenameValidation: 'tolerant' })) {
       await wait();
-      const name = entry.filename.replaceAll('\\', '/').replace(/^\.?\//, '').normalize();
+      const name = entry.filename
+        .replaceAll('\\', '/')
+        .replace(/^\.?\//, '')
+        .normalize();
       if (entry.directory || name.endsWith('/') || SYSTEM_FILE.test(name)) continue;
       if (members.push(memberOf(entry, name)) > MAX_SET_SHEETS) throw tooManySheets();
     }
@@ -85,7 +88,10 @@ async function filesIn(file: PickedFile, wait: Progress): Promise<SetFile[]> {
 }
 
 /** In the natural order of their names, since pickers and zips keep none. Nothing is unpacked yet. */
-export async function listSetFiles(picked: readonly PickedFile[], wait: Progress): Promise<SetFile[]> {
+export async function listSetFiles(
+  picked: readonly PickedFile[],
+  wait: Progress,
+): Promise<SetFile[]> {
   const files: SetFile[] = [];
   for (const file of picked) files.push(...(await filesIn(file, wait)));
   return files

@@ -20,13 +20,16 @@ import { readSheetOf, readTitleBlock, TITLE_BLOCK_REGION } from '@/domain/drawin
 import { MAX_SET_SHEETS } from '@/domain/records/size-limits';
 import { FreeLimitReached } from '@/domain/subscription/free-limits';
 import { describeFailure, isOutOfSpace, Refusal } from '@/lib/failures';
+import type { SheetTurner } from '@/platform/pdf-pages/types';
 import type { Pictures } from '@/platform/pictures/types';
 
 import { closeSource, reopenSource, type DrawingSource, type PdfOpener } from './drawing-source';
 import { filesOf, stageSheet } from './stage-sheet';
+import { turnSheet } from './turn-sheet';
 
 export interface ImportServices {
   openPdf: PdfOpener;
+  openSheetTurner: () => SheetTurner;
   pictures: Pictures;
   isInUse: IsInUse;
   /** Resolves once records may change, which they must not during a backup or a report. */
@@ -54,7 +57,8 @@ class Importer {
     // The first is done alone, so that a crash is counted against the sheet that caused it.
     const most = this.hasBegun ? READ_AT_ONCE.sheets : 1;
     const unread = await store.read((db) => listSheetsToDo(db, 'unread', most));
-    const [next] = unread.length > 0 ? unread : await store.read((db) => listSheetsToDo(db, 'queued', 1));
+    const [next] =
+      unread.length > 0 ? unread : await store.read((db) => listSheetsToDo(db, 'queued', 1));
     if (!next) return false;
     try {
       const isFirst = !this.hasBegun;
@@ -106,15 +110,20 @@ class Importer {
   }
 
   private async bringIn(incoming: IncomingSheet): Promise<void> {
-    const [{ store }, { pictures, isInUse, untilFree }] = [this, this.services];
+    const [{ store }, { openSheetTurner, pictures, isInUse, untilFree }] = [this, this.services];
     if (await store.read((db) => needsCheck(db, incoming, isInUse)))
       return holdSheet(store, incoming.id);
     const source = await this.sourceOf(incoming);
     const sheet = await stageSheet(store, pictures, source, incoming.pageNumber);
-    await untilFree();
-    await finishSheet(store, incoming.id, sheet, isInUse).finally(() =>
-      discardStaged(store, filesOf(sheet)),
-    );
+    const staged = filesOf(sheet);
+    try {
+      const turned = await turnSheet(store, openSheetTurner, sheet, incoming.turns);
+      if (turned !== sheet) staged.push(...filesOf(turned));
+      await untilFree();
+      await finishSheet(store, incoming.id, turned, isInUse);
+    } finally {
+      await discardStaged(store, staged);
+    }
   }
 
   /** A full disk or the free limit would stop every later sheet too, so they are not tried. */

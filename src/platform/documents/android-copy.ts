@@ -56,7 +56,8 @@ export async function copyFromProviders(
   { signal, onProgress }: Watch,
 ): Promise<PickedFile[]> {
   const files: PickedFile[] = [];
-  const advance = (fraction: number): void => onProgress?.((files.length + fraction) / assets.length);
+  const advance = (fraction: number): void =>
+    onProgress?.((files.length + fraction) / assets.length);
   for (const asset of assets) {
     try {
       stopIfCancelled(signal);

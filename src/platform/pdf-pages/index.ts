@@ -87,7 +87,7 @@ export function comparePictures(
 }
 
 /** The engine stops with its last source. An empty one saves starting a web view for every file. */
-function holdEngine(): { close(): void } {
+export function holdEngine(): { close(): void } {
   const held = dispatcher.attach({ size: 0, readRange: async () => new Uint8Array() });
   return { close: () => dispatcher.detach(held) };
 }

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { answer, button, checkbox, field, fill, heading, press, text } from '../support/controls';
 import { chooseSet, stillToCome, titledPdf, zipOf } from '../support/drawing-sets';
-import { asPdfFile, drawingPicture, importDrawing } from '../support/drawings';
+import { asPdfFile, drawingPicture } from '../support/drawings';
 import { sheet } from '../support/map';
 import { paywall, purchase, subscribe } from '../support/paywall';
 import { createProject } from '../support/projects';
@@ -14,14 +14,22 @@ const SLOW = { timeout: 30_000 };
 
 const beams = (count: number) =>
   Promise.all(
-    Array.from({ length: count }, (_, at) => titledPdf(`B${101 + at}.pdf`, [`B${101 + at}`, '0', 'Beam'])),
+    Array.from({ length: count }, (_, at) =>
+      titledPdf(`B${101 + at}.pdf`, [`B${101 + at}`, '0', 'Beam']),
+    ),
   );
 
-test('a zip is reviewed, corrected and imported across two restarts, and its bad file is named', async ({ page }) => {
+test('a zip is reviewed, corrected and imported across two restarts, and its bad file is named', async ({
+  page,
+}) => {
   await subscribe(page);
   await createProject(page);
   const zip = zipOf([
-    await titledPdf('Piping/ISO-7.pdf', ['ISO-7', '0', 'Steam', '1 OF 2'], ['ISO-7', '0', 'Steam', '2 OF 2']),
+    await titledPdf(
+      'Piping/ISO-7.pdf',
+      ['ISO-7', '0', 'Steam', '1 OF 2'],
+      ['ISO-7', '0', 'Steam', '2 OF 2'],
+    ),
     await titledPdf('Steel/S-101 Rev A.pdf', ['S-101', 'A', 'Plan']),
     await titledPdf('Steel/S-101 Rev B.pdf', ['S-101', 'B', 'Plan', '1 OF 1']),
     asPdfFile(Buffer.from('Not a PDF'), 'Steel/S-102.pdf'),
@@ -31,7 +39,9 @@ test('a zip is reviewed, corrected and imported across two restarts, and its bad
   await chooseSet(page, zip);
   await expect(text(page, '4 new drawings · 2 left out')).toBeVisible(SLOW);
   await expect(page.getByRole('alert')).toHaveText('S-102.pdf could not be imported.');
-  await expect(button(page, /^S-101 · Rev A, Plan, Older revision, This set has Rev B/)).toBeVisible();
+  await expect(
+    button(page, /^S-101 · Rev A, Plan, Older revision, This set has Rev B/),
+  ).toBeVisible();
 
   await checkbox(page, 'Unsure').click();
   await press(page, /^S-103 · Rev C, Stair, Unsure/);
@@ -45,13 +55,18 @@ test('a zip is reviewed, corrected and imported across two restarts, and its bad
   await press(page, 'Save');
   await stillToCome(page).waitFor();
   await page.reload();
-  await expect(register(page)).toHaveText([/ISO-7 \/ 1/, /ISO-7 \/ 2/, /S-101 · Rev B/, /S-130 \/ 3 · Rev C/], SLOW);
+  await expect(register(page)).toHaveText(
+    [/ISO-7 \/ 1/, /ISO-7 \/ 2/, /S-101 · Rev B/, /S-130 \/ 3 · Rev C/],
+    SLOW,
+  );
   await expect(stillToCome(page)).toBeHidden();
   await expect.poll(() => storedPaths(page, 'imports/')).toEqual([]);
   expect(await storedPaths(page, 'drawings/')).toHaveLength(3 * 3 + 2);
 });
 
-test('a new revision replaces a sheet without pins, and waits for a look at one that has them', async ({ page }) => {
+test('a new revision replaces a sheet without pins, and waits for a look at one that has them', async ({
+  page,
+}) => {
   await subscribe(page);
   await createProject(page);
   await chooseSet(page, await beams(3));
@@ -63,7 +78,9 @@ test('a new revision replaces a sheet without pins, and waits for a look at one 
   await press(page, 'Back');
   await expect(register(page)).toHaveCount(3, SLOW);
 
-  const revised = ['B101', 'B102'].map((number) => titledPdf(`${number}.pdf`, [number, '1', 'Beam']));
+  const revised = ['B101', 'B102'].map((number) =>
+    titledPdf(`${number}.pdf`, [number, '1', 'Beam']),
+  );
   await chooseSet(page, [...(await Promise.all(revised)), (await beams(3))[2]!]);
   await expect(text(page, '2 new revisions · 1 left out')).toBeVisible(SLOW);
   await expect(button(page, /^B103 · Rev 0, Beam, Already there/)).toBeVisible();

@@ -19,7 +19,11 @@ import { insertRevision } from '../drawings/revisions';
 export type IsInUse = (drawingId: Id) => boolean;
 
 /** A sheet is replaced unseen only where it has no pins and the new one is surely its successor. */
-export async function needsCheck(db: Db, { plan }: IncomingSheet, isInUse: IsInUse): Promise<boolean> {
+export async function needsCheck(
+  db: Db,
+  { plan }: IncomingSheet,
+  isInUse: IsInUse,
+): Promise<boolean> {
   const drawing = plan?.revisesId && (await getDrawing(db, plan.revisesId));
   if (!plan || !drawing) return false;
   const { order, isSure } = compareRevisions(plan.revision, drawing.revision ?? '');

@@ -81,7 +81,11 @@ export function noteReadings(store: Store, readings: readonly SheetReading[]): P
   return store.write(async (db) => {
     const rows = [];
     for (const reading of readings)
-      rows.push({ ...(await addLaterPages(store, db, reading)), state: 'read' as const, attempts: 0 });
+      rows.push({
+        ...(await addLaterPages(store, db, reading)),
+        state: 'read' as const,
+        attempts: 0,
+      });
     await updateRows(db, incomingSheets, rows);
   });
 }
@@ -99,7 +103,11 @@ export function noteAttempt(store: Store, id: Id): Promise<number> {
   });
 }
 
-export async function noteFailure(store: Store, ids: readonly Id[], failure: string): Promise<void> {
+export async function noteFailure(
+  store: Store,
+  ids: readonly Id[],
+  failure: string,
+): Promise<void> {
   await store.write(
     (db) => db.update(incomingSheets).set({ failure }).where(isOneOf(incomingSheets.id, ids)),
     { usesReserve: true },

@@ -1,10 +1,10 @@
 // What the user does in a set's review list.
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, isNotNull } from 'drizzle-orm';
 
 import {
   isInReview,
-  sheetDetailsInput,
-  type SheetDetails,
+  sheetFormInput,
+  type SheetFormInput,
 } from '@/domain/drawing-sets/incoming-sheet';
 import { planOf } from '@/domain/drawing-sets/review';
 import { validate } from '@/domain/forms/fields';
@@ -23,16 +23,20 @@ export async function deleteIncomingSheets(db: Db, ids: readonly Id[]): Promise<
 }
 
 /** Null leaves it to the review, which ticks what is new. */
-export async function tickSheets(store: Store, ids: readonly Id[], isTicked: boolean | null): Promise<void> {
+export async function tickSheets(
+  store: Store,
+  ids: readonly Id[],
+  isTicked: boolean | null,
+): Promise<void> {
   await store.write((db) =>
     db.update(incomingSheets).set({ isTicked }).where(isOneOf(incomingSheets.id, ids)),
   );
 }
 
-export async function correctSheet(store: Store, id: Id, input: Partial<SheetDetails>): Promise<void> {
-  const { title, number, sheet, revision } = validate(sheetDetailsInput, { title: '', ...input });
+export async function correctSheet(store: Store, id: Id, input: SheetFormInput): Promise<void> {
+  const { title, number, sheet, revision, turns = 0 } = validate(sheetFormInput, input);
   const typed = { title, number: number ?? '', sheet: sheet ?? '', revision: revision ?? '' };
-  await store.write((db) => updateRows(db, incomingSheets, [{ id, typed }]));
+  await store.write((db) => updateRows(db, incomingSheets, [{ id, typed, turns }]));
 }
 
 /** Queues the ticked sheets and drops the rest. The free limit must hold all of them. */

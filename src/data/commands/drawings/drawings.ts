@@ -8,6 +8,7 @@ import { takenLabelError } from '@/domain/revisions/revisions';
 import { Refusal } from '@/lib/failures';
 
 import { attachLoggedWelds } from './attach-welds';
+import { dropWaitingRevisions } from './drop-waiting-revisions';
 import { turnDrawing, type SheetTurn } from './turn-drawing';
 import { getDrawing } from '../../queries/drawings/drawings';
 import { listPastRevisions } from '../../queries/drawings/revisions';
@@ -58,8 +59,11 @@ export async function insertDrawings(
 }
 
 /** All of them, or none. */
-export const addDrawings = (store: Store, projectId: Id, added: readonly NewDrawing[]): Promise<Id[]> =>
-  store.write((db) => insertDrawings(store, db, projectId, added));
+export const addDrawings = (
+  store: Store,
+  projectId: Id,
+  added: readonly NewDrawing[],
+): Promise<Id[]> => store.write((db) => insertDrawings(store, db, projectId, added));
 
 export async function addDrawing(
   store: Store,
@@ -119,6 +123,7 @@ export function deleteDrawing(store: Store, id: Id): Promise<void> {
     async (db) => {
       const { projectId } = existing(await getDrawing(db, id), 'drawing');
       await db.delete(drawings).where(eq(drawings.id, id));
+      await dropWaitingRevisions(db, id);
       await touchProject(db, projectId, store.now());
     },
     { usesReserve: true, shrinksDatabase: true },

@@ -24,6 +24,7 @@ import {
 } from '@/domain/revisions/revisions';
 import { Refusal } from '@/lib/failures';
 
+import { dropWaitingRevisions } from './drop-waiting-revisions';
 import { acceptAsPrinted } from '../../amendments';
 import { getDrawing, getDrawingWithRevisionId } from '../../queries/drawings/drawings';
 import {
@@ -139,6 +140,7 @@ export async function insertRevision(
     fate: 'superseded',
     moved: [...following, ...fallen],
   });
+  await dropWaitingRevisions(db, drawingId, revision);
 }
 
 export const addRevision = (

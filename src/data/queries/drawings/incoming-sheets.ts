@@ -77,7 +77,11 @@ async function listKnownDrawings(
   const known = new Map<Id, KnownDrawing>();
   for (const drawing of register) {
     const labels = (superseded.get(drawing.id) ?? []).flatMap((each) => each.revision ?? []);
-    known.set(drawing.id, { ...drawing, supersededRevisions: labels, hasPins: drawing.pinCount > 0 });
+    known.set(drawing.id, {
+      ...drawing,
+      supersededRevisions: labels,
+      hasPins: drawing.pinCount > 0,
+    });
   }
   let last = register.at(-1)?.sortOrder ?? 0;
   for (const { plan, failure, ...sheet } of sheets) {
