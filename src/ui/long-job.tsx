@@ -58,7 +58,9 @@ export async function runLongJob<Result>(
   }
   show(label);
   try {
-    return await tracked(work({ signal: job.signal, onProgress }, { show, hide: () => show(null) }));
+    return await tracked(
+      work({ signal: job.signal, onProgress }, { show, hide: () => show(null) }),
+    );
   } catch (error) {
     if (job.signal.aborted) return null;
     throw error;

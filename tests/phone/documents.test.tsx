@@ -1,9 +1,10 @@
 import { describeFailure, LOW_STORAGE } from '@/lib/failures';
 import type { Watch } from '@/lib/watch-job';
-import { openDocumentPicker } from '@/platform/documents';
+import { openDocumentPicker, openDocumentsPicker } from '@/platform/documents';
 
 import {
   chooseDocument,
+  chooseDocuments,
   documentCopies,
   nativeDocumentPicker,
 } from './support/native-document-picker';
@@ -69,5 +70,47 @@ onAndroid.each([
 ])('a copy that ends in %s says why, and leaves nothing', async (failure, words) => {
   chooseDocument('Süd 3.zip', BYTES, { failure });
   expect(await pick().catch(describeFailure)).toContain(words);
+  expect(documentCopies()).toEqual([]);
+});
+
+function pickThree(failure?: string) {
+  chooseDocuments(
+    [1, 2, 3].map((n) => ({
+      name: `B${n}.pdf`,
+      bytes: Uint8Array.of(n, n),
+      ...(n === 2 && { failure }),
+    })),
+  );
+  return openDocumentsPicker(['*/*'], (copy) => copy({}));
+}
+
+async function firstBytes(picking: ReturnType<typeof pickThree>) {
+  const read = [];
+  for (const file of await picking) {
+    read.push(await file.readRange(0, 1).then(([byte]) => byte, describeFailure));
+    await file.release();
+  }
+  expect(documentCopies()).toEqual([]);
+  return read;
+}
+
+test('each of several documents has its own copy', async () => {
+  expect(await firstBytes(pickThree())).toEqual([1, 2, 3]);
+});
+
+onAndroid(
+  'of several documents, one that cannot be fetched is named, and the rest come',
+  async () => {
+    expect(await firstBytes(pickThree('java.io.FileNotFoundException'))).toEqual([
+      1,
+      expect.stringContaining('“B2.pdf” could not be read'),
+      3,
+    ]);
+  },
+);
+
+onAndroid('a full disk part-way through several documents leaves no copy', async () => {
+  const picking = pickThree('java.io.IOException: write failed: ENOSPC');
+  expect(await picking.catch(describeFailure)).toBe(LOW_STORAGE);
   expect(documentCopies()).toEqual([]);
 });

@@ -1,5 +1,5 @@
-import { copyPins } from '@/data/commands/drawings/copy-pins';
 import { finishSheet } from '@/data/commands/drawing-sets/finish-sheet';
+import { copyPins } from '@/data/commands/drawings/copy-pins';
 import {
   addDrawing,
   deleteDrawing,

@@ -98,10 +98,10 @@ function reviewAlike(alike: readonly Candidate[]): ReviewedSheet[] {
     const doubted = { ...row, doubt: doubtBetween(row, latest) ?? row.doubt };
     const reviewed = againstRegister(doubted);
     if (reviewed.mark === 'same' || reviewed.mark === 'older') return reviewed;
-    if (compare(row, latest).order < 0)
-      return leftOut(doubted, 'older', `This set has Rev ${latest.details.revision}.`);
+    const { order } = compare(row, latest);
+    if (order < 0) return leftOut(doubted, 'older', `This set has Rev ${latest.details.revision}.`);
     // Two files cannot both be one revision of a drawing, but they may be two of its sheets.
-    return reviewed.revises ? leftOut(doubted, 'copy', null) : reviewed;
+    return order === 0 && reviewed.revises ? leftOut(doubted, 'copy', null) : reviewed;
   });
 }
 

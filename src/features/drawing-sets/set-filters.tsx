@@ -42,13 +42,15 @@ export function SetFilters({ lines, shown, tag, onChoose }: Props): ReactElement
       isOn ? null : false,
     ),
   );
-  if (lines.length === 0) return null;
+  const hasChips = counts.some(({ count }) => count < lines.length);
+  const hasNew = tickable.some(({ isNew }) => isNew);
+  if (failed.length === 0 && !hasChips && !hasNew) return null;
   return (
     <Stack gap="s" style={[layout.column, styles.head]}>
       {failed.length > 0 && (
         <Notice kind="error" message={`${firstFew(failed, MOST_NAMED)} could not be imported.`} />
       )}
-      {counts.some(({ count }) => count < lines.length) && (
+      {hasChips && (
         <ChipRow>
           {counts.map(({ label, count }) => (
             <Chip
@@ -60,11 +62,11 @@ export function SetFilters({ lines, shown, tag, onChoose }: Props): ReactElement
           ))}
         </ChipRow>
       )}
-      {tickable.some(({ isNew }) => isNew) && (
+      {hasNew && (
         <Toggle
           role="checkbox"
           label="New sheets"
-          detail="Tap a sheet to see or correct it."
+          detail="Tap a sheet to see, correct or rotate it."
           isOn={isAnyTicked}
           onChange={tickAll}
         />

@@ -9,8 +9,8 @@ import Database from 'better-sqlite3';
 
 import { attach } from '@/data/commands/attachments';
 import { saveDay } from '@/data/commands/days/days';
-import { copyPins } from '@/data/commands/drawings/copy-pins';
 import { finishSheet } from '@/data/commands/drawing-sets/finish-sheet';
+import { copyPins } from '@/data/commands/drawings/copy-pins';
 import { deleteDrawing } from '@/data/commands/drawings/drawings';
 import { addRevision } from '@/data/commands/drawings/revisions';
 import { addEntry, addEntryToEach } from '@/data/commands/entries/entries';

@@ -18,6 +18,7 @@ import { LOW_STORAGE } from '@/lib/failures';
 import type { PickedFile } from '@/platform/files/types';
 import { readSampleFile } from '@tests/support/records/sample-project';
 import { openSmallJob, openTestStore, weldValues } from '@tests/support/records/small-job';
+import { openCopyingTurner } from '@tests/support/records/turn-drawing';
 import type { NodeStore } from '@tests/support/store/node-store';
 
 import { receiveSet } from './receive-set';
@@ -37,18 +38,21 @@ beforeAll(async () => void (png = await readSampleFile('drawing-small.png')));
 /** No two are the same file. PDFs need the engine, and are left to the browser tests. */
 const picture = (name: string) => picked(name, Buffer.concat([png, Buffer.from(name)]));
 
-/** `whileDecoding` runs before each picture is made a sheet. */
-const run = (store: NodeStore, whileDecoding: (name: string) => unknown = () => {}) =>
-  importIncoming(store, {
+/** `whenMade` runs once a picture's files are staged, before its record is written. */
+function run(store: NodeStore, whenMade: (name: string) => unknown = () => {}) {
+  let latest = '';
+  return importIncoming(store, {
     pictures: {
       async shrink(file, facts, sizes) {
-        await whileDecoding(file.name);
+        latest = file.name;
         return sizes.map(() => ({ ...facts, bytes: png }));
       },
     },
+    openSheetTurner: openCopyingTurner,
     isInUse: (_) => false,
-    untilFree: async () => {},
+    untilFree: async () => void (await whenMade(latest)),
   } as ImportServices);
+}
 
 /** The job has S-101 at Rev A, with a pin. */
 async function openJob({ isPro = true } = {}) {
@@ -152,6 +156,20 @@ test('after a restart the rest come in, each once', async () => {
   expect(copies()).toEqual([]);
 });
 
+test('a sheet that was rotated in the review comes in rotated, and its unrotated files go', async () => {
+  const { store, projectId, set, drawings } = await openJob();
+  const before = store.storedPaths();
+  await receiveSet(store, projectId, [picture('B1_A.png')]);
+  await run(store);
+  const { sheet, details } = (await set()).reviewed[0]!;
+  await correctSheet(store, sheet.id, { ...details, turns: 3 });
+  await saveSet(store, projectId);
+  await run(store);
+  const { quarterTurns, imagePath, thumbnailPath } = (await drawings())[1]!;
+  expect(quarterTurns).toBe(3);
+  expect(store.storedPaths().sort()).toEqual([...before, imagePath, thumbnailPath].sort());
+});
+
 test('a sheet that ends the app at every launch is set aside', async () => {
   const { store, save, set, register } = await openJob();
   await save('B1_A.png', 'B2_A.png');
@@ -165,11 +183,11 @@ test('a sheet that ends the app at every launch is set aside', async () => {
 test('a full disk stops the set at once, and Try again goes on with it', async () => {
   const { store, save, set, register } = await openJob();
   await save('B1_A.png', 'B2_A.png');
-  const decode = jest.fn(() => Promise.reject(new Error('ENOSPC')));
-  await run(store, decode);
+  const write = jest.fn(() => Promise.reject(new Error('ENOSPC')));
+  await run(store, write);
   const { sheets } = await set();
   expect(sheets.map(({ failure }) => failure)).toEqual([LOW_STORAGE, LOW_STORAGE]);
-  expect(decode).toHaveBeenCalledTimes(1);
+  expect(write).toHaveBeenCalledTimes(1);
   await retrySheets(
     store,
     sheets.map(({ id }) => id),

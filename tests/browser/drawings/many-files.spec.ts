@@ -1,9 +1,19 @@
 import type { Page } from '@playwright/test';
 
-import { answer, button, checkbox, field, fill, heading, press, text } from '../support/controls';
+import {
+  answer,
+  button,
+  checkbox,
+  field,
+  fill,
+  heading,
+  press,
+  text,
+  toggle,
+} from '../support/controls';
 import { chooseSet, stillToCome, titledPdf, zipOf } from '../support/drawing-sets';
 import { asPdfFile, drawingPicture } from '../support/drawings';
-import { sheet } from '../support/map';
+import { boxOf, sheet } from '../support/map';
 import { paywall, purchase, subscribe } from '../support/paywall';
 import { createProject } from '../support/projects';
 import { storedPaths } from '../support/stored-files';
@@ -72,7 +82,7 @@ test('a new revision replaces a sheet without pins, and waits for a look at one 
   await chooseSet(page, await beams(3));
   await press(page, 'Save');
   await register(page).first().click();
-  await press(page, 'Quick pin');
+  await toggle(page, 'Quick pin').click();
   await sheet(page).tap();
   await button(page, /^Weld W-001/).waitFor();
   await press(page, 'Back');
@@ -96,6 +106,28 @@ test('a new revision replaces a sheet without pins, and waits for a look at one 
   await expect(register(page).first()).toHaveText(/B101 · Rev 1/);
   await expect(button(page, /to check/)).toBeHidden();
   await expect.poll(() => storedPaths(page, 'imports/')).toEqual([]);
+});
+
+test('a sheet that is rotated in the review list comes in rotated, also after a restart', async ({
+  page,
+}) => {
+  await createProject(page);
+  await chooseSet(page, await beams(2));
+  await press(page, /^B101 · Rev 0/);
+  await press(page, 'Rotate');
+  await press(page, 'Save');
+  await heading(page, 'New drawings').waitFor();
+  await page.reload();
+  await press(page, /^B101 · Rev 0/);
+  await expect(page.getByRole('img', { name: /rotated 90°/ })).toBeVisible(SLOW);
+  await press(page, 'Back');
+  await heading(page, 'New drawings').waitFor();
+  await press(page, 'Save');
+  await expect(register(page)).toHaveCount(2, SLOW);
+  await expect.poll(() => storedPaths(page, 'drawings/')).toHaveLength(2 * 3);
+  await register(page).first().click();
+  const { width, height } = await boxOf(sheet(page));
+  expect(width / height).toBeCloseTo(11 / 17);
 });
 
 test('dropped files are reviewed, and meet the free limit as a whole', async ({ page }) => {

@@ -18,37 +18,46 @@ interface Provider {
 }
 
 const COPIES = join(deviceFolder, 'Caches/DocumentPicker');
-const ADDRESS = 'content://com.example.files/document/primary%3ADownload%2FS%C3%BCd%203';
+const ADDRESS = 'content://com.example.files/document/primary%3ADownload%2FS%C3%BCd%20';
 
-let chosen: (Provider & { name: string; bytes: Uint8Array }) | null = null;
+type Document = Provider & { name: string; bytes: Uint8Array };
 
-/** What the user picks next. */
-export function chooseDocument(name: string, bytes: Uint8Array, provider: Provider = {}) {
-  chosen = { name, bytes, ...provider };
+let chosen: Document[] = [];
+
+/** What the user picks next. A picker of one file takes the first. */
+export function chooseDocuments(documents: Document[]) {
+  chosen = documents;
 }
+
+export const chooseDocument = (name: string, bytes: Uint8Array, provider: Provider = {}) =>
+  chooseDocuments([{ name, bytes, ...provider }]);
 
 export const documentCopies = () => (fs.existsSync(COPIES) ? fs.readdirSync(COPIES) : []);
 
+function copyToCache(bytes: Uint8Array) {
+  const path = join(COPIES, randomUUID());
+  fs.mkdirSync(COPIES, { recursive: true });
+  fs.writeFileSync(path, bytes);
+  return pathToFileURL(path).href;
+}
+
 export const nativeDocumentPicker = {
-  async getDocumentAsync({ copyToCacheDirectory = true }) {
-    if (!chosen) return { canceled: true, assets: null };
-    const { name, bytes, isPipe } = chosen;
-    const asset = { name, uri: ADDRESS, size: isPipe ? null : bytes.length };
-    if (copyToCacheDirectory) {
-      const path = join(COPIES, randomUUID());
-      fs.mkdirSync(COPIES, { recursive: true });
-      fs.writeFileSync(path, bytes);
-      asset.uri = pathToFileURL(path).href;
-    }
-    return { canceled: false, assets: [asset] };
+  async getDocumentAsync({ copyToCacheDirectory = true, multiple = false }) {
+    if (chosen.length === 0) return { canceled: true, assets: null };
+    const assets = (multiple ? chosen : chosen.slice(0, 1)).map(({ name, bytes, isPipe }, at) => ({
+      name,
+      uri: copyToCacheDirectory ? copyToCache(bytes) : `${ADDRESS}${at}`,
+      size: isPipe ? null : bytes.length,
+    }));
+    return { canceled: false, assets };
   },
 };
 
-export const isChosenDocument = (uri: string) => uri === ADDRESS;
+export const isChosenDocument = (uri: string) => uri.startsWith(ADDRESS);
 
 /** By a channel, expo-file-system copies as many bytes as the source has for its size. */
-export async function copyChosenDocument(toUri: string, by: 'channel' | 'stream') {
-  const { bytes, isPipe, rest, failure } = chosen!;
+export async function copyChosenDocument(fromUri: string, toUri: string, by: 'channel' | 'stream') {
+  const { bytes, isPipe, rest, failure } = chosen[Number(fromUri.slice(ADDRESS.length))]!;
   const path = fileURLToPath(toUri);
   if (isPipe && by === 'channel') return fs.writeFileSync(path, '');
   fs.writeFileSync(path, bytes.subarray(0, bytes.length >> 1));

@@ -122,7 +122,7 @@ class FileSystemFile extends Entry {
   async copy(target: Entry, { overwrite = false } = {}) {
     // Both phones do this later, on another thread.
     await Promise.resolve();
-    if (isChosenDocument(this.uri)) return copyChosenDocument(target.uri, 'channel');
+    if (isChosenDocument(this.uri)) return copyChosenDocument(this.uri, target.uri, 'channel');
     fs.copyFileSync(this.path, target.path, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
   }
 

@@ -23,8 +23,8 @@ jest.mock('../../../node_modules/expo-file-system/src/ExpoFileSystem', () => ({
   default: require('./native-file-system').nativeFileSystem,
 }));
 jest.mock('expo-file-system/legacy', () => ({
-  copyAsync: ({ to }: { to: string }) =>
-    require('./native-document-picker').copyChosenDocument(to, 'stream'),
+  copyAsync: ({ from, to }: { to: string }) =>
+    require('./native-document-picker').copyChosenDocument(from, to, 'stream'),
 }));
 jest.mock('../../../node_modules/expo-document-picker/build/ExpoDocumentPicker', () => ({
   __esModule: true,
