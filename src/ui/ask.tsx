@@ -6,6 +6,7 @@ import { Button, type ButtonKind } from './button';
 import { BottomModal } from './modal';
 import { useHasOpenModal } from './open-modals';
 import { Text } from './text';
+import { Tile, TileGroup } from './tile-group';
 
 export interface Answer<Value> {
   value: Value;
@@ -19,7 +20,9 @@ export interface Question<Value> {
   message?: string;
   /** Shown under the message. */
   body?: ReactNode;
-  answers: readonly Answer<Value>[];
+  answers?: readonly Answer<Value>[];
+  /** A long menu's answers, by their headings. */
+  groups?: Record<string, readonly Answer<Value>[]>;
   cancelLabel?: string;
 }
 
@@ -67,7 +70,14 @@ export function AskHost(): ReactElement | null {
   // iOS cannot present a picker or another modal until this one has closed.
   const answer = (value: unknown): void =>
     Platform.OS === 'ios' ? setAsked({ ...asked, given: { value } }) : finish(value);
-  const { title, message, body, answers, cancelLabel = 'Cancel' } = asked.question;
+  const {
+    title,
+    message,
+    body,
+    answers = [],
+    groups = {},
+    cancelLabel = 'Cancel',
+  } = asked.question;
 
   return (
     <BottomModal
@@ -79,6 +89,13 @@ export function AskHost(): ReactElement | null {
     >
       {message ? <Text>{message}</Text> : null}
       {body}
+      {Object.entries(groups).map(([heading, group]) => (
+        <TileGroup key={heading} title={heading}>
+          {group.map(({ value, ...tile }) => (
+            <Tile key={tile.label} {...tile} onPress={() => answer(value)} />
+          ))}
+        </TileGroup>
+      ))}
       {answers.map(({ value, ...button }, index) => (
         <Button key={index} {...button} onPress={() => answer(value)} />
       ))}
