@@ -7,11 +7,17 @@ import { revisionName } from '@/domain/revisions/revisions';
 import { openStatusIds } from '@/domain/statuses/fixed-statuses';
 import { weldIdSortKey } from '@/domain/welds/weld-ids';
 
-import { ask, makePresent, otherSide, SIDES, type Merge, type Side } from './merge-state';
+import { ask, makePresent, otherSide, rowIn, SIDES, type Merge, type Side } from './merge-state';
 import { deviceName, fieldWords, recordName } from './merge-words';
 import type { HeldRecord } from './project-copy';
-import { hasFollowedSheet, sheetIdOf, sideWithNewRevision, sideWithSamePlace } from './sheets';
-import { drawings, entries, lostValues, welds } from '../schema';
+import {
+  hasFollowedSheet,
+  placedOnOf,
+  sheetIdOf,
+  sideWithNewRevision,
+  sideWithSamePlace,
+} from './sheets';
+import { drawings, entries, lostValues, welds, type PlacedOn } from '../schema';
 import { isBlank, textOf, type Field } from '../stamps/fields';
 import { filesOf, type RecordTable } from '../stamps/record-tables';
 
@@ -71,6 +77,11 @@ function askAboutRevisions(merge: Merge, rivals: Rivals, answer: Side): Side {
   });
 }
 
+const sheetUnder = (merge: Merge, { row, deletion }: HeldRecord, side: Side): PlacedOn | null =>
+  deletion?.sheetId
+    ? { sheetId: deletion.sheetId, quarterTurns: deletion.quarterTurns }
+    : placedOnOf(rowIn(merge[side], drawings, row.drawingId));
+
 function keepLostValue(merge: Merge, loser: HeldRecord, side: Side, field: Field): void {
   const lost = field.valuesIn(loser.row);
   if (isBlank(lost)) return;
@@ -83,6 +94,7 @@ function keepLostValue(merge: Merge, loser: HeldRecord, side: Side, field: Field
     field: field.name,
     lost,
     path: filesOf(loser.table, lost)[0] ?? null,
+    placedOn: field.name === 'place' ? sheetUnder(merge, loser, side) : null,
     subject: recordName(merge, loser),
     label,
     words: text,

@@ -39,13 +39,16 @@ export interface Merge extends Comparison {
 
 type Holder = Pick<ProjectCopy, 'records'>;
 
+/** As much of a merge as it takes to put a value in words. */
+export type ProjectRecords = Pick<Merge, 'projectId' | 'records'>;
+
 export const rowIn = <Table extends SQLiteTable>(
   { records }: Holder,
   table: Table,
   id: unknown,
 ): Table['$inferSelect'] | undefined => records.get(keyById(table, id))?.row ?? undefined;
 
-export const mergedProject = (merge: Merge): typeof projects.$inferSelect =>
+export const mergedProject = (merge: ProjectRecords): typeof projects.$inferSelect =>
   rowIn(merge, projects, merge.projectId)!;
 
 /** It reads the whole project, so call it once for many records. */

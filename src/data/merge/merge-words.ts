@@ -23,7 +23,7 @@ import { fieldLabel, type FieldKey } from '@/domain/welds/project-fields';
 import { factText } from '@/domain/welds/weld-facts';
 import { formatDate, formatInstant } from '@/lib/dates';
 
-import { mergedProject, rowIn, rowsIn, type Merge, type Side } from './merge-state';
+import { mergedProject, rowIn, rowsIn, type Merge, type ProjectRecords, type Side } from './merge-state';
 import type { HeldRecord } from './project-copy';
 import * as schema from '../schema';
 import type { Field } from '../stamps/fields';
@@ -166,7 +166,7 @@ interface FieldWords {
   text: string;
 }
 
-function weldWords(merge: Merge, weld: Weld, name: string): Partial<FieldWords> {
+function weldWords(merge: ProjectRecords, weld: Weld, name: string): Partial<FieldWords> {
   const key = name.replace('ownValues.', '');
   if (isOwnKey(key)) return { label: fieldLabel(mergedProject(merge), key) };
   if (name in WELD_FIELDS) {
@@ -178,7 +178,11 @@ function weldWords(merge: Merge, weld: Weld, name: string): Partial<FieldWords> 
   return { text: joinParts(drawing && numberOrTitle(drawing), pinValue(weld)[2]) };
 }
 
-function ownWords(merge: Merge, { table, row }: HeldRecord, name: string): Partial<FieldWords> {
+function ownWords(
+  merge: ProjectRecords,
+  { table, row }: HeldRecord,
+  name: string,
+): Partial<FieldWords> {
   if (name === 'weldId' || name === 'replacesId')
     return { text: rowIn(merge, schema.welds, row[name])?.code ?? '' };
   if (table.table === schema.welds) return weldWords(merge, row as unknown as Weld, name);
@@ -206,7 +210,7 @@ function ownWords(merge: Merge, { table, row }: HeldRecord, name: string): Parti
   return known ? { label: known.label, text: known.text(entry) ?? '' } : {};
 }
 
-export function fieldWords(merge: Merge, record: HeldRecord, field: Field): FieldWords {
+export function fieldWords(merge: ProjectRecords, record: HeldRecord, field: Field): FieldWords {
   const { label, text } = ownWords(merge, record, field.name);
   return {
     label:

@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
 
-import type { BackupRow } from '@/domain/backup/backup';
 import { PRESENCE, type Stamps } from '@/domain/merge/stamp';
 import { Refusal } from '@/lib/failures';
 import { groupBy } from '@/lib/group-by';
@@ -33,13 +32,8 @@ import { deletedRow } from '../stamps/deleted-row';
 import { isSameCell } from '../stamps/fields';
 import { keyById, ownerKeysOf, RECORD_TABLES } from '../stamps/record-tables';
 import { countOwnChange } from '../stamps/stamp-changes';
+import { weldRow } from '../stamps/weld-row';
 import type { Db, Store } from '../store';
-
-/** Until `recomputeWelds`, the row's own ID is its key, so that two welds can swap weld IDs. */
-const weldRow = (row: BackupRow, isMadeHere: boolean): BackupRow => ({
-  ...row,
-  ...{ codeKey: row.id, sortKey: '', searchKey: '', welderKeys: [], isMadeHere },
-});
 
 /** The records that stay, but that SQLite deletes along with those: the entries of a joined weld. */
 function takenAlong(merge: Merge, removed: readonly MergeRecord[]): MergeRecord[] {

@@ -32,7 +32,7 @@ import {
   type Side,
 } from './merge-state';
 import { isPresent, type HeldRecord, type ProjectCopy } from './project-copy';
-import { drawings, revisionPins, revisions, welds } from '../schema';
+import { drawings, revisionPins, revisions, welds, type PlacedOn } from '../schema';
 import { fieldNamed, textOf } from '../stamps/fields';
 import { keyById, recordTable } from '../stamps/record-tables';
 
@@ -45,6 +45,9 @@ const PLACE = fieldNamed(recordTable(welds), 'place');
 export const sheetIdOf = (drawing: BackupRow): Id => (drawing.revisionId ?? drawing.id) as Id;
 
 type PastRevision = typeof revisions.$inferSelect;
+
+export const placedOnOf = (drawing: BackupRow | undefined): PlacedOn | null =>
+  drawing ? { sheetId: sheetIdOf(drawing), quarterTurns: drawing.quarterTurns as number } : null;
 
 const pastByCopy = new WeakMap<ProjectCopy, Map<Id, PastRevision[]>>();
 

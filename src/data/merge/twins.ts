@@ -2,9 +2,9 @@
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { BackupRow } from '@/domain/backup/backup';
+import { importedIdentity } from '@/domain/entries/imported-entries';
 import type { Id } from '@/domain/records';
 import { originalPath } from '@/domain/records/stored-path';
-import { stageKey } from '@/domain/welds/stages';
 import { weldIdKey } from '@/domain/welds/weld-ids';
 import { groupBy } from '@/lib/group-by';
 import { union } from '@/lib/union';
@@ -37,18 +37,7 @@ const sameBy = <Table extends SQLiteTable>(
 
 /** Owners first, since joining them makes twins of what they own. */
 const IDENTITIES = [
-  sameBy(schema.entries, (entry) =>
-    entry.importedFrom === null
-      ? null
-      : [
-          entry.weldId,
-          stageKey(entry.method),
-          entry.performedAt,
-          entry.reportNumber,
-          entry.dispositionName,
-          entry.repair,
-        ],
-  ),
+  sameBy(schema.entries, importedIdentity),
   sameBy(schema.photos, ({ entryId, path }) => [entryId, originalPath(path)]),
   sameBy(schema.days, ({ day, inspectorId }) => [day, inspectorId]),
   sameBy(schema.dayChecks, ({ dayId, question }) => [dayId, question]),

@@ -1,4 +1,5 @@
 // What lets two copies of a project merge. A record is named by its key: see `keyOf`.
+import type { HeldLine } from '@/domain/deleted/held-lines';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { BackupRow } from '@/domain/backup/backup';
@@ -32,15 +33,25 @@ export const recordStamps = sqliteTable(
     /** The record that it was deleted along with, and comes back with. */
     wentWith: text(),
   },
-  (table) => [index('record_stamps_by_project').on(table.projectId)],
+  (table) => [
+    index('record_stamps_by_project').on(table.projectId),
+    index('record_stamps_by_went_with').on(table.wentWith),
+  ],
 );
 
-export interface Deletion {
-  deletedAt: Instant;
-  deletedBy: string;
-  /** For a weld: the revision that its pin was placed on, and how that was turned. */
+/** For a weld: the revision that its pin was placed on, and how that was turned. */
+export interface PlacedOn {
   sheetId?: Id;
   quarterTurns?: number;
+}
+
+export interface Deletion extends PlacedOn {
+  deletedAt: Instant;
+  deletedBy: string;
+  /** For a weld or an entry: the lines of the weld's history that stood together with it. */
+  heldLines?: HeldLine[];
+  /** For a cut-out weld: the welds that replaced it. */
+  replacementIds?: Id[];
   /** Two devices each made this record, and a merge joined it to that one. It is not listed. */
   joinedTo?: Id;
 }
@@ -72,6 +83,7 @@ export const lostValues = sqliteTable(
     /** As `Field.valuesIn` gives them. */
     lost: text(JSON_TEXT).$type<BackupRow>().notNull(),
     path: text(),
+    placedOn: text(JSON_TEXT).$type<PlacedOn>(),
     // In words, as they were at the merge.
     subject: text().notNull(),
     label: text().notNull(),

@@ -1,7 +1,13 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Id } from '@/domain/records';
-import type { Change, FilterValues, PrintedRecord, SubjectId } from '@/domain/reports/amendment';
+import type {
+  Change,
+  FilterValues,
+  PrintedReason,
+  PrintedRecord,
+  SubjectId,
+} from '@/domain/reports/amendment';
 import type { ReportChoices, ReportFormat } from '@/domain/reports/report';
 import type { ReportKind } from '@/domain/reports/report-kinds';
 import { SERIES_KEYS } from '@/domain/reports/report-series';
@@ -35,6 +41,8 @@ export const reports = sqliteTable(
     printedIds: text(JSON_TEXT).$type<Record<Id, Id[]>>().notNull(),
     /** A draft's other records. */
     printedSubjects: text(JSON_TEXT).$type<SubjectId[]>().notNull().default([]),
+    /** The amendments whose reasons a draft prints. */
+    reasonIds: text(JSON_TEXT).$type<Id[]>(),
     /** Null in a report of version 1. */
     kind: text().$type<ReportKind>(),
     series: text({ enum: SERIES_KEYS }).notNull().default('report'),
@@ -86,6 +94,7 @@ export const amendments = sqliteTable(
     sequence: integer().notNull().default(0),
     madeAt: text().notNull(),
     reason: text(),
+    printedReasons: text(JSON_TEXT).$type<PrintedReason[]>().notNull().default([]),
     isDeletion: integer(BOOLEAN).notNull(),
     isRestoration: integer(BOOLEAN).notNull().default(false),
     changes: text(JSON_TEXT).$type<Change[]>().notNull(),

@@ -53,6 +53,7 @@ export const MERGE_RULES = new Map([
   }),
   rules(schema.welds, {
     groups: { place: ['drawingId', 'pinX', 'pinY', 'balloonX', 'balloonY'] },
+    objects: ['ownValues'],
     local: ['statusId', 'stages', 'followUpDue'],
     lists: ['requiredStages'],
     unasked: ['createdAt', 'loggedDrawing'],
@@ -77,6 +78,7 @@ export const MERGE_RULES = new Map([
   }),
   rules(schema.reports, { local: ['pdfPath'], unasked: 'all', isUnstamped: true }),
   rules(schema.amendments, {
+    lists: ['printedReasons'],
     unasked: ['sequence', 'madeAt', 'weldCode', 'drawingId', 'drawingName', 'entryName', 'amended'],
     groups: { amended: ['weldId', 'recordId', 'changes', 'reportNumbers', 'filterValues'] },
   }),

@@ -3,6 +3,7 @@ import { dayOf, formatDate, formatInstant, UNDATED, type CalendarDate } from '@/
 
 import type { EarlierValues, Entry } from '../records';
 import { joinParts } from '../records/wording';
+import { stageKey } from '../welds/stages';
 import { repairText } from '../welds/weld-facts';
 
 /** Stored as the inspector's name, so that it shows wherever a name would. */
@@ -33,4 +34,11 @@ export function resultText(entry: Omit<EarlierValues, 'correctedAt'>): string {
     entry.repair && repairText(entry.repair),
     entry.followUpDate && `follow-up ${formatDate(entry.followUpDate)}`,
   );
+}
+
+/** The same for two entries that are one result of a log. Null for an inspector's own. */
+export function importedIdentity(entry: Entry): unknown[] | null {
+  if (entry.importedFrom === null) return null;
+  const { weldId, method, performedAt, reportNumber, dispositionName, repair } = entry;
+  return [weldId, stageKey(method), performedAt, reportNumber, dispositionName, repair];
 }

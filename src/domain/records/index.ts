@@ -242,7 +242,7 @@ export interface Entry {
   editedAt: Instant | null;
   /** Oldest first. Only an imported entry has any. */
   earlierValues?: EarlierValues[];
-  /** The weld's lines that were made on another device, with neither knowing of the other. */
+  /** The weld's lines that were made on another device or while it was deleted, and the reverse. */
   unseenIds?: Id[] | null;
   // Copied when the entry is saved, so that later changes elsewhere do not rewrite history.
   dispositionName: string | null;

@@ -51,7 +51,13 @@ export type FilterValues = Partial<
   Record<'statusId' | 'drawingId' | 'welder' | 'day' | 'followUpDue' | GroupingKey, string[]>
 >;
 
-/** A change to something that an issued report printed. It is never edited or removed. */
+export interface PrintedReason {
+  /** The first report that printed it. */
+  reportNumber: string;
+  reason: string;
+}
+
+/** A change to something that an issued report printed. It is never removed, and only its reason is edited. */
 export interface Amendment extends Omit<PrintedRecord, 'values' | 'sequence'> {
   id: Id;
   projectId: Id;
@@ -62,6 +68,9 @@ export interface Amendment extends Omit<PrintedRecord, 'values' | 'sequence'> {
   /** The weld, entry, hand-set status or subject. Null in an amendment of version 1. */
   recordId: Id | null;
   madeAt: Instant;
+  /** In the user's words. */
+  reason?: string | null;
+  printedReasons?: PrintedReason[];
   isDeletion: boolean;
   /** A deleted record is back, with the values in `changes`. */
   isRestoration: boolean;
@@ -104,5 +113,16 @@ export function amendmentTitle({
 /** `Printed in reports 001 to 004, 007` */
 export const printedIn = ({ reportNumbers }: Pick<Amendment, 'reportNumbers'>): string =>
   `Printed in ${reportNumbers.length === 1 ? 'report' : 'reports'} ${reportNumbersText(reportNumbers)}`;
+
+/** The reason with its label, and then each other one that an issued report printed. */
+export function reasonLines({ reason, printedReasons = [] }: Amendment): [string, string][] {
+  const earlier = printedReasons
+    .filter((printed) => printed.reason !== reason)
+    .map((printed): [string, string] => [
+      `Earlier reason, in ${printed.reportNumber}`,
+      printed.reason,
+    ]);
+  return reason ? [['Reason', reason], ...earlier] : earlier;
+}
 
 export const NO_VALUE = '(none)';

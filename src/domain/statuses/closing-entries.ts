@@ -40,7 +40,8 @@ export function closingRemarks(
   );
   return [
     ...unseen.map(
-      (item) => `Does not close the ${openItemName(item)}, which was on another device`,
+      (item) =>
+        `Does not close the ${openItemName(item)}, which was not in the history when this was saved`,
     ),
     closer ? `Closed by the ${openItemName(closer)}` : '',
     closesWords({ closes: ticks.filter((tick) => !isStillOpen(tick)) }),

@@ -1,5 +1,11 @@
 import { joinParts } from '@/domain/records/wording';
-import { amendmentTitle, NO_VALUE, printedIn, type Amendment } from '@/domain/reports/amendment';
+import {
+  amendmentTitle,
+  NO_VALUE,
+  printedIn,
+  reasonLines,
+  type Amendment,
+} from '@/domain/reports/amendment';
 import { instantInFull } from '@/lib/dates';
 
 import { recordTarget, type Composition, type Section } from '../composition';
@@ -18,20 +24,25 @@ const start = ({ width }: Composition, column: keyof typeof COLUMNS): number =>
   (width * COLUMNS[column]) / 6 + INSET;
 
 /** Lines of one height side by side, so that a long value can break across pages. */
-function changeStrips(composition: Composition, { changes, isDeletion }: Amendment): Strip[] {
-  const { type, width } = composition;
+function changeStrips(composition: Composition, amendment: Amendment): Strip[] {
+  const [{ type, width }, { changes, isDeletion }] = [composition, amendment];
+  const labelRoom = start(composition, 'was') - start(composition, 'field') - INSET;
   const room = width / 4 - 2 * INSET;
   const offsets = (['field', 'was', 'now'] as const).map(
     (column) => start(composition, column) - start(composition, 'field'),
   );
-  return changes.flatMap(({ field, was, now }, index) => {
-    const texts = [
-      paragraph(field, type.soft, start(composition, 'was') - start(composition, 'field') - INSET),
-      paragraph(was || NO_VALUE, was ? type.body : type.soft, room),
-      isDeletion
-        ? paragraph(index === 0 && 'Deleted', type.strong, room)
-        : paragraph(now || NO_VALUE, now ? type.body : type.soft, room),
-    ];
+  const values = changes.map(({ field, was, now }, index) => [
+    paragraph(field, type.soft, labelRoom),
+    paragraph(was || NO_VALUE, was ? type.body : type.soft, room),
+    isDeletion
+      ? paragraph(index === 0 && 'Deleted', type.strong, room)
+      : paragraph(now || NO_VALUE, now ? type.body : type.soft, room),
+  ]);
+  const reasons = reasonLines(amendment).map(([label, reason]) => [
+    paragraph(label, type.strong, labelRoom),
+    paragraph(reason, type.body, width / 2 - 2 * INSET),
+  ]);
+  function sideBySide(texts: Strip[][]): Strip[] {
     const depth = Math.max(...texts.map((lines) => lines.length));
     return Array.from({ length: depth }, (_, line): Strip => {
       return {
@@ -40,7 +51,11 @@ function changeStrips(composition: Composition, { changes, isDeletion }: Amendme
           texts.forEach((lines, at) => lines[line]?.draw(canvas, x + (offsets[at] ?? 0), top)),
       };
     });
-  });
+  }
+  return [
+    ...values.flatMap(sideBySide),
+    ...reasons.flatMap((texts) => [gap(3), ...sideBySide(texts)]),
+  ];
 }
 
 function amendmentRow(composition: Composition, amendment: Amendment): Row {

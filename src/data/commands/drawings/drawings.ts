@@ -10,6 +10,7 @@ import { Refusal } from '@/lib/failures';
 import { attachLoggedWelds } from './attach-welds';
 import { dropWaitingRevisions } from './drop-waiting-revisions';
 import { turnDrawing, type SheetTurn } from './turn-drawing';
+import { keepWeldsOf } from './keep-welds';
 import { getDrawing } from '../../queries/drawings/drawings';
 import { listPastRevisions } from '../../queries/drawings/revisions';
 import { getProject } from '../../queries/projects/projects';
@@ -117,14 +118,15 @@ export async function updateDrawing(
   });
 }
 
-/** Takes its welds, their entries and their photos with it. */
-export function deleteDrawing(store: Store, id: Id): Promise<void> {
+/** Final. It takes its welds in Recently deleted with it, and its other welds unless they are kept. */
+export function deleteDrawing(store: Store, id: Id, { keepsWelds = false } = {}): Promise<void> {
   return store.write(
     async (db) => {
-      const { projectId } = existing(await getDrawing(db, id), 'drawing');
+      const drawing = existing(await getDrawing(db, id), 'drawing');
+      if (keepsWelds) await keepWeldsOf(db, drawing);
       await db.delete(drawings).where(eq(drawings.id, id));
       await dropWaitingRevisions(db, id);
-      await touchProject(db, projectId, store.now());
+      await touchProject(db, drawing.projectId, store.now());
     },
     { usesReserve: true, shrinksDatabase: true },
   );

@@ -48,7 +48,7 @@ export async function createProject(store: Store, input: ProjectInput, likeId?: 
   });
 }
 
-async function requireDistinctIds(db: Db, projectId: Id): Promise<void> {
+export async function requireDistinctIds(db: Db, projectId: Id): Promise<void> {
   const repeated = await db
     .select({ code: welds.code })
     .from(welds)

@@ -6,6 +6,7 @@ import { weldAsReported } from '@/domain/reports/report';
 import { Refusal } from '@/lib/failures';
 import { inBatches, noProgress } from '@/lib/progress';
 
+import { keepPrintedReasons } from './amendment-reasons';
 import { takeNumber } from './issued-numbers';
 import {
   describeRecords,
@@ -88,8 +89,10 @@ export function issueReport(store: Store, id: Id): Promise<void> {
         choices: null,
         printedIds: {},
         printedSubjects: [],
+        reasonIds: null,
       })
       .where(eq(reports.id, id));
+    await keepPrintedReasons(db, report.reasonIds ?? [], report.number);
     // Last, since a record takes its name from the number that was just issued.
     await keepPrinted(db, report);
   });

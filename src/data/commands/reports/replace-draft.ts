@@ -23,6 +23,9 @@ interface DraftFile {
 export function replaceDraft(store: Store, snapshot: ReportSnapshot, file: DraftFile): Promise<Id> {
   const projectId = snapshot.project.id;
   const { preset, paper, mapPaper, photosPerRow } = snapshot.choices;
+  // These two have no table of amendments.
+  const amendments =
+    preset.kind === 'letter' || preset.kind === 'request' ? [] : snapshot.amendments;
   return store.write(async (db) => {
     existing(await getProject(db, projectId), 'project');
     await db.delete(reports).where(and(eq(reports.projectId, projectId), isNull(reports.issuedAt)));
@@ -39,6 +42,7 @@ export function replaceDraft(store: Store, snapshot: ReportSnapshot, file: Draft
       inspectorName: snapshot.project.asksInspector ? null : snapshot.inspector.name,
       prefix: prefixOf(snapshot.project),
       printedSubjects: snapshot.subjects,
+      reasonIds: amendments.flatMap((each) => (each.reason ? each.id : [])),
       title: describeChoices(snapshot.choices),
       choices: snapshot.choices,
       generatedAt: snapshot.generatedAt,

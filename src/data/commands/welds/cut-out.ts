@@ -9,7 +9,7 @@ import { Refusal } from '@/lib/failures';
 
 import { insertWelds } from './new-welds';
 import { getProject } from '../../queries/projects/projects';
-import { getWeld, requireWelds } from '../../queries/welds/welds';
+import { getWeld, listLineage, requireWelds } from '../../queries/welds/welds';
 import { welds } from '../../schema';
 import { isOneOf } from '../../sql/conditions';
 import { existing } from '../../sql/existing';
@@ -39,11 +39,7 @@ async function addReplacements(store: Store, db: Db, weld: Weld, codes: string[]
 
 /** Makes those welds, and no others, its replacements. */
 async function linkReplacements(db: Db, weld: Weld, ids: readonly Id[]): Promise<void> {
-  const earlier = new Set([weld.id]);
-  for (let id = weld.replacesId; id && !earlier.has(id);) {
-    earlier.add(id);
-    id = (await getWeld(db, id))?.replacesId ?? null;
-  }
+  const earlier = await listLineage(db, weld.id);
   for (const { id, code, projectId, replacesId } of await requireWelds(db, ids)) {
     const refusal = (why: string): Refusal => new Refusal(`Weld ${code} ${why}.`, 'linkedIds');
     if (projectId !== weld.projectId) throw refusal('is in another project');

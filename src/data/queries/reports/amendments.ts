@@ -1,4 +1,4 @@
-import { desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, ne, sql } from 'drizzle-orm';
 
 import type { Id } from '@/domain/records';
 import type { Amendment } from '@/domain/reports/amendment';
@@ -35,3 +35,26 @@ export const listWeldAmendments = rowsBy<Amendment>((db, weldId) =>
 
 export const countAmendments = async (db: Db, projectId: Id): Promise<number> =>
   db.$count(amendments, eq(amendments.projectId, projectId));
+
+export interface ReasonForm {
+  amendment: Amendment;
+  /** Those made at the same moment, as by a bulk edit, that have no other reason. */
+  otherIds: Id[];
+}
+
+export async function getReasonForm(db: Db, id: Id): Promise<ReasonForm | null> {
+  const [amendment] = await db.select().from(amendments).where(eq(amendments.id, id));
+  if (!amendment) return null;
+  const others = await db
+    .select({ id: amendments.id })
+    .from(amendments)
+    .where(
+      and(
+        eq(amendments.projectId, amendment.projectId),
+        eq(amendments.madeAt, amendment.madeAt),
+        sql`${amendments.reason} IS ${amendment.reason}`,
+        ne(amendments.id, id),
+      ),
+    );
+  return { amendment, otherIds: others.map((other) => other.id) };
+}

@@ -78,6 +78,16 @@ export async function listReplacements(db: Db, id: Id): Promise<Weld[]> {
   return db.select().from(welds).where(eq(welds.replacesId, id)).orderBy(welds.sortKey);
 }
 
+/** The IDs of a weld and of each that it replaces, back to the first. */
+export async function listLineage(db: Db, id: Id): Promise<Set<Id>> {
+  const ids = new Set<Id>();
+  for (let at: Id | null | undefined = id; at && !ids.has(at);) {
+    ids.add(at);
+    at = (await getWeld(db, at))?.replacesId;
+  }
+  return ids;
+}
+
 /** The newest weld, which a new one copies its facts from. Cut-outs and replacements are skipped. */
 export const getWeldToCarryFrom = rowBy<Weld>((db, projectId) =>
   db
