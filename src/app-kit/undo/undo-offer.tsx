@@ -8,7 +8,7 @@ import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
-import { asUndoable, takeResumedUndo, type Done, type Undoable } from './undoable';
+import { asUndoable, onPassedUndo, takeUndo, type Done, type Undoable } from './undoable';
 import { showFailure, useAction } from '../actions/use-action';
 import { useStore } from '../queries/store-context';
 import { useRead } from '../queries/use-read';
@@ -24,13 +24,16 @@ export interface UndoOffer {
 }
 
 /** Offers Undo until anything else in the project changes, so that it never reverts later work. */
-export function useUndoOffer(projectId: Id): UndoOffer {
+export function useUndoOffer(projectId: Id, weldId?: Id): UndoOffer {
   const store = useStore();
   const changeCount = useRead(getProject, projectId)?.changeCount ?? 0;
   const [last, setLast] = useState<Undoable>();
   const offer = useAction(async (done: Done) => setLast(await asUndoable(store, projectId, done)));
   useFocusEffect(() => {
-    takeResumedUndo(projectId).then((resumed) => resumed && setLast(resumed), showFailure);
+    const take = (): void =>
+      void takeUndo(weldId ?? projectId).then((passed) => passed && setLast(passed), showFailure);
+    take();
+    return onPassedUndo(take);
   });
   const undo = useAction(async () => {
     await last?.undo();

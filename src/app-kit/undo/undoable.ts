@@ -16,14 +16,30 @@ export async function asUndoable(store: Store, projectId: Id, done: Done): Promi
 }
 
 const unclaimed = new Map<Id, Promise<Undoable>>();
+const listeners = new Set<() => void>();
+
+/**
+ * Has the screen in front offer the Undo, or else the next one that can. With a weld's ID, only that
+ * weld's record does.
+ */
+export function passUndo(store: Store, projectId: Id, done: Done, weldId?: Id): void {
+  unclaimed.set(weldId ?? projectId, asUndoable(store, projectId, done));
+  for (const listener of listeners) listener();
+}
+
+/** Returns a function that stops listening. */
+export function onPassedUndo(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
 
 /** Has the next screen offer the Undo, since a screen resumed after a restart has no caller. */
 export function keepResumedUndo(store: Store, projectId: Id, done: Done): void {
   unclaimed.set(projectId, asUndoable(store, projectId, done));
 }
 
-export async function takeResumedUndo(projectId: Id): Promise<Undoable | undefined> {
-  const undoable = unclaimed.get(projectId);
-  unclaimed.delete(projectId);
+export async function takeUndo(ownerId: Id): Promise<Undoable | undefined> {
+  const undoable = unclaimed.get(ownerId);
+  unclaimed.delete(ownerId);
   return undoable;
 }

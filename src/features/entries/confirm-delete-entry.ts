@@ -1,7 +1,9 @@
+import { passUndo } from '@/app-kit/undo/undoable';
+import { undoOfDeleting } from '@/data/commands/deleted/restore-deleted';
 import { deleteEntry } from '@/data/commands/entries/entries';
-import { listAttachmentsOf } from '@/data/queries/attachments/attachments';
 import { getStatusLabel } from '@/data/queries/labels/labels';
-import { getWeldDetail } from '@/data/queries/weld-detail';
+import { getWeldDetail, type WeldDetail } from '@/data/queries/weld-detail';
+import { existing } from '@/data/sql/existing';
 import type { Db, Store } from '@/data/store';
 import { whenPerformed } from '@/domain/entries/imported-entries';
 import type { Entry } from '@/domain/records';
@@ -11,9 +13,7 @@ import { statusSummaryOf } from '@/domain/statuses/weld-status';
 import { confirm } from '@/ui/ask';
 
 /** Empty where the status stays as it is. */
-async function statusChangeWithout(db: Db, entry: Entry): Promise<string> {
-  const detail = await getWeldDetail(db, entry.weldId);
-  if (!detail) return '';
+async function statusChangeWithout(db: Db, detail: WeldDetail, entry: Entry): Promise<string> {
   const { weld, history, rules } = detail;
   const entries = history.entries.filter(({ id }) => id !== entry.id);
   const { statusId } = statusSummaryOf(weld, { ...history, entries }, rules);
@@ -24,15 +24,20 @@ async function statusChangeWithout(db: Db, entry: Entry): Promise<string> {
 export async function confirmDeleteEntry(store: Store, entry: Entry): Promise<boolean> {
   const noun = isNote(entry) ? 'note' : 'entry';
   const name = joinParts(entry.method, entry.dispositionName, whenPerformed(entry));
-  const effect = await store.read((db) => statusChangeWithout(db, entry));
-  const cited = await store.read((db) => listAttachmentsOf(db, { entryId: entry.id }));
-  const files =
-    cited.length > 0 ? ' Its attachments go too, unless they are attached elsewhere.' : '';
+  const detail = existing(await store.read((db) => getWeldDetail(db, entry.weldId)), 'weld');
+  const effect = await store.read((db) => statusChangeWithout(db, detail, entry));
+  const files = detail.attachments.some(({ entryId }) => entryId === entry.id)
+    ? ' Its attachments go too, unless they are attached elsewhere.'
+    : '';
   const isSure = await confirm(
     `Delete this ${noun}?`,
-    `The ${noun} (${name}) and its photos are removed${effect}.${files} This cannot be undone.`,
+    `The ${noun} (${name}) goes with any photos to Recently deleted, under Project options${effect}.${files}`,
     'Delete',
   );
-  if (isSure) await deleteEntry(store, entry.id);
-  return isSure;
+  if (!isSure) return false;
+  await deleteEntry(store, entry.id);
+  const message = `${isNote(entry) ? 'Note' : 'Entry'} deleted.`;
+  const undo = undoOfDeleting(store, 'entry', entry.id);
+  passUndo(store, detail.weld.projectId, { message, undo }, entry.weldId);
+  return true;
 }

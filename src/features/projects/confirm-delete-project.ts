@@ -1,5 +1,7 @@
 import { deleteProject } from '@/data/commands/projects/projects';
+import { getProjectExtent } from '@/data/queries/deleted/deletion-extent';
 import type { Store } from '@/data/store';
+import { projectDeletionWords } from '@/domain/deleted/deletion-extent';
 import type { Project } from '@/domain/records';
 import { confirm } from '@/ui/ask';
 import { waitFor } from '@/ui/long-job';
@@ -7,7 +9,7 @@ import { waitFor } from '@/ui/long-job';
 export async function confirmDeleteProject(store: Store, project: Project): Promise<boolean> {
   const isSure = await confirm(
     `Delete ${project.name}?`,
-    'Its drawings, welds, entries, photos, attachments and reports are removed from this device. This cannot be undone.',
+    projectDeletionWords(await store.read((db) => getProjectExtent(db, project.id))),
     'Delete',
   );
   if (isSure) await waitFor('Deleting the project', () => deleteProject(store, project.id));

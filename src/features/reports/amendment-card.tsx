@@ -1,9 +1,17 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { joinParts } from '@/domain/records/wording';
-import { amendmentTitle, NO_VALUE, printedIn, type Amendment } from '@/domain/reports/amendment';
+import {
+  amendmentTitle,
+  NO_VALUE,
+  printedIn,
+  reasonLines,
+  type Amendment,
+} from '@/domain/reports/amendment';
 import { formatInstant } from '@/lib/dates';
+import { Button } from '@/ui/button';
 import { Stack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { TitleBlock } from '@/ui/title-block';
@@ -31,11 +39,21 @@ export function AmendmentCard({ amendment, namesWeld }: Props): ReactElement {
         </Text>
       </View>
       <TitleBlock
-        facts={changes.map(({ field, was, now }) => [
-          field,
-          isDeletion ? was : `Was: ${was || NO_VALUE}\nNow: ${now || NO_VALUE}`,
-        ])}
+        facts={[
+          ...changes.map(({ field, was, now }): [string, string] => [
+            field,
+            isDeletion ? was : `Was: ${was || NO_VALUE}\nNow: ${now || NO_VALUE}`,
+          ]),
+          ...reasonLines(amendment),
+        ]}
+      />
+      <Button
+        label={amendment.reason ? 'Edit reason' : 'Add reason'}
+        onPress={() => router.navigate(`/amendments/${amendment.id}`)}
+        style={styles.reason}
       />
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ reason: { alignSelf: 'flex-start' } });

@@ -5,9 +5,14 @@ import { progressOf } from '@/lib/watch-job';
 
 const FILES_AT_ONCE = 50;
 
-/** The size of a project's drawings, photos, attachments and reports. */
-export async function projectBytes(store: Store, id: Id, signal?: AbortSignal): Promise<number> {
-  const paths = await store.read((db) => listProjectFiles(db, id));
+/** The size of a project's drawings, photos, attachments and reports, or of the files that `list` gives. */
+export async function projectBytes(
+  store: Store,
+  id: Id,
+  signal?: AbortSignal,
+  list = listProjectFiles,
+): Promise<number> {
+  const paths = await store.read((db) => list(db, id));
   const progress = progressOf();
   let bytes = 0;
   while (paths.length > 0 && !signal?.aborted) {

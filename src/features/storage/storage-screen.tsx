@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,15 +9,17 @@ import { useRead } from '@/app-kit/queries/use-read';
 import { listProjects } from '@/data/queries/projects/projects';
 import type { Project } from '@/domain/records';
 import { fileSize } from '@/domain/records/wording';
+import { Glyph } from '@/ui/glyph';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { ScrollBody } from '@/ui/scroll-body';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { color, space } from '@/ui/tokens';
 
 import { projectBytes } from './project-bytes';
 import { UnprotectedNotice } from './unprotected-notice';
+import { useFreedBytes } from './use-freed-bytes';
 
 function useSize(key: string, measure: (signal: AbortSignal) => Promise<number>): string {
   const { data, isError } = useQuery({
@@ -30,15 +33,27 @@ function useSize(key: string, measure: (signal: AbortSignal) => Promise<number>)
 function ProjectRow({ project: { id, name, client } }: { project: Project }): ReactElement {
   const store = useStore();
   const size = useSize(id, (signal) => projectBytes(store, id, signal));
+  const freed = useFreedBytes(id);
   return (
-    <ListRow
-      title={name}
-      detail={client}
-      aria-label={`${name}, ${size}`}
-      trailing={<Text variant="strong">{size}</Text>}
-      // Replaces this screen, which would otherwise measure every project again at each save.
-      onPress={() => router.replace(`/projects/${id}`)}
-    />
+    <>
+      <ListRow
+        title={name}
+        detail={client}
+        aria-label={`${name}, ${size}`}
+        trailing={<Text variant="strong">{size}</Text>}
+        // Replaces this screen, which would otherwise measure every project again at each save.
+        onPress={() => router.replace(`/projects/${id}`)}
+      />
+      {freed ? (
+        <ListRow
+          title="Recently deleted"
+          detail={`Emptying it frees ${fileSize(freed)} of ${name}`}
+          aria-label={`Recently deleted in ${name}, ${fileSize(freed)}`}
+          leading={<Glyph icon={ArchiveRestore} color={color.textMuted} size={24} />}
+          onPress={() => router.replace(`/projects/${id}/deleted`)}
+        />
+      ) : null}
+    </>
   );
 }
 
@@ -62,7 +77,7 @@ export function StorageScreen(): ReactElement {
             <Text variant="small" tone="textMuted">
               {projects.length === 0
                 ? 'No projects yet. Each will be listed here with its size.'
-                : 'Sizes count drawings, photos, attachments and reports. To free space, back up a finished project and then delete it. The app keeps some room aside, so deleting works even when the device is full.'}{' '}
+                : 'Sizes count drawings, photos, attachments and reports, and what is in Recently deleted. To free space, empty that, or back up a finished project and then delete it. The app keeps some room aside, so deleting works even when the device is full.'}{' '}
               Temporary files are cleared each time the app starts.
             </Text>
           </Section>

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { layout, Stack } from '@/ui/layout';
 import { space } from '@/ui/tokens';
 
+import { EntryUndo } from './entry-undo';
 import { WeldCard, type WeldCardProps } from './weld-card';
 import { WeldRecord } from './weld-record';
 
@@ -26,17 +27,20 @@ export function WeldDetailBody({ onDeleted, isOnMap, children, ...card }: Props)
     if (isScrolled.current) scroller.current?.scrollTo({ y: 0, animated: false });
   }, [id, statusId]);
   return (
-    <ScrollView
-      ref={scroller}
-      style={layout.fill}
-      onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
-    >
-      <Stack style={[layout.column, styles.content]}>
-        {children}
-        <WeldCard {...card} />
-        {detail?.weld.id === id && <WeldRecord {...{ detail, onDeleted, isOnMap }} />}
-      </Stack>
-    </ScrollView>
+    <>
+      <ScrollView
+        ref={scroller}
+        style={layout.fill}
+        onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
+      >
+        <Stack style={[layout.column, styles.content]}>
+          {children}
+          <WeldCard {...card} />
+          {detail?.weld.id === id && <WeldRecord {...{ detail, onDeleted, isOnMap }} />}
+        </Stack>
+      </ScrollView>
+      {detail?.weld.id === id && <EntryUndo key={id} weld={detail.weld} />}
+    </>
   );
 }
 

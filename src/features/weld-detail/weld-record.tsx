@@ -6,10 +6,13 @@ import { useAction } from '@/app-kit/actions/use-action';
 import { useStore } from '@/app-kit/queries/store-context';
 import { useRead } from '@/app-kit/queries/use-read';
 import { useToday } from '@/app-kit/queries/use-today';
+import { passUndo } from '@/app-kit/undo/undoable';
+import { undoOfDeleting } from '@/data/commands/deleted/restore-deleted';
 import { deleteWeld } from '@/data/commands/welds/welds';
 import { listWeldNotices } from '@/data/queries/notices/notices';
 import type { WeldDetail } from '@/data/queries/weld-detail';
-import { countOf, drawingReference } from '@/domain/records/wording';
+import { entriesAndPhotos } from '@/domain/deleted/deletion-extent';
+import { drawingReference, inProse } from '@/domain/records/wording';
 import { DISCLAIMER } from '@/domain/statuses/fixed-statuses';
 import { currentResults, openFollowUps } from '@/domain/statuses/stage-results';
 import { fieldsOf, fieldText } from '@/domain/welds/project-fields';
@@ -42,17 +45,16 @@ export function WeldRecord({ detail, onDeleted, isOnMap }: Props): ReactElement 
   const notices = useRead(listWeldNotices, weld.id);
 
   const remove = useAction(async () => {
-    const count = history.entries.length;
-    const lost =
-      count > 0
-        ? `Its pin and ${countOf(count, 'entry', 'entries')}, with any photos, go`
-        : 'Its pin goes';
+    const photos = history.entries.flatMap((entry) => entry.photos);
+    const held = inProse(entriesAndPhotos(history.entries.length, photos.length));
     const cited = notices?.some(({ issued }) => issued)
       ? ' Its notices stay, and name it as deleted.'
       : '';
-    const warning = `${lost} with it.${cited} This cannot be undone.`;
+    const warning = `It goes${held && `, with ${held},`} to Recently deleted, under Project options.${cited}`;
     if (!(await confirm(`Delete weld ${weld.code}?`, warning, 'Delete'))) return;
     await deleteWeld(store, weld.id);
+    const undo = undoOfDeleting(store, 'weld', weld.id);
+    passUndo(store, weld.projectId, { message: `Weld ${weld.code} deleted.`, undo });
     onDeleted();
   });
 

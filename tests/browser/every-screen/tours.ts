@@ -1,6 +1,7 @@
 import { ARRIVAL_TOURS } from './arrival-tours';
 import { DAILY_TOURS } from './daily-tours';
 import { DRAWING_SET_TOURS } from './drawing-set-tours';
+import { DELETED_TOURS } from './deleted-tours';
 import { FIELD_TOURS } from './field-tours';
 import { FIND_WELDS_TOURS } from './find-welds-tours';
 import { MAP_TOURS } from './map-tours';
@@ -16,6 +17,7 @@ import { WELDER_TOURS } from './welder-tours';
 
 /** Each route must be shown by the first tour that covers it; the last covers all the rest. */
 export const TOURS = [
+  ...DELETED_TOURS,
   ...WELDER_TOURS,
   ...FIND_WELDS_TOURS,
   ...SETTINGS_TOURS,

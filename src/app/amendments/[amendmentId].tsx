@@ -1,0 +1,1 @@
+export { ReasonScreen as default } from '@/features/reports/reason-screen';
