@@ -1,8 +1,8 @@
 import './support/phone-globals';
 
-import { renderRouter } from 'expo-router/testing-library';
 import { act } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
 
 import { openDatabase } from '@/platform/database';
 

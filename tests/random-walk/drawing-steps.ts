@@ -114,7 +114,11 @@ export const DRAWING_STEPS: Steps = {
     async (walk) => setArchived(walk.store, walk.projectId, walk.dice.chance(0.5)),
   ],
   'move a drawing': [0.5, async (walk) => moveDrawing(walk.store, anyOf(walk, 'drawings'), -1)],
-  'delete a drawing': [0.7, async (walk) => deleteDrawing(walk.store, anyOf(walk, 'drawings'))],
+  'delete a drawing': [
+    0.7,
+    async (walk) =>
+      deleteDrawing(walk.store, anyOf(walk, 'drawings'), { keepsWelds: walk.dice.chance(0.4) }),
+  ],
   'add a revision': [
     3,
     async (walk) => {

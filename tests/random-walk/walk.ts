@@ -8,6 +8,7 @@ import { Refusal } from '@/lib/failures';
 import { ATTACHMENT_STEPS } from './attachment-steps';
 import { checkFiles, checkStatuses, checkTotals } from './checks';
 import { DAY_STEPS } from './day-steps';
+import { DELETED_STEPS } from './deleted-steps';
 import { DRAWING_STEPS } from './drawing-steps';
 import { ENTRY_STEPS } from './entry-steps';
 import { NOTICE_STEPS } from './notice-steps';
@@ -29,6 +30,7 @@ const STEPS: Steps = {
   ...ENTRY_STEPS,
   ...ATTACHMENT_STEPS,
   ...DRAWING_STEPS,
+  ...DELETED_STEPS,
   ...DAY_STEPS,
   ...SETTINGS_STEPS,
   ...NOTICE_STEPS,

@@ -1,4 +1,3 @@
-import { emptyRecentlyDeleted } from '@/data/commands/deleted/empty-deleted';
 import { correctCutOut, cutOutWeld, withdrawCutOut } from '@/data/commands/welds/cut-out';
 import { removeOwnField, saveOwnField } from '@/data/commands/welds/own-fields';
 import { placeWeld } from '@/data/commands/welds/place-weld';
@@ -15,6 +14,7 @@ import { getDrawing } from '@/data/queries/drawings/drawings';
 import { getSheetRecords } from '@/data/queries/drawings/sheet-records';
 import { getOwnFields } from '@/data/queries/projects/projects';
 import { getWeld } from '@/data/queries/welds/welds';
+import { undoOfDeleting } from '@/data/restoring/restore-deleted';
 import { pinsToSave } from '@/domain/proposals/proposal';
 import { proposalsOf } from '@/domain/proposals/proposals';
 import { ownKeysOf } from '@/domain/records/own-fields';
@@ -205,6 +205,12 @@ export const WELD_STEPS: Steps = {
     2,
     async (walk) => withdrawCutOut(walk.store, anyOf(walk, 'welds', 'cutOutOn NOT NULL')),
   ],
-  'empty Recently deleted': [0.5, async (walk) => emptyRecentlyDeleted(walk.store, walk.projectId)],
-  'delete a weld': [3, async (walk) => deleteWeld(walk.store, anyOf(walk, 'welds'))],
+  'delete a weld': [
+    3,
+    async (walk) => {
+      const id = anyOf(walk, 'welds');
+      await deleteWeld(walk.store, id);
+      offerUndo(walk, undoOfDeleting(walk.store, 'weld', id));
+    },
+  ],
 };

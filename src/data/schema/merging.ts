@@ -1,8 +1,8 @@
 // What lets two copies of a project merge. A record is named by its key: see `keyOf`.
-import type { HeldLine } from '@/domain/deleted/held-lines';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { BackupRow } from '@/domain/backup/backup';
+import type { HeldLine } from '@/domain/deleted/held-lines';
 import type { Stamps } from '@/domain/merge/stamp';
 import type { Id } from '@/domain/records';
 import type { Instant } from '@/lib/dates';
@@ -52,6 +52,8 @@ export interface Deletion extends PlacedOn {
   heldLines?: HeldLine[];
   /** For a cut-out weld: the welds that replaced it. */
   replacementIds?: Id[];
+  /** For a replacement: its cut-out, which was deleted before it and has come back since. */
+  replacesId?: Id;
   /** Two devices each made this record, and a merge joined it to that one. It is not listed. */
   joinedTo?: Id;
 }

@@ -1,6 +1,6 @@
 import { StatusChangeList } from '@/app-kit/labels/status-change-list';
-import { restoreDeleted } from '@/data/commands/deleted/restore-deleted';
-import { restoreLostValue } from '@/data/commands/deleted/restore-lost-value';
+import { restoreDeleted } from '@/data/restoring/restore-deleted';
+import { restoreLostValue } from '@/data/restoring/restore-lost-value';
 import type { Store } from '@/data/store';
 import type { DeletedItem } from '@/domain/deleted/deleted-item';
 import { RestoreNeedsAgreement, type RestoreEffects } from '@/domain/deleted/restoration';

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ListRestart from 'lucide-react-native/icons/list-restart';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -40,7 +40,7 @@ export function DeletedScreen(): ReactElement {
     <Screen title="Recently deleted">
       {page?.count === 0 && (
         <EmptyState
-          icon={ArchiveRestore}
+          icon={ListRestart}
           title="Nothing here"
           advice="Deleted welds and entries wait here with their photos, until you restore them or empty the list."
         />

@@ -1,8 +1,8 @@
 import { passUndo } from '@/app-kit/undo/undoable';
-import { undoOfDeleting } from '@/data/commands/deleted/restore-deleted';
 import { deleteEntry } from '@/data/commands/entries/entries';
 import { getStatusLabel } from '@/data/queries/labels/labels';
 import { getWeldDetail, type WeldDetail } from '@/data/queries/weld-detail';
+import { undoOfDeleting } from '@/data/restoring/restore-deleted';
 import { existing } from '@/data/sql/existing';
 import type { Db, Store } from '@/data/store';
 import { whenPerformed } from '@/domain/entries/imported-entries';

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ListRestart from 'lucide-react-native/icons/list-restart';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -49,7 +49,7 @@ function ProjectRow({ project: { id, name, client } }: { project: Project }): Re
           title="Recently deleted"
           detail={`Emptying it frees ${fileSize(freed)} of ${name}`}
           aria-label={`Recently deleted in ${name}, ${fileSize(freed)}`}
-          leading={<Glyph icon={ArchiveRestore} color={color.textMuted} size={24} />}
+          leading={<Glyph icon={ListRestart} color={color.textMuted} size={24} />}
           onPress={() => router.replace(`/projects/${id}/deleted`)}
         />
       ) : null}

@@ -9,14 +9,16 @@ import Database from 'better-sqlite3';
 
 import { attach } from '@/data/commands/attachments';
 import { saveDay } from '@/data/commands/days/days';
+import { emptyRecentlyDeleted } from '@/data/commands/deleted/empty-deleted';
 import { finishSheet } from '@/data/commands/drawing-sets/finish-sheet';
 import { copyPins } from '@/data/commands/drawings/copy-pins';
 import { deleteDrawing } from '@/data/commands/drawings/drawings';
 import { addRevision } from '@/data/commands/drawings/revisions';
-import { addEntry, addEntryToEach } from '@/data/commands/entries/entries';
+import { addEntry, addEntryToEach, deleteEntry } from '@/data/commands/entries/entries';
 import { closeNotice } from '@/data/commands/notices/closing';
 import { createNotice, updateNotice } from '@/data/commands/notices/notices';
 import { createProject, deleteProject } from '@/data/commands/projects/projects';
+import { saveReason } from '@/data/commands/reports/amendment-reasons';
 import { issueReport } from '@/data/commands/reports/issue-report';
 import { saveLetter } from '@/data/commands/reports/letter';
 import { recordResults } from '@/data/commands/requests/record-results';
@@ -37,6 +39,8 @@ import { getFullHistory } from '@/data/queries/entries';
 import { getReportSnapshot } from '@/data/queries/reports/report-snapshot';
 import { listPicks } from '@/data/queries/sampling/picks';
 import { listLots } from '@/data/queries/sampling/sampling';
+import { restoreDeleted } from '@/data/restoring/restore-deleted';
+import { restoreLostValue } from '@/data/restoring/restore-lost-value';
 import type { Store, StoreServices } from '@/data/store';
 import { FULL_REPORT } from '@/domain/reports/report';
 import { BLANK_RULE } from '@/domain/sampling/sampling-input';
@@ -57,6 +61,7 @@ import {
   projectValues,
 } from '@tests/support/records/small-job';
 import { rotate } from '@tests/support/records/turn-drawing';
+import { openTwoDevices, valuesOn } from '@tests/support/records/two-devices';
 import { welderValues } from '@tests/support/records/welder-values';
 import { addIssuedReport } from '@tests/support/reports/issued-report';
 import { backUp, restore, restoreUnanswered, sendChanges } from '@tests/support/store/backups';
@@ -170,7 +175,7 @@ async function makeJob() {
 }
 
 type Job = Awaited<ReturnType<typeof makeJob>>;
-type Command = (store: Store, job: Job) => Promise<unknown>;
+type Command<J = Job> = (store: Store, job: J) => Promise<unknown>;
 
 const restoring =
   (clash: 'replace' | 'keep both'): Command =>
@@ -206,6 +211,8 @@ const COMMANDS: Record<string, Command> = {
   'closing a notice': (store, { noticeId }) => closeNotice(store, noticeId, closingValues()),
   'deleting a weld': (store, { weldId }) => deleteWeld(store, weldId),
   'deleting a drawing': (store, { drawingId }) => deleteDrawing(store, drawingId),
+  'deleting a drawing but keeping its welds': (store, { drawingId }) =>
+    deleteDrawing(store, drawingId, { keepsWelds: true }),
   'deleting a project': (store, { projectId }) => deleteProject(store, projectId),
   'rotating a drawing': (store, { drawingId }) => rotate(store, drawingId, 1),
   'copying pins': (store, { drawingId }) =>
@@ -272,7 +279,11 @@ function digestOf(folder: string) {
 }
 
 /** Without a command, it is the launch that is tried. */
-async function attempt(job: Job, command: Command | null, failAt: number) {
+async function attempt<J extends { folder: string }>(
+  job: J,
+  command: Command<J> | null,
+  failAt: number,
+) {
   const folder = copyOf(job.folder);
   let [writes, ids, isArmed] = [0, 0, !command];
   let fault: { what: string; wreck: string } | undefined;
@@ -300,7 +311,7 @@ async function attempt(job: Job, command: Command | null, failAt: number) {
   return { folder, writes, fault, message };
 }
 
-async function failEachWrite(job: Job, command: Command | null) {
+async function failEachWrite<J extends { folder: string }>(job: J, command: Command<J> | null) {
   // The copy from before an upgrade stays until the launch after it.
   const launches = command ? 1 : 2;
   const whole = await attempt(job, command, -1);
@@ -340,6 +351,43 @@ beforeAll(async () => (job = await makeJob()));
 
 test.each(Object.keys(COMMANDS))('%s is all or nothing, whichever write fails', (name) =>
   failEachWrite(job, COMMANDS[name]!),
+);
+
+/** A printed weld and entry that are deleted, with the ID used again, and a value that lost. */
+async function makeJobWithDeleted() {
+  const { phone, laptop, send, projectId, weldId } = await openTwoDevices();
+  await updateWelds(phone, [weldId], { size: '6' });
+  await updateWelds(laptop, [weldId], { size: '8' });
+  await send(laptop, phone);
+  const add = () => createWeld(phone, projectId, weldValues({ code: 'W-002' }));
+  const deletedId = await add();
+  await addEntry(phone, deletedId, await withPhotos(phone, 1));
+  const entryId = await addEntry(phone, weldId, await withPhotos(phone, 1));
+  await addIssuedReport(phone, projectId);
+  await deleteWeld(phone, deletedId);
+  await deleteEntry(phone, entryId);
+  await add();
+  await discardStaged(phone, phone.storedPaths());
+  const [lostId, amendmentId] = ['lost_values', 'amendments'].map(
+    (table) => valuesOn(phone, `id FROM ${table}`)[0]!,
+  );
+  return { projectId, deletedId, entryId, lostId, amendmentId, folder: copyOf(phone.folder) };
+}
+
+const AGREED = { isAgreed: true };
+const ON_DELETED: Record<string, Command<Awaited<ReturnType<typeof makeJobWithDeleted>>>> = {
+  'restoring a deleted weld': (store, { deletedId }) =>
+    restoreDeleted(store, `welds/${deletedId}`, AGREED),
+  'restoring a deleted entry': (store, { entryId }) =>
+    restoreDeleted(store, `entries/${entryId}`, AGREED),
+  'restoring a lost value': (store, { lostId }) => restoreLostValue(store, lostId!, AGREED),
+  'emptying Recently deleted': (store, { projectId }) => emptyRecentlyDeleted(store, projectId),
+  'giving a reason': (store, { amendmentId }) =>
+    saveReason(store, amendmentId!, { reason: 'Pinned twice', isForAll: true }),
+};
+
+test.each(Object.keys(ON_DELETED))('%s is all or nothing, whichever write fails', async (name) =>
+  failEachWrite(await makeJobWithDeleted(), ON_DELETED[name]!),
 );
 
 test('a migration is all or nothing, whichever write fails', async () => {

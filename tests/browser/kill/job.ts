@@ -7,10 +7,11 @@ import { merging } from './merging';
 import type { Dice } from '../../support/generated/dice';
 import { damageIn, namedPaths } from '../../support/store/store-state';
 import { button, fill, press, radio, tab } from '../support/controls';
+import { deleteOpenWeld, openDeleted } from '../support/deleted';
 import { capture, thumbnails } from '../support/photos';
 import { readPool, withCopy } from '../support/stored-database';
 import { storedPaths } from '../support/stored-files';
-import { addWeld, saveEntry, startEntry } from '../support/welds';
+import { addWeld, openWeld, recordEntry, saveEntry, startEntry } from '../support/welds';
 
 export interface Job {
   projectId: string;
@@ -57,6 +58,26 @@ const addingWelds = (projectId: string): Task => ({
   },
 });
 
+const restoring = (projectId: string): Task => ({
+  path: `/projects/${projectId}`,
+  async save(page, name, acknowledge) {
+    await addWeld(page, { 'Weld ID': name });
+    await page.getByRole('searchbox').fill(name);
+    await openWeld(page, name);
+    await recordEntry(page, 'Reject', name);
+    // From here on the weld and its entry are both in place, or both in Recently deleted.
+    const inPlace = 'SELECT 1 FROM welds JOIN entries ON weldId = welds.id WHERE code = ?';
+    const deleted = `SELECT count(*) FROM deleted_records WHERE ? IN ("row"->>'code', "row"->>'observation')`;
+    acknowledge([`SELECT 1 WHERE (${deleted}) = iif(EXISTS (${inPlace}), 0, 2)`, name, name]);
+    await deleteOpenWeld(page);
+    await openDeleted(page);
+    await press(page, `Restore Weld ${name}`);
+    await button(page, `Restore Weld ${name}`).waitFor({ state: 'hidden' });
+    acknowledge([inPlace, name]);
+    await press(page, 'Back');
+  },
+});
+
 const reporting = (projectId: string): Task => ({
   path: `/projects/${projectId}`,
   async save(page, _, acknowledge) {
@@ -75,6 +96,7 @@ export function chooseTask(dice: Dice, { projectId, weldIds, otherDevice }: Job)
   const roll = dice.roll();
   if (roll > 0.88) return merging(projectId, otherDevice);
   if (roll < 0.07) return reporting(projectId);
+  if (roll > 0.85) return restoring(projectId);
   return roll < 0.3 ? addingWelds(projectId) : inspecting(dice.pick(weldIds), roll < 0.7);
 }
 

@@ -1,6 +1,6 @@
-import { restoreDeleted } from '@/data/commands/deleted/restore-deleted';
-import { restoreLostValue } from '@/data/commands/deleted/restore-lost-value';
 import { getDeletedPage } from '@/data/queries/deleted/deleted-items';
+import { restoreDeleted } from '@/data/restoring/restore-deleted';
+import { restoreLostValue } from '@/data/restoring/restore-lost-value';
 import { RestoreNeedsAgreement } from '@/domain/deleted/restoration';
 
 import { valuesOn } from './two-devices';

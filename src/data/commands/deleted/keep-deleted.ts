@@ -4,8 +4,8 @@ import { asHeld, isAmong, type HeldLine, type Line } from '@/domain/deleted/held
 import type { Entry, Id } from '@/domain/records';
 
 import { listDeletedWhere, rowsAmongDeleted } from '../../queries/deleted/deleted-rows';
-import { listHistories } from '../../queries/entries';
 import { getDrawingWithRevisionId } from '../../queries/drawings/drawings';
+import { listHistories } from '../../queries/entries';
 import { requireInspector } from '../../queries/projects/inspectors';
 import { attachments, deletedRecords, entries, handStatuses, type Deletion } from '../../schema';
 import { insertRows } from '../../sql/bulk';

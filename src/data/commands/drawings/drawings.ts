@@ -9,8 +9,8 @@ import { Refusal } from '@/lib/failures';
 
 import { attachLoggedWelds } from './attach-welds';
 import { dropWaitingRevisions } from './drop-waiting-revisions';
-import { turnDrawing, type SheetTurn } from './turn-drawing';
 import { keepWeldsOf } from './keep-welds';
+import { turnDrawing, type SheetTurn } from './turn-drawing';
 import { getDrawing } from '../../queries/drawings/drawings';
 import { listPastRevisions } from '../../queries/drawings/revisions';
 import { getProject } from '../../queries/projects/projects';

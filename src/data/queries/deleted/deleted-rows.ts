@@ -75,4 +75,4 @@ export const isIn = (table: SQLiteTable, record: Pick<DeletedRecord, 'key'>): bo
 export const rowsAmongDeleted = <Table extends SQLiteTable>(
   records: readonly Pick<DeletedRecord, 'key' | 'row'>[],
   table: Table,
-): Table['$inferSelect'][] => records.flatMap((record) => (isIn(table, record) ? record.row : []));
+): Table['$inferSelect'][] => records.filter((record) => isIn(table, record)).map(({ row }) => row);

@@ -5,7 +5,7 @@ import { PENDING } from '@/domain/statuses/fixed-statuses';
 
 import { dispositions, entries, handStatuses, welds } from '../../schema';
 import type { Db } from '../../store';
-import { isNamedInDeleted } from '../deleted/named-in-deleted';
+import { isNamedInDeleted } from '../named-in-deleted';
 
 const IN_USE = 'In use in your records, so it cannot be deleted. You can rename or hide it.';
 const IN_DELETED =

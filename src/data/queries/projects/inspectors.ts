@@ -7,7 +7,7 @@ import { days, entries, inspectors, projects, welds } from '../../schema';
 import { existing } from '../../sql/existing';
 import { rowBy } from '../../sql/prepared';
 import type { Db } from '../../store';
-import { isNamedInDeleted } from '../deleted/named-in-deleted';
+import { isNamedInDeleted } from '../named-in-deleted';
 
 /** The user's own profiles, then archived ones, then those from files. The sample's inspector is not among them. */
 export async function listInspectors(db: Db): Promise<Inspector[]> {

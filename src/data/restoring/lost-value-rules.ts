@@ -17,19 +17,19 @@ import { weldIdInput } from '@/domain/welds/weld-input';
 import type { Instant } from '@/lib/dates';
 import { Refusal } from '@/lib/failures';
 
-import type { HeldRecord } from '../../merge/project-copy';
-import { pinOnCurrentSheet } from '../../queries/deleted/pin-on-current-sheet';
-import { listPastRevisions } from '../../queries/drawings/revisions';
-import { getOwnFields } from '../../queries/projects/projects';
-import { getWeld, listLineage } from '../../queries/welds/welds';
-import { listWeldsWithHistory } from '../../queries/welds/welds-with-history';
-import * as schema from '../../schema';
-import { referencesOf } from '../../schema/backup-tables';
-import { updateRows } from '../../sql/bulk';
-import { fieldNamed } from '../../stamps/fields';
-import type { Db, Store } from '../../store';
-import { requireDistinctIds } from '../projects/projects';
-import { checkIdentities } from '../welds/new-welds';
+import { requireDistinctIds } from '../commands/projects/projects';
+import { checkIdentities } from '../commands/welds/new-welds';
+import type { HeldRecord } from '../merge/project-copy';
+import { pinOnCurrentSheet } from '../queries/deleted/pin-on-current-sheet';
+import { listPastRevisions } from '../queries/drawings/revisions';
+import { getOwnFields } from '../queries/projects/projects';
+import { getWeld, listLineage } from '../queries/welds/welds';
+import { listWeldsWithHistory } from '../queries/welds/welds-with-history';
+import * as schema from '../schema';
+import { referencesOf } from '../schema/backup-tables';
+import { updateRows } from '../sql/bulk';
+import { fieldNamed } from '../stamps/fields';
+import type { Db, Store } from '../store';
 
 type LostValue = typeof schema.lostValues.$inferSelect;
 

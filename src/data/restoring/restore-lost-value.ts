@@ -7,19 +7,19 @@ import { Refusal } from '@/lib/failures';
 
 import { validatedEdit } from './lost-value-rules';
 import { openOnlyIn, statusChangesSince } from './restore-effects';
-import { fieldWords } from '../../merge/merge-words';
-import type { HeldRecord } from '../../merge/project-copy';
-import { placedOnOf } from '../../merge/sheets';
-import { requireInspector } from '../../queries/projects/inspectors';
-import { getStatusRules } from '../../queries/statuses/status-rules';
-import { listWeldsWithHistory } from '../../queries/welds/welds-with-history';
-import { drawings, lostValues, projects, welds } from '../../schema';
-import { fieldNamed, isBlank, textOf } from '../../stamps/fields';
-import { filesOf, keyById, tableOfKey } from '../../stamps/record-tables';
-import type { Db, Store } from '../../store';
-import { attachLoggedWelds } from '../drawings/attach-welds';
-import { recomputeWelds } from '../statuses/recompute-statuses';
-import { touchProject } from '../touch-project';
+import { attachLoggedWelds } from '../commands/drawings/attach-welds';
+import { recomputeWelds } from '../commands/statuses/recompute-statuses';
+import { touchProject } from '../commands/touch-project';
+import { fieldWords } from '../merge/merge-words';
+import type { HeldRecord } from '../merge/project-copy';
+import { placedOnOf } from '../merge/sheets';
+import { requireInspector } from '../queries/projects/inspectors';
+import { getStatusRules } from '../queries/statuses/status-rules';
+import { listWeldsWithHistory } from '../queries/welds/welds-with-history';
+import { drawings, lostValues, projects, welds } from '../schema';
+import { fieldNamed, isBlank, textOf } from '../stamps/fields';
+import { filesOf, keyById, tableOfKey } from '../stamps/record-tables';
+import type { Db, Store } from '../store';
 
 type LostValue = typeof lostValues.$inferSelect;
 

@@ -8,20 +8,20 @@ import { statusChangesSince } from './restore-effects';
 import { leaveOutRepeatedResult, markUnseenLines } from './restored-lines';
 import { relinkReplacements, unlinkFromMissing } from './restored-replacements';
 import { fitWelds, renumberTaken } from './restored-welds';
-import { rowsAmongDeleted, type DeletedRecord } from '../../queries/deleted/deleted-rows';
-import { getProject } from '../../queries/projects/projects';
-import { requireRoomFor } from '../../queries/subscription/free-limits';
-import { listWeldsWithHistory } from '../../queries/welds/welds-with-history';
-import { recordRestorations } from '../../restorations';
-import { deletedRecords, drawings, entries, welds } from '../../schema';
-import { deleteRows, insertRows } from '../../sql/bulk';
-import { existing } from '../../sql/existing';
-import { keyById, RECORD_TABLES, tableOfKey } from '../../stamps/record-tables';
-import { weldRow } from '../../stamps/weld-row';
-import type { Db, Store, Undo } from '../../store';
-import { attachLoggedWelds } from '../drawings/attach-welds';
-import { recomputeWelds } from '../statuses/recompute-statuses';
-import { touchProject } from '../touch-project';
+import { attachLoggedWelds } from '../commands/drawings/attach-welds';
+import { recomputeWelds } from '../commands/statuses/recompute-statuses';
+import { touchProject } from '../commands/touch-project';
+import { rowsAmongDeleted, type DeletedRecord } from '../queries/deleted/deleted-rows';
+import { getProject } from '../queries/projects/projects';
+import { requireRoomFor } from '../queries/subscription/free-limits';
+import { listWeldsWithHistory } from '../queries/welds/welds-with-history';
+import { recordRestorations } from '../restorations';
+import { deletedRecords, drawings, entries, welds } from '../schema';
+import { deleteRows, insertRows } from '../sql/bulk';
+import { existing } from '../sql/existing';
+import { keyById, RECORD_TABLES, tableOfKey } from '../stamps/record-tables';
+import { weldRow } from '../stamps/weld-row';
+import type { Db, Store, Undo } from '../store';
 
 async function requireRoom(db: Db, projectId: Id, records: DeletedRecord[]): Promise<void> {
   for (const [limit, table] of [
@@ -64,7 +64,7 @@ export function restoreDeleted(
     const back = rowsAmongDeleted(records, welds);
     const weldIds = [...gaining, ...back].map(({ id }) => id);
     await fitWelds(db, project, records, remarks);
-    await unlinkFromMissing(db, back, remarks);
+    await unlinkFromMissing(db, records, remarks);
     await insertRecords(db, records);
     await relinkReplacements(db, records);
     await markUnseenLines(db, weldIds, records, gaining, remarks);

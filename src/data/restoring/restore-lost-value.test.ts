@@ -5,9 +5,15 @@ import { rotate } from '@tests/support/records/turn-drawing';
 import { openTwoDevices, valuesOn } from '@tests/support/records/two-devices';
 import { addIssuedReport } from '@tests/support/reports/issued-report';
 
-import { addEntry, updateEntry } from '../entries/entries';
-import { removeOwnField, saveOwnField } from '../welds/own-fields';
-import { arrangePin, createWeld, deleteWeld, updateWeld, updateWelds } from '../welds/welds';
+import { addEntry, updateEntry } from '../commands/entries/entries';
+import { removeOwnField, saveOwnField } from '../commands/welds/own-fields';
+import {
+  arrangePin,
+  createWeld,
+  deleteWeld,
+  updateWeld,
+  updateWelds,
+} from '../commands/welds/welds';
 
 async function afterConflict(here: WeldEditInput, there: WeldEditInput) {
   const job = await openTwoDevices(async ({ store, projectId }) => {

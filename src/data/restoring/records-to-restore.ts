@@ -5,10 +5,10 @@ import {
   rowsAmongDeleted,
   withParts,
   type DeletedRecord,
-} from '../../queries/deleted/deleted-rows';
-import { drawings, welds } from '../../schema';
-import { ownerKeysOf, tableOfKey } from '../../stamps/record-tables';
-import type { Db } from '../../store';
+} from '../queries/deleted/deleted-rows';
+import { drawings, welds } from '../schema';
+import { ownerKeysOf, tableOfKey } from '../stamps/record-tables';
+import type { Db } from '../store';
 
 /** An owner that a merge joined to its twin stays as it is, and the twin takes its place. */
 async function deletedOwners(db: Db, records: DeletedRecord[]): Promise<DeletedRecord[]> {

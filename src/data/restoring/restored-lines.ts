@@ -6,14 +6,14 @@ import type { WeldHistory } from '@/domain/statuses/stage-results';
 import { addToGroup } from '@/lib/group-by';
 
 import { openOnlyIn } from './restore-effects';
-import { listAttachmentsOf } from '../../queries/attachments/attachments';
-import { isIn, rowsAmongDeleted, type DeletedRecord } from '../../queries/deleted/deleted-rows';
-import { getStatusRules } from '../../queries/statuses/status-rules';
-import { listWeldsWithHistory, type WeldWithHistory } from '../../queries/welds/welds-with-history';
-import { attachmentLinks, entries, handStatuses, welds } from '../../schema';
-import { updateRows } from '../../sql/bulk';
-import { keyById, ownerKeysOf, tableOfKey } from '../../stamps/record-tables';
-import type { Db } from '../../store';
+import { listAttachmentsOf } from '../queries/attachments/attachments';
+import { isIn, rowsAmongDeleted, type DeletedRecord } from '../queries/deleted/deleted-rows';
+import { getStatusRules } from '../queries/statuses/status-rules';
+import { listWeldsWithHistory, type WeldWithHistory } from '../queries/welds/welds-with-history';
+import { attachmentLinks, entries, handStatuses, welds } from '../schema';
+import { updateRows } from '../sql/bulk';
+import { keyById, ownerKeysOf, tableOfKey } from '../stamps/record-tables';
+import type { Db } from '../store';
 
 const linesOf = (history: WeldHistory<Entry>): Line[] => [...history.entries, ...history.byHand];
 

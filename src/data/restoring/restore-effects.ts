@@ -3,8 +3,8 @@ import { currentResults, type WeldHistory } from '@/domain/statuses/stage-result
 import { groupStatusChanges, type StatusChange } from '@/domain/statuses/status-changes';
 import { openItemName } from '@/domain/statuses/status-words';
 
-import { listWeldsById } from '../../queries/welds/welds';
-import type { Db } from '../../store';
+import { listWeldsById } from '../queries/welds/welds';
+import type { Db } from '../store';
 
 export async function statusChangesSince(db: Db, before: readonly Weld[]): Promise<StatusChange[]> {
   const earlier = new Map(before.map(({ id, statusId }) => [id, statusId]));

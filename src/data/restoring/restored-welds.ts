@@ -15,13 +15,13 @@ import { storedOwnValues } from '@/domain/welds/own-values';
 import { compareNaturally, nextWeldId, weldIdKey } from '@/domain/welds/weld-ids';
 import { groupBy } from '@/lib/group-by';
 
-import { rowsAmongDeleted, type DeletedRecord } from '../../queries/deleted/deleted-rows';
-import { pinOnCurrentSheet } from '../../queries/deleted/pin-on-current-sheet';
-import { listWelderProfiles } from '../../queries/welders/welder-profiles';
-import { listWeldsWithKeys } from '../../queries/welds/welds';
-import { assignedRejects, drawings, entries, loggedWelds, revisions, welds } from '../../schema';
-import { updateRows } from '../../sql/bulk';
-import type { Db } from '../../store';
+import { rowsAmongDeleted, type DeletedRecord } from '../queries/deleted/deleted-rows';
+import { pinOnCurrentSheet } from '../queries/deleted/pin-on-current-sheet';
+import { listWelderProfiles } from '../queries/welders/welder-profiles';
+import { listWeldsWithKeys } from '../queries/welds/welds';
+import { assignedRejects, drawings, entries, loggedWelds, revisions, welds } from '../schema';
+import { updateRows } from '../sql/bulk';
+import type { Db } from '../store';
 
 function respell(records: DeletedRecord[], respellings: Respellings): void {
   const lines = rowsAmongDeleted(records, entries);

@@ -2,8 +2,8 @@ import { sql } from 'drizzle-orm';
 
 import type { Id } from '@/domain/records';
 
-import { deletedRecords, lostValues } from '../../schema';
-import type { Db } from '../../store';
+import { deletedRecords, lostValues } from '../schema';
+import type { Db } from '../store';
 
 /** What Recently deleted names must stay, or it could not be restored. */
 export async function isNamedInDeleted(

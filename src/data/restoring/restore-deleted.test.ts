@@ -10,28 +10,29 @@ import {
   stagePhoto,
   weldValues,
 } from '@tests/support/records/small-job';
+import { rotate } from '@tests/support/records/turn-drawing';
 import { openTwoDevices, valuesOn } from '@tests/support/records/two-devices';
 import { addIssuedReport } from '@tests/support/reports/issued-report';
 import { backUp, restore, rowsIn } from '@tests/support/store/backups';
 import type { NodeStore } from '@tests/support/store/node-store';
 import { importFile } from '@tests/support/weld-log/weld-logs';
 
-import { emptyRecentlyDeleted } from './empty-deleted';
-import { discardStaged, stageFile } from '../../files/staged-files';
-import { holdsDeleted } from '../../queries/deleted/deleted-items';
-import { getDrawingExtent, getProjectExtent } from '../../queries/deleted/deletion-extent';
-import { listFreedFiles } from '../../queries/deleted/freed-files';
-import { listAmendments } from '../../queries/reports/amendments';
-import { attach } from '../attachments';
-import { deleteDrawing } from '../drawings/drawings';
-import { addRevision } from '../drawings/revisions';
-import { addEntry, addEntryToEach, deleteEntry, updateEntry } from '../entries/entries';
-import { makeIdsUniquePerDrawing } from '../projects/projects';
-import { setStatusByHand } from '../statuses/hand-status';
-import { mergeStamps } from '../welders/merge-stamps';
-import { cutOutWeld } from '../welds/cut-out';
-import { removeOwnField, saveOwnField } from '../welds/own-fields';
-import { createWeld, deleteWeld, updateWelds } from '../welds/welds';
+import { attach } from '../commands/attachments';
+import { emptyRecentlyDeleted } from '../commands/deleted/empty-deleted';
+import { deleteDrawing } from '../commands/drawings/drawings';
+import { addRevision } from '../commands/drawings/revisions';
+import { addEntry, addEntryToEach, deleteEntry, updateEntry } from '../commands/entries/entries';
+import { makeIdsUniquePerDrawing } from '../commands/projects/projects';
+import { setStatusByHand } from '../commands/statuses/hand-status';
+import { mergeStamps } from '../commands/welders/merge-stamps';
+import { cutOutWeld } from '../commands/welds/cut-out';
+import { removeOwnField, saveOwnField } from '../commands/welds/own-fields';
+import { createWeld, deleteWeld, updateWelds } from '../commands/welds/welds';
+import { discardStaged, stageFile } from '../files/staged-files';
+import { holdsDeleted } from '../queries/deleted/deleted-items';
+import { getDrawingExtent, getProjectExtent } from '../queries/deleted/deletion-extent';
+import { listFreedFiles } from '../queries/deleted/freed-files';
+import { listAmendments } from '../queries/reports/amendments';
 
 const at = (hour: number, dispositionId: string) =>
   entryValues({ dispositionId, performedAt: `2027-01-05T${hour}:00:00+00:00` });
@@ -109,6 +110,16 @@ test('a pin follows the revision that came meanwhile, or is asked for again', as
   expect(await restoreItem(store, 'W-001')).toBeNull();
   expect(await restoreItem(store, 'W-002')).toMatch(/needs a new pin/);
   expect(valuesOn(store, 'round(pinX, 6) FROM welds ORDER BY code')).toEqual([0.45, null]);
+});
+
+test('a pin turns with a drawing that was rotated meanwhile', async () => {
+  const { store, drawingId, weldId } = await openSmallJob();
+  await deleteWeld(store, weldId);
+  await rotate(store, drawingId, 1);
+  expect(await restoreItem(store)).toBeNull();
+  expect(rowsIn(store, 'welds')).toMatchObject([
+    { pinX: expect.closeTo(0.5), pinY: expect.closeTo(0.25) },
+  ]);
 });
 
 test('a weld comes back without a removed field, and under its welder’s merged stamp', async () => {
@@ -294,6 +305,7 @@ describe('deleting for good', () => {
 
   test('keeps apart the IDs of welds kept from drawings on which they restart', async () => {
     const { store, projectId, drawingId } = await openSmallJob();
+    store.sqlite.exec('UPDATE entitlement SET isPro = 1');
     await makeIdsUniquePerDrawing(store, projectId);
     const ids = [
       drawingId,
