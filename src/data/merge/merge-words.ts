@@ -23,7 +23,14 @@ import { fieldLabel, type FieldKey } from '@/domain/welds/project-fields';
 import { factText } from '@/domain/welds/weld-facts';
 import { formatDate, formatInstant } from '@/lib/dates';
 
-import { mergedProject, rowIn, rowsIn, type Merge, type ProjectRecords, type Side } from './merge-state';
+import {
+  mergedProject,
+  rowIn,
+  rowsIn,
+  type Merge,
+  type ProjectRecords,
+  type Side,
+} from './merge-state';
 import type { HeldRecord } from './project-copy';
 import * as schema from '../schema';
 import type { Field } from '../stamps/fields';

@@ -20,7 +20,7 @@ import { importFile } from '@tests/support/weld-log/weld-logs';
 import { attach } from '../commands/attachments';
 import { emptyRecentlyDeleted } from '../commands/deleted/empty-deleted';
 import { deleteDrawing } from '../commands/drawings/drawings';
-import { addRevision } from '../commands/drawings/revisions';
+import { addRevision, deleteRevision, revertTo } from '../commands/drawings/revisions';
 import { addEntry, addEntryToEach, deleteEntry, updateEntry } from '../commands/entries/entries';
 import { makeIdsUniquePerDrawing } from '../commands/projects/projects';
 import { setStatusByHand } from '../commands/statuses/hand-status';
@@ -88,13 +88,7 @@ test('a printed weld whose ID is used again is renumbered, and amendments tell a
   expect(amendments[2]!.changes).toEqual([{ field: 'Weld ID', was: 'W-001', now: 'W-002' }]);
 });
 
-test('a pin follows the revision that came meanwhile, or is asked for again', async () => {
-  const { store, projectId, drawingId, weldId } = await openSmallJob();
-  const atEdge = await createWeld(store, projectId, weldValues({ code: 'W-002', drawingId }), {
-    x: 0.95,
-    y: 0.5,
-  });
-  for (const id of [weldId, atEdge]) await deleteWeld(store, id);
+async function reviseToTheRight(store: NodeStore, drawingId: string) {
   const path = await stageFile(store, 'drawings', 'png', Uint8Array.of(1));
   const sheet = { imagePath: path, thumbnailPath: path, pdfPath: null, widthPx: 4, heightPx: 3 };
   await addRevision(
@@ -107,6 +101,16 @@ test('a pin follows the revision that came meanwhile, or is asked for again', as
       { from: { x: 0.6, y: 0.8 }, to: { x: 0.8, y: 0.8 } },
     ],
   );
+}
+
+test('a pin follows the revision that came meanwhile, or is asked for again', async () => {
+  const { store, projectId, drawingId, weldId } = await openSmallJob();
+  const atEdge = await createWeld(store, projectId, weldValues({ code: 'W-002', drawingId }), {
+    x: 0.95,
+    y: 0.5,
+  });
+  for (const id of [weldId, atEdge]) await deleteWeld(store, id);
+  await reviseToTheRight(store, drawingId);
   expect(await restoreItem(store, 'W-001')).toBeNull();
   expect(await restoreItem(store, 'W-002')).toMatch(/needs a new pin/);
   expect(valuesOn(store, 'round(pinX, 6) FROM welds ORDER BY code')).toEqual([0.45, null]);
@@ -120,6 +124,16 @@ test('a pin turns with a drawing that was rotated meanwhile', async () => {
   expect(rowsIn(store, 'welds')).toMatchObject([
     { pinX: expect.closeTo(0.5), pinY: expect.closeTo(0.25) },
   ]);
+});
+
+test('a weld that was pinned on a revision since deleted comes back with no pin', async () => {
+  const { store, drawingId, weldId } = await openSmallJob();
+  await reviseToTheRight(store, drawingId);
+  await deleteWeld(store, weldId);
+  for (const undo of [revertTo, deleteRevision])
+    await undo(store, valuesOn(store, 'id FROM revisions')[0]!);
+  expect(await restoreItem(store)).toMatch(/needs a new pin/);
+  expect(rowsIn(store, 'welds')).toMatchObject([{ drawingId, pinX: null }]);
 });
 
 test('a weld comes back without a removed field, and under its welder’s merged stamp', async () => {

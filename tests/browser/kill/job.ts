@@ -58,13 +58,15 @@ const addingWelds = (projectId: string): Task => ({
   },
 });
 
-const restoring = (projectId: string): Task => ({
+export const restoring = (projectId: string): Task => ({
   path: `/projects/${projectId}`,
-  async save(page, name, acknowledge) {
+  async prepare(page, name) {
     await addWeld(page, { 'Weld ID': name });
     await page.getByRole('searchbox').fill(name);
     await openWeld(page, name);
     await recordEntry(page, 'Reject', name);
+  },
+  async save(page, name, acknowledge) {
     // From here on the weld and its entry are both in place, or both in Recently deleted.
     const inPlace = 'SELECT 1 FROM welds JOIN entries ON weldId = welds.id WHERE code = ?';
     const deleted = `SELECT count(*) FROM deleted_records WHERE ? IN ("row"->>'code', "row"->>'observation')`;
@@ -96,7 +98,7 @@ export function chooseTask(dice: Dice, { projectId, weldIds, otherDevice }: Job)
   const roll = dice.roll();
   if (roll > 0.88) return merging(projectId, otherDevice);
   if (roll < 0.07) return reporting(projectId);
-  if (roll > 0.85) return restoring(projectId);
+  if (roll > 0.76) return restoring(projectId);
   return roll < 0.3 ? addingWelds(projectId) : inspecting(dice.pick(weldIds), roll < 0.7);
 }
 
