@@ -226,6 +226,7 @@ CREATE TABLE `lost_values` (
 	`field` text NOT NULL,
 	`lost` text NOT NULL,
 	`path` text,
+	`placedOn` text,
 	`subject` text NOT NULL,
 	`label` text NOT NULL,
 	`words` text NOT NULL,
@@ -244,6 +245,7 @@ CREATE TABLE `record_stamps` (
 );
 --> statement-breakpoint
 CREATE INDEX `record_stamps_by_project` ON `record_stamps` (`projectId`);--> statement-breakpoint
+CREATE INDEX `record_stamps_by_went_with` ON `record_stamps` (`wentWith`);--> statement-breakpoint
 CREATE TABLE `seen_changes` (
 	`projectId` text NOT NULL,
 	`deviceId` text NOT NULL,
@@ -336,12 +338,14 @@ ALTER TABLE `amendments` ADD `subject` text;--> statement-breakpoint
 ALTER TABLE `amendments` ADD `recordId` text;--> statement-breakpoint
 ALTER TABLE `amendments` ADD `sequence` integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE `amendments` ADD `reason` text;--> statement-breakpoint
+ALTER TABLE `amendments` ADD `printedReasons` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `amendments` ADD `isRestoration` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `amendments` ADD `filterValues` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `printed_records` ADD `subject` text;--> statement-breakpoint
 ALTER TABLE `printed_records` ADD `filterValues` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `reports` ADD `choices` text;--> statement-breakpoint
 ALTER TABLE `reports` ADD `printedSubjects` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
+ALTER TABLE `reports` ADD `reasonIds` text;--> statement-breakpoint
 ALTER TABLE `reports` ADD `kind` text;--> statement-breakpoint
 ALTER TABLE `reports` ADD `series` text DEFAULT 'report' NOT NULL;--> statement-breakpoint
 ALTER TABLE `reports` ADD `recordId` text;--> statement-breakpoint

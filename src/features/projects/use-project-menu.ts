@@ -8,6 +8,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListRestart from 'lucide-react-native/icons/list-restart';
 import Merge from 'lucide-react-native/icons/merge';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -21,6 +22,7 @@ import { showFailure, useAction } from '@/app-kit/actions/use-action';
 import { useWithinLimit } from '@/app-kit/actions/use-within-limit';
 import { useStore } from '@/app-kit/queries/store-context';
 import { setArchived } from '@/data/commands/projects/projects';
+import { holdsDeleted } from '@/data/queries/deleted/deleted-items';
 import { listLots } from '@/data/queries/sampling/sampling';
 import type { Id, Project } from '@/domain/records';
 import { ask, type Answer } from '@/ui/ask';
@@ -71,6 +73,7 @@ export function useProjectMenu(
 
   return useAction(async (project: Project) => {
     const open = (screen: string) => (): void => router.push(`/projects/${id}/${screen}`);
+    const hasDeleted = await store.read((db) => holdsDeleted(db, id));
     // Counts while the user reads the menu. The tally's own screen reports any failure.
     if (project.sampling?.rules.length) store.read((db) => listLots(db, id)).catch(() => undefined);
     // Not awaited: a browser may never say that its picker was closed.
@@ -91,6 +94,9 @@ export function useProjectMenu(
         { label: 'Sampling', icon: Percent, value: open('sampling') },
         { label: 'NDE requests', icon: Radiation, value: open('requests') },
         { label: 'Attachments', icon: Paperclip, value: open('attachments') },
+        ...(hasDeleted
+          ? [{ label: 'Recently deleted', icon: ListRestart, value: open('deleted') }]
+          : []),
       ],
       'Other devices': [
         { label: 'Send changes', icon: Send, value: sendChanges },
