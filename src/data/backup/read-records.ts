@@ -15,7 +15,7 @@ import {
 } from '../schema';
 import { columnsOf, ofProjects, PROJECT_TABLES, SETTINGS_TABLES } from '../schema/backup-tables';
 import { isOneOf } from '../sql/conditions';
-import { rowMaker } from '../sql/prepared';
+import { packedRows } from '../sql/packed-rows';
 import type { Db } from '../store';
 
 /** The given project or, for null, every project but the sample. */
@@ -34,17 +34,13 @@ export async function readBackupRows(
 ): Promise<void> {
   const inspectorIds = new Set<Id>();
   async function read(table: SQLiteTable, condition?: SQL, step = noProgress): Promise<void> {
-    const [name, columns] = [getTableName(table), columnsOf(table)];
+    const name = getTableName(table);
+    const { cellsSql, rowOf } = packedRows(columnsOf(table), name);
     const rowids = await db.values<[number]>(
       sql`SELECT rowid FROM ${table} WHERE ${condition ?? sql`1`} ORDER BY rowid`,
     );
-    if (rowids.length === 0) await take(name, []);
-    await inBatches(rowids, step, async (some) => {
-      const cells = await db.values(
-        sql`SELECT ${sql.join(columns, sql`, `)} FROM ${table}
-            WHERE rowid IN (SELECT value FROM json_each(${JSON.stringify(some.flat())})) ORDER BY rowid`,
-      );
-      const rows = cells.map(rowMaker(columns));
+    async function takeIn(cells: unknown[][]): Promise<void> {
+      const rows = cells.map(rowOf);
       for (const row of rows) {
         const record = table === deletedRecords ? (row.row as BackupRow) : row;
         // A notice names an inspector only in its closing.
@@ -52,7 +48,19 @@ export async function readBackupRows(
         if (inspectorId) inspectorIds.add(inspectorId as Id);
       }
       await take(name, rows);
+    }
+    // SQLite has a thread of its own, so it reads each batch while the one before is taken in.
+    let held: unknown[][] = [];
+    await inBatches(rowids, step, async (some) => {
+      const reading = db
+        .values(
+          sql`SELECT ${sql.raw(cellsSql)} FROM ${table}
+              WHERE rowid IN (SELECT value FROM json_each(${JSON.stringify(some.flat())})) ORDER BY rowid`,
+        )
+        .execute();
+      [held] = await Promise.all([reading, held.length > 0 && takeIn(held)]);
     });
+    await takeIn(held);
   }
 
   const projectIds = (await listProjectsToBackUp(db, projectId)).map(({ id }) => id);

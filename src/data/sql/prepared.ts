@@ -49,9 +49,7 @@ export function rowsAmong<Row>(
  * Makes a row of those columns' cells. Drizzle works out each cell's kind anew, which without a JIT
  * takes several times as long as the query.
  */
-export function rowMaker(
-  columns: readonly Column[],
-): (cells: unknown[]) => Record<string, unknown> {
+function rowMaker(columns: readonly Column[]): (cells: unknown[]) => Record<string, unknown> {
   return (cells) => {
     const row: Record<string, unknown> = {};
     columns.forEach((column, at) => {

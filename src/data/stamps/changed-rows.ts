@@ -9,6 +9,7 @@ import type { Stamps } from '@/domain/merge/stamp';
 import { RECORD_TABLES, tableOfKey, type RecordTable } from './record-tables';
 import { recordStamps } from '../schema';
 import { BOOLEAN, JSON_TEXT } from '../schema/options';
+import { jsonRowSql } from '../sql/packed-rows';
 import { allRows } from '../sql/prepared';
 import type { Db } from '../store';
 
@@ -30,13 +31,6 @@ export const CHANGED_TABLE = `CREATE TEMP TABLE IF NOT EXISTS changed_rows
 const keySql = ({ name, keyColumns }: RecordTable, row: string): string =>
   [`'${name}'`, ...keyColumns.map((column) => `${row}.${column}`)].join(` || '/' || `);
 
-function rowSql({ columns }: RecordTable, row: string): string {
-  const pairs = columns.map(({ name, dataType }) => {
-    return `'${name}', ${dataType === 'json' ? 'json' : ''}(${row}."${name}")`;
-  });
-  return `json_object(${pairs.join(', ')})`;
-}
-
 /** In a cascade the owner is gone already, but it has been noted. */
 function projectSql(table: RecordTable, row: string): string {
   const [owner] = table.owners;
@@ -57,7 +51,8 @@ function triggersOn(table: RecordTable): string[] {
        FROM projects AS job WHERE job.id = ${projectSql(table, row)}
        ON CONFLICT DO UPDATE SET newRow = excluded.newRow; END`;
   const { name } = table;
-  const [before, after, key] = [rowSql(table, 'old'), rowSql(table, 'new'), keySql(table, 'new')];
+  const [before, after] = [jsonRowSql(table.columns, 'old'), jsonRowSql(table.columns, 'new')];
+  const key = keySql(table, 'new');
   const columns = table.stampedColumns.map((column) => `"${column}"`);
   return [
     `${name}_edited AFTER UPDATE OF ${columns.join(', ')} ON ${name}
