@@ -15,6 +15,8 @@ import { mergeScreen } from '../merge/merge-result';
 // Mail and chat apps label a zip with any of these types.
 const ZIP_TYPES = ['application/zip', 'application/x-zip-compressed', 'application/octet-stream'];
 
+const READING = 'Reading the file';
+
 /** By file. After a merge that failed or was cancelled, the same file opens with the same answers. */
 const unmergedAnswers = new Map<string, MergeAnswers>();
 
@@ -45,17 +47,24 @@ export async function takeInFile(store: Store, mergeInto?: Project): Promise<Id[
   if (!file) return null;
   const fileKey = `${file.name} ${file.size}`;
   const previews: MergePreview[] = [];
-  const label = mergeInto ? 'Reading the file' : 'Restoring the backup';
+  let label = mergeInto ? READING : 'Restoring the backup';
   const projectIds = await runLongJob(label, async (watch, cover) =>
     (await loadBackupCode()).restoreBackup(store, file, {
       ...watch,
       mergeInto,
       async onClash(own, madeAt) {
+        cover.hide();
         const clash = await askAboutClash(own, madeAt, store.now());
-        if (clash === 'merge') cover.show('Reading the file');
+        if (clash === 'merge') label = READING;
+        if (clash) cover.show(label);
         return clash;
       },
-      onStatusDifferences: askAboutStatuses,
+      async onStatusDifferences(differences) {
+        cover.hide();
+        const switches = await askAboutStatuses(differences);
+        if (switches) cover.show(label);
+        return switches;
+      },
       async onPreview(previewWith) {
         const answers = unmergedAnswers.get(fileKey) ?? {};
         const preview = await previewWith(answers);
