@@ -59,7 +59,12 @@ function countIn(merge: Merge, tables: SQLiteTable[], name: string): IncomingCou
     const before = merge.here.records.get(after.key) ?? joined.get(after.key);
     if (isPresent(before) && isPresent(after)) {
       const fields = fieldsBetween(after.table, before.row, after.row);
-      count.changed += Number(fields.some((field) => !isUnasked(after.table, field.name)));
+      const followsItsWeld = (field: string): boolean =>
+        field === 'weldId' &&
+        keeperOf(merge, keyById(schema.welds, before.row.weldId))?.row.id === after.row.weldId;
+      count.changed += Number(
+        fields.some((field) => !isUnasked(after.table, field.name) && !followsItsWeld(field.name)),
+      );
     } else if (isPresent(after)) count.added++;
     else if (isPresent(before) && !keeperOf(merge, after.key)) count.deleted++;
   }

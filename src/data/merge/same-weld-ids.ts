@@ -2,6 +2,7 @@
 import { drawingKeyOf } from '@/domain/drawings/drawing-numbers';
 import { TWIN_LETTERS } from '@/domain/merge/merge';
 import type { Weld } from '@/domain/records';
+import { openStatusIds } from '@/domain/statuses/fixed-statuses';
 import { firstWeldId, nextWeldId, weldIdKey, weldIdSortKey } from '@/domain/welds/weld-ids';
 import { groupBy } from '@/lib/group-by';
 
@@ -57,14 +58,17 @@ export function settleWeldIds(merge: Merge): void {
   const [nextFree, describeTwins] = [freeIds(merge), twinDescriber(merge)];
   const isPrinted = (weld: HeldRecord): boolean =>
     SIDES.some((side) => merge[side].printed.has(weldOf(weld).id));
+  const openIds = openStatusIds(merge.labels.statuses);
+  const isOpen = (weld: HeldRecord): boolean => openIds.includes(weldOf(weld).statusId);
+  // An ID that a report printed, or that the shop knows as rejected, must not pass to another weld.
+  const claimOf = (weld: HeldRecord): number => 2 * Number(isPrinted(weld)) + Number(isOpen(weld));
   const isLogged = (weld: HeldRecord): boolean =>
     rowIn(merge, loggedWelds, weld.row.id) !== undefined;
 
   const same = pairs.filter((pair) => {
     const bySide = [...pair].sort((a) => (sideOf(merge, a) === 'here' ? -1 : 1));
-    const unprinted = pair.every(isPrinted) ? pair : pair.filter((weld) => !isPrinted(weld));
-    const usual =
-      unprinted.findLast((weld) => sideOf(merge, weld) !== keepsNumbers) ?? unprinted.at(-1)!;
+    const weaker = pair.filter((weld) => claimOf(weld) === Math.min(...pair.map(claimOf)));
+    const usual = weaker.findLast((weld) => sideOf(merge, weld) !== keepsNumbers) ?? weaker.at(-1)!;
     const free = nextFree(weldOf(pair[0]));
     const twins = describeTwins(bySide.map((weld) => [weldOf(weld), sideOf(merge, weld)]));
     const answer = ask(merge, {

@@ -97,6 +97,7 @@ test('two welds with one ID come with their pins and results, and joined they ar
   });
   for (const { deletions, newWelds, incoming } of previews) {
     expect([deletions, newWelds]).toEqual([[], []]);
+    expect(incoming.filter(({ name, changed }) => name === 'Entries' && changed)).toEqual([]);
     expect(
       incoming.filter(({ name, added, deleted }) => name === 'Welds' && added + deleted > 0),
     ).toEqual([]);

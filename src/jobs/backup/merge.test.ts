@@ -191,6 +191,23 @@ test('one weld ID made on both devices is renumbered alike on both, even if thei
   expect(await send(phone, laptop)).toMatchObject({ questions: [], incoming: [] });
 });
 
+test('by default an ID that one device rejected does not pass to the other’s accepted weld', async () => {
+  const { phone, laptop, projectId, send } = await openTwoDevices();
+  for (const [store, code, disposition] of [
+    [phone, 'W-002', 'reject'],
+    [phone, 'W-003', 'accept'],
+    [laptop, 'W-002', 'accept'],
+    [laptop, 'W-003', 'reject'],
+  ] as const)
+    await addEntry(
+      store,
+      await createWeld(store, projectId, weldValues({ code })),
+      result(disposition, 4),
+    );
+  await send(laptop, phone);
+  expect(valuesOn(phone, STATUSES).slice(1).join()).toBe('rejected,rejected,accepted,accepted');
+});
+
 test('later work on a weld that was joined to its twin goes to the twin, unasked', async () => {
   const { phone, laptop, projectId, send } = await openTwoDevices();
   const add = async (store: typeof phone) => ({
