@@ -66,9 +66,7 @@ test('a project is backed up and restored, and the database exported, with only 
   chooseDocument(saved, readFileSync(join(pickedFolder.path, saved)));
   await press('Back');
   await press('Restore backup');
-  // The question has a window of its own, but here it seems to lie behind the progress panel.
-  const anywhere = { includeHiddenElements: true };
-  tap(await screen.findByText('Keep both', anywhere, LONG));
+  tap(await screen.findByText('Keep both', {}, LONG));
   await waitFor(() => expect(documentCopies()).toEqual([]), LONG);
   expect(fileCount()).toBe(2 * files);
   await find('heading', /\(restored\)/);

@@ -17,9 +17,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 /** Timers are fake, so this is a number of tries. */
 const LONG = { timeout: 300_000, interval: 100 };
-/** A question has a window of its own, but here it seems to lie behind the progress panel. */
-const afterJob = (text: string | RegExp) =>
-  screen.findByText(text, { includeHiddenElements: true }, LONG);
+const afterJob = (text: string | RegExp) => screen.findByText(text, {}, LONG);
 
 const holdsDrawing = (zip: Uint8Array) =>
   Object.keys(unzipSync(zip)).some((name) => name.startsWith('files/drawings/'));

@@ -1,6 +1,8 @@
+import { expect } from '@playwright/test';
+
 import { dialog, type Tour } from './tour';
-import { accept, leaveCardAndMap, recordInForm } from '../support/card';
-import { answer, button, heading, press, text } from '../support/controls';
+import { leaveCardAndMap, recordInForm } from '../support/card';
+import { answer, button, fill, heading, press, text } from '../support/controls';
 import { importDrawing } from '../support/drawings';
 import { download } from '../support/files';
 import { quickPin, sheet } from '../support/map';
@@ -23,7 +25,8 @@ export const MERGE_TOURS: Tour[] = [
       await answer(page, 'Close');
       await press(page, /(No|0) welds/);
       await quickPin(page, [0.3, 0.42], [0.7, 0.6]);
-      await accept(page, 'W-001');
+      await openWeld(page, 'W-001');
+      await recordInForm(page, 'Reject');
       await leaveCardAndMap(page);
       const theirs = await sendChanges(page);
 
@@ -35,12 +38,18 @@ export const MERGE_TOURS: Tour[] = [
       await press(page, /(No|0) welds/);
       await quickPin(page, [0.36, 0.42], [0.7, 0.6]);
       await openWeld(page, 'W-001');
-      await recordInForm(page, 'Reject');
+      // The note puts this Accept after their Reject, though both may be of one minute.
+      await press(page, 'Add note');
+      await fill(page, { Note: 'Ground and welded again' });
+      await press(page, 'Save');
+      await press(page, 'Record Accept');
+      await text(page, /^Saved · /).waitFor();
       await leaveCardAndMap(page);
 
       await chooseToMerge(page, theirs);
       await see('merge-preview', caution(page));
       await press(page, '2 questions');
+      await expect(heading(page, 'One ID, used twice')).toBeInViewport();
       await see('merge-same-id', page.getByRole('img', { name: /pin A and pin B/ }));
       await press(page, 'Answer 2 questions at once');
       await see('merge-answer-all', dialog(page));

@@ -29,6 +29,7 @@ import {
   sendChanges,
 } from '../support/merge';
 import { tapAtHumanPace } from '../support/pace';
+import { subscribe } from '../support/paywall';
 import { takePhoto, thumbnails } from '../support/photos';
 import { createProject } from '../support/projects';
 import { generateReport } from '../support/report';
@@ -137,6 +138,7 @@ test('600 questions take one answer, and no single answer moves under the finger
   other,
 }) => {
   test.slow();
+  for (const device of [page, other]) await subscribe(device);
   await createProject(page);
   await chooseBackup(other, await backUp(page));
   await inspectAs(other, 'Dana Ortiz');
@@ -214,6 +216,7 @@ test('a backup of 0.1.0 is refused by another job, and merges into its own', asy
   await answer(page, 'Close');
   await press(page, 'Back');
   await chooseBackup(page, old);
+  await answer(page, 'Require VT');
   await inspectAs(page, 'Dana Ortiz');
   await setClient(page, 'Acme');
 
