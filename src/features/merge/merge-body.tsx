@@ -84,7 +84,7 @@ export function MergeBody({ input, onMerge }: Props): ReactElement {
         {preview.questions.length > 0 && (
           <Button
             label={countOf(preview.questions.length, 'question')}
-            onPress={() => void list.current?.scrollToIndex({ index: 1 })}
+            onPress={() => void list.current?.scrollToIndex({ index: 1, animated: false })}
             style={layout.fill}
           />
         )}

@@ -17,6 +17,7 @@ for (const tour of TOURS) {
     await page.addInitScript(recordTapEffects);
     await page.evaluate(recordTapEffects);
     const unanswered: string[] = [];
+    let clicks = 0;
 
     // During the tour, every click of the tour and of its helpers is a double tap.
     const locators = Object.getPrototypeOf(page.locator('body')) as Locator;
@@ -26,7 +27,8 @@ for (const tour of TOURS) {
       await doubleTap(page, await middleOf(this), { gapMs: GAPS_MS });
       const [first, ...later] = await page.evaluate<string[][]>('tapEffects.splice(0)');
       expect(later, `Later taps on ${this}`).toEqual([[], []]);
-      if (!first?.length) unanswered.push(String(this));
+      // A tour's opening tap may have to wait for the write that follows launch.
+      if (clicks++ > 0 && !first?.length) unanswered.push(String(this));
     };
     try {
       await tour.run(page, (_, landmark) => landmark.first().waitFor());

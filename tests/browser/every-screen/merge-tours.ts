@@ -23,7 +23,7 @@ export const MERGE_TOURS: Tour[] = [
       const morning = await download(page, 'Back up without photos', answer);
       await see('no-full-backup', heading(page, 'This is no full backup'));
       await answer(page, 'Close');
-      await press(page, /(No|0) welds/);
+      await press(page, 'Frame, 0 welds');
       await quickPin(page, [0.3, 0.42], [0.7, 0.6]);
       await openWeld(page, 'W-001');
       await recordInForm(page, 'Reject');
@@ -35,7 +35,7 @@ export const MERGE_TOURS: Tour[] = [
       await chooseBackup(page, morning.bytes);
       await see('project-already-here', button(page, 'Keep both'));
       await answer(page, 'Replace');
-      await press(page, /(No|0) welds/);
+      await press(page, 'Frame, 0 welds');
       await quickPin(page, [0.36, 0.42], [0.7, 0.6]);
       await openWeld(page, 'W-001');
       // The note puts this Accept after their Reject, though both may be of one minute.

@@ -65,6 +65,7 @@ export function recordTapEffects(): void {
     [MediaDevices.prototype, 'getUserMedia', 'opened the camera'],
     [CanvasRenderingContext2D.prototype, 'drawImage', 'took a picture'],
     [OffscreenCanvasRenderingContext2D.prototype, 'drawImage', 'took a picture'],
+    [Element.prototype, 'scroll', 'scrolled'],
     [History.prototype, 'go', 'went back'],
     [HTMLElement.prototype, 'click', 'picked or sent a file'],
   ] as const) {
