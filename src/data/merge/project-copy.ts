@@ -14,7 +14,7 @@ import {
   type Deletion,
 } from '../schema';
 import { rowsOf } from '../schema/backup-tables';
-import { isSameCell } from '../stamps/fields';
+import { fieldsBetween, isSameCell } from '../stamps/fields';
 import { keyOf, RECORD_TABLES, tableOfKey, type RecordTable } from '../stamps/record-tables';
 
 /** From the least of a record that is kept to the most. `deleted` is Recently deleted. */
@@ -51,7 +51,9 @@ export const keepsMore = (a: MergeRecord, b: MergeRecord): boolean =>
 
 export const haveSameRow = (a: MergeRecord, b: MergeRecord): boolean =>
   isSameCell(a.row?.unseenIds, b.row?.unseenIds) &&
-  a.table.stampedColumns.every((column) => isSameCell(a.row?.[column], b.row?.[column]));
+  (a.table.stampedColumns.every((column) => isSameCell(a.row?.[column], b.row?.[column])) ||
+    // An object's keys may only be in another order, or blank.
+    (a.row !== null && b.row !== null && fieldsBetween(a.table, a.row, b.row).length === 0));
 
 const UNSTAMPED = { stamps: {}, wentWith: null };
 

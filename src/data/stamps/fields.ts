@@ -47,8 +47,9 @@ export function fieldsBetween(table: RecordTable, a: BackupRow, b: BackupRow): F
     if (!table.rules.objects?.includes(column))
       return groups.find(([, columns]) => columns.includes(column))?.[0] ?? column;
     const [inA = {}, inB = {}] = [a[column], b[column]] as (BackupRow | undefined)[];
+    // A form saves its blank boxes as null, where there may have been no key.
     return Object.keys({ ...inA, ...inB }).flatMap((key) =>
-      isSameCell(inA[key], inB[key]) ? [] : `${column}.${key}`,
+      isSameCell(inA[key] ?? null, inB[key] ?? null) ? [] : `${column}.${key}`,
     );
   });
   return [...new Set(names)].map((name) => fieldNamed(table, name));

@@ -6,17 +6,20 @@ import { gunzipSync } from 'node:zlib';
 import { deleteDrawing } from '@/data/commands/drawings/drawings';
 import { addRevision } from '@/data/commands/drawings/revisions';
 import { addEntry, deleteEntry, updateEntry } from '@/data/commands/entries/entries';
+import { updateProject } from '@/data/commands/projects/projects';
 import { issueReport } from '@/data/commands/reports/issue-report';
 import { setStatusByHand } from '@/data/commands/statuses/hand-status';
 import { createWeld, deleteWeld, updateWelds } from '@/data/commands/welds/welds';
 import { stageFile } from '@/data/files/staged-files';
 import { suggestWeldId } from '@/data/queries/welds/welds';
 import type { Store } from '@/data/store';
+import { EXAMINATION_KEYS } from '@/domain/records/examination';
 import { FORMATS } from '@tests/formats/kept-formats';
 import {
   entryValues,
   openSmallJob,
   openTestStore,
+  projectValues,
   stagePhoto,
   weldValues,
 } from '@tests/support/records/small-job';
@@ -63,6 +66,20 @@ test('edits to different fields both stay, and one field changed twice is asked 
     expect(valuesOn(store, 'size || wps || spool FROM welds')).toEqual(['1/4ASP-1']);
     expect(valuesOn(store, 'words FROM lost_values')).toEqual(['5/16']);
   }
+});
+
+test('a box that the project’s form saved blank is no edit', async () => {
+  const { phone, laptop, projectId, send } = await openTwoDevices();
+  const [inspectorId] = valuesOn(phone, 'inspectorId FROM projects');
+  const save = (store: Store, values: string[]) => {
+    const examination = Object.fromEntries(values.map((each, at) => [EXAMINATION_KEYS[at], each]));
+    return updateProject(store, projectId, projectValues({ inspectorId, newInspector: null, examination }));
+  };
+  await save(phone, ['', '']);
+  await save(laptop, ['Typed']);
+  expect(await send(laptop, phone)).toMatchObject({ questions: [] });
+  await save(phone, ['Typed', '']);
+  expect(await send(laptop, phone)).toMatchObject({ incoming: [], hasWorkToSend: false });
 });
 
 test('saving an entry again renews neither its photos nor its dimensions', async () => {
