@@ -70,10 +70,13 @@ function sharedState({ store }: Walk) {
 }
 
 function sharedFiles(store: NodeStore) {
-  const drafts = column(store, 'SELECT pdfPath FROM reports WHERE issuedAt IS NULL');
+  const own = column(
+    store,
+    'SELECT pdfPath FROM reports WHERE issuedAt IS NULL UNION SELECT sourcePath FROM incoming_sheets',
+  );
   return store
     .storedPaths()
-    .filter((path) => !drafts.includes(path))
+    .filter((path) => !own.includes(path))
     .map(originalPath);
 }
 

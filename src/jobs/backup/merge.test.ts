@@ -73,7 +73,11 @@ test('a box that the project’s form saved blank is no edit', async () => {
   const [inspectorId] = valuesOn(phone, 'inspectorId FROM projects');
   const save = (store: Store, values: string[]) => {
     const examination = Object.fromEntries(values.map((each, at) => [EXAMINATION_KEYS[at], each]));
-    return updateProject(store, projectId, projectValues({ inspectorId, newInspector: null, examination }));
+    return updateProject(
+      store,
+      projectId,
+      projectValues({ inspectorId, newInspector: null, examination }),
+    );
   };
   await save(phone, ['', '']);
   await save(laptop, ['Typed']);
