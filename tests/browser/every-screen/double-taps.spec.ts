@@ -16,6 +16,9 @@ for (const tour of TOURS) {
     test.slow();
     await page.addInitScript(recordTapEffects);
     await page.evaluate(recordTapEffects);
+    // Clearing up after launch holds the database, which would put off a first tap's effect.
+    await page.getByRole('heading').first().waitFor();
+    await page.waitForTimeout(1000);
     const unanswered: string[] = [];
     let clicks = 0;
 
