@@ -1,6 +1,7 @@
 import type { Id } from '@/domain/records';
 import { changesBetween, type Amendment } from '@/domain/reports/amendment';
 import { filterValuesOf, mergeFilterValues } from '@/domain/reports/amendment-scope';
+import { groupBy } from '@/lib/group-by';
 import { union } from '@/lib/union';
 
 import { addAmendments } from './amendments';
@@ -10,6 +11,23 @@ import { printedRecords } from './schema';
 import { insertRows } from './sql/bulk';
 import { isOneOf } from './sql/conditions';
 import type { Db, Store } from './store';
+
+/** The same on every device that restores the record, so a merge lists it once. */
+const restorationIdOf = (deletion: Amendment): Id => `${deletion.id}-back`;
+
+/**
+ * Of one record's amendments in order, the deletions that are still the last word for some report.
+ * There are several where devices that knew of different reports each deleted it.
+ */
+const standingDeletions = (own: readonly Amendment[]): Amendment[] =>
+  own.filter((each, at) => {
+    const told = own.slice(at).flatMap((later) => (later.isRestoration ? later.reportNumbers : []));
+    return (
+      each.isDeletion &&
+      each.reportNumbers.some((number) => !told.includes(number)) &&
+      own.every(({ id }) => id !== restorationIdOf(each))
+    );
+  });
 
 /** Each printed record that was deleted and is now back gets an amendment, and is watched again. */
 export async function recordRestorations(
@@ -34,23 +52,27 @@ export async function recordRestorations(
   const idsByName = new Map(
     back.map(([id, each]) => [`${each.weldId} ${each.record.entryName}`, id]),
   );
-  const latest = new Map(
-    all.map((each) => [each.recordId ?? idsByName.get(`${each.weldId} ${each.entryName}`), each]),
+  const byRecord = groupBy(
+    all,
+    (each) => each.recordId ?? idsByName.get(`${each.weldId} ${each.entryName}`),
   );
   const restored = back.flatMap(([id, { subject, weldId, weld, record }]) => {
-    const deletion = latest.get(id);
-    if (!deletion?.isDeletion) return [];
-    const filterValues = mergeFilterValues(deletion.filterValues, weld && filterValuesOf(weld));
+    const standing = standingDeletions(byRecord.get(id) ?? []);
+    const latest = standing.at(-1);
+    if (!latest) return [];
+    const filterValues = mergeFilterValues(
+      ...standing.map((each) => each.filterValues),
+      weld && filterValuesOf(weld),
+    );
     return {
-      // The same on every device that restores it, so a merge lists it once.
-      amendmentId: `${deletion.id}-back`,
+      amendmentId: restorationIdOf(latest),
       id,
       projectId,
       subject,
       weldId,
       record,
       filterValues,
-      reportNumbers: deletion.reportNumbers,
+      reportNumbers: union(standing.flatMap((each) => each.reportNumbers)),
     };
   });
 

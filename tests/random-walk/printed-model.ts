@@ -26,7 +26,7 @@ interface Paper {
 /** Every other column counts as printed, so a new one must be amended or be named here. */
 const NOT_PRINTED = {
   welds:
-    'projectId pinX pinY balloonX balloonY loggedDrawing requiredStages sheet codeKey sortKey searchKey welderKeys followUpDue statusId stages awaited isMadeHere',
+    'projectId pinX pinY balloonX balloonY loggedDrawing requiredStages sheet turns codeKey sortKey searchKey welderKeys followUpDue statusId stages awaited isMadeHere',
   entries: 'dispositionId statusId inspectorId revisionId editedAt closes welders unseenIds',
   hand_statuses: 'statusId hasEnded endedOn unseenIds',
   dimensions: '',
@@ -55,10 +55,12 @@ function printedValues(table: keyof typeof NOT_PRINTED, row: Row) {
 function readRecords(store: NodeStore) {
   const records: Record<string, RecordState> = {};
   const sheet = 'SELECT ifnull(revisionId, id) FROM drawings WHERE id = drawingId';
-  for (const row of rows(store, `SELECT *, (${sheet}) AS sheet FROM welds`)) {
-    const place = [row.pinX, row.pinY]
-      .map((at) => at !== null && Math.round(Number(at) * 1e4))
-      .join();
+  const turns = 'SELECT quarterTurns FROM drawings WHERE id = drawingId';
+  for (const row of rows(store, `SELECT *, (${sheet}) AS sheet, (${turns}) AS turns FROM welds`)) {
+    // A pin that turned with its sheet has not moved.
+    let [x, y] = [Number(row.pinX), Number(row.pinY)];
+    for (let turn = 0; turn < Number(row.turns); turn++) [x, y] = [y, 1 - x];
+    const place = row.pinX === null ? '' : [x, y].map((at) => Math.round(at * 1e4)).join();
     records[row.id] = {
       weldId: row.id,
       values: printedValues('welds', row),

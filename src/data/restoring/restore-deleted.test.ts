@@ -275,6 +275,20 @@ test('a restore reaches the other device, that of a drawing which lost in a merg
   expect(valuesOn(phone, 'pinX FROM welds')).toEqual([0.25]);
 });
 
+test('each report that was told of a deletion is told of the restore, whichever device issued it', async () => {
+  const { phone, laptop, send, projectId, weldId } = await openTwoDevices((job) =>
+    addIssuedReport(job.store, job.projectId),
+  );
+  await addIssuedReport(phone, projectId);
+  await deleteWeld(laptop, weldId);
+  await send(laptop, phone);
+  await restoreItem(laptop);
+  await send(laptop, phone);
+  const amendments = await phone.read((db) => listAmendments(db, projectId));
+  const told = amendments.flatMap((each) => (each.isRestoration ? each.reportNumbers : []));
+  expect(new Set(told)).toEqual(new Set(['001', '002']));
+});
+
 test('emptying frees the files that it says, and not a photo that another weld shares', async () => {
   const { store, projectId, weldId } = await openSmallJob();
   const otherId = await createWeld(store, projectId, weldValues({ code: 'W-002' }));

@@ -11,6 +11,7 @@ export const DELETED_TOURS: Tour[] = [
       await openSample(page);
       await generateReport(page);
       await tab(page, 'Welds').click();
+      await page.getByRole('checkbox', { name: 'Rejected' }).click();
       await button(page, /^Weld .*, Rejected/)
         .first()
         .click();

@@ -62,7 +62,7 @@ export const restoring = (projectId: string): Task => ({
   path: `/projects/${projectId}`,
   async prepare(page, name) {
     await addWeld(page, { 'Weld ID': name });
-    await page.getByRole('searchbox').fill(name);
+    await fill(page, { Search: name });
     await openWeld(page, name);
     await recordEntry(page, 'Reject', name);
   },

@@ -106,7 +106,7 @@ test.describe('from the list', () => {
       await press(page, 'Back');
       const pdf = await generateReport(page);
       expect(readPdf(pdf).text).toMatch(printed);
-      await press(page, 'Options');
+      await press(page, 'New report');
     }
   });
 });
