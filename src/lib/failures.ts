@@ -13,7 +13,7 @@ export class Refusal extends Error {
 export class SaveCancelled extends Error {}
 
 export const LOW_STORAGE =
-  'Not enough storage. Empty a project’s Recently deleted or free other space on this device, and try again. Nothing you entered is lost.';
+  'Not enough storage. Free some space on this device and try again. Nothing you entered is lost.';
 
 // How browsers, SQLite, Android and iOS each report a full disk.
 const OUT_OF_SPACE =
