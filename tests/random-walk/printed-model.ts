@@ -169,7 +169,7 @@ export class PrintedModel {
       if (text)
         this.papers.set(
           newId,
-          JSON.parse(text.replace(/[\da-f-]{36}/g, (old) => newIds.get(old) ?? old)),
+          JSON.parse(text.replace(/[\da-f-]{36}(-back)?/g, (old) => newIds.get(old) ?? old)),
         );
     }
   }

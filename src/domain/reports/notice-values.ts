@@ -1,5 +1,6 @@
 // What amendments watch of a notice.
 import { formatDate, type CalendarDate } from '@/lib/dates';
+import { groupBy } from '@/lib/group-by';
 
 import type { PrintedRecord } from './amendment';
 import { valuesOf, type Given } from './printed-record';
@@ -35,6 +36,9 @@ export function noticeValues(notice: Notice): PrintedRecord['values'] {
     day && formatDate(day),
     day,
   ];
+  const cited = welds.filter(({ sortOrder }) => sortOrder !== null);
+  // Welds that two devices each added can share a place in the list.
+  const byPlace = groupBy(cited, ({ sortOrder }) => sortOrder);
   return valuesOf([
     ...TEXT_KEYS.map((key): Given => [key, NOTICE_LABELS[key], notice[key]]),
     ['told', NOTICE_LABELS.toldWhom, toldText(notice), [toldWhom, toldHow, toldAt]],
@@ -47,8 +51,13 @@ export function noticeValues(notice: Notice): PrintedRecord['values'] {
       closing && [closing.closedOn, closing.inspectorName, closing.remarks],
     ],
     // Compared by ID, since renaming a weld leaves its own amendment.
-    ...welds
-      .filter(({ sortOrder }) => sortOrder !== null)
-      .map(({ id, name, sortOrder }): Given => [`weld ${sortOrder}`, 'Weld', name, id]),
+    ...[...byPlace].flatMap(([place, all]) =>
+      all.map(({ id, name }, at): Given => [
+        `weld ${place}${at ? `.${at}` : ''}`,
+        'Weld',
+        name,
+        id,
+      ]),
+    ),
   ]);
 }

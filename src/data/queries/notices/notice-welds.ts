@@ -85,7 +85,7 @@ export async function getNoticeWelds(
     .select()
     .from(noticeWelds)
     .where(isOneOf(noticeWelds.noticeId, noticeIds))
-    .orderBy(noticeWelds.sortOrder);
+    .orderBy(noticeWelds.sortOrder, noticeWelds.weldName, noticeWelds.weldId);
   const present = await readWithReplacements(
     db,
     projectId,
