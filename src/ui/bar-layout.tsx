@@ -2,6 +2,7 @@ import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from './layout';
+import { ToastArea } from './toast';
 import { color, size } from './tokens';
 import { useIsShort } from './use-is-short';
 
@@ -12,15 +13,20 @@ export const useIsBarBeside = (): boolean => use(IsBeside);
 
 interface Props {
   bar: ReactNode;
+  /** The height at the content's foot that floating buttons take. */
+  floating?: number;
   children: ReactNode;
 }
 
 /** Puts the bar below the content or, in a short window, beside it to leave the full height. */
-export function BarLayout({ bar, children }: Props): ReactElement {
+export function BarLayout({ bar, floating, children }: Props): ReactElement {
   const isBeside = useIsShort() && Boolean(bar);
   return (
     <View style={[layout.fill, isBeside && styles.row]}>
-      <View style={[layout.fill, isBeside && styles.content]}>{children}</View>
+      <View style={[layout.fill, isBeside && styles.content]}>
+        {children}
+        <ToastArea floating={floating} />
+      </View>
       <IsBeside value={isBeside}>{bar}</IsBeside>
     </View>
   );

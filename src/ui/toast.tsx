@@ -1,5 +1,6 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, useSyncExternalStore, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from './text';
@@ -7,29 +8,68 @@ import { color, size, space } from './tokens';
 
 const SHOWN_MS = 4000;
 
-let present: ((toast: { message: string }) => void) | undefined;
+interface State {
+  message: string | null;
+  /** The part of the window at whose foot the toast stands. */
+  area: ViewStyle | null;
+}
+
+let state: State = { message: null, area: null };
+let timer: ReturnType<typeof setTimeout> | undefined;
+const listeners = new Set<() => void>();
+
+function change(changes: Partial<State>): void {
+  state = { ...state, ...changes };
+  for (const listener of listeners) listener();
+}
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
 
 /** Shows a brief message that needs no answer. Use a `Notice` or a question for a failure. */
 export function toast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
-  present?.({ message });
+  change({ message });
+  clearTimeout(timer);
+  timer = setTimeout(() => change({ message: null }), SHOWN_MS);
+}
+
+interface AreaProps {
+  /** The height at the parent's foot that floating buttons take. */
+  floating?: number;
+}
+
+/** Keeps toasts inside its parent, and so clear of the title, the tabs and the main actions. */
+export function ToastArea(props: AreaProps): ReactElement | null {
+  const isShown = useSyncExternalStore(subscribe, () => state.message !== null);
+  return isShown ? <MeasuredArea {...props} /> : null;
+}
+
+function MeasuredArea({ floating = 0 }: AreaProps): ReactElement | null {
+  const view = useRef<View>(null);
+  const isInFront = useIsFocused();
+  useEffect(() => (isInFront ? () => change({ area: null }) : undefined), [isInFront]);
+  const measure = (): void =>
+    view.current?.measure((_x, _y, width, height, left, top) =>
+      change({ area: { left, top, width, height } }),
+    );
+  return isInFront ? (
+    <View ref={view} onLayout={measure} style={[styles.area, { bottom: floating }]} />
+  ) : null;
 }
 
 /** Mounted once, in the root layout. */
 export function ToastHost(): ReactElement {
-  const [shown, setShown] = useState<{ message: string } | null>(null);
-  const { top } = useSafeAreaInsets();
-  useEffect(() => {
-    present = setShown;
-    if (!shown) return;
-    const timer = setTimeout(() => setShown(null), SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [shown]);
+  const { message, area } = useSyncExternalStore(subscribe, () => state);
+  const { bottom } = useSafeAreaInsets();
+  const aboveAnyBar = { left: 0, right: 0, bottom: bottom + size.mainTarget + 2 * space.m };
   return (
-    <View role="status" style={[styles.host, { top: top + space.s }]}>
-      {shown && (
-        <View style={styles.toast}>
-          <Text tone="paper">{shown.message}</Text>
+    <View role="status" style={[styles.host, area ?? aboveAnyBar]}>
+      {message !== null && (
+        <View testID="toast" style={styles.toast}>
+          <Text tone="paper">{message}</Text>
         </View>
       )}
     </View>
@@ -37,12 +77,12 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  area: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   host: {
     position: 'absolute',
-    // Over the title, where it hides neither Back nor the tabs and strips under the header.
-    left: size.target + space.xs,
-    right: space.s,
     alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: space.s,
     pointerEvents: 'none',
   },
   toast: {

@@ -66,7 +66,10 @@ export function MapWindow(props: Props): ReactElement {
   return (
     <BarText>
       {!isShort && <FullText>{strip}</FullText>}
-      <BarLayout bar={props.hasBar && <MapBar {...{ strip, tools }}>{behaviour.bar}</MapBar>}>
+      <BarLayout
+        floating={corner?.height}
+        bar={props.hasBar && <MapBar {...{ strip, tools }}>{behaviour.bar}</MapBar>}
+      >
         <View style={styles.backdrop} onLayout={measure}>
           {viewport && (
             <MeasuredMap

@@ -17,6 +17,7 @@ import type { Notice } from '@/domain/notices/notice';
 import type { Id } from '@/domain/records';
 import { countOf } from '@/domain/records/wording';
 import { ActionBar } from '@/ui/action-bar';
+import { BarLayout } from '@/ui/bar-layout';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row, Section } from '@/ui/layout';
@@ -57,61 +58,65 @@ export function OverviewScreen(): ReactElement {
       />
     ) : undefined;
 
+  const bar = (
+    <ActionBar>
+      <Row style={layout.even}>
+        <Button
+          label="Required stages"
+          onPress={() => router.navigate(`/projects/${projectId}/required-stages`)}
+          style={layout.fill}
+        />
+        {shortfalls && <Button label="Sampling" onPress={openSampling} style={layout.fill} />}
+      </Row>
+    </ActionBar>
+  );
   return (
     <Screen title="What is left to do">
-      {isRead && (
-        <View style={[layout.fill, layout.column]}>
-          <LongList
-            data={overviewLines({
-              work,
-              today,
-              drawings,
-              byDrawing,
-              byWelder,
-              firstRejects,
-              shortfalls,
-              lines: statuses.lines,
-            })}
-            ListHeaderComponent={<UnclosedNotices projectId={projectId} notices={work.notices} />}
-            getItemType={(line) => typeof line}
-            renderItem={({ item: line }) =>
-              typeof line === 'string' ? (
-                <View style={styles.heading}>
-                  <Section title={line} />
-                </View>
-              ) : (
-                <ListRow
-                  aria-label={`${line.title}, ${line.count}`}
-                  title={line.title}
-                  detail={line.detail}
-                  leading={line.status && <StatusDot status={line.status} />}
-                  trailing={<Text variant="title">{line.count}</Text>}
-                  action={mapButton(line.filter.awaiting)}
-                  onPress={() =>
-                    line.isShortfall
-                      ? openSampling()
-                      : line.placeOn
-                        ? openQueue(line.placeOn)
-                        : openWeldList(projectId, line.title, line.filter)
-                  }
-                >
-                  {line.tally && <StatusTally tally={line.tally} />}
-                </ListRow>
-              )
-            }
-          />
-        </View>
-      )}
-      <ActionBar>
-        <Row style={layout.even}>
-          <Button
-            label="Required stages"
-            onPress={() => router.navigate(`/projects/${projectId}/required-stages`)}
-            style={layout.fill}
-          />
-          {shortfalls && <Button label="Sampling" onPress={openSampling} style={layout.fill} />}
-        </Row>
-      </ActionBar>
+      <BarLayout bar={bar}>
+        {isRead && (
+          <View style={[layout.fill, layout.column]}>
+            <LongList
+              data={overviewLines({
+                work,
+                today,
+                drawings,
+                byDrawing,
+                byWelder,
+                firstRejects,
+                shortfalls,
+                lines: statuses.lines,
+              })}
+              ListHeaderComponent={<UnclosedNotices projectId={projectId} notices={work.notices} />}
+              getItemType={(line) => typeof line}
+              renderItem={({ item: line }) =>
+                typeof line === 'string' ? (
+                  <View style={styles.heading}>
+                    <Section title={line} />
+                  </View>
+                ) : (
+                  <ListRow
+                    aria-label={`${line.title}, ${line.count}`}
+                    title={line.title}
+                    detail={line.detail}
+                    leading={line.status && <StatusDot status={line.status} />}
+                    trailing={<Text variant="title">{line.count}</Text>}
+                    action={mapButton(line.filter.awaiting)}
+                    onPress={() =>
+                      line.isShortfall
+                        ? openSampling()
+                        : line.placeOn
+                          ? openQueue(line.placeOn)
+                          : openWeldList(projectId, line.title, line.filter)
+                    }
+                  >
+                    {line.tally && <StatusTally tally={line.tally} />}
+                  </ListRow>
+                )
+              }
+            />
+          </View>
+        )}
+      </BarLayout>
     </Screen>
   );
 }

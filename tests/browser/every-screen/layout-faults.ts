@@ -81,6 +81,12 @@ export function layoutFaults(): string[] {
       faults.add(`the label “${label.textContent}” is cut short`);
   }
 
+  const toast = document.querySelector('[data-testid=toast]');
+  for (const bar of toast ? front.querySelectorAll('header, [role=tablist]') : []) {
+    if (toast!.getBoundingClientRect().top < bar.getBoundingClientRect().bottom)
+      faults.add(`“${toast!.textContent}” covers the title or the tabs`);
+  }
+
   const bodies = [...front.querySelectorAll('div')].filter(
     (box) => box.style.overflow === 'clip' || scrolls(box, 'overflowY'),
   );
