@@ -13,12 +13,10 @@ import { showFailure, useAction } from '../actions/use-action';
 import { useStore } from '../queries/store-context';
 import { useRead } from '../queries/use-read';
 
-export interface UndoOffer {
+export interface UndoOffer extends Partial<Pick<Done, 'message' | 'what'>> {
   offer(done: Done): void;
   /** For a caller that has its own Undo button; null when there is nothing to undo. */
   undo: (() => void) | null;
-  /** What it would undo. */
-  message?: string;
   /** The line with its Undo button, for an action bar; null when there is nothing to undo. */
   line: ReactElement | null;
 }
@@ -44,6 +42,7 @@ export function useUndoOffer(projectId: Id, weldId?: Id): UndoOffer {
     offer,
     undo,
     message: last.message,
+    what: last.what,
     line: (
       <Row>
         <Text role="status" variant="label" style={layout.fill}>

@@ -4,6 +4,8 @@ import type { Id } from '@/domain/records';
 
 export interface Done {
   message: string;
+  /** Follows the word Undo where the message has no room, as in "Undo 20 entries". */
+  what: string;
   undo: Undo;
 }
 

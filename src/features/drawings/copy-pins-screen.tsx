@@ -65,6 +65,7 @@ function CopyForm({ plan, others }: { plan: PinCopy; others: RegisteredDrawing[]
     const message = `Copied ${countOf(count, 'pin')}.`;
     keepResumedUndo(store, from.projectId, {
       message,
+      what: 'copy',
       undo() {
         // The map that offers it may be that of the piece which it deletes.
         router.setParams({ drawingId: from.id });

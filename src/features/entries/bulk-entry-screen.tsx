@@ -107,6 +107,9 @@ function BulkEntryForm({
     const rest = skipped > 0 ? ` ${skipped} with an open item left out.` : '';
     return {
       message: `${isNote(values) ? 'Note' : 'Entry'} saved on ${countOf(included.length, 'weld')}.${rest}`,
+      what: isNote(values)
+        ? countOf(included.length, 'note')
+        : countOf(included.length, 'entry', 'entries'),
       undo,
     };
   }

@@ -38,6 +38,6 @@ export async function confirmDeleteEntry(store: Store, entry: Entry): Promise<bo
   await deleteEntry(store, entry.id);
   const message = `${isNote(entry) ? 'Note' : 'Entry'} deleted.`;
   const undo = undoOfDeleting(store, 'entry', entry.id);
-  passUndo(store, detail.weld.projectId, { message, undo }, entry.weldId);
+  passUndo(store, detail.weld.projectId, { message, what: 'deletion', undo }, entry.weldId);
   return true;
 }

@@ -61,13 +61,14 @@ export function SetReview({ projectId, drawings: given, resumed }: Props): React
       inSet={{
         position: `${at + 1} of ${drawings.length}`,
         skip: () => goTo({ from: at + 1 }),
-        undo: undoOffer.undo,
+        undoOffer,
       }}
-      onSaved={({ message, undo, pins, draft }) => {
+      onSaved={({ message, what, undo, pins, draft }) => {
         setSaved({ ...saved, [drawing.imagePath]: pins });
         goTo({ from: at + 1 });
         undoOffer.offer({
           message: joinParts(numberOrTitle(drawing), message),
+          what,
           async undo() {
             await undo();
             setSaved(saved);

@@ -5,6 +5,7 @@ import { useStepsDraft } from '@/app-kit/drafts/use-draft';
 import { confirmDiscard, useLeaveGuard } from '@/app-kit/forms/use-leave-guard';
 import { WithStatuses } from '@/app-kit/labels/labels';
 import { useRead } from '@/app-kit/queries/use-read';
+import type { UndoOffer } from '@/app-kit/undo/undo-offer';
 import type { Done } from '@/app-kit/undo/undoable';
 import { saveProposals } from '@/data/commands/welds/save-proposals';
 import { getSheetRecords } from '@/data/queries/drawings/sheet-records';
@@ -18,9 +19,8 @@ import {
 import { savedWords } from '@/domain/proposals/proposal-words';
 import { proposalsOf } from '@/domain/proposals/proposals';
 import type { Drawing, StoredPath } from '@/domain/records';
-import { joinParts, shortDrawingName } from '@/domain/records/wording';
+import { countOf, joinParts, shortDrawingName } from '@/domain/records/wording';
 import type { Finding } from '@/jobs/weld-finder/find-welds';
-import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { useCamera } from '@/ui/zoom/use-camera';
 
@@ -28,6 +28,7 @@ import { choosePins } from './choose-pins';
 import { ProposalDialog } from './proposal-dialog';
 import { PROPOSAL_LOOKS, proposalPins } from './proposal-pins';
 import { reviewing, searching, type ReviewTool } from './review-modes';
+import { UndoTool } from '../map/map-bar';
 import { MapPrompt } from '../map/map-prompt';
 import { MapStrip } from '../map/map-strip';
 import { MapWindow } from '../map/map-window';
@@ -45,7 +46,7 @@ interface Props {
   /** Corrections to start from, after a restart or an Undo. */
   earlier: ReviewDraft | undefined;
   isResumed: boolean;
-  inSet?: { position: string; skip: () => void; undo: (() => void) | null };
+  inSet?: { position: string; skip: () => void; undoOffer: UndoOffer };
   onSaved: (done: Done & { pins: ProposedPin[]; draft: ReviewDraft }) => void;
 }
 
@@ -94,7 +95,7 @@ export function SheetReview({
   const save = useAction(async (pins: ProposedPin[]) => {
     const undo = await saving((store) => saveProposals(store, drawing, pins));
     isSaved.current = true;
-    onSaved({ message: savedWords(pins), undo, pins, draft });
+    onSaved({ message: savedWords(pins), what: countOf(pins.length, 'pin'), undo, pins, draft });
   });
   // Apart from `save`, which runs again after a purchase and must not ask twice.
   const askAndSave = useAction(async () => {
@@ -104,7 +105,7 @@ export function SheetReview({
   });
 
   const skip = inSet && (() => leaveBy(inSet.skip));
-  const undoLast = inSet?.undo;
+  const undoLast = inSet?.undoOffer.undo;
   const behaviour =
     finding && records
       ? reviewing({
@@ -123,7 +124,9 @@ export function SheetReview({
     <Screen
       title={joinParts('Find welds', inSet?.position)}
       subtitle={shortDrawingName(drawing)}
-      actions={undoLast && <Button kind="quiet" label="Undo" onPress={() => leaveBy(undoLast)} />}
+      actions={
+        undoLast && <UndoTool what={inSet.undoOffer.what} onPress={() => leaveBy(undoLast)} />
+      }
     >
       <WithStatuses statuses={PROPOSAL_LOOKS}>
         <MapWindow

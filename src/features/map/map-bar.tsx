@@ -66,6 +66,20 @@ export function ToolButton({ label, icon, isOn, ...props }: Props): ReactElement
   );
 }
 
+/** An Undo with no message beside it, which therefore names what it takes back. */
+export function UndoTool({ what, onPress }: { what?: string; onPress: () => void }): ReactElement {
+  return (
+    <Tappable aria-label="Undo" accessibilityHint={what} onPress={onPress} style={styles.tool}>
+      <Text variant="strong" tone="action">
+        Undo
+      </Text>
+      <Text variant="small" tone="action">
+        {what}
+      </Text>
+    </Tappable>
+  );
+}
+
 const styles = StyleSheet.create({
   tall: { alignSelf: 'stretch' },
   toolsAbove: {

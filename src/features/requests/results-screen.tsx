@@ -58,7 +58,8 @@ function ResultsForm({ request }: { request: RequestDetail }): ReactElement {
     const basis = { ...request, dispositions, performedAt: values.performedAt };
     const namedIds = closingsOf(values.results, lines, basis).map(({ item }) => item.id);
     const { count, undo } = await recordResults(saver, id, values, namedIds);
-    keepResumedUndo(store, projectId, { message: `${countOf(count, 'result')} saved.`, undo });
+    const what = countOf(count, 'result');
+    keepResumedUndo(store, projectId, { message: `${what} saved.`, what, undo });
   }
 
   return (

@@ -54,7 +54,11 @@ export function WeldRecord({ detail, onDeleted, isOnMap }: Props): ReactElement 
     if (!(await confirm(`Delete weld ${weld.code}?`, warning, 'Delete'))) return;
     await deleteWeld(store, weld.id);
     const undo = undoOfDeleting(store, 'weld', weld.id);
-    passUndo(store, weld.projectId, { message: `Weld ${weld.code} deleted.`, undo });
+    passUndo(store, weld.projectId, {
+      message: `Weld ${weld.code} deleted.`,
+      what: 'deletion',
+      undo,
+    });
     onDeleted();
   });
 

@@ -78,7 +78,7 @@ export function LogPreview({ projectId, log, onCodePage, onDone }: Props): React
       added > 0 && `${countOf(added, 'weld')} added`,
       changed > 0 && `${countOf(changed, 'weld')} changed`,
     );
-    onDone(message ? { message, undo } : null);
+    onDone(message ? { message, what: 'import', undo } : null);
   }
 
   const finish = useAction(async () => {

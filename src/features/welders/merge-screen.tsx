@@ -54,7 +54,11 @@ export function MergeScreen(): ReactElement {
     const previews = await store.read((db) => previewStampMerge(db, projectId, merge));
     if (!(await confirmStatusChanges(previews))) return;
     const undo = await mergeStamps(store, projectId, merge);
-    keepResumedUndo(store, projectId, { message: `${merge.from} is now ${merge.into}.`, undo });
+    keepResumedUndo(store, projectId, {
+      message: `${merge.from} is now ${merge.into}.`,
+      what: 'merge',
+      undo,
+    });
     router.dismissTo(`/projects/${projectId}/welders`);
   });
 

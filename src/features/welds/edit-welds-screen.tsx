@@ -66,6 +66,7 @@ function EditWeldsForm({ projectId, weldIds, welds, ownFields, onDone }: Props):
         const options = await confirmWeldEdit(store, weldIds, changes);
         return {
           message: `${counted} edited.`,
+          what: 'edit',
           undo: await updateWelds(store, weldIds, changes, options),
         };
       }}

@@ -28,7 +28,7 @@ test('a drawing is found among 2,000, paged from, and given another’s pins', a
   await press(page, 'Save');
   await expect(heading(page, '24-1187-B1')).toBeVisible();
   await expectDotAt(page, 'W-002', 0.4, 0.3);
-  await expect(button(page, 'Undo')).toBeVisible();
+  await expect(button(page, 'Undo')).toContainText('copy');
   await press(page, 'Previous sheet');
   await expect(pin(page, /^Weld W-/)).toHaveAccessibleName('Weld W-001, Pending');
   await press(page, 'Back');

@@ -1,11 +1,10 @@
 import Move from 'lucide-react-native/icons/move';
-import Undo from 'lucide-react-native/icons/undo-2';
 
 import { countOf } from '@/domain/records/wording';
 import { Button } from '@/ui/button';
 import { layout } from '@/ui/layout';
 
-import { ToolButton } from '../map-bar';
+import { ToolButton, UndoTool } from '../map-bar';
 import type { Behaviour, MapTools } from './mode';
 import { WorkTools } from './work-tools';
 
@@ -31,7 +30,7 @@ export function browse(map: MapTools): Behaviour {
     },
     offer: (undoOffer.undo || toPlace > 0) && (
       <>
-        {undoOffer.undo && <ToolButton label="Undo" icon={Undo} onPress={undoOffer.undo} />}
+        {undoOffer.undo && <UndoTool what={undoOffer.what} onPress={undoOffer.undo} />}
         {toPlace > 0 && (
           <Button
             label={`Place ${countOf(toPlace, 'weld')}`}
