@@ -1,4 +1,5 @@
 import { answer, button, field, fill, heading, press, text } from '../support/controls';
+import { faultyDisk } from '../support/disk';
 import { chooseDrawingFile, drawingPdf, importDrawing } from '../support/drawings';
 import { doubleTap } from '../support/fingers';
 import { middleOf } from '../support/map';
@@ -56,22 +57,14 @@ test('a double tap on Save makes one drawing', async ({ page }) => {
 test('a full disk keeps the form and no file, and Save works once there is room', async ({
   page,
 }) => {
-  await page.evaluate(() => {
-    const { createWritable } = FileSystemFileHandle.prototype;
-    FileSystemFileHandle.prototype.createWritable = async function () {
-      const stream = await createWritable.call(this);
-      if (this.name.endsWith('.pdf') && !sessionStorage.hasRoom) {
-        stream.write = () => Promise.reject(new DOMException('', 'QuotaExceededError'));
-      }
-      return stream;
-    };
-  });
+  const disk = await faultyDisk(page);
+  await disk.fill({ ending: '.pdf' });
   await chooseDrawingFile(page, await drawingPdf());
   await fill(page, { Title: 'Gable' });
   await expect(page.getByRole('alert')).toContainText('Not enough storage');
   expect(await storedPaths(page)).toEqual([]);
 
-  await page.evaluate(() => (sessionStorage.hasRoom = 'yes'));
+  await disk.mend();
   await press(page, 'Save');
   await page.waitForURL(/\/drawings\//);
   await press(page, 'Back');
@@ -110,18 +103,12 @@ test('a cancelled picker is no error, and a reload during an import leads to the
 
 test('Cancel while Save waits for the picture leaves no drawing and no file', async ({ page }) => {
   const picture = { name: 'print.png', mimeType: 'image/png', buffer: await page.screenshot() };
+  const disk = await faultyDisk(page);
   const decoder = await page.evaluateHandle(() => {
-    const [decode, { createWritable }] = [
-      createImageBitmap.bind(window),
-      FileSystemFileHandle.prototype,
-    ];
-    const state = { resume: () => {}, filesBegun: 0 };
+    const decode = createImageBitmap.bind(window);
+    const state = { resume: () => {} };
     const resumed = new Promise<void>((resolve) => (state.resume = resolve));
     window.createImageBitmap = (blob: ImageBitmapSource) => resumed.then(() => decode(blob));
-    FileSystemFileHandle.prototype.createWritable = function () {
-      state.filesBegun++;
-      return createWritable.call(this);
-    };
     return state;
   });
   await chooseDrawingFile(page, picture);
@@ -129,7 +116,7 @@ test('Cancel while Save waits for the picture leaves no drawing and no file', as
   await press(page, 'Cancel');
   await heading(page, 'No drawings yet').waitFor();
   await decoder.evaluate((state) => state.resume());
-  await page.waitForFunction((state) => state.filesBegun === 2, decoder);
+  await disk.untilBegun(2);
   await expect.poll(() => storedPaths(page)).toEqual([]);
   await page.reload();
   await expect(heading(page, 'No drawings yet')).toBeVisible();

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { withExif } from '../../support/files/exif';
 import { answer, button, field, fill, heading, press, text } from '../support/controls';
+import { faultyDisk } from '../support/disk';
 import { pinch } from '../support/fingers';
 import { boxOf, middleOf } from '../support/map';
 import {
@@ -38,20 +39,6 @@ async function holdDecoding(page: Page) {
     return { resolve };
   });
   return () => gate.evaluate(({ resolve }) => resolve());
-}
-
-/** Lets that many more files be written, then refuses until the returned function is called. */
-async function fillDisk(page: Page, after: number) {
-  const disk = await page.evaluateHandle((room) => {
-    const { prototype } = FileSystemWritableFileStream;
-    const { write } = prototype;
-    prototype.write = function (chunk) {
-      if (room-- > 0) return write.call(this, chunk);
-      return Promise.reject(new DOMException('The disk is full.', 'QuotaExceededError'));
-    };
-    return { free: () => void (prototype.write = write) };
-  }, after);
-  return () => disk.evaluate(({ free }) => free());
 }
 
 test('photos keep their order, captions and times, and open in the viewer', async ({ page }) => {
@@ -150,7 +137,8 @@ test('a removed photo goes when the edit is saved, and not before', async ({ pag
 
 test('low storage shows the error, and loses neither the form nor the photo', async ({ page }) => {
   await fill(page, { Observation: 'Undercut at the toe' });
-  const freeDisk = await fillDisk(page, 1);
+  const disk = await faultyDisk(page);
+  await disk.fill({ after: 1 });
   await press(page, 'Take photo');
   await capture(page);
   await expect(page.getByRole('alert')).toContainText('Not enough storage');
@@ -158,7 +146,7 @@ test('low storage shows the error, and loses neither the form nor the photo', as
   await press(page, 'Save');
   await expect(text(page, /^Not saved yet/)).toBeVisible();
 
-  await freeDisk();
+  await disk.mend();
   await press(page, 'Try again');
   await saveEntry(page);
   await expect(timeline(page)).toContainText('Undercut at the toe');
@@ -166,7 +154,7 @@ test('low storage shows the error, and loses neither the form nor the photo', as
 });
 
 test('leaving asks first while a photo waits for room', async ({ page }) => {
-  await fillDisk(page, 1);
+  await (await faultyDisk(page)).fill({ after: 1 });
   await press(page, 'Take photo');
   await capture(page);
   await expect(page.getByRole('alert')).toContainText('Not enough storage');

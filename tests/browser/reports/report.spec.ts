@@ -13,6 +13,7 @@ import {
   text,
   toggle,
 } from '../support/controls';
+import { faultyDisk } from '../support/disk';
 import { drawingPdf, importDrawing } from '../support/drawings';
 import { subscribe } from '../support/paywall';
 import { createProject } from '../support/projects';
@@ -37,19 +38,6 @@ function isSigned(bytes: Buffer) {
   const { colors } = readPdf(bytes, [{ page: last.number, x, y: y - 45, width: 150, height: 35 }]);
   return colors[0]![0] < 100;
 }
-
-/** Makes writes to a PDF fail, or wait until the test says `resume()`. */
-const meddleWithWrites = (page: Page, how: 'fail' | 'wait') =>
-  page.evaluate((way) => {
-    const { write } = FileSystemWritableFileStream.prototype;
-    const resumed = new Promise((resume) => Object.assign(window, { resume }));
-    FileSystemWritableFileStream.prototype.write = async function (chunk) {
-      if (way === 'fail') throw new DOMException('Full', 'QuotaExceededError');
-      Object.assign(window, { isWriting: true });
-      await resumed;
-      return write.call(this, chunk);
-    };
-  }, how);
 
 test('a draft outlasts a restart, is withdrawn by a change, and is then replaced', async ({
   page,
@@ -199,13 +187,14 @@ test('a character that cannot be printed is named before anything is generated',
 
 for (const way of ['Cancel', 'Back']) {
   test(`${way} leaves no file, even during the last write`, async ({ page }) => {
-    await meddleWithWrites(page, 'wait');
+    const disk = await faultyDisk(page);
+    await disk.hold({ ending: '.pdf' });
     await tab(page, 'Report').click();
     await press(page, 'Generate');
-    await page.waitForFunction('window.isWriting');
+    await disk.untilHeld();
     await expect(page.getByRole('progressbar')).toBeVisible();
     await press(page, way);
-    await page.evaluate('resume()');
+    await disk.mend();
     await button(page, 'Generate').waitFor();
     expect(await storedPaths(page, 'reports')).toEqual([]);
   });
@@ -223,7 +212,7 @@ test('a signature that was drawn before the phone turned is ink in the PDF', asy
 });
 
 test('low storage is named, the choices are kept, and no file is left', async ({ page }) => {
-  await meddleWithWrites(page, 'fail');
+  await (await faultyDisk(page)).fill({ ending: '.pdf' });
   await tab(page, 'Report').click();
   await toggle(page, 'Inspection history').click();
   await press(page, 'Generate');
