@@ -8,7 +8,8 @@ import { PIECE_BYTES, type ByteSource } from '@/lib/pieces';
 import { noProgress } from '@/lib/progress';
 
 import { readInBlocks } from './backup/read-in-blocks';
-import { entryTaker, listEntries } from './backup/zip-entries';
+import { copyStored } from './backup/stored-member';
+import { listEntries } from './backup/zip-entries';
 import { zipWriter } from './zip-writer';
 
 const sourceOf = (bytes: Uint8Array): ByteSource => ({
@@ -93,10 +94,12 @@ test('it holds a member of over 4 GB, and others after it', async () => {
   ]);
   spy.mockRestore();
   const { listed, jsonEntries } = await listEntries(zip, noProgress);
-  expect(listed.get('long')?.uncompressedSize).toBe(size);
-  const entries = [await entryTaker(zip)('last.json'), ...jsonEntries.values()];
-  const read = entries.map(async (entry) => [...new Uint8Array(await entry.arrayBuffer())]);
-  expect(await Promise.all(read)).toEqual([[1, 2, 3], [4], [1, 2, 3]]);
+  expect(listed.get('long')?.size).toBe(size);
+  const read = [...jsonEntries.values()].map(async (entry) => [...new Uint8Array(await entry.arrayBuffer())]);
+  expect(await Promise.all(read)).toEqual([[4], [1, 2, 3]]);
+  const sliced: number[] = [];
+  await copyStored(zip, listed.get('last.json')!, async (piece) => void sliced.push(...piece));
+  expect(sliced).toEqual([1, 2, 3]);
 });
 
 test('any range read through blocks is that range of the file', async () => {

@@ -1,7 +1,7 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import { buf as crc32Of } from 'crc-32';
 import { Deflate, Zip, type ZipInputFile } from 'fflate';
 
+import { crc32Of } from '@/lib/crc32';
 import { eachPiece, PIECE_BYTES, type ByteSource } from '@/lib/pieces';
 import type { Advance } from '@/lib/progress';
 import type { FileWriter } from '@/platform/files/types';
@@ -34,7 +34,7 @@ export function textSource(text: string): ByteSource {
   return { size: bytes.length, readRange: async (start, end) => bytes.subarray(start, end) };
 }
 
-/** Streams a zip through fflate, whose own checksum takes twice as long without a JIT. */
+/** Streams a zip through fflate, whose own checksum is far slower without a JIT. */
 export function zipWriter(
   write: FileWriter['write'],
   usualPacking: Packing,

@@ -1,5 +1,4 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
-import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 
 import {
   altered,
@@ -11,6 +10,7 @@ import {
 import type { StoredPath } from '@/domain/records';
 import { joined, type ByteSource } from '@/lib/pieces';
 import { splitProgress, uncounted, type Progress } from '@/lib/progress';
+import type { Produce } from '@/lib/write-whole';
 import type { FileWriter } from '@/platform/files/types';
 
 import {
@@ -25,6 +25,7 @@ import {
   type Manifest,
 } from './format';
 import { readInBlocks } from './read-in-blocks';
+import { copyStored } from './stored-member';
 import { entryTaker, FOREIGN, listEntries } from './zip-entries';
 
 export interface OpenBackup extends BackupContents {
@@ -40,37 +41,42 @@ export interface OpenBackup extends BackupContents {
 
 const TOO_LARGE = 'holds more records than the app can read';
 
-/** The library stops at the declared size. A failed write is the device's fault, not the backup's. */
-async function streamEntry(entry: FileEntry, write: FileWriter['write']): Promise<void> {
+interface Member {
+  name: string;
+  size: number;
+  /** Stops at the declared size, and checks the checksum. */
+  copy: Produce;
+}
+
+/** A failed write is the device's fault, not the backup's. */
+async function copyMember({ name, copy }: Member, write: FileWriter['write']): Promise<void> {
   let writeFailure: unknown;
-  const sink = new WritableStream<Uint8Array>({
-    write: (chunk) =>
-      write(chunk).catch((error: unknown) => {
-        throw (writeFailure = error);
-      }),
-  });
-  await entry.getData(sink).catch(() => {
-    throw writeFailure ?? altered(`${entry.filename} is not what it declares`);
+  await copy((chunk) =>
+    write(chunk).catch((error: unknown) => {
+      throw (writeFailure = error);
+    }),
+  ).catch(() => {
+    throw writeFailure ?? altered(`${name} is not what it declares`);
   });
 }
 
 async function readJson<Json>(
-  entry: FileEntry,
+  member: Member,
   wait: Progress,
   parse: (text: string, wait: Progress) => Json | Promise<Json>,
 ): Promise<Json> {
-  if (entry.uncompressedSize > LARGEST_JSON) throw new UnsoundBackup(TOO_LARGE);
+  if (member.size > LARGEST_JSON) throw new UnsoundBackup(TOO_LARGE);
   const pieces: Uint8Array[] = [];
-  await streamEntry(entry, (piece) => wait().then(() => void pieces.push(piece)));
+  await copyMember(member, (piece) => wait().then(() => void pieces.push(piece)));
   try {
     return await parse(utf8toStringLoose(joined(pieces.splice(0))), wait);
   } catch (error) {
-    throw error instanceof SyntaxError ? altered(`${entry.filename} cannot be read`) : error;
+    throw error instanceof SyntaxError ? altered(`${member.name} cannot be read`) : error;
   }
 }
 
-async function readManifest(entry: FileEntry, wait: Progress): Promise<Manifest> {
-  const json = await readJson<unknown>(entry, wait, (text) => JSON.parse(text));
+async function readManifest(member: Member, wait: Progress): Promise<Manifest> {
+  const json = await readJson<unknown>(member, wait, (text) => JSON.parse(text));
   const { format, version } = (json ?? {}) as Partial<Manifest>;
   if (format !== FORMAT) throw new UnsoundBackup(FOREIGN);
   if (Number(version) > BACKUP_VERSION)
@@ -101,23 +107,34 @@ function recordParts({ tables, members }: Manifest): { table: string; name: stri
 export async function openBackup(file: ByteSource, progress: Progress): Promise<OpenBackup> {
   const [source, wait] = [readInBlocks(file), uncounted(progress)];
   const { listed, jsonEntries } = await listEntries(source, wait);
+  const takeEntry = entryTaker(source);
+
+  function memberAt(name: string): Member {
+    const member = listed.get(name)!;
+    const copy: Produce = async (write) => {
+      if (member.isStored) return copyStored(source, member, write);
+      const entry = jsonEntries.get(name) ?? (await takeEntry(name));
+      await entry.getData(new WritableStream({ write }));
+    };
+    return { name, size: member.size, copy };
+  }
+
   // One that was unpacked and zipped again has everything inside one more folder.
   const manifestEntry = [...jsonEntries.values()].find(
     ({ filename }) => filename.replace(/^[^/]+\//, '') === MANIFEST,
   );
   if (!manifestEntry) throw new UnsoundBackup(FOREIGN);
   const root = manifestEntry.filename.slice(0, -MANIFEST.length);
-  const manifest = await readManifest(manifestEntry, wait);
+  const manifest = await readManifest(memberAt(manifestEntry.filename), wait);
   const { version, scope, leftOut, madeAt, missingFiles, members } = manifest;
-  const takeEntry = entryTaker(source);
 
   /** Returns the member's size, if it is as declared. */
   function check(name: string): number {
     const [entry, declared] = [listed.get(root + name), members[name]];
     if (!entry || !declared) throw altered(`${name} is missing`);
-    if (entry.uncompressedSize > declared.size)
+    if (entry.size > declared.size)
       throw altered(`${name} unpacks to more than it declares`);
-    if (entry.uncompressedSize !== declared.size || entry.crc32 !== declared.crc32)
+    if (entry.size !== declared.size || entry.crc32 !== declared.crc32)
       throw altered(`${name} has changed`);
     return declared.size;
   }
@@ -128,7 +145,7 @@ export async function openBackup(file: ByteSource, progress: Progress): Promise<
     throw new UnsoundBackup(TOO_LARGE);
   const records: BackupRecords = Object.fromEntries(parts.map(({ table }) => [table, []]));
   for (const [{ table, name }, step] of splitProgress(progress, parts, sizeOf)) {
-    for (const row of await readJson(jsonEntries.get(root + name)!, step, recordsIn))
+    for (const row of await readJson(memberAt(root + name), step, recordsIn))
       records[table]!.push(row);
   }
 
@@ -148,7 +165,7 @@ export async function openBackup(file: ByteSource, progress: Progress): Promise<
     },
     async unpack(path, write) {
       check(fileMember(path));
-      await streamEntry(await takeEntry(root + fileMember(path)), write);
+      await copyMember(memberAt(root + fileMember(path)), write);
     },
   };
 }

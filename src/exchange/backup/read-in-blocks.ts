@@ -1,8 +1,9 @@
 import { joined, PIECE_BYTES, type ByteSource } from '@/lib/pieces';
 
-const BLOCKS_KEPT = 8;
+/** One for each file that a browser restores at once. */
+const BLOCKS_KEPT = 16;
 
-/** A read costs more than its bytes do, and a zip is read in three small parts for each member. */
+/** A read costs more than its bytes do, and a zip is read in several small parts for each member. */
 export function readInBlocks({ size, readRange }: ByteSource): ByteSource {
   /** By where each starts, the one used longest ago first. */
   const blocks = new Map<number, Promise<Uint8Array>>();

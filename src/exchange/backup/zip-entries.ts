@@ -6,11 +6,17 @@ import type { ByteSource } from '@/lib/pieces';
 import type { Progress } from '@/lib/progress';
 
 import { UnsafeName, zipEntries } from '../zip-reader';
+import type { Listed } from './stored-member';
 
 export const FOREIGN = 'is not a backup made by this app';
 
+const isStored = (entry: FileEntry): boolean =>
+  entry.compressionMethod === 0 &&
+  !entry.encrypted &&
+  entry.compressedSize === entry.uncompressedSize;
+
 interface Listing {
-  listed: Map<string, Pick<FileEntry, 'uncompressedSize' | 'crc32'>>;
+  listed: Map<string, Listed>;
   jsonEntries: Map<string, FileEntry>;
 }
 
@@ -20,10 +26,10 @@ export async function listEntries(source: ByteSource, wait: Progress): Promise<L
     for await (const entry of zipEntries(source, { checkOverlappingEntry: true })) {
       await wait();
       if (entry.directory) continue;
-      const { filename, uncompressedSize, crc32 } = entry;
+      const { filename, offset, uncompressedSize: size, crc32 } = entry;
       // With a repeated name, the entry that was checked might not be the one that is unpacked.
       if (listing.listed.has(filename)) throw new Error('A name occurs twice.');
-      listing.listed.set(filename, { uncompressedSize, crc32 });
+      listing.listed.set(filename, { offset, size, crc32, isStored: isStored(entry) });
       if (filename.endsWith('.json')) listing.jsonEntries.set(filename, entry);
     }
     return listing;
@@ -38,7 +44,7 @@ export async function listEntries(source: ByteSource, wait: Progress): Promise<L
   }
 }
 
-/** Returns a function that takes each entry once. Asked in written order, it has to buffer none. */
+/** Returns a function that takes each compressed entry once. Asked in written order, it buffers none. */
 export function entryTaker(source: ByteSource): (name: string) => Promise<FileEntry> {
   const entries = zipEntries(source, {});
   const passed = new Map<string, FileEntry>();
@@ -50,7 +56,7 @@ export function entryTaker(source: ByteSource): (name: string) => Promise<FileEn
       const next = await entries.next();
       // A concurrent call may have read past this entry meanwhile.
       if (next.done && !passed.has(name)) throw new Error(`${name} is missing.`);
-      if (!next.done && !next.value.directory) passed.set(next.value.filename, next.value);
+      if (!next.done && !next.value.directory && !isStored(next.value)) passed.set(next.value.filename, next.value);
     }
   };
 }
