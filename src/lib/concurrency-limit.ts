@@ -1,7 +1,7 @@
 import { Semaphore } from 'async-mutex';
 
-/** A browser's storage is another process, and most of a small file's time is spent waiting for it. */
-const CONCURRENCY_LIMIT = 4;
+/** Few, since on a phone each item's work is done on the calling thread, with no tap in between. */
+export const USUAL_CONCURRENCY = 4;
 
 /**
  * Works on a few items at a time, begun in order. After a failure it begins no more, and waits for
@@ -10,8 +10,9 @@ const CONCURRENCY_LIMIT = 4;
 export async function eachConcurrently<Item>(
   items: readonly Item[],
   work: (item: Item) => Promise<void>,
+  limit = USUAL_CONCURRENCY,
 ): Promise<void> {
-  const places = new Semaphore(CONCURRENCY_LIMIT);
+  const places = new Semaphore(limit);
   const failures: unknown[] = [];
   for (const item of items) {
     await places.waitForUnlock();
@@ -24,6 +25,6 @@ export async function eachConcurrently<Item>(
       }
     });
   }
-  await places.waitForUnlock(CONCURRENCY_LIMIT);
+  await places.waitForUnlock(limit);
   if (failures.length > 0) throw failures[0];
 }

@@ -3,6 +3,9 @@ import type { Progress } from './progress';
 /** Long enough that pausing costs little, short enough that a tap is answered at once. */
 const SLICE_MS = 50;
 
+/** Drawing the bar after every slice would take a good part of the job's time. */
+const REDRAW_MS = 200;
+
 /** How a long job is followed and stopped. */
 export interface Watch {
   signal?: AbortSignal;
@@ -25,6 +28,18 @@ export const unlessCancelled = <Result>(
     signal?.addEventListener('abort', () => reject(new Error('Cancelled.')));
     work.then(resolve, reject);
   });
+
+/** Drops the calls that come too soon after the last one drawn. */
+export function throttled<Args extends unknown[]>(
+  draw: (...args: Args) => unknown,
+): (...args: Args) => void {
+  let due = 0;
+  return (...args) => {
+    if (Date.now() < due) return;
+    due = Date.now() + REDRAW_MS;
+    draw(...args);
+  };
+}
 
 type NextTask = (callback: () => void) => void;
 

@@ -2,7 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactElement } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
-import type { Watch } from '@/lib/watch-job';
+import { throttled, type Watch } from '@/lib/watch-job';
 
 import { Button } from './button';
 import { Cover } from './cover';
@@ -58,9 +58,8 @@ export async function runLongJob<Result>(
   }
   show(label);
   try {
-    return await tracked(
-      work({ signal: job.signal, onProgress }, { show, hide: () => show(null) }),
-    );
+    const watch = { signal: job.signal, onProgress: throttled(onProgress) };
+    return await tracked(work(watch, { show, hide: () => show(null) }));
   } catch (error) {
     if (job.signal.aborted) return null;
     throw error;

@@ -68,7 +68,7 @@ export async function sweepFiles(db: Db, files: FileStore): Promise<void> {
   await eachConcurrently(unnamed, async ({ path }) => {
     await progress?.();
     await files.remove(path).catch(() => stuck.push(path));
-  });
+  }, files.concurrency);
   await db
     .delete(pendingFiles)
     .where(and(isReleased, sql`NOT ${isOneOf(pendingFiles.path, stuck)}`));

@@ -49,7 +49,7 @@ export async function stageAll(
   await store.writeWithoutRefresh((db) => holdFiles(db, paths));
   try {
     await eachConcurrently(files, ([path, produce]) =>
-      writeWhole(store.files.create(path), produce),
+      writeWhole(store.files.create(path), produce), store.files.concurrency
     );
   } catch (error) {
     await discardStaged(store, paths);

@@ -1,6 +1,6 @@
 import { BACKUP_VERSION, type BackupContents, type BackupRow } from '@/domain/backup/backup';
 import type { StoredPath } from '@/domain/records';
-import { eachConcurrently } from '@/lib/concurrency-limit';
+import { eachConcurrently, USUAL_CONCURRENCY } from '@/lib/concurrency-limit';
 import { Refusal } from '@/lib/failures';
 import { PIECE_BYTES, type ByteSource } from '@/lib/pieces';
 import { meter, uncounted, type Advance, type Progress } from '@/lib/progress';
@@ -19,8 +19,6 @@ import {
   recordsText,
   type Manifest,
 } from './format';
-
-const FILES_AHEAD = 4;
 
 type Member = [name: string, source: ByteSource];
 
@@ -47,11 +45,12 @@ async function addFiles(
   files: FileStore,
   progress: Progress,
 ): Promise<StoredPath[]> {
+  const { concurrency = USUAL_CONCURRENCY } = files;
   const sources = new Map<StoredPath, ByteSource | null>();
   await eachConcurrently(paths, async (path) => {
     await progress();
     sources.set(path, await files.open(path));
-  });
+  }, concurrency);
   const present = paths.flatMap((path): Member[] => {
     const source = sources.get(path);
     return source ? [[fileMember(path), source]] : [];
@@ -60,7 +59,7 @@ async function addFiles(
   const advance = meter(bytes, progress);
   const ahead: Member[] = [];
   for (const member of present)
-    if (ahead.push(prefetched(member)) > FILES_AHEAD) await add(ahead.shift()!, advance);
+    if (ahead.push(prefetched(member)) > concurrency) await add(ahead.shift()!, advance);
   for (const member of ahead) await add(member, advance);
   return paths.filter((path) => !sources.get(path));
 }

@@ -5,6 +5,7 @@ import type { Id } from '@/domain/records';
 import type { ReportChoices } from '@/domain/reports/report';
 import { makeReport } from '@/jobs/reports/make-report';
 import { describeFailure } from '@/lib/failures';
+import { throttled } from '@/lib/watch-job';
 
 import { confirmUnprintable } from './confirm-unprintable';
 import { confirmMissingPictures, confirmUnreadable } from './confirm-unreadable';
@@ -40,7 +41,7 @@ export function useGeneration(projectId: Id, onDone: (draftId: Id) => void): Gen
       confirmUnreadable,
       confirmMissingPictures,
       signal,
-      onProgress: (fraction, label) => signal.aborted || setStep({ label, fraction }),
+      onProgress: throttled((fraction, label) => signal.aborted || setStep({ label, fraction })),
     })
       .then((draftId) => {
         if (draftId && !signal.aborted) onDone(draftId);

@@ -23,7 +23,7 @@ export async function moveAside(
   await eachConcurrently(paths, async (path) => {
     await advance(1);
     if ((await store.files.size(path)) !== null) taken.add(path);
-  });
+  }, store.files.concurrency);
   return new Map(
     paths.filter((path) => taken.has(path)).map((path) => [path, copyPath(path, store.newId())]),
   );

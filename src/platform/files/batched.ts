@@ -1,24 +1,34 @@
-import { joined } from '@/lib/pieces';
-
 import type { FileWriter } from './types';
 
 const BATCH_BYTES = 4 * 1024 * 1024;
 
-/** Batches small writes, where each is a call to another process that costs more than its bytes. */
-export function batched<Written>(writer: FileWriter<Written>): FileWriter<Written> {
-  let [chunks, size]: [Uint8Array[], number] = [[], 0];
-  async function flush(): Promise<void> {
-    const batch = chunks.length === 1 ? chunks[0]! : joined(chunks);
-    [chunks, size] = [[], 0];
-    if (batch.length > 0) await writer.write(batch);
-  }
+export interface BatchWriter<Written> {
+  write(chunks: Uint8Array[]): Promise<void>;
+  /** Takes the last chunks too, so that a small file is one call. */
+  commit(chunks: Uint8Array[]): Promise<Written>;
+  abandon(): Promise<void>;
+}
+
+/**
+ * Batches small writes, where each is a call to another process that costs more than its bytes. One
+ * batch is written while the next gathers, so its failure is thrown by a later write or the commit.
+ */
+export function batched<Written>(
+  writer: BatchWriter<Written>,
+  batchBytes = BATCH_BYTES,
+): FileWriter<Written> {
+  const chunks: Uint8Array[] = [];
+  let [size, writing] = [0, Promise.resolve()];
   return {
     async write(chunk) {
       chunks.push(chunk);
-      size += chunk.length;
-      if (size >= BATCH_BYTES) await flush();
+      if ((size += chunk.length) < batchBytes) return;
+      const [batch, earlier] = [chunks.splice(0), writing];
+      [size, writing] = [0, earlier.then(() => writer.write(batch))];
+      writing.catch(() => undefined);
+      await earlier;
     },
-    commit: () => flush().then(writer.commit),
-    abandon: writer.abandon,
+    commit: () => writing.then(() => writer.commit(chunks.splice(0))),
+    abandon: () => writing.catch(() => undefined).then(writer.abandon),
   };
 }

@@ -12,6 +12,8 @@ export interface FileLink {
 
 /** The app's private, lasting folder. Files are written once and never changed. */
 export interface FileStore {
+  /** How many files to work on at once, where that is more than the usual few. */
+  concurrency?: number;
   /** Writes under a temporary name, so that not even a crash leaves half a file. */
   create(path: StoredPath): Promise<FileWriter>;
   read(path: StoredPath): Promise<Uint8Array>;

@@ -47,17 +47,19 @@ async function print(file: OutgoingFile): Promise<void> {
 /** A blob is outside the site's quota, and the browser frees it once its download has ended. */
 const createTemporary: Sharing['createTemporary'] = async (name, mimeType) => {
   const parts: Blob[] = [];
+  async function write(chunks: Uint8Array[]): Promise<void> {
+    const part = new Blob(chunks as Uint8Array<ArrayBuffer>[]);
+    // A blob for which the browser had no room fails only when it is read.
+    await part
+      .slice(-1)
+      .arrayBuffer()
+      .catch(() => Promise.reject(new DOMException('No room for it.', 'QuotaExceededError')));
+    parts.push(part);
+  }
   return batched({
-    async write(bytes) {
-      const part = new Blob([bytes as Uint8Array<ArrayBuffer>]);
-      // A blob for which the browser had no room fails only when it is read.
-      await part
-        .slice(-1)
-        .arrayBuffer()
-        .catch(() => Promise.reject(new DOMException('No room for it.', 'QuotaExceededError')));
-      parts.push(part);
-    },
-    async commit() {
+    write,
+    async commit(chunks) {
+      await write(chunks);
       const uri = URL.createObjectURL(new Blob(parts.splice(0), { type: mimeType }));
       const link = { uri, release: () => URL.revokeObjectURL(uri) };
       return { link, name, mimeType, remove: async () => undefined };

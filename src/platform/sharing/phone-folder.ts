@@ -1,6 +1,8 @@
 import { Directory, File, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { joined } from '@/lib/pieces';
+
 import type { Folder } from './types';
 import { batched } from '../files/batched';
 import type { FileWriter } from '../files/types';
@@ -35,12 +37,15 @@ async function createIn(folder: Directory, name: string, mimeType: string): Prom
   const open = Platform.OS === 'ios' ? openOnIos : openOnAndroid;
   const { file, append, close } = open(folder, name, mimeType);
   let written = 0;
+  async function write(chunks: Uint8Array[]): Promise<void> {
+    const bytes = joined(chunks);
+    if (bytes.length > 0) append(bytes);
+    written += bytes.length;
+  }
   return batched({
-    async write(bytes) {
-      append(bytes);
-      written += bytes.length;
-    },
-    async commit() {
+    write,
+    async commit(chunks) {
+      await write(chunks);
       close();
       if (file.size !== written) throw new Error('The folder did not keep the whole file.');
     },

@@ -2,7 +2,7 @@ import type { StoredPath } from '@/domain/records';
 
 import type { ReadFile } from './pictures';
 
-const MOST_AHEAD = 6;
+const MOST_AHEAD = 16;
 
 /** Reads the next few of `upcoming` while the last one is laid out. Other paths are simply read. */
 export function readingAhead(read: ReadFile, upcoming: readonly StoredPath[]): ReadFile {

@@ -17,6 +17,7 @@ import {
   radio,
   text,
 } from '../support/controls';
+import { faultyDisk } from '../support/disk';
 import { asPdfFile, chooseDrawingFile, dotOnPage, drawingPdf } from '../support/drawings';
 import { sheet } from '../support/map';
 import { paywall, purchase, subscribe } from '../support/paywall';
@@ -117,19 +118,8 @@ test('a failure or Cancel on a later page leaves nothing, and keeps what was typ
   page,
 }) => {
   await createProject(page);
-  const disk = await page.evaluateHandle(() => {
-    const { createWritable } = FileSystemFileHandle.prototype;
-    const state = { mode: 'full', sheets: 0, resume: () => {}, isHeld: false };
-    FileSystemFileHandle.prototype.createWritable = async function () {
-      if (this.name.endsWith('.png') && ++state.sheets % 2 === 0) {
-        if (state.mode === 'full') throw new DOMException('', 'QuotaExceededError');
-        state.isHeld = state.mode === 'slow';
-        if (state.isHeld) await new Promise<void>((resume) => (state.resume = resume));
-      }
-      return createWritable.call(this);
-    };
-    return state;
-  });
+  const disk = await faultyDisk(page);
+  await disk.fill({ ending: '.png', after: 1 });
   await chooseAll(page, await drawingPdf({ pages: 2 }));
   await fill(page, { 'Title, page 2': 'Gable' });
   await untilStored(page, '"sourcePath":');
@@ -139,12 +129,12 @@ test('a failure or Cancel on a later page leaves nothing, and keeps what was typ
   );
   expect(await storedPaths(page)).toEqual([DRAFT_COPY]);
 
-  await disk.evaluate((state) => (state.mode = 'slow'));
+  await disk.hold({ ending: '.png', after: 1 });
   await press(page, 'Save');
   await expect(page.getByRole('progressbar', { name: 'Preparing drawing 2 of 2' })).toBeVisible();
-  await page.waitForFunction((state) => state.isHeld, disk);
+  await disk.untilHeld();
   await press(page, 'Cancel');
-  await disk.evaluate((state) => ((state.mode = 'sound'), state.resume()));
+  await disk.mend();
   await expect(field(page, 'Title, page 2')).toHaveValue('Gable');
   expect(await storedPaths(page)).toEqual([DRAFT_COPY]);
 

@@ -58,10 +58,7 @@ export function recordTapEffects(): void {
       taps.at(-1)?.push('entered a field');
   });
   for (const [owner, name, effect] of [
-    [Worker.prototype, 'postMessage', 'used the database'],
-    [StorageManager.prototype, 'getDirectory', 'opened a stored file'],
-    [FileSystemDirectoryHandle.prototype, 'getDirectoryHandle', 'opened a stored file'],
-    [FileSystemDirectoryHandle.prototype, 'getFileHandle', 'opened a stored file'],
+    [Worker.prototype, 'postMessage', 'used the database or a stored file'],
     [MediaDevices.prototype, 'getUserMedia', 'opened the camera'],
     [CanvasRenderingContext2D.prototype, 'drawImage', 'took a picture'],
     [OffscreenCanvasRenderingContext2D.prototype, 'drawImage', 'took a picture'],

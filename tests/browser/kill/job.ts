@@ -112,9 +112,9 @@ export async function checkRemains(page: Page, receipts: readonly Receipt[]) {
       damage: damageIn(sqlite),
       lostSaves: receipts.filter(([sql, ...values]) => !sqlite.prepare(sql).get(values)),
       missingFiles: named.filter((path) => !stored.includes(path)),
-      // A listed file is cleared at launch, and with it the browser's own half-written copy.
+      // A listed file is cleared at launch, and with it its half-written copy.
       orphanedFiles: stored.filter(
-        (path) => !named.includes(path) && !listed.includes(path.replace(/\.crswap$/, '')),
+        (path) => !named.includes(path) && !listed.includes(path.replace(/\.part$/, '')),
       ),
     }).toEqual({ damage: [], lostSaves: [], missingFiles: [], orphanedFiles: [] });
   });
