@@ -7,8 +7,8 @@ import { unzipSync } from 'fflate';
 import { PIECE_BYTES, type ByteSource } from '@/lib/pieces';
 import { noProgress } from '@/lib/progress';
 
-import { readInBlocks } from './backup/read-in-blocks';
-import { copyStored } from './backup/stored-member';
+import { readInBlocks } from '@/lib/read-in-blocks';
+import { copyStored } from '@/lib/stored-member';
 import { listEntries } from './backup/zip-entries';
 import { zipWriter } from './zip-writer';
 

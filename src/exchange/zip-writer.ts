@@ -1,7 +1,7 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { Deflate, Zip, type ZipInputFile } from 'fflate';
 
-import { crc32Of } from '@/lib/crc32';
+import { readSummed } from '@/lib/crc32';
 import { eachPiece, PIECE_BYTES, type ByteSource } from '@/lib/pieces';
 import type { Advance } from '@/lib/progress';
 import type { FileWriter } from '@/platform/files/types';
@@ -66,13 +66,17 @@ export function zipWriter(
       const push = (piece: Uint8Array, isLast: boolean): void =>
         member.ondata?.(null, piece as Uint8Array<ArrayBuffer>, isLast);
       const packer = packing === 'deflated' ? new Deflate({ level: 1 }, push) : { push };
+      async function readRange(start: number, end: number): Promise<Uint8Array> {
+        const { bytes, crc32 } = await readSummed(source, start, end, member.crc);
+        member.crc = crc32;
+        return bytes;
+      }
       async function take(piece: Uint8Array): Promise<void> {
         await advance?.(piece.length);
-        member.crc = crc32Of(piece, member.crc);
         packer.push(piece, false);
         await flush();
       }
-      await eachPiece(source, take, pieceBytes);
+      await eachPiece({ size, readRange }, take, pieceBytes);
       packer.push(new Uint8Array(), true);
       await flush();
       return member.crc >>> 0;

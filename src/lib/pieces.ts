@@ -1,7 +1,17 @@
+export interface SummedPiece {
+  bytes: Uint8Array;
+  /** Of the file up to the piece's end. */
+  crc32: number;
+}
+
 /** A file that is read a piece at a time. */
 export interface ByteSource {
   size: number;
   readRange(start: number, end: number): Promise<Uint8Array>;
+  /** Where another thread can work out the checksum. `before` is that of the earlier pieces. */
+  readSummed?(start: number, end: number, before: number): Promise<SummedPiece>;
+  /** In a browser, so that a worker can read the file too. */
+  blob?: Blob;
 }
 
 export const PIECE_BYTES = 1024 * 1024;

@@ -41,16 +41,20 @@ async function stageAt(store: Store, path: StoredPath, produce: Produce): Promis
 }
 
 /** Streams files to paths where there are none. If one fails, none stays. */
-export async function stageAll(
+export const stageAll = (store: Store, files: readonly [StoredPath, Produce][]): Promise<void> =>
+  stageEach(store, files, (path, produce) => writeWhole(store.files.create(path), produce));
+
+/** As `stageAll`, where `save` stores each file whole in a way of its own. */
+export async function stageEach<Source>(
   store: Store,
-  files: readonly [StoredPath, Produce][],
+  files: readonly [StoredPath, Source][],
+  save: (path: StoredPath, source: Source) => Promise<void>,
+  concurrency?: number,
 ): Promise<void> {
   const paths = files.map(([path]) => path);
   await store.writeWithoutRefresh((db) => holdFiles(db, paths));
   try {
-    await eachConcurrently(files, ([path, produce]) =>
-      writeWhole(store.files.create(path), produce), store.files.concurrency
-    );
+    await eachConcurrently(files, (file) => save(...file), concurrency);
   } catch (error) {
     await discardStaged(store, paths);
     throw error;

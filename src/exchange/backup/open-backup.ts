@@ -1,4 +1,5 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import { Semaphore } from 'async-mutex';
 
 import {
   altered,
@@ -8,10 +9,11 @@ import {
   type BackupRecords,
 } from '@/domain/backup/backup';
 import type { StoredPath } from '@/domain/records';
+import { USUAL_CONCURRENCY } from '@/lib/concurrency-limit';
 import { joined, type ByteSource } from '@/lib/pieces';
-import { splitProgress, uncounted, type Progress } from '@/lib/progress';
-import type { Produce } from '@/lib/write-whole';
-import type { FileWriter } from '@/platform/files/types';
+import { splitProgress, uncounted, type Advance, type Progress } from '@/lib/progress';
+import { writeWhole, type Produce } from '@/lib/write-whole';
+import type { FileStore, FileWriter } from '@/platform/files/types';
 
 import {
   fileMember,
@@ -24,8 +26,8 @@ import {
   recordsMember,
   type Manifest,
 } from './format';
-import { readInBlocks } from './read-in-blocks';
-import { copyStored } from './stored-member';
+import { readInBlocks } from '@/lib/read-in-blocks';
+import { copyStored } from '@/lib/stored-member';
 import { entryTaker, FOREIGN, listEntries } from './zip-entries';
 
 export interface OpenBackup extends BackupContents {
@@ -35,8 +37,8 @@ export interface OpenBackup extends BackupContents {
   sizeOf(path: StoredPath): number | null;
   /** In the order of the zip's members, which is the cheapest to unpack. */
   inOrder(paths: readonly StoredPath[]): StoredPath[];
-  /** Streams one file out, and rejects if it is not what the backup declares. */
-  unpack(path: StoredPath, write: FileWriter['write']): Promise<void>;
+  /** Stores one file at `place`. If it is not what the backup declares, rejects and stores nothing. */
+  unpack(path: StoredPath, files: FileStore, place: StoredPath, advance: Advance): Promise<void>;
 }
 
 const TOO_LARGE = 'holds more records than the app can read';
@@ -149,6 +151,8 @@ export async function openBackup(file: ByteSource, progress: Progress): Promise<
       records[table]!.push(row);
   }
 
+  // However many files another thread takes at once, this one holds the pieces of only a few.
+  const places = new Semaphore(USUAL_CONCURRENCY);
   const missing = new Set(missingFiles);
   return {
     version,
@@ -163,9 +167,12 @@ export async function openBackup(file: ByteSource, progress: Progress): Promise<
       const wanted = new Map(paths.map((path) => [root + fileMember(path), path]));
       return [...listed.keys()].flatMap((name) => wanted.get(name) ?? []);
     },
-    async unpack(path, write) {
-      check(fileMember(path));
-      await copyMember(memberAt(root + fileMember(path)), write);
+    async unpack(path, files, place, advance) {
+      const [name, size] = [root + fileMember(path), check(fileMember(path))];
+      if (await files.unzip?.(place, file, listed.get(name)!)) return advance(size);
+      const copy: Produce = (write) =>
+        copyMember(memberAt(name), (chunk) => advance(chunk.length).then(() => write(chunk)));
+      await places.runExclusive(() => writeWhole(files.create(place), copy));
     },
   };
 }

@@ -1,6 +1,7 @@
 import { BACKUP_VERSION, type BackupContents, type BackupRow } from '@/domain/backup/backup';
 import type { StoredPath } from '@/domain/records';
 import { eachConcurrently, USUAL_CONCURRENCY } from '@/lib/concurrency-limit';
+import { readSummed } from '@/lib/crc32';
 import { Refusal } from '@/lib/failures';
 import { PIECE_BYTES, type ByteSource } from '@/lib/pieces';
 import { meter, uncounted, type Advance, type Progress } from '@/lib/progress';
@@ -31,11 +32,13 @@ export interface BackupWriter {
 }
 
 /** Prefetches the member's first piece while the files before it are written. */
-function prefetched([name, { size, readRange }]: Member): Member {
-  const first = readRange(0, Math.min(size, PIECE_BYTES));
+function prefetched([name, source]: Member): Member {
+  const first = readSummed(source, 0, Math.min(source.size, PIECE_BYTES), 0);
   // A failure is thrown later, to whoever reads the piece.
   first.catch(() => undefined);
-  return [name, { size, readRange: (start, end) => (start > 0 ? readRange(start, end) : first) }];
+  const read: ByteSource['readSummed'] = (start, end, before) =>
+    start > 0 ? readSummed(source, start, end, before) : first;
+  return [name, { ...source, readSummed: read }];
 }
 
 /** Returns the files that are missing. */

@@ -6,7 +6,7 @@ import type { ByteSource } from '@/lib/pieces';
 import type { Progress } from '@/lib/progress';
 
 import { UnsafeName, zipEntries } from '../zip-reader';
-import type { Listed } from './stored-member';
+import type { Listed } from '@/lib/stored-member';
 
 export const FOREIGN = 'is not a backup made by this app';
 

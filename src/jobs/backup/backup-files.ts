@@ -1,5 +1,5 @@
 // Where a backup's files go on this device. Nothing is ever overwritten.
-import { discardStaged, stageAll } from '@/data/files/staged-files';
+import { discardStaged, stageEach } from '@/data/files/staged-files';
 import type { Store } from '@/data/store';
 import { UnsoundBackup } from '@/domain/backup/backup';
 import type { StoredPath } from '@/domain/records';
@@ -8,7 +8,6 @@ import { fileSize } from '@/domain/records/wording';
 import type { OpenBackup } from '@/exchange/backup/open-backup';
 import { eachConcurrently } from '@/lib/concurrency-limit';
 import { meter, type Progress } from '@/lib/progress';
-import type { Produce } from '@/lib/write-whole';
 
 /** From a path in the backup to its path here, where the two differ. */
 export type Moved = Map<StoredPath, StoredPath>;
@@ -67,12 +66,9 @@ export async function withFiles<Result>(
   const advance = meter(bytesOf(backup, paths), progress);
   const files = backup
     .inOrder(paths)
-    .map((path): [StoredPath, Produce] => [
-      moved.get(path) ?? path,
-      (write) => backup.unpack(path, (chunk) => advance(chunk.length).then(() => write(chunk))),
-    ]);
+    .map((path): [StoredPath, StoredPath] => [moved.get(path) ?? path, path]);
   try {
-    await stageAll(store, files);
+    await stageEach(store, files, (place, path) => backup.unpack(path, store.files, place, advance), store.files.concurrency);
     return await save();
   } finally {
     await discardStaged(

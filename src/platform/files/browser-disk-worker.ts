@@ -1,25 +1,24 @@
-import { disk, type Disk } from './browser-disk';
+import { diskJobs } from './browser-disk-jobs';
+import { batchedPosts, type Answer, type Call } from './browser-messages';
 
-export interface Call {
-  id: number;
-  name: keyof Disk;
-  args: unknown[];
-}
+const LONGEST_WAIT_MS = 16;
 
-export interface Answer {
-  id: number;
-  result?: unknown;
-  /** In parts, since not every browser can post a DOMException. */
-  error?: Pick<Error, 'name' | 'message'>;
-}
+const post = batchedPosts<Answer>(
+  (answers, transfer) => self.postMessage(answers, { transfer }),
+  (send) => setTimeout(send, LONGEST_WAIT_MS),
+);
 
-self.onmessage = async ({ data: { id, name, args } }: MessageEvent<Call>) => {
+let running = 0;
+
+async function run({ id, name, args }: Call): Promise<void> {
+  const answer: Answer = { id };
+  running++;
   try {
-    const result: unknown = await Reflect.apply(disk[name], disk, args);
-    const transfer = result instanceof Uint8Array ? [result.buffer] : [];
-    self.postMessage({ id, result } satisfies Answer, { transfer });
-  } catch (failure) {
-    const error = { name: (failure as Error).name, message: (failure as Error).message };
-    self.postMessage({ id, error } satisfies Answer);
+    answer.result = await Reflect.apply(diskJobs[name], diskJobs, args);
+  } catch (error) {
+    answer.error = { name: (error as Error).name, message: (error as Error).message };
   }
-};
+  post(answer, --running === 0);
+}
+
+self.onmessage = ({ data }: MessageEvent<Call[]>) => data.forEach(run);

@@ -1,7 +1,6 @@
 // The origin's private file system. It runs in a worker, which alone may write a file in place.
 import type { StoredPath } from '@/domain/records';
 
-import { sourceOf } from './browser-file';
 import { hasOwnFolder } from './own-folder';
 
 // TypeScript has these only among a worker's types, which cannot be mixed with a page's.
@@ -36,12 +35,13 @@ async function locate(
   return [folder, name];
 }
 
-function nullIfMissing(error: unknown): null {
+export function nullIfMissing(error: unknown): null {
   if (error instanceof DOMException && error.name === 'NotFoundError') return null;
   throw error;
 }
 
-async function file(path: StoredPath): Promise<File> {
+/** Not by a synchronous handle, which locks the file and is refused to an origin over its quota. */
+export async function fileAt(path: StoredPath): Promise<File> {
   const [folder, name] = await locate(path, false);
   return (await folder.getFileHandle(name)).getFile();
 }
@@ -54,7 +54,8 @@ async function begin(path: StoredPath): Promise<void> {
   if (access.getSize() > 0) access.truncate(0);
 }
 
-async function write(path: StoredPath, at: number, bytes: Uint8Array, isLast: boolean): Promise<void> {
+/** The file is begun by a write at 0, and gets its name with the last. */
+export async function write(path: StoredPath, at: number, bytes: Uint8Array, isLast: boolean): Promise<void> {
   if (at === 0) await begin(path);
   const part = parts.get(path);
   if (!part) throw new Error(`${path} is not open.`);
@@ -77,7 +78,7 @@ const removeEntry = (path: StoredPath): Promise<unknown> =>
     .then(([folder, name]) => folder.removeEntry(name))
     .catch(nullIfMissing);
 
-async function remove(path: StoredPath): Promise<void> {
+export async function remove(path: StoredPath): Promise<void> {
   close(path);
   await Promise.all([
     removeEntry(path),
@@ -90,18 +91,3 @@ async function remove(path: StoredPath): Promise<void> {
     await removeEntry(path.slice(0, path.lastIndexOf('/'))).catch(() => undefined);
 }
 
-// A synchronous handle would lock the file, and is refused to an origin that is over its quota.
-const bytesOf = async (blob: Blob): Promise<Uint8Array> => new Uint8Array(await blob.arrayBuffer());
-
-export const disk = {
-  write,
-  remove,
-  file,
-  size: (path: StoredPath): Promise<number | null> =>
-    file(path).then(({ size }) => size, nullIfMissing),
-  read: (path: StoredPath): Promise<Uint8Array> => file(path).then(bytesOf),
-  readRange: async (path: StoredPath, start: number, end: number): Promise<Uint8Array> =>
-    sourceOf(await file(path)).readRange(start, end),
-};
-
-export type Disk = typeof disk;

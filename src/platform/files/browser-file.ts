@@ -4,6 +4,7 @@ import type { PickedFile } from './types';
 
 export function sourceOf(blob: Blob): ByteSource {
   return {
+    blob,
     size: blob.size,
     async readRange(start, end) {
       // Making a slice takes as long as reading a photo.

@@ -1,5 +1,6 @@
 import type { StoredPath } from '@/domain/records';
 import type { ByteSource } from '@/lib/pieces';
+import type { Listed } from '@/lib/stored-member';
 import type { FileWriter } from '@/lib/write-whole';
 
 export type { FileWriter };
@@ -16,6 +17,11 @@ export interface FileStore {
   concurrency?: number;
   /** Writes under a temporary name, so that not even a crash leaves half a file. */
   create(path: StoredPath): Promise<FileWriter>;
+  /**
+   * Has another thread store a zip's member, whole and checked. False, with no file left, if it did
+   * not: the caller then writes it by `create`, and so meets any cause itself.
+   */
+  unzip?(path: StoredPath, zip: ByteSource, member: Listed): Promise<boolean>;
   read(path: StoredPath): Promise<Uint8Array>;
   /** To be read in parts; null where there is no such file. */
   open(path: StoredPath): Promise<ByteSource | null>;

@@ -1,7 +1,7 @@
 // A member that is not compressed is a slice of the zip, which costs far less than the library's streams.
-import { crc32Of } from '@/lib/crc32';
-import { PIECE_BYTES, type ByteSource } from '@/lib/pieces';
-import type { FileWriter } from '@/lib/write-whole';
+import { crc32Of } from './crc32';
+import { PIECE_BYTES, type ByteSource } from './pieces';
+import type { FileWriter } from './write-whole';
 
 /** What the zip's directory says of a member. */
 export interface Listed {

@@ -12,27 +12,25 @@ const FILES = [0, 1, 2.5 * PIECE_BYTES, 70_001, PIECE_BYTES].map(
   (size, at) => [`photos/${at}.jpg`, Buffer.alloc(size, `Photo no. ${at}`)] as const,
 );
 
-async function collect(produce: (write: (chunk: Uint8Array) => Promise<void>) => Promise<unknown>) {
-  const chunks: Uint8Array[] = [];
-  await produce(async (chunk) => void chunks.push(chunk));
-  return Buffer.from(joined(chunks));
-}
-
 async function backUp() {
   const { files } = await openTestStore();
   for (const [path, bytes] of FILES) await writeWhole(files.create(path), (write) => write(bytes));
   const paths = FILES.map(([path]) => path);
   const about = { scope: 'everything', madeAt: '2027-01-06T09:00:00Z' } as const;
-  return collect(async (write) =>
-    (await startBackup(about, write, noProgress)).finish(paths, files, noProgress),
-  );
+  const chunks: Uint8Array[] = [];
+  const backup = await startBackup(about, async (chunk) => void chunks.push(chunk), noProgress);
+  await backup.finish(paths, files, noProgress);
+  return Buffer.concat(chunks);
 }
 
 async function expectWhole(zip: Uint8Array) {
   const readRange = async (start: number, end: number) => zip.subarray(start, end);
   const backup = await openBackup({ size: zip.length, readRange }, noProgress);
-  for (const [path, bytes] of FILES)
-    expect(bytes.equals(await collect((write) => backup.unpack(path, write)))).toBe(true);
+  const { files } = await openTestStore();
+  for (const [path, bytes] of FILES) {
+    await backup.unpack(path, files, path, noProgress);
+    expect(bytes.equals(await files.read(path))).toBe(true);
+  }
 }
 
 test('files come back whole, from an empty one to one over several blocks', async () => {

@@ -1,6 +1,6 @@
-import { joined, PIECE_BYTES, type ByteSource } from '@/lib/pieces';
+import { joined, PIECE_BYTES, type ByteSource } from './pieces';
 
-/** One for each file that a browser restores at once. */
+/** Enough to hold all the photos that are restored at once. */
 const BLOCKS_KEPT = 16;
 
 /** A read costs more than its bytes do, and a zip is read in several small parts for each member. */
