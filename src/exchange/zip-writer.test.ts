@@ -6,9 +6,9 @@ import { unzipSync } from 'fflate';
 
 import { PIECE_BYTES, type ByteSource } from '@/lib/pieces';
 import { noProgress } from '@/lib/progress';
-
 import { readInBlocks } from '@/lib/read-in-blocks';
 import { copyStored } from '@/lib/stored-member';
+
 import { listEntries } from './backup/zip-entries';
 import { zipWriter } from './zip-writer';
 
@@ -95,7 +95,9 @@ test('it holds a member of over 4 GB, and others after it', async () => {
   spy.mockRestore();
   const { listed, jsonEntries } = await listEntries(zip, noProgress);
   expect(listed.get('long')?.size).toBe(size);
-  const read = [...jsonEntries.values()].map(async (entry) => [...new Uint8Array(await entry.arrayBuffer())]);
+  const read = [...jsonEntries.values()].map(async (entry) => [
+    ...new Uint8Array(await entry.arrayBuffer()),
+  ]);
   expect(await Promise.all(read)).toEqual([[4], [1, 2, 3]]);
   const sliced: number[] = [];
   await copyStored(zip, listed.get('last.json')!, async (piece) => void sliced.push(...piece));

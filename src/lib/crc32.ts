@@ -44,7 +44,12 @@ const HAS_JIT = 'WebAssembly' in globalThis;
 /** With a JIT the library is quicker, since its small tables stay in the processor's cache. */
 export const crc32Of: Crc32 = (bytes, before) => (HAS_JIT ? byBytes : crc32ByWords)(bytes, before);
 
-export async function readSummed(source: ByteSource, start: number, end: number, before: number): Promise<SummedPiece> {
+export async function readSummed(
+  source: ByteSource,
+  start: number,
+  end: number,
+  before: number,
+): Promise<SummedPiece> {
   if (source.readSummed) return source.readSummed(start, end, before);
   const bytes = await source.readRange(start, end);
   return { bytes, crc32: crc32Of(bytes, before) };

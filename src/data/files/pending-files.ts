@@ -65,10 +65,14 @@ export async function sweepFiles(db: Db, files: FileStore): Promise<void> {
   const stuck: StoredPath[] = [];
   // A phone removes a file on the calling thread, and a deleted project may leave thousands.
   const progress = unnamed.length > FEW_FILES ? progressOf() : undefined;
-  await eachConcurrently(unnamed, async ({ path }) => {
-    await progress?.();
-    await files.remove(path).catch(() => stuck.push(path));
-  }, files.concurrency);
+  await eachConcurrently(
+    unnamed,
+    async ({ path }) => {
+      await progress?.();
+      await files.remove(path).catch(() => stuck.push(path));
+    },
+    files.concurrency,
+  );
   await db
     .delete(pendingFiles)
     .where(and(isReleased, sql`NOT ${isOneOf(pendingFiles.path, stuck)}`));

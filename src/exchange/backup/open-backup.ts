@@ -12,6 +12,8 @@ import type { StoredPath } from '@/domain/records';
 import { USUAL_CONCURRENCY } from '@/lib/concurrency-limit';
 import { joined, type ByteSource } from '@/lib/pieces';
 import { splitProgress, uncounted, type Advance, type Progress } from '@/lib/progress';
+import { readInBlocks } from '@/lib/read-in-blocks';
+import { copyStored } from '@/lib/stored-member';
 import { writeWhole, type Produce } from '@/lib/write-whole';
 import type { FileStore, FileWriter } from '@/platform/files/types';
 
@@ -26,8 +28,6 @@ import {
   recordsMember,
   type Manifest,
 } from './format';
-import { readInBlocks } from '@/lib/read-in-blocks';
-import { copyStored } from '@/lib/stored-member';
 import { entryTaker, FOREIGN, listEntries } from './zip-entries';
 
 export interface OpenBackup extends BackupContents {
@@ -134,8 +134,7 @@ export async function openBackup(file: ByteSource, progress: Progress): Promise<
   function check(name: string): number {
     const [entry, declared] = [listed.get(root + name), members[name]];
     if (!entry || !declared) throw altered(`${name} is missing`);
-    if (entry.size > declared.size)
-      throw altered(`${name} unpacks to more than it declares`);
+    if (entry.size > declared.size) throw altered(`${name} unpacks to more than it declares`);
     if (entry.size !== declared.size || entry.crc32 !== declared.crc32)
       throw altered(`${name} has changed`);
     return declared.size;

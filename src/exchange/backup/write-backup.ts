@@ -50,10 +50,14 @@ async function addFiles(
 ): Promise<StoredPath[]> {
   const { concurrency = USUAL_CONCURRENCY } = files;
   const sources = new Map<StoredPath, ByteSource | null>();
-  await eachConcurrently(paths, async (path) => {
-    await progress();
-    sources.set(path, await files.open(path));
-  }, concurrency);
+  await eachConcurrently(
+    paths,
+    async (path) => {
+      await progress();
+      sources.set(path, await files.open(path));
+    },
+    concurrency,
+  );
   const present = paths.flatMap((path): Member[] => {
     const source = sources.get(path);
     return source ? [[fileMember(path), source]] : [];

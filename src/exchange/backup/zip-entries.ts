@@ -4,9 +4,9 @@ import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { UnsoundBackup } from '@/domain/backup/backup';
 import type { ByteSource } from '@/lib/pieces';
 import type { Progress } from '@/lib/progress';
+import type { Listed } from '@/lib/stored-member';
 
 import { UnsafeName, zipEntries } from '../zip-reader';
-import type { Listed } from '@/lib/stored-member';
 
 export const FOREIGN = 'is not a backup made by this app';
 
@@ -56,7 +56,8 @@ export function entryTaker(source: ByteSource): (name: string) => Promise<FileEn
       const next = await entries.next();
       // A concurrent call may have read past this entry meanwhile.
       if (next.done && !passed.has(name)) throw new Error(`${name} is missing.`);
-      if (!next.done && !next.value.directory && !isStored(next.value)) passed.set(next.value.filename, next.value);
+      if (!next.done && !next.value.directory && !isStored(next.value))
+        passed.set(next.value.filename, next.value);
     }
   };
 }

@@ -28,6 +28,7 @@ type Launch = Launched | { problem: Problem };
 
 async function launch(onBusy: () => void): Promise<Launched> {
   setNextTask(nextTask);
+  fileStore.warmUp?.();
   void clearLeftovers();
   const queryClient = createQueryClient();
   const store = await openStore({

@@ -19,10 +19,14 @@ export async function moveAside(
   progress: Progress,
 ): Promise<Moved> {
   const [taken, advance] = [new Set<StoredPath>(), meter(paths.length, progress)];
-  await eachConcurrently(paths, async (path) => {
-    await advance(1);
-    if ((await store.files.size(path)) !== null) taken.add(path);
-  }, store.files.concurrency);
+  await eachConcurrently(
+    paths,
+    async (path) => {
+      await advance(1);
+      if ((await store.files.size(path)) !== null) taken.add(path);
+    },
+    store.files.concurrency,
+  );
   return new Map(
     paths.filter((path) => taken.has(path)).map((path) => [path, copyPath(path, store.newId())]),
   );
@@ -68,7 +72,12 @@ export async function withFiles<Result>(
     .inOrder(paths)
     .map((path): [StoredPath, StoredPath] => [moved.get(path) ?? path, path]);
   try {
-    await stageEach(store, files, (place, path) => backup.unpack(path, store.files, place, advance), store.files.concurrency);
+    await stageEach(
+      store,
+      files,
+      (place, path) => backup.unpack(path, store.files, place, advance),
+      store.files.concurrency,
+    );
     return await save();
   } finally {
     await discardStaged(

@@ -5,11 +5,11 @@ import { tooManySheets } from '@/data/commands/drawing-sets/incoming-files';
 import { DRAWING_EXTENSION } from '@/domain/drawings/drawing-title';
 import { MAX_PDF_BYTES, MAX_SET_SHEETS, MEGABYTE } from '@/domain/records/size-limits';
 import { weldIdSortKey } from '@/domain/welds/weld-ids';
-import { readInBlocks } from '@/lib/read-in-blocks';
 import { zipEntries } from '@/exchange/zip-reader';
 import { Refusal } from '@/lib/failures';
 import { eachPiece } from '@/lib/pieces';
 import type { Progress } from '@/lib/progress';
+import { readInBlocks } from '@/lib/read-in-blocks';
 import type { Produce } from '@/lib/write-whole';
 import type { PickedFile } from '@/platform/files/types';
 

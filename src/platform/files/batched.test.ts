@@ -34,9 +34,12 @@ test('no more than two batches are held, however slow the disk', async () => {
   expect((await run(100)).mostHeld).toBe(4);
 });
 
-test.each([4, 5, 20])('after a failed batch, no more of %i bytes is written or committed', async (count) => {
-  expect((await run(count, { failsAt: 3 })).seen).toEqual(['write 1,2', 'abandon', 'Full']);
-});
+test.each([4, 5, 20])(
+  'after a failed batch, no more of %i bytes is written or committed',
+  async (count) => {
+    expect((await run(count, { failsAt: 3 })).seen).toEqual(['write 1,2', 'abandon', 'Full']);
+  },
+);
 
 test('a file is abandoned only once the batch under way has ended', async () => {
   expect((await run(9, { cancelsAt: 3 })).seen).toEqual(['write 1,2', 'abandon', 'Cancelled']);

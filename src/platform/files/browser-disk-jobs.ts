@@ -48,6 +48,7 @@ async function unzip(path: StoredPath, zipId: number, zip: Blob, member: Listed)
 }
 
 export const diskJobs = {
+  start: (): void => undefined,
   write,
   unzip,
   remove,
@@ -59,8 +60,12 @@ export const diskJobs = {
     new Uint8Array(await (await fileAt(path)).arrayBuffer()),
   readRange: async (path: StoredPath, start: number, end: number): Promise<Uint8Array> =>
     (await openedSource(path)).readRange(start, end),
-  readSummed: async (path: StoredPath, start: number, end: number, before: number): Promise<SummedPiece> =>
-    readSummed(await openedSource(path), start, end, before),
+  readSummed: async (
+    path: StoredPath,
+    start: number,
+    end: number,
+    before: number,
+  ): Promise<SummedPiece> => readSummed(await openedSource(path), start, end, before),
 };
 
 export type DiskJobs = typeof diskJobs;

@@ -55,7 +55,12 @@ async function begin(path: StoredPath): Promise<void> {
 }
 
 /** The file is begun by a write at 0, and gets its name with the last. */
-export async function write(path: StoredPath, at: number, bytes: Uint8Array, isLast: boolean): Promise<void> {
+export async function write(
+  path: StoredPath,
+  at: number,
+  bytes: Uint8Array,
+  isLast: boolean,
+): Promise<void> {
   if (at === 0) await begin(path);
   const part = parts.get(path);
   if (!part) throw new Error(`${path} is not open.`);
@@ -90,4 +95,3 @@ export async function remove(path: StoredPath): Promise<void> {
   if (hasOwnFolder(path))
     await removeEntry(path.slice(0, path.lastIndexOf('/'))).catch(() => undefined);
 }
-

@@ -15,6 +15,8 @@ export const fileStore: FileStore = {
   // The storage is another process, and most of a small file's time is spent waiting for it.
   concurrency: 32,
 
+  warmUp: () => void onDisk('start').catch(() => undefined),
+
   async create(path) {
     let size = 0;
     async function write(chunks: Uint8Array[], isLast = false): Promise<void> {
@@ -39,8 +41,11 @@ export const fileStore: FileStore = {
   async open(path) {
     const size = await onDisk('open', path);
     if (size === null) return null;
-    return { size, readRange: (start, end) => onDisk('readRange', path, start, end),
- readSummed: (start, end, before) => onDisk('readSummed', path, start, end, before) };
+    return {
+      size,
+      readRange: (start, end) => onDisk('readRange', path, start, end),
+      readSummed: (start, end, before) => onDisk('readSummed', path, start, end, before),
+    };
   },
 
   size: (path) => onDisk('size', path),

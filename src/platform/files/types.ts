@@ -15,6 +15,8 @@ export interface FileLink {
 export interface FileStore {
   /** How many files to work on at once, where that is more than the usual few. */
   concurrency?: number;
+  /** For launch: starts the store's worker while the database opens. */
+  warmUp?(): void;
   /** Writes under a temporary name, so that not even a crash leaves half a file. */
   create(path: StoredPath): Promise<FileWriter>;
   /**

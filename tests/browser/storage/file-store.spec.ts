@@ -24,7 +24,9 @@ test('a write that falls short counts as a full disk, and leaves no file', async
   expect(await storedPaths(page)).toEqual([]);
 });
 
-test('a file that the app died writing never has its name, and goes at launch', async ({ page }) => {
+test('a file that the app died writing never has its name, and goes at launch', async ({
+  page,
+}) => {
   await startEntry(page);
   const disk = await faultyDisk(page);
   await disk.hold();
@@ -39,7 +41,9 @@ test('a file that the app died writing never has its name, and goes at launch', 
   await expect.poll(() => storedPaths(page)).toEqual([]);
 });
 
-test('a worker that will not load is an error, not a wait, and is tried again', async ({ page }) => {
+test('a worker that will not load is an error, not a wait, and is tried again', async ({
+  page,
+}) => {
   await page.route(DISK_WORKER, (route) => route.abort());
   await page.reload();
   await startEntry(page);

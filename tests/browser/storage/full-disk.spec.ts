@@ -6,6 +6,7 @@ import { answer, button, press, tab, text } from '../support/controls';
 import { download, pickFiles } from '../support/files';
 import { IDLE_ADDRESS } from '../support/page-keeper';
 import { createProject } from '../support/projects';
+import { readPool } from '../support/stored-database';
 import { storedPaths } from '../support/stored-files';
 import { expect, test } from '../support/test';
 
@@ -55,7 +56,8 @@ test('records that will not open over the quota do after Try again, which gives 
   const { origin } = new URL(page.url());
   await page.goto(IDLE_ADDRESS);
   // Room for the database, but not for the reserve beside it.
-  await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 900_000 });
+  const quotaSize = (await readPool(page))['records.sqlite']!.length + 300_000;
+  await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize });
   await page.goto('/');
   await expect(text(page, 'Not enough storage')).toBeVisible();
   await press(page, 'Try again');

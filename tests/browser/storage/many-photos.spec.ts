@@ -28,7 +28,11 @@ test.beforeAll(async () => {
 });
 
 const restore = (page: Page, bytes: Uint8Array) =>
-  pickFiles(page, 'Restore backup', { name: 'job.zip', mimeType: 'application/zip', buffer: Buffer.from(bytes) });
+  pickFiles(page, 'Restore backup', {
+    name: 'job.zip',
+    mimeType: 'application/zip',
+    buffer: Buffer.from(bytes),
+  });
 
 /** Each file's own checksum, and the one that the backup declares. */
 function sumsIn(bytes: Uint8Array) {
@@ -50,7 +54,9 @@ async function expectRefusal(page: Page, words: RegExp) {
   expect(await storedPaths(page)).toEqual([]);
 }
 
-test('a flipped bit or a full disk is named and leaves nothing; then every byte comes back', async ({ page }) => {
+test('a flipped bit or a full disk is named and leaves nothing; then every byte comes back', async ({
+  page,
+}) => {
   const photo = Object.keys(unzipSync(zip)).filter((name) => name.startsWith('files/photos/'))[40]!;
   const damaged = Buffer.from(zip);
   damaged[damaged.indexOf(photo) + 1000] ^= 1;

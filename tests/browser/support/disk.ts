@@ -42,7 +42,8 @@ export async function faultyDisk(page: Page) {
     /** Those files wait, open, for `mend`. */
     hold: (files?: Files) => set('slow', files),
     untilHeld: () => expect.poll(() => disk.evaluate(({ held }) => held.length)).toBeGreaterThan(0),
-    untilBegun: (count: number) => expect.poll(() => disk.evaluate(({ begun }) => begun)).toBe(count),
+    untilBegun: (count: number) =>
+      expect.poll(() => disk.evaluate(({ begun }) => begun)).toBe(count),
     async mend() {
       await set('');
       await disk.evaluate(({ held }) => held.splice(0).forEach((resume) => resume()));
