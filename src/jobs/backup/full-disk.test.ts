@@ -44,7 +44,8 @@ test('on a full disk a project can be backed up and deleted, which shrinks the d
   expect(await store.read((db) => getBackupState(db, largeId))).toMatchObject({ isBehind: false });
 
   await deleteProject(store, largeId);
-  expect(statSync(store.sqlite.name).size).toBeLessThan(before / 3);
+  const empty = statSync((await openTestStore()).sqlite.name).size;
+  expect(statSync(store.sqlite.name).size - empty).toBeLessThan((before - empty) / 10);
   expect(rowsIn(store, 'welds')).toEqual([weld]);
   expect([damageIn(store.sqlite), store.storedPaths()]).toEqual([[], namedPaths(store.sqlite)]);
   await addWeld();
