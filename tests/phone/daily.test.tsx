@@ -10,6 +10,7 @@ test('what is typed over the map is on the Report tab, and in the record', async
   renderRouter('src/app');
   await press('Open sample project');
   await press(/^Pipe rack bent PB-3/);
+  await press('Drawing options');
   await press('Daily report');
   await press('Departure now');
   await fill({ 'Work observed': 'Checked the braces.' });

@@ -54,6 +54,10 @@ export const shortDrawingName = (drawing: Drawing): string =>
 export const drawingSubtitle = ({ number, revision, title }: Drawing): string =>
   joinParts(revisionText(revision), number && title);
 
+/** For a screen reader: `Column splices, S-101 · Rev B`. Many sheets can share one title. */
+export const spokenDrawingName = (drawing: Drawing): string =>
+  [drawing.title, drawingReference(drawing)].filter(Boolean).join(', ');
+
 /** `S-101 · Rev B · Column splices` */
 export const fullDrawingName = (drawing: Drawing): string =>
   drawing.number ? joinParts(drawingReference(drawing), drawing.title) : shortDrawingName(drawing);

@@ -4,7 +4,12 @@ import { useWatch } from 'react-hook-form';
 import { FormChoices } from '@/app-kit/forms/form-fields';
 import { searchDrawings } from '@/domain/drawings/search-drawings';
 import type { Drawing } from '@/domain/records';
-import { countOf, drawingSubtitle, numberOrTitle } from '@/domain/records/wording';
+import {
+  countOf,
+  drawingSubtitle,
+  numberOrTitle,
+  spokenDrawingName,
+} from '@/domain/records/wording';
 import { Stack } from '@/ui/layout';
 import { SearchField } from '@/ui/search-field';
 import { Text } from '@/ui/text';
@@ -41,7 +46,7 @@ export function DrawingChoices({ drawings, hint }: Props): ReactElement {
         hint={hint}
         choices={[...shown].map((drawing) => ({
           value: drawing.id,
-          name: drawing.title,
+          name: spokenDrawingName(drawing),
           label: numberOrTitle(drawing),
           detail: drawingSubtitle(drawing),
         }))}

@@ -8,7 +8,7 @@ import { useStore } from '@/app-kit/queries/store-context';
 import { moveDrawing } from '@/data/commands/drawings/drawings';
 import type { Step } from '@/domain/labels/labels';
 import type { Drawing, Id } from '@/domain/records';
-import { drawingSubtitle, numberOrTitle } from '@/domain/records/wording';
+import { drawingSubtitle, numberOrTitle, spokenDrawingName } from '@/domain/records/wording';
 import { ActionBar } from '@/ui/action-bar';
 import { BarLayout } from '@/ui/bar-layout';
 import { Button } from '@/ui/button';
@@ -69,7 +69,7 @@ export function DrawingOrder({ drawings, onDone }: Props): ReactElement {
           <ListRow
             role="radio"
             aria-checked={index === place}
-            aria-label={item.title}
+            aria-label={spokenDrawingName(item)}
             title={numberOrTitle(item)}
             detail={drawingSubtitle(item)}
             leading={

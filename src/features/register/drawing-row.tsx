@@ -14,11 +14,11 @@ import { useStore } from '@/app-kit/queries/store-context';
 import type { RegisteredDrawing } from '@/data/queries/drawings/drawings';
 import {
   countOf,
-  drawingReference,
   joinParts,
   numberOrTitle,
   revisionText,
   shortDrawingName,
+  spokenDrawingName,
   unbroken,
 } from '@/domain/records/wording';
 import { earlierRevisions, type PastRevision } from '@/domain/revisions/revisions';
@@ -47,7 +47,6 @@ export const DrawingRow = memo(function DrawingRow({
   tally,
 }: Props): ReactElement {
   const store = useStore();
-  const reference = drawingReference(drawing);
   const { unplacedCount } = drawing;
   const toPlace = unplacedCount > 0 && countOf(unplacedCount, 'to place', 'to place');
   const welds = joinParts(countOf(drawing.weldCount, 'weld'), toPlace);
@@ -75,7 +74,7 @@ export const DrawingRow = memo(function DrawingRow({
 
   return (
     <ListRow
-      aria-label={[drawing.title, reference, welds, earlier].filter(Boolean).join(', ')}
+      aria-label={[spokenDrawingName(drawing), welds, earlier].filter(Boolean).join(', ')}
       title={joinParts(numberOrTitle(drawing), unbroken(revisionText(drawing.revision) ?? ''))}
       leading={<SheetThumbnail sheet={drawing} />}
       action={

@@ -11,6 +11,7 @@ import {
   importDrawing,
   mapOption,
 } from '../support/drawings';
+import { importIsometric } from '../support/find-welds';
 import { expectDotAt, pinWeld } from '../support/map';
 import { createProject } from '../support/projects';
 import { generateReport } from '../support/report';
@@ -54,6 +55,19 @@ test('a rotated page keeps its pin on the same feature, on screen and in the rep
   const probe = { ...redSpots(report, [map])[0]!, page: mapPage, width: 0.25, height: 0.25 };
   // The fill of a pending weld's dot.
   expect(readPdf(report, [probe]).colors).toEqual([[229, 231, 235]]);
+});
+
+test('welds are found and numbered on a rotated isometric', async ({ page }) => {
+  await createProject(page);
+  const welds = await importIsometric(page, { seed: 1, welds: 8 });
+  await mapOption(page, 'Edit drawing');
+  await press(page, 'Rotate');
+  await press(page, 'Save');
+  await press(page, 'Find welds');
+  await text(page, '8 proposed').waitFor();
+  await press(page, 'Save');
+  await button(page, 'Add weld').waitFor();
+  for (const { code, x, y } of welds) await expectDotAt(page, code!, 1 - y, x);
 });
 
 test('a picture is rotated at import', async ({ page }) => {

@@ -87,7 +87,7 @@ test('several pages come in with one typed number and one reading of the file, a
     .toHaveLength(3);
 
   await press(page, 'Reorder drawings');
-  await radio(page, 'Bay 3, page 4').tap();
+  await radio(page, /^Bay 3, page 4,/).tap();
   await expect(button(page, 'Move down')).toBeDisabled();
   await press(page, 'Move up');
   await press(page, 'Move up');

@@ -33,8 +33,8 @@ export const REPEAT_TOURS: Tour[] = [
       await mapOption(page, 'Copy pins');
       await see('copy-pins', field(page, 'Piece mark'));
       await radio(page, 'Another drawing').click();
-      await radio(page, 'Beam 1').click();
-      await see('copy-pins-to', radio(page, 'Beam 1'));
+      await radio(page, /^Beam 1,/).click();
+      await see('copy-pins-to', radio(page, /^Beam 1,/));
       await press(page, 'Back');
       await answer(page, 'Discard');
       await button(page, 'Next sheet').waitFor();

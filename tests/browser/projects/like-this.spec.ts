@@ -24,7 +24,7 @@ test('a drawing is found among 2,000, paged from, and given another’s pins', a
   await press(page, /^Frame,/);
   await mapOption(page, 'Copy pins');
   await radio(page, 'Another drawing').click();
-  await radio(page, 'Beam 1').click();
+  await radio(page, 'Beam 1, 24-1187-B1 · Rev 0').click();
   await press(page, 'Save');
   await expect(heading(page, '24-1187-B1')).toBeVisible();
   await expectDotAt(page, 'W-002', 0.4, 0.3);
