@@ -1,19 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import {
-  answer,
-  button,
-  checkbox,
-  field,
-  fill,
-  heading,
-  press,
-  text,
-  toggle,
-} from '../support/controls';
+import { answer, button, checkbox, field, fill, heading, press, text } from '../support/controls';
 import { chooseSet, stillToCome, titledPdf, zipOf } from '../support/drawing-sets';
 import { asPdfFile, drawingPicture } from '../support/drawings';
-import { boxOf, sheet } from '../support/map';
+import { boxOf, quickPin, sheet } from '../support/map';
 import { paywall, purchase, subscribe } from '../support/paywall';
 import { createProject } from '../support/projects';
 import { storedPaths } from '../support/stored-files';
@@ -82,8 +72,7 @@ test('a new revision replaces a sheet without pins, and waits for a look at one 
   await chooseSet(page, await beams(3));
   await press(page, 'Save');
   await register(page).first().click();
-  await toggle(page, 'Quick pin').click();
-  await sheet(page).tap();
+  await quickPin(page, [0.5, 0.5]);
   await button(page, /^Weld W-001/).waitFor();
   await press(page, 'Back');
   await expect(register(page)).toHaveCount(3, SLOW);
