@@ -1,6 +1,12 @@
 // What one weld adds to the tally of one method.
 import type { Entry, Id, SamplingPlan, Weld, WeldFacts } from '../records';
-import { inspectionsInOrder, isImported, isNote, type StatusEntry } from '../statuses/entry-order';
+import {
+  compareSaved,
+  inspectionsInOrder,
+  isImported,
+  isNote,
+  type StatusEntry,
+} from '../statuses/entry-order';
 import { PENDING } from '../statuses/fixed-statuses';
 import { isOpenAmong } from '../statuses/open-items';
 import { isSameStage } from '../welds/stages';
@@ -58,6 +64,11 @@ export interface Examinations<E> {
   firstReject: E | undefined;
 }
 
+/** An older log moves its undated reject to the end of the sequence. The kinds still tell which was first. */
+const wasSavedAfter = (other: StatusEntry, entry: StatusEntry): boolean =>
+  other.sequence > entry.sequence ||
+  (isImported(entry) && entry.kind === 'initial' && other.kind === 'reinspection');
+
 /**
  * A reject is a first-time one if it was the weld's first verdict when it was saved. So no entry saved
  * later can take it away, whatever date that bears.
@@ -78,10 +89,12 @@ export function examinationsOf<E extends StatusEntry>(
   );
   const results = own.length > 1 ? inspectionsInOrder(own, isOpen) : own;
   const verdicts = results.filter((entry) => isReject(entry) || !isOpen(entry));
-  const firstReject = verdicts.findLast(
-    (entry, at) =>
-      isReject(entry) && verdicts.slice(0, at).every(({ sequence }) => sequence > entry.sequence),
-  );
+  const [firstReject] = verdicts
+    .filter(
+      (entry, at) =>
+        isReject(entry) && verdicts.slice(0, at).every((other) => wasSavedAfter(other, entry)),
+    )
+    .sort(compareSaved);
   return { results, firstReject };
 }
 

@@ -249,3 +249,11 @@ test('a shot does not stay with a welder whom a later log takes off the weld', a
   await undo();
   expect(await shots()).toEqual(before);
 });
+
+test('an older log, imported again, erases no first-time reject', async () => {
+  const { store, projectId, counts } = await openSampledJob();
+  for (const result of ['REJ,RT-1', 'ACC,RT-2', 'REJ,RT-1', 'ACC,RT-2']) {
+    await importFile(store, projectId, `Weld No,Welder,RT Result,RT Report\n1,A,${result}`);
+    expect((await counts()).A.rejects).toBe(1);
+  }
+});
