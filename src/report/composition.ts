@@ -20,7 +20,9 @@ export interface Composition extends LookUps {
   /** Of the text on an upright page. */
   width: number;
   /** The sections after the cover. */
-  contents: readonly Section[];
+  contents(): readonly Section[];
+  /** Moves the sections that `fillsCoverPage` to just after the cover. */
+  fillCoverPage(): void;
   signature: Signature | null;
   seal: Picture | null;
   read: ReadFile;
@@ -41,6 +43,8 @@ export interface Section {
   title: string;
   /** Left out of the report and its contents where this is false. */
   isWanted?(snapshot: ReportSnapshot): boolean;
+  /** Follows the cover if that runs on to a further page, which would otherwise stay nearly empty. */
+  fillsCoverPage?: boolean;
   /** The sum of what `write` passes to `advance`; a table row counts 1. */
   work(snapshot: ReportSnapshot): number;
   /** The height of a closing section: one too short to start the last page alone. */

@@ -84,7 +84,16 @@ export async function writeReport(
     type,
     flow: new Flow(file, pageFrame(snapshot, file, type), paper),
     width: paper.width - 2 * MARGIN,
-    contents: sections.slice(1),
+    contents: () => sections.slice(1),
+    fillCoverPage() {
+      const leads = (section: Section): boolean => section === first || !!section.fillsCoverPage;
+      sections.splice(
+        0,
+        Infinity,
+        ...sections.filter(leads),
+        ...sections.filter((each) => !leads(each)),
+      );
+    },
     signature: choices.signature && (await readSignature(choices.signature.path, read)),
     seal: await readSeal(sealOf(inspector, choices), picture),
     picture,

@@ -11,6 +11,7 @@ const ABSENCES = { 'left out': 'Left out by choice', unreadable: 'File missing o
 
 export const attachmentList: Section = {
   title: TITLE,
+  fillsCoverPage: true,
   isWanted: ({ attachments = [] }) => attachments.length > 0,
   work: ({ attachments = [] }) => attachments.length,
   write(composition) {

@@ -270,6 +270,19 @@ test('where every weld is accepted or cut out, the builder and the cover say wha
   expect(packageWarnings(extent, [])).toEqual(left.split(' · ').map((each) => `${each}.`));
 });
 
+test('the registers fill the page on to which a long cover runs', async () => {
+  const { store, generate } = await openJob();
+  store.sqlite.prepare('UPDATE projects SET scopeNotes = ?').run('Unit 12.\n'.repeat(18));
+  const { pdf } = await generate();
+  expect(pdf.bookmarks.slice(0, 4).map(({ title, page }) => `${title} ${page}`)).toEqual([
+    'Cover 1',
+    'Drawing register 2',
+    'List of attachments 2',
+    'Weld log 3',
+  ]);
+  expect(pdf.pages[1].text).toMatch(/Contents\s+Drawing register/);
+});
+
 test('a package with no welds says so', async () => {
   const { pdf } = await (await openJob()).generate({ values: { line: 'None such' } });
   expect(pdf.text).toContain('This package has no welds.');

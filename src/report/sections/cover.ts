@@ -129,7 +129,8 @@ function noteRows(composition: Composition): Row[] {
 
 /** Down each column and then across. */
 function contentsRows(composition: Composition): Row[] {
-  const { contents, type, width } = composition;
+  const { type, width } = composition;
+  const contents = composition.contents();
   const across = width + 3 * INSET;
   const widest = Math.max(...contents.map(({ title }) => widthOf(`${title} 000`, type.body)));
   const columns = widest + 5 * INSET > across / 4 ? 3 : 4;
@@ -178,7 +179,6 @@ export const cover: Section = {
     const summary = hasWelds ? summaryRows(composition) : [];
     await composition.progress();
     const notes = noteRows(composition);
-    const contents = [heading(composition, 'Contents'), ...contentsRows(composition)];
     // However many items are open, the totals stay on the first page.
     const room = flow.room - rowsHeight([...summary, ...notes]) - 3 * GAP;
     let open = await openItemRows(composition, room);
@@ -195,7 +195,10 @@ export const cover: Section = {
     if (hasWelds) add(open.rows, 3);
     add(summary, summary.length);
     add(notes, 1);
-    add(contents, contents.length);
+    const contents = (): Row[] => [heading(composition, 'Contents'), ...contentsRows(composition)];
+    if (composition.file.pageCount > 0 || open.rest || GAP + rowsHeight(contents()) > flow.room)
+      composition.fillCoverPage();
+    add(contents(), Infinity);
     if (open.rest) await flowTable(composition, open.rest);
     await composition.advance(1 + open.shown);
   },

@@ -9,6 +9,7 @@ const TITLE = 'Drawing register';
 
 export const drawingRegister: Section = {
   title: TITLE,
+  fillsCoverPage: true,
   work: ({ drawings }) => drawings.length,
   write(composition) {
     const { snapshot, type, hasMap } = composition;

@@ -42,6 +42,7 @@ export function noticeTable({ snapshot, type }: Composition): Table<Notice> {
 
 export const noticeRegister: Section = {
   title: TITLE,
+  fillsCoverPage: true,
   isWanted: ({ notices = [] }) => notices.length > 0,
   work: ({ notices = [] }) => notices.length,
   write: (composition) => writeTable(composition, noticeTable(composition)),
