@@ -130,7 +130,7 @@ export async function workToTurnover(page: Page, day: Day) {
   const pdf = readPdf(sent.buffer);
   expect(faultsIn(pdf)).toEqual([]);
   expect(pdf.bookmarks.map(({ title }) => title).join()).toMatch(
-    /^Cover,Weld log,Weld maps,.*Welders,.*Signatures,Attachments$/,
+    /^Cover,(Drawing register,.*)?Weld log,Weld maps,.*Welders,.*Signatures,Attachments$/,
   );
   expect(pdf.bookmarks.at(-1)!.children).toEqual(['A1 · RT-0431', 'A2 · RT-0440']);
   expect(pdf.text.match(/Radiographic report RT-\d+/g)).toHaveLength(3);
