@@ -3,12 +3,23 @@ import { execFileSync } from 'node:child_process';
 
 import type { Page } from '@playwright/test';
 
-import { accept, card, leaveCardAndMap, openMapOf, recordInForm } from '../../tests/browser/support/card';
+import {
+  accept,
+  card,
+  leaveCardAndMap,
+  openMapOf,
+  recordInForm,
+} from '../../tests/browser/support/card';
 import { button, fill, press, radio, tab, text } from '../../tests/browser/support/controls';
 import { download } from '../../tests/browser/support/files';
 import { inspectAsNew } from '../../tests/browser/support/inspectors';
 import { pin } from '../../tests/browser/support/map';
-import { caution, chooseBackup, chooseToMerge, sendChanges } from '../../tests/browser/support/merge';
+import {
+  caution,
+  chooseBackup,
+  chooseToMerge,
+  sendChanges,
+} from '../../tests/browser/support/merge';
 import { tapAtHumanPace } from '../../tests/browser/support/pace';
 import { thumbnails } from '../../tests/browser/support/photos';
 import { generateReport } from '../../tests/browser/support/report';
@@ -53,7 +64,11 @@ test('the map, a weld and the report', async ({ page }) => {
   await press(page, 'Back');
 
   const full = await generateReport(page);
-  takePage(full, readPdf(full).pages.find((page) => page.text.includes('as found'))!.number, 'report');
+  takePage(
+    full,
+    readPdf(full).pages.find((page) => page.text.includes('as found'))!.number,
+    'report',
+  );
 });
 
 test('a Daily', async ({ page }) => {
