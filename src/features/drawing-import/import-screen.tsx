@@ -121,7 +121,7 @@ function NewDrawingForm({
   onRevise,
   ...screen
 }: FormProps): ReactElement {
-  const { finish, sheet, fraction, failure } = useStagedSheet(source, pageNumber);
+  const { finish, sheet, preview, failure } = useStagedSheet(source, pageNumber);
   const turn = useTurnSheet();
   // Once Save has been pressed, the form itself gives the cause.
   const [isSubmitted, setSubmitted] = useState(false);
@@ -137,16 +137,15 @@ function NewDrawingForm({
       footer={<FormAlreadyImported {...{ register, onRevise }} />}
       onSaved={(id) => router.replace(`/drawings/${id}`)}
     >
-      {sheet ? (
-        <FormSheetPreview sheet={sheet} />
+      {preview ? (
+        <FormSheetPreview sheet={preview} />
       ) : (
         <SheetPlaceholder
-          fraction={fraction}
           failure={failure && isSubmitted ? 'The drawing could not be prepared.' : failure}
           onCancel={goBack}
         />
       )}
-      <Notice kind="warning" message={sheet && unread} />
+      <Notice kind="warning" message={preview && unread} />
       <DrawingFields projectId={projectId} />
     </FormScreen>
   );

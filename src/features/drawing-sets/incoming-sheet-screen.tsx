@@ -81,11 +81,11 @@ function Preview({
   source: DrawingSource;
   pageNumber: number;
 }): ReactElement {
-  const { sheet, fraction, failure } = useStagedSheet(source, pageNumber);
-  return sheet ? (
-    <FormSheetPreview sheet={sheet} />
+  const { preview, failure } = useStagedSheet(source, pageNumber);
+  return preview ? (
+    <FormSheetPreview sheet={preview} />
   ) : (
-    <SheetPlaceholder {...{ fraction, failure }} onCancel={goBack} />
+    <SheetPlaceholder failure={failure} onCancel={goBack} />
   );
 }
 

@@ -7,7 +7,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { StoredImage } from '@/app-kit/files/stored-image';
 import type { DrawingFormInput } from '@/domain/drawings/drawing-input';
-import type { Sheet } from '@/domain/records';
+import type { SheetPictures } from '@/jobs/drawings/stage-sheet';
 import { boxAround, centreOf, fitInside, grown, type Box, type Size } from '@/lib/plane';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
@@ -22,6 +22,9 @@ import type { Staging } from './use-staged-sheet';
 /** How much of the sheet's longer side a title block takes, at most. */
 const TITLE_BLOCK = 0.4;
 
+/** The thumbnail shows until the image covers it. */
+const LAYER = { contentFit: 'fill', style: StyleSheet.absoluteFill } as const;
+
 const useFrame = (): StyleProp<ViewStyle> => [styles.frame, { minHeight: useIsWide() ? 380 : 240 }];
 
 /** Where a sheet of that shape lies in the frame: whole, or with its bottom right corner enlarged. */
@@ -34,7 +37,7 @@ function boxIn(frame: Size, shape: Size, isEnlarged: boolean): Box {
 }
 
 interface Props {
-  sheet: Sheet;
+  sheet: SheetPictures;
   /** Clockwise quarter turns. Only the preview turns, so that a tap shows at once. */
   turns: number;
   onTurn: (turns: number) => void;
@@ -49,6 +52,7 @@ export function SheetPreview({ sheet, turns, onTurn }: Props): ReactElement {
   const shape = turned({ width: sheet.widthPx, height: sheet.heightPx });
   const shown = frame && boxIn(frame, shape, isEnlarged);
   const box = shown && boxAround(centreOf(shown), turned(shown));
+  const alt = turns ? `Preview of the drawing, rotated ${turns * 90}°` : 'Preview of the drawing';
   return (
     <View
       style={useFrame()}
@@ -57,16 +61,18 @@ export function SheetPreview({ sheet, turns, onTurn }: Props): ReactElement {
       }
     >
       {box && (
-        <StoredImage
-          path={sheet.imagePath}
-          alt={turns ? `Preview of the drawing, rotated ${turns * 90}°` : 'Preview of the drawing'}
-          contentFit="contain"
+        <View
           style={[
             styles.picture,
             { left: box.x, top: box.y, width: box.width, height: box.height },
             { transform: [{ rotate: `${turns * 90}deg` }] },
           ]}
-        />
+        >
+          <StoredImage {...LAYER} path={sheet.thumbnailPath} alt="" />
+          {sheet.imagePath !== undefined && (
+            <StoredImage {...LAYER} path={sheet.imagePath} alt={alt} />
+          )}
+        </View>
       )}
       <IconButton
         label={isEnlarged ? 'Show the whole sheet' : 'Enlarge the title block'}
@@ -93,7 +99,6 @@ export function FormSheetPreview({ sheet }: Pick<Props, 'sheet'>): ReactElement 
 
 /** A placeholder for the preview while the sheet is being made. */
 export function SheetPlaceholder({
-  fraction,
   failure,
   onCancel,
 }: Staging & { onCancel: () => void }): ReactElement {
@@ -102,7 +107,7 @@ export function SheetPlaceholder({
       {failure ? (
         <Notice kind="error" message={failure} />
       ) : (
-        <Progress label="Preparing the drawing" fraction={fraction} />
+        <Progress label="Preparing the drawing" />
       )}
       <Button label="Cancel" onPress={onCancel} />
     </Stack>

@@ -4,13 +4,14 @@ import { useStagedFiles } from '@/app-kit/files/use-staged-files';
 import { useStore } from '@/app-kit/queries/store-context';
 import type { Sheet } from '@/domain/records';
 import type { DrawingSource } from '@/jobs/drawings/drawing-source';
-import { filesOf, stageSheet } from '@/jobs/drawings/stage-sheet';
+import { filesOf, stageSheet, type SheetPictures } from '@/jobs/drawings/stage-sheet';
 import { describeFailure } from '@/lib/failures';
 import { pictures } from '@/platform/pictures';
 
 export interface Staging {
+  /** What can be shown so far. */
+  preview?: SheetPictures;
   sheet?: Sheet;
-  fraction?: number;
   failure?: string;
 }
 
@@ -33,10 +34,10 @@ export function useStagedSheet(
       try {
         const sheet = await stageSheet(store, pictures, source, pageNumber, {
           signal: controller.signal,
-          onProgress: (fraction) => setStaging({ fraction }),
+          onPictures: (preview) => setStaging({ preview }),
         });
         hold(...filesOf(sheet));
-        setStaging({ sheet });
+        setStaging({ preview: sheet, sheet });
         return sheet;
       } catch (error) {
         attempt = undefined;

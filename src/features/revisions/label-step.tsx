@@ -44,8 +44,8 @@ export function LabelStep({
           }
         >
           <Notice kind="warning" message={warning} />
-          {staging.sheet ? (
-            <SheetPreview sheet={staging.sheet} {...turning} />
+          {staging.preview ? (
+            <SheetPreview sheet={staging.preview} {...turning} />
           ) : (
             <SheetPlaceholder {...staging} onCancel={goBack} />
           )}

@@ -14,7 +14,16 @@ import type { DrawingSource } from './drawing-source';
 const PIXELS_PER_POINT = 2;
 const LONGEST_SIDE = 4096;
 const THUMBNAIL_SIDE = 320;
-const PAGE_STEPS = { picture: 40, thumbnail: 10, read: 40, copy: 10 };
+const PAGE_STEPS = { thumbnail: 10, picture: 40, read: 40, copy: 10 };
+
+/** Without the image, the size is the thumbnail's. */
+export type SheetPictures = Pick<Sheet, 'thumbnailPath' | 'widthPx' | 'heightPx'> &
+  Partial<Pick<Sheet, 'imagePath'>>;
+
+interface SheetWatch extends Watch {
+  /** A page's pictures as each is staged, so that a preview need not wait for the rest. */
+  onPictures?: (pictures: SheetPictures) => void;
+}
 
 const square = (side: number): Size => ({ width: side, height: side });
 
@@ -47,26 +56,29 @@ async function sheetOfPage(
   pdf: OpenPdf,
   pageNumber: number,
   track: Track,
-  { signal, onProgress }: Watch,
+  { signal, onProgress, onPictures }: SheetWatch,
 ): Promise<Sheet> {
   // The PDF engine yields and handles Cancel itself, so the steps only report progress.
   const steps = stepsOf(async (fraction = 0) => onProgress?.(fraction), PAGE_STEPS);
   let size = square(0);
   let hasCopy = false;
+  const thumbnailPath = await track(
+    stageStream(store, 'drawings', 'jpg', async (write) => {
+      const view = { pageNumber, within: square(THUMBNAIL_SIDE) };
+      size = await pdf.render({ ...view, format: 'jpeg' }, { write, signal });
+    }),
+  );
+  onPictures?.({ thumbnailPath, widthPx: size.width, heightPx: size.height });
+  await steps.thumbnail(1);
   const imagePath = await track(
     stageStream(store, 'drawings', 'png', async (write) => {
       const view = { pageNumber, within: square(LONGEST_SIDE), maxScale: PIXELS_PER_POINT };
       size = await pdf.render({ ...view, format: 'png' }, { write, signal });
     }),
   );
+  const pictures = { imagePath, thumbnailPath, widthPx: size.width, heightPx: size.height };
+  onPictures?.(pictures);
   await steps.picture(1);
-  const thumbnailPath = await track(
-    stageStream(store, 'drawings', 'jpg', async (write) => {
-      const view = { pageNumber, within: square(THUMBNAIL_SIDE) };
-      await pdf.render({ ...view, format: 'jpeg' }, { write, signal });
-    }),
-  );
-  await steps.thumbnail(1);
   const pdfPath = await track(
     stageStream(store, 'drawings', 'pdf', async (write) => {
       hasCopy = await pdf.extract(pageNumber, { write, signal, onProgress: steps.read });
@@ -74,11 +86,8 @@ async function sheetOfPage(
   );
   if (!hasCopy) await discardStaged(store, [pdfPath]);
   return {
-    imagePath,
-    thumbnailPath,
+    ...pictures,
     pdfPath: hasCopy ? pdfPath : null,
-    widthPx: size.width,
-    heightPx: size.height,
     sourceType: 'pdfPage',
     sourcePage: pageNumber,
   };
@@ -93,7 +102,7 @@ export function stageSheet(
   pictures: Pictures,
   { file, pdf }: DrawingSource,
   pageNumber: number,
-  watch: Watch = {},
+  watch: SheetWatch = {},
 ): Promise<Sheet> {
   return stagingTogether(store, watch.signal, (track) =>
     pdf

@@ -9,13 +9,12 @@ import {
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 // eslint-disable-next-line import/no-unresolved -- metro.config.js resolves it
-import { files, worker as workerSource } from 'pdfjs-resources';
+import { files } from 'pdfjs-resources';
 
 import type { ByteSource } from '../types';
 import { OverLimit } from './faults';
+import { spareWorker, takeWorker } from './workers';
 import type { WorkerMessage } from '../worker/messages';
-
-const WORKER_URL = URL.createObjectURL(new Blob([workerSource], { type: 'text/javascript' }));
 
 class PackedFiles {
   async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
@@ -46,6 +45,8 @@ export class Reading {
   readonly warnings: string[] = [];
   private readonly refusedPages = new Map<number, OverLimit>();
   private currentPageNumber = 0;
+  /** Jobs that drew, failed or are under way. With none, the worker is fit for another file. */
+  private heavyJobs = 0;
   private opened?: Opened;
   private failJob?: (reason: unknown) => void;
   private readonly jobs = new Mutex();
@@ -79,15 +80,22 @@ export class Reading {
   }
 
   /** Runs one job at a time, to bound the memory. A cancelled job lets the next start at once. */
-  runJob<Result>(work: () => Promise<Result>, signal: AbortSignal): Promise<Result> {
-    return this.jobs.runExclusive(() => {
+  runJob<Result>(
+    work: () => Promise<Result>,
+    signal: AbortSignal,
+    isLight: boolean,
+  ): Promise<Result> {
+    return this.jobs.runExclusive(async () => {
       signal.throwIfAborted();
       this.warnings.length = 0;
-      return new Promise<Result>((resolve, reject) => {
+      this.heavyJobs++;
+      const result = await new Promise<Result>((resolve, reject) => {
         this.failJob = reject;
         signal.addEventListener('abort', () => reject(signal.reason));
         work().then(resolve, reject);
       });
+      if (isLight) this.heavyJobs--;
+      return result;
     });
   }
 
@@ -100,16 +108,16 @@ export class Reading {
   private open(): Opened {
     if (this.source.size === 0) throw new Error('The file is empty.');
     const range = new PDFDataRangeTransport(this.source.size, null);
-    let isOpen = true;
+    const listening = new AbortController();
+    const { signal } = listening;
     range.requestDataRange = (start, end) =>
       void this.source.readRange(start, end).then(
-        (bytes) => isOpen && range.onDataRange(start, bytes),
+        (bytes) => signal.aborted || range.onDataRange(start, bytes),
         // The app has failed the jobs already, and pdf.js would wait for these bytes for ever.
-        () => isOpen && this.close(),
+        () => signal.aborted || this.close(),
       );
-    const port = new Worker(WORKER_URL);
-    port.addEventListener('message', ({ data }: MessageEvent<WorkerMessage>) => {
-      if (!isOpen) return;
+    const port = takeWorker();
+    const onMessage = ({ data }: MessageEvent<WorkerMessage>): void => {
       if (data.warning) this.warnings.push(data.warning);
       if (!data.overLimit) return;
       const refusal = new OverLimit(data.overLimit);
@@ -117,7 +125,8 @@ export class Reading {
       this.failJob?.(refusal);
       this.close();
       port.terminate();
-    });
+    };
+    port.addEventListener('message', onMessage, { signal });
     const worker = PDFWorker.create({ port, verbosity: VerbosityLevel.WARNINGS });
     const loading = getDocument({
       ...OPTIONS,
@@ -128,17 +137,18 @@ export class Reading {
       disableAutoFetch: true,
       disableStream: true,
     });
-    const crash = new Promise<never>((_, reject) => port.addEventListener('error', reject));
+    const crash = new Promise<never>((_, reject) =>
+      port.addEventListener('error', reject, { signal }),
+    );
     return {
       document: Promise.race([loading.promise, crash]),
       worker,
-      end() {
-        isOpen = false;
+      end: () => {
+        listening.abort();
+        const ending = loading.destroy().catch(() => undefined);
+        if (this.heavyJobs === 0 && this.refusedPages.size === 0) return spareWorker(port);
         // A worker that is stuck in a page never answers, so it is not waited for.
-        void loading
-          .destroy()
-          .catch(() => undefined)
-          .finally(() => port.terminate());
+        void ending.then(() => port.terminate());
         setTimeout(() => port.terminate(), 1000);
       },
     };

@@ -38,7 +38,8 @@ function outcomeOf(
         }
       },
     });
-  return reading.runJob(work, signal).then(
+  const isLight = job.task === 'countPages' || job.task === 'words';
+  return reading.runJob(work, signal, isLight).then(
     (result) => ({ result }),
     (error: unknown) => ({ fault: faultOf(error), detail: String(error) }),
   );
