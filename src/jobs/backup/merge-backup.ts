@@ -97,7 +97,8 @@ export async function mergeProject(
 
   const missingThere = new Set<unknown>([undefined, ...backup.missingFiles]);
   const lacked = [...isHere].filter((path) => missingThere.has(inBackup.get(path)));
-  const noted = new Map([...inBackup.keys()].map((path) => [path, false]));
+  const heldThere = [...inBackup.keys()].filter((path) => !missingThere.has(inBackup.get(path)));
+  const noted = new Map(heldThere.map((path) => [path, false]));
   for (const path of missing) noted.set(path, true);
   await withFiles(store, backup, { paths, moved }, steps.files, () =>
     store.write(async (db) => {
