@@ -155,6 +155,14 @@ describe('numbers', () => {
     expect(await next(await arrive(danaId, { from: laptop, hasMoved: true }))).toBe('DO-001');
   });
 
+  test('one who lost a device does not go on with the numbers of a partner’s file', async () => {
+    const { phone, weldId, arrive, next, danaId } = await openJob();
+    await addEntry(phone, weldId, entryValues({ dispositionId: 'accept' }));
+    const from = await arrive(MARCO);
+    const newPhone = await arrive(danaId, { from, hasMoved: true });
+    expect([await next(from), await next(newPhone)]).toEqual(['MR-001', 'DO-001']);
+  });
+
   test('a prefix differs from all that the job has met, issued or not', async () => {
     const { phone, projectId, arrive, next, send, danaId } = await openJob();
     await send(await arrive(danaId), phone);

@@ -6,7 +6,7 @@ import type { Id } from '@/domain/records';
 import { prefixesBesides, prefixFor } from '@/domain/reports/number-prefix';
 
 import { insertInspector, makeOwn } from './inspectors';
-import { getInspector } from '../../queries/projects/inspectors';
+import { getInspector, hasWorkedOn } from '../../queries/projects/inspectors';
 import { getProject } from '../../queries/projects/projects';
 import { listTakenPrefixes } from '../../queries/reports/prefixes';
 import { projects } from '../../schema';
@@ -39,9 +39,13 @@ export function sayWhoIsInspecting(
       const inspectorId = await ownProfile(store, db, who);
       const { name } = existing(await getInspector(db, inspectorId), 'inspector');
       const known = prefixesBesides(null, [...project.otherPrefixes, project.numberPrefix]);
-      const numberPrefix = hasMoved
-        ? project.numberPrefix
-        : prefixFor(name, [...known, ...(await listTakenPrefixes(db, project))]);
+      // Then the device that is out of use is not the one that made the file.
+      const isFromPartner =
+        inspectorId !== project.inspectorId && (await hasWorkedOn(db, inspectorId, projectId));
+      const numberPrefix =
+        hasMoved && !isFromPartner
+          ? project.numberPrefix
+          : prefixFor(name, [...known, ...(await listTakenPrefixes(db, project))]);
       const otherPrefixes = prefixesBesides(numberPrefix, known);
       await db
         .update(projects)

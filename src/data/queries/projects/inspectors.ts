@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, inArray, isNotNull, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNotNull, or, type SQL } from 'drizzle-orm';
 
 import { InspectorUnknown } from '@/domain/inspectors/inspector-unknown';
 import type { Id, Inspector } from '@/domain/records';
@@ -50,8 +50,7 @@ export async function requireInspector(db: Db, projectId: Id): Promise<Inspector
   return inspector;
 }
 
-/** Who may be inspecting here: the user's own profiles, then those who have worked on the job. */
-export async function listCandidates(db: Db, projectId: Id): Promise<Inspector[]> {
+function isOnJob(db: Db, projectId: Id): SQL | undefined {
   const named = [
     db.select({ id: projects.inspectorId }).from(projects).where(eq(projects.id, projectId)),
     db.select({ id: days.inspectorId }).from(days).where(eq(days.projectId, projectId)),
@@ -61,12 +60,20 @@ export async function listCandidates(db: Db, projectId: Id): Promise<Inspector[]
       .innerJoin(welds, eq(welds.id, entries.weldId))
       .where(eq(welds.projectId, projectId)),
   ];
-  const { id, isSample, isArchived, isFromFile, name } = inspectors;
+  return or(...named.map((ids) => inArray(inspectors.id, ids)));
+}
+
+export const hasWorkedOn = async (db: Db, id: Id, projectId: Id): Promise<boolean> =>
+  (await db.$count(inspectors, and(eq(inspectors.id, id), isOnJob(db, projectId)))) > 0;
+
+/** Who may be inspecting here: the user's own profiles, then those who have worked on the job. */
+export async function listCandidates(db: Db, projectId: Id): Promise<Inspector[]> {
+  const { isSample, isArchived, isFromFile, name } = inspectors;
   const isOwn = and(eq(isSample, false), eq(isArchived, false), eq(isFromFile, false));
   return db
     .select()
     .from(inspectors)
-    .where(or(isOwn, ...named.map((ids) => inArray(id, ids))))
+    .where(or(isOwn, isOnJob(db, projectId)))
     .orderBy(isFromFile, name);
 }
 
