@@ -10,6 +10,7 @@ export type Ordered = Saved & Pick<Entry, 'performedAt'>;
 
 /** The fields of an entry that the status rule reads. */
 export type StatusEntry = Ordered &
+  Partial<Pick<Entry, 'createdAt'>> &
   Pick<
     Entry,
     'id' | 'kind' | 'method' | 'statusId' | 'closes' | 'followUpDate' | 'importedFrom' | 'unseenIds'

@@ -9,7 +9,7 @@ import { isSameStage } from '../welds/stages';
 
 /** With an `id`, it corrects that entry. */
 export type DraftEntry = Pick<Entry, 'performedAt' | 'method' | 'statusId' | 'closes'> &
-  Partial<Pick<Entry, 'id'>>;
+  Partial<Pick<Entry, 'id' | 'createdAt'>>;
 
 export type WeldSoFar = StatusWeld & WeldHistory<Entry>;
 
@@ -40,6 +40,7 @@ export function forecast(draft: DraftEntry, weld: WeldSoFar, rules: StatusRules)
     ...draft,
     id: draft.id ?? '',
     sequence: corrected?.sequence ?? nextSequence(weld.entries, weld.byHand),
+    createdAt: corrected?.createdAt ?? draft.createdAt,
     kind: 'initial',
     importedFrom: null,
     followUpDate: null,

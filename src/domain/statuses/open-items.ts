@@ -1,3 +1,5 @@
+import { epochOf } from '@/lib/dates';
+
 import type { Entry, Id } from '../records';
 
 export type IsOpen = (line: Pick<Entry, 'statusId'>) => boolean;
@@ -14,9 +16,17 @@ export const isOpenAmong =
 export const isTickedToClose = (entry: Pick<Entry, 'closes'>, item: { id: Id }): boolean =>
   entry.closes.some(({ id }) => id === item.id);
 
+type Saving = Partial<Pick<Entry, 'sequence' | 'createdAt' | 'importedFrom' | 'unseenIds'>>;
+
+/** It was saved first but timed later, so its date says nothing of which came first. */
+const isByFasterClock = ({ sequence, createdAt, importedFrom }: Saving, item: Saving): boolean =>
+  !importedFrom &&
+  (sequence ?? Infinity) < (item.sequence ?? 0) &&
+  Boolean(createdAt && item.createdAt && epochOf(createdAt) > epochOf(item.createdAt));
+
 /** The line was saved on a device that did not hold the item. */
-export const hadNotSeen = (line: Pick<Entry, 'unseenIds'>, item: { id: Id }): boolean =>
-  line.unseenIds?.includes(item.id) ?? false;
+export const hadNotSeen = (line: Saving, item: Saving & { id: Id }): boolean =>
+  (line.unseenIds?.includes(item.id) ?? false) || isByFasterClock(line, item);
 
 /**
  * Of a weld's inspections in order, those whose tick closes the item: each is later than it, and

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useLabels } from '@/app-kit/labels/labels';
+import { useStore } from '@/app-kit/queries/store-context';
 import type { EntryInput } from '@/domain/entries/entry-input';
 import type { Disposition, Entry } from '@/domain/records';
 import type { DraftEntry } from '@/domain/statuses/forecast';
@@ -26,8 +28,12 @@ export function draftEntryOf(
 /** The enclosing form's values that decide a status, without its closing ticks. */
 export function useDraftEntry(entry?: Entry): FormEntry {
   const { dispositions } = useLabels();
+  const [createdAt] = useState(useStore().now);
   const [dispositionId, performedAt, method] = useWatch<EntryInput, typeof DECIDING>({
     name: DECIDING,
   });
-  return draftEntryOf({ dispositionId, performedAt, method }, dispositions, entry);
+  return {
+    ...draftEntryOf({ dispositionId, performedAt, method }, dispositions, entry),
+    createdAt,
+  };
 }

@@ -43,7 +43,7 @@ export function weldWith(...lines: Line[]) {
       ...{
         dispositionName: word,
         statusId: word && STATUS_OF[word],
-        createdAt: common.performedAt,
+        createdAt: onJanuary(5),
       },
       ...{ closes: [], followUpDate: null, importedFrom: null },
       ...common,
