@@ -82,7 +82,13 @@ const sheetUnder = (merge: Merge, { row, deletion }: HeldRecord, side: Side): Pl
     ? { sheetId: deletion.sheetId, quarterTurns: deletion.quarterTurns }
     : placedOnOf(rowIn(merge[side], drawings, row.drawingId));
 
-function keepLostValue(merge: Merge, loser: HeldRecord, side: Side, field: Field): void {
+export function keepLostValue(
+  merge: Merge,
+  loser: HeldRecord,
+  side: Side,
+  field: Field,
+  placedOn = field.name === 'place' ? sheetUnder(merge, loser, side) : null,
+): void {
   const lost = field.valuesIn(loser.row);
   if (isBlank(lost)) return;
   const { label, text } = fieldWords(merge, loser, field);
@@ -94,13 +100,21 @@ function keepLostValue(merge: Merge, loser: HeldRecord, side: Side, field: Field
     field: field.name,
     lost,
     path: filesOf(loser.table, lost)[0] ?? null,
-    placedOn: field.name === 'place' ? sheetUnder(merge, loser, side) : null,
+    placedOn,
     subject: recordName(merge, loser),
     label,
     words: text,
     heldBy: merge[side].inspectorName,
     lostAt: merge.now,
   });
+}
+
+/** Where the other side has only put a logged weld on that same drawing, which nobody does by hand. */
+function sideWithOnlyPin(rivals: Rivals): Side | undefined {
+  const { drawingId, loggedDrawing } = rivals.here.row;
+  if (!loggedDrawing || drawingId !== rivals.there.row.drawingId) return undefined;
+  const [pinned, other] = SIDES.filter((side) => rivals[side].row.pinX !== null);
+  return other ? undefined : pinned;
 }
 
 function winningSide(merge: Merge, rivals: Rivals, field: Field): Side {
@@ -113,7 +127,9 @@ function winningSide(merge: Merge, rivals: Rivals, field: Field): Side {
   if (table.table === drawings && field.name === 'revision')
     if (sheetIdOf(rivals.here.row) !== sheetIdOf(rivals.there.row)) return answer;
   const unmoved =
-    table.table === welds && field.name === 'place' && sideWithSamePlace(merge, rivals);
+    table.table === welds &&
+    field.name === 'place' &&
+    (sideWithSamePlace(merge, rivals) ?? sideWithOnlyPin(rivals));
   if (unmoved) return unmoved;
 
   const wordsOn = (side: Side): ReturnType<typeof fieldWords> =>

@@ -20,7 +20,7 @@ import { deviceInProse, recordName } from './merge-words';
 import { isPresent, keepsMore, type HeldRecord, type MergeRecord } from './project-copy';
 import { hasFollowedSheet } from './sheets';
 import { keeperOf } from './twins';
-import { drawings, entries, welds } from '../schema';
+import { drawings, entries, reports, welds } from '../schema';
 import { fieldsBetween, textOf } from '../stamps/fields';
 import { ownerKeysOf } from '../stamps/record-tables';
 
@@ -80,13 +80,24 @@ function isKept(merge: Merge, side: Side, own: HeldRecord): boolean {
   return answer === 'keep';
 }
 
-function settleAgainstEdits(merge: Merge): void {
-  const edited = SIDES.flatMap((side) =>
-    merge.differing.flatMap((key) => {
-      const own = merge[side].records.get(key) as HeldRecord | undefined;
-      return own?.row && isWorkedOn(merge, side, own) ? { side, own } : [];
-    }),
+/** The notices and requests of which that side has issued a paper that the other has not seen. */
+const newlyIssuedIds = (merge: Merge, side: Side): Set<unknown> =>
+  new Set(
+    changedIn(merge, reports).flatMap(({ key, row }) =>
+      merge[otherSide(side)].records.has(key) ? [] : (row?.recordId ?? []),
+    ),
   );
+
+function settleAgainstEdits(merge: Merge): void {
+  const edited = SIDES.flatMap((side) => {
+    const issued = newlyIssuedIds(merge, side);
+    return merge.differing.flatMap((key) => {
+      const own = merge[side].records.get(key) as HeldRecord | undefined;
+      return own?.row && (issued.has(own.row.id) || isWorkedOn(merge, side, own))
+        ? { side, own }
+        : [];
+    });
+  });
   const leftDeleted = new Set<string>();
   for (const { side, own: record } of edited) {
     for (const own of withOwners(merge, side, record)) {

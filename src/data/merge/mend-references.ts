@@ -14,7 +14,14 @@ import {
   type Merge,
 } from './merge-state';
 import { isPresent } from './project-copy';
-import { attachmentLinks, attachments, lostValues, projects, welds } from '../schema';
+import {
+  attachmentLinks,
+  attachmentPages,
+  attachments,
+  lostValues,
+  projects,
+  welds,
+} from '../schema';
 import { keyById } from '../stamps/record-tables';
 
 /** A weld replaces only one that is there and cut out, and no two replace each other. */
@@ -75,8 +82,22 @@ function dropUncited(merge: Merge): void {
       setPresence(merge, key, GONE);
 }
 
+/** Where both devices replaced an attachment's file, it has the pages of the file that stays. */
+function dropRivalPages(merge: Merge): void {
+  for (const { key, row } of changedIn(merge, attachmentPages).filter(isPresent)) {
+    const { path } = rowIn(merge, attachments, row.attachmentId)!;
+    const isOfFile = SIDES.some(
+      (side) =>
+        merge[side].records.get(key)?.row &&
+        rowIn(merge[side], attachments, row.attachmentId)?.path === path,
+    );
+    if (!isOfFile) setPresence(merge, key, GONE);
+  }
+}
+
 export function mendReferences(merge: Merge): void {
   unlinkReplacements(merge);
   keepFieldsInUse(merge);
   dropUncited(merge);
+  dropRivalPages(merge);
 }

@@ -12,7 +12,7 @@ import type { Dimension, Entry, FullEntry, HandStatus, Id, Project, Weld } from 
 import { EXAMINATION_NAMES, type ExaminationKey } from '@/domain/records/examination';
 import { isOwnKey } from '@/domain/records/own-fields';
 import { WELD_FIELDS, type WeldFieldKey } from '@/domain/records/weld-fields';
-import { countOf, joinParts, measurement, numberOrTitle } from '@/domain/records/wording';
+import { countOf, fileSize, joinParts, measurement, numberOrTitle } from '@/domain/records/wording';
 import { NO_VALUE } from '@/domain/reports/amendment';
 import { pinValue } from '@/domain/reports/printed-record';
 import { REQUEST_LABELS } from '@/domain/requests/request';
@@ -204,6 +204,7 @@ function ownWords(
   }
   if (name === 'dimension')
     return { text: `${String(row.label)} ${measurement(row as unknown as Dimension)}` };
+  if (name === 'file') return { text: fileSize(row.byteCount as number) };
   if (name === 'markup') return { text: countOf((row.markup as unknown[]).length, 'mark') };
   if (name.startsWith('examination.'))
     return { label: EXAMINATION_NAMES[name.replace('examination.', '') as ExaminationKey] };

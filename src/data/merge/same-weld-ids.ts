@@ -60,10 +60,11 @@ export function settleWeldIds(merge: Merge): void {
     SIDES.some((side) => merge[side].printed.has(weldOf(weld).id));
   const openIds = openStatusIds(merge.labels.statuses);
   const isOpen = (weld: HeldRecord): boolean => openIds.includes(weldOf(weld).statusId);
-  // An ID that a report printed, or that the shop knows as rejected, must not pass to another weld.
-  const claimOf = (weld: HeldRecord): number => 2 * Number(isPrinted(weld)) + Number(isOpen(weld));
   const isLogged = (weld: HeldRecord): boolean =>
     rowIn(merge, loggedWelds, weld.row.id) !== undefined;
+  // An ID that a report printed, or that the shop knows as rejected or logged, must not pass to another weld.
+  const claimOf = (weld: HeldRecord): number =>
+    4 * Number(isPrinted(weld)) + 2 * Number(isOpen(weld)) + Number(isLogged(weld));
 
   const same = pairs.filter((pair) => {
     const bySide = [...pair].sort((a) => (sideOf(merge, a) === 'here' ? -1 : 1));

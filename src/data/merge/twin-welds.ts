@@ -15,6 +15,11 @@ import { drawings, entries, handStatuses } from '../schema';
 /** As a fraction of the sheet: about as close as two fingers land on one joint. */
 const SAME_SPOT = 0.015;
 
+export function isSameSpot(a: Weld, b: Weld): boolean {
+  const [pinA, pinB] = [arrangementOf(a).pin, arrangementOf(b).pin];
+  return Boolean(pinA && pinB && a.drawingId === b.drawingId && distance(pinA, pinB) < SAME_SPOT);
+}
+
 /** Reads the histories once, for all pairs. */
 export function twinDescriber(merge: Merge): (pair: [Weld, Side][]) => TwinWelds {
   const historyOf = historiesIn(rowsIn(merge, entries), rowsIn(merge, handStatuses));
@@ -39,12 +44,6 @@ export function twinDescriber(merge: Merge): (pair: [Weld, Side][]) => TwinWelds
   }
   return (pair) => {
     const [a, b] = pair.map(([weld]) => weld) as [Weld, Weld];
-    const [pinA, pinB] = [arrangementOf(a).pin, arrangementOf(b).pin];
-    return {
-      welds: pair.map(describe),
-      isSameSpot: Boolean(
-        pinA && pinB && a.drawingId === b.drawingId && distance(pinA, pinB) < SAME_SPOT,
-      ),
-    };
+    return { welds: pair.map(describe), isSameSpot: isSameSpot(a, b) };
   };
 }

@@ -3,23 +3,26 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { BackupRow } from '@/domain/backup/backup';
 import { importedIdentity } from '@/domain/entries/imported-entries';
-import type { Id } from '@/domain/records';
+import type { Id, Weld } from '@/domain/records';
 import { originalPath } from '@/domain/records/stored-path';
 import { weldIdKey } from '@/domain/welds/weld-ids';
 import { groupBy } from '@/lib/group-by';
 import { union } from '@/lib/union';
 
-import { settleConflict } from './conflicts';
+import { keepLostValue, settleConflict } from './conflicts';
 import {
   changedIn,
   edit,
   makePresent,
   moveToDeleted,
   presentIn,
+  rowIn,
   SIDES,
   type Merge,
 } from './merge-state';
 import { isPresent, type HeldRecord, type MergeRecord, type ProjectCopy } from './project-copy';
+import { placedOnOf } from './sheets';
+import { isSameSpot } from './twin-welds';
 import * as schema from '../schema';
 import { fieldsBetween, isBlank, textOf } from '../stamps/fields';
 import { keyById, keyOf } from '../stamps/record-tables';
@@ -91,10 +94,14 @@ export function keeperOf(merge: Merge, key: string): HeldRecord | undefined {
   return keeperOf(merge, keeperKey) ?? (isPresent(keeper) ? keeper : undefined);
 }
 
+const isPinnedElsewhere = (weld: BackupRow, other: BackupRow): boolean =>
+  weld.pinX !== null && !isSameSpot(weld as unknown as Weld, other as unknown as Weld);
+
 /** Of a twin that was joined before, only what has changed since counts. */
 function joinFields(merge: Merge, keeperKey: string, twin: HeldRecord): void {
   const asItWas = asJoined(merge, twin.key)?.row;
   const isOwn = isPresent(merge.here.records.get(twin.key));
+  const other = { ...twin, key: keeperKey };
   for (const field of fieldsBetween(twin.table, merge.records.get(keeperKey)!.row!, twin.row)) {
     const keeper = merge.records.get(keeperKey) as HeldRecord;
     const [kept, offered] = [field.valuesIn(keeper.row), field.valuesIn(twin.row)];
@@ -109,9 +116,11 @@ function joinFields(merge: Merge, keeperKey: string, twin: HeldRecord): void {
     if (isOld(kept) && field.name !== 'code')
       edit(merge, keeperKey, field.setIn(keeper.row, offered));
     else if (!isOneThing) {
-      const other = { ...twin, key: keeperKey };
       const rivals = isOwn ? { here: other, there: keeper } : { here: keeper, there: other };
       edit(merge, keeperKey, field.setIn(keeper.row, settleConflict(merge, rivals, field)));
+    } else if (field.name === 'place' && isPinnedElsewhere(twin.row, keeper.row)) {
+      const sheet = placedOnOf(rowIn(merge, schema.drawings, twin.row.drawingId));
+      keepLostValue(merge, other, isOwn ? 'here' : 'there', field, sheet);
     }
   }
 }

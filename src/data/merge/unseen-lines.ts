@@ -2,16 +2,15 @@
 // as unseen by each other, which the status rule respects whatever their dates say.
 import type { Entry, HandStatus, Id } from '@/domain/records';
 import { openStatusIds } from '@/domain/statuses/fixed-statuses';
-import { isOpenAmong } from '@/domain/statuses/open-items';
+import { isOpenAmong, isTickedToClose } from '@/domain/statuses/open-items';
 import { currentResults, isHandStatus } from '@/domain/statuses/stage-results';
 import { openItemName } from '@/domain/statuses/status-words';
 import { isSameStage } from '@/domain/welds/stages';
-import { groupBy } from '@/lib/group-by';
 
+import { keepSavedOrder, keyOfLine, lineVersions, type VersionOn } from './line-versions';
 import { ask, changedIn, edit, rowsIn, SIDES, type Merge, type Side } from './merge-state';
 import { lineName, recordName } from './merge-words';
 import { isPresent, type HeldRecord } from './project-copy';
-import { keeperOf } from './twins';
 import { historiesIn, type History } from '../queries/entries';
 import { entries, handStatuses, welds } from '../schema';
 import { keyById } from '../stamps/record-tables';
@@ -21,17 +20,10 @@ type Line = Entry | HandStatus;
 /** A line that differs in one of these is another line, as far as closing goes. */
 const DECIDING = ['method', 'statusName', 'dispositionName', 'performedAt'];
 
-const keyOfLine = (line: Line): string =>
-  keyById(isHandStatus(line) ? handStatuses : entries, line.id);
-
 /** Returns a test of whether one copy held both lines, as they now read, on one weld. */
-function heldTogether(merge: Merge): (a: Line, b: Line) => boolean {
-  const joined = changedIn(merge, entries).filter(({ deletion }) => deletion?.joinedTo);
-  const twins = groupBy(joined, ({ key }) => keeperOf(merge, key)?.key);
+function heldTogether(merge: Merge, versionOn: VersionOn): (a: Line, b: Line) => boolean {
   function weldOn(side: Side, line: Line): unknown {
-    const key = keyOfLine(line);
-    const twinKeys = (twins.get(key) ?? []).map((twin) => twin.key);
-    const held = [key, ...twinKeys].map((each) => merge[side].records.get(each)).find(isPresent);
+    const [key, held] = [keyOfLine(line), versionOn(side, line)];
     const { row } = merge.records.get(key) as HeldRecord;
     const isSame =
       held?.key !== key || DECIDING.every((column) => held.row[column] === row[column]);
@@ -67,6 +59,13 @@ function askAboutClosing(
   const openIds = openStatusIds(merge.labels.statuses);
   const asNow = <L extends Line>(line: L): L =>
     merge.records.get(keyOfLine(line))!.row as unknown as L;
+  // A tick was for the item as its device held it, so one on an item that has changed is asked again.
+  for (const entry of before.entries) {
+    const closes = entry.closes.filter(({ id }) => !met.get(entry.id)?.includes(id));
+    if (closes.length < entry.closes.length) edit(merge, keyOfLine(entry), { closes });
+  }
+  const wasTicked = ({ id }: Entry, item: Line): boolean =>
+    before.entries.some((entry) => entry.id === id && isTickedToClose(entry, item));
   const history = { entries: before.entries.map(asNow), byHand: before.byHand.map(asNow) };
   const { openItems, results, rivals } = currentResults(history, openIds);
   const passes = [...results, ...rivals].filter(
@@ -82,7 +81,7 @@ function askAboutClosing(
     const closer = passes.findLast(
       (entry) =>
         met.get(entry.id)?.includes(item.id) &&
-        (isHandStatus(item) || isSameStage(entry.method, item.method)) &&
+        (isHandStatus(item) || isSameStage(entry.method, item.method) || wasTicked(entry, item)) &&
         wouldClose(entry),
     );
     if (!closer) continue;
@@ -106,10 +105,13 @@ export function settleUnseenLines(merge: Merge): void {
     isPresent,
   );
   const historyOf = historiesIn(rowsIn(merge, entries), rowsIn(merge, handStatuses));
-  const wereHeld = heldTogether(merge);
+  const versionOn = lineVersions(merge);
+  const wereHeld = heldTogether(merge, versionOn);
   for (const weldId of new Set(changed.map(({ row }) => row.weldId as Id))) {
     const history = historyOf(weldId);
-    const met = markUnseen(merge, [...history.entries, ...history.byHand], wereHeld);
+    const lines = [...history.entries, ...history.byHand];
+    keepSavedOrder(merge, lines, versionOn);
+    const met = markUnseen(merge, lines, wereHeld);
     if ([...met.values()].some((ids) => ids.length > 0))
       askAboutClosing(merge, weldId, history, met);
   }

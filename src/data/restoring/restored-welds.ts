@@ -4,34 +4,20 @@ import { eq } from 'drizzle-orm';
 import { drawingKeyOf, type OnDrawing } from '@/domain/drawings/drawing-numbers';
 import type { Project, Weld } from '@/domain/records';
 import { ownKeysOf } from '@/domain/records/own-fields';
-import {
-  respelledRepair,
-  respelledStamp,
-  respelledWelders,
-  respellingsOf,
-  type Respellings,
-} from '@/domain/welders/respelling';
+import { respellingsOf } from '@/domain/welders/respelling';
 import { storedOwnValues } from '@/domain/welds/own-values';
 import { compareNaturally, nextWeldId, weldIdKey } from '@/domain/welds/weld-ids';
 import { groupBy } from '@/lib/group-by';
 
+import { respelledColumns } from '../merge/respelled-stamps';
 import { rowsAmongDeleted, type DeletedRecord } from '../queries/deleted/deleted-rows';
 import { pinOnCurrentSheet } from '../queries/deleted/pin-on-current-sheet';
 import { listWelderProfiles } from '../queries/welders/welder-profiles';
 import { listWeldsWithKeys } from '../queries/welds/welds';
-import { assignedRejects, drawings, entries, loggedWelds, revisions, welds } from '../schema';
+import { drawings, loggedWelds, revisions, welds } from '../schema';
 import { updateRows } from '../sql/bulk';
+import { tableOfKey } from '../stamps/record-tables';
 import type { Db } from '../store';
-
-function respell(records: DeletedRecord[], respellings: Respellings): void {
-  const lines = rowsAmongDeleted(records, entries);
-  const logged = rowsAmongDeleted(records, loggedWelds).map(({ last }) => last.facts);
-  for (const row of [...rowsAmongDeleted(records, welds), ...lines, ...logged])
-    if (row.welders) row.welders = respelledWelders(row.welders, respellings);
-  for (const entry of lines) entry.repair &&= respelledRepair(entry.repair, respellings);
-  for (const reject of rowsAmongDeleted(records, assignedRejects))
-    reject.welder = respelledStamp(reject.welder, respellings);
-}
 
 /** Changes the rows, before they are saved, to suit the project's sheets, fields and stamps. */
 export async function fitWelds(
@@ -40,7 +26,9 @@ export async function fitWelds(
   records: DeletedRecord[],
   remarks: string[],
 ): Promise<void> {
-  respell(records, respellingsOf(await listWelderProfiles(db, projectId)));
+  const respellings = respellingsOf(await listWelderProfiles(db, projectId));
+  for (const { key, row } of records)
+    Object.assign(row, respelledColumns(tableOfKey(key)!.table, row, respellings));
   for (const { last } of rowsAmongDeleted(records, loggedWelds))
     for (const key of ownKeysOf(last.facts.ownValues ?? {}))
       if (!ownFields[key]) delete last.facts.ownValues?.[key];

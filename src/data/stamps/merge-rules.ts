@@ -82,6 +82,7 @@ export const MERGE_RULES = new Map([
     unasked: ['sequence', 'madeAt', 'weldCode', 'drawingId', 'drawingName', 'entryName', 'amended'],
     groups: { amended: ['weldId', 'recordId', 'changes', 'reportNumbers', 'filterValues'] },
   }),
+  rules(schema.attachments, { groups: { file: ['path', 'byteCount'] } }),
   rules(schema.notices, { groups: { closing: ['closing', 'closingSignaturePath'] } }),
   rules(schema.noticeWelds, { unasked: ['sortOrder'] }),
   rules(schema.welderQualifications, { unasked: ['sortOrder'] }),
