@@ -1,7 +1,7 @@
 import { joined, PIECE_BYTES, type ByteSource } from './pieces';
 
-/** Enough to hold all the photos that are restored at once. */
-const BLOCKS_KEPT = 16;
+/** Few, since a block that is kept for long is freed only by a full garbage collection. */
+const BLOCKS_KEPT = 6;
 
 /** A read costs more than its bytes do, and a zip is read in several small parts for each member. */
 export function readInBlocks({ size, readRange }: ByteSource): ByteSource {
