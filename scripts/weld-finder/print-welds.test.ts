@@ -44,6 +44,13 @@ test('every style gives its dots and no wrong number, also on a page that is tur
   }
 });
 
+test('a sheet on its side keeps the dots of its upright pipes', async () => {
+  const pdf = await PDFDocument.load(await isometricsPdf([anIsometric({ seed: 1, welds: 8 })]));
+  pdf.getPage(0).setRotation(degrees(90));
+  const ids = weldsIn(await pdf.save()).map(({ id }) => id);
+  expect(ids.sort()).toEqual([...'12345678']);
+});
+
 test('the sample’s isometric gives its fourteen numbers in order, and its steel drawing nothing', () => {
   const ids = weldsIn(readFileSync('assets/sample/isometric-vector.pdf')).map(({ id }) => id);
   expect(ids).toEqual(Array.from({ length: 14 }, (_, n) => `${n + 1}`));

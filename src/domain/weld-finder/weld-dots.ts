@@ -32,7 +32,13 @@ export interface Dot extends Disc {
 /** How far a dot with no long pipe may be from another, in radii: one fitting, a few, or a spool. */
 const REACH = { fitting: 8, fittings: 40, spool: 60 };
 
-const isLevel = ({ angle }: Arm): boolean => Math.abs(Math.sin(angle)) < Math.sin(10 * DEGREE);
+/** The direction in which an isometric has no pipe. On its side, its slanted pipes run at 60°. */
+function levelOf(models: readonly Candidate[]): number {
+  const slopes = models
+    .flatMap((dot) => pipesOf(dot, LENGTHS.run, 0.8 * pipeWeightOf(dot)).filter(isSlanted))
+    .map(({ angle }) => Math.abs(Math.tan(angle)));
+  return quantile(slopes, 0.5) > 1 ? 90 * DEGREE : 0;
+}
 
 const isOval = ({ axis }: Candidate): boolean => axis !== undefined;
 
@@ -42,7 +48,10 @@ function dotsLike(models: readonly Candidate[], candidates: readonly Candidate[]
   const radius = usual((dot) => dot.radius);
   const leastWeight = 0.5 * usual(pipeWeightOf);
   const leastDarkness = 0.9 * usual((dot) => dot.darkness, 0.2);
+  const level = levelOf(models);
 
+  const isLevel = ({ angle }: Arm): boolean =>
+    Math.abs(Math.sin(angle - level)) < Math.sin(10 * DEGREE);
   const matchesModel = (dot: Candidate): boolean => models.some((model) => haveOneSize(dot, model));
   function isAlike(dot: Candidate): boolean {
     if (dot.darkness < leastDarkness && !mayBeColoured(dot)) return false;
