@@ -2,12 +2,23 @@
 import { str as crc32Of } from 'crc-32';
 
 import type { BackupRow } from '@/domain/backup/backup';
-import type { Drawing, Id } from '@/domain/records';
+import type { Drawing, Id, Weld } from '@/domain/records';
 import { revisionName } from '@/domain/revisions/revisions';
 import { openStatusIds } from '@/domain/statuses/fixed-statuses';
+import { hasFieldValue } from '@/domain/welds/project-fields';
 import { weldIdSortKey } from '@/domain/welds/weld-ids';
+import { epochOf } from '@/lib/dates';
 
-import { ask, makePresent, otherSide, rowIn, SIDES, type Merge, type Side } from './merge-state';
+import {
+  ask,
+  makePresent,
+  mergedProject,
+  otherSide,
+  rowIn,
+  SIDES,
+  type Merge,
+  type Side,
+} from './merge-state';
 import { deviceName, fieldWords, recordName } from './merge-words';
 import type { HeldRecord } from './project-copy';
 import {
@@ -27,16 +38,27 @@ export type Rivals = Record<Side, HeldRecord>;
 export const isUnasked = ({ rules: { unasked } }: RecordTable, field: string): boolean =>
   unasked === 'all' || (unasked?.includes(field) ?? false);
 
+/** Higher for the value that is less likely to pass a weld. */
+function cautionOf(merge: Merge, { table: { table }, row }: HeldRecord, { name }: Field): number {
+  if (table === welds)
+    return mergedProject(merge).stageRules.filter(
+      ({ field, value }) =>
+        field === name.replace('ownValues.', '') &&
+        hasFieldValue(row as unknown as Weld, field, value),
+    ).length;
+  if (table !== entries) return 0;
+  const isOpen = openStatusIds(merge.labels.statuses).includes(row.statusId as Id);
+  if (name === 'performedAt') return (isOpen ? 1 : -1) * epochOf(row.performedAt as string);
+  // An open item, then no result, and last one that passes the weld.
+  return name === 'result' ? 2 * Number(isOpen) + Number(!row.statusId) : 0;
+}
+
 /** How strongly a version is the default. It is the same on both devices, so they agree unasked. */
 function meritOf(merge: Merge, rivals: Rivals, side: Side, field: Field): (number | string)[] {
-  const { table, row } = rivals[side];
+  const { row } = rivals[side];
   const values = field.valuesIn(row);
-  const isOpen = openStatusIds(merge.labels.statuses).includes(row.statusId as Id);
   return [
-    // An open item, then no result, and last one that passes the weld.
-    table.table === entries && field.name === 'result'
-      ? 2 * Number(isOpen) + Number(!row.statusId)
-      : 0,
+    cautionOf(merge, rivals[side], field),
     field.name === 'sheet' ? weldIdSortKey(String(row.revision ?? '')) : '',
     Number(field.name === 'place' && !hasFollowedSheet(merge, side, rivals[side])),
     Number(!isBlank(values)),

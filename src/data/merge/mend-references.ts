@@ -6,6 +6,7 @@ import {
   edit,
   GONE,
   mergedProject,
+  PRESENT,
   presentIn,
   rowIn,
   rowsIn,
@@ -83,15 +84,17 @@ function dropUncited(merge: Merge): void {
 }
 
 /** Where both devices replaced an attachment's file, it has the pages of the file that stays. */
-function dropRivalPages(merge: Merge): void {
-  for (const { key, row } of changedIn(merge, attachmentPages).filter(isPresent)) {
-    const { path } = rowIn(merge, attachments, row.attachmentId)!;
+function matchPagesToFiles(merge: Merge): void {
+  for (const page of changedIn(merge, attachmentPages)) {
+    const attachment = merge.records.get(keyById(attachments, page.row?.attachmentId));
+    if (!isPresent(attachment)) continue;
+    const { id, path } = attachment.row;
     const isOfFile = SIDES.some(
       (side) =>
-        merge[side].records.get(key)?.row &&
-        rowIn(merge[side], attachments, row.attachmentId)?.path === path,
+        merge[side].records.get(page.key)?.row &&
+        rowIn(merge[side], attachments, id)?.path === path,
     );
-    if (!isOfFile) setPresence(merge, key, GONE);
+    if (isOfFile !== isPresent(page)) setPresence(merge, page.key, isOfFile ? PRESENT : GONE);
   }
 }
 
@@ -99,5 +102,5 @@ export function mendReferences(merge: Merge): void {
   unlinkReplacements(merge);
   keepFieldsInUse(merge);
   dropUncited(merge);
-  dropRivalPages(merge);
+  matchPagesToFiles(merge);
 }

@@ -48,7 +48,7 @@ export function lackedFilesText({ lackedThere }: MergePreview): string | null {
 
 export function repeatedNumbersText({ repeatedNumbers }: MergePreview): string | null {
   if (repeatedNumbers.length === 0) return null;
-  return `Both devices issued a paper numbered ${repeatedNumbers.join(', ')}. An issued paper never changes, so both are kept. Tell whoever received them.`;
+  return `Both devices issued a paper numbered ${repeatedNumbers.join(', ')}. An issued paper never changes, so both are kept. Tell whoever received them, and see that the devices’ prefixes differ in Edit project.`;
 }
 
 export function mergedText(preview: MergePreview): string {

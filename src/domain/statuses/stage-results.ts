@@ -9,6 +9,7 @@ import {
   isNote,
   type StatusEntry,
 } from './entry-order';
+import { PENDING } from './fixed-statuses';
 import { handStatusInForce } from './hand-status';
 import { closersAmong, hadNotSeen, isOpenAmong, isTickedToClose } from './open-items';
 import { isSameStage, stageKey } from '../welds/stages';
@@ -66,9 +67,18 @@ export function currentResults<E extends StatusEntry>(
     );
   }
 
+  const isStillOpen = (entry: E): boolean => isOpen(entry) && !isClosed(entry);
+
   /** An entry closes only what its device held, unless the user said otherwise. */
-  const outlasts = (item: E, entry: E): boolean =>
-    hadNotSeen(entry, item) && isOpen(item) && !isClosed(item);
+  function outlasts(item: E, entry: E): boolean {
+    if (!hadNotSeen(entry, item)) return false;
+    if ((item.statusId ?? PENDING) !== PENDING || isOpen(entry)) return isStillOpen(item);
+    // An inspection with no result stands for the open item that it took the place of.
+    return inspections.some(
+      (other) =>
+        isSameStage(other.method, item.method) && isStillOpen(other) && hadNotSeen(entry, other),
+    );
+  }
 
   // A stage holds its latest entry, after any open items that outlast it.
   const [byStage, leftOut]: [Map<string, E[]>, E[]] = [new Map(), []];
@@ -80,10 +90,9 @@ export function currentResults<E extends StatusEntry>(
       leftOut.push(entry);
     else byStage.set(key, [...held.filter((item) => outlasts(item, entry)), entry]);
   }
-  const isStillOpen = (entry: E): boolean => isOpen(entry) && !isClosed(entry);
   const heldFor = ({ method }: E): E[] => byStage.get(stageKey(method)) ?? [];
   const resultAmong = (held: E[]): E | undefined =>
-    held.length > 1 ? held.filter(isStillOpen).sort((a, b) => rank(a) - rank(b))[0] : held[0];
+    (held.length > 1 && held.filter(isStillOpen).sort((a, b) => rank(a) - rank(b))[0]) || held[0];
   const current = inspections.filter((entry) => heldFor(entry).includes(entry));
   const results = current.filter((entry) => resultAmong(heldFor(entry)) === entry);
   const rivals = current.filter((entry) => !results.includes(entry));

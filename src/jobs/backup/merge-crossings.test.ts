@@ -3,9 +3,10 @@ import { attach, replaceAttachmentFile } from '@/data/commands/attachments';
 import { updateDrawing } from '@/data/commands/drawings/drawings';
 import { addEntry, updateEntry } from '@/data/commands/entries/entries';
 import { recordResult } from '@/data/commands/entries/record-result';
+import { saveProjectStages } from '@/data/commands/statuses/required-stages';
 import { mergeStamps } from '@/data/commands/welders/merge-stamps';
 import { placeWeld } from '@/data/commands/welds/place-weld';
-import { createWeld } from '@/data/commands/welds/welds';
+import { createWeld, updateWelds } from '@/data/commands/welds/welds';
 import { stageSmallAttachment } from '@tests/support/records/attachments';
 import { restoreItem } from '@tests/support/records/deleted';
 import { addSmallDrawing, entryValues, weldValues } from '@tests/support/records/small-job';
@@ -32,6 +33,41 @@ test('an Accept from a clock that runs ahead does not close a Reject recorded af
 
   await addEntry(withClock(phone, 5), weldId, result('accept', 5));
   expect(valuesOn(phone, STATUSES)).toEqual(['accepted']);
+});
+
+test('an Accept does not settle a Reject that the other device took up with no disposition', async () => {
+  const { phone, laptop, weldId, send } = await openTwoDevices();
+  await addEntry(phone, weldId, result('reject', 3));
+  await addEntry(phone, weldId, result('', 4, { observation: 'Ground out' }));
+  await addEntry(laptop, weldId, result('accept', 5));
+  await send(laptop, phone);
+  expect(valuesOn(phone, STATUSES)).toEqual(['pending']);
+  await addEntry(phone, weldId, result('accept', 6));
+  expect(valuesOn(phone, STATUSES)).toEqual(['accepted']);
+});
+
+test('of two dates for an Accept, the default is not the one that closes a Reject', async () => {
+  let id = '';
+  const { phone, laptop, send } = await openTwoDevices(async ({ store, weldId }) => {
+    await addEntry(store, weldId, result('reject', 3));
+    id = await addEntry(store, weldId, result('accept', 4));
+  });
+  await updateEntry(phone, id, result('accept', 2));
+  await updateEntry(laptop, id, result('accept', 5));
+  await send(laptop, phone);
+  expect(valuesOn(phone, STATUSES)).toEqual(['rejected']);
+});
+
+test('of two values for a weld’s field, the default is the one that requires a stage', async () => {
+  const { phone, laptop, weldId, send } = await openTwoDevices(async (job) => {
+    const stageRules = [{ field: 'weldType', value: 'CJP', stages: ['UT'] }];
+    await saveProjectStages(job.store, job.projectId, { requiredStages: ['VT'], stageRules });
+    await addEntry(job.store, job.weldId, result('accept', 4));
+  });
+  await updateWelds(phone, [weldId], { weldType: 'CJP' });
+  await updateWelds(laptop, [weldId], { weldType: 'Fillet' });
+  await send(laptop, phone);
+  expect(valuesOn(phone, STATUSES)).toEqual(['pending']);
 });
 
 test.each([
@@ -126,8 +162,8 @@ test('stamps that one device merged are one welder on the other’s new welds to
 });
 
 test('an attachment whose file both devices replaced has one file’s pages', async () => {
-  const { phone, laptop, send } = await openTwoDevices(async ({ store, projectId }) =>
-    attach(store, projectId, await stageSmallAttachment(store), [{}]),
+  const { phone, laptop, projectId, send } = await openTwoDevices(async (job) =>
+    attach(job.store, job.projectId, await stageSmallAttachment(job.store), [{}]),
   );
   const [id] = valuesOn(phone, 'id FROM attachments');
   for (const [at, store] of [phone, laptop].entries()) {
@@ -136,6 +172,10 @@ test('an attachment whose file both devices replaced has one file’s pages', as
   }
   const FILES = 'path FROM attachments UNION SELECT path FROM attachment_pages';
   const chosen = valuesOn(laptop, FILES);
+  // Their files cross, and each keeps its own.
+  const fromPhone = await sendChanges(phone, projectId);
+  await send(laptop, phone, () => 'here');
+  await merge(laptop, fromPhone, () => 'here');
   const { questions } = await send(laptop, phone, () => 'there');
   await send(phone, laptop);
   for (const store of [phone, laptop]) expect(valuesOn(store, FILES)).toEqual(chosen);

@@ -1,11 +1,12 @@
 import { closeNotice } from '@/data/commands/notices/closing';
 import { createNotice, deleteDraftNotice, updateNotice } from '@/data/commands/notices/notices';
 import { createWeld } from '@/data/commands/welds/welds';
+import { getNotice } from '@/data/queries/notices/notices';
 import { describeSubjects } from '@/data/queries/reports/printed-records';
 import { closingValues, noticeValues, paperOf } from '@tests/support/records/notices';
 import { weldValues } from '@tests/support/records/small-job';
 import { openTwoDevices, valuesOn } from '@tests/support/records/two-devices';
-import { addIssuedReport } from '@tests/support/reports/issued-report';
+import { addIssuedReport, snapshotOf } from '@tests/support/reports/issued-report';
 
 test('the welds that two devices each add to a notice are all watched, in one order', async () => {
   const { phone, laptop, send, projectId, weldId } = await openTwoDevices();
@@ -39,6 +40,20 @@ test('a draft that one device deleted stays if the other has issued it', async (
   await send(phone, laptop);
   for (const store of [phone, laptop])
     expect(valuesOn(store, 'noticeId FROM notice_welds')).toEqual([id]);
+});
+
+test('a draft that both devices issued goes by one number on both', async () => {
+  const { phone, laptop, send, projectId, weldId } = await openTwoDevices();
+  const id = await createNotice(phone, projectId, noticeValues([weldId]));
+  await send(phone, laptop);
+  await addIssuedReport(phone, projectId, paperOf(id));
+  await addIssuedReport(laptop, projectId, { ...paperOf(id), number: 'MR-NCN-001' });
+  await send(laptop, phone);
+  await send(phone, laptop);
+  for (const store of [phone, laptop]) {
+    expect((await store.read((db) => getNotice(db, id)))?.issued?.number).toBe('NCN-001');
+    expect(await snapshotOf(store, projectId, paperOf(id))).toMatchObject({ number: 'NCN-001' });
+  }
 });
 
 test.each([

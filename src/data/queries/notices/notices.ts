@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import type { Notice } from '@/domain/notices/notice';
 import type { Id } from '@/domain/records';
@@ -24,7 +24,9 @@ async function complete(db: Db, rows: readonly Row[]): Promise<Notice[]> {
     db
       .select({ recordId, number, issuedAt, inspectorName })
       .from(reports)
-      .where(and(eq(reports.projectId, projectId), isOneOf(recordId, ids), eq(reports.issue, 1))),
+      .where(and(eq(reports.projectId, projectId), isOneOf(recordId, ids), eq(reports.issue, 1)))
+      // Two devices can each issue one draft. The last of these is its number on both.
+      .orderBy(isNotNull(issuedAt), number),
     getNoticeWelds(db, projectId, ids),
   ]);
   const issues = new Map(

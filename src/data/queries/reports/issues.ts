@@ -23,7 +23,7 @@ async function selectIssues(db: Db, condition: SQL | undefined): Promise<Issue[]
     .select({ id, recordId, series, number, issue, issuedAt: sql<Instant>`${reports.issuedAt}` })
     .from(reports)
     .where(and(condition, isNotNull(reports.issuedAt)))
-    .orderBy(issue, number, id);
+    .orderBy(number, issue, id);
 }
 
 /** The first issue first. */

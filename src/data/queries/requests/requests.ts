@@ -12,7 +12,7 @@ import { getStatusRules } from '../statuses/status-rules';
 
 const NUMBERED = {
   ...getTableColumns(ndeRequests),
-  number: sql<string | null>`(SELECT paper.number FROM ${reports} AS paper
+  number: sql<string | null>`(SELECT max(paper.number) FROM ${reports} AS paper
     WHERE paper.projectId = ${ndeRequests}.projectId AND paper.recordId = ${ndeRequests}.id
     AND paper.issuedAt IS NOT NULL)`,
 };
