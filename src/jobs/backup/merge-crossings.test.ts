@@ -181,3 +181,23 @@ test('an attachment whose file both devices replaced has one file’s pages', as
   for (const store of [phone, laptop]) expect(valuesOn(store, FILES)).toEqual(chosen);
   expect(questions).toMatchObject([{ detail: expect.stringContaining('“File”') }]);
 });
+
+test('removing one dimension does not bring back the value of another that was corrected', async () => {
+  let id = '';
+  const measured = (values: Record<string, string>) =>
+    result('reject', 4, {
+      dimensions: Object.entries(values).map(([label, value]) => ({
+        label,
+        value,
+        required: '',
+        unit: 'in',
+      })),
+    });
+  const { phone, laptop, send } = await openTwoDevices(async ({ store, weldId }) => {
+    id = await addEntry(store, weldId, measured({ Length: '4', Leg: '1/4' }));
+  });
+  await updateEntry(phone, id, measured({ Leg: '1/4' }));
+  await updateEntry(laptop, id, measured({ Length: '4', Leg: '3/16' }));
+  await send(laptop, phone);
+  expect(valuesOn(phone, 'label || value FROM dimensions')).toEqual(['Leg3/16']);
+});

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import { inPlaces, type PlacedDimension } from '@/domain/entries/dimension-places';
 import { entryInput, type EntryInput, type ValidEntry } from '@/domain/entries/entry-input';
 import { usualKind } from '@/domain/entries/history';
 import { validate } from '@/domain/forms/fields';
@@ -46,18 +47,18 @@ async function insertParts(
   db: Db,
   entryIds: readonly Id[],
   parts: Pick<ValidEntry, 'dimensions' | 'photos'>,
-  earlier: FullEntry['photos'] = [],
+  earlier?: Pick<FullEntry, 'photos'> & { dimensions: PlacedDimension[] },
 ): Promise<void> {
   const onEach = <Part>(list: Part[]): (Part & { entryId: Id; sortOrder: number })[] =>
-    entryIds.flatMap((entryId) => list.map((part, sortOrder) => ({ ...part, entryId, sortOrder })));
-  await insertRows(db, dimensions, onEach(parts.dimensions));
+    entryIds.flatMap((entryId) => list.map((part, sortOrder) => ({ sortOrder, ...part, entryId })));
+  await insertRows(db, dimensions, onEach(inPlaces(parts.dimensions, earlier?.dimensions ?? [])));
   await insertRows(
     db,
     photos,
     onEach(parts.photos).map((photo) => ({
       ...photo,
       // A merge knows a photo by its ID, so an edit keeps it.
-      id: earlier.find(({ path }) => path === photo.path)?.id ?? store.newId(),
+      id: earlier?.photos.find(({ path }) => path === photo.path)?.id ?? store.newId(),
     })),
   );
 }
@@ -210,9 +211,9 @@ export async function updateEntry(store: Store, id: Id, input: EntryInput): Prom
     const changes = { ...entry, ...words, id, closes };
     await updateRows(db, entries, [changes]);
     await updateRows(db, handStatuses, handStatusesAfterEdit(weld, { ...before, ...changes }));
-    await db.delete(dimensions).where(eq(dimensions.entryId, id));
+    const measured = await db.delete(dimensions).where(eq(dimensions.entryId, id)).returning();
     await db.delete(photos).where(eq(photos.entryId, id));
-    await insertParts(store, db, [id], entry, before.photos);
+    await insertParts(store, db, [id], entry, { photos: before.photos, dimensions: measured });
     if (entry.attachments)
       await setAttachments(store, db, weld.projectId, entry.attachments, { entryId: id });
     if (
