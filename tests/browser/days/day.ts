@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, TestInfo } from '@playwright/test';
 
 import { keptIn, screen } from './settings';
 import { size } from '../../../src/ui/tokens';
@@ -10,6 +10,7 @@ import { button, field, openField, press } from '../support/controls';
 import { download } from '../support/files';
 import type { Spot } from '../support/fingers';
 import { boxOf, sheet } from '../support/map';
+import { tapAtHumanPace } from '../support/pace';
 import { expect, test as base } from '../support/test';
 
 /** Drives an inspector's working day, counting the taps and keeping the files sent out. */
@@ -18,7 +19,7 @@ export class Day {
   private readonly costs: string[] = [];
 
   constructor(
-    private readonly page: Page,
+    readonly page: Page,
     private readonly folder: string | undefined,
   ) {}
 
@@ -132,12 +133,24 @@ export class Day {
   }
 }
 
-export const test = base.extend<{ day: Day }>({
+const folderOf = ({ title }: TestInfo, ending = '') =>
+  keptIn && join(keptIn, title.split(':')[0]!.toLowerCase() + ending);
+
+export const test = base.extend<{ day: Day; secondDevice: Day }>({
   day: async ({ page }, provide, info) => {
     info.setTimeout(900_000);
-    const day = new Day(page, keptIn && join(keptIn, info.title.split(':')[0]!.toLowerCase()));
+    const day = new Day(page, folderOf(info));
     await day.begin();
     await provide(day);
+  },
+  secondDevice: async ({ browser, baseURL }, provide, info) => {
+    const page = await browser.newPage({ baseURL });
+    await tapAtHumanPace(page);
+    await page.goto('/');
+    const day = new Day(page, folderOf(info, '-second-device'));
+    await day.begin();
+    await provide(day);
+    await page.close();
   },
 });
 

@@ -3,6 +3,7 @@ import { hasSamples } from '../../support/files/samples';
 const SCREENS = {
   small: { viewport: { width: 360, height: 640 } },
   large: { viewport: { width: 430, height: 932 } },
+  sideways: { viewport: { width: 844, height: 390 } },
   tablet: { viewport: { width: 1180, height: 820 } },
   desktop: { viewport: { width: 1600, height: 900 }, isMobile: false },
 };
