@@ -3,31 +3,14 @@ import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-import { addEntry } from '@/data/commands/entries/entries';
-import { saveProjectStages } from '@/data/commands/statuses/required-stages';
 import MIGRATIONS from '@/data/migrations.json';
 import { BACKUP_VERSION } from '@/domain/backup/backup';
 
 import { backedUpColumns, FORMATS } from './kept-formats';
-import { entryValues } from '../support/records/entry-values';
+import { addLaterRecords } from './later-records';
 import { addLivedInJob } from '../support/records/lived-in-job';
 import { stageBackup } from '../support/store/backups';
-import { openNodeStore, type NodeStore } from '../support/store/node-store';
-
-async function addStagesAndNotes(
-  store: NodeStore,
-  { projectId, weldIds }: { projectId: string; weldIds: string[] },
-) {
-  const add = (values: Parameters<typeof entryValues>[0]) =>
-    addEntry(store, weldIds[3]!, entryValues(values));
-  const reject = await add({ method: 'RT', dispositionId: 'reject' });
-  await add({ method: 'UT', dispositionId: 'accept', closesIds: [reject] });
-  await add({ kind: 'note', method: '', observation: 'Told the foreman' });
-  await saveProjectStages(store, projectId, {
-    requiredStages: ['VT'],
-    stageRules: [{ field: 'weldType', value: 'CJP', stages: ['UT'] }],
-  });
-}
+import { openNodeStore } from '../support/store/node-store';
 
 export default async function keepFormat(): Promise<void> {
   const folder = join(FORMATS, `database-${MIGRATIONS.length}-backup-${BACKUP_VERSION}`);
@@ -38,7 +21,7 @@ export default async function keepFormat(): Promise<void> {
 
   const store = await openNodeStore();
   try {
-    await addStagesAndNotes(store, await addLivedInJob(store));
+    await addLaterRecords(store, await addLivedInJob(store));
     // Each file holds its own path in place of a picture, which keeps the fixture small.
     for (const path of store.storedPaths()) writeFileSync(join(store.folder, 'files', path), path);
     store.sqlite.exec('VACUUM');

@@ -68,6 +68,13 @@ test('this version’s formats are kept; after a new migration, run `npm run kee
   expect(KEPT).toContain(`database-${MIGRATIONS.length}-backup-${BACKUP_VERSION}`);
 });
 
+test('this version’s kept backup has rows in every table', () => {
+  const kept = `database-${MIGRATIONS.length}-backup-${BACKUP_VERSION}`;
+  const members = unzipSync(unpacked(kept, 'backup.zip'));
+  const rowsOf = (table: string) => JSON.parse(strFromU8(members[`records/${table}.json`]!));
+  expect(Object.keys(backedUpColumns()).filter((table) => rowsOf(table).length === 0)).toEqual([]);
+});
+
 test('the backed-up tables and columns change only when BACKUP_VERSION goes up', () => {
   const sameVersion = KEPT.filter((name) => name.endsWith(`-backup-${BACKUP_VERSION}`));
   expect(sameVersion).not.toEqual([]);

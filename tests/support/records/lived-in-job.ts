@@ -1,4 +1,4 @@
-// The sample project made into a real job, with something in every table that a backup holds.
+// The sample project made into a real job, with a revision, a cut-out, a log and an issued report.
 import { attach } from '@/data/commands/attachments';
 import { saveChecklist, saveStatement } from '@/data/commands/days/saved-words';
 import { addRevision } from '@/data/commands/drawings/revisions';
