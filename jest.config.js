@@ -77,8 +77,11 @@ const IN_NODE = {
   ],
 };
 
-/** The slow fault injections, which `npm test` leaves to `npm run test:all`. */
-const FAULTS = '**/src/jobs/backup/{faults,full-disk}.test.ts';
+/** What `npm test` leaves to `npm run test:all`. */
+const SLOW = [
+  '**/src/jobs/backup/{faults,full-disk,three-devices}.test.ts',
+  '**/scripts/weld-finder/*.test.ts',
+];
 
 module.exports = {
   // The first phone test compiles the whole app.
@@ -86,8 +89,12 @@ module.exports = {
   // Jest keeps much of each phone test's app in memory, so its worker is replaced from time to time.
   workerIdleMemoryLimit: '1500MB',
   projects: [
-    { ...IN_NODE, displayName: 'core', testMatch: ['**/*.test.ts', `!${FAULTS}`] },
-    { ...IN_NODE, displayName: 'faults', testMatch: [FAULTS] },
+    {
+      ...IN_NODE,
+      displayName: 'core',
+      testMatch: ['**/*.test.ts', ...SLOW.map((path) => `!${path}`)],
+    },
+    { ...IN_NODE, displayName: 'slow', testMatch: SLOW },
     phone('ios'),
     phone('android'),
   ],

@@ -70,8 +70,8 @@ const styles = StyleSheet.create({
     borderColor: color.action,
     backgroundColor: color.actionTint,
   },
-  content: { paddingHorizontal: space.l, paddingBottom: space.m },
+  content: { paddingHorizontal: space.l, paddingBottom: space.s },
   heading: { marginRight: -space.m },
-  answers: { marginTop: space.s },
+  answers: { marginTop: space.xs },
   answer: { flexGrow: 1, flexShrink: 1 },
 });

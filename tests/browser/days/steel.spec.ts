@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { faultsIn, test } from './day';
-import { screen, usesSamples } from './settings';
+import { isUprightPhone, screen, usesSamples } from './settings';
 import { JOINTS, revisionB, SHEETS, steelSet } from './steel-papers';
 import { samplePath } from '../../support/files/samples';
 import { readPdf } from '../../support/pdf/read-pdf';
@@ -152,7 +152,7 @@ test('Steel: 300 welds on 12 sheets, from one PDF to the reports and a backup', 
   );
 
   await day.at('2027-01-06T11:00');
-  await day.task('take in revision B', 7, async () => {
+  await day.task('take in revision B', isUprightPhone ? 7 : 6, async () => {
     await day.closeWeld();
     await chooseRevisionFile(page, await revisionB(THIRD.page));
     await expect(field(page, 'Revision')).toHaveValue('B');
