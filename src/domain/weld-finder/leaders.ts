@@ -39,7 +39,13 @@ function pointsAt({ start, angle, length }: Stretch, dot: Disc): boolean {
   return x > 0 && x <= length + AIM.short * dot.radius && Math.abs(y) <= AIM.aside * dot.radius;
 }
 
-/** A leader that ends on the pipe, or on any other line, meets two ways on. A bend has one. */
+const diverge = (a: Line, b: Line): boolean => turnBetween(a.angle, b.angle) > 20 * DEGREE;
+const areOpposite = (a: Line, b: Line): boolean => turnBetween(a.angle, b.angle) > 174 * DEGREE;
+
+/**
+ * A leader that ends on the pipe, or on any other line, meets two ways on. A bend has one, besides
+ * any thin line that happens to run through it.
+ */
 function afterBend(ink: Ink, stretch: Stretch, height: number): Stretch | undefined {
   const weight = weightOf(ink, stretch.start, stretch, 255);
   let found: Stretch[] = [];
@@ -48,13 +54,18 @@ function afterBend(ink: Ink, stretch: Stretch, height: number): Stretch | undefi
     const lines = linesFrom(ink, start, 0.7 * height, LONGEST * height);
     found = [...found, ...lines.map((line) => ({ ...line, start }))];
   }
+  const isThin = (line: Stretch): boolean =>
+    weightOf(ink, line.start, line, 255) <= 1.5 * weight + 0.5;
   const onward = found
     .filter(({ angle }) => turnBetween(angle, stretch.angle) < 150 * DEGREE)
     .sort((a, b) => b.length - a.length);
-  const [next] = onward;
-  if (!next || onward.some(({ angle }) => turnBetween(angle, next.angle) > 20 * DEGREE))
-    return undefined;
-  return weightOf(ink, next.start, next, 255) <= 1.5 * weight + 0.5 ? next : undefined;
+  const ways = onward.filter((way) => way === onward.find((other) => !diverge(way, other)));
+  const crossing = ways.filter((way) => ways.some((other) => areOpposite(way, other)));
+  const [next, ...others] = ways.filter((way) => !crossing.includes(way));
+  if (!next || others.length > 0 || ![next, ...crossing].every(isThin)) return undefined;
+  const goesOver = ({ angle }: Line): boolean =>
+    Math.sin(stretch.angle - angle) * Math.sin(next.angle - angle) > 0;
+  return crossing.every(goesOver) ? next : undefined;
 }
 
 /** For each line that leaves the label, the dot that it leads to, or null. */

@@ -152,6 +152,17 @@ describe('a weld number', () => {
     expect(await codesOf(beside[0]!)).toEqual([null, null, null, null]);
   });
 
+  test('follows a leader that bends on a dimension line, but not one that ends on a pipe', async () => {
+    const bend = step(joint(1), -60 * DEGREE, 30);
+    const centre = step(bend, UP, 30);
+    const outline = outlineAround('circle', centre, 'W2', 7);
+    const foot = { x: centre.x, y: Math.max(...outline.map(({ y }) => y)) };
+    const bent = [words('W2', centre), closed(0.5, outline), line(0.5, foot, bend, joint(1))];
+    const through = (weight: number) => [line(weight, step(bend, 0, -25), step(bend, 0, 25))];
+    expect(await codesOf(bent, through(0.5))).toEqual([null, 'W2', null, null]);
+    expect(await codesOf(bent, through(2))).toEqual([null, null, null, null]);
+  });
+
   test('is read whole where it is printed digit by digit', async () => {
     const [, ...balloon] = label('12', 1);
     const digits = [...'12'].map((digit, n) =>
