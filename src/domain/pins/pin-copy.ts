@@ -51,6 +51,10 @@ export function copiedIds(
   });
 }
 
+/** Its title, and for a piece its number too, since the pieces of a sheet share the title. */
+export const distinctTitle = ({ number, title }: Pick<Drawing, 'number' | 'title'>): string =>
+  number && / \(.+\)$/.test(number) ? `${title}, ${number}` : title;
+
 /** `S-101 (B2)`, so that a report tells the pieces apart. `marks` are those of the piece that is copied. */
 export function pieceName(
   { number, title }: Pick<Drawing, 'number' | 'title'>,

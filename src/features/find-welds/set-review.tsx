@@ -6,7 +6,7 @@ import { joinParts, numberOrTitle } from '@/domain/records/wording';
 
 import { SetSummary, type SavedPins } from './set-summary';
 import { SheetReview, type ReviewDraft } from './sheet-review';
-import { hasDots, useFindings } from './use-findings';
+import { hasDots, sheetKey, useFindings } from './use-findings';
 
 interface Props {
   projectId: Id;
@@ -18,7 +18,7 @@ interface Props {
 function startingAt(drawings: Drawing[], resumed?: ReviewDraft): Drawing[] {
   const first = Math.max(
     0,
-    drawings.findIndex(({ imagePath }) => imagePath === resumed?.sheet),
+    drawings.findIndex((drawing) => sheetKey(drawing) === resumed?.sheet),
   );
   return [...drawings.slice(first), ...drawings.slice(0, first)];
 }
@@ -64,7 +64,7 @@ export function SetReview({ projectId, drawings: given, resumed }: Props): React
         undoOffer,
       }}
       onSaved={({ message, what, undo, pins, draft }) => {
-        setSaved({ ...saved, [drawing.imagePath]: pins });
+        setSaved({ ...saved, [sheetKey(drawing)]: pins });
         goTo({ from: at + 1 });
         undoOffer.offer({
           message: joinParts(numberOrTitle(drawing), message),

@@ -6,7 +6,7 @@ import { useRead } from '@/app-kit/queries/use-read';
 import { awaitsPins, listDrawings } from '@/data/queries/drawings/drawings';
 import type { ProposedPin } from '@/domain/proposals/proposal';
 import { savedWords } from '@/domain/proposals/proposal-words';
-import type { Drawing, Id, StoredPath } from '@/domain/records';
+import type { Drawing, Id } from '@/domain/records';
 import { countOf, joinParts, shortDrawingName } from '@/domain/records/wording';
 import type { Finding } from '@/jobs/weld-finder/find-welds';
 import { ActionBar } from '@/ui/action-bar';
@@ -18,10 +18,10 @@ import { layout } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 
-import { hasDots, type Findings } from './use-findings';
+import { hasDots, sheetKey, type Findings } from './use-findings';
 
-/** By picture. */
-export type SavedPins = Record<StoredPath, ProposedPin[]>;
+/** By `sheetKey`. */
+export type SavedPins = Record<string, ProposedPin[]>;
 
 interface Props {
   projectId: Id;
@@ -69,7 +69,7 @@ export function SetSummary({
             renderItem={({ item }) => {
               const title = shortDrawingName(item);
               const detail = joinParts(
-                !saved[item.imagePath] && whyUnsaved(findings[item.imagePath]),
+                !saved[sheetKey(item)] && whyUnsaved(findings[item.imagePath]),
                 item.unplacedCount > 0 && `${item.unplacedCount} to place`,
               );
               return (

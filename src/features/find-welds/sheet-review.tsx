@@ -18,7 +18,7 @@ import {
 } from '@/domain/proposals/proposal';
 import { savedWords } from '@/domain/proposals/proposal-words';
 import { proposalsOf } from '@/domain/proposals/proposals';
-import type { Drawing, StoredPath } from '@/domain/records';
+import type { Drawing } from '@/domain/records';
 import { countOf, joinParts, shortDrawingName } from '@/domain/records/wording';
 import type { Finding } from '@/jobs/weld-finder/find-welds';
 import { Screen } from '@/ui/screen';
@@ -28,14 +28,15 @@ import { choosePins } from './choose-pins';
 import { ProposalDialog } from './proposal-dialog';
 import { PROPOSAL_LOOKS, proposalPins } from './proposal-pins';
 import { reviewing, searching, type ReviewTool } from './review-modes';
+import { sheetKey } from './use-findings';
 import { UndoTool } from '../map/map-bar';
 import { MapPrompt } from '../map/map-prompt';
 import { MapStrip } from '../map/map-strip';
 import { MapWindow } from '../map/map-window';
 
 export interface ReviewDraft {
-  /** The picture that the corrections were made on. */
-  sheet: StoredPath;
+  /** The `sheetKey` of what the corrections were made on. */
+  sheet: string;
   corrections: Corrections;
 }
 
@@ -63,11 +64,11 @@ export function SheetReview({
   const [camera, view] = useCamera();
   const [tool, setTool] = useState<ReviewTool>('toggle');
   const [corrections, setCorrections] = useState(
-    earlier?.sheet === drawing.imagePath ? earlier.corrections : {},
+    earlier?.sheet === sheetKey(drawing) ? earlier.corrections : {},
   );
   const [opened, setOpened] = useState<{ id: string; isCheckingAll: boolean }>();
 
-  const draft = { sheet: drawing.imagePath, corrections };
+  const draft = { sheet: sheetKey(drawing), corrections };
   const isChanged = Object.keys(corrections).length > 0;
   const saving = useStepsDraft(draft, { isChanged, isResumed });
   const isSaved = useRef(false);

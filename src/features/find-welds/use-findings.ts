@@ -25,5 +25,8 @@ export function useFindings(drawings: readonly Drawing[]): Findings {
   return findings;
 }
 
+/** Pieces share one picture, and a revision or a rotation replaces it. */
+export const sheetKey = ({ id, imagePath }: Drawing): string => `${id} ${imagePath}`;
+
 export const hasDots = (finding: Finding): boolean =>
   'welds' in finding && finding.welds.length > 0;

@@ -12,6 +12,7 @@ import { useAction } from '@/app-kit/actions/use-action';
 import { StatusCounts } from '@/app-kit/labels/status-tally';
 import { useStore } from '@/app-kit/queries/store-context';
 import type { RegisteredDrawing } from '@/data/queries/drawings/drawings';
+import { distinctTitle } from '@/domain/pins/pin-copy';
 import {
   countOf,
   joinParts,
@@ -78,7 +79,11 @@ export const DrawingRow = memo(function DrawingRow({
       title={joinParts(numberOrTitle(drawing), unbroken(revisionText(drawing.revision) ?? ''))}
       leading={<SheetThumbnail sheet={drawing} />}
       action={
-        <IconButton label={`Options for ${drawing.title}`} icon={Ellipsis} onPress={openMenu} />
+        <IconButton
+          label={`Options for ${distinctTitle(drawing)}`}
+          icon={Ellipsis}
+          onPress={openMenu}
+        />
       }
       onPress={() => router.navigate(`/drawings/${drawing.id}`)}
     >
