@@ -1,11 +1,13 @@
 import type { Clash, Doubt, KnownWeld, Proposal, ProposedPin, SheetRecords } from './proposal';
-import { isToPlace, unmatchedWelds } from './proposals';
+import { isToPlace, namesDrawing, unmatchedWelds } from './proposals';
 import { countOf, firstFew, joinParts } from '../records/wording';
 
 export const DOUBT_WORDS: Record<Doubt, string> = {
   shape: 'This may not be a weld dot.',
   notInLog: 'The log does not have this number, so it would be a new weld.',
   mayBeLogged: 'No number was read here. Unless you give it an ID from the log, it is a new weld.',
+  mayBeElsewhere:
+    'IDs restart on each drawing, and the weld with this ID names no drawing. It may be another sheet’s.',
   unnumbered: 'This sheet numbers its welds, but no number was read here. This ID is only counted.',
 };
 
@@ -20,8 +22,7 @@ export function clashWords(clash: Clash, code: string, drawing?: string): string
 }
 
 /** A log that names no drawing does not say how many of its welds are on this one. */
-const isExpected = (weld: KnownWeld): boolean =>
-  isToPlace(weld) && (weld.drawingId ?? weld.loggedDrawing) !== null;
+const isExpected = (weld: KnownWeld): boolean => isToPlace(weld) && namesDrawing(weld);
 
 /** `Log expects 15 · missing 7, 9`. Null where no logged weld awaits a pin. */
 export function logWords(proposals: readonly Proposal[], records: SheetRecords): string | null {

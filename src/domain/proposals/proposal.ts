@@ -14,6 +14,8 @@ export interface SheetRecords {
   welds: KnownWeld[];
   /** The keys of all other IDs that cannot be used here, each with its drawing's name or ''. */
   elsewhere: Record<string, string>;
+  /** IDs restart on each drawing, so a number alone does not say which weld it is. */
+  idsRestart: boolean;
   /** The ID that a new weld would get. */
   nextCode: string;
 }
@@ -22,7 +24,7 @@ export interface SheetRecords {
 export type Clash = 'repeated' | 'pinned' | 'cutOut' | 'elsewhere';
 
 /** Why a proposal needs a look, though it can be saved. */
-export type Doubt = 'shape' | 'notInLog' | 'mayBeLogged' | 'unnumbered';
+export type Doubt = 'shape' | 'notInLog' | 'mayBeLogged' | 'mayBeElsewhere' | 'unnumbered';
 
 /** What the user has said of one spot. */
 export interface Correction {

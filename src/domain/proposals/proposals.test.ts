@@ -17,7 +17,7 @@ const known = (code: string, more: Partial<KnownWeld> = {}): KnownWeld => ({
   ...{ pinX: null, pinY: null, cutOutOn: null, ...more },
 });
 const records = (more: Partial<SheetRecords> = {}): SheetRecords => ({
-  ...{ size, welds: [], elsewhere: {}, nextCode: 'W-001' },
+  ...{ size, welds: [], elsewhere: {}, idsRestart: false, nextCode: 'W-001' },
   ...more,
 });
 const codesOf = (...args: Parameters<typeof proposalsOf>) =>
@@ -56,7 +56,7 @@ describe('on any sheet, with any log and corrections', () => {
       const corrections = Object.fromEntries(
         made.map(([n, own]) => [spotId(at(n)), { ...own, ...(!found[n] && { place: at(n) }) }]),
       );
-      const proposals = proposalsOf(found, { size, welds, elsewhere, nextCode }, corrections);
+      const proposals = proposalsOf(found, records({ welds, elsewhere, nextCode }), corrections);
       return { found, welds, keys, corrections, proposals, pins: pinsToSave(proposals) };
     });
   const cases = fc.sample(review, { seed: 18, numRuns: 1000 });

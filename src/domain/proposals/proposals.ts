@@ -25,6 +25,9 @@ interface Spot extends Correction {
 
 export const isToPlace = ({ pinX, cutOutOn }: KnownWeld): boolean => pinX === null && !cutOutOn;
 
+export const namesDrawing = ({ drawingId, loggedDrawing }: KnownWeld): boolean =>
+  (drawingId ?? loggedDrawing) !== null;
+
 const namedCode = ({ code, printed }: Spot): string | null => code ?? printed;
 
 /** The found dots in their order along the pipe, then those that the user added. */
@@ -103,10 +106,14 @@ export function proposalsOf(
     (weld) => isToPlace(weld) && !named.has(weldIdKey(weld.code)),
   );
   const printsNumbers = found.some(({ code }) => code);
+  const ofAnySheet = new Set(
+    records.welds.flatMap((weld) => (records.idsRestart && !namesDrawing(weld) ? weld.id : [])),
+  );
 
-  function doubtOf(spot: Spot, isLogged: boolean): Doubt | null {
+  function doubtOf(spot: Spot, weldId: Proposal['weldId']): Doubt | null {
     if (spot.isChecked) return null;
-    if (isLogShort && !isLogged) return spot.printed ? 'notInLog' : 'mayBeLogged';
+    if (weldId && ofAnySheet.has(weldId)) return 'mayBeElsewhere';
+    if (isLogShort && !weldId) return spot.printed ? 'notInLog' : 'mayBeLogged';
     if (spot.isMisshapen) return 'shape';
     return printsNumbers && !spot.printed ? 'unnumbered' : null;
   }
@@ -119,7 +126,7 @@ export function proposalsOf(
     if (named.get(weldIdKey(code))?.[1])
       return { ...shown, weldId: null, clash: 'repeated', doubt: null };
     const { weldId, clash } = lookUp(code);
-    return { ...shown, weldId, clash, doubt: clash ? null : doubtOf(spot, weldId !== null) };
+    return { ...shown, weldId, clash, doubt: clash ? null : doubtOf(spot, weldId) };
   });
 }
 

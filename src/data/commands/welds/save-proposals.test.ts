@@ -62,6 +62,21 @@ test('another drawing’s weld is never placed here, and its number is free once
   expect(await propose('1')).toMatchObject([{ code: '1', weldId: null }]);
 });
 
+test('where IDs restart, a number is no proof that a weld of no drawing is on this one', async () => {
+  const { store, projectId, drawing, add } = await openJob();
+  await add('1', '');
+  await add('2');
+  await addSmallDrawing(store, projectId);
+  const found = ['1', '2'].map((code, n) => ({ x: n / 2, y: 0.5, code, isDoubtful: false }));
+  const doubts = async () =>
+    proposalsOf(found, (await store.read((db) => getSheetRecords(db, drawing.id)))!).map(
+      ({ doubt }) => doubt,
+    );
+  expect(await doubts()).toEqual([null, null]);
+  await makeIdsUniquePerDrawing(store, projectId);
+  expect(await doubts()).toEqual(['mayBeElsewhere', null]);
+});
+
 test('one weld over the free limit saves nothing, and placing does not count', async () => {
   const { store, drawing, add, propose, rows } = await openJob();
   await add('1');

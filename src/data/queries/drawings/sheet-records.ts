@@ -12,7 +12,6 @@ import { listWeldsOnDrawing, suggestWeldId } from '../welds/welds';
 
 /** As one JSON text, since thousands of rows are far slower to transfer. */
 async function getIdsElsewhere(db: Db, drawing: Drawing): Promise<SheetRecords['elsewhere']> {
-  if ((await getProject(db, drawing.projectId))?.weldIdScope === 'drawing') return {};
   const [row] = await db.values<[string]>(sql`
     SELECT json_group_object(codeKey, coalesce(sheet.number, sheet.title, loggedDrawing, ''))
     FROM ${welds} AS weld LEFT JOIN ${drawings} AS sheet ON sheet.id = drawingId
@@ -23,12 +22,13 @@ async function getIdsElsewhere(db: Db, drawing: Drawing): Promise<SheetRecords['
 export async function getSheetRecords(db: Db, drawingId: Id): Promise<SheetRecords | null> {
   const drawing = await getDrawing(db, drawingId);
   if (!drawing) return null;
+  const idsRestart = (await getProject(db, drawing.projectId))?.weldIdScope === 'drawing';
   const [own, toTakeOn, elsewhere, nextCode] = await Promise.all([
     listWeldsOnDrawing(db, drawingId),
     listWeldsToTakeOn(db, drawingId),
-    getIdsElsewhere(db, drawing),
+    idsRestart ? {} : getIdsElsewhere(db, drawing),
     suggestWeldId(db, drawing.projectId, drawingId),
   ]);
   const size = { width: drawing.widthPx, height: drawing.heightPx };
-  return { size, welds: [...own, ...toTakeOn], elsewhere, nextCode };
+  return { size, welds: [...own, ...toTakeOn], elsewhere, idsRestart, nextCode };
 }
