@@ -1,7 +1,9 @@
 import { and, eq } from 'drizzle-orm';
 
 import type { Id, StoredPath } from '@/domain/records';
+import { originalPath } from '@/domain/records/stored-path';
 
+import { listProjectFiles } from '../queries/projects/project-files';
 import { exchangedFiles } from '../schema';
 import { deleteRows, upsertRows } from '../sql/bulk';
 import { isOneOf } from '../sql/conditions';
@@ -17,6 +19,17 @@ export async function getExchangedFiles(db: Db, projectId: Id): Promise<Exchange
     .from(exchangedFiles)
     .where(eq(exchangedFiles.projectId, projectId));
   return new Map(rows.map((row) => [row.path, row.isMissing]));
+}
+
+/** The original paths of these projects' files that the other device is not known to have. */
+export async function listUnsentFiles(db: Db, projectIds: readonly Id[]): Promise<Set<StoredPath>> {
+  const unsent = new Set<StoredPath>();
+  for (const projectId of projectIds) {
+    const exchanged = await getExchangedFiles(db, projectId);
+    for (const path of await listProjectFiles(db, projectId))
+      if (!exchanged.has(path)) unsent.add(originalPath(path));
+  }
+  return unsent;
 }
 
 /** The files that these projects' records arrived without. */

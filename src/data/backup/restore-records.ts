@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import type { BackupContents, BackupRecords } from '@/domain/backup/backup';
 import type { Id, Project, StoredPath } from '@/domain/records';
+import { originalPath } from '@/domain/records/stored-path';
 import { inBatches, mapInSlices, splitProgress, uncounted, type Progress } from '@/lib/progress';
 
 import { makeCopies, nameCopies } from './copies';
@@ -10,7 +11,7 @@ import { addLaterReports } from './later-reports';
 import { planLabels, renameLabels, saveLabels } from './merge-labels';
 import { fillInSettings, planInspectors } from './merge-settings';
 import { recheckSubjects } from '../amendments';
-import { noteExchanged } from './exchanged-files';
+import { listUnsentFiles, noteExchanged } from './exchanged-files';
 import { pathsOf } from './named-paths';
 import { onlyProjects } from './only-projects';
 import { keepOwnSettings } from './own-settings';
@@ -109,6 +110,8 @@ export function restoreRecords(
     const copyIds =
       clashing.length > replaced.length ? await makeCopies(store, db, records, clashing, wait) : [];
     const later = await addLaterReports(db, records, replaced);
+    // The backup may be this device's own, which says nothing of what the other has.
+    const unsent = await listUnsentFiles(db, replaced);
     const inHand = await db
       .select()
       .from(stagesInHand)
@@ -131,7 +134,9 @@ export function restoreRecords(
       await countChange(db, projectId);
     }
     for (const projectId of projectIds) {
-      const paths = pathsOf(onlyProjects(records, [projectId]));
+      const paths = pathsOf(onlyProjects(records, [projectId])).filter(
+        (path) => backup.missingFiles.has(path) || !unsent.has(originalPath(path)),
+      );
       await noteExchanged(
         db,
         projectId,

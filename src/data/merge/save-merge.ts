@@ -8,6 +8,7 @@ import { inBatches, type Progress } from '@/lib/progress';
 import { amendMerged } from './amend-merged';
 import { rowIn, rowsIn, type Merge } from './merge-state';
 import { haveSameRow, isPresent, type MergeRecord } from './project-copy';
+import { recheckWaitingSheets } from './waiting-sheets';
 import { changesHere, changesTable, weldsToRecompute, type RecordChange } from './what-changes';
 import { notePrefixes } from '../backup/own-settings';
 import { takeNumber } from '../commands/reports/issued-numbers';
@@ -166,6 +167,7 @@ export async function saveMerge(
     if (!merge.here.records.has(keyById(reports, report.id)))
       await takeNumber(db, report, { isMerged: true });
   await notePrefixes(db, project, rowIn(merge.there, projects, project.id)!);
+  await recheckWaitingSheets(db, project.id, inTables);
   await amendMerged(store, db, merge, progress);
   if (inTables.length > 0 || hasNewDeleted) await touchProject(db, merge.projectId, store.now());
 }

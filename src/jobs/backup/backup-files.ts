@@ -12,12 +12,12 @@ import { meter, type Progress } from '@/lib/progress';
 /** From a path in the backup to its path here, where the two differ. */
 export type Moved = Map<StoredPath, StoredPath>;
 
-/** A new path for each file whose own is taken. */
-export async function moveAside(
+/** Those at which the device has a file. */
+export async function takenPaths(
   store: Store,
   paths: readonly StoredPath[],
   progress: Progress,
-): Promise<Moved> {
+): Promise<Set<StoredPath>> {
   const [taken, advance] = [new Set<StoredPath>(), meter(paths.length, progress)];
   await eachConcurrently(
     paths,
@@ -27,6 +27,16 @@ export async function moveAside(
     },
     store.files.concurrency,
   );
+  return taken;
+}
+
+/** A new path for each file whose own is taken. */
+export async function moveAside(
+  store: Store,
+  paths: readonly StoredPath[],
+  progress: Progress,
+): Promise<Moved> {
+  const taken = await takenPaths(store, paths, progress);
   return new Map(
     paths.filter((path) => taken.has(path)).map((path) => [path, copyPath(path, store.newId())]),
   );

@@ -16,7 +16,7 @@ import type { Id, StoredPath } from '@/domain/records';
 import type { OpenBackup } from '@/exchange/backup/open-backup';
 import { uncounted, type Progress } from '@/lib/progress';
 
-import { moveAside, ownCopies, requireRoom, withFiles } from './backup-files';
+import { moveAside, ownCopies, requireRoom, takenPaths, withFiles } from './backup-files';
 import { stepsOf } from '../steps';
 
 /** Shows the preview, again for each new answer, and resolves to the final answers. Null cancels. */
@@ -92,7 +92,9 @@ export async function mergeProject(
   if (!answers) return false;
   const merge = shown?.answers === answers ? shown : await mergeCopies(comparison, answers, wait);
   const { brought, missing } = filesFor(merge);
-  const paths = brought.map((path) => inBackup.get(path)!);
+  // Another project that names the same file, such as a kept copy, may have brought it since.
+  const taken = await takenPaths(store, brought.filter(wasMissing), wait);
+  const paths = brought.flatMap((path) => (taken.has(path) ? [] : inBackup.get(path)!));
   await requireRoom(store, backup, paths);
 
   const missingThere = new Set<unknown>([undefined, ...backup.missingFiles]);

@@ -7,7 +7,7 @@ import {
   saveSet,
   tickSheets,
 } from '@/data/commands/drawing-sets/review';
-import { deleteDrawing } from '@/data/commands/drawings/drawings';
+import { addDrawing, deleteDrawing } from '@/data/commands/drawings/drawings';
 import { addRevision } from '@/data/commands/drawings/revisions';
 import { deleteProject } from '@/data/commands/projects/projects';
 import { createWeld } from '@/data/commands/welds/welds';
@@ -203,6 +203,16 @@ test('a sheet that is picked again while it is queued is already there', async (
   const marks: unknown[] = [];
   await run(store, async () => marks.push((await set()).reviewed[0]?.mark));
   expect(marks).toEqual(['same']);
+});
+
+test('a queued sheet that is imported alone meanwhile does not come in twice', async () => {
+  const { store, projectId, save, set, register, drawings } = await openJob();
+  await save('B1_A.png', 'B2_A.png');
+  const alone = { number: 'B2', title: 'B2', revision: 'A' };
+  await addDrawing(store, projectId, (await drawings())[0]!, alone);
+  await run(store);
+  expect(await register()).toEqual(['S-101 A', 'B2 A', 'B1 A']);
+  expect((await set()).reviewed).toMatchObject([{ mark: 'same' }]);
 });
 
 test.each([

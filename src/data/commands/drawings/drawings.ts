@@ -10,6 +10,7 @@ import { Refusal } from '@/lib/failures';
 import { attachLoggedWelds } from './attach-welds';
 import { dropWaitingRevisions } from './drop-waiting-revisions';
 import { keepWeldsOf } from './keep-welds';
+import { reviewAgain } from './review-again';
 import { turnDrawing, type SheetTurn } from './turn-drawing';
 import { getDrawing } from '../../queries/drawings/drawings';
 import { listPastRevisions } from '../../queries/drawings/revisions';
@@ -64,7 +65,16 @@ export const addDrawings = (
   store: Store,
   projectId: Id,
   added: readonly NewDrawing[],
-): Promise<Id[]> => store.write((db) => insertDrawings(store, db, projectId, added));
+): Promise<Id[]> =>
+  store.write(async (db) => {
+    const ids = await insertDrawings(store, db, projectId, added);
+    await reviewAgain(
+      db,
+      projectId,
+      added.map(({ input }) => input),
+    );
+    return ids;
+  });
 
 export async function addDrawing(
   store: Store,
