@@ -51,6 +51,12 @@ export async function mergeProject(
   );
   if (moved.size > 0) await rename(records, wait, (text) => moved.get(text));
   const inBackup = new Map(theirPaths.map((path) => [moved.get(path) ?? path, path]));
+  // A full backup also brings back what the disk has lost, of which no record knows.
+  const expected = backup.leftOut
+    ? []
+    : [...held].flatMap(([path, own]) => (backup.sizeOf(path) === null ? [] : own));
+  const onDisk = await takenPaths(store, expected, wait);
+  for (const path of expected) if (!onDisk.has(path)) exchanged.set(path, true);
   const isHere = new Set(ownPaths.filter((path) => !exchanged.get(path)));
 
   const { comparison, sharedFiles, saveShared } = await compareCopies(

@@ -41,6 +41,16 @@ test('a merge writes over no photo that a copy of the project has brought meanwh
   expect(valuesOn(laptop, 'path FROM exchanged_files WHERE isMissing')).toEqual([]);
 });
 
+test('merging a full backup brings back a photo whose file the device has lost', async () => {
+  const { store, projectId, weldId } = await openSmallJob();
+  await addPhoto(store, weldId);
+  const [before, full] = [store.storedPaths(), await backUp(store, projectId)];
+  const lost = valuesOn(store, 'path FROM photos');
+  await store.files.remove(lost[0]!);
+  const { foundFiles } = await merge(store, full);
+  expect([store.storedPaths(), foundFiles]).toEqual([before, lost]);
+});
+
 test.each([undefined, 'photos'] as const)(
   'Send changes still holds an unsent photo after Replace with the device’s own backup (left out: %s)',
   async (leftOut) => {
