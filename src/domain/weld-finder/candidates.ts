@@ -18,7 +18,7 @@ export interface Candidate extends Blob {
 }
 
 /** Of lines, in a dot's radii. */
-export const LENGTHS = { arm: 2.2, stub: 4, run: 8, long: 24 };
+export const LENGTHS = { arm: 2.2, stub: 4, tip: 5, run: 8, long: 24 };
 /** As the angle that it takes up beside its dot, and in the dot's radii. */
 const WIDEST_PIPE = { spoke: 52 * DEGREE, weight: 1.35 };
 /** It bounds the time that a photograph or a halftone takes. */
@@ -27,11 +27,26 @@ const MOST_CANDIDATES = 2000;
 export const isPlain = ({ roundness, widestSpoke }: Blob): boolean =>
   roundness >= 0.25 && widestSpoke <= WIDEST_PIPE.spoke;
 
+export const isOval = ({ axis }: Blob): boolean => axis !== undefined;
+
 export const isClean = (blob: Blob): boolean => isPlain(blob) && blob.roundness >= 0.5;
 
-/** A field weld's cross, or a socket, leaves little of the rim to see. */
-export const isCrossed = ({ roundness, spokes, widestSpoke }: Blob): boolean =>
-  spokes >= 5 && roundness >= 0 && widestSpoke <= WIDEST_PIPE.spoke;
+/** A short stroke sticks out of it on opposite sides, as those of a field weld's cross do. */
+export function isStruckThrough({ arms, radius, spokes, widestSpoke }: Candidate): boolean {
+  if (spokes < 4 || widestSpoke > 90 * DEGREE) return false;
+  const tips = arms.filter(
+    ({ length, weight }) => length <= LENGTHS.tip && weight <= WIDEST_PIPE.weight * radius,
+  );
+  return (
+    arms.some(({ length }) => length > LENGTHS.tip) &&
+    tips.some((a) => tips.some((b) => turnBetween(a.angle, b.angle) > 167 * DEGREE))
+  );
+}
+
+/** A field weld's cross, or a socket, leaves little of the rim to see, and a scan may leave none. */
+export const isCrossed = (dot: Candidate): boolean =>
+  (dot.spokes >= 5 && dot.roundness >= 0 && dot.widestSpoke <= WIDEST_PIPE.spoke) ||
+  isStruckThrough(dot);
 
 /** A pale blob is a blur of thin lines, unless it is clean and its line is as dark as it is. */
 export const mayBeColoured = (blob: Blob): boolean =>
@@ -68,12 +83,15 @@ function isRoundEnough({ roundness, spokes, widestSpoke }: Blob): boolean {
 const isOnGrid = ({ arms }: Candidate): boolean =>
   arms.filter(({ length }) => length >= LENGTHS.long).length >= 6;
 
-/** A blurred arrowhead is an oval that lies along its line. An oval dot lies across it. */
+/** An oval along its line is a blurred arrowhead, or a round dot that has run into its pipe. */
+export const isDrawnOut = ({ axis, arms, spokes }: Candidate): boolean =>
+  axis !== undefined &&
+  spokes <= 2 &&
+  Math.abs(Math.sin((arms[0]?.angle ?? 0) - axis)) < Math.sin(12 * DEGREE);
+
 const isArrow = (ink: Ink, blob: Candidate): boolean =>
-  blob.axis === undefined
-    ? blob.arms.some(({ angle }) => isArrowTowards(ink, blob, angle))
-    : blob.spokes <= 2 &&
-      Math.abs(Math.sin((blob.arms[0]?.angle ?? 0) - blob.axis)) < Math.sin(12 * DEGREE);
+  (blob.axis === undefined || isDrawnOut(blob)) &&
+  blob.arms.some(({ angle }) => isArrowTowards(ink, blob, angle));
 
 function withArms(ink: Ink, blob: Blob): Candidate {
   const { radius, darkness } = blob;

@@ -6,8 +6,11 @@ import {
   haveOneSize,
   isClean,
   isCrossed,
+  isDrawnOut,
+  isOval,
   isPlain,
   isSlanted,
+  isStruckThrough,
   LENGTHS,
   mayBeColoured,
   pipesOf,
@@ -33,12 +36,18 @@ function largest(dots: Candidate[]): Candidate[] {
   return dots.filter(({ radius }) => radius >= least);
 }
 
+function evidenceOf(dot: Candidate, stroke: number): number {
+  // A leader may end in a clean dot, or in an arrowhead that blurs to an oval. Both are small.
+  const strokes = (2 * dot.radius) / stroke;
+  if (isOval(dot) && strokes < STROKES.loneDot) return 1;
+  if (dot.roundness >= 0.5) return strokes >= STROKES.dot ? 3 : 2;
+  const isFieldWeld = isStruckThrough(dot) && pipesOf(dot, LENGTHS.long).some(isIsometric);
+  return dot.roundness >= 0.35 || isFieldWeld ? 1.5 : 1;
+}
+
 /** One clean dot is enough, or three rough or crossed ones. Rough blobs on a table's rules are not. */
-function areConvincing(dots: readonly Candidate[]): boolean {
-  const evidence = dots.reduce(
-    (sum, { roundness }) => sum + (roundness >= 0.5 ? 3 : roundness >= 0.35 ? 1.5 : 1),
-    0,
-  );
+function areConvincing(dots: readonly Candidate[], stroke: number): boolean {
+  const evidence = dots.reduce((sum, dot) => sum + evidenceOf(dot, stroke), 0);
   return (
     evidence >= 3 &&
     dots.some((dot) => isClean(dot) || isCrossed(dot) || pipesOf(dot, LENGTHS.run).some(isSlanted))
@@ -53,9 +62,12 @@ function plainestOf(bold: Candidate[], stroke: number): Candidate[] {
     ),
   );
   const usual = largest([
-    ...new Set([...onPipe.filter(isPlain), ...repeated(onPipe.filter(isCrossed))]),
+    ...new Set([
+      ...onPipe.filter(isPlain),
+      ...repeated(onPipe.filter((dot) => isPlain(dot) || isCrossed(dot))),
+    ]),
   ]);
-  if (areConvincing(usual)) return usual;
+  if (areConvincing(usual, stroke)) return usual;
   // Where every line is plotted alike, only its angle tells the pipe.
   const onThinLine = repeated(
     bold.filter(
@@ -69,8 +81,9 @@ function plainestOf(bold: Candidate[], stroke: number): Candidate[] {
   return bold.filter(
     (dot) =>
       isCrossed(dot) &&
-      dot.roundness >= 0.15 &&
-      2 * dot.radius >= STROKES.loneDot * stroke &&
+      (isStruckThrough(dot) && dot.spokes >= 6
+        ? dot.roundness >= 0.1
+        : dot.roundness >= 0.15 && 2 * dot.radius >= STROKES.loneDot * stroke) &&
       pipesOf(dot, LENGTHS.stub, thick).some(({ weight }) => weight < dot.radius),
   );
 }
@@ -79,6 +92,7 @@ export function modelsAmong(candidates: readonly Candidate[], { solid, stroke }:
   const bold = candidates.filter(
     (dot) =>
       dot.isJoined &&
+      !isDrawnOut(dot) &&
       2 * dot.radius >= (isPlain(dot) ? STROKES.plainDot : STROKES.dot) * stroke &&
       (dot.darkness >= 0.75 * solid || mayBeColoured(dot)),
   );

@@ -34,9 +34,12 @@ async function propose(marks: Mark[]) {
   return proposeWelds(await inkOfCanvas(pictureOf({ marks, welds: [] }, 72 * SCALE)), texts);
 }
 
-async function scoreOfScan(sheet: Isometric, seed: number) {
+/** In grey, and in black and white. */
+async function scoresOfScans(sheet: Isometric, seed: number) {
   const { jpeg, welds } = scanOf(sheet, seed);
-  return scoreOf(welds, await proposeWelds(await inkOfPicture(await loadImage(jpeg)), []));
+  const grey = await inkOfPicture(await loadImage(jpeg));
+  const bits = { ...grey, values: grey.values.map((darkness) => (darkness > 80 ? 255 : 0)) };
+  return Promise.all([grey, bits].map(async (ink) => scoreOf(welds, await proposeWelds(ink, []))));
 }
 
 /** On a run of pipe, 60 points apart. */
@@ -63,13 +66,14 @@ const codesOf = async (...marks: Mark[][]) =>
 
 test('the dots of a scan are found, and none of the things that look like them', async () => {
   const sheet = anIsometric({ seed: 3, style: 'engineering', welds: 18 });
-  expect(await scoreOfScan(sheet, 3)).toMatchObject({ found: 18, false: 0 });
+  for (const score of await scoresOfScans(sheet, 3))
+    expect(score).toMatchObject({ found: 18, false: 0 });
 });
 
 test('a sheet with every look-alike and no weld gives nothing, printed or scanned', async () => {
   const sheet = anIsometric({ seed: 4, style: 'engineering', welds: 0 });
   expect(await propose(sheet.marks)).toEqual([]);
-  expect(await scoreOfScan(sheet, 4)).toMatchObject({ false: 0 });
+  for (const score of await scoresOfScans(sheet, 4)) expect(score).toMatchObject({ false: 0 });
 });
 
 test('a blank, a black and a tiny picture give nothing', async () => {

@@ -9,6 +9,8 @@ import {
   haveOneSize,
   isClean,
   isCrossed,
+  isDrawnOut,
+  isOval,
   isPlain,
   isSlanted,
   LENGTHS,
@@ -40,8 +42,6 @@ function levelOf(models: readonly Candidate[]): number {
   return quantile(slopes, 0.5) > 1 ? 90 * DEGREE : 0;
 }
 
-const isOval = ({ axis }: Candidate): boolean => axis !== undefined;
-
 function dotsLike(models: readonly Candidate[], candidates: readonly Candidate[]): Dot[] {
   const usual = (measure: (dot: Candidate) => number, share = 0.5): number =>
     quantile(models.map(measure), share);
@@ -52,11 +52,23 @@ function dotsLike(models: readonly Candidate[], candidates: readonly Candidate[]
 
   const isLevel = ({ angle }: Arm): boolean =>
     Math.abs(Math.sin(angle - level)) < Math.sin(10 * DEGREE);
+  // Where a frame or a table's thick rules meet.
+  const isJunction = (dot: Candidate): boolean =>
+    !isPlain(dot) &&
+    dot.spokes <= 4 &&
+    pipesOf(dot, LENGTHS.long, 0.9 * dot.radius).some(isLevel) &&
+    !pipesOf(dot, LENGTHS.run).some(isSlanted);
   const matchesModel = (dot: Candidate): boolean => models.some((model) => haveOneSize(dot, model));
   function isAlike(dot: Candidate): boolean {
     if (dot.darkness < leastDarkness && !mayBeColoured(dot)) return false;
+    const isOnThinLine = pipeWeightOf(dot) < 1.5 * leastWeight;
+    if (isDrawnOut(dot)) return matchesModel(dot) && !isOnThinLine;
+    if (isJunction(dot)) return false;
     if (matchesModel(dot)) return true;
     const size = dot.radius / radius;
+    // Off the pipe, a small oval with a point is the arrowhead of a dimension or a leader.
+    if (isOval(dot) && size < 1 && dot.widestSpoke > 27 * DEGREE && (isOnThinLine || !dot.isJoined))
+      return false;
     return (
       size <= 1.6 && (isClean(dot) ? size >= 0.6 : (isPlain(dot) || isCrossed(dot)) && size >= 0.75)
     );
