@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, useId, useRef, useSyncExternalStore, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,7 +11,7 @@ const SHOWN_MS = 4000;
 interface State {
   message: string | null;
   /** The part of the window at whose foot the toast stands. */
-  area: ViewStyle | null;
+  area: { owner: string; box: ViewStyle } | null;
 }
 
 let state: State = { message: null, area: null };
@@ -49,11 +49,18 @@ export function ToastArea(props: AreaProps): ReactElement | null {
 
 function MeasuredArea({ floating = 0 }: AreaProps): ReactElement | null {
   const view = useRef<View>(null);
+  const owner = useId();
   const isInFront = useIsFocused();
-  useEffect(() => (isInFront ? () => change({ area: null }) : undefined), [isInFront]);
+  useEffect(
+    () => () => {
+      // The next screen may have given its own area already.
+      if (state.area?.owner === owner) change({ area: null });
+    },
+    [isInFront, owner],
+  );
   const measure = (): void =>
     view.current?.measure((_x, _y, width, height, left, top) =>
-      change({ area: { left, top, width, height } }),
+      change({ area: { owner, box: { left, top, width, height } } }),
     );
   return isInFront ? (
     <View ref={view} onLayout={measure} style={[styles.area, { bottom: floating }]} />
@@ -66,7 +73,7 @@ export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const aboveAnyBar = { left: 0, right: 0, bottom: bottom + size.mainTarget + 2 * space.m };
   return (
-    <View role="status" style={[styles.host, area ?? aboveAnyBar]}>
+    <View role="status" style={[styles.host, area?.box ?? aboveAnyBar]}>
       {message !== null && (
         <View testID="toast" style={styles.toast}>
           <Text tone="paper">{message}</Text>

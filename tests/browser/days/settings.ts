@@ -24,6 +24,7 @@ export const screen = {
   timezoneId: 'America/Chicago',
 };
 
+export const isSideways = device === 'sideways';
 export const isUprightPhone = screen.viewport.width < screen.viewport.height;
 
 /** `DAY_FOLDER` gets a picture of each screen, the files that the day sent out, and its taps. */

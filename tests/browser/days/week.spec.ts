@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { faultsIn, test, type Day } from './day';
-import { screen } from './settings';
+import { isSideways, screen } from './settings';
 import { JOINTS, revisionB } from './steel-papers';
 import { readPdf } from '../../support/pdf/read-pdf';
 import { accept, leaveCardAndMap } from '../support/card';
@@ -55,8 +55,9 @@ test('Week: two inspectors take a reject through its notice to the final letter'
   await pin(dana.page, /^Weld W-004/).waitFor();
   await press(dana.page, 'Back');
   const job = await dana.send('Back up project');
-  await marco.task('take the job on, as a new inspector', 3, async () => {
+  await marco.task('take the job on, as a new inspector', isSideways ? 4 : 3, async () => {
     await chooseBackup(marco.page, job.buffer);
+    if (isSideways) await press(marco.page, 'Who is inspecting here?');
     await whoIsInspecting(marco.page).waitFor();
     await marco.look();
     await inspectAsNew(marco.page, 'Marco Reyes');
