@@ -41,7 +41,7 @@ async function importPdf() {
   await findValue('PIPE RACK BENT PB-3');
   await fill({ Title: 'Élévation B' });
   await press('Save');
-  await find('heading', /Élévation B/);
+  await find('heading', 'S-301');
   await press('Back');
   expect(documentCopies()).toEqual([]);
 }
@@ -69,6 +69,7 @@ async function inspectWeld() {
 async function signAndGenerate() {
   await press('Back');
   await press('Report', 'tab');
+  await press('Map pages with no welds', 'switch');
   await press('Sign this report', 'radio');
   const pad = await screen.findByTestId('signature-pad');
   for (let step = 0; step < 20; step++) {

@@ -20,7 +20,7 @@ test('on a restored job, a result of one tap asks who is inspecting and is then 
   await press('Save');
   const openWelds = async () => tap(await screen.findByRole('tab', { name: 'Welds' }, LONG));
   await openWelds();
-  for (const name of ['Add weld', 'Save', 'Back up project', 'Save to a folder']) await press(name);
+  for (const name of ['New weld', 'Save', 'Back up project', 'Save to folder']) await press(name);
   await screen.findByText('Backup saved to the folder.', {}, LONG);
   for (const name of ['Project options', 'Delete project', 'Delete']) await press(name);
   const [saved] = readdirSync(pickedFolder.path);

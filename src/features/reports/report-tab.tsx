@@ -27,8 +27,13 @@ interface TabProps {
 
 /** It stays mounted behind the other tabs to keep the choices, but runs no query there. */
 export function ReportTab(props: TabProps): ReactElement {
-  // The key resets the choices and the signature for another project.
-  return <KeptChoices key={props.project.id} {...props} />;
+  const { id, inspectorId, asksInspector } = props.project;
+  const [firstId, setFirstId] = useState(asksInspector ? null : inspectorId);
+  if (firstId === null && !asksInspector) setFirstId(inspectorId);
+  // The key resets the choices and the signature for another project or inspector. Saying who is
+  // inspecting resets nothing, since that can be asked in the middle of signing.
+  const laterId = firstId === null || firstId === inspectorId ? '' : inspectorId;
+  return <KeptChoices key={`${id} ${laterId}`} {...props} />;
 }
 
 function KeptChoices({ project, isShown, onlyKind }: TabProps): ReactElement | null {
