@@ -15,6 +15,8 @@ interface RecordState {
   pin?: { sheet: string; place: string };
   /** An entry's copy of its weld's welders. The weld's amendment covers a correction of them. */
   welders?: string;
+  /** A day's record with nothing in it, which prints as no record does. */
+  isBlank?: boolean;
 }
 
 interface Paper {
@@ -92,6 +94,10 @@ function readRecords(store: NodeStore) {
     records[row.dayId].values += printedValues('day_checks', row);
   for (const row of rows(store, 'SELECT * FROM day_photos ORDER BY sortOrder'))
     records[row.dayId].values += printedValues('day_photos', row);
+  for (const { id, day, inspectorId } of rows(store, 'SELECT * FROM days')) {
+    const given = records[id].values.replace(/,"\w+":null/g, '');
+    records[id].isBlank = given === JSON.stringify({ id, day, inspectorId });
+  }
   const cited = 'SELECT group_concat(weldId) FROM notice_welds WHERE noticeId = notices.id';
   for (const row of rows(store, `SELECT *, (${cited}) AS cited FROM notices`))
     records[row.id] = { weldId: '', values: JSON.stringify(row) };
@@ -109,8 +115,10 @@ const readState = (store: NodeStore) => ({
   ),
 });
 
+const shown = (record?: RecordState) => (record?.isBlank ? undefined : record?.values);
+
 const differs = (a?: RecordState, b?: RecordState) =>
-  a?.values !== b?.values || (a?.pin?.sheet === b?.pin?.sheet && a?.pin?.place !== b?.pin?.place);
+  shown(a) !== shown(b) || (a?.pin?.sheet === b?.pin?.sheet && a?.pin?.place !== b?.pin?.place);
 
 /** A project's IDs, its own first, in an order that a restored copy shares. */
 export function idsIn(store: NodeStore, projectId: string) {
