@@ -131,9 +131,7 @@ test('a Daily has the statuses of that day’s end throughout, and says so', asy
   const { cover, map, text } = await job.print({ preset, statusIds: ['rejected'] });
   for (const page of [cover, map])
     expect(page).toContain('Statuses as they stood at the end of 3 Jan 2027');
-  expect(cover).toMatch(
-    /1 weld: 1 Rejected.*VT Reject 4 Jan 2027 New.*1 entry of later days/,
-  );
+  expect(cover).toMatch(/1 weld: 1 Rejected.*VT Reject 4 Jan 2027 New.*1 entry of later days/);
   expect(map).toContain('Accepted 0 Rejected 1');
   expect(text).toContain('W-001 VT Status on 3 Jan 2027 Rejected');
   expect(text.replace(map, '')).not.toMatch(/Accept|Current status/);

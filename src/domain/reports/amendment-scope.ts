@@ -4,8 +4,8 @@ import { dayOf, type CalendarDate } from '@/lib/dates';
 
 import type { Amendment, FilterValues } from './amendment';
 import type { Id } from '../records';
-import { recordIdOf } from './report-kinds';
 import { statusDay, type ReportChoices, type ReportSnapshot, type ReportWeld } from './report';
+import { recordIdOf } from './report-kinds';
 import { isInPeriod } from './report-lines';
 import { valuesByField } from '../welds/project-fields';
 import { weldersOf } from '../welds/weld-facts';

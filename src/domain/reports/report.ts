@@ -156,7 +156,12 @@ export const isOfSeveralDays = ({ preset }: ReportChoices): boolean =>
   preset.kind === 'daily' && (preset.to ?? preset.from) !== preset.from;
 
 /** Whether the user has left welds out, besides those that the kind leaves out. */
-export const isFiltered = ({ statusIds, welder, values, omittedDrawingIds }: ReportChoices): boolean =>
+export const isFiltered = ({
+  statusIds,
+  welder,
+  values,
+  omittedDrawingIds,
+}: ReportChoices): boolean =>
   statusIds.length + omittedDrawingIds.length > 0 || welder !== null || isFiltering({ values });
 
 /** The day by which a follow-up counts as due. */

@@ -64,7 +64,8 @@ export function SetReview({ projectId, drawings: given, resumed }: Props): React
         undoOffer,
       }}
       onSaved={({ message, what, undo, pins, draft }) => {
-        setSaved({ ...saved, [sheetKey(drawing)]: pins });
+        const key = sheetKey(drawing);
+        setSaved({ ...saved, [key]: pins });
         goTo({ from: at + 1 });
         undoOffer.offer({
           message: joinParts(numberOrTitle(drawing), message),

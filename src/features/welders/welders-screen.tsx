@@ -49,7 +49,11 @@ export function WeldersScreen(): ReactElement {
       {undo.line}
       <Row style={layout.even}>
         <Button
-          label={intervalMonths ? `Interval: ${unbroken(countOf(intervalMonths, 'month'))}` : 'Set interval'}
+          label={
+            intervalMonths
+              ? `Interval: ${unbroken(countOf(intervalMonths, 'month'))}`
+              : 'Set interval'
+          }
           onPress={() => router.navigate(`/projects/${projectId}/welders/interval`)}
           style={layout.fill}
         />

@@ -51,7 +51,10 @@ export const inspectionHistory: Section = {
             ...paragraph(closingRemarks(line, weld, openIds).join('\n'), type.small, width),
           ],
         },
-        { head: ENTRY_FIELDS.inspector.printedLabel, text: ({ entry }) => entry && entryAuthor(entry) },
+        {
+          head: ENTRY_FIELDS.inspector.printedLabel,
+          text: ({ entry }) => entry && entryAuthor(entry),
+        },
         {
           head: ENTRY_FIELDS.disposition.printedLabel,
           text: ({ line }) => dispositionText(line),

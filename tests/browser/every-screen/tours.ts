@@ -1,7 +1,7 @@
 import { ARRIVAL_TOURS } from './arrival-tours';
 import { DAILY_TOURS } from './daily-tours';
-import { DRAWING_SET_TOURS } from './drawing-set-tours';
 import { DELETED_TOURS } from './deleted-tours';
+import { DRAWING_SET_TOURS } from './drawing-set-tours';
 import { FIELD_TOURS } from './field-tours';
 import { FIND_WELDS_TOURS } from './find-welds-tours';
 import { MAP_TOURS } from './map-tours';

@@ -89,7 +89,8 @@ test.each<[Partial<ReportChoices>, string, number]>([
   expect(extent.counts).toMatchObject({
     welds: welds.length,
     records: recorded.length,
-    entries: (snapshot.daily ? recorded : welds).flatMap((weld) => printedEntries(weld, snapshot)).length,
+    entries: (snapshot.daily ? recorded : welds).flatMap((weld) => printedEntries(weld, snapshot))
+      .length,
   });
 });
 
