@@ -10,9 +10,14 @@ export function storedPaths(page: Page, folder = ''): Promise<string[]> {
       FileSystemDirectoryHandle,
     ][];
     for (const [at, directory] of queue) {
-      for await (const [name, handle] of directory.entries()) {
-        if (handle.kind === 'directory') queue.push([`${at}${name}/`, handle]);
-        else paths.push(at + name);
+      try {
+        for await (const [name, handle] of directory.entries()) {
+          if (handle.kind === 'directory') queue.push([`${at}${name}/`, handle]);
+          else paths.push(at + name);
+        }
+      } catch (error) {
+        // The app may remove a folder during the walk.
+        if ((error as Error).name !== 'NotFoundError') throw error;
       }
     }
     return paths.filter((path) => path.startsWith(prefix) && !path.startsWith('reserve/')).sort();
