@@ -46,7 +46,6 @@ export const PROJECT_TOURS: Tour[] = [
       await see('markup', radio(page, 'Arrow'));
       await press(page, 'Done');
       await answer(page, 'Back');
-      await unfold(page);
       await press(page, 'Leg');
       await field(page, 'Required').click();
       await see('entry-form', page.getByLabel('Fraction keys'));

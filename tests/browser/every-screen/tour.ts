@@ -22,5 +22,7 @@ export async function openSample(page: Page) {
 /** Opens every folded part of the screen. */
 export async function unfold(page: Page) {
   const folded = page.getByRole('button', { expanded: false });
+  // A screen's lower part is drawn after its first frame.
+  await folded.first().waitFor();
   while ((await folded.count()) > 0) await folded.first().click();
 }

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { openSample, unfold } from '../every-screen/tour';
+import { openSample } from '../every-screen/tour';
 import { answer, button, field, press, radio, tab, text, toggle } from '../support/controls';
 import { chooseDrawingFile, drawingPdf, drawingPicture, importDrawing } from '../support/drawings';
 import { doubleTap, drag, fingers, type Spot } from '../support/fingers';
@@ -103,7 +103,6 @@ test.describe('in a project', () => {
     await addWeld(page);
     await openWeld(page, 'W-001');
     await startEntry(page);
-    await unfold(page);
     await press(page, 'Leg');
     await field(page, 'Value').click();
     await button(page, '1/8').waitFor();
