@@ -42,8 +42,6 @@ export interface Counts extends Record<CountName, number> {
   toPick: number;
 }
 
-export const isCountName = (name: string): name is CountName => Object.keys(SHARES).includes(name);
-
 /** Of a lot's joints, those behind one count. */
 export const jointsCounted = (
   joints: readonly Joint[],
