@@ -20,7 +20,7 @@ import {
   chooseToMerge,
   sendChanges,
 } from '../../tests/browser/support/merge';
-import { tapAtHumanPace } from '../../tests/browser/support/pace';
+import { openOtherDevice } from '../../tests/browser/support/other-device';
 import { thumbnails } from '../../tests/browser/support/photos';
 import { generateReport } from '../../tests/browser/support/report';
 import { openSampling, openTwoLines, setUpSampling } from '../../tests/browser/support/sampling';
@@ -99,9 +99,7 @@ test('the tally', async ({ page }) => {
 });
 
 test('a merge', async ({ page, browser, baseURL }) => {
-  const other = await browser.newPage({ baseURL });
-  await tapAtHumanPace(other);
-  await other.goto('/');
+  const other = await openOtherDevice(browser, { baseURL });
   await openMapOf(page, 5);
   await press(page, 'Back');
   await chooseBackup(other, (await download(page, 'Back up project')).bytes);

@@ -10,7 +10,7 @@ import { button, field, openField, press } from '../support/controls';
 import { download } from '../support/files';
 import type { Spot } from '../support/fingers';
 import { boxOf, sheet } from '../support/map';
-import { tapAtHumanPace } from '../support/pace';
+import { openOtherDevice } from '../support/other-device';
 import { expect, test as base } from '../support/test';
 
 /** Drives an inspector's working day, counting the taps and keeping the files sent out. */
@@ -144,9 +144,7 @@ export const test = base.extend<{ day: Day; secondDevice: Day }>({
     await provide(day);
   },
   secondDevice: async ({ browser, baseURL }, provide, info) => {
-    const page = await browser.newPage({ baseURL });
-    await tapAtHumanPace(page);
-    await page.goto('/');
+    const page = await openOtherDevice(browser, { baseURL });
     const day = new Day(page, folderOf(info, '-second-device'));
     await day.begin();
     await provide(day);

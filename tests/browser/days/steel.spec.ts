@@ -20,7 +20,7 @@ import { chooseDrawingFile, mapHeader } from '../support/drawings';
 import { pickFiles } from '../support/files';
 import { drag } from '../support/fingers';
 import { boxOf, expectDotAt, legend, pin } from '../support/map';
-import { tapAtHumanPace } from '../support/pace';
+import { openOtherDevice } from '../support/other-device';
 import { purchase } from '../support/paywall';
 import { choosePhotos, takePhoto, thumbnails } from '../support/photos';
 import { chooseRevisionFile } from '../support/revisions';
@@ -231,9 +231,7 @@ test('Steel: 300 welds on 12 sheets, from one PDF to the reports and a backup', 
   expect(ofFillet.flatMap((each) => each.pictures).length).toBeGreaterThanOrEqual(2);
 
   await test.step('the phone is lost, and a new one has everything', async () => {
-    const phone = await browser.newPage({ baseURL });
-    await tapAtHumanPace(phone);
-    await phone.goto('/');
+    const phone = await openOtherDevice(browser, { baseURL });
     await pickFiles(phone, 'Restore backup', { ...backup, mimeType: 'application/zip' });
     await day.until(heading(phone, 'Riverside Depot'));
     await expect(button(phone, 'What is left to do')).toContainText(

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { answer, button, heading, press, tab, text, toggle } from '../support/controls';
 import { download, pickFiles } from '../support/files';
+import { openOtherDevice } from '../support/other-device';
 import { tapAtHumanPace } from '../support/pace';
 import { takePhoto, thumbnails } from '../support/photos';
 import { createProject } from '../support/projects';
@@ -27,9 +28,7 @@ test('one file moves a job to another device', async ({ page, browser, baseURL }
   expect(name).toMatch(/^Bay-3-Columns_Weld-backup_\d{4}-\d\d-\d\d_\d{4}\.zip$/);
   await expect(text(page, /^Backed up /)).toBeVisible();
 
-  const other = await browser.newPage({ baseURL });
-  await tapAtHumanPace(other);
-  await other.goto('/');
+  const other = await openOtherDevice(browser, { baseURL });
   await restore(other, 'half.zip', zip.subarray(0, zip.length / 2));
   await expect(text(other, '“half.zip” is cut short or damaged.')).toBeVisible();
   await answer(other, 'Close');

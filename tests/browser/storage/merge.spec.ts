@@ -28,7 +28,7 @@ import {
   question,
   sendChanges,
 } from '../support/merge';
-import { tapAtHumanPace } from '../support/pace';
+import { openOtherDevice } from '../support/other-device';
 import { subscribe } from '../support/paywall';
 import { takePhoto, thumbnails } from '../support/photos';
 import { createProject } from '../support/projects';
@@ -40,9 +40,7 @@ import { addWeld, expectWelds, openWeld, saveEntry, startEntry } from '../suppor
 
 const test = onOneDevice.extend<{ other: Page }>({
   other: async ({ browser, baseURL }, provide) => {
-    const page = await browser.newPage({ baseURL });
-    await tapAtHumanPace(page);
-    await page.goto('/');
+    const page = await openOtherDevice(browser, { baseURL });
     await provide(page);
     await page.close();
   },

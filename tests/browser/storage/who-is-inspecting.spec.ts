@@ -15,7 +15,7 @@ import {
 } from '../support/controls';
 import { download, pickFiles } from '../support/files';
 import { inspectAs, inspectAsNew, whoIsInspecting } from '../support/inspectors';
-import { tapAtHumanPace } from '../support/pace';
+import { openOtherDevice } from '../support/other-device';
 import { createProject } from '../support/projects';
 import { generateReport } from '../support/report';
 import { drawSignature } from '../support/signature';
@@ -34,9 +34,7 @@ const test = base.extend<{ other: Page }>({
     await press(page, 'Keep for later reports');
     await expect(radio(page, 'Saved signature')).toBeChecked();
     const { name, bytes } = await download(page, 'Back up project');
-    const other = await browser.newPage({ baseURL, viewport: page.viewportSize() });
-    await tapAtHumanPace(other);
-    await other.goto('/');
+    const other = await openOtherDevice(browser, { baseURL, viewport: page.viewportSize() });
     await pickFiles(other, 'Restore backup', { name, mimeType: 'application/zip', buffer: bytes });
     await expect(whoIsInspecting(other)).toBeVisible();
     await provide(other);
